@@ -1,0 +1,38 @@
+import js from '@eslint/js';
+import vitest from '@vitest/eslint-plugin';
+import importPlugin from 'eslint-plugin-import';
+import globals from 'globals';
+
+// Dependencies point one way: routes -> controllers -> services -> models.
+const DEPENDENCY_ZONES = [
+  { target: ['./src', './index.js'], from: ['./bench', './dev', './tests'] },
+  { target: './src/routes', from: './src/models' },
+  { target: './src/controllers', from: ['./src/routes', './src/models'] },
+  { target: './src/services', from: ['./src/routes', './src/controllers', './src/middleware'] },
+  { target: './src/models', from: ['./src/routes', './src/controllers', './src/services'] },
+];
+
+export default [
+  js.configs.recommended,
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { globals: globals.nodeBuiltin },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: DEPENDENCY_ZONES },
+      ],
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'id-length': ['error', { exceptions: ['x', 'y', '_'], properties: 'never' }],
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { files: ['tests/**/*.js'], ...vitest.configs.recommended },
+];
