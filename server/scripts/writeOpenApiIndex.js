@@ -1,0 +1,41 @@
+// Rewrites the reference lists in openapi.yaml from the resource files in openapi/.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { parse, parseDocument } from 'yaml';
+
+const ROOT_URL = new URL('../openapi.yaml', import.meta.url);
+const RESOURCE_DIRECTORY_URL = new URL('../openapi/', import.meta.url);
+const ROOT_PATH_BY_SECTION = {
+  paths: ['paths'],
+  parameters: ['components', 'parameters'],
+  responses: ['components', 'responses'],
+  schemas: ['components', 'schemas'],
+};
+
+async function readResource(fileName) {
+  const source = await readFile(new URL(fileName, RESOURCE_DIRECTORY_URL), 'utf8');
+  return { fileName, sections: parse(source) };
+}
+
+function buildReferences(resources, sectionName) {
+  const references = {};
+  for (const { fileName, sections } of resources) {
+    for (const key of Object.keys(sections[sectionName] ?? {})) {
+      if (key in references) {
+        throw new Error(`${fileName} redefines ${sectionName} entry "${key}"`);
+      }
+      references[key] = {
+        $ref: `openapi/${fileName}#/${sectionName}/${key.replaceAll('/', '~1')}`,
+      };
+    }
+  }
+  return references;
+}
+
+const fileNames = await readdir(RESOURCE_DIRECTORY_URL);
+const resources = await Promise.all(fileNames.sort().map(readResource));
+const rootDocument = parseDocument(await readFile(ROOT_URL, 'utf8'));
+
+for (const [sectionName, rootPath] of Object.entries(ROOT_PATH_BY_SECTION)) {
+  rootDocument.setIn(rootPath, buildReferences(resources, sectionName));
+}
+await writeFile(ROOT_URL, rootDocument.toString({ lineWidth: 0 }));

@@ -1,0 +1,61 @@
+import Joi from 'joi';
+
+const secretSchema = Joi.string().hex().length(64).required();
+const rateSchema = Joi.number().integer().min(1);
+
+const environmentSchema = Joi.object({
+  DATABASE_URL: Joi.string().required(),
+  DATABASE_POOL_SIZE: Joi.number().integer().min(2).default(10),
+  PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
+  HOST: Joi.string().required(),
+  PORT: Joi.number().port().required(),
+  PUBLIC_URL: Joi.string()
+    .uri({ scheme: ['http', 'https'] })
+    .replace(/\/+$/, '')
+    .required(),
+  TRUSTED_PROXY_COUNT: Joi.number().integer().min(0).default(0),
+  JWT_SECRET: secretSchema,
+  ENCRYPTION_KEY: secretSchema,
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_DOMAIN: Joi.string().hostname().lowercase().required(),
+  INBOUND_SMTP_PORT: Joi.number().port().required(),
+  CAMPAIGN_SEND_RATE: rateSchema.default(1000),
+  AUTH_RATE_LIMIT: rateSchema.default(30),
+  PUBLIC_RATE_LIMIT: rateSchema.default(60),
+  API_RATE_LIMIT: rateSchema.default(3000),
+  LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+}).unknown();
+
+function readSettings(environment) {
+  const { value: variables, error } = environmentSchema.validate(environment, {
+    abortEarly: false,
+  });
+  if (error) {
+    // Joi's error object holds the whole environment, secrets included; keep only its message.
+    throw new Error(`Invalid environment variables: ${error.message}`);
+  }
+
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    processRole: variables.PROCESS_ROLE,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: variables.PUBLIC_URL,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    jwtSecret: variables.JWT_SECRET,
+    encryptionKey: variables.ENCRYPTION_KEY,
+    smtpUrl: variables.SMTP_URL,
+    mailDomain: variables.MAIL_DOMAIN,
+    inboundSmtpPort: variables.INBOUND_SMTP_PORT,
+    campaignMessagesPerSecond: variables.CAMPAIGN_SEND_RATE,
+    authRequestsPerMinute: variables.AUTH_RATE_LIMIT,
+    publicRequestsPerMinute: variables.PUBLIC_RATE_LIMIT,
+    apiRequestsPerMinute: variables.API_RATE_LIMIT,
+    logLevel: variables.LOG_LEVEL,
+  };
+}
+
+export const settings = readSettings(process.env);

@@ -1,0 +1,10 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const CaptureSource = defineSyncedModel('CaptureSource', 'capture_sources', {
+  kind: DataTypes.TEXT,
+  name: DataTypes.TEXT,
+  slug: DataTypes.TEXT,
+  enabled: DataTypes.BOOLEAN,
+  lastLeadAt: DataTypes.DATE,
+});

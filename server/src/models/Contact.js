@@ -1,0 +1,11 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Contact = defineSyncedModel('Contact', 'contacts', {
+  name: DataTypes.TEXT,
+  email: DataTypes.TEXT,
+  phone: DataTypes.TEXT,
+  company: DataTypes.TEXT,
+  leadId: DataTypes.UUID,
+  customFields: DataTypes.JSONB,
+});

@@ -1,0 +1,20 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Lead = defineSyncedModel('Lead', 'leads', {
+  firstName: DataTypes.TEXT,
+  lastName: DataTypes.TEXT,
+  email: DataTypes.TEXT,
+  phone: DataTypes.TEXT,
+  company: DataTypes.TEXT,
+  source: DataTypes.TEXT,
+  sourceRef: DataTypes.TEXT,
+  status: DataTypes.TEXT,
+  score: DataTypes.INTEGER,
+  scoreBreakdown: DataTypes.JSONB,
+  ownerId: DataTypes.UUID,
+  tags: DataTypes.ARRAY(DataTypes.TEXT),
+  disqualifyReason: DataTypes.TEXT,
+  convertedAt: DataTypes.DATE,
+  customFields: DataTypes.JSONB,
+});

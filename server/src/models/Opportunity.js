@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
+  contactId: DataTypes.UUID,
+  leadId: DataTypes.UUID,
+  title: DataTypes.TEXT,
+  amount: DataTypes.DECIMAL(12, 2),
+  stageId: DataTypes.UUID,
+  closeDate: DataTypes.DATEONLY,
+  ownerId: DataTypes.UUID,
+  status: DataTypes.TEXT,
+  lostReason: DataTypes.TEXT,
+  tags: DataTypes.ARRAY(DataTypes.TEXT),
+  externalIds: DataTypes.JSONB,
+  customFields: DataTypes.JSONB,
+});

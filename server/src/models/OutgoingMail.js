@@ -1,0 +1,11 @@
+import { DataTypes } from 'sequelize';
+import { buildIdAttribute, defineModel } from './defineModel.js';
+
+export const OutgoingMail = defineModel('OutgoingMail', 'outgoing_mails', {
+  id: buildIdAttribute(),
+  workspaceId: DataTypes.UUID,
+  message: DataTypes.JSONB,
+  status: DataTypes.TEXT,
+  lastError: DataTypes.TEXT,
+  createdAt: DataTypes.DATE,
+});

@@ -1,0 +1,6 @@
+import { DataTypes } from 'sequelize';
+import { defineTenantModel } from './defineModel.js';
+
+export const RecordAlias = defineTenantModel('RecordAlias', 'record_aliases', {
+  recordId: DataTypes.UUID,
+});

@@ -1,0 +1,8 @@
+import { DataTypes } from 'sequelize';
+import { buildIdAttribute, defineModel } from './defineModel.js';
+
+export const Session = defineModel('Session', 'sessions', {
+  id: buildIdAttribute(),
+  userId: DataTypes.UUID,
+  workspaceId: DataTypes.UUID,
+});

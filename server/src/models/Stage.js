@@ -1,0 +1,8 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Stage = defineSyncedModel('Stage', 'stages', {
+  name: DataTypes.TEXT,
+  order: DataTypes.INTEGER,
+  probability: DataTypes.INTEGER,
+});

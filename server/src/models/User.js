@@ -1,0 +1,11 @@
+import { DataTypes } from 'sequelize';
+import { buildIdAttribute, defineModel } from './defineModel.js';
+
+export const User = defineModel('User', 'users', {
+  id: buildIdAttribute(),
+  email: DataTypes.TEXT,
+  displayName: DataTypes.TEXT,
+  passwordHash: DataTypes.TEXT,
+  emailVerified: DataTypes.BOOLEAN,
+  lastWorkspaceId: DataTypes.UUID,
+});

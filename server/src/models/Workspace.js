@@ -1,0 +1,14 @@
+import { DataTypes } from 'sequelize';
+import { buildIdAttribute, defineModel } from './defineModel.js';
+
+export const Workspace = defineModel('Workspace', 'workspaces', {
+  id: buildIdAttribute(),
+  name: DataTypes.TEXT,
+  slug: DataTypes.TEXT,
+  currency: DataTypes.TEXT,
+  timeZone: DataTypes.TEXT,
+  postalAddress: DataTypes.TEXT,
+  createdAt: DataTypes.DATE,
+  updatedAt: DataTypes.DATE,
+  deletedAt: DataTypes.DATE,
+});
