@@ -1,0 +1,92 @@
+paths:
+  /activities:
+    get:
+      operationId: listActivities
+      tags: [Sales]
+      summary: List or pull activities
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: parentId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: parentType, in: query, schema: { $ref: '#/schemas/ParentType' } }
+        - { name: kind, in: query, schema: { $ref: '#/schemas/ActivityKind' } }
+        - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: done, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Activity' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /activities/{id}:
+    get:
+      operationId: getActivity
+      tags: [Sales]
+      summary: Read an activity
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Activity' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  ActivityKind: { type: string, enum: [note, call, email, task] }
+  ParentType:
+    description: The singular name of an editable entity, such as `lead` or `scoring_rule`.
+    type: string
+    pattern: '^[a-z_]{1,40}$'
+  ActivityFields:
+    type: object
+    properties:
+      body: { $ref: 'common.yaml#/schemas/LongText' }
+      dueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      done: { type: boolean }
+      assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
+  ActivityCreate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ActivityFields' }]
+    required: [parentType, parentId, kind]
+    properties:
+      parentType: { $ref: '#/schemas/ParentType' }
+      parentId: { $ref: 'common.yaml#/schemas/Id' }
+      kind: { type: string, enum: [note, call, task] }
+      at: { $ref: 'common.yaml#/schemas/Instant' }
+    unevaluatedProperties: false
+  ActivityUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ActivityFields' }]
+    unevaluatedProperties: false
+  Activity:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }]
+    required: [parentType, parentId, kind, body, at]
+    properties:
+      parentType: { $ref: '#/schemas/ParentType' }
+      parentId: { $ref: 'common.yaml#/schemas/Id' }
+      kind: { $ref: '#/schemas/ActivityKind' }
+      body: { type: string }
+      event:
+        description: Present on an entry that the system wrote; `type` names what happened.
+        type: [object, 'null']
+        additionalProperties: true
+      dueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      done: { type: boolean }
+      assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      byMemberId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      at: { $ref: 'common.yaml#/schemas/Instant' }

@@ -1,0 +1,67 @@
+paths:
+  /contacts:
+    get:
+      operationId: listContacts
+      tags: [Sales]
+      summary: List or pull contacts
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Contact' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /contacts/{id}:
+    get:
+      operationId: getContact
+      tags: [Sales]
+      summary: Read a contact
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Contact' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  ContactFields:
+    type: object
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
+      email: { $ref: 'common.yaml#/schemas/OptionalEmail' }
+      phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      company: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }
+  ContactCreate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ContactFields' }]
+    required: [name]
+    unevaluatedProperties: false
+  ContactUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ContactFields' }]
+    unevaluatedProperties: false
+  Contact:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/ContactFields' }]
+    properties:
+      leadId: { $ref: 'common.yaml#/schemas/OptionalId' }

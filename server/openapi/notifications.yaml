@@ -1,0 +1,61 @@
+paths:
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags: [Sync]
+      summary: List or pull notifications
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: read, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Notification' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /notifications/{id}:
+    get:
+      operationId: getNotification
+      tags: [Sync]
+      summary: Read a notification
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Notification' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  NotificationUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }]
+    properties:
+      read: { type: boolean }
+    unevaluatedProperties: false
+  Notification:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }]
+    required: [memberId, kind, title, read]
+    properties:
+      memberId: { $ref: 'common.yaml#/schemas/Id' }
+      kind: { type: string, description: 'What happened, such as `lead_assigned`.' }
+      title: { type: string, description: The name of the record. }
+      parentType: { type: [string, 'null'] }
+      parentId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      read: { type: boolean }

@@ -1,0 +1,47 @@
+paths:
+  /dashboard/sales:
+    get:
+      operationId: getSalesDashboard
+      tags: [Dashboard]
+      summary: Read the sales figures; a rep gets their own
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/SalesDashboard' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  MonthlyForecast:
+    type: object
+    required: [month, totalAmount, wonAmount, weightedAmount]
+    properties:
+      month: { $ref: 'common.yaml#/schemas/Month' }
+      totalAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
+      wonAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
+      weightedAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
+  SalesDashboard:
+    type: object
+    required: [leadCounts, unassignedQueue, openPipeline, forecast]
+    properties:
+      leadCounts: { type: object, additionalProperties: { type: integer } }
+      unassignedQueue:
+        description: Null for a role that cannot assign leads.
+        type: [object, 'null']
+        properties:
+          count: { type: integer }
+          oldestCreatedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      openPipeline:
+        type: object
+        properties:
+          count: { type: integer }
+          amount: { $ref: 'common.yaml#/schemas/AmountTotal' }
+      forecast:
+        description: This month and the next.
+        type: array
+        items: { $ref: '#/schemas/MonthlyForecast' }

@@ -1,0 +1,53 @@
+paths:
+  /stages:
+    get:
+      operationId: listStages
+      tags: [Sales]
+      summary: List or pull stages
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Stage' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /stages/{id}:
+    get:
+      operationId: getStage
+      tags: [Sales]
+      summary: Read a stage
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Stage' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  Probability: { type: integer, minimum: 0, maximum: 100 }
+  StageFields:
+    type: object
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
+      order: { $ref: 'common.yaml#/schemas/Order' }
+      probability: { $ref: '#/schemas/Probability' }
+  Stage:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/StageFields' }]

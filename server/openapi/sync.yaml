@@ -1,0 +1,86 @@
+paths:
+  /sync/state:
+    get:
+      operationId: getSyncState
+      tags: [Sync]
+      summary: Read each readable entity's latest change time
+      parameters:
+        - { name: scope, in: query, schema: { type: string, maxLength: 64 } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/SyncState' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /outbox:
+    post:
+      operationId: processOutbox
+      tags: [Sync]
+      summary: Apply record edits in order
+      description: >-
+        Each item is an OutboxItem, and is validated and committed on its own. The payload of a
+        create or update matches the entity's Create or Update schema, such as LeadCreate.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/OutboxBatch' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/OutboxResult' } }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  SyncState:
+    type: object
+    required: [scope, resyncRequired, workspaceUpdatedAt, entities]
+    properties:
+      scope: { type: string, description: Pass it back as the `scope` parameter. }
+      resyncRequired:
+        type: boolean
+        description: The role changed or the database was restored; reload the working set.
+      workspaceUpdatedAt: { $ref: 'common.yaml#/schemas/Instant' }
+      entities: { type: object, additionalProperties: { type: [string, 'null'] } }
+  OutboxBatch:
+    type: object
+    required: [workspaceId, sentAt, items]
+    properties:
+      workspaceId: { $ref: 'common.yaml#/schemas/Id' }
+      sentAt: { $ref: 'common.yaml#/schemas/Instant' }
+      items: { type: array, maxItems: 200, items: { type: object } }
+  OutboxItem:
+    type: object
+    required: [id, entity, op, createdAt, payload]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      entity: { type: string, maxLength: 64 }
+      op: { type: string, enum: [create, update, delete] }
+      createdAt: { $ref: 'common.yaml#/schemas/Instant' }
+      payload: { type: object, additionalProperties: true }
+      baseValues:
+        description: For an update, the changed fields' values before the edit.
+        type: object
+        additionalProperties: true
+  OutboxResult:
+    type: object
+    required: [status]
+    properties:
+      id: { description: The item's id. }
+      status: { type: string, enum: [applied, conflict, rejected] }
+      record:
+        description: Null when the record is deleted or no longer visible.
+        type: [object, 'null']
+        additionalProperties: true
+      error: { $ref: 'common.yaml#/schemas/ApiError' }

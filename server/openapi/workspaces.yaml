@@ -1,0 +1,83 @@
+paths:
+  /workspaces:
+    post:
+      operationId: createWorkspace
+      tags: [Workspaces]
+      summary: Create a workspace and become its admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/WorkspaceCreate' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Membership' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /workspaces/{id}:
+    patch:
+      operationId: updateWorkspace
+      tags: [Workspaces]
+      summary: Change the workspace's details
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/WorkspaceUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Workspace' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  WorkspaceCreate:
+    type: object
+    required: [name, currency]
+    additionalProperties: false
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
+      currency: { type: string, pattern: '^[A-Z]{3}$' }
+      timeZone: { $ref: 'common.yaml#/schemas/Name' }
+  WorkspaceUpdate:
+    type: object
+    additionalProperties: false
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
+      timeZone: { $ref: 'common.yaml#/schemas/Name' }
+      postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+  Workspace:
+    type: object
+    required: [id, name, slug, currency, timeZone, supportAddress, captureAddress]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      name: { type: string }
+      slug: { type: string }
+      currency: { type: string }
+      timeZone: { type: string }
+      postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      supportAddress: { type: string }
+      captureAddress: { type: string }
+      createdAt: { $ref: 'common.yaml#/schemas/Instant' }
+      updatedAt: { $ref: 'common.yaml#/schemas/Instant' }
+  Membership:
+    type: object
+    required: [workspace, member, accessToken]
+    properties:
+      workspace: { $ref: '#/schemas/Workspace' }
+      member: { $ref: 'members.yaml#/schemas/Member' }
+      accessToken: { type: string }
