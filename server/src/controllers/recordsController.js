@@ -1,0 +1,35 @@
+import { NotFoundError } from '../errors.js';
+import { findEntity } from '../services/records/entityRegistry.js';
+import * as visibleRecords from '../services/records/visibleRecords.js';
+import { listChangedRecords } from '../services/sync/changeFeed.js';
+import { listWorkingSet } from '../services/sync/workingSet.js';
+import { sendData } from './responses.js';
+
+function getRecordEntity(entityName) {
+  const entity = findEntity(entityName);
+  if (!entity?.model) {
+    throw new NotFoundError(`Unknown entity "${entityName}"`);
+  }
+  return entity;
+}
+
+function selectListFunction(query) {
+  if (query.updatedSince) {
+    return listChangedRecords;
+  }
+  return query.workingSet ? listWorkingSet : visibleRecords.listRecords;
+}
+
+export async function listRecords({ context, params, query }, response) {
+  const { workingSet, ...parameters } = query;
+  const listPage = selectListFunction(query);
+
+  const { data, meta } = await listPage(context, getRecordEntity(params.entityName), parameters);
+  sendData(response, data, meta);
+}
+
+export async function getRecord({ context, params }, response) {
+  const entity = getRecordEntity(params.entityName);
+  const record = await visibleRecords.getVisibleRecord(context, entity, params.id);
+  sendData(response, await visibleRecords.serializeRecord(context, entity, record));
+}

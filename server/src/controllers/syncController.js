@@ -1,0 +1,11 @@
+import * as outbox from '../services/sync/outbox.js';
+import * as syncState from '../services/sync/syncState.js';
+import { sendData } from './responses.js';
+
+export async function getSyncState(request, response) {
+  sendData(response, await syncState.getSyncState(request.context, request.query.scope));
+}
+
+export async function processOutbox(request, response) {
+  sendData(response, await outbox.processOutbox(request.context, request.body));
+}

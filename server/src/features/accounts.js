@@ -1,0 +1,16 @@
+import { mailQueue } from '../queues/mailQueue.js';
+import { authRouter } from '../routes/authRouter.js';
+import { healthRouter } from '../routes/healthRouter.js';
+import { invitationsRouter } from '../routes/invitationsRouter.js';
+import { membersRouter } from '../routes/membersRouter.js';
+import { profileRouter } from '../routes/profileRouter.js';
+import { workspacesRouter } from '../routes/workspacesRouter.js';
+import { invitationEntity, memberEntity } from '../services/workspaces/entities.js';
+
+export const accountsFeature = {
+  entities: [memberEntity, invitationEntity],
+  publicRouters: [healthRouter],
+  accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
+  workspaceRouters: [membersRouter],
+  queues: [mailQueue],
+};

@@ -1,0 +1,12 @@
+import { rescoreQueue } from '../queues/rescoreQueue.js';
+import { publicFormsRouter } from '../routes/publicFormsRouter.js';
+import { captureSourceEntity } from '../services/capture/entities.js';
+import { leadEntity, routingRuleEntity, scoringRuleEntity } from '../services/leads/entities.js';
+import { markLeadContacted } from '../services/leads/leads.js';
+
+export const leadsFeature = {
+  entities: [leadEntity, scoringRuleEntity, routingRuleEntity, captureSourceEntity],
+  publicRouters: [publicFormsRouter],
+  queues: [rescoreQueue],
+  eventListeners: [{ eventName: 'lead_contacted', handleEvent: markLeadContacted }],
+};

@@ -1,0 +1,8 @@
+import { recordsRouter } from '../routes/recordsRouter.js';
+import { syncRouter } from '../routes/syncRouter.js';
+import { notificationEntity } from '../services/notifications/entities.js';
+
+export const syncFeature = {
+  entities: [notificationEntity],
+  workspaceRouters: [syncRouter, recordsRouter],
+};

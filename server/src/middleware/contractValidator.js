@@ -1,0 +1,23 @@
+import OpenApiValidator from 'express-openapi-validator';
+import { openApiDocument } from '../config/openApiDocument.js';
+
+/** Response validation needs plain JSON values, and rows hold Date objects. */
+function serializeBeforeValidation(_request, response, next) {
+  const sendJson = response.json.bind(response);
+  response.json = (body) => sendJson(JSON.parse(JSON.stringify(body)));
+  next();
+}
+
+export function createContractValidator({ validateResponses }) {
+  const validators = OpenApiValidator.middleware({
+    // The validator modifies the document that it receives.
+    apiSpec: structuredClone(openApiDocument),
+    validateApiSpec: validateResponses,
+    validateResponses,
+    // The default "fast" mode accepts dates such as 2027-02-31.
+    ajvFormats: { mode: 'full' },
+    // Upload routes run multer after authentication, with their own limits.
+    fileUploader: false,
+  });
+  return validateResponses ? [...validators, serializeBeforeValidation] : validators;
+}

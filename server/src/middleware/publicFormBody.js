@@ -1,0 +1,52 @@
+import express from 'express';
+import { ApiError } from '../errors.js';
+
+const PUBLIC_FORM_LIMIT = '64kb';
+
+function formatFieldValue(value) {
+  if (value instanceof File) {
+    return value.name;
+  }
+  if (Array.isArray(value)) {
+    return value.map(formatFieldValue).join(', ');
+  }
+  return value !== null && typeof value === 'object' ? JSON.stringify(value) : String(value ?? '');
+}
+
+/** PostgreSQL cannot store NUL characters or unpaired surrogates. */
+function toStorableText(text) {
+  return text.replaceAll('\0', '').toWellFormed().trim();
+}
+
+async function readEntries(request) {
+  const body = new Response(request.body, {
+    headers: { 'content-type': request.get('content-type') },
+  });
+  const entries = request.is('json') ? Object.entries(await body.json()) : await body.formData();
+  return [...entries].map(([name, value]) => [name, formatFieldValue(value)]);
+}
+
+async function parseFormFields(request, _response, next) {
+  let entries;
+  try {
+    entries = await readEntries(request);
+  } catch {
+    throw new ApiError(
+      400,
+      'VALIDATION_FAILED',
+      'Request body must be a JSON object, URL-encoded or multipart, matching its Content-Type',
+    );
+  }
+
+  request.formFields = entries.map(([name, value]) => ({
+    name: toStorableText(name),
+    value: toStorableText(value),
+  }));
+  next();
+}
+
+/** Sets `request.formFields` to `[{ name, value }]`, with one size limit for every encoding. */
+export const parsePublicFormBody = [
+  express.raw({ type: () => true, limit: PUBLIC_FORM_LIMIT }),
+  parseFormFields,
+];

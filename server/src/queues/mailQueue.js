@@ -1,0 +1,16 @@
+import { deliverMail, findQueuedMails, MAIL_QUEUE_NAME } from '../services/mail/outgoingMail.js';
+
+const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAY_MS = 1000;
+
+export const mailQueue = {
+  name: MAIL_QUEUE_NAME,
+  concurrency: 5,
+  jobOptions: {
+    attempts: MAX_ATTEMPT_COUNT,
+    backoff: { type: 'exponential', delay: RETRY_DELAY_MS },
+  },
+  handleJob: (job, { mailTransport }) =>
+    deliverMail(job.data.id, mailTransport, MAX_ATTEMPT_COUNT - job.attemptsMade - 1),
+  findPendingRows: findQueuedMails,
+};

@@ -1,0 +1,12 @@
+import {
+  findRescoreRequests,
+  RESCORE_QUEUE_NAME,
+  rescoreLeads,
+} from '../services/leads/rescoring.js';
+
+export const rescoreQueue = {
+  name: RESCORE_QUEUE_NAME,
+  concurrency: 1,
+  handleJob: (job) => rescoreLeads(job.data),
+  findPendingRows: findRescoreRequests,
+};

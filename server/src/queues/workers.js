@@ -1,0 +1,75 @@
+import { Worker } from 'bullmq';
+import { logger } from '../config/logger.js';
+import { enqueueJob, getQueue, getQueueConnection, SCHEDULE_QUEUE_NAME } from './jobQueue.js';
+
+/**
+ * @typedef {object} QueueDefinition
+ * @property {string} name
+ * @property {number} concurrency
+ * @property {import('bullmq').JobsOptions} [jobOptions]
+ * @property {(job: import('bullmq').Job, dependencies: object) => Promise<void>} handleJob
+ *   Must be idempotent. `job.data` is `{ id, workspaceId }`.
+ * @property {() => Promise<{ id: string, workspaceId: string }[]>} findPendingRows
+ *
+ * @typedef {object} Schedule Runs in one worker process at each interval.
+ * @property {string} name
+ * @property {number} intervalMs
+ * @property {(dependencies: object) => Promise<void>} runTask
+ */
+
+const SWEEP_INTERVAL_MS = 15_000;
+const SCHEDULE_CONCURRENCY = 4;
+
+// A killed worker's job is retried within about twice this time.
+const JOB_LOCK_DURATION_MS = 15_000;
+
+async function enqueuePendingRows(queueDefinitions) {
+  for (const { name, findPendingRows } of queueDefinitions) {
+    for (const row of await findPendingRows()) {
+      await enqueueJob(name, row);
+    }
+  }
+}
+
+function createWorker(queueName, concurrency, processJob) {
+  const worker = new Worker(queueName, processJob, {
+    connection: getQueueConnection(),
+    concurrency,
+    lockDuration: JOB_LOCK_DURATION_MS,
+    stalledInterval: JOB_LOCK_DURATION_MS,
+  });
+  worker.on('error', (error) => logger.warn({ err: error, queueName }, 'Worker error'));
+  worker.on('failed', (job, error) => {
+    logger.error({ err: error, queueName, jobId: job?.id }, 'Job failed');
+  });
+  return worker;
+}
+
+async function startScheduleWorker(schedules, dependencies) {
+  for (const { name, intervalMs } of schedules) {
+    await getQueue(SCHEDULE_QUEUE_NAME).upsertJobScheduler(name, { every: intervalMs }, { name });
+  }
+
+  return createWorker(SCHEDULE_QUEUE_NAME, SCHEDULE_CONCURRENCY, async (job) => {
+    // Another release that shares the database can have schedules that this one lacks.
+    await schedules.find((schedule) => schedule.name === job.name)?.runTask(dependencies);
+  });
+}
+
+/** Returns a function that waits for active jobs and stops the workers. */
+export async function startWorkers(queueDefinitions, schedules, dependencies) {
+  const sweepSchedule = {
+    name: 'enqueue-pending-rows',
+    intervalMs: SWEEP_INTERVAL_MS,
+    runTask: () => enqueuePendingRows(queueDefinitions),
+  };
+
+  const workers = queueDefinitions.map(({ name, concurrency, handleJob }) =>
+    createWorker(name, concurrency, (job) => handleJob(job, dependencies)),
+  );
+  workers.push(await startScheduleWorker([sweepSchedule, ...schedules], dependencies));
+
+  return async function stopWorkers() {
+    await Promise.all(workers.map((worker) => worker.close()));
+  };
+}

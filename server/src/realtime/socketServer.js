@@ -1,0 +1,66 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { createConnectionPool } from '../config/database.js';
+import { logger } from '../config/logger.js';
+import { authenticateMember } from '../services/auth/authentication.js';
+import { commitEvents } from '../services/records/transactions.js';
+import { getLatestChangeTimes } from '../services/sync/syncState.js';
+
+// Commits of one workspace within this time share one event.
+const BROADCAST_DELAY_MS = 150;
+const ADAPTER_CONNECTION_COUNT = 2;
+
+async function joinWorkspaceRoom(socket, next) {
+  try {
+    const context = await authenticateMember(socket.handshake.auth.accessToken);
+    await socket.join(context.workspaceId);
+    next();
+  } catch (error) {
+    next(new Error(error.code ?? 'INTERNAL_ERROR'));
+  }
+}
+
+/**
+ * After each commit, emits "changes" with `{ entities: { [name]: changedAt } }` to the
+ * workspace's clients on every process. Events carry no record data.
+ */
+export function startSocketServer() {
+  const connectionPool = createConnectionPool({ max: ADAPTER_CONNECTION_COUNT });
+  const logBroadcastError = (error) => logger.warn({ err: error }, 'Cannot broadcast changes');
+  const io = new Server({
+    adapter: createAdapter(connectionPool, { errorHandler: logBroadcastError }),
+    transports: ['websocket'],
+    serveClient: false,
+  });
+  io.use(joinWorkspaceRoom);
+
+  const timersByWorkspaceId = new Map();
+
+  async function broadcastChanges(workspaceId) {
+    timersByWorkspaceId.delete(workspaceId);
+    io.to(workspaceId).emit('changes', { entities: await getLatestChangeTimes({ workspaceId }) });
+  }
+
+  function scheduleBroadcast(workspaceId) {
+    if (timersByWorkspaceId.has(workspaceId)) {
+      return;
+    }
+    const timer = setTimeout(
+      () => broadcastChanges(workspaceId).catch(logBroadcastError),
+      BROADCAST_DELAY_MS,
+    );
+    timersByWorkspaceId.set(workspaceId, timer);
+  }
+
+  commitEvents.on('commit', scheduleBroadcast);
+
+  return {
+    attachTo: (httpServer) => io.attach(httpServer),
+    async close() {
+      commitEvents.off('commit', scheduleBroadcast);
+      timersByWorkspaceId.forEach((timer) => clearTimeout(timer));
+      await io.close();
+      await connectionPool.end();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { Router } from 'express';
+import * as controller from '../controllers/authController.js';
+import { requireUser } from '../middleware/authentication.js';
+import { limitAuthRequests } from '../middleware/rateLimit.js';
+
+export const authRouter = Router()
+  .post('/auth/register', limitAuthRequests, controller.registerUser)
+  .post('/auth/login', limitAuthRequests, controller.logInUser)
+  .post('/auth/refresh', limitAuthRequests, controller.refreshSession)
+  .post('/auth/logout', limitAuthRequests, controller.endSession)
+  .post('/auth/verify-email', limitAuthRequests, requireUser, controller.verifyEmail)
+  .post(
+    '/auth/resend-verification',
+    limitAuthRequests,
+    requireUser,
+    controller.resendVerificationCode,
+  )
+  .post('/auth/forgot-password', limitAuthRequests, controller.requestPasswordReset)
+  .post('/auth/reset-password', limitAuthRequests, controller.resetPassword);

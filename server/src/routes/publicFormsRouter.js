@@ -1,0 +1,12 @@
+import { Router } from 'express';
+import * as controller from '../controllers/publicFormsController.js';
+import { parsePublicFormBody } from '../middleware/publicFormBody.js';
+import { limitPublicRequests } from '../middleware/rateLimit.js';
+
+export const publicFormsRouter = Router().post(
+  '/public/forms/:slug',
+  limitPublicRequests,
+  parsePublicFormBody,
+  controller.submitForm,
+  controller.sendFormErrorPage,
+);

@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { sequelize } from './config/database.js';
+import { settings } from './config/settings.js';
+import { collectFromFeatures } from './features/index.js';
+import { closeQueues, openQueues } from './queues/jobQueue.js';
+import { startWorkers } from './queues/workers.js';
+import { startSocketServer } from './realtime/socketServer.js';
+import { registerEventListeners } from './services/events/domainEvents.js';
+import { registerEntities } from './services/records/entityRegistry.js';
+
+async function connectToDatabase() {
+  try {
+    await sequelize.authenticate();
+  } catch (error) {
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.name}`);
+  }
+}
+
+/**
+ * Starts the parts that PROCESS_ROLE selects.
+ * @param {{ mailTransport: import('nodemailer').Transporter }} dependencies
+ * @param {{ validateResponses?: boolean }} [appOptions]
+ * @returns {Promise<() => Promise<void>>} A function that drains and stops every part.
+ */
+export async function startServer(dependencies, appOptions) {
+  registerEntities(collectFromFeatures('entities'));
+  registerEventListeners(collectFromFeatures('eventListeners'));
+
+  const queues = collectFromFeatures('queues');
+  await connectToDatabase();
+  await openQueues(queues);
+
+  const socketServer = startSocketServer();
+  const stopFunctions = [];
+
+  if (settings.processRole !== 'worker') {
+    for (const startListener of collectFromFeatures('networkListeners')) {
+      stopFunctions.push(await startListener(dependencies));
+    }
+
+    const httpServer = createServer(createApp(dependencies, appOptions));
+    socketServer.attachTo(httpServer);
+    await once(httpServer.listen(settings.port, settings.host), 'listening');
+  }
+
+  if (settings.processRole !== 'api') {
+    stopFunctions.push(await startWorkers(queues, collectFromFeatures('schedules'), dependencies));
+  }
+
+  return async function stopServer() {
+    // Closing the socket server also closes the HTTP server, after its open requests finish.
+    await Promise.all([socketServer.close(), ...stopFunctions.map((stopPart) => stopPart())]);
+    await closeQueues();
+    await sequelize.close();
+  };
+}

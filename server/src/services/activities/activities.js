@@ -1,0 +1,102 @@
+import { ForbiddenError, ValidationError } from '../../errors.js';
+import { Activity } from '../../models/Activity.js';
+import { Notification } from '../../models/Notification.js';
+import { assertPermission, hasPermission } from '../access/permissions.js';
+import { publishEvent } from '../events/domainEvents.js';
+import { findEntityByParentType } from '../records/entityRegistry.js';
+import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import { getVisibleRecord } from '../records/visibleRecords.js';
+
+/**
+ * @typedef {{ type: string, record: object }} Parent A record and its `parentType`. The record
+ *   must be locked or new, so that its owner cannot change before the commit.
+ */
+
+/** @returns {Promise<Parent>} */
+export async function lockEditableParent(context, { parentType, parentId }) {
+  const entity = findEntityByParentType(parentType);
+  if (!entity) {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'parentType',
+      `Unknown parentType "${parentType}"`,
+    );
+  }
+
+  const record = await getVisibleRecord(context, entity, parentId, { lock: true });
+  assertPermission(context, entity.permissions.update);
+  return { type: parentType, record };
+}
+
+/** @param {Parent} parent */
+export function insertActivity(context, parent, values) {
+  return insertRecord(context, Activity, {
+    at: context.editedAt,
+    byMemberId: context.member?.id ?? null,
+    ...values,
+    parentType: parent.type,
+    parentId: parent.record.id,
+    parentOwnerId: parent.record.ownerId ?? null,
+  });
+}
+
+/**
+ * Adds a note that the system wrote. `event.type` selects its title and icon in the app, and the
+ * other properties of `event` are the title's values.
+ * @param {Parent} parent
+ */
+export function addTimelineEvent(context, parent, { event, body = '' }) {
+  return insertActivity(context, parent, { kind: 'note', event, body });
+}
+
+function assertBodyPresent({ kind, body = '' }) {
+  if (kind !== 'call' && body.trim() === '') {
+    throw new ValidationError('BODY_REQUIRED', 'body', `body must not be blank for kind "${kind}"`);
+  }
+}
+
+/** Tasks are shared work. Other entries belong to their author, and events to nobody. */
+function assertActivityEditable(context, activity) {
+  if (activity.kind === 'task') {
+    return;
+  }
+  const isAuthor = activity.byMemberId === context.member?.id;
+  const isSystemRecord = activity.event !== null || activity.kind === 'email';
+  if (isSystemRecord || !(isAuthor || hasPermission(context, 'settings.manage'))) {
+    throw new ForbiddenError('FORBIDDEN', `Activity "${activity.id}" is read-only for this member`);
+  }
+}
+
+export async function createActivity(context, values) {
+  assertBodyPresent(values);
+  const parent = await lockEditableParent(context, values);
+
+  const activity = await insertActivity(context, parent, values);
+
+  if (parent.type === 'lead' && activity.kind === 'call') {
+    await publishEvent(context, 'lead_contacted', parent.record);
+  }
+  return activity;
+}
+
+export async function updateActivity(context, activity, changes) {
+  await lockEditableParent(context, activity);
+  assertActivityEditable(context, activity);
+  assertBodyPresent({ ...activity, ...changes });
+
+  return saveRecordChanges(context, Activity, activity, changes);
+}
+
+export async function deleteActivity(context, activity) {
+  await lockEditableParent(context, activity);
+  assertActivityEditable(context, activity);
+
+  await deleteRecords(context, Activity, { id: activity.id });
+}
+
+/** Deletes the activities and notifications of a deleted record. */
+export async function deleteChildRecords(context, parent) {
+  const condition = { parentType: parent.type, parentId: parent.record.id };
+  await deleteRecords(context, Activity, condition);
+  await deleteRecords(context, Notification, condition);
+}

@@ -1,0 +1,26 @@
+import { Activity } from '../../models/Activity.js';
+import { buildParentVisibilityCondition } from '../access/visibility.js';
+import {
+  createActivity,
+  deleteActivity,
+  lockEditableParent,
+  updateActivity,
+} from './activities.js';
+
+export const activityEntity = {
+  name: 'activities',
+  schemaName: 'Activity',
+  model: Activity,
+  // Each operation also requires the parent's update permission.
+  permissions: {
+    read: 'workspace.read',
+    create: 'workspace.read',
+    update: 'workspace.read',
+    delete: 'workspace.read',
+  },
+  ownerField: 'assigneeId',
+  openCondition: { kind: 'task', done: false },
+  buildVisibilityCondition: buildParentVisibilityCondition,
+  getConflictParent: lockEditableParent,
+  operations: { create: createActivity, update: updateActivity, delete: deleteActivity },
+};

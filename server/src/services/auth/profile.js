@@ -1,0 +1,35 @@
+import { Member } from '../../models/Member.js';
+import { listPermissions } from '../access/permissions.js';
+import { getRecord } from '../records/recordStore.js';
+import { serializeRecord } from '../records/visibleRecords.js';
+import { memberEntity } from '../workspaces/entities.js';
+import { listPendingInvitations } from '../workspaces/invitations.js';
+import { listUserWorkspaces } from '../workspaces/memberLookup.js';
+import { findSystemContext, serializeWorkspace } from '../workspaces/workspaceLookup.js';
+import { getUser, serializeUser } from './users.js';
+
+async function getMembership(userWorkspace) {
+  const context = userWorkspace && (await findSystemContext(userWorkspace.id));
+  if (!context) {
+    return { workspace: null, member: null, permissions: [] };
+  }
+
+  const member = await getRecord(context, Member, userWorkspace.memberId);
+  return {
+    workspace: serializeWorkspace(context.workspace),
+    member: await serializeRecord(context, memberEntity, member),
+    permissions: listPermissions(member),
+  };
+}
+
+export async function getProfile(session) {
+  const user = await getUser(session.userId);
+  const workspaces = await listUserWorkspaces({}, user.id);
+
+  return {
+    user: serializeUser(user),
+    ...(await getMembership(workspaces.find(({ id }) => id === session.workspaceId))),
+    workspaces,
+    invitations: await listPendingInvitations(user),
+  };
+}

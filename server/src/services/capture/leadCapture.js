@@ -1,0 +1,49 @@
+import { CaptureSource } from '../../models/CaptureSource.js';
+import { Lead } from '../../models/Lead.js';
+import { addTimelineEvent } from '../activities/activities.js';
+import { getLeadName } from '../leads/leadNames.js';
+import { createLead } from '../leads/leads.js';
+import { notifyMember } from '../notifications/notifications.js';
+import { findRecordByEmail, updateRecords } from '../records/recordStore.js';
+import { acquireWorkspaceLock } from '../records/transactions.js';
+import { formatFields, mapFieldsToLead } from './formFields.js';
+
+/**
+ * Creates a lead from a submission, or adds the submission to the lead that has its email.
+ * @param {object} source A capture source; its `kind` becomes the lead's `source`.
+ * @param {{ name: string, value: string }[]} fields
+ * @returns {Promise<{ lead: object, isRepeat: boolean }>}
+ */
+export async function captureLead(context, source, fields) {
+  const { values, extraFields } = mapFieldsToLead(fields);
+  if (values.email) {
+    await acquireWorkspaceLock(context, `capture:${values.email.toLowerCase()}`);
+  }
+
+  const existingLead = await findRecordByEmail(context, Lead, values.email, { lock: true });
+  const isRepeat = existingLead !== null;
+  const lead =
+    existingLead ??
+    (await createLead(context, { ...values, source: source.kind, sourceRef: source.id }));
+
+  await addTimelineEvent(
+    context,
+    { type: 'lead', record: lead },
+    {
+      event: { type: 'lead_captured', sourceKind: source.kind, sourceName: source.name, isRepeat },
+      // A repeat overwrites nothing, so its note keeps every submitted field.
+      body: formatFields(isRepeat ? fields : extraFields),
+    },
+  );
+  if (isRepeat) {
+    await notifyMember(context, lead.ownerId, {
+      kind: 'lead_recaptured',
+      title: getLeadName(lead),
+      parentType: 'lead',
+      parentId: lead.id,
+    });
+  }
+
+  await updateRecords(context, CaptureSource, { id: source.id }, { lastLeadAt: context.editedAt });
+  return { lead, isRepeat };
+}

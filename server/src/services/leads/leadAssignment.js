@@ -1,0 +1,49 @@
+import { pick } from 'es-toolkit';
+import { assertPermission } from '../access/permissions.js';
+import { addTimelineEvent } from '../activities/activities.js';
+import { notifyMember } from '../notifications/notifications.js';
+import { getAssignableMember } from '../workspaces/memberLookup.js';
+import { getLeadName } from './leadNames.js';
+import { routeLead } from './routing.js';
+
+/**
+ * Chooses the owner of a new, scored lead.
+ * @returns {Promise<{ owner: object, rule?: object } | null>} Null leaves the lead unassigned.
+ */
+export async function chooseAssignment(context, lead) {
+  const { member } = context;
+
+  if (lead.ownerId) {
+    if (lead.ownerId !== member?.id) {
+      assertPermission(context, 'leads.assign');
+    }
+    return { owner: await getAssignableMember(context, lead.ownerId, 'leads.edit') };
+  }
+  if (member?.role === 'rep') {
+    return { owner: member };
+  }
+  return routeLead(context, lead);
+}
+
+export function buildAssignmentEvent({ owner, rule }) {
+  return {
+    type: 'lead_assigned',
+    ownerName: owner?.displayName ?? null,
+    rule: rule ? pick(rule, ['id', 'mode', 'conditionField', 'conditionValue']) : null,
+  };
+}
+
+/** Puts the assignment on the lead's timeline and notifies the owner. */
+export async function announceAssignment(context, lead, assignment) {
+  await addTimelineEvent(
+    context,
+    { type: 'lead', record: lead },
+    { event: buildAssignmentEvent(assignment) },
+  );
+  await notifyMember(context, lead.ownerId, {
+    kind: 'lead_assigned',
+    title: getLeadName(lead),
+    parentType: 'lead',
+    parentId: lead.id,
+  });
+}

@@ -1,0 +1,49 @@
+import { clamp, sumBy } from 'es-toolkit';
+import { getFieldValue } from '../records/fieldEdits.js';
+import { toComparableText } from '../records/normalization.js';
+import { queryRows } from '../records/transactions.js';
+
+const MIN_SCORE = 0;
+const MAX_SCORE = 100;
+
+export const SCORING_LOCK_NAME = 'scoring';
+
+const COMPARE_FUNCTION_BY_OPERATOR = {
+  equals: (text, ruleText) => text === ruleText,
+  contains: (text, ruleText) => text.includes(ruleText),
+  present: (text) => text !== '',
+};
+
+/** A list field, such as tags, matches when one of its elements does. */
+function matchesScoringRule(lead, { field, operator, value }) {
+  const compareText = COMPARE_FUNCTION_BY_OPERATOR[operator];
+  const ruleText = toComparableText(value);
+  return [getFieldValue(lead, field)]
+    .flat()
+    .some((fieldValue) => compareText(toComparableText(fieldValue), ruleText));
+}
+
+export function calculateScore(lead, scoringRules) {
+  const scoreBreakdown = scoringRules.filter((rule) => matchesScoringRule(lead, rule));
+  const totalPoints = sumBy(scoreBreakdown, (rule) => rule.points);
+  return { score: clamp(totalPoints, MIN_SCORE, MAX_SCORE), scoreBreakdown };
+}
+
+/**
+ * Returns the rules in the shape of `scoreBreakdown` entries. The shared lock lets a rescore wait
+ * for every transaction that read the previous rules.
+ */
+export async function loadScoringRules(context) {
+  const [{ rules }] = await queryRows(
+    context,
+    `SELECT pg_advisory_xact_lock_shared(hashtext($workspaceId::text), hashtext($lockName)),
+       json_agg(
+         json_build_object(
+           'ruleId', id, 'field', field, 'operator', operator, 'value', value, 'points', points
+         ) ORDER BY points DESC, id
+       ) AS rules
+     FROM scoring_rules WHERE workspace_id = $workspaceId::uuid`,
+    { lockName: SCORING_LOCK_NAME },
+  );
+  return rules ?? [];
+}

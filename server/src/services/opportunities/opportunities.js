@@ -1,0 +1,108 @@
+import { ValidationError } from '../../errors.js';
+import { Contact } from '../../models/Contact.js';
+import { Opportunity } from '../../models/Opportunity.js';
+import { Stage } from '../../models/Stage.js';
+import { StageChange } from '../../models/StageChange.js';
+import { assertPermission } from '../access/permissions.js';
+import { publishEvent } from '../events/domainEvents.js';
+import { normalizeValues } from '../records/normalization.js';
+import {
+  deleteRecords,
+  findRecords,
+  getRecord,
+  insertRecord,
+  pickChangedValues,
+  saveRecordChanges,
+} from '../records/recordStore.js';
+import { getAssignableMember } from '../workspaces/memberLookup.js';
+import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
+import { getFirstStage } from './stages.js';
+
+const PROBABILITY_BY_CLOSED_STATUS = { won: 100, lost: 0 };
+
+export async function addProbabilities(context, opportunities) {
+  const stages = await findRecords(context, Stage);
+  const probabilityByStageId = new Map(stages.map((stage) => [stage.id, stage.probability]));
+
+  return opportunities.map((opportunity) => ({
+    ...opportunity,
+    probability:
+      PROBABILITY_BY_CLOSED_STATUS[opportunity.status] ??
+      probabilityByStageId.get(opportunity.stageId),
+  }));
+}
+
+function assertLostReason({ status, lostReason }) {
+  if (status === 'lost' && !lostReason) {
+    throw new ValidationError(
+      'REASON_REQUIRED',
+      'lostReason',
+      'lostReason is required when status is "lost"',
+    );
+  }
+}
+
+function insertStageChange(context, opportunity, fromStage, toStage) {
+  return insertRecord(context, StageChange, {
+    opportunityId: opportunity.id,
+    parentOwnerId: opportunity.ownerId,
+    fromStageId: fromStage?.id,
+    fromStageName: fromStage?.name,
+    toStageId: toStage.id,
+    toStageName: toStage.name,
+    at: context.editedAt,
+    byMemberId: context.member?.id,
+  });
+}
+
+export async function createOpportunity(context, input) {
+  const memberId = context.member?.id ?? null;
+  const values = { amount: '0', ownerId: memberId, ...normalizeValues(input) };
+  assertLostReason(values);
+  if (values.ownerId !== memberId) {
+    assertPermission(context, 'opportunities.assign');
+  }
+  if (values.ownerId) {
+    await getAssignableMember(context, values.ownerId, 'opportunities.edit');
+  }
+  await getRecord(context, Contact, values.contactId);
+
+  const stage = values.stageId
+    ? await getRecord(context, Stage, values.stageId)
+    : await getFirstStage(context);
+  const opportunity = await insertRecord(context, Opportunity, { ...values, stageId: stage.id });
+  await insertStageChange(context, opportunity, null, stage);
+  return opportunity;
+}
+
+export async function updateOpportunity(context, opportunity, input) {
+  const changes = pickChangedValues(opportunity, normalizeValues(input));
+  if (changes.status && changes.status !== 'open') {
+    changes.closeDate = getWorkspaceDate(context.workspace, context.editedAt);
+  }
+  if (changes.status && changes.status !== 'lost') {
+    changes.lostReason = null;
+  }
+
+  assertLostReason({ ...opportunity, ...changes });
+  if (changes.ownerId) {
+    await getAssignableMember(context, changes.ownerId, 'opportunities.edit');
+  }
+  if (changes.contactId) {
+    await getRecord(context, Contact, changes.contactId);
+  }
+  const nextStage = changes.stageId && (await getRecord(context, Stage, changes.stageId));
+
+  const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, changes);
+
+  if (nextStage) {
+    const previousStage = await getRecord(context, Stage, opportunity.stageId);
+    await insertStageChange(context, savedOpportunity, previousStage, nextStage);
+    await publishEvent(context, 'stage_changed', savedOpportunity);
+  }
+  return savedOpportunity;
+}
+
+export async function deleteOpportunity(context, opportunity) {
+  await deleteRecords(context, Opportunity, { id: opportunity.id });
+}

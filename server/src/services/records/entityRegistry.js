@@ -1,0 +1,45 @@
+/**
+ * Connects a record type to the list, pull and outbox routes. Business rules stay in the
+ * service functions that `operations` names.
+ * @typedef {object} Entity
+ * @property {string} name The path segment and the outbox `entity`, such as "scoring-rules".
+ * @property {string} schemaName The OpenAPI schema that lists the fields sent to clients.
+ *   Outbox payloads must match `${schemaName}Create` or `${schemaName}Update`; a delete must
+ *   match `${schemaName}Delete` where that schema exists.
+ * @property {object} [model] Absent for a command, which has `result` instead.
+ * @property {{ entityName: string, idField: string }} [result] The record that a command returns.
+ * @property {string} [parentType] The `parentType` of its activities and conflict notes.
+ * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns
+ *   the parent that takes the conflict notes of an entity without a `parentType`.
+ * @property {object} permissions Permission names for `read`, `readAll`, `create`, `update` and
+ *   `delete`. `updateByField` replaces `update` for the fields that it names.
+ * @property {string} [ownerField] The member id that `readAll` and the working set refer to.
+ * @property {object} [openCondition] Selects records that still need their owner's work.
+ * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
+ * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]
+ *   By default each filter matches the field of its name, and the newest record is first.
+ * @property {(context: object, filters: object, where: object) => Promise<number>} [countRecords]
+ * @property {(context: object, records: object[]) => Promise<object[]>} [addDerivedFields]
+ * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`
+ *   and `delete(context, record, payload)`. `record` is locked; create and update return it.
+ */
+
+let entitiesByName = new Map();
+
+export function registerEntities(entities) {
+  entitiesByName = new Map(entities.map((entity) => [entity.name, entity]));
+}
+
+/** @returns {Entity | undefined} */
+export function findEntity(entityName) {
+  return entitiesByName.get(entityName);
+}
+
+/** Lists the entities that have a table, which excludes commands. */
+export function listRecordEntities() {
+  return [...entitiesByName.values()].filter((entity) => entity.model);
+}
+
+export function findEntityByParentType(parentType) {
+  return listRecordEntities().find((entity) => entity.parentType === parentType);
+}

@@ -1,0 +1,56 @@
+import { isNil, omitBy } from 'es-toolkit';
+
+// Each key of `customFields` is edited as a field of its own, with the path "customFields.<id>".
+const CUSTOM_FIELD_PREFIX = 'customFields.';
+
+export function listFieldPaths({ customFields = {}, ...values }) {
+  const customFieldPaths = Object.keys(customFields).map((id) => CUSTOM_FIELD_PREFIX + id);
+  return [...Object.keys(values), ...customFieldPaths];
+}
+
+/** An unset custom field is null; it is undefined only when `values` has no `customFields`. */
+export function getFieldValue(values, fieldPath) {
+  if (!fieldPath.startsWith(CUSTOM_FIELD_PREFIX)) {
+    return values[fieldPath];
+  }
+  const customFieldId = fieldPath.slice(CUSTOM_FIELD_PREFIX.length);
+  return values.customFields ? (values.customFields[customFieldId] ?? null) : undefined;
+}
+
+export function pickFieldPaths(values, fieldPaths) {
+  const pickedValues = {};
+  for (const fieldPath of fieldPaths) {
+    const value = getFieldValue(values, fieldPath);
+    if (fieldPath.startsWith(CUSTOM_FIELD_PREFIX)) {
+      pickedValues.customFields ??= {};
+      pickedValues.customFields[fieldPath.slice(CUSTOM_FIELD_PREFIX.length)] = value;
+    } else {
+      pickedValues[fieldPath] = value;
+    }
+  }
+  return pickedValues;
+}
+
+/** Expands the `customFields` patch in `changes` to the column's whole value; null removes a key. */
+export function mergeNestedChanges(record, changes) {
+  if (!changes.customFields) {
+    return changes;
+  }
+  const customFields = omitBy({ ...record.customFields, ...changes.customFields }, isNil);
+  return { ...changes, customFields };
+}
+
+/** Returns `fieldEdits` with `{ at, byMemberId }` for each changed field. Times never go back. */
+export function stampFieldEdits(context, fieldEdits, changes) {
+  const editedAt = context.editedAt.toISOString();
+  const stampedEdits = { ...fieldEdits };
+
+  for (const fieldPath of listFieldPaths(changes)) {
+    const previousEditedAt = fieldEdits[fieldPath]?.at ?? editedAt;
+    stampedEdits[fieldPath] = {
+      at: previousEditedAt > editedAt ? previousEditedAt : editedAt,
+      byMemberId: context.member?.id ?? null,
+    };
+  }
+  return stampedEdits;
+}

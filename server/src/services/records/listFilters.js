@@ -1,0 +1,29 @@
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../config/database.js';
+
+const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+const MAX_SEARCH_TERM_COUNT = 8;
+
+function buildContainsCondition(term) {
+  const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+  return literal(`search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`);
+}
+
+/** Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation. */
+export function buildSearchCondition(searchText = '') {
+  const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  const termCondition = { [Op.and]: terms.map(buildContainsCondition) };
+
+  if (!PHONE_NUMBER_PATTERN.test(searchText)) {
+    return termCondition;
+  }
+  return { [Op.or]: [termCondition, buildContainsCondition(searchText.replace(/\D/g, ''))] };
+}
+
+/** @param {string} [memberId] A member id, or "none" for records without one. */
+export function buildMemberCondition(field, memberId) {
+  if (memberId === undefined) {
+    return {};
+  }
+  return { [field]: memberId === 'none' ? null : memberId };
+}

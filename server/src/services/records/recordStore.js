@@ -1,0 +1,97 @@
+import { isEqual, pickBy } from 'es-toolkit';
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../config/database.js';
+import { ConflictError, NotFoundError } from '../../errors.js';
+import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
+
+// These functions add the workspace and the transaction to each query and return plain rows.
+// They check no permission; visibleRecords.js does.
+
+function scopeQuery({ workspaceId, transaction }, where, options) {
+  return { ...options, where: { [Op.and]: [{ workspaceId }, where] }, transaction, raw: true };
+}
+
+export function findRecords(context, model, where = {}, options = {}) {
+  return model.findAll(scopeQuery(context, where, options));
+}
+
+export function findRecord(context, model, where, options = {}) {
+  return model.findOne(scopeQuery(context, where, options));
+}
+
+/** Throws NotFoundError unless the workspace has the record. */
+export async function getRecord(context, model, id, options = {}) {
+  const record = await findRecord(context, model, { id }, options);
+  if (!record) {
+    throw new NotFoundError(`${model.name} "${id}" does not exist`);
+  }
+  return record;
+}
+
+/** Compares without regard to case. A blank `email` matches nothing. */
+export async function findRecordByEmail(context, model, email, options = {}) {
+  if (!email) {
+    return null;
+  }
+  // Sequelize's fn() doubles a "$" in its text arguments, so the value is escaped here.
+  const condition = literal(`lower(email) = lower(${sequelize.escape(email)})`);
+  return findRecord(context, model, condition, options);
+}
+
+export function countRecords(context, model, where = {}) {
+  return model.count(scopeQuery(context, where));
+}
+
+export async function assertBelowRecordLimit(context, model, maxRecordCount) {
+  if ((await countRecords(context, model)) >= maxRecordCount) {
+    throw new ConflictError(
+      'LIMIT_REACHED',
+      `A workspace can have at most ${maxRecordCount} ${model.name} records`,
+    );
+  }
+}
+
+export async function insertRecord({ workspaceId, transaction, editedAt }, model, values) {
+  const instance = await model.create(
+    { createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId },
+    { transaction, validate: false, hooks: false },
+  );
+  return instance.dataValues;
+}
+
+/** Writes values that the server maintains. It moves neither `updatedAt` nor the edit times. */
+export async function updateRecords(context, model, where, values) {
+  const options = scopeQuery(context, where, { returning: true, validate: false, hooks: false });
+  const [, records] = await model.update(values, options);
+  return records;
+}
+
+/** Writes an edit to a locked record, with the time and author that settle later conflicts. */
+export async function saveRecordChanges(context, model, record, changes) {
+  const [savedRecord] = await updateRecords(
+    context,
+    model,
+    { id: record.id },
+    {
+      ...mergeNestedChanges(record, changes),
+      fieldEdits: stampFieldEdits(context, record.fieldEdits, changes),
+      updatedAt: new Date(Math.max(record.updatedAt, context.editedAt)),
+    },
+  );
+  return savedRecord;
+}
+
+export function deleteRecords(context, model, where) {
+  return model.destroy(scopeQuery(context, where));
+}
+
+/** Returns the entries of `values` that differ from `record`. */
+export function pickChangedValues(record, values) {
+  return pickBy(values, (value, field) => value !== undefined && !isEqual(value, record[field]));
+}
+
+/** Returns the `order` that puts a new record after all existing ones. */
+export async function getNextOrder(context, model) {
+  const lastRecord = await findRecord(context, model, {}, { order: [['order', 'DESC']] });
+  return lastRecord ? lastRecord.order + 1 : 0;
+}
