@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+import express from 'express';
+import { createMailTransports } from '../src/config/mailTransport.js';
+import { settings } from '../src/config/settings.js';
+import { startServer } from '../src/server.js';
+import { createMailRouter } from './mail/mailRouter.js';
+import { seedDemoWorkspace } from './seed/index.js';
+
+/** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
+export async function startDevServer(mailRecorder) {
+  const stopServer = await startServer({ ...createMailTransports(mailRecorder.smtpUrl) });
+  await seedDemoWorkspace();
+
+  const toolsApp = express().use(createMailRouter(mailRecorder));
+  await once(toolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
+
+  return stopServer;
+}

@@ -1,0 +1,44 @@
+// The development entry. With --temporary-database, it uses a new database and drops it on exit.
+import { parseArgs } from 'node:util';
+import { once } from 'es-toolkit';
+import { migrateDatabase } from '../src/config/migrations.js';
+import {
+  createDatabaseIfMissing,
+  createTemporaryDatabase,
+  DatabaseUnreachableError,
+  dropDatabase,
+} from './databases.js';
+import { applyDevEnvironment } from './environment.js';
+import { startMailRecorder } from './mail/mailRecorder.js';
+
+const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
+applyDevEnvironment();
+
+try {
+  if (options['temporary-database']) {
+    process.env.DATABASE_URL = await createTemporaryDatabase();
+  } else {
+    await createDatabaseIfMissing(process.env.DATABASE_URL);
+  }
+} catch (error) {
+  console.error(error instanceof DatabaseUnreachableError ? error.message : error);
+  process.exit(1);
+}
+await migrateDatabase(process.env.DATABASE_URL);
+
+const mailRecorder = await startMailRecorder();
+process.env.SMTP_URL = mailRecorder.smtpUrl;
+
+const { startDevServer } = await import('./devServer.js');
+const stopDevServer = await startDevServer(mailRecorder);
+
+// Ctrl-C reaches this process from the terminal and again from the process that started it.
+const stopProcess = once(async () => {
+  await stopDevServer();
+  if (options['temporary-database']) {
+    await dropDatabase(process.env.DATABASE_URL);
+  }
+  process.exit(0);
+});
+process.on('SIGINT', stopProcess);
+process.on('SIGTERM', stopProcess);

@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+import { subHours } from 'date-fns/subHours';
+import { Session } from '../../src/models/Session.js';
+import { User } from '../../src/models/User.js';
+import { hashPassword } from '../../src/services/auth/passwords.js';
+import { findUserByEmail } from '../../src/services/auth/users.js';
+import { runInTransaction } from '../../src/services/records/transactions.js';
+import { joinWorkspace } from '../../src/services/workspaces/members.js';
+import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
+import { createWorkspace, updateWorkspace } from '../../src/services/workspaces/workspaces.js';
+
+const testLogins = JSON.parse(readFileSync(new URL('testLogins.json', import.meta.url), 'utf8'));
+
+export async function isDemoWorkspaceSeeded() {
+  const users = await Promise.all(testLogins.users.map(({ email }) => findUserByEmail(email)));
+  return users.some(Boolean);
+}
+
+async function createVerifiedUser({ email, displayName }, passwordHash) {
+  const user = await User.create({ email, displayName, passwordHash, emailVerified: true });
+  return { user, session: await Session.create({ userId: user.id }) };
+}
+
+/**
+ * @returns `members` by lower-case first name, the system `context`, and
+ *   `runAs(member, ageInHours, callback)`, which runs a transaction as a past edit of that member,
+ *   or of the system for a null member.
+ */
+export async function createDemoWorkspace() {
+  const passwordHash = await hashPassword(testLogins.password);
+  const [adminLogin, ...otherLogins] = testLogins.users;
+
+  const { session } = await createVerifiedUser(adminLogin, passwordHash);
+  const { workspace, member: admin } = await createWorkspace(session, {
+    name: 'Harborlight Supply',
+    currency: 'USD',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  await updateWorkspace({ workspaceId: workspace.id }, workspace.id, {
+    postalAddress: '18 Wharf Street, Portland, ME 04101',
+  });
+  const context = await findSystemContext(workspace.id);
+
+  const members = [admin];
+  for (const login of otherLogins) {
+    const account = await createVerifiedUser(login, passwordHash);
+    const { member } = await runInTransaction(context, (joinContext) =>
+      joinWorkspace(joinContext, { ...account, role: login.role }),
+    );
+    members.push(member);
+  }
+
+  return {
+    context,
+    members: Object.fromEntries(members.map((member) => [member.email.split('@')[0], member])),
+    findMember: (memberId) => members.find((member) => member.id === memberId),
+    runAs: (member, ageInHours, callback) =>
+      runInTransaction(
+        { ...context, member, editedAt: subHours(new Date(), ageInHours) },
+        callback,
+      ),
+  };
+}

@@ -1,0 +1,24 @@
+import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
+import { seedIntegrations } from './seedIntegrations.js';
+import { seedLeads } from './seedLeads.js';
+import { seedMarketing } from './seedMarketing.js';
+import { seedOrganizing } from './seedOrganizing.js';
+import { seedSales } from './seedSales.js';
+import { seedSupport } from './seedSupport.js';
+import { seedWorkflows } from './seedWorkflows.js';
+
+/** Seeds once for each database. Drop the database to seed again. */
+export async function seedDemoWorkspace() {
+  if (await isDemoWorkspaceSeeded()) {
+    return;
+  }
+
+  const demo = await createDemoWorkspace();
+  await seedLeads(demo);
+  await seedSales(demo);
+  await seedSupport(demo);
+  await seedMarketing(demo);
+  await seedOrganizing(demo);
+  await seedIntegrations(demo);
+  await seedWorkflows(demo);
+}

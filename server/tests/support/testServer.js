@@ -1,0 +1,29 @@
+import { inject } from 'vitest';
+import { applyDevEnvironment } from '../../dev/environment.js';
+import { startMailRecorder } from '../../dev/mail/mailRecorder.js';
+import { migrateDatabase } from '../../src/config/migrations.js';
+import { findFreePort } from './ports.js';
+
+const port = await findFreePort();
+
+export const baseUrl = `http://127.0.0.1:${port}`;
+export const mailRecorder = await startMailRecorder();
+
+Object.assign(process.env, {
+  DATABASE_URL: inject('databaseUrls')[process.env.VITEST_POOL_ID - 1],
+  PORT: port,
+  PUBLIC_URL: baseUrl,
+  INBOUND_SMTP_PORT: await findFreePort(),
+  SMTP_URL: mailRecorder.smtpUrl,
+  // Each test client sends its own X-Forwarded-For value, so it has its own rate limits.
+  TRUSTED_PROXY_COUNT: 1,
+  LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+});
+applyDevEnvironment();
+await migrateDatabase(process.env.DATABASE_URL);
+
+const { createMailTransports } = await import('../../src/config/mailTransport.js');
+const { startServer } = await import('../../src/server.js');
+
+export const dependencies = { ...createMailTransports(mailRecorder.smtpUrl) };
+await startServer(dependencies, { validateResponses: true });

@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+import { WORKER_COUNT } from './tests/support/globalSetup.js';
+
+export default defineConfig({
+  test: {
+    include: ['tests/**/*.test.js'],
+    globalSetup: 'tests/support/globalSetup.js',
+    setupFiles: 'tests/support/setup.js',
+    // Each worker starts one server on its own database. Tests are isolated by workspace.
+    isolate: false,
+    maxWorkers: WORKER_COUNT,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000, interval: 50 } },
+  },
+});
