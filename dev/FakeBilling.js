@@ -1,0 +1,52 @@
+import { createBillingError } from '../src/platform/billingError';
+
+const OUTCOMES = ['success', 'cancelled', 'refused', 'unreachable'];
+
+const OFFERS = [
+  { planId: 'team', priceLabel: '$29.00' },
+  { planId: 'business', priceLabel: '$79.00' },
+];
+
+/** An in-memory BillingService. `setOutcome` selects the store's response to later calls. */
+export function createFakeBilling() {
+  let outcome = 'success';
+  let currentPlanId = 'free';
+
+  function assertStoreReachable() {
+    if (outcome === 'unreachable') {
+      throw createBillingError('STORE_UNREACHABLE', 'The store is unreachable');
+    }
+  }
+
+  return {
+    setOutcome(nextOutcome) {
+      if (!OUTCOMES.includes(nextOutcome)) {
+        throw new Error(`outcome must be one of ${OUTCOMES.join(', ')}, received "${nextOutcome}"`);
+      }
+      outcome = nextOutcome;
+    },
+
+    async getPlan() {
+      assertStoreReachable();
+      return { planId: currentPlanId, offers: OFFERS };
+    },
+
+    async purchase(planId) {
+      assertStoreReachable();
+      if (outcome === 'cancelled') {
+        throw createBillingError('PURCHASE_CANCELLED', `The purchase of "${planId}" was cancelled`);
+      }
+      if (outcome === 'refused' || !OFFERS.some((offer) => offer.planId === planId)) {
+        throw createBillingError('PURCHASE_REFUSED', `The purchase of "${planId}" was refused`);
+      }
+
+      currentPlanId = planId;
+      return { planId };
+    },
+
+    async restore() {
+      assertStoreReachable();
+      return { planId: currentPlanId };
+    },
+  };
+}
