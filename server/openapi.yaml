@@ -43,6 +43,10 @@ paths:
     $ref: openapi/contacts.yaml#/paths/~1contacts
   /contacts/{id}:
     $ref: openapi/contacts.yaml#/paths/~1contacts~1{id}
+  /custom-fields:
+    $ref: openapi/custom-fields.yaml#/paths/~1custom-fields
+  /custom-fields/{id}:
+    $ref: openapi/custom-fields.yaml#/paths/~1custom-fields~1{id}
   /health:
     $ref: openapi/health.yaml#/paths/~1health
   /invitations:
@@ -77,6 +81,10 @@ paths:
     $ref: openapi/routing-rules.yaml#/paths/~1routing-rules~1{id}
   /dashboard/sales:
     $ref: openapi/sales-dashboard.yaml#/paths/~1dashboard~1sales
+  /saved-views:
+    $ref: openapi/saved-views.yaml#/paths/~1saved-views
+  /saved-views/{id}:
+    $ref: openapi/saved-views.yaml#/paths/~1saved-views~1{id}
   /scoring-rules:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules
   /scoring-rules/{id}:
@@ -218,6 +226,18 @@ components:
       $ref: openapi/contacts.yaml#/schemas/ContactUpdate
     Contact:
       $ref: openapi/contacts.yaml#/schemas/Contact
+    CustomFieldEntity:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomFieldEntity
+    CustomFieldType:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomFieldType
+    CustomFieldFields:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomFieldFields
+    CustomFieldCreate:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomFieldCreate
+    CustomFieldUpdate:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomFieldUpdate
+    CustomField:
+      $ref: openapi/custom-fields.yaml#/schemas/CustomField
     InvitationCreate:
       $ref: openapi/invitations.yaml#/schemas/InvitationCreate
     Invitation:
@@ -278,6 +298,16 @@ components:
       $ref: openapi/sales-dashboard.yaml#/schemas/MonthlyForecast
     SalesDashboard:
       $ref: openapi/sales-dashboard.yaml#/schemas/SalesDashboard
+    LeadFilters:
+      $ref: openapi/saved-views.yaml#/schemas/LeadFilters
+    SavedViewFields:
+      $ref: openapi/saved-views.yaml#/schemas/SavedViewFields
+    SavedViewCreate:
+      $ref: openapi/saved-views.yaml#/schemas/SavedViewCreate
+    SavedViewUpdate:
+      $ref: openapi/saved-views.yaml#/schemas/SavedViewUpdate
+    SavedView:
+      $ref: openapi/saved-views.yaml#/schemas/SavedView
     ScoringField:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringField
     ScoringOperator:

@@ -1,1 +1,16 @@
-export const organizingFeature = {};
+import { clearDeletedFieldValues } from '../services/customFields/customFieldDeletion.js';
+import { customFieldEntity } from '../services/customFields/entities.js';
+import { savedViewEntity } from '../services/savedViews/entities.js';
+
+const CLEAR_VALUES_INTERVAL_MS = 60_000;
+
+export const organizingFeature = {
+  entities: [customFieldEntity, savedViewEntity],
+  schedules: [
+    {
+      name: 'clear-deleted-field-values',
+      intervalMs: CLEAR_VALUES_INTERVAL_MS,
+      runTask: clearDeletedFieldValues,
+    },
+  ],
+};

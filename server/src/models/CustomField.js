@@ -1,0 +1,10 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const CustomField = defineSyncedModel('CustomField', 'custom_fields', {
+  entity: DataTypes.TEXT,
+  name: DataTypes.TEXT,
+  type: DataTypes.TEXT,
+  options: DataTypes.ARRAY(DataTypes.TEXT),
+  order: DataTypes.INTEGER,
+});
