@@ -49,6 +49,22 @@ paths:
     $ref: openapi/custom-fields.yaml#/paths/~1custom-fields~1{id}
   /health:
     $ref: openapi/health.yaml#/paths/~1health
+  /integration-providers:
+    $ref: openapi/integrations.yaml#/paths/~1integration-providers
+  /integration-authorizations:
+    $ref: openapi/integrations.yaml#/paths/~1integration-authorizations
+  /integrations:
+    $ref: openapi/integrations.yaml#/paths/~1integrations
+  /integrations/{id}:
+    $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}
+  /integrations/{id}/sync:
+    $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1sync
+  /integrations/{id}/disconnect:
+    $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1disconnect
+  /integrations/{id}/skipped-records:
+    $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1skipped-records
+  /oauth/{provider}/callback:
+    $ref: openapi/integrations.yaml#/paths/~1oauth~1{provider}~1callback
   /invitations:
     $ref: openapi/invitations.yaml#/paths/~1invitations
   /invitations/{id}:
@@ -89,6 +105,30 @@ paths:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules
   /scoring-rules/{id}:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules~1{id}
+  /social-providers:
+    $ref: openapi/social-connections.yaml#/paths/~1social-providers
+  /social-authorizations:
+    $ref: openapi/social-connections.yaml#/paths/~1social-authorizations
+  /social-connections:
+    $ref: openapi/social-connections.yaml#/paths/~1social-connections
+  /social-connections/{id}:
+    $ref: openapi/social-connections.yaml#/paths/~1social-connections~1{id}
+  /social-connections/{id}/page:
+    $ref: openapi/social-connections.yaml#/paths/~1social-connections~1{id}~1page
+  /social-connections/{id}/disconnect:
+    $ref: openapi/social-connections.yaml#/paths/~1social-connections~1{id}~1disconnect
+  /webhooks/{provider}:
+    $ref: openapi/social-connections.yaml#/paths/~1webhooks~1{provider}
+  /social-posts:
+    $ref: openapi/social-posts.yaml#/paths/~1social-posts
+  /social-posts/{id}:
+    $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}
+  /social-posts/{id}/publish:
+    $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}~1publish
+  /social-posts/{id}/unschedule:
+    $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}~1unschedule
+  /social-posts/{id}/leads:
+    $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}~1leads
   /stage-changes:
     $ref: openapi/stage-changes.yaml#/paths/~1stage-changes
   /stage-changes/{id}:
@@ -238,6 +278,28 @@ components:
       $ref: openapi/custom-fields.yaml#/schemas/CustomFieldUpdate
     CustomField:
       $ref: openapi/custom-fields.yaml#/schemas/CustomField
+    IntegrationProvider:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationProvider
+    IntegrationRecordType:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationRecordType
+    VendorErrorCode:
+      $ref: openapi/integrations.yaml#/schemas/VendorErrorCode
+    IntegrationProviderSetup:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationProviderSetup
+    Authorization:
+      $ref: openapi/integrations.yaml#/schemas/Authorization
+    IntegrationAuthorizationRequest:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationAuthorizationRequest
+    IntegrationTokenRequest:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationTokenRequest
+    IntegrationSettings:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationSettings
+    StageMapping:
+      $ref: openapi/integrations.yaml#/schemas/StageMapping
+    Integration:
+      $ref: openapi/integrations.yaml#/schemas/Integration
+    SkippedRecord:
+      $ref: openapi/integrations.yaml#/schemas/SkippedRecord
     InvitationCreate:
       $ref: openapi/invitations.yaml#/schemas/InvitationCreate
     Invitation:
@@ -322,6 +384,28 @@ components:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringRuleUpdate
     ScoringRule:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringRule
+    SocialProvider:
+      $ref: openapi/social-connections.yaml#/schemas/SocialProvider
+    WebhookEvent:
+      $ref: openapi/social-connections.yaml#/schemas/WebhookEvent
+    SocialProviderSetup:
+      $ref: openapi/social-connections.yaml#/schemas/SocialProviderSetup
+    SocialAuthorizationRequest:
+      $ref: openapi/social-connections.yaml#/schemas/SocialAuthorizationRequest
+    SocialPageChoice:
+      $ref: openapi/social-connections.yaml#/schemas/SocialPageChoice
+    SocialConnection:
+      $ref: openapi/social-connections.yaml#/schemas/SocialConnection
+    SocialPostFields:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPostFields
+    SocialPostCreate:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPostCreate
+    SocialPostUpdate:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPostUpdate
+    SocialPostPublication:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPostPublication
+    SocialPost:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPost
     StageChange:
       $ref: openapi/stage-changes.yaml#/schemas/StageChange
     Probability:

@@ -1,0 +1,23 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Integration = defineSyncedModel('Integration', 'integrations', {
+  provider: DataTypes.TEXT,
+  status: DataTypes.TEXT,
+  authMethod: DataTypes.TEXT,
+  accountId: DataTypes.TEXT,
+  accountName: DataTypes.TEXT,
+  encryptedCredentials: DataTypes.TEXT,
+  firstSyncRunsWorkflows: DataTypes.BOOLEAN,
+  writeBack: DataTypes.BOOLEAN,
+  writeBackSince: DataTypes.DATE,
+  stageMappings: DataTypes.JSONB,
+  syncState: DataTypes.TEXT,
+  cursors: DataTypes.JSONB,
+  progress: DataTypes.JSONB,
+  counts: DataTypes.JSONB,
+  lastSyncAt: DataTypes.DATE,
+  nextSyncAt: DataTypes.DATE,
+  lastErrorCode: DataTypes.TEXT,
+  lastError: DataTypes.TEXT,
+});

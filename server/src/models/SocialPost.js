@@ -1,0 +1,16 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const SocialPost = defineSyncedModel('SocialPost', 'social_posts', {
+  connectionId: DataTypes.UUID,
+  body: DataTypes.TEXT,
+  landingPageId: DataTypes.UUID,
+  status: DataTypes.TEXT,
+  scheduledAt: DataTypes.DATE,
+  attemptedAt: DataTypes.DATE,
+  publishedAt: DataTypes.DATE,
+  externalUrl: DataTypes.TEXT,
+  leadCount: DataTypes.INTEGER,
+  lastErrorCode: DataTypes.TEXT,
+  lastError: DataTypes.TEXT,
+});
