@@ -33,6 +33,10 @@ paths:
     $ref: openapi/auth.yaml#/paths/~1auth~1forgot-password
   /auth/reset-password:
     $ref: openapi/auth.yaml#/paths/~1auth~1reset-password
+  /auth/change-password:
+    $ref: openapi/auth.yaml#/paths/~1auth~1change-password
+  /auth/logout-all:
+    $ref: openapi/auth.yaml#/paths/~1auth~1logout-all
   /capture-sources:
     $ref: openapi/capture-sources.yaml#/paths/~1capture-sources
   /capture-sources/{id}:
@@ -47,6 +51,10 @@ paths:
     $ref: openapi/custom-fields.yaml#/paths/~1custom-fields
   /custom-fields/{id}:
     $ref: openapi/custom-fields.yaml#/paths/~1custom-fields~1{id}
+  /docs:
+    $ref: openapi/docs.yaml#/paths/~1docs
+  /openapi.json:
+    $ref: openapi/docs.yaml#/paths/~1openapi.json
   /health:
     $ref: openapi/health.yaml#/paths/~1health
   /integration-providers:
@@ -81,6 +89,10 @@ paths:
     $ref: openapi/members.yaml#/paths/~1members
   /members/{id}:
     $ref: openapi/members.yaml#/paths/~1members~1{id}
+  /members/{id}/open-records:
+    $ref: openapi/members.yaml#/paths/~1members~1{id}~1open-records
+  /members/{id}/reassign:
+    $ref: openapi/members.yaml#/paths/~1members~1{id}~1reassign
   /notifications:
     $ref: openapi/notifications.yaml#/paths/~1notifications
   /notifications/{id}:
@@ -91,6 +103,8 @@ paths:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities~1{id}
   /me:
     $ref: openapi/profile.yaml#/paths/~1me
+  /me/delete:
+    $ref: openapi/profile.yaml#/paths/~1me~1delete
   /routing-rules:
     $ref: openapi/routing-rules.yaml#/paths/~1routing-rules
   /routing-rules/{id}:
@@ -145,6 +159,10 @@ paths:
     $ref: openapi/workspaces.yaml#/paths/~1workspaces
   /workspaces/{id}:
     $ref: openapi/workspaces.yaml#/paths/~1workspaces~1{id}
+  /workspaces/{id}/leave:
+    $ref: openapi/workspaces.yaml#/paths/~1workspaces~1{id}~1leave
+  /workspaces/{id}/delete:
+    $ref: openapi/workspaces.yaml#/paths/~1workspaces~1{id}~1delete
 components:
   securitySchemes:
     accessToken:
@@ -186,6 +204,8 @@ components:
       $ref: openapi/activities.yaml#/schemas/Activity
     Password:
       $ref: openapi/auth.yaml#/schemas/Password
+    CurrentPassword:
+      $ref: openapi/auth.yaml#/schemas/CurrentPassword
     VerificationCode:
       $ref: openapi/auth.yaml#/schemas/VerificationCode
     Registration:
@@ -200,6 +220,8 @@ components:
       $ref: openapi/auth.yaml#/schemas/PasswordResetRequest
     PasswordReset:
       $ref: openapi/auth.yaml#/schemas/PasswordReset
+    PasswordChange:
+      $ref: openapi/auth.yaml#/schemas/PasswordChange
     SessionTokens:
       $ref: openapi/auth.yaml#/schemas/SessionTokens
     FormSubmission:
@@ -324,6 +346,10 @@ components:
       $ref: openapi/members.yaml#/schemas/Role
     MemberUpdate:
       $ref: openapi/members.yaml#/schemas/MemberUpdate
+    OpenRecordCounts:
+      $ref: openapi/members.yaml#/schemas/OpenRecordCounts
+    Reassignment:
+      $ref: openapi/members.yaml#/schemas/Reassignment
     Member:
       $ref: openapi/members.yaml#/schemas/Member
     NotificationUpdate:
@@ -340,6 +366,12 @@ components:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityUpdate
     Opportunity:
       $ref: openapi/opportunities.yaml#/schemas/Opportunity
+    MutedNotificationKinds:
+      $ref: openapi/profile.yaml#/schemas/MutedNotificationKinds
+    ProfileUpdate:
+      $ref: openapi/profile.yaml#/schemas/ProfileUpdate
+    AccountDeletion:
+      $ref: openapi/profile.yaml#/schemas/AccountDeletion
     User:
       $ref: openapi/profile.yaml#/schemas/User
     Profile:
@@ -426,6 +458,8 @@ components:
       $ref: openapi/workspaces.yaml#/schemas/WorkspaceCreate
     WorkspaceUpdate:
       $ref: openapi/workspaces.yaml#/schemas/WorkspaceUpdate
+    WorkspaceDeletion:
+      $ref: openapi/workspaces.yaml#/schemas/WorkspaceDeletion
     Workspace:
       $ref: openapi/workspaces.yaml#/schemas/Workspace
     Membership:

@@ -4,6 +4,7 @@ CREATE TABLE users (
   display_name text NOT NULL,
   password_hash text NOT NULL,
   email_verified boolean NOT NULL DEFAULT false,
+  muted_notification_kinds text[] NOT NULL DEFAULT '{}',
   last_workspace_id uuid,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
@@ -30,6 +31,7 @@ CREATE TABLE workspaces (
 );
 
 ALTER TABLE users ADD FOREIGN KEY (last_workspace_id) REFERENCES workspaces ON DELETE SET NULL;
+CREATE INDEX ON users (last_workspace_id);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
@@ -38,6 +40,7 @@ CREATE TABLE sessions (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (workspace_id);
 
 CREATE TABLE refresh_tokens (
   token_hash text PRIMARY KEY,

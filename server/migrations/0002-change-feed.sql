@@ -24,6 +24,7 @@ CREATE TABLE outbox_receipts (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (workspace_id, id)
 );
+CREATE INDEX ON outbox_receipts USING brin (created_at);
 
 CREATE TABLE record_aliases (
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
@@ -31,6 +32,7 @@ CREATE TABLE record_aliases (
   record_id uuid NOT NULL,
   PRIMARY KEY (workspace_id, id)
 );
+CREATE INDEX ON record_aliases (workspace_id, record_id);
 
 -- Advances the workspace's clock on a transaction's first call and returns the same value on
 -- later calls. The row lock lasts until commit, so clock order equals commit order.

@@ -138,9 +138,33 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/SessionTokens' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      tags: [Accounts]
+      summary: Set a new password and end the user's other sessions
+      description: >-
+        A wrong `currentPassword` is 400 INCORRECT_PASSWORD.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/PasswordChange' }
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /auth/logout-all:
+    post:
+      operationId: logOutEverywhere
+      tags: [Accounts]
+      summary: End every session of the user, including this one
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   Password: { type: string, minLength: 8, maxLength: 255 }
+  CurrentPassword: { type: string, minLength: 1, maxLength: 255 }
   VerificationCode: { type: string, pattern: '^\d{6}$' }
   Registration:
     type: object
@@ -156,7 +180,7 @@ schemas:
     additionalProperties: false
     properties:
       email: { $ref: 'common.yaml#/schemas/Email' }
-      password: { type: string, minLength: 1, maxLength: 255 }
+      password: { $ref: '#/schemas/CurrentPassword' }
   RefreshRequest:
     type: object
     required: [refreshToken]
@@ -184,6 +208,13 @@ schemas:
       email: { $ref: 'common.yaml#/schemas/Email' }
       code: { $ref: '#/schemas/VerificationCode' }
       password: { $ref: '#/schemas/Password' }
+  PasswordChange:
+    type: object
+    required: [currentPassword, newPassword]
+    additionalProperties: false
+    properties:
+      currentPassword: { $ref: '#/schemas/CurrentPassword' }
+      newPassword: { $ref: '#/schemas/Password' }
   SessionTokens:
     type: object
     required: [accessToken, refreshToken]

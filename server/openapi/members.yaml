@@ -61,6 +61,52 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Member' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /members/{id}/open-records:
+    get:
+      operationId: countOpenRecords
+      tags: [Workspaces]
+      summary: Count the open records that a member owns
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/OpenRecordCounts' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /members/{id}/reassign:
+    post:
+      operationId: reassignOpenRecords
+      tags: [Workspaces]
+      summary: Move a member's open records to another member, or unassign them
+      description: >-
+        Works for an active or inactive member, and returns what was moved. A task on a record that
+        the target may not read becomes unassigned. The target gets one `records_reassigned`
+        notification, whose `title` is the former owner's name. Records move 1,000 a transaction, so
+        a repeated request completes an interrupted one.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/Reassignment' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/OpenRecordCounts' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   Role: { type: string, enum: [admin, manager, rep, agent, marketer] }
@@ -70,6 +116,31 @@ schemas:
     properties:
       role: { $ref: '#/schemas/Role' }
       active: { type: boolean }
+  OpenRecordCounts:
+    description: One entry for each entity with open records. The `activities` are open tasks.
+    type: array
+    items:
+      type: object
+      required: [entity, recordCount, assignableRoles]
+      properties:
+        entity: { type: string }
+        recordCount: { type: integer }
+        assignableRoles:
+          description: The roles that can take these records.
+          type: array
+          items: { $ref: '#/schemas/Role' }
+  Reassignment:
+    type: object
+    required: [targetMemberId]
+    additionalProperties: false
+    properties:
+      targetMemberId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      entities:
+        description: The entities to move, such as `leads`; by default, all.
+        type: array
+        minItems: 1
+        maxItems: 20
+        items: { type: string, maxLength: 64 }
   Member:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }]
@@ -77,7 +148,7 @@ schemas:
     properties:
       userId: { $ref: 'common.yaml#/schemas/OptionalId' }
       displayName: { type: string }
-      email: { type: string }
+      email: { type: string, description: Empty after the user deleted the account. }
       role: { $ref: '#/schemas/Role' }
       active: { type: boolean }
       lastAssignedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }

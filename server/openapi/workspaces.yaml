@@ -43,6 +43,37 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Workspace' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /workspaces/{id}/leave:
+    post:
+      operationId: leaveWorkspace
+      tags: [Workspaces]
+      summary: Deactivate the caller's own membership
+      description: >-
+        The last active admin gets 409 LAST_ADMIN.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /workspaces/{id}/delete:
+    post:
+      operationId: deleteWorkspace
+      tags: [Workspaces]
+      summary: Delete the workspace and all its data
+      description: >-
+        Public pages and queued mail stop at once, and a job then removes the rows. Members'
+        requests get 403 NOT_A_MEMBER, and their sockets get `accessRevoked`. A `name` other than
+        the workspace's is 400 WORKSPACE_NAME_MISMATCH.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/WorkspaceDeletion' }
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   WorkspaceCreate:
@@ -60,6 +91,12 @@ schemas:
       name: { $ref: 'common.yaml#/schemas/Name' }
       timeZone: { $ref: 'common.yaml#/schemas/Name' }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+  WorkspaceDeletion:
+    type: object
+    required: [name]
+    additionalProperties: false
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
   Workspace:
     type: object
     required: [id, name, slug, currency, timeZone, supportAddress, captureAddress]

@@ -1,3 +1,5 @@
+import { ConnectionError, DatabaseError } from 'sequelize';
+
 /** An expected failure. `code` is stable; clients map it to their own wording. */
 export class ApiError extends Error {
   constructor(status, code, message, details = []) {
@@ -43,6 +45,17 @@ const SQLSTATE_DATA_EXCEPTION_CLASS = '22';
 const SQLSTATE_FOREIGN_KEY_VIOLATION = '23503';
 export const SQLSTATE_UNIQUE_VIOLATION = '23505';
 export const SQLSTATE_DEADLOCK = '40P01';
+
+// Cardinality, data, constraint, syntax, program limit and PL/pgSQL errors repeat on every attempt.
+const PERMANENT_SQLSTATE_PATTERN = /^(21|22|23|42|54|P0)/;
+
+/** True for a failure that a later attempt can avoid, such as a lost connection or a deadlock. */
+export function isTransientDatabaseError(error) {
+  if (error instanceof DatabaseError) {
+    return !PERMANENT_SQLSTATE_PATTERN.test(error.parent.code);
+  }
+  return error instanceof ConnectionError;
+}
 
 /** Returns the ApiError for an error that the caller's input caused, otherwise null. */
 export function toApiError(error) {

@@ -32,7 +32,9 @@ export async function startServer(dependencies, appOptions) {
   await connectToDatabase();
   await openQueues(queues);
 
-  const socketServer = startSocketServer();
+  // A worker process never listens, but broadcasts its commits through the socket server.
+  const httpServer = createServer(createApp(dependencies, appOptions));
+  const socketServer = startSocketServer(httpServer);
   const stopFunctions = [];
 
   if (settings.processRole !== 'worker') {
@@ -40,8 +42,6 @@ export async function startServer(dependencies, appOptions) {
       stopFunctions.push(await startListener(dependencies));
     }
 
-    const httpServer = createServer(createApp(dependencies, appOptions));
-    socketServer.attachTo(httpServer);
     await once(httpServer.listen(settings.port, settings.host), 'listening');
   }
 

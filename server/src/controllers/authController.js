@@ -38,3 +38,13 @@ export async function requestPasswordReset(request, response) {
 export async function resetPassword(request, response) {
   sendData(response, await accounts.resetPassword(request.body));
 }
+
+export async function changePassword(request, response) {
+  await accounts.changePassword(request.session, request.body);
+  sendData(response);
+}
+
+export async function logOutEverywhere(request, response) {
+  await accounts.logOutEverywhere(request.session.userId);
+  sendData(response);
+}

@@ -1,6 +1,15 @@
 import * as members from '../services/workspaces/members.js';
+import * as reassignment from '../services/workspaces/reassignment.js';
 import { sendData } from './responses.js';
 
 export async function updateMember({ context, params, body }, response) {
   sendData(response, await members.updateMember(context, params.id, body));
+}
+
+export async function countOpenRecords({ context, params }, response) {
+  sendData(response, await reassignment.countOpenRecords(context, params.id));
+}
+
+export async function reassignOpenRecords({ context, params, body }, response) {
+  sendData(response, await reassignment.reassignOpenRecords(context, params.id, body));
 }

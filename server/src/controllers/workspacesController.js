@@ -1,3 +1,5 @@
+import * as members from '../services/workspaces/members.js';
+import * as workspaceDeletion from '../services/workspaces/workspaceDeletion.js';
 import * as workspaces from '../services/workspaces/workspaces.js';
 import { sendData } from './responses.js';
 
@@ -6,6 +8,16 @@ export async function createWorkspace(request, response) {
   sendData(response.status(201), membership);
 }
 
-export async function updateWorkspace({ context, params, body }, response) {
-  sendData(response, await workspaces.updateWorkspace(context, params.id, body));
+export async function updateWorkspace({ context, body }, response) {
+  sendData(response, await workspaces.updateWorkspace(context, body));
+}
+
+export async function leaveWorkspace(request, response) {
+  await members.leaveWorkspace(request.context);
+  sendData(response);
+}
+
+export async function deleteWorkspace({ context, body }, response) {
+  await workspaceDeletion.deleteWorkspace(context, body.name);
+  sendData(response);
 }

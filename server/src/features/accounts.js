@@ -1,5 +1,8 @@
 import { mailQueue } from '../queues/mailQueue.js';
+import { pruneSchedule } from '../queues/pruneSchedule.js';
+import { workspacePurgeQueue } from '../queues/workspacePurgeQueue.js';
 import { authRouter } from '../routes/authRouter.js';
+import { docsRouter } from '../routes/docsRouter.js';
 import { healthRouter } from '../routes/healthRouter.js';
 import { invitationsRouter } from '../routes/invitationsRouter.js';
 import { membersRouter } from '../routes/membersRouter.js';
@@ -9,8 +12,9 @@ import { invitationEntity, memberEntity } from '../services/workspaces/entities.
 
 export const accountsFeature = {
   entities: [memberEntity, invitationEntity],
-  publicRouters: [healthRouter],
+  publicRouters: [healthRouter, docsRouter],
   accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
   workspaceRouters: [membersRouter],
-  queues: [mailQueue],
+  queues: [mailQueue, workspacePurgeQueue],
+  schedules: [pruneSchedule],
 };

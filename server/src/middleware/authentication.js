@@ -1,3 +1,4 @@
+import { NotFoundError } from '../errors.js';
 import { assertPermission } from '../services/access/permissions.js';
 import { authenticateMember, authenticateUser } from '../services/auth/authentication.js';
 import { consumeApiRequest } from './rateLimit.js';
@@ -7,16 +8,24 @@ function getBearerToken(request) {
 }
 
 /** Sets `request.session` to `{ id, userId }`. */
-export async function requireUser(request, response, next) {
+export async function requireUser(request, _response, next) {
   request.session = await authenticateUser(getBearerToken(request));
-  await consumeApiRequest(request.session.userId, response);
+  await consumeApiRequest(request.session.userId);
   next();
 }
 
 /** Sets `request.context` from the member's current row, not from the token's role claim. */
-export async function requireMember(request, response, next) {
+export async function requireMember(request, _response, next) {
   request.context = await authenticateMember(getBearerToken(request));
-  await consumeApiRequest(request.context.member.userId, response);
+  await consumeApiRequest(request.context.member.userId);
+  next();
+}
+
+/** Requires the path's `id` to be the workspace that requireMember authenticated. */
+export function requireCurrentWorkspace({ context, params }, _response, next) {
+  if (params.id !== context.workspaceId) {
+    throw new NotFoundError(`Workspace "${params.id}" is not the token's workspace`);
+  }
   next();
 }
 

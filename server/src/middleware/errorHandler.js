@@ -1,5 +1,5 @@
-import { ConnectionError } from 'sequelize';
-import { ApiError, NotFoundError, toApiError } from '../errors.js';
+import { ApiError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
+import { RateLimitError } from '../services/access/rateLimits.js';
 
 const ERROR_CODE_BY_STATUS = {
   400: 'VALIDATION_FAILED',
@@ -28,8 +28,8 @@ function convertHttpError(error) {
 }
 
 function convertUnexpectedError(error) {
-  if (error instanceof ConnectionError) {
-    return new ApiError(503, 'DATABASE_UNAVAILABLE', 'The database is unreachable');
+  if (isTransientDatabaseError(error)) {
+    return new ApiError(503, 'DATABASE_UNAVAILABLE', 'The database is unavailable');
   }
   return new ApiError(500, 'INTERNAL_ERROR', 'Unexpected server error');
 }
@@ -48,6 +48,9 @@ export function handleError(error, request, response, _next) {
   if (response.headersSent) {
     response.destroy();
     return;
+  }
+  if (error instanceof RateLimitError) {
+    response.set('Retry-After', String(error.retryAfterSeconds));
   }
   response.status(status).json({ error: { code, message, details } });
 }

@@ -1,10 +1,6 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { settings } from '../config/settings.js';
-import {
-  consumeRateLimit,
-  createSharedRateLimiter,
-  RateLimitError,
-} from '../services/access/rateLimits.js';
+import { consumeRateLimit, createSharedRateLimiter } from '../services/access/rateLimits.js';
 
 const WINDOW_SECONDS = 60;
 
@@ -21,27 +17,16 @@ const apiLimiter = new RateLimiterMemory({
   duration: WINDOW_SECONDS,
 });
 
-async function consumeRequest(limiter, key, response) {
-  try {
-    await consumeRateLimit(limiter, key);
-  } catch (error) {
-    if (error instanceof RateLimitError) {
-      response.set('Retry-After', String(error.retryAfterSeconds));
-    }
-    throw error;
-  }
-}
-
-export async function limitAuthRequests(request, response, next) {
-  await consumeRequest(authLimiter, `${request.route.path}:${request.ip}`, response);
+export async function limitAuthRequests(request, _response, next) {
+  await consumeRateLimit(authLimiter, `${request.route.path}:${request.ip}`);
   next();
 }
 
-export async function limitPublicRequests(request, response, next) {
-  await consumeRequest(publicLimiter, request.ip, response);
+export async function limitPublicRequests(request, _response, next) {
+  await consumeRateLimit(publicLimiter, request.ip);
   next();
 }
 
-export function consumeApiRequest(userId, response) {
-  return consumeRequest(apiLimiter, userId, response);
+export function consumeApiRequest(userId) {
+  return consumeRateLimit(apiLimiter, userId);
 }

@@ -7,5 +7,6 @@ export const User = defineModel('User', 'users', {
   displayName: DataTypes.TEXT,
   passwordHash: DataTypes.TEXT,
   emailVerified: DataTypes.BOOLEAN,
+  mutedNotificationKinds: DataTypes.ARRAY(DataTypes.TEXT),
   lastWorkspaceId: DataTypes.UUID,
 });

@@ -2,37 +2,27 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createConnectionPool } from '../config/database.js';
 import { logger } from '../config/logger.js';
-import { authenticateMember } from '../services/auth/authentication.js';
 import { commitEvents } from '../services/records/transactions.js';
 import { getLatestChangeTimes } from '../services/sync/syncState.js';
+import { enforceSocketAccess } from './socketAccess.js';
 
 // Commits of one workspace within this time share one event.
 const BROADCAST_DELAY_MS = 150;
 const ADAPTER_CONNECTION_COUNT = 2;
 
-async function joinWorkspaceRoom(socket, next) {
-  try {
-    const context = await authenticateMember(socket.handshake.auth.accessToken);
-    await socket.join(context.workspaceId);
-    next();
-  } catch (error) {
-    next(new Error(error.code ?? 'INTERNAL_ERROR'));
-  }
-}
-
 /**
  * After each commit, emits "changes" with `{ entities: { [name]: changedAt } }` to the
  * workspace's clients on every process. Events carry no record data.
  */
-export function startSocketServer() {
+export function startSocketServer(httpServer) {
   const connectionPool = createConnectionPool({ max: ADAPTER_CONNECTION_COUNT });
   const logBroadcastError = (error) => logger.warn({ err: error }, 'Cannot broadcast changes');
-  const io = new Server({
+  const io = new Server(httpServer, {
     adapter: createAdapter(connectionPool, { errorHandler: logBroadcastError }),
     transports: ['websocket'],
     serveClient: false,
   });
-  io.use(joinWorkspaceRoom);
+  const stopAccessListener = enforceSocketAccess(io);
 
   const timersByWorkspaceId = new Map();
 
@@ -55,8 +45,8 @@ export function startSocketServer() {
   commitEvents.on('commit', scheduleBroadcast);
 
   return {
-    attachTo: (httpServer) => io.attach(httpServer),
     async close() {
+      stopAccessListener();
       commitEvents.off('commit', scheduleBroadcast);
       timersByWorkspaceId.forEach((timer) => clearTimeout(timer));
       await io.close();

@@ -8,6 +8,8 @@ export const authRouter = Router()
   .post('/auth/login', limitAuthRequests, controller.logInUser)
   .post('/auth/refresh', limitAuthRequests, controller.refreshSession)
   .post('/auth/logout', limitAuthRequests, controller.endSession)
+  .post('/auth/logout-all', requireUser, controller.logOutEverywhere)
+  .post('/auth/change-password', limitAuthRequests, requireUser, controller.changePassword)
   .post('/auth/verify-email', limitAuthRequests, requireUser, controller.verifyEmail)
   .post(
     '/auth/resend-verification',

@@ -4,4 +4,7 @@ import { requirePermission } from '../middleware/authentication.js';
 
 const requireAdmin = requirePermission('settings.manage');
 
-export const membersRouter = Router().patch('/members/:id', requireAdmin, controller.updateMember);
+export const membersRouter = Router()
+  .patch('/members/:id', requireAdmin, controller.updateMember)
+  .get('/members/:id/open-records', requireAdmin, controller.countOpenRecords)
+  .post('/members/:id/reassign', requireAdmin, controller.reassignOpenRecords);

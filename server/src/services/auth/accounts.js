@@ -3,8 +3,8 @@ import { ConflictError, UnauthorizedError } from '../../errors.js';
 import { User } from '../../models/User.js';
 import { consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
 import { runInTransaction } from '../records/transactions.js';
-import { hashPassword, isPasswordCorrect } from './passwords.js';
-import { endAllSessions, startSession } from './sessions.js';
+import { assertPasswordCorrect, hashPassword, isPasswordCorrect } from './passwords.js';
+import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { findUserByEmail, getUser, normalizeEmail } from './users.js';
 import { consumeCode, sendCode } from './verificationCodes.js';
 
@@ -52,7 +52,13 @@ export async function resendVerificationCode(userId) {
   await runInTransaction({}, (context) => sendCode(context, user, 'verify_email'));
 }
 
+/** Succeeds for a verified address, so that a retry after a lost response is no error. */
 export async function verifyEmail(userId, code) {
+  const user = await getUser(userId);
+  if (user.emailVerified) {
+    return;
+  }
+
   await consumeCode(userId, 'verify_email', code);
   await User.update({ emailVerified: true }, { where: { id: userId } });
 }
@@ -78,4 +84,20 @@ export async function resetPassword({ email, code, password }) {
     await User.update(changes, { where: { id: user.id }, transaction: context.transaction });
     return startSession(context, { ...user, ...changes });
   });
+}
+
+export async function changePassword(session, { currentPassword, newPassword }) {
+  const user = await getUser(session.userId);
+  await assertPasswordCorrect(user, currentPassword, 'currentPassword');
+  const passwordHash = await hashPassword(newPassword);
+
+  await runInTransaction({}, async (context) => {
+    const { transaction } = context;
+    await endOtherSessions(context, session);
+    await User.update({ passwordHash }, { where: { id: user.id }, transaction });
+  });
+}
+
+export function logOutEverywhere(userId) {
+  return runInTransaction({}, (context) => endAllSessions(context, userId));
 }

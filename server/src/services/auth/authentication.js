@@ -20,11 +20,10 @@ export async function authenticateUser(accessToken) {
 
 /**
  * Checks the session and the membership in one query, because every request runs it.
+ * @param {{ sid: string, workspaceId: string | null }} claims A verified access token's claims.
  * @returns {Promise<import('../records/transactions.js').Context>}
  */
-export async function authenticateMember(accessToken) {
-  const { sid: sessionId, workspaceId } = verifyAccessToken(accessToken);
-
+export async function getMemberContext({ sid: sessionId, workspaceId }) {
   const [row] = await queryRows(
     { workspaceId },
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
@@ -50,4 +49,8 @@ export async function authenticateMember(accessToken) {
     );
   }
   return { workspaceId, workspace, member: { id: memberId, userId, role, email, displayName } };
+}
+
+export async function authenticateMember(accessToken) {
+  return getMemberContext(verifyAccessToken(accessToken));
 }

@@ -1,10 +1,13 @@
 import { Member } from '../../models/Member.js';
+import { User } from '../../models/User.js';
 import { listPermissions } from '../access/permissions.js';
+import { normalizeValues } from '../records/normalization.js';
 import { getRecord } from '../records/recordStore.js';
 import { serializeRecord } from '../records/visibleRecords.js';
 import { memberEntity } from '../workspaces/entities.js';
 import { listPendingInvitations } from '../workspaces/invitations.js';
 import { listUserWorkspaces } from '../workspaces/memberLookup.js';
+import { updateUserMemberships } from '../workspaces/members.js';
 import { findSystemContext, serializeWorkspace } from '../workspaces/workspaceLookup.js';
 import { getUser, serializeUser } from './users.js';
 
@@ -32,4 +35,14 @@ export async function getProfile(session) {
     workspaces,
     invitations: await listPendingInvitations(user),
   };
+}
+
+export async function updateProfile(userId, input) {
+  const changes = normalizeValues(input);
+  await User.update(changes, { where: { id: userId } });
+
+  if (changes.displayName) {
+    await updateUserMemberships(userId, { displayName: changes.displayName });
+  }
+  return serializeUser(await getUser(userId));
 }

@@ -5,6 +5,7 @@ import { NotFoundError, UnauthorizedError } from '../../errors.js';
 import { RefreshToken } from '../../models/RefreshToken.js';
 import { Session } from '../../models/Session.js';
 import { User } from '../../models/User.js';
+import { publishAccessChangeAfterCommit } from '../access/accessEvents.js';
 import { runInTransaction } from '../records/transactions.js';
 import { listUserWorkspaces } from '../workspaces/memberLookup.js';
 import { signAccessToken } from './accessTokens.js';
@@ -90,13 +91,24 @@ export function refreshSession({ refreshToken, workspaceId }) {
   });
 }
 
+async function deleteSessions(context, userId, condition = {}) {
+  await Session.destroy({ where: { ...condition, userId }, transaction: context.transaction });
+  publishAccessChangeAfterCommit(context, userId);
+}
+
 export async function endSession(refreshToken) {
   const storedToken = await RefreshToken.findByPk(hashToken(refreshToken), { raw: true });
-  if (storedToken) {
-    await Session.destroy({ where: { id: storedToken.sessionId } });
+  const session = storedToken && (await Session.findByPk(storedToken.sessionId, { raw: true }));
+  if (session) {
+    const { id, userId } = session;
+    await runInTransaction({}, (context) => deleteSessions(context, userId, { id }));
   }
 }
 
-export async function endAllSessions({ transaction }, userId) {
-  await Session.destroy({ where: { userId }, transaction });
+export function endAllSessions(context, userId) {
+  return deleteSessions(context, userId);
+}
+
+export function endOtherSessions(context, { id, userId }) {
+  return deleteSessions(context, userId, { id: { [Op.ne]: id } });
 }

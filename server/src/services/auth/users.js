@@ -15,7 +15,7 @@ export function findUserByEmail(email) {
 }
 
 export function serializeUser(user) {
-  return pick(user, ['id', 'email', 'displayName', 'emailVerified']);
+  return pick(user, ['id', 'email', 'displayName', 'emailVerified', 'mutedNotificationKinds']);
 }
 
 export function assertEmailVerified(user) {

@@ -2,6 +2,7 @@ import { Lead } from '../../models/Lead.js';
 import { RoutingRule } from '../../models/RoutingRule.js';
 import { ScoringRule } from '../../models/ScoringRule.js';
 import { SETTINGS_PERMISSIONS } from '../access/permissions.js';
+import { buildAssignmentEvent } from './leadAssignment.js';
 import { buildLeadListQuery, countLeads } from './leadList.js';
 import { createLead, deleteLead, updateLead } from './leads.js';
 import { OPEN_LEAD_STATUSES } from './leadStatus.js';
@@ -23,6 +24,7 @@ export const leadEntity = {
   },
   ownerField: 'ownerId',
   openCondition: { status: OPEN_LEAD_STATUSES },
+  buildAssignmentEvent,
   buildListQuery: buildLeadListQuery,
   countRecords: countLeads,
   operations: { create: createLead, update: updateLead, delete: deleteLead },

@@ -1,7 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { getFieldValue } from '../records/fieldEdits.js';
 import { toComparableText } from '../records/normalization.js';
-import { queryRows } from '../records/transactions.js';
+import { acquireSharedWorkspaceLock, queryRows } from '../records/transactions.js';
 
 const MIN_SCORE = 0;
 const MAX_SCORE = 100;
@@ -34,16 +34,13 @@ export function calculateScore(lead, scoringRules) {
  * for every transaction that read the previous rules.
  */
 export async function loadScoringRules(context) {
-  const [{ rules }] = await queryRows(
+  // A statement's snapshot precedes its lock wait, so the lock needs a statement of its own.
+  await acquireSharedWorkspaceLock(context, SCORING_LOCK_NAME);
+
+  return queryRows(
     context,
-    `SELECT pg_advisory_xact_lock_shared(hashtext($workspaceId::text), hashtext($lockName)),
-       json_agg(
-         json_build_object(
-           'ruleId', id, 'field', field, 'operator', operator, 'value', value, 'points', points
-         ) ORDER BY points DESC, id
-       ) AS rules
-     FROM scoring_rules WHERE workspace_id = $workspaceId::uuid`,
-    { lockName: SCORING_LOCK_NAME },
+    `SELECT id AS "ruleId", field, operator, value, points
+     FROM scoring_rules WHERE workspace_id = $workspaceId
+     ORDER BY points DESC, id`,
   );
-  return rules ?? [];
 }

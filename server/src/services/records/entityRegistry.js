@@ -15,6 +15,8 @@
  *   `delete`. `updateByField` replaces `update` for the fields that it names.
  * @property {string} [ownerField] The member id that `readAll` and the working set refer to.
  * @property {object} [openCondition] Selects records that still need their owner's work.
+ * @property {(assignment: { owner: object | null }) => object} [buildAssignmentEvent] Returns the
+ *   timeline event that a bulk reassignment adds to each record.
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]
  *   By default each filter matches the field of its name, and the newest record is first.

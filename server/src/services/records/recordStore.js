@@ -59,6 +59,14 @@ export async function insertRecord({ workspaceId, transaction, editedAt }, model
   return instance.dataValues;
 }
 
+/** Inserts rows with one statement. Every row must set the same fields. */
+export async function insertRecords({ workspaceId, transaction, editedAt }, model, rows) {
+  await model.bulkCreate(
+    rows.map((values) => ({ createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId })),
+    { transaction, returning: false, hooks: false },
+  );
+}
+
 /** Writes values that the server maintains. It moves neither `updatedAt` nor the edit times. */
 export async function updateRecords(context, model, where, values) {
   const options = scopeQuery(context, where, { returning: true, validate: false, hooks: false });

@@ -65,3 +65,12 @@ export async function acquireWorkspaceLock(context, lockName) {
     { lockName },
   );
 }
+
+/** Holds `lockName` together with other readers; acquireWorkspaceLock waits for all of them. */
+export async function acquireSharedWorkspaceLock(context, lockName) {
+  await queryRows(
+    context,
+    'SELECT pg_advisory_xact_lock_shared(hashtext($workspaceId), hashtext($lockName))',
+    { lockName },
+  );
+}

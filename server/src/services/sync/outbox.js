@@ -1,5 +1,10 @@
 import { logger } from '../../config/logger.js';
-import { ConflictError, toApiError, ValidationError } from '../../errors.js';
+import {
+  ConflictError,
+  isTransientDatabaseError,
+  toApiError,
+  ValidationError,
+} from '../../errors.js';
 import { assertMatchesSchema, hasSchema } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { runInTransaction } from '../records/transactions.js';
@@ -58,8 +63,8 @@ async function applyItemOnce(context, entity, item) {
 }
 
 /**
- * Returns the `error` of a rejected item. Rethrows a database failure, so that the request fails
- * and the client sends the item again, in order.
+ * Returns the `error` of a rejected item. Rethrows a transient database failure, so that the
+ * request fails and the client sends the item again, in order.
  */
 function describeRejection(error) {
   const apiError = toApiError(error);
@@ -67,13 +72,13 @@ function describeRejection(error) {
     const { status, code, message, details } = apiError;
     return { status, code, message, details };
   }
-
-  // A defect repeats on every attempt, so failing the request would block the outbox for good.
-  if (error instanceof TypeError || error instanceof RangeError) {
-    logger.error({ err: error }, 'Outbox item failed');
-    return { status: 500, code: 'INTERNAL_ERROR', message: 'Unexpected server error', details: [] };
+  if (isTransientDatabaseError(error)) {
+    throw error;
   }
-  throw error;
+
+  // A defect repeats on every attempt, so failing the request would block the outbox permanently.
+  logger.error({ err: error }, 'Outbox item failed');
+  return { status: 500, code: 'INTERNAL_ERROR', message: 'Unexpected server error', details: [] };
 }
 
 async function processItem(context, item, requestTimes) {

@@ -1,8 +1,11 @@
 import { ConflictError } from '../../errors.js';
+import { Invitation } from '../../models/Invitation.js';
 import { Member } from '../../models/Member.js';
+import { publishAccessChangeAfterCommit } from '../access/accessEvents.js';
 import { switchSessionWorkspace } from '../auth/sessions.js';
 import {
   countRecords,
+  deleteRecords,
   findRecord,
   getRecord,
   insertRecord,
@@ -11,9 +14,9 @@ import {
 import { acquireWorkspaceLock, runInTransaction } from '../records/transactions.js';
 import { serializeRecord } from '../records/visibleRecords.js';
 import { memberEntity } from './entities.js';
-import { serializeWorkspace } from './workspaceLookup.js';
+import { findSystemContext, serializeWorkspace } from './workspaceLookup.js';
 
-export const MEMBERSHIP_LOCK_NAME = 'membership';
+const MEMBERSHIP_LOCK_NAME = 'membership';
 
 /**
  * Adds or reactivates the user's membership, and switches `session` to the workspace.
@@ -40,7 +43,7 @@ export async function joinWorkspace(context, { session, user, role }) {
 }
 
 /** Call after a change, while holding MEMBERSHIP_LOCK_NAME. */
-export async function assertActiveAdminRemains(context) {
+async function assertActiveAdminRemains(context) {
   if ((await countRecords(context, Member, { role: 'admin', active: true })) === 0) {
     throw new ConflictError(
       'LAST_ADMIN',
@@ -60,6 +63,27 @@ export function updateMember(requestContext, memberId, changes) {
     const savedMember = await saveRecordChanges(context, Member, member, changes);
     await assertActiveAdminRemains(context);
 
+    if (changes.active) {
+      // Accepting an invitation from the inactive period would overwrite the member's role.
+      await deleteRecords(context, Invitation, { email: member.email });
+    }
+    if (member.active && !savedMember.active) {
+      publishAccessChangeAfterCommit(context, member.userId);
+    }
     return serializeRecord(context, memberEntity, savedMember);
   });
+}
+
+export async function leaveWorkspace(context) {
+  await updateMember(context, context.member.id, { active: false });
+}
+
+/** Changes the user's member row in each workspace, active or not, one transaction a workspace. */
+export async function updateUserMemberships(userId, changes) {
+  for (const member of await Member.findAll({ where: { userId }, raw: true })) {
+    const context = await findSystemContext(member.workspaceId);
+    if (context) {
+      await updateMember(context, member.id, changes);
+    }
+  }
 }

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { deburr } from 'es-toolkit';
-import { NotFoundError, ValidationError } from '../../errors.js';
+import { ValidationError } from '../../errors.js';
 import { SyncClock } from '../../models/SyncClock.js';
 import { Workspace } from '../../models/Workspace.js';
 import { assertPermission } from '../access/permissions.js';
@@ -68,14 +68,7 @@ export async function createWorkspace(session, { name, currency, timeZone = 'UTC
   });
 }
 
-export function assertCurrentWorkspace(context, workspaceId) {
-  if (workspaceId !== context.workspaceId) {
-    throw new NotFoundError(`Workspace "${workspaceId}" is not the token's workspace`);
-  }
-}
-
-export async function updateWorkspace(context, workspaceId, changes) {
-  assertCurrentWorkspace(context, workspaceId);
+export async function updateWorkspace(context, changes) {
   // Campaign mail needs the postal address, so a marketer may set that field.
   const isAddressOnly = Object.keys(changes).every((field) => field === 'postalAddress');
   assertPermission(context, isAddressOnly ? 'marketing.edit' : 'settings.manage');
@@ -86,7 +79,7 @@ export async function updateWorkspace(context, workspaceId, changes) {
   const [, [workspace]] = await runInTransaction(context, ({ transaction, editedAt }) =>
     Workspace.update(
       { ...normalizeValues(changes), updatedAt: editedAt },
-      { where: { id: workspaceId }, returning: true, raw: true, transaction },
+      { where: { id: context.workspaceId }, returning: true, raw: true, transaction },
     ),
   );
   return serializeWorkspace(workspace);

@@ -1,0 +1,12 @@
+import {
+  findDeletedWorkspaces,
+  purgeWorkspace,
+  WORKSPACE_PURGE_QUEUE_NAME,
+} from '../services/workspaces/workspacePurge.js';
+
+export const workspacePurgeQueue = {
+  name: WORKSPACE_PURGE_QUEUE_NAME,
+  concurrency: 1,
+  handleJob: (job) => purgeWorkspace(job.data.id),
+  findPendingRows: findDeletedWorkspaces,
+};

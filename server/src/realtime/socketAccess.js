@@ -1,0 +1,66 @@
+import { logger } from '../config/logger.js';
+import { ApiError } from '../errors.js';
+import { accessEvents } from '../services/access/accessEvents.js';
+import { verifyAccessToken } from '../services/auth/accessTokens.js';
+import { getMemberContext } from '../services/auth/authentication.js';
+
+// Bounds how long a socket keeps its subscription when its process misses an access change.
+const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;
+
+/** Subscribes the socket to the rooms named by its workspace id and its user id. */
+async function authorizeHandshake(socket, next) {
+  try {
+    const claims = verifyAccessToken(socket.handshake.auth.accessToken);
+    const { workspaceId, member } = await getMemberContext(claims);
+    socket.data.claims = claims;
+    await socket.join([workspaceId, member.userId]);
+    next();
+  } catch (error) {
+    next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'));
+  }
+}
+
+async function reauthorizeSocket(socket) {
+  try {
+    await getMemberContext(socket.data.claims);
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      logger.warn({ err: error }, 'Cannot reauthorize socket');
+      return;
+    }
+    socket.emit('accessRevoked', { code: error.code });
+    socket.disconnect();
+  }
+}
+
+function scheduleReauthorization(socket) {
+  const timer = setInterval(() => reauthorizeSocket(socket), REAUTHORIZATION_INTERVAL_MS);
+  socket.on('disconnect', () => clearInterval(timer));
+}
+
+/**
+ * Admits only active members. When a socket's session or membership ends, on any process, emits
+ * "accessRevoked" with the `{ code }` that an HTTP request would get, and disconnects it.
+ * @returns {() => void} A function that stops listening for access changes.
+ */
+export function enforceSocketAccess(io) {
+  async function reauthorizeLocalSockets(roomName) {
+    const sockets = [...io.sockets.sockets.values()].filter(({ rooms }) => rooms.has(roomName));
+    for (const socket of sockets) {
+      await reauthorizeSocket(socket);
+    }
+  }
+
+  function reauthorizeAllSockets(roomName) {
+    // serverSideEmit reaches every process except this one.
+    io.serverSideEmit('accessChange', roomName);
+    reauthorizeLocalSockets(roomName);
+  }
+
+  io.use(authorizeHandshake);
+  io.on('connection', scheduleReauthorization);
+  io.on('accessChange', reauthorizeLocalSockets);
+  accessEvents.on('change', reauthorizeAllSockets);
+
+  return () => accessEvents.off('change', reauthorizeAllSockets);
+}

@@ -1,0 +1,46 @@
+import { deleteRowsInBatches } from './bulkDeletion.js';
+import { queryRows } from './transactions.js';
+
+const MIN_SESSION_RETENTION_DAYS = 30;
+const ACCOUNT_MAIL_RETENTION_DAYS = 30;
+const READ_NOTIFICATION_RETENTION_DAYS = 90;
+
+// A phone keeps its outbox through an expired session, and an item without a receipt applies again.
+const OUTBOX_RECEIPT_RETENTION_DAYS = 730;
+
+function buildAgeCondition(columnName, dayCount) {
+  return `${columnName} < now() - interval '${dayCount} days'`;
+}
+
+// refresh_tokens precedes sessions, because a session expires with its last token.
+const EXPIRY_CONDITION_BY_TABLE = {
+  verification_codes: 'expires_at < now()',
+  refresh_tokens: 'expires_at < now()',
+  sessions: `${buildAgeCondition('created_at', MIN_SESSION_RETENTION_DAYS)}
+    AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id)`,
+  outgoing_mails: `${buildAgeCondition('created_at', ACCOUNT_MAIL_RETENTION_DAYS)}
+    AND workspace_id IS NULL AND status <> 'queued'`,
+  outbox_receipts: buildAgeCondition('created_at', OUTBOX_RECEIPT_RETENTION_DAYS),
+};
+
+/** Notifications are in the change feed, whose transactions must stay within one workspace. */
+async function pruneReadNotifications() {
+  const condition = `read AND ${buildAgeCondition('updated_at', READ_NOTIFICATION_RETENTION_DAYS)}`;
+  const rows = await queryRows(
+    {},
+    `SELECT DISTINCT workspace_id AS "workspaceId" FROM notifications WHERE ${condition}`,
+  );
+
+  for (const { workspaceId } of rows) {
+    await deleteRowsInBatches('notifications', `workspace_id = $workspaceId AND ${condition}`, {
+      workspaceId,
+    });
+  }
+}
+
+export async function pruneExpiredRows() {
+  for (const [tableName, condition] of Object.entries(EXPIRY_CONDITION_BY_TABLE)) {
+    await deleteRowsInBatches(tableName, condition);
+  }
+  await pruneReadNotifications();
+}
