@@ -17,6 +17,10 @@ paths:
     $ref: openapi/activities.yaml#/paths/~1activities
   /activities/{id}:
     $ref: openapi/activities.yaml#/paths/~1activities~1{id}
+  /attachments:
+    $ref: openapi/attachments.yaml#/paths/~1attachments
+  /attachments/{id}:
+    $ref: openapi/attachments.yaml#/paths/~1attachments~1{id}
   /auth/register:
     $ref: openapi/auth.yaml#/paths/~1auth~1register
   /auth/login:
@@ -93,6 +97,10 @@ paths:
     $ref: openapi/members.yaml#/paths/~1members~1{id}~1open-records
   /members/{id}/reassign:
     $ref: openapi/members.yaml#/paths/~1members~1{id}~1reassign
+  /messages:
+    $ref: openapi/messages.yaml#/paths/~1messages
+  /messages/{id}/retry:
+    $ref: openapi/messages.yaml#/paths/~1messages~1{id}~1retry
   /notifications:
     $ref: openapi/notifications.yaml#/paths/~1notifications
   /notifications/{id}:
@@ -151,10 +159,36 @@ paths:
     $ref: openapi/stages.yaml#/paths/~1stages
   /stages/{id}:
     $ref: openapi/stages.yaml#/paths/~1stages~1{id}
+  /dashboard/support:
+    $ref: openapi/support-dashboard.yaml#/paths/~1dashboard~1support
+  /surveys:
+    $ref: openapi/surveys.yaml#/paths/~1surveys
+  /surveys/{id}:
+    $ref: openapi/surveys.yaml#/paths/~1surveys~1{id}
+  /tickets/{id}/survey:
+    $ref: openapi/surveys.yaml#/paths/~1tickets~1{id}~1survey
+  /public/surveys/{token}:
+    $ref: openapi/surveys.yaml#/paths/~1public~1surveys~1{token}
   /sync/state:
     $ref: openapi/sync.yaml#/paths/~1sync~1state
   /outbox:
     $ref: openapi/sync.yaml#/paths/~1outbox
+  /templates:
+    $ref: openapi/templates.yaml#/paths/~1templates
+  /templates/preview:
+    $ref: openapi/templates.yaml#/paths/~1templates~1preview
+  /templates/{id}:
+    $ref: openapi/templates.yaml#/paths/~1templates~1{id}
+  /ticket-messages:
+    $ref: openapi/ticket-messages.yaml#/paths/~1ticket-messages
+  /ticket-messages/{id}:
+    $ref: openapi/ticket-messages.yaml#/paths/~1ticket-messages~1{id}
+  /tickets:
+    $ref: openapi/tickets.yaml#/paths/~1tickets
+  /tickets/counts:
+    $ref: openapi/tickets.yaml#/paths/~1tickets~1counts
+  /tickets/{id}:
+    $ref: openapi/tickets.yaml#/paths/~1tickets~1{id}
   /workspaces:
     $ref: openapi/workspaces.yaml#/paths/~1workspaces
   /workspaces/{id}:
@@ -202,6 +236,10 @@ components:
       $ref: openapi/activities.yaml#/schemas/ActivityUpdate
     Activity:
       $ref: openapi/activities.yaml#/schemas/Activity
+    AttachmentIds:
+      $ref: openapi/attachments.yaml#/schemas/AttachmentIds
+    Attachment:
+      $ref: openapi/attachments.yaml#/schemas/Attachment
     Password:
       $ref: openapi/auth.yaml#/schemas/Password
     CurrentPassword:
@@ -234,6 +272,10 @@ components:
       $ref: openapi/capture-sources.yaml#/schemas/CaptureSourceUpdate
     CaptureSource:
       $ref: openapi/capture-sources.yaml#/schemas/CaptureSource
+    DeliveryStatus:
+      $ref: openapi/common-mail.yaml#/schemas/DeliveryStatus
+    MailDetails:
+      $ref: openapi/common-mail.yaml#/schemas/MailDetails
     Id:
       $ref: openapi/common.yaml#/schemas/Id
     OptionalId:
@@ -352,6 +394,10 @@ components:
       $ref: openapi/members.yaml#/schemas/Reassignment
     Member:
       $ref: openapi/members.yaml#/schemas/Member
+    MessageRequest:
+      $ref: openapi/messages.yaml#/schemas/MessageRequest
+    Message:
+      $ref: openapi/messages.yaml#/schemas/Message
     NotificationUpdate:
       $ref: openapi/notifications.yaml#/schemas/NotificationUpdate
     Notification:
@@ -446,6 +492,14 @@ components:
       $ref: openapi/stages.yaml#/schemas/StageFields
     Stage:
       $ref: openapi/stages.yaml#/schemas/Stage
+    SupportDashboard:
+      $ref: openapi/support-dashboard.yaml#/schemas/SupportDashboard
+    SurveyRating:
+      $ref: openapi/surveys.yaml#/schemas/SurveyRating
+    SurveyAnswer:
+      $ref: openapi/surveys.yaml#/schemas/SurveyAnswer
+    Survey:
+      $ref: openapi/surveys.yaml#/schemas/Survey
     SyncState:
       $ref: openapi/sync.yaml#/schemas/SyncState
     OutboxBatch:
@@ -454,6 +508,46 @@ components:
       $ref: openapi/sync.yaml#/schemas/OutboxItem
     OutboxResult:
       $ref: openapi/sync.yaml#/schemas/OutboxResult
+    TemplateKind:
+      $ref: openapi/templates.yaml#/schemas/TemplateKind
+    MessageParentType:
+      $ref: openapi/templates.yaml#/schemas/MessageParentType
+    TemplateMergeField:
+      $ref: openapi/templates.yaml#/schemas/TemplateMergeField
+    TemplatePreviewRequest:
+      $ref: openapi/templates.yaml#/schemas/TemplatePreviewRequest
+    TemplatePreview:
+      $ref: openapi/templates.yaml#/schemas/TemplatePreview
+    TemplateFields:
+      $ref: openapi/templates.yaml#/schemas/TemplateFields
+    TemplateCreate:
+      $ref: openapi/templates.yaml#/schemas/TemplateCreate
+    TemplateUpdate:
+      $ref: openapi/templates.yaml#/schemas/TemplateUpdate
+    Template:
+      $ref: openapi/templates.yaml#/schemas/Template
+    MessageDirection:
+      $ref: openapi/ticket-messages.yaml#/schemas/MessageDirection
+    TicketMessageCreate:
+      $ref: openapi/ticket-messages.yaml#/schemas/TicketMessageCreate
+    TicketMessage:
+      $ref: openapi/ticket-messages.yaml#/schemas/TicketMessage
+    TicketStatus:
+      $ref: openapi/tickets.yaml#/schemas/TicketStatus
+    TicketPriority:
+      $ref: openapi/tickets.yaml#/schemas/TicketPriority
+    TicketType:
+      $ref: openapi/tickets.yaml#/schemas/TicketType
+    TicketCounts:
+      $ref: openapi/tickets.yaml#/schemas/TicketCounts
+    TicketFields:
+      $ref: openapi/tickets.yaml#/schemas/TicketFields
+    TicketCreate:
+      $ref: openapi/tickets.yaml#/schemas/TicketCreate
+    TicketUpdate:
+      $ref: openapi/tickets.yaml#/schemas/TicketUpdate
+    Ticket:
+      $ref: openapi/tickets.yaml#/schemas/Ticket
     WorkspaceCreate:
       $ref: openapi/workspaces.yaml#/schemas/WorkspaceCreate
     WorkspaceUpdate:

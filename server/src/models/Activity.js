@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { defineSyncedModel } from './defineModel.js';
+import { MAIL_ATTRIBUTES } from './mailAttributes.js';
 
 export const Activity = defineSyncedModel('Activity', 'activities', {
   parentType: DataTypes.TEXT,
@@ -13,4 +14,5 @@ export const Activity = defineSyncedModel('Activity', 'activities', {
   assigneeId: DataTypes.UUID,
   byMemberId: DataTypes.UUID,
   at: DataTypes.DATE,
+  ...MAIL_ATTRIBUTES,
 });

@@ -4,6 +4,8 @@ import { buildIdAttribute, defineModel } from './defineModel.js';
 export const OutgoingMail = defineModel('OutgoingMail', 'outgoing_mails', {
   id: buildIdAttribute(),
   workspaceId: DataTypes.UUID,
+  ticketMessageId: DataTypes.UUID,
+  activityId: DataTypes.UUID,
   message: DataTypes.JSONB,
   status: DataTypes.TEXT,
   lastError: DataTypes.TEXT,

@@ -1,0 +1,63 @@
+paths:
+  /messages:
+    post:
+      operationId: sendMessage
+      tags: [Support]
+      summary: Email the person of a ticket, lead, contact or opportunity
+      description: >-
+        A repeated `id` returns the stored message and sends nothing. A ticket reply also goes to the
+        CC addresses of the customer's last message. Fails with `RECIPIENT_EMAIL_MISSING` when the
+        person has no address, and with `ATTACHMENTS_TOO_LARGE` past 25 MB in total.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/schemas/MessageRequest' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Message' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /messages/{id}/retry:
+    post:
+      operationId: retryMessage
+      tags: [Support]
+      summary: Send a failed message again, to the person's current address
+      description: >-
+        A queued or sent message is returned unchanged.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Message' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  MessageRequest:
+    type: object
+    required: [id, parentType, parentId, body]
+    additionalProperties: false
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      parentType: { $ref: 'templates.yaml#/schemas/MessageParentType' }
+      parentId: { $ref: 'common.yaml#/schemas/Id' }
+      subject: { $ref: 'common.yaml#/schemas/ShortText' }
+      body: { $ref: 'common.yaml#/schemas/LongText' }
+      attachmentIds: { $ref: 'attachments.yaml#/schemas/AttachmentIds' }
+  Message:
+    description: A ticket message on a ticket, otherwise an activity of kind `email`.
+    anyOf:
+      - $ref: 'ticket-messages.yaml#/schemas/TicketMessage'
+      - $ref: 'activities.yaml#/schemas/Activity'

@@ -1,0 +1,148 @@
+paths:
+  /tickets:
+    get:
+      operationId: listTickets
+      tags: [Support]
+      summary: List or pull tickets
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: status, in: query, schema: { $ref: '#/schemas/TicketStatus' } }
+        - { name: sort, in: query, schema: { type: string, enum: [newest, due] } }
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - { name: priority, in: query, schema: { $ref: '#/schemas/TicketPriority' } }
+        - { name: type, in: query, schema: { $ref: '#/schemas/TicketType' } }
+        - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/MemberIdOrNone' } }
+        - { name: contactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - {
+            name: tag,
+            in: query,
+            allowReserved: true,
+            schema: { $ref: 'common.yaml#/schemas/Name' },
+          }
+        - { name: unresolved, in: query, schema: { type: boolean } }
+        - { name: overdue, in: query, schema: { type: boolean } }
+        - { name: createdFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: createdTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: resolvedFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: resolvedTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Ticket' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /tickets/counts:
+    get:
+      operationId: getTicketCounts
+      tags: [Support]
+      summary: Count the matching tickets by status
+      description: >-
+        Date ranges are inclusive and in the workspace's time zone.
+      parameters:
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - { name: priority, in: query, schema: { $ref: '#/schemas/TicketPriority' } }
+        - { name: type, in: query, schema: { $ref: '#/schemas/TicketType' } }
+        - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/MemberIdOrNone' } }
+        - { name: contactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - {
+            name: tag,
+            in: query,
+            allowReserved: true,
+            schema: { $ref: 'common.yaml#/schemas/Name' },
+          }
+        - { name: unresolved, in: query, schema: { type: boolean } }
+        - { name: overdue, in: query, schema: { type: boolean } }
+        - { name: createdFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: createdTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: resolvedFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - { name: resolvedTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/TicketCounts' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /tickets/{id}:
+    get:
+      operationId: getTicket
+      tags: [Support]
+      summary: Read a ticket
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Ticket' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  TicketStatus:
+    description: Every change leads to or from `open`, so `new` to `resolved` takes two updates.
+    type: string
+    enum: [new, open, pending, resolved]
+  TicketPriority: { type: string, enum: [low, normal, high, urgent] }
+  TicketType: { type: string, enum: [inquiry, complaint, feedback] }
+  TicketCounts:
+    type: object
+    required: [statusCounts, overdueCount]
+    properties:
+      statusCounts:
+        type: object
+        required: [new, open, pending, resolved]
+        additionalProperties: { type: integer }
+      overdueCount: { type: integer }
+  TicketFields:
+    type: object
+    properties:
+      contactId: { $ref: 'common.yaml#/schemas/Id' }
+      subject: { $ref: 'common.yaml#/schemas/Name' }
+      type: { $ref: '#/schemas/TicketType' }
+      priority: { $ref: '#/schemas/TicketPriority' }
+      status: { $ref: '#/schemas/TicketStatus' }
+      assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      tags: { $ref: 'common.yaml#/schemas/Tags' }
+      customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }
+  TicketCreate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/TicketFields' }]
+    required: [contactId, subject]
+    properties:
+      status: { type: string, enum: [new, open] }
+    unevaluatedProperties: false
+  TicketUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/TicketFields' }]
+    unevaluatedProperties: false
+  Ticket:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/TicketFields' }]
+    required: [number, contactId, subject, type, priority, status, dueAt]
+    properties:
+      number: { type: integer }
+      contactName: { type: string, description: The contact's name when the ticket was read. }
+      source: { type: string, enum: [manual, email] }
+      isAutomated: { type: boolean, description: Made by automated mail; gets no automatic email. }
+      openedAt: { type: string, format: date-time, description: Creation or the last reopening. }
+      dueAt: { $ref: 'common.yaml#/schemas/Instant' }
+      firstResponseAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      resolvedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }

@@ -1,0 +1,13 @@
+import { DataTypes } from 'sequelize';
+import { defineTenantModel } from './defineModel.js';
+
+export const Attachment = defineTenantModel('Attachment', 'attachments', {
+  ticketMessageId: DataTypes.UUID,
+  activityId: DataTypes.UUID,
+  byMemberId: DataTypes.UUID,
+  fileName: DataTypes.TEXT,
+  contentType: DataTypes.TEXT,
+  size: DataTypes.INTEGER,
+  content: DataTypes.BLOB,
+  createdAt: DataTypes.DATE,
+});

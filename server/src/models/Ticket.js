@@ -1,0 +1,21 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const Ticket = defineSyncedModel('Ticket', 'tickets', {
+  number: DataTypes.INTEGER,
+  contactId: DataTypes.UUID,
+  subject: DataTypes.TEXT,
+  type: DataTypes.TEXT,
+  priority: DataTypes.TEXT,
+  status: DataTypes.TEXT,
+  source: DataTypes.TEXT,
+  isAutomated: DataTypes.BOOLEAN,
+  assigneeId: DataTypes.UUID,
+  openedAt: DataTypes.DATE,
+  dueAt: DataTypes.DATE,
+  dueSoonNotified: DataTypes.BOOLEAN,
+  firstResponseAt: DataTypes.DATE,
+  resolvedAt: DataTypes.DATE,
+  tags: DataTypes.ARRAY(DataTypes.TEXT),
+  customFields: DataTypes.JSONB,
+});

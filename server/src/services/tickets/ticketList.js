@@ -1,0 +1,92 @@
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../config/database.js';
+import { Contact } from '../../models/Contact.js';
+import { Ticket } from '../../models/Ticket.js';
+import { assertPermission } from '../access/permissions.js';
+import { buildMemberCondition, buildSearchCondition } from '../records/listFilters.js';
+import { NEWEST_FIRST } from '../records/pagination.js';
+import { countRecords, findRecords } from '../records/recordStore.js';
+import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
+
+const SORTS_BY_NAME = { newest: NEWEST_FIRST, due: { field: 'dueAt', direction: 'ASC' } };
+
+function buildOverdueCondition() {
+  return { status: UNRESOLVED_TICKET_STATUSES, dueAt: { [Op.lt]: new Date() } };
+}
+
+/** `fromDate` and `toDate` are optional, inclusive, and in the workspace's time zone. */
+function buildDateRangeConditions({ timeZone }, field, fromDate, toDate) {
+  const buildDayStart = (date, dayOffset) =>
+    literal(
+      `(${sequelize.escape(date)}::date + ${dayOffset})::timestamp AT TIME ZONE ${sequelize.escape(timeZone)}`,
+    );
+  return [
+    fromDate ? { [field]: { [Op.gte]: buildDayStart(fromDate, 0) } } : {},
+    toDate ? { [field]: { [Op.lt]: buildDayStart(toDate, 1) } } : {},
+  ];
+}
+
+function buildTagCondition(tag) {
+  return literal(`lower(${sequelize.escape(tag)}) IN (SELECT lower(unnest(tags)))`);
+}
+
+export function buildTicketListQuery(filters, { workspace }) {
+  const {
+    q: searchText,
+    sort = 'newest',
+    assigneeId,
+    unresolved,
+    overdue,
+    tag,
+    createdFrom,
+    createdTo,
+    resolvedFrom,
+    resolvedTo,
+    ...fieldFilters
+  } = filters;
+
+  const conditions = [
+    fieldFilters,
+    buildSearchCondition(searchText),
+    buildMemberCondition('assigneeId', assigneeId),
+    unresolved ? { status: UNRESOLVED_TICKET_STATUSES } : {},
+    overdue ? buildOverdueCondition() : {},
+    tag ? buildTagCondition(tag) : {},
+    ...buildDateRangeConditions(workspace, 'createdAt', createdFrom, createdTo),
+    ...buildDateRangeConditions(workspace, 'resolvedAt', resolvedFrom, resolvedTo),
+  ];
+  return { where: { [Op.and]: conditions }, sort: SORTS_BY_NAME[sort] };
+}
+
+/** Counts the tickets that match `where`, for each status and past their due time. */
+export async function countTicketsByStatus(context, where) {
+  const rows = await findRecords(context, Ticket, where, {
+    attributes: ['status', [literal('count(*)::integer'), 'ticketCount']],
+    group: ['status'],
+  });
+  const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.ticketCount]));
+
+  return {
+    statusCounts: { new: 0, open: 0, pending: 0, resolved: 0, ...countsByStatus },
+    overdueCount: await countRecords(context, Ticket, {
+      [Op.and]: [where, buildOverdueCondition()],
+    }),
+  };
+}
+
+export function getTicketCounts(context, filters) {
+  assertPermission(context, 'tickets.read');
+  return countTicketsByStatus(context, buildTicketListQuery(filters, context).where);
+}
+
+/** A list row shows the contact's name even when the contact is outside the phone's cache. */
+export async function addContactNames(context, tickets) {
+  const contacts = await findRecords(
+    context,
+    Contact,
+    { id: tickets.map((ticket) => ticket.contactId) },
+    { attributes: ['id', 'name'] },
+  );
+  const namesById = new Map(contacts.map((contact) => [contact.id, contact.name]));
+  return tickets.map((ticket) => ({ ...ticket, contactName: namesById.get(ticket.contactId) }));
+}
