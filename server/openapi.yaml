@@ -59,8 +59,28 @@ paths:
     $ref: openapi/docs.yaml#/paths/~1docs
   /openapi.json:
     $ref: openapi/docs.yaml#/paths/~1openapi.json
+  /exports/leads:
+    $ref: openapi/exports.yaml#/paths/~1exports~1leads
+  /exports/contacts:
+    $ref: openapi/exports.yaml#/paths/~1exports~1contacts
+  /exports/opportunities:
+    $ref: openapi/exports.yaml#/paths/~1exports~1opportunities
+  /exports/activities:
+    $ref: openapi/exports.yaml#/paths/~1exports~1activities
   /health:
     $ref: openapi/health.yaml#/paths/~1health
+  /imports:
+    $ref: openapi/imports.yaml#/paths/~1imports
+  /imports/{id}:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}
+  /imports/{id}/start:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1start
+  /imports/{id}/undo:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1undo
+  /imports/{id}/rows:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1rows
+  /imports/{id}/rejected-rows:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1rejected-rows
   /integration-providers:
     $ref: openapi/integrations.yaml#/paths/~1integration-providers
   /integration-authorizations:
@@ -223,6 +243,10 @@ components:
       $ref: openapi/common.yaml#/responses/Empty
     Error:
       $ref: openapi/common.yaml#/responses/Error
+    CsvFile:
+      $ref: openapi/exports.yaml#/responses/CsvFile
+    Import:
+      $ref: openapi/imports.yaml#/responses/Import
   schemas:
     ActivityKind:
       $ref: openapi/activities.yaml#/schemas/ActivityKind
@@ -342,6 +366,28 @@ components:
       $ref: openapi/custom-fields.yaml#/schemas/CustomFieldUpdate
     CustomField:
       $ref: openapi/custom-fields.yaml#/schemas/CustomField
+    ImportEntity:
+      $ref: openapi/imports.yaml#/schemas/ImportEntity
+    ImportMapping:
+      $ref: openapi/imports.yaml#/schemas/ImportMapping
+    ImportOptions:
+      $ref: openapi/imports.yaml#/schemas/ImportOptions
+    ImportField:
+      $ref: openapi/imports.yaml#/schemas/ImportField
+    AmbiguousCell:
+      $ref: openapi/imports.yaml#/schemas/AmbiguousCell
+    ImportColumn:
+      $ref: openapi/imports.yaml#/schemas/ImportColumn
+    ImportSummary:
+      $ref: openapi/imports.yaml#/schemas/ImportSummary
+    Import:
+      $ref: openapi/imports.yaml#/schemas/Import
+    ImportRowOutcome:
+      $ref: openapi/imports.yaml#/schemas/ImportRowOutcome
+    ImportIssue:
+      $ref: openapi/imports.yaml#/schemas/ImportIssue
+    ImportRow:
+      $ref: openapi/imports.yaml#/schemas/ImportRow
     IntegrationProvider:
       $ref: openapi/integrations.yaml#/schemas/IntegrationProvider
     IntegrationRecordType:
@@ -394,6 +440,10 @@ components:
       $ref: openapi/members.yaml#/schemas/Reassignment
     Member:
       $ref: openapi/members.yaml#/schemas/Member
+    LeadMergeCreate:
+      $ref: openapi/merges.yaml#/schemas/LeadMergeCreate
+    ContactMergeCreate:
+      $ref: openapi/merges.yaml#/schemas/ContactMergeCreate
     MessageRequest:
       $ref: openapi/messages.yaml#/schemas/MessageRequest
     Message:

@@ -1,0 +1,266 @@
+paths:
+  /imports:
+    get:
+      operationId: listImports
+      tags: [Import and export]
+      summary: List started imports, newest first
+      description: A marketer sees only their own.
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/ImportSummary' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+    post:
+      operationId: createImport
+      tags: [Import and export]
+      summary: Upload a CSV or XLSX file, and get a suggested mapping and a preview
+      description: >-
+        Creates a draft, which is deleted after 24 hours unless it is started. Fails with
+        FILE_REQUIRED, FILE_TOO_LARGE (50 MB, or an XLSX that unpacks to over 250 MB),
+        TOO_MANY_ROWS (250,000), TOO_MANY_COLUMNS (1,000), EMPTY_FILE, UNSUPPORTED_FILE, or
+        UNCLOSED_QUOTE with the row number in `details[0].field`.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              description: Both parts are required.
+              type: object
+              properties:
+                file: { type: string, format: binary }
+                entity: { $ref: '#/schemas/ImportEntity' }
+      responses:
+        '200': { $ref: '#/responses/Import' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}:
+    get:
+      operationId: getImport
+      tags: [Import and export]
+      summary: Read an import and its progress
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: '#/responses/Import' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}/start:
+    post:
+      operationId: startImport
+      tags: [Import and export]
+      summary: Start a draft, or resume a failed import
+      description: >-
+        Changes nothing in any other state. Fails with INVALID_MAPPING, REQUIRED_FIELD_NOT_MAPPED,
+        DATE_ORDER_REQUIRED or DECIMAL_SEPARATOR_REQUIRED; for the last two, `details[0].field` is
+        the column's name.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/ImportOptions' }
+      responses:
+        '200': { $ref: '#/responses/Import' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}/undo:
+    post:
+      operationId: undoImport
+      tags: [Import and export]
+      summary: Delete the imported records that nobody has worked on since
+      description: >-
+        `state` becomes `undoing`, then `undone`. Fails with IMPORT_NOT_FINISHED for a draft or a
+        running import.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: '#/responses/Import' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}/rows:
+    get:
+      operationId: listImportRows
+      tags: [Import and export]
+      summary: List the outcome of each processed row, in file order
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - { name: outcome, in: query, schema: { $ref: '#/schemas/ImportRowOutcome' } }
+        - { name: hasIssues, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/ImportRow' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}/rejected-rows:
+    get:
+      operationId: exportRejectedRows
+      tags: [Import and export]
+      summary: Download the rejected rows with their reasons, to correct and import again
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: 'exports.yaml#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+responses:
+  Import:
+    description: OK
+    content:
+      application/json:
+        schema:
+          type: object
+          required: [data]
+          properties:
+            data: { $ref: '#/schemas/Import' }
+
+schemas:
+  ImportEntity: { type: string, enum: [leads, contacts, opportunities] }
+  ImportMapping:
+    description: >-
+      The `field` for each column name; null or absent skips the column. Several columns can have
+      one field: tags are combined; otherwise the first value is used and the others go in a note.
+    type: object
+    additionalProperties: { type: [string, 'null'] }
+  ImportOptions:
+    type: object
+    additionalProperties: false
+    properties:
+      mapping: { $ref: '#/schemas/ImportMapping' }
+      tag:
+        description: Added to each created lead or opportunity. Contacts have no tags.
+        allOf: [{ $ref: 'common.yaml#/schemas/OptionalShortText' }]
+      runWorkflows: { type: boolean, description: Runs `lead_created` workflows. Off by default. }
+      dateOrders:
+        description: By column name; required where a date field's column has `ambiguousDate`.
+        type: object
+        additionalProperties: { type: string, enum: [day_first, month_first] }
+      decimalSeparators:
+        description: By column name; required where a number field's column has `ambiguousNumber`.
+        type: object
+        additionalProperties: { type: string, enum: [point, comma] }
+  ImportField:
+    type: object
+    required: [field, type, isIdentifying]
+    properties:
+      field:
+        description: >-
+          Leads: firstName, lastName, fullName, email, phone, company, status, disqualifyReason,
+          owner, tags. Contacts: name, firstName, lastName, email, phone, company. Opportunities:
+          title, amount, stage, status, closeDate, lostReason, owner, tags, contactName, email,
+          phone, company. A custom field: `customFields.<id>`.
+        type: string
+      name: { type: string, description: A custom field's name. }
+      type: { $ref: 'custom-fields.yaml#/schemas/CustomFieldType' }
+      isIdentifying: { type: boolean, description: A mapping needs at least one such field. }
+  AmbiguousCell:
+    description: A cell with two readings, in a column whose other cells do not decide between them.
+    type: [object, 'null']
+    required: [text, readings]
+    properties:
+      text: { type: string }
+      readings:
+        description: The date or number that each answer would give.
+        type: object
+        additionalProperties: { type: [string, number] }
+  ImportColumn:
+    type: object
+    required: [name, samples, ambiguousDate, ambiguousNumber]
+    properties:
+      name: { type: string, description: Unique in the file. }
+      samples: { type: array, items: { type: string }, description: Up to 3 distinct values. }
+      ambiguousDate: { $ref: '#/schemas/AmbiguousCell' }
+      ambiguousNumber: { $ref: '#/schemas/AmbiguousCell' }
+  ImportSummary:
+    type: object
+    required: [id, entity, fileName, state, rowCount, processedCount]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      entity: { $ref: '#/schemas/ImportEntity' }
+      fileName: { type: string }
+      memberId: { $ref: 'common.yaml#/schemas/Id' }
+      state: { type: string, enum: [draft, running, completed, failed, undoing, undone] }
+      tag: { type: [string, 'null'] }
+      runWorkflows: { type: boolean }
+      rowCount: { type: integer }
+      processedCount: { type: integer }
+      createdCount: { type: integer }
+      duplicateCount: { type: integer }
+      rejectedCount: { type: integer }
+      warningCount: { type: integer, description: Created rows that have issues. }
+      undoneCount: { type: integer, description: Created records that the undo removed. }
+      keptCount: { type: integer, description: Created records that the undo kept. }
+      createdAt: { $ref: 'common.yaml#/schemas/Instant' }
+      finishedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+  Import:
+    type: object
+    allOf: [{ $ref: '#/schemas/ImportSummary' }]
+    required: [mapping, fields, columns, preview, skippedLines]
+    properties:
+      mapping: { $ref: '#/schemas/ImportMapping' }
+      fields: { type: array, items: { $ref: '#/schemas/ImportField' } }
+      columns: { type: array, items: { $ref: '#/schemas/ImportColumn' } }
+      preview:
+        description: The first 5 rows, with a cell for each column.
+        type: array
+        items: { type: array, items: { type: string } }
+      skippedLines:
+        description: Title and footer lines, which are not imported.
+        type: array
+        items: { type: string }
+      sheetName:
+        description: The sheet that was read, when the workbook has several with data.
+        type: [string, 'null']
+  ImportRowOutcome: { type: string, enum: [created, duplicate, rejected] }
+  ImportIssue:
+    type: object
+    required: [code]
+    properties:
+      code:
+        description: The codes from UNKNOWN_OWNER on are warnings; the others reject the row.
+        type: string
+        enum:
+          - NAME_REQUIRED
+          - TITLE_REQUIRED
+          - INVALID_EMAIL
+          - INVALID_DATE
+          - INVALID_NUMBER
+          - INVALID_AMOUNT
+          - INVALID_CHOICE
+          - INVALID_BOOLEAN
+          - TOO_MANY_TAGS
+          - TOO_MANY_CELLS
+          - UNKNOWN_OWNER
+          - UNKNOWN_STATUS
+          - UNKNOWN_STAGE
+          - CLOSE_DATE_MISSING
+          - CONTACT_MISSING
+          - PHONE_ROUNDED
+          - VALUE_SHORTENED
+      column: { type: string }
+      value: { type: string }
+  ImportRow:
+    type: object
+    required: [rowNumber, outcome, label, recordId, issues]
+    properties:
+      rowNumber: { type: integer, description: As a spreadsheet numbers it. }
+      outcome: { $ref: '#/schemas/ImportRowOutcome' }
+      label: { type: string, description: The record's name or the row's first cells. }
+      recordId:
+        description: The created record, or the one that the row duplicates.
+        allOf: [{ $ref: 'common.yaml#/schemas/OptionalId' }]
+      issues: { type: array, items: { $ref: '#/schemas/ImportIssue' } }
