@@ -4,7 +4,7 @@ import { matchesSchema } from '../records/contractSchemas.js';
 import { truncateName } from '../records/normalization.js';
 
 // Spellings are in lower case, without separators or a leading "your".
-const SPELLINGS_BY_LEAD_FIELD = {
+export const SPELLINGS_BY_LEAD_FIELD = {
   firstName: ['firstname', 'first', 'fname', 'givenname', 'forename'],
   lastName: ['lastname', 'last', 'lname', 'surname', 'familyname'],
   fullName: ['name', 'fullname', 'contactname'],
@@ -24,7 +24,7 @@ function findLeadField(fieldName) {
 }
 
 /** A capture is never dropped for a missing name: another identifying value stands in. */
-function completeName({ fullName, ...otherValues }) {
+export function completeName({ fullName, ...otherValues }) {
   const values = { ...otherValues };
   if (fullName && values.lastName) {
     values.firstName ??= fullName;

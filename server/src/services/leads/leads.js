@@ -34,10 +34,16 @@ async function assertEmailUnused(context, { id, email }) {
   throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
 }
 
-export async function createLead(context, input) {
+/** Applies the defaults and the checks that need no query. */
+export function buildNewLeadValues(input) {
   const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
   assertLeadNamed(values);
   assertDisqualifyReason(values);
+  return values;
+}
+
+export async function createLead(context, input) {
+  const values = buildNewLeadValues(input);
   await assertEmailUnused(context, values);
 
   const scoredValues = { ...values, ...calculateScore(values, await loadScoringRules(context)) };

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit';
 import { RoutingRule } from '../../models/RoutingRule.js';
 import { listRolesWithPermission } from '../access/permissions.js';
 import { getFieldValue } from '../records/fieldEdits.js';
@@ -28,48 +29,75 @@ export function loadRoutingRules(context) {
   return findRecords(context, RoutingRule, {}, { order: ['order', 'createdAt', 'id'] });
 }
 
-/**
- * Picks the rule's next target and advances its `lastAssignedAt`. A fixed rule takes its first
- * active target. Returns undefined when no target is active.
- */
-async function claimTargetMember(context, rule) {
-  const [member] = await queryRows(
+/** The member with the lowest `assignmentRank` has waited longest for a lead. */
+async function loadAssignableMembersById(context) {
+  const members = await queryRows(
     context,
-    `UPDATE members SET last_assigned_at = clock_timestamp()
-     WHERE workspace_id = $workspaceId AND id = (
-       SELECT id FROM members
-       WHERE workspace_id = $workspaceId AND id = ANY($targetIds::uuid[])
-         AND active AND role = ANY($roles::text[])
-       ORDER BY CASE WHEN $mode = 'round_robin' THEN last_assigned_at END NULLS FIRST,
-         array_position($targetIds::uuid[], id)
-       LIMIT 1
-     )
-     RETURNING id, display_name AS "displayName"`,
-    {
-      targetIds: rule.targetMemberIds,
-      roles: listRolesWithPermission('leads.edit'),
-      mode: rule.mode,
-    },
+    `SELECT id, display_name AS "displayName",
+       rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"
+     FROM members
+     WHERE workspace_id = $workspaceId AND active AND role = ANY($roles::text[])`,
+    { roles: listRolesWithPermission('leads.edit') },
   );
-  return member;
+  return new Map(members.map((member) => [member.id, member]));
 }
 
-/** Returns `{ owner, rule }` for the first matching rule that has an active target, or null. */
-export async function routeLead(context, lead) {
-  const rules = await loadRoutingRules(context);
-  const matchingRules = rules.filter((rule) => matchesRoutingRule(lead, rule));
-  if (matchingRules.length === 0) {
-    return null;
-  }
-
-  // Without the lock, concurrent leads would read the same `lastAssignedAt` and pick one member.
-  await acquireWorkspaceLock(context, ROUTING_LOCK_NAME);
-
+/** A fixed rule takes its first active target. A rule without an active target is skipped. */
+function findAssignment(matchingRules, membersById) {
   for (const rule of matchingRules) {
-    const owner = await claimTargetMember(context, rule);
+    const targets = rule.targetMemberIds.flatMap((id) => membersById.get(id) ?? []);
+    const owner =
+      rule.mode === 'fixed' ? targets[0] : minBy(targets, (target) => target.assignmentRank);
     if (owner) {
       return { owner, rule };
     }
   }
   return null;
+}
+
+/** Advances `lastAssignedAt`, one microsecond apart, in the order of the owners' ranks. */
+async function saveAssignmentTimes(context, owners) {
+  const ownerIds = [...new Set(owners)]
+    .sort((first, second) => first.assignmentRank - second.assignmentRank)
+    .map((owner) => owner.id);
+  await queryRows(
+    context,
+    `UPDATE members SET last_assigned_at =
+       statement_timestamp() + array_position($ownerIds::uuid[], id) * interval '1 microsecond'
+     WHERE workspace_id = $workspaceId AND id = ANY($ownerIds::uuid[])`,
+    { ownerIds },
+  );
+}
+
+/** Routes the leads in order, and returns `{ owner, rule }` or null for each. */
+export async function routeLeads(context, leads) {
+  const rules = await loadRoutingRules(context);
+  const matchingRuleLists = leads.map((lead) =>
+    rules.filter((rule) => matchesRoutingRule(lead, rule)),
+  );
+  if (matchingRuleLists.every((matchingRules) => matchingRules.length === 0)) {
+    return leads.map(() => null);
+  }
+
+  // Without the lock, concurrent leads would read the same `lastAssignedAt` and pick one member.
+  await acquireWorkspaceLock(context, ROUTING_LOCK_NAME);
+  const membersById = await loadAssignableMembersById(context);
+
+  const assignments = [];
+  for (const matchingRules of matchingRuleLists) {
+    const assignment = findAssignment(matchingRules, membersById);
+    assignments.push(assignment);
+    if (assignment) {
+      assignment.owner.assignmentRank = membersById.size + assignments.length;
+    }
+  }
+
+  const owners = assignments.flatMap((assignment) => assignment?.owner ?? []);
+  await saveAssignmentTimes(context, owners);
+  return assignments;
+}
+
+export async function routeLead(context, lead) {
+  const [assignment] = await routeLeads(context, [lead]);
+  return assignment;
 }

@@ -2,6 +2,7 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
+import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
@@ -51,7 +52,9 @@ export async function assertBelowRecordLimit(context, model, maxRecordCount) {
   }
 }
 
-export async function insertRecord({ workspaceId, transaction, editedAt }, model, values) {
+export async function insertRecord(context, model, input) {
+  const { workspaceId, transaction, editedAt } = context;
+  const values = mergeNestedChanges({}, await validateCustomFields(context, model, input));
   const instance = await model.create(
     { createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId },
     { transaction, validate: false, hooks: false },
@@ -75,7 +78,8 @@ export async function updateRecords(context, model, where, values) {
 }
 
 /** Writes an edit to a locked record, with the time and author that settle later conflicts. */
-export async function saveRecordChanges(context, model, record, changes) {
+export async function saveRecordChanges(context, model, record, input) {
+  const changes = await validateCustomFields(context, model, input);
   const [savedRecord] = await updateRecords(
     context,
     model,

@@ -1,8 +1,10 @@
 import { capitalize, lowerCase } from 'es-toolkit';
 import { Contact } from '../../models/Contact.js';
+import { CustomField } from '../../models/CustomField.js';
 import { Member } from '../../models/Member.js';
 import { Stage } from '../../models/Stage.js';
 import { addTimelineEvent } from '../activities/activities.js';
+import { getCustomFieldPath } from '../customFields/customFieldValues.js';
 import { findRecords } from '../records/recordStore.js';
 import { formatInstant } from '../workspaces/workspaceTime.js';
 
@@ -15,7 +17,9 @@ async function loadNamesById(context, conflicts) {
   const members = await findRecords(context, Member);
   const stages = await findRecords(context, Stage);
   const contacts = await findRecords(context, Contact, { id: contactIds });
+  const customFields = await findRecords(context, CustomField);
   return new Map([
+    ...customFields.map((customField) => [getCustomFieldPath(customField), customField.name]),
     ...members.map((member) => [member.id, member.displayName]),
     ...[...stages, ...contacts].map((record) => [record.id, record.name]),
   ]);
@@ -49,7 +53,7 @@ function describeConflict(workspace, { field, winningEdit, losingEdit }, namesBy
   }
 
   return [
-    formatFieldName(field),
+    namesById.get(field) ?? formatFieldName(field),
     `Kept: ${describeEdit(winningEdit)}`,
     `Replaced: ${describeEdit(losingEdit)}`,
   ].join('\n');

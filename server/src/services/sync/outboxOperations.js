@@ -1,6 +1,7 @@
 import { NotFoundError } from '../../errors.js';
 import { assertPermission } from '../access/permissions.js';
 import { deleteChildRecords } from '../activities/activities.js';
+import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { stampFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecords } from '../records/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
@@ -43,7 +44,8 @@ async function applyUpdate(context, entity, { payload, baseValues = {} }) {
   const { changes, repeatedValues, conflicts } = resolveConflicts(
     context,
     storedRecord,
-    values,
+    // A value for a deleted custom field must not count as a conflict.
+    await validateCustomFields(context, entity.model, values),
     baseValues,
   );
   // An edit that repeats the stored value must still outrank an older edit that arrives later.
