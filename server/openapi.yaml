@@ -51,6 +51,8 @@ paths:
     $ref: openapi/contacts.yaml#/paths/~1contacts
   /contacts/{id}:
     $ref: openapi/contacts.yaml#/paths/~1contacts~1{id}
+  /contacts/{id}/summary:
+    $ref: openapi/contacts.yaml#/paths/~1contacts~1{id}~1summary
   /custom-fields:
     $ref: openapi/custom-fields.yaml#/paths/~1custom-fields
   /custom-fields/{id}:
@@ -67,6 +69,8 @@ paths:
     $ref: openapi/exports.yaml#/paths/~1exports~1opportunities
   /exports/activities:
     $ref: openapi/exports.yaml#/paths/~1exports~1activities
+  /forecast:
+    $ref: openapi/forecast.yaml#/paths/~1forecast
   /health:
     $ref: openapi/health.yaml#/paths/~1health
   /imports:
@@ -129,6 +133,8 @@ paths:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities
   /opportunities/{id}:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities~1{id}
+  /pipeline:
+    $ref: openapi/pipeline.yaml#/paths/~1pipeline
   /me:
     $ref: openapi/profile.yaml#/paths/~1me
   /me/delete:
@@ -147,6 +153,8 @@ paths:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules
   /scoring-rules/{id}:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules~1{id}
+  /search:
+    $ref: openapi/search.yaml#/paths/~1search
   /social-providers:
     $ref: openapi/social-connections.yaml#/paths/~1social-providers
   /social-authorizations:
@@ -354,6 +362,8 @@ components:
       $ref: openapi/contacts.yaml#/schemas/ContactUpdate
     Contact:
       $ref: openapi/contacts.yaml#/schemas/Contact
+    ContactSummary:
+      $ref: openapi/contacts.yaml#/schemas/ContactSummary
     CustomFieldEntity:
       $ref: openapi/custom-fields.yaml#/schemas/CustomFieldEntity
     CustomFieldType:
@@ -366,6 +376,14 @@ components:
       $ref: openapi/custom-fields.yaml#/schemas/CustomFieldUpdate
     CustomField:
       $ref: openapi/custom-fields.yaml#/schemas/CustomField
+    ForecastFigures:
+      $ref: openapi/forecast.yaml#/schemas/ForecastFigures
+    MonthlyForecast:
+      $ref: openapi/forecast.yaml#/schemas/MonthlyForecast
+    RepForecast:
+      $ref: openapi/forecast.yaml#/schemas/RepForecast
+    Forecast:
+      $ref: openapi/forecast.yaml#/schemas/Forecast
     ImportEntity:
       $ref: openapi/imports.yaml#/schemas/ImportEntity
     ImportMapping:
@@ -462,6 +480,10 @@ components:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityUpdate
     Opportunity:
       $ref: openapi/opportunities.yaml#/schemas/Opportunity
+    PipelineTotal:
+      $ref: openapi/pipeline.yaml#/schemas/PipelineTotal
+    Pipeline:
+      $ref: openapi/pipeline.yaml#/schemas/Pipeline
     MutedNotificationKinds:
       $ref: openapi/profile.yaml#/schemas/MutedNotificationKinds
     ProfileUpdate:
@@ -484,8 +506,6 @@ components:
       $ref: openapi/routing-rules.yaml#/schemas/RoutingRuleUpdate
     RoutingRule:
       $ref: openapi/routing-rules.yaml#/schemas/RoutingRule
-    MonthlyForecast:
-      $ref: openapi/sales-dashboard.yaml#/schemas/MonthlyForecast
     SalesDashboard:
       $ref: openapi/sales-dashboard.yaml#/schemas/SalesDashboard
     LeadFilters:
@@ -512,6 +532,8 @@ components:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringRuleUpdate
     ScoringRule:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringRule
+    SearchResults:
+      $ref: openapi/search.yaml#/schemas/SearchResults
     SocialProvider:
       $ref: openapi/social-connections.yaml#/schemas/SocialProvider
     WebhookEvent:
@@ -540,6 +562,12 @@ components:
       $ref: openapi/stages.yaml#/schemas/Probability
     StageFields:
       $ref: openapi/stages.yaml#/schemas/StageFields
+    StageCreate:
+      $ref: openapi/stages.yaml#/schemas/StageCreate
+    StageUpdate:
+      $ref: openapi/stages.yaml#/schemas/StageUpdate
+    StageDelete:
+      $ref: openapi/stages.yaml#/schemas/StageDelete
     Stage:
       $ref: openapi/stages.yaml#/schemas/Stage
     SupportDashboard:

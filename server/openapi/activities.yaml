@@ -14,6 +14,22 @@ paths:
         - { name: kind, in: query, schema: { $ref: '#/schemas/ActivityKind' } }
         - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: done, in: query, schema: { type: boolean } }
+        - name: contactId
+          in: query
+          description: The contact's own activities and those of its leads, opportunities and tickets.
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: dueFrom
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - name: dueBefore
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - name: sort
+          in: query
+          description: '`dueAt` is earliest first, and leaves out activities without a due time.'
+          schema: { type: string, enum: [newest, dueAt] }
       responses:
         '200':
           description: OK
@@ -59,6 +75,7 @@ schemas:
       done: { type: boolean }
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
   ActivityCreate:
+    description: A task's `assigneeId` defaults to its author, and must be able to read the parent.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ActivityFields' }]
     required: [parentType, parentId, kind]
@@ -79,6 +96,9 @@ schemas:
     properties:
       parentType: { $ref: '#/schemas/ParentType' }
       parentId: { $ref: 'common.yaml#/schemas/Id' }
+      parentName:
+        description: The name of a lead, contact, opportunity or ticket when the activity is read.
+        type: [string, 'null']
       kind: { $ref: '#/schemas/ActivityKind' }
       body: { type: string }
       event:

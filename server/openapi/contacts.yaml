@@ -41,6 +41,24 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Contact' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /contacts/{id}/summary:
+    get:
+      operationId: getContactSummary
+      tags: [Sales]
+      summary: Read a contact's open opportunities and unresolved tickets in brief
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/ContactSummary' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   ContactFields:
@@ -65,3 +83,30 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/ContactFields' }]
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+  ContactSummary:
+    type: object
+    required: [opportunities]
+    properties:
+      opportunities:
+        description: A rep gets only their own.
+        type: array
+        items:
+          type: object
+          required: [id, title, stageName, amount, ownerId, ownerName]
+          properties:
+            id: { $ref: 'common.yaml#/schemas/Id' }
+            title: { type: string }
+            stageName: { type: string }
+            amount: { $ref: 'common.yaml#/schemas/Amount' }
+            ownerId: { $ref: 'common.yaml#/schemas/OptionalId' }
+            ownerName: { type: [string, 'null'] }
+      tickets:
+        type: array
+        items:
+          type: object
+          required: [id, number, subject, status]
+          properties:
+            id: { $ref: 'common.yaml#/schemas/Id' }
+            number: { type: integer }
+            subject: { type: string }
+            status: { type: string, enum: [new, open, pending] }

@@ -9,8 +9,28 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
-        - { name: status, in: query, schema: { $ref: '#/schemas/OpportunityStatus' } }
-        - { name: ownerId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - name: status
+          in: query
+          description: One value, or several separated by commas.
+          explode: false
+          allowReserved: true
+          schema: { type: array, items: { $ref: '#/schemas/OpportunityStatus' } }
+        - { name: closeFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - name: closeTo
+          in: query
+          description: Inclusive, like `closeFrom`.
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: lostReason
+          in: query
+          description: Compared without regard to case.
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Name' }
+        - name: sort
+          in: query
+          description: '`closeDate` is earliest first; `amount` is largest first.'
+          schema: { type: string, enum: [newest, closeDate, latestCloseDate, amount] }
         - { name: stageId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: contactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
@@ -80,4 +100,6 @@ schemas:
       probability:
         description: The stage's probability when the record is read; 100 when won and 0 when lost.
         type: integer
+      contactName: { type: string, description: The contact's name when the record is read. }
+      contactCompany: { type: [string, 'null'] }
       externalIds: { type: object, additionalProperties: { type: string } }

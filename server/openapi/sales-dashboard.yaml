@@ -17,14 +17,6 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  MonthlyForecast:
-    type: object
-    required: [month, totalAmount, wonAmount, weightedAmount]
-    properties:
-      month: { $ref: 'common.yaml#/schemas/Month' }
-      totalAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
-      wonAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
-      weightedAmount: { $ref: 'common.yaml#/schemas/AmountTotal' }
   SalesDashboard:
     type: object
     required: [leadCounts, unassignedQueue, openPipeline, forecast]
@@ -44,4 +36,4 @@ schemas:
       forecast:
         description: This month and the next.
         type: array
-        items: { $ref: '#/schemas/MonthlyForecast' }
+        items: { $ref: 'forecast.yaml#/schemas/MonthlyForecast' }

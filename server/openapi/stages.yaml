@@ -48,6 +48,22 @@ schemas:
       name: { $ref: 'common.yaml#/schemas/Name' }
       order: { $ref: 'common.yaml#/schemas/Order' }
       probability: { $ref: '#/schemas/Probability' }
+  StageCreate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/StageFields' }]
+    required: [name, probability]
+    unevaluatedProperties: false
+  StageUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/StageFields' }]
+    unevaluatedProperties: false
+  StageDelete:
+    description: A stage with opportunities of any status needs `destinationStageId`.
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }]
+    properties:
+      destinationStageId: { $ref: 'common.yaml#/schemas/OptionalId' }
+    unevaluatedProperties: false
   Stage:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/StageFields' }]

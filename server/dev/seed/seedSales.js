@@ -2,28 +2,53 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { Lead } from '../../src/models/Lead.js';
-import { Stage } from '../../src/models/Stage.js';
+import { createActivity } from '../../src/services/activities/activities.js';
 import { convertLead } from '../../src/services/opportunities/leadConversion.js';
 import { updateOpportunity } from '../../src/services/opportunities/opportunities.js';
+import { listStages } from '../../src/services/opportunities/stages.js';
 import { findRecords } from '../../src/services/records/recordStore.js';
 import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
+import { seedTasks } from './seedTasks.js';
 
-const UNCONVERTED_LEAD_COUNT = 9;
+const UNCONVERTED_LEAD_COUNT = 5;
+const AMOUNT_STEP = 1300;
+
+// Each edit is this fraction of the previous edit's age.
+const EDIT_AGE_RATIO = 0.6;
+
+const WON = { status: 'won' };
+const LOST_ON_PRICE = { status: 'lost', lostReason: 'Price' };
+const LOST_TO_COMPETITOR = { status: 'lost', lostReason: 'Chose a competitor' };
 
 const DEALS = [
-  { title: 'Warehouse fit-out', amount: 42000 },
-  { title: 'Annual supply contract', amount: 36500 },
-  { title: 'Starter kits', amount: 18200 },
-  { title: 'Linen refresh', amount: 15900, outcome: { status: 'won' } },
-  { title: 'Workshop tooling', amount: 12400 },
-  { title: 'Safety equipment', amount: 7800, outcome: { status: 'lost', lostReason: 'Price' } },
-  { title: 'Packaging renewal', amount: 9600 },
-  { title: 'Cold storage shelving', amount: 24000, outcome: { status: 'won' } },
-  { title: 'Staff uniforms', amount: 5400 },
+  { title: 'Warehouse fit-out', amount: 42000, stageIndex: 2, closeInDays: -3 },
+  { title: 'Cold storage shelving', amount: 24000, stageIndex: 3, outcome: WON },
+  { title: 'Annual supply contract', amount: 36500, stageIndex: 2, closeInDays: 14 },
+  { title: 'Front desk furniture', amount: 17000, stageIndex: 3, outcome: WON },
+  { title: 'Starter kits', amount: 18200, stageIndex: 1, closeInDays: 21 },
+  { title: 'Linen refresh', amount: 15900, stageIndex: 3, closeInDays: 6 },
+  { title: 'Safety equipment', amount: 7800, stageIndex: 2, outcome: LOST_ON_PRICE },
+  { title: 'Workshop tooling', amount: 12400, stageIndex: 0, closeInDays: 48 },
+  { title: 'Packaging renewal', amount: 9600, stageIndex: 1, closeInDays: 30 },
+  { title: 'Staff uniforms', amount: 5400, stageIndex: 0, closeInDays: 62 },
+  { title: 'Second site opening', amount: 31000, stageIndex: 0, closeInDays: 85 },
+  { title: 'Cleaning supplies', amount: 8900, stageIndex: 1, outcome: WON },
+  { title: 'Kitchen equipment', amount: 27500, stageIndex: 3, closeInDays: 18 },
+  { title: 'Loading dock upgrade', amount: 21800, stageIndex: 1, outcome: LOST_TO_COMPETITOR },
+  { title: 'Display shelving', amount: 14300, stageIndex: 2, closeInDays: 35 },
+  { title: 'Delivery crates', amount: 11200, stageIndex: 1, closeInDays: 70 },
+  { title: 'Lighting retrofit', amount: 19700, stageIndex: 0, closeInDays: 125 },
+];
+
+const DEAL_NOTES = [
+  'They want delivery in two phases. Finance signs off on anything over $10,000.',
+  'Sent samples. The operations lead is on our side.',
+  'Asked for a 5% discount in return for a two-year term.',
 ];
 
 async function seedDeal({ context: { workspace }, findMember, runAs }, { lead, stages, index }) {
-  const { title, amount, outcome } = DEALS[index % DEALS.length];
+  const { title, amount, stageIndex, closeInDays = 0, outcome } = DEALS[index % DEALS.length];
+  const cycleIndex = Math.floor(index / DEALS.length);
   const owner = findMember(lead.ownerId);
   let ageInHours = differenceInHours(new Date(), lead.updatedAt) - 1;
 
@@ -33,25 +58,34 @@ async function seedDeal({ context: { workspace }, findMember, runAs }, { lead, s
       contactId: randomUUID(),
       opportunityId: randomUUID(),
       title,
-      amount: String(amount + Math.floor(index / DEALS.length) * 1300),
-      closeDate: getWorkspaceDate(workspace, addDays(new Date(), ((index * index) % 131) - 3)),
+      amount: String(amount - cycleIndex * AMOUNT_STEP),
+      closeDate: getWorkspaceDate(workspace, addDays(new Date(), closeInDays + cycleIndex * 28)),
     }),
   );
 
-  const stageMoves = stages
-    .slice(1, 1 + (index % stages.length))
-    .map(({ id }) => ({ stageId: id }));
+  const stageMoves = stages.slice(1, 1 + stageIndex).map(({ id }) => ({ stageId: id }));
   for (const changes of outcome ? [...stageMoves, outcome] : stageMoves) {
     const previousOpportunity = opportunity;
-    ageInHours = Math.floor(ageInHours * 0.6);
+    ageInHours = Math.floor(ageInHours * EDIT_AGE_RATIO);
     opportunity = await runAs(owner, ageInHours, (context) =>
       updateOpportunity(context, previousOpportunity, changes),
+    );
+  }
+
+  if (!outcome) {
+    await runAs(owner, Math.floor(ageInHours * EDIT_AGE_RATIO), (context) =>
+      createActivity(context, {
+        parentType: 'opportunity',
+        parentId: opportunity.id,
+        kind: 'note',
+        body: DEAL_NOTES[index % DEAL_NOTES.length],
+      }),
     );
   }
 }
 
 export async function seedSales(demo) {
-  const stages = await findRecords(demo.context, Stage, {}, { order: ['order'] });
+  const stages = await listStages(demo.context);
   const leads = await findRecords(
     demo.context,
     Lead,
@@ -62,4 +96,5 @@ export async function seedSales(demo) {
   for (const [index, lead] of leads.entries()) {
     await seedDeal(demo, { lead, stages, index });
   }
+  await seedTasks(demo);
 }

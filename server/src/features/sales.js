@@ -1,4 +1,4 @@
-import { salesDashboardRouter } from '../routes/salesDashboardRouter.js';
+import { salesRouter } from '../routes/salesRouter.js';
 import { activityEntity } from '../services/activities/entities.js';
 import { contactEntity } from '../services/contacts/entities.js';
 import {
@@ -17,5 +17,5 @@ export const salesFeature = {
     leadConversionEntity,
     activityEntity,
   ],
-  workspaceRouters: [salesDashboardRouter],
+  workspaceRouters: [salesRouter],
 };

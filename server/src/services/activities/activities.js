@@ -6,6 +6,7 @@ import { publishEvent } from '../events/domainEvents.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
 import { getVisibleRecord } from '../records/visibleRecords.js';
+import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './tasks.js';
 
 /**
  * @typedef {{ type: string, record: object }} Parent A record and its `parentType`. The record
@@ -13,7 +14,7 @@ import { getVisibleRecord } from '../records/visibleRecords.js';
  */
 
 /** @returns {Promise<Parent>} */
-export async function lockEditableParent(context, { parentType, parentId }) {
+export async function lockVisibleParent(context, { parentType, parentId }) {
   const entity = findEntityByParentType(parentType);
   if (!entity) {
     throw new ValidationError(
@@ -24,8 +25,14 @@ export async function lockEditableParent(context, { parentType, parentId }) {
   }
 
   const record = await getVisibleRecord(context, entity, parentId, { lock: true });
-  assertPermission(context, entity.permissions.update);
   return { type: parentType, record };
+}
+
+/** @returns {Promise<Parent>} */
+export async function lockEditableParent(context, parentReference) {
+  const parent = await lockVisibleParent(context, parentReference);
+  assertPermission(context, findEntityByParentType(parent.type).permissions.update);
+  return parent;
 }
 
 /** @param {Parent} parent */
@@ -67,24 +74,42 @@ function assertActivityEditable(context, activity) {
   }
 }
 
-export async function createActivity(context, values) {
+export async function createActivity(context, input) {
+  const isTask = input.kind === 'task';
+  const values = { assigneeId: isTask ? context.member?.id : null, ...input };
   assertBodyPresent(values);
   const parent = await lockEditableParent(context, values);
+  if (values.assigneeId) {
+    await assertAssigneeCanReadParent(context, values);
+  }
 
   const activity = await insertActivity(context, parent, values);
 
+  if (isTask) {
+    await notifyTaskAssignee(context, activity);
+  }
   if (parent.type === 'lead' && activity.kind === 'call') {
     await publishEvent(context, 'lead_contacted', parent.record);
   }
   return activity;
 }
 
+/** An assignee can work on a task without the permission to edit its parent. */
 export async function updateActivity(context, activity, changes) {
-  await lockEditableParent(context, activity);
+  const lockParent = isOwnTask(context, activity) ? lockVisibleParent : lockEditableParent;
+  await lockParent(context, activity);
   assertActivityEditable(context, activity);
   assertBodyPresent({ ...activity, ...changes });
+  if (changes.assigneeId) {
+    await assertAssigneeCanReadParent(context, { ...activity, ...changes });
+  }
 
-  return saveRecordChanges(context, Activity, activity, changes);
+  const savedActivity = await saveRecordChanges(context, Activity, activity, changes);
+
+  if (activity.kind === 'task' && changes.assigneeId) {
+    await notifyTaskAssignee(context, savedActivity);
+  }
+  return savedActivity;
 }
 
 export async function deleteActivity(context, activity) {

@@ -1,11 +1,7 @@
 import { Activity } from '../../models/Activity.js';
 import { buildParentVisibilityCondition } from '../access/visibility.js';
-import {
-  createActivity,
-  deleteActivity,
-  lockEditableParent,
-  updateActivity,
-} from './activities.js';
+import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
+import { addParentNames, buildActivityListQuery } from './activityList.js';
 
 export const activityEntity = {
   name: 'activities',
@@ -21,6 +17,8 @@ export const activityEntity = {
   ownerField: 'assigneeId',
   openCondition: { kind: 'task', done: false },
   buildVisibilityCondition: buildParentVisibilityCondition,
-  getConflictParent: lockEditableParent,
+  buildListQuery: buildActivityListQuery,
+  addDerivedFields: addParentNames,
+  getConflictParent: lockVisibleParent,
   operations: { create: createActivity, update: updateActivity, delete: deleteActivity },
 };

@@ -2,7 +2,9 @@ import { sumBy } from 'es-toolkit';
 import { Lead } from '../../models/Lead.js';
 import { hasPermission } from '../access/permissions.js';
 import { LEAD_STATUSES, OPEN_LEAD_STATUSES } from '../leads/leadStatus.js';
-import { getMonthlyForecasts, getOpenPipeline } from '../opportunities/forecast.js';
+import { calculateForecast } from '../opportunities/forecast.js';
+import { getVisibleOwnerId } from '../opportunities/opportunityTotals.js';
+import { getOpenPipeline } from '../opportunities/pipeline.js';
 import { findRecord } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../workspaces/workspaceTime.js';
@@ -36,13 +38,12 @@ async function getUnassignedQueue(context, countRows) {
 }
 
 export async function getSalesDashboard(context) {
-  const ownerId = hasPermission(context, 'dashboard.readAll') ? null : context.member.id;
-  const fromMonth = getWorkspaceMonth(context.workspace, new Date());
+  const currentMonth = getWorkspaceMonth(context.workspace, new Date());
 
   const [countRows, openPipeline, forecast] = await Promise.all([
-    loadLeadCounts(context, ownerId),
-    getOpenPipeline(context, { ownerId }),
-    getMonthlyForecasts(context, { fromMonth, toMonth: addMonthsToMonth(fromMonth, 1), ownerId }),
+    loadLeadCounts(context, getVisibleOwnerId(context)),
+    getOpenPipeline(context),
+    calculateForecast(context, { from: currentMonth, to: addMonthsToMonth(currentMonth, 1) }),
   ]);
 
   const leadCounts = Object.fromEntries(
@@ -54,5 +55,5 @@ export async function getSalesDashboard(context) {
   const unassignedQueue = hasPermission(context, 'leads.assign')
     ? await getUnassignedQueue(context, countRows)
     : null;
-  return { leadCounts, unassignedQueue, openPipeline, forecast };
+  return { leadCounts, unassignedQueue, openPipeline, forecast: forecast.months };
 }

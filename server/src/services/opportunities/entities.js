@@ -1,20 +1,20 @@
 import { Opportunity } from '../../models/Opportunity.js';
 import { Stage } from '../../models/Stage.js';
 import { StageChange } from '../../models/StageChange.js';
+import { SETTINGS_PERMISSIONS } from '../access/permissions.js';
 import { convertLead } from './leadConversion.js';
-import {
-  addProbabilities,
-  createOpportunity,
-  deleteOpportunity,
-  updateOpportunity,
-} from './opportunities.js';
+import { createOpportunity, deleteOpportunity, updateOpportunity } from './opportunities.js';
+import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityList.js';
+import { createStage, deleteStage, updateStage } from './stages.js';
 
 export const stageEntity = {
   name: 'stages',
   schemaName: 'Stage',
   model: Stage,
-  permissions: { read: 'workspace.read' },
+  parentType: 'stage',
+  permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  operations: { create: createStage, update: updateStage, delete: deleteStage },
 };
 
 export const opportunityEntity = {
@@ -32,7 +32,8 @@ export const opportunityEntity = {
   },
   ownerField: 'ownerId',
   openCondition: { status: 'open' },
-  addDerivedFields: addProbabilities,
+  buildListQuery: buildOpportunityListQuery,
+  addDerivedFields: addOpportunityDetails,
   operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
 };
 

@@ -1,46 +1,108 @@
-import { queryRows } from '../records/transactions.js';
+import { keyBy, pick } from 'es-toolkit';
+import { ValidationError } from '../../errors.js';
+import { assertPermission } from '../access/permissions.js';
+import { addMonthsToMonth, getWorkspaceMonth } from '../workspaces/workspaceTime.js';
+import { calculateWinRate, queryTotals } from './opportunityTotals.js';
 
-// Sums use `numeric` and are rounded once. A null `ownerId` selects every owner.
+const DEFAULT_MONTH_COUNT = 6;
+const MAX_MONTH_COUNT = 60;
 
-export async function getOpenPipeline(context, { ownerId }) {
-  const [openPipeline] = await queryRows(
-    context,
-    `SELECT coalesce(sum(opportunity_count), 0)::integer AS count,
-       round(coalesce(sum(amount), 0), 2) AS amount
-     FROM opportunity_totals
-     WHERE workspace_id = $workspaceId AND status = 'open'
-       AND ($ownerId::uuid IS NULL OR owner_id = $ownerId)`,
-    { ownerId },
-  );
-  return openPipeline;
+const EMPTY_FIGURES = {
+  totalAmount: '0.00',
+  wonAmount: '0.00',
+  weightedAmount: '0.00',
+  openCount: 0,
+  wonCount: 0,
+  lostCount: 0,
+};
+
+/** `from` and `to` are both ISO months or both ISO dates. Either can be undefined. */
+export function assertPeriodOrdered({ from, to }) {
+  if (from > to) {
+    throw new ValidationError(
+      'INVALID_PERIOD',
+      'to',
+      `to must be ${from} or later, received ${to}`,
+    );
+  }
 }
 
-/** Returns one row for each month from `fromMonth` to `toMonth`, both "YYYY-MM". */
-export function getMonthlyForecasts(context, { fromMonth, toMonth, ownerId }) {
-  return queryRows(
+function listMonths({ from, to }) {
+  const months = [];
+  for (let month = from; month <= to; month = addMonthsToMonth(month, 1)) {
+    if (months.length === MAX_MONTH_COUNT) {
+      throw new ValidationError(
+        'INVALID_PERIOD',
+        'to',
+        `The period must have at most ${MAX_MONTH_COUNT} months, received ${from} to ${to}`,
+      );
+    }
+    months.push(month);
+  }
+  return months;
+}
+
+/** A row with a null `month` covers the whole period; one with `isAllOwners`, every owner. */
+function loadForecastRows(context, filters) {
+  return queryTotals(
     context,
-    `WITH months AS (
-       SELECT to_char(first_day, 'YYYY-MM') AS month
-       FROM generate_series(
-         to_date($fromMonth, 'YYYY-MM'), to_date($toMonth, 'YYYY-MM'), interval '1 month'
-       ) AS first_day
-     ), sums AS (
-       SELECT close_month AS month,
-         sum(amount) FILTER (WHERE status = 'won') AS won,
-         sum(amount * probability / 100) FILTER (WHERE status = 'open') AS weighted
-       FROM opportunity_totals AS totals
-       JOIN stages ON (stages.workspace_id, stages.id) = (totals.workspace_id, totals.stage_id)
-       WHERE totals.workspace_id = $workspaceId AND status IN ('open', 'won')
-         AND close_month BETWEEN $fromMonth AND $toMonth
-         AND ($ownerId::uuid IS NULL OR owner_id = $ownerId)
-       GROUP BY close_month
-     )
-     SELECT month,
-       round(coalesce(won, 0) + coalesce(weighted, 0), 2) AS "totalAmount",
-       round(coalesce(won, 0), 2) AS "wonAmount",
-       round(coalesce(weighted, 0), 2) AS "weightedAmount"
-     FROM months LEFT JOIN sums USING (month)
-     ORDER BY month`,
-    { fromMonth, toMonth, ownerId },
+    filters,
+    `SELECT sums.*, members.display_name AS "ownerName",
+       round(won + weighted, 2) AS "totalAmount",
+       round(won, 2) AS "wonAmount",
+       round(weighted, 2) AS "weightedAmount"
+     FROM (
+       SELECT close_month AS month, owner_id AS "ownerId", grouping(owner_id) = 1 AS "isAllOwners",
+         coalesce(sum(amount) FILTER (WHERE status = 'won'), 0) AS won,
+         coalesce(sum(weighted_amount) FILTER (WHERE status = 'open'), 0) AS weighted,
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'open'), 0)::integer AS "openCount",
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'won'), 0)::integer AS "wonCount",
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'lost'), 0)::integer AS "lostCount"
+       FROM totals
+       GROUP BY CUBE (close_month, owner_id)
+     ) AS sums
+     LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = "ownerId"
+     ORDER BY won + weighted DESC, "ownerName"`,
   );
+}
+
+function pickFigures(row = EMPTY_FIGURES) {
+  return { ...pick(row, Object.keys(EMPTY_FIGURES)), winRate: calculateWinRate(row) };
+}
+
+function summarizeRows(rows, months) {
+  const rowsByMonth = keyBy(rows, (row) => row.month);
+  return {
+    ...pickFigures(rows.find((row) => row.month === null)),
+    months: months.map((month) => ({ month, ...pickFigures(rowsByMonth[month]) })),
+  };
+}
+
+/** Checks no permission, because every role's dashboard shows the monthly figures. */
+export async function calculateForecast(context, { from, to, ownerId }) {
+  const months = listMonths({ from, to });
+  const rows = await loadForecastRows(context, { from, to, ownerId });
+  const overallRows = rows.filter((row) => row.isAllOwners);
+  const ownerRows = rows.filter((row) => !row.isAllOwners);
+
+  const repForecasts = ownerRows
+    .filter((row) => row.month === null)
+    .map((owner) => ({
+      ...pick(owner, ['ownerId', 'ownerName']),
+      ...summarizeRows(
+        ownerRows.filter((row) => row.ownerId === owner.ownerId),
+        months,
+      ),
+    }));
+  return { from, to, ...summarizeRows(overallRows, months), repForecasts };
+}
+
+export function getForecast(context, filters) {
+  assertPermission(context, 'opportunities.read');
+
+  const from = filters.from ?? getWorkspaceMonth(context.workspace, new Date());
+  const to = filters.to ?? addMonthsToMonth(from, DEFAULT_MONTH_COUNT - 1);
+  assertPeriodOrdered({ from, to });
+
+  return calculateForecast(context, { ...filters, from, to });
 }

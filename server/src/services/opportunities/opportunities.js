@@ -8,7 +8,6 @@ import { publishEvent } from '../events/domainEvents.js';
 import { normalizeValues } from '../records/normalization.js';
 import {
   deleteRecords,
-  findRecords,
   getRecord,
   insertRecord,
   pickChangedValues,
@@ -16,21 +15,8 @@ import {
 } from '../records/recordStore.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
+import { announceOwnerChange, announceStatusChange } from './opportunityEvents.js';
 import { getFirstStage } from './stages.js';
-
-const PROBABILITY_BY_CLOSED_STATUS = { won: 100, lost: 0 };
-
-export async function addProbabilities(context, opportunities) {
-  const stages = await findRecords(context, Stage);
-  const probabilityByStageId = new Map(stages.map((stage) => [stage.id, stage.probability]));
-
-  return opportunities.map((opportunity) => ({
-    ...opportunity,
-    probability:
-      PROBABILITY_BY_CLOSED_STATUS[opportunity.status] ??
-      probabilityByStageId.get(opportunity.stageId),
-  }));
-}
 
 function assertLostReason({ status, lostReason }) {
   if (status === 'lost' && !lostReason) {
@@ -62,9 +48,8 @@ export async function createOpportunity(context, input) {
   if (values.ownerId !== memberId) {
     assertPermission(context, 'opportunities.assign');
   }
-  if (values.ownerId) {
-    await getAssignableMember(context, values.ownerId, 'opportunities.edit');
-  }
+  const owner =
+    values.ownerId && (await getAssignableMember(context, values.ownerId, 'opportunities.edit'));
   await getRecord(context, Contact, values.contactId);
 
   const stage = values.stageId
@@ -72,6 +57,11 @@ export async function createOpportunity(context, input) {
     : await getFirstStage(context);
   const opportunity = await insertRecord(context, Opportunity, { ...values, stageId: stage.id });
   await insertStageChange(context, opportunity, null, stage);
+
+  const isAssignedToColleague = owner && memberId && owner.id !== memberId;
+  if (isAssignedToColleague) {
+    await announceOwnerChange(context, opportunity, owner);
+  }
   return opportunity;
 }
 
@@ -85,9 +75,8 @@ export async function updateOpportunity(context, opportunity, input) {
   }
 
   assertLostReason({ ...opportunity, ...changes });
-  if (changes.ownerId) {
-    await getAssignableMember(context, changes.ownerId, 'opportunities.edit');
-  }
+  const owner =
+    changes.ownerId && (await getAssignableMember(context, changes.ownerId, 'opportunities.edit'));
   if (changes.contactId) {
     await getRecord(context, Contact, changes.contactId);
   }
@@ -95,6 +84,12 @@ export async function updateOpportunity(context, opportunity, input) {
 
   const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, changes);
 
+  if ('ownerId' in changes) {
+    await announceOwnerChange(context, savedOpportunity, owner);
+  }
+  if (changes.status) {
+    await announceStatusChange(context, savedOpportunity);
+  }
   if (nextStage) {
     const previousStage = await getRecord(context, Stage, opportunity.stageId);
     await insertStageChange(context, savedOpportunity, previousStage, nextStage);

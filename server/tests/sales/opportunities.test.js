@@ -1,0 +1,75 @@
+import { beforeEach, expect, test } from 'vitest';
+import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
+import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
+import { createOpportunityFixture } from '../support/salesFixtures.js';
+
+let admin;
+let rep;
+let opportunity;
+
+beforeEach(async () => {
+  admin = await createAdminClient({ timeZone: 'Pacific/Auckland' });
+  rep = await addMemberClient(admin, 'rep');
+  opportunity = await createOpportunityFixture(rep);
+});
+
+function listTimeline() {
+  return admin.getData('/activities', { parentId: opportunity.id });
+}
+
+test("sets a won opportunity's close date to the workspace's day", async () => {
+  const saved = await rep.updateRecord('opportunities', opportunity, { status: 'won' });
+
+  expect(saved.closeDate).toBe(getWorkspaceDate(admin.workspace, new Date(saved.updatedAt)));
+});
+
+test.each([
+  [{ amount: '-1' }, 'amount'],
+  [{ status: 'lost' }, 'lostReason'],
+  [{ status: 'lost', lostReason: '  ' }, 'lostReason'],
+])('rejects the change %o and names the field', async (changes, expectedField) => {
+  const result = await rep.submitUpdate('opportunities', opportunity, changes);
+
+  expect(result.error).toMatchObject({ status: 400, details: [{ field: expectedField }] });
+});
+
+test('puts a loss and its reason on the timeline', async () => {
+  await rep.updateRecord('opportunities', opportunity, { status: 'lost', lostReason: 'Price' });
+
+  expect(await listTimeline()).toMatchObject([
+    { event: { type: 'opportunity_lost' }, body: 'Price' },
+  ]);
+});
+
+test('reopens a lost opportunity with its stage probability and no reason', async () => {
+  const changes = { status: 'lost', lostReason: 'Price' };
+  const lost = await rep.updateRecord('opportunities', opportunity, changes);
+
+  const reopened = await rep.updateRecord('opportunities', lost, { status: 'open' });
+
+  expect(reopened).toMatchObject({ probability: 10, lostReason: null });
+  expect((await listTimeline())[0].event.type).toBe('opportunity_reopened');
+});
+
+test('notifies the owner when another member marks the opportunity won', async () => {
+  await admin.updateRecord('opportunities', opportunity, { status: 'won' });
+
+  expect(await rep.getData('/notifications')).toMatchObject([{ kind: 'opportunity_won' }]);
+});
+
+test('announces a reassignment on the timeline and to the new owner', async () => {
+  const newOwner = await addMemberClient(admin, 'rep', 'Ines Carvalho');
+
+  await admin.updateRecord('opportunities', opportunity, { ownerId: newOwner.member.id });
+
+  expect(await listTimeline()).toMatchObject([{ event: { ownerName: 'Ines Carvalho' } }]);
+  expect(await newOwner.getData('/notifications')).toMatchObject([
+    { kind: 'opportunity_assigned', parentId: opportunity.id },
+  ]);
+});
+
+test('forbids a rep to reassign an opportunity', async () => {
+  const result = await rep.submitUpdate('opportunities', opportunity, { ownerId: admin.member.id });
+
+  expect(result.error.status).toBe(403);
+});
