@@ -41,6 +41,30 @@ paths:
     $ref: openapi/auth.yaml#/paths/~1auth~1change-password
   /auth/logout-all:
     $ref: openapi/auth.yaml#/paths/~1auth~1logout-all
+  /public/opens/{token}:
+    $ref: openapi/campaign-links.yaml#/paths/~1public~1opens~1{token}
+  /public/clicks/{token}:
+    $ref: openapi/campaign-links.yaml#/paths/~1public~1clicks~1{token}
+  /public/unsubscribe/{token}:
+    $ref: openapi/campaign-links.yaml#/paths/~1public~1unsubscribe~1{token}
+  /campaign-audience:
+    $ref: openapi/campaign-messages.yaml#/paths/~1campaign-audience
+  /campaign-previews:
+    $ref: openapi/campaign-messages.yaml#/paths/~1campaign-previews
+  /campaign-tests:
+    $ref: openapi/campaign-messages.yaml#/paths/~1campaign-tests
+  /campaigns/{id}/recipients:
+    $ref: openapi/campaign-messages.yaml#/paths/~1campaigns~1{id}~1recipients
+  /campaigns:
+    $ref: openapi/campaigns.yaml#/paths/~1campaigns
+  /campaigns/{id}:
+    $ref: openapi/campaigns.yaml#/paths/~1campaigns~1{id}
+  /campaigns/{id}/send:
+    $ref: openapi/campaigns.yaml#/paths/~1campaigns~1{id}~1send
+  /campaigns/{id}/unschedule:
+    $ref: openapi/campaigns.yaml#/paths/~1campaigns~1{id}~1unschedule
+  /campaigns/{id}/retry:
+    $ref: openapi/campaigns.yaml#/paths/~1campaigns~1{id}~1retry
   /capture-sources:
     $ref: openapi/capture-sources.yaml#/paths/~1capture-sources
   /capture-sources/{id}:
@@ -109,10 +133,26 @@ paths:
     $ref: openapi/invitations.yaml#/paths/~1invitations~1{id}~1resend
   /invitations/{id}/accept:
     $ref: openapi/invitations.yaml#/paths/~1invitations~1{id}~1accept
+  /landing-pages:
+    $ref: openapi/landing-pages.yaml#/paths/~1landing-pages
+  /landing-pages/{id}:
+    $ref: openapi/landing-pages.yaml#/paths/~1landing-pages~1{id}
+  /landing-pages/{id}/publish:
+    $ref: openapi/landing-pages.yaml#/paths/~1landing-pages~1{id}~1publish
+  /landing-pages/{id}/unpublish:
+    $ref: openapi/landing-pages.yaml#/paths/~1landing-pages~1{id}~1unpublish
+  /landing-page-previews:
+    $ref: openapi/landing-pages.yaml#/paths/~1landing-page-previews
+  /p/{workspaceSlug}/{slug}:
+    $ref: openapi/landing-pages.yaml#/paths/~1p~1{workspaceSlug}~1{slug}
+  /p/{workspaceSlug}/{slug}/thanks:
+    $ref: openapi/landing-pages.yaml#/paths/~1p~1{workspaceSlug}~1{slug}~1thanks
   /leads:
     $ref: openapi/leads.yaml#/paths/~1leads
   /leads/{id}:
     $ref: openapi/leads.yaml#/paths/~1leads~1{id}
+  /dashboard/marketing:
+    $ref: openapi/marketing-dashboard.yaml#/paths/~1dashboard~1marketing
   /members:
     $ref: openapi/members.yaml#/paths/~1members
   /members/{id}:
@@ -189,6 +229,10 @@ paths:
     $ref: openapi/stages.yaml#/paths/~1stages~1{id}
   /dashboard/support:
     $ref: openapi/support-dashboard.yaml#/paths/~1dashboard~1support
+  /suppressions:
+    $ref: openapi/suppressions.yaml#/paths/~1suppressions
+  /suppressions/{id}:
+    $ref: openapi/suppressions.yaml#/paths/~1suppressions~1{id}
   /surveys:
     $ref: openapi/surveys.yaml#/paths/~1surveys
   /surveys/{id}:
@@ -294,6 +338,34 @@ components:
       $ref: openapi/auth.yaml#/schemas/PasswordChange
     SessionTokens:
       $ref: openapi/auth.yaml#/schemas/SessionTokens
+    CampaignAudienceRequest:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignAudienceRequest
+    CampaignAudience:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignAudience
+    CampaignContent:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignContent
+    CampaignPreview:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignPreview
+    CampaignTest:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignTest
+    CampaignRecipient:
+      $ref: openapi/campaign-messages.yaml#/schemas/CampaignRecipient
+    CampaignState:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignState
+    CampaignSegment:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignSegment
+    CampaignSendRequest:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignSendRequest
+    CampaignResults:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignResults
+    CampaignFields:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignFields
+    CampaignCreate:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignCreate
+    CampaignUpdate:
+      $ref: openapi/campaigns.yaml#/schemas/CampaignUpdate
+    Campaign:
+      $ref: openapi/campaigns.yaml#/schemas/Campaign
     FormSubmission:
       $ref: openapi/capture-sources.yaml#/schemas/FormSubmission
     CaptureSourceFields:
@@ -432,6 +504,20 @@ components:
       $ref: openapi/invitations.yaml#/schemas/InvitationCreate
     Invitation:
       $ref: openapi/invitations.yaml#/schemas/Invitation
+    LandingPageFormFields:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPageFormFields
+    LandingPageFields:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPageFields
+    LandingPageCreate:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPageCreate
+    LandingPageUpdate:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPageUpdate
+    LandingPage:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPage
+    LandingPagePreviewRequest:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPagePreviewRequest
+    LandingPagePreview:
+      $ref: openapi/landing-pages.yaml#/schemas/LandingPagePreview
     LeadStatus:
       $ref: openapi/leads.yaml#/schemas/LeadStatus
     LeadSource:
@@ -448,6 +534,8 @@ components:
       $ref: openapi/leads.yaml#/schemas/Lead
     LeadConversionCreate:
       $ref: openapi/leads.yaml#/schemas/LeadConversionCreate
+    MarketingDashboard:
+      $ref: openapi/marketing-dashboard.yaml#/schemas/MarketingDashboard
     Role:
       $ref: openapi/members.yaml#/schemas/Role
     MemberUpdate:
@@ -572,6 +660,14 @@ components:
       $ref: openapi/stages.yaml#/schemas/Stage
     SupportDashboard:
       $ref: openapi/support-dashboard.yaml#/schemas/SupportDashboard
+    SuppressionReason:
+      $ref: openapi/suppressions.yaml#/schemas/SuppressionReason
+    SuppressionFields:
+      $ref: openapi/suppressions.yaml#/schemas/SuppressionFields
+    SuppressionCreate:
+      $ref: openapi/suppressions.yaml#/schemas/SuppressionCreate
+    Suppression:
+      $ref: openapi/suppressions.yaml#/schemas/Suppression
     SurveyRating:
       $ref: openapi/surveys.yaml#/schemas/SurveyRating
     SurveyAnswer:

@@ -1,0 +1,185 @@
+paths:
+  /campaigns:
+    get:
+      operationId: listCampaigns
+      tags: [Marketing]
+      summary: List or pull campaigns
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+        - $ref: 'common.yaml#/parameters/UpdatedSince'
+        - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: state, in: query, schema: { $ref: '#/schemas/CampaignState' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/Campaign' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /campaigns/{id}:
+    get:
+      operationId: getCampaign
+      tags: [Marketing]
+      summary: Read a campaign
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Campaign' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /campaigns/{id}/send:
+    post:
+      operationId: sendCampaign
+      tags: [Marketing]
+      summary: Send or schedule a campaign
+      description: >-
+        A failed campaign is retried. Refusals: EMAIL_NOT_VERIFIED, SUBJECT_REQUIRED, BODY_REQUIRED,
+        NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, SCHEDULED_AT_IN_PAST and CAMPAIGN_ALREADY_SENT.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      requestBody:
+        content:
+          application/json: { schema: { $ref: '#/schemas/CampaignSendRequest' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Campaign' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /campaigns/{id}/unschedule:
+    post:
+      operationId: unscheduleCampaign
+      tags: [Marketing]
+      summary: Return a scheduled campaign to draft
+      description: >-
+        Refused with CAMPAIGN_NOT_SCHEDULED once sending has started.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Campaign' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /campaigns/{id}/retry:
+    post:
+      operationId: retryCampaign
+      tags: [Marketing]
+      summary: Send the messages that the relay did not take
+      description: >-
+        Refused with CAMPAIGN_NOT_FAILED in any other state.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/Campaign' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+
+schemas:
+  CampaignState: { type: string, enum: [draft, scheduled, sending, sent, failed] }
+  CampaignSegment:
+    description: Leads with one of the statuses and one of the tags. An empty list matches all.
+    type: object
+    additionalProperties: false
+    properties:
+      statuses: { type: array, maxItems: 5, items: { $ref: 'leads.yaml#/schemas/LeadStatus' } }
+      tags: { $ref: 'common.yaml#/schemas/Tags' }
+  CampaignSendRequest:
+    type: object
+    additionalProperties: false
+    properties:
+      scheduledAt:
+        description: Null sends now. When omitted, the campaign's own `scheduledAt` applies.
+        type: [string, 'null']
+        format: date-time
+  CampaignResults:
+    type: object
+    required: [stats, openRate, clickRate, conversionRate]
+    properties:
+      stats:
+        description: Each recipient counts once. `delivered` is `sent` minus `bounced`.
+        type: object
+        required: [sent, delivered, opened, clicked, bounced, unsubscribed, converted]
+        properties:
+          sent: { type: integer }
+          delivered: { type: integer }
+          opened: { type: integer }
+          clicked: { type: integer }
+          bounced: { type: integer }
+          unsubscribed: { type: integer }
+          converted: { type: integer }
+      openRate: { $ref: 'common.yaml#/schemas/Rate' }
+      clickRate: { $ref: 'common.yaml#/schemas/Rate' }
+      conversionRate: { $ref: 'common.yaml#/schemas/Rate' }
+  CampaignFields:
+    description: >-
+      Only `name` can change outside the draft state (CAMPAIGN_NOT_EDITABLE). `subject` and `body`
+      take the merge fields firstName, lastName, name, company, email and workspaceName, written
+      as `{{firstName}}` or with a fallback as `{{firstName|there}}`.
+    type: object
+    properties:
+      name: { $ref: 'common.yaml#/schemas/Name' }
+      subject: { $ref: 'common.yaml#/schemas/ShortText' }
+      body: { $ref: 'common.yaml#/schemas/LongText' }
+      segment: { $ref: '#/schemas/CampaignSegment' }
+      scheduledAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+  CampaignCreate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/CampaignFields' }]
+    required: [name]
+    unevaluatedProperties: false
+  CampaignUpdate:
+    type: object
+    allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/CampaignFields' }]
+    unevaluatedProperties: false
+  Campaign:
+    type: object
+    allOf:
+      [
+        { $ref: 'common.yaml#/schemas/SyncedRecord' },
+        { $ref: '#/schemas/CampaignFields' },
+        { $ref: '#/schemas/CampaignResults' },
+      ]
+    required: [state, recipientCount, skippedCount, failedCount]
+    properties:
+      state: { $ref: '#/schemas/CampaignState' }
+      startedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      finishedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      recipientCount:
+        description: Sending ends when `stats.sent`, `skippedCount` and `failedCount` add up to it.
+        type: integer
+      skippedCount: { type: integer, description: Addresses on the suppression list. }
+      failedCount: { type: integer, description: Messages that the relay did not take. }
+      errorCode:
+        description: Why a scheduled campaign returned to draft, such as NO_RECIPIENTS.
+        type: [string, 'null']

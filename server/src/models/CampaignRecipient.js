@@ -1,0 +1,19 @@
+import { DataTypes } from 'sequelize';
+import { defineTenantModel } from './defineModel.js';
+
+export const CampaignRecipient = defineTenantModel('CampaignRecipient', 'campaign_recipients', {
+  campaignId: DataTypes.UUID,
+  leadId: DataTypes.UUID,
+  email: DataTypes.TEXT,
+  firstName: DataTypes.TEXT,
+  lastName: DataTypes.TEXT,
+  company: DataTypes.TEXT,
+  status: DataTypes.TEXT,
+  lastError: DataTypes.TEXT,
+  sentAt: DataTypes.DATE,
+  openedAt: DataTypes.DATE,
+  clickedAt: DataTypes.DATE,
+  bouncedAt: DataTypes.DATE,
+  unsubscribedAt: DataTypes.DATE,
+  convertedAt: DataTypes.DATE,
+});

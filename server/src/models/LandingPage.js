@@ -1,0 +1,13 @@
+import { DataTypes } from 'sequelize';
+import { defineSyncedModel } from './defineModel.js';
+
+export const LandingPage = defineSyncedModel('LandingPage', 'landing_pages', {
+  title: DataTypes.TEXT,
+  slug: DataTypes.TEXT,
+  content: DataTypes.TEXT,
+  fields: DataTypes.ARRAY(DataTypes.TEXT),
+  thankYouText: DataTypes.TEXT,
+  published: DataTypes.BOOLEAN,
+  views: DataTypes.INTEGER,
+  submissions: DataTypes.INTEGER,
+});

@@ -1,0 +1,27 @@
+/** Returns null without data. A forwarded message can be opened and also bounce, hence the cap. */
+export function calculateRate(count, totalCount) {
+  return totalCount > 0 ? Math.min(1, count / totalCount) : null;
+}
+
+/** @param {object} counts A campaign row, or the sums of several rows' `…Count` attributes. */
+export function buildCampaignResults(counts) {
+  const delivered = Math.max(0, counts.sentCount - counts.bouncedCount);
+  return {
+    stats: {
+      sent: counts.sentCount,
+      delivered,
+      opened: counts.openedCount,
+      clicked: counts.clickedCount,
+      bounced: counts.bouncedCount,
+      unsubscribed: counts.unsubscribedCount,
+      converted: counts.convertedCount,
+    },
+    openRate: calculateRate(counts.openedCount, delivered),
+    clickRate: calculateRate(counts.clickedCount, delivered),
+    conversionRate: calculateRate(counts.convertedCount, delivered),
+  };
+}
+
+export function addCampaignResults(_context, campaigns) {
+  return campaigns.map((campaign) => ({ ...campaign, ...buildCampaignResults(campaign) }));
+}
