@@ -1,11 +1,22 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const EXCLUDED_DIRECTORIES = ['.cache', 'build', 'e2e', 'server'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** The pattern is anchored to the project root, since packages have directories of these names. */
+function buildDirectoryPattern(directory) {
+  const escapedPath = path.join(__dirname, directory).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`^${escapedPath}([\\\\/]|$)`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...EXCLUDED_DIRECTORIES.map(buildDirectoryPattern),
+    ],
+  },
+});
