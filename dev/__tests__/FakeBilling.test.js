@@ -1,0 +1,27 @@
+import { createFakeBilling } from '../FakeBilling';
+
+test('restores a purchased plan', async () => {
+  const billing = createFakeBilling();
+
+  await billing.purchase('team');
+
+  expect(await billing.restore()).toEqual({ planId: 'team' });
+});
+
+test.each([
+  ['cancelled', 'PURCHASE_CANCELLED'],
+  ['refused', 'PURCHASE_REFUSED'],
+  ['unreachable', 'STORE_UNREACHABLE'],
+])('rejects a purchase with outcome %s as %s', async (outcome, expectedCode) => {
+  const billing = createFakeBilling();
+  billing.setOutcome(outcome);
+
+  await expect(billing.purchase('team')).rejects.toMatchObject({ code: expectedCode });
+});
+
+test.each(['getPlan', 'restore'])('rejects %s while the store is unreachable', async (method) => {
+  const billing = createFakeBilling();
+  billing.setOutcome('unreachable');
+
+  await expect(billing[method]()).rejects.toMatchObject({ code: 'STORE_UNREACHABLE' });
+});

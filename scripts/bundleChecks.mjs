@@ -1,0 +1,39 @@
+const BYTECODE_LIMIT_BYTES = 5_000_000;
+const FORBIDDEN_MODULE_PATTERN = /^dev\/|(^|\/)node_modules\/react-native-web\//;
+
+/**
+ * Returns one message for each reason that `bundle` must not be released.
+ *
+ * @param {{ source: string, modulePaths: string[], byteCount: number }} bundle `modulePaths` are
+ *   relative to the project root, and `byteCount` is the size of the Hermes bytecode.
+ * @param {{ password: string, users: { email: string }[] }} testLogins
+ */
+export function findBundleProblems({ source, modulePaths, byteCount }, testLogins) {
+  const credentials = [testLogins.password, ...testLogins.users.map((user) => user.email)];
+
+  const problems = [
+    ...modulePaths
+      .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath))
+      .map((modulePath) => `bundle contains the development module ${modulePath}`),
+    ...credentials
+      .filter((credential) => source.includes(credential))
+      .map((credential) => `bundle contains the test credential "${credential}"`),
+  ];
+
+  if (byteCount >= BYTECODE_LIMIT_BYTES) {
+    problems.push(`bytecode must be under ${BYTECODE_LIMIT_BYTES} bytes, received ${byteCount}`);
+  }
+
+  return problems;
+}
+
+/** `cliConfig` is the output of `react-native config`, which Gradle and CocoaPods link from. */
+export function findAutolinkingProblems(cliConfig, platform, nativePackages) {
+  if (!cliConfig.project[platform]) {
+    return ['react-native config found no native project'];
+  }
+
+  return nativePackages
+    .filter((name) => !cliConfig.dependencies[name]?.platforms[platform])
+    .map((name) => `${name} is not autolinked`);
+}
