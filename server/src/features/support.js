@@ -1,8 +1,28 @@
+import { inboundMailQueue } from '../queues/inboundMailQueue.js';
+import { attachmentsRouter } from '../routes/attachmentsRouter.js';
+import { messagesRouter } from '../routes/messagesRouter.js';
+import { publicSurveysRouter } from '../routes/publicSurveysRouter.js';
+import { templatesRouter } from '../routes/templatesRouter.js';
 import { ticketsRouter } from '../routes/ticketsRouter.js';
+import { createEmailSource } from '../services/inboundMail/salesMail.js';
+import { startSmtpListener } from '../services/inboundMail/smtpListener.js';
+import { deleteUnusedUploads } from '../services/messages/attachments.js';
 import { templateEntity } from '../services/templates/entities.js';
+import { notifyTicketsDueSoon } from '../services/tickets/dueNotifications.js';
 import { surveyEntity, ticketEntity, ticketMessageEntity } from '../services/tickets/entities.js';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 export const supportFeature = {
   entities: [ticketEntity, ticketMessageEntity, surveyEntity, templateEntity],
-  workspaceRouters: [ticketsRouter],
+  publicRouters: [publicSurveysRouter],
+  workspaceRouters: [ticketsRouter, messagesRouter, attachmentsRouter, templatesRouter],
+  queues: [inboundMailQueue],
+  schedules: [
+    { name: 'notify-tickets-due-soon', intervalMs: MINUTE_MS, runTask: notifyTicketsDueSoon },
+    { name: 'delete-unused-uploads', intervalMs: HOUR_MS, runTask: deleteUnusedUploads },
+  ],
+  eventListeners: [{ eventName: 'workspace_created', handleEvent: createEmailSource }],
+  networkListeners: [startSmtpListener],
 };

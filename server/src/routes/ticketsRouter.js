@@ -1,4 +1,7 @@
 import { Router } from 'express';
 import * as controller from '../controllers/ticketsController.js';
 
-export const ticketsRouter = Router().get('/tickets/counts', controller.getTicketCounts);
+export const ticketsRouter = Router()
+  .get('/tickets/counts', controller.getTicketCounts)
+  .post('/tickets/:id/survey', controller.sendSurvey)
+  .get('/dashboard/support', controller.getSupportDashboard);

@@ -1,13 +1,18 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ValidationError } from '../../errors.js';
 import { Activity } from '../../models/Activity.js';
 import { Attachment } from '../../models/Attachment.js';
 import { TicketMessage } from '../../models/TicketMessage.js';
 import { insertActivity, lockEditableParent } from '../activities/activities.js';
+import { findEntity } from '../records/entityRegistry.js';
 import { findRecord, findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
+import { serializeRecord } from '../records/visibleRecords.js';
 import { lockUnusedAttachments } from './attachments.js';
 
 // A message is a TicketMessage row on a ticket, or an Activity row of kind "email" on any other
-// parent. This module is the only one that selects between the two tables.
+// parent. These functions select between the two tables.
+
+const RECENT_EMAIL_COUNT = 20;
 
 export function assertMessageNotEmpty({ body, attachmentIds = [] }) {
   if (body.trim() === '' && attachmentIds.length === 0) {
@@ -24,23 +29,20 @@ export function buildMessageKey(message) {
   return message.ticketId ? { ticketMessageId: message.id } : { activityId: message.id };
 }
 
-export async function findMessage(context, where) {
+export async function findMessage(context, where, options) {
   return (
-    (await findRecord(context, TicketMessage, where)) ??
-    findRecord(context, Activity, { ...where, kind: 'email' })
+    (await findRecord(context, TicketMessage, where, options)) ??
+    findRecord(context, Activity, { ...where, kind: 'email' }, options)
   );
 }
 
 /** Lists a parent's received and sent emails, newest first. Internal notes are never included. */
-export function listRecentEmails(context, { type, record }, limit) {
+export function listRecentEmails(context, { type, record }) {
   const direction = ['in', 'out'];
   const options = {
     attributes: ['direction', 'mail', 'mailMessageId'],
-    order: [
-      ['at', 'DESC'],
-      ['direction', 'DESC'],
-    ],
-    limit,
+    order: [['at', 'DESC']],
+    limit: RECENT_EMAIL_COUNT,
   };
   return type === 'ticket'
     ? findRecords(context, TicketMessage, { ticketId: record.id, direction }, options)
@@ -54,14 +56,28 @@ export function lockMessageParent(context, message) {
   return lockEditableParent(context, reference);
 }
 
-function insertMessageRow(context, parent, values) {
+/** One transaction can add a mail and its automatic answers, so times are made distinct. */
+async function getNextMessageTime(context, ticketId) {
+  const lastMessage = await findRecord(
+    context,
+    TicketMessage,
+    { ticketId, updatedAt: context.editedAt },
+    { attributes: ['at'], order: [['at', 'DESC']] },
+  );
+  return lastMessage ? addMilliseconds(lastMessage.at, 1) : context.editedAt;
+}
+
+async function insertMessageRow(context, parent, values) {
   if (parent.type !== 'ticket') {
     return insertActivity(context, parent, { ...values, kind: 'email' });
   }
+
+  const at = await getNextMessageTime(context, parent.record.id);
   return insertRecord(context, TicketMessage, {
     ...values,
     ticketId: parent.record.id,
-    at: context.editedAt,
+    at,
+    createdAt: at,
     byMemberId: context.member?.id ?? null,
   });
 }
@@ -76,6 +92,14 @@ export async function insertMessage(context, parent, { attachmentIds = [], ...va
   const message = await insertMessageRow(context, parent, { ...values, attachments });
   await updateRecords(context, Attachment, { id: attachmentIds }, buildMessageKey(message));
   return message;
+}
+
+export function serializeMessage(context, message) {
+  return serializeRecord(
+    context,
+    findEntity(message.ticketId ? 'ticket-messages' : 'activities'),
+    message,
+  );
 }
 
 export async function updateMessage(context, message, values) {

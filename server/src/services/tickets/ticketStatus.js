@@ -5,6 +5,8 @@ export const UNRESOLVED_TICKET_STATUSES = ['new', 'open', 'pending'];
 
 const DUE_HOURS_BY_PRIORITY = { urgent: 4, high: 8, normal: 24, low: 72 };
 
+export const TICKET_PRIORITIES = Object.keys(DUE_HOURS_BY_PRIORITY);
+
 const NEXT_STATUSES_BY_STATUS = {
   new: ['open'],
   open: ['pending', 'resolved'],

@@ -1,0 +1,6 @@
+import * as templatePreview from '../services/templates/templatePreview.js';
+import { sendData } from './responses.js';
+
+export async function previewTemplate({ context, body }, response) {
+  sendData(response, await templatePreview.previewTemplate(context, body));
+}

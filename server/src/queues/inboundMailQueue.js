@@ -1,0 +1,32 @@
+import {
+  findQueuedInboundMails,
+  INBOUND_MAIL_QUEUE_NAME,
+  markInboundMailFailed,
+  processInboundMail,
+} from '../services/inboundMail/inboundMails.js';
+
+const MAX_ATTEMPT_COUNT = 8;
+const RETRY_DELAY_MS = 1000;
+
+async function handleJob(job) {
+  try {
+    await processInboundMail(job.data);
+  } catch (error) {
+    if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT) {
+      await markInboundMailFailed(job.data, error);
+    }
+    throw error;
+  }
+}
+
+export const inboundMailQueue = {
+  name: INBOUND_MAIL_QUEUE_NAME,
+  // One job at a time keeps a sender's messages in their order of arrival.
+  concurrency: 1,
+  jobOptions: {
+    attempts: MAX_ATTEMPT_COUNT,
+    backoff: { type: 'exponential', delay: RETRY_DELAY_MS },
+  },
+  handleJob,
+  findPendingRows: findQueuedInboundMails,
+};

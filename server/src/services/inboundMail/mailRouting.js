@@ -1,0 +1,62 @@
+import { Activity } from '../../models/Activity.js';
+import { findMessage } from '../messages/messageStore.js';
+import { applyDeliveryReport } from './deliveryReports.js';
+import { findReferencedMessage } from './receivedMessages.js';
+import {
+  addTimelineReply,
+  captureMailAsLead,
+  findEnabledEmailSource,
+  findLastEmailTo,
+} from './salesMail.js';
+import { receiveSupportMail } from './supportMail.js';
+
+async function findAnsweredActivity(context, mailbox, mail) {
+  const referencedActivity = await findReferencedMessage(context, Activity, mail);
+  if (referencedActivity || mailbox !== 'replies') {
+    return referencedActivity;
+  }
+  return findLastEmailTo(context, mail.customer.address);
+}
+
+async function routeSalesMail(context, mailbox, mail) {
+  const answeredActivity = await findAnsweredActivity(context, mailbox, mail);
+  if (answeredActivity) {
+    await addTimelineReply(context, answeredActivity, mail);
+    return;
+  }
+  // The answered record no longer exists, and a ticket is where somebody will still read this.
+  if (mailbox === 'replies') {
+    await receiveSupportMail(context, mail);
+    return;
+  }
+
+  const source = await findEnabledEmailSource(context);
+  if (source && mail.customer.address) {
+    await captureMailAsLead(context, source, mail);
+  }
+}
+
+/**
+ * @param {import('../mail/mailboxes.js').Mailbox} mailbox
+ * @param {import('./mailParsing.js').ParsedMail} mail
+ */
+export async function routeMail(context, mailbox, mail) {
+  if (mail.deliveryReport) {
+    await applyDeliveryReport(context, mail.deliveryReport);
+    return;
+  }
+  // A workspace's own mail comes back when a CC address forwards to it.
+  if (
+    mail.messageId &&
+    (await findMessage(context, { mailMessageId: mail.messageId, direction: 'out' }))
+  ) {
+    return;
+  }
+
+  // Only responders write to the envelope sender, so other mail to "bounces" has no effect.
+  if (mailbox === 'support') {
+    await receiveSupportMail(context, mail);
+  } else if (mailbox !== 'bounces') {
+    await routeSalesMail(context, mailbox, mail);
+  }
+}

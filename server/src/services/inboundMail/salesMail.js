@@ -1,0 +1,48 @@
+import { Activity } from '../../models/Activity.js';
+import { CaptureSource } from '../../models/CaptureSource.js';
+import { captureLead } from '../capture/leadCapture.js';
+import { lockMessageParent } from '../messages/messageStore.js';
+import { notifyMember } from '../notifications/notifications.js';
+import { truncateName } from '../records/normalization.js';
+import { findRecord, insertRecord } from '../records/recordStore.js';
+import { addReceivedMessage } from './receivedMessages.js';
+
+export function createEmailSource(context) {
+  return insertRecord(context, CaptureSource, { kind: 'email', name: 'Inbound email' });
+}
+
+export function findEnabledEmailSource(context) {
+  return findRecord(context, CaptureSource, { kind: 'email', enabled: true });
+}
+
+export async function captureMailAsLead(context, source, mail) {
+  const { lead } = await captureLead(context, source, [
+    { name: 'Name', value: mail.customer.name },
+    { name: 'Email', value: mail.customer.address },
+  ]);
+  await addReceivedMessage(context, { type: 'lead', record: lead }, mail);
+}
+
+export function findLastEmailTo(context, address) {
+  return findRecord(
+    context,
+    Activity,
+    { direction: 'out', mail: { address } },
+    { order: [['at', 'DESC']] },
+  );
+}
+
+/** Notifies the record's owner; without one, the author of the answered email. */
+export async function addTimelineReply(context, answeredActivity, mail) {
+  const parent = await lockMessageParent(context, answeredActivity);
+  await addReceivedMessage(context, parent, mail);
+
+  if (!mail.isAutomated) {
+    await notifyMember(context, parent.record.ownerId ?? answeredActivity.byMemberId, {
+      kind: 'email_replied',
+      title: truncateName(mail.customer.name || mail.customer.address),
+      parentType: parent.type,
+      parentId: parent.record.id,
+    });
+  }
+}

@@ -1,0 +1,75 @@
+import { Attachment } from '../../models/Attachment.js';
+import { OutgoingMail } from '../../models/OutgoingMail.js';
+import { findMessage, updateMessage } from '../messages/messageStore.js';
+import { findRecords } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
+
+const MIN_PERMANENT_RESPONSE_CODE = 500;
+
+async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
+  if (!ticketMessageId && !activityId) {
+    return [];
+  }
+  const attachments = await findRecords(
+    { workspaceId },
+    Attachment,
+    { ticketMessageId, activityId },
+    { order: ['createdAt'] },
+  );
+  return attachments.map(({ fileName, contentType, content }) => ({
+    filename: fileName,
+    contentType,
+    content,
+  }));
+}
+
+async function sendToRelay(mail, mailTransport) {
+  const { envelope, rejectedErrors = [] } = await mailTransport.sendMail({
+    ...mail.message,
+    attachments: await loadAttachments(mail),
+  });
+
+  // sendMail resolves if the relay accepts any recipient, which can be a CC address alone.
+  const recipientError = rejectedErrors.find((error) => error.recipient === envelope.to[0]);
+  if (recipientError) {
+    throw recipientError;
+  }
+}
+
+function saveDeliveryResult(mail, status, lastError = null) {
+  const messageId = mail.ticketMessageId ?? mail.activityId;
+  // Account mail can hold a verification code, so only mail that can be retried is kept.
+  const values = { status, lastError, message: messageId ? mail.message : null };
+
+  return runInTransaction({ workspaceId: mail.workspaceId }, async (context) => {
+    await OutgoingMail.update(values, { where: { id: mail.id }, transaction: context.transaction });
+
+    // A bounce can be processed first, and its "failed" status must stay.
+    const message =
+      messageId &&
+      (await findMessage(context, { id: messageId, deliveryStatus: 'queued' }, { lock: true }));
+    if (message) {
+      await updateMessage(context, message, { deliveryStatus: status, deliveryError: lastError });
+    }
+  });
+}
+
+/** Rethrows a transient relay error while attempts remain, so that the queue retries the job. */
+export async function deliverMail(mailId, mailTransport, remainingAttemptCount) {
+  const mail = await OutgoingMail.findOne({ where: { id: mailId, status: 'queued' }, raw: true });
+  if (!mail) {
+    return;
+  }
+
+  try {
+    await sendToRelay(mail, mailTransport);
+  } catch (error) {
+    const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
+    if (remainingAttemptCount > 0 && !isPermanent) {
+      throw error;
+    }
+    await saveDeliveryResult(mail, 'failed', error.response ?? error.code ?? error.message);
+    return;
+  }
+  await saveDeliveryResult(mail, 'sent');
+}
