@@ -29,7 +29,7 @@ export async function registerUser(input) {
       throw new ConflictError('EMAIL_TAKEN', `A user with email "${email}" already exists`);
     }
 
-    const user = await User.create(
+    const { dataValues: user } = await User.create(
       { email, displayName: input.displayName.trim(), passwordHash },
       { transaction },
     );

@@ -44,12 +44,17 @@ export async function consumeCode(userId, purpose, code) {
      RETURNING code_hash AS "codeHash"`,
     { userId, purpose, maxAttemptCount: MAX_ATTEMPT_COUNT },
   );
-  if (storedCode?.codeHash !== hashCode(code)) {
+
+  // Among concurrent requests with the correct code, only the one that deletes the row succeeds.
+  const codeHash = hashCode(code);
+  const isConsumed =
+    storedCode?.codeHash === codeHash &&
+    (await VerificationCode.destroy({ where: { userId, purpose, codeHash } })) > 0;
+  if (!isConsumed) {
     throw new ValidationError(
       'INVALID_CODE',
       'code',
       `code is wrong, expired or past ${MAX_ATTEMPT_COUNT} attempts`,
     );
   }
-  await VerificationCode.destroy({ where: { userId, purpose } });
 }

@@ -101,7 +101,7 @@ export async function saveLeadChanges(context, lead, changes) {
       { type: 'lead', record: savedLead },
       {
         event: { type: 'lead_status_changed', status: savedLead.status },
-        body: savedLead.disqualifyReason ?? '',
+        body: savedLead.status === 'disqualified' ? savedLead.disqualifyReason : '',
       },
     );
   }

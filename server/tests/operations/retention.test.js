@@ -1,0 +1,116 @@
+import { subDays } from 'date-fns/subDays';
+import { beforeEach, expect, test } from 'vitest';
+import { Notification } from '../../src/models/Notification.js';
+import { OutboxReceipt } from '../../src/models/OutboxReceipt.js';
+import { OutgoingMail } from '../../src/models/OutgoingMail.js';
+import { RefreshToken } from '../../src/models/RefreshToken.js';
+import { Session } from '../../src/models/Session.js';
+import { VerificationCode } from '../../src/models/VerificationCode.js';
+import { pruneSchedule } from '../../src/queues/pruneSchedule.js';
+import { createAdminClient } from '../support/accountFixtures.js';
+import { createLeadFixture } from '../support/salesFixtures.js';
+import { postLogin, readSession } from '../support/sessionFixtures.js';
+import { pullChanges, queryWorkspace } from '../support/syncFixtures.js';
+
+const PAST_DATE = new Date('2000-01-01');
+const FUTURE_DATE = new Date('2099-01-01');
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+});
+
+function createNotification({ workspace, member }, { read, ageDays }) {
+  return Notification.create({
+    workspaceId: workspace.id,
+    memberId: member.id,
+    kind: 'lead_assigned',
+    title: 'Raman',
+    read,
+    updatedAt: subDays(new Date(), ageDays),
+  });
+}
+
+test.each([
+  ['deletes an expired', PAST_DATE, 0],
+  ['keeps a valid', FUTURE_DATE, 1],
+])('%s verification code', async (_description, expiresAt, expectedCount) => {
+  const where = { userId: admin.user.id, purpose: 'verify_email' };
+  await VerificationCode.create({ ...where, codeHash: 'hash', expiresAt });
+
+  await pruneSchedule.runTask();
+
+  expect(await VerificationCode.count({ where })).toBe(expectedCount);
+});
+
+test.each([
+  ['deletes an old session with an expired', PAST_DATE, 0],
+  ['keeps an old session with a valid', FUTURE_DATE, 1],
+])('%s refresh token', async (_description, expiresAt, expectedCount) => {
+  const { claims } = await readSession(postLogin(admin.user));
+  await RefreshToken.update({ expiresAt }, { where: { sessionId: claims.sid } });
+  await queryWorkspace(admin, 'UPDATE sessions SET created_at = $createdAt WHERE id = $id', {
+    id: claims.sid,
+    createdAt: PAST_DATE,
+  });
+
+  await pruneSchedule.runTask();
+
+  expect(await Session.count({ where: { id: claims.sid } })).toBe(expectedCount);
+});
+
+test.each([
+  ['deletes', 'sent', 31, 0],
+  ['deletes', 'failed', 31, 0],
+  ['keeps', 'sent', 29, 1],
+])('%s %s account mail after %i days', async (_action, status, ageDays, expectedCount) => {
+  const { id } = await OutgoingMail.create({ status, createdAt: subDays(new Date(), ageDays) });
+
+  await pruneSchedule.runTask();
+
+  expect(await OutgoingMail.count({ where: { id } })).toBe(expectedCount);
+});
+
+test.each([
+  ['deletes', 731, 0],
+  ['keeps', 729, 1],
+])('%s an outbox receipt after %i days', async (_action, ageDays, expectedCount) => {
+  await createLeadFixture(admin);
+  await queryWorkspace(
+    admin,
+    'UPDATE outbox_receipts SET created_at = $createdAt WHERE workspace_id = $workspaceId',
+    { createdAt: subDays(new Date(), ageDays) },
+  );
+
+  await pruneSchedule.runTask();
+
+  const where = { workspaceId: admin.workspace.id };
+  expect(await OutboxReceipt.count({ where })).toBe(expectedCount);
+});
+
+test('removes old read notifications through each workspace’s change feed', async () => {
+  const cases = [];
+  for (const client of [admin, await createAdminClient()]) {
+    const { id } = await createNotification(client, { read: true, ageDays: 91 });
+    const { syncedAt } = await pullChanges(client, 'notifications');
+    cases.push({ client, id, syncedAt });
+  }
+
+  await pruneSchedule.runTask();
+
+  for (const { client, id, syncedAt } of cases) {
+    expect(await pullChanges(client, 'notifications', syncedAt)).toHaveProperty('removedIds', [id]);
+  }
+});
+
+test.each([
+  { read: false, ageDays: 91 },
+  { read: true, ageDays: 89 },
+])('keeps a notification with %j', async (values) => {
+  await createNotification(admin, values);
+
+  await pruneSchedule.runTask();
+
+  expect(await admin.getData('/notifications')).toHaveLength(1);
+});

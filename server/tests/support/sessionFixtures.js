@@ -1,0 +1,37 @@
+import jwt from 'jsonwebtoken';
+import { expect } from 'vitest';
+import { FIXTURE_PASSWORD, generateEmail } from './accountFixtures.js';
+import { createHttpClient, readData } from './apiClient.js';
+import { mailRecorder } from './testServer.js';
+
+export function postRegistration(values = {}) {
+  return createHttpClient()
+    .post('/auth/register')
+    .send({ email: generateEmail(), password: FIXTURE_PASSWORD, displayName: 'Nia', ...values });
+}
+
+export function postLogin({ email }, password = FIXTURE_PASSWORD) {
+  return createHttpClient().post('/auth/login').send({ email, password });
+}
+
+export function postRefresh({ refreshToken }, workspaceId) {
+  return createHttpClient().post('/auth/refresh').send({ refreshToken, workspaceId });
+}
+
+/** Returns the response's tokens with their `claims`, and an `http` client that sends them. */
+export async function readSession(pendingResponse) {
+  const tokens = await readData(pendingResponse);
+  const { accessToken } = tokens;
+  return { ...tokens, claims: jwt.decode(accessToken), http: createHttpClient(accessToken) };
+}
+
+/** Waits for mail number `mailCount` to `email` and returns its 6-digit code. */
+export async function waitForCode(email, mailCount = 1) {
+  await expect.poll(() => mailRecorder.listMails(email)).toHaveLength(mailCount);
+  const { text } = mailRecorder.listMails(email).at(-1);
+  return text.match(/^\d{6}$/m)[0];
+}
+
+export function getWrongCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}

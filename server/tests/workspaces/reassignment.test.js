@@ -1,0 +1,156 @@
+import { beforeEach, expect, test } from 'vitest';
+import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
+import { buildUpdateItem } from '../support/apiClient.js';
+import { readError } from '../support/responses.js';
+import { createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  EARLIEST_INSTANT,
+  insertLeads,
+  listTimelineEvents,
+  queryWorkspace,
+} from '../support/syncFixtures.js';
+import { createTicketFixture } from '../support/ticketFixtures.js';
+
+const DISQUALIFIED_VALUES = { status: 'disqualified', disqualifyReason: 'No budget' };
+
+let admin;
+let formerRep;
+let targetRep;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  formerRep = await addMemberClient(admin, 'rep', 'Ravi');
+  targetRep = await addMemberClient(admin, 'rep', 'Tess');
+});
+
+function postReassignment(owner, target, values = {}) {
+  return admin.http
+    .post(`/members/${owner.member.id}/reassign`)
+    .send({ targetMemberId: target?.member.id ?? null, ...values });
+}
+
+async function countOpenRecords({ member }) {
+  const counts = await admin.getData(`/members/${member.id}/open-records`);
+  return Object.fromEntries(counts.map(({ entity, recordCount }) => [entity, recordCount]));
+}
+
+function createOwnTask(client, lead) {
+  return client.createRecord('activities', {
+    parentType: 'lead',
+    parentId: lead.id,
+    kind: 'task',
+    body: 'Call back',
+    assigneeId: client.member.id,
+  });
+}
+
+test('moves a deactivated member’s open leads, opportunities and tasks', async () => {
+  await createOwnTask(formerRep, await createLeadFixture(formerRep));
+  await createOpportunityFixture(formerRep);
+  await admin.http.patch(`/members/${formerRep.member.id}`).send({ active: false });
+
+  await postReassignment(formerRep, targetRep);
+
+  expect(await countOpenRecords(formerRep)).toEqual({});
+  expect(await countOpenRecords(targetRep)).toEqual({ leads: 1, opportunities: 1, activities: 1 });
+});
+
+test('keeps a closed record with its owner', async () => {
+  await createLeadFixture(formerRep);
+  const { id } = await createLeadFixture(formerRep, DISQUALIFIED_VALUES);
+
+  await postReassignment(formerRep, targetRep).expect(200);
+
+  expect(await admin.getData(`/leads/${id}`)).toHaveProperty('ownerId', formerRep.member.id);
+});
+
+test('unassigns the records when the target is null', async () => {
+  await createLeadFixture(formerRep);
+
+  await postReassignment(formerRep, null);
+
+  expect(await admin.getData('/leads')).toMatchObject([{ ownerId: null }]);
+});
+
+test('unassigns a task whose parent the target may not read', async () => {
+  const closedLead = await createLeadFixture(formerRep, DISQUALIFIED_VALUES);
+  const task = await createOwnTask(formerRep, closedLead);
+
+  await postReassignment(formerRep, targetRep);
+
+  expect(await admin.getData(`/activities/${task.id}`)).toHaveProperty('assigneeId', null);
+});
+
+test('moves only the requested entities', async () => {
+  const agent = await addMemberClient(admin, 'agent');
+  await createLeadFixture(admin, { ownerId: admin.member.id });
+  await createTicketFixture(admin, { assigneeId: admin.member.id });
+
+  await postReassignment(admin, agent, { entities: ['tickets'] });
+
+  expect(await countOpenRecords(admin)).toEqual({ leads: 1 });
+  expect(await countOpenRecords(agent)).toEqual({ tickets: 1 });
+});
+
+test('moves 1,001 leads in transactions of 1,000 and 1', async () => {
+  await insertLeads(admin, 1001, formerRep.member.id);
+
+  await postReassignment(formerRep, targetRep);
+
+  const commits = await queryWorkspace(
+    admin,
+    `SELECT count(*)::integer AS "leadCount" FROM record_changes
+     WHERE workspace_id = $workspaceId AND entity = 'leads'
+     GROUP BY changed_at ORDER BY changed_at`,
+  );
+  expect(commits).toEqual([{ leadCount: 1000 }, { leadCount: 1 }]);
+});
+
+test('sends the target one summary notification', async () => {
+  await insertLeads(admin, 3, formerRep.member.id);
+
+  await postReassignment(formerRep, targetRep);
+
+  expect(await targetRep.getData('/notifications')).toMatchObject([
+    { kind: 'records_reassigned', title: 'Ravi' },
+  ]);
+});
+
+test('names the new owner on the lead’s timeline', async () => {
+  const lead = await createLeadFixture(formerRep);
+
+  await postReassignment(formerRep, targetRep);
+
+  const [latestActivity] = await listTimelineEvents(targetRep, lead, 'lead_assigned');
+  expect(latestActivity.event.ownerName).toBe('Tess');
+});
+
+test('takes precedence over an earlier offline assignment', async () => {
+  const lead = await createLeadFixture(formerRep);
+  await postReassignment(formerRep, targetRep);
+
+  const result = await admin.submitItem(
+    buildUpdateItem('leads', lead, { ownerId: null }, { createdAt: EARLIEST_INSTANT }),
+  );
+
+  expect(result).toMatchObject({ status: 'conflict', record: { ownerId: targetRep.member.id } });
+});
+
+test.each([
+  ['may not edit leads', () => addMemberClient(admin, 'agent')],
+  ['belongs to another workspace', () => createAdminClient()],
+  ['is the current owner', () => formerRep],
+])('moves nothing when the target %s', async (_description, createTarget) => {
+  await createLeadFixture(formerRep);
+
+  const error = await readError(postReassignment(formerRep, await createTarget()));
+
+  expect(error).toEqual({ status: 400, code: 'MEMBER_NOT_ASSIGNABLE' });
+  expect(await countOpenRecords(formerRep)).toEqual({ leads: 1 });
+});
+
+test('refuses an entity that has no owner', async () => {
+  const { body } = await postReassignment(formerRep, targetRep, { entities: ['stages'] });
+
+  expect(body.error.details).toMatchObject([{ field: 'entities' }]);
+});
