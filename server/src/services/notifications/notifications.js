@@ -7,7 +7,7 @@ import { insertRecord, saveRecordChanges } from '../records/recordStore.js';
  *   `title` names the record; the app words the event from `kind`.
  */
 export async function notifyMember(context, memberId, notification) {
-  if (!memberId || memberId === context.member?.id) {
+  if (!memberId || memberId === context.member?.id || context.skipsNotifications) {
     return;
   }
   await insertRecord(context, Notification, { ...notification, memberId });

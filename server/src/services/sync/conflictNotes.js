@@ -45,10 +45,10 @@ function formatValue(value, namesById) {
 }
 
 function describeConflict(workspace, { field, winningEdit, losingEdit }, namesById) {
-  function describeEdit({ value, at, byMemberId }) {
+  function describeEdit({ value, at, byMemberId, authorName }) {
     const isInstant = value && field.endsWith('At');
     const text = isInstant ? formatInstant(workspace, value) : formatValue(value, namesById);
-    const author = namesById.get(byMemberId) ?? 'Tercet';
+    const author = authorName ?? namesById.get(byMemberId) ?? 'Tercet';
     return `${text ? `“${text}”` : 'empty'} (${author}, ${formatInstant(workspace, at)})`;
   }
 
@@ -59,7 +59,10 @@ function describeConflict(workspace, { field, winningEdit, losingEdit }, namesBy
   ].join('\n');
 }
 
-/** Keeps the losing values, with their authors and times, as a note on `parent`. */
+/**
+ * Keeps the losing values, with their authors and times, as a note on `parent`. An edit that no
+ * member made can have an `authorName`, such as a vendor's.
+ */
 export async function addConflictNote(context, parent, conflicts) {
   const namesById = await loadNamesById(context, conflicts);
   const paragraphs = conflicts.map((conflict) =>
