@@ -91,6 +91,10 @@ paths:
     $ref: openapi/exports.yaml#/paths/~1exports~1contacts
   /exports/opportunities:
     $ref: openapi/exports.yaml#/paths/~1exports~1opportunities
+  /exports/tickets:
+    $ref: openapi/exports.yaml#/paths/~1exports~1tickets
+  /exports/campaigns:
+    $ref: openapi/exports.yaml#/paths/~1exports~1campaigns
   /exports/activities:
     $ref: openapi/exports.yaml#/paths/~1exports~1activities
   /forecast:
@@ -458,6 +462,10 @@ components:
       $ref: openapi/forecast.yaml#/schemas/Forecast
     ImportEntity:
       $ref: openapi/imports.yaml#/schemas/ImportEntity
+    ImportUploadFields:
+      $ref: openapi/imports.yaml#/schemas/ImportUploadFields
+    ImportUpload:
+      $ref: openapi/imports.yaml#/schemas/ImportUpload
     ImportMapping:
       $ref: openapi/imports.yaml#/schemas/ImportMapping
     ImportOptions:

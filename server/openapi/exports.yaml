@@ -61,12 +61,26 @@ paths:
       tags: [Import and export]
       summary: Download opportunities as CSV, with the filters of `GET /opportunities`
       parameters:
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'common.yaml#/parameters/OwnerFilter'
         - name: status
           in: query
-          schema: { $ref: 'opportunities.yaml#/schemas/OpportunityStatus' }
-        - name: ownerId
+          explode: false
+          allowReserved: true
+          schema: { type: array, items: { $ref: 'opportunities.yaml#/schemas/OpportunityStatus' } }
+        - name: closeFrom
           in: query
-          schema: { $ref: 'common.yaml#/schemas/Id' }
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: closeTo
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: lostReason
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Name' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [newest, closeDate, latestCloseDate, amount] }
         - name: stageId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
@@ -76,6 +90,68 @@ paths:
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/tickets:
+    get:
+      operationId: exportTickets
+      tags: [Import and export]
+      summary: Download tickets as CSV, with the filters of `GET /tickets`
+      parameters:
+        - name: status
+          in: query
+          schema: { $ref: 'tickets.yaml#/schemas/TicketStatus' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [newest, due] }
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - name: priority
+          in: query
+          schema: { $ref: 'tickets.yaml#/schemas/TicketPriority' }
+        - name: type
+          in: query
+          schema: { $ref: 'tickets.yaml#/schemas/TicketType' }
+        - name: assigneeId
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/MemberIdOrNone' }
+        - name: contactId
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: tag
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Name' }
+        - name: unresolved
+          in: query
+          schema: { type: boolean }
+        - name: overdue
+          in: query
+          schema: { type: boolean }
+        - name: createdFrom
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: createdTo
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: resolvedFrom
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - name: resolvedTo
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/campaigns:
+    get:
+      operationId: exportCampaigns
+      tags: [Import and export]
+      summary: Download campaigns as CSV, with the filters of `GET /campaigns`
+      parameters:
+        - name: state
+          in: query
+          schema: { $ref: 'campaigns.yaml#/schemas/CampaignState' }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -100,6 +176,20 @@ paths:
         - name: done
           in: query
           schema: { type: boolean }
+        - name: contactId
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: dueFrom
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - name: dueBefore
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [newest, dueAt] }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }

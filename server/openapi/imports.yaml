@@ -33,12 +33,7 @@ paths:
         required: true
         content:
           multipart/form-data:
-            schema:
-              description: Both parts are required.
-              type: object
-              properties:
-                file: { type: string, format: binary }
-                entity: { $ref: '#/schemas/ImportEntity' }
+            schema: { $ref: '#/schemas/ImportUploadFields' }
       responses:
         '200': { $ref: '#/responses/Import' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -130,6 +125,38 @@ responses:
 
 schemas:
   ImportEntity: { type: string, enum: [leads, contacts, opportunities] }
+  ImportUploadFields:
+    description: The parts of an upload. ImportUpload names the required ones.
+    type: object
+    properties:
+      file: { type: string, format: binary }
+      entity: { $ref: '#/schemas/ImportEntity' }
+      encoding:
+        description: >-
+          The character set of a CSV file. Without it, UTF-8, UTF-16 and Windows-1252, -1251 and
+          -1253 are detected.
+        type: string
+        enum:
+          [
+            utf-8,
+            windows-1250,
+            windows-1251,
+            windows-1252,
+            windows-1253,
+            windows-1254,
+            windows-1255,
+            windows-1256,
+            windows-1257,
+            macintosh,
+            cp850,
+            shift_jis,
+            gb18030,
+            big5,
+            euc-kr,
+          ]
+  ImportUpload:
+    allOf: [{ $ref: '#/schemas/ImportUploadFields' }]
+    required: [file, entity]
   ImportMapping:
     description: >-
       The `field` for each column name; null or absent skips the column. Several columns can have

@@ -1,0 +1,9 @@
+import * as exportService from '../services/exports/exports.js';
+import { sendCsvFile } from './csvResponses.js';
+
+export async function exportRecords({ context, params, query }, response) {
+  await sendCsvFile(
+    response,
+    await exportService.exportRecords(context, params.entityName, { ...query }),
+  );
+}

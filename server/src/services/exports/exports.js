@@ -1,0 +1,81 @@
+import { Contact } from '../../models/Contact.js';
+import { Lead } from '../../models/Lead.js';
+import { Member } from '../../models/Member.js';
+import { Opportunity } from '../../models/Opportunity.js';
+import { Stage } from '../../models/Stage.js';
+import { Ticket } from '../../models/Ticket.js';
+import { assertPermission } from '../access/permissions.js';
+import { listCustomFields } from '../customFields/customFields.js';
+import { getLeadName } from '../leads/leadNames.js';
+import { findEntity } from '../records/entityRegistry.js';
+import { findPage } from '../records/pagination.js';
+import { findRecords } from '../records/recordStore.js';
+import { BULK_BATCH_SIZE } from '../records/transactions.js';
+import { buildVisibleListQuery } from '../records/visibleRecords.js';
+import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
+import { listExportColumns } from './exportColumns.js';
+
+/** Loads the records that the ids in `records` refer to. */
+async function loadLookups(context, records) {
+  const relatedRecords = [
+    ...(await findRecords(context, Member)),
+    ...(await findRecords(context, Stage)),
+  ];
+
+  const relatedIds = records.flatMap((record) => record.parentId ?? record.contactId ?? []);
+  if (relatedIds.length > 0) {
+    for (const model of [Contact, Lead, Opportunity, Ticket]) {
+      relatedRecords.push(...(await findRecords(context, model, { id: relatedIds })));
+    }
+  }
+
+  const recordsById = new Map(relatedRecords.map((record) => [record.id, record]));
+  return {
+    workspace: context.workspace,
+    findRecord: (id) => recordsById.get(id),
+    getName(id) {
+      const record = recordsById.get(id) ?? {};
+      return (
+        record.displayName ?? record.name ?? record.title ?? record.subject ?? getLeadName(record)
+      );
+    },
+  };
+}
+
+async function* generateRows(context, model, query, columns) {
+  // The Swedish locale writes "2027-01-08 14:05:00", which Excel reads as a time in every locale.
+  const timeFormatter = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: context.workspace.timeZone,
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
+  const formatCell = (value) => (value instanceof Date ? timeFormatter.format(value) : value);
+
+  yield columns.map((column) => column.header);
+
+  let position = null;
+  do {
+    const page = await findPage(context, model, { ...query, position, limit: BULK_BATCH_SIZE });
+    const lookups = await loadLookups(context, page.records);
+    yield* page.records.map((record) =>
+      columns.map((column) => formatCell(column.getCell(record, lookups))),
+    );
+    position = page.nextPosition;
+  } while (position);
+}
+
+/**
+ * @param {object} filters The filters of the entity's list route.
+ * @returns {Promise<{ fileName: string, rows: AsyncIterable<unknown[]> }>} Pages load as read.
+ */
+export async function exportRecords(context, entityName, filters) {
+  assertPermission(context, 'records.export');
+
+  const entity = findEntity(entityName);
+  const query = buildVisibleListQuery(context, entity, filters);
+  const columns = listExportColumns(entityName, await listCustomFields(context, entityName));
+  return {
+    fileName: `${entityName}-${getWorkspaceDate(context.workspace, new Date())}.csv`,
+    rows: generateRows(context, entity.model, query, columns),
+  };
+}

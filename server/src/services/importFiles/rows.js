@@ -1,0 +1,41 @@
+import { dropRightWhile } from 'es-toolkit';
+import { removeTextPrefix } from '../textValues/spreadsheetText.js';
+import { assertColumnCountAllowed } from './fileLimits.js';
+
+/**
+ * @typedef {object} Row
+ * @property {number} rowNumber As a spreadsheet numbers it, from 1.
+ * @property {(string | number)[]} cells Without trailing blanks. Only XLSX has number cells.
+ */
+
+const INVISIBLE_CHARACTER_PATTERN = /[\0\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
+
+// Some tools write ="0123" so that a spreadsheet keeps the leading zero.
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+
+function normalizeCell(value) {
+  if (typeof value === 'number') {
+    return value;
+  }
+  if (value instanceof Date) {
+    return value.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  }
+
+  const text = String(value ?? '')
+    .toWellFormed()
+    .normalize()
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .trim();
+  return removeTextPrefix(text.replace(TEXT_FORMULA_PATTERN, '$1'));
+}
+
+/** @returns {Row} An empty row has no cells. */
+export function buildRow(rowNumber, values) {
+  const cells = dropRightWhile(values.map(normalizeCell), (cell) => cell === '');
+  assertColumnCountAllowed(cells.length);
+  return { rowNumber, cells };
+}
+
+export function listFilledCells(row) {
+  return row.cells.filter((cell) => cell !== '');
+}

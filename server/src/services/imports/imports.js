@@ -1,0 +1,187 @@
+import { subHours } from 'date-fns/subHours';
+import { chunk, pick } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { Import } from '../../models/Import.js';
+import { ImportChunk } from '../../models/ImportChunk.js';
+import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
+import { assertPermission, hasPermission } from '../access/permissions.js';
+import { parseImportFile } from '../importFiles/parseImportFile.js';
+import { assertMatchesSchema, listSchemaProperties } from '../records/contractSchemas.js';
+import { truncateName } from '../records/normalization.js';
+import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
+import { findRecord, insertRecord, insertRecords, updateRecords } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
+import {
+  applyFormatAnswers,
+  assertMappingValid,
+  listImportFields,
+  listKnownSpellings,
+  suggestMapping,
+} from './importMapping.js';
+
+export const IMPORT_QUEUE_NAME = 'imports';
+
+const DRAFT_TTL_HOURS = 24;
+const CHUNKS_PER_INSERT = 20;
+
+function pickSchemaFields(schemaName, values) {
+  return pick(values, listSchemaProperties(schemaName));
+}
+
+async function serializeImport(context, importRecord) {
+  const fields = await listImportFields(context, importRecord.entity);
+  return {
+    ...pickSchemaFields('Import', addProcessedCount(importRecord)),
+    columns: importRecord.columns.map((column) => pickSchemaFields('ImportColumn', column)),
+    fields: fields.map((field) => pickSchemaFields('ImportField', field)),
+  };
+}
+
+function addProcessedCount(importRecord) {
+  const { createdCount, duplicateCount, rejectedCount } = importRecord;
+  return { ...importRecord, processedCount: createdCount + duplicateCount + rejectedCount };
+}
+
+/** A member who may import only leads sees only their own imports. */
+function buildVisibilityCondition(context) {
+  assertPermission(context, 'leads.import');
+  return hasPermission(context, 'records.import')
+    ? {}
+    : { memberId: context.member.id, entity: 'leads' };
+}
+
+export async function getVisibleImport(context, id, options) {
+  const importRecord = await findRecord(
+    context,
+    Import,
+    { ...buildVisibilityCondition(context), id },
+    options,
+  );
+  if (!importRecord) {
+    throw new NotFoundError(`Import "${id}" does not exist or is not visible`);
+  }
+  return importRecord;
+}
+
+export async function getImport(context, id) {
+  return serializeImport(context, await getVisibleImport(context, id));
+}
+
+export async function listImports(context, { limit, cursor }) {
+  const { records, nextPosition } = await findPage(context, Import, {
+    where: { ...buildVisibilityCondition(context), state: { [Op.ne]: 'draft' } },
+    sort: NEWEST_FIRST,
+    position: decodeCursor(cursor),
+    limit,
+  });
+  return {
+    data: records.map((record) => pickSchemaFields('ImportSummary', addProcessedCount(record))),
+    meta: { nextCursor: nextPosition && encodeCursor(nextPosition) },
+  };
+}
+
+async function insertDraft(context, { chunks, ...values }) {
+  const draft = await insertRecord(context, Import, values);
+
+  const chunkRecords = chunks.map((rowsJson, chunkIndex) => ({
+    importId: draft.id,
+    chunkIndex,
+    rowsJson,
+  }));
+  for (const records of chunk(chunkRecords, CHUNKS_PER_INSERT)) {
+    await insertRecords(context, ImportChunk, records);
+  }
+  return serializeImport(context, draft);
+}
+
+/** @param {{ entity: string, encoding?: string, fileName: string, content: Buffer }} upload */
+export async function createImport(context, { entity, encoding, fileName, content }) {
+  if (!content) {
+    throw new ValidationError(
+      'FILE_REQUIRED',
+      'file',
+      'The multipart body must have a part named "file"',
+    );
+  }
+  assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
+  assertPermission(context, entity === 'leads' ? 'leads.import' : 'records.import');
+
+  const fields = await listImportFields(context, entity);
+  const parsedFile = await parseImportFile(content, {
+    knownSpellings: listKnownSpellings(fields),
+    encoding,
+  });
+  const values = {
+    ...parsedFile,
+    entity,
+    fileName: truncateName(fileName),
+    memberId: context.member.id,
+    mapping: suggestMapping(entity, fields, parsedFile.columns),
+  };
+  return runInTransaction(context, (transactionContext) => insertDraft(transactionContext, values));
+}
+
+async function validateOptions(context, draft, options) {
+  const tag = options.tag?.trim() || null;
+  if (tag && draft.entity === 'contacts') {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'tag',
+      'tag is not supported for entity "contacts"',
+    );
+  }
+
+  const mapping = options.mapping ?? draft.mapping;
+  const columns = applyFormatAnswers(draft.columns, options);
+  assertMappingValid({ columns, mapping }, await listImportFields(context, draft.entity));
+  return { mapping, columns, tag, runWorkflows: options.runWorkflows ?? false };
+}
+
+async function saveAndEnqueue(context, { id }, changes) {
+  const [importRecord] = await updateRecords(context, Import, { id }, changes);
+  // The job of the previous state can still be active, and the queue would ignore its id.
+  enqueueJobAfterCommit(context, IMPORT_QUEUE_NAME, importRecord, {
+    jobId: changes.state === 'undoing' ? `undo-${id}` : id,
+  });
+  return serializeImport(context, importRecord);
+}
+
+/** Repeating the request changes nothing, so a client can retry after a lost response. */
+export function startImport(requestContext, id, options) {
+  return runInTransaction(requestContext, async (context) => {
+    const importRecord = await getVisibleImport(context, id, { lock: true });
+
+    if (importRecord.state === 'draft') {
+      const values = await validateOptions(context, importRecord, options);
+      return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
+    }
+    if (importRecord.state === 'failed') {
+      return saveAndEnqueue(context, importRecord, { state: 'running', finishedAt: null });
+    }
+    return serializeImport(context, importRecord);
+  });
+}
+
+export function undoImport(requestContext, id) {
+  return runInTransaction(requestContext, async (context) => {
+    const importRecord = await getVisibleImport(context, id, { lock: true });
+
+    if (['draft', 'running'].includes(importRecord.state)) {
+      throw new ConflictError(
+        'IMPORT_NOT_FINISHED',
+        `import.state must be "completed" or "failed", received "${importRecord.state}"`,
+      );
+    }
+    if (['undoing', 'undone'].includes(importRecord.state)) {
+      return serializeImport(context, importRecord);
+    }
+    return saveAndEnqueue(context, importRecord, { state: 'undoing' });
+  });
+}
+
+export async function deleteExpiredDrafts() {
+  await Import.destroy({
+    where: { state: 'draft', createdAt: { [Op.lt]: subHours(new Date(), DRAFT_TTL_HOURS) } },
+  });
+}
