@@ -110,3 +110,8 @@ schemas:
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
       byMemberId: { $ref: 'common.yaml#/schemas/OptionalId' }
       at: { $ref: 'common.yaml#/schemas/Instant' }
+      direction: { type: [string, 'null'], enum: [in, out, null], description: Only on an email. }
+      attachments: { type: array, items: { $ref: 'attachments.yaml#/schemas/Attachment' } }
+      mail: { $ref: 'common-mail.yaml#/schemas/MailDetails' }
+      deliveryStatus: { $ref: 'common-mail.yaml#/schemas/DeliveryStatus' }
+      deliveryError: { type: [string, 'null'], description: The mail server's reason for a failure. }

@@ -85,7 +85,7 @@ schemas:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
   ContactSummary:
     type: object
-    required: [opportunities]
+    required: [opportunities, tickets]
     properties:
       opportunities:
         description: A rep gets only their own.

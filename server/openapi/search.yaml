@@ -25,8 +25,9 @@ paths:
 schemas:
   SearchResults:
     type: object
-    required: [leads, contacts, opportunities]
+    required: [leads, contacts, opportunities, tickets]
     properties:
       leads: { type: array, items: { $ref: 'leads.yaml#/schemas/Lead' } }
       contacts: { type: array, items: { $ref: 'contacts.yaml#/schemas/Contact' } }
       opportunities: { type: array, items: { $ref: 'opportunities.yaml#/schemas/Opportunity' } }
+      tickets: { type: array, items: { $ref: 'tickets.yaml#/schemas/Ticket' } }

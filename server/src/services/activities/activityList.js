@@ -27,6 +27,8 @@ function buildContactCondition({ workspaceId }, contactId) {
     UNION ALL
     SELECT unnest(ARRAY[id, lead_id]) FROM opportunities
     WHERE ${workspaceSql} AND contact_id = ${contactIdSql}
+    UNION ALL
+    SELECT id FROM tickets WHERE ${workspaceSql} AND contact_id = ${contactIdSql}
   ))`);
 }
 
@@ -42,11 +44,6 @@ export function buildActivityListQuery(filters, context) {
   return { where: { [Op.and]: conditions.filter(Boolean) }, sort: SORT_BY_NAME[sort] };
 }
 
-/** @param {import('./activities.js').Parent} parent */
-export function getParentName({ type, record }) {
-  return NAME_GETTER_BY_PARENT_TYPE[type](record);
-}
-
 export async function addParentNames(context, activities) {
   const activitiesByParentType = groupBy(
     activities.filter((activity) => activity.parentType in NAME_GETTER_BY_PARENT_TYPE),
@@ -59,7 +56,7 @@ export async function addParentNames(context, activities) {
       id: children.map((activity) => activity.parentId),
     });
     for (const record of records) {
-      namesByParentId.set(record.id, getParentName({ type, record }));
+      namesByParentId.set(record.id, NAME_GETTER_BY_PARENT_TYPE[type](record));
     }
   }
 

@@ -1,8 +1,10 @@
 import { Contact } from '../../models/Contact.js';
+import { Ticket } from '../../models/Ticket.js';
 import { assertPermission } from '../access/permissions.js';
 import { getVisibleOwnerId } from '../opportunities/opportunityTotals.js';
-import { getRecord } from '../records/recordStore.js';
+import { findRecords, getRecord } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
+import { UNRESOLVED_TICKET_STATUSES } from '../tickets/ticketStatus.js';
 
 function listOpenOpportunities(context, contactId) {
   return queryRows(
@@ -20,10 +22,19 @@ function listOpenOpportunities(context, contactId) {
   );
 }
 
+function listUnresolvedTickets(context, contactId) {
+  return findRecords(
+    context,
+    Ticket,
+    { contactId, status: UNRESOLVED_TICKET_STATUSES },
+    { attributes: ['id', 'number', 'subject', 'status'], order: [['number', 'DESC']] },
+  );
+}
+
 /** Shows sales to support, and support to sales, without access to the full records. */
 export async function getContactSummary(context, contactId) {
   assertPermission(context, 'contacts.readSummary');
   await getRecord(context, Contact, contactId);
 
-  return { opportunities: await listOpenOpportunities(context, contactId) };
+  return { opportunities: await listOpenOpportunities(context, contactId), tickets: await listUnresolvedTickets(context, contactId) };
 }

@@ -1,6 +1,7 @@
 import { ConflictError } from '../../errors.js';
 import { Contact } from '../../models/Contact.js';
 import { Opportunity } from '../../models/Opportunity.js';
+import { Ticket } from '../../models/Ticket.js';
 import { normalizeValues } from '../records/normalization.js';
 import {
   countRecords,
@@ -44,10 +45,11 @@ export async function updateContact(context, contact, input) {
 
 export async function deleteContact(context, contact) {
   const opportunityCount = await countRecords(context, Opportunity, { contactId: contact.id });
-  if (opportunityCount > 0) {
+  const ticketCount = await countRecords(context, Ticket, { contactId: contact.id });
+  if (opportunityCount + ticketCount > 0) {
     throw new ConflictError(
       'CONTACT_IN_USE',
-      `Contact "${contact.id}" has ${opportunityCount} opportunities`,
+      `Contact "${contact.id}" has ${opportunityCount} opportunities and ${ticketCount} tickets`,
     );
   }
   await deleteRecords(context, Contact, { id: contact.id });

@@ -2,7 +2,7 @@ import { hasPermission } from '../access/permissions.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { listRecords } from '../records/visibleRecords.js';
 
-const SEARCHABLE_ENTITY_NAMES = ['leads', 'contacts', 'opportunities'];
+const SEARCHABLE_ENTITY_NAMES = ['leads', 'contacts', 'opportunities', 'tickets'];
 
 async function searchEntity(context, entity, searchText, limit) {
   if (searchText.trim() === '' || !hasPermission(context, entity.permissions.read)) {
