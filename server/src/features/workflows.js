@@ -1,1 +1,19 @@
-export const workflowsFeature = {};
+import { workflowQueue } from '../queues/workflowQueue.js';
+import { workflowRunsRouter } from '../routes/workflowRunsRouter.js';
+import { workflowEntity, workflowRunEntity } from '../services/workflows/entities.js';
+import { TRIGGER_NAMES } from '../services/workflows/triggers.js';
+import { startWorkflowRuns } from '../services/workflows/workflowRuns.js';
+import { disableWorkflowsWithCondition } from '../services/workflows/workflows.js';
+
+export const workflowsFeature = {
+  entities: [workflowEntity, workflowRunEntity],
+  workspaceRouters: [workflowRunsRouter],
+  queues: [workflowQueue],
+  eventListeners: [
+    ...TRIGGER_NAMES.map((trigger) => ({
+      eventName: trigger,
+      handleEvent: (context, record) => startWorkflowRuns(context, trigger, record),
+    })),
+    { eventName: 'custom_field_deleted', handleEvent: disableWorkflowsWithCondition },
+  ],
+};

@@ -1,0 +1,9 @@
+import { executeQueuedRuns } from '../services/workflows/runExecution.js';
+import { findQueuedRuns, WORKFLOW_QUEUE_NAME } from '../services/workflows/workflowRuns.js';
+
+export const workflowQueue = {
+  name: WORKFLOW_QUEUE_NAME,
+  concurrency: 2,
+  handleJob: (job) => executeQueuedRuns(job.data),
+  findPendingRows: findQueuedRuns,
+};

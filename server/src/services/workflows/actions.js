@@ -1,0 +1,72 @@
+import { addHours } from 'date-fns/addHours';
+import { ConflictError } from '../../errors.js';
+import { Template } from '../../models/Template.js';
+import { createActivity } from '../activities/activities.js';
+import { sendTemplateEmail } from '../messages/templateEmails.js';
+import { matchesSchema } from '../records/contractSchemas.js';
+import { normalizeTags } from '../records/normalization.js';
+import { getRecord } from '../records/recordStore.js';
+import { isEmailSuppressed } from '../suppressions/suppressions.js';
+import { findAssignableMember } from '../workspaces/memberLookup.js';
+
+async function assignRecord(context, { entity, record }, { memberId }) {
+  await entity.operations.update(context, record, { [entity.ownerField]: memberId });
+}
+
+async function addTag(context, { entity, record }, { tag }) {
+  const tags = normalizeTags([...record.tags, tag]);
+  if (!matchesSchema('Tags', tags)) {
+    throw new ConflictError('LIMIT_REACHED', `A record can have at most ${record.tags.length} tags`);
+  }
+  await entity.operations.update(context, record, { tags });
+}
+
+async function setField(context, { entity, record }, { field, value }) {
+  const [property, customFieldId] = field.split('.');
+  const changes = { [property]: customFieldId ? { [customFieldId]: value } : value };
+  await entity.operations.update(context, record, changes);
+}
+
+/** The task of a record without an active owner stays unassigned. */
+async function createTask(context, { entity, record }, { body, dueInHours = null }) {
+  const ownerId = record[entity.ownerField];
+  const owner = await findAssignableMember(context, ownerId, entity.permissions.update);
+
+  await createActivity(context, {
+    parentType: entity.parentType,
+    parentId: record.id,
+    kind: 'task',
+    body,
+    dueAt: dueInHours === null ? null : addHours(context.editedAt, dueInHours),
+    assigneeId: owner?.id ?? null,
+  });
+}
+
+async function sendEmail(context, { entity, record }, { templateId }) {
+  const template = await getRecord(context, Template, templateId);
+  if (!template.enabled) {
+    return { skipReason: 'template_disabled' };
+  }
+  if (entity.parentType === 'lead' && (await isEmailSuppressed(context, record.email))) {
+    return { skipReason: 'suppressed' };
+  }
+  return sendTemplateEmail(context, { type: entity.parentType, record }, template);
+}
+
+const EXECUTE_FUNCTION_BY_ACTION_TYPE = {
+  assign: assignRecord,
+  add_tag: addTag,
+  set_field: setField,
+  create_task: createTask,
+  send_email: sendEmail,
+};
+
+/**
+ * Applies the action through the services of a member's edit, and returns the step's outcome.
+ * @param {{ entity: object, record: object }} target `record` is locked.
+ */
+export async function executeAction(context, target, action) {
+  const result = await EXECUTE_FUNCTION_BY_ACTION_TYPE[action.type](context, target, action);
+  const skipReason = result?.skipReason;
+  return skipReason ? { status: 'skipped', skipReason } : { status: 'succeeded' };
+}
