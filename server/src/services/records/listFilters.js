@@ -1,16 +1,21 @@
+import { identity } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const MAX_SEARCH_TERM_COUNT = 8;
 
-function buildContainsCondition(term) {
+function buildContainsSql(term) {
   const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-  return literal(`search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`);
+  return `search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`;
 }
 
-/** Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation. */
-export function buildSearchCondition(searchText = '') {
+/**
+ * Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation.
+ * @param {(containsSql: string) => string} [extendTermSql] Lets a term match a related row too.
+ */
+export function buildSearchCondition(searchText = '', extendTermSql = identity) {
+  const buildContainsCondition = (term) => literal(extendTermSql(buildContainsSql(term)));
   const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
   const termCondition = { [Op.and]: terms.map(buildContainsCondition) };
 
