@@ -1,1 +1,3 @@
-export const reportsFeature = {};
+import { reportsRouter } from '../routes/reportsRouter.js';
+
+export const reportsFeature = { workspaceRouters: [reportsRouter] };

@@ -1,0 +1,53 @@
+import { buildCampaignResults } from '../campaigns/campaignStats.js';
+import { queryRows } from '../records/transactions.js';
+import { buildPeriodSql, buildSection } from './sections.js';
+
+/** Covers the campaigns that started sending in the period. */
+async function loadCampaignRows(context, scope) {
+  const rows = await queryRows(
+    context,
+    `SELECT id AS key, min(name) AS label, grouping(id) = 1 AS "isTotal",
+       coalesce(sum(sent_count), 0)::integer AS "sentCount",
+       coalesce(sum(bounced_count), 0)::integer AS "bouncedCount",
+       coalesce(sum(opened_count), 0)::integer AS "openedCount",
+       coalesce(sum(clicked_count), 0)::integer AS "clickedCount",
+       coalesce(sum(converted_count), 0)::integer AS "convertedCount",
+       coalesce(sum(unsubscribed_count), 0)::integer AS "unsubscribedCount"
+     FROM campaigns
+     WHERE workspace_id = $workspaceId AND ${buildPeriodSql('started_at')}
+     GROUP BY ROLLUP (id)
+     ORDER BY min(started_at) DESC, id`,
+    scope,
+  );
+  return rows.map((row) => {
+    const { stats, ...rates } = buildCampaignResults(row);
+    return { ...row, ...rates, deliveredCount: stats.delivered };
+  });
+}
+
+async function loadSections(context, scope) {
+  return [
+    buildSection(await loadCampaignRows(context, scope), {
+      key: 'campaign',
+      title: 'Results by campaign',
+      rowHeading: 'Campaign',
+      metricKeys: [
+        'sentCount',
+        'deliveredCount',
+        'openRate',
+        'clickRate',
+        'conversionRate',
+        'unsubscribedCount',
+      ],
+      chart: { type: 'grouped', keys: ['openRate', 'clickRate'] },
+      buildLink: (row) => ({ entity: 'campaigns', id: row.key }),
+    }),
+  ];
+}
+
+export const campaignPerformanceReport = {
+  title: 'Campaign performance',
+  permission: 'reports.campaignPerformance',
+  summaryKeys: ['sentCount', 'openRate', 'clickRate', 'conversionRate'],
+  loadSections,
+};

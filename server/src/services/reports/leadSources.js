@@ -1,0 +1,61 @@
+import { calculateRate } from '../campaigns/campaignStats.js';
+import { OPEN_LEAD_STATUSES } from '../leads/leadStatus.js';
+import { queryRows } from '../records/transactions.js';
+import { buildListLink, buildPeriodSql, buildSection, OWNER_SQL } from './sections.js';
+
+const LABEL_BY_SOURCE = {
+  web_form: 'Web form',
+  email: 'Email',
+  social: 'Social',
+  landing_page: 'Landing page',
+  manual: 'Manual',
+  import: 'Import',
+};
+
+/** Counts the leads that were created in the period, by their current status. */
+async function loadSourceRows(context, scope) {
+  const rows = await queryRows(
+    context,
+    `SELECT source AS key, grouping(source) = 1 AS "isTotal", count(*)::integer AS "leadCount",
+       count(*) FILTER (WHERE status = ANY($openStatuses))::integer AS "openLeadCount",
+       count(*) FILTER (WHERE status = 'disqualified')::integer AS "disqualifiedCount",
+       count(*) FILTER (WHERE status = 'converted')::integer AS "convertedCount"
+     FROM leads
+     WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${buildPeriodSql('created_at')}
+     GROUP BY ROLLUP (source)
+     ORDER BY "leadCount" DESC, source`,
+    { ...scope, openStatuses: OPEN_LEAD_STATUSES },
+  );
+  return rows.map((row) => ({
+    ...row,
+    label: LABEL_BY_SOURCE[row.key],
+    conversionRate: calculateRate(row.convertedCount, row.leadCount),
+  }));
+}
+
+async function loadSections(context, scope) {
+  const periodFilters = { createdFrom: scope.startAt, createdBefore: scope.endAt };
+  return [
+    buildSection(await loadSourceRows(context, scope), {
+      key: 'source',
+      title: 'New leads by source',
+      rowHeading: 'Source',
+      metricKeys: [
+        'leadCount',
+        'openLeadCount',
+        'disqualifiedCount',
+        'convertedCount',
+        'conversionRate',
+      ],
+      chart: { type: 'stacked', keys: ['convertedCount', 'openLeadCount', 'disqualifiedCount'] },
+      buildLink: (row) => buildListLink('leads', { source: row.key, ...periodFilters }),
+    }),
+  ];
+}
+
+export const leadSourcesReport = {
+  title: 'Lead sources',
+  permission: 'reports.leadSources',
+  summaryKeys: ['leadCount', 'openLeadCount', 'convertedCount', 'conversionRate'],
+  loadSections,
+};

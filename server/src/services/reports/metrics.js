@@ -1,0 +1,30 @@
+const METRICS_BY_KEY = {
+  leadCount: { label: 'Leads', format: 'count' },
+  openLeadCount: { label: 'In progress', format: 'count' },
+  disqualifiedCount: { label: 'Disqualified', format: 'count' },
+  convertedCount: { label: 'Converted', format: 'count' },
+  conversionRate: { label: 'Conversion', format: 'rate' },
+
+  wonCount: { label: 'Won', format: 'count' },
+  lostCount: { label: 'Lost', format: 'count' },
+  winRate: { label: 'Win rate', format: 'rate' },
+  wonAmount: { label: 'Won value', format: 'amount' },
+  lostAmount: { label: 'Lost value', format: 'amount' },
+  callCount: { label: 'Calls', format: 'count' },
+
+  resolvedCount: { label: 'Resolved', format: 'count' },
+  averageResolutionSeconds: { label: 'Average time', format: 'duration' },
+  medianResolutionSeconds: { label: 'Median time', format: 'duration' },
+  averageFirstResponseSeconds: { label: 'First reply', format: 'duration' },
+  onTimeRate: { label: 'On time', format: 'rate' },
+
+  sentCount: { label: 'Sent', format: 'count' },
+  deliveredCount: { label: 'Delivered', format: 'count' },
+  openRate: { label: 'Open rate', format: 'rate' },
+  clickRate: { label: 'Click rate', format: 'rate' },
+  unsubscribedCount: { label: 'Opt-outs', format: 'count' },
+};
+
+export function getMetric(key) {
+  return { key, ...METRICS_BY_KEY[key] };
+}

@@ -1,0 +1,40 @@
+import { isNil, omitBy, pick } from 'es-toolkit';
+import { getMetric } from './metrics.js';
+
+// The SQL conditions take a Scope (see reports.js) as their parameters.
+
+export const OWNER_SQL = '($ownerId::uuid IS NULL OR owner_id = $ownerId)';
+
+export const CLOSED_IN_PERIOD_SQL = `status <> 'open' AND close_date
+  BETWEEN coalesce($from::date, '-infinity') AND coalesce($to::date, 'infinity')`;
+
+export function buildPeriodSql(instantColumn) {
+  return `${instantColumn} >= coalesce($startAt::timestamptz, '-infinity')
+    AND ${instantColumn} < coalesce($endAt::timestamptz, 'infinity')`;
+}
+
+/** `GET /{entity}` with the link's `filters` lists exactly the records behind a row. */
+export function buildListLink(entity, filters) {
+  return { entity, filters: omitBy(filters, isNil) };
+}
+
+/**
+ * @param {object[]} rows Each has `key`, `label` and the metric values; one has `isTotal`.
+ * @param {object} layout `metricKeys`, `buildLink(row)` and the section's own API fields.
+ */
+export function buildSection(rows, { metricKeys, buildLink, ...section }) {
+  const totalRow = rows.find((row) => row.isTotal);
+  return {
+    ...section,
+    columns: metricKeys.map(getMetric),
+    rows: rows
+      .filter((row) => row !== totalRow)
+      .map((row) => ({
+        key: row.key,
+        label: row.label,
+        values: pick(row, metricKeys),
+        link: buildLink(row),
+      })),
+    totals: pick(totalRow, metricKeys),
+  };
+}

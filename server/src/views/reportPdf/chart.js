@@ -1,0 +1,106 @@
+import { sumBy } from 'es-toolkit';
+import { drawText, measureTextWidth } from './drawing.js';
+import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './theme.js';
+
+const MAX_ROW_COUNT = 8;
+const LEGEND_HEIGHT = 22;
+const SWATCH_SIZE = 8;
+const LABEL_WIDTH = 140;
+const VALUE_WIDTH = 80;
+const BAR_HEIGHT = 11;
+const BAR_PITCH = 13;
+const BAR_RADIUS = 3;
+const GAP = 7;
+const BAR_LEFT = MARGIN + LABEL_WIDTH + GAP;
+const MAX_BAR_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - VALUE_WIDTH;
+
+const COLOR_BY_METRIC_KEY = {
+  convertedCount: COLORS.success,
+  wonCount: COLORS.success,
+  lostCount: COLORS.danger,
+  disqualifiedCount: COLORS.neutral,
+  clickRate: COLORS.primaryLight,
+};
+
+function getSeriesColor(metricKey) {
+  return COLOR_BY_METRIC_KEY[metricKey] ?? COLORS.primary;
+}
+
+/** Lists the bars of one row, each as the metric keys that it stacks. */
+function listBars({ type, keys }) {
+  return type === 'stacked' ? [keys] : keys.map((key) => [key]);
+}
+
+function sumValues(row, metricKeys) {
+  return sumBy(metricKeys, (key) => Number(row.values[key]));
+}
+
+function measureRowHeight(chart) {
+  return listBars(chart).length * BAR_PITCH + GAP;
+}
+
+export function measureChartHeight({ chart, rows }) {
+  return LEGEND_HEIGHT + Math.min(rows.length, MAX_ROW_COUNT) * measureRowHeight(chart) + GAP;
+}
+
+function drawLegend(document, { chart, columns, rows }, y) {
+  let x = MARGIN;
+  for (const key of chart.keys) {
+    const { label } = columns.find((column) => column.key === key);
+    document.roundedRect(x, y + 1, SWATCH_SIZE, SWATCH_SIZE, 2).fill(getSeriesColor(key));
+    x += SWATCH_SIZE + GAP / 2;
+    drawText(document, label, TEXT_STYLES.caption, { x, y });
+    x += measureTextWidth(document, label, TEXT_STYLES.caption) + 2 * GAP;
+  }
+
+  if (rows.length > MAX_ROW_COUNT) {
+    const box = { x: MARGIN, y, width: CONTENT_WIDTH, align: 'right' };
+    drawText(document, `First ${MAX_ROW_COUNT} of ${rows.length}`, TEXT_STYLES.caption, box);
+  }
+}
+
+function drawBar(document, row, metricKeys, { y, scale }) {
+  const barWidth = sumValues(row, metricKeys) * scale;
+  const radius = Math.min(BAR_RADIUS, barWidth / 2);
+  document.save().roundedRect(BAR_LEFT, y, barWidth, BAR_HEIGHT, radius).clip();
+
+  let x = BAR_LEFT;
+  for (const key of metricKeys) {
+    const segmentWidth = Number(row.values[key]) * scale;
+    if (segmentWidth > 0) {
+      document.rect(x, y, segmentWidth, BAR_HEIGHT).fill(getSeriesColor(key));
+    }
+    x += segmentWidth;
+  }
+  document.restore();
+}
+
+export function drawChart(document, section, top, formatValue) {
+  const { chart, columns } = section;
+  const rows = section.rows.slice(0, MAX_ROW_COUNT);
+  const bars = listBars(chart);
+  const { format } = columns.find((column) => column.key === chart.keys[0]);
+  const maxValue = Math.max(...rows.flatMap((row) => bars.map((keys) => sumValues(row, keys))));
+  const scale = maxValue > 0 ? MAX_BAR_WIDTH / maxValue : 0;
+
+  drawLegend(document, section, top);
+
+  for (const [rowIndex, row] of rows.entries()) {
+    const rowTop = top + LEGEND_HEIGHT + rowIndex * measureRowHeight(chart);
+    drawText(document, row.label, TEXT_STYLES.body, {
+      x: MARGIN,
+      y: rowTop + ((bars.length - 1) * BAR_PITCH) / 2,
+      width: LABEL_WIDTH,
+    });
+
+    for (const [barIndex, metricKeys] of bars.entries()) {
+      const y = rowTop + barIndex * BAR_PITCH;
+      const value = sumValues(row, metricKeys);
+      drawBar(document, row, metricKeys, { y, scale });
+      drawText(document, formatValue(value, format), TEXT_STYLES.label, {
+        x: BAR_LEFT + value * scale + GAP,
+        y,
+      });
+    }
+  }
+}

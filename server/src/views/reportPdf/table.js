@@ -1,0 +1,82 @@
+import { sum } from 'es-toolkit';
+import {
+  applyTextStyle,
+  drawDivider,
+  drawText,
+  measureTextWidth,
+  reserveHeight,
+} from './drawing.js';
+import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './theme.js';
+
+const PADDING_X = 10;
+const PADDING_Y = 5.5;
+const MIN_COLUMN_WIDTH = 52;
+const COLUMN_GAP = 14;
+
+/** A row is `{ label, cells, style }`, where `cells` are formatted values. */
+function measureColumns(document, rows) {
+  const cellWidths = rows[0].cells.map((_, index) =>
+    rows.reduce(
+      (width, { cells, style }) =>
+        Math.max(width, measureTextWidth(document, cells[index], style) + COLUMN_GAP),
+      MIN_COLUMN_WIDTH,
+    ),
+  );
+  return { cellWidths, labelWidth: CONTENT_WIDTH - 2 * PADDING_X - sum(cellWidths) };
+}
+
+function measureRowHeight(document, { label, style }, { labelWidth }) {
+  const textHeight = applyTextStyle(document, style).heightOfString(label, { width: labelWidth });
+  return textHeight + 2 * PADDING_Y;
+}
+
+/** Returns the row's bottom. A long label wraps. */
+function drawRow(document, row, layout, top) {
+  const height = measureRowHeight(document, row, layout);
+  if (row.backgroundColor) {
+    document.roundedRect(MARGIN, top, CONTENT_WIDTH, height, 5).fill(row.backgroundColor);
+  } else {
+    drawDivider(document, top + height);
+  }
+
+  const y = top + PADDING_Y;
+  let x = MARGIN + PADDING_X;
+  applyTextStyle(document, row.style).text(row.label, x, y, { width: layout.labelWidth });
+  x += layout.labelWidth;
+
+  for (const [index, width] of layout.cellWidths.entries()) {
+    drawText(document, row.cells[index], row.style, { x, y, width, align: 'right' });
+    x += width;
+  }
+  return top + height;
+}
+
+/** Repeats the header on each page, and returns the table's bottom on the last one. */
+export function drawTable(document, { rowHeading, columns, rows, totals }, top, formatValue) {
+  const buildRow = (label, values, style) => ({
+    label: label.replace(/\s+/g, ' '),
+    cells: columns.map(({ key, format }) => formatValue(values[key], format)),
+    style,
+  });
+  const headerRow = {
+    label: rowHeading,
+    cells: columns.map((column) => column.label),
+    style: TEXT_STYLES.label,
+    backgroundColor: COLORS.background,
+  };
+  const bodyRows = [
+    ...rows.map((row) => buildRow(row.label, row.values, TEXT_STYLES.body)),
+    buildRow('Overall', totals, TEXT_STYLES.bodyStrong),
+  ];
+  const layout = measureColumns(document, [headerRow, ...bodyRows]);
+
+  let y = drawRow(document, headerRow, layout, top);
+  for (const row of bodyRows) {
+    const rowTop = reserveHeight(document, y, measureRowHeight(document, row, layout));
+    if (rowTop !== y) {
+      y = drawRow(document, headerRow, layout, rowTop);
+    }
+    y = drawRow(document, row, layout, y);
+  }
+  return y;
+}
