@@ -183,6 +183,10 @@ paths:
     $ref: openapi/profile.yaml#/paths/~1me
   /me/delete:
     $ref: openapi/profile.yaml#/paths/~1me~1delete
+  /reports/{name}:
+    $ref: openapi/reports.yaml#/paths/~1reports~1{name}
+  /reports/{name}/pdf:
+    $ref: openapi/reports.yaml#/paths/~1reports~1{name}~1pdf
   /routing-rules:
     $ref: openapi/routing-rules.yaml#/paths/~1routing-rules
   /routing-rules/{id}:
@@ -265,6 +269,16 @@ paths:
     $ref: openapi/tickets.yaml#/paths/~1tickets~1counts
   /tickets/{id}:
     $ref: openapi/tickets.yaml#/paths/~1tickets~1{id}
+  /workflow-runs:
+    $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs
+  /workflow-runs/{id}:
+    $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs~1{id}
+  /workflow-runs/{id}/retry:
+    $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs~1{id}~1retry
+  /workflows:
+    $ref: openapi/workflows.yaml#/paths/~1workflows
+  /workflows/{id}:
+    $ref: openapi/workflows.yaml#/paths/~1workflows~1{id}
   /workspaces:
     $ref: openapi/workspaces.yaml#/paths/~1workspaces
   /workspaces/{id}:
@@ -590,6 +604,20 @@ components:
       $ref: openapi/profile.yaml#/schemas/User
     Profile:
       $ref: openapi/profile.yaml#/schemas/Profile
+    ReportName:
+      $ref: openapi/reports.yaml#/schemas/ReportName
+    ReportMetric:
+      $ref: openapi/reports.yaml#/schemas/ReportMetric
+    ReportValue:
+      $ref: openapi/reports.yaml#/schemas/ReportValue
+    ReportValues:
+      $ref: openapi/reports.yaml#/schemas/ReportValues
+    ReportRow:
+      $ref: openapi/reports.yaml#/schemas/ReportRow
+    ReportSection:
+      $ref: openapi/reports.yaml#/schemas/ReportSection
+    Report:
+      $ref: openapi/reports.yaml#/schemas/Report
     RoutingField:
       $ref: openapi/routing-rules.yaml#/schemas/RoutingField
     RoutingMode:
@@ -730,6 +758,56 @@ components:
       $ref: openapi/tickets.yaml#/schemas/TicketUpdate
     Ticket:
       $ref: openapi/tickets.yaml#/schemas/Ticket
+    WorkflowRunStatus:
+      $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRunStatus
+    WorkflowStep:
+      $ref: openapi/workflow-runs.yaml#/schemas/WorkflowStep
+    WorkflowRun:
+      $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRun
+    WorkflowTrigger:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowTrigger
+    LeadWorkflowConditionField:
+      $ref: openapi/workflows.yaml#/schemas/LeadWorkflowConditionField
+    OpportunityWorkflowConditionField:
+      $ref: openapi/workflows.yaml#/schemas/OpportunityWorkflowConditionField
+    TicketWorkflowConditionField:
+      $ref: openapi/workflows.yaml#/schemas/TicketWorkflowConditionField
+    LeadWorkflowSettableField:
+      $ref: openapi/workflows.yaml#/schemas/LeadWorkflowSettableField
+    OpportunityWorkflowSettableField:
+      $ref: openapi/workflows.yaml#/schemas/OpportunityWorkflowSettableField
+    TicketWorkflowSettableField:
+      $ref: openapi/workflows.yaml#/schemas/TicketWorkflowSettableField
+    WorkflowNumberField:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowNumberField
+    WorkflowChoiceField:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowChoiceField
+    WorkflowOperator:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowOperator
+    WorkflowTextOperator:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowTextOperator
+    WorkflowNumberOperator:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowNumberOperator
+    WorkflowChoiceOperator:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowChoiceOperator
+    WorkflowUnaryOperator:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowUnaryOperator
+    WorkflowValue:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowValue
+    WorkflowCondition:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowCondition
+    WorkflowActionType:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowActionType
+    WorkflowAction:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowAction
+    WorkflowFields:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowFields
+    WorkflowCreate:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowCreate
+    WorkflowUpdate:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowUpdate
+    Workflow:
+      $ref: openapi/workflows.yaml#/schemas/Workflow
     WorkspaceCreate:
       $ref: openapi/workspaces.yaml#/schemas/WorkspaceCreate
     WorkspaceUpdate:

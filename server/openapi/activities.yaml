@@ -114,4 +114,5 @@ schemas:
       attachments: { type: array, items: { $ref: 'attachments.yaml#/schemas/Attachment' } }
       mail: { $ref: 'common-mail.yaml#/schemas/MailDetails' }
       deliveryStatus: { $ref: 'common-mail.yaml#/schemas/DeliveryStatus' }
-      deliveryError: { type: [string, 'null'], description: The mail server's reason for a failure. }
+      deliveryError:
+        { type: [string, 'null'], description: The mail server's reason for a failure. }

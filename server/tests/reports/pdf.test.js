@@ -17,7 +17,10 @@ test('prints the workspace, the period and the figures', async () => {
   const values = { status: 'won', amount: '1400.50', closeDate: '2027-05-01' };
   await createOpportunityFixture(admin, values);
 
-  const [text] = await downloadPageTexts(admin, 'win-rate', { from: '2027-05-01', to: '2027-05-31' });
+  const [text] = await downloadPageTexts(admin, 'win-rate', {
+    from: '2027-05-01',
+    to: '2027-05-31',
+  });
 
   expect(text).toContain('Harborlight Supply');
   expect(text).toContain('May 1, 2027 – May 31, 2027');

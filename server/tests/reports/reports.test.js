@@ -34,7 +34,9 @@ async function createResolvedTicket({ resolvedAt = '2026-03-08T20:00:00Z', hours
   const ticket = await runAtInstant(subHours(resolvedAt, hours), (context) =>
     createTicket(context, { contactId, subject: 'Late delivery', status: 'open', ...values }),
   );
-  return runAtInstant(resolvedAt, (context) => updateTicket(context, ticket, { status: 'resolved' }));
+  return runAtInstant(resolvedAt, (context) =>
+    updateTicket(context, ticket, { status: 'resolved' }),
+  );
 }
 
 test.each([

@@ -8,7 +8,11 @@ import {
 } from '../support/salesFixtures.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
 
-const DETAILS = { company: 'Andes Freight', email: 'zoe@cargo.example', phone: '+1 (555) 010-2233' };
+const DETAILS = {
+  company: 'Andes Freight',
+  email: 'zoe@cargo.example',
+  phone: '+1 (555) 010-2233',
+};
 
 let admin;
 

@@ -81,7 +81,9 @@ test('set_field sets a custom field', async () => {
 });
 
 test('set_field obeys the status transitions', async () => {
-  const { run } = await runLeadActions([{ type: 'set_field', field: 'status', value: 'converted' }]);
+  const { run } = await runLeadActions([
+    { type: 'set_field', field: 'status', value: 'converted' },
+  ]);
 
   expect(run.steps[0].error.code).toBe('INVALID_STATUS_TRANSITION');
 });

@@ -49,19 +49,22 @@ async function waitForDeliveredMails() {
   return mailRecorder.listMails(lead.email);
 }
 
-test.each([1, 2, 3])('sends one email when the worker stops after action %i', async (actionCount) => {
-  for (let index = 0; index < actionCount; index += 1) {
-    await advanceRun(context, await loadRun());
-  }
+test.each([1, 2, 3])(
+  'sends one email when the worker stops after action %i',
+  async (actionCount) => {
+    for (let index = 0; index < actionCount; index += 1) {
+      await advanceRun(context, await loadRun());
+    }
 
-  await executeQueuedRuns(await loadRun());
+    await executeQueuedRuns(await loadRun());
 
-  expect(await waitForDeliveredMails()).toHaveLength(1);
-  expect(await admin.getData(`/leads/${lead.id}`)).toMatchObject({
-    company: 'Acme',
-    tags: ['welcomed'],
-  });
-});
+    expect(await waitForDeliveredMails()).toHaveLength(1);
+    expect(await admin.getData(`/leads/${lead.id}`)).toMatchObject({
+      company: 'Acme',
+      tags: ['welcomed'],
+    });
+  },
+);
 
 test('sends one email when several workers receive the same job', async () => {
   const run = await loadRun();

@@ -45,7 +45,10 @@ test('runs on stage_changed once for each move', async () => {
     opportunity = await admin.updateRecord('opportunities', opportunity, { stageId });
   }
 
-  expect(await waitForRuns(admin)).toMatchObject([{ status: 'succeeded' }, { status: 'succeeded' }]);
+  expect(await waitForRuns(admin)).toMatchObject([
+    { status: 'succeeded' },
+    { status: 'succeeded' },
+  ]);
   expect((await admin.getData(`/opportunities/${opportunity.id}`)).tags).toEqual(['automated']);
 });
 

@@ -82,7 +82,9 @@ test("disables a workflow when its condition's custom field is deleted", async (
 
   await admin.submitDelete('custom-fields', customField);
 
-  expect(await admin.getData('/workflows', { enabled: false })).toMatchObject([{ id: workflow.id }]);
+  expect(await admin.getData('/workflows', { enabled: false })).toMatchObject([
+    { id: workflow.id },
+  ]);
 });
 
 test('forbids a manager to create workflows, and to read or retry runs', async () => {

@@ -36,5 +36,8 @@ export async function getContactSummary(context, contactId) {
   assertPermission(context, 'contacts.readSummary');
   await getRecord(context, Contact, contactId);
 
-  return { opportunities: await listOpenOpportunities(context, contactId), tickets: await listUnresolvedTickets(context, contactId) };
+  return {
+    opportunities: await listOpenOpportunities(context, contactId),
+    tickets: await listUnresolvedTickets(context, contactId),
+  };
 }

@@ -71,6 +71,11 @@ async function loadSections(context, scope) {
 export const ticketResolutionReport = {
   title: 'Ticket resolution time',
   permission: 'reports.ticketResolution',
-  summaryKeys: ['averageResolutionSeconds', 'medianResolutionSeconds', 'resolvedCount', 'onTimeRate'],
+  summaryKeys: [
+    'averageResolutionSeconds',
+    'medianResolutionSeconds',
+    'resolvedCount',
+    'onTimeRate',
+  ],
   loadSections,
 };

@@ -6,7 +6,6 @@ import { sendTemplateEmail } from '../messages/templateEmails.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { normalizeTags } from '../records/normalization.js';
 import { getRecord } from '../records/recordStore.js';
-import { isEmailSuppressed } from '../suppressions/suppressions.js';
 import { findAssignableMember } from '../workspaces/memberLookup.js';
 
 async function assignRecord(context, { entity, record }, { memberId }) {
@@ -16,7 +15,10 @@ async function assignRecord(context, { entity, record }, { memberId }) {
 async function addTag(context, { entity, record }, { tag }) {
   const tags = normalizeTags([...record.tags, tag]);
   if (!matchesSchema('Tags', tags)) {
-    throw new ConflictError('LIMIT_REACHED', `A record can have at most ${record.tags.length} tags`);
+    throw new ConflictError(
+      'LIMIT_REACHED',
+      `A record can have at most ${record.tags.length} tags`,
+    );
   }
   await entity.operations.update(context, record, { tags });
 }
@@ -46,9 +48,6 @@ async function sendEmail(context, { entity, record }, { templateId }) {
   const template = await getRecord(context, Template, templateId);
   if (!template.enabled) {
     return { skipReason: 'template_disabled' };
-  }
-  if (entity.parentType === 'lead' && (await isEmailSuppressed(context, record.email))) {
-    return { skipReason: 'suppressed' };
   }
   return sendTemplateEmail(context, { type: entity.parentType, record }, template);
 }

@@ -32,7 +32,9 @@ export function matchesCondition(record, condition) {
     case 'not_equals':
       return !elements.some((element) => isEqualValue(element, condition));
     case 'contains':
-      return elements.some((element) => toComparableText(element).includes(toComparableText(value)));
+      return elements.some((element) =>
+        toComparableText(element).includes(toComparableText(value)),
+      );
     case 'at_least':
       return elements.some((element) => toOrderedValue(element) >= toOrderedValue(value));
     case 'at_most':

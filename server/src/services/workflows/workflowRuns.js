@@ -81,7 +81,10 @@ export async function updateRun(context, { id }, changes) {
 
 function assertRunRetryable(run, workflow) {
   if (run.status !== 'failed') {
-    throw new ConflictError('RUN_NOT_FAILED', `run.status must be "failed", received "${run.status}"`);
+    throw new ConflictError(
+      'RUN_NOT_FAILED',
+      `run.status must be "failed", received "${run.status}"`,
+    );
   }
   if (!workflow.enabled) {
     throw new ConflictError('WORKFLOW_DISABLED', `Workflow "${workflow.id}" is disabled`);
@@ -96,7 +99,9 @@ function assertRunRetryable(run, workflow) {
 
 /** Uses the workflow's current actions, so that a retry picks up the admin's correction. */
 function buildRetrySteps(run, workflow) {
-  const completedSteps = run.steps.filter(({ status }) => ['succeeded', 'skipped'].includes(status));
+  const completedSteps = run.steps.filter(({ status }) =>
+    ['succeeded', 'skipped'].includes(status),
+  );
   const remainingActions = [...workflow.actions];
 
   for (const step of completedSteps) {

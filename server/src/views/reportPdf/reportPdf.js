@@ -105,7 +105,11 @@ export function renderReportPdf(workspace, report) {
     bufferPages: true,
     font: FONT_PATHS.regular,
     lang: 'en',
-    info: { Title: `${report.title} · ${workspace.name}`, Author: workspace.name, Creator: 'Tercet' },
+    info: {
+      Title: `${report.title} · ${workspace.name}`,
+      Author: workspace.name,
+      Creator: 'Tercet',
+    },
   });
 
   drawHeader(document, workspace, report);
