@@ -60,7 +60,16 @@ const BARREL_IMPORTS = [
   { name: 'date-fns', message: 'Import date-fns/<name>.' },
 ];
 
-const LOWER_LAYERS = ['api', 'design-system', 'platform', 'realtime', 'sync', 'utils'];
+const LOWER_LAYERS = [
+  'api',
+  'design-system',
+  'i18n',
+  'platform',
+  'preferences',
+  'realtime',
+  'sync',
+  'utils',
+];
 
 const DEPENDENCY_ZONES = [
   { target: ['./src', './index.js'], from: ['./dev', './e2e', './server'] },

@@ -1,0 +1,21 @@
+export const NETWORK_ERROR_CODE = 'NETWORK_UNAVAILABLE';
+
+export class ApiError extends Error {
+  /** @param {import('./schema').components['schemas']['ApiError']} error */
+  constructor({ status, code, message, details = [] }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** An answer without the API's error body comes from a proxy, so it counts as a network failure. */
+export function convertAxiosError({ response, message }) {
+  const body = response?.data?.error;
+  if (!body?.code) {
+    return new ApiError({ code: NETWORK_ERROR_CODE, message });
+  }
+  return new ApiError({ ...body, status: response.status });
+}

@@ -1,0 +1,81 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
+import { getDateFormatter } from './intlFormatters';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Reads "YYYY-MM-DD" as local midnight, so a calendar date is the same day in every time zone. */
+export function toDate(value) {
+  return typeof value === 'string' ? parseISO(value) : new Date(value);
+}
+
+export function toCalendarDate(date) {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns today's "YYYY-MM-DD" in `timeZone`. */
+export function getTodayInTimeZone(timeZone) {
+  const formatter = getDateFormatter(
+    { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' },
+    'en-US',
+  );
+  const [month, day, year] = formatter.format(new Date()).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** "Jan 22", with the year when it is not this year. */
+export function formatDate(value) {
+  const date = toDate(value);
+  const yearOption = date.getFullYear() === new Date().getFullYear() ? {} : { year: 'numeric' };
+  return getDateFormatter({ month: 'short', day: 'numeric', ...yearOption }).format(date);
+}
+
+export function formatTime(value) {
+  return getDateFormatter({ hour: 'numeric', minute: '2-digit' }).format(toDate(value));
+}
+
+export function formatDateTime(value) {
+  return `${formatDate(value)}, ${formatTime(value)}`;
+}
+
+/** Omits the date for an instant of today. */
+export function formatInstant(value) {
+  return isSameDay(toDate(value), new Date()) ? formatTime(value) : formatDateTime(value);
+}
+
+/**
+ * @param {string} month "YYYY-MM"
+ * @param {'long' | 'short'} [width]
+ */
+export function formatMonth(month, width = 'long') {
+  return getDateFormatter({ month: width }).format(toDate(month));
+}
+
+/** "40m", "5h" or "3d". */
+export function formatDuration(durationMs) {
+  if (durationMs < HOUR_MS) {
+    return t('duration.minutes', { count: Math.max(1, Math.floor(durationMs / MINUTE_MS)) });
+  }
+  if (durationMs < DAY_MS) {
+    return t('duration.hours', { count: Math.floor(durationMs / HOUR_MS) });
+  }
+  return t('duration.days', { count: Math.floor(durationMs / DAY_MS) });
+}
+
+/** "now" or "5h". */
+export function formatAge(value) {
+  const ageMs = Date.now() - toDate(value);
+  return ageMs < MINUTE_MS ? t('duration.now') : formatDuration(ageMs);
+}
+
+/** "just now" or "5h ago". */
+export function formatTimeAgo(value) {
+  const ageMs = Date.now() - toDate(value);
+  return ageMs < MINUTE_MS
+    ? t('duration.justNow')
+    : t('duration.ago', { duration: formatDuration(ageMs) });
+}

@@ -1,0 +1,20 @@
+const formatters = new Map();
+
+// Constructing a formatter is slow on Hermes, and list rows format many values.
+function getFormatter(name, Formatter, options, locale) {
+  const cacheKey = JSON.stringify([name, locale, options]);
+  if (!formatters.has(cacheKey)) {
+    formatters.set(cacheKey, new Formatter(locale, options));
+  }
+  return formatters.get(cacheKey);
+}
+
+// An undefined `locale` selects the phone's.
+
+export function getNumberFormatter(options, locale) {
+  return getFormatter('number', Intl.NumberFormat, options, locale);
+}
+
+export function getDateFormatter(options, locale) {
+  return getFormatter('date', Intl.DateTimeFormat, options, locale);
+}

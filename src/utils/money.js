@@ -1,0 +1,38 @@
+import { getNumberFormatter } from './intlFormatters';
+
+/** Shows decimals only when the amount and the currency both have them. */
+export function formatMoney(amount, currency, locale) {
+  const value = Number(amount);
+  const digitOptions = Number.isInteger(value)
+    ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
+    : {};
+  return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale).format(value);
+}
+
+function getDecimalSeparator(locale) {
+  return getNumberFormatter({}, locale).format(1.5).includes(',') ? ',' : '.';
+}
+
+/** Converts an API amount such as "1400.50" to the text of an input field. */
+export function formatAmountInput(amount, locale) {
+  return amount.replace(/\.0+$/, '').replace('.', getDecimalSeparator(locale));
+}
+
+/**
+ * Converts typed text to an API amount, or returns null when it is not a clear amount. A final
+ * separator with one or two digits is the decimal separator in any locale. The locale's decimal
+ * separator never counts as grouping on its own, so "1.400" is refused where it could mean 1.4.
+ */
+export function parseAmountInput(text, locale) {
+  const match = /^([\d.,]*?)(?:([.,])(\d{0,2}))?$/.exec(text.replace(/[\s'’]/g, ''));
+  if (!match || !/\d/.test(text)) {
+    return null;
+  }
+
+  const [, integerPart, decimalSeparator = getDecimalSeparator(locale), fraction = ''] = match;
+  const groups = integerPart.split(decimalSeparator === ',' ? '.' : ',');
+  if (!/^(\d*|[1-9]\d{0,2}( \d{2,3})* \d{3})$/.test(groups.join(' '))) {
+    return null;
+  }
+  return `${groups.join('').replace(/^0+/, '') || '0'}.${fraction.padEnd(2, '0')}`;
+}
