@@ -1,0 +1,154 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
+
+const BUCKET_COUNT = 32;
+const BUCKET_INDEXES = Array.from({ length: BUCKET_COUNT }, (_, index) => index);
+const PULL_STATE_KEY = ['pull-state'];
+const INITIAL_PULL_STATE = { entities: {} };
+
+/** A record is evicted with the record that one of these fields names. */
+const PARENT_ID_FIELDS = ['parentId', 'opportunityId', 'ticketId'];
+
+function getBucketIndex(recordId) {
+  return parseInt(recordId.slice(-2), 16) % BUCKET_COUNT;
+}
+
+function buildBucketKey(entity, bucketIndex) {
+  return ['records', entity, bucketIndex];
+}
+
+/**
+ * The server's records, held in the query cache. Each entity is split by id into buckets, and each
+ * bucket is one persisted query, so that one edit rewrites one small value.
+ * @param {(entity?: string) => void} options.onChange
+ */
+export function createRecordCache({ queryClient, storage, onChange }) {
+  const persister = createQueryPersister({ storage, maxAge: Infinity, prefix: 'query' });
+  const unsavedKeys = new Map();
+
+  // A list response that was requested before a removal must not bring the record back.
+  const removedRecordIds = new Set();
+
+  function getBucket(entity, bucketIndex) {
+    return queryClient.getQueryData(buildBucketKey(entity, bucketIndex)) ?? {};
+  }
+
+  function getRecord(entity, id) {
+    return getBucket(entity, getBucketIndex(id))[id];
+  }
+
+  function listRecords(entity) {
+    return BUCKET_INDEXES.flatMap((bucketIndex) => Object.values(getBucket(entity, bucketIndex)));
+  }
+
+  function getPullState() {
+    return queryClient.getQueryData(PULL_STATE_KEY) ?? INITIAL_PULL_STATE;
+  }
+
+  /** @param {[string, object | null][]} entries Record ids with their records; null removes one. */
+  function writeEntries(entity, entries) {
+    const changedBuckets = new Map();
+    for (const [id, record] of entries) {
+      const bucketIndex = getBucketIndex(id);
+      const bucket = changedBuckets.get(bucketIndex) ?? { ...getBucket(entity, bucketIndex) };
+      if (record) {
+        bucket[id] = record;
+      } else {
+        delete bucket[id];
+      }
+      changedBuckets.set(bucketIndex, bucket);
+    }
+
+    for (const [bucketIndex, bucket] of changedBuckets) {
+      const queryKey = buildBucketKey(entity, bucketIndex);
+      queryClient.setQueryData(queryKey, bucket);
+      unsavedKeys.set(queryKey.join(), queryKey);
+    }
+    if (entries.length > 0) {
+      onChange(entity);
+    }
+  }
+
+  /** An unchanged record keeps its identity, so that its row does not render again. */
+  function isNewer(record, cachedRecord) {
+    return (
+      !cachedRecord ||
+      (record.version >= cachedRecord.version &&
+        replaceEqualDeep(cachedRecord, record) !== cachedRecord)
+    );
+  }
+
+  function storeRecords(entity, records) {
+    records.forEach((record) => removedRecordIds.delete(record.id));
+    const newerRecords = records.filter((record) => isNewer(record, getRecord(entity, record.id)));
+    writeEntries(
+      entity,
+      newerRecords.map((record) => [record.id, record]),
+    );
+  }
+
+  function evictRecords(entity, shouldEvict) {
+    writeEntries(
+      entity,
+      listRecords(entity)
+        .filter(shouldEvict)
+        .map((record) => [record.id, null]),
+    );
+  }
+
+  async function saveBuckets() {
+    for (const [name, queryKey] of [...unsavedKeys]) {
+      await persister.persistQueryByKey(queryKey, queryClient);
+      // A write during the save replaced the entry, and needs another save.
+      if (unsavedKeys.get(name) === queryKey) {
+        unsavedKeys.delete(name);
+      }
+    }
+  }
+
+  return {
+    getRecord,
+    listRecords,
+    getPullState,
+    storeRecords,
+    evictRecords,
+    saveBuckets,
+
+    restoreCache: () => persister.restoreQueries(queryClient),
+
+    /** Stores records from a request that can overlap a push or a pull. */
+    storeFetchedRecords(entity, records) {
+      storeRecords(
+        entity,
+        records.filter((record) => !removedRecordIds.has(record.id)),
+      );
+    },
+
+    /** Removes records that were deleted or are no longer visible, with their children. */
+    removeRecords(entity, recordIds) {
+      if (recordIds.length === 0) {
+        return;
+      }
+      const ids = new Set(recordIds);
+      ids.forEach((id) => removedRecordIds.add(id));
+
+      evictRecords(entity, (record) => ids.has(record.id));
+      for (const childEntity of Object.keys(getPullState().entities)) {
+        evictRecords(childEntity, (record) =>
+          PARENT_ID_FIELDS.some((field) => ids.has(record[field])),
+        );
+      }
+    },
+
+    updatePullState(changes) {
+      queryClient.setQueryData(PULL_STATE_KEY, { ...getPullState(), ...changes });
+      onChange();
+    },
+
+    /** Saves the buckets first, so that a stored cursor never runs ahead of the stored records. */
+    async savePullState() {
+      await saveBuckets();
+      await persister.persistQueryByKey(PULL_STATE_KEY, queryClient);
+    },
+  };
+}

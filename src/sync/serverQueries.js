@@ -1,0 +1,49 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+export const SERVER_QUERY_PREFIX = 'server';
+
+export function createQueryClient() {
+  // The sync loop tracks the connection and retries, so queries neither pause nor retry.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { gcTime: Infinity, networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  queryClient.setQueryDefaults(['records'], { structuralSharing: false });
+  return queryClient;
+}
+
+/** Restores the last aggregates and keeps saving them. Returns a function that stops saving. */
+export async function persistServerQueries(queryClient, storage) {
+  const [stopPersisting, restorePromise] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'aggregates' }),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        Boolean(query.meta?.isPersisted) && query.state.data !== undefined,
+    },
+  });
+  await Promise.allSettled([restorePromise]);
+  return stopPersisting;
+}
+
+/** Refetches the visible queries that depend on `entities`. */
+export function invalidateDependentQueries(queryClient, entities) {
+  queryClient.invalidateQueries({
+    queryKey: [SERVER_QUERY_PREFIX],
+    predicate: (query) =>
+      Boolean(query.meta?.entities?.some((entity) => entities.includes(entity))),
+  });
+}
+
+export function refetchFailedQueries(queryClient) {
+  queryClient.refetchQueries({
+    queryKey: [SERVER_QUERY_PREFIX],
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error' && !(state.error.status < 500),
+  });
+}

@@ -1,0 +1,50 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+
+export const WorkspaceSyncContext = createContext(null);
+
+export function useWorkspaceSync() {
+  return useContext(WorkspaceSyncContext);
+}
+
+/** The API client of the open workspace, for actions that need a connection. */
+export function useApi() {
+  return useWorkspaceSync().api;
+}
+
+/** Returns createRecord, updateRecord, deleteRecord and submitCommand from recordEdits.js. */
+export function useRecordEdits() {
+  return useWorkspaceSync().edits;
+}
+
+/** True without a network, and also when the server does not answer. */
+export function useIsOffline() {
+  const { status } = useWorkspaceSync();
+  return useSyncExternalStore(status.subscribe, () => status.getState().isOffline);
+}
+
+/** @returns {import('./outboxItems').OutboxItem[]} */
+export function useOutboxItems() {
+  const { subscribe, outbox } = useWorkspaceSync();
+  return useSyncExternalStore(subscribe, outbox.listItems);
+}
+
+function getCoverage(pullState, entity) {
+  const entityState = pullState.entities[entity];
+  if (entityState) {
+    return entityState.isComplete ? 'complete' : 'partial';
+  }
+  return pullState.readableEntities?.includes(entity) === false ? 'complete' : 'loading';
+}
+
+/**
+ * Tells how much of an entity is on the phone: "loading" before its first pull ends, then
+ * "complete" or "partial". `error` is the failure of that first pull.
+ */
+export function useEntityCoverage(entity) {
+  const { subscribe, cache, status } = useWorkspaceSync();
+  const coverage = useSyncExternalStore(subscribe, () => getCoverage(cache.getPullState(), entity));
+  const error = useSyncExternalStore(status.subscribe, () =>
+    coverage === 'loading' ? status.getState().error : null,
+  );
+  return { coverage, error };
+}

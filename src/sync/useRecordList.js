@@ -1,0 +1,102 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { compareDescendingBy } from '../utils/comparators';
+import { useDebouncedValue } from '../utils/useDebouncedValue';
+import { SERVER_QUERY_PREFIX } from './serverQueries';
+import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
+
+const PAGE_SIZE = 100;
+const compareNewestFirst = compareDescendingBy('createdAt');
+const matchAnyRecord = () => true;
+
+/** Returns every record of the entity that is on the phone, in no particular order. */
+export function useCachedRecords(entity) {
+  const { subscribe, getRecordView } = useWorkspaceSync();
+  return useSyncExternalStore(subscribe, () => getRecordView(entity).records);
+}
+
+/** Loads list pages into the record cache. */
+function useServerPages(entity, serverFilters, isEnabled) {
+  const { api, cache } = useWorkspaceSync();
+  const filtersJson = JSON.stringify(serverFilters);
+  const debouncedFiltersJson = useDebouncedValue(filtersJson);
+
+  const query = useInfiniteQuery({
+    queryKey: [SERVER_QUERY_PREFIX, 'list', entity, filtersJson],
+    async queryFn({ pageParam: cursor }) {
+      const { data, meta } = await api.getPage(`/${entity}`, {
+        limit: PAGE_SIZE,
+        ...serverFilters,
+        cursor,
+      });
+      cache.storeFetchedRecords(entity, data);
+      await cache.saveBuckets();
+      return { ...meta, lastRecord: data.at(-1) };
+    },
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: isEnabled && filtersJson === debouncedFiltersJson,
+    gcTime: 0,
+  });
+
+  const pages = isEnabled ? query.data?.pages : undefined;
+  return {
+    query,
+    serverTotal: pages?.[0].total,
+    lastLoadedRecord: pages && query.hasNextPage ? pages.at(-1).lastRecord : undefined,
+  };
+}
+
+/**
+ * Lists records from the cache, with unsent edits applied. When the phone holds only part of the
+ * entity, pages for `serverFilters` are loaded into the cache as the user scrolls.
+ * @param {object} [options] The functions need a stable identity, and must select and order
+ *   records as `serverFilters` does on the server.
+ * @param {(record: object) => boolean} [options.matchesRecord]
+ * @param {(first: object, second: object) => number} [options.compareRecords]
+ * @param {object} [options.serverFilters] Query parameters of `GET /{entity}`.
+ */
+export function useRecordList(entity, options = {}) {
+  const {
+    matchesRecord = matchAnyRecord,
+    compareRecords = compareNewestFirst,
+    serverFilters = {},
+  } = options;
+  const { requestSync } = useWorkspaceSync();
+  const cachedRecords = useCachedRecords(entity);
+  const { coverage, error: syncError } = useEntityCoverage(entity);
+  const isOffline = useIsOffline();
+
+  const usesServerPages = coverage === 'partial' && !isOffline;
+  const { query, serverTotal, lastLoadedRecord } = useServerPages(
+    entity,
+    serverFilters,
+    usesServerPages,
+  );
+
+  const records = useMemo(() => {
+    // Past the last loaded page, the cache has gaps that would make the list look complete.
+    const isLoaded = (record) =>
+      !lastLoadedRecord || record.syncStatus || compareRecords(record, lastLoadedRecord) <= 0;
+    return cachedRecords
+      .filter((record) => matchesRecord(record) && isLoaded(record))
+      .sort(compareRecords);
+  }, [cachedRecords, matchesRecord, compareRecords, lastLoadedRecord]);
+
+  const error = syncError ?? (usesServerPages ? query.error : null);
+  const isWaitingForServer = coverage === 'loading' || (usesServerPages && query.isPending);
+  const hasMore = Boolean(lastLoadedRecord);
+
+  return {
+    records,
+    error,
+    hasMore,
+    /** Undefined while more pages exist and the server gives no count. */
+    total: hasMore ? serverTotal : records.length,
+    isLoading: records.length === 0 && isWaitingForServer && !error,
+    /** The server has records that the phone lacks and cannot load now. */
+    isPartial: coverage === 'partial' && (isOffline || Boolean(error)),
+    refresh: () => Promise.all([requestSync(), usesServerPages && query.refetch()]),
+    loadMore: () => hasMore && !query.isFetching && query.fetchNextPage(),
+  };
+}
