@@ -1,0 +1,31 @@
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useDevicePreference } from '../preferences/usePreference';
+import { darkTheme, lightTheme, ThemeContext } from './themes';
+
+/** Returns "system", "light" or "dark", and its setter. */
+export function useThemePreference() {
+  return useDevicePreference('theme', 'system');
+}
+
+export function ThemeProvider({ children }) {
+  const [preference] = useThemePreference();
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={theme.paperTheme}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <View style={[styles.background, { backgroundColor: theme.colors.background }]}>
+          {children}
+        </View>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../tokens/layout';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Column } from './Stack';
+import { Typography } from './Typography';
+
+/** A card of rows with dividers, under an optional small `title`. */
+export function ListGroup({ title, children }) {
+  return (
+    <Column gap="sm">
+      {Boolean(title) && (
+        <Typography role="heading" variant="labelStrong" color="textSecondary" style={styles.title}>
+          {title}
+        </Typography>
+      )}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginHorizontal: spacing.xs },
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  divider: { marginHorizontal: spacing.lg },
+});

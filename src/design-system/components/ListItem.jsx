@@ -1,0 +1,69 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../themes';
+import { spacing } from '../tokens/layout';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+/**
+ * A row of a ListGroup. With `onPress` and nothing at its end, it shows a chevron.
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.leading] Replaces the tile of `icon` and `tone`.
+ * @param {import('react').ReactNode} [props.trailing] Read-only content at the end.
+ * @param {import('react').ReactNode} [props.control] A switch or button beside the pressable area.
+ */
+export function ListItem({
+  title,
+  titleColor,
+  description,
+  icon,
+  tone,
+  leading,
+  trailing,
+  control,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const { onPress, disabled } = touchableProps;
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <View style={styles.item}>
+      <Container style={[styles.content, disabled && styles.disabled]} {...touchableProps}>
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <Column fill>
+          <Typography variant="bodyStrong" color={titleColor} numberOfLines={2}>
+            {title}
+          </Typography>
+          {Boolean(description) && (
+            <Typography variant="caption" color="textTertiary" numberOfLines={3}>
+              {description}
+            </Typography>
+          )}
+        </Column>
+        {trailing}
+        {onPress && trailing === undefined && !control && (
+          <ChevronRight size={18} color={colors.textTertiary} />
+        )}
+      </Container>
+      {control && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,40 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
+import { useToneColors } from '../themes';
+import { radii, spacing } from '../tokens/layout';
+import { Button } from './Button';
+import { Column, Row } from './Stack';
+import { Typography } from './Typography';
+
+/** An inline message. `action` is `{ label, onPress }`. */
+export function Notice({ title, message, tone = 'info', icon: Icon = Info, action }) {
+  const { color, containerColor } = useToneColors(tone);
+
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: containerColor }]}
+    >
+      <Icon size={18} color={color} />
+      <Column fill style={styles.text}>
+        {Boolean(title) && (
+          <Typography variant="labelStrong" color={tone}>
+            {title}
+          </Typography>
+        )}
+        <Typography variant="label" color={tone}>
+          {message}
+        </Typography>
+      </Column>
+      {action && (
+        <Button variant="text" size="compact" tone={tone} style={styles.action} {...action} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, borderRadius: radii.control },
+  text: { paddingVertical: spacing.md },
+  action: { marginRight: -spacing.sm },
+});

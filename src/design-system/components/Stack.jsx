@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../tokens/layout';
+
+// `gap` names a spacing token. `fill` takes the remaining space of the parent.
+
+export function Column({ gap, fill, style, ...viewProps }) {
+  return <View style={[{ gap: spacing[gap] }, fill && layoutStyles.fill, style]} {...viewProps} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', justify, wrap, fill, style, ...viewProps }) {
+  const rowStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    alignItems: align,
+    justifyContent: justify,
+    gap: spacing[gap],
+  };
+  return <View style={[rowStyle, fill && layoutStyles.fill, style]} {...viewProps} />;
+}
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  screenPadding: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,47 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+import { layoutStyles } from './Stack';
+import { TopTabs } from './TopTabs';
+
+/** Top tabs over swipeable pages. `renderPage(tab)` runs for the selected tab and its neighbours. */
+export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
+  const { PagerView } = usePlatform().components;
+  const pagerRef = useRef(null);
+  const selectedIndex = Math.max(
+    0,
+    tabs.findIndex((tab) => tab.key === selectedKey),
+  );
+
+  useEffect(() => {
+    pagerRef.current.setPage(selectedIndex);
+  }, [selectedIndex]);
+
+  return (
+    <View style={layoutStyles.fill}>
+      <TopTabs tabs={tabs} selectedKey={tabs[selectedIndex]?.key} onSelect={onSelect} />
+      <PagerView
+        // The native pager does not follow pages that are added, removed or reordered.
+        key={tabs.map((tab) => tab.key).join()}
+        ref={pagerRef}
+        initialPage={selectedIndex}
+        onPageSelected={({ nativeEvent }) => onSelect(tabs[nativeEvent.position].key)}
+        style={layoutStyles.fill}
+      >
+        {tabs.map((tab, index) => (
+          <View
+            key={tab.key}
+            collapsable={false}
+            aria-hidden={index !== selectedIndex}
+            style={PAGE_STYLE}
+          >
+            {Math.abs(index - selectedIndex) <= 1 && renderPage(tab)}
+          </View>
+        ))}
+      </PagerView>
+    </View>
+  );
+}
+
+// The pager ignores `flex` on its pages.
+const PAGE_STYLE = { width: '100%', height: '100%' };

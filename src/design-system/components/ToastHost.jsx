@@ -1,0 +1,72 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { darkTheme, lightTheme, ThemeContext, useTheme } from '../themes';
+import { radii, sizes, spacing } from '../tokens/layout';
+import { Button } from './Button';
+import { Row } from './Stack';
+import { Typography } from './Typography';
+
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 84;
+
+function ToastMessage({ message, tone, action }) {
+  // The opposite theme sets the toast apart from the screen under it.
+  const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
+  const Icon = tone === 'success' ? CircleCheck : CircleAlert;
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <ThemeContext value={inverseTheme}>
+      <Row
+        role="alert"
+        style={[styles.toast, { backgroundColor: inverseTheme.colors.neutralContainer }]}
+      >
+        <Icon size={18} color={inverseTheme.colors[tone]} />
+        <Typography variant="labelStrong" style={styles.message}>
+          {message}
+        </Typography>
+        {action && (
+          <Button
+            variant="text"
+            size="compact"
+            label={action.label}
+            onPress={runAction}
+            style={styles.action}
+          />
+        )}
+      </Row>
+    </ThemeContext>
+  );
+}
+
+const TOAST_CONFIG = { message: ({ props }) => props.message && <ToastMessage {...props} /> };
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: { marginRight: -spacing.md },
+});

@@ -1,0 +1,68 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../utils/numbers';
+import { useTheme } from '../themes';
+import { sizes, spacing } from '../tokens/layout';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const TAB_PADDING = 10;
+
+// Part of the previous tab stays visible, to show that the row scrolls.
+const SCROLL_MARGIN = 96;
+
+/** @param {{ tabs: { key: string, label: string, count?: number }[] }} props */
+export function TopTabs({ tabs, selectedKey, onSelect, style }) {
+  const { colors } = useTheme();
+  const scrollRef = useRef(null);
+  const offsetsByKey = useRef({});
+
+  useEffect(() => {
+    const offset = offsetsByKey.current[selectedKey] ?? 0;
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
+  }, [selectedKey]);
+
+  return (
+    <View style={[styles.container, { borderColor: colors.border }, style]}>
+      <ScrollView
+        ref={scrollRef}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        {tabs.map(({ key, label, count }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={key === selectedKey}
+            onPress={() => onSelect(key)}
+            onLayout={({ nativeEvent }) => {
+              offsetsByKey.current[key] = nativeEvent.layout.x;
+            }}
+            style={styles.tab}
+          >
+            <Typography
+              variant="bodyStrong"
+              color={key === selectedKey ? 'primary' : 'textTertiary'}
+              style={styles.label}
+            >
+              {count === undefined ? label : `${label} ${formatNumber(count)}`}
+            </Typography>
+            {key === selectedKey && (
+              <View style={[styles.indicator, { backgroundColor: colors.primary }]} />
+            )}
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderBottomWidth: 1 },
+  content: { paddingHorizontal: spacing.lg - TAB_PADDING },
+  tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
+  label: { fontSize: 14 },
+  indicator: { position: 'absolute', left: TAB_PADDING, right: TAB_PADDING, bottom: 0, height: 2 },
+});

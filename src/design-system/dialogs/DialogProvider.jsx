@@ -1,0 +1,61 @@
+import { createContext, useCallback, useRef, useState } from 'react';
+import { Sheet } from './Sheet';
+
+export const OpenSheetContext = createContext(null);
+
+function RequestedSheet({ request, openSheet, onClosed }) {
+  const { title, subtitle, content: Content, contentProps, resolve } = request;
+  const [isOpen, setIsOpen] = useState(true);
+
+  function closeSheet(result) {
+    resolve(result);
+    setIsOpen(false);
+  }
+
+  function handleClosed() {
+    // Settles a sheet that the user dismissed; after closeSheet it has no effect.
+    resolve(undefined);
+    onClosed();
+  }
+
+  // The sheet renders in a portal above this provider, so its content needs the context again.
+  return (
+    <Sheet isOpen={isOpen} title={title} subtitle={subtitle} onClosed={handleClosed}>
+      <OpenSheetContext value={openSheet}>
+        <Content {...contentProps} closeSheet={closeSheet} />
+      </OpenSheetContext>
+    </Sheet>
+  );
+}
+
+/** Shows the sheets that useDialogs requests. A sheet opened from another stacks on top of it. */
+export function DialogProvider({ children }) {
+  const [requests, setRequests] = useState([]);
+  const nextRequestId = useRef(0);
+
+  const openSheet = useCallback((options) => {
+    nextRequestId.current += 1;
+    const id = nextRequestId.current;
+    return new Promise((resolve) =>
+      setRequests((openRequests) => [...openRequests, { ...options, id, resolve }]),
+    );
+  }, []);
+
+  function removeRequest(requestId) {
+    setRequests((openRequests) => openRequests.filter((request) => request.id !== requestId));
+  }
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      {children}
+      {requests.map((request) => (
+        <RequestedSheet
+          key={request.id}
+          request={request}
+          openSheet={openSheet}
+          onClosed={() => removeRequest(request.id)}
+        />
+      ))}
+    </OpenSheetContext>
+  );
+}

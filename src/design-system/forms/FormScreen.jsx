@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloseIcon from 'lucide-react-native/icons/x';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { layoutStyles, Row } from '../components/Stack';
+import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../layout/ScrollContent';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useFormSubmit } from './useFormSubmit';
+
+/**
+ * A screen of fields with its save button above the keyboard. It shows a failed save and asks
+ * before unsaved input is lost.
+ * @param {object} props Also any Screen prop.
+ * @param {(values: object) => Promise<void>} props.onSubmit Saves, then navigates away.
+ * @param {string} [props.disabledReason] Disables the save button, for example while offline.
+ * @param {{ label: string, onSubmit: Function }} [props.secondarySubmit] Such as "Save draft".
+ */
+export function FormScreen({
+  form,
+  submitLabel,
+  submitTone,
+  onSubmit,
+  disabledReason,
+  secondarySubmit,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const primary = useFormSubmit(form, onSubmit);
+  const secondary = useFormSubmit(form, secondarySubmit?.onSubmit);
+  useDiscardConfirmation(isDirty, () => primary.isSaving() || secondary.isSaving());
+
+  const footer = (
+    <>
+      {Boolean(primary.errorMessage) && (
+        <Notice tone="danger" icon={CircleAlert} message={primary.errorMessage} />
+      )}
+      {Boolean(disabledReason) && (
+        <Notice tone="neutral" icon={CloudOff} message={disabledReason} />
+      )}
+      <Row align="stretch">
+        {secondarySubmit && (
+          <Button
+            variant="tonal"
+            label={secondarySubmit.label}
+            disabled={primary.isSubmitting}
+            onPress={secondary.submitForm}
+            style={layoutStyles.fill}
+          />
+        )}
+        <Button
+          label={submitLabel ?? t('actions.save')}
+          tone={submitTone}
+          isLoading={primary.isSubmitting}
+          disabled={Boolean(disabledReason)}
+          onPress={primary.submitForm}
+          style={layoutStyles.fill}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      backButton={{ icon: CloseIcon, label: t('actions.close') }}
+      footer={footer}
+      {...screenProps}
+    >
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}

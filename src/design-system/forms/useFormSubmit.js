@@ -1,0 +1,31 @@
+import { useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { getErrorMessage } from '../../i18n/errorMessages';
+
+/** Validates the form, then runs `onSubmit(values)` once at a time and keeps its failure. */
+export function useFormSubmit(form, onSubmit) {
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const isSavingRef = useRef(false);
+
+  async function saveValues(values) {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  return {
+    submitForm: form.handleSubmit(saveValues),
+    isSubmitting,
+    isSaving: () => isSavingRef.current,
+    errorMessage: errors.root?.message,
+  };
+}

@@ -1,0 +1,64 @@
+export { Avatar } from './components/Avatar';
+export { BrandMark } from './components/BrandMark';
+export { Button } from './components/Button';
+export { Card } from './components/Card';
+export { Chip } from './components/Chip';
+export { ChipRow } from './components/ChipRow';
+export { DetailRow } from './components/DetailRow';
+export { Divider } from './components/Divider';
+export { FilterChip } from './components/FilterChip';
+export { FloatingButton } from './components/FloatingButton';
+export { GradientPanel } from './components/GradientPanel';
+export { IconButton } from './components/IconButton';
+export { IconTile } from './components/IconTile';
+export { ListGroup } from './components/ListGroup';
+export { ListItem } from './components/ListItem';
+export { Meter } from './components/Meter';
+export { Notice } from './components/Notice';
+export { Pill } from './components/Pill';
+export { SearchField } from './components/SearchField';
+export { SectionTitle } from './components/SectionTitle';
+export { Column, layoutStyles, Row } from './components/Stack';
+export { StatTile } from './components/StatTile';
+export { SwipeActions } from './components/SwipeActions';
+export { SyncMarker } from './components/SyncMarker';
+export { TabPager } from './components/TabPager';
+export { Toggle } from './components/Toggle';
+export { TopTabs } from './components/TopTabs';
+export { Touchable } from './components/Touchable';
+export { Typography } from './components/Typography';
+export { ChoiceRow } from './dialogs/ChoiceRow';
+export { useDialogs } from './dialogs/useDialogs';
+export { BareTextInput } from './forms/BareTextInput';
+export { DateField } from './forms/DateField';
+export { FieldFrame, useControlStyle } from './forms/FieldFrame';
+export { FormScreen } from './forms/FormScreen';
+export { PickerButton } from './forms/PickerButton';
+export { MultiSelectField, SelectField } from './forms/SelectField';
+export { TagField } from './forms/TagField';
+export { TextField } from './forms/TextField';
+export { ToggleField } from './forms/ToggleField';
+export { useDiscardConfirmation } from './forms/useDiscardConfirmation';
+export { useFormSubmit } from './forms/useFormSubmit';
+export { useAction } from './hooks/useAction';
+export { useBottomInset, useIsTabScreen } from './hooks/useBottomInset';
+export { useFeedback } from './hooks/useFeedback';
+export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
+export { useRefreshControl } from './hooks/useRefreshControl';
+export { RecordList } from './layout/RecordList';
+export { Screen } from './layout/Screen';
+export { ScrollContent } from './layout/ScrollContent';
+export { EmptyState } from './states/EmptyState';
+export { OutdatedDataNotice, QueryContent } from './states/QueryContent';
+export { RecordFallbackScreen } from './states/RecordFallbackScreen';
+export { DetailShimmer, FiguresShimmer, ListShimmer, ShimmerBlock } from './states/Shimmer';
+export {
+  ErrorState,
+  ForbiddenState,
+  MissingRecordState,
+  NoMatchesState,
+} from './states/StandardStates';
+export { MOTION_DURATION_MS, radii, shadows, sizes, spacing } from './tokens/layout';
+export { fontFamilies, MAX_FONT_SCALE, textStyles } from './tokens/typography';
+export { useThemePreference } from './ThemeProvider';
+export { useTheme, useToneColors } from './themes';

@@ -1,0 +1,57 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { Column, Row } from '../components/Stack';
+import { Typography } from '../components/Typography';
+import { useIsTabScreen } from '../hooks/useBottomInset';
+import { spacing } from '../tokens/layout';
+
+/** A tab, or a stack's first screen, has a large title. Any other screen has a back button. */
+export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isRoot = useIsTabScreen() || navigation.getState().routes[0].key === route.key;
+
+  return (
+    <Row gap="xxs" style={[styles.header, isRoot && styles.rootHeader]}>
+      {!isRoot && (
+        <IconButton
+          icon={ChevronLeft}
+          iconSize={24}
+          label={t('actions.back')}
+          onPress={() => navigation.goBack()}
+          {...backButton}
+        />
+      )}
+      <Column fill>
+        {Boolean(title) && (
+          <Typography role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={1}>
+            {title}
+          </Typography>
+        )}
+        {typeof subtitle === 'string' ? (
+          <Typography
+            variant={isRoot ? 'label' : 'caption'}
+            color="textSecondary"
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Typography>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {actions.filter(Boolean).map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  rootHeader: { paddingLeft: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,19 @@
+import { Screen } from '../layout/Screen';
+import { DetailShimmer } from './Shimmer';
+import { ErrorState, MissingRecordState } from './StandardStates';
+
+function FallbackContent({ isLoading, error, refresh }) {
+  if (isLoading) {
+    return <DetailShimmer />;
+  }
+  return error ? <ErrorState error={error} onRetry={refresh} /> : <MissingRecordState />;
+}
+
+/** The screen for a useRecord `query` that has no record. */
+export function RecordFallbackScreen({ title, query }) {
+  return (
+    <Screen title={title}>
+      <FallbackContent {...query} />
+    </Screen>
+  );
+}
