@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { SessionContext } from '../api/sessionHooks';
+import { ToastHost } from '../design-system/components/ToastHost';
+import { ThemeProvider } from '../design-system/ThemeProvider';
+import { FeaturesContext } from '../features/featureRegistry';
+import { initializeTranslations } from '../i18n';
+import { PlatformContext } from '../platform/PlatformContext';
+import { getAppServices } from './appServices';
+import { runBackgroundSync } from './backgroundSync';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FEATURES } from './features';
+import { SessionGate } from './SessionGate';
+
+initializeTranslations(FEATURES);
+
+/** @param {{ platform: import('../platform/PlatformContext').Platform }} props */
+export function App({ platform }) {
+  const { store, session } = getAppServices(platform);
+
+  useEffect(() => {
+    platform.backgroundSync.startBackgroundSync(() => runBackgroundSync(platform));
+  }, [platform]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformContext value={platform}>
+          <StoreProvider store={store}>
+            <SessionContext value={session}>
+              <FeaturesContext value={FEATURES}>
+                <ThemeProvider>
+                  <ErrorBoundary>
+                    <SessionGate />
+                  </ErrorBoundary>
+                  <ToastHost />
+                </ThemeProvider>
+              </FeaturesContext>
+            </SessionContext>
+          </StoreProvider>
+        </PlatformContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { ProfileContext, useSession } from '../api/sessionHooks';
+import { ErrorState } from '../design-system';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { WorkspaceProvider } from './WorkspaceProvider';
+
+/** Restores the session, then shows the screens that fit it. */
+export function SessionGate() {
+  const session = useSession();
+  const { isRestored, profile, workspaceSync } = useSyncExternalStore(
+    session.subscribe,
+    session.getState,
+  );
+  const [restoreError, setRestoreError] = useState(null);
+
+  const restoreSession = useCallback(
+    () => session.restoreSession().catch(setRestoreError),
+    [session],
+  );
+
+  useEffect(() => {
+    restoreSession();
+  }, [restoreSession]);
+
+  if (!isRestored) {
+    return restoreError && <ErrorState error={restoreError} onRetry={restoreSession} />;
+  }
+  if (!profile) {
+    return <RootNavigator stage="signedOut" />;
+  }
+  return (
+    <ProfileContext value={profile}>
+      {workspaceSync ? (
+        <WorkspaceProvider key={workspaceSync.workspaceId} workspaceSync={workspaceSync}>
+          <RootNavigator stage="workspace" />
+        </WorkspaceProvider>
+      ) : (
+        <RootNavigator stage="onboarding" />
+      )}
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,68 @@
+import { activitiesFeature } from '../features/activities';
+import { authFeature } from '../features/auth';
+import { campaignsFeature } from '../features/campaigns';
+import { captureFeature } from '../features/capture';
+import { contactsFeature } from '../features/contacts';
+import { customFieldsFeature } from '../features/customFields';
+import { dashboardFeature } from '../features/dashboard';
+import { dataTransferFeature } from '../features/dataTransfer';
+import { forecastFeature } from '../features/forecast';
+import { integrationsFeature } from '../features/integrations';
+import { landingPagesFeature } from '../features/landingPages';
+import { leadRulesFeature } from '../features/leadRules';
+import { leadsFeature } from '../features/leads';
+import { membersFeature } from '../features/members';
+import { mergeFeature } from '../features/merge';
+import { messagesFeature } from '../features/messages';
+import { moreFeature } from '../features/more';
+import { notificationsFeature } from '../features/notifications';
+import { opportunitiesFeature } from '../features/opportunities';
+import { pendingChangesFeature } from '../features/pendingChanges';
+import { planFeature } from '../features/plan';
+import { profileFeature } from '../features/profile';
+import { reportsFeature } from '../features/reports';
+import { searchFeature } from '../features/search';
+import { settingsFeature } from '../features/settings';
+import { socialFeature } from '../features/social';
+import { stagesFeature } from '../features/stages';
+import { tasksFeature } from '../features/tasks';
+import { templatesFeature } from '../features/templates';
+import { ticketsFeature } from '../features/tickets';
+import { workflowsFeature } from '../features/workflows';
+import { workspacesFeature } from '../features/workspaces';
+
+/** Menu items and dashboard tabs appear in this order. */
+export const FEATURES = [
+  authFeature,
+  workspacesFeature,
+  dashboardFeature,
+  leadsFeature,
+  opportunitiesFeature,
+  contactsFeature,
+  tasksFeature,
+  forecastFeature,
+  activitiesFeature,
+  searchFeature,
+  ticketsFeature,
+  messagesFeature,
+  campaignsFeature,
+  landingPagesFeature,
+  socialFeature,
+  reportsFeature,
+  captureFeature,
+  dataTransferFeature,
+  membersFeature,
+  stagesFeature,
+  leadRulesFeature,
+  workflowsFeature,
+  templatesFeature,
+  integrationsFeature,
+  customFieldsFeature,
+  mergeFeature,
+  settingsFeature,
+  profileFeature,
+  planFeature,
+  notificationsFeature,
+  pendingChangesFeature,
+  moreFeature,
+];

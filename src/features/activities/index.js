@@ -1,0 +1,1 @@
+export const activitiesFeature = { name: 'activities' };

@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  BrandMark,
+  Column,
+  GradientPanel,
+  radii,
+  spacing,
+  Typography,
+} from '../../../design-system';
+
+const TOP_PADDING = 64;
+
+export function BrandHero() {
+  const { t } = useTranslation('auth');
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <GradientPanel style={[styles.hero, { paddingTop: insets.top + TOP_PADDING }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <Column gap="lg">
+        <BrandMark />
+        <Column gap="xxs">
+          <Typography variant="display" color="onGradient">
+            {t('productName')}
+          </Typography>
+          <Typography color="onGradientSecondary">{t('tagline')}</Typography>
+        </Column>
+      </Column>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xxl,
+    borderRadius: radii.sheet,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+});

@@ -1,0 +1,1 @@
+export const dataTransferFeature = { name: 'dataTransfer' };

@@ -1,0 +1,80 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useProfile } from '../api/sessionHooks';
+
+/**
+ * What a feature's index.js contributes to the app. Every list is optional. An entry with a
+ * `permission` is left out for members who lack it. A `…Key` is a namespaced translation key.
+ * @typedef {object} Feature
+ * @property {string} name Its translation namespace.
+ * @property {object} [strings]
+ * @property {ScreenDefinition[]} [screens]
+ * @property {MenuItem[]} [menuItems]
+ * @property {RecordType[]} [recordTypes]
+ * @property {{ key: string, labelKey: string, component: Function }[]} [dashboardTabs]
+ * @property {TimelineEventType[]} [timelineEvents]
+ * @property {{ key: string, component: Function }[]} [workspaceComponents] Mounted above the
+ *   screens while a workspace is open: a banner, or a component that only runs effects.
+ *
+ * @typedef {object} ScreenDefinition
+ * @property {string} name
+ * @property {Function} component
+ * @property {string} [permission]
+ * @property {('signedOut' | 'onboarding' | 'workspace')[]} [stages] Defaults to "workspace". The
+ *   first screen of the other stages opens first.
+ * @property {boolean} [isForm] Slides up from the bottom.
+ * @property {{ labelKey: string, icon: Function }} [tab] How it looks in a role's tab bar.
+ *
+ * @typedef {object} MenuItem A row of the More screen, or of Settings for section "settings".
+ * @property {'sales' | 'support' | 'marketing' | 'workspace' | 'settings'} section
+ * @property {string} screen
+ * @property {string} labelKey
+ * @property {string} [descriptionKey]
+ * @property {Function} icon
+ * @property {string} [permission]
+ *
+ * @typedef {object} RecordType Lets notifications, tasks and pending changes name and open a record.
+ * @property {string} entity
+ * @property {string} [parentType]
+ * @property {string} labelKey The singular noun, such as "Lead".
+ * @property {string} [fieldsKey] The translation object that labels its fields.
+ * @property {Function} icon
+ * @property {(record: object) => string} getTitle
+ * @property {string} [detailScreen] Takes the route parameter `id`.
+ * @property {string} [formScreen] Takes the route parameter `id`.
+ *
+ * @typedef {object} TimelineEventType How an activity with that `event.type` looks.
+ * @property {string} type
+ * @property {Function} icon
+ * @property {string} tone
+ * @property {(event: object) => string} getTitle
+ * @property {(event: object) => string} [getDescription] Shown when the activity has no body.
+ */
+
+export const FeaturesContext = createContext([]);
+
+export function isPermitted(profile, { permission }) {
+  return !permission || Boolean(profile?.permissions.includes(permission));
+}
+
+/**
+ * Collects one list from all features, without the entries that the member may not use.
+ * @param {keyof Feature} listName
+ */
+export function useFeatureEntries(listName) {
+  const features = useContext(FeaturesContext);
+  const profile = useProfile();
+
+  return useMemo(
+    () =>
+      features
+        .flatMap((feature) => feature[listName] ?? [])
+        .filter((entry) => isPermitted(profile, entry)),
+    [features, listName, profile],
+  );
+}
+
+/** Returns `canOpenScreen(name)`, for hiding a link to a screen that the member may not open. */
+export function useCanOpenScreen() {
+  const screens = useFeatureEntries('screens');
+  return (screenName) => screens.some((screen) => screen.name === screenName);
+}

@@ -1,0 +1,1 @@
+export const forecastFeature = { name: 'forecast' };

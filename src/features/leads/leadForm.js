@@ -1,0 +1,33 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from 'i18next';
+import { object } from 'yup';
+import { buildOptionalTextRule, optionalEmailRule, tagsRule } from '../../api/validation';
+
+export const leadResolver = yupResolver(
+  object({
+    firstName: buildOptionalTextRule('LeadFields.firstName').trim(),
+    lastName: buildOptionalTextRule('LeadFields.lastName')
+      .trim()
+      .test(
+        'named',
+        () => t('leads:editor.nameRequired'),
+        (lastName, { parent }) => Boolean(lastName || parent.company),
+      ),
+    company: buildOptionalTextRule('LeadFields.company').trim(),
+    email: optionalEmailRule,
+    phone: buildOptionalTextRule('LeadFields.phone').trim(),
+    tags: tagsRule,
+  }),
+);
+
+export function getLeadFormValues(lead) {
+  return {
+    firstName: lead?.firstName ?? '',
+    lastName: lead?.lastName ?? '',
+    company: lead?.company ?? '',
+    email: lead?.email ?? '',
+    phone: lead?.phone ?? '',
+    source: lead?.source ?? 'manual',
+    tags: lead?.tags ?? [],
+  };
+}

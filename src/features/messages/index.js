@@ -1,0 +1,1 @@
+export const messagesFeature = { name: 'messages' };

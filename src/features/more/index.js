@@ -1,0 +1,1 @@
+export const moreFeature = { name: 'more' };

@@ -1,0 +1,1 @@
+export const opportunitiesFeature = { name: 'opportunities' };

@@ -1,0 +1,1 @@
+export const pendingChangesFeature = { name: 'pendingChanges' };

@@ -1,0 +1,1 @@
+export const planFeature = { name: 'plan' };

@@ -1,0 +1,1 @@
+export const profileFeature = { name: 'profile' };

@@ -1,0 +1,1 @@
+export const reportsFeature = { name: 'reports' };

@@ -1,0 +1,1 @@
+export const settingsFeature = { name: 'settings' };

@@ -1,0 +1,1 @@
+export const socialFeature = { name: 'social' };

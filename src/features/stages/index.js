@@ -1,0 +1,1 @@
+export const stagesFeature = { name: 'stages' };

@@ -1,0 +1,1 @@
+export const workflowsFeature = { name: 'workflows' };

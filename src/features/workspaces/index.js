@@ -1,0 +1,1 @@
+export const workspacesFeature = { name: 'workspaces' };
