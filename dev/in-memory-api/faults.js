@@ -1,0 +1,44 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { sendError } from './responses';
+
+/** Switches for latency and failures. A `route` is a method and a path, such as "POST /outbox". */
+export function createFaultInjector() {
+  const failuresByRoute = new Map();
+  const routesWithLostResponse = new Set();
+  const itemRejections = [];
+  let latencyMs = 0;
+  let isReachable = true;
+
+  return {
+    setLatency(durationMs) {
+      latencyMs = durationMs;
+    },
+    setReachable(value) {
+      isReachable = value;
+    },
+    failNextRequest: (route, status, code) => failuresByRoute.set(route, { status, code }),
+
+    /** The next request is handled, but its connection closes before the response. */
+    loseNextResponse: (route) => routesWithLostResponse.add(route),
+
+    rejectNextItem: (code, status = 409) =>
+      itemRejections.push({ status, code, message: `Item rejected with ${code}` }),
+    takeItemRejection: () => itemRejections.shift(),
+
+    async injectFaults(request, response, next) {
+      const route = `${request.method} ${request.path}`;
+      await delay(latencyMs);
+
+      if (!isReachable) {
+        return response.destroy();
+      }
+      if (routesWithLostResponse.delete(route)) {
+        response.json = () => response.destroy();
+      }
+
+      const failure = failuresByRoute.get(route);
+      failuresByRoute.delete(route);
+      return failure ? sendError(response, failure.status, failure.code) : next();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import express from 'express';
+import { createAccountRouter } from './accountRouter';
+import { createAccountStore } from './accountStore';
+import { createFaultInjector } from './faults';
+import { createRecordRouter } from './recordRouter';
+import { createRecordStore } from './recordStore';
+import { sendData, sendError } from './responses';
+
+/**
+ * Starts a stand-in for the server on loopback. It stores what it is given and has no business
+ * rules, so a test sets any computed answer with `setResponse`.
+ */
+export async function startInMemoryApi() {
+  const records = createRecordStore();
+  const accounts = createAccountStore(records);
+  const faults = createFaultInjector();
+  const dataByRoute = new Map();
+  const requests = [];
+
+  function recordRequest({ method, path, query, body }, _response, next) {
+    requests.push({ route: `${method} ${path}`, query, body });
+    next();
+  }
+
+  function sendPresetResponse({ method, path }, response, next) {
+    const route = `${method} ${path}`;
+    return dataByRoute.has(route) ? sendData(response, dataByRoute.get(route)) : next();
+  }
+
+  const httpServer = express()
+    .use(express.json({ limit: '2mb' }), recordRequest, faults.injectFaults, sendPresetResponse)
+    .use(createAccountRouter(accounts, records), createRecordRouter(records, faults))
+    .use((_request, response) => sendError(response, 404, 'NOT_FOUND'))
+    .listen(0, '127.0.0.1');
+  httpServer.on('upgrade', (_request, socket) => socket.destroy());
+  await once(httpServer, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+    accounts,
+    records,
+    faults,
+
+    /** @param {string} route Such as "GET /dashboard/sales". */
+    setResponse: (route, data) => dataByRoute.set(route, data),
+    listRequests: (route) => requests.filter((request) => !route || request.route === route),
+
+    async stopServer() {
+      httpServer.close();
+      httpServer.closeAllConnections();
+      await once(httpServer, 'close');
+    },
+  };
+}

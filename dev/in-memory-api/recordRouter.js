@@ -1,0 +1,61 @@
+import { Router } from 'express';
+import { sendData } from './responses';
+
+export function createRecordRouter(records, faults) {
+  const resultsByItemId = new Map();
+
+  function applyItem(workspaceId, { id, entity, op, payload }) {
+    const error = faults.takeItemRejection();
+    if (error) {
+      return { id, status: 'rejected', error };
+    }
+
+    let record = null;
+    if (op === 'delete') {
+      records.deleteRecord(workspaceId, entity, payload.id);
+    } else {
+      record = records.saveRecord(workspaceId, entity, payload);
+    }
+    resultsByItemId.set(id, { id, status: 'applied', record });
+    return resultsByItemId.get(id);
+  }
+
+  function processOutbox({ body: { workspaceId, items } }, response) {
+    sendData(
+      response,
+      items.map((item) => resultsByItemId.get(item.id) ?? applyItem(workspaceId, item)),
+    );
+  }
+
+  function getSyncState({ session: { workspace, member }, query }, response) {
+    const changes = records.listChanges(workspace.id);
+    sendData(response, {
+      scope: member.role,
+      resyncRequired: (query.scope ?? member.role) !== member.role,
+      workspaceUpdatedAt: workspace.updatedAt,
+      entities: Object.fromEntries(changes.map(({ entity, changedAt }) => [entity, changedAt])),
+    });
+  }
+
+  function listRecords({ session, params, query: { updatedSince = '' } }, response) {
+    const changes = records
+      .listChanges(session.workspace.id)
+      .filter(({ entity, changedAt }) => entity === params.entity && changedAt > updatedSince);
+
+    sendData(
+      response,
+      changes.filter((change) => !change.isDeleted).map((change) => change.record),
+      {
+        removedIds: changes.filter((change) => change.isDeleted).map((change) => change.record.id),
+        syncedAt: changes.at(-1)?.changedAt ?? updatedSince,
+        nextCursor: null,
+        isComplete: true,
+      },
+    );
+  }
+
+  return Router()
+    .post('/outbox', processOutbox)
+    .get('/sync/state', getSyncState)
+    .get('/:entity', listRecords);
+}

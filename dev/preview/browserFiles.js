@@ -1,0 +1,43 @@
+import { toBlob } from 'html-to-image';
+
+function saveBlob(blob, fileName) {
+  const link = Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(blob),
+    download: fileName,
+  });
+  link.click();
+}
+
+/** The browser's file chooser stands in for the document picker, and a download for sharing. */
+export const browserFiles = {
+  pickFile({ mimeTypes = [] } = {}) {
+    return new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        accept: mimeTypes.join(),
+      });
+      input.addEventListener('cancel', () => resolve(null));
+      input.addEventListener('change', () => {
+        const [file] = input.files;
+        resolve({ name: file.name, type: file.type, size: file.size, formDataValue: file });
+      });
+      input.click();
+    });
+  },
+
+  async shareDownload({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      throw Object.assign(new Error(`Download failed with status ${response.status}`), {
+        status: response.status,
+      });
+    }
+    saveBlob(await response.blob(), fileName);
+  },
+
+  async shareViewImage(viewRef, fileName) {
+    saveBlob(await toBlob(viewRef.current), fileName);
+  },
+
+  shareLink: ({ url }) => navigator.clipboard.writeText(url),
+};

@@ -1,0 +1,95 @@
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url('../../assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../../assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: SpaceGrotesk-SemiBold;
+  src: url('../../assets/fonts/SpaceGrotesk-SemiBold.ttf');
+}
+@font-face {
+  font-family: SpaceGrotesk-Bold;
+  src: url('../../assets/fonts/SpaceGrotesk-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  text-rendering: geometricPrecision;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* Native views are positioned and do not shrink, so icons stay above a gradient and keep their size. */
+svg {
+  position: relative;
+  flex-shrink: 0;
+}
+
+/* Navigation gives a covered screen "display: none", in which FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+body.desktop {
+  display: grid;
+  place-items: center;
+  background: #d9d5e3;
+}
+
+body.desktop > iframe {
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border: 0;
+  border-radius: 28px;
+  box-shadow: 0 24px 64px rgb(20 17 31 / 25%);
+}
+
+.date-picker {
+  padding: 20px;
+  border: 0;
+  border-radius: 16px;
+  font: 15px PlusJakartaSans-Medium;
+}
+
+.date-picker form {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+
+.date-picker input,
+.date-picker button {
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid #8a86a0;
+  border-radius: 12px;
+  font: inherit;
+}
+
+.date-picker input {
+  grid-column: span 2;
+}

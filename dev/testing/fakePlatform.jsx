@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { createFakeBilling } from '../FakeBilling';
+import { PagerView } from '../preview/components/PagerView';
+import { createFakeLinks } from '../stand-ins/fakeLinks';
+import { createFakeNotifications } from '../stand-ins/fakeNotifications';
+import { createMemoryStorage } from './memoryStorage';
+
+function createFakeKeychain() {
+  let storedTokens = null;
+  return {
+    loadTokens: async () => storedTokens,
+    async saveTokens(tokens) {
+      storedTokens = tokens;
+    },
+    async clearTokens() {
+      storedTokens = null;
+    },
+  };
+}
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  return {
+    reportConnectivity: (isConnected) => listeners.forEach((listener) => listener(isConnected)),
+    subscribeToConnectivity(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Pick a date with `fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date)`. */
+function DateTimePicker(props) {
+  return <View testID="date-time-picker" {...props} />;
+}
+
+export function createFakePlatform(apiUrl) {
+  return {
+    apiUrl,
+    storage: createMemoryStorage(),
+    keychain: createFakeKeychain(),
+    network: createFakeNetwork(),
+    haptics: { triggerSelection: jest.fn(), triggerSuccess: jest.fn(), triggerWarning: jest.fn() },
+    clipboard: { copyText: jest.fn() },
+    links: createFakeLinks(),
+    notifications: createFakeNotifications(),
+    backgroundSync: { startBackgroundSync: jest.fn() },
+    files: {
+      pickFile: jest.fn(),
+      shareDownload: jest.fn(),
+      shareViewImage: jest.fn(),
+      shareLink: jest.fn(),
+    },
+    billing: createFakeBilling(),
+    components: {
+      DateTimePicker,
+      HtmlView: View,
+      LinearGradient: View,
+      MaskedView: View,
+      PagerView,
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/app/App';
+import { getAppServices } from '../../src/app/appServices';
+import { navigationRef } from '../../src/navigation/RootNavigator';
+import { registerCleanup } from './testWorkspace';
+
+/** Renders the whole app after its first sync. Returns `syncNow`, which pushes and pulls again. */
+export async function renderApp({ platform }) {
+  const { session } = getAppServices(platform);
+  registerCleanup(() => session.getState().workspaceSync?.closeSync());
+  const requestSync = () => session.getState().workspaceSync?.requestSync();
+  const syncNow = () => act(async () => requestSync());
+
+  await session.restoreSession();
+  await requestSync();
+  render(<App platform={platform} />);
+  await syncNow();
+
+  return { syncNow };
+}
+
+/** Renders the app and opens one screen. */
+export async function renderScreen(testWorkspace, screenName, params) {
+  const app = await renderApp(testWorkspace);
+  await screen.findAllByRole('tab');
+  await act(async () => navigationRef.navigate(screenName, params));
+  return app;
+}

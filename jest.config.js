@@ -1,0 +1,28 @@
+// These packages publish ES modules or JSX, so Jest must transform them.
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+  // The first test of a run also waits for Babel to transform React Native.
+  testTimeout: 120_000,
+};
