@@ -7,6 +7,7 @@ import { extractMessageIds, sanitizeMailText } from './mailText.js';
 
 const STATUS_CONTENT_TYPES = ['message/delivery-status', 'message/global-delivery-status'];
 const HARD_BOUNCE_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
+const UNDEFINED_FAILURE_STATUS = '5.0.0';
 const MAX_MESSAGE_ID_COUNT = 20;
 
 function readField(fieldGroup, fieldName) {
@@ -40,20 +41,36 @@ function listOriginalMessageIds(mail, content) {
     .slice(0, MAX_MESSAGE_ID_COUNT);
 }
 
-/** Returns null unless `mail` is a delivery status notification (RFC 3464). */
+function readFailures(statusPart) {
+  const unfoldedText = sanitizeMailText(statusPart.content.toString()).replace(/\r?\n[ \t]+/g, ' ');
+  return unfoldedText
+    .split(/\r?\n\r?\n/)
+    .map(readRecipientResult)
+    .filter((result) => result.isFailed);
+}
+
+/** A plain-text bounce has no status code, and names its recipients in a header or not at all. */
+function readPlainTextFailures({ headers }) {
+  const addresses = String(headers.get('x-failed-recipients') ?? '').split(',');
+  return addresses.map((address) => ({
+    email: address.trim().toLowerCase(),
+    status: UNDEFINED_FAILURE_STATUS,
+  }));
+}
+
+/** Returns null unless `mail` is a delivery status notification (RFC 3464) or a plain-text bounce. */
 export function readDeliveryReport(mail, content) {
-  const statusPart = mail.attachments.find((part) =>
-    STATUS_CONTENT_TYPES.includes(part.contentType),
-  );
   // A report that a customer forwards is nested in a message of another type.
-  if (!statusPart || mail.headers.get('content-type').value.toLowerCase() !== 'multipart/report') {
+  const statusPart =
+    mail.headers.get('content-type')?.value.toLowerCase() === 'multipart/report' &&
+    mail.attachments.find((part) => STATUS_CONTENT_TYPES.includes(part.contentType));
+  if (!statusPart && !/^mailer-daemon@/i.test(mail.from?.value[0]?.address ?? '')) {
     return null;
   }
 
-  const unfoldedText = sanitizeMailText(statusPart.content.toString()).replace(/\r?\n[ \t]+/g, ' ');
-  const results = unfoldedText.split(/\r?\n\r?\n/).map(readRecipientResult);
+  const failures = statusPart ? readFailures(statusPart) : readPlainTextFailures(mail);
   return {
-    failures: results.filter(({ email, isFailed }) => isFailed && matchesSchema('Email', email)),
+    failures: failures.filter(({ email }) => matchesSchema('Email', email)),
     messageIds: listOriginalMessageIds(mail, content),
   };
 }

@@ -24,16 +24,15 @@ async function routeSalesMail(context, mailbox, mail) {
     await addTimelineReply(context, answeredActivity, mail);
     return;
   }
-  // The answered record no longer exists, and a ticket is where somebody will still read this.
-  if (mailbox === 'replies') {
-    await receiveSupportMail(context, mail);
+
+  const source = mailbox === 'leads' && (await findEnabledEmailSource(context));
+  if (source && mail.customer.address) {
+    await captureMailAsLead(context, source, mail);
     return;
   }
 
-  const source = await findEnabledEmailSource(context);
-  if (source && mail.customer.address) {
-    await captureMailAsLead(context, source, mail);
-  }
+  // Mail that fits no record, such as an answer about a deleted lead, must still be read.
+  await receiveSupportMail(context, mail);
 }
 
 /**

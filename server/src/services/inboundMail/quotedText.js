@@ -1,6 +1,7 @@
 import EmailReplyParser from 'email-reply-parser';
 
-// The parser's patterns take seconds on long lines, so it reads a bounded sample of the text.
+// The parser's patterns can take cubic time, so it reads a bounded sample of the text.
+const MAX_SAMPLE_LENGTH = 6000;
 const MAX_SAMPLE_LINE_COUNT = 300;
 const MAX_SAMPLE_LINE_LENGTH = 200;
 
@@ -8,11 +9,15 @@ function countWords(text) {
   return text.match(/\S+/g)?.length ?? 0;
 }
 
-/** Returns the index of the line at which the trailing quoted history starts, or -1. */
-function findQuoteLineIndex(lines) {
-  const sampleLines = lines
+function takeSampleLines(lines) {
+  const shortLines = lines
     .slice(0, MAX_SAMPLE_LINE_COUNT)
     .map((line) => line.slice(0, MAX_SAMPLE_LINE_LENGTH));
+  return shortLines.join('\n').slice(0, MAX_SAMPLE_LENGTH).split('\n');
+}
+
+/** Returns the index of the line at which the trailing quoted history starts, or -1. */
+function findQuoteLineIndex(sampleLines) {
   const fragments = new EmailReplyParser().read(sampleLines.join('\n')).getFragments();
 
   // A quote with the sender's own text after it is part of the answer, and stays in the body.
@@ -33,11 +38,17 @@ function findQuoteLineIndex(lines) {
   });
 }
 
+function hasAnswerAfterSample(lines, sampleLineCount) {
+  const [firstLine, ...otherLines] = lines.slice(sampleLineCount - 1).filter(Boolean);
+  return firstLine?.startsWith('>') && otherLines.some((line) => !line.startsWith('>'));
+}
+
 /** Splits `text` at its quoted history. The two parts together keep every word. */
 export function splitQuotedText(text) {
   const lines = text.split('\n');
-  const quoteLineIndex = findQuoteLineIndex(lines);
-  if (quoteLineIndex <= 0) {
+  const sampleLines = takeSampleLines(lines);
+  const quoteLineIndex = findQuoteLineIndex(sampleLines);
+  if (quoteLineIndex <= 0 || hasAnswerAfterSample(lines, sampleLines.length)) {
     return { body: text, quotedText: '' };
   }
   return {

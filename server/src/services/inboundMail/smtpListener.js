@@ -5,6 +5,7 @@ import { settings } from '../../config/settings.js';
 import { findMailbox } from '../mail/mailboxes.js';
 import { MAX_MAIL_BYTE_COUNT } from '../messages/attachments.js';
 import { storeInboundMail } from './inboundMails.js';
+import { findEnabledEmailSource } from './salesMail.js';
 
 // Each client can hold one whole message in memory.
 const MAX_CLIENT_COUNT = 100;
@@ -27,11 +28,14 @@ function toSmtpError(error) {
 }
 
 async function getMailbox({ address }) {
-  const mailbox = await findMailbox(address);
+  const { context, mailbox } = (await findMailbox(address)) ?? {};
   if (!mailbox) {
     throw new SmtpError(550, 'Unknown recipient');
   }
-  return mailbox;
+  if (mailbox === 'leads' && !(await findEnabledEmailSource(context))) {
+    throw new SmtpError(550, 'Mailbox disabled');
+  }
+  return { context, mailbox };
 }
 
 async function readContent(stream) {

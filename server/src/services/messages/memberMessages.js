@@ -17,6 +17,9 @@ import { queueMessage } from './outgoingMessages.js';
 import { getRecipient } from './recipients.js';
 import { buildReplySubject } from './subjects.js';
 
+// The sender chooses the CC addresses, so one reply must not become a mass mailing.
+const MAX_CC_COUNT = 25;
+
 function buildDefaultSubject({ workspace }, { type, record }) {
   return type === 'ticket' ? buildReplySubject(record.subject) : `Message from ${workspace.name}`;
 }
@@ -25,7 +28,9 @@ function buildDefaultSubject({ workspace }, { type, record }) {
 async function listTicketCcAddresses(context, parent, recipient) {
   const emails = await listRecentEmails(context, parent);
   const lastEmail = emails.find(({ direction, mail }) => direction === 'in' && !mail.isAutomated);
-  const addresses = lastEmail ? [lastEmail.mail.address, ...lastEmail.mail.cc] : [];
+  const addresses = lastEmail
+    ? [lastEmail.mail.address, ...lastEmail.mail.cc.slice(0, MAX_CC_COUNT)]
+    : [];
 
   return uniq(addresses).filter(
     (address) => address !== recipient.email?.toLowerCase() && !isLocalAddress(address),

@@ -1,0 +1,137 @@
+import { subHours } from 'date-fns';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { Survey } from '../../src/models/Survey.js';
+import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
+import { createHttpClient, readData } from '../support/apiClient.js';
+import { createTemplateFixture, waitForMailJobs } from '../support/mailFixtures.js';
+import { mailRecorder } from '../support/testServer.js';
+import { createTicketFixture } from '../support/ticketFixtures.js';
+
+let admin;
+let browser;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  browser = createHttpClient().accept('html');
+});
+
+async function sendSurvey(ticketValues) {
+  const email = generateEmail();
+  const ticket = await createTicketFixture(admin, { email, status: 'resolved', ...ticketValues });
+  const { id } = await readData(admin.http.post(`/tickets/${ticket.id}/survey`));
+  await waitForMailJobs(admin);
+
+  const [mail] = mailRecorder.listMails(email);
+  const links = mail.text.match(/http\S+/g).map((link) => new URL(link));
+  return { id, mail, links, path: links[0].pathname };
+}
+
+const postAnswer = ({ path }, answer) => browser.post(path).type('form').send(answer);
+const reloadSurvey = ({ id }) => admin.getData(`/surveys/${id}`);
+
+function setSurveyTime({ id }, field, ageInHours) {
+  return Survey.update({ [field]: subHours(new Date(), ageInHours) }, { where: { id } });
+}
+
+describe('sending', () => {
+  test('two requests send one survey', async () => {
+    const email = generateEmail();
+    const ticket = await createTicketFixture(admin, { email, status: 'resolved' });
+
+    const responses = await Promise.all(
+      [1, 2].map(() => admin.http.post(`/tickets/${ticket.id}/survey`)),
+    );
+    await waitForMailJobs(admin);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(mailRecorder.listMails(email)).toHaveLength(1);
+  });
+
+  test.each([
+    [{ status: 'open' }, 'TICKET_NOT_RESOLVED'],
+    [{ status: 'resolved', email: null }, 'RECIPIENT_EMAIL_MISSING'],
+  ])('a ticket with %o gets no survey', async (values, expectedCode) => {
+    const ticket = await createTicketFixture(admin, values);
+
+    const response = await admin.http.post(`/tickets/${ticket.id}/survey`);
+
+    expect(response.body.error.code).toBe(expectedCode);
+    expect(await admin.getData('/surveys')).toEqual([]);
+  });
+
+  test('a survey template replaces the built-in wording', async () => {
+    await createTemplateFixture(admin, { kind: 'survey', subject: 'Rate us, {{firstName}}' });
+
+    expect((await sendSurvey()).mail.subject).toBe('Rate us, Priya');
+  });
+});
+
+describe('answering', () => {
+  test('a rating of 5 is stored and updates CSAT', async () => {
+    const survey = await sendSurvey();
+
+    const response = await postAnswer(survey, { rating: 5, comment: 'Quick help' });
+
+    expect(response.text).toContain('Thank you');
+    expect(await reloadSurvey(survey)).toMatchObject({ rating: 5, comment: 'Quick help' });
+    expect(await admin.getData('/dashboard/support')).toMatchObject({ csat: 1, answerCount: 1 });
+  });
+
+  test('fetching all five rating links records nothing', async () => {
+    const survey = await sendSurvey();
+
+    const responses = await Promise.all(
+      survey.links.map((link) => browser.get(link.pathname + link.search)),
+    );
+
+    expect(responses.map((response) => response.status)).toEqual([200, 200, 200, 200, 200]);
+    expect(await reloadSurvey(survey)).toMatchObject({ rating: null, answeredAt: null });
+  });
+
+  test('a second answer changes nothing', async () => {
+    const survey = await sendSurvey();
+    await postAnswer(survey, { rating: 2 });
+
+    const response = await postAnswer(survey, { rating: 5 });
+
+    expect(response.text).toContain('Already answered');
+    expect((await reloadSurvey(survey)).rating).toBe(2);
+  });
+
+  test.each([
+    [14 * 24 - 1, 200],
+    [14 * 24 + 1, 410],
+  ])('an answer after %i hours gets status %i', async (ageInHours, expectedStatus) => {
+    const survey = await sendSurvey();
+    await setSurveyTime(survey, 'sentAt', ageInHours);
+
+    expect((await postAnswer(survey, { rating: 4 })).status).toBe(expectedStatus);
+  });
+
+  test.each(['', '0', '6', '4.5', 'good'])('rejects the rating "%s"', async (rating) => {
+    expect((await postAnswer(await sendSurvey(), { rating })).status).toBe(400);
+  });
+
+  test('an unknown token gets a page', async () => {
+    const response = await browser.get('/public/surveys/unknown');
+
+    expect(response).toMatchObject({
+      status: 404,
+      text: expect.stringContaining('Survey not found'),
+    });
+  });
+
+  test("the page shows the ticket's subject as text", async () => {
+    const { path } = await sendSurvey({ subject: '<b>Late' });
+
+    expect((await browser.get(path)).text).toContain('&lt;b&gt;Late');
+  });
+
+  test('CSAT is the share of 4 and 5 among the answers of the last 30 days', async () => {
+    const surveys = await Promise.all([sendSurvey(), sendSurvey(), sendSurvey(), sendSurvey()]);
+    await Promise.all([5, 4, 3].map((rating, index) => postAnswer(surveys[index], { rating })));
+    await setSurveyTime(surveys[0], 'answeredAt', 31 * 24);
+
+    expect(await admin.getData('/dashboard/support')).toMatchObject({ csat: 0.5, answerCount: 2 });
+  });
+});
