@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
 import {
@@ -15,6 +16,29 @@ export const FIXTURES_BY_ENTITY = {
   contacts: { createRecord: createContactFixture, changes: { phone: '555 0101' } },
   opportunities: { createRecord: createOpportunityFixture, changes: { title: 'Renamed' } },
   tickets: { createRecord: createTicketFixture, changes: { priority: 'high' } },
+  campaigns: {
+    createRecord: (client) => client.createRecord('campaigns', { name: 'Spring offer' }),
+    changes: { name: 'Renamed' },
+  },
+  'landing-pages': {
+    createRecord: (client) =>
+      client.createRecord('landing-pages', { title: 'Spring offer', slug: randomUUID() }),
+    changes: { title: 'Renamed' },
+  },
+  stages: {
+    createRecord: (client) => client.createRecord('stages', { name: randomUUID(), probability: 5 }),
+    changes: { probability: 10 },
+  },
+  templates: {
+    createRecord: (client) =>
+      client.createRecord('templates', { kind: 'workflow', subject: 'Welcome', body: 'Hello' }),
+    changes: { body: 'Hello again' },
+  },
+  'custom-fields': {
+    createRecord: (client) =>
+      client.createRecord('custom-fields', { entity: 'leads', name: randomUUID(), type: 'text' }),
+    changes: { name: 'Renamed' },
+  },
   'scoring-rules': {
     createRecord: (client) =>
       client.createRecord('scoring-rules', { field: 'email', operator: 'present', points: 5 }),

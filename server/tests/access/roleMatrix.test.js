@@ -13,6 +13,7 @@ const ADMIN = ['admin'];
 const MANAGERS = ['admin', 'manager'];
 const SALES = ['admin', 'manager', 'rep'];
 const SUPPORT = ['admin', 'agent'];
+const MARKETING = ['admin', 'marketer'];
 
 const READ_ROLES_BY_ENTITY = {
   leads: [...SALES, 'marketer'],
@@ -22,6 +23,9 @@ const READ_ROLES_BY_ENTITY = {
   tickets: [...SUPPORT, 'manager'],
   'ticket-messages': [...SUPPORT, 'manager'],
   surveys: [...SUPPORT, 'manager'],
+  campaigns: [...MARKETING, 'manager'],
+  'landing-pages': [...MARKETING, 'manager'],
+  'social-posts': [...MARKETING, 'manager'],
   members: ROLES,
   invitations: ADMIN,
   integrations: ADMIN,
@@ -35,6 +39,11 @@ const WRITE_ROLES_BY_ENTITY = {
   contacts: { create: [...SALES, 'agent'], update: [...SALES, 'agent'], delete: MANAGERS },
   opportunities: { create: SALES, update: SALES, delete: SALES },
   tickets: { create: SUPPORT, update: SUPPORT, delete: SUPPORT },
+  campaigns: { create: MARKETING, update: MARKETING, delete: MARKETING },
+  'landing-pages': { create: MARKETING, update: MARKETING, delete: MARKETING },
+  stages: { create: ADMIN, update: ADMIN, delete: ADMIN },
+  templates: { create: ADMIN, update: ADMIN, delete: ADMIN },
+  'custom-fields': { create: ADMIN, update: ADMIN, delete: ADMIN },
   'scoring-rules': { create: ADMIN, update: ADMIN, delete: ADMIN },
   'routing-rules': { create: ADMIN, update: ADMIN, delete: ADMIN },
   'capture-sources': { create: ADMIN, update: ADMIN, delete: ADMIN },
