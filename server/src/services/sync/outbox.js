@@ -9,6 +9,7 @@ import { assertMatchesSchema, hasSchema } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { runInTransaction } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecord } from '../records/visibleRecords.js';
+import { isRecordDeleted } from './changeFeed.js';
 import { applyOperation } from './outboxOperations.js';
 import { claimReceipt, markReceiptConflicted } from './outboxReceipts.js';
 import { resolveAliases } from './recordAliases.js';
@@ -42,7 +43,11 @@ function calculateEditTime(item, { sentAt, receivedAt }) {
 async function applyItemOnce(context, entity, item) {
   const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
   const previousReceipt = await claimReceipt(context, item.id);
-  const resolvedItem = await resolveAliases(context, item);
+
+  // A merge deletes its duplicate; a later deletion of that id must not reach the survivor.
+  const isRepeatedDeletion =
+    item.op === 'delete' && (await isRecordDeleted(context, entity, item.payload.id));
+  const resolvedItem = isRepeatedDeletion ? item : await resolveAliases(context, item);
 
   let outcome;
   if (previousReceipt) {
