@@ -51,6 +51,7 @@ paths:
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:
+        required: false
         content:
           application/json: { schema: { $ref: '#/schemas/CampaignSendRequest' } }
       responses:

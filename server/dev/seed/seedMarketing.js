@@ -1,1 +1,95 @@
-export async function seedMarketing(_demo) {}
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { Campaign } from '../../src/models/Campaign.js';
+import { Lead } from '../../src/models/Lead.js';
+import { insertRecipients } from '../../src/services/campaigns/audience.js';
+import { createCampaign } from '../../src/services/campaigns/campaignDrafts.js';
+import {
+  finishCampaign,
+  scheduleCampaign,
+} from '../../src/services/campaigns/campaignLifecycle.js';
+import {
+  creditLeadConversion,
+  recordRecipientEvent,
+} from '../../src/services/campaigns/recipientEvents.js';
+import { findQueuedRecipients } from '../../src/services/campaigns/recipients.js';
+import { recordOutcomes } from '../../src/services/campaigns/relayOutcomes.js';
+import { createLandingPage } from '../../src/services/landingPages/landingPages.js';
+import { findRecords, updateRecords } from '../../src/services/records/recordStore.js';
+import { createSuppression, suppressEmail } from '../../src/services/suppressions/suppressions.js';
+import {
+  DRAFT_CAMPAIGN,
+  LANDING_PAGES,
+  SCHEDULED_CAMPAIGN,
+  SENT_CAMPAIGNS,
+} from './demoMarketing.js';
+
+const MAX_RECIPIENT_COUNT = 500;
+const HARD_BOUNCE = { reason: '550 5.1.1 No such user', isHardBounce: true };
+
+/** Records a campaign as sent, without mail. The last recipient bounces; returns the others. */
+async function recordSentCampaign(context, values) {
+  const campaign = await createCampaign(context, values);
+  const counts = await insertRecipients(context, campaign);
+  await updateRecords(
+    context,
+    Campaign,
+    { id: campaign.id },
+    { ...counts, startedAt: context.editedAt },
+  );
+
+  const recipients = await findQueuedRecipients(context, campaign.id, MAX_RECIPIENT_COUNT);
+  const outcomes = recipients.map((recipient) => ({ recipient, status: 'sent' }));
+  outcomes.at(-1).bounce = HARD_BOUNCE;
+  await recordOutcomes(context, campaign, outcomes);
+  await finishCampaign(context, campaign.id);
+  return recipients.slice(0, -1);
+}
+
+/** The last recipient who opens the message unsubscribes. */
+async function recordResponses(context, recipients, { openShare, clickShare }) {
+  const readers = recipients.slice(0, Math.ceil(recipients.length * openShare));
+  for (const [index, { id }] of readers.entries()) {
+    await recordRecipientEvent(context, id, 'opened');
+    if (index < recipients.length * clickShare) {
+      await recordRecipientEvent(context, id, 'clicked');
+    }
+  }
+
+  await recordRecipientEvent(context, readers.at(-1).id, 'unsubscribed');
+  await suppressEmail(context, readers.at(-1).email, 'unsubscribed');
+}
+
+export async function seedMarketing({ members: { theo }, runAs }) {
+  for (const { ageInDays, openShare, clickShare, ...values } of SENT_CAMPAIGNS) {
+    const ageInHours = ageInDays * 24;
+    const recipients = await runAs(null, ageInHours, (context) =>
+      recordSentCampaign(context, values),
+    );
+    await runAs(null, ageInHours - 3, (context) =>
+      recordResponses(context, recipients, { openShare, clickShare }),
+    );
+  }
+
+  await runAs(null, 0, async (context) => {
+    for (const lead of await findRecords(context, Lead, { status: 'converted' })) {
+      await creditLeadConversion({ ...context, editedAt: lead.convertedAt }, lead);
+    }
+  });
+
+  await runAs(theo, 5, async (context) => {
+    const sendTime = set(addDays(new Date(), 5), {
+      hours: 9,
+      minutes: 0,
+      seconds: 0,
+      milliseconds: 0,
+    });
+    await scheduleCampaign(context, await createCampaign(context, SCHEDULED_CAMPAIGN), sendTime);
+    await createCampaign(context, DRAFT_CAMPAIGN);
+    await createSuppression(context, { email: 'purchasing@coastalwholesale.example' });
+  });
+
+  for (const [index, values] of LANDING_PAGES.entries()) {
+    await runAs(theo, (index + 1) * 500, (context) => createLandingPage(context, values));
+  }
+}

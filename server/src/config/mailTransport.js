@@ -3,6 +3,8 @@ import nodemailer from 'nodemailer';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
+const CAMPAIGN_CONNECTION_COUNT = 32;
+
 const COMMON_OPTIONS = {
   connectionTimeout: CONNECTION_TIMEOUT_MS,
   greetingTimeout: CONNECTION_TIMEOUT_MS,
@@ -11,7 +13,18 @@ const COMMON_OPTIONS = {
   disableUrlAccess: true,
 };
 
-/** Creates the server's mail dependencies for one relay. */
+const CAMPAIGN_POOL_OPTIONS = {
+  pool: true,
+  maxConnections: CAMPAIGN_CONNECTION_COUNT,
+  // After a lost connection the relay may already have the message, so the pool must not resend it.
+  maxRequeues: 0,
+};
+
+/** Campaigns have their own connections to the relay, so that they never delay other mail. */
 export function createMailTransports(smtpUrl) {
-  return { mailTransport: nodemailer.createTransport({ ...COMMON_OPTIONS, url: smtpUrl }) };
+  const options = { ...COMMON_OPTIONS, url: smtpUrl };
+  return {
+    mailTransport: nodemailer.createTransport(options),
+    campaignTransport: nodemailer.createTransport({ ...options, ...CAMPAIGN_POOL_OPTIONS }),
+  };
 }

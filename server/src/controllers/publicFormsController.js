@@ -1,8 +1,18 @@
-import { getWebForm, submitWebForm } from '../services/capture/webForms.js';
+import { getForm, submitWebForm } from '../services/capture/webForms.js';
+import { buildPageUrl } from '../services/landingPages/landingPages.js';
+import { renderLandingPage } from '../services/landingPages/pageRendering.js';
+import { getPageVisit, submitLandingPage } from '../services/landingPages/pageVisits.js';
+import { sendThankYouPage } from './publicPagesController.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 
+const NOT_FOUND_PAGE = {
+  title: 'Form not found',
+  message: 'This form is no longer taking answers.',
+};
+
 const ERROR_PAGE_BY_CODE = {
-  NOT_FOUND: { title: 'Form not found', message: 'This form is no longer taking answers.' },
+  NOT_FOUND: NOT_FOUND_PAGE,
+  WORKSPACE_REQUIRED: NOT_FOUND_PAGE,
   INVALID_EMAIL: {
     title: 'Check your email address',
     message: 'Go back, correct it and send the form again.',
@@ -14,20 +24,49 @@ const ERROR_PAGE_BY_CODE = {
   RATE_LIMITED: { title: 'Too many attempts', message: 'Wait a minute, then send the form again.' },
 };
 
-export async function submitForm(request, response) {
-  const webForm = await getWebForm(request.params.slug, request.query.workspace);
-  await submitWebForm(webForm, request.formFields);
+// A landing page shows these in its own form, with what the visitor typed.
+const INLINE_ERROR_BY_CODE = {
+  INVALID_EMAIL: { field: 'email', message: 'Enter an email address like name@example.com.' },
+  EMPTY_SUBMISSION: { message: 'Add your details so that we can reach you.' },
+};
 
-  if (!prefersHtml(request)) {
-    sendData(response, { received: true });
+async function submitPageForm(request, response, { context, source }) {
+  const visit = await getPageVisit(context, source.slug, request.query.ref);
+  try {
+    await submitLandingPage(visit, request.formFields);
+  } catch (submissionError) {
+    const error = INLINE_ERROR_BY_CODE[submissionError.code];
+    if (!error || !prefersHtml(request)) {
+      throw submissionError;
+    }
+    const form = { actionUrl: visit.actionUrl, submittedFields: request.formFields, error };
+    response
+      .status(submissionError.status)
+      .send(await renderLandingPage(context, visit.page, form));
     return;
   }
-  sendMessagePage(response, {
-    workspaceName: webForm.context.workspace.name,
-    title: 'Thank you',
-    message: 'We have your details and will be in touch soon.',
-    isSuccess: true,
-  });
+
+  if (prefersHtml(request)) {
+    // After a redirect, reloading the page does not submit the form again.
+    response.redirect(303, `${buildPageUrl(context.workspace, visit.page)}/thanks`);
+  } else {
+    sendData(response, { received: true });
+  }
+}
+
+export async function submitForm(request, response) {
+  const form = await getForm(request.params.slug, request.query.workspace);
+  if (form.source.kind === 'landing_page') {
+    await submitPageForm(request, response, form);
+    return;
+  }
+
+  await submitWebForm(form, request.formFields);
+  if (prefersHtml(request)) {
+    sendThankYouPage(response, form.context.workspace);
+  } else {
+    sendData(response, { received: true });
+  }
 }
 
 /** Shows a visitor's browser a page; API clients get the usual error body. */

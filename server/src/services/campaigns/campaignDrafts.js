@@ -1,4 +1,4 @@
-import { ConflictError } from '../../errors.js';
+import { ConflictError, ValidationError } from '../../errors.js';
 import { Campaign } from '../../models/Campaign.js';
 import { normalizeTags, normalizeValues } from '../records/normalization.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
@@ -10,6 +10,15 @@ export function assertCampaignState(campaign, expectedStates, errorCode) {
       errorCode,
       `campaign.state must be ${expectedStates.join(' or ')}, received "${campaign.state}"`,
     );
+  }
+}
+
+export function assertContentPresent({ subject, body }) {
+  if (subject.trim() === '') {
+    throw new ValidationError('SUBJECT_REQUIRED', 'subject', 'subject must not be blank');
+  }
+  if (body.trim() === '') {
+    throw new ValidationError('BODY_REQUIRED', 'body', 'body must not be blank');
   }
 }
 

@@ -1,3 +1,5 @@
+import { Campaign } from '../../models/Campaign.js';
+
 /** Returns null without data. A forwarded message can be opened and also bounce, hence the cap. */
 export function calculateRate(count, totalCount) {
   return totalCount > 0 ? Math.min(1, count / totalCount) : null;
@@ -20,6 +22,15 @@ export function buildCampaignResults(counts) {
     clickRate: calculateRate(counts.clickedCount, delivered),
     conversionRate: calculateRate(counts.convertedCount, delivered),
   };
+}
+
+/** @param {object} increments Amounts by `…Count` attribute. */
+export function incrementCampaignCounts({ workspaceId, transaction }, id, increments) {
+  return Campaign.increment(increments, {
+    where: { workspaceId, id },
+    transaction,
+    returning: false,
+  });
 }
 
 export function addCampaignResults(_context, campaigns) {

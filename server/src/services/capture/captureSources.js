@@ -4,6 +4,7 @@ import { ConflictError } from '../../errors.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
 import { normalizeValues } from '../records/normalization.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import { recordSlugUse } from './formSlugs.js';
 
 const SLUG_BYTE_COUNT = 10;
 
@@ -18,8 +19,10 @@ export function addSourceAddresses({ workspace }, sources) {
   }));
 }
 
-export function createWebForm(context, values) {
+export async function createWebForm(context, values) {
   const slug = randomBytes(SLUG_BYTE_COUNT).toString('hex');
+  await recordSlugUse(context, slug);
+
   return insertRecord(context, CaptureSource, {
     ...normalizeValues(values),
     kind: 'web_form',

@@ -12,9 +12,12 @@ import { formatFields, mapFieldsToLead } from './formFields.js';
  * Creates a lead from a submission, or adds the submission to the lead that has its email.
  * @param {object} source A capture source; its `kind` becomes the lead's `source`.
  * @param {{ name: string, value: string }[]} fields
+ * @param {{ customFields?: object, answers?: object[] }} [customAnswers] Custom field values by
+ *   id, and the same answers as `{ name, value }` for the timeline.
  * @returns {Promise<{ lead: object, isRepeat: boolean }>}
  */
-export async function captureLead(context, source, fields) {
+export async function captureLead(context, source, fields, customAnswers = {}) {
+  const { customFields = {}, answers = [] } = customAnswers;
   const { values, extraFields } = mapFieldsToLead(fields);
   if (values.email) {
     await acquireWorkspaceLock(context, `capture:${values.email.toLowerCase()}`);
@@ -24,7 +27,12 @@ export async function captureLead(context, source, fields) {
   const isRepeat = existingLead !== null;
   const lead =
     existingLead ??
-    (await createLead(context, { ...values, source: source.kind, sourceRef: source.id }));
+    (await createLead(context, {
+      ...values,
+      customFields,
+      source: source.kind,
+      sourceRef: source.id,
+    }));
 
   await addTimelineEvent(
     context,
@@ -32,7 +40,7 @@ export async function captureLead(context, source, fields) {
     {
       event: { type: 'lead_captured', sourceKind: source.kind, sourceName: source.name, isRepeat },
       // A repeat overwrites nothing, so its note keeps every submitted field.
-      body: formatFields(isRepeat ? fields : extraFields),
+      body: formatFields([...(isRepeat ? fields : extraFields), ...answers]),
     },
   );
   if (isRepeat) {

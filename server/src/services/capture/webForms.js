@@ -1,7 +1,8 @@
 import { NotFoundError } from '../../errors.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
+import { findRecord } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
-import { findSystemContext } from '../workspaces/workspaceLookup.js';
+import { findFormContext } from './formSlugs.js';
 import { captureLead } from './leadCapture.js';
 
 /** A field that forms hide from people, so that only bots fill it. */
@@ -11,15 +12,15 @@ export function isSpamSubmission(fields) {
   return fields.some(({ name, value }) => name === HONEYPOT_FIELD_NAME && value !== '');
 }
 
-/** Returns `{ context, source }` for an enabled web form; otherwise throws NotFoundError. */
-export async function getWebForm(slug, workspaceSlug) {
-  const source = await CaptureSource.findOne({
-    where: { slug, kind: 'web_form', enabled: true },
-    raw: true,
-  });
-  const context = source && (await findSystemContext(source.workspaceId));
+/**
+ * Returns `{ context, source }` for the enabled source of a web form or a landing page; otherwise
+ * throws NotFoundError.
+ */
+export async function getForm(slug, workspaceSlug) {
+  const context = await findFormContext(slug, workspaceSlug);
+  const source = context && (await findRecord(context, CaptureSource, { slug, enabled: true }));
 
-  if (!context || (workspaceSlug && workspaceSlug !== context.workspace.slug)) {
+  if (!source) {
     throw new NotFoundError(`Form "${slug}" does not exist or is disabled`);
   }
   return { context, source };

@@ -1,0 +1,116 @@
+// The shares are fractions of the recipients.
+export const SENT_CAMPAIGNS = [
+  {
+    ageInDays: 41,
+    openShare: 0.46,
+    clickShare: 0.14,
+    name: 'Autumn restock reminder',
+    subject: 'Stock up before the holiday rush',
+    segment: {},
+    body: `Hi {{firstName|there}},
+
+Carriers get slow in the last weeks of the year. Order this month and we will hold today's prices and **deliver on the day you choose**.
+
+[Plan your restock](https://harborlight.example/restock)
+
+Theo at Harborlight`,
+  },
+  {
+    ageInDays: 19,
+    openShare: 0.62,
+    clickShare: 0.25,
+    name: 'Volume pricing for large sites',
+    subject: 'Better prices for {{company|your team}}',
+    segment: { tags: ['enterprise', 'referral'] },
+    body: `Hi {{firstName|there}},
+
+Ordering for several sites? Your orders now count together.
+
+| Monthly orders | Discount |
+| --- | --- |
+| From $2,000 | 5% |
+| From $5,000 | 9% |
+| From $12,000 | 14% |
+
+[See your price list](https://harborlight.example/volume)`,
+  },
+  {
+    ageInDays: 2,
+    openShare: 0.42,
+    clickShare: 0.12,
+    name: 'Winter product update',
+    subject: 'What is new this winter',
+    segment: { tags: ['newsletter'] },
+    body: `# New this winter
+
+Hi {{firstName|there}},
+
+You asked for fewer deliveries and less packaging. Here is what changed:
+
+- **Next-day delivery** now covers all of New England
+- **Refill drums** for our twelve best-selling cleaners
+- **Standing orders** that you can pause at any time
+
+[Browse the winter catalog](https://harborlight.example/catalog)
+
+Warm wishes,
+Theo at Harborlight`,
+  },
+];
+
+export const SCHEDULED_CAMPAIGN = {
+  name: 'Spring trade show invitation',
+  subject: 'Meet us at the Portland Trade Expo',
+  segment: { statuses: ['contacted', 'qualified'] },
+  body: `Hi {{firstName|there}},
+
+We are at **stand 14** all three days, with the new range and good coffee.
+
+[Reserve a time with us](https://harborlight.example/expo)`,
+};
+
+export const DRAFT_CAMPAIGN = {
+  name: 'Trial follow-up',
+  subject: 'How was your first order?',
+  segment: { tags: ['trial'] },
+  body: `Hi {{firstName|there}},
+
+Did everything arrive as you expected? Reply to this email and tell us what we could do better.`,
+};
+
+export const LANDING_PAGES = [
+  {
+    title: 'Spring trade offer',
+    slug: 'spring-trade-offer',
+    published: true,
+    views: 148,
+    submissions: 9,
+    fields: ['firstName', 'lastName', 'email', 'company', 'message'],
+    thankYouText: 'Your quote will reach you within one working day.',
+    content: `# Save 15% this spring
+
+Tell us what you stock and we will send a **tailored quote** within a day.
+
+- Free delivery on your first three orders
+- No minimum order and no contract
+- One account manager who knows your business
+
+> "We cut our supply bill by a fifth and stopped running out of things." Elin Lund, Fjord Cycles`,
+  },
+  {
+    title: 'Get the wholesale catalog',
+    slug: 'wholesale-catalog',
+    published: true,
+    views: 61,
+    submissions: 5,
+    fields: ['firstName', 'lastName', 'email'],
+    thankYouText: 'We will email you the catalog today.',
+    content: 'More than **4,000 products** for hotels, clinics and workshops, with trade prices.',
+  },
+  {
+    title: 'Warehouse open day',
+    slug: 'open-day',
+    fields: ['firstName', 'lastName', 'email', 'phone'],
+    content: 'Tour the new warehouse, meet the team and try the range. Lunch is on us.',
+  },
+];

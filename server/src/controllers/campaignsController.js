@@ -1,0 +1,50 @@
+import * as audience from '../services/campaigns/audience.js';
+import * as lifecycle from '../services/campaigns/campaignLifecycle.js';
+import * as preview from '../services/campaigns/campaignPreview.js';
+import { campaignEntity } from '../services/campaigns/entities.js';
+import * as recipients from '../services/campaigns/recipients.js';
+import * as marketingDashboard from '../services/dashboard/marketingDashboard.js';
+import { runInTransaction } from '../services/records/transactions.js';
+import { serializeRecord } from '../services/records/visibleRecords.js';
+import { sendData } from './responses.js';
+
+export async function sendCampaign({ context, params, body }, response) {
+  const campaign = await lifecycle.sendCampaign(context, params.id, body?.scheduledAt);
+  sendData(response, await serializeRecord(context, campaignEntity, campaign));
+}
+
+export async function unscheduleCampaign(request, response) {
+  const campaign = await runInTransaction(request.context, (context) =>
+    lifecycle.unscheduleCampaign(context, request.params.id),
+  );
+  sendData(response, await serializeRecord(request.context, campaignEntity, campaign));
+}
+
+export async function retryCampaign(request, response) {
+  const campaign = await runInTransaction(request.context, (context) =>
+    lifecycle.retryCampaign(context, request.params.id),
+  );
+  sendData(response, await serializeRecord(request.context, campaignEntity, campaign));
+}
+
+export async function listRecipients({ context, params, query }, response) {
+  const { data, meta } = await recipients.listRecipients(context, params.id, query);
+  sendData(response, data, meta);
+}
+
+export async function countAudience({ context, body }, response) {
+  sendData(response, await audience.countAudience(context, body.segment));
+}
+
+export function previewCampaign({ context, body }, response) {
+  sendData(response, preview.previewCampaign(context, body));
+}
+
+export async function sendTestMessage({ app, context, body }, response) {
+  const { mailTransport } = app.locals.dependencies;
+  sendData(response, await preview.sendTestMessage(context, body, mailTransport));
+}
+
+export async function getMarketingDashboard({ context }, response) {
+  sendData(response, await marketingDashboard.getMarketingDashboard(context));
+}

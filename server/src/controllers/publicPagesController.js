@@ -1,0 +1,46 @@
+import { renderLandingPage } from '../services/landingPages/pageRendering.js';
+import { getPageVisit, recordPageView } from '../services/landingPages/pageVisits.js';
+import { renderMarkdown } from '../services/templates/markdown.js';
+import { findSystemContextBySlug } from '../services/workspaces/workspaceLookup.js';
+import { renderPage } from '../views/render.js';
+import { sendMessagePage } from './responses.js';
+
+const DEFAULT_THANK_YOU_TEXT = 'We have your details and will be in touch soon.';
+
+async function getRequestedVisit({ params, query }) {
+  return getPageVisit(await findSystemContextBySlug(params.workspaceSlug), params.slug, query.ref);
+}
+
+export function sendThankYouPage(response, workspace, thankYouText) {
+  const { html: messageHtml } = renderMarkdown(thankYouText || DEFAULT_THANK_YOU_TEXT);
+  response.send(
+    renderPage('thankYouPage', { title: 'Thank you', workspaceName: workspace.name, messageHtml }),
+  );
+}
+
+export async function showLandingPage(request, response) {
+  const visit = await getRequestedVisit(request);
+  if (request.method === 'GET') {
+    await recordPageView(visit);
+  }
+
+  const form = { actionUrl: visit.actionUrl, isClosed: !visit.source.enabled };
+  response.set('Cache-Control', 'no-cache');
+  response.send(await renderLandingPage(visit.context, visit.page, form));
+}
+
+export async function showThankYouPage(request, response) {
+  const { context, page } = await getRequestedVisit(request);
+  sendThankYouPage(response, context.workspace, page.thankYouText);
+}
+
+export function sendNotFoundPage(error, _request, response, next) {
+  if (error.code !== 'NOT_FOUND') {
+    next(error);
+    return;
+  }
+  sendMessagePage(response.status(error.status), {
+    title: 'Page not found',
+    message: 'This page is no longer available, or its address is mistyped.',
+  });
+}

@@ -1,0 +1,80 @@
+import { settings } from '../../config/settings.js';
+import { renderMailHtml } from '../../views/render.js';
+import { getLeadName } from '../leads/leadNames.js';
+import { buildMailboxAddress } from '../mail/mailboxes.js';
+import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
+import { compileMarkdown, mergeText } from '../templates/markdown.js';
+import { buildClickUrl, buildOpenUrl } from './tracking.js';
+
+const MESSAGE_ID_PATTERN = /^<?campaign-([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@/;
+
+/** Returns undefined for the Message-ID of any other mail. */
+export function parseRecipientId(messageId) {
+  return MESSAGE_ID_PATTERN.exec(messageId)?.[1];
+}
+
+/**
+ * Parses the body once, for rendering with each person's values.
+ * @returns {(person: object, links: { unsubscribeUrl?: string, openUrl?: string,
+ *   rewriteLink?: Function }) => { subject: string, html: string, text: string }}
+ */
+export function compileCampaignContent(workspace, campaign) {
+  const renderBody = compileMarkdown(campaign.body);
+  const { name: senderName, postalAddress } = workspace;
+
+  return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
+    const { firstName, lastName, company, email } = person;
+    const name = getLeadName(person);
+    const mergeValues = { firstName, lastName, name, company, email, workspaceName: senderName };
+
+    const subject = mergeText(campaign.subject, mergeValues);
+    const body = renderBody(mergeValues, { rewriteLink });
+    const footerLines = [
+      senderName,
+      postalAddress,
+      unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
+    ];
+    return {
+      subject,
+      html: renderMailHtml('campaignMail', {
+        subject,
+        senderName,
+        bodyHtml: body.html,
+        postalAddress,
+        unsubscribeUrl,
+        openUrl,
+      }),
+      text: `${body.text}\n\n-- \n${footerLines.filter(Boolean).join('\n')}`,
+    };
+  };
+}
+
+/** Returns Nodemailer's address options. Delivery reports go to the envelope sender. */
+export function buildAddressOptions(workspace, email) {
+  const to = { name: '', address: email };
+  return {
+    from: { name: workspace.name, address: buildMailboxAddress(workspace, 'replies') },
+    to,
+    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to },
+  };
+}
+
+/** Returns a function that builds the tracked Nodemailer message for one recipient. */
+export function compileCampaignMessage(workspace, campaign) {
+  const renderContent = compileCampaignContent(workspace, campaign);
+
+  return function buildMessage(recipient) {
+    const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
+    return {
+      ...buildAddressOptions(workspace, recipient.email),
+      ...renderContent(recipient, {
+        unsubscribeUrl,
+        openUrl: buildOpenUrl(workspace.id, recipient.id),
+        rewriteLink: (targetUrl) => buildClickUrl(workspace.id, recipient.id, targetUrl),
+      }),
+      // The id is stable, so that mailboxes drop a message that is sent again after a crash.
+      messageId: `<campaign-${recipient.id}@${settings.mailDomain}>`,
+      headers: { ...buildUnsubscribeHeaders(unsubscribeUrl), Precedence: 'bulk' },
+    };
+  };
+}

@@ -1,0 +1,58 @@
+import { subDays } from 'date-fns/subDays';
+import { Op } from 'sequelize';
+import { buildCampaignResults, calculateRate } from '../campaigns/campaignStats.js';
+import { campaignEntity } from '../campaigns/entities.js';
+import { queryRows } from '../records/transactions.js';
+import { findVisibleRecords, serializeRecords } from '../records/visibleRecords.js';
+
+const PERIOD_DAYS = 90;
+const RECENT_CAMPAIGN_COUNT = 5;
+
+async function sumCampaigns(context) {
+  const [{ campaignCount, draftCount, scheduledCount, ...counts }] = await queryRows(
+    context,
+    `SELECT count(started_at)::integer AS "campaignCount",
+       (count(*) FILTER (WHERE state = 'draft'))::integer AS "draftCount",
+       (count(*) FILTER (WHERE state = 'scheduled'))::integer AS "scheduledCount",
+       coalesce(sum(sent_count), 0)::integer AS "sentCount",
+       coalesce(sum(opened_count), 0)::integer AS "openedCount",
+       coalesce(sum(clicked_count), 0)::integer AS "clickedCount",
+       coalesce(sum(bounced_count), 0)::integer AS "bouncedCount",
+       coalesce(sum(unsubscribed_count), 0)::integer AS "unsubscribedCount",
+       coalesce(sum(converted_count), 0)::integer AS "convertedCount"
+     FROM campaigns
+     WHERE workspace_id = $workspaceId AND (started_at IS NULL OR started_at >= $periodStart)`,
+    { periodStart: subDays(new Date(), PERIOD_DAYS) },
+  );
+  return { campaignCount, draftCount, scheduledCount, ...buildCampaignResults(counts) };
+}
+
+async function sumPublishedPages(context) {
+  const [totals] = await queryRows(
+    context,
+    `SELECT count(*)::integer AS "publishedCount", coalesce(sum(views), 0)::integer AS views,
+       coalesce(sum(submissions), 0)::integer AS submissions
+     FROM landing_pages
+     WHERE workspace_id = $workspaceId AND published`,
+  );
+  return { ...totals, conversionRate: calculateRate(totals.submissions, totals.views) };
+}
+
+async function listRecentCampaigns(context) {
+  const campaigns = await findVisibleRecords(
+    context,
+    campaignEntity,
+    { startedAt: { [Op.not]: null } },
+    { order: [['startedAt', 'DESC']], limit: RECENT_CAMPAIGN_COUNT },
+  );
+  return serializeRecords(context, campaignEntity, campaigns);
+}
+
+export async function getMarketingDashboard(context) {
+  const [campaignTotals, landingPages, recentCampaigns] = await Promise.all([
+    sumCampaigns(context),
+    sumPublishedPages(context),
+    listRecentCampaigns(context),
+  ]);
+  return { periodDays: PERIOD_DAYS, ...campaignTotals, landingPages, recentCampaigns };
+}
