@@ -6,7 +6,7 @@ import { truncateName } from '../records/normalization.js';
 import { extractMessageIds, sanitizeMailText } from './mailText.js';
 
 const STATUS_CONTENT_TYPES = ['message/delivery-status', 'message/global-delivery-status'];
-const HARD_BOUNCE_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
+export const HARD_BOUNCE_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
 const UNDEFINED_FAILURE_STATUS = '5.0.0';
 const MAX_MESSAGE_ID_COUNT = 20;
 
