@@ -1,4 +1,5 @@
 export { Avatar } from './components/Avatar';
+export { BarChart } from './components/BarChart';
 export { BrandMark } from './components/BrandMark';
 export { Button } from './components/Button';
 export { Card } from './components/Card';

@@ -17,14 +17,18 @@ export function toCalendarDate(date) {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
-/** Returns today's "YYYY-MM-DD" in `timeZone`. */
-export function getTodayInTimeZone(timeZone) {
+/** Returns the "YYYY-MM-DD" on which `instant` falls in `timeZone`. */
+export function getCalendarDateInTimeZone(instant, timeZone) {
   const formatter = getDateFormatter(
     { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' },
     'en-US',
   );
-  const [month, day, year] = formatter.format(new Date()).split('/');
+  const [month, day, year] = formatter.format(toDate(instant)).split('/');
   return `${year}-${month}-${day}`;
+}
+
+export function getTodayInTimeZone(timeZone) {
+  return getCalendarDateInTimeZone(Date.now(), timeZone);
 }
 
 /** "Jan 22", with the year when it is not this year. */

@@ -1,4 +1,11 @@
+import { t } from 'i18next';
 import { getNumberFormatter } from './intlFormatters';
+
+const COMPACT_SCALES = [
+  { divisor: 1e9, suffixKey: 'numberSuffixes.billion' },
+  { divisor: 1e6, suffixKey: 'numberSuffixes.million' },
+  { divisor: 1e3, suffixKey: 'numberSuffixes.thousand' },
+];
 
 /** Shows decimals only when the amount and the currency both have them. */
 export function formatMoney(amount, currency, locale) {
@@ -7,6 +14,21 @@ export function formatMoney(amount, currency, locale) {
     ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
     : {};
   return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale).format(value);
+}
+
+/** "$126k" or "$1.2M", for chart labels. Hermes on iOS has no compact notation. */
+export function formatCompactMoney(amount, currency, locale) {
+  const roundedAmount = Number(Number(amount).toPrecision(3));
+  const scale = COMPACT_SCALES.find(({ divisor }) => roundedAmount >= divisor);
+  if (!scale) {
+    return formatMoney(Math.round(amount), currency, locale);
+  }
+
+  const value = amount / scale.divisor;
+  const digitOptions = { minimumFractionDigits: 0, maximumFractionDigits: value < 10 ? 1 : 0 };
+  return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale)
+    .format(value)
+    .replace(/^.*\p{Nd}/u, (textToLastDigit) => textToLastDigit + t(scale.suffixKey));
 }
 
 function getDecimalSeparator(locale) {

@@ -1,1 +1,3 @@
-export const contactsFeature = { name: 'contacts' };
+import strings from './strings.json';
+
+export const contactsFeature = { name: 'contacts', strings };

@@ -1,1 +1,3 @@
-export const tasksFeature = { name: 'tasks' };
+import strings from './strings.json';
+
+export const tasksFeature = { name: 'tasks', strings };

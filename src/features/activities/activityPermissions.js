@@ -1,0 +1,31 @@
+const EDIT_PERMISSION_BY_PARENT_TYPE = {
+  lead: 'leads.edit',
+  contact: 'contacts.edit',
+  opportunity: 'opportunities.edit',
+  ticket: 'tickets.edit',
+};
+
+/** Lists the parent types to which the member may add a note, a call or a task. */
+export function listEditableParentTypes({ permissions }) {
+  return Object.keys(EDIT_PERMISSION_BY_PARENT_TYPE).filter((parentType) =>
+    permissions.includes(EDIT_PERMISSION_BY_PARENT_TYPE[parentType]),
+  );
+}
+
+export function canEditParent(profile, parentType) {
+  return listEditableParentTypes(profile).includes(parentType);
+}
+
+/** Tasks are shared work. A note or a call belongs to its author; an admin may also edit it. */
+export function canEditActivity(profile, { kind, event, parentType, assigneeId, byMemberId }) {
+  const { member, permissions } = profile;
+  if (event || kind === 'email') {
+    return false;
+  }
+  if (kind === 'task') {
+    return assigneeId === member.id || canEditParent(profile, parentType);
+  }
+
+  const isAuthorOrAdmin = byMemberId === member.id || permissions.includes('settings.manage');
+  return isAuthorOrAdmin && canEditParent(profile, parentType);
+}

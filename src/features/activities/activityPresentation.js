@@ -1,0 +1,65 @@
+import { t } from 'i18next';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import Phone from 'lucide-react-native/icons/phone';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+
+/** @typedef {import('../../api/schema').components['schemas']['Activity']} Activity */
+
+const MAX_SUMMARY_LENGTH = 120;
+
+const APPEARANCE_BY_VARIANT = {
+  note: { icon: StickyNote, tone: 'warning' },
+  call: { icon: Phone, tone: 'success' },
+  sentEmail: { icon: Mail, tone: 'info' },
+  unsentEmail: { icon: Mail, tone: 'neutral' },
+  receivedEmail: { icon: MailOpen, tone: 'info' },
+  openTask: { icon: SquareCheckBig, tone: 'primary' },
+  completedTask: { icon: SquareCheckBig, tone: 'success' },
+  unknownEvent: { icon: Info, tone: 'neutral' },
+};
+
+function getVariant({ event, kind, done, direction, deliveryStatus }) {
+  if (event) {
+    return 'unknownEvent';
+  }
+  if (kind === 'task') {
+    return done ? 'completedTask' : 'openTask';
+  }
+  if (direction === 'in') {
+    return 'receivedEmail';
+  }
+  if (kind === 'email') {
+    return deliveryStatus === 'sent' ? 'sentEmail' : 'unsentEmail';
+  }
+  return kind;
+}
+
+/**
+ * Returns the icon, tone, title and text of a timeline entry.
+ * @param {Activity} activity
+ * @param {import('../featureRegistry').TimelineEventType[]} eventTypes
+ */
+export function describeActivity(activity, eventTypes) {
+  const { event, body } = activity;
+  const eventType = eventTypes.find(({ type }) => type === event?.type);
+  if (eventType) {
+    const { icon, tone, getTitle, getDescription } = eventType;
+    return { icon, tone, title: getTitle(event), text: body || getDescription?.(event) };
+  }
+
+  const variant = getVariant(activity);
+  return {
+    ...APPEARANCE_BY_VARIANT[variant],
+    title: t(`activities:titles.${variant}`),
+    text: body,
+  };
+}
+
+/** @param {Activity} activity */
+export function getActivitySummary({ kind, body = '' }) {
+  const [firstLine] = body.trim().split('\n', 1);
+  return firstLine.slice(0, MAX_SUMMARY_LENGTH) || t(`activities:kinds.${kind}`);
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  Column,
+  IconButton,
+  IconTile,
+  Row,
+  spacing,
+  SyncMarker,
+  Typography,
+} from '../../../design-system';
+import { formatAge, formatDateTime, formatInstant } from '../../../utils/dates';
+import { abbreviateName } from '../../../utils/names';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useFeatureEntries } from '../../featureRegistry';
+import { useMember } from '../../members/hooks';
+import { canEditActivity } from '../activityPermissions';
+import { describeActivity, getActivitySummary } from '../activityPresentation';
+import { useActivityParent } from '../hooks';
+import { ExpandableText } from './ExpandableText';
+
+function EntryAge({ at }) {
+  useCurrentTime();
+  return (
+    <Typography variant="caption" color="textTertiary" aria-label={formatDateTime(at)}>
+      {formatAge(at)}
+    </Typography>
+  );
+}
+
+function EntryByline({ activity, parentName }) {
+  const { t } = useTranslation('activities');
+  const { direction, mail, dueAt, done } = activity;
+  const author = useMember(activity.byMemberId);
+  const memberName = author && abbreviateName(author.displayName);
+  const byline = [
+    direction === 'in' ? mail?.name || mail?.address : memberName,
+    parentName,
+    dueAt && !done && t('timeline.due', { time: formatInstant(dueAt) }),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {byline.length > 0 && (
+        <Typography variant="caption" color="textTertiary" numberOfLines={2}>
+          {byline.join(' · ')}
+        </Typography>
+      )}
+      <SyncMarker record={activity} />
+    </>
+  );
+}
+
+/** `isRelated` marks an activity of another record, which the entry names and opens. */
+export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }) {
+  const { t } = useTranslation('activities');
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const parent = useActivityParent(activity);
+  const { icon, tone, title, text } = describeActivity(
+    activity,
+    useFeatureEntries('timelineEvents'),
+  );
+  const { id, kind, mail, parentId } = activity;
+
+  const openButton = isRelated &&
+    parent.detailScreen && {
+      icon: ChevronRight,
+      label: t('timeline.openParent', { name: parent.name }),
+      onPress: () => navigation.push(parent.detailScreen, { id: parentId }),
+    };
+  const editButton = canEditActivity(profile, activity) && {
+    icon: Pencil,
+    label: t('timeline.edit', { summary: getActivitySummary(activity) }),
+    onPress: () => navigation.navigate(kind === 'task' ? 'TaskForm' : 'ActivityForm', { id }),
+  };
+  const button = openButton || editButton;
+
+  return (
+    <Row gap="md" align="flex-start">
+      <IconTile icon={icon} tone={tone} />
+      <Column fill gap="xxs" style={styles.content}>
+        <Typography variant="bodyStrong">{title}</Typography>
+        {Boolean(mail?.subject) && <Typography variant="labelStrong">{mail.subject}</Typography>}
+        {Boolean(text || mail?.quotedText) && (
+          <ExpandableText text={text} expandedText={mail?.quotedText} />
+        )}
+        <EntryByline activity={activity} parentName={isRelated && parent.name} />
+      </Column>
+      <Column style={styles.trailing}>
+        <EntryAge at={activity.at} />
+        {button && (
+          <IconButton iconSize={16} color="textTertiary" style={styles.button} {...button} />
+        )}
+      </Column>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { minHeight: 36, justifyContent: 'center' },
+  trailing: { alignItems: 'flex-end', paddingTop: spacing.xs },
+  // The button keeps its touch size while its icon lines up with the age above it.
+  button: { marginHorizontal: -spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../api/sessionHooks';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { useCachedRecord } from '../../sync/useRecord';
+import { useRecordList } from '../../sync/useRecordList';
+import { compareDescendingBy } from '../../utils/comparators';
+import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
+
+export const compareLatestFirst = compareDescendingBy('at');
+
+/** Lists activities, latest first. The parameters are those of useRecordList. */
+export function useActivityList(matchesRecord, serverFilters) {
+  return useRecordList('activities', {
+    matchesRecord,
+    compareRecords: compareLatestFirst,
+    serverFilters,
+  });
+}
+
+/** Describes the record of an activity. `detailScreen` is absent when the member cannot open it. */
+export function useActivityParent({ parentType, parentId, parentName }) {
+  const canOpenScreen = useCanOpenScreen();
+  const recordType = useFeatureEntries('recordTypes').find(
+    (type) => parentType && type.parentType === parentType,
+  );
+  const record = useCachedRecord(recordType?.entity, parentId);
+
+  return {
+    record,
+    recordType,
+    name: record ? recordType.getTitle(record) : parentName,
+    detailScreen: canOpenScreen(recordType?.detailScreen) ? recordType.detailScreen : undefined,
+  };
+}
+
+export function useActivityEdits() {
+  const { member } = useProfile();
+  const { createRecord, updateRecord } = useRecordEdits();
+
+  return {
+    createActivity(values) {
+      const localValues = { at: new Date().toISOString(), byMemberId: member.id, done: false };
+      return createRecord('activities', values, { localValues });
+    },
+    updateActivity: (activity, values) => updateRecord('activities', activity, values),
+  };
+}
+
+/** Returns `deleteActivity(activity)`, which asks for confirmation first. */
+export function useActivityDeletion(onDeleted) {
+  const { t } = useTranslation('activities');
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { deleteRecord } = useRecordEdits();
+
+  const [deleteActivity] = useAction(async (activity) => {
+    const isConfirmed = await confirmAction({
+      title: t(`editor.${activity.kind}.deleteTitle`),
+      message: t('editor.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      await deleteRecord('activities', activity);
+      showSuccess(t(`editor.${activity.kind}.deleted`));
+      onDeleted?.();
+    }
+  });
+  return deleteActivity;
+}

@@ -1,0 +1,101 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  ChoiceRow,
+  Notice,
+  SearchField,
+  Typography,
+  useFormSubmit,
+} from '../../../design-system';
+import { useRecordEdits } from '../../../sync/syncHooks';
+import { useContactForm } from '../contactForm';
+import { useContactList } from '../hooks';
+import { ContactInputs } from './ContactInputs';
+
+// The rows are not virtualized; search reaches the rest.
+const MAX_VISIBLE_CONTACT_COUNT = 30;
+
+function NewContactForm({ searchText, onCreated, onCancel }) {
+  const { t } = useTranslation('contacts');
+  const { createRecord } = useRecordEdits();
+  const form = useContactForm(
+    searchText.includes('@') ? { email: searchText } : { name: searchText },
+  );
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+    onCreated(await createRecord('contacts', values)),
+  );
+
+  return (
+    <>
+      <ContactInputs form={form} />
+      {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+      <Button label={t('editor.save')} isLoading={isSubmitting} onPress={submitForm} />
+      <Button variant="tonal" tone="neutral" label={t('actions.cancel')} onPress={onCancel} />
+    </>
+  );
+}
+
+function getHintKey({ records, isLoading, isPartial }, searchText) {
+  if (isLoading) {
+    return 'states.loading';
+  }
+  if (isPartial) {
+    return 'states.partialList';
+  }
+  if (records.length === 0) {
+    return searchText ? 'states.noMatchesTitle' : 'empty.title';
+  }
+  return records.length > MAX_VISIBLE_CONTACT_COUNT ? 'picker.searchForMore' : null;
+}
+
+/** Sheet content that resolves to the id of a chosen or new contact. */
+export function ContactPicker({ selectedId, closeSheet }) {
+  const { t } = useTranslation('contacts');
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const list = useContactList(searchText);
+  const hintKey = getHintKey(list, searchText);
+
+  if (isCreating) {
+    return (
+      <NewContactForm
+        searchText={searchText}
+        onCreated={closeSheet}
+        onCancel={() => setIsCreating(false)}
+      />
+    );
+  }
+  return (
+    <>
+      <SearchField
+        placeholder={t('searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <Button
+        variant="tonal"
+        icon={Plus}
+        label={t('picker.create')}
+        onPress={() => setIsCreating(true)}
+      />
+      <View>
+        {list.records.slice(0, MAX_VISIBLE_CONTACT_COUNT).map(({ id, name, company, email }) => (
+          <ChoiceRow
+            key={id}
+            option={{ label: name, description: [company, email].filter(Boolean).join(' · ') }}
+            isSelected={id === selectedId}
+            onPress={() => closeSheet(id)}
+          />
+        ))}
+      </View>
+      {hintKey && (
+        <Typography variant="label" color="textTertiary" align="center">
+          {t(hintKey)}
+        </Typography>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
+import { createRecordSearch } from '../../utils/search';
+
+export const buildContactMatcher = createRecordSearch(['name', 'company', 'email', 'phone']);
+
+export function useContactList(searchText) {
+  const matchesRecord = useMemo(() => buildContactMatcher(searchText), [searchText]);
+  return useRecordList('contacts', {
+    matchesRecord,
+    serverFilters: { q: searchText || undefined },
+  });
+}
+
+/**
+ * Returns a matcher for records with a `contactId`. Each word can occur in the record or in its
+ * contact.
+ * @param {Function} buildRecordMatcher A result of createRecordSearch.
+ */
+export function useRecordOrContactMatcher(buildRecordMatcher, searchText) {
+  const contacts = useCachedRecords('contacts');
+
+  return useMemo(() => {
+    function buildMatcher(text) {
+      const matchesRecord = buildRecordMatcher(text);
+      const contactIds = new Set(contacts.filter(buildContactMatcher(text)).map(({ id }) => id));
+      return (record) => contactIds.has(record.contactId) || matchesRecord(record);
+    }
+
+    const wordMatchers = searchText.split(/\s+/).filter(Boolean).map(buildMatcher);
+    return (record) => wordMatchers.every((matchesWord) => matchesWord(record));
+  }, [buildRecordMatcher, contacts, searchText]);
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { Button, Column, FiguresShimmer, ListGroup, ListItem } from '../../../design-system';
+import { canEditParent } from '../../activities/activityPermissions';
+import { useTaskList } from '../hooks';
+import { TaskRow } from './TaskRow';
+
+function renderTask(task) {
+  return <TaskRow key={task.id} task={task} showsParent={false} />;
+}
+
+/** The open and completed tasks of one record, for use inside a ScrollContent. */
+export function RecordTasks({ parentType, parentId }) {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const canAddTask = canEditParent(useProfile(), parentType);
+  const openTasks = useTaskList({ parentId });
+  const doneTasks = useTaskList({ parentId, done: true });
+  const incompleteList = [openTasks, doneTasks].find((list) => list.hasMore);
+
+  if (openTasks.isLoading) {
+    return <FiguresShimmer />;
+  }
+  return (
+    <Column gap="md">
+      <ListGroup>
+        {openTasks.records.map(renderTask)}
+        {openTasks.records.length === 0 && (
+          <ListItem
+            icon={ListChecks}
+            title={t('empty.title')}
+            description={t(canAddTask ? 'empty.recordMessage' : 'empty.readOnlyMessage')}
+          />
+        )}
+      </ListGroup>
+      {canAddTask && (
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('add')}
+          onPress={() => navigation.navigate('TaskForm', { parentType, parentId })}
+        />
+      )}
+      {doneTasks.records.length > 0 && (
+        <ListGroup title={t('sections.done')}>{doneTasks.records.map(renderTask)}</ListGroup>
+      )}
+      {incompleteList && (
+        <Button variant="text" label={t('showMore')} onPress={incompleteList.loadMore} />
+      )}
+    </Column>
+  );
+}

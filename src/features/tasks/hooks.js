@@ -1,0 +1,52 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../design-system';
+import { useRecordList } from '../../sync/useRecordList';
+import { buildDuePresets } from '../activities/duePresets';
+import { compareLatestFirst, useActivityEdits } from '../activities/hooks';
+import { compareByDueTime } from './taskSections';
+
+/** Lists open tasks by due time, or with `done` the completed ones, latest first. */
+export function useTaskList({ assigneeId, parentId, done = false }) {
+  const matchesRecord = useCallback(
+    (activity) =>
+      activity.kind === 'task' &&
+      Boolean(activity.done) === done &&
+      (!assigneeId || activity.assigneeId === assigneeId) &&
+      (!parentId || activity.parentId === parentId),
+    [assigneeId, parentId, done],
+  );
+
+  return useRecordList('activities', {
+    matchesRecord,
+    compareRecords: done ? compareLatestFirst : compareByDueTime,
+    serverFilters: { kind: 'task', assigneeId, parentId, done, sort: done ? 'newest' : 'dueAt' },
+  });
+}
+
+/** The count for a record's Tasks tab; undefined when it has no open task. */
+export function useOpenTaskCount(parentId) {
+  return useTaskList({ parentId }).records.length || undefined;
+}
+
+/** One-tap edits, each confirmed by a toast that offers Undo. */
+export function useTaskActions(task) {
+  const { t } = useTranslation('tasks');
+  const { showSuccess, showError } = useFeedback();
+  const { updateActivity } = useActivityEdits();
+
+  async function updateWithUndo(field, value, message) {
+    await updateActivity(task, { [field]: value });
+
+    const undoUpdate = () =>
+      updateActivity({ ...task, [field]: value }, { [field]: task[field] }).catch(showError);
+    showSuccess(message, { label: t('actions.undo'), onPress: undoUpdate });
+  }
+
+  return {
+    toggleDone: () =>
+      updateWithUndo('done', !task.done, t(task.done ? 'reopened' : 'completed')).catch(showError),
+    postponeTask: () =>
+      updateWithUndo('dueAt', buildDuePresets().tomorrow, t('postponed')).catch(showError),
+  };
+}
