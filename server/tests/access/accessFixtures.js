@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
+import { createCampaignFixture, createLandingPageFixture } from '../support/marketingFixtures.js';
 import {
   createContactFixture,
   createLeadFixture,
@@ -16,15 +17,8 @@ export const FIXTURES_BY_ENTITY = {
   contacts: { createRecord: createContactFixture, changes: { phone: '555 0101' } },
   opportunities: { createRecord: createOpportunityFixture, changes: { title: 'Renamed' } },
   tickets: { createRecord: createTicketFixture, changes: { priority: 'high' } },
-  campaigns: {
-    createRecord: (client) => client.createRecord('campaigns', { name: 'Spring offer' }),
-    changes: { name: 'Renamed' },
-  },
-  'landing-pages': {
-    createRecord: (client) =>
-      client.createRecord('landing-pages', { title: 'Spring offer', slug: randomUUID() }),
-    changes: { title: 'Renamed' },
-  },
+  campaigns: { createRecord: createCampaignFixture, changes: { name: 'Renamed' } },
+  'landing-pages': { createRecord: createLandingPageFixture, changes: { title: 'Renamed' } },
   stages: {
     createRecord: (client) => client.createRecord('stages', { name: randomUUID(), probability: 5 }),
     changes: { probability: 10 },

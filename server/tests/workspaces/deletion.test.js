@@ -7,6 +7,7 @@ import { workspacePurgeQueue } from '../../src/queues/workspacePurgeQueue.js';
 import { purgeWorkspace } from '../../src/services/workspaces/workspacePurge.js';
 import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { createHttpClient } from '../support/apiClient.js';
+import { createCampaignFixture, publishPageFixture } from '../support/marketingFixtures.js';
 import { readError } from '../support/responses.js';
 import { buildConversionItem, createLeadFixture } from '../support/salesFixtures.js';
 import { insertLeads, queryWorkspace } from '../support/syncFixtures.js';
@@ -51,6 +52,15 @@ describe('before the purge', () => {
     expect(response.status).toBe(404);
   });
 
+  test('returns 404 for a published landing page', async () => {
+    const { pathname } = new URL((await publishPageFixture(admin)).url);
+    await createHttpClient().get(pathname).expect(200);
+
+    await postDeletion();
+
+    expect(await createHttpClient().get(pathname)).toHaveProperty('status', 404);
+  });
+
   test('does not deliver queued mail', async () => {
     const workspaceId = admin.workspace.id;
     const mailTransport = { sendMail: vi.fn() };
@@ -78,6 +88,8 @@ describe('the purge', () => {
     const lead = await createLeadFixture(client, { status: 'qualified' });
     await client.submitItem(buildConversionItem(lead));
     await createTicketFixture(client);
+    await createCampaignFixture(client);
+    await publishPageFixture(client);
   }
 
   /** Returns the workspace's row count for each table of the catalog that has any of its rows. */
