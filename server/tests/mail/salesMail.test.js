@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { buildMailboxAddress } from '../../src/services/mail/mailboxes.js';
 import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { postMessage, receiveMail, sendMessageFixture } from '../support/mailFixtures.js';
 import {
@@ -114,6 +115,24 @@ describe('email from a record', () => {
     await receiveAnswer(mail, { inReplyTo: undefined });
 
     expect(await listEmails(opportunity)).toHaveLength(2);
+  });
+
+  test("an answer to a campaign lands on the sender's lead", async () => {
+    const lead = await createParent('lead');
+
+    await receiveMail(admin, { from: email, to: buildMailboxAddress(admin.workspace, 'replies') });
+
+    expect(await listEmails(lead)).toMatchObject([{ direction: 'in' }]);
+  });
+
+  test('an out-of-office from an unknown address opens no ticket', async () => {
+    await receiveMail(admin, {
+      from: email,
+      to: buildMailboxAddress(admin.workspace, 'replies'),
+      headers: { 'Auto-Submitted': 'auto-replied' },
+    });
+
+    expect(await admin.getData('/tickets')).toEqual([]);
   });
 
   test('an answer about a deleted lead becomes a ticket', async () => {

@@ -6,22 +6,22 @@ import {
   addTimelineReply,
   captureMailAsLead,
   findEnabledEmailSource,
-  findLastEmailTo,
+  findReplyTargetByAddress,
 } from './salesMail.js';
 import { receiveSupportMail } from './supportMail.js';
 
-async function findAnsweredActivity(context, mailbox, mail) {
+async function findReplyTarget(context, mailbox, mail) {
   const referencedActivity = await findReferencedMessage(context, Activity, mail);
   if (referencedActivity || mailbox !== 'replies') {
     return referencedActivity;
   }
-  return findLastEmailTo(context, mail.customer.address);
+  return findReplyTargetByAddress(context, mail.customer.address);
 }
 
 async function routeSalesMail(context, mailbox, mail) {
-  const answeredActivity = await findAnsweredActivity(context, mailbox, mail);
-  if (answeredActivity) {
-    await addTimelineReply(context, answeredActivity, mail);
+  const replyTarget = await findReplyTarget(context, mailbox, mail);
+  if (replyTarget) {
+    await addTimelineReply(context, replyTarget, mail);
     return;
   }
 
@@ -31,8 +31,10 @@ async function routeSalesMail(context, mailbox, mail) {
     return;
   }
 
-  // Mail that fits no record, such as an answer about a deleted lead, must still be read.
-  await receiveSupportMail(context, mail);
+  // A person's mail that fits no record, such as an answer about a deleted lead, must be read.
+  if (mailbox === 'leads' || !mail.isAutomated) {
+    await receiveSupportMail(context, mail);
+  }
 }
 
 /**

@@ -1,10 +1,11 @@
 import { Activity } from '../../models/Activity.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
+import { Lead } from '../../models/Lead.js';
 import { captureLead } from '../capture/leadCapture.js';
 import { lockMessageParent } from '../messages/messageStore.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { truncateName } from '../records/normalization.js';
-import { findRecord, insertRecord } from '../records/recordStore.js';
+import { findRecord, findRecordByEmail, insertRecord } from '../records/recordStore.js';
 import { addReceivedMessage } from './receivedMessages.js';
 
 export function createEmailSource(context) {
@@ -23,22 +24,32 @@ export async function captureMailAsLead(context, source, mail) {
   await addReceivedMessage(context, { type: 'lead', record: lead }, mail);
 }
 
-export function findLastEmailTo(context, address) {
-  return findRecord(
+/**
+ * Returns the target of the last email to `address`. Campaign mail is not an email activity, so
+ * the lead with that address is the fallback.
+ * @returns {Promise<{ parentType: string, parentId: string, byMemberId?: string } | null>}
+ */
+export async function findReplyTargetByAddress(context, address) {
+  const lastEmail = await findRecord(
     context,
     Activity,
     { direction: 'out', mail: { address } },
     { order: [['at', 'DESC']] },
   );
+  if (lastEmail) {
+    return lastEmail;
+  }
+  const lead = await findRecordByEmail(context, Lead, address);
+  return lead && { parentType: 'lead', parentId: lead.id };
 }
 
 /** Notifies the record's owner; without one, the author of the answered email. */
-export async function addTimelineReply(context, answeredActivity, mail) {
-  const parent = await lockMessageParent(context, answeredActivity);
+export async function addTimelineReply(context, replyTarget, mail) {
+  const parent = await lockMessageParent(context, replyTarget);
   await addReceivedMessage(context, parent, mail);
 
   if (!mail.isAutomated) {
-    await notifyMember(context, parent.record.ownerId ?? answeredActivity.byMemberId, {
+    await notifyMember(context, parent.record.ownerId ?? replyTarget.byMemberId, {
       kind: 'email_replied',
       title: truncateName(mail.customer.name || mail.customer.address),
       parentType: parent.type,
