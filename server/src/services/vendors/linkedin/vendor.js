@@ -1,0 +1,66 @@
+import { requestTokens, toCredentials } from '../oauthTokens.js';
+import { sendVendorRequest } from '../vendorHttp.js';
+import * as leads from './leads.js';
+import * as webhook from './webhook.js';
+
+const PAGE_SIZE = 25;
+
+// The reserved characters of the "little text" format. A "#" that starts a hashtag stays one.
+const RESERVED_CHARACTER_PATTERN = /[\\|{}@[\]()<>*_~]|(?<=\S)#|#(?!\p{L})/gu;
+
+async function requestCredentials(vendorSettings, grant) {
+  return toCredentials(await requestTokens(vendorSettings, grant));
+}
+
+/** Returns `{ body, headers }`, because a new entity's id arrives in a header. */
+function sendRequest({ apiUrl, apiVersion }, { accessToken }, path, request) {
+  const headers = {
+    authorization: `Bearer ${accessToken}`,
+    'linkedin-version': apiVersion,
+    'x-restli-protocol-version': '2.0.0',
+  };
+  return sendVendorRequest(apiUrl + path, { ...request, headers });
+}
+
+/** A page's id is its organization URN. */
+async function listPages(callApi) {
+  const pages = [];
+  for (let start = 0; pages.length === start; start += PAGE_SIZE) {
+    const { body } = await callApi('/organizationAcls', {
+      query: { q: 'roleAssignee', role: 'ADMINISTRATOR', state: 'APPROVED', start, count: PAGE_SIZE },
+    });
+    for (const role of body.elements) {
+      // Published examples of this response use either name.
+      const urn = role.organization ?? role.organizationTarget;
+      const { body: organization } = await callApi(`/organizations/${urn.split(':').at(-1)}`);
+      pages.push({ id: urn, name: organization.localizedName });
+    }
+  }
+  return pages;
+}
+
+async function publishPost(callApi, pageId, { body, link }) {
+  const text = link ? `${body}\n\n${link}` : body;
+  const { headers } = await callApi('/posts', {
+    method: 'POST',
+    json: {
+      author: pageId,
+      commentary: text.replace(RESERVED_CHARACTER_PATTERN, '\\$&'),
+      visibility: 'PUBLIC',
+      distribution: { feedDistribution: 'MAIN_FEED' },
+      lifecycleState: 'PUBLISHED',
+    },
+  });
+  return `https://www.linkedin.com/feed/update/${headers.get('x-restli-id')}`;
+}
+
+export const linkedinVendor = {
+  name: 'LinkedIn',
+  scope: 'r_marketing_leadgen_automation r_ads r_organization_admin w_organization_social',
+  requestCredentials,
+  sendRequest,
+  listPages,
+  publishPost,
+  ...leads,
+  ...webhook,
+};

@@ -1,0 +1,106 @@
+import { calculateHmacHex } from '../signatures.js';
+import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
+import { sendVendorRequest } from '../vendorHttp.js';
+import * as webhook from './webhook.js';
+
+// The Graph API answers most failures with HTTP 400, and tells them apart by `error.code`.
+const GRAPH_CODES_BY_ERROR_CODE = {
+  ACCESS_REVOKED: [102, 190],
+  PERMISSION_DENIED: [10, 200],
+  VENDOR_RATE_LIMITED: [4, 17, 32, 613, 80001, 80005],
+  VENDOR_UNAVAILABLE: [1, 2],
+};
+
+const PLATFORM_NAMES = { fb: 'Facebook', ig: 'Instagram' };
+
+function buildError({ status, body }) {
+  const code = Object.keys(GRAPH_CODES_BY_ERROR_CODE).find((errorCode) =>
+    GRAPH_CODES_BY_ERROR_CODE[errorCode].includes(body?.error?.code),
+  );
+  return new VendorError(code ?? getErrorCodeForStatus(status), body?.error?.message ?? `HTTP ${status}`);
+}
+
+async function requestAccessToken({ tokenUrl, clientId, clientSecret }, parameters) {
+  const query = { ...parameters, client_id: clientId, client_secret: clientSecret };
+  const { body } = await sendVendorRequest(tokenUrl, { query }, buildError);
+  return body.access_token;
+}
+
+/** Page tokens do not expire when they are read with a long-lived user token. */
+async function requestCredentials(vendorSettings, { code, redirect_uri }) {
+  const shortLivedToken = await requestAccessToken(vendorSettings, { code, redirect_uri });
+  const accessToken = await requestAccessToken(vendorSettings, {
+    grant_type: 'fb_exchange_token',
+    fb_exchange_token: shortLivedToken,
+  });
+  return { accessToken };
+}
+
+async function sendRequest({ apiUrl, clientSecret }, { accessToken }, path, request) {
+  const headers = { authorization: `Bearer ${accessToken}` };
+  const query = { ...request.query, appsecret_proof: calculateHmacHex(clientSecret, accessToken) };
+
+  const { body } = await sendVendorRequest(apiUrl + path, { ...request, headers, query }, buildError);
+  return body;
+}
+
+async function listPages(callApi) {
+  const pages = [];
+  let after;
+  do {
+    const query = { fields: 'id,name,access_token', after };
+    const { data, paging } = await callApi('/me/accounts', { query });
+    pages.push(...data.filter((page) => page.access_token));
+    after = paging?.next && paging.cursors.after;
+  } while (after);
+
+  return pages.map((page) => ({ id: page.id, name: page.name, credentials: { accessToken: page.access_token } }));
+}
+
+/** The webhook's URL is set once for the whole app, by the operator. */
+async function subscribeToLeads(callApi, pageId) {
+  const form = { subscribed_fields: 'leadgen' };
+  await callApi(`/${pageId}/subscribed_apps`, { method: 'POST', form });
+  return [{ ownerId: pageId }];
+}
+
+async function cancelSubscription(callApi, { ownerId }) {
+  await callApi(`/${ownerId}/subscribed_apps`, { method: 'DELETE' });
+}
+
+async function readLeadFields(callApi, externalId) {
+  const query = { fields: 'platform,field_data' };
+  const lead = await callApi(`/${encodeURIComponent(externalId)}`, { query });
+
+  const answers = lead.field_data.map(({ name, values = [] }) => ({
+    name: name === 'work_phone_number' ? 'work_phone' : name,
+    value: values.join(', '),
+  }));
+  return [...answers, { name: 'Platform', value: PLATFORM_NAMES[lead.platform] }];
+}
+
+async function publishPost(callApi, pageId, { body, link }) {
+  const { id } = await callApi(`/${pageId}/feed`, { method: 'POST', json: { message: body, link } });
+  return `https://www.facebook.com/${id}`;
+}
+
+export const metaVendor = {
+  name: 'Facebook',
+  scope: [
+    'leads_retrieval',
+    'pages_show_list',
+    'pages_read_engagement',
+    'pages_manage_metadata',
+    'pages_manage_ads',
+    'pages_manage_posts',
+    'ads_management',
+  ].join(','),
+  requestCredentials,
+  sendRequest,
+  listPages,
+  subscribeToLeads,
+  cancelSubscription,
+  readLeadFields,
+  publishPost,
+  ...webhook,
+};

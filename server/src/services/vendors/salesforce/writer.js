@@ -1,0 +1,61 @@
+import { splitFullName } from '../../leads/leadNames.js';
+import { MISSING_VALUE, OBJECT_BY_RECORD_TYPE } from './soql.js';
+
+// JSON leaves out an undefined value, so a field that is not in `changes` is not written.
+
+function fillRequiredValue(value) {
+  return value === undefined ? undefined : value || MISSING_VALUE;
+}
+
+function buildLeadFields({ changes }) {
+  return {
+    FirstName: changes.firstName,
+    LastName: fillRequiredValue(changes.lastName),
+    Company: fillRequiredValue(changes.company),
+    Email: changes.email,
+    Phone: changes.phone,
+  };
+}
+
+function buildContactFields({ changes }) {
+  const { firstName, lastName } = changes.name ? splitFullName(changes.name) : {};
+  return { FirstName: firstName, LastName: lastName, Email: changes.email, Phone: changes.phone };
+}
+
+function buildDealFields({ changes, stage, externalContactId, currency }, account) {
+  return {
+    Name: changes.title,
+    Amount: changes.amount && Number(changes.amount),
+    CloseDate: changes.closeDate,
+    StageName: stage?.externalId,
+    ContactId: externalContactId,
+    CurrencyIsoCode: account.isSingleCurrency ? undefined : currency,
+  };
+}
+
+const FIELD_BUILDER_BY_RECORD_TYPE = {
+  lead: buildLeadFields,
+  contact: buildContactFields,
+  opportunity: buildDealFields,
+};
+
+async function sendCollection(callApi, method, { recordType, writes, account }) {
+  const records = writes.map((write) => ({
+    attributes: { type: OBJECT_BY_RECORD_TYPE[recordType] },
+    id: write.externalId,
+    ...FIELD_BUILDER_BY_RECORD_TYPE[recordType](write, account),
+  }));
+  const results = await callApi('/composite/sobjects', { method, json: { allOrNone: false, records } });
+
+  return results.map(({ success, id, errors }) =>
+    success ? { externalId: id } : { rejection: errors.map((error) => error.message).join(' ') },
+  );
+}
+
+export function createRecords(callApi, recordType, writes, account) {
+  return sendCollection(callApi, 'POST', { recordType, writes, account });
+}
+
+export function updateRecords(callApi, recordType, writes, account) {
+  return sendCollection(callApi, 'PATCH', { recordType, writes, account });
+}

@@ -1,0 +1,46 @@
+import { logger } from '../../config/logger.js';
+import { ApiError } from '../../errors.js';
+import { truncateName } from '../records/normalization.js';
+
+const HTTP_FAILED_DEPENDENCY = 424;
+
+const ERROR_CODE_BY_STATUS = {
+  401: 'ACCESS_REVOKED',
+  402: 'PERMISSION_DENIED',
+  403: 'PERMISSION_DENIED',
+  429: 'VENDOR_RATE_LIMITED',
+};
+
+/** A failed vendor request. `code` is a VendorErrorCode of the OpenAPI file. */
+export class VendorError extends ApiError {
+  constructor(code, message, retryAfterMs) {
+    super(HTTP_FAILED_DEPENDENCY, code, message);
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+export function getErrorCodeForStatus(status) {
+  const isClientError = status >= 400 && status < 500;
+  return ERROR_CODE_BY_STATUS[status] ?? (isClientError ? 'VENDOR_REJECTED' : 'VENDOR_UNAVAILABLE');
+}
+
+/** False when the vendor may have applied the request, as after a timeout. */
+export function isDefiniteRefusal(error) {
+  return error instanceof VendorError && error.code !== 'VENDOR_UNAVAILABLE';
+}
+
+/** Trims and shortens a vendor's text, and removes NUL, which PostgreSQL cannot store. */
+export function toStorableText(text) {
+  return truncateName(String(text ?? '').replaceAll('\0', '')).toWellFormed().trim();
+}
+
+export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };
+
+/** Returns the `lastErrorCode` and `lastError` to store. Logs an unexpected error. */
+export function describeFailure(error) {
+  if (error instanceof VendorError) {
+    return { lastErrorCode: error.code, lastError: toStorableText(error.message) };
+  }
+  logger.error({ err: error }, 'Vendor operation failed');
+  return { lastErrorCode: 'INTERNAL_ERROR', lastError: 'Unexpected server error' };
+}
