@@ -1,5 +1,6 @@
 import { SocialConnection } from '../../models/SocialConnection.js';
 import { SocialPost } from '../../models/SocialPost.js';
+import { createSocialPost, deleteSocialPost, updateSocialPost } from './socialPosts.js';
 
 export const socialConnectionEntity = {
   name: 'social-connections',
@@ -19,4 +20,5 @@ export const socialPostEntity = {
     update: 'marketing.edit',
     delete: 'marketing.edit',
   },
+  operations: { create: createSocialPost, update: updateSocialPost, delete: deleteSocialPost },
 };

@@ -1,6 +1,6 @@
 import { formatSoqlList, MISSING_VALUE, OBJECT_BY_RECORD_TYPE, queryAllRows, queryPages } from './soql.js';
 
-const COMMON_FIELDS = 'Id, CreatedDate, SystemModstamp, LastModifiedDate, OwnerId';
+const COMMON_FIELDS = 'Id, CreatedDate, LastModifiedDate, OwnerId';
 const LEAD_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Company, Status`;
 const CONTACT_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Account.Name`;
 const DEAL_FIELDS = `${COMMON_FIELDS}, Name, Amount, CloseDate, StageName, IsClosed, IsWon, ContactId, Account.Name`;
@@ -92,6 +92,7 @@ function readLeadPages(callApi, cursor) {
   return readPages(callApi, cursor, { selection, condition: 'IsConverted = false', toRecord: toLead });
 }
 
+/** CurrencyIsoCode exists only in an org with several currencies. */
 function readDealPages(callApi, cursor, account) {
   const fields = account.isSingleCurrency ? DEAL_FIELDS : `${DEAL_FIELDS}, CurrencyIsoCode`;
   return readPages(callApi, cursor, { selection: `${fields} FROM Opportunity`, toRecord: toDeal });
@@ -103,10 +104,9 @@ export const collections = [
   { name: 'deals', step: 'deals', readPages: readDealPages },
 ];
 
-/** CurrencyIsoCode exists only in an org with several currencies. */
 export async function getAccount(callApi) {
-  const [organization] = await queryAllRows(callApi, 'SELECT Id, Name FROM Organization');
-  return { id: organization.Id, name: organization.Name };
+  const { orgId, name, features } = await callApi('/connect/organization');
+  return { id: orgId, name, currency: features.defaultCurrencyIsoCode, isSingleCurrency: !features.multiCurrency };
 }
 
 export async function listOwners(callApi) {

@@ -7,11 +7,12 @@ function fillRequiredValue(value) {
   return value === undefined ? undefined : value || MISSING_VALUE;
 }
 
-function buildLeadFields({ changes }) {
+function buildLeadFields({ externalId, record, changes }) {
+  const { lastName, company } = externalId ? changes : record;
   return {
     FirstName: changes.firstName,
-    LastName: fillRequiredValue(changes.lastName),
-    Company: fillRequiredValue(changes.company),
+    LastName: fillRequiredValue(lastName),
+    Company: fillRequiredValue(company),
     Email: changes.email,
     Phone: changes.phone,
   };

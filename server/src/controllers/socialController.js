@@ -1,0 +1,44 @@
+import { runInTransaction } from '../services/records/transactions.js';
+import { serializeRecord } from '../services/records/visibleRecords.js';
+import { socialConnectionEntity, socialPostEntity } from '../services/social/entities.js';
+import * as publishing from '../services/social/postPublishing.js';
+import * as authorization from '../services/social/socialAuthorization.js';
+import * as connections from '../services/social/socialConnections.js';
+import * as posts from '../services/social/socialPosts.js';
+import { sendData } from './responses.js';
+
+export function listProviders({ app }, response) {
+  sendData(response, authorization.listSocialProviders(app.locals.dependencies.vendors));
+}
+
+export async function authorizeConnection({ app, context, body }, response) {
+  const { vendors } = app.locals.dependencies;
+  const authorizationUrl = await authorization.authorizeSocialConnection(context, vendors, body);
+  sendData(response, { authorizationUrl });
+}
+
+export async function choosePage({ app, context, params, body }, response) {
+  const { vendors } = app.locals.dependencies;
+  const connection = await connections.choosePage(context, vendors, params.id, body.pageId);
+  sendData(response, await serializeRecord(context, socialConnectionEntity, connection));
+}
+
+export async function disconnectPage({ app, context, params }, response) {
+  await connections.disconnectPage(context, app.locals.dependencies.vendors, params.id);
+  sendData(response);
+}
+
+export async function publishPost({ context, params, body }, response) {
+  const post = await runInTransaction(context, (postContext) => publishing.publishPost(postContext, params.id, body));
+  sendData(response, await serializeRecord(context, socialPostEntity, post));
+}
+
+export async function unschedulePost({ context, params }, response) {
+  const post = await runInTransaction(context, (postContext) => publishing.unschedulePost(postContext, params.id));
+  sendData(response, await serializeRecord(context, socialPostEntity, post));
+}
+
+export async function listPostLeads({ context, params, query }, response) {
+  const { data, meta } = await posts.listPostLeads(context, params.id, query);
+  sendData(response, data, meta);
+}

@@ -1,0 +1,14 @@
+import { Router } from 'express';
+import * as controller from '../controllers/integrationsController.js';
+import { requirePermission } from '../middleware/authentication.js';
+
+const requireAdmin = requirePermission('settings.manage');
+
+export const integrationsRouter = Router()
+  .get('/integration-providers', requireAdmin, controller.listProviders)
+  .post('/integration-authorizations', requireAdmin, controller.authorizeIntegration)
+  .post('/integrations', requireAdmin, controller.connectWithApiToken)
+  .patch('/integrations/:id', requireAdmin, controller.updateIntegration)
+  .post('/integrations/:id/sync', requireAdmin, controller.requestSync)
+  .post('/integrations/:id/disconnect', requireAdmin, controller.disconnectIntegration)
+  .get('/integrations/:id/skipped-records', requireAdmin, controller.listSkippedRecords);
