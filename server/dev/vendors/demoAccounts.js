@@ -1,0 +1,82 @@
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
+import { buildDemoPerson } from '../seed/demoPeople.js';
+
+const LEAD_COUNT = 6;
+
+const OWNERS = [
+  { id: 1, email: 'jonas@harborlight.example' },
+  { id: 2, email: 'ines@harborlight.example' },
+];
+
+// Each vendor's people start at their own index, apart from those of the demo workspace.
+const SALES_DATA = {
+  salesforce: {
+    firstIndex: 400,
+    deals: [
+      { title: 'Regional depot racking', amount: 58000 },
+      { title: 'Fleet first-aid kits', amount: 8700 },
+      { title: 'Clinic consumables', amount: 21400 },
+      { title: 'Loading dock upgrade', amount: 33900 },
+      { title: 'Janitorial contract', amount: 16200, status: 'won' },
+      { title: 'Toronto showroom', amount: 27500, currency: 'CAD' },
+    ],
+  },
+  hubspot: {
+    firstIndex: 450,
+    deals: [
+      { title: 'Guest amenities restock', amount: 14800 },
+      { title: 'Taproom glassware', amount: 6200 },
+      { title: 'Classroom furniture', amount: 31000 },
+      { title: 'Compostable packaging', amount: 11750 },
+      { title: 'Kitchen smallwares', amount: 9300, status: 'won' },
+      { title: 'Lyon branch opening', amount: 19000, currency: 'EUR' },
+    ],
+  },
+  pipedrive: {
+    firstIndex: 500,
+    deals: [
+      { title: 'Marina dock supplies', amount: 12600 },
+      { title: 'Studio lighting rigs', amount: 17400 },
+      { title: 'Bakery trays and racks', amount: 4900 },
+      { title: 'Hangar floor coating', amount: 44000 },
+      { title: 'Winter workwear', amount: 7100, status: 'lost', lostReason: 'Chose a competitor' },
+      { title: 'Bristol pop-up store', amount: 5800, currency: 'GBP' },
+    ],
+  },
+};
+
+function buildRecordFields(index) {
+  const createdAt = subDays(new Date(), 3 + (index % 25));
+  return { id: index, ownerId: OWNERS[index % OWNERS.length].id, createdAt, modifiedAt: createdAt };
+}
+
+function fillSalesAccount(account, { firstIndex, deals }) {
+  const buildPerson = (index) => ({ ...buildDemoPerson(index), ...buildRecordFields(index) });
+
+  for (const [offset, deal] of deals.entries()) {
+    const contact = account.addRecord('contacts', buildPerson(firstIndex + offset));
+    const closesAt = addDays(new Date(), deal.status ? -2 : 12 + offset * 17);
+    account.addRecord('deals', {
+      ...deal,
+      ...buildRecordFields(contact.id),
+      contactId: contact.id,
+      company: contact.company,
+      stageId: account.stages[offset % account.stages.length].id,
+      closeDate: closesAt.toISOString().slice(0, 'YYYY-MM-DD'.length),
+    });
+  }
+  for (let offset = 0; offset < LEAD_COUNT; offset += 1) {
+    account.addRecord('leads', { ...buildPerson(firstIndex + deals.length + offset), isContacted: offset % 3 === 0 });
+  }
+}
+
+/** Ids are fixed, so that a database from an earlier run still matches the account. */
+export function fillDemoAccount(provider, account) {
+  if (provider in SALES_DATA) {
+    fillSalesAccount(account, SALES_DATA[provider]);
+  } else {
+    account.addPage('Harborlight Supply', 104200);
+    account.addPage('Harborlight Outlet', 104201);
+  }
+}

@@ -1,0 +1,54 @@
+import { pick } from 'es-toolkit';
+
+export const CLOSED_STAGES = [
+  { id: 'closedwon', name: 'Closed Won', probability: 100, status: 'won' },
+  { id: 'closedlost', name: 'Closed Lost', probability: 0, status: 'lost' },
+];
+
+function buildProperties(account, record) {
+  return {
+    firstname: record.firstName,
+    lastname: record.lastName,
+    email: record.email,
+    phone: record.phone,
+    company: record.company,
+    lifecyclestage: account.leads.includes(record) ? 'lead' : 'customer',
+    hs_lead_status: record.isContacted ? 'CONNECTED' : null,
+    hubspot_owner_id: record.ownerId?.toString(),
+    dealname: record.title,
+    amount: record.amount?.toString(),
+    deal_currency_code: record.currency === account.currency ? null : record.currency,
+    closedate: record.closeDate && `${record.closeDate}T12:00:00Z`,
+    dealstage: CLOSED_STAGES.find(({ status }) => status === record.status)?.id ?? record.stageId,
+    closed_lost_reason: record.lostReason,
+  };
+}
+
+export function buildRow(account, record, propertyNames = []) {
+  return {
+    id: String(record.id),
+    properties: pick(buildProperties(account, record), propertyNames),
+    createdAt: record.createdAt,
+    updatedAt: record.modifiedAt,
+    archived: false,
+  };
+}
+
+export function parseInput({ properties, associations }) {
+  const closedStage = CLOSED_STAGES.find(({ id }) => id === properties.dealstage);
+  return {
+    firstName: properties.firstname,
+    lastName: properties.lastname,
+    email: properties.email?.toLowerCase(),
+    phone: properties.phone,
+    company: properties.company,
+    title: properties.dealname,
+    amount: properties.amount && Number(properties.amount),
+    currency: properties.deal_currency_code,
+    closeDate: properties.closedate?.slice(0, 'YYYY-MM-DD'.length),
+    lostReason: properties.closed_lost_reason,
+    contactId: associations && Number(associations[0].to.id),
+    stageId: closedStage ? undefined : properties.dealstage,
+    status: properties.dealstage && (closedStage?.status ?? 'open'),
+  };
+}

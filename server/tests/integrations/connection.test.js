@@ -1,0 +1,186 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { Integration } from '../../src/models/Integration.js';
+import { OAuthState } from '../../src/models/OAuthState.js';
+import { addMemberClient } from '../support/accountFixtures.js';
+import { createHttpClient, readData } from '../support/apiClient.js';
+import { dependencies, vendorMocks } from '../support/testServer.js';
+import { answerConsent, createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
+
+function removeAppCredentials(provider) {
+  const vendorSettings = dependencies.vendors[provider];
+  dependencies.vendors[provider] = { ...vendorSettings, clientId: undefined };
+  onTestFinished(() => {
+    dependencies.vendors[provider] = vendorSettings;
+  });
+}
+
+describe.each(SALES_PROVIDERS)('%s', (provider) => {
+  test('connects through OAuth and links back to the app', async () => {
+    const { account, requestAuthorization, waitForSync } = await createSalesScenario(provider);
+
+    const page = await createHttpClient().get(await answerConsent(requestAuthorization(), account));
+
+    expect(page.text).toContain('href="tercet://integrations"');
+    expect(await waitForSync()).toMatchObject({ status: 'connected', authMethod: 'oauth', lastError: null });
+  });
+
+  test('refreshes an expired token again with the rotated refresh token', async () => {
+    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    await connectAccount();
+    account.invalidateTokens('access');
+    await syncNow();
+    account.invalidateTokens('access');
+
+    const integration = await syncNow();
+
+    expect(integration).toMatchObject({ status: 'connected', lastError: null });
+    expect(account.refreshCount).toBe(2);
+  });
+
+  test('keeps a rotated refresh token when the sync then fails', async () => {
+    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    await connectAccount();
+    account.invalidateTokens('access');
+    account.injectFault('outage');
+    await syncNow();
+    account.invalidateTokens('access');
+
+    expect(await syncNow()).toMatchObject({ status: 'connected' });
+  });
+
+  test('stops the schedule when access is revoked', async () => {
+    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    await connectAccount();
+    account.revokeAccess();
+
+    expect(await syncNow()).toMatchObject({
+      status: 'error',
+      lastErrorCode: 'ACCESS_REVOKED',
+      lastError: 'expired access/refresh token',
+      nextSyncAt: null,
+    });
+  });
+
+  test('reconnects after revoked access without duplicates', async () => {
+    const { admin, account, addDeal, connectAccount, syncNow } = await createSalesScenario(provider);
+    addDeal({ modifiedAt: new Date() });
+    await connectAccount();
+    account.revokeAccess();
+    await syncNow();
+
+    expect(await connectAccount()).toMatchObject({ status: 'connected', lastErrorCode: null });
+    expect(await admin.getData('/opportunities')).toHaveLength(1);
+  });
+});
+
+describe.each(['hubspot', 'pipedrive'])('%s API token', (provider) => {
+  test('imports without app credentials', async () => {
+    const { admin, account, addDeal, waitForSync } = await createSalesScenario(provider);
+    removeAppCredentials(provider);
+    addDeal();
+
+    await admin.http.post('/integrations').send({ provider, apiToken: ` ${account.issueToken('api')}\n` });
+
+    expect(await waitForSync()).toMatchObject({ authMethod: 'api_token', counts: { opportunities: 1 } });
+  });
+
+  test('is refused when the vendor does not know it', async () => {
+    const { admin } = await createSalesScenario(provider);
+
+    const response = await admin.http.post('/integrations').send({ provider, apiToken: 'unknown' });
+
+    expect(response.body.error.code).toBe('INVALID_API_TOKEN');
+  });
+
+  test('is neither returned nor stored as plain text', async () => {
+    const { admin, account } = await createSalesScenario(provider);
+    const apiToken = account.issueToken('api');
+
+    const integration = await readData(admin.http.post('/integrations').send({ provider, apiToken }));
+
+    const row = await Integration.findOne({ where: { id: integration.id }, raw: true });
+    expect(JSON.stringify([integration, row])).not.toContain(apiToken);
+    expect(integration).not.toHaveProperty('encryptedCredentials');
+  });
+});
+
+test.each(['salesforce', 'pipedrive'])('sends no token to an unexpected %s API origin', async (provider) => {
+  // The same mock under another host name, so that a request that slipped through is recorded.
+  const apiUrl = new URL(dependencies.vendors[provider].apiUrl).origin.replace('127.0.0.1', 'localhost');
+  const { account, connectAccount } = await createSalesScenario(provider, { apiUrl });
+
+  const integration = await connectAccount();
+
+  expect(integration).toMatchObject({ status: 'disconnected', lastErrorCode: 'UNTRUSTED_VENDOR_URL' });
+  expect(account.requests).toEqual([]);
+});
+
+test('accepts a state only once', async () => {
+  const { account, requestAuthorization } = await createSalesScenario('hubspot');
+  const callbackPath = await answerConsent(requestAuthorization(), account);
+
+  const responses = await Promise.all([createHttpClient().get(callbackPath), createHttpClient().get(callbackPath)]);
+
+  expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
+});
+
+test('refuses an expired state', async () => {
+  const { admin, account, requestAuthorization } = await createSalesScenario('hubspot');
+  const callbackPath = await answerConsent(requestAuthorization(), account);
+  await OAuthState.update({ expiresAt: new Date(0) }, { where: { workspaceId: admin.workspace.id } });
+
+  const page = await createHttpClient().get(callbackPath);
+
+  expect(page.text).toContain('This link has expired');
+  expect(await admin.getData('/integrations')).toEqual([]);
+});
+
+test('reports a declined consent in the synced record', async () => {
+  const { connectAccount } = await createSalesScenario('salesforce');
+
+  expect(await connectAccount({}, null)).toMatchObject({ status: 'disconnected', lastErrorCode: 'AUTHORIZATION_DENIED' });
+});
+
+test('reports a provider that the operator has not configured', async () => {
+  const { admin, requestAuthorization } = await createSalesScenario('salesforce');
+  removeAppCredentials('salesforce');
+
+  const response = await requestAuthorization();
+
+  expect(response.body.error.code).toBe('PROVIDER_NOT_CONFIGURED');
+  expect(await admin.getData('/integration-providers')).toContainEqual({ provider: 'salesforce', isConfigured: false, acceptsApiToken: false });
+});
+
+test('erases the credentials and keeps the records on disconnect', async () => {
+  const { admin, addDeal, connectAccount, buildPath } = await createSalesScenario('hubspot');
+  addDeal();
+  const { id } = await connectAccount();
+
+  await admin.http.post(await buildPath('/disconnect'));
+
+  const row = await Integration.findOne({ where: { id }, raw: true });
+  expect(row).toMatchObject({ status: 'disconnected', encryptedCredentials: null, nextSyncAt: null });
+  expect(await admin.getData('/opportunities')).toHaveLength(1);
+});
+
+test("does not apply one account's ids to another account's records", async () => {
+  const { admin, addDeal, connectAccount } = await createSalesScenario('pipedrive');
+  const { id } = addDeal();
+  await connectAccount();
+  const otherAccount = vendorMocks.pipedrive.createAccount();
+  otherAccount.addRecord('deals', { id, title: 'Another deal' });
+
+  await connectAccount({}, otherAccount);
+
+  expect(await admin.getData('/opportunities')).toHaveLength(2);
+});
+
+test.each(['/sync', '/disconnect'])('refuses %s for a manager', async (suffix) => {
+  const { admin, connectAccount, buildPath } = await createSalesScenario('hubspot');
+  await connectAccount();
+  const manager = await addMemberClient(admin, 'manager');
+
+  const response = await manager.http.post(await buildPath(suffix));
+
+  expect(response.status).toBe(403);
+});
