@@ -5,13 +5,15 @@ import { settings } from '../src/config/settings.js';
 import { startServer } from '../src/server.js';
 import { createMailRouter } from './mail/mailRouter.js';
 import { seedDemoWorkspace } from './seed/index.js';
+import { startVendorMocks } from './vendors/index.js';
 
 /** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
 export async function startDevServer(mailRecorder) {
-  const stopServer = await startServer({ ...createMailTransports(mailRecorder.smtpUrl) });
-  await seedDemoWorkspace();
+  const vendorMocks = await startVendorMocks({ port: process.env.VENDOR_MOCK_PORT, serverPort: settings.port });
+  const stopServer = await startServer({ ...createMailTransports(mailRecorder.smtpUrl), vendors: vendorMocks.vendors });
+  await seedDemoWorkspace(vendorMocks);
 
-  const toolsApp = express().use(createMailRouter(mailRecorder));
+  const toolsApp = express().use(createMailRouter(mailRecorder)).get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(toolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
 
   return stopServer;

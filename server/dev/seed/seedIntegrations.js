@@ -6,7 +6,7 @@ import { LandingPage } from '../../src/models/LandingPage.js';
 import { Lead } from '../../src/models/Lead.js';
 import { connectWithApiToken } from '../../src/services/integrations/integrationConnection.js';
 import { findRecord, findRecords } from '../../src/services/records/recordStore.js';
-import { deliverPost, publishPost } from '../../src/services/social/postPublishing.js';
+import { publishPost } from '../../src/services/social/postPublishing.js';
 import { connectPage } from '../../src/services/social/socialConnections.js';
 import { attributeLeadToPost, createSocialPost } from '../../src/services/social/socialPosts.js';
 

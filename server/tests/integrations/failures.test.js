@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { Integration } from '../../src/models/Integration.js';
 import { IntegrationLink } from '../../src/models/IntegrationLink.js';
-import { findDueIntegrations, syncIntegration } from '../../src/services/integrations/integrationSync.js';
+import { integrationSyncQueue } from '../../src/queues/integrationSyncQueue.js';
 import { hubspotVendor } from '../../src/services/vendors/hubspot/vendor.js';
 import { createVendorApi } from '../../src/services/vendors/vendorApi.js';
 import { createOpportunityFixture } from '../support/salesFixtures.js';
 import { dependencies, vendorMocks } from '../support/testServer.js';
-import { createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
+import { createSalesScenario, enqueuePendingRows, SALES_PROVIDERS } from '../support/vendorFixtures.js';
 
 const LATER_PAGE_PATTERN_BY_PROVIDER = {
   salesforce: /\/query\//,
@@ -43,11 +43,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test('repeats without duplicates a sync that crashed before it stored its cursor', async () => {
     const { admin, addDeal, connectAccount, waitForSync } = await createSalesScenario(provider);
     addDeal();
-    const { id, workspaceId } = await connectAccount();
+    const { id } = await connectAccount();
     addDeal();
     await Integration.update({ syncState: 'running', cursors: {}, nextSyncAt: new Date(0) }, { where: { id } });
 
-    await enqueueJob(INTEGRATION_SYNC_QUEUE_NAME, { id, workspaceId });
+    await enqueuePendingRows(integrationSyncQueue);
     await waitForSync();
 
     expect(await admin.getData('/opportunities')).toHaveLength(2);

@@ -1,6 +1,7 @@
 import { inject } from 'vitest';
 import { applyDevEnvironment } from '../../dev/environment.js';
 import { startMailRecorder } from '../../dev/mail/mailRecorder.js';
+import { startVendorMocks } from '../../dev/vendors/index.js';
 import { migrateDatabase } from '../../src/config/migrations.js';
 import { findFreePort } from './ports.js';
 
@@ -25,5 +26,8 @@ await migrateDatabase(process.env.DATABASE_URL);
 const { createMailTransports } = await import('../../src/config/mailTransport.js');
 const { startServer } = await import('../../src/server.js');
 
-export const dependencies = { ...createMailTransports(mailRecorder.smtpUrl) };
+const { vendors, mocks } = await startVendorMocks({ port: 0, serverPort: port });
+
+export const vendorMocks = mocks;
+export const dependencies = { ...createMailTransports(mailRecorder.smtpUrl), vendors };
 await startServer(dependencies, { validateResponses: true });

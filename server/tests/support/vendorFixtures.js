@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { expect } from 'vitest';
-import { getQueue } from '../../src/queues/jobQueue.js';
+import { enqueueJob, getQueue } from '../../src/queues/jobQueue.js';
 import { INTEGRATION_SYNC_QUEUE_NAME } from '../../src/services/integrations/integrations.js';
 import { createAdminClient, generateEmail } from './accountFixtures.js';
 import { createHttpClient, readData } from './apiClient.js';
@@ -18,6 +18,11 @@ export async function answerConsent(pendingAuthorization, account) {
   const response = await fetch(consentUrl, { redirect: 'manual' });
   const { pathname, search } = new URL(response.headers.get('location'));
   return pathname + search;
+}
+
+/** Does now what the workers' periodic sweep does. */
+export async function enqueuePendingRows({ name, findPendingRows }) {
+  await Promise.all((await findPendingRows()).map((row) => enqueueJob(name, row)));
 }
 
 export async function waitForJobEnd(queueName, jobId) {
