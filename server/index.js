@@ -4,7 +4,10 @@ import { settings } from './src/config/settings.js';
 import { readVendorSettings } from './src/config/vendorSettings.js';
 import { startServer } from './src/server.js';
 
-const stopServer = await startServer({ ...createMailTransports(settings.smtpUrl), vendors: readVendorSettings(process.env) });
+const stopServer = await startServer({
+  ...createMailTransports(settings.smtpUrl),
+  vendors: readVendorSettings(process.env),
+});
 logger.info({ port: settings.port, processRole: settings.processRole }, 'Server started');
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

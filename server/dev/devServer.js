@@ -9,11 +9,19 @@ import { startVendorMocks } from './vendors/index.js';
 
 /** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
 export async function startDevServer(mailRecorder) {
-  const vendorMocks = await startVendorMocks({ port: process.env.VENDOR_MOCK_PORT, serverPort: settings.port });
-  const stopServer = await startServer({ ...createMailTransports(mailRecorder.smtpUrl), vendors: vendorMocks.vendors });
+  const vendorMocks = await startVendorMocks({
+    port: process.env.VENDOR_MOCK_PORT,
+    serverPort: settings.port,
+  });
+  const stopServer = await startServer({
+    ...createMailTransports(mailRecorder.smtpUrl),
+    vendors: vendorMocks.vendors,
+  });
   await seedDemoWorkspace(vendorMocks);
 
-  const toolsApp = express().use(createMailRouter(mailRecorder)).get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
+  const toolsApp = express()
+    .use(createMailRouter(mailRecorder))
+    .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(toolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
 
   return stopServer;

@@ -13,6 +13,8 @@ import { startMailRecorder } from './mail/mailRecorder.js';
 
 const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
 applyDevEnvironment();
+// Stored connections hold the vendor mocks' address, so a lasting database needs a fixed port.
+process.env.VENDOR_MOCK_PORT ??= options['temporary-database'] ? '0' : '4010';
 
 try {
   if (options['temporary-database']) {

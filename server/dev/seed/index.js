@@ -8,7 +8,7 @@ import { seedSupport } from './seedSupport.js';
 import { seedWorkflows } from './seedWorkflows.js';
 
 /** Seeds once for each database. Drop the database to seed again. */
-export async function seedDemoWorkspace() {
+export async function seedDemoWorkspace(vendorMocks) {
   if (await isDemoWorkspaceSeeded()) {
     return;
   }
@@ -19,6 +19,6 @@ export async function seedDemoWorkspace() {
   await seedSupport(demo);
   await seedMarketing(demo);
   await seedOrganizing(demo);
-  await seedIntegrations(demo);
+  await seedIntegrations(demo, vendorMocks);
   await seedWorkflows(demo);
 }

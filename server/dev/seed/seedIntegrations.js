@@ -30,16 +30,29 @@ function connectFacebook({ context }, { vendors, mocks }) {
 }
 
 async function createPosts(context, connectionId) {
-  const page = await findRecord(context, LandingPage, { published: true }, { order: [['submissions', 'DESC']] });
-  const createPost = (body, landingPageId) => createSocialPost(context, { connectionId, body, landingPageId });
+  const page = await findRecord(
+    context,
+    LandingPage,
+    { published: true },
+    { order: [['submissions', 'DESC']] },
+  );
+  const createPost = (body, landingPageId) =>
+    createSocialPost(context, { connectionId, body, landingPageId });
 
   await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.');
 
   const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.');
-  await publishPost(context, scheduledPost.id, { scheduledAt: startOfHour(addDays(new Date(), 3)) });
+  await publishPost(context, scheduledPost.id, {
+    scheduledAt: startOfHour(addDays(new Date(), 3)),
+  });
 
-  const linkedPost = await createPost('Planning your spring orders? Tell us what you need and get a quote within a day.', page?.id);
-  const leads = page ? await findRecords(context, Lead, { sourceRef: page.id }, { limit: POST_LEAD_COUNT }) : [];
+  const linkedPost = await createPost(
+    'Planning your spring orders? Tell us what you need and get a quote within a day.',
+    page?.id,
+  );
+  const leads = page
+    ? await findRecords(context, Lead, { sourceRef: page.id }, { limit: POST_LEAD_COUNT })
+    : [];
   for (const lead of leads) {
     await attributeLeadToPost(context, { page, lead, ref: linkedPost.id });
   }

@@ -67,7 +67,10 @@ function fillSalesAccount(account, { firstIndex, deals }) {
     });
   }
   for (let offset = 0; offset < LEAD_COUNT; offset += 1) {
-    account.addRecord('leads', { ...buildPerson(firstIndex + deals.length + offset), isContacted: offset % 3 === 0 });
+    account.addRecord('leads', {
+      ...buildPerson(firstIndex + deals.length + offset),
+      isContacted: offset % 3 === 0,
+    });
   }
 }
 

@@ -13,11 +13,16 @@ export function createHomeRouter({ hubspot, pipedrive, meta, linkedin }) {
   const networks = { meta, linkedin };
 
   function showHomePage({ query }, response) {
-    const apiTokens = [hubspot, pipedrive].map(({ name, demoAccount }) => ({ name, token: demoAccount.issueToken('api') }));
+    const apiTokens = [hubspot, pipedrive].map(({ name, demoAccount }) => ({
+      name,
+      token: demoAccount.issueToken('api'),
+    }));
     const pages = Object.entries(networks).flatMap(([provider, { name, demoAccount }]) =>
       demoAccount.pages.map((page) => ({ ...page, provider, vendorName: name })),
     );
-    response.send(Mustache.render(homeTemplate, { apiTokens, pages, submittedName: query.submittedName }));
+    response.send(
+      Mustache.render(homeTemplate, { apiTokens, pages, submittedName: query.submittedName }),
+    );
   }
 
   async function submitLead({ params }, response) {

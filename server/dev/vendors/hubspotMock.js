@@ -23,7 +23,10 @@ function buildRateLimit(policyName, message) {
 }
 
 const FAILURES = {
-  unauthorized: { status: 401, body: buildError('EXPIRED_AUTHENTICATION', 'The token used to make this call is not valid.') },
+  unauthorized: {
+    status: 401,
+    body: buildError('EXPIRED_AUTHENTICATION', 'The token used to make this call is not valid.'),
+  },
   burst_limit: buildRateLimit('SECONDLY', 'You have reached your secondly limit.'),
   quota: buildRateLimit('DAILY', 'You have reached your daily limit.'),
   outage: { status: 502, body: { status: 'error', message: 'Bad gateway' } },
@@ -36,13 +39,16 @@ function listObjects({ account, params }) {
 function searchObjects(request, response) {
   const { filterGroups, properties, limit, after = 0 } = request.body;
   const nextOffset = Number(after) + limit;
-  const modifiedProperty = request.params.objectType === 'deals' ? 'hs_lastmodifieddate' : 'lastmodifieddate';
+  const modifiedProperty =
+    request.params.objectType === 'deals' ? 'hs_lastmodifieddate' : 'lastmodifieddate';
   const fieldByProperty = { hs_object_id: 'id', [modifiedProperty]: 'modifiedAt' };
   const [{ filters }] = filterGroups;
 
   const hasKnownProperties = filters.every(({ propertyName }) => propertyName in fieldByProperty);
   if (!hasKnownProperties || limit > MAX_SEARCH_PAGE_SIZE || nextOffset > MAX_SEARCH_RESULT_COUNT) {
-    response.status(400).json(buildError('VALIDATION_ERROR', 'There was a problem with the request.'));
+    response
+      .status(400)
+      .json(buildError('VALIDATION_ERROR', 'There was a problem with the request.'));
     return;
   }
 
@@ -54,7 +60,9 @@ function searchObjects(request, response) {
   );
   response.json({
     total: records.length,
-    results: records.slice(after, nextOffset).map((record) => buildRow(request.account, record, properties)),
+    results: records
+      .slice(after, nextOffset)
+      .map((record) => buildRow(request.account, record, properties)),
     paging: nextOffset < records.length ? { next: { after: String(nextOffset) } } : undefined,
   });
 }
@@ -63,11 +71,17 @@ function searchObjects(request, response) {
 function sendBatchResponse(response, outcomes) {
   const [errors, results] = partition(outcomes, (outcome) => outcome.status === 'error');
   const errorFields = errors.length > 0 && { numErrors: errors.length, errors };
-  response.status(errorFields ? 207 : 200).json({ status: 'COMPLETE', results: results.reverse(), ...errorFields });
+  response
+    .status(errorFields ? 207 : 200)
+    .json({ status: 'COMPLETE', results: results.reverse(), ...errorFields });
 }
 
 function buildNotFoundError(id) {
-  return buildError('OBJECT_NOT_FOUND', 'Could not get some objects, they may be deleted or not exist.', { ids: [id] });
+  return buildError(
+    'OBJECT_NOT_FOUND',
+    'Could not get some objects, they may be deleted or not exist.',
+    { ids: [id] },
+  );
 }
 
 function readBatch(request, response) {
@@ -92,13 +106,17 @@ function createObject({ account, params }, input) {
     return buildError('VALIDATION_ERROR', VALIDATION_MESSAGE, context);
   }
 
-  const isLead = params.objectType === 'contacts' && (properties.lifecyclestage ?? 'lead') === 'lead';
+  const isLead =
+    params.objectType === 'contacts' && (properties.lifecyclestage ?? 'lead') === 'lead';
   const record = account.writeRecord(isLead ? 'leads' : params.objectType, null, values);
   return { ...buildRow(account, record), objectWriteTraceId };
 }
 
 function createBatch(request, response) {
-  sendBatchResponse(response, request.body.inputs.map((input) => createObject(request, input)));
+  sendBatchResponse(
+    response,
+    request.body.inputs.map((input) => createObject(request, input)),
+  );
 }
 
 /** Unlike a batch create, a batch update fails as a whole for one invalid value. */
@@ -131,7 +149,10 @@ function listPipelines({ account }, response) {
     id: stage.id,
     label: stage.name,
     displayOrder,
-    metadata: { isClosed: String('status' in stage), probability: (stage.probability / 100).toFixed(1) },
+    metadata: {
+      isClosed: String('status' in stage),
+      probability: (stage.probability / 100).toFixed(1),
+    },
   }));
   response.json({ results: [{ id: 'default', label: 'Sales Pipeline', displayOrder: 0, stages }] });
 }

@@ -71,7 +71,9 @@ export async function startVendorMocks({ port, serverPort }) {
 
   const origin = `http://${LOOPBACK_HOST}:${server.address().port}`;
   const serverUrl = `http://${LOOPBACK_HOST}:${serverPort}`;
-  const mocks = mapValues(MOCKS, (_mock, provider) => mountMock(app, provider, { origin, serverUrl }));
+  const mocks = mapValues(MOCKS, (_mock, provider) =>
+    mountMock(app, provider, { origin, serverUrl }),
+  );
   app.use(createHomeRouter(mocks));
 
   const vendors = mapValues(MOCKS, (_mock, provider) => buildVendorSettings(provider, origin));

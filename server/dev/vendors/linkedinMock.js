@@ -20,7 +20,10 @@ const CHOICE_QUESTION = {
   question: { localized: { en_US: 'When do you plan to buy?' } },
   questionDetails: {
     multipleChoiceQuestionDetails: {
-      options: ['This quarter', 'Later'].map((text, id) => ({ id, text: { localized: { en_US: text } } })),
+      options: ['This quarter', 'Later'].map((text, id) => ({
+        id,
+        text: { localized: { en_US: text } },
+      })),
     },
   },
 };
@@ -30,8 +33,16 @@ function buildFailure(status, code, message) {
 }
 
 const FAILURES = {
-  unauthorized: buildFailure(401, 'EXPIRED_ACCESS_TOKEN', 'The token used in the request has expired'),
-  quota: buildFailure(429, 'TOO_MANY_REQUESTS', 'Resource level throttle limit for calls to this resource is reached.'),
+  unauthorized: buildFailure(
+    401,
+    'EXPIRED_ACCESS_TOKEN',
+    'The token used in the request has expired',
+  ),
+  quota: buildFailure(
+    429,
+    'TOO_MANY_REQUESTS',
+    'Resource level throttle limit for calls to this resource is reached.',
+  ),
   outage: buildFailure(500, 'INTERNAL_SERVER_ERROR', 'Internal Server Error'),
 };
 
@@ -49,7 +60,12 @@ function requireVersionHeader(request, response, next) {
 
 function listRoles({ account, query }, response) {
   const pages = account.pages.slice(query.start, Number(query.start) + Number(query.count));
-  response.json({ elements: pages.map(({ id }) => ({ role: 'ADMINISTRATOR', organization: `urn:li:organization:${id}` })) });
+  response.json({
+    elements: pages.map(({ id }) => ({
+      role: 'ADMINISTRATOR',
+      organization: `urn:li:organization:${id}`,
+    })),
+  });
 }
 
 function readOrganization({ account, params }, response) {
@@ -58,7 +74,10 @@ function readOrganization({ account, params }, response) {
 
 /** Each organization has one ad account, with the same number. */
 function listAdAccounts({ account }, response) {
-  const elements = account.pages.map(({ id }) => ({ id: Number(id), reference: `urn:li:organization:${id}` }));
+  const elements = account.pages.map(({ id }) => ({
+    id: Number(id),
+    reference: `urn:li:organization:${id}`,
+  }));
   response.json({ elements, metadata: {} });
 }
 
@@ -93,12 +112,21 @@ function readFormResponse({ account, params }, response) {
     return;
   }
 
-  const textAnswers = TEXT_QUESTIONS.filter(({ name }) => lead[name]).map(({ questionId, name }) => ({
-    questionId,
-    answerDetails: { textQuestionAnswer: { answer: lead[name] } },
-  }));
-  const choiceAnswer = { questionId: CHOICE_QUESTION.questionId, answerDetails: { multipleChoiceAnswer: { options: [0] } } };
-  response.json({ id: lead.id, versionedLeadGenFormUrn: FORM_URN, formResponse: { answers: [...textAnswers, choiceAnswer] } });
+  const textAnswers = TEXT_QUESTIONS.filter(({ name }) => lead[name]).map(
+    ({ questionId, name }) => ({
+      questionId,
+      answerDetails: { textQuestionAnswer: { answer: lead[name] } },
+    }),
+  );
+  const choiceAnswer = {
+    questionId: CHOICE_QUESTION.questionId,
+    answerDetails: { multipleChoiceAnswer: { options: [0] } },
+  };
+  response.json({
+    id: lead.id,
+    versionedLeadGenFormUrn: FORM_URN,
+    formResponse: { answers: [...textAnswers, choiceAnswer] },
+  });
 }
 
 /** LinkedIn silently cuts the text at an unescaped reserved character. */
@@ -134,11 +162,16 @@ export const linkedinMock = {
       .get('/organizationAcls', listRoles)
       .get('/organizations/:id', readOrganization)
       .get('/adAccounts', listAdAccounts)
-      .post('/leadNotifications', (request, response) => createSubscription(request, response, serverUrl))
+      .post('/leadNotifications', (request, response) =>
+        createSubscription(request, response, serverUrl),
+      )
       .delete('/leadNotifications/:id', deleteSubscription)
       .get('/leadFormResponses/:id', readFormResponse)
       .get(`/leadForms/${FORM_ID}`, (_request, response) =>
-        response.json({ id: FORM_ID, content: { questions: [...TEXT_QUESTIONS, CHOICE_QUESTION] } }),
+        response.json({
+          id: FORM_ID,
+          content: { questions: [...TEXT_QUESTIONS, CHOICE_QUESTION] },
+        }),
       )
       .post('/posts', createPost),
 };

@@ -10,17 +10,34 @@ function buildFailure(status, code, message) {
 }
 
 const FAILURES = {
-  unauthorized: buildFailure(400, 190, 'Error validating access token: The user has not authorized the application.'),
-  quota: buildFailure(400, 80005, 'There have been too many leadgen api calls to this Page account.'),
-  outage: buildFailure(500, 2, 'An unexpected error has occurred. Please retry your request later.'),
+  unauthorized: buildFailure(
+    400,
+    190,
+    'Error validating access token: The user has not authorized the application.',
+  ),
+  quota: buildFailure(
+    400,
+    80005,
+    'There have been too many leadgen api calls to this Page account.',
+  ),
+  outage: buildFailure(
+    500,
+    2,
+    'An unexpected error has occurred. Please retry your request later.',
+  ),
 };
 
 function listPages({ account, query }, response) {
   const offset = Number(query.after ?? 0);
   const after = offset + PAGE_SIZE;
   response.json({
-    data: account.pages.slice(offset, after).map((page) => ({ ...page, access_token: account.issueToken('access') })),
-    paging: { cursors: { after: String(after) }, next: after < account.pages.length ? `?after=${after}` : undefined },
+    data: account.pages
+      .slice(offset, after)
+      .map((page) => ({ ...page, access_token: account.issueToken('access') })),
+    paging: {
+      cursors: { after: String(after) },
+      next: after < account.pages.length ? `?after=${after}` : undefined,
+    },
   });
 }
 
@@ -51,7 +68,10 @@ function readLead({ account, params }, response) {
     company_name: lead.company,
     'when_do_you_plan_to_buy?': 'This quarter',
   };
-  const fieldData = Object.entries(answers).map(([name, value]) => ({ name, values: value ? [value] : undefined }));
+  const fieldData = Object.entries(answers).map(([name, value]) => ({
+    name,
+    values: value ? [value] : undefined,
+  }));
   response.json({ id: lead.id, platform: lead.platform ?? 'fb', field_data: fieldData });
 }
 
@@ -63,7 +83,12 @@ function createPost({ account, params, body }, response) {
 
 function buildWebhookRequest(lead, secret) {
   const time = Math.floor(lead.submittedAt / 1000);
-  const value = { leadgen_id: lead.id, page_id: lead.pageId, form_id: '900100', created_time: time };
+  const value = {
+    leadgen_id: lead.id,
+    page_id: lead.pageId,
+    form_id: '900100',
+    created_time: time,
+  };
   const body = JSON.stringify({
     object: 'page',
     entry: [{ id: lead.pageId, time, changes: [{ field: 'leadgen', value }] }],

@@ -24,7 +24,9 @@ function hasClientCredentials({ usesBasicAuth }, request, parameters) {
 
 function matchesGrant({ requiresPkce }, grant, { redirect_uri, code_verifier = '' }) {
   const challenge = createHash('sha256').update(code_verifier).digest('base64url');
-  return grant?.redirect_uri === redirect_uri && (!requiresPkce || grant.code_challenge === challenge);
+  return (
+    grant?.redirect_uri === redirect_uri && (!requiresPkce || grant.code_challenge === challenge)
+  );
 }
 
 /**
@@ -74,10 +76,15 @@ export function createOAuthRouter(mock, accounts, origin) {
     const parameters = request.body ?? request.query;
     const account = hasClientCredentials(mock, request, parameters) && redeemGrant(parameters);
     if (!account) {
-      response.status(400).json({ error: 'invalid_grant', error_description: 'expired access/refresh token' });
+      response
+        .status(400)
+        .json({ error: 'invalid_grant', error_description: 'expired access/refresh token' });
       return;
     }
-    const tokens = { access_token: account.issueToken('access'), refresh_token: account.issueToken('refresh') };
+    const tokens = {
+      access_token: account.issueToken('access'),
+      refresh_token: account.issueToken('refresh'),
+    };
     response.json(mock.buildTokenResponse(tokens, account.apiUrl ?? origin));
   }
 

@@ -1,6 +1,12 @@
 import { Router } from 'express';
 import { getBearerToken, requireAccount } from './accounts.js';
-import { buildDealRow, buildLeadRow, buildPersonRow, getOrganizationId, parseBody } from './pipedriveRows.js';
+import {
+  buildDealRow,
+  buildLeadRow,
+  buildPersonRow,
+  getOrganizationId,
+  parseBody,
+} from './pipedriveRows.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
 
 const STAGES = ['Qualified', 'Demo Scheduled', 'Proposal Made', 'Negotiations Started'].map(
@@ -13,8 +19,14 @@ function buildFailure(status, error, headers) {
 
 const FAILURES = {
   unauthorized: buildFailure(401, 'Invalid token: access token is invalid'),
-  burst_limit: buildFailure(429, 'Request over limit', { 'x-ratelimit-remaining': '0', 'x-ratelimit-reset': '1' }),
-  quota: buildFailure(429, 'Daily request budget exceeded', { 'x-ratelimit-remaining': '79', 'x-ratelimit-reset': '2' }),
+  burst_limit: buildFailure(429, 'Request over limit', {
+    'x-ratelimit-remaining': '0',
+    'x-ratelimit-reset': '1',
+  }),
+  quota: buildFailure(429, 'Daily request budget exceeded', {
+    'x-ratelimit-remaining': '79',
+    'x-ratelimit-reset': '2',
+  }),
   outage: buildFailure(503, 'Service unavailable'),
 };
 
@@ -27,7 +39,8 @@ const ROW_LISTER_BY_PATH = {
   '/persons': (account) => account.listPeople().map((person) => buildPersonRow(account, person)),
   '/deals': (account) => listDealRows(account, false),
   '/deals/archived': (account) => listDealRows(account, true),
-  '/organizations': (account) => account.organizationNames.map((name, index) => ({ id: index + 1, name })),
+  '/organizations': (account) =>
+    account.organizationNames.map((name, index) => ({ id: index + 1, name })),
   '/pipelines': () => [{ id: 1, name: 'Sales', order_nr: 1 }],
   '/stages': ({ stages }) =>
     stages.map(({ id, name, probability }) => ({
@@ -59,7 +72,9 @@ function listRows({ account, path, query }, response) {
     sendError(response, 400, 'updated_since: This value is not a valid datetime.');
     return;
   }
-  const rows = filterRows(ROW_LISTER_BY_PATH[path](account), query).filter((row) => row.id > Number(query.cursor ?? 0));
+  const rows = filterRows(ROW_LISTER_BY_PATH[path](account), query).filter(
+    (row) => row.id > Number(query.cursor ?? 0),
+  );
   const pageRows = rows.slice(0, query.limit ?? 100);
   const nextCursor = pageRows.length < rows.length ? String(pageRows.at(-1).id) : null;
   sendData(response, pageRows, { next_cursor: nextCursor });
@@ -84,12 +99,16 @@ function sendRowById(response, rows, id) {
 
 function saveRow({ account, params, body }, response) {
   const isDeal = params.collection === 'deals';
-  const record = (isDeal ? account.deals : account.listPeople()).find(({ id }) => String(id) === params.id);
+  const record = (isDeal ? account.deals : account.listPeople()).find(
+    ({ id }) => String(id) === params.id,
+  );
   const values = parseBody(account, body);
 
   if (params.id && !record) {
     sendError(response, 404, 'Not found');
-  } else if ([body.value, body.person_id, body.stage_id].some((value) => typeof value === 'string')) {
+  } else if (
+    [body.value, body.person_id, body.stage_id].some((value) => typeof value === 'string')
+  ) {
     sendError(response, 400, 'This value should be of type numeric.');
   } else if (account.violatesRule(values)) {
     sendError(response, 400, VALIDATION_MESSAGE);
@@ -141,18 +160,27 @@ const version2Router = Router()
   .get('/persons/:id', ({ account, params }, response) =>
     sendRowById(response, ROW_LISTER_BY_PATH['/persons'](account), params.id),
   )
-  .post('/organizations', ({ account, body }, response) => sendData(response, { id: getOrganizationId(account, body.name) }))
+  .post('/organizations', ({ account, body }, response) =>
+    sendData(response, { id: getOrganizationId(account, body.name) }),
+  )
   .post('/:collection', saveRow)
   .patch('/:collection/:id', saveRow);
 
 export const pipedriveMock = {
   name: 'Pipedrive',
   apiPath: '/api',
+  usesBasicAuth: true,
   createAccount: () => Object.assign(new SalesAccount(STAGES), { organizationNames: [] }),
   buildTokenResponse: (tokens, apiUrl) => ({ ...tokens, expires_in: 3599, api_domain: apiUrl }),
   createApiRouter: (accounts) =>
     Router()
-      .use(requireAccount(accounts, FAILURES, (request) => request.get('x-api-token') ?? getBearerToken(request)))
+      .use(
+        requireAccount(
+          accounts,
+          FAILURES,
+          (request) => request.get('x-api-token') ?? getBearerToken(request),
+        ),
+      )
       .use('/v1', version1Router)
       .use('/v2', version2Router),
 };

@@ -20,7 +20,9 @@ function buildCommonFields(record) {
 }
 
 function buildEntries(values) {
-  return values.filter(Boolean).map((value, index) => ({ value, primary: index === 0, label: 'work' }));
+  return values
+    .filter(Boolean)
+    .map((value, index) => ({ value, primary: index === 0, label: 'work' }));
 }
 
 export function buildPersonRow(account, person) {

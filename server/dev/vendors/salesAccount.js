@@ -54,6 +54,8 @@ export class SalesAccount extends MockAccount {
 
   /** HubSpot and Pipedrive keep leads among their contacts. */
   listPeople() {
-    return [...new Set([...this.contacts, ...this.leads])].sort((first, second) => first.id - second.id);
+    return [...new Set([...this.contacts, ...this.leads])].sort(
+      (first, second) => first.id - second.id,
+    );
   }
 }

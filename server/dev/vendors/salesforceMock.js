@@ -2,7 +2,13 @@ import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { requireAccount } from './accounts.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
-import { COLLECTION_BY_OBJECT, formatId, parseId, parseRow, ROW_LISTER_BY_OBJECT } from './salesforceRows.js';
+import {
+  COLLECTION_BY_OBJECT,
+  formatId,
+  parseId,
+  parseRow,
+  ROW_LISTER_BY_OBJECT,
+} from './salesforceRows.js';
 
 const API_PATH = '/services/data/v68.0';
 
@@ -49,7 +55,9 @@ function matchesCondition(row, condition) {
 
 /** Understands only the SOQL that Tercet sends. Rows are stored in the order that it asks for. */
 function sendQueryPage({ account }, response, { soql, offset }) {
-  const [, selection, objectName, filter] = soql.match(/^SELECT (.+) FROM (\w+)(?: WHERE (.+?))?(?: ORDER BY \w+)?$/);
+  const [, selection, objectName, filter] = soql.match(
+    /^SELECT (.+) FROM (\w+)(?: WHERE (.+?))?(?: ORDER BY \w+)?$/,
+  );
   const fields = selection.split(', ').map((field) => field.split('.')[0]);
   const conditions = filter?.split(' AND ') ?? [];
   const rows = ROW_LISTER_BY_OBJECT[objectName](account).filter((row) =>
@@ -58,7 +66,9 @@ function sendQueryPage({ account }, response, { soql, offset }) {
 
   const unknownField = rows.length > 0 && fields.find((field) => !(field in rows[0]));
   if (unknownField) {
-    response.status(400).json([{ errorCode: 'INVALID_FIELD', message: `No such column '${unknownField}'` }]);
+    response
+      .status(400)
+      .json([{ errorCode: 'INVALID_FIELD', message: `No such column '${unknownField}'` }]);
     return;
   }
 
@@ -77,14 +87,22 @@ function saveRow(account, row) {
   const objectName = row.attributes.type;
   const collectionName = COLLECTION_BY_OBJECT[objectName];
   const record = account[collectionName].find(({ id }) => id === parseId(row.id));
-  const buildRejection = (statusCode, message) => ({ success: false, errors: [{ statusCode, message, fields: [] }] });
+  const buildRejection = (statusCode, message) => ({
+    success: false,
+    errors: [{ statusCode, message, fields: [] }],
+  });
 
   if (row.id && !record) {
     return buildRejection('ENTITY_IS_DELETED', 'entity is deleted');
   }
-  const missingFields = REQUIRED_FIELDS_BY_OBJECT[objectName].filter((field) => (!record || field in row) && !row[field]);
+  const missingFields = REQUIRED_FIELDS_BY_OBJECT[objectName].filter(
+    (field) => (!record || field in row) && !row[field],
+  );
   if (missingFields.length > 0) {
-    return buildRejection('REQUIRED_FIELD_MISSING', `Required fields are missing: [${missingFields}]`);
+    return buildRejection(
+      'REQUIRED_FIELD_MISSING',
+      `Required fields are missing: [${missingFields}]`,
+    );
   }
   if (account.violatesRule(row)) {
     return buildRejection('FIELD_CUSTOM_VALIDATION_EXCEPTION', VALIDATION_MESSAGE);
@@ -99,7 +117,10 @@ function saveCollection({ account, body }, response) {
 }
 
 function describeOrganization({ account }, response) {
-  const features = { defaultCurrencyIsoCode: account.currency, multiCurrency: account.isMultiCurrency };
+  const features = {
+    defaultCurrencyIsoCode: account.currency,
+    multiCurrency: account.isMultiCurrency,
+  };
   response.json({ orgId: `00D${account.id}`, name: account.name, features });
 }
 
@@ -113,9 +134,15 @@ export const salesforceMock = {
     Router()
       .use(requireAccount(accounts, FAILURES))
       .get('/connect/organization', describeOrganization)
-      .get('/query', (request, response) => sendQueryPage(request, response, { soql: request.query.q, offset: 0 }))
+      .get('/query', (request, response) =>
+        sendQueryPage(request, response, { soql: request.query.q, offset: 0 }),
+      )
       .get('/query/:locator', (request, response) =>
-        sendQueryPage(request, response, JSON.parse(Buffer.from(request.params.locator, 'base64url'))),
+        sendQueryPage(
+          request,
+          response,
+          JSON.parse(Buffer.from(request.params.locator, 'base64url')),
+        ),
       )
       .post('/composite/sobjects', saveCollection)
       .patch('/composite/sobjects', saveCollection),

@@ -28,7 +28,13 @@ function buildCommonFields(objectName, record) {
 
 function buildPersonRow(objectName, record) {
   const { firstName = null, lastName = null, email = null, phone = null } = record;
-  return { ...buildCommonFields(objectName, record), FirstName: firstName, LastName: lastName, Email: email, Phone: phone };
+  return {
+    ...buildCommonFields(objectName, record),
+    FirstName: firstName,
+    LastName: lastName,
+    Email: email,
+    Phone: phone,
+  };
 }
 
 function buildAccountField({ company }) {
@@ -62,10 +68,18 @@ export const ROW_LISTER_BY_OBJECT = {
       IsConverted: false,
     })),
   Contact: ({ contacts }) =>
-    contacts.map((contact) => ({ ...buildPersonRow('Contact', contact), ...buildAccountField(contact) })),
+    contacts.map((contact) => ({
+      ...buildPersonRow('Contact', contact),
+      ...buildAccountField(contact),
+    })),
   Opportunity: (account) => account.deals.map((deal) => buildDealRow(account, deal)),
   User: ({ owners }) =>
-    owners.map(({ id, email }) => ({ Id: formatId('User', id), Email: email, IsActive: true, UserType: 'Standard' })),
+    owners.map(({ id, email }) => ({
+      Id: formatId('User', id),
+      Email: email,
+      IsActive: true,
+      UserType: 'Standard',
+    })),
   OpportunityStage: ({ stages }) =>
     [...stages, ...CLOSED_STAGES].map((stage) => ({
       ...buildStatusFields(stage),

@@ -14,7 +14,12 @@ export class SocialAccount extends MockAccount {
 
   /** @param {{ firstName?: string, lastName?: string, email?: string, company?: string }} person */
   addLead(page, person) {
-    const lead = { ...person, id: String(generateSerial()), pageId: page.id, submittedAt: Date.now() };
+    const lead = {
+      ...person,
+      id: String(generateSerial()),
+      pageId: page.id,
+      submittedAt: Date.now(),
+    };
     this.leads.push(lead);
     return lead;
   }

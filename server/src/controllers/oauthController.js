@@ -26,7 +26,10 @@ const MESSAGE_BY_ERROR_CODE = {
   NO_PAGES: 'This account does not manage a page. Try again with one that does.',
 };
 
-const EXPIRED_PAGE = { title: 'This link has expired', message: 'Go back to Tercet and connect again.' };
+const EXPIRED_PAGE = {
+  title: 'This link has expired',
+  message: 'Go back to Tercet and connect again.',
+};
 
 function buildResultPage(flow, vendorName, errorCode) {
   if (!errorCode) {
@@ -43,7 +46,8 @@ export async function finishAuthorization({ app, params: { provider }, query }, 
   if (!flow) {
     throw new NotFoundError(`Unknown provider "${provider}"`);
   }
-  const renderResult = (page) => renderPage('authorizationPage', { ...page, appLink: flow.appLink });
+  const renderResult = (page) =>
+    renderPage('authorizationPage', { ...page, appLink: flow.appLink });
   response.set('Cache-Control', 'no-store');
 
   const authorization = await consumeAuthorization(provider, String(query.state));
@@ -54,5 +58,7 @@ export async function finishAuthorization({ app, params: { provider }, query }, 
 
   const { vendors } = app.locals.dependencies;
   const errorCode = await flow.finishAuthorization({ ...authorization, code: query.code }, vendors);
-  response.send(renderResult(buildResultPage(flow, flow.vendorsByProvider[provider].name, errorCode)));
+  response.send(
+    renderResult(buildResultPage(flow, flow.vendorsByProvider[provider].name, errorCode)),
+  );
 }

@@ -29,12 +29,16 @@ export async function disconnectPage({ app, context, params }, response) {
 }
 
 export async function publishPost({ context, params, body }, response) {
-  const post = await runInTransaction(context, (postContext) => publishing.publishPost(postContext, params.id, body));
+  const post = await runInTransaction(context, (postContext) =>
+    publishing.publishPost(postContext, params.id, body),
+  );
   sendData(response, await serializeRecord(context, socialPostEntity, post));
 }
 
 export async function unschedulePost({ context, params }, response) {
-  const post = await runInTransaction(context, (postContext) => publishing.unschedulePost(postContext, params.id));
+  const post = await runInTransaction(context, (postContext) =>
+    publishing.unschedulePost(postContext, params.id),
+  );
   sendData(response, await serializeRecord(context, socialPostEntity, post));
 }
 

@@ -8,19 +8,27 @@ const LOCAL_EDIT_AGE_MINUTES = 2;
 
 /** Renames a synced deal in Tercet, edits it at the vendor, and returns both after a sync. */
 async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinutes }) {
-  const { admin, account, addDeal, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+  const { admin, account, addDeal, connectWithWriteBack, syncNow } =
+    await createSalesScenario(provider);
   const deal = addDeal();
   await connectWithWriteBack();
   const [importedOpportunity] = await admin.getData('/opportunities');
 
   const createdAt = subMinutes(new Date(), LOCAL_EDIT_AGE_MINUTES).toISOString();
-  await admin.submitItem(buildUpdateItem('opportunities', importedOpportunity, { title: 'Local title' }, { createdAt }));
-  account.editRecord(deal, { ...vendorChanges, modifiedAt: subMinutes(new Date(), vendorEditAgeMinutes) });
+  await admin.submitItem(
+    buildUpdateItem('opportunities', importedOpportunity, { title: 'Local title' }, { createdAt }),
+  );
+  account.editRecord(deal, {
+    ...vendorChanges,
+    modifiedAt: subMinutes(new Date(), vendorEditAgeMinutes),
+  });
   await syncNow();
 
   const [opportunity] = await admin.getData('/opportunities');
   const activities = await admin.getData('/activities', { parentId: opportunity.id });
-  const notes = activities.filter(({ event }) => event?.type === 'conflict').map(({ body }) => body);
+  const notes = activities
+    .filter(({ event }) => event?.type === 'conflict')
+    .map(({ body }) => body);
   return { deal, opportunity, notes };
 }
 
@@ -28,21 +36,32 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   const vendorChanges = { title: 'Vendor title' };
 
   test("a newer vendor edit wins, and Tercet's becomes a note", async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinutes: 1 });
+    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+      vendorChanges,
+      vendorEditAgeMinutes: 1,
+    });
 
     expect([deal.title, opportunity.title]).toEqual(['Vendor title', 'Vendor title']);
     expect(notes).toEqual([expect.stringContaining('Replaced: “Local title” (Ada Admin')]);
   });
 
   test("a newer Tercet edit wins, and the vendor's becomes a note", async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinutes: 3 });
+    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+      vendorChanges,
+      vendorEditAgeMinutes: 3,
+    });
 
     expect([deal.title, opportunity.title]).toEqual(['Local title', 'Local title']);
-    expect(notes).toEqual([expect.stringContaining(`Replaced: “Vendor title” (${vendorMocks[provider].name}`)]);
+    expect(notes).toEqual([
+      expect.stringContaining(`Replaced: “Vendor title” (${vendorMocks[provider].name}`),
+    ]);
   });
 
   test('edits to different fields both apply', async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, { vendorChanges: { amount: 75 }, vendorEditAgeMinutes: 1 });
+    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+      vendorChanges: { amount: 75 },
+      vendorEditAgeMinutes: 1,
+    });
 
     expect(deal).toMatchObject({ title: 'Local title', amount: 75 });
     expect(opportunity).toMatchObject({ title: 'Local title', amount: '75.00' });

@@ -21,7 +21,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     const page = await createHttpClient().get(await answerConsent(requestAuthorization(), account));
 
     expect(page.text).toContain('href="tercet://integrations"');
-    expect(await waitForSync()).toMatchObject({ status: 'connected', authMethod: 'oauth', lastError: null });
+    expect(await waitForSync()).toMatchObject({
+      status: 'connected',
+      authMethod: 'oauth',
+      lastError: null,
+    });
   });
 
   test('refreshes an expired token again with the rotated refresh token', async () => {
@@ -62,7 +66,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('reconnects after revoked access without duplicates', async () => {
-    const { admin, account, addDeal, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addDeal, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     addDeal({ modifiedAt: new Date() });
     await connectAccount();
     account.revokeAccess();
@@ -79,9 +84,14 @@ describe.each(['hubspot', 'pipedrive'])('%s API token', (provider) => {
     removeAppCredentials(provider);
     addDeal();
 
-    await admin.http.post('/integrations').send({ provider, apiToken: ` ${account.issueToken('api')}\n` });
+    await admin.http
+      .post('/integrations')
+      .send({ provider, apiToken: ` ${account.issueToken('api')}\n` });
 
-    expect(await waitForSync()).toMatchObject({ authMethod: 'api_token', counts: { opportunities: 1 } });
+    expect(await waitForSync()).toMatchObject({
+      authMethod: 'api_token',
+      counts: { opportunities: 1 },
+    });
   });
 
   test('is refused when the vendor does not know it', async () => {
@@ -96,7 +106,9 @@ describe.each(['hubspot', 'pipedrive'])('%s API token', (provider) => {
     const { admin, account } = await createSalesScenario(provider);
     const apiToken = account.issueToken('api');
 
-    const integration = await readData(admin.http.post('/integrations').send({ provider, apiToken }));
+    const integration = await readData(
+      admin.http.post('/integrations').send({ provider, apiToken }),
+    );
 
     const row = await Integration.findOne({ where: { id: integration.id }, raw: true });
     expect(JSON.stringify([integration, row])).not.toContain(apiToken);
@@ -104,22 +116,34 @@ describe.each(['hubspot', 'pipedrive'])('%s API token', (provider) => {
   });
 });
 
-test.each(['salesforce', 'pipedrive'])('sends no token to an unexpected %s API origin', async (provider) => {
-  // The same mock under another host name, so that a request that slipped through is recorded.
-  const apiUrl = new URL(dependencies.vendors[provider].apiUrl).origin.replace('127.0.0.1', 'localhost');
-  const { account, connectAccount } = await createSalesScenario(provider, { apiUrl });
+test.each(['salesforce', 'pipedrive'])(
+  'sends no token to an unexpected %s API origin',
+  async (provider) => {
+    // The same mock under another host name, so that a request that slipped through is recorded.
+    const apiUrl = new URL(dependencies.vendors[provider].apiUrl).origin.replace(
+      '127.0.0.1',
+      'localhost',
+    );
+    const { account, connectAccount } = await createSalesScenario(provider, { apiUrl });
 
-  const integration = await connectAccount();
+    const integration = await connectAccount();
 
-  expect(integration).toMatchObject({ status: 'disconnected', lastErrorCode: 'UNTRUSTED_VENDOR_URL' });
-  expect(account.requests).toEqual([]);
-});
+    expect(integration).toMatchObject({
+      status: 'disconnected',
+      lastErrorCode: 'UNTRUSTED_VENDOR_URL',
+    });
+    expect(account.requests).toEqual([]);
+  },
+);
 
 test('accepts a state only once', async () => {
   const { account, requestAuthorization } = await createSalesScenario('hubspot');
   const callbackPath = await answerConsent(requestAuthorization(), account);
 
-  const responses = await Promise.all([createHttpClient().get(callbackPath), createHttpClient().get(callbackPath)]);
+  const responses = await Promise.all([
+    createHttpClient().get(callbackPath),
+    createHttpClient().get(callbackPath),
+  ]);
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
 });
@@ -127,7 +151,10 @@ test('accepts a state only once', async () => {
 test('refuses an expired state', async () => {
   const { admin, account, requestAuthorization } = await createSalesScenario('hubspot');
   const callbackPath = await answerConsent(requestAuthorization(), account);
-  await OAuthState.update({ expiresAt: new Date(0) }, { where: { workspaceId: admin.workspace.id } });
+  await OAuthState.update(
+    { expiresAt: new Date(0) },
+    { where: { workspaceId: admin.workspace.id } },
+  );
 
   const page = await createHttpClient().get(callbackPath);
 
@@ -138,7 +165,10 @@ test('refuses an expired state', async () => {
 test('reports a declined consent in the synced record', async () => {
   const { connectAccount } = await createSalesScenario('salesforce');
 
-  expect(await connectAccount({}, null)).toMatchObject({ status: 'disconnected', lastErrorCode: 'AUTHORIZATION_DENIED' });
+  expect(await connectAccount({}, null)).toMatchObject({
+    status: 'disconnected',
+    lastErrorCode: 'AUTHORIZATION_DENIED',
+  });
 });
 
 test('reports a provider that the operator has not configured', async () => {
@@ -148,7 +178,11 @@ test('reports a provider that the operator has not configured', async () => {
   const response = await requestAuthorization();
 
   expect(response.body.error.code).toBe('PROVIDER_NOT_CONFIGURED');
-  expect(await admin.getData('/integration-providers')).toContainEqual({ provider: 'salesforce', isConfigured: false, acceptsApiToken: false });
+  expect(await admin.getData('/integration-providers')).toContainEqual({
+    provider: 'salesforce',
+    isConfigured: false,
+    acceptsApiToken: false,
+  });
 });
 
 test('erases the credentials and keeps the records on disconnect', async () => {
@@ -159,7 +193,11 @@ test('erases the credentials and keeps the records on disconnect', async () => {
   await admin.http.post(await buildPath('/disconnect'));
 
   const row = await Integration.findOne({ where: { id }, raw: true });
-  expect(row).toMatchObject({ status: 'disconnected', encryptedCredentials: null, nextSyncAt: null });
+  expect(row).toMatchObject({
+    status: 'disconnected',
+    encryptedCredentials: null,
+    nextSyncAt: null,
+  });
   expect(await admin.getData('/opportunities')).toHaveLength(1);
 });
 

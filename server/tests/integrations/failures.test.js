@@ -7,7 +7,11 @@ import { hubspotVendor } from '../../src/services/vendors/hubspot/vendor.js';
 import { createVendorApi } from '../../src/services/vendors/vendorApi.js';
 import { createOpportunityFixture } from '../support/salesFixtures.js';
 import { dependencies, vendorMocks } from '../support/testServer.js';
-import { createSalesScenario, enqueuePendingRows, SALES_PROVIDERS } from '../support/vendorFixtures.js';
+import {
+  createSalesScenario,
+  enqueuePendingRows,
+  SALES_PROVIDERS,
+} from '../support/vendorFixtures.js';
 
 const LATER_PAGE_PATTERN_BY_PROVIDER = {
   salesforce: /\/query\//,
@@ -24,19 +28,29 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
     const integration = await syncNow();
 
-    expect(integration).toMatchObject({ status: 'connected', lastErrorCode: 'VENDOR_RATE_LIMITED', nextSyncAt: expect.any(String) });
+    expect(integration).toMatchObject({
+      status: 'connected',
+      lastErrorCode: 'VENDOR_RATE_LIMITED',
+      nextSyncAt: expect.any(String),
+    });
     expect(account.requests).toHaveLength(1);
   });
 
   test('resumes an interrupted import without duplicates', async () => {
-    const { admin, account, addContact, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addContact, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     range(205).forEach(() => addContact({ email: null }));
-    account.injectFault('outage', (request) => LATER_PAGE_PATTERN_BY_PROVIDER[provider].test(request));
+    account.injectFault('outage', (request) =>
+      LATER_PAGE_PATTERN_BY_PROVIDER[provider].test(request),
+    );
     const failedIntegration = await connectAccount();
 
     await syncNow();
 
-    expect(failedIntegration).toMatchObject({ status: 'error', lastErrorCode: 'VENDOR_UNAVAILABLE' });
+    expect(failedIntegration).toMatchObject({
+      status: 'error',
+      lastErrorCode: 'VENDOR_UNAVAILABLE',
+    });
     expect(await admin.getData('/contacts', { limit: 500 })).toHaveLength(205);
   });
 
@@ -45,7 +59,10 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     addDeal();
     const { id } = await connectAccount();
     addDeal();
-    await Integration.update({ syncState: 'running', cursors: {}, nextSyncAt: new Date(0) }, { where: { id } });
+    await Integration.update(
+      { syncState: 'running', cursors: {}, nextSyncAt: new Date(0) },
+      { where: { id } },
+    );
 
     await enqueuePendingRows(integrationSyncQueue);
     await waitForSync();
@@ -64,7 +81,9 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
     expect(failedIntegration.lastErrorCode).toBe('VENDOR_UNAVAILABLE');
     expect(account.deals).toHaveLength(1);
-    expect(await admin.getData('/opportunities')).toMatchObject([{ id, externalIds: { [provider]: expect.any(String) } }]);
+    expect(await admin.getData('/opportunities')).toMatchObject([
+      { id, externalIds: { [provider]: expect.any(String) } },
+    ]);
   });
 });
 
@@ -86,18 +105,27 @@ test.each(['hubspot', 'pipedrive'])('waits out the %s burst limit', async (provi
   addDeal();
   account.injectFault('burst_limit', (request) => request.includes('/deals'));
 
-  expect(await connectAccount()).toMatchObject({ lastErrorCode: null, counts: { opportunities: 1 } });
+  expect(await connectAccount()).toMatchObject({
+    lastErrorCode: null,
+    counts: { opportunities: 1 },
+  });
 });
 
 test("reads past HubSpot's 10,000-result search cap when all records share a timestamp", async () => {
   const account = vendorMocks.hubspot.createAccount();
   const modifiedAt = new Date();
-  const contacts = range(10_250).map(() => account.addRecord('contacts', { lastName: 'Raman', modifiedAt }));
-  const callApi = createVendorApi(hubspotVendor, dependencies.vendors.hubspot, { apiToken: account.issueToken('api') });
+  const contacts = range(10_250).map(() =>
+    account.addRecord('contacts', { lastName: 'Raman', modifiedAt }),
+  );
+  const callApi = createVendorApi(hubspotVendor, dependencies.vendors.hubspot, {
+    apiToken: account.issueToken('api'),
+  });
   const [contactCollection] = hubspotVendor.collections;
 
   const externalIds = [];
-  for await (const { records } of contactCollection.readPages(callApi, { since: modifiedAt.toISOString() })) {
+  for await (const { records } of contactCollection.readPages(callApi, {
+    since: modifiedAt.toISOString(),
+  })) {
     externalIds.push(...records.map((record) => record.externalId));
   }
 

@@ -12,12 +12,21 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await connectAccount();
 
     expect(await admin.getData('/leads')).toMatchObject([
-      { firstName: 'Priya', lastName: 'Raman', email, phone: '555 0100', company: 'Northfield Labs', source: 'import', sourceRef: provider },
+      {
+        firstName: 'Priya',
+        lastName: 'Raman',
+        email,
+        phone: '555 0100',
+        company: 'Northfield Labs',
+        source: 'import',
+        sourceRef: provider,
+      },
     ]);
   });
 
   test('imports a deal with its contact, stage, owner and origin', async () => {
-    const { admin, account, addContact, addDeal, connectAccount } = await createSalesScenario(provider);
+    const { admin, account, addContact, addDeal, connectAccount } =
+      await createSalesScenario(provider);
     const rep = await addMemberClient(admin, 'rep');
     account.owners.push({ id: 7, email: rep.user.email });
     const deal = addDeal({ contactId: addContact().id, stageId: account.stages[2].id, ownerId: 7 });
@@ -47,7 +56,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('imports only the records changed since the previous sync', async () => {
-    const { admin, account, addLead, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     const [changedLead, unchangedLead] = [addLead(), addLead()];
     await connectAccount();
     account.editRecord(changedLead, { lastName: 'Kimura' });
@@ -60,28 +70,37 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test.each(['won', 'lost'])("closes a deal as %s with the vendor's close date", async (status) => {
-    const { admin, account, addDeal, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addDeal, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     const deal = addDeal({ closeDate: '2026-11-30' });
     await connectAccount();
     account.editRecord(deal, { status });
 
     await syncNow();
 
-    expect(await admin.getData('/opportunities')).toMatchObject([{ status, closeDate: '2026-11-30' }]);
+    expect(await admin.getData('/opportunities')).toMatchObject([
+      { status, closeDate: '2026-11-30' },
+    ]);
   });
 
   test('matches a contact by email and erases none of its values', async () => {
     const { admin, addContact, connectAccount } = await createSalesScenario(provider);
     const { email } = addContact();
-    const { id } = await createContactFixture(admin, { email: email.toUpperCase(), phone: '555 0100' });
+    const { id } = await createContactFixture(admin, {
+      email: email.toUpperCase(),
+      phone: '555 0100',
+    });
 
     await connectAccount();
 
-    expect(await admin.getData('/contacts')).toMatchObject([{ id, phone: '555 0100', company: 'Northfield Labs' }]);
+    expect(await admin.getData('/contacts')).toMatchObject([
+      { id, phone: '555 0100', company: 'Northfield Labs' },
+    ]);
   });
 
   test('lists a deal in another currency and imports the rest', async () => {
-    const { admin, addDeal, connectAccount, listSkippedRecords } = await createSalesScenario(provider);
+    const { admin, addDeal, connectAccount, listSkippedRecords } =
+      await createSalesScenario(provider);
     addDeal({ title: 'Lyon', currency: 'EUR' });
     addDeal({ title: 'Portland' });
 
@@ -94,16 +113,22 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test("uses the account's currency for a deal without its own", async () => {
-    const scenario = await createSalesScenario(provider, { currency: 'GBP', isMultiCurrency: false });
+    const scenario = await createSalesScenario(provider, {
+      currency: 'GBP',
+      isMultiCurrency: false,
+    });
     scenario.addDeal();
 
     await scenario.connectAccount();
 
-    expect(await scenario.listSkippedRecords()).toMatchObject([{ reasonCode: 'CURRENCY_MISMATCH', detail: 'GBP' }]);
+    expect(await scenario.listSkippedRecords()).toMatchObject([
+      { reasonCode: 'CURRENCY_MISMATCH', detail: 'GBP' },
+    ]);
   });
 
   test('keeps a record that the vendor deleted', async () => {
-    const { admin, account, addDeal, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addDeal, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     addDeal();
     await connectAccount();
     account.deals = [];
@@ -115,7 +140,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 });
 
 test('takes an imported deal out of the totals when its currency changes', async () => {
-  const { admin, account, addDeal, connectWithWriteBack, syncNow } = await createSalesScenario('pipedrive');
+  const { admin, account, addDeal, connectWithWriteBack, syncNow } =
+    await createSalesScenario('pipedrive');
   const deal = addDeal();
   await connectWithWriteBack();
   account.editRecord(deal, { currency: 'JPY', amount: 180000 });
@@ -135,7 +161,9 @@ test.each([
 
   await connectAccount();
 
-  expect(await listSkippedRecords()).toMatchObject([{ reasonCode: 'INVALID_VALUE', detail: field }]);
+  expect(await listSkippedRecords()).toMatchObject([
+    { reasonCode: 'INVALID_VALUE', detail: field },
+  ]);
 });
 
 test('imports a skipped record once the vendor corrects it', async () => {
@@ -148,7 +176,8 @@ test('imports a skipped record once the vendor corrects it', async () => {
 });
 
 test("gives a duplicate contact's deal to the contact that has its email", async () => {
-  const { admin, addContact, addDeal, connectAccount, listSkippedRecords } = await createSalesScenario('salesforce');
+  const { admin, addContact, addDeal, connectAccount, listSkippedRecords } =
+    await createSalesScenario('salesforce');
   const { email } = addContact();
   addDeal({ contactId: addContact({ email }).id });
 
@@ -156,7 +185,9 @@ test("gives a duplicate contact's deal to the contact that has its email", async
 
   const [opportunity] = await admin.getData('/opportunities');
   expect(await admin.getData('/contacts')).toMatchObject([{ id: opportunity.contactId, email }]);
-  expect(await listSkippedRecords()).toMatchObject([{ reasonCode: 'DUPLICATE_EMAIL', detail: email }]);
+  expect(await listSkippedRecords()).toMatchObject([
+    { reasonCode: 'DUPLICATE_EMAIL', detail: email },
+  ]);
 });
 
 test("gives a company's deals without a contact one contact with its name", async () => {

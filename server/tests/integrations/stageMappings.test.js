@@ -11,12 +11,15 @@ test.each(SALES_PROVIDERS)('suggests a stage for each open %s stage', async (pro
 });
 
 test('moves imported deals to a newly mapped stage, and writes nothing back', async () => {
-  const { admin, account, addDeal, connectWithWriteBack, updateSettings } = await createSalesScenario('hubspot');
+  const { admin, account, addDeal, connectWithWriteBack, updateSettings } =
+    await createSalesScenario('hubspot');
   const deal = addDeal();
   await connectWithWriteBack();
   const { id: stageId } = (await admin.getData('/stages')).at(-1);
 
-  const { stageMappings } = await updateSettings({ stageMappings: [{ externalId: deal.stageId, stageId }] });
+  const { stageMappings } = await updateSettings({
+    stageMappings: [{ externalId: deal.stageId, stageId }],
+  });
 
   expect(stageMappings[0]).toMatchObject({ stageId, isSuggested: false });
   expect(await admin.getData('/opportunities')).toMatchObject([{ stageId }]);
@@ -29,7 +32,9 @@ test("refuses another workspace's stage", async () => {
   const { admin: otherAdmin } = await createSalesScenario('hubspot');
   const [otherStage] = await otherAdmin.getData('/stages');
 
-  const response = await admin.http.patch(await buildPath()).send({ stageMappings: [{ ...stageMappings[0], stageId: otherStage.id }] });
+  const response = await admin.http
+    .patch(await buildPath())
+    .send({ stageMappings: [{ ...stageMappings[0], stageId: otherStage.id }] });
 
   expect(response.status).toBe(400);
 });
@@ -39,11 +44,17 @@ test('lists a deal whose stage no vendor stage maps to', async () => {
   scenario.addDeal();
   const { stageMappings } = await scenario.connectWithWriteBack();
   const [firstMapping, secondMapping] = stageMappings;
-  await scenario.updateSettings({ stageMappings: [{ ...secondMapping, stageId: firstMapping.stageId }] });
+  await scenario.updateSettings({
+    stageMappings: [{ ...secondMapping, stageId: firstMapping.stageId }],
+  });
   const [opportunity] = await scenario.admin.getData('/opportunities');
-  await scenario.admin.updateRecord('opportunities', opportunity, { stageId: secondMapping.stageId });
+  await scenario.admin.updateRecord('opportunities', opportunity, {
+    stageId: secondMapping.stageId,
+  });
 
   await scenario.syncNow();
 
-  expect(await scenario.listSkippedRecords()).toMatchObject([{ reasonCode: 'STAGE_NOT_MAPPED', detail: 'Demo' }]);
+  expect(await scenario.listSkippedRecords()).toMatchObject([
+    { reasonCode: 'STAGE_NOT_MAPPED', detail: 'Demo' },
+  ]);
 });

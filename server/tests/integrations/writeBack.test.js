@@ -1,15 +1,22 @@
 import { describe, expect, test } from 'vitest';
 import { VALIDATION_MESSAGE } from '../../dev/vendors/salesAccount.js';
-import { createContactFixture, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 import { createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
 
 function listAllRecords(admin) {
-  return Promise.all(['/leads', '/contacts', '/opportunities', '/activities'].map((path) => admin.getData(path)));
+  return Promise.all(
+    ['/leads', '/contacts', '/opportunities', '/activities'].map((path) => admin.getData(path)),
+  );
 }
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test('writes nothing while the switch is off', async () => {
-    const { admin, account, addLead, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectAccount, syncNow } =
+      await createSalesScenario(provider);
     addLead();
     await connectAccount();
     const [lead] = await admin.getData('/leads');
@@ -25,11 +32,19 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     const vendorLead = addLead({ phone: '555 0100' });
     await connectWithWriteBack();
     const [lead] = await admin.getData('/leads');
-    await admin.updateRecord('leads', lead, { lastName: 'Kimura', company: 'Fjord Cycles', phone: null });
+    await admin.updateRecord('leads', lead, {
+      lastName: 'Kimura',
+      company: 'Fjord Cycles',
+      phone: null,
+    });
 
     await syncNow();
 
-    expect(vendorLead).toMatchObject({ firstName: 'Priya', lastName: 'Kimura', company: 'Fjord Cycles' });
+    expect(vendorLead).toMatchObject({
+      firstName: 'Priya',
+      lastName: 'Kimura',
+      company: 'Fjord Cycles',
+    });
     expect(vendorLead.phone).toBeFalsy();
   });
 
@@ -37,13 +52,22 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     const { admin, account, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
     const contact = await createContactFixture(admin, { email: "o'neil@example.com" });
     await connectWithWriteBack();
-    await createOpportunityFixture(admin, { contactId: contact.id, title: 'Racking', amount: '950.25' });
+    await createOpportunityFixture(admin, {
+      contactId: contact.id,
+      title: 'Racking',
+      amount: '950.25',
+    });
 
     await syncNow();
 
     expect(account.contacts).toMatchObject([{ email: "o'neil@example.com" }]);
     expect(account.deals).toMatchObject([
-      { title: 'Racking', amount: 950.25, stageId: account.stages[0].id, contactId: account.contacts[0].id },
+      {
+        title: 'Racking',
+        amount: 950.25,
+        stageId: account.stages[0].id,
+        contactId: account.contacts[0].id,
+      },
     ]);
   });
 
@@ -60,14 +84,19 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('writes nothing on either side in a second sync', async () => {
-    const { admin, account, addLead, addDeal, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addLead, addDeal, connectWithWriteBack, syncNow } =
+      await createSalesScenario(provider);
     addLead({ modifiedAt: new Date() });
     addDeal({ modifiedAt: new Date(), status: 'lost' });
     await connectWithWriteBack();
     await createLeadFixture(admin, { lastName: 'Raman' });
     await createLeadFixture(admin, { lastName: '', company: 'Fjord Cycles', phone: '555 0100' });
     const contact = await createContactFixture(admin, { company: 'Solano Foods' });
-    await createOpportunityFixture(admin, { contactId: contact.id, status: 'lost', lostReason: 'Price' });
+    await createOpportunityFixture(admin, {
+      contactId: contact.id,
+      status: 'lost',
+      lostReason: 'Price',
+    });
     await syncNow();
     const expectedRecords = await listAllRecords(admin);
 
@@ -89,7 +118,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('neither propagates nor undoes a deletion', async () => {
-    const { admin, account, addLead, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectWithWriteBack, syncNow } =
+      await createSalesScenario(provider);
     const vendorLead = addLead();
     await connectWithWriteBack();
     const [lead] = await admin.getData('/leads');
@@ -103,7 +133,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test("updates the vendor's lead that has a new lead's email", async () => {
-    const { admin, account, addLead, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectWithWriteBack, syncNow } =
+      await createSalesScenario(provider);
     const { email } = addLead();
     await connectWithWriteBack();
     const [lead] = await admin.getData('/leads');
@@ -126,7 +157,12 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
     expect(integration).toMatchObject({ status: 'connected', counts: { contacts: 2, skipped: 1 } });
     expect(await scenario.listSkippedRecords()).toMatchObject([
-      { direction: 'write_back', name: 'Caller 555 0102', reasonCode: 'VENDOR_REJECTED', detail: VALIDATION_MESSAGE },
+      {
+        direction: 'write_back',
+        name: 'Caller 555 0102',
+        reasonCode: 'VENDOR_REJECTED',
+        detail: VALIDATION_MESSAGE,
+      },
     ]);
   });
 
@@ -165,7 +201,8 @@ test('does not copy records from before the switch was turned on', async () => {
 });
 
 test("keeps a Pipedrive person's other email", async () => {
-  const { admin, addContact, connectWithWriteBack, syncNow } = await createSalesScenario('pipedrive');
+  const { admin, addContact, connectWithWriteBack, syncNow } =
+    await createSalesScenario('pipedrive');
   const person = addContact({ secondaryEmail: 'home@example.com' });
   await connectWithWriteBack();
   const [contact] = await admin.getData('/contacts');

@@ -11,7 +11,9 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const { status, availablePages } = await authorizeAccount();
 
     expect(status).toBe('choosing_page');
-    expect(availablePages).toEqual(account.pages.map(({ id, name }) => ({ id: expect.stringContaining(id), name })));
+    expect(availablePages).toEqual(
+      account.pages.map(({ id, name }) => ({ id: expect.stringContaining(id), name })),
+    );
   });
 
   test('makes the chosen page a capture source', async () => {

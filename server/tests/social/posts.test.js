@@ -4,7 +4,12 @@ import { SocialPost } from '../../src/models/SocialPost.js';
 import { socialQueue } from '../../src/queues/socialQueue.js';
 import { addMemberClient } from '../support/accountFixtures.js';
 import { createHttpClient, readData } from '../support/apiClient.js';
-import { createSocialScenario, enqueuePendingRows, SOCIAL_PROVIDERS, waitForJobEnd } from '../support/vendorFixtures.js';
+import {
+  createSocialScenario,
+  enqueuePendingRows,
+  SOCIAL_PROVIDERS,
+  waitForJobEnd,
+} from '../support/vendorFixtures.js';
 
 const BODY = 'Spring sale (20% off) for @everyone_here #tools';
 const FUTURE_INSTANT = '2099-01-15T09:00:00.000Z';
@@ -12,7 +17,10 @@ const FUTURE_INSTANT = '2099-01-15T09:00:00.000Z';
 async function createPostScenario(provider) {
   const { admin, account, connectPage, getConnection } = await createSocialScenario(provider);
   const connection = await connectPage();
-  const post = await admin.createRecord('social-posts', { connectionId: connection.id, body: BODY });
+  const post = await admin.createRecord('social-posts', {
+    connectionId: connection.id,
+    body: BODY,
+  });
   const path = `/social-posts/${post.id}`;
 
   async function waitForOutcome() {
@@ -22,14 +30,28 @@ async function createPostScenario(provider) {
   }
 
   async function linkLandingPage() {
-    const page = await admin.createRecord('landing-pages', { title: 'Sale', slug: `sale-${randomUUID()}`, fields: ['email'] });
+    const page = await admin.createRecord('landing-pages', {
+      title: 'Sale',
+      slug: `sale-${randomUUID()}`,
+      fields: ['email'],
+    });
     await admin.updateRecord('social-posts', post, { landingPageId: page.id });
     return readData(admin.http.post(`/landing-pages/${page.id}/publish`));
   }
 
   const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
   const publishNow = () => readData(requestPublication()).then(waitForOutcome);
-  return { admin, account, post, path, getConnection, waitForOutcome, linkLandingPage, requestPublication, publishNow };
+  return {
+    admin,
+    account,
+    post,
+    path,
+    getConnection,
+    waitForOutcome,
+    linkLandingPage,
+    requestPublication,
+    publishNow,
+  };
 }
 
 describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
@@ -40,7 +62,10 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const publishedPost = await publishNow();
 
     expect(account.posts).toMatchObject([{ text: `${BODY}\n\n${page.url}?ref=${post.id}` }]);
-    expect(publishedPost).toMatchObject({ status: 'published', externalUrl: expect.stringContaining(account.posts[0].id) });
+    expect(publishedPost).toMatchObject({
+      status: 'published',
+      externalUrl: expect.stringContaining(account.posts[0].id),
+    });
   });
 
   test('publishes on a retry after a rate limit', async () => {
@@ -58,7 +83,10 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const { account, publishNow } = await createPostScenario(provider);
     account.injectFault('lost_response');
 
-    expect(await publishNow()).toMatchObject({ status: 'failed', lastErrorCode: 'OUTCOME_UNKNOWN' });
+    expect(await publishNow()).toMatchObject({
+      status: 'failed',
+      lastErrorCode: 'OUTCOME_UNKNOWN',
+    });
     expect(account.posts).toHaveLength(1);
   });
 
@@ -68,7 +96,10 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
 
     await publishNow();
 
-    expect(await getConnection()).toMatchObject({ status: 'error', lastErrorCode: 'ACCESS_REVOKED' });
+    expect(await getConnection()).toMatchObject({
+      status: 'error',
+      lastErrorCode: 'ACCESS_REVOKED',
+    });
   });
 });
 
@@ -77,7 +108,9 @@ test('holds a scheduled post until its time', async () => {
 
   await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
 
-  expect(await socialQueue.findPendingRows()).not.toContainEqual(expect.objectContaining({ id: post.id }));
+  expect(await socialQueue.findPendingRows()).not.toContainEqual(
+    expect.objectContaining({ id: post.id }),
+  );
 });
 
 test('publishes a scheduled post at its time', async () => {
@@ -101,7 +134,11 @@ test('turns a scheduled post back into a draft', async () => {
 
 test('fails a post whose worker stopped, instead of sending it again', async () => {
   const { account, post, waitForOutcome } = await createPostScenario('meta');
-  const interruptedAttempt = { status: 'publishing', scheduledAt: new Date(0), attemptedAt: new Date(0) };
+  const interruptedAttempt = {
+    status: 'publishing',
+    scheduledAt: new Date(0),
+    attemptedAt: new Date(0),
+  };
 
   await SocialPost.update(interruptedAttempt, { where: { id: post.id } });
   await enqueuePendingRows(socialQueue);
@@ -152,7 +189,8 @@ test('refuses publishing for a manager', async () => {
 test("lists once each lead that came through the post's link", async () => {
   const { admin, post, path, linkLandingPage } = await createPostScenario('meta');
   const { pathname } = new URL((await linkLandingPage()).url);
-  const submitPage = (email, ref) => createHttpClient().post(pathname).query({ ref }).type('form').send({ email });
+  const submitPage = (email, ref) =>
+    createHttpClient().post(pathname).query({ ref }).type('form').send({ email });
 
   await submitPage('priya@example.com', post.id);
   await submitPage('priya@example.com', post.id);

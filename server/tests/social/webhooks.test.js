@@ -4,7 +4,11 @@ import { SocialLeadEvent } from '../../src/models/SocialLeadEvent.js';
 import { socialQueue } from '../../src/queues/socialQueue.js';
 import { createHttpClient } from '../support/apiClient.js';
 import { dependencies } from '../support/testServer.js';
-import { createSocialScenario, enqueuePendingRows, SOCIAL_PROVIDERS } from '../support/vendorFixtures.js';
+import {
+  createSocialScenario,
+  enqueuePendingRows,
+  SOCIAL_PROVIDERS,
+} from '../support/vendorFixtures.js';
 
 function countEvents(admin) {
   return SocialLeadEvent.count({ where: { workspaceId: admin.workspace.id } });
@@ -26,9 +30,17 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     await deliverLead(addLead(values));
 
     const { lead, note } = await waitForLead(admin);
-    expect(lead).toMatchObject({ ...values, firstName: 'Priya', lastName: 'Raman', source: 'social', sourceRef: captureSourceId });
+    expect(lead).toMatchObject({
+      ...values,
+      firstName: 'Priya',
+      lastName: 'Raman',
+      source: 'social',
+      sourceRef: captureSourceId,
+    });
     expect(note).toContain('This quarter');
-    expect(await admin.getData(`/capture-sources/${captureSourceId}`)).toMatchObject({ lastLeadAt: lead.createdAt });
+    expect(await admin.getData(`/capture-sources/${captureSourceId}`)).toMatchObject({
+      lastLeadAt: lead.createdAt,
+    });
   });
 
   test('refuses a wrong signature', async () => {
@@ -86,7 +98,9 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const { id } = await scenario.connectPage();
     scenario.account.revokeAccess();
     await scenario.deliverLead(scenario.addLead());
-    await expect.poll(scenario.getConnection).toMatchObject({ status: 'error', lastErrorCode: 'ACCESS_REVOKED' });
+    await expect
+      .poll(scenario.getConnection)
+      .toMatchObject({ status: 'error', lastErrorCode: 'ACCESS_REVOKED' });
 
     await scenario.authorizeAccount({ connectionId: id });
 
@@ -98,7 +112,9 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const { id } = await scenario.connectPage();
     scenario.account.injectFault('quota');
     await scenario.deliverLead(scenario.addLead());
-    await expect.poll(scenario.getConnection).toMatchObject({ status: 'connected', lastErrorCode: 'VENDOR_RATE_LIMITED' });
+    await expect
+      .poll(scenario.getConnection)
+      .toMatchObject({ status: 'connected', lastErrorCode: 'VENDOR_RATE_LIMITED' });
 
     await SocialLeadEvent.update({ nextAttemptAt: new Date(0) }, { where: { connectionId: id } });
     await enqueuePendingRows(socialQueue);
@@ -108,7 +124,8 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
 });
 
 test('refreshes an expired LinkedIn token again with the rotated refresh token', async () => {
-  const { admin, account, connectPage, addLead, deliverLead } = await createSocialScenario('linkedin');
+  const { admin, account, connectPage, addLead, deliverLead } =
+    await createSocialScenario('linkedin');
   await connectPage();
   account.invalidateTokens('access');
   await deliverLead(addLead());
@@ -132,7 +149,9 @@ test('names Instagram on the timeline of its lead', async () => {
 
 describe('challenge', () => {
   const sendMetaChallenge = (verifyToken) =>
-    createHttpClient().get('/webhooks/meta').query({ 'hub.mode': 'subscribe', 'hub.verify_token': verifyToken, 'hub.challenge': '1158' });
+    createHttpClient()
+      .get('/webhooks/meta')
+      .query({ 'hub.mode': 'subscribe', 'hub.verify_token': verifyToken, 'hub.challenge': '1158' });
 
   test("returns Meta's challenge as plain text", async () => {
     const response = await sendMetaChallenge(dependencies.vendors.meta.verifyToken);
@@ -146,7 +165,9 @@ describe('challenge', () => {
 
   test("signs LinkedIn's challenge code", async () => {
     const challengeCode = randomUUID();
-    const hmac = createHmac('sha256', dependencies.vendors.linkedin.clientSecret).update(challengeCode);
+    const hmac = createHmac('sha256', dependencies.vendors.linkedin.clientSecret).update(
+      challengeCode,
+    );
 
     const response = await createHttpClient().get('/webhooks/linkedin').query({ challengeCode });
 
@@ -154,7 +175,9 @@ describe('challenge', () => {
   });
 
   test('refuses to sign a challenge code that is not a UUID', async () => {
-    const response = await createHttpClient().get('/webhooks/linkedin').query({ challengeCode: 'hmacsha256={}' });
+    const response = await createHttpClient()
+      .get('/webhooks/linkedin')
+      .query({ challengeCode: 'hmacsha256={}' });
 
     expect(response.status).toBe(403);
   });

@@ -36,7 +36,13 @@ export async function createSalesScenario(provider, accountValues) {
   const yesterday = subDays(new Date(), 1);
   const addRecord = (collectionName, values) =>
     account.addRecord(collectionName, { createdAt: yesterday, modifiedAt: yesterday, ...values });
-  const buildPerson = (values) => ({ firstName: 'Priya', lastName: 'Raman', email: generateEmail(), company: 'Northfield Labs', ...values });
+  const buildPerson = (values) => ({
+    firstName: 'Priya',
+    lastName: 'Raman',
+    email: generateEmail(),
+    company: 'Northfield Labs',
+    ...values,
+  });
 
   async function getIntegration() {
     const integrations = await admin.getData('/integrations');
@@ -87,7 +93,8 @@ export async function createSalesScenario(provider, accountValues) {
     listSkippedRecords: async () => admin.getData(await buildPath('/skipped-records')),
     addLead: (values) => addRecord('leads', buildPerson(values)),
     addContact: (values) => addRecord('contacts', buildPerson(values)),
-    addDeal: (values) => addRecord('deals', { title: 'Fit-out', amount: 1200.5, closeDate: '2099-03-31', ...values }),
+    addDeal: (values) =>
+      addRecord('deals', { title: 'Fit-out', amount: 1200.5, closeDate: '2099-03-31', ...values }),
   };
 }
 
@@ -111,9 +118,17 @@ export async function createSocialScenario(provider) {
 
   async function connectPage(chosenAccount) {
     const { id, availablePages } = await authorizeAccount({}, chosenAccount);
-    return readData(admin.http.post(`/social-connections/${id}/page`).send({ pageId: availablePages[0].id }));
+    return readData(
+      admin.http.post(`/social-connections/${id}/page`).send({ pageId: availablePages[0].id }),
+    );
   }
 
-  const addLead = (values) => account.addLead(page, { firstName: 'Priya', lastName: 'Raman', email: generateEmail(), ...values });
+  const addLead = (values) =>
+    account.addLead(page, {
+      firstName: 'Priya',
+      lastName: 'Raman',
+      email: generateEmail(),
+      ...values,
+    });
   return { admin, account, getConnection, authorizeAccount, connectPage, addLead, deliverLead };
 }

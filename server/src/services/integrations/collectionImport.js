@@ -13,7 +13,9 @@ const RECORDS_PER_TRANSACTION = 50;
 
 /** Pipedrive refuses fractional seconds. */
 function calculateNextSince() {
-  return subMinutes(new Date(), OVERLAP_MINUTES).toISOString().replace(/\.\d+Z$/, 'Z');
+  return subMinutes(new Date(), OVERLAP_MINUTES)
+    .toISOString()
+    .replace(/\.\d+Z$/, 'Z');
 }
 
 /** Reading a whole collection notifies nobody, and runs workflows only when the admin asked. */
@@ -42,7 +44,11 @@ async function importCollection(context, collection, cursor, saveCursor) {
     const vendorRecords = await prependMissingContacts(context, records);
     for (const batch of chunk(vendorRecords, RECORDS_PER_TRANSACTION)) {
       processedCount += batch.length;
-      await importBatch(importContext, batch, buildProgress(context, collection.step, processedCount));
+      await importBatch(
+        importContext,
+        batch,
+        buildProgress(context, collection.step, processedCount),
+      );
     }
     await saveCursor({ since, nextSince, position });
   }

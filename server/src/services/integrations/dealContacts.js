@@ -18,7 +18,10 @@ export async function prependMissingContacts(context, vendorRecords) {
     externalId: externalIds,
     recordId: { [Op.ne]: null },
   });
-  const missingIds = difference(externalIds, links.map((link) => link.externalId));
+  const missingIds = difference(
+    externalIds,
+    links.map((link) => link.externalId),
+  );
 
   const contacts = [];
   for (const batchIds of chunk(missingIds, CONTACT_BATCH_SIZE)) {
@@ -28,7 +31,10 @@ export async function prependMissingContacts(context, vendorRecords) {
   const emailById = new Map(contacts.map((contact) => [contact.externalId, contact.email]));
   return [
     ...contacts.map((contact) => ({ ...contact, isDealContact: true })),
-    ...vendorRecords.map((record) => ({ ...record, contactEmail: emailById.get(record.externalContactId) })),
+    ...vendorRecords.map((record) => ({
+      ...record,
+      contactEmail: emailById.get(record.externalContactId),
+    })),
   ];
 }
 

@@ -65,11 +65,17 @@ export async function buildDealDefaults(context, vendorRecord, { status = 'open'
   };
 }
 
-export async function updateImportedDeal(context, opportunity, { closeDate, lostReason, ...changes }) {
+export async function updateImportedDeal(
+  context,
+  opportunity,
+  { closeDate, lostReason, ...changes },
+) {
   const isLost = (changes.status ?? opportunity.status) === 'lost';
   const savedOpportunity = await updateOpportunity(context, opportunity, {
     ...changes,
-    lostReason: isLost ? (lostReason ?? opportunity.lostReason ?? buildDefaultLostReason(context)) : null,
+    lostReason: isLost
+      ? (lostReason ?? opportunity.lostReason ?? buildDefaultLostReason(context))
+      : null,
   });
 
   // Closing a deal sets its close date to the day of the edit, so the vendor's date follows it.

@@ -36,7 +36,8 @@ export function buildLeadDefaults({ sync }, { status = 'new', externalOwnerId })
 
 export function buildContactValues(_context, vendorRecord) {
   const details = buildContactDetails(vendorRecord);
-  const name = toStorableText(vendorRecord.name) || details.email || details.company || details.phone;
+  const name =
+    toStorableText(vendorRecord.name) || details.email || details.company || details.phone;
 
   const values = { name, ...details };
   assertMatchesSchema('ContactFields', values);

@@ -54,10 +54,18 @@ async function connectIntegration(context, vendors, { provider, credentials, ...
 export async function connectWithApiToken(context, vendors, { apiToken, ...values }) {
   const credentials = { apiToken: apiToken.trim() };
   try {
-    return await connectIntegration(context, vendors, { ...values, credentials, authMethod: 'api_token' });
+    return await connectIntegration(context, vendors, {
+      ...values,
+      credentials,
+      authMethod: 'api_token',
+    });
   } catch (error) {
     if (['ACCESS_REVOKED', 'PERMISSION_DENIED'].includes(error.code)) {
-      throw new ValidationError('INVALID_API_TOKEN', 'apiToken', `apiToken was refused: ${error.message}`);
+      throw new ValidationError(
+        'INVALID_API_TOKEN',
+        'apiToken',
+        `apiToken was refused: ${error.message}`,
+      );
     }
     throw error;
   }
@@ -65,15 +73,29 @@ export async function connectWithApiToken(context, vendors, { apiToken, ...value
 
 export function authorizeIntegration(context, vendors, { provider, ...options }) {
   const vendor = SALES_VENDORS[provider];
-  return startAuthorization(context, { provider, vendor, vendorSettings: vendors[provider], options });
+  return startAuthorization(context, {
+    provider,
+    vendor,
+    vendorSettings: vendors[provider],
+    options,
+  });
 }
 
 /** Returns the failure's code, which the synced record also carries, or null on success. */
 export async function finishIntegrationAuthorization(authorization, vendors) {
   const { context, provider, options } = authorization;
   try {
-    const credentials = await exchangeCode(SALES_VENDORS[provider], vendors[provider], authorization);
-    await connectIntegration(context, vendors, { ...options, provider, credentials, authMethod: 'oauth' });
+    const credentials = await exchangeCode(
+      SALES_VENDORS[provider],
+      vendors[provider],
+      authorization,
+    );
+    await connectIntegration(context, vendors, {
+      ...options,
+      provider,
+      credentials,
+      authMethod: 'oauth',
+    });
     return null;
   } catch (error) {
     const failure = describeFailure(error);

@@ -42,7 +42,9 @@ async function mapOwnersToMembers(context, owners) {
   const role = listRolesWithPermission('opportunities.edit');
   const members = await findRecords(context, Member, { active: true, role });
   const idByEmail = new Map(members.map(({ id, email }) => [toComparableText(email), id]));
-  return new Map(owners.map((owner) => [owner.externalId, idByEmail.get(toComparableText(owner.email))]));
+  return new Map(
+    owners.map((owner) => [owner.externalId, idByEmail.get(toComparableText(owner.email))]),
+  );
 }
 
 /** Returns `context.sync`: what every step of one sync shares. */
@@ -62,7 +64,17 @@ async function prepareSync(context, integration, vendors) {
   const stages = await findRecords(context, Stage, {}, { order: ['order', 'id'] });
   const stageMappings = buildStageMappings(stages, vendorStages, integration.stageMappings);
 
-  return { integration, startedAt, vendor, callApi, account, memberIdByOwnerId, vendorStages, stages, stageMappings };
+  return {
+    integration,
+    startedAt,
+    vendor,
+    callApi,
+    account,
+    memberIdByOwnerId,
+    vendorStages,
+    stages,
+    stageMappings,
+  };
 }
 
 /** Imports first, so that the write-back sends only the edits that won. */
@@ -101,7 +113,9 @@ async function saveOutcome(context, integration, outcome) {
 
   const condition = { id: integration.id, syncState: 'running' };
   const values = { ...outcome, counts, syncState: 'idle', progress: null };
-  await runInTransaction(context, (saveContext) => updateRecords(saveContext, Integration, condition, values));
+  await runInTransaction(context, (saveContext) =>
+    updateRecords(saveContext, Integration, condition, values),
+  );
 }
 
 async function runSync(context, integration, vendors) {

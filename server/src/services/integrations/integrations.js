@@ -20,7 +20,11 @@ export async function saveIntegration(context, { id }, values) {
 /** A running sync stops at its next step and starts again from its cursors. */
 export function queueSync(context, integration) {
   enqueueJobAfterCommit(context, INTEGRATION_SYNC_QUEUE_NAME, integration);
-  return saveIntegration(context, integration, { syncState: 'queued', progress: null, nextSyncAt: context.editedAt });
+  return saveIntegration(context, integration, {
+    syncState: 'queued',
+    progress: null,
+    nextSyncAt: context.editedAt,
+  });
 }
 
 function needsReconnect({ status, lastErrorCode }) {
@@ -30,7 +34,10 @@ function needsReconnect({ status, lastErrorCode }) {
 export async function requestSync(context, integrationId) {
   const integration = await getRecord(context, Integration, integrationId, { lock: true });
   if (needsReconnect(integration)) {
-    throw new ConflictError('RECONNECT_REQUIRED', `Integration "${integrationId}" has no valid credentials`);
+    throw new ConflictError(
+      'RECONNECT_REQUIRED',
+      `Integration "${integrationId}" has no valid credentials`,
+    );
   }
 
   // A scheduled sync repeats a skipped write only after its record changes.

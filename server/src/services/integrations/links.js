@@ -1,5 +1,11 @@
 import { IntegrationLink } from '../../models/IntegrationLink.js';
-import { deleteRecords, findRecord, findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  findRecords,
+  insertRecord,
+  updateRecords,
+} from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 
 // A link pairs a record with a vendor record. Its `syncedValues` are what the vendor is known to

@@ -8,7 +8,9 @@ import { getRecordName, RECORD_TYPES } from './recordTypes.js';
 import { clearSkippedRecords, saveSkippedRecord } from './skippedRecords.js';
 
 function getPipelineId({ sync }, { externalStageId }) {
-  return sync.vendorStages.find((stage) => stage.externalId === externalStageId)?.pipelineId ?? null;
+  return (
+    sync.vendorStages.find((stage) => stage.externalId === externalStageId)?.pipelineId ?? null
+  );
 }
 
 /** Does nothing for a deleted record, because a deletion never propagates and is never undone. */
@@ -49,7 +51,11 @@ async function createLinkedRecord(context, link, vendorRecord, values) {
 
 /** Finds the create request, interrupted before its response, that made this vendor record. */
 async function findPendingLink(context, { recordType }, values) {
-  const getIdentity = (record) => [getRecordName(record), record.email?.toLowerCase(), record.amount];
+  const getIdentity = (record) => [
+    getRecordName(record),
+    record.email?.toLowerCase(),
+    record.amount,
+  ];
   const pendingLinks = await findLinks(context, { recordType, externalId: null });
   return pendingLinks.find((link) => isEqual(getIdentity(link.syncedValues), getIdentity(values)));
 }

@@ -11,7 +11,10 @@ function addCreationEdits(record, values) {
 
 function attributeToVendor({ sync }, conflict, changes) {
   const vendorEditName = conflict.field in changes ? 'winningEdit' : 'losingEdit';
-  return { ...conflict, [vendorEditName]: { ...conflict[vendorEditName], authorName: sync.vendor.name } };
+  return {
+    ...conflict,
+    [vendorEditName]: { ...conflict[vendorEditName], authorName: sync.vendor.name },
+  };
 }
 
 /**
@@ -30,15 +33,17 @@ export async function mergeVendorValues(context, { recordType, record, syncedVal
     baseValues,
   );
 
-  // A deal that the vendor closes takes the vendor's close date, even an unchanged one.
-  if (changes.status) {
-    changes.closeDate = values.closeDate;
-  }
+  // Closing a deal would replace its close date, even one that the vendor has kept.
+  const keptValues = changes.status && values.closeDate ? { closeDate: record.closeDate } : {};
   const hasChanges = Object.keys(changes).length > 0;
-  const savedRecord = hasChanges ? await updateRecord(context, record, changes) : record;
+  const savedRecord = hasChanges
+    ? await updateRecord(context, record, { ...keptValues, ...changes })
+    : record;
 
   if (conflicts.length > 0) {
-    const attributedConflicts = conflicts.map((conflict) => attributeToVendor(context, conflict, changes));
+    const attributedConflicts = conflicts.map((conflict) =>
+      attributeToVendor(context, conflict, changes),
+    );
     await addConflictNote(context, { type: recordType, record: savedRecord }, attributedConflicts);
   }
 

@@ -17,7 +17,10 @@ export async function listSkippedRecords(context, integrationId, { limit, cursor
 }
 
 export function clearSkippedRecords(context, where) {
-  return deleteRecords(context, SkippedRecord, { ...where, integrationId: context.sync.integration.id });
+  return deleteRecords(context, SkippedRecord, {
+    ...where,
+    integrationId: context.sync.integration.id,
+  });
 }
 
 export async function saveSkippedRecord(context, { direction, recordType, sourceId, ...values }) {

@@ -76,7 +76,9 @@ export function findVendorStage({ stages, vendorStages, stageMappings }, opportu
   }
 
   const mappedStages = candidates.filter(({ externalId }) =>
-    stageMappings.some((mapping) => mapping.externalId === externalId && mapping.stageId === stageId),
+    stageMappings.some(
+      (mapping) => mapping.externalId === externalId && mapping.stageId === stageId,
+    ),
   );
   const stageName = stages.find((stage) => stage.id === stageId)?.name;
   return findByName(mappedStages, stageName) ?? mappedStages[0];

@@ -8,7 +8,12 @@ export class SyncSupersededError extends Error {}
 /** Updates the integration inside a transaction, or throws SyncSupersededError. */
 export async function updateRunningSync(context, values) {
   const { id } = context.sync.integration;
-  const [integration] = await updateRecords(context, Integration, { id, syncState: 'running' }, values);
+  const [integration] = await updateRecords(
+    context,
+    Integration,
+    { id, syncState: 'running' },
+    values,
+  );
   if (!integration) {
     throw new SyncSupersededError(`syncState of integration "${id}" is no longer "running"`);
   }

@@ -68,14 +68,19 @@ export async function writeBackChanges(context) {
   const opportunityIds = await listChangedIds(context, 'opportunity');
   const idsByRecordType = {
     lead: await listChangedIds(context, 'lead'),
-    contact: union(await listChangedIds(context, 'contact'), await listUnlinkedContactIds(context, opportunityIds)),
+    contact: union(
+      await listChangedIds(context, 'contact'),
+      await listUnlinkedContactIds(context, opportunityIds),
+    ),
     opportunity: opportunityIds,
   };
   let processedCount = 0;
 
   for (const [recordType, recordIds] of Object.entries(idsByRecordType)) {
     for (const batchIds of chunk(recordIds, context.sync.vendor.writeBatchSize)) {
-      await commitSyncState(context, { progress: buildProgress(context, 'write_back', processedCount) });
+      await commitSyncState(context, {
+        progress: buildProgress(context, 'write_back', processedCount),
+      });
       await writeBatch(context, recordType, await planWrites(context, recordType, batchIds));
       processedCount += batchIds.length;
     }

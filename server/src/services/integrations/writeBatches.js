@@ -5,7 +5,12 @@ import { runInTransaction } from '../records/transactions.js';
 import { isDefiniteRefusal } from '../vendors/vendorErrors.js';
 import { deleteLinks, findLink } from './links.js';
 import { RECORD_TYPES } from './recordTypes.js';
-import { deletePendingLinks, savePendingLinks, saveSkippedWrite, saveWriteResult } from './writeResults.js';
+import {
+  deletePendingLinks,
+  savePendingLinks,
+  saveSkippedWrite,
+  saveWriteResult,
+} from './writeResults.js';
 
 /** Takes over the vendor record's link, unless that link's own record still exists. */
 async function claimVendorRecord(context, write, externalId) {

@@ -27,7 +27,10 @@ function addDealDetails({ sync, workspace }, write, contactLink) {
     return { ...write, skip: { reasonCode: 'STAGE_NOT_MAPPED', detail: stageName } };
   }
 
-  const newDealDetails = { currency: workspace.currency, externalContactId: contactLink?.externalId ?? undefined };
+  const newDealDetails = {
+    currency: workspace.currency,
+    externalContactId: contactLink?.externalId ?? undefined,
+  };
   return {
     ...write,
     ...(!externalId && newDealDetails),

@@ -30,7 +30,11 @@ export async function saveSkippedWrite(context, write, skip) {
   });
 }
 
-export async function saveWriteResult(context, write, { externalId, rejection, auxiliaryContactId }) {
+export async function saveWriteResult(
+  context,
+  write,
+  { externalId, rejection, auxiliaryContactId },
+) {
   if (!externalId) {
     await saveSkippedWrite(context, write, { reasonCode: 'VENDOR_REJECTED', detail: rejection });
     return;

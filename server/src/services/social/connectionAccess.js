@@ -6,7 +6,10 @@ import { VendorError } from '../vendors/vendorErrors.js';
 
 export function createConnectionApi(context, vendors, connection) {
   if (connection.status !== 'connected') {
-    throw new VendorError('ACCESS_REVOKED', `connection.status must be "connected", received "${connection.status}"`);
+    throw new VendorError(
+      'ACCESS_REVOKED',
+      `connection.status must be "connected", received "${connection.status}"`,
+    );
   }
   return createStoredVendorApi(context, {
     model: SocialConnection,

@@ -24,7 +24,11 @@ export async function queueLeadEvent(context, connection, { externalId, eventKey
   }
 
   const values = { ...identity, externalId, nextAttemptAt: context.editedAt };
-  enqueueJobAfterCommit(context, SOCIAL_QUEUE_NAME, await insertRecord(context, SocialLeadEvent, values));
+  enqueueJobAfterCommit(
+    context,
+    SOCIAL_QUEUE_NAME,
+    await insertRecord(context, SocialLeadEvent, values),
+  );
 }
 
 /** Fetches the leads that arrived while the connection had no access. */
@@ -47,14 +51,25 @@ export function findDueLeadEvents() {
 
 async function captureEventOnce(context, { event, connection, fields }) {
   const condition = { id: event.id, status: 'pending' };
-  const [claimedEvent] = await updateRecords(context, SocialLeadEvent, condition, { status: 'captured' });
+  const [claimedEvent] = await updateRecords(context, SocialLeadEvent, condition, {
+    status: 'captured',
+  });
   if (!claimedEvent) {
     return;
   }
 
-  await captureLead(context, await getRecord(context, CaptureSource, connection.captureSourceId), fields);
+  await captureLead(
+    context,
+    await getRecord(context, CaptureSource, connection.captureSourceId),
+    fields,
+  );
   if (connection.lastErrorCode) {
-    await updateRecords(context, SocialConnection, { id: connection.id, status: 'connected' }, CLEARED_FAILURE);
+    await updateRecords(
+      context,
+      SocialConnection,
+      { id: connection.id, status: 'connected' },
+      CLEARED_FAILURE,
+    );
   }
 }
 
@@ -69,7 +84,12 @@ async function postponeEvent(context, { event, connection, failure }) {
   if (isAccessFailure(failure)) {
     await markConnectionFailed(context, connection, failure);
   } else {
-    await updateRecords(context, SocialConnection, { id: connection.id, status: 'connected' }, failure);
+    await updateRecords(
+      context,
+      SocialConnection,
+      { id: connection.id, status: 'connected' },
+      failure,
+    );
   }
 }
 
@@ -84,10 +104,17 @@ export async function processLeadEvent(context, vendors, eventId) {
 
   try {
     const callApi = createConnectionApi(context, vendors, connection);
-    const fields = prepareLeadFields(vendor, await vendor.readLeadFields(callApi, event.externalId));
-    await runInTransaction(context, (saveContext) => captureEventOnce(saveContext, { event, connection, fields }));
+    const fields = prepareLeadFields(
+      vendor,
+      await vendor.readLeadFields(callApi, event.externalId),
+    );
+    await runInTransaction(context, (saveContext) =>
+      captureEventOnce(saveContext, { event, connection, fields }),
+    );
   } catch (error) {
     const failure = describeFailure(error);
-    await runInTransaction(context, (saveContext) => postponeEvent(saveContext, { event, connection, failure }));
+    await runInTransaction(context, (saveContext) =>
+      postponeEvent(saveContext, { event, connection, failure }),
+    );
   }
 }

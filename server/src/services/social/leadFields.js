@@ -14,7 +14,9 @@ export function prepareLeadFields(vendor, answers) {
   const fields = answers
     .map(({ name, value }) => ({ name, value: (value ?? '').replaceAll('\0', '').trim() }))
     .map((field) =>
-      getCaptureErrorCode([field]) === 'INVALID_EMAIL' ? { ...field, name: 'Email as typed' } : field,
+      getCaptureErrorCode([field]) === 'INVALID_EMAIL'
+        ? { ...field, name: 'Email as typed' }
+        : field,
     );
 
   if (getCaptureErrorCode(fields) === 'EMPTY_SUBMISSION') {

@@ -17,7 +17,12 @@ import { assertPostStatus, EDITABLE_POST_STATUSES } from './socialPosts.js';
 const ATTEMPT_TIMEOUT_MINUTES = 3;
 
 async function savePost(context, { id }, values) {
-  const [post] = await updateRecords(context, SocialPost, { id }, { ...values, updatedAt: context.editedAt });
+  const [post] = await updateRecords(
+    context,
+    SocialPost,
+    { id },
+    { ...values, updatedAt: context.editedAt },
+  );
   return post;
 }
 
@@ -28,7 +33,10 @@ async function buildPostLink(context, { id, landingPageId }) {
   }
   const page = await findRecord(context, LandingPage, { id: landingPageId, published: true });
   if (!page) {
-    throw new ConflictError('LANDING_PAGE_NOT_PUBLISHED', `Landing page "${landingPageId}" is unpublished or deleted`);
+    throw new ConflictError(
+      'LANDING_PAGE_NOT_PUBLISHED',
+      `Landing page "${landingPageId}" is unpublished or deleted`,
+    );
   }
   return `${buildPageUrl(context.workspace, page)}?ref=${id}`;
 }
@@ -37,7 +45,10 @@ async function assertPublishable(context, post) {
   assertPostStatus(post, EDITABLE_POST_STATUSES);
   const { status } = await getRecord(context, SocialConnection, post.connectionId);
   if (status !== 'connected') {
-    throw new ConflictError('RECONNECT_REQUIRED', `connection.status must be "connected", received "${status}"`);
+    throw new ConflictError(
+      'RECONNECT_REQUIRED',
+      `connection.status must be "connected", received "${status}"`,
+    );
   }
   await buildPostLink(context, post);
 }
@@ -47,7 +58,11 @@ export async function publishPost(context, postId, { scheduledAt }) {
   const post = await getRecord(context, SocialPost, postId, { lock: true });
   await assertPublishable(context, post);
   if (scheduledAt && !(new Date(scheduledAt) > context.editedAt)) {
-    throw new ValidationError('SCHEDULE_IN_PAST', 'scheduledAt', `scheduledAt must be in the future, received ${scheduledAt}`);
+    throw new ValidationError(
+      'SCHEDULE_IN_PAST',
+      'scheduledAt',
+      `scheduledAt must be in the future, received ${scheduledAt}`,
+    );
   }
 
   if (!scheduledAt) {
@@ -79,7 +94,11 @@ export function findDuePosts() {
 
 /** Neither network has idempotency keys, so an interrupted attempt fails instead of repeating. */
 async function claimDuePost(context, id) {
-  const condition = { id, status: ['scheduled', 'publishing'], scheduledAt: { [Op.lte]: new Date() } };
+  const condition = {
+    id,
+    status: ['scheduled', 'publishing'],
+    scheduledAt: { [Op.lte]: new Date() },
+  };
   const post = await findRecord(context, SocialPost, condition, { lock: true });
   if (!post) {
     return null;
@@ -90,7 +109,11 @@ async function claimDuePost(context, id) {
 
   if (post.attemptedAt < subMinutes(context.editedAt, ATTEMPT_TIMEOUT_MINUTES)) {
     const lastError = 'The worker stopped before the network responded';
-    await savePost(context, post, { status: 'failed', lastErrorCode: 'OUTCOME_UNKNOWN', lastError });
+    await savePost(context, post, {
+      status: 'failed',
+      lastErrorCode: 'OUTCOME_UNKNOWN',
+      lastError,
+    });
   }
   return null;
 }
@@ -118,7 +141,9 @@ async function sendPost(context, vendors, post, connection) {
 
 /** Does nothing unless `postId` names a post that is due. */
 export async function deliverPost(context, vendors, postId) {
-  const post = await runInTransaction(context, (claimContext) => claimDuePost(claimContext, postId));
+  const post = await runInTransaction(context, (claimContext) =>
+    claimDuePost(claimContext, postId),
+  );
   if (!post) {
     return;
   }

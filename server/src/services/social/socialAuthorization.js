@@ -40,7 +40,9 @@ async function listAuthorizedPages(authorization, vendors) {
 }
 
 function saveConnectionWithoutPage({ context, provider }, values) {
-  return runInTransaction(context, (saveContext) => saveConnection(saveContext, { provider, pageId: null }, values));
+  return runInTransaction(context, (saveContext) =>
+    saveConnection(saveContext, { provider, pageId: null }, values),
+  );
 }
 
 async function connectOrOfferPages(authorization, vendors) {

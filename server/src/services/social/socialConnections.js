@@ -4,7 +4,13 @@ import { settings } from '../../config/settings.js';
 import { ValidationError } from '../../errors.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
 import { SocialConnection } from '../../models/SocialConnection.js';
-import { deleteRecords, findRecord, getRecord, insertRecord, updateRecords } from '../records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  getRecord,
+  insertRecord,
+  updateRecords,
+} from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { decryptJson, encryptJson } from '../vendors/encryption.js';
 import { SOCIAL_VENDORS } from '../vendors/socialVendors.js';
@@ -16,13 +22,21 @@ import { resumeLeadEvents } from './leadEvents.js';
 /** Saves the workspace's one connection for a provider and `pageId`, which can be null. */
 export async function saveConnection(context, { provider, pageId }, values) {
   const changes = { ...values, updatedAt: context.editedAt };
-  const [connection] = await updateRecords(context, SocialConnection, { provider, pageId }, changes);
+  const [connection] = await updateRecords(
+    context,
+    SocialConnection,
+    { provider, pageId },
+    changes,
+  );
   return connection ?? insertRecord(context, SocialConnection, { ...values, provider, pageId });
 }
 
 /** A subscription belongs to the operator's app, so all workspaces that connect a page share it. */
 function findSubscribedConnection(condition) {
-  return SocialConnection.findOne({ where: { ...condition, status: ['connected', 'error'] }, raw: true });
+  return SocialConnection.findOne({
+    where: { ...condition, status: ['connected', 'error'] },
+    raw: true,
+  });
 }
 
 async function enableCaptureSource(context, provider, page) {
@@ -34,7 +48,12 @@ async function enableCaptureSource(context, provider, page) {
   }
 
   if (connection.status === 'disconnected') {
-    await updateRecords(context, CaptureSource, { id: connection.captureSourceId }, { enabled: true });
+    await updateRecords(
+      context,
+      CaptureSource,
+      { id: connection.captureSourceId },
+      { enabled: true },
+    );
   }
   return connection.captureSourceId;
 }
@@ -79,11 +98,18 @@ export async function connectPage(context, vendors, provider, page) {
 
 export async function choosePage(context, vendors, connectionId, pageId) {
   const connection = await getRecord(context, SocialConnection, connectionId);
-  const pages = connection.status === 'choosing_page' ? decryptJson(context, connection.encryptedCredentials) : [];
+  const pages =
+    connection.status === 'choosing_page'
+      ? decryptJson(context, connection.encryptedCredentials)
+      : [];
 
   const page = pages.find(({ id }) => id === pageId);
   if (!page) {
-    throw new ValidationError('PAGE_NOT_AVAILABLE', 'pageId', `pageId must be one of availablePages, received "${pageId}"`);
+    throw new ValidationError(
+      'PAGE_NOT_AVAILABLE',
+      'pageId',
+      `pageId must be one of availablePages, received "${pageId}"`,
+    );
   }
   return connectPage(context, vendors, connection.provider, page);
 }
@@ -91,7 +117,10 @@ export async function choosePage(context, vendors, connectionId, pageId) {
 /** A failure is only logged: events for a disconnected page are ignored. */
 async function cancelSubscriptions(context, vendors, connection) {
   const { id, provider, pageId, subscriptions } = connection;
-  if (subscriptions.length === 0 || (await findSubscribedConnection({ provider, pageId, id: { [Op.ne]: id } }))) {
+  if (
+    subscriptions.length === 0 ||
+    (await findSubscribedConnection({ provider, pageId, id: { [Op.ne]: id } }))
+  ) {
     return;
   }
 
@@ -114,7 +143,12 @@ export async function disconnectPage(context, vendors, connectionId) {
       await deleteRecords(saveContext, SocialConnection, { id: connectionId });
       return;
     }
-    await updateRecords(saveContext, CaptureSource, { id: connection.captureSourceId }, { enabled: false });
+    await updateRecords(
+      saveContext,
+      CaptureSource,
+      { id: connection.captureSourceId },
+      { enabled: false },
+    );
     await saveConnection(saveContext, connection, {
       ...CLEARED_FAILURE,
       status: 'disconnected',

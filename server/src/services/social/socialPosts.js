@@ -7,7 +7,12 @@ import { SocialPost } from '../../models/SocialPost.js';
 import { leadEntity } from '../leads/entities.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { normalizeValues } from '../records/normalization.js';
-import { deleteRecords, getRecord, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import {
+  deleteRecords,
+  getRecord,
+  insertRecord,
+  saveRecordChanges,
+} from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 import { listRecords } from '../records/visibleRecords.js';
 
@@ -15,7 +20,10 @@ export const EDITABLE_POST_STATUSES = ['draft', 'scheduled', 'failed'];
 
 export function assertPostStatus(post, statuses) {
   if (!statuses.includes(post.status)) {
-    throw new ConflictError('POST_NOT_EDITABLE', `post.status must be one of ${statuses.join(', ')}, received "${post.status}"`);
+    throw new ConflictError(
+      'POST_NOT_EDITABLE',
+      `post.status must be one of ${statuses.join(', ')}, received "${post.status}"`,
+    );
   }
 }
 
@@ -25,7 +33,11 @@ async function assertReferencesExist(context, { connectionId, landingPageId }) {
   }
   const connection = connectionId && (await getRecord(context, SocialConnection, connectionId));
   if (connection?.pageId === null) {
-    throw new ValidationError('PAGE_NOT_AVAILABLE', 'connectionId', `Connection "${connectionId}" has no page`);
+    throw new ValidationError(
+      'PAGE_NOT_AVAILABLE',
+      'connectionId',
+      `Connection "${connectionId}" has no page`,
+    );
   }
 }
 

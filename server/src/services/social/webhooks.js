@@ -17,7 +17,10 @@ function getConfiguredVendor(vendors, provider) {
 export function answerWebhookChallenge(vendors, provider, query) {
   const answer = getConfiguredVendor(vendors, provider).answerChallenge(vendors[provider], query);
   if (answer === null) {
-    throw new ForbiddenError('INVALID_CHALLENGE', `The query is not a ${provider} webhook challenge`);
+    throw new ForbiddenError(
+      'INVALID_CHALLENGE',
+      `The query is not a ${provider} webhook challenge`,
+    );
   }
   return answer;
 }
@@ -26,7 +29,11 @@ function parseLeadEvents(vendor, rawBody) {
   try {
     return vendor.listLeadEvents(JSON.parse(rawBody));
   } catch {
-    throw new ValidationError('VALIDATION_FAILED', 'body', `body must be a ${vendor.name} webhook event`);
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'body',
+      `body must be a ${vendor.name} webhook event`,
+    );
   }
 }
 
@@ -34,7 +41,10 @@ function parseLeadEvents(vendor, rawBody) {
 export async function receiveWebhook(vendors, provider, { rawBody, headers }) {
   const vendor = getConfiguredVendor(vendors, provider);
   if (!vendor.isSignatureValid(vendors[provider], rawBody, headers)) {
-    throw new UnauthorizedError('INVALID_SIGNATURE', 'The signature header does not match the body');
+    throw new UnauthorizedError(
+      'INVALID_SIGNATURE',
+      'The signature header does not match the body',
+    );
   }
 
   for (const { ownerId, ...event } of parseLeadEvents(vendor, rawBody)) {
@@ -45,7 +55,9 @@ export async function receiveWebhook(vendors, provider, { rawBody, headers }) {
     for (const connection of connections) {
       const context = await findSystemContext(connection.workspaceId);
       if (context) {
-        await runInTransaction(context, (saveContext) => queueLeadEvent(saveContext, connection, event));
+        await runInTransaction(context, (saveContext) =>
+          queueLeadEvent(saveContext, connection, event),
+        );
       }
     }
   }

@@ -33,7 +33,10 @@ export function isVendorConfigured(vendorSettings) {
 /** Returns the URL of the vendor's consent page. consumeAuthorization returns `options`. */
 export async function startAuthorization(context, { provider, vendor, vendorSettings, options }) {
   if (!isVendorConfigured(vendorSettings)) {
-    throw new ConflictError('PROVIDER_NOT_CONFIGURED', `${provider.toUpperCase()}_CLIENT_ID is not set`);
+    throw new ConflictError(
+      'PROVIDER_NOT_CONFIGURED',
+      `${provider.toUpperCase()}_CLIENT_ID is not set`,
+    );
   }
 
   const state = generateSecret();
@@ -53,7 +56,10 @@ export async function startAuthorization(context, { provider, vendor, vendorSett
     redirect_uri: buildRedirectUri(provider),
     scope: vendor.scope,
     state,
-    ...(codeVerifier && { code_challenge: hashSecret(codeVerifier), code_challenge_method: 'S256' }),
+    ...(codeVerifier && {
+      code_challenge: hashSecret(codeVerifier),
+      code_challenge_method: 'S256',
+    }),
   });
   return `${vendorSettings.authorizeUrl}?${query}`;
 }

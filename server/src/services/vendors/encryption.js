@@ -22,7 +22,9 @@ export function encryptJson({ workspaceId }, value) {
 }
 
 export function decryptJson({ workspaceId }, encryptedText) {
-  const [nonce, authTag, ciphertext] = encryptedText.split('.').map((part) => Buffer.from(part, 'base64'));
+  const [nonce, authTag, ciphertext] = encryptedText
+    .split('.')
+    .map((part) => Buffer.from(part, 'base64'));
   const decipher = createDecipheriv(ALGORITHM, key, nonce, CIPHER_OPTIONS);
   decipher.setAAD(Buffer.from(workspaceId)).setAuthTag(authTag);
 

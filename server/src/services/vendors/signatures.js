@@ -8,5 +8,7 @@ export function calculateHmacHex(secret, data) {
 export function matchesSecret(receivedValue, expectedText) {
   const receivedBytes = Buffer.from(String(receivedValue));
   const expectedBytes = Buffer.from(expectedText);
-  return receivedBytes.length === expectedBytes.length && timingSafeEqual(receivedBytes, expectedBytes);
+  return (
+    receivedBytes.length === expectedBytes.length && timingSafeEqual(receivedBytes, expectedBytes)
+  );
 }

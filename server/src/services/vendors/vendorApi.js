@@ -56,7 +56,10 @@ export function createVendorApi(vendor, vendorSettings, initialCredentials, save
     const grant = { grant_type: 'refresh_token', refresh_token: refreshToken };
     const nextCredentials = await vendor.requestCredentials(vendorSettings, grant);
 
-    credentials = { ...nextCredentials, refreshToken: nextCredentials.refreshToken ?? refreshToken };
+    credentials = {
+      ...nextCredentials,
+      refreshToken: nextCredentials.refreshToken ?? refreshToken,
+    };
     await saveCredentials(credentials);
   }
 

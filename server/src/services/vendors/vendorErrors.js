@@ -31,7 +31,9 @@ export function isDefiniteRefusal(error) {
 
 /** Trims and shortens a vendor's text, and removes NUL, which PostgreSQL cannot store. */
 export function toStorableText(text) {
-  return truncateName(String(text ?? '').replaceAll('\0', '')).toWellFormed().trim();
+  return truncateName(String(text ?? '').replaceAll('\0', ''))
+    .toWellFormed()
+    .trim();
 }
 
 export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };

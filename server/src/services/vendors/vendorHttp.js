@@ -16,7 +16,11 @@ export function readDelayMs(headers, headerName) {
 
 function buildStatusError({ status, headers, body }) {
   const message = body?.message ?? `HTTP ${status}`;
-  return new VendorError(getErrorCodeForStatus(status), message, readDelayMs(headers, 'retry-after'));
+  return new VendorError(
+    getErrorCodeForStatus(status),
+    message,
+    readDelayMs(headers, 'retry-after'),
+  );
 }
 
 async function fetchResponse(url, { method = 'GET', headers, query, json, form }) {
@@ -35,11 +39,18 @@ async function fetchResponse(url, { method = 'GET', headers, query, json, form }
     });
     const text = await response.text();
     const isJson = text !== '' && response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(text) : null };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: isJson ? JSON.parse(text) : null,
+    };
   } catch (error) {
     // error.message can quote the response or a header, so only the error's kind is reported.
     const reason = error.cause?.code ?? error.name;
-    throw new VendorError('VENDOR_UNAVAILABLE', `Request to ${new URL(url).host} failed: ${reason}`);
+    throw new VendorError(
+      'VENDOR_UNAVAILABLE',
+      `Request to ${new URL(url).host} failed: ${reason}`,
+    );
   }
 }
 

@@ -1,18 +1,42 @@
 import { sortBy } from 'es-toolkit';
-import { ACCOUNT_PATH, CONTACTS_PATH, DEAL_CONTACTS_PATH, DEALS_PATH, OWNERS_PATH, PIPELINES_PATH } from './paths.js';
+import {
+  ACCOUNT_PATH,
+  CONTACTS_PATH,
+  DEAL_CONTACTS_PATH,
+  DEALS_PATH,
+  OWNERS_PATH,
+  PIPELINES_PATH,
+} from './paths.js';
 
 const PAGE_SIZE = 200;
 
 const CONTACT_SEARCH = {
   path: CONTACTS_PATH,
   modifiedProperty: 'lastmodifieddate',
-  properties: ['firstname', 'lastname', 'email', 'phone', 'company', 'lifecyclestage', 'hs_lead_status', 'hubspot_owner_id'],
+  properties: [
+    'firstname',
+    'lastname',
+    'email',
+    'phone',
+    'company',
+    'lifecyclestage',
+    'hs_lead_status',
+    'hubspot_owner_id',
+  ],
 };
 
 const DEAL_SEARCH = {
   path: DEALS_PATH,
   modifiedProperty: 'hs_lastmodifieddate',
-  properties: ['dealname', 'amount', 'deal_currency_code', 'closedate', 'dealstage', 'closed_lost_reason', 'hubspot_owner_id'],
+  properties: [
+    'dealname',
+    'amount',
+    'deal_currency_code',
+    'closedate',
+    'dealstage',
+    'closed_lost_reason',
+    'hubspot_owner_id',
+  ],
 };
 
 const LEAD_LIFECYCLE_STAGES = ['lead', 'marketingqualifiedlead', 'salesqualifiedlead'];

@@ -34,29 +34,39 @@ function buildDealProperties({ changes, stage, currency, closesAt }, account) {
 
 function buildInput(recordType, write, account) {
   const properties =
-    recordType === 'opportunity' ? buildDealProperties(write, account) : buildPersonProperties(recordType, write);
+    recordType === 'opportunity'
+      ? buildDealProperties(write, account)
+      : buildPersonProperties(recordType, write);
 
   return {
     id: write.externalId,
     objectWriteTraceId: write.record.id,
     // An empty string clears a property.
     properties: mapValues(properties, (value) => (value === null ? '' : value)),
-    associations: write.externalContactId && [{ to: { id: write.externalContactId }, types: [DEAL_TO_CONTACT] }],
+    associations: write.externalContactId && [
+      { to: { id: write.externalContactId }, types: [DEAL_TO_CONTACT] },
+    ],
   };
 }
 
 /** Results are not in input order. */
 function getWriteResult({ results, errors = [] }, { id, objectWriteTraceId }) {
-  const result = results.find((row) => row.id === id || row.objectWriteTraceId === objectWriteTraceId);
+  const result = results.find(
+    (row) => row.id === id || row.objectWriteTraceId === objectWriteTraceId,
+  );
   if (result) {
     return { externalId: result.id };
   }
 
   const error = errors.find(
-    ({ context }) => context?.objectWriteTraceId?.includes(objectWriteTraceId) || context?.ids?.includes(id),
+    ({ context }) =>
+      context?.objectWriteTraceId?.includes(objectWriteTraceId) || context?.ids?.includes(id),
   );
   if (!error) {
-    throw new VendorError('VENDOR_UNAVAILABLE', `The batch response lacks objectWriteTraceId "${objectWriteTraceId}"`);
+    throw new VendorError(
+      'VENDOR_UNAVAILABLE',
+      `The batch response lacks objectWriteTraceId "${objectWriteTraceId}"`,
+    );
   }
   return { rejection: error.message };
 }

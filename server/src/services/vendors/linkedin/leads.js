@@ -24,7 +24,8 @@ async function listAdAccountUrns(callApi, organizationUrn) {
 }
 
 async function createSubscription(callApi, webhookUrl, { ownerId, leadType }) {
-  const owner = leadType === 'SPONSORED' ? { sponsoredAccount: ownerId } : { organization: ownerId };
+  const owner =
+    leadType === 'SPONSORED' ? { sponsoredAccount: ownerId } : { organization: ownerId };
   const { headers } = await callApi('/leadNotifications', {
     method: 'POST',
     json: { webhook: webhookUrl, owner, leadType },
@@ -44,7 +45,9 @@ export async function subscribeToLeads(callApi, pageId, { webhookUrl, existingSu
     const existingSubscription = existingSubscriptions.find(
       ({ ownerId, leadType }) => ownerId === target.ownerId && leadType === target.leadType,
     );
-    subscriptions.push(existingSubscription ?? (await createSubscription(callApi, webhookUrl, target)));
+    subscriptions.push(
+      existingSubscription ?? (await createSubscription(callApi, webhookUrl, target)),
+    );
   }
   return subscriptions;
 }

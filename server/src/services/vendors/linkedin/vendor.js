@@ -27,7 +27,13 @@ async function listPages(callApi) {
   const pages = [];
   for (let start = 0; pages.length === start; start += PAGE_SIZE) {
     const { body } = await callApi('/organizationAcls', {
-      query: { q: 'roleAssignee', role: 'ADMINISTRATOR', state: 'APPROVED', start, count: PAGE_SIZE },
+      query: {
+        q: 'roleAssignee',
+        role: 'ADMINISTRATOR',
+        state: 'APPROVED',
+        start,
+        count: PAGE_SIZE,
+      },
     });
     for (const role of body.elements) {
       // Published examples of this response use either name.

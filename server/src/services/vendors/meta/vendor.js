@@ -17,7 +17,10 @@ function buildError({ status, body }) {
   const code = Object.keys(GRAPH_CODES_BY_ERROR_CODE).find((errorCode) =>
     GRAPH_CODES_BY_ERROR_CODE[errorCode].includes(body?.error?.code),
   );
-  return new VendorError(code ?? getErrorCodeForStatus(status), body?.error?.message ?? `HTTP ${status}`);
+  return new VendorError(
+    code ?? getErrorCodeForStatus(status),
+    body?.error?.message ?? `HTTP ${status}`,
+  );
 }
 
 async function requestAccessToken({ tokenUrl, clientId, clientSecret }, parameters) {
@@ -40,7 +43,11 @@ async function sendRequest({ apiUrl, clientSecret }, { accessToken }, path, requ
   const headers = { authorization: `Bearer ${accessToken}` };
   const query = { ...request.query, appsecret_proof: calculateHmacHex(clientSecret, accessToken) };
 
-  const { body } = await sendVendorRequest(apiUrl + path, { ...request, headers, query }, buildError);
+  const { body } = await sendVendorRequest(
+    apiUrl + path,
+    { ...request, headers, query },
+    buildError,
+  );
   return body;
 }
 
@@ -54,7 +61,11 @@ async function listPages(callApi) {
     after = paging?.next && paging.cursors.after;
   } while (after);
 
-  return pages.map((page) => ({ id: page.id, name: page.name, credentials: { accessToken: page.access_token } }));
+  return pages.map((page) => ({
+    id: page.id,
+    name: page.name,
+    credentials: { accessToken: page.access_token },
+  }));
 }
 
 /** The webhook's URL is set once for the whole app, by the operator. */
@@ -80,7 +91,10 @@ async function readLeadFields(callApi, externalId) {
 }
 
 async function publishPost(callApi, pageId, { body, link }) {
-  const { id } = await callApi(`/${pageId}/feed`, { method: 'POST', json: { message: body, link } });
+  const { id } = await callApi(`/${pageId}/feed`, {
+    method: 'POST',
+    json: { message: body, link },
+  });
   return `https://www.facebook.com/${id}`;
 }
 

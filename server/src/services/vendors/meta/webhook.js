@@ -1,7 +1,8 @@
 import { calculateHmacHex, matchesSecret } from '../signatures.js';
 
 export function answerChallenge({ verifyToken }, query) {
-  const isValid = query['hub.mode'] === 'subscribe' && matchesSecret(query['hub.verify_token'], verifyToken);
+  const isValid =
+    query['hub.mode'] === 'subscribe' && matchesSecret(query['hub.verify_token'], verifyToken);
   return isValid ? String(query['hub.challenge']) : null;
 }
 

@@ -18,7 +18,11 @@ function toVendorRecord(recordType, row) {
 }
 
 function readOrganizations(callApi, rows, idField) {
-  return readRowsById(callApi, '/api/v2/organizations', rows.map((row) => row[idField]));
+  return readRowsById(
+    callApi,
+    '/api/v2/organizations',
+    rows.map((row) => row[idField]),
+  );
 }
 
 async function toContacts(callApi, persons) {
@@ -37,11 +41,17 @@ function getLeadNames(person, company) {
   if (!person || person.name === company) {
     return {};
   }
-  return person.last_name ? { firstName: person.first_name, lastName: person.last_name } : { lastName: person.name };
+  return person.last_name
+    ? { firstName: person.first_name, lastName: person.last_name }
+    : { lastName: person.name };
 }
 
 async function toLeads(callApi, rows) {
-  const persons = await readRowsById(callApi, '/api/v2/persons', rows.map((row) => row.person_id));
+  const persons = await readRowsById(
+    callApi,
+    '/api/v2/persons',
+    rows.map((row) => row.person_id),
+  );
   const organizations = await readOrganizations(callApi, rows, 'organization_id');
 
   return rows.map((row) => {
@@ -112,8 +122,16 @@ async function* readDealPages(callApi, path, cursor) {
 export const collections = [
   { name: 'persons', step: 'contacts', readPages: readPersonPages },
   { name: 'leads', step: 'leads', readPages: readLeadPages },
-  { name: 'deals', step: 'deals', readPages: (callApi, cursor) => readDealPages(callApi, '/api/v2/deals', cursor) },
-  { name: 'archivedDeals', step: 'deals', readPages: (callApi, cursor) => readDealPages(callApi, '/api/v2/deals/archived', cursor) },
+  {
+    name: 'deals',
+    step: 'deals',
+    readPages: (callApi, cursor) => readDealPages(callApi, '/api/v2/deals', cursor),
+  },
+  {
+    name: 'archivedDeals',
+    step: 'deals',
+    readPages: (callApi, cursor) => readDealPages(callApi, '/api/v2/deals/archived', cursor),
+  },
 ];
 
 export async function getAccount(callApi) {

@@ -25,7 +25,9 @@ async function requestCredentials(vendorSettings, grant) {
 
 async function sendRequest(vendorSettings, { apiToken, accessToken, apiUrl }, path, request) {
   const origin = getTrustedOrigin(vendorSettings, apiToken ? vendorSettings.apiUrl : apiUrl);
-  const headers = apiToken ? { 'x-api-token': apiToken } : { authorization: `Bearer ${accessToken}` };
+  const headers = apiToken
+    ? { 'x-api-token': apiToken }
+    : { authorization: `Bearer ${accessToken}` };
 
   const { body } = await sendVendorRequest(origin + path, { ...request, headers }, buildError);
   return body;

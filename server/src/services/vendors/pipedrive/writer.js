@@ -96,7 +96,11 @@ async function saveDeal(callApi, write) {
   return { externalId: String(dealId) };
 }
 
-const SAVE_FUNCTION_BY_RECORD_TYPE = { lead: saveLead, contact: saveContact, opportunity: saveDeal };
+const SAVE_FUNCTION_BY_RECORD_TYPE = {
+  lead: saveLead,
+  contact: saveContact,
+  opportunity: saveDeal,
+};
 
 async function saveRecords(callApi, recordType, [write]) {
   return [await SAVE_FUNCTION_BY_RECORD_TYPE[recordType](callApi, write)];

@@ -1,4 +1,10 @@
-import { formatSoqlList, MISSING_VALUE, OBJECT_BY_RECORD_TYPE, queryAllRows, queryPages } from './soql.js';
+import {
+  formatSoqlList,
+  MISSING_VALUE,
+  OBJECT_BY_RECORD_TYPE,
+  queryAllRows,
+  queryPages,
+} from './soql.js';
 
 const COMMON_FIELDS = 'Id, CreatedDate, LastModifiedDate, OwnerId';
 const LEAD_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Company, Status`;
@@ -83,13 +89,20 @@ async function* readPages(callApi, { since, position }, { selection, condition, 
 }
 
 function readContactPages(callApi, cursor) {
-  return readPages(callApi, cursor, { selection: `${CONTACT_FIELDS} FROM Contact`, toRecord: toContact });
+  return readPages(callApi, cursor, {
+    selection: `${CONTACT_FIELDS} FROM Contact`,
+    toRecord: toContact,
+  });
 }
 
 /** A converted lead arrives as its contact and deal. */
 function readLeadPages(callApi, cursor) {
   const selection = `${LEAD_FIELDS} FROM Lead`;
-  return readPages(callApi, cursor, { selection, condition: 'IsConverted = false', toRecord: toLead });
+  return readPages(callApi, cursor, {
+    selection,
+    condition: 'IsConverted = false',
+    toRecord: toLead,
+  });
 }
 
 /** CurrencyIsoCode exists only in an org with several currencies. */
@@ -106,7 +119,12 @@ export const collections = [
 
 export async function getAccount(callApi) {
   const { orgId, name, features } = await callApi('/connect/organization');
-  return { id: orgId, name, currency: features.defaultCurrencyIsoCode, isSingleCurrency: !features.multiCurrency };
+  return {
+    id: orgId,
+    name,
+    currency: features.defaultCurrencyIsoCode,
+    isSingleCurrency: !features.multiCurrency,
+  };
 }
 
 export async function listOwners(callApi) {

@@ -1,4 +1,8 @@
-export const OBJECT_BY_RECORD_TYPE = { lead: 'Lead', contact: 'Contact', opportunity: 'Opportunity' };
+export const OBJECT_BY_RECORD_TYPE = {
+  lead: 'Lead',
+  contact: 'Contact',
+  opportunity: 'Opportunity',
+};
 
 /** Fills a lead's LastName or Company, which Salesforce both requires. */
 export const MISSING_VALUE = '[not provided]';

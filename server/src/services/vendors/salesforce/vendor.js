@@ -7,10 +7,17 @@ import * as writer from './writer.js';
 const API_VERSION = '68.0';
 
 // A failed sync is retried as a whole, so jsforce's own retries are off.
-const REQUEST_OPTIONS = { timeout: REQUEST_TIMEOUT_MS, followRedirect: false, retry: { methods: [] } };
+const REQUEST_OPTIONS = {
+  timeout: REQUEST_TIMEOUT_MS,
+  followRedirect: false,
+  retry: { methods: [] },
+};
 
 // Without the second header, Connect resources return HTML-escaped text.
-const REQUEST_HEADERS = { 'content-type': 'application/json', 'x-chatter-entity-encoding': 'false' };
+const REQUEST_HEADERS = {
+  'content-type': 'application/json',
+  'x-chatter-entity-encoding': 'false',
+};
 
 const ERROR_CODE_BY_SALESFORCE_CODE = {
   INVALID_SESSION_ID: 'ACCESS_REVOKED',
@@ -42,7 +49,12 @@ async function sendRequest(vendorSettings, credentials, path, { method = 'GET', 
   }
 
   try {
-    const request = { method, url: path, headers: { ...REQUEST_HEADERS }, body: JSON.stringify(json) };
+    const request = {
+      method,
+      url: path,
+      headers: { ...REQUEST_HEADERS },
+      body: JSON.stringify(json),
+    };
     return await connection.request(request, REQUEST_OPTIONS);
   } catch (error) {
     const code = ERROR_CODE_BY_SALESFORCE_CODE[error.errorCode] ?? 'VENDOR_UNAVAILABLE';

@@ -46,7 +46,10 @@ async function sendCollection(callApi, method, { recordType, writes, account }) 
     id: write.externalId,
     ...FIELD_BUILDER_BY_RECORD_TYPE[recordType](write, account),
   }));
-  const results = await callApi('/composite/sobjects', { method, json: { allOrNone: false, records } });
+  const results = await callApi('/composite/sobjects', {
+    method,
+    json: { allOrNone: false, records },
+  });
 
   return results.map(({ success, id, errors }) =>
     success ? { externalId: id } : { rejection: errors.map((error) => error.message).join(' ') },
