@@ -1,1 +1,3 @@
-export const workspacesFeature = { name: 'workspaces' };
+import strings from './strings.json';
+
+export const workspacesFeature = { name: 'workspaces', strings };

@@ -1,0 +1,48 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { Screen, TabPager } from '../../../design-system';
+import { useFeatureEntries } from '../../featureRegistry';
+import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
+import { useGreeting } from '../hooks';
+
+const INITIAL_TAB_KEY_BY_ROLE = {
+  admin: 'sales',
+  manager: 'sales',
+  rep: 'sales',
+  agent: 'support',
+  marketer: 'marketing',
+};
+
+export function DashboardScreen({ navigation }) {
+  const { t } = useTranslation('dashboard');
+  const { member } = useProfile();
+  const greeting = useGreeting();
+  const [selectedKey, setSelectedKey] = useState(INITIAL_TAB_KEY_BY_ROLE[member.role]);
+  const tabs = useFeatureEntries('dashboardTabs').map((tab) => ({
+    ...tab,
+    label: t(tab.labelKey),
+  }));
+
+  const actions = [
+    { icon: Search, label: t('actions.search'), onPress: () => navigation.navigate('Search') },
+    {
+      icon: Bell,
+      label: t('notifications'),
+      onPress: () => navigation.navigate('Notifications'),
+    },
+  ];
+
+  return (
+    <Screen title={greeting} subtitle={<WorkspaceSwitcher />} actions={actions}>
+      <TabPager
+        tabs={tabs}
+        selectedKey={selectedKey}
+        onSelect={setSelectedKey}
+        renderPage={({ component: TabContent }) => <TabContent />}
+      />
+    </Screen>
+  );
+}
