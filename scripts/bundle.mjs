@@ -18,6 +18,10 @@ function resolvePath(...segments) {
   return path.resolve(ROOT_DIRECTORY, ...segments);
 }
 
+function toProjectRelativePath(filePath) {
+  return path.relative(ROOT_DIRECTORY, filePath).replaceAll(path.sep, '/');
+}
+
 function readJson(filePath) {
   return JSON.parse(readFileSync(resolvePath(filePath), 'utf8'));
 }
@@ -50,16 +54,14 @@ function buildBundle(platform) {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  // Gradle and Xcode also leave minification to hermesc.
   runReactNativeCli([
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${sourcePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
     `--assets-dest=${outputDirectory}`,
   ]);
 
@@ -71,9 +73,14 @@ function buildBundle(platform) {
 
   return {
     source: readFileSync(sourcePath, 'utf8'),
-    modulePaths: readJson(sourceMapPath).sources.map((source) => source.replaceAll('\\', '/')),
-    byteCount: statSync(bytecodePath).size,
+    modulePaths: readJson(sourceMapPath).sources.map(toProjectRelativePath),
+    sourceByteCount: statSync(sourcePath).size,
+    bytecodeByteCount: statSync(bytecodePath).size,
   };
+}
+
+function formatMegabytes(byteCount) {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 function reportProblems(platform, problems) {
@@ -94,7 +101,8 @@ for (const platform of PLATFORMS) {
   reportProblems(platform, findBundleProblems(bundle, testLogins));
 
   console.log(
-    `${platform}: ${(bundle.byteCount / 1e6).toFixed(2)} MB of Hermes bytecode, ` +
+    `${platform}: ${formatMegabytes(bundle.sourceByteCount)} of JavaScript, ` +
+      `${formatMegabytes(bundle.bytecodeByteCount)} of Hermes bytecode, ` +
       `${bundle.modulePaths.length} modules, ${nativePackages.length} native packages`,
   );
 }

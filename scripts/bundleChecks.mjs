@@ -1,14 +1,14 @@
-const BYTECODE_LIMIT_BYTES = 5_000_000;
+const SOURCE_LIMIT_BYTES = 5_000_000;
 const FORBIDDEN_MODULE_PATTERN = /^dev\/|(^|\/)node_modules\/react-native-web\//;
 
 /**
  * Returns one message for each reason that `bundle` must not be released.
  *
- * @param {{ source: string, modulePaths: string[], byteCount: number }} bundle `modulePaths` are
- *   relative to the project root, and `byteCount` is the size of the Hermes bytecode.
+ * @param {{ source: string, modulePaths: string[], sourceByteCount: number }} bundle `modulePaths` are
+ *   relative to the project root.
  * @param {{ password: string, users: { email: string }[] }} testLogins
  */
-export function findBundleProblems({ source, modulePaths, byteCount }, testLogins) {
+export function findBundleProblems({ source, modulePaths, sourceByteCount }, testLogins) {
   const credentials = [testLogins.password, ...testLogins.users.map((user) => user.email)];
 
   const problems = [
@@ -20,8 +20,8 @@ export function findBundleProblems({ source, modulePaths, byteCount }, testLogin
       .map((credential) => `bundle contains the test credential "${credential}"`),
   ];
 
-  if (byteCount >= BYTECODE_LIMIT_BYTES) {
-    problems.push(`bytecode must be under ${BYTECODE_LIMIT_BYTES} bytes, received ${byteCount}`);
+  if (sourceByteCount >= SOURCE_LIMIT_BYTES) {
+    problems.push(`bundle must be under ${SOURCE_LIMIT_BYTES} bytes, received ${sourceByteCount}`);
   }
 
   return problems;

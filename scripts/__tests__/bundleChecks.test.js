@@ -5,7 +5,7 @@ const TEST_LOGINS = { password: 'demo-password', users: [{ email: 'admin@demo.ex
 const VALID_BUNDLE = {
   source: 'registerApp();',
   modulePaths: ['index.js', 'src/app/App.jsx', 'node_modules/library/dev/index.js'],
-  byteCount: 4_999_999,
+  sourceByteCount: 4_999_999,
 };
 
 test('accepts a release bundle under the size limit', () => {
@@ -17,7 +17,7 @@ test.each([
   [{ modulePaths: ['node_modules/react-native-web/dist/index.js'] }, 'react-native-web'],
   [{ source: 'signIn("demo-password")' }, 'demo-password'],
   [{ source: 'signIn("admin@demo.example")' }, 'admin@demo.example'],
-  [{ byteCount: 5_000_000 }, 'received 5000000'],
+  [{ sourceByteCount: 5_000_000 }, 'received 5000000'],
 ])('rejects a bundle with %j', (overrides, expectedText) => {
   const problems = findBundleProblems({ ...VALID_BUNDLE, ...overrides }, TEST_LOGINS);
 

@@ -1,0 +1,41 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import MaskedView from '@react-native-masked-view/masked-view';
+import LinearGradient from 'react-native-linear-gradient';
+import PagerView from 'react-native-pager-view';
+
+import { startBackgroundSync } from './backgroundSync';
+import { readApiUrl } from './buildConfig';
+import { clipboard } from './clipboard';
+import { DateTimePicker } from './DateTimePicker';
+import { pickFile } from './documentPicker';
+import { haptics } from './haptics';
+import { HtmlView } from './HtmlView';
+import { keychain } from './keychain';
+import { links } from './links';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { shareDownload, shareLink, shareViewImage } from './sharing';
+import { createStoreBilling } from './storeBilling';
+
+/**
+ * Builds the phone's platform object. Call it once, outside React, because it registers the
+ * handlers for background events. The debug entry passes its own `apiUrl` and `billing`.
+ */
+export function createPlatform({ apiUrl = readApiUrl(), billing = createStoreBilling() } = {}) {
+  const storage = createAsyncStorage('tercet');
+
+  return {
+    apiUrl,
+    storage,
+    keychain,
+    network: createNetwork(),
+    haptics,
+    clipboard,
+    links,
+    notifications: createNotifications(storage),
+    backgroundSync: { startBackgroundSync },
+    files: { pickFile, shareDownload, shareViewImage, shareLink },
+    billing,
+    components: { PagerView, LinearGradient, MaskedView, HtmlView, DateTimePicker },
+  };
+}

@@ -1,0 +1,25 @@
+import Share from 'react-native-share';
+
+import { downloadToCache, writeBase64ToCache } from './fileCache';
+import { captureViewAsPng } from './viewCapture';
+
+async function shareFile(path, mimeType) {
+  const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  await Share.open({ url, type: mimeType, failOnCancel: false });
+}
+
+export async function shareDownload({ url, headers, fileName, mimeType }) {
+  const path = await downloadToCache({ url, headers, fileName });
+  await shareFile(path, mimeType);
+}
+
+/** `fileName` may omit the ".png" extension. */
+export async function shareViewImage(viewRef, fileName) {
+  const base64Image = await captureViewAsPng(viewRef);
+  const path = await writeBase64ToCache(base64Image, `${fileName.replace(/\.png$/i, '')}.png`);
+  await shareFile(path, 'image/png');
+}
+
+export async function shareLink({ title, url }) {
+  await Share.open({ title, subject: title, url, failOnCancel: false });
+}
