@@ -16,7 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
