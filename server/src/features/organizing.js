@@ -1,11 +1,12 @@
 import { clearDeletedFieldValues } from '../services/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/customFields/entities.js';
+import { contactMergeEntity, leadMergeEntity } from '../services/merges/entities.js';
 import { savedViewEntity } from '../services/savedViews/entities.js';
 
 const CLEAR_VALUES_INTERVAL_MS = 60_000;
 
 export const organizingFeature = {
-  entities: [customFieldEntity, savedViewEntity],
+  entities: [customFieldEntity, savedViewEntity, leadMergeEntity, contactMergeEntity],
   schedules: [
     {
       name: 'clear-deleted-field-values',

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { vi } from 'vitest';
 import { readData } from './apiClient.js';
 
-const JOB_TIMEOUT_MS = 25_000;
+const JOB_TIMEOUT_MS = 45_000;
 
 export function readImportFixture(fileName) {
   return readFileSync(new URL(`../fixtures/imports/${fileName}`, import.meta.url));

@@ -10,6 +10,9 @@ import { assertColumnCountAllowed } from './fileLimits.js';
 
 const INVISIBLE_CHARACTER_PATTERN = /[\0\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 
+const NO_BREAK_SPACE_PATTERN = /[\u00A0\u202F]/g;
+const DIVIDER_PATTERN = /^[-=_*`]{3,}$/;
+
 // Some tools write ="0123" so that a spreadsheet keeps the leading zero.
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
@@ -25,15 +28,16 @@ function normalizeCell(value) {
     .toWellFormed()
     .normalize()
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(NO_BREAK_SPACE_PATTERN, ' ')
     .trim();
   return removeTextPrefix(text.replace(TEXT_FORMULA_PATTERN, '$1'));
 }
 
-/** @returns {Row} An empty row has no cells. */
+/** @returns {Row} An empty row or a divider line has no cells. */
 export function buildRow(rowNumber, values) {
   const cells = dropRightWhile(values.map(normalizeCell), (cell) => cell === '');
   assertColumnCountAllowed(cells.length);
-  return { rowNumber, cells };
+  return { rowNumber, cells: cells.every((cell) => DIVIDER_PATTERN.test(cell)) ? [] : cells };
 }
 
 export function listFilledCells(row) {

@@ -1,4 +1,4 @@
-import { isEqual, maxBy, takeRightWhile } from 'es-toolkit';
+import { dropWhile, isEqual, maxBy, takeRightWhile } from 'es-toolkit';
 import { ValidationError } from '../../errors.js';
 import { truncateName } from '../records/normalization.js';
 import { analyzeColumn } from './columnAnalysis.js';
@@ -20,24 +20,27 @@ function isTotalRow(row) {
   );
 }
 
-/** A footer is the last one-cell rows, from a total, a notice or the empty row above them. */
+function isFooterMarker(row) {
+  return isTotalRow(row) || FOOTER_NOTICE_PATTERN.test(listFilledCells(row)[0]);
+}
+
+/**
+ * A footer ends the file with totals and one-cell rows, and has a total or a notice. It starts
+ * after an empty row or with a total's figures, since "Total" alone can also be a company.
+ */
 function listFooterRows(rows) {
   const lastRows = takeRightWhile(
-    rows.slice(-MARGIN_ROW_COUNT),
+    rows.slice(1).slice(-MARGIN_ROW_COUNT),
     (row) => listFilledCells(row).length === 1 || isTotalRow(row),
   );
-  const markerIndex = lastRows.findIndex(
-    (row) => isTotalRow(row) || FOOTER_NOTICE_PATTERN.test(listFilledCells(row)[0]),
-  );
-  if (markerIndex === -1) {
-    return [];
-  }
-
   const rowNumbers = new Set(rows.slice(-MARGIN_ROW_COUNT - 1).map((row) => row.rowNumber));
-  const gapIndex = lastRows
-    .slice(0, markerIndex + 1)
-    .findLastIndex((row) => row !== rows[0] && !rowNumbers.has(row.rowNumber - 1));
-  return lastRows.slice(gapIndex === -1 ? markerIndex : gapIndex);
+
+  const footerRows = dropWhile(lastRows, (row) => {
+    const followsEmptyRow = !rowNumbers.has(row.rowNumber - 1);
+    const hasFigures = isFooterMarker(row) && /\d/.test(row.cells.join());
+    return !followsEmptyRow && !hasFigures;
+  });
+  return footerRows.some(isFooterMarker) ? footerRows : [];
 }
 
 /** Each upload starts a thread, which loads only the libraries of the file's format. */

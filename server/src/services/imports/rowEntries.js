@@ -97,7 +97,9 @@ function readTypedCell(entry, column, cell) {
 
   if (value !== undefined) {
     storeValue(entry, column, text, value);
-  } else if (!MISSING_VALUE_PATTERN.test(text)) {
+  } else if (MISSING_VALUE_PATTERN.test(text)) {
+    entry.unusedValues.push({ name: column.name, value: text });
+  } else {
     entry.errors.push({
       code: ERROR_CODE_BY_TYPE[column.target.type],
       column: column.name,

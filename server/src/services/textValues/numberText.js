@@ -19,7 +19,7 @@ const FORMAT_BY_DECIMAL_SEPARATOR = {
  * `{ point: 1.234, comma: 1234 }`, and "1.234,50 €" gives `{ comma: 1234.5 }`.
  */
 export function listNumberReadings(text) {
-  const signedText = text.replace(CURRENCY_PATTERN, '').trim();
+  const signedText = text.normalize('NFKC').replace(CURRENCY_PATTERN, '').trim();
   const negativeMatch = NEGATIVE_PATTERN.exec(signedText);
   const digits = (negativeMatch?.slice(1).find(Boolean) ?? signedText.replace(/^\+/, '')).trim();
 

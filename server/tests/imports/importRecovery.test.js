@@ -1,0 +1,84 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { sequelize } from '../../src/config/database.js';
+import { Import } from '../../src/models/Import.js';
+import { ImportRow } from '../../src/models/ImportRow.js';
+import { Lead } from '../../src/models/Lead.js';
+import { queryRows } from '../../src/services/records/transactions.js';
+import { createAdminClient } from '../support/accountFixtures.js';
+import { readData } from '../support/apiClient.js';
+import { uploadFile, waitForImportState } from '../support/importFixtures.js';
+
+const JOB_PROCESS_PATH = fileURLToPath(new URL('../support/importJobProcess.js', import.meta.url));
+const PROCESS_TIMEOUT_MS = 50_000;
+const TEST_TIMEOUT_MS = 120_000;
+
+// Only the last row has an email, so de-duplication cannot hide a row that is imported twice.
+const LAST_ROW_EMAIL = 'last@example.com';
+const CONTENT = `Name,Email\n${'Raman,\n'.repeat(799)}Berg,${LAST_ROW_EMAIL}`;
+
+let admin;
+let workspaceId;
+let draft;
+beforeEach(async () => {
+  admin = await createAdminClient();
+  workspaceId = admin.workspace.id;
+  draft = await readData(uploadFile(admin, 'leads', CONTENT));
+});
+
+async function isBlockingOtherSession(transaction) {
+  const locks = await queryRows({ transaction }, 'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))');
+  return locks.length > 0;
+}
+
+/** An uncommitted lead with the last row's email stops the worker inside its second batch. */
+async function killWorkerInSecondBatch() {
+  const transaction = await sequelize.transaction();
+  try {
+    await Lead.create({ workspaceId, source: 'manual', email: LAST_ROW_EMAIL }, { transaction });
+    await Import.update({ state: 'running' }, { where: { id: draft.id } });
+    const worker = spawn(process.execPath, [JOB_PROCESS_PATH, workspaceId, draft.id], { stdio: 'inherit' });
+    onTestFinished(() => worker.kill());
+    const pendingExit = once(worker, 'exit');
+
+    await vi.waitUntil(() => isBlockingOtherSession(transaction), PROCESS_TIMEOUT_MS);
+    worker.kill('SIGKILL');
+    await pendingExit;
+  } finally {
+    await transaction.rollback();
+  }
+}
+
+test('imports each row once when a worker is killed in mid-batch', { timeout: TEST_TIMEOUT_MS }, async () => {
+  await killWorkerInSecondBatch();
+
+  const result = await waitForImportState(admin, draft, 'completed');
+
+  expect(result).toMatchObject({ createdCount: 800, duplicateCount: 0 });
+  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+});
+
+test('imports each row once when the start request is repeated', async () => {
+  const startImport = () => readData(admin.http.post(`/imports/${draft.id}/start`));
+
+  await Promise.all([startImport(), startImport()]);
+  await waitForImportState(admin, draft, 'completed');
+
+  expect(await startImport()).toMatchObject({ state: 'completed' });
+  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+});
+
+test('resumes a failed import after its last committed batch', async () => {
+  const conflictingRow = await ImportRow.create({ workspaceId, importId: draft.id, rowNumber: 801, outcome: 'rejected', label: '', issues: [] });
+  await readData(admin.http.post(`/imports/${draft.id}/start`));
+  const failedImport = await waitForImportState(admin, draft, 'failed');
+  await conflictingRow.destroy();
+
+  await readData(admin.http.post(`/imports/${draft.id}/start`));
+  await waitForImportState(admin, draft, 'completed');
+
+  expect(failedImport.createdCount).toBe(500);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+});
