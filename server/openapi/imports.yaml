@@ -59,6 +59,7 @@ paths:
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:
+        required: false
         content:
           application/json:
             schema: { $ref: '#/schemas/ImportOptions' }

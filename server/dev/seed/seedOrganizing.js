@@ -44,10 +44,15 @@ async function seedCustomFields(context, entity, definitions) {
     customFields.push(await createCustomField(context, { ...definition, entity }));
   }
 
-  const records = await queryRows(context, `SELECT id FROM ${entity} WHERE workspace_id = $workspaceId ORDER BY created_at`);
+  const records = await queryRows(
+    context,
+    `SELECT id FROM ${entity} WHERE workspace_id = $workspaceId ORDER BY created_at`,
+  );
   const seededRecords = records.map(({ id }, index) => ({
     id,
-    fields: Object.fromEntries(customFields.map((field) => [field.id, buildValue(context.workspace, field, index)])),
+    fields: Object.fromEntries(
+      customFields.map((field) => [field.id, buildValue(context.workspace, field, index)]),
+    ),
   }));
   await queryRows(
     context,
@@ -60,7 +65,9 @@ async function seedCustomFields(context, entity, definitions) {
 
 export async function seedOrganizing({ members, runAs }) {
   for (const [entity, definitions] of Object.entries(CUSTOM_FIELDS_BY_ENTITY)) {
-    await runAs(members.maya, SETUP_AGE_HOURS, (context) => seedCustomFields(context, entity, definitions));
+    await runAs(members.maya, SETUP_AGE_HOURS, (context) =>
+      seedCustomFields(context, entity, definitions),
+    );
   }
 
   for (const member of [members.maya, members.daniel, members.jonas]) {

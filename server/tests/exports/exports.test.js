@@ -4,7 +4,11 @@ import { openApiDocument } from '../../src/config/openApiDocument.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
 import { downloadRows, importFile, importRecords } from '../support/importFixtures.js';
-import { createContactFixture, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 
 const PAGING_PARAMETER_PATTERN = /\/(Limit|Cursor|UpdatedSince|WorkingSet)$/;
 
@@ -19,15 +23,20 @@ function listFilterNames(path) {
     .filter((name) => !PAGING_PARAMETER_PATTERN.test(name));
 }
 
-test.each(['leads', 'contacts', 'opportunities', 'tickets', 'campaigns', 'activities'])('the export of %s has the filters of its list', (entity) => {
-  expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
-});
+test.each(['leads', 'contacts', 'opportunities', 'tickets', 'campaigns', 'activities'])(
+  'the export of %s has the filters of its list',
+  (entity) => {
+    expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
+  },
+);
 
 test('sends a UTF-8 attachment with a byte order mark and CRLF', async () => {
   const response = await admin.http.get('/exports/contacts');
 
   expect(response.headers['content-type']).toBe('text/csv; charset=utf-8');
-  expect(response.headers['content-disposition']).toMatch(/^attachment; filename="?contacts-[\d-]{10}\.csv/);
+  expect(response.headers['content-disposition']).toMatch(
+    /^attachment; filename="?contacts-[\d-]{10}\.csv/,
+  );
   expect(response.text).toBe('\uFEFFName,Email,Phone,Company,Created\r\n');
 });
 
@@ -36,13 +45,20 @@ test('applies the filters', async () => {
   await createLeadFixture(admin, { status: 'new', tags: ['VIP'] });
   await createLeadFixture(admin, { status: 'qualified' });
 
-  const rows = await downloadRows(admin, '/exports/leads', { status: 'contacted,qualified', tag: 'vip' });
+  const rows = await downloadRows(admin, '/exports/leads', {
+    status: 'contacted,qualified',
+    tag: 'vip',
+  });
 
   expect(rows).toMatchObject([{ 'Last name': 'Match' }]);
 });
 
 test('exports each record once across pages', async () => {
-  await importFile(admin, 'leads', ['Name', ...Array.from({ length: 1001 }, (_row, index) => `Lead${index}`)].join('\n'));
+  await importFile(
+    admin,
+    'leads',
+    ['Name', ...Array.from({ length: 1001 }, (_row, index) => `Lead${index}`)].join('\n'),
+  );
 
   const rows = await downloadRows(admin, '/exports/leads');
 
@@ -53,18 +69,34 @@ test('exports each record once across pages', async () => {
 test('writes names in place of ids', async () => {
   const contact = await createContactFixture(admin, { name: 'Priya Raman' });
   await createOpportunityFixture(admin, { contactId: contact.id });
-  await admin.createRecord('tickets', { contactId: contact.id, subject: 'Late', assigneeId: admin.member.id });
-  await admin.createRecord('activities', { parentType: 'contact', parentId: contact.id, kind: 'call' });
+  await admin.createRecord('tickets', {
+    contactId: contact.id,
+    subject: 'Late',
+    assigneeId: admin.member.id,
+  });
+  await admin.createRecord('activities', {
+    parentType: 'contact',
+    parentId: contact.id,
+    kind: 'call',
+  });
 
-  expect(await downloadRows(admin, '/exports/opportunities')).toMatchObject([{ Stage: 'Discovery', Owner: 'Ada Admin', Contact: 'Priya Raman' }]);
-  expect(await downloadRows(admin, '/exports/tickets')).toMatchObject([{ Subject: 'Late', Assignee: 'Ada Admin', Contact: 'Priya Raman' }]);
-  expect(await downloadRows(admin, '/exports/activities', { kind: 'call' })).toMatchObject([{ Record: 'Priya Raman', Author: 'Ada Admin' }]);
+  expect(await downloadRows(admin, '/exports/opportunities')).toMatchObject([
+    { Stage: 'Discovery', Owner: 'Ada Admin', Contact: 'Priya Raman' },
+  ]);
+  expect(await downloadRows(admin, '/exports/tickets')).toMatchObject([
+    { Subject: 'Late', Assignee: 'Ada Admin', Contact: 'Priya Raman' },
+  ]);
+  expect(await downloadRows(admin, '/exports/activities', { kind: 'call' })).toMatchObject([
+    { Record: 'Priya Raman', Author: 'Ada Admin' },
+  ]);
 });
 
 test('exports campaigns with their counts', async () => {
   await admin.createRecord('campaigns', { name: 'Spring' });
 
-  expect(await downloadRows(admin, '/exports/campaigns')).toMatchObject([{ Name: 'Spring', Status: 'Draft', Sent: '0' }]);
+  expect(await downloadRows(admin, '/exports/campaigns')).toMatchObject([
+    { Name: 'Spring', Status: 'Draft', Sent: '0' },
+  ]);
 });
 
 test('writes times in the time zone of the workspace', async () => {
@@ -72,14 +104,19 @@ test('writes times in the time zone of the workspace', async () => {
 
   const [row] = await downloadRows(admin, '/exports/leads');
 
-  expect(Date.parse(`${row.Created.replace(' ', 'T')}+09:00`)).toBe(new Date(lead.createdAt).setMilliseconds(0));
+  expect(Date.parse(`${row.Created.replace(' ', 'T')}+09:00`)).toBe(
+    new Date(lead.createdAt).setMilliseconds(0),
+  );
 });
 
-test.each(['=1+1', '+1 415 555 0101', '-2+3', '@SUM(A1)', '=1\n+2', '0155550102'])('keeps %j as text in a spreadsheet', async (company) => {
-  await createLeadFixture(admin, { company });
+test.each(['=1+1', '+1 415 555 0101', '-2+3', '@SUM(A1)', '=1\n+2', '0155550102'])(
+  'keeps %j as text in a spreadsheet',
+  async (company) => {
+    await createLeadFixture(admin, { company });
 
-  expect(await downloadRows(admin, '/exports/leads')).toMatchObject([{ Company: `'${company}` }]);
-});
+    expect(await downloadRows(admin, '/exports/leads')).toMatchObject([{ Company: `'${company}` }]);
+  },
+);
 
 test.each(['rep', 'agent', 'marketer'])('forbids an export by the role %s', async (role) => {
   const member = await addMemberClient(admin, role);
@@ -114,7 +151,12 @@ describe('importing an export', () => {
   });
 
   test('gives back the values of a contact', async () => {
-    const values = { name: '山田 太郎', email: null, phone: '0312345678', company: '123456789012345678' };
+    const values = {
+      name: '山田 太郎',
+      email: null,
+      phone: '0312345678',
+      company: '123456789012345678',
+    };
 
     const contact = await exportAndImport('contacts', await createContactFixture(admin, values));
 
@@ -123,11 +165,27 @@ describe('importing an export', () => {
 
   test('gives back the values of an opportunity', async () => {
     const [, stage] = await admin.getData('/stages');
-    const original = await createOpportunityFixture(admin, { amount: '1234.50', stageId: stage.id, status: 'lost', lostReason: 'Price' });
+    const original = await createOpportunityFixture(admin, {
+      amount: '1234.50',
+      stageId: stage.id,
+      status: 'lost',
+      lostReason: 'Price',
+    });
 
     const opportunity = await exportAndImport('opportunities', original);
 
-    expect(opportunity).toMatchObject(pick(original, ['title', 'amount', 'stageId', 'status', 'lostReason', 'closeDate', 'ownerId', 'contactId']));
+    expect(opportunity).toMatchObject(
+      pick(original, [
+        'title',
+        'amount',
+        'stageId',
+        'status',
+        'lostReason',
+        'closeDate',
+        'ownerId',
+        'contactId',
+      ]),
+    );
   });
 
   test.each([
@@ -137,11 +195,21 @@ describe('importing an export', () => {
     ['date', '2027-02-01'],
     ['choice', 'North'],
     ['boolean', false],
-  ])('gives back the %s value %j of a custom field named like a standard column', async (type, value) => {
-    const { id } = await createCustomFieldFixture(admin, { name: 'Status', type, options: ['North'] });
+  ])(
+    'gives back the %s value %j of a custom field named like a standard column',
+    async (type, value) => {
+      const { id } = await createCustomFieldFixture(admin, {
+        name: 'Status',
+        type,
+        options: ['North'],
+      });
 
-    const lead = await exportAndImport('leads', await createLeadFixture(admin, { customFields: { [id]: value } }));
+      const lead = await exportAndImport(
+        'leads',
+        await createLeadFixture(admin, { customFields: { [id]: value } }),
+      );
 
-    expect(lead.customFields).toEqual({ [id]: value });
-  });
+      expect(lead.customFields).toEqual({ [id]: value });
+    },
+  );
 });

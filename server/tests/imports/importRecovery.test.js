@@ -29,7 +29,10 @@ beforeEach(async () => {
 });
 
 async function isBlockingOtherSession(transaction) {
-  const locks = await queryRows({ transaction }, 'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))');
+  const locks = await queryRows(
+    { transaction },
+    'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+  );
   return locks.length > 0;
 }
 
@@ -39,7 +42,9 @@ async function killWorkerInSecondBatch() {
   try {
     await Lead.create({ workspaceId, source: 'manual', email: LAST_ROW_EMAIL }, { transaction });
     await Import.update({ state: 'running' }, { where: { id: draft.id } });
-    const worker = spawn(process.execPath, [JOB_PROCESS_PATH, workspaceId, draft.id], { stdio: 'inherit' });
+    const worker = spawn(process.execPath, [JOB_PROCESS_PATH, workspaceId, draft.id], {
+      stdio: 'inherit',
+    });
     onTestFinished(() => worker.kill());
     const pendingExit = once(worker, 'exit');
 
@@ -51,14 +56,18 @@ async function killWorkerInSecondBatch() {
   }
 }
 
-test('imports each row once when a worker is killed in mid-batch', { timeout: TEST_TIMEOUT_MS }, async () => {
-  await killWorkerInSecondBatch();
+test(
+  'imports each row once when a worker is killed in mid-batch',
+  { timeout: TEST_TIMEOUT_MS },
+  async () => {
+    await killWorkerInSecondBatch();
 
-  const result = await waitForImportState(admin, draft, 'completed');
+    const result = await waitForImportState(admin, draft, 'completed');
 
-  expect(result).toMatchObject({ createdCount: 800, duplicateCount: 0 });
-  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
-});
+    expect(result).toMatchObject({ createdCount: 800, duplicateCount: 0 });
+    expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+  },
+);
 
 test('imports each row once when the start request is repeated', async () => {
   const startImport = () => readData(admin.http.post(`/imports/${draft.id}/start`));
@@ -71,7 +80,14 @@ test('imports each row once when the start request is repeated', async () => {
 });
 
 test('resumes a failed import after its last committed batch', async () => {
-  const conflictingRow = await ImportRow.create({ workspaceId, importId: draft.id, rowNumber: 801, outcome: 'rejected', label: '', issues: [] });
+  const conflictingRow = await ImportRow.create({
+    workspaceId,
+    importId: draft.id,
+    rowNumber: 801,
+    outcome: 'rejected',
+    label: '',
+    issues: [],
+  });
   await readData(admin.http.post(`/imports/${draft.id}/start`));
   const failedImport = await waitForImportState(admin, draft, 'failed');
   await conflictingRow.destroy();

@@ -1,8 +1,17 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createAdminClient } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
-import { importFile, listImportedRecords, undoImport, uploadFile } from '../support/importFixtures.js';
-import { createContactFixture, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  importFile,
+  listImportedRecords,
+  undoImport,
+  uploadFile,
+} from '../support/importFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 
 let admin;
 beforeEach(async () => {
@@ -14,7 +23,12 @@ test('keeps the leads that have an edit or a note', async () => {
   const importRecord = await importFile(admin, 'leads', 'Name\nEdited\nNoted\nUnchanged');
   const [editedLead, notedLead] = await listImportedRecords(admin, importRecord);
   await admin.updateRecord('leads', editedLead, { phone: '555 0101' });
-  await admin.createRecord('activities', { parentType: 'lead', parentId: notedLead.id, kind: 'note', body: 'Call back' });
+  await admin.createRecord('activities', {
+    parentType: 'lead',
+    parentId: notedLead.id,
+    kind: 'note',
+    body: 'Call back',
+  });
 
   const result = await undoImport(admin, importRecord);
 
@@ -54,7 +68,11 @@ test('keeps an imported contact that has an opportunity', async () => {
 test('deletes opportunities and only the contacts that they created, across batches', async () => {
   const storedContact = await createContactFixture(admin, { name: 'Priya' });
   const rows = Array.from({ length: 1001 }, (_row, index) => `Deal ${index},Tom`);
-  const importRecord = await importFile(admin, 'opportunities', ['Title,Contact', ...rows, 'Kits,Priya'].join('\n'));
+  const importRecord = await importFile(
+    admin,
+    'opportunities',
+    ['Title,Contact', ...rows, 'Kits,Priya'].join('\n'),
+  );
 
   await undoImport(admin, importRecord);
 

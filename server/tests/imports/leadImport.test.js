@@ -17,23 +17,37 @@ test('gives each lead the source import and the tag', async () => {
 
 test('counts an email that is stored or repeated as a duplicate, and overwrites nothing', async () => {
   const storedLead = await createLeadFixture(admin, { email: 'priya@example.com' });
-  const content = 'Name,Email\nOther,PRIYA@example.com\nTom,tom@example.com\nThomas,Tom@example.com\nMei,\nLi,';
+  const content =
+    'Name,Email\nOther,PRIYA@example.com\nTom,tom@example.com\nThomas,Tom@example.com\nMei,\nLi,';
 
   const result = await importFile(admin, 'leads', content);
 
   expect(result).toMatchObject({ createdCount: 3, duplicateCount: 2, processedCount: 5 });
-  expect(await admin.getData(`/imports/${result.id}/rows`, { outcome: 'duplicate' })).toMatchObject([{ rowNumber: 2, recordId: storedLead.id }, { rowNumber: 4 }]);
+  expect(await admin.getData(`/imports/${result.id}/rows`, { outcome: 'duplicate' })).toMatchObject(
+    [{ rowNumber: 2, recordId: storedLead.id }, { rowNumber: 4 }],
+  );
   expect(await admin.getData(`/leads/${storedLead.id}`)).toEqual(storedLead);
 });
 
 test('scores with custom fields and routes by that score', async () => {
   const { id } = await createCustomFieldFixture(admin, { name: 'Seats' });
-  await admin.createRecord('scoring-rules', { field: `customFields.${id}`, operator: 'present', points: 40 });
-  await admin.createRecord('routing-rules', { conditionField: 'minScore', conditionValue: '40', targetMemberIds: [admin.member.id] });
+  await admin.createRecord('scoring-rules', {
+    field: `customFields.${id}`,
+    operator: 'present',
+    points: 40,
+  });
+  await admin.createRecord('routing-rules', {
+    conditionField: 'minScore',
+    conditionValue: '40',
+    targetMemberIds: [admin.member.id],
+  });
 
   const leads = await importRecords(admin, 'leads', 'Name,Seats\nRaman,5\nBerg,');
 
-  expect(leads).toMatchObject([{ score: 40, ownerId: admin.member.id }, { score: 0, ownerId: null }]);
+  expect(leads).toMatchObject([
+    { score: 40, ownerId: admin.member.id },
+    { score: 0, ownerId: null },
+  ]);
 });
 
 test('shares the round robin with single leads', async () => {
@@ -46,7 +60,13 @@ test('shares the round robin with single leads', async () => {
     await createLeadFixture(admin),
   ];
 
-  expect(leads.map((lead) => lead.ownerId)).toEqual([firstId, secondId, firstId, secondId, firstId]);
+  expect(leads.map((lead) => lead.ownerId)).toEqual([
+    firstId,
+    secondId,
+    firstId,
+    secondId,
+    firstId,
+  ]);
 });
 
 test('sends an owner one notification for several batches', async () => {
@@ -55,7 +75,9 @@ test('sends an owner one notification for several batches', async () => {
 
   await importFile(admin, 'leads', `Name\n${'Raman\n'.repeat(1100)}`);
 
-  expect(await rep.getData('/notifications')).toMatchObject([{ kind: 'leads_imported', title: '1,100 leads from people.csv' }]);
+  expect(await rep.getData('/notifications')).toMatchObject([
+    { kind: 'leads_imported', title: '1,100 leads from people.csv' },
+  ]);
 });
 
 test.each([
@@ -68,7 +90,10 @@ test.each([
 
   const result = await importFile(admin, 'leads', `Name,Email,Seats\nBerg,,\n${row}`);
 
-  expect(await admin.getData(`/imports/${result.id}/rows`)).toMatchObject([{ outcome: 'created' }, { rowNumber: 3, outcome: 'rejected', issues: [expectedIssue] }]);
+  expect(await admin.getData(`/imports/${result.id}/rows`)).toMatchObject([
+    { outcome: 'created' },
+    { rowNumber: 3, outcome: 'rejected', issues: [expectedIssue] },
+  ]);
 });
 
 test('offers the rejected rows as a file, with their reasons', async () => {
@@ -96,6 +121,8 @@ test.each([
 ])('imports a row with the warning %s and keeps the %s in a note', async (code, column, value) => {
   const result = await importFile(admin, 'leads', `Name,${column}\nRaman,${value}\nBerg,`);
 
-  expect(await admin.getData(`/imports/${result.id}/rows`, { hasIssues: true })).toMatchObject([{ outcome: 'created', issues: [{ code, column }] }]);
+  expect(await admin.getData(`/imports/${result.id}/rows`, { hasIssues: true })).toMatchObject([
+    { outcome: 'created', issues: [{ code, column }] },
+  ]);
   expect(await admin.getData('/activities')).toMatchObject([{ body: `${column}: ${value}` }]);
 });

@@ -9,15 +9,26 @@ beforeEach(async () => {
 });
 
 test('reuses a contact by email, or by name for a row without one', async () => {
-  const { id } = await createContactFixture(admin, { name: 'Priya Raman', email: 'priya@example.com' });
+  const { id } = await createContactFixture(admin, {
+    name: 'Priya Raman',
+    email: 'priya@example.com',
+  });
 
-  const opportunities = await importRecords(admin, 'opportunities', 'Title,Contact,Email\nKits,P. R.,PRIYA@example.com\nShelves,priya raman,');
+  const opportunities = await importRecords(
+    admin,
+    'opportunities',
+    'Title,Contact,Email\nKits,P. R.,PRIYA@example.com\nShelves,priya raman,',
+  );
 
   expect(opportunities).toMatchObject([{ contactId: id }, { contactId: id }]);
 });
 
 test('creates one contact for each name and company', async () => {
-  await importFile(admin, 'opportunities', 'Title,Contact,Company\nKits,Tom,Acme\nShelves,Tom,Acme\nBins,Tom,Harbor');
+  await importFile(
+    admin,
+    'opportunities',
+    'Title,Contact,Company\nKits,Tom,Acme\nShelves,Tom,Acme\nBins,Tom,Harbor',
+  );
 
   expect(await admin.getData('/contacts')).toHaveLength(2);
 });
@@ -41,7 +52,11 @@ test('warns about each value that it fills in', async () => {
 
   const [row] = await admin.getData(`/imports/${id}/rows`);
 
-  expect(row.issues.map((issue) => issue.code)).toEqual(['CONTACT_MISSING', 'CLOSE_DATE_MISSING', 'UNKNOWN_STAGE']);
+  expect(row.issues.map((issue) => issue.code)).toEqual([
+    'CONTACT_MISSING',
+    'CLOSE_DATE_MISSING',
+    'UNKNOWN_STAGE',
+  ]);
 });
 
 test.each([
@@ -52,5 +67,7 @@ test.each([
 ])('rejects the row %j with %s', async (row, code) => {
   const { id } = await importFile(admin, 'opportunities', `Title,Amount,Close date\n${row}`);
 
-  expect(await admin.getData(`/imports/${id}/rows`)).toMatchObject([{ outcome: 'rejected', issues: [{ code }] }]);
+  expect(await admin.getData(`/imports/${id}/rows`)).toMatchObject([
+    { outcome: 'rejected', issues: [{ code }] },
+  ]);
 });

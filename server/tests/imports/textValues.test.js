@@ -41,6 +41,9 @@ test.each([
   expect(parseCustomFieldText({ type: 'date' }, text)).toBe('2027-03-15');
 });
 
-test.each(['01/02/2027', '2027-02-30', '31/04/2027', 'March 2027', 'soon'])('does not guess a date for %j', (text) => {
-  expect(parseCustomFieldText({ type: 'date' }, text)).toBeUndefined();
-});
+test.each(['01/02/2027', '2027-02-30', '31/04/2027', 'March 2027', 'soon'])(
+  'does not guess a date for %j',
+  (text) => {
+    expect(parseCustomFieldText({ type: 'date' }, text)).toBeUndefined();
+  },
+);

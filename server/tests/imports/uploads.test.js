@@ -15,7 +15,10 @@ const UNPACKED_SIZE_OFFSET = 24;
 /** Builds a workbook whose last ZIP directory entry declares `byteCount` as its unpacked size. */
 async function buildWorkbookWithDeclaredSize(byteCount) {
   const workbook = await writeExcelFile([['Name'], ['Priya Raman']]).toBuffer();
-  workbook.writeUInt32LE(byteCount, workbook.lastIndexOf(DIRECTORY_ENTRY_SIGNATURE) + UNPACKED_SIZE_OFFSET);
+  workbook.writeUInt32LE(
+    byteCount,
+    workbook.lastIndexOf(DIRECTORY_ENTRY_SIGNATURE) + UNPACKED_SIZE_OFFSET,
+  );
   return workbook;
 }
 
@@ -27,12 +30,19 @@ beforeEach(async () => {
 test('returns a preview and a suggested mapping that includes custom fields', async () => {
   const seats = await createCustomFieldFixture(admin, { name: 'Seats' });
 
-  const draft = await readData(uploadFile(admin, 'leads', 'Surname,SEATS,Mood,Mood\nRaman,5,calm', 'Messe Köln.csv'));
+  const draft = await readData(
+    uploadFile(admin, 'leads', 'Surname,SEATS,Mood,Mood\nRaman,5,calm', 'Messe Köln.csv'),
+  );
 
   expect(draft).toMatchObject({
     state: 'draft',
     fileName: 'Messe Köln.csv',
-    mapping: { Surname: 'lastName', SEATS: `customFields.${seats.id}`, Mood: null, 'Mood (2)': null },
+    mapping: {
+      Surname: 'lastName',
+      SEATS: `customFields.${seats.id}`,
+      Mood: null,
+      'Mood (2)': null,
+    },
     preview: [['Raman', '5', 'calm', '']],
   });
 });
@@ -42,11 +52,19 @@ test.each([
   ['over the row limit', 'TOO_MANY_ROWS', () => `Name\n${'Raman\n'.repeat(MAX_ROW_COUNT + 1)}`],
   ['over the column limit', 'TOO_MANY_COLUMNS', () => `${'a,'.repeat(1001)}\n${'b,'.repeat(1001)}`],
   ['that unpacks to 2 GB', 'FILE_TOO_LARGE', () => buildWorkbookWithDeclaredSize(2e9)],
-  ['that unpacks to more than it declares', 'UNSUPPORTED_FILE', () => buildWorkbookWithDeclaredSize(1)],
+  [
+    'that unpacks to more than it declares',
+    'UNSUPPORTED_FILE',
+    () => buildWorkbookWithDeclaredSize(1),
+  ],
   ['that is empty', 'EMPTY_FILE', () => ''],
   ['with only a header', 'EMPTY_FILE', () => 'Name,Email\n'],
   ['with an unclosed quote', 'UNCLOSED_QUOTE', () => 'Name,Company\n"Priya,Acme\nTom,Harbor\n'],
-  ['in the old XLS format', 'UNSUPPORTED_FILE', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],
+  [
+    'in the old XLS format',
+    'UNSUPPORTED_FILE',
+    () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
+  ],
 ])('refuses a file %s with %s', async (_description, expectedCode, buildContent) => {
   const response = await uploadFile(admin, 'leads', await buildContent());
 
@@ -113,13 +131,16 @@ test('lists started imports, and only their own for a marketer', async () => {
   expect(await marketer.getData('/imports')).toEqual([]);
 });
 
-test.each(['', '/rows', '/rejected-rows'])('hides /imports/{id}%s from another workspace', async (suffix) => {
-  const draft = await readData(uploadFile(await createAdminClient(), 'leads', ONE_ROW_TEXT));
+test.each(['', '/rows', '/rejected-rows'])(
+  'hides /imports/{id}%s from another workspace',
+  async (suffix) => {
+    const draft = await readData(uploadFile(await createAdminClient(), 'leads', ONE_ROW_TEXT));
 
-  const response = await admin.http.get(`/imports/${draft.id}${suffix}`);
+    const response = await admin.http.get(`/imports/${draft.id}${suffix}`);
 
-  expect(response.status).toBe(404);
-});
+    expect(response.status).toBe(404);
+  },
+);
 
 test('deletes an expired draft', async () => {
   const { id } = await readData(uploadFile(admin, 'leads', ONE_ROW_TEXT));

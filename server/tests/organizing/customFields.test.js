@@ -7,7 +7,11 @@ import { addMemberClient, createAdminClient } from '../support/accountFixtures.j
 import { buildCreateItem } from '../support/apiClient.js';
 import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
 import { importFile } from '../support/importFixtures.js';
-import { createContactFixture, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
 
 let admin;
@@ -47,7 +51,9 @@ describe('definitions', () => {
 
   test('rejects the 201st field', async () => {
     const buildValues = (index) => ({ entity: 'leads', name: `Field ${index}`, type: 'text' });
-    await admin.submitItems(range(200).map((index) => buildCreateItem('custom-fields', buildValues(index))));
+    await admin.submitItems(
+      range(200).map((index) => buildCreateItem('custom-fields', buildValues(index))),
+    );
 
     const result = await admin.submitCreate('custom-fields', buildValues(200));
 
@@ -79,9 +85,15 @@ describe('values', () => {
   ])('a %s field rejects %j', async (type, value) => {
     const { id } = await createCustomFieldFixture(admin, { type, options: ['North'] });
 
-    const result = await admin.submitCreate('leads', { lastName: 'Raman', customFields: { [id]: value } });
+    const result = await admin.submitCreate('leads', {
+      lastName: 'Raman',
+      customFields: { [id]: value },
+    });
 
-    expect(result.error).toMatchObject({ code: 'INVALID_CUSTOM_FIELD_VALUE', details: [{ field: `customFields.${id}` }] });
+    expect(result.error).toMatchObject({
+      code: 'INVALID_CUSTOM_FIELD_VALUE',
+      details: [{ field: `customFields.${id}` }],
+    });
   });
 
   test.each([
@@ -91,7 +103,9 @@ describe('values', () => {
   ])('an update of %s is validated', async (entity, createFixture) => {
     const { id } = await createCustomFieldFixture(admin, { entity });
 
-    const result = await admin.submitUpdate(entity, await createFixture(admin), { customFields: { [id]: 'many' } });
+    const result = await admin.submitUpdate(entity, await createFixture(admin), {
+      customFields: { [id]: 'many' },
+    });
 
     expect(result.error.code).toBe('INVALID_CUSTOM_FIELD_VALUE');
   });
@@ -143,7 +157,11 @@ describe('deletion', () => {
     const seats = await createCustomFieldFixture(admin);
     const field = `customFields.${seats.id}`;
     await admin.createRecord('scoring-rules', { field, operator: 'present', points: 20 });
-    await admin.createRecord('routing-rules', { conditionField: field, conditionValue: '5', targetMemberIds: [admin.member.id] });
+    await admin.createRecord('routing-rules', {
+      conditionField: field,
+      conditionValue: '5',
+      targetMemberIds: [admin.member.id],
+    });
     const lead = await createLeadFixture(admin, { customFields: { [seats.id]: 5 } });
 
     await admin.submitDelete('custom-fields', seats);
@@ -159,7 +177,10 @@ describe('deletion', () => {
     const lead = await createLeadFixture(admin, { customFields: { [seats.id]: 5 } });
     await admin.submitDelete('custom-fields', seats);
 
-    const result = await admin.submitUpdate('leads', lead, { phone: '555 0101', customFields: { [seats.id]: 8 } });
+    const result = await admin.submitUpdate('leads', lead, {
+      phone: '555 0101',
+      customFields: { [seats.id]: 8 },
+    });
 
     expect(result).toMatchObject({ status: 'applied', record: { phone: '555 0101' } });
     expect(result.record.customFields).toEqual({});

@@ -8,7 +8,12 @@ import { queryRows } from '../../src/services/records/transactions.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { buildOutboxItem } from '../support/apiClient.js';
 import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
-import { buildConversionItem, createContactFixture, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  buildConversionItem,
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 
 let admin;
 beforeEach(async () => {
@@ -21,17 +26,34 @@ function submitMerge(entity, survivor, duplicate, fieldsFromDuplicate = []) {
 }
 
 function createLeadPair(survivorValues, duplicateValues) {
-  return Promise.all([createLeadFixture(admin, survivorValues), createLeadFixture(admin, duplicateValues)]);
+  return Promise.all([
+    createLeadFixture(admin, survivorValues),
+    createLeadFixture(admin, duplicateValues),
+  ]);
 }
 
 function createLeadActivity(lead, values) {
-  return admin.createRecord('activities', { parentType: 'lead', parentId: lead.id, kind: 'note', body: 'Met at the expo', ...values });
+  return admin.createRecord('activities', {
+    parentType: 'lead',
+    parentId: lead.id,
+    kind: 'note',
+    body: 'Met at the expo',
+    ...values,
+  });
 }
 
 async function createIntegrationLinks(provider, leads) {
   const workspaceId = admin.workspace.id;
   const { id: integrationId } = await Integration.create({ workspaceId, provider });
-  return IntegrationLink.bulkCreate(leads.map((lead) => ({ workspaceId, integrationId, recordType: 'lead', recordId: lead.id, externalId: randomUUID() })));
+  return IntegrationLink.bulkCreate(
+    leads.map((lead) => ({
+      workspaceId,
+      integrationId,
+      recordType: 'lead',
+      recordId: lead.id,
+      externalId: randomUUID(),
+    })),
+  );
 }
 
 test.each(['leads', 'contacts'])('a merge handles every foreign key to %s', async (tableName) => {
@@ -44,7 +66,10 @@ test.each(['leads', 'contacts'])('a merge handles every foreign key to %s', asyn
     { tableName },
   );
 
-  const handledKeys = REFERENCES_BY_TABLE[tableName].map(({ table, column }) => ({ table, column }));
+  const handledKeys = REFERENCES_BY_TABLE[tableName].map(({ table, column }) => ({
+    table,
+    column,
+  }));
   expect(foreignKeys).not.toEqual([]);
   expect(handledKeys).toEqual(expect.arrayContaining(foreignKeys));
 });
@@ -58,7 +83,13 @@ describe('merging leads', () => {
 
     const { record } = await submitMerge('lead-merges', survivor, duplicate, ['email']);
 
-    expect(record).toMatchObject({ id: survivor.id, email: 'new@example.com', company: 'Northwind', phone: '555 0101', tags: ['Expo', 'VIP'] });
+    expect(record).toMatchObject({
+      id: survivor.id,
+      email: 'new@example.com',
+      company: 'Northwind',
+      phone: '555 0101',
+      tags: ['Expo', 'VIP'],
+    });
     expect(await admin.getData('/leads')).toEqual([record]);
   });
 
@@ -69,7 +100,9 @@ describe('merging leads', () => {
       { phone: '555 0101', customFields: { [seats.id]: 8 } },
     );
 
-    const { record } = await submitMerge('lead-merges', survivor, duplicate, [`customFields.${seats.id}`]);
+    const { record } = await submitMerge('lead-merges', survivor, duplicate, [
+      `customFields.${seats.id}`,
+    ]);
 
     expect(record.customFields).toEqual({ [seats.id]: 8 });
     expect(await admin.getData('/activities', { parentId: survivor.id })).toMatchObject([
@@ -87,24 +120,42 @@ describe('merging leads', () => {
   });
 
   test('gives the open tasks of the duplicate to the owner of the survivor', async () => {
-    const [owner, formerOwner] = [await addMemberClient(admin, 'rep'), await addMemberClient(admin, 'rep')];
-    const [survivor, duplicate] = await createLeadPair({ ownerId: owner.member.id }, { ownerId: formerOwner.member.id });
-    const task = await createLeadActivity(duplicate, { kind: 'task', assigneeId: formerOwner.member.id });
+    const [owner, formerOwner] = [
+      await addMemberClient(admin, 'rep'),
+      await addMemberClient(admin, 'rep'),
+    ];
+    const [survivor, duplicate] = await createLeadPair(
+      { ownerId: owner.member.id },
+      { ownerId: formerOwner.member.id },
+    );
+    const task = await createLeadActivity(duplicate, {
+      kind: 'task',
+      assigneeId: formerOwner.member.id,
+    });
 
     await submitMerge('lead-merges', survivor, duplicate);
 
-    expect(await owner.getData(`/activities/${task.id}`)).toMatchObject({ parentId: survivor.id, assigneeId: owner.member.id });
+    expect(await owner.getData(`/activities/${task.id}`)).toMatchObject({
+      parentId: survivor.id,
+      assigneeId: owner.member.id,
+    });
     expect(await formerOwner.getData('/activities')).toEqual([]);
     expect(await formerOwner.getData('/notifications')).toEqual([]);
   });
 
   test('points notifications at the survivor', async () => {
     const rep = await addMemberClient(admin, 'rep');
-    const [survivor, duplicate] = await createLeadPair({ ownerId: rep.member.id }, { ownerId: rep.member.id });
+    const [survivor, duplicate] = await createLeadPair(
+      { ownerId: rep.member.id },
+      { ownerId: rep.member.id },
+    );
 
     await submitMerge('lead-merges', survivor, duplicate);
 
-    expect(await rep.getData('/notifications')).toMatchObject([{ parentId: survivor.id }, { parentId: survivor.id }]);
+    expect(await rep.getData('/notifications')).toMatchObject([
+      { parentId: survivor.id },
+      { parentId: survivor.id },
+    ]);
   });
 
   test('takes over the conversion of a converted duplicate', async () => {
@@ -121,7 +172,14 @@ describe('merging leads', () => {
   test('moves the campaign messages of the duplicate', async () => {
     const [survivor, duplicate] = await createLeadPair();
     const campaign = await admin.createRecord('campaigns', { name: 'Spring' });
-    const recipient = await CampaignRecipient.create({ workspaceId: admin.workspace.id, campaignId: campaign.id, leadId: duplicate.id, email: 'priya@example.com', firstName: '', lastName: 'Raman' });
+    const recipient = await CampaignRecipient.create({
+      workspaceId: admin.workspace.id,
+      campaignId: campaign.id,
+      leadId: duplicate.id,
+      email: 'priya@example.com',
+      firstName: '',
+      lastName: 'Raman',
+    });
 
     await submitMerge('lead-merges', survivor, duplicate);
 
@@ -177,7 +235,10 @@ describe('merging leads', () => {
 
   test('rejects a merge by a rep', async () => {
     const rep = await addMemberClient(admin, 'rep');
-    const payload = { survivorId: (await createLeadFixture(rep)).id, duplicateId: (await createLeadFixture(rep)).id };
+    const payload = {
+      survivorId: (await createLeadFixture(rep)).id,
+      duplicateId: (await createLeadFixture(rep)).id,
+    };
 
     const result = await rep.submitItem(buildOutboxItem('lead-merges', 'create', payload));
 
@@ -188,7 +249,10 @@ describe('merging leads', () => {
 describe('merging contacts', () => {
   test('takes the chosen email of the duplicate', async () => {
     const survivor = await createContactFixture(admin, { email: 'old@example.com' });
-    const duplicate = await createContactFixture(admin, { name: 'P. Raman', email: 'new@example.com' });
+    const duplicate = await createContactFixture(admin, {
+      name: 'P. Raman',
+      email: 'new@example.com',
+    });
 
     const { record } = await submitMerge('contact-merges', survivor, duplicate, ['email']);
 
@@ -196,10 +260,18 @@ describe('merging contacts', () => {
   });
 
   test('moves opportunities, tickets and notes to the survivor', async () => {
-    const [survivor, duplicate] = [await createContactFixture(admin), await createContactFixture(admin)];
+    const [survivor, duplicate] = [
+      await createContactFixture(admin),
+      await createContactFixture(admin),
+    ];
     await createOpportunityFixture(admin, { contactId: duplicate.id });
     await admin.createRecord('tickets', { contactId: duplicate.id, subject: 'Late delivery' });
-    const note = await admin.createRecord('activities', { parentType: 'contact', parentId: duplicate.id, kind: 'note', body: 'Prefers calls' });
+    const note = await admin.createRecord('activities', {
+      parentType: 'contact',
+      parentId: duplicate.id,
+      kind: 'note',
+      body: 'Prefers calls',
+    });
 
     await submitMerge('contact-merges', survivor, duplicate);
 

@@ -1,7 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 
-const HOT_LEADS_VIEW = { name: 'Hot leads', filters: { status: ['new'], minScore: 70, sort: 'score' } };
+const HOT_LEADS_VIEW = {
+  name: 'Hot leads',
+  filters: { status: ['new'], minScore: 70, sort: 'score' },
+};
 
 let admin;
 let rep;
@@ -26,7 +29,10 @@ test('rejects an edit of the view of another member', async () => {
 });
 
 test('rejects a filter that the lead list does not have', async () => {
-  const result = await rep.submitCreate('saved-views', { name: 'Blue', filters: { color: 'blue' } });
+  const result = await rep.submitCreate('saved-views', {
+    name: 'Blue',
+    filters: { color: 'blue' },
+  });
 
   expect(result.error.details).toMatchObject([{ field: 'filters.color' }]);
 });

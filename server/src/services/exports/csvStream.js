@@ -14,6 +14,10 @@ export function createCsvStream() {
     escape_formulas: true,
     // Where Excel splits on semicolons or tabs, the text after one could start a formula.
     quoted_match: /[\r\n\t;]/,
-    cast: { string: addTextPrefix, number: formatNumber, boolean: (value) => (value ? 'Yes' : 'No') },
+    cast: {
+      string: addTextPrefix,
+      number: formatNumber,
+      boolean: (value) => (value ? 'Yes' : 'No'),
+    },
   });
 }

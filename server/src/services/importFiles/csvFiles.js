@@ -32,10 +32,12 @@ const DETECTION_OPTIONS = {
 };
 
 function decodeText(buffer, encoding = chardet.detect(buffer, DETECTION_OPTIONS).encoding) {
-  if (!iconv.encodingExists(encoding)) {
+  // jschardet names UTF-8 with a byte order mark "UTF-8-SIG"; iconv-lite knows it as UTF-8.
+  const iconvEncoding = encoding?.replace(/-sig$/i, '');
+  if (!iconv.encodingExists(iconvEncoding)) {
     throw buildUnsupportedFileError();
   }
-  return iconv.decode(buffer, encoding);
+  return iconv.decode(buffer, iconvEncoding);
 }
 
 /** Papa's own guess needs rows of equal length, which titles and decimal commas defeat. */

@@ -6,7 +6,13 @@ import { assertLeadNamed, getLeadName } from '../leads/leadNames.js';
 import { saveLeadChanges } from '../leads/leads.js';
 import { normalizeTags } from '../records/normalization.js';
 import { findRecord, pickChangedValues, updateRecords } from '../records/recordStore.js';
-import { addMergeNote, lockMergeRecords, replaceDuplicate, selectSourceRecord, selectValues } from './recordMerge.js';
+import {
+  addMergeNote,
+  lockMergeRecords,
+  replaceDuplicate,
+  selectSourceRecord,
+  selectValues,
+} from './recordMerge.js';
 
 const MAX_TAG_COUNT = 50;
 const INDEPENDENT_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'company', 'ownerId'];
@@ -19,7 +25,11 @@ function selectLeadValues(merge) {
   return {
     ...selectValues(merge, INDEPENDENT_FIELDS),
     ...pick(selectSourceRecord(merge, 'source'), ['source', 'sourceRef']),
-    ...pick(convertedLead ?? selectSourceRecord(merge, 'status'), ['status', 'disqualifyReason', 'convertedAt']),
+    ...pick(convertedLead ?? selectSourceRecord(merge, 'status'), [
+      'status',
+      'disqualifyReason',
+      'convertedAt',
+    ]),
     tags: normalizeTags([...survivor.tags, ...duplicate.tags]).slice(0, MAX_TAG_COUNT),
   };
 }
@@ -39,7 +49,9 @@ export async function mergeLeads(context, payload) {
   const lead = await saveLeadChanges(context, survivor, pickChangedValues(survivor, values));
 
   if (lead.ownerId !== survivor.ownerId) {
-    await announceAssignment(context, lead, { owner: await findRecord(context, Member, { id: lead.ownerId }) });
+    await announceAssignment(context, lead, {
+      owner: await findRecord(context, Member, { id: lead.ownerId }),
+    });
   }
   await addMergeNote(context, { type: 'lead', record: lead }, merge, {
     entityName: 'leads',

@@ -12,9 +12,18 @@ import { moveReferences } from './recordReferences.js';
 /** @typedef {{ survivor: object, duplicate: object, fieldsFromDuplicate: string[] }} Merge */
 
 /** @returns {Promise<Merge>} Both are one record when an earlier merge already joined them. */
-export async function lockMergeRecords(context, model, { survivorId, duplicateId, fieldsFromDuplicate = [] }) {
+export async function lockMergeRecords(
+  context,
+  model,
+  { survivorId, duplicateId, fieldsFromDuplicate = [] },
+) {
   // Locking in id order prevents a deadlock with the opposite merge.
-  await findRecords(context, model, { id: [survivorId, duplicateId] }, { order: ['id'], lock: true });
+  await findRecords(
+    context,
+    model,
+    { id: [survivorId, duplicateId] },
+    { order: ['id'], lock: true },
+  );
   return {
     survivor: await getRecord(context, model, survivorId),
     duplicate: await getRecord(context, model, duplicateId),
@@ -28,17 +37,22 @@ function isEmptyValue(value) {
 
 /** Returns the record whose value of `fieldPath` is kept. */
 export function selectSourceRecord({ survivor, duplicate, fieldsFromDuplicate }, fieldPath) {
-  const usesDuplicate = fieldsFromDuplicate.includes(fieldPath) || isEmptyValue(getFieldValue(survivor, fieldPath));
+  const usesDuplicate =
+    fieldsFromDuplicate.includes(fieldPath) || isEmptyValue(getFieldValue(survivor, fieldPath));
   return usesDuplicate ? duplicate : survivor;
 }
 
 export function selectValues(merge, fields) {
-  return Object.fromEntries(fields.map((field) => [field, selectSourceRecord(merge, field)[field]]));
+  return Object.fromEntries(
+    fields.map((field) => [field, selectSourceRecord(merge, field)[field]]),
+  );
 }
 
 function selectCustomFieldValues(merge) {
   const ids = Object.keys({ ...merge.survivor.customFields, ...merge.duplicate.customFields });
-  return Object.fromEntries(ids.map((id) => [id, selectSourceRecord(merge, getCustomFieldPath({ id })).customFields[id]]));
+  return Object.fromEntries(
+    ids.map((id) => [id, selectSourceRecord(merge, getCustomFieldPath({ id })).customFields[id]]),
+  );
 }
 
 /**
@@ -51,10 +65,15 @@ export async function replaceDuplicate(context, model, merge) {
   await deleteRecords(context, model, { id: duplicate.id });
   await addRecordAlias(context, duplicate.id, survivor.id);
 
-  const [record] = await updateRecords(context, model, { id: survivor.id }, {
-    ...mergeNestedChanges(survivor, { customFields: selectCustomFieldValues(merge) }),
-    createdAt: new Date(Math.min(survivor.createdAt, duplicate.createdAt)),
-  });
+  const [record] = await updateRecords(
+    context,
+    model,
+    { id: survivor.id },
+    {
+      ...mergeNestedChanges(survivor, { customFields: selectCustomFieldValues(merge) }),
+      createdAt: new Date(Math.min(survivor.createdAt, duplicate.createdAt)),
+    },
+  );
   return record;
 }
 
@@ -68,12 +87,22 @@ function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
 /** Puts the merge on the timeline, with each value of `fields` that `parent.record` did not keep. */
 export async function addMergeNote(context, parent, merge, { entityName, fields, duplicateName }) {
   const members = await findRecords(context, Member);
-  const labelsByValue = new Map([[true, 'Yes'], [false, 'No'], ...members.map((member) => [member.id, member.displayName])]);
+  const labelsByValue = new Map([
+    [true, 'Yes'],
+    [false, 'No'],
+    ...members.map((member) => [member.id, member.displayName]),
+  ]);
 
   const customFields = await listCustomFields(context, entityName);
   const namedFields = [
-    ...fields.map((field) => ({ path: field, name: capitalize(lowerCase(field.replace(/Id$/, ''))) })),
-    ...customFields.map((customField) => ({ path: getCustomFieldPath(customField), name: customField.name })),
+    ...fields.map((field) => ({
+      path: field,
+      name: capitalize(lowerCase(field.replace(/Id$/, ''))),
+    })),
+    ...customFields.map((customField) => ({
+      path: getCustomFieldPath(customField),
+      name: customField.name,
+    })),
   ];
   const discardedFields = namedFields.flatMap(({ path, name }) =>
     listDiscardedValues(merge, parent.record, path).map((value) => ({
@@ -82,5 +111,8 @@ export async function addMergeNote(context, parent, merge, { entityName, fields,
     })),
   );
 
-  await addTimelineEvent(context, parent, { event: { type: 'record_merged', duplicateName }, body: formatFields(discardedFields) });
+  await addTimelineEvent(context, parent, {
+    event: { type: 'record_merged', duplicateName },
+    body: formatFields(discardedFields),
+  });
 }

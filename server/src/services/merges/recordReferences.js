@@ -40,6 +40,9 @@ function buildMoveStatement({ table, column, uniqueWith }) {
 
 export async function moveReferences(context, model, { survivor, duplicate }) {
   for (const reference of REFERENCES_BY_TABLE[model.tableName]) {
-    await queryRows(context, buildMoveStatement(reference), { survivorId: survivor.id, duplicateId: duplicate.id });
+    await queryRows(context, buildMoveStatement(reference), {
+      survivorId: survivor.id,
+      duplicateId: duplicate.id,
+    });
   }
 }

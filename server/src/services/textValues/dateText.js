@@ -66,7 +66,11 @@ function parseUnambiguousDate(text) {
  * "13/02/2024" gives `{ day_first: '2024-02-13' }`. A time of day is ignored.
  */
 export function listDateReadings(text) {
-  const dateText = text.normalize('NFKC').replace(WEEKDAY_PREFIX_PATTERN, '').replace(TIME_SUFFIX_PATTERN, '').trim();
+  const dateText = text
+    .normalize('NFKC')
+    .replace(WEEKDAY_PREFIX_PATTERN, '')
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .trim();
 
   const yearLastMatch = YEAR_LAST_PATTERN.exec(dateText);
   if (yearLastMatch) {
