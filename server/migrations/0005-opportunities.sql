@@ -31,7 +31,7 @@ CREATE TABLE opportunities (
   close_date date NOT NULL,
   owner_id uuid,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'won', 'lost')),
-  lost_reason text,
+  lost_reason text CHECK (status <> 'lost' OR lost_reason IS NOT NULL),
   tags text[] NOT NULL DEFAULT '{}',
   external_ids jsonb NOT NULL DEFAULT '{}',
   custom_fields jsonb NOT NULL DEFAULT '{}',

@@ -95,10 +95,11 @@ schemas:
       totals: { $ref: '#/schemas/ReportValues' }
   Report:
     type: object
-    required: [name, title, from, to, ownerName, summary, sections]
+    required: [name, title, description, from, to, ownerName, summary, sections]
     properties:
       name: { $ref: '#/schemas/ReportName' }
       title: { type: string }
+      description: { type: string, description: Says which records count and how. }
       from: { type: [string, 'null'], format: date }
       to: { type: [string, 'null'], format: date }
       ownerName:

@@ -38,6 +38,7 @@ const DEALS = [
   { title: 'Display shelving', amount: 14300, stageIndex: 2, closeInDays: 35 },
   { title: 'Delivery crates', amount: 11200, stageIndex: 1, closeInDays: 70 },
   { title: 'Lighting retrofit', amount: 19700, stageIndex: 0, closeInDays: 125 },
+  { title: 'Office refurbishment', amount: 28500, stageIndex: 3, outcome: WON },
 ];
 
 const DEAL_NOTES = [

@@ -105,6 +105,15 @@ test('calculates the resolution times of the tickets resolved in the period', as
   });
 });
 
+test('averages the first response time over the tickets that have a response', async () => {
+  await createResolvedTicket({ hours: 2, firstResponseAt: '2026-03-08T19:00:00Z' });
+  await createResolvedTicket({ hours: 2 });
+
+  const { sections } = await admin.getData('/reports/ticket-resolution');
+
+  expect(sections[0].totals.averageFirstResponseSeconds).toBe(HOUR_SECONDS);
+});
+
 test('links each ticket row to its tickets', async () => {
   await createResolvedTicket({ priority: 'low', hours: 1, assigneeId: admin.member.id });
   await createResolvedTicket({ priority: 'urgent', hours: 1 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
+import { createLeadFixture } from '../support/salesFixtures.js';
 import {
   buildWorkflowValues,
   createEmailAction,
@@ -85,6 +86,16 @@ test("disables a workflow when its condition's custom field is deleted", async (
   expect(await admin.getData('/workflows', { enabled: false })).toMatchObject([
     { id: workflow.id },
   ]);
+});
+
+test('deletes a workflow together with its runs', async () => {
+  const workflow = await createWorkflowFixture(admin);
+  await createLeadFixture(admin);
+
+  await admin.submitDelete('workflows', workflow);
+
+  expect(await admin.getData('/workflows')).toEqual([]);
+  expect(await admin.getData('/workflow-runs')).toEqual([]);
 });
 
 test('forbids a manager to create workflows, and to read or retry runs', async () => {

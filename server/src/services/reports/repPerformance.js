@@ -56,6 +56,7 @@ async function loadSections(context, scope) {
 
 export const repPerformanceReport = {
   title: 'Rep performance',
+  description: 'Leads created, calls logged and deals closed in the period. Leads and deals count for their current owner.',
   permission: 'reports.repPerformance',
   summaryKeys: ['wonAmount', 'wonCount', 'winRate', 'callCount'],
   loadSections,

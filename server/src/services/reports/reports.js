@@ -40,7 +40,7 @@ async function resolveScope(context, { from = null, to = null }) {
 
 /** Returns the data that both the screen and the PDF show. */
 export async function getReport(context, name, period) {
-  const { title, permission, summaryKeys, loadSections } = REPORTS_BY_NAME[name];
+  const { title, description, permission, summaryKeys, loadSections } = REPORTS_BY_NAME[name];
   assertPermission(context, permission);
   assertPeriodOrdered(period);
 
@@ -50,6 +50,7 @@ export async function getReport(context, name, period) {
   return {
     name,
     title,
+    description,
     from: scope.from,
     to: scope.to,
     ownerName: scope.ownerId && context.member.displayName,

@@ -63,6 +63,7 @@ async function loadSections(context, scope) {
 
 export const winRateReport = {
   title: 'Win rate',
+  description: 'Deals that closed in the period. Win rate is deals won out of deals won or lost.',
   permission: 'reports.winRate',
   summaryKeys: ['winRate', 'wonCount', 'lostCount', 'wonAmount'],
   loadSections,

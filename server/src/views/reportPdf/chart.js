@@ -6,13 +6,12 @@ const MAX_ROW_COUNT = 8;
 const LEGEND_HEIGHT = 22;
 const SWATCH_SIZE = 8;
 const LABEL_WIDTH = 140;
-const VALUE_WIDTH = 80;
 const BAR_HEIGHT = 11;
 const BAR_PITCH = 13;
 const BAR_RADIUS = 3;
 const GAP = 7;
 const BAR_LEFT = MARGIN + LABEL_WIDTH + GAP;
-const MAX_BAR_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - VALUE_WIDTH;
+const PLOT_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - GAP;
 
 const COLOR_BY_METRIC_KEY = {
   convertedCount: COLORS.success,
@@ -81,7 +80,8 @@ export function drawChart(document, section, top, formatValue) {
   const bars = listBars(chart);
   const { format } = columns.find((column) => column.key === chart.keys[0]);
   const maxValue = Math.max(...rows.flatMap((row) => bars.map((keys) => sumValues(row, keys))));
-  const scale = maxValue > 0 ? MAX_BAR_WIDTH / maxValue : 0;
+  const valueWidth = measureTextWidth(document, formatValue(maxValue, format), TEXT_STYLES.label);
+  const scale = maxValue > 0 ? (PLOT_WIDTH - GAP - valueWidth) / maxValue : 0;
 
   drawLegend(document, section, top);
 

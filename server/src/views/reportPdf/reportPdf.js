@@ -116,7 +116,10 @@ export function renderReportPdf(workspace, report) {
   const summaryTop = HEADER_HEIGHT + SECTION_GAP;
   drawSummary(document, report.summary, summaryTop, formatValue);
 
-  let y = summaryTop + TILE_HEIGHT;
+  const descriptionTop = summaryTop + TILE_HEIGHT + TILE_GAP;
+  drawText(document, report.description, TEXT_STYLES.caption, getFullWidthBox(descriptionTop));
+
+  let y = descriptionTop + TEXT_STYLES.caption.size;
   for (const section of report.sections) {
     y = drawSection(document, section, y + SECTION_GAP, formatValue);
   }
