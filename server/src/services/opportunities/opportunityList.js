@@ -1,7 +1,7 @@
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 import { Contact } from '../../models/Contact.js';
-import { buildMemberCondition, buildSearchCondition } from '../records/listFilters.js';
+import { buildMemberCondition, buildSearchConditionWithContact } from '../records/listFilters.js';
 import { NEWEST_FIRST } from '../records/pagination.js';
 import { findRecords } from '../records/recordStore.js';
 import { listStages } from './stages.js';
@@ -14,17 +14,6 @@ const SORT_BY_NAME = {
   latestCloseDate: { field: 'closeDate', direction: 'DESC' },
   amount: { field: 'amount', direction: 'DESC' },
 };
-
-/** Each term can occur in the title or in the contact's name, company, email or phone. */
-function buildOpportunitySearchCondition({ workspaceId }, searchText) {
-  return buildSearchCondition(
-    searchText,
-    (containsSql) => `(${containsSql} OR contact_id IN (
-      SELECT id FROM contacts
-      WHERE workspace_id = ${sequelize.escape(workspaceId)} AND ${containsSql}
-    ))`,
-  );
-}
 
 export function buildOpportunityListQuery(filters, context) {
   const {
@@ -39,7 +28,7 @@ export function buildOpportunityListQuery(filters, context) {
   const conditions = [
     fieldFilters,
     buildMemberCondition('ownerId', ownerId),
-    searchText && buildOpportunitySearchCondition(context, searchText),
+    searchText && buildSearchConditionWithContact(context, searchText),
     closeFrom && { closeDate: { [Op.gte]: closeFrom } },
     closeTo && { closeDate: { [Op.lte]: closeTo } },
     lostReason && literal(`lower(lost_reason) = lower(${sequelize.escape(lostReason)})`),

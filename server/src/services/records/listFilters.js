@@ -25,6 +25,17 @@ export function buildSearchCondition(searchText = '', extendTermSql = identity) 
   return { [Op.or]: [termCondition, buildContainsCondition(searchText.replace(/\D/g, ''))] };
 }
 
+/** Each term can occur in the row itself or in its contact's name, company, email or phone. */
+export function buildSearchConditionWithContact({ workspaceId }, searchText) {
+  return buildSearchCondition(
+    searchText,
+    (containsSql) => `(${containsSql} OR contact_id IN (
+      SELECT id FROM contacts
+      WHERE workspace_id = ${sequelize.escape(workspaceId)} AND ${containsSql}
+    ))`,
+  );
+}
+
 /** @param {string} [memberId] A member id, or "none" for records without one. */
 export function buildMemberCondition(field, memberId) {
   if (memberId === undefined) {
