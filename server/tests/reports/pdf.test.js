@@ -60,7 +60,8 @@ test.each([
   ['amount', '1400.00', '¥1,400'],
   ['rate', 2 / 3, '66.7%'],
   ['rate', null, '–'],
-  ['duration', 3599, '1 h 0 min'],
+  ['duration', 3599, '1 h'],
+  ['duration', 5400, '1 h 30 min'],
   ['duration', 97200, '1 d 3 h'],
 ])('formats the %s %j as %s in a yen workspace', (format, value, expectedText) => {
   expect(createValueFormatter('JPY')(value, format)).toBe(expectedText);

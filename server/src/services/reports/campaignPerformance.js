@@ -47,7 +47,8 @@ async function loadSections(context, scope) {
 
 export const campaignPerformanceReport = {
   title: 'Campaign performance',
-  description: 'Campaigns that started sending in the period. Rates are unique recipients out of delivered emails.',
+  description:
+    'Campaigns that started sending in the period. Rates are unique recipients out of delivered emails.',
   permission: 'reports.campaignPerformance',
   summaryKeys: ['sentCount', 'openRate', 'clickRate', 'conversionRate'],
   loadSections,

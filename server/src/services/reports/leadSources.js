@@ -55,7 +55,8 @@ async function loadSections(context, scope) {
 
 export const leadSourcesReport = {
   title: 'Lead sources',
-  description: 'Leads created in the period, by their current status. Conversion is the share that became a deal.',
+  description:
+    'Leads created in the period, by their current status. Conversion is the share that became a deal.',
   permission: 'reports.leadSources',
   summaryKeys: ['leadCount', 'openLeadCount', 'convertedCount', 'conversionRate'],
   loadSections,

@@ -56,7 +56,8 @@ async function loadSections(context, scope) {
 
 export const repPerformanceReport = {
   title: 'Rep performance',
-  description: 'Leads created, calls logged and deals closed in the period. Leads and deals count for their current owner.',
+  description:
+    'Leads created, calls logged and deals closed in the period. Leads and deals count for their current owner.',
   permission: 'reports.repPerformance',
   summaryKeys: ['wonAmount', 'wonCount', 'winRate', 'callCount'],
   loadSections,

@@ -70,7 +70,8 @@ async function loadSections(context, scope) {
 
 export const ticketResolutionReport = {
   title: 'Ticket resolution time',
-  description: 'Tickets resolved in the period, timed from their creation. On time is the share resolved by the due time.',
+  description:
+    'Tickets resolved in the period, timed from their creation. On time is the share resolved by the due time.',
   permission: 'reports.ticketResolution',
   summaryKeys: [
     'averageResolutionSeconds',

@@ -4,17 +4,20 @@ const LOCALE = 'en-US';
 
 const dateFormatter = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
 
+/** Prints the two largest units, without the second when it is zero. */
 function formatDuration(seconds) {
-  const minutes = Math.round(seconds / secondsInMinute);
-  if (minutes < minutesInHour) {
-    return `${minutes} min`;
-  }
+  const totalMinutes = Math.round(seconds / secondsInMinute);
+  const days = Math.floor(totalMinutes / minutesInDay);
+  const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
 
-  const hours = Math.floor((minutes % minutesInDay) / minutesInHour);
-  if (minutes < minutesInDay) {
-    return `${hours} h ${minutes % minutesInHour} min`;
+  if (days > 0) {
+    return hours > 0 ? `${days} d ${hours} h` : `${days} d`;
   }
-  return `${Math.floor(minutes / minutesInDay)} d ${hours} h`;
+  if (hours > 0) {
+    return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+  }
+  return `${minutes} min`;
 }
 
 /** Returns `formatValue(value, format)` for the formats of a report's metrics. */
