@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 export const DEMO_ACCOUNT_ID = '4815162';
 
 // Serials start from the clock, so ids and tokens from before a restart stay distinct and valid.
@@ -46,10 +48,17 @@ export class MockAccount {
     this.#faults.push({ kind, matchesRequest });
   }
 
-  takeFaultKind(request) {
+  /** Holds the next matching request until the returned function is called. */
+  pauseRequest(matchesRequest) {
+    const events = new EventEmitter();
+    this.#faults.push({ resumption: once(events, 'resume'), matchesRequest });
+    return () => events.emit('resume');
+  }
+
+  takeFault(request) {
     const fault = this.#faults.find(({ matchesRequest }) => matchesRequest(request));
     this.#faults = this.#faults.filter((otherFault) => otherFault !== fault);
-    return fault?.kind;
+    return fault;
   }
 }
 
@@ -68,16 +77,17 @@ export function getBearerToken(request) {
  *   kind, plus "unauthorized".
  */
 export function requireAccount(accounts, failures, getToken = getBearerToken) {
-  return function checkAccount(request, response, next) {
+  return async function checkAccount(request, response, next) {
     const account = findAccountByToken(accounts, getToken(request), ['access', 'api']);
     const requestText = `${request.method} ${decodeURIComponent(request.originalUrl)} ${JSON.stringify(request.body ?? {})}`;
     account?.requests.push(requestText);
 
-    const faultKind = account ? account.takeFaultKind(requestText) : 'unauthorized';
-    if (faultKind === 'lost_response') {
+    const fault = account ? account.takeFault(requestText) : { kind: 'unauthorized' };
+    await fault?.resumption;
+    if (fault?.kind === 'lost_response') {
       response.end = () => response.destroy();
-    } else if (faultKind) {
-      const { status, headers = {}, body } = failures[faultKind];
+    } else if (fault?.kind) {
+      const { status, headers = {}, body } = failures[fault.kind];
       response.status(status).set(headers).json(body);
       return;
     }

@@ -4,6 +4,7 @@ import { SocialPost } from '../../src/models/SocialPost.js';
 import { socialQueue } from '../../src/queues/socialQueue.js';
 import { addMemberClient } from '../support/accountFixtures.js';
 import { createHttpClient, readData } from '../support/apiClient.js';
+import { publishPageFixture } from '../support/marketingFixtures.js';
 import {
   createSocialScenario,
   enqueuePendingRows,
@@ -30,13 +31,9 @@ async function createPostScenario(provider) {
   }
 
   async function linkLandingPage() {
-    const page = await admin.createRecord('landing-pages', {
-      title: 'Sale',
-      slug: `sale-${randomUUID()}`,
-      fields: ['email'],
-    });
+    const page = await publishPageFixture(admin, { fields: ['email'] });
     await admin.updateRecord('social-posts', post, { landingPageId: page.id });
-    return readData(admin.http.post(`/landing-pages/${page.id}/publish`));
+    return page;
   }
 
   const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
@@ -188,9 +185,13 @@ test('refuses publishing for a manager', async () => {
 
 test("lists once each lead that came through the post's link", async () => {
   const { admin, post, path, linkLandingPage } = await createPostScenario('meta');
-  const { pathname } = new URL((await linkLandingPage()).url);
+  const { slug } = await linkLandingPage();
   const submitPage = (email, ref) =>
-    createHttpClient().post(pathname).query({ ref }).type('form').send({ email });
+    createHttpClient()
+      .post(`/public/forms/${slug}`)
+      .query({ ref, workspace: admin.workspace.slug })
+      .type('form')
+      .send({ email });
 
   await submitPage('priya@example.com', post.id);
   await submitPage('priya@example.com', post.id);
