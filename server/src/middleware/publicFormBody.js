@@ -1,5 +1,6 @@
 import express from 'express';
 import { ApiError } from '../errors.js';
+import { toStorableText } from '../services/records/normalization.js';
 
 const PUBLIC_FORM_LIMIT = '64kb';
 
@@ -11,11 +12,6 @@ function formatFieldValue(value) {
     return value.map(formatFieldValue).join(', ');
   }
   return value !== null && typeof value === 'object' ? JSON.stringify(value) : String(value ?? '');
-}
-
-/** PostgreSQL cannot store NUL characters or unpaired surrogates. */
-function toStorableText(text) {
-  return text.replaceAll('\0', '').toWellFormed().trim();
 }
 
 async function readEntries(request) {

@@ -166,6 +166,14 @@ describe('lists', () => {
     ]);
   });
 
+  test("a search term can match the contact's name", async () => {
+    await createTicketFixture(admin);
+    const contact = await createContactFixture(admin, { name: 'Tomás Beltrán' });
+    const ticket = await createTicketFixture(admin, { contactId: contact.id });
+
+    expect(await listTicketIds({ q: 'tomas pallet' })).toEqual([ticket.id]);
+  });
+
   test('a resolution date range excludes unresolved tickets', async () => {
     await createTicketFixture(admin);
     const ticket = await createTicketFixture(admin, { status: 'resolved' });

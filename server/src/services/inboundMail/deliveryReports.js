@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit';
 import { publishEvent } from '../events/domainEvents.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
 import { matchesSchema } from '../records/contractSchemas.js';
-import { truncateName } from '../records/normalization.js';
-import { extractMessageIds, sanitizeMailText } from './mailText.js';
+import { toStorableText, truncateName } from '../records/normalization.js';
+import { extractMessageIds } from './messageIds.js';
 
 const STATUS_CONTENT_TYPES = ['message/delivery-status', 'message/global-delivery-status'];
 export const HARD_BOUNCE_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
@@ -42,7 +42,7 @@ function listOriginalMessageIds(mail, content) {
 }
 
 function readFailures(statusPart) {
-  const unfoldedText = sanitizeMailText(statusPart.content.toString()).replace(/\r?\n[ \t]+/g, ' ');
+  const unfoldedText = toStorableText(statusPart.content.toString()).replace(/\r?\n[ \t]+/g, ' ');
   return unfoldedText
     .split(/\r?\n\r?\n/)
     .map(readRecipientResult)

@@ -1,8 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { matchesSchema } from '../records/contractSchemas.js';
+import { toStorableText } from '../records/normalization.js';
 import { isAutomatedMail } from './automatedMail.js';
 import { readDeliveryReport } from './deliveryReports.js';
-import { extractMessageIds, sanitizeMailText } from './mailText.js';
+import { extractMessageIds } from './messageIds.js';
 import { splitQuotedText } from './quotedText.js';
 
 /**
@@ -54,8 +55,8 @@ function listAddresses(addressHeader = []) {
     .flatMap((header) => header.value)
     .flatMap((entry) => entry.group ?? entry)
     .map(({ name, address }) => ({
-      name: sanitizeMailText(name),
-      address: sanitizeMailText(address).toLowerCase(),
+      name: toStorableText(name),
+      address: toStorableText(address).toLowerCase(),
     }))
     .filter(({ address }) => matchesSchema('Email', address));
 }
@@ -64,16 +65,16 @@ function listAddresses(addressHeader = []) {
 async function readText({ text, html, headers }) {
   const hasTextPart = text?.trim() && headers.get('content-type')?.value !== 'text/html';
   if (hasTextPart || !html) {
-    return sanitizeMailText(text);
+    return toStorableText(text);
   }
   const { convert } = await import('html-to-text');
-  return sanitizeMailText(convert(html.slice(0, MAX_HTML_LENGTH), HTML_CONVERSION_OPTIONS));
+  return toStorableText(convert(html.slice(0, MAX_HTML_LENGTH), HTML_CONVERSION_OPTIONS));
 }
 
 function toAttachment({ filename, contentType, content }) {
   return {
-    fileName: sanitizeMailText(filename) || 'attachment',
-    contentType: sanitizeMailText(contentType || 'application/octet-stream'),
+    fileName: toStorableText(filename) || 'attachment',
+    contentType: toStorableText(contentType || 'application/octet-stream'),
     content,
   };
 }
@@ -106,8 +107,8 @@ export async function parseMail({ content, envelopeSender }) {
     referenceIds: listReferenceIds(mail),
     customer,
     cc: uniq(listAddresses(mail.cc).map(({ address }) => address)),
-    subject: sanitizeMailText(mail.subject),
-    ...splitQuotedText(sanitizeMailText(text.slice(0, MAX_BODY_LENGTH))),
+    subject: toStorableText(mail.subject),
+    ...splitQuotedText(toStorableText(text.slice(0, MAX_BODY_LENGTH))),
     attachments,
     isAutomated: isAutomatedMail(mail, customer.address, envelopeSender),
     deliveryReport: readDeliveryReport(mail, content),

@@ -1,19 +1,16 @@
-import { literal, Op } from 'sequelize';
-import { sequelize } from '../../config/database.js';
+import { Op } from 'sequelize';
 import { LeadCount } from '../../models/LeadCount.js';
-import { buildMemberCondition, buildSearchCondition } from '../records/listFilters.js';
+import {
+  buildMemberCondition,
+  buildSearchCondition,
+  buildTagCondition,
+} from '../records/listFilters.js';
 import { NEWEST_FIRST } from '../records/pagination.js';
 
 const SORT_BY_NAME = { newest: NEWEST_FIRST, score: { field: 'score', direction: 'DESC' } };
 
 // The filters that lead_counts can answer.
 const COUNTABLE_FILTERS = ['status', 'source', 'ownerId', 'sort'];
-
-function buildTagCondition(tag) {
-  return literal(
-    `EXISTS (SELECT 1 FROM unnest(tags) AS tag WHERE lower(tag) = lower(${sequelize.escape(tag)}))`,
-  );
-}
 
 export function buildLeadListQuery(filters) {
   const {

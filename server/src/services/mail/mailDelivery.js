@@ -54,7 +54,10 @@ function saveDeliveryResult(mail, status, lastError = null) {
   });
 }
 
-/** Rethrows a transient relay error while attempts remain, so that the queue retries the job. */
+/**
+ * Rethrows a transient relay error while attempts remain, so that the queue retries the job.
+ * Delivery is at least once: a crash between the relay's reply and the status write resends.
+ */
 export async function deliverMail(mailId, mailTransport, remainingAttemptCount) {
   const mail = await OutgoingMail.findOne({ where: { id: mailId, status: 'queued' }, raw: true });
   if (!mail) {

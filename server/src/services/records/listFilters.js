@@ -43,3 +43,9 @@ export function buildMemberCondition(field, memberId) {
   }
   return { [field]: memberId === 'none' ? null : memberId };
 }
+
+export function buildTagCondition(tag) {
+  return literal(
+    `EXISTS (SELECT 1 FROM unnest(tags) AS tag WHERE lower(tag) = lower(${sequelize.escape(tag)}))`,
+  );
+}

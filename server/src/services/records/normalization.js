@@ -36,3 +36,8 @@ export function toComparableText(value) {
     .trim()
     .toLowerCase();
 }
+
+/** PostgreSQL cannot store NUL characters or unpaired surrogates. */
+export function toStorableText(text = '') {
+  return text.replaceAll('\0', '').toWellFormed().trim();
+}

@@ -3,7 +3,11 @@ import { sequelize } from '../../config/database.js';
 import { Contact } from '../../models/Contact.js';
 import { Ticket } from '../../models/Ticket.js';
 import { assertPermission } from '../access/permissions.js';
-import { buildMemberCondition, buildSearchCondition } from '../records/listFilters.js';
+import {
+  buildMemberCondition,
+  buildSearchConditionWithContact,
+  buildTagCondition,
+} from '../records/listFilters.js';
 import { NEWEST_FIRST } from '../records/pagination.js';
 import { countRecords, findRecords } from '../records/recordStore.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
@@ -26,11 +30,7 @@ function buildDateRangeConditions({ timeZone }, field, fromDate, toDate) {
   ];
 }
 
-function buildTagCondition(tag) {
-  return literal(`lower(${sequelize.escape(tag)}) IN (SELECT lower(unnest(tags)))`);
-}
-
-export function buildTicketListQuery(filters, { workspace }) {
+export function buildTicketListQuery(filters, context) {
   const {
     q: searchText,
     sort = 'newest',
@@ -47,13 +47,13 @@ export function buildTicketListQuery(filters, { workspace }) {
 
   const conditions = [
     fieldFilters,
-    buildSearchCondition(searchText),
+    buildSearchConditionWithContact(context, searchText),
     buildMemberCondition('assigneeId', assigneeId),
     unresolved ? { status: UNRESOLVED_TICKET_STATUSES } : {},
     overdue ? buildOverdueCondition() : {},
     tag ? buildTagCondition(tag) : {},
-    ...buildDateRangeConditions(workspace, 'createdAt', createdFrom, createdTo),
-    ...buildDateRangeConditions(workspace, 'resolvedAt', resolvedFrom, resolvedTo),
+    ...buildDateRangeConditions(context.workspace, 'createdAt', createdFrom, createdTo),
+    ...buildDateRangeConditions(context.workspace, 'resolvedAt', resolvedFrom, resolvedTo),
   ];
   return { where: { [Op.and]: conditions }, sort: SORTS_BY_NAME[sort] };
 }
