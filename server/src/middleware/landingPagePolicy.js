@@ -1,4 +1,5 @@
 import helmet from 'helmet';
+import { settings } from '../config/settings.js';
 
 /** A page's content can show images from any site, and runs no script. */
 export const setLandingPagePolicy = helmet.contentSecurityPolicy({
@@ -6,7 +7,7 @@ export const setLandingPagePolicy = helmet.contentSecurityPolicy({
   directives: {
     defaultSrc: ["'none'"],
     baseUri: ["'none'"],
-    formAction: ["'self'"],
+    formAction: [new URL(settings.publicUrl).origin],
     imgSrc: ["'self'", 'https:', 'data:'],
     styleSrc: ["'unsafe-inline'"],
   },

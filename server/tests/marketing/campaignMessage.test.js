@@ -52,6 +52,24 @@ test("keeps a line break in a lead's name out of the headers", async () => {
   expect(mail.headerLines).not.toHaveProperty('x-extra');
 });
 
+test.each(['subject', 'html', 'text'])('keeps a non-ASCII name intact in its %s', async (part) => {
+  const mail = await receiveMessage({ firstName: 'Tomás 木村 🎉' });
+
+  expect(mail[part]).toContain('Tomás 木村 🎉');
+});
+
+test('keeps body lines that look like a MIME boundary or the end of the message', async () => {
+  const body = 'First\n--=_campaign--\n.\nLast';
+
+  const mail = await receiveMessage({}, { body });
+
+  expect(mail.text).toContain(body);
+});
+
+test.each(['date', 'from', 'to', 'message-id', 'mime-version'])('has a %s header', async (name) => {
+  expect((await receiveMessage()).headerLines).toHaveProperty(name);
+});
+
 test('leaves a mailto link untracked', async () => {
   const mail = await receiveMessage({}, { body: '[Write](mailto:sales@shop.example)' });
 

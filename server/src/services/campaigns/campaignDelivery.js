@@ -64,6 +64,11 @@ async function sendBatches(systemContext, campaign, transport) {
   let messageCount = 0;
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
+    const isWorkspaceDeleted = !(await findSystemContext(campaign.workspaceId));
+    if (isWorkspaceDeleted) {
+      break;
+    }
+
     const recipients = await findQueuedRecipients(systemContext, campaign.id, batchSize);
     if (recipients.length === 0) {
       return runInTransaction(systemContext, (context) => finishCampaign(context, campaign.id));

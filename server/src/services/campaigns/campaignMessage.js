@@ -4,6 +4,7 @@ import { getLeadName } from '../leads/leadNames.js';
 import { buildMailboxAddress } from '../mail/mailboxes.js';
 import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
 import { compileMarkdown, mergeText } from '../templates/markdown.js';
+import { buildMessageSource } from './messageSource.js';
 import { buildClickUrl, buildOpenUrl } from './tracking.js';
 
 const MESSAGE_ID_PATTERN = /^<?campaign-([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@/;
@@ -65,16 +66,22 @@ export function compileCampaignMessage(workspace, campaign) {
 
   return function buildMessage(recipient) {
     const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
-    return {
-      ...buildAddressOptions(workspace, recipient.email),
-      ...renderContent(recipient, {
-        unsubscribeUrl,
-        openUrl: buildOpenUrl(workspace.id, recipient.id),
-        rewriteLink: (targetUrl) => buildClickUrl(workspace.id, recipient.id, targetUrl),
-      }),
-      // The id is stable, so that mailboxes drop a message that is sent again after a crash.
-      messageId: `<campaign-${recipient.id}@${settings.mailDomain}>`,
-      headers: { ...buildUnsubscribeHeaders(unsubscribeUrl), Precedence: 'bulk' },
+    const { from, to, envelope } = buildAddressOptions(workspace, recipient.email);
+    const content = renderContent(recipient, {
+      unsubscribeUrl,
+      openUrl: buildOpenUrl(workspace.id, recipient.id),
+      rewriteLink: (targetUrl) => buildClickUrl(workspace.id, recipient.id, targetUrl),
+    });
+
+    const headers = {
+      From: from,
+      To: to,
+      Subject: content.subject,
+      // The id is stable, so that mailboxes can drop a message that is sent again after a crash.
+      'Message-ID': `<campaign-${recipient.id}@${settings.mailDomain}>`,
+      Precedence: 'bulk',
+      ...buildUnsubscribeHeaders(unsubscribeUrl),
     };
+    return { envelope, raw: buildMessageSource(headers, content) };
   };
 }

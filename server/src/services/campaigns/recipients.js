@@ -51,7 +51,8 @@ export function findQueuedRecipients(context, campaignId, limit) {
        WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'queued'
        ORDER BY email
        LIMIT $limit
-     ) AS recipients`,
+     ) AS recipients
+     ORDER BY email`,
     { campaignId, limit },
   );
 }

@@ -42,7 +42,7 @@ export function classifyRelayError({ command, response, responseCode, code }) {
 }
 
 // An entry takes its lead's updated_at, so that a large campaign does not push every other
-// activity out of the phones' working sets.
+// activity out of the phones' working sets. LATERAL keeps the planner on the primary key.
 function insertSentActivities(context, campaign, leadIds) {
   const event = { type: 'campaign_sent', campaignId: campaign.id, campaignName: campaign.name };
   return queryRows(
@@ -50,14 +50,16 @@ function insertSentActivities(context, campaign, leadIds) {
     `INSERT INTO activities
        (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, event, at, created_at, updated_at)
      SELECT workspace_id, gen_random_uuid(), 'lead', id, owner_id, 'note', $event, $at, $at, updated_at
-     FROM leads
-     WHERE workspace_id = $workspaceId AND id = ANY($leadIds::uuid[])
-     FOR SHARE`,
+     FROM unnest($leadIds::uuid[]) AS lead_id, LATERAL (
+       SELECT * FROM leads WHERE workspace_id = $workspaceId AND id = lead_id FOR SHARE
+     ) AS leads`,
     { event: JSON.stringify(event), at: context.editedAt, leadIds },
   );
 }
 
-function updateRecipients(context, outcomes) {
+// The table's statistics predate a new audience; without the email range, PostgreSQL then reads
+// all of the workspace's recipients for each batch.
+function updateRecipients(context, campaign, outcomes) {
   return queryRows(
     context,
     `UPDATE campaign_recipients SET
@@ -65,8 +67,12 @@ function updateRecipients(context, outcomes) {
        last_error = outcome.last_error,
        sent_at = CASE WHEN outcome.status = 'sent' THEN $at::timestamptz END
      FROM unnest($ids::uuid[], $statuses::text[], $errors::text[]) AS outcome (id, status, last_error)
-     WHERE workspace_id = $workspaceId AND campaign_recipients.id = outcome.id`,
+     WHERE workspace_id = $workspaceId AND campaign_recipients.id = outcome.id
+       AND campaign_id = $campaignId AND email BETWEEN $firstEmail AND $lastEmail`,
     {
+      campaignId: campaign.id,
+      firstEmail: outcomes[0].recipient.email,
+      lastEmail: outcomes.at(-1).recipient.email,
       at: context.editedAt,
       ids: outcomes.map((outcome) => outcome.recipient.id),
       statuses: outcomes.map((outcome) => outcome.status),
@@ -75,7 +81,7 @@ function updateRecipients(context, outcomes) {
   );
 }
 
-/** @param {Outcome[]} outcomes */
+/** @param {Outcome[]} outcomes In the order of findQueuedRecipients. */
 export async function recordOutcomes(context, campaign, outcomes) {
   const sentOutcomes = outcomes.filter((outcome) => outcome.status === 'sent');
   await insertSentActivities(
@@ -83,7 +89,7 @@ export async function recordOutcomes(context, campaign, outcomes) {
     campaign,
     sentOutcomes.map((outcome) => outcome.recipient.leadId),
   );
-  await updateRecipients(context, outcomes);
+  await updateRecipients(context, campaign, outcomes);
   await incrementCampaignCounts(
     context,
     campaign.id,
