@@ -36,9 +36,12 @@ export async function createDemoWorkspace() {
     currency: 'USD',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  await updateWorkspace({ workspaceId: workspace.id }, {
-    postalAddress: '18 Wharf Street, Portland, ME 04101',
-  });
+  await updateWorkspace(
+    { workspaceId: workspace.id },
+    {
+      postalAddress: '18 Wharf Street, Portland, ME 04101',
+    },
+  );
   const context = await findSystemContext(workspace.id);
 
   const members = [admin];

@@ -1,4 +1,5 @@
 import { countBy } from 'es-toolkit';
+import { HARD_BOUNCE_STATUSES } from '../inboundMail/deliveryReports.js';
 import { queryRows } from '../records/transactions.js';
 import { recordBounce } from './bounces.js';
 import { incrementCampaignCounts } from './campaignStats.js';
@@ -15,7 +16,6 @@ import { incrementCampaignCounts } from './campaignStats.js';
 
 const MIN_PERMANENT_RESPONSE_CODE = 500;
 const ENHANCED_STATUS_PATTERN = /^\d{3}[ -](5\.\d+\.\d+)/;
-const INVALID_ADDRESS_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
 
 // For a relay without enhanced status codes: unknown mailbox, and mailbox full.
 const STATUS_BY_RESPONSE_CODE = { 550: '5.1.1', 552: '5.2.2' };
@@ -33,7 +33,7 @@ export function classifyRelayError({ command, response, responseCode, code }) {
   if (responseCode >= MIN_PERMANENT_RESPONSE_CODE) {
     const status =
       ENHANCED_STATUS_PATTERN.exec(response)?.[1] ?? STATUS_BY_RESPONSE_CODE[responseCode];
-    const isHardBounce = INVALID_ADDRESS_STATUSES.includes(status);
+    const isHardBounce = HARD_BOUNCE_STATUSES.includes(status);
     if (isHardBounce || status?.startsWith('5.2.')) {
       return { status: 'sent', bounce: { reason, isHardBounce } };
     }
