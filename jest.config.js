@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@notifee',
   '@reduxjs',
   '@shopify/flash-list',
+  'country-to-currency',
   'immer',
   'lucide-react-native',
   'react-redux',

@@ -42,6 +42,17 @@ textarea {
   outline: none;
 }
 
+/* The native picker has no frame or background of its own. */
+select {
+  border: 0;
+  background: transparent;
+  outline: none;
+}
+
+option {
+  color: initial;
+}
+
 /* Native views are positioned and do not shrink, so icons stay above a gradient and keep their size. */
 svg {
   position: relative;

@@ -43,6 +43,7 @@ export { useDiscardConfirmation } from './forms/useDiscardConfirmation';
 export { useFormSubmit } from './forms/useFormSubmit';
 export { useAction } from './hooks/useAction';
 export { useBottomInset, useIsTabScreen } from './hooks/useBottomInset';
+export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';
 export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 export { useRefreshControl } from './hooks/useRefreshControl';

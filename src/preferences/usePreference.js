@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useProfile } from '../api/sessionHooks';
-import { buildWorkspacePrefix } from '../api/storageKeys';
+import { buildUserPrefix, buildWorkspacePrefix } from '../api/storageKeys';
 import { buildPreferenceKey, setPreference } from './preferencesSlice';
 
 function useStoredValue(storageKey, defaultValue) {
@@ -14,11 +14,17 @@ function useStoredValue(storageKey, defaultValue) {
   return [storedValue ?? defaultValue, setValue];
 }
 
-// Both hooks work like useState and survive a restart. Setting undefined removes the value.
+// These hooks work like useState and survive a restart. Setting undefined removes the value.
 
 /** For a choice that applies to everyone on this phone, such as the theme. */
 export function useDevicePreference(name, defaultValue) {
   return useStoredValue(buildPreferenceKey('', name), defaultValue);
+}
+
+/** For state that outlives a membership. Signing out removes it. */
+export function useUserPreference(name, defaultValue) {
+  const { user } = useProfile();
+  return useStoredValue(buildPreferenceKey(buildUserPrefix(user.id), name), defaultValue);
 }
 
 /** For a member's own state, such as a filter or a reply draft. Signing out removes it. */

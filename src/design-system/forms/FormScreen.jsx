@@ -17,6 +17,7 @@ import { useFormSubmit } from './useFormSubmit';
  * @param {object} props Also any Screen prop.
  * @param {(values: object) => Promise<void>} props.onSubmit Saves, then navigates away.
  * @param {string} [props.disabledReason] Disables the save button, for example while offline.
+ * @param {Record<string, string>} [props.fieldsByErrorCode] Shows those failures beside a field.
  * @param {{ label: string, onSubmit: Function }} [props.secondarySubmit] Such as "Save draft".
  */
 export function FormScreen({
@@ -25,14 +26,15 @@ export function FormScreen({
   submitTone,
   onSubmit,
   disabledReason,
+  fieldsByErrorCode,
   secondarySubmit,
   children,
   ...screenProps
 }) {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const primary = useFormSubmit(form, onSubmit);
-  const secondary = useFormSubmit(form, secondarySubmit?.onSubmit);
+  const primary = useFormSubmit(form, onSubmit, fieldsByErrorCode);
+  const secondary = useFormSubmit(form, secondarySubmit?.onSubmit, fieldsByErrorCode);
   useDiscardConfirmation(isDirty, () => primary.isSaving() || secondary.isSaving());
 
   const footer = (

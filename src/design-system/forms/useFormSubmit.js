@@ -2,8 +2,11 @@ import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
-/** Validates the form, then runs `onSubmit(values)` once at a time and keeps its failure. */
-export function useFormSubmit(form, onSubmit) {
+/**
+ * Validates the form, then runs `onSubmit(values)` once at a time and keeps its failure.
+ * @param {Record<string, string>} [fieldsByErrorCode] Shows those failures beside a field.
+ */
+export function useFormSubmit(form, onSubmit, fieldsByErrorCode = {}) {
   const { isSubmitting, errors } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
 
@@ -16,7 +19,7 @@ export function useFormSubmit(form, onSubmit) {
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
+      form.setError(fieldsByErrorCode[error.code] ?? 'root', { message: getErrorMessage(error) });
     } finally {
       isSavingRef.current = false;
     }
