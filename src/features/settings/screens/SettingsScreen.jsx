@@ -3,16 +3,31 @@ import { useProfile } from '../../../api/sessionHooks';
 import { Screen, ScrollContent } from '../../../design-system';
 import { useFeatureEntries } from '../../featureRegistry';
 import { MenuGroup } from '../../more/components/MenuGroup';
+import { listSettingsGroups } from '../settingsGroups';
+
+const TONES_BY_GROUP = {
+  workspace: 'neutral',
+  sales: 'primary',
+  automation: 'warning',
+  data: 'info',
+};
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const { workspace } = useProfile();
-  const menuItems = useFeatureEntries('menuItems').filter(({ section }) => section === 'settings');
+  const groups = listSettingsGroups(useFeatureEntries('menuItems'));
 
   return (
     <Screen title={t('title')} subtitle={workspace.name}>
       <ScrollContent>
-        <MenuGroup tone="primary" menuItems={menuItems} />
+        {groups.map(({ name, menuItems }) => (
+          <MenuGroup
+            key={name}
+            title={t(`groups.${name}`)}
+            tone={TONES_BY_GROUP[name]}
+            menuItems={menuItems}
+          />
+        ))}
       </ScrollContent>
     </Screen>
   );
