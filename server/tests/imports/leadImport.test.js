@@ -3,6 +3,7 @@ import { addMemberClient, createAdminClient } from '../support/accountFixtures.j
 import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
 import { downloadRows, importFile, importRecords } from '../support/importFixtures.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
+import { createWorkflowFixture, waitForRuns } from '../support/workflowFixtures.js';
 
 let admin;
 beforeEach(async () => {
@@ -67,6 +68,18 @@ test('shares the round robin with single leads', async () => {
     secondId,
     firstId,
   ]);
+});
+
+test.each([
+  [{}, []],
+  [{ runWorkflows: true }, ['Welcomed']],
+])('with the options %j, workflows add the tags %j', async (options, expectedTags) => {
+  await createWorkflowFixture(admin, { actions: [{ type: 'add_tag', tag: 'Welcomed' }] });
+
+  await importFile(admin, 'leads', 'Name\nRaman', options);
+  await waitForRuns(admin);
+
+  expect(await admin.getData('/leads')).toMatchObject([{ tags: expectedTags }]);
 });
 
 test('sends an owner one notification for several batches', async () => {

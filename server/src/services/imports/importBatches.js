@@ -40,7 +40,9 @@ const IMPORTER_BY_ENTITY = {
 // A batch holds the routing lock until it commits, so it stays short: workflows make a row slower.
 const CHUNKS_PER_BATCH = 5;
 const CHUNKS_PER_WORKFLOW_BATCH = 1;
+
 const LABEL_CELL_COUNT = 3;
+const IMPORT_ROW_DEFAULTS = { recordId: null, ownerId: null, createdContactId: null, rejectedCells: null };
 
 async function takeNextRows(context, { id: importId, runWorkflows }) {
   const limit = runWorkflows ? CHUNKS_PER_WORKFLOW_BATCH : CHUNKS_PER_BATCH;
@@ -82,7 +84,7 @@ function truncateIssueValues(issues) {
 }
 
 function buildAcceptedRow(result) {
-  const { entry, record, recordId, label, createdContactId = null } = result;
+  const { entry, record, recordId, label, createdContactId } = result;
   const outcome = isCreated(result)
     ? { outcome: 'created', ownerId: record.ownerId, issues: truncateIssueValues(entry.warnings) }
     : { outcome: 'duplicate', issues: [] };
@@ -121,7 +123,7 @@ export async function importNextBatch(context, importRecord) {
   await insertRecords(
     context,
     ImportRow,
-    importRows.map((importRow) => ({ ...importRow, importId })),
+    importRows.map((importRow) => ({ ...IMPORT_ROW_DEFAULTS, ...importRow, importId })),
   );
 
   const warnedResults = createdResults.filter(({ entry }) => entry.warnings.length > 0);

@@ -28,7 +28,7 @@ export function addUnusedValueNotes(context, parentType, fileName, createdResult
     .map(({ entry, record }) => ({
       record,
       event: { type: 'record_imported', fileName },
-      body: formatFields(entry.unusedValues).slice(0, MAX_NOTE_LENGTH),
+      body: formatFields(entry.unusedValues).slice(0, MAX_NOTE_LENGTH).toWellFormed(),
     }));
   return addTimelineEvents(context, parentType, events);
 }

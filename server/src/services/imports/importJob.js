@@ -9,6 +9,10 @@ import { undoNextBatch } from './importUndo.js';
 
 const RECORD_NOUN_BY_ENTITY = { leads: 'lead', opportunities: 'deal' };
 
+// A large import outgrows the statistics before autovacuum renews them, and a foreign key check
+// that was planned for a small table then scans it for every row.
+const ANALYZE_AFTER_STEP_COUNTS = [3, 30];
+
 export function findActiveImports() {
   return Import.findAll({
     attributes: ['id', 'workspaceId'],
@@ -69,6 +73,16 @@ async function runNextStep(context, importId) {
   return Boolean(advanceState);
 }
 
+async function runSteps(context, importId) {
+  let stepCount = 0;
+  while (await runInTransaction(context, (stepContext) => runNextStep(stepContext, importId))) {
+    stepCount += 1;
+    if (ANALYZE_AFTER_STEP_COUNTS.includes(stepCount)) {
+      await queryRows(context, 'ANALYZE (SKIP_LOCKED) leads, contacts, opportunities, activities');
+    }
+  }
+}
+
 /** Each batch commits with its progress, so the job can stop at any point and run again. */
 export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
   const context = await findSystemContext(workspaceId);
@@ -77,10 +91,7 @@ export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
   }
 
   try {
-    let hasMoreWork = true;
-    while (hasMoreWork) {
-      hasMoreWork = await runInTransaction(context, (stepContext) => runNextStep(stepContext, id));
-    }
+    await runSteps(context, id);
   } catch (error) {
     if (remainingAttemptCount <= 0) {
       await updateRecords(

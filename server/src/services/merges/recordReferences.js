@@ -4,6 +4,7 @@ const SHARED_REFERENCES = [
   // Mail threads and their attachments belong to activities.
   { table: 'activities', column: 'parent_id' },
   { table: 'notifications', column: 'parent_id' },
+  { table: 'workflow_runs', column: 'parent_id' },
   // A link that stays with the deleted duplicate stops the integration from importing it again.
   { table: 'integration_links', column: 'record_id', uniqueWith: 'integration_id' },
 ];

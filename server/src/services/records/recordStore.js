@@ -1,9 +1,11 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { isEqual, pick, pickBy } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
+import { queryRows } from './transactions.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
 // They check no permission; visibleRecords.js does.
@@ -62,11 +64,27 @@ export async function insertRecord(context, model, input) {
   return instance.dataValues;
 }
 
-/** Inserts rows with one statement. Every row must set the same fields. */
-export async function insertRecords({ workspaceId, transaction, editedAt }, model, rows) {
-  await model.bulkCreate(
-    rows.map((values) => ({ createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId })),
-    { transaction, returning: false, hooks: false },
+/**
+ * Inserts rows with one statement. Every row must set the same fields. They travel as one JSON
+ * parameter, because bulkCreate builds a model instance for each and blocks the event loop.
+ */
+export async function insertRecords(context, model, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+
+  const { workspaceId } = context;
+  const editedAt = context.editedAt.toISOString();
+  const records = rows.map((values) => ({ id: randomUUID(), createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId }));
+
+  const attributes = Object.entries(pick(model.getAttributes(), Object.keys(records[0])));
+  const columns = attributes.map(([, attribute]) => `"${attribute.field}"`);
+  const inputColumns = attributes.map(([name, attribute]) => `"${name}" ${attribute.type}`);
+  await queryRows(
+    context,
+    `INSERT INTO ${model.tableName} (${columns.join(', ')})
+     SELECT * FROM json_to_recordset($records) AS input (${inputColumns.join(', ')})`,
+    { records: JSON.stringify(records) },
   );
 }
 
