@@ -42,7 +42,12 @@ const CHUNKS_PER_BATCH = 5;
 const CHUNKS_PER_WORKFLOW_BATCH = 1;
 
 const LABEL_CELL_COUNT = 3;
-const IMPORT_ROW_DEFAULTS = { recordId: null, ownerId: null, createdContactId: null, rejectedCells: null };
+const IMPORT_ROW_DEFAULTS = {
+  recordId: null,
+  ownerId: null,
+  createdContactId: null,
+  rejectedCells: null,
+};
 
 async function takeNextRows(context, { id: importId, runWorkflows }) {
   const limit = runWorkflows ? CHUNKS_PER_WORKFLOW_BATCH : CHUNKS_PER_BATCH;

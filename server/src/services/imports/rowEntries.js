@@ -22,7 +22,7 @@ const ERROR_CODE_BY_TYPE = {
 };
 
 const MISSING_VALUE_PATTERN = /^(?:[-–—?]+|#?n\/?a|nan|null|none|\\N|\(no value\))$/i;
-const EMAIL_SEPARATOR_PATTERN = /\s*(?::::|[,;\n])\s*/;
+const EMAIL_SEPARATOR_PATTERN = /:::|[,;\n]/;
 const NAMED_EMAIL_PATTERN = /<([^<>]+)>/g;
 const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
@@ -46,7 +46,7 @@ export function addError(entry, code, field) {
 function splitEmails(text) {
   const namedEmails = [...text.matchAll(NAMED_EMAIL_PATTERN)].map(([, email]) => email);
   const emails = namedEmails.length > 0 ? namedEmails : text.split(EMAIL_SEPARATOR_PATTERN);
-  return emails.map((email) => email.replace(/^mailto:/i, ''));
+  return emails.map((email) => email.trim().replace(/^mailto:/i, ''));
 }
 
 function splitPhones(text) {

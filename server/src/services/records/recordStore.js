@@ -75,7 +75,13 @@ export async function insertRecords(context, model, rows) {
 
   const { workspaceId } = context;
   const editedAt = context.editedAt.toISOString();
-  const records = rows.map((values) => ({ id: randomUUID(), createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId }));
+  const records = rows.map((values) => ({
+    id: randomUUID(),
+    createdAt: editedAt,
+    updatedAt: editedAt,
+    ...values,
+    workspaceId,
+  }));
 
   const attributes = Object.entries(pick(model.getAttributes(), Object.keys(records[0])));
   const columns = attributes.map(([, attribute]) => `"${attribute.field}"`);

@@ -7,7 +7,7 @@ const CENTURY_PIVOT = 50;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 
-const TIME_SUFFIX_PATTERN = /(?:T|,?\s(?:at\s)?)\d{1,2}:\d{2}.*$/i;
+const TIME_SUFFIX_PATTERN = /(?:T|,?\s(?:at\s)?)\d{1,2}:\d{2}.{0,50}$/i;
 const WEEKDAY_PREFIX_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})$/;
