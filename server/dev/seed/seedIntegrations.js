@@ -51,7 +51,7 @@ async function createPosts(context, connectionId) {
     page?.id,
   );
   const leads = page
-    ? await findRecords(context, Lead, { sourceRef: page.id }, { limit: POST_LEAD_COUNT })
+    ? await findRecords(context, Lead, { source: 'landing_page' }, { limit: POST_LEAD_COUNT })
     : [];
   for (const lead of leads) {
     await attributeLeadToPost(context, { page, lead, ref: linkedPost.id });
