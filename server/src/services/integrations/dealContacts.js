@@ -4,7 +4,7 @@ import { Contact } from '../../models/Contact.js';
 import { RecordAlias } from '../../models/RecordAlias.js';
 import { createContact } from '../contacts/contacts.js';
 import { findRecord, findRecordByEmail } from '../records/recordStore.js';
-import { toStorableText } from '../vendors/vendorErrors.js';
+import { toShortText } from '../vendors/vendorText.js';
 import { findLink, findLinks, saveLink } from './links.js';
 
 const CONTACT_BATCH_SIZE = 100;
@@ -54,14 +54,14 @@ export async function findDealContactId(context, { externalContactId, contactEma
   const link = await findLink(context, { recordType: 'contact', externalId: externalContactId });
   const contact =
     (await findLinkedContact(context, link)) ??
-    (await findRecordByEmail(context, Contact, toStorableText(contactEmail)));
+    (await findRecordByEmail(context, Contact, toShortText(contactEmail)));
   return contact?.id;
 }
 
 /** An opportunity needs a contact, so a deal without one gets a contact named after its company. */
 export async function findOrCreateCompanyContactId(context, vendorRecord) {
-  const company = toStorableText(vendorRecord.company);
-  const name = company || toStorableText(vendorRecord.title);
+  const company = toShortText(vendorRecord.company);
+  const name = company || toShortText(vendorRecord.title);
   const identity = { recordType: 'company', externalId: name };
 
   const link = await findLink(context, identity);

@@ -3,7 +3,7 @@ import { isNil, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../errors.js';
 import { updateOpportunity } from '../opportunities/opportunities.js';
 import { assertMatchesSchema } from '../records/contractSchemas.js';
-import { toStorableText } from '../vendors/vendorErrors.js';
+import { toShortText } from '../vendors/vendorText.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
 import { findDealContactId, findOrCreateCompanyContactId } from './dealContacts.js';
 
@@ -34,10 +34,10 @@ export async function buildDealValues(context, vendorRecord) {
 
   const isDealStage = (stage) => stage.externalId === externalStageId;
   const status = vendorRecord.status ?? context.sync.vendorStages.find(isDealStage)?.status;
-  const lostReason = status === 'lost' ? toStorableText(vendorRecord.lostReason) : '';
+  const lostReason = status === 'lost' ? toShortText(vendorRecord.lostReason) : '';
   const values = omitBy(
     {
-      title: toStorableText(vendorRecord.title),
+      title: toShortText(vendorRecord.title),
       amount: Number(vendorRecord.amount ?? 0).toFixed(2),
       closeDate: closesAt ? getWorkspaceDate(context.workspace, new Date(closesAt)) : closeDate,
       stageId: context.sync.stageMappings.find(isDealStage)?.stageId,

@@ -1,20 +1,20 @@
 import { completeName } from '../capture/formFields.js';
 import { assertMatchesSchema } from '../records/contractSchemas.js';
-import { toStorableText } from '../vendors/vendorErrors.js';
+import { toShortText } from '../vendors/vendorText.js';
 
 function buildContactDetails({ email, phone, company }) {
   return {
-    email: toStorableText(email) || null,
-    phone: toStorableText(phone) || null,
-    company: toStorableText(company) || null,
+    email: toShortText(email) || null,
+    phone: toShortText(phone) || null,
+    company: toShortText(company) || null,
   };
 }
 
 export function buildLeadValues(_context, vendorRecord) {
   const details = buildContactDetails(vendorRecord);
   const { firstName = '', lastName } = completeName({
-    firstName: toStorableText(vendorRecord.firstName),
-    lastName: toStorableText(vendorRecord.lastName),
+    firstName: toShortText(vendorRecord.firstName),
+    lastName: toShortText(vendorRecord.lastName),
     ...details,
   });
 
@@ -36,8 +36,7 @@ export function buildLeadDefaults({ sync }, { status = 'new', externalOwnerId })
 
 export function buildContactValues(_context, vendorRecord) {
   const details = buildContactDetails(vendorRecord);
-  const name =
-    toStorableText(vendorRecord.name) || details.email || details.company || details.phone;
+  const name = toShortText(vendorRecord.name) || details.email || details.company || details.phone;
 
   const values = { name, ...details };
   assertMatchesSchema('ContactFields', values);

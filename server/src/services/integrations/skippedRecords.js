@@ -3,7 +3,7 @@ import { SkippedRecord } from '../../models/SkippedRecord.js';
 import { deleteRecords, getRecord, insertRecord } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 import { listRecords } from '../records/visibleRecords.js';
-import { toStorableText } from '../vendors/vendorErrors.js';
+import { toShortText } from '../vendors/vendorText.js';
 
 const SKIPPED_RECORD_LIST = {
   schemaName: 'SkippedRecord',
@@ -31,8 +31,8 @@ export async function saveSkippedRecord(context, { direction, recordType, source
     direction,
     recordType,
     sourceId,
-    name: toStorableText(values.name) || sourceId,
-    detail: toStorableText(values.detail),
+    name: toShortText(values.name) || sourceId,
+    detail: toShortText(values.detail),
   });
 }
 

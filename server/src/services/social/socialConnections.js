@@ -15,7 +15,8 @@ import { runInTransaction } from '../records/transactions.js';
 import { decryptJson, encryptJson } from '../vendors/encryption.js';
 import { SOCIAL_VENDORS } from '../vendors/socialVendors.js';
 import { createVendorApi } from '../vendors/vendorApi.js';
-import { CLEARED_FAILURE, toStorableText } from '../vendors/vendorErrors.js';
+import { CLEARED_FAILURE } from '../vendors/vendorErrors.js';
+import { toShortText } from '../vendors/vendorText.js';
 import { createConnectionApi } from './connectionAccess.js';
 import { resumeLeadEvents } from './leadEvents.js';
 
@@ -42,7 +43,7 @@ function findSubscribedConnection(condition) {
 async function enableCaptureSource(context, provider, page) {
   const connection = await findRecord(context, SocialConnection, { provider, pageId: page.id });
   if (!connection) {
-    const name = toStorableText(`${SOCIAL_VENDORS[provider].name}: ${page.name}`);
+    const name = toShortText(`${SOCIAL_VENDORS[provider].name}: ${page.name}`);
     const source = await insertRecord(context, CaptureSource, { kind: 'social', name });
     return source.id;
   }

@@ -1,6 +1,6 @@
 import { logger } from '../../config/logger.js';
 import { ApiError } from '../../errors.js';
-import { truncateName } from '../records/normalization.js';
+import { toShortText } from './vendorText.js';
 
 const HTTP_FAILED_DEPENDENCY = 424;
 
@@ -29,19 +29,12 @@ export function isDefiniteRefusal(error) {
   return error instanceof VendorError && error.code !== 'VENDOR_UNAVAILABLE';
 }
 
-/** Trims and shortens a vendor's text, and removes NUL, which PostgreSQL cannot store. */
-export function toStorableText(text) {
-  return truncateName(String(text ?? '').replaceAll('\0', ''))
-    .toWellFormed()
-    .trim();
-}
-
 export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };
 
 /** Returns the `lastErrorCode` and `lastError` to store. Logs an unexpected error. */
 export function describeFailure(error) {
   if (error instanceof VendorError) {
-    return { lastErrorCode: error.code, lastError: toStorableText(error.message) };
+    return { lastErrorCode: error.code, lastError: toShortText(error.message) };
   }
   logger.error({ err: error }, 'Vendor operation failed');
   return { lastErrorCode: 'INTERNAL_ERROR', lastError: 'Unexpected server error' };
