@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, IconButton, ListGroup, ListItem, SyncMarker } from '../../../design-system';
+import { usePhoneCall } from '../../activities/usePhoneCall';
+
+export const ContactRow = memo(function ContactRow({ contact }) {
+  const { t } = useTranslation('contacts');
+  const navigation = useNavigation();
+  const { id, name, company, email, phone } = contact;
+  const { placeCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+
+  return (
+    <ListGroup>
+      <ListItem
+        leading={<Avatar name={name} />}
+        title={name}
+        description={company || email || phone}
+        trailing={<SyncMarker record={contact} />}
+        control={Boolean(phone) && <IconButton icon={Phone} iconSize={18} color="primary" label={t('call', { name })} onPress={placeCall} />}
+        onPress={() => navigation.navigate('ContactDetail', { id })}
+      />
+    </ListGroup>
+  );
+});

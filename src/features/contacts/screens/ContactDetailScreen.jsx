@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import { Avatar, Column, DetailRow, ListGroup, RecordFallbackScreen, Row, Screen, ScrollContent, SyncMarker, Typography, useDialogs } from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { formatDate } from '../../../utils/dates';
+import { QuickActions } from '../../activities/components/QuickActions';
+import { usePhoneCall } from '../../activities/usePhoneCall';
+import { RecordTabs } from '../../tasks/components/RecordTabs';
+import { ContactTimeline } from '../components/ContactTimeline';
+import { RelatedRecords } from '../components/RelatedRecords';
+import { SourceLeadRow } from '../components/SourceLeadRow';
+import { useContactMenu } from '../useContactMenu';
+import { useRelatedRecords } from '../useRelatedRecords';
+
+function ContactIdentity({ contact }) {
+  const { name, company, email } = contact;
+
+  return (
+    <Row gap="md">
+      <Avatar name={name} size={60} />
+      <Column fill>
+        <Typography role="heading" variant="title">
+          {name}
+        </Typography>
+        {Boolean(company || email) && (
+          <Typography variant="label" color="textSecondary">
+            {company || email}
+          </Typography>
+        )}
+        <SyncMarker record={contact} />
+      </Column>
+    </Row>
+  );
+}
+
+function ContactFields({ contact }) {
+  const { t } = useTranslation('contacts');
+  const { id, name, company, email, phone, leadId, createdAt } = contact;
+  const { placeCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+
+  return (
+    <>
+      <ListGroup>
+        <DetailRow label={t('fields.company')} value={company} />
+        <DetailRow label={t('fields.email')} value={email} />
+        <DetailRow label={t('fields.phone')} value={phone} onPress={placeCall} />
+        {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
+        <DetailRow label={t('detail.added')} value={formatDate(createdAt)} />
+      </ListGroup>
+    </>
+  );
+}
+
+function ContactDetail({ contact, onRefresh }) {
+  const { t } = useTranslation('contacts');
+  const navigation = useNavigation();
+  const canEdit = usePermission('contacts.edit');
+  const { showActions } = useDialogs();
+  const related = useRelatedRecords(contact);
+  const menuActions = useContactMenu(contact, related);
+  const { id, name, phone, email } = contact;
+
+  const headerActions = [
+    canEdit && { icon: Pencil, label: t('editor.editTitle'), onPress: () => navigation.navigate('ContactForm', { id }) },
+    menuActions.length > 0 && { icon: Ellipsis, label: t('actions.moreActions'), onPress: () => showActions({ title: name, actions: menuActions }) },
+  ];
+
+  return (
+    <Screen actions={headerActions}>
+      <ScrollContent gap="md" onRefresh={onRefresh}>
+        <ContactIdentity contact={contact} />
+        <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
+        <RelatedRecords contactId={id} {...related} />
+        <RecordTabs
+          parentType="contact"
+          parentId={id}
+          timeline={<ContactTimeline contact={contact} {...related} />}
+          details={<ContactFields contact={contact} />}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ContactDetailScreen({ route }) {
+  const query = useRecord('contacts', route.params.id);
+
+  if (!query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <ContactDetail contact={query.record} onRefresh={query.refresh} />;
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
+import { useRecordEdits } from '../../../sync/syncHooks';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { ContactInputs } from '../components/ContactInputs';
+import { useContactForm } from '../contactForm';
+
+function ContactEditor({ contact }) {
+  const { t } = useTranslation('contacts');
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const form = useContactForm(contact);
+
+  async function saveContact(values) {
+    if (contact) {
+      await updateRecord('contacts', contact, values);
+      navigation.goBack();
+    } else {
+      navigation.replace('ContactDetail', { id: await createRecord('contacts', values) });
+    }
+    showSuccess(t('editor.saved'));
+  }
+
+  return (
+    <FormScreen title={t(contact ? 'editor.editTitle' : 'editor.createTitle')} form={form} submitLabel={t('editor.save')} onSubmit={saveContact}>
+      <ContactInputs form={form} />
+    </FormScreen>
+  );
+}
+
+export function ContactFormScreen({ route }) {
+  const contactId = route.params?.id;
+  const query = useEditedRecord('contacts', contactId);
+
+  if (contactId && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <ContactEditor contact={query.record} />;
+}

@@ -1,0 +1,35 @@
+import { useCallback } from 'react';
+import { usePermission } from '../../api/sessionHooks';
+import { useRecordList } from '../../sync/useRecordList';
+import { useServerQuery } from '../../sync/useServerQuery';
+import { useOpportunityList } from '../opportunities/hooks';
+import { fetchContactSummary } from './api';
+
+/**
+ * Returns the contact's opportunities and tickets that the member may read. `summary` has the
+ * others in brief, for a role that reads only one of the two entities.
+ */
+export function useRelatedRecords({ id: contactId, version }) {
+  const canReadOpportunities = usePermission('opportunities.read');
+  const canReadTickets = usePermission('tickets.read');
+  const needsSummary = usePermission('contacts.readSummary') && !(canReadOpportunities && canReadTickets);
+  const isOnServer = version !== undefined;
+
+  const matchesRecord = useCallback((ticket) => ticket.contactId === contactId, [contactId]);
+  const { records: tickets } = useRecordList('tickets', { matchesRecord, serverFilters: { contactId } });
+  const { records: opportunities } = useOpportunityList({ contactId });
+  const summaryQuery = useServerQuery({
+    queryKey: ['contactSummary', contactId],
+    fetchData: (api) => fetchContactSummary(api, contactId),
+    isPersisted: false,
+    enabled: needsSummary && isOnServer,
+  });
+
+  const summary = {
+    opportunities: canReadOpportunities ? [] : (summaryQuery.data?.opportunities ?? []),
+    tickets: canReadTickets ? [] : (summaryQuery.data?.tickets ?? []),
+    error: summaryQuery.error,
+    refresh: summaryQuery.refresh,
+  };
+  return { opportunities, tickets, summary };
+}

@@ -1,0 +1,61 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import { BarChart, Card, Column, IconButton, layoutStyles, Pill, Row, spacing, Typography } from '../../../design-system';
+import { formatMonth } from '../../../utils/dates';
+import { formatCompactMoney, formatMoney } from '../../../utils/money';
+import { formatForecastMonth } from '../forecastFigures';
+
+/** The figures of `months[selectedIndex]` above a bar for each month. */
+export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpenMonth }) {
+  const { t } = useTranslation('forecast');
+  const { currency } = useProfile().workspace;
+  const selected = months[selectedIndex];
+
+  const bars = months.map(({ month, totalAmount, wonAmount, weightedAmount }) => ({
+    key: month,
+    label: formatMonth(month, 'short'),
+    valueLabel: formatCompactMoney(totalAmount, currency),
+    description: t('barDescription', { month: formatForecastMonth(month), amount: formatMoney(totalAmount, currency) }),
+    segments: [
+      { tone: 'primary', value: Number(weightedAmount) },
+      { tone: 'success', value: Number(wonAmount) },
+    ],
+  }));
+
+  function getStepProps(indexOffset) {
+    const figures = months[selectedIndex + indexOffset];
+    return { iconSize: 20, disabled: !figures, onPress: () => onSelectMonth(figures.month) };
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Column>
+        <Row gap="xxs" style={styles.monthRow}>
+          <Typography role="heading" variant="bodyStrong" color="textSecondary" style={layoutStyles.fill}>
+            {formatForecastMonth(selected.month)}
+          </Typography>
+          <IconButton icon={ChevronLeft} label={t('previousMonth')} {...getStepProps(-1)} />
+          <IconButton icon={ChevronRight} label={t('nextMonth')} {...getStepProps(1)} />
+        </Row>
+        <Column gap="xs">
+          <Typography variant="display" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(selected.totalAmount, currency)}
+          </Typography>
+          <Row wrap gap="xs">
+            <Pill tone="success" label={t('won', { amount: formatMoney(selected.wonAmount, currency) })} />
+            <Pill tone="primary" label={t('weighted', { amount: formatMoney(selected.weightedAmount, currency) })} />
+          </Row>
+        </Column>
+      </Column>
+      <BarChart bars={bars} selectedKey={selected.month} onPressBar={onOpenMonth} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  monthRow: { marginRight: -spacing.md, marginBottom: -spacing.xs },
+});

@@ -1,0 +1,14 @@
+import { useServerQuery } from '../../sync/useServerQuery';
+import { toMonthParameters } from '../opportunities/closePeriods';
+import { SALES_FIGURE_ENTITIES } from '../opportunities/hooks';
+import { fetchForecast } from './api';
+
+export function useForecast({ ownerId, ...closeRange }) {
+  const parameters = { ownerId, ...toMonthParameters(closeRange) };
+
+  return useServerQuery({
+    queryKey: ['forecast', parameters],
+    fetchData: (api) => fetchForecast(api, parameters),
+    entities: [...SALES_FIGURE_ENTITIES, 'members'],
+  });
+}

@@ -1,0 +1,71 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { ChipRow, Column, FilterChip, QueryContent, Screen, ScrollContent, spacing, useAction, useTheme } from '../../../design-system';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { getTodayInTimeZone } from '../../../utils/dates';
+import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
+import { UnsentChangesNotice } from '../../opportunities/components/UnsentChangesNotice';
+import { useOwnerFilterOptions } from '../../opportunities/hooks';
+import { ForecastReport } from '../components/ForecastReport';
+import { useForecast } from '../hooks';
+
+const PERIOD_NAMES = ['nextSixMonths', 'thisQuarter', 'nextQuarter', 'thisYear', 'nextTwelveMonths', 'lastSixMonths'];
+
+/** The route parameter `month`, as "YYYY-MM", selects one of the next six months. */
+export function ForecastScreen({ route }) {
+  const { t } = useTranslation('forecast');
+  const { colors } = useTheme();
+  const { files } = usePlatform();
+  const today = getTodayInTimeZone(useProfile().workspace.timeZone);
+  const canFilterByRep = usePermission('opportunities.readAll');
+  const [periodName, setPeriodName] = useState(PERIOD_NAMES[0]);
+  const [ownerId, setOwnerId] = useState();
+  const [selectedMonth, setSelectedMonth] = useState(route.params?.month ?? getMonthOfDate(today));
+  const ownerOptions = useOwnerFilterOptions(ownerId);
+  const reportRef = useRef(null);
+
+  const filters = { ownerId, ...getPeriodRange(periodName, today) };
+  const query = useForecast(filters);
+  const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
+  const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
+
+  return (
+    <Screen title={t('title')} actions={[query.data && { icon: Share, label: t('share'), onPress: shareReport }]}>
+      <ChipRow>
+        <FilterChip
+          label={t('period')}
+          options={PERIOD_NAMES.map((value) => ({ value, label: getPeriodLabel(value) }))}
+          value={periodName}
+          onChange={setPeriodName}
+        />
+        {canFilterByRep && (
+          <FilterChip label={t('rep')} anyLabel={t('allReps')} options={ownerOptions} value={ownerId} onChange={setOwnerId} />
+        )}
+      </ChipRow>
+      <ScrollContent onRefresh={query.refresh}>
+        <QueryContent query={query}>
+          {(forecast) => (
+            <Column ref={reportRef} collapsable={false} gap="lg" style={[styles.report, { backgroundColor: colors.background }]}>
+              <UnsentChangesNotice />
+              <ForecastReport
+                forecast={forecast}
+                filters={filters}
+                periodLabel={getPeriodLabel(periodName)}
+                selectedMonth={selectedMonth}
+                onSelectMonth={setSelectedMonth}
+              />
+            </Column>
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The shared image includes this padding, which the margin cancels on screen.
+  report: { margin: -spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import { Card, layoutStyles, Pill, Row, spacing, SyncMarker, Touchable, Typography } from '../../../design-system';
+import { useCachedRecord } from '../../../sync/useRecord';
+import { formatMoney } from '../../../utils/money';
+import { abbreviateName } from '../../../utils/names';
+import { useMember } from '../../members/hooks';
+import { formatProbability } from '../../stages/stageRules';
+import { useCustomerName } from '../hooks';
+import { describeCloseDate } from '../opportunityPresentation';
+import { sumOpportunities } from '../opportunityTotals';
+import { MoveStageButton } from './MoveStageButton';
+import { OriginBadges } from './OriginBadges';
+
+function StageWeight({ opportunity, currency }) {
+  const { t } = useTranslation('opportunities');
+  const stage = useCachedRecord('stages', opportunity.stageId);
+  if (!stage) {
+    return null;
+  }
+
+  const weight = t('totals.weighted', {
+    amount: formatMoney(sumOpportunities([opportunity], [stage]).weightedAmount, currency),
+    probability: formatProbability(stage.probability),
+  });
+  return (
+    <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+      {`${stage.name} · ${weight}`}
+    </Typography>
+  );
+}
+
+/** `showsStage` adds the stage and weighted amount, for a list that mixes stages. */
+export const OpportunityCard = memo(function OpportunityCard({ opportunity, showsStage = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currency, timeZone } = useProfile().workspace;
+  const owner = useMember(opportunity.ownerId);
+  const customerName = useCustomerName(opportunity);
+  const ownerName = owner ? abbreviateName(owner.displayName) : t('unassigned');
+  const { id, title, amount, status, lostReason, externalIds } = opportunity;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('OpportunityDetail', { id })} style={styles.summary}>
+        <Row gap="md" align="flex-start">
+          <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
+            {title}
+          </Typography>
+          <Typography variant="amount">{formatMoney(amount, currency)}</Typography>
+        </Row>
+        <Row>
+          <Typography variant="caption" color="textTertiary" numberOfLines={1} style={layoutStyles.fill}>
+            {[customerName, ownerName].filter(Boolean).join(' · ')}
+          </Typography>
+          <SyncMarker record={opportunity} />
+        </Row>
+        {showsStage && status === 'open' && <StageWeight opportunity={opportunity} currency={currency} />}
+      </Touchable>
+      <Row style={styles.footer}>
+        <Row fill wrap gap="xs" style={styles.badges}>
+          <Pill {...describeCloseDate(opportunity, timeZone)} />
+          {status === 'lost' && <Pill label={lostReason} />}
+          <OriginBadges externalIds={externalIds} />
+        </Row>
+        {status === 'open' && <MoveStageButton opportunity={opportunity} />}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  summary: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  badges: { paddingVertical: spacing.sm },
+});

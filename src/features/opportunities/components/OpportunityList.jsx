@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FloatingButton, NoMatchesState, RecordList } from '../../../design-system';
+import { OpportunityCard } from './OpportunityCard';
+
+/**
+ * Shows the result of useOpportunityList with its add button.
+ * @param {object} props
+ * @param {'list' | 'open' | 'won' | 'lost'} props.emptyVariant Selects the empty state's wording.
+ * @param {string} [props.stageId] The stage of every row, in which a new opportunity starts.
+ */
+export function OpportunityList({ list, header, emptyVariant, stageId, filterLabels, onClearFilters }) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const addAction = { label: t('add'), icon: Plus, onPress: () => navigation.navigate('OpportunityForm', { stageId }) };
+
+  const emptyState =
+    filterLabels.length > 0 ? (
+      <NoMatchesState filterLabels={filterLabels} onClear={onClearFilters} />
+    ) : (
+      <EmptyState
+        icon={Handshake}
+        title={t(`empty.${emptyVariant}.title`)}
+        message={t(`empty.${emptyVariant}.message`)}
+        action={addAction}
+      />
+    );
+
+  return (
+    <>
+      <RecordList
+        list={list}
+        header={header}
+        emptyState={emptyState}
+        renderItem={({ item }) => <OpportunityCard opportunity={item} showsStage={!stageId} />}
+      />
+      {list.records.length > 0 && <FloatingButton {...addAction} />}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import { Column, Divider, GradientPanel, Notice, Row, spacing, SyncMarker, Typography } from '../../../design-system';
+import { formatDate } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+import { abbreviateName } from '../../../utils/names';
+import { useMember } from '../../members/hooks';
+import { useStages } from '../../stages/hooks';
+import { formatProbability } from '../../stages/stageRules';
+import { useCustomerName } from '../hooks';
+import { describeCloseDate, isPastCloseDate } from '../opportunityPresentation';
+import { getProbability, sumOpportunities } from '../opportunityTotals';
+import { OriginBadges } from './OriginBadges';
+
+function Figure({ label, value }) {
+  return (
+    <Column accessible aria-label={`${label}: ${value}`}>
+      <Typography variant="caption" color="onGradientSecondary">
+        {label}
+      </Typography>
+      <Typography variant="amount" color="onGradient">
+        {value}
+      </Typography>
+    </Column>
+  );
+}
+
+function StatusNotice({ opportunity, timeZone }) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const { id, status, lostReason } = opportunity;
+
+  if (isPastCloseDate(opportunity, timeZone)) {
+    const action = { label: t('detail.reschedule'), onPress: () => navigation.navigate('OpportunityForm', { id }) };
+    return <Notice tone="warning" icon={CalendarX} message={t('detail.overdue')} action={action} />;
+  }
+  if (status === 'open') {
+    return null;
+  }
+
+  const { icon, tone, label } = describeCloseDate(opportunity, timeZone);
+  return <Notice tone={tone} icon={icon} message={status === 'lost' ? `${label} · ${lostReason}` : label} />;
+}
+
+/** The top of the detail screen: the title, the figures and a closed or overdue state. */
+export function OpportunitySummary({ opportunity }) {
+  const { t } = useTranslation('opportunities');
+  const { currency, timeZone } = useProfile().workspace;
+  const stages = useStages();
+  const owner = useMember(opportunity.ownerId);
+  const customerName = useCustomerName(opportunity);
+  const ownerText = owner ? t('detail.owner', { name: abbreviateName(owner.displayName) }) : t('unassigned');
+  const { weightedAmount } = sumOpportunities([opportunity], stages);
+
+  return (
+    <>
+      <Column gap="xxs">
+        <Typography role="heading" variant="title">
+          {opportunity.title}
+        </Typography>
+        <Row wrap>
+          <Typography variant="label" color="textSecondary">
+            {[customerName, ownerText].filter(Boolean).join(' · ')}
+          </Typography>
+          <OriginBadges externalIds={opportunity.externalIds} />
+          <SyncMarker record={opportunity} />
+        </Row>
+      </Column>
+      <GradientPanel style={styles.panel}>
+        <Typography variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(opportunity.amount, currency)}
+        </Typography>
+        <Divider color="gradientBorder" />
+        <Row wrap gap="md" justify="space-between">
+          <Figure label={t('fields.probability')} value={formatProbability(getProbability(opportunity, stages))} />
+          <Figure label={t('detail.weighted')} value={formatMoney(weightedAmount, currency)} />
+          <Figure label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
+        </Row>
+      </GradientPanel>
+      <StatusNotice opportunity={opportunity} timeZone={timeZone} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md, padding: spacing.lg },
+});

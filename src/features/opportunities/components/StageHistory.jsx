@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, FiguresShimmer, ListGroup, ListItem, Pill, SyncMarker } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
+import { formatDateTime, formatDuration } from '../../../utils/dates';
+import { abbreviateName } from '../../../utils/names';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useMember } from '../../members/hooks';
+import { buildStageHistory } from '../stageHistory';
+
+function HistoryRow({ entry }) {
+  const { t } = useTranslation('opportunities');
+  const { toStageName, at, byMemberId, durationMs, isCurrent } = entry;
+  const member = useMember(byMemberId);
+  const duration = formatDuration(durationMs);
+  const tone = isCurrent ? 'primary' : 'neutral';
+
+  return (
+    <ListItem
+      icon={isCurrent ? CircleDot : Check}
+      tone={tone}
+      title={toStageName}
+      description={[formatDateTime(at), member && abbreviateName(member.displayName)].filter(Boolean).join(' · ')}
+      trailing={
+        <Column gap="xxs">
+          <Pill tone={tone} label={isCurrent ? t('history.current', { duration }) : duration} />
+          <SyncMarker record={entry} />
+        </Column>
+      }
+    />
+  );
+}
+
+export function StageHistory({ opportunity }) {
+  const { t } = useTranslation('opportunities');
+  const opportunityId = opportunity.id;
+  const matchesRecord = useCallback((change) => change.opportunityId === opportunityId, [opportunityId]);
+  const list = useRecordList('stage-changes', { matchesRecord, serverFilters: { opportunityId } });
+  const entries = buildStageHistory(list.records, opportunity, useCurrentTime());
+
+  if (list.isLoading) {
+    return <FiguresShimmer />;
+  }
+  return (
+    <ListGroup>
+      {entries.map((entry) => (
+        <HistoryRow key={entry.id} entry={entry} />
+      ))}
+      {entries.length === 0 && (
+        <ListItem icon={CloudOff} tone="neutral" title={t('history.emptyTitle')} description={t('history.emptyMessage')} />
+      )}
+      {list.hasMore && <Button variant="text" label={t('history.showOlder')} onPress={list.loadMore} />}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,77 @@
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import { ChipRow, Column, FilterChip, layoutStyles, Screen, SearchField } from '../../../design-system';
+import { formatMoney } from '../../../utils/money';
+import { useStages } from '../../stages/hooks';
+import { OpportunityList } from '../components/OpportunityList';
+import { TotalsLine } from '../components/TotalsLine';
+import { useOpportunityList } from '../hooks';
+import { COMPARATOR_BY_SORT } from '../opportunityFilters';
+import { sumOpportunities } from '../opportunityTotals';
+import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
+
+function ListTotals({ opportunities }) {
+  const { t } = useTranslation('opportunities');
+  const { currency } = useProfile().workspace;
+  const { amount, weightedAmount } = sumOpportunities(opportunities, useStages());
+
+  return (
+    <TotalsLine
+      amount={formatMoney(amount, currency)}
+      label={t('totals.list')}
+      detail={t('totals.forecast', { amount: formatMoney(weightedAmount, currency) })}
+    />
+  );
+}
+
+/** Route parameters: `filters` of `GET /opportunities`, and a `title` that describes them. */
+export function OpportunitiesScreen({ route }) {
+  const { t } = useTranslation('opportunities');
+  const { title, filters: linkedFilters } = route.params ?? {};
+  const [initialFilters] = useState({ ...linkedFilters, status: linkedFilters?.status?.toString() });
+  const [filters, setFilters] = useState(initialFilters);
+  const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
+  const list = useOpportunityList({ ...filters, sort });
+  const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
+
+  const hasEveryRow = !list.hasMore && !list.isPartial;
+
+  return (
+    <Screen
+      title={title && filters === initialFilters ? title : t('title')}
+      subtitle={list.total === undefined || list.isLoading ? undefined : t('count', { count: list.total })}
+    >
+      <Column gap="xs">
+        <View style={layoutStyles.screenPadding}>
+          <SearchField
+            placeholder={t('searchPlaceholder')}
+            value={filters.q ?? ''}
+            onChangeText={(text) => setFilters({ ...filters, q: text || undefined })}
+          />
+        </View>
+        <ChipRow>
+          {chips.map((chip) => (
+            <FilterChip key={chip.label} {...chip} />
+          ))}
+          <FilterChip
+            icon={ArrowDownWideNarrow}
+            label={t('filters.sort')}
+            options={Object.keys(COMPARATOR_BY_SORT).map((value) => ({ value, label: t(`sorts.${value}`) }))}
+            value={sort}
+            onChange={setSort}
+          />
+        </ChipRow>
+      </Column>
+      <OpportunityList
+        list={list}
+        header={hasEveryRow && <ListTotals opportunities={list.records} />}
+        emptyVariant="list"
+        filterLabels={[filters.q, ...listActiveFilterLabels(chips)].filter(Boolean)}
+        onClearFilters={() => setFilters({})}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import { Avatar, Button, ListGroup, ListItem, RecordFallbackScreen, Screen, ScrollContent, useDialogs } from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { QuickActions } from '../../activities/components/QuickActions';
+import { Timeline } from '../../activities/components/Timeline';
+import { RecordTabs } from '../../tasks/components/RecordTabs';
+import { OpportunityFields } from '../components/OpportunityFields';
+import { OpportunitySummary } from '../components/OpportunitySummary';
+import { OutcomeButtons } from '../components/OutcomeButtons';
+import { StageHistory } from '../components/StageHistory';
+import { StageProgress } from '../components/StageProgress';
+import { useProgressActions, useRecordActions } from '../useOpportunityActions';
+
+function useHeaderActions(opportunity) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const { showActions } = useDialogs();
+  const { reassignOpportunity, deleteOpportunity } = useRecordActions(opportunity);
+  const canAssign = usePermission('opportunities.assign');
+  const actions = [
+    canAssign && { icon: UserRoundCheck, label: t('commands.reassign'), onPress: reassignOpportunity },
+    { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteOpportunity },
+  ];
+
+  return [
+    { icon: Pencil, label: t('editor.editTitle'), onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }) },
+    { icon: Ellipsis, label: t('actions.moreActions'), onPress: () => showActions({ title: opportunity.title, actions }) },
+  ];
+}
+
+function StatusButtons({ opportunity }) {
+  const { t } = useTranslation('opportunities');
+  const { markWon, markLost, reopenOpportunity } = useProgressActions(opportunity);
+
+  if (opportunity.status === 'open') {
+    return <OutcomeButtons onMarkWon={markWon} onMarkLost={markLost} />;
+  }
+  return <Button variant="tonal" icon={RotateCcw} label={t('commands.reopen')} onPress={reopenOpportunity} />;
+}
+
+function OpportunityDetail({ opportunity, onRefresh }) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const headerActions = useHeaderActions(opportunity);
+  const { record: contact } = useRecord('contacts', opportunity.contactId);
+  const contactName = contact?.name ?? opportunity.contactName ?? t('fields.contactId');
+  const parent = { parentType: 'opportunity', parentId: opportunity.id };
+
+  return (
+    <Screen actions={headerActions} footer={<StatusButtons opportunity={opportunity} />}>
+      <ScrollContent gap="md" onRefresh={onRefresh}>
+        <OpportunitySummary opportunity={opportunity} />
+        <ListGroup>
+          <StageProgress opportunity={opportunity} />
+          <ListItem
+            leading={<Avatar name={contactName} size={36} />}
+            title={contactName}
+            description={contact?.email || contact?.phone}
+            onPress={() => navigation.navigate('ContactDetail', { id: opportunity.contactId })}
+          />
+        </ListGroup>
+        <QuickActions {...parent} name={contactName} phone={contact?.phone} email={contact?.email} />
+        <RecordTabs
+          {...parent}
+          timeline={<Timeline {...parent} />}
+          details={<OpportunityFields opportunity={opportunity} contact={contact} />}
+          extraTabs={[{ key: 'history', label: t('detail.history'), content: <StageHistory opportunity={opportunity} /> }]}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function OpportunityDetailScreen({ route }) {
+  const query = useRecord('opportunities', route.params.id);
+
+  if (!query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <OpportunityDetail opportunity={query.record} onRefresh={query.refresh} />;
+}

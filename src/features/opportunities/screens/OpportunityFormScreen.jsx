@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { DateField, FormScreen, RecordFallbackScreen, SelectField, TagField, TextField, useFeedback } from '../../../design-system';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { ContactField } from '../../contacts/components/ContactField';
+import { useStages } from '../../stages/hooks';
+import { listStageOptions } from '../../stages/stageRules';
+import { useOwnerOptions } from '../hooks';
+import { getNewOpportunityValues, getOpportunityFormValues, opportunityResolver } from '../opportunityForm';
+import { useOpportunityEdits } from '../useOpportunityEdits';
+
+function useUsedTags() {
+  const opportunities = useCachedRecords('opportunities');
+  return useMemo(() => [...new Set(opportunities.flatMap(({ tags = [] }) => tags))], [opportunities]);
+}
+
+function OpportunityEditor({ opportunity, contactId, stageId }) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const canAssign = usePermission('opportunities.assign');
+  const stages = useStages();
+  const ownerOptions = useOwnerOptions(opportunity?.ownerId);
+  const usedTags = useUsedTags();
+  const { showSuccess } = useFeedback();
+  const { createOpportunity, updateOpportunity } = useOpportunityEdits();
+  const form = useForm({
+    resolver: opportunityResolver,
+    defaultValues: opportunity
+      ? getOpportunityFormValues(opportunity)
+      : getNewOpportunityValues(profile, { contactId, stageId: stageId ?? stages[0]?.id }),
+  });
+
+  async function saveOpportunity(values) {
+    if (opportunity) {
+      await updateOpportunity(opportunity, values);
+      navigation.goBack();
+    } else {
+      navigation.replace('OpportunityDetail', { id: await createOpportunity(values) });
+    }
+    showSuccess(t('editor.saved'));
+  }
+
+  return (
+    <FormScreen
+      title={t(opportunity ? 'editor.editTitle' : 'editor.createTitle')}
+      form={form}
+      submitLabel={t('editor.save')}
+      onSubmit={saveOpportunity}
+    >
+      <TextField form={form} name="title" label={t('fields.title')} nextField="amount" />
+      <TextField form={form} name="amount" kind="amount" label={t('fields.amount')} suffix={profile.workspace.currency} />
+      <ContactField form={form} name="contactId" label={t('fields.contactId')} />
+      <SelectField form={form} name="stageId" label={t('fields.stageId')} options={listStageOptions(stages)} />
+      <DateField form={form} name="closeDate" label={t('fields.closeDate')} />
+      {canAssign && (
+        <SelectField form={form} name="ownerId" label={t('fields.ownerId')} placeholder={t('unassigned')} options={ownerOptions} />
+      )}
+      <TagField form={form} name="tags" label={t('fields.tags')} suggestions={usedTags} />
+    </FormScreen>
+  );
+}
+
+/** Route parameters: `id`, or the initial `contactId` and `stageId` of a new opportunity. */
+export function OpportunityFormScreen({ route }) {
+  const { id, contactId, stageId } = route.params ?? {};
+  const query = useEditedRecord('opportunities', id);
+
+  if (id && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <OpportunityEditor opportunity={query.record} contactId={contactId} stageId={stageId} />;
+}

@@ -1,0 +1,79 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import List from 'lucide-react-native/icons/list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { ChipRow, ErrorState, FilterChip, ListShimmer, Screen, TabPager, useDialogs } from '../../../design-system';
+import { formatMoney } from '../../../utils/money';
+import { useCanOpenScreen } from '../../featureRegistry';
+import { useStageList } from '../../stages/hooks';
+import { PipelinePage } from '../components/PipelinePage';
+import { usePipelineTotals } from '../hooks';
+import { listPipelineTabs } from '../pipelineTabs';
+import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
+
+function usePipelineMenu(navigation, filters) {
+  const { t } = useTranslation('opportunities');
+  const { showActions } = useDialogs();
+  const canOpenScreen = useCanOpenScreen();
+  const actions = [
+    { icon: List, label: t('pipeline.allDeals'), onPress: () => navigation.navigate('Opportunities', { filters }) },
+    canOpenScreen('Stages') && { icon: Pencil, label: t('pipeline.editStages'), onPress: () => navigation.navigate('Stages') },
+  ];
+
+  return () => showActions({ title: t('pipeline.title'), actions });
+}
+
+export function PipelineScreen({ navigation }) {
+  const { t } = useTranslation('opportunities');
+  const { currency } = useProfile().workspace;
+  const [selectedKey, setSelectedKey] = useState();
+  const [filters, setFilters] = useState({});
+  const [areFiltersVisible, setAreFiltersVisible] = useState(false);
+  const stageList = useStageList();
+  const { totals, serverQuery } = usePipelineTotals(filters, stageList.records);
+  const { owner, period } = useFilterChips(filters, setFilters);
+  const showMenu = usePipelineMenu(navigation, filters);
+
+  const chips = [owner, period].filter(Boolean);
+  const filterLabels = listActiveFilterLabels(chips);
+  const subtitle = totals && t('pipeline.summary', { amount: formatMoney(totals.open.amount, currency), count: totals.open.count });
+  const actions = [
+    { icon: ChartColumn, label: t('pipeline.forecast'), onPress: () => navigation.navigate('Forecast') },
+    {
+      icon: SlidersHorizontal,
+      label: t('pipeline.filter'),
+      color: areFiltersVisible ? 'primary' : 'textPrimary',
+      badgeCount: filterLabels.length,
+      'aria-expanded': areFiltersVisible,
+      onPress: () => setAreFiltersVisible(!areFiltersVisible),
+    },
+    { icon: Ellipsis, label: t('actions.moreActions'), onPress: showMenu },
+  ];
+
+  function renderPage(tab) {
+    return (
+      <PipelinePage tab={tab} filters={filters} serverQuery={serverQuery} filterLabels={filterLabels} onClearFilters={() => setFilters({})} />
+    );
+  }
+
+  return (
+    <Screen title={t('pipeline.title')} subtitle={subtitle} actions={actions}>
+      {areFiltersVisible && (
+        <ChipRow>
+          {chips.map((chip) => (
+            <FilterChip key={chip.label} {...chip} />
+          ))}
+        </ChipRow>
+      )}
+      {stageList.isLoading && <ListShimmer />}
+      {stageList.error && <ErrorState error={stageList.error} onRetry={stageList.refresh} />}
+      {!stageList.isLoading && !stageList.error && (
+        <TabPager tabs={listPipelineTabs(stageList.records, totals)} selectedKey={selectedKey} onSelect={setSelectedKey} renderPage={renderPage} />
+      )}
+    </Screen>
+  );
+}

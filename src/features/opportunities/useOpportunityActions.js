@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../api/sessionHooks';
+import { buildOptionalTextRule } from '../../api/validation';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { getTodayInTimeZone } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { SALES_ROLES, useMemberOptions } from '../members/hooks';
+import { StageChoices } from './components/StageChoices';
+import { useOpportunityEdits } from './useOpportunityEdits';
+
+/** The actions that take an opportunity through the pipeline, with their sheets and toasts. */
+export function useProgressActions(opportunity) {
+  const { t } = useTranslation('opportunities');
+  const { currency, timeZone } = useProfile().workspace;
+  const { showSheet, promptText } = useDialogs();
+  const { showSuccess, showError } = useFeedback();
+  const { updateOpportunity } = useOpportunityEdits();
+  const subtitle = `${opportunity.title} · ${formatMoney(opportunity.amount, currency)}`;
+
+  /** `changes` are what the edit did to the record, including the values that the server sets. */
+  function buildUndoAction(changes) {
+    const { status, stageId, closeDate } = opportunity;
+    return {
+      label: t('actions.undo'),
+      onPress: () => updateOpportunity({ ...opportunity, ...changes }, { status, stageId, closeDate }).catch(showError),
+    };
+  }
+
+  async function closeOpportunity(values) {
+    await updateOpportunity(opportunity, values);
+    showSuccess(t(`events.${values.status}`), buildUndoAction({ ...values, closeDate: getTodayInTimeZone(timeZone) }));
+  }
+
+  const [markWon] = useAction(() => closeOpportunity({ status: 'won' }));
+
+  const [markLost] = useAction(async () => {
+    const lostReason = await promptText({
+      title: t('commands.lossTitle'),
+      subtitle,
+      label: t('commands.lossReason'),
+      rule: buildOptionalTextRule('OpportunityFields.lostReason').trim().required(t('errors:REASON_REQUIRED')),
+      suggestions: t('lossReasons', { returnObjects: true }),
+      confirmLabel: t('commands.markLost'),
+      tone: 'danger',
+    });
+    if (lostReason) {
+      await closeOpportunity({ status: 'lost', lostReason });
+    }
+  });
+
+  const [reopenOpportunity] = useAction(async () => {
+    await updateOpportunity(opportunity, { status: 'open' });
+    showSuccess(t('events.reopened'));
+  });
+
+  const [moveToStage] = useAction(async ({ value: stageId, label }) => {
+    if (stageId !== opportunity.stageId) {
+      await updateOpportunity(opportunity, { stageId });
+      showSuccess(t('commands.moved', { stage: label }), buildUndoAction({ stageId }));
+    }
+  });
+
+  function chooseStage() {
+    showSheet(StageChoices, {
+      title: t('commands.moveStage'),
+      subtitle,
+      stageId: opportunity.stageId,
+      onChooseStage: moveToStage,
+      onMarkWon: markWon,
+      onMarkLost: markLost,
+    });
+  }
+
+  return { chooseStage, markWon, markLost, reopenOpportunity };
+}
+
+/** The actions of the detail screen's menu. */
+export function useRecordActions(opportunity) {
+  const { t } = useTranslation('opportunities');
+  const navigation = useNavigation();
+  const ownerOptions = useMemberOptions(SALES_ROLES);
+  const { chooseOption, confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { updateOpportunity } = useOpportunityEdits();
+  const { deleteRecord } = useRecordEdits();
+
+  const [reassignOpportunity] = useAction(async () => {
+    const option = await chooseOption({
+      title: t('commands.reassign'),
+      subtitle: opportunity.title,
+      options: ownerOptions,
+      selectedValue: opportunity.ownerId,
+    });
+    if (option) {
+      await updateOpportunity(opportunity, { ownerId: option.value });
+      showSuccess(t('events.assigned', { name: option.label }));
+    }
+  });
+
+  const [deleteOpportunity] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('commands.deleteTitle', { title: opportunity.title }),
+      message: t('commands.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      await deleteRecord('opportunities', opportunity);
+      showSuccess(t('commands.deleted'));
+      navigation.goBack();
+    }
+  });
+
+  return { reassignOpportunity, deleteOpportunity };
+}

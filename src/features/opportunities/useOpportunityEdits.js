@@ -1,0 +1,44 @@
+import { useProfile } from '../../api/sessionHooks';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { getTodayInTimeZone } from '../../utils/dates';
+import { generateId } from '../../utils/ids';
+import { useStages } from '../stages/hooks';
+
+/** Queues edits together with the values and history that the server will derive from them. */
+export function useOpportunityEdits() {
+  const { member, workspace } = useProfile();
+  const stages = useStages();
+  const { createRecord, updateRecord } = useRecordEdits();
+
+  function buildStageChangeEffect(opportunityId, stageId) {
+    const payload = {
+      id: generateId(),
+      opportunityId,
+      toStageId: stageId,
+      toStageName: stages.find(({ id }) => id === stageId)?.name,
+      at: new Date().toISOString(),
+      byMemberId: member.id,
+    };
+    return { entity: 'stage-changes', op: 'create', payload };
+  }
+
+  return {
+    createOpportunity(values) {
+      const id = generateId();
+      return createRecord('opportunities', { id, ...values }, {
+        localValues: { status: 'open' },
+        sideEffects: [buildStageChangeEffect(id, values.stageId)],
+      });
+    },
+
+    updateOpportunity(opportunity, values) {
+      const { status = 'open', stageId = opportunity.stageId } = values;
+      const isMoved = stageId !== opportunity.stageId;
+
+      return updateRecord('opportunities', opportunity, values, {
+        localValues: status === 'open' ? {} : { closeDate: getTodayInTimeZone(workspace.timeZone) },
+        sideEffects: isMoved ? [buildStageChangeEffect(opportunity.id, stageId)] : [],
+      });
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchField, Typography } from '../../../design-system';
+import { useSearchSections } from '../hooks';
+import { ResultGroups } from './ResultGroups';
+
+/** Sheet content that resolves to the `{ parentType, parentId }` of a record of `parentTypes`. */
+export function RecordPicker({ parentTypes, closeSheet }) {
+  const { t } = useTranslation('search');
+  const [searchText, setSearchText] = useState('');
+  const sections = useSearchSections(searchText).filter(({ recordType }) => parentTypes.includes(recordType.parentType));
+
+  return (
+    <>
+      <SearchField placeholder={t('placeholder')} value={searchText} onChangeText={setSearchText} />
+      <ResultGroups
+        sections={sections}
+        emptyState={
+          <Typography variant="label" color="textTertiary" align="center">
+            {t('states.noMatchesTitle')}
+          </Typography>
+        }
+        onSelect={({ parentType }, record) => closeSheet({ parentType, parentId: record.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorState, FiguresShimmer, ListGroup, Notice } from '../../../design-system';
+import { ResultRow } from './ResultRow';
+
+const MAX_GROUP_ROW_COUNT = 4;
+
+/** The first results of each section of useSearchSections. */
+export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
+  const { t } = useTranslation('search');
+  const matchingSections = sections.filter(({ list }) => list.records.length > 0);
+  const failedList = sections.find(({ list }) => list.error)?.list;
+
+  if (matchingSections.length === 0 && sections.some(({ list }) => list.isLoading)) {
+    return <FiguresShimmer />;
+  }
+  if (matchingSections.length === 0 && failedList) {
+    return <ErrorState error={failedList.error} onRetry={failedList.refresh} />;
+  }
+  return (
+    <>
+      {sections.some(({ list }) => list.isPartial) && <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />}
+      {matchingSections.length === 0 && emptyState}
+      {matchingSections.map(({ recordType, list }) => (
+        <ListGroup key={recordType.entity} title={t(`entities.${recordType.entity}`)}>
+          {list.records.slice(0, MAX_GROUP_ROW_COUNT).map((record) => (
+            <ResultRow key={record.id} recordType={recordType} record={record} onSelect={onSelect} />
+          ))}
+          {onShowAll && list.records.length > MAX_GROUP_ROW_COUNT && (
+            <Button variant="text" size="compact" label={t('showAll')} onPress={() => onShowAll(recordType.entity)} />
+          )}
+        </ListGroup>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { t } from 'i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { Avatar, ListItem } from '../../../design-system';
+import { useCachedRecord } from '../../../sync/useRecord';
+import { formatMoney } from '../../../utils/money';
+
+const PRESENTATION_BY_ENTITY = {
+  leads: {
+    isPerson: true,
+    listDetails: (lead) => [t(`leads:statuses.${lead.status}`), lead.company || lead.email || lead.phone],
+  },
+  contacts: {
+    isPerson: true,
+    listDetails: (contact) => [contact.company, contact.email || contact.phone],
+  },
+  opportunities: {
+    tone: 'success',
+    listDetails: (opportunity, { currency, contactName }) => [
+      t(`opportunities:statuses.${opportunity.status}`),
+      formatMoney(opportunity.amount, currency),
+      contactName,
+    ],
+  },
+  tickets: {
+    tone: 'info',
+    listDetails: (ticket, { contactName }) => [
+      t(`tickets:statuses.${ticket.status}`),
+      ticket.number && `#${ticket.number}`,
+      contactName,
+    ],
+  },
+};
+
+/** A ListGroup row for a lead, contact, opportunity or ticket. */
+export function ResultRow({ recordType, record, onSelect }) {
+  const { currency } = useProfile().workspace;
+  const contactName = useCachedRecord('contacts', record.contactId)?.name ?? record.contactName;
+  const { isPerson, tone, listDetails } = PRESENTATION_BY_ENTITY[recordType.entity];
+  const title = recordType.getTitle(record);
+
+  return (
+    <ListItem
+      leading={isPerson && <Avatar name={title} size={36} />}
+      icon={recordType.icon}
+      tone={tone}
+      title={title}
+      description={listDetails(record, { currency, contactName }).filter(Boolean).join(' · ')}
+      onPress={() => onSelect(recordType, record)}
+    />
+  );
+}

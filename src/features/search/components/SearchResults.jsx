@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, NoMatchesState, RecordList, ScrollContent, TopTabs } from '../../../design-system';
+import { useSearchSections } from '../hooks';
+import { ResultGroups } from './ResultGroups';
+import { ResultRow } from './ResultRow';
+
+const ALL_ENTITIES_KEY = 'all';
+
+export function SearchResults({ searchText, onSelect, onClear }) {
+  const { t } = useTranslation('search');
+  const [selectedKey, setSelectedKey] = useState(ALL_ENTITIES_KEY);
+  const sections = useSearchSections(searchText);
+  const selectedSection = sections.find(({ recordType }) => recordType.entity === selectedKey);
+  const emptyState = <NoMatchesState filterLabels={[searchText]} onClear={onClear} />;
+
+  const entityTabs = sections.map(({ recordType: { entity }, list }) => ({
+    key: entity,
+    label: t(`entities.${entity}`),
+    count: list.isLoading ? undefined : list.total,
+  }));
+
+  return (
+    <>
+      <TopTabs tabs={[{ key: ALL_ENTITIES_KEY, label: t('all') }, ...entityTabs]} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      {selectedSection ? (
+        <RecordList
+          key={selectedKey}
+          list={selectedSection.list}
+          emptyState={emptyState}
+          keyboardDismissMode="on-drag"
+          renderItem={({ item }) => (
+            <ListGroup>
+              <ResultRow recordType={selectedSection.recordType} record={item} onSelect={onSelect} />
+            </ListGroup>
+          )}
+        />
+      ) : (
+        <ScrollContent keyboardDismissMode="on-drag">
+          <ResultGroups sections={sections} emptyState={emptyState} onSelect={onSelect} onShowAll={setSelectedKey} />
+        </ScrollContent>
+      )}
+    </>
+  );
+}

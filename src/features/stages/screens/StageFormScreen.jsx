@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, RecordFallbackScreen, TextField, useAction, useDialogs, useFeedback } from '../../../design-system';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { StageDeletion } from '../components/StageDeletion';
+import { useStageEdits, useStages } from '../hooks';
+import { stageResolver } from '../stageForm';
+
+function StageEditor({ stage }) {
+  const { t } = useTranslation('stages');
+  const navigation = useNavigation();
+  const { showSheet } = useDialogs();
+  const { showSuccess, showWarning } = useFeedback();
+  const { createStage, updateStage, deleteStage } = useStageEdits();
+  const otherStages = useStages().filter(({ id }) => id !== stage?.id);
+  const form = useForm({
+    resolver: stageResolver,
+    context: { otherStages },
+    defaultValues: { name: stage?.name ?? '', probability: String(stage?.probability ?? '') },
+  });
+
+  async function saveStage(values) {
+    await (stage ? updateStage(stage, values) : createStage(values));
+    showSuccess(t('editor.saved'));
+    navigation.goBack();
+  }
+
+  const [confirmDeletion] = useAction(async () => {
+    if (otherStages.length === 0) {
+      showWarning(t('errors.LAST_STAGE'));
+      return;
+    }
+
+    const destinationStageId = await showSheet(StageDeletion, {
+      title: t('deletion.title', { name: stage.name }),
+      subtitle: t('deletion.subtitle'),
+      otherStages,
+    });
+    if (destinationStageId) {
+      await deleteStage(stage, destinationStageId);
+      showSuccess(t('deletion.done'));
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <FormScreen
+      title={t(stage ? 'editor.editTitle' : 'editor.createTitle')}
+      actions={[stage && { icon: Trash, label: t('deletion.action'), onPress: confirmDeletion }]}
+      form={form}
+      submitLabel={t('editor.save')}
+      onSubmit={saveStage}
+    >
+      {stage && <ConflictNotice parentId={stage.id} />}
+      <TextField form={form} name="name" label={t('fields.name')} nextField="probability" autoFocus={!stage} />
+      <TextField
+        form={form}
+        name="probability"
+        kind="digits"
+        label={t('fields.probability')}
+        hint={t('editor.probabilityHint')}
+        suffix="%"
+      />
+    </FormScreen>
+  );
+}
+
+export function StageFormScreen({ route }) {
+  const stageId = route.params?.id;
+  const query = useEditedRecord('stages', stageId);
+
+  if (stageId && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <StageEditor stage={query.record} />;
+}

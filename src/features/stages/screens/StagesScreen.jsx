@@ -1,0 +1,66 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorState, IconButton, ListGroup, ListItem, ListShimmer, Screen, ScrollContent, SyncMarker, Typography, useAction } from '../../../design-system';
+import { useStageEdits, useStageList } from '../hooks';
+import { formatProbability } from '../stageRules';
+
+function StageRows({ stages, onOpen }) {
+  const { t } = useTranslation('stages');
+  const [moveStage] = useAction(useStageEdits().moveStage);
+
+  return (
+    <ListGroup>
+      {stages.map((stage, index) => (
+        <ListItem
+          key={stage.id}
+          title={stage.name}
+          description={t('chance', { probability: formatProbability(stage.probability) })}
+          trailing={<SyncMarker record={stage} />}
+          onPress={() => onOpen(stage)}
+          control={
+            <>
+              <IconButton
+                icon={ArrowUp}
+                iconSize={18}
+                label={t('moveUp', { name: stage.name })}
+                disabled={index === 0}
+                onPress={() => moveStage(index, index - 1)}
+              />
+              <IconButton
+                icon={ArrowDown}
+                iconSize={18}
+                label={t('moveDown', { name: stage.name })}
+                disabled={index === stages.length - 1}
+                onPress={() => moveStage(index, index + 1)}
+              />
+            </>
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function StagesScreen({ navigation }) {
+  const { t } = useTranslation('stages');
+  const { records: stages, isLoading, error, refresh } = useStageList();
+
+  if (isLoading || error) {
+    return <Screen title={t('title')}>{error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}</Screen>;
+  }
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button icon={Plus} label={t('add')} onPress={() => navigation.navigate('StageForm')} />}
+    >
+      <ScrollContent onRefresh={refresh}>
+        <Typography variant="label" color="textSecondary">
+          {t('explanation')}
+        </Typography>
+        <StageRows stages={stages} onOpen={({ id }) => navigation.navigate('StageForm', { id })} />
+      </ScrollContent>
+    </Screen>
+  );
+}

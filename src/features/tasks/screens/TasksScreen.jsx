@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { getEnumValues } from '../../../api/validation';
+import { Chip, ChipRow, EmptyState, FilterChip, FloatingButton, NoMatchesState, Screen } from '../../../design-system';
+import { listEditableParentTypes } from '../../activities/activityPermissions';
+import { useMemberOptions } from '../../members/hooks';
+import { TaskSectionList } from '../components/TaskSectionList';
+import { useTaskList } from '../hooks';
+
+const ALL_ROLES = getEnumValues('Role');
+
+export function TasksScreen({ navigation }) {
+  const { t } = useTranslation('tasks');
+  const profile = useProfile();
+  const defaultFilters = { assigneeId: profile.member.id, done: false };
+  const [filters, setFilters] = useState(defaultFilters);
+  const list = useTaskList(filters);
+  const teammateOptions = useMemberOptions(ALL_ROLES).filter(({ value }) => value !== profile.member.id);
+
+  const { assigneeId, done } = filters;
+  const filterLabels = [teammateOptions.find(({ value }) => value === assigneeId)?.label, done && t('sections.done')].filter(Boolean);
+  const addAction = listEditableParentTypes(profile).length > 0 && {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('TaskForm'),
+  };
+
+  const emptyState =
+    filterLabels.length > 0 ? (
+      <NoMatchesState filterLabels={filterLabels} onClear={() => setFilters(defaultFilters)} />
+    ) : (
+      <EmptyState icon={ListChecks} title={t('empty.title')} message={t(addAction ? 'empty.message' : 'empty.readOnlyMessage')} action={addAction} />
+    );
+  const hasCount = list.total !== undefined && !list.isLoading;
+
+  return (
+    <Screen title={t('title')} subtitle={hasCount && t(done ? 'doneCount' : 'openCount', { count: list.total })}>
+      <ChipRow>
+        <FilterChip
+          label={t('filters.assignee')}
+          options={[
+            { value: profile.member.id, label: t('filters.mine') },
+            { value: undefined, label: t('filters.everyone') },
+            ...teammateOptions,
+          ]}
+          value={assigneeId}
+          onChange={(value) => setFilters({ assigneeId: value, done })}
+        />
+        <Chip
+          role="switch"
+          aria-checked={done}
+          icon={Check}
+          label={t('sections.done')}
+          isSelected={done}
+          onPress={() => setFilters({ assigneeId, done: !done })}
+        />
+      </ChipRow>
+      <TaskSectionList list={list} emptyState={emptyState} />
+      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
+    </Screen>
+  );
+}
