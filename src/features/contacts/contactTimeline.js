@@ -5,10 +5,30 @@ import SquareUser from 'lucide-react-native/icons/square-user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 export const CREATION_EVENT_TYPES = [
-  { type: 'contact_added', icon: SquareUser, tone: 'neutral', getTitle: () => t('contacts:events.contactAdded') },
-  { type: 'lead_added', icon: UserPlus, tone: 'primary', getTitle: () => t('contacts:events.leadAdded') },
-  { type: 'opportunity_added', icon: Handshake, tone: 'success', getTitle: () => t('contacts:events.dealAdded') },
-  { type: 'ticket_added', icon: LifeBuoy, tone: 'info', getTitle: () => t('contacts:events.ticketAdded') },
+  {
+    type: 'contact_added',
+    icon: SquareUser,
+    tone: 'neutral',
+    getTitle: () => t('contacts:events.contactAdded'),
+  },
+  {
+    type: 'lead_added',
+    icon: UserPlus,
+    tone: 'primary',
+    getTitle: () => t('contacts:events.leadAdded'),
+  },
+  {
+    type: 'opportunity_added',
+    icon: Handshake,
+    tone: 'success',
+    getTitle: () => t('contacts:events.dealAdded'),
+  },
+  {
+    type: 'ticket_added',
+    icon: LifeBuoy,
+    tone: 'info',
+    getTitle: () => t('contacts:events.ticketAdded'),
+  },
 ];
 
 /**

@@ -9,12 +9,28 @@ export const contactsFeature = {
   name: 'contacts',
   strings,
   screens: [
-    { name: 'Contacts', component: ContactsScreen, permission: 'contacts.read', tab: { labelKey: 'contacts:title', icon: SquareUser } },
+    {
+      name: 'Contacts',
+      component: ContactsScreen,
+      permission: 'contacts.read',
+      tab: { labelKey: 'contacts:title', icon: SquareUser },
+    },
     { name: 'ContactDetail', component: ContactDetailScreen, permission: 'contacts.read' },
-    { name: 'ContactForm', component: ContactFormScreen, permission: 'contacts.edit', isForm: true },
+    {
+      name: 'ContactForm',
+      component: ContactFormScreen,
+      permission: 'contacts.edit',
+      isForm: true,
+    },
   ],
   menuItems: [
-    { section: 'sales', screen: 'Contacts', labelKey: 'contacts:title', icon: SquareUser, permission: 'contacts.read' },
+    {
+      section: 'sales',
+      screen: 'Contacts',
+      labelKey: 'contacts:title',
+      icon: SquareUser,
+      permission: 'contacts.read',
+    },
   ],
   recordTypes: [
     {

@@ -34,13 +34,30 @@ export function useContactMenu(contact, { opportunities, tickets }) {
   });
 
   function buildLink({ screen, params, ...action }) {
-    return canOpenScreen(screen) && { ...action, onPress: () => navigation.navigate(screen, params) };
+    return (
+      canOpenScreen(screen) && { ...action, onPress: () => navigation.navigate(screen, params) }
+    );
   }
 
   return [
-    buildLink({ icon: Handshake, label: t('detail.addDeal'), screen: 'OpportunityForm', params: { contactId: contact.id } }),
-    buildLink({ icon: LifeBuoy, label: t('detail.addTicket'), screen: 'TicketForm', params: { contactId: contact.id } }),
-    buildLink({ icon: Merge, label: t('detail.merge'), screen: 'MergeRecords', params: { entity: 'contacts', id: contact.id } }),
+    buildLink({
+      icon: Handshake,
+      label: t('detail.addDeal'),
+      screen: 'OpportunityForm',
+      params: { contactId: contact.id },
+    }),
+    buildLink({
+      icon: LifeBuoy,
+      label: t('detail.addTicket'),
+      screen: 'TicketForm',
+      params: { contactId: contact.id },
+    }),
+    buildLink({
+      icon: Merge,
+      label: t('detail.merge'),
+      screen: 'MergeRecords',
+      params: { entity: 'contacts', id: contact.id },
+    }),
     canDelete && {
       icon: Trash,
       tone: 'danger',

@@ -12,11 +12,15 @@ import { fetchContactSummary } from './api';
 export function useRelatedRecords({ id: contactId, version }) {
   const canReadOpportunities = usePermission('opportunities.read');
   const canReadTickets = usePermission('tickets.read');
-  const needsSummary = usePermission('contacts.readSummary') && !(canReadOpportunities && canReadTickets);
+  const needsSummary =
+    usePermission('contacts.readSummary') && !(canReadOpportunities && canReadTickets);
   const isOnServer = version !== undefined;
 
   const matchesRecord = useCallback((ticket) => ticket.contactId === contactId, [contactId]);
-  const { records: tickets } = useRecordList('tickets', { matchesRecord, serverFilters: { contactId } });
+  const { records: tickets } = useRecordList('tickets', {
+    matchesRecord,
+    serverFilters: { contactId },
+  });
   const { records: opportunities } = useOpportunityList({ contactId });
   const summaryQuery = useServerQuery({
     queryKey: ['contactSummary', contactId],

@@ -7,6 +7,12 @@ export const forecastFeature = {
   strings,
   screens: [{ name: 'Forecast', component: ForecastScreen, permission: 'opportunities.read' }],
   menuItems: [
-    { section: 'sales', screen: 'Forecast', labelKey: 'forecast:title', icon: ChartColumn, permission: 'opportunities.read' },
+    {
+      section: 'sales',
+      screen: 'Forecast',
+      labelKey: 'forecast:title',
+      icon: ChartColumn,
+      permission: 'opportunities.read',
+    },
   ],
 };

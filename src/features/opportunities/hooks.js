@@ -8,7 +8,11 @@ import { useRecordOrContactMatcher } from '../contacts/hooks';
 import { SALES_ROLES, useMember, useMemberOptions } from '../members/hooks';
 import { fetchPipeline } from './api';
 import { toMonthParameters } from './closePeriods';
-import { buildOpportunityFilter, buildOpportunityMatcher, COMPARATOR_BY_SORT } from './opportunityFilters';
+import {
+  buildOpportunityFilter,
+  buildOpportunityMatcher,
+  COMPARATOR_BY_SORT,
+} from './opportunityFilters';
 import { summarizePipeline } from './opportunityTotals';
 
 /** The entities from which the server computes pipeline and forecast figures. */
@@ -20,7 +24,15 @@ export function useOpportunityList(filters) {
   const matchesSearch = useRecordOrContactMatcher(buildOpportunityMatcher, filters.q ?? '');
 
   const matchesRecord = useMemo(() => {
-    const matchesFilters = buildOpportunityFilter({ status, ownerId, stageId, contactId, closeFrom, closeTo, lostReason });
+    const matchesFilters = buildOpportunityFilter({
+      status,
+      ownerId,
+      stageId,
+      contactId,
+      closeFrom,
+      closeTo,
+      lostReason,
+    });
     return (opportunity) => matchesFilters(opportunity) && matchesSearch(opportunity);
   }, [status, ownerId, stageId, contactId, closeFrom, closeTo, lostReason, matchesSearch]);
 
@@ -47,11 +59,17 @@ export function usePipelineTotals({ ownerId, closeFrom, closeTo }, stages) {
     enabled: coverage === 'partial',
   });
   const cachedTotals = useMemo(
-    () => summarizePipeline(opportunities.filter(buildOpportunityFilter({ ownerId, closeFrom, closeTo })), stages),
+    () =>
+      summarizePipeline(
+        opportunities.filter(buildOpportunityFilter({ ownerId, closeFrom, closeTo })),
+        stages,
+      ),
     [opportunities, stages, ownerId, closeFrom, closeTo],
   );
 
-  return coverage === 'complete' ? { totals: cachedTotals } : { totals: serverQuery.data, serverQuery };
+  return coverage === 'complete'
+    ? { totals: cachedTotals }
+    : { totals: serverQuery.data, serverQuery };
 }
 
 /** Prefers the cached contact, because an edit of a contact does not resend its opportunities. */

@@ -18,8 +18,17 @@ export const opportunitiesFeature = {
       tab: { labelKey: 'opportunities:pipeline.title', icon: SquareKanban },
     },
     { name: 'Opportunities', component: OpportunitiesScreen, permission: 'opportunities.read' },
-    { name: 'OpportunityDetail', component: OpportunityDetailScreen, permission: 'opportunities.read' },
-    { name: 'OpportunityForm', component: OpportunityFormScreen, permission: 'opportunities.edit', isForm: true },
+    {
+      name: 'OpportunityDetail',
+      component: OpportunityDetailScreen,
+      permission: 'opportunities.read',
+    },
+    {
+      name: 'OpportunityForm',
+      component: OpportunityFormScreen,
+      permission: 'opportunities.edit',
+      isForm: true,
+    },
   ],
   recordTypes: [
     {

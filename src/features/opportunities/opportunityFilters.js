@@ -10,12 +10,24 @@ export const COMPARATOR_BY_SORT = {
   newest: compareDescendingBy('createdAt'),
 };
 
-export const buildOpportunityMatcher = createRecordSearch(['title', 'contactName', 'contactCompany']);
+export const buildOpportunityMatcher = createRecordSearch([
+  'title',
+  'contactName',
+  'contactCompany',
+]);
 
 /**
  * Selects as `GET /opportunities` does. `status` is comma-separated, and `ownerId` can be "none".
  */
-export function buildOpportunityFilter({ status, ownerId, stageId, contactId, closeFrom, closeTo, lostReason }) {
+export function buildOpportunityFilter({
+  status,
+  ownerId,
+  stageId,
+  contactId,
+  closeFrom,
+  closeTo,
+  lostReason,
+}) {
   const statuses = status?.split(',');
 
   return (opportunity) =>

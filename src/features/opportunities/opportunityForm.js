@@ -2,7 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { addDays } from 'date-fns/addDays';
 import { t } from 'i18next';
 import { object, string } from 'yup';
-import { amountRule, buildRequiredTextRule, getRequiredMessage, tagsRule } from '../../api/validation';
+import {
+  amountRule,
+  buildRequiredTextRule,
+  getRequiredMessage,
+  tagsRule,
+} from '../../api/validation';
 import { getTodayInTimeZone, toCalendarDate, toDate } from '../../utils/dates';
 import { formatAmountInput } from '../../utils/money';
 
@@ -35,6 +40,24 @@ export function getNewOpportunityValues({ member, workspace }, { contactId = nul
 
 /** @param {import('./opportunityPresentation').Opportunity} opportunity */
 export function getOpportunityFormValues(opportunity) {
-  const { title, contactId, amount, stageId, closeDate, ownerId, tags = [], customFields = {} } = opportunity;
-  return { title, contactId, amount: formatAmountInput(amount), stageId, closeDate, ownerId, tags, customFields };
+  const {
+    title,
+    contactId,
+    amount,
+    stageId,
+    closeDate,
+    ownerId,
+    tags = [],
+    customFields = {},
+  } = opportunity;
+  return {
+    title,
+    contactId,
+    amount: formatAmountInput(amount),
+    stageId,
+    closeDate,
+    ownerId,
+    tags,
+    customFields,
+  };
 }

@@ -22,7 +22,11 @@ export function describeCloseDate(opportunity, timeZone) {
   const date = formatDate(opportunity.closeDate);
 
   if (isPastCloseDate(opportunity, timeZone)) {
-    return { icon: Calendar, tone: 'danger', label: t('opportunities:closeDates.overdue', { date }) };
+    return {
+      icon: Calendar,
+      tone: 'danger',
+      label: t('opportunities:closeDates.overdue', { date }),
+    };
   }
   return {
     icon: Calendar,

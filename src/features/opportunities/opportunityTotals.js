@@ -2,7 +2,11 @@ const PROBABILITY_BY_CLOSED_STATUS = { won: 100, lost: 0 };
 
 /** A cached `opportunity.probability` is outdated after an edit of its stage, so it is not used. */
 export function getProbability({ status, stageId }, stages) {
-  return PROBABILITY_BY_CLOSED_STATUS[status] ?? stages.find(({ id }) => id === stageId)?.probability ?? 0;
+  return (
+    PROBABILITY_BY_CLOSED_STATUS[status] ??
+    stages.find(({ id }) => id === stageId)?.probability ??
+    0
+  );
 }
 
 function convertCentsToAmount(cents) {
@@ -32,13 +36,17 @@ export function sumOpportunities(opportunities, stages) {
 
 /** Returns the totals of `opportunities` in the shape of `GET /pipeline`. */
 export function summarizePipeline(opportunities, stages) {
-  const listByStatus = (status) => opportunities.filter((opportunity) => opportunity.status === status);
+  const listByStatus = (status) =>
+    opportunities.filter((opportunity) => opportunity.status === status);
   const openOpportunities = listByStatus('open');
 
   return {
     stages: stages.map(({ id }) => ({
       stageId: id,
-      ...sumOpportunities(openOpportunities.filter(({ stageId }) => stageId === id), stages),
+      ...sumOpportunities(
+        openOpportunities.filter(({ stageId }) => stageId === id),
+        stages,
+      ),
     })),
     open: sumOpportunities(openOpportunities, stages),
     won: sumOpportunities(listByStatus('won'), stages),

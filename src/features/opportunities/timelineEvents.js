@@ -11,8 +11,26 @@ function getAssignmentTitle({ ownerName }) {
 }
 
 export const OPPORTUNITY_EVENT_TYPES = [
-  { type: 'opportunity_won', ...APPEARANCE_BY_CLOSED_STATUS.won, getTitle: () => t('opportunities:events.won') },
-  { type: 'opportunity_lost', ...APPEARANCE_BY_CLOSED_STATUS.lost, getTitle: () => t('opportunities:events.lost') },
-  { type: 'opportunity_reopened', icon: RotateCcw, tone: 'info', getTitle: () => t('opportunities:events.reopened') },
-  { type: 'opportunity_assigned', icon: UserRoundCheck, tone: 'primary', getTitle: getAssignmentTitle },
+  {
+    type: 'opportunity_won',
+    ...APPEARANCE_BY_CLOSED_STATUS.won,
+    getTitle: () => t('opportunities:events.won'),
+  },
+  {
+    type: 'opportunity_lost',
+    ...APPEARANCE_BY_CLOSED_STATUS.lost,
+    getTitle: () => t('opportunities:events.lost'),
+  },
+  {
+    type: 'opportunity_reopened',
+    icon: RotateCcw,
+    tone: 'info',
+    getTitle: () => t('opportunities:events.reopened'),
+  },
+  {
+    type: 'opportunity_assigned',
+    icon: UserRoundCheck,
+    tone: 'primary',
+    getTitle: getAssignmentTitle,
+  },
 ];

@@ -8,7 +8,14 @@ import { listStageOptions } from '../stages/stageRules';
 import { getPeriodRange } from './closePeriods';
 import { useOwnerFilterOptions } from './hooks';
 
-const PERIOD_NAMES = ['thisMonth', 'nextMonth', 'thisQuarter', 'nextQuarter', 'thisYear', 'lastMonth'];
+const PERIOD_NAMES = [
+  'thisMonth',
+  'nextMonth',
+  'thisQuarter',
+  'nextQuarter',
+  'thisYear',
+  'lastMonth',
+];
 
 /** The value of a range that a link set and that is none of the named periods. */
 const CUSTOM_PERIOD = 'custom';
@@ -17,7 +24,9 @@ function formatCloseRange({ closeFrom, closeTo }) {
   if (closeFrom && closeTo) {
     return `${formatDate(closeFrom)} – ${formatDate(closeTo)}`;
   }
-  return t(`opportunities:filters.${closeFrom ? 'from' : 'until'}`, { date: formatDate(closeFrom ?? closeTo) });
+  return t(`opportunities:filters.${closeFrom ? 'from' : 'until'}`, {
+    date: formatDate(closeFrom ?? closeTo),
+  });
 }
 
 function buildPeriodChip({ closeFrom, closeTo }, updateFilters, today) {
@@ -48,7 +57,10 @@ function buildPeriodChip({ closeFrom, closeTo }, updateFilters, today) {
 function listStatusOptions(currentStatus) {
   const values = new Set([...getEnumValues('OpportunityStatus'), currentStatus].filter(Boolean));
   const formatStatus = (status) => t(`opportunities:statuses.${status}`);
-  return [...values].map((value) => ({ value, label: value.split(',').map(formatStatus).join(' + ') }));
+  return [...values].map((value) => ({
+    value,
+    label: value.split(',').map(formatStatus).join(' + '),
+  }));
 }
 
 /** Returns FilterChip props by filter. A chip that does not apply is falsy. */
@@ -70,8 +82,12 @@ export function useFilterChips(filters, setFilters) {
   });
 
   return {
-    contact: contact && buildFieldChip('contactId', 'anyContact', [{ value: contact.id, label: contact.name }]),
-    lostReason: lostReason && buildFieldChip('lostReason', 'anyLostReason', [{ value: lostReason, label: lostReason }]),
+    contact:
+      contact &&
+      buildFieldChip('contactId', 'anyContact', [{ value: contact.id, label: contact.name }]),
+    lostReason:
+      lostReason &&
+      buildFieldChip('lostReason', 'anyLostReason', [{ value: lostReason, label: lostReason }]),
     period: buildPeriodChip(filters, updateFilters, getTodayInTimeZone(workspace.timeZone)),
     owner: canFilterByOwner && buildFieldChip('ownerId', 'anyOwner', ownerOptions),
     status: buildFieldChip('status', 'anyStatus', listStatusOptions(status)),
@@ -80,5 +96,7 @@ export function useFilterChips(filters, setFilters) {
 }
 
 export function listActiveFilterLabels(chips) {
-  return chips.flatMap(({ options, value }) => options.find((option) => option.value === value)?.label ?? []);
+  return chips.flatMap(
+    ({ options, value }) => options.find((option) => option.value === value)?.label ?? [],
+  );
 }

@@ -24,13 +24,19 @@ export function useProgressActions(opportunity) {
     const { status, stageId, closeDate } = opportunity;
     return {
       label: t('actions.undo'),
-      onPress: () => updateOpportunity({ ...opportunity, ...changes }, { status, stageId, closeDate }).catch(showError),
+      onPress: () =>
+        updateOpportunity({ ...opportunity, ...changes }, { status, stageId, closeDate }).catch(
+          showError,
+        ),
     };
   }
 
   async function closeOpportunity(values) {
     await updateOpportunity(opportunity, values);
-    showSuccess(t(`events.${values.status}`), buildUndoAction({ ...values, closeDate: getTodayInTimeZone(timeZone) }));
+    showSuccess(
+      t(`events.${values.status}`),
+      buildUndoAction({ ...values, closeDate: getTodayInTimeZone(timeZone) }),
+    );
   }
 
   const [markWon] = useAction(() => closeOpportunity({ status: 'won' }));
@@ -40,7 +46,9 @@ export function useProgressActions(opportunity) {
       title: t('commands.lossTitle'),
       subtitle,
       label: t('commands.lossReason'),
-      rule: buildOptionalTextRule('OpportunityFields.lostReason').trim().required(t('errors:REASON_REQUIRED')),
+      rule: buildOptionalTextRule('OpportunityFields.lostReason')
+        .trim()
+        .required(t('errors:REASON_REQUIRED')),
       suggestions: t('lossReasons', { returnObjects: true }),
       confirmLabel: t('commands.markLost'),
       tone: 'danger',

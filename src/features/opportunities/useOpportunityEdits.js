@@ -25,10 +25,14 @@ export function useOpportunityEdits() {
   return {
     createOpportunity(values) {
       const id = generateId();
-      return createRecord('opportunities', { id, ...values }, {
-        localValues: { status: 'open' },
-        sideEffects: [buildStageChangeEffect(id, values.stageId)],
-      });
+      return createRecord(
+        'opportunities',
+        { id, ...values },
+        {
+          localValues: { status: 'open' },
+          sideEffects: [buildStageChangeEffect(id, values.stageId)],
+        },
+      );
     },
 
     updateOpportunity(opportunity, values) {

@@ -20,7 +20,10 @@ export function useSearchSections(searchText) {
   const { permissions } = useProfile();
   const recordTypes = useFeatureEntries('recordTypes');
   const matchesLead = useMemo(() => buildLeadMatcher(searchText), [searchText]);
-  const matchesTicket = useRecordOrContactMatcher(buildTicketMatcher, searchText.replace(/#(?=\d)/g, ''));
+  const matchesTicket = useRecordOrContactMatcher(
+    buildTicketMatcher,
+    searchText.replace(/#(?=\d)/g, ''),
+  );
   const serverFilters = { q: searchText || undefined };
 
   const listsByEntity = {
@@ -33,7 +36,9 @@ export function useSearchSections(searchText) {
   return Object.entries(listsByEntity)
     .filter(([entity]) => permissions.includes(`${entity}.read`))
     .flatMap(([entity, list]) =>
-      recordTypes.filter((recordType) => recordType.entity === entity).map((recordType) => ({ recordType, list })),
+      recordTypes
+        .filter((recordType) => recordType.entity === entity)
+        .map((recordType) => ({ recordType, list })),
     );
 }
 
@@ -43,7 +48,9 @@ export function useRecentSearches() {
   return {
     recentSearches,
     addRecentSearch: (searchText) =>
-      setRecentSearches([...new Set([searchText, ...recentSearches])].slice(0, MAX_RECENT_SEARCH_COUNT)),
+      setRecentSearches(
+        [...new Set([searchText, ...recentSearches])].slice(0, MAX_RECENT_SEARCH_COUNT),
+      ),
     clearRecentSearches: () => setRecentSearches(undefined),
   };
 }

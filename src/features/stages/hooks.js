@@ -20,19 +20,26 @@ export function useStageEdits() {
   const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
 
   return {
-    createStage: (values) => createRecord('stages', { ...values, order: (stages.at(-1)?.order ?? -1) + 1 }),
+    createStage: (values) =>
+      createRecord('stages', { ...values, order: (stages.at(-1)?.order ?? -1) + 1 }),
     updateStage: (stage, values) => updateRecord('stages', stage, values),
 
     /** Renumbers every stage, because offline edits on two phones can leave equal orders. */
     moveStage: (fromIndex, toIndex) =>
       Promise.all(
-        reorderStages(stages, fromIndex, toIndex).map((stage, order) => updateRecord('stages', stage, { order })),
+        reorderStages(stages, fromIndex, toIndex).map((stage, order) =>
+          updateRecord('stages', stage, { order }),
+        ),
       ),
 
     deleteStage(stage, destinationStageId) {
       const sideEffects = opportunities
         .filter((opportunity) => opportunity.stageId === stage.id)
-        .map(({ id }) => ({ entity: 'opportunities', op: 'update', payload: { id, stageId: destinationStageId } }));
+        .map(({ id }) => ({
+          entity: 'opportunities',
+          op: 'update',
+          payload: { id, stageId: destinationStageId },
+        }));
       return deleteRecord('stages', stage, { values: { destinationStageId }, sideEffects });
     },
   };

@@ -4,7 +4,9 @@ import { object } from 'yup';
 import { buildIntegerRule, buildRequiredTextRule } from '../../api/validation';
 
 function isNameUnused(name, { options }) {
-  return options.context.otherStages.every((stage) => stage.name.toLowerCase() !== name.toLowerCase());
+  return options.context.otherStages.every(
+    (stage) => stage.name.toLowerCase() !== name.toLowerCase(),
+  );
 }
 
 /** Needs the form context `{ otherStages }`. */

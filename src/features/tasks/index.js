@@ -7,7 +7,11 @@ export const tasksFeature = {
   name: 'tasks',
   strings,
   screens: [
-    { name: 'Tasks', component: TasksScreen, tab: { labelKey: 'tasks:title', icon: SquareCheckBig } },
+    {
+      name: 'Tasks',
+      component: TasksScreen,
+      tab: { labelKey: 'tasks:title', icon: SquareCheckBig },
+    },
     { name: 'TaskForm', component: TaskFormScreen, isForm: true },
   ],
   menuItems: [{ section: 'sales', screen: 'Tasks', labelKey: 'tasks:title', icon: SquareCheckBig }],

@@ -38,6 +38,10 @@ export function listAssigneeOptions(members, { parentType, ownerId }) {
 
   return members
     .filter(({ id, active, role }) => active && (id === ownerId || readerRoles.includes(role)))
-    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: t(`roles.${role}`) }))
+    .map(({ id, displayName, role }) => ({
+      value: id,
+      label: displayName,
+      detail: t(`roles.${role}`),
+    }))
     .sort((first, second) => first.label.localeCompare(second.label));
 }

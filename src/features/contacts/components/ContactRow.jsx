@@ -18,7 +18,17 @@ export const ContactRow = memo(function ContactRow({ contact }) {
         title={name}
         description={company || email || phone}
         trailing={<SyncMarker record={contact} />}
-        control={Boolean(phone) && <IconButton icon={Phone} iconSize={18} color="primary" label={t('call', { name })} onPress={placeCall} />}
+        control={
+          Boolean(phone) && (
+            <IconButton
+              icon={Phone}
+              iconSize={18}
+              color="primary"
+              label={t('call', { name })}
+              onPress={placeCall}
+            />
+          )
+        }
         onPress={() => navigation.navigate('ContactDetail', { id })}
       />
     </ListGroup>

@@ -6,7 +6,10 @@ import { buildCreationActivities, collectParentIds } from '../contactTimeline';
 
 /** One timeline for a contact and its leads, opportunities and tickets. */
 export function ContactTimeline({ contact, opportunities, tickets }) {
-  const parentIds = useMemo(() => collectParentIds([contact, ...opportunities, ...tickets]), [contact, opportunities, tickets]);
+  const parentIds = useMemo(
+    () => collectParentIds([contact, ...opportunities, ...tickets]),
+    [contact, opportunities, tickets],
+  );
   const matchesRecord = useCallback((activity) => parentIds.has(activity.parentId), [parentIds]);
   const list = useActivityList(matchesRecord, { contactId: contact.id });
 

@@ -27,7 +27,9 @@ function OpportunityRow({ opportunity, onPress }) {
       icon={Handshake}
       {...APPEARANCE_BY_CLOSED_STATUS[status]}
       title={title}
-      description={[progress, owner && abbreviateName(owner.displayName)].filter(Boolean).join(' · ')}
+      description={[progress, owner && abbreviateName(owner.displayName)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Typography variant="amount">{formatMoney(amount, currency)}</Typography>}
       onPress={onPress}
     />
@@ -36,9 +38,20 @@ function OpportunityRow({ opportunity, onPress }) {
 
 function TicketRow({ ticket: { subject, number, status }, onPress }) {
   const { t } = useTranslation('contacts');
-  const details = [number && t('related.ticketNumber', { number }), t(`tickets:statuses.${status}`)];
+  const details = [
+    number && t('related.ticketNumber', { number }),
+    t(`tickets:statuses.${status}`),
+  ];
 
-  return <ListItem icon={LifeBuoy} tone="info" title={subject} description={details.filter(Boolean).join(' · ')} onPress={onPress} />;
+  return (
+    <ListItem
+      icon={LifeBuoy}
+      tone="info"
+      title={subject}
+      description={details.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
 }
 
 /** Shows the result of useRelatedRecords. A row of the summary cannot be opened. */
@@ -52,10 +65,19 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
       {opportunities.length > 0 && (
         <ListGroup title={t('related.deals')}>
           {opportunities.slice(0, MAX_OPPORTUNITY_ROW_COUNT).map((opportunity) => (
-            <OpportunityRow key={opportunity.id} opportunity={opportunity} onPress={() => navigation.navigate('OpportunityDetail', { id: opportunity.id })} />
+            <OpportunityRow
+              key={opportunity.id}
+              opportunity={opportunity}
+              onPress={() => navigation.navigate('OpportunityDetail', { id: opportunity.id })}
+            />
           ))}
           {opportunities.length > MAX_OPPORTUNITY_ROW_COUNT && (
-            <Button variant="text" size="compact" label={t('related.allDeals')} onPress={() => navigation.navigate('Opportunities', { filters: { contactId } })} />
+            <Button
+              variant="text"
+              size="compact"
+              label={t('related.allDeals')}
+              onPress={() => navigation.navigate('Opportunities', { filters: { contactId } })}
+            />
           )}
         </ListGroup>
       )}
@@ -69,7 +91,11 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
       {openTickets.length + summary.tickets.length > 0 && (
         <ListGroup title={t('related.openTickets')}>
           {openTickets.map((ticket) => (
-            <TicketRow key={ticket.id} ticket={ticket} onPress={() => navigation.navigate('TicketDetail', { id: ticket.id })} />
+            <TicketRow
+              key={ticket.id}
+              ticket={ticket}
+              onPress={() => navigation.navigate('TicketDetail', { id: ticket.id })}
+            />
           ))}
           {summary.tickets.map((ticket) => (
             <TicketRow key={ticket.id} ticket={ticket} />
@@ -77,7 +103,12 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
         </ListGroup>
       )}
       {summary.error && (
-        <Notice tone="neutral" icon={CloudOff} message={t('related.unavailable')} action={{ label: t('actions.tryAgain'), onPress: summary.refresh }} />
+        <Notice
+          tone="neutral"
+          icon={CloudOff}
+          message={t('related.unavailable')}
+          action={{ label: t('actions.tryAgain'), onPress: summary.refresh }}
+        />
       )}
     </>
   );

@@ -12,7 +12,9 @@ export function SourceLeadRow({ leadId }) {
   return (
     <DetailRow
       label={t('detail.sourceLead')}
-      value={[t('leads:lead'), lead && t(`leads:sources.${lead.source}`)].filter(Boolean).join(' · ')}
+      value={[t('leads:lead'), lead && t(`leads:sources.${lead.source}`)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={lead && (() => navigation.navigate('LeadDetail', { id: leadId }))}
     />
   );

@@ -3,7 +3,19 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
-import { Avatar, Column, DetailRow, ListGroup, RecordFallbackScreen, Row, Screen, ScrollContent, SyncMarker, Typography, useDialogs } from '../../../design-system';
+import {
+  Avatar,
+  Column,
+  DetailRow,
+  ListGroup,
+  RecordFallbackScreen,
+  Row,
+  Screen,
+  ScrollContent,
+  SyncMarker,
+  Typography,
+  useDialogs,
+} from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { formatDate } from '../../../utils/dates';
 import { QuickActions } from '../../activities/components/QuickActions';
@@ -64,8 +76,16 @@ function ContactDetail({ contact, onRefresh }) {
   const { id, name, phone, email } = contact;
 
   const headerActions = [
-    canEdit && { icon: Pencil, label: t('editor.editTitle'), onPress: () => navigation.navigate('ContactForm', { id }) },
-    menuActions.length > 0 && { icon: Ellipsis, label: t('actions.moreActions'), onPress: () => showActions({ title: name, actions: menuActions }) },
+    canEdit && {
+      icon: Pencil,
+      label: t('editor.editTitle'),
+      onPress: () => navigation.navigate('ContactForm', { id }),
+    },
+    menuActions.length > 0 && {
+      icon: Ellipsis,
+      label: t('actions.moreActions'),
+      onPress: () => showActions({ title: name, actions: menuActions }),
+    },
   ];
 
   return (

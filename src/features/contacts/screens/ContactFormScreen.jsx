@@ -24,7 +24,12 @@ function ContactEditor({ contact }) {
   }
 
   return (
-    <FormScreen title={t(contact ? 'editor.editTitle' : 'editor.createTitle')} form={form} submitLabel={t('editor.save')} onSubmit={saveContact}>
+    <FormScreen
+      title={t(contact ? 'editor.editTitle' : 'editor.createTitle')}
+      form={form}
+      submitLabel={t('editor.save')}
+      onSubmit={saveContact}
+    >
       <ContactInputs form={form} />
     </FormScreen>
   );

@@ -6,7 +6,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
-import { EmptyState, FloatingButton, NoMatchesState, RecordList, Screen, SearchField, spacing, useDialogs } from '../../../design-system';
+import {
+  EmptyState,
+  FloatingButton,
+  NoMatchesState,
+  RecordList,
+  Screen,
+  SearchField,
+  spacing,
+  useDialogs,
+} from '../../../design-system';
 import { ContactRow } from '../components/ContactRow';
 import { useContactList } from '../hooks';
 
@@ -16,8 +25,16 @@ export function ContactsScreen({ navigation }) {
   const { showActions } = useDialogs();
   const list = useContactList(searchText);
 
-  const addAction = usePermission('contacts.edit') && { icon: Plus, label: t('add'), onPress: () => navigation.navigate('ContactForm') };
-  const importAction = usePermission('records.import') && { icon: Upload, label: t('import'), onPress: () => navigation.navigate('Import', { entity: 'contacts' }) };
+  const addAction = usePermission('contacts.edit') && {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('ContactForm'),
+  };
+  const importAction = usePermission('records.import') && {
+    icon: Upload,
+    label: t('import'),
+    onPress: () => navigation.navigate('Import', { entity: 'contacts' }),
+  };
   const actions = [importAction];
   const menuAction = actions.some(Boolean) && {
     icon: Ellipsis,
@@ -28,16 +45,34 @@ export function ContactsScreen({ navigation }) {
   const emptyState = searchText ? (
     <NoMatchesState filterLabels={[searchText]} onClear={() => setSearchText('')} />
   ) : (
-    <EmptyState icon={SquareUser} title={t('empty.title')} message={t('empty.message')} action={addAction} secondaryAction={importAction} />
+    <EmptyState
+      icon={SquareUser}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={addAction}
+      secondaryAction={importAction}
+    />
   );
   const hasCount = list.total !== undefined && !list.isLoading;
 
   return (
-    <Screen title={t('title')} subtitle={hasCount && t('count', { count: list.total })} actions={[menuAction]}>
+    <Screen
+      title={t('title')}
+      subtitle={hasCount && t('count', { count: list.total })}
+      actions={[menuAction]}
+    >
       <View style={styles.search}>
-        <SearchField placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={t('searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </View>
-      <RecordList list={list} emptyState={emptyState} renderItem={({ item }) => <ContactRow contact={item} />} />
+      <RecordList
+        list={list}
+        emptyState={emptyState}
+        renderItem={({ item }) => <ContactRow contact={item} />}
+      />
       {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );

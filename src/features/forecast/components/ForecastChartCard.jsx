@@ -3,7 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { BarChart, Card, Column, IconButton, layoutStyles, Pill, Row, spacing, Typography } from '../../../design-system';
+import {
+  BarChart,
+  Card,
+  Column,
+  IconButton,
+  layoutStyles,
+  Pill,
+  Row,
+  spacing,
+  Typography,
+} from '../../../design-system';
 import { formatMonth } from '../../../utils/dates';
 import { formatCompactMoney, formatMoney } from '../../../utils/money';
 import { formatForecastMonth } from '../forecastFigures';
@@ -18,7 +28,10 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
     key: month,
     label: formatMonth(month, 'short'),
     valueLabel: formatCompactMoney(totalAmount, currency),
-    description: t('barDescription', { month: formatForecastMonth(month), amount: formatMoney(totalAmount, currency) }),
+    description: t('barDescription', {
+      month: formatForecastMonth(month),
+      amount: formatMoney(totalAmount, currency),
+    }),
     segments: [
       { tone: 'primary', value: Number(weightedAmount) },
       { tone: 'success', value: Number(wonAmount) },
@@ -34,7 +47,12 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
     <Card style={styles.card}>
       <Column>
         <Row gap="xxs" style={styles.monthRow}>
-          <Typography role="heading" variant="bodyStrong" color="textSecondary" style={layoutStyles.fill}>
+          <Typography
+            role="heading"
+            variant="bodyStrong"
+            color="textSecondary"
+            style={layoutStyles.fill}
+          >
             {formatForecastMonth(selected.month)}
           </Typography>
           <IconButton icon={ChevronLeft} label={t('previousMonth')} {...getStepProps(-1)} />
@@ -45,8 +63,14 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
             {formatMoney(selected.totalAmount, currency)}
           </Typography>
           <Row wrap gap="xs">
-            <Pill tone="success" label={t('won', { amount: formatMoney(selected.wonAmount, currency) })} />
-            <Pill tone="primary" label={t('weighted', { amount: formatMoney(selected.weightedAmount, currency) })} />
+            <Pill
+              tone="success"
+              label={t('won', { amount: formatMoney(selected.wonAmount, currency) })}
+            />
+            <Pill
+              tone="primary"
+              label={t('weighted', { amount: formatMoney(selected.weightedAmount, currency) })}
+            />
           </Row>
         </Column>
       </Column>

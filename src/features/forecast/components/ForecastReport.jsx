@@ -10,7 +10,12 @@ import { EmptyState, ListItem, Row, StatTile } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
 import { getMonthRange } from '../../opportunities/closePeriods';
-import { FORECAST_STATUSES, formatForecastMonth, hasForecastDeals, listRepFigures } from '../forecastFigures';
+import {
+  FORECAST_STATUSES,
+  formatForecastMonth,
+  hasForecastDeals,
+  listRepFigures,
+} from '../forecastFigures';
 import { ForecastChartCard } from './ForecastChartCard';
 import { RepTable } from './RepTable';
 
@@ -23,7 +28,12 @@ function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
   return (
     <>
       <Row gap="md" align="stretch">
-        <StatTile icon={CalendarRange} value={formatMoney(totalAmount, currency)} label={periodLabel} onPress={() => onOpenDeals({})} />
+        <StatTile
+          icon={CalendarRange}
+          value={formatMoney(totalAmount, currency)}
+          label={periodLabel}
+          onPress={() => onOpenDeals({})}
+        />
         <StatTile
           icon={Trophy}
           tone="success"
@@ -32,7 +42,9 @@ function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
           onPress={() => onOpenDeals({ status: ['won', 'lost'] })}
         />
       </Row>
-      {repFigures.length > 1 && <RepTable periodLabel={periodLabel} repFigures={repFigures} onOpenDeals={onOpenDeals} />}
+      {repFigures.length > 1 && (
+        <RepTable periodLabel={periodLabel} repFigures={repFigures} onOpenDeals={onOpenDeals} />
+      )}
     </>
   );
 }
@@ -42,38 +54,69 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
   const { t } = useTranslation('forecast');
   const navigation = useNavigation();
   const { months, repForecasts } = forecast;
-  const selectedIndex = Math.max(0, months.findIndex((figures) => figures.month === selectedMonth));
+  const selectedIndex = Math.max(
+    0,
+    months.findIndex((figures) => figures.month === selectedMonth),
+  );
   const { month } = months[selectedIndex];
   const monthLabel = formatForecastMonth(month);
   const repFigures = listRepFigures(forecast, month);
 
   function openDeals(title, extraFilters) {
-    navigation.navigate('Opportunities', { title, filters: { ...filters, status: FORECAST_STATUSES, ...extraFilters } });
+    navigation.navigate('Opportunities', {
+      title,
+      filters: { ...filters, status: FORECAST_STATUSES, ...extraFilters },
+    });
   }
 
   function openMonth(openedMonth, extraFilters) {
     onSelectMonth(openedMonth);
-    openDeals(t('dealsTitle', { period: formatForecastMonth(openedMonth) }), { ...getMonthRange(openedMonth), ...extraFilters });
+    openDeals(t('dealsTitle', { period: formatForecastMonth(openedMonth) }), {
+      ...getMonthRange(openedMonth),
+      ...extraFilters,
+    });
   }
 
   return (
     <>
-      <ForecastChartCard months={months} selectedIndex={selectedIndex} onSelectMonth={onSelectMonth} onOpenMonth={openMonth} />
+      <ForecastChartCard
+        months={months}
+        selectedIndex={selectedIndex}
+        onSelectMonth={onSelectMonth}
+        onOpenMonth={openMonth}
+      />
       {repForecasts.length === 0 ? (
         <EmptyState
           icon={ChartColumn}
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ icon: Plus, label: t('opportunities:add'), onPress: () => navigation.navigate('OpportunityForm') }}
+          action={{
+            icon: Plus,
+            label: t('opportunities:add'),
+            onPress: () => navigation.navigate('OpportunityForm'),
+          }}
         />
       ) : (
         <>
-          <RepTable periodLabel={monthLabel} repFigures={repFigures} onOpenDeals={(extraFilters) => openMonth(month, extraFilters)}>
+          <RepTable
+            periodLabel={monthLabel}
+            repFigures={repFigures}
+            onOpenDeals={(extraFilters) => openMonth(month, extraFilters)}
+          >
             {repFigures.length === 0 && (
-              <ListItem icon={CalendarX} tone="neutral" title={t('noDealsTitle', { month: monthLabel })} description={t('noDealsMessage')} />
+              <ListItem
+                icon={CalendarX}
+                tone="neutral"
+                title={t('noDealsTitle', { month: monthLabel })}
+                description={t('noDealsMessage')}
+              />
             )}
           </RepTable>
-          <PeriodFigures forecast={forecast} periodLabel={periodLabel} onOpenDeals={(extraFilters) => openDeals(periodLabel, extraFilters)} />
+          <PeriodFigures
+            forecast={forecast}
+            periodLabel={periodLabel}
+            onOpenDeals={(extraFilters) => openDeals(periodLabel, extraFilters)}
+          />
         </>
       )}
     </>

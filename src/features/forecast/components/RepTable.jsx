@@ -11,7 +11,10 @@ export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
 
   return (
     <>
-      <SectionTitle title={t('byRep', { period: periodLabel })} action={{ label: t('seeDeals'), onPress: () => onOpenDeals({}) }} />
+      <SectionTitle
+        title={t('byRep', { period: periodLabel })}
+        action={{ label: t('seeDeals'), onPress: () => onOpenDeals({}) }}
+      />
       <ListGroup>
         {repFigures.map(({ ownerId, ownerName, totalAmount, wonAmount, openCount }) => (
           <ListItem
@@ -20,8 +23,13 @@ export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
             tone="neutral"
             leading={ownerName && <Avatar name={ownerName} size={36} />}
             title={ownerName ?? t('unassigned')}
-            description={t('repDetail', { amount: formatMoney(wonAmount, currency), count: openCount })}
-            trailing={<Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>}
+            description={t('repDetail', {
+              amount: formatMoney(wonAmount, currency),
+              count: openCount,
+            })}
+            trailing={
+              <Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>
+            }
             onPress={() => onOpenDeals({ ownerId: ownerId ?? 'none' })}
           />
         ))}

@@ -3,7 +3,17 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
-import { ChipRow, Column, FilterChip, QueryContent, Screen, ScrollContent, spacing, useAction, useTheme } from '../../../design-system';
+import {
+  ChipRow,
+  Column,
+  FilterChip,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  spacing,
+  useAction,
+  useTheme,
+} from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
@@ -12,7 +22,14 @@ import { useOwnerFilterOptions } from '../../opportunities/hooks';
 import { ForecastReport } from '../components/ForecastReport';
 import { useForecast } from '../hooks';
 
-const PERIOD_NAMES = ['nextSixMonths', 'thisQuarter', 'nextQuarter', 'thisYear', 'nextTwelveMonths', 'lastSixMonths'];
+const PERIOD_NAMES = [
+  'nextSixMonths',
+  'thisQuarter',
+  'nextQuarter',
+  'thisYear',
+  'nextTwelveMonths',
+  'lastSixMonths',
+];
 
 /** The route parameter `month`, as "YYYY-MM", selects one of the next six months. */
 export function ForecastScreen({ route }) {
@@ -33,7 +50,10 @@ export function ForecastScreen({ route }) {
   const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
 
   return (
-    <Screen title={t('title')} actions={[query.data && { icon: Share, label: t('share'), onPress: shareReport }]}>
+    <Screen
+      title={t('title')}
+      actions={[query.data && { icon: Share, label: t('share'), onPress: shareReport }]}
+    >
       <ChipRow>
         <FilterChip
           label={t('period')}
@@ -42,13 +62,24 @@ export function ForecastScreen({ route }) {
           onChange={setPeriodName}
         />
         {canFilterByRep && (
-          <FilterChip label={t('rep')} anyLabel={t('allReps')} options={ownerOptions} value={ownerId} onChange={setOwnerId} />
+          <FilterChip
+            label={t('rep')}
+            anyLabel={t('allReps')}
+            options={ownerOptions}
+            value={ownerId}
+            onChange={setOwnerId}
+          />
         )}
       </ChipRow>
       <ScrollContent onRefresh={query.refresh}>
         <QueryContent query={query}>
           {(forecast) => (
-            <Column ref={reportRef} collapsable={false} gap="lg" style={[styles.report, { backgroundColor: colors.background }]}>
+            <Column
+              ref={reportRef}
+              collapsable={false}
+              gap="lg"
+              style={[styles.report, { backgroundColor: colors.background }]}
+            >
               <UnsentChangesNotice />
               <ForecastReport
                 forecast={forecast}

@@ -3,7 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { Card, layoutStyles, Pill, Row, spacing, SyncMarker, Touchable, Typography } from '../../../design-system';
+import {
+  Card,
+  layoutStyles,
+  Pill,
+  Row,
+  spacing,
+  SyncMarker,
+  Touchable,
+  Typography,
+} from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
@@ -45,7 +54,10 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('OpportunityDetail', { id })} style={styles.summary}>
+      <Touchable
+        onPress={() => navigation.navigate('OpportunityDetail', { id })}
+        style={styles.summary}
+      >
         <Row gap="md" align="flex-start">
           <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
             {title}
@@ -53,12 +65,19 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
           <Typography variant="amount">{formatMoney(amount, currency)}</Typography>
         </Row>
         <Row>
-          <Typography variant="caption" color="textTertiary" numberOfLines={1} style={layoutStyles.fill}>
+          <Typography
+            variant="caption"
+            color="textTertiary"
+            numberOfLines={1}
+            style={layoutStyles.fill}
+          >
             {[customerName, ownerName].filter(Boolean).join(' · ')}
           </Typography>
           <SyncMarker record={opportunity} />
         </Row>
-        {showsStage && status === 'open' && <StageWeight opportunity={opportunity} currency={currency} />}
+        {showsStage && status === 'open' && (
+          <StageWeight opportunity={opportunity} currency={currency} />
+        )}
       </Touchable>
       <Row style={styles.footer}>
         <Row fill wrap gap="xs" style={styles.badges}>

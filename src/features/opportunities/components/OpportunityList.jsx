@@ -11,10 +11,21 @@ import { OpportunityCard } from './OpportunityCard';
  * @param {'list' | 'open' | 'won' | 'lost'} props.emptyVariant Selects the empty state's wording.
  * @param {string} [props.stageId] The stage of every row, in which a new opportunity starts.
  */
-export function OpportunityList({ list, header, emptyVariant, stageId, filterLabels, onClearFilters }) {
+export function OpportunityList({
+  list,
+  header,
+  emptyVariant,
+  stageId,
+  filterLabels,
+  onClearFilters,
+}) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
-  const addAction = { label: t('add'), icon: Plus, onPress: () => navigation.navigate('OpportunityForm', { stageId }) };
+  const addAction = {
+    label: t('add'),
+    icon: Plus,
+    onPress: () => navigation.navigate('OpportunityForm', { stageId }),
+  };
 
   const emptyState =
     filterLabels.length > 0 ? (

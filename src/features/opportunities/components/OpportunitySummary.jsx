@@ -3,7 +3,16 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { Column, Divider, GradientPanel, Notice, Row, spacing, SyncMarker, Typography } from '../../../design-system';
+import {
+  Column,
+  Divider,
+  GradientPanel,
+  Notice,
+  Row,
+  spacing,
+  SyncMarker,
+  Typography,
+} from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
@@ -34,7 +43,10 @@ function StatusNotice({ opportunity, timeZone }) {
   const { id, status, lostReason } = opportunity;
 
   if (isPastCloseDate(opportunity, timeZone)) {
-    const action = { label: t('detail.reschedule'), onPress: () => navigation.navigate('OpportunityForm', { id }) };
+    const action = {
+      label: t('detail.reschedule'),
+      onPress: () => navigation.navigate('OpportunityForm', { id }),
+    };
     return <Notice tone="warning" icon={CalendarX} message={t('detail.overdue')} action={action} />;
   }
   if (status === 'open') {
@@ -42,7 +54,13 @@ function StatusNotice({ opportunity, timeZone }) {
   }
 
   const { icon, tone, label } = describeCloseDate(opportunity, timeZone);
-  return <Notice tone={tone} icon={icon} message={status === 'lost' ? `${label} · ${lostReason}` : label} />;
+  return (
+    <Notice
+      tone={tone}
+      icon={icon}
+      message={status === 'lost' ? `${label} · ${lostReason}` : label}
+    />
+  );
 }
 
 /** The top of the detail screen: the title, the figures and a closed or overdue state. */
@@ -52,7 +70,9 @@ export function OpportunitySummary({ opportunity }) {
   const stages = useStages();
   const owner = useMember(opportunity.ownerId);
   const customerName = useCustomerName(opportunity);
-  const ownerText = owner ? t('detail.owner', { name: abbreviateName(owner.displayName) }) : t('unassigned');
+  const ownerText = owner
+    ? t('detail.owner', { name: abbreviateName(owner.displayName) })
+    : t('unassigned');
   const { weightedAmount } = sumOpportunities([opportunity], stages);
 
   return (
@@ -75,7 +95,10 @@ export function OpportunitySummary({ opportunity }) {
         </Typography>
         <Divider color="gradientBorder" />
         <Row wrap gap="md" justify="space-between">
-          <Figure label={t('fields.probability')} value={formatProbability(getProbability(opportunity, stages))} />
+          <Figure
+            label={t('fields.probability')}
+            value={formatProbability(getProbability(opportunity, stages))}
+          />
           <Figure label={t('detail.weighted')} value={formatMoney(weightedAmount, currency)} />
           <Figure label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
         </Row>

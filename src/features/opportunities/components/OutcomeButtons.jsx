@@ -7,8 +7,21 @@ export function OutcomeButtons({ wonVariant, onMarkWon, onMarkLost }) {
 
   return (
     <Row align="stretch">
-      <Button variant="tonal" tone="danger" label={t('commands.markLost')} onPress={onMarkLost} style={layoutStyles.fill} />
-      <Button variant={wonVariant} tone="success" icon={Trophy} label={t('commands.markWon')} onPress={onMarkWon} style={layoutStyles.fill} />
+      <Button
+        variant="tonal"
+        tone="danger"
+        label={t('commands.markLost')}
+        onPress={onMarkLost}
+        style={layoutStyles.fill}
+      />
+      <Button
+        variant={wonVariant}
+        tone="success"
+        icon={Trophy}
+        label={t('commands.markWon')}
+        onPress={onMarkWon}
+        style={layoutStyles.fill}
+      />
     </Row>
   );
 }

@@ -12,16 +12,22 @@ import { UnsentChangesNotice } from './UnsentChangesNotice';
 function TabTotals({ tab: { total, stage, filters }, serverQuery }) {
   const { t } = useTranslation('opportunities');
   const { currency } = useProfile().workspace;
-  const weight = stage && t('totals.weighted', {
-    amount: formatMoney(total.weightedAmount, currency),
-    probability: formatProbability(stage.probability),
-  });
+  const weight =
+    stage &&
+    t('totals.weighted', {
+      amount: formatMoney(total.weightedAmount, currency),
+      probability: formatProbability(stage.probability),
+    });
 
   return (
     <>
       {serverQuery && <OutdatedDataNotice query={serverQuery} />}
       {serverQuery && <UnsentChangesNotice />}
-      <TotalsLine amount={formatMoney(total.amount, currency)} label={t(`totals.${filters.status}`)} detail={weight} />
+      <TotalsLine
+        amount={formatMoney(total.amount, currency)}
+        label={t(`totals.${filters.status}`)}
+        detail={weight}
+      />
     </>
   );
 }

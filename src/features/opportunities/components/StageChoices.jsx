@@ -25,7 +25,11 @@ export function StageChoices({ stageId, onChooseStage, onMarkWon, onMarkLost, cl
           />
         ))}
       </View>
-      <OutcomeButtons wonVariant="tonal" onMarkWon={() => runAction(onMarkWon)} onMarkLost={() => runAction(onMarkLost)} />
+      <OutcomeButtons
+        wonVariant="tonal"
+        onMarkWon={() => runAction(onMarkWon)}
+        onMarkLost={() => runAction(onMarkLost)}
+      />
     </>
   );
 }

@@ -3,7 +3,15 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, FiguresShimmer, ListGroup, ListItem, Pill, SyncMarker } from '../../../design-system';
+import {
+  Button,
+  Column,
+  FiguresShimmer,
+  ListGroup,
+  ListItem,
+  Pill,
+  SyncMarker,
+} from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { formatDateTime, formatDuration } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
@@ -23,7 +31,9 @@ function HistoryRow({ entry }) {
       icon={isCurrent ? CircleDot : Check}
       tone={tone}
       title={toStageName}
-      description={[formatDateTime(at), member && abbreviateName(member.displayName)].filter(Boolean).join(' · ')}
+      description={[formatDateTime(at), member && abbreviateName(member.displayName)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={
         <Column gap="xxs">
           <Pill tone={tone} label={isCurrent ? t('history.current', { duration }) : duration} />
@@ -37,7 +47,10 @@ function HistoryRow({ entry }) {
 export function StageHistory({ opportunity }) {
   const { t } = useTranslation('opportunities');
   const opportunityId = opportunity.id;
-  const matchesRecord = useCallback((change) => change.opportunityId === opportunityId, [opportunityId]);
+  const matchesRecord = useCallback(
+    (change) => change.opportunityId === opportunityId,
+    [opportunityId],
+  );
   const list = useRecordList('stage-changes', { matchesRecord, serverFilters: { opportunityId } });
   const entries = buildStageHistory(list.records, opportunity, useCurrentTime());
 
@@ -50,9 +63,16 @@ export function StageHistory({ opportunity }) {
         <HistoryRow key={entry.id} entry={entry} />
       ))}
       {entries.length === 0 && (
-        <ListItem icon={CloudOff} tone="neutral" title={t('history.emptyTitle')} description={t('history.emptyMessage')} />
+        <ListItem
+          icon={CloudOff}
+          tone="neutral"
+          title={t('history.emptyTitle')}
+          description={t('history.emptyMessage')}
+        />
       )}
-      {list.hasMore && <Button variant="text" label={t('history.showOlder')} onPress={list.loadMore} />}
+      {list.hasMore && (
+        <Button variant="text" label={t('history.showOlder')} onPress={list.loadMore} />
+      )}
     </ListGroup>
   );
 }

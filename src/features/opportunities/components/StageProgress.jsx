@@ -26,7 +26,13 @@ export function StageProgress({ opportunity }) {
       </Row>
       <Row aria-hidden gap="xs">
         {stages.map(({ id }, index) => (
-          <View key={id} style={[styles.step, { backgroundColor: index <= stageIndex ? reachedColor : colors.neutralContainer }]} />
+          <View
+            key={id}
+            style={[
+              styles.step,
+              { backgroundColor: index <= stageIndex ? reachedColor : colors.neutralContainer },
+            ]}
+          />
         ))}
       </Row>
     </Column>

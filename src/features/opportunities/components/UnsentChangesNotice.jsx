@@ -22,5 +22,7 @@ export function UnsentChangesNotice() {
   if (itemCount === 0 || !isDelayed) {
     return null;
   }
-  return <Notice tone="warning" icon={CloudUpload} message={t('totals.unsent', { count: itemCount })} />;
+  return (
+    <Notice tone="warning" icon={CloudUpload} message={t('totals.unsent', { count: itemCount })} />
+  );
 }

@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { ChipRow, Column, FilterChip, layoutStyles, Screen, SearchField } from '../../../design-system';
+import {
+  ChipRow,
+  Column,
+  FilterChip,
+  layoutStyles,
+  Screen,
+  SearchField,
+} from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useStages } from '../../stages/hooks';
 import { OpportunityList } from '../components/OpportunityList';
@@ -31,7 +38,10 @@ function ListTotals({ opportunities }) {
 export function OpportunitiesScreen({ route }) {
   const { t } = useTranslation('opportunities');
   const { title, filters: linkedFilters } = route.params ?? {};
-  const [initialFilters] = useState({ ...linkedFilters, status: linkedFilters?.status?.toString() });
+  const [initialFilters] = useState({
+    ...linkedFilters,
+    status: linkedFilters?.status?.toString(),
+  });
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
   const list = useOpportunityList({ ...filters, sort });
@@ -42,7 +52,9 @@ export function OpportunitiesScreen({ route }) {
   return (
     <Screen
       title={title && filters === initialFilters ? title : t('title')}
-      subtitle={list.total === undefined || list.isLoading ? undefined : t('count', { count: list.total })}
+      subtitle={
+        list.total === undefined || list.isLoading ? undefined : t('count', { count: list.total })
+      }
     >
       <Column gap="xs">
         <View style={layoutStyles.screenPadding}>
@@ -59,7 +71,10 @@ export function OpportunitiesScreen({ route }) {
           <FilterChip
             icon={ArrowDownWideNarrow}
             label={t('filters.sort')}
-            options={Object.keys(COMPARATOR_BY_SORT).map((value) => ({ value, label: t(`sorts.${value}`) }))}
+            options={Object.keys(COMPARATOR_BY_SORT).map((value) => ({
+              value,
+              label: t(`sorts.${value}`),
+            }))}
             value={sort}
             onChange={setSort}
           />

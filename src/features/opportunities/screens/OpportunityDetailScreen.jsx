@@ -6,7 +6,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
-import { Avatar, Button, ListGroup, ListItem, RecordFallbackScreen, Screen, ScrollContent, useDialogs } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  ListGroup,
+  ListItem,
+  RecordFallbackScreen,
+  Screen,
+  ScrollContent,
+  useDialogs,
+} from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { QuickActions } from '../../activities/components/QuickActions';
 import { Timeline } from '../../activities/components/Timeline';
@@ -25,13 +34,25 @@ function useHeaderActions(opportunity) {
   const { reassignOpportunity, deleteOpportunity } = useRecordActions(opportunity);
   const canAssign = usePermission('opportunities.assign');
   const actions = [
-    canAssign && { icon: UserRoundCheck, label: t('commands.reassign'), onPress: reassignOpportunity },
+    canAssign && {
+      icon: UserRoundCheck,
+      label: t('commands.reassign'),
+      onPress: reassignOpportunity,
+    },
     { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteOpportunity },
   ];
 
   return [
-    { icon: Pencil, label: t('editor.editTitle'), onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }) },
-    { icon: Ellipsis, label: t('actions.moreActions'), onPress: () => showActions({ title: opportunity.title, actions }) },
+    {
+      icon: Pencil,
+      label: t('editor.editTitle'),
+      onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }),
+    },
+    {
+      icon: Ellipsis,
+      label: t('actions.moreActions'),
+      onPress: () => showActions({ title: opportunity.title, actions }),
+    },
   ];
 }
 
@@ -42,7 +63,14 @@ function StatusButtons({ opportunity }) {
   if (opportunity.status === 'open') {
     return <OutcomeButtons onMarkWon={markWon} onMarkLost={markLost} />;
   }
-  return <Button variant="tonal" icon={RotateCcw} label={t('commands.reopen')} onPress={reopenOpportunity} />;
+  return (
+    <Button
+      variant="tonal"
+      icon={RotateCcw}
+      label={t('commands.reopen')}
+      onPress={reopenOpportunity}
+    />
+  );
 }
 
 function OpportunityDetail({ opportunity, onRefresh }) {
@@ -66,12 +94,23 @@ function OpportunityDetail({ opportunity, onRefresh }) {
             onPress={() => navigation.navigate('ContactDetail', { id: opportunity.contactId })}
           />
         </ListGroup>
-        <QuickActions {...parent} name={contactName} phone={contact?.phone} email={contact?.email} />
+        <QuickActions
+          {...parent}
+          name={contactName}
+          phone={contact?.phone}
+          email={contact?.email}
+        />
         <RecordTabs
           {...parent}
           timeline={<Timeline {...parent} />}
           details={<OpportunityFields opportunity={opportunity} contact={contact} />}
-          extraTabs={[{ key: 'history', label: t('detail.history'), content: <StageHistory opportunity={opportunity} /> }]}
+          extraTabs={[
+            {
+              key: 'history',
+              label: t('detail.history'),
+              content: <StageHistory opportunity={opportunity} />,
+            },
+          ]}
         />
       </ScrollContent>
     </Screen>

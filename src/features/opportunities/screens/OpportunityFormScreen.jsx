@@ -3,19 +3,34 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
-import { DateField, FormScreen, RecordFallbackScreen, SelectField, TagField, TextField, useFeedback } from '../../../design-system';
+import {
+  DateField,
+  FormScreen,
+  RecordFallbackScreen,
+  SelectField,
+  TagField,
+  TextField,
+  useFeedback,
+} from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { ContactField } from '../../contacts/components/ContactField';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stageRules';
 import { useOwnerOptions } from '../hooks';
-import { getNewOpportunityValues, getOpportunityFormValues, opportunityResolver } from '../opportunityForm';
+import {
+  getNewOpportunityValues,
+  getOpportunityFormValues,
+  opportunityResolver,
+} from '../opportunityForm';
 import { useOpportunityEdits } from '../useOpportunityEdits';
 
 function useUsedTags() {
   const opportunities = useCachedRecords('opportunities');
-  return useMemo(() => [...new Set(opportunities.flatMap(({ tags = [] }) => tags))], [opportunities]);
+  return useMemo(
+    () => [...new Set(opportunities.flatMap(({ tags = [] }) => tags))],
+    [opportunities],
+  );
 }
 
 function OpportunityEditor({ opportunity, contactId, stageId }) {
@@ -53,12 +68,29 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
       onSubmit={saveOpportunity}
     >
       <TextField form={form} name="title" label={t('fields.title')} nextField="amount" />
-      <TextField form={form} name="amount" kind="amount" label={t('fields.amount')} suffix={profile.workspace.currency} />
+      <TextField
+        form={form}
+        name="amount"
+        kind="amount"
+        label={t('fields.amount')}
+        suffix={profile.workspace.currency}
+      />
       <ContactField form={form} name="contactId" label={t('fields.contactId')} />
-      <SelectField form={form} name="stageId" label={t('fields.stageId')} options={listStageOptions(stages)} />
+      <SelectField
+        form={form}
+        name="stageId"
+        label={t('fields.stageId')}
+        options={listStageOptions(stages)}
+      />
       <DateField form={form} name="closeDate" label={t('fields.closeDate')} />
       {canAssign && (
-        <SelectField form={form} name="ownerId" label={t('fields.ownerId')} placeholder={t('unassigned')} options={ownerOptions} />
+        <SelectField
+          form={form}
+          name="ownerId"
+          label={t('fields.ownerId')}
+          placeholder={t('unassigned')}
+          options={ownerOptions}
+        />
       )}
       <TagField form={form} name="tags" label={t('fields.tags')} suggestions={usedTags} />
     </FormScreen>

@@ -6,7 +6,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { ChipRow, ErrorState, FilterChip, ListShimmer, Screen, TabPager, useDialogs } from '../../../design-system';
+import {
+  ChipRow,
+  ErrorState,
+  FilterChip,
+  ListShimmer,
+  Screen,
+  TabPager,
+  useDialogs,
+} from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useCanOpenScreen } from '../../featureRegistry';
 import { useStageList } from '../../stages/hooks';
@@ -20,8 +28,16 @@ function usePipelineMenu(navigation, filters) {
   const { showActions } = useDialogs();
   const canOpenScreen = useCanOpenScreen();
   const actions = [
-    { icon: List, label: t('pipeline.allDeals'), onPress: () => navigation.navigate('Opportunities', { filters }) },
-    canOpenScreen('Stages') && { icon: Pencil, label: t('pipeline.editStages'), onPress: () => navigation.navigate('Stages') },
+    {
+      icon: List,
+      label: t('pipeline.allDeals'),
+      onPress: () => navigation.navigate('Opportunities', { filters }),
+    },
+    canOpenScreen('Stages') && {
+      icon: Pencil,
+      label: t('pipeline.editStages'),
+      onPress: () => navigation.navigate('Stages'),
+    },
   ];
 
   return () => showActions({ title: t('pipeline.title'), actions });
@@ -40,9 +56,18 @@ export function PipelineScreen({ navigation }) {
 
   const chips = [owner, period].filter(Boolean);
   const filterLabels = listActiveFilterLabels(chips);
-  const subtitle = totals && t('pipeline.summary', { amount: formatMoney(totals.open.amount, currency), count: totals.open.count });
+  const subtitle =
+    totals &&
+    t('pipeline.summary', {
+      amount: formatMoney(totals.open.amount, currency),
+      count: totals.open.count,
+    });
   const actions = [
-    { icon: ChartColumn, label: t('pipeline.forecast'), onPress: () => navigation.navigate('Forecast') },
+    {
+      icon: ChartColumn,
+      label: t('pipeline.forecast'),
+      onPress: () => navigation.navigate('Forecast'),
+    },
     {
       icon: SlidersHorizontal,
       label: t('pipeline.filter'),
@@ -56,7 +81,13 @@ export function PipelineScreen({ navigation }) {
 
   function renderPage(tab) {
     return (
-      <PipelinePage tab={tab} filters={filters} serverQuery={serverQuery} filterLabels={filterLabels} onClearFilters={() => setFilters({})} />
+      <PipelinePage
+        tab={tab}
+        filters={filters}
+        serverQuery={serverQuery}
+        filterLabels={filterLabels}
+        onClearFilters={() => setFilters({})}
+      />
     );
   }
 
@@ -72,7 +103,12 @@ export function PipelineScreen({ navigation }) {
       {stageList.isLoading && <ListShimmer />}
       {stageList.error && <ErrorState error={stageList.error} onRetry={stageList.refresh} />}
       {!stageList.isLoading && !stageList.error && (
-        <TabPager tabs={listPipelineTabs(stageList.records, totals)} selectedKey={selectedKey} onSelect={setSelectedKey} renderPage={renderPage} />
+        <TabPager
+          tabs={listPipelineTabs(stageList.records, totals)}
+          selectedKey={selectedKey}
+          onSelect={setSelectedKey}
+          renderPage={renderPage}
+        />
       )}
     </Screen>
   );

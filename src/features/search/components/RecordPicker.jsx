@@ -8,7 +8,9 @@ import { ResultGroups } from './ResultGroups';
 export function RecordPicker({ parentTypes, closeSheet }) {
   const { t } = useTranslation('search');
   const [searchText, setSearchText] = useState('');
-  const sections = useSearchSections(searchText).filter(({ recordType }) => parentTypes.includes(recordType.parentType));
+  const sections = useSearchSections(searchText).filter(({ recordType }) =>
+    parentTypes.includes(recordType.parentType),
+  );
 
   return (
     <>

@@ -19,15 +19,27 @@ export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
   }
   return (
     <>
-      {sections.some(({ list }) => list.isPartial) && <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />}
+      {sections.some(({ list }) => list.isPartial) && (
+        <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
+      )}
       {matchingSections.length === 0 && emptyState}
       {matchingSections.map(({ recordType, list }) => (
         <ListGroup key={recordType.entity} title={t(`entities.${recordType.entity}`)}>
           {list.records.slice(0, MAX_GROUP_ROW_COUNT).map((record) => (
-            <ResultRow key={record.id} recordType={recordType} record={record} onSelect={onSelect} />
+            <ResultRow
+              key={record.id}
+              recordType={recordType}
+              record={record}
+              onSelect={onSelect}
+            />
           ))}
           {onShowAll && list.records.length > MAX_GROUP_ROW_COUNT && (
-            <Button variant="text" size="compact" label={t('showAll')} onPress={() => onShowAll(recordType.entity)} />
+            <Button
+              variant="text"
+              size="compact"
+              label={t('showAll')}
+              onPress={() => onShowAll(recordType.entity)}
+            />
           )}
         </ListGroup>
       ))}

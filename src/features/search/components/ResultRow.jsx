@@ -7,7 +7,10 @@ import { formatMoney } from '../../../utils/money';
 const PRESENTATION_BY_ENTITY = {
   leads: {
     isPerson: true,
-    listDetails: (lead) => [t(`leads:statuses.${lead.status}`), lead.company || lead.email || lead.phone],
+    listDetails: (lead) => [
+      t(`leads:statuses.${lead.status}`),
+      lead.company || lead.email || lead.phone,
+    ],
   },
   contacts: {
     isPerson: true,

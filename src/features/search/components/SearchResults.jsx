@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, NoMatchesState, RecordList, ScrollContent, TopTabs } from '../../../design-system';
+import {
+  ListGroup,
+  NoMatchesState,
+  RecordList,
+  ScrollContent,
+  TopTabs,
+} from '../../../design-system';
 import { useSearchSections } from '../hooks';
 import { ResultGroups } from './ResultGroups';
 import { ResultRow } from './ResultRow';
@@ -22,7 +28,11 @@ export function SearchResults({ searchText, onSelect, onClear }) {
 
   return (
     <>
-      <TopTabs tabs={[{ key: ALL_ENTITIES_KEY, label: t('all') }, ...entityTabs]} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      <TopTabs
+        tabs={[{ key: ALL_ENTITIES_KEY, label: t('all') }, ...entityTabs]}
+        selectedKey={selectedKey}
+        onSelect={setSelectedKey}
+      />
       {selectedSection ? (
         <RecordList
           key={selectedKey}
@@ -31,13 +41,22 @@ export function SearchResults({ searchText, onSelect, onClear }) {
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
             <ListGroup>
-              <ResultRow recordType={selectedSection.recordType} record={item} onSelect={onSelect} />
+              <ResultRow
+                recordType={selectedSection.recordType}
+                record={item}
+                onSelect={onSelect}
+              />
             </ListGroup>
           )}
         />
       ) : (
         <ScrollContent keyboardDismissMode="on-drag">
-          <ResultGroups sections={sections} emptyState={emptyState} onSelect={onSelect} onShowAll={setSelectedKey} />
+          <ResultGroups
+            sections={sections}
+            emptyState={emptyState}
+            onSelect={onSelect}
+            onShowAll={setSelectedKey}
+          />
         </ScrollContent>
       )}
     </>

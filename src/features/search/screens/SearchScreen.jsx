@@ -3,7 +3,16 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, layoutStyles, ListGroup, ListItem, Screen, ScrollContent, SearchField, SectionTitle } from '../../../design-system';
+import {
+  EmptyState,
+  layoutStyles,
+  ListGroup,
+  ListItem,
+  Screen,
+  ScrollContent,
+  SearchField,
+  SectionTitle,
+} from '../../../design-system';
 import { SearchResults } from '../components/SearchResults';
 import { useRecentSearches } from '../hooks';
 
@@ -16,10 +25,19 @@ function RecentSearches({ onSelect }) {
   }
   return (
     <>
-      <SectionTitle title={t('recent')} action={{ label: t('actions.clear'), onPress: clearRecentSearches }} />
+      <SectionTitle
+        title={t('recent')}
+        action={{ label: t('actions.clear'), onPress: clearRecentSearches }}
+      />
       <ListGroup>
         {recentSearches.map((text) => (
-          <ListItem key={text} icon={Clock} tone="neutral" title={text} onPress={() => onSelect(text)} />
+          <ListItem
+            key={text}
+            icon={Clock}
+            tone="neutral"
+            title={text}
+            onPress={() => onSelect(text)}
+          />
         ))}
       </ListGroup>
     </>
@@ -40,10 +58,19 @@ export function SearchScreen({ navigation }) {
   return (
     <Screen title={t('title')}>
       <View style={layoutStyles.screenPadding}>
-        <SearchField autoFocus placeholder={t('placeholder')} value={inputText} onChangeText={setInputText} />
+        <SearchField
+          autoFocus
+          placeholder={t('placeholder')}
+          value={inputText}
+          onChangeText={setInputText}
+        />
       </View>
       {searchText ? (
-        <SearchResults searchText={searchText} onSelect={openRecord} onClear={() => setInputText('')} />
+        <SearchResults
+          searchText={searchText}
+          onSelect={openRecord}
+          onClear={() => setInputText('')}
+        />
       ) : (
         <ScrollContent>
           <RecentSearches onSelect={setInputText} />

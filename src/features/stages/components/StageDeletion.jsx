@@ -21,8 +21,17 @@ export function StageDeletion({ otherStages, closeSheet }) {
           />
         ))}
       </View>
-      <Button tone="danger" label={t('deletion.action')} onPress={() => closeSheet(destinationId)} />
-      <Button variant="tonal" tone="neutral" label={t('actions.cancel')} onPress={() => closeSheet()} />
+      <Button
+        tone="danger"
+        label={t('deletion.action')}
+        onPress={() => closeSheet(destinationId)}
+      />
+      <Button
+        variant="tonal"
+        tone="neutral"
+        label={t('actions.cancel')}
+        onPress={() => closeSheet()}
+      />
     </>
   );
 }

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, RecordFallbackScreen, TextField, useAction, useDialogs, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  RecordFallbackScreen,
+  TextField,
+  useAction,
+  useDialogs,
+  useFeedback,
+} from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { StageDeletion } from '../components/StageDeletion';
@@ -55,7 +62,13 @@ function StageEditor({ stage }) {
       onSubmit={saveStage}
     >
       {stage && <ConflictNotice parentId={stage.id} />}
-      <TextField form={form} name="name" label={t('fields.name')} nextField="probability" autoFocus={!stage} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('fields.name')}
+        nextField="probability"
+        autoFocus={!stage}
+      />
       <TextField
         form={form}
         name="probability"

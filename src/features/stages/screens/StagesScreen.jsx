@@ -2,7 +2,19 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, IconButton, ListGroup, ListItem, ListShimmer, Screen, ScrollContent, SyncMarker, Typography, useAction } from '../../../design-system';
+import {
+  Button,
+  ErrorState,
+  IconButton,
+  ListGroup,
+  ListItem,
+  ListShimmer,
+  Screen,
+  ScrollContent,
+  SyncMarker,
+  Typography,
+  useAction,
+} from '../../../design-system';
 import { useStageEdits, useStageList } from '../hooks';
 import { formatProbability } from '../stageRules';
 
@@ -48,12 +60,18 @@ export function StagesScreen({ navigation }) {
   const { records: stages, isLoading, error, refresh } = useStageList();
 
   if (isLoading || error) {
-    return <Screen title={t('title')}>{error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}</Screen>;
+    return (
+      <Screen title={t('title')}>
+        {error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}
+      </Screen>
+    );
   }
   return (
     <Screen
       title={t('title')}
-      footer={<Button icon={Plus} label={t('add')} onPress={() => navigation.navigate('StageForm')} />}
+      footer={
+        <Button icon={Plus} label={t('add')} onPress={() => navigation.navigate('StageForm')} />
+      }
     >
       <ScrollContent onRefresh={refresh}>
         <Typography variant="label" color="textSecondary">

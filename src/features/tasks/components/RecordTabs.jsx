@@ -17,13 +17,23 @@ export function RecordTabs({ parentType, parentId, timeline, details, extraTabs 
   const tabs = [
     { key: 'timeline', label: t('recordTabs.timeline'), content: timeline },
     { key: 'details', label: t('recordTabs.details'), content: details },
-    { key: 'tasks', label: t('title'), count: openTaskCount, content: <RecordTasks parentType={parentType} parentId={parentId} /> },
+    {
+      key: 'tasks',
+      label: t('title'),
+      count: openTaskCount,
+      content: <RecordTasks parentType={parentType} parentId={parentId} />,
+    },
     ...extraTabs,
   ];
 
   return (
     <>
-      <TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} style={styles.tabs} />
+      <TopTabs
+        tabs={tabs}
+        selectedKey={selectedKey}
+        onSelect={setSelectedKey}
+        style={styles.tabs}
+      />
       {tabs.find(({ key }) => key === selectedKey).content}
     </>
   );

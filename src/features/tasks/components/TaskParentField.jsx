@@ -38,7 +38,10 @@ export function TaskParentField({ form }) {
   const label = t('editor.parent');
 
   async function openPicker() {
-    const parent = await showSheet(RecordPicker, { title: label, parentTypes: listEditableParentTypes(profile) });
+    const parent = await showSheet(RecordPicker, {
+      title: label,
+      parentTypes: listEditableParentTypes(profile),
+    });
     if (parent) {
       field.onChange(parent);
       // The previous assignee may not read the new record.
@@ -48,7 +51,13 @@ export function TaskParentField({ form }) {
 
   return (
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
-      <PickerButton label={label} valueText={name} placeholder={t('editor.parentPlaceholder')} hasError={fieldState.invalid} onPress={openPicker} />
+      <PickerButton
+        label={label}
+        valueText={name}
+        placeholder={t('editor.parentPlaceholder')}
+        hasError={fieldState.invalid}
+        onPress={openPicker}
+      />
     </FieldFrame>
   );
 }

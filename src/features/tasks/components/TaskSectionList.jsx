@@ -4,7 +4,15 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { ListGroup, Pill, RecordList, Row, spacing, SwipeActions, Typography } from '../../../design-system';
+import {
+  ListGroup,
+  Pill,
+  RecordList,
+  Row,
+  spacing,
+  SwipeActions,
+  Typography,
+} from '../../../design-system';
 import { formatNumber } from '../../../utils/numbers';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { canEditActivity, canEditParent } from '../../activities/activityPermissions';
@@ -13,7 +21,12 @@ import { useTaskActions } from '../hooks';
 import { insertSectionHeaders } from '../taskSections';
 import { TaskRow } from './TaskRow';
 
-const TONE_BY_SECTION = { overdue: 'danger', today: 'primary', upcoming: 'neutral', done: 'success' };
+const TONE_BY_SECTION = {
+  overdue: 'danger',
+  today: 'primary',
+  upcoming: 'neutral',
+  done: 'success',
+};
 
 function SectionHeader({ section, taskCount }) {
   const { t } = useTranslation('tasks');
@@ -23,7 +36,9 @@ function SectionHeader({ section, taskCount }) {
       <Typography role="heading" variant="heading">
         {t(`sections.${section}`)}
       </Typography>
-      {taskCount !== undefined && <Pill tone={TONE_BY_SECTION[section]} label={formatNumber(taskCount)} />}
+      {taskCount !== undefined && (
+        <Pill tone={TONE_BY_SECTION[section]} label={formatNumber(taskCount)} />
+      )}
     </Row>
   );
 }
@@ -35,8 +50,18 @@ const TaskCard = memo(function TaskCard({ task }) {
   const { postponeTask } = useTaskActions(task);
   const deleteTask = useActivityDeletion();
   const actions = [
-    !task.done && canEditActivity(profile, task) && { icon: Sunrise, label: t('postpone'), onPress: postponeTask },
-    canEditParent(profile, task.parentType) && { icon: Trash, tone: 'danger', label: t('actions.delete'), onPress: () => deleteTask(task) },
+    !task.done &&
+      canEditActivity(profile, task) && {
+        icon: Sunrise,
+        label: t('postpone'),
+        onPress: postponeTask,
+      },
+    canEditParent(profile, task.parentType) && {
+      icon: Trash,
+      tone: 'danger',
+      label: t('actions.delete'),
+      onPress: () => deleteTask(task),
+    },
   ];
 
   return (
@@ -52,17 +77,28 @@ const TaskCard = memo(function TaskCard({ task }) {
 export function TaskSectionList({ list, emptyState }) {
   const { timeZone } = useProfile().workspace;
   const currentTime = useCurrentTime();
-  const rows = useMemo(() => insertSectionHeaders(list.records, { currentTime, timeZone }), [list.records, currentTime, timeZone]);
+  const rows = useMemo(
+    () => insertSectionHeaders(list.records, { currentTime, timeZone }),
+    [list.records, currentTime, timeZone],
+  );
 
   function renderRow({ item: row }) {
     if (row.section) {
-      return <SectionHeader section={row.section} taskCount={list.hasMore ? undefined : row.taskCount} />;
+      return (
+        <SectionHeader section={row.section} taskCount={list.hasMore ? undefined : row.taskCount} />
+      );
     }
     return <TaskCard task={row} />;
   }
 
   return (
-    <RecordList list={list} data={rows} emptyState={emptyState} getItemType={(row) => (row.section ? 'header' : 'task')} renderItem={renderRow} />
+    <RecordList
+      list={list}
+      data={rows}
+      emptyState={emptyState}
+      getItemType={(row) => (row.section ? 'header' : 'task')}
+      renderItem={renderRow}
+    />
   );
 }
 

@@ -4,14 +4,25 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { FormScreen, RecordFallbackScreen, SelectField, TextField, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  RecordFallbackScreen,
+  SelectField,
+  TextField,
+  useFeedback,
+} from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { canEditParent } from '../../activities/activityPermissions';
 import { DueTimeField } from '../../activities/components/DueTimeField';
 import { useActivityDeletion, useActivityEdits, useActivityParent } from '../../activities/hooks';
 import { TaskParentField, TaskParentLink } from '../components/TaskParentField';
-import { getNewTaskValues, getTaskFormValues, listAssigneeOptions, taskResolver } from '../taskForm';
+import {
+  getNewTaskValues,
+  getTaskFormValues,
+  listAssigneeOptions,
+  taskResolver,
+} from '../taskForm';
 
 function AssigneeField({ form, parent }) {
   const { t } = useTranslation('tasks');
@@ -41,13 +52,17 @@ function TaskEditor({ task, initialParent }) {
   const deleteTask = useActivityDeletion(navigation.goBack);
   const form = useForm({
     resolver: taskResolver,
-    defaultValues: task ? getTaskFormValues(task) : getNewTaskValues(initialParent, profile.member.id),
+    defaultValues: task
+      ? getTaskFormValues(task)
+      : getNewTaskValues(initialParent, profile.member.id),
   });
   const selectedParent = form.watch('parent');
   const canDelete = task && canEditParent(profile, task.parentType);
 
   async function saveTask({ parent, ...values }) {
-    await (task ? updateActivity(task, values) : createActivity({ kind: 'task', ...parent, ...values }));
+    await (task
+      ? updateActivity(task, values)
+      : createActivity({ kind: 'task', ...parent, ...values }));
     showSuccess(t('editor.saved'));
     navigation.goBack();
   }
@@ -55,7 +70,13 @@ function TaskEditor({ task, initialParent }) {
   return (
     <FormScreen
       title={t(task ? 'editor.editTitle' : 'editor.createTitle')}
-      actions={[canDelete && { icon: Trash, label: t('activities:editor.task.delete'), onPress: () => deleteTask(task) }]}
+      actions={[
+        canDelete && {
+          icon: Trash,
+          label: t('activities:editor.task.delete'),
+          onPress: () => deleteTask(task),
+        },
+      ]}
       form={form}
       submitLabel={t('editor.save')}
       onSubmit={saveTask}

@@ -5,7 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
-import { Chip, ChipRow, EmptyState, FilterChip, FloatingButton, NoMatchesState, Screen } from '../../../design-system';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  FloatingButton,
+  NoMatchesState,
+  Screen,
+} from '../../../design-system';
 import { listEditableParentTypes } from '../../activities/activityPermissions';
 import { useMemberOptions } from '../../members/hooks';
 import { TaskSectionList } from '../components/TaskSectionList';
@@ -19,10 +27,15 @@ export function TasksScreen({ navigation }) {
   const defaultFilters = { assigneeId: profile.member.id, done: false };
   const [filters, setFilters] = useState(defaultFilters);
   const list = useTaskList(filters);
-  const teammateOptions = useMemberOptions(ALL_ROLES).filter(({ value }) => value !== profile.member.id);
+  const teammateOptions = useMemberOptions(ALL_ROLES).filter(
+    ({ value }) => value !== profile.member.id,
+  );
 
   const { assigneeId, done } = filters;
-  const filterLabels = [teammateOptions.find(({ value }) => value === assigneeId)?.label, done && t('sections.done')].filter(Boolean);
+  const filterLabels = [
+    teammateOptions.find(({ value }) => value === assigneeId)?.label,
+    done && t('sections.done'),
+  ].filter(Boolean);
   const addAction = listEditableParentTypes(profile).length > 0 && {
     icon: Plus,
     label: t('add'),
@@ -33,12 +46,20 @@ export function TasksScreen({ navigation }) {
     filterLabels.length > 0 ? (
       <NoMatchesState filterLabels={filterLabels} onClear={() => setFilters(defaultFilters)} />
     ) : (
-      <EmptyState icon={ListChecks} title={t('empty.title')} message={t(addAction ? 'empty.message' : 'empty.readOnlyMessage')} action={addAction} />
+      <EmptyState
+        icon={ListChecks}
+        title={t('empty.title')}
+        message={t(addAction ? 'empty.message' : 'empty.readOnlyMessage')}
+        action={addAction}
+      />
     );
   const hasCount = list.total !== undefined && !list.isLoading;
 
   return (
-    <Screen title={t('title')} subtitle={hasCount && t(done ? 'doneCount' : 'openCount', { count: list.total })}>
+    <Screen
+      title={t('title')}
+      subtitle={hasCount && t(done ? 'doneCount' : 'openCount', { count: list.total })}
+    >
       <ChipRow>
         <FilterChip
           label={t('filters.assignee')}

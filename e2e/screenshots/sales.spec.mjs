@@ -1,0 +1,131 @@
+import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+
+const LONG_NAME = 'Maximiliane Alexandra von Hohenberg-Wittgenstein zu Sonnenau';
+
+test('pipeline, deal and forecast', async ({ page }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await openTab(page, 'Pipeline');
+  await openTab(page, /^Proposal \d/);
+  await captureScreen(page, 'sales/pipeline');
+
+  await getButton(page, /^Move stage: /)
+    .first()
+    .click();
+  await captureScreen(page, 'sales/move-stage');
+  await chooseOption(page, 'Proposal');
+
+  await getText(page, 'Annual supply contract').first().click();
+  await captureScreen(page, 'sales/deal');
+  await openTab(page, 'History');
+  await getText(page, 'Discovery').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sales/deal-history');
+  await pressButton(page, 'Edit deal');
+  await captureScreen(page, 'sales/deal-form');
+  await pressButton(page, /^Contact: /);
+  await captureScreen(page, 'sales/contact-picker');
+  await page.getByRole('radio', { checked: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Forecast');
+  await expect(getButton(page, 'Next month')).toBeVisible();
+  await captureScreen(page, 'sales/forecast');
+  await getButton(page, 'See deals').first().click();
+  await captureScreen(page, 'sales/forecast-deals');
+});
+
+test('tasks, contacts and search', async ({ page }) => {
+  await signIn(page, await createDemoClient('rep'));
+  await pressButton(page, 'Search');
+  await captureScreen(page, 'sales/search-start');
+  await page.getByRole('searchbox').fill('ar');
+  await expect(getText(page, 'Contacts')).toBeVisible();
+  await captureScreen(page, 'sales/search');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Tasks');
+  await expect(getText(page, 'Upcoming')).toBeVisible();
+  await captureScreen(page, 'sales/tasks');
+  await getText(page, 'Send the revised quote').click();
+  await captureScreen(page, 'sales/task-form');
+
+  await pressButton(page, /Deal$/);
+  await pressButton(page, /@/);
+  await captureScreen(page, 'sales/contact');
+  await pressButton(page, 'Call');
+  await captureScreen(page, 'sales/call-prompt');
+  await pressSheetButton(page, 'Log call');
+  await captureScreen(page, 'sales/call-form');
+
+  await page.reload();
+  await openTab(page, 'More');
+  await pressButton(page, 'Contacts');
+  await captureScreen(page, 'sales/contacts');
+});
+
+test('empty sales screens and stages', async ({ page }) => {
+  await signIn(page, await createAdminClient());
+  await openTab(page, 'More');
+  for (const [name, emptyTitle] of [
+    ['Contacts', 'No contacts yet'],
+    ['Tasks', 'No open tasks'],
+    ['Forecast', 'Nothing to forecast yet'],
+  ]) {
+    await pressButton(page, name);
+    await expect(getText(page, emptyTitle)).toBeVisible();
+    await captureScreen(page, `sales/empty-${name.toLowerCase()}`);
+    await pressButton(page, 'Back');
+  }
+
+  await openTab(page, 'Pipeline');
+  await captureScreen(page, 'sales/empty-pipeline');
+  await pressButton(page, 'More actions');
+  await pressSheetButton(page, 'Edit stages');
+  await captureScreen(page, 'sales/stages');
+  await pressButton(page, /^Demo/);
+  await fillField(page, 'Probability', '120');
+  await pressButton(page, 'Save stage');
+  await captureScreen(page, 'sales/stage-form-error');
+  await pressButton(page, 'Delete stage');
+  await captureScreen(page, 'sales/stage-deletion');
+});
+
+test('a deal with long names, lost offline', async ({ page, context }) => {
+  const admin = await createAdminClient();
+  const contact = await admin.createRecord('contacts', { name: LONG_NAME });
+  await admin.createRecord('opportunities', {
+    title: 'Complete refurbishment of the northern distribution centre',
+    amount: '12345678.90',
+    closeDate: '2026-11-20',
+    contactId: contact.id,
+    tags: ['enterprise', 'renewal'],
+  });
+  await signIn(page, admin);
+  await openTab(page, 'Pipeline');
+  await expect(getText(page, /weighted at/)).toBeVisible();
+  await context.setOffline(true);
+  await pressButton(page, /^Move stage: /);
+  await chooseOption(page, 'Demo');
+  await openTab(page, 'Demo 1');
+  await captureScreen(page, 'sales/pipeline-offline');
+
+  await pressButton(page, /^Complete refurbishment/);
+  await pressButton(page, 'Mark lost');
+  await pressButton(page, 'No budget');
+  await captureScreen(page, 'sales/lost-reason');
+  await pressSheetButton(page, 'Mark lost');
+  await captureScreen(page, 'sales/deal-lost');
+});

@@ -1,0 +1,59 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+
+async function renderContact(role = 'rep') {
+  const workspace = await createSalesWorkspace({ role });
+  await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
+  return workspace;
+}
+
+test('opens the dialer and offers to log the call', async () => {
+  const { platform } = await renderContact();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Call' }));
+
+  expect(await screen.findByText('Log this call?')).toBeOnTheScreen();
+  expect(platform.links.openedUrls).toEqual(['tel:+15550102030']);
+});
+
+test('logs a call together with its follow-up task', async () => {
+  const workspace = await renderContact();
+  fireEvent.press(screen.getByRole('button', { name: 'Call' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Log call' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Tomorrow' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save call' }));
+
+  await waitFor(() =>
+    expect(workspace.listSentPayloads()).toMatchObject([
+      { kind: 'call', parentId: workspace.contact.id },
+      { kind: 'task', body: 'Follow up with Tomás Beltrán', assigneeId: workspace.member.id },
+    ]),
+  );
+});
+
+test('reports a dialer that does not open', async () => {
+  const { platform } = await renderContact();
+  jest.spyOn(platform.links, 'openUrl').mockRejectedValue(new Error('No handler for tel:'));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Call' }));
+
+  expect(await screen.findByText('The call couldn’t be started.')).toBeOnTheScreen();
+});
+
+test('refuses a blank note', async () => {
+  await renderContact();
+  fireEvent.press(screen.getByRole('button', { name: 'Note' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save note' }));
+
+  expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+});
+
+test('hides the actions from a role that cannot edit the record', async () => {
+  await renderContact('marketer');
+
+  expect(screen.getByText('Tomás Beltrán')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Note' })).toBeNull();
+});

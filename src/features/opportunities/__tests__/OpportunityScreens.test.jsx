@@ -1,0 +1,83 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+
+async function renderOpportunity(screenName, values) {
+  const workspace = await createSalesWorkspace();
+  const rep = workspace.saveRecord('members', {
+    displayName: 'Jonas Weber',
+    role: 'rep',
+    active: true,
+  });
+  const { id } = workspace.saveOpportunity(values);
+  await renderScreen(workspace, screenName, { id });
+  return { workspace, id, rep };
+}
+
+test('refuses a negative amount', async () => {
+  await renderOpportunity('OpportunityForm');
+
+  fireEvent.changeText(screen.getByLabelText('Amount'), '-5');
+  fireEvent.press(screen.getByRole('button', { name: 'Save deal' }));
+
+  expect(await screen.findByText('The amount can’t be negative.')).toBeOnTheScreen();
+});
+
+test('sends only the edited field', async () => {
+  const { workspace, id } = await renderOpportunity('OpportunityForm', { amount: '1400.50' });
+
+  fireEvent.changeText(screen.getByLabelText('Deal name'), 'Second site');
+  fireEvent.press(screen.getByRole('button', { name: 'Save deal' }));
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toEqual([{ id, title: 'Second site' }]));
+});
+
+test('requires a contact for a new deal', async () => {
+  await renderScreen(await createSalesWorkspace(), 'OpportunityForm');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save deal' }));
+
+  expect(await screen.findByText('Choose who this deal is with.')).toBeOnTheScreen();
+});
+
+test('adds an offline move to the stage history at once', async () => {
+  const { workspace } = await renderOpportunity('OpportunityDetail');
+  workspace.server.faults.setReachable(false);
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+
+  fireEvent.press(screen.getByLabelText('Move stage: Warehouse fit-out'));
+  fireEvent.press(await screen.findByText('Proposal'));
+
+  expect(await screen.findByText('1m so far')).toBeOnTheScreen();
+});
+
+test('reopens a lost deal', async () => {
+  const { workspace, id } = await renderOpportunity('OpportunityDetail', {
+    status: 'lost',
+    lostReason: 'Price',
+  });
+
+  fireEvent.press(screen.getByLabelText('Reopen deal'));
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toEqual([{ id, status: 'open' }]));
+});
+
+test('reassigns a deal', async () => {
+  const { workspace, id, rep } = await renderOpportunity('OpportunityDetail');
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Reassign'));
+  fireEvent.press(await screen.findByText('Jonas Weber'));
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toEqual([{ id, ownerId: rep.id }]));
+});
+
+test('deletes a deal after a confirmation', async () => {
+  const { workspace } = await renderOpportunity('OpportunityDetail');
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Delete deal'));
+  fireEvent.press(await screen.findByLabelText('Delete'));
+
+  await waitFor(() => expect(workspace.listRecords('opportunities')).toEqual([]));
+});
