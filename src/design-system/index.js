@@ -34,6 +34,7 @@ export { BareTextInput } from './forms/BareTextInput';
 export { DateField } from './forms/DateField';
 export { FieldFrame, useControlStyle } from './forms/FieldFrame';
 export { FormScreen } from './forms/FormScreen';
+export { MarkdownField } from './forms/MarkdownField';
 export { PickerButton } from './forms/PickerButton';
 export { MultiSelectField, SelectField } from './forms/SelectField';
 export { TagField } from './forms/TagField';
