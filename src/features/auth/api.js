@@ -7,3 +7,31 @@
 export function logInUser(api, credentials) {
   return api.post('/auth/login', credentials);
 }
+
+/**
+ * @param {Schemas['Registration']} registration
+ * @returns {Promise<Schemas['SessionTokens']>}
+ */
+export function registerUser(api, registration) {
+  return api.post('/auth/register', registration);
+}
+
+export function verifyEmail(api, code) {
+  return api.post('/auth/verify-email', { code });
+}
+
+export function resendVerificationCode(api) {
+  return api.post('/auth/resend-verification');
+}
+
+export function requestPasswordReset(api, email) {
+  return api.post('/auth/forgot-password', { email });
+}
+
+/**
+ * @param {Schemas['PasswordReset']} passwordReset
+ * @returns {Promise<Schemas['SessionTokens']>}
+ */
+export function resetPassword(api, passwordReset) {
+  return api.post('/auth/reset-password', passwordReset);
+}

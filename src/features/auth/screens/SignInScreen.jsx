@@ -1,39 +1,37 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { object } from 'yup';
 import { useSession } from '../../../api/sessionHooks';
-import { buildRequiredTextRule, requiredEmailRule } from '../../../api/validation';
 import {
   Button,
   Column,
   Notice,
+  Row,
   spacing,
   TextField,
   Typography,
+  useBottomInset,
   useFormSubmit,
 } from '../../../design-system';
 import { logInUser } from '../api';
+import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 
-const resolver = yupResolver(
-  object({ email: requiredEmailRule, password: buildRequiredTextRule('Credentials.password') }),
-);
-
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const session = useSession();
-  const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
+  const paddingBottom = useBottomInset();
+  const { expiredEmail } = session.getState();
+  const form = useForm({ resolver: signInResolver, defaultValues: { email: expiredEmail ?? '', password: '' } });
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (credentials) => {
     await session.adoptTokens(await logInUser(session.api, credentials));
   });
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+    <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={{ paddingBottom }}>
       <BrandHero />
       <Column gap="lg" style={styles.form}>
         <Column>
@@ -44,6 +42,7 @@ export function SignInScreen() {
             {t('signIn.subtitle')}
           </Typography>
         </Column>
+        {Boolean(expiredEmail) && <Notice tone="warning" message={t('errors.SESSION_EXPIRED')} />}
         <TextField
           form={form}
           name="email"
@@ -62,8 +61,13 @@ export function SignInScreen() {
           autoComplete="current-password"
           onSubmitEditing={submitForm}
         />
+        <Button variant="text" size="compact" label={t('signIn.forgotPassword')} onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })} style={styles.forgotPassword} />
         {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
         <Button label={t('signIn.title')} isLoading={isSubmitting} onPress={submitForm} />
+        <Row justify="center" wrap style={styles.registration}>
+          <Typography variant="label" color="textSecondary">{t('signIn.newUser')}</Typography>
+          <Button variant="text" size="compact" label={t('register.title')} onPress={() => navigation.navigate('Register')} style={styles.inlineButton} />
+        </Row>
       </Column>
     </ScrollView>
   );
@@ -71,4 +75,7 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   form: { padding: spacing.xl },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md, marginRight: -spacing.md },
+  registration: { gap: 0 },
+  inlineButton: { paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfile, useSession } from '../../../api/sessionHooks';
+import { useProfile } from '../../../api/sessionHooks';
 import {
   layoutStyles,
   radii,
@@ -10,33 +10,21 @@ import {
   textStyles,
   Touchable,
   Typography,
-  useAction,
   useDialogs,
   useTheme,
 } from '../../../design-system';
+import { WorkspaceMenu } from './WorkspaceMenu';
 
 export function WorkspaceSwitcher() {
   const { t } = useTranslation('workspaces');
   const { colors } = useTheme();
-  const { workspace, workspaces } = useProfile();
-  const session = useSession();
-  const { chooseOption } = useDialogs();
-
-  const [openSheet] = useAction(async () => {
-    const option = await chooseOption({
-      title: t('switcher.title'),
-      options: workspaces.map(({ id, name }) => ({ value: id, label: name })),
-      selectedValue: workspace.id,
-    });
-    if (option) {
-      await session.switchWorkspace(option.value);
-    }
-  });
+  const { workspace } = useProfile();
+  const { showSheet } = useDialogs();
 
   return (
     <Touchable
       aria-label={t('switcher.label', { name: workspace.name })}
-      onPress={openSheet}
+      onPress={() => showSheet(WorkspaceMenu, { title: t('switcher.title') })}
       style={styles.button}
     >
       <Typography

@@ -1,0 +1,34 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../api/sessionHooks';
+import { Button, Column, Notice, useFeedback, useFormSubmit } from '../../../design-system';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { resendVerificationCode, verifyEmail } from '../api';
+import { verificationResolver } from '../authForms';
+import { CodeField } from './CodeField';
+
+export function EmailVerificationForm({ onVerified }) {
+  const { t } = useTranslation('auth');
+  const session = useSession();
+  const { showSuccess } = useFeedback();
+  const offlineReason = useOfflineReason();
+  const form = useForm({ resolver: verificationResolver, defaultValues: { code: '' } });
+
+  async function submitCode({ code }) {
+    await verifyEmail(session.api, code);
+    await session.reloadProfile();
+    showSuccess(t('verify.done'));
+    onVerified?.();
+  }
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, submitCode, { INVALID_CODE: 'code' });
+
+  return (
+    <Column gap="md">
+      <CodeField form={form} onResend={() => resendVerificationCode(session.api)} onSubmitEditing={submitForm} />
+      {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+      {Boolean(offlineReason) && <Notice tone="neutral" message={offlineReason} />}
+      <Button label={t('verify.submit')} isLoading={isSubmitting} disabled={Boolean(offlineReason)} onPress={submitForm} />
+    </Column>
+  );
+}

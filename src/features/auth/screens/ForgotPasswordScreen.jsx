@@ -1,0 +1,29 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../api/sessionHooks';
+import { FormScreen, TextField } from '../../../design-system';
+import { requestPasswordReset } from '../api';
+import { resetRequestResolver } from '../authForms';
+import { FormIntroduction } from '../components/FormIntroduction';
+
+export function ForgotPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation('auth');
+  const { api } = useSession();
+  const form = useForm({ resolver: resetRequestResolver, defaultValues: { email: route.params.email } });
+
+  async function requestCode({ email }) {
+    await requestPasswordReset(api, email);
+    // The screen stays in the stack, so that the user can go back and correct the address.
+    form.reset({ email });
+    navigation.navigate('ResetPassword', { email });
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('forgotPassword.submit')} onSubmit={requestCode}>
+      <FormIntroduction icon={KeyRound} title={t('forgotPassword.title')} message={t('forgotPassword.introduction')} />
+      <TextField form={form} name="email" kind="email" icon={Mail} label={t('fields.email')} autoComplete="email" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { requiredEmailRule } from '../../../api/validation';
+import { FormScreen, TextField, useFeedback } from '../../../design-system';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { inviteMember } from '../api';
+import { RoleField } from '../components/RoleField';
+
+const resolver = yupResolver(object({ email: requiredEmailRule }));
+
+export function InviteMemberScreen({ navigation }) {
+  const { t } = useTranslation('members');
+  const { api, requestSync } = useWorkspaceSync();
+  const offlineReason = useOfflineReason();
+  const { showSuccess } = useFeedback();
+  const form = useForm({ resolver, defaultValues: { email: '', role: 'rep' } });
+
+  async function sendInvitation(values) {
+    const { email } = await inviteMember(api, values);
+    await requestSync();
+    showSuccess(t('invite.sent', { email }));
+    navigation.popTo('Members', { tabKey: 'invited' });
+  }
+
+  return (
+    <FormScreen title={t('invite.title')} form={form} submitLabel={t('invite.submit')} onSubmit={sendInvitation} disabledReason={offlineReason} fieldsByErrorCode={{ ALREADY_MEMBER: 'email' }}>
+      <TextField form={form} name="email" kind="email" icon={Mail} label={t('fields.email')} hint={t('invite.emailHint')} autoComplete="off" />
+      <RoleField form={form} name="role" label={t('fields.role')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryContent, Screen, ScrollContent } from '../../../design-system';
+import { useServerQuery } from '../../../sync/useServerQuery';
+import { countOpenRecords } from '../api';
+import { ReassignmentForm } from '../components/ReassignmentForm';
+import { useMember } from '../hooks';
+
+export function ReassignRecordsScreen({ navigation, route }) {
+  const { id } = route.params;
+  const { t } = useTranslation('members');
+  const member = useMember(id);
+  const query = useServerQuery({
+    queryKey: ['openRecordCounts', id],
+    fetchData: (api) => countOpenRecords(api, id),
+    isPersisted: false,
+  });
+
+  if (member && query.data?.length > 0) {
+    return <ReassignmentForm member={member} openRecordCounts={query.data} />;
+  }
+  return (
+    <Screen title={t('reassign.title')}>
+      <ScrollContent>
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('reassign.emptyTitle')}
+              message={t('reassign.emptyMessage', { name: member?.displayName })}
+              secondaryAction={{ label: t('actions.goBack'), onPress: () => navigation.goBack() }}
+            />
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useProfile } from '../../../api/sessionHooks';
+import { Avatar, Column, Row, Typography } from '../../../design-system';
+
+export function ProfileHeader() {
+  const { displayName, email } = useProfile().user;
+
+  return (
+    <Row gap="md">
+      <Avatar name={displayName} size={60} />
+      <Column fill>
+        <Typography variant="title" numberOfLines={3}>
+          {displayName}
+        </Typography>
+        <Typography variant="label" color="textSecondary" selectable>
+          {email}
+        </Typography>
+      </Column>
+    </Row>
+  );
+}

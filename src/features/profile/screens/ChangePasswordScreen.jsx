@@ -1,0 +1,35 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Lock from 'lucide-react-native/icons/lock';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useSession } from '../../../api/sessionHooks';
+import { FormScreen, Notice, TextField, useFeedback } from '../../../design-system';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { currentPasswordRule, newPasswordRule } from '../../auth/authForms';
+import { NewPasswordField } from '../../auth/components/NewPasswordField';
+import { changePassword } from '../api';
+
+const resolver = yupResolver(object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule }));
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation('profile');
+  const { api } = useSession();
+  const offlineReason = useOfflineReason();
+  const { showSuccess } = useFeedback();
+  const form = useForm({ resolver, defaultValues: { currentPassword: '', newPassword: '' } });
+
+  async function savePassword(passwords) {
+    await changePassword(api, passwords);
+    showSuccess(t('password.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={t('password.action')} form={form} onSubmit={savePassword} disabledReason={offlineReason} fieldsByErrorCode={{ INCORRECT_PASSWORD: 'currentPassword' }}>
+      <TextField form={form} name="currentPassword" kind="password" icon={Lock} label={t('password.current')} autoComplete="current-password" nextField="newPassword" />
+      <NewPasswordField form={form} name="newPassword" />
+      <Notice message={t('password.notice')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import Bell from 'lucide-react-native/icons/bell';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { ListGroup, ListItem, Notice, Screen, ScrollContent } from '../../../design-system';
+import { ProfileHeader } from '../components/ProfileHeader';
+import { SessionActions } from '../components/SessionActions';
+import { ThemeRow } from '../components/ThemeRow';
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation('profile');
+  const { user, workspace } = useProfile();
+
+  return (
+    <Screen title={t('title')}>
+      <ScrollContent>
+        <ProfileHeader />
+        {workspace && !user.emailVerified && (
+          <Notice
+            tone="warning"
+            icon={MailWarning}
+            message={t('unverified.message')}
+            action={{ label: t('unverified.action'), onPress: () => navigation.navigate('VerifyEmail') }}
+          />
+        )}
+        <ListGroup title={t('groups.account')}>
+          <ListItem title={t('name.action')} icon={UserPen} onPress={() => navigation.navigate('ChangeName')} />
+          <ListItem title={t('password.action')} icon={KeyRound} onPress={() => navigation.navigate('ChangePassword')} />
+        </ListGroup>
+        <ListGroup title={t('groups.preferences')}>
+          <ThemeRow />
+          {workspace && (
+            <ListItem title={t('notifications.title')} description={t('notifications.description')} icon={Bell} tone="info" onPress={() => navigation.navigate('NotificationSettings')} />
+          )}
+        </ListGroup>
+        <SessionActions />
+        <ListGroup>
+          <ListItem title={t('delete.action')} titleColor="danger" icon={Trash} tone="danger" onPress={() => navigation.navigate('DeleteAccount')} />
+        </ListGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import Building from 'lucide-react-native/icons/building';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../api/sessionHooks';
+import { Button, Notice, Screen, ScrollContent } from '../../../design-system';
+import { getFirstName } from '../../../utils/names';
+import { useSignOut } from '../../profile/hooks';
+import { JoinOptions } from '../components/JoinOptions';
+import { WelcomeCard } from '../components/WelcomeCard';
+import { WorkspaceList } from '../components/WorkspaceList';
+import { useLastWorkspace, useRefreshedProfile } from '../hooks';
+
+/** Opens for a user without a current workspace: a new one, or one whose access has ended. */
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation('workspaces');
+  const session = useSession();
+  const { user, workspaces, invitations } = useRefreshedProfile();
+  const [lastWorkspace] = useLastWorkspace();
+  const [signOut] = useSignOut();
+
+  const hasLostWorkspace = lastWorkspace && !workspaces.some(({ id }) => id === lastWorkspace.id);
+  const isCreationOnlyOption = user.emailVerified && workspaces.length + invitations.length === 0;
+
+  return (
+    <Screen
+      title={t('welcome.title', { name: getFirstName(user.displayName) })}
+      subtitle={user.email}
+      actions={[{ icon: CircleUser, label: t('profile:title'), onPress: () => navigation.navigate('Profile') }]}
+    >
+      <ScrollContent onRefresh={session.reloadProfile}>
+        {hasLostWorkspace && (
+          <Notice tone="warning" title={t('welcome.lostTitle', { name: lastWorkspace.name })} message={t('welcome.lostMessage')} />
+        )}
+        <WorkspaceList title={t('welcome.workspaces')} />
+        <JoinOptions />
+        <WelcomeCard icon={Building} title={t('welcome.newTitle')} message={t('welcome.newMessage')}>
+          <Button variant={isCreationOnlyOption ? 'filled' : 'tonal'} label={t('create.title')} onPress={() => navigation.navigate('CreateWorkspace')} />
+        </WelcomeCard>
+        <Button variant="text" tone="neutral" label={t('profile:signOut.action')} onPress={signOut} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { rawTimeZones } from '@vvo/tzdb';
+
+const UTC = 'UTC';
+
+export function getPhoneTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Also finds a zone by a former name, such as "Asia/Calcutta", which phones still report. */
+export function findTimeZone(name) {
+  return (
+    rawTimeZones.find((zone) => zone.name === name) ??
+    rawTimeZones.find((zone) => zone.group.includes(name))
+  );
+}
+
+function buildOption(name) {
+  const zone = findTimeZone(name);
+  if (!zone) {
+    return { value: name, label: name };
+  }
+
+  const city = zone.name.split('/').at(-1).replaceAll('_', ' ');
+  const otherCities = zone.mainCities.filter((mainCity) => mainCity !== city).join(', ');
+  return {
+    value: name,
+    label: `${city}, ${zone.countryName}`,
+    description: [zone.alternativeName, otherCities].filter(Boolean).join(' · '),
+  };
+}
+
+/** Lists each zone once: the selected one, the phone's, UTC, and then the rest from west to east. */
+export function listTimeZoneOptions(selectedName, phoneName) {
+  const optionsByLabel = new Map();
+  for (const name of [selectedName, phoneName, UTC, ...rawTimeZones.map((zone) => zone.name)]) {
+    const option = buildOption(name);
+    if (!optionsByLabel.has(option.label)) {
+      optionsByLabel.set(option.label, option);
+    }
+  }
+  return [...optionsByLabel.values()];
+}
