@@ -18,6 +18,20 @@ CREATE TABLE invitations (
 CALL enable_sync('invitations', 'invitations');
 CREATE UNIQUE INDEX ON invitations (email, workspace_id);
 
+-- A row exists from the request until its job has moved every record.
+CREATE TABLE reassignments (
+  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  target_member_id uuid,
+  by_member_id uuid NOT NULL,
+  entities text[] NOT NULL,
+  PRIMARY KEY (workspace_id, id),
+  FOREIGN KEY (workspace_id, member_id) REFERENCES members,
+  FOREIGN KEY (workspace_id, target_member_id) REFERENCES members,
+  FOREIGN KEY (workspace_id, by_member_id) REFERENCES members
+);
+
 CREATE TABLE notifications (
   member_id uuid NOT NULL,
   kind text NOT NULL,

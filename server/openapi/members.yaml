@@ -85,10 +85,10 @@ paths:
       tags: [Workspaces]
       summary: Move a member's open records to another member, or unassign them
       description: >-
-        Works for an active or inactive member, and returns what was moved. A task on a record that
-        the target may not read becomes unassigned. The target gets one `records_reassigned`
-        notification, whose `title` is the former owner's name. Records move 1,000 a transaction, so
-        a repeated request completes an interrupted one.
+        Works for an active or inactive member. It returns the counts at once, and a job then moves
+        the records. A task on a record that the target may not read becomes unassigned. Records
+        that the target may no longer edit when the job starts keep their owner. At the end the
+        target gets one `records_reassigned` notification, whose `title` is the former owner's name.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:
@@ -97,8 +97,8 @@ paths:
           application/json:
             schema: { $ref: '#/schemas/Reassignment' }
       responses:
-        '200':
-          description: OK
+        '202':
+          description: Accepted
           content:
             application/json:
               schema:

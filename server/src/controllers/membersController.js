@@ -1,4 +1,5 @@
 import * as members from '../services/workspaces/members.js';
+import * as openRecords from '../services/workspaces/openRecords.js';
 import * as reassignment from '../services/workspaces/reassignment.js';
 import { sendData } from './responses.js';
 
@@ -7,9 +8,9 @@ export async function updateMember({ context, params, body }, response) {
 }
 
 export async function countOpenRecords({ context, params }, response) {
-  sendData(response, await reassignment.countOpenRecords(context, params.id));
+  sendData(response, await openRecords.countOpenRecords(context, params.id));
 }
 
 export async function reassignOpenRecords({ context, params, body }, response) {
-  sendData(response, await reassignment.reassignOpenRecords(context, params.id, body));
+  sendData(response.status(202), await reassignment.requestReassignment(context, params.id, body));
 }

@@ -1,5 +1,6 @@
 import { mailQueue } from '../queues/mailQueue.js';
 import { pruneSchedule } from '../queues/pruneSchedule.js';
+import { reassignmentQueue } from '../queues/reassignmentQueue.js';
 import { workspacePurgeQueue } from '../queues/workspacePurgeQueue.js';
 import { authRouter } from '../routes/authRouter.js';
 import { docsRouter } from '../routes/docsRouter.js';
@@ -15,6 +16,6 @@ export const accountsFeature = {
   publicRouters: [healthRouter, docsRouter],
   accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
   workspaceRouters: [membersRouter],
-  queues: [mailQueue, workspacePurgeQueue],
+  queues: [mailQueue, reassignmentQueue, workspacePurgeQueue],
   schedules: [pruneSchedule],
 };

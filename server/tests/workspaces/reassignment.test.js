@@ -1,4 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
+import { sequelize } from '../../src/config/database.js';
+import { Lead } from '../../src/models/Lead.js';
+import { Reassignment } from '../../src/models/Reassignment.js';
+import { reassignmentQueue } from '../../src/queues/reassignmentQueue.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { buildUpdateItem } from '../support/apiClient.js';
 import { readError } from '../support/responses.js';
@@ -29,6 +33,40 @@ function postReassignment(owner, target, values = {}) {
     .send({ targetMemberId: target?.member.id ?? null, ...values });
 }
 
+async function listPendingJobs() {
+  const rows = await reassignmentQueue.findPendingRows();
+  return rows.filter(({ workspaceId }) => workspaceId === admin.workspace.id);
+}
+
+async function waitForJobs() {
+  await expect.poll(listPendingJobs).toEqual([]);
+}
+
+async function reassignRecords(owner, target, values) {
+  await postReassignment(owner, target, values).expect(202);
+  await waitForJobs();
+}
+
+/** Blocks the job during `callback`, by locking the leads that it must update. */
+function runWithLeadsLocked(callback) {
+  return sequelize.transaction(async (transaction) => {
+    await Lead.findAll({ where: { workspaceId: admin.workspace.id }, lock: true, transaction });
+    return callback();
+  });
+}
+
+/** Returns the job of a request that was stored but not enqueued. */
+async function createPendingJob() {
+  const { id, workspaceId } = await Reassignment.create({
+    workspaceId: admin.workspace.id,
+    memberId: formerRep.member.id,
+    targetMemberId: targetRep.member.id,
+    byMemberId: admin.member.id,
+    entities: ['leads'],
+  });
+  return { data: { id, workspaceId } };
+}
+
 async function countOpenRecords({ member }) {
   const counts = await admin.getData(`/members/${member.id}/open-records`);
   return Object.fromEntries(counts.map(({ entity, recordCount }) => [entity, recordCount]));
@@ -49,17 +87,46 @@ test('moves a deactivated member’s open leads, opportunities and tasks', async
   await createOpportunityFixture(formerRep);
   await admin.http.patch(`/members/${formerRep.member.id}`).send({ active: false });
 
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   expect(await countOpenRecords(formerRep)).toEqual({});
   expect(await countOpenRecords(targetRep)).toEqual({ leads: 1, opportunities: 1, activities: 1 });
+});
+
+test('responds with the counts before any record has moved', async () => {
+  await insertLeads(admin, 3, formerRep.member.id);
+
+  const { body } = await runWithLeadsLocked(() => postReassignment(formerRep, targetRep));
+  await waitForJobs();
+
+  expect(body.data).toMatchObject([{ entity: 'leads', recordCount: 3 }]);
+  expect(await countOpenRecords(targetRep)).toEqual({ leads: 3 });
+});
+
+test('notifies once when the job runs twice', async () => {
+  await createLeadFixture(formerRep);
+  const job = await createPendingJob();
+
+  await Promise.all([reassignmentQueue.handleJob(job), reassignmentQueue.handleJob(job)]);
+
+  expect(await targetRep.getData('/notifications')).toHaveLength(1);
+});
+
+test('keeps the owner when the target was deactivated before the job started', async () => {
+  await createLeadFixture(formerRep);
+  await admin.http.patch(`/members/${targetRep.member.id}`).send({ active: false });
+
+  await reassignmentQueue.handleJob(await createPendingJob());
+
+  expect(await countOpenRecords(formerRep)).toEqual({ leads: 1 });
+  expect(await listPendingJobs()).toEqual([]);
 });
 
 test('keeps a closed record with its owner', async () => {
   await createLeadFixture(formerRep);
   const { id } = await createLeadFixture(formerRep, DISQUALIFIED_VALUES);
 
-  await postReassignment(formerRep, targetRep).expect(200);
+  await reassignRecords(formerRep, targetRep);
 
   expect(await admin.getData(`/leads/${id}`)).toHaveProperty('ownerId', formerRep.member.id);
 });
@@ -67,7 +134,7 @@ test('keeps a closed record with its owner', async () => {
 test('unassigns the records when the target is null', async () => {
   await createLeadFixture(formerRep);
 
-  await postReassignment(formerRep, null);
+  await reassignRecords(formerRep, null);
 
   expect(await admin.getData('/leads')).toMatchObject([{ ownerId: null }]);
 });
@@ -76,7 +143,7 @@ test('unassigns a task whose parent the target may not read', async () => {
   const closedLead = await createLeadFixture(formerRep, DISQUALIFIED_VALUES);
   const task = await createOwnTask(formerRep, closedLead);
 
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   expect(await admin.getData(`/activities/${task.id}`)).toHaveProperty('assigneeId', null);
 });
@@ -86,7 +153,7 @@ test('moves only the requested entities', async () => {
   await createLeadFixture(admin, { ownerId: admin.member.id });
   await createTicketFixture(admin, { assigneeId: admin.member.id });
 
-  await postReassignment(admin, agent, { entities: ['tickets'] });
+  await reassignRecords(admin, agent, { entities: ['tickets'] });
 
   expect(await countOpenRecords(admin)).toEqual({ leads: 1 });
   expect(await countOpenRecords(agent)).toEqual({ tickets: 1 });
@@ -95,7 +162,7 @@ test('moves only the requested entities', async () => {
 test('moves 1,001 leads in transactions of 1,000 and 1', async () => {
   await insertLeads(admin, 1001, formerRep.member.id);
 
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   const commits = await queryWorkspace(
     admin,
@@ -109,7 +176,7 @@ test('moves 1,001 leads in transactions of 1,000 and 1', async () => {
 test('sends the target one summary notification', async () => {
   await insertLeads(admin, 3, formerRep.member.id);
 
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   expect(await targetRep.getData('/notifications')).toMatchObject([
     { kind: 'records_reassigned', title: 'Ravi' },
@@ -119,7 +186,7 @@ test('sends the target one summary notification', async () => {
 test('names the new owner on the lead’s timeline', async () => {
   const lead = await createLeadFixture(formerRep);
 
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   const [latestActivity] = await listTimelineEvents(targetRep, lead, 'lead_assigned');
   expect(latestActivity.event.ownerName).toBe('Tess');
@@ -127,7 +194,7 @@ test('names the new owner on the lead’s timeline', async () => {
 
 test('takes precedence over an earlier offline assignment', async () => {
   const lead = await createLeadFixture(formerRep);
-  await postReassignment(formerRep, targetRep);
+  await reassignRecords(formerRep, targetRep);
 
   const result = await admin.submitItem(
     buildUpdateItem('leads', lead, { ownerId: null }, { createdAt: EARLIEST_INSTANT }),

@@ -1,0 +1,8 @@
+import { findPendingReassignments, REASSIGNMENT_QUEUE_NAME, runReassignment } from '../services/workspaces/reassignment.js';
+
+export const reassignmentQueue = {
+  name: REASSIGNMENT_QUEUE_NAME,
+  concurrency: 1,
+  handleJob: (job) => runReassignment(job.data),
+  findPendingRows: findPendingReassignments,
+};
