@@ -1,4 +1,8 @@
-import { findPendingReassignments, REASSIGNMENT_QUEUE_NAME, runReassignment } from '../services/workspaces/reassignment.js';
+import {
+  findPendingReassignments,
+  REASSIGNMENT_QUEUE_NAME,
+  runReassignment,
+} from '../services/workspaces/reassignment.js';
 
 export const reassignmentQueue = {
   name: REASSIGNMENT_QUEUE_NAME,

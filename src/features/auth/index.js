@@ -11,7 +11,12 @@ export const authFeature = {
   screens: [
     { name: 'SignIn', component: SignInScreen, stages: ['signedOut'] },
     { name: 'Register', component: RegisterScreen, stages: ['signedOut'], isForm: true },
-    { name: 'ForgotPassword', component: ForgotPasswordScreen, stages: ['signedOut'], isForm: true },
+    {
+      name: 'ForgotPassword',
+      component: ForgotPasswordScreen,
+      stages: ['signedOut'],
+      isForm: true,
+    },
     { name: 'ResetPassword', component: ResetPasswordScreen, stages: ['signedOut'] },
     { name: 'VerifyEmail', component: VerifyEmailScreen },
   ],

@@ -54,7 +54,9 @@ export function useMemberMenu(member) {
     await saveChanges({ role: option.value }, t('role.changed', { name, role: option.label }));
     if (isSelf) {
       navigation.popToTop();
-    } else if (!listAssignableRoles(await countOpenRecords(api, member.id)).includes(option.value)) {
+    } else if (
+      !listAssignableRoles(await countOpenRecords(api, member.id)).includes(option.value)
+    ) {
       openReassignment();
     }
   }
@@ -88,9 +90,18 @@ export function useMemberMenu(member) {
       subtitle: member.email,
       actions: [
         member.active && { label: t('role.action'), icon: Shield, onPress: changeRole },
-        canReactivate && { label: t('reactivate.action'), icon: UserCheck, onPress: reactivateMember },
+        canReactivate && {
+          label: t('reactivate.action'),
+          icon: UserCheck,
+          onPress: reactivateMember,
+        },
         { label: t('reassign.title'), icon: ArrowRightLeft, onPress: openReassignment },
-        canDeactivate && { label: t('deactivate.action'), icon: UserX, tone: 'danger', onPress: deactivateMember },
+        canDeactivate && {
+          label: t('deactivate.action'),
+          icon: UserX,
+          tone: 'danger',
+          onPress: deactivateMember,
+        },
       ],
     });
 }

@@ -20,8 +20,14 @@ export function useTeamLists(searchText) {
   }, [searchText]);
 
   return {
-    active: useRecordList('members', { matchesRecord: matchers.active, compareRecords: compareByName }),
+    active: useRecordList('members', {
+      matchesRecord: matchers.active,
+      compareRecords: compareByName,
+    }),
     invited: useRecordList('invitations', { matchesRecord: matchers.invited }),
-    deactivated: useRecordList('members', { matchesRecord: matchers.deactivated, compareRecords: compareByName }),
+    deactivated: useRecordList('members', {
+      matchesRecord: matchers.deactivated,
+      compareRecords: compareByName,
+    }),
   };
 }

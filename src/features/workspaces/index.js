@@ -11,9 +11,24 @@ export const workspacesFeature = {
   strings,
   screens: [
     { name: 'Welcome', component: WelcomeScreen, stages: ['onboarding'] },
-    { name: 'CreateWorkspace', component: CreateWorkspaceScreen, stages: ['onboarding', 'workspace'], isForm: true },
-    { name: 'WorkspaceDetails', component: WorkspaceDetailsScreen, permission: 'settings.manage', isForm: true },
-    { name: 'DeleteWorkspace', component: DeleteWorkspaceScreen, permission: 'settings.manage', isForm: true },
+    {
+      name: 'CreateWorkspace',
+      component: CreateWorkspaceScreen,
+      stages: ['onboarding', 'workspace'],
+      isForm: true,
+    },
+    {
+      name: 'WorkspaceDetails',
+      component: WorkspaceDetailsScreen,
+      permission: 'settings.manage',
+      isForm: true,
+    },
+    {
+      name: 'DeleteWorkspace',
+      component: DeleteWorkspaceScreen,
+      permission: 'settings.manage',
+      isForm: true,
+    },
   ],
   menuItems: [
     {

@@ -64,4 +64,3 @@ export async function reassignEntity(context, entity, member, targetMember) {
   // With a target, only tasks on records that the target may not read remain.
   await assignRecords(context, entity, openCondition, null);
 }
-

@@ -56,4 +56,3 @@ export async function countOpenRecords(context, memberId) {
   const counts = await countByEntity(context, member, listAssignableEntities());
   return counts.map(serializeCount);
 }
-

@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, spacing, TextField, textStyles, useAction, useFeedback } from '../../../design-system';
+import {
+  Button,
+  Column,
+  spacing,
+  TextField,
+  textStyles,
+  useAction,
+  useFeedback,
+} from '../../../design-system';
 
 /** The field "code" of `form`. `onResend` requests another mail. */
 export function CodeField({ form, onResend, ...fieldProps }) {
@@ -15,8 +23,23 @@ export function CodeField({ form, onResend, ...fieldProps }) {
 
   return (
     <Column>
-      <TextField form={form} name="code" kind="digits" label={t('fields.code')} autoComplete="one-time-code" style={styles.input} {...fieldProps} />
-      <Button variant="text" size="compact" label={t('code.resend')} isLoading={isResending} onPress={resendCode} style={styles.resendButton} />
+      <TextField
+        form={form}
+        name="code"
+        kind="digits"
+        label={t('fields.code')}
+        autoComplete="one-time-code"
+        style={styles.input}
+        {...fieldProps}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        label={t('code.resend')}
+        isLoading={isResending}
+        onPress={resendCode}
+        style={styles.resendButton}
+      />
     </Column>
   );
 }

@@ -21,14 +21,25 @@ export function EmailVerificationForm({ onVerified }) {
     onVerified?.();
   }
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, submitCode, { INVALID_CODE: 'code' });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, submitCode, {
+    INVALID_CODE: 'code',
+  });
 
   return (
     <Column gap="md">
-      <CodeField form={form} onResend={() => resendVerificationCode(session.api)} onSubmitEditing={submitForm} />
+      <CodeField
+        form={form}
+        onResend={() => resendVerificationCode(session.api)}
+        onSubmitEditing={submitForm}
+      />
       {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
       {Boolean(offlineReason) && <Notice tone="neutral" message={offlineReason} />}
-      <Button label={t('verify.submit')} isLoading={isSubmitting} disabled={Boolean(offlineReason)} onPress={submitForm} />
+      <Button
+        label={t('verify.submit')}
+        isLoading={isSubmitting}
+        disabled={Boolean(offlineReason)}
+        onPress={submitForm}
+      />
     </Column>
   );
 }

@@ -11,7 +11,10 @@ import { FormIntroduction } from '../components/FormIntroduction';
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { api } = useSession();
-  const form = useForm({ resolver: resetRequestResolver, defaultValues: { email: route.params.email } });
+  const form = useForm({
+    resolver: resetRequestResolver,
+    defaultValues: { email: route.params.email },
+  });
 
   async function requestCode({ email }) {
     await requestPasswordReset(api, email);
@@ -22,8 +25,19 @@ export function ForgotPasswordScreen({ navigation, route }) {
 
   return (
     <FormScreen form={form} submitLabel={t('forgotPassword.submit')} onSubmit={requestCode}>
-      <FormIntroduction icon={KeyRound} title={t('forgotPassword.title')} message={t('forgotPassword.introduction')} />
-      <TextField form={form} name="email" kind="email" icon={Mail} label={t('fields.email')} autoComplete="email" />
+      <FormIntroduction
+        icon={KeyRound}
+        title={t('forgotPassword.title')}
+        message={t('forgotPassword.introduction')}
+      />
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        autoComplete="email"
+      />
     </FormScreen>
   );
 }

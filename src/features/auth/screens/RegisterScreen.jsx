@@ -23,10 +23,36 @@ export function RegisterScreen() {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('register.submit')} onSubmit={createAccount} fieldsByErrorCode={{ EMAIL_TAKEN: 'email' }}>
-      <FormIntroduction icon={UserPlus} title={t('register.title')} message={t('register.introduction')} />
-      <TextField form={form} name="displayName" kind="name" icon={User} label={t('fields.displayName')} autoComplete="name" nextField="email" />
-      <TextField form={form} name="email" kind="email" icon={Mail} label={t('fields.email')} hint={t('register.emailHint')} autoComplete="email" nextField="password" />
+    <FormScreen
+      form={form}
+      submitLabel={t('register.submit')}
+      onSubmit={createAccount}
+      fieldsByErrorCode={{ EMAIL_TAKEN: 'email' }}
+    >
+      <FormIntroduction
+        icon={UserPlus}
+        title={t('register.title')}
+        message={t('register.introduction')}
+      />
+      <TextField
+        form={form}
+        name="displayName"
+        kind="name"
+        icon={User}
+        label={t('fields.displayName')}
+        autoComplete="name"
+        nextField="email"
+      />
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        hint={t('register.emailHint')}
+        autoComplete="email"
+        nextField="password"
+      />
       <NewPasswordField form={form} name="password" label={t('fields.password')} />
     </FormScreen>
   );

@@ -14,7 +14,10 @@ export function ResetPasswordScreen({ route }) {
   const { t } = useTranslation('auth');
   const session = useSession();
   const { showSuccess } = useFeedback();
-  const form = useForm({ resolver: passwordResetResolver, defaultValues: { code: '', password: '' } });
+  const form = useForm({
+    resolver: passwordResetResolver,
+    defaultValues: { code: '', password: '' },
+  });
 
   async function savePassword(values) {
     await session.adoptTokens(await resetPassword(session.api, { email, ...values }));
@@ -22,9 +25,22 @@ export function ResetPasswordScreen({ route }) {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('resetPassword.submit')} onSubmit={savePassword} fieldsByErrorCode={{ INVALID_CODE: 'code' }}>
-      <FormIntroduction icon={MailOpen} title={t('resetPassword.title')} message={t('resetPassword.introduction', { email })} />
-      <CodeField form={form} nextField="password" onResend={() => requestPasswordReset(session.api, email)} />
+    <FormScreen
+      form={form}
+      submitLabel={t('resetPassword.submit')}
+      onSubmit={savePassword}
+      fieldsByErrorCode={{ INVALID_CODE: 'code' }}
+    >
+      <FormIntroduction
+        icon={MailOpen}
+        title={t('resetPassword.title')}
+        message={t('resetPassword.introduction', { email })}
+      />
+      <CodeField
+        form={form}
+        nextField="password"
+        onResend={() => requestPasswordReset(session.api, email)}
+      />
       <NewPasswordField form={form} name="password" />
     </FormScreen>
   );

@@ -24,14 +24,21 @@ export function SignInScreen({ navigation }) {
   const session = useSession();
   const paddingBottom = useBottomInset();
   const { expiredEmail } = session.getState();
-  const form = useForm({ resolver: signInResolver, defaultValues: { email: expiredEmail ?? '', password: '' } });
+  const form = useForm({
+    resolver: signInResolver,
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+  });
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (credentials) => {
     await session.adoptTokens(await logInUser(session.api, credentials));
   });
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={{ paddingBottom }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      bounces={false}
+      contentContainerStyle={{ paddingBottom }}
+    >
       <BrandHero />
       <Column gap="lg" style={styles.form}>
         <Column>
@@ -61,12 +68,26 @@ export function SignInScreen({ navigation }) {
           autoComplete="current-password"
           onSubmitEditing={submitForm}
         />
-        <Button variant="text" size="compact" label={t('signIn.forgotPassword')} onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })} style={styles.forgotPassword} />
+        <Button
+          variant="text"
+          size="compact"
+          label={t('signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          style={styles.forgotPassword}
+        />
         {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
         <Button label={t('signIn.title')} isLoading={isSubmitting} onPress={submitForm} />
         <Row justify="center" wrap style={styles.registration}>
-          <Typography variant="label" color="textSecondary">{t('signIn.newUser')}</Typography>
-          <Button variant="text" size="compact" label={t('register.title')} onPress={() => navigation.navigate('Register')} style={styles.inlineButton} />
+          <Typography variant="label" color="textSecondary">
+            {t('signIn.newUser')}
+          </Typography>
+          <Button
+            variant="text"
+            size="compact"
+            label={t('register.title')}
+            onPress={() => navigation.navigate('Register')}
+            style={styles.inlineButton}
+          />
         </Row>
       </Column>
     </ScrollView>

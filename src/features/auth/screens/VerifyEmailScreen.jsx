@@ -12,7 +12,11 @@ export function VerifyEmailScreen({ navigation }) {
   return (
     <Screen>
       <ScrollContent>
-        <FormIntroduction icon={MailCheck} title={t('verify.title')} message={t('verify.introduction', { email })} />
+        <FormIntroduction
+          icon={MailCheck}
+          title={t('verify.title')}
+          message={t('verify.introduction', { email })}
+        />
         <EmailVerificationForm onVerified={() => navigation.goBack()} />
       </ScrollContent>
     </Screen>

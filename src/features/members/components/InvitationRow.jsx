@@ -14,7 +14,11 @@ export function InvitationRow({ invitation }) {
     <PersonCard
       avatarName={email}
       title={email}
-      caption={isExpired ? t('invitation.expired') : t('invitation.expires', { date: formatDate(expiresAt) })}
+      caption={
+        isExpired
+          ? t('invitation.expired')
+          : t('invitation.expires', { date: formatDate(expiresAt) })
+      }
       captionColor={isExpired ? 'danger' : undefined}
       memberRole={role}
       onPress={openMenu}

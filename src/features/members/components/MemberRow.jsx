@@ -9,5 +9,13 @@ export function MemberRow({ member }) {
   const openMenu = useMemberMenu(member);
   const name = member.displayName;
 
-  return <PersonCard avatarName={name} title={isSelf ? t('self', { name }) : name} caption={member.email || t('accountDeleted')} memberRole={member.role} onPress={openMenu} />;
+  return (
+    <PersonCard
+      avatarName={name}
+      title={isSelf ? t('self', { name }) : name}
+      caption={member.email || t('accountDeleted')}
+      memberRole={member.role}
+      onPress={openMenu}
+    />
+  );
 }

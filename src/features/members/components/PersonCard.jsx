@@ -3,7 +3,14 @@ import { Avatar, Card, Column, layoutStyles, Pill, Row, Typography } from '../..
 import { TONES_BY_ROLE } from '../roles';
 
 /** A member or an invited person. The role moves under the title when both do not fit a line. */
-export function PersonCard({ avatarName, title, caption, captionColor = 'textTertiary', memberRole, onPress }) {
+export function PersonCard({
+  avatarName,
+  title,
+  caption,
+  captionColor = 'textTertiary',
+  memberRole,
+  onPress,
+}) {
   const { t } = useTranslation();
 
   return (

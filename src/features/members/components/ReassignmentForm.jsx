@@ -4,7 +4,14 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { FormScreen, ListGroup, ListItem, SelectField, Typography, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  ListGroup,
+  ListItem,
+  SelectField,
+  Typography,
+  useFeedback,
+} from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { formatNumber } from '../../../utils/numbers';
@@ -42,7 +49,14 @@ export function ReassignmentForm({ member: { id, displayName: name }, openRecord
   }
 
   return (
-    <FormScreen title={t('reassign.title')} form={form} submitLabel={t('reassign.submit')} onSubmit={reassignRecords} disabledReason={offlineReason} fieldsByErrorCode={{ MEMBER_NOT_ASSIGNABLE: 'target' }}>
+    <FormScreen
+      title={t('reassign.title')}
+      form={form}
+      submitLabel={t('reassign.submit')}
+      onSubmit={reassignRecords}
+      disabledReason={offlineReason}
+      fieldsByErrorCode={{ MEMBER_NOT_ASSIGNABLE: 'target' }}
+    >
       <ListGroup title={t('reassign.ownedBy', { name })}>
         {openRecordCounts.map(({ entity, recordCount }) => (
           <ListItem
@@ -53,7 +67,13 @@ export function ReassignmentForm({ member: { id, displayName: name }, openRecord
           />
         ))}
       </ListGroup>
-      <SelectField form={form} name="target" label={t('fields.target')} hint={t('reassign.targetHint')} options={targetOptions} />
+      <SelectField
+        form={form}
+        name="target"
+        label={t('fields.target')}
+        hint={t('reassign.targetHint')}
+        options={targetOptions}
+      />
     </FormScreen>
   );
 }

@@ -10,7 +10,12 @@ export function RoleField({ form, name, label }) {
     <FieldFrame label={label}>
       <Card role="radiogroup" aria-label={label} gap="xxs" style={styles.card}>
         {listRoleOptions().map((option) => (
-          <ChoiceRow key={option.value} option={option} isSelected={option.value === field.value} onPress={() => field.onChange(option.value)} />
+          <ChoiceRow
+            key={option.value}
+            option={option}
+            isSelected={option.value === field.value}
+            onPress={() => field.onChange(option.value)}
+          />
         ))}
       </Card>
     </FieldFrame>

@@ -27,8 +27,23 @@ export function InviteMemberScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('invite.title')} form={form} submitLabel={t('invite.submit')} onSubmit={sendInvitation} disabledReason={offlineReason} fieldsByErrorCode={{ ALREADY_MEMBER: 'email' }}>
-      <TextField form={form} name="email" kind="email" icon={Mail} label={t('fields.email')} hint={t('invite.emailHint')} autoComplete="off" />
+    <FormScreen
+      title={t('invite.title')}
+      form={form}
+      submitLabel={t('invite.submit')}
+      onSubmit={sendInvitation}
+      disabledReason={offlineReason}
+      fieldsByErrorCode={{ ALREADY_MEMBER: 'email' }}
+    >
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        icon={Mail}
+        label={t('fields.email')}
+        hint={t('invite.emailHint')}
+        autoComplete="off"
+      />
       <RoleField form={form} name="role" label={t('fields.role')} />
     </FormScreen>
   );

@@ -4,7 +4,16 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, layoutStyles, NoMatchesState, RecordList, Screen, SearchField, TopTabs } from '../../../design-system';
+import {
+  Button,
+  EmptyState,
+  layoutStyles,
+  NoMatchesState,
+  RecordList,
+  Screen,
+  SearchField,
+  TopTabs,
+} from '../../../design-system';
 import { InvitationRow } from '../components/InvitationRow';
 import { MemberRow } from '../components/MemberRow';
 import { useTeamLists } from '../useTeamLists';
@@ -35,16 +44,38 @@ export function MembersScreen({ navigation, route }) {
   const emptyState = searchText.trim() ? (
     <NoMatchesState filterLabels={[searchText.trim()]} onClear={() => setSearchText('')} />
   ) : (
-    <EmptyState icon={EMPTY_ICONS_BY_TAB[selectedKey]} title={t(`empty.${selectedKey}.title`)} message={t(`empty.${selectedKey}.message`)} />
+    <EmptyState
+      icon={EMPTY_ICONS_BY_TAB[selectedKey]}
+      title={t(`empty.${selectedKey}.title`)}
+      message={t(`empty.${selectedKey}.message`)}
+    />
   );
 
   return (
-    <Screen title={t('title')} footer={<Button icon={UserPlus} label={t('invite.title')} onPress={() => navigation.navigate('InviteMember')} />}>
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          icon={UserPlus}
+          label={t('invite.title')}
+          onPress={() => navigation.navigate('InviteMember')}
+        />
+      }
+    >
       <View style={layoutStyles.screenPadding}>
         <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>
-      <TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={(tabKey) => navigation.setParams({ tabKey })} />
-      <RecordList key={selectedKey} list={listsByTab[selectedKey]} renderItem={selectedKey === 'invited' ? renderInvitation : renderMember} emptyState={emptyState} />
+      <TopTabs
+        tabs={tabs}
+        selectedKey={selectedKey}
+        onSelect={(tabKey) => navigation.setParams({ tabKey })}
+      />
+      <RecordList
+        key={selectedKey}
+        list={listsByTab[selectedKey]}
+        renderItem={selectedKey === 'invited' ? renderInvitation : renderMember}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,13 @@ import { Button, Card, Column, Pill, Row, Typography } from '../../../design-sys
 import { useOpenStoreSubscriptions } from '../hooks';
 import { getPlanName } from '../plans';
 
-export function OfferCard({ offer: { planId, priceLabel }, isCurrent, isPurchasing, disabled, onPurchase }) {
+export function OfferCard({
+  offer: { planId, priceLabel },
+  isCurrent,
+  isPurchasing,
+  disabled,
+  onPurchase,
+}) {
   const { t } = useTranslation('plan');
   const openSubscriptions = useOpenStoreSubscriptions();
   const name = getPlanName(planId);
@@ -31,7 +37,13 @@ export function OfferCard({ offer: { planId, priceLabel }, isCurrent, isPurchasi
       {isCurrent ? (
         <Button variant="tonal" tone="neutral" label={t('manage')} onPress={openSubscriptions} />
       ) : (
-        <Button variant="tonal" label={t('choose', { name })} isLoading={isPurchasing} disabled={disabled && !isPurchasing} onPress={() => onPurchase(planId)} />
+        <Button
+          variant="tonal"
+          label={t('choose', { name })}
+          isLoading={isPurchasing}
+          disabled={disabled && !isPurchasing}
+          onPress={() => onPurchase(planId)}
+        />
       )}
     </Card>
   );

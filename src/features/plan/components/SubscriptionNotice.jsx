@@ -12,5 +12,11 @@ export function SubscriptionNotice() {
   if (planId === FREE_PLAN_ID) {
     return null;
   }
-  return <Notice tone="warning" message={t('stillBilled', { name: getPlanName(planId) })} action={{ label: t('openStore'), onPress: openSubscriptions }} />;
+  return (
+    <Notice
+      tone="warning"
+      message={t('stillBilled', { name: getPlanName(planId) })}
+      action={{ label: t('openStore'), onPress: openSubscriptions }}
+    />
+  );
 }

@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FiguresShimmer, Notice, Screen, ScrollContent, Typography } from '../../../design-system';
+import {
+  Button,
+  FiguresShimmer,
+  Notice,
+  Screen,
+  ScrollContent,
+  Typography,
+} from '../../../design-system';
 import { CurrentPlanPanel } from '../components/CurrentPlanPanel';
 import { OfferCard } from '../components/OfferCard';
 import { useBilling } from '../hooks';
@@ -16,7 +23,10 @@ export function PlanScreen() {
       <ScrollContent gap="md" onRefresh={billing.reloadPlan}>
         <CurrentPlanPanel label={t(loadError ? 'lastKnownPlan' : 'currentPlan')} planId={planId} />
         {loadError && (
-          <Notice {...describeBillingError(loadError)} action={{ label: t('actions.tryAgain'), onPress: billing.reloadPlan }} />
+          <Notice
+            {...describeBillingError(loadError)}
+            action={{ label: t('actions.tryAgain'), onPress: billing.reloadPlan }}
+          />
         )}
         {billing.isLoading && <FiguresShimmer />}
         {offers?.length === 0 && <Notice tone="neutral" message={t('noOffers')} />}
@@ -30,7 +40,13 @@ export function PlanScreen() {
             onPurchase={billing.purchasePlan}
           />
         ))}
-        <Button variant="text" label={t('restore')} isLoading={isRestoring} disabled={Boolean(activeRequest) && !isRestoring} onPress={billing.restorePurchases} />
+        <Button
+          variant="text"
+          label={t('restore')}
+          isLoading={isRestoring}
+          disabled={Boolean(activeRequest) && !isRestoring}
+          onPress={billing.restorePurchases}
+        />
         <Typography variant="caption" color="textTertiary" align="center">
           {t('renewalTerms')}
         </Typography>

@@ -13,7 +13,13 @@ export function SessionActions() {
 
   return (
     <ListGroup>
-      <ListItem title={t('signOut.action')} icon={LogOut} tone="neutral" trailing={null} onPress={signOut} />
+      <ListItem
+        title={t('signOut.action')}
+        icon={LogOut}
+        tone="neutral"
+        trailing={null}
+        onPress={signOut}
+      />
       <ListItem
         title={t('signOutEverywhere.action')}
         description={offlineReason ?? t('signOutEverywhere.description')}

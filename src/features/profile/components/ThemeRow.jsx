@@ -20,5 +20,13 @@ export function ThemeRow() {
     }
   }
 
-  return <ListItem title={t('theme.title')} description={t(`theme.options.${preference}`)} icon={SunMoon} tone="info" onPress={chooseTheme} />;
+  return (
+    <ListItem
+      title={t('theme.title')}
+      description={t(`theme.options.${preference}`)}
+      icon={SunMoon}
+      tone="info"
+      onPress={chooseTheme}
+    />
+  );
 }

@@ -26,8 +26,20 @@ export function ChangeNameScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('name.action')} form={form} onSubmit={saveName} disabledReason={offlineReason}>
-      <TextField form={form} name="displayName" kind="name" label={t('auth:fields.displayName')} hint={t('name.hint')} autoComplete="name" />
+    <FormScreen
+      title={t('name.action')}
+      form={form}
+      onSubmit={saveName}
+      disabledReason={offlineReason}
+    >
+      <TextField
+        form={form}
+        name="displayName"
+        kind="name"
+        label={t('auth:fields.displayName')}
+        hint={t('name.hint')}
+        autoComplete="name"
+      />
     </FormScreen>
   );
 }

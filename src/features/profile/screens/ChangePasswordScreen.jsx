@@ -10,7 +10,9 @@ import { currentPasswordRule, newPasswordRule } from '../../auth/authForms';
 import { NewPasswordField } from '../../auth/components/NewPasswordField';
 import { changePassword } from '../api';
 
-const resolver = yupResolver(object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule }));
+const resolver = yupResolver(
+  object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule }),
+);
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation('profile');
@@ -26,8 +28,22 @@ export function ChangePasswordScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('password.action')} form={form} onSubmit={savePassword} disabledReason={offlineReason} fieldsByErrorCode={{ INCORRECT_PASSWORD: 'currentPassword' }}>
-      <TextField form={form} name="currentPassword" kind="password" icon={Lock} label={t('password.current')} autoComplete="current-password" nextField="newPassword" />
+    <FormScreen
+      title={t('password.action')}
+      form={form}
+      onSubmit={savePassword}
+      disabledReason={offlineReason}
+      fieldsByErrorCode={{ INCORRECT_PASSWORD: 'currentPassword' }}
+    >
+      <TextField
+        form={form}
+        name="currentPassword"
+        kind="password"
+        icon={Lock}
+        label={t('password.current')}
+        autoComplete="current-password"
+        nextField="newPassword"
+      />
       <NewPasswordField form={form} name="newPassword" />
       <Notice message={t('password.notice')} />
     </FormScreen>

@@ -39,10 +39,30 @@ export function DeleteAccountScreen() {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('delete.submit')} submitTone="danger" onSubmit={confirmDeletion} disabledReason={offlineReason} fieldsByErrorCode={{ INCORRECT_PASSWORD: 'password' }}>
-      <FormIntroduction icon={TriangleAlert} tone="danger" title={t('delete.title')} message={t('delete.introduction')} />
+    <FormScreen
+      form={form}
+      submitLabel={t('delete.submit')}
+      submitTone="danger"
+      onSubmit={confirmDeletion}
+      disabledReason={offlineReason}
+      fieldsByErrorCode={{ INCORRECT_PASSWORD: 'password' }}
+    >
+      <FormIntroduction
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('delete.title')}
+        message={t('delete.introduction')}
+      />
       <SubscriptionNotice />
-      <TextField form={form} name="password" kind="password" icon={Lock} label={t('auth:fields.password')} hint={t('delete.passwordHint')} autoComplete="current-password" />
+      <TextField
+        form={form}
+        name="password"
+        kind="password"
+        icon={Lock}
+        label={t('auth:fields.password')}
+        hint={t('delete.passwordHint')}
+        autoComplete="current-password"
+      />
     </FormScreen>
   );
 }

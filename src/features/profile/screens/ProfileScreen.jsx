@@ -23,22 +23,45 @@ export function ProfileScreen({ navigation }) {
             tone="warning"
             icon={MailWarning}
             message={t('unverified.message')}
-            action={{ label: t('unverified.action'), onPress: () => navigation.navigate('VerifyEmail') }}
+            action={{
+              label: t('unverified.action'),
+              onPress: () => navigation.navigate('VerifyEmail'),
+            }}
           />
         )}
         <ListGroup title={t('groups.account')}>
-          <ListItem title={t('name.action')} icon={UserPen} onPress={() => navigation.navigate('ChangeName')} />
-          <ListItem title={t('password.action')} icon={KeyRound} onPress={() => navigation.navigate('ChangePassword')} />
+          <ListItem
+            title={t('name.action')}
+            icon={UserPen}
+            onPress={() => navigation.navigate('ChangeName')}
+          />
+          <ListItem
+            title={t('password.action')}
+            icon={KeyRound}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
         </ListGroup>
         <ListGroup title={t('groups.preferences')}>
           <ThemeRow />
           {workspace && (
-            <ListItem title={t('notifications.title')} description={t('notifications.description')} icon={Bell} tone="info" onPress={() => navigation.navigate('NotificationSettings')} />
+            <ListItem
+              title={t('notifications.title')}
+              description={t('notifications.description')}
+              icon={Bell}
+              tone="info"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
           )}
         </ListGroup>
         <SessionActions />
         <ListGroup>
-          <ListItem title={t('delete.action')} titleColor="danger" icon={Trash} tone="danger" onPress={() => navigation.navigate('DeleteAccount')} />
+          <ListItem
+            title={t('delete.action')}
+            titleColor="danger"
+            icon={Trash}
+            tone="danger"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListGroup>
       </ScrollContent>
     </Screen>

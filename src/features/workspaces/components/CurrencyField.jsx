@@ -2,7 +2,14 @@ import { Picker } from '@react-native-picker/picker';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldFrame, layoutStyles, sizes, textStyles, useControlStyle, useTheme } from '../../../design-system';
+import {
+  FieldFrame,
+  layoutStyles,
+  sizes,
+  textStyles,
+  useControlStyle,
+  useTheme,
+} from '../../../design-system';
 import { listCurrencyOptions } from '../currencies';
 
 // iOS shows the picker as a wheel of this height; Android shows one row that opens a dialog.

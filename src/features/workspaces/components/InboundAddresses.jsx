@@ -2,7 +2,15 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { Column, IconButton, ListGroup, Row, spacing, Typography, useCopyText } from '../../../design-system';
+import {
+  Column,
+  IconButton,
+  ListGroup,
+  Row,
+  spacing,
+  Typography,
+  useCopyText,
+} from '../../../design-system';
 
 /** @param {{ field: 'supportAddress' | 'captureAddress' }} props */
 function AddressRow({ field }) {
@@ -22,7 +30,13 @@ function AddressRow({ field }) {
           {t(`addresses.${field}.hint`)}
         </Typography>
       </Column>
-      <IconButton icon={Copy} iconSize={20} color="primary" label={t('addresses.copy', { label })} onPress={() => copyText(address)} />
+      <IconButton
+        icon={Copy}
+        iconSize={20}
+        color="primary"
+        label={t('addresses.copy', { label })}
+        onPress={() => copyText(address)}
+      />
     </Row>
   );
 }

@@ -23,7 +23,12 @@ export function JoinOptions() {
 
   if (!user.emailVerified) {
     return (
-      <WelcomeCard icon={MailCheck} tone="info" title={t('auth:verify.title')} message={t('welcome.verifyMessage', { email: user.email })}>
+      <WelcomeCard
+        icon={MailCheck}
+        tone="info"
+        title={t('auth:verify.title')}
+        message={t('welcome.verifyMessage', { email: user.email })}
+      >
         <EmailVerificationForm />
       </WelcomeCard>
     );
@@ -32,8 +37,18 @@ export function JoinOptions() {
     return <ReceivedInvitations />;
   }
   return (
-    <WelcomeCard icon={Users} tone="info" title={t('welcome.joinTitle')} message={t('welcome.joinMessage', { email: user.email })}>
-      <Button variant="tonal" label={t('welcome.checkAgain')} isLoading={isChecking} onPress={checkInvitations} />
+    <WelcomeCard
+      icon={Users}
+      tone="info"
+      title={t('welcome.joinTitle')}
+      message={t('welcome.joinMessage', { email: user.email })}
+    >
+      <Button
+        variant="tonal"
+        label={t('welcome.checkAgain')}
+        isLoading={isChecking}
+        onPress={checkInvitations}
+      />
     </WelcomeCard>
   );
 }

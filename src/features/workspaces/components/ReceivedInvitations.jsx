@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile, useSession } from '../../../api/sessionHooks';
-import { Avatar, Button, ListGroup, ListItem, spacing, useAction, useFeedback } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  ListGroup,
+  ListItem,
+  spacing,
+  useAction,
+  useFeedback,
+} from '../../../design-system';
 import { acceptInvitation } from '../api';
 import { usePushPendingChanges } from '../hooks';
 
@@ -30,7 +38,15 @@ function InvitationRow({ invitation: { id, role, invitedByName, workspaceName },
       description={t('invitations.description', { role: t(`roles.${role}`), name: invitedByName })}
       leading={<Avatar name={workspaceName} size={40} />}
       control={
-        <Button size="compact" label={t('invitations.join')} aria-label={t('invitations.joinLabel', { name: workspaceName })} isLoading={isJoining} disabled={disabled} onPress={joinWorkspace} style={styles.joinButton} />
+        <Button
+          size="compact"
+          label={t('invitations.join')}
+          aria-label={t('invitations.joinLabel', { name: workspaceName })}
+          isLoading={isJoining}
+          disabled={disabled}
+          onPress={joinWorkspace}
+          style={styles.joinButton}
+        />
       }
     />
   );
@@ -53,5 +69,9 @@ export function ReceivedInvitations({ disabled }) {
 }
 
 const styles = StyleSheet.create({
-  joinButton: { marginVertical: spacing.md, marginRight: spacing.xs, paddingHorizontal: spacing.lg },
+  joinButton: {
+    marginVertical: spacing.md,
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
 });

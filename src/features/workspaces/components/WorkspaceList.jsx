@@ -23,12 +23,16 @@ function WorkspaceRow({ workspace: { id, name, role }, isCurrent, disabled }) {
   };
 
   if (isCurrent) {
-    return <ListItem {...itemProps} trailing={<Pill tone="primary" label={t('switcher.current')} />} />;
+    return (
+      <ListItem {...itemProps} trailing={<Pill tone="primary" label={t('switcher.current')} />} />
+    );
   }
   return (
     <ListItem
       {...itemProps}
-      trailing={isOpening ? <ActivityIndicator size={18} aria-label={t('states.loading')} /> : undefined}
+      trailing={
+        isOpening ? <ActivityIndicator size={18} aria-label={t('states.loading')} /> : undefined
+      }
       disabled={disabled}
       onPress={openWorkspace}
     />
@@ -44,7 +48,12 @@ export function WorkspaceList({ title, disabled }) {
   return (
     <ListGroup title={title}>
       {workspaces.map((workspace) => (
-        <WorkspaceRow key={workspace.id} workspace={workspace} isCurrent={workspace.id === currentWorkspace?.id} disabled={disabled} />
+        <WorkspaceRow
+          key={workspace.id}
+          workspace={workspace}
+          isCurrent={workspace.id === currentWorkspace?.id}
+          disabled={disabled}
+        />
       ))}
     </ListGroup>
   );

@@ -33,8 +33,21 @@ export function WorkspaceMenu({ closeSheet }) {
         />
       )}
       <Column gap="xs">
-        <Button variant="tonal" icon={Plus} label={t('create.title')} disabled={isOffline} onPress={() => openScreen('CreateWorkspace')} />
-        <Button variant="text" tone="danger" label={t('leave.action')} isLoading={isLeaving} disabled={isOffline} onPress={leaveWorkspace} />
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('create.title')}
+          disabled={isOffline}
+          onPress={() => openScreen('CreateWorkspace')}
+        />
+        <Button
+          variant="text"
+          tone="danger"
+          label={t('leave.action')}
+          isLoading={isLeaving}
+          disabled={isOffline}
+          onPress={leaveWorkspace}
+        />
       </Column>
     </>
   );

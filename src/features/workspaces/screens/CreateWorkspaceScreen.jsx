@@ -30,10 +30,31 @@ export function CreateWorkspaceScreen() {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('create.submit')} onSubmit={saveWorkspace} disabledReason={offlineReason}>
-      <FormIntroduction icon={Building} title={t('create.title')} message={t('create.introduction')} />
-      <TextField form={form} name="name" kind="name" label={t('fields.name')} hint={t('create.nameHint')} autoComplete="organization" />
-      <CurrencyField form={form} name="currency" label={t('fields.currency')} hint={t('create.currencyHint')} />
+    <FormScreen
+      form={form}
+      submitLabel={t('create.submit')}
+      onSubmit={saveWorkspace}
+      disabledReason={offlineReason}
+    >
+      <FormIntroduction
+        icon={Building}
+        title={t('create.title')}
+        message={t('create.introduction')}
+      />
+      <TextField
+        form={form}
+        name="name"
+        kind="name"
+        label={t('fields.name')}
+        hint={t('create.nameHint')}
+        autoComplete="organization"
+      />
+      <CurrencyField
+        form={form}
+        name="currency"
+        label={t('fields.currency')}
+        hint={t('create.currencyHint')}
+      />
     </FormScreen>
   );
 }

@@ -25,10 +25,28 @@ export function DeleteWorkspaceScreen() {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('delete.submit')} submitTone="danger" onSubmit={confirmDeletion} disabledReason={offlineReason} fieldsByErrorCode={{ WORKSPACE_NAME_MISMATCH: 'name' }}>
-      <FormIntroduction icon={TriangleAlert} tone="danger" title={t('delete.title')} message={t('delete.introduction')} />
+    <FormScreen
+      form={form}
+      submitLabel={t('delete.submit')}
+      submitTone="danger"
+      onSubmit={confirmDeletion}
+      disabledReason={offlineReason}
+      fieldsByErrorCode={{ WORKSPACE_NAME_MISMATCH: 'name' }}
+    >
+      <FormIntroduction
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('delete.title')}
+        message={t('delete.introduction')}
+      />
       <SubscriptionNotice />
-      <TextField form={form} name="name" kind="verbatim" label={t('fields.name')} hint={t('delete.nameHint', { name })} />
+      <TextField
+        form={form}
+        name="name"
+        kind="verbatim"
+        label={t('fields.name')}
+        hint={t('delete.nameHint', { name })}
+      />
     </FormScreen>
   );
 }

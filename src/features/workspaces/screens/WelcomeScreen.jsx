@@ -25,18 +25,41 @@ export function WelcomeScreen({ navigation }) {
     <Screen
       title={t('welcome.title', { name: getFirstName(user.displayName) })}
       subtitle={user.email}
-      actions={[{ icon: CircleUser, label: t('profile:title'), onPress: () => navigation.navigate('Profile') }]}
+      actions={[
+        {
+          icon: CircleUser,
+          label: t('profile:title'),
+          onPress: () => navigation.navigate('Profile'),
+        },
+      ]}
     >
       <ScrollContent onRefresh={session.reloadProfile}>
         {hasLostWorkspace && (
-          <Notice tone="warning" title={t('welcome.lostTitle', { name: lastWorkspace.name })} message={t('welcome.lostMessage')} />
+          <Notice
+            tone="warning"
+            title={t('welcome.lostTitle', { name: lastWorkspace.name })}
+            message={t('welcome.lostMessage')}
+          />
         )}
         <WorkspaceList title={t('welcome.workspaces')} />
         <JoinOptions />
-        <WelcomeCard icon={Building} title={t('welcome.newTitle')} message={t('welcome.newMessage')}>
-          <Button variant={isCreationOnlyOption ? 'filled' : 'tonal'} label={t('create.title')} onPress={() => navigation.navigate('CreateWorkspace')} />
+        <WelcomeCard
+          icon={Building}
+          title={t('welcome.newTitle')}
+          message={t('welcome.newMessage')}
+        >
+          <Button
+            variant={isCreationOnlyOption ? 'filled' : 'tonal'}
+            label={t('create.title')}
+            onPress={() => navigation.navigate('CreateWorkspace')}
+          />
         </WelcomeCard>
-        <Button variant="text" tone="neutral" label={t('profile:signOut.action')} onPress={signOut} />
+        <Button
+          variant="text"
+          tone="neutral"
+          label={t('profile:signOut.action')}
+          onPress={signOut}
+        />
       </ScrollContent>
     </Screen>
   );

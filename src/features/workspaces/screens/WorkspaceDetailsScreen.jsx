@@ -4,7 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile, useSession } from '../../../api/sessionHooks';
-import { DetailRow, FormScreen, ListGroup, ListItem, SelectField, TextField, useFeedback } from '../../../design-system';
+import {
+  DetailRow,
+  FormScreen,
+  ListGroup,
+  ListItem,
+  SelectField,
+  TextField,
+  useFeedback,
+} from '../../../design-system';
 import { useApi } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { updateWorkspace } from '../api';
@@ -19,7 +27,10 @@ export function WorkspaceDetailsScreen({ navigation }) {
   const api = useApi();
   const offlineReason = useOfflineReason();
   const { showSuccess } = useFeedback();
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone, getPhoneTimeZone()), [timeZone]);
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions(timeZone, getPhoneTimeZone()),
+    [timeZone],
+  );
   const form = useForm({
     resolver: detailsResolver,
     defaultValues: { name, timeZone, postalAddress: postalAddress ?? '' },
@@ -33,16 +44,42 @@ export function WorkspaceDetailsScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('details.title')} form={form} onSubmit={saveDetails} disabledReason={offlineReason}>
+    <FormScreen
+      title={t('details.title')}
+      form={form}
+      onSubmit={saveDetails}
+      disabledReason={offlineReason}
+    >
       <TextField form={form} name="name" kind="name" label={t('fields.name')} />
-      <SelectField form={form} name="timeZone" label={t('fields.timeZone')} hint={t('details.timeZoneHint')} options={timeZoneOptions} />
-      <TextField form={form} name="postalAddress" kind="multiline" label={t('fields.postalAddress')} hint={t('details.postalAddressHint')} autoComplete="street-address" style={styles.postalAddress} />
+      <SelectField
+        form={form}
+        name="timeZone"
+        label={t('fields.timeZone')}
+        hint={t('details.timeZoneHint')}
+        options={timeZoneOptions}
+      />
+      <TextField
+        form={form}
+        name="postalAddress"
+        kind="multiline"
+        label={t('fields.postalAddress')}
+        hint={t('details.postalAddressHint')}
+        autoComplete="street-address"
+        style={styles.postalAddress}
+      />
       <ListGroup>
         <DetailRow label={t('fields.currency')} value={currency} />
       </ListGroup>
       <InboundAddresses />
       <ListGroup>
-        <ListItem title={t('delete.action')} titleColor="danger" description={t('delete.description')} icon={Trash} tone="danger" onPress={() => navigation.navigate('DeleteWorkspace')} />
+        <ListItem
+          title={t('delete.action')}
+          titleColor="danger"
+          description={t('delete.description')}
+          icon={Trash}
+          tone="danger"
+          onPress={() => navigation.navigate('DeleteWorkspace')}
+        />
       </ListGroup>
     </FormScreen>
   );

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+
+async function renderSignedOutApp() {
+  const workspace = await createTestWorkspace();
+  await workspace.platform.keychain.clearTokens();
+  await renderApp(workspace);
+  return workspace;
+}
+
+async function submitRegistration(password) {
+  await pressButton('Create an account');
+  await fillField('Your name', 'Grace Hopper');
+  await fillField('Work email', 'grace@example.com');
+  await fillField('Password', password);
+  await pressButton('Create account');
+}
+
+test('reports a wrong password', async () => {
+  await renderSignedOutApp();
+  await fillField('Work email', 'ada@example.com');
+  await fillField('Password', 'wrong-password');
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen();
+});
+
+test('explains an expired session and prefills its email address', async () => {
+  const workspace = await createTestWorkspace();
+  const { syncNow } = await renderApp(workspace);
+  workspace.server.accounts.expireAccessTokens();
+  workspace.server.accounts.expireRefreshTokens();
+
+  await syncNow();
+
+  expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work email')).toHaveDisplayValue('ada@example.com');
+});
+
+test('refuses a short password without a request', async () => {
+  const { server } = await renderSignedOutApp();
+
+  await submitRegistration('short');
+
+  expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  expect(server.listRequests('POST /auth/register')).toEqual([]);
+});
+
+test('keeps the registration input when the address is taken', async () => {
+  const { server } = await renderSignedOutApp();
+  server.faults.failNextRequest('POST /auth/register', 409, 'EMAIL_TAKEN');
+
+  await submitRegistration('long-password');
+
+  expect(await screen.findByText(/^This address already has an account/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Grace Hopper');
+});
+
+test('removes whitespace from a pasted verification code', async () => {
+  const workspace = await createTestWorkspace();
+  await renderScreen(workspace, 'VerifyEmail');
+  await fillField('6-digit code', ' 123 456 ');
+
+  await pressButton('Confirm email');
+
+  await screen.findByText('Email confirmed');
+  expect(workspace.server.listRequests('POST /auth/verify-email')).toMatchObject([
+    { body: { code: '123456' } },
+  ]);
+});
+
+test('requests another verification code', async () => {
+  const workspace = await createTestWorkspace();
+  workspace.server.setResponse('POST /auth/resend-verification', null);
+  await renderScreen(workspace, 'VerifyEmail');
+
+  await pressButton('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(workspace.server.listRequests('POST /auth/resend-verification')).toHaveLength(1);
+});

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+
+const OPEN_LEADS = {
+  entity: 'leads',
+  recordCount: 20_000,
+  assignableRoles: ['admin', 'manager', 'rep'],
+};
+
+let workspace;
+
+beforeEach(async () => {
+  workspace = await createTestWorkspace();
+});
+
+function saveMember(values) {
+  const member = workspace.saveRecord('members', {
+    userId: 'user-id',
+    displayName: 'Ravi Shah',
+    email: 'ravi@example.com',
+    role: 'rep',
+    active: true,
+    ...values,
+  });
+  workspace.server.setResponse(`PATCH /members/${member.id}`, member);
+  workspace.server.setResponse(`GET /members/${member.id}/open-records`, [OPEN_LEADS]);
+  return member;
+}
+
+function saveExpiredInvitation() {
+  return workspace.saveRecord('invitations', {
+    email: 'tess@example.com',
+    role: 'agent',
+    invitedByName: 'Ada Lovell',
+    expiresAt: '2020-01-01T00:00:00.000Z',
+  });
+}
+
+test('offers reassignment when the new role cannot own the open records', async () => {
+  saveMember();
+  await renderScreen(workspace, 'Members');
+  await pressButton(/Ravi Shah/);
+  await pressButton('Change role');
+
+  await chooseOption(/Support agent/);
+
+  expect(await screen.findByText('Still with Ravi Shah')).toBeOnTheScreen();
+  expect(screen.getByText('20,000')).toBeOnTheScreen();
+});
+
+test('lists only other active members with an assignable role as targets', async () => {
+  const { id } = saveMember();
+  saveMember({ displayName: 'Noor Haddad', role: 'agent' });
+  saveMember({ displayName: 'Omar Aziz', active: false });
+  await renderScreen(workspace, 'ReassignRecords', { id });
+
+  await pressButton('New owner');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+  expect(screen.getAllByRole('radio', { name: /Nobody|Ada Lovell/ })).toHaveLength(2);
+});
+
+test('reactivates a deactivated member', async () => {
+  const { id } = saveMember({ active: false });
+  await renderScreen(workspace, 'Members', { tabKey: 'deactivated' });
+  await pressButton(/Ravi Shah/);
+
+  await pressButton('Reactivate');
+
+  await screen.findByText('Ravi Shah is active again');
+  expect(workspace.server.listRequests(`PATCH /members/${id}`)).toMatchObject([
+    { body: { active: true } },
+  ]);
+});
+
+test('offers no deactivation for the admin’s own membership', async () => {
+  await renderScreen(workspace, 'Members');
+
+  await pressButton(/Ada Lovell \(you\)/);
+
+  expect(screen.getByText('Change role')).toBeOnTheScreen();
+  expect(screen.queryByText('Deactivate')).toBeNull();
+});
+
+test('disables member actions while offline', async () => {
+  saveMember();
+  const { syncNow } = await renderScreen(workspace, 'Members');
+  workspace.server.faults.setReachable(false);
+  await syncNow();
+
+  await pressButton(/Ravi Shah/);
+
+  expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
+  expect(screen.getByText('This needs a connection.')).toBeOnTheScreen();
+});
+
+test('resends an expired invitation', async () => {
+  const invitation = saveExpiredInvitation();
+  workspace.server.setResponse(`POST /invitations/${invitation.id}/resend`, invitation);
+  await renderScreen(workspace, 'Members', { tabKey: 'invited' });
+  await pressButton(/Expired/);
+
+  await pressButton('Resend invitation');
+
+  expect(await screen.findByText('Invitation sent to tess@example.com')).toBeOnTheScreen();
+});
+
+test('revokes an invitation after confirmation', async () => {
+  const route = `DELETE /invitations/${saveExpiredInvitation().id}`;
+  workspace.server.setResponse(route, null);
+  await renderScreen(workspace, 'Members', { tabKey: 'invited' });
+  await pressButton(/tess@example.com/);
+  await pressButton('Revoke invitation');
+
+  await pressButton('Revoke');
+
+  await screen.findByText('Invitation revoked');
+  expect(workspace.server.listRequests(route)).toHaveLength(1);
+});
