@@ -11,10 +11,13 @@ export function createAccountStore(records) {
   const usersByAccessToken = new Map();
   const usersByRefreshToken = new Map();
 
+  function findAnyMember(user, workspaceId) {
+    return records.listRecords(workspaceId, 'members').find(({ userId }) => userId === user.id);
+  }
+
   function findMember(user, workspaceId) {
-    return records
-      .listRecords(workspaceId, 'members')
-      .find((member) => member.userId === user.id && member.active);
+    const member = findAnyMember(user, workspaceId);
+    return member?.active ? member : undefined;
   }
 
   function getMembership(user) {
@@ -93,6 +96,9 @@ export function createAccountStore(records) {
         workspaces: workspaces
           .map(({ id, name }) => ({ id, name, role: findMember(user, id)?.role }))
           .filter(({ role }) => role),
+        deactivatedWorkspaces: workspaces
+          .filter(({ id }) => findAnyMember(user, id)?.active === false)
+          .map(({ id, name }) => ({ id, name })),
         invitations: workspaces.flatMap(listInvitations),
       };
     },

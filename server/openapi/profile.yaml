@@ -87,7 +87,7 @@ schemas:
       mutedNotificationKinds: { $ref: '#/schemas/MutedNotificationKinds' }
   Profile:
     type: object
-    required: [user, workspace, member, permissions, workspaces, invitations]
+    required: [user, workspace, member, permissions, workspaces, deactivatedWorkspaces, invitations]
     properties:
       user: { $ref: '#/schemas/User' }
       workspace: { anyOf: [{ $ref: 'workspaces.yaml#/schemas/Workspace' }, { type: 'null' }] }
@@ -102,6 +102,16 @@ schemas:
             name: { type: string }
             role: { $ref: 'members.yaml#/schemas/Role' }
             memberId: { $ref: 'common.yaml#/schemas/Id' }
+      deactivatedWorkspaces:
+        description: >-
+          Workspaces in which the user's member is inactive. A phone keeps its unsent edits for
+          these, and removes those of a workspace that is in neither list.
+        type: array
+        items:
+          type: object
+          properties:
+            id: { $ref: 'common.yaml#/schemas/Id' }
+            name: { type: string }
       invitations:
         description: Empty until the email address is verified.
         type: array

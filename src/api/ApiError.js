@@ -11,11 +11,17 @@ export class ApiError extends Error {
   }
 }
 
-/** An answer without the API's error body comes from a proxy, so it counts as a network failure. */
+/**
+ * An answer without the API's error body comes from a proxy, so it counts as a network failure.
+ * The exception is the proxy's size limit, which no retry would pass.
+ */
 export function convertAxiosError({ response, message }) {
   const body = response?.data?.error;
-  if (!body?.code) {
-    return new ApiError({ code: NETWORK_ERROR_CODE, message });
+  if (body?.code) {
+    return new ApiError({ ...body, status: response.status });
   }
-  return new ApiError({ ...body, status: response.status });
+  if (response?.status === 413) {
+    return new ApiError({ status: 413, code: 'PAYLOAD_TOO_LARGE', message });
+  }
+  return new ApiError({ code: NETWORK_ERROR_CODE, message });
 }

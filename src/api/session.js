@@ -1,5 +1,6 @@
 import { createObservable } from '../utils/observable';
 import { removeStoredKeys } from '../utils/scopedStorage';
+import { createSerialQueue } from '../utils/serialQueue';
 import { createApiClient } from './apiClient';
 import { createHttpClient } from './httpClient';
 import { buildUserPrefix, PROFILE_STORAGE_KEY } from './storageKeys';
@@ -36,23 +37,41 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     onMembershipChanged: reloadProfileInBackground,
   };
   const api = createApiClient(clientOptions);
-  let lastPublication = null;
 
-  /** Calls run in order, so that a workspace is never opened twice. */
-  function publishProfile(profile, expiredEmail = null) {
-    lastPublication = Promise.allSettled([lastPublication]).then(async () => {
-      const workspaceSync = await prepareWorkspace(profile, state.getState().workspaceSync);
-      state.updateState({ isRestored: true, profile, workspaceSync, expiredEmail });
-    });
-    return lastPublication;
+  // Profiles are stored and published in order, so that a workspace is never opened twice and a
+  // late response cannot undo a sign-out.
+  const enqueueTransition = createSerialQueue();
+  let profileRequestCount = 0;
+  let latestAnsweredRequest = 0;
+
+  // Outlives the tokens: deleting the account can end the session just before signOut runs.
+  let lastUserId = null;
+
+  async function publishProfile(profile, expiredEmail = null) {
+    lastUserId = profile?.user.id ?? lastUserId;
+    const workspaceSync = await prepareWorkspace(profile, state.getState().workspaceSync);
+    state.updateState({ isRestored: true, profile, workspaceSync, expiredEmail });
   }
 
   function belongsToTokenUser(profile) {
     return Boolean(profile) && profile.user.id === tokenManager.getClaims()?.sub;
   }
 
-  async function reloadProfile() {
+  /** Repeats a request that overlapped a workspace switch, since it may describe either workspace. */
+  async function fetchProfile() {
+    const previousClaims = tokenManager.getClaims();
+    if (!previousClaims) {
+      return null;
+    }
     const profile = await api.get('/me');
+    const isSameWorkspace = tokenManager.getClaims()?.workspaceId === previousClaims.workspaceId;
+    return isSameWorkspace ? profile : fetchProfile();
+  }
+
+  async function reloadProfile() {
+    profileRequestCount += 1;
+    const requestNumber = profileRequestCount;
+    const profile = await fetchProfile();
     if (!belongsToTokenUser(profile)) {
       return;
     }
@@ -65,8 +84,14 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     ) {
       await tokenManager.switchWorkspace(profile.workspace.id);
     }
-    await storage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(profile));
-    await publishProfile(profile);
+
+    await enqueueTransition(async () => {
+      if (belongsToTokenUser(profile) && requestNumber > latestAnsweredRequest) {
+        latestAnsweredRequest = requestNumber;
+        await storage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(profile));
+        await publishProfile(profile);
+      }
+    });
   }
 
   /** The stored profile stays in effect when the request fails. */
@@ -74,16 +99,34 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     return Promise.allSettled([reloadProfile()]);
   }
 
-  /** Keeps the user's cache and outbox for their next sign-in. */
-  async function closeSession(expiredEmail) {
-    await tokenManager.clearTokens();
+  async function closeProfile(expiredEmail) {
     await storage.removeItem(PROFILE_STORAGE_KEY);
     await publishProfile(null, expiredEmail);
     await notifications.cancelAllNotifications();
   }
 
-  function expireSession() {
-    return closeSession(state.getState().profile?.user.email);
+  /** Keeps the user's cache and outbox for their next sign-in. */
+  async function expireSession() {
+    await tokenManager.clearTokens();
+    await enqueueTransition(() => closeProfile(state.getState().profile?.user.email));
+  }
+
+  async function openStoredProfile() {
+    if (state.getState().isRestored) {
+      return;
+    }
+
+    await tokenManager.loadTokens();
+    const profile = JSON.parse(await storage.getItem(PROFILE_STORAGE_KEY));
+    if (belongsToTokenUser(profile)) {
+      await publishProfile(profile);
+      reloadProfileInBackground();
+      return;
+    }
+
+    // iOS keeps the keychain after an uninstall, so tokens can outlive their profile.
+    await tokenManager.clearTokens();
+    await publishProfile(null);
   }
 
   return {
@@ -91,29 +134,14 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     getState: state.getState,
     subscribe: state.subscribe,
     reloadProfile,
+    reloadProfileInBackground,
     getAccessToken: () => tokenManager.getTokens()?.accessToken,
 
     createWorkspaceApi: ({ userId, workspaceId }) =>
       createApiClient({ ...clientOptions, requiredClaims: { sub: userId, workspaceId } }),
 
     /** Opens the stored session without waiting for the network. */
-    async restoreSession() {
-      if (state.getState().isRestored) {
-        return;
-      }
-
-      await tokenManager.loadTokens();
-      const profile = JSON.parse(await storage.getItem(PROFILE_STORAGE_KEY));
-      if (belongsToTokenUser(profile)) {
-        await publishProfile(profile);
-        reloadProfileInBackground();
-        return;
-      }
-
-      // iOS keeps the keychain after an uninstall, so tokens can outlive their profile.
-      await tokenManager.clearTokens();
-      await publishProfile(null);
-    },
+    restoreSession: () => enqueueTransition(openStoredProfile),
 
     /** Takes any response that has an `accessToken`: a sign-in, a new workspace or an invitation. */
     async adoptTokens(tokens) {
@@ -128,14 +156,19 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
 
     /** Removes the user's cache and outbox. It works offline, so it does not wait for the server. */
     async signOut() {
-      const userPrefix = buildUserPrefix(tokenManager.getClaims().sub);
-      const { refreshToken } = tokenManager.getTokens();
-      Promise.allSettled([
-        httpClient.sendRequest({ method: 'post', url: '/auth/logout', data: { refreshToken } }),
-      ]);
+      const userPrefix = buildUserPrefix(lastUserId);
+      const refreshToken = tokenManager.getTokens()?.refreshToken;
+      if (refreshToken) {
+        Promise.allSettled([
+          httpClient.sendRequest({ method: 'post', url: '/auth/logout', data: { refreshToken } }),
+        ]);
+      }
 
-      await closeSession();
-      await removeStoredKeys(storage, (key) => key.startsWith(userPrefix));
+      await tokenManager.clearTokens();
+      await enqueueTransition(async () => {
+        await closeProfile();
+        await removeStoredKeys(storage, (key) => key.startsWith(userPrefix));
+      });
     },
   };
 }

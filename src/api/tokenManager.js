@@ -71,7 +71,9 @@ export function createTokenManager({ keychain, httpClient, onSessionExpired }) {
     },
 
     async switchWorkspace(workspaceId) {
-      await Promise.allSettled([activeRefresh]);
+      while (activeRefresh) {
+        await Promise.allSettled([activeRefresh]);
+      }
       await startRefresh(workspaceId);
     },
   };

@@ -9,12 +9,12 @@ import { WorkspaceSyncContext } from '../sync/syncHooks';
 /** Provides the open workspace's data, and syncs on each event that can make it outdated. */
 export function WorkspaceProvider({ workspaceSync, children }) {
   const { apiUrl, network } = usePlatform();
-  const { getAccessToken } = useSession();
+  const session = useSession();
 
   useEffect(() => {
     workspaceSync.requestSync();
-    return connectChangeSocket({ apiUrl, getAccessToken, workspaceSync });
-  }, [apiUrl, getAccessToken, workspaceSync]);
+    return connectChangeSocket({ apiUrl, session, workspaceSync });
+  }, [apiUrl, session, workspaceSync]);
 
   useEffect(
     () => network.subscribeToConnectivity(workspaceSync.handleConnectivityChange),

@@ -1,26 +1,12 @@
 import { createSession } from '../api/session';
-import { buildAreaPrefix, buildWorkspacePrefix } from '../api/storageKeys';
+import { cancelInaccessibleReminders } from '../features/notifications/reminders';
 import { loadPreferences, replacePreferences } from '../preferences/preferencesSlice';
+import { removeInaccessibleData } from '../sync/storedWorkspaces';
 import { openWorkspaceSync } from '../sync/workspaceSync';
-import { removeStoredKeys } from '../utils/scopedStorage';
 import { createStore } from './store';
 
-/** Removes the caches of workspaces that were deleted, or that the user no longer belongs to. */
-function removeInaccessibleCaches(storage, { user, workspaces }) {
-  const cachePrefix = buildAreaPrefix(user.id, 'cache');
-  const accessiblePrefixes = workspaces.map(({ id }) =>
-    buildWorkspacePrefix({ userId: user.id, workspaceId: id }, 'cache'),
-  );
-
-  return removeStoredKeys(
-    storage,
-    (key) =>
-      key.startsWith(cachePrefix) && !accessiblePrefixes.some((prefix) => key.startsWith(prefix)),
-  );
-}
-
 function createAppServices(platform) {
-  const { storage } = platform;
+  const { storage, notifications } = platform;
   const store = createStore(storage);
   const session = createSession(platform, prepareWorkspace);
 
@@ -36,7 +22,8 @@ function createAppServices(platform) {
       previousSync?.closeSync();
     }
     if (profile) {
-      await removeInaccessibleCaches(storage, profile);
+      await removeInaccessibleData(storage, profile);
+      await cancelInaccessibleReminders(notifications, profile);
     }
     if (isSameWorkspace) {
       return previousSync;

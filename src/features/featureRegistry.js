@@ -36,7 +36,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} entity
  * @property {string} [parentType]
  * @property {string} labelKey The singular noun, such as "Lead".
- * @property {string} [fieldsKey] The translation object that labels its fields.
+ * @property {string} [fieldsKey] The translation object that labels its fields. Enum values are
+ *   labelled by the plural of their field in the same namespace, such as "leads:statuses".
  * @property {Function} icon
  * @property {(record: object) => string} getTitle
  * @property {string} [detailScreen] Takes the route parameter `id`.

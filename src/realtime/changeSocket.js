@@ -1,26 +1,33 @@
 import { io } from 'socket.io-client';
-
-const RECONNECT_DELAY_MS = 2000;
+import { getRetryDelayMs } from '../sync/syncLoop';
 
 /** Syncs whenever the server reports a change. Returns a function that disconnects. */
-export function connectChangeSocket({ apiUrl, getAccessToken, workspaceSync }) {
+export function connectChangeSocket({ apiUrl, session, workspaceSync }) {
   const socket = io(apiUrl, {
     transports: ['websocket'],
-    auth: (sendCredentials) => sendCredentials({ accessToken: getAccessToken() }),
+    auth: (sendCredentials) => sendCredentials({ accessToken: session.getAccessToken() }),
   });
+  let refusalCount = 0;
   let reconnectTimer;
+
+  function handleConnection() {
+    refusalCount = 0;
+    workspaceSync.requestSync();
+  }
 
   // Socket.IO does not reconnect after the server refuses or ends a socket. The sync refreshes an
   // expired token meanwhile, and shows whether the server still answers.
   function handleLostConnection() {
     workspaceSync.requestSync();
     if (!socket.active) {
-      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+      refusalCount += 1;
+      reconnectTimer = setTimeout(() => socket.connect(), getRetryDelayMs(refusalCount));
     }
   }
 
-  socket.on('changes', ({ entities }) => workspaceSync.handleRemoteChanges(entities));
-  socket.on('connect', workspaceSync.requestSync);
+  socket.on('changes', workspaceSync.handleRemoteChanges);
+  socket.on('accessRevoked', session.reloadProfileInBackground);
+  socket.on('connect', handleConnection);
   socket.on('disconnect', handleLostConnection);
   socket.on('connect_error', () => !socket.active && handleLostConnection());
 

@@ -16,7 +16,13 @@
  *   default is the item's own change.
  * @property {object} [error] The server's reason for a rejection.
  * @property {boolean} [isAcknowledged] Applied by the server; kept until a pull has its effects.
+ * @property {boolean} [isDisposable] Holds none of the user's work, as with a read marker. It is
+ *   not listed as pending, and is dropped when the server rejects it.
  */
+
+export function isPendingChange(item) {
+  return !item.isAcknowledged && !item.isDisposable;
+}
 
 export function listEffects(item) {
   return item.effects ?? [item];
@@ -36,6 +42,24 @@ function listUpdatedFieldKeys(item) {
     );
 }
 
+function namesAnyRecord(item, recordIds) {
+  return recordIds.some((recordId) => JSON.stringify(item.payload).includes(recordId));
+}
+
+/** Lists the later items that name a record that `rootItem` creates, directly or through another. */
+export function listDependentItems(items, rootItem) {
+  const createdIds = listCreatedIds(rootItem);
+  const dependentItems = [];
+
+  for (const item of items) {
+    if (item.sequence > rootItem.sequence && namesAnyRecord(item, createdIds)) {
+      dependentItems.push(item);
+      createdIds.push(...listCreatedIds(item));
+    }
+  }
+  return dependentItems;
+}
+
 /**
  * Returns the ids of items that wait for a rejected item: they name a record that it creates, or
  * change a field that it changes, directly or through another waiting item.
@@ -47,7 +71,7 @@ export function findWaitingItemIds(items) {
 
   for (const item of items) {
     const isWaiting =
-      missingRecordIds.some((recordId) => JSON.stringify(item.payload).includes(recordId)) ||
+      namesAnyRecord(item, missingRecordIds) ||
       listUpdatedFieldKeys(item).some((fieldKey) => blockedFieldKeys.has(fieldKey));
     if (isWaiting) {
       waitingItemIds.add(item.id);

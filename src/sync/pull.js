@@ -1,10 +1,20 @@
-const PAGE_SIZE = 500;
+import { reloadDisplayedRecords } from './displayedRecords';
 
-// The working set is 5,000 records. Pulls and list pages add to it; past this it is loaded again.
-const MAX_CACHED_RECORD_COUNT = 7500;
+const PAGE_SIZE = 500;
+const WORKING_SET_SIZE = 5000;
+
+// Pulls and list pages add to the working set. Past this many additions it is loaded again.
+const MAX_ADDED_RECORD_COUNT = 2500;
+
+// A phone opens few connections to one host, and a queued request's timeout is already running.
+const MAX_CONCURRENT_PULL_COUNT = 3;
+
+/** The first screens need these, so they load before the others. */
+const PRIORITY_ENTITIES = ['members', 'stages', 'leads', 'tickets', 'opportunities', 'activities'];
 
 /** Replaces the entity's records, page by page. Returns the entity's pull state. */
-async function loadWorkingSet({ api, cache }, entity, changedAt) {
+async function loadWorkingSet(syncParts, entity, changedAt) {
+  const { api, cache } = syncParts;
   const loadedIds = new Set();
   let meta = { isComplete: true };
 
@@ -17,17 +27,21 @@ async function loadWorkingSet({ api, cache }, entity, changedAt) {
         cursor: meta.nextCursor,
       });
       page.data.forEach((record) => loadedIds.add(record.id));
-      cache.storeRecords(entity, page.data);
+      // After a database restore, the server's versions are lower than the cached ones.
+      cache.overwriteRecords(entity, page.data);
       meta = page.meta;
     } while (meta.nextCursor);
   }
 
-  cache.evictRecords(entity, (record) => !loadedIds.has(record.id));
-  return { syncedAt: changedAt, isComplete: meta.isComplete };
+  const retainedIds = meta.isComplete
+    ? loadedIds
+    : await reloadDisplayedRecords(syncParts, entity, loadedIds);
+  cache.evictRecords(entity, (record) => !retainedIds.has(record.id));
+  return { syncedAt: changedAt, isComplete: meta.isComplete, loadedCount: retainedIds.size };
 }
 
 /** Returns the next `syncedAt`, or null when the working set must be loaded instead. */
-async function loadChanges({ api, cache }, entity, updatedSince) {
+async function loadChanges({ api, cache }, entity, { syncedAt: updatedSince, loadedCount }) {
   let meta = {};
   do {
     const page = await api.getPage(`/${entity}`, {
@@ -43,20 +57,42 @@ async function loadChanges({ api, cache }, entity, updatedSince) {
     cache.storeRecords(entity, page.data);
   } while (meta.nextCursor);
 
-  return cache.listRecords(entity).length > MAX_CACHED_RECORD_COUNT ? null : meta.syncedAt;
+  const maxRecordCount = Math.max(WORKING_SET_SIZE, loadedCount) + MAX_ADDED_RECORD_COUNT;
+  return cache.listRecords(entity).length > maxRecordCount ? null : meta.syncedAt;
 }
 
 async function pullEntity(syncParts, entity, changedAt) {
   const { cache } = syncParts;
   const previousState = cache.getPullState().entities[entity];
 
-  const syncedAt =
-    previousState?.syncedAt && (await loadChanges(syncParts, entity, previousState.syncedAt));
+  const syncedAt = previousState?.syncedAt && (await loadChanges(syncParts, entity, previousState));
   const entityState = syncedAt
     ? { ...previousState, syncedAt }
     : await loadWorkingSet(syncParts, entity, changedAt);
 
   cache.updatePullState({ entities: { ...cache.getPullState().entities, [entity]: entityState } });
+}
+
+/** Returns the errors. A failure ends one worker, so a lost connection costs few timeouts. */
+async function pullEntities(syncParts, entities, changeTimes) {
+  // An entity without any change needs no request.
+  const queue = [
+    ...new Set([
+      ...entities.filter((entity) => changeTimes[entity] === null),
+      ...PRIORITY_ENTITIES.filter((entity) => entities.includes(entity)),
+      ...entities,
+    ]),
+  ];
+
+  async function runWorker() {
+    while (queue.length > 0) {
+      const entity = queue.shift();
+      await pullEntity(syncParts, entity, changeTimes[entity]);
+    }
+  }
+
+  const workers = Array.from({ length: MAX_CONCURRENT_PULL_COUNT }, runWorker);
+  return (await Promise.allSettled(workers)).flatMap((result) => result.reason ?? []);
 }
 
 /** Forgets every cursor, and the records of entities that the member may no longer read. */
@@ -73,11 +109,30 @@ function resetPullState(cache, readableEntities) {
 }
 
 /** @param {Record<string, string | null>} changeTimes The server's latest change of each entity. */
-export function listOutdatedEntities(pullState, changeTimes) {
+function listOutdatedEntities(pullState, changeTimes) {
   return Object.keys(changeTimes).filter((entity) => {
     const syncedAt = pullState.entities[entity]?.syncedAt;
     return syncedAt === undefined || (changeTimes[entity] ?? '') > (syncedAt ?? '');
   });
+}
+
+/** Tells whether a realtime event reports a change that this member reads and the cache lacks. */
+export function isCacheOutdated(pullState, { entities, workspaceUpdatedAt }) {
+  return (
+    workspaceUpdatedAt !== pullState.workspaceUpdatedAt ||
+    listOutdatedEntities(pullState, entities).some((entity) =>
+      pullState.readableEntities?.includes(entity),
+    )
+  );
+}
+
+/** @returns {'loading' | 'complete' | 'partial'} How much of the entity is on the phone. */
+export function getCoverage(pullState, entity) {
+  const entityState = pullState.entities[entity];
+  if (entityState) {
+    return entityState.isComplete ? 'complete' : 'partial';
+  }
+  return pullState.readableEntities?.includes(entity) === false ? 'complete' : 'loading';
 }
 
 /**
@@ -106,14 +161,11 @@ export async function pullChanges(syncParts) {
   }
 
   cache.updatePullState({ scope, workspaceUpdatedAt, readableEntities: Object.keys(entities) });
-  const results = await Promise.allSettled(
-    outdatedEntities.map((entity) => pullEntity(syncParts, entity, entities[entity])),
-  );
+  const errors = await pullEntities(syncParts, outdatedEntities, entities);
   onEntitiesPulled(outdatedEntities);
   await cache.savePullState();
 
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) {
-    throw failure.reason;
+  if (errors.length > 0) {
+    throw errors[0];
   }
 }

@@ -69,21 +69,25 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     }
   }
 
-  /** An unchanged record keeps its identity, so that its row does not render again. */
-  function isNewer(record, cachedRecord) {
-    return (
-      !cachedRecord ||
-      (record.version >= cachedRecord.version &&
-        replaceEqualDeep(cachedRecord, record) !== cachedRecord)
+  /** Ignores versions. An unchanged record keeps its identity, so that its row does not render again. */
+  function overwriteRecords(entity, records) {
+    records.forEach((record) => removedRecordIds.delete(record.id));
+    const changedRecords = records.filter((record) => {
+      const cachedRecord = getRecord(entity, record.id);
+      return replaceEqualDeep(cachedRecord, record) !== cachedRecord;
+    });
+    writeEntries(
+      entity,
+      changedRecords.map((record) => [record.id, record]),
     );
   }
 
+  /** Skips a record that is older than its cached version. */
   function storeRecords(entity, records) {
-    records.forEach((record) => removedRecordIds.delete(record.id));
-    const newerRecords = records.filter((record) => isNewer(record, getRecord(entity, record.id)));
-    writeEntries(
+    const isOutdated = (record) => record.version < getRecord(entity, record.id)?.version;
+    overwriteRecords(
       entity,
-      newerRecords.map((record) => [record.id, record]),
+      records.filter((record) => !isOutdated(record)),
     );
   }
 
@@ -111,6 +115,7 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     listRecords,
     getPullState,
     storeRecords,
+    overwriteRecords,
     evictRecords,
     saveBuckets,
 

@@ -1,5 +1,5 @@
 import { generateId } from '../utils/ids';
-import { listEffects, mergeValues } from './outboxItems';
+import { amendRejectedItems, discardItem } from './outboxCorrections';
 
 /** Forms hold "" where a record holds null, and the two mean the same. */
 function isSameValue(firstValue, secondValue) {
@@ -26,77 +26,98 @@ function diffValues(record, values) {
   return { changes, baseValues };
 }
 
+function addEffects(change, { localValues, sideEffects = [], isDisposable } = {}) {
+  const { entity, op, payload } = change;
+  const ownEffect = { entity, op, payload: { ...localValues, ...payload } };
+  return { ...change, isDisposable, effects: [ownEffect, ...sideEffects] };
+}
+
 /**
  * The one write path. Each function resolves once its outbox item is stored, online or not.
  *
  * Options shared by createRecord and updateRecord:
  * - `localValues`: values that the server will set, shown until it answers and never sent.
  * - `sideEffects`: RecordChange objects for other records that the server will change.
+ * - `isDisposable`: see OutboxItem.
  */
 export function createRecordEdits({ outbox, requestSync }) {
-  async function enqueueChange(change) {
-    await outbox.addItem(change);
-    requestSync();
-  }
-
-  function enqueueRecordChange(change, { localValues, sideEffects = [] } = {}) {
-    const { entity, op, payload } = change;
-    const ownEffect = { entity, op, payload: { ...localValues, ...payload } };
-    return enqueueChange({ ...change, effects: [ownEffect, ...sideEffects] });
-  }
-
-  /** Editing a record is how the user fixes its rejected create, or its rejected field values. */
-  async function amendRejectedItems(recordId, changes) {
-    const rejectedItems = outbox
-      .listItems()
-      .filter((item) => item.error && item.payload.id === recordId);
-
-    for (const item of rejectedItems) {
-      if (item.op === 'create' || Object.keys(changes).some((field) => field in item.payload)) {
-        const [ownEffect, ...sideEffects] = listEffects(item);
-        await outbox.updateItem(item.id, {
-          payload: mergeValues(item.payload, changes),
-          effects: [
-            { ...ownEffect, payload: mergeValues(ownEffect.payload, changes) },
-            ...sideEffects,
-          ],
-          error: undefined,
-        });
-      }
+  async function enqueueChanges(changes) {
+    if (changes.length > 0) {
+      await outbox.addItems(changes);
+      requestSync();
     }
   }
 
+  function listRejectedCreates(entity) {
+    return outbox
+      .listItems()
+      .filter((item) => item.error && item.entity === entity && item.op === 'create');
+  }
+
+  async function discardAndSync(item) {
+    await discardItem(outbox, item);
+    requestSync();
+  }
+
+  /** Sets the same `values` on each of `records`, with one update of the screens. */
+  async function updateRecords(entity, records, values, options) {
+    const updates = [];
+    for (const record of records) {
+      const { changes, baseValues } = diffValues(record, values);
+      if (Object.keys(changes).length > 0) {
+        await amendRejectedItems(outbox, record.id, changes);
+        const payload = { id: record.id, ...changes };
+        updates.push(addEffects({ entity, op: 'update', payload, baseValues, record }, options));
+      }
+    }
+    await enqueueChanges(updates);
+  }
+
   return {
+    updateRecords,
+    discardItem: discardAndSync,
+
     /** Returns the new record's id. */
     async createRecord(entity, values, options) {
       const payload = { id: generateId(), ...values };
-      await enqueueRecordChange({ entity, op: 'create', payload }, options);
+      await enqueueChanges([addEffects({ entity, op: 'create', payload }, options)]);
       return payload.id;
     },
 
     /** `record` is the version that the user edited; only values that differ from it are sent. */
-    async updateRecord(entity, record, values, options) {
-      const { changes, baseValues } = diffValues(record, values);
-      if (Object.keys(changes).length === 0) {
-        return;
-      }
-      await amendRejectedItems(record.id, changes);
-
-      const payload = { id: record.id, ...changes };
-      await enqueueRecordChange({ entity, op: 'update', payload, baseValues, record }, options);
-    },
+    updateRecord: (entity, record, values, options) =>
+      updateRecords(entity, [record], values, options),
 
     /** `options.values` are extra payload fields, such as the destination of a stage's deals. */
     deleteRecord(entity, record, { values, ...options } = {}) {
-      return enqueueRecordChange(
-        { entity, op: 'delete', payload: { id: record.id, ...values }, record },
-        options,
+      // The server never had this record, so a delete item would wait for its create forever.
+      const rejectedCreate = listRejectedCreates(entity).find(
+        (item) => item.payload.id === record.id,
       );
+      if (rejectedCreate) {
+        return discardAndSync(rejectedCreate);
+      }
+
+      const payload = { id: record.id, ...values };
+      return enqueueChanges([addEffects({ entity, op: 'delete', payload, record }, options)]);
     },
 
-    /** Queues a command such as "lead-conversions". `record` is the record that it is about. */
-    submitCommand(entity, payload, { effects, record }) {
-      return enqueueChange({ entity, op: 'create', payload, effects, record });
+    /**
+     * Queues a command such as "lead-conversions". `record` is the record that it is about. It
+     * replaces the same command for that record if the server rejected it.
+     */
+    async submitCommand(entity, payload, { effects, record }) {
+      const replacedItems = listRejectedCreates(entity).filter(
+        (item) => item.record.id === record.id,
+      );
+      await outbox.addItems([{ entity, op: 'create', payload, effects, record }]);
+      await outbox.removeItems(replacedItems);
+      requestSync();
+    },
+
+    async retryItem(item) {
+      await outbox.updateItem(item.id, { error: undefined });
+      requestSync();
     },
   };
 }

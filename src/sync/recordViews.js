@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { listEffects, mergeValues } from './outboxItems';
 
 function getSyncStatus(item, record) {
@@ -33,16 +34,25 @@ function applyEffect(recordsById, item, { op, payload }) {
 
 /**
  * Returns what screens show for an entity: its cached records with the outbox applied on top.
- * A record with an unsent edit has `syncStatus` "pending" or "rejected".
+ * A record with an unsent edit has `syncStatus` "pending" or "rejected". A record that equals its
+ * version in `previousView` keeps that identity, so that its row does not render again.
  */
-export function buildRecordView(entity, cachedRecords, outboxItems) {
+export function buildRecordView(entity, cachedRecords, outboxItems, previousView) {
   const recordsById = new Map(cachedRecords.map((record) => [record.id, record]));
+  const editedIds = new Set();
 
   for (const item of outboxItems) {
     for (const effect of listVisibleEffects(item)) {
       if (effect.entity === entity) {
         applyEffect(recordsById, item, effect);
+        editedIds.add(effect.payload.id);
       }
+    }
+  }
+
+  for (const id of editedIds) {
+    if (recordsById.has(id)) {
+      recordsById.set(id, replaceEqualDeep(previousView?.recordsById.get(id), recordsById.get(id)));
     }
   }
   return { recordsById, records: [...recordsById.values()] };

@@ -4,6 +4,9 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 export const SERVER_QUERY_PREFIX = 'server';
 
+// Each period or filter of a report is its own query.
+const MAX_PERSISTED_QUERY_COUNT = 40;
+
 export function createQueryClient() {
   // The sync loop tracks the connection and retries, so queries neither pause nor retry.
   const queryClient = new QueryClient({
@@ -16,11 +19,22 @@ export function createQueryClient() {
   return queryClient;
 }
 
+function serializeLatestQueries({ clientState, ...persistedClient }) {
+  const queries = [...clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_PERSISTED_QUERY_COUNT);
+  return JSON.stringify({ ...persistedClient, clientState: { ...clientState, queries } });
+}
+
 /** Restores the last aggregates and keeps saving them. Returns a function that stops saving. */
 export async function persistServerQueries(queryClient, storage) {
   const [stopPersisting, restorePromise] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'aggregates' }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'aggregates',
+      serialize: serializeLatestQueries,
+    }),
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>

@@ -1,4 +1,6 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { isPendingChange } from './outboxItems';
+import { getCoverage } from './pull';
 
 export const WorkspaceSyncContext = createContext(null);
 
@@ -11,7 +13,7 @@ export function useApi() {
   return useWorkspaceSync().api;
 }
 
-/** Returns createRecord, updateRecord, deleteRecord and submitCommand from recordEdits.js. */
+/** Returns createRecord, updateRecord, deleteRecord and the other functions of recordEdits.js. */
 export function useRecordEdits() {
   return useWorkspaceSync().edits;
 }
@@ -28,12 +30,16 @@ export function useOutboxItems() {
   return useSyncExternalStore(subscribe, outbox.listItems);
 }
 
-function getCoverage(pullState, entity) {
-  const entityState = pullState.entities[entity];
-  if (entityState) {
-    return entityState.isComplete ? 'complete' : 'partial';
-  }
-  return pullState.readableEntities?.includes(entity) === false ? 'complete' : 'loading';
+/** The outbox items that hold work of the user's that the server does not have yet. */
+export function usePendingChanges() {
+  const items = useOutboxItems();
+  return useMemo(() => items.filter(isPendingChange), [items]);
+}
+
+/** The failure of the latest sync, or null. */
+export function useSyncError() {
+  const { status } = useWorkspaceSync();
+  return useSyncExternalStore(status.subscribe, () => status.getState().error);
 }
 
 /**

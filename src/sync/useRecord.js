@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
-import { SERVER_QUERY_PREFIX } from './serverQueries';
+import { buildRecordKey, fetchRecord } from './displayedRecords';
 import { useEntityCoverage, useWorkspaceSync } from './syncHooks';
 
 /** Returns the record if it is on the phone. Cheap enough for list rows. */
@@ -21,12 +21,9 @@ export function useRecord(entity, id) {
   const needsFetch = isMissing && coverage === 'partial';
 
   const query = useQuery({
-    queryKey: [SERVER_QUERY_PREFIX, 'record', entity, id, needsFetch],
-    async queryFn() {
-      cache.storeFetchedRecords(entity, [await api.get(`/${entity}/${id}`)]);
-      await cache.saveBuckets();
-      return null;
-    },
+    queryKey: buildRecordKey(entity, id, needsFetch),
+    queryFn: () => fetchRecord({ api, cache }, entity, id),
+    meta: { recordId: id },
     enabled: needsFetch,
     gcTime: 0,
   });

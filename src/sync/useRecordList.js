@@ -1,7 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { compareDescendingBy } from '../utils/comparators';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
+import { buildListKey } from './displayedRecords';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
 
@@ -17,12 +18,13 @@ export function useCachedRecords(entity) {
 
 /** Loads list pages into the record cache. */
 function useServerPages(entity, serverFilters, isEnabled) {
-  const { api, cache } = useWorkspaceSync();
+  const { api, cache, queryClient } = useWorkspaceSync();
   const filtersJson = JSON.stringify(serverFilters);
   const debouncedFiltersJson = useDebouncedValue(filtersJson);
+  const totalKey = [SERVER_QUERY_PREFIX, 'list-total', entity, filtersJson];
 
   const query = useInfiniteQuery({
-    queryKey: [SERVER_QUERY_PREFIX, 'list', entity, filtersJson],
+    queryKey: buildListKey(entity, filtersJson),
     async queryFn({ pageParam: cursor }) {
       const { data, meta } = await api.getPage(`/${entity}`, {
         limit: PAGE_SIZE,
@@ -31,7 +33,10 @@ function useServerPages(entity, serverFilters, isEnabled) {
       });
       cache.storeFetchedRecords(entity, data);
       await cache.saveBuckets();
-      return { ...meta, lastRecord: data.at(-1) };
+      if (!cursor) {
+        queryClient.setQueryData(totalKey, meta.total);
+      }
+      return { ...meta, recordIds: data.map((record) => record.id), lastRecord: data.at(-1) };
     },
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
@@ -40,9 +45,23 @@ function useServerPages(entity, serverFilters, isEnabled) {
   });
 
   const pages = isEnabled ? query.data?.pages : undefined;
+
+  // A pull keeps the loaded pages' records current, so only the total is requested again.
+  const totalQuery = useQuery({
+    queryKey: totalKey,
+    async queryFn() {
+      const { meta } = await api.getPage(`/${entity}`, { ...serverFilters, limit: 1 });
+      return meta.total;
+    },
+    enabled: pages?.[0].total !== undefined && query.hasNextPage,
+    meta: { entities: [entity] },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
   return {
     query,
-    serverTotal: pages?.[0].total,
+    serverTotal: totalQuery.data,
     lastLoadedRecord: pages && query.hasNextPage ? pages.at(-1).lastRecord : undefined,
   };
 }

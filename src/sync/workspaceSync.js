@@ -3,7 +3,7 @@ import { createObservable } from '../utils/observable';
 import { createScopedStorage } from '../utils/scopedStorage';
 import { createOutbox } from './outbox';
 import { listEffects } from './outboxItems';
-import { listOutdatedEntities, pullChanges } from './pull';
+import { isCacheOutdated, pullChanges } from './pull';
 import { pushOutbox, removeAcknowledgedItems } from './push';
 import { createRecordCache } from './recordCache';
 import { createRecordEdits } from './recordEdits';
@@ -20,6 +20,7 @@ import { createSyncLoop } from './syncLoop';
 export async function openWorkspaceSync({ userId, workspaceId, api, storage, reloadProfile }) {
   const changes = createObservable({});
   const viewsByEntity = new Map();
+  const outdatedViewEntities = new Set();
   let isClosed = false;
 
   /** A response can arrive after a sign-out has cleared storage, and must not be written. */
@@ -40,7 +41,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
   }
 
   function invalidateViews(entities) {
-    entities.forEach((entity) => viewsByEntity.delete(entity));
+    entities.forEach((entity) => outdatedViewEntities.add(entity));
     changes.updateState({});
   }
 
@@ -52,13 +53,14 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
   });
   const outbox = createOutbox({
     storage: openStorage('outbox'),
-    onChange: (item) => invalidateViews(listEffects(item).map((effect) => effect.entity)),
+    onChange: (items) => invalidateViews(items.flatMap(listEffects).map((effect) => effect.entity)),
   });
 
   const syncParts = {
     api,
     cache,
     outbox,
+    queryClient,
     workspaceId,
     reloadProfile,
     onEntitiesPulled: (entities) => invalidateDependentQueries(queryClient, entities),
@@ -90,25 +92,28 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
     handleConnectivityChange,
     edits: createRecordEdits({ outbox, requestSync }),
 
+    isClosed: () => isClosed,
+
+    /** For a feature's own values, which are removed together with the cache. */
+    cacheStorage: openStorage('cache', 'features/'),
+
     /** Calls the listener after each change to the cache or the outbox. */
     subscribe: changes.subscribe,
 
     getRecordView(entity) {
-      if (!viewsByEntity.has(entity)) {
+      const view = viewsByEntity.get(entity);
+      if (!view || outdatedViewEntities.has(entity)) {
+        outdatedViewEntities.delete(entity);
         viewsByEntity.set(
           entity,
-          buildRecordView(entity, cache.listRecords(entity), outbox.listItems()),
+          buildRecordView(entity, cache.listRecords(entity), outbox.listItems(), view),
         );
       }
       return viewsByEntity.get(entity);
     },
 
-    /** Syncs if a realtime event reports a change to an entity that this member reads. */
-    handleRemoteChanges(changeTimes) {
-      const pullState = cache.getPullState();
-      if (
-        listOutdatedEntities(pullState, changeTimes).some((entity) => entity in pullState.entities)
-      ) {
+    handleRemoteChanges(event) {
+      if (isCacheOutdated(cache.getPullState(), event)) {
         requestSync();
       }
     },

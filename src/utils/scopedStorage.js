@@ -12,11 +12,20 @@ function splitIntoChunks(value) {
   return value.length < MAX_CHUNK_LENGTH ? [value] : [...value.match(CHUNK_PATTERN), ''];
 }
 
-/** Returns a view of `storage` under `prefix` that splits large values across keys. */
+/**
+ * Returns a view of `storage` under `prefix` that splits large values across keys. Read a stored
+ * value before replacing or removing it, because the view learns its chunk count from that read.
+ */
 export function createScopedStorage(storage, prefix) {
-  async function listStoredKeys(keyPrefix) {
-    const storedKeys = await storage.getAllKeys();
-    return storedKeys.filter((storedKey) => storedKey.startsWith(prefix + keyPrefix));
+  const chunkCountByKey = new Map();
+
+  function recordChunkCount(key, chunkCount) {
+    chunkCountByKey.set(key, Math.max(chunkCount, chunkCountByKey.get(key) ?? 0));
+  }
+
+  function listChunkKeys(key) {
+    const length = chunkCountByKey.get(key) ?? 1;
+    return Array.from({ length }, (_, index) => buildChunkKey(prefix + key, index));
   }
 
   async function appendRemainingChunks(key, firstChunk) {
@@ -24,38 +33,44 @@ export function createScopedStorage(storage, prefix) {
     while (chunks.at(-1).length >= MAX_CHUNK_LENGTH) {
       chunks.push((await storage.getItem(buildChunkKey(prefix + key, chunks.length))) ?? '');
     }
+    recordChunkCount(key, chunks.length);
     return chunks.join('');
   }
 
+  async function removeItems(keys) {
+    await storage.removeMany(keys.flatMap(listChunkKeys));
+    keys.forEach((key) => chunkCountByKey.delete(key));
+  }
+
   return {
+    removeItems,
+    removeItem: (key) => removeItems([key]),
+
     async getItem(key) {
       const firstChunk = await storage.getItem(buildChunkKey(prefix + key, 0));
       return firstChunk === null ? null : appendRemainingChunks(key, firstChunk);
     },
 
-    /** Writes all chunks in one storage transaction. */
+    /** Writes all chunks, and empties those of a longer previous value, in one transaction. */
     setItem(key, value) {
-      const entries = splitIntoChunks(value).map((chunk, index) => [
-        buildChunkKey(prefix + key, index),
-        chunk,
-      ]);
+      const chunks = splitIntoChunks(value);
+      recordChunkCount(key, chunks.length);
+      const entries = listChunkKeys(key).map((chunkKey, index) => [chunkKey, chunks[index] ?? '']);
       return storage.setMany(Object.fromEntries(entries));
-    },
-
-    async removeItem(key) {
-      await storage.removeMany(await listStoredKeys(key + CHUNK_KEY_SEPARATOR));
     },
 
     /** Returns every `[key, value]`. TanStack's persister requires this name. */
     async entries() {
       const suffix = buildChunkKey('', 0);
-      const firstChunkKeys = (await listStoredKeys('')).filter((storedKey) =>
-        storedKey.endsWith(suffix),
+      const firstChunkKeys = (await storage.getAllKeys()).filter(
+        (storedKey) => storedKey.startsWith(prefix) && storedKey.endsWith(suffix),
       );
       const firstChunks = await storage.getMany(firstChunkKeys);
 
+      // A value can be removed between the two reads.
+      const presentKeys = firstChunkKeys.filter((storedKey) => firstChunks[storedKey] !== null);
       return Promise.all(
-        firstChunkKeys.map(async (storedKey) => {
+        presentKeys.map(async (storedKey) => {
           const key = storedKey.slice(prefix.length, -suffix.length);
           return [key, await appendRemainingChunks(key, firstChunks[storedKey])];
         }),

@@ -4,6 +4,7 @@ import { createConnectionPool } from '../config/database.js';
 import { logger } from '../config/logger.js';
 import { commitEvents } from '../services/records/transactions.js';
 import { getLatestChangeTimes } from '../services/sync/syncState.js';
+import { findSystemContext } from '../services/workspaces/workspaceLookup.js';
 import { enforceSocketAccess } from './socketAccess.js';
 
 // Commits of one workspace within this time share one event.
@@ -11,8 +12,8 @@ const BROADCAST_DELAY_MS = 150;
 const ADAPTER_CONNECTION_COUNT = 2;
 
 /**
- * After each commit, emits "changes" with `{ entities: { [name]: changedAt } }` to the
- * workspace's clients on every process. Events carry no record data.
+ * After each commit, emits "changes" with `{ entities: { [name]: changedAt }, workspaceUpdatedAt }`
+ * to the workspace's clients on every process. Events carry no record data.
  */
 export function startSocketServer(httpServer) {
   const connectionPool = createConnectionPool({ max: ADAPTER_CONNECTION_COUNT });
@@ -28,7 +29,14 @@ export function startSocketServer(httpServer) {
 
   async function broadcastChanges(workspaceId) {
     timersByWorkspaceId.delete(workspaceId);
-    io.to(workspaceId).emit('changes', { entities: await getLatestChangeTimes({ workspaceId }) });
+
+    const context = await findSystemContext(workspaceId);
+    if (context) {
+      io.to(workspaceId).emit('changes', {
+        entities: await getLatestChangeTimes(context),
+        workspaceUpdatedAt: context.workspace.updatedAt.toISOString(),
+      });
+    }
   }
 
   function scheduleBroadcast(workspaceId) {

@@ -1,1 +1,22 @@
-export const notificationsFeature = { name: 'notifications' };
+import Bell from 'lucide-react-native/icons/bell';
+import { DeviceAlerts } from './components/DeviceAlerts';
+import { NotificationPressHandler } from './components/NotificationPressHandler';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+import { NotificationsScreen } from './screens/NotificationsScreen';
+import strings from './strings.json';
+
+export const notificationsFeature = {
+  name: 'notifications',
+  strings,
+  screens: [
+    { name: 'Notifications', component: NotificationsScreen },
+    { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  ],
+  menuItems: [
+    { section: 'workspace', screen: 'Notifications', labelKey: 'notifications:title', icon: Bell },
+  ],
+  workspaceComponents: [
+    { key: 'deviceAlerts', component: DeviceAlerts },
+    { key: 'notificationPressHandler', component: NotificationPressHandler },
+  ],
+};

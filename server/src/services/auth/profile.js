@@ -6,7 +6,7 @@ import { getRecord } from '../records/recordStore.js';
 import { serializeRecord } from '../records/visibleRecords.js';
 import { memberEntity } from '../workspaces/entities.js';
 import { listPendingInvitations } from '../workspaces/invitations.js';
-import { listUserWorkspaces } from '../workspaces/memberLookup.js';
+import { listDeactivatedWorkspaces, listUserWorkspaces } from '../workspaces/memberLookup.js';
 import { updateUserMemberships } from '../workspaces/members.js';
 import { findSystemContext, serializeWorkspace } from '../workspaces/workspaceLookup.js';
 import { getUser, serializeUser } from './users.js';
@@ -33,6 +33,7 @@ export async function getProfile(session) {
     user: serializeUser(user),
     ...(await getMembership(workspaces.find(({ id }) => id === session.workspaceId))),
     workspaces,
+    deactivatedWorkspaces: await listDeactivatedWorkspaces({}, user.id),
     invitations: await listPendingInvitations(user),
   };
 }

@@ -36,3 +36,15 @@ export function listUserWorkspaces(context, userId) {
     { userId },
   );
 }
+
+/** Lists `{ id, name }` for each existing workspace in which the user was deactivated. */
+export function listDeactivatedWorkspaces(context, userId) {
+  return queryRows(
+    context,
+    `SELECT workspaces.id, workspaces.name
+     FROM members JOIN workspaces ON workspaces.id = members.workspace_id
+     WHERE members.user_id = $userId AND NOT members.active AND workspaces.deleted_at IS NULL
+     ORDER BY members.created_at`,
+    { userId },
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef } from 'react';
+import { useProfile, useSession } from '../../../api/sessionHooks';
+import { useFeedback } from '../../../design-system';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useDevicePreference } from '../../../preferences/usePreference';
+import { useOpenNotification } from '../hooks';
+
+/** Opens the record of a pressed system notification, including the one that launched the app. */
+export function NotificationPressHandler() {
+  const { notifications } = usePlatform();
+  const { workspace } = useProfile();
+  const { switchWorkspace } = useSession();
+  const { showError } = useFeedback();
+  const openNotification = useOpenNotification();
+  const handledPressRef = useRef(null);
+
+  // Switching workspace mounts this component again, so the press is kept outside it.
+  const [press, setPress] = useDevicePreference('notificationPress');
+
+  useEffect(() => {
+    notifications.getInitialPress().then((data) => data && setPress(data), showError);
+    return notifications.subscribeToPresses(setPress);
+  }, [notifications, setPress, showError]);
+
+  useEffect(() => {
+    const isNewPress = press && press !== handledPressRef.current;
+    handledPressRef.current = press;
+    if (!isNewPress) {
+      return;
+    }
+
+    if (press.workspaceId === workspace.id) {
+      setPress(undefined);
+      openNotification(press);
+    } else {
+      switchWorkspace(press.workspaceId).catch((error) => {
+        setPress(undefined);
+        showError(error);
+      });
+    }
+  }, [press, setPress, workspace.id, openNotification, switchWorkspace, showError]);
+
+  return null;
+}

@@ -1,0 +1,110 @@
+import { t } from 'i18next';
+import { getCoverage } from '../../sync/pull';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { getKindLabel } from './notificationKinds';
+import { buildReminderId, includesReminder, listReminders, scheduleReminders } from './reminders';
+
+const KNOWN_IDS_KEY = 'known-notification-ids';
+const REMINDERS_KEY = 'reminders';
+const MAX_SEPARATE_ALERT_COUNT = 4;
+
+// The screens and the background task can both ask for an update, and must not both show an alert.
+const enqueueUpdate = createSerialQueue();
+
+async function readValue(storage, key) {
+  return JSON.parse(await storage.getItem(key));
+}
+
+/** Returns the notifications that no earlier call saw. Those of the first load are not new. */
+async function takeArrivals(storage, records) {
+  const storedIds = await readValue(storage, KNOWN_IDS_KEY);
+  const knownIds = new Set(storedIds);
+  const arrivals = records.filter(({ id }) => !knownIds.has(id));
+
+  if (!storedIds || arrivals.length > 0) {
+    await storage.setItem(KNOWN_IDS_KEY, JSON.stringify(records.map(({ id }) => id)));
+  }
+  return storedIds ? arrivals : [];
+}
+
+/** Returns the reminders that the phone has shown or will show. */
+async function updateReminders({ storage, notifications, workspace }, reminders) {
+  const previousReminders = (await readValue(storage, REMINDERS_KEY)) ?? [];
+  const now = Date.now();
+  const elapsedReminders = reminders.filter(
+    (reminder) => reminder.timestamp <= now && includesReminder(previousReminders, reminder),
+  );
+  const scheduledReminders = await scheduleReminders(notifications, workspace, {
+    upcomingReminders: reminders.filter((reminder) => reminder.timestamp > now),
+    elapsedReminders,
+    previousReminders,
+  });
+
+  const activeReminders = [...elapsedReminders, ...scheduledReminders];
+  if (JSON.stringify(activeReminders) !== JSON.stringify(previousReminders)) {
+    await storage.setItem(REMINDERS_KEY, JSON.stringify(activeReminders));
+  }
+  return activeReminders;
+}
+
+function buildAlerts(workspace, arrivals) {
+  const workspaceId = workspace.id;
+  if (arrivals.length > MAX_SEPARATE_ALERT_COUNT) {
+    const title = t('notifications:summary', { count: arrivals.length });
+    return [{ id: arrivals[0].id, title, body: workspace.name, data: { workspaceId } }];
+  }
+  return arrivals.map(({ id, kind, title, parentType, parentId }) => ({
+    id,
+    title: getKindLabel(kind),
+    body: title,
+    data: { workspaceId, id, kind, parentType, parentId },
+  }));
+}
+
+async function applyUpdate({ profile, workspaceSync, notifications, requestPermission }) {
+  const { cache, getRecordView, cacheStorage: storage } = workspaceSync;
+  const { user, workspace } = profile;
+  if (getCoverage(cache.getPullState(), 'notifications') === 'loading') {
+    return;
+  }
+
+  const { records } = getRecordView('notifications');
+  const needsAlert = ({ read, kind }) => !read && !user.mutedNotificationKinds.includes(kind);
+  const reminders = listReminders(profile, {
+    activities: getRecordView('activities').records,
+    tickets: getRecordView('tickets').records,
+  });
+
+  let permissionStatus = await notifications.getPermissionStatus();
+  if (permissionStatus === 'undetermined' && (reminders.length > 0 || records.some(needsAlert))) {
+    permissionStatus = await requestPermission?.();
+  }
+  if (workspaceSync.isClosed()) {
+    return;
+  }
+
+  const arrivals = await takeArrivals(storage, records);
+  if (permissionStatus !== 'granted') {
+    return;
+  }
+
+  const activeReminders = await updateReminders({ storage, notifications, workspace }, reminders);
+  const repeatsReminder = ({ kind, parentId }) =>
+    kind === 'ticket_due_soon' &&
+    activeReminders.some(({ id }) => id === buildReminderId(workspace, parentId));
+  const alertedArrivals = arrivals.filter((entry) => needsAlert(entry) && !repeatsReminder(entry));
+
+  for (const alert of buildAlerts(workspace, alertedArrivals)) {
+    await notifications.showNotification(alert);
+  }
+}
+
+/**
+ * Shows each new notification once, and schedules reminders from the cache.
+ * @param {object} options.notifications The platform's adapter.
+ * @param {() => Promise<string>} [options.requestPermission] Called when an alert is first needed.
+ *   Omit it in the background, where no prompt can be shown.
+ */
+export function updateDeviceAlerts(options) {
+  return enqueueUpdate(() => applyUpdate(options));
+}

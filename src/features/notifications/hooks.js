@@ -1,0 +1,48 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useFeedback } from '../../design-system';
+import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
+import { useCachedRecords } from '../../sync/useRecordList';
+import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
+import { LIST_SCREENS_BY_KIND } from './notificationKinds';
+
+export function useUnreadNotifications() {
+  const notifications = useCachedRecords('notifications');
+  return useMemo(() => notifications.filter(({ read }) => !read), [notifications]);
+}
+
+export function useUnreadNotificationCount() {
+  return useUnreadNotifications().length;
+}
+
+/** Returns `markAsRead(notifications)`. */
+export function useMarkAsRead() {
+  const { updateRecords } = useRecordEdits();
+  return (notifications) =>
+    updateRecords('notifications', notifications, { read: true }, { isDisposable: true });
+}
+
+/** Returns a function that takes a notification, or an alert's data, and opens what it is about. */
+export function useOpenNotification() {
+  const navigation = useNavigation();
+  const { showError } = useFeedback();
+  const { getRecordView } = useWorkspaceSync();
+  const recordTypes = useFeatureEntries('recordTypes');
+  const canOpenScreen = useCanOpenScreen();
+  const markAsRead = useMarkAsRead();
+
+  return function openNotification({ id, kind, parentType, parentId }) {
+    const notification = getRecordView('notifications').recordsById.get(id);
+    if (notification) {
+      markAsRead([notification]).catch(showError);
+    }
+
+    const recordType = recordTypes.find((type) => parentId && type.parentType === parentType);
+    if (recordType?.detailScreen) {
+      // `navigate` would reuse an open detail screen, with another record's unsent input.
+      navigation.dispatch(StackActions.push(recordType.detailScreen, { id: parentId }));
+    } else {
+      navigation.navigate(LIST_SCREENS_BY_KIND[kind]?.find(canOpenScreen) ?? 'Notifications');
+    }
+  };
+}

@@ -1,0 +1,69 @@
+import { t } from 'i18next';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Handshake from 'lucide-react-native/icons/handshake';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+
+/** One switch mutes all kinds of a `topic`. "task_due" is a reminder; the server sends the rest. */
+const KINDS = {
+  lead_assigned: { topic: 'newLeads', icon: UserPlus, tone: 'primary' },
+  email_replied: { topic: 'leadActivity', icon: Mail, tone: 'info' },
+  lead_recaptured: { topic: 'leadActivity', icon: Repeat, tone: 'info' },
+  opportunity_assigned: { topic: 'deals', icon: Handshake, tone: 'primary' },
+  opportunity_won: { topic: 'deals', icon: Trophy, tone: 'success' },
+  opportunity_lost: { topic: 'deals', icon: CircleX, tone: 'danger' },
+  opportunity_reopened: { topic: 'deals', icon: RotateCcw, tone: 'info' },
+  ticket_assigned: { topic: 'newTickets', icon: LifeBuoy, tone: 'primary' },
+  ticket_replied: { topic: 'ticketReplies', icon: MessageSquare, tone: 'info' },
+  ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
+  task_assigned: { topic: 'newTasks', icon: SquareCheck, tone: 'primary' },
+  task_due: { topic: 'dueTasks', icon: AlarmClock, tone: 'warning' },
+  records_reassigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'neutral' },
+  leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
+  opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
+};
+
+// A newer server can send a kind that this release does not know.
+const UNKNOWN_KIND = { icon: Bell, tone: 'neutral' };
+
+/** A notification without a record opens the first of these that the member may open. */
+export const LIST_SCREENS_BY_KIND = {
+  task_assigned: ['Tasks'],
+  task_due: ['Tasks'],
+  records_reassigned: ['Leads', 'Tickets'],
+  leads_imported: ['Leads'],
+  opportunities_imported: ['Pipeline'],
+};
+
+export const TOPIC_SECTIONS = [
+  { key: 'sales', permission: 'opportunities.read', topics: ['newLeads', 'leadActivity', 'deals'] },
+  {
+    key: 'support',
+    permission: 'tickets.edit',
+    topics: ['newTickets', 'ticketReplies', 'dueTickets'],
+  },
+  { key: 'work', topics: ['newTasks', 'dueTasks', 'handovers'] },
+];
+
+export function getKindAppearance(kind) {
+  const { icon, tone } = KINDS[kind] ?? UNKNOWN_KIND;
+  return { icon, tone };
+}
+
+export function getKindLabel(kind) {
+  return t([`notifications:kinds.${kind}`, 'notifications:kinds.unknown']);
+}
+
+export function listTopicKinds(topic) {
+  return Object.keys(KINDS).filter((kind) => KINDS[kind].topic === topic);
+}

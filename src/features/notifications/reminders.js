@@ -1,0 +1,98 @@
+import { compareAscendingBy } from '../../utils/comparators';
+import { getKindLabel } from './notificationKinds';
+
+const TICKET_LEAD_TIME_MS = 30 * 60_000;
+const MAX_BODY_LENGTH = 255;
+
+// iOS keeps 64 scheduled notifications for an app, and notifee allows 50 on Android.
+const MAX_REMINDER_COUNT = 50;
+
+function belongsToWorkspace(reminderId, workspace) {
+  return reminderId.startsWith(`${workspace.id}/`);
+}
+
+export function buildReminderId(workspace, recordId) {
+  return `${workspace.id}/${recordId}`;
+}
+
+function buildReminder(workspace, record, { kind, text, timestamp, parentType, parentId }) {
+  return {
+    id: buildReminderId(workspace, record.id),
+    title: getKindLabel(kind),
+    body: [...text].slice(0, MAX_BODY_LENGTH).join(''),
+    timestamp,
+    data: { workspaceId: workspace.id, kind, parentType, parentId },
+  };
+}
+
+function buildTaskReminder(workspace, task) {
+  return buildReminder(workspace, task, {
+    kind: 'task_due',
+    text: task.body,
+    timestamp: Date.parse(task.dueAt),
+    parentType: task.parentType,
+    parentId: task.parentId,
+  });
+}
+
+function buildTicketReminder(workspace, ticket) {
+  return buildReminder(workspace, ticket, {
+    kind: 'ticket_due_soon',
+    text: ticket.subject,
+    timestamp: Date.parse(ticket.dueAt) - TICKET_LEAD_TIME_MS,
+    parentType: 'ticket',
+    parentId: ticket.id,
+  });
+}
+
+/** Lists a reminder for each of the member's open tasks and tickets, past ones included. */
+export function listReminders({ user, workspace, member }, { activities, tickets }) {
+  const isOwnWithDueTime = (record) => record.assigneeId === member.id && record.dueAt;
+  const openTasks = activities.filter((activity) => activity.kind === 'task' && !activity.done);
+  const openTickets = tickets.filter((ticket) => ticket.status !== 'resolved');
+
+  return [
+    ...openTasks.filter(isOwnWithDueTime).map((task) => buildTaskReminder(workspace, task)),
+    ...openTickets.filter(isOwnWithDueTime).map((ticket) => buildTicketReminder(workspace, ticket)),
+  ].filter((reminder) => !user.mutedNotificationKinds.includes(reminder.data.kind));
+}
+
+export function includesReminder(reminders, reminder) {
+  const match = reminders.find(({ id }) => id === reminder.id);
+  return JSON.stringify(match) === JSON.stringify(reminder);
+}
+
+/**
+ * Makes the earliest of `upcomingReminders` the workspace's scheduled reminders, and returns them.
+ * @param {object[]} options.elapsedReminders Not cancelled, because Android can deliver them late.
+ * @param {object[]} options.previousReminders Not scheduled again when they are unchanged.
+ */
+export async function scheduleReminders(notifications, workspace, options) {
+  const { upcomingReminders, elapsedReminders, previousReminders } = options;
+  const scheduledIds = await notifications.listReminderIds();
+  const ownIds = scheduledIds.filter((id) => belongsToWorkspace(id, workspace));
+  const otherWorkspaceCount = scheduledIds.length - ownIds.length;
+  const reminders = [...upcomingReminders]
+    .sort(compareAscendingBy('timestamp'))
+    .slice(0, MAX_REMINDER_COUNT);
+
+  // The open workspace has priority when all reminders together exceed the limit.
+  const replaceableIds =
+    reminders.length + otherWorkspaceCount > MAX_REMINDER_COUNT ? scheduledIds : ownIds;
+  const retainedIds = [...reminders, ...elapsedReminders].map(({ id }) => id);
+  await notifications.cancelReminders(replaceableIds.filter((id) => !retainedIds.includes(id)));
+
+  for (const reminder of reminders) {
+    if (!ownIds.includes(reminder.id) || !includesReminder(previousReminders, reminder)) {
+      await notifications.scheduleReminder(reminder);
+    }
+  }
+  return reminders;
+}
+
+export async function cancelInaccessibleReminders(notifications, { workspaces }) {
+  const scheduledIds = await notifications.listReminderIds();
+  await notifications.cancelReminders(
+    scheduledIds.filter((id) => !workspaces.some((workspace) => belongsToWorkspace(id, workspace))),
+  );
+}

@@ -1,0 +1,77 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  ListGroup,
+  ListItem,
+  Notice,
+  Screen,
+  ScrollContent,
+  Toggle,
+  Typography,
+} from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import { isPermitted } from '../../featureRegistry';
+import { getKindAppearance, listTopicKinds, TOPIC_SECTIONS } from '../notificationKinds';
+import { useAlertPermission, useAlertTopics } from '../settingsHooks';
+
+function PermissionNotice() {
+  const { t } = useTranslation('notifications');
+  const { status, enableAlerts } = useAlertPermission();
+  if (!status || status === 'granted') {
+    return null;
+  }
+
+  return (
+    <Notice
+      tone={status === 'denied' ? 'warning' : 'primary'}
+      icon={BellOff}
+      title={t(`settings.${status}.title`)}
+      message={t(`settings.${status}.message`)}
+      action={{ label: t(`settings.${status}.action`), onPress: enableAlerts }}
+    />
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('notifications');
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  const { isTopicEnabled, toggleTopic } = useAlertTopics();
+  const sections = TOPIC_SECTIONS.filter((section) => isPermitted(profile, section));
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollContent>
+        <PermissionNotice />
+        {isOffline && (
+          <Notice tone="neutral" icon={CloudOff} message={t('states.needsConnection')} />
+        )}
+        {sections.map(({ key, topics }) => (
+          <ListGroup key={key} title={t(`sections.${key}`)}>
+            {topics.map((topic) => (
+              <ListItem
+                key={topic}
+                title={t(`topics.${topic}.title`)}
+                description={t(`topics.${topic}.description`)}
+                {...getKindAppearance(listTopicKinds(topic)[0])}
+                control={
+                  <Toggle
+                    label={t(`topics.${topic}.title`)}
+                    value={isTopicEnabled(topic)}
+                    disabled={isOffline}
+                    onChange={() => toggleTopic(topic)}
+                  />
+                }
+              />
+            ))}
+          </ListGroup>
+        ))}
+        <Typography variant="caption" color="textTertiary" align="center">
+          {t('settings.hint')}
+        </Typography>
+      </ScrollContent>
+    </Screen>
+  );
+}

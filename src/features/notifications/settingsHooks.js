@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useProfile, useSession } from '../../api/sessionHooks';
+import { useAction, useFeedback } from '../../design-system';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useWorkspaceSync } from '../../sync/syncHooks';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { saveMutedKinds } from './api';
+import { listTopicKinds } from './notificationKinds';
+
+/** `enableAlerts` shows the system's prompt, or its settings once the prompt was refused. */
+export function useAlertPermission() {
+  const { notifications } = usePlatform();
+  const { requestSync } = useWorkspaceSync();
+  const { showError } = useFeedback();
+  const [status, setStatus] = useState(null);
+
+  useEffect(() => {
+    const loadStatus = () => notifications.getPermissionStatus().then(setStatus, showError);
+    loadStatus();
+    const subscription = AppState.addEventListener('change', loadStatus);
+    return () => subscription.remove();
+  }, [notifications, showError]);
+
+  const [enableAlerts] = useAction(async () => {
+    if (status === 'denied') {
+      await notifications.openSettings();
+      return;
+    }
+    setStatus(await notifications.requestPermission());
+    // Reminders are scheduled after each sync.
+    requestSync();
+  });
+
+  return { status, enableAlerts };
+}
+
+/** A switch moves at once, and moves back when its request fails. */
+export function useAlertTopics() {
+  const { user } = useProfile();
+  const { api, reloadProfile } = useSession();
+  const { showError } = useFeedback();
+  const [enqueueSave] = useState(createSerialQueue);
+  const [unsavedKinds, setUnsavedKinds] = useState(null);
+  const mutedKinds = unsavedKinds ?? user.mutedNotificationKinds;
+
+  const isTopicEnabled = (topic) =>
+    listTopicKinds(topic).some((kind) => !mutedKinds.includes(kind));
+
+  async function toggleTopic(topic) {
+    const topicKinds = listTopicKinds(topic);
+    const otherKinds = mutedKinds.filter((kind) => !topicKinds.includes(kind));
+    const nextKinds = isTopicEnabled(topic) ? [...otherKinds, ...topicKinds] : otherKinds;
+
+    setUnsavedKinds(nextKinds);
+    await enqueueSave(async () => {
+      await saveMutedKinds(api, nextKinds);
+      await reloadProfile();
+    }).catch(showError);
+    setUnsavedKinds((latestKinds) => (latestKinds === nextKinds ? null : latestKinds));
+  }
+
+  return { isTopicEnabled, toggleTopic };
+}

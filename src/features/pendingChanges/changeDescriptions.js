@@ -1,0 +1,95 @@
+import { t } from 'i18next';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import { listEffects, mergeValues } from '../../sync/outboxItems';
+import {
+  findTranslation,
+  formatCustomFieldValue,
+  formatFieldValue,
+  isEmptyValue,
+} from './changeValues';
+
+/** `entity` is that of the record that the command is about. */
+const COMMANDS = {
+  'lead-conversions': { entity: 'leads', formScreen: 'ConvertLead' },
+  'lead-merges': { entity: 'leads' },
+  'contact-merges': { entity: 'contacts' },
+};
+
+// A role change can take away the feature that made a change.
+const UNKNOWN_RECORD_TYPE = {
+  labelKey: 'pendingChanges:record',
+  fieldsKey: 'pendingChanges:fields',
+  icon: FilePen,
+  getTitle: (record) => record.name ?? record.title ?? record.subject,
+};
+
+function listStandardFields(context, { payload, baseValues }, { fieldsKey }) {
+  const { customFields, ...values } = payload;
+  return Object.entries(values).map(([field, value]) => ({
+    key: field,
+    label: findTranslation([`${fieldsKey}.${field}`, `pendingChanges:fields.${field}`]),
+    value,
+    baseValue: baseValues?.[field],
+    formatValue: (fieldValue) => formatFieldValue(context, field, fieldValue),
+  }));
+}
+
+function listCustomFields(context, { payload, baseValues }) {
+  return Object.entries(payload.customFields ?? {}).map(([id, value]) => {
+    const customField = context.findRecord('custom-fields', id);
+    return {
+      key: id,
+      label: customField?.name,
+      value,
+      baseValue: baseValues?.customFields?.[id],
+      formatValue: (fieldValue) => formatCustomFieldValue(context, customField, fieldValue),
+    };
+  });
+}
+
+function describeFields(context, item, recordType) {
+  return [...listStandardFields(context, item, recordType), ...listCustomFields(context, item)]
+    .filter(({ label }) => label)
+    .filter(
+      ({ value, formatValue }) =>
+        item.op === 'update' || (!isEmptyValue(value) && formatValue(value)),
+    )
+    .map(({ key, label, value, baseValue, formatValue }) => ({
+      key,
+      label,
+      text: formatValue(value) ?? t('pendingChanges:values.changed'),
+      previousText: isEmptyValue(baseValue) ? undefined : formatValue(baseValue),
+    }));
+}
+
+/**
+ * Describes an outbox item in the user's words. The item holds its own copy of the record, so it
+ * stays readable after the record has left the phone; it then has no `editRoute`.
+ * @param {{ recordTypes: object[], currency: string, findRecord: Function }} context
+ * @param {import('../../sync/outboxItems').OutboxItem} item
+ */
+export function describeChange(context, item) {
+  const command = COMMANDS[item.entity];
+  const entity = command?.entity ?? item.entity;
+  const recordType =
+    context.recordTypes.find((type) => type.entity === entity) ?? UNKNOWN_RECORD_TYPE;
+  const [namespace] = recordType.labelKey.split(':');
+
+  const record = command
+    ? item.record
+    : mergeValues(item.record ?? {}, listEffects(item)[0].payload);
+  const typeLabel =
+    entity === 'activities' ? t(`activities:kinds.${record.kind}`) : t(recordType.labelKey);
+  const { formScreen } = command ?? recordType;
+  const isEditable = formScreen && item.op !== 'delete' && context.findRecord(entity, record.id);
+
+  return {
+    icon: recordType.icon,
+    title: recordType.getTitle(record) || typeLabel,
+    summary: command
+      ? t(`pendingChanges:commands.${item.entity}`)
+      : t(`pendingChanges:operations.${item.op}`, { type: typeLabel }),
+    fields: describeFields({ ...context, namespace }, item, recordType),
+    editRoute: isEditable ? { name: formScreen, params: { id: record.id } } : undefined,
+  };
+}

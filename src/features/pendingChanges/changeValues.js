@@ -1,0 +1,80 @@
+import i18next, { t } from 'i18next';
+import { formatDate, formatDateTime } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+
+/** The translation object, in the record type's own namespace, that labels an enum field's values. */
+const LABELS_KEY_BY_ENUM_FIELD = {
+  conditionField: 'conditionFields',
+  entity: 'entities',
+  field: 'leadFields',
+  kind: 'kinds',
+  mode: 'modes',
+  operator: 'operators',
+  priority: 'priorities',
+  role: 'roles',
+  source: 'sources',
+  status: 'statuses',
+  trigger: 'triggers',
+  type: 'types',
+};
+
+const ENTITY_BY_REFERENCE_FIELD = {
+  assigneeId: 'members',
+  connectionId: 'social-connections',
+  contactId: 'contacts',
+  destinationStageId: 'stages',
+  landingPageId: 'landing-pages',
+  ownerId: 'members',
+  stageId: 'stages',
+  targetMemberIds: 'members',
+};
+
+const READABLE_LIST_FIELDS = ['options', 'tags', 'targetMemberIds'];
+
+export function findTranslation(keys) {
+  return i18next.exists(keys, { returnObjects: false }) ? t(keys) : undefined;
+}
+
+export function isEmptyValue(value) {
+  return value == null || value.length === 0;
+}
+
+/**
+ * Returns a field's value in the user's words, or undefined when it has no short wording, as for a
+ * workflow's actions or a record that is not on the phone.
+ * @param {{ namespace: string, currency: string, findRecord: Function }} context
+ */
+export function formatFieldValue(context, field, value) {
+  if (isEmptyValue(value)) {
+    return t('pendingChanges:values.empty');
+  }
+  if (Array.isArray(value) && READABLE_LIST_FIELDS.includes(field)) {
+    return value.flatMap((element) => formatFieldValue(context, field, element) ?? []).join(', ');
+  }
+  if (typeof value === 'object') {
+    return undefined;
+  }
+  if (typeof value === 'boolean') {
+    return t(value ? 'pendingChanges:values.yes' : 'pendingChanges:values.no');
+  }
+  if (field in LABELS_KEY_BY_ENUM_FIELD) {
+    return findTranslation(`${context.namespace}:${LABELS_KEY_BY_ENUM_FIELD[field]}.${value}`);
+  }
+  if (/Ids?$/.test(field)) {
+    const record = context.findRecord(ENTITY_BY_REFERENCE_FIELD[field], value);
+    return record?.displayName ?? record?.name ?? record?.title;
+  }
+  if (field === 'amount') {
+    return formatMoney(value, context.currency);
+  }
+  if (field.endsWith('Date')) {
+    return formatDate(value);
+  }
+  return field.endsWith('At') ? formatDateTime(value) : String(value);
+}
+
+export function formatCustomFieldValue(context, customField, value) {
+  return customField.type === 'date' && value
+    ? formatDate(value)
+    : formatFieldValue(context, 'customFields', value);
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Notice,
+  Pill,
+  Row,
+  Typography,
+  useAction,
+} from '../../../design-system';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useRecordEdits } from '../../../sync/syncHooks';
+import { formatTimeAgo } from '../../../utils/dates';
+import { useCanOpenScreen } from '../../featureRegistry';
+import { useChangeDescription, useChangeDiscard } from '../hooks';
+import { ChangedFields } from './ChangedFields';
+
+const TONE_BY_STATUS = { pending: 'warning', waiting: 'neutral', rejected: 'danger' };
+
+function ChangeButton(props) {
+  return <Button variant="tonal" size="compact" style={styles.button} {...props} />;
+}
+
+/** @param {{ item: object, status: keyof TONE_BY_STATUS }} props */
+export function ChangeCard({ item, status }) {
+  const { t } = useTranslation('pendingChanges');
+  const navigation = useNavigation();
+  const canOpenScreen = useCanOpenScreen();
+  const { icon, title, summary, fields, editRoute } = useChangeDescription(item);
+  const [retryChange] = useAction(useRecordEdits().retryItem);
+  const discardChange = useChangeDiscard();
+
+  return (
+    <Card role="group" aria-label={`${summary}: ${title}`}>
+      <Row gap="md">
+        <IconTile icon={icon} />
+        <Column fill>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Typography>
+          <Typography variant="caption" color="textTertiary">
+            {`${summary} · ${formatTimeAgo(item.createdAt)}`}
+          </Typography>
+        </Column>
+        <Pill label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+      </Row>
+      {fields.length > 0 && <ChangedFields fields={fields} />}
+      {status === 'rejected' && (
+        <Notice tone="danger" icon={CircleAlert} message={getErrorMessage(item.error)} />
+      )}
+      {status === 'waiting' && (
+        <Notice tone="neutral" icon={Hourglass} message={t('waitingReason')} />
+      )}
+      <Row wrap justify="flex-end">
+        <ChangeButton
+          label={t('discard.label')}
+          variant="text"
+          tone="danger"
+          onPress={() => discardChange(item)}
+        />
+        {status === 'rejected' && (
+          <ChangeButton label={t('actions.retry')} onPress={() => retryChange(item)} />
+        )}
+        {editRoute && canOpenScreen(editRoute.name) && (
+          <ChangeButton
+            label={t('actions.edit')}
+            onPress={() => navigation.navigate(editRoute.name, editRoute.params)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minWidth: 76 },
+});

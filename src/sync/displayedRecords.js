@@ -1,0 +1,47 @@
+import { SERVER_QUERY_PREFIX } from './serverQueries';
+
+// These queries have a gcTime of 0, so they exist only while a screen uses them.
+
+export function buildListKey(entity, ...parameters) {
+  return [SERVER_QUERY_PREFIX, 'list', entity, ...parameters];
+}
+
+export function buildRecordKey(entity, ...parameters) {
+  return [SERVER_QUERY_PREFIX, 'record', entity, ...parameters];
+}
+
+/** Loads one record into the cache and returns its id. */
+export async function fetchRecord({ api, cache }, entity, id) {
+  cache.storeFetchedRecords(entity, [await api.get(`/${entity}/${id}`)]);
+  await cache.saveBuckets();
+  return id;
+}
+
+async function reloadOpenLists({ queryClient }, entity) {
+  const filters = { queryKey: buildListKey(entity), type: 'active' };
+  await queryClient.refetchQueries(filters);
+
+  return queryClient
+    .getQueriesData({ ...filters, predicate: ({ state }) => state.status === 'success' })
+    .flatMap(([, { pages }]) => pages.flatMap((page) => page.recordIds));
+}
+
+async function reloadOpenRecords(syncParts, entity, currentIds) {
+  const openIds = syncParts.queryClient
+    .getQueryCache()
+    .findAll({ queryKey: buildRecordKey(entity) })
+    .map((query) => query.meta.recordId)
+    .filter((id) => id && !currentIds.has(id));
+
+  const results = await Promise.allSettled(openIds.map((id) => fetchRecord(syncParts, entity, id)));
+  return results.flatMap((result) => result.value ?? []);
+}
+
+/**
+ * Fetches again what screens show beyond `currentIds`. Returns `currentIds` plus the ids that the
+ * server still returns, which a working-set reload must not evict.
+ */
+export async function reloadDisplayedRecords(syncParts, entity, currentIds) {
+  const listedIds = new Set([...currentIds, ...(await reloadOpenLists(syncParts, entity))]);
+  return new Set([...listedIds, ...(await reloadOpenRecords(syncParts, entity, listedIds))]);
+}
