@@ -1,1 +1,59 @@
-export const leadRulesFeature = { name: 'leadRules' };
+import Gauge from 'lucide-react-native/icons/gauge';
+import Route from 'lucide-react-native/icons/route';
+import { describeRoutingCondition, describeScoringCondition } from '../leads/ruleConditions';
+import { RoutingRuleFormScreen } from './screens/RoutingRuleFormScreen';
+import { RoutingRulesScreen } from './screens/RoutingRulesScreen';
+import { ScoringRuleFormScreen } from './screens/ScoringRuleFormScreen';
+import { ScoringRulesScreen } from './screens/ScoringRulesScreen';
+import strings from './strings.json';
+
+const permission = 'settings.manage';
+
+export const leadRulesFeature = {
+  name: 'leadRules',
+  strings,
+  screens: [
+    { name: 'ScoringRules', component: ScoringRulesScreen, permission },
+    { name: 'ScoringRuleForm', component: ScoringRuleFormScreen, permission, isForm: true },
+    { name: 'RoutingRules', component: RoutingRulesScreen, permission },
+    { name: 'RoutingRuleForm', component: RoutingRuleFormScreen, permission, isForm: true },
+  ],
+  menuItems: [
+    {
+      section: 'settings',
+      screen: 'ScoringRules',
+      labelKey: 'leadRules:scoring.title',
+      descriptionKey: 'leadRules:scoring.description',
+      icon: Gauge,
+      permission,
+    },
+    {
+      section: 'settings',
+      screen: 'RoutingRules',
+      labelKey: 'leadRules:routing.title',
+      descriptionKey: 'leadRules:routing.description',
+      icon: Route,
+      permission,
+    },
+  ],
+  recordTypes: [
+    {
+      entity: 'scoring-rules',
+      parentType: 'scoring_rule',
+      labelKey: 'leadRules:scoring.rule',
+      fieldsKey: 'leadRules:fields',
+      icon: Gauge,
+      getTitle: (rule) => describeScoringCondition(rule, []),
+      formScreen: 'ScoringRuleForm',
+    },
+    {
+      entity: 'routing-rules',
+      parentType: 'routing_rule',
+      labelKey: 'leadRules:routing.rule',
+      fieldsKey: 'leadRules:fields',
+      icon: Route,
+      getTitle: (rule) => describeRoutingCondition(rule, []),
+      formScreen: 'RoutingRuleForm',
+    },
+  ],
+};

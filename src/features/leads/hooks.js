@@ -1,45 +1,67 @@
-import { useMemo } from 'react';
-import { useRecordEdits } from '../../sync/syncHooks';
+import { useCallback, useMemo } from 'react';
+import { usePermission, useProfile } from '../../api/sessionHooks';
+import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
-import { createRecordSearch } from '../../utils/search';
+import { useServerQuery } from '../../sync/useServerQuery';
+import { fetchSalesDashboard } from './api';
+import {
+  buildFilterMatcher,
+  LEAD_COMPARATORS,
+  toServerFilters,
+  UNASSIGNED_QUEUE_FILTERS,
+} from './leadFilters';
+import { listTagsByUsage } from './leadTags';
 
-// The server scores and routes a lead, so a new one has neither until it has synced.
-const NEW_LEAD_LOCAL_VALUES = {
-  status: 'new',
-  score: null,
-  scoreBreakdown: [],
-  ownerId: null,
-  customFields: {},
-};
+export { buildLeadMatcher } from './leadFilters';
 
-export const buildLeadMatcher = createRecordSearch([
-  'firstName',
-  'lastName',
-  'company',
-  'email',
-  'phone',
-]);
+// The server scores a lead, so a new one has no score until it has synced.
+const NEW_LEAD_LOCAL_VALUES = { status: 'new', score: null, scoreBreakdown: [] };
 
-export function useLeadList({ searchText, status, source }) {
-  const matchesRecord = useMemo(() => {
-    const matchesSearch = buildLeadMatcher(searchText);
-    return (lead) =>
-      (!status || lead.status === status) &&
-      (!source || lead.source === source) &&
-      matchesSearch(lead);
-  }, [searchText, status, source]);
-
+/** @param {import('./leadFilters').LeadFilters} filters Needs a stable identity. */
+export function useLeadList(filters) {
   return useRecordList('leads', {
-    matchesRecord,
-    serverFilters: { q: searchText || undefined, status, source },
+    matchesRecord: useMemo(() => buildFilterMatcher(filters), [filters]),
+    compareRecords: LEAD_COMPARATORS[filters.sort],
+    serverFilters: toServerFilters(filters),
   });
 }
 
+/** Returns 0 for a member who cannot assign leads. */
+export function useUnassignedLeadCount() {
+  const canAssign = usePermission('leads.assign');
+  const { total = 0 } = useLeadList(UNASSIGNED_QUEUE_FILTERS);
+  return canAssign ? total : 0;
+}
+
+/** Returns `listTags()`. It reads the cache on demand, so editing a lead keeps its identity. */
+export function useLeadTagLookup() {
+  const { getRecordView } = useWorkspaceSync();
+  return useCallback(() => listTagsByUsage(getRecordView('leads').records), [getRecordView]);
+}
+
+/** Lists the deals that came from the lead and that the member may read. */
+export function useLeadOpportunities(leadId) {
+  const matchesRecord = useCallback((opportunity) => opportunity.leadId === leadId, [leadId]);
+  return useRecordList('opportunities', { matchesRecord, serverFilters: { leadId } }).records;
+}
+
 export function useLeadEdits() {
+  const { member } = useProfile();
   const { createRecord, updateRecord } = useRecordEdits();
 
   return {
-    createLead: (values) => createRecord('leads', values, { localValues: NEW_LEAD_LOCAL_VALUES }),
+    createLead(values) {
+      const ownerId = member.role === 'rep' ? member.id : values.ownerId;
+      return createRecord('leads', { ...values, ownerId }, { localValues: NEW_LEAD_LOCAL_VALUES });
+    },
     updateLead: (lead, values) => updateRecord('leads', lead, values),
   };
+}
+
+export function useSalesDashboard() {
+  return useServerQuery({
+    queryKey: ['dashboard', 'sales'],
+    fetchData: fetchSalesDashboard,
+    entities: ['leads', 'opportunities', 'stages'],
+  });
 }

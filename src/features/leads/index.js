@@ -1,8 +1,14 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
+import { SalesTab } from './components/SalesTab';
 import { getLeadName } from './leadPresentation';
+import { ConvertLeadScreen } from './screens/ConvertLeadScreen';
+import { LeadDetailScreen } from './screens/LeadDetailScreen';
 import { LeadFormScreen } from './screens/LeadFormScreen';
 import { LeadsScreen } from './screens/LeadsScreen';
 import strings from './strings.json';
+import { leadTimelineEvents } from './timelineEvents';
 
 export const leadsFeature = {
   name: 'leads',
@@ -14,8 +20,11 @@ export const leadsFeature = {
       permission: 'leads.read',
       tab: { labelKey: 'leads:title', icon: Users },
     },
+    { name: 'LeadDetail', component: LeadDetailScreen, permission: 'leads.read' },
     { name: 'LeadForm', component: LeadFormScreen, permission: 'leads.create', isForm: true },
+    { name: 'ConvertLead', component: ConvertLeadScreen, permission: 'leads.edit', isForm: true },
   ],
+  dashboardTabs: [{ key: 'sales', labelKey: 'leads:dashboard.tab', component: SalesTab }],
   recordTypes: [
     {
       entity: 'leads',
@@ -24,7 +33,23 @@ export const leadsFeature = {
       fieldsKey: 'leads:fields',
       icon: Users,
       getTitle: getLeadName,
+      detailScreen: 'LeadDetail',
       formScreen: 'LeadForm',
     },
+    {
+      entity: 'lead-conversions',
+      labelKey: 'leads:convert.conversion',
+      fieldsKey: 'leads:convert.fields',
+      icon: Handshake,
+      getTitle: getLeadName,
+    },
+    {
+      entity: 'saved-views',
+      labelKey: 'leads:views.view',
+      fieldsKey: 'leads:views.fields',
+      icon: Bookmark,
+      getTitle: (view) => view.name,
+    },
   ],
+  timelineEvents: leadTimelineEvents,
 };

@@ -10,7 +10,7 @@ export const leadResolver = yupResolver(
       .trim()
       .test(
         'named',
-        () => t('leads:editor.nameRequired'),
+        () => t('errors:LEAD_NAME_REQUIRED'),
         (lastName, { parent }) => Boolean(lastName || parent.company),
       ),
     company: buildOptionalTextRule('LeadFields.company').trim(),
@@ -20,6 +20,8 @@ export const leadResolver = yupResolver(
   }),
 );
 
+export const leadTagsResolver = yupResolver(object({ tags: tagsRule }));
+
 export function getLeadFormValues(lead) {
   return {
     firstName: lead?.firstName ?? '',
@@ -28,6 +30,18 @@ export function getLeadFormValues(lead) {
     email: lead?.email ?? '',
     phone: lead?.phone ?? '',
     source: lead?.source ?? 'manual',
+    ownerId: lead?.ownerId ?? null,
     tags: lead?.tags ?? [],
+    customFields: lead?.customFields ?? {},
   };
+}
+
+/** Compares without regard to case. A blank `email` matches no record. */
+export function hasEmail(record, email) {
+  return Boolean(email) && record.email?.toLowerCase() === email.toLowerCase();
+}
+
+/** The server does not hold a rejected edit, so its email is still available. */
+export function isDuplicateLead(otherLead, { id, email }) {
+  return otherLead.id !== id && otherLead.syncStatus !== 'rejected' && hasEmail(otherLead, email);
 }

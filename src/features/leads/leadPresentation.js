@@ -31,6 +31,12 @@ export function getLeadName(lead) {
   return [lead.firstName, lead.lastName].filter(Boolean).join(' ') || lead.company;
 }
 
+/** The first of company, email and phone that is not already the lead's name. */
+export function getLeadSubtitle(lead) {
+  const name = getLeadName(lead);
+  return [lead.company, lead.email, lead.phone].find((text) => text && text !== name);
+}
+
 export function listLeadStatusOptions() {
   return getEnumValues('LeadStatus').map((value) => ({
     value,

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { listSentPayloads, pressControl, saveLead, saveRep } from './leadFixtures';
 
 test('requires a last name or a company', async () => {
   await renderScreen(await createTestWorkspace(), 'LeadForm');
@@ -12,13 +13,7 @@ test('requires a last name or a company', async () => {
 
 test('sends only the changed fields, with their previous values', async () => {
   const workspace = await createTestWorkspace();
-  const lead = workspace.saveRecord('leads', {
-    lastName: 'Raman',
-    phone: null,
-    source: 'manual',
-    status: 'new',
-    tags: [],
-  });
+  const lead = saveLead(workspace);
   await renderScreen(workspace, 'LeadForm', { id: lead.id });
 
   fireEvent.changeText(screen.getByLabelText('Phone'), '555 0101');
@@ -40,4 +35,52 @@ test('asks before unsaved input is discarded', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+async function enterDuplicateEmail() {
+  const workspace = await createTestWorkspace();
+  saveLead(workspace, { email: 'priya@example.com' });
+  await renderScreen(workspace, 'LeadForm');
+  fireEvent.changeText(screen.getByLabelText('Company'), 'Northfield Labs');
+  fireEvent.changeText(screen.getByLabelText('Email'), ' PRIYA@example.com');
+}
+
+test('does not save a lead with the email of another', async () => {
+  await enterDuplicateEmail();
+
+  await pressControl('button', 'Save lead');
+
+  expect(await screen.findByText('A lead with this email already exists.')).toBeOnTheScreen();
+});
+
+test('offers to open the lead that has the email', async () => {
+  await enterDuplicateEmail();
+
+  await pressControl('button', 'Open lead');
+
+  expect(await screen.findByRole('heading', { name: 'Priya Raman' })).toBeOnTheScreen();
+});
+
+test('creates a lead with the chosen owner and a suggested tag', async () => {
+  const workspace = await createTestWorkspace();
+  const rep = saveRep(workspace, 'Jonas Weber');
+  saveLead(workspace, { tags: ['enterprise'] });
+  const { syncNow } = await renderScreen(workspace, 'LeadForm');
+  // The in-memory API would answer with a lead that has no score.
+  workspace.server.faults.setReachable(false);
+
+  fireEvent.changeText(screen.getByLabelText('Company'), 'Andes Freight');
+  await pressControl('button', /^Owner/);
+  await pressControl('radio', /Jonas Weber/);
+  await pressControl('button', 'enterprise');
+  await pressControl('button', 'Save lead');
+  await syncNow();
+
+  expect(listSentPayloads(workspace)[0]).toMatchObject({ ownerId: rep.id, tags: ['enterprise'] });
+});
+
+test('hides the owner field from a rep', async () => {
+  await renderScreen(await createTestWorkspace({ role: 'rep' }), 'LeadForm');
+
+  expect(screen.queryByText('Owner')).toBeNull();
 });

@@ -1,32 +1,159 @@
+import { t } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Column, Pill, Row, SyncMarker, Typography } from '../../../design-system';
-import { getLeadName, LEAD_SOURCE_ICONS, LEAD_STATUS_TONES } from '../leadPresentation';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Column,
+  Pill,
+  radii,
+  Row,
+  spacing,
+  SwipeActions,
+  SyncMarker,
+  Typography,
+  useTheme,
+} from '../../../design-system';
+import { abbreviateName } from '../../../utils/names';
+import { useMember } from '../../members/hooks';
+import {
+  getLeadName,
+  getLeadSubtitle,
+  LEAD_SOURCE_ICONS,
+  LEAD_STATUS_TONES,
+} from '../leadPresentation';
+import { listRemainingStatuses } from '../leadStatus';
+import { ScoreRing } from './ScoreRing';
 
-export const LeadRow = memo(function LeadRow({ lead, onOpen }) {
-  const { t } = useTranslation('leads');
-  const name = getLeadName(lead);
+function listSwipeActions(lead, leadActions) {
+  const { canEdit, canAssign, canDelete } = leadActions;
+  const [nextStatus] = listRemainingStatuses(lead);
+
+  if (!canEdit) {
+    return [
+      { label: t('leads:tag.label'), icon: Tag, onPress: () => leadActions.tagLeads([lead]) },
+    ];
+  }
+  return [
+    nextStatus && {
+      label: t(`leads:advance.${nextStatus}.shortAction`),
+      icon: CircleCheck,
+      tone: 'success',
+      onPress: () => leadActions.advanceLead(lead, nextStatus),
+    },
+    canAssign && {
+      label: t('leads:assign.action'),
+      icon: UserCheck,
+      onPress: () => leadActions.assignLeads([lead]),
+    },
+    canDelete && {
+      label: t('actions.delete'),
+      icon: Trash,
+      tone: 'danger',
+      onPress: () => leadActions.deleteLeads([lead]),
+    },
+  ].filter(Boolean);
+}
+
+function SelectionMark({ isSelected }) {
+  const { colors } = useTheme();
+  const markStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.inputBorder };
 
   return (
-    <Card onPress={() => onOpen(lead)}>
-      <Row gap="md">
-        <Avatar name={name} />
-        <Column fill>
-          <Typography variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </Typography>
-          <Typography variant="caption" color="textTertiary" numberOfLines={1}>
-            {lead.company}
-          </Typography>
-        </Column>
-      </Row>
-      <Row>
-        <Row fill gap="xs">
-          <Pill tone={LEAD_STATUS_TONES[lead.status]} label={t(`statuses.${lead.status}`)} />
-          <Pill icon={LEAD_SOURCE_ICONS[lead.source]} label={t(`sources.${lead.source}`)} />
-        </Row>
-        <SyncMarker record={lead} />
-      </Row>
-    </Card>
+    <View style={[styles.selectionMark, markStyle]}>
+      {isSelected && <Check size={18} color={colors.onPrimary} />}
+    </View>
   );
+}
+
+function OwnerLabel({ ownerId }) {
+  const owner = useMember(ownerId);
+
+  return (
+    <Typography
+      variant={ownerId ? 'caption' : 'captionStrong'}
+      color={ownerId ? 'textTertiary' : 'warning'}
+      numberOfLines={1}
+      style={styles.owner}
+    >
+      {ownerId ? abbreviateName(owner?.displayName ?? '') : t('unassigned')}
+    </Typography>
+  );
+}
+
+/** Every prop but `lead` and the two booleans needs a stable identity. */
+export const LeadRow = memo(function LeadRow({
+  lead,
+  leadActions,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onToggle,
+}) {
+  const { colors } = useTheme();
+  const name = getLeadName(lead);
+  const subtitle = getLeadSubtitle(lead);
+
+  return (
+    <SwipeActions
+      // Changing `recordId` closes a swiped row when selection starts.
+      recordId={isSelecting ? null : lead.id}
+      actions={isSelecting ? [] : listSwipeActions(lead, leadActions)}
+    >
+      <Card
+        gap="sm"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        onPress={() => (isSelecting ? onToggle(lead) : onOpen(lead))}
+        onLongPress={() => onToggle(lead)}
+        style={[styles.card, isSelected && { borderColor: colors.primary }]}
+      >
+        <Row gap="md">
+          {isSelecting ? <SelectionMark isSelected={isSelected} /> : <Avatar name={name} />}
+          <Column fill>
+            <Typography variant="bodyStrong" numberOfLines={1}>
+              {name}
+            </Typography>
+            {Boolean(subtitle) && (
+              <Typography variant="caption" color="textTertiary" numberOfLines={1}>
+                {subtitle}
+              </Typography>
+            )}
+          </Column>
+          <ScoreRing score={lead.score} />
+        </Row>
+        <Row>
+          <Row fill gap="xs">
+            <Pill
+              tone={LEAD_STATUS_TONES[lead.status]}
+              label={t(`leads:statuses.${lead.status}`)}
+            />
+            <Pill icon={LEAD_SOURCE_ICONS[lead.source]} label={t(`leads:sources.${lead.source}`)} />
+          </Row>
+          {lead.syncStatus ? <SyncMarker record={lead} /> : <OwnerLabel ownerId={lead.ownerId} />}
+        </Row>
+      </Card>
+    </SwipeActions>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  owner: { maxWidth: '35%' },
+  selectionMark: {
+    width: 28,
+    height: 28,
+    margin: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radii.pill,
+  },
 });

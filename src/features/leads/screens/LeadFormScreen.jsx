@@ -1,30 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  FormScreen,
-  RecordFallbackScreen,
-  SelectField,
-  TagField,
-  TextField,
-  useFeedback,
-} from '../../../design-system';
+import { usePermission } from '../../../api/sessionHooks';
+import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { LeadInputs, LeadTagField } from '../components/LeadInputs';
 import { useLeadEdits } from '../hooks';
-import { getLeadFormValues, leadResolver } from '../leadForm';
-import { listLeadSourceOptions } from '../leadPresentation';
+import { getLeadFormValues, isDuplicateLead, leadResolver, leadTagsResolver } from '../leadForm';
+import { getLeadName } from '../leadPresentation';
 
 function LeadEditor({ lead }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { createLead, updateLead } = useLeadEdits();
+  const cachedLeads = useCachedRecords('leads');
   const form = useForm({ resolver: leadResolver, defaultValues: getLeadFormValues(lead) });
 
   async function saveLead(values) {
-    await (lead ? updateLead(lead, values) : createLead(values));
+    const identity = { id: lead?.id, email: values.email };
+    if (cachedLeads.some((otherLead) => isDuplicateLead(otherLead, identity))) {
+      form.setError('email', { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
+      return;
+    }
+
+    if (lead) {
+      await updateLead(lead, values);
+      navigation.goBack();
+    } else {
+      navigation.replace('LeadDetail', { id: await createLead(values) });
+    }
     showSuccess(t('editor.saved'));
-    navigation.goBack();
   }
 
   return (
@@ -34,42 +41,33 @@ function LeadEditor({ lead }) {
       submitLabel={t('editor.save')}
       onSubmit={saveLead}
     >
-      <TextField
-        form={form}
-        name="firstName"
-        kind="name"
-        label={t('fields.firstName')}
-        nextField="lastName"
-      />
-      <TextField
-        form={form}
-        name="lastName"
-        kind="name"
-        label={t('fields.lastName')}
-        nextField="company"
-      />
-      <TextField
-        form={form}
-        name="company"
-        kind="name"
-        label={t('fields.company')}
-        nextField="email"
-      />
-      <TextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('fields.email')}
-        nextField="phone"
-      />
-      <TextField form={form} name="phone" kind="phone" label={t('fields.phone')} />
-      <SelectField
-        form={form}
-        name="source"
-        label={t('fields.source')}
-        options={listLeadSourceOptions()}
-      />
-      <TagField form={form} name="tags" label={t('fields.tags')} />
+      <LeadInputs form={form} lead={lead} />
+    </FormScreen>
+  );
+}
+
+function LeadTagsEditor({ lead }) {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { updateLead } = useLeadEdits();
+  const form = useForm({ resolver: leadTagsResolver, defaultValues: { tags: lead.tags } });
+
+  async function saveTags(values) {
+    await updateLead(lead, values);
+    showSuccess(t('editor.tagsSaved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('editor.tagsTitle')}
+      subtitle={getLeadName(lead)}
+      form={form}
+      submitLabel={t('editor.saveTags')}
+      onSubmit={saveTags}
+    >
+      <LeadTagField form={form} />
     </FormScreen>
   );
 }
@@ -77,9 +75,13 @@ function LeadEditor({ lead }) {
 export function LeadFormScreen({ route }) {
   const leadId = route.params?.id;
   const query = useEditedRecord('leads', leadId);
+  const canEdit = usePermission('leads.edit');
 
   if (leadId && !query.record) {
     return <RecordFallbackScreen query={query} />;
+  }
+  if (leadId && !canEdit) {
+    return <LeadTagsEditor lead={query.record} />;
   }
   return <LeadEditor lead={query.record} />;
 }

@@ -1,90 +1,107 @@
 import Plus from 'lucide-react-native/icons/plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
-  ChipRow,
-  Column,
   EmptyState,
-  FilterChip,
   FloatingButton,
-  layoutStyles,
   NoMatchesState,
   RecordList,
   Screen,
-  SearchField,
 } from '../../../design-system';
+import { useCanOpenScreen } from '../../featureRegistry';
+import { LeadFilterBar } from '../components/LeadFilterBar';
 import { LeadRow } from '../components/LeadRow';
+import { SelectionActions } from '../components/SelectionActions';
 import { useLeadList } from '../hooks';
-import { listLeadSourceOptions, listLeadStatusOptions } from '../leadPresentation';
+import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
+import { useLeadActions } from '../useLeadActions';
+import { useLeadFilters } from '../useLeadFilters';
+import { useLeadListHeader } from '../useLeadListHeader';
+import { useLeadSelection } from '../useLeadSelection';
 
-const NO_FILTERS = { searchText: '' };
+function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, clearFilters } }) {
+  const { t } = useTranslation('leads');
+  const canOpenScreen = useCanOpenScreen();
+
+  if (haveSameConditions(filters, UNASSIGNED_QUEUE_FILTERS)) {
+    return (
+      <EmptyState
+        icon={UserCheck}
+        tone="success"
+        title={t('empty.queueTitle')}
+        message={t('empty.queueMessage')}
+        secondaryAction={{ label: t('empty.showAll'), onPress: clearFilters }}
+      />
+    );
+  }
+  if (activeFilters.length > 0) {
+    const filterLabels = activeFilters.map((filter) => filter.label);
+    return <NoMatchesState filterLabels={filterLabels} onClear={clearFilters} />;
+  }
+  return (
+    <EmptyState
+      icon={UserPlus}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('add'), icon: Plus, onPress: () => navigation.navigate('LeadForm') }}
+      secondaryAction={
+        canOpenScreen('CaptureSources') && {
+          label: t('setUpCapture'),
+          onPress: () => navigation.navigate('CaptureSources'),
+        }
+      }
+    />
+  );
+}
 
 export function LeadsScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
-  const [filters, setFilters] = useState({ ...NO_FILTERS, ...route.params?.filters });
-  const list = useLeadList(filters);
+  const filterState = useLeadFilters(route.params?.filters);
+  // The search field shows a keystroke at once, and the rows follow in an interruptible render.
+  const appliedFilters = useDeferredValue(filterState.filters);
+  const list = useLeadList(appliedFilters);
+  const selection = useLeadSelection(list.records);
+  const leadActions = useLeadActions();
+  const headerProps = useLeadListHeader(list, filterState, selection);
 
-  const { searchText, status, source } = filters;
-  const filterLabels = [
-    searchText,
-    status && t(`statuses.${status}`),
-    source && t(`sources.${source}`),
-  ].filter(Boolean);
-
-  const updateFilters = (changes) => setFilters({ ...filters, ...changes });
-  const addLead = () => navigation.navigate('LeadForm');
   const openLead = useCallback(
-    (lead) => navigation.navigate('LeadForm', { id: lead.id }),
+    (lead) => navigation.navigate('LeadDetail', { id: lead.id }),
     [navigation],
   );
 
-  const emptyState =
-    filterLabels.length > 0 ? (
-      <NoMatchesState filterLabels={filterLabels} onClear={() => setFilters(NO_FILTERS)} />
-    ) : (
-      <EmptyState
-        icon={UserPlus}
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{ label: t('add'), icon: Plus, onPress: addLead }}
-      />
-    );
+  const { isSelecting } = selection;
+  const hasLeads = list.records.length > 0;
+  const isFiltering = appliedFilters !== filterState.filters;
+  const showsFilterBar =
+    hasLeads || isFiltering || list.isLoading || filterState.activeFilters.length > 0;
 
   return (
-    <Screen title={t('title')} subtitle={t('count', { count: list.total ?? list.records.length })}>
-      <Column gap="xs">
-        <View style={layoutStyles.screenPadding}>
-          <SearchField
-            placeholder={t('searchPlaceholder')}
-            value={searchText}
-            onChangeText={(text) => updateFilters({ searchText: text })}
-          />
-        </View>
-        <ChipRow>
-          <FilterChip
-            label={t('fields.status')}
-            anyLabel={t('anyStatus')}
-            options={listLeadStatusOptions()}
-            value={status}
-            onChange={(value) => updateFilters({ status: value })}
-          />
-          <FilterChip
-            label={t('fields.source')}
-            anyLabel={t('anySource')}
-            options={listLeadSourceOptions()}
-            value={source}
-            onChange={(value) => updateFilters({ source: value })}
-          />
-        </ChipRow>
-      </Column>
+    <Screen
+      {...headerProps}
+      footer={isSelecting && <SelectionActions selection={selection} leadActions={leadActions} />}
+    >
+      {showsFilterBar && <LeadFilterBar filterState={filterState} />}
       <RecordList
         list={list}
-        emptyState={emptyState}
-        renderItem={({ item }) => <LeadRow lead={item} onOpen={openLead} />}
+        emptyState={
+          !isFiltering && <LeadsEmptyState navigation={navigation} filterState={filterState} />
+        }
+        renderItem={({ item }) => (
+          <LeadRow
+            lead={item}
+            leadActions={leadActions}
+            isSelecting={isSelecting}
+            isSelected={selection.isSelected(item)}
+            onOpen={openLead}
+            onToggle={selection.toggleLead}
+          />
+        )}
       />
-      {list.records.length > 0 && <FloatingButton label={t('add')} onPress={addLead} />}
+      {hasLeads && !isSelecting && (
+        <FloatingButton label={t('add')} onPress={() => navigation.navigate('LeadForm')} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { useCachedRecord } from '../../sync/useRecord';
+import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
+import { compareAscendingBy } from '../../utils/comparators';
+import { formatTimeAgo } from '../../utils/dates';
+import { useCurrentTime } from '../../utils/useCurrentTime';
+
+const NEW_FORM_LOCAL_VALUES = { kind: 'web_form', enabled: true, url: null, lastLeadAt: null };
+const compareOldestFirst = compareAscendingBy('createdAt');
+
+export function useCaptureSourceList() {
+  return useRecordList('capture-sources', { compareRecords: compareOldestFirst });
+}
+
+/**
+ * Says when the source last received a lead, and what keeps it from receiving more.
+ * @param {import('../../api/schema').components['schemas']['CaptureSource']} source
+ */
+export function useSourceStatusText(source) {
+  const { t } = useTranslation('capture');
+  const landingPage = useCachedRecord('landing-pages', source.id);
+  const connection = useCachedRecords('social-connections').find(
+    ({ captureSourceId }) => captureSourceId === source.id,
+  );
+  // Keeps the age of the last lead current.
+  useCurrentTime();
+
+  return [
+    landingPage?.published === false && t('landingPage.unpublished'),
+    ['error', 'disconnected'].includes(connection?.status) && t(`social.${connection.status}`),
+    source.lastLeadAt ? t('lastLead', { age: formatTimeAgo(source.lastLeadAt) }) : t('noLeads'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function useWebFormActions() {
+  const { t } = useTranslation('capture');
+  const navigation = useNavigation();
+  const { promptText, confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const nameFieldProps = { label: t('fields.name'), placeholder: t('webForm.namePlaceholder') };
+
+  const [createForm] = useAction(async () => {
+    const name = await promptText({
+      ...nameFieldProps,
+      title: t('webForm.createTitle'),
+      confirmLabel: t('webForm.create'),
+    });
+    if (name) {
+      const options = { localValues: NEW_FORM_LOCAL_VALUES };
+      const id = await createRecord('capture-sources', { name }, options);
+      showSuccess(t('webForm.created'));
+      navigation.navigate('CaptureSourceDetail', { id });
+    }
+  });
+
+  const [renameForm] = useAction(async (source) => {
+    const name = await promptText({
+      ...nameFieldProps,
+      title: t('webForm.rename'),
+      initialText: source.name,
+      confirmLabel: t('actions.save'),
+    });
+    if (name) {
+      await updateRecord('capture-sources', source, { name });
+      showSuccess(t('webForm.renamed'));
+    }
+  });
+
+  const [deleteForm] = useAction(async (source) => {
+    const isConfirmed = await confirmAction({
+      title: t('webForm.deleteTitle', { name: source.name }),
+      message: t('webForm.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      await deleteRecord('capture-sources', source);
+      showSuccess(t('webForm.deleted'));
+      navigation.goBack();
+    }
+  });
+
+  return { createForm, renameForm, deleteForm };
+}

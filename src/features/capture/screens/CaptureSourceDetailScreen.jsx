@@ -1,0 +1,105 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plug from 'lucide-react-native/icons/plug';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  ListGroup,
+  ListItem,
+  Notice,
+  RecordFallbackScreen,
+  Screen,
+  ScrollContent,
+} from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { CopyableText } from '../components/CopyableText';
+import { SourceItem } from '../components/SourceItem';
+import { buildFormSnippet } from '../formSnippet';
+import { useWebFormActions } from '../hooks';
+
+function WebFormInstructions({ url }) {
+  const { t } = useTranslation('capture');
+
+  if (!url) {
+    return <Notice message={t('webForm.addressPending')} />;
+  }
+  return (
+    <>
+      <CopyableText
+        title={t('webForm.addressTitle')}
+        help={t('webForm.addressHelp')}
+        text={url}
+        copyLabel={t('copyAddress')}
+      />
+      <CopyableText
+        title={t('webForm.snippetTitle')}
+        help={t('webForm.snippetHelp')}
+        text={buildFormSnippet(url)}
+        copyLabel={t('webForm.copySnippet')}
+      />
+    </>
+  );
+}
+
+export function CaptureSourceDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('capture');
+  const { workspace } = useProfile();
+  const { renameForm, deleteForm } = useWebFormActions();
+  const query = useRecord('capture-sources', route.params.id);
+  const source = query.record;
+
+  if (!source) {
+    return <RecordFallbackScreen query={query} />;
+  }
+
+  const { id, kind } = source;
+  const webFormActions = [
+    { icon: Pencil, label: t('webForm.rename'), onPress: () => renameForm(source) },
+    { icon: Trash, label: t('webForm.delete'), onPress: () => deleteForm(source) },
+  ];
+
+  return (
+    <Screen
+      title={source.name}
+      subtitle={t(`leads:sources.${kind}`)}
+      actions={kind === 'web_form' ? webFormActions : []}
+    >
+      <ScrollContent gap="md" onRefresh={query.refresh}>
+        <ConflictNotice parentId={id} />
+        <ListGroup>
+          <SourceItem source={source} title={t('fields.enabled')} />
+          <ListItem
+            icon={Users}
+            title={t('viewLeads')}
+            onPress={() => navigation.push('Leads', { filters: { sourceRef: id, sort: 'newest' } })}
+          />
+          {kind === 'landing_page' && (
+            <ListItem
+              icon={Pencil}
+              title={t('landingPage.edit')}
+              onPress={() => navigation.navigate('LandingPageForm', { id })}
+            />
+          )}
+          {kind === 'social' && (
+            <ListItem
+              icon={Plug}
+              title={t('social.manage')}
+              onPress={() => navigation.navigate('SocialConnections')}
+            />
+          )}
+        </ListGroup>
+        {kind === 'web_form' && <WebFormInstructions url={source.url} />}
+        {kind === 'email' && (
+          <CopyableText
+            title={t('email.addressTitle')}
+            help={t('email.addressHelp')}
+            text={workspace.captureAddress}
+            copyLabel={t('copyAddress')}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

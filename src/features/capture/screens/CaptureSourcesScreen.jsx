@@ -1,0 +1,89 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  ErrorState,
+  ListGroup,
+  ListItem,
+  ListShimmer,
+  Screen,
+  ScrollContent,
+  useCopyText,
+} from '../../../design-system';
+import { SourceItem } from '../components/SourceItem';
+import { useCaptureSourceList, useWebFormActions } from '../hooks';
+
+function SourceSection({ kind, sources, onOpen, onAdd, children }) {
+  const { t } = useTranslation('capture');
+  const sectionSources = sources.filter((source) => source.kind === kind);
+
+  return (
+    <ListGroup title={t(`sections.${kind}.title`)}>
+      {sectionSources.map((source) => (
+        <SourceItem key={source.id} source={source} onPress={() => onOpen(source)} />
+      ))}
+      {children}
+      {onAdd && (
+        <ListItem
+          icon={Plus}
+          aria-label={t(`sections.${kind}.add`)}
+          title={t(`sections.${kind}.add`)}
+          titleColor="primary"
+          description={sectionSources.length === 0 && t(`sections.${kind}.hint`)}
+          trailing={null}
+          onPress={onAdd}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+export function CaptureSourcesScreen({ navigation }) {
+  const { t } = useTranslation('capture');
+  const { captureAddress } = useProfile().workspace;
+  const copyText = useCopyText();
+  const { createForm } = useWebFormActions();
+  const { records: sources, isLoading, error, refresh } = useCaptureSourceList();
+
+  if (isLoading || error) {
+    return (
+      <Screen title={t('title')}>
+        {error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}
+      </Screen>
+    );
+  }
+
+  const sectionProps = {
+    sources,
+    onOpen: ({ id }) => navigation.navigate('CaptureSourceDetail', { id }),
+  };
+
+  return (
+    <Screen title={t('title')}>
+      <ScrollContent onRefresh={refresh}>
+        <SourceSection {...sectionProps} kind="web_form" onAdd={createForm} />
+        <SourceSection {...sectionProps} kind="email">
+          <ListItem
+            icon={Copy}
+            title={t('copyAddress')}
+            titleColor="primary"
+            description={captureAddress}
+            trailing={null}
+            onPress={() => copyText(captureAddress)}
+          />
+        </SourceSection>
+        <SourceSection
+          {...sectionProps}
+          kind="landing_page"
+          onAdd={() => navigation.navigate('LandingPageForm')}
+        />
+        <SourceSection
+          {...sectionProps}
+          kind="social"
+          onAdd={() => navigation.navigate('SocialConnections')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

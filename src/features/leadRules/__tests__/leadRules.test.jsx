@@ -1,0 +1,150 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { pressControl, saveRep } from '../../leads/__tests__/leadFixtures';
+
+async function selectOption(fieldLabel, optionLabel) {
+  await pressControl('button', new RegExp(`^${fieldLabel}`));
+  await pressControl('radio', optionLabel);
+}
+
+function saveRoutingRule(workspace, values) {
+  return workspace.saveRecord('routing-rules', {
+    order: 0,
+    conditionField: 'any',
+    conditionValue: '',
+    mode: 'round_robin',
+    targetMemberIds: [workspace.member.id],
+    ...values,
+  });
+}
+
+describe('scoring rules', () => {
+  test('rejects points outside the range of the contract', async () => {
+    await renderScreen(await createTestWorkspace(), 'ScoringRuleForm');
+
+    fireEvent.changeText(screen.getByLabelText('Points'), '51');
+    await pressControl('button', 'Save rule');
+
+    expect(await screen.findByText('Enter a whole number from -50 to 50.')).toBeOnTheScreen();
+  });
+
+  test('requires a value for a comparison', async () => {
+    await renderScreen(await createTestWorkspace(), 'ScoringRuleForm');
+
+    await selectOption('Condition', 'contains');
+    await pressControl('button', 'Save rule');
+
+    expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  });
+
+  test('saves the value of a number custom field in canonical form', async () => {
+    const workspace = await createTestWorkspace();
+    const field = workspace.saveRecord('custom-fields', {
+      entity: 'leads',
+      name: 'Seats',
+      type: 'number',
+      options: [],
+    });
+    const { syncNow } = await renderScreen(workspace, 'ScoringRuleForm');
+
+    await selectOption('Field', 'Seats');
+    await selectOption('Condition', 'is');
+    fireEvent.changeText(screen.getByLabelText('Value'), '5.0');
+    await pressControl('button', '−10');
+    await pressControl('button', 'Save rule');
+    await syncNow();
+
+    expect(workspace.listRecords('scoring-rules')).toMatchObject([
+      { field: `customFields.${field.id}`, operator: 'equals', value: '5', points: -10 },
+    ]);
+  });
+
+  test('deletes a rule that has unsaved edits without asking about them', async () => {
+    const workspace = await createTestWorkspace();
+    const { id } = workspace.saveRecord('scoring-rules', {
+      field: 'email',
+      operator: 'present',
+      points: 5,
+    });
+    const { syncNow } = await renderScreen(workspace, 'ScoringRuleForm', { id });
+    await pressControl('button', '+20');
+
+    await pressControl('button', 'Delete rule');
+    await pressControl('button', 'Delete');
+    await syncNow();
+
+    expect(workspace.listRecords('scoring-rules')).toEqual([]);
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+});
+
+describe('routing rules', () => {
+  test.each([
+    ['Minimum score', '101', 'Enter a whole number from 0 to 100.'],
+    ['Email domain', 'ada@acme.com', 'Enter a domain such as company.com.'],
+    ['Company', 'Acme', 'Choose at least one teammate.'],
+  ])('rejects %s "%s" without a target', async (fieldLabel, value, expectedMessage) => {
+    await renderScreen(await createTestWorkspace(), 'RoutingRuleForm');
+
+    await selectOption('Applies to', fieldLabel);
+    fireEvent.changeText(screen.getByLabelText('Value'), value);
+    await pressControl('button', 'Save rule');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('appends a new rule, with its minimum score as text', async () => {
+    const workspace = await createTestWorkspace();
+    saveRoutingRule(workspace, { order: 4 });
+    const { syncNow } = await renderScreen(workspace, 'RoutingRuleForm');
+
+    await selectOption('Applies to', 'Minimum score');
+    fireEvent.changeText(screen.getByLabelText('Value'), '70');
+    await pressControl('button', 'Assign to');
+    await pressControl('checkbox', /Ada Lovell/);
+    await pressControl('button', 'Done');
+    await pressControl('button', 'Save rule');
+    await syncNow();
+
+    expect(workspace.listRecords('routing-rules').at(-1)).toMatchObject({
+      order: 5,
+      conditionValue: '70',
+    });
+  });
+
+  test('moves a rule above another', async () => {
+    const workspace = await createTestWorkspace();
+    saveRoutingRule(workspace);
+    saveRoutingRule(workspace, { order: 1, conditionField: 'source', conditionValue: 'email' });
+    const { syncNow } = await renderScreen(workspace, 'RoutingRules');
+
+    await pressControl('button', 'Move up: Source is Email');
+    await syncNow();
+
+    expect(workspace.listRecords('routing-rules')).toMatchObject([
+      { conditionField: 'source', order: 0 },
+      { conditionField: 'any', order: 1 },
+    ]);
+  });
+
+  test('warns about a rule below one that takes every lead', async () => {
+    const workspace = await createTestWorkspace();
+    saveRoutingRule(workspace);
+    saveRoutingRule(workspace, { order: 1, conditionField: 'tag', conditionValue: 'vip' });
+
+    await renderScreen(workspace, 'RoutingRules');
+
+    expect(await screen.findByText(/^Never used/)).toBeOnTheScreen();
+  });
+
+  test('warns about a rule whose targets are all deactivated', async () => {
+    const workspace = await createTestWorkspace();
+    const rep = saveRep(workspace, 'Jonas Weber', { active: false });
+    saveRoutingRule(workspace, { targetMemberIds: [rep.id] });
+
+    await renderScreen(workspace, 'RoutingRules');
+
+    expect(await screen.findByText(/^Skipped/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,98 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from 'i18next';
+import { array, lazy, object, string } from 'yup';
+import { buildIntegerRule, getEnumValues } from '../../api/validation';
+import { buildValueRule, listCustomFieldOptions, textValueRule } from './ruleValues';
+
+const NEW_RULE_VALUES = {
+  conditionField: 'any',
+  conditionValue: '',
+  targetMemberIds: [],
+  mode: 'round_robin',
+};
+
+const VALUE_RULES_BY_FIELD = {
+  any: string(),
+  minScore: buildIntegerRule('Score'),
+  emailDomain: textValueRule.matches(/^@?[^\s@/]+\.[^\s@/]+$/, {
+    message: () => t('leadRules:routing.domainFormat'),
+  }),
+};
+
+/** Needs the form context `{ customFields }`. */
+export const routingRuleResolver = yupResolver(
+  lazy(({ conditionField }, { context }) =>
+    object({
+      conditionValue:
+        VALUE_RULES_BY_FIELD[conditionField] ??
+        buildValueRule(conditionField, context.customFields),
+      targetMemberIds: array().min(1, () => t('leadRules:routing.targetsRequired')),
+    }),
+  ),
+);
+
+export function getRoutingRuleFormValues(rule = NEW_RULE_VALUES) {
+  const { conditionField, conditionValue, targetMemberIds, mode } = rule;
+  return { conditionField, conditionValue, targetMemberIds, mode };
+}
+
+export function toRoutingRuleValues(formValues) {
+  return { ...formValues, conditionValue: String(formValues.conditionValue) };
+}
+
+export function listRoutingFieldOptions(customFields) {
+  return [
+    ...getEnumValues('RoutingField').map((value) => ({
+      value,
+      label: t(`leadRules:routing.conditionFields.${value}`),
+    })),
+    ...listCustomFieldOptions(customFields),
+  ];
+}
+
+export function listRoutingModeOptions() {
+  return getEnumValues('RoutingMode').map((value) => ({
+    value,
+    label: t(`leads:routingModes.${value}`),
+    description: t(`leadRules:routing.modeDescriptions.${value}`),
+  }));
+}
+
+// `ownerOptions` are the members who can take leads. The server skips every other target.
+
+function listTargetNames({ targetMemberIds }, ownerOptions) {
+  return targetMemberIds.flatMap(
+    (memberId) => ownerOptions.find((option) => option.value === memberId)?.label ?? [],
+  );
+}
+
+export function describeRoutingAction(rule, ownerOptions) {
+  const names = listTargetNames(rule, ownerOptions);
+
+  if (names.length <= 1) {
+    return t('leadRules:routing.assignToOne', { name: names[0] ?? '…' });
+  }
+  if (rule.mode === 'fixed') {
+    return t('leadRules:routing.assignWithBackups', {
+      name: names[0],
+      names: names.slice(1).join(', '),
+    });
+  }
+  return t('leadRules:routing.assignInTurn', {
+    names: names.slice(0, -1).join(', '),
+    lastName: names.at(-1),
+  });
+}
+
+/** Explains why `rules[index]` can assign no lead; undefined when it can. */
+export function findRoutingWarning(rules, index, ownerOptions) {
+  const hasActiveTarget = (rule) => listTargetNames(rule, ownerOptions).length > 0;
+  const takesEveryLead = (rule) => rule.conditionField === 'any' && hasActiveTarget(rule);
+
+  if (!hasActiveTarget(rules[index])) {
+    return t('leadRules:routing.warnings.noActiveTarget');
+  }
+  return rules.slice(0, index).some(takesEveryLead)
+    ? t('leadRules:routing.warnings.unreachable')
+    : undefined;
+}

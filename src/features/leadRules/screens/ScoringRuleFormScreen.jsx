@@ -1,0 +1,107 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip, Column, RecordFallbackScreen, Row, SelectField } from '../../../design-system';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { useCustomFields } from '../../customFields/hooks';
+import {
+  describeRuleField,
+  describeScoringCondition,
+  formatPoints,
+  getPointsTone,
+} from '../../leads/ruleConditions';
+import { RuleFormScreen } from '../components/RuleFormScreen';
+import { RuleValueField } from '../components/RuleValueField';
+import { SignedNumberField } from '../components/SignedNumberField';
+import {
+  describeScoringAction,
+  getScoringRuleFormValues,
+  listOperatorOptions,
+  listScoringFieldOptions,
+  scoringRuleResolver,
+  toScoringRuleValues,
+} from '../scoringRules';
+
+const POINT_PRESETS = [-20, -10, 10, 20, 30, 50];
+
+function ScoringRuleEditor({ rule }) {
+  const { t } = useTranslation('leadRules');
+  const customFields = useCustomFields('leads');
+  const form = useForm({
+    resolver: scoringRuleResolver,
+    context: { customFields },
+    defaultValues: getScoringRuleFormValues(rule),
+  });
+
+  const values = form.watch();
+  const points = Number(values.points) || 0;
+  const getFieldProps = (name) => ({ form, name, label: t(`fields.${name}`) });
+
+  function resetCondition(field) {
+    const operators = listOperatorOptions(field, customFields).map((option) => option.value);
+    form.setValue('operator', operators.includes(values.operator) ? values.operator : operators[0]);
+    form.setValue('value', '');
+    form.clearErrors('value');
+  }
+
+  function selectPreset(preset) {
+    form.setValue('points', String(preset), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <RuleFormScreen
+      kind="scoring"
+      rule={rule}
+      form={form}
+      toRecordValues={toScoringRuleValues}
+      sentence={{
+        condition: describeScoringCondition(values, customFields),
+        action: describeScoringAction(points),
+      }}
+    >
+      <SelectField
+        {...getFieldProps('field')}
+        options={listScoringFieldOptions(customFields)}
+        onValueChange={resetCondition}
+      />
+      <SelectField
+        {...getFieldProps('operator')}
+        options={listOperatorOptions(values.field, customFields)}
+      />
+      {values.operator !== 'present' && (
+        <RuleValueField
+          {...getFieldProps('value')}
+          ruleField={describeRuleField(values.field, customFields)}
+        />
+      )}
+      <Column gap="xs">
+        <SignedNumberField {...getFieldProps('points')} hint={t('scoring.pointsHint')} />
+        <Row wrap style={styles.presets}>
+          {POINT_PRESETS.map((preset) => (
+            <Chip
+              key={preset}
+              label={formatPoints(preset)}
+              tone={getPointsTone(preset)}
+              isSelected={preset === points}
+              onPress={() => selectPreset(preset)}
+            />
+          ))}
+        </Row>
+      </Column>
+    </RuleFormScreen>
+  );
+}
+
+export function ScoringRuleFormScreen({ route }) {
+  const ruleId = route.params?.id;
+  const query = useEditedRecord('scoring-rules', ruleId);
+
+  if (ruleId && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <ScoringRuleEditor rule={query.record} />;
+}
+
+const styles = StyleSheet.create({
+  presets: { rowGap: 0 },
+});

@@ -1,0 +1,49 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { getAppServices } from '../../../app/appServices';
+import { ScoreRing } from '../components/ScoreRing';
+import { saveLead } from './leadFixtures';
+
+// A row renders one ScoreRing, and the visible rows have distinct scores.
+jest.mock('../components/ScoreRing', () => ({ ScoreRing: jest.fn(() => null) }));
+
+const LEAD_COUNT = 5000;
+
+async function renderLargeList() {
+  const workspace = await createTestWorkspace();
+  const leads = Array.from({ length: LEAD_COUNT }, (_, index) =>
+    saveLead(workspace, { lastName: `Raman ${index}`, score: Math.max(0, 100 - index) }),
+  );
+  const { syncNow } = await renderScreen(workspace, 'Leads');
+  await screen.findByText('Priya Raman 1');
+
+  const mountedScores = listRenderedScores();
+  ScoreRing.mockClear();
+  const listRerenderedScores = () =>
+    listRenderedScores().filter((score) => mountedScores.includes(score));
+  return { workspace, leads, syncNow, listRerenderedScores };
+}
+
+function listRenderedScores() {
+  return [...new Set(ScoreRing.mock.calls.map(([{ score }]) => score))];
+}
+
+test('editing one of 5,000 leads renders only its row', async () => {
+  const { workspace, leads, syncNow, listRerenderedScores } = await renderLargeList();
+  const { edits } = getAppServices(workspace.platform).session.getState().workspaceSync;
+
+  await act(() => edits.updateRecord('leads', leads[1], { company: 'Northfield Labs' }));
+  await syncNow();
+
+  expect(listRerenderedScores()).toEqual([leads[1].score]);
+});
+
+test('typing a search renders no row that stays in the list', async () => {
+  const { listRerenderedScores } = await renderLargeList();
+
+  fireEvent.changeText(screen.getByLabelText('Search name, company or email'), 'raman');
+  await screen.findByText('5,000 leads');
+
+  expect(listRerenderedScores()).toEqual([]);
+});

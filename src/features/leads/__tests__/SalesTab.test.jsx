@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { pressControl, saveLead } from './leadFixtures';
+
+async function renderSalesTab(role, unassignedQueue = null) {
+  const workspace = await createTestWorkspace({ role });
+  saveLead(workspace, { status: 'qualified', ownerId: workspace.member.id });
+  saveLead(workspace, { firstName: 'Elin', lastName: 'Lund' });
+  workspace.server.setResponse('GET /dashboard/sales', {
+    leadCounts: { new: 1, contacted: 0, qualified: 1, converted: 0, disqualified: 0 },
+    unassignedQueue,
+    openPipeline: { count: 2, amount: '1400.00' },
+    forecast: [{ month: '2027-01', totalAmount: '600.00' }],
+  });
+  await renderApp(workspace);
+  await pressControl('tab', 'Sales');
+}
+
+test('opens the leads of a status', async () => {
+  await renderSalesTab('admin');
+
+  await pressControl('button', 'Qualified: 1');
+
+  expect(await screen.findByText('Priya Raman')).toBeOnTheScreen();
+  expect(screen.queryByText('Elin Lund')).toBeNull();
+});
+
+test('opens the unassigned queue', async () => {
+  await renderSalesTab('manager', { count: 1, oldestCreatedAt: new Date().toISOString() });
+
+  await pressControl('button', /1 lead needs an owner/);
+
+  expect(await screen.findByText('Elin Lund')).toBeOnTheScreen();
+  expect(screen.queryByText('Priya Raman')).toBeNull();
+});
+
+test('shows an agent the figures without links', async () => {
+  await renderSalesTab('agent');
+
+  expect(await screen.findByLabelText('January forecast: $600')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /forecast|Open pipeline|Qualified/ })).toBeNull();
+});

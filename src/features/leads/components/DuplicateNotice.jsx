@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { requiredEmailRule } from '../../../api/validation';
+import { Notice } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
+import { isDuplicateLead } from '../leadForm';
+import { getLeadName } from '../leadPresentation';
+
+function DuplicateLookup({ email, leadId }) {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const matchesRecord = useCallback(
+    (lead) => isDuplicateLead(lead, { id: leadId, email }),
+    [email, leadId],
+  );
+  const { records } = useRecordList('leads', { matchesRecord, serverFilters: { q: email } });
+  const [duplicate] = records;
+
+  if (!duplicate) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={Users}
+      message={t('duplicate.message', { name: getLeadName(duplicate) })}
+      action={{
+        label: t('duplicate.open'),
+        onPress: () => navigation.push('LeadDetail', { id: duplicate.id }),
+      }}
+    />
+  );
+}
+
+/** Names another lead that has the form's email, and offers to open it. */
+export function DuplicateNotice({ form, leadId }) {
+  const email = useWatch({ control: form.control, name: 'email' }).trim();
+  return requiredEmailRule.isValidSync(email) && <DuplicateLookup email={email} leadId={leadId} />;
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, Column, Row, SyncMarker, Typography } from '../../../design-system';
+import { abbreviateName } from '../../../utils/names';
+import { useMember } from '../../members/hooks';
+import { getLeadName, getLeadSubtitle } from '../leadPresentation';
+
+export function LeadIdentity({ lead }) {
+  const { t } = useTranslation('leads');
+  const owner = useMember(lead.ownerId);
+  const name = getLeadName(lead);
+  const ownerText = owner
+    ? t('detail.owner', { name: abbreviateName(owner.displayName) })
+    : t('unassigned');
+
+  return (
+    <Row gap="md">
+      <Avatar name={name} size={60} />
+      <Column fill>
+        <Typography role="heading" variant="title" numberOfLines={3}>
+          {name}
+        </Typography>
+        <Typography variant="label" color="textSecondary">
+          {[getLeadSubtitle(lead), ownerText].filter(Boolean).join(' · ')}
+        </Typography>
+        <SyncMarker record={lead} />
+      </Column>
+    </Row>
+  );
+}

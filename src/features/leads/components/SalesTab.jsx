@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePermission } from '../../../api/sessionHooks';
+import { ListItem, QueryContent, ScrollContent, spacing } from '../../../design-system';
+import { formatDuration, toDate } from '../../../utils/dates';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { SetupChecklist } from '../../settings/components/SetupChecklist';
+import { UpNext } from '../../tasks/components/UpNext';
+import { useSalesDashboard } from '../hooks';
+import { UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
+import { LeadStatusCard } from './LeadStatusCard';
+import { PipelineHero } from './PipelineHero';
+
+function UnassignedQueueItem({ queue: { count, oldestCreatedAt }, onPress }) {
+  const { t } = useTranslation('leads');
+  const duration = formatDuration(useCurrentTime() - toDate(oldestCreatedAt));
+
+  return (
+    <ListItem
+      icon={Inbox}
+      tone="warning"
+      title={t('dashboard.queueTitle', { count })}
+      description={t('dashboard.queueAge', { count, duration })}
+      onPress={onPress}
+    />
+  );
+}
+
+export function SalesTab() {
+  const navigation = useNavigation();
+  const canReadLeads = usePermission('leads.read');
+  const query = useSalesDashboard();
+  const queue = query.data?.unassignedQueue;
+
+  // A pushed list leads back here, and leaves the filters of the Leads tab as they are.
+  const openLeads = (filters) => navigation.push('Leads', { filters });
+
+  return (
+    <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
+      <QueryContent query={query}>
+        {({ openPipeline, forecast, leadCounts }) => (
+          <>
+            <PipelineHero openPipeline={openPipeline} forecast={forecast} />
+            <LeadStatusCard
+              leadCounts={leadCounts}
+              onOpenLeads={canReadLeads ? openLeads : undefined}
+            />
+          </>
+        )}
+      </QueryContent>
+      <UpNext>
+        {queue?.count > 0 && (
+          <UnassignedQueueItem queue={queue} onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)} />
+        )}
+      </UpNext>
+      <SetupChecklist />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});

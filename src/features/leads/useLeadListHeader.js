@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Magnet from 'lucide-react-native/icons/magnet';
+import Upload from 'lucide-react-native/icons/upload';
+import CloseIcon from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../api/sessionHooks';
+import { useDialogs } from '../../design-system';
+import { useCanOpenScreen } from '../featureRegistry';
+import { SavedViewList } from './components/SavedViewList';
+import { useUnassignedLeadCount } from './hooks';
+import { UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
+import { useSavedViewActions, useSavedViews } from './useSavedViews';
+
+function useListSummary(list, hasFilters) {
+  const { t } = useTranslation('leads');
+  const unassignedCount = useUnassignedLeadCount();
+
+  if (list.isLoading) {
+    return t('states.loading');
+  }
+  const countText =
+    list.total === undefined
+      ? t('minimumCount', { count: list.records.length })
+      : t('count', { count: list.total });
+  return unassignedCount > 0 && !hasFilters
+    ? `${countText} · ${t('unassignedCount', { count: unassignedCount })}`
+    : countText;
+}
+
+function useMenuActions(list, { replaceFilters }, selection) {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const canOpenScreen = useCanOpenScreen();
+  const canAssign = usePermission('leads.assign');
+  const hasLeads = list.records.length > 0;
+
+  return [
+    hasLeads && {
+      label: t('selection.start'),
+      icon: ListChecks,
+      onPress: selection.startSelection,
+    },
+    canAssign && {
+      label: t('views.unassignedQueue'),
+      icon: Inbox,
+      onPress: () => replaceFilters(UNASSIGNED_QUEUE_FILTERS),
+    },
+    canOpenScreen('Import') && {
+      label: t('import'),
+      icon: Upload,
+      onPress: () => navigation.navigate('Import', { entity: 'leads' }),
+    },
+    canOpenScreen('CaptureSources') && {
+      label: t('setUpCapture'),
+      icon: Magnet,
+      onPress: () => navigation.navigate('CaptureSources'),
+    },
+  ];
+}
+
+/** Returns the Screen props `title`, `subtitle` and `actions` of the lead list. */
+export function useLeadListHeader(list, filterState, selection) {
+  const { t } = useTranslation('leads');
+  const { showActions, showSheet } = useDialogs();
+  const { filters, activeFilters, replaceFilters } = filterState;
+  const { activeView } = useSavedViews(filters);
+  const viewActions = useSavedViewActions();
+  const menuActions = useMenuActions(list, filterState, selection);
+  const subtitle = useListSummary(list, activeFilters.length > 0);
+
+  if (selection.isSelecting) {
+    return {
+      title: t('selection.count', { count: selection.selectedLeads.length }),
+      subtitle,
+      actions: [
+        { icon: CheckCheck, label: t('selection.selectAll'), onPress: selection.selectAllLeads },
+        { icon: CloseIcon, label: t('selection.end'), onPress: selection.endSelection },
+      ],
+    };
+  }
+
+  const openViews = () =>
+    showSheet(SavedViewList, {
+      title: t('views.title'),
+      filters,
+      viewActions,
+      onApply: replaceFilters,
+    });
+  const openMenu = () => showActions({ title: t('title'), actions: menuActions });
+
+  return {
+    title: activeView?.name ?? t('title'),
+    subtitle,
+    actions: [
+      { icon: Bookmark, label: t('views.title'), onPress: openViews },
+      { icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu },
+    ],
+  };
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../api/sessionHooks';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { useCachedRecords } from '../../sync/useRecordList';
+import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
+
+/** Lists the unassigned queue and the member's views. `activeView` is the one `filters` equal. */
+export function useSavedViews(filters) {
+  const { t } = useTranslation('leads');
+  const canAssign = usePermission('leads.assign');
+  const savedViews = [...useCachedRecords('saved-views')].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
+
+  const queueView = {
+    id: 'unassigned-queue',
+    name: t('views.unassignedQueue'),
+    filters: UNASSIGNED_QUEUE_FILTERS,
+    isBuiltIn: true,
+  };
+  const views = canAssign ? [queueView, ...savedViews] : savedViews;
+  return { views, activeView: views.find((view) => haveSameConditions(view.filters, filters)) };
+}
+
+export function useSavedViewActions() {
+  const { t } = useTranslation('leads');
+  const { promptText, confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+
+  function promptName(title, initialText) {
+    return promptText({
+      title,
+      initialText,
+      label: t('views.fields.name'),
+      confirmLabel: t('views.save'),
+    });
+  }
+
+  const [createView] = useAction(async (filters) => {
+    const name = await promptName(t('views.create'));
+    if (name) {
+      await createRecord('saved-views', { name, filters });
+      showSuccess(t('views.saved'));
+    }
+  });
+
+  const [renameView] = useAction(async (view) => {
+    const name = await promptName(t('views.rename', { name: view.name }), view.name);
+    if (name) {
+      await updateRecord('saved-views', view, { name });
+      showSuccess(t('views.saved'));
+    }
+  });
+
+  const [deleteView] = useAction(async (view) => {
+    const isConfirmed = await confirmAction({
+      title: t('views.deleteTitle', { name: view.name }),
+      message: t('views.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      await deleteRecord('saved-views', view);
+      showSuccess(t('views.deleted'));
+    }
+  });
+
+  return { createView, renameView, deleteView };
+}

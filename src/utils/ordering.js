@@ -1,0 +1,6 @@
+/** Returns a copy of `elements` with the one at `fromIndex` moved to `toIndex`. */
+export function moveElement(elements, fromIndex, toIndex) {
+  const orderedElements = elements.filter((_, index) => index !== fromIndex);
+  orderedElements.splice(toIndex, 0, elements[fromIndex]);
+  return orderedElements;
+}
