@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { getNumberFormatter } from './intlFormatters';
+import { getDecimalSeparator } from './numbers';
 
 const COMPACT_SCALES = [
   { divisor: 1e9, suffixKey: 'numberSuffixes.billion' },
@@ -29,10 +30,6 @@ export function formatCompactMoney(amount, currency, locale) {
   return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale)
     .format(value)
     .replace(/^.*\p{Nd}/u, (textToLastDigit) => textToLastDigit + t(scale.suffixKey));
-}
-
-function getDecimalSeparator(locale) {
-  return getNumberFormatter({}, locale).format(1.5).includes(',') ? ',' : '.';
 }
 
 /** Converts an API amount such as "1400.50" to the text of an input field. */

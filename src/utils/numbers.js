@@ -12,3 +12,7 @@ export function formatRate(rate) {
     ? MISSING_VALUE
     : getNumberFormatter({ style: 'percent', maximumFractionDigits: 1 }).format(rate);
 }
+
+export function getDecimalSeparator(locale) {
+  return getNumberFormatter({}, locale).format(1.5).includes(',') ? ',' : '.';
+}

@@ -1,1 +1,3 @@
-export const customFieldsFeature = { name: 'customFields' };
+import strings from './strings.json';
+
+export const customFieldsFeature = { name: 'customFields', strings };

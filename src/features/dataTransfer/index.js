@@ -1,1 +1,3 @@
-export const dataTransferFeature = { name: 'dataTransfer' };
+import strings from './strings.json';
+
+export const dataTransferFeature = { name: 'dataTransfer', strings };

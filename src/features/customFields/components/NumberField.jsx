@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { TextField } from '../../../design-system';
+import { formatNumberInput, parseNumberInput } from '../numberInput';
+
+// A double holds 15 decimal digits exactly.
+const MAX_INPUT_LENGTH = 15;
+
+// The numeric keypads of iOS have no minus sign.
+const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+
+/** Its value is a number, null when empty, or NaN while the text is not a number. */
+export function NumberField({ form, name, label }) {
+  const { field } = useController({ control: form.control, name });
+  const [text, setText] = useState(() => formatNumberInput(field.value));
+
+  function handleTextChange(nextText) {
+    setText(nextText);
+    field.onChange(parseNumberInput(nextText));
+  }
+
+  return (
+    <TextField
+      form={form}
+      name={name}
+      label={label}
+      value={text}
+      onChangeText={handleTextChange}
+      keyboardType={KEYBOARD_TYPE}
+      maxLength={MAX_INPUT_LENGTH}
+    />
+  );
+}
