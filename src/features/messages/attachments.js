@@ -1,0 +1,27 @@
+import { t } from 'i18next';
+import { getContractSchema } from '../../api/validation';
+import { formatNumber } from '../../utils/numbers';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+const MAX_TOTAL_BYTE_COUNT = 25 * MEGABYTE;
+const MAX_ATTACHMENT_COUNT = getContractSchema('AttachmentIds').maxItems;
+
+export function formatFileSize(byteCount) {
+  if (byteCount < MEGABYTE) {
+    return t('messages:fileSize.kilobytes', {
+      size: formatNumber(Math.ceil(byteCount / KILOBYTE)),
+    });
+  }
+  const megabyteCount = Number((byteCount / MEGABYTE).toFixed(1));
+  return t('messages:fileSize.megabytes', { size: formatNumber(megabyteCount) });
+}
+
+/** Returns the error code of the limit that `files` exceed as one message's attachments, if any. */
+export function findExceededLimit(files) {
+  if (files.length > MAX_ATTACHMENT_COUNT) {
+    return 'TOO_MANY_ATTACHMENTS';
+  }
+  const totalByteCount = files.reduce((sum, { size }) => sum + size, 0);
+  return totalByteCount > MAX_TOTAL_BYTE_COUNT ? 'ATTACHMENTS_TOO_LARGE' : undefined;
+}

@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  Button,
+  Column,
+  layoutStyles,
+  Row,
+  spacing,
+  Typography,
+  useAction,
+  useTheme,
+} from '../../../design-system';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { canEditParent } from '../../activities/activityPermissions';
+import { retryMessage } from '../api';
+
+const APPEARANCE_BY_STATUS = {
+  queued: { icon: Clock, color: 'textTertiary' },
+  sent: { icon: Check, color: 'textTertiary' },
+  failed: { icon: CircleAlert, color: 'danger' },
+};
+
+function RetryButton({ messageId }) {
+  const { t } = useTranslation();
+  const { api, requestSync } = useWorkspaceSync();
+  const offlineReason = useOfflineReason();
+  const [retryDelivery, isRetrying] = useAction(async () => {
+    // A corrected email address can still be in the outbox.
+    await requestSync();
+    await retryMessage(api, messageId);
+    await requestSync();
+  });
+
+  return (
+    <Button
+      variant="text"
+      size="compact"
+      tone="danger"
+      label={t(offlineReason ? 'messages:delivery.retryOnline' : 'actions.retry')}
+      disabled={Boolean(offlineReason)}
+      isLoading={isRetrying}
+      onPress={retryDelivery}
+      style={styles.retryButton}
+    />
+  );
+}
+
+/**
+ * The state of an outgoing email, with Retry after a failure. Renders nothing for other records.
+ * @param {object} props
+ * @param {object} props.activity An activity, or a ticket message.
+ * @param {string} [props.detail] Follows the state, such as the author and time.
+ * @param {'left' | 'right'} [props.align]
+ */
+export function EmailDeliveryStatus({ activity, detail, align = 'left' }) {
+  const { t } = useTranslation('messages');
+  const { colors } = useTheme();
+  const profile = useProfile();
+  const { id, deliveryStatus, deliveryError, parentType = 'ticket' } = activity;
+  if (!deliveryStatus) {
+    return null;
+  }
+
+  const { icon: Icon, color } = APPEARANCE_BY_STATUS[deliveryStatus];
+  const hasFailed = deliveryStatus === 'failed';
+  return (
+    <Column style={styles.status}>
+      <Row gap="xs" justify={align === 'right' ? 'flex-end' : undefined}>
+        <Icon size={14} color={colors[color]} />
+        <Typography variant="caption" color={color} style={layoutStyles.shrink}>
+          {[t(`delivery.${deliveryStatus}`), detail].filter(Boolean).join(' · ')}
+        </Typography>
+        {hasFailed && canEditParent(profile, parentType) && <RetryButton messageId={id} />}
+      </Row>
+      {hasFailed && Boolean(deliveryError) && (
+        <Typography variant="caption" color="textTertiary" align={align} numberOfLines={3}>
+          {t('delivery.reason', { reason: deliveryError })}
+        </Typography>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'stretch' },
+  retryButton: { paddingHorizontal: spacing.sm, marginVertical: -spacing.sm },
+});

@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Chip,
+  FieldFrame,
+  FormScreen,
+  ListGroup,
+  ListItem,
+  RecordFallbackScreen,
+  Row,
+  TextField,
+  useDialogs,
+  useFeedback,
+} from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import { DraftAttachmentChips } from '../components/AttachmentList';
+import { MissingEmailNotice } from '../components/MissingEmailNotice';
+import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../hooks';
+import { useEmailForm } from '../useEmailForm';
+import { useMessageDraft } from '../useMessageDraft';
+import { useRecipient } from '../useRecipient';
+
+function useDiscardAction(draft) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+
+  async function discardDraft() {
+    const isConfirmed = await confirmAction({
+      title: t('compose.discardTitle'),
+      confirmLabel: t('compose.discard'),
+      cancelLabel: t('form.keepEditing'),
+    });
+    if (isConfirmed) {
+      draft.clearDraft();
+      navigation.goBack();
+    }
+  }
+
+  return { icon: Trash, label: t('compose.discard'), onPress: discardDraft };
+}
+
+function EmailEditor({ parent, recipient, defaultSubject }) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showSuccess, showWarning } = useFeedback();
+  const draft = useMessageDraft(parent.parentId, defaultSubject);
+  const form = useEmailForm(draft);
+  const sendDraft = useDraftSender(draft, parent);
+  const discardAction = useDiscardAction(draft);
+  const [attachFile, isUploading] = useAttachmentUpload(draft);
+  const [insertSavedReply, isInserting] = useSavedReplyInsertion(draft, parent);
+  const isLocked = form.formState.isSubmitting || isInserting;
+
+  async function sendEmail() {
+    if (isUploading) {
+      showWarning(t('attachments.waitForUpload'));
+      return;
+    }
+    await sendDraft();
+    showSuccess(t('compose.sending'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('compose.title')}
+      subtitle={draft.hasContent && t('compose.draftSaved')}
+      actions={[draft.hasContent && discardAction]}
+      form={form}
+      submitLabel={t('compose.send')}
+      disabledReason={isOffline && t('compose.offline')}
+      onSubmit={sendEmail}
+    >
+      <FieldFrame label={t('compose.recipient')}>
+        {recipient.email ? (
+          <ListGroup>
+            <ListItem
+              leading={<Avatar name={recipient.name} size={36} />}
+              title={recipient.name}
+              description={recipient.email}
+            />
+          </ListGroup>
+        ) : (
+          <MissingEmailNotice
+            recipient={recipient}
+            formScreen={parent.parentType === 'lead' ? 'LeadForm' : 'ContactForm'}
+          />
+        )}
+      </FieldFrame>
+      <TextField
+        form={form}
+        name="subject"
+        label={t('compose.subject')}
+        nextField="body"
+        value={draft.subject}
+        onChangeText={draft.setSubject}
+        readOnly={isLocked}
+      />
+      <TextField
+        form={form}
+        name="body"
+        kind="multiline"
+        label={t('compose.body')}
+        value={draft.body}
+        onChangeText={draft.setBody}
+        readOnly={isLocked}
+        style={styles.body}
+      />
+      <Row wrap style={styles.chips}>
+        <Chip
+          icon={Paperclip}
+          label={t('attachments.add')}
+          onPress={isOffline ? () => showWarning(t('states.needsConnection')) : attachFile}
+        />
+        <Chip
+          icon={MessageSquareText}
+          label={t('savedReplies.title')}
+          onPress={isOffline ? () => showWarning(t('states.needsConnection')) : insertSavedReply}
+        />
+        <DraftAttachmentChips draft={draft} isUploading={isUploading} />
+      </Row>
+    </FormScreen>
+  );
+}
+
+/** Route parameters: `parentType` and `parentId` of a sales record, and an initial `subject`. */
+export function ComposeEmailScreen({ route }) {
+  const { parentType, parentId, subject } = route.params;
+  const parent = { parentType, parentId };
+  const query = useRecipient(parent);
+
+  if (!query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <EmailEditor parent={parent} recipient={query.record} defaultSubject={subject} />;
+}
+
+const styles = StyleSheet.create({
+  body: { minHeight: 200, maxHeight: 280 },
+  chips: { rowGap: 0 },
+});

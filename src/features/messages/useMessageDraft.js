@@ -1,0 +1,47 @@
+import { useMemberPreference } from '../../preferences/usePreference';
+import { generateId } from '../../utils/ids';
+
+const NO_ATTACHMENTS = [];
+
+/**
+ * An unsent message that survives a restart. Its parts are stored separately, so an upload that
+ * ends later cannot overwrite newer text.
+ */
+export function useMessageDraft(draftKey, defaultSubject = '') {
+  const prefix = `drafts.${draftKey}`;
+  const [subject, storeSubject] = useMemberPreference(`${prefix}.subject`, defaultSubject);
+  const [body, storeBody] = useMemberPreference(`${prefix}.body`, '');
+  const [attachments, storeAttachments] = useMemberPreference(`${prefix}.files`, NO_ATTACHMENTS);
+  const [messageId, storeMessageId] = useMemberPreference(`${prefix}.messageId`);
+
+  function editPart(storePart, value) {
+    storePart(value);
+    if (messageId) {
+      storeMessageId(undefined);
+    }
+  }
+
+  return {
+    subject,
+    body,
+    attachments,
+    attachmentIds: attachments.map(({ id }) => id),
+    hasContent: body.trim() !== '' || attachments.length > 0,
+    setSubject: (text) => editPart(storeSubject, text),
+    setBody: (text) => editPart(storeBody, text || undefined),
+    setAttachments: (files) => editPart(storeAttachments, files),
+
+    /** The id lasts until the next edit, so sending again after a lost response sends no copy. */
+    reserveMessageId() {
+      const id = messageId ?? generateId();
+      storeMessageId(id);
+      return id;
+    },
+
+    clearDraft() {
+      for (const storePart of [storeSubject, storeBody, storeAttachments, storeMessageId]) {
+        storePart(undefined);
+      }
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../design-system';
+import { useCachedRecords } from '../../sync/useRecordList';
+import {
+  APPEARANCE_BY_KIND,
+  compareTemplateNames,
+  getTemplateExcerpt,
+  getTemplateName,
+  TEMPLATE_KINDS,
+} from './templatePresentation';
+
+/** Lists the enabled templates of `kind` as options for a choice sheet. */
+export function useTemplateOptions(kind) {
+  const templates = useCachedRecords('templates');
+
+  return useMemo(
+    () =>
+      templates
+        .filter((template) => template.kind === kind && template.enabled)
+        .sort(compareTemplateNames)
+        .map((template) => ({
+          value: template.id,
+          label: getTemplateName(template),
+          description: getTemplateExcerpt(template),
+          template,
+        })),
+    [templates, kind],
+  );
+}
+
+/** Returns `addTemplate()`, which asks for the kind and opens the editor. */
+export function useTemplateCreation() {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const { showActions } = useDialogs();
+  const actions = TEMPLATE_KINDS.map((kind) => ({
+    ...APPEARANCE_BY_KIND[kind],
+    label: t(`kinds.${kind}.name`),
+    description: t(`kinds.${kind}.description`),
+    onPress: () => navigation.navigate('TemplateForm', { kind }),
+  }));
+
+  return () => showActions({ title: t('add'), actions });
+}

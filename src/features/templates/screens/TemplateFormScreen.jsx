@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import {
+  FormScreen,
+  MarkdownField,
+  RecordFallbackScreen,
+  TextField,
+  ToggleField,
+  useAction,
+  useDialogs,
+  useFeedback,
+} from '../../../design-system';
+import { useRecordEdits } from '../../../sync/syncHooks';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { getNewTemplateValues, listMergeFields, useTemplateForm } from '../templateForm';
+import { getTemplateName } from '../templatePresentation';
+
+function useDeleteAction(template, form) {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { deleteRecord } = useRecordEdits();
+
+  const [deleteTemplate] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('editor.deleteTitle', { name: getTemplateName(template) }),
+      message: t('editor.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      // Without unsaved input, leaving asks no second question.
+      form.reset();
+      await deleteRecord('templates', template);
+      showSuccess(t('editor.deleted'));
+      navigation.goBack();
+    }
+  });
+  return template && { icon: Trash, label: t('editor.delete'), onPress: deleteTemplate };
+}
+
+function TemplateEditor({ template, kind }) {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const form = useTemplateForm(template ?? getNewTemplateValues(kind));
+  const deleteAction = useDeleteAction(template, form);
+
+  async function openPreview() {
+    if (await form.trigger(['subject', 'body'], { shouldFocus: true })) {
+      navigation.navigate('TemplatePreview', { template: form.getValues() });
+    }
+  }
+
+  async function saveTemplate(values) {
+    if (template) {
+      await updateRecord('templates', template, values);
+    } else {
+      await createRecord('templates', values);
+    }
+    showSuccess(t('editor.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(template ? 'editor.editTitle' : 'editor.createTitle')}
+      subtitle={t(`kinds.${kind}.name`)}
+      actions={[{ icon: Eye, label: t('preview.title'), onPress: openPreview }, deleteAction]}
+      form={form}
+      submitLabel={t('editor.save')}
+      onSubmit={saveTemplate}
+    >
+      {template && <ConflictNotice parentId={template.id} />}
+      <TextField
+        form={form}
+        name="name"
+        label={t('fields.name')}
+        hint={t('editor.nameHint')}
+        nextField="subject"
+      />
+      <TextField
+        form={form}
+        name="subject"
+        label={t('fields.subject')}
+        hint={kind === 'saved_reply' && t('editor.optionalSubjectHint')}
+        nextField="body"
+      />
+      <MarkdownField
+        form={form}
+        name="body"
+        label={t('fields.body')}
+        hint={t('editor.bodyHint', { skipInterpolation: true })}
+        mergeFields={listMergeFields(kind)}
+      />
+      <ToggleField
+        form={form}
+        name="enabled"
+        label={t('fields.enabled')}
+        hint={t(`kinds.${kind}.enabledHint`)}
+      />
+    </FormScreen>
+  );
+}
+
+/** Route parameters: `id`, or the `kind` of a new template. */
+export function TemplateFormScreen({ route }) {
+  const { id, kind = 'saved_reply' } = route.params ?? {};
+  const query = useEditedRecord('templates', id);
+
+  if (id && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <TemplateEditor template={query.record} kind={query.record?.kind ?? kind} />;
+}

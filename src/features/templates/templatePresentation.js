@@ -1,0 +1,39 @@
+import { t } from 'i18next';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Reply from 'lucide-react-native/icons/reply';
+import Star from 'lucide-react-native/icons/star';
+import Workflow from 'lucide-react-native/icons/workflow';
+
+const MAX_EXCERPT_LENGTH = 90;
+const MERGE_FIELD_PATTERN = /\{\{ *(\w+)[^{}]*\}\}/g;
+
+export const APPEARANCE_BY_KIND = {
+  auto_response: { icon: Reply, tone: 'info' },
+  survey: { icon: Star, tone: 'warning' },
+  saved_reply: { icon: MessageSquareText, tone: 'primary' },
+  workflow: { icon: Workflow, tone: 'success' },
+};
+
+export const TEMPLATE_KINDS = Object.keys(APPEARANCE_BY_KIND);
+
+/** "Hi {{firstName|there}}" becomes "Hi [First name]". */
+function labelMergeFields(text) {
+  return text.replace(
+    MERGE_FIELD_PATTERN,
+    (_placeholder, field) => `[${t(`mergeFields.${field}`, field)}]`,
+  );
+}
+
+export function getTemplateName({ name, subject = '', kind }) {
+  return name || labelMergeFields(subject) || t(`templates:kinds.${kind}.name`);
+}
+
+export function getTemplateExcerpt({ body }) {
+  const characters = [...labelMergeFields(body).replace(/\*/g, '').replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('').trim();
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+export function compareTemplateNames(first, second) {
+  return getTemplateName(first).localeCompare(getTemplateName(second));
+}
