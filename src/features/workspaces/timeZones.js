@@ -2,16 +2,18 @@ import { rawTimeZones } from '@vvo/tzdb';
 
 const UTC = 'UTC';
 
-export function getPhoneTimeZone() {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 /** Also finds a zone by a former name, such as "Asia/Calcutta", which phones still report. */
 export function findTimeZone(name) {
   return (
     rawTimeZones.find((zone) => zone.name === name) ??
     rawTimeZones.find((zone) => zone.group.includes(name))
   );
+}
+
+/** A phone can report a fixed offset such as "GMT+01:00", which the server refuses. */
+export function getPhoneTimeZone() {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return findTimeZone(timeZone) ? timeZone : UTC;
 }
 
 function buildOption(name) {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BrandMark,
@@ -13,13 +13,17 @@ import {
 
 const TOP_PADDING = 64;
 
+// Below this window height, the full padding would push the registration link off the screen.
+const MIN_REGULAR_HEIGHT = 740;
+
 export function BrandHero() {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const topPadding = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? spacing.xl : TOP_PADDING;
 
   return (
-    <GradientPanel style={[styles.hero, { paddingTop: insets.top + TOP_PADDING }]}>
+    <GradientPanel style={[styles.hero, { paddingTop: insets.top + topPadding }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Column gap="lg">
         <BrandMark />

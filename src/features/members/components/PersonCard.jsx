@@ -9,12 +9,12 @@ export function PersonCard({
   caption,
   captionColor = 'textTertiary',
   memberRole,
-  onPress,
+  ...cardProps
 }) {
   const { t } = useTranslation();
 
   return (
-    <Card onPress={onPress}>
+    <Card {...cardProps}>
       <Row gap="md">
         <Avatar name={avatarName} />
         <Column fill gap="xxs">

@@ -1,10 +1,11 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
 import { Screen, ScrollContent } from '../../../design-system';
 import { useFeatureEntries } from '../../featureRegistry';
+import { PersonCard } from '../../members/components/PersonCard';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { MenuGroup } from '../components/MenuGroup';
-import { ProfileCard } from '../components/ProfileCard';
 
 const TONES_BY_SECTION = {
   sales: 'primary',
@@ -21,12 +22,20 @@ function useMenuItems() {
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
+  const { user, member } = useProfile();
   const menuItems = useMenuItems();
 
   return (
     <Screen title={t('title')} subtitle={<WorkspaceSwitcher />}>
       <ScrollContent>
-        <ProfileCard onPress={() => navigation.navigate('Profile')} />
+        <PersonCard
+          aria-label={t('profile')}
+          avatarName={user.displayName}
+          title={user.displayName}
+          caption={user.email}
+          memberRole={member.role}
+          onPress={() => navigation.navigate('Profile')}
+        />
         {Object.entries(TONES_BY_SECTION).map(([section, tone]) => (
           <MenuGroup
             key={section}

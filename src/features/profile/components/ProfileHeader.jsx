@@ -8,9 +8,7 @@ export function ProfileHeader() {
     <Row gap="md">
       <Avatar name={displayName} size={60} />
       <Column fill>
-        <Typography variant="title" numberOfLines={3}>
-          {displayName}
-        </Typography>
+        <Typography variant="heading">{displayName}</Typography>
         <Typography variant="label" color="textSecondary" selectable>
           {email}
         </Typography>

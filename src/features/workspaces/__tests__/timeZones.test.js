@@ -1,4 +1,13 @@
-import { listTimeZoneOptions } from '../timeZones';
+import { getPhoneTimeZone, listTimeZoneOptions } from '../timeZones';
+
+test.each([
+  ['Asia/Calcutta', 'Asia/Calcutta'],
+  ['GMT+01:00', 'UTC'],
+])('maps the phone’s time zone %s to %s', (timeZone, expectedTimeZone) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce({ timeZone });
+
+  expect(getPhoneTimeZone()).toBe(expectedTimeZone);
+});
 
 test('lists the selected zone, the phone’s zone and UTC first', () => {
   const options = listTimeZoneOptions('Europe/Berlin', 'America/New_York');

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingRight: spacing.md,
     borderRadius: radii.control,
   },
 });
