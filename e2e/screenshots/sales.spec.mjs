@@ -31,6 +31,9 @@ test('pipeline, deal and forecast', async ({ page }) => {
   await openTab(page, 'History');
   await getText(page, 'Discovery').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sales/deal-history');
+  await openTab(page, 'Details');
+  await getText(page, 'Created').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sales/deal-details');
   await pressButton(page, 'Edit deal');
   await captureScreen(page, 'sales/deal-form');
   await pressButton(page, /^Contact: /);
@@ -43,6 +46,8 @@ test('pipeline, deal and forecast', async ({ page }) => {
   await pressButton(page, 'Forecast');
   await expect(getButton(page, 'Next month')).toBeVisible();
   await captureScreen(page, 'sales/forecast');
+  await getText(page, 'Win rate').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sales/forecast-period');
   await getButton(page, 'See deals').first().click();
   await captureScreen(page, 'sales/forecast-deals');
 });
@@ -63,7 +68,7 @@ test('tasks, contacts and search', async ({ page }) => {
   await captureScreen(page, 'sales/task-form');
 
   await pressButton(page, /Deal$/);
-  await pressButton(page, /@/);
+  await pressButton(page, /\d{4}$/);
   await captureScreen(page, 'sales/contact');
   await pressButton(page, 'Call');
   await captureScreen(page, 'sales/call-prompt');

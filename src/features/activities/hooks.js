@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
@@ -47,9 +48,13 @@ export function useActivityEdits() {
   };
 }
 
-/** Returns `deleteActivity(activity)`, which asks for confirmation first. */
-export function useActivityDeletion(onDeleted) {
+/**
+ * Returns `deleteActivity(activity)`, which asks for confirmation first.
+ * @param {object} [form] The form of the activity's editor, which closes without another question.
+ */
+export function useActivityDeletion(form) {
   const { t } = useTranslation('activities');
+  const navigation = useNavigation();
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const { deleteRecord } = useRecordEdits();
@@ -60,10 +65,15 @@ export function useActivityDeletion(onDeleted) {
       message: t('editor.deleteMessage'),
       confirmLabel: t('actions.delete'),
     });
-    if (isConfirmed) {
-      await deleteRecord('activities', activity);
-      showSuccess(t(`editor.${activity.kind}.deleted`));
-      onDeleted?.();
+    if (!isConfirmed) {
+      return;
+    }
+
+    form?.reset();
+    await deleteRecord('activities', activity);
+    showSuccess(t(`editor.${activity.kind}.deleted`));
+    if (form) {
+      navigation.goBack();
     }
   });
   return deleteActivity;

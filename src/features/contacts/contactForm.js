@@ -8,6 +8,7 @@ import {
   optionalEmailRule,
 } from '../../api/validation';
 import { useCachedRecords } from '../../sync/useRecordList';
+import { customFieldsRule } from '../customFields/customFieldValues';
 
 function checkEmailUnused(email, { options, createError }) {
   const { contacts, contactId } = options.context;
@@ -28,6 +29,7 @@ const contactResolver = yupResolver(
     company: buildOptionalTextRule('ContactFields.company').trim(),
     email: optionalEmailRule.test(checkEmailUnused),
     phone: buildOptionalTextRule('ContactFields.phone').trim(),
+    customFields: customFieldsRule,
   }),
 );
 

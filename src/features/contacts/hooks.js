@@ -1,13 +1,19 @@
 import { useMemo } from 'react';
+import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { createRecordSearch } from '../../utils/search';
+import { compareContactsByName } from './contactOrder';
 
 export const buildContactMatcher = createRecordSearch(['name', 'company', 'email', 'phone']);
 
+/** Alphabetical while the phone holds every contact; otherwise newest first, as the server pages. */
 export function useContactList(searchText) {
+  const { coverage } = useEntityCoverage('contacts');
   const matchesRecord = useMemo(() => buildContactMatcher(searchText), [searchText]);
+
   return useRecordList('contacts', {
     matchesRecord,
+    compareRecords: coverage === 'partial' ? undefined : compareContactsByName,
     serverFilters: { q: searchText || undefined },
   });
 }

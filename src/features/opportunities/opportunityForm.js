@@ -10,6 +10,7 @@ import {
 } from '../../api/validation';
 import { getTodayInTimeZone, toCalendarDate, toDate } from '../../utils/dates';
 import { formatAmountInput } from '../../utils/money';
+import { customFieldsRule } from '../customFields/customFieldValues';
 
 const DEFAULT_DAYS_TO_CLOSE = 30;
 
@@ -20,6 +21,7 @@ export const opportunityResolver = yupResolver(
     amount: amountRule,
     stageId: string().required(getRequiredMessage),
     tags: tagsRule,
+    customFields: customFieldsRule,
   }),
 );
 

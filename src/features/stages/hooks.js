@@ -1,7 +1,7 @@
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { compareAscendingBy } from '../../utils/comparators';
-import { reorderStages } from './stageRules';
+import { moveElement } from '../../utils/ordering';
 
 const compareByOrder = compareAscendingBy('order');
 
@@ -27,7 +27,7 @@ export function useStageEdits() {
     /** Renumbers every stage, because offline edits on two phones can leave equal orders. */
     moveStage: (fromIndex, toIndex) =>
       Promise.all(
-        reorderStages(stages, fromIndex, toIndex).map((stage, order) =>
+        moveElement(stages, fromIndex, toIndex).map((stage, order) =>
           updateRecord('stages', stage, { order }),
         ),
       ),

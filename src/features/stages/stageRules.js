@@ -11,10 +11,3 @@ export function listStageOptions(stages) {
     detail: formatProbability(probability),
   }));
 }
-
-/** Returns `stages` with the one at `fromIndex` moved to `toIndex`. */
-export function reorderStages(stages, fromIndex, toIndex) {
-  const orderedStages = stages.filter((_, index) => index !== fromIndex);
-  orderedStages.splice(toIndex, 0, stages[fromIndex]);
-  return orderedStages;
-}

@@ -65,3 +65,9 @@ test('saves an edit of the member’s own note', async () => {
     expect(workspace.listSentPayloads()).toEqual([{ id: activities[0].id, body: 'Has the quote' }]),
   );
 });
+
+test('offers to retry a failed email', async () => {
+  await renderTimeline({ kind: 'email', direction: 'out', deliveryStatus: 'failed' });
+
+  expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+});

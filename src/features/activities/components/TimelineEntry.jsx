@@ -19,6 +19,9 @@ import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useFeatureEntries } from '../../featureRegistry';
 import { useMember } from '../../members/hooks';
+import { AttachmentList } from '../../messages/components/AttachmentList';
+import { EmailDeliveryStatus } from '../../messages/components/EmailDeliveryStatus';
+import { EmailReplyButton } from '../../messages/components/EmailReplyButton';
 import { canEditActivity } from '../activityPermissions';
 import { describeActivity, getActivitySummary } from '../activityPresentation';
 import { useActivityParent } from '../hooks';
@@ -33,14 +36,15 @@ function EntryAge({ at }) {
   );
 }
 
-function EntryByline({ activity, parentName }) {
+function EntryByline({ activity, parent }) {
   const { t } = useTranslation('activities');
   const { direction, mail, dueAt, done } = activity;
   const author = useMember(activity.byMemberId);
   const memberName = author && abbreviateName(author.displayName);
   const byline = [
     direction === 'in' ? mail?.name || mail?.address : memberName,
-    parentName,
+    parent?.name &&
+      t('timeline.parent', { type: t(parent.recordType.labelKey), name: parent.name }),
     dueAt && !done && t('timeline.due', { time: formatInstant(dueAt) }),
   ].filter(Boolean);
 
@@ -90,7 +94,10 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
         {Boolean(text || mail?.quotedText) && (
           <ExpandableText text={text} expandedText={mail?.quotedText} />
         )}
-        <EntryByline activity={activity} parentName={isRelated && parent.name} />
+        <AttachmentList attachments={activity.attachments} />
+        <EntryByline activity={activity} parent={isRelated ? parent : undefined} />
+        {activity.deliveryStatus !== 'sent' && <EmailDeliveryStatus activity={activity} />}
+        <EmailReplyButton activity={activity} />
       </Column>
       <Column style={styles.trailing}>
         <EntryAge at={activity.at} />

@@ -24,12 +24,12 @@ function ActivityEditor({ activity, personName }) {
   const { member } = useProfile();
   const { showSuccess } = useFeedback();
   const { createActivity, updateActivity } = useActivityEdits();
-  const deleteActivity = useActivityDeletion(navigation.goBack);
   const parent = useActivityParent(activity);
   const form = useForm({
     resolver: activityResolver,
     defaultValues: { kind: activity.kind, body: activity.body ?? '', followUpAt: null },
   });
+  const deleteActivity = useActivityDeletion(form);
   const { id, parentType, parentId } = activity;
   const kind = form.watch('kind');
 

@@ -70,3 +70,28 @@ test('refuses an email address that another contact has', async () => {
     await screen.findByText('Tomás Beltrán already has this email address.'),
   ).toBeOnTheScreen();
 });
+
+test('lists contacts alphabetically, ignoring case and accents', async () => {
+  const workspace = await createSalesWorkspace();
+  ['Zoë Chen', 'Émile Chen', 'anna Chen'].forEach((name) =>
+    workspace.saveRecord('contacts', { name, createdAt: '2026-01-01T00:00:00Z' }),
+  );
+
+  await renderScreen(workspace, 'Contacts');
+
+  const rows = await screen.findAllByText(/Chen$/);
+  expect(rows.map(({ props }) => props.children)).toEqual(['anna Chen', 'Émile Chen', 'Zoë Chen']);
+});
+
+test('explains why the server rejected a new contact', async () => {
+  const workspace = await createSalesWorkspace();
+  await renderScreen(workspace, 'ContactForm');
+  workspace.server.faults.rejectNextItem('DUPLICATE_CONTACT');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Priya Raman');
+  fireEvent.press(screen.getByLabelText('Save contact'));
+
+  expect(
+    await screen.findByText('Another contact already has this email address.'),
+  ).toBeOnTheScreen();
+});

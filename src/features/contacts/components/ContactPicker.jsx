@@ -85,7 +85,7 @@ export function ContactPicker({ selectedId, closeSheet }) {
         {list.records.slice(0, MAX_VISIBLE_CONTACT_COUNT).map(({ id, name, company, email }) => (
           <ChoiceRow
             key={id}
-            option={{ label: name, description: [company, email].filter(Boolean).join(' · ') }}
+            option={{ label: name, description: company || email }}
             isSelected={id === selectedId}
             onPress={() => closeSheet(id)}
           />

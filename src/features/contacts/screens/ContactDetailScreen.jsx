@@ -19,7 +19,9 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { formatDate } from '../../../utils/dates';
 import { QuickActions } from '../../activities/components/QuickActions';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { usePhoneCall } from '../../activities/usePhoneCall';
+import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { ContactTimeline } from '../components/ContactTimeline';
 import { RelatedRecords } from '../components/RelatedRecords';
@@ -62,6 +64,7 @@ function ContactFields({ contact }) {
         {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
         <DetailRow label={t('detail.added')} value={formatDate(createdAt)} />
       </ListGroup>
+      <CustomFieldRows entity="contacts" record={contact} />
     </>
   );
 }
@@ -92,6 +95,7 @@ function ContactDetail({ contact, onRefresh }) {
     <Screen actions={headerActions}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <ContactIdentity contact={contact} />
+        <RejectionNotice recordId={id} detailScreen="ContactDetail" />
         <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
         <RelatedRecords contactId={id} {...related} />
         <RecordTabs

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { ContactInputs } from '../components/ContactInputs';
 import { useContactForm } from '../contactForm';
 
@@ -31,6 +32,7 @@ function ContactEditor({ contact }) {
       onSubmit={saveContact}
     >
       <ContactInputs form={form} />
+      <CustomFieldInputs form={form} entity="contacts" />
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import {
   spacing,
   useDialogs,
 } from '../../../design-system';
+import { useExportAction } from '../../dataTransfer/hooks';
 import { ContactRow } from '../components/ContactRow';
 import { useContactList } from '../hooks';
 
@@ -35,7 +36,7 @@ export function ContactsScreen({ navigation }) {
     label: t('import'),
     onPress: () => navigation.navigate('Import', { entity: 'contacts' }),
   };
-  const actions = [importAction];
+  const actions = [importAction, useExportAction('contacts', { q: searchText || undefined })];
   const menuAction = actions.some(Boolean) && {
     icon: Ellipsis,
     label: t('actions.moreActions'),

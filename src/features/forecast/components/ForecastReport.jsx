@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { EmptyState, ListItem, Row, StatTile } from '../../../design-system';
+import { EmptyState, ListGroup, ListItem, Typography } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
 import { getMonthRange } from '../../opportunities/closePeriods';
@@ -22,26 +22,31 @@ import { RepTable } from './RepTable';
 function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
   const { t } = useTranslation('forecast');
   const { currency } = useProfile().workspace;
-  const { totalAmount, winRate, wonCount, lostCount } = forecast;
+  const { totalAmount, wonAmount, winRate, openCount, wonCount, lostCount } = forecast;
   const repFigures = forecast.repForecasts.filter(hasForecastDeals);
 
   return (
     <>
-      <Row gap="md" align="stretch">
-        <StatTile
+      <ListGroup title={periodLabel}>
+        <ListItem
           icon={CalendarRange}
-          value={formatMoney(totalAmount, currency)}
-          label={periodLabel}
+          title={t('periodTotal')}
+          description={t('wonAndOpen', {
+            amount: formatMoney(wonAmount, currency),
+            count: openCount,
+          })}
+          trailing={<Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>}
           onPress={() => onOpenDeals({})}
         />
-        <StatTile
+        <ListItem
           icon={Trophy}
           tone="success"
-          value={formatRate(winRate)}
-          label={t('winRate', { wonCount, closedCount: wonCount + lostCount })}
+          title={t('winRate')}
+          description={t('wonAndLost', { wonCount, lostCount })}
+          trailing={<Typography variant="amount">{formatRate(winRate)}</Typography>}
           onPress={() => onOpenDeals({ status: ['won', 'lost'] })}
         />
-      </Row>
+      </ListGroup>
       {repFigures.length > 1 && (
         <RepTable periodLabel={periodLabel} repFigures={repFigures} onOpenDeals={onOpenDeals} />
       )}

@@ -23,7 +23,7 @@ export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
             tone="neutral"
             leading={ownerName && <Avatar name={ownerName} size={36} />}
             title={ownerName ?? t('unassigned')}
-            description={t('repDetail', {
+            description={t('wonAndOpen', {
               amount: formatMoney(wonAmount, currency),
               count: openCount,
             })}

@@ -31,8 +31,7 @@ const PERIOD_NAMES = [
   'lastSixMonths',
 ];
 
-/** The route parameter `month`, as "YYYY-MM", selects one of the next six months. */
-export function ForecastScreen({ route }) {
+export function ForecastScreen() {
   const { t } = useTranslation('forecast');
   const { colors } = useTheme();
   const { files } = usePlatform();
@@ -40,7 +39,7 @@ export function ForecastScreen({ route }) {
   const canFilterByRep = usePermission('opportunities.readAll');
   const [periodName, setPeriodName] = useState(PERIOD_NAMES[0]);
   const [ownerId, setOwnerId] = useState();
-  const [selectedMonth, setSelectedMonth] = useState(route.params?.month ?? getMonthOfDate(today));
+  const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(today));
   const ownerOptions = useOwnerFilterOptions(ownerId);
   const reportRef = useRef(null);
 
@@ -63,7 +62,7 @@ export function ForecastScreen({ route }) {
         />
         {canFilterByRep && (
           <FilterChip
-            label={t('rep')}
+            label={t(ownerId ? 'rep' : 'allReps')}
             anyLabel={t('allReps')}
             options={ownerOptions}
             value={ownerId}

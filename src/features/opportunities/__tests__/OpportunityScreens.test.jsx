@@ -81,3 +81,37 @@ test('deletes a deal after a confirmation', async () => {
 
   await waitFor(() => expect(workspace.listRecords('opportunities')).toEqual([]));
 });
+
+test('saves a custom field', async () => {
+  const workspace = await createSalesWorkspace();
+  const field = workspace.saveRecord('custom-fields', {
+    entity: 'opportunities',
+    name: 'Region',
+    type: 'text',
+  });
+  const { id } = workspace.saveOpportunity();
+  await renderScreen(workspace, 'OpportunityForm', { id });
+
+  fireEvent.changeText(screen.getByLabelText('Region'), 'North');
+  fireEvent.press(screen.getByLabelText('Save deal'));
+
+  await waitFor(() =>
+    expect(workspace.listSentPayloads()).toEqual([{ id, customFields: { [field.id]: 'North' } }]),
+  );
+});
+
+test('exports the filtered list', async () => {
+  const workspace = await createSalesWorkspace();
+  await renderScreen(workspace, 'Opportunities', { filters: { status: ['won'] } });
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText(/^Export/));
+
+  await waitFor(() =>
+    expect(workspace.platform.files.shareDownload).toHaveBeenCalledWith(
+      expect.objectContaining({
+        url: expect.stringContaining('/exports/opportunities?status=won'),
+      }),
+    ),
+  );
+});

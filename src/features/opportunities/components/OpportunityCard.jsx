@@ -73,17 +73,17 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
           >
             {[customerName, ownerName].filter(Boolean).join(' · ')}
           </Typography>
+          <OriginBadges externalIds={externalIds} />
           <SyncMarker record={opportunity} />
         </Row>
         {showsStage && status === 'open' && (
           <StageWeight opportunity={opportunity} currency={currency} />
         )}
       </Touchable>
-      <Row style={styles.footer}>
-        <Row fill wrap gap="xs" style={styles.badges}>
+      <Row wrap gap="xxs" justify="space-between" style={styles.footer}>
+        <Row wrap gap="xs" style={styles.badges}>
           <Pill {...describeCloseDate(opportunity, timeZone)} />
           {status === 'lost' && <Pill label={lostReason} />}
-          <OriginBadges externalIds={externalIds} />
         </Row>
         {status === 'open' && <MoveStageButton opportunity={opportunity} />}
       </Row>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   summary: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.xs },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  badges: { paddingVertical: spacing.sm },
+  badges: { flexShrink: 1, paddingVertical: spacing.sm },
 });

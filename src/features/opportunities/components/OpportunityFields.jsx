@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, Pill } from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
 import { SourceLeadRow } from '../../contacts/components/SourceLeadRow';
+import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { useMember } from '../../members/hooks';
 
 export function OpportunityFields({ opportunity, contact }) {
@@ -22,6 +23,7 @@ export function OpportunityFields({ opportunity, contact }) {
         {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
         <DetailRow label={t('detail.created')} value={formatDate(createdAt)} />
       </ListGroup>
+      <CustomFieldRows entity="opportunities" record={opportunity} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { OutdatedDataNotice } from '../../../design-system';
+import { Notice, OutdatedDataNotice } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
 import { formatProbability } from '../../stages/stageRules';
@@ -9,7 +9,24 @@ import { OpportunityList } from './OpportunityList';
 import { TotalsLine } from './TotalsLine';
 import { UnsentChangesNotice } from './UnsentChangesNotice';
 
-function TabTotals({ tab: { total, stage, filters }, serverQuery }) {
+function ServerTotalsNotices({ query }) {
+  const { t } = useTranslation('opportunities');
+
+  if (!query.data) {
+    const action = { label: t('actions.tryAgain'), onPress: query.refresh };
+    return (
+      query.error && <Notice tone="neutral" message={t('totals.unavailable')} action={action} />
+    );
+  }
+  return (
+    <>
+      <OutdatedDataNotice query={query} />
+      <UnsentChangesNotice />
+    </>
+  );
+}
+
+function TabTotals({ tab: { total, stage, filters } }) {
   const { t } = useTranslation('opportunities');
   const { currency } = useProfile().workspace;
   const weight =
@@ -20,15 +37,11 @@ function TabTotals({ tab: { total, stage, filters }, serverQuery }) {
     });
 
   return (
-    <>
-      {serverQuery && <OutdatedDataNotice query={serverQuery} />}
-      {serverQuery && <UnsentChangesNotice />}
-      <TotalsLine
-        amount={formatMoney(total.amount, currency)}
-        label={t(`totals.${filters.status}`)}
-        detail={weight}
-      />
-    </>
+    <TotalsLine
+      amount={formatMoney(total.amount, currency)}
+      label={t(`totals.${filters.status}`)}
+      detail={weight}
+    />
   );
 }
 
@@ -40,7 +53,12 @@ export function PipelinePage({ tab, filters, serverQuery, ...listProps }) {
   return (
     <OpportunityList
       list={list}
-      header={tab.total && <TabTotals tab={tab} serverQuery={serverQuery} />}
+      header={
+        <>
+          {serverQuery && <ServerTotalsNotices query={serverQuery} />}
+          {tab.total && <TabTotals tab={tab} />}
+        </>
+      }
       emptyVariant={isPipelineEmpty ? 'list' : tab.filters.status}
       stageId={tab.stage?.id}
       {...listProps}

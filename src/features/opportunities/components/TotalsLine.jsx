@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { Row, Typography } from '../../../design-system';
 
 /** The sum of the rows below it: `amount` and its `label`, with `detail` at the far end. */
 export function TotalsLine({ amount, label, detail }) {
   return (
-    <Row wrap justify="space-between" style={styles.line}>
+    <Row wrap justify="space-between" gap="xs">
       <Typography variant="label" color="textSecondary">
         <Typography variant="labelStrong">{amount}</Typography> {label}
       </Typography>
@@ -14,7 +13,3 @@ export function TotalsLine({ amount, label, detail }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { rowGap: 0, paddingTop: 2 },
-});

@@ -1,4 +1,5 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +11,10 @@ import {
   layoutStyles,
   Screen,
   SearchField,
+  useDialogs,
 } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
+import { useExportAction } from '../../dataTransfer/hooks';
 import { useStages } from '../../stages/hooks';
 import { OpportunityList } from '../components/OpportunityList';
 import { TotalsLine } from '../components/TotalsLine';
@@ -45,13 +48,21 @@ export function OpportunitiesScreen({ route }) {
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
   const list = useOpportunityList({ ...filters, sort });
+  const { showActions } = useDialogs();
+  const exportAction = useExportAction('opportunities', { ...filters, sort });
   const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
 
   const hasEveryRow = !list.hasMore && !list.isPartial;
+  const menuAction = exportAction && {
+    icon: Ellipsis,
+    label: t('actions.moreActions'),
+    onPress: () => showActions({ title: t('title'), actions: [exportAction] }),
+  };
 
   return (
     <Screen
       title={title && filters === initialFilters ? title : t('title')}
+      actions={[menuAction]}
       subtitle={
         list.total === undefined || list.isLoading ? undefined : t('count', { count: list.total })
       }

@@ -18,6 +18,7 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { QuickActions } from '../../activities/components/QuickActions';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { Timeline } from '../../activities/components/Timeline';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { OpportunityFields } from '../components/OpportunityFields';
@@ -85,12 +86,13 @@ function OpportunityDetail({ opportunity, onRefresh }) {
     <Screen actions={headerActions} footer={<StatusButtons opportunity={opportunity} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <OpportunitySummary opportunity={opportunity} />
+        <RejectionNotice recordId={opportunity.id} detailScreen="OpportunityDetail" />
         <ListGroup>
           <StageProgress opportunity={opportunity} />
           <ListItem
             leading={<Avatar name={contactName} size={36} />}
             title={contactName}
-            description={contact?.email || contact?.phone}
+            description={contact?.phone || contact?.email}
             onPress={() => navigation.navigate('ContactDetail', { id: opportunity.contactId })}
           />
         </ListGroup>

@@ -15,6 +15,7 @@ import {
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { ContactField } from '../../contacts/components/ContactField';
+import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stageRules';
 import { useOwnerOptions } from '../hooks';
@@ -93,6 +94,7 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
         />
       )}
       <TagField form={form} name="tags" label={t('fields.tags')} suggestions={usedTags} />
+      <CustomFieldInputs form={form} entity="opportunities" />
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import {
   useDialogs,
 } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
+import { useExportAction } from '../../dataTransfer/hooks';
 import { useCanOpenScreen } from '../../featureRegistry';
 import { useStageList } from '../../stages/hooks';
 import { PipelinePage } from '../components/PipelinePage';
@@ -33,6 +34,7 @@ function usePipelineMenu(navigation, filters) {
       label: t('pipeline.allDeals'),
       onPress: () => navigation.navigate('Opportunities', { filters }),
     },
+    useExportAction('opportunities', filters),
     canOpenScreen('Stages') && {
       icon: Pencil,
       label: t('pipeline.editStages'),

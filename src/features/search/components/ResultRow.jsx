@@ -14,7 +14,7 @@ const PRESENTATION_BY_ENTITY = {
   },
   contacts: {
     isPerson: true,
-    listDetails: (contact) => [contact.company, contact.email || contact.phone],
+    listDetails: (contact) => [contact.company || contact.email, contact.phone],
   },
   opportunities: {
     tone: 'success',

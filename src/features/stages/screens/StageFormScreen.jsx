@@ -47,6 +47,7 @@ function StageEditor({ stage }) {
       otherStages,
     });
     if (destinationStageId) {
+      form.reset();
       await deleteStage(stage, destinationStageId);
       showSuccess(t('deletion.done'));
       navigation.goBack();

@@ -49,13 +49,13 @@ function TaskEditor({ task, initialParent }) {
   const profile = useProfile();
   const { showSuccess } = useFeedback();
   const { createActivity, updateActivity } = useActivityEdits();
-  const deleteTask = useActivityDeletion(navigation.goBack);
   const form = useForm({
     resolver: taskResolver,
     defaultValues: task
       ? getTaskFormValues(task)
       : getNewTaskValues(initialParent, profile.member.id),
   });
+  const deleteTask = useActivityDeletion(form);
   const selectedParent = form.watch('parent');
   const canDelete = task && canEditParent(profile, task.parentType);
 
