@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { buildOptionalTextRule, buildRequiredTextRule } from '../../api/validation';
 
-export const messageBodyRule = buildOptionalTextRule('MessageRequest.body');
+const messageBodyRule = buildOptionalTextRule('MessageRequest.body');
 
 const emailResolver = yupResolver(
   object({

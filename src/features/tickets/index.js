@@ -1,1 +1,47 @@
-export const ticketsFeature = { name: 'tickets' };
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Lock from 'lucide-react-native/icons/lock';
+import { getActivitySummary } from '../activities/activityPresentation';
+import { SupportTab } from './components/SupportTab';
+import { SurveyAnswersScreen } from './screens/SurveyAnswersScreen';
+import { TicketDetailScreen } from './screens/TicketDetailScreen';
+import { TicketFormScreen } from './screens/TicketFormScreen';
+import { TicketInfoScreen } from './screens/TicketInfoScreen';
+import { TicketsScreen } from './screens/TicketsScreen';
+import strings from './strings.json';
+
+export const ticketsFeature = {
+  name: 'tickets',
+  strings,
+  screens: [
+    {
+      name: 'Tickets',
+      component: TicketsScreen,
+      permission: 'tickets.read',
+      tab: { labelKey: 'tickets:title', icon: LifeBuoy },
+    },
+    { name: 'TicketDetail', component: TicketDetailScreen, permission: 'tickets.read' },
+    { name: 'TicketInfo', component: TicketInfoScreen, permission: 'tickets.read' },
+    { name: 'TicketForm', component: TicketFormScreen, permission: 'tickets.edit', isForm: true },
+    { name: 'SurveyAnswers', component: SurveyAnswersScreen, permission: 'tickets.read' },
+  ],
+  dashboardTabs: [{ key: 'support', labelKey: 'tickets:dashboard.title', component: SupportTab }],
+  recordTypes: [
+    {
+      entity: 'tickets',
+      parentType: 'ticket',
+      labelKey: 'tickets:ticket',
+      fieldsKey: 'tickets:fields',
+      icon: LifeBuoy,
+      getTitle: (ticket) => ticket.subject,
+      detailScreen: 'TicketDetail',
+      formScreen: 'TicketForm',
+    },
+    {
+      entity: 'ticket-messages',
+      labelKey: 'tickets:thread.internalNote',
+      fieldsKey: 'tickets:noteFields',
+      icon: Lock,
+      getTitle: ({ body }) => getActivitySummary({ kind: 'note', body }),
+    },
+  ],
+};

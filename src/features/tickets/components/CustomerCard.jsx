@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { Avatar, Button, ListGroup, ListItem } from '../../../design-system';
+import { useCachedRecord } from '../../../sync/useRecord';
+import { formatMoney } from '../../../utils/money';
+import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { useOpenTaskCount } from '../../tasks/hooks';
+import { useContactName } from '../hooks';
+
+function useOpenDealsLabel(contactId, contact) {
+  const { t } = useTranslation('tickets');
+  const { currency } = useProfile().workspace;
+  const { opportunities, summary } = useRelatedRecords(contact ?? { id: contactId });
+  const openOpportunities = [
+    ...opportunities.filter(({ status }) => status === 'open'),
+    ...summary.opportunities,
+  ];
+  const [firstOpportunity] = openOpportunities;
+  const stage = useCachedRecord('stages', firstOpportunity?.stageId);
+  if (!firstOpportunity) {
+    return undefined;
+  }
+
+  const totalAmount = openOpportunities.reduce((sum, { amount }) => sum + Number(amount), 0);
+  return t(openOpportunities.length === 1 ? 'customer.deal' : 'customer.deals', {
+    count: openOpportunities.length,
+    amount: formatMoney(totalAmount, currency),
+    stage: stage?.name ?? firstOpportunity.stageName,
+  });
+}
+
+/** The customer with their open deals, and the ticket's open tasks. */
+export function CustomerCard({ ticket, contact }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const name = useContactName(ticket);
+  const dealsLabel = useOpenDealsLabel(ticket.contactId, contact);
+  const openTaskCount = useOpenTaskCount(ticket.id);
+
+  return (
+    <ListGroup>
+      <ListItem
+        leading={<Avatar name={name} size={36} />}
+        title={name}
+        description={[contact?.company, dealsLabel ?? contact?.email].filter(Boolean).join(' · ')}
+        onPress={() => navigation.push('ContactDetail', { id: ticket.contactId })}
+      />
+      {openTaskCount > 0 && (
+        <Button
+          variant="text"
+          size="compact"
+          icon={SquareCheckBig}
+          label={t('customer.openTasks', { count: openTaskCount })}
+          onPress={() => navigation.navigate('TicketInfo', { id: ticket.id })}
+        />
+      )}
+    </ListGroup>
+  );
+}

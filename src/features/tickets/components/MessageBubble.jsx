@@ -1,0 +1,129 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Column,
+  layoutStyles,
+  radii,
+  Row,
+  spacing,
+  SyncMarker,
+  Typography,
+  useTheme,
+} from '../../../design-system';
+import { formatInstant } from '../../../utils/dates';
+import { getFirstName } from '../../../utils/names';
+import { useMember } from '../../members/hooks';
+import { AttachmentList } from '../../messages/components/AttachmentList';
+import { EmailDeliveryStatus } from '../../messages/components/EmailDeliveryStatus';
+import { getBubbleColors, getBubbleHeading } from '../messagePresentation';
+
+const MAX_COLLAPSED_LENGTH = 1500;
+
+function MessageText({ body, quotedText, bubbleColors: { text, accent } }) {
+  const { t } = useTranslation('tickets');
+  const [isTruncated, setIsTruncated] = useState(body.length > MAX_COLLAPSED_LENGTH);
+  const [isQuoteVisible, setIsQuoteVisible] = useState(false);
+  const toggleProps = { variant: 'text', size: 'compact', tone: accent, style: styles.toggle };
+
+  return (
+    <>
+      {body !== '' && (
+        <Typography selectable color={text}>
+          {isTruncated ? `${body.slice(0, MAX_COLLAPSED_LENGTH)}…` : body}
+        </Typography>
+      )}
+      {isTruncated && (
+        <Button label={t('thread.showAll')} onPress={() => setIsTruncated(false)} {...toggleProps} />
+      )}
+      {Boolean(quotedText) && !isTruncated && (
+        <Button
+          label={t(isQuoteVisible ? 'thread.hideQuote' : 'thread.showQuote')}
+          aria-expanded={isQuoteVisible}
+          onPress={() => setIsQuoteVisible(!isQuoteVisible)}
+          {...toggleProps}
+        />
+      )}
+      {isQuoteVisible && (
+        <Typography selectable variant="label" color="textSecondary">
+          {quotedText}
+        </Typography>
+      )}
+    </>
+  );
+}
+
+function MessageByline({ message }) {
+  const { direction, mail, at, deliveryStatus } = message;
+  const member = useMember(message.byMemberId);
+  const memberName = member && getFirstName(member.displayName);
+  const authorName = direction === 'in' ? mail?.name || mail?.address : memberName;
+  const byline = [authorName, formatInstant(at)].filter(Boolean).join(' · ');
+
+  if (deliveryStatus) {
+    return <EmailDeliveryStatus activity={message} detail={byline} align="right" />;
+  }
+  return (
+    <Row style={styles.byline}>
+      <SyncMarker record={message} />
+      <Typography variant="caption" color="textTertiary" style={layoutStyles.shrink}>
+        {byline}
+      </Typography>
+    </Row>
+  );
+}
+
+export const MessageBubble = memo(function MessageBubble({ message }) {
+  const { t } = useTranslation('tickets');
+  const { colors } = useTheme();
+  const { direction, mail, attachments } = message;
+  const heading = getBubbleHeading(message);
+  const bubbleColors = getBubbleColors(message);
+  const { background, border = background, text, accent } = bubbleColors;
+  const emptyText = attachments.length === 0 ? t('thread.noText') : '';
+
+  return (
+    <Column gap="xs" style={direction === 'in' ? styles.received : styles.sent}>
+      <Column
+        gap="xs"
+        style={[styles.bubble, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      >
+        {heading && (
+          <Row gap="xs">
+            <heading.icon size={12} color={colors[accent]} />
+            <Typography variant="captionStrong" color={accent}>
+              {heading.label}
+            </Typography>
+          </Row>
+        )}
+        {mail?.cc.length > 0 && (
+          <Typography selectable variant="caption" color={text} numberOfLines={3}>
+            {t('thread.cc', { addresses: mail.cc.join(', ') })}
+          </Typography>
+        )}
+        <MessageText
+          body={message.body.trim() || emptyText}
+          quotedText={mail?.quotedText}
+          bubbleColors={bubbleColors}
+        />
+        <AttachmentList attachments={attachments} />
+      </Column>
+      <MessageByline message={message} />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  received: { alignItems: 'flex-start' },
+  sent: { alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '86%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  byline: { maxWidth: '100%', paddingHorizontal: spacing.xs },
+  toggle: { alignSelf: 'flex-start', marginVertical: -spacing.sm, paddingHorizontal: 0 },
+});

@@ -1,0 +1,147 @@
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { getContractSchema } from '../../../api/validation';
+import {
+  BareTextInput,
+  Chip,
+  ChipRow,
+  Column,
+  IconButton,
+  layoutStyles,
+  Row,
+  sizes,
+  spacing,
+  textStyles,
+  Typography,
+  useControlStyle,
+  useTheme,
+} from '../../../design-system';
+import { getFirstName } from '../../../utils/names';
+import { DraftAttachmentChips } from '../../messages/components/AttachmentList';
+import { MissingEmailNotice } from '../../messages/components/MissingEmailNotice';
+import { useContactName } from '../hooks';
+import { useTicketComposer } from '../useTicketComposer';
+
+const MAX_BODY_LENGTH = getContractSchema('MessageRequest.body').maxLength;
+
+const APPEARANCE_BY_MODE = {
+  reply: { tone: 'primary' },
+  note: { tone: 'warning', icon: Lock },
+};
+
+function ComposerToolbar({ composer: { mode, setMode, isOffline, isLocked, ...composer } }) {
+  const { t } = useTranslation('tickets');
+  const toolProps = { iconSize: 20, color: 'textSecondary', disabled: isOffline || isLocked };
+
+  return (
+    <Row style={styles.toolbar}>
+      <Row role="radiogroup" fill wrap style={styles.modes}>
+        {Object.entries(APPEARANCE_BY_MODE).map(([name, appearance]) => (
+          <Chip
+            key={name}
+            role="radio"
+            aria-checked={name === mode}
+            label={t(`composer.${name}.label`)}
+            isSelected={name === mode}
+            onPress={() => setMode(name)}
+            {...appearance}
+          />
+        ))}
+      </Row>
+      {mode === 'reply' && (
+        <IconButton
+          icon={MessageSquareText}
+          label={t('messages:savedReplies.title')}
+          onPress={composer.insertSavedReply}
+          {...toolProps}
+        />
+      )}
+      <IconButton
+        icon={Paperclip}
+        label={t('messages:attachments.add')}
+        onPress={composer.attachFile}
+        {...toolProps}
+      />
+    </Row>
+  );
+}
+
+/** `contact` is undefined while it is not on the phone. */
+export function TicketComposer({ ticket, contact }) {
+  const { t } = useTranslation('tickets');
+  const { colors } = useTheme();
+  const firstName = getFirstName(useContactName(ticket));
+  const composer = useTicketComposer(ticket);
+  const { mode, draft, isUploading } = composer;
+
+  const isTooLong = draft.body.length > MAX_BODY_LENGTH;
+  const isEmailMissing = mode === 'reply' && Boolean(contact) && !contact.email;
+  const controlStyle = useControlStyle({ hasError: isTooLong });
+  const noteStyle = mode === 'note' && { backgroundColor: colors.warningContainer };
+
+  return (
+    <Column gap="xs" style={styles.composer}>
+      <ComposerToolbar composer={composer} />
+      {isEmailMissing && <MissingEmailNotice recipient={contact} formScreen="ContactForm" />}
+      {(draft.attachments.length > 0 || isUploading) && (
+        <View style={styles.attachments}>
+          <ChipRow>
+            <DraftAttachmentChips draft={draft} isUploading={isUploading} />
+          </ChipRow>
+        </View>
+      )}
+      <Row align="flex-end">
+        <View style={[controlStyle, layoutStyles.fill, noteStyle]}>
+          <BareTextInput
+            multiline
+            aria-label={t(`composer.${mode}.label`)}
+            placeholder={t(`composer.${mode}.placeholder`, { name: firstName })}
+            value={draft.body}
+            onChangeText={draft.setBody}
+            readOnly={composer.isLocked}
+            style={styles.input}
+          />
+        </View>
+        <IconButton
+          icon={composer.isSubmitting ? ActivityIndicator : SendHorizontal}
+          iconSize={20}
+          color="onPrimary"
+          label={t(`composer.${mode}.submit`)}
+          aria-busy={composer.isSubmitting}
+          disabled={!composer.canSubmit || isEmailMissing || isTooLong}
+          onPress={composer.submitDraft}
+          style={[styles.submitButton, { backgroundColor: colors[APPEARANCE_BY_MODE[mode].tone] }]}
+        />
+      </Row>
+      {isTooLong && (
+        <Typography role="alert" variant="caption" color="danger">
+          {t('validation.maxLength', { count: MAX_BODY_LENGTH })}
+        </Typography>
+      )}
+      {composer.isOffline && (
+        <Typography variant="caption" color="textTertiary">
+          {t(`composer.${mode}.offline`)}
+        </Typography>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { marginTop: -spacing.sm },
+  toolbar: { gap: 0 },
+  modes: { rowGap: 0 },
+  attachments: { marginHorizontal: -spacing.lg },
+  input: {
+    maxHeight: 134,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    lineHeight: textStyles.body.lineHeight,
+  },
+  submitButton: { width: sizes.control, height: sizes.control },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import {
+  EmptyState,
+  FloatingButton,
+  NoMatchesState,
+  RecordList,
+  useDialogs,
+} from '../../../design-system';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { ForwardingInstructions } from '../../settings/components/ForwardingInstructions';
+import { useTicketList } from '../hooks';
+import { TicketRow } from './TicketRow';
+
+function NoTicketsState({ tabKey, addAction }) {
+  const { t } = useTranslation('tickets');
+  const { showSheet } = useDialogs();
+  const hasOtherTickets = useCachedRecords('tickets').length > 0;
+  const variant = hasOtherTickets ? tabKey : 'all';
+  const forwardingAction = {
+    label: t('list.setUpForwarding'),
+    onPress: () => showSheet(ForwardingInstructions, { title: t('list.setUpForwarding') }),
+  };
+
+  return (
+    <EmptyState
+      icon={hasOtherTickets ? CheckCheck : LifeBuoy}
+      title={t(`empty.${variant}.title`)}
+      message={t(`empty.${variant}.message`)}
+      action={addAction}
+      secondaryAction={addAction && !hasOtherTickets && forwardingAction}
+    />
+  );
+}
+
+/** One tab of the ticket list. A list of unresolved tickets starts with the one due first. */
+export function TicketPage({ tab: { key, status }, filters, filterLabels, onClearFilters }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const isUnresolvedOnly = status ? status !== 'resolved' : filters.unresolved || filters.overdue;
+  const list = useTicketList({ ...filters, status, sort: isUnresolvedOnly ? 'due' : 'newest' });
+  const addAction = usePermission('tickets.edit') && {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('TicketForm', { contactId: filters.contactId }),
+  };
+
+  const emptyState =
+    filterLabels.length > 0 ? (
+      <NoMatchesState filterLabels={filterLabels} onClear={onClearFilters} />
+    ) : (
+      <NoTicketsState tabKey={key} addAction={addAction} />
+    );
+
+  return (
+    <>
+      <RecordList
+        list={list}
+        emptyState={emptyState}
+        renderItem={({ item }) => <TicketRow ticket={item} showsStatus={!status} />}
+      />
+      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Column,
+  Pill,
+  Row,
+  spacing,
+  SyncMarker,
+  Typography,
+  useTheme,
+} from '../../../design-system';
+import { formatAge } from '../../../utils/dates';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useContactName } from '../hooks';
+import { describeDueTime, formatTicketNumber, PRIORITY_TONES } from '../ticketPresentation';
+
+function DueTime({ label, color, icon: Icon }) {
+  const { colors } = useTheme();
+
+  return (
+    <Row gap="xs">
+      <Icon size={13} color={colors[color]} />
+      <Typography variant={color === 'textTertiary' ? 'caption' : 'captionStrong'} color={color}>
+        {label}
+      </Typography>
+    </Row>
+  );
+}
+
+/** `showsStatus` is for a list that mixes statuses. */
+export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const contactName = useContactName(ticket);
+  const { id, subject, status, priority, type, createdAt } = ticket;
+  const details = [contactName, formatTicketNumber(ticket), showsStatus && t(`statuses.${status}`)];
+
+  return (
+    <Card gap="sm" onPress={() => navigation.push('TicketDetail', { id })} style={styles.card}>
+      <Row gap="md">
+        <Avatar name={contactName} size={40} />
+        <Column fill>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {subject}
+          </Typography>
+          <Typography variant="caption" color="textTertiary" numberOfLines={1}>
+            {details.filter(Boolean).join(' · ')}
+          </Typography>
+        </Column>
+        {ticket.syncStatus ? (
+          <SyncMarker record={ticket} />
+        ) : (
+          <Typography variant="caption" color="textTertiary">
+            {formatAge(createdAt)}
+          </Typography>
+        )}
+      </Row>
+      <Row wrap justify="space-between">
+        <Row gap="xs">
+          <Pill icon={Flag} tone={PRIORITY_TONES[priority]} label={t(`priorities.${priority}`)} />
+          <Pill label={t(`types.${type}`)} />
+        </Row>
+        <DueTime {...describeDueTime(ticket, currentTime)} />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+});

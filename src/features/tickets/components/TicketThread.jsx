@@ -1,0 +1,93 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ErrorState,
+  FiguresShimmer,
+  Notice,
+  ScrollContent,
+  Typography,
+} from '../../../design-system';
+import { compareAscendingBy } from '../../../utils/comparators';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { useTicketChildList } from '../hooks';
+import { MessageBubble } from './MessageBubble';
+import { TicketSurvey } from './TicketSurvey';
+
+// The thread is not virtualized.
+const PAGE_SIZE = 30;
+
+const compareOldestFirst = compareAscendingBy('at');
+
+/**
+ * Returns ScrollView props that scroll to the end when `contentKey` changes, and when the keyboard
+ * or the composer resizes the view. Expanding a message leaves the position alone.
+ */
+function useScrollToEnd(contentKey) {
+  const scrollRef = useRef(null);
+  const scrolledKeyRef = useRef(null);
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
+
+  function handleContentSizeChange() {
+    if (scrolledKeyRef.current !== contentKey) {
+      scrolledKeyRef.current = contentKey;
+      scrollToEnd();
+    }
+  }
+
+  return { ref: scrollRef, onLayout: scrollToEnd, onContentSizeChange: handleContentSizeChange };
+}
+
+function EmptyThread({ list }) {
+  const { t } = useTranslation('tickets');
+
+  if (list.isLoading) {
+    return <FiguresShimmer />;
+  }
+  if (list.error) {
+    return <ErrorState error={list.error} onRetry={list.refresh} />;
+  }
+  return (
+    <Typography color="textTertiary" align="center">
+      {t('thread.empty')}
+    </Typography>
+  );
+}
+
+export function TicketThread({ ticket, contact }) {
+  const { t } = useTranslation('tickets');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const list = useTicketChildList('ticket-messages', ticket.id);
+  const surveyList = useTicketChildList('surveys', ticket.id);
+  const [survey] = surveyList.records;
+  const messages = [...list.records].sort(compareOldestFirst).slice(-visibleCount);
+  const lastMessage = messages.at(-1);
+  const scrollProps = useScrollToEnd(
+    [lastMessage?.id, ticket.status === 'resolved', survey?.rating].join(),
+  );
+
+  function showEarlierMessages() {
+    setVisibleCount(visibleCount + PAGE_SIZE);
+    if (visibleCount + PAGE_SIZE > list.records.length) {
+      list.loadMore();
+    }
+  }
+
+  return (
+    <ScrollContent gap="md" onRefresh={list.refresh} {...scrollProps}>
+      {list.isPartial && (
+        <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
+      )}
+      {(list.records.length > visibleCount || list.hasMore) && (
+        <Button variant="tonal" label={t('thread.showEarlier')} onPress={showEarlierMessages} />
+      )}
+      {messages.length === 0 && <EmptyThread list={list} />}
+      {messages.map((message) => (
+        <MessageBubble key={message.id} message={message} />
+      ))}
+      <ConflictNotice parentId={ticket.id} />
+      {!surveyList.isLoading && <TicketSurvey ticket={ticket} contact={contact} survey={survey} />}
+    </ScrollContent>
+  );
+}

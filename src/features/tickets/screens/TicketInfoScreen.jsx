@@ -1,0 +1,65 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import {
+  RecordFallbackScreen,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+  Typography,
+} from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { TimelineList } from '../../activities/components/TimelineList';
+import { useActivityList } from '../../activities/hooks';
+import { RecordTasks } from '../../tasks/components/RecordTasks';
+import { TicketFields } from '../components/TicketFields';
+import { formatTicketNumber } from '../ticketPresentation';
+
+/** System entries, such as workflow runs and conflict notes. Most tickets have none. */
+function TicketHistory({ ticketId }) {
+  const { t } = useTranslation('tickets');
+  const matchesRecord = useCallback(
+    ({ parentId, kind }) => parentId === ticketId && kind !== 'task',
+    [ticketId],
+  );
+  const list = useActivityList(matchesRecord, { parentType: 'ticket', parentId: ticketId });
+
+  if (list.records.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t('info.history')} />
+      <TimelineList list={list} parentId={ticketId} />
+    </>
+  );
+}
+
+export function TicketInfoScreen({ navigation, route }) {
+  const { t } = useTranslation('tickets');
+  const { id } = route.params;
+  const query = useRecord('tickets', id);
+  const editAction = usePermission('tickets.edit') && {
+    icon: Pencil,
+    label: t('editor.editTitle'),
+    onPress: () => navigation.navigate('TicketForm', { id }),
+  };
+
+  const ticket = query.record;
+  if (!ticket) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return (
+    <Screen title={t('commands.showInfo')} subtitle={formatTicketNumber(ticket)} actions={[editAction]}>
+      <ScrollContent onRefresh={query.refresh}>
+        <Typography selectable variant="title">
+          {ticket.subject}
+        </Typography>
+        <RecordTasks parentType="ticket" parentId={id} />
+        <TicketFields ticket={ticket} />
+        <TicketHistory ticketId={id} />
+      </ScrollContent>
+    </Screen>
+  );
+}

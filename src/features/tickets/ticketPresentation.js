@@ -1,0 +1,96 @@
+import { t } from 'i18next';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { getEnumValues } from '../../api/validation';
+import { formatDuration, formatTimeAgo } from '../../utils/dates';
+import {
+  DUE_HOURS_BY_PRIORITY,
+  TICKET_PRIORITIES,
+  TICKET_STATUSES,
+  UNRESOLVED_STATUSES,
+} from './ticketRules';
+
+const DUE_WARNING_MS = 60 * 60_000;
+
+export const STATUS_TONES = {
+  new: 'info',
+  open: 'primary',
+  pending: 'warning',
+  resolved: 'success',
+};
+
+export const PRIORITY_TONES = { urgent: 'danger', high: 'warning', normal: 'info', low: 'neutral' };
+
+/** The server assigns the number, so an unsent ticket has none. */
+export function formatTicketNumber({ number }) {
+  return number ? t('tickets:number', { number }) : undefined;
+}
+
+/** Returns the `label`, `color` and `icon` for the time to a ticket's due time. */
+export function describeDueTime({ status, dueAt, resolvedAt }, currentTime) {
+  if (status === 'resolved') {
+    const label = t('tickets:due.resolved', { age: formatTimeAgo(resolvedAt) });
+    return { label, color: 'textTertiary', icon: CircleCheck };
+  }
+
+  const remainingMs = Date.parse(dueAt) - currentTime;
+  const duration = formatDuration(Math.abs(remainingMs));
+  if (remainingMs < 0) {
+    return { label: t('tickets:due.overdue', { duration }), color: 'danger', icon: Clock };
+  }
+  const color = remainingMs < DUE_WARNING_MS ? 'warning' : 'textTertiary';
+  return { label: t('tickets:due.remaining', { duration }), color, icon: Clock };
+}
+
+/** A ticket cannot return to "new". */
+export function listStatusOptions(currentStatus) {
+  return TICKET_STATUSES.filter((status) => status !== 'new' || currentStatus === 'new').map(
+    (value) => ({
+      value,
+      label: t(`tickets:statuses.${value}`),
+      description: t(`tickets:statusDescriptions.${value}`),
+    }),
+  );
+}
+
+export function listPriorityOptions() {
+  return TICKET_PRIORITIES.map((value) => ({
+    value,
+    label: t(`tickets:priorities.${value}`),
+    detail: t('tickets:due.target', { count: DUE_HOURS_BY_PRIORITY[value] }),
+  }));
+}
+
+export function listTypeOptions() {
+  return getEnumValues('TicketType').map((value) => ({ value, label: t(`tickets:types.${value}`) }));
+}
+
+function sumStatusCounts({ statusCounts }, statuses) {
+  return statuses.reduce((sum, status) => sum + statusCounts[status], 0);
+}
+
+export function formatCountSummary(counts) {
+  const { overdueCount } = counts;
+  return [
+    t('tickets:list.unresolvedCount', { count: sumStatusCounts(counts, UNRESOLVED_STATUSES) }),
+    overdueCount > 0 && t('tickets:list.overdueCount', { count: overdueCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+// `counts` is undefined until it has loaded.
+
+export function buildAllStatusesTab(counts) {
+  const count = counts && sumStatusCounts(counts, TICKET_STATUSES);
+  return { key: 'all', label: t('tickets:list.all'), count };
+}
+
+export function listStatusTabs(counts) {
+  return TICKET_STATUSES.map((status) => ({
+    key: status,
+    status,
+    label: t(`tickets:statuses.${status}`),
+    count: status === 'resolved' ? undefined : counts?.statusCounts[status],
+  }));
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useAction } from '../../design-system';
+import { useIsOffline } from '../../sync/syncHooks';
+import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../messages/hooks';
+import { useMessageDraft } from '../messages/useMessageDraft';
+import { useTicketEdits } from './useTicketEdits';
+
+/** The reply and the note have separate drafts, so a note's text cannot reach the customer. */
+export function useTicketComposer(ticket) {
+  const parent = { parentType: 'ticket', parentId: ticket.id };
+  const replyDraft = useMessageDraft(`${ticket.id}.reply`);
+  const noteDraft = useMessageDraft(`${ticket.id}.note`);
+  const [mode, setMode] = useState(noteDraft.hasContent && !replyDraft.hasContent ? 'note' : 'reply');
+  const draft = mode === 'note' ? noteDraft : replyDraft;
+
+  const isOffline = useIsOffline();
+  const { addInternalNote } = useTicketEdits();
+  const sendReply = useDraftSender(replyDraft, parent);
+  const [attachFile, isUploading] = useAttachmentUpload(draft);
+  const [insertSavedReply, isInserting] = useSavedReplyInsertion(replyDraft, parent);
+
+  async function saveNote() {
+    await addInternalNote(ticket.id, noteDraft);
+    noteDraft.clearDraft();
+  }
+  const [submitDraft, isSubmitting] = useAction(mode === 'note' ? saveNote : sendReply);
+
+  return {
+    mode,
+    setMode,
+    draft,
+    attachFile,
+    insertSavedReply,
+    submitDraft,
+    isOffline,
+    isUploading,
+    isSubmitting,
+    isLocked: isSubmitting || isInserting,
+    canSubmit: draft.hasContent && !isUploading && (mode === 'note' || !isOffline),
+  };
+}

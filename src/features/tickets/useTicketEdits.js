@@ -1,0 +1,37 @@
+import { useProfile } from '../../api/sessionHooks';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { calculateDueValues, listStatusTransitions, predictTimeChanges } from './ticketRules';
+
+/** Ticket edits with the values that the server derives, so that they also show while offline. */
+export function useTicketEdits() {
+  const { member } = useProfile();
+  const { createRecord, updateRecord } = useRecordEdits();
+
+  function createTicket(values) {
+    const dueValues = calculateDueValues(new Date().toISOString(), values.priority);
+    const localValues = { ...dueValues, source: 'manual' };
+    return createRecord('tickets', { ...values, status: 'new' }, { localValues });
+  }
+
+  function updateTicket(ticket, changes) {
+    const localValues = predictTimeChanges(ticket, changes, new Date().toISOString());
+    return updateRecord('tickets', ticket, changes, { localValues });
+  }
+
+  async function updateStatus(ticket, targetStatus) {
+    let previousStatus = ticket.status;
+    for (const status of listStatusTransitions(ticket.status, targetStatus)) {
+      await updateTicket({ ...ticket, status: previousStatus }, { status });
+      previousStatus = status;
+    }
+  }
+
+  function addInternalNote(ticketId, { body, attachments = [] }) {
+    const attachmentIds = attachments.map(({ id }) => id);
+    const localValues = { at: new Date().toISOString(), byMemberId: member.id, attachments };
+    const note = { ticketId, direction: 'internal', body: body.trim(), attachmentIds };
+    return createRecord('ticket-messages', note, { localValues });
+  }
+
+  return { createTicket, updateTicket, updateStatus, addInternalNote };
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../api/sessionHooks';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { useTicketActions } from './useTicketActions';
+
+function useTicketDeletion(ticket) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { deleteRecord } = useRecordEdits();
+
+  const [deleteTicket] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('commands.deleteTitle'),
+      message: t('commands.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      await deleteRecord('tickets', ticket);
+      showSuccess(t('feedback.deleted'));
+      navigation.goBack();
+    }
+  });
+  return deleteTicket;
+}
+
+export function useTicketHeaderActions(ticket) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const canEdit = usePermission('tickets.edit');
+  const { showActions } = useDialogs();
+  const { changeStatus, isAssignedToMember, assignToMember } = useTicketActions(ticket);
+  const deleteTicket = useTicketDeletion(ticket);
+  const { id, status, subject } = ticket;
+
+  const infoAction = {
+    icon: Info,
+    label: t('commands.showInfo'),
+    onPress: () => navigation.navigate('TicketInfo', { id }),
+  };
+  if (!canEdit) {
+    return [infoAction];
+  }
+
+  const menuActions = [
+    infoAction,
+    !isAssignedToMember && {
+      icon: UserRoundCheck,
+      label: t('commands.assignToMe'),
+      onPress: assignToMember,
+    },
+    {
+      icon: SquareCheckBig,
+      label: t('commands.addTask'),
+      onPress: () => navigation.navigate('TaskForm', { parentType: 'ticket', parentId: id }),
+    },
+    {
+      icon: Pencil,
+      label: t('editor.editTitle'),
+      onPress: () => navigation.navigate('TicketForm', { id }),
+    },
+    { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteTicket },
+  ];
+
+  return [
+    status === 'resolved'
+      ? { icon: RotateCcw, label: t('commands.reopen'), onPress: () => changeStatus('open') }
+      : {
+          icon: CircleCheckBig,
+          label: t('commands.resolve'),
+          onPress: () => changeStatus('resolved'),
+        },
+    {
+      icon: Ellipsis,
+      label: t('actions.moreActions'),
+      onPress: () => showActions({ title: subject, actions: menuActions }),
+    },
+  ];
+}
