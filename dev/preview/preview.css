@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The native picker has no frame or background of its own. */
 select {
   border: 0;

@@ -16,6 +16,11 @@ paths:
             description: 'Only answered surveys, latest answer first.',
             schema: { type: boolean },
           }
+        - name: answeredFrom
+          in: query
+          description: As `answered`, without answers before this instant.
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
       responses:
         '200':
           description: OK

@@ -135,3 +135,15 @@ describe('answering', () => {
     expect(await admin.getData('/dashboard/support')).toMatchObject({ csat: 0.5, answerCount: 2 });
   });
 });
+
+test('answeredFrom leaves out earlier answers and unanswered surveys', async () => {
+  const [earlierSurvey, laterSurvey] = [await sendSurvey(), await sendSurvey(), await sendSurvey()];
+  await postAnswer(earlierSurvey, { rating: 4 });
+  await postAnswer(laterSurvey, { rating: 5 });
+  await setSurveyTime(earlierSurvey, 'answeredAt', 48);
+
+  const answeredFrom = subHours(new Date(), 24).toISOString();
+  const surveys = await admin.getData('/surveys', { answeredFrom });
+
+  expect(surveys.map(({ id }) => id)).toEqual([laterSurvey.id]);
+});

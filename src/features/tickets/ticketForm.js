@@ -7,6 +7,7 @@ import {
   getRequiredMessage,
   tagsRule,
 } from '../../api/validation';
+import { customFieldsRule } from '../customFields/customFieldValues';
 
 const ticketResolver = yupResolver(
   object({
@@ -14,6 +15,7 @@ const ticketResolver = yupResolver(
     contactId: string().required(getRequiredMessage),
     note: buildOptionalTextRule('LongText'),
     tags: tagsRule,
+    customFields: customFieldsRule,
   }),
 );
 

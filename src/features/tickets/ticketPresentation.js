@@ -62,7 +62,10 @@ export function listPriorityOptions() {
 }
 
 export function listTypeOptions() {
-  return getEnumValues('TicketType').map((value) => ({ value, label: t(`tickets:types.${value}`) }));
+  return getEnumValues('TicketType').map((value) => ({
+    value,
+    label: t(`tickets:types.${value}`),
+  }));
 }
 
 function sumStatusCounts({ statusCounts }, statuses) {

@@ -10,7 +10,9 @@ export function useTicketComposer(ticket) {
   const parent = { parentType: 'ticket', parentId: ticket.id };
   const replyDraft = useMessageDraft(`${ticket.id}.reply`);
   const noteDraft = useMessageDraft(`${ticket.id}.note`);
-  const [mode, setMode] = useState(noteDraft.hasContent && !replyDraft.hasContent ? 'note' : 'reply');
+  const [mode, setMode] = useState(
+    noteDraft.hasContent && !replyDraft.hasContent ? 'note' : 'reply',
+  );
   const draft = mode === 'note' ? noteDraft : replyDraft;
 
   const isOffline = useIsOffline();

@@ -39,7 +39,13 @@ export function useTicketFilterChips(filters, setFilters) {
 
   function buildChoice(name, anyLabel, options) {
     const onChange = (value) => setFilters({ ...filters, [name]: value });
-    return { label: t(`tickets:fields.${name}`), anyLabel, options, value: filters[name], onChange };
+    return {
+      label: t(`tickets:fields.${name}`),
+      anyLabel,
+      options,
+      value: filters[name],
+      onChange,
+    };
   }
 
   const toggles = [

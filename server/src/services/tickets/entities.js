@@ -7,12 +7,13 @@ import { addContactNames, buildTicketListQuery } from './ticketList.js';
 import { createTicket, deleteTicket, updateTicket } from './tickets.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
 
-function buildSurveyListQuery({ answered, ...fieldFilters }) {
-  if (!answered) {
+function buildSurveyListQuery({ answered, answeredFrom, ...fieldFilters }) {
+  if (!answered && !answeredFrom) {
     return { where: fieldFilters };
   }
+  const answeredAt = answeredFrom ? { [Op.gte]: answeredFrom } : { [Op.ne]: null };
   return {
-    where: { ...fieldFilters, answeredAt: { [Op.ne]: null } },
+    where: { ...fieldFilters, answeredAt },
     sort: { field: 'answeredAt', direction: 'DESC' },
   };
 }

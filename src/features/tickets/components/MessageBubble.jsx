@@ -35,7 +35,11 @@ function MessageText({ body, quotedText, bubbleColors: { text, accent } }) {
         </Typography>
       )}
       {isTruncated && (
-        <Button label={t('thread.showAll')} onPress={() => setIsTruncated(false)} {...toggleProps} />
+        <Button
+          label={t('thread.showAll')}
+          onPress={() => setIsTruncated(false)}
+          {...toggleProps}
+        />
       )}
       {Boolean(quotedText) && !isTruncated && (
         <Button
@@ -87,7 +91,10 @@ export const MessageBubble = memo(function MessageBubble({ message }) {
     <Column gap="xs" style={direction === 'in' ? styles.received : styles.sent}>
       <Column
         gap="xs"
-        style={[styles.bubble, { backgroundColor: colors[background], borderColor: colors[border] }]}
+        style={[
+          styles.bubble,
+          { backgroundColor: colors[background], borderColor: colors[border] },
+        ]}
       >
         {heading && (
           <Row gap="xs">

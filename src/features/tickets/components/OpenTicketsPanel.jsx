@@ -17,7 +17,12 @@ function PanelFigure({ label, count, variant, trailing, onPress, style }) {
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container accessible aria-label={`${label}: ${formatNumber(count)}`} onPress={onPress} style={style}>
+    <Container
+      accessible
+      aria-label={`${label}: ${formatNumber(count)}`}
+      onPress={onPress}
+      style={style}
+    >
       <Row justify="space-between">
         <Typography variant="label" color="onGradientSecondary">
           {label}

@@ -35,8 +35,18 @@ function PriorityRow({ priority, figures: { priorityCounts, openCount }, onPress
   const count = priorityCounts[priority];
 
   return (
-    <Container accessible aria-label={`${label}: ${count}`} onPress={onPress} style={styles.priorityRow}>
-      <CountMeter label={label} tone={PRIORITY_TONES[priority]} count={count} totalCount={openCount}>
+    <Container
+      accessible
+      aria-label={`${label}: ${count}`}
+      onPress={onPress}
+      style={styles.priorityRow}
+    >
+      <CountMeter
+        label={label}
+        tone={PRIORITY_TONES[priority]}
+        count={count}
+        totalCount={openCount}
+      >
         <Typography variant="label" color="textSecondary" style={styles.priorityLabel}>
           {label}
         </Typography>

@@ -29,7 +29,9 @@ function FieldChip({ ticket, field, label, tone, options }) {
     if (!option || option.value === ticket[field]) {
       return;
     }
-    await (field === 'status' ? changeStatus(option.value) : changeFields({ [field]: option.value }));
+    await (field === 'status'
+      ? changeStatus(option.value)
+      : changeFields({ [field]: option.value }));
   }
 
   return (
@@ -76,7 +78,12 @@ export function TicketChips({ ticket }) {
         label={assignee ? abbreviateName(assignee.displayName) : t('unassigned')}
         options={assigneeOptions}
       />
-      <FieldChip ticket={ticket} field="type" label={t(`types.${type}`)} options={listTypeOptions()} />
+      <FieldChip
+        ticket={ticket}
+        field="type"
+        label={t(`types.${type}`)}
+        options={listTypeOptions()}
+      />
     </ChipRow>
   );
 }

@@ -79,6 +79,7 @@ export function TicketComposer({ ticket, contact }) {
   const composer = useTicketComposer(ticket);
   const { mode, draft, isUploading } = composer;
 
+  const inputLabel = t(`composer.${mode}.placeholder`, { name: firstName });
   const isTooLong = draft.body.length > MAX_BODY_LENGTH;
   const isEmailMissing = mode === 'reply' && Boolean(contact) && !contact.email;
   const controlStyle = useControlStyle({ hasError: isTooLong });
@@ -99,8 +100,8 @@ export function TicketComposer({ ticket, contact }) {
         <View style={[controlStyle, layoutStyles.fill, noteStyle]}>
           <BareTextInput
             multiline
-            aria-label={t(`composer.${mode}.label`)}
-            placeholder={t(`composer.${mode}.placeholder`, { name: firstName })}
+            aria-label={inputLabel}
+            placeholder={inputLabel}
             value={draft.body}
             onChangeText={draft.setBody}
             readOnly={composer.isLocked}

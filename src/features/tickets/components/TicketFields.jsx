@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, Pill } from '../../../design-system';
 import { formatDateTime } from '../../../utils/dates';
+import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { useMember } from '../../members/hooks';
 import { PRIORITY_TONES, STATUS_TONES } from '../ticketPresentation';
 
@@ -21,15 +22,23 @@ export function TicketFields({ ticket }) {
           <Pill tone={PRIORITY_TONES[priority]} label={t(`priorities.${priority}`)} />
         </DetailRow>
         <DetailRow label={t('fields.type')} value={t(`types.${type}`)} />
-        <DetailRow label={t('fields.assigneeId')} value={assignee?.displayName ?? t('unassigned')} />
+        <DetailRow
+          label={t('fields.assigneeId')}
+          value={assignee?.displayName ?? t('unassigned')}
+        />
         <DetailRow label={t('fields.tags')}>
           {tags.length > 0 ? tags.map((tag) => <Pill key={tag} label={tag} />) : undefined}
         </DetailRow>
         <DetailRow label={t('fields.source')} value={t(`sources.${source}`)} />
         {TIME_FIELDS.filter((field) => ticket[field]).map((field) => (
-          <DetailRow key={field} label={t(`fields.${field}`)} value={formatDateTime(ticket[field])} />
+          <DetailRow
+            key={field}
+            label={t(`fields.${field}`)}
+            value={formatDateTime(ticket[field])}
+          />
         ))}
       </ListGroup>
+      <CustomFieldRows entity="tickets" record={ticket} />
     </>
   );
 }

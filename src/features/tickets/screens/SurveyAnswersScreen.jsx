@@ -41,7 +41,7 @@ export function SurveyAnswersScreen() {
   const list = useRecordList('surveys', {
     matchesRecord,
     compareRecords: compareLatestAnswerFirst,
-    serverFilters: { answered: true, answeredFrom: periodStart },
+    serverFilters: { answeredFrom: periodStart },
   });
 
   return (
@@ -50,7 +50,11 @@ export function SurveyAnswersScreen() {
         list={list}
         renderItem={({ item }) => <AnswerCard survey={item} />}
         emptyState={
-          <EmptyState icon={Star} title={t('survey.emptyTitle')} message={t('survey.emptyMessage')} />
+          <EmptyState
+            icon={Star}
+            title={t('survey.emptyTitle')}
+            message={t('survey.emptyMessage')}
+          />
         }
       />
     </Screen>

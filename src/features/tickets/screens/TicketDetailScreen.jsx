@@ -27,7 +27,9 @@ function TicketDetail({ ticket }) {
   return (
     <Screen
       title={ticket.subject}
-      subtitle={ticket.syncStatus ? <SyncMarker record={ticket} /> : summary.filter(Boolean).join(' · ')}
+      subtitle={
+        ticket.syncStatus ? <SyncMarker record={ticket} /> : summary.filter(Boolean).join(' · ')
+      }
       actions={headerActions}
       footer={canEdit && <TicketComposer ticket={ticket} contact={contact} />}
     >

@@ -13,6 +13,7 @@ import {
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { ContactField } from '../../contacts/components/ContactField';
+import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useMember } from '../../members/hooks';
 import { useTicketForm } from '../ticketForm';
 import { listPriorityOptions, listTypeOptions } from '../ticketPresentation';
@@ -63,7 +64,12 @@ function TicketEditor({ ticket, contactId }) {
           hint={t('editor.noteHint')}
         />
       )}
-      <SelectField form={form} name="priority" label={t('fields.priority')} options={listPriorityOptions()} />
+      <SelectField
+        form={form}
+        name="priority"
+        label={t('fields.priority')}
+        options={listPriorityOptions()}
+      />
       <SelectField form={form} name="type" label={t('fields.type')} options={listTypeOptions()} />
       <SelectField
         form={form}
@@ -74,6 +80,7 @@ function TicketEditor({ ticket, contactId }) {
         options={assigneeOptions}
       />
       <TagField form={form} name="tags" label={t('fields.tags')} suggestions={usedTags} />
+      <CustomFieldInputs form={form} entity="tickets" />
     </FormScreen>
   );
 }

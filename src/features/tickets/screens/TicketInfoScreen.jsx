@@ -51,7 +51,11 @@ export function TicketInfoScreen({ navigation, route }) {
     return <RecordFallbackScreen query={query} />;
   }
   return (
-    <Screen title={t('commands.showInfo')} subtitle={formatTicketNumber(ticket)} actions={[editAction]}>
+    <Screen
+      title={t('commands.showInfo')}
+      subtitle={formatTicketNumber(ticket)}
+      actions={[editAction]}
+    >
       <ScrollContent onRefresh={query.refresh}>
         <Typography selectable variant="title">
           {ticket.subject}

@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import CloseIcon from 'lucide-react-native/icons/x';
@@ -12,7 +13,9 @@ import {
   Screen,
   SearchField,
   TabPager,
+  useDialogs,
 } from '../../../design-system';
+import { useExportAction } from '../../dataTransfer/hooks';
 import { TicketPage } from '../components/TicketPage';
 import { useTicketCounts } from '../hooks';
 import { buildAllStatusesTab, formatCountSummary, listStatusTabs } from '../ticketPresentation';
@@ -21,6 +24,7 @@ import { useTicketFilterChips } from '../useTicketFilterChips';
 /** Route parameter: `filters`, as for `GET /tickets`. A link and a search add an "All" tab. */
 export function TicketsScreen({ route }) {
   const { t } = useTranslation('tickets');
+  const { showActions } = useDialogs();
   const isLinked = Boolean(route.params?.filters);
   const { status: linkedStatus, ...linkedFilters } = route.params?.filters ?? {};
   const [selectedKey, setSelectedKey] = useState(linkedStatus);
@@ -35,6 +39,7 @@ export function TicketsScreen({ route }) {
   const statusTabs = listStatusTabs(counts);
   const tabs = isLinked || isSearching ? [buildAllStatusesTab(counts), ...statusTabs] : statusTabs;
   const selectedTab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];
+  const exportAction = useExportAction('tickets', filters);
 
   function toggleSearch() {
     if (!isSearching) {
@@ -62,6 +67,16 @@ export function TicketsScreen({ route }) {
       badgeCount: activeLabels.length,
       'aria-expanded': areFiltersVisible,
       onPress: () => setAreFiltersVisible(!areFiltersVisible),
+    },
+    exportAction && {
+      icon: Ellipsis,
+      label: t('actions.moreActions'),
+      onPress: () =>
+        showActions({
+          title: t('title'),
+          subtitle: t('list.exportScope'),
+          actions: [exportAction],
+        }),
     },
   ];
 

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
+
+/** Opens the composer from a deal, and types a body. */
+async function renderComposer() {
+  const workspace = await createSalesWorkspace();
+  const { id } = workspace.saveOpportunity();
+  workspace.saveRecord('templates', {
+    kind: 'saved_reply',
+    name: 'Terms',
+    body: 'Net 30.',
+    enabled: true,
+  });
+  await renderScreen(workspace, 'OpportunityDetail', { id });
+  await pressButton('Email');
+  await fillField('Message', 'Here is the quote.');
+  return workspace;
+}
+
+test('restores the draft when the composer opens again', async () => {
+  await renderComposer();
+
+  await pressButton('Close');
+  await pressButton('Email');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Here is the quote.');
+});
+
+test('discards the draft after confirmation', async () => {
+  await renderComposer();
+
+  await pressButton('Discard draft');
+  await screen.findByText('Discard this draft?');
+  await pressButton('Discard draft');
+  await pressButton('Email');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('sends nothing without a subject', async () => {
+  const { server } = await renderComposer();
+
+  await pressButton('Send email');
+
+  expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  expect(server.listRequests('POST /messages')).toEqual([]);
+});
+
+test('keeps the text when the server refuses the email', async () => {
+  const { server } = await renderComposer();
+  server.faults.failNextRequest('POST /messages', 409, 'RECIPIENT_EMAIL_MISSING');
+
+  await fillField('Subject', 'Your quote');
+  await pressButton('Send email');
+
+  expect(await screen.findByText(/^This person has no email address/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Here is the quote.');
+});
+
+test('adds a saved reply after the typed text', async () => {
+  const { server } = await renderComposer();
+  server.setResponse('POST /templates/preview', { subject: 'Our terms', text: 'Net 30.' });
+
+  await pressButton('Saved replies');
+  await chooseOption(/Terms/);
+
+  expect(await screen.findByDisplayValue('Our terms')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveProp('value', 'Here is the quote.\n\nNet 30.');
+});

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { openTab, pressButton } from '../../../../dev/testing/screenActions';
+import { createSupportWorkspace, getInstantInHours } from './ticketFixtures';
+
+const FIGURES = {
+  openCount: 3,
+  overdueCount: 2,
+  unassignedCount: 1,
+  statusCounts: { new: 1, open: 1, pending: 1 },
+  priorityCounts: { urgent: 0, high: 0, normal: 3, low: 0 },
+  resolvedCount: 1,
+  csat: 1,
+  answerCount: 1,
+  ratingCounts: { 1: 0, 2: 0, 3: 0, 4: 0, 5: 1 },
+};
+
+async function renderSupportTab(workspace) {
+  workspace.server.setResponse('GET /dashboard/support', FIGURES);
+  await renderApp(workspace);
+  await openTab('Support');
+}
+
+test('shows a rep the figures without links to tickets', async () => {
+  await renderSupportTab(await createSupportWorkspace({ role: 'rep' }));
+
+  expect(await screen.findByLabelText('Past due: 2')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /Past due|Open tickets|satisfaction/ })).toEqual(
+    [],
+  );
+});
+
+test('opens the answers of the last 30 days from the satisfaction figure', async () => {
+  const workspace = await createSupportWorkspace();
+  const saveAnswer = (rating, ageInDays) =>
+    workspace.saveRecord('surveys', {
+      ticketId: workspace.saveTicket().id,
+      rating,
+      answeredAt: getInstantInHours(-24 * ageInDays),
+    });
+  saveAnswer(5, 29);
+  saveAnswer(1, 31);
+  await renderSupportTab(workspace);
+
+  await pressButton(/^Customer satisfaction: 100%/);
+
+  expect(await screen.findByText(/^Rated/)).toHaveTextContent('Rated 5 out of 5');
+});

@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
+import { getInstantInHours, renderTicket } from './ticketFixtures';
+
+test('resolves a new ticket through open with one press', async () => {
+  const { listSentPayloads, syncNow } = await renderTicket();
+
+  await pressButton('Resolve');
+  await pressButton('Not now');
+  await syncNow();
+
+  expect(listSentPayloads().map(({ status }) => status)).toEqual(['open', 'resolved']);
+});
+
+test('offers no second survey', async () => {
+  const { ticket, saveRecord, syncNow } = await renderTicket({ status: 'open' });
+  saveRecord('surveys', { ticketId: ticket.id, sentAt: getInstantInHours(-1) });
+  await syncNow();
+
+  await pressButton('Resolve');
+
+  await screen.findByText('Ticket resolved');
+  expect(screen.queryByText('Send survey')).toBeNull();
+});
+
+test('shows the due time of a priority chosen offline', async () => {
+  const { server } = await renderTicket();
+  server.faults.setReachable(false);
+
+  await pressButton('Priority: Normal · Due in 18h');
+  await chooseOption(/Urgent/);
+
+  expect(await screen.findByText('Urgent · 1h overdue')).toBeOnTheScreen();
+});
+
+test('shows quoted history only on request', async () => {
+  const { saveMessage } = await renderTicket();
+  await saveMessage({ direction: 'in', mail: { cc: [], quotedText: '> Your order shipped.' } });
+  expect(screen.queryByText('> Your order shipped.')).toBeNull();
+
+  await pressButton('Show quoted text');
+
+  expect(screen.getByText('> Your order shipped.')).toBeOnTheScreen();
+});
+
+test('retries a failed reply', async () => {
+  const { saveMessage, server } = await renderTicket();
+  const message = await saveMessage({ deliveryStatus: 'failed' });
+  const route = `POST /messages/${message.id}/retry`;
+  server.setResponse(route, message);
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(server.listRequests(route)).toHaveLength(1));
+});
+
+test('shows only open deals on the customer card', async () => {
+  const { saveOpportunity, syncNow } = await renderTicket();
+
+  saveOpportunity({ amount: '42000.00' });
+  saveOpportunity({ status: 'won' });
+  await syncNow();
+
+  expect(screen.getByText('Andes Freight · $42,000 deal in Demo')).toBeOnTheScreen();
+});
+
+test('gives a manager no way to change a ticket', async () => {
+  const { saveMessage } = await renderTicket({ role: 'manager' });
+
+  await saveMessage({ deliveryStatus: 'failed' });
+
+  expect(screen.getByText('Replacements leave today.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Status: New')).toBeDisabled();
+  expect(screen.queryAllByLabelText(/^(Resolve|Retry|Send reply|More actions)$/)).toEqual([]);
+});
+
+test('deletes a ticket after confirmation', async () => {
+  const { listRecords } = await renderTicket();
+
+  await pressButton('More actions');
+  await pressButton('Delete ticket');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(listRecords('tickets')).toEqual([]));
+});

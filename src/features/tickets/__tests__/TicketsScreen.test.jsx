@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { createSupportWorkspace, getInstantInHours } from './ticketFixtures';
+
+async function renderTickets(params) {
+  const workspace = await createSupportWorkspace();
+  const { saveTicket, member } = workspace;
+  const dueAt = getInstantInHours(-2);
+  saveTicket({ subject: 'Order A', contactName: 'Former Name' });
+  saveTicket({ subject: 'Order B', dueAt: getInstantInHours(-3), assigneeId: member.id });
+  saveTicket({ subject: 'Order C', dueAt, status: 'pending' });
+  saveTicket({ subject: 'Order D', dueAt, status: 'resolved', resolvedAt: dueAt, number: 77 });
+  await renderScreen(workspace, 'Tickets', params);
+}
+
+async function listSubjects() {
+  return (await screen.findAllByText(/^Order /)).map(({ props }) => props.children);
+}
+
+test('lists the new tickets with the earliest due time first', async () => {
+  await renderTickets();
+
+  expect(await listSubjects()).toEqual(['Order B', 'Order A']);
+});
+
+test('counts unresolved and overdue tickets', async () => {
+  await renderTickets();
+
+  expect(await screen.findByText('3 unresolved · 2 past due')).toBeOnTheScreen();
+});
+
+test('prefers the cached contact’s name to the ticket’s copy', async () => {
+  await renderTickets();
+
+  expect(await screen.findAllByText('Tomás Beltrán · #1042')).toHaveLength(2);
+});
+
+test.each([
+  ['Mine', ['Order B']],
+  ['Unassigned', ['Order A']],
+])('filters by %s', async (name, expectedSubjects) => {
+  await renderTickets();
+
+  await pressButton('Filter tickets');
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+
+  expect(await listSubjects()).toEqual(expectedSubjects);
+});
+
+test('lists a link’s tickets across statuses', async () => {
+  await renderTickets({ filters: { overdue: true } });
+
+  expect(await listSubjects()).toEqual(['Order B', 'Order C']);
+});
+
+test('searches across statuses', async () => {
+  await renderTickets();
+
+  await pressButton('Search tickets');
+  await fillField('Subject, customer or number', '#77');
+
+  expect(await listSubjects()).toEqual(['Order D']);
+});
+
+test('creates a ticket with its first note while offline', async () => {
+  const workspace = await createSupportWorkspace();
+  await renderScreen(workspace, 'TicketForm', { contactId: workspace.contact.id });
+  workspace.server.faults.setReachable(false);
+
+  await fillField('Subject', 'Wrong invoice address');
+  await fillField('What does the customer need?', 'Called about invoice 7731.');
+  await pressButton('Save ticket');
+
+  expect(await screen.findByLabelText('Assignee: Ada L.')).toBeOnTheScreen();
+  expect(screen.getByText('Called about invoice 7731.')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import { buildTicketFilter } from '../ticketFilters';
+import { isSurveyExpired, listStatusTransitions, predictTimeChanges } from '../ticketRules';
+
+const NOW = '2030-03-10T12:00:00.000Z';
+const TICKET = {
+  status: 'open',
+  priority: 'normal',
+  assigneeId: null,
+  tags: ['VIP'],
+  createdAt: '2030-03-09T02:00:00.000Z',
+  openedAt: '2030-03-09T02:00:00.000Z',
+  dueAt: '2030-03-10T02:00:00.000Z',
+  resolvedAt: null,
+};
+
+test.each([
+  ['new', 'resolved', ['open', 'resolved']],
+  ['pending', 'resolved', ['open', 'resolved']],
+  ['resolved', 'pending', ['open', 'pending']],
+  ['open', 'resolved', ['resolved']],
+  ['resolved', 'open', ['open']],
+])('changes the status from %s to %s through %j', (status, targetStatus, expected) => {
+  expect(listStatusTransitions(status, targetStatus)).toEqual(expected);
+});
+
+test('counts a new priority’s due time from the opening', () => {
+  const { dueAt } = predictTimeChanges(TICKET, { priority: 'urgent' }, NOW);
+
+  expect(dueAt).toBe('2030-03-09T06:00:00.000Z');
+});
+
+test('counts a reopened ticket’s due time from the reopening', () => {
+  const changes = predictTimeChanges({ ...TICKET, status: 'resolved' }, { status: 'open' }, NOW);
+
+  expect(changes).toEqual({ openedAt: NOW, dueAt: '2030-03-11T12:00:00.000Z', resolvedAt: null });
+});
+
+test.each([
+  ['2030-02-24T12:00:00.000Z', false],
+  ['2030-02-24T11:59:00.000Z', true],
+])('a survey sent at %s has expired: %s', (sentAt, expected) => {
+  expect(isSurveyExpired({ sentAt }, Date.parse(NOW))).toBe(expected);
+});
+
+test.each([
+  [{ overdue: true }, {}, true],
+  [{ overdue: true }, { status: 'resolved' }, false],
+  [{ unresolved: true }, { status: 'pending' }, true],
+  [{ assigneeId: 'none' }, {}, true],
+  [{ assigneeId: 'none' }, { assigneeId: 'member' }, false],
+  [{ priority: 'high' }, {}, false],
+  [{ tag: 'vip' }, {}, true],
+  [{ createdTo: '2030-03-08' }, {}, true],
+  [{ createdFrom: '2030-03-09' }, {}, false],
+  [{ resolvedTo: '2030-03-10' }, {}, false],
+])('in New York, the filters %j match a ticket with %j: %s', (filters, values, expected) => {
+  const options = { timeZone: 'America/New_York', currentTime: Date.parse(NOW) };
+
+  expect(buildTicketFilter(filters, options)({ ...TICKET, ...values })).toBe(expected);
+});
