@@ -50,6 +50,7 @@ test('returns a preview and a suggested mapping that includes custom fields', as
 test.each([
   ['over the size limit', 'FILE_TOO_LARGE', () => Buffer.alloc(MAX_FILE_BYTES + 1, 'a')],
   ['over the row limit', 'TOO_MANY_ROWS', () => `Name\n${'Raman\n'.repeat(MAX_ROW_COUNT + 1)}`],
+  ['with millions of empty rows', 'TOO_MANY_ROWS', () => `Name\nRaman${'\n'.repeat(5_000_000)}`],
   ['over the column limit', 'TOO_MANY_COLUMNS', () => `${'a,'.repeat(1001)}\n${'b,'.repeat(1001)}`],
   ['that unpacks to 2 GB', 'FILE_TOO_LARGE', () => buildWorkbookWithDeclaredSize(2e9)],
   [

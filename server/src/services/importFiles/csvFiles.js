@@ -15,6 +15,9 @@ import { buildRow } from './rows.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 100_000;
 
+// Excel can save every row of a sheet, however many are empty.
+const MAX_EMPTY_ROW_COUNT = 1_048_576;
+
 const DETECTION_OPTIONS = {
   // The first accented letter can be in the last row.
   maxBytes: MAX_FILE_BYTES,
@@ -68,12 +71,14 @@ function chooseDelimiter(text, knownSpellings) {
 /** @returns {import('./rows.js').Row[]} The rows that are not empty. */
 export function readCsvRows(buffer, knownSpellings, encoding) {
   const text = decodeText(buffer, encoding).replace(/\r+\n?/g, '\n');
-  const rows = [];
+  const filledRows = [];
   let rowNumber = 0;
 
   Papa.parse(text, {
     delimiter: chooseDelimiter(text, knownSpellings),
     newline: '\n',
+    // Fast mode splits the whole text before the first step can refuse it.
+    fastMode: false,
     step: ({ data, errors }) => {
       rowNumber += 1;
       // An unclosed quote would take the following rows into one cell.
@@ -85,12 +90,14 @@ export function readCsvRows(buffer, knownSpellings, encoding) {
         );
       }
 
-      const row = buildRow(rowNumber, data);
-      if (row.cells.length > 0) {
-        rows.push(row);
-        assertRowCountAllowed(rows.length - 2 * MARGIN_ROW_COUNT);
+      if (data.some((value) => value.trim() !== '')) {
+        filledRows.push({ rowNumber, values: data });
       }
+      assertRowCountAllowed(filledRows.length - 2 * MARGIN_ROW_COUNT);
+      assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
     },
   });
-  return rows;
+  return filledRows
+    .map((row) => buildRow(row.rowNumber, row.values))
+    .filter((row) => row.cells.length > 0);
 }
