@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfile, useSession } from '../../api/sessionHooks';
 import { useAction, useDialogs } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
+import { countStoredChanges } from '../../sync/storedWorkspaces';
 import { endAllSessions } from './api';
-import { countPendingChanges } from './pendingChanges';
 
 /** @param {'signOut' | 'signOutEverywhere'} stringsKey */
 function useSignOutConfirmation(stringsKey) {
@@ -13,7 +13,7 @@ function useSignOutConfirmation(stringsKey) {
   const { confirmAction } = useDialogs();
 
   return async function confirmSignOut() {
-    const pendingCount = await countPendingChanges(storage, user.id);
+    const pendingCount = await countStoredChanges(storage, { userId: user.id });
     const title = t(`${stringsKey}.title`);
 
     if (pendingCount > 0) {

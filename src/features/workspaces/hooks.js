@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useProfile, useSession } from '../../api/sessionHooks';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useUserPreference } from '../../preferences/usePreference';
+import { isPendingChange } from '../../sync/outboxItems';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
 import { leaveWorkspace } from './api';
 
@@ -17,13 +18,10 @@ export function useRefreshedProfile() {
   const session = useSession();
 
   useEffect(() => {
-    // The stored profile stays in effect when the request fails.
-    const reloadProfile = () => Promise.allSettled([session.reloadProfile()]);
-
-    reloadProfile();
+    session.reloadProfileInBackground();
     const subscription = AppState.addEventListener(
       'change',
-      (appState) => appState === 'active' && reloadProfile(),
+      (appState) => appState === 'active' && session.reloadProfileInBackground(),
     );
     return () => subscription.remove();
   }, [session]);
@@ -37,7 +35,7 @@ export function useRefreshedProfile() {
  */
 export function usePushPendingChanges() {
   const workspaceSync = useWorkspaceSync();
-  const countItems = () => workspaceSync?.outbox.listItems().length ?? 0;
+  const countItems = () => workspaceSync?.outbox.listItems().filter(isPendingChange).length ?? 0;
 
   return async function pushPendingChanges() {
     if (countItems() > 0) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { Screen, TabPager } from '../../../design-system';
 import { useFeatureEntries } from '../../featureRegistry';
+import { useUnreadNotificationCount } from '../../notifications/hooks';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { useGreeting } from '../hooks';
 
@@ -20,6 +21,7 @@ export function DashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const { member } = useProfile();
   const greeting = useGreeting();
+  const unreadCount = useUnreadNotificationCount();
   const [selectedKey, setSelectedKey] = useState(INITIAL_TAB_KEY_BY_ROLE[member.role]);
   const tabs = useFeatureEntries('dashboardTabs').map((tab) => ({
     ...tab,
@@ -30,7 +32,8 @@ export function DashboardScreen({ navigation }) {
     { icon: Search, label: t('actions.search'), onPress: () => navigation.navigate('Search') },
     {
       icon: Bell,
-      label: t('notifications'),
+      label: t('notifications', { count: unreadCount }),
+      badgeCount: unreadCount,
       onPress: () => navigation.navigate('Notifications'),
     },
   ];

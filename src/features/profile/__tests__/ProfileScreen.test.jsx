@@ -18,7 +18,7 @@ function addPendingChange(workspaceId) {
   const prefix = buildWorkspacePrefix({ userId: workspace.user.id, workspaceId }, 'outbox');
   const storage = createScopedStorage(workspace.platform.storage, prefix);
   const outbox = createOutbox({ storage, onChange: jest.fn() });
-  return outbox.addItem({ entity: 'leads', op: 'create', payload: { lastName: 'Raman' } });
+  return outbox.addItems([{ entity: 'leads', op: 'create', payload: { lastName: 'Raman' } }]);
 }
 
 async function listUserStorageKeys() {
