@@ -4,6 +4,14 @@ import { getTodayInTimeZone } from '../../utils/dates';
 import { generateId } from '../../utils/ids';
 import { useStages } from '../stages/hooks';
 
+/** The values that the server sets when an edit changes the status to `status`. */
+function getDerivedValues(status, timeZone) {
+  if (!status) {
+    return {};
+  }
+  return status === 'open' ? { lostReason: null } : { closeDate: getTodayInTimeZone(timeZone) };
+}
+
 /** Queues edits together with the values and history that the server will derive from them. */
 export function useOpportunityEdits() {
   const { member, workspace } = useProfile();
@@ -36,11 +44,11 @@ export function useOpportunityEdits() {
     },
 
     updateOpportunity(opportunity, values) {
-      const { status = 'open', stageId = opportunity.stageId } = values;
+      const { status, stageId = opportunity.stageId } = values;
       const isMoved = stageId !== opportunity.stageId;
 
       return updateRecord('opportunities', opportunity, values, {
-        localValues: status === 'open' ? {} : { closeDate: getTodayInTimeZone(workspace.timeZone) },
+        localValues: getDerivedValues(status, workspace.timeZone),
         sideEffects: isMoved ? [buildStageChangeEffect(opportunity.id, stageId)] : [],
       });
     },

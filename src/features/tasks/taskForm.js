@@ -28,8 +28,9 @@ export function getNewTaskValues({ parentType, parentId }, assigneeId) {
   };
 }
 
-export function getTaskFormValues({ body, parentType, parentId, parentName, dueAt, assigneeId }) {
-  return { body, parent: { parentType, parentId, parentName }, dueAt, assigneeId };
+export function getTaskFormValues(task) {
+  const { body, parentType, parentId, parentName, dueAt, assigneeId, done } = task;
+  return { body, parent: { parentType, parentId, parentName }, dueAt, assigneeId, done };
 }
 
 /** A task follows its record's visibility, so only a member who reads the record can take it. */

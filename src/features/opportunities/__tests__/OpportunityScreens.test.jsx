@@ -62,6 +62,23 @@ test('reopens a lost deal', async () => {
   await waitFor(() => expect(workspace.listSentPayloads()).toEqual([{ id, status: 'open' }]));
 });
 
+test('sends the reason again when a deal is reopened and lost offline', async () => {
+  const workspace = await createSalesWorkspace();
+  const { id } = workspace.saveOpportunity({ status: 'lost', lostReason: 'Price' });
+  const { syncNow } = await renderScreen(workspace, 'OpportunityDetail', { id });
+  workspace.server.faults.setReachable(false);
+  fireEvent.press(screen.getByLabelText('Reopen deal'));
+
+  fireEvent.press(await screen.findByLabelText('Mark lost'));
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Price');
+  fireEvent(screen.getByLabelText('Reason'), 'submitEditing');
+  await screen.findByLabelText('Reopen deal');
+  workspace.server.faults.setReachable(true);
+  await syncNow();
+
+  expect(workspace.listSentPayloads()).toContainEqual({ id, status: 'lost', lostReason: 'Price' });
+});
+
 test('reassigns a deal', async () => {
   const { workspace, id, rep } = await renderOpportunity('OpportunityDetail');
 

@@ -9,6 +9,7 @@ import {
   RecordFallbackScreen,
   SelectField,
   TextField,
+  ToggleField,
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
@@ -94,6 +95,7 @@ function TaskEditor({ task, initialParent }) {
       {!task && <TaskParentField form={form} />}
       <DueTimeField form={form} name="dueAt" label={t('editor.dueAt')} />
       {selectedParent && <AssigneeField form={form} parent={selectedParent} />}
+      {task && <ToggleField form={form} name="done" label={t('sections.done')} />}
     </FormScreen>
   );
 }
