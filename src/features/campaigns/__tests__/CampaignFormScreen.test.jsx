@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { createMarketingWorkspace, SENT_VALUES, setAudience } from './campaignFixtures';
+
+let workspace;
+
+beforeEach(async () => {
+  workspace = await createMarketingWorkspace();
+});
+
+async function renderEditor(values) {
+  const campaign = workspace.saveCampaign(values);
+  const app = await renderScreen(workspace, 'CampaignForm', { id: campaign.id });
+  return { ...app, campaign };
+}
+
+async function confirmSend() {
+  await pressButton('Send now');
+  await pressButton('Send campaign');
+}
+
+test.each([
+  ['subject', 'Add a subject before sending.'],
+  ['body', 'Write a message before sending.'],
+])('refuses to send without a %s', async (field, expectedMessage) => {
+  await renderEditor({ [field]: '' });
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('refuses to send without a recipient', async () => {
+  setAudience(workspace, { recipientCount: 0 });
+  await renderEditor();
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText(/^Nobody in this audience can be emailed/)).toBeOnTheScreen();
+});
+
+test('counts the audience again after the segment changes', async () => {
+  await renderEditor();
+  await screen.findByText('Nobody is skipped.');
+  setAudience(workspace, {
+    recipientCount: 1,
+    skippedCount: 3,
+    suppressedCount: 1,
+    missingEmailCount: 2,
+  });
+
+  await fillField('Lead tags', 'vip');
+
+  expect(
+    await screen.findByText('3 skipped: 1 on the suppression list, 2 without an email address.'),
+  ).toBeOnTheScreen();
+  expect(workspace.listRequestBodies('POST /campaign-audience').at(-1).segment.tags).toEqual([
+    'vip',
+  ]);
+});
+
+test('saves only the changed field of a draft', async () => {
+  const { campaign } = await renderEditor();
+
+  await fillField('Subject', 'Spring prices');
+  await pressButton('Save draft');
+
+  await waitFor(() => expect(workspace.listOutboxItems()).toHaveLength(1));
+  expect(workspace.listOutboxItems()[0].payload).toEqual({
+    id: campaign.id,
+    subject: 'Spring prices',
+  });
+});
+
+test('does not send the previous text when the edit did not reach the server', async () => {
+  const { campaign } = await renderEditor();
+  workspace.server.faults.rejectNextItem('VALIDATION_FAILED', 422);
+
+  await fillField('Subject', 'Spring prices');
+  await confirmSend();
+
+  expect(await screen.findByText(/^One of the values was not accepted/)).toBeOnTheScreen();
+  expect(workspace.listRequestBodies(`POST /campaigns/${campaign.id}/send`)).toEqual([]);
+});
+
+test('creates one campaign when a draft is saved after a failed send', async () => {
+  const { syncNow } = await renderScreen(workspace, 'CampaignForm');
+  await fillField('Name', 'Spring');
+  await fillField('Subject', 'Spring prices');
+  await fillField('Message', 'Hello');
+  await confirmSend();
+  await screen.findByText(/^This record was deleted/);
+
+  await fillField('Name', 'Spring sale');
+  await pressButton('Save draft');
+  await syncNow();
+
+  expect(workspace.listRecords('campaigns')).toMatchObject([{ name: 'Spring sale' }]);
+});
+
+test('sends unsaved text as a test', async () => {
+  workspace.server.setResponse('POST /campaign-tests', { email: 'ada@example.com' });
+  await renderEditor();
+
+  await fillField('Message', 'Unsaved text');
+  await pressButton('Send me a test');
+
+  expect(await screen.findByText('Test sent to ada@example.com')).toBeOnTheScreen();
+  expect(workspace.listRequestBodies('POST /campaign-tests')).toEqual([
+    { subject: 'What is new', body: 'Unsaved text' },
+  ]);
+});
+
+test('allows only saving a draft while offline', async () => {
+  const { syncNow } = await renderEditor();
+
+  workspace.server.faults.setReachable(false);
+  await syncNow();
+
+  expect(screen.getByRole('button', { name: 'Send now' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save draft' })).toBeEnabled();
+});
+
+test('does not open a sent campaign for editing', async () => {
+  await renderEditor(SENT_VALUES);
+
+  expect(await screen.findByText('No longer a draft')).toBeOnTheScreen();
+});

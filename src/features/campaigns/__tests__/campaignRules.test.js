@@ -1,0 +1,55 @@
+import { initializeTranslations } from '../../../i18n';
+import leadStrings from '../../leads/strings.json';
+import { getDuplicateValues, listSendErrors } from '../campaignForm';
+import { describeSegment } from '../campaignPresentation';
+import { listCampaignTabs } from '../campaignTabs';
+import strings from '../strings.json';
+import { CAMPAIGN_EVENT_TYPES } from '../timelineEvents';
+import { buildCampaign } from './campaignFixtures';
+
+initializeTranslations([
+  { name: 'campaigns', strings },
+  { name: 'leads', strings: leadStrings },
+]);
+
+test.each([
+  [{}, []],
+  [{ subject: ' ', body: '\n' }, ['subject', 'body']],
+  [{ scheduledAt: '2027-03-26T09:59:00Z' }, ['scheduledAt']],
+  [{ scheduledAt: '2027-03-26T10:00:00Z' }, []],
+])('a campaign with %j has send errors in %j at 10:00:30', (values, expectedFields) => {
+  const errors = listSendErrors(buildCampaign(values), Date.parse('2027-03-26T10:00:30Z'));
+
+  expect(errors.map((error) => error.field)).toEqual(expectedFields);
+});
+
+test.each([
+  [{ statuses: [], tags: [] }, 'All leads'],
+  [{ statuses: [], tags: ['newsletter'] }, 'Tag “newsletter”'],
+  [{ statuses: ['new', 'qualified'], tags: ['a', 'b'] }, 'New, Qualified leads · Tags “a”, “b”'],
+])('describes the segment %j as "%s"', (segment, expectedText) => {
+  expect(describeSegment(segment)).toBe(expectedText);
+});
+
+test('a duplicate keeps a name that has no room for the suffix', () => {
+  const name = 'n'.repeat(255);
+
+  expect(getDuplicateValues(buildCampaign({ name })).name).toBe(name);
+});
+
+test.each([
+  ['draft', 'all', ['all', 'draft', 'scheduled', 'sent']],
+  ['failed', 'all', ['all', 'draft', 'scheduled', 'sent', 'failed']],
+  ['sent', 'sending', ['all', 'draft', 'scheduled', 'sending', 'sent']],
+])(
+  'a %s campaign with the %s tab selected gives the tabs %j',
+  (state, selectedKey, expectedKeys) => {
+    const tabs = listCampaignTabs([{ state }], selectedKey);
+
+    expect(tabs.map((tab) => tab.key)).toEqual(expectedKeys);
+  },
+);
+
+test.each(CAMPAIGN_EVENT_TYPES)('the $type timeline event names its campaign', ({ getTitle }) => {
+  expect(getTitle({ campaignName: 'Winter update' })).toContain('“Winter update”');
+});

@@ -1,0 +1,45 @@
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const RECIPIENT_PAGE_SIZE = 100;
+
+/** @returns {Promise<Schemas['CampaignAudience']>} */
+export function countAudience(api, segment) {
+  return api.post('/campaign-audience', { segment });
+}
+
+/** @returns {Promise<Schemas['CampaignPreview']>} */
+export function fetchCampaignPreview(api, { subject, body }) {
+  return api.post('/campaign-previews', { subject, body });
+}
+
+/** @returns {Promise<Schemas['CampaignTest']>} */
+export function sendTestMessage(api, { subject, body }) {
+  return api.post('/campaign-tests', { subject, body });
+}
+
+/** @param {string | null} scheduledAt Null sends now. */
+export function sendCampaign(api, campaignId, scheduledAt) {
+  return api.post(`/campaigns/${campaignId}/send`, { scheduledAt });
+}
+
+export function unscheduleCampaign(api, campaignId) {
+  return api.post(`/campaigns/${campaignId}/unschedule`);
+}
+
+export function retryCampaign(api, campaignId) {
+  return api.post(`/campaigns/${campaignId}/retry`);
+}
+
+/** @returns {Promise<{ data: Schemas['CampaignRecipient'][], meta: Schemas['ListMeta'] }>} */
+export function fetchRecipientPage(api, campaignId, { stat, cursor }) {
+  return api.getPage(`/campaigns/${campaignId}/recipients`, {
+    stat,
+    cursor,
+    limit: RECIPIENT_PAGE_SIZE,
+  });
+}
+
+/** @returns {Promise<Schemas['MarketingDashboard']>} */
+export function fetchMarketingDashboard(api) {
+  return api.get('/dashboard/marketing');
+}

@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { t } from 'i18next';
+import { object } from 'yup';
+import {
+  buildOptionalTextRule,
+  buildRequiredTextRule,
+  getContractSchema,
+  tagsRule,
+} from '../../api/validation';
+import { toDate } from '../../utils/dates';
+
+export const CAMPAIGN_MERGE_FIELDS = [
+  'firstName',
+  'lastName',
+  'name',
+  'company',
+  'email',
+  'workspaceName',
+];
+
+export const NEW_CAMPAIGN_LOCAL_VALUES = { state: 'draft' };
+
+const campaignSchema = object({
+  name: buildRequiredTextRule('CampaignFields.name'),
+  subject: buildOptionalTextRule('CampaignFields.subject'),
+  body: buildOptionalTextRule('CampaignFields.body'),
+  segment: object({ tags: tagsRule }),
+});
+
+// Casting can reorder the keys of `segment`, which the outbox would take for a change.
+export const campaignResolver = yupResolver(campaignSchema, undefined, { raw: true });
+
+export function getCampaignFormValues(campaign) {
+  return {
+    name: campaign?.name ?? '',
+    subject: campaign?.subject ?? '',
+    body: campaign?.body ?? '',
+    segment: campaign?.segment ?? { statuses: [], tags: [] },
+    scheduledAt: campaign?.scheduledAt ?? null,
+  };
+}
+
+export function getDuplicateValues(campaign) {
+  const name = t('campaigns:duplicate.name', { name: campaign.name });
+  const isNameTooLong = name.length > getContractSchema('CampaignFields.name').maxLength;
+  return {
+    ...getCampaignFormValues(campaign),
+    name: isNameTooLong ? campaign.name : name,
+    scheduledAt: null,
+  };
+}
+
+/** Lists the `{ field, message }` of each value that a draft may have but a test message may not. */
+export function listContentErrors({ subject, body }) {
+  return [
+    subject.trim() === '' && { field: 'subject', message: t('errors:SUBJECT_REQUIRED') },
+    body.trim() === '' && { field: 'body', message: t('campaigns:editor.bodyRequired') },
+  ].filter(Boolean);
+}
+
+/** Extends listContentErrors with the rules of a real send. */
+export function listSendErrors(campaign, currentTime = Date.now()) {
+  const isInPast =
+    campaign.scheduledAt && toDate(campaign.scheduledAt) < startOfMinute(currentTime);
+  return [
+    ...listContentErrors(campaign),
+    isInPast && { field: 'scheduledAt', message: t('errors:SCHEDULED_AT_IN_PAST') },
+  ].filter(Boolean);
+}

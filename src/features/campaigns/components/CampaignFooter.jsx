@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, layoutStyles, Row } from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import { listSendErrors } from '../campaignForm';
+import { useStateActions } from '../sendHooks';
+import { OfflineNotice } from './OfflineNotice';
+
+export const STATES_WITH_FOOTER = ['draft', 'scheduled', 'failed'];
+
+export function CampaignFooter({ campaign }) {
+  const { t } = useTranslation('campaigns');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { sendAction, unscheduleAction, retryAction } = useStateActions(campaign);
+  const { id, state } = campaign;
+  const editCampaign = () => navigation.navigate('CampaignForm', { id });
+
+  if (state === 'draft' && listSendErrors(campaign).length > 0) {
+    return <Button label={t('plan.continueEditing')} onPress={editCampaign} />;
+  }
+
+  const buttonProps = { disabled: isOffline, style: layoutStyles.fill };
+  return (
+    <>
+      <OfflineNotice message={t(state === 'draft' ? 'send.offline' : 'states.needsConnection')} />
+      <Row align="stretch">
+        {state === 'draft' && (
+          <Button
+            variant="tonal"
+            label={t('actions.edit')}
+            onPress={editCampaign}
+            style={layoutStyles.fill}
+          />
+        )}
+        {state === 'scheduled' && <Button variant="tonal" {...buttonProps} {...unscheduleAction} />}
+        <Button {...buttonProps} {...(state === 'failed' ? retryAction : sendAction)} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Column,
+  Divider,
+  layoutStyles,
+  Row,
+  SyncMarker,
+  Typography,
+} from '../../../design-system';
+import { formatNumber, formatRate } from '../../../utils/numbers';
+import { describeDelivery } from '../campaignPresentation';
+import { CampaignStatePill } from './CampaignStatePill';
+import { FigureRow } from './FigureRow';
+import { SendProgress } from './SendProgress';
+
+function ResultSummary({ campaign }) {
+  const { t } = useTranslation('campaigns');
+  const figures = [
+    { label: t('stats.delivered'), value: formatNumber(campaign.stats.delivered) },
+    { label: t('stats.opened'), value: formatRate(campaign.openRate) },
+    { label: t('stats.clicked'), value: formatRate(campaign.clickRate) },
+  ];
+
+  return (
+    <>
+      <Divider />
+      {campaign.state === 'sending' ? (
+        <SendProgress campaign={campaign} />
+      ) : (
+        <FigureRow figures={figures} />
+      )}
+    </>
+  );
+}
+
+export const CampaignRow = memo(function CampaignRow({ campaign }) {
+  const { t } = useTranslation('campaigns');
+  const navigation = useNavigation();
+
+  return (
+    <Card onPress={() => navigation.navigate('CampaignDetail', { id: campaign.id })}>
+      <Column gap="xs">
+        <Row>
+          <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
+            {campaign.name}
+          </Typography>
+          <CampaignStatePill campaign={campaign} />
+        </Row>
+        <Typography variant="label" color="textSecondary" numberOfLines={1}>
+          {campaign.subject || t('noSubject')}
+        </Typography>
+        <Row>
+          <Typography
+            variant="caption"
+            color="textTertiary"
+            numberOfLines={1}
+            style={layoutStyles.fill}
+          >
+            {describeDelivery(campaign)}
+          </Typography>
+          <SyncMarker record={campaign} />
+        </Row>
+      </Column>
+      {Boolean(campaign.startedAt) && <ResultSummary campaign={campaign} />}
+    </Card>
+  );
+});

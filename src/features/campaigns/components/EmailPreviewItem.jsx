@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
+import { ListItem } from '../../../design-system';
+
+export function EmailPreviewItem({ campaign: { subject, body } }) {
+  const { t } = useTranslation('campaigns');
+  const navigation = useNavigation();
+
+  return (
+    <ListItem
+      icon={Eye}
+      tone="neutral"
+      title={t('preview.open')}
+      description={subject || t('noSubject')}
+      onPress={() => navigation.navigate('CampaignPreview', { subject, body })}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { EmailVerificationForm } from '../../auth/components/EmailVerificationForm';
+
+export function EmailVerificationPrompt({ closeSheet }) {
+  return <EmailVerificationForm onVerified={() => closeSheet(true)} />;
+}

@@ -1,0 +1,19 @@
+import { Column, Row, Typography } from '../../../design-system';
+
+/** @param {{ figures: { label: string, value: string }[] }} props */
+export function FigureRow({ figures, variant = 'amount', color, labelColor = 'textTertiary' }) {
+  return (
+    <Row align="flex-start">
+      {figures.map(({ label, value }) => (
+        <Column key={label} fill accessible aria-label={`${label}: ${value}`}>
+          <Typography variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Typography>
+          <Typography variant="caption" color={labelColor}>
+            {label}
+          </Typography>
+        </Column>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar, Card, Column, Row, Typography } from '../../../design-system';
+import { formatInstant } from '../../../utils/dates';
+import { useCanOpenScreen } from '../../featureRegistry';
+import { getLeadName } from '../../leads/leadPresentation';
+import { getRecipientEventTime } from '../campaignPresentation';
+
+/** Opens the recipient's lead, unless it was deleted. */
+export function RecipientRow({ recipient, stat }) {
+  const navigation = useNavigation();
+  const canOpenScreen = useCanOpenScreen();
+  const { leadId, email, lastError } = recipient;
+  const name = getLeadName(recipient) || email;
+  const eventTime = getRecipientEventTime(recipient, stat);
+  const openLead = () => navigation.navigate('LeadDetail', { id: leadId });
+
+  return (
+    <Card onPress={leadId && canOpenScreen('LeadDetail') ? openLead : undefined}>
+      <Row gap="md">
+        <Avatar name={name} />
+        <Column fill>
+          <Typography variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Typography>
+          <Typography variant="label" color="textSecondary" numberOfLines={1}>
+            {email}
+          </Typography>
+          {Boolean(eventTime) && (
+            <Typography variant="caption" color="textTertiary">
+              {formatInstant(eventTime)}
+            </Typography>
+          )}
+        </Column>
+      </Row>
+      {Boolean(lastError) && (
+        <Typography variant="caption" color="danger" numberOfLines={3}>
+          {lastError}
+        </Typography>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePermission } from '../../../api/sessionHooks';
+import {
+  Column,
+  RecordFallbackScreen,
+  Screen,
+  ScrollContent,
+  spacing,
+  useAction,
+  useTheme,
+} from '../../../design-system';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { describeDelivery } from '../campaignPresentation';
+import { CampaignFooter, STATES_WITH_FOOTER } from '../components/CampaignFooter';
+import { CampaignPlan } from '../components/CampaignPlan';
+import { CampaignResults } from '../components/CampaignResults';
+import { CampaignStatePill } from '../components/CampaignStatePill';
+import { RecordHeading } from '../components/RecordHeading';
+import { useCampaignMenu } from '../useCampaignMenu';
+
+function CampaignDetail({ campaign, onRefresh }) {
+  const { t } = useTranslation('campaigns');
+  const { colors } = useTheme();
+  const { files } = usePlatform();
+  const canEdit = usePermission('marketing.edit');
+  const openMenu = useCampaignMenu(campaign);
+  const resultsRef = useRef(null);
+  const [shareResults] = useAction(() => files.shareViewImage(resultsRef, 'campaign-results.png'));
+  const hasStarted = Boolean(campaign.startedAt);
+
+  return (
+    <Screen
+      title={t('campaign')}
+      actions={[
+        hasStarted && { icon: Share, label: t('results.share'), onPress: shareResults },
+        canEdit && { icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu },
+      ]}
+      footer={
+        canEdit &&
+        STATES_WITH_FOOTER.includes(campaign.state) && <CampaignFooter campaign={campaign} />
+      }
+    >
+      <ScrollContent onRefresh={onRefresh} contentContainerStyle={styles.scrollContent}>
+        <Column
+          ref={resultsRef}
+          collapsable={false}
+          gap="md"
+          style={[styles.content, { backgroundColor: colors.background }]}
+        >
+          <RecordHeading
+            record={campaign}
+            title={campaign.name}
+            subtitle={describeDelivery(campaign)}
+          >
+            <CampaignStatePill campaign={campaign} />
+          </RecordHeading>
+          <ConflictNotice parentId={campaign.id} />
+          {hasStarted ? (
+            <CampaignResults campaign={campaign} />
+          ) : (
+            <CampaignPlan campaign={campaign} />
+          )}
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function CampaignDetailScreen({ route }) {
+  const { t } = useTranslation('campaigns');
+  const query = useRecord('campaigns', route.params.id);
+
+  if (!query.record) {
+    return <RecordFallbackScreen title={t('campaign')} query={query} />;
+  }
+  return <CampaignDetail campaign={query.record} onRefresh={query.refresh} />;
+}
+
+// The shared image needs the margins, so they belong to the captured view.
+const styles = StyleSheet.create({
+  scrollContent: { paddingHorizontal: 0, paddingTop: 0 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

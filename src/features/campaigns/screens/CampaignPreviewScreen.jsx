@@ -1,0 +1,43 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useTranslation } from 'react-i18next';
+import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { Avatar, Button, ListItem, Screen } from '../../../design-system';
+import { HtmlPreview } from '../components/HtmlPreview';
+import { OfflineNotice } from '../components/OfflineNotice';
+import { useCampaignPreview } from '../hooks';
+import { useTestSend } from '../sendHooks';
+
+/** Takes the route parameters `subject` and `body`, so that it also shows unsaved text. */
+export function CampaignPreviewScreen({ route }) {
+  const { t } = useTranslation('campaigns');
+  const { workspace } = useProfile();
+  const canEdit = usePermission('marketing.edit');
+  const query = useCampaignPreview(route.params);
+  const [sendTest, isSendingTest] = useTestSend();
+
+  const footer = (
+    <>
+      <OfflineNotice message={t('send.offline')} />
+      <Button
+        icon={MailCheck}
+        label={t('test.action')}
+        isLoading={isSendingTest}
+        disabled={query.isOffline}
+        onPress={() => sendTest(route.params)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('preview.title')} subtitle={t('preview.subtitle')} footer={canEdit && footer}>
+      {query.data && (
+        <ListItem
+          leading={<Avatar name={workspace.name} size={36} />}
+          title={query.data.subject || t('noSubject')}
+          description={t('preview.sender', { name: workspace.name })}
+        />
+      )}
+      <HtmlPreview query={query} label={t('preview.label')} />
+    </Screen>
+  );
+}

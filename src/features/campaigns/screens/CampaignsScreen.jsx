@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePermission } from '../../../api/sessionHooks';
+import {
+  EmptyState,
+  FloatingButton,
+  RecordList,
+  Screen,
+  spacing,
+  TopTabs,
+  useDialogs,
+} from '../../../design-system';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { useExportAction } from '../../dataTransfer/hooks';
+import { ALL_STATES_KEY, listCampaignTabs } from '../campaignTabs';
+import { CampaignRow } from '../components/CampaignRow';
+import { useCampaignList } from '../hooks';
+
+function useListMenu(state) {
+  const { t } = useTranslation('campaigns');
+  const navigation = useNavigation();
+  const { showActions } = useDialogs();
+  const exportAction = useExportAction('campaigns', { state });
+  const suppressionsAction = {
+    icon: MailX,
+    label: t('suppressions.title'),
+    description: t('suppressions.subtitle'),
+    onPress: () => navigation.navigate('Suppressions'),
+  };
+
+  return () => showActions({ title: t('title'), actions: [suppressionsAction, exportAction] });
+}
+
+export function CampaignsScreen({ navigation, route }) {
+  const { t } = useTranslation('campaigns');
+  const canEdit = usePermission('marketing.edit');
+  const [selectedKey, setSelectedKey] = useState(route.params?.filters?.state ?? ALL_STATES_KEY);
+  const campaigns = useCachedRecords('campaigns');
+  const state = selectedKey === ALL_STATES_KEY ? undefined : selectedKey;
+  const list = useCampaignList(state);
+  const openMenu = useListMenu(state);
+
+  const addCampaign = () => navigation.navigate('CampaignForm');
+
+  const emptyState = (
+    <EmptyState
+      icon={Megaphone}
+      title={t(`empty.${selectedKey}.title`)}
+      message={t(`empty.${selectedKey}.message`)}
+      action={canEdit && { label: t('add'), icon: Plus, onPress: addCampaign }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={list.isLoading ? undefined : t('count', { count: campaigns.length })}
+      actions={[{ icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu }]}
+    >
+      {campaigns.length > 0 && (
+        <TopTabs
+          tabs={listCampaignTabs(campaigns, selectedKey)}
+          selectedKey={selectedKey}
+          onSelect={setSelectedKey}
+          style={styles.tabs}
+        />
+      )}
+      <RecordList
+        key={selectedKey}
+        list={list}
+        emptyState={emptyState}
+        renderItem={({ item }) => <CampaignRow campaign={item} />}
+      />
+      {canEdit && list.records.length > 0 && (
+        <FloatingButton label={t('add')} onPress={addCampaign} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,144 @@
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/ApiError';
+import { useProfile } from '../../api/sessionHooks';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
+import { useRecordRequest } from '../../sync/useRecordRequest';
+import { formatDateTime } from '../../utils/dates';
+import {
+  countAudience,
+  retryCampaign,
+  sendCampaign,
+  sendTestMessage,
+  unscheduleCampaign,
+} from './api';
+import { listContentErrors } from './campaignForm';
+import { EmailVerificationPrompt } from './components/EmailVerificationPrompt';
+import { PostalAddressPrompt } from './components/PostalAddressPrompt';
+
+/** Each function asks for a missing detail, and resolves to true once the sender has it. */
+function useSenderPrompts() {
+  const { t } = useTranslation('campaigns');
+  const { user, workspace } = useProfile();
+  const { showSheet } = useDialogs();
+
+  return {
+    ensureEmailVerified: async () =>
+      user.emailVerified ||
+      showSheet(EmailVerificationPrompt, {
+        title: t('verification.title'),
+        subtitle: t('verification.message', { email: user.email }),
+      }),
+    ensurePostalAddress: async () =>
+      Boolean(workspace.postalAddress) ||
+      showSheet(PostalAddressPrompt, {
+        title: t('postalAddress.title'),
+        subtitle: t('postalAddress.message'),
+      }),
+  };
+}
+
+/** Returns `[sendTest({ subject, body }), isSending]`. */
+export function useTestSend() {
+  const { t } = useTranslation('campaigns');
+  const api = useApi();
+  const { showSuccess, showWarning } = useFeedback();
+  const { ensureEmailVerified } = useSenderPrompts();
+
+  return useAction(async (content) => {
+    const [contentError] = listContentErrors(content);
+    if (contentError) {
+      showWarning(contentError.message);
+    } else if (await ensureEmailVerified()) {
+      const { email } = await sendTestMessage(api, content);
+      showSuccess(t('test.sent', { email }));
+    }
+  });
+}
+
+/**
+ * Returns `confirmAndSend(campaign, submitRequest)`, which resolves to false when the user cancels.
+ * `submitRequest` receives the `sendRequest` function that useRecordRequest takes.
+ */
+export function useConfirmedSend() {
+  const { t } = useTranslation('campaigns');
+  const { api, requestSync } = useWorkspaceSync();
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { ensureEmailVerified, ensurePostalAddress } = useSenderPrompts();
+
+  async function countRecipients(segment) {
+    // Queued edits of leads and suppressions change the audience.
+    await requestSync();
+    const { recipientCount } = await countAudience(api, segment);
+    if (recipientCount === 0) {
+      throw new ApiError({ code: 'NO_RECIPIENTS', message: 'segment matches no recipient' });
+    }
+    return recipientCount;
+  }
+
+  return async function confirmAndSend({ name, segment, scheduledAt }, submitRequest) {
+    const count = await countRecipients(segment);
+    const time = scheduledAt && formatDateTime(scheduledAt);
+    const getText = (key) =>
+      t(`${scheduledAt ? 'schedule' : 'send'}.${key}`, { name, count, time });
+
+    const isConfirmed =
+      (await ensureEmailVerified()) &&
+      (await ensurePostalAddress()) &&
+      (await confirmAction({
+        title: getText('title'),
+        message: getText('message'),
+        confirmLabel: getText('confirm'),
+        tone: 'primary',
+      }));
+    if (!isConfirmed) {
+      return false;
+    }
+
+    await submitRequest((client, campaignId) => sendCampaign(client, campaignId, scheduledAt));
+    showSuccess(getText('done'));
+    return true;
+  };
+}
+
+/** Returns the Button props of each action that changes the state of a saved campaign. */
+export function useStateActions(campaign) {
+  const { t } = useTranslation('campaigns');
+  const { showSuccess } = useFeedback();
+  const confirmAndSend = useConfirmedSend();
+  const sendRecordRequest = useRecordRequest('campaigns');
+  const submitRequest = (sendRequest) => sendRecordRequest(campaign.id, sendRequest);
+
+  // A scheduled campaign can only be sent ahead of its time.
+  const scheduledAt = campaign.state === 'draft' ? campaign.scheduledAt : null;
+  const [startSend, isSending] = useAction(() =>
+    confirmAndSend({ ...campaign, scheduledAt }, submitRequest),
+  );
+  const [cancelSchedule, isUnscheduling] = useAction(async () => {
+    await submitRequest(unscheduleCampaign);
+    showSuccess(t('unschedule.done'));
+  });
+  const [retrySend, isRetrying] = useAction(async () => {
+    await submitRequest(retryCampaign);
+    showSuccess(t('send.done'));
+  });
+
+  return {
+    sendAction: {
+      label: t(scheduledAt ? 'schedule.action' : 'send.action'),
+      onPress: startSend,
+      isLoading: isSending,
+    },
+    unscheduleAction: {
+      label: t('unschedule.action'),
+      onPress: cancelSchedule,
+      isLoading: isUnscheduling,
+    },
+    retryAction: {
+      label: t('failure.retry', { count: campaign.failedCount }),
+      onPress: retrySend,
+      isLoading: isRetrying,
+    },
+  };
+}

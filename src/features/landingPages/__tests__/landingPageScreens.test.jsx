@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { pressControl } from '../../leads/__tests__/leadFixtures';
+
+const PUBLISHED_PAGE = {
+  title: 'Spring offer',
+  slug: 'spring-offer',
+  content: '',
+  fields: ['email'],
+  thankYouText: '',
+  published: true,
+  views: 40,
+  submissions: 5,
+  conversionRate: 0.125,
+  url: 'https://crm.example.com/p/acme/spring-offer',
+};
+
+async function renderPublishedPage(screenName, role = 'marketer') {
+  const workspace = await createTestWorkspace({ role });
+  const { id } = workspace.saveRecord('landing-pages', PUBLISHED_PAGE);
+  await renderScreen(workspace, screenName, { id });
+  return workspace;
+}
+
+describe('a new page', () => {
+  let workspace;
+
+  beforeEach(async () => {
+    workspace = await createTestWorkspace({ role: 'marketer' });
+    workspace.saveRecord('landing-pages', PUBLISHED_PAGE);
+    await renderScreen(workspace, 'LandingPageForm');
+    await fillField('Title', 'Open day');
+  });
+
+  test('gets a slug from its title', () => {
+    expect(screen.getByLabelText('Page address')).toHaveDisplayValue('open-day');
+  });
+
+  test('keeps a typed slug when its title changes', async () => {
+    await fillField('Page address', 'visit');
+
+    await fillField('Title', 'Open day 2027');
+
+    expect(screen.getByLabelText('Page address')).toHaveDisplayValue('visit');
+  });
+
+  test.each(['ab', 'Open-Day', 'a'.repeat(61)])('refuses the slug "%s"', async (slug) => {
+    await fillField('Page address', slug);
+
+    await pressButton('Save draft');
+
+    expect(
+      await screen.findByText('Use 3–60 lowercase letters, digits or hyphens.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('refuses the slug of another page', async () => {
+    await fillField('Page address', 'spring-offer');
+
+    await pressButton('Save draft');
+
+    expect(await screen.findByText(/already uses this address/)).toBeOnTheScreen();
+    expect(workspace.listOutboxItems()).toEqual([]);
+  });
+});
+
+test('refuses a form that cannot identify a lead', async () => {
+  await renderPublishedPage('LandingPageForm');
+  await pressControl('checkbox', 'Message');
+  await pressControl('checkbox', 'Email');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/^The form needs a name/)).toBeOnTheScreen();
+});
+
+test('saves form fields in the order of their chips', async () => {
+  const workspace = await renderPublishedPage('LandingPageForm');
+  await pressControl('checkbox', 'First name');
+
+  await pressButton('Save changes');
+
+  await waitFor(() =>
+    expect(workspace.listRecords('landing-pages')[0].fields).toEqual(['firstName', 'email']),
+  );
+});
+
+test('shares the address of a published page', async () => {
+  const { platform } = await renderPublishedPage('LandingPageDetail');
+
+  await pressButton('Share');
+
+  expect(platform.files.shareLink).toHaveBeenCalledWith({
+    title: 'Spring offer',
+    url: PUBLISHED_PAGE.url,
+  });
+});
+
+test('offers a manager no action that changes a page', async () => {
+  await renderPublishedPage('LandingPageDetail', 'manager');
+
+  expect(await screen.findByText(PUBLISHED_PAGE.url)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Edit page|More actions/ })).toBeNull();
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import { useRecordRequest } from '../../../sync/useRecordRequest';
+import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
+import { publishLandingPage } from '../api';
+
+export function PageFooter({ page }) {
+  const { t } = useTranslation('landingPages');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showSuccess } = useFeedback();
+  const sendRecordRequest = useRecordRequest('landing-pages');
+
+  const editAction = {
+    label: t('detail.edit'),
+    onPress: () => navigation.navigate('LandingPageForm', { id: page.id }),
+  };
+  const [publishPage, isPublishing] = useAction(async () => {
+    await sendRecordRequest(page.id, publishLandingPage);
+    showSuccess(t('publish.done'));
+  });
+
+  if (page.published) {
+    return <Button {...editAction} />;
+  }
+  return (
+    <>
+      <OfflineNotice message={t('publish.offline')} />
+      <Row align="stretch">
+        <Button variant="tonal" {...editAction} style={layoutStyles.fill} />
+        <Button
+          label={t('publish.action')}
+          isLoading={isPublishing}
+          disabled={isOffline}
+          onPress={publishPage}
+          style={layoutStyles.fill}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Card, Column, Divider, Row, SyncMarker, Typography } from '../../../design-system';
+import { VisitFigures } from '../../campaigns/components/VisitFigures';
+import { PageStatePill } from './PageStatePill';
+
+export const PageRow = memo(function PageRow({ page }) {
+  const navigation = useNavigation();
+
+  return (
+    <Card onPress={() => navigation.navigate('LandingPageDetail', { id: page.id })}>
+      <Row align="flex-start">
+        <Column fill gap="xxs">
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {page.title}
+          </Typography>
+          <Typography variant="caption" color="textTertiary" numberOfLines={1}>
+            {`/${page.slug}`}
+          </Typography>
+        </Column>
+        <Column gap="xs">
+          <PageStatePill page={page} />
+          <SyncMarker record={page} />
+        </Column>
+      </Row>
+      <Divider />
+      <VisitFigures totals={page} />
+    </Card>
+  );
+});

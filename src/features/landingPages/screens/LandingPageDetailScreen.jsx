@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import {
+  Card,
+  ListGroup,
+  ListItem,
+  Notice,
+  Pill,
+  RecordFallbackScreen,
+  Row,
+  Screen,
+  ScrollContent,
+  Typography,
+} from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { RecordHeading } from '../../campaigns/components/RecordHeading';
+import { VisitFigures } from '../../campaigns/components/VisitFigures';
+import { PageAddressCard } from '../components/PageAddressCard';
+import { PageFooter } from '../components/PageFooter';
+import { PageStatePill } from '../components/PageStatePill';
+import { useFormFieldOptions, useOpenPreview } from '../hooks';
+import { usePageMenu } from '../usePageMenu';
+
+function FormFieldsCard({ page }) {
+  const { t } = useTranslation('landingPages');
+  const selectedOptions = useFormFieldOptions().filter(({ value }) => page.fields.includes(value));
+
+  return (
+    <Card gap="sm">
+      <Typography variant="label" color="textTertiary">
+        {t('fields.fields')}
+      </Typography>
+      <Row wrap>
+        {selectedOptions.map(({ value, label }) => (
+          <Pill key={value} label={label} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function PageDetail({ page, onRefresh }) {
+  const { t } = useTranslation('landingPages');
+  const navigation = useNavigation();
+  const canEdit = usePermission('marketing.edit');
+  const openMenu = usePageMenu(page);
+  const openPreview = useOpenPreview();
+  const openLeads = () =>
+    navigation.push('Leads', { filters: { sourceRef: page.id, sort: 'newest' } });
+
+  return (
+    <Screen
+      title={t('landingPage')}
+      actions={[canEdit && { icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu }]}
+      footer={canEdit && <PageFooter page={page} />}
+    >
+      <ScrollContent gap="md" onRefresh={onRefresh}>
+        <RecordHeading record={page} title={page.title} subtitle={`/${page.slug}`}>
+          <PageStatePill page={page} />
+        </RecordHeading>
+        <ConflictNotice parentId={page.id} />
+        {page.published ? (
+          <PageAddressCard page={page} />
+        ) : (
+          <Notice tone="neutral" icon={EyeOff} message={t('detail.unpublished')} />
+        )}
+        <Card>
+          <VisitFigures totals={page} variant="title" />
+        </Card>
+        <ListGroup>
+          <ListItem icon={Users} title={t('detail.leads')} onPress={openLeads} />
+          <ListItem
+            icon={Eye}
+            tone="neutral"
+            title={t('preview.open')}
+            onPress={() => openPreview(page)}
+          />
+        </ListGroup>
+        <FormFieldsCard page={page} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function LandingPageDetailScreen({ route }) {
+  const { t } = useTranslation('landingPages');
+  const query = useRecord('landing-pages', route.params.id);
+
+  if (!query.record) {
+    return <RecordFallbackScreen title={t('landingPage')} query={query} />;
+  }
+  return <PageDetail page={query.record} onRefresh={query.refresh} />;
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../design-system';
+import { HtmlPreview } from '../../campaigns/components/HtmlPreview';
+import { usePagePreview } from '../hooks';
+
+/** Takes the route parameters `title`, `content` and `fields`, so that it also shows unsaved text. */
+export function LandingPagePreviewScreen({ route }) {
+  const { t } = useTranslation('landingPages');
+  const query = usePagePreview(route.params);
+
+  return (
+    <Screen title={t('preview.title')} subtitle={t('preview.subtitle')}>
+      <HtmlPreview query={query} label={t('preview.label')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useRef, useState } from 'react';
+import { generateId } from '../utils/ids';
+import { useRecordEdits } from './syncHooks';
+import { useRecordRequest } from './useRecordRequest';
+
+/**
+ * Saves the record of a form that can stay open after a save, so only its first save creates one.
+ * @param {object} options
+ * @param {object} options.form The result of useForm.
+ * @param {object} [options.record] The record as it was when the form opened.
+ * @param {object} options.localValues See recordEdits.js.
+ */
+export function useDraftRecord(entity, { form, record, localValues }) {
+  const { createRecord, updateRecord } = useRecordEdits();
+  const sendRecordRequest = useRecordRequest(entity);
+  const [recordId] = useState(() => record?.id ?? generateId());
+  const savedRecordRef = useRef(record);
+
+  async function saveDraft(values) {
+    const savedRecord = savedRecordRef.current;
+    await (savedRecord
+      ? updateRecord(entity, savedRecord, values)
+      : createRecord(entity, { id: recordId, ...values }, { localValues }));
+    savedRecordRef.current = { ...savedRecord, id: recordId, ...values };
+  }
+
+  /** Saves `values`, then calls `sendRequest` as useRecordRequest does. */
+  async function submitDraft(values, sendRequest) {
+    await saveDraft(values);
+    try {
+      await sendRecordRequest(recordId, sendRequest);
+    } catch (error) {
+      // The values are stored, so closing the form must not warn about unsaved input.
+      form.reset(values);
+      throw error;
+    }
+  }
+
+  return { recordId, saveDraft, submitDraft };
+}
