@@ -1,0 +1,3 @@
+export function retryWorkflowRun(api, runId) {
+  return api.post(`/workflow-runs/${runId}/retry`);
+}

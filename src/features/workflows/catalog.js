@@ -1,0 +1,153 @@
+import { t } from 'i18next';
+import { getEnumValues } from '../../api/validation';
+import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
+import { SALES_ROLES, SUPPORT_ROLES } from '../members/hooks';
+
+/**
+ * @typedef {object} FieldDefinition
+ * @property {string} name
+ * @property {string} label
+ * @property {'text' | 'number' | 'amount' | 'date' | 'choice'} type
+ * @property {{ value: unknown, label: string }[]} [options] Only for type "choice".
+ *
+ * @typedef {object} Catalog Everything that a workflow on one type of record can refer to.
+ * @property {FieldDefinition[]} conditionFields
+ * @property {FieldDefinition[]} settableFields
+ * @property {string[]} assigneeRoles
+ * @property {object[]} members
+ * @property {object[]} templates
+ * @property {string} currency
+ */
+
+export const PARENT_TYPE_BY_TRIGGER = {
+  lead_created: 'lead',
+  stage_changed: 'opportunity',
+  ticket_created: 'ticket',
+  ticket_resolved: 'ticket',
+};
+
+// No edit can move a record to its `unsettableStatus`.
+const TARGET_BY_PARENT_TYPE = {
+  lead: {
+    entity: 'leads',
+    schemaName: 'Lead',
+    assigneeRoles: SALES_ROLES,
+    unsettableStatus: 'converted',
+  },
+  opportunity: { entity: 'opportunities', schemaName: 'Opportunity', assigneeRoles: SALES_ROLES },
+  ticket: {
+    entity: 'tickets',
+    schemaName: 'Ticket',
+    assigneeRoles: SUPPORT_ROLES,
+    unsettableStatus: 'new',
+  },
+};
+
+const LABELS_KEY_BY_ENUM_FIELD = {
+  priority: 'priorities',
+  source: 'sources',
+  status: 'statuses',
+  type: 'types',
+};
+
+const OPERATOR_SCHEMA_BY_FIELD_TYPE = {
+  text: 'WorkflowTextOperator',
+  number: 'WorkflowNumberOperator',
+  amount: 'WorkflowNumberOperator',
+  date: 'WorkflowNumberOperator',
+  choice: 'WorkflowChoiceOperator',
+};
+
+function listChoiceOptions(name, target, { stages, members }) {
+  if (name === 'stageId') {
+    return stages.map((stage) => ({ value: stage.id, label: stage.name }));
+  }
+  if (name === 'ownerId' || name === 'assigneeId') {
+    return members
+      .filter((member) => target.assigneeRoles.includes(member.role))
+      .map((member) => ({ value: member.id, label: member.displayName }))
+      .sort((first, second) => first.label.localeCompare(second.label));
+  }
+  return getEnumValues(`${target.schemaName}Fields.${name}`).map((value) => ({
+    value,
+    label: t(`${target.entity}:${LABELS_KEY_BY_ENUM_FIELD[name]}.${value}`),
+  }));
+}
+
+function defineBuiltInField(name, target, references) {
+  const label = t([`workflows:recordFields.${name}`, `${target.entity}:fields.${name}`]);
+
+  if (getEnumValues('WorkflowChoiceField').includes(name)) {
+    return { name, label, type: 'choice', options: listChoiceOptions(name, target, references) };
+  }
+  if (getEnumValues('WorkflowNumberField').includes(name)) {
+    return { name, label, type: name === 'amount' ? 'amount' : 'number' };
+  }
+  return { name, label, type: 'text' };
+}
+
+function defineSettableField(name, target, references) {
+  const field = defineBuiltInField(name, target, references);
+  return name === 'status'
+    ? { ...field, options: field.options.filter(({ value }) => value !== target.unsettableStatus) }
+    : field;
+}
+
+function defineCustomField(customField) {
+  const field = { name: getCustomFieldPath(customField), label: customField.name };
+  const values = { choice: customField.options, boolean: [true, false] }[customField.type];
+  if (!values) {
+    return { ...field, type: customField.type };
+  }
+
+  const options = values.map((value) => ({
+    value,
+    label: formatCustomFieldValue(customField, value),
+  }));
+  return { ...field, type: 'choice', options };
+}
+
+/**
+ * @param {'lead' | 'opportunity' | 'ticket'} parentType
+ * @param {object} references The result of useWorkflowReferences.
+ * @returns {Catalog}
+ */
+export function buildCatalog(parentType, references) {
+  const { members, templates, currency } = references;
+  const target = TARGET_BY_PARENT_TYPE[parentType];
+  const conditionFields = getEnumValues(`${target.schemaName}WorkflowConditionField`).map((name) =>
+    defineBuiltInField(name, target, references),
+  );
+  const settableFields = getEnumValues(`${target.schemaName}WorkflowSettableField`).map((name) =>
+    defineSettableField(name, target, references),
+  );
+  const customFields = references.customFields
+    .filter(({ entity }) => entity === target.entity)
+    .map(defineCustomField);
+
+  return {
+    conditionFields: [...conditionFields, ...customFields],
+    settableFields: [...settableFields, ...customFields],
+    assigneeRoles: target.assigneeRoles,
+    members,
+    templates,
+    currency,
+  };
+}
+
+/** @returns {FieldDefinition | undefined} Undefined for a custom field that was deleted. */
+export function findField(fields, name) {
+  return fields.find((field) => field.name === name);
+}
+
+export function listFieldOptions(fields) {
+  return fields.map(({ name, label }) => ({ value: name, label }));
+}
+
+export function listOperators(field) {
+  return getEnumValues(OPERATOR_SCHEMA_BY_FIELD_TYPE[field.type]);
+}
+
+export function isUnaryOperator(operator) {
+  return getEnumValues('WorkflowUnaryOperator').includes(operator);
+}

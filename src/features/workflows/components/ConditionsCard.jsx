@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Funnel from 'lucide-react-native/icons/funnel';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getContractSchema } from '../../../api/validation';
+import {
+  Card,
+  Chip,
+  IconTile,
+  layoutStyles,
+  Notice,
+  Row,
+  Typography,
+  useDialogs,
+} from '../../../design-system';
+import { findConditionError } from '../definitionErrors';
+import { describeCondition } from '../descriptions';
+import { ConditionChip } from './ConditionChip';
+import { ConditionEditor } from './ConditionEditor';
+
+const MAX_CONDITION_COUNT = getContractSchema('WorkflowFields.conditions').maxItems;
+
+export function ConditionsCard({ form, catalog }) {
+  const { t } = useTranslation('workflows');
+  const { showSheet } = useDialogs();
+  const { field, fieldState } = useController({ control: form.control, name: 'conditions' });
+  const conditions = field.value;
+
+  /** An `index` past the end adds a condition. */
+  async function editCondition(index) {
+    const condition = await showSheet(ConditionEditor, {
+      title: t('conditions.editorTitle'),
+      condition: conditions[index] ?? {},
+      catalog,
+    });
+    if (condition) {
+      field.onChange([...conditions.slice(0, index), condition, ...conditions.slice(index + 1)]);
+    }
+  }
+
+  return (
+    <Card gap="sm">
+      <Row gap="md">
+        <IconTile icon={Funnel} tone="info" />
+        <Typography role="heading" variant="bodyStrong" style={layoutStyles.fill}>
+          {t('conditions.title', { count: conditions.length })}
+        </Typography>
+      </Row>
+      <Row wrap>
+        {conditions.map((condition, index) => (
+          <ConditionChip
+            key={index}
+            label={describeCondition(condition, catalog)}
+            hasError={Boolean(findConditionError(condition, catalog))}
+            onEdit={() => editCondition(index)}
+            onRemove={() => field.onChange(conditions.filter((other) => other !== condition))}
+          />
+        ))}
+        {conditions.length < MAX_CONDITION_COUNT && (
+          <Chip
+            isSelected
+            icon={Plus}
+            label={t('conditions.add')}
+            onPress={() => editCondition(conditions.length)}
+          />
+        )}
+      </Row>
+      {fieldState.error && (
+        <Notice tone="danger" icon={CircleAlert} message={fieldState.error.message} />
+      )}
+    </Card>
+  );
+}

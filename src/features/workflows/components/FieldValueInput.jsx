@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
+import { DateField, SelectField, TextField } from '../../../design-system';
+import { NumberField } from '../../customFields/components/NumberField';
+
+/**
+ * Edits the form's `value`.
+ * @param {{ form: object, field: import('../catalog').FieldDefinition }} props
+ */
+export function FieldValueInput({ form, field }) {
+  const { t } = useTranslation('workflows');
+  const { currency } = useProfile().workspace;
+  const inputProps = { form, name: 'value', label: t('inputs.value') };
+
+  switch (field.type) {
+    case 'choice':
+      return <SelectField {...inputProps} options={field.options} />;
+    case 'amount':
+      return <TextField {...inputProps} kind="amount" suffix={currency} />;
+    case 'number':
+      // The key discards the text that was typed for another field.
+      return <NumberField key={field.name} {...inputProps} />;
+    case 'date':
+      return <DateField {...inputProps} />;
+    default:
+      return <TextField {...inputProps} />;
+  }
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Column,
+  ListGroup,
+  ListItem,
+  Notice,
+  Pill,
+  spacing,
+  Typography,
+  useAction,
+} from '../../../design-system';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { formatDateTime } from '../../../utils/dates';
+import { useFeatureEntries } from '../../featureRegistry';
+import { retryWorkflowRun } from '../api';
+import { buildCatalog } from '../catalog';
+import { useWorkflowReferences } from '../hooks';
+import { RunStep } from './RunStep';
+
+const TONE_BY_STATUS = {
+  queued: 'info',
+  succeeded: 'success',
+  failed: 'danger',
+  stopped: 'warning',
+};
+
+function RetryButton({ runId }) {
+  const { t } = useTranslation('workflows');
+  const { api, requestSync } = useWorkspaceSync();
+  const offlineReason = useOfflineReason();
+
+  const [retryRun, isRetrying] = useAction(async () => {
+    // A retry uses the workflow's current actions, so a queued correction has to arrive first.
+    await requestSync();
+    await retryWorkflowRun(api, runId);
+    await requestSync();
+  });
+
+  return (
+    <Column gap="xs">
+      <Button
+        variant="tonal"
+        icon={RotateCw}
+        label={t('actions.retry')}
+        isLoading={isRetrying}
+        disabled={Boolean(offlineReason)}
+        onPress={retryRun}
+      />
+      <Typography variant="caption" color="textTertiary" align="center">
+        {offlineReason ?? t('runs.retryHint')}
+      </Typography>
+    </Column>
+  );
+}
+
+/** @param {{ run: import('../../../api/schema').components['schemas']['WorkflowRun'] }} props */
+export function RunCard({ run }) {
+  const { t } = useTranslation('workflows');
+  const navigation = useNavigation();
+  const catalog = buildCatalog(run.parentType, useWorkflowReferences());
+  const recordType = useFeatureEntries('recordTypes').find(
+    ({ parentType }) => parentType === run.parentType,
+  );
+  const openRecord = () => navigation.push(recordType.detailScreen, { id: run.parentId });
+
+  return (
+    <ListGroup>
+      <ListItem
+        icon={recordType.icon}
+        tone="neutral"
+        title={run.parentName ?? t('runs.deletedRecord')}
+        description={formatDateTime(run.createdAt)}
+        trailing={
+          <Column>
+            <Pill tone={TONE_BY_STATUS[run.status]} label={t(`runs.statuses.${run.status}`)} />
+          </Column>
+        }
+        onPress={run.parentName ? openRecord : undefined}
+      />
+      <Column gap="md" style={styles.steps}>
+        {run.stopReason && (
+          <Notice tone="warning" message={t(`runs.stopReasons.${run.stopReason}`)} />
+        )}
+        {run.steps.map((step, index) => (
+          <RunStep key={index} step={step} runStatus={run.status} catalog={catalog} />
+        ))}
+        {run.status === 'failed' && <RetryButton key={run.id} runId={run.id} />}
+      </Column>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { padding: spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from 'i18next';
+import { lazy, mixed, number, object } from 'yup';
+import { amountRule, buildRequiredTextRule } from '../../api/validation';
+import { formatAmountInput } from '../../utils/money';
+import { findField, isUnaryOperator } from './catalog';
+
+// The forms of one condition and of one action. Their resolvers need the form context
+// `{ fields }`, the definitions that `field` can name.
+
+const getNumberMessage = () => t('workflows:validation.number');
+
+const choiceRule = mixed().required(() => t('workflows:validation.choice'));
+
+const VALUE_RULE_BY_FIELD_TYPE = {
+  text: buildRequiredTextRule('Name').trim(),
+  number: number().typeError(getNumberMessage).required(getNumberMessage),
+  amount: amountRule,
+  date: mixed().required(() => t('workflows:validation.date')),
+  choice: choiceRule,
+};
+
+const valueRule = lazy((_value, { parent, context }) => {
+  const field = findField(context.fields, parent.field);
+  return field && !isUnaryOperator(parent.operator)
+    ? VALUE_RULE_BY_FIELD_TYPE[field.type]
+    : mixed().nullable();
+});
+
+const RULES_BY_ACTION_TYPE = {
+  assign: { memberId: choiceRule },
+  add_tag: { tag: buildRequiredTextRule('WorkflowAction.tag').trim() },
+  send_email: { templateId: choiceRule },
+  create_task: { body: buildRequiredTextRule('WorkflowAction.body').trim() },
+  set_field: { field: choiceRule, value: valueRule },
+};
+
+export const conditionResolver = yupResolver(object({ field: choiceRule, value: valueRule }));
+
+export function buildActionResolver(actionType) {
+  return yupResolver(object(RULES_BY_ACTION_TYPE[actionType]));
+}
+
+/** The form value of the input for `field` while it is empty. */
+export function getEmptyValue(field) {
+  return ['text', 'amount'].includes(field.type) ? '' : null;
+}
+
+/** @param {object} entry A condition or an action. The API holds a number as text or as a number. */
+export function getEntryFormValues(entry, fields) {
+  const fieldType = findField(fields, entry.field)?.type;
+
+  if (fieldType === 'amount') {
+    return { ...entry, value: formatAmountInput(String(entry.value ?? '')) };
+  }
+  if (fieldType === 'number' && typeof entry.value === 'string') {
+    return { ...entry, value: Number(entry.value) };
+  }
+  return entry;
+}
+
+export function toCondition({ field, operator, value }) {
+  return isUnaryOperator(operator) ? { field, operator } : { field, operator, value };
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  FormScreen,
+  RecordFallbackScreen,
+  TextField,
+  ToggleField,
+  useAction,
+  useDialogs,
+  useFeedback,
+} from '../../../design-system';
+import { useRecordEdits } from '../../../sync/syncHooks';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { WorkflowDefinition } from '../components/WorkflowDefinition';
+import { useRunSummary, useWorkflowReferences } from '../hooks';
+import { listRecipes } from '../recipes';
+import { getWorkflowFormValues, workflowResolver } from '../workflowForm';
+
+function WorkflowEditor({ workflow, recipe }) {
+  const { t } = useTranslation('workflows');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const references = useWorkflowReferences();
+  const runSummary = useRunSummary(workflow?.id);
+  const form = useForm({
+    resolver: workflowResolver,
+    context: { references, workflow },
+    defaultValues: getWorkflowFormValues(workflow ?? recipe),
+  });
+
+  async function saveWorkflow(values) {
+    await (workflow
+      ? updateRecord('workflows', workflow, values)
+      : createRecord('workflows', values));
+    showSuccess(t('saved'));
+    navigation.goBack();
+  }
+
+  const [deleteWorkflow] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: t('actions.delete'),
+    });
+    if (isConfirmed) {
+      // Without the reset, leaving would ask about edits to a workflow that is gone.
+      form.reset();
+      await deleteRecord('workflows', workflow);
+      showSuccess(t('deleted'));
+      navigation.popTo('Workflows');
+    }
+  });
+
+  const openHistory = () => navigation.navigate('WorkflowRuns', { id: workflow.id });
+
+  return (
+    <FormScreen
+      title={t(workflow ? 'editTitle' : 'add')}
+      actions={[
+        workflow && { icon: History, label: t('runs.title'), onPress: openHistory },
+        workflow && { icon: Trash, label: t('delete'), onPress: deleteWorkflow },
+      ]}
+      form={form}
+      submitLabel={t('save')}
+      onSubmit={saveWorkflow}
+    >
+      {workflow && <ConflictNotice parentId={workflow.id} />}
+      <TextField form={form} name="name" label={t('fields.name')} />
+      <WorkflowDefinition form={form} references={references} />
+      <ToggleField
+        form={form}
+        name="enabled"
+        label={t('fields.enabled')}
+        hint={workflow ? runSummary.text : t('enabledHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function WorkflowFormScreen({ route }) {
+  const { id, recipeKey } = route.params ?? {};
+  const query = useEditedRecord('workflows', id);
+  const recipe = listRecipes().find(({ key }) => key === recipeKey);
+
+  if (id && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <WorkflowEditor workflow={query.record} recipe={recipe} />;
+}

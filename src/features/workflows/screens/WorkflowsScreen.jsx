@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Workflow from 'lucide-react-native/icons/workflow';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  FloatingButton,
+  ListGroup,
+  ListItem,
+  RecordList,
+  Screen,
+  useDialogs,
+} from '../../../design-system';
+import { WorkflowCard } from '../components/WorkflowCard';
+import { useWorkflowList } from '../hooks';
+import { listRecipes } from '../recipes';
+
+export function WorkflowsScreen({ navigation }) {
+  const { t } = useTranslation('workflows');
+  const { showActions } = useDialogs();
+  const list = useWorkflowList();
+
+  const blankAction = {
+    label: t('startBlank'),
+    icon: Plus,
+    tone: 'primary',
+    onPress: () => navigation.navigate('WorkflowForm'),
+  };
+  const recipeActions = listRecipes().map(({ key, name, description, icon, tone }) => ({
+    label: name,
+    description,
+    icon,
+    tone,
+    onPress: () => navigation.navigate('WorkflowForm', { recipeKey: key }),
+  }));
+
+  const emptyState = (
+    <>
+      <EmptyState
+        icon={Workflow}
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+        action={blankAction}
+      />
+      <ListGroup title={t('recipes.title')}>
+        {recipeActions.map(({ label, ...itemProps }) => (
+          <ListItem key={label} title={label} {...itemProps} />
+        ))}
+      </ListGroup>
+    </>
+  );
+
+  return (
+    <Screen title={t('title')}>
+      <RecordList
+        list={list}
+        renderItem={({ item }) => <WorkflowCard workflow={item} />}
+        emptyState={emptyState}
+      />
+      {list.records.length > 0 && (
+        <FloatingButton
+          label={t('add')}
+          onPress={() => showActions({ title: t('add'), actions: [blankAction, ...recipeActions] })}
+        />
+      )}
+    </Screen>
+  );
+}

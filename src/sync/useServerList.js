@@ -1,0 +1,32 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { SERVER_QUERY_PREFIX } from './serverQueries';
+import { useApi } from './syncHooks';
+
+/**
+ * Pages through a list that the phone does not cache. The result is a RecordList's `list`.
+ * @param {object} options
+ * @param {unknown[]} options.queryKey
+ * @param {(api: object, cursor?: string) => Promise<{ data: object[], meta?: object }>} options.fetchPage
+ * @param {string[]} options.entities A change to one of these entities refetches the list.
+ */
+export function useServerList({ queryKey, fetchPage, entities }) {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: [SERVER_QUERY_PREFIX, ...queryKey],
+    queryFn: ({ pageParam: cursor }) => fetchPage(api, cursor),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.meta?.nextCursor,
+    meta: { entities },
+    gcTime: 0,
+  });
+
+  return {
+    records: query.data?.pages.flatMap((page) => page.data) ?? [],
+    error: query.error,
+    isLoading: query.isLoading,
+    isPartial: query.isError && query.hasNextPage,
+    hasMore: query.hasNextPage && !query.isError,
+    refresh: () => query.refetch(),
+    loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+  };
+}
