@@ -2,15 +2,13 @@ import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
 import { useMemberPreference } from '../../preferences/usePreference';
 import { useRecordList } from '../../sync/useRecordList';
-import { createRecordSearch } from '../../utils/search';
-import { useContactList, useRecordOrContactMatcher } from '../contacts/hooks';
+import { useContactList } from '../contacts/hooks';
 import { useFeatureEntries } from '../featureRegistry';
 import { buildLeadMatcher } from '../leads/hooks';
 import { useOpportunityList } from '../opportunities/hooks';
+import { useTicketList } from '../tickets/hooks';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
-
-const buildTicketMatcher = createRecordSearch(['number', 'subject', 'contactName']);
 
 /**
  * Returns a `{ recordType, list }` for each searchable entity that the member may read. Blank
@@ -20,17 +18,13 @@ export function useSearchSections(searchText) {
   const { permissions } = useProfile();
   const recordTypes = useFeatureEntries('recordTypes');
   const matchesLead = useMemo(() => buildLeadMatcher(searchText), [searchText]);
-  const matchesTicket = useRecordOrContactMatcher(
-    buildTicketMatcher,
-    searchText.replace(/#(?=\d)/g, ''),
-  );
   const serverFilters = { q: searchText || undefined };
 
   const listsByEntity = {
     contacts: useContactList(searchText),
     leads: useRecordList('leads', { matchesRecord: matchesLead, serverFilters }),
     opportunities: useOpportunityList(serverFilters),
-    tickets: useRecordList('tickets', { matchesRecord: matchesTicket, serverFilters }),
+    tickets: useTicketList(serverFilters),
   };
 
   return Object.entries(listsByEntity)
