@@ -131,6 +131,7 @@ test('a new workspace, long names and no connection', async ({ page, context }) 
   await pressSheetButton(page, 'Cancel');
 
   await context.setOffline(true);
+  await fillField(page, 'Message', 'Hello again');
   await pressButton(page, 'Save draft');
   await captureWhenVisible(getText(page, 'Pending'), 'draft-offline');
   await pressButton(page, 'Back');

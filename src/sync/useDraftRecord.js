@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { generateId } from '../utils/ids';
 import { useRecordEdits } from './syncHooks';
-import { useRecordRequest } from './useRecordRequest';
 
 /**
  * Saves the record of a form that can stay open after a save, so only its first save creates one.
@@ -12,7 +11,6 @@ import { useRecordRequest } from './useRecordRequest';
  */
 export function useDraftRecord(entity, { form, record, localValues }) {
   const { createRecord, updateRecord } = useRecordEdits();
-  const sendRecordRequest = useRecordRequest(entity);
   const [recordId] = useState(() => record?.id ?? generateId());
   const savedRecordRef = useRef(record);
 
@@ -24,15 +22,14 @@ export function useDraftRecord(entity, { form, record, localValues }) {
     savedRecordRef.current = { ...savedRecord, id: recordId, ...values };
   }
 
-  /** Saves `values`, then calls `sendRequest` as useRecordRequest does. */
-  async function submitDraft(values, sendRequest) {
+  /** Saves `values`, then returns the result of `submitRecord()`, which can fail or be cancelled. */
+  async function submitDraft(values, submitRecord) {
     await saveDraft(values);
     try {
-      await sendRecordRequest(recordId, sendRequest);
-    } catch (error) {
+      return await submitRecord();
+    } finally {
       // The values are stored, so closing the form must not warn about unsaved input.
-      form.reset(values);
-      throw error;
+      form.reset(values, { keepValues: true });
     }
   }
 

@@ -54,7 +54,7 @@ export function getDuplicateValues(campaign) {
 /** Lists the `{ field, message }` of each value that a draft may have but a test message may not. */
 export function listContentErrors({ subject, body }) {
   return [
-    subject.trim() === '' && { field: 'subject', message: t('errors:SUBJECT_REQUIRED') },
+    subject.trim() === '' && { field: 'subject', message: t('campaigns:editor.subjectRequired') },
     body.trim() === '' && { field: 'body', message: t('campaigns:editor.bodyRequired') },
   ].filter(Boolean);
 }

@@ -36,6 +36,14 @@ export const APPEARANCE_BY_STAT = {
   failed: { icon: CircleAlert, tone: 'danger' },
 };
 
+const MERGE_FIELD_PATTERN = /\{\{\s*(\w+)\s*(?:\|[^{}]*)?\}\}/g;
+
+/** Shows each merge field by its label, as in "News for [First name]". */
+export function describeSubject(subject) {
+  const labelMergeField = (_match, name) => `[${t(`mergeFields.${name}`, { defaultValue: name })}]`;
+  return subject.replace(MERGE_FIELD_PATTERN, labelMergeField) || t('campaigns:noSubject');
+}
+
 export function describeSegment({ statuses, tags }) {
   const statusLabels = statuses.map((status) => t(`leads:statuses.${status}`));
   const tagLabels = tags.map((tag) => `“${tag}”`);

@@ -1,8 +1,7 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { SERVER_QUERY_PREFIX } from '../../sync/serverQueries';
-import { useApi } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
+import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import {
@@ -38,27 +37,12 @@ export function useCampaignPreview(content) {
   });
 }
 
-/** Recipients are not cached on the phone. The result has the shape that RecordList takes. */
 export function useRecipientList(campaignId, stat) {
-  const api = useApi();
-  const query = useInfiniteQuery({
-    queryKey: [SERVER_QUERY_PREFIX, 'campaign-recipients', campaignId, stat],
-    queryFn: ({ pageParam: cursor }) => fetchRecipientPage(api, campaignId, { stat, cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.meta?.nextCursor,
-    meta: { entities: ['campaigns'] },
-    gcTime: 0,
+  return useServerList({
+    queryKey: ['campaign-recipients', campaignId, stat],
+    fetchPage: (api, cursor) => fetchRecipientPage(api, campaignId, { stat, cursor }),
+    entities: ['campaigns'],
   });
-
-  return {
-    records: query.data?.pages.flatMap((page) => page.data) ?? [],
-    error: query.error,
-    isLoading: query.isLoading,
-    isPartial: query.isError && query.hasNextPage,
-    hasMore: query.hasNextPage && !query.isError,
-    refresh: () => query.refetch(),
-    loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
-  };
 }
 
 export function useMarketingDashboard() {

@@ -56,13 +56,11 @@ export function useTestSend() {
   });
 }
 
-/**
- * Returns `confirmAndSend(campaign, submitRequest)`, which resolves to false when the user cancels.
- * `submitRequest` receives the `sendRequest` function that useRecordRequest takes.
- */
+/** Returns `confirmAndSend(campaign)`, which resolves to false when the user cancels. */
 export function useConfirmedSend() {
   const { t } = useTranslation('campaigns');
   const { api, requestSync } = useWorkspaceSync();
+  const sendRecordRequest = useRecordRequest('campaigns');
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const { ensureEmailVerified, ensurePostalAddress } = useSenderPrompts();
@@ -77,7 +75,7 @@ export function useConfirmedSend() {
     return recipientCount;
   }
 
-  return async function confirmAndSend({ name, segment, scheduledAt }, submitRequest) {
+  return async function confirmAndSend({ id, name, segment, scheduledAt }) {
     const count = await countRecipients(segment);
     const time = scheduledAt && formatDateTime(scheduledAt);
     const getText = (key) =>
@@ -96,7 +94,7 @@ export function useConfirmedSend() {
       return false;
     }
 
-    await submitRequest((client, campaignId) => sendCampaign(client, campaignId, scheduledAt));
+    await sendRecordRequest(id, () => sendCampaign(api, id, scheduledAt));
     showSuccess(getText('done'));
     return true;
   };
@@ -108,19 +106,16 @@ export function useStateActions(campaign) {
   const { showSuccess } = useFeedback();
   const confirmAndSend = useConfirmedSend();
   const sendRecordRequest = useRecordRequest('campaigns');
-  const submitRequest = (sendRequest) => sendRecordRequest(campaign.id, sendRequest);
 
   // A scheduled campaign can only be sent ahead of its time.
   const scheduledAt = campaign.state === 'draft' ? campaign.scheduledAt : null;
-  const [startSend, isSending] = useAction(() =>
-    confirmAndSend({ ...campaign, scheduledAt }, submitRequest),
-  );
+  const [startSend, isSending] = useAction(() => confirmAndSend({ ...campaign, scheduledAt }));
   const [cancelSchedule, isUnscheduling] = useAction(async () => {
-    await submitRequest(unscheduleCampaign);
+    await sendRecordRequest(campaign.id, unscheduleCampaign);
     showSuccess(t('unschedule.done'));
   });
   const [retrySend, isRetrying] = useAction(async () => {
-    await submitRequest(retryCampaign);
+    await sendRecordRequest(campaign.id, retryCampaign);
     showSuccess(t('send.done'));
   });
 

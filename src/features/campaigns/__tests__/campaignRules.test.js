@@ -1,7 +1,7 @@
 import { initializeTranslations } from '../../../i18n';
 import leadStrings from '../../leads/strings.json';
 import { getDuplicateValues, listSendErrors } from '../campaignForm';
-import { describeSegment } from '../campaignPresentation';
+import { describeSegment, describeSubject } from '../campaignPresentation';
 import { listCampaignTabs } from '../campaignTabs';
 import strings from '../strings.json';
 import { CAMPAIGN_EVENT_TYPES } from '../timelineEvents';
@@ -29,6 +29,13 @@ test.each([
   [{ statuses: ['new', 'qualified'], tags: ['a', 'b'] }, 'New, Qualified leads · Tags “a”, “b”'],
 ])('describes the segment %j as "%s"', (segment, expectedText) => {
   expect(describeSegment(segment)).toBe(expectedText);
+});
+
+test.each([
+  ['{{ firstName }}, prices for {{company|your team}}', '[First name], prices for [Company]'],
+  ['', 'No subject yet'],
+])('describes the subject "%s" as "%s"', (subject, expectedText) => {
+  expect(describeSubject(subject)).toBe(expectedText);
 });
 
 test('a duplicate keeps a name that has no room for the suffix', () => {

@@ -18,6 +18,8 @@ import { CAMPAIGN_MERGE_FIELDS } from '../campaignForm';
 import { useTestSend } from '../sendHooks';
 import { AudienceCount } from './AudienceCount';
 
+const FALLBACK_EXAMPLE = '{{firstName|there}}';
+
 function SegmentInputs({ form }) {
   const { t } = useTranslation('campaigns');
   const segment = useWatch({ control: form.control, name: 'segment' });
@@ -55,7 +57,11 @@ export function CampaignInputs({ form }) {
     <>
       <TextField {...getFieldProps('name')} hint={t('editor.nameHint')} nextField="subject" />
       <TextField {...getFieldProps('subject')} nextField="body" />
-      <MarkdownField {...getFieldProps('body')} mergeFields={CAMPAIGN_MERGE_FIELDS} />
+      <MarkdownField
+        {...getFieldProps('body')}
+        hint={t('editor.bodyHint', { example: FALLBACK_EXAMPLE })}
+        mergeFields={CAMPAIGN_MERGE_FIELDS}
+      />
       <Button
         variant="tonal"
         icon={MailCheck}

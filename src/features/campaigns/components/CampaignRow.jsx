@@ -11,7 +11,7 @@ import {
   Typography,
 } from '../../../design-system';
 import { formatNumber, formatRate } from '../../../utils/numbers';
-import { describeDelivery } from '../campaignPresentation';
+import { describeDelivery, describeSubject } from '../campaignPresentation';
 import { CampaignStatePill } from './CampaignStatePill';
 import { FigureRow } from './FigureRow';
 import { SendProgress } from './SendProgress';
@@ -37,7 +37,6 @@ function ResultSummary({ campaign }) {
 }
 
 export const CampaignRow = memo(function CampaignRow({ campaign }) {
-  const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
 
   return (
@@ -50,7 +49,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign }) {
           <CampaignStatePill campaign={campaign} />
         </Row>
         <Typography variant="label" color="textSecondary" numberOfLines={1}>
-          {campaign.subject || t('noSubject')}
+          {describeSubject(campaign.subject)}
         </Typography>
         <Row>
           <Typography

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { ListItem } from '../../../design-system';
+import { describeSubject } from '../campaignPresentation';
 
 export function EmailPreviewItem({ campaign: { subject, body } }) {
   const { t } = useTranslation('campaigns');
@@ -12,7 +13,7 @@ export function EmailPreviewItem({ campaign: { subject, body } }) {
       icon={Eye}
       tone="neutral"
       title={t('preview.open')}
-      description={subject || t('noSubject')}
+      description={describeSubject(subject)}
       onPress={() => navigation.navigate('CampaignPreview', { subject, body })}
     />
   );

@@ -1,7 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
-import { IconButton, ListGroup, ListItem, SyncMarker } from '../../../design-system';
+import {
+  Card,
+  Column,
+  IconButton,
+  IconTile,
+  Row,
+  spacing,
+  SyncMarker,
+  Typography,
+} from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
 import { APPEARANCE_BY_STAT } from '../campaignPresentation';
 
@@ -16,24 +26,35 @@ export function SuppressionRow({ suppression, onRemove }) {
   const { email, reason, createdAt } = suppression;
   const canRemove = usePermission('marketing.edit') && reason !== 'unsubscribed';
 
-  const removeButton = (
-    <IconButton
-      icon={Trash}
-      iconSize={18}
-      color="textTertiary"
-      label={t('actions.remove', { name: email })}
-      onPress={() => onRemove(suppression)}
-    />
-  );
   return (
-    <ListGroup>
-      <ListItem
-        {...APPEARANCE_BY_REASON[reason]}
-        title={email}
-        description={`${t(`suppressions.reasons.${reason}`)} · ${formatDate(createdAt)}`}
-        trailing={<SyncMarker record={suppression} />}
-        control={canRemove && removeButton}
-      />
-    </ListGroup>
+    <Card style={styles.card}>
+      <IconTile {...APPEARANCE_BY_REASON[reason]} />
+      <Column fill gap="xxs">
+        <Typography variant="labelStrong" selectable>
+          {email}
+        </Typography>
+        <Row wrap>
+          <Typography variant="caption" color="textTertiary">
+            {`${t(`suppressions.reasons.${reason}`)} · ${formatDate(createdAt)}`}
+          </Typography>
+          <SyncMarker record={suppression} />
+        </Row>
+      </Column>
+      {canRemove && (
+        <IconButton
+          icon={Trash}
+          iconSize={18}
+          color="textTertiary"
+          label={t('actions.remove', { name: email })}
+          onPress={() => onRemove(suppression)}
+          style={styles.removeButton}
+        />
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  removeButton: { margin: -spacing.sm },
+});

@@ -15,6 +15,7 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useRecord } from '../../../sync/useRecord';
+import { formatTimeAgo } from '../../../utils/dates';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { describeDelivery } from '../campaignPresentation';
 import { CampaignFooter, STATES_WITH_FOOTER } from '../components/CampaignFooter';
@@ -33,6 +34,9 @@ function CampaignDetail({ campaign, onRefresh }) {
   const resultsRef = useRef(null);
   const [shareResults] = useAction(() => files.shareViewImage(resultsRef, 'campaign-results.png'));
   const hasStarted = Boolean(campaign.startedAt);
+  const subtitle = hasStarted
+    ? describeDelivery(campaign)
+    : t('plan.updated', { age: formatTimeAgo(campaign.updatedAt) });
 
   return (
     <Screen
@@ -53,11 +57,7 @@ function CampaignDetail({ campaign, onRefresh }) {
           gap="md"
           style={[styles.content, { backgroundColor: colors.background }]}
         >
-          <RecordHeading
-            record={campaign}
-            title={campaign.name}
-            subtitle={describeDelivery(campaign)}
-          >
+          <RecordHeading record={campaign} title={campaign.name} subtitle={subtitle}>
             <CampaignStatePill campaign={campaign} />
           </RecordHeading>
           <ConflictNotice parentId={campaign.id} />

@@ -22,6 +22,7 @@ import {
 } from '../campaignForm';
 import { CampaignInputs } from '../components/CampaignInputs';
 import { useConfirmedSend } from '../sendHooks';
+import { useCloseEditor } from '../useCloseEditor';
 
 function CampaignEditor({ campaign }) {
   const { t } = useTranslation('campaigns');
@@ -39,9 +40,7 @@ function CampaignEditor({ campaign }) {
     record: campaign,
     localValues: NEW_CAMPAIGN_LOCAL_VALUES,
   });
-
-  const closeEditor = () =>
-    campaign ? navigation.goBack() : navigation.replace('CampaignDetail', { id: recordId });
+  const closeEditor = useCloseEditor('CampaignDetail', recordId);
 
   async function saveCampaign(values) {
     await saveDraft(values);
@@ -56,8 +55,14 @@ function CampaignEditor({ campaign }) {
         form.setError(field, { message }, { shouldFocus: index === 0 }),
       );
       showWarning(t('plan.incomplete'));
-    } else if (await confirmAndSend(values, (sendRequest) => submitDraft(values, sendRequest))) {
+      return;
+    }
+
+    const isSent = await submitDraft(values, () => confirmAndSend({ id: recordId, ...values }));
+    if (isSent) {
       closeEditor();
+    } else {
+      showSuccess(t('editor.saved'));
     }
   }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Globe from 'lucide-react-native/icons/globe';
 import { useForm } from 'react-hook-form';
@@ -7,7 +6,9 @@ import { FormScreen, Notice, RecordFallbackScreen, useFeedback } from '../../../
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { useCloseEditor } from '../../campaigns/useCloseEditor';
 import { publishLandingPage } from '../api';
 import { PageInputs } from '../components/PageInputs';
 import { useOpenPreview, useSlugCheck } from '../hooks';
@@ -17,7 +18,6 @@ const FIELDS_BY_ERROR_CODE = { SLUG_TAKEN: 'slug' };
 
 function PageEditor({ page }) {
   const { t } = useTranslation('landingPages');
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const openPreview = useOpenPreview();
@@ -28,9 +28,8 @@ function PageEditor({ page }) {
     localValues: NEW_PAGE_LOCAL_VALUES,
   });
   const assertSlugAvailable = useSlugCheck(recordId);
-
-  const closeEditor = () =>
-    page ? navigation.goBack() : navigation.replace('LandingPageDetail', { id: recordId });
+  const sendRecordRequest = useRecordRequest('landing-pages');
+  const closeEditor = useCloseEditor('LandingPageDetail', recordId);
 
   async function savePage(values) {
     assertSlugAvailable(values.slug);
@@ -41,7 +40,7 @@ function PageEditor({ page }) {
 
   async function publishPage(values) {
     assertSlugAvailable(values.slug);
-    await submitDraft(values, publishLandingPage);
+    await submitDraft(values, () => sendRecordRequest(recordId, publishLandingPage));
     showSuccess(t('publish.done'));
     closeEditor();
   }
