@@ -17,6 +17,8 @@ export { ListItem } from './components/ListItem';
 export { Meter } from './components/Meter';
 export { Notice } from './components/Notice';
 export { Pill } from './components/Pill';
+export { RadioGroup } from './components/RadioGroup';
+export { ReorderButtons } from './components/ReorderButtons';
 export { SearchField } from './components/SearchField';
 export { SectionTitle } from './components/SectionTitle';
 export { Column, layoutStyles, Row } from './components/Stack';

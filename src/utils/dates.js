@@ -38,6 +38,13 @@ export function formatDate(value) {
   return getDateFormatter({ month: 'short', day: 'numeric', ...yearOption }).format(date);
 }
 
+/** "Jan 22, 2027". */
+export function formatFullDate(value) {
+  return getDateFormatter({ month: 'short', day: 'numeric', year: 'numeric' }).format(
+    toDate(value),
+  );
+}
+
 export function formatTime(value) {
   return getDateFormatter({ hour: 'numeric', minute: '2-digit' }).format(toDate(value));
 }

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Typography } from '../components/Typography';
 import { useTheme } from '../themes';
@@ -22,6 +22,10 @@ const INPUT_PROPS_BY_KIND = {
   verbatim: VERBATIM_INPUT,
   amount: { inputMode: 'decimal' },
   digits: { inputMode: 'numeric' },
+  // The number pads of iOS have no minus key.
+  signedNumber: {
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }),
+  },
   multiline: { multiline: true, enterKeyHint: undefined, submitBehavior: 'newline' },
 };
 

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { TextField } from '../../../design-system';
 import { formatNumberInput, parseNumberInput } from '../numberInput';
 
 // A double holds 15 decimal digits exactly.
 const MAX_INPUT_LENGTH = 15;
-
-// The numeric keypads of iOS have no minus sign.
-const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
 /** Its value is a number, null when empty, or NaN while the text is not a number. */
 export function NumberField({ form, name, label }) {
@@ -27,7 +23,7 @@ export function NumberField({ form, name, label }) {
       label={label}
       value={text}
       onChangeText={handleTextChange}
-      keyboardType={KEYBOARD_TYPE}
+      kind="signedNumber"
       maxLength={MAX_INPUT_LENGTH}
     />
   );

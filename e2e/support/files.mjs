@@ -1,0 +1,18 @@
+import { readFile } from 'node:fs/promises';
+import { pressButton } from './app.mjs';
+
+/** Answers the Import screen's file picker with a CSV file of `lines`. */
+export async function chooseCsvFile(page, name, lines) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  const chooser = await chooserPromise;
+  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+}
+
+/** Runs `shareFile`, and returns the `name` and `content` of the file that the app shares. */
+export async function captureSharedFile(page, shareFile) {
+  const downloadPromise = page.waitForEvent('download');
+  await shareFile();
+  const download = await downloadPromise;
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}

@@ -1,0 +1,40 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from 'i18next';
+import { array, mixed, object } from 'yup';
+import { buildRequiredTextRule, getContractSchema } from '../../api/validation';
+import { addTags } from '../../utils/tags';
+
+const MAX_OPTION_COUNT = getContractSchema('CustomFieldFields.options').maxItems;
+const MAX_OPTION_LENGTH = getContractSchema('ShortText').maxLength;
+
+/** Casts text with one option on each line to an array without blank or repeated options. */
+const optionsRule = array()
+  .transform((_value, text) => addTags([], text.split('\n')))
+  .min(1, () => t('errors:OPTIONS_REQUIRED'))
+  .max(MAX_OPTION_COUNT, () => t('validation.maxItems', { count: MAX_OPTION_COUNT }))
+  .test(
+    'optionLength',
+    () => t('customFields:editor.optionTooLong', { count: MAX_OPTION_LENGTH }),
+    (options) => options.every((option) => option.length <= MAX_OPTION_LENGTH),
+  );
+
+const emptyOptionsRule = array().transform(() => []);
+
+/** Needs the form context `{ otherNames }`, the names of the entity's other fields in lower case. */
+export const customFieldResolver = yupResolver(
+  object({
+    name: buildRequiredTextRule('CustomFieldFields.name')
+      .trim()
+      .test(
+        'unused',
+        () => t('errors:DUPLICATE_NAME'),
+        (name, { options }) => !options.context.otherNames.includes(name.toLowerCase()),
+      ),
+    type: mixed(),
+    options: array().when('type', ([type]) => (type === 'choice' ? optionsRule : emptyOptionsRule)),
+  }),
+);
+
+export function getCustomFieldFormValues({ name = '', type = 'text', options = [] } = {}) {
+  return { name, type, options: options.join('\n') };
+}

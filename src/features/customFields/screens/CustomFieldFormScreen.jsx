@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getEnumValues } from '../../../api/validation';
+import {
+  DetailRow,
+  FormScreen,
+  ListGroup,
+  RecordFallbackScreen,
+  SelectField,
+  TextField,
+  useAction,
+  useDialogs,
+  useFeedback,
+} from '../../../design-system';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { customFieldResolver, getCustomFieldFormValues } from '../customFieldForm';
+import { useCustomFieldEdits, useCustomFields } from '../hooks';
+
+function TypeField({ form }) {
+  const { t } = useTranslation('customFields');
+  const options = getEnumValues('CustomFieldType').map((value) => ({
+    value,
+    label: t(`types.${value}`),
+    description: t(`typeDescriptions.${value}`),
+  }));
+
+  return (
+    <SelectField
+      form={form}
+      name="type"
+      label={t('fields.type')}
+      hint={t('editor.typeHint')}
+      options={options}
+    />
+  );
+}
+
+function CustomFieldEditor({ entity, customField }) {
+  const { t } = useTranslation('customFields');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { createField, updateField, deleteField } = useCustomFieldEdits(entity);
+  const otherNames = useCustomFields(entity)
+    .filter(({ id }) => id !== customField?.id)
+    .map(({ name }) => name.toLowerCase());
+  const form = useForm({
+    resolver: customFieldResolver,
+    context: { otherNames },
+    defaultValues: getCustomFieldFormValues(customField),
+  });
+  const type = useWatch({ control: form.control, name: 'type' });
+
+  async function saveField(values) {
+    await (customField ? updateField(customField, values) : createField(values));
+    showSuccess(t('editor.saved'));
+    navigation.goBack();
+  }
+
+  const [confirmDeletion] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('deletion.title', { name: customField.name }),
+      message: t('deletion.message'),
+      confirmLabel: t('deletion.action'),
+    });
+    if (isConfirmed) {
+      await deleteField(customField);
+      showSuccess(t('deletion.done'));
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <FormScreen
+      title={t(customField ? 'editor.editTitle' : 'editor.createTitle')}
+      subtitle={t(`entities.${entity}`)}
+      actions={[
+        customField && { icon: Trash, label: t('deletion.action'), onPress: confirmDeletion },
+      ]}
+      form={form}
+      submitLabel={t('editor.save')}
+      onSubmit={saveField}
+    >
+      {customField && <ConflictNotice parentId={customField.id} />}
+      <TextField form={form} name="name" label={t('fields.name')} autoFocus={!customField} />
+      {customField ? (
+        <ListGroup>
+          <DetailRow label={t('fields.type')} value={t(`types.${type}`)} />
+        </ListGroup>
+      ) : (
+        <TypeField form={form} />
+      )}
+      {type === 'choice' && (
+        <TextField
+          form={form}
+          name="options"
+          kind="multiline"
+          label={t('fields.options')}
+          hint={t('editor.optionsHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Takes the route parameter `id` to edit a field, or `entity` to add one. */
+export function CustomFieldFormScreen({ route: { params } }) {
+  const query = useEditedRecord('custom-fields', params.id);
+
+  if (params.id && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return (
+    <CustomFieldEditor entity={query.record?.entity ?? params.entity} customField={query.record} />
+  );
+}

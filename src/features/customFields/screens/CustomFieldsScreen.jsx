@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getEnumValues } from '../../../api/validation';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListShimmer,
+  Screen,
+  ScrollContent,
+  spacing,
+  TopTabs,
+} from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
+import { CustomFieldList } from '../components/CustomFieldList';
+import { useCustomFields } from '../hooks';
+
+const ENTITIES = getEnumValues('CustomFieldEntity');
+
+function EntityFields({ entity, hasFields, addAction }) {
+  const { t } = useTranslation('customFields');
+  const navigation = useNavigation();
+  const { isLoading, error, refresh } = useRecordList('custom-fields');
+
+  if (isLoading) {
+    return <ListShimmer />;
+  }
+  if (error) {
+    return <ErrorState error={error} onRetry={refresh} />;
+  }
+  return (
+    <ScrollContent onRefresh={refresh}>
+      {hasFields ? (
+        <CustomFieldList
+          entity={entity}
+          onOpen={({ id }) => navigation.navigate('CustomFieldForm', { id })}
+        />
+      ) : (
+        <EmptyState
+          icon={TextCursorInput}
+          title={t('empty.title')}
+          message={t(`empty.${entity}`)}
+          action={addAction}
+        />
+      )}
+    </ScrollContent>
+  );
+}
+
+export function CustomFieldsScreen({ navigation }) {
+  const { t } = useTranslation('customFields');
+  const [entity, setEntity] = useState(ENTITIES[0]);
+  const hasFields = useCustomFields(entity).length > 0;
+  const addAction = {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('CustomFieldForm', { entity }),
+  };
+
+  return (
+    <Screen title={t('title')} footer={hasFields && <Button {...addAction} />}>
+      <TopTabs
+        tabs={ENTITIES.map((key) => ({ key, label: t(`entities.${key}`) }))}
+        selectedKey={entity}
+        onSelect={setEntity}
+        style={styles.tabs}
+      />
+      <EntityFields entity={entity} hasFields={hasFields} addAction={addAction} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { Button, layoutStyles, Notice, Row, useAction, useDialogs } from '../../../design-system';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { useImportCommands } from '../importQueries';
+import { hasImportedRecords } from '../importStates';
+
+function getListRoute({ id, entity }) {
+  const routeByEntity = {
+    leads: { name: 'Leads', params: { filters: { source: 'import', sourceRef: id } } },
+    contacts: { name: 'Contacts' },
+    opportunities: { name: 'Opportunities', params: { filters: { sort: 'newest' } } },
+  };
+  return routeByEntity[entity];
+}
+
+export function ImportActions({ importRecord }) {
+  const { id, entity, state } = importRecord;
+  const { t } = useTranslation('dataTransfer');
+  const navigation = useNavigation();
+  const { confirmAction } = useDialogs();
+  const offlineReason = useOfflineReason();
+  const { startImport, undoImport } = useImportCommands(id);
+  const listRoute = getListRoute(importRecord);
+  const commandProps = { disabled: Boolean(offlineReason), style: layoutStyles.fill };
+
+  const [resumeImport, isResuming] = useAction(() => startImport());
+  const [confirmUndo, isUndoing] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('undo.title'),
+      message: t('undo.message'),
+      confirmLabel: t('undo.action'),
+    });
+    if (isConfirmed) {
+      await undoImport();
+    }
+  });
+
+  return (
+    <>
+      {Boolean(offlineReason) && <Notice tone="neutral" icon={CloudOff} message={offlineReason} />}
+      <Row align="stretch">
+        {hasImportedRecords(importRecord) && (
+          <Button
+            variant="tonal"
+            tone="danger"
+            label={t('undo.action')}
+            isLoading={isUndoing}
+            onPress={confirmUndo}
+            {...commandProps}
+          />
+        )}
+        {state === 'failed' ? (
+          <Button
+            label={t('resume')}
+            isLoading={isResuming}
+            onPress={resumeImport}
+            {...commandProps}
+          />
+        ) : (
+          <Button
+            label={t(`openRecords.${entity}`)}
+            onPress={() => navigation.push(listRoute.name, listRoute.params)}
+            style={layoutStyles.fill}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

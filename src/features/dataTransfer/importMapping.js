@@ -1,0 +1,95 @@
+import { t } from 'i18next';
+
+/**
+ * What the user chose for the column at the same index. `answers` is keyed by field type, so an
+ * answer never applies to a field of another type.
+ * @typedef {{ field: string | null, answers: { date?: string, number?: string } }} ColumnChoice
+ */
+
+const FORMAT_QUESTION_BY_TYPE = {
+  date: { cellProperty: 'ambiguousDate', optionName: 'dateOrders' },
+  number: { cellProperty: 'ambiguousNumber', optionName: 'decimalSeparators' },
+};
+
+/** @param {import('./api').Import} draft */
+export function getMappingFormValues({ columns, mapping }) {
+  return {
+    choices: columns.map(({ name }) => ({ field: mapping[name] ?? null, answers: {} })),
+    tag: '',
+    runWorkflows: false,
+  };
+}
+
+export function listFieldOptions({ fields }) {
+  return [
+    { value: null, label: t('dataTransfer:mapping.skip') },
+    ...fields.map(({ field, name }) => ({
+      value: field,
+      label: name ?? t(`dataTransfer:fields.${field}`),
+    })),
+  ];
+}
+
+/** Returns `{ type, text, readings }` when a cell of `column` has two readings as `fieldName`. */
+export function findFormatQuestion({ fields }, column, fieldName) {
+  const type = fields.find(({ field }) => field === fieldName)?.type;
+  const ambiguousCell =
+    type in FORMAT_QUESTION_BY_TYPE && column[FORMAT_QUESTION_BY_TYPE[type].cellProperty];
+  return ambiguousCell ? { type, ...ambiguousCell } : undefined;
+}
+
+/** Orders the columns by the suggested mapping: questions, matched, skipped, then empty ones. */
+export function listColumnIndexesForReview(draft) {
+  const ranks = draft.columns.map((column) => {
+    const field = draft.mapping[column.name];
+    return [
+      findFormatQuestion(draft, column, field),
+      field,
+      column.samples.length > 0,
+      true,
+    ].findIndex(Boolean);
+  });
+  return [...ranks.keys()].sort((first, second) => ranks[first] - ranks[second] || first - second);
+}
+
+function listFormatAnswers(draft, choices) {
+  return draft.columns.flatMap((column, index) => {
+    const { field, answers } = choices[index];
+    const type = findFormatQuestion(draft, column, field)?.type;
+    return type ? { columnName: column.name, type, answer: answers[type] } : [];
+  });
+}
+
+/**
+ * Returns the message that says why the import cannot start, or undefined.
+ * @param {ColumnChoice[]} choices
+ */
+export function findMappingError(draft, choices) {
+  const hasIdentifyingField = draft.fields.some(
+    ({ field, isIdentifying }) => isIdentifying && choices.some((choice) => choice.field === field),
+  );
+  if (!hasIdentifyingField) {
+    return t('dataTransfer:mapping.identityRequired', { context: draft.entity });
+  }
+
+  const unanswered = listFormatAnswers(draft, choices).find(({ answer }) => !answer);
+  return unanswered && t('dataTransfer:mapping.answerRequired', { name: unanswered.columnName });
+}
+
+/** @returns {import('../../api/schema').components['schemas']['ImportOptions']} */
+export function buildImportOptions(draft, { choices, tag, runWorkflows }) {
+  const options = {
+    mapping: Object.fromEntries(
+      draft.columns.map(({ name }, index) => [name, choices[index].field]),
+    ),
+    tag: tag || null,
+    runWorkflows,
+    dateOrders: {},
+    decimalSeparators: {},
+  };
+
+  for (const { columnName, type, answer } of listFormatAnswers(draft, choices)) {
+    options[FORMAT_QUESTION_BY_TYPE[type].optionName][columnName] = answer;
+  }
+  return options;
+}

@@ -1,0 +1,71 @@
+import { buildLead } from '../../leads/__tests__/leadFixtures';
+import { hasConflict, listMergeEffects, listMergeFields } from '../mergeRules';
+
+function buildMerge(survivorValues, duplicateValues) {
+  return {
+    entity: 'leads',
+    survivor: buildLead({ id: 'survivor', ...survivorValues }),
+    duplicate: buildLead({ id: 'duplicate', ...duplicateValues }),
+    customFields: [{ id: 'seats', type: 'number' }],
+  };
+}
+
+function listConflictPaths(merge) {
+  return listMergeFields(merge)
+    .filter(hasConflict)
+    .map(({ path }) => path);
+}
+
+function getMergedValues(merge, fieldsFromDuplicate = []) {
+  return listMergeEffects(merge, fieldsFromDuplicate, () => [])[0].payload;
+}
+
+test.each([
+  ['different values', { phone: '1' }, { phone: '2' }, ['phone']],
+  ['a value and an empty text', { phone: '' }, { phone: '2' }, []],
+  [
+    'zero and another number',
+    { customFields: { seats: 0 } },
+    { customFields: { seats: 4 } },
+    ['customFields.seats'],
+  ],
+  ['a converted status', { status: 'new' }, { status: 'converted' }, []],
+])('lists the conflicts of %s', (_name, survivorValues, duplicateValues, expectedPaths) => {
+  expect(listConflictPaths(buildMerge(survivorValues, duplicateValues))).toEqual(expectedPaths);
+});
+
+test('takes the chosen and the missing values from the duplicate', () => {
+  const merge = buildMerge(
+    { company: 'Andes', phone: '1', customFields: { seats: 1 } },
+    { company: 'Andes Ltd', phone: '2', email: 'priya@andes.example', customFields: { seats: 2 } },
+  );
+
+  expect(getMergedValues(merge, ['phone', 'customFields.seats'])).toMatchObject({
+    company: 'Andes',
+    phone: '2',
+    email: 'priya@andes.example',
+    customFields: { seats: 2 },
+  });
+});
+
+test('combines the tags without repeats', () => {
+  expect(getMergedValues(buildMerge({ tags: ['Expo'] }, { tags: ['expo', 'vip'] })).tags).toEqual([
+    'Expo',
+    'vip',
+  ]);
+});
+
+test('moves only the records that refer to the duplicate', () => {
+  const activities = [
+    { id: 'note', parentId: 'duplicate' },
+    { id: 'other', parentId: 'third' },
+  ];
+
+  const effects = listMergeEffects(buildMerge(), [], (entity) =>
+    entity === 'activities' ? activities : [],
+  );
+
+  expect(effects.filter(({ entity }) => entity === 'activities')).toEqual([
+    { entity: 'activities', op: 'update', payload: { id: 'note', parentId: 'survivor' } },
+  ]);
+});

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
+import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
+import { formatCustomFieldValue } from '../customFields/customFieldValues';
+import { MERGEABLE_ENTITIES } from './mergeableEntities';
+import { listMergeEffects } from './mergeRules';
+import { buildSimilarityFinder } from './similarity';
+
+const COMMAND_BY_ENTITY = { leads: 'lead-merges', contacts: 'contact-merges' };
+
+/** A useRecordList result without `survivor`. Likely duplicates come first, with a `similarity`. */
+export function useDuplicateCandidates(entity, survivor, searchText) {
+  const { buildMatcher, getName } = MERGEABLE_ENTITIES[entity];
+  const cachedRecords = useCachedRecords(entity);
+  const matchesRecord = useMemo(() => buildMatcher(searchText), [buildMatcher, searchText]);
+  const list = useRecordList(entity, {
+    matchesRecord,
+    serverFilters: { q: searchText || undefined },
+  });
+
+  const similarRecords = useMemo(() => {
+    const findSimilarity = buildSimilarityFinder(survivor, getName);
+    return cachedRecords
+      .filter((record) => record.id !== survivor.id && findSimilarity(record))
+      .map((record) => ({ ...record, similarity: findSimilarity(record) }));
+  }, [cachedRecords, survivor, getName]);
+
+  const excludedIds = new Set([survivor, ...similarRecords].map(({ id }) => id));
+  const otherRecords = list.records.filter(({ id }) => !excludedIds.has(id));
+  return { ...list, records: [...similarRecords.filter(matchesRecord), ...otherRecords] };
+}
+
+/** Returns functions that put a MergeField's name and values in the user's words. */
+export function useMergeFieldText(entity) {
+  const { t } = useTranslation(entity);
+  const members = useCachedRecords('members');
+
+  function formatStandardValue(path, value) {
+    switch (path) {
+      case 'status':
+        return t(`statuses.${value}`);
+      case 'source':
+        return t(`sources.${value}`);
+      case 'ownerId':
+        return members.find(({ id }) => id === value)?.displayName;
+      case 'tags':
+        return value.join(', ');
+      default:
+        return value;
+    }
+  }
+
+  return {
+    getFieldLabel: ({ path, customField }) => customField?.name ?? t(`fields.${path}`),
+    formatFieldValue: ({ path, customField }, value) =>
+      customField ? formatCustomFieldValue(customField, value) : formatStandardValue(path, value),
+  };
+}
+
+/** Returns `submitMerge(merge, fieldsFromDuplicate)`, which also works offline. */
+export function useMergeCommand() {
+  const { getRecordView } = useWorkspaceSync();
+  const { submitCommand } = useRecordEdits();
+  const listCachedRecords = (entity) => getRecordView(entity).records;
+
+  return function submitMerge(merge, fieldsFromDuplicate) {
+    const { entity, survivor, duplicate } = merge;
+    return submitCommand(
+      COMMAND_BY_ENTITY[entity],
+      { survivorId: survivor.id, duplicateId: duplicate.id, fieldsFromDuplicate },
+      {
+        record: survivor,
+        effects: listMergeEffects(merge, fieldsFromDuplicate, listCachedRecords),
+      },
+    );
+  };
+}

@@ -1,0 +1,19 @@
+import { buildContactMatcher } from '../contacts/hooks';
+import { buildLeadMatcher } from '../leads/leadFilters';
+import { getLeadName } from '../leads/leadPresentation';
+
+/** `referenceFields` names, for each other entity, its field that holds this entity's id. */
+export const MERGEABLE_ENTITIES = {
+  leads: {
+    getName: getLeadName,
+    buildMatcher: buildLeadMatcher,
+    fields: ['firstName', 'lastName', 'company', 'email', 'phone', 'status', 'source', 'ownerId'],
+    referenceFields: { activities: 'parentId', contacts: 'leadId', opportunities: 'leadId' },
+  },
+  contacts: {
+    getName: (contact) => contact.name,
+    buildMatcher: buildContactMatcher,
+    fields: ['name', 'company', 'email', 'phone'],
+    referenceFields: { activities: 'parentId', opportunities: 'contactId', tickets: 'contactId' },
+  },
+};

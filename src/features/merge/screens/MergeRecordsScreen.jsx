@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import Merge from 'lucide-react-native/icons/merge';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  EmptyState,
+  layoutStyles,
+  ListGroup,
+  ListItem,
+  NoMatchesState,
+  Pill,
+  RecordFallbackScreen,
+  RecordList,
+  Screen,
+  SearchField,
+} from '../../../design-system';
+import { useRecord } from '../../../sync/useRecord';
+import { useDuplicateCandidates } from '../hooks';
+import { MERGEABLE_ENTITIES } from '../mergeableEntities';
+
+function CandidateRow({ name, candidate: { company, email, phone, similarity }, onPress }) {
+  const { t } = useTranslation('merge');
+
+  return (
+    <ListGroup>
+      <ListItem
+        leading={<Avatar name={name} />}
+        title={name}
+        description={[company, email || phone].filter((text) => text && text !== name).join('\n')}
+        trailing={similarity && <Pill tone="warning" label={t(`similarities.${similarity}`)} />}
+        onPress={onPress}
+      />
+    </ListGroup>
+  );
+}
+
+function DuplicatePicker({ entity, survivor }) {
+  const { t } = useTranslation('merge');
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const list = useDuplicateCandidates(entity, survivor, searchText);
+  const { getName } = MERGEABLE_ENTITIES[entity];
+
+  function openMergeValues({ id }) {
+    navigation.navigate('MergeValues', { entity, survivorId: survivor.id, duplicateId: id });
+  }
+
+  const emptyState = searchText ? (
+    <NoMatchesState filterLabels={[searchText]} onClear={() => setSearchText('')} />
+  ) : (
+    <EmptyState
+      icon={Merge}
+      title={t('picker.emptyTitle')}
+      message={t('picker.emptyMessage', { context: entity })}
+      secondaryAction={{ label: t('actions.goBack'), onPress: () => navigation.goBack() }}
+    />
+  );
+
+  return (
+    <Screen title={t('picker.title')} subtitle={t('picker.subtitle', { name: getName(survivor) })}>
+      <View style={layoutStyles.screenPadding}>
+        <SearchField
+          placeholder={t('picker.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <RecordList
+        list={list}
+        emptyState={emptyState}
+        renderItem={({ item }) => (
+          <CandidateRow
+            name={getName(item)}
+            candidate={item}
+            onPress={() => openMergeValues(item)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+/** The route parameters `entity` and `id` name the record that survives the merge. */
+export function MergeRecordsScreen({ route }) {
+  const { entity, id } = route.params;
+  const query = useRecord(entity, id);
+
+  if (!query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <DuplicatePicker entity={entity} survivor={query.record} />;
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../api/sessionHooks';
+import { Column, SectionTitle, spacing, Typography, useTheme } from '../../../design-system';
+import { getRowRoute } from '../reportRows';
+import { ReportChart } from './ReportChart';
+import { ReportSummary } from './ReportSummary';
+import { ReportTable } from './ReportTable';
+
+/** The view that `ref` receives names its report and workspace, so its image stands alone. */
+export function ReportContent({ report, ref }) {
+  const { t } = useTranslation('reports');
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { workspace } = useProfile();
+
+  function openRow(row) {
+    const { name, params } = getRowRoute(row);
+    navigation.push(name, params);
+  }
+
+  return (
+    <Column
+      ref={ref}
+      collapsable={false}
+      gap="xl"
+      style={[styles.content, { backgroundColor: colors.background }]}
+    >
+      <ReportSummary report={report} />
+      {report.sections
+        .filter((section) => section.rows.length > 0)
+        .map((section) => (
+          <Column key={section.key} gap="md">
+            <SectionTitle title={t(`sections.${section.key}`)} />
+            <ReportChart section={section} onOpenRow={openRow} />
+            <ReportTable section={section} onOpenRow={openRow} />
+          </Column>
+        ))}
+      <Column gap="xs">
+        <Typography variant="captionStrong" color="textSecondary">
+          {[t(`reports.${report.name}.title`), report.ownerName, workspace.name]
+            .filter(Boolean)
+            .join(' · ')}
+        </Typography>
+        <Typography variant="caption" color="textTertiary">
+          {t(`reports.${report.name}.method`)}
+        </Typography>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The shared image includes this padding, which the margin cancels on screen.
+  content: { margin: -spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
+import { formatMoney } from '../../utils/money';
+import { formatNumber, formatRate, MISSING_VALUE } from '../../utils/numbers';
+
+/** The two largest units, rounded as in the PDF: "2d 4h", "3h 20m" or "45m". */
+function formatSeconds(seconds) {
+  const totalMinutes = Math.round(seconds / secondsInMinute);
+  const days = Math.floor(totalMinutes / minutesInDay);
+  const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
+  const countByUnit = days > 0 ? { days, hours } : { hours, minutes: totalMinutes % minutesInHour };
+
+  const parts = Object.entries(countByUnit)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => t(`duration.${unit}`, { count }));
+  return parts.join(' ') || t('duration.minutes', { count: 0 });
+}
+
+/** @param {import('../../api/schema').components['schemas']['ReportMetric']} metric */
+export function formatMetricValue({ format }, value, currency) {
+  if (value == null) {
+    return MISSING_VALUE;
+  }
+
+  switch (format) {
+    case 'amount':
+      return formatMoney(value, currency);
+    case 'rate':
+      return formatRate(value);
+    case 'duration':
+      return formatSeconds(value);
+    default:
+      return formatNumber(value);
+  }
+}
+
+export function getMetricLabel({ key }) {
+  return t(`reports:metrics.${key}`);
+}
