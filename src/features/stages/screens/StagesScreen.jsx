@@ -1,14 +1,12 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorState,
-  IconButton,
   ListGroup,
   ListItem,
   ListShimmer,
+  ReorderButtons,
   Screen,
   ScrollContent,
   SyncMarker,
@@ -32,22 +30,12 @@ function StageRows({ stages, onOpen }) {
           trailing={<SyncMarker record={stage} />}
           onPress={() => onOpen(stage)}
           control={
-            <>
-              <IconButton
-                icon={ArrowUp}
-                iconSize={18}
-                label={t('moveUp', { name: stage.name })}
-                disabled={index === 0}
-                onPress={() => moveStage(index, index - 1)}
-              />
-              <IconButton
-                icon={ArrowDown}
-                iconSize={18}
-                label={t('moveDown', { name: stage.name })}
-                disabled={index === stages.length - 1}
-                onPress={() => moveStage(index, index + 1)}
-              />
-            </>
+            <ReorderButtons
+              name={stage.name}
+              index={index}
+              itemCount={stages.length}
+              onMove={moveStage}
+            />
           }
         />
       ))}
