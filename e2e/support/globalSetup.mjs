@@ -48,9 +48,11 @@ export default async function startTestServers() {
     PORT: await findFreePort(),
     DEV_TOOLS_PORT: await findFreePort(),
     INBOUND_SMTP_PORT: await findFreePort(),
+    VENDOR_MOCK_PORT: await findFreePort(),
   };
   process.env.VITE_API_URL = `http://127.0.0.1:${ports.PORT}`;
   process.env.E2E_DEV_TOOLS_URL = `http://127.0.0.1:${ports.DEV_TOOLS_PORT}`;
+  process.env.E2E_VENDOR_MOCK_URL = `http://127.0.0.1:${ports.VENDOR_MOCK_PORT}`;
 
   const serverProcess = spawnServer(ports);
   process.once('exit', () => serverProcess.kill());

@@ -21,6 +21,7 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} [permission]
  * @property {('signedOut' | 'onboarding' | 'workspace')[]} [stages] Defaults to "workspace". The
  *   first screen of the other stages opens first.
+ * @property {string} [linkHost] The link `tercet://<linkHost>` opens the screen.
  * @property {boolean} [isForm] Slides up from the bottom.
  * @property {{ labelKey: string, icon: Function }} [tab] How it looks in a role's tab bar.
  *

@@ -1,1 +1,33 @@
-export const integrationsFeature = { name: 'integrations' };
+import Plug from 'lucide-react-native/icons/plug';
+import { DeepLinkHandler } from './components/DeepLinkHandler';
+import { ConnectIntegrationScreen } from './screens/ConnectIntegrationScreen';
+import { IntegrationDetailScreen } from './screens/IntegrationDetailScreen';
+import { IntegrationsScreen } from './screens/IntegrationsScreen';
+import { SkippedRecordsScreen } from './screens/SkippedRecordsScreen';
+import { StageMappingScreen } from './screens/StageMappingScreen';
+import strings from './strings.json';
+
+const permission = 'settings.manage';
+
+export const integrationsFeature = {
+  name: 'integrations',
+  strings,
+  screens: [
+    { name: 'Integrations', component: IntegrationsScreen, permission, linkHost: 'integrations' },
+    { name: 'ConnectIntegration', component: ConnectIntegrationScreen, permission, isForm: true },
+    { name: 'IntegrationDetail', component: IntegrationDetailScreen, permission },
+    { name: 'StageMapping', component: StageMappingScreen, permission },
+    { name: 'SkippedRecords', component: SkippedRecordsScreen, permission },
+  ],
+  menuItems: [
+    {
+      section: 'settings',
+      screen: 'Integrations',
+      labelKey: 'integrations:title',
+      descriptionKey: 'integrations:description',
+      icon: Plug,
+      permission,
+    },
+  ],
+  workspaceComponents: [{ key: 'deepLinks', component: DeepLinkHandler }],
+};

@@ -20,25 +20,27 @@ const VALUE_RULE_BY_FIELD_TYPE = {
   choice: choiceRule,
 };
 
-const valueRule = lazy((_value, { parent, context }) => {
-  const field = findField(context.fields, parent.field);
-  return field && !isUnaryOperator(parent.operator)
-    ? VALUE_RULE_BY_FIELD_TYPE[field.type]
-    : mixed().nullable();
+const fieldValueSchema = lazy((values, { context }) => {
+  const field = findField(context.fields, values.field);
+  const takesValue = field && !isUnaryOperator(values.operator);
+  return object({
+    field: choiceRule,
+    value: takesValue ? VALUE_RULE_BY_FIELD_TYPE[field.type] : mixed().nullable(),
+  });
 });
 
-const RULES_BY_ACTION_TYPE = {
-  assign: { memberId: choiceRule },
-  add_tag: { tag: buildRequiredTextRule('WorkflowAction.tag').trim() },
-  send_email: { templateId: choiceRule },
-  create_task: { body: buildRequiredTextRule('WorkflowAction.body').trim() },
-  set_field: { field: choiceRule, value: valueRule },
+const SCHEMA_BY_ACTION_TYPE = {
+  assign: object({ memberId: choiceRule }),
+  add_tag: object({ tag: buildRequiredTextRule('WorkflowAction.tag').trim() }),
+  send_email: object({ templateId: choiceRule }),
+  create_task: object({ body: buildRequiredTextRule('WorkflowAction.body').trim() }),
+  set_field: fieldValueSchema,
 };
 
-export const conditionResolver = yupResolver(object({ field: choiceRule, value: valueRule }));
+export const conditionResolver = yupResolver(fieldValueSchema);
 
 export function buildActionResolver(actionType) {
-  return yupResolver(object(RULES_BY_ACTION_TYPE[actionType]));
+  return yupResolver(SCHEMA_BY_ACTION_TYPE[actionType]);
 }
 
 /** The form value of the input for `field` while it is empty. */

@@ -2,10 +2,11 @@ import { Linking } from 'react-native';
 
 import { links } from '../links';
 
-test('returns the URL that launched the app', async () => {
+test('returns the URL that launched the app only once', async () => {
   Linking.getInitialURL.mockResolvedValue('tercet://leads/1');
 
   expect(await links.getInitialUrl()).toBe('tercet://leads/1');
+  expect(await links.getInitialUrl()).toBeNull();
 });
 
 test('passes an incoming URL to the listener', () => {

@@ -13,8 +13,8 @@ import {
   Typography,
   useAction,
 } from '../../../design-system';
-import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
 import { useFeatureEntries } from '../../featureRegistry';
 import { retryWorkflowRun } from '../api';
@@ -31,15 +31,9 @@ const TONE_BY_STATUS = {
 
 function RetryButton({ runId }) {
   const { t } = useTranslation('workflows');
-  const { api, requestSync } = useWorkspaceSync();
+  const sendRecordRequest = useRecordRequest('workflow-runs');
   const offlineReason = useOfflineReason();
-
-  const [retryRun, isRetrying] = useAction(async () => {
-    // A retry uses the workflow's current actions, so a queued correction has to arrive first.
-    await requestSync();
-    await retryWorkflowRun(api, runId);
-    await requestSync();
-  });
+  const [retryRun, isRetrying] = useAction(() => sendRecordRequest(runId, retryWorkflowRun));
 
   return (
     <Column gap="xs">

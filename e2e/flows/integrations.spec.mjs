@@ -1,0 +1,107 @@
+import { createAdminClient } from '../support/apiClient.mjs';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { grantAccess, openSetting, readApiToken, waitForFirstSync } from '../support/vendors.mjs';
+
+const VENDOR_CASES = [
+  { vendor: 'Salesforce', dealTitle: 'Regional depot racking', connectVendor: connectWithOAuth },
+  { vendor: 'HubSpot', dealTitle: 'Guest amenities restock', connectVendor: connectWithOAuth },
+  { vendor: 'Pipedrive', dealTitle: 'Marina dock supplies', connectVendor: connectWithApiToken },
+];
+
+async function connectWithOAuth(page, vendor) {
+  await pressButton(page, `Connect ${vendor}`);
+  await grantAccess(page, `Continue to ${vendor}`);
+  await waitForFirstSync(page);
+}
+
+async function connectWithApiToken(page, vendor) {
+  await pressButton(page, `Connect ${vendor}`);
+  await pressButton(page, /^Connect with/);
+  await chooseOption(page, 'API token');
+  await fillField(page, 'API token', await readApiToken(page, vendor));
+  await pressButton(page, 'Connect');
+  await waitForFirstSync(page);
+}
+
+async function openIntegrations(page) {
+  const admin = await createAdminClient();
+  await signIn(page, admin);
+  await openSetting(page, 'Integrations');
+  return admin;
+}
+
+async function findDeal(admin, title) {
+  return (await admin.getData('/opportunities')).find((deal) => deal.title === title);
+}
+
+/** The label of the forecast's bar for the month in which `deal` closes, computed from the deals. */
+async function buildExpectedBarLabel(admin, deal) {
+  const getMonthName = ({ closeDate }) =>
+    new Date(closeDate).toLocaleString('en-US', { month: 'long', timeZone: 'UTC' });
+  const getProbability = ({ status, probability }) =>
+    ({ won: 100, lost: 0 })[status] ?? probability;
+
+  const total = (await admin.getData('/opportunities'))
+    .filter((other) => getMonthName(other) === getMonthName(deal))
+    .reduce((sum, other) => sum + (other.amount * getProbability(other)) / 100, 0);
+  return `${getMonthName(deal)}: $${total.toLocaleString('en-US')}`;
+}
+
+for (const { vendor, dealTitle, connectVendor } of VENDOR_CASES) {
+  test(`shows a ${vendor} deal in the pipeline and the forecast`, async ({ page }) => {
+    const admin = await openIntegrations(page);
+
+    await connectVendor(page, vendor);
+
+    await expect(getText(page, /^6 leads · \d+ contacts · 5 deals · 1 skipped$/)).toBeVisible();
+    const deal = await findDeal(admin, dealTitle);
+    const stage = await admin.getData(`/stages/${deal.stageId}`);
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await openTab(page, 'Pipeline');
+    await openTab(page, new RegExp(`^${stage.name}`));
+    await expect(getButton(page, new RegExp(`^${dealTitle}`))).toContainText(vendor);
+    await pressButton(page, 'Forecast');
+    await expect(getButton(page, await buildExpectedBarLabel(admin, deal))).toBeVisible();
+  });
+}
+
+test('moves imported deals when their stage is mapped to another one', async ({ page }) => {
+  const admin = await openIntegrations(page);
+  await connectWithOAuth(page, 'Pipedrive');
+  const [{ stageMappings }] = await admin.getData('/integrations');
+  const stage = (await admin.getData('/stages')).find(({ name }) => name === 'Negotiation');
+
+  await pressButton(page, 'Manage: Pipedrive');
+  await pressButton(page, /^Stage mapping/);
+  await pressButton(page, new RegExp(`^${stageMappings[0].name}:`));
+  await chooseOption(page, 'Negotiation');
+
+  await expect
+    .poll(() => findDeal(admin, 'Marina dock supplies'))
+    .toMatchObject({ stageId: stage.id });
+});
+
+test('keeps the imported deals through a disconnect and a reconnect', async ({ page }) => {
+  const admin = await openIntegrations(page);
+  await connectWithApiToken(page, 'HubSpot');
+
+  await pressButton(page, 'Manage: HubSpot');
+  await pressButton(page, 'Disconnect');
+  await pressSheetButton(page, 'Disconnect');
+  await pressButton(page, 'Reconnect: HubSpot');
+  await grantAccess(page, 'Continue to HubSpot');
+
+  await expect(getText(page, 'Connected')).toBeVisible();
+  expect(await admin.getData('/opportunities')).toHaveLength(5);
+});

@@ -1,0 +1,60 @@
+import { createAdminClient } from '../support/apiClient.mjs';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getText,
+  pressButton,
+  signIn,
+} from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import {
+  answerConsentPage,
+  openSetting,
+  returnToApp,
+  waitForFirstSync,
+} from '../support/vendors.mjs';
+
+test('connecting and managing a sales tool', async ({ page, context }) => {
+  await signIn(page, await createAdminClient());
+  await openSetting(page, 'Integrations');
+  await expect(getButton(page, 'Connect HubSpot')).toBeVisible();
+  await captureScreen(page, 'integrations/list-unconnected');
+
+  await pressButton(page, 'Connect HubSpot');
+  await pressButton(page, /^Connect with/);
+  await chooseOption(page, 'API token');
+  await fillField(page, 'API token', 'pat-na1-mistyped');
+  await pressButton(page, 'Connect');
+  await expect(getText(page, /^This token was not accepted/)).toBeVisible();
+  await captureScreen(page, 'integrations/connect');
+  await pressButton(page, /^Connect with/);
+  await chooseOption(page, 'HubSpot sign-in');
+  const deniedPage = await answerConsentPage(page, 'Continue to HubSpot', 'Deny');
+  await expect(deniedPage.getByText('HubSpot was not connected')).toBeVisible();
+  await captureScreen(deniedPage, 'integrations/callback-denied');
+  await returnToApp(page, deniedPage);
+
+  await pressButton(page, 'Connect Salesforce');
+  const callbackPage = await answerConsentPage(page, 'Continue to Salesforce', 'Allow');
+  await expect(callbackPage.getByText('Salesforce is connected')).toBeVisible();
+  await captureScreen(callbackPage, 'integrations/callback');
+  await returnToApp(page, callbackPage);
+  await waitForFirstSync(page);
+  await captureScreen(page, 'integrations/list');
+
+  await pressButton(page, 'Manage: Salesforce');
+  await captureScreen(page, 'integrations/detail');
+  await pressButton(page, /^Stage mapping/);
+  await captureScreen(page, 'integrations/stage-mapping');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Skipped records/);
+  await expect(getText(page, 'Toronto showroom')).toBeVisible();
+  await captureScreen(page, 'integrations/skipped-records');
+  await pressButton(page, 'Back');
+
+  await context.setOffline(true);
+  await expect(getButton(page, 'Sync now: Salesforce')).toBeDisabled();
+  await captureScreen(page, 'integrations/detail-offline');
+});

@@ -1,0 +1,57 @@
+import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
+import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { openSetting } from '../support/vendors.mjs';
+
+const LONG_NAME = 'Welcome every wholesale and enterprise lead from the website';
+
+test('workflow list and editor', async ({ page }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await openSetting(page, 'Workflows');
+  await expect(getText(page, 'Prepare large contracts')).toBeVisible();
+  await captureScreen(page, 'workflows/list');
+  await pressButton(page, /^Prepare large contracts/);
+  await captureScreen(page, 'workflows/editor');
+  await pressButton(page, /^Amount is at least/);
+  await captureScreen(page, 'workflows/condition');
+  await pressSheetButton(page, 'Done');
+  await pressButton(page, 'Add action');
+  await captureScreen(page, 'workflows/action-types');
+  await pressSheetButton(page, 'Create task');
+  await captureScreen(page, 'workflows/action');
+});
+
+test('no workflows, and a failed run', async ({ page }) => {
+  const admin = await createAdminClient();
+  await signIn(page, admin);
+  await openSetting(page, 'Workflows');
+  await expect(getButton(page, 'Build your own')).toBeVisible();
+  await captureScreen(page, 'workflows/empty');
+
+  const createTemplate = (subject) =>
+    admin.createRecord('templates', { kind: 'workflow', subject, body: 'Hello' });
+  const [template, deletedTemplate] = [
+    await createTemplate('Welcome'),
+    await createTemplate('Old'),
+  ];
+  await admin.createRecord('workflows', {
+    name: LONG_NAME,
+    trigger: 'lead_created',
+    actions: [
+      { type: 'add_tag', tag: 'enterprise' },
+      { type: 'send_email', templateId: template.id },
+      { type: 'send_email', templateId: deletedTemplate.id },
+      { type: 'create_task', body: 'Call the lead', dueInHours: 24 },
+    ],
+  });
+  await admin.submitItem('templates', 'delete', { id: deletedTemplate.id });
+  await admin.createRecord('leads', {
+    firstName: 'Maximiliana',
+    lastName: 'Wolkenstein de la Cruz',
+  });
+  await pressButton(page, /1 failure$/);
+  await captureScreen(page, 'workflows/runs');
+  await pressButton(page, 'Edit workflow');
+  await captureScreen(page, 'workflows/editor-invalid');
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useFeedback } from '../../../design-system';
+import { FeaturesContext } from '../../featureRegistry';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+
+function findLinkedScreen(features, url) {
+  const [, host] = /^tercet:\/\/([^/?#]+)/.exec(url) ?? [];
+  return features
+    .flatMap((feature) => feature.screens ?? [])
+    .find(({ linkHost }) => linkHost && linkHost === host);
+}
+
+/** Opens the screen that a tercet:// link names, including the link that launched the app. */
+export function DeepLinkHandler() {
+  const { links } = usePlatform();
+  const features = useContext(FeaturesContext);
+  const navigation = useNavigation();
+  const { requestSync } = useWorkspaceSync();
+  const { showError } = useFeedback();
+
+  useEffect(() => {
+    function openLink(url) {
+      const screen = findLinkedScreen(features, url);
+      if (screen) {
+        // A link returns from the browser, where the user changed something on the server.
+        requestSync();
+        navigation.navigate(screen.name, undefined, { pop: true });
+      }
+    }
+
+    links.getInitialUrl().then((url) => url && openLink(url), showError);
+    return links.subscribeToUrls(openLink);
+  }, [links, features, navigation, requestSync, showError]);
+
+  return null;
+}

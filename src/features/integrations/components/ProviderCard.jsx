@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Typography } from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import {
+  APPEARANCE_BY_PROVIDER,
+  describeCounts,
+  getProviderName,
+  listAuthMethods,
+} from '../integrationPresentation';
+import { ConnectionHeader } from './ConnectionHeader';
+import { IntegrationButtons } from './IntegrationButtons';
+import { IntegrationStatus } from './IntegrationStatus';
+import { VendorErrorNotice } from './VendorErrorNotice';
+
+function UnconnectedProviderCard({ provider, integration, setup }) {
+  const { t } = useTranslation('integrations');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const vendor = getProviderName(provider);
+  const isUnavailable = Boolean(setup) && listAuthMethods(setup).length === 0;
+
+  return (
+    <Card>
+      <ConnectionHeader
+        {...APPEARANCE_BY_PROVIDER[provider]}
+        title={vendor}
+        description={isUnavailable ? t('notConfigured', { vendor }) : t('providerDescription')}
+        status={isUnavailable ? 'not_configured' : undefined}
+      />
+      {integration && <VendorErrorNotice record={integration} vendor={vendor} />}
+      {!isUnavailable && (
+        <Button
+          variant="tonal"
+          label={t('connect.title', { vendor })}
+          disabled={isOffline}
+          onPress={() => navigation.navigate('ConnectIntegration', { provider })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {object} [props.integration] It exists from the first attempt to connect, even a failed one.
+ * @param {object} [props.setup] Undefined until the server has listed the providers.
+ */
+export function ProviderCard({ provider, integration, setup }) {
+  const navigation = useNavigation();
+
+  if (!integration || (integration.status === 'disconnected' && !integration.lastSyncAt)) {
+    return <UnconnectedProviderCard provider={provider} integration={integration} setup={setup} />;
+  }
+  return (
+    <Card>
+      <IntegrationStatus integration={integration} />
+      <Typography variant="label" color="textSecondary">
+        {describeCounts(integration.counts)}
+      </Typography>
+      <IntegrationButtons
+        integration={integration}
+        onManage={() => navigation.navigate('IntegrationDetail', { id: integration.id })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { t } from 'i18next';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Orbit from 'lucide-react-native/icons/orbit';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import { formatTimeAgo } from '../../utils/dates';
+
+export const APPEARANCE_BY_PROVIDER = {
+  salesforce: { icon: Cloud, tone: 'info' },
+  hubspot: { icon: Orbit, tone: 'warning' },
+  pipedrive: { icon: SquareKanban, tone: 'success' },
+};
+
+export function getProviderName(provider) {
+  return t(`opportunities:providers.${provider}`);
+}
+
+/** @param {import('../../api/schema').components['schemas']['IntegrationProviderSetup']} setup */
+export function listAuthMethods({ isConfigured, acceptsApiToken }) {
+  return [isConfigured && 'oauth', acceptsApiToken && 'api_token'].filter(Boolean);
+}
+
+/** Returns the `status` for ConnectionStatusPill. */
+export function getDisplayStatus({ status, syncState }) {
+  return status === 'connected' && syncState !== 'idle' ? 'syncing' : status;
+}
+
+/** The server refuses a sync without valid credentials. */
+export function canSync({ status, lastErrorCode }) {
+  return status === 'connected' || (status === 'error' && lastErrorCode !== 'ACCESS_REVOKED');
+}
+
+export function describeLastSync({ lastSyncAt }) {
+  return lastSyncAt
+    ? t('integrations:lastSync', { age: formatTimeAgo(lastSyncAt) })
+    : t('integrations:neverSynced');
+}
+
+export function describeCounts(counts) {
+  return ['leads', 'contacts', 'opportunities', counts.skipped > 0 && 'skipped']
+    .filter(Boolean)
+    .map((name) => t(`integrations:counts.${name}`, { count: counts[name] }))
+    .join(' · ');
+}
+
+/** @param {import('../../api/schema').components['schemas']['SkippedRecord']} skippedRecord */
+export function describeSkipReason({ reasonCode, detail }, { vendor, currency }) {
+  if (reasonCode === 'INVALID_VALUE') {
+    return t([`integrations:skipped.invalidFields.${detail}`, 'integrations:skipped.invalidValue']);
+  }
+  return t(`integrations:skipped.reasons.${reasonCode}`, { detail, vendor, currency });
+}

@@ -1,0 +1,151 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+import { buildRequiredTextRule } from '../../../api/validation';
+import {
+  Card,
+  DetailShimmer,
+  EmptyState,
+  ErrorState,
+  FormScreen,
+  Screen,
+  SelectField,
+  TextField,
+  ToggleField,
+  Typography,
+  useFeedback,
+} from '../../../design-system';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { authorizeIntegration, connectWithApiToken } from '../api';
+import { ConnectionHeader } from '../components/ConnectionHeader';
+import { useProviderSetups } from '../hooks';
+import {
+  APPEARANCE_BY_PROVIDER,
+  getProviderName,
+  listAuthMethods,
+} from '../integrationPresentation';
+
+const FIELDS_BY_ERROR_CODE = { INVALID_API_TOKEN: 'apiToken' };
+
+const connectionResolver = yupResolver(
+  object({
+    apiToken: string().when('authMethod', {
+      is: 'api_token',
+      then: () =>
+        buildRequiredTextRule(
+          'IntegrationTokenRequest.apiToken',
+          'integrations:connect.tokenFormat',
+        ),
+    }),
+  }),
+);
+
+function ConnectionForm({ provider, authMethods }) {
+  const { t } = useTranslation('integrations');
+  const navigation = useNavigation();
+  const { links } = usePlatform();
+  const { api, requestSync } = useWorkspaceSync();
+  const { showSuccess } = useFeedback();
+  const form = useForm({
+    resolver: connectionResolver,
+    defaultValues: { authMethod: authMethods[0], apiToken: '', firstSyncRunsWorkflows: false },
+  });
+  const authMethod = form.watch('authMethod');
+  const vendor = getProviderName(provider);
+
+  async function connectProvider(values) {
+    if (values.authMethod === 'oauth') {
+      const { authorizationUrl } = await authorizeIntegration(api, { provider, ...values });
+      await links.openUrl(authorizationUrl);
+    } else {
+      await connectWithApiToken(api, { provider, ...values });
+      await requestSync();
+      showSuccess(t('connect.done', { vendor }));
+    }
+    navigation.popTo('Integrations');
+  }
+
+  return (
+    <FormScreen
+      title={t('connect.title', { vendor })}
+      form={form}
+      submitLabel={t(`authMethods.${authMethod}.submit`, { vendor })}
+      onSubmit={connectProvider}
+      disabledReason={useOfflineReason()}
+      fieldsByErrorCode={FIELDS_BY_ERROR_CODE}
+    >
+      <Card>
+        <ConnectionHeader
+          {...APPEARANCE_BY_PROVIDER[provider]}
+          title={vendor}
+          description={t('providerDescription')}
+        />
+        <Typography variant="label" color="textSecondary">
+          {t('connect.explanation', { vendor })}
+        </Typography>
+      </Card>
+      {authMethods.length > 1 && (
+        <SelectField
+          form={form}
+          name="authMethod"
+          label={t('connect.authMethod')}
+          options={authMethods.map((value) => ({
+            value,
+            label: t(`authMethods.${value}.name`, { vendor }),
+            description: t(`authMethods.${value}.description`),
+          }))}
+        />
+      )}
+      {authMethod === 'api_token' && (
+        <TextField
+          form={form}
+          name="apiToken"
+          kind="password"
+          autoComplete="off"
+          label={t('authMethods.api_token.name')}
+          hint={t(`connect.tokenHints.${provider}`)}
+        />
+      )}
+      <ToggleField
+        form={form}
+        name="firstSyncRunsWorkflows"
+        label={t('connect.runsWorkflows')}
+        hint={t('connect.runsWorkflowsHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function ConnectIntegrationScreen({ route }) {
+  const { t } = useTranslation('integrations');
+  const { provider } = route.params;
+  const { data: setups, error, refresh } = useProviderSetups();
+  const vendor = getProviderName(provider);
+  const title = t('connect.title', { vendor });
+
+  if (!setups) {
+    return (
+      <Screen title={title}>
+        {error ? <ErrorState error={error} onRetry={refresh} /> : <DetailShimmer />}
+      </Screen>
+    );
+  }
+
+  const authMethods = listAuthMethods(setups.find((setup) => setup.provider === provider));
+  if (authMethods.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          {...APPEARANCE_BY_PROVIDER[provider]}
+          title={t('statuses.not_configured')}
+          message={t('notConfigured', { vendor })}
+        />
+      </Screen>
+    );
+  }
+  return <ConnectionForm provider={provider} authMethods={authMethods} />;
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { getEnumValues } from '../../../api/validation';
+import { ErrorState, ListShimmer, Screen, ScrollContent, Typography } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
+import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
+import { ProviderCard } from '../components/ProviderCard';
+import { useProviderSetups } from '../hooks';
+
+function ProviderList() {
+  const { t } = useTranslation('integrations');
+  const list = useRecordList('integrations');
+  const setupQuery = useProviderSetups();
+
+  if (list.isLoading) {
+    return <ListShimmer />;
+  }
+  if (list.error) {
+    return <ErrorState error={list.error} onRetry={list.refresh} />;
+  }
+  return (
+    <ScrollContent gap="md" onRefresh={setupQuery.refresh}>
+      <Typography variant="label" color="textSecondary">
+        {t('explanation')}
+      </Typography>
+      <OfflineNotice message={t('offline')} />
+      {getEnumValues('IntegrationProvider').map((provider) => (
+        <ProviderCard
+          key={provider}
+          provider={provider}
+          integration={list.records.find((integration) => integration.provider === provider)}
+          setup={setupQuery.data?.find((setup) => setup.provider === provider)}
+        />
+      ))}
+    </ScrollContent>
+  );
+}
+
+export function IntegrationsScreen() {
+  const { t } = useTranslation('integrations');
+
+  return (
+    <Screen title={t('title')}>
+      <ProviderList />
+    </Screen>
+  );
+}

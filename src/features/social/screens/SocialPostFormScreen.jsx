@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
+import { useIsOffline } from '../../../sync/syncHooks';
+import { useDraftRecord } from '../../../sync/useDraftRecord';
+import { useEditedRecord } from '../../../sync/useRecord';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { formatDateTime } from '../../../utils/dates';
+import { publishPost } from '../api';
+import { PostInputs } from '../components/PostInputs';
+import { ReconnectNotice } from '../components/ReconnectNotice';
+import { useConfirmedPublication } from '../hooks';
+import {
+  getPostFormValues,
+  listPageOptions,
+  NEW_POST_LOCAL_VALUES,
+  postResolver,
+  toPostValues,
+} from '../postForm';
+
+const FIELDS_BY_ERROR_CODE = {
+  LANDING_PAGE_NOT_PUBLISHED: 'landingPageId',
+  RECONNECT_REQUIRED: 'connectionId',
+  SCHEDULE_IN_PAST: 'scheduledAt',
+};
+
+function PostEditor({ post }) {
+  const { t } = useTranslation('social');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showSuccess } = useFeedback();
+  const confirmAndPublish = useConfirmedPublication();
+  const pageOptions = listPageOptions(useCachedRecords('social-connections'), post);
+  const form = useForm({
+    resolver: postResolver,
+    defaultValues: getPostFormValues(post, pageOptions),
+  });
+  const { recordId, saveDraft, submitDraft } = useDraftRecord('social-posts', {
+    form,
+    record: post,
+    localValues: NEW_POST_LOCAL_VALUES,
+  });
+
+  const closeEditor = () =>
+    post ? navigation.goBack() : navigation.replace('SocialPostDetail', { id: recordId });
+
+  async function saveAndPublish(values) {
+    try {
+      await submitDraft(toPostValues(values), (api, id) =>
+        publishPost(api, id, values.scheduledAt),
+      );
+    } catch (error) {
+      // submitDraft resets the form to the record's values, which lack `scheduledAt`.
+      form.setValue('scheduledAt', values.scheduledAt);
+      throw error;
+    }
+  }
+
+  async function savePost(values) {
+    await saveDraft(toPostValues(values));
+    showSuccess(t('editor.saved'));
+    closeEditor();
+  }
+
+  async function schedulePost(values) {
+    await saveAndPublish(values);
+    showSuccess(t('schedule.done', { time: formatDateTime(values.scheduledAt) }));
+    closeEditor();
+  }
+
+  async function publishNow(values) {
+    if (await confirmAndPublish(values.connectionId, () => saveAndPublish(values))) {
+      closeEditor();
+    }
+  }
+
+  const hasSchedule = Boolean(form.watch('scheduledAt'));
+  const draftSubmit = { label: t('editor.saveDraft'), onSubmit: savePost };
+
+  return (
+    <FormScreen
+      title={t(post ? 'editor.editTitle' : 'posts.add')}
+      form={form}
+      submitLabel={t(hasSchedule ? 'schedule.action' : 'publish.action')}
+      onSubmit={hasSchedule ? schedulePost : publishNow}
+      secondarySubmit={post?.status === 'scheduled' ? undefined : draftSubmit}
+      disabledReason={isOffline ? t('publish.offline') : undefined}
+      fieldsByErrorCode={FIELDS_BY_ERROR_CODE}
+    >
+      {pageOptions.length === 0 && <ReconnectNotice />}
+      <PostInputs form={form} post={post} pageOptions={pageOptions} />
+    </FormScreen>
+  );
+}
+
+export function SocialPostFormScreen({ route }) {
+  const id = route.params?.id;
+  const query = useEditedRecord('social-posts', id);
+
+  if (id && !query.record) {
+    return <RecordFallbackScreen query={query} />;
+  }
+  return <PostEditor post={query.record} />;
+}

@@ -1,0 +1,55 @@
+import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
+import { useCanOpenScreen } from '../../featureRegistry';
+import { NoPageState } from '../components/NoPageState';
+import { PostCard } from '../components/PostCard';
+import { listPageOptions } from '../postForm';
+
+const EXCERPT_LINE_COUNT = 3;
+
+export function SocialPostsScreen({ navigation }) {
+  const { t } = useTranslation('social');
+  const canOpenScreen = useCanOpenScreen();
+  const list = useRecordList('social-posts');
+  const hasPage = listPageOptions(useCachedRecords('social-connections')).length > 0;
+
+  const addAction = canOpenScreen('SocialPostForm') && {
+    label: t('posts.add'),
+    icon: Plus,
+    onPress: () => navigation.navigate('SocialPostForm'),
+  };
+  const connectionsAction = canOpenScreen('SocialConnections') && {
+    label: t('connections.title'),
+    icon: Settings,
+    onPress: () => navigation.navigate('SocialConnections'),
+  };
+  const noPostsState = (
+    <EmptyState
+      icon={MessageSquareShare}
+      title={t('posts.emptyTitle')}
+      message={t('posts.emptyMessage')}
+      action={addAction}
+    />
+  );
+
+  return (
+    <Screen title={t('posts.title')} actions={[connectionsAction]}>
+      <RecordList
+        list={list}
+        renderItem={({ item }) => (
+          <PostCard
+            post={item}
+            numberOfLines={EXCERPT_LINE_COUNT}
+            onPress={() => navigation.navigate('SocialPostDetail', { id: item.id })}
+          />
+        )}
+        emptyState={hasPage ? noPostsState : <NoPageState />}
+      />
+      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
+    </Screen>
+  );
+}
