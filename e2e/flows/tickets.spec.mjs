@@ -39,15 +39,19 @@ async function openTicket(page, status) {
   return { admin, email };
 }
 
-test('makes one ticket and one auto-response from two emails within a minute', async ({ page }) => {
-  const admin = await createAdminClient();
-  const email = generateEmail();
+async function openNewTemplate(page, admin, kindName) {
   await signIn(page, admin);
   await openTab(page, 'More');
   await pressButton(page, /^Settings/);
   await pressButton(page, /^Email templates/);
   await pressButton(page, 'Add a template');
-  await pressSheetButton(page, 'Auto-response');
+  await pressSheetButton(page, kindName);
+}
+
+test('makes one ticket and one auto-response from two emails within a minute', async ({ page }) => {
+  const admin = await createAdminClient();
+  const email = generateEmail();
+  await openNewTemplate(page, admin, 'Auto-response');
   await pressButton(page, 'Save template');
   await expect(getText(page, 'In use')).toBeVisible();
   await pressButton(page, 'Back');
@@ -79,7 +83,7 @@ test('stores a survey rating of 5 and updates the satisfaction figure', async ({
   await customerPage.getByRole('textbox').fill('Quick and kind.');
   await pressButton(customerPage, 'Send feedback');
 
-  await expect(getText(page, 'Rated 5 out of 5')).toBeVisible();
+  await expect(page.getByLabel('Rated 5 out of 5').and(getText(page, 'Great'))).toBeVisible();
   await expect(getText(page, 'Quick and kind.')).toBeVisible();
   expect(await admin.getData('/surveys')).toMatchObject([{ rating: 5 }]);
   await pressButton(page, 'Back');
@@ -166,4 +170,16 @@ test('shows the answer to an email on the lead’s timeline', async ({ page }) =
   await expect(getText(page, 'Re: Your quote')).toBeVisible();
   await expect(getText(page, 'Tuesday works.')).toBeVisible();
   expect(await admin.getData('/tickets')).toEqual([]);
+});
+
+test('previews text that was formatted with the template toolbar', async ({ page }) => {
+  await openNewTemplate(page, await createAdminClient(), 'Auto-response');
+  await fillField(page, 'Message', 'Hi {{firstName}}, we answer ');
+
+  await pressButton(page, 'Bold');
+  await page.keyboard.type('within a day');
+  await pressButton(page, 'Preview');
+
+  const paragraph = page.frameLocator('iframe').getByText('Hi Alex, we answer within a day');
+  await expect(paragraph.getByRole('strong')).toHaveText('within a day');
 });

@@ -90,6 +90,7 @@ test('empty states, the ticket form and long text', async ({ page }) => {
     from: 'mailer-daemon@example.com',
     to: envelopeSender,
     inReplyTo: messageId,
+    headers: { 'X-Failed-Recipients': email },
     text: 'Undeliverable',
   });
   await expect(getButton(page, 'Retry')).toBeVisible();

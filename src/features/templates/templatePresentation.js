@@ -4,7 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import Workflow from 'lucide-react-native/icons/workflow';
 
-const MAX_EXCERPT_LENGTH = 90;
+const MAX_EXCERPT_WORD_COUNT = 10;
 const MERGE_FIELD_PATTERN = /\{\{ *(\w+)[^{}]*\}\}/g;
 
 export const APPEARANCE_BY_KIND = {
@@ -29,9 +29,9 @@ export function getTemplateName({ name, subject = '', kind }) {
 }
 
 export function getTemplateExcerpt({ body }) {
-  const characters = [...labelMergeFields(body).replace(/\*/g, '').replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('').trim();
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+  const words = labelMergeFields(body).replace(/\*/g, '').trim().split(/\s+/);
+  const excerpt = words.slice(0, MAX_EXCERPT_WORD_COUNT).join(' ');
+  return words.length > MAX_EXCERPT_WORD_COUNT ? `${excerpt.replace(/[.,]$/, '')}…` : excerpt;
 }
 
 export function compareTemplateNames(first, second) {

@@ -78,3 +78,12 @@ test('explains that a customer without an email address cannot get a reply', asy
   expect(screen.getByText('Tomás Beltrán has no email address.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Send reply')).toBeDisabled();
 });
+
+test('names the other people who will get the reply', async () => {
+  const { contact, workspace, saveMessage } = await renderTicket();
+  const cc = ['buyer@andes.example', workspace.supportAddress];
+
+  await saveMessage({ direction: 'in', mail: { address: contact.email, cc } });
+
+  expect(screen.getByText('Also goes to buyer@andes.example')).toBeOnTheScreen();
+});

@@ -83,3 +83,14 @@ test('deletes a ticket after confirmation', async () => {
 
   await waitFor(() => expect(listRecords('tickets')).toEqual([]));
 });
+
+test.each([
+  ['Call me on 555 0100', 1],
+  ['Re: Pallet arrived damaged', 0],
+])('shows the received subject "%s" %i times', async (subject, expectedCount) => {
+  const { saveMessage } = await renderTicket();
+
+  await saveMessage({ direction: 'in', mail: { cc: [], subject } });
+
+  expect(screen.queryAllByText(subject)).toHaveLength(expectedCount);
+});

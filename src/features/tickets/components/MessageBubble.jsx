@@ -78,13 +78,14 @@ function MessageByline({ message }) {
   );
 }
 
-export const MessageBubble = memo(function MessageBubble({ message }) {
+export const MessageBubble = memo(function MessageBubble({ message, ticketSubject }) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const { direction, mail, attachments } = message;
   const heading = getBubbleHeading(message);
   const bubbleColors = getBubbleColors(message);
   const { background, border = background, text, accent } = bubbleColors;
+  const hasOwnSubject = direction === 'in' && Boolean(mail.subject) && !mail.subject.endsWith(ticketSubject);
   const emptyText = attachments.length === 0 ? t('thread.noText') : '';
 
   return (
@@ -107,6 +108,11 @@ export const MessageBubble = memo(function MessageBubble({ message }) {
         {mail?.cc.length > 0 && (
           <Typography selectable variant="caption" color={text} numberOfLines={3}>
             {t('thread.cc', { addresses: mail.cc.join(', ') })}
+          </Typography>
+        )}
+        {hasOwnSubject && (
+          <Typography selectable variant="bodyStrong" color={text}>
+            {mail.subject}
           </Typography>
         )}
         <MessageText

@@ -22,8 +22,8 @@ export function SurveyAnswer({ survey: { rating, comment, answeredAt }, numberOf
             />
           ))}
         </Row>
-        <Typography variant="labelStrong" style={layoutStyles.fill}>
-          {t('survey.rating', { rating })}
+        <Typography variant="labelStrong" aria-label={t('survey.rating', { rating })} style={layoutStyles.fill}>
+          {t(`survey.ratingNames.${rating}`)}
         </Typography>
         <Typography variant="caption" color="textTertiary">
           {formatDate(answeredAt)}

@@ -25,6 +25,7 @@ import { getFirstName } from '../../../utils/names';
 import { DraftAttachmentChips } from '../../messages/components/AttachmentList';
 import { MissingEmailNotice } from '../../messages/components/MissingEmailNotice';
 import { useContactName } from '../hooks';
+import { useReplyCcAddresses } from '../useReplyCcAddresses';
 import { useTicketComposer } from '../useTicketComposer';
 
 const MAX_BODY_LENGTH = getContractSchema('MessageRequest.body').maxLength;
@@ -34,8 +35,9 @@ const APPEARANCE_BY_MODE = {
   note: { tone: 'warning', icon: Lock },
 };
 
-function ComposerToolbar({ composer: { mode, setMode, isOffline, isLocked, ...composer } }) {
+function ComposerToolbar({ composer }) {
   const { t } = useTranslation('tickets');
+  const { mode, setMode, isOffline, isLocked } = composer;
   const toolProps = { iconSize: 20, color: 'textSecondary', disabled: isOffline || isLocked };
 
   return (
@@ -77,6 +79,7 @@ export function TicketComposer({ ticket, contact }) {
   const { colors } = useTheme();
   const firstName = getFirstName(useContactName(ticket));
   const composer = useTicketComposer(ticket);
+  const ccAddresses = useReplyCcAddresses(ticket, contact);
   const { mode, draft, isUploading } = composer;
 
   const inputLabel = t(`composer.${mode}.placeholder`, { name: firstName });
@@ -89,6 +92,11 @@ export function TicketComposer({ ticket, contact }) {
     <Column gap="xs" style={styles.composer}>
       <ComposerToolbar composer={composer} />
       {isEmailMissing && <MissingEmailNotice recipient={contact} formScreen="ContactForm" />}
+      {mode === 'reply' && ccAddresses.length > 0 && (
+        <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          {t('composer.reply.cc', { addresses: ccAddresses.join(', ') })}
+        </Typography>
+      )}
       {(draft.attachments.length > 0 || isUploading) && (
         <View style={styles.attachments}>
           <ChipRow>

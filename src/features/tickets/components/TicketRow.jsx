@@ -7,6 +7,7 @@ import {
   Avatar,
   Card,
   Column,
+  layoutStyles,
   Pill,
   Row,
   spacing,
@@ -39,7 +40,7 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
   const currentTime = useCurrentTime();
   const contactName = useContactName(ticket);
   const { id, subject, status, priority, type, createdAt } = ticket;
-  const details = [contactName, formatTicketNumber(ticket), showsStatus && t(`statuses.${status}`)];
+  const details = [formatTicketNumber(ticket), showsStatus && t(`statuses.${status}`)];
 
   return (
     <Card gap="sm" onPress={() => navigation.push('TicketDetail', { id })} style={styles.card}>
@@ -49,9 +50,16 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
           <Typography variant="bodyStrong" numberOfLines={2}>
             {subject}
           </Typography>
-          <Typography variant="caption" color="textTertiary" numberOfLines={1}>
-            {details.filter(Boolean).join(' · ')}
-          </Typography>
+          <Row gap="xs">
+            <Typography variant="caption" color="textTertiary" numberOfLines={1} style={layoutStyles.shrink}>
+              {contactName}
+            </Typography>
+            {details.filter(Boolean).map((detail) => (
+              <Typography key={detail} variant="caption" color="textTertiary">
+                {`· ${detail}`}
+              </Typography>
+            ))}
+          </Row>
         </Column>
         {ticket.syncStatus ? (
           <SyncMarker record={ticket} />

@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   ErrorState,
@@ -75,7 +76,7 @@ export function TicketThread({ ticket, contact }) {
   }
 
   return (
-    <ScrollContent gap="md" onRefresh={list.refresh} {...scrollProps}>
+    <ScrollContent gap="md" onRefresh={list.refresh} contentContainerStyle={styles.content} {...scrollProps}>
       {list.isPartial && (
         <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
       )}
@@ -84,10 +85,15 @@ export function TicketThread({ ticket, contact }) {
       )}
       {messages.length === 0 && <EmptyThread list={list} />}
       {messages.map((message) => (
-        <MessageBubble key={message.id} message={message} />
+        <MessageBubble key={message.id} message={message} ticketSubject={ticket.subject} />
       ))}
       <ConflictNotice parentId={ticket.id} />
       {!surveyList.isLoading && <TicketSurvey ticket={ticket} contact={contact} survey={survey} />}
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  // Content that filled the view would report no size change for a new message.
+  content: { flexGrow: 0 },
+});
