@@ -37,8 +37,8 @@ export function useTemplateCreation() {
   const { showActions } = useDialogs();
   const actions = TEMPLATE_KINDS.map((kind) => ({
     ...APPEARANCE_BY_KIND[kind],
-    label: t(`kinds.${kind}.name`),
-    description: t(`kinds.${kind}.description`),
+    label: t(`kinds.${kind}`),
+    description: t(`kindDetails.${kind}.description`),
     onPress: () => navigation.navigate('TemplateForm', { kind }),
   }));
 

@@ -19,7 +19,7 @@ const templateResolver = yupResolver(
 export function getNewTemplateValues(kind) {
   // Merge fields have the same syntax as i18next's variables.
   const getText = (field) =>
-    t(`templates:kinds.${kind}.initialValues.${field}`, { skipInterpolation: true });
+    t(`templates:kindDetails.${kind}.initialValues.${field}`, { skipInterpolation: true });
   return {
     kind,
     name: getText('name'),

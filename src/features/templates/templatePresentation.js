@@ -25,7 +25,7 @@ function labelMergeFields(text) {
 }
 
 export function getTemplateName({ name, subject = '', kind }) {
-  return name || labelMergeFields(subject) || t(`templates:kinds.${kind}.name`);
+  return name || labelMergeFields(subject) || t(`templates:kinds.${kind}`);
 }
 
 export function getTemplateExcerpt({ body }) {

@@ -19,6 +19,9 @@ import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { canEditParent } from '../../activities/activityPermissions';
 import { retryMessage } from '../api';
 
+// A bounce without a diagnostic text has only a status code, such as "5.1.1".
+const STATUS_CODE_PATTERN = /^[\d.]+$/;
+
 const APPEARANCE_BY_STATUS = {
   queued: { icon: Clock, color: 'textTertiary' },
   sent: { icon: Check, color: 'textTertiary' },
@@ -79,7 +82,9 @@ export function EmailDeliveryStatus({ activity, detail, align = 'left' }) {
       </Row>
       {hasFailed && Boolean(deliveryError) && (
         <Typography variant="caption" color="textTertiary" align={align} numberOfLines={3}>
-          {t('delivery.reason', { reason: deliveryError })}
+          {t(STATUS_CODE_PATTERN.test(deliveryError) ? 'delivery.bounced' : 'delivery.reason', {
+            reason: deliveryError,
+          })}
         </Typography>
       )}
     </Column>

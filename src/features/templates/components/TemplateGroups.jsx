@@ -38,7 +38,7 @@ export function TemplateGroups({ templates }) {
     const kindTemplates = templates.filter((template) => template.kind === kind);
     return (
       kindTemplates.length > 0 && (
-        <ListGroup key={kind} title={t(`kinds.${kind}.groupTitle`)}>
+        <ListGroup key={kind} title={t(`kindDetails.${kind}.groupTitle`)}>
           {kindTemplates.map((template) => (
             <TemplateRow
               key={template.id}

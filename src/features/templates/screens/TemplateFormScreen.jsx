@@ -69,7 +69,7 @@ function TemplateEditor({ template, kind }) {
   return (
     <FormScreen
       title={t(template ? 'editor.editTitle' : 'editor.createTitle')}
-      subtitle={t(`kinds.${kind}.name`)}
+      subtitle={t(`kinds.${kind}`)}
       actions={[{ icon: Eye, label: t('preview.title'), onPress: openPreview }, deleteAction]}
       form={form}
       submitLabel={t('editor.save')}
@@ -101,7 +101,7 @@ function TemplateEditor({ template, kind }) {
         form={form}
         name="enabled"
         label={t('fields.enabled')}
-        hint={t(`kinds.${kind}.enabledHint`)}
+        hint={t(`kindDetails.${kind}.enabledHint`)}
       />
     </FormScreen>
   );

@@ -94,3 +94,14 @@ test.each([
 
   expect(screen.queryAllByText(subject)).toHaveLength(expectedCount);
 });
+
+test.each([
+  ['552 Mailbox full', 'Reason: 552 Mailbox full'],
+  ['5.0.0', 'It came back undelivered. Check the address.'],
+])('explains the delivery error "%s"', async (deliveryError, expectedText) => {
+  const { saveMessage } = await renderTicket();
+
+  await saveMessage({ deliveryStatus: 'failed', deliveryError });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

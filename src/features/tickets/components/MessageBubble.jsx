@@ -85,7 +85,8 @@ export const MessageBubble = memo(function MessageBubble({ message, ticketSubjec
   const heading = getBubbleHeading(message);
   const bubbleColors = getBubbleColors(message);
   const { background, border = background, text, accent } = bubbleColors;
-  const hasOwnSubject = direction === 'in' && Boolean(mail.subject) && !mail.subject.endsWith(ticketSubject);
+  const hasOwnSubject =
+    direction === 'in' && Boolean(mail.subject) && !mail.subject.endsWith(ticketSubject);
   const emptyText = attachments.length === 0 ? t('thread.noText') : '';
 
   return (

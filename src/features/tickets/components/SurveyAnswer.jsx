@@ -22,7 +22,11 @@ export function SurveyAnswer({ survey: { rating, comment, answeredAt }, numberOf
             />
           ))}
         </Row>
-        <Typography variant="labelStrong" aria-label={t('survey.rating', { rating })} style={layoutStyles.fill}>
+        <Typography
+          variant="labelStrong"
+          aria-label={t('survey.rating', { rating })}
+          style={layoutStyles.fill}
+        >
           {t(`survey.ratingNames.${rating}`)}
         </Typography>
         <Typography variant="caption" color="textTertiary">

@@ -51,11 +51,16 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
             {subject}
           </Typography>
           <Row gap="xs">
-            <Typography variant="caption" color="textTertiary" numberOfLines={1} style={layoutStyles.shrink}>
+            <Typography
+              variant="caption"
+              color="textTertiary"
+              numberOfLines={1}
+              style={layoutStyles.shrink}
+            >
               {contactName}
             </Typography>
             {details.filter(Boolean).map((detail) => (
-              <Typography key={detail} variant="caption" color="textTertiary">
+              <Typography key={detail} variant="caption" color="textTertiary" style={styles.detail}>
                 {`· ${detail}`}
               </Typography>
             ))}
@@ -82,4 +87,5 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  detail: { flexShrink: 0 },
 });

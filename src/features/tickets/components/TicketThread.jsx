@@ -76,7 +76,12 @@ export function TicketThread({ ticket, contact }) {
   }
 
   return (
-    <ScrollContent gap="md" onRefresh={list.refresh} contentContainerStyle={styles.content} {...scrollProps}>
+    <ScrollContent
+      gap="md"
+      onRefresh={list.refresh}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
       {list.isPartial && (
         <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
       )}
