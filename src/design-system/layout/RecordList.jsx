@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -32,13 +32,18 @@ function getRecordId(record) {
  * @param {object} props Also any FlashList prop, such as `renderItem`.
  * @param {import('react').ReactNode} props.emptyState
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
+ * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
-export function RecordList({ list, emptyState, header, ...flashListProps }) {
+export function RecordList({ list, emptyState, header, scrollResetKey, ...flashListProps }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const partialNotice = list.isPartial && (
     <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />

@@ -2,7 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { array, lazy, object, string } from 'yup';
 import { buildIntegerRule, getEnumValues } from '../../api/validation';
-import { buildValueRule, listCustomFieldOptions, textValueRule } from './ruleValues';
+import {
+  buildValueRule,
+  formatValueInput,
+  listCustomFieldOptions,
+  textValueRule,
+} from './ruleValues';
 
 const NEW_RULE_VALUES = {
   conditionField: 'any',
@@ -31,9 +36,14 @@ export const routingRuleResolver = yupResolver(
   ),
 );
 
-export function getRoutingRuleFormValues(rule = NEW_RULE_VALUES) {
-  const { conditionField, conditionValue, targetMemberIds, mode } = rule;
-  return { conditionField, conditionValue, targetMemberIds, mode };
+export function getRoutingRuleFormValues(rule, customFields) {
+  const { conditionField, conditionValue, targetMemberIds, mode } = rule ?? NEW_RULE_VALUES;
+  return {
+    conditionField,
+    conditionValue: formatValueInput(conditionField, conditionValue, customFields),
+    targetMemberIds,
+    mode,
+  };
 }
 
 export function toRoutingRuleValues(formValues) {

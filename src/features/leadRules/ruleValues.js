@@ -1,18 +1,34 @@
 import { t } from 'i18next';
 import { buildRequiredTextRule } from '../../api/validation';
-import { describeRuleField, getCustomFieldPath } from '../leads/ruleConditions';
-
-const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
+import { getCustomFieldPath } from '../customFields/customFieldValues';
+import { formatNumberInput, parseNumberInput } from '../customFields/numberInput';
+import { describeRuleField } from '../leads/ruleConditions';
 
 export const textValueRule = buildRequiredTextRule('ShortText').trim();
 
 // The server compares a rule's value with a field's as text, so "5.0" is stored as "5".
 const numberValueRule = textValueRule
-  .transform((text) => (NUMBER_PATTERN.test(text) ? String(Number(text)) : text))
-  .matches(NUMBER_PATTERN, { message: () => t('leadRules:numberFormat') });
+  .transform((text) => String(parseNumberInput(text) ?? ''))
+  .test(
+    'number',
+    () => t('leadRules:numberFormat'),
+    (text) => Number.isFinite(Number(text)),
+  );
+
+function isNumberField(field, customFields) {
+  return describeRuleField(field, customFields).type === 'number';
+}
 
 export function buildValueRule(field, customFields) {
-  return describeRuleField(field, customFields).type === 'number' ? numberValueRule : textValueRule;
+  return isNumberField(field, customFields) ? numberValueRule : textValueRule;
+}
+
+/** Converts a stored value to the text of its input. A number takes the phone's locale. */
+export function formatValueInput(field, value, customFields) {
+  if (!value) {
+    return '';
+  }
+  return isNumberField(field, customFields) ? formatNumberInput(Number(value)) : value;
 }
 
 export function listCustomFieldOptions(customFields) {

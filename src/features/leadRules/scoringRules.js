@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { lazy, object, string } from 'yup';
 import { buildIntegerRule, getEnumValues } from '../../api/validation';
 import { describeRuleField } from '../leads/ruleConditions';
-import { buildValueRule, listCustomFieldOptions } from './ruleValues';
+import { buildValueRule, formatValueInput, listCustomFieldOptions } from './ruleValues';
 
 const OPERATORS_BY_FIELD_TYPE = {
   text: ['present', 'equals', 'contains'],
@@ -26,8 +26,14 @@ export const scoringRuleResolver = yupResolver(
   ),
 );
 
-export function getScoringRuleFormValues({ field, operator, value, points } = NEW_RULE_VALUES) {
-  return { field, operator, value: value ?? '', points: String(points) };
+export function getScoringRuleFormValues(rule, customFields) {
+  const { field, operator, value, points } = rule ?? NEW_RULE_VALUES;
+  return {
+    field,
+    operator,
+    value: formatValueInput(field, value, customFields),
+    points: String(points),
+  };
 }
 
 export function toScoringRuleValues(formValues) {

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { object } from 'yup';
 import { buildOptionalTextRule, optionalEmailRule, tagsRule } from '../../api/validation';
+import { customFieldsRule } from '../customFields/customFieldValues';
 
 export const leadResolver = yupResolver(
   object({
@@ -17,6 +18,7 @@ export const leadResolver = yupResolver(
     email: optionalEmailRule,
     phone: buildOptionalTextRule('LeadFields.phone').trim(),
     tags: tagsRule,
+    customFields: customFieldsRule,
   }),
 );
 

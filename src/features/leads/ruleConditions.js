@@ -2,23 +2,20 @@ import { isValid } from 'date-fns/isValid';
 import { t } from 'i18next';
 import { formatDate, toDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
+import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
 import { listLeadSourceOptions, listLeadStatusOptions } from './leadPresentation';
 
 // A `field` is a scoring or routing field of the API, or a custom field's path.
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
-export function getCustomFieldPath(customField) {
-  return `customFields.${customField.id}`;
-}
-
 function describeCustomField({ name, type, options }) {
   const valueOptionsByType = {
     choice: options.map((option) => ({ value: option, label: option })),
-    boolean: [
-      { value: 'true', label: t('leads:conditions.yes') },
-      { value: 'false', label: t('leads:conditions.no') },
-    ],
+    boolean: [true, false].map((value) => ({
+      value: String(value),
+      label: formatCustomFieldValue({ type: 'boolean' }, value),
+    })),
   };
   return { label: name, type, valueOptions: valueOptionsByType[type] };
 }

@@ -10,10 +10,11 @@ import CloseIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
 import { useDialogs } from '../../design-system';
+import { useExportAction } from '../dataTransfer/hooks';
 import { useCanOpenScreen } from '../featureRegistry';
 import { SavedViewList } from './components/SavedViewList';
 import { useUnassignedLeadCount } from './hooks';
-import { UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
+import { toServerFilters, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
 import { useSavedViewActions, useSavedViews } from './useSavedViews';
 
 function useListSummary(list, hasFilters) {
@@ -32,11 +33,12 @@ function useListSummary(list, hasFilters) {
     : countText;
 }
 
-function useMenuActions(list, { replaceFilters }, selection) {
+function useMenuActions(list, { filters, replaceFilters }, selection) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
   const canAssign = usePermission('leads.assign');
+  const exportAction = useExportAction('leads', toServerFilters(filters));
   const hasLeads = list.records.length > 0;
 
   return [
@@ -55,6 +57,7 @@ function useMenuActions(list, { replaceFilters }, selection) {
       icon: Upload,
       onPress: () => navigation.navigate('Import', { entity: 'leads' }),
     },
+    hasLeads && exportAction,
     canOpenScreen('CaptureSources') && {
       label: t('setUpCapture'),
       icon: Magnet,

@@ -1,5 +1,4 @@
 import { DateField, SelectField, TextField } from '../../../design-system';
-import { SignedNumberField } from './SignedNumberField';
 
 /** The input for a rule's value. `ruleField` is a result of describeRuleField. */
 export function RuleValueField({ ruleField: { type, valueOptions }, ...fieldProps }) {
@@ -9,8 +8,5 @@ export function RuleValueField({ ruleField: { type, valueOptions }, ...fieldProp
   if (type === 'date') {
     return <DateField {...fieldProps} />;
   }
-  if (type === 'number') {
-    return <SignedNumberField {...fieldProps} />;
-  }
-  return <TextField {...fieldProps} kind="verbatim" />;
+  return <TextField {...fieldProps} kind={type === 'number' ? 'signedNumber' : 'verbatim'} />;
 }

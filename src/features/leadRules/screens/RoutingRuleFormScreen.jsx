@@ -42,7 +42,7 @@ function RoutingRuleEditor({ rule }) {
   const form = useForm({
     resolver: routingRuleResolver,
     context: { customFields },
-    defaultValues: getRoutingRuleFormValues(rule),
+    defaultValues: getRoutingRuleFormValues(rule, customFields),
   });
 
   const values = form.watch();

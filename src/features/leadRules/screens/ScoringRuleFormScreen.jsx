@@ -1,7 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, Column, RecordFallbackScreen, Row, SelectField } from '../../../design-system';
+import {
+  Chip,
+  Column,
+  RecordFallbackScreen,
+  Row,
+  SelectField,
+  TextField,
+} from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCustomFields } from '../../customFields/hooks';
 import {
@@ -12,7 +19,6 @@ import {
 } from '../../leads/ruleConditions';
 import { RuleFormScreen } from '../components/RuleFormScreen';
 import { RuleValueField } from '../components/RuleValueField';
-import { SignedNumberField } from '../components/SignedNumberField';
 import {
   describeScoringAction,
   getScoringRuleFormValues,
@@ -30,7 +36,7 @@ function ScoringRuleEditor({ rule }) {
   const form = useForm({
     resolver: scoringRuleResolver,
     context: { customFields },
-    defaultValues: getScoringRuleFormValues(rule),
+    defaultValues: getScoringRuleFormValues(rule, customFields),
   });
 
   const values = form.watch();
@@ -75,7 +81,11 @@ function ScoringRuleEditor({ rule }) {
         />
       )}
       <Column gap="xs">
-        <SignedNumberField {...getFieldProps('points')} hint={t('scoring.pointsHint')} />
+        <TextField
+          {...getFieldProps('points')}
+          kind="signedNumber"
+          hint={t('scoring.pointsHint')}
+        />
         <Row wrap style={styles.presets}>
           {POINT_PRESETS.map((preset) => (
             <Chip

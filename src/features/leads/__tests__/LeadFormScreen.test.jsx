@@ -84,3 +84,20 @@ test('hides the owner field from a rep', async () => {
 
   expect(screen.queryByText('Owner')).toBeNull();
 });
+
+test('saves a custom field', async () => {
+  const workspace = await createTestWorkspace();
+  const field = workspace.saveRecord('custom-fields', {
+    entity: 'leads',
+    name: 'Seats',
+    type: 'number',
+  });
+  const { id } = saveLead(workspace);
+  const { syncNow } = await renderScreen(workspace, 'LeadForm', { id });
+
+  fireEvent.changeText(screen.getByLabelText('Seats'), '12');
+  await pressControl('button', 'Save lead');
+  await syncNow();
+
+  expect(listSentPayloads(workspace)).toEqual([{ id, customFields: { [field.id]: 12 } }]);
+});

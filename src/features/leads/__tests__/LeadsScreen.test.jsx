@@ -118,3 +118,16 @@ test('applies a saved view', async () => {
 
   expect(await screen.findByText('1 lead')).toBeOnTheScreen();
 });
+
+test('exports the list with its filters', async () => {
+  const workspace = await createLeadWorkspace();
+  const { syncNow } = await renderScreen(workspace, 'Leads', { filters: { tag: 'vip' } });
+
+  await pressControl('button', 'More actions');
+  await pressControl('button', /^Export/);
+  await syncNow();
+
+  expect(workspace.platform.files.shareDownload).toHaveBeenCalledWith(
+    expect.objectContaining({ url: expect.stringContaining('tag=vip') }),
+  );
+});

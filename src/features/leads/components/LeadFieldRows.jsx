@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, DetailRow, ListGroup, Pill } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
+import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { useMember } from '../../members/hooks';
 
 export function LeadFieldRows({ lead, leadActions: { canAssign, assignLeads } }) {
@@ -32,6 +33,7 @@ export function LeadFieldRows({ lead, leadActions: { canAssign, assignLeads } })
           <DetailRow label={t('fields.convertedAt')} value={formatDateTime(lead.convertedAt)} />
         )}
       </ListGroup>
+      <CustomFieldRows entity="leads" record={lead} />
     </Column>
   );
 }

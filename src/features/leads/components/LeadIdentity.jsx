@@ -4,6 +4,8 @@ import { abbreviateName } from '../../../utils/names';
 import { useMember } from '../../members/hooks';
 import { getLeadName, getLeadSubtitle } from '../leadPresentation';
 
+const MAX_TITLE_LENGTH = 30;
+
 export function LeadIdentity({ lead }) {
   const { t } = useTranslation('leads');
   const owner = useMember(lead.ownerId);
@@ -16,7 +18,7 @@ export function LeadIdentity({ lead }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <Typography role="heading" variant="title" numberOfLines={3}>
+        <Typography role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
           {name}
         </Typography>
         <Typography variant="label" color="textSecondary">

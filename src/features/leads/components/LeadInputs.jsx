@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { SelectField, TagField, TextField } from '../../../design-system';
+import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useOwnerOptions } from '../../opportunities/hooks';
 import { useLeadTagLookup } from '../hooks';
 import { listLeadSourceOptions } from '../leadPresentation';
@@ -47,6 +48,7 @@ export function LeadInputs({ form, lead }) {
       <SelectField {...getFieldProps('source')} options={listLeadSourceOptions()} />
       {canAssign && <OwnerField form={form} lead={lead} />}
       <LeadTagField form={form} />
+      <CustomFieldInputs form={form} entity="leads" />
     </>
   );
 }

@@ -131,10 +131,13 @@ export const LeadRow = memo(function LeadRow({
         </Row>
         <Row>
           <Row fill gap="xs">
-            <Pill
-              tone={LEAD_STATUS_TONES[lead.status]}
-              label={t(`leads:statuses.${lead.status}`)}
-            />
+            {/* The View keeps the status whole, so that only the source shortens. */}
+            <View>
+              <Pill
+                tone={LEAD_STATUS_TONES[lead.status]}
+                label={t(`leads:statuses.${lead.status}`)}
+              />
+            </View>
             <Pill icon={LEAD_SOURCE_ICONS[lead.source]} label={t(`leads:sources.${lead.source}`)} />
           </Row>
           {lead.syncStatus ? <SyncMarker record={lead} /> : <OwnerLabel ownerId={lead.ownerId} />}

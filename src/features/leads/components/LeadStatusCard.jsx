@@ -82,9 +82,14 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
   bar: { height: 10, overflow: 'hidden', borderRadius: radii.pill },
   segment: { minWidth: spacing.xs, height: '100%' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    margin: -spacing.sm,
+  },
   statusCount: {
-    width: '50%',
+    width: '48%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

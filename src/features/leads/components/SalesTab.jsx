@@ -38,7 +38,7 @@ export function SalesTab() {
   const openLeads = (filters) => navigation.push('Leads', { filters });
 
   return (
-    <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
+    <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>
       <QueryContent query={query}>
         {({ openPipeline, forecast, leadCounts }) => (
           <>

@@ -85,6 +85,7 @@ export function LeadsScreen({ navigation, route }) {
       {showsFilterBar && <LeadFilterBar filterState={filterState} />}
       <RecordList
         list={list}
+        scrollResetKey={JSON.stringify(appliedFilters)}
         emptyState={
           !isFiltering && <LeadsEmptyState navigation={navigation} filterState={filterState} />
         }
