@@ -9,6 +9,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { swipeRowLeft } from '../support/gestures.mjs';
 
 const COMPANY_RULE = { field: 'company', operator: 'present', points: 20 };
 const PRIYA = { firstName: 'Priya', lastName: 'Raman', company: 'Northfield Labs' };
@@ -160,7 +161,7 @@ test('a rep learns that a lead of another owner has the email', async ({ page })
   await pressButton(page, 'Save lead');
 
   await expect(getText(page, 'A lead with this email already exists.')).toBeVisible();
-  await expect(getButton(page, 'Open lead')).toBeHidden();
+  await expect(getButton(page, 'Open')).toBeHidden();
 });
 
 test('selected leads of a saved view are assigned together', async ({ page }) => {
@@ -187,4 +188,16 @@ test('selected leads of a saved view are assigned together', async ({ page }) =>
 
   await expect.poll(() => rep.getData('/leads')).toHaveLength(2);
   expect(await admin.getData('/saved-views')).toMatchObject([{ filters: { source: ['social'] } }]);
+});
+
+test('swiping a contacted lead offers to qualify it', async ({ page }) => {
+  const admin = await createAdminClient();
+  await admin.createRecord('leads', { ...PRIYA, status: 'contacted' });
+  await signIn(page, admin);
+  await openTab(page, 'Leads');
+
+  await swipeRowLeft(page, 'Priya Raman');
+  await page.getByText('Qualify', { exact: true }).click();
+
+  await expect.poll(() => admin.getData('/leads')).toMatchObject([{ status: 'qualified' }]);
 });

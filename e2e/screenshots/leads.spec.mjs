@@ -11,14 +11,7 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-
-async function swipeRowLeft(page, text) {
-  const { y } = await getText(page, text).boundingBox();
-  await page.mouse.move(340, y);
-  await page.mouse.down();
-  await page.mouse.move(40, y, { steps: 5 });
-  await page.mouse.up();
-}
+import { swipeRowLeft } from '../support/gestures.mjs';
 
 test('sales tab and lead list', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useToneColors } from '../themes';
@@ -26,6 +26,9 @@ function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress 
  */
 export function SwipeActions({ recordId, actions, children }) {
   const swipeableRef = useRef(null);
+  // Until a row is dragged, empty views reserve the buttons' width, which makes rows cheaper.
+  const [wasDragged, setWasDragged] = useState(false);
+  const markDragged = useCallback(() => setWasDragged(true), []);
 
   useEffect(() => {
     swipeableRef.current?.reset();
@@ -40,7 +43,9 @@ export function SwipeActions({ recordId, actions, children }) {
     return (
       <View aria-hidden style={styles.actions}>
         {actions.map((action) => (
-          <SwipeButton key={action.label} action={action} onPress={() => runAction(action)} />
+          <View key={action.label} style={styles.slot}>
+            {wasDragged && <SwipeButton action={action} onPress={() => runAction(action)} />}
+          </View>
         ))}
       </View>
     );
@@ -51,6 +56,7 @@ export function SwipeActions({ recordId, actions, children }) {
       ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
+      onSwipeableOpenStartDrag={markDragged}
       renderRightActions={renderActions}
     >
       {children}
@@ -60,8 +66,9 @@ export function SwipeActions({ recordId, actions, children }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
+  slot: { width: 76 },
   button: {
-    width: 76,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -22,7 +22,9 @@ async function renderLargeList() {
   ScoreRing.mockClear();
   const listRerenderedScores = () =>
     listRenderedScores().filter((score) => mountedScores.includes(score));
-  return { workspace, leads, syncNow, listRerenderedScores };
+  const { edits } = getAppServices(workspace.platform).session.getState().workspaceSync;
+  const editLead = (lead) => act(() => edits.updateRecord('leads', lead, { company: 'Acme' }));
+  return { workspace, leads, editLead, syncNow, listRerenderedScores };
 }
 
 function listRenderedScores() {
@@ -30,10 +32,9 @@ function listRenderedScores() {
 }
 
 test('editing one of 5,000 leads renders only its row', async () => {
-  const { workspace, leads, syncNow, listRerenderedScores } = await renderLargeList();
-  const { edits } = getAppServices(workspace.platform).session.getState().workspaceSync;
+  const { leads, editLead, syncNow, listRerenderedScores } = await renderLargeList();
 
-  await act(() => edits.updateRecord('leads', leads[1], { company: 'Northfield Labs' }));
+  await editLead(leads[1]);
   await syncNow();
 
   expect(listRerenderedScores()).toEqual([leads[1].score]);
@@ -46,4 +47,17 @@ test('typing a search renders no row that stays in the list', async () => {
   await screen.findByText('5,000 leads');
 
   expect(listRerenderedScores()).toEqual([]);
+});
+
+test('an offline edit does not render the other pending rows', async () => {
+  const { workspace, leads, editLead, syncNow, listRerenderedScores } = await renderLargeList();
+  workspace.server.faults.setReachable(false);
+  await editLead(leads[0]);
+  await syncNow();
+  ScoreRing.mockClear();
+
+  await editLead(leads[1]);
+  await syncNow();
+
+  expect(listRerenderedScores()).toEqual([leads[1].score]);
 });

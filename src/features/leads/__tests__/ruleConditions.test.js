@@ -1,4 +1,5 @@
 import { initializeTranslations } from '../../../i18n';
+import customFieldStrings from '../../customFields/strings.json';
 import { describeRoutingCondition, describeScoringCondition } from '../ruleConditions';
 import strings from '../strings.json';
 
@@ -8,7 +9,12 @@ const CUSTOM_FIELDS = [
   { id: 'seats', name: 'Seats', type: 'number', options: [] },
 ];
 
-beforeAll(() => initializeTranslations([{ name: 'leads', strings }]));
+beforeAll(() =>
+  initializeTranslations([
+    { name: 'leads', strings },
+    { name: 'customFields', strings: customFieldStrings },
+  ]),
+);
 
 test.each([
   ['company', 'present', null, 'Company is present'],

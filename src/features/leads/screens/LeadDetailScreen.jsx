@@ -1,54 +1,20 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Notice,
-  RecordFallbackScreen,
-  Screen,
-  ScrollContent,
-  spacing,
-  TopTabs,
-} from '../../../design-system';
+import { Notice, RecordFallbackScreen, Screen, ScrollContent } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { QuickActions } from '../../activities/components/QuickActions';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { Timeline } from '../../activities/components/Timeline';
-import { RecordTasks } from '../../tasks/components/RecordTasks';
-import { useOpenTaskCount } from '../../tasks/hooks';
+import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { LeadFieldRows } from '../components/LeadFieldRows';
 import { LeadFooter } from '../components/LeadFooter';
 import { LeadIdentity } from '../components/LeadIdentity';
 import { LeadOpportunities } from '../components/LeadOpportunities';
-import { RejectionNotice } from '../components/RejectionNotice';
 import { ScoreCard } from '../components/ScoreCard';
 import { StatusSteps } from '../components/StatusSteps';
 import { getLeadName } from '../leadPresentation';
 import { useLeadActions } from '../useLeadActions';
 import { useLeadDetailHeader } from '../useLeadDetailHeader';
-
-function LeadTabs({ lead, leadActions }) {
-  const { t } = useTranslation('leads');
-  const [selectedKey, setSelectedKey] = useState('timeline');
-  const tabs = [
-    { key: 'timeline', label: t('detail.timeline') },
-    { key: 'details', label: t('detail.details') },
-    { key: 'tasks', label: t('detail.tasks'), count: useOpenTaskCount(lead.id) },
-  ];
-
-  return (
-    <>
-      <TopTabs
-        tabs={tabs}
-        selectedKey={selectedKey}
-        onSelect={setSelectedKey}
-        style={styles.tabs}
-      />
-      {selectedKey === 'timeline' && <Timeline parentType="lead" parentId={lead.id} />}
-      {selectedKey === 'details' && <LeadFieldRows lead={lead} leadActions={leadActions} />}
-      {selectedKey === 'tasks' && <RecordTasks parentType="lead" parentId={lead.id} />}
-    </>
-  );
-}
 
 function LeadDetail({ lead, onRefresh }) {
   const { t } = useTranslation('leads');
@@ -64,7 +30,7 @@ function LeadDetail({ lead, onRefresh }) {
     >
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <LeadIdentity lead={lead} />
-        <RejectionNotice leadId={lead.id} />
+        <RejectionNotice recordId={lead.id} detailScreen="LeadDetail" />
         {lead.status === 'disqualified' ? (
           <Notice
             tone="neutral"
@@ -84,7 +50,12 @@ function LeadDetail({ lead, onRefresh }) {
           email={lead.email}
         />
         <ScoreCard lead={lead} />
-        <LeadTabs lead={lead} leadActions={leadActions} />
+        <RecordTabs
+          parentType="lead"
+          parentId={lead.id}
+          timeline={<Timeline parentType="lead" parentId={lead.id} />}
+          details={<LeadFieldRows lead={lead} leadActions={leadActions} />}
+        />
       </ScrollContent>
     </Screen>
   );
@@ -98,7 +69,3 @@ export function LeadDetailScreen({ route }) {
   }
   return <LeadDetail lead={query.record} onRefresh={query.refresh} />;
 }
-
-const styles = StyleSheet.create({
-  tabs: { marginHorizontal: -spacing.lg },
-});
