@@ -44,6 +44,10 @@ export function createAccountRouter(accounts, records) {
     sendData(response);
   }
 
+  function updateUser({ session: { user }, body }, response) {
+    sendData(response, accounts.getProfile(Object.assign(user, body)).user);
+  }
+
   function createWorkspace({ session: { user }, body }, response) {
     accounts.addMember(user, accounts.addWorkspace(body).id, 'admin');
     sendData(response, { ...accounts.getMembership(user), ...accounts.issueTokens(user) });
@@ -66,6 +70,7 @@ export function createAccountRouter(accounts, records) {
     .post('/auth/refresh', refreshSession)
     .use(requireUser)
     .get('/me', ({ session }, response) => sendData(response, accounts.getProfile(session.user)))
+    .patch('/me', updateUser)
     .post('/auth/verify-email', verifyEmail)
     .post('/workspaces', createWorkspace)
     .post('/invitations/:id/accept', acceptInvitation)

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { sendData } from './responses';
+import { sendData, sendError } from './responses';
 
 export function createRecordRouter(records, faults) {
   const resultsByItemId = new Map();
@@ -37,7 +37,7 @@ export function createRecordRouter(records, faults) {
     });
   }
 
-  function listRecords({ session, params, query: { updatedSince = '' } }, response) {
+  function listChanges({ session, params, query: { updatedSince } }, response) {
     const changes = records
       .listChanges(session.workspace.id)
       .filter(({ entity, changedAt }) => entity === params.entity && changedAt > updatedSince);
@@ -49,13 +49,35 @@ export function createRecordRouter(records, faults) {
         removedIds: changes.filter((change) => change.isDeleted).map((change) => change.record.id),
         syncedAt: changes.at(-1)?.changedAt ?? updatedSince,
         nextCursor: null,
-        isComplete: true,
       },
     );
+  }
+
+  /** Pages through the latest changes first. It applies no filter. */
+  function listPage({ session, params, query: { workingSet, limit, cursor = 0 } }, response) {
+    const allRecords = records.listRecords(session.workspace.id, params.entity).reverse();
+    const listedRecords = workingSet ? allRecords.slice(0, records.workingSetSize) : allRecords;
+    const endIndex = Number(cursor) + Number(limit ?? listedRecords.length);
+
+    sendData(response, listedRecords.slice(cursor, endIndex), {
+      nextCursor: endIndex < listedRecords.length ? String(endIndex) : null,
+      isComplete: listedRecords.length === allRecords.length,
+      total: allRecords.length,
+    });
+  }
+
+  function listRecords(request, response) {
+    return request.query.updatedSince ? listChanges(request, response) : listPage(request, response);
+  }
+
+  function getRecord({ params }, response) {
+    const record = records.findRecord(params.id);
+    return record ? sendData(response, record) : sendError(response, 404, 'NOT_FOUND');
   }
 
   return Router()
     .post('/outbox', processOutbox)
     .get('/sync/state', getSyncState)
-    .get('/:entity', listRecords);
+    .get('/:entity', listRecords)
+    .get('/:entity/:id', getRecord);
 }

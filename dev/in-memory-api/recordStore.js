@@ -22,6 +22,9 @@ export function createRecordStore() {
   }
 
   return {
+    /** A test lowers it to simulate a workspace that does not fit on the phone. */
+    workingSetSize: 5000,
+
     listChanges,
     findRecord: (id) => (entriesById.get(id)?.isDeleted ? undefined : entriesById.get(id)?.record),
 

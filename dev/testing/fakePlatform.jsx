@@ -1,22 +1,10 @@
 import { View } from 'react-native';
 import { createFakeBilling } from '../FakeBilling';
 import { PagerView } from '../preview/components/PagerView';
+import { createFakeKeychain } from '../stand-ins/fakeKeychain';
 import { createFakeLinks } from '../stand-ins/fakeLinks';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
 import { createMemoryStorage } from './memoryStorage';
-
-function createFakeKeychain() {
-  let storedTokens = null;
-  return {
-    loadTokens: async () => storedTokens,
-    async saveTokens(tokens) {
-      storedTokens = tokens;
-    },
-    async clearTokens() {
-      storedTokens = null;
-    },
-  };
-}
 
 function createFakeNetwork() {
   const listeners = new Set();

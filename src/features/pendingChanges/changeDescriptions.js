@@ -71,8 +71,8 @@ function describeFields(context, item, recordType) {
 export function describeChange(context, item) {
   const command = COMMANDS[item.entity];
   const entity = command?.entity ?? item.entity;
-  const recordType =
-    context.recordTypes.find((type) => type.entity === entity) ?? UNKNOWN_RECORD_TYPE;
+  const findRecordType = (name) => context.recordTypes.find((type) => type.entity === name);
+  const recordType = findRecordType(item.entity) ?? findRecordType(entity) ?? UNKNOWN_RECORD_TYPE;
   const [namespace] = recordType.labelKey.split(':');
 
   const record = command

@@ -1,0 +1,68 @@
+import { ApiError, NETWORK_ERROR_CODE } from '../../src/api/ApiError';
+import { createSession } from '../../src/api/session';
+import { connectChangeSocket } from '../../src/realtime/changeSocket';
+import { countStoredChanges, removeInaccessibleData } from '../../src/sync/storedWorkspaces';
+import { openWorkspaceSync } from '../../src/sync/workspaceSync';
+import { createFakeKeychain } from '../stand-ins/fakeKeychain';
+import { createFakeNotifications } from '../stand-ins/fakeNotifications';
+import { createMemoryStorage } from './memoryStorage';
+
+function addNetworkFaults(api, network) {
+  const wrapMethod =
+    (sendRequest) =>
+    async (...parameters) => {
+      const response = network.state === 'offline' ? null : await sendRequest(...parameters);
+      if (network.state !== 'online') {
+        throw new ApiError({ code: NETWORK_ERROR_CODE, message: `Network is ${network.state}` });
+      }
+      return response;
+    };
+  return Object.fromEntries(Object.entries(api).map(([name, method]) => [name, wrapMethod(method)]));
+}
+
+/**
+ * Runs the app's session and sync engine in Node, without screens, for one workspace of a server.
+ * Set `network.state` to "online", "offline" or "losingResponses".
+ */
+export async function startSimulatedPhone(apiUrl, tokens) {
+  const network = { state: 'online' };
+  const storage = createMemoryStorage();
+  const session = createSession(
+    { apiUrl, storage, keychain: createFakeKeychain(), notifications: createFakeNotifications() },
+    prepareWorkspace,
+  );
+
+  async function prepareWorkspace(profile, previousSync) {
+    await removeInaccessibleData(storage, profile);
+    if (previousSync) {
+      return previousSync;
+    }
+    const identity = { userId: profile.user.id, workspaceId: profile.workspace.id };
+    const api = addNetworkFaults(session.createWorkspaceApi(identity), network);
+    return openWorkspaceSync({ ...identity, api, storage, reloadProfile: session.reloadProfile });
+  }
+
+  await session.adoptTokens(tokens);
+  const { workspaceSync } = session.getState();
+  await workspaceSync.requestSync();
+  let disconnectSocket;
+
+  return {
+    ...workspaceSync,
+    network,
+    getProfile: () => session.getState().profile,
+    getRecord: (entity, id) => workspaceSync.getRecordView(entity).recordsById.get(id),
+    countStoredChanges: () => countStoredChanges(storage, workspaceSync),
+
+    /** Resolves after the sync that follows the connection. */
+    connectSocket() {
+      disconnectSocket = connectChangeSocket({ apiUrl, session, workspaceSync });
+      return new Promise((resolve) => workspaceSync.status.subscribe(resolve));
+    },
+
+    stopPhone() {
+      disconnectSocket?.();
+      workspaceSync.closeSync();
+    },
+  };
+}

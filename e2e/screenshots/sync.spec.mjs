@@ -1,0 +1,67 @@
+import { addMemberClient, createAdminClient } from '../support/apiClient.mjs';
+import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { editLeadField, openLoadedLeads } from '../support/offline.mjs';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegel von Hohenzollern';
+
+test('banner and pending changes', async ({ page }) => {
+  const admin = await createAdminClient();
+  await admin.createRecord('leads', { firstName: 'Priya', lastName: 'Raman', phone: '555 0100' });
+  const deletedLead = await admin.createRecord('leads', { lastName: LONG_NAME });
+  await signIn(page, admin);
+  await openLoadedLeads(page, LONG_NAME);
+
+  await page.context().setOffline(true);
+  await editLeadField(page, 'Priya Raman', 'Phone', '555 0142');
+  await editLeadField(page, LONG_NAME, 'Company', 'Fjord Cycles');
+  await expect(getText(page, 'Lead saved')).toBeHidden();
+  await captureScreen(page, 'sync/banner-offline');
+  await pressButton(page, 'Offline — 2 changes pending');
+  await captureScreen(page, 'sync/changes-pending');
+
+  await admin.submitItem('leads', 'delete', { id: deletedLead.id });
+  await page.context().setOffline(false);
+  await expect(getButton(page, '1 change couldn’t be saved')).toBeVisible();
+  await captureScreen(page, 'sync/changes-rejected');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'sync/changes-discard');
+  await pressSheetButton(page, 'Discard change');
+  await captureScreen(page, 'sync/changes-empty');
+});
+
+test('notifications', async ({ page }) => {
+  const admin = await createAdminClient();
+  const teammate = await addMemberClient(admin, 'admin', 'Maya Okafor');
+  await signIn(page, admin);
+  await pressButton(page, /^Notifications/);
+  await expect(getText(page, 'You’re all caught up')).toBeVisible();
+  await captureScreen(page, 'sync/notifications-empty');
+
+  const memberId = admin.member.id;
+  const contact = await teammate.createRecord('contacts', { name: 'Elin Lund' });
+  await teammate.createRecord('leads', { lastName: 'Aiko Kimura', ownerId: memberId });
+  const [readNotification] = await admin.getData('/notifications');
+  await admin.updateRecord('notifications', readNotification, { read: true });
+  await teammate.createRecord('leads', { lastName: LONG_NAME, ownerId: memberId });
+  await teammate.createRecord('activities', {
+    kind: 'task',
+    body: 'Send the revised quote',
+    assigneeId: memberId,
+  });
+  await teammate.createRecord('tickets', {
+    contactId: contact.id,
+    subject: 'Invoice shows the wrong address',
+    assigneeId: memberId,
+  });
+  await expect(getText(page, '3 unread')).toBeVisible();
+  await captureScreen(page, 'sync/notifications');
+
+  await page.evaluate(() => {
+    window.platform.notifications.state.permissionStatus = 'denied';
+  });
+  await pressButton(page, 'Notification settings');
+  await page.getByRole('switch', { name: 'Deals' }).click();
+  await captureScreen(page, 'sync/notification-settings');
+});

@@ -1,0 +1,25 @@
+import { fillField, getText, openTab, pressButton } from './app.mjs';
+import { expect } from './fixtures.mjs';
+
+/** Unlike `setOffline`, this leaves the preview's own files reachable, as a phone's bundle is. */
+export async function blockServer(page) {
+  const { host } = new URL(process.env.VITE_API_URL);
+  const isServerUrl = (url) => url.host === host;
+  await page.route(isServerUrl, (route) => route.abort());
+  await page.routeWebSocket(isServerUrl, (socket) => socket.close());
+}
+
+/** Starts on a tab, and ends on the Leads tab. */
+export async function editLeadField(page, leadName, label, text) {
+  await openTab(page, 'Leads');
+  await getText(page, leadName).click();
+  await pressButton(page, 'Edit');
+  await fillField(page, label, text);
+  await pressButton(page, 'Save lead');
+  await pressButton(page, 'Back');
+}
+
+export async function openLoadedLeads(page, leadName) {
+  await openTab(page, 'Leads');
+  await expect(getText(page, leadName)).toBeVisible();
+}

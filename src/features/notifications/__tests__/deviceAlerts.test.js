@@ -1,0 +1,151 @@
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { getAppServices } from '../../../app/appServices';
+import { runBackgroundSync } from '../../../app/backgroundSync';
+import { initializeTranslations } from '../../../i18n';
+import strings from '../strings.json';
+
+const MINUTE_MS = 60_000;
+const DUE_TIME = Date.now() + 120 * MINUTE_MS;
+
+let workspace;
+let device;
+
+/** Runs the background task in a new process, as Android does. */
+async function runHeadlessSync() {
+  const platform = { ...workspace.platform };
+  const { session } = getAppServices(platform);
+  await runBackgroundSync(platform);
+  await session.reloadProfile();
+  session.getState().workspaceSync?.closeSync();
+}
+
+function addNotification(values) {
+  const defaults = { kind: 'lead_assigned', title: 'Priya Raman', read: false };
+  return workspace.saveRecord('notifications', { ...defaults, ...values });
+}
+
+function addAssignedRecord(entity, values) {
+  const dueAt = new Date(DUE_TIME).toISOString();
+  return workspace.saveRecord(entity, { assigneeId: workspace.member.id, dueAt, ...values });
+}
+
+const addTask = (values) =>
+  addAssignedRecord('activities', { kind: 'task', body: 'Send quote', done: false, ...values });
+const addTicket = (values) =>
+  addAssignedRecord('tickets', { subject: 'Wrong invoice', status: 'open', ...values });
+
+beforeAll(() => initializeTranslations([{ name: 'notifications', strings }]));
+
+beforeEach(async () => {
+  workspace = await createTestWorkspace();
+  device = workspace.platform.notifications.state;
+  device.permissionStatus = 'granted';
+  addNotification({ title: 'From before the sign-in' });
+  await runHeadlessSync();
+});
+
+test('shows nothing for the notifications of the first load', () => {
+  expect(device.shownNotifications).toEqual([]);
+});
+
+test('shows an arrival once across restarts', async () => {
+  addNotification();
+
+  await runHeadlessSync();
+  await runHeadlessSync();
+
+  expect(device.shownNotifications).toMatchObject([
+    { title: 'New lead for you', body: 'Priya Raman' },
+  ]);
+});
+
+test('shows one summary for many arrivals', async () => {
+  Array.from({ length: 5 }, () => addNotification());
+
+  await runHeadlessSync();
+
+  expect(device.shownNotifications).toMatchObject([{ title: '5 new notifications' }]);
+});
+
+test('shows nothing that was read on another phone', async () => {
+  addNotification({ read: true });
+
+  await runHeadlessSync();
+
+  expect(device.shownNotifications).toEqual([]);
+});
+
+test('neither shows nor schedules a muted kind', async () => {
+  workspace.user.mutedNotificationKinds = ['lead_assigned', 'task_due'];
+  await runHeadlessSync();
+  addNotification();
+  addTask();
+
+  await runHeadlessSync();
+
+  expect(device).toMatchObject({ shownNotifications: [], reminders: [] });
+});
+
+test('asks for no permission in the background', async () => {
+  device.permissionStatus = 'undetermined';
+  addNotification();
+
+  await runHeadlessSync();
+
+  expect(device).toMatchObject({ permissionStatus: 'undetermined', shownNotifications: [] });
+});
+
+test('schedules a ticket 30 minutes before its due time, and a task at it', async () => {
+  addTask();
+  addTicket();
+
+  await runHeadlessSync();
+
+  expect(device.reminders).toMatchObject([
+    { title: 'Ticket due soon', body: 'Wrong invoice', timestamp: DUE_TIME - 30 * MINUTE_MS },
+    { title: 'Task due now', body: 'Send quote', timestamp: DUE_TIME },
+  ]);
+});
+
+test.each([
+  ['done', { done: true }, []],
+  ['reassigned', { assigneeId: 'another-member' }, []],
+  ['postponed', { dueAt: new Date(DUE_TIME + MINUTE_MS).toISOString() }, [DUE_TIME + MINUTE_MS]],
+])('updates the reminder of a task that is %s', async (_description, changes, expectedTimes) => {
+  const { id } = addTask();
+  await runHeadlessSync();
+  workspace.saveRecord('activities', { id, ...changes });
+
+  await runHeadlessSync();
+
+  expect(device.reminders.map((reminder) => reminder.timestamp)).toEqual(expectedTimes);
+});
+
+test('schedules only the 50 earliest reminders', async () => {
+  addTask({ body: 'Latest', dueAt: new Date(DUE_TIME + MINUTE_MS).toISOString() });
+  Array.from({ length: 50 }, () => addTask());
+
+  await runHeadlessSync();
+
+  expect(device.reminders.map((reminder) => reminder.body)).toEqual(Array(50).fill('Send quote'));
+});
+
+test('shows the server’s due warning only for a ticket without a reminder', async () => {
+  const kind = 'ticket_due_soon';
+  addNotification({ kind, title: 'Own', parentId: addTicket().id });
+  addNotification({ kind, title: 'Unassigned', parentId: addTicket({ assigneeId: null }).id });
+
+  await runHeadlessSync();
+
+  expect(device.shownNotifications).toMatchObject([{ body: 'Unassigned' }]);
+});
+
+test('cancels the reminders of a workspace that the user lost', async () => {
+  addTask();
+  await runHeadlessSync();
+  workspace.saveRecord('members', { id: workspace.member.id, active: false });
+
+  await runHeadlessSync();
+
+  expect(device.reminders).toEqual([]);
+});
