@@ -121,7 +121,7 @@ test('an edit to a lead that was reassigned meanwhile stays in the outbox', asyn
 test('a connected phone learns of a workspace rename', async () => {
   await repPhone.connectSocket();
 
-  await admin.sendRequest('PATCH', '/workspace', { name: 'Harborlight' });
+  await admin.sendRequest('PATCH', `/workspaces/${admin.workspace.id}`, { name: 'Harborlight' });
 
   await expect.poll(() => repPhone.getProfile().workspace.name).toBe('Harborlight');
 });
@@ -141,7 +141,7 @@ test.describe('a connected phone with an unsent edit', () => {
   });
 
   test('removes the edit when the workspace is deleted', async () => {
-    await admin.sendRequest('POST', '/workspace/delete', { name: admin.workspace.name });
+    await admin.sendRequest('POST', `/workspaces/${admin.workspace.id}/delete`, { name: admin.workspace.name });
 
     await expect.poll(() => repPhone.getProfile().workspace).toBeNull();
     expect(await repPhone.countStoredChanges()).toBe(0);

@@ -13,7 +13,7 @@ export async function blockServer(page) {
 export async function editLeadField(page, leadName, label, text) {
   await openTab(page, 'Leads');
   await getText(page, leadName).click();
-  await pressButton(page, 'Edit');
+  await pressButton(page, 'Edit lead');
   await fillField(page, label, text);
   await pressButton(page, 'Save lead');
   await pressButton(page, 'Back');

@@ -9,7 +9,8 @@ function buildChunkKey(key, chunkIndex) {
 
 /** A value ends at its first chunk that is shorter than MAX_CHUNK_LENGTH. */
 function splitIntoChunks(value) {
-  return value.length < MAX_CHUNK_LENGTH ? [value] : [...value.match(CHUNK_PATTERN), ''];
+  const chunks = value.length < MAX_CHUNK_LENGTH ? [value] : value.match(CHUNK_PATTERN);
+  return chunks.at(-1).length < MAX_CHUNK_LENGTH ? chunks : [...chunks, ''];
 }
 
 /**

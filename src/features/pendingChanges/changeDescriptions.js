@@ -1,12 +1,8 @@
 import { t } from 'i18next';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { listEffects, mergeValues } from '../../sync/outboxItems';
-import {
-  findTranslation,
-  formatCustomFieldValue,
-  formatFieldValue,
-  isEmptyValue,
-} from './changeValues';
+import { formatCustomFieldValue } from '../customFields/customFieldValues';
+import { findTranslation, formatFieldValue, isEmptyValue } from './changeValues';
 
 /** `entity` is that of the record that the command is about. */
 const COMMANDS = {
@@ -42,7 +38,7 @@ function listCustomFields(context, { payload, baseValues }) {
       label: customField?.name,
       value,
       baseValue: baseValues?.customFields?.[id],
-      formatValue: (fieldValue) => formatCustomFieldValue(context, customField, fieldValue),
+      formatValue: (fieldValue) => isEmptyValue(fieldValue) ? t('pendingChanges:values.empty') : formatCustomFieldValue(customField, fieldValue),
     };
   });
 }
@@ -62,15 +58,20 @@ function describeFields(context, item, recordType) {
     }));
 }
 
+/** Identifies the record that an item is about. */
+export function getChangeSubject({ entity, record, payload }) {
+  return { entity: COMMANDS[entity]?.entity ?? entity, id: (record ?? payload).id };
+}
+
 /**
  * Describes an outbox item in the user's words. The item holds its own copy of the record, so it
- * stays readable after the record has left the phone; it then has no `editRoute`.
+ * stays readable after the record has left the phone.
  * @param {{ recordTypes: object[], currency: string, findRecord: Function }} context
  * @param {import('../../sync/outboxItems').OutboxItem} item
  */
 export function describeChange(context, item) {
   const command = COMMANDS[item.entity];
-  const entity = command?.entity ?? item.entity;
+  const { entity, id } = getChangeSubject(item);
   const findRecordType = (name) => context.recordTypes.find((type) => type.entity === name);
   const recordType = findRecordType(item.entity) ?? findRecordType(entity) ?? UNKNOWN_RECORD_TYPE;
   const [namespace] = recordType.labelKey.split(':');
@@ -81,7 +82,7 @@ export function describeChange(context, item) {
   const typeLabel =
     entity === 'activities' ? t(`activities:kinds.${record.kind}`) : t(recordType.labelKey);
   const { formScreen } = command ?? recordType;
-  const isEditable = formScreen && item.op !== 'delete' && context.findRecord(entity, record.id);
+  const isEditable = formScreen && item.op !== 'delete';
 
   return {
     icon: recordType.icon,
@@ -90,6 +91,6 @@ export function describeChange(context, item) {
       ? t(`pendingChanges:commands.${item.entity}`)
       : t(`pendingChanges:operations.${item.op}`, { type: typeLabel }),
     fields: describeFields({ ...context, namespace }, item, recordType),
-    editRoute: isEditable ? { name: formScreen, params: { id: record.id } } : undefined,
+    editRoute: isEditable ? { name: formScreen, params: { id } } : undefined,
   };
 }

@@ -62,7 +62,7 @@ export function formatFieldValue(context, field, value) {
   }
   if (/Ids?$/.test(field)) {
     const record = context.findRecord(ENTITY_BY_REFERENCE_FIELD[field], value);
-    return record?.displayName ?? record?.name ?? record?.title;
+    return record?.displayName ?? record?.name ?? record?.title ?? record?.pageName;
   }
   if (field === 'amount') {
     return formatMoney(value, context.currency);
@@ -71,10 +71,4 @@ export function formatFieldValue(context, field, value) {
     return formatDate(value);
   }
   return field.endsWith('At') ? formatDateTime(value) : String(value);
-}
-
-export function formatCustomFieldValue(context, customField, value) {
-  return customField.type === 'date' && value
-    ? formatDate(value)
-    : formatFieldValue(context, 'customFields', value);
 }

@@ -6,8 +6,9 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { findWaitingItemIds, listDependentItems } from '../../sync/outboxItems';
 import { countStoredChanges } from '../../sync/storedWorkspaces';
 import { usePendingChanges, useWorkspaceSync } from '../../sync/syncHooks';
+import { useCachedRecord } from '../../sync/useRecord';
 import { useFeatureEntries } from '../featureRegistry';
-import { describeChange } from './changeDescriptions';
+import { describeChange, getChangeSubject } from './changeDescriptions';
 
 /** Lists `{ id, item, status }`: rejected changes first, then the others in sending order. */
 export function useChangeRows() {
@@ -25,13 +26,17 @@ export function useChangeRows() {
   }, [items]);
 }
 
+/** A change whose record has left the phone has no `editRoute`. */
 export function useChangeDescription(item) {
   const { workspace } = useProfile();
   const { getRecordView } = useWorkspaceSync();
   const recordTypes = useFeatureEntries('recordTypes');
   const findRecord = (entity, id) => getRecordView(entity).recordsById.get(id);
+  const subject = getChangeSubject(item);
+  const record = useCachedRecord(subject.entity, subject.id);
 
-  return describeChange({ recordTypes, findRecord, currency: workspace.currency }, item);
+  const description = describeChange({ recordTypes, findRecord, currency: workspace.currency }, item);
+  return { ...description, editRoute: record && description.editRoute };
 }
 
 /** Returns `discardChange(item)`, which asks for confirmation first. */

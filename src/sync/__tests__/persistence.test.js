@@ -15,11 +15,13 @@ test('restores a 5 MB cache and pending changes offline, 72 hours later', async 
   const leads = Array.from({ length: 2500 }, () =>
     workspace.saveRecord('leads', { company: 'x'.repeat(2000) }),
   );
+  const { now } = Date;
+  const earlierClock = jest.spyOn(Date, 'now').mockImplementation(() => now() - 72 * HOUR_MS);
   const { sync } = await launchSyncedApp(workspace);
   workspace.server.faults.setReachable(false);
   await sync.edits.updateRecord('leads', leads[0], { phone: '555 0101' });
   sync.closeSync();
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 72 * HOUR_MS);
+  earlierClock.mockRestore();
 
   const { sync: restartedSync } = await launchApp(workspace.platform);
 

@@ -1,9 +1,17 @@
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useProfile, useSession } from '../../../api/sessionHooks';
 import { useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useDevicePreference } from '../../../preferences/usePreference';
 import { useOpenNotification } from '../hooks';
+
+/** Above the navigator, `useNavigation` returns the container, which mounts before its screens. */
+function useIsNavigationReady() {
+  const container = useNavigation();
+  const subscribe = useCallback((listener) => container.addListener('ready', listener), [container]);
+  return useSyncExternalStore(subscribe, container.isReady);
+}
 
 /** Opens the record of a pressed system notification, including the one that launched the app. */
 export function NotificationPressHandler() {
@@ -12,10 +20,12 @@ export function NotificationPressHandler() {
   const { switchWorkspace } = useSession();
   const { showError } = useFeedback();
   const openNotification = useOpenNotification();
+  const isNavigationReady = useIsNavigationReady();
   const handledPressRef = useRef(null);
 
   // Switching workspace mounts this component again, so the press is kept outside it.
-  const [press, setPress] = useDevicePreference('notificationPress');
+  const [storedPress, setPress] = useDevicePreference('notificationPress');
+  const press = isNavigationReady ? storedPress : undefined;
 
   useEffect(() => {
     notifications.getInitialPress().then((data) => data && setPress(data), showError);

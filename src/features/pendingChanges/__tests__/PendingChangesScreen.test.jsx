@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
+import { saveLead } from '../../leads/__tests__/leadFixtures';
 
 let workspace;
 let lead;
 
 beforeEach(async () => {
   workspace = await createTestWorkspace();
-  lead = workspace.saveRecord('leads', { firstName: 'Priya', lastName: 'Raman', status: 'new' });
+  lead = saveLead(workspace, { firstName: 'Priya', lastName: 'Raman', ownerId: null, phone: null });
 });
 
 /** Makes the edits, and waits for the sync attempt that follows. */
