@@ -134,7 +134,7 @@ test.describe('a connected phone with an unsent edit', () => {
   });
 
   test('keeps the edit when its member is deactivated', async () => {
-    await admin.updateRecord('members', rep.member, { active: false });
+    await admin.sendRequest('PATCH', `/members/${rep.member.id}`, { active: false });
 
     await expect.poll(() => repPhone.getProfile().workspace).toBeNull();
     expect(await repPhone.countStoredChanges()).toBe(1);

@@ -4,12 +4,8 @@ import { formatMoney } from '../../utils/money';
 
 /** The translation object, in the record type's own namespace, that labels an enum field's values. */
 const LABELS_KEY_BY_ENUM_FIELD = {
-  conditionField: 'conditionFields',
   entity: 'entities',
-  field: 'leadFields',
   kind: 'kinds',
-  mode: 'modes',
-  operator: 'operators',
   priority: 'priorities',
   role: 'roles',
   source: 'sources',
@@ -28,6 +24,9 @@ const ENTITY_BY_REFERENCE_FIELD = {
   stageId: 'stages',
   targetMemberIds: 'members',
 };
+
+/** Their values are internal. A rule's title states its condition as a sentence instead. */
+const OPAQUE_FIELDS = ['conditionField', 'conditionValue', 'field', 'mode', 'operator', 'order', 'value'];
 
 const READABLE_LIST_FIELDS = ['options', 'tags', 'targetMemberIds'];
 
@@ -51,7 +50,7 @@ export function formatFieldValue(context, field, value) {
   if (Array.isArray(value) && READABLE_LIST_FIELDS.includes(field)) {
     return value.flatMap((element) => formatFieldValue(context, field, element) ?? []).join(', ');
   }
-  if (typeof value === 'object') {
+  if (typeof value === 'object' || OPAQUE_FIELDS.includes(field)) {
     return undefined;
   }
   if (typeof value === 'boolean') {
