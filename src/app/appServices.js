@@ -23,7 +23,8 @@ function createAppServices(platform) {
     }
     if (profile) {
       await removeInaccessibleData(storage, profile);
-      await cancelInaccessibleReminders(notifications, profile);
+      // A failure of the system's scheduler must not keep the workspace from opening.
+      await Promise.allSettled([cancelInaccessibleReminders(notifications, profile)]);
     }
     if (isSameWorkspace) {
       return previousSync;
