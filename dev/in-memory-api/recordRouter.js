@@ -67,7 +67,9 @@ export function createRecordRouter(records, faults) {
   }
 
   function listRecords(request, response) {
-    return request.query.updatedSince ? listChanges(request, response) : listPage(request, response);
+    return request.query.updatedSince
+      ? listChanges(request, response)
+      : listPage(request, response);
   }
 
   function getRecord({ params }, response) {

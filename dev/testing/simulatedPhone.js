@@ -17,7 +17,9 @@ function addNetworkFaults(api, network) {
       }
       return response;
     };
-  return Object.fromEntries(Object.entries(api).map(([name, method]) => [name, wrapMethod(method)]));
+  return Object.fromEntries(
+    Object.entries(api).map(([name, method]) => [name, wrapMethod(method)]),
+  );
 }
 
 /**

@@ -55,10 +55,15 @@ test('three phones converge, and each edit is current, knowingly replaced or in 
     expect(phones.flatMap((phone) => phone.outbox.listItems())).toEqual([]);
 
     const notes = listLeadEvents(phones[0], lead, 'conflict');
-    const seenValues = [...FIELDS.map((field) => lead[field]), ...edits.map((edit) => edit.oldValue)];
+    const seenValues = [
+      ...FIELDS.map((field) => lead[field]),
+      ...edits.map((edit) => edit.oldValue),
+    ];
     const lostEdits = edits
       .filter(({ newValue }) => !seenValues.includes(newValue))
-      .filter(({ newValue }) => !notes.some(({ body }) => body.includes(`Replaced: “${newValue}”`)));
+      .filter(
+        ({ newValue }) => !notes.some(({ body }) => body.includes(`Replaced: “${newValue}”`)),
+      );
     expect(lostEdits).toEqual([]);
   });
 

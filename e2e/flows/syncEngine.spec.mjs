@@ -141,7 +141,9 @@ test.describe('a connected phone with an unsent edit', () => {
   });
 
   test('removes the edit when the workspace is deleted', async () => {
-    await admin.sendRequest('POST', `/workspaces/${admin.workspace.id}/delete`, { name: admin.workspace.name });
+    await admin.sendRequest('POST', `/workspaces/${admin.workspace.id}/delete`, {
+      name: admin.workspace.name,
+    });
 
     await expect.poll(() => repPhone.getProfile().workspace).toBeNull();
     expect(await repPhone.countStoredChanges()).toBe(0);

@@ -13,7 +13,9 @@ beforeEach(async () => {
 });
 
 function createLeadOffline() {
-  return editOffline(workspace, sync, (edits) => edits.createRecord('leads', { lastName: 'Raman' }));
+  return editOffline(workspace, sync, (edits) =>
+    edits.createRecord('leads', { lastName: 'Raman' }),
+  );
 }
 
 async function expireSession() {

@@ -38,8 +38,6 @@ const UNKNOWN_KIND = { icon: Bell, tone: 'neutral' };
 
 /** A notification without a record opens the first of these that the member may open. */
 export const LIST_SCREENS_BY_KIND = {
-  task_assigned: ['Tasks'],
-  task_due: ['Tasks'],
   records_reassigned: ['Leads', 'Tickets'],
   leads_imported: ['Leads'],
   opportunities_imported: ['Pipeline'],

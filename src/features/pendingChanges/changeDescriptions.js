@@ -38,7 +38,10 @@ function listCustomFields(context, { payload, baseValues }) {
       label: customField?.name,
       value,
       baseValue: baseValues?.customFields?.[id],
-      formatValue: (fieldValue) => isEmptyValue(fieldValue) ? t('pendingChanges:values.empty') : formatCustomFieldValue(customField, fieldValue),
+      formatValue: (fieldValue) =>
+        isEmptyValue(fieldValue)
+          ? t('pendingChanges:values.empty')
+          : formatCustomFieldValue(customField, fieldValue),
     };
   });
 }

@@ -26,7 +26,15 @@ const ENTITY_BY_REFERENCE_FIELD = {
 };
 
 /** Their values are internal. A rule's title states its condition as a sentence instead. */
-const OPAQUE_FIELDS = ['conditionField', 'conditionValue', 'field', 'mode', 'operator', 'order', 'value'];
+const OPAQUE_FIELDS = [
+  'conditionField',
+  'conditionValue',
+  'field',
+  'mode',
+  'operator',
+  'order',
+  'value',
+];
 
 const READABLE_LIST_FIELDS = ['options', 'tags', 'targetMemberIds'];
 

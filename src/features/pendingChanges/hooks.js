@@ -35,7 +35,10 @@ export function useChangeDescription(item) {
   const subject = getChangeSubject(item);
   const record = useCachedRecord(subject.entity, subject.id);
 
-  const description = describeChange({ recordTypes, findRecord, currency: workspace.currency }, item);
+  const description = describeChange(
+    { recordTypes, findRecord, currency: workspace.currency },
+    item,
+  );
   return { ...description, editRoute: record && description.editRoute };
 }
 

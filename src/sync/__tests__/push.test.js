@@ -121,7 +121,12 @@ test('drops a disposable item that the server rejects', async () => {
   const notification = workspace.saveRecord('notifications', { read: false });
   workspace.server.faults.rejectNextItem('RECORD_DELETED');
 
-  await sync.edits.updateRecord('notifications', notification, { read: true }, { isDisposable: true });
+  await sync.edits.updateRecord(
+    'notifications',
+    notification,
+    { read: true },
+    { isDisposable: true },
+  );
   await sync.requestSync();
 
   expect(sync.outbox.listItems()).toEqual([]);

@@ -18,7 +18,9 @@ let leads;
 beforeEach(async () => {
   workspace = await createTestWorkspace();
   workspace.server.records.workingSetSize = WORKING_SET_SIZE;
-  leads = Array.from({ length: LEAD_COUNT }, (_, score) => workspace.saveRecord('leads', { score }));
+  leads = Array.from({ length: LEAD_COUNT }, (_, score) =>
+    workspace.saveRecord('leads', { score }),
+  );
   ({ sync } = await launchSyncedApp(workspace));
 });
 
@@ -31,7 +33,9 @@ function SyncProviders({ children }) {
 }
 
 async function renderLeadList() {
-  const { result } = renderHook(() => useRecordList('leads', LIST_OPTIONS), { wrapper: SyncProviders });
+  const { result } = renderHook(() => useRecordList('leads', LIST_OPTIONS), {
+    wrapper: SyncProviders,
+  });
   await waitFor(() => expect(result.current.total).toBe(LEAD_COUNT));
   return result;
 }

@@ -9,7 +9,10 @@ import { useOpenNotification } from '../hooks';
 /** Above the navigator, `useNavigation` returns the container, which mounts before its screens. */
 function useIsNavigationReady() {
   const container = useNavigation();
-  const subscribe = useCallback((listener) => container.addListener('ready', listener), [container]);
+  const subscribe = useCallback(
+    (listener) => container.addListener('ready', listener),
+    [container],
+  );
   return useSyncExternalStore(subscribe, container.isReady);
 }
 

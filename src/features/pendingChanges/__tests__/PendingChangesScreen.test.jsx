@@ -96,7 +96,9 @@ describe('a rejected change', () => {
   });
 
   test('is discarded with the changes that wait for it, after a confirmation', async () => {
-    const parentId = await submitEdits((edits) => edits.createRecord('leads', { lastName: 'Lund' }));
+    const parentId = await submitEdits((edits) =>
+      edits.createRecord('leads', { lastName: 'Lund' }),
+    );
     await submitEdits((edits) =>
       edits.createRecord('activities', { parentId, kind: 'note', body: 'Call back' }),
     );
