@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
+import { MAX_FONT_SCALE, textStyles } from '../tokens/typography';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -42,8 +43,15 @@ function layOutSegments(segments, maxTotal) {
   return rectangles;
 }
 
-function BarColumn({ bar, maxTotal, isSelected, isDimmed, onPress }) {
+/** Labels of equal height keep the bars on one baseline. */
+function useLabelHeight(lineCount) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return lineCount * textStyles.caption.lineHeight * fontScale;
+}
+
+function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPress }) {
   const { colors } = useTheme();
+  const labelHeight = useLabelHeight(labelLineCount);
   const Container = onPress ? Touchable : View;
   const rectangles = layOutSegments(bar.segments, maxTotal);
   const labelProps = {
@@ -73,16 +81,17 @@ function BarColumn({ bar, maxTotal, isSelected, isDimmed, onPress }) {
           ))}
         </Svg>
       </View>
-      <Typography {...labelProps}>{bar.label}</Typography>
+      <Typography {...labelProps} numberOfLines={labelLineCount} style={{ minHeight: labelHeight }}>{bar.label}</Typography>
     </Container>
   );
 }
 
 /**
  * Stacked vertical bars. They scroll sideways when they do not fit at a thumb's width.
- * @param {{ bars: Bar[], selectedKey?: string, onPressBar?: (key: string) => void }} props
+ * @param {{ bars: Bar[], selectedKey?: string, labelLineCount?: number,
+ *   onPressBar?: (key: string) => void }} props
  */
-export function BarChart({ bars, selectedKey, onPressBar }) {
+export function BarChart({ bars, selectedKey, labelLineCount = 1, onPressBar }) {
   const maxTotal = Math.max(...bars.map(sumSegments));
 
   return (
@@ -92,6 +101,7 @@ export function BarChart({ bars, selectedKey, onPressBar }) {
           key={bar.key}
           bar={bar}
           maxTotal={maxTotal}
+          labelLineCount={labelLineCount}
           isSelected={bar.key === selectedKey}
           isDimmed={selectedKey !== undefined && bar.key !== selectedKey}
           onPress={onPressBar && (() => onPressBar(bar.key))}
