@@ -2,11 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { pressButton } from './app.mjs';
 
 /** Answers the Import screen's file picker with a CSV file of `lines`. */
-export async function chooseCsvFile(page, name, lines) {
+export async function chooseCsvFile(page, name, lines, encoding = 'utf8') {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');
   const chooser = await chooserPromise;
-  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+  await chooser.setFiles({
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n'), encoding),
+  });
 }
 
 /** Runs `shareFile`, and returns the `name` and `content` of the file that the app shares. */

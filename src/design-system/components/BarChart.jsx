@@ -8,6 +8,7 @@ import { Typography } from './Typography';
 
 const PLOT_HEIGHT = 156;
 const BAR_PADDING = 6;
+const MAX_BAR_WIDTH = 72;
 const MIN_SEGMENT_HEIGHT = 4;
 const SEGMENT_GAP = 2;
 const SEGMENT_RADIUS = 7;
@@ -81,7 +82,9 @@ function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPres
           ))}
         </Svg>
       </View>
-      <Typography {...labelProps} numberOfLines={labelLineCount} style={{ minHeight: labelHeight }}>{bar.label}</Typography>
+      <Typography {...labelProps} numberOfLines={labelLineCount} style={{ minHeight: labelHeight }}>
+        {bar.label}
+      </Typography>
     </Container>
   );
 }
@@ -121,5 +124,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.tile,
   },
-  bar: { paddingHorizontal: BAR_PADDING },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_BAR_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: BAR_PADDING,
+  },
 });

@@ -12,7 +12,7 @@ const TONE_BY_METRIC_KEY = {
   clickRate: 'info',
   convertedCount: 'success',
   disqualifiedCount: 'neutral',
-  lostCount: 'danger',
+  lostCount: 'neutral',
   wonCount: 'success',
 };
 

@@ -28,7 +28,7 @@ function CandidateRow({ name, candidate: { company, email, phone, similarity }, 
       <ListItem
         leading={<Avatar name={name} />}
         title={name}
-        description={[company, email || phone].filter((text) => text && text !== name).join('\n')}
+        description={[email || phone, company].filter((text) => text && text !== name).join('\n')}
         trailing={similarity && <Pill tone="warning" label={t(`similarities.${similarity}`)} />}
         onPress={onPress}
       />

@@ -16,50 +16,37 @@ import { getRowLabel } from '../reportRows';
 import { MetricFigure } from './MetricFigure';
 
 const PAGE_SIZE = 12;
+const MAX_SINGLE_LINE_CELL_COUNT = 4;
 
-/** The metric that stands beside a row's name. The others follow on a second line. */
-const MAIN_METRIC_KEY_BY_SECTION = {
-  assignee: 'averageResolutionSeconds',
-  campaign: 'openRate',
-  lostReason: 'lostAmount',
-  month: 'wonAmount',
-  owner: 'wonAmount',
-  priority: 'averageResolutionSeconds',
-  source: 'leadCount',
-};
+/** A phone is too narrow for a report's columns, so a row's cells form a grid under its name. */
+function getCellWidth(cellCount) {
+  const lineCount = Math.ceil(cellCount / MAX_SINGLE_LINE_CELL_COUNT);
+  return `${Math.floor(100 / Math.ceil(cellCount / lineCount))}%`;
+}
 
-function TableRow({ section, label, values, onPress }) {
+function TableRow({ columns, label, values, onPress }) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
-  const mainMetric = section.columns.find(
-    ({ key }) => key === MAIN_METRIC_KEY_BY_SECTION[section.key],
-  );
-  const otherMetrics = section.columns.filter((metric) => metric !== mainMetric);
+  const cellStyle = { minWidth: getCellWidth(columns.length) };
 
   return (
     <Container
       onPress={onPress}
       style={[styles.row, !onPress && { backgroundColor: colors.background }]}
     >
-      <Row gap="md" align="flex-start">
-        <Row fill gap="xxs">
-          <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.shrink}>
-            {label}
-          </Typography>
-          {onPress && <ChevronRight size={18} color={colors.textTertiary} />}
-        </Row>
-        <MetricFigure
-          metric={mainMetric}
-          value={values[mainMetric.key]}
-          variant="amount"
-          align="right"
-        />
+      <Row>
+        <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
+          {label}
+        </Typography>
+        {onPress && <ChevronRight size={18} color={colors.textTertiary} />}
       </Row>
-      <Row wrap style={styles.figures}>
-        {otherMetrics.map((metric) => (
-          <MetricFigure key={metric.key} metric={metric} value={values[metric.key]} />
+      <View style={styles.cells}>
+        {columns.map((metric) => (
+          <View key={metric.key} style={cellStyle}>
+            <MetricFigure metric={metric} value={values[metric.key]} />
+          </View>
         ))}
-      </Row>
+      </View>
     </Container>
   );
 }
@@ -67,14 +54,14 @@ function TableRow({ section, label, values, onPress }) {
 export function ReportTable({ section, onOpenRow }) {
   const { t } = useTranslation('reports');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { rows, totals } = section;
+  const { columns, rows, totals } = section;
 
   return (
     <ListGroup>
       {rows.slice(0, visibleCount).map((row) => (
         <TableRow
           key={row.key}
-          section={section}
+          columns={columns}
           label={getRowLabel(section, row)}
           values={row.values}
           onPress={() => onOpenRow(row)}
@@ -87,12 +74,12 @@ export function ReportTable({ section, onOpenRow }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {rows.length > 1 && <TableRow section={section} label={t('total')} values={totals} />}
+      {rows.length > 1 && <TableRow columns={columns} label={t('total')} values={totals} />}
     </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  figures: { columnGap: spacing.lg },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
 });
