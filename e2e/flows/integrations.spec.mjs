@@ -5,12 +5,13 @@ import {
   getButton,
   getText,
   openTab,
+  openSetting,
   pressButton,
   pressSheetButton,
   signIn,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { grantAccess, openSetting, readApiToken, waitForFirstSync } from '../support/vendors.mjs';
+import { grantAccess, readApiToken, waitForFirstSync } from '../support/vendors.mjs';
 
 const VENDOR_CASES = [
   { vendor: 'Salesforce', dealTitle: 'Regional depot racking', connectVendor: connectWithOAuth },
@@ -26,8 +27,7 @@ async function connectWithOAuth(page, vendor) {
 
 async function connectWithApiToken(page, vendor) {
   await pressButton(page, `Connect ${vendor}`);
-  await pressButton(page, /^Connect with/);
-  await chooseOption(page, 'API token');
+  await page.getByRole('radio', { name: 'API token' }).click();
   await fillField(page, 'API token', await readApiToken(page, vendor));
   await pressButton(page, 'Connect');
   await waitForFirstSync(page);

@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   getText,
+  openSetting,
   openTab,
   pickDateTime,
   pressButton,
@@ -11,7 +12,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { connectSocialPage, openSetting, submitLeadForm } from '../support/vendors.mjs';
+import { connectSocialPage, submitLeadForm } from '../support/vendors.mjs';
 
 // The demo workspace is connected to the mocks' other page, and must not receive these leads.
 const PAGE_NAME = 'Harborlight Outlet';

@@ -8,12 +8,12 @@ import {
   chooseOption,
   fillField,
   getText,
+  openSetting,
   pressButton,
   pressSheetButton,
   signIn,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { openSetting } from '../support/vendors.mjs';
 
 async function selectValue(page, fieldLabel, optionName) {
   await pressButton(page, new RegExp(`^${fieldLabel}(:|$)`));

@@ -1,20 +1,15 @@
 import { createAdminClient } from '../support/apiClient.mjs';
 import {
-  chooseOption,
   fillField,
   getButton,
   getText,
+  openSetting,
   pressButton,
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import {
-  answerConsentPage,
-  openSetting,
-  returnToApp,
-  waitForFirstSync,
-} from '../support/vendors.mjs';
+import { answerConsentPage, returnToApp, waitForFirstSync } from '../support/vendors.mjs';
 
 test('connecting and managing a sales tool', async ({ page, context }) => {
   await signIn(page, await createAdminClient());
@@ -23,14 +18,12 @@ test('connecting and managing a sales tool', async ({ page, context }) => {
   await captureScreen(page, 'integrations/list-unconnected');
 
   await pressButton(page, 'Connect HubSpot');
-  await pressButton(page, /^Connect with/);
-  await chooseOption(page, 'API token');
+  await page.getByRole('radio', { name: 'API token' }).click();
   await fillField(page, 'API token', 'pat-na1-mistyped');
   await pressButton(page, 'Connect');
   await expect(getText(page, /^This token was not accepted/)).toBeVisible();
   await captureScreen(page, 'integrations/connect');
-  await pressButton(page, /^Connect with/);
-  await chooseOption(page, 'HubSpot sign-in');
+  await page.getByRole('radio', { name: 'HubSpot sign-in' }).click();
   const deniedPage = await answerConsentPage(page, 'Continue to HubSpot', 'Deny');
   await expect(deniedPage.getByText('HubSpot was not connected')).toBeVisible();
   await captureScreen(deniedPage, 'integrations/callback-denied');

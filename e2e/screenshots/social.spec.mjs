@@ -1,8 +1,8 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { getButton, getText, openTab, pressButton, signIn } from '../support/app.mjs';
+import { getButton, getText, openTab, openSetting, pressButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { answerConsentPage, grantAccess, openSetting, returnToApp } from '../support/vendors.mjs';
+import { answerConsentPage, grantAccess, returnToApp } from '../support/vendors.mjs';
 
 test('connecting social pages', async ({ page }) => {
   await signIn(page, await createAdminClient());

@@ -1,8 +1,14 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import {
+  getButton,
+  getText,
+  openSetting,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { openSetting } from '../support/vendors.mjs';
 
 const LONG_NAME = 'Welcome every wholesale and enterprise lead from the website';
 

@@ -29,6 +29,12 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+export async function openSetting(page, name) {
+  await openTab(page, 'More');
+  await pressButton(page, /^Settings/);
+  await pressButton(page, name);
+}
+
 export function fillField(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }

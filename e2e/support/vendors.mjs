@@ -1,11 +1,5 @@
-import { getButton, getText, openTab, pressButton } from './app.mjs';
+import { getButton, getText, pressButton } from './app.mjs';
 import { expect } from './fixtures.mjs';
-
-export async function openSetting(page, name) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings/);
-  await pressButton(page, name);
-}
 
 /**
  * Presses a button that opens a vendor's consent page, and answers it.

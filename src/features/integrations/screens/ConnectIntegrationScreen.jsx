@@ -10,8 +10,8 @@ import {
   EmptyState,
   ErrorState,
   FormScreen,
+  RadioGroup,
   Screen,
-  SelectField,
   TextField,
   ToggleField,
   Typography,
@@ -89,9 +89,9 @@ function ConnectionForm({ provider, authMethods }) {
         </Typography>
       </Card>
       {authMethods.length > 1 && (
-        <SelectField
-          form={form}
-          name="authMethod"
+        <RadioGroup
+          value={authMethod}
+          onChange={(value) => form.setValue('authMethod', value)}
           label={t('connect.authMethod')}
           options={authMethods.map((value) => ({
             value,

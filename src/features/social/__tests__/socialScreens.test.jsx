@@ -84,6 +84,20 @@ test('saves a draft offline, where publishing is disabled', async () => {
   expect(screen.getByRole('button', { name: 'Publish now' })).toBeDisabled();
 });
 
+test('saves a new post and then requests its publication', async () => {
+  const workspace = await createSocialWorkspace();
+  await renderScreen(workspace, 'SocialPostForm');
+  await fillField('Text', 'Spring catalog');
+  await pressButton('Publish now');
+  await waitFor(() => expect(workspace.listRecords('social-posts')).toHaveLength(1));
+  const [post] = workspace.listRecords('social-posts');
+  workspace.server.setResponse(`POST /social-posts/${post.id}/publish`, post);
+
+  await pressButton('Publish now');
+
+  expect(await screen.findByText('Your post is on its way')).toBeOnTheScreen();
+});
+
 test('rejects a post over the length limit', async () => {
   await renderScreen(await createSocialWorkspace(), 'SocialPostForm');
 

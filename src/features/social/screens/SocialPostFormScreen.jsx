@@ -6,6 +6,7 @@ import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
+import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
 import { publishPost } from '../api';
 import { PostInputs } from '../components/PostInputs';
@@ -31,6 +32,7 @@ function PostEditor({ post }) {
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const confirmAndPublish = useConfirmedPublication();
+  const sendRecordRequest = useRecordRequest('social-posts');
   const pageOptions = listPageOptions(useCachedRecords('social-connections'), post);
   const form = useForm({
     resolver: postResolver,
@@ -45,17 +47,8 @@ function PostEditor({ post }) {
   const closeEditor = () =>
     post ? navigation.goBack() : navigation.replace('SocialPostDetail', { id: recordId });
 
-  async function saveAndPublish(values) {
-    try {
-      await submitDraft(toPostValues(values), (api, id) =>
-        publishPost(api, id, values.scheduledAt),
-      );
-    } catch (error) {
-      // submitDraft resets the form to the record's values, which lack `scheduledAt`.
-      form.setValue('scheduledAt', values.scheduledAt);
-      throw error;
-    }
-  }
+  const requestPublication = (scheduledAt) =>
+    sendRecordRequest(recordId, (api, id) => publishPost(api, id, scheduledAt));
 
   async function savePost(values) {
     await saveDraft(toPostValues(values));
@@ -64,13 +57,16 @@ function PostEditor({ post }) {
   }
 
   async function schedulePost(values) {
-    await saveAndPublish(values);
+    await submitDraft(toPostValues(values), () => requestPublication(values.scheduledAt));
     showSuccess(t('schedule.done', { time: formatDateTime(values.scheduledAt) }));
     closeEditor();
   }
 
   async function publishNow(values) {
-    if (await confirmAndPublish(values.connectionId, () => saveAndPublish(values))) {
+    const isPublished = await submitDraft(toPostValues(values), () =>
+      confirmAndPublish(values.connectionId, requestPublication),
+    );
+    if (isPublished) {
       closeEditor();
     }
   }

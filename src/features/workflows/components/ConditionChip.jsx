@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
   layoutStyles,
+  radii,
   sizes,
   spacing,
   Touchable,
@@ -19,7 +20,8 @@ export function ConditionChip({ label, hasError, onEdit, onRemove }) {
   const color = hasError ? 'danger' : 'textSecondary';
 
   return (
-    <View style={[styles.chip, { borderColor: hasError ? colors.danger : colors.border }]}>
+    <View style={styles.chip}>
+      <View style={[styles.outline, { borderColor: hasError ? colors.danger : colors.border }]} />
       <Touchable aria-label={label} onPress={onEdit} style={styles.label}>
         {hasError && <CircleAlert size={15} color={colors.danger} />}
         <Typography variant="label" color={color} numberOfLines={2} style={layoutStyles.shrink}>
@@ -38,13 +40,16 @@ export function ConditionChip({ label, hasError, onEdit, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '100%',
+  chip: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  // As in Chip, the touch area is taller than the outline.
+  outline: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    left: 0,
+    right: 0,
     borderWidth: 1,
-    borderRadius: sizes.touchTarget / 2,
-    overflow: 'hidden',
+    borderRadius: radii.card,
   },
   label: {
     flexDirection: 'row',
@@ -52,6 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
   },
 });

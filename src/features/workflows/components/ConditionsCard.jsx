@@ -3,6 +3,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getContractSchema } from '../../../api/validation';
 import {
   Card,
@@ -11,6 +12,7 @@ import {
   layoutStyles,
   Notice,
   Row,
+  spacing,
   Typography,
   useDialogs,
 } from '../../../design-system';
@@ -40,14 +42,14 @@ export function ConditionsCard({ form, catalog }) {
   }
 
   return (
-    <Card gap="sm">
+    <Card gap="xs" style={styles.card}>
       <Row gap="md">
         <IconTile icon={Funnel} tone="info" />
         <Typography role="heading" variant="bodyStrong" style={layoutStyles.fill}>
           {t('conditions.title', { count: conditions.length })}
         </Typography>
       </Row>
-      <Row wrap>
+      <View style={styles.chips}>
         {conditions.map((condition, index) => (
           <ConditionChip
             key={index}
@@ -65,10 +67,15 @@ export function ConditionsCard({ form, catalog }) {
             onPress={() => editCondition(conditions.length)}
           />
         )}
-      </Row>
+      </View>
       {fieldState.error && (
         <Notice tone="danger" icon={CircleAlert} message={fieldState.error.message} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
