@@ -59,7 +59,13 @@ test('first sign-in', async ({ page }) => {
   await pressButton(page, 'Create a workspace');
   await captureScreen(page, 'onboarding/create-workspace');
   await submitWorkspace(page, LONG_WORKSPACE_NAME, 'EUR');
+  await expect(getText(page, '0 of 4 done')).toBeVisible();
   await captureScreen(page, 'onboarding/dashboard');
+  await getButton(page, /^Forward support email/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'onboarding/checklist');
+  await pressButton(page, /^Forward support email/);
+  await captureScreen(page, 'onboarding/forwarding');
+  await pressSheetButton(page, 'Copy address');
 
   await openMenuPath(page, 'Profile');
   await captureScreen(page, 'onboarding/profile-unverified');
@@ -84,8 +90,10 @@ test('lost workspace', async ({ page }) => {
   await captureScreen(page, 'onboarding/lost-workspace');
 });
 
-test('More and profile', async ({ page }) => {
+test('Dashboard, More and profile', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
+  await expect(getText(page, 'Leads by status')).toBeVisible();
+  await captureScreen(page, 'dashboard/admin');
   await openMenuPath(page);
   await captureScreen(page, 'profile/more');
   await pressButton(page, 'Profile');

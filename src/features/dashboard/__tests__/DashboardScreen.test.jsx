@@ -5,6 +5,7 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 test.each([
   ['rep', 'Sales'],
   ['agent', 'Support'],
+  ['marketer', 'Marketing'],
 ])('opens for the role %s on the %s tab', async (role, expectedTabName) => {
   await renderApp(await createTestWorkspace({ role }));
 
