@@ -119,7 +119,7 @@ describe('routing rules', () => {
     saveRoutingRule(workspace, { order: 1, conditionField: 'source', conditionValue: 'email' });
     const { syncNow } = await renderScreen(workspace, 'RoutingRules');
 
-    await pressControl('button', 'Move up: Source is Email');
+    await pressControl('button', 'Move Source is Email up');
     await syncNow();
 
     expect(workspace.listRecords('routing-rules')).toMatchObject([

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
-  IconButton,
   radii,
+  ReorderButtons,
   spacing,
   SyncMarker,
   Touchable,
@@ -19,7 +16,6 @@ import { describeRoutingAction, findRoutingWarning } from '../routingRules';
 import { RuleSentence } from './RuleSentence';
 
 export function RoutingRuleRow({ rules, index, onMove }) {
-  const { t } = useTranslation('leadRules');
   const navigation = useNavigation();
   const customFields = useCustomFields('leads');
   const ownerOptions = useMemberOptions(SALES_ROLES);
@@ -48,20 +44,7 @@ export function RoutingRuleRow({ rules, index, onMove }) {
       </Touchable>
       {rules.length > 1 && (
         <View style={styles.moveButtons}>
-          <IconButton
-            icon={ArrowUp}
-            iconSize={18}
-            label={t('routing.moveUp', { condition })}
-            disabled={index === 0}
-            onPress={() => onMove(index, index - 1)}
-          />
-          <IconButton
-            icon={ArrowDown}
-            iconSize={18}
-            label={t('routing.moveDown', { condition })}
-            disabled={index === rules.length - 1}
-            onPress={() => onMove(index, index + 1)}
-          />
+          <ReorderButtons name={condition} index={index} itemCount={rules.length} onMove={onMove} />
         </View>
       )}
     </Card>

@@ -109,3 +109,12 @@ test('explains a change that the server rejected', async () => {
 
   expect(await screen.findByText(/status changed in the meantime/)).toBeOnTheScreen();
 });
+
+test('opens the merge screen', async () => {
+  await renderLead();
+
+  await pressControl('button', 'More actions');
+  await pressControl('button', 'Merge with a duplicate');
+
+  expect(await screen.findByText('Choose the duplicate')).toBeOnTheScreen();
+});

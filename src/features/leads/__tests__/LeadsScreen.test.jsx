@@ -131,3 +131,14 @@ test('exports the list with its filters', async () => {
     expect.objectContaining({ url: expect.stringContaining('tag=vip') }),
   );
 });
+
+test.each([
+  ['marketer', 1],
+  ['rep', 0],
+])('shows a %s %i import entries', async (role, expectedCount) => {
+  await renderScreen(await createLeadWorkspace(role), 'Leads');
+
+  await pressControl('button', 'More actions');
+
+  expect(screen.queryAllByText('Import leads')).toHaveLength(expectedCount);
+});

@@ -7,6 +7,17 @@ async function renderSalesTab(role, unassignedQueue = null) {
   const workspace = await createTestWorkspace({ role });
   saveLead(workspace, { status: 'qualified', ownerId: workspace.member.id });
   saveLead(workspace, { firstName: 'Elin', lastName: 'Lund' });
+  const opportunity = { status: 'open', amount: '700.00', probability: 50, tags: [] };
+  workspace.saveRecord('opportunities', {
+    ...opportunity,
+    title: 'Shelving',
+    closeDate: '2027-01-31',
+  });
+  workspace.saveRecord('opportunities', {
+    ...opportunity,
+    title: 'Linen',
+    closeDate: '2027-02-01',
+  });
   workspace.server.setResponse('GET /dashboard/sales', {
     leadCounts: { new: 1, contacted: 0, qualified: 1, converted: 0, disqualified: 0 },
     unassignedQueue,
@@ -40,4 +51,13 @@ test('shows an agent the figures without links', async () => {
 
   expect(await screen.findByLabelText('January forecast: $600')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /forecast|Open pipeline|Qualified/ })).toBeNull();
+});
+
+test('opens the deals behind the forecast of a month', async () => {
+  await renderSalesTab('admin');
+
+  await pressControl('button', 'January forecast: $600');
+
+  expect(await screen.findByText('Shelving')).toBeOnTheScreen();
+  expect(screen.queryByText('Linen')).toBeNull();
 });
