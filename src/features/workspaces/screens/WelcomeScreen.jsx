@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
 import { Button, Notice, Screen, ScrollContent } from '../../../design-system';
 import { getFirstName } from '../../../utils/names';
+import { OtherOutboxNotices } from '../../pendingChanges/components/OtherOutboxNotices';
+import { useOtherOutboxes } from '../../pendingChanges/hooks';
 import { useSignOut } from '../../profile/hooks';
 import { JoinOptions } from '../components/JoinOptions';
 import { WelcomeCard } from '../components/WelcomeCard';
@@ -17,6 +19,7 @@ export function WelcomeScreen({ navigation }) {
   const { user, workspaces, invitations } = useRefreshedProfile();
   const [lastWorkspace] = useLastWorkspace();
   const [signOut] = useSignOut();
+  const otherOutboxes = useOtherOutboxes();
 
   const hasLostWorkspace = lastWorkspace && !workspaces.some(({ id }) => id === lastWorkspace.id);
   const isCreationOnlyOption = user.emailVerified && workspaces.length + invitations.length === 0;
@@ -41,6 +44,7 @@ export function WelcomeScreen({ navigation }) {
             message={t('welcome.lostMessage')}
           />
         )}
+        <OtherOutboxNotices outboxes={otherOutboxes} />
         <WorkspaceList title={t('welcome.workspaces')} />
         <JoinOptions />
         <WelcomeCard
