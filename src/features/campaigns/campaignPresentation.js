@@ -13,6 +13,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { formatDateTime } from '../../utils/dates';
 import { formatRate } from '../../utils/numbers';
+import { labelMergeFields } from '../templates/templatePresentation';
 
 /** @typedef {import('../../api/schema').components['schemas']['Campaign']} Campaign */
 
@@ -36,12 +37,8 @@ export const APPEARANCE_BY_STAT = {
   failed: { icon: CircleAlert, tone: 'danger' },
 };
 
-const MERGE_FIELD_PATTERN = /\{\{\s*(\w+)\s*(?:\|[^{}]*)?\}\}/g;
-
-/** Shows each merge field by its label, as in "News for [First name]". */
 export function describeSubject(subject) {
-  const labelMergeField = (_match, name) => `[${t(`mergeFields.${name}`, { defaultValue: name })}]`;
-  return subject.replace(MERGE_FIELD_PATTERN, labelMergeField) || t('campaigns:noSubject');
+  return labelMergeFields(subject) || t('campaigns:noSubject');
 }
 
 export function describeSegment({ statuses, tags }) {

@@ -17,7 +17,7 @@ export const APPEARANCE_BY_KIND = {
 export const TEMPLATE_KINDS = Object.keys(APPEARANCE_BY_KIND);
 
 /** "Hi {{firstName|there}}" becomes "Hi [First name]". */
-function labelMergeFields(text) {
+export function labelMergeFields(text) {
   return text.replace(
     MERGE_FIELD_PATTERN,
     (_placeholder, field) => `[${t(`mergeFields.${field}`, field)}]`,

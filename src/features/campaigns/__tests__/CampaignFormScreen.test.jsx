@@ -99,12 +99,23 @@ describe('a new campaign whose send was cancelled', () => {
     expect(workspace.listRecords('campaigns')).toMatchObject([{ name: 'Spring' }]);
   });
 
-  test('is updated by the next save and not created again', async () => {
+  test('asks before a later change is discarded', async () => {
     await fillField('Name', 'Spring sale');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('is updated by the next save and not created again', async () => {
+    await fillField('Lead tags', 'vip');
     await pressButton('Save draft');
     await app.syncNow();
 
-    expect(workspace.listOutboxItems().map((item) => item.op)).toEqual(['create', 'update']);
+    expect(workspace.listOutboxItems()).toMatchObject([
+      { op: 'create', payload: { segment: { tags: [] } } },
+      { op: 'update', payload: { segment: { tags: ['vip'] } } },
+    ]);
   });
 });
 
