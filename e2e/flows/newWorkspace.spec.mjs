@@ -28,6 +28,7 @@ const EMPTY_TITLES_BY_MORE_ROW = {
   Forecast: 'Nothing to forecast yet',
   Campaigns: 'No campaigns yet',
   'Landing pages': 'No landing pages yet',
+  'Social posts': 'Connect a page first',
   Notifications: 'You’re all caught up',
   'Pending changes': 'Everything is saved',
 };
@@ -37,6 +38,7 @@ const EMPTY_TITLES_BY_SETTINGS_ROW = {
   'Routing rules': 'No routing rules yet',
   'Email templates': 'No templates yet',
   Workflows: 'Automate the routine',
+  'Custom fields': 'No custom fields yet',
 };
 
 test.use({ timezoneId: 'Europe/Berlin' });
