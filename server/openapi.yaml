@@ -384,6 +384,8 @@ components:
       $ref: openapi/campaigns.yaml#/schemas/CampaignUpdate
     Campaign:
       $ref: openapi/campaigns.yaml#/schemas/Campaign
+    CaptureSourceKind:
+      $ref: openapi/capture-sources.yaml#/schemas/CaptureSourceKind
     FormSubmission:
       $ref: openapi/capture-sources.yaml#/schemas/FormSubmission
     CaptureSourceFields:
@@ -500,6 +502,8 @@ components:
       $ref: openapi/imports.yaml#/schemas/ImportIssue
     ImportRow:
       $ref: openapi/imports.yaml#/schemas/ImportRow
+    IntegrationStatus:
+      $ref: openapi/integrations.yaml#/schemas/IntegrationStatus
     IntegrationProvider:
       $ref: openapi/integrations.yaml#/schemas/IntegrationProvider
     IntegrationRecordType:
@@ -670,6 +674,8 @@ components:
       $ref: openapi/social-connections.yaml#/schemas/SocialPageChoice
     SocialConnection:
       $ref: openapi/social-connections.yaml#/schemas/SocialConnection
+    SocialPostStatus:
+      $ref: openapi/social-posts.yaml#/schemas/SocialPostStatus
     SocialPostFields:
       $ref: openapi/social-posts.yaml#/schemas/SocialPostFields
     SocialPostCreate:

@@ -9,6 +9,8 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: kind, in: query, schema: { $ref: '#/schemas/CaptureSourceKind' } }
+        - { name: enabled, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: OK
@@ -68,6 +70,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  CaptureSourceKind: { type: string, enum: [web_form, email, social, landing_page] }
   FormSubmission: { type: object, additionalProperties: true }
   CaptureSourceFields:
     type: object
@@ -93,7 +96,7 @@ schemas:
       [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/CaptureSourceFields' }]
     required: [kind]
     properties:
-      kind: { type: string, enum: [web_form, email, social, landing_page] }
+      kind: { $ref: '#/schemas/CaptureSourceKind' }
       slug: { type: [string, 'null'] }
       url: { type: [string, 'null'], description: The address that takes form posts. }
       lastLeadAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }

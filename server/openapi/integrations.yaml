@@ -49,6 +49,8 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: provider, in: query, schema: { $ref: '#/schemas/IntegrationProvider' } }
+        - { name: status, in: query, schema: { $ref: '#/schemas/IntegrationStatus' } }
       responses:
         '200':
           description: OK
@@ -196,6 +198,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  IntegrationStatus: { type: string, enum: [connected, error, disconnected] }
   IntegrationProvider: { type: string, enum: [salesforce, hubspot, pipedrive] }
   IntegrationRecordType: { type: string, enum: [lead, contact, opportunity] }
   VendorErrorCode:
@@ -274,7 +277,7 @@ schemas:
     required: [provider, status, syncState, writeBack, stageMappings, counts]
     properties:
       provider: { $ref: '#/schemas/IntegrationProvider' }
-      status: { type: string, enum: [connected, error, disconnected] }
+      status: { $ref: '#/schemas/IntegrationStatus' }
       authMethod: { type: [string, 'null'], enum: [oauth, api_token, null] }
       accountName: { type: [string, 'null'] }
       writeBack: { type: boolean }

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: slug, in: query, schema: { $ref: 'common.yaml#/schemas/Name' } }
         - { name: published, in: query, schema: { type: boolean } }
       responses:
         '200':

@@ -9,6 +9,8 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: role, in: query, schema: { $ref: '#/schemas/Role' } }
+        - { name: active, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: OK

@@ -9,6 +9,8 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: kind, in: query, schema: { $ref: 'common.yaml#/schemas/Name' } }
+        - { name: parentId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: read, in: query, schema: { type: boolean } }
       responses:
         '200':

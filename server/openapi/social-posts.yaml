@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - { name: status, in: query, schema: { $ref: '#/schemas/SocialPostStatus' } }
       responses:
         '200':
           description: OK
@@ -105,6 +106,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  SocialPostStatus: { type: string, enum: [draft, scheduled, publishing, published, failed] }
   SocialPostFields:
     description: A post that is publishing or published cannot be edited (POST_NOT_EDITABLE).
     type: object
@@ -139,7 +141,7 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/SocialPostFields' }]
     required: [status, leadCount]
     properties:
-      status: { type: string, enum: [draft, scheduled, publishing, published, failed] }
+      status: { $ref: '#/schemas/SocialPostStatus' }
       scheduledAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       publishedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       externalUrl: { type: [string, 'null'], description: The post on the network. }

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { generateEmail } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
 import {
   createAudience,
@@ -6,6 +7,7 @@ import {
   POSTAL_ADDRESS,
   sendCampaignFixture,
 } from '../support/marketingFixtures.js';
+import { createLeadFixture } from '../support/salesFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
 
 const CONTENT = { subject: 'Hi {{firstName}}', body: '**Hello** {{name}}' };
@@ -100,4 +102,13 @@ test('reports a test that the relay refuses', async () => {
   const response = await admin.http.post('/campaign-tests').send(CONTENT);
 
   expect(response.body.error.code).toBe('MAIL_RELAY_FAILED');
+});
+
+test('greets a lead whose name is its email address with the fallback', async () => {
+  const email = generateEmail();
+  await createLeadFixture(admin, { lastName: email, email });
+
+  await sendCampaignFixture(admin, { subject: 'Hi {{name|there}}' });
+
+  expect(mailRecorder.listMails(email)[0].subject).toBe('Hi there');
 });

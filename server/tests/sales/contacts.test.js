@@ -71,6 +71,14 @@ test("summarizes the unresolved tickets for a rep, without others' opportunities
   });
 });
 
+test("summarizes a rep's own open opportunity", async () => {
+  const { id, contactId } = await createOpportunityFixture(rep);
+
+  const { opportunities } = await rep.getData(`/contacts/${contactId}/summary`);
+
+  expect(opportunities).toMatchObject([{ id }]);
+});
+
 test('forbids the summary for a marketer', async () => {
   const contact = await createContactFixture(admin);
   const marketer = await addMemberClient(admin, 'marketer');

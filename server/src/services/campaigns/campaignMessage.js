@@ -1,6 +1,6 @@
 import { settings } from '../../config/settings.js';
 import { renderMailHtml } from '../../views/render.js';
-import { getLeadName } from '../leads/leadNames.js';
+import { clearPlaceholderNames, getLeadName } from '../leads/leadNames.js';
 import { buildMailboxAddress } from '../mail/mailboxes.js';
 import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
 import { compileMarkdown, mergeText } from '../templates/markdown.js';
@@ -24,8 +24,10 @@ export function compileCampaignContent(workspace, campaign) {
   const { name: senderName, postalAddress } = workspace;
 
   return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
-    const { firstName, lastName, company, email } = person;
-    const name = getLeadName(person);
+    const { firstName, lastName, name, company, email } = clearPlaceholderNames({
+      ...person,
+      name: getLeadName(person),
+    });
     const mergeValues = { firstName, lastName, name, company, email, workspaceName: senderName };
 
     const subject = mergeText(campaign.subject, mergeValues);

@@ -9,6 +9,6 @@ export const customFieldEntity = {
   model: CustomField,
   parentType: 'custom_field',
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
-  buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  buildListQuery: (where) => ({ where, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createCustomField, update: updateCustomField, delete: deleteCustomField },
 };

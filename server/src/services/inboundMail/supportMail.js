@@ -15,7 +15,7 @@ import {
   notifyAssignee,
   updateTicket,
 } from '../tickets/tickets.js';
-import { UNRESOLVED_TICKET_STATUSES } from '../tickets/ticketStatus.js';
+import { REOPENABLE_TICKET_STATUSES, UNRESOLVED_TICKET_STATUSES } from '../tickets/ticketStatus.js';
 import { addReceivedMessage, findReferencedMessage } from './receivedMessages.js';
 
 // A sender opens at most one ticket in this interval, and so gets at most one auto-response.
@@ -24,8 +24,6 @@ const SAME_TICKET_MINUTES = 10;
 // A responder that sets no marker and no threading header is recognized by its volume.
 const MAX_UNANSWERED_TICKET_COUNT = 3;
 const LOOP_DETECTION_HOURS = 24;
-
-const REOPENED_STATUSES = ['pending', 'resolved'];
 
 function buildTicketSubject(mail) {
   return truncateName(mail.subject) || '(No subject)';
@@ -90,7 +88,7 @@ async function appendMailToTicket(context, ticket, mail) {
   return updateTicket(
     context,
     ticket,
-    REOPENED_STATUSES.includes(ticket.status) ? { status: 'open' } : {},
+    REOPENABLE_TICKET_STATUSES.includes(ticket.status) ? { status: 'open' } : {},
   );
 }
 

@@ -18,3 +18,10 @@ export function splitFullName(fullName) {
   }
   return { firstName: firstWord, lastName: otherWords.join(' ') };
 }
+
+/** Capture stores a missing name as the email address, which must not appear in a greeting. */
+export function clearPlaceholderNames(person) {
+  return person.name === person.email
+    ? { ...person, name: '', firstName: '', lastName: '' }
+    : person;
+}

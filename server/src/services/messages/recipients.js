@@ -1,9 +1,7 @@
 import { ConflictError } from '../../errors.js';
 import { Contact } from '../../models/Contact.js';
-import { getLeadName, splitFullName } from '../leads/leadNames.js';
+import { clearPlaceholderNames, getLeadName, splitFullName } from '../leads/leadNames.js';
 import { getRecord } from '../records/recordStore.js';
-
-const EMPTY_NAMES = { name: '', firstName: '', lastName: '' };
 
 async function getPerson(context, { type, record }) {
   if (type === 'lead') {
@@ -19,9 +17,7 @@ async function getPerson(context, { type, record }) {
 
 /** Returns the lead or contact that email on `parent` goes to, with all three name fields. */
 export async function getRecipient(context, parent) {
-  const person = await getPerson(context, parent);
-  // A person captured without a name has the email address in its place.
-  return person.name === person.email ? { ...person, ...EMPTY_NAMES } : person;
+  return clearPlaceholderNames(await getPerson(context, parent));
 }
 
 export function assertRecipientHasEmail(recipient) {

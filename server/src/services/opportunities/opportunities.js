@@ -70,7 +70,9 @@ export async function updateOpportunity(context, opportunity, input) {
   if (changes.status && changes.status !== 'open') {
     changes.closeDate = getWorkspaceDate(context.workspace, context.editedAt);
   }
-  if (changes.status && changes.status !== 'lost') {
+  // A reason can arrive without its status, when that status lost a conflict.
+  const isLost = (changes.status ?? opportunity.status) === 'lost';
+  if (!isLost && (changes.status || changes.lostReason)) {
     changes.lostReason = null;
   }
 

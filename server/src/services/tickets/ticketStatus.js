@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { ConflictError } from '../../errors.js';
 
 export const UNRESOLVED_TICKET_STATUSES = ['new', 'open', 'pending'];
+export const REOPENABLE_TICKET_STATUSES = ['pending', 'resolved'];
 
 const DUE_HOURS_BY_PRIORITY = { urgent: 4, high: 8, normal: 24, low: 72 };
 

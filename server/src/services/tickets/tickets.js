@@ -1,10 +1,13 @@
+import { Op } from 'sequelize';
 import { Contact } from '../../models/Contact.js';
 import { Ticket } from '../../models/Ticket.js';
+import { TicketMessage } from '../../models/TicketMessage.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { normalizeValues } from '../records/normalization.js';
 import {
   deleteRecords,
+  findRecords,
   getRecord,
   insertRecord,
   pickChangedValues,
@@ -12,7 +15,12 @@ import {
 } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
-import { assertTicketTransition, calculateDueValues, deriveTimeChanges } from './ticketStatus.js';
+import {
+  assertTicketTransition,
+  calculateDueValues,
+  deriveTimeChanges,
+  REOPENABLE_TICKET_STATUSES,
+} from './ticketStatus.js';
 
 const NEW_TICKET_DEFAULTS = {
   type: 'inquiry',
@@ -71,10 +79,27 @@ export async function createTicket(context, input) {
   return ticket;
 }
 
+async function hasLaterCustomerReply(context, ticket) {
+  const messages = await findRecords(
+    context,
+    TicketMessage,
+    { ticketId: ticket.id, direction: 'in', at: { [Op.gt]: context.editedAt } },
+    { attributes: ['mail'] },
+  );
+  return messages.some((message) => !message.mail.isAutomated);
+}
+
 export async function updateTicket(context, ticket, input) {
   const changes = pickChangedValues(ticket, normalizeValues(input));
   if (changes.status) {
     assertTicketTransition(ticket, changes.status);
+  }
+  // A reply reopens the ticket also when an earlier offline edit reaches the server after it.
+  if (
+    REOPENABLE_TICKET_STATUSES.includes(changes.status) &&
+    (await hasLaterCustomerReply(context, ticket))
+  ) {
+    delete changes.status;
   }
   await assertReferencesValid(context, changes);
 
