@@ -44,12 +44,23 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-/** Creates an empty database on the server that DATABASE_URL names, and returns its URL. */
-export async function createTemporaryDatabase() {
-  const databaseUrl = replaceDatabaseName(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-    `tercet_test_${randomBytes(6).toString('hex')}`,
+export async function copyDatabase(sourceUrl, targetUrl) {
+  const sourceName = pg.escapeIdentifier(getDatabaseName(sourceUrl));
+  const targetName = pg.escapeIdentifier(getDatabaseName(targetUrl));
+  await queryMaintenanceDatabase(
+    sourceUrl,
+    `CREATE DATABASE ${targetName} TEMPLATE ${sourceName} STRATEGY FILE_COPY`,
   );
+}
+
+/** Returns the URL of `databaseName` on the server that DATABASE_URL names. */
+export function getDatabaseUrl(databaseName) {
+  return replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, databaseName);
+}
+
+/** Creates an empty database and returns its URL. */
+export async function createTemporaryDatabase() {
+  const databaseUrl = getDatabaseUrl(`tercet_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }
