@@ -65,7 +65,8 @@ export async function updateLead(context, lead, input) {
   if (changes.status) {
     assertStatusTransition(lead.status, changes.status);
   }
-  if (changes.status === 'new') {
+  const isDisqualified = (changes.status ?? lead.status) === 'disqualified';
+  if (!isDisqualified && (changes.disqualifyReason || lead.disqualifyReason)) {
     changes.disqualifyReason = null;
   }
 

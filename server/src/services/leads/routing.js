@@ -6,9 +6,9 @@ import { toComparableText } from '../records/normalization.js';
 import { findRecords } from '../records/recordStore.js';
 import { acquireWorkspaceLock, queryRows } from '../records/transactions.js';
 
-export const ROUTING_LOCK_NAME = 'routing';
+const ROUTING_LOCK_NAME = 'routing';
 
-export function matchesRoutingRule(lead, { conditionField, conditionValue }) {
+function matchesRoutingRule(lead, { conditionField, conditionValue }) {
   const ruleText = toComparableText(conditionValue);
 
   switch (conditionField) {
@@ -25,7 +25,7 @@ export function matchesRoutingRule(lead, { conditionField, conditionValue }) {
   }
 }
 
-export function loadRoutingRules(context) {
+function loadRoutingRules(context) {
   return findRecords(context, RoutingRule, {}, { order: ['order', 'createdAt', 'id'] });
 }
 

@@ -6,13 +6,13 @@ import { listRecordEntities } from '../records/entityRegistry.js';
 import { findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 
-function isIdField(field) {
-  return field === 'id' || field.endsWith('Id');
+function isId(field, value) {
+  return (field === 'id' || field.endsWith('Id')) && matchesSchema('Id', value);
 }
 
 function listIds(values) {
   return Object.entries(values)
-    .filter(([field, value]) => isIdField(field) && matchesSchema('Id', value))
+    .filter(([field, value]) => isId(field, value))
     .map(([, value]) => value);
 }
 
@@ -36,7 +36,7 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
   await addRecordAlias(context, aliasId, recordId);
 }
 
-/** Returns the item with each aliased id replaced by the id of the record that was kept. */
+/** Returns the item with its ids in lower case, and each alias replaced by the kept record's id. */
 export async function resolveAliases(context, item) {
   const { payload, baseValues = {} } = item;
   const aliases = await findRecords(context, RecordAlias, {
@@ -44,7 +44,8 @@ export async function resolveAliases(context, item) {
   });
 
   const recordIdByAliasId = new Map(aliases.map((alias) => [alias.id, alias.recordId]));
-  const replaceId = (value, field) => (isIdField(field) && recordIdByAliasId.get(value)) || value;
+  const resolveId = (id) => recordIdByAliasId.get(id) ?? id;
+  const replaceId = (value, field) => (isId(field, value) ? resolveId(value.toLowerCase()) : value);
   return {
     ...item,
     payload: mapValues(payload, replaceId),
