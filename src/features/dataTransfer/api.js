@@ -5,6 +5,7 @@ import { ApiError } from '../../api/ApiError';
 export const CSV_MIME_TYPE = 'text/csv';
 
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
+const PAGE_SIZE = 25;
 
 export function downloadExport(api, entity, serverFilters, saveFile) {
   return api.downloadFile(`/exports/${entity}`, serverFilters, saveFile);
@@ -28,6 +29,14 @@ export async function uploadImportFile(api, file, fields) {
 /** @returns {Promise<Import>} */
 export function fetchImport(api, id) {
   return api.get(`/imports/${id}`);
+}
+
+export function fetchImportPage(api, cursor) {
+  return api.getPage('/imports', { limit: PAGE_SIZE, cursor });
+}
+
+export function fetchImportRowPage(api, id, parameters) {
+  return api.getPage(`/imports/${id}/rows`, { limit: PAGE_SIZE, ...parameters });
 }
 
 /** Starts a draft with `options`, or resumes a failed import. */

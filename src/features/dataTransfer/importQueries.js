@@ -1,46 +1,39 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { SERVER_QUERY_PREFIX } from '../../sync/serverQueries';
-import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
+import { useWorkspaceSync } from '../../sync/syncHooks';
+import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { fetchImport, startImport, undoImport } from './api';
+import { fetchImport, fetchImportPage, fetchImportRowPage, startImport, undoImport } from './api';
 import { isImportActive } from './importStates';
 
 const IMPORTS_KEY = [SERVER_QUERY_PREFIX, 'imports'];
-const PAGE_SIZE = 25;
 
 // Imports are not synced records, so no change event announces their progress.
 const POLL_INTERVAL_MS = 1000;
 
-function listPageItems(data) {
-  return data?.pages.flatMap((page) => page.data) ?? [];
-}
-
-function usePagedList(path, filters, queryOptions) {
-  const api = useApi();
-  const query = useInfiniteQuery({
-    queryKey: [...IMPORTS_KEY, path, filters],
-    queryFn: ({ pageParam: cursor }) => api.getPage(path, { ...filters, limit: PAGE_SIZE, cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.meta.nextCursor,
-    gcTime: 0,
-    ...queryOptions,
-  });
-  return { query, items: listPageItems(query.data) };
-}
-
 export function usePastImports() {
-  return usePagedList(
-    '/imports',
-    {},
-    {
-      refetchInterval: ({ state }) =>
-        listPageItems(state.data).some(isImportActive) && POLL_INTERVAL_MS,
-    },
-  );
+  const { queryClient } = useWorkspaceSync();
+  const list = useServerList({ queryKey: ['imports', 'list'], fetchPage: fetchImportPage });
+  const hasActiveImport = list.records.some(isImportActive);
+
+  useEffect(() => {
+    if (!hasActiveImport) {
+      return undefined;
+    }
+    const reloadList = () =>
+      queryClient.invalidateQueries({ queryKey: [...IMPORTS_KEY, 'list'] }, { cancelRefetch: false });
+    const intervalId = setInterval(reloadList, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [hasActiveImport, queryClient]);
+
+  return list;
 }
 
 export function useImportRows(id, filters) {
-  return usePagedList(`/imports/${id}/rows`, filters);
+  return useServerList({
+    queryKey: ['imports', id, 'rows', filters],
+    fetchPage: (api, cursor) => fetchImportRowPage(api, id, { ...filters, cursor }),
+  });
 }
 
 export function useImport(id) {

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListGroup, Notice, ShimmerBlock } from '../../../design-system';
+import { Button, Card, ListGroup, Notice, ShimmerBlock, useAction } from '../../../design-system';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 
-/** The loaded pages of `list`, a result of usePastImports or useImportRows. */
-export function PagedListGroup({ title, list: { query, items }, renderItem }) {
+/** The loaded pages of `list`, a result of useServerList. */
+export function PagedListGroup({ title, list, renderItem }) {
   const { t } = useTranslation('dataTransfer');
+  const [loadMore, isLoadingMore] = useAction(list.loadMore);
 
-  if (query.isPending) {
+  if (list.isLoading) {
     return (
       <Card accessible role="progressbar" aria-label={t('states.loading')} gap="sm">
         <ShimmerBlock width={160} height={14} />
@@ -16,25 +17,25 @@ export function PagedListGroup({ title, list: { query, items }, renderItem }) {
   }
   return (
     <>
-      {items.length > 0 && (
+      {list.records.length > 0 && (
         <ListGroup title={title}>
-          {items.map(renderItem)}
-          {query.hasNextPage && (
+          {list.records.map(renderItem)}
+          {list.hasMore && (
             <Button
               variant="text"
               label={t('showMore')}
-              isLoading={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
+              isLoading={isLoadingMore}
+              onPress={loadMore}
             />
           )}
         </ListGroup>
       )}
-      {query.isError && (
+      {list.error && (
         <Notice
           tone="warning"
           title={title}
-          message={getErrorMessage(query.error)}
-          action={{ label: t('actions.tryAgain'), onPress: () => query.refetch() }}
+          message={getErrorMessage(list.error)}
+          action={{ label: t('actions.tryAgain'), onPress: list.refresh }}
         />
       )}
     </>

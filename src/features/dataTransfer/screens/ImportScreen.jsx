@@ -75,7 +75,7 @@ export function ImportScreen({ route }) {
 
   return (
     <Screen title={t('title')} footer={footer}>
-      <ScrollContent onRefresh={() => pastImports.query.refetch()}>
+      <ScrollContent onRefresh={pastImports.refresh}>
         <Introduction />
         <RadioGroup
           label={t('upload.entity')}
