@@ -21,7 +21,10 @@ export function usePastImports() {
       return undefined;
     }
     const reloadList = () =>
-      queryClient.invalidateQueries({ queryKey: [...IMPORTS_KEY, 'list'] }, { cancelRefetch: false });
+      queryClient.invalidateQueries(
+        { queryKey: [...IMPORTS_KEY, 'list'] },
+        { cancelRefetch: false },
+      );
     const intervalId = setInterval(reloadList, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [hasActiveImport, queryClient]);

@@ -5,6 +5,9 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const START_ROUTE = 'POST /imports/first/start';
 
+// The default query timeout is no longer than the screen's poll interval.
+const POLL_TIMEOUT_MS = 10_000;
+
 const DRAFT = {
   id: 'first',
   entity: 'opportunities',
@@ -104,7 +107,9 @@ test('follows a running import until it finishes', async () => {
 
   server.setResponse('GET /imports/first', { ...DRAFT, state: 'completed', processedCount: 40 });
 
-  expect(await screen.findByText('Import finished')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Import finished', {}, { timeout: POLL_TIMEOUT_MS }),
+  ).toBeOnTheScreen();
 });
 
 test('resumes a failed import', async () => {
