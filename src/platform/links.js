@@ -1,19 +1,28 @@
-import { Linking } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 
 let isInitialUrlConsumed = false;
+
+/** On iOS, Linking reads the launch options, which hold no URL under the scene life cycle. */
+function getLaunchUrl() {
+  return Platform.OS === 'ios' ? NativeModules.TercetLaunchUrl.getUrl() : Linking.getInitialURL();
+}
 
 export const links = {
   openUrl: (url) => Linking.openURL(url),
 
   /** Returns the URL that launched the app once, so that a remounted caller does not reopen it. */
   async getInitialUrl() {
-    const url = isInitialUrlConsumed ? null : await Linking.getInitialURL();
+    const url = isInitialUrlConsumed ? null : await getLaunchUrl();
     isInitialUrlConsumed ||= Boolean(url);
     return url;
   },
 
   subscribeToUrls(listener) {
-    const subscription = Linking.addEventListener('url', (event) => listener(event.url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // After a background start, iOS reports the launch URL as an event too.
+      isInitialUrlConsumed = true;
+      listener(url);
+    });
     return () => subscription.remove();
   },
 };

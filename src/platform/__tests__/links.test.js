@@ -1,11 +1,32 @@
-import { Linking } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 
-import { links } from '../links';
+let links;
 
-test('returns the URL that launched the app only once', async () => {
-  Linking.getInitialURL.mockResolvedValue('tercet://leads/1');
+beforeEach(() => {
+  jest.isolateModules(() => {
+    ({ links } = require('../links'));
+  });
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Linking.getInitialURL.mockResolvedValue('tercet://from-intent');
+  NativeModules.TercetLaunchUrl = { getUrl: async () => 'tercet://from-scene' };
+});
 
-  expect(await links.getInitialUrl()).toBe('tercet://leads/1');
+test.each([
+  ['android', 'tercet://from-intent'],
+  ['ios', 'tercet://from-scene'],
+])('returns the URL that launched the app on %s only once', async (platformName, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', platformName);
+
+  expect(await links.getInitialUrl()).toBe(expectedUrl);
+  expect(await links.getInitialUrl()).toBeNull();
+});
+
+test('does not return a launch URL that a listener has received', async () => {
+  links.subscribeToUrls(jest.fn());
+  const [, handleEvent] = Linking.addEventListener.mock.lastCall;
+
+  handleEvent({ url: 'tercet://from-scene' });
+
   expect(await links.getInitialUrl()).toBeNull();
 });
 
