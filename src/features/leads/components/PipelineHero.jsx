@@ -33,7 +33,7 @@ function HeroFigure({ label, amount, variant, filters, trailingIcon: TrailingIco
   const { workspace } = useProfile();
   const isLink = useCanOpenScreen()('Opportunities');
   const Container = isLink ? Touchable : View;
-  const amountText = formatMoney(Math.round(amount), workspace.currency);
+  const amountText = formatMoney(amount, workspace.currency);
 
   return (
     <Container
