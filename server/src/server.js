@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { sequelize } from './config/database.js';
+import { assertDatabaseMigrated } from './config/schemaVersion.js';
 import { settings } from './config/settings.js';
 import { collectFromFeatures } from './features/index.js';
+import { createHttpServer } from './httpServer.js';
 import { closeQueues, openQueues } from './queues/jobQueue.js';
 import { startWorkers } from './queues/workers.js';
 import { startSocketServer } from './realtime/socketServer.js';
@@ -30,10 +31,11 @@ export async function startServer(dependencies, appOptions) {
 
   const queues = collectFromFeatures('queues');
   await connectToDatabase();
+  await assertDatabaseMigrated();
   await openQueues(queues);
 
   // A worker process never listens, but broadcasts its commits through the socket server.
-  const httpServer = createServer(createApp(dependencies, appOptions));
+  const { httpServer, disableKeepAlive } = createHttpServer(createApp(dependencies, appOptions));
   const socketServer = startSocketServer(httpServer);
   const stopFunctions = [];
 
@@ -50,6 +52,7 @@ export async function startServer(dependencies, appOptions) {
   }
 
   return async function stopServer() {
+    disableKeepAlive();
     // Closing the socket server also closes the HTTP server, after its open requests finish.
     await Promise.all([socketServer.close(), ...stopFunctions.map((stopPart) => stopPart())]);
     await closeQueues();

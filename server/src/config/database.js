@@ -1,10 +1,13 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { logger } from './logger.js';
+import { PreparingClient } from './preparedStatements.js';
 import { settings } from './settings.js';
 
 export const sequelize = new Sequelize(settings.databaseUrl, {
-  dialectModule: pg,
+  dialectModule: { ...pg, Client: PreparingClient },
+  // Compiling a plan takes longer than any request's query.
+  dialectOptions: { options: '-c jit=off' },
   logging: false,
   pool: { max: settings.databasePoolSize },
   define: { underscored: true, timestamps: false },
@@ -19,4 +22,14 @@ export function createConnectionPool(poolOptions) {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** For a library that abandons a lost connection without releasing it, which exhausts the pool. */
+export function releaseClientsOnEnd(pool) {
+  const acquiredClients = new Set();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => acquiredClients.has(client) && client.release(true));
+  });
 }

@@ -3,7 +3,7 @@ import nodemailer from 'nodemailer';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
-const CAMPAIGN_CONNECTION_COUNT = 32;
+export const CAMPAIGN_CONNECTION_COUNT = 32;
 
 const COMMON_OPTIONS = {
   connectionTimeout: CONNECTION_TIMEOUT_MS,
@@ -16,7 +16,7 @@ const COMMON_OPTIONS = {
 const CAMPAIGN_POOL_OPTIONS = {
   pool: true,
   maxConnections: CAMPAIGN_CONNECTION_COUNT,
-  // After a lost connection the relay may already have the message, so the pool must not resend it.
+  // Each resend after a lost connection can be a duplicate, so the sender alone decides on it.
   maxRequeues: 0,
 };
 

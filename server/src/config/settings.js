@@ -25,6 +25,7 @@ const environmentSchema = Joi.object({
   AUTH_RATE_LIMIT: rateSchema.default(30),
   PUBLIC_RATE_LIMIT: rateSchema.default(60),
   API_RATE_LIMIT: rateSchema.default(3000),
+  UNVERIFIED_MAIL_LIMIT: rateSchema.default(100),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
 }).unknown();
 
@@ -54,6 +55,7 @@ function readSettings(environment) {
     authRequestsPerMinute: variables.AUTH_RATE_LIMIT,
     publicRequestsPerMinute: variables.PUBLIC_RATE_LIMIT,
     apiRequestsPerMinute: variables.API_RATE_LIMIT,
+    unverifiedMailsPerDay: variables.UNVERIFIED_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -1,3 +1,4 @@
+import { isTransientDatabaseError } from '../errors.js';
 import {
   findQueuedInboundMails,
   INBOUND_MAIL_QUEUE_NAME,
@@ -12,7 +13,7 @@ async function handleJob(job) {
   try {
     await processInboundMail(job.data);
   } catch (error) {
-    if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT) {
+    if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT && !isTransientDatabaseError(error)) {
       await markInboundMailFailed(job.data, error);
     }
     throw error;

@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createConnectionPool } from '../config/database.js';
+import { createConnectionPool, releaseClientsOnEnd } from '../config/database.js';
 import { logger } from '../config/logger.js';
 import { commitEvents } from '../services/records/transactions.js';
 import { getLatestChangeTimes } from '../services/sync/syncState.js';
@@ -17,6 +17,8 @@ const ADAPTER_CONNECTION_COUNT = 2;
  */
 export function startSocketServer(httpServer) {
   const connectionPool = createConnectionPool({ max: ADAPTER_CONNECTION_COUNT });
+  releaseClientsOnEnd(connectionPool);
+
   const logBroadcastError = (error) => logger.warn({ err: error }, 'Cannot broadcast changes');
   const io = new Server(httpServer, {
     adapter: createAdapter(connectionPool, { errorHandler: logBroadcastError }),

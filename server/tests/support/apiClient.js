@@ -1,16 +1,15 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import supertest from 'supertest';
-import { baseUrl } from './testServer.js';
 
 /** Returns a header value from the IPv6 documentation range. Requests still go to loopback. */
-function generateClientAddress() {
-  return `2001:db8::${randomBytes(6).toString('hex').match(/.{4}/g).join(':')}`;
+export function generateClientAddress() {
+  return `2001:db8:${randomBytes(4).toString('hex').match(/.{4}/g).join(':')}::1`;
 }
 
-/** Returns a supertest agent that sends `accessToken`, if one is given. */
+/** Returns a supertest agent for PUBLIC_URL that sends `accessToken`, if one is given. */
 export function createHttpClient(accessToken) {
-  const agent = supertest.agent(baseUrl).set('X-Forwarded-For', generateClientAddress());
+  const agent = supertest.agent(process.env.PUBLIC_URL).set('X-Forwarded-For', generateClientAddress());
   return accessToken ? agent.auth(accessToken, { type: 'bearer' }) : agent;
 }
 

@@ -7,34 +7,41 @@ import { findFreePort } from './ports.js';
 const ENTRY_PATH = fileURLToPath(new URL('../../index.js', import.meta.url));
 const STARTUP_TIMEOUT_MS = 50_000;
 
-/** Starts the production entry on the test's database. `stop` resolves to the exit code. */
-export async function startServerProcess(processRole) {
-  const port = await findFreePort();
-  const childProcess = spawn(process.execPath, [ENTRY_PATH], {
-    env: {
-      ...process.env,
-      PROCESS_ROLE: processRole,
-      PORT: port,
-      INBOUND_SMTP_PORT: await findFreePort(),
-      LOG_LEVEL: 'info',
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const pendingExit = once(childProcess, 'exit');
-
-  async function stop() {
-    childProcess.kill();
-    const [exitCode] = await pendingExit;
-    return exitCode;
-  }
+/** Runs the production entry with exactly `environment`. `stop` resolves to the exit code. */
+export function spawnServerProcess(environment) {
+  const childProcess = spawn(process.execPath, [ENTRY_PATH], { env: environment });
+  const pendingExitCode = once(childProcess, 'close').then(([exitCode]) => exitCode);
 
   let output = '';
-  childProcess.stdout.on('data', (chunk) => (output += chunk));
-  try {
-    await vi.waitUntil(() => output.includes('Server started'), STARTUP_TIMEOUT_MS);
-  } catch (error) {
-    await stop();
-    throw error;
+  for (const stream of [childProcess.stdout, childProcess.stderr]) {
+    stream.on('data', (chunk) => (output += chunk));
   }
-  return { url: `http://127.0.0.1:${port}`, stop };
+
+  function stop(signal = 'SIGTERM') {
+    childProcess.kill(signal);
+    return pendingExitCode;
+  }
+  return { pendingExitCode, getOutput: () => output, stop };
+}
+
+/** Starts the production entry on free ports, with the test's environment and `overrides`. */
+export async function startServerProcess(processRole, overrides = {}) {
+  const port = await findFreePort();
+  const smtpPort = await findFreePort();
+  const server = spawnServerProcess({
+    ...process.env,
+    PROCESS_ROLE: processRole,
+    PORT: port,
+    INBOUND_SMTP_PORT: smtpPort,
+    LOG_LEVEL: 'info',
+    ...overrides,
+  });
+
+  try {
+    await vi.waitUntil(() => server.getOutput().includes('Server started'), STARTUP_TIMEOUT_MS);
+  } catch {
+    await server.stop('SIGKILL');
+    throw new Error(`PROCESS_ROLE=${processRole} did not start: ${server.getOutput()}`);
+  }
+  return { ...server, processRole, port, smtpPort, url: `http://127.0.0.1:${port}` };
 }

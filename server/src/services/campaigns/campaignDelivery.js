@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, retry } from 'es-toolkit';
 import { sequelize } from '../../config/database.js';
 import { settings } from '../../config/settings.js';
 import { queryRows, runInTransaction } from '../records/transactions.js';
@@ -7,13 +7,16 @@ import { finishCampaign, startCampaignIfDue } from './campaignLifecycle.js';
 import { compileCampaignMessage } from './campaignMessage.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 import { changeRecipientStatuses, findQueuedRecipients } from './recipients.js';
-import { classifyRelayError, recordOutcomes } from './relayOutcomes.js';
+import { classifyRelayError, isTransientRelayError, recordOutcomes } from './relayOutcomes.js';
 
 // A batch has one message for each SMTP connection, and its outcomes are committed before the
 // next batch starts. So a crash can repeat at most one message a connection.
 
 // A job yields after this time, so that campaigns alternate and a worker can stop.
 const TIME_SLICE_MS = 2000;
+
+// A restart of the relay must not fail the rest of a campaign.
+const RELAY_RETRY_OPTIONS = { retries: 2, delay: 1500, shouldRetry: isTransientRelayError };
 
 /**
  * One process sends at a time, so no recipient is read twice and the rate limit holds across
@@ -34,7 +37,7 @@ async function sendToRecipient(recipient, buildMessage, transport) {
 
   const message = buildMessage(recipient);
   try {
-    await transport.sendMail(message);
+    await retry(() => transport.sendMail(message), RELAY_RETRY_OPTIONS);
     return { recipient, status: 'sent' };
   } catch (error) {
     return { recipient, ...classifyRelayError(error) };

@@ -41,6 +41,11 @@ export function classifyRelayError({ command, response, responseCode, code }) {
   return { status: 'failed', failureReason: reason };
 }
 
+export function isTransientRelayError(error) {
+  const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
+  return !isPermanent && Boolean(classifyRelayError(error).isRelayFailure);
+}
+
 // An entry takes its lead's updated_at, so that a large campaign does not push every other
 // activity out of the phones' working sets. LATERAL keeps the planner on the primary key.
 function insertSentActivities(context, campaign, leadIds) {

@@ -1,3 +1,4 @@
+import { isTransientDatabaseError } from '../../errors.js';
 import { Import } from '../../models/Import.js';
 import { ImportChunk } from '../../models/ImportChunk.js';
 import { notifyMember } from '../notifications/notifications.js';
@@ -93,7 +94,8 @@ export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
   try {
     await runSteps(context, id);
   } catch (error) {
-    if (remainingAttemptCount <= 0) {
+    // After a database outage the import stays running, and the sweep enqueues it again.
+    if (remainingAttemptCount <= 0 && !isTransientDatabaseError(error)) {
       await updateRecords(
         context,
         Import,
