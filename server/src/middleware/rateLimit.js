@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { settings } from '../config/settings.js';
 import { consumeRateLimit, createSharedRateLimiter } from '../services/access/rateLimits.js';
@@ -17,13 +18,31 @@ const apiLimiter = new RateLimiterMemory({
   duration: WINDOW_SECONDS,
 });
 
+/** An IPv6 client can choose any address of its /64 network, so the network is its key. */
+function getClientKey({ ip }) {
+  if (!ipaddr.isValid(ip)) {
+    return ip;
+  }
+
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6'
+    ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString()
+    : address.toString();
+}
+
 export async function limitAuthRequests(request, _response, next) {
-  await consumeRateLimit(authLimiter, `${request.route.path}:${request.ip}`);
+  await consumeRateLimit(authLimiter, `${request.route.path}:${getClientKey(request)}`);
   next();
 }
 
 export async function limitPublicRequests(request, _response, next) {
-  await consumeRateLimit(publicLimiter, request.ip);
+  await consumeRateLimit(publicLimiter, getClientKey(request));
+  next();
+}
+
+/** A refresh token cannot be guessed, and a whole office can refresh from one address. */
+export async function limitSessionRequests(request, _response, next) {
+  await consumeRateLimit(apiLimiter, getClientKey(request));
   next();
 }
 

@@ -1,13 +1,13 @@
 import { Router } from 'express';
 import * as controller from '../controllers/authController.js';
 import { requireUser } from '../middleware/authentication.js';
-import { limitAuthRequests } from '../middleware/rateLimit.js';
+import { limitAuthRequests, limitSessionRequests } from '../middleware/rateLimit.js';
 
 export const authRouter = Router()
   .post('/auth/register', limitAuthRequests, controller.registerUser)
   .post('/auth/login', limitAuthRequests, controller.logInUser)
-  .post('/auth/refresh', limitAuthRequests, controller.refreshSession)
-  .post('/auth/logout', limitAuthRequests, controller.endSession)
+  .post('/auth/refresh', limitSessionRequests, controller.refreshSession)
+  .post('/auth/logout', limitSessionRequests, controller.endSession)
   .post('/auth/logout-all', requireUser, controller.logOutEverywhere)
   .post('/auth/change-password', limitAuthRequests, requireUser, controller.changePassword)
   .post('/auth/verify-email', limitAuthRequests, requireUser, controller.verifyEmail)

@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { settings } from '../../src/config/settings.js';
 import { consumeApiRequest } from '../../src/middleware/rateLimit.js';
-import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
+import { MAX_FAILED_ATTEMPTS_PER_HOUR } from '../../src/services/auth/passwords.js';
+import { createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../support/accountFixtures.js';
 import { createHttpClient } from '../support/apiClient.js';
 import { readError } from '../support/responses.js';
+import { postLogin, waitForCode } from '../support/sessionFixtures.js';
 
 const RATE_LIMITED = { status: 429, code: 'RATE_LIMITED' };
 
@@ -14,12 +16,12 @@ function repeatRequest(requestCount, sendRequest) {
 test('limits sign-in attempts for each client address', async () => {
   const http = createHttpClient();
   const credentials = { email: generateEmail(), password: 'wrong password' };
-  const postLogin = (client) => client.post('/auth/login').send(credentials);
+  const postAttempt = (client) => client.post('/auth/login').send(credentials);
 
-  await repeatRequest(settings.authRequestsPerMinute, () => postLogin(http));
+  await repeatRequest(settings.authRequestsPerMinute, () => postAttempt(http));
 
-  expect(await readError(postLogin(http))).toEqual(RATE_LIMITED);
-  expect(await postLogin(createHttpClient())).toHaveProperty('status', 401);
+  expect(await readError(postAttempt(http))).toEqual(RATE_LIMITED);
+  expect(await postAttempt(createHttpClient())).toHaveProperty('status', 401);
 });
 
 test('refuses the sixth code for one email address, with Retry-After', async () => {
@@ -39,4 +41,43 @@ test('limits API requests for each user', async () => {
   await repeatRequest(settings.apiRequestsPerMinute, () => consumeApiRequest(admin.user.id));
 
   expect(await readError(admin.http.get('/leads'))).toEqual(RATE_LIMITED);
+});
+
+test('refuses an account’s password after too many failures, until a password reset', async () => {
+  const { user } = await createAdminClient();
+  const { email } = user;
+  await repeatRequest(MAX_FAILED_ATTEMPTS_PER_HOUR, () => postLogin(user, 'wrong password'));
+
+  const errorBeforeReset = await readError(postLogin(user));
+  await createHttpClient().post('/auth/forgot-password').send({ email });
+  await createHttpClient()
+    .post('/auth/reset-password')
+    .send({ email, code: await waitForCode(email), password: FIXTURE_PASSWORD });
+
+  expect(errorBeforeReset).toEqual(RATE_LIMITED);
+  expect(await postLogin(user)).toHaveProperty('status', 200);
+});
+
+test('lets one client address refresh more often than it may sign in', async () => {
+  const http = createHttpClient();
+  const postRefresh = () => http.post('/auth/refresh').send({ refreshToken: 'unknown' });
+
+  await repeatRequest(settings.authRequestsPerMinute, postRefresh);
+
+  expect(await readError(postRefresh())).toEqual({ status: 401, code: 'SESSION_EXPIRED' });
+});
+
+test.each([
+  ['192.0.2.1', '198.51.100.7, 192.0.2.1', 429],
+  ['192.0.2.2', '192.0.2.2, 198.51.100.7', 404],
+  ['192.0.2.3', '::ffff:192.0.2.3', 429],
+  ['3fff:0:0:1::1', '3fff:0:0:1::2', 429],
+  ['3fff:0:0:2::1', '3fff:0:0:3::1', 404],
+])('after %s reaches a limit, X-Forwarded-For "%s" gets %i', async (address, header, status) => {
+  const postForm = (value) =>
+    createHttpClient().post('/public/forms/unknown').set('X-Forwarded-For', value).send({});
+
+  await repeatRequest(settings.publicRequestsPerMinute, () => postForm(address));
+
+  expect(await postForm(header)).toHaveProperty('status', status);
 });

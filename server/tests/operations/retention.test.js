@@ -1,13 +1,19 @@
 import { subDays } from 'date-fns/subDays';
 import { beforeEach, expect, test } from 'vitest';
+import { Import } from '../../src/models/Import.js';
+import { InboundMail } from '../../src/models/InboundMail.js';
 import { Notification } from '../../src/models/Notification.js';
 import { OutboxReceipt } from '../../src/models/OutboxReceipt.js';
 import { OutgoingMail } from '../../src/models/OutgoingMail.js';
 import { RefreshToken } from '../../src/models/RefreshToken.js';
 import { Session } from '../../src/models/Session.js';
 import { VerificationCode } from '../../src/models/VerificationCode.js';
+import { getQueue } from '../../src/queues/jobQueue.js';
 import { pruneSchedule } from '../../src/queues/pruneSchedule.js';
-import { createAdminClient } from '../support/accountFixtures.js';
+import { MAIL_QUEUE_NAME } from '../../src/services/mail/outgoingMail.js';
+import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
+import { importFile } from '../support/importFixtures.js';
+import { buildDeliveryReport, receiveMail, sendMessageFixture } from '../support/mailFixtures.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
 import { postLogin, readSession } from '../support/sessionFixtures.js';
 import { pullChanges, queryWorkspace } from '../support/syncFixtures.js';
@@ -113,4 +119,86 @@ test.each([
   await pruneSchedule.runTask();
 
   expect(await admin.getData('/notifications')).toHaveLength(1);
+});
+
+async function sendOldMessage(ageDays) {
+  const lead = await createLeadFixture(admin, { email: generateEmail() });
+  const sentMessage = await sendMessageFixture(admin, 'lead', lead);
+  await OutgoingMail.update(
+    { createdAt: subDays(new Date(), ageDays) },
+    { where: { workspaceId: admin.workspace.id } },
+  );
+  return sentMessage;
+}
+
+test.each([
+  ['deletes', 31, 0],
+  ['keeps', 29, 1],
+])('%s the relay copy of a sent message after %i days', async (_action, ageDays, expectedCount) => {
+  const { message } = await sendOldMessage(ageDays);
+
+  await pruneSchedule.runTask();
+
+  expect(await OutgoingMail.count({ where: { activityId: message.id } })).toBe(expectedCount);
+  expect(await admin.getData(`/activities/${message.id}`)).toEqual(message);
+});
+
+test('keeps an old bounced message retryable', async () => {
+  const { message, mail } = await sendOldMessage(31);
+  await receiveMail(admin, buildDeliveryReport(mail));
+
+  await pruneSchedule.runTask();
+
+  expect(await admin.http.post(`/messages/${message.id}/retry`)).toHaveProperty('status', 200);
+});
+
+test('refuses to retry a message that bounces after its copy was pruned', async () => {
+  const { message, mail } = await sendOldMessage(31);
+  await pruneSchedule.runTask();
+
+  await receiveMail(admin, buildDeliveryReport(mail));
+
+  expect(await admin.http.post(`/messages/${message.id}/retry`)).toHaveProperty('status', 404);
+});
+
+test.each([
+  ['deletes', 'processed', 31, 0],
+  ['keeps', 'processed', 29, 1],
+  ['keeps', 'failed', 31, 1],
+])('%s %s inbound mail after %i days', async (_action, status, ageDays, expectedCount) => {
+  const { id } = await InboundMail.create({
+    workspaceId: admin.workspace.id,
+    mailbox: 'support',
+    envelopeSender: generateEmail(),
+    status,
+  });
+  await queryWorkspace(admin, 'UPDATE inbound_mails SET created_at = $createdAt WHERE id = $id', {
+    id,
+    createdAt: subDays(new Date(), ageDays),
+  });
+
+  await pruneSchedule.runTask();
+
+  expect(await InboundMail.count({ where: { id } })).toBe(expectedCount);
+});
+
+test.each([
+  ['deletes', 91, 0],
+  ['keeps', 89, 1],
+])('%s an import after %i days, and keeps its leads', async (_action, ageDays, expectedCount) => {
+  const { id } = await importFile(admin, 'leads', 'Name\nPriya Raman');
+  await Import.update({ finishedAt: subDays(new Date(), ageDays) }, { where: { id } });
+
+  await pruneSchedule.runTask();
+
+  expect(await admin.getData('/imports')).toHaveLength(expectedCount);
+  expect(await admin.getData('/leads')).toHaveLength(1);
+});
+
+test('keeps no finished job', async () => {
+  await sendOldMessage(0);
+
+  await expect
+    .poll(() => getQueue(MAIL_QUEUE_NAME).getJobCounts('active', 'completed', 'failed'))
+    .toEqual({ active: 0, completed: 0, failed: 0 });
 });

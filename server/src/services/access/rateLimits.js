@@ -1,15 +1,17 @@
+import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { sequelize } from '../../config/database.js';
 import { ApiError } from '../../errors.js';
+import { normalizeEmail } from '../auth/users.js';
 
 export class RateLimitError extends ApiError {
-  constructor(limiter, retryAfterSeconds) {
+  constructor(limiter, retryAfterMs) {
     super(
       429,
       'RATE_LIMITED',
       `Limit of ${limiter.points} requests in ${limiter.duration} s exceeded`,
     );
-    this.retryAfterSeconds = retryAfterSeconds;
+    this.retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
   }
 }
 
@@ -31,8 +33,21 @@ export async function consumeRateLimit(limiter, key) {
     await limiter.consume(key);
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) {
-      throw new RateLimitError(limiter, Math.ceil(rejection.msBeforeNext / 1000));
+      throw new RateLimitError(limiter, rejection.msBeforeNext);
     }
     throw rejection;
   }
+}
+
+/** Throws RateLimitError when `key` has no requests left, without counting one. */
+export async function assertRateLimitNotReached(limiter, key) {
+  const usage = await limiter.get(key);
+  if (usage?.remainingPoints === 0) {
+    throw new RateLimitError(limiter, usage.msBeforeNext);
+  }
+}
+
+/** Keeps email addresses out of the counter table, whose keys have a length limit. */
+export function buildEmailKey(email) {
+  return createHash('sha256').update(normalizeEmail(email)).digest('hex');
 }

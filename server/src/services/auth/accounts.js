@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { ConflictError, UnauthorizedError } from '../../errors.js';
 import { User } from '../../models/User.js';
-import { consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
+import { buildEmailKey, consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
 import { runInTransaction } from '../records/transactions.js';
-import { assertPasswordCorrect, hashPassword, isPasswordCorrect } from './passwords.js';
+import { assertPasswordCorrect, checkPassword, clearFailedAttempts, hashPassword } from './passwords.js';
 import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { findUserByEmail, getUser, normalizeEmail } from './users.js';
 import { consumeCode, sendCode } from './verificationCodes.js';
@@ -13,10 +12,7 @@ const MAX_CODES_PER_HOUR = 5;
 const codeLimiter = createSharedRateLimiter('codes', MAX_CODES_PER_HOUR, 3600);
 
 function consumeCodeRequest(email) {
-  return consumeRateLimit(
-    codeLimiter,
-    createHash('sha256').update(normalizeEmail(email)).digest('hex'),
-  );
+  return consumeRateLimit(codeLimiter, buildEmailKey(email));
 }
 
 export async function registerUser(input) {
@@ -40,7 +36,7 @@ export async function registerUser(input) {
 
 export async function logInUser({ email, password }) {
   const user = await findUserByEmail(email);
-  if (!(await isPasswordCorrect(user, password))) {
+  if (!(await checkPassword(email, user, password))) {
     throw new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
   }
   return runInTransaction({}, (context) => startSession(context, user));
@@ -77,6 +73,7 @@ export async function requestPasswordReset(email) {
 export async function resetPassword({ email, code, password }) {
   const user = await findUserByEmail(email);
   await consumeCode(user?.id ?? null, 'reset_password', code);
+  await clearFailedAttempts(email);
   const changes = { passwordHash: await hashPassword(password), emailVerified: true };
 
   return runInTransaction({}, async (context) => {

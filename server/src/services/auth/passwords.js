@@ -1,5 +1,9 @@
 import argon2 from 'argon2';
 import { ValidationError } from '../../errors.js';
+import { assertRateLimitNotReached, buildEmailKey, consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
+
+export const MAX_FAILED_ATTEMPTS_PER_HOUR = 50;
+const failureLimiter = createSharedRateLimiter('passwords', MAX_FAILED_ATTEMPTS_PER_HOUR, 3600);
 
 // OWASP's minimum parameters for Argon2id.
 const HASH_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -11,7 +15,7 @@ export function hashPassword(password) {
 }
 
 /** Takes the same time for a null `user`, so that timing does not reveal registered addresses. */
-export async function isPasswordCorrect(user, password) {
+async function isPasswordCorrect(user, password) {
   if (!user) {
     await hashPassword(password);
     return false;
@@ -19,9 +23,27 @@ export async function isPasswordCorrect(user, password) {
   return argon2.verify(user.passwordHash, password.normalize('NFKC'));
 }
 
+/**
+ * Returns whether `password` is correct. Failures count against `email`, from any client. Past the
+ * limit a correct password also throws RateLimitError, so that further guesses reveal nothing.
+ */
+export async function checkPassword(email, user, password) {
+  if (await isPasswordCorrect(user, password)) {
+    await assertRateLimitNotReached(failureLimiter, buildEmailKey(email));
+    return true;
+  }
+
+  await consumeRateLimit(failureLimiter, buildEmailKey(email));
+  return false;
+}
+
+export function clearFailedAttempts(email) {
+  return failureLimiter.delete(buildEmailKey(email));
+}
+
 /** Confirms a signed-in user's password. The status is 400, because a 401 triggers a token refresh. */
 export async function assertPasswordCorrect(user, password, field) {
-  if (!(await isPasswordCorrect(user, password))) {
+  if (!(await checkPassword(user.email, user, password))) {
     throw new ValidationError('INCORRECT_PASSWORD', field, `${field} is incorrect`);
   }
 }

@@ -7,6 +7,7 @@ import {
   assertRowCountAllowed,
   buildUnsupportedFileError,
   MARGIN_ROW_COUNT,
+  MAX_EMPTY_ROW_COUNT,
   MAX_FILE_BYTES,
 } from './fileLimits.js';
 import { countKnownHeaders } from './headers.js';
@@ -14,9 +15,6 @@ import { buildRow } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 100_000;
-
-// Excel can save every row of a sheet, however many are empty.
-const MAX_EMPTY_ROW_COUNT = 1_048_576;
 
 const DETECTION_OPTIONS = {
   // The first accented letter can be in the last row.

@@ -6,6 +6,10 @@ export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
 export const MAX_ROW_COUNT = 250_000;
 export const MAX_COLUMN_COUNT = 1000;
+export const MAX_CELL_COUNT = 50_000_000;
+
+// Excel can save every row of a sheet, however many are empty.
+export const MAX_EMPTY_ROW_COUNT = 1_048_576;
 
 /** The header, and the start of the footer, are sought in this many rows at each end. */
 export const MARGIN_ROW_COUNT = 50;

@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import { maxBy, sumBy } from 'es-toolkit';
 import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
@@ -11,6 +10,7 @@ import {
 } from './fileLimits.js';
 import { countKnownHeaders } from './headers.js';
 import { buildRow } from './rows.js';
+import { assertSheetSizeAllowed } from './sheetSize.js';
 
 // A spreadsheet stores 17 significant digits and shows 15.
 const SHOWN_DIGIT_COUNT = 15;
@@ -30,8 +30,7 @@ async function assertUnpackedSizeAllowed(buffer) {
 
   // yauzl fails a stream as soon as it exceeds its declared size; read-excel-file does not check.
   for (const entry of entries) {
-    const stream = await archive.openReadStreamPromise(entry);
-    await finished(stream.resume());
+    await assertSheetSizeAllowed(await archive.openReadStreamPromise(entry));
   }
 }
 

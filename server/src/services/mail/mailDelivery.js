@@ -3,8 +3,10 @@ import { OutgoingMail } from '../../models/OutgoingMail.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
 import { findRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
+import { consumeMailQuota } from './mailQuota.js';
 
 const MIN_PERMANENT_RESPONSE_CODE = 500;
+const QUOTA_FAILURE_REASON = 'Confirm your email address to send more email today';
 
 async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
   if (!ticketMessageId && !activityId) {
@@ -23,11 +25,8 @@ async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
   }));
 }
 
-async function sendToRelay(mail, mailTransport) {
-  const { envelope, rejectedErrors = [] } = await mailTransport.sendMail({
-    ...mail.message,
-    attachments: await loadAttachments(mail),
-  });
+async function sendToRelay(message, mailTransport) {
+  const { envelope, rejectedErrors = [] } = await mailTransport.sendMail(message);
 
   // sendMail resolves if the relay accepts any recipient, which can be a CC address alone.
   const recipientError = rejectedErrors.find((error) => error.recipient === envelope.to[0]);
@@ -64,8 +63,14 @@ export async function deliverMail(mailId, mailTransport, remainingAttemptCount) 
     return;
   }
 
+  if (mail.workspaceId && !(await consumeMailQuota(mail.workspaceId))) {
+    await saveDeliveryResult(mail, 'failed', QUOTA_FAILURE_REASON);
+    return;
+  }
+
+  const attachments = await loadAttachments(mail);
   try {
-    await sendToRelay(mail, mailTransport);
+    await sendToRelay({ ...mail.message, attachments }, mailTransport);
   } catch (error) {
     const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
     if (remainingAttemptCount > 0 && !isPermanent) {

@@ -115,6 +115,11 @@ async function requeueMessage(context, parent, message) {
 
   const messageKey = buildMessageKey(message);
   const failedMail = await findRecord(context, OutgoingMail, messageKey);
+  if (!failedMail) {
+    // The bounce arrived after the sent copy was pruned.
+    throw new NotFoundError(`The email of message "${message.id}" is no longer stored`);
+  }
+
   await deleteRecords(context, OutgoingMail, messageKey);
   await queueMail(
     context,

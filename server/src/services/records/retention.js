@@ -2,7 +2,8 @@ import { deleteRowsInBatches } from './bulkDeletion.js';
 import { queryRows } from './transactions.js';
 
 const MIN_SESSION_RETENTION_DAYS = 30;
-const ACCOUNT_MAIL_RETENTION_DAYS = 30;
+const MAIL_RETENTION_DAYS = 30;
+const IMPORT_RETENTION_DAYS = 90;
 const READ_NOTIFICATION_RETENTION_DAYS = 90;
 
 // A phone keeps its outbox through an expired session, and an item without a receipt applies again.
@@ -12,14 +13,28 @@ function buildAgeCondition(columnName, dayCount) {
   return `${columnName} < now() - interval '${dayCount} days'`;
 }
 
+function buildFailedMessageCondition(tableName, idColumnName) {
+  return `EXISTS (
+    SELECT 1 FROM ${tableName}
+    WHERE workspace_id = outgoing_mails.workspace_id AND id = outgoing_mails.${idColumnName}
+      AND delivery_status = 'failed'
+  )`;
+}
+
 // refresh_tokens precedes sessions, because a session expires with its last token.
 const EXPIRY_CONDITION_BY_TABLE = {
   verification_codes: 'expires_at < now()',
   refresh_tokens: 'expires_at < now()',
   sessions: `${buildAgeCondition('created_at', MIN_SESSION_RETENTION_DAYS)}
     AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id)`,
-  outgoing_mails: `${buildAgeCondition('created_at', ACCOUNT_MAIL_RETENTION_DAYS)}
-    AND workspace_id IS NULL AND status <> 'queued'`,
+  oauth_states: 'expires_at < now()',
+  // The copy of a failed message stays, because Retry sends it. A bounce fails a sent message.
+  outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'
+    AND NOT ${buildFailedMessageCondition('ticket_messages', 'ticket_message_id')}
+    AND NOT ${buildFailedMessageCondition('activities', 'activity_id')}`,
+  inbound_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status = 'processed'`,
+  imports: `${buildAgeCondition('finished_at', IMPORT_RETENTION_DAYS)}
+    AND state IN ('completed', 'failed', 'undone')`,
   outbox_receipts: buildAgeCondition('created_at', OUTBOX_RECEIPT_RETENTION_DAYS),
 };
 
