@@ -1,73 +1,118 @@
 import { randomUUID } from 'node:crypto';
-import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
-import { readData } from '../support/apiClient.js';
-import { createCampaignFixture, createLandingPageFixture } from '../support/marketingFixtures.js';
+import { findEntity } from '../../src/services/records/entityRegistry.js';
+import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import {
-  createContactFixture,
-  createLeadFixture,
-  createOpportunityFixture,
-} from '../support/salesFixtures.js';
-import { createTicketFixture } from '../support/ticketFixtures.js';
+  buildOutboxItem,
+  buildUpdateItem,
+  createHttpClient,
+  readData,
+} from '../support/apiClient.js';
+import { uploadFile } from '../support/importFixtures.js';
+import { postMessage } from '../support/mailFixtures.js';
+import { vendorMocks } from '../support/testServer.js';
+import { moveTicketToStatus } from '../support/ticketFixtures.js';
+import { answerConsent } from '../support/vendorFixtures.js';
+import { EXPECTATION_BY_ENTITY } from './outboxExpectations.js';
+import { ROLES } from './roles.js';
 
-export const ROLES = ['admin', 'manager', 'rep', 'agent', 'marketer'];
+// The server creates these as a side effect of other requests.
+const DERIVED_ENTITY_NAMES = ['integrations', 'stage-changes', 'surveys', 'workflow-runs'];
 
-/** For each entity: how a client creates a record, and a valid edit of it. */
-export const FIXTURES_BY_ENTITY = {
-  leads: { createRecord: createLeadFixture, changes: { phone: '555 0101' } },
-  contacts: { createRecord: createContactFixture, changes: { phone: '555 0101' } },
-  opportunities: { createRecord: createOpportunityFixture, changes: { title: 'Renamed' } },
-  tickets: { createRecord: createTicketFixture, changes: { priority: 'high' } },
-  campaigns: { createRecord: createCampaignFixture, changes: { name: 'Renamed' } },
-  'landing-pages': { createRecord: createLandingPageFixture, changes: { title: 'Renamed' } },
-  stages: {
-    createRecord: (client) => client.createRecord('stages', { name: randomUUID(), probability: 5 }),
-    changes: { probability: 10 },
-  },
-  templates: {
-    createRecord: (client) =>
-      client.createRecord('templates', { kind: 'workflow', subject: 'Welcome', body: 'Hello' }),
-    changes: { body: 'Hello again' },
-  },
-  'custom-fields': {
-    createRecord: (client) =>
-      client.createRecord('custom-fields', { entity: 'leads', name: randomUUID(), type: 'text' }),
-    changes: { name: 'Renamed' },
-  },
-  'scoring-rules': {
-    createRecord: (client) =>
-      client.createRecord('scoring-rules', { field: 'email', operator: 'present', points: 5 }),
-    changes: { points: 10 },
-  },
-  'routing-rules': {
-    createRecord: (client) =>
-      client.createRecord('routing-rules', { targetMemberIds: [client.member.id] }),
-    changes: { mode: 'fixed' },
-  },
-  'capture-sources': {
-    createRecord: (client) =>
-      client.createRecord('capture-sources', { kind: 'web_form', name: 'Website' }),
-    changes: { enabled: false },
-  },
-};
-
-export function buildNoteValues(parentType, { id }) {
-  return { parentType, parentId: id, kind: 'note', body: 'Confidential' };
+export function createInvitation({ http }) {
+  return readData(http.post('/invitations').send({ email: generateEmail(), role: 'admin' }));
 }
 
-export function postInvitation({ http }) {
-  return http.post('/invitations').send({ email: generateEmail(), role: 'admin' });
+/** The rep owns every record that reps may edit, so that only the role decides an outcome. */
+function getOwnerClient({ clientsByRole }, entityName, role) {
+  const { rolesByOp, isPrivate } = EXPECTATION_BY_ENTITY[entityName];
+  const ownerRole = isPrivate ? role : 'rep';
+  const editorRoles = rolesByOp.update ?? rolesByOp.create;
+  return clientsByRole[editorRoles.includes(ownerRole) ? ownerRole : 'admin'];
 }
 
-/** Creates a workspace with an invitation and one record of each entity in FIXTURES_BY_ENTITY. */
+/** Creates a record that `role` can see if it may read the entity. */
+export async function createTargetRecord(workspace, entityName, role) {
+  const { buildValues, insertRecord } = EXPECTATION_BY_ENTITY[entityName];
+  const owner = getOwnerClient(workspace, entityName, role);
+  return insertRecord
+    ? insertRecord(owner)
+    : owner.createRecord(entityName, await buildValues(workspace.records, owner));
+}
+
+/** Builds a valid item for `role`. An update or a delete gets a new record of its own. */
+export async function buildValidItem(workspace, entityName, op, role) {
+  const { buildValues, changes } = EXPECTATION_BY_ENTITY[entityName];
+  if (op === 'create') {
+    const owner = getOwnerClient(workspace, entityName, role);
+    const values = await buildValues(workspace.records, owner);
+    const isCommand = !findEntity(entityName).model;
+    return buildOutboxItem(entityName, op, isCommand ? values : { id: randomUUID(), ...values });
+  }
+
+  const record = await createTargetRecord(workspace, entityName, role);
+  return op === 'update'
+    ? buildUpdateItem(entityName, record, changes)
+    : buildOutboxItem(entityName, op, { id: record.id });
+}
+
+/** True when `values` names another record, as `contactId` and `targetMemberIds` do. */
+export function hasReferences(values = {}) {
+  return Object.keys(values).some((field) => /Ids?$/.test(field));
+}
+
+async function authorizeVendor({ http }, path, provider) {
+  const account = vendorMocks[provider].createAccount();
+  account.addPage?.('Acme Tools');
+  await createHttpClient().get(await answerConsent(http.post(path).send({ provider }), account));
+}
+
+async function connectSocialPage(admin) {
+  await authorizeVendor(admin, '/social-authorizations', 'meta');
+  const [{ id, availablePages }] = await admin.getData('/social-connections');
+  return readData(
+    admin.http.post(`/social-connections/${id}/page`).send({ pageId: availablePages[0].id }),
+  );
+}
+
+async function addMailRecords(admin, records) {
+  await admin.updateRecord('contacts', records.contacts, { email: generateEmail() });
+  records.attachments = await readData(
+    admin.http.post('/attachments').attach('file', Buffer.from('Confidential'), 'quote.txt'),
+  );
+  records.messages = await readData(
+    postMessage(admin, 'contact', records.contacts, { attachmentIds: [records.attachments.id] }),
+  );
+
+  await moveTicketToStatus(admin, records.tickets, 'resolved');
+  await admin.http.post(`/tickets/${records.tickets.id}/survey`);
+}
+
+/** Creates a workspace with a member of each role, and `records` keyed by first path segment. */
 export async function createPopulatedWorkspace() {
   const admin = await createAdminClient();
-  const recordsByEntity = {
+  const clientsByRole = {};
+  for (const role of ROLES) {
+    clientsByRole[role] = await addMemberClient(admin, role);
+  }
+
+  const records = {
     workspaces: admin.workspace,
     members: admin.member,
-    invitations: await readData(postInvitation(admin)),
+    invitations: await createInvitation(admin),
+    imports: await readData(uploadFile(clientsByRole.marketer, 'leads', 'Name\nRaman')),
+    'social-connections': await connectSocialPage(admin),
   };
-  for (const [entityName, { createRecord }] of Object.entries(FIXTURES_BY_ENTITY)) {
-    recordsByEntity[entityName] = await createRecord(admin);
+  const workspace = { clientsByRole, records };
+  for (const entityName of Object.keys(EXPECTATION_BY_ENTITY)) {
+    if (findEntity(entityName).model) {
+      records[entityName] = await createTargetRecord(workspace, entityName, 'admin');
+    }
   }
-  return { admin, recordsByEntity };
+
+  await addMailRecords(admin, records);
+  await authorizeVendor(admin, '/integration-authorizations', 'hubspot');
+  for (const entityName of DERIVED_ENTITY_NAMES) {
+    [records[entityName]] = await admin.getData(`/${entityName}`);
+  }
+  return workspace;
 }
