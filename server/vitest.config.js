@@ -4,6 +4,7 @@ import { WORKER_COUNT } from './tests/support/globalSetup.js';
 export default defineConfig({
   test: {
     include: ['tests/**/*.test.js'],
+    exclude: ['tests/faults/**'],
     globalSetup: 'tests/support/globalSetup.js',
     setupFiles: 'tests/support/setup.js',
     // Each worker starts one server on its own database. Tests are isolated by workspace.

@@ -92,7 +92,10 @@ const ROLES_BY_REPORT = {
 
 function expandReads(rolesByName, buildPath, refusalCode) {
   return Object.fromEntries(
-    Object.entries(rolesByName).map(([name, roles]) => [`GET ${buildPath(name)}`, { roles, refusalCode }]),
+    Object.entries(rolesByName).map(([name, roles]) => [
+      `GET ${buildPath(name)}`,
+      { roles, refusalCode },
+    ]),
   );
 }
 
@@ -166,7 +169,10 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /contacts/{id}/summary': allowRoles(CONTACT_EDITORS),
 
   'GET /tickets/counts': allowRoles(SUPPORT_READERS),
-  'POST /tickets/{id}/survey': { roles: SUPPORT, refusalCode: expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']) },
+  'POST /tickets/{id}/survey': {
+    roles: SUPPORT,
+    refusalCode: expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']),
+  },
   'POST /attachments': { roles: CONTACT_EDITORS, uploadFields: {} },
   'GET /attachments/{id}': allowRoles(ROLES),
   'POST /messages': {

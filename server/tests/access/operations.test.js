@@ -98,9 +98,13 @@ describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expect
   });
 
   test(`allows only ${roles}`, async () => {
-    const outcomes = await mapRoles((role) => sendAsMember(workspace.clientsByRole[role]).then(getOutcome));
+    const outcomes = await mapRoles((role) =>
+      sendAsMember(workspace.clientsByRole[role]).then(getOutcome),
+    );
 
-    expect(outcomes).toEqual(await mapRoles((role) => (roles.includes(role) ? 'allowed' : refusalCode)));
+    expect(outcomes).toEqual(
+      await mapRoles((role) => (roles.includes(role) ? 'allowed' : refusalCode)),
+    );
   });
 
   test('gives the admin of another workspace none of the records', async () => {
@@ -119,9 +123,13 @@ describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expect
 describe.each(Object.entries(READ_ROLES_BY_ENTITY))('syncing %s', (entityName, roles) => {
   describe.each([{ workingSet: true }, { updatedSince: EARLIEST_INSTANT }])('with %j', (query) => {
     test(`allows only ${roles}`, async () => {
-      const responses = await mapRoles((role) => workspace.clientsByRole[role].http.get(`/${entityName}`).query(query));
+      const responses = await mapRoles((role) =>
+        workspace.clientsByRole[role].http.get(`/${entityName}`).query(query),
+      );
 
-      expect(responses).toMatchObject(await mapRoles((role) => ({ status: roles.includes(role) ? 200 : 403 })));
+      expect(responses).toMatchObject(
+        await mapRoles((role) => ({ status: roles.includes(role) ? 200 : 403 })),
+      );
     });
 
     test('omits the records of another workspace', async () => {

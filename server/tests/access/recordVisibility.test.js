@@ -1,7 +1,11 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { listIds } from '../support/responses.js';
-import { buildConversionItem, createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
+import {
+  buildConversionItem,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../support/salesFixtures.js';
 import { EARLIEST_INSTANT, pullChanges } from '../support/syncFixtures.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
 import { buildNoteValues, EXPECTATION_BY_ENTITY } from './outboxExpectations.js';

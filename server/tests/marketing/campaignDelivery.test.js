@@ -172,7 +172,9 @@ test('delivers a ticket reply while every campaign connection is busy', async ()
 test('sends no further batch after the workspace is deleted', async () => {
   const { relay, campaign } = await startStalledCampaign();
 
-  await readData(admin.http.post(`/workspaces/${admin.workspace.id}/delete`).send({ name: 'Acme' }));
+  await readData(
+    admin.http.post(`/workspaces/${admin.workspace.id}/delete`).send({ name: 'Acme' }),
+  );
   relay.removeLimit();
 
   await expect.poll(() => getQueue(CAMPAIGN_QUEUE_NAME).getJob(campaign.id)).toBeFalsy();

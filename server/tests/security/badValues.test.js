@@ -49,7 +49,9 @@ describe('the outbox', () => {
 
   test.each(cases)('has no server error for a bad field in %s %s', async (op, entityName) => {
     const item = await buildValidItem(workspace, entityName, op, 'admin');
-    const fields = listSchemaProperties(findEntity(entityName).schemaName + SCHEMA_SUFFIX_BY_OP[op]);
+    const fields = listSchemaProperties(
+      findEntity(entityName).schemaName + SCHEMA_SUFFIX_BY_OP[op],
+    );
     const needsNewId = op === 'create' && item.payload.id;
 
     const items = sampleValues(fc.tuple(fc.constantFrom(...fields), badValue), 30).map(
@@ -93,7 +95,10 @@ describe('a public form', () => {
     const samples = sampleValues(fc.dictionary(fieldName, badValue, { maxKeys: 3 }), 60);
 
     const postFields = (fields) =>
-      createHttpClient().post(path).type('json').send(JSON.stringify({ phone: '555', ...fields }));
+      createHttpClient()
+        .post(path)
+        .type('json')
+        .send(JSON.stringify({ phone: '555', ...fields }));
 
     expect(await findFailingSamples(samples, postFields)).toEqual([]);
   });

@@ -77,7 +77,10 @@ test('limits a message to 100,000 characters', async () => {
 test.each(['leads', 'opportunities', 'tickets'])('limits %s to 50 tags', async (entityName) => {
   const [resultAtLimit, resultOverLimit] = await admin.submitItems(
     [50, 51].map((tagCount) =>
-      buildCreateItem(entityName, { ...buildValidValues(entityName), tags: range(tagCount).map(String) }),
+      buildCreateItem(entityName, {
+        ...buildValidValues(entityName),
+        tags: range(tagCount).map(String),
+      }),
     ),
   );
 

@@ -8,7 +8,11 @@ import { readError } from '../support/responses.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
 import { postRegistration, readSession, waitForCode } from '../support/sessionFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
-import { createEmailAction, createWorkflowFixture, waitForRuns } from '../support/workflowFixtures.js';
+import {
+  createEmailAction,
+  createWorkflowFixture,
+  waitForRuns,
+} from '../support/workflowFixtures.js';
 
 let session;
 let admin;

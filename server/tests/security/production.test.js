@@ -65,13 +65,16 @@ describe('a production process', () => {
 
   afterAll(() => server.stop());
 
-  test.each(['/mail', '/mail/messages', '/vendors'])('has no development route at %s', async (path) => {
-    const { accessToken } = await createAdminClient();
+  test.each(['/mail', '/mail/messages', '/vendors'])(
+    'has no development route at %s',
+    async (path) => {
+      const { accessToken } = await createAdminClient();
 
-    const response = await http.get(path).auth(accessToken, { type: 'bearer' });
+      const response = await http.get(path).auth(accessToken, { type: 'bearer' });
 
-    expect(response.status).toBe(404);
-  });
+      expect(response.status).toBe(404);
+    },
+  );
 
   test('ignores X-Forwarded-For without a trusted proxy', async () => {
     const postForm = () =>
@@ -102,7 +105,14 @@ describe('a production process', () => {
     await http.post('/auth/logout').send({ refreshToken });
 
     await expect.poll(server.getOutput).toContain('/auth/logout');
-    const secrets = [FIXTURE_PASSWORD, accessToken, refreshToken, body, linkToken, settings.jwtSecret];
+    const secrets = [
+      FIXTURE_PASSWORD,
+      accessToken,
+      refreshToken,
+      body,
+      linkToken,
+      settings.jwtSecret,
+    ];
     expect(secrets.filter((secret) => server.getOutput().includes(secret))).toEqual([]);
   });
 });

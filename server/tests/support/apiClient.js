@@ -9,7 +9,9 @@ export function generateClientAddress() {
 
 /** Returns a supertest agent for PUBLIC_URL that sends `accessToken`, if one is given. */
 export function createHttpClient(accessToken) {
-  const agent = supertest.agent(process.env.PUBLIC_URL).set('X-Forwarded-For', generateClientAddress());
+  const agent = supertest
+    .agent(process.env.PUBLIC_URL)
+    .set('X-Forwarded-For', generateClientAddress());
   return accessToken ? agent.auth(accessToken, { type: 'bearer' }) : agent;
 }
 

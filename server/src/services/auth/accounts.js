@@ -2,7 +2,12 @@ import { ConflictError, UnauthorizedError } from '../../errors.js';
 import { User } from '../../models/User.js';
 import { buildEmailKey, consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
 import { runInTransaction } from '../records/transactions.js';
-import { assertPasswordCorrect, checkPassword, clearFailedAttempts, hashPassword } from './passwords.js';
+import {
+  assertPasswordCorrect,
+  checkPassword,
+  clearFailedAttempts,
+  hashPassword,
+} from './passwords.js';
 import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { findUserByEmail, getUser, normalizeEmail } from './users.js';
 import { consumeCode, sendCode } from './verificationCodes.js';

@@ -1,6 +1,11 @@
 import argon2 from 'argon2';
 import { ValidationError } from '../../errors.js';
-import { assertRateLimitNotReached, buildEmailKey, consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
+import {
+  assertRateLimitNotReached,
+  buildEmailKey,
+  consumeRateLimit,
+  createSharedRateLimiter,
+} from '../access/rateLimits.js';
 
 export const MAX_FAILED_ATTEMPTS_PER_HOUR = 50;
 const failureLimiter = createSharedRateLimiter('passwords', MAX_FAILED_ATTEMPTS_PER_HOUR, 3600);

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['tests/faults/*.test.js'],
+    // Each file runs its own PostgreSQL instance and up to four server processes.
+    maxWorkers: 2,
+    testTimeout: 240_000,
+    hookTimeout: 120_000,
+    // A killed worker's job waits for its lock to expire before another worker takes it.
+    expect: { poll: { timeout: 90_000, interval: 100 } },
+  },
+});
