@@ -7,7 +7,10 @@ import globals from 'globals';
 const DEPENDENCY_ZONES = [
   { target: ['./src', './index.js'], from: ['./bench', './dev', './tests'] },
   { target: './src/routes', from: './src/models' },
-  { target: './src/controllers', from: ['./src/routes', './src/models'] },
+  {
+    target: './src/controllers',
+    from: ['./src/routes', './src/models', './src/services/records/transactions.js'],
+  },
   { target: './src/services', from: ['./src/routes', './src/controllers', './src/middleware'] },
   { target: './src/models', from: ['./src/routes', './src/controllers', './src/services'] },
 ];

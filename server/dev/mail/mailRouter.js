@@ -4,7 +4,7 @@ import express, { Router } from 'express';
 import Mustache from 'mustache';
 import { Workspace } from '../../src/models/Workspace.js';
 import { buildReplySubject } from '../../src/services/messages/subjects.js';
-import { serializeWorkspace } from '../../src/services/workspaces/workspaceLookup.js';
+import { serializeWorkspace } from '../../src/services/workspaces/workspaceSerialization.js';
 import { sendInboundMail } from './inboundSender.js';
 
 const pageTemplate = readFileSync(new URL('mailPage.mustache', import.meta.url), 'utf8');

@@ -42,9 +42,6 @@ async function createPosts(context, connectionId) {
   await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.');
 
   const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.');
-  await publishPost(context, scheduledPost.id, {
-    scheduledAt: startOfHour(addDays(new Date(), 3)),
-  });
 
   const linkedPost = await createPost(
     'Planning your spring orders? Tell us what you need and get a quote within a day.',
@@ -56,11 +53,17 @@ async function createPosts(context, connectionId) {
   for (const lead of leads) {
     await attributeLeadToPost(context, { page, lead, ref: linkedPost.id });
   }
-  await publishPost(context, linkedPost.id, {});
+  return { scheduledPost, linkedPost };
 }
 
 export async function seedIntegrations(demo, vendorMocks) {
   const connection = await connectFacebook(demo, vendorMocks);
-  await demo.runAs(demo.members.theo, 0, (context) => createPosts(context, connection.id));
+  const { scheduledPost, linkedPost } = await demo.runAs(demo.members.theo, 0, (context) =>
+    createPosts(context, connection.id),
+  );
+  const scheduledAt = startOfHour(addDays(new Date(), 3));
+  await publishPost(demo.context, scheduledPost.id, { scheduledAt });
+  await publishPost(demo.context, linkedPost.id, {});
+
   await connectHubSpot(demo, vendorMocks);
 }

@@ -1,7 +1,7 @@
 import { readTrackingToken, recordEngagement } from '../services/campaigns/tracking.js';
 import * as unsubscribes from '../services/campaigns/unsubscribes.js';
 import { renderPage } from '../views/render.js';
-import { sendMessagePage } from './responses.js';
+import { createNotFoundPageHandler, sendMessagePage } from './responses.js';
 
 const TRANSPARENT_GIF = Buffer.from(
   'R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7',
@@ -69,13 +69,7 @@ export async function unsubscribeEmail(request, response) {
   sendUnsubscribedPage(response, subscription);
 }
 
-export function sendInvalidLinkPage(error, _request, response, next) {
-  if (error.code !== 'NOT_FOUND') {
-    next(error);
-    return;
-  }
-  sendMessagePage(response.status(error.status), {
-    title: 'This link does not work',
-    message: 'Part of it may be missing. Open it again from the email.',
-  });
-}
+export const sendInvalidLinkPage = createNotFoundPageHandler({
+  title: 'This link does not work',
+  message: 'Part of it may be missing. Open it again from the email.',
+});

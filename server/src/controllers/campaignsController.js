@@ -4,7 +4,6 @@ import * as preview from '../services/campaigns/campaignPreview.js';
 import { campaignEntity } from '../services/campaigns/entities.js';
 import * as recipients from '../services/campaigns/recipients.js';
 import * as marketingDashboard from '../services/dashboard/marketingDashboard.js';
-import { runInTransaction } from '../services/records/transactions.js';
 import { serializeRecord } from '../services/records/visibleRecords.js';
 import { sendData } from './responses.js';
 
@@ -13,18 +12,14 @@ export async function sendCampaign({ context, params, body }, response) {
   sendData(response, await serializeRecord(context, campaignEntity, campaign));
 }
 
-export async function unscheduleCampaign(request, response) {
-  const campaign = await runInTransaction(request.context, (context) =>
-    lifecycle.unscheduleCampaign(context, request.params.id),
-  );
-  sendData(response, await serializeRecord(request.context, campaignEntity, campaign));
+export async function unscheduleCampaign({ context, params }, response) {
+  const campaign = await lifecycle.unscheduleCampaign(context, params.id);
+  sendData(response, await serializeRecord(context, campaignEntity, campaign));
 }
 
-export async function retryCampaign(request, response) {
-  const campaign = await runInTransaction(request.context, (context) =>
-    lifecycle.retryCampaign(context, request.params.id),
-  );
-  sendData(response, await serializeRecord(request.context, campaignEntity, campaign));
+export async function retryCampaign({ context, params }, response) {
+  const campaign = await lifecycle.retryCampaign(context, params.id);
+  sendData(response, await serializeRecord(context, campaignEntity, campaign));
 }
 
 export async function listRecipients({ context, params, query }, response) {

@@ -2,16 +2,8 @@ import { integrationEntity } from '../services/integrations/entities.js';
 import * as connection from '../services/integrations/integrationConnection.js';
 import * as integrations from '../services/integrations/integrations.js';
 import * as skippedRecords from '../services/integrations/skippedRecords.js';
-import { runInTransaction } from '../services/records/transactions.js';
 import { serializeRecord } from '../services/records/visibleRecords.js';
 import { sendData } from './responses.js';
-
-async function sendChangedIntegration({ context, params, body }, response, changeIntegration) {
-  const integration = await runInTransaction(context, (changeContext) =>
-    changeIntegration(changeContext, params.id, body),
-  );
-  sendData(response, await serializeRecord(context, integrationEntity, integration));
-}
 
 export function listProviders({ app }, response) {
   sendData(response, connection.listIntegrationProviders(app.locals.dependencies.vendors));
@@ -29,16 +21,19 @@ export async function connectWithApiToken({ app, context, body }, response) {
   sendData(response, await serializeRecord(context, integrationEntity, integration));
 }
 
-export function updateIntegration(request, response) {
-  return sendChangedIntegration(request, response, integrations.updateIntegration);
+export async function updateIntegration({ context, params, body }, response) {
+  const integration = await integrations.updateIntegration(context, params.id, body);
+  sendData(response, await serializeRecord(context, integrationEntity, integration));
 }
 
-export function requestSync(request, response) {
-  return sendChangedIntegration(request, response, integrations.requestSync);
+export async function requestSync({ context, params }, response) {
+  const integration = await integrations.requestSync(context, params.id);
+  sendData(response, await serializeRecord(context, integrationEntity, integration));
 }
 
-export function disconnectIntegration(request, response) {
-  return sendChangedIntegration(request, response, integrations.disconnectIntegration);
+export async function disconnectIntegration({ context, params }, response) {
+  const integration = await integrations.disconnectIntegration(context, params.id);
+  sendData(response, await serializeRecord(context, integrationEntity, integration));
 }
 
 export async function listSkippedRecords({ context, params, query }, response) {

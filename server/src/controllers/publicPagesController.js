@@ -3,7 +3,7 @@ import { getPageVisit, recordPageView } from '../services/landingPages/pageVisit
 import { renderMarkdown } from '../services/templates/markdown.js';
 import { findSystemContextBySlug } from '../services/workspaces/workspaceLookup.js';
 import { renderPage } from '../views/render.js';
-import { sendMessagePage } from './responses.js';
+import { createNotFoundPageHandler } from './responses.js';
 
 const DEFAULT_THANK_YOU_TEXT = 'We have your details and will be in touch soon.';
 
@@ -34,13 +34,7 @@ export async function showThankYouPage(request, response) {
   sendThankYouPage(response, context.workspace, page.thankYouText);
 }
 
-export function sendNotFoundPage(error, _request, response, next) {
-  if (error.code !== 'NOT_FOUND') {
-    next(error);
-    return;
-  }
-  sendMessagePage(response.status(error.status), {
-    title: 'Page not found',
-    message: 'This page is no longer available, or its address is mistyped.',
-  });
-}
+export const sendNotFoundPage = createNotFoundPageHandler({
+  title: 'Page not found',
+  message: 'This page is no longer available, or its address is mistyped.',
+});

@@ -1,5 +1,6 @@
+import * as surveyAnswers from '../services/surveys/surveyAnswers.js';
 import { SURVEY_RATINGS } from '../services/surveys/surveyRatings.js';
-import * as surveys from '../services/surveys/surveys.js';
+import { buildSurveyUrl } from '../services/surveys/surveys.js';
 import { renderPage } from '../views/render.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 
@@ -15,7 +16,7 @@ const ERROR_PAGE_BY_CODE = {
   },
   SURVEY_EXPIRED: {
     title: 'This survey has expired',
-    message: `The link worked for ${surveys.SURVEY_TTL_DAYS} days. You can still reply to our email.`,
+    message: `The link worked for ${surveyAnswers.SURVEY_TTL_DAYS} days. You can still reply to our email.`,
   },
   VALIDATION_FAILED: {
     title: 'Choose a rating',
@@ -26,13 +27,13 @@ const ERROR_PAGE_BY_CODE = {
 
 /** Mail scanners follow links, so `rating` in the query only preselects an option. */
 export async function showSurveyPage({ params, query }, response) {
-  const { context, survey, ticket } = await surveys.getAnswerableSurvey(params.token);
+  const { context, survey, ticket } = await surveyAnswers.getAnswerableSurvey(params.token);
 
   const page = renderPage('surveyPage', {
     title: 'How did we do?',
     workspaceName: context.workspace.name,
     ticketSubject: ticket.subject,
-    surveyUrl: surveys.buildSurveyUrl(survey),
+    surveyUrl: buildSurveyUrl(survey),
     ratingOptions: SURVEY_RATINGS.map((option) => ({
       ...option,
       isSelected: String(option.rating) === query.rating,
@@ -42,11 +43,11 @@ export async function showSurveyPage({ params, query }, response) {
 }
 
 export async function answerSurvey(request, response) {
-  const { context, survey } = await surveys.getAnswerableSurvey(request.params.token);
+  const { context, survey } = await surveyAnswers.getAnswerableSurvey(request.params.token);
   const { rating, comment } = Object.fromEntries(
     request.formFields.map(({ name, value }) => [name, value]),
   );
-  await surveys.answerSurvey(context, survey.id, { rating: Number(rating), comment });
+  await surveyAnswers.answerSurvey(context, survey.id, { rating: Number(rating), comment });
 
   if (!prefersHtml(request)) {
     sendData(response, { received: true });

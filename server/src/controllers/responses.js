@@ -13,3 +13,14 @@ export function prefersHtml(request) {
 export function sendMessagePage(response, page) {
   response.send(renderPage('messagePage', page));
 }
+
+/** Returns error middleware that answers a NOT_FOUND error with `page`. */
+export function createNotFoundPageHandler(page) {
+  return function sendNotFoundPage(error, _request, response, next) {
+    if (error.code !== 'NOT_FOUND') {
+      next(error);
+      return;
+    }
+    sendMessagePage(response.status(error.status), page);
+  };
+}

@@ -1,4 +1,3 @@
-import { runInTransaction } from '../services/records/transactions.js';
 import { serializeRecord } from '../services/records/visibleRecords.js';
 import { socialConnectionEntity, socialPostEntity } from '../services/social/entities.js';
 import * as publishing from '../services/social/postPublishing.js';
@@ -29,16 +28,12 @@ export async function disconnectPage({ app, context, params }, response) {
 }
 
 export async function publishPost({ context, params, body }, response) {
-  const post = await runInTransaction(context, (postContext) =>
-    publishing.publishPost(postContext, params.id, body),
-  );
+  const post = await publishing.publishPost(context, params.id, body);
   sendData(response, await serializeRecord(context, socialPostEntity, post));
 }
 
 export async function unschedulePost({ context, params }, response) {
-  const post = await runInTransaction(context, (postContext) =>
-    publishing.unschedulePost(postContext, params.id),
-  );
+  const post = await publishing.unschedulePost(context, params.id);
   sendData(response, await serializeRecord(context, socialPostEntity, post));
 }
 

@@ -4,7 +4,7 @@ import { messagesRouter } from '../routes/messagesRouter.js';
 import { publicSurveysRouter } from '../routes/publicSurveysRouter.js';
 import { templatesRouter } from '../routes/templatesRouter.js';
 import { ticketsRouter } from '../routes/ticketsRouter.js';
-import { createEmailSource } from '../services/inboundMail/salesMail.js';
+import { createEmailSource } from '../services/capture/captureSources.js';
 import { startSmtpListener } from '../services/inboundMail/smtpListener.js';
 import { deleteUnusedUploads } from '../services/messages/attachments.js';
 import { templateEntity } from '../services/templates/entities.js';

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { RUN_HISTORY_SIZE } from '../../src/services/workflows/workflowRuns.js';
+import { RUN_HISTORY_SIZE } from '../../src/services/workflows/runHistory.js';
 import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { buildCreateItem, readData } from '../support/apiClient.js';
 import { createLeadFixture } from '../support/salesFixtures.js';

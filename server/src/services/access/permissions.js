@@ -51,6 +51,14 @@ export const SETTINGS_PERMISSIONS = {
   delete: 'settings.manage',
 };
 
+/** The `permissions` of an entity that marketers edit and managers read. */
+export const MARKETING_PERMISSIONS = {
+  read: 'marketing.read',
+  create: 'marketing.edit',
+  update: 'marketing.edit',
+  delete: 'marketing.edit',
+};
+
 export function listRolesWithPermission(permission) {
   return ROLES_BY_PERMISSION[permission];
 }

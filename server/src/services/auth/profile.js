@@ -8,7 +8,8 @@ import { memberEntity } from '../workspaces/entities.js';
 import { listPendingInvitations } from '../workspaces/invitations.js';
 import { listDeactivatedWorkspaces, listUserWorkspaces } from '../workspaces/memberLookup.js';
 import { updateUserMemberships } from '../workspaces/members.js';
-import { findSystemContext, serializeWorkspace } from '../workspaces/workspaceLookup.js';
+import { findSystemContext } from '../workspaces/workspaceLookup.js';
+import { serializeWorkspace } from '../workspaces/workspaceSerialization.js';
 import { getUser, serializeUser } from './users.js';
 
 async function getMembership(userWorkspace) {

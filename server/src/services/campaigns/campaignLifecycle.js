@@ -71,11 +71,8 @@ export function scheduleCampaign(context, campaign, scheduledAt) {
   });
 }
 
-export async function retryCampaign(context, campaignId) {
-  const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
-  assertCampaignState(campaign, ['failed'], 'CAMPAIGN_NOT_FAILED');
-
-  await changeRecipientStatuses(context, campaignId, { fromStatus: 'failed', toStatus: 'queued' });
+async function requeueFailedRecipients(context, campaign) {
+  await changeRecipientStatuses(context, campaign.id, { fromStatus: 'failed', toStatus: 'queued' });
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign, {
     // The job that marked the campaign as failed can still hold the campaign's id.
@@ -95,7 +92,7 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
     if (campaign.state === 'failed' && !requestedTime) {
-      return retryCampaign(context, campaignId);
+      return requeueFailedRecipients(context, campaign);
     }
     assertCampaignState(campaign, ['draft', 'scheduled'], 'CAMPAIGN_ALREADY_SENT');
     await assertCampaignSendable(context, campaign);
@@ -107,11 +104,22 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
   });
 }
 
-export async function unscheduleCampaign(context, campaignId) {
-  const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
-  assertCampaignState(campaign, ['scheduled', 'draft'], 'CAMPAIGN_NOT_SCHEDULED');
+export function retryCampaign(requestContext, campaignId) {
+  return runInTransaction(requestContext, async (context) => {
+    const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
+    assertCampaignState(campaign, ['failed'], 'CAMPAIGN_NOT_FAILED');
 
-  return saveRecordChanges(context, Campaign, campaign, { state: 'draft', scheduledAt: null });
+    return requeueFailedRecipients(context, campaign);
+  });
+}
+
+export function unscheduleCampaign(requestContext, campaignId) {
+  return runInTransaction(requestContext, async (context) => {
+    const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
+    assertCampaignState(campaign, ['scheduled', 'draft'], 'CAMPAIGN_NOT_SCHEDULED');
+
+    return saveRecordChanges(context, Campaign, campaign, { state: 'draft', scheduledAt: null });
+  });
 }
 
 /**

@@ -1,9 +1,12 @@
 import { Campaign } from '../../models/Campaign.js';
+import { calculateRate } from '../reports/rates.js';
 
-/** Returns null without data. A forwarded message can be opened and also bounce, hence the cap. */
-export function calculateRate(count, totalCount) {
-  return totalCount > 0 ? Math.min(1, count / totalCount) : null;
-}
+const COUNT_NAMES = ['sent', 'opened', 'clicked', 'bounced', 'unsubscribed', 'converted'];
+
+/** A select list over campaigns, whose row buildCampaignResults takes. */
+export const COUNT_SUMS_SQL = COUNT_NAMES.map(
+  (name) => `coalesce(sum(${name}_count), 0)::integer AS "${name}Count"`,
+).join(', ');
 
 /** @param {object} counts A campaign row, or the sums of several rows' `…Count` attributes. */
 export function buildCampaignResults(counts) {

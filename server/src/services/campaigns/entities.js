@@ -1,5 +1,5 @@
 import { Campaign } from '../../models/Campaign.js';
-import { MARKETING_PERMISSIONS } from '../access/marketingPermissions.js';
+import { MARKETING_PERMISSIONS } from '../access/permissions.js';
 import { createCampaign, deleteCampaign, updateCampaign } from './campaignDrafts.js';
 import { addCampaignResults } from './campaignStats.js';
 

@@ -3,7 +3,12 @@ import { settings } from '../../config/settings.js';
 import { ConflictError } from '../../errors.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
 import { normalizeValues } from '../records/normalization.js';
-import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  insertRecord,
+  saveRecordChanges,
+} from '../records/recordStore.js';
 import { recordSlugUse } from './formSlugs.js';
 
 const SLUG_BYTE_COUNT = 10;
@@ -42,4 +47,12 @@ export async function deleteWebForm(context, source) {
     );
   }
   await deleteRecords(context, CaptureSource, { id: source.id });
+}
+
+export function createEmailSource(context) {
+  return insertRecord(context, CaptureSource, { kind: 'email', name: 'Inbound email' });
+}
+
+export function findEnabledEmailSource(context) {
+  return findRecord(context, CaptureSource, { kind: 'email', enabled: true });
 }

@@ -23,7 +23,7 @@ function findLeadField(fieldName) {
   );
 }
 
-/** A capture is never dropped for a missing name: another identifying value stands in. */
+/** A capture is never dropped for a missing name: `email` or `phone` becomes `lastName`. */
 export function completeName({ fullName, ...otherValues }) {
   const values = { ...otherValues };
   if (fullName && values.lastName) {

@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
-import { buildCampaignResults, calculateRate } from '../campaigns/campaignStats.js';
+import { buildCampaignResults, COUNT_SUMS_SQL } from '../campaigns/campaignStats.js';
 import { campaignEntity } from '../campaigns/entities.js';
 import { queryRows } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecords } from '../records/visibleRecords.js';
+import { calculateRate } from '../reports/rates.js';
 
 const PERIOD_DAYS = 90;
 const RECENT_CAMPAIGN_COUNT = 5;
@@ -14,11 +15,7 @@ async function sumCampaigns(context) {
     `SELECT count(started_at)::integer AS "campaignCount",
        (count(*) FILTER (WHERE state = 'draft'))::integer AS "draftCount",
        (count(*) FILTER (WHERE state = 'scheduled'))::integer AS "scheduledCount",
-       coalesce(sum(sent_count), 0)::integer AS "sentCount",
-       coalesce(sum(opened_count), 0)::integer AS "openedCount",
-       coalesce(sum(clicked_count), 0)::integer AS "clickedCount",
-       coalesce(sum(bounced_count), 0)::integer AS "bouncedCount",
-       coalesce(sum(unsubscribed_count), 0)::integer AS "unsubscribedCount",
+       ${COUNT_SUMS_SQL},
        coalesce(sum(converted_count), 0)::integer AS "convertedCount"
      FROM campaigns
      WHERE workspace_id = $workspaceId AND (started_at IS NULL OR started_at >= $periodStart)`,

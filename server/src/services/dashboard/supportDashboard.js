@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { Ticket } from '../../models/Ticket.js';
 import { countRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
+import { calculateRate } from '../reports/rates.js';
 import { SURVEY_RATINGS } from '../surveys/surveyRatings.js';
 import { TICKET_PRIORITIES, UNRESOLVED_TICKET_STATUSES } from '../tickets/ticketStatus.js';
 
@@ -63,7 +64,7 @@ export async function getSupportDashboard(context) {
     statusCounts: sumCountsByField(ticketGroups, 'status', UNRESOLVED_TICKET_STATUSES),
     priorityCounts: sumCountsByField(ticketGroups, 'priority', TICKET_PRIORITIES),
     resolvedCount,
-    csat: answerCount > 0 ? (ratingCounts[4] + ratingCounts[5]) / answerCount : null,
+    csat: calculateRate(ratingCounts[4] + ratingCounts[5], answerCount),
     answerCount,
     ratingCounts,
   };

@@ -9,8 +9,9 @@ import { buildNewLeadValues } from '../leads/leads.js';
 import { routeLeads } from '../leads/routing.js';
 import { calculateScore, loadScoringRules } from '../leads/scoring.js';
 import { findRecords, insertRecords } from '../records/recordStore.js';
+import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { addTimelineEvents } from './importEvents.js';
-import { listAssignableMembers, matchByEmail, matchOwner } from './recordMatching.js';
+import { matchByEmail, matchOwner } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
 
 const NAME_SOURCE_FIELDS = ['firstName', 'lastName', 'fullName', 'email', 'phone', 'company'];

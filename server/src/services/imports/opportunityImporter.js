@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { Contact } from '../../models/Contact.js';
 import { Opportunity } from '../../models/Opportunity.js';
-import { Stage } from '../../models/Stage.js';
 import { StageChange } from '../../models/StageChange.js';
+import { listStages } from '../opportunities/stages.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { toComparableText } from '../records/normalization.js';
-import { findRecords, insertRecords } from '../records/recordStore.js';
+import { insertRecords } from '../records/recordStore.js';
 import { acquireWorkspaceLock, queryRows } from '../records/transactions.js';
+import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
 import { matchContacts, readOpportunityContact } from './opportunityContacts.js';
-import { listAssignableMembers, matchOwner, resolveDuplicateIds } from './recordMatching.js';
+import { matchOwner, resolveDuplicateIds } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
 
 // HubSpot and Salesforce have no status; their stages are "Closed Won" and "Closed Lost".
@@ -115,7 +116,7 @@ async function loadLookups(context, { memberId }) {
     memberId,
     members,
     defaultOwner: members.find((member) => member.id === memberId),
-    stages: await findRecords(context, Stage, {}, { order: ['order', 'id'] }),
+    stages: await listStages(context),
     today: getWorkspaceDate(context.workspace, context.editedAt),
   };
 }
@@ -130,7 +131,7 @@ function validateEntry(entry) {
 }
 
 async function importEntries(context, importRecord, entries) {
-  // No unique index backs these matches, so concurrent imports take turns.
+  // No unique index backs these matches, so the lock serializes concurrent imports.
   await acquireWorkspaceLock(context, 'opportunity-import');
   const lookups = await loadLookups(context, importRecord);
 

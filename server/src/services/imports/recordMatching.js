@@ -1,13 +1,6 @@
-import { Member } from '../../models/Member.js';
-import { listRolesWithPermission } from '../access/permissions.js';
 import { toComparableText } from '../records/normalization.js';
-import { findRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 import { addWarning } from './rowEntries.js';
-
-export function listAssignableMembers(context, permission) {
-  return findRecords(context, Member, { active: true, role: listRolesWithPermission(permission) });
-}
 
 /** Returns the one member whose email or name is in the row's owner cell; otherwise warns. */
 export function matchOwner(entry, members) {

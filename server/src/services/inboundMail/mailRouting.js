@@ -1,13 +1,9 @@
 import { Activity } from '../../models/Activity.js';
+import { findEnabledEmailSource } from '../capture/captureSources.js';
 import { findMessage } from '../messages/messageStore.js';
 import { applyDeliveryReport } from './deliveryReports.js';
 import { findReferencedMessage } from './receivedMessages.js';
-import {
-  addTimelineReply,
-  captureMailAsLead,
-  findEnabledEmailSource,
-  findReplyTargetByAddress,
-} from './salesMail.js';
+import { addTimelineReply, captureMailAsLead, findReplyTargetByAddress } from './salesMail.js';
 import { receiveSupportMail } from './supportMail.js';
 
 async function findReplyTarget(context, mailbox, mail) {

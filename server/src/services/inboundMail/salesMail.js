@@ -1,20 +1,11 @@
 import { Activity } from '../../models/Activity.js';
-import { CaptureSource } from '../../models/CaptureSource.js';
 import { Lead } from '../../models/Lead.js';
 import { captureLead } from '../capture/leadCapture.js';
 import { lockMessageParent } from '../messages/messageStore.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { truncateName } from '../records/normalization.js';
-import { findRecord, findRecordByEmail, insertRecord } from '../records/recordStore.js';
+import { findRecord, findRecordByEmail } from '../records/recordStore.js';
 import { addReceivedMessage } from './receivedMessages.js';
-
-export function createEmailSource(context) {
-  return insertRecord(context, CaptureSource, { kind: 'email', name: 'Inbound email' });
-}
-
-export function findEnabledEmailSource(context) {
-  return findRecord(context, CaptureSource, { kind: 'email', enabled: true });
-}
 
 export async function captureMailAsLead(context, source, mail) {
   const { lead } = await captureLead(context, source, [

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { logger } from '../../config/logger.js';
 import { settings } from '../../config/settings.js';
+import { findEnabledEmailSource } from '../capture/captureSources.js';
 import { findMailbox } from '../mail/mailboxes.js';
 import { MAX_MAIL_BYTE_COUNT } from '../messages/attachments.js';
 import { storeInboundMail } from './inboundMails.js';
-import { findEnabledEmailSource } from './salesMail.js';
 
 // Each client can hold one whole message in memory.
 const MAX_CLIENT_COUNT = 100;

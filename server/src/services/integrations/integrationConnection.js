@@ -22,7 +22,7 @@ async function findOrCreateIntegration(context, provider) {
   return integration ?? insertRecord(context, Integration, { provider });
 }
 
-/** Another account's ids name other records, so its integration starts anew. */
+/** Another account's ids name other records, so the integration and its links are replaced. */
 async function findIntegrationForAccount(context, provider, account) {
   const integration = await findOrCreateIntegration(context, provider);
   if (integration.accountId === null || integration.accountId === account.id) {

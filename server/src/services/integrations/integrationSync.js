@@ -1,14 +1,13 @@
 import { Op } from 'sequelize';
 import { Integration } from '../../models/Integration.js';
-import { Member } from '../../models/Member.js';
-import { Stage } from '../../models/Stage.js';
-import { listRolesWithPermission } from '../access/permissions.js';
+import { listStages } from '../opportunities/stages.js';
 import { toComparableText } from '../records/normalization.js';
-import { findRecords, updateRecords } from '../records/recordStore.js';
+import { updateRecords } from '../records/recordStore.js';
 import { queryRows, runInTransaction } from '../records/transactions.js';
 import { SALES_VENDORS } from '../vendors/salesVendors.js';
 import { createStoredVendorApi } from '../vendors/vendorApi.js';
 import { CLEARED_FAILURE, describeFailure } from '../vendors/vendorErrors.js';
+import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { importCollections } from './collectionImport.js';
 import { countSyncedRecords } from './links.js';
@@ -39,8 +38,7 @@ async function claimDueIntegration(context, id) {
 }
 
 async function mapOwnersToMembers(context, owners) {
-  const role = listRolesWithPermission('opportunities.edit');
-  const members = await findRecords(context, Member, { active: true, role });
+  const members = await listAssignableMembers(context, 'opportunities.edit');
   const idByEmail = new Map(members.map(({ id, email }) => [toComparableText(email), id]));
   return new Map(
     owners.map((owner) => [owner.externalId, idByEmail.get(toComparableText(owner.email))]),
@@ -61,7 +59,7 @@ async function prepareSync(context, integration, vendors) {
   const account = await vendor.getAccount(callApi);
   const memberIdByOwnerId = await mapOwnersToMembers(context, await vendor.listOwners(callApi));
   const vendorStages = await vendor.listStages(callApi);
-  const stages = await findRecords(context, Stage, {}, { order: ['order', 'id'] });
+  const stages = await listStages(context);
   const stageMappings = buildStageMappings(stages, vendorStages, integration.stageMappings);
 
   return {

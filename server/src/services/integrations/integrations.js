@@ -5,6 +5,7 @@ import { SkippedRecord } from '../../models/SkippedRecord.js';
 import { Stage } from '../../models/Stage.js';
 import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
 import { findRecords, getRecord, updateRecords } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
 import { SALES_VENDORS } from '../vendors/salesVendors.js';
 import { CLEARED_FAILURE } from '../vendors/vendorErrors.js';
 import { applyStageChoices } from './stageMappings.js';
@@ -31,18 +32,20 @@ function needsReconnect({ status, lastErrorCode }) {
   return status === 'disconnected' || (status === 'error' && lastErrorCode === 'ACCESS_REVOKED');
 }
 
-export async function requestSync(context, integrationId) {
-  const integration = await getRecord(context, Integration, integrationId, { lock: true });
-  if (needsReconnect(integration)) {
-    throw new ConflictError(
-      'RECONNECT_REQUIRED',
-      `Integration "${integrationId}" has no valid credentials`,
-    );
-  }
+export function requestSync(requestContext, integrationId) {
+  return runInTransaction(requestContext, async (context) => {
+    const integration = await getRecord(context, Integration, integrationId, { lock: true });
+    if (needsReconnect(integration)) {
+      throw new ConflictError(
+        'RECONNECT_REQUIRED',
+        `Integration "${integrationId}" has no valid credentials`,
+      );
+    }
 
-  // A scheduled sync repeats a skipped write only after its record changes.
-  await updateRecords(context, SkippedRecord, { integrationId }, { recordVersion: null });
-  return queueSync(context, integration);
+    // A scheduled sync repeats a skipped write only after its record changes.
+    await updateRecords(context, SkippedRecord, { integrationId }, { recordVersion: null });
+    return queueSync(context, integration);
+  });
 }
 
 /** Dropping the deal cursors makes the next sync read every deal, and so move it. */
@@ -58,28 +61,32 @@ async function buildMappingChanges(context, integration, choices) {
   };
 }
 
-export async function updateIntegration(context, integrationId, { writeBack, stageMappings }) {
-  const integration = await getRecord(context, Integration, integrationId, { lock: true });
-  const isTurnedOn = writeBack && !integration.writeBack;
+export function updateIntegration(requestContext, integrationId, { writeBack, stageMappings }) {
+  return runInTransaction(requestContext, async (context) => {
+    const integration = await getRecord(context, Integration, integrationId, { lock: true });
+    const isTurnedOn = writeBack && !integration.writeBack;
 
-  const savedIntegration = await saveIntegration(context, integration, {
-    writeBack,
-    writeBackSince: isTurnedOn ? context.editedAt : integration.writeBackSince,
-    ...(stageMappings && (await buildMappingChanges(context, integration, stageMappings))),
+    const savedIntegration = await saveIntegration(context, integration, {
+      writeBack,
+      writeBackSince: isTurnedOn ? context.editedAt : integration.writeBackSince,
+      ...(stageMappings && (await buildMappingChanges(context, integration, stageMappings))),
+    });
+    return needsReconnect(integration) ? savedIntegration : queueSync(context, savedIntegration);
   });
-  return needsReconnect(integration) ? savedIntegration : queueSync(context, savedIntegration);
 }
 
 /** Keeps the links and cursors, so that reconnecting the same account creates no duplicates. */
-export async function disconnectIntegration(context, integrationId) {
-  const integration = await getRecord(context, Integration, integrationId, { lock: true });
-  return saveIntegration(context, integration, {
-    ...CLEARED_FAILURE,
-    status: 'disconnected',
-    encryptedCredentials: null,
-    writeBack: false,
-    syncState: 'idle',
-    progress: null,
-    nextSyncAt: null,
+export function disconnectIntegration(requestContext, integrationId) {
+  return runInTransaction(requestContext, async (context) => {
+    const integration = await getRecord(context, Integration, integrationId, { lock: true });
+    return saveIntegration(context, integration, {
+      ...CLEARED_FAILURE,
+      status: 'disconnected',
+      encryptedCredentials: null,
+      writeBack: false,
+      syncState: 'idle',
+      progress: null,
+      nextSyncAt: null,
+    });
   });
 }

@@ -1,5 +1,5 @@
 import { LandingPage } from '../../models/LandingPage.js';
-import { MARKETING_PERMISSIONS } from '../access/marketingPermissions.js';
+import { MARKETING_PERMISSIONS } from '../access/permissions.js';
 import {
   addPageDerivedFields,
   createLandingPage,

@@ -2,7 +2,6 @@ import { settings } from '../../config/settings.js';
 import { ConflictError, ValidationError } from '../../errors.js';
 import { CaptureSource } from '../../models/CaptureSource.js';
 import { LandingPage } from '../../models/LandingPage.js';
-import { calculateRate } from '../campaigns/campaignStats.js';
 import { recordSlugUse } from '../capture/formSlugs.js';
 import { normalizeValues } from '../records/normalization.js';
 import {
@@ -13,6 +12,8 @@ import {
   saveRecordChanges,
   updateRecords,
 } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
+import { calculateRate } from '../reports/rates.js';
 
 const IDENTIFYING_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'company'];
 
@@ -80,12 +81,17 @@ export async function deleteLandingPage(context, page) {
   await deleteRecords(context, CaptureSource, { id: page.id });
 }
 
-export async function publishLandingPage(context, pageId) {
-  const page = await getRecord(context, LandingPage, pageId, { lock: true });
-  return updateLandingPage(context, page, { published: true });
+function updatePageById(requestContext, pageId, changes) {
+  return runInTransaction(requestContext, async (context) => {
+    const page = await getRecord(context, LandingPage, pageId, { lock: true });
+    return updateLandingPage(context, page, changes);
+  });
 }
 
-export async function unpublishLandingPage(context, pageId) {
-  const page = await getRecord(context, LandingPage, pageId, { lock: true });
-  return updateLandingPage(context, page, { published: false });
+export function publishLandingPage(context, pageId) {
+  return updatePageById(context, pageId, { published: true });
+}
+
+export function unpublishLandingPage(context, pageId) {
+  return updatePageById(context, pageId, { published: false });
 }

@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import { LandingPage } from '../../models/LandingPage.js';
+import { getCustomFieldPath } from '../customFields/customFieldValues.js';
 import { listCustomFields } from '../customFields/customFields.js';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 
@@ -21,12 +22,8 @@ const STANDARD_FIELDS = [
   { name: 'message', label: 'Message', isMultiline: true },
 ];
 
-function buildCustomFieldName(customField) {
-  return `customFields.${customField.id}`;
-}
-
 function describeCustomField(customField) {
-  const field = { name: buildCustomFieldName(customField), label: customField.name, customField };
+  const field = { name: getCustomFieldPath(customField), label: customField.name, customField };
   switch (customField.type) {
     case 'choice':
       return { ...field, options: customField.options };
@@ -50,7 +47,7 @@ export async function listPageFields(context, page) {
 }
 
 export async function removeCustomFieldFromPages(context, customField) {
-  const fieldName = buildCustomFieldName(customField);
+  const fieldName = getCustomFieldPath(customField);
   const condition = { fields: { [Op.contains]: [fieldName] } };
 
   for (const page of await findRecords(context, LandingPage, condition, { lock: true })) {

@@ -1,6 +1,7 @@
-import { createHmac, createSecretKey, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 import { settings } from '../../config/settings.js';
 import { NotFoundError } from '../../errors.js';
+import { matchesSecret } from '../auth/signatures.js';
 
 // 22 base64url characters hold 132 bits. A JWT would double the length of each link.
 const SIGNATURE_LENGTH = 22;
@@ -22,13 +23,7 @@ export function signLinkToken(purpose, values) {
 /** Returns the signed values; throws NotFoundError for any other token. */
 export function verifyLinkToken(purpose, token) {
   const [payload] = token.split('.');
-  const receivedBytes = Buffer.from(token);
-  const expectedBytes = Buffer.from(appendSignature(purpose, payload));
-
-  if (
-    receivedBytes.length !== expectedBytes.length ||
-    !timingSafeEqual(receivedBytes, expectedBytes)
-  ) {
+  if (!matchesSecret(token, appendSignature(purpose, payload))) {
     throw new NotFoundError(`token has no valid signature for purpose "${purpose}"`);
   }
   return JSON.parse(Buffer.from(payload, 'base64url').toString());

@@ -1,8 +1,13 @@
 import { keyBy, pick } from 'es-toolkit';
 import { ValidationError } from '../../errors.js';
 import { assertPermission } from '../access/permissions.js';
-import { addMonthsToMonth, getWorkspaceMonth } from '../workspaces/workspaceTime.js';
-import { calculateWinRate, queryTotals } from './opportunityTotals.js';
+import { calculateWinRate } from '../reports/rates.js';
+import {
+  addMonthsToMonth,
+  assertPeriodOrdered,
+  getWorkspaceMonth,
+} from '../workspaces/workspaceTime.js';
+import { queryTotals } from './opportunityTotals.js';
 
 const DEFAULT_MONTH_COUNT = 6;
 const MAX_MONTH_COUNT = 60;
@@ -15,17 +20,6 @@ const EMPTY_FIGURES = {
   wonCount: 0,
   lostCount: 0,
 };
-
-/** `from` and `to` are both ISO months or both ISO dates. Either can be undefined. */
-export function assertPeriodOrdered({ from, to }) {
-  if (from > to) {
-    throw new ValidationError(
-      'INVALID_PERIOD',
-      'to',
-      `to must be ${from} or later, received ${to}`,
-    );
-  }
-}
 
 function listMonths({ from, to }) {
   const months = [];

@@ -6,11 +6,6 @@ export function getVisibleOwnerId(context) {
   return hasPermission(context, 'dashboard.readAll') ? null : context.member.id;
 }
 
-export function calculateWinRate({ wonCount, lostCount }) {
-  const closedCount = wonCount + lostCount;
-  return closedCount === 0 ? null : wonCount / closedCount;
-}
-
 /**
  * Runs `selectSql` over `totals`: the visible rows of opportunity_totals that match `filters`,
  * each with an unrounded `weighted_amount`. Callers round once, after they sum.

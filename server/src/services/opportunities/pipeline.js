@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { assertPermission } from '../access/permissions.js';
-import { assertPeriodOrdered } from './forecast.js';
+import { assertPeriodOrdered } from '../workspaces/workspaceTime.js';
 import { queryTotals } from './opportunityTotals.js';
 import { listStages } from './stages.js';
 

@@ -1,4 +1,4 @@
-import { buildCampaignResults } from '../campaigns/campaignStats.js';
+import { buildCampaignResults, COUNT_SUMS_SQL } from '../campaigns/campaignStats.js';
 import { queryRows } from '../records/transactions.js';
 import { buildPeriodSql, buildSection } from './sections.js';
 
@@ -7,12 +7,7 @@ async function loadCampaignRows(context, scope) {
   const rows = await queryRows(
     context,
     `SELECT id AS key, min(name) AS label, grouping(id) = 1 AS "isTotal",
-       coalesce(sum(sent_count), 0)::integer AS "sentCount",
-       coalesce(sum(bounced_count), 0)::integer AS "bouncedCount",
-       coalesce(sum(opened_count), 0)::integer AS "openedCount",
-       coalesce(sum(clicked_count), 0)::integer AS "clickedCount",
-       coalesce(sum(converted_count), 0)::integer AS "convertedCount",
-       coalesce(sum(unsubscribed_count), 0)::integer AS "unsubscribedCount"
+       ${COUNT_SUMS_SQL}
      FROM campaigns
      WHERE workspace_id = $workspaceId AND ${buildPeriodSql('started_at')}
      GROUP BY ROLLUP (id)

@@ -1,6 +1,6 @@
-import { calculateRate } from '../campaigns/campaignStats.js';
 import { OPEN_LEAD_STATUSES } from '../leads/leadStatus.js';
 import { queryRows } from '../records/transactions.js';
+import { calculateRate } from './rates.js';
 import { buildListLink, buildPeriodSql, buildSection, OWNER_SQL } from './sections.js';
 
 const LABEL_BY_SOURCE = {

@@ -1,6 +1,6 @@
 import { listRolesWithPermission } from '../access/permissions.js';
-import { calculateWinRate } from '../opportunities/opportunityTotals.js';
 import { queryRows } from '../records/transactions.js';
+import { calculateWinRate } from './rates.js';
 import { buildListLink, buildPeriodSql, buildSection, CLOSED_IN_PERIOD_SQL } from './sections.js';
 
 /** Every active rep has a row; other owners have one when they have a figure in the period. */

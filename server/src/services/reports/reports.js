@@ -1,7 +1,7 @@
 import { assertPermission } from '../access/permissions.js';
-import { assertPeriodOrdered } from '../opportunities/forecast.js';
 import { getVisibleOwnerId } from '../opportunities/opportunityTotals.js';
 import { queryRows } from '../records/transactions.js';
+import { assertPeriodOrdered } from '../workspaces/workspaceTime.js';
 import { campaignPerformanceReport } from './campaignPerformance.js';
 import { leadSourcesReport } from './leadSources.js';
 import { getMetric } from './metrics.js';

@@ -1,5 +1,5 @@
-import { calculateWinRate } from '../opportunities/opportunityTotals.js';
 import { queryRows } from '../records/transactions.js';
+import { calculateWinRate } from './rates.js';
 import { buildListLink, buildSection, CLOSED_IN_PERIOD_SQL, OWNER_SQL } from './sections.js';
 
 /** `closeFrom` and `closeTo` are the part of the month that is within the period. */

@@ -1,5 +1,6 @@
 import { SocialConnection } from '../../models/SocialConnection.js';
 import { SocialPost } from '../../models/SocialPost.js';
+import { MARKETING_PERMISSIONS } from '../access/permissions.js';
 import { createSocialPost, deleteSocialPost, updateSocialPost } from './socialPosts.js';
 
 export const socialConnectionEntity = {
@@ -14,11 +15,6 @@ export const socialPostEntity = {
   schemaName: 'SocialPost',
   model: SocialPost,
   parentType: 'social_post',
-  permissions: {
-    read: 'marketing.read',
-    create: 'marketing.edit',
-    update: 'marketing.edit',
-    delete: 'marketing.edit',
-  },
+  permissions: MARKETING_PERMISSIONS,
   operations: { create: createSocialPost, update: updateSocialPost, delete: deleteSocialPost },
 };

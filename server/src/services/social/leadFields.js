@@ -1,5 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { mapFieldsToLead } from '../capture/formFields.js';
+import { toStorableText } from '../records/normalization.js';
 
 function getCaptureErrorCode(fields) {
   const [error] = attempt(() => mapFieldsToLead(fields));
@@ -12,7 +13,7 @@ function getCaptureErrorCode(fields) {
  */
 export function prepareLeadFields(vendor, answers) {
   const fields = answers
-    .map(({ name, value }) => ({ name, value: (value ?? '').replaceAll('\0', '').trim() }))
+    .map(({ name, value }) => ({ name: toStorableText(name), value: toStorableText(value ?? '') }))
     .map((field) =>
       getCaptureErrorCode([field]) === 'INVALID_EMAIL'
         ? { ...field, name: 'Email as typed' }

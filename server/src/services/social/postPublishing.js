@@ -54,32 +54,36 @@ async function assertPublishable(context, post) {
 }
 
 /** Publishes now or at `scheduledAt`. It also retries a failed post. */
-export async function publishPost(context, postId, { scheduledAt }) {
-  const post = await getRecord(context, SocialPost, postId, { lock: true });
-  await assertPublishable(context, post);
-  if (scheduledAt && !(new Date(scheduledAt) > context.editedAt)) {
-    throw new ValidationError(
-      'SCHEDULE_IN_PAST',
-      'scheduledAt',
-      `scheduledAt must be in the future, received ${scheduledAt}`,
-    );
-  }
+export function publishPost(requestContext, postId, { scheduledAt }) {
+  return runInTransaction(requestContext, async (context) => {
+    const post = await getRecord(context, SocialPost, postId, { lock: true });
+    await assertPublishable(context, post);
+    if (scheduledAt && !(new Date(scheduledAt) > context.editedAt)) {
+      throw new ValidationError(
+        'SCHEDULE_IN_PAST',
+        'scheduledAt',
+        `scheduledAt must be in the future, received ${scheduledAt}`,
+      );
+    }
 
-  if (!scheduledAt) {
-    enqueueJobAfterCommit(context, SOCIAL_QUEUE_NAME, post);
-  }
-  return savePost(context, post, {
-    ...CLEARED_FAILURE,
-    status: scheduledAt ? 'scheduled' : 'publishing',
-    scheduledAt: scheduledAt ?? context.editedAt,
-    attemptedAt: null,
+    if (!scheduledAt) {
+      enqueueJobAfterCommit(context, SOCIAL_QUEUE_NAME, post);
+    }
+    return savePost(context, post, {
+      ...CLEARED_FAILURE,
+      status: scheduledAt ? 'scheduled' : 'publishing',
+      scheduledAt: scheduledAt ?? context.editedAt,
+      attemptedAt: null,
+    });
   });
 }
 
-export async function unschedulePost(context, postId) {
-  const post = await getRecord(context, SocialPost, postId, { lock: true });
-  assertPostStatus(post, ['draft', 'scheduled']);
-  return savePost(context, post, { status: 'draft', scheduledAt: null });
+export function unschedulePost(requestContext, postId) {
+  return runInTransaction(requestContext, async (context) => {
+    const post = await getRecord(context, SocialPost, postId, { lock: true });
+    assertPostStatus(post, ['draft', 'scheduled']);
+    return savePost(context, post, { status: 'draft', scheduledAt: null });
+  });
 }
 
 export function findDuePosts() {

@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { Suppression } from '../../models/Suppression.js';
-import { MARKETING_PERMISSIONS } from '../access/marketingPermissions.js';
+import { MARKETING_PERMISSIONS } from '../access/permissions.js';
 import { buildSearchCondition } from '../records/listFilters.js';
 import { createSuppression, deleteSuppression } from './suppressions.js';
 

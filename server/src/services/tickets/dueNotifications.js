@@ -1,11 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { Op } from 'sequelize';
-import { Member } from '../../models/Member.js';
 import { Ticket } from '../../models/Ticket.js';
-import { listRolesWithPermission } from '../access/permissions.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../records/transactions.js';
+import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { buildTicketNotification } from './tickets.js';
 
@@ -17,10 +16,7 @@ async function notifyWorkspaceMembers(context, dueSoonCondition) {
     lock: true,
     limit: BULK_BATCH_SIZE,
   });
-  const supportMembers = await findRecords(context, Member, {
-    active: true,
-    role: listRolesWithPermission('tickets.edit'),
-  });
+  const supportMembers = await listAssignableMembers(context, 'tickets.edit');
 
   for (const ticket of tickets) {
     const assignee = supportMembers.find((member) => member.id === ticket.assigneeId);

@@ -12,7 +12,7 @@ import { NEWEST_FIRST } from '../records/pagination.js';
 import { countRecords, findRecords } from '../records/recordStore.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
 
-const SORTS_BY_NAME = { newest: NEWEST_FIRST, due: { field: 'dueAt', direction: 'ASC' } };
+const SORT_BY_NAME = { newest: NEWEST_FIRST, due: { field: 'dueAt', direction: 'ASC' } };
 
 function buildOverdueCondition() {
   return { status: UNRESOLVED_TICKET_STATUSES, dueAt: { [Op.lt]: new Date() } };
@@ -55,11 +55,11 @@ export function buildTicketListQuery(filters, context) {
     ...buildDateRangeConditions(context.workspace, 'createdAt', createdFrom, createdTo),
     ...buildDateRangeConditions(context.workspace, 'resolvedAt', resolvedFrom, resolvedTo),
   ];
-  return { where: { [Op.and]: conditions }, sort: SORTS_BY_NAME[sort] };
+  return { where: { [Op.and]: conditions }, sort: SORT_BY_NAME[sort] };
 }
 
 /** Counts the tickets that match `where`, for each status and past their due time. */
-export async function countTicketsByStatus(context, where) {
+async function countTicketsByStatus(context, where) {
   const rows = await findRecords(context, Ticket, where, {
     attributes: ['status', [literal('count(*)::integer'), 'ticketCount']],
     group: ['status'],

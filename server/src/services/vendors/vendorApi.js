@@ -17,7 +17,7 @@ import { decryptJson, encryptJson } from './encryption.js';
 
 const MAX_ATTEMPT_COUNT = 4;
 
-// A burst limit is waited out. A longer limit fails the job, which then runs again later.
+// A request is retried after a burst limit. A longer delay fails the job until its next run.
 const MAX_RATE_LIMIT_DELAY_MS = 10_000;
 
 function redactTokens(error, { accessToken, refreshToken, apiToken }) {

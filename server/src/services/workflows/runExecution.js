@@ -9,8 +9,9 @@ import { findRecord, getRecord } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { executeAction } from './actions.js';
+import { pruneRunHistory } from './runHistory.js';
 import { assertActionValid } from './validation.js';
-import { pruneRunHistory, saveRunSteps, updateRun } from './workflowRuns.js';
+import { saveRunSteps, updateRun } from './workflowRuns.js';
 
 function getNextStepIndex(run) {
   return run.steps.findIndex((step) => step.status === 'pending');

@@ -1,25 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { isEqual } from 'es-toolkit';
-import { ConflictError } from '../../errors.js';
 import { Workflow } from '../../models/Workflow.js';
 import { WorkflowRun } from '../../models/WorkflowRun.js';
 import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
-import { assertPermission } from '../access/permissions.js';
-import {
-  findRecord,
-  findRecords,
-  getRecord,
-  insertRecord,
-  updateRecords,
-} from '../records/recordStore.js';
-import { BULK_BATCH_SIZE, queryRows, runInTransaction } from '../records/transactions.js';
+import { findRecord, findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
+import { BULK_BATCH_SIZE } from '../records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
 
 export const WORKFLOW_QUEUE_NAME = 'workflows';
-export const RUN_HISTORY_SIZE = 100;
 
-function buildPendingSteps(actions) {
+export function buildPendingSteps(actions) {
   return actions.map((action) => ({ action, status: 'pending' }));
 }
 
@@ -79,56 +69,6 @@ export async function updateRun(context, { id }, changes) {
   return run;
 }
 
-function assertRunRetryable(run, workflow) {
-  if (run.status !== 'failed') {
-    throw new ConflictError(
-      'RUN_NOT_FAILED',
-      `run.status must be "failed", received "${run.status}"`,
-    );
-  }
-  if (!workflow.enabled) {
-    throw new ConflictError('WORKFLOW_DISABLED', `Workflow "${workflow.id}" is disabled`);
-  }
-  if (getTriggerEntity(workflow.trigger).parentType !== run.parentType) {
-    throw new ConflictError(
-      'WORKFLOW_TRIGGER_CHANGED',
-      `Trigger "${workflow.trigger}" does not apply to parentType "${run.parentType}"`,
-    );
-  }
-}
-
-/** Uses the workflow's current actions, so that a retry picks up the admin's correction. */
-function buildRetrySteps(run, workflow) {
-  const completedSteps = run.steps.filter(({ status }) =>
-    ['succeeded', 'skipped'].includes(status),
-  );
-  const remainingActions = [...workflow.actions];
-
-  for (const step of completedSteps) {
-    const index = remainingActions.findIndex((action) => isEqual(action, step.action));
-    if (index !== -1) {
-      remainingActions.splice(index, 1);
-    }
-  }
-  return [...completedSteps, ...buildPendingSteps(remainingActions)];
-}
-
-export function retryRun(memberContext, runId) {
-  assertPermission(memberContext, 'settings.manage');
-
-  return runInTransaction(memberContext, async (context) => {
-    const run = await getRecord(context, WorkflowRun, runId, { lock: true });
-    const workflow = await getRecord(context, Workflow, run.workflowId);
-    assertRunRetryable(run, workflow);
-
-    enqueueJobAfterCommit(context, WORKFLOW_QUEUE_NAME, run, {
-      // The failed run's job can still be active, and its id would make the queue drop this one.
-      jobId: `${run.id}-${run.version}`,
-    });
-    return saveRunSteps(context, run, buildRetrySteps(run, workflow));
-  });
-}
-
 function deriveRunStatus(steps) {
   if (steps.some((step) => step.status === 'failed')) {
     return 'failed';
@@ -138,24 +78,4 @@ function deriveRunStatus(steps) {
 
 export function saveRunSteps(context, run, steps) {
   return updateRun(context, run, { steps, status: deriveRunStatus(steps) });
-}
-
-/** Keeps every run of an originating event that is still in progress: insertRun reads them. */
-export async function pruneRunHistory(context, workflowId) {
-  await queryRows(
-    context,
-    `DELETE FROM workflow_runs AS expired
-     WHERE workspace_id = $workspaceId AND workflow_id = $workflowId AND status <> 'queued'
-       AND sequence_number <= (
-         SELECT sequence_number FROM workflow_runs
-         WHERE workspace_id = $workspaceId AND workflow_id = $workflowId AND status <> 'queued'
-         ORDER BY sequence_number DESC OFFSET $historySize LIMIT 1
-       )
-       AND NOT EXISTS (
-         SELECT 1 FROM workflow_runs
-         WHERE workspace_id = $workspaceId AND origin_event_id = expired.origin_event_id
-           AND status = 'queued'
-       )`,
-    { workflowId, historySize: RUN_HISTORY_SIZE },
-  );
 }

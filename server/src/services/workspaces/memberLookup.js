@@ -1,7 +1,7 @@
 import { ValidationError } from '../../errors.js';
 import { Member } from '../../models/Member.js';
 import { listRolesWithPermission } from '../access/permissions.js';
-import { findRecord } from '../records/recordStore.js';
+import { findRecord, findRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 
 /** Returns the member if it is active and its role has `permission`, otherwise null. */
@@ -11,6 +11,10 @@ export function findAssignableMember(context, memberId, permission) {
     active: true,
     role: listRolesWithPermission(permission),
   });
+}
+
+export function listAssignableMembers(context, permission) {
+  return findRecords(context, Member, { active: true, role: listRolesWithPermission(permission) });
 }
 
 export async function getAssignableMember(context, memberId, permission, field = 'ownerId') {

@@ -14,7 +14,8 @@ import {
 import { acquireWorkspaceLock, runInTransaction } from '../records/transactions.js';
 import { serializeRecord } from '../records/visibleRecords.js';
 import { memberEntity } from './entities.js';
-import { findSystemContext, serializeWorkspace } from './workspaceLookup.js';
+import { findSystemContext } from './workspaceLookup.js';
+import { serializeWorkspace } from './workspaceSerialization.js';
 
 const MEMBERSHIP_LOCK_NAME = 'membership';
 

@@ -1,13 +1,4 @@
-import { settings } from '../../config/settings.js';
 import { Workspace } from '../../models/Workspace.js';
-
-export function serializeWorkspace({ deletedAt, ...workspace }) {
-  return {
-    ...workspace,
-    supportAddress: `support-${workspace.slug}@${settings.mailDomain}`,
-    captureAddress: `leads-${workspace.slug}@${settings.mailDomain}`,
-  };
-}
 
 async function findContext(condition) {
   const workspace = await Workspace.findOne({

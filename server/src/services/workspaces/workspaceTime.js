@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { ValidationError } from '../../errors.js';
 
 // Constructing a formatter costs far more than using one.
 const getDateFormatter = memoize(
@@ -44,5 +45,16 @@ export function isTimeZone(timeZone) {
     return true;
   } catch {
     return false;
+  }
+}
+
+/** `from` and `to` are both ISO months or both ISO dates. Either can be undefined. */
+export function assertPeriodOrdered({ from, to }) {
+  if (from > to) {
+    throw new ValidationError(
+      'INVALID_PERIOD',
+      'to',
+      `to must be ${from} or later, received ${to}`,
+    );
   }
 }

@@ -10,7 +10,7 @@ import { createDefaultStages } from '../opportunities/stages.js';
 import { normalizeValues } from '../records/normalization.js';
 import { runInTransaction } from '../records/transactions.js';
 import { joinWorkspace } from './members.js';
-import { serializeWorkspace } from './workspaceLookup.js';
+import { serializeWorkspace } from './workspaceSerialization.js';
 import { isTimeZone } from './workspaceTime.js';
 
 const MAX_SLUG_NAME_LENGTH = 24;

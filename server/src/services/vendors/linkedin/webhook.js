@@ -1,5 +1,5 @@
+import { calculateHmacHex, matchesSecret } from '../../auth/signatures.js';
 import { matchesSchema } from '../../records/contractSchemas.js';
-import { calculateHmacHex, matchesSecret } from '../signatures.js';
 
 const SIGNATURE_PREFIX = Buffer.from('hmacsha256=');
 

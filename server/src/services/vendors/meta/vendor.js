@@ -1,4 +1,4 @@
-import { calculateHmacHex } from '../signatures.js';
+import { calculateHmacHex } from '../../auth/signatures.js';
 import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
 import { sendVendorRequest } from '../vendorHttp.js';
 import * as webhook from './webhook.js';

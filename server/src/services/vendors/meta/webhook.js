@@ -1,4 +1,4 @@
-import { calculateHmacHex, matchesSecret } from '../signatures.js';
+import { calculateHmacHex, matchesSecret } from '../../auth/signatures.js';
 
 export function answerChallenge({ verifyToken }, query) {
   const isValid =
