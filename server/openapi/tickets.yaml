@@ -9,7 +9,12 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
-        - { name: status, in: query, schema: { $ref: '#/schemas/TicketStatus' } }
+        - name: status
+          in: query
+          description: One value, or several separated by commas.
+          explode: false
+          allowReserved: true
+          schema: { type: array, items: { $ref: '#/schemas/TicketStatus' } }
         - { name: sort, in: query, schema: { type: string, enum: [newest, due] } }
         - $ref: 'common.yaml#/parameters/SearchText'
         - { name: priority, in: query, schema: { $ref: '#/schemas/TicketPriority' } }

@@ -8,7 +8,7 @@ const LOCAL_EDIT_AGE_MINUTES = 2;
 
 /** Renames a synced deal in Tercet, edits it at the vendor, and returns both after a sync. */
 async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinutes }) {
-  const { admin, account, addDeal, connectWithWriteBack, syncNow } =
+  const { admin, account, addDeal, connectWithWriteBack, runSync } =
     await createSalesScenario(provider);
   const deal = addDeal();
   await connectWithWriteBack();
@@ -22,7 +22,7 @@ async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinut
     ...vendorChanges,
     modifiedAt: subMinutes(new Date(), vendorEditAgeMinutes),
   });
-  await syncNow();
+  await runSync();
 
   const [opportunity] = await admin.getData('/opportunities');
   const activities = await admin.getData('/activities', { parentId: opportunity.id });

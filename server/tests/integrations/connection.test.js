@@ -29,35 +29,35 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('refreshes an expired token again with the rotated refresh token', async () => {
-    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { account, connectAccount, runSync } = await createSalesScenario(provider);
     await connectAccount();
     account.invalidateTokens('access');
-    await syncNow();
+    await runSync();
     account.invalidateTokens('access');
 
-    const integration = await syncNow();
+    const integration = await runSync();
 
     expect(integration).toMatchObject({ status: 'connected', lastError: null });
     expect(account.refreshCount).toBe(2);
   });
 
   test('keeps a rotated refresh token when the sync then fails', async () => {
-    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { account, connectAccount, runSync } = await createSalesScenario(provider);
     await connectAccount();
     account.invalidateTokens('access');
     account.injectFault('outage');
-    await syncNow();
+    await runSync();
     account.invalidateTokens('access');
 
-    expect(await syncNow()).toMatchObject({ status: 'connected' });
+    expect(await runSync()).toMatchObject({ status: 'connected' });
   });
 
   test('stops the schedule when access is revoked', async () => {
-    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { account, connectAccount, runSync } = await createSalesScenario(provider);
     await connectAccount();
     account.revokeAccess();
 
-    expect(await syncNow()).toMatchObject({
+    expect(await runSync()).toMatchObject({
       status: 'error',
       lastErrorCode: 'ACCESS_REVOKED',
       lastError: 'expired access/refresh token',
@@ -66,12 +66,12 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('reconnects after revoked access without duplicates', async () => {
-    const { admin, account, addDeal, connectAccount, syncNow } =
+    const { admin, account, addDeal, connectAccount, runSync } =
       await createSalesScenario(provider);
     addDeal({ modifiedAt: new Date() });
     await connectAccount();
     account.revokeAccess();
-    await syncNow();
+    await runSync();
 
     expect(await connectAccount()).toMatchObject({ status: 'connected', lastErrorCode: null });
     expect(await admin.getData('/opportunities')).toHaveLength(1);

@@ -21,12 +21,12 @@ const LATER_PAGE_PATTERN_BY_PROVIDER = {
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test('postpones the sync when the quota is used up', async () => {
-    const { account, connectAccount, syncNow } = await createSalesScenario(provider);
+    const { account, connectAccount, runSync } = await createSalesScenario(provider);
     await connectAccount();
     account.injectFault('quota');
     account.requests = [];
 
-    const integration = await syncNow();
+    const integration = await runSync();
 
     expect(integration).toMatchObject({
       status: 'connected',
@@ -37,7 +37,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('resumes an interrupted import without duplicates', async () => {
-    const { admin, account, addContact, connectAccount, syncNow } =
+    const { admin, account, addContact, connectAccount, runSync } =
       await createSalesScenario(provider);
     range(205).forEach(() => addContact({ email: null }));
     account.injectFault('outage', (request) =>
@@ -45,7 +45,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     );
     const failedIntegration = await connectAccount();
 
-    await syncNow();
+    await runSync();
 
     expect(failedIntegration).toMatchObject({
       status: 'error',
@@ -71,13 +71,13 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('creates no duplicate when the response to a create is lost', async () => {
-    const { admin, account, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, account, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     await connectWithWriteBack();
     const { id } = await createOpportunityFixture(admin, { title: 'Racking' });
     account.injectFault('lost_response', (request) => request.includes('Racking'));
-    const failedIntegration = await syncNow();
+    const failedIntegration = await runSync();
 
-    await syncNow();
+    await runSync();
 
     expect(failedIntegration.lastErrorCode).toBe('VENDOR_UNAVAILABLE');
     expect(account.deals).toHaveLength(1);
@@ -88,14 +88,14 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 });
 
 test('repeats an interrupted create whose result no import has found', async () => {
-  const { admin, account, connectWithWriteBack, syncNow } = await createSalesScenario('hubspot');
+  const { admin, account, connectWithWriteBack, runSync } = await createSalesScenario('hubspot');
   await connectWithWriteBack();
   const { id } = await createOpportunityFixture(admin, { title: 'Racking' });
   account.injectFault('outage', (request) => request.includes('Racking'));
-  await syncNow();
+  await runSync();
   await IntegrationLink.update({ createdAt: new Date(0) }, { where: { recordId: id } });
 
-  await syncNow();
+  await runSync();
 
   expect(account.deals).toMatchObject([{ title: 'Racking' }]);
 });

@@ -20,12 +20,12 @@ test.each([
 );
 
 test('runs workflows for a lead of a later sync', async () => {
-  const { admin, addLead, connectAccount, syncNow } = await createSalesScenario('hubspot');
+  const { admin, addLead, connectAccount, runSync } = await createSalesScenario('hubspot');
   await connectAccount();
   await createWorkflowFixture(admin);
   addLead({ modifiedAt: new Date() });
 
-  await syncNow();
+  await runSync();
 
   expect(await waitForRuns(admin)).toHaveLength(1);
 });

@@ -56,27 +56,27 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('imports only the records changed since the previous sync', async () => {
-    const { admin, account, addLead, connectAccount, syncNow } =
+    const { admin, account, addLead, connectAccount, runSync } =
       await createSalesScenario(provider);
     const [changedLead, unchangedLead] = [addLead(), addLead()];
     await connectAccount();
     account.editRecord(changedLead, { lastName: 'Kimura' });
     unchangedLead.lastName = 'Never read';
 
-    await syncNow();
+    await runSync();
 
     const leads = await admin.getData('/leads');
     expect(leads.map((lead) => lead.lastName).sort()).toEqual(['Kimura', 'Raman']);
   });
 
   test.each(['won', 'lost'])("closes a deal as %s with the vendor's close date", async (status) => {
-    const { admin, account, addDeal, connectAccount, syncNow } =
+    const { admin, account, addDeal, connectAccount, runSync } =
       await createSalesScenario(provider);
     const deal = addDeal({ closeDate: '2026-11-30' });
     await connectAccount();
     account.editRecord(deal, { status });
 
-    await syncNow();
+    await runSync();
 
     expect(await admin.getData('/opportunities')).toMatchObject([
       { status, closeDate: '2026-11-30' },
@@ -127,26 +127,26 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('keeps a record that the vendor deleted', async () => {
-    const { admin, account, addDeal, connectAccount, syncNow } =
+    const { admin, account, addDeal, connectAccount, runSync } =
       await createSalesScenario(provider);
     addDeal();
     await connectAccount();
     account.deals = [];
 
-    await syncNow();
+    await runSync();
 
     expect(await admin.getData('/opportunities')).toHaveLength(1);
   });
 });
 
 test('takes an imported deal out of the totals when its currency changes', async () => {
-  const { admin, account, addDeal, connectWithWriteBack, syncNow } =
+  const { admin, account, addDeal, connectWithWriteBack, runSync } =
     await createSalesScenario('pipedrive');
   const deal = addDeal();
   await connectWithWriteBack();
   account.editRecord(deal, { currency: 'JPY', amount: 180000 });
 
-  await syncNow();
+  await runSync();
 
   expect(await admin.getData('/opportunities')).toMatchObject([{ amount: '0.00' }]);
   expect(deal.amount).toBe(180000);
@@ -167,12 +167,12 @@ test.each([
 });
 
 test('imports a skipped record once the vendor corrects it', async () => {
-  const { account, addContact, connectAccount, syncNow } = await createSalesScenario('pipedrive');
+  const { account, addContact, connectAccount, runSync } = await createSalesScenario('pipedrive');
   const contact = addContact({ email: 'priya at northfield' });
   await connectAccount();
   account.editRecord(contact, { email: 'priya@northfield.example' });
 
-  expect(await syncNow()).toMatchObject({ counts: { contacts: 1, skipped: 0 } });
+  expect(await runSync()).toMatchObject({ counts: { contacts: 1, skipped: 0 } });
 });
 
 test("gives a duplicate contact's deal to the contact that has its email", async () => {

@@ -52,7 +52,7 @@ test('lists a deal whose stage no vendor stage maps to', async () => {
     stageId: secondMapping.stageId,
   });
 
-  await scenario.syncNow();
+  await scenario.runSync();
 
   expect(await scenario.listSkippedRecords()).toMatchObject([
     { reasonCode: 'STAGE_NOT_MAPPED', detail: 'Demo' },

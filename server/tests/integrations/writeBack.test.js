@@ -15,20 +15,20 @@ function listAllRecords(admin) {
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test('writes nothing while the switch is off', async () => {
-    const { admin, account, addLead, connectAccount, syncNow } =
+    const { admin, account, addLead, connectAccount, runSync } =
       await createSalesScenario(provider);
     addLead();
     await connectAccount();
     const [lead] = await admin.getData('/leads');
     await admin.updateRecord('leads', lead, { phone: '555 0100' });
 
-    await syncNow();
+    await runSync();
 
     expect(account.writeCount).toBe(0);
   });
 
   test("writes a lead's changed and cleared fields", async () => {
-    const { admin, addLead, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, addLead, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     const vendorLead = addLead({ phone: '555 0100' });
     await connectWithWriteBack();
     const [lead] = await admin.getData('/leads');
@@ -38,7 +38,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
       phone: null,
     });
 
-    await syncNow();
+    await runSync();
 
     expect(vendorLead).toMatchObject({
       firstName: 'Priya',
@@ -49,7 +49,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('creates a deal together with its older contact', async () => {
-    const { admin, account, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, account, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     const contact = await createContactFixture(admin, { email: "o'neil@example.com" });
     await connectWithWriteBack();
     await createOpportunityFixture(admin, {
@@ -58,7 +58,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
       amount: '950.25',
     });
 
-    await syncNow();
+    await runSync();
 
     expect(account.contacts).toMatchObject([{ email: "o'neil@example.com" }]);
     expect(account.deals).toMatchObject([
@@ -72,19 +72,19 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('closes a deal at the vendor', async () => {
-    const { admin, addDeal, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { admin, addDeal, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     const deal = addDeal();
     await connectWithWriteBack();
     const [opportunity] = await admin.getData('/opportunities');
     const { closeDate } = await admin.updateRecord('opportunities', opportunity, { status: 'won' });
 
-    await syncNow();
+    await runSync();
 
     expect(deal).toMatchObject({ status: 'won', closeDate });
   });
 
   test('writes nothing on either side in a second sync', async () => {
-    const { admin, account, addLead, addDeal, connectWithWriteBack, syncNow } =
+    const { admin, account, addLead, addDeal, connectWithWriteBack, runSync } =
       await createSalesScenario(provider);
     addLead({ modifiedAt: new Date() });
     addDeal({ modifiedAt: new Date(), status: 'lost' });
@@ -97,28 +97,28 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
       status: 'lost',
       lostReason: 'Price',
     });
-    await syncNow();
+    await runSync();
     const expectedRecords = await listAllRecords(admin);
 
-    await syncNow();
+    await runSync();
 
     expect(account.writeCount).toBe(4);
     expect(await listAllRecords(admin)).toEqual(expectedRecords);
   });
 
   test("does not echo the vendor's change back", async () => {
-    const { account, addDeal, connectWithWriteBack, syncNow } = await createSalesScenario(provider);
+    const { account, addDeal, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     const deal = addDeal();
     await connectWithWriteBack();
     account.editRecord(deal, { amount: 5000, status: 'lost' });
 
-    await syncNow();
+    await runSync();
 
     expect(account.writeCount).toBe(0);
   });
 
   test('neither propagates nor undoes a deletion', async () => {
-    const { admin, account, addLead, connectWithWriteBack, syncNow } =
+    const { admin, account, addLead, connectWithWriteBack, runSync } =
       await createSalesScenario(provider);
     const vendorLead = addLead();
     await connectWithWriteBack();
@@ -126,14 +126,14 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await admin.submitDelete('leads', lead);
     account.editRecord(vendorLead, { phone: '555 0100' });
 
-    await syncNow();
+    await runSync();
 
     expect(account.leads).toHaveLength(1);
     expect(await admin.getData('/leads')).toEqual([]);
   });
 
   test("updates the vendor's lead that has a new lead's email", async () => {
-    const { admin, account, addLead, connectWithWriteBack, syncNow } =
+    const { admin, account, addLead, connectWithWriteBack, runSync } =
       await createSalesScenario(provider);
     const { email } = addLead();
     await connectWithWriteBack();
@@ -141,7 +141,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await admin.submitDelete('leads', lead);
     await createLeadFixture(admin, { email, phone: '555 0100' });
 
-    await syncNow();
+    await runSync();
 
     expect(account.leads).toMatchObject([{ email, phone: '555 0100' }]);
   });
@@ -153,7 +153,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
       await createContactFixture(scenario.admin, { name: `Caller ${phone}`, phone });
     }
 
-    const integration = await scenario.syncNow();
+    const integration = await scenario.runSync();
 
     expect(integration).toMatchObject({ status: 'connected', counts: { contacts: 2, skipped: 1 } });
     expect(await scenario.listSkippedRecords()).toMatchObject([
@@ -174,7 +174,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await scenario.admin.updateRecord('opportunities', firstOpportunity, { title: 'Refused' });
     await scenario.admin.updateRecord('opportunities', secondOpportunity, { title: 'Accepted' });
 
-    await scenario.syncNow();
+    await scenario.runSync();
 
     expect(deals.map((deal) => deal.title).sort()).toEqual(['Accepted', 'Fit-out']);
     expect(await scenario.listSkippedRecords()).toMatchObject([{ recordId: firstOpportunity.id }]);
@@ -185,10 +185,10 @@ test('retries a rejected record on "Sync now"', async () => {
   const scenario = await createSalesScenario('salesforce', { rejectedValue: 'Raman' });
   await scenario.connectWithWriteBack();
   await createLeadFixture(scenario.admin, { lastName: 'Raman' });
-  await scenario.syncNow();
+  await scenario.runSync();
   scenario.account.rejectedValue = null;
 
-  expect(await scenario.syncNow()).toMatchObject({ counts: { leads: 1, skipped: 0 } });
+  expect(await scenario.runSync()).toMatchObject({ counts: { leads: 1, skipped: 0 } });
 });
 
 test('does not copy records from before the switch was turned on', async () => {
@@ -201,14 +201,14 @@ test('does not copy records from before the switch was turned on', async () => {
 });
 
 test("keeps a Pipedrive person's other email", async () => {
-  const { admin, addContact, connectWithWriteBack, syncNow } =
+  const { admin, addContact, connectWithWriteBack, runSync } =
     await createSalesScenario('pipedrive');
   const person = addContact({ secondaryEmail: 'home@example.com' });
   await connectWithWriteBack();
   const [contact] = await admin.getData('/contacts');
   await admin.updateRecord('contacts', contact, { email: 'work@example.com' });
 
-  await syncNow();
+  await runSync();
 
   expect(person).toMatchObject({ email: 'work@example.com', secondaryEmail: 'home@example.com' });
 });

@@ -98,15 +98,22 @@ describe('editing', () => {
 });
 
 describe('the public page', () => {
-  test('creates a landing_page lead and counts the view and the submission', async () => {
+  test('creates a lead with source landing_page', async () => {
     const page = await publishPageFixture(admin);
 
-    await Promise.all([openPage(page), openPage(page)]);
     await postForm(page).send({ lastName: 'Raman', email: 'priya@example.com' });
 
     expect(await admin.getData('/leads')).toMatchObject([
       { lastName: 'Raman', source: 'landing_page', sourceRef: page.id },
     ]);
+  });
+
+  test('counts views and submissions', async () => {
+    const page = await publishPageFixture(admin);
+
+    await Promise.all([openPage(page), openPage(page)]);
+    await postForm(page).send({ lastName: 'Raman', email: 'priya@example.com' });
+
     expect(await admin.getData(`/landing-pages/${page.id}`)).toMatchObject({
       views: 2,
       submissions: 1,

@@ -69,13 +69,13 @@ function formatCents(cents) {
   return (cents / 100).toFixed(2);
 }
 
-function filterBy(samples, field, value) {
+function filterSamples(samples, field, value) {
   return samples.filter((sample) => sample[field] === value);
 }
 
 function calculateDealValues(deals) {
-  const wonDeals = filterBy(deals, 'status', 'won');
-  const lostCount = filterBy(deals, 'status', 'lost').length;
+  const wonDeals = filterSamples(deals, 'status', 'won');
+  const lostCount = filterSamples(deals, 'status', 'lost').length;
   return {
     wonCount: wonDeals.length,
     lostCount,
@@ -85,11 +85,11 @@ function calculateDealValues(deals) {
 }
 
 function calculateLeadValues(leads) {
-  const convertedCount = filterBy(leads, 'status', 'converted').length;
+  const convertedCount = filterSamples(leads, 'status', 'converted').length;
   return {
     leadCount: leads.length,
-    openLeadCount: filterBy(leads, 'status', 'contacted').length,
-    disqualifiedCount: filterBy(leads, 'status', 'disqualified').length,
+    openLeadCount: filterSamples(leads, 'status', 'contacted').length,
+    disqualifiedCount: filterSamples(leads, 'status', 'disqualified').length,
     convertedCount,
     conversionRate: convertedCount / leads.length,
   };
@@ -119,7 +119,7 @@ test.each(['2026-01', '2026-02', '2026-03'])('calculates the win rate of %s', as
 test('groups lost reasons without regard to case', async () => {
   const [, reasons] = await loadSections(admin, 'win-rate');
 
-  const deals = filterBy(DEALS, 'status', 'lost').filter((deal) => /price/i.test(deal.reason));
+  const deals = filterSamples(DEALS, 'status', 'lost').filter((deal) => /price/i.test(deal.reason));
   expect(getRowValues(reasons, 'price')).toEqual({
     lostCount: deals.length,
     lostAmount: formatCents(sumBy(deals, (deal) => deal.cents)),
@@ -129,24 +129,24 @@ test('groups lost reasons without regard to case', async () => {
 test.each(['web_form', 'email', 'social'])('counts the leads of source %s', async (source) => {
   const [sources] = await loadSections(admin, 'lead-sources');
 
-  const leads = filterBy(LEADS, 'source', source);
+  const leads = filterSamples(LEADS, 'source', source);
   expect(getRowValues(sources, source)).toEqual(calculateLeadValues(leads));
 });
 
 test.each([0, 1])('calculates the performance of rep %i', async (ownerIndex) => {
   const [owners] = await loadSections(admin, 'rep-performance');
 
-  const leads = filterBy(LEADS, 'ownerIndex', ownerIndex);
+  const leads = filterSamples(LEADS, 'ownerIndex', ownerIndex);
   expect(getRowValues(owners, reps[ownerIndex].member.id)).toEqual({
-    ...calculateDealValues(filterBy(DEALS, 'ownerIndex', ownerIndex)),
+    ...calculateDealValues(filterSamples(DEALS, 'ownerIndex', ownerIndex)),
     leadCount: leads.length,
-    callCount: filterBy(leads, 'status', 'contacted').length,
+    callCount: filterSamples(leads, 'status', 'contacted').length,
   });
 });
 
 test.each([
-  ['win-rate', calculateDealValues(filterBy(DEALS, 'ownerIndex', 0))],
-  ['lead-sources', calculateLeadValues(filterBy(LEADS, 'ownerIndex', 0))],
+  ['win-rate', calculateDealValues(filterSamples(DEALS, 'ownerIndex', 0))],
+  ['lead-sources', calculateLeadValues(filterSamples(LEADS, 'ownerIndex', 0))],
 ])("limits a rep's %s report to their own records", async (reportName, expectedTotals) => {
   const [section] = await loadSections(reps[0], reportName);
 

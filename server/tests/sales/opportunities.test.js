@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { createOpportunityFixture } from '../support/salesFixtures.js';
@@ -18,9 +18,11 @@ function listTimeline() {
 }
 
 test("sets a won opportunity's close date to the workspace's day", async () => {
-  const saved = await rep.updateRecord('opportunities', opportunity, { status: 'won' });
+  const wonOpportunity = await rep.updateRecord('opportunities', opportunity, { status: 'won' });
 
-  expect(saved.closeDate).toBe(getWorkspaceDate(admin.workspace, new Date(saved.updatedAt)));
+  expect(wonOpportunity.closeDate).toBe(
+    getWorkspaceDate(admin.workspace, new Date(wonOpportunity.updatedAt)),
+  );
 });
 
 test.each([
@@ -41,14 +43,26 @@ test('puts a loss and its reason on the timeline', async () => {
   ]);
 });
 
-test('reopens a lost opportunity with its stage probability and no reason', async () => {
-  const changes = { status: 'lost', lostReason: 'Price' };
-  const lost = await rep.updateRecord('opportunities', opportunity, changes);
+describe('reopening a lost opportunity', () => {
+  let reopenedOpportunity;
 
-  const reopened = await rep.updateRecord('opportunities', lost, { status: 'open' });
+  beforeEach(async () => {
+    const changes = { status: 'lost', lostReason: 'Price' };
+    const lostOpportunity = await rep.updateRecord('opportunities', opportunity, changes);
+    reopenedOpportunity = await rep.updateRecord('opportunities', lostOpportunity, {
+      status: 'open',
+    });
+  });
 
-  expect(reopened).toMatchObject({ probability: 10, lostReason: null });
-  expect((await listTimeline())[0].event.type).toBe('opportunity_reopened');
+  test('restores the values of an open one', () => {
+    expect(reopenedOpportunity).toMatchObject({ probability: 10, lostReason: null });
+  });
+
+  test('adds a timeline event', async () => {
+    const [latestActivity] = await listTimeline();
+
+    expect(latestActivity.event.type).toBe('opportunity_reopened');
+  });
 });
 
 test('notifies the owner when another member marks the opportunity won', async () => {
@@ -57,12 +71,19 @@ test('notifies the owner when another member marks the opportunity won', async (
   expect(await rep.getData('/notifications')).toMatchObject([{ kind: 'opportunity_won' }]);
 });
 
-test('announces a reassignment on the timeline and to the new owner', async () => {
+test('puts a reassignment on the timeline', async () => {
   const newOwner = await addMemberClient(admin, 'rep', 'Ines Carvalho');
 
   await admin.updateRecord('opportunities', opportunity, { ownerId: newOwner.member.id });
 
   expect(await listTimeline()).toMatchObject([{ event: { ownerName: 'Ines Carvalho' } }]);
+});
+
+test('notifies the new owner of a reassignment', async () => {
+  const newOwner = await addMemberClient(admin, 'rep');
+
+  await admin.updateRecord('opportunities', opportunity, { ownerId: newOwner.member.id });
+
   expect(await newOwner.getData('/notifications')).toMatchObject([
     { kind: 'opportunity_assigned', parentId: opportunity.id },
   ]);

@@ -9,14 +9,14 @@ beforeAll(async () => {
   admin = await createAdminClient();
   rep = await addMemberClient(admin, 'rep');
   const [, , { id: stageId }] = await admin.getData('/stages');
-  const lost = { status: 'lost', lostReason: 'Price, $ & terms' };
+  const lostValues = { status: 'lost', lostReason: 'Price, $ & terms' };
 
   for (const [client, values] of [
     [admin, { title: 'A', amount: '100', closeDate: '2030-01-01', ownerId: null }],
     [admin, { title: 'B', amount: '200', closeDate: '2030-01-31', stageId }],
     [rep, { title: 'C', amount: '400', closeDate: '2030-02-01', stageId }],
     [rep, { title: 'D', amount: '800', closeDate: '2030-02-28', stageId, status: 'won' }],
-    [admin, { title: 'E', amount: '1600', closeDate: '2030-03-01', ...lost }],
+    [admin, { title: 'E', amount: '1600', closeDate: '2030-03-01', ...lostValues }],
   ]) {
     await createOpportunityFixture(client, values);
   }

@@ -79,3 +79,11 @@ test('keeps one stage when all are deleted concurrently', async () => {
   expect(results.flatMap((result) => result.error?.code ?? [])).toEqual(['LAST_STAGE']);
   expect(await admin.getData('/stages')).toHaveLength(1);
 });
+
+test('accepts a destinationStageId in upper case', async () => {
+  await createOpportunityFixture(admin);
+
+  const result = await deleteStage(stages[0], stages[1].id.toUpperCase());
+
+  expect(result.status).toBe('applied');
+});

@@ -37,7 +37,7 @@ async function createPostScenario(provider) {
   }
 
   const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
-  const publishNow = () => readData(requestPublication()).then(waitForOutcome);
+  const publishPostAndWait = () => readData(requestPublication()).then(waitForOutcome);
   return {
     admin,
     account,
@@ -47,16 +47,17 @@ async function createPostScenario(provider) {
     waitForOutcome,
     linkLandingPage,
     requestPublication,
-    publishNow,
+    publishPostAndWait,
   };
 }
 
 describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   test('publishes the whole text with a link that names the post', async () => {
-    const { account, post, linkLandingPage, publishNow } = await createPostScenario(provider);
+    const { account, post, linkLandingPage, publishPostAndWait } =
+      await createPostScenario(provider);
     const page = await linkLandingPage();
 
-    const publishedPost = await publishNow();
+    const publishedPost = await publishPostAndWait();
 
     expect(account.posts).toMatchObject([{ text: `${BODY}\n\n${page.url}?ref=${post.id}` }]);
     expect(publishedPost).toMatchObject({
@@ -66,21 +67,21 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   });
 
   test('publishes on a retry after a rate limit', async () => {
-    const { account, publishNow } = await createPostScenario(provider);
+    const { account, publishPostAndWait } = await createPostScenario(provider);
     account.injectFault('quota');
-    const failedPost = await publishNow();
+    const failedPost = await publishPostAndWait();
 
-    const retriedPost = await publishNow();
+    const retriedPost = await publishPostAndWait();
 
     expect(failedPost).toMatchObject({ status: 'failed', lastErrorCode: 'VENDOR_RATE_LIMITED' });
     expect(retriedPost).toMatchObject({ status: 'published', lastErrorCode: null });
   });
 
   test('does not repeat a post whose response was lost', async () => {
-    const { account, publishNow } = await createPostScenario(provider);
+    const { account, publishPostAndWait } = await createPostScenario(provider);
     account.injectFault('lost_response');
 
-    expect(await publishNow()).toMatchObject({
+    expect(await publishPostAndWait()).toMatchObject({
       status: 'failed',
       lastErrorCode: 'OUTCOME_UNKNOWN',
     });
@@ -88,10 +89,10 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   });
 
   test('marks the connection when access is revoked', async () => {
-    const { account, publishNow, getConnection } = await createPostScenario(provider);
+    const { account, publishPostAndWait, getConnection } = await createPostScenario(provider);
     account.revokeAccess();
 
-    await publishNow();
+    await publishPostAndWait();
 
     expect(await getConnection()).toMatchObject({
       status: 'error',
@@ -161,15 +162,15 @@ test('refuses a link to an unpublished landing page', async () => {
 });
 
 test('refuses to publish a post twice', async () => {
-  const { publishNow, requestPublication } = await createPostScenario('meta');
-  await publishNow();
+  const { publishPostAndWait, requestPublication } = await createPostScenario('meta');
+  await publishPostAndWait();
 
   expect((await requestPublication()).body.error.code).toBe('POST_NOT_EDITABLE');
 });
 
 test('refuses to edit a published post', async () => {
-  const { admin, post, publishNow } = await createPostScenario('meta');
-  await publishNow();
+  const { admin, post, publishPostAndWait } = await createPostScenario('meta');
+  await publishPostAndWait();
 
   const result = await admin.submitUpdate('social-posts', post, { body: 'Edited' });
 

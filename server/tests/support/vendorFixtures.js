@@ -69,7 +69,7 @@ export async function createSalesScenario(provider, accountValues) {
     return waitForSync();
   }
 
-  async function syncNow() {
+  async function runSync() {
     await readData(admin.http.post(await buildPath('/sync')));
     return waitForSync();
   }
@@ -87,7 +87,7 @@ export async function createSalesScenario(provider, accountValues) {
     waitForSync,
     requestAuthorization,
     connectAccount,
-    syncNow,
+    runSync,
     updateSettings,
     connectWithWriteBack: () => connectAccount().then(() => updateSettings({ writeBack: true })),
     listSkippedRecords: async () => admin.getData(await buildPath('/skipped-records')),

@@ -60,6 +60,16 @@ describe('a later offline status edit that is no longer a valid transition', () 
 });
 
 describe('an earlier offline status edit that loses its conflict', () => {
+  test('leaves no disqualifyReason on a qualified lead', async () => {
+    const lead = await createLeadFixture(admin, { status: 'contacted' });
+    await admin.updateRecord('leads', lead, { status: 'qualified' });
+    const changes = { status: 'disqualified', disqualifyReason: 'Spam' };
+
+    const { record } = await submitOfflineEdit('leads', lead, changes, 60);
+
+    expect(record).toMatchObject({ status: 'qualified', disqualifyReason: null });
+  });
+
   test('leaves no lostReason on a won opportunity', async () => {
     const opportunity = await createOpportunityFixture(admin);
     await admin.updateRecord('opportunities', opportunity, { status: 'won' });

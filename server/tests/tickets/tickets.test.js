@@ -155,6 +155,17 @@ describe('lists', () => {
     expect(await listTicketIds(filters)).toEqual([ticket.id]);
   });
 
+  test('filters by several statuses', async () => {
+    const newTicket = await createTicketFixture(admin);
+    const pendingTicket = await createTicketFixture(admin, { status: 'pending' });
+    await createTicketFixture(admin, { status: 'open' });
+
+    expect(await listTicketIds({ status: 'new,pending' })).toEqual([
+      pendingTicket.id,
+      newTicket.id,
+    ]);
+  });
+
   test("a creation date range is inclusive in the workspace's time zone", async () => {
     admin = await createAdminClient({ timeZone: 'Asia/Tokyo' });
     await createTicketAt('2026-03-01T14:30:00Z');

@@ -98,10 +98,22 @@ test('deletes a workflow together with its runs', async () => {
   expect(await admin.getData('/workflow-runs')).toEqual([]);
 });
 
-test('forbids a manager to create workflows, and to read or retry runs', async () => {
+test('forbids a manager to create a workflow', async () => {
   const manager = await addMemberClient(admin, 'manager');
 
-  expect((await manager.submitCreate('workflows', buildWorkflowValues())).error.status).toBe(403);
+  const result = await manager.submitCreate('workflows', buildWorkflowValues());
+
+  expect(result.error.status).toBe(403);
+});
+
+test('forbids a manager to read runs', async () => {
+  const manager = await addMemberClient(admin, 'manager');
+
   expect((await manager.http.get('/workflow-runs')).status).toBe(403);
+});
+
+test('forbids a manager to retry a run', async () => {
+  const manager = await addMemberClient(admin, 'manager');
+
   expect((await manager.http.post(`/workflow-runs/${randomUUID()}/retry`)).status).toBe(403);
 });

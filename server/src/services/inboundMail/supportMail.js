@@ -10,7 +10,7 @@ import { truncateName } from '../records/normalization.js';
 import { countRecords, findRecords, getRecord } from '../records/recordStore.js';
 import { findActiveTemplate } from '../templates/templates.js';
 import {
-  announceNewTicket,
+  publishTicketCreation,
   insertTicket,
   notifyAssignee,
   updateTicket,
@@ -74,7 +74,7 @@ async function openTicketFromMail(context, contact, mail) {
   if (template) {
     await sendTemplateEmail(context, parent, template);
   }
-  await announceNewTicket(context, ticket);
+  await publishTicketCreation(context, ticket);
   return ticket;
 }
 

@@ -15,7 +15,7 @@ import {
 } from '../records/recordStore.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
-import { announceOwnerChange, announceStatusChange } from './opportunityEvents.js';
+import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
 import { getFirstStage } from './stages.js';
 
 function assertLostReason({ status, lostReason }) {
@@ -60,7 +60,7 @@ export async function createOpportunity(context, input) {
 
   const isAssignedToColleague = owner && memberId && owner.id !== memberId;
   if (isAssignedToColleague) {
-    await announceOwnerChange(context, opportunity, owner);
+    await recordOwnerChange(context, opportunity, owner);
   }
   return opportunity;
 }
@@ -87,10 +87,10 @@ export async function updateOpportunity(context, opportunity, input) {
   const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, changes);
 
   if ('ownerId' in changes) {
-    await announceOwnerChange(context, savedOpportunity, owner);
+    await recordOwnerChange(context, savedOpportunity, owner);
   }
   if (changes.status) {
-    await announceStatusChange(context, savedOpportunity);
+    await recordStatusChange(context, savedOpportunity);
   }
   if (nextStage) {
     const previousStage = await getRecord(context, Stage, opportunity.stageId);

@@ -8,7 +8,7 @@ const EVENT_TYPE_BY_STATUS = {
 };
 
 /** Puts the event on the opportunity's timeline and notifies the owner. */
-async function announceEvent(context, opportunity, { event, body }) {
+async function recordEvent(context, opportunity, { event, body }) {
   await addTimelineEvent(context, { type: 'opportunity', record: opportunity }, { event, body });
   await notifyMember(context, opportunity.ownerId, {
     kind: event.type,
@@ -18,15 +18,15 @@ async function announceEvent(context, opportunity, { event, body }) {
   });
 }
 
-export function announceStatusChange(context, opportunity) {
-  return announceEvent(context, opportunity, {
+export function recordStatusChange(context, opportunity) {
+  return recordEvent(context, opportunity, {
     event: { type: EVENT_TYPE_BY_STATUS[opportunity.status] },
     body: opportunity.lostReason ?? '',
   });
 }
 
-export function announceOwnerChange(context, opportunity, owner) {
-  return announceEvent(context, opportunity, {
+export function recordOwnerChange(context, opportunity, owner) {
+  return recordEvent(context, opportunity, {
     event: { type: 'opportunity_assigned', ownerName: owner?.displayName ?? null },
   });
 }

@@ -8,7 +8,7 @@ const LABEL_BY_SOURCE = {
   email: 'Email',
   social: 'Social',
   landing_page: 'Landing page',
-  manual: 'Manual',
+  manual: 'Added by hand',
   import: 'Import',
 };
 

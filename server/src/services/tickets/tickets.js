@@ -56,7 +56,7 @@ export function notifyAssignee(context, ticket, kind) {
   return notifyMember(context, ticket.assigneeId, buildTicketNotification(ticket, kind));
 }
 
-/** Inserts a ticket without announcing it, so that the caller can first add its first message. */
+/** Inserts a ticket without publishing "ticket_created", so that the caller can add a message. */
 export async function insertTicket(context, input) {
   const values = { ...NEW_TICKET_DEFAULTS, ...normalizeValues(input) };
   await assertReferencesValid(context, values);
@@ -68,14 +68,14 @@ export async function insertTicket(context, input) {
   });
 }
 
-export async function announceNewTicket(context, ticket) {
+export async function publishTicketCreation(context, ticket) {
   await notifyAssignee(context, ticket, 'ticket_assigned');
   await publishEvent(context, 'ticket_created', ticket);
 }
 
 export async function createTicket(context, input) {
   const ticket = await insertTicket(context, input);
-  await announceNewTicket(context, ticket);
+  await publishTicketCreation(context, ticket);
   return ticket;
 }
 
