@@ -1,12 +1,16 @@
 import { createRoot } from 'react-dom/client';
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 import { App } from '../../src/app/App';
 import { createBrowserPlatform } from './browserPlatform';
 import { suppressClicksAfterSwipes } from './swipeClicks';
 
-// react-native-web lacks the first function, which the bottom sheet calls, and logs an error for
-// the second, because a browser has no hardware back button.
+// react-native-web lacks these functions.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
+AccessibilityInfo.sendAccessibilityEvent = () => {};
+Appearance.setColorScheme = () => {};
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// It logs an error for this one, because a browser has no hardware back button.
 BackHandler.addEventListener = () => ({ remove() {} });
 
 suppressClicksAfterSwipes();

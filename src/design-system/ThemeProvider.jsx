@@ -1,4 +1,5 @@
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { useEffect } from 'react';
+import { Appearance, StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useDevicePreference } from '../preferences/usePreference';
 import { darkTheme, lightTheme, ThemeContext } from './themes';
@@ -13,6 +14,11 @@ export function ThemeProvider({ children }) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  // Native dialogs, pickers and menus take their colours from this setting.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

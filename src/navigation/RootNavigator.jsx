@@ -3,6 +3,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useProfile } from '../api/sessionHooks';
 import { ForbiddenState, Screen, useTheme } from '../design-system';
 import { DialogProvider } from '../design-system/dialogs/DialogProvider';
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator();
 
 // Forms slide up as cards. A native modal would cover the bottom sheets and toasts on iOS.
 const FORM_OPTIONS = { animation: 'slide_from_bottom' };
+const REDUCED_MOTION_FORM_OPTIONS = { animation: 'fade' };
 
 function ForbiddenScreen() {
   return (
@@ -27,6 +29,7 @@ function ForbiddenScreen() {
 
 function StageStack({ stage }) {
   const profile = useProfile();
+  const formOptions = useReducedMotion() ? REDUCED_MOTION_FORM_OPTIONS : FORM_OPTIONS;
   const screens = useContext(FeaturesContext)
     .flatMap((feature) => feature.screens ?? [])
     .filter(({ stages = ['workspace'] }) => stages.includes(stage));
@@ -39,7 +42,7 @@ function StageStack({ stage }) {
           key={screen.name}
           name={screen.name}
           component={isPermitted(profile, screen) ? screen.component : ForbiddenScreen}
-          options={screen.isForm ? FORM_OPTIONS : undefined}
+          options={screen.isForm ? formOptions : undefined}
         />
       ))}
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import { getDateFormatter } from './intlFormatters';
+import { findSupportedTimeZoneName } from './timeZones';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -20,7 +21,12 @@ export function toCalendarDate(date) {
 /** Returns the "YYYY-MM-DD" on which `instant` falls in `timeZone`. */
 export function getCalendarDateInTimeZone(instant, timeZone) {
   const formatter = getDateFormatter(
-    { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' },
+    {
+      timeZone: findSupportedTimeZoneName(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    },
     'en-US',
   );
   const [month, day, year] = formatter.format(toDate(instant)).split('/');

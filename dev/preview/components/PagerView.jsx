@@ -8,7 +8,11 @@ export function PagerView({ ref, initialPage = 0, onPageSelected, style, childre
   const [pageIndex, setPageIndex] = useState(initialPage);
   const swipeStartX = useRef(0);
   const pages = Children.toArray(children);
-  useImperativeHandle(ref, () => ({ setPage: setPageIndex }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ setPage: setPageIndex, setPageWithoutAnimation: setPageIndex }),
+    [],
+  );
 
   function startSwipe({ nativeEvent }) {
     swipeStartX.current = nativeEvent.pageX;

@@ -23,7 +23,11 @@ export function Avatar({ name, size = 44 }) {
       color={color}
       maxFontSizeMultiplier={1}
       style={{ backgroundColor: containerColor }}
-      labelStyle={[styles.label, { fontSize: Math.round(size * FONT_SIZE_RATIO) }]}
+      // Paper divides the line height by the font scale, which would clip unscaled text.
+      labelStyle={[
+        styles.label,
+        { fontSize: Math.round(size * FONT_SIZE_RATIO), lineHeight: size },
+      ]}
     />
   );
 }

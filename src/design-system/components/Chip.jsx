@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   touchArea: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   chip: {
+    minWidth: sizes.touchTarget,
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ export function DetailRow({ label, value, onPress, children }) {
   const valueColor = isLink ? 'primary' : 'textPrimary';
 
   return (
-    <Container style={styles.row} onPress={isLink ? onPress : undefined}>
+    <Container accessible style={styles.row} onPress={isLink ? onPress : undefined}>
       <Typography variant="label" color="textTertiary" style={styles.label}>
         {label}
       </Typography>

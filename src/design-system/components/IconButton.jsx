@@ -6,6 +6,7 @@ import { fontFamilies } from '../tokens/typography';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 18;
 
 /** `label` is read by screen readers. */
 export function IconButton({
@@ -30,7 +31,8 @@ export function IconButton({
       <Icon size={iconSize} color={colors[color]} />
       {badgeCount > 0 && (
         <Badge
-          size={18}
+          size={BADGE_SIZE}
+          maxFontSizeMultiplier={1}
           style={[styles.badge, { backgroundColor: colors.danger, color: colors.onPrimary }]}
         >
           {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     right: 1,
     fontFamily: fontFamilies.semiBold,
     fontSize: 11,
+    lineHeight: BADGE_SIZE,
   },
   disabled: { opacity: 0.35 },
 });

@@ -31,7 +31,11 @@ export function ListItem({
 
   return (
     <View style={styles.item}>
-      <Container style={[styles.content, disabled && styles.disabled]} {...touchableProps}>
+      <Container
+        accessible
+        style={[styles.content, disabled && styles.disabled]}
+        {...touchableProps}
+      >
         {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <Column fill>
           <Typography variant="bodyStrong" color={titleColor} numberOfLines={2}>

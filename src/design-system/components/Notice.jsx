@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useToneColors } from '../themes';
 import { radii, spacing } from '../tokens/layout';
 import { Button } from './Button';
@@ -9,14 +10,16 @@ import { Typography } from './Typography';
 /** An inline message. `action` is `{ label, onPress }`. */
 export function Notice({ title, message, tone = 'info', icon: Icon = Info, action }) {
   const { color, containerColor } = useToneColors(tone);
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && message);
 
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: containerColor }]}
     >
       <Icon size={18} color={color} />
-      <Column fill style={styles.text}>
+      <Column accessible fill style={styles.text}>
         {Boolean(title) && (
           <Typography variant="labelStrong" color={tone}>
             {title}

@@ -6,6 +6,9 @@ import { radii, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+// Wider than any screen, so a closed row leaves a drag to the right to the back gesture of iOS.
+const UNREACHABLE_DRAG_OFFSET = 10_000;
+
 function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress }) {
   const { color, containerColor } = useToneColors(tone);
 
@@ -29,6 +32,7 @@ export function SwipeActions({ recordId, actions, children }) {
   // Until a row is dragged, empty views reserve the buttons' width, which makes rows cheaper.
   const [wasDragged, setWasDragged] = useState(false);
   const markDragged = useCallback(() => setWasDragged(true), []);
+  const markClosed = useCallback(() => setWasDragged(false), []);
 
   useEffect(() => {
     swipeableRef.current?.reset();
@@ -56,7 +60,9 @@ export function SwipeActions({ recordId, actions, children }) {
       ref={swipeableRef}
       enabled={actions.length > 0}
       overshootRight={false}
+      dragOffsetFromLeftEdge={wasDragged ? undefined : UNREACHABLE_DRAG_OFFSET}
       onSwipeableOpenStartDrag={markDragged}
+      onSwipeableClose={markClosed}
       renderRightActions={renderActions}
     >
       {children}

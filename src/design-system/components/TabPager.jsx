@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/PlatformContext';
 import { layoutStyles } from './Stack';
 import { TopTabs } from './TopTabs';
@@ -8,14 +9,19 @@ import { TopTabs } from './TopTabs';
 export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
   const { PagerView } = usePlatform().components;
   const pagerRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   const selectedIndex = Math.max(
     0,
     tabs.findIndex((tab) => tab.key === selectedKey),
   );
 
   useEffect(() => {
-    pagerRef.current.setPage(selectedIndex);
-  }, [selectedIndex]);
+    if (isMotionReduced) {
+      pagerRef.current.setPageWithoutAnimation(selectedIndex);
+    } else {
+      pagerRef.current.setPage(selectedIndex);
+    }
+  }, [selectedIndex, isMotionReduced]);
 
   return (
     <View style={layoutStyles.fill}>

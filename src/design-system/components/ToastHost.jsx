@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { darkTheme, lightTheme, ThemeContext, useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 import { Button } from './Button';
@@ -11,6 +13,8 @@ import { Typography } from './Typography';
 
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 84;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastMessage({ message, tone, action }) {
   // The opposite theme sets the toast apart from the screen under it.
@@ -50,12 +54,18 @@ const TOAST_CONFIG = { message: ({ props }) => props.message && <ToastMessage {.
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const isMotionReduced = useReducedMotion();
+
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS, and then covers the footer.
+      avoidKeyboard={false}
+      bottomOffset={keyboardHeight + insets.bottom + BOTTOM_OFFSET}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }

@@ -29,6 +29,7 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {tabs.map(({ key, label, count }) => (
@@ -62,7 +63,13 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
 const styles = StyleSheet.create({
   container: { borderBottomWidth: 1 },
   content: { paddingHorizontal: spacing.lg - TAB_PADDING },
-  tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
+  tab: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: TAB_PADDING,
+  },
   label: { fontSize: 14 },
   indicator: { position: 'absolute', left: TAB_PADDING, right: TAB_PADDING, bottom: 0, height: 2 },
 });

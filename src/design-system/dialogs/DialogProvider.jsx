@@ -1,9 +1,11 @@
 import { createContext, useCallback, useRef, useState } from 'react';
+import { layoutStyles } from '../components/Stack';
+import { CoverableView } from './CoverableView';
 import { Sheet } from './Sheet';
 
 export const OpenSheetContext = createContext(null);
 
-function RequestedSheet({ request, openSheet, onClosed }) {
+function RequestedSheet({ request, isCovered, openSheet, onClosed }) {
   const { title, subtitle, content: Content, contentProps, resolve } = request;
   const [isOpen, setIsOpen] = useState(true);
 
@@ -20,7 +22,13 @@ function RequestedSheet({ request, openSheet, onClosed }) {
 
   // The sheet renders in a portal above this provider, so its content needs the context again.
   return (
-    <Sheet isOpen={isOpen} title={title} subtitle={subtitle} onClosed={handleClosed}>
+    <Sheet
+      isOpen={isOpen}
+      isCovered={isCovered}
+      title={title}
+      subtitle={subtitle}
+      onClosed={handleClosed}
+    >
       <OpenSheetContext value={openSheet}>
         <Content {...contentProps} closeSheet={closeSheet} />
       </OpenSheetContext>
@@ -47,11 +55,14 @@ export function DialogProvider({ children }) {
 
   return (
     <OpenSheetContext value={openSheet}>
-      {children}
+      <CoverableView isCovered={requests.length > 0} style={layoutStyles.fill}>
+        {children}
+      </CoverableView>
       {requests.map((request) => (
         <RequestedSheet
           key={request.id}
           request={request}
+          isCovered={request !== requests.at(-1)}
           openSheet={openSheet}
           onClosed={() => removeRequest(request.id)}
         />

@@ -1,34 +1,21 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { IsInSheetContext } from '../forms/BareTextInput';
-import { useTheme } from '../themes';
-import { MOTION_DURATION_MS, radii, spacing } from '../tokens/layout';
+import { MOTION_DURATION_MS, spacing } from '../tokens/layout';
+import { CoverableView } from './CoverableView';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
-function Backdrop(props) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('actions.close')}
-      accessibilityHint=""
-    />
-  );
-}
-
 /** A bottom sheet that is as tall as its content. Open one with useDialogs. */
-export function Sheet({ isOpen, title, subtitle, onClosed, children }) {
-  const { colors } = useTheme();
+export function Sheet({ isOpen, isCovered, title, subtitle, onClosed, children }) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const titleRef = useRef(null);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -46,22 +33,30 @@ export function Sheet({ isOpen, title, subtitle, onClosed, children }) {
     return () => subscription.remove();
   }, [isOpen]);
 
+  function focusTitle(snapIndex) {
+    if (snapIndex >= 0 && titleRef.current && !Keyboard.isVisible()) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={sheetRef}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       stackBehavior="push"
+      onChange={focusTitle}
       onDismiss={onClosed}
       topInset={insets.top + spacing.xl}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.inputBorder }]}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <CoverableView
+          isCovered={isCovered}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -69,7 +64,7 @@ export function Sheet({ isOpen, title, subtitle, onClosed, children }) {
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Column gap="xxs">
-            <Typography role="heading" variant="heading">
+            <Typography ref={titleRef} role="heading" variant="heading">
               {title}
             </Typography>
             {Boolean(subtitle) && (
@@ -79,18 +74,12 @@ export function Sheet({ isOpen, title, subtitle, onClosed, children }) {
             )}
           </Column>
           <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
+        </CoverableView>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
-  handle: { width: 36 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

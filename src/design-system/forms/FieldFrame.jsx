@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
 import { Column, layoutStyles, Row } from '../components/Stack';
 import { Typography } from '../components/Typography';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 
@@ -20,6 +21,7 @@ export function useControlStyle({ hasError, isFocused }) {
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, errorMessage, children }) {
   const { colors } = useTheme();
+  useAnnouncement(errorMessage);
 
   return (
     <Column style={styles.frame}>
@@ -28,7 +30,7 @@ export function FieldFrame({ label, hint, errorMessage, children }) {
       </Typography>
       {children}
       {Boolean(errorMessage) && (
-        <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+        <Row role="alert" gap="xs" align="flex-start">
           <CircleAlert size={16} color={colors.danger} />
           <Typography variant="caption" color="danger" style={layoutStyles.fill}>
             {errorMessage}

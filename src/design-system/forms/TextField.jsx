@@ -67,6 +67,7 @@ export function TextField({
         <BareTextInput
           ref={field.ref}
           aria-label={label}
+          accessibilityHint={fieldState.error?.message}
           value={String(field.value ?? '')}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
@@ -100,8 +101,10 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  // Longer text scrolls inside the input, which keeps the cursor above the keyboard.
   multiline: {
     minHeight: 120,
+    maxHeight: 220,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

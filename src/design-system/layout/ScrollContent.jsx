@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { spacing } from '../tokens/layout';
 
 /** A screen's scrolling column, with pull to refresh when `onRefresh` is given. */
@@ -11,12 +12,14 @@ export function ScrollContent({
   ...scrollViewProps
 }) {
   const spacingStyle = { gap: spacing[gap], paddingBottom: useBottomInset() + spacing.xl };
+  const focusedInputProps = useScrollToFocusedInput();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, spacingStyle, contentContainerStyle]}
+      {...focusedInputProps}
       {...scrollViewProps}
     />
   );

@@ -40,7 +40,7 @@ export const darkColors = {
   surface: '#181423',
   textPrimary: '#F4F2FA',
   textSecondary: '#BDB8CF',
-  textTertiary: '#938EA8',
+  textTertiary: '#9792AC',
   border: '#2B2640',
   inputBorder: '#6F6A87',
   primary: '#B39DFF',

@@ -1,6 +1,6 @@
 import currenciesByCountry from 'country-to-currency';
 import { code as findCurrency } from 'currency-codes';
-import { findTimeZone } from './timeZones';
+import { findTimeZone } from '../../utils/timeZones';
 
 const DEFAULT_CURRENCY = 'USD';
 

@@ -1,14 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { findTimeZone } from '../../utils/timeZones';
 
 const UTC = 'UTC';
-
-/** Also finds a zone by a former name, such as "Asia/Calcutta", which phones still report. */
-export function findTimeZone(name) {
-  return (
-    rawTimeZones.find((zone) => zone.name === name) ??
-    rawTimeZones.find((zone) => zone.group.includes(name))
-  );
-}
 
 /** A phone can report a fixed offset such as "GMT+01:00", which the server refuses. */
 export function getPhoneTimeZone() {
