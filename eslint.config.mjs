@@ -38,6 +38,47 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { object: 'Intl', property: 'supportedValuesOf' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+// A browser ignores a role that React Native rejects. Check its `Role` type before adding one.
+const SUPPORTED_ROLES = [
+  'alert',
+  'button',
+  'checkbox',
+  'dialog',
+  'group',
+  'heading',
+  'img',
+  'link',
+  'progressbar',
+  'radio',
+  'radiogroup',
+  'searchbox',
+  'switch',
+  'tab',
+  'tablist',
+  'toolbar',
+];
+
+const SYNTAX_FAILING_ON_PHONES = [
+  {
+    selector: 'Property[key.name="notation"][value.value="compact"]',
+    message: 'Hermes on iOS does not implement compact number notation.',
+  },
+  {
+    selector: `JSXAttribute[name.name="role"] > Literal[value!=/^(${SUPPORTED_ROLES.join('|')})$/]`,
+    message: '`role` must be one of SUPPORTED_ROLES.',
+  },
+  {
+    selector:
+      ':matches(JSXFragment, JSXElement[openingElement.name.name!="Typography"]) > JSXText[value=/\\S/]',
+    message: 'React Native renders text only inside Typography.',
+  },
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"]:matches([left.name=/[cC]ount$/], [left.property.name=/(^length|[cC]ount)$/])',
+    message: 'Compare the number, because 0 would render as text outside Typography.',
+  },
+];
+
 const NATIVE_ONLY_IMPORTS = [
   '@notifee/react-native',
   '@react-native-community/datetimepicker',
@@ -54,6 +95,23 @@ const NATIVE_ONLY_IMPORTS = [
   'react-native-view-shot',
   'react-native-webview',
 ].map((name) => ({ name, message: 'Use the adapter from usePlatform().' }));
+
+const PAPER_IMPORTS = {
+  name: 'react-native-paper',
+  allowImportNames: [
+    'ActivityIndicator',
+    'Avatar',
+    'Badge',
+    'configureFonts',
+    'Divider',
+    'MD3DarkTheme',
+    'MD3LightTheme',
+    'PaperProvider',
+    'Text',
+    'TouchableRipple',
+  ],
+  message: 'The app has no icon font. Set `settings.icon` on PaperProvider before using an icon.',
+};
 
 const BARREL_IMPORTS = [
   { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
@@ -116,15 +174,12 @@ export default [
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: DEPENDENCY_ZONES }],
-      'no-restricted-imports': ['error', { paths: [...NATIVE_ONLY_IMPORTS, ...BARREL_IMPORTS] }],
-      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
-      'no-restricted-syntax': [
+      'no-restricted-imports': [
         'error',
-        {
-          selector: 'Property[key.name="notation"][value.value="compact"]',
-          message: 'Hermes on iOS does not implement compact number notation.',
-        },
+        { paths: [...NATIVE_ONLY_IMPORTS, ...BARREL_IMPORTS, PAPER_IMPORTS] },
       ],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_PHONES],
     },
   },
   {
