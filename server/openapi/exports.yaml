@@ -155,6 +155,34 @@ paths:
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/suppressions:
+    get:
+      operationId: exportSuppressions
+      tags: [Import and export]
+      summary: Download the suppression list as CSV, with the filters of `GET /suppressions`
+      parameters:
+        - $ref: 'common.yaml#/parameters/SearchText'
+        - name: reason
+          in: query
+          schema: { $ref: 'suppressions.yaml#/schemas/SuppressionReason' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/landing-pages:
+    get:
+      operationId: exportLandingPages
+      tags: [Import and export]
+      summary: Download landing pages as CSV, with the filters of `GET /landing-pages`
+      parameters:
+        - name: slug
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/Name' }
+        - name: published
+          in: query
+          schema: { type: boolean }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /exports/activities:
     get:
       operationId: exportActivities

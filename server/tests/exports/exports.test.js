@@ -23,7 +23,7 @@ function listFilterNames(path) {
     .filter((name) => !PAGING_PARAMETER_PATTERN.test(name));
 }
 
-test.each(['leads', 'contacts', 'opportunities', 'tickets', 'campaigns', 'activities'])(
+test.each(['leads', 'contacts', 'opportunities', 'tickets', 'campaigns', 'suppressions', 'landing-pages', 'activities'])(
   'the export of %s has the filters of its list',
   (entity) => {
     expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
@@ -96,6 +96,22 @@ test('exports campaigns with their counts', async () => {
 
   expect(await downloadRows(admin, '/exports/campaigns')).toMatchObject([
     { Name: 'Spring', Status: 'Draft', Sent: '0' },
+  ]);
+});
+
+test('exports suppressed addresses with their reason', async () => {
+  await admin.createRecord('suppressions', { email: 'mei@example.com' });
+
+  expect(await downloadRows(admin, '/exports/suppressions')).toMatchObject([
+    { Email: 'mei@example.com', Reason: 'Manual' },
+  ]);
+});
+
+test('exports landing pages with their counts', async () => {
+  await admin.createRecord('landing-pages', { title: 'Spring offer', slug: 'spring-offer' });
+
+  expect(await downloadRows(admin, '/exports/landing-pages')).toMatchObject([
+    { Title: 'Spring offer', 'Page address': 'spring-offer', Published: 'No', Views: '0' },
   ]);
 });
 

@@ -1,7 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useAction, useFeedback } from '../../design-system';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
@@ -11,8 +12,9 @@ import { CSV_MIME_TYPE, downloadExport } from './api';
 /**
  * Returns the ActionList entry that shares a list as CSV, or false without the permission.
  * @param {object} [serverFilters] Query parameters of `GET /{entity}`.
+ * @param {string} [listName] Starts the file name. The default is the entity's name.
  */
-export function useExportAction(entity, serverFilters) {
+export function useExportAction(entity, serverFilters, listName) {
   const { t } = useTranslation('dataTransfer');
   const canExport = usePermission('records.export');
   const offlineReason = useOfflineReason();
@@ -22,7 +24,7 @@ export function useExportAction(entity, serverFilters) {
 
   const [exportRecords, isExporting] = useAction(async () => {
     showSuccess(t('export.preparing'));
-    const fileName = `${t(`entities.${entity}`)} ${toCalendarDate(new Date())}.csv`;
+    const fileName = `${listName ?? t(`entities.${entity}`)} ${toCalendarDate(new Date())}.csv`;
 
     // Queued edits reach the server first, so that the file matches the list.
     await requestSync();
@@ -38,6 +40,21 @@ export function useExportAction(entity, serverFilters) {
       description: offlineReason ?? t(isExporting ? 'export.preparing' : 'export.description'),
       disabled: Boolean(offlineReason) || isExporting,
       onPress: exportRecords,
+    }
+  );
+}
+
+/** Returns the header action of a list whose menu has only the export, or false. */
+export function useExportMenu(entity, serverFilters, listName) {
+  const { t } = useTranslation();
+  const { showActions } = useDialogs();
+  const exportAction = useExportAction(entity, serverFilters, listName);
+
+  return (
+    exportAction && {
+      icon: Ellipsis,
+      label: t('actions.moreActions'),
+      onPress: () => showActions({ title: listName, actions: [exportAction] }),
     }
   );
 }

@@ -73,6 +73,20 @@ const CELL_FUNCTIONS_BY_ENTITY = {
     Unsubscribed: (campaign) => campaign.unsubscribedCount,
     Converted: (campaign) => campaign.convertedCount,
   },
+  suppressions: {
+    Email: (suppression) => suppression.email,
+    Reason: (suppression) => formatEnumValue(suppression.reason),
+    Created: (suppression) => suppression.createdAt,
+  },
+  'landing-pages': {
+    Title: (page) => page.title,
+    'Page address': (page) => page.slug,
+    Published: (page) => page.published,
+    Views: (page) => page.views,
+    Submissions: (page) => page.submissions,
+    Content: (page) => page.content,
+    Created: (page) => page.createdAt,
+  },
   activities: {
     'Record type': (activity) => formatEnumValue(activity.parentType),
     Record: (activity, { getName }) => getName(activity.parentId),

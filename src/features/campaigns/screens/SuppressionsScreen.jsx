@@ -17,6 +17,7 @@ import {
   Screen,
   SearchField,
 } from '../../../design-system';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { SuppressionRow } from '../components/SuppressionRow';
 import { useSuppressionActions, useSuppressionList } from '../suppressionHooks';
 
@@ -64,6 +65,8 @@ export function SuppressionsScreen({ route }) {
   const isFiltered = filterLabels.length > 0;
   const hasControls = isFiltered || list.records.length > 0;
   const addAction = { label: t('suppressions.add'), icon: Plus, onPress: addSuppression };
+  const title = t('suppressions.title');
+  const menuAction = useExportMenu('suppressions', { q: searchText || undefined, reason }, title);
 
   const emptyState = isFiltered ? (
     <NoMatchesState filterLabels={filterLabels} onClear={() => setFilters(NO_FILTERS)} />
@@ -77,7 +80,7 @@ export function SuppressionsScreen({ route }) {
   );
 
   return (
-    <Screen title={t('suppressions.title')} subtitle={t('suppressions.subtitle')}>
+    <Screen title={title} subtitle={t('suppressions.subtitle')} actions={[menuAction]}>
       {hasControls && <SuppressionFilters filters={filters} onChange={setFilters} />}
       <RecordList
         list={list}

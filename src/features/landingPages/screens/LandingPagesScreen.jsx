@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { PageRow } from '../components/PageRow';
 
 export function LandingPagesScreen({ navigation }) {
   const { t } = useTranslation('landingPages');
   const canEdit = usePermission('marketing.edit');
   const list = useRecordList('landing-pages');
+  const menuAction = useExportMenu('landing-pages', {}, t('title'));
 
   const count = list.records.length;
   const publishedCount = list.records.filter((page) => page.published).length;
@@ -23,6 +25,7 @@ export function LandingPagesScreen({ navigation }) {
     <Screen
       title={t('title')}
       subtitle={list.isLoading ? undefined : t('count', { count, publishedCount })}
+      actions={[menuAction]}
     >
       <RecordList
         list={list}

@@ -15,6 +15,7 @@ import {
   Screen,
 } from '../../../design-system';
 import { listEditableParentTypes } from '../../activities/activityPermissions';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { useMemberOptions } from '../../members/hooks';
 import { TaskSectionList } from '../components/TaskSectionList';
 import { useTaskList } from '../hooks';
@@ -41,6 +42,7 @@ export function TasksScreen({ navigation }) {
     label: t('add'),
     onPress: () => navigation.navigate('TaskForm'),
   };
+  const menuAction = useExportMenu('activities', { ...filters, kind: 'task', sort: 'dueAt' }, t('title'));
 
   const emptyState =
     filterLabels.length > 0 ? (
@@ -59,6 +61,7 @@ export function TasksScreen({ navigation }) {
     <Screen
       title={t('title')}
       subtitle={hasCount && t(done ? 'doneCount' : 'openCount', { count: list.total })}
+      actions={[menuAction]}
     >
       <ChipRow>
         <FilterChip
