@@ -12,7 +12,7 @@ const ZERO_FIGURES_BY_TAB = {
     'Converted: 0',
     'Disqualified: 0',
   ],
-  Support: ['Open tickets: 0', 'Past due: 0', 'Unassigned: 0'],
+  Support: ['Open tickets: 0', 'Overdue: 0', 'Unassigned: 0'],
   Marketing: [/^Emails sent · last \d+ days 0 /, /^Landing pages 0 published/],
 };
 

@@ -33,7 +33,7 @@ test('support dashboard, ticket list and thread', async ({ page }) => {
   await captureScreen(page, 'tickets/detail-rated');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Past due/);
+  await pressButton(page, /^Overdue/);
   await captureScreen(page, 'tickets/list-overdue');
   await pressButton(page, 'Search tickets');
   await page.getByRole('searchbox').fill('zeppelin');

@@ -23,12 +23,18 @@ function listFilterNames(path) {
     .filter((name) => !PAGING_PARAMETER_PATTERN.test(name));
 }
 
-test.each(['leads', 'contacts', 'opportunities', 'tickets', 'campaigns', 'suppressions', 'landing-pages', 'activities'])(
-  'the export of %s has the filters of its list',
-  (entity) => {
-    expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
-  },
-);
+test.each([
+  'leads',
+  'contacts',
+  'opportunities',
+  'tickets',
+  'campaigns',
+  'suppressions',
+  'landing-pages',
+  'activities',
+])('the export of %s has the filters of its list', (entity) => {
+  expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
+});
 
 test('sends a UTF-8 attachment with a byte order mark and CRLF', async () => {
   const response = await admin.http.get('/exports/contacts');

@@ -73,9 +73,14 @@ function sumStatusCounts({ statusCounts }, statuses) {
 }
 
 export function formatCountSummary(counts) {
-  const { overdueCount } = counts;
+  const { overdueCount, statusCounts } = counts;
+  const unresolvedCount = sumStatusCounts(counts, UNRESOLVED_STATUSES);
+  if (unresolvedCount === 0 && statusCounts.resolved > 0) {
+    return t('tickets:list.resolvedCount', { count: statusCounts.resolved });
+  }
+
   return [
-    t('tickets:list.unresolvedCount', { count: sumStatusCounts(counts, UNRESOLVED_STATUSES) }),
+    t('tickets:list.unresolvedCount', { count: unresolvedCount }),
     overdueCount > 0 && t('tickets:list.overdueCount', { count: overdueCount }),
   ]
     .filter(Boolean)

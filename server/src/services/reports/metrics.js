@@ -22,7 +22,7 @@ const METRICS_BY_KEY = {
   deliveredCount: { label: 'Delivered', format: 'count' },
   openRate: { label: 'Open rate', format: 'rate' },
   clickRate: { label: 'Click rate', format: 'rate' },
-  unsubscribedCount: { label: 'Opt-outs', format: 'count' },
+  unsubscribedCount: { label: 'Unsubscribed', format: 'count' },
 };
 
 export function getMetric(key) {

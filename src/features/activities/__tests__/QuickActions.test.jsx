@@ -42,6 +42,16 @@ test('reports a dialer that does not open', async () => {
   expect(await screen.findByText('The call couldn’t be started.')).toBeOnTheScreen();
 });
 
+test('offers to add the address when Email is pressed for a contact without one', async () => {
+  const workspace = await createSalesWorkspace();
+  const { id } = workspace.saveRecord('contacts', { name: 'Mei Tanaka' });
+  await renderScreen(workspace, 'ContactDetail', { id });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Email' }));
+
+  expect(await screen.findByRole('button', { name: 'Add one' })).toBeOnTheScreen();
+});
+
 test('refuses a blank note', async () => {
   await renderContact();
   fireEvent.press(screen.getByRole('button', { name: 'Note' }));

@@ -6,7 +6,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { Card, Row, spacing, Typography, useFeedback, useTheme } from '../../../design-system';
+import { Card, Row, spacing, Typography, useTheme } from '../../../design-system';
 import { canEditParent } from '../activityPermissions';
 import { usePhoneCall } from '../usePhoneCall';
 
@@ -31,17 +31,8 @@ export function QuickActions({ parentType, parentId, name, phone, email }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const profile = useProfile();
-  const { showWarning } = useFeedback();
   const { placeCall, logCall } = usePhoneCall({ parentType, parentId, name, phone });
   const parent = { parentType, parentId };
-
-  function composeEmail() {
-    if (email) {
-      navigation.navigate('ComposeEmail', parent);
-    } else {
-      showWarning(t('missingEmail', { name }));
-    }
-  }
 
   if (!canEditParent(profile, parentType)) {
     return null;
@@ -57,7 +48,7 @@ export function QuickActions({ parentType, parentId, name, phone, email }) {
         icon={Mail}
         label={t('kinds.email')}
         iconColor={email ? 'primary' : 'textTertiary'}
-        onPress={composeEmail}
+        onPress={() => navigation.navigate('ComposeEmail', parent)}
       />
       <ActionTile
         icon={StickyNote}

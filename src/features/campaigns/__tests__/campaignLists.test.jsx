@@ -76,12 +76,28 @@ describe('Marketing tab', () => {
     expect(screen.getByLabelText('Conversion: 3%')).toBeOnTheScreen();
   });
 
+  test('opens the sent campaigns from the rates', async () => {
+    await renderMarketingTab('marketer');
+
+    await pressButton(/Emails sent/);
+
+    expect(await screen.findByText('Nothing sent yet')).toBeOnTheScreen();
+  });
+
+  test('opens the campaign report from a funnel step', async () => {
+    await renderMarketingTab('marketer');
+
+    await pressButton(/^Clicked:/);
+
+    expect(await screen.findByText('Campaign performance')).toBeOnTheScreen();
+  });
+
   test('gives an agent no link to campaigns or pages', async () => {
     await renderMarketingTab('agent');
 
     await screen.findByLabelText('Open rate: 42%');
     expect(
-      screen.queryByRole('button', { name: /Emails sent|Landing pages|draft|campaigns/ }),
+      screen.queryByRole('button', { name: /Emails sent|Clicked|Landing pages|draft|campaigns/ }),
     ).toBeNull();
   });
 });

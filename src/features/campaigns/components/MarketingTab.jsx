@@ -104,16 +104,24 @@ export function MarketingTab() {
   const navigation = useNavigation();
   const canRead = usePermission('marketing.read');
   const query = useMarketingDashboard();
-  const buildLinkHandler = (screenName) =>
-    canRead ? () => navigation.push(screenName) : undefined;
+  const buildLinkHandler = (screenName, params) =>
+    canRead ? () => navigation.push(screenName, params) : undefined;
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
       <QueryContent query={query}>
         {(dashboard) => (
           <>
-            <MarketingHero dashboard={dashboard} onPress={buildLinkHandler('Campaigns')} />
-            {dashboard.stats.sent > 0 && <FunnelCard stats={dashboard.stats} />}
+            <MarketingHero
+              dashboard={dashboard}
+              onPress={buildLinkHandler('Campaigns', { filters: { state: 'sent' } })}
+            />
+            {dashboard.stats.sent > 0 && (
+              <FunnelCard
+                stats={dashboard.stats}
+                onOpenStat={buildLinkHandler('Report', { name: 'campaign-performance' })}
+              />
+            )}
             <LandingPagesCard
               totals={dashboard.landingPages}
               onPress={buildLinkHandler('LandingPages')}

@@ -7,22 +7,25 @@ test.each([
   ['Tasks', /^Tasks /, /\/exports\/activities\?assigneeId=.+&done=false&kind=task/],
   ['Suppressions', /^Suppression list /, /\/exports\/suppressions/],
   ['LandingPages', /^Landing pages /, /\/exports\/landing-pages/],
-])('%s exports a file that is named after the list', async (screenName, namePattern, urlPattern) => {
-  const workspace = await createTestWorkspace();
-  await renderScreen(workspace, screenName);
+])(
+  '%s exports a file that is named after the list',
+  async (screenName, namePattern, urlPattern) => {
+    const workspace = await createTestWorkspace();
+    await renderScreen(workspace, screenName);
 
-  await pressButton('More actions');
-  await pressButton(/^Export as CSV/);
+    await pressButton('More actions');
+    await pressButton(/^Export as CSV/);
 
-  await waitFor(() =>
-    expect(workspace.platform.files.shareDownload).toHaveBeenCalledWith(
-      expect.objectContaining({
-        fileName: expect.stringMatching(namePattern),
-        url: expect.stringMatching(urlPattern),
-      }),
-    ),
-  );
-});
+    await waitFor(() =>
+      expect(workspace.platform.files.shareDownload).toHaveBeenCalledWith(
+        expect.objectContaining({
+          fileName: expect.stringMatching(namePattern),
+          url: expect.stringMatching(urlPattern),
+        }),
+      ),
+    );
+  },
+);
 
 test('hides the menu from a role that cannot export', async () => {
   await renderScreen(await createTestWorkspace({ role: 'marketer' }), 'Suppressions');

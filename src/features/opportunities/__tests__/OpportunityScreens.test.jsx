@@ -117,6 +117,16 @@ test('saves a custom field', async () => {
   );
 });
 
+test('shows the won amount of a list that has only closed deals', async () => {
+  const workspace = await createSalesWorkspace();
+  workspace.saveOpportunity({ status: 'won' });
+  workspace.saveOpportunity({ status: 'lost', amount: '400.00' });
+
+  await renderScreen(workspace, 'Opportunities', { filters: { status: 'won,lost' } });
+
+  expect(await screen.findByText('$1,000 won')).toBeOnTheScreen();
+});
+
 test('exports the filtered list', async () => {
   const workspace = await createSalesWorkspace();
   await renderScreen(workspace, 'Opportunities', { filters: { status: ['won'] } });

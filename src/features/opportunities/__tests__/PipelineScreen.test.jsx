@@ -21,6 +21,15 @@ test('shows a stage’s count and weighted total', async () => {
   expect(screen.getByText('$250 weighted at 25%')).toBeOnTheScreen();
 });
 
+test('opens the import with deals selected', async () => {
+  await renderPipeline();
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Import deals'));
+
+  expect(await screen.findByRole('radio', { name: /^Deals/ })).toBeChecked();
+});
+
 test('shows yen without decimals', async () => {
   await renderPipeline({ amount: '1401.00' }, { currency: 'JPY' });
 

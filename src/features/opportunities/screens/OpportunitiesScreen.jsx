@@ -1,5 +1,4 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +10,9 @@ import {
   layoutStyles,
   Screen,
   SearchField,
-  useDialogs,
 } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
-import { useExportAction } from '../../dataTransfer/hooks';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { useStages } from '../../stages/hooks';
 import { OpportunityList } from '../components/OpportunityList';
 import { TotalsLine } from '../components/TotalsLine';
@@ -27,12 +25,14 @@ function ListTotals({ opportunities }) {
   const { t } = useTranslation('opportunities');
   const { currency } = useProfile().workspace;
   const { amount, weightedAmount } = sumOpportunities(opportunities, useStages());
+  const hasOpenOpportunity = opportunities.some(({ status }) => status === 'open');
+  const detailKey = hasOpenOpportunity ? 'totals.forecast' : 'totals.wonAmount';
 
   return (
     <TotalsLine
       amount={formatMoney(amount, currency)}
       label={t('totals.list')}
-      detail={t('totals.forecast', { amount: formatMoney(weightedAmount, currency) })}
+      detail={t(detailKey, { amount: formatMoney(weightedAmount, currency) })}
     />
   );
 }
@@ -48,16 +48,10 @@ export function OpportunitiesScreen({ route }) {
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
   const list = useOpportunityList({ ...filters, sort });
-  const { showActions } = useDialogs();
-  const exportAction = useExportAction('opportunities', { ...filters, sort });
+  const menuAction = useExportMenu('opportunities', { ...filters, sort }, t('title'));
   const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
 
   const hasEveryRow = !list.hasMore && !list.isPartial;
-  const menuAction = exportAction && {
-    icon: Ellipsis,
-    label: t('actions.moreActions'),
-    onPress: () => showActions({ title: t('title'), actions: [exportAction] }),
-  };
 
   return (
     <Screen

@@ -3,9 +3,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { usePermission, useProfile } from '../../../api/sessionHooks';
 import {
   ChipRow,
   ErrorState,
@@ -33,6 +34,11 @@ function usePipelineMenu(navigation, filters) {
       icon: List,
       label: t('pipeline.allDeals'),
       onPress: () => navigation.navigate('Opportunities', { filters }),
+    },
+    usePermission('records.import') && {
+      icon: Upload,
+      label: t('import'),
+      onPress: () => navigation.navigate('Import', { entity: 'opportunities' }),
     },
     useExportAction('opportunities', filters),
     canOpenScreen('Stages') && {

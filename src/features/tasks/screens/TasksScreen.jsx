@@ -42,7 +42,11 @@ export function TasksScreen({ navigation }) {
     label: t('add'),
     onPress: () => navigation.navigate('TaskForm'),
   };
-  const menuAction = useExportMenu('activities', { ...filters, kind: 'task', sort: 'dueAt' }, t('title'));
+  const menuAction = useExportMenu(
+    'activities',
+    { ...filters, kind: 'task', sort: 'dueAt' },
+    t('title'),
+  );
 
   const emptyState =
     filterLabels.length > 0 ? (

@@ -24,8 +24,8 @@ async function renderSupportTab(workspace) {
 test('shows a rep the figures without links to tickets', async () => {
   await renderSupportTab(await createSupportWorkspace({ role: 'rep' }));
 
-  expect(await screen.findByLabelText('Past due: 2')).toBeOnTheScreen();
-  expect(screen.queryAllByRole('button', { name: /Past due|Open tickets|satisfaction/ })).toEqual(
+  expect(await screen.findByLabelText('Overdue: 2')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /Overdue|Open tickets|satisfaction/ })).toEqual(
     [],
   );
 });

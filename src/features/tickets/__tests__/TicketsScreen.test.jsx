@@ -24,10 +24,16 @@ test('lists the new tickets with the earliest due time first', async () => {
   expect(await listSubjects()).toEqual(['Order B', 'Order A']);
 });
 
+test('counts resolved tickets when the filters match no unresolved one', async () => {
+  await renderTickets({ filters: { status: 'resolved', resolvedFrom: '2020-01-01' } });
+
+  expect(await screen.findByText('1 resolved')).toBeOnTheScreen();
+});
+
 test('counts unresolved and overdue tickets', async () => {
   await renderTickets();
 
-  expect(await screen.findByText('3 unresolved · 2 past due')).toBeOnTheScreen();
+  expect(await screen.findByText('3 unresolved · 2 overdue')).toBeOnTheScreen();
 });
 
 test('prefers the cached contact’s name to the ticket’s copy', async () => {
