@@ -95,6 +95,10 @@ paths:
     $ref: openapi/exports.yaml#/paths/~1exports~1tickets
   /exports/campaigns:
     $ref: openapi/exports.yaml#/paths/~1exports~1campaigns
+  /exports/suppressions:
+    $ref: openapi/exports.yaml#/paths/~1exports~1suppressions
+  /exports/landing-pages:
+    $ref: openapi/exports.yaml#/paths/~1exports~1landing-pages
   /exports/activities:
     $ref: openapi/exports.yaml#/paths/~1exports~1activities
   /forecast:

@@ -101,7 +101,9 @@ paths:
       parameters:
         - name: status
           in: query
-          schema: { $ref: 'tickets.yaml#/schemas/TicketStatus' }
+          explode: false
+          allowReserved: true
+          schema: { type: array, items: { $ref: 'tickets.yaml#/schemas/TicketStatus' } }
         - name: sort
           in: query
           schema: { type: string, enum: [newest, due] }

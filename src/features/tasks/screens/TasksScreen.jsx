@@ -59,12 +59,12 @@ export function TasksScreen({ navigation }) {
         action={addAction}
       />
     );
-  const hasCount = list.total !== undefined && !list.isLoading;
+  const isTotalKnown = list.total !== undefined && !list.isLoading;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={hasCount && t(done ? 'doneCount' : 'openCount', { count: list.total })}
+      subtitle={isTotalKnown && t(done ? 'doneCount' : 'openCount', { count: list.total })}
       actions={[menuAction]}
     >
       <ChipRow>
