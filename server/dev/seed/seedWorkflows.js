@@ -1,11 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { addMinutes } from 'date-fns/addMinutes';
+import { Op } from 'sequelize';
 import { Lead } from '../../src/models/Lead.js';
 import { Opportunity } from '../../src/models/Opportunity.js';
+import { WorkflowRun } from '../../src/models/WorkflowRun.js';
+import { addTimelineEvent } from '../../src/services/activities/activities.js';
 import { listStages } from '../../src/services/opportunities/stages.js';
-import { findRecords } from '../../src/services/records/recordStore.js';
+import { findRecords, insertRecord } from '../../src/services/records/recordStore.js';
 import { createTemplate } from '../../src/services/templates/templates.js';
-import { startWorkflowRuns } from '../../src/services/workflows/workflowRuns.js';
+import { executeAction } from '../../src/services/workflows/actions.js';
+import { getTriggerEntity } from '../../src/services/workflows/triggers.js';
 import { createWorkflow } from '../../src/services/workflows/workflows.js';
 
+const WORKFLOW_AGE_HOURS = 60 * 24;
+const LARGE_CONTRACT_AMOUNT = '20000';
 const RECENT_RECORD_OPTIONS = { order: [['createdAt', 'DESC']], limit: 4 };
 
 const WELCOME_TEMPLATE = {
@@ -31,7 +39,7 @@ function buildWorkflows({ agent, template, negotiationStage }) {
       trigger: 'stage_changed',
       conditions: [
         { field: 'stageId', operator: 'equals', value: negotiationStage.id },
-        { field: 'amount', operator: 'at_least', value: '20000' },
+        { field: 'amount', operator: 'at_least', value: LARGE_CONTRACT_AMOUNT },
       ],
       actions: [
         { type: 'add_tag', tag: 'key deal' },
@@ -60,26 +68,56 @@ function buildWorkflows({ agent, template, negotiationStage }) {
   ];
 }
 
-/** Gives the workflows a history by running them on a few existing records. */
-async function seedRuns(context, negotiationStage) {
-  for (const [trigger, model, where] of [
-    ['lead_created', Lead, { source: 'web_form' }],
-    ['stage_changed', Opportunity, { stageId: negotiationStage.id, status: 'open' }],
-  ]) {
-    for (const record of await findRecords(context, model, where, RECENT_RECORD_OPTIONS)) {
-      await startWorkflowRuns(context, trigger, record);
-    }
+/** Runs a workflow as of `context.editedAt`. The queue's worker would date the run to the present. */
+async function seedRun(context, workflow, record) {
+  const entity = getTriggerEntity(workflow.trigger);
+  const steps = [];
+  for (const action of workflow.actions) {
+    steps.push({ action, ...(await executeAction(context, { entity, record }, action)) });
+  }
+
+  await addTimelineEvent(
+    context,
+    { type: entity.parentType, record },
+    { event: { type: 'workflow_ran', workflowId: workflow.id }, body: workflow.name },
+  );
+  await insertRecord(context, WorkflowRun, {
+    workflowId: workflow.id,
+    originEventId: randomUUID(),
+    parentType: entity.parentType,
+    parentId: record.id,
+    status: 'succeeded',
+    isAutomatedMail: false,
+    steps,
+  });
+}
+
+/** Gives the first two workflows a history on the records that meet their conditions. */
+async function seedRuns(context, [welcomeWorkflow, contractWorkflow], negotiationStage) {
+  const leads = await findRecords(context, Lead, { source: 'web_form' }, RECENT_RECORD_OPTIONS);
+  for (const lead of leads.toReversed()) {
+    await seedRun({ ...context, editedAt: addMinutes(lead.createdAt, 1) }, welcomeWorkflow, lead);
+  }
+
+  const opportunities = await findRecords(context, Opportunity, {
+    stageId: negotiationStage.id,
+    status: 'open',
+    amount: { [Op.gte]: LARGE_CONTRACT_AMOUNT },
+  });
+  for (const opportunity of opportunities) {
+    await seedRun({ ...context, editedAt: opportunity.updatedAt }, contractWorkflow, opportunity);
   }
 }
 
 export function seedWorkflows({ members, runAs }) {
-  return runAs(members.maya, 0, async (context) => {
+  return runAs(members.maya, WORKFLOW_AGE_HOURS, async (context) => {
     const template = await createTemplate(context, WELCOME_TEMPLATE);
     const negotiationStage = (await listStages(context)).at(-1);
 
-    for (const workflow of buildWorkflows({ agent: members.noor, template, negotiationStage })) {
-      await createWorkflow(context, workflow);
+    const workflows = [];
+    for (const values of buildWorkflows({ agent: members.noor, template, negotiationStage })) {
+      workflows.push(await createWorkflow(context, values));
     }
-    await seedRuns(context, negotiationStage);
+    await seedRuns({ ...context, member: null }, workflows, negotiationStage);
   });
 }
