@@ -1,41 +1,16 @@
-import { StyleSheet } from 'react-native';
-import { GradientPanel, Row, spacing, Typography } from '../../../design-system';
+import { useProfile } from '../../../api/sessionHooks';
+import { HeroPanel } from '../../../design-system/components/HeroPanel';
 import { formatPeriodDates } from '../reportPeriods';
-import { MetricFigure } from './MetricFigure';
-
-const FIGURE_COLORS = { color: 'onGradient', labelColor: 'onGradientSecondary' };
+import { formatMetricValue, getMetricLabel } from '../reportValues';
 
 export function ReportSummary({ report }) {
-  const [headline, ...otherMetrics] = report.summary;
+  const { currency } = useProfile().workspace;
+  const [headline, ...figures] = report.summary.map((metric) => ({
+    label: getMetricLabel(metric),
+    value: formatMetricValue(metric, metric.value, currency),
+  }));
 
   return (
-    <GradientPanel style={styles.panel}>
-      <Typography variant="label" color="onGradientSecondary">
-        {formatPeriodDates(report)}
-      </Typography>
-      <MetricFigure
-        metric={headline}
-        value={headline.value}
-        variant="display"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        {...FIGURE_COLORS}
-      />
-      <Row wrap gap="md" justify="space-between">
-        {otherMetrics.map((metric) => (
-          <MetricFigure
-            key={metric.key}
-            metric={metric}
-            value={metric.value}
-            variant="amount"
-            {...FIGURE_COLORS}
-          />
-        ))}
-      </Row>
-    </GradientPanel>
+    <HeroPanel headline={{ ...headline, caption: formatPeriodDates(report) }} figures={figures} />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: spacing.md, padding: spacing.lg },
-});

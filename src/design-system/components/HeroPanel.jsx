@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../themes';
+import { spacing } from '../tokens/layout';
+import { Divider } from './Divider';
+import { GradientPanel } from './GradientPanel';
+import { layoutStyles, Row } from './Stack';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+/** @typedef {{ label: string, value: string, caption?: string, onPress?: () => void }} HeroFigure */
+
+function Figure({ label, value, caption, onPress, variant, trailing, style }) {
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      accessible
+      aria-label={`${label}: ${value}`}
+      accessibilityHint={caption}
+      onPress={onPress}
+      style={[styles.figure, style]}
+    >
+      <Row justify="space-between">
+        <Typography variant="label" color="onGradientSecondary" style={layoutStyles.shrink}>
+          {label}
+        </Typography>
+        {onPress && trailing}
+      </Row>
+      <Typography variant={variant} color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Typography>
+      {Boolean(caption) && (
+        <Typography variant="caption" color="onGradientSecondary">
+          {caption}
+        </Typography>
+      )}
+    </Container>
+  );
+}
+
+/**
+ * A screen's headline figure, above a row of lesser ones that wraps when a value is too long.
+ * @param {{ headline: HeroFigure, figures: HeroFigure[] }} props
+ */
+export function HeroPanel({ headline, figures }) {
+  const { colors } = useTheme();
+
+  return (
+    <GradientPanel style={styles.panel}>
+      <Figure
+        {...headline}
+        variant="display"
+        trailing={<ChevronRight size={18} color={colors.onGradient} />}
+      />
+      <Divider color="gradientBorder" style={styles.divider} />
+      <View style={styles.row}>
+        {figures.map((figure) => (
+          <Figure
+            key={figure.label}
+            {...figure}
+            variant="amountLarge"
+            style={styles.rowFigure}
+          />
+        ))}
+      </View>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.xs },
+  figure: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  divider: { marginHorizontal: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
+  rowFigure: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
+});
