@@ -74,7 +74,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
   iconContainer: {
     width: 54,

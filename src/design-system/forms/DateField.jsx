@@ -18,7 +18,7 @@ const APPEARANCE_BY_MODE = {
   time: { icon: Clock, placeholderKey: 'form.chooseTime', formatValue: formatTime },
 };
 
-function DatePickerButton({ mode, label, value, minimumDate, hasError, onPick }) {
+function DatePickerButton({ mode, label, value, minimumDate, hasIcon, hasError, onPick }) {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform().components;
   const { isDark } = useTheme();
@@ -41,7 +41,7 @@ function DatePickerButton({ mode, label, value, minimumDate, hasError, onPick })
         label={label}
         valueText={value && formatValue(value)}
         placeholder={t(placeholderKey)}
-        icon={icon}
+        icon={hasIcon ? icon : null}
         hasError={hasError}
         onPress={openPicker}
         style={layoutStyles.fill}
@@ -81,6 +81,8 @@ export function DateField({
   const { field, fieldState } = useController({ control: form.control, name });
   const pickerProps = {
     value: field.value,
+    // Two buttons with values have no room for icons on a small phone.
+    hasIcon: kind === 'date' || !field.value,
     hasError: fieldState.invalid,
     onPick: (date) => field.onChange(kind === 'date' ? toCalendarDate(date) : date.toISOString()),
   };

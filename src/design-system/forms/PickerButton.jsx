@@ -32,7 +32,7 @@ export function PickerButton({
       >
         {valueText || (placeholder ?? t('form.choose'))}
       </Typography>
-      <Icon size={18} color={colors.textTertiary} />
+      {Icon && <Icon size={18} color={colors.textTertiary} />}
     </Touchable>
   );
 }

@@ -28,11 +28,11 @@ export function EmptyState({
         <Typography role="heading" variant="title" align="center">
           {title}
         </Typography>
-        <Typography color="textSecondary" align="center">
+        <Typography color="textSecondary" align="center" style={styles.inset}>
           {message}
         </Typography>
       </Column>
-      <Column gap="md">
+      <Column gap="md" style={styles.inset}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
       </Column>
@@ -41,7 +41,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  inset: { paddingHorizontal: spacing.lg },
   illustration: { alignSelf: 'center', padding: spacing.lg },
   outerCircle: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.5 },
   innerCircle: {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, RecordList, Screen, Typography } from '../../../design-system';
+import { Button, EmptyState, RecordList, Screen, Typography } from '../../../design-system';
 
 /** @param {{ kind: 'scoring' | 'routing' }} props */
 export function RuleListScreen({ kind, icon, list, formScreen, renderItem }) {
   const { t } = useTranslation('leadRules');
   const navigation = useNavigation();
-  const addRule = () => navigation.navigate(formScreen);
+  const addAction = { label: t('add'), icon: Plus, onPress: () => navigation.navigate(formScreen) };
 
   return (
-    <Screen title={t(`${kind}.title`)}>
+    <Screen title={t(`${kind}.title`)} footer={list.records.length > 0 && <Button {...addAction} />}>
       <RecordList
         list={list}
         header={
@@ -23,12 +23,11 @@ export function RuleListScreen({ kind, icon, list, formScreen, renderItem }) {
             icon={icon}
             title={t(`${kind}.emptyTitle`)}
             message={t(`${kind}.emptyMessage`)}
-            action={{ label: t('add'), icon: Plus, onPress: addRule }}
+            action={addAction}
           />
         }
         renderItem={renderItem}
       />
-      {list.records.length > 0 && <FloatingButton label={t('add')} onPress={addRule} />}
     </Screen>
   );
 }

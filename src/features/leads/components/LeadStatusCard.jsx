@@ -26,10 +26,10 @@ function StatusCount({ label, count, color, onPress }) {
       style={styles.statusCount}
     >
       <View style={[styles.dot, { backgroundColor: color }]} />
+      <Typography variant="amount" style={styles.count}>{formatNumber(count)}</Typography>
       <Typography variant="label" color="textSecondary" numberOfLines={1} style={layoutStyles.fill}>
         {label}
       </Typography>
-      <Typography variant="amount">{formatNumber(count)}</Typography>
     </Container>
   );
 }
@@ -85,17 +85,17 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     margin: -spacing.sm,
   },
   statusCount: {
-    width: '48%',
+    width: '50%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
     borderRadius: radii.control,
   },
+  count: { minWidth: 22 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

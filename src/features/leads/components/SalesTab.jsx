@@ -39,6 +39,7 @@ export function SalesTab() {
 
   return (
     <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>
+      <SetupChecklist />
       <QueryContent query={query}>
         {({ openPipeline, forecast, leadCounts }) => (
           <>
@@ -55,7 +56,6 @@ export function SalesTab() {
           <UnassignedQueueItem queue={queue} onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)} />
         )}
       </UpNext>
-      <SetupChecklist />
     </ScrollContent>
   );
 }

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
-  FloatingButton,
   ListGroup,
   ListItem,
   RecordList,
@@ -49,19 +49,21 @@ export function WorkflowsScreen({ navigation }) {
     </>
   );
 
+  const addButton = (
+    <Button
+      label={t('add')}
+      icon={Plus}
+      onPress={() => showActions({ title: t('add'), actions: [blankAction, ...recipeActions] })}
+    />
+  );
+
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} footer={list.records.length > 0 && addButton}>
       <RecordList
         list={list}
         renderItem={({ item }) => <WorkflowCard workflow={item} />}
         emptyState={emptyState}
       />
-      {list.records.length > 0 && (
-        <FloatingButton
-          label={t('add')}
-          onPress={() => showActions({ title: t('add'), actions: [blankAction, ...recipeActions] })}
-        />
-      )}
     </Screen>
   );
 }
