@@ -79,6 +79,8 @@ test('tasks, contacts and search', async ({ page }) => {
   await openTab(page, 'More');
   await pressButton(page, 'Contacts');
   await captureScreen(page, 'sales/contacts');
+  await pressButton(page, 'Add a contact');
+  await captureScreen(page, 'sales/contact-form');
 });
 
 test('empty sales screens and stages', async ({ page }) => {

@@ -4,7 +4,7 @@ import { spacing } from '../tokens/layout';
 // `gap` names a spacing token. `fill` takes the remaining space of the parent.
 
 export function Column({ gap, fill, style, ...viewProps }) {
-  return <View style={[{ gap: spacing[gap] }, fill && layoutStyles.fill, style]} {...viewProps} />;
+  return <View style={[gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, wrap, fill, style, ...viewProps }) {
@@ -13,10 +13,13 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, fill, style, 
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
   };
-  return <View style={[rowStyle, fill && layoutStyles.fill, style]} {...viewProps} />;
+  return <View style={[rowStyle, gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([token, gap]) => [token, { gap }])),
+);
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

@@ -54,6 +54,7 @@ export function ContactsScreen({ navigation }) {
       secondaryAction={importAction}
     />
   );
+  const hasSearchField = searchText !== '' || list.isLoading || list.records.length > 0;
   const hasCount = list.total !== undefined && !list.isLoading;
 
   return (
@@ -62,13 +63,13 @@ export function ContactsScreen({ navigation }) {
       subtitle={hasCount && t('count', { count: list.total })}
       actions={[menuAction]}
     >
-      <View style={styles.search}>
+{hasSearchField && (<View style={styles.search}>
         <SearchField
           placeholder={t('searchPlaceholder')}
           value={searchText}
           onChangeText={setSearchText}
         />
-      </View>
+      </View>)}
       <RecordList
         list={list}
         emptyState={emptyState}

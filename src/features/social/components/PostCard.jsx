@@ -1,7 +1,8 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { formatDateTime } from '../../../utils/dates';
 import { APPEARANCE_BY_NETWORK, getNetworkName } from '../socialPresentation';
 
 const APPEARANCE_BY_STATUS = {
-  scheduled: { tone: 'info', icon: Clock },
+  draft: { tone: 'neutral', icon: Pencil },
+  scheduled: { tone: 'info', icon: CalendarClock },
   publishing: { tone: 'primary', icon: Send },
   published: { tone: 'success', icon: Check },
   failed: { tone: 'danger', icon: CircleAlert },
