@@ -1,3 +1,5 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -7,9 +9,12 @@ import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { Typography } from './Typography';
 
+const ICONS_BY_TONE = { success: CircleCheck, warning: CircleAlert, danger: CircleAlert };
+
 /** An inline message. `action` is `{ label, onPress }`. */
-export function Notice({ title, message, tone = 'info', icon: Icon = Info, action }) {
+export function Notice({ title, message, tone = 'info', icon, action }) {
   const { color, containerColor } = useToneColors(tone);
+  const Icon = icon ?? ICONS_BY_TONE[tone] ?? Info;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && message);
 

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useRef, useState } from 'react';
+import Toast from 'react-native-toast-message';
 import { layoutStyles } from '../components/Stack';
 import { CoverableView } from './CoverableView';
 import { Sheet } from './Sheet';
@@ -42,6 +43,9 @@ export function DialogProvider({ children }) {
   const nextRequestId = useRef(0);
 
   const openSheet = useCallback((options) => {
+    // An earlier toast would cover the sheet's buttons.
+    Toast.hide();
+
     nextRequestId.current += 1;
     const id = nextRequestId.current;
     return new Promise((resolve) =>
