@@ -56,12 +56,7 @@ export function HeroPanel({ headline, figures }) {
       <Divider color="gradientBorder" style={styles.divider} />
       <View style={styles.row}>
         {figures.map((figure) => (
-          <Figure
-            key={figure.label}
-            {...figure}
-            variant="amountLarge"
-            style={styles.rowFigure}
-          />
+          <Figure key={figure.label} {...figure} variant="amountLarge" style={styles.rowFigure} />
         ))}
       </View>
     </GradientPanel>

@@ -14,7 +14,9 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, fill, style, 
     alignItems: align,
     justifyContent: justify,
   };
-  return <View style={[rowStyle, gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />;
+  return (
+    <View style={[rowStyle, gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />
+  );
 }
 
 const gapStyles = StyleSheet.create(

@@ -41,7 +41,13 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
   inset: { paddingHorizontal: spacing.lg },
   illustration: { alignSelf: 'center', padding: spacing.lg },
   outerCircle: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.5 },

@@ -63,13 +63,15 @@ export function ContactsScreen({ navigation }) {
       subtitle={hasCount && t('count', { count: list.total })}
       actions={[menuAction]}
     >
-{hasSearchField && (<View style={styles.search}>
-        <SearchField
-          placeholder={t('searchPlaceholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>)}
+      {hasSearchField && (
+        <View style={styles.search}>
+          <SearchField
+            placeholder={t('searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
       <RecordList
         list={list}
         emptyState={emptyState}

@@ -10,7 +10,10 @@ export function RuleListScreen({ kind, icon, list, formScreen, renderItem }) {
   const addAction = { label: t('add'), icon: Plus, onPress: () => navigation.navigate(formScreen) };
 
   return (
-    <Screen title={t(`${kind}.title`)} footer={list.records.length > 0 && <Button {...addAction} />}>
+    <Screen
+      title={t(`${kind}.title`)}
+      footer={list.records.length > 0 && <Button {...addAction} />}
+    >
       <RecordList
         list={list}
         header={

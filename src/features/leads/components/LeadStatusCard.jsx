@@ -26,7 +26,9 @@ function StatusCount({ label, count, color, onPress }) {
       style={styles.statusCount}
     >
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <Typography variant="amount" style={styles.count}>{formatNumber(count)}</Typography>
+      <Typography variant="amount" style={styles.count}>
+        {formatNumber(count)}
+      </Typography>
       <Typography variant="label" color="textSecondary" numberOfLines={1} style={layoutStyles.fill}>
         {label}
       </Typography>

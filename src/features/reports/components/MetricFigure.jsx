@@ -10,9 +10,7 @@ export function MetricFigure({ metric, value }) {
 
   return (
     <Column accessible aria-label={`${label}: ${valueText}`}>
-      <Typography variant="labelStrong">
-        {valueText}
-      </Typography>
+      <Typography variant="labelStrong">{valueText}</Typography>
       <Typography variant="caption" color="textTertiary">
         {label}
       </Typography>
