@@ -55,12 +55,12 @@ export function ContactsScreen({ navigation }) {
     />
   );
   const hasSearchField = searchText !== '' || list.isLoading || list.records.length > 0;
-  const hasCount = list.total !== undefined && !list.isLoading;
+  const isTotalKnown = list.total !== undefined && !list.isLoading;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={hasCount && t('count', { count: list.total })}
+      subtitle={isTotalKnown && t('count', { count: list.total })}
       actions={[menuAction]}
     >
       {hasSearchField && (
