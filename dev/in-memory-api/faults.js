@@ -5,6 +5,7 @@ import { sendError } from './responses';
 export function createFaultInjector() {
   const failuresByRoute = new Map();
   const routesWithLostResponse = new Set();
+  const releasePromisesByRoute = new Map();
   const itemRejections = [];
   let latencyMs = 0;
   let isReachable = true;
@@ -21,6 +22,18 @@ export function createFaultInjector() {
     /** The next request is handled, but its connection closes before the response. */
     loseNextResponse: (route) => routesWithLostResponse.add(route),
 
+    /** The next request waits until the returned function is called. */
+    blockNextRequest(route) {
+      let releaseRequest;
+      releasePromisesByRoute.set(
+        route,
+        new Promise((resolve) => {
+          releaseRequest = resolve;
+        }),
+      );
+      return releaseRequest;
+    },
+
     rejectNextItem: (code, status = 409) =>
       itemRejections.push({ status, code, message: `Item rejected with ${code}` }),
     takeItemRejection: () => itemRejections.shift(),
@@ -28,6 +41,7 @@ export function createFaultInjector() {
     async injectFaults(request, response, next) {
       const route = `${request.method} ${request.path}`;
       await delay(latencyMs);
+      await releasePromisesByRoute.get(route);
 
       if (!isReachable) {
         return response.destroy();

@@ -5,7 +5,7 @@ import { navigationRef } from '../../src/navigation/RootNavigator';
 import { registerCleanup } from './testWorkspace';
 
 /** Renders the whole app after its first sync. Returns `syncNow`, which pushes and pulls again. */
-export async function renderApp({ platform }) {
+export async function renderApp({ platform, server }) {
   const { session } = getAppServices(platform);
   registerCleanup(() => session.getState().workspaceSync?.closeSync());
   const requestSync = () => session.getState().workspaceSync?.requestSync();
@@ -16,7 +16,14 @@ export async function renderApp({ platform }) {
   render(<App platform={platform} />);
   await syncNow();
 
-  return { syncNow };
+  /** Runs `makeEdit(edits)`, whose item the server rejects with `errorCode`. */
+  async function submitRejectedEdit(errorCode, makeEdit) {
+    server.faults.rejectNextItem(errorCode);
+    await act(async () => makeEdit(session.getState().workspaceSync.edits));
+    await syncNow();
+  }
+
+  return { syncNow, submitRejectedEdit };
 }
 
 /** Renders the app and opens one screen. */

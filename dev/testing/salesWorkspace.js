@@ -18,7 +18,6 @@ export async function createSalesWorkspace(options) {
     demoStage,
     proposalStage,
     contact,
-    listSentPayloads: () => workspace.listOutboxItems().map((item) => item.payload),
 
     saveOpportunity: (values) =>
       saveRecord('opportunities', {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // Each function waits for its control. A string must match a whole name.
 
-async function pressControl(role, name) {
+export async function pressControl(role, name) {
   // A sheet renders after the screen under it, so the last match is the one on top.
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => {

@@ -35,6 +35,9 @@ export async function createTestWorkspace({ role = 'admin', ...workspaceValues }
   await platform.keychain.saveTokens(accounts.issueTokens(user));
   await platform.storage.setItem('profile', JSON.stringify(accounts.getProfile(user)));
 
+  const listOutboxItems = () =>
+    server.listRequests('POST /outbox').flatMap((request) => request.body.items);
+
   return {
     server,
     platform,
@@ -43,7 +46,7 @@ export async function createTestWorkspace({ role = 'admin', ...workspaceValues }
     member,
     saveRecord: (entity, values) => records.saveRecord(workspace.id, entity, values),
     listRecords: (entity) => records.listRecords(workspace.id, entity),
-    listOutboxItems: () =>
-      server.listRequests('POST /outbox').flatMap((request) => request.body.items),
+    listOutboxItems,
+    listSentPayloads: () => listOutboxItems().map((item) => item.payload),
   };
 }

@@ -10,6 +10,7 @@ export { Divider } from './components/Divider';
 export { FilterChip } from './components/FilterChip';
 export { FloatingButton } from './components/FloatingButton';
 export { GradientPanel } from './components/GradientPanel';
+export { HtmlPreview } from './components/HtmlPreview';
 export { IconButton } from './components/IconButton';
 export { IconTile } from './components/IconTile';
 export { ListGroup } from './components/ListGroup';
@@ -18,6 +19,7 @@ export { Meter } from './components/Meter';
 export { Notice } from './components/Notice';
 export { Pill } from './components/Pill';
 export { RadioGroup } from './components/RadioGroup';
+export { RecordHeading } from './components/RecordHeading';
 export { ReorderButtons } from './components/ReorderButtons';
 export { SearchField } from './components/SearchField';
 export { SectionTitle } from './components/SectionTitle';
@@ -37,33 +39,30 @@ export { DateField } from './forms/DateField';
 export { FieldFrame, useControlStyle } from './forms/FieldFrame';
 export { FormScreen } from './forms/FormScreen';
 export { MarkdownField } from './forms/MarkdownField';
+export { NumberField } from './forms/NumberField';
 export { PickerButton } from './forms/PickerButton';
 export { MultiSelectField, SelectField } from './forms/SelectField';
 export { TagField } from './forms/TagField';
 export { TextField } from './forms/TextField';
 export { ToggleField } from './forms/ToggleField';
-export { useDiscardConfirmation } from './forms/useDiscardConfirmation';
+export { useCloseEditor } from './forms/useCloseEditor';
 export { useFormSubmit } from './forms/useFormSubmit';
 export { useAction } from './hooks/useAction';
-export { useBottomInset, useIsTabScreen } from './hooks/useBottomInset';
+export { useBottomInset } from './hooks/useBottomInset';
 export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';
 export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
-export { useRefreshControl } from './hooks/useRefreshControl';
 export { RecordList } from './layout/RecordList';
 export { Screen } from './layout/Screen';
 export { ScrollContent } from './layout/ScrollContent';
 export { EmptyState } from './states/EmptyState';
+export { ErrorNotice } from './states/ErrorNotice';
+export { PartialListNotice } from './states/PartialListNotice';
 export { OutdatedDataNotice, QueryContent } from './states/QueryContent';
 export { RecordFallbackScreen } from './states/RecordFallbackScreen';
 export { DetailShimmer, FiguresShimmer, ListShimmer, ShimmerBlock } from './states/Shimmer';
-export {
-  ErrorState,
-  ForbiddenState,
-  MissingRecordState,
-  NoMatchesState,
-} from './states/StandardStates';
-export { MOTION_DURATION_MS, radii, shadows, sizes, spacing } from './tokens/layout';
-export { fontFamilies, MAX_FONT_SCALE, textStyles } from './tokens/typography';
+export { ErrorState, ForbiddenState, NoMatchesState } from './states/StandardStates';
+export { radii, sizes, spacing } from './tokens/layout';
+export { textStyles } from './tokens/typography';
 export { useThemePreference } from './ThemeProvider';
 export { useTheme, useToneColors } from './themes';

@@ -42,7 +42,7 @@ function listUpdatedFieldKeys(item) {
     );
 }
 
-function namesAnyRecord(item, recordIds) {
+function referencesAnyRecord(item, recordIds) {
   return recordIds.some((recordId) => JSON.stringify(item.payload).includes(recordId));
 }
 
@@ -52,7 +52,7 @@ export function listDependentItems(items, rootItem) {
   const dependentItems = [];
 
   for (const item of items) {
-    if (item.sequence > rootItem.sequence && namesAnyRecord(item, createdIds)) {
+    if (item.sequence > rootItem.sequence && referencesAnyRecord(item, createdIds)) {
       dependentItems.push(item);
       createdIds.push(...listCreatedIds(item));
     }
@@ -71,7 +71,7 @@ export function findWaitingItemIds(items) {
 
   for (const item of items) {
     const isWaiting =
-      namesAnyRecord(item, missingRecordIds) ||
+      referencesAnyRecord(item, missingRecordIds) ||
       listUpdatedFieldKeys(item).some((fieldKey) => blockedFieldKeys.has(fieldKey));
     if (isWaiting) {
       waitingItemIds.add(item.id);

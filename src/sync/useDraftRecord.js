@@ -24,12 +24,13 @@ export function useDraftRecord(entity, { form, record, localValues }) {
 
   /** Saves `values`, then returns the result of `submitRecord()`, which can fail or be cancelled. */
   async function submitDraft(values, submitRecord) {
+    const formValues = form.getValues();
     await saveDraft(values);
     try {
       return await submitRecord();
     } finally {
       // The values are stored, so closing the form must not warn about unsaved input.
-      form.reset(values, { keepValues: true });
+      form.reset(formValues, { keepValues: true });
     }
   }
 

@@ -1,13 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import { compareDescendingBy } from '../utils/comparators';
+import { compareNewestFirst } from '../utils/comparators';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { buildListKey } from './displayedRecords';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
 
 const PAGE_SIZE = 100;
-const compareNewestFirst = compareDescendingBy('createdAt');
 const matchAnyRecord = () => true;
 
 /** Returns every record of the entity that is on the phone, in no particular order. */

@@ -16,3 +16,11 @@ export function compareDescendingBy(field) {
   const compareAscending = compareAscendingBy(field);
   return (first, second) => compareAscending(second, first);
 }
+
+export const compareOldestFirst = compareAscendingBy('createdAt');
+export const compareNewestFirst = compareDescendingBy('createdAt');
+export const compareByOrder = compareAscendingBy('order');
+
+export function compareByLabel(first, second) {
+  return first.label.localeCompare(second.label);
+}

@@ -4,3 +4,8 @@ export function moveElement(elements, fromIndex, toIndex) {
   orderedElements.splice(toIndex, 0, elements[fromIndex]);
   return orderedElements;
 }
+
+/** Returns the `order` that puts a new record after `sortedRecords`. */
+export function getNextOrder(sortedRecords) {
+  return (sortedRecords.at(-1)?.order ?? -1) + 1;
+}

@@ -12,3 +12,18 @@ export function addTags(tags, newTags) {
   }
   return allTags;
 }
+
+/** Lists the distinct tags of `records`, most used first. Spellings that differ in case are one. */
+export function listTagsByUsage(records) {
+  const usageByKey = new Map();
+
+  for (const tag of records.flatMap((record) => record.tags ?? [])) {
+    const key = tag.toLowerCase();
+    const usage = usageByKey.get(key) ?? { tag, recordCount: 0 };
+    usage.recordCount += 1;
+    usageByKey.set(key, usage);
+  }
+  return [...usageByKey.values()]
+    .sort((first, second) => second.recordCount - first.recordCount)
+    .map((usage) => usage.tag);
+}

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useFormState } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { Notice } from '../components/Notice';
 import { layoutStyles, Row } from '../components/Stack';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
+import { ErrorNotice } from '../states/ErrorNotice';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -39,9 +39,7 @@ export function FormScreen({
 
   const footer = (
     <>
-      {Boolean(primary.errorMessage) && (
-        <Notice tone="danger" icon={CircleAlert} message={primary.errorMessage} />
-      )}
+      <ErrorNotice message={primary.errorMessage} />
       {Boolean(disabledReason) && (
         <Notice tone="neutral" icon={CloudOff} message={disabledReason} />
       )}

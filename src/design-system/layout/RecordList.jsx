@@ -1,14 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Notice } from '../components/Notice';
 import { Column } from '../components/Stack';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { PartialListNotice } from '../states/PartialListNotice';
 import { ListShimmer } from '../states/Shimmer';
 import { ErrorState } from '../states/StandardStates';
 import { sizes, spacing } from '../tokens/layout';
@@ -45,9 +44,7 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  const partialNotice = list.isPartial && (
-    <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
-  );
+  const partialNotice = list.isPartial && <PartialListNotice />;
 
   if (list.isLoading) {
     return <ListShimmer />;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useRecordList } from '../../sync/useRecordList';
 import { compareDescendingBy } from '../../utils/comparators';
 import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
@@ -55,26 +55,14 @@ export function useActivityEdits() {
 export function useActivityDeletion(form) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('activities');
 
-  const [deleteActivity] = useAction(async (activity) => {
-    const isConfirmed = await confirmAction({
+  return (activity) =>
+    confirmAndDelete(activity, {
       title: t(`editor.${activity.kind}.deleteTitle`),
       message: t('editor.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t(`editor.${activity.kind}.deleted`),
+      form,
+      onDeleted: form && (() => navigation.goBack()),
     });
-    if (!isConfirmed) {
-      return;
-    }
-
-    form?.reset();
-    await deleteRecord('activities', activity);
-    showSuccess(t(`editor.${activity.kind}.deleted`));
-    if (form) {
-      navigation.goBack();
-    }
-  });
-  return deleteActivity;
 }

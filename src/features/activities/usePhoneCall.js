@@ -6,7 +6,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { canEditParent } from './activityPermissions';
 import { buildDialUrl } from './dialUrl';
 
-/** Returns `placeCall`, which opens the dialer, and `logCall`, which opens the call form. */
+/** Returns `startCall`, which opens the dialer, and `logCall`, which opens the call form. */
 export function usePhoneCall({ parentType, parentId, name, phone }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function usePhoneCall({ parentType, parentId, name, phone }) {
     }
   }
 
-  async function placeCall() {
+  async function startCall() {
     try {
       await links.openUrl(buildDialUrl(phone));
     } catch {
@@ -46,5 +46,5 @@ export function usePhoneCall({ parentType, parentId, name, phone }) {
     }
   }
 
-  return { placeCall, logCall };
+  return { startCall, logCall };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { requiredEmailRule } from '../../api/validation';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { createRecordSearch } from '../../utils/search';
 
@@ -23,9 +24,10 @@ export function useSuppressionList({ searchText, reason }) {
 
 export function useSuppressionActions() {
   const { t } = useTranslation('campaigns');
-  const { confirmAction, promptText } = useDialogs();
+  const { promptText } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, deleteRecord } = useRecordEdits();
+  const { createRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('suppressions');
   const suppressions = useCachedRecords('suppressions');
 
   const isUnlisted = (email) =>
@@ -46,17 +48,14 @@ export function useSuppressionActions() {
     }
   });
 
-  const [removeSuppression] = useAction(async (suppression) => {
-    const isConfirmed = await confirmAction({
+  function removeSuppression(suppression) {
+    return confirmAndDelete(suppression, {
       title: t('suppressions.removeTitle'),
       message: t('suppressions.removeMessage', { email: suppression.email }),
       confirmLabel: t('suppressions.removeConfirm'),
+      successMessage: t('suppressions.removed'),
     });
-    if (isConfirmed) {
-      await deleteRecord('suppressions', suppression);
-      showSuccess(t('suppressions.removed'));
-    }
-  });
+  }
 
   return { addSuppression, removeSuppression };
 }

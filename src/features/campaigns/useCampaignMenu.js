@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { getDuplicateValues, NEW_CAMPAIGN_LOCAL_VALUES } from './campaignForm';
 
 /** Returns `openMenu()`. */
 export function useCampaignMenu(campaign) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
-  const { confirmAction, promptText, showActions } = useDialogs();
+  const { promptText, showActions } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('campaigns');
   const offlineReason = useOfflineReason();
 
   const [duplicateCampaign] = useAction(async () => {
@@ -38,18 +40,15 @@ export function useCampaignMenu(campaign) {
     }
   });
 
-  const [deleteCampaign] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteCampaign() {
+    return confirmAndDelete(campaign, {
       title: t('deletion.title', { name: campaign.name }),
       message: t(campaign.startedAt ? 'deletion.sentMessage' : 'deletion.unsentMessage'),
       confirmLabel: t('deletion.confirm'),
+      successMessage: t('deletion.done'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord('campaigns', campaign);
-      showSuccess(t('deletion.done'));
-      navigation.goBack();
-    }
-  });
+  }
 
   // A deletion that waits in the outbox would not stop the scheduled send.
   const deletionDisabledReason = campaign.state === 'scheduled' ? offlineReason : undefined;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareAscendingBy } from '../../utils/comparators';
+import { compareOldestFirst } from '../../utils/comparators';
 import { formatTimeAgo } from '../../utils/dates';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 
 const NEW_FORM_LOCAL_VALUES = { kind: 'web_form', enabled: true, url: null, lastLeadAt: null };
-const compareOldestFirst = compareAscendingBy('createdAt');
 
 export function useCaptureSourceList() {
   return useRecordList('capture-sources', { compareRecords: compareOldestFirst });
@@ -40,9 +40,10 @@ export function useSourceStatusText(source) {
 export function useWebFormActions() {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
-  const { promptText, confirmAction } = useDialogs();
+  const { promptText } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('capture-sources');
   const nameFieldProps = { label: t('fields.name'), placeholder: t('webForm.namePlaceholder') };
 
   const [createForm] = useAction(async () => {
@@ -72,18 +73,14 @@ export function useWebFormActions() {
     }
   });
 
-  const [deleteForm] = useAction(async (source) => {
-    const isConfirmed = await confirmAction({
+  function deleteForm(source) {
+    return confirmAndDelete(source, {
       title: t('webForm.deleteTitle', { name: source.name }),
       message: t('webForm.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('webForm.deleted'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord('capture-sources', source);
-      showSuccess(t('webForm.deleted'));
-      navigation.goBack();
-    }
-  });
+  }
 
   return { createForm, renameForm, deleteForm };
 }

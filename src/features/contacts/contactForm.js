@@ -8,15 +8,14 @@ import {
   optionalEmailRule,
 } from '../../api/validation';
 import { useCachedRecords } from '../../sync/useRecordList';
+import { hasDuplicateEmail } from '../../utils/emails';
 import { customFieldsRule } from '../customFields/customFieldValues';
 
 function checkEmailUnused(email, { options, createError }) {
   const { contacts, contactId } = options.context;
-  const duplicate =
-    email &&
-    contacts.find(
-      (contact) => contact.id !== contactId && contact.email?.toLowerCase() === email.toLowerCase(),
-    );
+  const duplicate = contacts.find((contact) =>
+    hasDuplicateEmail(contact, { id: contactId, email }),
+  );
   return (
     !duplicate ||
     createError({ message: () => t('contacts:editor.duplicateEmail', { name: duplicate.name }) })

@@ -5,8 +5,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
-import { useRecordEdits } from '../../sync/syncHooks';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCanOpenScreen } from '../featureRegistry';
 
 /** Returns the ActionList entries that the member may use on a contact. */
@@ -15,23 +14,17 @@ export function useContactMenu(contact, { opportunities, tickets }) {
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
   const canDelete = usePermission('contacts.delete');
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('contacts');
   const isInUse = opportunities.length + tickets.length > 0;
 
-  const [deleteContact] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteContact() {
+    return confirmAndDelete(contact, {
       title: t('detail.deleteTitle', { name: contact.name }),
       message: t('detail.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('detail.deleted'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord('contacts', contact);
-      showSuccess(t('detail.deleted'));
-      navigation.goBack();
-    }
-  });
+  }
 
   function buildLink({ screen, params, ...action }) {
     return (

@@ -23,7 +23,7 @@ export function useRelatedRecords({ id: contactId, version }) {
   });
   const { records: opportunities } = useOpportunityList({ contactId });
   const summaryQuery = useServerQuery({
-    queryKey: ['contactSummary', contactId],
+    queryKey: ['contact-summary', contactId],
     fetchData: (api) => fetchContactSummary(api, contactId),
     isPersisted: false,
     enabled: needsSummary && isOnServer,

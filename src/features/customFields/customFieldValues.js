@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { mixed } from 'yup';
 import { formatDate } from '../../utils/dates';
+import { formatNumberInput } from '../../utils/numberInput';
 import { formatNumber } from '../../utils/numbers';
-import { formatNumberInput } from './numberInput';
 
 const EXAMPLE_NUMBER = 12.5;
 

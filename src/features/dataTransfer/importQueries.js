@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { SERVER_QUERY_PREFIX } from '../../sync/serverQueries';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useServerList } from '../../sync/useServerList';
@@ -12,24 +11,11 @@ const IMPORTS_KEY = [SERVER_QUERY_PREFIX, 'imports'];
 const POLL_INTERVAL_MS = 1000;
 
 export function usePastImports() {
-  const { queryClient } = useWorkspaceSync();
-  const list = useServerList({ queryKey: ['imports', 'list'], fetchPage: fetchImportPage });
-  const hasActiveImport = list.records.some(isImportActive);
-
-  useEffect(() => {
-    if (!hasActiveImport) {
-      return undefined;
-    }
-    const reloadList = () =>
-      queryClient.invalidateQueries(
-        { queryKey: [...IMPORTS_KEY, 'list'] },
-        { cancelRefetch: false },
-      );
-    const intervalId = setInterval(reloadList, POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [hasActiveImport, queryClient]);
-
-  return list;
+  return useServerList({
+    queryKey: ['imports', 'list'],
+    fetchPage: fetchImportPage,
+    getPollIntervalMs: (imports) => imports.some(isImportActive) && POLL_INTERVAL_MS,
+  });
 }
 
 export function useImportRows(id, filters) {

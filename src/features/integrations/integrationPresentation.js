@@ -45,7 +45,10 @@ export function describeCounts(counts) {
 /** @param {import('../../api/schema').components['schemas']['SkippedRecord']} skippedRecord */
 export function describeSkipReason({ reasonCode, detail }, { vendor, currency }) {
   if (reasonCode === 'INVALID_VALUE') {
-    return t([`integrations:skipped.invalidFields.${detail}`, 'integrations:skipped.invalidValue']);
+    return t([
+      `integrations:skipped.invalidFields.${detail}`,
+      'integrations:skipped.reasons.INVALID_VALUE',
+    ]);
   }
   return t(`integrations:skipped.reasons.${reasonCode}`, { detail, vendor, currency });
 }

@@ -3,8 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
-import { useRecordEdits } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useRecordRequest } from '../../sync/useRecordRequest';
 import { unpublishLandingPage } from './api';
 
@@ -14,33 +14,31 @@ export function usePageMenu(page) {
   const navigation = useNavigation();
   const { confirmAction, showActions } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('landing-pages');
   const sendRecordRequest = useRecordRequest('landing-pages');
   const offlineReason = useOfflineReason();
 
-  /** @param {'unpublish' | 'deletion'} stringsKey */
-  function confirmChange(stringsKey) {
-    return confirmAction({
-      title: t(`${stringsKey}.title`, { title: page.title }),
-      message: t(`${stringsKey}.message`),
-      confirmLabel: t(`${stringsKey}.confirm`),
-    });
-  }
-
   const [unpublishPage] = useAction(async () => {
-    if (await confirmChange('unpublish')) {
+    const isConfirmed = await confirmAction({
+      title: t('unpublish.title', { title: page.title }),
+      message: t('unpublish.message'),
+      confirmLabel: t('unpublish.confirm'),
+    });
+    if (isConfirmed) {
       await sendRecordRequest(page.id, unpublishLandingPage);
       showSuccess(t('unpublish.done'));
     }
   });
 
-  const [deletePage] = useAction(async () => {
-    if (await confirmChange('deletion')) {
-      await deleteRecord('landing-pages', page);
-      showSuccess(t('deletion.done'));
-      navigation.goBack();
-    }
-  });
+  function deletePage() {
+    return confirmAndDelete(page, {
+      title: t('deletion.title', { title: page.title }),
+      message: t('deletion.message'),
+      confirmLabel: t('deletion.confirm'),
+      successMessage: t('deletion.done'),
+      onDeleted: () => navigation.goBack(),
+    });
+  }
 
   const actions = [
     page.published && {

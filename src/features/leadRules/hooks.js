@@ -1,10 +1,7 @@
-import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
-import { compareAscendingBy, compareDescendingBy } from '../../utils/comparators';
-import { moveElement } from '../../utils/ordering';
+import { compareDescendingBy, compareOldestFirst } from '../../utils/comparators';
 
 const compareByPoints = compareDescendingBy('points');
-const compareOldestFirst = compareAscendingBy('createdAt');
 
 /** The order in which the server checks routing rules. */
 function compareByPrecedence(first, second) {
@@ -17,16 +14,4 @@ export function useScoringRuleList() {
 
 export function useRoutingRuleList() {
   return useRecordList('routing-rules', { compareRecords: compareByPrecedence });
-}
-
-/** Returns `moveRule(fromIndex, toIndex)`, which also separates rules that have equal orders. */
-export function useRoutingRuleReordering(rules) {
-  const { updateRecord } = useRecordEdits();
-
-  return (fromIndex, toIndex) =>
-    Promise.all(
-      moveElement(rules, fromIndex, toIndex).map((rule, order) =>
-        updateRecord('routing-rules', rule, { order }),
-      ),
-    );
 }

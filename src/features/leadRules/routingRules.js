@@ -16,7 +16,7 @@ const NEW_RULE_VALUES = {
   mode: 'round_robin',
 };
 
-const VALUE_RULES_BY_FIELD = {
+const VALUE_RULE_BY_FIELD = {
   any: string(),
   minScore: buildIntegerRule('Score'),
   emailDomain: textValueRule.matches(/^@?[^\s@/]+\.[^\s@/]+$/, {
@@ -29,8 +29,7 @@ export const routingRuleResolver = yupResolver(
   lazy(({ conditionField }, { context }) =>
     object({
       conditionValue:
-        VALUE_RULES_BY_FIELD[conditionField] ??
-        buildValueRule(conditionField, context.customFields),
+        VALUE_RULE_BY_FIELD[conditionField] ?? buildValueRule(conditionField, context.customFields),
       targetMemberIds: array().min(1, () => t('leadRules:routing.targetsRequired')),
     }),
   ),
@@ -97,12 +96,12 @@ export function describeRoutingAction(rule, ownerOptions) {
 /** Explains why `rules[index]` can assign no lead; undefined when it can. */
 export function findRoutingWarning(rules, index, ownerOptions) {
   const hasActiveTarget = (rule) => listTargetNames(rule, ownerOptions).length > 0;
-  const takesEveryLead = (rule) => rule.conditionField === 'any' && hasActiveTarget(rule);
+  const matchesEveryLead = (rule) => rule.conditionField === 'any' && hasActiveTarget(rule);
 
   if (!hasActiveTarget(rules[index])) {
     return t('leadRules:routing.warnings.noActiveTarget');
   }
-  return rules.slice(0, index).some(takesEveryLead)
+  return rules.slice(0, index).some(matchesEveryLead)
     ? t('leadRules:routing.warnings.unreachable')
     : undefined;
 }

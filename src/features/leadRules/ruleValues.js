@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { buildRequiredTextRule } from '../../api/validation';
+import { formatNumberInput, parseNumberInput } from '../../utils/numberInput';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
-import { formatNumberInput, parseNumberInput } from '../customFields/numberInput';
 import { describeRuleField } from '../leads/ruleConditions';
 
 export const textValueRule = buildRequiredTextRule('ShortText').trim();

@@ -3,6 +3,7 @@ import { usePermission, useProfile } from '../../api/sessionHooks';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
+import { listTagsByUsage } from '../../utils/tags';
 import { fetchSalesDashboard } from './api';
 import {
   buildFilterMatcher,
@@ -10,9 +11,6 @@ import {
   toServerFilters,
   UNASSIGNED_QUEUE_FILTERS,
 } from './leadFilters';
-import { listTagsByUsage } from './leadTags';
-
-export { buildLeadMatcher } from './leadFilters';
 
 // The server scores a lead, so a new one has no score until it has synced.
 const NEW_LEAD_LOCAL_VALUES = { status: 'new', score: null, scoreBreakdown: [] };

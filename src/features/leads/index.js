@@ -8,7 +8,7 @@ import { LeadDetailScreen } from './screens/LeadDetailScreen';
 import { LeadFormScreen } from './screens/LeadFormScreen';
 import { LeadsScreen } from './screens/LeadsScreen';
 import strings from './strings.json';
-import { leadTimelineEvents } from './timelineEvents';
+import { LEAD_EVENT_TYPES } from './timelineEvents';
 
 export const leadsFeature = {
   name: 'leads',
@@ -51,5 +51,5 @@ export const leadsFeature = {
       getTitle: (view) => view.name,
     },
   ],
-  timelineEvents: leadTimelineEvents,
+  timelineEvents: LEAD_EVENT_TYPES,
 };

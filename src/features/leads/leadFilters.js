@@ -1,5 +1,5 @@
 import { getContractSchema } from '../../api/validation';
-import { compareDescendingBy } from '../../utils/comparators';
+import { compareDescendingBy, compareNewestFirst } from '../../utils/comparators';
 import { createRecordSearch } from '../../utils/search';
 import { hasTag } from '../../utils/tags';
 import { OPEN_LEAD_STATUSES } from './leadStatus';
@@ -23,7 +23,7 @@ export const buildLeadMatcher = createRecordSearch([
 const compareHighestScoreFirst = compareDescendingBy('score');
 
 export const LEAD_COMPARATORS = {
-  newest: compareDescendingBy('createdAt'),
+  newest: compareNewestFirst,
   // A lead that has not synced has no score. It comes first, so that its author finds it.
   score: (first, second) =>
     Number(second.score === null) - Number(first.score === null) ||

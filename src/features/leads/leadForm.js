@@ -37,13 +37,3 @@ export function getLeadFormValues(lead) {
     customFields: lead?.customFields ?? {},
   };
 }
-
-/** Compares without regard to case. A blank `email` matches no record. */
-export function hasEmail(record, email) {
-  return Boolean(email) && record.email?.toLowerCase() === email.toLowerCase();
-}
-
-/** The server does not hold a rejected edit, so its email is still available. */
-export function isDuplicateLead(otherLead, { id, email }) {
-  return otherLead.id !== id && otherLead.syncStatus !== 'rejected' && hasEmail(otherLead, email);
-}

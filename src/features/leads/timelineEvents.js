@@ -5,7 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import { abbreviateName } from '../../utils/names';
 import { describeRoutingCondition } from './ruleConditions';
 
-export const leadTimelineEvents = [
+export const LEAD_EVENT_TYPES = [
   {
     type: 'lead_assigned',
     icon: Route,

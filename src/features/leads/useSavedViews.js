@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCachedRecords } from '../../sync/useRecordList';
 import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
 
@@ -25,9 +26,10 @@ export function useSavedViews(filters) {
 
 export function useSavedViewActions() {
   const { t } = useTranslation('leads');
-  const { promptText, confirmAction } = useDialogs();
+  const { promptText } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('saved-views');
 
   function promptName(title, initialText) {
     return promptText({
@@ -54,17 +56,13 @@ export function useSavedViewActions() {
     }
   });
 
-  const [deleteView] = useAction(async (view) => {
-    const isConfirmed = await confirmAction({
+  function deleteView(view) {
+    return confirmAndDelete(view, {
       title: t('views.deleteTitle', { name: view.name }),
       message: t('views.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('views.deleted'),
     });
-    if (isConfirmed) {
-      await deleteRecord('saved-views', view);
-      showSuccess(t('views.deleted'));
-    }
-  });
+  }
 
   return { createView, renameView, deleteView };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords } from '../../sync/useRecordList';
+import { compareByLabel } from '../../utils/comparators';
 
 /** The roles that can own leads and opportunities. */
 export const SALES_ROLES = ['admin', 'manager', 'rep'];
@@ -28,7 +29,23 @@ export function useMemberOptions(roles) {
           label: member.displayName,
           detail: t(`roles.${member.role}`),
         }))
-        .sort((first, second) => first.label.localeCompare(second.label)),
+        .sort(compareByLabel),
     [members, roles, t],
   );
+}
+
+/** Lists the possible owners, and also `currentOwnerId` when that member can no longer be one. */
+export function useOwnerOptions(currentOwnerId) {
+  const options = useMemberOptions(SALES_ROLES);
+  const currentOwner = useMember(currentOwnerId);
+
+  if (!currentOwner || options.some(({ value }) => value === currentOwnerId)) {
+    return options;
+  }
+  return [...options, { value: currentOwnerId, label: currentOwner.displayName }];
+}
+
+export function useOwnerFilterOptions(currentOwnerId) {
+  const { t } = useTranslation();
+  return [...useOwnerOptions(currentOwnerId), { value: 'none', label: t('unassigned') }];
 }

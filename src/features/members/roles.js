@@ -3,7 +3,7 @@ import { getEnumValues } from '../../api/validation';
 
 const ROLES = getEnumValues('Role');
 
-export const TONES_BY_ROLE = {
+export const TONE_BY_ROLE = {
   admin: 'warning',
   manager: 'primary',
   rep: 'primary',

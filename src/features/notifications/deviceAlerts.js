@@ -16,15 +16,15 @@ async function readValue(storage, key) {
 }
 
 /** Returns the notifications that no earlier call saw. Those of the first load are not new. */
-async function takeArrivals(storage, records) {
+async function collectNewRecords(storage, records) {
   const storedIds = await readValue(storage, KNOWN_IDS_KEY);
   const knownIds = new Set(storedIds);
-  const arrivals = records.filter(({ id }) => !knownIds.has(id));
+  const newRecords = records.filter(({ id }) => !knownIds.has(id));
 
-  if (!storedIds || arrivals.length > 0) {
+  if (!storedIds || newRecords.length > 0) {
     await storage.setItem(KNOWN_IDS_KEY, JSON.stringify(records.map(({ id }) => id)));
   }
-  return storedIds ? arrivals : [];
+  return storedIds ? newRecords : [];
 }
 
 /** Returns the reminders that the phone has shown or will show. */
@@ -47,13 +47,13 @@ async function updateReminders({ storage, notifications, workspace }, reminders)
   return activeReminders;
 }
 
-function buildAlerts(workspace, arrivals) {
+function buildAlerts(workspace, newRecords) {
   const workspaceId = workspace.id;
-  if (arrivals.length > MAX_SEPARATE_ALERT_COUNT) {
-    const title = t('notifications:summary', { count: arrivals.length });
-    return [{ id: arrivals[0].id, title, body: workspace.name, data: { workspaceId } }];
+  if (newRecords.length > MAX_SEPARATE_ALERT_COUNT) {
+    const title = t('notifications:summary', { count: newRecords.length });
+    return [{ id: newRecords[0].id, title, body: workspace.name, data: { workspaceId } }];
   }
-  return arrivals.map(({ id, kind, title, parentType, parentId }) => ({
+  return newRecords.map(({ id, kind, title, parentType, parentId }) => ({
     id,
     title: getKindLabel(kind),
     body: title,
@@ -83,7 +83,7 @@ async function applyUpdate({ profile, workspaceSync, notifications, requestPermi
     return;
   }
 
-  const arrivals = await takeArrivals(storage, records);
+  const newRecords = await collectNewRecords(storage, records);
   if (permissionStatus !== 'granted') {
     return;
   }
@@ -92,9 +92,9 @@ async function applyUpdate({ profile, workspaceSync, notifications, requestPermi
   const repeatsReminder = ({ kind, parentId }) =>
     kind === 'ticket_due_soon' &&
     activeReminders.some(({ id }) => id === buildReminderId(workspace, parentId));
-  const alertedArrivals = arrivals.filter((entry) => needsAlert(entry) && !repeatsReminder(entry));
+  const alertedRecords = newRecords.filter((entry) => needsAlert(entry) && !repeatsReminder(entry));
 
-  for (const alert of buildAlerts(workspace, alertedArrivals)) {
+  for (const alert of buildAlerts(workspace, alertedRecords)) {
     await notifications.showNotification(alert);
   }
 }

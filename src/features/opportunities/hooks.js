@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { useRecordOrContactMatcher } from '../contacts/hooks';
-import { SALES_ROLES, useMember, useMemberOptions } from '../members/hooks';
 import { fetchPipeline } from './api';
 import { toMonthParameters } from './closePeriods';
 import {
@@ -76,20 +74,4 @@ export function usePipelineTotals({ ownerId, closeFrom, closeTo }, stages) {
 export function useCustomerName({ contactId, contactName, contactCompany }) {
   const contact = useCachedRecord('contacts', contactId);
   return contact ? contact.company || contact.name : contactCompany || contactName;
-}
-
-/** Lists the possible owners, and also `currentOwnerId` when that member can no longer be one. */
-export function useOwnerOptions(currentOwnerId) {
-  const options = useMemberOptions(SALES_ROLES);
-  const currentOwner = useMember(currentOwnerId);
-
-  if (!currentOwner || options.some(({ value }) => value === currentOwnerId)) {
-    return options;
-  }
-  return [...options, { value: currentOwnerId, label: currentOwner.displayName }];
-}
-
-export function useOwnerFilterOptions(currentOwnerId) {
-  const { t } = useTranslation();
-  return [...useOwnerOptions(currentOwnerId), { value: 'none', label: t('unassigned') }];
 }

@@ -1,4 +1,8 @@
-import { compareAscendingBy, compareDescendingBy } from '../../utils/comparators';
+import {
+  compareAscendingBy,
+  compareDescendingBy,
+  compareNewestFirst,
+} from '../../utils/comparators';
 import { createRecordSearch } from '../../utils/search';
 
 const compareByIdDescending = compareDescendingBy('id');
@@ -7,7 +11,7 @@ export const COMPARATOR_BY_SORT = {
   amount: (first, second) => second.amount - first.amount || compareByIdDescending(first, second),
   closeDate: compareAscendingBy('closeDate'),
   latestCloseDate: compareDescendingBy('closeDate'),
-  newest: compareDescendingBy('createdAt'),
+  newest: compareNewestFirst,
 };
 
 export const buildOpportunityMatcher = createRecordSearch([

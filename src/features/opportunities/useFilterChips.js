@@ -3,10 +3,10 @@ import { usePermission, useProfile } from '../../api/sessionHooks';
 import { getEnumValues } from '../../api/validation';
 import { useCachedRecord } from '../../sync/useRecord';
 import { formatDate, getTodayInTimeZone } from '../../utils/dates';
+import { useOwnerFilterOptions } from '../members/hooks';
 import { useStages } from '../stages/hooks';
 import { listStageOptions } from '../stages/stageRules';
 import { getPeriodRange } from './closePeriods';
-import { useOwnerFilterOptions } from './hooks';
 
 const PERIOD_NAMES = [
   'thisMonth',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { buildOptionalTextRule } from '../../api/validation';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
-import { useRecordEdits } from '../../sync/syncHooks';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { getTodayInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { SALES_ROLES, useMemberOptions } from '../members/hooks';
@@ -89,10 +89,10 @@ export function useRecordActions(opportunity) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
   const ownerOptions = useMemberOptions(SALES_ROLES);
-  const { chooseOption, confirmAction } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { showSuccess } = useFeedback();
   const { updateOpportunity } = useOpportunityEdits();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('opportunities');
 
   const [reassignOpportunity] = useAction(async () => {
     const option = await chooseOption({
@@ -107,18 +107,14 @@ export function useRecordActions(opportunity) {
     }
   });
 
-  const [deleteOpportunity] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteOpportunity() {
+    return confirmAndDelete(opportunity, {
       title: t('commands.deleteTitle', { title: opportunity.title }),
       message: t('commands.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('commands.deleted'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord('opportunities', opportunity);
-      showSuccess(t('commands.deleted'));
-      navigation.goBack();
-    }
-  });
+  }
 
   return { reassignOpportunity, deleteOpportunity };
 }

@@ -3,7 +3,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 
 export const FREE_PLAN_ID = 'free';
 
-const TONES_BY_ERROR_CODE = {
+const TONE_BY_ERROR_CODE = {
   PURCHASE_CANCELLED: 'neutral',
   PURCHASE_PENDING: 'info',
   STORE_UNREACHABLE: 'warning',
@@ -33,5 +33,5 @@ export function describeRestore(activePlanId) {
 }
 
 export function describeBillingError(error) {
-  return { tone: TONES_BY_ERROR_CODE[error.code] ?? 'danger', message: getErrorMessage(error) };
+  return { tone: TONE_BY_ERROR_CODE[error.code] ?? 'danger', message: getErrorMessage(error) };
 }

@@ -4,7 +4,7 @@ import { useMemberPreference } from '../../preferences/usePreference';
 import { useRecordList } from '../../sync/useRecordList';
 import { useContactList } from '../contacts/hooks';
 import { useFeatureEntries } from '../featureRegistry';
-import { buildLeadMatcher } from '../leads/hooks';
+import { buildLeadMatcher } from '../leads/leadFilters';
 import { useOpportunityList } from '../opportunities/hooks';
 import { useTicketList } from '../tickets/hooks';
 

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { object, string } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
+import { compareByLabel } from '../../utils/comparators';
 import { getNetworkName } from './socialPresentation';
 
 const EDITABLE_STATUSES = ['draft', 'scheduled', 'failed'];
@@ -42,7 +43,7 @@ export function listPageOptions(connections, post) {
       value: id,
       label: `${pageName} · ${getNetworkName(provider)}`,
     }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort(compareByLabel);
 }
 
 /** Lists "No link", the published landing pages, and the one that `post` links. */
@@ -54,7 +55,7 @@ export function listLandingPageOptions(landingPages, post) {
       label: title,
       description: url ?? t('social:editor.unpublishedPage'),
     }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort(compareByLabel);
 
   return [{ value: null, label: t('social:editor.noLink') }, ...options];
 }

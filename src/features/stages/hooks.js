@@ -1,9 +1,7 @@
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareAscendingBy } from '../../utils/comparators';
-import { moveElement } from '../../utils/ordering';
-
-const compareByOrder = compareAscendingBy('order');
+import { compareByOrder } from '../../utils/comparators';
+import { getNextOrder } from '../../utils/ordering';
 
 export function useStageList() {
   return useRecordList('stages', { compareRecords: compareByOrder });
@@ -20,17 +18,8 @@ export function useStageEdits() {
   const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
 
   return {
-    createStage: (values) =>
-      createRecord('stages', { ...values, order: (stages.at(-1)?.order ?? -1) + 1 }),
+    createStage: (values) => createRecord('stages', { ...values, order: getNextOrder(stages) }),
     updateStage: (stage, values) => updateRecord('stages', stage, values),
-
-    /** Renumbers every stage, because offline edits on two phones can leave equal orders. */
-    moveStage: (fromIndex, toIndex) =>
-      Promise.all(
-        moveElement(stages, fromIndex, toIndex).map((stage, order) =>
-          updateRecord('stages', stage, { order }),
-        ),
-      ),
 
     deleteStage(stage, destinationStageId) {
       const sideEffects = opportunities

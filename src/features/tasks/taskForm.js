@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { mixed, object } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
+import { compareByLabel } from '../../utils/comparators';
 import { buildDuePresets } from '../activities/duePresets';
 
 /** The roles that read every record of a type. Any other member reads only their own. */
@@ -44,5 +45,5 @@ export function listAssigneeOptions(members, { parentType, ownerId }) {
       label: displayName,
       detail: t(`roles.${role}`),
     }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort(compareByLabel);
 }

@@ -5,7 +5,7 @@ import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { compareAscendingBy, compareDescendingBy } from '../../utils/comparators';
+import { compareAscendingBy, compareNewestFirst } from '../../utils/comparators';
 import { createRecordSearch } from '../../utils/search';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -14,7 +14,7 @@ import { fetchTicketCounts } from './api';
 import { buildTicketFilter, countTickets } from './ticketFilters';
 
 const COMPARATOR_BY_SORT = {
-  newest: compareDescendingBy('createdAt'),
+  newest: compareNewestFirst,
   due: compareAscendingBy('dueAt'),
 };
 
@@ -51,7 +51,7 @@ export function useTicketCounts(filters) {
   const serverFilters = { ...filters, q: useDebouncedValue(filters.q) };
 
   const serverQuery = useServerQuery({
-    queryKey: ['ticketCounts', serverFilters],
+    queryKey: ['ticket-counts', serverFilters],
     fetchData: (api) => fetchTicketCounts(api, serverFilters),
     entities: ['tickets'],
     isPersisted: !Object.values(serverFilters).some(Boolean),

@@ -9,31 +9,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
-import { useRecordEdits } from '../../sync/syncHooks';
+import { useDialogs } from '../../design-system';
+import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useTicketActions } from './useTicketActions';
-
-function useTicketDeletion(ticket) {
-  const { t } = useTranslation('tickets');
-  const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
-
-  const [deleteTicket] = useAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('commands.deleteTitle'),
-      message: t('commands.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-    });
-    if (isConfirmed) {
-      await deleteRecord('tickets', ticket);
-      showSuccess(t('feedback.deleted'));
-      navigation.goBack();
-    }
-  });
-  return deleteTicket;
-}
 
 export function useTicketHeaderActions(ticket) {
   const { t } = useTranslation('tickets');
@@ -41,8 +19,17 @@ export function useTicketHeaderActions(ticket) {
   const canEdit = usePermission('tickets.edit');
   const { showActions } = useDialogs();
   const { changeStatus, isAssignedToMember, assignToMember } = useTicketActions(ticket);
-  const deleteTicket = useTicketDeletion(ticket);
+  const confirmAndDelete = useRecordDeletion('tickets');
   const { id, status, subject } = ticket;
+
+  function deleteTicket() {
+    return confirmAndDelete(ticket, {
+      title: t('commands.deleteTitle'),
+      message: t('commands.deleteMessage'),
+      successMessage: t('feedback.deleted'),
+      onDeleted: () => navigation.goBack(),
+    });
+  }
 
   const infoAction = {
     icon: Info,

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { getEnumValues } from '../../api/validation';
+import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
 import { SALES_ROLES, SUPPORT_ROLES } from '../members/hooks';
 
@@ -66,7 +67,7 @@ function listChoiceOptions(name, target, { stages, members }) {
     return members
       .filter((member) => target.assigneeRoles.includes(member.role))
       .map((member) => ({ value: member.id, label: member.displayName }))
-      .sort((first, second) => first.label.localeCompare(second.label));
+      .sort(compareByLabel);
   }
   return getEnumValues(`${target.schemaName}Fields.${name}`).map((value) => ({
     value,

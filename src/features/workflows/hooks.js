@@ -1,14 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareAscendingBy } from '../../utils/comparators';
+import { compareByOrder, compareOldestFirst } from '../../utils/comparators';
 import { useStages } from '../stages/hooks';
 import { summarizeRuns } from './runSummary';
 
-// The order in which the server starts workflows.
-const compareOldestFirst = compareAscendingBy('createdAt');
-const compareByOrder = compareAscendingBy('order');
-
+/** Lists workflows in the order in which the server starts them. */
 export function useWorkflowList() {
   return useRecordList('workflows', { compareRecords: compareOldestFirst });
 }

@@ -31,7 +31,7 @@ export function QuickActions({ parentType, parentId, name, phone, email }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const profile = useProfile();
-  const { placeCall, logCall } = usePhoneCall({ parentType, parentId, name, phone });
+  const { startCall, logCall } = usePhoneCall({ parentType, parentId, name, phone });
   const parent = { parentType, parentId };
 
   if (!canEditParent(profile, parentType)) {
@@ -42,7 +42,7 @@ export function QuickActions({ parentType, parentId, name, phone, email }) {
       <ActionTile
         icon={Phone}
         label={t(phone ? 'kinds.call' : 'call.log')}
-        onPress={phone ? placeCall : logCall}
+        onPress={phone ? startCall : logCall}
       />
       <ActionTile
         icon={Mail}

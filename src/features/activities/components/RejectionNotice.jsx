@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../design-system';
+import { ErrorNotice } from '../../../design-system';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { listEffects } from '../../../sync/outboxItems';
 import { useOutboxItems } from '../../../sync/syncHooks';
@@ -26,7 +25,5 @@ export function RejectionNotice({ recordId, detailScreen }) {
       }
     : { label: t('rejection.review'), onPress: () => navigation.navigate('PendingChanges') };
 
-  return (
-    <Notice tone="danger" icon={CircleAlert} message={getErrorMessage(error)} action={action} />
-  );
+  return <ErrorNotice message={getErrorMessage(error)} action={action} />;
 }

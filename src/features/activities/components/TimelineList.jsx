@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import {
   EmptyState,
   ErrorState,
   FiguresShimmer,
-  Notice,
+  PartialListNotice,
 } from '../../../design-system';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -37,9 +36,7 @@ export function TimelineList({ list, parentId }) {
 
   return (
     <Column gap="lg">
-      {list.isPartial && (
-        <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
-      )}
+      {list.isPartial && <PartialListNotice />}
       {records.length === 0 && (
         <EmptyState
           icon={MessagesSquare}

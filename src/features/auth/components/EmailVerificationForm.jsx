@@ -1,7 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
-import { Button, Column, Notice, useFeedback, useFormSubmit } from '../../../design-system';
+import { Button, Column, ErrorNotice, useFeedback, useFormSubmit } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { resendVerificationCode, verifyEmail } from '../api';
 import { verificationResolver } from '../authForms';
@@ -32,8 +33,8 @@ export function EmailVerificationForm({ onVerified }) {
         onResend={() => resendVerificationCode(session.api)}
         onSubmitEditing={submitForm}
       />
-      {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
-      {Boolean(offlineReason) && <Notice tone="neutral" message={offlineReason} />}
+      <ErrorNotice message={errorMessage} />
+      <OfflineNotice />
       <Button
         label={t('verify.submit')}
         isLoading={isSubmitting}

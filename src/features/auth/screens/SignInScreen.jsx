@@ -7,6 +7,7 @@ import { useSession } from '../../../api/sessionHooks';
 import {
   Button,
   Column,
+  ErrorNotice,
   Notice,
   Row,
   spacing,
@@ -75,7 +76,7 @@ export function SignInScreen({ navigation }) {
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
           style={styles.forgotPassword}
         />
-        {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         <Button label={t('signIn.title')} isLoading={isSubmitting} onPress={submitForm} />
         <Row justify="center" wrap style={styles.registration}>
           <Typography variant="label" color="textSecondary">

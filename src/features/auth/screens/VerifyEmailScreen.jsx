@@ -1,13 +1,14 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { Screen, ScrollContent } from '../../../design-system';
+import { Screen, ScrollContent, useCloseEditor } from '../../../design-system';
 import { EmailVerificationForm } from '../components/EmailVerificationForm';
 import { FormIntroduction } from '../components/FormIntroduction';
 
-export function VerifyEmailScreen({ navigation }) {
+export function VerifyEmailScreen() {
   const { t } = useTranslation('auth');
   const { email } = useProfile().user;
+  const closeEditor = useCloseEditor();
 
   return (
     <Screen>
@@ -17,7 +18,7 @@ export function VerifyEmailScreen({ navigation }) {
           title={t('verify.title')}
           message={t('verify.introduction', { email })}
         />
-        <EmailVerificationForm onVerified={() => navigation.goBack()} />
+        <EmailVerificationForm onVerified={closeEditor} />
       </ScrollContent>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, layoutStyles, Row } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { listSendErrors } from '../campaignForm';
 import { useStateActions } from '../sendHooks';
-import { OfflineNotice } from './OfflineNotice';
 
 export const STATES_WITH_FOOTER = ['draft', 'scheduled', 'failed'];
 

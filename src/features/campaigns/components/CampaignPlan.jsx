@@ -1,9 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
-import { DetailRow, ListGroup, ListItem, Notice } from '../../../design-system';
+import { DetailRow, ErrorNotice, ListGroup, ListItem, Notice } from '../../../design-system';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { formatDateTime } from '../../../utils/dates';
@@ -20,9 +19,7 @@ function DraftNotices({ campaign }) {
   return (
     <>
       {Boolean(campaign.errorCode) && (
-        <Notice
-          tone="danger"
-          icon={CircleAlert}
+        <ErrorNotice
           title={t('plan.scheduleFailed')}
           message={getErrorMessage({ code: campaign.errorCode })}
         />

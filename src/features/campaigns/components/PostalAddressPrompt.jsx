@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useProfile, useSession } from '../../../api/sessionHooks';
 import { buildRequiredTextRule } from '../../../api/validation';
-import { Button, Notice, TextField, useFormSubmit } from '../../../design-system';
+import { Button, ErrorNotice, TextField, useFormSubmit } from '../../../design-system';
 import { useApi } from '../../../sync/syncHooks';
 import { updateWorkspace } from '../../workspaces/api';
 
@@ -37,7 +37,7 @@ export function PostalAddressPrompt({ closeSheet }) {
         autoFocus
         onSubmitEditing={submitForm}
       />
-      {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button label={t('postalAddress.save')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

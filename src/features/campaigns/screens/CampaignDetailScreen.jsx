@@ -7,6 +7,7 @@ import { usePermission } from '../../../api/sessionHooks';
 import {
   Column,
   RecordFallbackScreen,
+  RecordHeading,
   Screen,
   ScrollContent,
   spacing,
@@ -17,12 +18,12 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { useRecord } from '../../../sync/useRecord';
 import { formatTimeAgo } from '../../../utils/dates';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { describeDelivery } from '../campaignPresentation';
 import { CampaignFooter, STATES_WITH_FOOTER } from '../components/CampaignFooter';
 import { CampaignPlan } from '../components/CampaignPlan';
 import { CampaignResults } from '../components/CampaignResults';
 import { CampaignStatePill } from '../components/CampaignStatePill';
-import { RecordHeading } from '../components/RecordHeading';
 import { useCampaignMenu } from '../useCampaignMenu';
 
 function CampaignDetail({ campaign, onRefresh }) {
@@ -60,6 +61,7 @@ function CampaignDetail({ campaign, onRefresh }) {
           <RecordHeading record={campaign} title={campaign.name} subtitle={subtitle}>
             <CampaignStatePill campaign={campaign} />
           </RecordHeading>
+          <RejectionNotice recordId={campaign.id} />
           <ConflictNotice parentId={campaign.id} />
           {hasStarted ? (
             <CampaignResults campaign={campaign} />

@@ -8,6 +8,7 @@ import {
   FormScreen,
   RecordFallbackScreen,
   Screen,
+  useCloseEditor,
   useFeedback,
 } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
@@ -22,7 +23,6 @@ import {
 } from '../campaignForm';
 import { CampaignInputs } from '../components/CampaignInputs';
 import { useConfirmedSend } from '../sendHooks';
-import { useCloseEditor } from '../useCloseEditor';
 
 function CampaignEditor({ campaign }) {
   const { t } = useTranslation('campaigns');

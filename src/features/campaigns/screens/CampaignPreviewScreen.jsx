@@ -1,9 +1,8 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
-import { Avatar, Button, ListItem, Screen } from '../../../design-system';
-import { HtmlPreview } from '../components/HtmlPreview';
-import { OfflineNotice } from '../components/OfflineNotice';
+import { Avatar, Button, HtmlPreview, ListItem, Screen } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useCampaignPreview } from '../hooks';
 import { useTestSend } from '../sendHooks';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { pressControl } from '../../leads/__tests__/leadFixtures';
 
 const FORM_URL = 'https://crm.example.com/public/forms/a1b2?workspace=acme';
 
@@ -29,7 +29,7 @@ test('switches a source off', async () => {
 test('copies the capture email address', async () => {
   const { workspace, copyText } = await renderWebForm('CaptureSources');
 
-  await pressControl('button', /^Copy address/);
+  await pressButton(/^Copy address/);
 
   expect(copyText).toHaveBeenCalledWith(workspace.workspace.captureAddress);
 });
@@ -48,7 +48,7 @@ test('says that a landing page is not published', async () => {
 test('copies a snippet that posts to the form and has a hidden honeypot', async () => {
   const { copyText } = await renderWebForm('CaptureSourceDetail');
 
-  await pressControl('button', 'Copy HTML');
+  await pressButton('Copy HTML');
 
   const [[snippet]] = copyText.mock.calls;
   expect(snippet).toContain(`<form action="${FORM_URL}" method="post"`);
@@ -58,9 +58,9 @@ test('copies a snippet that posts to the form and has a hidden honeypot', async 
 test('renames a web form', async () => {
   const { workspace, syncNow } = await renderWebForm('CaptureSourceDetail');
 
-  await pressControl('button', 'Rename form');
+  await pressButton('Rename form');
   fireEvent.changeText(screen.getByLabelText('Form name'), 'Quote request');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await syncNow();
 
   expect(workspace.listRecords('capture-sources')).toMatchObject([{ name: 'Quote request' }]);
@@ -69,8 +69,8 @@ test('renames a web form', async () => {
 test('deletes a web form after confirmation', async () => {
   const { workspace, syncNow } = await renderWebForm('CaptureSourceDetail');
 
-  await pressControl('button', 'Delete form');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete form');
+  await pressButton('Delete');
   await syncNow();
 
   expect(workspace.listRecords('capture-sources')).toEqual([]);

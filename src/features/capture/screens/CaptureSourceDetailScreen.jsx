@@ -14,6 +14,7 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { CopyableText } from '../components/CopyableText';
 import { SourceItem } from '../components/SourceItem';
 import { buildFormSnippet } from '../formSnippet';
@@ -67,6 +68,7 @@ export function CaptureSourceDetailScreen({ navigation, route }) {
       actions={kind === 'web_form' ? webFormActions : []}
     >
       <ScrollContent gap="md" onRefresh={query.refresh}>
+        <RejectionNotice recordId={id} />
         <ConflictNotice parentId={id} />
         <ListGroup>
           <SourceItem source={source} title={t('fields.enabled')} />

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+import { fillField, pressButton } from '../../../../dev/testing/screenActions';
 
 const SUMMARY = {
   opportunities: [{ id: 'deal-id', title: 'Linen refresh', stageName: 'Demo', amount: '900.00' }],
@@ -94,4 +95,19 @@ test('explains why the server rejected a new contact', async () => {
   expect(
     await screen.findByText('Another contact already has this email address.'),
   ).toBeOnTheScreen();
+});
+
+test('saves a contact whose email address a rejected contact repeats', async () => {
+  const workspace = await createSalesWorkspace();
+  const { id, email } = workspace.contact;
+  const { submitRejectedEdit, syncNow } = await renderScreen(workspace, 'ContactForm', { id });
+  await submitRejectedEdit('DUPLICATE_CONTACT', (edits) =>
+    edits.createRecord('contacts', { name: 'T. Beltrán', email }),
+  );
+
+  await fillField('Company', 'Andes Air');
+  await pressButton('Save contact');
+  await syncNow();
+
+  expect(workspace.listRecords('contacts')).toMatchObject([{ company: 'Andes Air' }]);
 });

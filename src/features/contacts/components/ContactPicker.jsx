@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import {
   Button,
   ChoiceRow,
-  Notice,
+  ErrorNotice,
   SearchField,
   Typography,
   useFormSubmit,
@@ -31,7 +31,7 @@ function NewContactForm({ searchText, onCreated, onCancel }) {
   return (
     <>
       <ContactInputs form={form} />
-      {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button label={t('editor.save')} isLoading={isSubmitting} onPress={submitForm} />
       <Button variant="tonal" tone="neutral" label={t('actions.cancel')} onPress={onCancel} />
     </>

@@ -9,7 +9,7 @@ export const ContactRow = memo(function ContactRow({ contact }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const { id, name, company, email, phone } = contact;
-  const { placeCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+  const { startCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
 
   return (
     <ListGroup>
@@ -25,7 +25,7 @@ export const ContactRow = memo(function ContactRow({ contact }) {
               iconSize={18}
               color="primary"
               label={t('call', { name })}
-              onPress={placeCall}
+              onPress={startCall}
             />
           )
         }

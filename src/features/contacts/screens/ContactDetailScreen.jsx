@@ -53,14 +53,14 @@ function ContactIdentity({ contact }) {
 function ContactFields({ contact }) {
   const { t } = useTranslation('contacts');
   const { id, name, company, email, phone, leadId, createdAt } = contact;
-  const { placeCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+  const { startCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
 
   return (
     <>
       <ListGroup>
         <DetailRow label={t('fields.company')} value={company} />
         <DetailRow label={t('fields.email')} value={email} />
-        <DetailRow label={t('fields.phone')} value={phone} onPress={placeCall} />
+        <DetailRow label={t('fields.phone')} value={phone} onPress={startCall} />
         {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
         <DetailRow label={t('detail.added')} value={formatDate(createdAt)} />
       </ListGroup>

@@ -96,3 +96,15 @@ test('deletes a field after a confirmation', async () => {
 
   await waitFor(() => expect(workspace.listRecords('custom-fields')).toEqual([workspace.budget]));
 });
+
+test('closes an edited form after a deletion without asking about the edit', async () => {
+  const workspace = await createWorkspaceWithFields();
+  await renderScreen(workspace, 'CustomFieldForm', { id: workspace.region.id });
+  await fillField('Name', 'Territory');
+
+  await pressButton('Delete field');
+  await pressButton('Delete field');
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getContractSchema } from '../../../api/validation';
-import { DateField, SelectField, TextField } from '../../../design-system';
+import { DateField, NumberField, SelectField, TextField } from '../../../design-system';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFieldValues';
 import { useCustomFields } from '../hooks';
-import { NumberField } from './NumberField';
 
 const MAX_TEXT_LENGTH = getContractSchema('ShortText').maxLength;
 

@@ -10,9 +10,9 @@ import {
   ReorderButtons,
   SyncMarker,
   Typography,
-  useAction,
 } from '../../../design-system';
-import { useCustomFieldEdits, useCustomFields } from '../hooks';
+import { useRecordReordering } from '../../../sync/useRecordReordering';
+import { useCustomFields } from '../hooks';
 
 const ICON_BY_TYPE = {
   text: Type,
@@ -25,7 +25,7 @@ const ICON_BY_TYPE = {
 export function CustomFieldList({ entity, onOpen }) {
   const { t } = useTranslation('customFields');
   const customFields = useCustomFields(entity);
-  const [moveField] = useAction(useCustomFieldEdits(entity).moveField);
+  const moveField = useRecordReordering('custom-fields', customFields);
 
   function describeType({ type, options }) {
     return type === 'choice' ? t('optionCount', { count: options.length }) : t(`types.${type}`);

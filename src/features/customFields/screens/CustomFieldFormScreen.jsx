@@ -10,11 +10,10 @@ import {
   RecordFallbackScreen,
   SelectField,
   TextField,
-  useAction,
-  useDialogs,
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { customFieldResolver, getCustomFieldFormValues } from '../customFieldForm';
 import { useCustomFieldEdits, useCustomFields } from '../hooks';
@@ -41,9 +40,9 @@ function TypeField({ form }) {
 function CustomFieldEditor({ entity, customField }) {
   const { t } = useTranslation('customFields');
   const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createField, updateField, deleteField } = useCustomFieldEdits(entity);
+  const { createField, updateField } = useCustomFieldEdits(entity);
+  const confirmAndDelete = useRecordDeletion('custom-fields');
   const otherNames = useCustomFields(entity)
     .filter(({ id }) => id !== customField?.id)
     .map(({ name }) => name.toLowerCase());
@@ -60,26 +59,22 @@ function CustomFieldEditor({ entity, customField }) {
     navigation.goBack();
   }
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteField() {
+    return confirmAndDelete(customField, {
       title: t('deletion.title', { name: customField.name }),
       message: t('deletion.message'),
       confirmLabel: t('deletion.action'),
+      successMessage: t('deletion.done'),
+      form,
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteField(customField);
-      showSuccess(t('deletion.done'));
-      navigation.goBack();
-    }
-  });
+  }
 
   return (
     <FormScreen
       title={t(customField ? 'editor.editTitle' : 'editor.createTitle')}
       subtitle={t(`entities.${entity}`)}
-      actions={[
-        customField && { icon: Trash, label: t('deletion.action'), onPress: confirmDeletion },
-      ]}
+      actions={[customField && { icon: Trash, label: t('deletion.action'), onPress: deleteField }]}
       form={form}
       submitLabel={t('editor.save')}
       onSubmit={saveField}

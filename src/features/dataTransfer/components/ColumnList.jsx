@@ -13,7 +13,7 @@ import {
   Typography,
 } from '../../../design-system';
 import { formatFullDate } from '../../../utils/dates';
-import { formatNumberInput } from '../../customFields/numberInput';
+import { formatNumberInput } from '../../../utils/numberInput';
 import { findFormatQuestion, listColumnIndexesForReview, listFieldOptions } from '../importMapping';
 
 // The rows are not virtualized, and another CRM's export can have hundreds of columns.

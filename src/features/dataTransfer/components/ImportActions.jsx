@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Button, layoutStyles, Notice, Row, useAction, useDialogs } from '../../../design-system';
+import { Button, layoutStyles, Row, useAction, useDialogs } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useImportCommands } from '../importQueries';
 import { hasImportedRecords } from '../importStates';
@@ -39,7 +39,7 @@ export function ImportActions({ importRecord }) {
 
   return (
     <>
-      {Boolean(offlineReason) && <Notice tone="neutral" icon={CloudOff} message={offlineReason} />}
+      <OfflineNotice />
       <Row align="stretch">
         {hasImportedRecords(importRecord) && (
           <Button

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -10,14 +8,15 @@ import {
   Button,
   Card,
   Column,
+  ErrorNotice,
   IconTile,
-  Notice,
   RadioGroup,
   Row,
   Screen,
   ScrollContent,
   Typography,
 } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { PagedListGroup } from '../components/PagedListGroup';
 import { PastImportRow } from '../components/PastImportRow';
@@ -61,8 +60,8 @@ export function ImportScreen({ route }) {
   }));
   const footer = (
     <>
-      {Boolean(errorMessage) && <Notice tone="danger" icon={CircleAlert} message={errorMessage} />}
-      {Boolean(offlineReason) && <Notice tone="neutral" icon={CloudOff} message={offlineReason} />}
+      <ErrorNotice message={errorMessage} />
+      <OfflineNotice />
       <Button
         icon={Upload}
         label={t(isUploading ? 'upload.reading' : 'upload.chooseFile')}

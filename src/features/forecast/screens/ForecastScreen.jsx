@@ -16,9 +16,9 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getTodayInTimeZone } from '../../../utils/dates';
+import { useOwnerFilterOptions } from '../../members/hooks';
 import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
 import { UnsentChangesNotice } from '../../opportunities/components/UnsentChangesNotice';
-import { useOwnerFilterOptions } from '../../opportunities/hooks';
 import { ForecastReport } from '../components/ForecastReport';
 import { useForecast } from '../hooks';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, RecordFallbackScreen, Screen, ScrollContent } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useRecord } from '../../../sync/useRecord';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { IntegrationButtons } from '../components/IntegrationButtons';
 import { IntegrationSettings } from '../components/IntegrationSettings';
 import { IntegrationStatus } from '../components/IntegrationStatus';

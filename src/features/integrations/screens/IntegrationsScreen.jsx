@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getEnumValues } from '../../../api/validation';
 import { ErrorState, ListShimmer, Screen, ScrollContent, Typography } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useRecordList } from '../../../sync/useRecordList';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { ProviderCard } from '../components/ProviderCard';
 import { useProviderSetups } from '../hooks';
 

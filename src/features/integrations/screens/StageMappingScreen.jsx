@@ -13,9 +13,9 @@ import {
   useDialogs,
   useFeedback,
 } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useRecord } from '../../../sync/useRecord';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { useStages } from '../../stages/hooks';
 import { useIntegrationActions } from '../hooks';
 import { getProviderName } from '../integrationPresentation';

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { pressControl } from '../../leads/__tests__/leadFixtures';
 
 const PUBLISHED_PAGE = {
   title: 'Spring offer',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { publishLandingPage } from '../api';
 
 export function PageFooter({ page }) {

@@ -12,6 +12,7 @@ import {
   Notice,
   Pill,
   RecordFallbackScreen,
+  RecordHeading,
   Row,
   Screen,
   ScrollContent,
@@ -19,7 +20,7 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RecordHeading } from '../../campaigns/components/RecordHeading';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { VisitFigures } from '../../campaigns/components/VisitFigures';
 import { PageAddressCard } from '../components/PageAddressCard';
 import { PageFooter } from '../components/PageFooter';
@@ -64,6 +65,7 @@ function PageDetail({ page, onRefresh }) {
         <RecordHeading record={page} title={page.title} subtitle={`/${page.slug}`}>
           <PageStatePill page={page} />
         </RecordHeading>
+        <RejectionNotice recordId={page.id} />
         <ConflictNotice parentId={page.id} />
         {page.published ? (
           <PageAddressCard page={page} />

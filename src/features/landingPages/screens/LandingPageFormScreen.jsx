@@ -2,13 +2,18 @@ import Eye from 'lucide-react-native/icons/eye';
 import Globe from 'lucide-react-native/icons/globe';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, Notice, RecordFallbackScreen, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  Notice,
+  RecordFallbackScreen,
+  useCloseEditor,
+  useFeedback,
+} from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { useCloseEditor } from '../../campaigns/useCloseEditor';
 import { publishLandingPage } from '../api';
 import { PageInputs } from '../components/PageInputs';
 import { useOpenPreview, useSlugCheck } from '../hooks';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../design-system';
-import { HtmlPreview } from '../../campaigns/components/HtmlPreview';
+import { HtmlPreview, Screen } from '../../../design-system';
 import { usePagePreview } from '../hooks';
 
 /** Takes the route parameters `title`, `content` and `fields`, so that it also shows unsaved text. */

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { chooseOption, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { pressControl, saveRep } from '../../leads/__tests__/leadFixtures';
+import { saveRep } from '../../leads/__tests__/leadFixtures';
 
 async function selectOption(fieldLabel, optionLabel) {
-  await pressControl('button', new RegExp(`^${fieldLabel}`));
-  await pressControl('radio', optionLabel);
+  await pressButton(new RegExp(`^${fieldLabel}`));
+  await chooseOption(optionLabel);
 }
 
 function saveRoutingRule(workspace, values) {
@@ -24,7 +25,7 @@ describe('scoring rules', () => {
     await renderScreen(await createTestWorkspace(), 'ScoringRuleForm');
 
     fireEvent.changeText(screen.getByLabelText('Points'), '51');
-    await pressControl('button', 'Save rule');
+    await pressButton('Save rule');
 
     expect(await screen.findByText('Enter a whole number from -50 to 50.')).toBeOnTheScreen();
   });
@@ -33,7 +34,7 @@ describe('scoring rules', () => {
     await renderScreen(await createTestWorkspace(), 'ScoringRuleForm');
 
     await selectOption('Condition', 'contains');
-    await pressControl('button', 'Save rule');
+    await pressButton('Save rule');
 
     expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
   });
@@ -51,8 +52,8 @@ describe('scoring rules', () => {
     await selectOption('Field', 'Seats');
     await selectOption('Condition', 'is');
     fireEvent.changeText(screen.getByLabelText('Value'), '5.0');
-    await pressControl('button', '−10');
-    await pressControl('button', 'Save rule');
+    await pressButton('−10');
+    await pressButton('Save rule');
     await syncNow();
 
     expect(workspace.listRecords('scoring-rules')).toMatchObject([
@@ -68,10 +69,10 @@ describe('scoring rules', () => {
       points: 5,
     });
     const { syncNow } = await renderScreen(workspace, 'ScoringRuleForm', { id });
-    await pressControl('button', '+20');
+    await pressButton('+20');
 
-    await pressControl('button', 'Delete rule');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete rule');
+    await pressButton('Delete');
     await syncNow();
 
     expect(workspace.listRecords('scoring-rules')).toEqual([]);
@@ -89,7 +90,7 @@ describe('routing rules', () => {
 
     await selectOption('Applies to', fieldLabel);
     fireEvent.changeText(screen.getByLabelText('Value'), value);
-    await pressControl('button', 'Save rule');
+    await pressButton('Save rule');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -101,10 +102,10 @@ describe('routing rules', () => {
 
     await selectOption('Applies to', 'Minimum score');
     fireEvent.changeText(screen.getByLabelText('Value'), '70');
-    await pressControl('button', 'Assign to');
+    await pressButton('Assign to');
     await pressControl('checkbox', /Ada Lovell/);
-    await pressControl('button', 'Done');
-    await pressControl('button', 'Save rule');
+    await pressButton('Done');
+    await pressButton('Save rule');
     await syncNow();
 
     expect(workspace.listRecords('routing-rules').at(-1)).toMatchObject({
@@ -119,7 +120,7 @@ describe('routing rules', () => {
     saveRoutingRule(workspace, { order: 1, conditionField: 'source', conditionValue: 'email' });
     const { syncNow } = await renderScreen(workspace, 'RoutingRules');
 
-    await pressControl('button', 'Move Source is Email up');
+    await pressButton('Move Source is Email up');
     await syncNow();
 
     expect(workspace.listRecords('routing-rules')).toMatchObject([

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, useAction, useDialogs, useFeedback } from '../../../design-system';
+import { Card, FormScreen, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
+import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { RuleSentence } from './RuleSentence';
 
@@ -17,10 +18,10 @@ import { RuleSentence } from './RuleSentence';
 export function RuleFormScreen({ kind, rule, form, sentence, toRecordValues, children }) {
   const { t } = useTranslation('leadRules');
   const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const { createRecord, updateRecord } = useRecordEdits();
   const entity = `${kind}-rules`;
+  const confirmAndDelete = useRecordDeletion(entity);
 
   async function saveRule(formValues) {
     const values = toRecordValues(formValues);
@@ -29,20 +30,15 @@ export function RuleFormScreen({ kind, rule, form, sentence, toRecordValues, chi
     navigation.goBack();
   }
 
-  const [deleteRule] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteRule() {
+    return confirmAndDelete(rule, {
       title: t('deleteTitle'),
       message: t(`${kind}.deleteMessage`),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('deleted'),
+      form,
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      // Without the reset, leaving would ask about edits to a rule that is gone.
-      form.reset();
-      await deleteRecord(entity, rule);
-      showSuccess(t('deleted'));
-      navigation.goBack();
-    }
-  });
+  }
 
   return (
     <FormScreen

@@ -7,6 +7,7 @@ import {
   TextField,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { getNextOrder } from '../../../utils/ordering';
 import { useCustomFields } from '../../customFields/hooks';
 import { describeRoutingCondition, describeRuleField } from '../../leads/ruleConditions';
 import { SALES_ROLES, useMemberOptions } from '../../members/hooks';
@@ -38,7 +39,7 @@ function RoutingRuleEditor({ rule }) {
   const { t } = useTranslation('leadRules');
   const customFields = useCustomFields('leads');
   const ownerOptions = useMemberOptions(SALES_ROLES);
-  const lastRule = useRoutingRuleList().records.at(-1);
+  const { records: rules } = useRoutingRuleList();
   const form = useForm({
     resolver: routingRuleResolver,
     context: { customFields },
@@ -46,7 +47,7 @@ function RoutingRuleEditor({ rule }) {
   });
 
   const values = form.watch();
-  const order = rule?.order ?? (lastRule ? lastRule.order + 1 : 0);
+  const order = rule?.order ?? getNextOrder(rules);
   const getFieldProps = (name) => ({ form, name, label: t(`fields.${name}`) });
 
   function resetConditionValue() {

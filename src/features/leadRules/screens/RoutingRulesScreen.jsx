@@ -1,12 +1,12 @@
 import Route from 'lucide-react-native/icons/route';
-import { useAction } from '../../../design-system';
+import { useRecordReordering } from '../../../sync/useRecordReordering';
 import { RoutingRuleRow } from '../components/RoutingRuleRow';
 import { RuleListScreen } from '../components/RuleListScreen';
-import { useRoutingRuleList, useRoutingRuleReordering } from '../hooks';
+import { useRoutingRuleList } from '../hooks';
 
 export function RoutingRulesScreen() {
   const list = useRoutingRuleList();
-  const [moveRule] = useAction(useRoutingRuleReordering(list.records));
+  const moveRule = useRecordReordering('routing-rules', list.records);
 
   return (
     <RuleListScreen

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { pressControl, saveLead } from './leadFixtures';
+import { saveLead } from './leadFixtures';
 
 async function renderConversion(workspace) {
   workspace.saveRecord('stages', { name: 'Discovery', order: 0, probability: 10 });
@@ -13,7 +14,7 @@ test('rejects a negative amount', async () => {
   await renderConversion(await createTestWorkspace());
 
   fireEvent.changeText(screen.getByLabelText('Amount'), '-5');
-  await pressControl('button', 'Create deal');
+  await pressButton('Create deal');
 
   expect(await screen.findByText('The amount can’t be negative.')).toBeOnTheScreen();
 });
@@ -21,9 +22,9 @@ test('rejects a negative amount', async () => {
 test('rejects a close date in the past', async () => {
   await renderConversion(await createTestWorkspace());
 
-  await pressControl('button', /^Expected close date/);
+  await pressButton(/^Expected close date/);
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2020, 0, 1));
-  await pressControl('button', 'Create deal');
+  await pressButton('Create deal');
 
   expect(await screen.findByText('Choose today or a later date.')).toBeOnTheScreen();
 });

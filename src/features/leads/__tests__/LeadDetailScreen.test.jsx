@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { listSentPayloads, pressControl, saveLead } from './leadFixtures';
+import { saveLead } from './leadFixtures';
 
 async function renderLead(values, role) {
   const workspace = await createTestWorkspace({ role });
@@ -21,11 +22,11 @@ test('explains a score that was clamped', async () => {
 test('qualifies a new lead through the contacted status', async () => {
   const { workspace, syncNow } = await renderLead({ status: 'new' });
 
-  await pressControl('button', 'Convert');
-  await pressControl('button', 'Qualify and continue');
+  await pressButton('Convert');
+  await pressButton('Qualify and continue');
   await syncNow();
 
-  expect(listSentPayloads(workspace).map(({ status }) => status)).toEqual([
+  expect(workspace.listSentPayloads().map(({ status }) => status)).toEqual([
     'contacted',
     'qualified',
   ]);
@@ -34,8 +35,8 @@ test('qualifies a new lead through the contacted status', async () => {
 test('requires a reason to disqualify', async () => {
   await renderLead();
 
-  await pressControl('button', 'Disqualify');
-  await pressControl('button', 'Disqualify lead');
+  await pressButton('Disqualify');
+  await pressButton('Disqualify lead');
 
   expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
 });
@@ -43,12 +44,12 @@ test('requires a reason to disqualify', async () => {
 test('disqualifies with the chosen reason', async () => {
   const { workspace, lead, syncNow } = await renderLead();
 
-  await pressControl('button', 'Disqualify');
-  await pressControl('button', 'No budget');
-  await pressControl('button', 'Disqualify lead');
+  await pressButton('Disqualify');
+  await pressButton('No budget');
+  await pressButton('Disqualify lead');
   await syncNow();
 
-  expect(listSentPayloads(workspace)).toEqual([
+  expect(workspace.listSentPayloads()).toEqual([
     { id: lead.id, status: 'disqualified', disqualifyReason: 'No budget' },
   ]);
 });
@@ -59,18 +60,18 @@ test('reopens a disqualified lead as new', async () => {
     disqualifyReason: 'Spam',
   });
 
-  await pressControl('button', 'Reopen lead');
+  await pressButton('Reopen lead');
   await syncNow();
 
-  expect(listSentPayloads(workspace)).toEqual([{ id: lead.id, status: 'new' }]);
+  expect(workspace.listSentPayloads()).toEqual([{ id: lead.id, status: 'new' }]);
 });
 
 test('deletes the lead after confirmation', async () => {
   const { workspace, syncNow } = await renderLead();
 
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Delete lead');
-  await pressControl('button', 'Delete');
+  await pressButton('More actions');
+  await pressButton('Delete lead');
+  await pressButton('Delete');
   await syncNow();
 
   expect(workspace.listRecords('leads')).toEqual([]);
@@ -82,7 +83,7 @@ test.each([
 ])('shows a %s %i Reassign actions', async (role, expectedCount) => {
   await renderLead({}, role);
 
-  await pressControl('button', 'More actions');
+  await pressButton('More actions');
 
   expect(screen.queryAllByText('Reassign')).toHaveLength(expectedCount);
 });
@@ -91,20 +92,20 @@ test('lets a marketer change only the tags', async () => {
   const { workspace, lead, syncNow } = await renderLead({}, 'marketer');
   expect(screen.queryByRole('button', { name: /Convert|Edit lead|Mark as/ })).toBeNull();
 
-  await pressControl('button', 'Edit tags');
+  await pressButton('Edit tags');
   fireEvent.changeText(screen.getByLabelText('Tags'), 'webinar');
-  await pressControl('button', 'Save tags');
+  await pressButton('Save tags');
   await syncNow();
 
-  expect(listSentPayloads(workspace)).toEqual([{ id: lead.id, tags: ['webinar'] }]);
+  expect(workspace.listSentPayloads()).toEqual([{ id: lead.id, tags: ['webinar'] }]);
 });
 
 test('explains a change that the server rejected', async () => {
   const { workspace, syncNow } = await renderLead();
   workspace.server.faults.rejectNextItem('INVALID_STATUS_TRANSITION');
 
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Mark as contacted');
+  await pressButton('More actions');
+  await pressButton('Mark as contacted');
   await syncNow();
 
   expect(await screen.findByText(/status changed in the meantime/)).toBeOnTheScreen();
@@ -113,8 +114,8 @@ test('explains a change that the server rejected', async () => {
 test('opens the merge screen', async () => {
   await renderLead();
 
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Merge with a duplicate');
+  await pressButton('More actions');
+  await pressButton('Merge with a duplicate');
 
   expect(await screen.findByText('Choose the duplicate')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { listSentPayloads, pressControl, saveLead, saveRep } from './leadFixtures';
+import { saveLead, saveRep } from './leadFixtures';
 
 test('requires a last name or a company', async () => {
   await renderScreen(await createTestWorkspace(), 'LeadForm');
@@ -48,7 +49,7 @@ async function enterDuplicateEmail() {
 test('does not save a lead with the email of another', async () => {
   await enterDuplicateEmail();
 
-  await pressControl('button', 'Save lead');
+  await pressButton('Save lead');
 
   expect(await screen.findByText('A lead with this email already exists.')).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ test('does not save a lead with the email of another', async () => {
 test('offers to open the lead that has the email', async () => {
   await enterDuplicateEmail();
 
-  await pressControl('button', 'Open lead');
+  await pressButton('Open lead');
 
   expect(await screen.findByRole('heading', { name: 'Priya Raman' })).toBeOnTheScreen();
 });
@@ -70,13 +71,13 @@ test('creates a lead with the chosen owner and a suggested tag', async () => {
   workspace.server.faults.setReachable(false);
 
   fireEvent.changeText(screen.getByLabelText('Company'), 'Andes Freight');
-  await pressControl('button', /^Owner/);
-  await pressControl('radio', /Jonas Weber/);
-  await pressControl('button', 'enterprise');
-  await pressControl('button', 'Save lead');
+  await pressButton(/^Owner/);
+  await chooseOption(/Jonas Weber/);
+  await pressButton('enterprise');
+  await pressButton('Save lead');
   await syncNow();
 
-  expect(listSentPayloads(workspace)[0]).toMatchObject({ ownerId: rep.id, tags: ['enterprise'] });
+  expect(workspace.listSentPayloads()[0]).toMatchObject({ ownerId: rep.id, tags: ['enterprise'] });
 });
 
 test('hides the owner field from a rep', async () => {
@@ -96,8 +97,8 @@ test('saves a custom field', async () => {
   const { syncNow } = await renderScreen(workspace, 'LeadForm', { id });
 
   fireEvent.changeText(screen.getByLabelText('Seats'), '12');
-  await pressControl('button', 'Save lead');
+  await pressButton('Save lead');
   await syncNow();
 
-  expect(listSentPayloads(workspace)).toEqual([{ id, customFields: { [field.id]: 12 } }]);
+  expect(workspace.listSentPayloads()).toEqual([{ id, customFields: { [field.id]: 12 } }]);
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { listSentPayloads, pressControl, saveLead, saveRep } from './leadFixtures';
+import { saveLead, saveRep } from './leadFixtures';
 
 async function createLeadWorkspace(role) {
   const workspace = await createTestWorkspace({ role });
@@ -12,7 +13,7 @@ async function createLeadWorkspace(role) {
 
 async function selectAllLeads() {
   fireEvent(await screen.findByText('Priya Raman'), 'longPress');
-  await pressControl('button', 'Select all');
+  await pressButton('Select all');
 }
 
 test('searches without regard to accents', async () => {
@@ -28,7 +29,7 @@ test('shows a route filter as a chip that removes it', async () => {
   await renderScreen(await createLeadWorkspace(), 'Leads', { filters: { minScore: 75 } });
   await screen.findByText('1 lead');
 
-  await pressControl('button', 'Remove Score 75+');
+  await pressButton('Remove Score 75+');
 
   expect(await screen.findByText('Tomás Beltrán')).toBeOnTheScreen();
 });
@@ -39,8 +40,8 @@ test('limits the unassigned queue to open leads without an owner', async () => {
   saveLead(workspace, { lastName: 'Closed', status: 'disqualified' });
   await renderScreen(workspace, 'Leads');
 
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Unassigned queue');
+  await pressButton('More actions');
+  await pressButton('Unassigned queue');
 
   expect(await screen.findByText('2 leads')).toBeOnTheScreen();
 });
@@ -51,8 +52,8 @@ test('assigns every selected lead', async () => {
   const { syncNow } = await renderScreen(workspace, 'Leads');
   await selectAllLeads();
 
-  await pressControl('button', 'Assign selected leads');
-  await pressControl('radio', /Jonas Weber/);
+  await pressButton('Assign selected leads');
+  await chooseOption(/Jonas Weber/);
   await syncNow();
 
   expect(workspace.listRecords('leads').map((lead) => lead.ownerId)).toEqual([rep.id, rep.id]);
@@ -63,12 +64,12 @@ test('adds a tag to the selected leads and keeps their other tags', async () => 
   const { syncNow } = await renderScreen(workspace, 'Leads');
   await selectAllLeads();
 
-  await pressControl('button', 'Tag selected leads');
+  await pressButton('Tag selected leads');
   fireEvent.changeText(screen.getAllByLabelText('Tag').at(-1), 'expo');
-  await pressControl('button', 'Add tag');
+  await pressButton('Add tag');
   await syncNow();
 
-  expect(listSentPayloads(workspace).map(({ tags }) => tags)).toEqual([['vip', 'expo'], ['expo']]);
+  expect(workspace.listSentPayloads().map(({ tags }) => tags)).toEqual([['vip', 'expo'], ['expo']]);
 });
 
 test('deletes only the selected leads that the filters still show', async () => {
@@ -78,8 +79,8 @@ test('deletes only the selected leads that the filters still show', async () => 
   fireEvent.changeText(screen.getByLabelText('Search name, company or email'), 'priya');
   await screen.findByText('1 selected');
 
-  await pressControl('button', 'Delete selected leads');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete selected leads');
+  await pressButton('Delete');
   await syncNow();
 
   expect(workspace.listRecords('leads').map((lead) => lead.lastName)).toEqual(['Beltrán']);
@@ -97,10 +98,10 @@ test('saves the filters as a named view', async () => {
   const workspace = await createLeadWorkspace();
   const { syncNow } = await renderScreen(workspace, 'Leads', { filters: { status: 'new' } });
 
-  await pressControl('button', 'Saved views');
-  await pressControl('button', 'Save this view');
+  await pressButton('Saved views');
+  await pressButton('Save this view');
   fireEvent.changeText(screen.getByLabelText('View name'), 'Fresh');
-  await pressControl('button', 'Save view');
+  await pressButton('Save view');
   await syncNow();
 
   expect(workspace.listRecords('saved-views')).toMatchObject([
@@ -113,8 +114,8 @@ test('applies a saved view', async () => {
   workspace.saveRecord('saved-views', { name: 'Key accounts', filters: { tag: 'vip' } });
   await renderScreen(workspace, 'Leads');
 
-  await pressControl('button', 'Saved views');
-  await pressControl('radio', 'Key accounts');
+  await pressButton('Saved views');
+  await chooseOption('Key accounts');
 
   expect(await screen.findByText('1 lead')).toBeOnTheScreen();
 });
@@ -123,8 +124,8 @@ test('exports the list with its filters', async () => {
   const workspace = await createLeadWorkspace();
   const { syncNow } = await renderScreen(workspace, 'Leads', { filters: { tag: 'vip' } });
 
-  await pressControl('button', 'More actions');
-  await pressControl('button', /^Export/);
+  await pressButton('More actions');
+  await pressButton(/^Export/);
   await syncNow();
 
   expect(workspace.platform.files.shareDownload).toHaveBeenCalledWith(
@@ -138,7 +139,7 @@ test.each([
 ])('shows a %s %i import entries', async (role, expectedCount) => {
   await renderScreen(await createLeadWorkspace(role), 'Leads');
 
-  await pressControl('button', 'More actions');
+  await pressButton('More actions');
 
   expect(screen.queryAllByText('Import leads')).toHaveLength(expectedCount);
 });

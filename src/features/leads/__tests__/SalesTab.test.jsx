@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { openTab, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { pressControl, saveLead } from './leadFixtures';
+import { saveLead } from './leadFixtures';
 
 async function renderSalesTab(role, unassignedQueue = null) {
   const workspace = await createTestWorkspace({ role });
@@ -25,13 +26,13 @@ async function renderSalesTab(role, unassignedQueue = null) {
     forecast: [{ month: '2027-01', totalAmount: '600.00' }],
   });
   await renderApp(workspace);
-  await pressControl('tab', 'Sales');
+  await openTab('Sales');
 }
 
 test('opens the leads of a status', async () => {
   await renderSalesTab('admin');
 
-  await pressControl('button', 'Qualified: 1');
+  await pressButton('Qualified: 1');
 
   expect(await screen.findByText('Priya Raman')).toBeOnTheScreen();
   expect(screen.queryByText('Elin Lund')).toBeNull();
@@ -40,7 +41,7 @@ test('opens the leads of a status', async () => {
 test('opens the unassigned queue', async () => {
   await renderSalesTab('manager', { count: 1, oldestCreatedAt: new Date().toISOString() });
 
-  await pressControl('button', /1 lead needs an owner/);
+  await pressButton(/1 lead needs an owner/);
 
   expect(await screen.findByText('Elin Lund')).toBeOnTheScreen();
   expect(screen.queryByText('Priya Raman')).toBeNull();
@@ -56,7 +57,7 @@ test('shows an agent the figures without links', async () => {
 test('opens the deals behind the forecast of a month', async () => {
   await renderSalesTab('admin');
 
-  await pressControl('button', 'January forecast: $600');
+  await pressButton('January forecast: $600');
 
   expect(await screen.findByText('Shelving')).toBeOnTheScreen();
   expect(screen.queryByText('Linen')).toBeNull();

@@ -5,7 +5,6 @@ import {
   normalizeFilters,
   toServerFilters,
 } from '../leadFilters';
-import { listTagsByUsage } from '../leadTags';
 import { buildLead } from './leadFixtures';
 
 const LEAD = buildLead({
@@ -60,10 +59,4 @@ test('sorts an unscored lead before the highest score', () => {
   const leads = [10, null, 90].map((score) => ({ id: String(score), score }));
 
   expect(leads.sort(LEAD_COMPARATORS.score).map((lead) => lead.score)).toEqual([null, 90, 10]);
-});
-
-test('lists each tag once, most used first', () => {
-  const leads = [{ tags: ['trial', 'VIP'] }, { tags: ['vip'] }];
-
-  expect(listTagsByUsage(leads)).toEqual(['VIP', 'trial']);
 });

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { requiredEmailRule } from '../../../api/validation';
 import { Notice } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
-import { isDuplicateLead } from '../leadForm';
+import { hasDuplicateEmail } from '../../../utils/emails';
 import { getLeadName } from '../leadPresentation';
 
 function DuplicateLookup({ email, leadId }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const matchesRecord = useCallback(
-    (lead) => isDuplicateLead(lead, { id: leadId, email }),
+    (lead) => hasDuplicateEmail(lead, { id: leadId, email }),
     [email, leadId],
   );
   const { records } = useRecordList('leads', { matchesRecord, serverFilters: { q: email } });

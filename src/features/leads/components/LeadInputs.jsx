@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { SelectField, TagField, TextField } from '../../../design-system';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
-import { useOwnerOptions } from '../../opportunities/hooks';
+import { useOwnerOptions } from '../../members/hooks';
 import { useLeadTagLookup } from '../hooks';
 import { listLeadSourceOptions } from '../leadPresentation';
 import { DuplicateNotice } from './DuplicateNotice';

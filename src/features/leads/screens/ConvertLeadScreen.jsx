@@ -17,6 +17,7 @@ import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
+import { hasEmail } from '../../../utils/emails';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stageRules';
 import {
@@ -24,7 +25,6 @@ import {
   conversionResolver,
   getConversionFormValues,
 } from '../leadConversion';
-import { hasEmail } from '../leadForm';
 import { getLeadName } from '../leadPresentation';
 
 function ConversionEditor({ lead }) {

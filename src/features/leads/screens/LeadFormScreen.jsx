@@ -5,9 +5,10 @@ import { usePermission } from '../../../api/sessionHooks';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
+import { hasDuplicateEmail } from '../../../utils/emails';
 import { LeadInputs, LeadTagField } from '../components/LeadInputs';
 import { useLeadEdits } from '../hooks';
-import { getLeadFormValues, isDuplicateLead, leadResolver, leadTagsResolver } from '../leadForm';
+import { getLeadFormValues, leadResolver, leadTagsResolver } from '../leadForm';
 import { getLeadName } from '../leadPresentation';
 
 function LeadEditor({ lead }) {
@@ -20,7 +21,7 @@ function LeadEditor({ lead }) {
 
   async function saveLead(values) {
     const identity = { id: lead?.id, email: values.email };
-    if (cachedLeads.some((otherLead) => isDuplicateLead(otherLead, identity))) {
+    if (cachedLeads.some((otherLead) => hasDuplicateEmail(otherLead, identity))) {
       form.setError('email', { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
       return;
     }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, layoutStyles, Pill, Row, Typography } from '../../../design-system';
-import { TONES_BY_ROLE } from '../roles';
+import { TONE_BY_ROLE } from '../roles';
 
 /** A member or an invited person. The role moves under the title when both do not fit a line. */
 export function PersonCard({
@@ -22,7 +22,7 @@ export function PersonCard({
             <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.shrink}>
               {title}
             </Typography>
-            <Pill tone={TONES_BY_ROLE[memberRole]} label={t(`roles.${memberRole}`)} />
+            <Pill tone={TONE_BY_ROLE[memberRole]} label={t(`roles.${memberRole}`)} />
           </Row>
           <Typography variant="caption" color={captionColor} numberOfLines={1}>
             {caption}

@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   ListItem,
   SelectField,
   Typography,
+  useCloseEditor,
   useFeedback,
 } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
@@ -24,10 +24,10 @@ const NO_TARGET = 'none';
 
 export function ReassignmentForm({ member: { id, displayName: name }, openRecordCounts }) {
   const { t } = useTranslation('members');
-  const navigation = useNavigation();
   const { api, requestSync } = useWorkspaceSync();
   const offlineReason = useOfflineReason();
   const { showSuccess } = useFeedback();
+  const closeEditor = useCloseEditor();
   const recordTypes = useFeatureEntries('recordTypes');
   const roles = useMemo(() => listAssignableRoles(openRecordCounts), [openRecordCounts]);
   const memberOptions = useMemberOptions(roles);
@@ -45,7 +45,7 @@ export function ReassignmentForm({ member: { id, displayName: name }, openRecord
     await reassignOpenRecords(api, id, target === NO_TARGET ? null : target);
     requestSync();
     showSuccess(t('reassign.started', { name }));
-    navigation.goBack();
+    closeEditor();
   }
 
   return (

@@ -18,7 +18,7 @@ import { InvitationRow } from '../components/InvitationRow';
 import { MemberRow } from '../components/MemberRow';
 import { useTeamLists } from '../useTeamLists';
 
-const EMPTY_ICONS_BY_TAB = { active: UserPlus, invited: MailPlus, deactivated: UserX };
+const EMPTY_ICON_BY_TAB = { active: UserPlus, invited: MailPlus, deactivated: UserX };
 
 function renderMember({ item }) {
   return <MemberRow member={item} />;
@@ -45,7 +45,7 @@ export function MembersScreen({ navigation, route }) {
     <NoMatchesState filterLabels={[searchText.trim()]} onClear={() => setSearchText('')} />
   ) : (
     <EmptyState
-      icon={EMPTY_ICONS_BY_TAB[selectedKey]}
+      icon={EMPTY_ICON_BY_TAB[selectedKey]}
       title={t(`empty.${selectedKey}.title`)}
       message={t(`empty.${selectedKey}.message`)}
     />

@@ -11,7 +11,7 @@ export function ReassignRecordsScreen({ navigation, route }) {
   const { t } = useTranslation('members');
   const member = useMember(id);
   const query = useServerQuery({
-    queryKey: ['openRecordCounts', id],
+    queryKey: ['open-record-counts', id],
     fetchData: (api) => countOpenRecords(api, id),
     isPersisted: false,
   });

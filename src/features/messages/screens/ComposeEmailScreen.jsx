@@ -14,6 +14,7 @@ import {
   RecordFallbackScreen,
   Row,
   TextField,
+  useCloseEditor,
   useDialogs,
   useFeedback,
 } from '../../../design-system';
@@ -47,7 +48,7 @@ function useDiscardAction(draft) {
 
 function EmailEditor({ parent, recipient, defaultSubject }) {
   const { t } = useTranslation('messages');
-  const navigation = useNavigation();
+  const closeEditor = useCloseEditor();
   const isOffline = useIsOffline();
   const { showSuccess, showWarning } = useFeedback();
   const draft = useMessageDraft(parent.parentId, defaultSubject);
@@ -65,9 +66,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
     }
     await sendDraft();
     showSuccess(t('compose.sending'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeEditor();
   }
 
   return (

@@ -7,7 +7,7 @@ import { PersonCard } from '../../members/components/PersonCard';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { MenuGroup } from '../components/MenuGroup';
 
-const TONES_BY_SECTION = {
+const TONE_BY_SECTION = {
   sales: 'primary',
   support: 'success',
   marketing: 'info',
@@ -36,7 +36,7 @@ export function MoreScreen({ navigation }) {
           memberRole={member.role}
           onPress={() => navigation.navigate('Profile')}
         />
-        {Object.entries(TONES_BY_SECTION).map(([section, tone]) => (
+        {Object.entries(TONE_BY_SECTION).map(([section, tone]) => (
           <MenuGroup
             key={section}
             title={t(`sections.${section}`)}

@@ -1,5 +1,4 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import {
@@ -11,6 +10,7 @@ import {
   Toggle,
   Typography,
 } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { isPermitted } from '../../featureRegistry';
 import { getKindAppearance, listTopicKinds, TOPIC_SECTIONS } from '../notificationKinds';
@@ -45,9 +45,7 @@ export function NotificationSettingsScreen() {
     <Screen title={t('settings.title')}>
       <ScrollContent>
         <PermissionNotice />
-        {isOffline && (
-          <Notice tone="neutral" icon={CloudOff} message={t('states.needsConnection')} />
-        )}
+        <OfflineNotice />
         {sections.map(({ key, topics }) => (
           <ListGroup key={key} title={t(`sections.${key}`)}>
             {topics.map((topic) => (

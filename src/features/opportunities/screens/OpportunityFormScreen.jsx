@@ -14,11 +14,12 @@ import {
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
+import { listTagsByUsage } from '../../../utils/tags';
 import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
+import { useOwnerOptions } from '../../members/hooks';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stageRules';
-import { useOwnerOptions } from '../hooks';
 import {
   getNewOpportunityValues,
   getOpportunityFormValues,
@@ -28,10 +29,7 @@ import { useOpportunityEdits } from '../useOpportunityEdits';
 
 function useUsedTags() {
   const opportunities = useCachedRecords('opportunities');
-  return useMemo(
-    () => [...new Set(opportunities.flatMap(({ tags = [] }) => tags))],
-    [opportunities],
-  );
+  return useMemo(() => listTagsByUsage(opportunities), [opportunities]);
 }
 
 function OpportunityEditor({ opportunity, contactId, stageId }) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import {
   Button,
   Card,
   Column,
+  ErrorNotice,
   IconTile,
   Notice,
   Pill,
@@ -51,9 +51,7 @@ export function ChangeCard({ item, status }) {
         <Pill label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
       </Row>
       {fields.length > 0 && <ChangedFields fields={fields} />}
-      {status === 'rejected' && (
-        <Notice tone="danger" icon={CircleAlert} message={getErrorMessage(item.error)} />
-      )}
+      {status === 'rejected' && <ErrorNotice message={getErrorMessage(item.error)} />}
       {status === 'waiting' && (
         <Notice tone="neutral" icon={Hourglass} message={t('waitingReason')} />
       )}

@@ -87,3 +87,19 @@ test('reports a wrong current password', async () => {
 
   expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
 });
+
+test('stays on the profile when a save ends after its form was closed', async () => {
+  const route = 'POST /auth/change-password';
+  workspace.server.setResponse(route, null);
+  const releaseRequest = workspace.server.faults.blockNextRequest(route);
+  await pressButton('Change password');
+  await fillField('Current password', 'test-password');
+  await fillField('New password', 'another-password');
+  await pressButton('Save');
+  await pressButton('Close');
+
+  releaseRequest();
+
+  await screen.findByText(/^Password changed/);
+  expect(screen.getByRole('button', { name: 'Change password' })).toBeOnTheScreen();
+});

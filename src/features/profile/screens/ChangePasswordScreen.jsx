@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useSession } from '../../../api/sessionHooks';
-import { FormScreen, Notice, TextField, useFeedback } from '../../../design-system';
+import { FormScreen, Notice, TextField, useCloseEditor, useFeedback } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { currentPasswordRule, newPasswordRule } from '../../auth/authForms';
 import { NewPasswordField } from '../../auth/components/NewPasswordField';
@@ -14,17 +14,18 @@ const resolver = yupResolver(
   object({ currentPassword: currentPasswordRule, newPassword: newPasswordRule }),
 );
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation('profile');
   const { api } = useSession();
   const offlineReason = useOfflineReason();
   const { showSuccess } = useFeedback();
+  const closeEditor = useCloseEditor();
   const form = useForm({ resolver, defaultValues: { currentPassword: '', newPassword: '' } });
 
   async function savePassword(passwords) {
     await changePassword(api, passwords);
     showSuccess(t('password.saved'));
-    navigation.goBack();
+    closeEditor();
   }
 
   return (

@@ -1,6 +1,11 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, FiguresShimmer, ListGroup, Notice } from '../../../design-system';
+import {
+  Button,
+  ErrorState,
+  FiguresShimmer,
+  ListGroup,
+  PartialListNotice,
+} from '../../../design-system';
 import { ResultRow } from './ResultRow';
 
 const MAX_GROUP_ROW_COUNT = 4;
@@ -19,9 +24,7 @@ export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
   }
   return (
     <>
-      {sections.some(({ list }) => list.isPartial) && (
-        <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
-      )}
+      {sections.some(({ list }) => list.isPartial) && <PartialListNotice />}
       {matchingSections.length === 0 && emptyState}
       {matchingSections.map(({ recordType, list }) => (
         <ListGroup key={recordType.entity} title={t(`entities.${recordType.entity}`)}>

@@ -5,7 +5,7 @@ import { useFeatureEntries } from '../../featureRegistry';
 import { MenuGroup } from '../../more/components/MenuGroup';
 import { listSettingsGroups } from '../settingsGroups';
 
-const TONES_BY_GROUP = {
+const TONE_BY_GROUP = {
   workspace: 'neutral',
   sales: 'primary',
   automation: 'warning',
@@ -24,7 +24,7 @@ export function SettingsScreen() {
           <MenuGroup
             key={name}
             title={t(`groups.${name}`)}
-            tone={TONES_BY_GROUP[name]}
+            tone={TONE_BY_GROUP[name]}
             menuItems={menuItems}
           />
         ))}

@@ -138,3 +138,14 @@ test('shows a manager a post without its editing actions', async () => {
   expect(await screen.findByText('Spring catalog')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Publish|Edit|Delete/ })).toBeNull();
 });
+
+test('closes without a question after a cancelled publication saved the draft', async () => {
+  await renderScreen(await createSocialWorkspace(), 'SocialPostForm');
+  await fillField('Text', 'Spring catalog');
+  await pressButton('Publish now');
+  await pressButton('Cancel');
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { publishPost, unschedulePost } from '../api';
 import { useConfirmedPublication } from '../hooks';
 

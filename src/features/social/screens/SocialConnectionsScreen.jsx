@@ -9,8 +9,8 @@ import {
   Screen,
   ScrollContent,
 } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useRecordList } from '../../../sync/useRecordList';
-import { OfflineNotice } from '../../campaigns/components/OfflineNotice';
 import { ConnectionCard } from '../components/ConnectionCard';
 import { NetworkRow } from '../components/NetworkRow';
 import { PageChoiceCard } from '../components/PageChoiceCard';

@@ -12,12 +12,11 @@ import {
   Screen,
   ScrollContent,
   useAction,
-  useDialogs,
-  useFeedback,
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { useIsOffline, useRecordEdits } from '../../../sync/syncHooks';
+import { useIsOffline } from '../../../sync/syncHooks';
 import { useCachedRecord, useRecord } from '../../../sync/useRecord';
+import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { VendorErrorNotice } from '../../integrations/components/VendorErrorNotice';
@@ -58,25 +57,19 @@ function PostDetail({ post, onRefresh }) {
   const navigation = useNavigation();
   const canEdit = usePermission('marketing.edit');
   const isOffline = useIsOffline();
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('social-posts');
   const connection = useCachedRecord('social-connections', post.connectionId);
   const network = getNetworkName(connection?.provider);
   const isEditable = canEdit && isPostEditable(post);
 
-  const [deletePost] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deletePost() {
+    return confirmAndDelete(post, {
       title: t('deletion.title'),
       message: t('deletion.message', { context: post.status, network }),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('deletion.done'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord('social-posts', post);
-      showSuccess(t('deletion.done'));
-      navigation.goBack();
-    }
-  });
+  }
 
   const editAction = {
     icon: Pencil,

@@ -1,7 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  RecordFallbackScreen,
+  useCloseEditor,
+  useFeedback,
+} from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
@@ -28,7 +32,6 @@ const FIELDS_BY_ERROR_CODE = {
 
 function PostEditor({ post }) {
   const { t } = useTranslation('social');
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const confirmAndPublish = useConfirmedPublication();
@@ -43,9 +46,7 @@ function PostEditor({ post }) {
     record: post,
     localValues: NEW_POST_LOCAL_VALUES,
   });
-
-  const closeEditor = () =>
-    post ? navigation.goBack() : navigation.replace('SocialPostDetail', { id: recordId });
+  const closeEditor = useCloseEditor('SocialPostDetail', recordId);
 
   const requestPublication = (scheduledAt) =>
     sendRecordRequest(recordId, (api, id) => publishPost(api, id, scheduledAt));

@@ -11,14 +11,14 @@ import {
   ScrollContent,
   SyncMarker,
   Typography,
-  useAction,
 } from '../../../design-system';
-import { useStageEdits, useStageList } from '../hooks';
+import { useRecordReordering } from '../../../sync/useRecordReordering';
+import { useStageList } from '../hooks';
 import { formatProbability } from '../stageRules';
 
 function StageRows({ stages, onOpen }) {
   const { t } = useTranslation('stages');
-  const [moveStage] = useAction(useStageEdits().moveStage);
+  const moveStage = useRecordReordering('stages', stages);
 
   return (
     <ListGroup>

@@ -8,12 +8,11 @@ import {
   RecordFallbackScreen,
   TextField,
   ToggleField,
-  useAction,
-  useDialogs,
   useFeedback,
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { getNewTemplateValues, listMergeFields, useTemplateForm } from '../templateForm';
 import { getTemplateName } from '../templatePresentation';
@@ -21,24 +20,17 @@ import { getTemplateName } from '../templatePresentation';
 function useDeleteAction(template, form) {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { deleteRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('templates');
 
-  const [deleteTemplate] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteTemplate() {
+    return confirmAndDelete(template, {
       title: t('editor.deleteTitle', { name: getTemplateName(template) }),
       message: t('editor.deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('editor.deleted'),
+      form,
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      // Without unsaved input, leaving asks no second question.
-      form.reset();
-      await deleteRecord('templates', template);
-      showSuccess(t('editor.deleted'));
-      navigation.goBack();
-    }
-  });
+  }
   return template && { icon: Trash, label: t('editor.delete'), onPress: deleteTemplate };
 }
 

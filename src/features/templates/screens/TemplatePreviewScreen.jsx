@@ -11,7 +11,7 @@ export function TemplatePreviewScreen({ route }) {
   const { HtmlView } = usePlatform().components;
   const { template } = route.params;
   const query = useServerQuery({
-    queryKey: ['templatePreview', template],
+    queryKey: ['template-preview', template],
     fetchData: (api) => previewTemplate(api, template),
     isPersisted: false,
   });

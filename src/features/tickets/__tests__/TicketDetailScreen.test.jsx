@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderApp';
 import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
-import { getInstantInHours, renderTicket } from './ticketFixtures';
+import { createSupportWorkspace, getInstantInHours, renderTicket } from './ticketFixtures';
 
 test('resolves a new ticket through open with one press', async () => {
   const { listSentPayloads, syncNow } = await renderTicket();
@@ -104,4 +105,16 @@ test.each([
   await saveMessage({ deliveryStatus: 'failed', deliveryError });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('explains an edit that the server rejected', async () => {
+  const workspace = await createSupportWorkspace();
+  const ticket = workspace.saveTicket();
+  const { submitRejectedEdit } = await renderScreen(workspace, 'TicketDetail', { id: ticket.id });
+
+  await submitRejectedEdit('INVALID_STATUS_TRANSITION', (edits) =>
+    edits.updateRecord('tickets', ticket, { status: 'open' }),
+  );
+
+  expect(screen.getByText(/The status changed in the meantime/)).toBeOnTheScreen();
 });

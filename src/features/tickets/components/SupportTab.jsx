@@ -104,7 +104,7 @@ function SupportFigures({ figures }) {
 
 export function SupportTab() {
   const query = useServerQuery({
-    queryKey: ['supportDashboard'],
+    queryKey: ['dashboard', 'support'],
     fetchData: fetchSupportDashboard,
     entities: ['tickets', 'surveys'],
     refetchInterval: REFETCH_INTERVAL_MS,

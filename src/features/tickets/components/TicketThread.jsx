@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,12 +5,13 @@ import {
   Button,
   ErrorState,
   FiguresShimmer,
-  Notice,
+  PartialListNotice,
   ScrollContent,
   Typography,
 } from '../../../design-system';
 import { compareAscendingBy } from '../../../utils/comparators';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
+import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { useTicketChildList } from '../hooks';
 import { MessageBubble } from './MessageBubble';
 import { TicketSurvey } from './TicketSurvey';
@@ -82,9 +82,7 @@ export function TicketThread({ ticket, contact }) {
       contentContainerStyle={styles.content}
       {...scrollProps}
     >
-      {list.isPartial && (
-        <Notice tone="neutral" icon={CloudOff} message={t('states.partialList')} />
-      )}
+      {list.isPartial && <PartialListNotice />}
       {(list.records.length > visibleCount || list.hasMore) && (
         <Button variant="tonal" label={t('thread.showEarlier')} onPress={showEarlierMessages} />
       )}
@@ -92,6 +90,7 @@ export function TicketThread({ ticket, contact }) {
       {messages.map((message) => (
         <MessageBubble key={message.id} message={message} ticketSubject={ticket.subject} />
       ))}
+      <RejectionNotice recordId={ticket.id} />
       <ConflictNotice parentId={ticket.id} />
       {!surveyList.isLoading && <TicketSurvey ticket={ticket} contact={contact} survey={survey} />}
     </ScrollContent>

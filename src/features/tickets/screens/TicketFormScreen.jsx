@@ -12,6 +12,7 @@ import {
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
+import { listTagsByUsage } from '../../../utils/tags';
 import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useMember } from '../../members/hooks';
@@ -29,7 +30,7 @@ function TicketEditor({ ticket, contactId }) {
   const assigneeOptions = useAssigneeOptions();
   const assignee = useMember(ticket?.assigneeId);
   const tickets = useCachedRecords('tickets');
-  const usedTags = useMemo(() => [...new Set(tickets.flatMap(({ tags }) => tags))], [tickets]);
+  const usedTags = useMemo(() => listTagsByUsage(tickets), [tickets]);
   const form = useTicketForm(ticket ?? { contactId, assigneeId: member.id });
 
   async function saveTicket({ note, ...values }) {

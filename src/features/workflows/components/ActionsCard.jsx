@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getContractSchema, getEnumValues } from '../../../api/validation';
-import { Button, Column, ListGroup, Notice, useDialogs } from '../../../design-system';
+import { Button, Column, ErrorNotice, ListGroup, useDialogs } from '../../../design-system';
 import { ICON_BY_ACTION_TYPE } from '../actionIcons';
 import { ActionEditor } from './ActionEditor';
 import { ActionRow } from './ActionRow';
@@ -64,9 +63,7 @@ export function ActionsCard({ form, catalog }) {
           />
         )}
       </ListGroup>
-      {fieldState.error && (
-        <Notice tone="danger" icon={CircleAlert} message={fieldState.error.message} />
-      )}
+      <ErrorNotice message={fieldState.error?.message} />
     </Column>
   );
 }

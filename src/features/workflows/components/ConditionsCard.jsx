@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
@@ -8,9 +7,9 @@ import { getContractSchema } from '../../../api/validation';
 import {
   Card,
   Chip,
+  ErrorNotice,
   IconTile,
   layoutStyles,
-  Notice,
   Row,
   spacing,
   Typography,
@@ -68,9 +67,7 @@ export function ConditionsCard({ form, catalog }) {
           />
         )}
       </View>
-      {fieldState.error && (
-        <Notice tone="danger" icon={CircleAlert} message={fieldState.error.message} />
-      )}
+      <ErrorNotice message={fieldState.error?.message} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { DateField, SelectField, TextField } from '../../../design-system';
-import { NumberField } from '../../customFields/components/NumberField';
+import { DateField, NumberField, SelectField, TextField } from '../../../design-system';
 
 /**
  * Edits the form's `value`.

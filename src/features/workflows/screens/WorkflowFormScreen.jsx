@@ -8,12 +8,11 @@ import {
   RecordFallbackScreen,
   TextField,
   ToggleField,
-  useAction,
-  useDialogs,
   useFeedback,
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
+import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { WorkflowDefinition } from '../components/WorkflowDefinition';
 import { useRunSummary, useWorkflowReferences } from '../hooks';
@@ -23,9 +22,9 @@ import { getWorkflowFormValues, workflowResolver } from '../workflowForm';
 function WorkflowEditor({ workflow, recipe }) {
   const { t } = useTranslation('workflows');
   const navigation = useNavigation();
-  const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { createRecord, updateRecord, deleteRecord } = useRecordEdits();
+  const { createRecord, updateRecord } = useRecordEdits();
+  const confirmAndDelete = useRecordDeletion('workflows');
   const references = useWorkflowReferences();
   const runSummary = useRunSummary(workflow?.id);
   const form = useForm({
@@ -42,20 +41,15 @@ function WorkflowEditor({ workflow, recipe }) {
     navigation.goBack();
   }
 
-  const [deleteWorkflow] = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  function deleteWorkflow() {
+    return confirmAndDelete(workflow, {
       title: t('deleteTitle'),
       message: t('deleteMessage'),
-      confirmLabel: t('actions.delete'),
+      successMessage: t('deleted'),
+      form,
+      onDeleted: () => navigation.popTo('Workflows'),
     });
-    if (isConfirmed) {
-      // Without the reset, leaving would ask about edits to a workflow that is gone.
-      form.reset();
-      await deleteRecord('workflows', workflow);
-      showSuccess(t('deleted'));
-      navigation.popTo('Workflows');
-    }
-  });
+  }
 
   const openHistory = () => navigation.navigate('WorkflowRuns', { id: workflow.id });
 

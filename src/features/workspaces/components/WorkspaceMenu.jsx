@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice } from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useLeaveWorkspace, useRefreshedProfile } from '../hooks';
 import { ReceivedInvitations } from './ReceivedInvitations';
@@ -23,7 +23,7 @@ export function WorkspaceMenu({ closeSheet }) {
 
   return (
     <>
-      {isOffline && <Notice tone="neutral" icon={CloudOff} message={t('states.needsConnection')} />}
+      <OfflineNotice />
       <WorkspaceList disabled={isOffline} />
       <ReceivedInvitations disabled={isOffline} />
       {!user.emailVerified && (

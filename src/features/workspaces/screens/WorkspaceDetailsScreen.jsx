@@ -11,6 +11,7 @@ import {
   ListItem,
   SelectField,
   TextField,
+  useCloseEditor,
   useFeedback,
 } from '../../../design-system';
 import { useApi } from '../../../sync/syncHooks';
@@ -27,6 +28,7 @@ export function WorkspaceDetailsScreen({ navigation }) {
   const api = useApi();
   const offlineReason = useOfflineReason();
   const { showSuccess } = useFeedback();
+  const closeEditor = useCloseEditor();
   const timeZoneOptions = useMemo(
     () => listTimeZoneOptions(timeZone, getPhoneTimeZone()),
     [timeZone],
@@ -40,7 +42,7 @@ export function WorkspaceDetailsScreen({ navigation }) {
     await updateWorkspace(api, id, pickChangedValues(values, form.formState.defaultValues));
     await session.reloadProfile();
     showSuccess(t('details.saved'));
-    navigation.goBack();
+    closeEditor();
   }
 
   return (

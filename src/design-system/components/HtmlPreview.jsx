@@ -1,11 +1,9 @@
-import {
-  DetailShimmer,
-  Divider,
-  ErrorState,
-  layoutStyles,
-  ScrollContent,
-} from '../../../design-system';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { ScrollContent } from '../layout/ScrollContent';
+import { DetailShimmer } from '../states/Shimmer';
+import { ErrorState } from '../states/StandardStates';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Divider } from './Divider';
+import { layoutStyles } from './Stack';
 
 /** Shows the `html` of a useServerQuery result. `label` is read by screen readers. */
 export function HtmlPreview({ query, label }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextField } from '../../../design-system';
-import { formatNumberInput, parseNumberInput } from '../numberInput';
+import { formatNumberInput, parseNumberInput } from '../../utils/numberInput';
+import { TextField } from './TextField';
 
 // A double holds 15 decimal digits exactly.
 const MAX_INPUT_LENGTH = 15;

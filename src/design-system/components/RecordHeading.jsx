@@ -1,4 +1,6 @@
-import { Column, layoutStyles, Row, SyncMarker, Typography } from '../../../design-system';
+import { Column, layoutStyles, Row } from './Stack';
+import { SyncMarker } from './SyncMarker';
+import { Typography } from './Typography';
 
 /** The top of a campaign or a landing page. `children` is its state pill. */
 export function RecordHeading({ record, title, subtitle, children }) {

@@ -1,4 +1,4 @@
-import { getDecimalSeparator } from '../../utils/numbers';
+import { getDecimalSeparator } from './numbers';
 
 const NUMBER_FORMATS = {
   '.': { groupSeparator: ',', groupedPattern: /^-?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/ },

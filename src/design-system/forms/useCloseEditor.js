@@ -1,6 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-/** Returns `closeEditor()`, which goes back after an edit and opens `detailScreen` for a new record. */
+/**
+ * Returns `closeEditor()`, which goes back, or for a new record opens the optional `detailScreen`.
+ */
 export function useCloseEditor(detailScreen, recordId) {
   const navigation = useNavigation();
   const route = useRoute();
@@ -10,10 +12,10 @@ export function useCloseEditor(detailScreen, recordId) {
     if (!navigation.isFocused()) {
       return;
     }
-    if (route.params?.id) {
-      navigation.goBack();
-    } else {
+    if (detailScreen && !route.params?.id) {
       navigation.replace(detailScreen, { id: recordId });
+    } else {
+      navigation.goBack();
     }
   };
 }

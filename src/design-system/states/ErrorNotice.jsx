@@ -1,0 +1,10 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Notice } from '../components/Notice';
+
+/** Renders nothing without a `message`. Other props go to Notice. */
+export function ErrorNotice({ message, ...noticeProps }) {
+  if (!message) {
+    return null;
+  }
+  return <Notice tone="danger" icon={CircleAlert} message={message} {...noticeProps} />;
+}

@@ -1,0 +1,11 @@
+/** Compares without regard to case. A blank `email` matches no record. */
+export function hasEmail(record, email) {
+  return Boolean(email) && record.email?.toLowerCase() === email.toLowerCase();
+}
+
+/** The server does not hold a rejected edit, so its email is still available. */
+export function hasDuplicateEmail(otherRecord, { id, email }) {
+  return (
+    otherRecord.id !== id && otherRecord.syncStatus !== 'rejected' && hasEmail(otherRecord, email)
+  );
+}
