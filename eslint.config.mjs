@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import jest from 'eslint-plugin-jest';
@@ -129,7 +130,20 @@ const LOWER_LAYERS = [
   'utils',
 ];
 
+const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+
+const SCREEN_ZONES = FEATURE_NAMES.map((name) => ({
+  target: FEATURE_NAMES.filter((otherName) => otherName !== name).map(
+    (otherName) => `./src/features/${otherName}`,
+  ),
+  from: `./src/features/${name}/screens`,
+  message: "Open another feature's screen by its route name.",
+}));
+
 const DEPENDENCY_ZONES = [
+  ...SCREEN_ZONES,
   { target: ['./src', './index.js'], from: ['./dev', './e2e', './server'] },
   { target: './src/features', from: ['./src/navigation', './src/app'] },
   {
