@@ -139,7 +139,7 @@ test('scores a lead by a custom field that was filled in offline', async ({ page
   await pressButton(page, 'Add a rule');
   await pressButton(page, /^Field/);
   await chooseOption(page, 'Seats');
-  await pressButton(page, /^Condition/);
+  await pressButton(page, /^Comparison/);
   await chooseOption(page, /^is$/);
   await fillField(page, 'Value', '25');
   await fillField(page, 'Points', '40');

@@ -21,7 +21,7 @@ test('sales tab and lead list', async ({ page }) => {
   await openTab(page, 'Leads');
   await expect(getText(page, 'Priya Raman')).toBeVisible();
   await captureScreen(page, 'leads/list');
-  await swipeRowLeft(page, 'Priya Raman');
+  await swipeRowLeft(page, 'Priya Doyle');
   await captureScreen(page, 'leads/list-swipe');
 
   await pressButton(page, 'Saved views');

@@ -11,6 +11,7 @@ export { FilterChip } from './components/FilterChip';
 export { FloatingButton } from './components/FloatingButton';
 export { GradientPanel } from './components/GradientPanel';
 export { HtmlPreview } from './components/HtmlPreview';
+export { HeroPanel } from './components/HeroPanel';
 export { IconButton } from './components/IconButton';
 export { IconTile } from './components/IconTile';
 export { ListGroup } from './components/ListGroup';

@@ -11,7 +11,7 @@ export function ListGroup({ title, children }) {
   return (
     <Column gap="sm">
       {Boolean(title) && (
-        <Typography role="heading" variant="labelStrong" color="textSecondary" style={styles.title}>
+        <Typography role="heading" variant="labelStrong" color="textSecondary">
           {title}
         </Typography>
       )}
@@ -28,7 +28,6 @@ export function ListGroup({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginHorizontal: spacing.xs },
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   divider: { marginHorizontal: spacing.lg },
 });

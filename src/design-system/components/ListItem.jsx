@@ -10,6 +10,7 @@ import { Typography } from './Typography';
 /**
  * A row of a ListGroup. With `onPress` and nothing at its end, it shows a chevron.
  * @param {object} props
+ * @param {string[]} [props.details] Values that must not wrap, such as an email address.
  * @param {import('react').ReactNode} [props.leading] Replaces the tile of `icon` and `tone`.
  * @param {import('react').ReactNode} [props.trailing] Read-only content at the end.
  * @param {import('react').ReactNode} [props.control] A switch or button beside the pressable area.
@@ -18,6 +19,7 @@ export function ListItem({
   title,
   titleColor,
   description,
+  details = [],
   icon,
   tone,
   leading,
@@ -46,6 +48,11 @@ export function ListItem({
               {description}
             </Typography>
           )}
+          {details.map((detail) => (
+            <Typography key={detail} variant="caption" color="textTertiary" numberOfLines={1}>
+              {detail}
+            </Typography>
+          ))}
         </Column>
         {trailing}
         {onPress && trailing === undefined && !control && (

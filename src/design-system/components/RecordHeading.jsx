@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../tokens/layout';
 import { Column, layoutStyles, Row } from './Stack';
 import { SyncMarker } from './SyncMarker';
 import { Typography } from './Typography';
@@ -6,11 +8,11 @@ import { Typography } from './Typography';
 export function RecordHeading({ record, title, subtitle, children }) {
   return (
     <Column gap="xxs">
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Typography role="heading" variant="title" style={layoutStyles.fill}>
           {title}
         </Typography>
-        <Column>{children}</Column>
+        <Column style={styles.pill}>{children}</Column>
       </Row>
       <Row>
         <Typography variant="label" color="textSecondary" style={layoutStyles.fill}>
@@ -21,3 +23,7 @@ export function RecordHeading({ record, title, subtitle, children }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { paddingTop: spacing.xs },
+});

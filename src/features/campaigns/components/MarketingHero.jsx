@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HeroPanel } from '../../../design-system/components/HeroPanel';
+import { HeroPanel } from '../../../design-system';
 import { formatNumber } from '../../../utils/numbers';
 import { listRateFigures } from '../campaignPresentation';
 

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
 import {
+  Button,
   Chip,
   ChipRow,
   Column,
   EmptyState,
-  FloatingButton,
   layoutStyles,
   NoMatchesState,
   RecordList,
@@ -80,7 +80,12 @@ export function SuppressionsScreen({ route }) {
   );
 
   return (
-    <Screen title={title} subtitle={t('suppressions.subtitle')} actions={[menuAction]}>
+    <Screen
+      title={title}
+      subtitle={t('suppressions.subtitle')}
+      footer={canEdit && hasControls && <Button {...addAction} />}
+      actions={[menuAction]}
+    >
       {hasControls && <SuppressionFilters filters={filters} onChange={setFilters} />}
       <RecordList
         list={list}
@@ -89,7 +94,6 @@ export function SuppressionsScreen({ route }) {
           <SuppressionRow suppression={item} onRemove={removeSuppression} />
         )}
       />
-      {canEdit && hasControls && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

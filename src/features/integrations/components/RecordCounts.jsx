@@ -12,10 +12,10 @@ export function RecordCounts({ counts }) {
       <Row>
         {COUNT_NAMES.map((name) => (
           <Column key={name} accessible fill>
-            <Typography variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Typography variant="title" numberOfLines={1} adjustsFontSizeToFit>
               {formatNumber(counts[name])}
             </Typography>
-            <Typography variant="caption" color="textTertiary" align="center">
+            <Typography variant="caption" color="textTertiary">
               {t(`countLabels.${name}`)}
             </Typography>
           </Column>

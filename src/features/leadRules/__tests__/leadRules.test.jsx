@@ -33,7 +33,7 @@ describe('scoring rules', () => {
   test('requires a value for a comparison', async () => {
     await renderScreen(await createTestWorkspace(), 'ScoringRuleForm');
 
-    await selectOption('Condition', 'contains');
+    await selectOption('Comparison', 'contains');
     await pressButton('Save rule');
 
     expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('scoring rules', () => {
     const { syncNow } = await renderScreen(workspace, 'ScoringRuleForm');
 
     await selectOption('Field', 'Seats');
-    await selectOption('Condition', 'is');
+    await selectOption('Comparison', 'is');
     fireEvent.changeText(screen.getByLabelText('Value'), '5.0');
     await pressButton('−10');
     await pressButton('Save rule');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { HeroPanel } from '../../../design-system/components/HeroPanel';
+import { HeroPanel } from '../../../design-system';
 import { formatMonth, toCalendarDate, toDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { useCanOpenScreen } from '../../featureRegistry';

@@ -28,7 +28,7 @@ function CandidateRow({ name, candidate: { company, email, phone, similarity }, 
       <ListItem
         leading={<Avatar name={name} />}
         title={name}
-        description={[email || phone, company].filter((text) => text && text !== name).join('\n')}
+        details={[email || phone, company].filter((text) => text && text !== name)}
         trailing={similarity && <Pill tone="warning" label={t(`similarities.${similarity}`)} />}
         onPress={onPress}
       />

@@ -85,7 +85,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
             <ListItem
               leading={<Avatar name={recipient.name} size={36} />}
               title={recipient.name}
-              description={recipient.email}
+              details={[recipient.email]}
             />
           </ListGroup>
         ) : (

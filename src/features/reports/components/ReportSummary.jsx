@@ -1,5 +1,5 @@
 import { useProfile } from '../../../api/sessionHooks';
-import { HeroPanel } from '../../../design-system/components/HeroPanel';
+import { HeroPanel } from '../../../design-system';
 import { formatPeriodDates } from '../reportPeriods';
 import { formatMetricValue, getMetricLabel } from '../reportValues';
 

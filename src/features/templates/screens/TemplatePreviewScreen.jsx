@@ -1,14 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, QueryContent, Screen, ScrollContent, Typography } from '../../../design-system';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { useProfile } from '../../../api/sessionHooks';
+import {
+  Avatar,
+  Card,
+  HtmlPreview,
+  ListItem,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  Typography,
+} from '../../../design-system';
 import { useServerQuery } from '../../../sync/useServerQuery';
 import { previewTemplate } from '../api';
+
+function SavedReplyPreview({ query }) {
+  return (
+    <ScrollContent>
+      <QueryContent query={query}>
+        {({ text }) => (
+          <Card>
+            <Typography>{text}</Typography>
+          </Card>
+        )}
+      </QueryContent>
+    </ScrollContent>
+  );
+}
 
 /** Route parameter: `template`, the editor's current values. */
 export function TemplatePreviewScreen({ route }) {
   const { t } = useTranslation('templates');
-  const { HtmlView } = usePlatform().components;
+  const { workspace } = useProfile();
   const { template } = route.params;
   const query = useServerQuery({
     queryKey: ['template-preview', template],
@@ -16,39 +38,20 @@ export function TemplatePreviewScreen({ route }) {
     isPersisted: false,
   });
 
-  function renderPreview({ subject, text, html }) {
-    return (
-      <>
-        {subject !== '' && (
-          <Card gap="xxs">
-            <Typography variant="caption" color="textTertiary">
-              {t('fields.subject')}
-            </Typography>
-            <Typography variant="bodyStrong">{subject}</Typography>
-          </Card>
-        )}
-        {template.kind === 'saved_reply' ? (
-          <Card>
-            <Typography>{text}</Typography>
-          </Card>
-        ) : (
-          <Card style={styles.email}>
-            <HtmlView html={html} accessibilityLabel={t('preview.title')} />
-          </Card>
-        )}
-      </>
-    );
-  }
-
   return (
     <Screen title={t('preview.title')} subtitle={t('preview.subtitle')}>
-      <ScrollContent gap="md">
-        <QueryContent query={query}>{renderPreview}</QueryContent>
-      </ScrollContent>
+      {Boolean(query.data?.subject) && (
+        <ListItem
+          leading={<Avatar name={workspace.name} size={36} />}
+          title={query.data.subject}
+          description={t('preview.sender', { name: workspace.name })}
+        />
+      )}
+      {template.kind === 'saved_reply' ? (
+        <SavedReplyPreview query={query} />
+      ) : (
+        <HtmlPreview query={query} label={t('preview.title')} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  email: { flex: 1, minHeight: 360, padding: 0, overflow: 'hidden' },
-});
