@@ -31,11 +31,11 @@ async function rejectOnExit(serverProcess) {
   throw new Error(`The server exited with code ${exitCode}`);
 }
 
-async function servePreviewBuild() {
+async function servePreviewBuild(buildOptions) {
   const config = {
     configFile: resolveProjectPath('dev/preview/vite.config.mjs'),
     logLevel: 'error',
-    build: { outDir: resolveProjectPath('.cache/preview'), emptyOutDir: true, minify: false },
+    build: { outDir: resolveProjectPath('.cache/preview'), emptyOutDir: true, ...buildOptions },
     preview: { port: await findFreePort() },
   };
   await build(config);
@@ -43,7 +43,7 @@ async function servePreviewBuild() {
 }
 
 /** Starts the real server on a temporary database, and a build of the preview that calls it. */
-export default async function startTestServers() {
+export async function startServers(buildOptions) {
   const ports = {
     PORT: await findFreePort(),
     DEV_TOOLS_PORT: await findFreePort(),
@@ -58,7 +58,7 @@ export default async function startTestServers() {
   process.once('exit', () => serverProcess.kill());
 
   const [previewServer] = await Promise.all([
-    servePreviewBuild(),
+    servePreviewBuild(buildOptions),
     Promise.race([
       waitForUrl(`${process.env.E2E_DEV_TOOLS_URL}/mail`),
       rejectOnExit(serverProcess),
@@ -66,10 +66,14 @@ export default async function startTestServers() {
   ]);
   process.env.E2E_PREVIEW_URL = previewServer.resolvedUrls.local[0];
 
-  return async function stopTestServers() {
+  return async function stopServers() {
     await previewServer.close();
     if (serverProcess.kill()) {
       await once(serverProcess, 'exit');
     }
   };
+}
+
+export default function startTestServers() {
+  return startServers({ minify: false });
 }
