@@ -69,6 +69,10 @@ const SYNTAX_FAILING_ON_PHONES = [
     message: '`role` must be one of SUPPORTED_ROLES.',
   },
   {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS has no live regions. Call useAnnouncement.',
+  },
+  {
     selector:
       ':matches(JSXFragment, JSXElement[openingElement.name.name!="Typography"]) > JSXText[value=/\\S/]',
     message: 'React Native renders text only inside Typography.',

@@ -49,6 +49,7 @@ export { ToggleField } from './forms/ToggleField';
 export { useCloseEditor } from './forms/useCloseEditor';
 export { useFormSubmit } from './forms/useFormSubmit';
 export { useAction } from './hooks/useAction';
+export { useAnnouncement } from './hooks/useAnnouncement';
 export { useBottomInset } from './hooks/useBottomInset';
 export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';

@@ -1,4 +1,5 @@
 import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../layout/ScrollContent';
 import { DetailShimmer } from './Shimmer';
 import { ErrorState, MissingRecordState } from './StandardStates';
 
@@ -6,7 +7,11 @@ function FallbackContent({ isLoading, error, refresh }) {
   if (isLoading) {
     return <DetailShimmer />;
   }
-  return error ? <ErrorState error={error} onRetry={refresh} /> : <MissingRecordState />;
+  return (
+    <ScrollContent>
+      {error ? <ErrorState error={error} onRetry={refresh} /> : <MissingRecordState />}
+    </ScrollContent>
+  );
 }
 
 /** The screen for a useRecord `query` that has no record. */

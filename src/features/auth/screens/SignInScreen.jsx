@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSession } from '../../../api/sessionHooks';
 import {
   Button,
@@ -10,10 +10,10 @@ import {
   ErrorNotice,
   Notice,
   Row,
+  ScrollContent,
   spacing,
   TextField,
   Typography,
-  useBottomInset,
   useFormSubmit,
 } from '../../../design-system';
 import { logInUser } from '../api';
@@ -23,7 +23,6 @@ import { BrandHero } from '../components/BrandHero';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const session = useSession();
-  const paddingBottom = useBottomInset();
   const { expiredEmail } = session.getState();
   const form = useForm({
     resolver: signInResolver,
@@ -35,11 +34,7 @@ export function SignInScreen({ navigation }) {
   });
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      bounces={false}
-      contentContainerStyle={{ paddingBottom }}
-    >
+    <ScrollContent bounces={false} contentContainerStyle={styles.content}>
       <BrandHero />
       <Column gap="lg" style={styles.form}>
         <Column>
@@ -91,12 +86,13 @@ export function SignInScreen({ navigation }) {
           />
         </Row>
       </Column>
-    </ScrollView>
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { padding: spacing.xl },
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  form: { padding: spacing.xl, paddingBottom: 0 },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md, marginRight: -spacing.md },
   registration: { gap: 0 },
   inlineButton: { paddingHorizontal: spacing.xs },

@@ -1,5 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, IconTile, Meter, Row, Typography } from '../../../design-system';
+import {
+  Card,
+  Column,
+  Divider,
+  IconTile,
+  Meter,
+  Row,
+  Typography,
+  useAnnouncement,
+} from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { useMember } from '../../members/hooks';
@@ -59,6 +68,9 @@ function ImportCounts({ importRecord }) {
 export function ImportStatusCard({ importRecord }) {
   const { state, entity, memberId, createdAt, tag, keptCount } = importRecord;
   const { t } = useTranslation('dataTransfer');
+  const heading = t(`importStates.${state}.heading`);
+  useAnnouncement(heading);
+
   const details = [
     t(`entities.${entity}`),
     useMember(memberId)?.displayName,
@@ -71,8 +83,8 @@ export function ImportStatusCard({ importRecord }) {
       <Row gap="md">
         <IconTile {...APPEARANCE_BY_STATE[state]} size={44} />
         <Column fill>
-          <Typography role="heading" variant="heading" aria-live="polite">
-            {t(`importStates.${state}.heading`)}
+          <Typography role="heading" variant="heading">
+            {heading}
           </Typography>
           <Typography variant="caption" color="textTertiary">
             {details.filter(Boolean).join(' · ')}

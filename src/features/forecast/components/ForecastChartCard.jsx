@@ -13,6 +13,7 @@ import {
   Row,
   spacing,
   Typography,
+  useAnnouncement,
 } from '../../../design-system';
 import { formatMonth } from '../../../utils/dates';
 import { formatCompactMoney, formatMoney } from '../../../utils/money';
@@ -37,6 +38,7 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
       { tone: 'success', value: Number(wonAmount) },
     ],
   }));
+  useAnnouncement(bars[selectedIndex].description);
 
   function getStepProps(indexOffset) {
     const figures = months[selectedIndex + indexOffset];
@@ -59,7 +61,7 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
           <IconButton icon={ChevronRight} label={t('nextMonth')} {...getStepProps(1)} />
         </Row>
         <Column gap="xs">
-          <Typography variant="display" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+          <Typography variant="display" numberOfLines={1} adjustsFontSizeToFit>
             {formatMoney(selected.totalAmount, currency)}
           </Typography>
           <Row wrap gap="xs">

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { HtmlPreview, Screen } from '../../../design-system';
+import { Column, HtmlPreview, Screen, useBottomInset } from '../../../design-system';
 import { usePagePreview } from '../hooks';
 
 /** Takes the route parameters `title`, `content` and `fields`, so that it also shows unsaved text. */
 export function LandingPagePreviewScreen({ route }) {
   const { t } = useTranslation('landingPages');
   const query = usePagePreview(route.params);
+  const paddingBottom = useBottomInset();
 
   return (
     <Screen title={t('preview.title')} subtitle={t('preview.subtitle')}>
-      <HtmlPreview query={query} label={t('preview.label')} />
+      <Column fill style={{ paddingBottom }}>
+        <HtmlPreview query={query} label={t('preview.label')} />
+      </Column>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   spacing,
   Touchable,
   Typography,
+  useAnnouncement,
   useToneColors,
 } from '../../../design-system';
 import { useIsOffline, usePendingChanges, useSyncError } from '../../../sync/syncHooks';
@@ -19,11 +20,11 @@ function Banner({ icon: Icon, tone, message }) {
   const { t } = useTranslation('pendingChanges');
   const navigation = useNavigation();
   const { color, containerColor } = useToneColors(tone);
+  useAnnouncement(message);
 
   return (
     <Touchable
       aria-label={message}
-      aria-live="polite"
       accessibilityHint={t('banner.hint')}
       onPress={() => navigation.navigate('PendingChanges')}
       style={[styles.banner, { backgroundColor: containerColor }]}
