@@ -19,6 +19,18 @@ test('shows the author and age of a note', async () => {
   expect(screen.getByText('2h')).toBeOnTheScreen();
 });
 
+test('shows the source lead’s activities on an opportunity', async () => {
+  const workspace = await createSalesWorkspace({ role: 'rep' });
+  const { id } = workspace.saveOpportunity({ leadId: 'source-lead' });
+  workspace.saveActivity({ parentType: 'lead', parentId: 'source-lead', body: 'Budget approved' });
+  workspace.saveActivity({ parentType: 'lead', parentId: 'other-lead', body: 'Left a voicemail' });
+
+  await renderScreen(workspace, 'OpportunityDetail', { id });
+
+  expect(await screen.findByText('Budget approved')).toBeOnTheScreen();
+  expect(screen.queryByText('Left a voicemail')).toBeNull();
+});
+
 test.each([
   [{ kind: 'call' }, 'Call logged'],
   [{ kind: 'email', direction: 'in' }, 'Email received'],

@@ -19,10 +19,10 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { QuickActions } from '../../activities/components/QuickActions';
 import { RejectionNotice } from '../../activities/components/RejectionNotice';
-import { Timeline } from '../../activities/components/Timeline';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { OpportunityFields } from '../components/OpportunityFields';
 import { OpportunitySummary } from '../components/OpportunitySummary';
+import { OpportunityTimeline } from '../components/OpportunityTimeline';
 import { OutcomeButtons } from '../components/OutcomeButtons';
 import { StageHistory } from '../components/StageHistory';
 import { StageProgress } from '../components/StageProgress';
@@ -104,7 +104,7 @@ function OpportunityDetail({ opportunity, onRefresh }) {
         />
         <RecordTabs
           {...parent}
-          timeline={<Timeline {...parent} />}
+          timeline={<OpportunityTimeline opportunity={opportunity} />}
           details={<OpportunityFields opportunity={opportunity} contact={contact} />}
           extraTabs={[
             {

@@ -1,0 +1,16 @@
+import { useCallback } from 'react';
+import { TimelineList } from '../../activities/components/TimelineList';
+import { useActivityList } from '../../activities/hooks';
+
+/** The activities of an opportunity, and of the lead that it was converted from. */
+export function OpportunityTimeline({ opportunity: { id, leadId, contactId } }) {
+  const matchesRecord = useCallback(
+    ({ parentId }) => parentId === id || parentId === leadId,
+    [id, leadId],
+  );
+  // `contactId` is the server's only filter that covers both parents.
+  const serverFilters = leadId ? { contactId } : { parentType: 'opportunity', parentId: id };
+  const list = useActivityList(matchesRecord, serverFilters);
+
+  return <TimelineList list={list} parentId={id} />;
+}
