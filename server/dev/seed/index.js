@@ -1,6 +1,7 @@
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
 import { seedIntegrations } from './seedIntegrations.js';
 import { seedLeads } from './seedLeads.js';
+import { seedLeadSources } from './seedLeadSources.js';
 import { seedMarketing } from './seedMarketing.js';
 import { seedOrganizing } from './seedOrganizing.js';
 import { seedSales } from './seedSales.js';
@@ -20,5 +21,6 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedMarketing(demo);
   await seedOrganizing(demo);
   await seedIntegrations(demo, vendorMocks);
+  await seedLeadSources(demo);
   await seedWorkflows(demo);
 }
