@@ -133,7 +133,7 @@ describe('merging leads', () => {
 
     expect(record.customFields).toEqual({ [customField.id]: 8 });
     expect(await admin.getData('/activities', { parentId: survivor.id })).toMatchObject([
-      { event: { type: 'record_merged' }, body: 'Phone: 555 0101\nSeats: 5' },
+      { event: { type: 'record_merged' }, body: 'Not kept:\nPhone: 555 0101\nSeats: 5' },
     ]);
   });
 

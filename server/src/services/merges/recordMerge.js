@@ -111,8 +111,9 @@ export async function addMergeNote(context, parent, merge, { entityName, fields,
     })),
   );
 
+  const discardedText = formatFields(discardedFields);
   await addTimelineEvent(context, parent, {
     event: { type: 'record_merged', duplicateName },
-    body: formatFields(discardedFields),
+    body: discardedText && `Not kept:\n${discardedText}`,
   });
 }
