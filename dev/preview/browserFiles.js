@@ -19,7 +19,9 @@ export const browserFiles = {
       input.addEventListener('cancel', () => resolve(null));
       input.addEventListener('change', () => {
         const [file] = input.files;
-        resolve({ name: file.name, type: file.type, size: file.size, formDataValue: file });
+        const pickedFile = { name: file.name, type: file.type, size: file.size };
+        // Not enumerable, because React Navigation warns about a File among route parameters.
+        resolve(Object.defineProperty(pickedFile, 'formDataValue', { value: file }));
       });
       input.click();
     });
