@@ -13,7 +13,7 @@ const ZERO_FIGURES_BY_TAB = {
     'Disqualified: 0',
   ],
   Support: ['Open tickets: 0', 'Overdue: 0', 'Unassigned: 0'],
-  Marketing: [/^Emails sent · last \d+ days 0 /, /^Landing pages 0 published/],
+  Marketing: [/^Emails sent · last \d+ days: 0$/, /^Landing pages 0 published/],
 };
 
 const EMPTY_TITLES_BY_TAB = {
