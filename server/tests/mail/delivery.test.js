@@ -64,6 +64,23 @@ describe('replies', () => {
     });
   });
 
+  test('a reply assigns an unassigned ticket to its author', async () => {
+    await sendReply();
+
+    expect(await admin.getData(`/tickets/${ticket.id}`)).toMatchObject({
+      assigneeId: admin.member.id,
+    });
+  });
+
+  test('a reply keeps the assignee', async () => {
+    const { member } = await addMemberClient(admin, 'agent');
+    await admin.updateRecord('tickets', ticket, { assigneeId: member.id });
+
+    await sendReply();
+
+    expect(await admin.getData(`/tickets/${ticket.id}`)).toMatchObject({ assigneeId: member.id });
+  });
+
   test('a repeated id sends one email', async () => {
     const id = randomUUID();
 

@@ -37,8 +37,12 @@ async function listTicketCcAddresses(context, parent, recipient) {
   );
 }
 
+/** The author takes an unassigned ticket, so that the customer's answer notifies someone. */
 async function recordTicketReply(context, ticket) {
-  await updateTicket(context, ticket, ticket.status === 'new' ? { status: 'open' } : {});
+  await updateTicket(context, ticket, {
+    status: ticket.status === 'new' ? 'open' : ticket.status,
+    assigneeId: ticket.assigneeId ?? context.member.id,
+  });
   await updateRecords(
     context,
     Ticket,
