@@ -34,7 +34,7 @@ CREATE TABLE leads (
 CALL enable_sync('leads', 'leads', 'owner_id');
 ALTER TABLE leads ADD FOREIGN KEY (workspace_id, owner_id) REFERENCES members;
 CREATE UNIQUE INDEX leads_unique_email ON leads (workspace_id, lower(email));
-CREATE INDEX ON leads (workspace_id, created_at, id);
+CREATE INDEX ON leads (workspace_id, created_at, id) INCLUDE (owner_id, status, source);
 CREATE INDEX ON leads (workspace_id, score, id);
 CREATE INDEX ON leads (workspace_id, status, score, id);
 CREATE INDEX ON leads (workspace_id, owner_id, updated_at, id);

@@ -44,7 +44,7 @@ ALTER TABLE opportunities
   ADD FOREIGN KEY (workspace_id, stage_id) REFERENCES stages,
   ADD FOREIGN KEY (workspace_id, owner_id) REFERENCES members;
 CREATE INDEX ON opportunities (workspace_id, created_at, id);
-CREATE INDEX ON opportunities (workspace_id, close_date, id);
+CREATE INDEX ON opportunities (workspace_id, close_date, id) INCLUDE (owner_id, status, amount);
 CREATE INDEX ON opportunities (workspace_id, contact_id);
 CREATE INDEX ON opportunities (workspace_id, lead_id) WHERE lead_id IS NOT NULL;
 CREATE INDEX ON opportunities (workspace_id, stage_id, status, close_date, id);

@@ -1,6 +1,6 @@
 import { ForbiddenError, UnauthorizedError } from '../../errors.js';
 import { Session } from '../../models/Session.js';
-import { queryRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
 import { verifyAccessToken } from './accessTokens.js';
 
 function createSessionEndedError(sessionId) {
@@ -24,7 +24,7 @@ export async function authenticateUser(accessToken) {
  * @returns {Promise<import('../records/transactions.js').Context>}
  */
 export async function getMemberContext({ sid: sessionId, workspaceId }) {
-  const [row] = await queryRows(
+  const [row] = await queryPreparedRows(
     { workspaceId },
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,

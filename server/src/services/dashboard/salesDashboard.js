@@ -6,11 +6,11 @@ import { calculateForecast } from '../opportunities/forecast.js';
 import { getVisibleOwnerId } from '../opportunities/opportunityTotals.js';
 import { getOpenPipeline } from '../opportunities/pipeline.js';
 import { findRecord } from '../records/recordStore.js';
-import { queryRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../workspaces/workspaceTime.js';
 
 function loadLeadCounts(context, ownerId) {
-  return queryRows(
+  return queryPreparedRows(
     context,
     `SELECT status, owner_id IS NULL AS "isUnassigned", sum(lead_count)::integer AS "leadCount"
      FROM lead_counts

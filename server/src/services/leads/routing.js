@@ -1,10 +1,8 @@
 import { minBy } from 'es-toolkit';
-import { RoutingRule } from '../../models/RoutingRule.js';
 import { listRolesWithPermission } from '../access/permissions.js';
 import { getFieldValue } from '../records/fieldEdits.js';
 import { toComparableText } from '../records/normalization.js';
-import { findRecords } from '../records/recordStore.js';
-import { acquireWorkspaceLock, queryRows } from '../records/transactions.js';
+import { acquireWorkspaceLock, queryPreparedRows } from '../records/transactions.js';
 
 const ROUTING_LOCK_NAME = 'routing';
 
@@ -26,12 +24,18 @@ function matchesRoutingRule(lead, { conditionField, conditionValue }) {
 }
 
 function loadRoutingRules(context) {
-  return findRecords(context, RoutingRule, {}, { order: ['order', 'createdAt', 'id'] });
+  return queryPreparedRows(
+    context,
+    `SELECT id, mode, condition_field AS "conditionField", condition_value AS "conditionValue",
+       target_member_ids AS "targetMemberIds"
+     FROM routing_rules WHERE workspace_id = $workspaceId
+     ORDER BY "order", created_at, id`,
+  );
 }
 
 /** The member with the lowest `assignmentRank` has waited longest for a lead. */
 async function loadAssignableMembersById(context) {
-  const members = await queryRows(
+  const members = await queryPreparedRows(
     context,
     `SELECT id, display_name AS "displayName",
        rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"
@@ -60,7 +64,7 @@ async function saveAssignmentTimes(context, owners) {
   const ownerIds = [...new Set(owners)]
     .sort((first, second) => first.assignmentRank - second.assignmentRank)
     .map((owner) => owner.id);
-  await queryRows(
+  await queryPreparedRows(
     context,
     `UPDATE members SET last_assigned_at =
        statement_timestamp() + array_position($ownerIds::uuid[], id) * interval '1 microsecond'

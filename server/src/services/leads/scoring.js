@@ -1,7 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { getFieldValue } from '../records/fieldEdits.js';
 import { toComparableText } from '../records/normalization.js';
-import { acquireSharedWorkspaceLock, queryRows } from '../records/transactions.js';
+import { acquireSharedWorkspaceLock, queryPreparedRows } from '../records/transactions.js';
 
 const MIN_SCORE = 0;
 const MAX_SCORE = 100;
@@ -37,7 +37,7 @@ export async function loadScoringRules(context) {
   // A statement's snapshot precedes its lock wait, so the lock needs a statement of its own.
   await acquireSharedWorkspaceLock(context, SCORING_LOCK_NAME);
 
-  return queryRows(
+  return queryPreparedRows(
     context,
     `SELECT id AS "ruleId", field, operator, value, points
      FROM scoring_rules WHERE workspace_id = $workspaceId

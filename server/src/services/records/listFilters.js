@@ -5,13 +5,23 @@ import { sequelize } from '../../config/database.js';
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const MAX_SEARCH_TERM_COUNT = 8;
 
-function buildContainsSql(term) {
-  const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+// The trigram index can find one or two letters only at the start of a word.
+const PREFIX_TERM_PATTERN = /^\p{Script=Latin}{1,2}$/u;
+
+function buildLikeSql(pattern) {
   return `search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`;
+}
+
+function buildContainsSql(term) {
+  if (PREFIX_TERM_PATTERN.test(term)) {
+    return `(${buildLikeSql(`${term}%`)} OR ${buildLikeSql(`% ${term}%`)})`;
+  }
+  return buildLikeSql(`%${term.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 /**
  * Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation.
+ * A term of one or two Latin letters must start a word.
  * @param {(containsSql: string) => string} [extendTermSql] Lets a term match a related row too.
  */
 export function buildSearchCondition(searchText = '', extendTermSql = identity) {
@@ -45,7 +55,5 @@ export function buildMemberCondition(field, memberId) {
 }
 
 export function buildTagCondition(tag) {
-  return literal(
-    `EXISTS (SELECT 1 FROM unnest(tags) AS tag WHERE lower(tag) = lower(${sequelize.escape(tag)}))`,
-  );
+  return literal(`lower_tags(tags) @> ARRAY[lower(${sequelize.escape(tag)})]`);
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isEqual, pick, pickBy } from 'es-toolkit';
-import { literal, Op } from 'sequelize';
-import { sequelize } from '../../config/database.js';
+import { isEqual, isUndefined, omitBy, pick, pickBy } from 'es-toolkit';
+import { Op } from 'sequelize';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
+import { insertRow, selectRowByEmail, updateRow } from './rowStatements.js';
 import { queryRows } from './transactions.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
@@ -36,9 +36,7 @@ export async function findRecordByEmail(context, model, email, options = {}) {
   if (!email) {
     return null;
   }
-  // Sequelize's fn() doubles a "$" in its text arguments, so the value is escaped here.
-  const condition = literal(`lower(email) = lower(${sequelize.escape(email)})`);
-  return findRecord(context, model, condition, options);
+  return selectRowByEmail(context, model, email, options);
 }
 
 export function countRecords(context, model, where = {}) {
@@ -55,13 +53,9 @@ export async function assertBelowRecordLimit(context, model, maxRecordCount) {
 }
 
 export async function insertRecord(context, model, input) {
-  const { workspaceId, transaction, editedAt } = context;
+  const defaults = { id: randomUUID(), createdAt: context.editedAt, updatedAt: context.editedAt };
   const values = mergeNestedChanges({}, await validateCustomFields(context, model, input));
-  const instance = await model.create(
-    { createdAt: editedAt, updatedAt: editedAt, ...values, workspaceId },
-    { transaction, validate: false, hooks: false },
-  );
-  return instance.dataValues;
+  return insertRow(context, model, { ...defaults, ...omitBy(values, isUndefined) });
 }
 
 /**
@@ -104,17 +98,11 @@ export async function updateRecords(context, model, where, values) {
 /** Writes an edit to a locked record, with the time and author that settle later conflicts. */
 export async function saveRecordChanges(context, model, record, input) {
   const changes = await validateCustomFields(context, model, input);
-  const [savedRecord] = await updateRecords(
-    context,
-    model,
-    { id: record.id },
-    {
-      ...mergeNestedChanges(record, changes),
-      fieldEdits: stampFieldEdits(context, record.fieldEdits, changes),
-      updatedAt: new Date(Math.max(record.updatedAt, context.editedAt)),
-    },
-  );
-  return savedRecord;
+  return updateRow(context, model, record.id, {
+    ...mergeNestedChanges(record, changes),
+    fieldEdits: stampFieldEdits(context, record.fieldEdits, changes),
+    updatedAt: new Date(Math.max(record.updatedAt, context.editedAt)),
+  });
 }
 
 export function deleteRecords(context, model, where) {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { QueryTypes } from 'sequelize';
 import { sequelize } from '../../config/database.js';
+import { markAsPrepared } from '../../config/preparedStatements.js';
 import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../errors.js';
 
 /**
@@ -58,9 +59,17 @@ export function queryRows({ workspaceId, transaction }, sql, parameters = {}) {
   });
 }
 
+/**
+ * Like queryRows, but each connection plans `sql` once. Use it for a frequent statement whose best
+ * plan does not depend on its parameters, such as a lookup by key.
+ */
+export function queryPreparedRows(context, sql, parameters) {
+  return queryRows(context, markAsPrepared(sql), parameters);
+}
+
 /** Serializes the workspace's transactions that use `lockName`, until this one ends. */
 export async function acquireWorkspaceLock(context, lockName) {
-  await queryRows(
+  await queryPreparedRows(
     context,
     'SELECT pg_advisory_xact_lock(hashtext($workspaceId), hashtext($lockName))',
     { lockName },
@@ -69,7 +78,7 @@ export async function acquireWorkspaceLock(context, lockName) {
 
 /** Holds `lockName` together with other readers; acquireWorkspaceLock waits for all of them. */
 export async function acquireSharedWorkspaceLock(context, lockName) {
-  await queryRows(
+  await queryPreparedRows(
     context,
     'SELECT pg_advisory_xact_lock_shared(hashtext($workspaceId), hashtext($lockName))',
     { lockName },

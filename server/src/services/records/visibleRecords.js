@@ -6,6 +6,7 @@ import { buildVisibilityCondition } from '../access/visibility.js';
 import { listSchemaProperties } from './contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from './pagination.js';
 import { findRecords } from './recordStore.js';
+import { selectRow } from './rowStatements.js';
 
 /** Keeps only the fields that the entity's OpenAPI schema lists, so no internal column leaks. */
 export async function serializeRecords(context, entity, records) {
@@ -27,9 +28,20 @@ export async function findVisibleRecords(context, entity, where, options) {
   return findRecords(context, entity.model, { [Op.and]: conditions }, options);
 }
 
+/** Returns null for a missing record and for a hidden one. */
+export async function findVisibleRecord(context, entity, id, options) {
+  // Only an entity's own visibility rule can be more than an equality.
+  if (!entity.buildVisibilityCondition && hasPermission(context, entity.permissions.read)) {
+    const values = { id, ...buildVisibilityCondition(context, entity) };
+    return selectRow(context, entity.model, values, options);
+  }
+  const [record] = await findVisibleRecords(context, entity, { id }, options);
+  return record ?? null;
+}
+
 /** Throws the same NotFoundError for a missing record and for a hidden one. */
 export async function getVisibleRecord(context, entity, id, options) {
-  const [record] = await findVisibleRecords(context, entity, { id }, options);
+  const record = await findVisibleRecord(context, entity, id, options);
   if (!record) {
     throw new NotFoundError(`${entity.schemaName} "${id}" does not exist or is not visible`);
   }

@@ -3,14 +3,14 @@ import { assertPermission } from '../access/permissions.js';
 import { deleteChildRecords } from '../activities/activities.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { stampFieldEdits } from '../records/fieldEdits.js';
-import { findVisibleRecords } from '../records/visibleRecords.js';
+import { findVisibleRecord } from '../records/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { addConflictNote } from './conflictNotes.js';
 import { resolveConflicts } from './conflicts.js';
 
 /** Returns the locked record, or null when it was deleted. */
 async function lockTargetRecord(context, entity, id) {
-  const [record] = await findVisibleRecords(context, entity, { id }, { lock: true });
+  const record = await findVisibleRecord(context, entity, id, { lock: true });
   if (record || (await isRecordDeleted(context, entity, id))) {
     return record ?? null;
   }

@@ -3,8 +3,8 @@ import { ConflictError } from '../../errors.js';
 import { RecordAlias } from '../../models/RecordAlias.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
-import { findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
-import { queryRows } from '../records/transactions.js';
+import { insertRecord, updateRecords } from '../records/recordStore.js';
+import { queryPreparedRows, queryRows } from '../records/transactions.js';
 
 function isId(field, value) {
   return (field === 'id' || field.endsWith('Id')) && matchesSchema('Id', value);
@@ -39,9 +39,12 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
 /** Returns the item with its ids in lower case, and each alias replaced by the kept record's id. */
 export async function resolveAliases(context, item) {
   const { payload, baseValues = {} } = item;
-  const aliases = await findRecords(context, RecordAlias, {
-    id: [...listIds(payload), ...listIds(baseValues)],
-  });
+  const aliases = await queryPreparedRows(
+    context,
+    `SELECT id, record_id AS "recordId" FROM record_aliases
+     WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,
+    { ids: [...listIds(payload), ...listIds(baseValues)] },
+  );
 
   const recordIdByAliasId = new Map(aliases.map((alias) => [alias.id, alias.recordId]));
   const resolveId = (id) => recordIdByAliasId.get(id) ?? id;

@@ -1,0 +1,11 @@
+CREATE FUNCTION lower_tags(tags text[]) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(SELECT lower(tag) FROM unnest(tags) AS tag);
+
+CREATE INDEX ON leads USING gin (lower_tags(tags));
+CREATE INDEX ON tickets USING gin (lower_tags(tags));
+
+CREATE INDEX ON opportunities (workspace_id, amount, id);
+
+-- The included columns let reports read a period from the index alone.
+CREATE INDEX ON activities (workspace_id, at, id) INCLUDE (kind, by_member_id);
