@@ -1,6 +1,8 @@
-CREATE FUNCTION lower_tags(tags text[]) RETURNS text[]
+-- With an array in place of jsonb, the planner assumes that 0.5% of rows have an unused tag and
+-- ignores the index.
+CREATE FUNCTION lower_tags(tags text[]) RETURNS jsonb
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY(SELECT lower(tag) FROM unnest(tags) AS tag);
+RETURN to_jsonb(ARRAY(SELECT lower(tag) FROM unnest(tags) AS tag));
 
 CREATE INDEX ON leads USING gin (lower_tags(tags));
 CREATE INDEX ON tickets USING gin (lower_tags(tags));

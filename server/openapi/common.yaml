@@ -23,7 +23,9 @@ parameters:
   SearchText:
     name: q
     in: query
-    description: Every word must occur. Case, accents and phone punctuation are ignored.
+    description: >-
+      Every word must occur; one or two Latin letters must start a word. Case, accents and phone
+      punctuation are ignored.
     allowReserved: true
     allowEmptyValue: true
     schema: { type: string, maxLength: 255 }

@@ -1,5 +1,3 @@
-import { ConnectionError, DatabaseError } from 'sequelize';
-
 /** An expected failure. `code` is stable; clients map it to their own wording. */
 export class ApiError extends Error {
   constructor(status, code, message, details = []) {
@@ -51,10 +49,8 @@ const PERMANENT_SQLSTATE_PATTERN = /^(21|22|23|42|54|P0)/;
 
 /** True for a failure that a later attempt can avoid, such as a lost connection or a deadlock. */
 export function isTransientDatabaseError(error) {
-  if (error instanceof DatabaseError) {
-    return !PERMANENT_SQLSTATE_PATTERN.test(error.parent.code);
-  }
-  return error instanceof ConnectionError;
+  // Sequelize sets `parent` to the driver's error.
+  return Boolean(error.parent) && !PERMANENT_SQLSTATE_PATTERN.test(error.parent.code);
 }
 
 /** Returns the ApiError for an error that the caller's input caused, otherwise null. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DatabaseError } from 'sequelize';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { Lead } from '../../src/models/Lead.js';
+import { leadEntity } from '../../src/services/leads/entities.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { buildCreateItem, buildUpdateItem } from '../support/apiClient.js';
 import { readError } from '../support/responses.js';
@@ -127,7 +128,7 @@ describe('database failure', () => {
 
   function failNextInsert(message, sqlState) {
     const error = new DatabaseError(Object.assign(new Error(message), { code: sqlState }));
-    vi.spyOn(Lead, 'create').mockRejectedValueOnce(error);
+    vi.spyOn(leadEntity.operations, 'create').mockRejectedValueOnce(error);
   }
 
   test('stops the batch with 503 when the failure is transient', async () => {

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { Contact } from '../../models/Contact.js';
 import { truncateName } from '../records/normalization.js';
-import { insertRecords } from '../records/recordStore.js';
+import { generateRecordId, insertRecords } from '../records/recordStore.js';
 import { matchByEmail } from './recordMatching.js';
 import { addError } from './rowEntries.js';
 
@@ -21,7 +20,7 @@ export function buildContact(
   name,
   { email = null, phone = null, company = null, customFields = {} },
 ) {
-  return { id: randomUUID(), name, email, phone, company, customFields };
+  return { id: generateRecordId(), name, email, phone, company, customFields };
 }
 
 function validateEntry(entry) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { Lead } from '../../models/Lead.js';
 import { completeName } from '../capture/formFields.js';
@@ -8,7 +7,7 @@ import { getLeadName } from '../leads/leadNames.js';
 import { buildNewLeadValues } from '../leads/leads.js';
 import { routeLeads } from '../leads/routing.js';
 import { calculateScore, loadScoringRules } from '../leads/scoring.js';
-import { findRecords, insertRecords } from '../records/recordStore.js';
+import { findRecords, generateRecordId, insertRecords } from '../records/recordStore.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { addTimelineEvents } from './importEvents.js';
 import { matchByEmail, matchOwner } from './recordMatching.js';
@@ -56,7 +55,7 @@ function buildLead(entry, importId, owner) {
   const status = readStatus(entry);
 
   return buildNewLeadValues({
-    id: randomUUID(),
+    id: generateRecordId(),
     firstName: '',
     lastName: '',
     email: null,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { Contact } from '../../models/Contact.js';
 import { Opportunity } from '../../models/Opportunity.js';
@@ -6,7 +5,7 @@ import { StageChange } from '../../models/StageChange.js';
 import { listStages } from '../opportunities/stages.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { toComparableText } from '../records/normalization.js';
-import { insertRecords } from '../records/recordStore.js';
+import { generateRecordId, insertRecords } from '../records/recordStore.js';
 import { acquireWorkspaceLock, queryRows } from '../records/transactions.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
@@ -64,7 +63,7 @@ function buildOpportunity(entry, contactId, { stages, members, defaultOwner, tod
   }
 
   return {
-    id: randomUUID(),
+    id: generateRecordId(),
     ...pick(values, ['title', 'tags', 'customFields']),
     contactId,
     amount: readAmount(entry),

@@ -27,7 +27,14 @@ function findTotal(rows, status, stageId = null) {
 }
 
 export async function getOpenPipeline(context) {
-  return pick(findTotal(await loadPipelineRows(context, {}), 'open'), ['count', 'amount']);
+  const [total] = await queryTotals(
+    context,
+    {},
+    `SELECT coalesce(sum(opportunity_count), 0)::integer AS count,
+       coalesce(sum(amount), 0.00) AS amount
+     FROM totals WHERE status = 'open'`,
+  );
+  return total;
 }
 
 export async function getPipeline(context, filters) {

@@ -1,5 +1,4 @@
-import { identity } from 'es-toolkit';
-import { literal, Op } from 'sequelize';
+import { literal } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
@@ -19,30 +18,50 @@ function buildContainsSql(term) {
   return buildLikeSql(`%${term.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
+/** @param {(termConditions: string[]) => string} combineConditions */
+function buildTermCondition(searchText = '', combineConditions) {
+  const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  if (terms.length === 0) {
+    return {};
+  }
+
+  const termLists = PHONE_NUMBER_PATTERN.test(searchText)
+    ? [terms, [searchText.replace(/\D/g, '')]]
+    : [terms];
+  const alternatives = termLists.map((termList) =>
+    combineConditions(termList.map(buildContainsSql)),
+  );
+  return literal(`(${alternatives.join(' OR ')})`);
+}
+
 /**
  * Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation.
  * A term of one or two Latin letters must start a word.
- * @param {(containsSql: string) => string} [extendTermSql] Lets a term match a related row too.
  */
-export function buildSearchCondition(searchText = '', extendTermSql = identity) {
-  const buildContainsCondition = (term) => literal(extendTermSql(buildContainsSql(term)));
-  const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
-  const termCondition = { [Op.and]: terms.map(buildContainsCondition) };
+export function buildSearchCondition(searchText) {
+  return buildTermCondition(searchText, (termConditions) => termConditions.join(' AND '));
+}
 
-  if (!PHONE_NUMBER_PATTERN.test(searchText)) {
-    return termCondition;
-  }
-  return { [Op.or]: [termCondition, buildContainsCondition(searchText.replace(/\D/g, ''))] };
+/** A match has a term in its own text or every term in its contact's, and indexes can find both. */
+function buildCandidateSql({ workspaceId, contactCandidateLimit = 'ALL' }, termConditions) {
+  return `(${termConditions.join(' OR ')} OR contact_id = ANY(ARRAY(
+    SELECT id FROM contacts
+    WHERE workspace_id = ${sequelize.escape(workspaceId)} AND ${termConditions.join(' AND ')}
+    ORDER BY created_at DESC LIMIT ${contactCandidateLimit}
+  )))`;
 }
 
 /** Each term can occur in the row itself or in its contact's name, company, email or phone. */
-export function buildSearchConditionWithContact({ workspaceId }, searchText) {
-  return buildSearchCondition(
-    searchText,
-    (containsSql) => `(${containsSql} OR contact_id IN (
-      SELECT id FROM contacts
-      WHERE workspace_id = ${sequelize.escape(workspaceId)} AND ${containsSql}
-    ))`,
+export function buildSearchConditionWithContact(context, searchText) {
+  const extendToContact = (termCondition) => `(${termCondition} OR (
+    SELECT ${termCondition} FROM contacts
+    WHERE workspace_id = ${sequelize.escape(context.workspaceId)} AND id = contact_id
+  ))`;
+
+  return buildTermCondition(searchText, (termConditions) =>
+    [buildCandidateSql(context, termConditions), ...termConditions.map(extendToContact)].join(
+      ' AND ',
+    ),
   );
 }
 
@@ -55,5 +74,5 @@ export function buildMemberCondition(field, memberId) {
 }
 
 export function buildTagCondition(tag) {
-  return literal(`lower_tags(tags) @> ARRAY[lower(${sequelize.escape(tag)})]`);
+  return literal(`lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`);
 }

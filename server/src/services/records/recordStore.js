@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { isEqual, isUndefined, omitBy, pick, pickBy } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
@@ -52,8 +52,17 @@ export async function assertBelowRecordLimit(context, model, maxRecordCount) {
   }
 }
 
+/** Ids in time order keep the inserts of a batch on the same index pages. */
+export function generateRecordId() {
+  return generateUuidV7();
+}
+
 export async function insertRecord(context, model, input) {
-  const defaults = { id: randomUUID(), createdAt: context.editedAt, updatedAt: context.editedAt };
+  const defaults = {
+    id: generateRecordId(),
+    createdAt: context.editedAt,
+    updatedAt: context.editedAt,
+  };
   const values = mergeNestedChanges({}, await validateCustomFields(context, model, input));
   return insertRow(context, model, { ...defaults, ...omitBy(values, isUndefined) });
 }
@@ -70,7 +79,7 @@ export async function insertRecords(context, model, rows) {
   const { workspaceId } = context;
   const editedAt = context.editedAt.toISOString();
   const records = rows.map((values) => ({
-    id: randomUUID(),
+    id: generateRecordId(),
     createdAt: editedAt,
     updatedAt: editedAt,
     ...values,

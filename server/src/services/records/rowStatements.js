@@ -29,7 +29,8 @@ async function queryRow(context, model, sql, values) {
   for (const name of listDefinedAttributes(model, values)) {
     // node-postgres would send a JSON array as a PostgreSQL array.
     const isJson = model.getAttributes()[name].type instanceof DataTypes.JSONB;
-    parameters[name] = isJson && values[name] !== null ? JSON.stringify(values[name]) : values[name];
+    parameters[name] =
+      isJson && values[name] !== null ? JSON.stringify(values[name]) : values[name];
   }
   parameters.workspaceId = context.workspaceId;
 

@@ -12,6 +12,7 @@ import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../errors.js';
  * @property {object | null} member Null when the system acts: a capture, a job or a workflow.
  * @property {import('sequelize').Transaction} [transaction] Set inside runInTransaction.
  * @property {boolean} [skipsNotifications] Set by bulk work that would notify for each record.
+ * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.
  * @property {Date} [editedAt] When the user made the edit. Set inside runInTransaction.
  */
 

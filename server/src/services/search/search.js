@@ -4,11 +4,15 @@ import { listRecords } from '../records/visibleRecords.js';
 
 const SEARCHABLE_ENTITY_NAMES = ['leads', 'contacts', 'opportunities', 'tickets'];
 
+// For text that more contacts match, only the newest of them contribute their deals and tickets.
+const CONTACT_CANDIDATE_LIMIT = 500;
+
 async function searchEntity(context, entity, searchText, limit) {
   if (searchText.trim() === '' || !hasPermission(context, entity.permissions.read)) {
     return [];
   }
-  const { data } = await listRecords(context, entity, { q: searchText, limit });
+  const searchContext = { ...context, contactCandidateLimit: CONTACT_CANDIDATE_LIMIT };
+  const { data } = await listRecords(searchContext, entity, { q: searchText, limit });
   return data;
 }
 

@@ -1,5 +1,5 @@
 import { listReadableEntities } from '../access/visibility.js';
-import { queryRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
 
 /** Formats `changed_at` in SQL, because a JavaScript Date would drop its microseconds. */
 export function formatChangeTimeSql(expression) {
@@ -8,7 +8,7 @@ export function formatChangeTimeSql(expression) {
 
 /** Returns `{ [entityName]: changedAt | null }` for the entities that the context may read. */
 export async function getLatestChangeTimes(context) {
-  const rows = await queryRows(
+  const rows = await queryPreparedRows(
     context,
     `SELECT name, (
        SELECT ${formatChangeTimeSql('max(changed_at)')} FROM record_changes
@@ -25,7 +25,7 @@ export async function getLatestChangeTimes(context) {
  * workspace's epoch, and with the object ids that PostgreSQL assigns when a dump is restored.
  */
 async function getSyncScope(context) {
-  const [{ scope }] = await queryRows(
+  const [{ scope }] = await queryPreparedRows(
     context,
     `SELECT md5(concat_ws(':', $role::text, epoch, sync_clocks.tableoid, pg_database.oid)) AS scope
      FROM sync_clocks, pg_database

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Workflow } from '../../models/Workflow.js';
 import { WorkflowRun } from '../../models/WorkflowRun.js';
 import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
-import { findRecord, findRecords, insertRecord, updateRecords } from '../records/recordStore.js';
-import { BULK_BATCH_SIZE } from '../records/transactions.js';
+import { findRecord, insertRecord, updateRecords } from '../records/recordStore.js';
+import { BULK_BATCH_SIZE, queryPreparedRows } from '../records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
 
@@ -38,11 +37,12 @@ export async function startWorkflowRuns(context, trigger, record) {
   }
 
   // The lock keeps a concurrent deletion of a workflow from failing the member's edit.
-  const workflows = await findRecords(
+  const workflows = await queryPreparedRows(
     context,
-    Workflow,
-    { trigger, enabled: true },
-    { order: ['createdAt', 'id'], lock: context.transaction.LOCK.KEY_SHARE },
+    `SELECT id, trigger, conditions, actions FROM workflows
+     WHERE workspace_id = $workspaceId AND trigger = $trigger AND enabled
+     ORDER BY created_at, id FOR KEY SHARE`,
+    { trigger },
   );
   const eventContext = { originEventId: randomUUID(), ...context };
 

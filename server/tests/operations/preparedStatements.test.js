@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import {
+  queryPreparedRows,
+  queryRows,
+  runInTransaction,
+} from '../../src/services/records/transactions.js';
+
+function countPreparedStatements(context, sqlFragment) {
+  return queryRows(
+    context,
+    `SELECT count(*)::integer AS "statementCount" FROM pg_prepared_statements
+     WHERE strpos(statement, $sqlFragment) > 0`,
+    { sqlFragment },
+  );
+}
+
+test('prepares a statement once for a connection and binds new values on each call', async () => {
+  const sql = 'SELECT $value::integer AS prepared_value';
+
+  const rows = await runInTransaction({}, async (context) => [
+    ...(await queryPreparedRows(context, sql, { value: 1 })),
+    ...(await queryPreparedRows(context, sql, { value: 2 })),
+    ...(await countPreparedStatements(context, 'prepared_value')),
+  ]);
+
+  expect(rows).toEqual([{ prepared_value: 1 }, { prepared_value: 2 }, { statementCount: 1 }]);
+});
+
+test('leaves the statements of queryRows unprepared', async () => {
+  const rows = await runInTransaction({}, async (context) => {
+    await queryRows(context, 'SELECT $value::integer AS plain_value', { value: 1 });
+    return countPreparedStatements(context, 'plain_value');
+  });
+
+  expect(rows).toEqual([{ statementCount: 0 }]);
+});
