@@ -50,6 +50,6 @@ export async function captureScreen(page, name) {
       `../../screenshots/${name}.${colorScheme}-${width}.png`,
       import.meta.url,
     );
-    await page.screenshot({ path: fileURLToPath(fileUrl) });
+    await page.screenshot({ path: fileURLToPath(fileUrl), animations: 'disabled' });
   }
 }

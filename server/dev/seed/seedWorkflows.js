@@ -92,7 +92,7 @@ async function seedRun(context, workflow, record) {
   });
 }
 
-/** Gives the first two workflows a history on the records that meet their conditions. */
+/** Gives the first two workflows a history on recent records that meet their conditions. */
 async function seedRuns(context, [welcomeWorkflow, contractWorkflow], negotiationStage) {
   const leads = await findRecords(context, Lead, { source: 'web_form' }, RECENT_RECORD_OPTIONS);
   for (const lead of leads.toReversed()) {
@@ -103,7 +103,7 @@ async function seedRuns(context, [welcomeWorkflow, contractWorkflow], negotiatio
     stageId: negotiationStage.id,
     status: 'open',
     amount: { [Op.gte]: LARGE_CONTRACT_AMOUNT },
-  });
+  }, { order: [['updatedAt', 'DESC']], limit: 1 });
   for (const opportunity of opportunities) {
     await seedRun({ ...context, editedAt: opportunity.updatedAt }, contractWorkflow, opportunity);
   }
