@@ -99,11 +99,16 @@ async function seedRuns(context, [welcomeWorkflow, contractWorkflow], negotiatio
     await seedRun({ ...context, editedAt: addMinutes(lead.createdAt, 1) }, welcomeWorkflow, lead);
   }
 
-  const opportunities = await findRecords(context, Opportunity, {
-    stageId: negotiationStage.id,
-    status: 'open',
-    amount: { [Op.gte]: LARGE_CONTRACT_AMOUNT },
-  }, { order: [['updatedAt', 'DESC']], limit: 1 });
+  const opportunities = await findRecords(
+    context,
+    Opportunity,
+    {
+      stageId: negotiationStage.id,
+      status: 'open',
+      amount: { [Op.gte]: LARGE_CONTRACT_AMOUNT },
+    },
+    { order: [['updatedAt', 'DESC']], limit: 1 },
+  );
   for (const opportunity of opportunities) {
     await seedRun({ ...context, editedAt: opportunity.updatedAt }, contractWorkflow, opportunity);
   }

@@ -4,7 +4,10 @@ import { sizes, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** A field of a record, inside a ListGroup. `children` replace the text of `value`. */
+/**
+ * A field of a record, inside a ListGroup. `children` replace the text of `value`. A value that
+ * does not fit beside the label moves under it.
+ */
 export function DetailRow({ label, value, onPress, children }) {
   const isLink = Boolean(onPress && value);
   const Container = isLink ? Touchable : View;
@@ -12,14 +15,13 @@ export function DetailRow({ label, value, onPress, children }) {
 
   return (
     <Container accessible style={styles.row} onPress={isLink ? onPress : undefined}>
-      <Typography variant="label" color="textTertiary" style={styles.label}>
+      <Typography variant="label" color="textTertiary">
         {label}
       </Typography>
       <View style={styles.value}>
         {children ?? (
           <Typography
             color={value ? valueColor : 'textTertiary'}
-            align="right"
             selectable={!isLink}
             style={styles.text}
           >
@@ -35,18 +37,19 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  label: { maxWidth: '45%' },
   value: {
-    flex: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { maxWidth: '100%' },
 });

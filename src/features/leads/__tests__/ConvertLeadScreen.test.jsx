@@ -22,7 +22,7 @@ test('rejects a negative amount', async () => {
 test('rejects a close date in the past', async () => {
   await renderConversion(await createTestWorkspace());
 
-  await pressButton(/^Expected close date/);
+  await pressButton(/^Close date/);
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2020, 0, 1));
   await pressButton('Create deal');
 

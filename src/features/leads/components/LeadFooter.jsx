@@ -27,7 +27,14 @@ export function LeadFooter({ lead, leadActions: { advanceLead, disqualifyLead, r
   });
 
   if (lead.status === 'disqualified') {
-    return <Button icon={RotateCcw} label={t('reopen.action')} onPress={() => reopenLead(lead)} />;
+    return (
+      <Button
+        variant="tonal"
+        icon={RotateCcw}
+        label={t('reopen.action')}
+        onPress={() => reopenLead(lead)}
+      />
+    );
   }
   return (
     <Row align="stretch">
