@@ -9,7 +9,7 @@ export async function listImports({ context, query }, response) {
 }
 
 export async function createImport({ context, body, file }, response) {
-  const upload = { ...body, fileName: file?.originalname, content: file?.buffer };
+  const upload = { ...body, fileName: file.originalname, content: file.buffer };
   sendData(response, await imports.createImport(context, upload));
 }
 

@@ -1,14 +1,20 @@
 import { Router } from 'express';
 import * as controller from '../controllers/attachmentsController.js';
-import { parseAttachmentUpload } from '../middleware/attachmentUpload.js';
 import { requirePermission } from '../middleware/authentication.js';
+import { createUploadParser } from '../middleware/fileUpload.js';
+import { MAX_MAIL_BYTE_COUNT } from '../services/messages/attachments.js';
+
+const parseUpload = createUploadParser({
+  maxByteCount: MAX_MAIL_BYTE_COUNT,
+  sizeErrorCode: 'PAYLOAD_TOO_LARGE',
+});
 
 // Every role that may send a message has "contacts.edit".
 export const attachmentsRouter = Router()
   .post(
     '/attachments',
     requirePermission('contacts.edit'),
-    parseAttachmentUpload,
+    parseUpload,
     controller.uploadAttachment,
   )
   .get('/attachments/:id', controller.downloadAttachment);

@@ -1,10 +1,17 @@
 import { Router } from 'express';
 import * as controller from '../controllers/importsController.js';
-import { receiveImportFile } from '../middleware/importUpload.js';
+import { requirePermission } from '../middleware/authentication.js';
+import { createUploadParser } from '../middleware/fileUpload.js';
+import { MAX_FILE_BYTES } from '../services/importFiles/fileLimits.js';
+
+const parseUpload = createUploadParser({
+  maxByteCount: MAX_FILE_BYTES,
+  sizeErrorCode: 'FILE_TOO_LARGE',
+});
 
 export const importsRouter = Router()
   .get('/imports', controller.listImports)
-  .post('/imports', receiveImportFile, controller.createImport)
+  .post('/imports', requirePermission('leads.import'), parseUpload, controller.createImport)
   .get('/imports/:id', controller.getImport)
   .post('/imports/:id/start', controller.startImport)
   .post('/imports/:id/undo', controller.undoImport)

@@ -97,13 +97,6 @@ async function insertDraft(context, { chunks, ...values }) {
 
 /** @param {{ entity: string, encoding?: string, fileName: string, content: Buffer }} upload */
 export async function createImport(context, { entity, encoding, fileName, content }) {
-  if (!content) {
-    throw new ValidationError(
-      'FILE_REQUIRED',
-      'file',
-      'The multipart body must have a part named "file"',
-    );
-  }
   assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
   assertPermission(context, entity === 'leads' ? 'leads.import' : 'records.import');
 

@@ -1,0 +1,32 @@
+import { promisify } from 'node:util';
+import multer from 'multer';
+import { ApiError, ValidationError } from '../errors.js';
+
+const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 1024 };
+
+/** Returns middleware that sets `request.file` from the multipart field `file`. */
+export function createUploadParser({ maxByteCount, sizeErrorCode }) {
+  const limits = { ...FIELD_LIMITS, fileSize: maxByteCount };
+  const readUpload = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
+
+  return async function parseUpload(request, response, next) {
+    try {
+      await readUpload(request, response);
+    } catch (error) {
+      if (error.code === 'LIMIT_FILE_SIZE') {
+        const message = `file must be at most ${maxByteCount} bytes`;
+        throw new ApiError(413, sizeErrorCode, message, [{ field: 'file', message }]);
+      }
+      throw new ValidationError('VALIDATION_FAILED', error.field ?? 'file', error.message);
+    }
+
+    if (!request.file) {
+      throw new ValidationError(
+        'FILE_REQUIRED',
+        'file',
+        'The multipart body must have a part named "file"',
+      );
+    }
+    next();
+  };
+}
