@@ -91,3 +91,18 @@ test('reports the footer lines that it skips', async () => {
 
   expect(draft.skippedLines).toHaveLength(5);
 });
+
+test.each([
+  ['+44 20 7946 0958', 'phone'],
+  ['2079460958', null],
+  ['+15', null],
+])(
+  'maps a column with an unknown header and the value "%s" to %s',
+  async (value, expectedField) => {
+    const content = `Name,Email,How do we reach you?\nPriya Raman,priya@example.com,${value}\n`;
+
+    const draft = await readData(uploadFile(admin, 'leads', content));
+
+    expect(draft.mapping['How do we reach you?']).toBe(expectedField);
+  },
+);

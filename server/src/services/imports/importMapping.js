@@ -63,10 +63,30 @@ function suggestField(entityName, fields, columnName) {
   return [customField, ...standardFields].find(Boolean)?.field ?? null;
 }
 
-export function suggestMapping(entityName, fields, columns) {
-  return Object.fromEntries(
-    columns.map(({ name }) => [name, suggestField(entityName, fields, name)]),
+/** Finds the first column whose preview has only phone numbers in international format. */
+async function findPhoneColumn({ columns, preview }) {
+  // Loaded on first use, to keep start-up short.
+  const { isValidPhoneNumber } = await import('libphonenumber-js');
+
+  return columns.find((_column, index) => {
+    const cells = preview.map((row) => row[index]).filter(Boolean);
+    return cells.length > 0 && cells.every((cell) => isValidPhoneNumber(cell));
+  });
+}
+
+export async function suggestMapping(entityName, fields, parsedFile) {
+  const mapping = Object.fromEntries(
+    parsedFile.columns.map(({ name }) => [name, suggestField(entityName, fields, name)]),
   );
+
+  // A form's export has its questions as headers, so only the values identify the phone column.
+  const isPhoneUnmapped =
+    fields.some(({ field }) => field === 'phone') && !Object.values(mapping).includes('phone');
+  const phoneColumn = isPhoneUnmapped && (await findPhoneColumn(parsedFile));
+  if (phoneColumn) {
+    mapping[phoneColumn.name] ??= 'phone';
+  }
+  return mapping;
 }
 
 /** Lists each mapped column with its `index` and its `target` field, while that field exists. */

@@ -110,7 +110,7 @@ export async function createImport(context, { entity, encoding, fileName, conten
     entity,
     fileName: truncateName(fileName),
     memberId: context.member.id,
-    mapping: suggestMapping(entity, fields, parsedFile.columns),
+    mapping: await suggestMapping(entity, fields, parsedFile),
   };
   return runInTransaction(context, (transactionContext) => insertDraft(transactionContext, values));
 }
