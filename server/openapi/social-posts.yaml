@@ -47,7 +47,7 @@ paths:
       summary: Publish, schedule or retry a post
       description: >-
         Fails with POST_NOT_EDITABLE, RECONNECT_REQUIRED, LANDING_PAGE_NOT_PUBLISHED or
-        SCHEDULE_IN_PAST.
+        SCHEDULED_AT_IN_PAST.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:

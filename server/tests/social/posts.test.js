@@ -150,7 +150,7 @@ test('refuses a time in the past', async () => {
 
   const response = await requestPublication({ scheduledAt: '2020-01-01T00:00:00Z' });
 
-  expect(response.body.error.code).toBe('SCHEDULE_IN_PAST');
+  expect(response.body.error.code).toBe('SCHEDULED_AT_IN_PAST');
 });
 
 test('refuses a link to an unpublished landing page', async () => {

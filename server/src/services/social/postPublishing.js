@@ -60,7 +60,7 @@ export function publishPost(requestContext, postId, { scheduledAt }) {
     await assertPublishable(context, post);
     if (scheduledAt && !(new Date(scheduledAt) > context.editedAt)) {
       throw new ValidationError(
-        'SCHEDULE_IN_PAST',
+        'SCHEDULED_AT_IN_PAST',
         'scheduledAt',
         `scheduledAt must be in the future, received ${scheduledAt}`,
       );

@@ -27,7 +27,7 @@ import {
 const FIELDS_BY_ERROR_CODE = {
   LANDING_PAGE_NOT_PUBLISHED: 'landingPageId',
   RECONNECT_REQUIRED: 'connectionId',
-  SCHEDULE_IN_PAST: 'scheduledAt',
+  SCHEDULED_AT_IN_PAST: 'scheduledAt',
 };
 
 function PostEditor({ post }) {
