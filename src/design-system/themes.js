@@ -1,17 +1,17 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './tokens/colors';
 import { fontFamilies } from './tokens/typography';
 
-function buildPaperTheme(
-  baseTheme,
-  { primary, primaryContainer, onPrimary, background, surface, textPrimary, danger },
-) {
+// Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and would bundle all of Paper.
+// One base serves both schemes, since the Paper components in use read only these colours.
+function buildPaperTheme(colors) {
+  const { primary, primaryContainer, onPrimary, background, surface, textPrimary, danger } = colors;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary,
       primaryContainer,
       onPrimary,
@@ -44,14 +44,14 @@ function buildNavigationTheme(
 export const lightTheme = {
   isDark: false,
   colors: lightColors,
-  paperTheme: buildPaperTheme(MD3LightTheme, lightColors),
+  paperTheme: buildPaperTheme(lightColors),
   navigationTheme: buildNavigationTheme(DefaultTheme, lightColors),
 };
 
 export const darkTheme = {
   isDark: true,
   colors: darkColors,
-  paperTheme: buildPaperTheme(MD3DarkTheme, darkColors),
+  paperTheme: { ...buildPaperTheme(darkColors), dark: true },
   navigationTheme: buildNavigationTheme(DarkTheme, darkColors),
 };
 
