@@ -1,0 +1,232 @@
+import { randomUUID } from 'node:crypto';
+import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
+import { getButton, getText, pressButton, signIn } from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { editLeadField, openLoadedLeads } from '../support/offline.mjs';
+
+const LIST_SCREENS = [
+  'Leads',
+  'Pipeline',
+  'Opportunities',
+  'Forecast',
+  'Contacts',
+  'Tasks',
+  'Tickets',
+  'SurveyAnswers',
+  'Campaigns',
+  'Suppressions',
+  'LandingPages',
+  'SocialPosts',
+  'Notifications',
+];
+
+const SETTING_SCREENS = [
+  'Members',
+  'Stages',
+  'ScoringRules',
+  'RoutingRules',
+  'CaptureSources',
+  'CustomFields',
+  'Templates',
+  'Workflows',
+  'Integrations',
+  'SocialConnections',
+];
+
+// A route with an `entity` takes the `id` of one of its records.
+const ROUTES_BY_GROUP = {
+  lists: [
+    ...LIST_SCREENS.map((screen) => ({ screen })),
+    { screen: 'Report', params: { name: 'win-rate' } },
+  ],
+  settings: SETTING_SCREENS.map((screen) => ({ screen })),
+  details: [
+    { screen: 'LeadDetail', entity: 'leads' },
+    { screen: 'OpportunityDetail', entity: 'opportunities' },
+    { screen: 'ContactDetail', entity: 'contacts' },
+    { screen: 'TicketDetail', entity: 'tickets' },
+    { screen: 'CampaignDetail', entity: 'campaigns' },
+    { screen: 'LandingPageDetail', entity: 'landing-pages' },
+    { screen: 'SocialPostDetail', entity: 'social-posts' },
+    { screen: 'CaptureSourceDetail', entity: 'capture-sources' },
+    { screen: 'IntegrationDetail', entity: 'integrations' },
+    { screen: 'WorkflowRuns', entity: 'workflows' },
+  ],
+};
+
+const SERVER_ERROR_RESPONSE = {
+  status: 500,
+  json: { error: { code: 'INTERNAL_ERROR', message: 'Unexpected server error' } },
+};
+
+/** Matches every API request except those that signing in needs. */
+function isDataUrl({ origin, pathname }) {
+  return origin === process.env.VITE_API_URL && !/^\/(auth\/|me$)/.test(pathname);
+}
+
+/** Leaves the requests pending for the whole test, by also disabling the client's timeout. */
+async function suspendDataRequests(page) {
+  await page.addInitScript(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true });
+  });
+  await page.route(isDataUrl, () => {});
+}
+
+function failDataRequests(page) {
+  return page.route(isDataUrl, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+}
+
+function getLoadingIndicators(page) {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
+async function addRecordId(client, route) {
+  if (!route.entity) {
+    return route;
+  }
+  const [{ id }] = await client.getData(`/${route.entity}`);
+  return { ...route, params: { id } };
+}
+
+function pushScreen(page, name, params) {
+  const action = { type: 'PUSH', payload: { name, params } };
+  return page.evaluate((pushAction) => window.navigationRef.dispatch(pushAction), action);
+}
+
+/** Calls `onOpen(screen)` on each route. Without `params`, a detail gets an unknown `id`. */
+async function visitRoutes(page, routes, onOpen) {
+  for (const { screen, entity, params = entity && { id: randomUUID() } } of routes) {
+    await test.step(screen, async () => {
+      await pushScreen(page, screen, params);
+      await expect(getButton(page, 'Back')).toBeVisible();
+      await onOpen(screen);
+      await pressButton(page, 'Back');
+      await expect(getButton(page, 'Back')).toBeHidden();
+    });
+  }
+}
+
+function captureRoutes(page, routes, stateName, waitForState) {
+  return visitRoutes(page, routes, async (screen) => {
+    await waitForState();
+    await captureScreen(page, `states/${screen}-${stateName}`);
+  });
+}
+
+for (const [groupName, routes] of Object.entries(ROUTES_BY_GROUP)) {
+  test.describe(groupName, () => {
+    test('without records', async ({ page }) => {
+      await signIn(page, await createAdminClient());
+
+      await captureRoutes(page, routes, 'empty', () =>
+        expect.soft(getLoadingIndicators(page)).toHaveCount(0),
+      );
+    });
+
+    test('while loading', async ({ page }) => {
+      await suspendDataRequests(page);
+      await signIn(page, await createDemoClient('admin'));
+
+      await captureRoutes(page, routes, 'loading', () =>
+        expect.soft(getLoadingIndicators(page).first()).toBeVisible(),
+      );
+    });
+
+    test('after a server error', async ({ page }) => {
+      await failDataRequests(page);
+      await signIn(page, await createDemoClient('admin'));
+
+      await captureRoutes(page, routes, 'error', () =>
+        expect.soft(getButton(page, 'Try again').first()).toBeVisible(),
+      );
+    });
+
+    test('while offline', async ({ page, context }) => {
+      const admin = await createDemoClient('admin');
+      const recordRoutes = await Promise.all(routes.map((route) => addRecordId(admin, route)));
+      await signIn(page, admin);
+      await expect(getText(page, 'Leads by status')).toBeVisible();
+      await visitRoutes(page, recordRoutes, () =>
+        expect(getLoadingIndicators(page)).toHaveCount(0),
+      );
+      await context.setOffline(true);
+
+      await captureRoutes(page, recordRoutes, 'offline', () =>
+        expect.soft(getButton(page, /^Offline/)).toBeVisible(),
+      );
+    });
+  });
+}
+
+test('dashboard while loading', async ({ page }) => {
+  await suspendDataRequests(page);
+  await signIn(page, await createDemoClient('admin'));
+
+  await expect(getLoadingIndicators(page).first()).toBeVisible();
+  await captureScreen(page, 'states/Dashboard-loading');
+});
+
+test('dashboard after a server error', async ({ page }) => {
+  await failDataRequests(page);
+  await signIn(page, await createDemoClient('admin'));
+
+  await expect(getButton(page, 'Try again').first()).toBeVisible();
+  await captureScreen(page, 'states/Dashboard-error');
+});
+
+test('dashboard with long amounts, online and offline', async ({ page, context }) => {
+  const admin = await createAdminClient();
+  const contact = await admin.createRecord('contacts', { name: 'Elin Lund' });
+  const [stage] = await admin.getData('/stages');
+  await admin.createRecord('opportunities', {
+    title: 'Distribution centre',
+    contactId: contact.id,
+    stageId: stage.id,
+    amount: '12345678.90',
+    closeDate: new Date().toISOString().slice(0, 10),
+  });
+  await signIn(page, admin);
+
+  await expect(getText(page, '$12,345,678.90')).toBeVisible();
+  await captureScreen(page, 'states/Dashboard-long-amounts');
+  await context.setOffline(true);
+  await expect(getButton(page, /^Offline/)).toBeVisible();
+  await captureScreen(page, 'states/Dashboard-offline');
+});
+
+test('leads with pending edits', async ({ page, context }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await openLoadedLeads(page, 'Priya Doyle');
+
+  // The page stays offline, so the edits never reach the shared demo workspace.
+  await context.setOffline(true);
+  await editLeadField(page, 'Marcus Yilmaz', 'Phone', '555 0142');
+  await editLeadField(page, 'Priya Doyle', 'Phone', '555 0143');
+
+  await expect(page.getByRole('alert')).not.toBeInViewport();
+  await captureScreen(page, 'states/Leads-pending');
+});
+
+test('a screen that the role cannot open', async ({ page }) => {
+  await signIn(page, await createDemoClient('agent'));
+
+  await captureRoutes(page, [{ screen: 'Workflows' }], 'forbidden', () =>
+    expect(getButton(page, 'Go back')).toBeVisible(),
+  );
+});
+
+test('providers that the operator has not configured', async ({ page }) => {
+  await page.route(/\/(integration|social)-providers$/, async (route) => {
+    const response = await route.fetch();
+    const { data } = await response.json();
+    const providers = data.map((provider) => ({ ...provider, isConfigured: false }));
+    await route.fulfill({ response, json: { data: providers } });
+  });
+  await signIn(page, await createAdminClient());
+
+  const routes = [{ screen: 'Integrations' }, { screen: 'SocialConnections' }];
+  await captureRoutes(page, routes, 'not-configured', () =>
+    expect(getText(page, /^Ask whoever runs/).first()).toBeVisible(),
+  );
+});
