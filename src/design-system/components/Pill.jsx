@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToneColors } from '../themes';
 import { radii, spacing } from '../tokens/layout';
@@ -5,7 +6,7 @@ import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
 /** A read-only label for a status or a category. */
-export function Pill({ label, tone = 'neutral', icon: Icon }) {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon }) {
   const { color, containerColor } = useToneColors(tone);
 
   return (
@@ -21,7 +22,7 @@ export function Pill({ label, tone = 'neutral', icon: Icon }) {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

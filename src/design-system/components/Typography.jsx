@@ -1,4 +1,4 @@
-import { Text } from 'react-native-paper';
+import { I18nManager, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../themes';
 import { MAX_FONT_SCALE, textStyles } from '../tokens/typography';
 
@@ -14,8 +14,20 @@ export function Typography({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[color] }, align && { textAlign: align }, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: colors[color] },
+        align && { textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  // Text follows the layout's direction, also when it starts with a name in another script.
+  text: { textAlign: 'left', writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr' },
+});

@@ -18,6 +18,9 @@ const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.xxl;
 // FlashList would keep the first visible row in position, which hides a new first row.
 const CONTENT_POSITION = { disabled: true };
 
+// Rows within this many points of the viewport are rendered ahead of a scroll.
+const DRAW_DISTANCE = 250;
+
 function RowSeparator() {
   return <View style={styles.separator} />;
 }
@@ -69,6 +72,7 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
       ref={listRef}
       data={list.records}
       keyExtractor={getRecordId}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={listHeader}
       ListFooterComponent={

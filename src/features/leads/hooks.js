@@ -15,6 +15,13 @@ import {
 // The server scores a lead, so a new one has no score until it has synced.
 const NEW_LEAD_LOCAL_VALUES = { status: 'new', score: null, scoreBreakdown: [] };
 
+const UNASSIGNED_COUNT_OPTIONS = {
+  matchesRecord: buildFilterMatcher(UNASSIGNED_QUEUE_FILTERS),
+  // A count needs no order, and sorting thousands of leads would delay each edit.
+  compareRecords: () => 0,
+  serverFilters: toServerFilters(UNASSIGNED_QUEUE_FILTERS),
+};
+
 /** @param {import('./leadFilters').LeadFilters} filters Needs a stable identity. */
 export function useLeadList(filters) {
   return useRecordList('leads', {
@@ -27,7 +34,7 @@ export function useLeadList(filters) {
 /** Returns 0 for a member who cannot assign leads. */
 export function useUnassignedLeadCount() {
   const canAssign = usePermission('leads.assign');
-  const { total = 0 } = useLeadList(UNASSIGNED_QUEUE_FILTERS);
+  const { total = 0 } = useRecordList('leads', UNASSIGNED_COUNT_OPTIONS);
   return canAssign ? total : 0;
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useCachedRecord } from '../../sync/useRecord';
@@ -48,6 +48,10 @@ export function useLeadFilters(routeFilters) {
   const [filters, setFilters] = useState(() => normalizeFilters(routeFilters));
   const [appliedRouteFilters, setAppliedRouteFilters] = useState(routeFilters);
   const replaceFilters = (nextFilters) => setFilters(normalizeFilters(nextFilters));
+  const updateFilters = useCallback(
+    (changes) => setFilters((previous) => normalizeFilters({ ...previous, ...changes })),
+    [],
+  );
 
   if (routeFilters !== appliedRouteFilters) {
     setAppliedRouteFilters(routeFilters);
@@ -58,7 +62,7 @@ export function useLeadFilters(routeFilters) {
     filters,
     activeFilters: useActiveFilters(filters),
     replaceFilters,
-    updateFilters: (changes) => replaceFilters({ ...filters, ...changes }),
+    updateFilters,
     clearFilters: () => replaceFilters({ sort: filters.sort }),
   };
 }

@@ -1,6 +1,7 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloseIcon from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
@@ -59,15 +60,57 @@ function useFilterPickers() {
   ].filter(Boolean);
 }
 
-/** Search, the sort order, a removable chip for each active filter, then the unused filters. */
-export function LeadFilterBar({ filterState: { filters, activeFilters, updateFilters } }) {
+function haveSameChips(previousProps, nextProps) {
+  const serializeChips = ({ sort, removableFilters }) => JSON.stringify([sort, removableFilters]);
+  return serializeChips(previousProps) === serializeChips(nextProps);
+}
+
+/** Skips the renders that typing a search causes. `updateFilters` needs a stable identity. */
+const FilterChips = memo(function FilterChips({ sort, removableFilters, updateFilters }) {
   const { t } = useTranslation('leads');
-  const unusedPickers = useFilterPickers().filter(({ name }) => !(name in filters));
-  const removableFilters = activeFilters.filter(({ name }) => name !== 'q');
+  const usedNames = removableFilters.map(({ name }) => name);
+  const unusedPickers = useFilterPickers().filter(({ name }) => !usedNames.includes(name));
   const sortOptions = getEnumValues('LeadFilters.sort').map((value) => ({
     value,
     label: t(`sorts.${value}`),
   }));
+
+  // A new key scrolls back to the start, where the active filters are.
+  return (
+    <ChipRow key={removableFilters.length}>
+      <FilterChip
+        label={t('sort')}
+        icon={ArrowDownWideNarrow}
+        trailingIcon={null}
+        options={sortOptions}
+        value={sort}
+        onChange={(value) => updateFilters({ sort: value })}
+      />
+      {removableFilters.map(({ name, label }) => (
+        <Chip
+          key={name}
+          label={label}
+          aria-label={t('actions.remove', { name: label })}
+          isSelected
+          trailingIcon={CloseIcon}
+          onPress={() => updateFilters({ [name]: undefined })}
+        />
+      ))}
+      {unusedPickers.map(({ name, title, chooseValue }) => (
+        <Chip
+          key={name}
+          label={title}
+          trailingIcon={ChevronDown}
+          onPress={async () => updateFilters({ [name]: await chooseValue() })}
+        />
+      ))}
+    </ChipRow>
+  );
+}, haveSameChips);
+
+/** Search, the sort order, a removable chip for each active filter, then the unused filters. */
+export function LeadFilterBar({ filterState: { filters, activeFilters, updateFilters } }) {
+  const { t } = useTranslation('leads');
 
   return (
     <Column gap="xs">
@@ -78,35 +121,11 @@ export function LeadFilterBar({ filterState: { filters, activeFilters, updateFil
           onChangeText={(text) => updateFilters({ q: text })}
         />
       </View>
-      {/* A new key scrolls back to the start, where the active filters are. */}
-      <ChipRow key={removableFilters.length}>
-        <FilterChip
-          label={t('filters.sort')}
-          icon={ArrowDownWideNarrow}
-          trailingIcon={null}
-          options={sortOptions}
-          value={filters.sort}
-          onChange={(sort) => updateFilters({ sort })}
-        />
-        {removableFilters.map(({ name, label }) => (
-          <Chip
-            key={name}
-            label={label}
-            aria-label={t('actions.remove', { name: label })}
-            isSelected
-            trailingIcon={CloseIcon}
-            onPress={() => updateFilters({ [name]: undefined })}
-          />
-        ))}
-        {unusedPickers.map(({ name, title, chooseValue }) => (
-          <Chip
-            key={name}
-            label={title}
-            trailingIcon={ChevronDown}
-            onPress={async () => updateFilters({ [name]: await chooseValue() })}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        sort={filters.sort}
+        removableFilters={activeFilters.filter(({ name }) => name !== 'q')}
+        updateFilters={updateFilters}
+      />
     </Column>
   );
 }

@@ -73,7 +73,7 @@ function SelectionMark({ isSelected }) {
   );
 }
 
-function OwnerLabel({ ownerId }) {
+const OwnerLabel = memo(function OwnerLabel({ ownerId }) {
   const owner = useMember(ownerId);
 
   return (
@@ -86,7 +86,7 @@ function OwnerLabel({ ownerId }) {
       {ownerId ? abbreviateName(owner?.displayName ?? '') : t('unassigned')}
     </Typography>
   );
-}
+});
 
 /** Every prop but `lead` and the two booleans needs a stable identity. */
 export const LeadRow = memo(function LeadRow({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -19,7 +20,7 @@ function getScoreColor(score) {
 }
 
 /** `score` is null for a lead that the server has not scored yet. */
-export function ScoreRing({ score, size = 42 }) {
+export const ScoreRing = memo(function ScoreRing({ score, size = 42 }) {
   const { t } = useTranslation('leads');
   const { colors } = useTheme();
 
@@ -61,7 +62,7 @@ export function ScoreRing({ score, size = 42 }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { transform: [{ rotate: '-90deg' }] },

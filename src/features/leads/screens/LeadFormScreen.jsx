@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { useCachedRecords } from '../../../sync/useRecordList';
 import { hasDuplicateEmail } from '../../../utils/emails';
 import { LeadInputs, LeadTagField } from '../components/LeadInputs';
 import { useLeadEdits } from '../hooks';
@@ -16,12 +16,14 @@ function LeadEditor({ lead }) {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { createLead, updateLead } = useLeadEdits();
-  const cachedLeads = useCachedRecords('leads');
+  const { getRecordView } = useWorkspaceSync();
   const form = useForm({ resolver: leadResolver, defaultValues: getLeadFormValues(lead) });
 
   async function saveLead(values) {
     const identity = { id: lead?.id, email: values.email };
-    if (cachedLeads.some((otherLead) => hasDuplicateEmail(otherLead, identity))) {
+    if (
+      getRecordView('leads').records.some((otherLead) => hasDuplicateEmail(otherLead, identity))
+    ) {
       form.setError('email', { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
       return;
     }

@@ -56,11 +56,19 @@ function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, cl
   );
 }
 
+/**
+ * The search field shows a keystroke at once, and the rows follow in an interruptible render. Other
+ * filters are not deferred, because their closing sheet would keep interrupting that render.
+ */
+function useDeferredSearch(filters) {
+  const deferredFilters = useDeferredValue(filters);
+  return deferredFilters.q === filters.q ? filters : deferredFilters;
+}
+
 export function LeadsScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
   const filterState = useLeadFilters(route.params?.filters);
-  // The search field shows a keystroke at once, and the rows follow in an interruptible render.
-  const appliedFilters = useDeferredValue(filterState.filters);
+  const appliedFilters = useDeferredSearch(filterState.filters);
   const list = useLeadList(appliedFilters);
   const selection = useLeadSelection(list.records);
   const leadActions = useLeadActions();
