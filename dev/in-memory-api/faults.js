@@ -22,8 +22,8 @@ export function createFaultInjector() {
     /** The next request is handled, but its connection closes before the response. */
     loseNextResponse: (route) => routesWithLostResponse.add(route),
 
-    /** The next request waits until the returned function is called. */
-    blockNextRequest(route) {
+    /** Requests to `route` wait until the returned function is called. */
+    blockRequests(route) {
       let releaseRequest;
       releasePromisesByRoute.set(
         route,

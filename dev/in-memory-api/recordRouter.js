@@ -1,6 +1,15 @@
 import { Router } from 'express';
 import { sendData, sendError } from './responses';
 
+/** The values that the server sets on a new record, and without which its row cannot render. */
+function getInitialValues(entity) {
+  const valuesByEntity = {
+    activities: { at: new Date().toISOString() },
+    suppressions: { reason: 'manual' },
+  };
+  return valuesByEntity[entity];
+}
+
 export function createRecordRouter(records, faults) {
   const resultsByItemId = new Map();
 
@@ -14,7 +23,8 @@ export function createRecordRouter(records, faults) {
     if (op === 'delete') {
       records.deleteRecord(workspaceId, entity, payload.id);
     } else {
-      record = records.saveRecord(workspaceId, entity, payload);
+      const initialValues = op === 'create' ? getInitialValues(entity) : {};
+      record = records.saveRecord(workspaceId, entity, { ...initialValues, ...payload });
     }
     resultsByItemId.set(id, { id, status: 'applied', record });
     return resultsByItemId.get(id);

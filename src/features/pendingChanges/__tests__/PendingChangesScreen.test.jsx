@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
 import { saveLead } from '../../leads/__tests__/leadFixtures';
@@ -23,7 +24,6 @@ function submitEdits(makeEdits) {
 }
 
 const updateLead = (values) => submitEdits((edits) => edits.updateRecord('leads', lead, values));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('while the server does not answer', () => {
   beforeEach(async () => {

@@ -91,7 +91,7 @@ test('reports a wrong current password', async () => {
 test('stays on the profile when a save ends after its form was closed', async () => {
   const route = 'POST /auth/change-password';
   workspace.server.setResponse(route, null);
-  const releaseRequest = workspace.server.faults.blockNextRequest(route);
+  const releaseRequest = workspace.server.faults.blockRequests(route);
   await pressButton('Change password');
   await fillField('Current password', 'test-password');
   await fillField('New password', 'another-password');
