@@ -1,5 +1,5 @@
 // The library's own mock never calls onDismiss, so a closed sheet would stay on the screen.
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 
 export {
   ScrollView as BottomSheetScrollView,
@@ -7,11 +7,25 @@ export {
   View as BottomSheetBackdrop,
 } from 'react-native';
 
+const dismissHandlers = new Set();
+
+function dismissAll() {
+  dismissHandlers.forEach((onDismiss) => onDismiss());
+}
+
+export function useBottomSheetModal() {
+  return { dismissAll };
+}
+
 export function BottomSheetModalProvider({ children }) {
   return children;
 }
 
 export function BottomSheetModal({ ref, onDismiss, children }) {
   useImperativeHandle(ref, () => ({ present() {}, dismiss: onDismiss }));
+  useEffect(() => {
+    dismissHandlers.add(onDismiss);
+    return () => dismissHandlers.delete(onDismiss);
+  }, [onDismiss]);
   return children;
 }

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useContext, useMemo } from 'react';
 import { ActionList } from './ActionList';
 import { ChoiceList, MultipleChoiceList } from './ChoiceList';
@@ -11,6 +12,7 @@ import { TextPrompt } from './TextPrompt';
  */
 export function useDialogs() {
   const openSheet = useContext(OpenSheetContext);
+  const { dismissAll } = useBottomSheetModal();
 
   return useMemo(() => {
     /** `content` is a component that also receives `closeSheet(result)`. */
@@ -29,6 +31,8 @@ export function useDialogs() {
       /** Resolves to the trimmed text. */
       promptText: (options) => showSheet(TextPrompt, options),
       showActions: (options) => showSheet(ActionList, options),
+      /** For a navigation from outside the app, whose screen an open sheet would cover. */
+      dismissSheets: dismissAll,
     };
-  }, [openSheet]);
+  }, [openSheet, dismissAll]);
 }

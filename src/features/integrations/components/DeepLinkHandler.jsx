@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { useFeedback } from '../../../design-system';
+import { useDialogs, useFeedback } from '../../../design-system';
 import { FeaturesContext } from '../../featureRegistry';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
@@ -19,6 +19,7 @@ export function DeepLinkHandler() {
   const navigation = useNavigation();
   const { requestSync } = useWorkspaceSync();
   const { showError } = useFeedback();
+  const { dismissSheets } = useDialogs();
 
   useEffect(() => {
     function openLink(url) {
@@ -26,13 +27,14 @@ export function DeepLinkHandler() {
       if (screen) {
         // A link returns from the browser, where the user changed something on the server.
         requestSync();
+        dismissSheets();
         navigation.navigate(screen.name, undefined, { pop: true });
       }
     }
 
     links.getInitialUrl().then((url) => url && openLink(url), showError);
     return links.subscribeToUrls(openLink);
-  }, [links, features, navigation, requestSync, showError]);
+  }, [links, features, navigation, requestSync, dismissSheets, showError]);
 
   return null;
 }

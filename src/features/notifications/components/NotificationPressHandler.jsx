@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useProfile, useSession } from '../../../api/sessionHooks';
-import { useFeedback } from '../../../design-system';
+import { useDialogs, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useDevicePreference } from '../../../preferences/usePreference';
 import { useOpenNotification } from '../hooks';
@@ -22,6 +22,7 @@ export function NotificationPressHandler() {
   const { workspace } = useProfile();
   const { switchWorkspace } = useSession();
   const { showError } = useFeedback();
+  const { dismissSheets } = useDialogs();
   const openNotification = useOpenNotification();
   const isNavigationReady = useIsNavigationReady();
   const handledPressRef = useRef(null);
@@ -44,6 +45,7 @@ export function NotificationPressHandler() {
 
     if (press.workspaceId === workspace.id) {
       setPress(undefined);
+      dismissSheets();
       openNotification(press);
     } else {
       switchWorkspace(press.workspaceId).catch((error) => {
@@ -51,7 +53,7 @@ export function NotificationPressHandler() {
         showError(error);
       });
     }
-  }, [press, setPress, workspace.id, openNotification, switchWorkspace, showError]);
+  }, [press, setPress, workspace.id, dismissSheets, openNotification, switchWorkspace, showError]);
 
   return null;
 }
