@@ -101,6 +101,12 @@ paths:
     $ref: openapi/exports.yaml#/paths/~1exports~1landing-pages
   /exports/activities:
     $ref: openapi/exports.yaml#/paths/~1exports~1activities
+  /exports/surveys:
+    $ref: openapi/exports.yaml#/paths/~1exports~1surveys
+  /exports/social-posts:
+    $ref: openapi/exports.yaml#/paths/~1exports~1social-posts
+  /exports/campaign-recipients:
+    $ref: openapi/exports.yaml#/paths/~1exports~1campaign-recipients
   /forecast:
     $ref: openapi/forecast.yaml#/paths/~1forecast
   /health:
@@ -360,6 +366,8 @@ components:
       $ref: openapi/auth.yaml#/schemas/PasswordChange
     SessionTokens:
       $ref: openapi/auth.yaml#/schemas/SessionTokens
+    RecipientStat:
+      $ref: openapi/campaign-messages.yaml#/schemas/RecipientStat
     CampaignAudienceRequest:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignAudienceRequest
     CampaignAudience:

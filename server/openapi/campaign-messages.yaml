@@ -72,26 +72,7 @@ paths:
         - $ref: 'common.yaml#/parameters/RecordId'
         - $ref: 'common.yaml#/parameters/Limit'
         - $ref: 'common.yaml#/parameters/Cursor'
-        - {
-            name: stat,
-            in: query,
-            schema:
-              {
-                type: string,
-                enum:
-                  [
-                    sent,
-                    delivered,
-                    opened,
-                    clicked,
-                    bounced,
-                    unsubscribed,
-                    converted,
-                    skipped,
-                    failed,
-                  ],
-              },
-          }
+        - { name: stat, in: query, schema: { $ref: '#/schemas/RecipientStat' } }
       responses:
         '200':
           description: OK
@@ -106,6 +87,9 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  RecipientStat:
+    type: string
+    enum: [sent, delivered, opened, clicked, bounced, unsubscribed, converted, skipped, failed]
   CampaignAudienceRequest:
     type: object
     required: [segment]

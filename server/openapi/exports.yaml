@@ -223,6 +223,53 @@ paths:
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/surveys:
+    get:
+      operationId: exportSurveys
+      tags: [Import and export]
+      summary: Download surveys as CSV, with the filters of `GET /surveys`
+      parameters:
+        - name: ticketId
+          in: query
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: answered
+          in: query
+          schema: { type: boolean }
+        - name: answeredFrom
+          in: query
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/social-posts:
+    get:
+      operationId: exportSocialPosts
+      tags: [Import and export]
+      summary: Download social posts as CSV, with the filters of `GET /social-posts`
+      parameters:
+        - name: status
+          in: query
+          schema: { $ref: 'social-posts.yaml#/schemas/SocialPostStatus' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /exports/campaign-recipients:
+    get:
+      operationId: exportCampaignRecipients
+      tags: [Import and export]
+      summary: Download a campaign's recipients as CSV
+      parameters:
+        - name: campaignId
+          in: query
+          required: true
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: stat
+          in: query
+          schema: { $ref: 'campaign-messages.yaml#/schemas/RecipientStat' }
+      responses:
+        '200': { $ref: '#/responses/CsvFile' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 responses:
   CsvFile:

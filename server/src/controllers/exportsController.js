@@ -7,3 +7,7 @@ export async function exportRecords({ context, params, query }, response) {
     await exportService.exportRecords(context, params.entityName, { ...query }),
   );
 }
+
+export async function exportCampaignRecipients({ context, query }, response) {
+  await sendCsvFile(response, await exportService.exportCampaignRecipients(context, query));
+}

@@ -1,4 +1,6 @@
 import { Router } from 'express';
 import * as controller from '../controllers/exportsController.js';
 
-export const exportsRouter = Router().get('/exports/:entityName', controller.exportRecords);
+export const exportsRouter = Router()
+  .get('/exports/campaign-recipients', controller.exportCampaignRecipients)
+  .get('/exports/:entityName', controller.exportRecords);

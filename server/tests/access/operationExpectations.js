@@ -20,7 +20,7 @@ import {
  * @typedef {object} Expectation
  * @property {string[]} roles The roles that may call the operation.
  * @property {string} [refusalCode] What the other roles get, if not FORBIDDEN.
- * @property {object} [query]
+ * @property {(records: object) => object} [buildQuery]
  * @property {(records: object) => object} [buildBody]
  * @property {object} [uploadFields] Makes the request multipart, with these fields and a file.
  * @property {Function} [createTarget] Creates the record for `{id}`, in place of the shared one.
@@ -163,7 +163,7 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /dashboard/sales': allowRoles(ROLES),
   'GET /dashboard/support': allowRoles(ROLES),
   'GET /dashboard/marketing': allowRoles(ROLES),
-  'GET /search': { roles: ROLES, query: { q: 'Raman' } },
+  'GET /search': { roles: ROLES, buildQuery: () => ({ q: 'Raman' }) },
   'GET /pipeline': allowRoles(SALES),
   'GET /forecast': allowRoles(SALES),
   'GET /contacts/{id}/summary': allowRoles(CONTACT_EDITORS),
@@ -213,10 +213,18 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /imports/{id}/rows': allowRoles(MARKETING_READERS),
   'GET /imports/{id}/rejected-rows': allowRoles(MARKETING_READERS),
   'GET /exports/activities': allowRoles(MANAGERS),
+  'GET /exports/campaign-recipients': {
+    roles: MANAGERS,
+    buildQuery: (records) => ({ campaignId: records.campaigns.id }),
+  },
   'GET /exports/campaigns': allowRoles(MANAGERS),
   'GET /exports/contacts': allowRoles(MANAGERS),
+  'GET /exports/landing-pages': allowRoles(MANAGERS),
   'GET /exports/leads': allowRoles(MANAGERS),
   'GET /exports/opportunities': allowRoles(MANAGERS),
+  'GET /exports/social-posts': allowRoles(MANAGERS),
+  'GET /exports/suppressions': allowRoles(MANAGERS),
+  'GET /exports/surveys': allowRoles(MANAGERS),
   'GET /exports/tickets': allowRoles(MANAGERS),
 
   'POST /workflow-runs/{id}/retry': allowRoles(ADMIN),

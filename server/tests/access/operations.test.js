@@ -42,9 +42,10 @@ function listContractOperations(isIncluded = () => true) {
 
 /** Calls the operation with the ids of `workspace`. */
 async function sendRequest(http, operation, role) {
-  const { query = {}, buildBody, uploadFields, createTarget } = EXPECTATION_BY_OPERATION[operation];
+  const { buildQuery, buildBody, uploadFields, createTarget } = EXPECTATION_BY_OPERATION[operation];
   const [method, path] = operation.split(' ');
   const target = (await createTarget?.(workspace, role)) ?? workspace.records[path.split('/')[1]];
+  const query = buildQuery?.(workspace.records) ?? {};
   const request = http[method.toLowerCase()](path.replace('{id}', target?.id)).query(query);
 
   return uploadFields
@@ -77,7 +78,7 @@ test('every route that bypasses the contract check is a listed public operation'
 });
 
 describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expectation) => {
-  const { roles, errorCode, endsAccess, buildBody } = expectation;
+  const { roles, errorCode, endsAccess, buildQuery, buildBody } = expectation;
   const { refusalCode = 'FORBIDDEN', otherWorkspaceStatus = 404 } = expectation;
 
   async function sendAsMember(client) {
@@ -108,7 +109,8 @@ describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expect
   });
 
   test('gives the admin of another workspace none of the records', async () => {
-    const hasIds = operation.includes('{id}') || hasReferences(buildBody?.(workspace.records));
+    const input = (buildBody ?? buildQuery)?.(workspace.records);
+    const hasIds = operation.includes('{id}') || hasReferences(input);
     const hiddenIds = hasIds ? [] : listIds(Object.values(workspace.records));
 
     const response = await sendAsMember(otherAdmin);

@@ -5,6 +5,11 @@ import { addMemberClient, createAdminClient } from '../support/accountFixtures.j
 import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
 import { downloadRows, importFile, importRecords } from '../support/importFixtures.js';
 import {
+  createAudience,
+  createSenderClient,
+  sendCampaignFixture,
+} from '../support/marketingFixtures.js';
+import {
   createContactFixture,
   createLeadFixture,
   createOpportunityFixture,
@@ -32,6 +37,8 @@ test.each([
   'suppressions',
   'landing-pages',
   'activities',
+  'surveys',
+  'social-posts',
 ])('the export of %s has the filters of its list', (entity) => {
   expect(listFilterNames(`/exports/${entity}`)).toEqual(listFilterNames(`/${entity}`));
 });
@@ -103,6 +110,22 @@ test('exports campaigns with their counts', async () => {
   expect(await downloadRows(admin, '/exports/campaigns')).toMatchObject([
     { Name: 'Spring', Status: 'Draft', Sent: '0' },
   ]);
+});
+
+test.each([
+  ['sent', [{ 'First name': 'Priya', Status: 'Sent', Opened: '' }]],
+  ['opened', []],
+])('exports the recipients of a campaign for stat "%s"', async (stat, expectedRows) => {
+  const sender = await createSenderClient();
+  await createAudience(sender, 1);
+  const campaign = await sendCampaignFixture(sender);
+
+  const rows = await downloadRows(sender, '/exports/campaign-recipients', {
+    campaignId: campaign.id,
+    stat,
+  });
+
+  expect(rows).toMatchObject(expectedRows);
 });
 
 test('exports suppressed addresses with their reason', async () => {

@@ -4,6 +4,7 @@ import { SocialPost } from '../../src/models/SocialPost.js';
 import { socialQueue } from '../../src/queues/socialQueue.js';
 import { addMemberClient } from '../support/accountFixtures.js';
 import { createHttpClient, readData } from '../support/apiClient.js';
+import { downloadRows } from '../support/importFixtures.js';
 import { publishPageFixture } from '../support/marketingFixtures.js';
 import {
   createSocialScenario,
@@ -200,4 +201,12 @@ test("lists once each lead that came through the post's link", async () => {
 
   expect(await admin.getData(`${path}/leads`)).toMatchObject([{ email: 'priya@example.com' }]);
   expect(await admin.getData(path)).toMatchObject({ leadCount: 1 });
+});
+
+test('exports a post with its status', async () => {
+  const { admin } = await createPostScenario('meta');
+
+  expect(await downloadRows(admin, '/exports/social-posts')).toMatchObject([
+    { Text: BODY, Status: 'Draft', Leads: '0' },
+  ]);
 });

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { Survey } from '../../src/models/Survey.js';
 import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
 import { createHttpClient, readData } from '../support/apiClient.js';
+import { downloadRows } from '../support/importFixtures.js';
 import { createTemplateFixture, waitForMailJobs } from '../support/mailFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
@@ -146,4 +147,12 @@ test('answeredFrom leaves out earlier answers and unanswered surveys', async () 
   const surveys = await admin.getData('/surveys', { answeredFrom });
 
   expect(surveys.map(({ id }) => id)).toEqual([laterSurvey.id]);
+});
+
+test('exports an answer with the subject of its ticket', async () => {
+  await postAnswer(await sendSurvey({ subject: 'Late pallet' }), { rating: 4, comment: 'Quick' });
+
+  expect(await downloadRows(admin, '/exports/surveys')).toMatchObject([
+    { Ticket: 'Late pallet', Rating: '4', Comment: 'Quick' },
+  ]);
 });

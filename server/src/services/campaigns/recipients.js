@@ -21,12 +21,19 @@ const CONDITION_BY_STAT = {
   failed: { status: 'failed' },
 };
 
-export async function listRecipients(context, campaignId, { stat, cursor, limit }) {
+/** Returns `{ where, sort }`. Throws NotFoundError unless the workspace has the campaign. */
+export async function buildRecipientQuery(context, campaignId, stat) {
   await getRecord(context, Campaign, campaignId);
 
-  const { records, nextPosition } = await findPage(context, CampaignRecipient, {
+  return {
     where: { campaignId, ...CONDITION_BY_STAT[stat] },
     sort: { field: 'email', direction: 'ASC' },
+  };
+}
+
+export async function listRecipients(context, campaignId, { stat, cursor, limit }) {
+  const { records, nextPosition } = await findPage(context, CampaignRecipient, {
+    ...(await buildRecipientQuery(context, campaignId, stat)),
     position: decodeCursor(cursor),
     limit,
   });

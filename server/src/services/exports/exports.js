@@ -1,3 +1,4 @@
+import { CampaignRecipient } from '../../models/CampaignRecipient.js';
 import { Contact } from '../../models/Contact.js';
 import { Lead } from '../../models/Lead.js';
 import { Member } from '../../models/Member.js';
@@ -5,6 +6,7 @@ import { Opportunity } from '../../models/Opportunity.js';
 import { Stage } from '../../models/Stage.js';
 import { Ticket } from '../../models/Ticket.js';
 import { assertPermission } from '../access/permissions.js';
+import { buildRecipientQuery } from '../campaigns/recipients.js';
 import { listCustomFields } from '../customFields/customFields.js';
 import { getLeadName } from '../leads/leadNames.js';
 import { findEntity } from '../records/entityRegistry.js';
@@ -22,7 +24,9 @@ async function loadLookups(context, records) {
     ...(await findRecords(context, Stage)),
   ];
 
-  const relatedIds = records.flatMap((record) => record.parentId ?? record.contactId ?? []);
+  const relatedIds = records.flatMap(
+    (record) => record.parentId ?? record.contactId ?? record.ticketId ?? [],
+  );
   if (relatedIds.length > 0) {
     for (const model of [Contact, Lead, Opportunity, Ticket]) {
       relatedRecords.push(...(await findRecords(context, model, { id: relatedIds })));
@@ -64,6 +68,14 @@ async function* generateRows(context, model, query, columns) {
   } while (position);
 }
 
+async function createExport(context, entityName, model, query) {
+  const columns = listExportColumns(entityName, await listCustomFields(context, entityName));
+  return {
+    fileName: `${entityName}-${getWorkspaceDate(context.workspace, new Date())}.csv`,
+    rows: generateRows(context, model, query, columns),
+  };
+}
+
 /**
  * @param {object} filters The filters of the entity's list route.
  * @returns {Promise<{ fileName: string, rows: AsyncIterable<unknown[]> }>} Pages load as read.
@@ -73,9 +85,12 @@ export async function exportRecords(context, entityName, filters) {
 
   const entity = findEntity(entityName);
   const query = buildVisibleListQuery(context, entity, filters);
-  const columns = listExportColumns(entityName, await listCustomFields(context, entityName));
-  return {
-    fileName: `${entityName}-${getWorkspaceDate(context.workspace, new Date())}.csv`,
-    rows: generateRows(context, entity.model, query, columns),
-  };
+  return createExport(context, entityName, entity.model, query);
+}
+
+export async function exportCampaignRecipients(context, { campaignId, stat }) {
+  assertPermission(context, 'records.export');
+
+  const query = await buildRecipientQuery(context, campaignId, stat);
+  return createExport(context, 'campaign-recipients', CampaignRecipient, query);
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, RecordList, Screen } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { APPEARANCE_BY_STAT } from '../campaignPresentation';
 import { RecipientRow } from '../components/RecipientRow';
 import { useRecipientList } from '../hooks';
@@ -10,9 +11,11 @@ export function CampaignRecipientsScreen({ route }) {
   const { id, stat } = route.params;
   const campaign = useCachedRecord('campaigns', id);
   const list = useRecipientList(id, stat);
+  const title = t(`stats.${stat}`);
+  const exportMenu = useExportMenu('campaign-recipients', { campaignId: id, stat }, title);
 
   return (
-    <Screen title={t(`stats.${stat}`)} subtitle={campaign?.name}>
+    <Screen title={title} subtitle={campaign?.name} actions={[exportMenu]}>
       <RecordList
         list={list}
         emptyState={

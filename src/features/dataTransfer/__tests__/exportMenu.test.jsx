@@ -7,6 +7,8 @@ test.each([
   ['Tasks', /^Tasks /, /\/exports\/activities\?assigneeId=.+&done=false&kind=task/],
   ['Suppressions', /^Suppression list /, /\/exports\/suppressions/],
   ['LandingPages', /^Landing pages /, /\/exports\/landing-pages/],
+  ['SocialPosts', /^Social posts /, /\/exports\/social-posts/],
+  ['SurveyAnswers', /^Survey answers /, /\/exports\/surveys\?answeredFrom=/],
 ])(
   '%s exports a file that is named after the list',
   async (screenName, namePattern, urlPattern) => {

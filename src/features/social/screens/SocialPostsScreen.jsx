@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { useCanOpenScreen } from '../../featureRegistry';
 import { NoPageState } from '../components/NoPageState';
 import { PostCard } from '../components/PostCard';
@@ -15,6 +16,7 @@ export function SocialPostsScreen({ navigation }) {
   const { t } = useTranslation('social');
   const canOpenScreen = useCanOpenScreen();
   const list = useRecordList('social-posts');
+  const exportMenu = useExportMenu('social-posts', {}, t('posts.title'));
   const hasPage = listPageOptions(useCachedRecords('social-connections')).length > 0;
 
   const addAction = canOpenScreen('SocialPostForm') && {
@@ -37,7 +39,7 @@ export function SocialPostsScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('posts.title')} actions={[connectionsAction]}>
+    <Screen title={t('posts.title')} actions={[connectionsAction, exportMenu]}>
       <RecordList
         list={list}
         renderItem={({ item }) => (

@@ -7,6 +7,7 @@ import { Card, EmptyState, RecordList, Screen, Typography } from '../../../desig
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { compareDescendingBy } from '../../../utils/comparators';
+import { useExportMenu } from '../../dataTransfer/hooks';
 import { SurveyAnswer } from '../components/SurveyAnswer';
 import { useContactName } from '../hooks';
 
@@ -38,14 +39,20 @@ export function SurveyAnswersScreen() {
     ({ answeredAt }) => Boolean(answeredAt) && answeredAt >= periodStart,
     [periodStart],
   );
+  const serverFilters = { answeredFrom: periodStart };
+  const exportMenu = useExportMenu('surveys', serverFilters, t('survey.answersTitle'));
   const list = useRecordList('surveys', {
     matchesRecord,
     compareRecords: compareLatestAnswerFirst,
-    serverFilters: { answeredFrom: periodStart },
+    serverFilters,
   });
 
   return (
-    <Screen title={t('survey.answersTitle')} subtitle={t('dashboard.period')}>
+    <Screen
+      title={t('survey.answersTitle')}
+      subtitle={t('dashboard.period')}
+      actions={[exportMenu]}
+    >
       <RecordList
         list={list}
         renderItem={({ item }) => <AnswerCard survey={item} />}
