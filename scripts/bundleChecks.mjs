@@ -1,6 +1,9 @@
 const SOURCE_LIMIT_BYTES = 5_000_000;
 const FORBIDDEN_MODULE_PATTERN = /^dev\/|(^|\/)node_modules\/react-native-web\//;
 
+// Paper's Babel plugin falls back to this module for an import that it cannot resolve.
+const PAPER_INDEX_PATH = 'node_modules/react-native-paper/lib/module/index.js';
+
 /**
  * Returns one message for each reason that `bundle` must not be released.
  *
@@ -19,6 +22,10 @@ export function findBundleProblems({ source, modulePaths, sourceByteCount }, tes
       .filter((credential) => source.includes(credential))
       .map((credential) => `bundle contains the test credential "${credential}"`),
   ];
+
+  if (modulePaths.includes(PAPER_INDEX_PATH)) {
+    problems.push(`bundle contains every Paper component through ${PAPER_INDEX_PATH}`);
+  }
 
   if (sourceByteCount >= SOURCE_LIMIT_BYTES) {
     problems.push(`bundle must be under ${SOURCE_LIMIT_BYTES} bytes, received ${sourceByteCount}`);

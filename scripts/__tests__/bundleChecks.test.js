@@ -15,6 +15,7 @@ test('accepts a release bundle under the size limit', () => {
 test.each([
   [{ modulePaths: ['dev/FakeBilling.js'] }, 'dev/FakeBilling.js'],
   [{ modulePaths: ['node_modules/react-native-web/dist/index.js'] }, 'react-native-web'],
+  [{ modulePaths: ['node_modules/react-native-paper/lib/module/index.js'] }, 'every Paper'],
   [{ source: 'signIn("demo-password")' }, 'demo-password'],
   [{ source: 'signIn("admin@demo.example")' }, 'admin@demo.example'],
   [{ sourceByteCount: 5_000_000 }, 'received 5000000'],
