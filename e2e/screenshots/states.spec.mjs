@@ -188,6 +188,7 @@ test('dashboard with long amounts, online and offline', async ({ page, context }
   });
   await signIn(page, admin);
 
+  await pressButton(page, 'Dismiss');
   await expect(getText(page, '$12,345,678.90')).toBeVisible();
   await captureScreen(page, 'states/Dashboard-long-amounts');
   await context.setOffline(true);
