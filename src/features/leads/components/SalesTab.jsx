@@ -39,7 +39,6 @@ export function SalesTab() {
 
   return (
     <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>
-      <SetupChecklist />
       <QueryContent query={query}>
         {({ openPipeline, forecast, leadCounts }) => (
           <>
@@ -51,6 +50,7 @@ export function SalesTab() {
           </>
         )}
       </QueryContent>
+      <SetupChecklist />
       <UpNext>
         {queue?.count > 0 && (
           <UnassignedQueueItem queue={queue} onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)} />
