@@ -104,14 +104,16 @@ export function useRecordList(entity, options = {}) {
   const error = syncError ?? (usesServerPages ? query.error : null);
   const isWaitingForServer = coverage === 'loading' || (usesServerPages && query.isPending);
   const hasMore = Boolean(lastLoadedRecord);
+  const total = hasMore ? serverTotal : records.length;
+  const isUnloaded = records.length === 0 && (isWaitingForServer || Boolean(error));
 
   return {
     records,
     error,
     hasMore,
-    /** Undefined while more pages exist and the server gives no count. */
-    total: hasMore ? serverTotal : records.length,
-    isLoading: records.length === 0 && isWaitingForServer && !error,
+    /** Undefined before the list has loaded, and while more pages exist without a server count. */
+    total: isUnloaded ? undefined : total,
+    isLoading: isUnloaded && !error,
     /** The server has records that the phone lacks and cannot load now. */
     isPartial: coverage === 'partial' && (isOffline || Boolean(error)),
     refresh: () => Promise.all([requestSync(), usesServerPages && query.refetch()]),

@@ -24,6 +24,9 @@ function useListSummary(list, hasFilters) {
   if (list.isLoading) {
     return t('states.loading');
   }
+  if (list.error && list.records.length === 0) {
+    return undefined;
+  }
   const countText =
     list.total === undefined
       ? t('minimumCount', { count: list.records.length })

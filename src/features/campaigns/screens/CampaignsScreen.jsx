@@ -60,7 +60,7 @@ export function CampaignsScreen({ navigation, route }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={list.isLoading ? undefined : t('count', { count: campaigns.length })}
+      subtitle={list.total !== undefined && t('count', { count: campaigns.length })}
       actions={[{ icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu }]}
     >
       {campaigns.length > 0 && (

@@ -55,7 +55,7 @@ export function ContactsScreen({ navigation }) {
     />
   );
   const hasSearchField = searchText !== '' || list.isLoading || list.records.length > 0;
-  const isTotalKnown = list.total !== undefined && !list.isLoading;
+  const isTotalKnown = list.total !== undefined;
 
   return (
     <Screen

@@ -24,7 +24,7 @@ export function LandingPagesScreen({ navigation }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={list.isLoading ? undefined : t('count', { count, publishedCount })}
+      subtitle={list.total !== undefined && t('count', { count, publishedCount })}
       actions={[menuAction]}
     >
       <RecordList

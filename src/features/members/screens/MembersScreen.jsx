@@ -38,7 +38,7 @@ export function MembersScreen({ navigation, route }) {
   const tabs = Object.entries(listsByTab).map(([key, list]) => ({
     key,
     label: t(`tabs.${key}`),
-    count: list.isLoading ? undefined : list.total,
+    count: list.total,
   }));
 
   const emptyState = searchText.trim() ? (

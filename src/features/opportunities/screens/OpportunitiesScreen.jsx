@@ -57,9 +57,7 @@ export function OpportunitiesScreen({ route }) {
     <Screen
       title={title && filters === initialFilters ? title : t('title')}
       actions={[menuAction]}
-      subtitle={
-        list.total === undefined || list.isLoading ? undefined : t('count', { count: list.total })
-      }
+      subtitle={list.total !== undefined && t('count', { count: list.total })}
     >
       <Column gap="xs">
         <View style={layoutStyles.screenPadding}>

@@ -23,7 +23,7 @@ export function SearchResults({ searchText, onSelect, onClear }) {
   const entityTabs = sections.map(({ recordType: { entity }, list }) => ({
     key: entity,
     label: t(`entities.${entity}`),
-    count: list.isLoading ? undefined : list.total,
+    count: list.total,
   }));
 
   return (

@@ -59,7 +59,7 @@ export function TasksScreen({ navigation }) {
         action={addAction}
       />
     );
-  const isTotalKnown = list.total !== undefined && !list.isLoading;
+  const isTotalKnown = list.total !== undefined;
 
   return (
     <Screen
