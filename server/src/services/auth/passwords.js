@@ -1,4 +1,4 @@
-import argon2 from 'argon2';
+import argon2 from '@node-rs/argon2';
 import { ValidationError } from '../../errors.js';
 import {
   assertRateLimitNotReached,
@@ -10,8 +10,8 @@ import {
 export const MAX_FAILED_ATTEMPTS_PER_HOUR = 50;
 const failureLimiter = createSharedRateLimiter('passwords', MAX_FAILED_ATTEMPTS_PER_HOUR, 3600);
 
-// OWASP's minimum parameters for Argon2id.
-const HASH_OPTIONS = { type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+// OWASP's minimum parameters for Argon2id, the library's default algorithm.
+const HASH_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 // Keyboards differ in how they encode an accented letter, so passwords are normalized.
 
