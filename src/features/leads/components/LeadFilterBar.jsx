@@ -79,7 +79,7 @@ const FilterChips = memo(function FilterChips({ sort, removableFilters, updateFi
   return (
     <ChipRow key={removableFilters.length}>
       <FilterChip
-        label={t('sort')}
+        label={t('filters.sort')}
         icon={ArrowDownWideNarrow}
         trailingIcon={null}
         options={sortOptions}
