@@ -1,7 +1,9 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { buildConversionItem, createLeadFixture } from '../support/salesFixtures.js';
 import { queryWorkspace } from '../support/syncFixtures.js';
+
+const JOB_TIMEOUT_MS = 30_000;
 
 let admin;
 
@@ -28,12 +30,18 @@ async function runWriteWorkload() {
   await admin.http
     .post(`/members/${rep.member.id}/reassign`)
     .send({ targetMemberId: admin.member.id })
-    .expect(200);
+    .expect(202);
+}
+
+async function waitForReassignments() {
+  const sql = 'SELECT id FROM reassignments WHERE workspace_id = $workspaceId';
+  await vi.waitUntil(async () => (await queryWorkspace(admin, sql)).length === 0, JOB_TIMEOUT_MS);
 }
 
 beforeAll(async () => {
   admin = await createAdminClient();
   await Promise.all(Array.from({ length: 6 }, runWriteWorkload));
+  await waitForReassignments();
 });
 
 test('lead_counts equals the grouped leads after concurrent writes', async () => {
