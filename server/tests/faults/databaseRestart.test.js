@@ -28,8 +28,8 @@ beforeEach(async () => {
 });
 
 async function restartDatabase(shutdownMode = 'immediate') {
-  await postgres.stop(shutdownMode);
-  await postgres.start();
+  await postgres.stopInstance(shutdownMode);
+  await postgres.startInstance();
 }
 
 test.each(['fast', 'immediate'])('keeps every write once through a %s shutdown', async (mode) => {
@@ -42,7 +42,7 @@ test.each(['fast', 'immediate'])('keeps every write once through a %s shutdown',
 });
 
 test.each(['/health', '/leads'])('GET %s is 503 while the database is down', async (path) => {
-  await postgres.stop('fast');
+  await postgres.stopInstance('fast');
   const error = await readError(admin.http.get(path)).finally(postgres.start);
 
   expect(error).toEqual({ status: 503, code: 'DATABASE_UNAVAILABLE' });

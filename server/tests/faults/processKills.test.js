@@ -23,7 +23,7 @@ beforeEach(async () => {
 test.each(['api', 'worker'])('keeps every write once when one %s is killed', async (role) => {
   const finishLoad = await startLoad(admin);
 
-  await listServers(role)[0].stop('SIGKILL');
+  await listServers(role)[0].stopProcess('SIGKILL');
 
   expect(await finishLoad()).toEqual(NO_ANOMALIES);
 });

@@ -22,7 +22,7 @@ test.each(['api', 'worker'])('one %s exits with code 0 under load', async (role)
   await subscribeToChanges(admin, listServers('api')[0]);
   const finishLoad = await startLoad(admin);
 
-  const exitCode = await listServers(role)[0].stop('SIGTERM');
+  const exitCode = await listServers(role)[0].stopProcess('SIGTERM');
 
   expect(exitCode).toBe(0);
   expect(await finishLoad()).toEqual(NO_ANOMALIES);
@@ -41,7 +41,7 @@ test('answers a request in progress, and does not keep its connection alive', as
   });
   await once(request, 'continue');
 
-  const pendingExitCode = server.stop('SIGTERM');
+  const pendingExitCode = server.stopProcess('SIGTERM');
   await expect.poll(server.getOutput).toContain('Draining requests and jobs');
   const [response] = await once(request.end('{"displayName":"Ada Byron"}'), 'response');
 

@@ -14,7 +14,7 @@ import { spawnServerProcess, startServerProcess } from '../support/serverProcess
 describe('start-up', () => {
   async function runUntilExit(environment) {
     const server = spawnServerProcess(environment);
-    onTestFinished(() => server.stop('SIGKILL'));
+    onTestFinished(() => server.stopProcess('SIGKILL'));
     return { exitCode: await server.pendingExitCode, output: server.getOutput() };
   }
 
@@ -63,7 +63,7 @@ describe('a production process', () => {
     http = supertest(server.url);
   });
 
-  afterAll(() => server.stop());
+  afterAll(() => server.stopProcess());
 
   test.each(['/mail', '/mail/messages', '/vendors'])(
     'has no development route at %s',

@@ -7,7 +7,7 @@ import { findFreePort } from './ports.js';
 const ENTRY_PATH = fileURLToPath(new URL('../../index.js', import.meta.url));
 const STARTUP_TIMEOUT_MS = 50_000;
 
-/** Runs the production entry with exactly `environment`. `stop` resolves to the exit code. */
+/** Runs the production entry with exactly `environment`. `stopProcess` gives the exit code. */
 export function spawnServerProcess(environment) {
   const childProcess = spawn(process.execPath, [ENTRY_PATH], { env: environment });
   const pendingExitCode = once(childProcess, 'close').then(([exitCode]) => exitCode);
@@ -17,11 +17,11 @@ export function spawnServerProcess(environment) {
     stream.on('data', (chunk) => (output += chunk));
   }
 
-  function stop(signal = 'SIGTERM') {
+  function stopProcess(signal = 'SIGTERM') {
     childProcess.kill(signal);
     return pendingExitCode;
   }
-  return { pendingExitCode, getOutput: () => output, stop };
+  return { pendingExitCode, getOutput: () => output, stopProcess };
 }
 
 /** Starts the production entry on free ports, with the test's environment and `overrides`. */
@@ -40,7 +40,7 @@ export async function startServerProcess(processRole, overrides = {}) {
   try {
     await vi.waitUntil(() => server.getOutput().includes('Server started'), STARTUP_TIMEOUT_MS);
   } catch {
-    await server.stop('SIGKILL');
+    await server.stopProcess('SIGKILL');
     throw new Error(`PROCESS_ROLE=${processRole} did not start: ${server.getOutput()}`);
   }
   return { ...server, processRole, port, smtpPort, url: `http://127.0.0.1:${port}` };

@@ -19,7 +19,7 @@ beforeAll(async () => {
   secondServer = await startServerProcess('api');
 });
 
-afterAll(() => secondServer.stop());
+afterAll(() => secondServer.stopProcess());
 
 beforeEach(async () => {
   admin = await createAdminClient();

@@ -51,7 +51,7 @@ export async function addServer(processRole) {
 
 /** Returns the exit codes. Without `processRole`, stops every process. */
 export function stopServers(signal, processRole) {
-  return Promise.all(listServers(processRole).map((server) => server.stop(signal)));
+  return Promise.all(listServers(processRole).map((server) => server.stopProcess(signal)));
 }
 
 export async function startMissingServers() {
@@ -81,5 +81,5 @@ beforeEach(async () => {
 
 afterAll(async () => {
   await stopServers('SIGKILL');
-  await postgres.remove();
+  await postgres.removeInstance();
 });

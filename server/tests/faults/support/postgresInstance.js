@@ -61,7 +61,7 @@ export async function startPostgresInstance() {
   let childProcess;
   let pendingExit;
 
-  async function start() {
+  async function startInstance() {
     childProcess = spawn(
       getProgramPath('postgres'),
       [
@@ -83,18 +83,18 @@ export async function startPostgresInstance() {
   }
 
   /** @param {'fast' | 'immediate'} shutdownMode "immediate" is a crash that needs recovery. */
-  async function stop(shutdownMode) {
+  async function stopInstance(shutdownMode) {
     childProcess.kill(SIGNAL_BY_SHUTDOWN_MODE[shutdownMode]);
     await pendingExit;
   }
 
-  async function remove() {
-    await stop('immediate');
+  async function removeInstance() {
+    await stopInstance('immediate');
     await rm(directory, { recursive: true });
   }
 
-  await start();
+  await startInstance();
   const buildUrl = (databaseName) =>
     `postgres://postgres:${password}@127.0.0.1:${port}/${databaseName}`;
-  return { directory, buildUrl, start, stop, remove };
+  return { directory, buildUrl, startInstance, stopInstance, removeInstance };
 }
