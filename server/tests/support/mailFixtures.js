@@ -25,15 +25,13 @@ export async function receiveMail(client, message) {
 }
 
 export function postMessage(client, parentType, parent, values = {}) {
-  return client.http
-    .post('/messages')
-    .send({
-      id: randomUUID(),
-      parentType,
-      parentId: parent.id,
-      body: 'Replacements leave today.',
-      ...values,
-    });
+  return client.http.post('/messages').send({
+    id: randomUUID(),
+    parentType,
+    parentId: parent.id,
+    body: 'Replacements leave today.',
+    ...values,
+  });
 }
 
 /** Returns the stored `message` after its delivery attempt, and the `mail` that the relay got. */
