@@ -43,7 +43,7 @@ test.each(['fast', 'immediate'])('keeps every write once through a %s shutdown',
 
 test.each(['/health', '/leads'])('GET %s is 503 while the database is down', async (path) => {
   await postgres.stopInstance('fast');
-  const error = await readError(admin.http.get(path)).finally(postgres.start);
+  const error = await readError(admin.http.get(path)).finally(postgres.startInstance);
 
   expect(error).toEqual({ status: 503, code: 'DATABASE_UNAVAILABLE' });
 });
