@@ -1,5 +1,8 @@
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 
+// As on the server, so that a list and its export have the same records.
+const PREFIX_TERM_PATTERN = /^[a-z]{1,2}$/;
+
 // Letters that Unicode does not decompose, mapped as the server's search maps them.
 const BASE_LETTERS = {
   ß: 'ss',
@@ -26,6 +29,14 @@ function extractDigits(text) {
   return text.replace(/\D/g, '');
 }
 
+/** A term of one or two Latin letters must start a word. */
+function containsTerm(text, term) {
+  if (PREFIX_TERM_PATTERN.test(term)) {
+    return text.startsWith(term) || text.includes(` ${term}`);
+  }
+  return text.includes(term);
+}
+
 /**
  * Returns `buildMatcher(searchText)`, whose result tells whether a record has every word, ignoring
  * case, accents and phone punctuation. Call it once for each record type: it caches by record.
@@ -48,7 +59,7 @@ export function createRecordSearch(fields) {
     const digits = PHONE_NUMBER_PATTERN.test(searchText) ? extractDigits(searchText) : null;
 
     return (record) =>
-      terms.every((term) => getRecordText(record).includes(term)) ||
+      terms.every((term) => containsTerm(getRecordText(record), term)) ||
       (digits !== null && getRecordText(record).includes(digits));
   };
 }
