@@ -4,7 +4,12 @@ import { Notification } from '../../models/Notification.js';
 import { assertPermission, hasPermission } from '../access/permissions.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
-import { deleteRecords, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import {
+  deleteRecords,
+  insertRecord,
+  insertRecords,
+  saveRecordChanges,
+} from '../records/recordStore.js';
 import { getVisibleRecord } from '../records/visibleRecords.js';
 import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './tasks.js';
 
@@ -35,16 +40,20 @@ export async function lockEditableParent(context, parentReference) {
   return parent;
 }
 
-/** @param {Parent} parent */
-export function insertActivity(context, parent, values) {
-  return insertRecord(context, Activity, {
+function buildActivityValues(context, parent, values) {
+  return {
     at: context.editedAt,
     byMemberId: context.member?.id ?? null,
     ...values,
     parentType: parent.type,
     parentId: parent.record.id,
     parentOwnerId: parent.record.ownerId ?? null,
-  });
+  };
+}
+
+/** @param {Parent} parent */
+export function insertActivity(context, parent, values) {
+  return insertRecord(context, Activity, buildActivityValues(context, parent, values));
 }
 
 /**
@@ -54,6 +63,17 @@ export function insertActivity(context, parent, values) {
  */
 export function addTimelineEvent(context, parent, { event, body = '' }) {
   return insertActivity(context, parent, { kind: 'note', event, body });
+}
+
+/**
+ * The bulk form of addTimelineEvent. Each record must be locked or new.
+ * @param {{ record: object, event: object, body?: string }[]} events
+ */
+export function addTimelineEvents(context, parentType, events) {
+  const activities = events.map(({ record, event, body = '' }) =>
+    buildActivityValues(context, { type: parentType, record }, { kind: 'note', event, body }),
+  );
+  return insertRecords(context, Activity, activities);
 }
 
 function assertBodyPresent({ kind, body = '' }) {

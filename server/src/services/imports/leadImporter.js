@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 import { Lead } from '../../models/Lead.js';
+import { addTimelineEvents } from '../activities/activities.js';
 import { completeName } from '../capture/formFields.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { buildAssignmentEvent } from '../leads/leadAssignment.js';
@@ -9,7 +10,6 @@ import { routeLeads } from '../leads/routing.js';
 import { calculateScore, loadScoringRules } from '../leads/scoring.js';
 import { findRecords, generateRecordId, insertRecords } from '../records/recordStore.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
-import { addTimelineEvents } from './importEvents.js';
 import { matchByEmail, matchOwner } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
 

@@ -1,22 +1,17 @@
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
-import { Activity } from '../../models/Activity.js';
+import { addTimelineEvents } from '../activities/activities.js';
 import { stampFieldEdits } from '../records/fieldEdits.js';
-import { findRecords, insertRecords, updateRecords } from '../records/recordStore.js';
+import { findRecords, updateRecords } from '../records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../records/transactions.js';
 import { buildOpenRecordCondition } from './openRecords.js';
 
 async function addAssignmentEvents(context, entity, recordIds, owner) {
-  const activities = recordIds.map((parentId) => ({
-    kind: 'note',
+  const events = recordIds.map((id) => ({
+    record: { id, ownerId: owner?.id },
     event: entity.buildAssignmentEvent({ owner }),
-    parentType: entity.parentType,
-    parentId,
-    parentOwnerId: owner?.id ?? null,
-    byMemberId: context.member.id,
-    at: context.editedAt,
   }));
-  await insertRecords(context, Activity, activities);
+  await addTimelineEvents(context, entity.parentType, events);
 }
 
 /** Returns the number of records assigned. */
