@@ -4,7 +4,8 @@ import { createLead } from '../../src/services/leads/leads.js';
 import { runInTransaction } from '../../src/services/records/transactions.js';
 import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
 import { addMemberClient, createAdminClient, generateEmail } from '../support/accountFixtures.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
+import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
+import { createLeadFixture, createOpportunityFixture } from '../support/salesFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
 import {
@@ -70,8 +71,7 @@ test('set_field changes and rescores the lead', async () => {
 });
 
 test('set_field sets a custom field', async () => {
-  const fieldValues = { entity: 'leads', name: 'Seats', type: 'number' };
-  const { id } = await admin.createRecord('custom-fields', fieldValues);
+  const { id } = await createCustomFieldFixture(admin);
 
   const { lead } = await runLeadActions([
     { type: 'set_field', field: `customFields.${id}`, value: 5 },
@@ -86,6 +86,41 @@ test('set_field obeys the status transitions', async () => {
   ]);
 
   expect(run.steps[0].error.code).toBe('INVALID_STATUS_TRANSITION');
+});
+
+test('set_field disqualifies a lead with the reason that an earlier action set', async () => {
+  const { lead } = await runLeadActions([
+    { type: 'set_field', field: 'disqualifyReason', value: 'Spam' },
+    { type: 'add_tag', tag: 'spam' },
+    { type: 'set_field', field: 'status', value: 'disqualified' },
+  ]);
+
+  expect(lead).toMatchObject({ status: 'disqualified', disqualifyReason: 'Spam' });
+});
+
+test('set_field marks an opportunity lost with the reason that an earlier action set', async () => {
+  const actions = [
+    { type: 'set_field', field: 'lostReason', value: 'Parked' },
+    { type: 'set_field', field: 'status', value: 'lost' },
+  ];
+  await createWorkflowFixture(admin, { trigger: 'stage_changed', actions });
+  const opportunity = await createOpportunityFixture(admin);
+  const [, { id: stageId }] = await admin.getData('/stages');
+
+  await admin.updateRecord('opportunities', opportunity, { stageId });
+  await waitForRuns(admin);
+
+  expect(await admin.getData('/opportunities')).toMatchObject([
+    { status: 'lost', lostReason: 'Parked' },
+  ]);
+});
+
+test('set_field fails to disqualify a lead when no earlier action set a reason', async () => {
+  const { run } = await runLeadActions([
+    { type: 'set_field', field: 'status', value: 'disqualified' },
+  ]);
+
+  expect(run.steps[0].error.code).toBe('REASON_REQUIRED');
 });
 
 test('create_task gives a task with a due time to the owner that an earlier action set', async () => {

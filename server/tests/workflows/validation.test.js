@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
+import { createCustomFieldFixture } from '../support/customFieldFixtures.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
 import {
   buildWorkflowValues,
@@ -75,8 +76,7 @@ test('allows disabling a workflow whose template is deleted', async () => {
 });
 
 test("disables a workflow when its condition's custom field is deleted", async () => {
-  const fieldValues = { entity: 'leads', name: 'Seats', type: 'number' };
-  const customField = await admin.createRecord('custom-fields', fieldValues);
+  const customField = await createCustomFieldFixture(admin);
   const conditions = [{ field: `customFields.${customField.id}`, operator: 'absent' }];
   const workflow = await createWorkflowFixture(admin, { conditions });
   await createWorkflowFixture(admin);

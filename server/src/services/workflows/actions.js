@@ -8,6 +8,8 @@ import { normalizeTags } from '../records/normalization.js';
 import { getRecord } from '../records/recordStore.js';
 import { findAssignableMember } from '../workspaces/memberLookup.js';
 
+const REASON_FIELD_BY_STATUS = { disqualified: 'disqualifyReason', lost: 'lostReason' };
+
 async function assignRecord(context, { entity, record }, { memberId }) {
   await entity.operations.update(context, record, { [entity.ownerField]: memberId });
 }
@@ -23,10 +25,26 @@ async function addTag(context, { entity, record }, { tag }) {
   await entity.operations.update(context, record, { tags });
 }
 
-async function setField(context, { entity, record }, { field, value }) {
+/** A record stores a reason only with its status, so the status change repeats the reason. */
+function buildStatusChanges(status, precedingActions) {
+  const reasonField = REASON_FIELD_BY_STATUS[status];
+  if (!reasonField) {
+    return { status };
+  }
+  const reasonAction = precedingActions.findLast((action) => action.field === reasonField);
+  return { status, [reasonField]: reasonAction?.value };
+}
+
+function buildFieldChanges({ field, value }, precedingActions) {
+  if (field === 'status') {
+    return buildStatusChanges(value, precedingActions);
+  }
   const [property, customFieldId] = field.split('.');
-  const changes = { [property]: customFieldId ? { [customFieldId]: value } : value };
-  await entity.operations.update(context, record, changes);
+  return { [property]: customFieldId ? { [customFieldId]: value } : value };
+}
+
+async function setField(context, { entity, record }, action, precedingActions) {
+  await entity.operations.update(context, record, buildFieldChanges(action, precedingActions));
 }
 
 /** The task of a record without an active owner stays unassigned. */
@@ -63,9 +81,11 @@ const EXECUTE_FUNCTION_BY_ACTION_TYPE = {
 /**
  * Applies the action through the services of a member's edit, and returns the step's outcome.
  * @param {{ entity: object, record: object }} target `record` is locked.
+ * @param {object[]} [precedingActions] The actions that the same run has already executed.
  */
-export async function executeAction(context, target, action) {
-  const result = await EXECUTE_FUNCTION_BY_ACTION_TYPE[action.type](context, target, action);
+export async function executeAction(context, target, action, precedingActions = []) {
+  const applyAction = EXECUTE_FUNCTION_BY_ACTION_TYPE[action.type];
+  const result = await applyAction(context, target, action, precedingActions);
   const skipReason = result?.skipReason;
   return skipReason ? { status: 'skipped', skipReason } : { status: 'succeeded' };
 }

@@ -37,7 +37,8 @@ async function executeNextStep(context, run) {
   const stepIndex = getNextStepIndex(run);
   const { action } = run.steps[stepIndex];
   await assertActionValid(context, entity, action, `actions.${stepIndex}`);
-  const outcome = await executeAction(context, { entity, record }, action);
+  const precedingActions = run.steps.slice(0, stepIndex).map((step) => step.action);
+  const outcome = await executeAction(context, { entity, record }, action, precedingActions);
 
   const isSuccess = ({ status }) => status === 'succeeded';
   if (isSuccess(outcome) && !run.steps.some(isSuccess)) {
