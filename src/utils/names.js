@@ -1,9 +1,12 @@
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
+
 function splitWords(name) {
   return name.trim().split(/\s+/);
 }
 
-function getFirstCharacter(word) {
-  return [...word][0] ?? '';
+/** Skips punctuation, such as the bracket of "(UK)". */
+function getInitial(word) {
+  return word.match(ALPHANUMERIC_PATTERN)?.[0] ?? [...word][0] ?? '';
 }
 
 export function getFirstName(name) {
@@ -12,13 +15,12 @@ export function getFirstName(name) {
 
 export function getInitials(name) {
   const [firstWord, ...otherWords] = splitWords(name);
-  return [firstWord, ...otherWords.slice(-1)].map(getFirstCharacter).join('').toUpperCase();
+  const lastWord = otherWords.findLast((word) => ALPHANUMERIC_PATTERN.test(word)) ?? '';
+  return (getInitial(firstWord) + getInitial(lastWord)).toUpperCase();
 }
 
 /** "Maya Okafor" becomes "Maya O." */
 export function abbreviateName(name) {
   const [firstWord, ...otherWords] = splitWords(name);
-  return otherWords.length > 0
-    ? `${firstWord} ${getFirstCharacter(otherWords.at(-1))}.`
-    : firstWord;
+  return otherWords.length > 0 ? `${firstWord} ${getInitial(otherWords.at(-1))}.` : firstWord;
 }
