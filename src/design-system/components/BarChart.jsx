@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../themes';
@@ -13,6 +14,10 @@ const MIN_SEGMENT_HEIGHT = 4;
 const SEGMENT_GAP = 2;
 const SEGMENT_RADIUS = 7;
 const UNSELECTED_OPACITY = 0.5;
+const MIN_COLUMN_WIDTH = sizes.touchTarget;
+
+// The bars in view before the selected one. The half bar shows that the chart scrolls.
+const LEADING_BAR_COUNT = 2.5;
 
 /**
  * @typedef {object} Bar
@@ -48,6 +53,19 @@ function layOutSegments(segments, maxTotal) {
 function useLabelHeight(lineCount) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return lineCount * textStyles.caption.lineHeight * fontScale;
+}
+
+/** Returns ScrollView props that keep a bar in view. Bars that scroll have their minimum width. */
+function useScrollToBar(barIndex) {
+  const scrollRef = useRef(null);
+
+  const scrollToBar = useCallback(() => {
+    const hiddenBarCount = Math.max(0, barIndex - LEADING_BAR_COUNT);
+    scrollRef.current?.scrollTo({ x: hiddenBarCount * MIN_COLUMN_WIDTH });
+  }, [barIndex]);
+
+  useEffect(scrollToBar, [scrollToBar]);
+  return { ref: scrollRef, onContentSizeChange: scrollToBar };
 }
 
 function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPress }) {
@@ -96,9 +114,15 @@ function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPres
  */
 export function BarChart({ bars, selectedKey, labelLineCount = 1, onPressBar }) {
   const maxTotal = Math.max(...bars.map(sumSegments));
+  const scrollProps = useScrollToBar(bars.findIndex((bar) => bar.key === selectedKey));
 
   return (
-    <ScrollView horizontal style={styles.chart} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      style={styles.chart}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
       {bars.map((bar) => (
         <BarColumn
           key={bar.key}
@@ -119,7 +143,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   column: {
     flexGrow: 1,
-    width: sizes.touchTarget,
+    width: MIN_COLUMN_WIDTH,
     justifyContent: 'flex-end',
     gap: spacing.xs,
     borderRadius: radii.tile,
