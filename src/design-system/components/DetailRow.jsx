@@ -3,6 +3,7 @@ import { MISSING_VALUE } from '../../utils/numbers';
 import { sizes, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { ValueText } from './ValueText';
 
 /**
  * A field of a record, inside a ListGroup. `children` replace the text of `value`. A value that
@@ -20,13 +21,12 @@ export function DetailRow({ label, value, onPress, children }) {
       </Typography>
       <View style={styles.value}>
         {children ?? (
-          <Typography
+          <ValueText
+            value={value || MISSING_VALUE}
             color={value ? valueColor : 'textTertiary'}
-            selectable={!isLink}
+            isCopyable={!isLink}
             style={styles.text}
-          >
-            {value || MISSING_VALUE}
-          </Typography>
+          />
         )}
       </View>
     </Container>

@@ -1,11 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
-import { Row } from '../components/Stack';
+import { ChipGroup } from '../components/ChipGroup';
 import { TextField } from '../forms/TextField';
 
 const DEFAULT_RULE = buildRequiredTextRule('Name');
@@ -41,7 +40,7 @@ export function TextPrompt({
         {...fieldProps}
       />
       {suggestions.length > 0 && (
-        <Row wrap style={styles.suggestions}>
+        <ChipGroup>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -50,13 +49,9 @@ export function TextPrompt({
               onPress={() => form.setValue('text', suggestion, { shouldValidate: true })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       <Button label={confirmLabel} tone={tone} onPress={submitText} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { rowGap: 0 },
-});

@@ -5,11 +5,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { usePlatform } from '../../platform/PlatformContext';
 import { formatDate, formatTime, toCalendarDate, toDate } from '../../utils/dates';
 import { IconButton } from '../components/IconButton';
 import { layoutStyles, Row } from '../components/Stack';
-import { useTheme } from '../themes';
+import { DatePickerDialog } from '../dialogs/DatePickerDialog';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
@@ -20,8 +19,6 @@ const APPEARANCE_BY_MODE = {
 
 function DatePickerButton({ mode, label, value, minimumDate, hasIcon, hasError, onPick }) {
   const { t } = useTranslation();
-  const { DateTimePicker } = usePlatform().components;
-  const { isDark } = useTheme();
   const [initialDate, setInitialDate] = useState(null);
   const { icon, placeholderKey, formatValue } = APPEARANCE_BY_MODE[mode];
 
@@ -47,13 +44,10 @@ function DatePickerButton({ mode, label, value, minimumDate, hasIcon, hasError, 
         style={layoutStyles.fill}
       />
       {initialDate && (
-        <DateTimePicker
+        <DatePickerDialog
           mode={mode}
           value={initialDate}
           minimumDate={minimumDate ? toDate(minimumDate) : undefined}
-          isDark={isDark}
-          confirmLabel={t('actions.done')}
-          cancelLabel={t('actions.cancel')}
           onConfirm={confirmDate}
           onDismiss={() => setInitialDate(null)}
         />

@@ -30,13 +30,13 @@ export function SelectField({ form, name, label, hint, placeholder, options, onV
   );
 }
 
-/** Its value is an array of option values. */
+/** Its value is an array of option values, in the order in which the user chose them. */
 export function MultiSelectField({ form, name, label, hint, placeholder, options }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { chooseValues } = useDialogs();
-  const selectedLabels = options
-    .filter((option) => field.value.includes(option.value))
-    .map((option) => option.label);
+  const selectedLabels = field.value.flatMap(
+    (value) => options.find((option) => option.value === value)?.label ?? [],
+  );
 
   async function openChoices() {
     const values = await chooseValues({ title: label, options, selectedValues: field.value });

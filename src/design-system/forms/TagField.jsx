@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getContractSchema } from '../../api/validation';
 import { addTags, hasTag } from '../../utils/tags';
 import { Chip } from '../components/Chip';
-import { Row } from '../components/Stack';
+import { ChipGroup } from '../components/ChipGroup';
 import { BareTextInput } from './BareTextInput';
 import { FieldFrame, useControlStyle } from './FieldFrame';
 
@@ -67,7 +67,7 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
         />
       </View>
       {finishedTags.length + visibleSuggestions.length > 0 && (
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {finishedTags.map((tag) => (
             <Chip
               key={tag}
@@ -86,12 +86,8 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
               onPress={() => updateTags([...finishedTags, tag], '')}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

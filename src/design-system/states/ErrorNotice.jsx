@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Notice } from '../components/Notice';
 
 /** Renders nothing without a `message`. Other props go to Notice. */
@@ -6,5 +5,5 @@ export function ErrorNotice({ message, ...noticeProps }) {
   if (!message) {
     return null;
   }
-  return <Notice tone="danger" icon={CircleAlert} message={message} {...noticeProps} />;
+  return <Notice tone="danger" message={message} {...noticeProps} />;
 }
