@@ -21,13 +21,19 @@ const environmentSchema = Joi.object({
     .required(),
   MAIL_DOMAIN: Joi.string().hostname().lowercase().required(),
   INBOUND_SMTP_PORT: Joi.number().port().required(),
+  INBOUND_SMTP_CERT_FILE: Joi.string().empty(''),
+  INBOUND_SMTP_KEY_FILE: Joi.string().empty(''),
   CAMPAIGN_SEND_RATE: rateSchema.default(1000),
   AUTH_RATE_LIMIT: rateSchema.default(30),
   PUBLIC_RATE_LIMIT: rateSchema.default(60),
   API_RATE_LIMIT: rateSchema.default(3000),
+  MAIL_DAILY_LIMIT: rateSchema.default(10_000),
   UNVERIFIED_MAIL_LIMIT: rateSchema.default(100),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
-}).unknown();
+})
+  .and('INBOUND_SMTP_CERT_FILE', 'INBOUND_SMTP_KEY_FILE')
+  .label('environment')
+  .unknown();
 
 function readSettings(environment) {
   const { value: variables, error } = environmentSchema.validate(environment, {
@@ -51,10 +57,13 @@ function readSettings(environment) {
     smtpUrl: variables.SMTP_URL,
     mailDomain: variables.MAIL_DOMAIN,
     inboundSmtpPort: variables.INBOUND_SMTP_PORT,
+    inboundSmtpCertFile: variables.INBOUND_SMTP_CERT_FILE,
+    inboundSmtpKeyFile: variables.INBOUND_SMTP_KEY_FILE,
     campaignMessagesPerSecond: variables.CAMPAIGN_SEND_RATE,
     authRequestsPerMinute: variables.AUTH_RATE_LIMIT,
     publicRequestsPerMinute: variables.PUBLIC_RATE_LIMIT,
     apiRequestsPerMinute: variables.API_RATE_LIMIT,
+    mailsPerDay: variables.MAIL_DAILY_LIMIT,
     unverifiedMailsPerDay: variables.UNVERIFIED_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   };

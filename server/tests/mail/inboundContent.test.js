@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendInboundMail } from '../../dev/mail/inboundSender.js';
 import { settings } from '../../src/config/settings.js';
@@ -27,6 +28,12 @@ function buildRawMail(lines) {
 }
 
 describe('listener', () => {
+  function buildTaggedAddresses(addressCount) {
+    return range(addressCount).map((tag) =>
+      admin.workspace.supportAddress.replace('@', `+${tag}@`),
+    );
+  }
+
   test('refuses an unknown workspace', async () => {
     const delivery = sendInboundMail({ from, to: `support-unknown@${settings.mailDomain}` });
 
@@ -45,6 +52,21 @@ describe('listener', () => {
     await expect(sendInboundMail(buildRawMail(['', ...lines]))).rejects.toMatchObject({
       responseCode: 552,
     });
+  });
+
+  test('stores one copy for several addresses of one mailbox', async () => {
+    await receiveMessage({
+      ...buildRawMail([`From: ${from}`, '', 'Call me.']),
+      envelope: { from, to: buildTaggedAddresses(3) },
+    });
+
+    expect(await admin.getData('/ticket-messages')).toHaveLength(1);
+  });
+
+  test('defers the 101st recipient of a message', async () => {
+    const { rejectedErrors } = await sendInboundMail({ from, to: buildTaggedAddresses(101) });
+
+    expect(rejectedErrors).toMatchObject([{ responseCode: 452 }]);
   });
 
   test('ignores a repeated Message-ID', async () => {
@@ -112,6 +134,12 @@ describe('content', () => {
 
     expect(message.mail.subject).toBe(subject);
     expect(await admin.getData('/tickets')).toMatchObject([{ subject: subject.slice(0, 255) }]);
+  });
+
+  test('keeps the text of HTML-only mail past the HTML length limit', async () => {
+    const html = `<p>Order 4417</p>${'<span></span>'.repeat(20_000)}`;
+
+    expect(await receiveMessage({ text: undefined, html })).toHaveProperty('body', 'Order 4417');
   });
 
   test('shortens a long body and attaches the original message', async () => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { uniqBy } from 'es-toolkit';
 import { SMTPServer } from 'smtp-server';
 import { logger } from '../../config/logger.js';
 import { settings } from '../../config/settings.js';
@@ -6,9 +7,12 @@ import { findEnabledEmailSource } from '../capture/captureSources.js';
 import { findMailbox } from '../mail/mailboxes.js';
 import { MAX_MAIL_BYTE_COUNT } from '../messages/attachments.js';
 import { storeInboundMail } from './inboundMails.js';
+import { readTlsCredentials, reloadTlsCredentials } from './smtpCertificate.js';
 
 // Each client can hold one whole message in memory.
 const MAX_CLIENT_COUNT = 100;
+// The minimum of RFC 5321. A sender delivers to further recipients in another transaction.
+const MAX_RECIPIENT_COUNT = 100;
 const CLOSE_TIMEOUT_MS = 5000;
 
 class SmtpError extends Error {
@@ -52,11 +56,16 @@ async function readContent(stream) {
   return Buffer.concat(chunks);
 }
 
+/** Addresses that differ only in their "+tag" name one mailbox. */
+async function listDistinctMailboxes(recipients) {
+  const mailboxes = await Promise.all(recipients.map(getMailbox));
+  return uniqBy(mailboxes, ({ context, mailbox }) => `${mailbox}:${context.workspaceId}`);
+}
+
 async function receiveMail(stream, { mailFrom, rcptTo }) {
   const content = await readContent(stream);
 
-  for (const recipient of rcptTo) {
-    const { context, mailbox } = await getMailbox(recipient);
+  for (const { context, mailbox } of await listDistinctMailboxes(rcptTo)) {
     await storeInboundMail(context, { mailbox, envelopeSender: mailFrom.address, content });
   }
 }
@@ -70,14 +79,26 @@ function replyWhenSettled(promise, callback) {
 
 /** Accepts mail for workspace addresses only, and answers 250 once the raw message is stored. */
 export async function startSmtpListener() {
+  const credentials = settings.inboundSmtpCertFile && (await readTlsCredentials());
+
   const smtpServer = new SMTPServer({
+    ...credentials,
+    minVersion: 'TLSv1.2',
+    // Without a certificate, STARTTLS would use the library's published key.
+    disabledCommands: credentials ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     name: settings.mailDomain,
     size: MAX_MAIL_BYTE_COUNT,
     maxClients: MAX_CLIENT_COUNT,
+    maxRecipients: MAX_RECIPIENT_COUNT,
     closeTimeout: CLOSE_TIMEOUT_MS,
-    // Without a certificate, STARTTLS would use the library's published key.
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    greetingDelay: 0,
     disableReverseLookup: true,
+    async onConnect(_session, callback) {
+      if (credentials) {
+        await reloadTlsCredentials(smtpServer);
+      }
+      callback();
+    },
     onRcptTo: (recipient, _session, callback) => replyWhenSettled(getMailbox(recipient), callback),
     onData: (stream, { envelope }, callback) =>
       replyWhenSettled(receiveMail(stream, envelope), callback),
