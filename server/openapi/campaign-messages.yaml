@@ -47,7 +47,8 @@ paths:
       tags: [Marketing]
       summary: Send a subject and body to the signed-in member
       description: >-
-        Refusals: EMAIL_NOT_VERIFIED, SUBJECT_REQUIRED, BODY_REQUIRED and MAIL_RELAY_FAILED.
+        Refusals: EMAIL_NOT_VERIFIED, SUBJECT_REQUIRED, BODY_REQUIRED, MAIL_LIMIT_REACHED and
+        MAIL_RELAY_FAILED.
       requestBody:
         required: true
         content:

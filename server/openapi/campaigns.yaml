@@ -47,7 +47,8 @@ paths:
       summary: Send or schedule a campaign
       description: >-
         A failed campaign is retried. Refusals: EMAIL_NOT_VERIFIED, SUBJECT_REQUIRED, BODY_REQUIRED,
-        NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, SCHEDULED_AT_IN_PAST and CAMPAIGN_ALREADY_SENT.
+        NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, MAIL_LIMIT_REACHED, SCHEDULED_AT_IN_PAST and
+        CAMPAIGN_ALREADY_SENT.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:

@@ -140,3 +140,6 @@ schemas:
             field: { type: string }
             message: { type: string }
             recordId: { $ref: '#/schemas/Id' }
+            limit: { type: integer, description: The daily mail limit that refused the request. }
+            remainingCount:
+              { type: integer, description: The recipients that `limit` still allows. }

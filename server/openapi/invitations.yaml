@@ -25,6 +25,8 @@ paths:
       operationId: inviteMember
       tags: [Workspaces]
       summary: Invite an email address
+      description: >-
+        Fails with `MAIL_LIMIT_REACHED` or `EMAIL_NOT_VERIFIED` past a daily mail limit.
       requestBody:
         required: true
         content:

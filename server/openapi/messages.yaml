@@ -7,7 +7,8 @@ paths:
       description: >-
         A repeated `id` returns the stored message and sends nothing. A ticket reply also goes to the
         CC addresses of the customer's last message. Fails with `RECIPIENT_EMAIL_MISSING` when the
-        person has no address, and with `ATTACHMENTS_TOO_LARGE` past 25 MB in total.
+        person has no address, with `ATTACHMENTS_TOO_LARGE` past 25 MB in total, and with
+        `MAIL_LIMIT_REACHED` or `EMAIL_NOT_VERIFIED` past a daily mail limit.
       requestBody:
         required: true
         content:

@@ -79,6 +79,22 @@ test.each([
 });
 
 test.each([
+  ['deletes', 32, 0],
+  ['keeps', 0, 1],
+])('%s a daily mail count after %i days', async (_action, ageDays, expectedCount) => {
+  await queryWorkspace(
+    admin,
+    'INSERT INTO mail_usage VALUES (current_date - $ageDays::integer, $workspaceId, $userId, 1)',
+    { ageDays, userId: admin.user.id },
+  );
+
+  await pruneSchedule.runTask();
+
+  const sql = 'SELECT 1 FROM mail_usage WHERE used_by_workspace_id = $workspaceId';
+  expect(await queryWorkspace(admin, sql)).toHaveLength(expectedCount);
+});
+
+test.each([
   ['deletes', 731, 0],
   ['keeps', 729, 1],
 ])('%s an outbox receipt after %i days', async (_action, ageDays, expectedCount) => {

@@ -1,84 +1,279 @@
-import { beforeEach, expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { settings } from '../../src/config/settings.js';
-import { consumeMailQuota } from '../../src/services/mail/mailQuota.js';
+import { Workspace } from '../../src/models/Workspace.js';
+import { startCampaignIfDue } from '../../src/services/campaigns/campaignLifecycle.js';
+import { consumeMailQuota, CREATOR_LIMIT_FACTOR } from '../../src/services/mail/mailQuota.js';
+import { runInTransaction } from '../../src/services/records/transactions.js';
+import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
 import { generateEmail } from '../support/accountFixtures.js';
-import { createMemberClient, readData } from '../support/apiClient.js';
-import { sendMessageFixture, waitForMailJobs } from '../support/mailFixtures.js';
+import { createHttpClient, createMemberClient, readData } from '../support/apiClient.js';
+import {
+  createTemplateFixture,
+  postMessage,
+  receiveMail,
+  waitForMailJobs,
+} from '../support/mailFixtures.js';
+import {
+  createAudience,
+  createCampaignFixture,
+  createSenderClient,
+  getCampaign,
+  requestSend,
+  sendCampaignFixture,
+  waitForCampaignState,
+} from '../support/marketingFixtures.js';
 import { readError } from '../support/responses.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
 import { postRegistration, readSession, waitForCode } from '../support/sessionFixtures.js';
+import { queryWorkspace } from '../support/syncFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
+import { createTicketFixture } from '../support/ticketFixtures.js';
 import {
   createEmailAction,
   createWorkflowFixture,
   waitForRuns,
 } from '../support/workflowFixtures.js';
 
-let session;
+const ACCEPTED = { status: 200 };
+const MAIL_LIMIT_REACHED = { status: 409, code: 'MAIL_LIMIT_REACHED' };
+const FUTURE_TIME = '2099-03-29T07:00:00.000Z';
+
 let admin;
 
-async function createWorkspaceClient() {
-  const request = session.http.post('/workspaces').send({ name: 'Acme', currency: 'USD' });
+async function createWorkspaceClient({ http }) {
+  const request = http.post('/workspaces').send({ name: 'Acme', currency: 'USD' });
   return createMemberClient(await readData(request));
 }
 
-function consumeQuota(mailCount = settings.unverifiedMailsPerDay) {
-  return Promise.all(Array.from({ length: mailCount }, () => consumeMailQuota(admin.workspace.id)));
+function consumeQuota({ workspace }, recipientCount) {
+  return runInTransaction({ workspaceId: workspace.id }, (context) =>
+    consumeMailQuota(context, recipientCount),
+  );
 }
 
-async function sendMessage(client) {
-  const lead = await createLeadFixture(client, { email: generateEmail() });
-  return (await sendMessageFixture(client, 'lead', lead)).message;
+function setRemainingQuota(remainingCount) {
+  return consumeQuota(admin, settings.mailsPerDay - remainingCount);
+}
+
+function moveUsageToYesterday() {
+  return queryWorkspace(
+    admin,
+    'UPDATE mail_usage SET usage_date = usage_date - 1 WHERE used_by_workspace_id = $workspaceId',
+  );
+}
+
+async function postLeadMessage(client = admin) {
+  return postMessage(client, 'lead', await createLeadFixture(client, { email: generateEmail() }));
+}
+
+function postInvitation() {
+  return admin.http.post('/invitations').send({ email: generateEmail(), role: 'rep' });
+}
+
+function postTestSend() {
+  return admin.http.post('/campaign-tests').send({ subject: 'News', body: 'Hello' });
+}
+
+async function postSurvey() {
+  const { id } = await createTicketFixture(admin, { status: 'resolved' });
+  return admin.http.post(`/tickets/${id}/survey`);
 }
 
 beforeEach(async () => {
-  session = await readSession(postRegistration());
-  admin = await createWorkspaceClient();
+  admin = await createSenderClient();
 });
 
-test('sends an unverified user’s mail up to the daily quota', async () => {
-  await consumeQuota(settings.unverifiedMailsPerDay - 1);
+describe('mail that a member sends', () => {
+  test.each([
+    ['message', postLeadMessage],
+    ['invitation', postInvitation],
+    ['test send', postTestSend],
+    ['survey', postSurvey],
+  ])('refuses the first %s past the limit', async (_description, postMail) => {
+    await setRemainingQuota(1);
+    await readData(postMail());
 
-  expect(await sendMessage(admin)).toHaveProperty('deliveryStatus', 'sent');
-  expect(await sendMessage(admin)).toHaveProperty('deliveryStatus', 'failed');
+    expect(await readError(postMail())).toEqual(MAIL_LIMIT_REACHED);
+  });
+
+  test('stores no message for a refused request', async () => {
+    await setRemainingQuota(0);
+
+    await postLeadMessage();
+
+    expect(await admin.getData('/activities', { kind: 'email' })).toEqual([]);
+  });
+
+  test('counts each CC address', async () => {
+    await receiveMail(admin, { from: generateEmail(), cc: generateEmail() });
+    const [ticket] = await admin.getData('/tickets');
+    await setRemainingQuota(1);
+
+    expect(await readError(postMessage(admin, 'ticket', ticket))).toEqual(MAIL_LIMIT_REACHED);
+  });
+
+  test('accepts exactly the remaining count among concurrent requests', async () => {
+    await setRemainingQuota(5);
+
+    const responses = await Promise.all(range(20).map(postInvitation));
+
+    expect(responses.filter((response) => response.ok)).toHaveLength(5);
+  });
+
+  test('mails a password reset code past the limit', async () => {
+    await setRemainingQuota(0);
+
+    await createHttpClient().post('/auth/forgot-password').send({ email: admin.user.email });
+
+    expect(await waitForCode(admin.user.email)).toMatch(/^\d{6}$/);
+  });
 });
 
-test('shares the quota between the user’s workspaces', async () => {
-  await consumeQuota();
+describe('automatic mail past the limit', () => {
+  beforeEach(() => setRemainingQuota(0));
 
-  const message = await sendMessage(await createWorkspaceClient());
+  async function triggerAutoResponse() {
+    await createTemplateFixture(admin);
+    await receiveMail(admin, { from: generateEmail() });
+    const [autoResponse] = await admin.getData('/ticket-messages', { direction: 'out' });
+    return autoResponse;
+  }
 
-  expect(message.deliveryError).toContain('Confirm your email address');
+  test('marks an auto-response failed and names the limit', async () => {
+    expect(await triggerAutoResponse()).toMatchObject({
+      deliveryStatus: 'failed',
+      deliveryError: 'The limit of 10,000 emails a day was reached',
+    });
+  });
+
+  test('sends a retried auto-response once on the next day', async () => {
+    const { id, mail } = await triggerAutoResponse();
+    await moveUsageToYesterday();
+
+    await readData(admin.http.post(`/messages/${id}/retry`));
+    await waitForMailJobs(admin);
+
+    expect(mailRecorder.listMails(mail.address)).toHaveLength(1);
+  });
+
+  test('marks a workflow email failed', async () => {
+    await createWorkflowFixture(admin, { actions: [await createEmailAction(admin)] });
+
+    await createLeadFixture(admin, { email: generateEmail() });
+    await waitForRuns(admin);
+
+    expect(await admin.getData('/activities', { kind: 'email' })).toMatchObject([
+      { deliveryStatus: 'failed' },
+    ]);
+  });
 });
 
-test('applies the quota to workflow email', async () => {
-  await createWorkflowFixture(admin, { actions: [await createEmailAction(admin)] });
-  await consumeQuota();
+describe('a campaign to three leads', () => {
+  let leads;
 
-  const lead = await createLeadFixture(admin, { email: generateEmail() });
-  await waitForRuns(admin);
-  await waitForMailJobs(admin);
+  beforeEach(async () => {
+    leads = await createAudience(admin, 3);
+  });
 
-  expect(await admin.getData('/activities', { parentId: lead.id })).toContainEqual(
-    expect.objectContaining({ kind: 'email', deliveryStatus: 'failed' }),
-  );
+  test('is refused whole, with the limit and the remaining count', async () => {
+    await setRemainingQuota(2);
+    const campaign = await createCampaignFixture(admin);
+
+    const { body } = await requestSend(admin, campaign);
+
+    expect(body.error).toMatchObject({
+      code: 'MAIL_LIMIT_REACHED',
+      details: [{ limit: settings.mailsPerDay, remainingCount: 2 }],
+    });
+    expect(await getCampaign(admin, campaign)).toHaveProperty('state', 'draft');
+  });
+
+  test('counts the recipients that are not suppressed', async () => {
+    await admin.createRecord('suppressions', { email: leads[0].email });
+    await setRemainingQuota(2);
+
+    await sendCampaignFixture(admin);
+
+    expect(await readError(postLeadMessage())).toEqual(MAIL_LIMIT_REACHED);
+  });
+
+  test('does not count a retried recipient again', async () => {
+    await setRemainingQuota(3);
+    mailRecorder.refuseRecipient(leads[0].email, 451, 'Try again later');
+    const campaign = await sendCampaignFixture(admin, {}, 'failed');
+    mailRecorder.acceptRecipient(leads[0].email);
+
+    await readData(admin.http.post(`/campaigns/${campaign.id}/retry`));
+
+    expect(await waitForCampaignState(admin, campaign, 'sent')).toHaveProperty('stats.sent', 3);
+  });
+
+  test('can be scheduled for another day when no quota remains today', async () => {
+    await setRemainingQuota(0);
+
+    const campaign = await createCampaignFixture(admin, { scheduledAt: FUTURE_TIME });
+
+    expect(await readData(requestSend(admin, campaign))).toHaveProperty('state', 'scheduled');
+  });
+
+  test('returns to draft when too little quota remains at its scheduled time', async () => {
+    const campaign = await createCampaignFixture(admin, { scheduledAt: FUTURE_TIME });
+    await readData(requestSend(admin, campaign));
+    await setRemainingQuota(2);
+    const systemContext = await findSystemContext(admin.workspace.id);
+
+    await runInTransaction({ ...systemContext, editedAt: new Date(FUTURE_TIME) }, (context) =>
+      startCampaignIfDue(context, campaign.id),
+    );
+
+    expect(await getCampaign(admin, campaign)).toMatchObject({
+      state: 'draft',
+      errorCode: 'MAIL_LIMIT_REACHED',
+    });
+  });
 });
 
-test('refuses an invitation past the quota', async () => {
-  await consumeQuota();
+describe('the workspaces of one creator', () => {
+  test('each have their own limit', async () => {
+    await setRemainingQuota(0);
 
-  const request = admin.http.post('/invitations').send({ email: generateEmail(), role: 'rep' });
+    expect(await readError(postLeadMessage(await createWorkspaceClient(admin)))).toEqual(ACCEPTED);
+  });
 
-  expect(await readError(request)).toEqual({ status: 403, code: 'EMAIL_NOT_VERIFIED' });
+  test('share a limit, which deleting them does not reset', async () => {
+    for (let index = 0; index < CREATOR_LIMIT_FACTOR; index += 1) {
+      const client = await createWorkspaceClient(admin);
+      const { id, name } = client.workspace;
+      await consumeQuota(client, settings.mailsPerDay);
+      await readData(client.http.post(`/workspaces/${id}/delete`).send({ name }));
+      await expect.poll(() => Workspace.count({ where: { id } })).toBe(0);
+    }
+
+    expect(await readError(postLeadMessage())).toEqual(MAIL_LIMIT_REACHED);
+  });
 });
 
-test('sends a retried message after the user verifies their address', async () => {
-  await consumeQuota();
-  const message = await sendMessage(admin);
+describe('an unverified creator at UNVERIFIED_MAIL_LIMIT', () => {
+  let session;
 
-  const code = await waitForCode(session.user.email);
-  await readData(session.http.post('/auth/verify-email').send({ code }));
-  await readData(admin.http.post(`/messages/${message.id}/retry`));
+  beforeEach(async () => {
+    session = await readSession(postRegistration());
+    admin = await createWorkspaceClient(session);
+    await consumeQuota(admin, settings.unverifiedMailsPerDay);
+  });
 
-  await expect.poll(() => mailRecorder.listMails(message.mail.address)).toHaveLength(1);
+  test('is refused in a new workspace too', async () => {
+    const error = await readError(postLeadMessage(await createWorkspaceClient(session)));
+
+    expect(error).toEqual({ status: 403, code: 'EMAIL_NOT_VERIFIED' });
+  });
+
+  test('can send after verifying the address', async () => {
+    const code = await waitForCode(session.user.email);
+
+    await readData(session.http.post('/auth/verify-email').send({ code }));
+
+    expect(await readError(postLeadMessage())).toEqual(ACCEPTED);
+  });
 });

@@ -1,8 +1,9 @@
 import { Op } from 'sequelize';
-import { ValidationError } from '../../errors.js';
+import { ApiError, ValidationError } from '../../errors.js';
 import { Campaign } from '../../models/Campaign.js';
 import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
 import { assertEmailVerified, getUser } from '../auth/users.js';
+import { assertMailQuotaAvailable, consumeMailQuota } from '../mail/mailQuota.js';
 import { findRecord, getRecord, saveRecordChanges } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { countAudience, insertRecipients } from './audience.js';
@@ -14,7 +15,7 @@ export const CAMPAIGN_QUEUE_NAME = 'campaigns';
 // A time picker has no seconds, so the current minute still counts as a valid time.
 const SCHEDULE_TOLERANCE_MS = 60_000;
 
-async function assertCampaignSendable(context, campaign) {
+async function assertCampaignSendable(context, campaign, sendTime) {
   assertContentPresent(campaign);
 
   const { recipientCount } = await countAudience(context, campaign.segment);
@@ -32,10 +33,12 @@ async function assertCampaignSendable(context, campaign) {
       'workspace.postalAddress is required in campaign mail',
     );
   }
+  await assertMailQuotaAvailable(context, recipientCount, sendTime);
 }
 
 async function startCampaign(context, campaign) {
   const counts = await insertRecipients(context, campaign);
+  await consumeMailQuota(context, counts.recipientCount - counts.skippedCount);
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
   return saveRecordChanges(context, Campaign, campaign, {
@@ -71,6 +74,7 @@ export function scheduleCampaign(context, campaign, scheduledAt) {
   });
 }
 
+/** The mail quota counted these recipients when the campaign started. */
 async function requeueFailedRecipients(context, campaign) {
   await changeRecipientStatuses(context, campaign.id, { fromStatus: 'failed', toStatus: 'queued' });
 
@@ -95,11 +99,13 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
       return requeueFailedRecipients(context, campaign);
     }
     assertCampaignState(campaign, ['draft', 'scheduled'], 'CAMPAIGN_ALREADY_SENT');
-    await assertCampaignSendable(context, campaign);
 
     const scheduledAt = requestedTime === undefined ? campaign.scheduledAt : requestedTime;
+    const sendTime = scheduledAt ? new Date(scheduledAt) : context.editedAt;
+    await assertCampaignSendable(context, campaign, sendTime);
+
     return scheduledAt
-      ? scheduleCampaign(context, campaign, new Date(scheduledAt))
+      ? scheduleCampaign(context, campaign, sendTime)
       : startCampaign(context, { ...campaign, scheduledAt });
   });
 }
@@ -133,9 +139,9 @@ export async function startCampaignIfDue(context, campaignId) {
   }
 
   try {
-    await assertCampaignSendable(context, campaign);
+    await assertCampaignSendable(context, campaign, new Date());
   } catch (error) {
-    if (!(error instanceof ValidationError)) {
+    if (!(error instanceof ApiError)) {
       throw error;
     }
     const changes = { state: 'draft', scheduledAt: null, errorCode: error.code };

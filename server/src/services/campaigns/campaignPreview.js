@@ -1,6 +1,8 @@
 import { ApiError } from '../../errors.js';
 import { assertEmailVerified, getUser } from '../auth/users.js';
 import { splitFullName } from '../leads/leadNames.js';
+import { consumeMailQuota } from '../mail/mailQuota.js';
+import { runInTransaction } from '../records/transactions.js';
 import { assertContentPresent } from './campaignDrafts.js';
 import { buildAddressOptions, compileCampaignContent } from './campaignMessage.js';
 
@@ -19,6 +21,7 @@ export async function sendTestMessage(context, content, mailTransport) {
   const user = await getUser(context.member.userId);
   assertEmailVerified(user);
   assertContentPresent(content);
+  await runInTransaction(context, (quotaContext) => consumeMailQuota(quotaContext, 1));
 
   const { subject, html, text } = previewCampaign(context, content);
   const addressOptions = buildAddressOptions(context.workspace, user.email);

@@ -3,10 +3,8 @@ import { OutgoingMail } from '../../models/OutgoingMail.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
 import { findRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
-import { consumeMailQuota } from './mailQuota.js';
 
 const MIN_PERMANENT_RESPONSE_CODE = 500;
-const QUOTA_FAILURE_REASON = 'Confirm your email address to send more email today';
 
 async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
   if (!ticketMessageId && !activityId) {
@@ -60,11 +58,6 @@ function saveDeliveryResult(mail, status, lastError = null) {
 export async function deliverMail(mailId, mailTransport, remainingAttemptCount) {
   const mail = await OutgoingMail.findOne({ where: { id: mailId, status: 'queued' }, raw: true });
   if (!mail) {
-    return;
-  }
-
-  if (mail.workspaceId && !(await consumeMailQuota(mail.workspaceId))) {
-    await saveDeliveryResult(mail, 'failed', QUOTA_FAILURE_REASON);
     return;
   }
 

@@ -103,8 +103,10 @@ export async function queueMessage(context, parent, draft) {
     text: draft.text,
     html: draft.html,
   };
-  await queueMail(context, mailOptions, buildMessageKey(message));
-  return message;
+  const { status, lastError } = await queueMail(context, mailOptions, buildMessageKey(message));
+  return status === 'failed'
+    ? updateMessage(context, message, { deliveryStatus: status, deliveryError: lastError })
+    : message;
 }
 
 /** The address is read again, because correcting it is the usual remedy for a bounce. */

@@ -32,6 +32,7 @@ const EXPIRY_CONDITION_BY_TABLE = {
   outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'
     AND NOT ${buildFailedMessageCondition('ticket_messages', 'ticket_message_id')}
     AND NOT ${buildFailedMessageCondition('activities', 'activity_id')}`,
+  mail_usage: buildAgeCondition('usage_date', MAIL_RETENTION_DAYS),
   inbound_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status = 'processed'`,
   imports: `${buildAgeCondition('finished_at', IMPORT_RETENTION_DAYS)}
     AND state IN ('completed', 'failed', 'undone')`,

@@ -6,7 +6,6 @@ import { Member } from '../../models/Member.js';
 import { consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
 import { assertEmailVerified, getUser, normalizeEmail } from '../auth/users.js';
 import { queueInvitationMail } from '../mail/accountMail.js';
-import { assertMailQuotaAvailable } from '../mail/mailQuota.js';
 import {
   deleteRecords,
   findRecord,
@@ -29,7 +28,6 @@ const invitationLimiter = createSharedRateLimiter('invitations', MAX_INVITATIONS
 export async function inviteMember(requestContext, input) {
   const email = normalizeEmail(input.email);
   await consumeRateLimit(invitationLimiter, requestContext.member.userId);
-  await assertMailQuotaAvailable(requestContext.member.userId);
 
   return runInTransaction(requestContext, async (context) => {
     if (await findRecord(context, Member, { email, active: true })) {
