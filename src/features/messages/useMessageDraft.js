@@ -14,7 +14,14 @@ export function useMessageDraft(draftKey, defaultSubject = '') {
   const [attachments, storeAttachments] = useMemberPreference(`${prefix}.files`, NO_ATTACHMENTS);
   const [messageId, storeMessageId] = useMemberPreference(`${prefix}.messageId`);
 
+  // A stored "" would also hide the default subject of a later reply.
+  const blankSubject = defaultSubject ? '' : undefined;
+
   function editPart(storePart, value) {
+    // A draft keeps a default subject, such as a reply's, when it opens again without one.
+    if (defaultSubject) {
+      storeSubject(subject);
+    }
     storePart(value);
     if (messageId) {
       storeMessageId(undefined);
@@ -27,7 +34,7 @@ export function useMessageDraft(draftKey, defaultSubject = '') {
     attachments,
     attachmentIds: attachments.map(({ id }) => id),
     hasContent: body.trim() !== '' || attachments.length > 0,
-    setSubject: (text) => editPart(storeSubject, text),
+    setSubject: (text) => editPart(storeSubject, text || blankSubject),
     setBody: (text) => editPart(storeBody, text || undefined),
     setAttachments: (files) => editPart(storeAttachments, files),
 

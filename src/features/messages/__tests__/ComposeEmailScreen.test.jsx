@@ -69,3 +69,32 @@ test('adds a saved reply after the typed text', async () => {
   expect(await screen.findByDisplayValue('Our terms')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveProp('value', 'Here is the quote.\n\nNet 30.');
 });
+
+async function renderReceivedEmail() {
+  const workspace = await createSalesWorkspace();
+  workspace.saveActivity({ kind: 'email', direction: 'in', mail: { subject: 'RE: Quote' } });
+  await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
+}
+
+test('keeps the subject of a reply in its draft', async () => {
+  await renderReceivedEmail();
+  await pressButton('Reply');
+  await fillField('Message', 'Here it is.');
+
+  await pressButton('Close');
+  await pressButton('Email');
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: Quote');
+});
+
+test('gives a reply its subject after an earlier subject was cleared', async () => {
+  await renderReceivedEmail();
+  await pressButton('Email');
+  await fillField('Subject', 'Hello');
+  await fillField('Subject', '');
+  await pressButton('Close');
+
+  await pressButton('Reply');
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: Quote');
+});

@@ -1,9 +1,8 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Chip, Row, useAction, useFeedback } from '../../../design-system';
+import { Chip, ChipGroup, useAction, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useApi } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
@@ -49,11 +48,11 @@ export function AttachmentList({ attachments = [] }) {
     return null;
   }
   return (
-    <Row wrap style={styles.chips}>
+    <ChipGroup>
       {attachments.map((attachment) => (
         <DownloadChip key={attachment.id} attachment={attachment} />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 
@@ -77,7 +76,3 @@ export function DraftAttachmentChips({ draft: { attachments, setAttachments }, i
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -7,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Chip,
+  ChipGroup,
   FieldFrame,
   FormScreen,
   ListGroup,
   ListItem,
   RecordFallbackScreen,
-  Row,
   TextField,
   useCloseEditor,
   useDialogs,
@@ -114,7 +114,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
         readOnly={isLocked}
         style={styles.body}
       />
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         <Chip
           icon={Paperclip}
           label={t('attachments.add')}
@@ -126,7 +126,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
           onPress={isOffline ? () => showWarning(t('states.needsConnection')) : insertSavedReply}
         />
         <DraftAttachmentChips draft={draft} isUploading={isUploading} />
-      </Row>
+      </ChipGroup>
     </FormScreen>
   );
 }
@@ -145,5 +145,4 @@ export function ComposeEmailScreen({ route }) {
 
 const styles = StyleSheet.create({
   body: { minHeight: 200, maxHeight: 280 },
-  chips: { rowGap: 0 },
 });
