@@ -117,6 +117,37 @@ test('limits a rep’s pipeline, forecast and search to their own deals', async 
   await expect(getText(page, /^Shelving for/)).toHaveText(['Shelving for Jonas']);
 });
 
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('scrolls to the content of a deal’s tab', async ({ page }) => {
+    const admin = await createAdminClient();
+    await createOpportunity(admin, { stageName: 'Discovery' });
+    await openPipeline(page, admin);
+    await getText(page, 'Warehouse fit-out').click();
+
+    await openTab(page, 'Details');
+
+    await expect(getText(page, 'Owner')).toBeInViewport();
+  });
+
+  test('scrolls the forecast chart to the selected month', async ({ page }) => {
+    const monthIndex = 8;
+    const admin = await createAdminClient();
+    await createOpportunity(admin, {});
+    await openPipeline(page, admin);
+    await pressButton(page, 'Forecast');
+    await pressButton(page, 'Period: Next 6 months');
+    await chooseOption(page, 'Next 12 months');
+
+    for (let pressCount = 0; pressCount < monthIndex; pressCount += 1) {
+      await pressButton(page, 'Next month');
+    }
+
+    await expect(getButton(page, /: \$\d+$/).nth(monthIndex)).toBeInViewport();
+  });
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({ timezoneId, locale: 'en-GB' });

@@ -58,6 +58,7 @@ export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';
 export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 export { useMenuAction } from './hooks/useMenuAction';
+export { useScrollIntoView } from './hooks/useScrollIntoView';
 export { RecordList } from './layout/RecordList';
 export { Screen } from './layout/Screen';
 export { ScrollContent } from './layout/ScrollContent';

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { ScrollViewRefContext } from '../hooks/useScrollIntoView';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { spacing } from '../tokens/layout';
 
@@ -15,13 +16,15 @@ export function ScrollContent({
   const focusedInputProps = useScrollToFocusedInput();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.content, spacingStyle, contentContainerStyle]}
-      {...focusedInputProps}
-      {...scrollViewProps}
-    />
+    <ScrollViewRefContext value={focusedInputProps.ref}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={[styles.content, spacingStyle, contentContainerStyle]}
+        {...focusedInputProps}
+        {...scrollViewProps}
+      />
+    </ScrollViewRefContext>
   );
 }
 

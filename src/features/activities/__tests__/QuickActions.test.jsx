@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
 
 async function renderContact(role = 'rep') {
   const workspace = await createSalesWorkspace({ role });
@@ -59,6 +60,17 @@ test('refuses a blank note', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Save note' }));
 
   expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+});
+
+test('clears the error of a blank note when its kind changes to a call', async () => {
+  await renderContact();
+  await pressButton('Note');
+  await pressButton('Save note');
+  await screen.findByText('This can’t be empty.');
+
+  await chooseOption('Call');
+
+  expect(screen.queryByText('This can’t be empty.')).toBeNull();
 });
 
 test('hides the actions from a role that cannot edit the record', async () => {

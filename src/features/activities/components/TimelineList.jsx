@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Column,
-  EmptyState,
   ErrorState,
   FiguresShimmer,
+  ListGroup,
+  ListItem,
   PartialListNotice,
 } from '../../../design-system';
 import { TimelineEntry } from './TimelineEntry';
@@ -38,11 +39,13 @@ export function TimelineList({ list, parentId }) {
     <Column gap="lg">
       {list.isPartial && <PartialListNotice />}
       {records.length === 0 && (
-        <EmptyState
-          icon={MessagesSquare}
-          title={t('timeline.emptyTitle')}
-          message={t('timeline.emptyMessage')}
-        />
+        <ListGroup>
+          <ListItem
+            icon={MessagesSquare}
+            title={t('timeline.emptyTitle')}
+            description={t('timeline.emptyMessage')}
+          />
+        </ListGroup>
       )}
       {records.slice(0, visibleCount).map((activity) => (
         <TimelineEntry

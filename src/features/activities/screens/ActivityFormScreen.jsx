@@ -33,6 +33,12 @@ function ActivityEditor({ activity, personName }) {
   const { id, parentType, parentId } = activity;
   const kind = form.watch('kind');
 
+  function selectKind(nextKind) {
+    form.setValue('kind', nextKind);
+    // Only a note requires a body.
+    form.clearErrors('body');
+  }
+
   function createFollowUp(dueAt) {
     const body = personName
       ? t('editor.followUpTaskWithName', { name: personName })
@@ -82,7 +88,7 @@ function ActivityEditor({ activity, personName }) {
               aria-checked={option === kind}
               label={t(`kinds.${option}`)}
               isSelected={option === kind}
-              onPress={() => form.setValue('kind', option)}
+              onPress={() => selectKind(option)}
             />
           ))}
         </Row>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing, TopTabs } from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { spacing, TopTabs, useScrollIntoView } from '../../../design-system';
 import { useOpenTaskCount } from '../hooks';
 import { RecordTasks } from './RecordTasks';
 
@@ -13,6 +13,7 @@ import { RecordTasks } from './RecordTasks';
 export function RecordTabs({ parentType, parentId, timeline, details, extraTabs = [] }) {
   const { t } = useTranslation('tasks');
   const [selectedKey, setSelectedKey] = useState('timeline');
+  const [tabsRef, scrollIntoView] = useScrollIntoView();
   const openTaskCount = useOpenTaskCount(parentId);
   const tabs = [
     { key: 'timeline', label: t('recordTabs.timeline'), content: timeline },
@@ -26,14 +27,16 @@ export function RecordTabs({ parentType, parentId, timeline, details, extraTabs 
     ...extraTabs,
   ];
 
+  function selectTab(key) {
+    setSelectedKey(key);
+    scrollIntoView();
+  }
+
   return (
     <>
-      <TopTabs
-        tabs={tabs}
-        selectedKey={selectedKey}
-        onSelect={setSelectedKey}
-        style={styles.tabs}
-      />
+      <View ref={tabsRef} collapsable={false} style={styles.tabs}>
+        <TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={selectTab} />
+      </View>
       {tabs.find(({ key }) => key === selectedKey).content}
     </>
   );

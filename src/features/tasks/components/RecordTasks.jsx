@@ -3,7 +3,15 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { Button, Column, FiguresShimmer, ListGroup, ListItem } from '../../../design-system';
+import {
+  Button,
+  Column,
+  ErrorState,
+  FiguresShimmer,
+  ListGroup,
+  ListItem,
+  PartialListNotice,
+} from '../../../design-system';
 import { canEditParent } from '../../activities/activityPermissions';
 import { useTaskList } from '../hooks';
 import { TaskRow } from './TaskRow';
@@ -24,8 +32,17 @@ export function RecordTasks({ parentType, parentId }) {
   if (openTasks.isLoading) {
     return <FiguresShimmer />;
   }
+  if (openTasks.error && openTasks.records.length === 0) {
+    return (
+      <ErrorState
+        error={openTasks.error}
+        onRetry={() => Promise.all([openTasks.refresh(), doneTasks.refresh()])}
+      />
+    );
+  }
   return (
     <Column gap="md">
+      {(openTasks.isPartial || doneTasks.isPartial) && <PartialListNotice />}
       <ListGroup>
         {openTasks.records.map(renderTask)}
         {openTasks.records.length === 0 && (

@@ -74,7 +74,7 @@ const TaskCard = memo(function TaskCard({ task }) {
 });
 
 /** Shows the result of useTaskList under Overdue, Today and Upcoming. */
-export function TaskSectionList({ list, emptyState }) {
+export function TaskSectionList({ list, ...listProps }) {
   const { timeZone } = useProfile().workspace;
   const currentTime = useCurrentTime();
   const rows = useMemo(
@@ -95,9 +95,10 @@ export function TaskSectionList({ list, emptyState }) {
     <RecordList
       list={list}
       data={rows}
-      emptyState={emptyState}
+
       getItemType={(row) => (row.section ? 'header' : 'task')}
       renderItem={renderRow}
+      {...listProps}
     />
   );
 }

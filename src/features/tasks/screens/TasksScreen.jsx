@@ -87,7 +87,7 @@ export function TasksScreen({ navigation }) {
           onPress={() => setFilters({ assigneeId, done: !done })}
         />
       </ChipRow>
-      <TaskSectionList list={list} emptyState={emptyState} />
+      <TaskSectionList list={list} emptyState={emptyState} scrollResetKey={filters} />
       {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
