@@ -111,3 +111,15 @@ test('saves a contact whose email address a rejected contact repeats', async () 
 
   expect(workspace.listRecords('contacts')).toMatchObject([{ company: 'Andes Air' }]);
 });
+
+test.each([
+  ['rep', 'Add a deal'],
+  ['agent', 'Add a ticket'],
+])('gives the role %s the main action "%s", which selects the contact', async (role, label) => {
+  const workspace = await createSalesWorkspace({ role });
+  await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
+
+  await pressButton(label);
+
+  expect(await screen.findByRole('button', { name: /: Tomás Beltrán$/ })).toBeOnTheScreen();
+});

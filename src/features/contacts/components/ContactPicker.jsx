@@ -38,12 +38,15 @@ function NewContactForm({ searchText, onCreated, onCancel }) {
   );
 }
 
-function getHintKey({ records, isLoading, isPartial }, searchText) {
+function getHintKey({ records, isLoading, isPartial, error }, searchText) {
   if (isLoading) {
     return 'states.loading';
   }
   if (isPartial) {
     return 'states.partialList';
+  }
+  if (error) {
+    return 'states.errorTitle';
   }
   if (records.length === 0) {
     return searchText ? 'states.noMatchesTitle' : 'empty.title';

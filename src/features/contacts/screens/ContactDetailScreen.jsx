@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../../api/sessionHooks';
 import {
   Avatar,
+  Button,
   Column,
   DetailRow,
   ListGroup,
@@ -13,8 +10,7 @@ import {
   Screen,
   ScrollContent,
   SyncMarker,
-  Typography,
-  useDialogs,
+  ValueText,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { formatDate } from '../../../utils/dates';
@@ -26,23 +22,20 @@ import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { ContactTimeline } from '../components/ContactTimeline';
 import { RelatedRecords } from '../components/RelatedRecords';
 import { SourceLeadRow } from '../components/SourceLeadRow';
-import { useContactMenu } from '../useContactMenu';
+import { useContactActions } from '../useContactActions';
 import { useRelatedRecords } from '../useRelatedRecords';
 
 function ContactIdentity({ contact }) {
   const { name, company, email } = contact;
+  const subtitle = company || email;
 
   return (
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <Typography role="heading" variant="title">
-          {name}
-        </Typography>
-        {Boolean(company || email) && (
-          <Typography variant="label" color="textSecondary">
-            {company || email}
-          </Typography>
+        <ValueText role="heading" variant="title" value={name} />
+        {Boolean(subtitle) && subtitle !== name && (
+          <ValueText variant="label" color="textSecondary" value={subtitle} />
         )}
         <SyncMarker record={contact} />
       </Column>
@@ -70,29 +63,12 @@ function ContactFields({ contact }) {
 }
 
 function ContactDetail({ contact, onRefresh }) {
-  const { t } = useTranslation('contacts');
-  const navigation = useNavigation();
-  const canEdit = usePermission('contacts.edit');
-  const { showActions } = useDialogs();
   const related = useRelatedRecords(contact);
-  const menuActions = useContactMenu(contact, related);
+  const { headerActions, mainAction } = useContactActions(contact, related);
   const { id, name, phone, email } = contact;
 
-  const headerActions = [
-    canEdit && {
-      icon: Pencil,
-      label: t('editor.editTitle'),
-      onPress: () => navigation.navigate('ContactForm', { id }),
-    },
-    menuActions.length > 0 && {
-      icon: Ellipsis,
-      label: t('actions.moreActions'),
-      onPress: () => showActions({ title: name, actions: menuActions }),
-    },
-  ];
-
   return (
-    <Screen actions={headerActions}>
+    <Screen actions={headerActions} footer={mainAction && <Button {...mainAction} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <ContactIdentity contact={contact} />
         <RejectionNotice recordId={id} detailScreen="ContactDetail" />

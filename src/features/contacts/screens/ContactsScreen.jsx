@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import Upload from 'lucide-react-native/icons/upload';
@@ -14,7 +13,7 @@ import {
   Screen,
   SearchField,
   spacing,
-  useDialogs,
+  useMenuAction,
 } from '../../../design-system';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { ContactRow } from '../components/ContactRow';
@@ -23,7 +22,6 @@ import { useContactList } from '../hooks';
 export function ContactsScreen({ navigation }) {
   const { t } = useTranslation('contacts');
   const [searchText, setSearchText] = useState('');
-  const { showActions } = useDialogs();
   const list = useContactList(searchText);
 
   const addAction = usePermission('contacts.edit') && {
@@ -36,12 +34,8 @@ export function ContactsScreen({ navigation }) {
     label: t('import'),
     onPress: () => navigation.navigate('Import', { entity: 'contacts' }),
   };
-  const actions = [importAction, useExportAction('contacts', { q: searchText || undefined })];
-  const menuAction = actions.some(Boolean) && {
-    icon: Ellipsis,
-    label: t('actions.moreActions'),
-    onPress: () => showActions({ title: t('title'), actions }),
-  };
+  const exportAction = useExportAction('contacts', { q: searchText || undefined });
+  const menuAction = useMenuAction(t('title'), [importAction, exportAction]);
 
   const emptyState = searchText ? (
     <NoMatchesState filterLabels={[searchText]} onClear={() => setSearchText('')} />
@@ -75,6 +69,7 @@ export function ContactsScreen({ navigation }) {
       <RecordList
         list={list}
         emptyState={emptyState}
+        scrollResetKey={searchText}
         renderItem={({ item }) => <ContactRow contact={item} />}
       />
       {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}

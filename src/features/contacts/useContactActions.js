@@ -2,55 +2,47 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCanOpenScreen } from '../featureRegistry';
 
-/** Returns the ActionList entries that the member may use on a contact. */
-export function useContactMenu(contact, { opportunities, tickets }) {
+/** Returns the `headerActions` and the optional `mainAction` that the member may use on a contact. */
+export function useContactActions(contact, { opportunities, tickets }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
   const canDelete = usePermission('contacts.delete');
   const confirmAndDelete = useRecordDeletion('contacts');
   const isInUse = opportunities.length + tickets.length > 0;
+  const { id, name } = contact;
 
   function deleteContact() {
     return confirmAndDelete(contact, {
-      title: t('detail.deleteTitle', { name: contact.name }),
+      title: t('detail.deleteTitle', { name }),
       message: t('detail.deleteMessage'),
       successMessage: t('detail.deleted'),
       onDeleted: () => navigation.goBack(),
     });
   }
 
-  function buildLink({ screen, params, ...action }) {
+  function buildLink(icon, label, screen, params) {
     return (
-      canOpenScreen(screen) && { ...action, onPress: () => navigation.navigate(screen, params) }
+      canOpenScreen(screen) && { icon, label, onPress: () => navigation.navigate(screen, params) }
     );
   }
 
-  return [
-    buildLink({
-      icon: Handshake,
-      label: t('detail.addDeal'),
-      screen: 'OpportunityForm',
-      params: { contactId: contact.id },
-    }),
-    buildLink({
-      icon: LifeBuoy,
-      label: t('detail.addTicket'),
-      screen: 'TicketForm',
-      params: { contactId: contact.id },
-    }),
-    buildLink({
-      icon: Merge,
-      label: t('detail.merge'),
-      screen: 'MergeRecords',
-      params: { entity: 'contacts', id: contact.id },
-    }),
+  const addActions = [
+    buildLink(Handshake, t('detail.addDeal'), 'OpportunityForm', { contactId: id }),
+    buildLink(LifeBuoy, t('detail.addTicket'), 'TicketForm', { contactId: id }),
+  ];
+  const editAction = buildLink(Pencil, t('editor.editTitle'), 'ContactForm', { id });
+  const menuAction = useMenuAction(name, [
+    ...addActions,
+    buildLink(Merge, t('detail.merge'), 'MergeRecords', { entity: 'contacts', id }),
     canDelete && {
       icon: Trash,
       tone: 'danger',
@@ -59,5 +51,7 @@ export function useContactMenu(contact, { opportunities, tickets }) {
       disabled: isInUse,
       onPress: deleteContact,
     },
-  ].filter(Boolean);
+  ]);
+
+  return { headerActions: [editAction, menuAction], mainAction: addActions.find(Boolean) };
 }
