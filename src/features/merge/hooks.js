@@ -7,8 +7,6 @@ import { MERGEABLE_ENTITIES } from './mergeableEntities';
 import { listMergeEffects } from './mergeRules';
 import { buildSimilarityFinder } from './similarity';
 
-const COMMAND_BY_ENTITY = { leads: 'lead-merges', contacts: 'contact-merges' };
-
 /** A useRecordList result without `survivor`. Likely duplicates come first, with a `similarity`. */
 export function useDuplicateCandidates(entity, survivor, searchText) {
   const { buildMatcher, getName } = MERGEABLE_ENTITIES[entity];
@@ -43,7 +41,7 @@ export function useMergeFieldText(entity) {
       case 'source':
         return t(`sources.${value}`);
       case 'ownerId':
-        return members.find(({ id }) => id === value)?.displayName;
+        return members.find(({ id }) => id === value)?.displayName ?? t('unassigned');
       case 'tags':
         return value.join(', ');
       default:
@@ -67,7 +65,7 @@ export function useMergeCommand() {
   return function submitMerge(merge, fieldsFromDuplicate) {
     const { entity, survivor, duplicate } = merge;
     return submitCommand(
-      COMMAND_BY_ENTITY[entity],
+      MERGEABLE_ENTITIES[entity].command,
       { survivorId: survivor.id, duplicateId: duplicate.id, fieldsFromDuplicate },
       {
         record: survivor,

@@ -5,12 +5,14 @@ import { getLeadName } from '../leads/leadPresentation';
 /** `referenceFields` names, for each other entity, its field that holds this entity's id. */
 export const MERGEABLE_ENTITIES = {
   leads: {
+    command: 'lead-merges',
     getName: getLeadName,
     buildMatcher: buildLeadMatcher,
     fields: ['firstName', 'lastName', 'company', 'email', 'phone', 'status', 'source', 'ownerId'],
     referenceFields: { activities: 'parentId', contacts: 'leadId', opportunities: 'leadId' },
   },
   contacts: {
+    command: 'contact-merges',
     getName: (contact) => contact.name,
     buildMatcher: buildContactMatcher,
     fields: ['name', 'company', 'email', 'phone'],

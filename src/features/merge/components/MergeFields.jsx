@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, RadioGroup } from '../../../design-system';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { useMergeFieldText } from '../hooks';
 import { hasConflict, listMergeFields } from '../mergeRules';
 
@@ -17,7 +18,7 @@ export function MergeFields({ form, merge }) {
 
   function listSourceOptions(field) {
     const [survivorText, duplicateText] = field.values.map((value) =>
-      formatFieldValue(field, value),
+      insertBreakOpportunities(formatFieldValue(field, value)),
     );
     return [
       { value: 'survivor', label: survivorText },

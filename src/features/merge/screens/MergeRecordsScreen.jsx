@@ -10,11 +10,11 @@ import {
   ListGroup,
   ListItem,
   NoMatchesState,
-  Pill,
   RecordFallbackScreen,
   RecordList,
   Screen,
   SearchField,
+  Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { useDuplicateCandidates } from '../hooks';
@@ -28,8 +28,15 @@ function CandidateRow({ name, candidate: { company, email, phone, similarity }, 
       <ListItem
         leading={<Avatar name={name} />}
         title={name}
+        description={
+          similarity && (
+            <Typography variant="captionStrong" color="warning">
+              {t(`similarities.${similarity}`)}
+            </Typography>
+          )
+        }
         details={[email || phone, company].filter((text) => text && text !== name)}
-        trailing={similarity && <Pill tone="warning" label={t(`similarities.${similarity}`)} />}
+
         onPress={onPress}
       />
     </ListGroup>
@@ -70,6 +77,7 @@ function DuplicatePicker({ entity, survivor }) {
       <RecordList
         list={list}
         emptyState={emptyState}
+        scrollResetKey={searchText}
         renderItem={({ item }) => (
           <CandidateRow
             name={getName(item)}

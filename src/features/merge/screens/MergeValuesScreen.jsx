@@ -36,6 +36,7 @@ function RecordPair({ merge }) {
           leading={<Avatar name={getName(merge[role])} />}
           title={getName(merge[role])}
           description={t('added', { date: formatDate(merge[role].createdAt) })}
+          details={[merge[role].email || merge[role].phone].filter(Boolean)}
           trailing={<Pill tone={tone} label={t(role)} />}
         />
       ))}
