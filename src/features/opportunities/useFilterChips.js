@@ -5,7 +5,7 @@ import { useCachedRecord } from '../../sync/useRecord';
 import { formatDate, getTodayInTimeZone } from '../../utils/dates';
 import { useOwnerFilterOptions } from '../members/hooks';
 import { useStages } from '../stages/hooks';
-import { listStageOptions } from '../stages/stageRules';
+import { listStageOptions } from '../stages/stagePresentation';
 import { getPeriodRange } from './closePeriods';
 
 const PERIOD_NAMES = [

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { compareByOrder } from '../../utils/comparators';
@@ -9,7 +10,8 @@ export function useStageList() {
 
 /** @returns {import('../../api/schema').components['schemas']['Stage'][]} In pipeline order. */
 export function useStages() {
-  return [...useCachedRecords('stages')].sort(compareByOrder);
+  const stages = useCachedRecords('stages');
+  return useMemo(() => [...stages].sort(compareByOrder), [stages]);
 }
 
 export function useStageEdits() {

@@ -9,6 +9,7 @@ import {
   Typography,
   useCopyText,
   useTheme,
+  ValueText,
 } from '../../../design-system';
 
 const MAX_LINE_COUNT = 5;
@@ -28,9 +29,12 @@ export function CopyableText({ title, help, text, copyLabel }) {
         </Typography>
       </Column>
       <View style={[styles.preview, { backgroundColor: colors.neutralContainer }]}>
-        <Typography variant="label" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
-          {text}
-        </Typography>
+        <ValueText
+          variant="label"
+          color="textSecondary"
+          numberOfLines={MAX_LINE_COUNT}
+          value={text}
+        />
       </View>
       <Button variant="tonal" icon={Copy} label={copyLabel} onPress={() => copyText(text)} />
     </Card>

@@ -18,7 +18,7 @@ import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { CopyableText } from '../components/CopyableText';
 import { SourceItem } from '../components/SourceItem';
 import { buildFormSnippet } from '../formSnippet';
-import { useWebFormActions } from '../hooks';
+import { useWebFormActions } from '../useWebFormActions';
 
 function WebFormInstructions({ url }) {
   const { t } = useTranslation('capture');

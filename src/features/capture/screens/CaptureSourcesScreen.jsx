@@ -3,16 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import {
-  ErrorState,
+  ListFallback,
   ListGroup,
   ListItem,
-  ListShimmer,
   Screen,
   ScrollContent,
   useCopyText,
 } from '../../../design-system';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { SourceItem } from '../components/SourceItem';
-import { useCaptureSourceList, useWebFormActions } from '../hooks';
+import { useCaptureSourceList } from '../hooks';
+import { useWebFormActions } from '../useWebFormActions';
 
 function SourceSection({ kind, sources, onOpen, onAdd, children }) {
   const { t } = useTranslation('capture');
@@ -44,31 +45,31 @@ export function CaptureSourcesScreen({ navigation }) {
   const { captureAddress } = useProfile().workspace;
   const copyText = useCopyText();
   const { createForm } = useWebFormActions();
-  const { records: sources, isLoading, error, refresh } = useCaptureSourceList();
+  const list = useCaptureSourceList();
 
-  if (isLoading || error) {
+  if (list.isLoading || list.error) {
     return (
       <Screen title={t('title')}>
-        {error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}
+        <ListFallback list={list} />
       </Screen>
     );
   }
 
   const sectionProps = {
-    sources,
+    sources: list.records,
     onOpen: ({ id }) => navigation.navigate('CaptureSourceDetail', { id }),
   };
 
   return (
     <Screen title={t('title')}>
-      <ScrollContent onRefresh={refresh}>
+      <ScrollContent onRefresh={list.refresh}>
         <SourceSection {...sectionProps} kind="web_form" onAdd={createForm} />
         <SourceSection {...sectionProps} kind="email">
           <ListItem
             icon={Copy}
             title={t('copyAddress')}
             titleColor="primary"
-            description={captureAddress}
+            description={insertBreakOpportunities(captureAddress)}
             trailing={null}
             onPress={() => copyText(captureAddress)}
           />

@@ -8,8 +8,7 @@ import { getEnumValues } from '../../../api/validation';
 import {
   Button,
   EmptyState,
-  ErrorState,
-  ListShimmer,
+  ListFallback,
   Screen,
   ScrollContent,
   spacing,
@@ -24,16 +23,14 @@ const ENTITIES = getEnumValues('CustomFieldEntity');
 function EntityFields({ entity, hasFields, addAction }) {
   const { t } = useTranslation('customFields');
   const navigation = useNavigation();
-  const { isLoading, error, refresh } = useRecordList('custom-fields');
+  const list = useRecordList('custom-fields');
 
-  if (isLoading) {
-    return <ListShimmer />;
+  if (list.isLoading || list.error) {
+    return <ListFallback list={list} />;
   }
-  if (error) {
-    return <ErrorState error={error} onRetry={refresh} />;
-  }
+
   return (
-    <ScrollContent onRefresh={refresh}>
+    <ScrollContent onRefresh={list.refresh}>
       {hasFields ? (
         <CustomFieldList
           entity={entity}

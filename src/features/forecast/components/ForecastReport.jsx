@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { EmptyState, ListGroup, ListItem, Typography } from '../../../design-system';
+import { EmptyState, ListGroup, ListItem, SectionTitle, Typography } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
 import { getMonthRange } from '../../opportunities/closePeriods';
@@ -27,7 +27,8 @@ function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
 
   return (
     <>
-      <ListGroup title={periodLabel}>
+      <SectionTitle title={periodLabel} />
+      <ListGroup>
         <ListItem
           icon={CalendarRange}
           title={t('periodTotal')}
@@ -82,6 +83,21 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
     });
   }
 
+  if (repForecasts.length === 0) {
+    return (
+      <EmptyState
+        icon={ChartColumn}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          icon: Plus,
+          label: t('opportunities:add'),
+          onPress: () => navigation.navigate('OpportunityForm'),
+        }}
+      />
+    );
+  }
+
   return (
     <>
       <ForecastChartCard
@@ -90,40 +106,25 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
         onSelectMonth={onSelectMonth}
         onOpenMonth={openMonth}
       />
-      {repForecasts.length === 0 ? (
-        <EmptyState
-          icon={ChartColumn}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{
-            icon: Plus,
-            label: t('opportunities:add'),
-            onPress: () => navigation.navigate('OpportunityForm'),
-          }}
-        />
-      ) : (
-        <>
-          <RepTable
-            periodLabel={monthLabel}
-            repFigures={repFigures}
-            onOpenDeals={(extraFilters) => openMonth(month, extraFilters)}
-          >
-            {repFigures.length === 0 && (
-              <ListItem
-                icon={CalendarX}
-                tone="neutral"
-                title={t('noDealsTitle', { month: monthLabel })}
-                description={t('noDealsMessage')}
-              />
-            )}
-          </RepTable>
-          <PeriodFigures
-            forecast={forecast}
-            periodLabel={periodLabel}
-            onOpenDeals={(extraFilters) => openDeals(periodLabel, extraFilters)}
+      <RepTable
+        periodLabel={monthLabel}
+        repFigures={repFigures}
+        onOpenDeals={(extraFilters) => openMonth(month, extraFilters)}
+      >
+        {repFigures.length === 0 && (
+          <ListItem
+            icon={CalendarX}
+            tone="neutral"
+            title={t('noDealsTitle', { month: monthLabel })}
+            description={t('noDealsMessage')}
           />
-        </>
-      )}
+        )}
+      </RepTable>
+      <PeriodFigures
+        forecast={forecast}
+        periodLabel={periodLabel}
+        onOpenDeals={(extraFilters) => openDeals(periodLabel, extraFilters)}
+      />
     </>
   );
 }

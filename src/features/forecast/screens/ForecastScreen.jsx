@@ -45,13 +45,14 @@ export function ForecastScreen() {
 
   const filters = { ownerId, ...getPeriodRange(periodName, today) };
   const query = useForecast(filters);
+  const hasDeals = query.data?.repForecasts.length > 0;
   const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
   const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
 
   return (
     <Screen
       title={t('title')}
-      actions={[query.data && { icon: Share, label: t('share'), onPress: shareReport }]}
+      actions={[hasDeals && { icon: Share, label: t('share'), onPress: shareReport }]}
     >
       <ChipRow>
         <FilterChip
@@ -97,5 +98,5 @@ export function ForecastScreen() {
 
 const styles = StyleSheet.create({
   // The shared image includes this padding, which the margin cancels on screen.
-  report: { margin: -spacing.sm, padding: spacing.sm },
+  report: { flexGrow: 1, margin: -spacing.sm, padding: spacing.sm },
 });

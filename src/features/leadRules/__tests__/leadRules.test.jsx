@@ -114,6 +114,16 @@ describe('routing rules', () => {
     });
   });
 
+  test('shows the targets of a rule in their order of precedence', async () => {
+    const workspace = await createTestWorkspace();
+    const targetMemberIds = [saveRep(workspace, 'Jonas Weber').id, workspace.member.id];
+    const { id } = saveRoutingRule(workspace, { mode: 'fixed', targetMemberIds });
+
+    await renderScreen(workspace, 'RoutingRuleForm', { id });
+
+    expect(screen.getByLabelText('Assign to: Jonas Weber, Ada Lovell')).toBeOnTheScreen();
+  });
+
   test('moves a rule above another', async () => {
     const workspace = await createTestWorkspace();
     saveRoutingRule(workspace);

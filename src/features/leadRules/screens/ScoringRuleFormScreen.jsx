@@ -1,11 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Chip,
+  ChipGroup,
   Column,
   RecordFallbackScreen,
-  Row,
   SelectField,
   TextField,
 } from '../../../design-system';
@@ -28,7 +27,7 @@ import {
   toScoringRuleValues,
 } from '../scoringRules';
 
-const POINT_PRESETS = [-20, -10, 10, 20, 30, 50];
+const POINT_PRESETS = [-20, -10, 10, 20, 30];
 
 function ScoringRuleEditor({ rule }) {
   const { t } = useTranslation('leadRules');
@@ -86,7 +85,7 @@ function ScoringRuleEditor({ rule }) {
           kind="signedNumber"
           hint={t('scoring.pointsHint')}
         />
-        <Row wrap style={styles.presets}>
+        <ChipGroup>
           {POINT_PRESETS.map((preset) => (
             <Chip
               key={preset}
@@ -96,7 +95,7 @@ function ScoringRuleEditor({ rule }) {
               onPress={() => selectPreset(preset)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Column>
     </RuleFormScreen>
   );
@@ -111,7 +110,3 @@ export function ScoringRuleFormScreen({ route }) {
   }
   return <ScoringRuleEditor rule={query.record} />;
 }
-
-const styles = StyleSheet.create({
-  presets: { rowGap: 0 },
-});

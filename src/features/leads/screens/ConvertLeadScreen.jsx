@@ -19,7 +19,7 @@ import { useCachedRecords } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { hasEmail } from '../../../utils/emails';
 import { useStages } from '../../stages/hooks';
-import { listStageOptions } from '../../stages/stageRules';
+import { listStageOptions } from '../../stages/stagePresentation';
 import {
   buildConversionCommand,
   conversionResolver,

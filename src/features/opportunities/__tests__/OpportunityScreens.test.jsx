@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
+import { openTab, pressButton } from '../../../../dev/testing/screenActions';
 
 async function renderOpportunity(screenName, values) {
   const workspace = await createSalesWorkspace();
@@ -141,4 +142,32 @@ test('exports the filtered list', async () => {
       }),
     ),
   );
+});
+
+test('changes the close date of an overdue deal without its form', async () => {
+  const { workspace, id } = await renderOpportunity('OpportunityDetail', {
+    closeDate: '2020-01-05',
+  });
+
+  await pressButton('Change date');
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2099, 4, 1));
+
+  await waitFor(() =>
+    expect(workspace.listSentPayloads()).toEqual([{ id, closeDate: '2099-05-01' }]),
+  );
+});
+
+test('offers a retry when the stage history fails to load', async () => {
+  const workspace = await createSalesWorkspace();
+  const { id } = workspace.saveOpportunity();
+  ['first', 'second', 'third'].forEach((opportunityId) =>
+    workspace.saveRecord('stage-changes', { opportunityId }),
+  );
+  workspace.server.records.workingSetSize = 2;
+  await renderScreen(workspace, 'OpportunityDetail', { id });
+  workspace.server.faults.failNextRequest('GET /stage-changes', 429, 'RATE_LIMITED');
+
+  await openTab('History');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

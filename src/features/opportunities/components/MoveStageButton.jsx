@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../design-system';
-import { useProgressActions } from '../useOpportunityActions';
+import { useProgressActions } from '../useProgressActions';
 
 export function MoveStageButton({ opportunity }) {
   const { t } = useTranslation('opportunities');

@@ -17,7 +17,7 @@ import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
 import { useMember } from '../../members/hooks';
-import { formatProbability } from '../../stages/stageRules';
+import { formatProbability } from '../../stages/stagePresentation';
 import { useCustomerName } from '../hooks';
 import { describeCloseDate } from '../opportunityPresentation';
 import { sumOpportunities } from '../opportunityTotals';
@@ -80,7 +80,7 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
           <StageWeight opportunity={opportunity} currency={currency} />
         )}
       </Touchable>
-      <Row wrap gap="xxs" justify="space-between" style={styles.footer}>
+      <Row wrap gap="xxs" justify="flex-end" style={styles.footer}>
         <Row wrap gap="xs" style={styles.badges}>
           <Pill {...describeCloseDate(opportunity, timeZone)} />
           {status === 'lost' && <Pill label={lostReason} />}
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   summary: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.xs },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  badges: { flexShrink: 1, paddingVertical: spacing.sm },
+  badges: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -18,7 +18,9 @@ export function OpportunityFields({ opportunity, contact }) {
         <DetailRow label={t('contacts:fields.email')} value={contact?.email} />
         <DetailRow label={t('contacts:fields.phone')} value={contact?.phone} />
         <DetailRow label={t('fields.tags')}>
-          {tags.length > 0 ? tags.map((tag) => <Pill key={tag} label={tag} />) : undefined}
+          {tags.length > 0
+            ? tags.map((tag) => <Pill key={tag} tone="primary" label={tag} />)
+            : undefined}
         </DetailRow>
         {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
         <DetailRow label={t('detail.created')} value={formatDate(createdAt)} />

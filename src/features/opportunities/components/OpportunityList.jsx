@@ -7,17 +7,17 @@ import { OpportunityCard } from './OpportunityCard';
 
 /**
  * Shows the result of useOpportunityList with its add button.
- * @param {object} props
+ * @param {object} props Also any RecordList prop.
  * @param {'list' | 'open' | 'won' | 'lost'} props.emptyVariant Selects the empty state's wording.
  * @param {string} [props.stageId] The stage of every row, in which a new opportunity starts.
  */
 export function OpportunityList({
   list,
-  header,
   emptyVariant,
   stageId,
   filterLabels,
   onClearFilters,
+  ...listProps
 }) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
@@ -43,9 +43,10 @@ export function OpportunityList({
     <>
       <RecordList
         list={list}
-        header={header}
+
         emptyState={emptyState}
         renderItem={({ item }) => <OpportunityCard opportunity={item} showsStage={!stageId} />}
+        {...listProps}
       />
       {list.records.length > 0 && <FloatingButton {...addAction} />}
     </>

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
@@ -7,7 +5,6 @@ import {
   Column,
   Divider,
   GradientPanel,
-  Notice,
   Row,
   spacing,
   SyncMarker,
@@ -18,11 +15,11 @@ import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
 import { useMember } from '../../members/hooks';
 import { useStages } from '../../stages/hooks';
-import { formatProbability } from '../../stages/stageRules';
+import { formatProbability } from '../../stages/stagePresentation';
 import { useCustomerName } from '../hooks';
-import { describeCloseDate, isPastCloseDate } from '../opportunityPresentation';
 import { getProbability, sumOpportunities } from '../opportunityTotals';
 import { OriginBadges } from './OriginBadges';
+import { StatusNotice } from './StatusNotice';
 
 function Figure({ label, value }) {
   return (
@@ -37,36 +34,10 @@ function Figure({ label, value }) {
   );
 }
 
-function StatusNotice({ opportunity, timeZone }) {
-  const { t } = useTranslation('opportunities');
-  const navigation = useNavigation();
-  const { id, status, lostReason } = opportunity;
-
-  if (isPastCloseDate(opportunity, timeZone)) {
-    const action = {
-      label: t('detail.reschedule'),
-      onPress: () => navigation.navigate('OpportunityForm', { id }),
-    };
-    return <Notice tone="warning" icon={CalendarX} message={t('detail.overdue')} action={action} />;
-  }
-  if (status === 'open') {
-    return null;
-  }
-
-  const { icon, tone, label } = describeCloseDate(opportunity, timeZone);
-  return (
-    <Notice
-      tone={tone}
-      icon={icon}
-      message={status === 'lost' ? `${label} · ${lostReason}` : label}
-    />
-  );
-}
-
 /** The top of the detail screen: the title, the figures and a closed or overdue state. */
 export function OpportunitySummary({ opportunity }) {
   const { t } = useTranslation('opportunities');
-  const { currency, timeZone } = useProfile().workspace;
+  const { currency } = useProfile().workspace;
   const stages = useStages();
   const owner = useMember(opportunity.ownerId);
   const customerName = useCustomerName(opportunity);
@@ -103,7 +74,7 @@ export function OpportunitySummary({ opportunity }) {
           <Figure label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
         </Row>
       </GradientPanel>
-      <StatusNotice opportunity={opportunity} timeZone={timeZone} />
+      <StatusNotice opportunity={opportunity} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useProfile } from '../../../api/sessionHooks';
 import { Notice, OutdatedDataNotice } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
-import { formatProbability } from '../../stages/stageRules';
+import { formatProbability } from '../../stages/stagePresentation';
 import { useOpportunityList } from '../hooks';
 import { OpportunityList } from './OpportunityList';
 import { TotalsLine } from './TotalsLine';
@@ -61,6 +61,7 @@ export function PipelinePage({ tab, filters, serverQuery, ...listProps }) {
       }
       emptyVariant={isPipelineEmpty ? 'list' : tab.filters.status}
       stageId={tab.stage?.id}
+      scrollResetKey={filters}
       {...listProps}
     />
   );

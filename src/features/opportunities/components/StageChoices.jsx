@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../design-system';
 import { useStages } from '../../stages/hooks';
-import { listStageOptions } from '../../stages/stageRules';
+import { listStageOptions } from '../../stages/stagePresentation';
 import { OutcomeButtons } from './OutcomeButtons';
 
 /** The content of the "Move stage" sheet. */

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Column,
+  ErrorState,
   FiguresShimmer,
   ListGroup,
   ListItem,
@@ -56,6 +57,9 @@ export function StageHistory({ opportunity }) {
 
   if (list.isLoading) {
     return <FiguresShimmer />;
+  }
+  if (list.error && entries.length === 0) {
+    return <ErrorState error={list.error} onRetry={list.refresh} />;
   }
   return (
     <ListGroup>

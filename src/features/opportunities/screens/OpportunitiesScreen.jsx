@@ -47,8 +47,9 @@ export function OpportunitiesScreen({ route }) {
   });
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
-  const list = useOpportunityList({ ...filters, sort });
-  const menuAction = useExportMenu('opportunities', { ...filters, sort }, t('title'));
+  const listFilters = { ...filters, sort };
+  const list = useOpportunityList(listFilters);
+  const menuAction = useExportMenu('opportunities', listFilters, t('title'));
   const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
 
   const hasEveryRow = !list.hasMore && !list.isPartial;
@@ -86,6 +87,7 @@ export function OpportunitiesScreen({ route }) {
       <OpportunityList
         list={list}
         header={hasEveryRow && <ListTotals opportunities={list.records} />}
+        scrollResetKey={JSON.stringify(listFilters)}
         emptyVariant="list"
         filterLabels={[filters.q, ...listActiveFilterLabels(chips)].filter(Boolean)}
         onClearFilters={() => setFilters({})}

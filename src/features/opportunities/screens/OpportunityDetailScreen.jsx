@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
-import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../../api/sessionHooks';
 import {
   Avatar,
   Button,
@@ -14,7 +10,6 @@ import {
   RecordFallbackScreen,
   Screen,
   ScrollContent,
-  useDialogs,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { QuickActions } from '../../activities/components/QuickActions';
@@ -26,36 +21,8 @@ import { OpportunityTimeline } from '../components/OpportunityTimeline';
 import { OutcomeButtons } from '../components/OutcomeButtons';
 import { StageHistory } from '../components/StageHistory';
 import { StageProgress } from '../components/StageProgress';
-import { useProgressActions, useRecordActions } from '../useOpportunityActions';
-
-function useHeaderActions(opportunity) {
-  const { t } = useTranslation('opportunities');
-  const navigation = useNavigation();
-  const { showActions } = useDialogs();
-  const { reassignOpportunity, deleteOpportunity } = useRecordActions(opportunity);
-  const canAssign = usePermission('opportunities.assign');
-  const actions = [
-    canAssign && {
-      icon: UserRoundCheck,
-      label: t('commands.reassign'),
-      onPress: reassignOpportunity,
-    },
-    { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteOpportunity },
-  ];
-
-  return [
-    {
-      icon: Pencil,
-      label: t('editor.editTitle'),
-      onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }),
-    },
-    {
-      icon: Ellipsis,
-      label: t('actions.moreActions'),
-      onPress: () => showActions({ title: opportunity.title, actions }),
-    },
-  ];
-}
+import { useOpportunityMenu } from '../useOpportunityMenu';
+import { useProgressActions } from '../useProgressActions';
 
 function StatusButtons({ opportunity }) {
   const { t } = useTranslation('opportunities');
@@ -77,13 +44,18 @@ function StatusButtons({ opportunity }) {
 function OpportunityDetail({ opportunity, onRefresh }) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
-  const headerActions = useHeaderActions(opportunity);
+  const menuAction = useOpportunityMenu(opportunity);
   const { record: contact } = useRecord('contacts', opportunity.contactId);
   const contactName = contact?.name ?? opportunity.contactName ?? t('fields.contactId');
   const parent = { parentType: 'opportunity', parentId: opportunity.id };
+  const editAction = {
+    icon: Pencil,
+    label: t('editor.editTitle'),
+    onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }),
+  };
 
   return (
-    <Screen actions={headerActions} footer={<StatusButtons opportunity={opportunity} />}>
+    <Screen actions={[editAction, menuAction]} footer={<StatusButtons opportunity={opportunity} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <OpportunitySummary opportunity={opportunity} />
         <RejectionNotice recordId={opportunity.id} detailScreen="OpportunityDetail" />
@@ -92,7 +64,7 @@ function OpportunityDetail({ opportunity, onRefresh }) {
           <ListItem
             leading={<Avatar name={contactName} size={36} />}
             title={contactName}
-            description={contact?.phone || contact?.email}
+            details={[contact?.phone || contact?.email].filter(Boolean)}
             onPress={() => navigation.navigate('ContactDetail', { id: opportunity.contactId })}
           />
         </ListGroup>

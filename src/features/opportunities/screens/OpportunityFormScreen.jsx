@@ -19,7 +19,7 @@ import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useOwnerOptions } from '../../members/hooks';
 import { useStages } from '../../stages/hooks';
-import { listStageOptions } from '../../stages/stageRules';
+import { listStageOptions } from '../../stages/stagePresentation';
 import {
   getNewOpportunityValues,
   getOpportunityFormValues,

@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -9,12 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import {
   ChipRow,
-  ErrorState,
   FilterChip,
-  ListShimmer,
+  ListFallback,
   Screen,
   TabPager,
-  useDialogs,
+  useMenuAction,
 } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useExportAction } from '../../dataTransfer/hooks';
@@ -27,7 +25,6 @@ import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
 
 function usePipelineMenu(navigation, filters) {
   const { t } = useTranslation('opportunities');
-  const { showActions } = useDialogs();
   const canOpenScreen = useCanOpenScreen();
   const actions = [
     {
@@ -48,7 +45,7 @@ function usePipelineMenu(navigation, filters) {
     },
   ];
 
-  return () => showActions({ title: t('pipeline.title'), actions });
+  return useMenuAction(t('pipeline.title'), actions);
 }
 
 export function PipelineScreen({ navigation }) {
@@ -60,7 +57,7 @@ export function PipelineScreen({ navigation }) {
   const stageList = useStageList();
   const { totals, serverQuery } = usePipelineTotals(filters, stageList.records);
   const { owner, period } = useFilterChips(filters, setFilters);
-  const showMenu = usePipelineMenu(navigation, filters);
+  const menuAction = usePipelineMenu(navigation, filters);
 
   const chips = [owner, period].filter(Boolean);
   const filterLabels = listActiveFilterLabels(chips);
@@ -84,7 +81,7 @@ export function PipelineScreen({ navigation }) {
       'aria-expanded': areFiltersVisible,
       onPress: () => setAreFiltersVisible(!areFiltersVisible),
     },
-    { icon: Ellipsis, label: t('actions.moreActions'), onPress: showMenu },
+    menuAction,
   ];
 
   function renderPage(tab) {
@@ -108,9 +105,9 @@ export function PipelineScreen({ navigation }) {
           ))}
         </ChipRow>
       )}
-      {stageList.isLoading && <ListShimmer />}
-      {stageList.error && <ErrorState error={stageList.error} onRetry={stageList.refresh} />}
-      {!stageList.isLoading && !stageList.error && (
+      {stageList.isLoading || stageList.error ? (
+        <ListFallback list={stageList} />
+      ) : (
         <TabPager
           tabs={listPipelineTabs(stageList.records, totals)}
           selectedKey={selectedKey}

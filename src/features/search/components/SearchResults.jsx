@@ -37,6 +37,7 @@ export function SearchResults({ searchText, onSelect, onClear }) {
         <RecordList
           key={selectedKey}
           list={selectedSection.list}
+          scrollResetKey={searchText}
           emptyState={emptyState}
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (

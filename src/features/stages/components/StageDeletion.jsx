@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceRow } from '../../../design-system';
-import { listStageOptions } from '../stageRules';
+import { listStageOptions } from '../stagePresentation';
 
 /** Sheet content that confirms a deletion and resolves to the id of the destination stage. */
 export function StageDeletion({ otherStages, closeSheet }) {

@@ -2,10 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ErrorState,
+  ListFallback,
   ListGroup,
   ListItem,
-  ListShimmer,
   ReorderButtons,
   Screen,
   ScrollContent,
@@ -14,7 +13,7 @@ import {
 } from '../../../design-system';
 import { useRecordReordering } from '../../../sync/useRecordReordering';
 import { useStageList } from '../hooks';
-import { formatProbability } from '../stageRules';
+import { formatProbability } from '../stagePresentation';
 
 function StageRows({ stages, onOpen }) {
   const { t } = useTranslation('stages');
@@ -45,12 +44,12 @@ function StageRows({ stages, onOpen }) {
 
 export function StagesScreen({ navigation }) {
   const { t } = useTranslation('stages');
-  const { records: stages, isLoading, error, refresh } = useStageList();
+  const list = useStageList();
 
-  if (isLoading || error) {
+  if (list.isLoading || list.error) {
     return (
       <Screen title={t('title')}>
-        {error ? <ErrorState error={error} onRetry={refresh} /> : <ListShimmer />}
+        <ListFallback list={list} />
       </Screen>
     );
   }
@@ -61,11 +60,14 @@ export function StagesScreen({ navigation }) {
         <Button icon={Plus} label={t('add')} onPress={() => navigation.navigate('StageForm')} />
       }
     >
-      <ScrollContent onRefresh={refresh}>
+      <ScrollContent onRefresh={list.refresh}>
         <Typography variant="label" color="textSecondary">
           {t('explanation')}
         </Typography>
-        <StageRows stages={stages} onOpen={({ id }) => navigation.navigate('StageForm', { id })} />
+        <StageRows
+          stages={list.records}
+          onOpen={({ id }) => navigation.navigate('StageForm', { id })}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { buildOptionalTextRule } from '../../api/validation';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
-import { useRecordDeletion } from '../../sync/useRecordDeletion';
-import { getTodayInTimeZone } from '../../utils/dates';
+import { formatDate, getTodayInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
-import { SALES_ROLES, useMemberOptions } from '../members/hooks';
 import { StageChoices } from './components/StageChoices';
 import { useOpportunityEdits } from './useOpportunityEdits';
 
@@ -70,6 +67,14 @@ export function useProgressActions(opportunity) {
     }
   });
 
+  const [changeCloseDate] = useAction(async (closeDate) => {
+    await updateOpportunity(opportunity, { closeDate });
+    showSuccess(
+      t('closeDates.open', { date: formatDate(closeDate) }),
+      buildUndoAction({ closeDate }),
+    );
+  });
+
   function chooseStage() {
     showSheet(StageChoices, {
       title: t('commands.moveStage'),
@@ -81,40 +86,5 @@ export function useProgressActions(opportunity) {
     });
   }
 
-  return { chooseStage, markWon, markLost, reopenOpportunity };
-}
-
-/** The actions of the detail screen's menu. */
-export function useRecordActions(opportunity) {
-  const { t } = useTranslation('opportunities');
-  const navigation = useNavigation();
-  const ownerOptions = useMemberOptions(SALES_ROLES);
-  const { chooseOption } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { updateOpportunity } = useOpportunityEdits();
-  const confirmAndDelete = useRecordDeletion('opportunities');
-
-  const [reassignOpportunity] = useAction(async () => {
-    const option = await chooseOption({
-      title: t('commands.reassign'),
-      subtitle: opportunity.title,
-      options: ownerOptions,
-      selectedValue: opportunity.ownerId,
-    });
-    if (option) {
-      await updateOpportunity(opportunity, { ownerId: option.value });
-      showSuccess(t('events.assigned', { name: option.label }));
-    }
-  });
-
-  function deleteOpportunity() {
-    return confirmAndDelete(opportunity, {
-      title: t('commands.deleteTitle', { title: opportunity.title }),
-      message: t('commands.deleteMessage'),
-      successMessage: t('commands.deleted'),
-      onDeleted: () => navigation.goBack(),
-    });
-  }
-
-  return { reassignOpportunity, deleteOpportunity };
+  return { chooseStage, changeCloseDate, markWon, markLost, reopenOpportunity };
 }
