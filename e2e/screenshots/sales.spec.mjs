@@ -11,8 +11,10 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { swipeRowLeft } from '../support/gestures.mjs';
 
 const LONG_NAME = 'Maximiliane Alexandra von Hohenberg-Wittgenstein zu Sonnenau';
+const LONG_EMAIL = 'maximiliane.hohenberg@internationalfreight.example';
 
 test('pipeline, deal and forecast', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
@@ -52,18 +54,61 @@ test('pipeline, deal and forecast', async ({ page }) => {
   await captureScreen(page, 'sales/forecast-deals');
 });
 
+test('closed deals and a year’s forecast', async ({ page }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await openTab(page, 'Pipeline');
+  await pressButton(page, 'Filter');
+  await openTab(page, /^Lost \d/);
+  await captureScreen(page, 'sales/pipeline-lost');
+
+  await pressButton(page, 'Forecast');
+  await pressButton(page, /^Period: /);
+  await chooseOption(page, 'Next 12 months');
+  for (let monthIndex = 0; monthIndex < 8; monthIndex += 1) {
+    await pressButton(page, 'Next month');
+  }
+  await captureScreen(page, 'sales/forecast-year');
+});
+
+test('a contact known only by a long email address', async ({ page, context }) => {
+  const admin = await createAdminClient();
+  await admin.createRecord('contacts', { name: LONG_EMAIL, email: LONG_EMAIL });
+  await signIn(page, admin);
+  await openTab(page, 'More');
+  await pressButton(page, 'Contacts');
+  await getText(page, LONG_EMAIL).first().click();
+  await openTab(page, 'Details');
+  await captureScreen(page, 'sales/contact-details');
+  await openTab(page, 'Tasks');
+  await captureScreen(page, 'sales/contact-tasks');
+
+  await context.setOffline(true);
+  await pressButton(page, 'Email');
+  await captureScreen(page, 'sales/email-offline');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'sales/contact-menu');
+  await pressSheetButton(page, 'Merge with a duplicate');
+  await captureScreen(page, 'sales/merge-empty');
+});
+
 test('tasks, contacts and search', async ({ page }) => {
   await signIn(page, await createDemoClient('rep'));
   await pressButton(page, 'Search');
   await captureScreen(page, 'sales/search-start');
-  await page.getByRole('searchbox').fill('ar');
+  await page.getByRole('searchbox').fill('an');
   await expect(getText(page, 'Contacts')).toBeVisible();
   await captureScreen(page, 'sales/search');
+  await page.getByRole('searchbox').fill('zebra');
+  await captureScreen(page, 'sales/search-no-matches');
   await pressButton(page, 'Back');
 
   await openTab(page, 'Tasks');
   await expect(getText(page, 'Upcoming')).toBeVisible();
   await captureScreen(page, 'sales/tasks');
+  await pressButton(page, 'Add a task');
+  await captureScreen(page, 'sales/task-new');
+  await pressButton(page, 'Close');
   await getText(page, 'Send the revised quote').click();
   await captureScreen(page, 'sales/task-form');
 
@@ -81,6 +126,14 @@ test('tasks, contacts and search', async ({ page }) => {
   await captureScreen(page, 'sales/contacts');
   await pressButton(page, 'Add a contact');
   await captureScreen(page, 'sales/contact-form');
+
+  await page.reload();
+  await openTab(page, 'Tasks');
+  await swipeRowLeft(page, 'Send the revised quote');
+  await captureScreen(page, 'sales/tasks-swipe');
+  await pressButton(page, 'Add a task');
+  await pressButton(page, 'Related to');
+  await captureScreen(page, 'sales/record-picker');
 });
 
 test('empty sales screens and stages', async ({ page }) => {
@@ -135,4 +188,6 @@ test('a deal with long names, lost offline', async ({ page, context }) => {
   await captureScreen(page, 'sales/lost-reason');
   await pressSheetButton(page, 'Mark lost');
   await captureScreen(page, 'sales/deal-lost');
+  await pressButton(page, 'Email');
+  await captureScreen(page, 'sales/email-no-address');
 });
