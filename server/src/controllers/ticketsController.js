@@ -1,10 +1,10 @@
 import * as supportDashboard from '../services/dashboard/supportDashboard.js';
 import * as surveys from '../services/surveys/surveys.js';
-import * as ticketList from '../services/tickets/ticketList.js';
+import * as ticketCounts from '../services/tickets/ticketCounts.js';
 import { sendData } from './responses.js';
 
 export async function getTicketCounts({ context, query }, response) {
-  sendData(response, await ticketList.getTicketCounts(context, query));
+  sendData(response, await ticketCounts.getTicketCounts(context, query));
 }
 
 export async function sendSurvey({ context, params }, response) {

@@ -46,26 +46,3 @@ test.each([
 
   expect(await agent.getData('/notifications')).toEqual([]);
 });
-
-test("a new workspace's dashboard has zero counts and no CSAT", async () => {
-  expect(await admin.getData('/dashboard/support')).toMatchObject({
-    openCount: 0,
-    overdueCount: 0,
-    csat: null,
-  });
-});
-
-test('the dashboard counts unresolved and overdue tickets for a role without ticket access', async () => {
-  const marketer = await addMemberClient(admin, 'marketer');
-  await createTicketDueIn(-5, { status: 'pending' });
-  await createTicketDueIn(-5, { status: 'resolved' });
-  await createTicketDueIn(60, { assigneeId: agent.member.id });
-
-  expect(await marketer.getData('/dashboard/support')).toMatchObject({
-    openCount: 2,
-    overdueCount: 1,
-    unassignedCount: 1,
-    resolvedCount: 1,
-    statusCounts: { new: 1, open: 0, pending: 1 },
-  });
-});

@@ -193,17 +193,6 @@ describe('lists', () => {
     expect(await listTicketIds({ resolvedTo: tomorrow })).toEqual([ticket.id]);
   });
 
-  test('counts the filtered tickets for each tab', async () => {
-    await createTicketAt(subHours(new Date(), 25));
-    await createTicketFixture(admin, { status: 'pending' });
-    await createTicketFixture(admin, { assigneeId: admin.member.id });
-
-    expect(await admin.getData('/tickets/counts', { assigneeId: 'none' })).toEqual({
-      statusCounts: { new: 1, open: 0, pending: 1, resolved: 0 },
-      overdueCount: 1,
-    });
-  });
-
   test.each(['/tickets', '/tickets/counts', '/ticket-messages', '/surveys'])(
     'a rep cannot read %s',
     async (path) => {

@@ -1,20 +1,18 @@
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 import { Contact } from '../../models/Contact.js';
-import { Ticket } from '../../models/Ticket.js';
-import { assertPermission } from '../access/permissions.js';
 import {
   buildMemberCondition,
   buildSearchConditionWithContact,
   buildTagCondition,
 } from '../records/listFilters.js';
 import { NEWEST_FIRST } from '../records/pagination.js';
-import { countRecords, findRecords } from '../records/recordStore.js';
+import { findRecords } from '../records/recordStore.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
 
 const SORT_BY_NAME = { newest: NEWEST_FIRST, due: { field: 'dueAt', direction: 'ASC' } };
 
-function buildOverdueCondition() {
+export function buildOverdueCondition() {
   return { status: UNRESOLVED_TICKET_STATUSES, dueAt: { [Op.lt]: new Date() } };
 }
 
@@ -56,27 +54,6 @@ export function buildTicketListQuery(filters, context) {
     ...buildDateRangeConditions(context.workspace, 'resolvedAt', resolvedFrom, resolvedTo),
   ];
   return { where: { [Op.and]: conditions }, sort: SORT_BY_NAME[sort] };
-}
-
-/** Counts the tickets that match `where`, for each status and past their due time. */
-async function countTicketsByStatus(context, where) {
-  const rows = await findRecords(context, Ticket, where, {
-    attributes: ['status', [literal('count(*)::integer'), 'ticketCount']],
-    group: ['status'],
-  });
-  const countsByStatus = Object.fromEntries(rows.map((row) => [row.status, row.ticketCount]));
-
-  return {
-    statusCounts: { new: 0, open: 0, pending: 0, resolved: 0, ...countsByStatus },
-    overdueCount: await countRecords(context, Ticket, {
-      [Op.and]: [where, buildOverdueCondition()],
-    }),
-  };
-}
-
-export function getTicketCounts(context, filters) {
-  assertPermission(context, 'tickets.read');
-  return countTicketsByStatus(context, buildTicketListQuery(filters, context).where);
 }
 
 /** A list row shows the contact's name even when the contact is outside the phone's cache. */
