@@ -174,6 +174,10 @@ describe('the public page', () => {
     expect((await postForm(page).send({ lastName: 'Raman' })).status).toBe(404);
   });
 
+  test.each(['unknown', 'a%00b'])('answers 404 for the slug %s', async (slug) => {
+    expect(await visitor.get(`/p/${admin.workspace.slug}/${slug}`)).toHaveProperty('status', 404);
+  });
+
   test('closes the form while its capture source is off', async () => {
     const page = await publishPageFixture(admin);
 

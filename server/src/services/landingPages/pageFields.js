@@ -22,6 +22,10 @@ const STANDARD_FIELDS = [
   { name: 'message', label: 'Message', isMultiline: true },
 ];
 
+export function isCustomFieldName(name) {
+  return name.startsWith('customFields.');
+}
+
 function describeCustomField(customField) {
   const field = { name: getCustomFieldPath(customField), label: customField.name, customField };
   switch (customField.type) {
@@ -41,7 +45,8 @@ function describeCustomField(customField) {
  * @returns {Promise<PageField[]>}
  */
 export async function listPageFields(context, page) {
-  const customFields = await listCustomFields(context, 'leads');
+  const hasCustomField = page.fields.some(isCustomFieldName);
+  const customFields = hasCustomField ? await listCustomFields(context, 'leads') : [];
   const knownFields = [...STANDARD_FIELDS, ...customFields.map(describeCustomField)];
   return page.fields.flatMap((name) => knownFields.find((field) => field.name === name) ?? []);
 }

@@ -7,9 +7,9 @@ import { isSpamSubmission } from '../capture/webForms.js';
 import { parseCustomFieldText } from '../customFields/customFieldText.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { matchesSchema } from '../records/contractSchemas.js';
-import { findRecord, getRecord } from '../records/recordStore.js';
-import { runInTransaction } from '../records/transactions.js';
-import { listPageFields } from './pageFields.js';
+import { selectRow } from '../records/rowStatements.js';
+import { queryPreparedRows, runInTransaction } from '../records/transactions.js';
+import { isCustomFieldName, listPageFields } from './pageFields.js';
 
 /**
  * Returns `{ context, page, source, ref, actionUrl }` for a published page; otherwise throws
@@ -18,21 +18,25 @@ import { listPageFields } from './pageFields.js';
  * @param {unknown} [refParameter] The id of the link that led here; anything else is ignored.
  */
 export async function getPageVisit(context, slug, refParameter) {
-  const page = context && (await findRecord(context, LandingPage, { slug, published: true }));
-  if (!page) {
+  const page = context && (await selectRow(context, LandingPage, { slug, published: true }));
+  const source = page && (await selectRow(context, CaptureSource, { id: page.id }));
+  if (!source) {
     throw new NotFoundError(`Landing page "${slug}" does not exist or is not published`);
   }
 
-  const source = await getRecord(context, CaptureSource, page.id);
   const ref = matchesSchema('Id', refParameter) ? refParameter : null;
   const formUrl = buildFormUrl(context.workspace, slug);
   return { context, page, source, ref, actionUrl: ref ? `${formUrl}&ref=${ref}` : formUrl };
 }
 
 /** @param {'views' | 'submissions'} counterName */
-function incrementPageCounter({ workspaceId, transaction }, page, counterName) {
-  const where = { workspaceId, id: page.id };
-  return LandingPage.increment(counterName, { where, transaction, returning: false });
+function incrementPageCounter(context, { id }, counterName) {
+  return queryPreparedRows(
+    context,
+    `UPDATE landing_pages SET ${counterName} = ${counterName} + 1
+     WHERE workspace_id = $workspaceId AND id = $id`,
+    { id },
+  );
 }
 
 export function recordPageView(visit) {
@@ -66,7 +70,7 @@ export async function submitLandingPage(visit, submittedFields) {
     return;
   }
   const { page, source, ref } = visit;
-  const standardFields = submittedFields.filter(({ name }) => !name.startsWith('customFields.'));
+  const standardFields = submittedFields.filter(({ name }) => !isCustomFieldName(name));
 
   await runInTransaction(visit.context, async (context) => {
     const customAnswers = readCustomAnswers(await listPageFields(context, page), submittedFields);
