@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { Attachment } from '../../models/Attachment.js';
 import { OutgoingMail } from '../../models/OutgoingMail.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
@@ -5,6 +6,19 @@ import { findRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 
 const MIN_PERMANENT_RESPONSE_CODE = 500;
+
+// A code or an invitation has no Retry button, so it stays queued this long for the periodic sweep.
+const ACCOUNT_MAIL_RETRY_MINUTES = 30;
+
+/** Returns the id of the ticket message or activity that `mail` delivers; null for account mail. */
+function getMessageId(mail) {
+  return mail.ticketMessageId ?? mail.activityId;
+}
+
+function isRecentAccountMail(mail) {
+  const ageInMinutes = differenceInMinutes(new Date(), mail.createdAt);
+  return !getMessageId(mail) && ageInMinutes < ACCOUNT_MAIL_RETRY_MINUTES;
+}
 
 async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
   if (!ticketMessageId && !activityId) {
@@ -34,7 +48,7 @@ async function sendToRelay(message, mailTransport) {
 }
 
 function saveDeliveryResult(mail, status, lastError = null) {
-  const messageId = mail.ticketMessageId ?? mail.activityId;
+  const messageId = getMessageId(mail);
   // Account mail can hold a verification code, so only mail that can be retried is kept.
   const values = { status, lastError, message: messageId ? mail.message : null };
 
@@ -66,7 +80,7 @@ export async function deliverMail(mailId, mailTransport, remainingAttemptCount) 
     await sendToRelay({ ...mail.message, attachments }, mailTransport);
   } catch (error) {
     const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
-    if (remainingAttemptCount > 0 && !isPermanent) {
+    if (!isPermanent && (remainingAttemptCount > 0 || isRecentAccountMail(mail))) {
       throw error;
     }
     await saveDeliveryResult(mail, 'failed', error.response ?? error.code ?? error.message);
