@@ -43,18 +43,25 @@ test('limits API requests for each user', async () => {
   expect(await readError(admin.http.get('/leads'))).toEqual(RATE_LIMITED);
 });
 
-test('refuses an account’s password after too many failures, until a password reset', async () => {
+async function createLockedOutUser() {
   const { user } = await createAdminClient();
-  const { email } = user;
   await repeatRequest(MAX_FAILED_ATTEMPTS_PER_HOUR, () => postLogin(user, 'wrong password'));
+  return user;
+}
 
-  const errorBeforeReset = await readError(postLogin(user));
+test('refuses the correct password after too many wrong ones', async () => {
+  expect(await readError(postLogin(await createLockedOutUser()))).toEqual(RATE_LIMITED);
+});
+
+test('ends a lockout on a password reset', async () => {
+  const user = await createLockedOutUser();
+  const { email } = user;
+
   await createHttpClient().post('/auth/forgot-password').send({ email });
   await createHttpClient()
     .post('/auth/reset-password')
     .send({ email, code: await waitForCode(email), password: FIXTURE_PASSWORD });
 
-  expect(errorBeforeReset).toEqual(RATE_LIMITED);
   expect(await postLogin(user)).toHaveProperty('status', 200);
 });
 

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { ConflictError, UnauthorizedError } from '../../errors.js';
 import { User } from '../../models/User.js';
 import { buildEmailKey, consumeRateLimit, createSharedRateLimiter } from '../access/rateLimits.js';
@@ -14,7 +15,7 @@ import { consumeCode, sendCode } from './verificationCodes.js';
 
 // Each new code allows more guesses, so codes are limited by address, not only by client.
 const MAX_CODES_PER_HOUR = 5;
-const codeLimiter = createSharedRateLimiter('codes', MAX_CODES_PER_HOUR, 3600);
+const codeLimiter = createSharedRateLimiter('codes', MAX_CODES_PER_HOUR, secondsInHour);
 
 function consumeCodeRequest(email) {
   return consumeRateLimit(codeLimiter, buildEmailKey(email));

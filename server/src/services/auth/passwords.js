@@ -1,4 +1,5 @@
 import argon2 from '@node-rs/argon2';
+import { secondsInHour } from 'date-fns/constants';
 import { ValidationError } from '../../errors.js';
 import {
   assertRateLimitNotReached,
@@ -8,7 +9,11 @@ import {
 } from '../access/rateLimits.js';
 
 export const MAX_FAILED_ATTEMPTS_PER_HOUR = 50;
-const failureLimiter = createSharedRateLimiter('passwords', MAX_FAILED_ATTEMPTS_PER_HOUR, 3600);
+const failureLimiter = createSharedRateLimiter(
+  'passwords',
+  MAX_FAILED_ATTEMPTS_PER_HOUR,
+  secondsInHour,
+);
 
 // OWASP's minimum parameters for Argon2id, the library's default algorithm.
 const HASH_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };

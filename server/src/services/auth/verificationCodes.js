@@ -1,10 +1,11 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { settings } from '../../config/settings.js';
 import { ValidationError } from '../../errors.js';
 import { VerificationCode } from '../../models/VerificationCode.js';
 import { queueCodeMail } from '../mail/accountMail.js';
 import { queryRows } from '../records/transactions.js';
+import { calculateHmacHex } from './signatures.js';
 
 const CODE_DIGIT_COUNT = 6;
 const CODE_TTL_MINUTES = 30;
@@ -12,7 +13,7 @@ const MAX_ATTEMPT_COUNT = 5;
 
 // A plain hash of six digits is reversible by enumeration, so the hash is keyed.
 function hashCode(code) {
-  return createHmac('sha256', settings.encryptionKey).update(code).digest('hex');
+  return calculateHmacHex(settings.encryptionKey, code);
 }
 
 /**

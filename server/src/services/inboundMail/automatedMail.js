@@ -1,3 +1,5 @@
+import { isMultipartReport } from './deliveryReports.js';
+
 const ANY_VALUE_PATTERN = /\S/;
 
 const VALUE_PATTERN_BY_HEADER = new Map([
@@ -37,7 +39,7 @@ export function isAutomatedMail(mail, customerAddress, envelopeSender) {
     SYSTEM_SENDER_PATTERN.test(customerAddress) ||
     NO_REPLY_SENDER_PATTERN.test(customerAddress) ||
     AUTO_REPLY_SUBJECT_PATTERN.test(mail.subject ?? '') ||
-    mail.headers.get('content-type')?.value.toLowerCase() === 'multipart/report' ||
+    isMultipartReport(mail) ||
     mail.headerLines.some(hasAutomationHeader)
   );
 }

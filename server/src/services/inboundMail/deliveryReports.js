@@ -58,11 +58,15 @@ function readPlainTextFailures({ headers }) {
   }));
 }
 
+export function isMultipartReport({ headers }) {
+  return headers.get('content-type')?.value.toLowerCase() === 'multipart/report';
+}
+
 /** Returns null unless `mail` is a delivery status notification (RFC 3464) or a plain-text bounce. */
 export function readDeliveryReport(mail, content) {
   // A report that a customer forwards is nested in a message of another type.
   const statusPart =
-    mail.headers.get('content-type')?.value.toLowerCase() === 'multipart/report' &&
+    isMultipartReport(mail) &&
     mail.attachments.find((part) => STATUS_CONTENT_TYPES.includes(part.contentType));
   if (!statusPart && !/^mailer-daemon@/i.test(mail.from?.value[0]?.address ?? '')) {
     return null;

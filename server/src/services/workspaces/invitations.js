@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { secondsInHour } from 'date-fns/constants';
 import { Op } from 'sequelize';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { Invitation } from '../../models/Invitation.js';
@@ -22,7 +23,11 @@ import { findSystemContext } from './workspaceLookup.js';
 const INVITATION_TTL_DAYS = 7;
 const MAX_INVITATIONS_PER_HOUR = 500;
 
-const invitationLimiter = createSharedRateLimiter('invitations', MAX_INVITATIONS_PER_HOUR, 3600);
+const invitationLimiter = createSharedRateLimiter(
+  'invitations',
+  MAX_INVITATIONS_PER_HOUR,
+  secondsInHour,
+);
 
 /** Inviting an address again renews its invitation, with the new role. */
 export async function inviteMember(requestContext, input) {

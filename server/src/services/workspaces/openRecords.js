@@ -13,7 +13,7 @@ function listAssignableEntities() {
   return sortBy(entities, [(entity) => (entity.parentType ? 0 : 1)]);
 }
 
-export function selectEntities(entityNames) {
+export function selectAssignableEntities(entityNames) {
   const entities = listAssignableEntities();
   if (!entityNames) {
     return entities;
@@ -36,7 +36,7 @@ export function buildOpenRecordCondition(entity, member) {
 }
 
 /** Returns `{ entity, recordCount }` for each entity in which the member has open records. */
-export async function countByEntity(context, member, entities) {
+export async function countOpenRecordsByEntity(context, member, entities) {
   const counts = await Promise.all(
     entities.map(async (entity) => {
       const condition = buildOpenRecordCondition(entity, member);
@@ -53,6 +53,6 @@ export function serializeCount({ entity, recordCount }) {
 
 export async function countOpenRecords(context, memberId) {
   const member = await getRecord(context, Member, memberId);
-  const counts = await countByEntity(context, member, listAssignableEntities());
+  const counts = await countOpenRecordsByEntity(context, member, listAssignableEntities());
   return counts.map(serializeCount);
 }

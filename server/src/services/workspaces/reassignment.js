@@ -8,7 +8,11 @@ import { deleteRecords, findRecord, getRecord, insertRecord } from '../records/r
 import { runInTransaction } from '../records/transactions.js';
 import { reassignEntity } from './bulkAssignment.js';
 import { getAssignableMember } from './memberLookup.js';
-import { countByEntity, selectEntities, serializeCount } from './openRecords.js';
+import {
+  countOpenRecordsByEntity,
+  selectAssignableEntities,
+  serializeCount,
+} from './openRecords.js';
 import { findSystemContext } from './workspaceLookup.js';
 
 export const REASSIGNMENT_QUEUE_NAME = 'reassignment';
@@ -33,7 +37,11 @@ async function getTargetMember(context, member, targetMemberId, entities) {
 /** Validates the request, enqueues its job and returns the counts of the records to move. */
 export async function requestReassignment(requestContext, memberId, input) {
   const member = await getRecord(requestContext, Member, memberId);
-  const counts = await countByEntity(requestContext, member, selectEntities(input.entities));
+  const counts = await countOpenRecordsByEntity(
+    requestContext,
+    member,
+    selectAssignableEntities(input.entities),
+  );
   if (counts.length === 0) {
     return [];
   }
@@ -76,7 +84,7 @@ export async function runReassignment({ id, workspaceId }) {
   const context = { ...systemContext, member: await getRecord(systemContext, Member, byMemberId) };
   const member = await getRecord(context, Member, memberId);
   const targetMember = targetMemberId && (await getRecord(context, Member, targetMemberId));
-  const entities = selectEntities(reassignment.entities).filter(
+  const entities = selectAssignableEntities(reassignment.entities).filter(
     (entity) => !targetMember || canTakeEntity(targetMember, entity),
   );
 
