@@ -60,7 +60,8 @@ export function startSocketServer(httpServer) {
       commitEvents.off('commit', scheduleBroadcast);
       timersByWorkspaceId.forEach((timer) => clearTimeout(timer));
       await io.close();
-      await connectionPool.end();
+      // Not awaited: the adapter never releases a connection that opens after it has closed.
+      connectionPool.end();
     },
   };
 }
