@@ -6,8 +6,8 @@ import { settings } from './settings.js';
 
 export const sequelize = new Sequelize(settings.databaseUrl, {
   dialectModule: { ...pg, Client: PreparingClient },
-  // Compiling a plan takes longer than any request's query.
-  dialectOptions: { options: '-c jit=off' },
+  // Compiling a plan takes longer than any request's query. The default page cost is a hard disk's.
+  dialectOptions: { options: '-c jit=off -c random_page_cost=1.1' },
   logging: false,
   pool: { max: settings.databasePoolSize },
   define: { underscored: true, timestamps: false },

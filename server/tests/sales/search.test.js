@@ -6,6 +6,7 @@ import {
   createLeadFixture,
   createOpportunityFixture,
 } from '../support/salesFixtures.js';
+import { queryWorkspace } from '../support/syncFixtures.js';
 import { createTicketFixture } from '../support/ticketFixtures.js';
 
 const DETAILS = {
@@ -61,3 +62,23 @@ test.each([
 
   expect(await countResults(client, 'muller')).toEqual(expectedCounts);
 });
+
+test.each([
+  [499, 1],
+  [500, 0],
+])(
+  "with %i newer matching contacts, finds %i of the oldest contact's opportunities",
+  async (contactCount, expectedCount) => {
+    const client = await createAdminClient();
+    const contact = await createContactFixture(client, { name: 'Okafor' });
+    await createOpportunityFixture(client, { title: 'Renewal', contactId: contact.id });
+    await queryWorkspace(
+      client,
+      `INSERT INTO contacts (workspace_id, id, name)
+       SELECT $workspaceId, gen_random_uuid(), 'Okafor' FROM generate_series(1, $contactCount)`,
+      { contactCount },
+    );
+
+    expect(await countResults(client, 'okafor')).toMatchObject({ opportunities: expectedCount });
+  },
+);
