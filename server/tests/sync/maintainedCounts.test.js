@@ -78,3 +78,9 @@ test('opportunity_totals equals the grouped opportunities after concurrent write
 
   expect(maintainedRows).toEqual(expectedRows);
 });
+
+test('no row of lead_count_deltas outlives its transaction', async () => {
+  const sql = 'SELECT * FROM lead_count_deltas WHERE workspace_id = $workspaceId';
+
+  expect(await queryWorkspace(admin, sql)).toEqual([]);
+});
