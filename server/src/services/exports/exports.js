@@ -12,17 +12,16 @@ import { getLeadName } from '../leads/leadNames.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { findPage } from '../records/pagination.js';
 import { findRecords } from '../records/recordStore.js';
-import { BULK_BATCH_SIZE } from '../records/transactions.js';
 import { buildVisibleListQuery } from '../records/visibleRecords.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
 import { listExportColumns } from './exportColumns.js';
 
+// The process's other requests wait while a page is formatted, after each of their statements.
+const PAGE_SIZE = 100;
+
 /** Loads the records that the ids in `records` refer to. */
-async function loadLookups(context, records) {
-  const relatedRecords = [
-    ...(await findRecords(context, Member)),
-    ...(await findRecords(context, Stage)),
-  ];
+async function loadLookups(context, records, settingsRecords) {
+  const relatedRecords = [...settingsRecords];
 
   const relatedIds = records.flatMap(
     (record) => record.parentId ?? record.contactId ?? record.ticketId ?? [],
@@ -57,10 +56,14 @@ async function* generateRows(context, model, query, columns) {
 
   yield columns.map((column) => column.header);
 
+  const settingsRecords = [
+    ...(await findRecords(context, Member)),
+    ...(await findRecords(context, Stage)),
+  ];
   let position = null;
   do {
-    const page = await findPage(context, model, { ...query, position, limit: BULK_BATCH_SIZE });
-    const lookups = await loadLookups(context, page.records);
+    const page = await findPage(context, model, { ...query, position, limit: PAGE_SIZE });
+    const lookups = await loadLookups(context, page.records, settingsRecords);
     yield* page.records.map((record) =>
       columns.map((column) => formatCell(column.getCell(record, lookups))),
     );
