@@ -21,6 +21,11 @@ export function markAsPrepared(sql) {
 
 /** node-postgres prepares a statement that has a name, and Sequelize has no option to pass one. */
 export class PreparingClient extends pg.Client {
+  constructor(options) {
+    // A transaction's concurrent statements then share one round trip.
+    super({ ...options, pipeline: true });
+  }
+
   query(text, ...otherArguments) {
     const isMarked = typeof text === 'string' && text.startsWith(MARKER);
     return super.query(isMarked ? { text, name: getStatementName(text) } : text, ...otherArguments);

@@ -10,6 +10,7 @@ import { queryRows } from '../../src/services/records/transactions.js';
 import { createAdminClient } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
 import { uploadFile, waitForImportState } from '../support/importFixtures.js';
+import { createLeadFixture } from '../support/salesFixtures.js';
 
 const JOB_PROCESS_PATH = fileURLToPath(new URL('../support/importJobProcess.js', import.meta.url));
 const PROCESS_TIMEOUT_MS = 50_000;
@@ -68,6 +69,24 @@ test(
     expect(await Lead.count({ where: { workspaceId } })).toBe(800);
   },
 );
+
+test('routes a new lead while an import batch is still being written', async () => {
+  await admin.createRecord('routing-rules', {
+    conditionField: 'any',
+    conditionValue: '',
+    mode: 'round_robin',
+    targetMemberIds: [admin.member.id],
+  });
+  const transaction = await sequelize.transaction();
+  onTestFinished(() => transaction.rollback());
+  await Lead.create({ workspaceId, source: 'manual', email: LAST_ROW_EMAIL }, { transaction });
+  await readData(admin.http.post(`/imports/${draft.id}/start`));
+  await vi.waitUntil(() => isBlockingOtherSession(transaction), PROCESS_TIMEOUT_MS);
+
+  const lead = await createLeadFixture(admin);
+
+  expect(lead.ownerId).toBe(admin.member.id);
+});
 
 test('imports each row once when the start request is repeated', async () => {
   const startImport = () => readData(admin.http.post(`/imports/${draft.id}/start`));

@@ -34,3 +34,27 @@ test('leaves the statements of queryRows unprepared', async () => {
 
   expect(rows).toEqual([{ statementCount: 0 }]);
 });
+
+test('reports the first failure of concurrent statements in a transaction', async () => {
+  const pendingRows = runInTransaction({}, (context) =>
+    Promise.all([
+      queryPreparedRows(context, 'SELECT 1 / $divisor::integer', { divisor: 0 }),
+      queryPreparedRows(context, 'SELECT 1 AS aborted_value'),
+    ]),
+  );
+
+  await expect(pendingRows).rejects.toThrow('division by zero');
+});
+
+test('prepares a statement again when it was first sent behind a failed one', async () => {
+  const sql = 'SELECT 1 AS recovered_value';
+
+  const rows = await runInTransaction({}, async (context) => {
+    await queryRows(context, 'SAVEPOINT before_failure');
+    await Promise.allSettled([queryRows(context, 'SELECT 1 / 0'), queryPreparedRows(context, sql)]);
+    await queryRows(context, 'ROLLBACK TO before_failure');
+    return queryPreparedRows(context, sql);
+  });
+
+  expect(rows).toEqual([{ recovered_value: 1 }]);
+});

@@ -74,12 +74,21 @@ async function runNextStep(context, importId) {
   return Boolean(advanceState);
 }
 
+/** Analyzing every column would take seconds, and key lookups depend only on this one. */
+function analyzeImportedTables(context) {
+  return queryRows(
+    context,
+    `ANALYZE (SKIP_LOCKED)
+       leads (workspace_id), contacts (workspace_id), opportunities (workspace_id)`,
+  );
+}
+
 async function runSteps(context, importId) {
   let stepCount = 0;
   while (await runInTransaction(context, (stepContext) => runNextStep(stepContext, importId))) {
     stepCount += 1;
     if (ANALYZE_AFTER_STEP_COUNTS.includes(stepCount)) {
-      await queryRows(context, 'ANALYZE (SKIP_LOCKED) leads, contacts, opportunities, activities');
+      await analyzeImportedTables(context);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { Lead } from '../../models/Lead.js';
 import { addTimelineEvents } from '../activities/activities.js';
 import { completeName } from '../capture/formFields.js';
@@ -6,9 +6,10 @@ import { publishEvent } from '../events/domainEvents.js';
 import { buildAssignmentEvent } from '../leads/leadAssignment.js';
 import { getLeadName } from '../leads/leadNames.js';
 import { buildNewLeadValues } from '../leads/leads.js';
-import { routeLeads } from '../leads/routing.js';
+import { routeLeads, saveAssignmentTimes } from '../leads/routing.js';
 import { calculateScore, loadScoringRules } from '../leads/scoring.js';
 import { findRecords, generateRecordId, insertRecords } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { matchByEmail, matchOwner } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
@@ -71,6 +72,18 @@ function buildLead(entry, importId, owner) {
   });
 }
 
+/**
+ * Releases the routing lock before the batch is written, so that other new leads do not wait for
+ * it. A batch that then fails has only advanced the round robin.
+ */
+function routeInOwnTransaction(batchContext, leads) {
+  return runInTransaction(batchContext, async (context) => {
+    const assignments = await routeLeads(context, leads);
+    await saveAssignmentTimes(context, compact(assignments));
+    return assignments;
+  });
+}
+
 /** Scores the leads, routes those without an owner, and inserts them. */
 async function insertLeads(context, leads) {
   const scoringRules = await loadScoringRules(context);
@@ -79,7 +92,7 @@ async function insertLeads(context, leads) {
   }
 
   const unownedLeads = leads.filter((lead) => !lead.ownerId);
-  const assignments = await routeLeads(context, unownedLeads);
+  const assignments = await routeInOwnTransaction(context, unownedLeads);
   const assignmentEvents = [];
   for (const [index, lead] of unownedLeads.entries()) {
     if (assignments[index]) {

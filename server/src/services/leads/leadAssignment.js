@@ -4,7 +4,7 @@ import { addTimelineEvent } from '../activities/activities.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 import { getLeadName } from './leadNames.js';
-import { routeLead } from './routing.js';
+import { routeLead, saveAssignmentTimes } from './routing.js';
 
 /**
  * Chooses the owner of a new, scored lead.
@@ -33,17 +33,19 @@ export function buildAssignmentEvent({ owner, rule }) {
   };
 }
 
-/** Puts the assignment on the lead's timeline and notifies the owner. */
-export async function announceAssignment(context, lead, assignment) {
-  await addTimelineEvent(
-    context,
-    { type: 'lead', record: lead },
-    { event: buildAssignmentEvent(assignment) },
-  );
-  await notifyMember(context, lead.ownerId, {
+/** Puts the assignment on the lead's timeline, notifies the owner and advances the round robin. */
+export async function recordAssignment(context, lead, assignment) {
+  const event = buildAssignmentEvent(assignment);
+  const notification = {
     kind: 'lead_assigned',
     title: getLeadName(lead),
     parentType: 'lead',
     parentId: lead.id,
-  });
+  };
+
+  await Promise.all([
+    addTimelineEvent(context, { type: 'lead', record: lead }, { event }),
+    notifyMember(context, lead.ownerId, notification),
+    assignment.rule && saveAssignmentTimes(context, [assignment]),
+  ]);
 }

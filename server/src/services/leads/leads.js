@@ -13,7 +13,7 @@ import {
   saveRecordChanges,
 } from '../records/recordStore.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
-import { announceAssignment, chooseAssignment } from './leadAssignment.js';
+import { chooseAssignment, recordAssignment } from './leadAssignment.js';
 import { assertLeadNamed } from './leadNames.js';
 import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js';
 import { calculateScore, loadScoringRules } from './scoring.js';
@@ -44,19 +44,22 @@ export function buildNewLeadValues(input) {
 
 export async function createLead(context, input) {
   const values = buildNewLeadValues(input);
-  await assertEmailUnused(context, values);
+  const [scoringRules] = await Promise.all([
+    loadScoringRules(context),
+    assertEmailUnused(context, values),
+  ]);
 
-  const scoredValues = { ...values, ...calculateScore(values, await loadScoringRules(context)) };
+  const scoredValues = { ...values, ...calculateScore(values, scoringRules) };
   const assignment = await chooseAssignment(context, scoredValues);
   const lead = await insertRecord(context, Lead, {
     ...scoredValues,
     ownerId: assignment?.owner.id ?? null,
   });
 
-  if (assignment) {
-    await announceAssignment(context, lead, assignment);
-  }
-  await publishEvent(context, 'lead_created', lead);
+  await Promise.all([
+    assignment && recordAssignment(context, lead, assignment),
+    publishEvent(context, 'lead_created', lead),
+  ]);
   return lead;
 }
 
@@ -82,7 +85,7 @@ export async function updateLead(context, lead, input) {
   const savedLead = await saveLeadChanges(context, lead, changes);
 
   if ('ownerId' in changes) {
-    await announceAssignment(context, savedLead, { owner });
+    await recordAssignment(context, savedLead, { owner });
   }
   return savedLead;
 }

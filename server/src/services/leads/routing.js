@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { listRolesWithPermission } from '../access/permissions.js';
 import { getFieldValue } from '../records/fieldEdits.js';
 import { toComparableText } from '../records/normalization.js';
-import { acquireWorkspaceLock, queryPreparedRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
 
 const ROUTING_LOCK_NAME = 'routing';
 
@@ -33,15 +33,18 @@ function loadRoutingRules(context) {
   );
 }
 
-/** The member with the lowest `assignmentRank` has waited longest for a lead. */
-async function loadAssignableMembersById(context) {
+/**
+ * The member with the lowest `assignmentRank` has waited longest for a lead. Without the lock,
+ * concurrent leads would read the same `lastAssignedAt` and pick one member.
+ */
+async function lockAssignableMembers(context) {
   const members = await queryPreparedRows(
     context,
     `SELECT id, display_name AS "displayName",
        rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"
-     FROM members
-     WHERE workspace_id = $workspaceId AND active AND role = ANY($roles::text[])`,
-    { roles: listRolesWithPermission('leads.edit') },
+     FROM lock_and_read_active_members($workspaceId, $lockName)
+     WHERE role = ANY($roles::text[])`,
+    { lockName: ROUTING_LOCK_NAME, roles: listRolesWithPermission('leads.edit') },
   );
   return new Map(members.map((member) => [member.id, member]));
 }
@@ -60,8 +63,8 @@ function findAssignment(matchingRules, membersById) {
 }
 
 /** Advances `lastAssignedAt`, one microsecond apart, in the order of the owners' ranks. */
-async function saveAssignmentTimes(context, owners) {
-  const ownerIds = [...new Set(owners)]
+export async function saveAssignmentTimes(context, assignments) {
+  const ownerIds = [...new Set(assignments.map((assignment) => assignment.owner))]
     .sort((first, second) => first.assignmentRank - second.assignmentRank)
     .map((owner) => owner.id);
   await queryPreparedRows(
@@ -73,7 +76,10 @@ async function saveAssignmentTimes(context, owners) {
   );
 }
 
-/** Routes the leads in order, and returns `{ owner, rule }` or null for each. */
+/**
+ * Routes the leads in order, and returns `{ owner, rule }` or null for each. The same transaction
+ * must pass the assignments to saveAssignmentTimes. Other routing waits until it ends.
+ */
 export async function routeLeads(context, leads) {
   const rules = await loadRoutingRules(context);
   const matchingRuleLists = leads.map((lead) =>
@@ -83,9 +89,7 @@ export async function routeLeads(context, leads) {
     return leads.map(() => null);
   }
 
-  // Without the lock, concurrent leads would read the same `lastAssignedAt` and pick one member.
-  await acquireWorkspaceLock(context, ROUTING_LOCK_NAME);
-  const membersById = await loadAssignableMembersById(context);
+  const membersById = await lockAssignableMembers(context);
 
   const assignments = [];
   for (const matchingRules of matchingRuleLists) {
@@ -95,9 +99,6 @@ export async function routeLeads(context, leads) {
       assignment.owner.assignmentRank = membersById.size + assignments.length;
     }
   }
-
-  const owners = assignments.flatMap((assignment) => assignment?.owner ?? []);
-  await saveAssignmentTimes(context, owners);
   return assignments;
 }
 

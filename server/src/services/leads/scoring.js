@@ -1,7 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { getFieldValue } from '../records/fieldEdits.js';
 import { toComparableText } from '../records/normalization.js';
-import { acquireSharedWorkspaceLock, queryPreparedRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
 
 const MIN_SCORE = 0;
 const MAX_SCORE = 100;
@@ -33,14 +33,12 @@ export function calculateScore(lead, scoringRules) {
  * Returns the rules in the shape of `scoreBreakdown` entries. The shared lock lets a rescore wait
  * for every transaction that read the previous rules.
  */
-export async function loadScoringRules(context) {
-  // A statement's snapshot precedes its lock wait, so the lock needs a statement of its own.
-  await acquireSharedWorkspaceLock(context, SCORING_LOCK_NAME);
-
+export function loadScoringRules(context) {
   return queryPreparedRows(
     context,
     `SELECT id AS "ruleId", field, operator, value, points
-     FROM scoring_rules WHERE workspace_id = $workspaceId
+     FROM lock_and_read_scoring_rules($workspaceId, $lockName)
      ORDER BY points DESC, id`,
+    { lockName: SCORING_LOCK_NAME },
   );
 }

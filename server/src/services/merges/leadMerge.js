@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Lead } from '../../models/Lead.js';
 import { Member } from '../../models/Member.js';
-import { announceAssignment } from '../leads/leadAssignment.js';
+import { recordAssignment } from '../leads/leadAssignment.js';
 import { assertLeadNamed, getLeadName } from '../leads/leadNames.js';
 import { saveLeadChanges } from '../leads/leads.js';
 import { normalizeTags } from '../records/normalization.js';
@@ -49,7 +49,7 @@ export async function mergeLeads(context, payload) {
   const lead = await saveLeadChanges(context, survivor, pickChangedValues(survivor, values));
 
   if (lead.ownerId !== survivor.ownerId) {
-    await announceAssignment(context, lead, {
+    await recordAssignment(context, lead, {
       owner: await findRecord(context, Member, { id: lead.ownerId }),
     });
   }

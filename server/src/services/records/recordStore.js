@@ -1,10 +1,10 @@
 import { isEqual, isUndefined, omitBy, pick, pickBy } from 'es-toolkit';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
-import { insertRow, selectRowByEmail, updateRow } from './rowStatements.js';
+import { buildSelectList, insertRow, selectRowByEmail, updateRow } from './rowStatements.js';
 import { queryRows } from './transactions.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
@@ -15,7 +15,9 @@ function scopeQuery({ workspaceId, transaction }, where, options) {
 }
 
 export function findRecords(context, model, where = {}, options = {}) {
-  return model.findAll(scopeQuery(context, where, options));
+  // Sequelize would otherwise copy and quote every attribute on each call.
+  const attributes = [literal(buildSelectList(model))];
+  return model.findAll(scopeQuery(context, where, { attributes, ...options }));
 }
 
 export function findRecord(context, model, where, options = {}) {

@@ -5,7 +5,7 @@ import { queryPreparedRows } from './transactions.js';
 // Prepared statements for one row of a model. A model's own methods build their SQL on every call,
 // and PostgreSQL then plans it, which together cost several times more than executing it.
 
-const buildSelectList = memoize((model) =>
+export const buildSelectList = memoize((model) =>
   Object.entries(model.getAttributes())
     .map(([name, attribute]) => `"${attribute.field}" AS "${name}"`)
     .join(', '),

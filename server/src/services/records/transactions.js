@@ -76,12 +76,3 @@ export async function acquireWorkspaceLock(context, lockName) {
     { lockName },
   );
 }
-
-/** Holds `lockName` together with other readers; acquireWorkspaceLock waits for all of them. */
-export async function acquireSharedWorkspaceLock(context, lockName) {
-  await queryPreparedRows(
-    context,
-    'SELECT pg_advisory_xact_lock_shared(hashtext($workspaceId), hashtext($lockName))',
-    { lockName },
-  );
-}

@@ -60,18 +60,15 @@ export function buildVisibleListQuery(context, entity, filters) {
 
 export async function listRecords(context, entity, { limit, cursor, ...filters }) {
   const { where, sort } = buildVisibleListQuery(context, entity, filters);
-  const { records, nextPosition } = await findPage(context, entity.model, {
-    where,
-    sort,
-    position: decodeCursor(cursor),
-    limit,
-  });
+  const position = decodeCursor(cursor);
+  const [{ records, nextPosition }, recordCount] = await Promise.all([
+    findPage(context, entity.model, { where, sort, position, limit }),
+    position ? undefined : entity.countRecords?.(context, filters, where),
+  ]);
 
   const meta = { nextCursor: nextPosition && encodeCursor(nextPosition) };
-  if (!cursor) {
-    meta.total = nextPosition
-      ? await entity.countRecords?.(context, filters, where)
-      : records.length;
+  if (!position) {
+    meta.total = nextPosition ? recordCount : records.length;
   }
   return { data: await serializeRecords(context, entity, records), meta };
 }

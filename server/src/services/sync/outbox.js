@@ -40,14 +40,19 @@ function calculateEditTime(item, { sentAt, receivedAt }) {
   return new Date(Math.max(0, receivedAt - ageMs));
 }
 
-async function applyItemOnce(context, entity, item) {
-  const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
-  const previousReceipt = await claimReceipt(context, item.id);
-
+async function resolveItemIds(context, entity, item) {
   // A merge deletes its duplicate; a later deletion of that id must not reach the survivor.
   const isRepeatedDeletion =
     item.op === 'delete' && (await isRecordDeleted(context, entity, item.payload.id));
-  const resolvedItem = isRepeatedDeletion ? item : await resolveAliases(context, item);
+  return isRepeatedDeletion ? item : resolveAliases(context, item);
+}
+
+async function applyItemOnce(context, entity, item) {
+  const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
+  const [previousReceipt, resolvedItem] = await Promise.all([
+    claimReceipt(context, item.id),
+    resolveItemIds(context, entity, item),
+  ]);
 
   let outcome;
   if (previousReceipt) {
