@@ -28,5 +28,5 @@ export async function editOffline({ server }, sync, makeEdits) {
 
 /** Returns the record as screens show it. */
 export function getDisplayedRecord(sync, entity, id) {
-  return sync.getRecordView(entity).recordsById.get(id);
+  return sync.getRecordView(entity).getRecord(id);
 }

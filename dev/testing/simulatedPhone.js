@@ -53,7 +53,7 @@ export async function startSimulatedPhone(apiUrl, tokens) {
     ...workspaceSync,
     network,
     getProfile: () => session.getState().profile,
-    getRecord: (entity, id) => workspaceSync.getRecordView(entity).recordsById.get(id),
+    getRecord: (entity, id) => workspaceSync.getRecordView(entity).getRecord(id),
     countStoredChanges: () => countStoredChanges(storage, workspaceSync),
 
     /** Resolves after the sync that follows the connection. */

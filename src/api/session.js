@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createObservable } from '../utils/observable';
 import { removeStoredKeys } from '../utils/scopedStorage';
 import { createSerialQueue } from '../utils/serialQueue';
@@ -50,7 +51,13 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
   async function publishProfile(profile, expiredEmail = null) {
     lastUserId = profile?.user.id ?? lastUserId;
     const workspaceSync = await prepareWorkspace(profile, state.getState().workspaceSync);
-    state.updateState({ isRestored: true, profile, workspaceSync, expiredEmail });
+    state.updateState({
+      isRestored: true,
+      // Nearly every screen reads the profile, and an unchanged one must not render them again.
+      profile: replaceEqualDeep(state.getState().profile, profile),
+      workspaceSync,
+      expiredEmail,
+    });
   }
 
   function belongsToTokenUser(profile) {

@@ -34,7 +34,7 @@ export function createRecordCache({ queryClient, storage, onChange }) {
   }
 
   function getRecord(entity, id) {
-    return getBucket(entity, getBucketIndex(id))[id];
+    return id ? getBucket(entity, getBucketIndex(id))[id] : undefined;
   }
 
   function listRecords(entity) {

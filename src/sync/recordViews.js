@@ -14,22 +14,19 @@ function listVisibleEffects(item) {
   return item.error ? listEffects(item).filter(isOwnEdit) : listEffects(item);
 }
 
-function applyEffect(recordsById, item, { op, payload }) {
-  const record = recordsById.get(payload.id);
+/** `record` and the result are undefined for a record that does not exist. */
+function applyEffect(record, item, { op, payload }) {
   const syncStatus = getSyncStatus(item, record);
 
-  if (op === 'delete') {
-    recordsById.delete(payload.id);
-  } else if (op === 'update' && record) {
-    recordsById.set(payload.id, { ...mergeValues(record, payload), syncStatus });
-  } else if (op === 'create' && !record) {
-    recordsById.set(payload.id, {
-      createdAt: item.createdAt,
-      updatedAt: item.createdAt,
-      ...payload,
-      syncStatus,
-    });
+  if (op === 'create') {
+    return (
+      record ?? { createdAt: item.createdAt, updatedAt: item.createdAt, ...payload, syncStatus }
+    );
   }
+  if (op === 'update') {
+    return record && { ...mergeValues(record, payload), syncStatus };
+  }
+  return undefined;
 }
 
 /**
@@ -37,23 +34,35 @@ function applyEffect(recordsById, item, { op, payload }) {
  * A record with an unsent edit has `syncStatus` "pending" or "rejected". A record that equals its
  * version in `previousView` keeps that identity, so that its row does not render again.
  */
-export function buildRecordView(entity, cachedRecords, outboxItems, previousView) {
-  const recordsById = new Map(cachedRecords.map((record) => [record.id, record]));
-  const editedIds = new Set();
+export function buildRecordView(entity, cache, outboxItems, previousView) {
+  const editedRecordsById = new Map();
+  const getRecord = (id) =>
+    editedRecordsById.has(id) ? editedRecordsById.get(id) : cache.getRecord(entity, id);
 
   for (const item of outboxItems) {
     for (const effect of listVisibleEffects(item)) {
       if (effect.entity === entity) {
-        applyEffect(recordsById, item, effect);
-        editedIds.add(effect.payload.id);
+        const { id } = effect.payload;
+        editedRecordsById.set(id, applyEffect(getRecord(id), item, effect));
       }
     }
   }
 
-  for (const id of editedIds) {
-    if (recordsById.has(id)) {
-      recordsById.set(id, replaceEqualDeep(previousView?.recordsById.get(id), recordsById.get(id)));
-    }
+  for (const [id, record] of editedRecordsById) {
+    editedRecordsById.set(id, replaceEqualDeep(previousView?.getRecord(id), record));
   }
-  return { recordsById, records: [...recordsById.values()] };
+
+  let records;
+  return {
+    getRecord,
+
+    /** Built on first use, so that showing one edited record does not list thousands. */
+    get records() {
+      records ??= cache
+        .listRecords(entity)
+        .filter((record) => !editedRecordsById.has(record.id))
+        .concat([...editedRecordsById.values()].filter(Boolean));
+      return records;
+    },
+  };
 }

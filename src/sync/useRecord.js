@@ -6,7 +6,7 @@ import { useEntityCoverage, useWorkspaceSync } from './syncHooks';
 /** Returns the record if it is on the phone. Cheap enough for list rows. */
 export function useCachedRecord(entity, id) {
   const { subscribe, getRecordView } = useWorkspaceSync();
-  return useSyncExternalStore(subscribe, () => getRecordView(entity).recordsById.get(id));
+  return useSyncExternalStore(subscribe, () => getRecordView(entity).getRecord(id));
 }
 
 /**
@@ -43,9 +43,12 @@ export function useRecord(entity, id) {
  * only the fields that the user changed, and a teammate's edit or deletion cannot clear the form.
  */
 export function useEditedRecord(entity, id) {
-  const query = useRecord(entity, id);
-  const [openedRecord, setOpenedRecord] = useState(query.record);
-  if (query.record && query.record.id !== openedRecord?.id) {
+  const { getRecordView } = useWorkspaceSync();
+  const [openedRecord, setOpenedRecord] = useState(() => getRecordView(entity).getRecord(id));
+
+  // An open form stops following its record, so that saving does not render the form again.
+  const query = useRecord(entity, openedRecord?.id === id ? undefined : id);
+  if (query.record) {
     setOpenedRecord(query.record);
   }
   return { ...query, record: openedRecord };

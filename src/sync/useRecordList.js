@@ -5,14 +5,15 @@ import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { buildListKey } from './displayedRecords';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
+import { useScreenSubscription } from './useScreenSubscription';
 
 const PAGE_SIZE = 100;
 const matchAnyRecord = () => true;
 
 /** Returns every record of the entity that is on the phone, in no particular order. */
 export function useCachedRecords(entity) {
-  const { subscribe, getRecordView } = useWorkspaceSync();
-  return useSyncExternalStore(subscribe, () => getRecordView(entity).records);
+  const { getRecordView } = useWorkspaceSync();
+  return useSyncExternalStore(useScreenSubscription(), () => getRecordView(entity).records);
 }
 
 /** Loads list pages into the record cache. */
@@ -71,12 +72,15 @@ function useServerPages(entity, serverFilters, isEnabled) {
  * @param {object} [options] The functions need a stable identity, and must select and order
  *   records as `serverFilters` does on the server.
  * @param {(record: object) => boolean} [options.matchesRecord]
+ * @param {(record: object) => boolean} [options.matchesFilters] A further condition that the user
+ *   changes often, such as a search. It applies after the sort, which a change then does not repeat.
  * @param {(first: object, second: object) => number} [options.compareRecords]
  * @param {object} [options.serverFilters] Query parameters of `GET /{entity}`.
  */
 export function useRecordList(entity, options = {}) {
   const {
     matchesRecord = matchAnyRecord,
+    matchesFilters = matchAnyRecord,
     compareRecords = compareNewestFirst,
     serverFilters = {},
   } = options;
@@ -88,18 +92,21 @@ export function useRecordList(entity, options = {}) {
   const usesServerPages = coverage === 'partial' && !isOffline;
   const { query, serverTotal, lastLoadedRecord } = useServerPages(
     entity,
-    serverFilters,
+    // A complete cache never requests pages, so new filters need no new query.
+    coverage === 'complete' ? {} : serverFilters,
     usesServerPages,
   );
 
+  const sortedRecords = useMemo(
+    () => cachedRecords.filter((record) => matchesRecord(record)).sort(compareRecords),
+    [cachedRecords, matchesRecord, compareRecords],
+  );
   const records = useMemo(() => {
     // Past the last loaded page, the cache has gaps that would make the list look complete.
     const isLoaded = (record) =>
       !lastLoadedRecord || record.syncStatus || compareRecords(record, lastLoadedRecord) <= 0;
-    return cachedRecords
-      .filter((record) => matchesRecord(record) && isLoaded(record))
-      .sort(compareRecords);
-  }, [cachedRecords, matchesRecord, compareRecords, lastLoadedRecord]);
+    return sortedRecords.filter((record) => matchesFilters(record) && isLoaded(record));
+  }, [sortedRecords, matchesFilters, compareRecords, lastLoadedRecord]);
 
   const error = syncError ?? (usesServerPages ? query.error : null);
   const isWaitingForServer = coverage === 'loading' || (usesServerPages && query.isPending);

@@ -104,10 +104,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
       const view = viewsByEntity.get(entity);
       if (!view || outdatedViewEntities.has(entity)) {
         outdatedViewEntities.delete(entity);
-        viewsByEntity.set(
-          entity,
-          buildRecordView(entity, cache.listRecords(entity), outbox.listItems(), view),
-        );
+        viewsByEntity.set(entity, buildRecordView(entity, cache, outbox.listItems(), view));
       }
       return viewsByEntity.get(entity);
     },

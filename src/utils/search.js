@@ -17,7 +17,13 @@ const BASE_LETTERS = {
   '’': "'",
 };
 
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 export function normalizeSearchText(text) {
+  // Most text has no accents, and on Hermes `normalize` is a call into the operating system.
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .toLowerCase()
     .normalize('NFD')
@@ -29,12 +35,12 @@ function extractDigits(text) {
   return text.replace(/\D/g, '');
 }
 
-/** A term of one or two Latin letters must start a word. */
-function containsTerm(text, term) {
-  if (PREFIX_TERM_PATTERN.test(term)) {
-    return text.startsWith(term) || text.includes(` ${term}`);
-  }
-  return text.includes(term);
+/** A term of one or two Latin letters must start a word, so it includes the preceding space. */
+function listSearchTerms(searchText) {
+  return normalizeSearchText(searchText)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((term) => (PREFIX_TERM_PATTERN.test(term) ? ` ${term}` : term));
 }
 
 /**
@@ -49,17 +55,17 @@ export function createRecordSearch(fields) {
       const values = fields.map((field) =>
         field === 'phone' ? extractDigits(record.phone ?? '') : record[field],
       );
-      textByRecord.set(record, normalizeSearchText(values.join(' ')));
+      textByRecord.set(record, normalizeSearchText(` ${values.join(' ')}`));
     }
     return textByRecord.get(record);
   }
 
   return function buildMatcher(searchText) {
-    const terms = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+    const terms = listSearchTerms(searchText);
     const digits = PHONE_NUMBER_PATTERN.test(searchText) ? extractDigits(searchText) : null;
 
     return (record) =>
-      terms.every((term) => containsTerm(getRecordText(record), term)) ||
+      terms.every((term) => getRecordText(record).includes(term)) ||
       (digits !== null && getRecordText(record).includes(digits));
   };
 }

@@ -32,7 +32,7 @@ export function useOpenNotification() {
   const markAsRead = useMarkAsRead();
 
   return function openNotification({ id, kind, parentType, parentId }) {
-    const notification = getRecordView('notifications').recordsById.get(id);
+    const notification = getRecordView('notifications').getRecord(id);
     if (notification) {
       markAsRead([notification]).catch(showError);
     }

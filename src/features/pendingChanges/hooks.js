@@ -31,7 +31,7 @@ export function useChangeDescription(item) {
   const { workspace } = useProfile();
   const { getRecordView } = useWorkspaceSync();
   const recordTypes = useFeatureEntries('recordTypes');
-  const findRecord = (entity, id) => getRecordView(entity).recordsById.get(id);
+  const findRecord = (entity, id) => getRecordView(entity).getRecord(id);
   const subject = getChangeSubject(item);
   const record = useCachedRecord(subject.entity, subject.id);
 

@@ -61,7 +61,7 @@ export function useConfirmedPublication() {
   const { showSuccess } = useFeedback();
 
   return async function confirmAndPublish(connectionId, sendRequest) {
-    const connection = getRecordView('social-connections').recordsById.get(connectionId);
+    const connection = getRecordView('social-connections').getRecord(connectionId);
     const isConfirmed = await confirmAction({
       title: t('publish.confirmTitle'),
       message: t('publish.confirmMessage', { name: connection.pageName }),
