@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './tokens/colors';
 import { fontFamilies } from './tokens/typography';
@@ -41,9 +42,16 @@ function buildNavigationTheme(
   };
 }
 
+function buildTextColorStyles(colors) {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );
+}
+
 export const lightTheme = {
   isDark: false,
   colors: lightColors,
+  textColorStyles: buildTextColorStyles(lightColors),
   paperTheme: buildPaperTheme(lightColors),
   navigationTheme: buildNavigationTheme(DefaultTheme, lightColors),
 };
@@ -51,6 +59,7 @@ export const lightTheme = {
 export const darkTheme = {
   isDark: true,
   colors: darkColors,
+  textColorStyles: buildTextColorStyles(darkColors),
   paperTheme: { ...buildPaperTheme(darkColors), dark: true },
   navigationTheme: buildNavigationTheme(DarkTheme, darkColors),
 };

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
 import { getInitials } from '../../utils/names';
 import { useToneColors } from '../themes';
-import { fontFamilies } from '../tokens/typography';
+import { radii } from '../tokens/layout';
+import { Typography } from './Typography';
 
 const AVATAR_TONES = ['primary', 'info', 'success', 'warning', 'danger'];
 const FONT_SIZE_RATIO = 0.36;
@@ -12,26 +13,35 @@ function selectTone(name) {
   return AVATAR_TONES[codeSum % AVATAR_TONES.length];
 }
 
-export function Avatar({ name, size = 44 }) {
-  const { color, containerColor } = useToneColors(selectTone(name));
+export const Avatar = memo(function Avatar({ name, size = 44 }) {
+  const tone = selectTone(name);
+  const circleStyle = {
+    width: size,
+    lineHeight: size,
+    fontSize: Math.round(size * FONT_SIZE_RATIO),
+    backgroundColor: useToneColors(tone).containerColor,
+  };
 
   return (
-    <PaperAvatar.Text
+    <Typography
       aria-hidden
-      label={getInitials(name)}
-      size={size}
-      color={color}
-      maxFontSizeMultiplier={1}
-      style={{ backgroundColor: containerColor }}
-      // Paper divides the line height by the font scale, which would clip unscaled text.
-      labelStyle={[
-        styles.label,
-        { fontSize: Math.round(size * FONT_SIZE_RATIO), lineHeight: size },
-      ]}
-    />
+      variant="bodyStrong"
+      color={tone}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.circle, circleStyle]}
+    >
+      {getInitials(name)}
+    </Typography>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fontFamilies.semiBold },
+  circle: {
+    aspectRatio: 1,
+    flexShrink: 0,
+    overflow: 'hidden',
+    textAlign: 'center',
+    borderRadius: radii.pill,
+  },
 });

@@ -1,12 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
+import { Icon } from './Icon';
 import { layoutStyles } from './Stack';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const ICON_SIZE = 18;
+
+// A save to the outbox ends sooner, and its spinner would only flicker.
+const SPINNER_DELAY_MS = 150;
 
 /**
  * @param {object} props
@@ -18,14 +23,15 @@ export function Button({
   variant = 'filled',
   tone = 'primary',
   size = 'regular',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   isLoading = false,
   disabled = false,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const showsSpinner = useDebouncedValue(isLoading, SPINNER_DELAY_MS) && isLoading;
   const textColor = variant === 'filled' ? 'onPrimary' : tone;
   const backgroundColor = { filled: colors[tone], tonal: colors[`${tone}Container`] }[variant];
 
@@ -37,8 +43,8 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor }, disabled && styles.disabled, style]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator size={ICON_SIZE} color={colors[textColor]} />}
-      {Icon && !isLoading && <Icon size={ICON_SIZE} color={colors[textColor]} />}
+      {showsSpinner && <ActivityIndicator size={ICON_SIZE} color={colors[textColor]} />}
+      {icon && !showsSpinner && <Icon icon={icon} size={ICON_SIZE} color={colors[textColor]} />}
       <Typography
         variant={size === 'compact' ? 'labelStrong' : 'bodyStrong'}
         color={textColor}
@@ -47,7 +53,7 @@ export function Button({
       >
         {label}
       </Typography>
-      {TrailingIcon && <TrailingIcon size={ICON_SIZE} color={colors[textColor]} />}
+      {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={colors[textColor]} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
+import { Icon } from './Icon';
 import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
@@ -11,8 +12,8 @@ export function Chip({
   label,
   isSelected = false,
   tone = 'primary',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   ...pressableProps
 }) {
   const { colors } = useTheme();
@@ -28,7 +29,7 @@ export function Chip({
       {...pressableProps}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
-        {Icon && <Icon size={ICON_SIZE} color={colors[color]} />}
+        {icon && <Icon icon={icon} size={ICON_SIZE} color={colors[color]} />}
         <Typography
           variant={isSelected ? 'labelStrong' : 'label'}
           color={color}
@@ -37,7 +38,7 @@ export function Chip({
         >
           {label}
         </Typography>
-        {TrailingIcon && <TrailingIcon size={ICON_SIZE} color={colors[color]} />}
+        {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={colors[color]} />}
       </View>
     </Pressable>
   );

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing } from '../tokens/layout';
@@ -10,13 +11,22 @@ const FADE_MASK_PROPS = {
   end: { x: 1, y: 0 },
 };
 
-/** A row of chips that scrolls from edge to edge, and fades out to show that there are more. */
-export function ChipRow({ children }) {
+/**
+ * A row of chips that scrolls from edge to edge, and fades out to show that there are more.
+ * @param {unknown} [props.scrollResetKey] A new value scrolls back to the first chip.
+ */
+export function ChipRow({ scrollResetKey, children }) {
   const { LinearGradient, MaskedView } = usePlatform().components;
+  const scrollRef = useRef(null);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <MaskedView maskElement={<LinearGradient {...FADE_MASK_PROPS} style={styles.mask} />}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

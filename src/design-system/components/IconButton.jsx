@@ -3,6 +3,7 @@ import { Badge } from 'react-native-paper';
 import { useTheme } from '../themes';
 import { radii, sizes } from '../tokens/layout';
 import { fontFamilies } from '../tokens/typography';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
@@ -10,7 +11,7 @@ const BADGE_SIZE = 18;
 
 /** `label` is read by screen readers. */
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   color = 'textPrimary',
   iconSize = 22,
@@ -28,7 +29,7 @@ export function IconButton({
       style={[styles.button, disabled && styles.disabled, style]}
       {...touchableProps}
     >
-      <Icon size={iconSize} color={colors[color]} />
+      <Icon icon={icon} size={iconSize} color={colors[color]} />
       {badgeCount > 0 && (
         <Badge
           size={BADGE_SIZE}

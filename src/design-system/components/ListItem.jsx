@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { spacing } from '../tokens/layout';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
@@ -56,7 +57,7 @@ export function ListItem({
         </Column>
         {trailing}
         {onPress && trailing === undefined && !control && (
-          <ChevronRight size={18} color={colors.textTertiary} />
+          <Icon icon={ChevronRight} size={18} color={colors.textTertiary} />
         )}
       </Container>
       {control && <View style={styles.control}>{control}</View>}

@@ -6,11 +6,11 @@ import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
 /** A read-only label for a status or a category. */
-export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon }) {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon, style }) {
   const { color, containerColor } = useToneColors(tone);
 
   return (
-    <View style={[styles.pill, { backgroundColor: containerColor }]}>
+    <View style={[styles.pill, { backgroundColor: containerColor }, style]}>
       {Icon && <Icon size={12} color={color} />}
       <Typography
         variant="captionStrong"

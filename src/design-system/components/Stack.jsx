@@ -7,17 +7,23 @@ export function Column({ gap, fill, style, ...viewProps }) {
   return <View style={[gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', justify, wrap, fill, style, ...viewProps }) {
-  const rowStyle = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return (
-    <View style={[rowStyle, gapStyles[gap], fill && layoutStyles.fill, style]} {...viewProps} />
-  );
+export function Row({ gap = 'sm', align, justify, wrap, fill, style, ...viewProps }) {
+  const rowStyle = [
+    styles.row,
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    wrap && styles.wrap,
+    gapStyles[gap],
+    fill && layoutStyles.fill,
+    style,
+  ];
+  return <View style={rowStyle} {...viewProps} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 const gapStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(spacing).map(([token, gap]) => [token, { gap }])),

@@ -6,10 +6,13 @@ import { radii, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+const BUTTON_WIDTH = 76;
+const BUTTON_GAP = spacing.sm;
+
 // Wider than any screen, so a closed row leaves a drag to the right to the back gesture of iOS.
 const UNREACHABLE_DRAG_OFFSET = 10_000;
 
-// Each render of Swipeable updates two gesture handlers and five animated views. A row's content
+// Each render of Swipeable updates two gesture handlers and six animated views. A row's content
 // bypasses it through this context, so a list can reuse the row without that cost.
 const RowContext = createContext(null);
 
@@ -26,16 +29,17 @@ function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress 
   );
 }
 
-function ActionSlots({ showsButtons, onRun }) {
+/** Swipeable measures this view when a drag starts, so it has its width before its buttons. */
+function SwipeButtons({ showsButtons, onRun }) {
   const { actions } = useContext(RowContext);
+  const width = actions.length * (BUTTON_WIDTH + BUTTON_GAP);
 
   return (
-    <View aria-hidden style={styles.actions}>
-      {actions.map((action) => (
-        <View key={action.label} style={styles.slot}>
-          {showsButtons && <SwipeButton action={action} onPress={() => onRun(action)} />}
-        </View>
-      ))}
+    <View aria-hidden style={[styles.buttons, { width }]}>
+      {showsButtons &&
+        actions.map((action) => (
+          <SwipeButton key={action.label} action={action} onPress={() => onRun(action)} />
+        ))}
     </View>
   );
 }
@@ -44,10 +48,12 @@ function RowContent() {
   return useContext(RowContext).children;
 }
 
-const SwipeableRow = memo(function SwipeableRow({ swipeableRef, isEnabled }) {
-  // Until a row is dragged, empty views reserve the buttons' width, which makes rows cheaper.
-  const [wasDragged, setWasDragged] = useState(false);
-
+const SwipeableRow = memo(function SwipeableRow({
+  swipeableRef,
+  isEnabled,
+  wasDragged,
+  setWasDragged,
+}) {
   function runAction(action) {
     swipeableRef.current.close();
     action.onPress();
@@ -61,7 +67,7 @@ const SwipeableRow = memo(function SwipeableRow({ swipeableRef, isEnabled }) {
       dragOffsetFromLeftEdge={wasDragged ? undefined : UNREACHABLE_DRAG_OFFSET}
       onSwipeableOpenStartDrag={() => setWasDragged(true)}
       onSwipeableClose={() => setWasDragged(false)}
-      renderRightActions={() => <ActionSlots showsButtons={wasDragged} onRun={runAction} />}
+      renderRightActions={() => <SwipeButtons showsButtons={wasDragged} onRun={runAction} />}
     >
       <RowContent />
     </Swipeable>
@@ -75,26 +81,37 @@ const SwipeableRow = memo(function SwipeableRow({ swipeableRef, isEnabled }) {
  */
 export function SwipeActions({ recordId, actions, children }) {
   const swipeableRef = useRef(null);
+  const previousRecordIdRef = useRef(recordId);
+  const [wasDragged, setWasDragged] = useState(false);
 
   useEffect(() => {
-    swipeableRef.current?.reset();
-  }, [recordId]);
+    if (wasDragged && recordId !== previousRecordIdRef.current) {
+      swipeableRef.current.reset();
+      setWasDragged(false);
+    }
+    previousRecordIdRef.current = recordId;
+  }, [recordId, wasDragged]);
 
   return (
     <RowContext value={{ actions, children }}>
-      <SwipeableRow swipeableRef={swipeableRef} isEnabled={actions.length > 0} />
+      <SwipeableRow
+        swipeableRef={swipeableRef}
+        isEnabled={actions.length > 0}
+        wasDragged={wasDragged}
+        setWasDragged={setWasDragged}
+      />
     </RowContext>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
-  slot: { width: 76 },
+  buttons: { flexDirection: 'row' },
   button: {
-    flex: 1,
+    width: BUTTON_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    marginLeft: BUTTON_GAP,
     borderRadius: radii.card,
   },
 });

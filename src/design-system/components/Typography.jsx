@@ -1,30 +1,31 @@
+import { memo } from 'react';
 import { I18nManager, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../themes';
 import { MAX_FONT_SCALE, textStyles } from '../tokens/typography';
 
 /** `variant` names a text style and `color` a theme colour. */
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color = 'textPrimary',
   align,
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const { textColorStyles } = useTheme();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
         styles[variant],
-        { color: colors[color] },
+        textColorStyles[color],
         align && { textAlign: align },
         style,
       ]}
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...textStyles,

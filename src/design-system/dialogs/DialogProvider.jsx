@@ -8,11 +8,12 @@ export const OpenSheetContext = createContext(null);
 
 function RequestedSheet({ request, isCovered, openSheet, onClosed }) {
   const { title, subtitle, content: Content, contentProps, resolve } = request;
-  const [isOpen, setIsOpen] = useState(true);
+  const sheetRef = useRef(null);
 
   function closeSheet(result) {
     resolve(result);
-    setIsOpen(false);
+    // Content that awaits a request can call this after the user has dismissed the sheet.
+    sheetRef.current?.dismissSheet();
   }
 
   function handleClosed() {
@@ -24,7 +25,7 @@ function RequestedSheet({ request, isCovered, openSheet, onClosed }) {
   // The sheet renders in a portal above this provider, so its content needs the context again.
   return (
     <Sheet
-      isOpen={isOpen}
+      ref={sheetRef}
       isCovered={isCovered}
       title={title}
       subtitle={subtitle}

@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
@@ -11,27 +11,33 @@ import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
-/** A bottom sheet that is as tall as its content. Open one with useDialogs. */
-export function Sheet({ isOpen, isCovered, title, subtitle, onClosed, children }) {
+/**
+ * A bottom sheet that is as tall as its content. Open one with useDialogs.
+ * @param {object} props.ref Receives `dismissSheet()`, which starts closing without a render.
+ */
+export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const titleRef = useRef(null);
+  const backSubscriptionRef = useRef(null);
 
   useEffect(() => {
-    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    if (!isOpen) {
-      sheet.dismiss();
-      return undefined;
-    }
-
-    sheet.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.dismiss();
+    sheetRef.current.present();
+    backSubscriptionRef.current = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheetRef.current.dismiss();
       return true;
     });
-    return () => subscription.remove();
-  }, [isOpen]);
+    return () => backSubscriptionRef.current.remove();
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    dismissSheet() {
+      backSubscriptionRef.current.remove();
+      Keyboard.dismiss();
+      sheetRef.current.dismiss();
+    },
+  }));
 
   function focusTitle(snapIndex) {
     if (snapIndex >= 0 && titleRef.current && !Keyboard.isVisible()) {

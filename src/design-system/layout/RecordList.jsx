@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -21,8 +21,22 @@ const CONTENT_POSITION = { disabled: true };
 // Rows within this many points of the viewport are rendered ahead of a scroll.
 const DRAW_DISTANCE = 250;
 
+// React skips a constant element, although FlashList gives its component new props with each row.
+const ROW_SEPARATOR = <View style={{ height: 10 }} />;
+
 function RowSeparator() {
-  return <View style={styles.separator} />;
+  return ROW_SEPARATOR;
+}
+
+/** While `isDeferred`, keeps the previous `children` until the urgent render has been shown. */
+function DeferrableRow({ isDeferred, children }) {
+  const deferredChildren = useDeferredValue(children);
+  return isDeferred ? deferredChildren : children;
+}
+
+function isBelowFirstViewport(flashList, index) {
+  const layout = flashList?.getLayout(index);
+  return Boolean(layout) && layout.y >= flashList.getWindowSize().height;
 }
 
 function getRecordId(record) {
@@ -36,7 +50,14 @@ function getRecordId(record) {
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
  * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
-export function RecordList({ list, emptyState, header, scrollResetKey, ...flashListProps }) {
+export function RecordList({
+  list,
+  renderItem,
+  emptyState,
+  header,
+  scrollResetKey,
+  ...flashListProps
+}) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
@@ -46,6 +67,14 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  // New filters replace every row, and the rows that are rendered ahead of a scroll can wait.
+  const isReplacingRows = useDeferredValue(scrollResetKey) !== scrollResetKey;
+  const renderRow = (row) => (
+    <DeferrableRow isDeferred={isReplacingRows && isBelowFirstViewport(listRef.current, row.index)}>
+      {renderItem(row)}
+    </DeferrableRow>
+  );
 
   const partialNotice = list.isPartial && <PartialListNotice />;
 
@@ -71,6 +100,7 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
     <FlashList
       ref={listRef}
       data={list.records}
+      renderItem={renderRow}
       keyExtractor={getRecordId}
       drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={RowSeparator}
@@ -93,6 +123,5 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { paddingBottom: spacing.md },
-  separator: { height: 10 },
   footer: { padding: spacing.lg },
 });

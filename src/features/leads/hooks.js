@@ -25,7 +25,7 @@ const UNASSIGNED_COUNT_OPTIONS = {
 /** @param {import('./leadFilters').LeadFilters} filters Needs a stable identity. */
 export function useLeadList(filters) {
   return useRecordList('leads', {
-    matchesRecord: useMemo(() => buildFilterMatcher(filters), [filters]),
+    matchesFilters: useMemo(() => buildFilterMatcher(filters), [filters]),
     compareRecords: LEAD_COMPARATORS[filters.sort],
     serverFilters: toServerFilters(filters),
   });

@@ -24,6 +24,11 @@ export const leadResolver = yupResolver(
 
 export const leadTagsResolver = yupResolver(object({ tags: tagsRule }));
 
+/** The server keeps emails unique, so the email of a synced `lead` needs no search for another. */
+export function canEmailBeDuplicate(lead, email) {
+  return !lead || Boolean(lead.syncStatus) || lead.email !== email;
+}
+
 export function getLeadFormValues(lead) {
   return {
     firstName: lead?.firstName ?? '',

@@ -7,6 +7,7 @@ import { requiredEmailRule } from '../../../api/validation';
 import { Notice } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { hasDuplicateEmail } from '../../../utils/emails';
+import { canEmailBeDuplicate } from '../leadForm';
 import { getLeadName } from '../leadPresentation';
 
 function DuplicateLookup({ email, leadId }) {
@@ -36,7 +37,8 @@ function DuplicateLookup({ email, leadId }) {
 }
 
 /** Names another lead that has the form's email, and offers to open it. */
-export function DuplicateNotice({ form, leadId }) {
+export function DuplicateNotice({ form, lead }) {
   const email = useWatch({ control: form.control, name: 'email' }).trim();
-  return requiredEmailRule.isValidSync(email) && <DuplicateLookup email={email} leadId={leadId} />;
+  const needsLookup = canEmailBeDuplicate(lead, email) && requiredEmailRule.isValidSync(email);
+  return needsLookup && <DuplicateLookup email={email} leadId={lead?.id} />;
 }

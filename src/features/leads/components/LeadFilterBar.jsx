@@ -75,9 +75,8 @@ const FilterChips = memo(function FilterChips({ sort, removableFilters, updateFi
     label: t(`sorts.${value}`),
   }));
 
-  // A new key scrolls back to the start, where the active filters are.
   return (
-    <ChipRow key={removableFilters.length}>
+    <ChipRow scrollResetKey={removableFilters.length}>
       <FilterChip
         label={t('filters.sort')}
         icon={ArrowDownWideNarrow}

@@ -43,7 +43,7 @@ export function LeadInputs({ form, lead }) {
       <TextField {...getFieldProps('lastName')} kind="name" nextField="company" />
       <TextField {...getFieldProps('company')} kind="name" nextField="email" />
       <TextField {...getFieldProps('email')} kind="email" nextField="phone" />
-      <DuplicateNotice form={form} leadId={lead?.id} />
+      <DuplicateNotice form={form} lead={lead} />
       <TextField {...getFieldProps('phone')} kind="phone" />
       <SelectField {...getFieldProps('source')} options={listLeadSourceOptions()} />
       {canAssign && <OwnerField form={form} lead={lead} />}

@@ -73,6 +73,16 @@ function SelectionMark({ isSelected }) {
   );
 }
 
+const StatusPill = memo(function StatusPill({ status }) {
+  return (
+    <Pill
+      tone={LEAD_STATUS_TONES[status]}
+      label={t(`leads:statuses.${status}`)}
+      style={styles.status}
+    />
+  );
+});
+
 const OwnerLabel = memo(function OwnerLabel({ ownerId }) {
   const owner = useMember(ownerId);
 
@@ -131,13 +141,7 @@ export const LeadRow = memo(function LeadRow({
         </Row>
         <Row>
           <Row fill gap="xs">
-            {/* The View keeps the status whole, so that only the source shortens. */}
-            <View>
-              <Pill
-                tone={LEAD_STATUS_TONES[lead.status]}
-                label={t(`leads:statuses.${lead.status}`)}
-              />
-            </View>
+            <StatusPill status={lead.status} />
             <Pill icon={LEAD_SOURCE_ICONS[lead.source]} label={t(`leads:sources.${lead.source}`)} />
           </Row>
           {lead.syncStatus ? <SyncMarker record={lead} /> : <OwnerLabel ownerId={lead.ownerId} />}
@@ -149,6 +153,8 @@ export const LeadRow = memo(function LeadRow({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  // The status stays whole, so that only the source shortens.
+  status: { flexShrink: 0 },
   owner: { maxWidth: '35%' },
   selectionMark: {
     width: 28,

@@ -40,6 +40,7 @@ export const ScoreRing = memo(function ScoreRing({ score, size = 42 }) {
       accessible
       role="img"
       aria-label={score === null ? t('score.missing') : t('score.value', { score })}
+      style={styles.container}
     >
       <Svg width={size} height={size} style={styles.ring}>
         <Circle {...circleProps} stroke={colors.neutralContainer} />
@@ -51,20 +52,19 @@ export const ScoreRing = memo(function ScoreRing({ score, size = 42 }) {
           />
         )}
       </Svg>
-      <View style={styles.label}>
-        <Typography
-          variant="amount"
-          maxFontSizeMultiplier={1}
-          style={{ fontSize: Math.round(size * FONT_SIZE_RATIO) }}
-        >
-          {score ?? MISSING_VALUE}
-        </Typography>
-      </View>
+      <Typography
+        variant="amount"
+        maxFontSizeMultiplier={1}
+        style={[styles.label, { fontSize: Math.round(size * FONT_SIZE_RATIO) }]}
+      >
+        {score ?? MISSING_VALUE}
+      </Typography>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
   ring: { transform: [{ rotate: '-90deg' }] },
-  label: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  label: { position: 'absolute' },
 });

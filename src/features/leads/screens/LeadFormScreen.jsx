@@ -8,7 +8,12 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { hasDuplicateEmail } from '../../../utils/emails';
 import { LeadInputs, LeadTagField } from '../components/LeadInputs';
 import { useLeadEdits } from '../hooks';
-import { getLeadFormValues, leadResolver, leadTagsResolver } from '../leadForm';
+import {
+  canEmailBeDuplicate,
+  getLeadFormValues,
+  leadResolver,
+  leadTagsResolver,
+} from '../leadForm';
 import { getLeadName } from '../leadPresentation';
 
 function LeadEditor({ lead }) {
@@ -19,11 +24,13 @@ function LeadEditor({ lead }) {
   const { getRecordView } = useWorkspaceSync();
   const form = useForm({ resolver: leadResolver, defaultValues: getLeadFormValues(lead) });
 
+  function isEmailDuplicate(email) {
+    const isDuplicate = (otherLead) => hasDuplicateEmail(otherLead, { id: lead?.id, email });
+    return canEmailBeDuplicate(lead, email) && getRecordView('leads').records.some(isDuplicate);
+  }
+
   async function saveLead(values) {
-    const identity = { id: lead?.id, email: values.email };
-    if (
-      getRecordView('leads').records.some((otherLead) => hasDuplicateEmail(otherLead, identity))
-    ) {
+    if (isEmailDuplicate(values.email)) {
       form.setError('email', { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
       return;
     }

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -56,20 +56,10 @@ function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, cl
   );
 }
 
-/**
- * The search field shows a keystroke at once, and the rows follow in an interruptible render. Other
- * filters are not deferred, because their closing sheet would keep interrupting that render.
- */
-function useDeferredSearch(filters) {
-  const deferredFilters = useDeferredValue(filters);
-  return deferredFilters.q === filters.q ? filters : deferredFilters;
-}
-
 export function LeadsScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
   const filterState = useLeadFilters(route.params?.filters);
-  const appliedFilters = useDeferredSearch(filterState.filters);
-  const list = useLeadList(appliedFilters);
+  const list = useLeadList(filterState.filters);
   const selection = useLeadSelection(list.records);
   const leadActions = useLeadActions();
   const headerProps = useLeadListHeader(list, filterState, selection);
@@ -81,9 +71,7 @@ export function LeadsScreen({ navigation, route }) {
 
   const { isSelecting } = selection;
   const hasLeads = list.records.length > 0;
-  const isFiltering = appliedFilters !== filterState.filters;
-  const showsFilterBar =
-    hasLeads || isFiltering || list.isLoading || filterState.activeFilters.length > 0;
+  const showsFilterBar = hasLeads || list.isLoading || filterState.activeFilters.length > 0;
 
   return (
     <Screen
@@ -93,10 +81,8 @@ export function LeadsScreen({ navigation, route }) {
       {showsFilterBar && <LeadFilterBar filterState={filterState} />}
       <RecordList
         list={list}
-        scrollResetKey={JSON.stringify(appliedFilters)}
-        emptyState={
-          !isFiltering && <LeadsEmptyState navigation={navigation} filterState={filterState} />
-        }
+        scrollResetKey={JSON.stringify(filterState.filters)}
+        emptyState={<LeadsEmptyState navigation={navigation} filterState={filterState} />}
         renderItem={({ item }) => (
           <LeadRow
             lead={item}
