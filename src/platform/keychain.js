@@ -9,10 +9,23 @@ import {
 const SERVICE = 'com.tercet.crm.session';
 const ACCOUNT = 'tokens';
 
+/** Android lost the entry's Keystore key. The library gives transient failures the same `code`. */
+function isUndecryptableEntry(error) {
+  return error.message.includes('Decryption failed');
+}
+
 export const keychain = {
+  /** Resolves to null when there are no usable tokens, so that the user can sign in again. */
   async loadTokens() {
-    const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? JSON.parse(credentials.password) : null;
+    try {
+      const credentials = await getGenericPassword({ service: SERVICE });
+      return credentials ? JSON.parse(credentials.password) : null;
+    } catch (error) {
+      if (isUndecryptableEntry(error)) {
+        return null;
+      }
+      throw error;
+    }
   },
 
   async saveTokens({ accessToken, refreshToken }) {

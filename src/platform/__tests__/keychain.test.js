@@ -1,4 +1,4 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 
 import { keychain } from '../keychain';
 
@@ -7,7 +7,9 @@ const mockCredentialsByService = new Map();
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
   STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
-  getGenericPassword: async ({ service }) => mockCredentialsByService.get(service) ?? false,
+  getGenericPassword: jest.fn(
+    async ({ service }) => mockCredentialsByService.get(service) ?? false,
+  ),
   resetGenericPassword: async ({ service }) => mockCredentialsByService.delete(service),
   setGenericPassword: jest.fn(),
 }));
@@ -33,6 +35,20 @@ test('loads null after the tokens are cleared', async () => {
   await keychain.clearTokens();
 
   expect(await keychain.loadTokens()).toBeNull();
+});
+
+test('loads null when the entry can no longer be decrypted', async () => {
+  getGenericPassword.mockRejectedValueOnce(
+    new Error('Decryption failed: Authentication tag verification failed.'),
+  );
+
+  expect(await keychain.loadTokens()).toBeNull();
+});
+
+test('rejects when the keychain is temporarily unavailable', async () => {
+  getGenericPassword.mockRejectedValueOnce(new Error('Could not access Keystore'));
+
+  await expect(keychain.loadTokens()).rejects.toThrow('Could not access Keystore');
 });
 
 test('keeps the tokens readable while the phone is locked', async () => {
