@@ -1,11 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
-import { FormScreen, TextField } from '../../../design-system';
+import { FormScreen } from '../../../design-system';
 import { requestPasswordReset } from '../api';
 import { resetRequestResolver } from '../authForms';
+import { EmailField } from '../components/EmailField';
 import { FormIntroduction } from '../components/FormIntroduction';
 
 export function ForgotPasswordScreen({ navigation, route }) {
@@ -30,14 +30,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
         title={t('forgotPassword.title')}
         message={t('forgotPassword.introduction')}
       />
-      <TextField
-        form={form}
-        name="email"
-        kind="email"
-        icon={Mail}
-        label={t('fields.email')}
-        autoComplete="email"
-      />
+      <EmailField form={form} autoFocus />
     </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useForm } from 'react-hook-form';
@@ -7,8 +6,9 @@ import { useSession } from '../../../api/sessionHooks';
 import { FormScreen, TextField } from '../../../design-system';
 import { registerUser } from '../api';
 import { registrationResolver } from '../authForms';
+import { EmailField } from '../components/EmailField';
 import { FormIntroduction } from '../components/FormIntroduction';
-import { NewPasswordField } from '../components/NewPasswordField';
+import { NewPasswordField } from '../components/PasswordFields';
 
 export function RegisterScreen() {
   const { t } = useTranslation('auth');
@@ -43,16 +43,7 @@ export function RegisterScreen() {
         autoComplete="name"
         nextField="email"
       />
-      <TextField
-        form={form}
-        name="email"
-        kind="email"
-        icon={Mail}
-        label={t('fields.email')}
-        hint={t('register.emailHint')}
-        autoComplete="email"
-        nextField="password"
-      />
+      <EmailField form={form} hint={t('register.emailHint')} nextField="password" />
       <NewPasswordField form={form} name="password" label={t('fields.password')} />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { requestPasswordReset, resetPassword } from '../api';
 import { passwordResetResolver } from '../authForms';
 import { CodeField } from '../components/CodeField';
 import { FormIntroduction } from '../components/FormIntroduction';
-import { NewPasswordField } from '../components/NewPasswordField';
+import { NewPasswordField } from '../components/PasswordFields';
 
 export function ResetPasswordScreen({ route }) {
   const { email } = route.params;
@@ -26,6 +27,7 @@ export function ResetPasswordScreen({ route }) {
 
   return (
     <FormScreen
+      backButton={{ icon: ChevronLeft, label: t('actions.back') }}
       form={form}
       submitLabel={t('resetPassword.submit')}
       onSubmit={savePassword}
@@ -38,6 +40,7 @@ export function ResetPasswordScreen({ route }) {
       />
       <CodeField
         form={form}
+        autoFocus
         nextField="password"
         onResend={() => requestPasswordReset(session.api, email)}
       />

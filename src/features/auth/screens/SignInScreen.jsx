@@ -1,5 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,13 +10,14 @@ import {
   Row,
   ScrollContent,
   spacing,
-  TextField,
   Typography,
   useFormSubmit,
 } from '../../../design-system';
 import { logInUser } from '../api';
 import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
+import { EmailField } from '../components/EmailField';
+import { PasswordField } from '../components/PasswordFields';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -46,24 +45,8 @@ export function SignInScreen({ navigation }) {
           </Typography>
         </Column>
         {Boolean(expiredEmail) && <Notice tone="warning" message={t('errors.SESSION_EXPIRED')} />}
-        <TextField
-          form={form}
-          name="email"
-          kind="email"
-          icon={Mail}
-          label={t('fields.email')}
-          autoComplete="email"
-          nextField="password"
-        />
-        <TextField
-          form={form}
-          name="password"
-          kind="password"
-          icon={Lock}
-          label={t('fields.password')}
-          autoComplete="current-password"
-          onSubmitEditing={submitForm}
-        />
+        <EmailField form={form} nextField="password" />
+        <PasswordField form={form} name="password" onSubmitEditing={submitForm} />
         <Button
           variant="text"
           size="compact"

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { requiredEmailRule } from '../../../api/validation';
-import { FormScreen, TextField, useFeedback } from '../../../design-system';
+import { FormScreen, useFeedback } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { EmailField } from '../../auth/components/EmailField';
 import { inviteMember } from '../api';
 import { RoleField } from '../components/RoleField';
 
@@ -35,11 +35,8 @@ export function InviteMemberScreen({ navigation }) {
       disabledReason={offlineReason}
       fieldsByErrorCode={{ ALREADY_MEMBER: 'email' }}
     >
-      <TextField
+      <EmailField
         form={form}
-        name="email"
-        kind="email"
-        icon={Mail}
         label={t('fields.email')}
         hint={t('invite.emailHint')}
         autoComplete="off"

@@ -40,6 +40,7 @@ export function ChangeNameScreen() {
         label={t('auth:fields.displayName')}
         hint={t('name.hint')}
         autoComplete="name"
+        autoFocus
       />
     </FormScreen>
   );

@@ -1,13 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useSession } from '../../../api/sessionHooks';
-import { FormScreen, Notice, TextField, useCloseEditor, useFeedback } from '../../../design-system';
+import { FormScreen, Notice, useCloseEditor, useFeedback } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { currentPasswordRule, newPasswordRule } from '../../auth/authForms';
-import { NewPasswordField } from '../../auth/components/NewPasswordField';
+import { NewPasswordField, PasswordField } from '../../auth/components/PasswordFields';
 import { changePassword } from '../api';
 
 const resolver = yupResolver(
@@ -36,13 +35,11 @@ export function ChangePasswordScreen() {
       disabledReason={offlineReason}
       fieldsByErrorCode={{ INCORRECT_PASSWORD: 'currentPassword' }}
     >
-      <TextField
+      <PasswordField
         form={form}
         name="currentPassword"
-        kind="password"
-        icon={Lock}
         label={t('password.current')}
-        autoComplete="current-password"
+        autoFocus
         nextField="newPassword"
       />
       <NewPasswordField form={form} name="newPassword" />
