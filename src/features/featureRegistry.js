@@ -40,7 +40,7 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} [fieldsKey] The translation object that labels its fields. Enum values are
  *   labelled by the plural of their field in the same namespace, such as "leads:statuses".
  * @property {Function} icon
- * @property {(record: object) => string} getTitle
+ * @property {(record: object, customFields?: object[]) => string} getTitle
  * @property {string} [detailScreen] Takes the route parameter `id`.
  * @property {string} [formScreen] Takes the route parameter `id`.
  *
@@ -49,7 +49,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {Function} icon
  * @property {string} tone
  * @property {(event: object) => string} getTitle
- * @property {(event: object) => string} [getDescription] Shown when the activity has no body.
+ * @property {(event: object, customFields: object[]) => string} [getDescription] Shown when the
+ *   activity has no body.
  */
 
 export const FeaturesContext = createContext([]);

@@ -41,13 +41,19 @@ function getVariant({ event, kind, done, direction, deliveryStatus }) {
  * Returns the icon, tone, title and text of a timeline entry.
  * @param {Activity} activity
  * @param {import('../featureRegistry').TimelineEventType[]} eventTypes
+ * @param {object[]} customFields
  */
-export function describeActivity(activity, eventTypes) {
+export function describeActivity(activity, eventTypes, customFields) {
   const { event, body } = activity;
   const eventType = eventTypes.find(({ type }) => type === event?.type);
   if (eventType) {
     const { icon, tone, getTitle, getDescription } = eventType;
-    return { icon, tone, title: getTitle(event), text: body || getDescription?.(event) };
+    return {
+      icon,
+      tone,
+      title: getTitle(event),
+      text: body || getDescription?.(event, customFields),
+    };
   }
 
   const variant = getVariant(activity);

@@ -43,7 +43,7 @@ export const leadRulesFeature = {
       labelKey: 'leadRules:scoring.rule',
       fieldsKey: 'leadRules:fields',
       icon: Gauge,
-      getTitle: (rule) => describeScoringCondition(rule, []),
+      getTitle: (rule, customFields = []) => describeScoringCondition(rule, customFields),
       formScreen: 'ScoringRuleForm',
     },
     {
@@ -52,7 +52,7 @@ export const leadRulesFeature = {
       labelKey: 'leadRules:routing.rule',
       fieldsKey: 'leadRules:fields',
       icon: Route,
-      getTitle: (rule) => describeRoutingCondition(rule, []),
+      getTitle: (rule, customFields = []) => describeRoutingCondition(rule, customFields),
       formScreen: 'RoutingRuleForm',
     },
   ],

@@ -14,8 +14,9 @@ export const LEAD_EVENT_TYPES = [
       ownerName
         ? t('leads:events.assigned', { name: abbreviateName(ownerName) })
         : t('leads:events.unassigned'),
-    getDescription: ({ rule }) =>
-      rule && `${t(`leads:routingModes.${rule.mode}`)} · ${describeRoutingCondition(rule, [])}`,
+    getDescription: ({ rule }, customFields) =>
+      rule &&
+      `${t(`leads:routingModes.${rule.mode}`)} · ${describeRoutingCondition(rule, customFields)}`,
   },
   {
     type: 'lead_status_changed',

@@ -32,7 +32,7 @@ function listStandardFields(context, { payload, baseValues }, { fieldsKey }) {
 
 function listCustomFields(context, { payload, baseValues }) {
   return Object.entries(payload.customFields ?? {}).map(([id, value]) => {
-    const customField = context.findRecord('custom-fields', id);
+    const customField = context.customFields.find((candidate) => candidate.id === id);
     return {
       key: id,
       label: customField?.name,
@@ -69,7 +69,7 @@ export function getChangeSubject({ entity, record, payload }) {
 /**
  * Describes an outbox item in the user's words. The item holds its own copy of the record, so it
  * stays readable after the record has left the phone.
- * @param {{ recordTypes: object[], currency: string, findRecord: Function }} context
+ * @param {object} context Has `recordTypes`, `customFields`, `currency` and `findRecord`.
  * @param {import('../../sync/outboxItems').OutboxItem} item
  */
 export function describeChange(context, item) {
@@ -89,7 +89,7 @@ export function describeChange(context, item) {
 
   return {
     icon: recordType.icon,
-    title: recordType.getTitle(record) || typeLabel,
+    title: recordType.getTitle(record, context.customFields) || typeLabel,
     summary: command
       ? t(`pendingChanges:commands.${item.entity}`)
       : t(`pendingChanges:operations.${item.op}`, { type: typeLabel }),

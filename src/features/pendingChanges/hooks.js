@@ -7,6 +7,7 @@ import { findWaitingItemIds, listDependentItems } from '../../sync/outboxItems';
 import { countStoredChanges } from '../../sync/storedWorkspaces';
 import { usePendingChanges, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
+import { useCachedRecords } from '../../sync/useRecordList';
 import { useFeatureEntries } from '../featureRegistry';
 import { describeChange, getChangeSubject } from './changeDescriptions';
 
@@ -32,11 +33,12 @@ export function useChangeDescription(item) {
   const { getRecordView } = useWorkspaceSync();
   const recordTypes = useFeatureEntries('recordTypes');
   const findRecord = (entity, id) => getRecordView(entity).getRecord(id);
+  const customFields = useCachedRecords('custom-fields');
   const subject = getChangeSubject(item);
   const record = useCachedRecord(subject.entity, subject.id);
 
   const description = describeChange(
-    { recordTypes, findRecord, currency: workspace.currency },
+    { recordTypes, customFields, findRecord, currency: workspace.currency },
     item,
   );
   return { ...description, editRoute: record && description.editRoute };

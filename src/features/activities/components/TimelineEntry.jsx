@@ -14,6 +14,7 @@ import {
   SyncMarker,
   Typography,
 } from '../../../design-system';
+import { useCachedRecords } from '../../../sync/useRecordList';
 import { formatAge, formatDateTime, formatInstant } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
@@ -69,6 +70,7 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
   const { icon, tone, title, text } = describeActivity(
     activity,
     useFeatureEntries('timelineEvents'),
+    useCachedRecords('custom-fields'),
   );
   const { id, kind, mail, parentId } = activity;
 
