@@ -23,7 +23,10 @@ export function countOpenRecords(api, memberId) {
   return api.get(`/members/${memberId}/open-records`);
 }
 
-/** A null `targetMemberId` unassigns the records. The server moves them in the background. */
+/**
+ * A null `targetMemberId` unassigns the records. The server moves them in the background.
+ * @returns {Promise<Schemas['OpenRecordCounts']>} The records to move.
+ */
 export function reassignOpenRecords(api, memberId, targetMemberId) {
   return api.post(`/members/${memberId}/reassign`, { targetMemberId });
 }

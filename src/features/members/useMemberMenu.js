@@ -40,6 +40,10 @@ export function useMemberMenu(member) {
     });
   }
 
+  async function canKeepOpenRecords(role) {
+    return listAssignableRoles(await countOpenRecords(api, member.id)).includes(role);
+  }
+
   async function changeRole() {
     const option = await chooseOption({
       title: t('role.action'),
@@ -47,16 +51,17 @@ export function useMemberMenu(member) {
       options: listRoleOptions(),
       selectedValue: member.role,
     });
-    if (!option || option.value === member.role || (isSelf && !(await confirmOwnDemotion()))) {
+    if (!option || option.value === member.role) {
+      return;
+    }
+    if (isSelf && !(await confirmOwnDemotion())) {
       return;
     }
 
     await saveChanges({ role: option.value }, t('role.changed', { name, role: option.label }));
     if (isSelf) {
       navigation.popToTop();
-    } else if (
-      !listAssignableRoles(await countOpenRecords(api, member.id)).includes(option.value)
-    ) {
+    } else if (!(await canKeepOpenRecords(option.value))) {
       openReassignment();
     }
   }

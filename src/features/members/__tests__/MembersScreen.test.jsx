@@ -62,6 +62,34 @@ test('lists only other active members with an assignable role as targets', async
   expect(screen.getAllByRole('radio', { name: /Nobody|Ada Lovell/ })).toHaveLength(2);
 });
 
+describe('a submitted reassignment', () => {
+  const POLL_TIMEOUT = { timeout: 20_000 };
+  let countsRoute;
+
+  beforeEach(async () => {
+    const { id } = saveMember();
+    countsRoute = `GET /members/${id}/open-records`;
+    workspace.server.setResponse(`POST /members/${id}/reassign`, [OPEN_LEADS]);
+    await renderScreen(workspace, 'ReassignRecords', { id });
+    await pressButton('New owner');
+    await chooseOption(/Ada Lovell/);
+    await pressButton('Reassign');
+  });
+
+  test('shows how many records have moved', async () => {
+    workspace.server.setResponse(countsRoute, [{ ...OPEN_LEADS, recordCount: 15_000 }]);
+
+    expect(await screen.findByText('5,000 of 20,000 moved', {}, POLL_TIMEOUT)).toBeOnTheScreen();
+  });
+
+  test('closes with a confirmation when no record remains', async () => {
+    workspace.server.setResponse(countsRoute, []);
+
+    await screen.findByText('Ravi Shah’s open records were reassigned', {}, POLL_TIMEOUT);
+    expect(screen.queryByText('Reassigning…')).toBeNull();
+  });
+});
+
 test('reactivates a deactivated member', async () => {
   const { id } = saveMember({ active: false });
   await renderScreen(workspace, 'Members', { tabKey: 'deactivated' });

@@ -3,32 +3,18 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import {
-  FormScreen,
-  ListGroup,
-  ListItem,
-  SelectField,
-  Typography,
-  useCloseEditor,
-  useFeedback,
-} from '../../../design-system';
-import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { FormScreen, SelectField } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
-import { formatNumber } from '../../../utils/numbers';
-import { useFeatureEntries } from '../../featureRegistry';
-import { reassignOpenRecords } from '../api';
 import { useMemberOptions } from '../hooks';
 import { listAssignableRoles } from '../roles';
+import { OpenRecordList } from './OpenRecordList';
 
 const NO_TARGET = 'none';
 
-export function ReassignmentForm({ member: { id, displayName: name }, openRecordCounts }) {
+/** `onSubmit` receives the new owner's member id, or null to leave the records unassigned. */
+export function ReassignmentForm({ member, openRecordCounts, onSubmit }) {
   const { t } = useTranslation('members');
-  const { api, requestSync } = useWorkspaceSync();
   const offlineReason = useOfflineReason();
-  const { showSuccess } = useFeedback();
-  const closeEditor = useCloseEditor();
-  const recordTypes = useFeatureEntries('recordTypes');
   const roles = useMemo(() => listAssignableRoles(openRecordCounts), [openRecordCounts]);
   const memberOptions = useMemberOptions(roles);
   const form = useForm({
@@ -38,35 +24,19 @@ export function ReassignmentForm({ member: { id, displayName: name }, openRecord
 
   const targetOptions = [
     { value: NO_TARGET, label: t('reassign.nobody'), description: t('reassign.nobodyDescription') },
-    ...memberOptions.filter((option) => option.value !== id),
+    ...memberOptions.filter((option) => option.value !== member.id),
   ];
-
-  async function reassignRecords({ target }) {
-    await reassignOpenRecords(api, id, target === NO_TARGET ? null : target);
-    requestSync();
-    showSuccess(t('reassign.started', { name }));
-    closeEditor();
-  }
 
   return (
     <FormScreen
       title={t('reassign.title')}
       form={form}
       submitLabel={t('reassign.submit')}
-      onSubmit={reassignRecords}
+      onSubmit={({ target }) => onSubmit(target === NO_TARGET ? null : target)}
       disabledReason={offlineReason}
       fieldsByErrorCode={{ MEMBER_NOT_ASSIGNABLE: 'target' }}
     >
-      <ListGroup title={t('reassign.ownedBy', { name })}>
-        {openRecordCounts.map(({ entity, recordCount }) => (
-          <ListItem
-            key={entity}
-            title={t(`reassign.entities.${entity}`)}
-            icon={recordTypes.find((recordType) => recordType.entity === entity)?.icon}
-            trailing={<Typography variant="amount">{formatNumber(recordCount)}</Typography>}
-          />
-        ))}
-      </ListGroup>
+      <OpenRecordList member={member} openRecordCounts={openRecordCounts} />
       <SelectField
         form={form}
         name="target"

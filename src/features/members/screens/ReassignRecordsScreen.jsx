@@ -1,23 +1,50 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryContent, Screen, ScrollContent } from '../../../design-system';
+import { useApi } from '../../../sync/syncHooks';
 import { useServerQuery } from '../../../sync/useServerQuery';
-import { countOpenRecords } from '../api';
+import { countOpenRecords, reassignOpenRecords } from '../api';
 import { ReassignmentForm } from '../components/ReassignmentForm';
+import { ReassignmentProgress } from '../components/ReassignmentProgress';
 import { useMember } from '../hooks';
+
+const PROGRESS_POLL_INTERVAL_MS = 1000;
 
 export function ReassignRecordsScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation('members');
   const member = useMember(id);
+  const api = useApi();
+  const [submittedCounts, setSubmittedCounts] = useState(null);
   const query = useServerQuery({
     queryKey: ['open-record-counts', id],
     fetchData: (api) => countOpenRecords(api, id),
     isPersisted: false,
+    refetchInterval: submittedCounts ? PROGRESS_POLL_INTERVAL_MS : false,
   });
 
+  async function startReassignment(targetMemberId) {
+    setSubmittedCounts(await reassignOpenRecords(api, id, targetMemberId));
+  }
+
+  if (submittedCounts) {
+    return (
+      <ReassignmentProgress
+        member={member}
+        initialCounts={submittedCounts}
+        remainingCounts={query.data}
+      />
+    );
+  }
   if (member && query.data?.length > 0) {
-    return <ReassignmentForm member={member} openRecordCounts={query.data} />;
+    return (
+      <ReassignmentForm
+        member={member}
+        openRecordCounts={query.data}
+        onSubmit={startReassignment}
+      />
+    );
   }
   return (
     <Screen title={t('reassign.title')}>
