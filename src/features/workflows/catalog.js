@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { getEnumValues } from '../../api/validation';
+import { getContractSchema, getEnumValues } from '../../api/validation';
 import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
 import { SALES_ROLES, SUPPORT_ROLES } from '../members/hooks';
@@ -10,6 +10,8 @@ import { SALES_ROLES, SUPPORT_ROLES } from '../members/hooks';
  * @property {string} label
  * @property {'text' | 'number' | 'amount' | 'date' | 'choice'} type
  * @property {{ value: unknown, label: string }[]} [options] Only for type "choice".
+ * @property {string} [hint] Shown under the choice.
+ * @property {boolean} [isClearable] An action can set it to null.
  *
  * @typedef {object} Catalog Everything that a workflow on one type of record can refer to.
  * @property {FieldDefinition[]} conditionFields
@@ -89,13 +91,24 @@ function defineBuiltInField(name, target, references) {
 
 function defineSettableField(name, target, references) {
   const field = defineBuiltInField(name, target, references);
-  return name === 'status'
-    ? { ...field, options: field.options.filter(({ value }) => value !== target.unsettableStatus) }
-    : field;
+  if (name === 'status') {
+    return {
+      ...field,
+      options: field.options.filter(({ value }) => value !== target.unsettableStatus),
+      hint: t(`workflows:statusHints.${target.entity}`),
+    };
+  }
+
+  const schemaTypes = [getContractSchema(`${target.schemaName}Fields.${name}`).type].flat();
+  return { ...field, isClearable: schemaTypes.includes('null') };
 }
 
 function defineCustomField(customField) {
-  const field = { name: getCustomFieldPath(customField), label: customField.name };
+  const field = {
+    name: getCustomFieldPath(customField),
+    label: customField.name,
+    isClearable: true,
+  };
   const values = { choice: customField.options, boolean: [true, false] }[customField.type];
   if (!values) {
     return { ...field, type: customField.type };

@@ -25,7 +25,7 @@ function findFieldChangeError(action, precedingActions, catalog) {
   }
 
   const reasonField = field.name === 'status' && REASON_FIELD_BY_STATUS[action.value];
-  if (reasonField && !precedingActions.some((other) => other.field === reasonField)) {
+  if (reasonField && !precedingActions.findLast((other) => other.field === reasonField)?.value) {
     return 'missingReason';
   }
   return findValueError(field, action.value);

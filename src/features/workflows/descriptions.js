@@ -8,10 +8,6 @@ import { findField, isUnaryOperator } from './catalog';
 const HOURS_PER_DAY = 24;
 
 function formatValue(field, value, { currency }) {
-  if (value === null) {
-    return t('workflows:values.empty');
-  }
-
   switch (field.type) {
     case 'choice':
       return (
@@ -65,6 +61,9 @@ function describeFieldChange(action, catalog) {
   const field = findField(catalog.settableFields, action.field);
   if (!field) {
     return t('workflows:values.deletedField');
+  }
+  if (action.value === null) {
+    return t('workflows:values.clearedField', { field: field.label });
   }
   const value = formatValue(field, action.value, catalog);
   return t('workflows:values.fieldChange', { field: field.label, value });

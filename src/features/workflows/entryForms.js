@@ -22,7 +22,7 @@ const VALUE_RULE_BY_FIELD_TYPE = {
 
 const fieldValueSchema = lazy((values, { context }) => {
   const field = findField(context.fields, values.field);
-  const takesValue = field && !isUnaryOperator(values.operator);
+  const takesValue = field && !isUnaryOperator(values.operator) && !values.clearsField;
   return object({
     field: choiceRule,
     value: takesValue ? VALUE_RULE_BY_FIELD_TYPE[field.type] : mixed().nullable(),
@@ -59,6 +59,14 @@ export function getEntryFormValues(entry, fields) {
     return { ...entry, value: Number(entry.value) };
   }
   return entry;
+}
+
+export function getActionFormValues(action, fields) {
+  return { ...getEntryFormValues(action, fields), clearsField: action.value === null };
+}
+
+export function toAction({ clearsField, ...action }) {
+  return clearsField ? { ...action, value: null } : action;
 }
 
 export function toCondition({ field, operator, value }) {

@@ -34,7 +34,7 @@ function useDeleteAction(template, form) {
   return template && { icon: Trash, label: t('editor.delete'), onPress: deleteTemplate };
 }
 
-function TemplateEditor({ template, kind }) {
+function TemplateEditor({ template, kind, newId }) {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -52,7 +52,7 @@ function TemplateEditor({ template, kind }) {
     if (template) {
       await updateRecord('templates', template, values);
     } else {
-      await createRecord('templates', values);
+      await createRecord('templates', newId ? { ...values, id: newId } : values);
     }
     showSuccess(t('editor.saved'));
     navigation.goBack();
@@ -99,13 +99,13 @@ function TemplateEditor({ template, kind }) {
   );
 }
 
-/** Route parameters: `id`, or the `kind` of a new template. */
+/** Route parameters: `id`, or the `kind` and optional `newId` of a new template. */
 export function TemplateFormScreen({ route }) {
-  const { id, kind = 'saved_reply' } = route.params ?? {};
+  const { id, newId, kind = 'saved_reply' } = route.params ?? {};
   const query = useEditedRecord('templates', id);
 
   if (id && !query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <TemplateEditor template={query.record} kind={query.record?.kind ?? kind} />;
+  return <TemplateEditor template={query.record} kind={query.record?.kind ?? kind} newId={newId} />;
 }

@@ -1,19 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const TAG_ACTION = { type: 'add_tag', tag: 'hot' };
 const TASK_ACTION = { type: 'create_task', body: 'Call', dueInHours: 24 };
 const DELETED_TEMPLATE_ACTION = { type: 'send_email', templateId: 'deleted' };
 
-async function renderEditor(workflowValues, customFieldValues) {
+async function renderEditor(workflowValues) {
   const workspace = await createTestWorkspace();
   const customField = workspace.saveRecord('custom-fields', {
     entity: 'leads',
     name: 'Partner',
     type: 'boolean',
-    ...customFieldValues,
   });
   const { id } = workspace.saveRecord('workflows', {
     name: 'Hot leads',
@@ -23,8 +27,8 @@ async function renderEditor(workflowValues, customFieldValues) {
     enabled: true,
     ...workflowValues,
   });
-  await renderScreen(workspace, 'WorkflowForm', { id });
-  return { ...workspace, customField };
+  const app = await renderScreen(workspace, 'WorkflowForm', { id });
+  return { ...workspace, ...app, customField };
 }
 
 /** Returns the changes that reached the server. */
@@ -166,17 +170,105 @@ test.each([
 test('turns off a workflow that names a deleted template', async () => {
   const workspace = await renderEditor({ actions: [DELETED_TEMPLATE_ACTION] });
 
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Turned on' })));
+  await pressControl('switch', 'Turned on');
 
   expect(await saveWorkflow(workspace)).toMatchObject({ enabled: false });
 });
 
-test('opens the template editor from an email action', async () => {
-  await renderEditor();
+describe('an email action', () => {
+  async function startEmailAction() {
+    await pressButton('Add action');
+    await pressButton(/Send template email/);
+  }
 
-  await pressButton('Add action');
-  await pressButton(/Send template email/);
-  await pressButton('Write a template');
+  test('takes the workspace’s first template once it is written', async () => {
+    await renderEditor();
+    await startEmailAction();
 
-  expect(await screen.findByRole('button', { name: 'Save template' })).toBeOnTheScreen();
+    await fillField('Name', 'Warm welcome');
+    await pressButton('Save template');
+
+    expect(
+      await screen.findByRole('button', { name: /^2\. Send template email/ }),
+    ).toHaveTextContent(/Warm welcome/);
+  });
+
+  test('takes a template that is written in place of an existing one', async () => {
+    const { saveRecord, syncNow } = await renderEditor();
+    saveRecord('templates', {
+      kind: 'workflow',
+      name: 'Old',
+      subject: 'Old',
+      body: 'Hello',
+      enabled: true,
+    });
+    await syncNow();
+    await startEmailAction();
+
+    await pressButton('Write a template');
+    await fillField('Name', 'Warm welcome');
+    await pressButton('Save template');
+
+    expect(await screen.findByText('Warm welcome')).toBeOnTheScreen();
+  });
+
+  test('is not added when the template editor is closed', async () => {
+    await renderEditor();
+    await startEmailAction();
+
+    await pressButton('Close');
+
+    await screen.findByText('1. Add tag');
+    expect(screen.queryByText(/Send template email/)).toBeNull();
+  });
+});
+
+describe('clearing a field', () => {
+  const CLEAR_LABEL = 'Clear this field';
+
+  async function startFieldChange(fieldLabel) {
+    await pressButton('Add action');
+    await pressButton(/Set field/);
+    await pressButton('Field');
+    await chooseOption(fieldLabel);
+  }
+
+  test.each(['Phone', 'Partner'])('saves null as the value of %s', async (fieldLabel) => {
+    const workspace = await renderEditor({ actions: [] });
+    await startFieldChange(fieldLabel);
+
+    await pressControl('switch', CLEAR_LABEL);
+    await pressButton('Done');
+
+    expect((await saveWorkflow(workspace)).actions).toEqual([
+      { type: 'set_field', field: expect.any(String), value: null },
+    ]);
+  });
+
+  test('is not offered for a required field', async () => {
+    await renderEditor();
+
+    await startFieldChange('Status');
+
+    expect(screen.queryByRole('switch', { name: CLEAR_LABEL })).toBeNull();
+  });
+
+  test('is still selected when the action is opened again', async () => {
+    await renderEditor({ actions: [{ type: 'set_field', field: 'phone', value: null }] });
+
+    await pressButton(/Clear Phone/);
+
+    expect(screen.getByRole('switch', { name: CLEAR_LABEL })).toBeChecked();
+  });
+
+  test('does not supply the reason that a status needs', async () => {
+    await renderEditor({
+      actions: [
+        { type: 'set_field', field: 'disqualifyReason', value: null },
+        { type: 'set_field', field: 'status', value: 'disqualified' },
+      ],
+    });
+
+    expect(await screen.findByText(/needs a reason/)).toBeOnTheScreen();
+  });
 });

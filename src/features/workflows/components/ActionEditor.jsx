@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, SelectField, TextField } from '../../../design-system';
+import { Button, SelectField, TextField } from '../../../design-system';
 import { useMemberOptions } from '../../members/hooks';
 import { useTemplateOptions } from '../../templates/hooks';
-import { findField, listFieldOptions } from '../catalog';
 import { formatDueDelay } from '../descriptions';
-import { buildActionResolver, getEmptyValue, getEntryFormValues } from '../entryForms';
-import { FieldValueInput } from './FieldValueInput';
+import { buildActionResolver, getActionFormValues, toAction } from '../entryForms';
+import { FieldChangeInputs } from './FieldChangeInputs';
+
+export const NEW_TEMPLATE_REQUEST = 'new_template';
 
 const DUE_DELAYS_HOURS = [1, 4, 24, 48, 72, 168, 336, 720];
 
@@ -25,23 +25,16 @@ function TagInputs({ form }) {
 
 function EmailInputs({ form, closeSheet }) {
   const { t } = useTranslation('workflows');
-  const navigation = useNavigation();
   const options = useTemplateOptions('workflow');
-
-  function openTemplateForm() {
-    closeSheet();
-    navigation.navigate('TemplateForm', { kind: 'workflow' });
-  }
 
   return (
     <>
-      {options.length === 0 && <Notice message={t('inputs.noTemplates')} />}
       <SelectField form={form} name="templateId" label={t('inputs.template')} options={options} />
       <Button
         variant="text"
         icon={Plus}
         label={t('inputs.newTemplate')}
-        onPress={openTemplateForm}
+        onPress={() => closeSheet(NEW_TEMPLATE_REQUEST)}
       />
     </>
   );
@@ -65,29 +58,6 @@ function TaskInputs({ form }) {
   );
 }
 
-function FieldChangeInputs({ form, catalog: { settableFields } }) {
-  const { t } = useTranslation('workflows');
-  const field = findField(settableFields, useWatch({ control: form.control, name: 'field' }));
-
-  function resetValue(fieldName) {
-    const value = getEmptyValue(findField(settableFields, fieldName));
-    form.reset({ type: 'set_field', field: fieldName, value });
-  }
-
-  return (
-    <>
-      <SelectField
-        form={form}
-        name="field"
-        label={t('inputs.field')}
-        options={listFieldOptions(settableFields)}
-        onValueChange={resetValue}
-      />
-      {field && <FieldValueInput form={form} field={field} />}
-    </>
-  );
-}
-
 const INPUTS_BY_ACTION_TYPE = {
   assign: AssignInputs,
   add_tag: TagInputs,
@@ -96,14 +66,14 @@ const INPUTS_BY_ACTION_TYPE = {
   set_field: FieldChangeInputs,
 };
 
-/** A sheet's content. It closes with the edited action. */
+/** A sheet's content. It closes with the edited action, or with NEW_TEMPLATE_REQUEST. */
 export function ActionEditor({ action, catalog, closeSheet }) {
   const { t } = useTranslation();
   const fields = catalog.settableFields;
   const form = useForm({
     resolver: buildActionResolver(action.type),
     context: { fields },
-    defaultValues: getEntryFormValues(action, fields),
+    defaultValues: getActionFormValues(action, fields),
   });
   const Inputs = INPUTS_BY_ACTION_TYPE[action.type];
 
@@ -112,7 +82,7 @@ export function ActionEditor({ action, catalog, closeSheet }) {
       <Inputs form={form} catalog={catalog} closeSheet={closeSheet} />
       <Button
         label={t('actions.done')}
-        onPress={form.handleSubmit((values) => closeSheet(values))}
+        onPress={form.handleSubmit((values) => closeSheet(toAction(values)))}
       />
     </>
   );

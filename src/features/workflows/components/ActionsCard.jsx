@@ -3,8 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getContractSchema, getEnumValues } from '../../../api/validation';
 import { Button, Column, ErrorNotice, ListGroup, useDialogs } from '../../../design-system';
+import { useTemplateOptions } from '../../templates/hooks';
 import { ICON_BY_ACTION_TYPE } from '../actionIcons';
-import { ActionEditor } from './ActionEditor';
+import { useNewTemplate } from '../useNewTemplate';
+import { ActionEditor, NEW_TEMPLATE_REQUEST } from './ActionEditor';
 import { ActionRow } from './ActionRow';
 
 const MAX_ACTION_COUNT = getContractSchema('WorkflowFields.actions').maxItems;
@@ -14,15 +16,32 @@ export function ActionsCard({ form, catalog }) {
   const { t } = useTranslation('workflows');
   const { showActions, showSheet } = useDialogs();
   const { field, fieldState } = useController({ control: form.control, name: 'actions' });
+  const hasTemplates = useTemplateOptions('workflow').length > 0;
+  const writeTemplate = useNewTemplate();
   const actions = field.value;
 
-  /** An `index` past the end adds an action. */
-  async function editAction(index, initialAction) {
-    const action = await showSheet(ActionEditor, {
+  async function promptForNewEmailAction() {
+    const template = await writeTemplate();
+    return template && { type: 'send_email', templateId: template.id };
+  }
+
+  /** Resolves to undefined when the user cancels. */
+  async function promptForAction(initialAction) {
+    if (initialAction.type === 'send_email' && !hasTemplates) {
+      return promptForNewEmailAction();
+    }
+
+    const result = await showSheet(ActionEditor, {
       title: t(`actionTypes.${initialAction.type}.name`),
       action: initialAction,
       catalog,
     });
+    return result === NEW_TEMPLATE_REQUEST ? promptForNewEmailAction() : result;
+  }
+
+  /** An `index` past the end adds an action. */
+  async function editAction(index, initialAction) {
+    const action = await promptForAction(initialAction);
     if (action) {
       field.onChange([...actions.slice(0, index), action, ...actions.slice(index + 1)]);
     }

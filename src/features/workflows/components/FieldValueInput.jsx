@@ -13,7 +13,7 @@ export function FieldValueInput({ form, field }) {
 
   switch (field.type) {
     case 'choice':
-      return <SelectField {...inputProps} options={field.options} />;
+      return <SelectField {...inputProps} hint={field.hint} options={field.options} />;
     case 'amount':
       return <TextField {...inputProps} kind="amount" suffix={currency} />;
     case 'number':
