@@ -1,19 +1,14 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { sendError } from './responses';
 
-/** Switches for latency and failures. A `route` is a method and a path, such as "POST /outbox". */
+/** Switches for delays and failures. A `route` is a method and a path, such as "POST /outbox". */
 export function createFaultInjector() {
   const failuresByRoute = new Map();
   const routesWithLostResponse = new Set();
   const releasePromisesByRoute = new Map();
   const itemRejections = [];
-  let latencyMs = 0;
   let isReachable = true;
 
   return {
-    setLatency(durationMs) {
-      latencyMs = durationMs;
-    },
     setReachable(value) {
       isReachable = value;
     },
@@ -40,7 +35,6 @@ export function createFaultInjector() {
 
     async injectFaults(request, response, next) {
       const route = `${request.method} ${request.path}`;
-      await delay(latencyMs);
       await releasePromisesByRoute.get(route);
 
       if (!isReachable) {

@@ -1,6 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { preferencesSlice, savePreference, setPreference } from '../preferences/preferencesSlice';
 
+// The state is small, so a slow check reflects only the machine's load.
+const DEVELOPMENT_CHECKS = {
+  immutableCheck: { warnAfter: Infinity },
+  serializableCheck: { warnAfter: Infinity },
+};
+
 /** The store holds UI state only. Records live in the query cache. */
 export function createStore(storage) {
   const listeners = createListenerMiddleware();
@@ -11,6 +17,7 @@ export function createStore(storage) {
 
   return configureStore({
     reducer: { preferences: preferencesSlice.reducer },
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware().prepend(listeners.middleware),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware(DEVELOPMENT_CHECKS).prepend(listeners.middleware),
   });
 }

@@ -5,7 +5,7 @@ import { useAction, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { saveMutedKinds } from './api';
+import { updateProfile } from '../profile/api';
 import { listTopicKinds } from './notificationKinds';
 
 /** `enableAlerts` shows the system's prompt, or its settings once the prompt was refused. */
@@ -54,7 +54,7 @@ export function useAlertTopics() {
 
     setUnsavedKinds(nextKinds);
     await enqueueSave(async () => {
-      await saveMutedKinds(api, nextKinds);
+      await updateProfile(api, { mutedNotificationKinds: nextKinds });
       await reloadProfile();
     }).catch(showError);
     setUnsavedKinds((latestKinds) => (latestKinds === nextKinds ? null : latestKinds));

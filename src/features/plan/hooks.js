@@ -41,7 +41,15 @@ export function useBilling() {
   const planChange = useMutation({
     mutationFn: ({ requestPlan, describeOutcome }) =>
       storePlan(requestPlan()).then((plan) => describeOutcome(plan.planId), describeBillingError),
-    onSuccess: ({ message }) => AccessibilityInfo.announceForAccessibility(message),
+    onSuccess({ tone, message }) {
+      // Notice announces its own "danger" messages.
+      if (tone !== 'danger') {
+        AccessibilityInfo.announceForAccessibility(message);
+      }
+      if (planQuery.isError) {
+        planQuery.refetch();
+      }
+    },
     gcTime: 0,
   });
 

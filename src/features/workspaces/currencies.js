@@ -4,11 +4,16 @@ import { findTimeZone } from '../../utils/timeZones';
 
 const DEFAULT_CURRENCY = 'USD';
 
+/** "USD · US Dollar". */
+export function getCurrencyLabel(code) {
+  return [code, findCurrency(code)?.currency].filter(Boolean).join(' · ');
+}
+
 /** Lists the currencies that countries use, which leaves out ISO 4217's metals and funds. */
 export function listCurrencyOptions() {
   return [...new Set(Object.values(currenciesByCountry))].sort().map((code) => ({
     value: code,
-    label: [code, findCurrency(code)?.currency].filter(Boolean).join(' · '),
+    label: getCurrencyLabel(code),
   }));
 }
 

@@ -20,7 +20,9 @@ export function ForgotPasswordScreen({ navigation, route }) {
     await requestPasswordReset(api, email);
     // The screen stays in the stack, so that the user can go back and correct the address.
     form.reset({ email });
-    navigation.navigate('ResetPassword', { email });
+    if (navigation.isFocused()) {
+      navigation.navigate('ResetPassword', { email });
+    }
   }
 
   return (

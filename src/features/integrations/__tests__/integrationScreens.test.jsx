@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const PROVIDER_SETUPS = [
@@ -64,6 +64,16 @@ test('quotes the vendor’s explanation of a refusal', async () => {
   expect(await screen.findByText('HubSpot said: “Portal is locked”')).toBeOnTheScreen();
 });
 
+test('shows lastError for a code from a newer server', async () => {
+  await renderIntegrations({
+    status: 'error',
+    lastErrorCode: 'SEAT_LIMIT',
+    lastError: 'No seat is free',
+  });
+
+  expect(await screen.findByText('No seat is free')).toBeOnTheScreen();
+});
+
 test('requests a sync', async () => {
   const { server, integration } = await renderIntegrations();
   server.setResponse(`POST /integrations/${integration.id}/sync`, integration);
@@ -100,9 +110,7 @@ test('turns write-back on after a confirmation', async () => {
   server.setResponse(route, integration);
 
   await pressButton('Manage: HubSpot');
-  await act(async () => {
-    fireEvent.press(screen.getByRole('switch'));
-  });
+  await pressControl('switch', 'Send changes to HubSpot');
   await pressButton('Turn on');
 
   await waitFor(() =>

@@ -42,7 +42,7 @@ export function IntegrationStatus({ integration }) {
       <ConnectionHeader
         {...APPEARANCE_BY_PROVIDER[provider]}
         title={vendor}
-        description={[accountName, describeLastSync(integration)].filter(Boolean).join(' · ')}
+        description={[accountName, describeLastSync(integration)].filter(Boolean).join('\n')}
         status={getDisplayStatus(integration)}
       />
       {syncState !== 'idle' && <SyncProgress progress={progress} />}

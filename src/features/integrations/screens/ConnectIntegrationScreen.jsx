@@ -66,7 +66,9 @@ function ConnectionForm({ provider, authMethods }) {
       await requestSync();
       showSuccess(t('connect.done', { vendor }));
     }
-    navigation.popTo('Integrations');
+    if (navigation.isFocused()) {
+      navigation.popTo('Integrations');
+    }
   }
 
   return (

@@ -43,9 +43,8 @@ function StageMappingField({ integration, mapping }) {
 
   return (
     <FieldFrame
-      label={t(mapping.isSuggested ? 'stageMapping.suggestedLabel' : 'stageMapping.label', {
-        name: mapping.name,
-      })}
+      label={t('stageMapping.label', { name: mapping.name })}
+      hint={mapping.isSuggested && t('stageMapping.suggestedHint')}
     >
       <PickerButton
         label={mapping.name}

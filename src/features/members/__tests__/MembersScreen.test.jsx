@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
+import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const OPEN_LEADS = {
@@ -122,6 +122,19 @@ test('disables member actions while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
   expect(screen.getByText('This needs a connection.')).toBeOnTheScreen();
+});
+
+test('does not navigate when an invitation is sent after its form was closed', async () => {
+  const releaseRequest = workspace.server.faults.blockRequests('POST /invitations');
+  await renderScreen(workspace, 'InviteMember');
+  await fillField('Email', 'tess@example.com');
+  await pressButton('Send invitation');
+  await pressButton('Close');
+
+  releaseRequest();
+
+  await screen.findByText('Invitation sent to tess@example.com');
+  expect(screen.queryByText('Members and roles')).toBeNull();
 });
 
 test('resends an expired invitation', async () => {

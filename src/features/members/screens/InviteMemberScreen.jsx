@@ -23,7 +23,9 @@ export function InviteMemberScreen({ navigation }) {
     const { email } = await inviteMember(api, values);
     await requestSync();
     showSuccess(t('invite.sent', { email }));
-    navigation.popTo('Members', { tabKey: 'invited' });
+    if (navigation.isFocused()) {
+      navigation.popTo('Members', { tabKey: 'invited' });
+    }
   }
 
   return (

@@ -1,7 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { Screen, ScrollContent } from '../../../design-system';
+import { Screen, ScrollContent, useTheme } from '../../../design-system';
 import { useFeatureEntries } from '../../featureRegistry';
 import { PersonCard } from '../../members/components/PersonCard';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
@@ -22,6 +23,7 @@ function useMenuItems() {
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
+  const { colors } = useTheme();
   const { user, member } = useProfile();
   const menuItems = useMenuItems();
 
@@ -34,6 +36,7 @@ export function MoreScreen({ navigation }) {
           title={user.displayName}
           caption={user.email}
           memberRole={member.role}
+          trailing={<ChevronRight size={18} color={colors.textTertiary} />}
           onPress={() => navigation.navigate('Profile')}
         />
         {Object.entries(TONE_BY_SECTION).map(([section, tone]) => (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { navigationRef } from '../../../navigation/RootNavigator';
 import { generateId } from '../../../utils/ids';
@@ -22,14 +23,20 @@ function addNotification(values) {
 
 const listReadFlags = () => workspace.listRecords('notifications').map(({ read }) => read);
 
-test('a row opens its record and is marked as read', async () => {
-  addNotification();
-  await renderScreen(workspace, 'Notifications');
+describe('a pressed row', () => {
+  beforeEach(async () => {
+    addNotification();
+    await renderScreen(workspace, 'Notifications');
+    await pressButton(/^Unread, Deal won, Fit-out/);
+  });
 
-  fireEvent.press(screen.getByRole('button', { name: /^Unread, Deal won, Fit-out/ }));
+  test('opens its record', () => {
+    expect(navigationRef.getCurrentRoute()).toMatchObject(DEAL_ROUTE);
+  });
 
-  await waitFor(() => expect(listReadFlags()).toEqual([true]));
-  expect(navigationRef.getCurrentRoute()).toMatchObject(DEAL_ROUTE);
+  test('is marked as read', async () => {
+    await waitFor(() => expect(listReadFlags()).toEqual([true]));
+  });
 });
 
 test('marking all as read offline counts as no pending change', async () => {
@@ -52,9 +59,14 @@ test('a kind from a newer server has a general label', async () => {
   expect(screen.getByText('Update for you')).toBeOnTheScreen();
 });
 
+test('permission is not requested at launch', async () => {
+  await renderApp(workspace);
+
+  expect(notifications.state.permissionStatus).toBe('undetermined');
+});
+
 test('permission is requested when the first notification arrives', async () => {
   const { syncNow } = await renderApp(workspace);
-  expect(notifications.state.permissionStatus).toBe('undetermined');
 
   addNotification();
   await syncNow();

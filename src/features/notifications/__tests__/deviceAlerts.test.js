@@ -59,7 +59,7 @@ test('shows an arrival once across restarts', async () => {
   ]);
 });
 
-test('shows one summary for many newRecords', async () => {
+test('shows one summary for many new notifications', async () => {
   Array.from({ length: 5 }, () => addNotification());
 
   await runHeadlessSync();

@@ -16,12 +16,20 @@ beforeEach(async () => {
   ({ billing, storage } = workspace.platform);
 });
 
-test('shows and stores a purchased plan', async () => {
+test('shows a purchased plan', async () => {
   await renderScreen(workspace, 'Plan');
 
   await pressButton('Choose Team');
 
   expect(await screen.findByLabelText('Current plan: Team')).toBeOnTheScreen();
+});
+
+test('stores a purchased plan', async () => {
+  await renderScreen(workspace, 'Plan');
+
+  await pressButton('Choose Team');
+
+  await screen.findByText('Subscribed');
   expect(await storage.getItem(PLAN_STORAGE_KEY)).toBe('"team"');
 });
 
@@ -88,6 +96,17 @@ test('restores a purchase from another phone', async () => {
   await pressButton('Restore purchases');
 
   expect(await screen.findByText('Your Team plan was restored.')).toBeOnTheScreen();
+});
+
+test('loads the offers when a restore reaches a store that was unreachable', async () => {
+  billing.setOutcome('unreachable');
+  await renderScreen(workspace, 'Plan');
+  await screen.findByText(/^Can’t reach the store/);
+  billing.setOutcome('success');
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText('$29.00')).toBeOnTheScreen();
 });
 
 test('reports that there is no purchase to restore', async () => {

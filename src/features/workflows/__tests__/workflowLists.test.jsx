@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { pressButton } from '../../../../dev/testing/screenActions';
+import { pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const action = { type: 'add_tag', tag: 'hot' };
@@ -34,15 +34,10 @@ async function renderRun(runValues) {
   return { ...workspace, run };
 }
 
-async function toggleWorkflow() {
-  const toggle = await screen.findByRole('switch', { name: WORKFLOW.name });
-  await act(async () => fireEvent.press(toggle));
-}
-
 test('turns a workflow off from the list', async () => {
   const { listRecords } = await renderWorkflowList();
 
-  await toggleWorkflow();
+  await pressControl('switch', WORKFLOW.name);
 
   await waitFor(() => expect(listRecords('workflows')).toMatchObject([{ enabled: false }]));
 });
@@ -51,7 +46,7 @@ test('keeps a workflow off while its condition names a deleted field', async () 
   const conditions = [{ field: 'customFields.deleted', operator: 'absent' }];
   await renderWorkflowList({ enabled: false, conditions });
 
-  await toggleWorkflow();
+  await pressControl('switch', WORKFLOW.name);
 
   expect(await screen.findByText('Fix this workflow before turning it on.')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();

@@ -18,6 +18,7 @@ import { useApi } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { updateWorkspace } from '../api';
 import { InboundAddresses } from '../components/InboundAddresses';
+import { getCurrencyLabel } from '../currencies';
 import { getPhoneTimeZone, listTimeZoneOptions } from '../timeZones';
 import { detailsResolver, pickChangedValues } from '../workspaceForms';
 
@@ -70,7 +71,7 @@ export function WorkspaceDetailsScreen({ navigation }) {
         style={styles.postalAddress}
       />
       <ListGroup>
-        <DetailRow label={t('fields.currency')} value={currency} />
+        <DetailRow label={t('fields.currency')} value={getCurrencyLabel(currency)} />
       </ListGroup>
       <InboundAddresses />
       <ListGroup>

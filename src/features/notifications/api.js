@@ -1,4 +1,0 @@
-/** @returns {Promise<import('../../api/schema').components['schemas']['User']>} */
-export function saveMutedKinds(api, mutedNotificationKinds) {
-  return api.patch('/me', { mutedNotificationKinds });
-}
