@@ -72,6 +72,37 @@ test('runs a workflow with all five actions that was built in the editor', async
   await expect.poll(() => listMails(email)).toMatchObject([{ subject: 'Welcome' }]);
 });
 
+test('clears a built-in field and a custom field', async ({ page }) => {
+  const admin = await createAdminClient();
+  const region = await admin.createRecord('custom-fields', {
+    entity: 'leads',
+    name: 'Region',
+    type: 'text',
+  });
+  await signIn(page, admin);
+  await openSetting(page, 'Workflows');
+  await pressButton(page, 'Build your own');
+  await fillField(page, 'Name', 'Drop personal details');
+  for (const fieldLabel of ['Phone', 'Region']) {
+    await addAction(page, 'Set field', async () => {
+      await selectValue(page, 'Field', fieldLabel);
+      await page.getByRole('switch', { name: 'Clear this field' }).click();
+    });
+  }
+  await pressButton(page, 'Save workflow');
+  await expect.poll(() => admin.getData('/workflows')).toHaveLength(1);
+
+  const { id } = await admin.createRecord('leads', {
+    lastName: 'Lund',
+    phone: '555 0100',
+    customFields: { [region.id]: 'North' },
+  });
+
+  await expect.poll(() => admin.getData('/workflow-runs')).toMatchObject([{ status: 'succeeded' }]);
+  const { phone, customFields } = await admin.getData(`/leads/${id}`);
+  expect({ phone, customFields }).toEqual({ phone: null, customFields: {} });
+});
+
 test('retries a failed run with the corrected action', async ({ page }) => {
   const admin = await createAdminClient();
   await admin.createRecord('workflows', {

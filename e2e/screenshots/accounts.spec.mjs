@@ -33,13 +33,17 @@ test('sign-in, registration and password reset', async ({ page }) => {
   await page.goto(process.env.E2E_PREVIEW_URL);
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await captureScreen(page, 'auth/sign-in');
+  await fillField(page, 'Work email', generateEmail());
+  await fillField(page, 'Password', 'wrong-password');
+  await pressButton(page, 'Sign in');
+  await expect(getText(page, /^That email and password/)).toBeVisible();
+  await captureScreen(page, 'auth/sign-in-error');
 
   await pressButton(page, 'Create an account');
   await captureScreen(page, 'auth/register');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Forgot password?');
-  await fillField(page, 'Work email', generateEmail());
   await captureScreen(page, 'auth/forgot-password');
   await pressButton(page, 'Send code');
   await fillField(page, '6-digit code', '123456');
@@ -96,6 +100,8 @@ test('Dashboard, More and profile', async ({ page }) => {
   await captureScreen(page, 'dashboard/admin');
   await openMenuPath(page);
   await captureScreen(page, 'profile/more');
+  await getButton(page, 'Settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile/more-end');
   await pressButton(page, 'Profile');
   await captureScreen(page, 'profile/profile');
 
@@ -120,7 +126,10 @@ test('settings and workspace details', async ({ page }) => {
   await pressButton(page, 'Workspace details');
   await captureScreen(page, 'settings/workspace-details');
   await pressButton(page, /^Time zone/);
-  await page.getByRole('dialog').getByRole('searchbox').fill('australia');
+  const searchBox = page.getByRole('dialog').getByRole('searchbox');
+  await searchBox.fill('australia');
+  // On a resize, the browser would scroll the sheet itself to keep a focused input visible.
+  await searchBox.blur();
   await captureScreen(page, 'settings/time-zone');
   await chooseOption(page, 'Perth');
   await pressButton(page, /^Delete workspace/);
@@ -138,6 +147,16 @@ test('members', async ({ page }) => {
   await pressSheetButton(page, 'Reassign open records');
   await expect(getText(page, 'Open leads')).toBeVisible();
   await captureScreen(page, 'members/reassign');
+
+  // The request never reaches the shared demo workspace.
+  await page.route(/\/reassign$/, (route) =>
+    route.fulfill({ json: { data: [{ entity: 'leads', recordCount: 120 }] } }),
+  );
+  await pressButton(page, 'New owner');
+  await chooseOption(page, 'Jonas Weber');
+  await pressButton(page, 'Reassign');
+  await expect(getText(page, 'Reassigning…')).toBeVisible();
+  await captureScreen(page, 'members/reassign-progress');
 });
 
 test('invitations', async ({ page }) => {

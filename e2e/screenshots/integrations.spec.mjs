@@ -1,4 +1,4 @@
-import { createAdminClient } from '../support/apiClient.mjs';
+import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import {
   fillField,
   getButton,
@@ -51,3 +51,28 @@ test('connecting and managing a sales tool', async ({ page, context }) => {
   await expect(getButton(page, 'Sync now: Salesforce')).toBeDisabled();
   await captureScreen(page, 'integrations/detail-offline');
 });
+
+const VALUES_BY_STATE = {
+  revoked: { status: 'error', lastErrorCode: 'ACCESS_REVOKED' },
+  syncing: {
+    syncState: 'running',
+    progress: { step: 'deals', stepIndex: 2, stepCount: 3, processedCount: 1500 },
+  },
+};
+
+// Tests share one vendor account, so these states are written into the server's responses.
+for (const [stateName, values] of Object.entries(VALUES_BY_STATE)) {
+  test(`a ${stateName} integration`, async ({ page }) => {
+    await page.route(/\/integrations\?/, async (route) => {
+      const response = await route.fetch();
+      const { data, meta } = await response.json();
+      const integrations = data.map((integration) => ({ ...integration, ...values }));
+      await route.fulfill({ response, json: { data: integrations, meta } });
+    });
+    await signIn(page, await createDemoClient('admin'));
+
+    await openSetting(page, 'Integrations');
+    await expect(getButton(page, 'Manage: HubSpot')).toBeVisible();
+    await captureScreen(page, `integrations/list-${stateName}`);
+  });
+}

@@ -1,5 +1,6 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import {
+  chooseOption,
   getButton,
   getText,
   openSetting,
@@ -26,6 +27,22 @@ test('workflow list and editor', async ({ page }) => {
   await captureScreen(page, 'workflows/action-types');
   await pressSheetButton(page, 'Create task');
   await captureScreen(page, 'workflows/action');
+});
+
+test('field action', async ({ page }) => {
+  await signIn(page, await createAdminClient());
+  await openSetting(page, 'Workflows');
+  await pressButton(page, 'Build your own');
+  await captureScreen(page, 'workflows/editor-new');
+  await pressButton(page, 'Add action');
+  await pressSheetButton(page, 'Set field');
+
+  await pressButton(page, 'Field');
+  await chooseOption(page, 'Status');
+  await captureScreen(page, 'workflows/set-status');
+  await pressButton(page, 'Field: Status');
+  await chooseOption(page, 'Phone');
+  await captureScreen(page, 'workflows/set-clearable-field');
 });
 
 test('no workflows, and a failed run', async ({ page }) => {
