@@ -19,6 +19,14 @@ export function listAuthMethods({ isConfigured, acceptsApiToken }) {
   return [isConfigured && 'oauth', acceptsApiToken && 'api_token'].filter(Boolean);
 }
 
+/** An integration exists from the first attempt to connect, even a failed one. */
+export function hasEverConnected(integration) {
+  return (
+    Boolean(integration) &&
+    (integration.status !== 'disconnected' || Boolean(integration.lastSyncAt))
+  );
+}
+
 /** Returns the `status` for ConnectionStatusPill. */
 export function getDisplayStatus({ status, syncState }) {
   return status === 'connected' && syncState !== 'idle' ? 'syncing' : status;

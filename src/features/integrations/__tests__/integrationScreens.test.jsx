@@ -54,6 +54,23 @@ test('offers Reconnect instead of Sync now after access is revoked', async () =>
   expect(screen.queryByRole('button', { name: /Sync now/ })).toBeNull();
 });
 
+test('lists a tool in use before the others', async () => {
+  await renderIntegrations();
+
+  const [firstHeading] = await screen.findAllByRole('heading', { name: /Salesforce|HubSpot/ });
+
+  expect(firstHeading).toHaveTextContent('HubSpot');
+});
+
+test('does not ask about the first import on reconnecting', async () => {
+  await renderIntegrations({ status: 'error', lastErrorCode: 'ACCESS_REVOKED' });
+
+  await pressButton('Reconnect: HubSpot');
+
+  await screen.findByRole('heading', { name: 'Reconnect HubSpot' });
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
 test('quotes the vendor’s explanation of a refusal', async () => {
   await renderIntegrations({
     status: 'error',

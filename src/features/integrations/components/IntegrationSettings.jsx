@@ -16,7 +16,7 @@ export function IntegrationSettings({ integration }) {
   const isOffline = useIsOffline();
   const { setWriteBack, isSavingWriteBack, disconnectProvider } =
     useIntegrationActions(integration);
-  const { id, provider, writeBack, stageMappings, counts } = integration;
+  const { id, provider, status, writeBack, stageMappings, counts } = integration;
   const vendor = getProviderName(provider);
   const writeBackLabel = t('writeBack.label', { vendor });
   const suggestedCount = stageMappings.filter(({ isSuggested }) => isSuggested).length;
@@ -52,14 +52,16 @@ export function IntegrationSettings({ integration }) {
         />
       </ListGroup>
       <ListGroup>
-        <ListItem
-          icon={KeyRound}
-          tone="neutral"
-          title={t('buttons.reconnect')}
-          description={t('reconnectHint')}
-          disabled={isOffline}
-          onPress={() => navigation.navigate('ConnectIntegration', { provider })}
-        />
+        {status === 'connected' && (
+          <ListItem
+            icon={KeyRound}
+            tone="neutral"
+            title={t('buttons.reconnect')}
+            description={t('reconnectHint')}
+            disabled={isOffline}
+            onPress={() => navigation.navigate('ConnectIntegration', { provider })}
+          />
+        )}
         <ListItem
           icon={Unplug}
           tone="danger"

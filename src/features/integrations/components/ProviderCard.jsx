@@ -6,6 +6,7 @@ import {
   APPEARANCE_BY_PROVIDER,
   describeCounts,
   getProviderName,
+  hasEverConnected,
   listAuthMethods,
 } from '../integrationPresentation';
 import { ConnectionHeader } from './ConnectionHeader';
@@ -41,23 +42,21 @@ function UnconnectedProviderCard({ provider, integration, setup }) {
   );
 }
 
-/**
- * @param {object} props
- * @param {object} [props.integration] It exists from the first attempt to connect, even a failed one.
- * @param {object} [props.setup] Undefined until the server has listed the providers.
- */
+/** `setup` is undefined until the server has listed the providers. */
 export function ProviderCard({ provider, integration, setup }) {
   const navigation = useNavigation();
 
-  if (!integration || (integration.status === 'disconnected' && !integration.lastSyncAt)) {
+  if (!hasEverConnected(integration)) {
     return <UnconnectedProviderCard provider={provider} integration={integration} setup={setup} />;
   }
   return (
     <Card>
       <IntegrationStatus integration={integration} />
-      <Typography variant="label" color="textSecondary">
-        {describeCounts(integration.counts)}
-      </Typography>
+      {Boolean(integration.lastSyncAt) && (
+        <Typography variant="label" color="textSecondary">
+          {describeCounts(integration.counts)}
+        </Typography>
+      )}
       <IntegrationButtons
         integration={integration}
         onManage={() => navigation.navigate('IntegrationDetail', { id: integration.id })}

@@ -20,6 +20,7 @@ import {
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { useCachedRecords } from '../../../sync/useRecordList';
 import { authorizeIntegration, connectWithApiToken } from '../api';
 import { ConnectionHeader } from '../components/ConnectionHeader';
 import { useProviderSetups } from '../hooks';
@@ -44,7 +45,7 @@ const connectionResolver = yupResolver(
   }),
 );
 
-function ConnectionForm({ provider, authMethods }) {
+function ConnectionForm({ title, provider, authMethods, isReconnection }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const { links } = usePlatform();
@@ -73,7 +74,7 @@ function ConnectionForm({ provider, authMethods }) {
 
   return (
     <FormScreen
-      title={t('connect.title', { vendor })}
+      title={title}
       form={form}
       submitLabel={t(`authMethods.${authMethod}.submit`, { vendor })}
       onSubmit={connectProvider}
@@ -87,7 +88,7 @@ function ConnectionForm({ provider, authMethods }) {
           description={t('providerDescription')}
         />
         <Typography variant="label" color="textSecondary">
-          {t('connect.explanation', { vendor })}
+          {t(isReconnection ? 'reconnect.explanation' : 'connect.explanation', { vendor })}
         </Typography>
       </Card>
       {authMethods.length > 1 && (
@@ -112,12 +113,14 @@ function ConnectionForm({ provider, authMethods }) {
           hint={t(`connect.tokenHints.${provider}`)}
         />
       )}
-      <ToggleField
-        form={form}
-        name="firstSyncRunsWorkflows"
-        label={t('connect.runsWorkflows')}
-        hint={t('connect.runsWorkflowsHint')}
-      />
+      {!isReconnection && (
+        <ToggleField
+          form={form}
+          name="firstSyncRunsWorkflows"
+          label={t('connect.runsWorkflows')}
+          hint={t('connect.runsWorkflowsHint')}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -127,7 +130,10 @@ export function ConnectIntegrationScreen({ route }) {
   const { provider } = route.params;
   const { data: setups, error, refresh } = useProviderSetups();
   const vendor = getProviderName(provider);
-  const title = t('connect.title', { vendor });
+  const isReconnection = useCachedRecords('integrations').some(
+    (integration) => integration.provider === provider && integration.lastSyncAt,
+  );
+  const title = t(isReconnection ? 'reconnect.title' : 'connect.title', { vendor });
 
   if (!setups) {
     return (
@@ -149,5 +155,12 @@ export function ConnectIntegrationScreen({ route }) {
       </Screen>
     );
   }
-  return <ConnectionForm provider={provider} authMethods={authMethods} />;
+  return (
+    <ConnectionForm
+      title={title}
+      provider={provider}
+      authMethods={authMethods}
+      isReconnection={isReconnection}
+    />
+  );
 }

@@ -5,7 +5,9 @@ import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useRecordList } from '../../../sync/useRecordList';
 import { ProviderCard } from '../components/ProviderCard';
 import { useProviderSetups } from '../hooks';
+import { hasEverConnected } from '../integrationPresentation';
 
+/** The tools in use come first, so that a failure shows without scrolling. */
 function ProviderList() {
   const { t } = useTranslation('integrations');
   const list = useRecordList('integrations');
@@ -17,17 +19,23 @@ function ProviderList() {
   if (list.error) {
     return <ErrorState error={list.error} onRetry={list.refresh} />;
   }
+
+  const findIntegration = (provider) => list.records.find((record) => record.provider === provider);
+  const providers = getEnumValues('IntegrationProvider');
+  const usedProviders = providers.filter((provider) => hasEverConnected(findIntegration(provider)));
+  const unusedProviders = providers.filter((provider) => !usedProviders.includes(provider));
+
   return (
     <ScrollContent gap="md" onRefresh={setupQuery.refresh}>
       <Typography variant="label" color="textSecondary">
         {t('explanation')}
       </Typography>
       <OfflineNotice message={t('offline')} />
-      {getEnumValues('IntegrationProvider').map((provider) => (
+      {[...usedProviders, ...unusedProviders].map((provider) => (
         <ProviderCard
           key={provider}
           provider={provider}
-          integration={list.records.find((integration) => integration.provider === provider)}
+          integration={findIntegration(provider)}
           setup={setupQuery.data?.find((setup) => setup.provider === provider)}
         />
       ))}

@@ -181,12 +181,17 @@ describe('an email action', () => {
     await pressButton(/Send template email/);
   }
 
+  async function saveTemplate(name) {
+    await fillField('Name', name);
+    await fillField('Subject', 'Hello');
+    await pressButton('Save template');
+  }
+
   test('takes the workspace’s first template once it is written', async () => {
     await renderEditor();
     await startEmailAction();
 
-    await fillField('Name', 'Warm welcome');
-    await pressButton('Save template');
+    await saveTemplate('Warm welcome');
 
     expect(
       await screen.findByRole('button', { name: /^2\. Send template email/ }),
@@ -206,8 +211,7 @@ describe('an email action', () => {
     await startEmailAction();
 
     await pressButton('Write a template');
-    await fillField('Name', 'Warm welcome');
-    await pressButton('Save template');
+    await saveTemplate('Warm welcome');
 
     expect(await screen.findByText('Warm welcome')).toBeOnTheScreen();
   });
