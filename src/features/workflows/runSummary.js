@@ -21,5 +21,5 @@ export function summarizeRuns(runs) {
       ? t('workflows:summary.fullHistory', { count: RUN_HISTORY_SIZE })
       : t('workflows:summary.runs', { count: recentCount });
   const failureText = t('workflows:summary.failures', { count: failedCount });
-  return { failedCount, text: `${runText} · ${failureText}` };
+  return { failedCount, text: failedCount > 0 ? `${runText} · ${failureText}` : runText };
 }

@@ -6,12 +6,12 @@ import { object, string } from 'yup';
 import { buildRequiredTextRule } from '../../../api/validation';
 import {
   Card,
-  DetailShimmer,
   EmptyState,
-  ErrorState,
   FormScreen,
+  QueryContent,
   RadioGroup,
   Screen,
+  ScrollContent,
   TextField,
   ToggleField,
   Typography,
@@ -128,39 +128,38 @@ function ConnectionForm({ title, provider, authMethods, isReconnection }) {
 export function ConnectIntegrationScreen({ route }) {
   const { t } = useTranslation('integrations');
   const { provider } = route.params;
-  const { data: setups, error, refresh } = useProviderSetups();
+  const query = useProviderSetups();
+  const setup = query.data?.find((candidate) => candidate.provider === provider);
+  const authMethods = setup ? listAuthMethods(setup) : [];
   const vendor = getProviderName(provider);
   const isReconnection = useCachedRecords('integrations').some(
     (integration) => integration.provider === provider && integration.lastSyncAt,
   );
   const title = t(isReconnection ? 'reconnect.title' : 'connect.title', { vendor });
 
-  if (!setups) {
+  if (authMethods.length > 0) {
     return (
-      <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={refresh} /> : <DetailShimmer />}
-      </Screen>
-    );
-  }
-
-  const authMethods = listAuthMethods(setups.find((setup) => setup.provider === provider));
-  if (authMethods.length === 0) {
-    return (
-      <Screen title={title}>
-        <EmptyState
-          {...APPEARANCE_BY_PROVIDER[provider]}
-          title={t('statuses.not_configured')}
-          message={t('notConfigured', { vendor })}
-        />
-      </Screen>
+      <ConnectionForm
+        title={title}
+        provider={provider}
+        authMethods={authMethods}
+        isReconnection={isReconnection}
+      />
     );
   }
   return (
-    <ConnectionForm
-      title={title}
-      provider={provider}
-      authMethods={authMethods}
-      isReconnection={isReconnection}
-    />
+    <Screen title={title}>
+      <ScrollContent>
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              {...APPEARANCE_BY_PROVIDER[provider]}
+              title={t('statuses.not_configured')}
+              message={t('notConfigured', { vendor })}
+            />
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
   );
 }

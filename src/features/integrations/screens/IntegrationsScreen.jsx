@@ -17,7 +17,11 @@ function ProviderList() {
     return <ListShimmer />;
   }
   if (list.error) {
-    return <ErrorState error={list.error} onRetry={list.refresh} />;
+    return (
+      <ScrollContent>
+        <ErrorState error={list.error} onRetry={list.refresh} />
+      </ScrollContent>
+    );
   }
 
   const findIntegration = (provider) => list.records.find((record) => record.provider === provider);

@@ -63,27 +63,35 @@ describe('while the server does not answer', () => {
   });
 });
 
-describe('a rejected change', () => {
+describe('a change to a deleted record', () => {
   beforeEach(async () => {
     await renderScreen(workspace, 'PendingChanges');
     workspace.server.faults.rejectNextItem('RECORD_DELETED');
+    workspace.server.records.deleteRecord(workspace.workspace.id, 'leads', lead.id);
+    await updateLead({ phone: '555 0101' });
+  });
+
+  test('stays readable', () => {
+    expect(screen.getByLabelText('Lead edited: Priya Raman')).toHaveTextContent(
+      /Phone555 0101Someone deleted this record\./,
+    );
+  });
+
+  test('offers neither Edit nor Retry', () => {
+    expect(screen.queryByRole('button', { name: /^(Edit|Retry)$/ })).toBeNull();
+  });
+});
+
+describe('a rejected change', () => {
+  beforeEach(async () => {
+    await renderScreen(workspace, 'PendingChanges');
+    workspace.server.faults.rejectNextItem('LIMIT_REACHED');
   });
 
   test('shows in the banner while online', async () => {
     await updateLead({ phone: '555 0101' });
 
     expect(screen.getByText('1 change couldn’t be saved')).toBeOnTheScreen();
-  });
-
-  test('stays readable, without Edit, after its record was deleted', async () => {
-    workspace.server.records.deleteRecord(workspace.workspace.id, 'leads', lead.id);
-
-    await updateLead({ phone: '555 0101' });
-
-    expect(screen.getByLabelText('Lead edited: Priya Raman')).toHaveTextContent(
-      /Phone555 0101Someone deleted this record\./,
-    );
-    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
   test('is sent again by Retry', async () => {

@@ -35,6 +35,7 @@ export function ChangeCard({ item, status }) {
   const { icon, title, summary, fields, editRoute } = useChangeDescription(item);
   const [retryChange] = useAction(useRecordEdits().retryItem);
   const discardChange = useChangeDiscard();
+  const canRetry = status === 'rejected' && item.error.code !== 'RECORD_DELETED';
 
   return (
     <Card role="group" aria-label={`${summary}: ${title}`}>
@@ -62,9 +63,7 @@ export function ChangeCard({ item, status }) {
           tone="danger"
           onPress={() => discardChange(item)}
         />
-        {status === 'rejected' && (
-          <ChangeButton label={t('actions.retry')} onPress={() => retryChange(item)} />
-        )}
+        {canRetry && <ChangeButton label={t('actions.retry')} onPress={() => retryChange(item)} />}
         {editRoute && canOpenScreen(editRoute.name) && (
           <ChangeButton
             label={t('actions.edit')}

@@ -52,7 +52,13 @@ function TaskInputs({ form }) {
 
   return (
     <>
-      <TextField form={form} name="body" label={t('inputs.task')} hint={t('inputs.taskHint')} />
+      <TextField
+        form={form}
+        name="body"
+        label={t('inputs.task')}
+        hint={t('inputs.taskHint')}
+        autoFocus
+      />
       <SelectField form={form} name="dueInHours" label={t('inputs.due')} options={options} />
     </>
   );
