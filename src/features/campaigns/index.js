@@ -40,7 +40,6 @@ export const campaignsFeature = {
       section: 'marketing',
       screen: 'Campaigns',
       labelKey: 'campaigns:title',
-      descriptionKey: 'campaigns:description',
       icon: Megaphone,
       permission: 'marketing.read',
     },

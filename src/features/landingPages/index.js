@@ -33,7 +33,6 @@ export const landingPagesFeature = {
       section: 'marketing',
       screen: 'LandingPages',
       labelKey: 'landingPages:title',
-      descriptionKey: 'landingPages:description',
       icon: PanelsTopLeft,
       permission: 'marketing.read',
     },

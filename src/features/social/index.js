@@ -32,7 +32,6 @@ export const socialFeature = {
       section: 'marketing',
       screen: 'SocialPosts',
       labelKey: 'social:posts.title',
-      descriptionKey: 'social:posts.description',
       icon: MessageSquareShare,
       permission: 'marketing.read',
     },
