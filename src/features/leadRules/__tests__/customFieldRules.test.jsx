@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { generateId } from '../../../utils/ids';
 import { saveLead } from '../../leads/__tests__/leadFixtures';
 
-const CUSTOM_FIELD = { id: 'region', entity: 'leads', name: 'Region', type: 'text', options: [] };
+const CUSTOM_FIELD = {
+  id: generateId(),
+  entity: 'leads',
+  name: 'Region',
+  type: 'text',
+  options: [],
+};
 const FIELD_PATH = `customFields.${CUSTOM_FIELD.id}`;
 const SCORING_RULE = { field: FIELD_PATH, operator: 'equals', value: 'North', points: 10 };
 const ROUTING_RULE = { conditionField: FIELD_PATH, conditionValue: 'North', mode: 'fixed' };
