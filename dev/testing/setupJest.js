@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync } from '@testing-library/react-native/pure';
 
 jest.mock(
@@ -5,6 +6,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+
+// The query persister throttles with a timer that cannot be cancelled. Unreferenced, it lets a
+// worker exit after its last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Testing Library's own cleanup yields to the event loop before it unmounts. A response or a timer
 // in that gap would update the app outside act().
