@@ -628,6 +628,8 @@ components:
       $ref: openapi/reports.yaml#/schemas/ReportValue
     ReportValues:
       $ref: openapi/reports.yaml#/schemas/ReportValues
+    ReportLink:
+      $ref: openapi/reports.yaml#/schemas/ReportLink
     ReportRow:
       $ref: openapi/reports.yaml#/schemas/ReportRow
     ReportSection:

@@ -57,21 +57,24 @@ schemas:
     description: By metric key.
     type: object
     additionalProperties: { $ref: '#/schemas/ReportValue' }
+  ReportLink:
+    description: One record, by `id`, or the query parameters that list several.
+    type: object
+    required: [entity]
+    properties:
+      entity: { type: string, enum: [campaigns, leads, opportunities, tickets] }
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      filters: { type: object, additionalProperties: { type: string } }
   ReportRow:
+    description: "`link` selects the row's records. A rep with leads also has a `leadLink`."
     type: object
     required: [key, label, values, link]
     properties:
       key: { type: string }
       label: { type: string }
       values: { $ref: '#/schemas/ReportValues' }
-      link:
-        description: The row's one record, by `id`, or the query parameters that list its records.
-        type: object
-        required: [entity]
-        properties:
-          entity: { type: string, enum: [campaigns, leads, opportunities, tickets] }
-          id: { $ref: 'common.yaml#/schemas/Id' }
-          filters: { type: object, additionalProperties: { type: string } }
+      link: { $ref: '#/schemas/ReportLink' }
+      leadLink: { $ref: '#/schemas/ReportLink' }
   ReportSection:
     description: One chart and its table.
     type: object

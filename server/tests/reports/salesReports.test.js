@@ -167,3 +167,14 @@ test.each([
   expect(rows).not.toHaveLength(0);
   expect(lists.map((records) => records.length)).toEqual(rows.map((row) => getCount(row.values)));
 });
+
+test('links each rep to as many leads as the row counts', async () => {
+  const [{ rows, totals }] = await loadSections(admin, 'rep-performance', { from: PERIOD.from });
+
+  const lists = await Promise.all(
+    rows.map(({ leadLink }) => (leadLink ? admin.getData('/leads', leadLink.filters) : [])),
+  );
+
+  expect(totals.leadCount).toBeGreaterThan(0);
+  expect(lists.map((leads) => leads.length)).toEqual(rows.map((row) => row.values.leadCount));
+});

@@ -10,8 +10,11 @@ import { toCalendarDate } from '../../utils/dates';
 import { downloadReportPdf, fetchReport } from './api';
 
 export function useReport({ name, entities }, period) {
+  // The dates of a named period change overnight, and its last result must stay readable offline.
+  const periodKey = period.name === 'custom' ? period : period.name;
+
   return useServerQuery({
-    queryKey: ['reports', name, period.from, period.to],
+    queryKey: ['reports', name, periodKey],
     fetchData: (api) => fetchReport(api, name, period),
     entities,
   });

@@ -2,13 +2,6 @@ import { t } from 'i18next';
 import { toDate } from '../../utils/dates';
 import { getDateFormatter } from '../../utils/intlFormatters';
 
-const SCREEN_BY_LINK_ENTITY = {
-  campaigns: 'CampaignDetail',
-  leads: 'Leads',
-  opportunities: 'Opportunities',
-  tickets: 'Tickets',
-};
-
 export function getRowLabel(section, row) {
   switch (section.key) {
     case 'month':
@@ -23,9 +16,4 @@ export function getRowLabel(section, row) {
     default:
       return row.label;
   }
-}
-
-/** @param {import('../../api/schema').components['schemas']['ReportRow']} row */
-export function getRowRoute({ link: { entity, ...params } }) {
-  return { name: SCREEN_BY_LINK_ENTITY[entity], params };
 }

@@ -42,6 +42,7 @@ async function loadOwnerRows(context, scope) {
 
 async function loadSections(context, scope) {
   const closedFilters = { status: 'won,lost', closeFrom: scope.from, closeTo: scope.to };
+  const leadFilters = { createdFrom: scope.startAt, createdBefore: scope.endAt };
   return [
     buildSection(await loadOwnerRows(context, scope), {
       key: 'owner',
@@ -50,6 +51,8 @@ async function loadSections(context, scope) {
       metricKeys: ['leadCount', 'callCount', 'wonCount', 'lostCount', 'winRate', 'wonAmount'],
       chart: { type: 'stacked', keys: ['wonAmount'] },
       buildLink: (row) => buildListLink('opportunities', { ...closedFilters, ownerId: row.key }),
+      buildLeadLink: ({ key, leadCount }) =>
+        leadCount > 0 ? buildListLink('leads', { ...leadFilters, ownerId: key }) : undefined,
     }),
   ];
 }

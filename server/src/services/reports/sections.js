@@ -20,9 +20,9 @@ export function buildListLink(entity, filters) {
 
 /**
  * @param {object[]} rows Each has `key`, `label` and the metric values; one has `isTotal`.
- * @param {object} layout `metricKeys`, `buildLink(row)` and the section's own API fields.
+ * @param {object} layout `metricKeys`, the link builders and the section's own API fields.
  */
-export function buildSection(rows, { metricKeys, buildLink, ...section }) {
+export function buildSection(rows, { metricKeys, buildLink, buildLeadLink, ...section }) {
   const totalRow = rows.find((row) => row.isTotal);
   return {
     ...section,
@@ -34,6 +34,7 @@ export function buildSection(rows, { metricKeys, buildLink, ...section }) {
         label: row.label,
         values: pick(row, metricKeys),
         link: buildLink(row),
+        leadLink: buildLeadLink?.(row),
       })),
     totals: pick(totalRow, metricKeys),
   };

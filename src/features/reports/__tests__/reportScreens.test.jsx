@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
-import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { chooseOption, openTab, pressButton } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace, registerCleanup } from '../../../../dev/testing/testWorkspace';
 
 const REPORT_NAME = 'campaign-performance';
 const REPORT_ROUTE = `GET /reports/${REPORT_NAME}`;
@@ -84,6 +85,21 @@ test('widens an empty period to all time', async () => {
   await pressButton('Show all time');
 
   await waitFor(() => expect(server.listRequests(REPORT_ROUTE).at(-1).query).toEqual({}));
+});
+
+test('shows the previous day’s result while offline', async () => {
+  const { server } = await renderReport();
+  await screen.findByLabelText('Share report');
+  await pressButton('Back');
+  server.faults.setReachable(false);
+  const nowSpy = jest.spyOn(Date, 'now').mockImplementation(() => addDays(new Date(), 1).getTime());
+  registerCleanup(() => nowSpy.mockRestore());
+
+  await openTab('More');
+  await pressButton('Reports');
+  await pressButton(/^Campaign performance/);
+
+  expect(await screen.findByLabelText('Spring sale: Open rate 50%')).toBeOnTheScreen();
 });
 
 test('offers the image but not the PDF while offline', async () => {

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
 import { Column, SectionTitle, spacing, Typography, useTheme } from '../../../design-system';
-import { getRowRoute } from '../reportRows';
+import { useOpenRow } from '../useOpenRow';
 import { ReportChart } from './ReportChart';
 import { ReportSummary } from './ReportSummary';
 import { ReportTable } from './ReportTable';
@@ -12,13 +11,8 @@ import { ReportTable } from './ReportTable';
 export function ReportContent({ report, ref }) {
   const { t } = useTranslation('reports');
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const { workspace } = useProfile();
-
-  function openRow(row) {
-    const { name, params } = getRowRoute(row);
-    navigation.push(name, params);
-  }
+  const openRow = useOpenRow();
 
   return (
     <Column
@@ -53,5 +47,5 @@ export function ReportContent({ report, ref }) {
 
 const styles = StyleSheet.create({
   // The shared image includes this padding, which the margin cancels on screen.
-  content: { margin: -spacing.sm, padding: spacing.sm },
+  content: { margin: -spacing.lg, padding: spacing.lg },
 });

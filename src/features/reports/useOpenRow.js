@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../design-system';
+
+const SCREEN_BY_LINK_ENTITY = {
+  campaigns: 'CampaignDetail',
+  leads: 'Leads',
+  opportunities: 'Opportunities',
+  tickets: 'Tickets',
+};
+
+/** Returns `openRow(row)`. It asks which list to open when a rep has both leads and closed deals. */
+export function useOpenRow() {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const { showActions } = useDialogs();
+  const openLink = ({ entity, ...params }) =>
+    navigation.push(SCREEN_BY_LINK_ENTITY[entity], params);
+
+  /** @param {import('../../api/schema').components['schemas']['ReportRow']} row */
+  return function openRow({ label, values, link, leadLink }) {
+    if (!leadLink) {
+      openLink(link);
+      return;
+    }
+
+    const closedCount = values.wonCount + values.lostCount;
+    if (closedCount === 0) {
+      openLink(leadLink);
+      return;
+    }
+
+    const actions = [
+      {
+        icon: Handshake,
+        label: t('rowLinks.closedDeals', { count: closedCount }),
+        onPress: () => openLink(link),
+      },
+      {
+        icon: Users,
+        label: t('rowLinks.leads', { count: values.leadCount }),
+        onPress: () => openLink(leadLink),
+      },
+    ];
+    showActions({ title: label, actions });
+  };
+}
