@@ -18,7 +18,9 @@ paths:
 
 schemas:
   MarketingDashboard:
-    description: The results cover campaigns that started in the last `periodDays` days.
+    description: >-
+      The results cover campaigns that started in the last `periodDays` days, today included, in the
+      workspace's time zone.
     type: object
     allOf: [{ $ref: 'campaigns.yaml#/schemas/CampaignResults' }]
     required: [periodDays, campaignCount, draftCount, scheduledCount, landingPages, recentCampaigns]

@@ -1,3 +1,6 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { beforeEach, expect, test } from 'vitest';
 import { Campaign } from '../../src/models/Campaign.js';
@@ -6,6 +9,7 @@ import { insertRecord } from '../../src/services/records/recordStore.js';
 import { runInTransaction } from '../../src/services/records/transactions.js';
 import { createTicket, updateTicket } from '../../src/services/tickets/tickets.js';
 import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
+import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { createContactFixture } from '../support/salesFixtures.js';
 
@@ -126,6 +130,25 @@ test('links each ticket row to its tickets', async () => {
   }
 
   expect(numbersByLabel).toEqual({ Low: [1], Urgent: [2], 'Ada Admin': [1], Unassigned: [2] });
+});
+
+test('covers the campaigns of the marketing dashboard in its last 90 days', async () => {
+  const today = getWorkspaceDate(admin.workspace, new Date());
+  const from = lightFormat(subDays(parseISO(today), 89), 'yyyy-MM-dd');
+  // Midnight in Los Angeles is at 07:00 or 08:00 UTC.
+  for (const [time, sentCount] of [
+    ['06:59Z', 100],
+    ['08:00Z', 7],
+  ]) {
+    await runAtInstant(Date.now(), (context) =>
+      insertRecord(context, Campaign, { name: 'Catalog', startedAt: `${from}T${time}`, sentCount }),
+    );
+  }
+
+  const { sections } = await admin.getData('/reports/campaign-performance', { from, to: today });
+  const dashboard = await admin.getData('/dashboard/marketing');
+
+  expect([sections[0].totals.sentCount, dashboard.stats.sent]).toEqual([7, 7]);
 });
 
 test('calculates campaign rates over the messages delivered by campaigns of the period', async () => {

@@ -1,12 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
-import { useCachedRecords } from '../../sync/useRecordList';
+import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
 import { useCustomFields } from '../customFields/hooks';
 import { fetchPagePreview } from './api';
 import { STANDARD_FIELDS } from './pageForm';
+
+/** An undefined `published` lists every page. */
+export function usePageList(published) {
+  const matchesRecord = useCallback(
+    (page) => published === undefined || page.published === published,
+    [published],
+  );
+  return useRecordList('landing-pages', { matchesRecord, serverFilters: { published } });
+}
 
 /** Lists the `{ value, label }` of each field that a page's form can have. */
 export function useFormFieldOptions() {

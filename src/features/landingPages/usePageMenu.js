@@ -40,15 +40,23 @@ export function usePageMenu(page) {
     });
   }
 
+  // A deletion that waits in the outbox would leave a published page online.
+  const disabledReason = page.published ? offlineReason : undefined;
+  const availability = { description: disabledReason, disabled: Boolean(disabledReason) };
   const actions = [
     page.published && {
       label: t('unpublish.action'),
       icon: EyeOff,
-      description: offlineReason,
-      disabled: Boolean(offlineReason),
       onPress: unpublishPage,
+      ...availability,
     },
-    { label: t('actions.delete'), icon: Trash, tone: 'danger', onPress: deletePage },
+    {
+      label: t('actions.delete'),
+      icon: Trash,
+      tone: 'danger',
+      onPress: deletePage,
+      ...availability,
+    },
   ];
   return () => showActions({ title: page.title, actions });
 }

@@ -1,4 +1,3 @@
-import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
 import { buildCampaignResults, COUNT_SUMS_SQL } from '../campaigns/campaignStats.js';
 import { campaignEntity } from '../campaigns/entities.js';
@@ -9,17 +8,18 @@ import { calculateRate } from '../reports/rates.js';
 const PERIOD_DAYS = 90;
 const RECENT_CAMPAIGN_COUNT = 5;
 
+/** The period is whole days in the workspace's time zone, as in the report that the totals open. */
 async function sumCampaigns(context) {
   const [{ campaignCount, draftCount, scheduledCount, ...counts }] = await queryRows(
     context,
     `SELECT count(started_at)::integer AS "campaignCount",
        (count(*) FILTER (WHERE state = 'draft'))::integer AS "draftCount",
        (count(*) FILTER (WHERE state = 'scheduled'))::integer AS "scheduledCount",
-       ${COUNT_SUMS_SQL},
-       coalesce(sum(converted_count), 0)::integer AS "convertedCount"
+       ${COUNT_SUMS_SQL}
      FROM campaigns
-     WHERE workspace_id = $workspaceId AND (started_at IS NULL OR started_at >= $periodStart)`,
-    { periodStart: subDays(new Date(), PERIOD_DAYS) },
+     WHERE workspace_id = $workspaceId AND (started_at IS NULL
+       OR timezone($timeZone, started_at)::date > timezone($timeZone, now())::date - ${PERIOD_DAYS})`,
+    { timeZone: context.workspace.timeZone },
   );
   return { campaignCount, draftCount, scheduledCount, ...buildCampaignResults(counts) };
 }

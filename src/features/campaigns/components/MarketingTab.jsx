@@ -106,25 +106,21 @@ export function MarketingTab() {
   const query = useMarketingDashboard();
   const buildLinkHandler = (screenName, params) =>
     canRead ? () => navigation.push(screenName, params) : undefined;
+  // The report's default period is the dashboard's, so its rows are the campaigns in the totals.
+  const openReport = buildLinkHandler('Report', { name: 'campaign-performance' });
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
       <QueryContent query={query}>
         {(dashboard) => (
           <>
-            <MarketingHero
-              dashboard={dashboard}
-              onPress={buildLinkHandler('Campaigns', { filters: { state: 'sent' } })}
-            />
+            <MarketingHero dashboard={dashboard} onPress={openReport} />
             {dashboard.stats.sent > 0 && (
-              <FunnelCard
-                stats={dashboard.stats}
-                onOpenStat={buildLinkHandler('Report', { name: 'campaign-performance' })}
-              />
+              <FunnelCard stats={dashboard.stats} onOpenStat={openReport} />
             )}
             <LandingPagesCard
               totals={dashboard.landingPages}
-              onPress={buildLinkHandler('LandingPages')}
+              onPress={buildLinkHandler('LandingPages', { tabKey: 'published' })}
             />
             {canRead && <CampaignLinks dashboard={dashboard} />}
           </>

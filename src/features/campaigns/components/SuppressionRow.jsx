@@ -30,7 +30,7 @@ export function SuppressionRow({ suppression, onRemove }) {
     <Card style={styles.card}>
       <IconTile {...APPEARANCE_BY_REASON[reason]} />
       <Column fill gap="xxs">
-        <Typography variant="labelStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Typography selectable variant="labelStrong">
           {email}
         </Typography>
         <Row wrap>

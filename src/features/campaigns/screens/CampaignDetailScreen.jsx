@@ -16,7 +16,7 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useRecord } from '../../../sync/useRecord';
-import { formatTimeAgo } from '../../../utils/dates';
+import { formatTimeAgo, toCalendarDate } from '../../../utils/dates';
 import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { describeDelivery } from '../campaignPresentation';
@@ -33,7 +33,9 @@ function CampaignDetail({ campaign, onRefresh }) {
   const canEdit = usePermission('marketing.edit');
   const openMenu = useCampaignMenu(campaign);
   const resultsRef = useRef(null);
-  const [shareResults] = useAction(() => files.shareViewImage(resultsRef, 'campaign-results.png'));
+  const [shareResults] = useAction(() =>
+    files.shareViewImage(resultsRef, `${t('results.fileName')} ${toCalendarDate(new Date())}.png`),
+  );
   const hasStarted = Boolean(campaign.startedAt);
   const subtitle = hasStarted
     ? describeDelivery(campaign)

@@ -1,15 +1,15 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
-import { usePermission, useProfile } from '../../../api/sessionHooks';
-import { Avatar, Button, HtmlPreview, ListItem, Screen } from '../../../design-system';
+import { usePermission } from '../../../api/sessionHooks';
+import { Button, HtmlPreview, Screen } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
+import { EmailPreviewHeader } from '../../templates/components/EmailPreviewHeader';
 import { useCampaignPreview } from '../hooks';
 import { useTestSend } from '../sendHooks';
 
 /** Takes the route parameters `subject` and `body`, so that it also shows unsaved text. */
 export function CampaignPreviewScreen({ route }) {
   const { t } = useTranslation('campaigns');
-  const { workspace } = useProfile();
   const canEdit = usePermission('marketing.edit');
   const query = useCampaignPreview(route.params);
   const [sendTest, isSendingTest] = useTestSend();
@@ -29,13 +29,7 @@ export function CampaignPreviewScreen({ route }) {
 
   return (
     <Screen title={t('preview.title')} subtitle={t('preview.subtitle')} footer={canEdit && footer}>
-      {query.data && (
-        <ListItem
-          leading={<Avatar name={workspace.name} size={36} />}
-          title={query.data.subject || t('noSubject')}
-          description={t('preview.sender', { name: workspace.name })}
-        />
-      )}
+      {query.data && <EmailPreviewHeader subject={query.data.subject || t('noSubject')} />}
       <HtmlPreview query={query} label={t('preview.label')} />
     </Screen>
   );

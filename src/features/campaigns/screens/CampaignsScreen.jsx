@@ -5,14 +5,12 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import {
   EmptyState,
   FloatingButton,
   RecordList,
   Screen,
-  spacing,
   TopTabs,
   useDialogs,
 } from '../../../design-system';
@@ -68,7 +66,6 @@ export function CampaignsScreen({ navigation, route }) {
           tabs={listCampaignTabs(campaigns, selectedKey)}
           selectedKey={selectedKey}
           onSelect={setSelectedKey}
-          style={styles.tabs}
         />
       )}
       <RecordList
@@ -83,7 +80,3 @@ export function CampaignsScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { marginBottom: spacing.xs },
-});

@@ -53,10 +53,10 @@ function SuppressionFilters({ filters, onChange }) {
   );
 }
 
-export function SuppressionsScreen({ route }) {
+export function SuppressionsScreen() {
   const { t } = useTranslation('campaigns');
   const canEdit = usePermission('marketing.edit');
-  const [filters, setFilters] = useState({ ...NO_FILTERS, ...route.params?.filters });
+  const [filters, setFilters] = useState(NO_FILTERS);
   const list = useSuppressionList(filters);
   const { addSuppression, removeSuppression } = useSuppressionActions();
 

@@ -19,8 +19,8 @@ const PUBLISHED_PAGE = {
 async function renderPublishedPage(screenName, role = 'marketer') {
   const workspace = await createTestWorkspace({ role });
   const { id } = workspace.saveRecord('landing-pages', PUBLISHED_PAGE);
-  await renderScreen(workspace, screenName, { id });
-  return workspace;
+  const app = await renderScreen(workspace, screenName, { id });
+  return { ...workspace, ...app };
 }
 
 describe('a new page', () => {
@@ -95,6 +95,16 @@ test('shares the address of a published page', async () => {
     title: 'Spring offer',
     url: PUBLISHED_PAGE.url,
   });
+});
+
+test('does not delete a published page while offline', async () => {
+  const { server, syncNow } = await renderPublishedPage('LandingPageDetail');
+  server.faults.setReachable(false);
+  await syncNow();
+
+  await pressButton('More actions');
+
+  expect(await screen.findByRole('button', { name: /^Delete/ })).toBeDisabled();
 });
 
 test('offers a manager no action that changes a page', async () => {

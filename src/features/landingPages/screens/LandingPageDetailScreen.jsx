@@ -52,6 +52,7 @@ function PageDetail({ page, onRefresh }) {
   const canEdit = usePermission('marketing.edit');
   const openMenu = usePageMenu(page);
   const openPreview = useOpenPreview();
+  const hasResults = page.published || page.views > 0 || page.submissions > 0;
   const openLeads = () =>
     navigation.push('Leads', { filters: { sourceRef: page.id, sort: 'newest' } });
 
@@ -72,11 +73,13 @@ function PageDetail({ page, onRefresh }) {
         ) : (
           <Notice tone="neutral" icon={EyeOff} message={t('detail.unpublished')} />
         )}
-        <Card>
-          <VisitFigures totals={page} variant="title" />
-        </Card>
+        {hasResults && (
+          <Card>
+            <VisitFigures totals={page} variant="title" />
+          </Card>
+        )}
         <ListGroup>
-          <ListItem icon={Users} title={t('detail.leads')} onPress={openLeads} />
+          {hasResults && <ListItem icon={Users} title={t('detail.leads')} onPress={openLeads} />}
           <ListItem
             icon={Eye}
             tone="neutral"

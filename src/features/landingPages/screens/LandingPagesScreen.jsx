@@ -1,20 +1,31 @@
 import PanelsTopLeft from 'lucide-react-native/icons/panels-top-left';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
-import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
-import { useRecordList } from '../../../sync/useRecordList';
+import { EmptyState, FloatingButton, RecordList, Screen, TopTabs } from '../../../design-system';
+import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { PageRow } from '../components/PageRow';
+import { usePageList } from '../hooks';
 
-export function LandingPagesScreen({ navigation }) {
+const FILTERS_BY_TAB_KEY = { all: {}, draft: { published: false }, published: { published: true } };
+
+/** Route parameter: `tabKey`, the tab that is selected at first. */
+export function LandingPagesScreen({ navigation, route }) {
   const { t } = useTranslation('landingPages');
   const canEdit = usePermission('marketing.edit');
-  const list = useRecordList('landing-pages');
-  const menuAction = useExportMenu('landing-pages', {}, t('title'));
+  const [selectedKey, setSelectedKey] = useState(route.params?.tabKey ?? 'all');
+  const filters = FILTERS_BY_TAB_KEY[selectedKey];
+  const pages = useCachedRecords('landing-pages');
+  const list = usePageList(filters.published);
+  const menuAction = useExportMenu('landing-pages', filters, t('title'));
 
-  const count = list.records.length;
-  const publishedCount = list.records.filter((page) => page.published).length;
+  const tabs = Object.entries(FILTERS_BY_TAB_KEY).map(([key, { published }]) => ({
+    key,
+    label: t(`tabs.${key}`),
+    count: pages.filter((page) => page.published === published).length || undefined,
+  }));
   const addAction = {
     label: t('add'),
     icon: Plus,
@@ -24,22 +35,26 @@ export function LandingPagesScreen({ navigation }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={list.total !== undefined && t('count', { count, publishedCount })}
+      subtitle={list.total !== undefined && t('count', { count: pages.length })}
       actions={[menuAction]}
     >
+      {pages.length > 0 && (
+        <TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      )}
       <RecordList
+        key={selectedKey}
         list={list}
         emptyState={
           <EmptyState
             icon={PanelsTopLeft}
-            title={t('empty.title')}
-            message={t('empty.message')}
+            title={t(`empty.${selectedKey}.title`)}
+            message={t(`empty.${selectedKey}.message`)}
             action={canEdit && addAction}
           />
         }
         renderItem={({ item }) => <PageRow page={item} />}
       />
-      {canEdit && count > 0 && <FloatingButton {...addAction} />}
+      {canEdit && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
 import {
-  Avatar,
   Card,
   HtmlPreview,
-  ListItem,
   QueryContent,
   Screen,
   ScrollContent,
@@ -12,6 +9,7 @@ import {
 } from '../../../design-system';
 import { useServerQuery } from '../../../sync/useServerQuery';
 import { previewTemplate } from '../api';
+import { EmailPreviewHeader } from '../components/EmailPreviewHeader';
 
 function SavedReplyPreview({ query }) {
   return (
@@ -30,7 +28,6 @@ function SavedReplyPreview({ query }) {
 /** Route parameter: `template`, the editor's current values. */
 export function TemplatePreviewScreen({ route }) {
   const { t } = useTranslation('templates');
-  const { workspace } = useProfile();
   const { template } = route.params;
   const query = useServerQuery({
     queryKey: ['template-preview', template],
@@ -40,13 +37,7 @@ export function TemplatePreviewScreen({ route }) {
 
   return (
     <Screen title={t('preview.title')} subtitle={t('preview.subtitle')}>
-      {Boolean(query.data?.subject) && (
-        <ListItem
-          leading={<Avatar name={workspace.name} size={36} />}
-          title={query.data.subject}
-          description={t('preview.sender', { name: workspace.name })}
-        />
-      )}
+      {Boolean(query.data?.subject) && <EmailPreviewHeader subject={query.data.subject} />}
       {template.kind === 'saved_reply' ? (
         <SavedReplyPreview query={query} />
       ) : (
