@@ -4,8 +4,12 @@ import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import Workflow from 'lucide-react-native/icons/workflow';
 
-const MAX_EXCERPT_WORD_COUNT = 10;
+const MAX_EXCERPT_WORD_COUNT = 9;
 const MERGE_FIELD_PATTERN = /\{\{ *(\w+)[^{}]*\}\}/g;
+const MARKDOWN_LINK_PATTERN = /!?\[([^[\]]*)\]\([^()]*\)/g;
+const MARKDOWN_MARKER_PATTERN = /^(#+|>|-) |\*/gm;
+// A merge field's label, such as "[First name]", counts as one word.
+const WORD_PATTERN = /(?:\[[^[\]]*\]|\S)+/g;
 
 export const APPEARANCE_BY_KIND = {
   auto_response: { icon: Reply, tone: 'info' },
@@ -29,9 +33,10 @@ export function getTemplateName({ name, subject = '', kind }) {
 }
 
 export function getTemplateExcerpt({ body }) {
-  const words = labelMergeFields(body).replace(/\*/g, '').trim().split(/\s+/);
+  const plainText = body.replace(MARKDOWN_LINK_PATTERN, '$1').replace(MARKDOWN_MARKER_PATTERN, '');
+  const words = labelMergeFields(plainText).match(WORD_PATTERN) ?? [];
   const excerpt = words.slice(0, MAX_EXCERPT_WORD_COUNT).join(' ');
-  return words.length > MAX_EXCERPT_WORD_COUNT ? `${excerpt.replace(/[.,]$/, '')}…` : excerpt;
+  return words.length > MAX_EXCERPT_WORD_COUNT ? `${excerpt.replace(/[.,:;!?]$/, '')}…` : excerpt;
 }
 
 export function compareTemplateNames(first, second) {

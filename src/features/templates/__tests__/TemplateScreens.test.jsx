@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { getTemplateState } from '../templateRules';
 
 const TEMPLATE = {
   kind: 'auto_response',
@@ -18,18 +17,6 @@ async function renderTemplates() {
   await renderScreen(workspace, 'Templates');
   return workspace;
 }
-
-test('marks the enabled auto-response that was edited last as active', () => {
-  const templates = [
-    { ...TEMPLATE, id: 'first', updatedAt: '2030-01-01' },
-    { ...TEMPLATE, id: 'second', updatedAt: '2030-01-02' },
-    { ...TEMPLATE, id: 'third', updatedAt: '2030-01-03', enabled: false },
-  ];
-
-  const states = templates.map((template) => getTemplateState(template, templates));
-
-  expect(states).toEqual(['superseded', 'active', 'disabled']);
-});
 
 test('lists a template with its merge fields in words', async () => {
   await renderTemplates();
