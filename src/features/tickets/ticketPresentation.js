@@ -3,12 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { getEnumValues } from '../../api/validation';
 import { formatDuration, formatTimeAgo } from '../../utils/dates';
-import {
-  DUE_HOURS_BY_PRIORITY,
-  TICKET_PRIORITIES,
-  TICKET_STATUSES,
-  UNRESOLVED_STATUSES,
-} from './ticketRules';
+import { DUE_HOURS_BY_PRIORITY, TICKET_PRIORITIES, TICKET_STATUSES } from './ticketRules';
 
 const DUE_WARNING_MS = 60 * 60_000;
 
@@ -65,40 +60,5 @@ export function listTypeOptions() {
   return getEnumValues('TicketType').map((value) => ({
     value,
     label: t(`tickets:types.${value}`),
-  }));
-}
-
-function sumStatusCounts({ statusCounts }, statuses) {
-  return statuses.reduce((sum, status) => sum + statusCounts[status], 0);
-}
-
-export function formatCountSummary(counts) {
-  const { overdueCount, statusCounts } = counts;
-  const unresolvedCount = sumStatusCounts(counts, UNRESOLVED_STATUSES);
-  if (unresolvedCount === 0 && statusCounts.resolved > 0) {
-    return t('tickets:list.resolvedCount', { count: statusCounts.resolved });
-  }
-
-  return [
-    t('tickets:list.unresolvedCount', { count: unresolvedCount }),
-    overdueCount > 0 && t('tickets:list.overdueCount', { count: overdueCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-// `counts` is undefined until it has loaded.
-
-export function buildAllStatusesTab(counts) {
-  const count = counts && sumStatusCounts(counts, TICKET_STATUSES);
-  return { key: 'all', label: t('tickets:list.all'), count };
-}
-
-export function listStatusTabs(counts) {
-  return TICKET_STATUSES.map((status) => ({
-    key: status,
-    status,
-    label: t(`tickets:statuses.${status}`),
-    count: status === 'resolved' ? undefined : counts?.statusCounts[status],
   }));
 }

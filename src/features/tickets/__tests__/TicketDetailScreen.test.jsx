@@ -44,6 +44,15 @@ test('shows quoted history only on request', async () => {
   expect(screen.getByText('> Your order shipped.')).toBeOnTheScreen();
 });
 
+test('shows a long subject without a line limit', async () => {
+  const subject = 'Both refrigerated pallets of our December order arrived warm';
+
+  await renderTicket({ subject });
+
+  const lineLimits = screen.getAllByText(subject).map(({ props }) => props.numberOfLines);
+  expect(lineLimits).toContain(undefined);
+});
+
 test('retries a failed reply', async () => {
   const { saveMessage, server } = await renderTicket();
   const message = await saveMessage({ deliveryStatus: 'failed' });

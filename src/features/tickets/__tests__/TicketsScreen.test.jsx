@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { fillField, openTab, pressButton } from '../../../../dev/testing/screenActions';
 import { createSupportWorkspace, getInstantInHours } from './ticketFixtures';
 
 async function renderTickets(params) {
@@ -67,6 +67,16 @@ test('searches across statuses', async () => {
   await fillField('Subject, customer or number', '#77');
 
   expect(await listSubjects()).toEqual(['Order D']);
+});
+
+test('returns to the previous tab after a search', async () => {
+  await renderTickets();
+  await openTab('Pending 1');
+  await pressButton('Search tickets');
+
+  await pressButton('Close search');
+
+  expect(await listSubjects()).toEqual(['Order C']);
 });
 
 test('creates a ticket with its first note while offline', async () => {

@@ -44,7 +44,7 @@ export function CustomerCard({ ticket, contact }) {
       <ListItem
         leading={<Avatar name={name} size={36} />}
         title={name}
-        description={[contact?.company, dealsLabel ?? contact?.email].filter(Boolean).join(' · ')}
+        description={[contact?.company, dealsLabel].filter(Boolean).join(' · ') || contact?.email}
         onPress={() => navigation.push('ContactDetail', { id: ticket.contactId })}
       />
       {openTaskCount > 0 && (

@@ -19,6 +19,9 @@ import { TicketSurvey } from './TicketSurvey';
 // The thread is not virtualized.
 const PAGE_SIZE = 30;
 
+// The screen's header cuts off a longer subject, so the thread starts with it in full.
+const MAX_HEADER_SUBJECT_LENGTH = 24;
+
 const compareOldestFirst = compareAscendingBy('at');
 
 /**
@@ -82,6 +85,11 @@ export function TicketThread({ ticket, contact }) {
       contentContainerStyle={styles.content}
       {...scrollProps}
     >
+      {ticket.subject.length > MAX_HEADER_SUBJECT_LENGTH && (
+        <Typography selectable variant="bodyStrong">
+          {ticket.subject}
+        </Typography>
+      )}
       {list.isPartial && <PartialListNotice />}
       {(list.records.length > visibleCount || list.hasMore) && (
         <Button variant="tonal" label={t('thread.showEarlier')} onPress={showEarlierMessages} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import {
+  Divider,
   RecordFallbackScreen,
   Screen,
   spacing,
@@ -40,21 +41,23 @@ function TicketDetail({ ticket }) {
           <CustomerCard ticket={ticket} contact={contact} />
         </View>
       </View>
+      <Divider />
       <TicketThread ticket={ticket} contact={contact} />
     </Screen>
   );
 }
 
 export function TicketDetailScreen({ route }) {
+  const { t } = useTranslation('tickets');
   const query = useRecord('tickets', route.params.id);
 
   if (!query.record) {
-    return <RecordFallbackScreen query={query} />;
+    return <RecordFallbackScreen title={t('ticket')} query={query} />;
   }
   return <TicketDetail key={query.record.id} ticket={query.record} />;
 }
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  customer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  customer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

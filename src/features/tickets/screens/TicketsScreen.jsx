@@ -18,7 +18,12 @@ import {
 import { useExportAction } from '../../dataTransfer/hooks';
 import { TicketPage } from '../components/TicketPage';
 import { useTicketCounts } from '../hooks';
-import { buildAllStatusesTab, formatCountSummary, listStatusTabs } from '../ticketPresentation';
+import {
+  buildAllStatusesTab,
+  formatCountSummary,
+  formatStatusCount,
+  listStatusTabs,
+} from '../ticketTabs';
 import { useTicketFilterChips } from '../useTicketFilterChips';
 
 /** Route parameter: `filters`, as for `GET /tickets`. A link and a search add an "All" tab. */
@@ -27,7 +32,8 @@ export function TicketsScreen({ route }) {
   const { showActions } = useDialogs();
   const isLinked = Boolean(route.params?.filters);
   const { status: linkedStatus, ...linkedFilters } = route.params?.filters ?? {};
-  const [selectedKey, setSelectedKey] = useState(linkedStatus);
+  const [listTabKey, setListTabKey] = useState(linkedStatus);
+  const [searchTabKey, setSearchTabKey] = useState();
   const [chipFilters, setChipFilters] = useState(linkedFilters);
   const [areFiltersVisible, setAreFiltersVisible] = useState(isLinked);
   const [isSearching, setIsSearching] = useState(false);
@@ -38,14 +44,15 @@ export function TicketsScreen({ route }) {
   const { toggles, choices, activeLabels } = useTicketFilterChips(chipFilters, setChipFilters);
   const statusTabs = listStatusTabs(counts);
   const tabs = isLinked || isSearching ? [buildAllStatusesTab(counts), ...statusTabs] : statusTabs;
+  const selectedKey = isSearching ? searchTabKey : listTabKey;
   const selectedTab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];
+  // A linked list has a back button, which leaves room for only one count.
+  const formatSubtitle = isLinked ? formatStatusCount : formatCountSummary;
   const exportAction = useExportAction('tickets', filters);
 
   function toggleSearch() {
-    if (!isSearching) {
-      setSelectedKey('all');
-    }
     setIsSearching(!isSearching);
+    setSearchTabKey(undefined);
     setSearchText('');
   }
 
@@ -81,7 +88,7 @@ export function TicketsScreen({ route }) {
   ];
 
   return (
-    <Screen title={t('title')} subtitle={counts && formatCountSummary(counts)} actions={actions}>
+    <Screen title={t('title')} subtitle={counts && formatSubtitle(counts)} actions={actions}>
       {isSearching && (
         <View style={layoutStyles.screenPadding}>
           <SearchField
@@ -105,7 +112,7 @@ export function TicketsScreen({ route }) {
       <TabPager
         tabs={tabs}
         selectedKey={selectedTab.key}
-        onSelect={setSelectedKey}
+        onSelect={isSearching ? setSearchTabKey : setListTabKey}
         renderPage={(tab) => (
           <TicketPage
             tab={tab}
