@@ -62,9 +62,10 @@ export function useConfirmedPublication() {
 
   return async function confirmAndPublish(connectionId, sendRequest) {
     const connection = getRecordView('social-connections').getRecord(connectionId);
+    const name = connection?.pageName ?? t('publish.unknownPage');
     const isConfirmed = await confirmAction({
       title: t('publish.confirmTitle'),
-      message: t('publish.confirmMessage', { name: connection.pageName }),
+      message: t('publish.confirmMessage', { name }),
       confirmLabel: t('publish.action'),
       tone: 'primary',
     });

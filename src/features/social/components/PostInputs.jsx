@@ -11,6 +11,7 @@ const MAX_BODY_LENGTH = getContractSchema('SocialPostFields.body').maxLength;
 export function PostInputs({ form, post, pageOptions }) {
   const { t } = useTranslation('social');
   const landingPages = useCachedRecords('landing-pages');
+  const hasPublishedPage = landingPages.some((page) => page.published);
   const body = useWatch({ control: form.control, name: 'body' });
   const getFieldProps = (name) => ({ form, name, label: t(`fields.${name}`) });
 
@@ -27,7 +28,7 @@ export function PostInputs({ form, post, pageOptions }) {
       <SelectField
         {...getFieldProps('landingPageId')}
         options={listLandingPageOptions(landingPages, post)}
-        hint={t('editor.landingPageHint')}
+        hint={t(hasPublishedPage ? 'editor.landingPageHint' : 'editor.noLandingPageHint')}
       />
       <DateField
         {...getFieldProps('scheduledAt')}

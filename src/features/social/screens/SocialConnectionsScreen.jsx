@@ -25,7 +25,11 @@ function ConnectionList() {
     return <ListShimmer />;
   }
   if (error) {
-    return <ErrorState error={error} onRetry={refresh} />;
+    return (
+      <ScrollContent>
+        <ErrorState error={error} onRetry={refresh} />
+      </ScrollContent>
+    );
   }
   return (
     // A new connection is listed first. The key resets the scroll position to show its page choice.

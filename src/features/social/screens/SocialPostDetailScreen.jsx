@@ -31,14 +31,16 @@ function PostResults({ post, network }) {
   const navigation = useNavigation();
   const { links } = usePlatform();
   const [openPost] = useAction(() => links.openUrl(post.externalUrl));
+  const hasLink = Boolean(post.landingPageId);
+  const openLeads = () => navigation.navigate('SocialPostLeads', { id: post.id });
 
   return (
     <ListGroup>
       <ListItem
         icon={Users}
         title={t('leads.count', { count: post.leadCount })}
-        description={t(post.landingPageId ? 'leads.description' : 'leads.noLink')}
-        onPress={() => navigation.navigate('SocialPostLeads', { id: post.id })}
+        description={t(hasLink ? 'leads.description' : 'leads.noLink')}
+        onPress={hasLink ? openLeads : undefined}
       />
       {Boolean(post.externalUrl) && (
         <ListItem

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
@@ -12,6 +12,7 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
+import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { publishPost } from '../api';
 import { PostInputs } from '../components/PostInputs';
 import { ReconnectNotice } from '../components/ReconnectNotice';
@@ -41,6 +42,7 @@ function PostEditor({ post }) {
     resolver: postResolver,
     defaultValues: getPostFormValues(post, pageOptions),
   });
+  const hasSchedule = Boolean(useWatch({ control: form.control, name: 'scheduledAt' }));
   const { recordId, saveDraft, submitDraft } = useDraftRecord('social-posts', {
     form,
     record: post,
@@ -53,7 +55,7 @@ function PostEditor({ post }) {
 
   async function savePost(values) {
     await saveDraft(toPostValues(values));
-    showSuccess(t('editor.saved'));
+    showSuccess(t(values.scheduledAt ? 'editor.savedUnscheduled' : 'editor.saved'));
     closeEditor();
   }
 
@@ -69,22 +71,26 @@ function PostEditor({ post }) {
     );
     if (isPublished) {
       closeEditor();
+    } else {
+      showSuccess(t('editor.saved'));
     }
   }
 
-  const hasSchedule = Boolean(form.watch('scheduledAt'));
+  const isScheduled = post?.status === 'scheduled';
+  const scheduleLabel = t(isScheduled ? 'editor.saveChanges' : 'schedule.action');
   const draftSubmit = { label: t('editor.saveDraft'), onSubmit: savePost };
 
   return (
     <FormScreen
       title={t(post ? 'editor.editTitle' : 'posts.add')}
       form={form}
-      submitLabel={t(hasSchedule ? 'schedule.action' : 'publish.action')}
+      submitLabel={hasSchedule ? scheduleLabel : t('publish.action')}
       onSubmit={hasSchedule ? schedulePost : publishNow}
-      secondarySubmit={post?.status === 'scheduled' ? undefined : draftSubmit}
+      secondarySubmit={isScheduled ? undefined : draftSubmit}
       disabledReason={isOffline ? t('publish.offline') : undefined}
       fieldsByErrorCode={FIELDS_BY_ERROR_CODE}
     >
+      <ConflictNotice parentId={recordId} />
       {pageOptions.length === 0 && <ReconnectNotice />}
       <PostInputs form={form} post={post} pageOptions={pageOptions} />
     </FormScreen>

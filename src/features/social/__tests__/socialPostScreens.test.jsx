@@ -2,18 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-
-async function createSocialWorkspace({ role, status = 'connected' } = {}) {
-  const workspace = await createTestWorkspace({ role });
-  const connection = workspace.saveRecord('social-connections', {
-    provider: 'meta',
-    status,
-    pageId: '104200',
-    pageName: 'Acme Supply',
-    availablePages: [],
-  });
-  return { ...workspace, connection };
-}
+import { generateId } from '../../../utils/ids';
+import { createSocialWorkspace } from './socialFixtures';
 
 async function renderPost(postValues, role) {
   const workspace = await createSocialWorkspace({ role });
@@ -26,44 +16,6 @@ async function renderPost(postValues, role) {
   await renderScreen(workspace, 'SocialPostDetail', { id: post.id });
   return { ...workspace, post };
 }
-
-test('says that the operator has not configured a network', async () => {
-  const workspace = await createSocialWorkspace();
-  workspace.server.setResponse('GET /social-providers', [
-    { provider: 'linkedin', isConfigured: false },
-  ]);
-
-  await renderScreen(workspace, 'SocialConnections');
-
-  expect(await screen.findByText(/to set up LinkedIn/)).toBeOnTheScreen();
-});
-
-test('opens the consent page to reconnect the same page', async () => {
-  const workspace = await createSocialWorkspace({ status: 'error' });
-  const { server, platform, connection } = workspace;
-  const authorizationUrl = `${server.url}/consent`;
-  server.setResponse('POST /social-authorizations', { authorizationUrl });
-  await renderScreen(workspace, 'SocialConnections');
-
-  await pressButton('Reconnect: Acme Supply');
-
-  await waitFor(() => expect(platform.links.openedUrls).toEqual([authorizationUrl]));
-  expect(server.listRequests('POST /social-authorizations')).toMatchObject([
-    { body: { provider: 'meta', connectionId: connection.id } },
-  ]);
-});
-
-test('disconnects a page after a confirmation', async () => {
-  const workspace = await createSocialWorkspace();
-  const route = `POST /social-connections/${workspace.connection.id}/disconnect`;
-  workspace.server.setResponse(route, null);
-  await renderScreen(workspace, 'SocialConnections');
-
-  await pressButton('Disconnect: Acme Supply');
-  await pressButton('Disconnect');
-
-  await waitFor(() => expect(workspace.server.listRequests(route)).toHaveLength(1));
-});
 
 test('tells a marketer without a connected page to ask an admin', async () => {
   await renderScreen(await createTestWorkspace({ role: 'marketer' }), 'SocialPosts');
@@ -148,4 +100,34 @@ test('closes without a question after a cancelled publication saved the draft', 
   await pressButton('Close');
 
   expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
+test('offers to publish a post whose page has not reached the phone', async () => {
+  await renderPost({ status: 'draft', connectionId: generateId() });
+
+  await pressButton('Publish now');
+
+  expect(await screen.findByText(/^It goes live on your page/)).toBeOnTheScreen();
+});
+
+test('offers no list of leads for a post without a link', async () => {
+  await renderPost({ status: 'published', landingPageId: null });
+
+  expect(await screen.findByText('This post links no landing page')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^0 leads/ })).toBeNull();
+});
+
+test('keeps the time of a scheduled post whose text is edited', async () => {
+  const scheduledAt = '2099-03-29T07:00:00.000Z';
+  const { server, post } = await renderPost({ status: 'scheduled', scheduledAt });
+  const route = `POST /social-posts/${post.id}/publish`;
+  server.setResponse(route, post);
+  await pressButton('Edit post');
+
+  await fillField('Text', 'Summer catalog');
+  await pressButton('Save changes');
+
+  await waitFor(() =>
+    expect(server.listRequests(route)).toMatchObject([{ body: { scheduledAt } }]),
+  );
 });
