@@ -46,8 +46,7 @@ export async function finishAuthorization({ app, params: { provider }, query }, 
   if (!flow) {
     throw new NotFoundError(`Unknown provider "${provider}"`);
   }
-  const renderResult = (page) =>
-    renderPage('authorizationPage', { ...page, appLink: flow.appLink });
+  const renderResult = (page) => renderPage('messagePage', { ...page, appLink: flow.appLink });
   response.set('Cache-Control', 'no-store');
 
   const authorization = await consumeAuthorization(provider, String(query.state));

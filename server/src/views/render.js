@@ -10,6 +10,7 @@ const readTemplate = memoize((templateName) =>
 export function renderPage(templateName, values) {
   return Mustache.render(readTemplate('pageLayout'), values, {
     content: readTemplate(templateName),
+    successIcon: readTemplate('successIcon'),
   });
 }
 

@@ -64,10 +64,10 @@ export function drawTable(document, { rowHeading, columns, rows, totals }, top, 
     style: TEXT_STYLES.label,
     backgroundColor: COLORS.background,
   };
-  const bodyRows = [
-    ...rows.map((row) => buildRow(row.label, row.values, TEXT_STYLES.body)),
-    buildRow('Overall', totals, TEXT_STYLES.bodyStrong),
-  ];
+  const bodyRows = rows.map((row) => buildRow(row.label, row.values, TEXT_STYLES.body));
+  if (rows.length > 1) {
+    bodyRows.push(buildRow('Overall', totals, TEXT_STYLES.bodyStrong));
+  }
   const layout = measureColumns(document, [headerRow, ...bodyRows]);
 
   let y = drawRow(document, headerRow, layout, top);
