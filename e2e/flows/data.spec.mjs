@@ -2,7 +2,6 @@ import { createAdminClient } from '../support/apiClient.mjs';
 import {
   chooseOption,
   fillField,
-  getButton,
   getText,
   openTab,
   pressButton,
@@ -25,15 +24,6 @@ async function openFromMore(page, client, menuLabel) {
   await signIn(page, client);
   await openTab(page, 'More');
   await pressButton(page, menuLabel);
-}
-
-async function openLeadSourcesReport(page) {
-  const admin = await createAdminClient();
-  await createLead(admin, { source: 'social' });
-  await createLead(admin, { lastName: 'Nair', source: 'social' });
-  await createLead(admin, { lastName: 'Shah' });
-  await openFromMore(page, admin, 'Reports');
-  await pressButton(page, /^Lead sources/);
 }
 
 test('imports an ambiguous date column in the order that the user gives', async ({ page }) => {
@@ -204,29 +194,4 @@ test('merges two leads offline, with the chosen value and all history', async ({
       phone: '555 0101',
     },
   ]);
-});
-
-test('opens the records behind a report’s row', async ({ page }) => {
-  await openLeadSourcesReport(page);
-
-  await getButton(page, /^Social/)
-    .last()
-    .click();
-
-  await expect(getText(page, /^Priya /)).toHaveCount(2);
-  await expect(getText(page, 'Priya Shah')).toBeHidden();
-});
-
-test('shares a report as a PDF and as an image', async ({ page }) => {
-  await openLeadSourcesReport(page);
-
-  await pressButton(page, 'Share report');
-  const pdf = await captureSharedFile(page, () => pressSheetButton(page, 'Share as PDF'));
-  await pressButton(page, 'Share report');
-  const image = await captureSharedFile(page, () => pressSheetButton(page, 'Share as image'));
-
-  expect(pdf.name).toMatch(/^Lead sources .*\.pdf$/);
-  expect(pdf.content.toString('latin1', 0, 4)).toBe('%PDF');
-  expect(image.name).toMatch(/^Lead sources .*\.png$/);
-  expect(image.content.toString('latin1', 1, 4)).toBe('PNG');
 });

@@ -9,6 +9,7 @@ import {
   fillField,
   getButton,
   getText,
+  openSetting,
   openTab,
   pressButton,
   pressSheetButton,
@@ -41,9 +42,7 @@ async function openTicket(page, status) {
 
 async function openNewTemplate(page, admin, kindName) {
   await signIn(page, admin);
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings/);
-  await pressButton(page, /^Email templates/);
+  await openSetting(page, /^Email templates/);
   await pressButton(page, 'Add a template');
   await pressSheetButton(page, kindName);
 }

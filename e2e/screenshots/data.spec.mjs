@@ -1,7 +1,5 @@
-import { writeFile } from 'node:fs/promises';
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import {
-  chooseOption,
   getButton,
   getText,
   openTab,
@@ -10,45 +8,10 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { captureSharedFile, chooseCsvFile } from '../support/files.mjs';
+import { chooseCsvFile } from '../support/files.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
 const LONG_COMPANY = 'Hohenberg-Wittgenstein International Freight and Warehousing';
-const REPORT_TITLES = [
-  'Win rate',
-  'Rep performance',
-  'Lead sources',
-  'Ticket resolution',
-  'Campaign performance',
-];
-const SHARED_IMAGE_URL = new URL('../../screenshots/data/shared-report.png', import.meta.url);
-
-test('reports', async ({ page }) => {
-  await signIn(page, await createDemoClient('admin'));
-  await openTab(page, 'More');
-  await pressButton(page, 'Reports');
-  await captureScreen(page, 'data/reports');
-
-  for (const title of REPORT_TITLES) {
-    const screenshotName = `data/report-${title.toLowerCase().replace(' ', '-')}`;
-    await pressButton(page, new RegExp(`^${title}`));
-    await expect(getButton(page, 'Share report')).toBeVisible();
-    await captureScreen(page, screenshotName);
-    await getText(page, 'Overall').last().scrollIntoViewIfNeeded();
-    await captureScreen(page, `${screenshotName}-table`);
-    await pressButton(page, 'Back');
-  }
-
-  await pressButton(page, /^Win rate/);
-  await pressButton(page, 'Share report');
-  await captureScreen(page, 'data/report-share');
-  const image = await captureSharedFile(page, () => pressSheetButton(page, 'Share as image'));
-  await writeFile(SHARED_IMAGE_URL, image.content);
-  await pressButton(page, /^Period/);
-  await chooseOption(page, 'Custom dates');
-  await expect(getButton(page, 'Show report')).toBeVisible();
-  await captureScreen(page, 'data/report-dates');
-});
 
 test('custom fields', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
@@ -71,13 +34,6 @@ test('empty states, import and merge', async ({ page }) => {
   await admin.createRecord('custom-fields', { entity: 'leads', name: 'Renewal', type: 'date' });
   await signIn(page, admin);
   await openTab(page, 'More');
-  await pressButton(page, 'Reports');
-  await pressButton(page, /^Win rate/);
-  await expect(getButton(page, 'Show all time')).toBeVisible();
-  await captureScreen(page, 'data/report-empty');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
-
   await pressButton(page, 'Import');
   await chooseCsvFile(page, 'empty.csv', ['Name,Email']);
   await expect(page.getByRole('alert')).toBeVisible();

@@ -59,6 +59,9 @@ test('campaigns', async ({ page }) => {
   await captureWhenVisible(getText(page, 'Opened “Winter product update”'), 'lead-timeline');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Converted: 0');
+  await captureWhenVisible(getText(page, 'Nobody so far'), 'recipients-empty');
+  await pressButton(page, 'Back');
   await pressButton(page, /^View the email/);
   await captureWhenVisible(page.getByTitle('Email preview'), 'email-preview');
   await pressButton(page, 'Back');
@@ -78,6 +81,8 @@ test('campaigns', async ({ page }) => {
 
   await openSuppressions(page);
   await captureWhenVisible(getText(page, /@/), 'suppressions');
+  await pressButton(page, 'Add an address');
+  await captureWhenVisible(getButton(page, 'Add to list'), 'suppression-prompt');
 });
 
 test('sending and failed campaigns', async ({ page }) => {

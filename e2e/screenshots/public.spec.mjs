@@ -49,6 +49,27 @@ test('landing page', async ({ page }) => {
   await captureScreen(page, 'public/not-found');
 });
 
+test('landing page with custom fields and no content', async ({ page }) => {
+  const admin = await createAdminClient();
+  const fields = ['email'];
+  for (const values of [
+    { name: 'Industry', type: 'choice', options: ['Hotels', 'Retail'] },
+    { name: 'Visit on', type: 'date' },
+  ]) {
+    const field = await admin.createRecord('custom-fields', { entity: 'leads', ...values });
+    fields.push(`customFields.${field.id}`);
+  }
+  const { id } = await admin.createRecord('landing-pages', {
+    title: 'Open day',
+    slug: 'open-day',
+    fields: [...fields, 'message'],
+  });
+  const { url } = await admin.sendRequest('POST', `/landing-pages/${id}/publish`);
+
+  await page.goto(url);
+  await captureScreen(page, 'public/landing-page-fields');
+});
+
 test('campaign email and unsubscribe page', async ({ page }) => {
   const admin = await createAdminClient();
   await admin.sendRequest('PATCH', `/workspaces/${admin.workspace.id}`, {

@@ -1,10 +1,28 @@
+import { openMenuPath } from '../support/accounts.mjs';
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { getButton, getText, openTab, openSetting, pressButton, signIn } from '../support/app.mjs';
+import {
+  fillField,
+  getButton,
+  getText,
+  openSetting,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { answerConsentPage, grantAccess, returnToApp } from '../support/vendors.mjs';
 
-test('connecting social pages', async ({ page }) => {
+/** The vendor mocks accept every post, so this state is set in the response. */
+async function markPostsFailed(route) {
+  const response = await route.fetch();
+  const body = await response.json();
+  const failure = { status: 'failed', lastErrorCode: 'OUTCOME_UNKNOWN' };
+  const data = body.data.map((post) => ({ ...post, ...failure }));
+  await route.fulfill({ response, json: { ...body, data } });
+}
+
+test('connecting social pages and the first post', async ({ page }) => {
   await signIn(page, await createAdminClient());
   await openSetting(page, 'Social pages');
   await expect(getText(page, 'No pages yet')).toBeVisible();
@@ -16,15 +34,41 @@ test('connecting social pages', async ({ page }) => {
   await pressButton(page, 'Connect this page');
   await expect(getText(page, 'Connected')).toBeVisible();
 
-  await returnToApp(page, await answerConsentPage(page, /^LinkedIn/, 'Deny'));
+  const browserPage = await answerConsentPage(page, /^LinkedIn/, 'Deny');
+  await expect(getText(browserPage, 'Back to Tercet')).toBeVisible();
+  await captureScreen(browserPage, 'public/authorization-denied');
+  await returnToApp(page, browserPage);
   await expect(getText(page, 'Access to LinkedIn was not granted.')).toBeVisible();
   await captureScreen(page, 'social/connections');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Social posts');
+  await captureScreen(page, 'social/posts-empty');
+  await pressButton(page, 'New post');
+  await captureScreen(page, 'social/post-editor-empty');
+  await fillField(page, 'Text', 'Our new warehouse opens on Monday.');
+  await pressButton(page, 'Publish now');
+  await expect(getText(page, 'Publish this post?')).toBeVisible();
+  await captureScreen(page, 'social/post-confirmation');
+  await pressSheetButton(page, 'Publish now');
+  await expect(getText(page, 'Published')).toBeVisible();
+  await captureScreen(page, 'social/post-without-link');
+});
+
+test('a failed post', async ({ page }) => {
+  await page.route((url) => url.pathname === '/social-posts', markPostsFailed);
+  await signIn(page, await createDemoClient('marketer'));
+
+  await openMenuPath(page, 'Social posts', /Meet the warehouse crew/);
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'social/post-failed');
 });
 
 test('social posts', async ({ page }) => {
   await signIn(page, await createDemoClient('marketer'));
-  await openTab(page, 'More');
-  await pressButton(page, 'Social posts');
+  await openMenuPath(page, 'Social posts');
   await expect(getText(page, 'Published')).toBeVisible();
   await captureScreen(page, 'social/posts');
 

@@ -4,6 +4,7 @@ import {
   fillField,
   getButton,
   getText,
+  openSetting,
   openTab,
   pressButton,
   pressSheetButton,
@@ -16,16 +17,12 @@ import { sendInboundMail, waitForMail } from '../support/mail.mjs';
 const LONG_NAME = 'Maximiliana Wolkenstein-Featherstonehaugh de la Cruz Okonkwo';
 const LONG_SUBJECT = 'Both refrigerated pallets of our December standing order arrived warm';
 
-async function openTemplates(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings/);
-  await pressButton(page, /^Email templates/);
-}
-
 test('support dashboard, ticket list and thread', async ({ page }) => {
   await signIn(page, await createDemoClient('agent'));
   await expect(getButton(page, /^Open tickets/)).toBeVisible();
   await captureScreen(page, 'tickets/dashboard');
+  await getButton(page, /^Low: /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tickets/dashboard-priorities');
   await pressButton(page, /^Customer satisfaction/);
   await expect(getText(page, 'They arrived the next morning.')).toBeAttached();
   await captureScreen(page, 'tickets/survey-answers');
@@ -45,6 +42,9 @@ test('support dashboard, ticket list and thread', async ({ page }) => {
   await captureScreen(page, 'tickets/list');
   await getText(page, 'Pallet arrived damaged').click();
   await captureScreen(page, 'tickets/detail');
+  await pressButton(page, 'Status: Open');
+  await captureScreen(page, 'tickets/status-choices');
+  await chooseOption(page, /^Open/);
   await pressButton(page, 'Saved replies');
   await captureScreen(page, 'tickets/saved-replies');
   await chooseOption(page, 'Delivery times');
@@ -102,8 +102,14 @@ test('empty states, the ticket form and long text', async ({ page }) => {
   await pressSheetButton(page, 'Not now');
   await pressButton(page, 'Back');
 
-  await openTemplates(page);
+  await openSetting(page, /^Email templates/);
   await captureScreen(page, 'templates/list-empty');
+  await pressButton(page, 'Add a template');
+  await captureScreen(page, 'templates/kinds');
+  await pressSheetButton(page, 'Saved reply');
+  await pressButton(page, 'Preview');
+  await expect(getText(page, 'Hi Alex,')).toBeVisible();
+  await captureScreen(page, 'templates/saved-reply-preview');
 });
 
 test('templates and the email composer', async ({ page }) => {
@@ -119,7 +125,7 @@ test('templates and the email composer', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
-  await openTemplates(page);
+  await openSetting(page, /^Email templates/);
   await captureScreen(page, 'templates/list');
   await getText(page, 'How did we do?').click();
   await captureScreen(page, 'templates/form');
