@@ -189,5 +189,6 @@ test('a deal with long names, lost offline', async ({ page, context }) => {
   await pressSheetButton(page, 'Mark lost');
   await captureScreen(page, 'sales/deal-lost');
   await pressButton(page, 'Email');
+  await expect(getText(page, 'Deal lost')).not.toBeInViewport();
   await captureScreen(page, 'sales/email-no-address');
 });

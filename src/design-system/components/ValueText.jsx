@@ -2,15 +2,13 @@ import { insertBreakOpportunities } from '../../utils/lineBreaks';
 import { useCopyText } from '../hooks/useCopyText';
 import { Typography } from './Typography';
 
-const MAX_WORD_LENGTH_BY_VARIANT = { title: 14 };
-
 /**
  * Typography for a `value` that the user can copy with a long press. A long email address or URL
  * wraps at its punctuation.
  */
 export function ValueText({ value, isCopyable = true, ...textProps }) {
   const copyText = useCopyText();
-  const text = insertBreakOpportunities(value, MAX_WORD_LENGTH_BY_VARIANT[textProps.variant]);
+  const text = insertBreakOpportunities(value);
 
   // The system's selection would also copy the invisible characters.
   const copyProps =

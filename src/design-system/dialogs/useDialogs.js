@@ -1,5 +1,6 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useContext, useMemo } from 'react';
+import { insertBreakOpportunities } from '../../utils/lineBreaks';
 import { ActionList } from './ActionList';
 import { ChoiceList, MultipleChoiceList } from './ChoiceList';
 import { Confirmation } from './Confirmation';
@@ -17,7 +18,12 @@ export function useDialogs() {
   return useMemo(() => {
     /** `content` is a component that also receives `closeSheet(result)`. */
     function showSheet(content, { title, subtitle, ...contentProps }) {
-      return openSheet({ title, subtitle, content, contentProps });
+      return openSheet({
+        title: title && insertBreakOpportunities(title),
+        subtitle,
+        content,
+        contentProps,
+      });
     }
 
     return {

@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconButton, ListGroup, ListItem, SyncMarker } from '../../../design-system';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { usePhoneCall } from '../../activities/usePhoneCall';
 
 export const ContactRow = memo(function ContactRow({ contact }) {
@@ -10,13 +11,14 @@ export const ContactRow = memo(function ContactRow({ contact }) {
   const navigation = useNavigation();
   const { id, name, company, email, phone } = contact;
   const { startCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+  const detail = [company, email, phone].find((text) => text && text !== name);
 
   return (
     <ListGroup>
       <ListItem
         leading={<Avatar name={name} />}
-        title={name}
-        description={company || email || phone}
+        title={insertBreakOpportunities(name)}
+        details={detail ? [detail] : []}
         trailing={<SyncMarker record={contact} />}
         control={
           Boolean(phone) && (

@@ -33,7 +33,7 @@ function ContactIdentity({ contact }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <ValueText role="heading" variant="title" value={name} />
+        <ValueText role="heading" variant={name === email ? 'heading' : 'title'} value={name} />
         {Boolean(subtitle) && subtitle !== name && (
           <ValueText variant="label" color="textSecondary" value={subtitle} />
         )}

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 
 const PUBLISHED_PAGE = {
   title: 'Spring offer',
@@ -110,6 +111,6 @@ test('does not delete a published page while offline', async () => {
 test('offers a manager no action that changes a page', async () => {
   await renderPublishedPage('LandingPageDetail', 'manager');
 
-  expect(await screen.findByText(PUBLISHED_PAGE.url)).toBeOnTheScreen();
+  expect(await screen.findByText(insertBreakOpportunities(PUBLISHED_PAGE.url))).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Edit page|More actions/ })).toBeNull();
 });

@@ -12,6 +12,7 @@ import {
   Typography,
   useAction,
   useCopyText,
+  ValueText,
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 
@@ -29,7 +30,7 @@ export function PageAddressCard({ page: { title, url } }) {
         <Typography variant="label" color="textTertiary">
           {t('address.title')}
         </Typography>
-        <Typography selectable>{url}</Typography>
+        <ValueText value={url} />
       </Column>
       <Row wrap>
         <Button

@@ -5,13 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Avatar,
   Chip,
   ChipGroup,
-  FieldFrame,
   FormScreen,
-  ListGroup,
-  ListItem,
   RecordFallbackScreen,
   TextField,
   useCloseEditor,
@@ -20,7 +16,7 @@ import {
 } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { DraftAttachmentChips } from '../components/AttachmentList';
-import { MissingEmailNotice } from '../components/MissingEmailNotice';
+import { RecipientField } from '../components/RecipientField';
 import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../hooks';
 import { useEmailForm } from '../useEmailForm';
 import { useMessageDraft } from '../useMessageDraft';
@@ -79,22 +75,10 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
       disabledReason={isOffline && t('compose.offline')}
       onSubmit={sendEmail}
     >
-      <FieldFrame label={t('compose.recipient')}>
-        {recipient.email ? (
-          <ListGroup>
-            <ListItem
-              leading={<Avatar name={recipient.name} size={36} />}
-              title={recipient.name}
-              details={[recipient.email]}
-            />
-          </ListGroup>
-        ) : (
-          <MissingEmailNotice
-            recipient={recipient}
-            formScreen={parent.parentType === 'lead' ? 'LeadForm' : 'ContactForm'}
-          />
-        )}
-      </FieldFrame>
+      <RecipientField
+        recipient={recipient}
+        formScreen={parent.parentType === 'lead' ? 'LeadForm' : 'ContactForm'}
+      />
       <TextField
         form={form}
         name="subject"

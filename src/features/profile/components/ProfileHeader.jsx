@@ -1,5 +1,5 @@
 import { useProfile } from '../../../api/sessionHooks';
-import { Avatar, Column, Row, Typography } from '../../../design-system';
+import { Avatar, Column, Row, Typography, ValueText } from '../../../design-system';
 
 export function ProfileHeader() {
   const { displayName, email } = useProfile().user;
@@ -9,9 +9,7 @@ export function ProfileHeader() {
       <Avatar name={displayName} size={60} />
       <Column fill>
         <Typography variant="heading">{displayName}</Typography>
-        <Typography variant="label" color="textSecondary" selectable>
-          {email}
-        </Typography>
+        <ValueText variant="label" color="textSecondary" value={email} />
       </Column>
     </Row>
   );

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { Avatar, ListItem } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { formatMoney } from '../../../utils/money';
 
 const PRESENTATION_BY_ENTITY = {
@@ -40,14 +41,15 @@ export function ResultRow({ recordType, record, onSelect }) {
   const contactName = useCachedRecord('contacts', record.contactId)?.name ?? record.contactName;
   const { isPerson, tone, listDetails } = PRESENTATION_BY_ENTITY[recordType.entity];
   const title = recordType.getTitle(record);
+  const detail = listDetails(record, { currency, contactName }).filter(Boolean).join(' · ');
 
   return (
     <ListItem
       leading={isPerson && <Avatar name={title} size={36} />}
       icon={recordType.icon}
       tone={tone}
-      title={title}
-      description={listDetails(record, { currency, contactName }).filter(Boolean).join(' · ')}
+      title={insertBreakOpportunities(title)}
+      details={detail ? [detail] : []}
       onPress={() => onSelect(recordType, record)}
     />
   );

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { Button, Card, Typography, useCopyText } from '../../../design-system';
+import { Button, Card, Typography, useCopyText, ValueText } from '../../../design-system';
 
 export function ForwardingInstructions({ closeSheet }) {
   const { t } = useTranslation('settings');
@@ -17,9 +17,7 @@ export function ForwardingInstructions({ closeSheet }) {
     <>
       <Typography color="textSecondary">{t('forwarding.instructions')}</Typography>
       <Card>
-        <Typography variant="bodyStrong" color="primary" selectable>
-          {supportAddress}
-        </Typography>
+        <ValueText variant="bodyStrong" color="primary" value={supportAddress} />
       </Card>
       <Typography color="textSecondary">{t('forwarding.check')}</Typography>
       <Button icon={Copy} label={t('forwarding.copy')} onPress={copyAddress} />

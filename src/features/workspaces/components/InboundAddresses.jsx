@@ -10,6 +10,7 @@ import {
   spacing,
   Typography,
   useCopyText,
+  ValueText,
 } from '../../../design-system';
 
 /** @param {{ field: 'supportAddress' | 'captureAddress' }} props */
@@ -23,9 +24,7 @@ function AddressRow({ field }) {
     <Row style={styles.row}>
       <Column fill gap="xxs">
         <Typography variant="bodyStrong">{label}</Typography>
-        <Typography variant="label" color="textSecondary" selectable>
-          {address}
-        </Typography>
+        <ValueText variant="label" color="textSecondary" value={address} />
         <Typography variant="caption" color="textTertiary">
           {t(`addresses.${field}.hint`)}
         </Typography>
