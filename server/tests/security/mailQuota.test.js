@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
-import { beforeEach, describe, expect, test } from 'vitest';
+import supertest from 'supertest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../src/config/settings.js';
 import { Workspace } from '../../src/models/Workspace.js';
 import { startCampaignIfDue } from '../../src/services/campaigns/campaignLifecycle.js';
@@ -25,6 +26,7 @@ import {
 } from '../support/marketingFixtures.js';
 import { readError } from '../support/responses.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
+import { startServerProcess } from '../support/serverProcess.js';
 import { postRegistration, readSession, waitForCode } from '../support/sessionFixtures.js';
 import { queryWorkspace } from '../support/syncFixtures.js';
 import { mailRecorder } from '../support/testServer.js';
@@ -67,8 +69,8 @@ async function postLeadMessage(client = admin) {
   return postMessage(client, 'lead', await createLeadFixture(client, { email: generateEmail() }));
 }
 
-function postInvitation() {
-  return admin.http.post('/invitations').send({ email: generateEmail(), role: 'rep' });
+function postInvitation(http = admin.http) {
+  return http.post('/invitations').send({ email: generateEmail(), role: 'rep' });
 }
 
 function postTestSend() {
@@ -113,10 +115,15 @@ describe('mail that a member sends', () => {
     expect(await readError(postMessage(admin, 'ticket', ticket))).toEqual(MAIL_LIMIT_REACHED);
   });
 
-  test('accepts exactly the remaining count among concurrent requests', async () => {
+  test('accepts exactly the remaining count of concurrent requests to two processes', async () => {
+    const otherServer = await startServerProcess('api');
+    onTestFinished(() => otherServer.stopProcess());
+    const otherHttp = supertest.agent(otherServer.url).auth(admin.accessToken, { type: 'bearer' });
     await setRemainingQuota(5);
 
-    const responses = await Promise.all(range(20).map(postInvitation));
+    const responses = await Promise.all(
+      range(10).flatMap(() => [postInvitation(otherHttp), postInvitation()]),
+    );
 
     expect(responses.filter((response) => response.ok)).toHaveLength(5);
   });
