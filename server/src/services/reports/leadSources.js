@@ -1,7 +1,13 @@
 import { OPEN_LEAD_STATUSES } from '../leads/leadStatus.js';
 import { queryRows } from '../records/transactions.js';
 import { calculateRate } from './rates.js';
-import { buildListLink, buildPeriodSql, buildSection, OWNER_SQL } from './sections.js';
+import {
+  buildCountSql,
+  buildListLink,
+  buildPeriodSql,
+  buildSection,
+  OWNER_SQL,
+} from './sections.js';
 
 const LABEL_BY_SOURCE = {
   web_form: 'Web form',
@@ -16,12 +22,16 @@ const LABEL_BY_SOURCE = {
 async function loadSourceRows(context, scope) {
   const rows = await queryRows(
     context,
-    `SELECT source AS key, grouping(source) = 1 AS "isTotal", count(*)::integer AS "leadCount",
-       count(*) FILTER (WHERE status = ANY($openStatuses))::integer AS "openLeadCount",
-       count(*) FILTER (WHERE status = 'disqualified')::integer AS "disqualifiedCount",
-       count(*) FILTER (WHERE status = 'converted')::integer AS "convertedCount"
-     FROM leads
-     WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${buildPeriodSql('created_at')}
+    `WITH counts AS (
+       SELECT source, status, count(*) AS record_count FROM leads
+       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${buildPeriodSql('created_at')}
+       GROUP BY source, status
+     )
+     SELECT source AS key, grouping(source) = 1 AS "isTotal", ${buildCountSql()} AS "leadCount",
+       ${buildCountSql('status = ANY($openStatuses)')} AS "openLeadCount",
+       ${buildCountSql("status = 'disqualified'")} AS "disqualifiedCount",
+       ${buildCountSql("status = 'converted'")} AS "convertedCount"
+     FROM counts
      GROUP BY ROLLUP (source)
      ORDER BY "leadCount" DESC, source`,
     { ...scope, openStatuses: OPEN_LEAD_STATUSES },

@@ -1,35 +1,44 @@
 import { listRolesWithPermission } from '../access/permissions.js';
 import { queryRows } from '../records/transactions.js';
 import { calculateWinRate } from './rates.js';
-import { buildListLink, buildPeriodSql, buildSection, CLOSED_IN_PERIOD_SQL } from './sections.js';
+import {
+  buildCountSql,
+  buildListLink,
+  buildPeriodSql,
+  buildSection,
+  CLOSED_IN_PERIOD_SQL,
+} from './sections.js';
 
 /** Every active rep has a row; other owners have one when they have a figure in the period. */
 async function loadOwnerRows(context, scope) {
   const rows = await queryRows(
     context,
-    `WITH entries (owner_id, kind, amount) AS (
-       SELECT owner_id, status, amount FROM opportunities
+    `WITH entries (owner_id, kind, record_count, amount) AS (
+       SELECT owner_id, status, count(*), sum(amount) FROM opportunities
        WHERE workspace_id = $workspaceId AND ${CLOSED_IN_PERIOD_SQL}
+       GROUP BY owner_id, status
        UNION ALL
-       SELECT owner_id, 'lead', 0 FROM leads
+       SELECT owner_id, 'lead', count(*), 0 FROM leads
        WHERE workspace_id = $workspaceId AND owner_id IS NOT NULL
          AND ${buildPeriodSql('created_at')}
+       GROUP BY owner_id
        UNION ALL
-       SELECT by_member_id, 'call', 0 FROM activities
+       SELECT by_member_id, 'call', count(*), 0 FROM activities
        WHERE workspace_id = $workspaceId AND kind = 'call' AND ${buildPeriodSql('at')}
-         AND by_member_id IN (
-           SELECT id FROM members WHERE workspace_id = $workspaceId AND role = ANY($salesRoles)
-         )
+       GROUP BY by_member_id
+       HAVING by_member_id IN (
+         SELECT id FROM members WHERE workspace_id = $workspaceId AND role = ANY($salesRoles)
+       )
        UNION ALL
-       SELECT id, 'member', 0 FROM members
+       SELECT id, 'member', 0, 0 FROM members
        WHERE workspace_id = $workspaceId AND active AND role = 'rep'
      )
      SELECT coalesce(owner_id::text, 'none') AS key, grouping(owner_id) = 1 AS "isTotal",
        coalesce(min(display_name), 'Unassigned') AS label,
-       count(*) FILTER (WHERE kind = 'lead')::integer AS "leadCount",
-       count(*) FILTER (WHERE kind = 'call')::integer AS "callCount",
-       count(*) FILTER (WHERE kind = 'won')::integer AS "wonCount",
-       count(*) FILTER (WHERE kind = 'lost')::integer AS "lostCount",
+       ${buildCountSql("kind = 'lead'")} AS "leadCount",
+       ${buildCountSql("kind = 'call'")} AS "callCount",
+       ${buildCountSql("kind = 'won'")} AS "wonCount",
+       ${buildCountSql("kind = 'lost'")} AS "lostCount",
        coalesce(sum(amount) FILTER (WHERE kind = 'won'), 0.00) AS "wonAmount"
      FROM entries
      LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = owner_id

@@ -13,6 +13,14 @@ export function buildPeriodSql(instantColumn) {
     AND ${instantColumn} < coalesce($endAt::timestamptz, 'infinity')`;
 }
 
+/**
+ * Sums `record_count` over rows that a plain GROUP BY has already reduced. ROLLUP over the records
+ * themselves evaluates every aggregate twice for each record, and cannot aggregate in parallel.
+ */
+export function buildCountSql(conditionSql = 'true') {
+  return `coalesce(sum(record_count) FILTER (WHERE ${conditionSql}), 0)::integer`;
+}
+
 /** `GET /{entity}` with the link's `filters` lists exactly the records behind a row. */
 export function buildListLink(entity, filters) {
   return { entity, filters: omitBy(filters, isNil) };

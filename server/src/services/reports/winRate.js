@@ -1,20 +1,32 @@
 import { queryRows } from '../records/transactions.js';
 import { calculateWinRate } from './rates.js';
-import { buildListLink, buildSection, CLOSED_IN_PERIOD_SQL, OWNER_SQL } from './sections.js';
+import {
+  buildCountSql,
+  buildListLink,
+  buildSection,
+  CLOSED_IN_PERIOD_SQL,
+  OWNER_SQL,
+} from './sections.js';
 
 /** `closeFrom` and `closeTo` are the part of the month that is within the period. */
 async function loadMonthRows(context, scope) {
   const rows = await queryRows(
     context,
-    `SELECT to_char(first_day, 'YYYY-MM') AS key, to_char(first_day, 'FMMonth YYYY') AS label,
+    `WITH days AS (
+       SELECT date_trunc('month', close_date::timestamp) AS first_day, status,
+         count(*) AS record_count, sum(amount) AS amount
+       FROM opportunities
+       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
+       GROUP BY close_date, status
+     )
+     SELECT to_char(first_day, 'YYYY-MM') AS key, to_char(first_day, 'FMMonth YYYY') AS label,
        grouping(first_day) = 1 AS "isTotal",
        greatest(first_day::date, $from::date) AS "closeFrom",
        least((first_day + interval '1 month')::date - 1, $to::date) AS "closeTo",
-       count(*) FILTER (WHERE status = 'won')::integer AS "wonCount",
-       count(*) FILTER (WHERE status = 'lost')::integer AS "lostCount",
+       ${buildCountSql("status = 'won'")} AS "wonCount",
+       ${buildCountSql("status = 'lost'")} AS "lostCount",
        coalesce(sum(amount) FILTER (WHERE status = 'won'), 0.00) AS "wonAmount"
-     FROM opportunities, date_trunc('month', close_date::timestamp) AS first_day
-     WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
+     FROM days
      GROUP BY ROLLUP (first_day)
      ORDER BY first_day DESC`,
     scope,
@@ -26,12 +38,16 @@ async function loadMonthRows(context, scope) {
 function loadLostReasonRows(context, scope) {
   return queryRows(
     context,
-    `SELECT lower(lost_reason) AS key, mode() WITHIN GROUP (ORDER BY lost_reason) AS label,
-       grouping(lower(lost_reason)) = 1 AS "isTotal",
-       count(*)::integer AS "lostCount", coalesce(sum(amount), 0.00) AS "lostAmount"
-     FROM opportunities
-     WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
-       AND status = 'lost'
+    `WITH spellings AS (
+       SELECT lost_reason, count(*) AS record_count, sum(amount) AS amount FROM opportunities
+       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
+         AND status = 'lost'
+       GROUP BY lost_reason
+     )
+     SELECT lower(lost_reason) AS key, grouping(lower(lost_reason)) = 1 AS "isTotal",
+       (array_agg(lost_reason ORDER BY record_count DESC, lost_reason))[1] AS label,
+       ${buildCountSql()} AS "lostCount", coalesce(sum(amount), 0.00) AS "lostAmount"
+     FROM spellings
      GROUP BY ROLLUP (lower(lost_reason))
      ORDER BY "lostCount" DESC, "lostAmount" DESC, key`,
     scope,
