@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
+import { getRowValues, loadSections } from '../support/reportFixtures.js';
 import {
   buildConversionItem,
   createLeadFixture,
@@ -95,12 +96,12 @@ function calculateLeadValues(leads) {
   };
 }
 
-async function loadSections(client, reportName, period) {
-  return (await client.getData(`/reports/${reportName}`, period)).sections;
-}
-
-function getRowValues(section, rowKey) {
-  return section.rows.find((row) => row.key === rowKey).values;
+function calculateRepValues(leads, deals) {
+  return {
+    ...calculateDealValues(deals),
+    leadCount: leads.length,
+    callCount: filterSamples(leads, 'status', 'contacted').length,
+  };
 }
 
 test('totals the opportunities that closed in the period', async () => {
@@ -126,6 +127,26 @@ test('groups lost reasons without regard to case', async () => {
   });
 });
 
+test('labels a lost reason with its most frequent spelling', async () => {
+  const client = await createAdminClient();
+  for (const lostReason of ['PRICE', 'Price', 'Price', 'price']) {
+    await createOpportunityFixture(client, { status: 'lost', lostReason });
+  }
+
+  const [, reasons] = await loadSections(client, 'win-rate');
+
+  expect(reasons.rows).toMatchObject([{ label: 'Price' }]);
+});
+
+test.each([
+  ['lead-sources', calculateLeadValues(LEADS)],
+  ['rep-performance', calculateRepValues(LEADS, DEALS)],
+])("totals every rep's records in the %s report", async (reportName, expectedTotals) => {
+  const [section] = await loadSections(admin, reportName);
+
+  expect(section.totals).toEqual(expectedTotals);
+});
+
 test.each(['web_form', 'email', 'social'])('counts the leads of source %s', async (source) => {
   const [sources] = await loadSections(admin, 'lead-sources');
 
@@ -137,11 +158,10 @@ test.each([0, 1])('calculates the performance of rep %i', async (ownerIndex) => 
   const [owners] = await loadSections(admin, 'rep-performance');
 
   const leads = filterSamples(LEADS, 'ownerIndex', ownerIndex);
-  expect(getRowValues(owners, reps[ownerIndex].member.id)).toEqual({
-    ...calculateDealValues(filterSamples(DEALS, 'ownerIndex', ownerIndex)),
-    leadCount: leads.length,
-    callCount: filterSamples(leads, 'status', 'contacted').length,
-  });
+  const deals = filterSamples(DEALS, 'ownerIndex', ownerIndex);
+  expect(getRowValues(owners, reps[ownerIndex].member.id)).toEqual(
+    calculateRepValues(leads, deals),
+  );
 });
 
 test.each([
