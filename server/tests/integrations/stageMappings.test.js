@@ -10,7 +10,8 @@ test.each(SALES_PROVIDERS)('suggests a stage for each open %s stage', async (pro
   expect(stageMappings).toMatchObject(stages.map(({ id }) => ({ stageId: id, isSuggested: true })));
 });
 
-test('moves imported deals to a newly mapped stage, and writes nothing back', async () => {
+/** Imports a deal with write-back on, and then maps its vendor stage to the last Tercet stage. */
+async function remapDealStage() {
   const { admin, account, addDeal, connectWithWriteBack, updateSettings } =
     await createSalesScenario('hubspot');
   const deal = addDeal();
@@ -20,9 +21,24 @@ test('moves imported deals to a newly mapped stage, and writes nothing back', as
   const { stageMappings } = await updateSettings({
     stageMappings: [{ externalId: deal.stageId, stageId }],
   });
+  return { admin, account, stageId, stageMappings };
+}
+
+test('marks a chosen mapping as no longer suggested', async () => {
+  const { stageId, stageMappings } = await remapDealStage();
 
   expect(stageMappings[0]).toMatchObject({ stageId, isSuggested: false });
+});
+
+test('moves imported deals to a newly mapped stage', async () => {
+  const { admin, stageId } = await remapDealStage();
+
   expect(await admin.getData('/opportunities')).toMatchObject([{ stageId }]);
+});
+
+test('writes nothing back after a change of mapping', async () => {
+  const { account } = await remapDealStage();
+
   expect(account.writeCount).toBe(0);
 });
 

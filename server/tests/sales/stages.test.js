@@ -21,10 +21,16 @@ test('appends a new stage', async () => {
   expect((await admin.getData('/stages')).at(-1).name).toBe('Contract');
 });
 
-test('renames and reorders a stage', async () => {
-  await admin.updateRecord('stages', stages[0], { name: 'Review', order: 9 });
+test('renames a stage', async () => {
+  const stage = await admin.updateRecord('stages', stages[0], { name: 'Review' });
 
-  expect((await admin.getData('/stages')).at(-1).name).toBe('Review');
+  expect(stage.name).toBe('Review');
+});
+
+test('reorders a stage', async () => {
+  await admin.updateRecord('stages', stages[0], { order: 9 });
+
+  expect((await admin.getData('/stages')).at(-1).id).toBe(stages[0].id);
 });
 
 test.each([
