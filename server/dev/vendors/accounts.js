@@ -17,9 +17,9 @@ export class MockAccount {
   requests = [];
   refreshCount = 0;
   #faults = [];
-  #minSerialByTokenKind = { access: 0, refresh: 0, api: 0 };
+  #minSerialByTokenKind = { access: 0, refresh: 0, api: 0, shortLived: 0 };
 
-  /** @param {'access' | 'refresh' | 'api'} kind */
+  /** @param {'access' | 'refresh' | 'api' | 'shortLived'} kind */
   issueToken(kind) {
     return `${this.id}.${kind}.${generateSerial()}`;
   }
@@ -42,7 +42,7 @@ export class MockAccount {
   /**
    * Fails the next request for which `matchesRequest` is true. A "lost_response" applies the
    * request and then drops the connection.
-   * @param {'burst_limit' | 'quota' | 'outage' | 'lost_response'} kind
+   * @param {'burst_limit' | 'quota' | 'forbidden' | 'outage' | 'lost_response'} kind
    */
   injectFault(kind, matchesRequest = () => true) {
     this.#faults.push({ kind, matchesRequest });

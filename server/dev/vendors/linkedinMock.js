@@ -4,6 +4,7 @@ import { generateSerial, requireAccount } from './accounts.js';
 import { APP_CREDENTIALS } from './oauthServer.js';
 import { SocialAccount } from './socialAccount.js';
 
+const AD_ACCOUNT_PAGE_SIZE = 100;
 const FORM_ID = 3162;
 const FORM_URN = `urn:li:versionedLeadGenForm:(urn:li:leadGenForm:${FORM_ID},1)`;
 
@@ -43,6 +44,7 @@ const FAILURES = {
     'TOO_MANY_REQUESTS',
     'Resource level throttle limit for calls to this resource is reached.',
   ),
+  forbidden: buildFailure(403, 'ACCESS_DENIED', 'Not enough permissions to access this resource'),
   outage: buildFailure(500, 'INTERNAL_SERVER_ERROR', 'Internal Server Error'),
 };
 
@@ -73,12 +75,15 @@ function readOrganization({ account, params }, response) {
 }
 
 /** Each organization has one ad account, with the same number. */
-function listAdAccounts({ account }, response) {
-  const elements = account.pages.map(({ id }) => ({
+function listAdAccounts({ account, query }, response) {
+  const offset = Number(query.pageToken ?? 0);
+  const nextOffset = offset + AD_ACCOUNT_PAGE_SIZE;
+  const nextPageToken = nextOffset < account.pages.length ? String(nextOffset) : undefined;
+  const elements = account.pages.slice(offset, nextOffset).map(({ id }) => ({
     id: Number(id),
     reference: `urn:li:organization:${id}`,
   }));
-  response.json({ elements, metadata: {} });
+  response.json({ elements, metadata: { nextPageToken } });
 }
 
 async function passesChallenge(webhookUrl) {

@@ -20,6 +20,7 @@ const FAILURES = {
     80005,
     'There have been too many leadgen api calls to this Page account.',
   ),
+  forbidden: buildFailure(400, 283, 'Requires pages_manage_ads permission to manage the object'),
   outage: buildFailure(
     500,
     2,
@@ -100,6 +101,8 @@ function buildWebhookRequest(lead, secret) {
 export const metaMock = {
   name: 'Facebook',
   apiPath: '/meta',
+  // The mock's API refuses a short-lived token, so a client that skips the exchange fails.
+  codeTokenKind: 'shortLived',
   createAccount: () => new SocialAccount(),
   buildTokenResponse: ({ access_token }) => ({ access_token, token_type: 'bearer' }),
   buildWebhookRequest,

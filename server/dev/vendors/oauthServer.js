@@ -31,7 +31,8 @@ function matchesGrant({ requiresPkce }, grant, { redirect_uri, code_verifier = '
 
 /**
  * Serves /authorize, /consent and /token for one vendor.
- * @param {{ name: string, usesBasicAuth?: boolean, requiresPkce?: boolean, buildTokenResponse: Function }} mock
+ * @param {object} mock Has `name` and `buildTokenResponse`, and can have `usesBasicAuth`,
+ *   `requiresPkce`, and `codeTokenKind`, the kind of token that an authorization code yields.
  */
 export function createOAuthRouter(mock, accounts, origin) {
   const grantsByCode = new Map();
@@ -67,7 +68,7 @@ export function createOAuthRouter(mock, accounts, origin) {
 
   function redeemGrant(parameters) {
     if (parameters.grant_type === 'fb_exchange_token') {
-      return findAccountByToken(accounts, parameters.fb_exchange_token, ['access']);
+      return findAccountByToken(accounts, parameters.fb_exchange_token, ['shortLived']);
     }
     return parameters.code ? redeemCode(parameters) : redeemRefreshToken(parameters.refresh_token);
   }
@@ -81,8 +82,9 @@ export function createOAuthRouter(mock, accounts, origin) {
         .json({ error: 'invalid_grant', error_description: 'expired access/refresh token' });
       return;
     }
+    const { codeTokenKind = 'access' } = mock;
     const tokens = {
-      access_token: account.issueToken('access'),
+      access_token: account.issueToken(parameters.code ? codeTokenKind : 'access'),
       refresh_token: account.issueToken('refresh'),
     };
     response.json(mock.buildTokenResponse(tokens, account.apiUrl ?? origin));

@@ -118,7 +118,7 @@ function saveCollection({ account, body }, response) {
 
 function describeOrganization({ account }, response) {
   const features = {
-    defaultCurrencyIsoCode: account.currency,
+    defaultCurrencyIsoCode: account.isMultiCurrency ? null : account.currency,
     multiCurrency: account.isMultiCurrency,
   };
   response.json({ orgId: `00D${account.id}`, name: account.name, features });

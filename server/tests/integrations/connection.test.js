@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { Integration } from '../../src/models/Integration.js';
 import { OAuthState } from '../../src/models/OAuthState.js';
+import { encryptJson } from '../../src/services/vendors/encryption.js';
 import { addMemberClient } from '../support/accountFixtures.js';
 import { createHttpClient, readData } from '../support/apiClient.js';
 import { dependencies, vendorMocks } from '../support/testServer.js';
@@ -15,13 +16,10 @@ function removeAppCredentials(provider) {
 }
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
-  test('connects through OAuth and links back to the app', async () => {
-    const { account, requestAuthorization, waitForSync } = await createSalesScenario(provider);
+  test('connects through OAuth', async () => {
+    const { connectAccount } = await createSalesScenario(provider);
 
-    const page = await createHttpClient().get(await answerConsent(requestAuthorization(), account));
-
-    expect(page.text).toContain('href="tercet://integrations"');
-    expect(await waitForSync()).toMatchObject({
+    expect(await connectAccount()).toMatchObject({
       status: 'connected',
       authMethod: 'oauth',
       lastError: null,
@@ -136,6 +134,23 @@ test.each(['salesforce', 'pipedrive'])(
   },
 );
 
+test('links the callback page back to the app', async () => {
+  const { account, requestAuthorization } = await createSalesScenario('hubspot');
+
+  const page = await createHttpClient().get(await answerConsent(requestAuthorization(), account));
+
+  expect(page.text).toContain('href="tercet://integrations"');
+});
+
+test('requires a reconnect when the stored credentials cannot be decrypted', async () => {
+  const { connectAccount, runSync } = await createSalesScenario('hubspot');
+  const { id } = await connectAccount();
+  const encryptedCredentials = encryptJson({ workspaceId: 'another workspace' }, {});
+  await Integration.update({ encryptedCredentials }, { where: { id } });
+
+  expect(await runSync()).toMatchObject({ lastErrorCode: 'ACCESS_REVOKED', nextSyncAt: null });
+});
+
 test('accepts a state only once', async () => {
   const { account, requestAuthorization } = await createSalesScenario('hubspot');
   const callbackPath = await answerConsent(requestAuthorization(), account);
@@ -171,13 +186,19 @@ test('reports a declined consent in the synced record', async () => {
   });
 });
 
-test('reports a provider that the operator has not configured', async () => {
-  const { admin, requestAuthorization } = await createSalesScenario('salesforce');
+test('refuses to authorize a provider without app credentials', async () => {
+  const { requestAuthorization } = await createSalesScenario('salesforce');
   removeAppCredentials('salesforce');
 
   const response = await requestAuthorization();
 
   expect(response.body.error.code).toBe('PROVIDER_NOT_CONFIGURED');
+});
+
+test('lists a provider without app credentials as not configured', async () => {
+  const { admin } = await createSalesScenario('salesforce');
+  removeAppCredentials('salesforce');
+
   expect(await admin.getData('/integration-providers')).toContainEqual({
     provider: 'salesforce',
     isConfigured: false,
@@ -185,9 +206,8 @@ test('reports a provider that the operator has not configured', async () => {
   });
 });
 
-test('erases the credentials and keeps the records on disconnect', async () => {
-  const { admin, addDeal, connectAccount, buildPath } = await createSalesScenario('hubspot');
-  addDeal();
+test('erases the credentials on disconnect', async () => {
+  const { admin, connectAccount, buildPath } = await createSalesScenario('hubspot');
   const { id } = await connectAccount();
 
   await admin.http.post(await buildPath('/disconnect'));
@@ -198,6 +218,15 @@ test('erases the credentials and keeps the records on disconnect', async () => {
     encryptedCredentials: null,
     nextSyncAt: null,
   });
+});
+
+test('keeps the imported records on disconnect', async () => {
+  const { admin, addDeal, connectAccount, buildPath } = await createSalesScenario('hubspot');
+  addDeal();
+  await connectAccount();
+
+  await readData(admin.http.post(await buildPath('/disconnect')));
+
   expect(await admin.getData('/opportunities')).toHaveLength(1);
 });
 

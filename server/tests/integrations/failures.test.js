@@ -100,16 +100,19 @@ test('repeats an interrupted create whose result no import has found', async () 
   expect(account.deals).toMatchObject([{ title: 'Racking' }]);
 });
 
-test.each(['hubspot', 'pipedrive'])('waits out the %s burst limit', async (provider) => {
-  const { account, addDeal, connectAccount } = await createSalesScenario(provider);
-  addDeal();
-  account.injectFault('burst_limit', (request) => request.includes('/deals'));
+test.each(['hubspot', 'pipedrive'])(
+  'retries a request after the %s burst limit',
+  async (provider) => {
+    const { account, addDeal, connectAccount } = await createSalesScenario(provider);
+    addDeal();
+    account.injectFault('burst_limit', (request) => request.includes('/deals'));
 
-  expect(await connectAccount()).toMatchObject({
-    lastErrorCode: null,
-    counts: { opportunities: 1 },
-  });
-});
+    expect(await connectAccount()).toMatchObject({
+      lastErrorCode: null,
+      counts: { opportunities: 1 },
+    });
+  },
+);
 
 test("reads past HubSpot's 10,000-result search cap when all records share a timestamp", async () => {
   const account = vendorMocks.hubspot.createAccount();

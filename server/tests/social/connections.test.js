@@ -78,6 +78,20 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   });
 });
 
+test('subscribes to a LinkedIn ad account on the second page of the search', async () => {
+  const { admin, account, authorizeAccount } = await createSocialScenario('linkedin');
+  range(100).forEach((index) => account.addPage(`Branch ${index}`));
+  const { id, availablePages } = await authorizeAccount();
+
+  await admin.http
+    .post(`/social-connections/${id}/page`)
+    .send({ pageId: availablePages.at(-1).id });
+
+  expect(account.subscriptions.filter(({ leadType }) => leadType === 'SPONSORED')).toMatchObject([
+    { owner: { sponsoredAccount: `urn:li:sponsoredAccount:${account.pages.at(-1).id}` } },
+  ]);
+});
+
 test('lets only an admin connect', async () => {
   const { admin } = await createSocialScenario('meta');
   const marketer = await addMemberClient(admin, 'marketer');

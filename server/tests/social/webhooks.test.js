@@ -38,6 +38,15 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
       sourceRef: captureSourceId,
     });
     expect(note).toContain('This quarter');
+  });
+
+  test("sets the capture source's lastLeadAt", async () => {
+    const { admin, connectPage, addLead, deliverLead } = await createSocialScenario(provider);
+    const { captureSourceId } = await connectPage();
+
+    await deliverLead(addLead());
+
+    const { lead } = await waitForLead(admin);
     expect(await admin.getData(`/capture-sources/${captureSourceId}`)).toMatchObject({
       lastLeadAt: lead.createdAt,
     });
@@ -105,6 +114,18 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     await scenario.authorizeAccount({ connectionId: id });
 
     await expect.poll(() => scenario.admin.getData('/leads')).toHaveLength(1);
+  });
+
+  test('marks the connection when it lacks the permission to read a lead', async () => {
+    const scenario = await createSocialScenario(provider);
+    await scenario.connectPage();
+    scenario.account.injectFault('forbidden');
+
+    await scenario.deliverLead(scenario.addLead());
+
+    await expect
+      .poll(scenario.getConnection)
+      .toMatchObject({ status: 'error', lastErrorCode: 'PERMISSION_DENIED' });
   });
 
   test('fetches the lead later after a rate limit', async () => {

@@ -23,7 +23,7 @@ async function findOrCreateIntegration(context, provider) {
 }
 
 /** Another account's ids name other records, so the integration and its links are replaced. */
-async function findIntegrationForAccount(context, provider, account) {
+async function resolveIntegrationForAccount(context, provider, account) {
   const integration = await findOrCreateIntegration(context, provider);
   if (integration.accountId === null || integration.accountId === account.id) {
     return integration;
@@ -38,7 +38,7 @@ async function connectIntegration(context, vendors, { provider, credentials, ...
   const account = await vendor.getAccount(createVendorApi(vendor, vendors[provider], credentials));
 
   return runInTransaction(context, async (saveContext) => {
-    const integration = await findIntegrationForAccount(saveContext, provider, account);
+    const integration = await resolveIntegrationForAccount(saveContext, provider, account);
     await saveIntegration(saveContext, integration, {
       ...values,
       ...CLEARED_FAILURE,

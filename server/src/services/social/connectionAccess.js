@@ -23,7 +23,11 @@ export function isAccessFailure({ lastErrorCode }) {
   return lastErrorCode === 'ACCESS_REVOKED' || lastErrorCode === 'PERMISSION_DENIED';
 }
 
-export async function markConnectionFailed(context, { id }, failure) {
-  const values = { ...failure, status: 'error' };
+/** Does nothing unless the connection's status is still "connected". */
+export async function updateActiveConnection(context, { id }, values) {
   await updateRecords(context, SocialConnection, { id, status: 'connected' }, values);
+}
+
+export function markConnectionFailed(context, connection, failure) {
+  return updateActiveConnection(context, connection, { ...failure, status: 'error' });
 }

@@ -7,7 +7,12 @@ import { findRecord, getRecord, insertRecord, updateRecords } from '../records/r
 import { queryRows, runInTransaction } from '../records/transactions.js';
 import { SOCIAL_VENDORS } from '../vendors/socialVendors.js';
 import { CLEARED_FAILURE, describeFailure } from '../vendors/vendorErrors.js';
-import { createConnectionApi, isAccessFailure, markConnectionFailed } from './connectionAccess.js';
+import {
+  createConnectionApi,
+  isAccessFailure,
+  markConnectionFailed,
+  updateActiveConnection,
+} from './connectionAccess.js';
 import { prepareLeadFields } from './leadFields.js';
 import { SOCIAL_QUEUE_NAME } from './queueName.js';
 
@@ -64,12 +69,7 @@ async function captureEventOnce(context, { event, connection, fields }) {
     fields,
   );
   if (connection.lastErrorCode) {
-    await updateRecords(
-      context,
-      SocialConnection,
-      { id: connection.id, status: 'connected' },
-      CLEARED_FAILURE,
-    );
+    await updateActiveConnection(context, connection, CLEARED_FAILURE);
   }
 }
 
@@ -84,12 +84,7 @@ async function postponeEvent(context, { event, connection, failure }) {
   if (isAccessFailure(failure)) {
     await markConnectionFailed(context, connection, failure);
   } else {
-    await updateRecords(
-      context,
-      SocialConnection,
-      { id: connection.id, status: 'connected' },
-      failure,
-    );
+    await updateActiveConnection(context, connection, failure);
   }
 }
 

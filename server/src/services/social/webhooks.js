@@ -27,7 +27,7 @@ export function answerWebhookChallenge(vendors, provider, query) {
 
 function parseLeadEvents(vendor, rawBody) {
   try {
-    return vendor.listLeadEvents(JSON.parse(rawBody));
+    return vendor.parseLeadEvents(rawBody.toString());
   } catch {
     throw new ValidationError(
       'VALIDATION_FAILED',

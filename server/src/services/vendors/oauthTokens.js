@@ -24,3 +24,7 @@ export async function requestTokensWithBasicAuth({ tokenUrl, clientId, clientSec
 export function toCredentials(tokens) {
   return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token };
 }
+
+export async function requestCredentials(vendorSettings, grant) {
+  return toCredentials(await requestTokens(vendorSettings, grant));
+}

@@ -6,7 +6,8 @@ import { salesforceVendor } from './salesforce/vendor.js';
  * What a sales tool's client adds to a Vendor (vendorApi.js). Each function takes a CallApi first.
  * @typedef {object} SalesVendor
  * @property {boolean} acceptsApiToken
- * @property {Function} getAccount Returns `{ id, name, currency, isSingleCurrency }`.
+ * @property {Function} getAccount Returns `{ id, name, currency, isSingleCurrency }`. `currency`
+ *   can be null when every deal names its own.
  * @property {Function} listOwners Returns `{ externalId, email }` for each user.
  * @property {Function} listStages Returns `{ externalId, name, status, probability, pipelineId,
  *   pipelineName }` for each stage, in order.

@@ -15,7 +15,7 @@ import { metaVendor } from './meta/vendor.js';
  * @property {(vendorSettings: object, query: object) => string | object | null} answerChallenge
  *   Returns null for an invalid challenge.
  * @property {(vendorSettings: object, rawBody: Buffer, headers: object) => boolean} isSignatureValid
- * @property {(payload: object) => { ownerId: string, externalId: string, eventKey: string }[]} listLeadEvents
+ * @property {(bodyText: string) => { ownerId: string, externalId: string, eventKey: string }[]} parseLeadEvents
  *   `eventKey` is the same for a redelivered event.
  */
 

@@ -2,6 +2,7 @@ import { delay } from 'es-toolkit';
 import { updateRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { decryptJson, encryptJson } from './encryption.js';
+import { VendorError } from './vendorErrors.js';
 
 /**
  * What every vendor's client provides.
@@ -84,6 +85,15 @@ export function createVendorApi(vendor, vendorSettings, initialCredentials, save
   };
 }
 
+/** Only a reconnect replaces credentials that were stored under another ENCRYPTION_KEY. */
+function decryptCredentials(context, encryptedCredentials) {
+  try {
+    return decryptJson(context, encryptedCredentials);
+  } catch {
+    throw new VendorError('ACCESS_REVOKED', 'ENCRYPTION_KEY cannot decrypt the stored credentials');
+  }
+}
+
 /** Returns the CallApi for a `model` row that has `encryptedCredentials`. */
 export function createStoredVendorApi(context, { model, record, vendor, vendorSettings }) {
   let { encryptedCredentials } = record;
@@ -97,6 +107,6 @@ export function createStoredVendorApi(context, { model, record, vendor, vendorSe
     );
   }
 
-  const credentials = decryptJson(context, encryptedCredentials);
+  const credentials = decryptCredentials(context, encryptedCredentials);
   return createVendorApi(vendor, vendorSettings, credentials, saveCredentials);
 }

@@ -1,4 +1,4 @@
-import { requestTokens, toCredentials } from '../oauthTokens.js';
+import { requestCredentials } from '../oauthTokens.js';
 import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
 import { readDelayMs, sendVendorRequest } from '../vendorHttp.js';
 import * as reader from './reader.js';
@@ -13,10 +13,6 @@ function buildError({ status, headers, body }) {
     body?.message ?? `HTTP ${status}`,
     readDelayMs(headers, 'retry-after') ?? DELAY_MS_BY_POLICY[body?.policyName],
   );
-}
-
-async function requestCredentials(vendorSettings, grant) {
-  return toCredentials(await requestTokens(vendorSettings, grant));
 }
 
 async function sendRequest({ apiUrl }, { accessToken, apiToken }, path, request) {

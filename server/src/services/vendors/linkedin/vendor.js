@@ -1,4 +1,4 @@
-import { requestTokens, toCredentials } from '../oauthTokens.js';
+import { requestCredentials } from '../oauthTokens.js';
 import { sendVendorRequest } from '../vendorHttp.js';
 import * as leads from './leads.js';
 import * as webhook from './webhook.js';
@@ -7,10 +7,6 @@ const PAGE_SIZE = 25;
 
 // The reserved characters of the "little text" format. A "#" that starts a hashtag stays one.
 const RESERVED_CHARACTER_PATTERN = /[\\|{}@[\]()<>*_~]|(?<=\S)#|#(?!\p{L})/gu;
-
-async function requestCredentials(vendorSettings, grant) {
-  return toCredentials(await requestTokens(vendorSettings, grant));
-}
 
 /** Returns `{ body, headers }`, because a new entity's id arrives in a header. */
 function sendRequest({ apiUrl, apiVersion }, { accessToken }, path, request) {

@@ -20,7 +20,8 @@ export function isSignatureValid({ clientSecret }, rawBody, headers) {
 }
 
 /** A member who submits a form again reuses the response URN, with a new `occurredAt`. */
-export function listLeadEvents({ type, leadAction, owner, leadGenFormResponse, occurredAt }) {
+export function parseLeadEvents(bodyText) {
+  const { type, leadAction, owner, leadGenFormResponse, occurredAt } = JSON.parse(bodyText);
   if (type !== 'LEAD_ACTION' || leadAction !== 'CREATED') {
     return [];
   }

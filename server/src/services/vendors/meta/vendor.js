@@ -1,31 +1,13 @@
 import { calculateHmacHex } from '../../auth/signatures.js';
-import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
 import { sendVendorRequest } from '../vendorHttp.js';
+import { buildGraphError } from './graphErrors.js';
 import * as webhook from './webhook.js';
-
-// The Graph API answers most failures with HTTP 400, and tells them apart by `error.code`.
-const GRAPH_CODES_BY_ERROR_CODE = {
-  ACCESS_REVOKED: [102, 190],
-  PERMISSION_DENIED: [10, 200],
-  VENDOR_RATE_LIMITED: [4, 17, 32, 613, 80001, 80005],
-  VENDOR_UNAVAILABLE: [1, 2],
-};
 
 const PLATFORM_NAMES = { fb: 'Facebook', ig: 'Instagram' };
 
-function buildError({ status, body }) {
-  const code = Object.keys(GRAPH_CODES_BY_ERROR_CODE).find((errorCode) =>
-    GRAPH_CODES_BY_ERROR_CODE[errorCode].includes(body?.error?.code),
-  );
-  return new VendorError(
-    code ?? getErrorCodeForStatus(status),
-    body?.error?.message ?? `HTTP ${status}`,
-  );
-}
-
 async function requestAccessToken({ tokenUrl, clientId, clientSecret }, parameters) {
   const query = { ...parameters, client_id: clientId, client_secret: clientSecret };
-  const { body } = await sendVendorRequest(tokenUrl, { query }, buildError);
+  const { body } = await sendVendorRequest(tokenUrl, { query }, buildGraphError);
   return body.access_token;
 }
 
@@ -46,7 +28,7 @@ async function sendRequest({ apiUrl, clientSecret }, { accessToken }, path, requ
   const { body } = await sendVendorRequest(
     apiUrl + path,
     { ...request, headers, query },
-    buildError,
+    buildGraphError,
   );
   return body;
 }

@@ -1,5 +1,7 @@
 import { calculateHmacHex, matchesSecret } from '../../auth/signatures.js';
 
+const NUMERIC_ID_PATTERN = /("(?:leadgen_id|page_id)"\s*:\s*)(\d+)/g;
+
 export function answerChallenge({ verifyToken }, query) {
   const isValid =
     query['hub.mode'] === 'subscribe' && matchesSecret(query['hub.verify_token'], verifyToken);
@@ -11,8 +13,9 @@ export function isSignatureValid({ clientSecret }, rawBody, headers) {
   return matchesSecret(headers['x-hub-signature-256'], expectedSignature);
 }
 
-/** Ids arrive as strings or as numbers. */
-export function listLeadEvents({ entry = [] }) {
+/** Ids arrive as strings or as numbers. Numbers are quoted first, because JSON.parse rounds long ones. */
+export function parseLeadEvents(bodyText) {
+  const { entry = [] } = JSON.parse(bodyText.replace(NUMERIC_ID_PATTERN, '$1"$2"'));
   return entry
     .flatMap(({ changes = [] }) => changes)
     .filter((change) => change.field === 'leadgen')
