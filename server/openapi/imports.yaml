@@ -27,8 +27,8 @@ paths:
       description: >-
         Creates a draft, which is deleted after 24 hours unless it is started. Fails with
         FILE_REQUIRED, FILE_TOO_LARGE (50 MB, or an XLSX that unpacks to over 250 MB),
-        TOO_MANY_ROWS (250,000), TOO_MANY_COLUMNS (1,000), EMPTY_FILE, UNSUPPORTED_FILE, or
-        UNCLOSED_QUOTE with the row number in `details[0].field`.
+        TOO_MANY_ROWS (250,000), TOO_MANY_COLUMNS (1,000), ROW_TOO_LONG (a million characters),
+        EMPTY_FILE, UNSUPPORTED_FILE, or UNCLOSED_QUOTE with the row number in `details[0].field`.
       requestBody:
         required: true
         content:
@@ -54,8 +54,8 @@ paths:
       summary: Start a draft, or resume a failed import
       description: >-
         Changes nothing in any other state. Fails with INVALID_MAPPING, REQUIRED_FIELD_NOT_MAPPED,
-        DATE_ORDER_REQUIRED or DECIMAL_SEPARATOR_REQUIRED; for the last two, `details[0].field` is
-        the column's name.
+        ENCODING_REQUIRED, DATE_ORDER_REQUIRED or DECIMAL_SEPARATOR_REQUIRED; for the last two,
+        `details[0].field` is the column's name.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:
@@ -134,8 +134,8 @@ schemas:
       entity: { $ref: '#/schemas/ImportEntity' }
       encoding:
         description: >-
-          The character set of a CSV file. Without it, UTF-8, UTF-16 and Windows-1252, -1251 and
-          -1253 are detected.
+          The character set of a CSV file. Without it, these and UTF-16 are detected. Required for
+          a file whose draft has `textReadings`.
         type: string
         enum:
           [
@@ -148,6 +148,8 @@ schemas:
             windows-1255,
             windows-1256,
             windows-1257,
+            windows-1258,
+            windows-874,
             macintosh,
             cp850,
             shift_jis,
@@ -237,7 +239,7 @@ schemas:
   Import:
     type: object
     allOf: [{ $ref: '#/schemas/ImportSummary' }]
-    required: [mapping, fields, columns, preview, skippedLines]
+    required: [mapping, fields, columns, preview, skippedLines, textReadings]
     properties:
       mapping: { $ref: '#/schemas/ImportMapping' }
       fields: { type: array, items: { $ref: '#/schemas/ImportField' } }
@@ -253,6 +255,20 @@ schemas:
       sheetName:
         description: The sheet that was read, when the workbook has several with data.
         type: [string, 'null']
+      encoding:
+        description: The `encoding` that the upload named.
+        type: [string, 'null']
+      textReadings:
+        description: >-
+          Empty unless the bytes of a CSV file fit several character sets. It then has some of the
+          file's words in each, likeliest first, and only a draft with an `encoding` can start.
+        type: array
+        items:
+          type: object
+          required: [encoding, text]
+          properties:
+            encoding: { type: string }
+            text: { type: string }
   ImportRowOutcome: { type: string, enum: [created, duplicate, rejected] }
   ImportIssue:
     type: object

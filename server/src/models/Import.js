@@ -6,6 +6,8 @@ export const Import = defineTenantModel('Import', 'imports', {
   entity: DataTypes.TEXT,
   fileName: DataTypes.TEXT,
   sheetName: DataTypes.TEXT,
+  encoding: DataTypes.TEXT,
+  textReadings: DataTypes.JSONB,
   state: DataTypes.TEXT,
   columns: DataTypes.JSONB,
   preview: DataTypes.JSONB,

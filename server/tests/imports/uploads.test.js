@@ -1,7 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { Import } from '../../src/models/Import.js';
-import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../src/services/importFiles/fileLimits.js';
+import {
+  MAX_FILE_BYTES,
+  MAX_ROW_COUNT,
+  MAX_ROW_LENGTH,
+} from '../../src/services/importFiles/fileLimits.js';
 import { deleteExpiredDrafts } from '../../src/services/imports/imports.js';
 import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
@@ -67,6 +71,12 @@ test.each([
     'that unpacks to more than it declares',
     'UNSUPPORTED_FILE',
     () => buildWorkbookWithDeclaredSize(1),
+  ],
+  ['over the row length limit', 'ROW_TOO_LONG', () => `Name\n${'a'.repeat(2 * MAX_ROW_LENGTH)}`],
+  [
+    'with an unclosed quote above many rows',
+    'UNCLOSED_QUOTE',
+    () => `Name\n"${'Raman\n'.repeat(MAX_ROW_COUNT)}`,
   ],
   ['that is empty', 'EMPTY_FILE', () => ''],
   ['with only a header', 'EMPTY_FILE', () => 'Name,Email\n'],

@@ -20,6 +20,28 @@ export function getMappingFormValues({ columns, mapping }) {
   };
 }
 
+/**
+ * Returns the choices for another reading of the same file: the user's changes, and the new
+ * suggestions for the other columns.
+ * @param {ColumnChoice[]} choices
+ */
+export function mergeColumnChoices(choices, previousDraft, newDraft) {
+  const previousSuggestions = getMappingFormValues(previousDraft).choices;
+  const newSuggestions = getMappingFormValues(newDraft).choices;
+  if (newSuggestions.length !== choices.length) {
+    return newSuggestions;
+  }
+
+  return choices.map((choice, index) => {
+    const isChanged = choice.field !== previousSuggestions[index].field;
+    return isChanged ? choice : { ...choice, field: newSuggestions[index].field };
+  });
+}
+
+export function hasEncodingQuestion({ textReadings }) {
+  return textReadings?.length > 0;
+}
+
 export function listFieldOptions({ fields }) {
   return [
     { value: null, label: t('dataTransfer:mapping.skip') },
@@ -65,6 +87,10 @@ function listFormatAnswers(draft, choices) {
  * @param {ColumnChoice[]} choices
  */
 export function findMappingError(draft, choices) {
+  if (hasEncodingQuestion(draft) && !draft.encoding) {
+    return t('dataTransfer:errors.ENCODING_REQUIRED');
+  }
+
   const hasIdentifyingField = draft.fields.some(
     ({ field, isIdentifying }) => isIdentifying && choices.some((choice) => choice.field === field),
   );

@@ -1,50 +1,46 @@
 import { maxBy, median } from 'es-toolkit';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { ValidationError } from '../../errors.js';
+import { detectEncoding } from './encodingDetection.js';
 import {
   assertRowCountAllowed,
+  buildLimitError,
   buildUnsupportedFileError,
   MARGIN_ROW_COUNT,
   MAX_EMPTY_ROW_COUNT,
-  MAX_FILE_BYTES,
+  MAX_ROW_LENGTH,
 } from './fileLimits.js';
 import { countKnownHeaders } from './headers.js';
 import { buildRow } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const DELIMITER_SAMPLE_LENGTH = 100_000;
+const DELIMITER_SAMPLE_BYTES = 200_000;
 
-const DETECTION_OPTIONS = {
-  // The first accented letter can be in the last row.
-  maxBytes: MAX_FILE_BYTES,
-  // Names are too little text to tell Latin code pages apart; the others need the `encoding` option.
-  includeEncodings: [
-    'utf-8',
-    'utf-8-sig',
-    'utf-16',
-    'utf-16-le',
-    'utf-16-be',
-    'cp1252',
-    'cp1251',
-    'cp1253',
-  ],
-};
+// The text of a block this size is small enough to be collected with the young generation.
+const BLOCK_BYTES = 32 * 1024;
 
-function decodeText(buffer, encoding = chardet.detect(buffer, DETECTION_OPTIONS).encoding) {
-  // jschardet names UTF-8 with a byte order mark "UTF-8-SIG"; iconv-lite knows it as UTF-8.
-  const iconvEncoding = encoding?.replace(/-sig$/i, '');
-  if (!iconv.encodingExists(iconvEncoding)) {
-    throw buildUnsupportedFileError();
+/** Yields the text a block at a time, with "\n" for each line ending and no byte order marks. */
+function* generateTextBlocks(buffer, encoding, blockByteCount) {
+  const decoder = iconv.getDecoder(encoding);
+  let pendingLineEnding = '';
+
+  for (let offset = 0; offset < buffer.length; offset += blockByteCount) {
+    const text =
+      pendingLineEnding + decoder.write(buffer.subarray(offset, offset + blockByteCount));
+    const normalizedText = text.replace(/\r+\n?/g, '\n').replaceAll('\uFEFF', '');
+
+    // The "\n" of a "\r\n" can be in the next block.
+    pendingLineEnding = text.endsWith('\r') ? '\r' : '';
+    yield normalizedText.slice(0, normalizedText.length - pendingLineEnding.length);
   }
-  return iconv.decode(buffer, iconvEncoding);
+  yield decoder.end() ?? '';
 }
 
 /** Papa's own guess needs rows of equal length, which titles and decimal commas defeat. */
 function chooseDelimiter(text, knownSpellings) {
   const candidates = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), {
+    const { data } = Papa.parse(text, {
       delimiter,
       preview: MARGIN_ROW_COUNT,
       skipEmptyLines: true,
@@ -66,36 +62,70 @@ function chooseDelimiter(text, knownSpellings) {
   return maxBy(bestCandidates, (candidate) => candidate.typicalCellCount).delimiter;
 }
 
-/** @returns {import('./rows.js').Row[]} The rows that are not empty. */
-export function readCsvRows(buffer, knownSpellings, encoding) {
-  const text = decodeText(buffer, encoding).replace(/\r+\n?/g, '\n');
-  const filledRows = [];
+/** Yields Papa's result for each row. Papa's own stream drops the `errors` of a row. */
+function* generateParseResults(textBlocks, delimiter) {
+  let lastRowText = '';
+  let lastResult;
+
+  for (const block of textBlocks) {
+    const text = lastRowText + block;
+    const results = [];
+    Papa.parse(text, { delimiter, newline: '\n', step: (result) => results.push(result) });
+
+    // The last row can continue in the next block, so it is parsed again with that block.
+    lastResult = results.pop();
+    lastRowText = text.slice(results.at(-1)?.meta.cursor ?? 0);
+    yield* results;
+
+    if (lastRowText.length > MAX_ROW_LENGTH) {
+      // The row's own error, such as an unclosed quote, takes precedence.
+      yield lastResult;
+      throw buildLimitError('ROW_TOO_LONG', `A row must have at most ${MAX_ROW_LENGTH} characters`);
+    }
+  }
+  if (lastResult) {
+    yield lastResult;
+  }
+}
+
+function* generateCsvRows(buffer, encoding, delimiter) {
+  const textBlocks = generateTextBlocks(buffer, encoding, BLOCK_BYTES);
   let rowNumber = 0;
 
-  Papa.parse(text, {
-    delimiter: chooseDelimiter(text, knownSpellings),
-    newline: '\n',
-    // Fast mode splits the whole text before the first step can refuse it.
-    fastMode: false,
-    step: ({ data, errors }) => {
-      rowNumber += 1;
-      // An unclosed quote would take the following rows into one cell.
-      if (errors.length > 0) {
-        throw new ValidationError(
-          'UNCLOSED_QUOTE',
-          String(rowNumber),
-          `Row ${rowNumber} has a quoted cell that does not end with a quote`,
-        );
-      }
+  for (const { data, errors } of generateParseResults(textBlocks, delimiter)) {
+    rowNumber += 1;
+    assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
 
-      if (data.some((value) => value.trim() !== '')) {
-        filledRows.push({ rowNumber, values: data });
-      }
-      assertRowCountAllowed(filledRows.length - 2 * MARGIN_ROW_COUNT);
-      assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
-    },
-  });
-  return filledRows
-    .map((row) => buildRow(row.rowNumber, row.values))
-    .filter((row) => row.cells.length > 0);
+    // An unclosed quote would take the following rows into one cell.
+    if (errors.length > 0) {
+      throw new ValidationError(
+        'UNCLOSED_QUOTE',
+        String(rowNumber),
+        `Row ${rowNumber} has a quoted cell that does not end with a quote`,
+      );
+    }
+
+    const row = buildRow(rowNumber, data);
+    if (row.cells.length > 0) {
+      yield row;
+    }
+  }
+}
+
+/** @returns {Promise<import('./tables.js').RowSource>} */
+export async function openCsvFile(buffer, options) {
+  const { encoding: detectedEncoding, textReadings } = await detectEncoding(buffer);
+  const encoding = options.encoding ?? detectedEncoding;
+  if (!encoding) {
+    throw buildUnsupportedFileError();
+  }
+
+  const [sampleText] = generateTextBlocks(buffer, encoding, DELIMITER_SAMPLE_BYTES);
+  const delimiter = chooseDelimiter(sampleText, options.knownSpellings);
+  return {
+    generateRows: () => generateCsvRows(buffer, encoding, delimiter),
+    isWorkbook: false,
+    sheetName: null,
+    textReadings,
+  };
 }

@@ -7,6 +7,7 @@ export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
 export const MAX_ROW_COUNT = 250_000;
 export const MAX_COLUMN_COUNT = 1000;
 export const MAX_CELL_COUNT = 50_000_000;
+export const MAX_ROW_LENGTH = 1_000_000;
 
 // Excel can save every row of a sheet, however many are empty.
 export const MAX_EMPTY_ROW_COUNT = 1_048_576;

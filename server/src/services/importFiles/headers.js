@@ -1,6 +1,5 @@
 import { deburr, maxBy, range } from 'es-toolkit';
 import { truncateName } from '../records/normalization.js';
-import { MARGIN_ROW_COUNT } from './fileLimits.js';
 import { listFilledCells } from './rows.js';
 
 // Pipedrive names a column "Person - Email - Work".
@@ -30,8 +29,7 @@ export function countKnownHeaders(row, knownSpellings) {
  * Returns the index of the first row below any titles, and whether that row is a header.
  * @param {Set<string>} knownSpellings The spellings of the headers that have a field.
  */
-export function locateHeader(rows, knownSpellings) {
-  const firstRows = rows.slice(0, MARGIN_ROW_COUNT);
+export function locateHeader(firstRows, knownSpellings) {
   const maxFilledCount = Math.max(...firstRows.map((row) => listFilledCells(row).length));
   const candidateRows = firstRows.filter(
     (row) =>
@@ -41,7 +39,7 @@ export function locateHeader(rows, knownSpellings) {
 
   const row = maxBy(candidateRows, (candidate) => countKnownHeaders(candidate, knownSpellings));
   const isHeader = !row.cells.some((cell) => EMAIL_ADDRESS_PATTERN.test(cell));
-  return { index: rows.indexOf(row), isHeader };
+  return { index: firstRows.indexOf(row), isHeader };
 }
 
 /** Names blank headers and numbers repeated ones, because a mapping is keyed by column name. */

@@ -1,28 +1,35 @@
 // The entry point of the worker thread that parseImportFile starts.
+import { once } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
-import { chunk, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { ApiError } from '../../errors.js';
-import { truncateName } from '../records/normalization.js';
 import { readTable } from './tables.js';
 
-const PREVIEW_ROW_COUNT = 5;
-const CHUNK_ROW_COUNT = 100;
+const CHUNKS_PER_MESSAGE = 5;
 
 async function parseFile({ bytes, options }) {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const { rows, ...table } = await readTable(buffer, options);
+  const pendingChunks = [];
+  let chunkCount = 0;
+  let pendingAcknowledgement;
 
-  return {
-    ...table,
-    rowCount: rows.length,
-    preview: rows
-      .slice(0, PREVIEW_ROW_COUNT)
-      .map(({ cells }) =>
-        table.columns.map((_column, index) => truncateName(String(cells[index] ?? ''))),
-      ),
+  // The thread reads at most one message ahead of the database.
+  async function postChunks() {
+    await pendingAcknowledgement;
+    pendingAcknowledgement = once(parentPort, 'message');
+    parentPort.postMessage({ chunks: pendingChunks.splice(0) });
+  }
+
+  const parsedFile = await readTable(buffer, options, async (rows) => {
     // JSON text reaches the database without the main thread building an object for each row.
-    chunks: chunk(rows, CHUNK_ROW_COUNT).map((chunkRows) => JSON.stringify(chunkRows)),
-  };
+    pendingChunks.push({ chunkIndex: chunkCount, rowsJson: JSON.stringify(rows) });
+    chunkCount += 1;
+    if (pendingChunks.length === CHUNKS_PER_MESSAGE) {
+      await postChunks();
+    }
+  });
+  await postChunks();
+  return parsedFile;
 }
 
 try {

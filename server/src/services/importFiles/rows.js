@@ -1,6 +1,5 @@
-import { dropRightWhile } from 'es-toolkit';
 import { removeTextPrefix } from '../textValues/spreadsheetText.js';
-import { assertColumnCountAllowed } from './fileLimits.js';
+import { assertColumnCountAllowed, MARGIN_ROW_COUNT } from './fileLimits.js';
 
 /**
  * @typedef {object} Row
@@ -16,8 +15,11 @@ const DIVIDER_PATTERN = /^[-=_*`]{3,}$/;
 // Some tools write ="0123" so that a spreadsheet keeps the leading zero.
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
+// Most cells are Latin text that normalizing would not change, and this test is much faster.
+const PLAIN_TEXT_PATTERN = /^(?![ '=])[ -~\u00A1-\u024F]*(?<! )$/;
+
 function normalizeCell(value) {
-  if (typeof value === 'number') {
+  if (typeof value === 'number' || (typeof value === 'string' && PLAIN_TEXT_PATTERN.test(value))) {
     return value;
   }
   if (value instanceof Date) {
@@ -35,11 +37,32 @@ function normalizeCell(value) {
 
 /** @returns {Row} An empty row or a divider line has no cells. */
 export function buildRow(rowNumber, values) {
-  const cells = dropRightWhile(values.map(normalizeCell), (cell) => cell === '');
+  const allCells = values.map(normalizeCell);
+  const cells = allCells.slice(0, allCells.findLastIndex((cell) => cell !== '') + 1);
   assertColumnCountAllowed(cells.length);
   return { rowNumber, cells: cells.every((cell) => DIVIDER_PATTERN.test(cell)) ? [] : cells };
 }
 
 export function listFilledCells(row) {
   return row.cells.filter((cell) => cell !== '');
+}
+
+export function* generateChunks(rows, chunkRowCount) {
+  let chunkRows = [];
+  for (const row of rows) {
+    chunkRows.push(row);
+    if (chunkRows.length === chunkRowCount) {
+      yield chunkRows;
+      chunkRows = [];
+    }
+  }
+  if (chunkRows.length > 0) {
+    yield chunkRows;
+  }
+}
+
+/** Returns the rows in which the header is sought. */
+export function takeFirstRows(rows) {
+  const [firstRows = []] = generateChunks(rows, MARGIN_ROW_COUNT);
+  return firstRows;
 }

@@ -1,112 +1,128 @@
-import { dropWhile, isEqual, maxBy, takeRightWhile } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { ValidationError } from '../../errors.js';
 import { truncateName } from '../records/normalization.js';
-import { analyzeColumn } from './columnAnalysis.js';
+import { ColumnAnalysis } from './columnAnalysis.js';
 import { assertRowCountAllowed, MARGIN_ROW_COUNT } from './fileLimits.js';
+import { listFooterRows } from './footers.js';
 import { buildColumnNames, locateHeader } from './headers.js';
-import { listFilledCells } from './rows.js';
-
-const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
-
-const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?totals?(?:$|:| \(| \d| records| rows)/i;
-const TOTAL_VALUE_PATTERN = /^(?:sum|count|avg|[A-Z]{0,3}\P{L}+)$/iu;
-const FOOTER_NOTICE_PATTERN =
-  /^(?:confidential|copyright|©|(?:generated|exported|printed) |end of |page \d|source:|\(?\d+ (?:rows|records))/i;
-
-function isTotalRow(row) {
-  const [label, ...values] = listFilledCells(row);
-  return (
-    TOTAL_LABEL_PATTERN.test(label) && values.every((value) => TOTAL_VALUE_PATTERN.test(value))
-  );
-}
-
-function isFooterMarker(row) {
-  return isTotalRow(row) || FOOTER_NOTICE_PATTERN.test(listFilledCells(row)[0]);
-}
+import { generateChunks, listFilledCells, takeFirstRows } from './rows.js';
 
 /**
- * A footer ends the file with totals and one-cell rows, and has a total or a notice. It starts
- * after an empty row or with a total's figures, since "Total" alone can also be a company.
+ * @typedef {object} RowSource
+ * @property {() => Iterable<import('./rows.js').Row>} generateRows The rows that are not empty.
+ *   Each call starts again from the first.
+ * @property {boolean} isWorkbook
+ * @property {string | null} sheetName
+ * @property {import('./encodingDetection.js').TextReading[]} textReadings
  */
-function listFooterRows(rows) {
-  const lastRows = takeRightWhile(
-    rows.slice(1).slice(-MARGIN_ROW_COUNT),
-    (row) => listFilledCells(row).length === 1 || isTotalRow(row),
-  );
-  const rowNumbers = new Set(rows.slice(-MARGIN_ROW_COUNT - 1).map((row) => row.rowNumber));
 
-  const footerRows = dropWhile(lastRows, (row) => {
-    const followsEmptyRow = !rowNumbers.has(row.rowNumber - 1);
-    const hasFigures = isFooterMarker(row) && /\d/.test(row.cells.join());
-    return !followsEmptyRow && !hasFigures;
-  });
-  return footerRows.some(isFooterMarker) ? footerRows : [];
-}
+const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
+const PREVIEW_ROW_COUNT = 5;
+const CHUNK_ROW_COUNT = 100;
 
 /** Each upload starts a thread, which loads only the libraries of the file's format. */
-async function readFileRows(buffer, { knownSpellings, encoding }) {
+async function openFile(buffer, options) {
   if (buffer.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
-    const { readXlsxSheet } = await import('./xlsxFiles.js');
-    return { ...(await readXlsxSheet(buffer, knownSpellings)), isWorkbook: true };
+    const { openXlsxFile } = await import('./xlsxFiles.js');
+    return openXlsxFile(buffer, options);
   }
-  const { readCsvRows } = await import('./csvFiles.js');
-  return {
-    rows: readCsvRows(buffer, knownSpellings, encoding),
-    sheetName: null,
-    isWorkbook: false,
-  };
+  const { openCsvFile } = await import('./csvFiles.js');
+  return openCsvFile(buffer, options);
 }
 
-function assertRowsPresent(rows) {
-  if (rows.length === 0) {
+function* generateBodyRows(source, { headerRow, footerRows = [] }) {
+  const endRowNumber = footerRows[0]?.rowNumber ?? Infinity;
+  for (const row of source.generateRows()) {
+    const isInBody = row.rowNumber > headerRow.rowNumber && row.rowNumber < endRowNumber;
+    // Files that were joined repeat their header.
+    const isHeader = row.cells[0] === headerRow.cells[0] && isEqual(row.cells, headerRow.cells);
+    if (isInBody && !isHeader) {
+      yield row;
+    }
+  }
+}
+
+function assertRowsPresent(rowCount) {
+  if (rowCount === 0) {
     throw new ValidationError('EMPTY_FILE', 'file', 'file has no data rows');
   }
 }
 
-function splitRows(fileRows, knownSpellings) {
-  const { index, isHeader } = locateHeader(fileRows, knownSpellings);
-  const headerCells = isHeader ? fileRows[index].cells : [];
-  const titleRows = isHeader ? fileRows.slice(0, index) : [];
+/** A file without a header gets an empty one, above its first row. */
+function readHeader(source, knownSpellings) {
+  const firstRows = takeFirstRows(source.generateRows());
+  assertRowsPresent(firstRows.length);
 
-  // Files that were joined repeat their header.
-  const bodyRows = fileRows
-    .slice(isHeader ? index + 1 : 0)
-    .filter((row) => !isEqual(row.cells, headerCells));
-  const footerRows = listFooterRows(bodyRows);
-  return {
-    headerCells,
-    dataRows: bodyRows.slice(0, bodyRows.length - footerRows.length),
-    skippedRows: [...titleRows, ...footerRows],
-  };
+  const { index, isHeader } = locateHeader(firstRows, knownSpellings);
+  return isHeader
+    ? { titleRows: firstRows.slice(0, index), headerRow: firstRows[index] }
+    : { titleRows: [], headerRow: { rowNumber: 0, cells: [] } };
+}
+
+/** The first pass. It finds the footer, and refuses a file before any of its rows is stored. */
+function readLayout(source, knownSpellings) {
+  const header = readHeader(source, knownSpellings);
+  let bodyRowCount = 0;
+  let lastRows = [];
+
+  for (const rows of generateChunks(generateBodyRows(source, header), CHUNK_ROW_COUNT)) {
+    bodyRowCount += rows.length;
+    assertRowCountAllowed(bodyRowCount - MARGIN_ROW_COUNT);
+    lastRows = [...lastRows.slice(-MARGIN_ROW_COUNT), ...rows];
+  }
+
+  const footerRows = listFooterRows(lastRows);
+  const rowCount = bodyRowCount - footerRows.length;
+  assertRowsPresent(rowCount);
+  assertRowCountAllowed(rowCount);
+  return { ...header, footerRows, rowCount };
+}
+
+function describeColumns({ isWorkbook }, headerCells, analyses) {
+  // In CSV, a row wider than the header has an unquoted delimiter, and is rejected later.
+  const columnCount = isWorkbook
+    ? Math.max(headerCells.length, analyses.length)
+    : headerCells.length || analyses.length;
+
+  return buildColumnNames(headerCells, columnCount).map((name, index) => ({
+    name,
+    ...(analyses[index] ?? new ColumnAnalysis()).getResult(),
+  }));
 }
 
 /**
  * Reads a CSV or XLSX file. This takes seconds for a large one; requests use parseImportFile.
  * @param {{ knownSpellings: Set<string>, encoding?: string }} options
+ * @param {(rows: import('./rows.js').Row[]) => Promise<void>} saveChunk Receives the data rows.
  */
-export async function readTable(buffer, options) {
-  const { rows: fileRows, sheetName, isWorkbook } = await readFileRows(buffer, options);
-  assertRowsPresent(fileRows);
+export async function readTable(buffer, options, saveChunk) {
+  const source = await openFile(buffer, options);
+  const layout = readLayout(source, options.knownSpellings);
+  const analyses = [];
+  let previewRows;
 
-  const { headerCells, dataRows, skippedRows } = splitRows(fileRows, options.knownSpellings);
-  assertRowsPresent(dataRows);
-  assertRowCountAllowed(dataRows.length);
+  for (const rows of generateChunks(generateBodyRows(source, layout), CHUNK_ROW_COUNT)) {
+    previewRows ??= rows.slice(0, PREVIEW_ROW_COUNT);
+    for (const { cells } of rows) {
+      cells.forEach((cell, index) => {
+        analyses[index] ??= new ColumnAnalysis();
+        analyses[index].addCell(cell);
+      });
+    }
+    await saveChunk(rows);
+  }
 
-  // In CSV, a row wider than the header has an unquoted delimiter, and is rejected later.
-  const dataColumnCount = maxBy(dataRows, (row) => row.cells.length).cells.length;
-  const columnCount = isWorkbook
-    ? Math.max(headerCells.length, dataColumnCount)
-    : headerCells.length || dataColumnCount;
-
+  const columns = describeColumns(source, layout.headerRow.cells, analyses);
   return {
-    columns: buildColumnNames(headerCells, columnCount).map((name, index) =>
-      analyzeColumn(
-        name,
-        dataRows.map((row) => row.cells[index]),
-      ),
+    columns,
+    rowCount: layout.rowCount,
+    preview: previewRows.map(({ cells }) =>
+      columns.map((_column, index) => truncateName(String(cells[index] ?? ''))),
     ),
-    rows: dataRows,
-    skippedLines: skippedRows.map((row) => truncateName(listFilledCells(row).join(', '))),
-    sheetName,
+    skippedLines: [...layout.titleRows, ...layout.footerRows].map((row) =>
+      truncateName(listFilledCells(row).join(', ')),
+    ),
+    sheetName: source.sheetName,
+    textReadings: source.textReadings,
   };
 }

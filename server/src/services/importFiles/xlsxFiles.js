@@ -2,14 +2,9 @@ import { maxBy, sumBy } from 'es-toolkit';
 import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { ApiError } from '../../errors.js';
-import {
-  buildLimitError,
-  buildUnsupportedFileError,
-  MARGIN_ROW_COUNT,
-  MAX_UNPACKED_BYTES,
-} from './fileLimits.js';
+import { buildLimitError, buildUnsupportedFileError, MAX_UNPACKED_BYTES } from './fileLimits.js';
 import { countKnownHeaders } from './headers.js';
-import { buildRow } from './rows.js';
+import { buildRow, takeFirstRows } from './rows.js';
 import { assertSheetSizeAllowed } from './sheetSize.js';
 
 // A spreadsheet stores 17 significant digits and shows 15.
@@ -45,23 +40,31 @@ async function readSheets(buffer) {
   }
 }
 
-/** Reads the sheet with the most known headers. `sheetName` is null unless there was a choice. */
-export async function readXlsxSheet(buffer, knownSpellings) {
-  const sheets = (await readSheets(buffer))
-    .map(({ sheet, data }) => ({
-      sheetName: sheet,
-      rows: data
-        .map((values, index) => buildRow(index + 1, values))
-        .filter((row) => row.cells.length > 0),
-    }))
-    .filter(({ rows }) => rows.length > 0);
-
-  if (sheets.length < 2) {
-    return { sheetName: null, rows: sheets[0]?.rows ?? [] };
+function* generateSheetRows({ data }) {
+  for (const [index, values] of data.entries()) {
+    const row = buildRow(index + 1, values);
+    if (row.cells.length > 0) {
+      yield row;
+    }
   }
-  return maxBy(sheets, ({ rows }) =>
-    Math.max(
-      ...rows.slice(0, MARGIN_ROW_COUNT).map((row) => countKnownHeaders(row, knownSpellings)),
-    ),
+}
+
+/**
+ * Opens the sheet with the most known headers. `sheetName` is null unless there was a choice.
+ * @returns {Promise<import('./tables.js').RowSource>}
+ */
+export async function openXlsxFile(buffer, { knownSpellings }) {
+  const filledSheets = (await readSheets(buffer))
+    .map((sheet) => ({ ...sheet, firstRows: takeFirstRows(generateSheetRows(sheet)) }))
+    .filter(({ firstRows }) => firstRows.length > 0);
+  const bestSheet = maxBy(filledSheets, ({ firstRows }) =>
+    Math.max(...firstRows.map((row) => countKnownHeaders(row, knownSpellings))),
   );
+
+  return {
+    generateRows: () => (bestSheet ? generateSheetRows(bestSheet) : []),
+    isWorkbook: true,
+    sheetName: filledSheets.length > 1 ? bestSheet.sheet : null,
+    textReadings: [],
+  };
 }

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { chunk, pick } from 'es-toolkit';
+import { pick, Semaphore } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
 import { Import } from '../../models/Import.js';
@@ -10,7 +10,13 @@ import { parseImportFile } from '../importFiles/parseImportFile.js';
 import { assertMatchesSchema, listSchemaProperties } from '../records/contractSchemas.js';
 import { truncateName } from '../records/normalization.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
-import { findRecord, insertRecord, insertRecords, updateRecords } from '../records/recordStore.js';
+import {
+  findRecord,
+  generateRecordId,
+  insertRecord,
+  insertRecords,
+  updateRecords,
+} from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import {
   applyFormatAnswers,
@@ -23,7 +29,11 @@ import {
 export const IMPORT_QUEUE_NAME = 'imports';
 
 const DRAFT_TTL_HOURS = 24;
-const CHUNKS_PER_INSERT = 20;
+
+// Each upload that is being read holds a thread and a database connection.
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+
+const uploadSemaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
 
 function pickSchemaFields(schemaName, values) {
   return pick(values, listSchemaProperties(schemaName));
@@ -81,38 +91,55 @@ export async function listImports(context, { limit, cursor }) {
   };
 }
 
-async function insertDraft(context, { chunks, ...values }) {
-  const draft = await insertRecord(context, Import, values);
+async function insertDraft(context, { entity, encoding, fileName, content }) {
+  const importId = generateRecordId();
+  const fields = await listImportFields(context, entity);
 
-  const chunkRecords = chunks.map((rowsJson, chunkIndex) => ({
-    importId: draft.id,
-    chunkIndex,
-    rowsJson,
-  }));
-  for (const records of chunk(chunkRecords, CHUNKS_PER_INSERT)) {
-    await insertRecords(context, ImportChunk, records);
-  }
+  const parsedFile = await parseImportFile(
+    content,
+    { knownSpellings: listKnownSpellings(fields), encoding },
+    (chunks) =>
+      insertRecords(
+        context,
+        ImportChunk,
+        chunks.map((chunk) => ({ ...chunk, importId })),
+      ),
+  );
+  const draft = await insertRecord(context, Import, {
+    ...parsedFile,
+    id: importId,
+    entity,
+    encoding,
+    fileName: truncateName(fileName),
+    memberId: context.member.id,
+    mapping: await suggestMapping(entity, fields, parsedFile),
+  });
   return serializeImport(context, draft);
 }
 
 /** @param {{ entity: string, encoding?: string, fileName: string, content: Buffer }} upload */
-export async function createImport(context, { entity, encoding, fileName, content }) {
+export async function createImport(requestContext, upload) {
+  const { entity, encoding, fileName } = upload;
   assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
-  assertPermission(context, entity === 'leads' ? 'leads.import' : 'records.import');
+  assertPermission(requestContext, entity === 'leads' ? 'leads.import' : 'records.import');
 
-  const fields = await listImportFields(context, entity);
-  const parsedFile = await parseImportFile(content, {
-    knownSpellings: listKnownSpellings(fields),
-    encoding,
-  });
-  const values = {
-    ...parsedFile,
-    entity,
-    fileName: truncateName(fileName),
-    memberId: context.member.id,
-    mapping: await suggestMapping(entity, fields, parsedFile),
-  };
-  return runInTransaction(context, (transactionContext) => insertDraft(transactionContext, values));
+  await uploadSemaphore.acquire();
+  try {
+    return await runInTransaction(requestContext, (context) => insertDraft(context, upload));
+  } finally {
+    uploadSemaphore.release();
+  }
+}
+
+function assertEncodingKnown({ encoding, textReadings }) {
+  if (textReadings.length > 0 && !encoding) {
+    const choices = textReadings.map((reading) => `${reading.encoding} ("${reading.text}")`);
+    throw new ValidationError(
+      'ENCODING_REQUIRED',
+      'encoding',
+      `file must be uploaded again with encoding, because it can be ${choices.join(' or ')}`,
+    );
+  }
 }
 
 async function validateOptions(context, draft, options) {
@@ -146,6 +173,7 @@ export function startImport(requestContext, id, options) {
     const importRecord = await getVisibleImport(context, id, { lock: true });
 
     if (importRecord.state === 'draft') {
+      assertEncodingKnown(importRecord);
       const values = await validateOptions(context, importRecord, options);
       return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
     }

@@ -8,6 +8,7 @@ const START_ROUTE = 'POST /imports/first/start';
 // The default query timeout is no longer than the screen's poll interval.
 const POLL_TIMEOUT_MS = 10_000;
 
+const PICKED_FILE = { name: 'deals.csv', size: 100, formDataValue: 'Deal,Est. value' };
 const DRAFT = {
   id: 'first',
   entity: 'opportunities',
@@ -20,6 +21,8 @@ const DRAFT = {
   duplicateCount: 0,
   rejectedCount: 0,
   skippedLines: [],
+  encoding: null,
+  textReadings: [],
   mapping: { Deal: 'title', 'Est. value': null },
   fields: [
     { field: 'title', type: 'text', isIdentifying: true },
@@ -40,7 +43,7 @@ async function renderImport(screenName, values) {
   const importRecord = { ...DRAFT, ...values };
   workspace.server.setResponse('GET /imports/first', importRecord);
   workspace.server.setResponse(START_ROUTE, importRecord);
-  await renderScreen(workspace, screenName, { id: importRecord.id });
+  await renderScreen(workspace, screenName, { id: importRecord.id, file: PICKED_FILE });
   return workspace;
 }
 
@@ -98,6 +101,49 @@ test('sends the changed mapping with the chosen decimal separator', async () => 
   expect(server.listRequests(START_ROUTE)[0].body).toMatchObject({
     mapping: { Deal: 'title', 'Est. value': 'amount' },
     decimalSeparators: { 'Est. value': 'comma' },
+  });
+});
+
+describe('a file that fits several character sets', () => {
+  const SECOND_START_ROUTE = 'POST /imports/second/start';
+  const textReadings = [
+    { encoding: 'windows-1252', text: '£ukasz' },
+    { encoding: 'windows-1250', text: 'Łukasz' },
+  ];
+
+  async function chooseSpelling(server) {
+    const columns = [{ name: 'Deal', samples: ['Kits for Łukasz'] }, DRAFT.columns[1]];
+    const draft = { ...DRAFT, id: 'second', encoding: 'windows-1250', textReadings, columns };
+    server.setResponse('POST /imports', draft);
+    server.setResponse(SECOND_START_ROUTE, draft);
+    server.setResponse('GET /imports/second', { ...draft, state: 'running' });
+
+    await chooseOption(/^Łukasz/);
+    await screen.findByText('Kits for Łukasz');
+  }
+
+  test('does not start before a spelling is chosen', async () => {
+    const { server } = await renderImport('ImportMapping', { textReadings });
+
+    await pressButton('Import 40 rows');
+
+    expect(await screen.findByText(/^Tell us which spelling is right/)).toBeOnTheScreen();
+    expect(server.listRequests(START_ROUTE)).toEqual([]);
+  });
+
+  test('starts the chosen spelling’s draft with the mapping from before the choice', async () => {
+    const { server } = await renderImport('ImportMapping', { textReadings });
+    await mapAmountColumn();
+    await chooseOption(/^1200/);
+
+    await chooseSpelling(server);
+    await pressButton('Import 40 rows');
+
+    await screen.findByText('Importing…');
+    expect(server.listRequests(SECOND_START_ROUTE)[0].body).toMatchObject({
+      mapping: { 'Est. value': 'amount' },
+      decimalSeparators: { 'Est. value': 'comma' },
+    });
   });
 });
 

@@ -13,23 +13,36 @@ import {
 } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { ColumnList } from '../components/ColumnList';
-import { EncodingButton } from '../components/EncodingButton';
-import { buildImportOptions, findMappingError, getMappingFormValues } from '../importMapping';
+import { EncodingButton, EncodingQuestion } from '../components/EncodingChoice';
+import {
+  buildImportOptions,
+  findMappingError,
+  getMappingFormValues,
+  hasEncodingQuestion,
+} from '../importMapping';
 import { useImport, useImportCommands } from '../importQueries';
+import { useEncodingChoice } from '../useEncodingChoice';
 
 const mappingResolver = yupResolver(object({ tag: buildOptionalTextRule('ShortText').trim() }));
 
-function MappingForm({ draft, file, encoding }) {
-  const { id, entity, fileName, rowCount, sheetName, skippedLines } = draft;
+function MappingForm({ firstDraft, file }) {
   const { t } = useTranslation('dataTransfer');
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
+  const form = useForm({
+    resolver: mappingResolver,
+    defaultValues: getMappingFormValues(firstDraft),
+  });
+  const encodingChoice = useEncodingChoice(form, firstDraft, file);
+  const { draft } = encodingChoice;
+  const { id, entity, fileName, rowCount, sheetName, skippedLines } = draft;
   const { startImport } = useImportCommands(id);
-  const form = useForm({ resolver: mappingResolver, defaultValues: getMappingFormValues(draft) });
   const isWorkbook = /\.xlsx$/i.test(fileName);
 
   async function submitMapping(values) {
-    const message = findMappingError(draft, values.choices);
+    const message = encodingChoice.isUploading
+      ? t('encoding.stillReading')
+      : findMappingError(draft, values.choices);
     if (message) {
       form.setError('root', { message });
       return;
@@ -48,6 +61,7 @@ function MappingForm({ draft, file, encoding }) {
       disabledReason={offlineReason}
       onSubmit={submitMapping}
     >
+      {hasEncodingQuestion(draft) && <EncodingQuestion encodingChoice={encodingChoice} />}
       {Boolean(sheetName) && <Notice message={t('mapping.sheet', { name: sheetName })} />}
       {skippedLines.length > 0 && (
         <Notice
@@ -55,7 +69,9 @@ function MappingForm({ draft, file, encoding }) {
         />
       )}
       <ColumnList form={form} draft={draft} />
-      {!isWorkbook && <EncodingButton entity={entity} file={file} encoding={encoding} />}
+      {!isWorkbook && !hasEncodingQuestion(draft) && (
+        <EncodingButton label={t('encoding.action')} encodingChoice={encodingChoice} />
+      )}
       {entity !== 'contacts' && (
         <TextField
           form={form}
@@ -79,11 +95,12 @@ function MappingForm({ draft, file, encoding }) {
 
 /** The route parameters are the draft's `id` and the picked `file`. */
 export function ImportMappingScreen({ route }) {
-  const { id, file, encoding } = route.params;
+  const { id, file } = route.params;
+  const { t } = useTranslation('dataTransfer');
   const query = useImport(id);
 
   if (!query.data) {
-    return <RecordFallbackScreen query={query} />;
+    return <RecordFallbackScreen title={t('mapping.title')} query={query} />;
   }
-  return <MappingForm key={id} draft={query.data} file={file} encoding={encoding} />;
+  return <MappingForm key={id} firstDraft={query.data} file={file} />;
 }
