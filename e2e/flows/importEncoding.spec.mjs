@@ -17,7 +17,7 @@ test('imports a name in the spelling that the user picks', async ({ page }) => {
   );
 
   await page.getByRole('radio', { name: 'Łukasz' }).click();
-  await expect(getText(page, 'None of these')).toBeVisible();
+  await expect(getText(page, 'Letters look wrong?')).toBeVisible();
   await pressButton(page, 'Import 1 row');
 
   await expect(getText(page, 'Import finished')).toBeVisible();

@@ -36,7 +36,7 @@ test('character set question', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'data/import-encoding-answered');
 
-  await pressButton(page, 'None of these');
+  await pressButton(page, 'Letters look wrong?');
   await captureScreen(page, 'data/import-encoding-list');
 });
 
@@ -57,7 +57,7 @@ test('running and failed import', async ({ page }) => {
   await captureScreen(page, 'data/import-running');
 
   await overrideImportFields(page, { ...counts, state: 'failed' });
-  await expect(getButton(page, 'Resume import')).toBeVisible();
+  await expect(getButton(page, 'Resume')).toBeVisible();
   await captureScreen(page, 'data/import-failed');
 });
 

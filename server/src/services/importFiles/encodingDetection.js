@@ -47,14 +47,13 @@ const MAX_READING_COUNT = 6;
 
 // jschardet ranks the wrong code page first for many short lists of names. These values come from
 // contact lists in over 25 languages: the fewer non-ASCII bytes, the higher the ratio that is reliable.
-const MIN_CONFIDENCE_RATIO = 1.5;
-const SMALL_SAMPLE_BYTE_COUNT = 20;
+const DEFAULT_THRESHOLD = { minRatio: 1.5, smallSampleByteCount: 20 };
+
+// Chinese names also decode to Korean syllables, which jschardet scores highly.
+const KOREAN_THRESHOLD = { minRatio: 2, smallSampleByteCount: 100 };
 
 // Spanish and Nordic names score about as well in Windows-1250: "Muñoz" and "Muńoz".
 const WESTERN_CONFIDENCE_WEIGHT = 1.1;
-
-// Chinese names also decode to Korean syllables, which jschardet scores highly.
-const MIN_KOREAN_CONFIDENCE_RATIO = 3;
 
 /** Western European text rarely matches these, and other text that is decoded as such often does. */
 const MISREAD_TEXT_PATTERNS = [
@@ -133,9 +132,9 @@ function isRankingReliable(sample, [bestCandidate, secondCandidate]) {
   }
 
   const nonAsciiByteCount = sample.filter((byte) => byte > MAX_ASCII_BYTE).length;
-  const minRatio =
-    bestCandidate.encoding === 'euc-kr' ? MIN_KOREAN_CONFIDENCE_RATIO : MIN_CONFIDENCE_RATIO;
-  const requiredRatio = minRatio + SMALL_SAMPLE_BYTE_COUNT / nonAsciiByteCount;
+  const { minRatio, smallSampleByteCount } =
+    bestCandidate.encoding === 'euc-kr' ? KOREAN_THRESHOLD : DEFAULT_THRESHOLD;
+  const requiredRatio = minRatio + smallSampleByteCount / nonAsciiByteCount;
   return bestCandidate.confidence >= secondCandidate.confidence * requiredRatio;
 }
 

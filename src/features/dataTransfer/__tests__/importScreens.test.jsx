@@ -161,7 +161,7 @@ test('follows a running import until it finishes', async () => {
 test('resumes a failed import', async () => {
   const { server } = await renderImport('ImportDetail', { state: 'failed' });
 
-  await pressButton('Resume import');
+  await pressButton('Resume');
 
   await waitFor(() => expect(server.listRequests(START_ROUTE)).toHaveLength(1));
 });

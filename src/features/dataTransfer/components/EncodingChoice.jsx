@@ -5,7 +5,7 @@ import { Button, Column, RadioGroup, useDialogs } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 
 /** Offers every character set. `encodingChoice` is the result of useEncodingChoice. */
-export function EncodingButton({ label, encodingChoice }) {
+export function EncodingButton({ encodingChoice }) {
   const { encoding, isUploading, changeEncoding } = encodingChoice;
   const { t } = useTranslation('dataTransfer');
   const isOffline = useIsOffline();
@@ -30,7 +30,7 @@ export function EncodingButton({ label, encodingChoice }) {
       variant="text"
       size="compact"
       icon={Languages}
-      label={isUploading ? t('upload.reading') : label}
+      label={t(isUploading ? 'upload.reading' : 'encoding.action')}
       isLoading={isUploading}
       disabled={isOffline}
       onPress={chooseEncoding}
@@ -56,7 +56,7 @@ export function EncodingQuestion({ encodingChoice }) {
         value={encoding}
         onChange={changeEncoding}
       />
-      <EncodingButton label={t('encoding.other')} encodingChoice={encodingChoice} />
+      <EncodingButton encodingChoice={encodingChoice} />
     </Column>
   );
 }

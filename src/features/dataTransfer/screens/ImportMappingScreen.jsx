@@ -70,7 +70,7 @@ function MappingForm({ firstDraft, file }) {
       )}
       <ColumnList form={form} draft={draft} />
       {!isWorkbook && !hasEncodingQuestion(draft) && (
-        <EncodingButton label={t('encoding.action')} encodingChoice={encodingChoice} />
+        <EncodingButton encodingChoice={encodingChoice} />
       )}
       {entity !== 'contacts' && (
         <TextField
