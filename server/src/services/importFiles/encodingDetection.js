@@ -46,7 +46,7 @@ const MAX_SAMPLE_BYTES = 256 * 1024;
 const MAX_READING_COUNT = 6;
 
 // jschardet ranks the wrong code page first for many short lists of names. These values come from
-// contact lists in over 25 languages: the fewer non-ASCII bytes, the higher the ratio that is reliable.
+// generated contact lists in each code page. Fewer non-ASCII bytes need a higher confidence ratio.
 const DEFAULT_THRESHOLD = { minRatio: 1.5, smallSampleByteCount: 20 };
 
 // Chinese names also decode to Korean syllables, which jschardet scores highly.
