@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, Row, SyncMarker, Typography } from '../../../design-system';
+import { Avatar, Column, Row, SyncMarker, Typography, ValueText } from '../../../design-system';
 import { abbreviateName } from '../../../utils/names';
 import { useMember } from '../../members/hooks';
 import { getLeadName, getLeadSubtitle } from '../leadPresentation';
@@ -18,9 +18,11 @@ export function LeadIdentity({ lead }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <Typography role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
-          {name}
-        </Typography>
+        <ValueText
+          role="heading"
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          value={name}
+        />
         <Typography variant="label" color="textSecondary">
           {[getLeadSubtitle(lead), ownerText].filter(Boolean).join(' · ')}
         </Typography>
