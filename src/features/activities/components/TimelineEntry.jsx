@@ -9,6 +9,7 @@ import {
   Column,
   IconButton,
   IconTile,
+  layoutStyles,
   Row,
   spacing,
   SyncMarker,
@@ -91,21 +92,29 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
     <Row gap="md" align="flex-start">
       <IconTile icon={icon} tone={tone} />
       <Column fill gap="xxs" style={styles.content}>
-        <Typography variant="bodyStrong">{title}</Typography>
-        {Boolean(mail?.subject) && <Typography variant="labelStrong">{mail.subject}</Typography>}
-        {Boolean(text || mail?.quotedText) && (
-          <ExpandableText text={text} expandedText={mail?.quotedText} />
-        )}
-        <AttachmentList attachments={activity.attachments} />
-        <EntryByline activity={activity} parent={isRelated ? parent : undefined} />
-        {activity.deliveryStatus !== 'sent' && <EmailDeliveryStatus activity={activity} />}
-        <EmailReplyButton activity={activity} />
-      </Column>
-      <Column style={styles.trailing}>
-        <EntryAge at={activity.at} />
-        {button && (
-          <IconButton iconSize={16} color="textTertiary" style={styles.button} {...button} />
-        )}
+        <Row gap="md" align="baseline">
+          <Typography variant="bodyStrong" style={layoutStyles.fill}>
+            {title}
+          </Typography>
+          <EntryAge at={activity.at} />
+        </Row>
+        <Row gap="md" align="flex-start">
+          <Column fill gap="xxs">
+            {Boolean(mail?.subject) && (
+              <Typography variant="labelStrong">{mail.subject}</Typography>
+            )}
+            {Boolean(text || mail?.quotedText) && (
+              <ExpandableText text={text} expandedText={mail?.quotedText} />
+            )}
+            <AttachmentList attachments={activity.attachments} />
+            <EntryByline activity={activity} parent={isRelated ? parent : undefined} />
+            {activity.deliveryStatus !== 'sent' && <EmailDeliveryStatus activity={activity} />}
+            <EmailReplyButton activity={activity} />
+          </Column>
+          {button && (
+            <IconButton iconSize={16} color="textTertiary" style={styles.button} {...button} />
+          )}
+        </Row>
       </Column>
     </Row>
   );
@@ -113,7 +122,6 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
 
 const styles = StyleSheet.create({
   content: { minHeight: 36, justifyContent: 'center' },
-  trailing: { alignItems: 'flex-end', paddingTop: spacing.xs },
   // The button keeps its touch size while its icon lines up with the age above it.
-  button: { marginHorizontal: -spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  button: { marginHorizontal: -spacing.md, marginVertical: -spacing.md },
 });
