@@ -27,7 +27,7 @@ const environmentSchema = Joi.object({
   AUTH_RATE_LIMIT: rateSchema.default(30),
   PUBLIC_RATE_LIMIT: rateSchema.default(60),
   API_RATE_LIMIT: rateSchema.default(3000),
-  MAIL_DAILY_LIMIT: rateSchema.default(10_000),
+  MAIL_DAILY_LIMIT: rateSchema.default(250_000),
   UNVERIFIED_MAIL_LIMIT: rateSchema.default(100),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
 })

@@ -150,7 +150,7 @@ describe('automatic mail past the limit', () => {
   test('marks an auto-response failed and names the limit', async () => {
     expect(await triggerAutoResponse()).toMatchObject({
       deliveryStatus: 'failed',
-      deliveryError: 'The limit of 10,000 emails a day was reached',
+      deliveryError: 'The limit of 250,000 emails a day was reached',
     });
   });
 
