@@ -67,12 +67,14 @@ async function sendBatches(systemContext, campaign, transport) {
   let messageCount = 0;
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
-    const isWorkspaceDeleted = !(await findSystemContext(campaign.workspaceId));
+    const [currentContext, recipients] = await Promise.all([
+      findSystemContext(campaign.workspaceId),
+      findQueuedRecipients(systemContext, campaign.id, batchSize),
+    ]);
+    const isWorkspaceDeleted = !currentContext;
     if (isWorkspaceDeleted) {
       break;
     }
-
-    const recipients = await findQueuedRecipients(systemContext, campaign.id, batchSize);
     if (recipients.length === 0) {
       return runInTransaction(systemContext, (context) => finishCampaign(context, campaign.id));
     }

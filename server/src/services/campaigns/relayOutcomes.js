@@ -89,17 +89,13 @@ function updateRecipients(context, campaign, outcomes) {
 /** @param {Outcome[]} outcomes In the order of findQueuedRecipients. */
 export async function recordOutcomes(context, campaign, outcomes) {
   const sentOutcomes = outcomes.filter((outcome) => outcome.status === 'sent');
-  await insertSentActivities(
-    context,
-    campaign,
-    sentOutcomes.map((outcome) => outcome.recipient.leadId),
-  );
-  await updateRecipients(context, campaign, outcomes);
-  await incrementCampaignCounts(
-    context,
-    campaign.id,
-    countBy(outcomes, (outcome) => `${outcome.status}Count`),
-  );
+  const sentLeadIds = sentOutcomes.map((outcome) => outcome.recipient.leadId);
+  const countIncrements = countBy(outcomes, (outcome) => `${outcome.status}Count`);
+  await Promise.all([
+    insertSentActivities(context, campaign, sentLeadIds),
+    updateRecipients(context, campaign, outcomes),
+    incrementCampaignCounts(context, campaign.id, countIncrements),
+  ]);
 
   for (const { recipient, bounce } of sentOutcomes.filter((outcome) => outcome.bounce)) {
     await recordBounce(context, recipient, bounce);

@@ -1,5 +1,8 @@
 import { hasPermission } from '../access/permissions.js';
-import { queryRows } from '../records/transactions.js';
+import { queryPreparedRows } from '../records/transactions.js';
+
+const EARLIEST_MONTH = '0000-01';
+const LATEST_MONTH = '9999-12';
 
 /** Returns the id of a member whose figures cover only their own records, otherwise null. */
 export function getVisibleOwnerId(context) {
@@ -12,16 +15,18 @@ export function getVisibleOwnerId(context) {
  * @param {{ from?: string, to?: string, ownerId?: string }} filters `from` and `to` are inclusive
  *   "YYYY-MM" close months. `ownerId` can be "none".
  */
-export function queryTotals(context, { from = null, to = null, ownerId = null }, selectSql) {
-  return queryRows(
+export function queryTotals(context, filters, selectSql) {
+  const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null } = filters;
+
+  // Listing every status lets the index, which starts with it, find the months.
+  return queryPreparedRows(
     context,
     `WITH totals AS (
        SELECT stored.*, amount * probability * 0.01 AS weighted_amount
        FROM opportunity_totals AS stored
        JOIN stages ON (stages.workspace_id, stages.id) = (stored.workspace_id, stored.stage_id)
        WHERE stored.workspace_id = $workspaceId AND opportunity_count > 0
-         AND ($from::text IS NULL OR close_month >= $from)
-         AND ($to::text IS NULL OR close_month <= $to)
+         AND status IN ('open', 'won', 'lost') AND close_month BETWEEN $from AND $to
          AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
          AND ($visibleOwnerId::uuid IS NULL OR owner_id = $visibleOwnerId)
      )

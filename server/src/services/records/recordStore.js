@@ -1,11 +1,16 @@
-import { isEqual, isUndefined, omitBy, pick, pickBy } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, pickBy } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
 import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { validateCustomFields } from '../customFields/customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
-import { buildSelectList, insertRow, selectRowByEmail, updateRow } from './rowStatements.js';
-import { queryRows } from './transactions.js';
+import {
+  buildSelectList,
+  insertRow,
+  insertRows,
+  selectRowByEmail,
+  updateRow,
+} from './rowStatements.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
 // They check no permission; visibleRecords.js does.
@@ -69,34 +74,18 @@ export async function insertRecord(context, model, input) {
   return insertRow(context, model, { ...defaults, ...omitBy(values, isUndefined) });
 }
 
-/**
- * Inserts rows with one statement. Every row must set the same fields. They travel as one JSON
- * parameter, because bulkCreate builds a model instance for each and blocks the event loop.
- */
+/** Inserts rows with one statement. Every row must set the same fields. */
 export async function insertRecords(context, model, rows) {
   if (rows.length === 0) {
     return;
   }
 
-  const { workspaceId } = context;
-  const editedAt = context.editedAt.toISOString();
-  const records = rows.map((values) => ({
-    id: generateRecordId(),
-    createdAt: editedAt,
-    updatedAt: editedAt,
-    ...values,
-    workspaceId,
-  }));
-
-  const attributes = Object.entries(pick(model.getAttributes(), Object.keys(records[0])));
-  const columns = attributes.map(([, attribute]) => `"${attribute.field}"`);
-  const inputColumns = attributes.map(([name, attribute]) => `"${name}" ${attribute.type}`);
-  await queryRows(
-    context,
-    `INSERT INTO ${model.tableName} (${columns.join(', ')})
-     SELECT * FROM json_to_recordset($records) AS input (${inputColumns.join(', ')})`,
-    { records: JSON.stringify(records) },
-  );
+  const needsIds = 'id' in model.getAttributes() && !rows[0].id;
+  const records = needsIds ? rows.map((row) => ({ ...row, id: generateRecordId() })) : rows;
+  await insertRows(context, model, records, {
+    createdAt: context.editedAt,
+    updatedAt: context.editedAt,
+  });
 }
 
 /** Writes values that the server maintains. It moves neither `updatedAt` nor the edit times. */

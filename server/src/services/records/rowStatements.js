@@ -1,9 +1,9 @@
-import { memoize } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 import { DataTypes } from 'sequelize';
 import { queryPreparedRows } from './transactions.js';
 
-// Prepared statements for one row of a model. A model's own methods build their SQL on every call,
-// and PostgreSQL then plans it, which together cost several times more than executing it.
+// Prepared statements for a model's rows. A model's own methods build their SQL on every call, and
+// PostgreSQL then plans it, which together cost several times more than executing it.
 
 export const buildSelectList = memoize((model) =>
   Object.entries(model.getAttributes())
@@ -59,6 +59,28 @@ export function insertRow(context, model, values) {
   const sql = `INSERT INTO ${model.tableName} (${names.map((name) => getColumn(model, name))})
     VALUES (${names.map((name) => `$${name}`)}) RETURNING ${buildSelectList(model)}`;
   return queryRow(context, model, sql, values);
+}
+
+/**
+ * The rows travel as one JSON parameter, because bulkCreate builds a model instance for each.
+ * @param {object} defaults Values for the attributes that the rows do not set.
+ */
+export async function insertRows(context, model, rows, defaults) {
+  const rowNames = Object.keys(model.getAttributes()).filter(
+    (name) => name in rows[0] && name !== 'workspaceId',
+  );
+  const sharedValues = { ...omit(defaults, rowNames), workspaceId: context.workspaceId };
+  const sharedNames = listDefinedAttributes(model, sharedValues);
+
+  const columns = [...sharedNames, ...rowNames].map((name) => getColumn(model, name));
+  const inputColumns = rowNames.map((name) => `"${name}" ${model.getAttributes()[name].type}`);
+  await queryPreparedRows(
+    context,
+    `INSERT INTO ${model.tableName} (${columns})
+     SELECT ${sharedNames.map((name) => `$${name}`)}, *
+     FROM jsonb_to_recordset($rows) AS input (${inputColumns})`,
+    { ...sharedValues, rows: JSON.stringify(rows) },
+  );
 }
 
 export function updateRow(context, model, id, values) {
