@@ -125,11 +125,10 @@ test('settings and workspace details', async ({ page }) => {
 
   await pressButton(page, 'Workspace details');
   await captureScreen(page, 'settings/workspace-details');
+  // An open sheet does not follow a window that shrinks below its height.
+  await page.setViewportSize({ width: 320, height: 640 });
   await pressButton(page, /^Time zone/);
-  const searchBox = page.getByRole('dialog').getByRole('searchbox');
-  await searchBox.fill('australia');
-  // On a resize, the browser would scroll the sheet itself to keep a focused input visible.
-  await searchBox.blur();
+  await page.getByRole('dialog').getByRole('searchbox').fill('australia');
   await captureScreen(page, 'settings/time-zone');
   await chooseOption(page, 'Perth');
   await pressButton(page, /^Delete workspace/);
