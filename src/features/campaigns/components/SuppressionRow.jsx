@@ -15,6 +15,9 @@ import {
 import { formatDate } from '../../../utils/dates';
 import { APPEARANCE_BY_STAT } from '../campaignPresentation';
 
+// The zero-width space wraps a long address before its domain, instead of inside a word.
+const BREAKABLE_AT_SIGN = '\u200B@';
+
 const APPEARANCE_BY_REASON = {
   unsubscribed: APPEARANCE_BY_STAT.unsubscribed,
   bounced: APPEARANCE_BY_STAT.bounced,
@@ -30,9 +33,7 @@ export function SuppressionRow({ suppression, onRemove }) {
     <Card style={styles.card}>
       <IconTile {...APPEARANCE_BY_REASON[reason]} />
       <Column fill gap="xxs">
-        <Typography selectable variant="labelStrong">
-          {email}
-        </Typography>
+        <Typography variant="labelStrong">{email.replace('@', BREAKABLE_AT_SIGN)}</Typography>
         <Row wrap>
           <Typography variant="caption" color="textTertiary">
             {`${t(`suppressions.reasons.${reason}`)} · ${formatDate(createdAt)}`}
