@@ -125,9 +125,8 @@ test('settings and workspace details', async ({ page }) => {
 
   await pressButton(page, 'Workspace details');
   await captureScreen(page, 'settings/workspace-details');
-  // An open sheet does not follow a window that shrinks below its height.
-  await page.setViewportSize({ width: 320, height: 640 });
   await pressButton(page, /^Time zone/);
+  await captureScreen(page, 'settings/time-zones');
   await page.getByRole('dialog').getByRole('searchbox').fill('australia');
   await captureScreen(page, 'settings/time-zone');
   await chooseOption(page, 'Perth');
