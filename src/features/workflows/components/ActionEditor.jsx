@@ -52,13 +52,7 @@ function TaskInputs({ form }) {
 
   return (
     <>
-      <TextField
-        form={form}
-        name="body"
-        label={t('inputs.task')}
-        hint={t('inputs.taskHint')}
-        autoFocus
-      />
+      <TextField form={form} name="body" label={t('inputs.task')} hint={t('inputs.taskHint')} />
       <SelectField form={form} name="dueInHours" label={t('inputs.due')} options={options} />
     </>
   );
