@@ -16,7 +16,7 @@ test('imports a name in the spelling that the user picks', async ({ page }) => {
     'latin1',
   );
 
-  await page.getByRole('radio', { name: 'Łukasz' }).click();
+  await page.getByRole('radio', { name: 'Łukasz', exact: true }).click();
   await expect(getText(page, 'Letters look wrong?')).toBeVisible();
   await pressButton(page, 'Import 1 row');
 

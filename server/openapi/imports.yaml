@@ -134,8 +134,7 @@ schemas:
       entity: { $ref: '#/schemas/ImportEntity' }
       encoding:
         description: >-
-          The character set of a CSV file. Without it, these and UTF-16 are detected. Required for
-          a file whose draft has `textReadings`.
+          The character set of a CSV file, which is otherwise detected. See `textReadings`.
         type: string
         enum:
           [
@@ -261,7 +260,8 @@ schemas:
       textReadings:
         description: >-
           Empty unless the bytes of a CSV file fit several character sets. It then has some of the
-          file's words in each, likeliest first, and only a draft with an `encoding` can start.
+          file's words in each, detected one first. To choose, upload the file again with that
+          `encoding`. Without a choice, the draft starts only if the first is windows-1252.
         type: array
         items:
           type: object

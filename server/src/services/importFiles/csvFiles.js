@@ -2,7 +2,7 @@ import { maxBy, median } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { ValidationError } from '../../errors.js';
-import { detectEncoding } from './encodingDetection.js';
+import { detectEncoding, listTextReadings, sliceEncodingSample } from './encodings.js';
 import {
   assertRowCountAllowed,
   buildLimitError,
@@ -112,9 +112,10 @@ function* generateCsvRows(buffer, encoding, delimiter) {
   }
 }
 
-/** @returns {Promise<import('./tables.js').RowSource>} */
-export async function openCsvFile(buffer, options) {
-  const { encoding: detectedEncoding, textReadings } = await detectEncoding(buffer);
+/** @returns {import('./tables.js').RowSource} */
+export function openCsvFile(buffer, options) {
+  const encodingSample = sliceEncodingSample(buffer);
+  const detectedEncoding = detectEncoding(encodingSample);
   const encoding = options.encoding ?? detectedEncoding;
   if (!encoding) {
     throw buildUnsupportedFileError();
@@ -126,6 +127,6 @@ export async function openCsvFile(buffer, options) {
     generateRows: () => generateCsvRows(buffer, encoding, delimiter),
     isWorkbook: false,
     sheetName: null,
-    textReadings,
+    textReadings: listTextReadings(encodingSample, detectedEncoding),
   };
 }

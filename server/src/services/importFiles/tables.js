@@ -13,7 +13,7 @@ import { generateChunks, listFilledCells, takeFirstRows } from './rows.js';
  *   Each call starts again from the first.
  * @property {boolean} isWorkbook
  * @property {string | null} sheetName
- * @property {import('./encodingDetection.js').TextReading[]} textReadings
+ * @property {import('./encodings.js').TextReading[]} textReadings
  */
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);

@@ -131,8 +131,9 @@ export async function createImport(requestContext, upload) {
   }
 }
 
+/** A Western European reading needs no confirmation, because most such files have it. */
 function assertEncodingKnown({ encoding, textReadings }) {
-  if (textReadings.length > 0 && !encoding) {
+  if (!encoding && textReadings.length > 0 && textReadings[0].encoding !== 'windows-1252') {
     const choices = textReadings.map((reading) => `${reading.encoding} ("${reading.text}")`);
     throw new ValidationError(
       'ENCODING_REQUIRED',
