@@ -190,14 +190,46 @@ test('selected leads of a saved view are assigned together', async ({ page }) =>
   expect(await admin.getData('/saved-views')).toMatchObject([{ filters: { source: ['social'] } }]);
 });
 
-test('swiping a contacted lead offers to qualify it', async ({ page }) => {
-  const admin = await createAdminClient();
+async function swipeContactedLead(page, admin) {
   await admin.createRecord('leads', { ...PRIYA, status: 'contacted' });
   await signIn(page, admin);
   await openTab(page, 'Leads');
-
   await swipeRowLeft(page, 'Priya Raman');
-  await page.getByText('Qualify', { exact: true }).click();
+
+  const qualifyButton = page.getByText('Qualify', { exact: true });
+  await expect(qualifyButton).toBeVisible();
+  return qualifyButton;
+}
+
+test('swiping a contacted lead offers to qualify it', async ({ page }) => {
+  const admin = await createAdminClient();
+  const qualifyButton = await swipeContactedLead(page, admin);
+
+  await qualifyButton.click();
 
   await expect.poll(() => admin.getData('/leads')).toMatchObject([{ status: 'qualified' }]);
+});
+
+test('pressing a swiped row closes it without opening the lead', async ({ page }) => {
+  const qualifyButton = await swipeContactedLead(page, await createAdminClient());
+
+  await page.mouse.click(40, (await qualifyButton.boundingBox()).y);
+
+  await expect(qualifyButton).toHaveCount(0);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a swiped row closes when the list reuses it for another lead', async ({ page }) => {
+  const admin = await createAdminClient();
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) =>
+      admin.createRecord('leads', { company: `Kite ${index}` }),
+    ),
+  );
+  await admin.createRecord('scoring-rules', { field: 'lastName', operator: 'present', points: 20 });
+  const qualifyButton = await swipeContactedLead(page, admin);
+
+  await page.getByRole('searchbox').fill('kite');
+
+  await expect(qualifyButton).toHaveCount(0);
 });

@@ -1,19 +1,27 @@
 import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useToneColors } from '../themes';
-import { radii, spacing } from '../tokens/layout';
+import { MOTION_DURATION_MS, radii, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const BUTTON_WIDTH = 76;
 const BUTTON_GAP = spacing.sm;
+const MIN_DRAG_DISTANCE = 10;
 
-// Wider than any screen, so a closed row leaves a drag to the right to the back gesture of iOS.
-const UNREACHABLE_DRAG_OFFSET = 10_000;
+// A released row opens or closes by where its velocity would take it in this time.
+const PROJECTION_SECONDS = 0.05;
 
-// Each render of Swipeable updates two gesture handlers and six animated views. A row's content
-// bypasses it through this context, so a list can reuse the row without that cost.
+// A render of SlidingRow updates a native gesture handler and an animated view. A row's content
+// bypasses it through this context, so that a list can reuse the row without that cost.
 const RowContext = createContext(null);
 
 function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress }) {
@@ -29,17 +37,19 @@ function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress 
   );
 }
 
-/** Swipeable measures this view when a drag starts, so it has its width before its buttons. */
-function SwipeButtons({ showsButtons, onRun }) {
+function SwipeButtons({ closeRow }) {
   const { actions } = useContext(RowContext);
-  const width = actions.length * (BUTTON_WIDTH + BUTTON_GAP);
+
+  function runAction(action) {
+    closeRow();
+    action.onPress();
+  }
 
   return (
-    <View aria-hidden style={[styles.buttons, { width }]}>
-      {showsButtons &&
-        actions.map((action) => (
-          <SwipeButton key={action.label} action={action} onPress={() => onRun(action)} />
-        ))}
+    <View aria-hidden style={styles.buttons}>
+      {actions.map((action) => (
+        <SwipeButton key={action.label} action={action} onPress={() => runAction(action)} />
+      ))}
     </View>
   );
 }
@@ -48,29 +58,45 @@ function RowContent() {
   return useContext(RowContext).children;
 }
 
-const SwipeableRow = memo(function SwipeableRow({
-  swipeableRef,
-  isEnabled,
-  wasDragged,
-  setWasDragged,
-}) {
-  function runAction(action) {
-    swipeableRef.current.close();
-    action.onPress();
+/** Gesture Handler's own Swipeable mounts two gestures and six animated views for each row. */
+const SlidingRow = memo(function SlidingRow({ offset, openOffset, isEnabled, isOpen, setIsOpen }) {
+  const slidingStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  function closeRow() {
+    'worklet';
+    offset.set(
+      withTiming(0, { duration: MOTION_DURATION_MS }, (isFinished) => {
+        if (isFinished) {
+          scheduleOnRN(setIsOpen, false);
+        }
+      }),
+    );
   }
 
+  const dragGesture = Gesture.Pan()
+    .enabled(isEnabled)
+    // A closed row leaves a drag to the right to the back gesture of iOS.
+    .activeOffsetX(isOpen ? [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE] : -MIN_DRAG_DISTANCE)
+    .onStart(() => scheduleOnRN(setIsOpen, true))
+    .onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, openOffset.get(), 0)))
+    .onEnd(({ velocityX }) => {
+      if (offset.get() + velocityX * PROJECTION_SECONDS < openOffset.get() / 2) {
+        offset.set(withTiming(openOffset.get(), { duration: MOTION_DURATION_MS }));
+      } else {
+        closeRow();
+      }
+    });
+
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      overshootRight={false}
-      dragOffsetFromLeftEdge={wasDragged ? undefined : UNREACHABLE_DRAG_OFFSET}
-      onSwipeableOpenStartDrag={() => setWasDragged(true)}
-      onSwipeableClose={() => setWasDragged(false)}
-      renderRightActions={() => <SwipeButtons showsButtons={wasDragged} onRun={runAction} />}
-    >
-      <RowContent />
-    </Swipeable>
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View style={styles.container}>
+        {isOpen && <SwipeButtons closeRow={closeRow} />}
+        <Animated.View style={slidingStyle}>
+          <RowContent />
+          {isOpen && <Pressable aria-hidden onPress={closeRow} style={StyleSheet.absoluteFill} />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 });
 
@@ -80,38 +106,52 @@ const SwipeableRow = memo(function SwipeableRow({
  * @param {string} props.recordId Closes the row when a list reuses it for another record.
  */
 export function SwipeActions({ recordId, actions, children }) {
-  const swipeableRef = useRef(null);
+  const buttonsWidth = actions.length * (BUTTON_WIDTH + BUTTON_GAP);
+  const offset = useSharedValue(0);
+  const openOffset = useSharedValue(-buttonsWidth);
   const previousRecordIdRef = useRef(recordId);
-  const [wasDragged, setWasDragged] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
-    if (wasDragged && recordId !== previousRecordIdRef.current) {
-      swipeableRef.current.reset();
-      setWasDragged(false);
+    openOffset.set(-buttonsWidth);
+  }, [openOffset, buttonsWidth]);
+
+  useEffect(() => {
+    if (isOpen && recordId !== previousRecordIdRef.current) {
+      offset.set(0);
+      setIsOpen(false);
     }
     previousRecordIdRef.current = recordId;
-  }, [recordId, wasDragged]);
+  }, [recordId, isOpen, offset]);
 
   return (
     <RowContext value={{ actions, children }}>
-      <SwipeableRow
-        swipeableRef={swipeableRef}
+      <SlidingRow
+        offset={offset}
+        openOffset={openOffset}
         isEnabled={actions.length > 0}
-        wasDragged={wasDragged}
-        setWasDragged={setWasDragged}
+        isOpen={isOpen}
+        setIsOpen={setIsOpen}
       />
     </RowContext>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row' },
+  container: { overflow: 'hidden' },
+  buttons: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: BUTTON_GAP,
+  },
   button: {
     width: BUTTON_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    marginLeft: BUTTON_GAP,
     borderRadius: radii.card,
   },
 });
