@@ -10,10 +10,17 @@ function buildDirectoryPattern(directory) {
   return new RegExp(`^${escapedPath}([\\\\/]|$)`);
 }
 
+/** The form resolvers `require` react-hook-form, which would bundle a second build of it. */
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || moduleName === 'react-hook-form';
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
   resolver: {
+    resolveRequest,
     blockList: [
       defaultConfig.resolver.blockList,
       ...EXCLUDED_DIRECTORIES.map(buildDirectoryPattern),
