@@ -21,6 +21,8 @@ export function createOutbox({ storage, onChange }) {
   const enqueueWrite = createSerialQueue();
   let items = [];
   let nextSequence = 0;
+  let unsavedItems = [];
+  let queuedAddition = null;
 
   function buildItem(change) {
     const item = {
@@ -39,6 +41,16 @@ export function createOutbox({ storage, onChange }) {
     return storage.setItem(item.id, JSON.stringify(item));
   }
 
+  async function addUnsavedItems() {
+    const addedItems = unsavedItems;
+    unsavedItems = [];
+    queuedAddition = null;
+
+    await Promise.all(addedItems.map(saveItem));
+    items = [...items, ...addedItems];
+    onChange(addedItems);
+  }
+
   return {
     listItems: () => items,
 
@@ -47,13 +59,11 @@ export function createOutbox({ storage, onChange }) {
       nextSequence = (items.at(-1)?.sequence ?? -1) + 1;
     },
 
+    /** Concurrent calls share one write, so that a bulk action updates the screens once. */
     addItems(changes) {
-      const addedItems = changes.map(buildItem);
-      return enqueueWrite(async () => {
-        await Promise.all(addedItems.map(saveItem));
-        items = [...items, ...addedItems];
-        onChange(addedItems);
-      });
+      unsavedItems.push(...changes.map(buildItem));
+      queuedAddition ??= enqueueWrite(addUnsavedItems);
+      return queuedAddition;
     },
 
     /** Does nothing for an item that was removed meanwhile. */

@@ -1,6 +1,9 @@
 import { generateId } from '../utils/ids';
 import { amendRejectedItems, discardItem } from './outboxCorrections';
 
+// The screen shows an edit before its request is built, and consecutive edits share one request.
+const PUSH_DELAY_MS = 100;
+
 /** Forms hold "" where a record holds null, and the two mean the same. */
 function isSameValue(firstValue, secondValue) {
   return JSON.stringify(firstValue ?? '') === JSON.stringify(secondValue ?? '');
@@ -44,7 +47,7 @@ export function createRecordEdits({ outbox, requestSync }) {
   async function enqueueChanges(changes) {
     if (changes.length > 0) {
       await outbox.addItems(changes);
-      requestSync();
+      setTimeout(requestSync, PUSH_DELAY_MS);
     }
   }
 

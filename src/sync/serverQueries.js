@@ -54,10 +54,15 @@ export function invalidateDependentQueries(queryClient, entities) {
   });
 }
 
+/** A network failure has no `status`. */
+function isTransientError({ status }) {
+  return status === undefined || status >= 500;
+}
+
 export function refetchFailedQueries(queryClient) {
   queryClient.refetchQueries({
     queryKey: [SERVER_QUERY_PREFIX],
     type: 'active',
-    predicate: ({ state }) => state.status === 'error' && !(state.error.status < 500),
+    predicate: ({ state }) => state.status === 'error' && isTransientError(state.error),
   });
 }

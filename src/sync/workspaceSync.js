@@ -49,7 +49,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
   const cache = createRecordCache({
     queryClient,
     storage: openStorage('cache', 'records/'),
-    onChange: (entity) => invalidateViews([entity]),
+    onChange: (entity) => invalidateViews(entity ? [entity] : []),
   });
   const outbox = createOutbox({
     storage: openStorage('outbox'),
@@ -100,6 +100,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
     /** Calls the listener after each change to the cache or the outbox. */
     subscribe: changes.subscribe,
 
+    /** Returns `{ records, getRecord }`, which is valid until the entity changes. */
     getRecordView(entity) {
       const view = viewsByEntity.get(entity);
       if (!view || outdatedViewEntities.has(entity)) {

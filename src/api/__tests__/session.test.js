@@ -182,3 +182,11 @@ test('starts signed out when the keychain outlived the app’s storage', async (
   expect(app.session.getState().profile).toBeNull();
   expect(await workspace.platform.keychain.loadTokens()).toBeNull();
 });
+
+test('keeps the identity of a profile that a reload did not change', async () => {
+  const { profile } = session.getState();
+
+  await session.reloadProfile();
+
+  expect(session.getState().profile).toBe(profile);
+});

@@ -43,6 +43,17 @@ test('keeps the order of edits when storage finishes a later write first', async
   expect(listServerLastNames()).toEqual(['A', 'B']);
 });
 
+test('reports concurrent edits to the screens as one change', async () => {
+  const listener = jest.fn();
+  sync.subscribe(listener);
+
+  await Promise.all(
+    ['A', 'B', 'C'].map((lastName) => sync.edits.createRecord('leads', { lastName })),
+  );
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test('fails the edit, and shows nothing, when its item cannot be stored', async () => {
   jest.spyOn(workspace.platform.storage, 'setMany').mockRejectedValue(new Error('Disk is full'));
 
