@@ -51,13 +51,15 @@ export function createRecordSearch(fields) {
   const textByRecord = new WeakMap();
 
   function getRecordText(record) {
-    if (!textByRecord.has(record)) {
+    let text = textByRecord.get(record);
+    if (text === undefined) {
       const values = fields.map((field) =>
         field === 'phone' ? extractDigits(record.phone ?? '') : record[field],
       );
-      textByRecord.set(record, normalizeSearchText(` ${values.join(' ')}`));
+      text = normalizeSearchText(` ${values.join(' ')}`);
+      textByRecord.set(record, text);
     }
-    return textByRecord.get(record);
+    return text;
   }
 
   return function buildMatcher(searchText) {

@@ -17,6 +17,7 @@ export const Avatar = memo(function Avatar({ name, size = 44 }) {
   const tone = selectTone(name);
   const circleStyle = {
     width: size,
+    height: size,
     lineHeight: size,
     fontSize: Math.round(size * FONT_SIZE_RATIO),
     backgroundColor: useToneColors(tone).containerColor,
@@ -38,7 +39,6 @@ export const Avatar = memo(function Avatar({ name, size = 44 }) {
 
 const styles = StyleSheet.create({
   circle: {
-    aspectRatio: 1,
     flexShrink: 0,
     overflow: 'hidden',
     textAlign: 'center',

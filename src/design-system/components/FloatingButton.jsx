@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../themes';
@@ -6,7 +7,7 @@ import { radii, shadows, sizes, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function FloatingButton({ label, icon = Plus, onPress }) {
+export const FloatingButton = memo(function FloatingButton({ label, icon = Plus, onPress }) {
   const { colors } = useTheme();
   const bottom = useBottomInset() + spacing.lg;
 
@@ -17,7 +18,7 @@ export function FloatingButton({ label, icon = Plus, onPress }) {
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

@@ -11,16 +11,8 @@ import { ErrorNotice } from '../states/ErrorNotice';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 
-/**
- * A screen of fields with its save button above the keyboard. It shows a failed save and asks
- * before unsaved input is lost.
- * @param {object} props Also any Screen prop.
- * @param {(values: object) => Promise<void>} props.onSubmit Saves, then navigates away.
- * @param {string} [props.disabledReason] Disables the save button, for example while offline.
- * @param {Record<string, string>} [props.fieldsByErrorCode] Shows those failures beside a field.
- * @param {{ label: string, onSubmit: Function }} [props.secondarySubmit] Such as "Save draft".
- */
-export function FormScreen({
+/** Holds the submit state, so that a save does not render the rest of the screen. */
+function FormFooter({
   form,
   submitLabel,
   submitTone,
@@ -28,8 +20,6 @@ export function FormScreen({
   disabledReason,
   fieldsByErrorCode,
   secondarySubmit,
-  children,
-  ...screenProps
 }) {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
@@ -37,7 +27,7 @@ export function FormScreen({
   const secondary = useFormSubmit(form, secondarySubmit?.onSubmit, fieldsByErrorCode);
   useDiscardConfirmation(isDirty, () => primary.isSaving() || secondary.isSaving());
 
-  const footer = (
+  return (
     <>
       <ErrorNotice message={primary.errorMessage} />
       {Boolean(disabledReason) && (
@@ -64,12 +54,27 @@ export function FormScreen({
       </Row>
     </>
   );
+}
+
+/**
+ * A screen of fields with its save button above the keyboard. It shows a failed save and asks
+ * before unsaved input is lost.
+ * @param {object} props `title`, `subtitle`, `actions` and `backButton` are those of Screen.
+ * @param {(values: object) => Promise<void>} props.onSubmit Saves, then navigates away.
+ * @param {string} [props.disabledReason] Disables the save button, for example while offline.
+ * @param {Record<string, string>} [props.fieldsByErrorCode] Shows those failures beside a field.
+ * @param {{ label: string, onSubmit: Function }} [props.secondarySubmit] Such as "Save draft".
+ */
+export function FormScreen({ title, subtitle, actions, backButton, children, ...footerProps }) {
+  const { t } = useTranslation();
 
   return (
     <Screen
-      backButton={{ icon: CloseIcon, label: t('actions.close') }}
-      footer={footer}
-      {...screenProps}
+      title={title}
+      subtitle={subtitle}
+      actions={actions}
+      backButton={backButton ?? { icon: CloseIcon, label: t('actions.close') }}
+      footer={<FormFooter {...footerProps} />}
     >
       <ScrollContent>{children}</ScrollContent>
     </Screen>

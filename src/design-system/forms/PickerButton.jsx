@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../components/Icon';
 import { layoutStyles } from '../components/Stack';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
@@ -11,7 +12,7 @@ export function PickerButton({
   label,
   valueText,
   placeholder,
-  icon: Icon = ChevronDown,
+  icon = ChevronDown,
   hasError,
   onPress,
   style,
@@ -32,7 +33,7 @@ export function PickerButton({
       >
         {valueText || (placeholder ?? t('form.choose'))}
       </Typography>
-      {Icon && <Icon size={18} color={colors.textTertiary} />}
+      {icon && <Icon icon={icon} size={18} color={colors.textTertiary} />}
     </Touchable>
   );
 }

@@ -90,8 +90,8 @@ export function RecordList({
     );
   }
 
-  const listHeader = (
-    <Column gap="md" style={Boolean(partialNotice || header) && styles.header}>
+  const listHeader = Boolean(partialNotice || header) && (
+    <Column gap="md" style={styles.header}>
       {partialNotice}
       {header}
     </Column>

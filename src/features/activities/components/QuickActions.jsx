@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
@@ -27,7 +28,13 @@ function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
  * Call, Email, Note and Task for a record that the member may edit.
  * @param {object} props `name`, `phone` and `email` are those of the person behind the record.
  */
-export function QuickActions({ parentType, parentId, name, phone, email }) {
+export const QuickActions = memo(function QuickActions({
+  parentType,
+  parentId,
+  name,
+  phone,
+  email,
+}) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const profile = useProfile();
@@ -62,7 +69,7 @@ export function QuickActions({ parentType, parentId, name, phone, email }) {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 10 },

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
 import { ScoreRing } from '../components/ScoreRing';
@@ -47,6 +48,34 @@ test('typing a search renders no row that stays in the list', async () => {
   await screen.findByText('5,000 leads');
 
   expect(listRerenderedScores()).toEqual([]);
+});
+
+test('a search also replaces the rows below the viewport', async () => {
+  await renderLargeList();
+
+  fireEvent.changeText(screen.getByLabelText('Search name, company or email'), 'raman 99');
+
+  await waitFor(() => expect(screen.queryAllByText(/^Priya Raman (?!\d*99)/)).toEqual([]));
+});
+
+test('a covered list does not render during an edit', async () => {
+  const { leads, editLead, listRerenderedScores } = await renderLargeList();
+  await pressButton(/Priya Raman 0/);
+  ScoreRing.mockClear();
+
+  await editLead(leads[1]);
+
+  expect(listRerenderedScores()).toEqual([]);
+});
+
+test('a covered list shows an edit as soon as it has the focus again', async () => {
+  const { leads, editLead } = await renderLargeList();
+  await pressButton(/Priya Raman 0/);
+  await editLead(leads[1]);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Acme')).toBeOnTheScreen();
 });
 
 test('an offline edit does not render the other pending rows', async () => {

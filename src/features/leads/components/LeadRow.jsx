@@ -83,6 +83,16 @@ const StatusPill = memo(function StatusPill({ status }) {
   );
 });
 
+const SourcePill = memo(function SourcePill({ source }) {
+  return (
+    <Pill
+      icon={LEAD_SOURCE_ICONS[source]}
+      label={t(`leads:sources.${source}`)}
+      style={styles.source}
+    />
+  );
+});
+
 const OwnerLabel = memo(function OwnerLabel({ ownerId }) {
   const owner = useMember(ownerId);
 
@@ -139,11 +149,9 @@ export const LeadRow = memo(function LeadRow({
           </Column>
           <ScoreRing score={lead.score} />
         </Row>
-        <Row>
-          <Row fill gap="xs">
-            <StatusPill status={lead.status} />
-            <Pill icon={LEAD_SOURCE_ICONS[lead.source]} label={t(`leads:sources.${lead.source}`)} />
-          </Row>
+        <Row gap="xs">
+          <StatusPill status={lead.status} />
+          <SourcePill source={lead.source} />
           {lead.syncStatus ? <SyncMarker record={lead} /> : <OwnerLabel ownerId={lead.ownerId} />}
         </Row>
       </Card>
@@ -155,6 +163,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
   // The status stays whole, so that only the source shortens.
   status: { flexShrink: 0 },
+  source: { marginRight: 'auto' },
   owner: { maxWidth: '35%' },
   selectionMark: {
     width: 28,

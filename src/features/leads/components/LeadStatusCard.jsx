@@ -29,7 +29,12 @@ function StatusCount({ label, count, color, onPress }) {
       <Typography variant="amount" style={styles.count}>
         {formatNumber(count)}
       </Typography>
-      <Typography variant="label" color="textSecondary" numberOfLines={1} style={layoutStyles.fill}>
+      <Typography
+        variant="label"
+        color="textSecondary"
+        numberOfLines={1}
+        style={layoutStyles.shrink}
+      >
         {label}
       </Typography>
     </Container>
@@ -48,10 +53,11 @@ export function LeadStatusCard({ leadCounts, onOpenLeads }) {
     color: colors[LEAD_STATUS_TONES[status]],
   }));
   const totalCount = entries.reduce((sum, entry) => sum + entry.count, 0);
-  const openAllAction = onOpenLeads && {
-    label: t('dashboard.allLeads', { count: totalCount }),
-    onPress: () => onOpenLeads({}),
-  };
+  const openAllAction = totalCount > 0 &&
+    onOpenLeads && {
+      label: t('dashboard.allLeads', { count: totalCount }),
+      onPress: () => onOpenLeads({}),
+    };
 
   return (
     <Card style={styles.card}>
@@ -90,7 +96,9 @@ const styles = StyleSheet.create({
     margin: -spacing.sm,
   },
   statusCount: {
-    width: '50%',
+    // A long count or large text takes a whole line, rather than losing its label.
+    minWidth: '50%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

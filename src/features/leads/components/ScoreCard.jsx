@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -16,7 +17,7 @@ import { useCanOpenScreen } from '../../featureRegistry';
 import { describeScoringCondition, formatPoints, getPointsTone } from '../ruleConditions';
 import { ScoreRing } from './ScoreRing';
 
-function useMatchSummary({ score, scoreBreakdown }) {
+function useMatchSummary(score, scoreBreakdown) {
   const { t } = useTranslation('leads');
   // Only an admin's phone has the rules.
   const ruleCount = useCachedRecords('scoring-rules').length;
@@ -31,14 +32,12 @@ function useMatchSummary({ score, scoreBreakdown }) {
   return t('score.matches', { count });
 }
 
-export function ScoreCard({ lead }) {
+export const ScoreCard = memo(function ScoreCard({ score, scoreBreakdown }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
   const customFields = useCustomFields('leads');
-  const matchSummary = useMatchSummary(lead);
-
-  const { score, scoreBreakdown } = lead;
+  const matchSummary = useMatchSummary(score, scoreBreakdown);
   const totalPoints = scoreBreakdown.reduce((sum, rule) => sum + rule.points, 0);
 
   return (
@@ -47,7 +46,7 @@ export function ScoreCard({ lead }) {
         <ScoreRing score={score} size={52} />
         <Column fill>
           <Typography role="heading" variant="bodyStrong">
-            {t('score.title')}
+            {t(score === null ? 'score.missing' : 'score.title')}
           </Typography>
           <Typography variant="caption" color="textTertiary">
             {matchSummary}
@@ -87,4 +86,4 @@ export function ScoreCard({ lead }) {
       )}
     </Card>
   );
-}
+});

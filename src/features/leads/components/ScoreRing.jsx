@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getContractSchema } from '../../../api/validation';
@@ -21,7 +21,6 @@ function getScoreColor(score) {
 
 /** `score` is null for a lead that the server has not scored yet. */
 export const ScoreRing = memo(function ScoreRing({ score, size = 42 }) {
-  const { t } = useTranslation('leads');
   const { colors } = useTheme();
 
   const center = size / 2;
@@ -39,7 +38,7 @@ export const ScoreRing = memo(function ScoreRing({ score, size = 42 }) {
     <View
       accessible
       role="img"
-      aria-label={score === null ? t('score.missing') : t('score.value', { score })}
+      aria-label={score === null ? t('leads:score.missing') : t('leads:score.value', { score })}
       style={styles.container}
     >
       <Svg width={size} height={size} style={styles.ring}>

@@ -49,7 +49,7 @@ function LeadDetail({ lead, onRefresh }) {
           phone={lead.phone}
           email={lead.email}
         />
-        <ScoreCard lead={lead} />
+        <ScoreCard score={lead.score} scoreBreakdown={lead.scoreBreakdown} />
         <RecordTabs
           parentType="lead"
           parentId={lead.id}

@@ -68,6 +68,7 @@ export function LeadsScreen({ navigation, route }) {
     (lead) => navigation.navigate('LeadDetail', { id: lead.id }),
     [navigation],
   );
+  const openForm = useCallback(() => navigation.navigate('LeadForm'), [navigation]);
 
   const { isSelecting } = selection;
   const hasLeads = list.records.length > 0;
@@ -94,9 +95,7 @@ export function LeadsScreen({ navigation, route }) {
           />
         )}
       />
-      {hasLeads && !isSelecting && (
-        <FloatingButton label={t('add')} onPress={() => navigation.navigate('LeadForm')} />
-      )}
+      {hasLeads && !isSelecting && <FloatingButton label={t('add')} onPress={openForm} />}
     </Screen>
   );
 }
