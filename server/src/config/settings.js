@@ -5,7 +5,8 @@ const rateSchema = Joi.number().integer().min(1);
 
 const environmentSchema = Joi.object({
   DATABASE_URL: Joi.string().required(),
-  DATABASE_POOL_SIZE: Joi.number().integer().min(4).default(10),
+  // Import batches and a campaign hold up to five connections while each waits for one more.
+  DATABASE_POOL_SIZE: Joi.number().integer().min(6).default(10),
   PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
   HOST: Joi.string().required(),
   PORT: Joi.number().port().required(),

@@ -6,6 +6,7 @@ import { sequelize } from '../../src/config/database.js';
 import { Import } from '../../src/models/Import.js';
 import { ImportRow } from '../../src/models/ImportRow.js';
 import { Lead } from '../../src/models/Lead.js';
+import { runImportJob } from '../../src/services/imports/importJob.js';
 import { queryRows } from '../../src/services/records/transactions.js';
 import { createAdminClient } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
@@ -95,6 +96,15 @@ test('imports each row once when the start request is repeated', async () => {
   await waitForImportState(admin, draft, 'completed');
 
   expect(await startImport()).toMatchObject({ state: 'completed' });
+  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+});
+
+test('imports each row once when two jobs run at the same time', async () => {
+  const job = { workspaceId, id: draft.id };
+  await Import.update({ state: 'running' }, { where: job });
+
+  await Promise.all([runImportJob(job, 0), runImportJob(job, 0)]);
+
   expect(await Lead.count({ where: { workspaceId } })).toBe(800);
 });
 

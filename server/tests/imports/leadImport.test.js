@@ -30,6 +30,14 @@ test('counts an email that is stored or repeated as a duplicate, and overwrites 
   expect(await admin.getData(`/leads/${storedLead.id}`)).toEqual(storedLead);
 });
 
+test('keeps the earlier of two rows with one email that are in consecutive batches', async () => {
+  const content = `Name,Email\n${'Raman,\n'.repeat(499)}Earlier,tom@example.com\nLater,TOM@example.com`;
+
+  await importFile(admin, 'leads', content);
+
+  expect(await admin.getData('/leads', { q: 'tom@' })).toMatchObject([{ lastName: 'Earlier' }]);
+});
+
 test('scores with custom fields and routes by that score', async () => {
   const { id } = await createCustomFieldFixture(admin, { name: 'Seats' });
   await admin.createRecord('scoring-rules', {

@@ -1,16 +1,13 @@
 import { partition } from 'es-toolkit';
+import { Transaction } from 'sequelize';
 import { Import } from '../../models/Import.js';
 import { ImportChunk } from '../../models/ImportChunk.js';
 import { ImportRow } from '../../models/ImportRow.js';
 import { listFilledCells } from '../importFiles/rows.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
-import {
-  deleteRecords,
-  findRecords,
-  insertRecords,
-  updateRecords,
-} from '../records/recordStore.js';
+import { deleteRecords, findRecord, findRecords } from '../records/recordStore.js';
+import { insertRows } from '../records/rowStatements.js';
 import { contactImporter } from './contactImporter.js';
 import { addUnusedValueNotes } from './importEvents.js';
 import { listImportFields, listMappedColumns } from './importMapping.js';
@@ -19,6 +16,8 @@ import { opportunityImporter } from './opportunityImporter.js';
 import { addError, readEntry } from './rowEntries.js';
 
 /**
+ * @typedef {{ chunkIndexes: number[], entries: import('./rowEntries.js').Entry[] }} Batch
+ *
  * @typedef {object} Importer
  * @property {(entry: object) => void} validateEntry Adds the entity's own errors.
  * @property {(context: object, importRecord: object, entries: object[]) => Promise<Result[]>} importEntries
@@ -37,47 +36,53 @@ const IMPORTER_BY_ENTITY = {
   opportunities: opportunityImporter,
 };
 
-// A batch holds the routing lock until it commits, so it stays short: workflows make a row slower.
-const CHUNKS_PER_BATCH = 5;
-const CHUNKS_PER_WORKFLOW_BATCH = 1;
-
 const LABEL_CELL_COUNT = 3;
-const IMPORT_ROW_DEFAULTS = {
-  recordId: null,
-  ownerId: null,
-  createdContactId: null,
-  rejectedCells: null,
-};
 
-async function takeNextRows(context, { id: importId, runWorkflows }) {
-  const limit = runWorkflows ? CHUNKS_PER_WORKFLOW_BATCH : CHUNKS_PER_BATCH;
+/** @returns {Promise<Batch>} */
+export async function readBatch(context, importRecord, chunkIndexes) {
+  const { id: importId, entity, columns, tag } = importRecord;
+  const mappedColumns = listMappedColumns(importRecord, await listImportFields(context, entity));
   const chunks = await findRecords(
     context,
     ImportChunk,
-    { importId },
-    { order: ['chunkIndex'], limit },
-  );
-  await deleteRecords(context, ImportChunk, {
-    importId,
-    chunkIndex: chunks.map((chunk) => chunk.chunkIndex),
-  });
-  return chunks.flatMap((chunk) => JSON.parse(chunk.rowsJson));
-}
-
-async function readEntries(context, importRecord, rows) {
-  const mappedColumns = listMappedColumns(
-    importRecord,
-    await listImportFields(context, importRecord.entity),
+    { importId, chunkIndex: chunkIndexes },
+    { order: ['chunkIndex'] },
   );
 
-  return rows.map((row) => {
-    const entry = readEntry(row, mappedColumns, importRecord.tag);
-    if (row.cells.length > importRecord.columns.length) {
+  const rows = chunks.flatMap((chunk) => JSON.parse(chunk.rowsJson));
+  const entries = rows.map((row) => {
+    const entry = readEntry(row, mappedColumns, tag);
+    if (row.cells.length > columns.length) {
       addError(entry, 'TOO_MANY_CELLS');
     }
-    IMPORTER_BY_ENTITY[importRecord.entity].validateEntry(entry);
+    IMPORTER_BY_ENTITY[entity].validateEntry(entry);
     return entry;
   });
+  return { chunkIndexes, entries };
+}
+
+/** Deletes the chunks. Returns false when the import has stopped or another job took one. */
+async function claimChunks(context, importId, chunkIndexes) {
+  const runningImport = await findRecord(
+    context,
+    Import,
+    { id: importId, state: 'running' },
+    { attributes: ['id'], lock: Transaction.LOCK.KEY_SHARE },
+  );
+  const where = { importId, chunkIndex: chunkIndexes };
+  const options = { attributes: ['chunkIndex'], lock: true };
+  const chunks = await findRecords(context, ImportChunk, where, options);
+  if (!runningImport || chunks.length < chunkIndexes.length) {
+    return false;
+  }
+
+  await deleteRecords(context, ImportChunk, where);
+  return true;
+}
+
+/** An importer adds warnings to its entries, and a transaction can run more than once. */
+function copyEntry(entry) {
+  return { ...entry, warnings: [...entry.warnings], unusedValues: [...entry.unusedValues] };
 }
 
 function isCreated({ record, recordId }) {
@@ -90,10 +95,16 @@ function truncateIssueValues(issues) {
 
 function buildAcceptedRow(result) {
   const { entry, record, recordId, label, createdContactId } = result;
-  const outcome = isCreated(result)
-    ? { outcome: 'created', ownerId: record.ownerId, issues: truncateIssueValues(entry.warnings) }
-    : { outcome: 'duplicate', issues: [] };
-  return { ...outcome, rowNumber: entry.row.rowNumber, label, recordId, createdContactId };
+  return {
+    outcome: isCreated(result) ? 'created' : 'duplicate',
+    rowNumber: entry.row.rowNumber,
+    label,
+    issues: isCreated(result) ? truncateIssueValues(entry.warnings) : [],
+    rejectedCells: null,
+    recordId,
+    ownerId: isCreated(result) ? record.ownerId : null,
+    createdContactId,
+  };
 }
 
 function buildRejectedRow({ row, errors }) {
@@ -103,18 +114,20 @@ function buildRejectedRow({ row, errors }) {
     label: truncateName(listFilledCells(row).slice(0, LABEL_CELL_COUNT).join(', ')),
     issues: truncateIssueValues(errors),
     rejectedCells: row.cells,
+    recordId: null,
+    ownerId: null,
+    createdContactId: null,
   };
 }
 
-/** Imports the next rows of a locked import, and returns false when none were left. */
-export async function importNextBatch(context, importRecord) {
+/** @param {Batch} batch */
+export async function writeBatch(context, importRecord, batch) {
   const { id: importId, entity, fileName } = importRecord;
-  const rows = await takeNextRows(context, importRecord);
-  if (rows.length === 0) {
-    return false;
+  if (!(await claimChunks(context, importId, batch.chunkIndexes))) {
+    return;
   }
 
-  const entries = await readEntries(context, importRecord, rows);
+  const entries = batch.entries.map(copyEntry);
   const [validEntries, rejectedEntries] = partition(entries, (entry) => entry.errors.length === 0);
   const results = await IMPORTER_BY_ENTITY[entity].importEntries(
     context,
@@ -125,23 +138,19 @@ export async function importNextBatch(context, importRecord) {
   await addUnusedValueNotes(context, findEntity(entity).parentType, fileName, createdResults);
 
   const importRows = [...results.map(buildAcceptedRow), ...rejectedEntries.map(buildRejectedRow)];
-  await insertRecords(
-    context,
-    ImportRow,
-    importRows.map((importRow) => ({ ...IMPORT_ROW_DEFAULTS, ...importRow, importId })),
-  );
+  await insertRows(context, ImportRow, importRows, { importId });
 
-  const warnedResults = createdResults.filter(({ entry }) => entry.warnings.length > 0);
-  await updateRecords(
-    context,
-    Import,
-    { id: importId },
+  await Import.increment(
     {
-      createdCount: importRecord.createdCount + createdResults.length,
-      duplicateCount: importRecord.duplicateCount + duplicateResults.length,
-      rejectedCount: importRecord.rejectedCount + rejectedEntries.length,
-      warningCount: importRecord.warningCount + warnedResults.length,
+      createdCount: createdResults.length,
+      duplicateCount: duplicateResults.length,
+      rejectedCount: rejectedEntries.length,
+      warningCount: createdResults.filter(({ entry }) => entry.warnings.length > 0).length,
+    },
+    {
+      where: { workspaceId: context.workspaceId, id: importId },
+      transaction: context.transaction,
+      returning: false,
     },
   );
-  return true;
 }

@@ -2,17 +2,13 @@ import { isTransientDatabaseError } from '../../errors.js';
 import { Import } from '../../models/Import.js';
 import { ImportChunk } from '../../models/ImportChunk.js';
 import { notifyMember } from '../notifications/notifications.js';
-import { deleteRecords, findRecord, updateRecords } from '../records/recordStore.js';
+import { countRecords, deleteRecords, findRecord, updateRecords } from '../records/recordStore.js';
 import { queryRows, runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
-import { importNextBatch } from './importBatches.js';
+import { importRemainingRows } from './batchScheduling.js';
 import { undoNextBatch } from './importUndo.js';
 
 const RECORD_NOUN_BY_ENTITY = { leads: 'lead', opportunities: 'deal' };
-
-// A large import outgrows the statistics before autovacuum renews them, and a foreign key check
-// that was planned for a small table then scans it for every row.
-const ANALYZE_AFTER_STEP_COUNTS = [3, 30];
 
 export function findActiveImports() {
   return Import.findAll({
@@ -40,56 +36,46 @@ async function notifyOwners(context, { id: importId, entity, fileName }) {
   }
 }
 
-async function advanceImport(context, importRecord) {
-  if (await importNextBatch(context, importRecord)) {
+/** The lock makes two jobs for one import take turns. Returns null for another state. */
+function lockImportInState(context, id, state) {
+  return findRecord(context, Import, { id, state }, { lock: true });
+}
+
+/** An import with rows left stays running, and the sweep enqueues it again. */
+async function completeImport(context, id) {
+  const importRecord = await lockImportInState(context, id, 'running');
+  if (!importRecord || (await countRecords(context, ImportChunk, { importId: id })) > 0) {
     return;
   }
   await notifyOwners(context, importRecord);
-  await updateRecords(
-    context,
-    Import,
-    { id: importRecord.id },
-    { state: 'completed', finishedAt: new Date() },
-  );
+  await updateRecords(context, Import, { id }, { state: 'completed', finishedAt: new Date() });
 }
 
-async function advanceUndo(context, importRecord) {
-  if (await undoNextBatch(context, importRecord)) {
-    return;
+/** Returns whether batches remain. */
+async function advanceUndo(context, id) {
+  const importRecord = await lockImportInState(context, id, 'undoing');
+  if (!importRecord) {
+    return false;
   }
-  await deleteRecords(context, ImportChunk, { importId: importRecord.id });
-  await updateRecords(context, Import, { id: importRecord.id }, { state: 'undone' });
+  if (await undoNextBatch(context, importRecord)) {
+    return true;
+  }
+  await deleteRecords(context, ImportChunk, { importId: id });
+  await updateRecords(context, Import, { id }, { state: 'undone' });
+  return false;
 }
 
-const ADVANCE_FUNCTION_BY_STATE = { running: advanceImport, undoing: advanceUndo };
+async function processImport(systemContext, id) {
+  const importRecord = await findRecord(systemContext, Import, { id });
 
-/**
- * Does one batch of an import's or undo's work, and returns false when there is none. The lock
- * makes two jobs for one import take turns.
- */
-async function runNextStep(context, importId) {
-  const importRecord = await findRecord(context, Import, { id: importId }, { lock: true });
-  const advanceState = ADVANCE_FUNCTION_BY_STATE[importRecord?.state];
-  await advanceState?.(context, importRecord);
-  return Boolean(advanceState);
-}
+  if (importRecord?.state === 'running') {
+    await importRemainingRows(systemContext, importRecord);
+    await runInTransaction(systemContext, (context) => completeImport(context, id));
+  }
 
-/** Analyzing every column would take seconds, and key lookups depend only on this one. */
-function analyzeImportedTables(context) {
-  return queryRows(
-    context,
-    `ANALYZE (SKIP_LOCKED)
-       leads (workspace_id), contacts (workspace_id), opportunities (workspace_id)`,
-  );
-}
-
-async function runSteps(context, importId) {
-  let stepCount = 0;
-  while (await runInTransaction(context, (stepContext) => runNextStep(stepContext, importId))) {
-    stepCount += 1;
-    if (ANALYZE_AFTER_STEP_COUNTS.includes(stepCount)) {
-      await analyzeImportedTables(context);
-    }
+  let isUndoing = importRecord?.state === 'undoing';
+  while (isUndoing) {
+    isUndoing = await runInTransaction(systemContext, (context) => advanceUndo(context, id));
   }
 }
 
@@ -101,7 +87,7 @@ export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
   }
 
   try {
-    await runSteps(context, id);
+    await processImport(context, id);
   } catch (error) {
     // After a database outage the import stays running, and the sweep enqueues it again.
     if (remainingAttemptCount <= 0 && !isTransientDatabaseError(error)) {

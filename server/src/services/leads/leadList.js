@@ -1,11 +1,12 @@
 import { Op } from 'sequelize';
-import { LeadCount } from '../../models/LeadCount.js';
+import { hasPermission } from '../access/permissions.js';
 import {
   buildMemberCondition,
   buildSearchCondition,
   buildTagCondition,
 } from '../records/listFilters.js';
 import { NEWEST_FIRST } from '../records/pagination.js';
+import { queryPreparedRows } from '../records/transactions.js';
 
 const SORT_BY_NAME = { newest: NEWEST_FIRST, score: { field: 'score', direction: 'DESC' } };
 
@@ -36,9 +37,22 @@ export function buildLeadListQuery(filters) {
 }
 
 /** Returns undefined for filters whose count would need a scan of the workspace's leads. */
-export async function countLeads({ workspaceId }, filters, where) {
+export async function countLeads(context, filters) {
   if (!Object.keys(filters).every((name) => COUNTABLE_FILTERS.includes(name))) {
     return undefined;
   }
-  return LeadCount.sum('leadCount', { where: { [Op.and]: [{ workspaceId }, where] } });
+
+  const { status = null, source = null, ownerId = null } = filters;
+  const visibleOwnerId = hasPermission(context, 'leads.readAll') ? null : context.member.id;
+  const [{ leadCount }] = await queryPreparedRows(
+    context,
+    `SELECT coalesce(sum(lead_count), 0)::integer AS "leadCount" FROM lead_counts
+     WHERE workspace_id = $workspaceId
+       AND ($status::text[] IS NULL OR status = ANY($status))
+       AND ($source::text[] IS NULL OR source = ANY($source))
+       AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
+       AND ($visibleOwnerId::uuid IS NULL OR owner_id = $visibleOwnerId)`,
+    { status, source, ownerId, visibleOwnerId },
+  );
+  return leadCount;
 }

@@ -63,7 +63,7 @@ export async function listRecords(context, entity, { limit, cursor, ...filters }
   const position = decodeCursor(cursor);
   const [{ records, nextPosition }, recordCount] = await Promise.all([
     findPage(context, entity.model, { where, sort, position, limit }),
-    position ? undefined : entity.countRecords?.(context, filters, where),
+    position ? undefined : entity.countRecords?.(context, filters),
   ]);
 
   const meta = { nextCursor: nextPosition && encodeCursor(nextPosition) };
