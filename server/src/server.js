@@ -35,7 +35,8 @@ export async function startServer(dependencies, appOptions) {
   await openQueues(queues);
 
   // A worker process never listens, but broadcasts its commits through the socket server.
-  const { httpServer, disableKeepAlive } = createHttpServer(createApp(dependencies, appOptions));
+  const app = settings.processRole === 'worker' ? null : createApp(dependencies, appOptions);
+  const { httpServer, disableKeepAlive } = createHttpServer(app);
   const socketServer = startSocketServer(httpServer);
   const stopFunctions = [];
 

@@ -1,7 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { bundle } from '@apidevtools/json-schema-ref-parser';
+import { readFileSync } from 'node:fs';
 
-/** openapi.yaml with its resource files inlined. */
-export const openApiDocument = await bundle(
-  fileURLToPath(new URL('../../openapi.yaml', import.meta.url)),
+/** openapi.yaml with its resource files inlined by `npm run openapi:index`, to shorten start-up. */
+export const openApiDocument = JSON.parse(
+  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 );

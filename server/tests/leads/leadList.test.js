@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createAdminClient } from '../support/accountFixtures.js';
+import { addMemberClient, createAdminClient } from '../support/accountFixtures.js';
 import { createLeadFixture } from '../support/salesFixtures.js';
 
 let admin;
@@ -59,8 +59,23 @@ test.each([
   expect(lastNames.sort()).toEqual(['Beltrán', 'Kimura', 'Lund']);
 });
 
-test('gives the total on the first of several pages', async () => {
-  const response = await admin.http.get('/leads').query({ ownerId: 'none', limit: 1 });
+test.each([
+  [{}, 3],
+  [{ ownerId: 'none' }, 2],
+  [{ status: 'new,qualified' }, 2],
+  [{ source: 'manual,email', sort: 'score' }, 3],
+])('gives the total of %j on the first of several pages', async (filters, expectedTotal) => {
+  const response = await admin.http.get('/leads').query({ ...filters, limit: 1 });
+
+  expect(response.body.meta.total).toBe(expectedTotal);
+});
+
+test("counts only a rep's own leads in the total", async () => {
+  const otherAdmin = await createAdminClient();
+  const rep = await addMemberClient(otherAdmin, 'rep');
+  await Promise.all([otherAdmin, rep, rep].map((client) => createLeadFixture(client)));
+
+  const response = await rep.http.get('/leads').query({ limit: 1 });
 
   expect(response.body.meta.total).toBe(2);
 });

@@ -1,8 +1,11 @@
-// Rewrites the reference lists in openapi.yaml from the resource files in openapi/.
+// Rewrites the reference lists in openapi.yaml, and openapi.json, from the files in openapi/.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { bundle } from '@apidevtools/json-schema-ref-parser';
 import { parse, parseDocument } from 'yaml';
 
 const ROOT_URL = new URL('../openapi.yaml', import.meta.url);
+const BUNDLE_URL = new URL('../openapi.json', import.meta.url);
 const RESOURCE_DIRECTORY_URL = new URL('../openapi/', import.meta.url);
 const ROOT_PATH_BY_SECTION = {
   paths: ['paths'],
@@ -39,3 +42,4 @@ for (const [sectionName, rootPath] of Object.entries(ROOT_PATH_BY_SECTION)) {
   rootDocument.setIn(rootPath, buildReferences(resources, sectionName));
 }
 await writeFile(ROOT_URL, rootDocument.toString({ lineWidth: 0 }));
+await writeFile(BUNDLE_URL, `${JSON.stringify(await bundle(fileURLToPath(ROOT_URL)))}\n`);
