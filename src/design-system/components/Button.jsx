@@ -4,6 +4,7 @@ import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { layoutStyles } from './Stack';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -18,7 +19,7 @@ const SPINNER_DELAY_MS = 150;
  * @param {'filled' | 'tonal' | 'text'} [props.variant]
  * @param {'regular' | 'compact'} [props.size]
  */
-export function Button({
+export const Button = memoizePressable(function Button({
   label,
   variant = 'filled',
   tone = 'primary',
@@ -56,7 +57,7 @@ export function Button({
       {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={colors[textColor]} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

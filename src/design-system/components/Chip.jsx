@@ -2,13 +2,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
 const ICON_SIZE = 15;
 
 /** A small button for a filter or a choice. Its touch area is taller than its outline. */
-export function Chip({
+export const Chip = memoizePressable(function Chip({
   label,
   isSelected = false,
   tone = 'primary',
@@ -42,7 +43,7 @@ export function Chip({
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   touchArea: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },

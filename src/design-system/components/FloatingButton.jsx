@@ -1,13 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../themes';
 import { radii, shadows, sizes, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 
-export const FloatingButton = memo(function FloatingButton({ label, icon = Plus, onPress }) {
+export const FloatingButton = memoizePressable(function FloatingButton({
+  label,
+  icon = Plus,
+  onPress,
+}) {
   const { colors } = useTheme();
   const bottom = useBottomInset() + spacing.lg;
 

@@ -4,13 +4,14 @@ import { useTheme } from '../themes';
 import { radii, sizes } from '../tokens/layout';
 import { fontFamilies } from '../tokens/typography';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
 const BADGE_SIZE = 18;
 
 /** `label` is read by screen readers. */
-export function IconButton({
+export const IconButton = memoizePressable(function IconButton({
   icon,
   label,
   color = 'textPrimary',
@@ -41,7 +42,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -8,30 +8,27 @@ import { Typography } from './Typography';
 /** A read-only label for a status or a category. */
 export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon, style }) {
   const { color, containerColor } = useToneColors(tone);
+  const pillStyle = [styles.pill, { backgroundColor: containerColor }, style];
+  const textProps = { variant: 'captionStrong', color: tone, numberOfLines: 1, children: label };
 
+  if (!Icon) {
+    return <Typography {...textProps} style={pillStyle} />;
+  }
   return (
-    <View style={[styles.pill, { backgroundColor: containerColor }, style]}>
-      {Icon && <Icon size={12} color={color} />}
-      <Typography
-        variant="captionStrong"
-        color={tone}
-        numberOfLines={1}
-        style={layoutStyles.shrink}
-      >
-        {label}
-      </Typography>
+    <View style={[styles.row, pillStyle]}>
+      <Icon size={12} color={color} />
+      <Typography {...textProps} style={layoutStyles.shrink} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     flexShrink: 1,
-    gap: spacing.xs,
+    overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.pill,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -24,14 +25,15 @@ const PROJECTION_SECONDS = 0.05;
 // bypasses it through this context, so that a list can reuse the row without that cost.
 const RowContext = createContext(null);
 
-function SwipeButton({ action: { label, icon: Icon, tone = 'primary' }, onPress }) {
+function SwipeButton({ action: { labelKey, icon: Icon, tone = 'primary' }, onPress }) {
+  const { t } = useTranslation();
   const { color, containerColor } = useToneColors(tone);
 
   return (
     <Touchable onPress={onPress} style={[styles.button, { backgroundColor: containerColor }]}>
       <Icon size={20} color={color} />
       <Typography variant="captionStrong" color={tone} numberOfLines={1}>
-        {label}
+        {t(labelKey)}
       </Typography>
     </Touchable>
   );
@@ -48,7 +50,7 @@ function SwipeButtons({ closeRow }) {
   return (
     <View aria-hidden style={styles.buttons}>
       {actions.map((action) => (
-        <SwipeButton key={action.label} action={action} onPress={() => runAction(action)} />
+        <SwipeButton key={action.labelKey} action={action} onPress={() => runAction(action)} />
       ))}
     </View>
   );
@@ -103,6 +105,7 @@ const SlidingRow = memo(function SlidingRow({ offset, openOffset, isEnabled, isO
 /**
  * Reveals `actions` when the row is swiped left. Screen readers skip them, so offer the same
  * actions in a menu.
+ * @param {object[]} props.actions `{ labelKey, icon, onPress, tone? }`; only a swipe translates a key.
  * @param {string} props.recordId Closes the row when a list reuses it for another record.
  */
 export function SwipeActions({ recordId, actions, children }) {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../utils/numbers';
 import { useTheme } from '../themes';
 import { sizes, spacing } from '../tokens/layout';
+import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -10,6 +11,38 @@ const TAB_PADDING = 10;
 
 // Part of the previous tab stays visible, to show that the row scrolls.
 const SCROLL_MARGIN = 96;
+
+const Tab = memoizePressable(function Tab({
+  tabKey,
+  label,
+  count,
+  isSelected,
+  offsetsByKey,
+  onPress,
+}) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => {
+        offsetsByKey.current[tabKey] = nativeEvent.layout.x;
+      }}
+      style={styles.tab}
+    >
+      <Typography
+        variant="bodyStrong"
+        color={isSelected ? 'primary' : 'textTertiary'}
+        style={styles.label}
+      >
+        {count === undefined ? label : `${label} ${formatNumber(count)}`}
+      </Typography>
+      {isSelected && <View style={[styles.indicator, { backgroundColor: colors.primary }]} />}
+    </Touchable>
+  );
+});
 
 /** @param {{ tabs: { key: string, label: string, count?: number }[] }} props */
 export function TopTabs({ tabs, selectedKey, onSelect, style }) {
@@ -33,27 +66,15 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
         contentContainerStyle={styles.content}
       >
         {tabs.map(({ key, label, count }) => (
-          <Touchable
+          <Tab
             key={key}
-            role="tab"
-            aria-selected={key === selectedKey}
+            tabKey={key}
+            label={label}
+            count={count}
+            isSelected={key === selectedKey}
+            offsetsByKey={offsetsByKey}
             onPress={() => onSelect(key)}
-            onLayout={({ nativeEvent }) => {
-              offsetsByKey.current[key] = nativeEvent.layout.x;
-            }}
-            style={styles.tab}
-          >
-            <Typography
-              variant="bodyStrong"
-              color={key === selectedKey ? 'primary' : 'textTertiary'}
-              style={styles.label}
-            >
-              {count === undefined ? label : `${label} ${formatNumber(count)}`}
-            </Typography>
-            {key === selectedKey && (
-              <View style={[styles.indicator, { backgroundColor: colors.primary }]} />
-            )}
-          </Touchable>
+          />
         ))}
       </ScrollView>
     </View>

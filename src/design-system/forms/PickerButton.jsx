@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
+import { memoizePressable } from '../components/memoizePressable';
 import { layoutStyles } from '../components/Stack';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
@@ -8,7 +9,7 @@ import { useTheme } from '../themes';
 import { useControlStyle } from './FieldFrame';
 
 /** A form control that shows `valueText` and opens a picker. */
-export function PickerButton({
+export const PickerButton = memoizePressable(function PickerButton({
   label,
   valueText,
   placeholder,
@@ -36,4 +37,4 @@ export function PickerButton({
       {icon && <Icon icon={icon} size={18} color={colors.textTertiary} />}
     </Touchable>
   );
-}
+});

@@ -36,23 +36,23 @@ function listSwipeActions(lead, leadActions) {
 
   if (!canEdit) {
     return [
-      { label: t('leads:tag.label'), icon: Tag, onPress: () => leadActions.tagLeads([lead]) },
+      { labelKey: 'leads:tag.label', icon: Tag, onPress: () => leadActions.tagLeads([lead]) },
     ];
   }
   return [
     nextStatus && {
-      label: t(`leads:advance.${nextStatus}.shortAction`),
+      labelKey: `leads:advance.${nextStatus}.shortAction`,
       icon: CircleCheck,
       tone: 'success',
       onPress: () => leadActions.advanceLead(lead, nextStatus),
     },
     canAssign && {
-      label: t('leads:assign.action'),
+      labelKey: 'leads:assign.action',
       icon: UserCheck,
       onPress: () => leadActions.assignLeads([lead]),
     },
     canDelete && {
-      label: t('actions.delete'),
+      labelKey: 'actions.delete',
       icon: Trash,
       tone: 'danger',
       onPress: () => leadActions.deleteLeads([lead]),

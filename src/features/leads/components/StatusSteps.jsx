@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  memoizePressable,
   radii,
   Row,
   sizes,
@@ -12,7 +13,7 @@ import {
 } from '../../../design-system';
 import { LEAD_STATUS_STEPS, listRemainingStatuses } from '../leadStatus';
 
-function StatusStep({ status, isReached, isCurrent, onPress }) {
+const StatusStep = memoizePressable(function StatusStep({ status, isReached, isCurrent, onPress }) {
   const { t } = useTranslation('leads');
   const { colors } = useTheme();
   const label = t(`statuses.${status}`);
@@ -37,7 +38,7 @@ function StatusStep({ status, isReached, isCurrent, onPress }) {
       </Typography>
     </Container>
   );
-}
+});
 
 /** Shows the lead's progress. Pressing a later step moves the lead there, which has no undo. */
 export function StatusSteps({ lead, leadActions }) {

@@ -68,7 +68,6 @@ export function LeadsScreen({ navigation, route }) {
     (lead) => navigation.navigate('LeadDetail', { id: lead.id }),
     [navigation],
   );
-  const openForm = useCallback(() => navigation.navigate('LeadForm'), [navigation]);
 
   const { isSelecting } = selection;
   const hasLeads = list.records.length > 0;
@@ -95,7 +94,9 @@ export function LeadsScreen({ navigation, route }) {
           />
         )}
       />
-      {hasLeads && !isSelecting && <FloatingButton label={t('add')} onPress={openForm} />}
+      {hasLeads && !isSelecting && (
+        <FloatingButton label={t('add')} onPress={() => navigation.navigate('LeadForm')} />
+      )}
     </Screen>
   );
 }

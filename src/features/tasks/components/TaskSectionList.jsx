@@ -45,7 +45,6 @@ function SectionHeader({ section, taskCount }) {
 
 /** The task's form offers both swipe actions too. */
 const TaskCard = memo(function TaskCard({ task }) {
-  const { t } = useTranslation('tasks');
   const profile = useProfile();
   const { postponeTask } = useTaskActions(task);
   const deleteTask = useActivityDeletion();
@@ -53,13 +52,13 @@ const TaskCard = memo(function TaskCard({ task }) {
     !task.done &&
       canEditActivity(profile, task) && {
         icon: Sunrise,
-        label: t('postpone'),
+        labelKey: 'tasks:postpone',
         onPress: postponeTask,
       },
     canEditParent(profile, task.parentType) && {
       icon: Trash,
       tone: 'danger',
-      label: t('actions.delete'),
+      labelKey: 'actions.delete',
       onPress: () => deleteTask(task),
     },
   ];
