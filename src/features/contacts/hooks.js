@@ -9,10 +9,10 @@ export const buildContactMatcher = createRecordSearch(['name', 'company', 'email
 /** Alphabetical while the phone holds every contact; otherwise newest first, as the server pages. */
 export function useContactList(searchText) {
   const { coverage } = useEntityCoverage('contacts');
-  const matchesRecord = useMemo(() => buildContactMatcher(searchText), [searchText]);
+  const matchesFilters = useMemo(() => buildContactMatcher(searchText), [searchText]);
 
   return useRecordList('contacts', {
-    matchesRecord,
+    matchesFilters,
     compareRecords: coverage === 'partial' ? undefined : compareContactsByName,
     serverFilters: { q: searchText || undefined },
   });

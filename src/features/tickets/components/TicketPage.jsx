@@ -61,6 +61,7 @@ export function TicketPage({ tab: { key, status }, filters, filterLabels, onClea
       <RecordList
         list={list}
         emptyState={emptyState}
+        scrollResetKey={JSON.stringify(filters)}
         renderItem={({ item }) => <TicketRow ticket={item} showsStatus={!status} />}
       />
       {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
