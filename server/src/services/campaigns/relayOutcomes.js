@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { HARD_BOUNCE_STATUSES } from '../inboundMail/deliveryReports.js';
-import { queryRows } from '../records/transactions.js';
+import { awaitStatements, queryRows } from '../records/transactions.js';
 import { recordBounce } from './bounces.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
@@ -91,7 +91,9 @@ export async function recordOutcomes(context, campaign, outcomes) {
   const sentOutcomes = outcomes.filter((outcome) => outcome.status === 'sent');
   const sentLeadIds = sentOutcomes.map((outcome) => outcome.recipient.leadId);
   const countIncrements = countBy(outcomes, (outcome) => `${outcome.status}Count`);
-  await Promise.all([
+
+  // The statements run in this order, which is the lock order of recordRecipientEvent.
+  await awaitStatements([
     insertSentActivities(context, campaign, sentLeadIds),
     updateRecipients(context, campaign, outcomes),
     incrementCampaignCounts(context, campaign.id, countIncrements),

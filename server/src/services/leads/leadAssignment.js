@@ -2,12 +2,13 @@ import { pick } from 'es-toolkit';
 import { assertPermission } from '../access/permissions.js';
 import { addTimelineEvent } from '../activities/activities.js';
 import { notifyMember } from '../notifications/notifications.js';
+import { awaitStatements } from '../records/transactions.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 import { getLeadName } from './leadNames.js';
 import { routeLead, saveAssignmentTimes } from './routing.js';
 
 /**
- * Chooses the owner of a new, scored lead.
+ * Chooses the owner of a new, scored lead. The caller must pass the result to recordAssignment.
  * @returns {Promise<{ owner: object, rule?: object } | null>} Null leaves the lead unassigned.
  */
 export async function chooseAssignment(context, lead) {
@@ -43,7 +44,7 @@ export async function recordAssignment(context, lead, assignment) {
     parentId: lead.id,
   };
 
-  await Promise.all([
+  await awaitStatements([
     addTimelineEvent(context, { type: 'lead', record: lead }, { event }),
     notifyMember(context, lead.ownerId, notification),
     assignment.rule && saveAssignmentTimes(context, [assignment]),

@@ -12,6 +12,7 @@ import {
   pickChangedValues,
   saveRecordChanges,
 } from '../records/recordStore.js';
+import { awaitStatements } from '../records/transactions.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 import { chooseAssignment, recordAssignment } from './leadAssignment.js';
 import { assertLeadNamed } from './leadNames.js';
@@ -44,7 +45,7 @@ export function buildNewLeadValues(input) {
 
 export async function createLead(context, input) {
   const values = buildNewLeadValues(input);
-  const [scoringRules] = await Promise.all([
+  const [scoringRules] = await awaitStatements([
     loadScoringRules(context),
     assertEmailUnused(context, values),
   ]);
@@ -56,7 +57,7 @@ export async function createLead(context, input) {
     ownerId: assignment?.owner.id ?? null,
   });
 
-  await Promise.all([
+  await awaitStatements([
     assignment && recordAssignment(context, lead, assignment),
     publishEvent(context, 'lead_created', lead),
   ]);

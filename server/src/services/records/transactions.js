@@ -2,7 +2,11 @@ import { EventEmitter } from 'node:events';
 import { QueryTypes } from 'sequelize';
 import { sequelize } from '../../config/database.js';
 import { markAsPrepared } from '../../config/preparedStatements.js';
-import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../errors.js';
+import {
+  SQLSTATE_DEADLOCK,
+  SQLSTATE_TRANSACTION_ABORTED,
+  SQLSTATE_UNIQUE_VIOLATION,
+} from '../../errors.js';
 
 /**
  * The first parameter of every service function.
@@ -49,6 +53,21 @@ export async function runInTransaction(context, callback) {
       }
     }
   }
+}
+
+/**
+ * Replaces Promise.all for the statements of one transaction, which then share a round trip. A
+ * failed statement also fails each later one, and Promise.all can reject with any of their errors.
+ * This throws the cause, and only when none of `promises` can send a statement after the rollback.
+ */
+export async function awaitStatements(promises) {
+  const results = await Promise.allSettled(promises);
+
+  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+  if (errors.length > 0) {
+    throw errors.find((error) => error.parent?.code !== SQLSTATE_TRANSACTION_ABORTED) ?? errors[0];
+  }
+  return results.map(({ value }) => value);
 }
 
 /** Runs SQL with `$name` parameters and returns its rows. `$workspaceId` is always bound. */

@@ -7,7 +7,7 @@ import {
 } from '../../errors.js';
 import { assertMatchesSchema, hasSchema } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { runInTransaction } from '../records/transactions.js';
+import { awaitStatements, runInTransaction } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecord } from '../records/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { applyOperation } from './outboxOperations.js';
@@ -49,7 +49,7 @@ async function resolveItemIds(context, entity, item) {
 
 async function applyItemOnce(context, entity, item) {
   const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
-  const [previousReceipt, resolvedItem] = await Promise.all([
+  const [previousReceipt, resolvedItem] = await awaitStatements([
     claimReceipt(context, item.id),
     resolveItemIds(context, entity, item),
   ]);
