@@ -3,10 +3,13 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { sequelize } from '../../src/config/database.js';
+import { settings } from '../../src/config/settings.js';
 import { Import } from '../../src/models/Import.js';
 import { ImportRow } from '../../src/models/ImportRow.js';
 import { Lead } from '../../src/models/Lead.js';
 import { runImportJob } from '../../src/services/imports/importJob.js';
+import { leadImporter } from '../../src/services/imports/leadImporter.js';
+import { SCORING_LOCK_NAME } from '../../src/services/leads/scoring.js';
 import { queryRows } from '../../src/services/records/transactions.js';
 import { createAdminClient } from '../support/accountFixtures.js';
 import { readData } from '../support/apiClient.js';
@@ -126,4 +129,52 @@ test('resumes a failed import after its last committed batch', async () => {
 
   expect(failedImport.createdCount).toBe(500);
   expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+});
+
+test('marks an import as failed only after its concurrent batch has committed', async () => {
+  const job = { workspaceId, id: draft.id };
+  const { importEntries } = leadImporter;
+  vi.spyOn(leadImporter, 'importEntries').mockImplementation((context, importRecord, entries) =>
+    entries.length === 500
+      ? Promise.reject(new Error('First batch failed'))
+      : importEntries(context, importRecord, entries),
+  );
+  onTestFinished(() => vi.restoreAllMocks());
+  await Import.update({ state: 'running' }, { where: job });
+
+  await expect(runImportJob(job, 0)).rejects.toThrow('First batch failed');
+
+  const failedImport = await Import.findOne({ where: job, raw: true });
+  expect(failedImport).toMatchObject({ state: 'failed', createdCount: 300 });
+});
+
+/** Reserves every pooled connection but one, and passes a transaction on one of them. */
+async function runWithOneFreeConnection(callback) {
+  const transactions = await Promise.all(
+    Array.from({ length: settings.databasePoolSize - 1 }, () => sequelize.transaction()),
+  );
+  try {
+    return await callback(transactions[0]);
+  } finally {
+    await Promise.all(transactions.map((transaction) => transaction.rollback()));
+  }
+}
+
+test('holds no scoring lock while a batch waits for its routing connection', async () => {
+  const { id } = await readData(uploadFile(admin, 'leads', 'Name,Email\nBerg,berg@example.com'));
+  await Import.update({ state: 'running' }, { where: { id } });
+
+  const [{ isLockAvailable }] = await runWithOneFreeConnection(async (transaction) => {
+    const pendingJob = runImportJob({ workspaceId, id }, 0);
+    onTestFinished(() => pendingJob);
+    await vi.waitUntil(() => sequelize.connectionManager.pool.waiting > 0, PROCESS_TIMEOUT_MS);
+    return queryRows(
+      { workspaceId, transaction },
+      `SELECT pg_try_advisory_xact_lock(hashtext($workspaceId), hashtext($lockName))
+         AS "isLockAvailable"`,
+      { lockName: SCORING_LOCK_NAME },
+    );
+  });
+
+  expect(isLockAvailable).toBe(true);
 });

@@ -54,20 +54,27 @@ function startWrite(systemContext, importRecord, batch) {
 export async function importRemainingRows(context, importRecord) {
   const chunkIndexLists = await listChunkIndexesByBatch(context, importRecord);
   let previousWrite;
+  let currentWrite;
 
-  for (const [batchIndex, chunkIndexes] of chunkIndexLists.entries()) {
-    if (ANALYZE_BEFORE_BATCH_INDEXES.includes(batchIndex)) {
-      await analyzeImportedTables(context);
+  try {
+    for (const [batchIndex, chunkIndexes] of chunkIndexLists.entries()) {
+      if (ANALYZE_BEFORE_BATCH_INDEXES.includes(batchIndex)) {
+        await analyzeImportedTables(context);
+      }
+
+      const batch = await readBatch(context, importRecord, chunkIndexes);
+      if (previousWrite && !canWriteConcurrently(importRecord, previousWrite.batch, batch)) {
+        await previousWrite.pendingCommit;
+      }
+
+      currentWrite = startWrite(context, importRecord, batch);
+      await previousWrite?.pendingCommit;
+      previousWrite = currentWrite;
     }
-
-    const batch = await readBatch(context, importRecord, chunkIndexes);
-    if (previousWrite && !canWriteConcurrently(importRecord, previousWrite.batch, batch)) {
-      await previousWrite.pendingCommit;
-    }
-
-    const write = startWrite(context, importRecord, batch);
-    await previousWrite?.pendingCommit;
-    previousWrite = write;
+    await currentWrite?.pendingCommit;
+  } catch (error) {
+    // A batch must not commit after its job has ended and marked the import as failed.
+    await currentWrite?.pendingCommit.catch(noop);
+    throw error;
   }
-  await previousWrite?.pendingCommit;
 }

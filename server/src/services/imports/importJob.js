@@ -36,7 +36,7 @@ async function notifyOwners(context, { id: importId, entity, fileName }) {
   }
 }
 
-/** The lock makes two jobs for one import take turns. Returns null for another state. */
+/** The lock serializes two jobs for one import. Returns null for another state. */
 function lockImportInState(context, id, state) {
   return findRecord(context, Import, { id, state }, { lock: true });
 }

@@ -72,27 +72,33 @@ function buildLead(entry, importId, owner) {
   });
 }
 
-/**
- * Releases the routing lock before the batch is written, so that other new leads do not wait for
- * it. A batch that then fails has only advanced the round robin.
- */
-function routeInOwnTransaction(batchContext, leads) {
-  return runInTransaction(batchContext, async (context) => {
-    const assignments = await routeLeads(context, leads);
-    await saveAssignmentTimes(context, compact(assignments));
-    return assignments;
-  });
-}
-
-/** Scores the leads, routes those without an owner, and inserts them. */
-async function insertLeads(context, leads) {
+async function scoreLeads(context, leads) {
   const scoringRules = await loadScoringRules(context);
   for (const lead of leads) {
     Object.assign(lead, calculateScore(lead, scoringRules));
   }
+}
 
+async function reserveAssignments(context, leads) {
+  const assignments = await routeLeads(context, leads);
+  await saveAssignmentTimes(context, compact(assignments));
+  return assignments;
+}
+
+/**
+ * Scores the leads, routes those without an owner, and inserts them. Routing commits in its own
+ * transaction, so that other new leads do not wait for the batch. A batch that then fails has only
+ * advanced the round robin.
+ */
+async function insertLeads(context, leads) {
   const unownedLeads = leads.filter((lead) => !lead.ownerId);
-  const assignments = await routeInOwnTransaction(context, unownedLeads);
+  const assignments = await runInTransaction(context, async (routingContext) => {
+    // The batch takes the scoring lock only after it has this second connection. During a rescore,
+    // the requests that wait for that lock can exhaust the pool.
+    await scoreLeads(context, leads);
+    return reserveAssignments(routingContext, unownedLeads);
+  });
+
   const assignmentEvents = [];
   for (const [index, lead] of unownedLeads.entries()) {
     if (assignments[index]) {
