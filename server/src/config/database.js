@@ -1,11 +1,22 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { logger } from './logger.js';
-import { PreparingClient } from './preparedStatements.js';
+import { nameMarkedStatement } from './preparedStatements.js';
 import { settings } from './settings.js';
 
+/** Adds two node-postgres features that Sequelize cannot enable: pipelining and statement names. */
+class DatabaseClient extends pg.Client {
+  constructor(options) {
+    super({ ...options, pipeline: true });
+  }
+
+  query(query, ...otherArguments) {
+    return super.query(nameMarkedStatement(query), ...otherArguments);
+  }
+}
+
 export const sequelize = new Sequelize(settings.databaseUrl, {
-  dialectModule: { ...pg, Client: PreparingClient },
+  dialectModule: { ...pg, Client: DatabaseClient },
   // Compiling a plan takes longer than any request's query. The default page cost is a hard disk's.
   dialectOptions: { options: '-c jit=off -c random_page_cost=1.1' },
   logging: false,

@@ -1,5 +1,3 @@
-import pg from 'pg';
-
 const MARKER = '/* prepared */ ';
 
 // Each connection keeps the plans of its statements in PostgreSQL's memory.
@@ -20,14 +18,7 @@ export function markAsPrepared(sql) {
 }
 
 /** node-postgres prepares a statement that has a name, and Sequelize has no option to pass one. */
-export class PreparingClient extends pg.Client {
-  constructor(options) {
-    // A transaction's concurrent statements then share one round trip.
-    super({ ...options, pipeline: true });
-  }
-
-  query(text, ...otherArguments) {
-    const isMarked = typeof text === 'string' && text.startsWith(MARKER);
-    return super.query(isMarked ? { text, name: getStatementName(text) } : text, ...otherArguments);
-  }
+export function nameMarkedStatement(query) {
+  const isMarked = typeof query === 'string' && query.startsWith(MARKER);
+  return isMarked ? { text: query, name: getStatementName(query) } : query;
 }

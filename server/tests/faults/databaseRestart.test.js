@@ -32,6 +32,13 @@ async function restartDatabase(shutdownMode = 'immediate') {
   await postgres.startInstance();
 }
 
+async function countRealtimeListeners() {
+  const rows = await queryDatabase(
+    `SELECT 1 FROM pg_stat_activity WHERE query LIKE 'LISTEN "socket.io%'`,
+  );
+  return rows.length;
+}
+
 test.each(['fast', 'immediate'])('keeps every write once through a %s shutdown', async (mode) => {
   const finishLoad = await startLoad(admin);
 
@@ -101,10 +108,3 @@ test('every process still exits with code 0 on SIGTERM', async () => {
 
   expect(await stopServers('SIGTERM')).toEqual([0, 0, 0, 0]);
 });
-
-async function countRealtimeListeners() {
-  const rows = await queryDatabase(
-    `SELECT 1 FROM pg_stat_activity WHERE query LIKE 'LISTEN "socket.io%'`,
-  );
-  return rows.length;
-}

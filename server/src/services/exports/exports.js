@@ -16,12 +16,12 @@ import { buildVisibleListQuery } from '../records/visibleRecords.js';
 import { getWorkspaceDate } from '../workspaces/workspaceTime.js';
 import { listExportColumns } from './exportColumns.js';
 
-// The process's other requests wait while a page is formatted, after each of their statements.
+// Formatting a page blocks the event loop, and so delays each statement of other requests.
 const PAGE_SIZE = 100;
 
 /** Loads the records that the ids in `records` refer to. */
-async function loadLookups(context, records, settingsRecords) {
-  const relatedRecords = [...settingsRecords];
+async function loadLookups(context, records, membersAndStages) {
+  const relatedRecords = [...membersAndStages];
 
   const relatedIds = records.flatMap(
     (record) => record.parentId ?? record.contactId ?? record.ticketId ?? [],
@@ -56,14 +56,14 @@ async function* generateRows(context, model, query, columns) {
 
   yield columns.map((column) => column.header);
 
-  const settingsRecords = [
+  const membersAndStages = [
     ...(await findRecords(context, Member)),
     ...(await findRecords(context, Stage)),
   ];
   let position = null;
   do {
     const page = await findPage(context, model, { ...query, position, limit: PAGE_SIZE });
-    const lookups = await loadLookups(context, page.records, settingsRecords);
+    const lookups = await loadLookups(context, page.records, membersAndStages);
     yield* page.records.map((record) =>
       columns.map((column) => formatCell(column.getCell(record, lookups))),
     );
