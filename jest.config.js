@@ -20,11 +20,6 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
-  // Metro resolves the source too. Babel does not find every worklet in the CommonJS build.
-  moduleNameMapper: {
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
   transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -35,6 +35,10 @@ export async function startSimulatedPhone(apiUrl, tokens) {
   );
 
   async function prepareWorkspace(profile, previousSync) {
+    // As in the app, so that a later push cannot store a removed item again.
+    if (!profile.workspace) {
+      previousSync.closeSync();
+    }
     await removeInaccessibleData(storage, profile);
     if (previousSync) {
       return previousSync;

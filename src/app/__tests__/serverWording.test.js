@@ -63,6 +63,7 @@ test('has an appearance for every timeline event type of the server', () => {
 test('has wording for every notification kind of the server', () => {
   const kinds = [
     ...listMatches(SERVER_FILES, /notify[A-Z]\w*\([^;]*?'([a-z]+_[a-z_]+)'/g),
+    ...listMatches(SERVER_FILES, /notification = \{\s*kind: '(\w+)'/g),
     ...OUTCOME_EVENT_TYPES,
     ...IMPORT_KINDS,
     'opportunity_assigned',
