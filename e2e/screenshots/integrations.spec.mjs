@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import {
   fillField,
@@ -60,15 +61,63 @@ const VALUES_BY_STATE = {
   },
 };
 
-// Tests share one vendor account, so these states are written into the server's responses.
+/** Tests share one vendor account, so its states are written into the server's responses. */
+function overrideList(page, urlPattern, transformRecords) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    const { data, meta } = await response.json();
+    await route.fulfill({ response, json: { data: transformRecords(data), meta } });
+  });
+}
+
+function overrideIntegrations(page, values) {
+  return overrideList(page, /\/integrations\?/, (integrations) =>
+    integrations.map((integration) => ({ ...integration, ...values })),
+  );
+}
+
+function buildNotification(values) {
+  const createdAt = new Date().toISOString();
+  return { id: randomUUID(), createdAt, updatedAt: createdAt, read: false, ...values };
+}
+
+test('reconnecting from a notification', async ({ page }) => {
+  const admin = await createDemoClient('admin');
+  const [{ id: parentId }] = await admin.getData('/integrations');
+  const notifications = [
+    {
+      kind: 'integration_reconnect_required',
+      title: 'HubSpot',
+      parentType: 'integration',
+      parentId,
+    },
+    { kind: 'social_reconnect_required', title: 'Facebook: Harborlight Supply' },
+  ].map(buildNotification);
+  await overrideList(page, /\/notifications\?/, () => notifications);
+  await overrideIntegrations(page, VALUES_BY_STATE.revoked);
+  await signIn(page, admin);
+
+  await pressButton(page, /^Notifications/);
+  await expect(getText(page, 'Reconnect your page')).toBeVisible();
+  await captureScreen(page, 'integrations/notifications');
+  await pressButton(page, /Reconnect to keep syncing/);
+  await captureScreen(page, 'integrations/detail-revoked');
+  await pressButton(page, /^Reconnect/);
+  await captureScreen(page, 'integrations/reconnect');
+});
+
+test('the alert switch for lost connections', async ({ page }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await page.evaluate(() => window.navigationRef.navigate('NotificationSettings'));
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await getText(page, 'Lost connections').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'integrations/alert-switch');
+});
+
 for (const [stateName, values] of Object.entries(VALUES_BY_STATE)) {
   test(`a ${stateName} integration`, async ({ page }) => {
-    await page.route(/\/integrations\?/, async (route) => {
-      const response = await route.fetch();
-      const { data, meta } = await response.json();
-      const integrations = data.map((integration) => ({ ...integration, ...values }));
-      await route.fulfill({ response, json: { data: integrations, meta } });
-    });
+    await overrideIntegrations(page, values);
     await signIn(page, await createDemoClient('admin'));
 
     await openSetting(page, 'Integrations');

@@ -27,6 +27,10 @@ const FAILURES = {
     status: 401,
     body: buildError('EXPIRED_AUTHENTICATION', 'The token used to make this call is not valid.'),
   },
+  forbidden: {
+    status: 403,
+    body: buildError('MISSING_SCOPES', "This app hasn't been granted all required scopes."),
+  },
   burst_limit: buildRateLimit('SECONDLY', 'You have reached your secondly limit.'),
   quota: buildRateLimit('DAILY', 'You have reached your daily limit.'),
   outage: { status: 502, body: { status: 'error', message: 'Bad gateway' } },

@@ -20,4 +20,5 @@ export const Integration = defineSyncedModel('Integration', 'integrations', {
   nextSyncAt: DataTypes.DATE,
   lastErrorCode: DataTypes.TEXT,
   lastError: DataTypes.TEXT,
+  reconnectNotified: DataTypes.BOOLEAN,
 });

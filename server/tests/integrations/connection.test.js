@@ -3,7 +3,7 @@ import { Integration } from '../../src/models/Integration.js';
 import { OAuthState } from '../../src/models/OAuthState.js';
 import { encryptJson } from '../../src/services/vendors/encryption.js';
 import { addMemberClient } from '../support/accountFixtures.js';
-import { createHttpClient, readData } from '../support/apiClient.js';
+import { buildCreateItem, createHttpClient, readData } from '../support/apiClient.js';
 import { dependencies, vendorMocks } from '../support/testServer.js';
 import { answerConsent, createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
 
@@ -133,6 +133,68 @@ test.each(['salesforce', 'pipedrive'])(
     expect(account.requests).toEqual([]);
   },
 );
+
+describe('the reconnect notification', () => {
+  const kind = 'integration_reconnect_required';
+  const listNotifications = (client) => client.getData('/notifications', { kind });
+
+  test('reaches each admin and no other role', async () => {
+    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
+    const otherAdmin = await addMemberClient(admin, 'admin');
+    const manager = await addMemberClient(admin, 'manager');
+    const { id } = await connectAccount();
+    account.revokeAccess();
+
+    await runSync();
+
+    const expected = { title: 'HubSpot', parentType: 'integration', parentId: id };
+    expect(await listNotifications(admin)).toMatchObject([expected]);
+    expect(await listNotifications(otherAdmin)).toMatchObject([expected]);
+    expect(await listNotifications(manager)).toEqual([]);
+  });
+
+  test.each([
+    [1, ['forbidden', 'forbidden']],
+    [1, ['forbidden', 'outage', 'forbidden']],
+    [2, ['forbidden', null, 'forbidden']],
+    [0, ['outage']],
+  ])('is sent %i times for syncs with the faults %j', async (expectedCount, faults) => {
+    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
+    await connectAccount();
+
+    for (const fault of faults) {
+      if (fault) {
+        account.injectFault(fault);
+      }
+      await runSync();
+    }
+
+    expect(await listNotifications(admin)).toHaveLength(expectedCount);
+  });
+
+  test('is sent again when access is revoked after a reconnect', async () => {
+    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
+    await connectAccount();
+    account.revokeAccess();
+    await runSync();
+    await connectAccount();
+    account.revokeAccess();
+
+    await runSync();
+
+    expect(await listNotifications(admin)).toHaveLength(2);
+  });
+});
+
+test('refuses a note on an integration', async () => {
+  const { admin, connectAccount } = await createSalesScenario('hubspot');
+  const { id: parentId } = await connectAccount();
+  const note = { kind: 'note', body: 'Renew in May', parentType: 'integration', parentId };
+
+  const result = await admin.submitItem(buildCreateItem('activities', note));
+
+  expect(result).toMatchObject({ status: 'rejected', error: { code: 'VALIDATION_FAILED' } });
+});
 
 test('links the callback page back to the app', async () => {
   const { account, requestAuthorization } = await createSalesScenario('hubspot');

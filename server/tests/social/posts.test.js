@@ -89,6 +89,19 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     expect(account.posts).toHaveLength(1);
   });
 
+  test('notifies the admin when access is revoked', async () => {
+    const { admin, account, publishPostAndWait, getConnection } =
+      await createPostScenario(provider);
+    account.revokeAccess();
+
+    await publishPostAndWait();
+
+    const { pageName } = await getConnection();
+    expect(await admin.getData('/notifications')).toMatchObject([
+      { kind: 'social_reconnect_required', title: expect.stringContaining(pageName) },
+    ]);
+  });
+
   test('marks the connection when access is revoked', async () => {
     const { account, publishPostAndWait, getConnection } = await createPostScenario(provider);
     account.revokeAccess();

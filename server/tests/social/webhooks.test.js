@@ -116,6 +116,23 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     await expect.poll(() => scenario.admin.getData('/leads')).toHaveLength(1);
   });
 
+  test('notifies the admin once when two leads arrive after access is revoked', async () => {
+    const { admin, account, connectPage, deliverLead, addLead } =
+      await createSocialScenario(provider);
+    const { id } = await connectPage();
+    account.revokeAccess();
+
+    await deliverLead(addLead());
+    await deliverLead(addLead());
+
+    await expect
+      .poll(() => SocialLeadEvent.count({ where: { connectionId: id, nextAttemptAt: null } }))
+      .toBe(2);
+    expect(await admin.getData('/notifications')).toMatchObject([
+      { kind: 'social_reconnect_required' },
+    ]);
+  });
+
   test('marks the connection when it lacks the permission to read a lead', async () => {
     const scenario = await createSocialScenario(provider);
     await scenario.connectPage();

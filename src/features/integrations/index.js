@@ -1,5 +1,6 @@
 import Plug from 'lucide-react-native/icons/plug';
 import { DeepLinkHandler } from './components/DeepLinkHandler';
+import { getProviderName } from './integrationPresentation';
 import { ConnectIntegrationScreen } from './screens/ConnectIntegrationScreen';
 import { IntegrationDetailScreen } from './screens/IntegrationDetailScreen';
 import { IntegrationsScreen } from './screens/IntegrationsScreen';
@@ -27,6 +28,16 @@ export const integrationsFeature = {
       descriptionKey: 'integrations:description',
       icon: Plug,
       permission,
+    },
+  ],
+  recordTypes: [
+    {
+      entity: 'integrations',
+      parentType: 'integration',
+      labelKey: 'integrations:integration',
+      icon: Plug,
+      getTitle: (integration) => getProviderName(integration.provider),
+      detailScreen: 'IntegrationDetail',
     },
   ],
   workspaceComponents: [{ key: 'deepLinks', component: DeepLinkHandler }],

@@ -12,6 +12,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 /** One switch mutes all kinds of a `topic`. "task_due" is a reminder; the server sends the rest. */
@@ -31,6 +32,8 @@ const KINDS = {
   records_reassigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'neutral' },
   leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
+  integration_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
+  social_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
 };
 
 // A newer server can send a kind that this release does not know.
@@ -41,6 +44,7 @@ export const LIST_SCREENS_BY_KIND = {
   records_reassigned: ['Leads', 'Tickets'],
   leads_imported: ['Leads'],
   opportunities_imported: ['Pipeline'],
+  social_reconnect_required: ['SocialConnections'],
 };
 
 export const TOPIC_SECTIONS = [
@@ -51,6 +55,7 @@ export const TOPIC_SECTIONS = [
     topics: ['newTickets', 'ticketReplies', 'dueTickets'],
   },
   { key: 'work', topics: ['newTasks', 'dueTasks', 'handovers'] },
+  { key: 'workspace', permission: 'settings.manage', topics: ['connections'] },
 ];
 
 export function getKindAppearance(kind) {

@@ -21,11 +21,11 @@ import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './ta
 /** @returns {Promise<Parent>} */
 export async function lockVisibleParent(context, { parentType, parentId }) {
   const entity = findEntityByParentType(parentType);
-  if (!entity) {
+  if (!entity?.permissions.update) {
     throw new ValidationError(
       'VALIDATION_FAILED',
       'parentType',
-      `Unknown parentType "${parentType}"`,
+      `parentType must name an editable entity, received "${parentType}"`,
     );
   }
 

@@ -4,5 +4,6 @@ export const integrationEntity = {
   name: 'integrations',
   schemaName: 'Integration',
   model: Integration,
+  parentType: 'integration',
   permissions: { read: 'settings.manage' },
 };

@@ -43,6 +43,7 @@ async function connectIntegration(context, vendors, { provider, credentials, ...
       ...values,
       ...CLEARED_FAILURE,
       status: 'connected',
+      reconnectNotified: false,
       accountId: account.id,
       accountName: account.name,
       encryptedCredentials: encryptJson(context, credentials),

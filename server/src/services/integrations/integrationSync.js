@@ -1,12 +1,13 @@
 import { Op } from 'sequelize';
 import { Integration } from '../../models/Integration.js';
+import { notifyAdmins } from '../notifications/notifications.js';
 import { listStages } from '../opportunities/stages.js';
 import { toComparableText } from '../records/normalization.js';
 import { updateRecords } from '../records/recordStore.js';
 import { queryRows, runInTransaction } from '../records/transactions.js';
 import { SALES_VENDORS } from '../vendors/salesVendors.js';
 import { createStoredVendorApi } from '../vendors/vendorApi.js';
-import { CLEARED_FAILURE, describeFailure } from '../vendors/vendorErrors.js';
+import { CLEARED_FAILURE, describeFailure, isAccessFailure } from '../vendors/vendorErrors.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { importCollections } from './collectionImport.js';
@@ -90,6 +91,7 @@ function buildSuccessOutcome() {
   return {
     ...CLEARED_FAILURE,
     status: 'connected',
+    reconnectNotified: false,
     lastSyncAt: new Date(),
     nextSyncAt: new Date(Date.now() + SYNC_INTERVAL_MS),
   };
@@ -105,15 +107,33 @@ function buildFailureOutcome(error) {
   };
 }
 
+/** A successful sync or a reconnect clears `reconnectNotified`; a failure of another kind does not. */
+async function notifyOfAccessFailure(context, integration) {
+  if (!isAccessFailure(integration) || integration.reconnectNotified) {
+    return;
+  }
+
+  await updateRecords(context, Integration, { id: integration.id }, { reconnectNotified: true });
+  await notifyAdmins(context, {
+    kind: 'integration_reconnect_required',
+    title: SALES_VENDORS[integration.provider].name,
+    parentType: 'integration',
+    parentId: integration.id,
+  });
+}
+
 async function saveOutcome(context, integration, outcome) {
   await pruneSkippedRecords(context);
   const counts = await countSyncedRecords({ ...context, sync: { integration } });
 
   const condition = { id: integration.id, syncState: 'running' };
   const values = { ...outcome, counts, syncState: 'idle', progress: null };
-  await runInTransaction(context, (saveContext) =>
-    updateRecords(saveContext, Integration, condition, values),
-  );
+  await runInTransaction(context, async (saveContext) => {
+    const [savedIntegration] = await updateRecords(saveContext, Integration, condition, values);
+    if (savedIntegration) {
+      await notifyOfAccessFailure(saveContext, savedIntegration);
+    }
+  });
 }
 
 async function runSync(context, integration, vendors) {

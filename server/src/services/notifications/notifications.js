@@ -1,5 +1,6 @@
 import { Notification } from '../../models/Notification.js';
 import { insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import { listAssignableMembers } from '../workspaces/memberLookup.js';
 
 /**
  * Does nothing when `memberId` is null or is the member who caused the event.
@@ -11,6 +12,12 @@ export async function notifyMember(context, memberId, notification) {
     return;
   }
   await insertRecord(context, Notification, { ...notification, memberId });
+}
+
+export async function notifyAdmins(context, notification) {
+  for (const admin of await listAssignableMembers(context, 'settings.manage')) {
+    await notifyMember(context, admin.id, notification);
+  }
 }
 
 export function updateNotification(context, notification, changes) {

@@ -1,4 +1,5 @@
 import { SocialConnection } from '../../models/SocialConnection.js';
+import { notifyAdmins } from '../notifications/notifications.js';
 import { updateRecords } from '../records/recordStore.js';
 import { SOCIAL_VENDORS } from '../vendors/socialVendors.js';
 import { createStoredVendorApi } from '../vendors/vendorApi.js';
@@ -19,15 +20,21 @@ export function createConnectionApi(context, vendors, connection) {
   });
 }
 
-export function isAccessFailure({ lastErrorCode }) {
-  return lastErrorCode === 'ACCESS_REVOKED' || lastErrorCode === 'PERMISSION_DENIED';
-}
-
-/** Does nothing unless the connection's status is still "connected". */
+/** Returns the saved connection, or undefined when its status is no longer "connected". */
 export async function updateActiveConnection(context, { id }, values) {
-  await updateRecords(context, SocialConnection, { id, status: 'connected' }, values);
+  const condition = { id, status: 'connected' };
+  const [connection] = await updateRecords(context, SocialConnection, condition, values);
+  return connection;
 }
 
-export function markConnectionFailed(context, connection, failure) {
-  return updateActiveConnection(context, connection, { ...failure, status: 'error' });
+/** Only the failure that ends the "connected" status notifies the admins. */
+export async function markConnectionFailed(context, connection, failure) {
+  const values = { ...failure, status: 'error' };
+  const failedConnection = await updateActiveConnection(context, connection, values);
+  if (failedConnection) {
+    await notifyAdmins(context, {
+      kind: 'social_reconnect_required',
+      title: `${SOCIAL_VENDORS[connection.provider].name}: ${connection.pageName}`,
+    });
+  }
 }

@@ -6,10 +6,9 @@ import { captureLead } from '../capture/leadCapture.js';
 import { findRecord, getRecord, insertRecord, updateRecords } from '../records/recordStore.js';
 import { queryRows, runInTransaction } from '../records/transactions.js';
 import { SOCIAL_VENDORS } from '../vendors/socialVendors.js';
-import { CLEARED_FAILURE, describeFailure } from '../vendors/vendorErrors.js';
+import { CLEARED_FAILURE, describeFailure, isAccessFailure } from '../vendors/vendorErrors.js';
 import {
   createConnectionApi,
-  isAccessFailure,
   markConnectionFailed,
   updateActiveConnection,
 } from './connectionAccess.js';

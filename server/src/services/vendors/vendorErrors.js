@@ -29,6 +29,11 @@ export function isDefiniteRefusal(error) {
   return error instanceof VendorError && error.code !== 'VENDOR_UNAVAILABLE';
 }
 
+/** True for a failure that needs a reconnect. */
+export function isAccessFailure({ lastErrorCode }) {
+  return lastErrorCode === 'ACCESS_REVOKED' || lastErrorCode === 'PERMISSION_DENIED';
+}
+
 export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };
 
 /** Returns the `lastErrorCode` and `lastError` to store. Logs an unexpected error. */

@@ -39,6 +39,28 @@ describe('a pressed row', () => {
   });
 });
 
+test('the notification of a failed integration opens that integration', async () => {
+  const parentId = generateId();
+  addNotification({ kind: 'integration_reconnect_required', parentType: 'integration', parentId });
+  await renderScreen(workspace, 'Notifications');
+
+  await pressButton(/Reconnect to keep syncing/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'IntegrationDetail',
+    params: { id: parentId },
+  });
+});
+
+test('the notification of a failed social connection opens Social pages', async () => {
+  addNotification({ kind: 'social_reconnect_required', parentType: null, parentId: null });
+  await renderScreen(workspace, 'Notifications');
+
+  await pressButton(/Reconnect your page/);
+
+  expect(navigationRef.getCurrentRoute().name).toBe('SocialConnections');
+});
+
 test('marking all as read offline counts as no pending change', async () => {
   addNotification();
   addNotification();

@@ -1,0 +1,1 @@
+ALTER TABLE integrations ADD COLUMN reconnect_notified boolean NOT NULL DEFAULT false;
