@@ -19,6 +19,8 @@ export function createFakeBilling() {
   }
 
   return {
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+
     setOutcome(nextOutcome) {
       if (!OUTCOMES.includes(nextOutcome)) {
         throw new Error(`outcome must be one of ${OUTCOMES.join(', ')}, received "${nextOutcome}"`);

@@ -1,5 +1,5 @@
 #!/bin/sh
-# An Xcode build phase. A release build without an HTTPS API_URL would throw at launch.
+# An Xcode build phase. A release build without these HTTPS URLs would throw at launch.
 set -eu
 
 if [ "$CONFIGURATION" != "Release" ]; then
@@ -9,7 +9,9 @@ fi
 cd "$SRCROOT/.."
 env_file="${ENVFILE:-.env}"
 
-if ! grep -Eqs "^API_URL=[\"']?https://" "$env_file"; then
-  echo "error: API_URL in $env_file must be an HTTPS URL" >&2
-  exit 1
-fi
+for variable_name in API_URL TERMS_URL PRIVACY_URL; do
+  if ! grep -Eqs "^$variable_name=[\"']?https://" "$env_file"; then
+    echo "error: $variable_name in $env_file must be an HTTPS URL" >&2
+    exit 1
+  fi
+done

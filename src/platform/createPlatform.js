@@ -4,7 +4,7 @@ import LinearGradient from 'react-native-linear-gradient';
 import PagerView from 'react-native-pager-view';
 
 import { startBackgroundSync } from './backgroundSync';
-import { readApiUrl } from './buildConfig';
+import { readApiUrl, readLegalUrls } from './buildConfig';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
 import { pickFile } from './documentPicker';
@@ -21,7 +21,10 @@ import { createStoreBilling } from './storeBilling';
  * Builds the phone's platform object. Call it once, outside React, because it registers the
  * handlers for background events. The debug entry passes its own `apiUrl` and `billing`.
  */
-export function createPlatform({ apiUrl = readApiUrl(), billing = createStoreBilling() } = {}) {
+export function createPlatform({
+  apiUrl = readApiUrl(),
+  billing = createStoreBilling(readLegalUrls()),
+} = {}) {
   const storage = createAsyncStorage('tercet');
 
   return {

@@ -11,8 +11,9 @@ const PAID_PLANS = [
 /**
  * BillingService on the store's own billing. The TercetBilling native module (BillingModule.kt,
  * BillingModule.swift) rejects with the codes of `createBillingError`.
+ * @param {{ terms: string, privacy: string }} legalUrls The pages that an offer must link to.
  */
-export function createStoreBilling() {
+export function createStoreBilling(legalUrls) {
   const { TercetBilling } = NativeModules;
 
   async function getActivePlanId() {
@@ -32,6 +33,8 @@ export function createStoreBilling() {
   }
 
   return {
+    legalUrls,
+
     async getPlan() {
       const [planId, offers] = await Promise.all([getActivePlanId(), listOffers()]);
       return { planId, offers };

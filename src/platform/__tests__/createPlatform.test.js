@@ -20,20 +20,31 @@ jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
-test('takes apiUrl from the build configuration', () => {
-  Config.API_URL = 'https://crm.example.com';
+const BUILD_CONFIG = {
+  API_URL: 'https://crm.example.com',
+  TERMS_URL: 'https://example.com/terms/',
+  PRIVACY_URL: 'https://example.com/legal?page=privacy',
+};
 
-  expect(createPlatform().apiUrl).toBe('https://crm.example.com');
+beforeEach(() => {
+  Object.assign(Config, BUILD_CONFIG);
 });
 
-test('throws when the configured API_URL does not use HTTPS', () => {
-  Config.API_URL = 'http://crm.example.com';
+test('takes its addresses from the build configuration', () => {
+  expect(createPlatform()).toMatchObject({
+    apiUrl: BUILD_CONFIG.API_URL,
+    billing: { legalUrls: { terms: BUILD_CONFIG.TERMS_URL, privacy: BUILD_CONFIG.PRIVACY_URL } },
+  });
+});
 
-  expect(() => createPlatform()).toThrow('API_URL');
+test.each(Object.keys(BUILD_CONFIG))('throws when %s does not use HTTPS', (variableName) => {
+  Config[variableName] = 'http://crm.example.com';
+
+  expect(() => createPlatform()).toThrow(variableName);
 });
 
 test('needs no build configuration when the entry passes apiUrl and billing', () => {
-  Config.API_URL = undefined;
+  Object.assign(Config, { API_URL: undefined, TERMS_URL: undefined, PRIVACY_URL: undefined });
   const overrides = { apiUrl: 'http://localhost:4000', billing: { getPlan: jest.fn() } };
 
   expect(createPlatform(overrides)).toMatchObject(overrides);

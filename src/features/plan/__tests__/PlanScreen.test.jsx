@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { pressButton } from '../../../../dev/testing/screenActions';
+import { pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { buildPreferenceKey } from '../../../preferences/preferencesSlice';
 import { createBillingError } from '../../../platform/billingError';
@@ -14,6 +14,23 @@ let storage;
 beforeEach(async () => {
   workspace = await createTestWorkspace();
   ({ billing, storage } = workspace.platform);
+});
+
+test('states that a plan renews automatically', async () => {
+  await renderScreen(workspace, 'Plan');
+
+  expect(await screen.findByText(/renews automatically each month/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Terms of Use', 'terms'],
+  ['Privacy Policy', 'privacy'],
+])('links to the %s', async (label, documentName) => {
+  await renderScreen(workspace, 'Plan');
+
+  await pressControl('link', label);
+
+  expect(workspace.platform.links.openedUrls).toEqual([billing.legalUrls[documentName]]);
 });
 
 test('shows a purchased plan', async () => {

@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FiguresShimmer,
-  Notice,
-  Screen,
-  ScrollContent,
-  Typography,
-} from '../../../design-system';
+import { Button, FiguresShimmer, Notice, Screen, ScrollContent } from '../../../design-system';
 import { CurrentPlanPanel } from '../components/CurrentPlanPanel';
 import { OfferCard } from '../components/OfferCard';
+import { SubscriptionTerms } from '../components/SubscriptionTerms';
 import { useBilling } from '../hooks';
 import { describeBillingError } from '../plans';
 
@@ -47,9 +41,7 @@ export function PlanScreen() {
           disabled={Boolean(activeRequest) && !isRestoring}
           onPress={billing.restorePurchases}
         />
-        <Typography variant="caption" color="textTertiary" align="center">
-          {t('renewalTerms')}
-        </Typography>
+        <SubscriptionTerms />
       </ScrollContent>
     </Screen>
   );
