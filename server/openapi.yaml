@@ -173,6 +173,8 @@ paths:
     $ref: openapi/members.yaml#/paths/~1members~1{id}
   /members/{id}/open-records:
     $ref: openapi/members.yaml#/paths/~1members~1{id}~1open-records
+  /members/{id}/reassignment:
+    $ref: openapi/members.yaml#/paths/~1members~1{id}~1reassignment
   /members/{id}/reassign:
     $ref: openapi/members.yaml#/paths/~1members~1{id}~1reassign
   /messages:
@@ -580,6 +582,8 @@ components:
       $ref: openapi/members.yaml#/schemas/MemberUpdate
     OpenRecordCounts:
       $ref: openapi/members.yaml#/schemas/OpenRecordCounts
+    ReassignmentStatus:
+      $ref: openapi/members.yaml#/schemas/ReassignmentStatus
     Reassignment:
       $ref: openapi/members.yaml#/schemas/Reassignment
     Member:

@@ -150,11 +150,16 @@ test('members', async ({ page }) => {
   await page.route(/\/reassign$/, (route) =>
     route.fulfill({ json: { data: [{ entity: 'leads', recordCount: 120 }] } }),
   );
+  const status = { isRunning: true, openRecordCounts: [{ entity: 'leads', recordCount: 45 }] };
+  await page.route(/\/reassignment$/, (route) => route.fulfill({ json: { data: status } }));
   await pressButton(page, 'New owner');
   await chooseOption(page, 'Jonas Weber');
   await pressButton(page, 'Reassign');
-  await expect(getText(page, 'Reassigning…')).toBeVisible();
+  await expect(getText(page, '75 of 120 moved')).toBeVisible();
   await captureScreen(page, 'members/reassign-progress');
+  status.isRunning = false;
+  await expect(getText(page, /^Finished, but/)).toBeVisible();
+  await captureScreen(page, 'members/reassign-remainder');
 });
 
 test('invitations', async ({ page }) => {
@@ -175,6 +180,9 @@ test('plan', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
   await openMenuPath(page, 'Settings', 'Plan');
   await captureScreen(page, 'plan/free');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole('link', { name: 'Privacy Policy' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plan/terms');
 
   for (const outcome of ['cancelled', 'refused', 'success']) {
     await setBillingOutcome(page, outcome);

@@ -81,6 +81,24 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/OpenRecordCounts' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /members/{id}/reassignment:
+    get:
+      operationId: getReassignmentStatus
+      tags: [Workspaces]
+      summary: Tell whether a member's open records are still being moved
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/ReassignmentStatus' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /members/{id}/reassign:
     post:
       operationId: reassignOpenRecords
@@ -131,6 +149,13 @@ schemas:
           description: The roles that can take these records.
           type: array
           items: { $ref: '#/schemas/Role' }
+  ReassignmentStatus:
+    description: Open records can remain after the job, if it skipped them or they arrived later.
+    type: object
+    required: [isRunning, openRecordCounts]
+    properties:
+      isRunning: { type: boolean, description: A reassignment is queued or running. }
+      openRecordCounts: { $ref: '#/schemas/OpenRecordCounts' }
   Reassignment:
     type: object
     required: [targetMemberId]

@@ -11,6 +11,10 @@ export async function countOpenRecords({ context, params }, response) {
   sendData(response, await openRecords.countOpenRecords(context, params.id));
 }
 
+export async function getReassignmentStatus({ context, params }, response) {
+  sendData(response, await reassignment.getReassignmentStatus(context, params.id));
+}
+
 export async function reassignOpenRecords({ context, params, body }, response) {
   sendData(response.status(202), await reassignment.requestReassignment(context, params.id, body));
 }

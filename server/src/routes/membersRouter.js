@@ -7,4 +7,5 @@ const requireAdmin = requirePermission('settings.manage');
 export const membersRouter = Router()
   .patch('/members/:id', requireAdmin, controller.updateMember)
   .get('/members/:id/open-records', requireAdmin, controller.countOpenRecords)
+  .get('/members/:id/reassignment', requireAdmin, controller.getReassignmentStatus)
   .post('/members/:id/reassign', requireAdmin, controller.reassignOpenRecords);

@@ -158,6 +158,7 @@ export const EXPECTATION_BY_OPERATION = {
   },
   'PATCH /members/{id}': allowRoles(ADMIN, { role: 'admin' }),
   'GET /members/{id}/open-records': allowRoles(ADMIN),
+  'GET /members/{id}/reassignment': allowRoles(ADMIN),
   'POST /members/{id}/reassign': allowRoles(ADMIN, { targetMemberId: null }),
 
   'GET /dashboard/sales': allowRoles(ROLES),

@@ -72,6 +72,10 @@ async function countOpenRecords({ member }) {
   return Object.fromEntries(counts.map(({ entity, recordCount }) => [entity, recordCount]));
 }
 
+function getStatus({ member }) {
+  return admin.getData(`/members/${member.id}/reassignment`);
+}
+
 function createOwnTask(client, lead) {
   return client.createRecord('activities', {
     parentType: 'lead',
@@ -181,6 +185,29 @@ test('sends the target one summary notification', async () => {
   expect(await targetRep.getData('/notifications')).toMatchObject([
     { kind: 'records_reassigned', title: 'Ravi' },
   ]);
+});
+
+test('reports a running job for its owner only', async () => {
+  await createLeadFixture(formerRep);
+
+  const statuses = await runWithLeadsLocked(async () => {
+    await postReassignment(formerRep, targetRep).expect(202);
+    return Promise.all([formerRep, targetRep].map(getStatus));
+  });
+
+  expect(statuses).toMatchObject([{ isRunning: true }, { isRunning: false }]);
+});
+
+test('reports the end of the job although the owner has a new open record', async () => {
+  await createLeadFixture(formerRep);
+  await reassignRecords(formerRep, targetRep);
+
+  await createLeadFixture(formerRep);
+
+  expect(await getStatus(formerRep)).toMatchObject({
+    isRunning: false,
+    openRecordCounts: [{ entity: 'leads', recordCount: 1 }],
+  });
 });
 
 test('names the new owner on the lead’s timeline', async () => {

@@ -23,6 +23,11 @@ export function countOpenRecords(api, memberId) {
   return api.get(`/members/${memberId}/open-records`);
 }
 
+/** @returns {Promise<Schemas['ReassignmentStatus']>} */
+export function getReassignmentStatus(api, memberId) {
+  return api.get(`/members/${memberId}/reassignment`);
+}
+
 /**
  * A null `targetMemberId` unassigns the records. The server moves them in the background.
  * @returns {Promise<Schemas['OpenRecordCounts']>} The records to move.

@@ -9,6 +9,7 @@ import { runInTransaction } from '../records/transactions.js';
 import { reassignEntity } from './bulkAssignment.js';
 import { getAssignableMember } from './memberLookup.js';
 import {
+  countOpenRecords,
   countOpenRecordsByEntity,
   selectAssignableEntities,
   serializeCount,
@@ -61,6 +62,12 @@ export async function requestReassignment(requestContext, memberId, input) {
     enqueueJobAfterCommit(context, REASSIGNMENT_QUEUE_NAME, reassignment);
   });
   return counts.map(serializeCount);
+}
+
+export async function getReassignmentStatus(context, memberId) {
+  // Counting second makes the counts final whenever `isRunning` is false.
+  const isRunning = Boolean(await findRecord(context, Reassignment, { memberId }));
+  return { isRunning, openRecordCounts: await countOpenRecords(context, memberId) };
 }
 
 export function findPendingReassignments() {

@@ -64,11 +64,12 @@ test('lists only other active members with an assignable role as targets', async
 
 describe('a submitted reassignment', () => {
   const POLL_TIMEOUT = { timeout: 20_000 };
-  let countsRoute;
+  let setStatus;
 
   beforeEach(async () => {
     const { id } = saveMember();
-    countsRoute = `GET /members/${id}/open-records`;
+    setStatus = (status) => workspace.server.setResponse(`GET /members/${id}/reassignment`, status);
+    setStatus({ isRunning: true, openRecordCounts: [OPEN_LEADS] });
     workspace.server.setResponse(`POST /members/${id}/reassign`, [OPEN_LEADS]);
     await renderScreen(workspace, 'ReassignRecords', { id });
     await pressButton('New owner');
@@ -77,13 +78,20 @@ describe('a submitted reassignment', () => {
   });
 
   test('shows how many records have moved', async () => {
-    workspace.server.setResponse(countsRoute, [{ ...OPEN_LEADS, recordCount: 15_000 }]);
+    setStatus({ isRunning: true, openRecordCounts: [{ ...OPEN_LEADS, recordCount: 15_000 }] });
 
     expect(await screen.findByText('5,000 of 20,000 moved', {}, POLL_TIMEOUT)).toBeOnTheScreen();
   });
 
-  test('closes with a confirmation when no record remains', async () => {
-    workspace.server.setResponse(countsRoute, []);
+  test('closes with a warning when the job ends and records remain', async () => {
+    setStatus({ isRunning: false, openRecordCounts: [{ ...OPEN_LEADS, recordCount: 3 }] });
+
+    await screen.findByText('Finished, but Ravi Shah still has 3 open records', {}, POLL_TIMEOUT);
+    expect(screen.queryByText('Reassigning…')).toBeNull();
+  });
+
+  test('closes with a confirmation when the job ends and no record remains', async () => {
+    setStatus({ isRunning: false, openRecordCounts: [] });
 
     await screen.findByText('Ravi Shah’s open records were reassigned', {}, POLL_TIMEOUT);
     expect(screen.queryByText('Reassigning…')).toBeNull();

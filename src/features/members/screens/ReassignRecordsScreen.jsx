@@ -9,8 +9,6 @@ import { ReassignmentForm } from '../components/ReassignmentForm';
 import { ReassignmentProgress } from '../components/ReassignmentProgress';
 import { useMember } from '../hooks';
 
-const PROGRESS_POLL_INTERVAL_MS = 1000;
-
 export function ReassignRecordsScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation('members');
@@ -21,7 +19,6 @@ export function ReassignRecordsScreen({ navigation, route }) {
     queryKey: ['open-record-counts', id],
     fetchData: (api) => countOpenRecords(api, id),
     isPersisted: false,
-    refetchInterval: submittedCounts ? PROGRESS_POLL_INTERVAL_MS : false,
   });
 
   async function startReassignment(targetMemberId) {
@@ -29,13 +26,7 @@ export function ReassignRecordsScreen({ navigation, route }) {
   }
 
   if (submittedCounts) {
-    return (
-      <ReassignmentProgress
-        member={member}
-        initialCounts={submittedCounts}
-        remainingCounts={query.data}
-      />
-    );
+    return <ReassignmentProgress member={member} initialCounts={submittedCounts} />;
   }
   if (member && query.data?.length > 0) {
     return (
