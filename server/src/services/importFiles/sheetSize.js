@@ -23,18 +23,16 @@ function assertCellCountAllowed(rowCount, columnCount) {
 
 /**
  * read-excel-file fills the whole rectangle up to a sheet's last cell, which takes seconds to
- * exhaust the parser thread's heap. This refuses such a sheet while its XML streams by. The heap
- * limit still bounds a file whose markup this check misses.
+ * exhaust the parser thread's heap. The returned function takes one sheet's XML chunks in order and
+ * throws for such a sheet. The heap limit still bounds a file whose markup this check misses.
  */
-export async function assertSheetSizeAllowed(xmlStream) {
+export function createSheetSizeCheck() {
   let filledRowCount = 0;
   let lastFilledRowNumber = 0;
   let columnCount = 0;
 
-  for await (const chunk of xmlStream) {
-    const text = chunk.toString('latin1', 0, chunk.lastIndexOf('>') + 1);
-
-    for (const [, letters, digits, tagEnd] of text.matchAll(POSITION_PATTERN)) {
+  return function assertSheetSizeAllowed(xmlChunk) {
+    for (const [, letters, digits, tagEnd] of xmlChunk.matchAll(POSITION_PATTERN)) {
       const rowNumber = Number(digits);
       assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
 
@@ -47,5 +45,5 @@ export async function assertSheetSizeAllowed(xmlStream) {
         assertCellCountAllowed(rowNumber, columnCount);
       }
     }
-  }
+  };
 }

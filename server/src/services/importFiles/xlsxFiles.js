@@ -3,15 +3,16 @@ import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { ApiError } from '../../errors.js';
 import { buildLimitError, buildUnsupportedFileError, MAX_UNPACKED_BYTES } from './fileLimits.js';
+import { convertErrorCellsToText, hasErrorCell } from './formulaErrors.js';
 import { countKnownHeaders } from './headers.js';
 import { buildRow, takeFirstRows } from './rows.js';
-import { assertSheetSizeAllowed } from './sheetSize.js';
+import { createSheetSizeCheck } from './sheetSize.js';
+import { generateXmlChunks } from './xmlChunks.js';
 
 // A spreadsheet stores 17 significant digits and shows 15.
 const SHOWN_DIGIT_COUNT = 15;
 
-async function assertUnpackedSizeAllowed(buffer) {
-  const archive = await yauzl.fromBufferPromise(buffer);
+async function listEntries(archive) {
   const entries = [];
   for await (const entry of archive.eachEntry()) {
     entries.push(entry);
@@ -22,17 +23,29 @@ async function assertUnpackedSizeAllowed(buffer) {
       `file must unpack to at most ${MAX_UNPACKED_BYTES} bytes`,
     );
   }
+  return entries;
+}
+
+/** Checks the workbook's size, and returns the bytes to pass to read-excel-file. */
+async function prepareWorkbook(buffer) {
+  const archive = await yauzl.fromBufferPromise(buffer);
+  const entries = await listEntries(archive);
+  let hasFormulaError = false;
 
   // yauzl fails a stream as soon as it exceeds its declared size; read-excel-file does not check.
   for (const entry of entries) {
-    await assertSheetSizeAllowed(await archive.openReadStreamPromise(entry));
+    const assertSheetSizeAllowed = createSheetSizeCheck();
+    for await (const xmlChunk of generateXmlChunks(await archive.openReadStreamPromise(entry))) {
+      assertSheetSizeAllowed(xmlChunk);
+      hasFormulaError ||= hasErrorCell(xmlChunk);
+    }
   }
+  return hasFormulaError ? convertErrorCellsToText(archive, entries) : buffer;
 }
 
 async function readSheets(buffer) {
   try {
-    await assertUnpackedSizeAllowed(buffer);
-    return await readExcelFile(buffer, {
+    return await readExcelFile(await prepareWorkbook(buffer), {
       parseNumber: (text) => Number(Number(text).toPrecision(SHOWN_DIGIT_COUNT)),
     });
   } catch (error) {
