@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../dialogs/useDialogs';
 
 /** Returns the header action that opens `actions` in a sheet, or false when every entry is false. */
-export function useMenuAction(title, actions) {
+export function useMenuAction(title, actions, { subtitle } = {}) {
   const { t } = useTranslation();
   const { showActions } = useDialogs();
 
@@ -11,7 +11,7 @@ export function useMenuAction(title, actions) {
     actions.some(Boolean) && {
       icon: Ellipsis,
       label: t('actions.moreActions'),
-      onPress: () => showActions({ title, actions }),
+      onPress: () => showActions({ title, subtitle, actions }),
     }
   );
 }

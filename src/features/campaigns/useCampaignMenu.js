@@ -3,17 +3,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { getDuplicateValues, NEW_CAMPAIGN_LOCAL_VALUES } from './campaignForm';
 
-/** Returns `openMenu()`. */
+/** Returns the header action that opens the menu. */
 export function useCampaignMenu(campaign) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
-  const { promptText, showActions } = useDialogs();
+  const { promptText } = useDialogs();
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
   const confirmAndDelete = useRecordDeletion('campaigns');
@@ -64,5 +64,5 @@ export function useCampaignMenu(campaign) {
       onPress: deleteCampaign,
     },
   ];
-  return () => showActions({ title: campaign.name, actions });
+  return useMenuAction(campaign.name, actions);
 }

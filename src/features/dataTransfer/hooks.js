@@ -1,8 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useAction, useFeedback, useMenuAction } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
@@ -46,15 +45,6 @@ export function useExportAction(entity, serverFilters, listName) {
 
 /** Returns the header action of a list whose menu has only the export, or false. */
 export function useExportMenu(entity, serverFilters, listName) {
-  const { t } = useTranslation();
-  const { showActions } = useDialogs();
   const exportAction = useExportAction(entity, serverFilters, listName);
-
-  return (
-    exportAction && {
-      icon: Ellipsis,
-      label: t('actions.moreActions'),
-      onPress: () => showActions({ title: listName, actions: [exportAction] }),
-    }
-  );
+  return useMenuAction(listName, [exportAction]);
 }

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useRecordRequest } from '../../sync/useRecordRequest';
 import { unpublishLandingPage } from './api';
 
-/** Returns `openMenu()`. */
+/** Returns the header action that opens the menu. */
 export function usePageMenu(page) {
   const { t } = useTranslation('landingPages');
   const navigation = useNavigation();
-  const { confirmAction, showActions } = useDialogs();
+  const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const confirmAndDelete = useRecordDeletion('landing-pages');
   const sendRecordRequest = useRecordRequest('landing-pages');
@@ -58,5 +58,5 @@ export function usePageMenu(page) {
       ...availability,
     },
   ];
-  return () => showActions({ title: page.title, actions });
+  return useMenuAction(page.title, actions);
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -9,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useDialogs } from '../../design-system';
+import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useTicketActions } from './useTicketActions';
 
@@ -17,7 +16,6 @@ export function useTicketHeaderActions(ticket) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const canEdit = usePermission('tickets.edit');
-  const { showActions } = useDialogs();
   const { changeStatus, isAssignedToMember, assignToMember } = useTicketActions(ticket);
   const confirmAndDelete = useRecordDeletion('tickets');
   const { id, status, subject } = ticket;
@@ -36,11 +34,7 @@ export function useTicketHeaderActions(ticket) {
     label: t('commands.showInfo'),
     onPress: () => navigation.navigate('TicketInfo', { id }),
   };
-  if (!canEdit) {
-    return [infoAction];
-  }
-
-  const menuActions = [
+  const menuAction = useMenuAction(subject, [
     infoAction,
     !isAssignedToMember && {
       icon: UserRoundCheck,
@@ -58,8 +52,11 @@ export function useTicketHeaderActions(ticket) {
       onPress: () => navigation.navigate('TicketForm', { id }),
     },
     { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteTicket },
-  ];
+  ]);
 
+  if (!canEdit) {
+    return [infoAction];
+  }
   return [
     status === 'resolved'
       ? { icon: RotateCcw, label: t('commands.reopen'), onPress: () => changeStatus('open') }
@@ -68,10 +65,6 @@ export function useTicketHeaderActions(ticket) {
           label: t('commands.resolve'),
           onPress: () => changeStatus('resolved'),
         },
-    {
-      icon: Ellipsis,
-      label: t('actions.moreActions'),
-      onPress: () => showActions({ title: subject, actions: menuActions }),
-    },
+    menuAction,
   ];
 }

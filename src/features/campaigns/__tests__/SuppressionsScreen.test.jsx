@@ -18,6 +18,13 @@ async function addAddress(email) {
   await pressButton('Add to list');
 }
 
+test('lets a long domain wrap before its dots', async () => {
+  await addAddress('orders@hospitality.wholesale.example.com');
+
+  const segments = ['orders', '@hospitality', '.wholesale', '.example', '.com'];
+  expect(await screen.findByText(segments.join('\u200B'))).toBeOnTheScreen();
+});
+
 test('adds an address', async () => {
   await addAddress('elin@example.com');
 

@@ -11,12 +11,10 @@ import {
   spacing,
   SyncMarker,
   Typography,
+  ValueText,
 } from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
 import { APPEARANCE_BY_STAT } from '../campaignPresentation';
-
-// The zero-width space wraps a long address before its domain, instead of inside a word.
-const BREAKABLE_AT_SIGN = '\u200B@';
 
 const APPEARANCE_BY_REASON = {
   unsubscribed: APPEARANCE_BY_STAT.unsubscribed,
@@ -33,7 +31,7 @@ export function SuppressionRow({ suppression, onRemove }) {
     <Card style={styles.card}>
       <IconTile {...APPEARANCE_BY_REASON[reason]} />
       <Column fill gap="xxs">
-        <Typography variant="labelStrong">{email.replace('@', BREAKABLE_AT_SIGN)}</Typography>
+        <ValueText variant="labelStrong" value={email} />
         <Row wrap>
           <Typography variant="caption" color="textTertiary">
             {`${t(`suppressions.reasons.${reason}`)} · ${formatDate(createdAt)}`}

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +30,7 @@ function CampaignDetail({ campaign, onRefresh }) {
   const { colors } = useTheme();
   const { files } = usePlatform();
   const canEdit = usePermission('marketing.edit');
-  const openMenu = useCampaignMenu(campaign);
+  const menuAction = useCampaignMenu(campaign);
   const resultsRef = useRef(null);
   const [shareResults] = useAction(() =>
     files.shareViewImage(resultsRef, `${t('results.fileName')} ${toCalendarDate(new Date())}.png`),
@@ -46,7 +45,7 @@ function CampaignDetail({ campaign, onRefresh }) {
       title={t('campaign')}
       actions={[
         hasStarted && { icon: Share, label: t('results.share'), onPress: shareResults },
-        canEdit && { icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu },
+        canEdit && menuAction,
       ]}
       footer={
         canEdit &&

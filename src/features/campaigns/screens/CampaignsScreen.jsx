@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,7 +11,7 @@ import {
   RecordList,
   Screen,
   TopTabs,
-  useDialogs,
+  useMenuAction,
 } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportAction } from '../../dataTransfer/hooks';
@@ -23,7 +22,6 @@ import { useCampaignList } from '../hooks';
 function useListMenu(state) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
-  const { showActions } = useDialogs();
   const exportAction = useExportAction('campaigns', { state });
   const suppressionsAction = {
     icon: MailX,
@@ -32,7 +30,7 @@ function useListMenu(state) {
     onPress: () => navigation.navigate('Suppressions'),
   };
 
-  return () => showActions({ title: t('title'), actions: [suppressionsAction, exportAction] });
+  return useMenuAction(t('title'), [suppressionsAction, exportAction]);
 }
 
 export function CampaignsScreen({ navigation, route }) {
@@ -42,7 +40,7 @@ export function CampaignsScreen({ navigation, route }) {
   const campaigns = useCachedRecords('campaigns');
   const state = selectedKey === ALL_STATES_KEY ? undefined : selectedKey;
   const list = useCampaignList(state);
-  const openMenu = useListMenu(state);
+  const menuAction = useListMenu(state);
 
   const addCampaign = () => navigation.navigate('CampaignForm');
 
@@ -59,7 +57,7 @@ export function CampaignsScreen({ navigation, route }) {
     <Screen
       title={t('title')}
       subtitle={list.total !== undefined && t('count', { count: campaigns.length })}
-      actions={[{ icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu }]}
+      actions={[menuAction]}
     >
       {campaigns.length > 0 && (
         <TopTabs

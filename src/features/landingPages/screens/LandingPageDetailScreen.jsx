@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
@@ -50,7 +49,7 @@ function PageDetail({ page, onRefresh }) {
   const { t } = useTranslation('landingPages');
   const navigation = useNavigation();
   const canEdit = usePermission('marketing.edit');
-  const openMenu = usePageMenu(page);
+  const menuAction = usePageMenu(page);
   const openPreview = useOpenPreview();
   const hasResults = page.published || page.views > 0 || page.submissions > 0;
   const openLeads = () =>
@@ -59,7 +58,7 @@ function PageDetail({ page, onRefresh }) {
   return (
     <Screen
       title={t('landingPage')}
-      actions={[canEdit && { icon: Ellipsis, label: t('actions.moreActions'), onPress: openMenu }]}
+      actions={[canEdit && menuAction]}
       footer={canEdit && <PageFooter page={page} />}
     >
       <ScrollContent gap="md" onRefresh={onRefresh}>

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import CloseIcon from 'lucide-react-native/icons/x';
@@ -13,7 +12,7 @@ import {
   Screen,
   SearchField,
   TabPager,
-  useDialogs,
+  useMenuAction,
 } from '../../../design-system';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { TicketPage } from '../components/TicketPage';
@@ -29,7 +28,6 @@ import { useTicketFilterChips } from '../useTicketFilterChips';
 /** Route parameter: `filters`, as for `GET /tickets`. A link and a search add an "All" tab. */
 export function TicketsScreen({ route }) {
   const { t } = useTranslation('tickets');
-  const { showActions } = useDialogs();
   const isLinked = Boolean(route.params?.filters);
   const { status: linkedStatus, ...linkedFilters } = route.params?.filters ?? {};
   const [listTabKey, setListTabKey] = useState(linkedStatus);
@@ -49,6 +47,7 @@ export function TicketsScreen({ route }) {
   // A linked list has a back button, which leaves room for only one count.
   const formatSubtitle = isLinked ? formatStatusCount : formatCountSummary;
   const exportAction = useExportAction('tickets', filters);
+  const menuAction = useMenuAction(t('title'), [exportAction], { subtitle: t('list.exportScope') });
 
   function toggleSearch() {
     setIsSearching(!isSearching);
@@ -75,16 +74,7 @@ export function TicketsScreen({ route }) {
       'aria-expanded': areFiltersVisible,
       onPress: () => setAreFiltersVisible(!areFiltersVisible),
     },
-    exportAction && {
-      icon: Ellipsis,
-      label: t('actions.moreActions'),
-      onPress: () =>
-        showActions({
-          title: t('title'),
-          subtitle: t('list.exportScope'),
-          actions: [exportAction],
-        }),
-    },
+    menuAction,
   ];
 
   return (
