@@ -14,6 +14,12 @@ export function createFaultInjector() {
     },
     failNextRequest: (route, status, code) => failuresByRoute.set(route, { status, code }),
 
+    /** Requests to `route` fail until the returned function is called. */
+    failRequests(route, status, code) {
+      failuresByRoute.set(route, { status, code, isPersistent: true });
+      return () => failuresByRoute.delete(route);
+    },
+
     /** The next request is handled, but its connection closes before the response. */
     loseNextResponse: (route) => routesWithLostResponse.add(route),
 
@@ -45,7 +51,9 @@ export function createFaultInjector() {
       }
 
       const failure = failuresByRoute.get(route);
-      failuresByRoute.delete(route);
+      if (!failure?.isPersistent) {
+        failuresByRoute.delete(route);
+      }
       return failure ? sendError(response, failure.status, failure.code) : next();
     },
   };

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
-import { openTab, pressButton } from '../../../../dev/testing/screenActions';
+import { chooseOption, openTab, pressButton } from '../../../../dev/testing/screenActions';
 
 async function renderOpportunity(screenName, values) {
   const workspace = await createSalesWorkspace();
@@ -116,6 +117,18 @@ test('saves a custom field', async () => {
   await waitFor(() =>
     expect(workspace.listSentPayloads()).toEqual([{ id, customFields: { [field.id]: 'North' } }]),
   );
+});
+
+test('scrolls the list to its top when a filter changes', async () => {
+  const workspace = await createSalesWorkspace();
+  workspace.saveOpportunity();
+  await renderScreen(workspace, 'Opportunities');
+  await pressButton(/^Stage/);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await chooseOption(/^Demo/);
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false }));
 });
 
 test('shows the won amount of a list that has only closed deals', async () => {
