@@ -40,6 +40,15 @@ test('character set question', async ({ page }) => {
   await captureScreen(page, 'data/import-encoding-list');
 });
 
+test('character set question with six spellings', async ({ page }) => {
+  await openImport(page);
+  const lines = ['Name', 'Gu\xF0r\xFAn \xDE\xF3rsd\xF3ttir', 'Jos\xE9 Mu\xF1oz'];
+  await chooseCsvFile(page, 'Reykjavik fair.csv', lines, 'latin1');
+
+  await expect(page.getByRole('radio', { name: /^Gu/ })).toHaveCount(6);
+  await captureScreen(page, 'data/import-encoding-six');
+});
+
 test('running and failed import', async ({ page }) => {
   const counts = {
     rowCount: 48_200,

@@ -85,6 +85,21 @@ test('campaigns', async ({ page }) => {
   await captureWhenVisible(getButton(page, 'Add to list'), 'suppression-prompt');
 });
 
+test('suppression list with long addresses', async ({ page }) => {
+  const admin = await createAdminClient();
+  for (const email of [
+    'purchasing.department@international-hospitality.wholesale.example.com',
+    'orders@internationalhospitalityandwholesale.example',
+  ]) {
+    await admin.createRecord('suppressions', { email });
+  }
+  await signIn(page, admin);
+  await openMenuPath(page, 'Campaigns');
+
+  await openSuppressions(page);
+  await captureWhenVisible(getText(page, /@/), 'suppressions-long');
+});
+
 test('sending and failed campaigns', async ({ page }) => {
   await page.route((url) => url.pathname === '/campaigns', overrideCampaignStates);
   await signIn(page, await createDemoClient('admin'));

@@ -9,6 +9,12 @@ async function captureMail(page, { html }, name) {
   await captureScreen(page, `emails/${name}`);
 }
 
+async function resolveWithSurvey(admin, ticket) {
+  await admin.updateRecord('tickets', ticket, { status: 'open' });
+  await admin.updateRecord('tickets', ticket, { status: 'resolved' });
+  await admin.sendRequest('POST', `/tickets/${ticket.id}/survey`);
+}
+
 test('account emails', async ({ page, request }) => {
   const admin = await createAdminClient();
   const { email } = admin.user;
@@ -44,6 +50,11 @@ test('landing page', async ({ page }) => {
   await pressButton(page, 'Send');
   await expect(page.getByText('Your quote is on its way.')).toBeVisible();
   await captureScreen(page, 'public/landing-page-thanks');
+
+  await admin.updateRecord('capture-sources', { id }, { enabled: false });
+  await page.goto(url);
+  await expect(getButton(page, 'Send')).toBeHidden();
+  await captureScreen(page, 'public/landing-page-closed');
 
   await page.goto(`${url}-missing`);
   await captureScreen(page, 'public/not-found');
@@ -93,6 +104,41 @@ test('campaign email and unsubscribe page', async ({ page }) => {
   await captureScreen(page, 'public/unsubscribed');
 });
 
+test('workflow email', async ({ page }) => {
+  const admin = await createAdminClient();
+  const email = generateEmail();
+  const template = await admin.createRecord('templates', {
+    kind: 'workflow',
+    subject: 'Welcome',
+    body: 'Hi {{firstName}},\n\nThanks for your interest. We will call you **within a day**.',
+  });
+  await admin.createRecord('workflows', {
+    name: 'Welcome new leads',
+    trigger: 'lead_created',
+    actions: [{ type: 'send_email', templateId: template.id }],
+  });
+
+  await admin.createRecord('leads', { firstName: 'Elin', lastName: 'Lund', email });
+  await captureMail(page, await waitForMail(email), 'workflow');
+});
+
+test('expired survey page', async ({ page, request }) => {
+  const admin = await createAdminClient();
+  const email = generateEmail();
+  const contact = await admin.createRecord('contacts', { name: 'Mei Lund', email });
+  const ticket = await admin.createRecord('tickets', {
+    subject: 'Late pallet',
+    contactId: contact.id,
+  });
+  await resolveWithSurvey(admin, ticket);
+  const [surveyUrl, token] = /http\S+\/surveys\/(\w+)/.exec((await waitForMail(email)).text);
+  await request.post(`${process.env.E2E_DEV_TOOLS_URL}/surveys/${token}/expire`);
+
+  await page.goto(surveyUrl);
+  await expect(page.getByText('This survey has expired')).toBeVisible();
+  await captureScreen(page, 'public/survey-expired');
+});
+
 test('support emails and survey page', async ({ page }) => {
   const admin = await createAdminClient();
   const email = generateEmail();
@@ -111,9 +157,7 @@ test('support emails and survey page', async ({ page }) => {
   await captureMail(page, await waitForMail(email), 'auto-response');
 
   const [ticket] = await admin.getData('/tickets');
-  await admin.updateRecord('tickets', ticket, { status: 'open' });
-  await admin.updateRecord('tickets', ticket, { status: 'resolved' });
-  await admin.sendRequest('POST', `/tickets/${ticket.id}/survey`);
+  await resolveWithSurvey(admin, ticket);
   await expect.poll(() => listMails(email)).toHaveLength(2);
   const surveyMail = (await listMails(email)).at(-1);
   await captureMail(page, surveyMail, 'survey');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { getButton, getText, pressButton, signIn } from '../support/app.mjs';
+import { getButton, getText, openTab, pressButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { editLeadField, openLoadedLeads } from '../support/offline.mjs';
@@ -159,20 +159,26 @@ for (const [groupName, routes] of Object.entries(ROUTES_BY_GROUP)) {
   });
 }
 
+async function captureDashboardTabs(page, stateName, stateLocator) {
+  for (const tabName of ['Sales', 'Support', 'Marketing']) {
+    await openTab(page, tabName);
+    await expect(stateLocator.first()).toBeInViewport();
+    await captureScreen(page, `states/Dashboard-${tabName}-${stateName}`);
+  }
+}
+
 test('dashboard while loading', async ({ page }) => {
   await suspendDataRequests(page);
   await signIn(page, await createDemoClient('admin'));
 
-  await expect(getLoadingIndicators(page).first()).toBeVisible();
-  await captureScreen(page, 'states/Dashboard-loading');
+  await captureDashboardTabs(page, 'loading', getLoadingIndicators(page));
 });
 
 test('dashboard after a server error', async ({ page }) => {
   await failDataRequests(page);
   await signIn(page, await createDemoClient('admin'));
 
-  await expect(getButton(page, 'Try again').first()).toBeVisible();
-  await captureScreen(page, 'states/Dashboard-error');
+  await captureDashboardTabs(page, 'error', getButton(page, 'Try again'));
 });
 
 test('dashboard with long amounts, online and offline', async ({ page, context }) => {

@@ -17,6 +17,17 @@ import { sendInboundMail, waitForMail } from '../support/mail.mjs';
 const LONG_NAME = 'Maximiliana Wolkenstein-Featherstonehaugh de la Cruz Okonkwo';
 const LONG_SUBJECT = 'Both refrigerated pallets of our December standing order arrived warm';
 
+const MAIL_LIMIT_RESPONSE = {
+  status: 409,
+  json: {
+    error: {
+      code: 'MAIL_LIMIT_REACHED',
+      message: 'The daily mail limit is reached',
+      details: [{ limit: 250_000, remainingCount: 0 }],
+    },
+  },
+};
+
 test('support dashboard, ticket list and thread', async ({ page }) => {
   await signIn(page, await createDemoClient('agent'));
   await expect(getButton(page, /^Open tickets/)).toBeVisible();
@@ -122,6 +133,10 @@ test('templates and the email composer', async ({ page }) => {
   await chooseOption(page, 'Delivery times');
   await expect(getButton(page, 'Discard draft')).toBeVisible();
   await captureScreen(page, 'messages/compose');
+  await page.route(/\/messages$/, (route) => route.fulfill(MAIL_LIMIT_RESPONSE));
+  await pressButton(page, 'Send email');
+  await expect(getText(page, /^Not sent: /)).toBeVisible();
+  await captureScreen(page, 'messages/mail-limit');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 

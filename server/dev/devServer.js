@@ -5,6 +5,7 @@ import { settings } from '../src/config/settings.js';
 import { startServer } from '../src/server.js';
 import { createMailRouter } from './mail/mailRouter.js';
 import { seedDemoWorkspace } from './seed/index.js';
+import { surveyRouter } from './surveyRouter.js';
 import { startVendorMocks } from './vendors/index.js';
 
 /** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
@@ -21,6 +22,7 @@ export async function startDevServer(mailRecorder) {
 
   const toolsApp = express()
     .use(createMailRouter(mailRecorder))
+    .use(surveyRouter)
     .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(toolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
 
