@@ -25,6 +25,7 @@ function FormFooter({
   const { isDirty } = useFormState({ control: form.control });
   const primary = useFormSubmit(form, onSubmit, fieldsByErrorCode);
   const secondary = useFormSubmit(form, secondarySubmit?.onSubmit, fieldsByErrorCode);
+  const isSubmitting = primary.isSubmitting || secondary.isSubmitting;
   useDiscardConfirmation(isDirty, () => primary.isSaving() || secondary.isSaving());
 
   return (
@@ -38,7 +39,7 @@ function FormFooter({
           <Button
             variant="tonal"
             label={secondarySubmit.label}
-            disabled={primary.isSubmitting}
+            disabled={isSubmitting}
             onPress={secondary.submitForm}
             style={layoutStyles.fill}
           />
@@ -46,7 +47,7 @@ function FormFooter({
         <Button
           label={submitLabel ?? t('actions.save')}
           tone={submitTone}
-          isLoading={primary.isSubmitting}
+          isLoading={isSubmitting}
           disabled={Boolean(disabledReason)}
           onPress={primary.submitForm}
           style={layoutStyles.fill}

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
@@ -7,7 +7,9 @@ import { getErrorMessage } from '../../i18n/errorMessages';
  * @param {Record<string, string>} [fieldsByErrorCode] Shows those failures beside a field.
  */
 export function useFormSubmit(form, onSubmit, fieldsByErrorCode = {}) {
-  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
+  // The form's own `isSubmitting` starts before validation, which costs a further render.
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const isSavingRef = useRef(false);
 
   async function saveValues(values) {
@@ -15,6 +17,7 @@ export function useFormSubmit(form, onSubmit, fieldsByErrorCode = {}) {
       return;
     }
     isSavingRef.current = true;
+    setIsSubmitting(true);
 
     try {
       await onSubmit(values);
@@ -22,6 +25,7 @@ export function useFormSubmit(form, onSubmit, fieldsByErrorCode = {}) {
       form.setError(fieldsByErrorCode[error.code] ?? 'root', { message: getErrorMessage(error) });
     } finally {
       isSavingRef.current = false;
+      setIsSubmitting(false);
     }
   }
 
