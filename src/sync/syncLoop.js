@@ -8,8 +8,11 @@ const MAX_RETRY_DELAY_MS = 30_000;
 // Realtime events normally start a sync. Polling covers networks that block WebSockets.
 const POLL_INTERVAL_MS = 60_000;
 
+// Bad Gateway, Service Unavailable and Gateway Timeout.
+const UNREACHABLE_STATUSES = [502, 503, 504];
+
 function isServerUnreachable(error) {
-  return error.code === NETWORK_ERROR_CODE || error.status >= 500;
+  return error.code === NETWORK_ERROR_CODE || UNREACHABLE_STATUSES.includes(error.status);
 }
 
 export function getRetryDelayMs(failureCount) {

@@ -34,14 +34,14 @@ export function ListItem({
 
   return (
     <View style={styles.item}>
-      <Container
-        accessible
-        style={[styles.content, disabled && styles.disabled]}
-        {...touchableProps}
-      >
-        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Container accessible style={styles.content} {...touchableProps}>
+        {leading ?? (icon && <IconTile icon={icon} tone={disabled ? 'neutral' : tone} />)}
         <Column fill>
-          <Typography variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          <Typography
+            variant="bodyStrong"
+            color={disabled ? 'textTertiary' : titleColor}
+            numberOfLines={2}
+          >
             {title}
           </Typography>
           {Boolean(description) && (
@@ -56,7 +56,7 @@ export function ListItem({
           ))}
         </Column>
         {trailing}
-        {onPress && trailing === undefined && !control && (
+        {onPress && !disabled && trailing === undefined && !control && (
           <Icon icon={ChevronRight} size={18} color={colors.textTertiary} />
         )}
       </Container>
@@ -77,5 +77,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  disabled: { opacity: 0.5 },
 });

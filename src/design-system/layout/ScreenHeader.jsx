@@ -13,6 +13,7 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
+  const visibleActions = actions.filter(Boolean);
   const isRoot = useIsTabScreen() || navigation.getState().routes[0].key === route.key;
 
   return (
@@ -26,7 +27,7 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
           {...backButton}
         />
       )}
-      <Column fill>
+      <Column fill style={visibleActions.length === 0 && styles.lastColumn}>
         {Boolean(title) && (
           <Typography role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={1}>
             {title}
@@ -44,7 +45,7 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
           subtitle
         )}
       </Column>
-      {actions.filter(Boolean).map((action) => (
+      {visibleActions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
     </Row>
@@ -54,4 +55,5 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   rootHeader: { paddingLeft: spacing.lg, paddingTop: spacing.md },
+  lastColumn: { marginRight: spacing.md },
 });

@@ -20,6 +20,7 @@ test('retries with a delay that doubles up to 30 seconds', async () => {
 test.each([
   [{ code: NETWORK_ERROR_CODE }, true],
   [{ status: 503 }, true],
+  [{ status: 500 }, false],
   [{ status: 429 }, false],
 ])('after the failure %j, isOffline is %s', async (error, isOffline) => {
   const loop = createSyncLoop(() => Promise.reject(error));
