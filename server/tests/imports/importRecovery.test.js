@@ -22,7 +22,7 @@ const TEST_TIMEOUT_MS = 120_000;
 
 // Only the last row has an email, so de-duplication cannot hide a row that is imported twice.
 const LAST_ROW_EMAIL = 'last@example.com';
-const CONTENT = `Name,Email\n${'Raman,\n'.repeat(799)}Berg,${LAST_ROW_EMAIL}`;
+const CONTENT = `Name,Email\n${'Raman,\n'.repeat(299)}Berg,${LAST_ROW_EMAIL}`;
 
 let admin;
 let workspaceId;
@@ -69,8 +69,8 @@ test(
 
     const result = await waitForImportState(admin, draft, 'completed');
 
-    expect(result).toMatchObject({ createdCount: 800, duplicateCount: 0 });
-    expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+    expect(result).toMatchObject({ createdCount: 300, duplicateCount: 0 });
+    expect(await Lead.count({ where: { workspaceId } })).toBe(300);
   },
 );
 
@@ -99,7 +99,7 @@ test('imports each row once when the start request is repeated', async () => {
   await waitForImportState(admin, draft, 'completed');
 
   expect(await startImport()).toMatchObject({ state: 'completed' });
-  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
 });
 
 test('imports each row once when two jobs run at the same time', async () => {
@@ -108,14 +108,14 @@ test('imports each row once when two jobs run at the same time', async () => {
 
   await Promise.all([runImportJob(job, 0), runImportJob(job, 0)]);
 
-  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
 });
 
 test('resumes a failed import after its last committed batch', async () => {
   const conflictingRow = await ImportRow.create({
     workspaceId,
     importId: draft.id,
-    rowNumber: 801,
+    rowNumber: 301,
     outcome: 'rejected',
     label: '',
     issues: [],
@@ -127,15 +127,15 @@ test('resumes a failed import after its last committed batch', async () => {
   await readData(admin.http.post(`/imports/${draft.id}/start`));
   await waitForImportState(admin, draft, 'completed');
 
-  expect(failedImport.createdCount).toBe(500);
-  expect(await Lead.count({ where: { workspaceId } })).toBe(800);
+  expect(failedImport.createdCount).toBe(200);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
 });
 
 test('marks an import as failed only after its concurrent batch has committed', async () => {
   const job = { workspaceId, id: draft.id };
   const { importEntries } = leadImporter;
   vi.spyOn(leadImporter, 'importEntries').mockImplementation((context, importRecord, entries) =>
-    entries.length === 500
+    entries.length === 200
       ? Promise.reject(new Error('First batch failed'))
       : importEntries(context, importRecord, entries),
   );
@@ -145,7 +145,7 @@ test('marks an import as failed only after its concurrent batch has committed', 
   await expect(runImportJob(job, 0)).rejects.toThrow('First batch failed');
 
   const failedImport = await Import.findOne({ where: job, raw: true });
-  expect(failedImport).toMatchObject({ state: 'failed', createdCount: 300 });
+  expect(failedImport).toMatchObject({ state: 'failed', createdCount: 100 });
 });
 
 /** Reserves every pooled connection but one, and passes a transaction on one of them. */

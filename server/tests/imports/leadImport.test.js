@@ -31,7 +31,7 @@ test('counts an email that is stored or repeated as a duplicate, and overwrites 
 });
 
 test('keeps the earlier of two rows with one email that are in consecutive batches', async () => {
-  const content = `Name,Email\n${'Raman,\n'.repeat(499)}Earlier,tom@example.com\nLater,TOM@example.com`;
+  const content = `Name,Email\n${'Raman,\n'.repeat(199)}Earlier,tom@example.com\nLater,TOM@example.com`;
 
   await importFile(admin, 'leads', content);
 

@@ -6,12 +6,12 @@ import { queryRows, runInTransaction } from '../records/transactions.js';
 import { readBatch, writeBatch } from './importBatches.js';
 
 // A batch's commit delays the workspace's other writes, so it stays short. Workflows add writes.
-const CHUNKS_PER_BATCH = 5;
+const CHUNKS_PER_BATCH = 2;
 const CHUNKS_PER_WORKFLOW_BATCH = 1;
 
 // A large import outgrows the statistics before autovacuum renews them, and a foreign key check
 // that was planned for a small table then scans it for every row.
-const ANALYZE_BEFORE_BATCH_INDEXES = [4, 30];
+const ANALYZE_BEFORE_BATCH_INDEXES = [10, 75];
 
 async function listChunkIndexesByBatch(context, { id: importId, runWorkflows }) {
   const options = { attributes: ['chunkIndex'], order: ['chunkIndex'] };

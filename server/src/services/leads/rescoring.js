@@ -4,16 +4,14 @@ import { Lead } from '../../models/Lead.js';
 import { RescoreRequest } from '../../models/RescoreRequest.js';
 import { enqueueJobAfterCommit } from '../../queues/jobQueue.js';
 import { deleteRecords, findRecord, findRecords, insertRecord } from '../records/recordStore.js';
-import {
-  acquireWorkspaceLock,
-  BULK_BATCH_SIZE,
-  queryRows,
-  runInTransaction,
-} from '../records/transactions.js';
+import { acquireWorkspaceLock, queryRows, runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { calculateScore, loadScoringRules, SCORING_LOCK_NAME } from './scoring.js';
 
 export const RESCORE_QUEUE_NAME = 'rescore';
+
+// Edits to a batch's leads, and all of the workspace's commits, wait while the batch commits.
+const RESCORE_BATCH_SIZE = 200;
 
 /** Replaces any unfinished request, whose job then stops at its next batch. */
 export async function requestRescore(context) {
@@ -32,7 +30,7 @@ async function rescoreBatch(context, previousLeadId) {
     context,
     Lead,
     previousLeadId ? { id: { [Op.gt]: previousLeadId } } : {},
-    { order: ['id'], limit: BULK_BATCH_SIZE, lock: true },
+    { order: ['id'], limit: RESCORE_BATCH_SIZE, lock: true },
   );
   const scoringRules = await loadScoringRules(context);
 
