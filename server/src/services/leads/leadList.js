@@ -1,5 +1,4 @@
 import { Op } from 'sequelize';
-import { hasPermission } from '../access/permissions.js';
 import {
   buildMemberCondition,
   buildSearchCondition,
@@ -37,13 +36,13 @@ export function buildLeadListQuery(filters) {
 }
 
 /** Returns undefined for filters whose count would need a scan of the workspace's leads. */
-export async function countLeads(context, filters) {
+export async function countLeads(context, filters, visibilityCondition) {
   if (!Object.keys(filters).every((name) => COUNTABLE_FILTERS.includes(name))) {
     return undefined;
   }
 
   const { status = null, source = null, ownerId = null } = filters;
-  const visibleOwnerId = hasPermission(context, 'leads.readAll') ? null : context.member.id;
+  const visibleOwnerId = visibilityCondition.ownerId ?? null;
   const [{ leadCount }] = await queryPreparedRows(
     context,
     `SELECT coalesce(sum(lead_count), 0)::integer AS "leadCount" FROM lead_counts

@@ -61,9 +61,10 @@ export function buildVisibleListQuery(context, entity, filters) {
 export async function listRecords(context, entity, { limit, cursor, ...filters }) {
   const { where, sort } = buildVisibleListQuery(context, entity, filters);
   const position = decodeCursor(cursor);
+  const visibilityCondition = buildVisibilityCondition(context, entity);
   const [{ records, nextPosition }, recordCount] = await Promise.all([
     findPage(context, entity.model, { where, sort, position, limit }),
-    position ? undefined : entity.countRecords?.(context, filters),
+    position ? undefined : entity.countRecords?.(context, filters, visibilityCondition),
   ]);
 
   const meta = { nextCursor: nextPosition && encodeCursor(nextPosition) };
