@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { LandingPage } from '../../models/LandingPage.js';
 import { getCustomFieldPath } from '../customFields/customFieldValues.js';
 import { listCustomFields } from '../customFields/customFields.js';
+import { isCustomFieldPath } from '../records/fieldEdits.js';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 
 /**
@@ -22,10 +23,6 @@ const STANDARD_FIELDS = [
   { name: 'message', label: 'Message', isMultiline: true },
 ];
 
-export function isCustomFieldName(name) {
-  return name.startsWith('customFields.');
-}
-
 function describeCustomField(customField) {
   const field = { name: getCustomFieldPath(customField), label: customField.name, customField };
   switch (customField.type) {
@@ -45,7 +42,7 @@ function describeCustomField(customField) {
  * @returns {Promise<PageField[]>}
  */
 export async function listPageFields(context, page) {
-  const hasCustomField = page.fields.some(isCustomFieldName);
+  const hasCustomField = page.fields.some(isCustomFieldPath);
   const customFields = hasCustomField ? await listCustomFields(context, 'leads') : [];
   const knownFields = [...STANDARD_FIELDS, ...customFields.map(describeCustomField)];
   return page.fields.flatMap((name) => knownFields.find((field) => field.name === name) ?? []);

@@ -7,9 +7,10 @@ import { isSpamSubmission } from '../capture/webForms.js';
 import { parseCustomFieldText } from '../customFields/customFieldText.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { matchesSchema } from '../records/contractSchemas.js';
+import { isCustomFieldPath } from '../records/fieldEdits.js';
 import { selectRow } from '../records/rowStatements.js';
 import { queryPreparedRows, runInTransaction } from '../records/transactions.js';
-import { isCustomFieldName, listPageFields } from './pageFields.js';
+import { listPageFields } from './pageFields.js';
 
 /**
  * Returns `{ context, page, source, ref, actionUrl }` for a published page; otherwise throws
@@ -70,7 +71,7 @@ export async function submitLandingPage(visit, submittedFields) {
     return;
   }
   const { page, source, ref } = visit;
-  const standardFields = submittedFields.filter(({ name }) => !isCustomFieldName(name));
+  const standardFields = submittedFields.filter(({ name }) => !isCustomFieldPath(name));
 
   await runInTransaction(visit.context, async (context) => {
     const customAnswers = readCustomAnswers(await listPageFields(context, page), submittedFields);

@@ -3,6 +3,10 @@ import { isNil, omitBy } from 'es-toolkit';
 // Each key of `customFields` is edited as a field of its own, with the path "customFields.<id>".
 const CUSTOM_FIELD_PREFIX = 'customFields.';
 
+export function isCustomFieldPath(fieldPath) {
+  return fieldPath.startsWith(CUSTOM_FIELD_PREFIX);
+}
+
 export function listFieldPaths({ customFields = {}, ...values }) {
   const customFieldPaths = Object.keys(customFields).map((id) => CUSTOM_FIELD_PREFIX + id);
   return [...Object.keys(values), ...customFieldPaths];
@@ -10,7 +14,7 @@ export function listFieldPaths({ customFields = {}, ...values }) {
 
 /** An unset custom field is null; it is undefined only when `values` has no `customFields`. */
 export function getFieldValue(values, fieldPath) {
-  if (!fieldPath.startsWith(CUSTOM_FIELD_PREFIX)) {
+  if (!isCustomFieldPath(fieldPath)) {
     return values[fieldPath];
   }
   const customFieldId = fieldPath.slice(CUSTOM_FIELD_PREFIX.length);
@@ -21,7 +25,7 @@ export function pickFieldPaths(values, fieldPaths) {
   const pickedValues = {};
   for (const fieldPath of fieldPaths) {
     const value = getFieldValue(values, fieldPath);
-    if (fieldPath.startsWith(CUSTOM_FIELD_PREFIX)) {
+    if (isCustomFieldPath(fieldPath)) {
       pickedValues.customFields ??= {};
       pickedValues.customFields[fieldPath.slice(CUSTOM_FIELD_PREFIX.length)] = value;
     } else {
