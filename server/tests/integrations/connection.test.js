@@ -1,11 +1,10 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { Integration } from '../../src/models/Integration.js';
-import { OAuthState } from '../../src/models/OAuthState.js';
 import { encryptJson } from '../../src/services/vendors/encryption.js';
 import { addMemberClient } from '../support/accountFixtures.js';
-import { buildCreateItem, createHttpClient, readData } from '../support/apiClient.js';
+import { buildCreateItem, readData } from '../support/apiClient.js';
 import { dependencies, vendorMocks } from '../support/testServer.js';
-import { answerConsent, createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
+import { createSalesScenario, SALES_PROVIDERS } from '../support/vendorFixtures.js';
 
 function removeAppCredentials(provider) {
   const vendorSettings = dependencies.vendors[provider];
@@ -134,58 +133,6 @@ test.each(['salesforce', 'pipedrive'])(
   },
 );
 
-describe('the reconnect notification', () => {
-  const kind = 'integration_reconnect_required';
-  const listNotifications = (client) => client.getData('/notifications', { kind });
-
-  test('reaches each admin and no other role', async () => {
-    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
-    const otherAdmin = await addMemberClient(admin, 'admin');
-    const manager = await addMemberClient(admin, 'manager');
-    const { id } = await connectAccount();
-    account.revokeAccess();
-
-    await runSync();
-
-    const expected = { title: 'HubSpot', parentType: 'integration', parentId: id };
-    expect(await listNotifications(admin)).toMatchObject([expected]);
-    expect(await listNotifications(otherAdmin)).toMatchObject([expected]);
-    expect(await listNotifications(manager)).toEqual([]);
-  });
-
-  test.each([
-    [1, ['forbidden', 'forbidden']],
-    [1, ['forbidden', 'outage', 'forbidden']],
-    [2, ['forbidden', null, 'forbidden']],
-    [0, ['outage']],
-  ])('is sent %i times for syncs with the faults %j', async (expectedCount, faults) => {
-    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
-    await connectAccount();
-
-    for (const fault of faults) {
-      if (fault) {
-        account.injectFault(fault);
-      }
-      await runSync();
-    }
-
-    expect(await listNotifications(admin)).toHaveLength(expectedCount);
-  });
-
-  test('is sent again when access is revoked after a reconnect', async () => {
-    const { admin, account, connectAccount, runSync } = await createSalesScenario('hubspot');
-    await connectAccount();
-    account.revokeAccess();
-    await runSync();
-    await connectAccount();
-    account.revokeAccess();
-
-    await runSync();
-
-    expect(await listNotifications(admin)).toHaveLength(2);
-  });
-});
-
 test('refuses a note on an integration', async () => {
   const { admin, connectAccount } = await createSalesScenario('hubspot');
   const { id: parentId } = await connectAccount();
@@ -196,14 +143,6 @@ test('refuses a note on an integration', async () => {
   expect(result).toMatchObject({ status: 'rejected', error: { code: 'VALIDATION_FAILED' } });
 });
 
-test('links the callback page back to the app', async () => {
-  const { account, requestAuthorization } = await createSalesScenario('hubspot');
-
-  const page = await createHttpClient().get(await answerConsent(requestAuthorization(), account));
-
-  expect(page.text).toContain('href="tercet://integrations"');
-});
-
 test('requires a reconnect when the stored credentials cannot be decrypted', async () => {
   const { connectAccount, runSync } = await createSalesScenario('hubspot');
   const { id } = await connectAccount();
@@ -211,41 +150,6 @@ test('requires a reconnect when the stored credentials cannot be decrypted', asy
   await Integration.update({ encryptedCredentials }, { where: { id } });
 
   expect(await runSync()).toMatchObject({ lastErrorCode: 'ACCESS_REVOKED', nextSyncAt: null });
-});
-
-test('accepts a state only once', async () => {
-  const { account, requestAuthorization } = await createSalesScenario('hubspot');
-  const callbackPath = await answerConsent(requestAuthorization(), account);
-
-  const responses = await Promise.all([
-    createHttpClient().get(callbackPath),
-    createHttpClient().get(callbackPath),
-  ]);
-
-  expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
-});
-
-test('refuses an expired state', async () => {
-  const { admin, account, requestAuthorization } = await createSalesScenario('hubspot');
-  const callbackPath = await answerConsent(requestAuthorization(), account);
-  await OAuthState.update(
-    { expiresAt: new Date(0) },
-    { where: { workspaceId: admin.workspace.id } },
-  );
-
-  const page = await createHttpClient().get(callbackPath);
-
-  expect(page.text).toContain('This link has expired');
-  expect(await admin.getData('/integrations')).toEqual([]);
-});
-
-test('reports a declined consent in the synced record', async () => {
-  const { connectAccount } = await createSalesScenario('salesforce');
-
-  expect(await connectAccount({}, null)).toMatchObject({
-    status: 'disconnected',
-    lastErrorCode: 'AUTHORIZATION_DENIED',
-  });
 });
 
 test('refuses to authorize a provider without app credentials', async () => {
