@@ -33,7 +33,7 @@ export function useScreenSubscription() {
         }
       });
 
-      return function unsubscribe() {
+      return function removeListeners() {
         clearTimeout(timer);
         removeFocusListener?.();
         removeChangeListener();

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Column, Row, Typography, useAction } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 
@@ -14,7 +13,7 @@ export function SubscriptionTerms() {
       <Typography variant="caption" color="textSecondary" align="center">
         {t('renewalTerms')}
       </Typography>
-      <Row wrap style={styles.links}>
+      <Row wrap justify="center">
         {Object.entries(billing.legalUrls).map(([documentName, url]) => (
           <Button
             key={documentName}
@@ -29,7 +28,3 @@ export function SubscriptionTerms() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
-});
