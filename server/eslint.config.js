@@ -9,7 +9,7 @@ const DEPENDENCY_ZONES = [
   { target: './src/routes', from: './src/models' },
   {
     target: './src/controllers',
-    from: ['./src/routes', './src/models', './src/services/records/transactions.js'],
+    from: ['./src/routes', './src/models', './src/services/core/records/transactions.js'],
   },
   { target: './src/services', from: ['./src/routes', './src/controllers', './src/middleware'] },
   { target: './src/models', from: ['./src/routes', './src/controllers', './src/services'] },

@@ -1,12 +1,12 @@
 import { defineConfig } from 'vitest/config';
-import { WORKER_COUNT } from './tests/support/globalSetup.js';
+import { WORKER_COUNT } from './tests/helpers/globalSetup.js';
 
 export default defineConfig({
   test: {
     include: ['tests/**/*.test.js'],
     exclude: ['tests/faults/**'],
-    globalSetup: 'tests/support/globalSetup.js',
-    setupFiles: 'tests/support/setup.js',
+    globalSetup: 'tests/helpers/globalSetup.js',
+    setupFiles: 'tests/helpers/setup.js',
     // Each worker starts one server on its own database. Tests are isolated by workspace.
     isolate: false,
     maxWorkers: WORKER_COUNT,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listPermissions } from '../../server/src/services/access/permissions';
+import { listPermissions } from '../../server/src/services/core/access/permissions';
 
 function encodeUnsignedToken(claims) {
   return ['e30', Buffer.from(JSON.stringify(claims)).toString('base64url'), randomUUID()].join('.');

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { build, preview } from 'vite';
 import { waitForUrl } from '../../dev/waitForUrl.mjs';
-import { findFreePort } from '../../server/tests/support/ports.js';
+import { findFreePort } from '../../server/tests/helpers/ports.js';
 
 const UNREACHED_RATE_LIMIT = '1000000';
 

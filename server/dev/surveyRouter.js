@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { Router } from 'express';
 import { Survey } from '../src/models/Survey.js';
-import { SURVEY_TTL_DAYS } from '../src/services/surveys/surveyAnswers.js';
+import { SURVEY_TTL_DAYS } from '../src/services/support/surveys/surveyAnswers.js';
 
 /** Backdates a survey, so that its expired page can be opened at once. */
 async function expireSurvey({ params }, response) {

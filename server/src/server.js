@@ -8,8 +8,8 @@ import { createHttpServer } from './httpServer.js';
 import { closeQueues, openQueues } from './queues/jobQueue.js';
 import { startWorkers } from './queues/workers.js';
 import { startSocketServer } from './realtime/socketServer.js';
-import { registerEventListeners } from './services/events/domainEvents.js';
-import { registerEntities } from './services/records/entityRegistry.js';
+import { registerEventListeners } from './services/core/events/domainEvents.js';
+import { registerEntities } from './services/core/records/entityRegistry.js';
 
 async function connectToDatabase() {
   try {

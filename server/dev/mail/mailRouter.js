@@ -3,8 +3,8 @@ import { pick } from 'es-toolkit';
 import express, { Router } from 'express';
 import Mustache from 'mustache';
 import { Workspace } from '../../src/models/Workspace.js';
-import { buildReplySubject } from '../../src/services/messages/subjects.js';
-import { serializeWorkspace } from '../../src/services/workspaces/workspaceSerialization.js';
+import { buildReplySubject } from '../../src/services/mail/messages/subjects.js';
+import { serializeWorkspace } from '../../src/services/accounts/workspaces/workspaceSerialization.js';
 import { sendInboundMail } from './inboundSender.js';
 
 const pageTemplate = readFileSync(new URL('mailPage.mustache', import.meta.url), 'utf8');

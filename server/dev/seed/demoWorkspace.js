@@ -2,12 +2,15 @@ import { readFileSync } from 'node:fs';
 import { subHours } from 'date-fns/subHours';
 import { Session } from '../../src/models/Session.js';
 import { User } from '../../src/models/User.js';
-import { hashPassword } from '../../src/services/auth/passwords.js';
-import { findUserByEmail } from '../../src/services/auth/users.js';
-import { runInTransaction } from '../../src/services/records/transactions.js';
-import { joinWorkspace } from '../../src/services/workspaces/members.js';
-import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
-import { createWorkspace, updateWorkspace } from '../../src/services/workspaces/workspaces.js';
+import { hashPassword } from '../../src/services/accounts/auth/passwords.js';
+import { findUserByEmail } from '../../src/services/core/users/users.js';
+import { runInTransaction } from '../../src/services/core/records/transactions.js';
+import { joinWorkspace } from '../../src/services/accounts/workspaces/members.js';
+import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
+import {
+  createWorkspace,
+  updateWorkspace,
+} from '../../src/services/accounts/workspaces/workspaces.js';
 
 const testLogins = JSON.parse(readFileSync(new URL('testLogins.json', import.meta.url), 'utf8'));
 

@@ -4,11 +4,14 @@ import { delay } from 'es-toolkit';
 import { Integration } from '../../src/models/Integration.js';
 import { LandingPage } from '../../src/models/LandingPage.js';
 import { Lead } from '../../src/models/Lead.js';
-import { connectWithApiToken } from '../../src/services/integrations/integrationConnection.js';
-import { findRecord, findRecords } from '../../src/services/records/recordStore.js';
-import { publishPost } from '../../src/services/social/postPublishing.js';
-import { connectPage } from '../../src/services/social/socialConnections.js';
-import { attributeLeadToPost, createSocialPost } from '../../src/services/social/socialPosts.js';
+import { connectWithApiToken } from '../../src/services/dataTransfer/integrations/integrationConnection.js';
+import { findRecord, findRecords } from '../../src/services/core/records/recordStore.js';
+import { publishPost } from '../../src/services/marketing/social/postPublishing.js';
+import { connectPage } from '../../src/services/marketing/social/socialConnections.js';
+import {
+  attributeLeadToPost,
+  createSocialPost,
+} from '../../src/services/marketing/social/socialPosts.js';
 
 const POLL_INTERVAL_MS = 25;
 const POST_LEAD_COUNT = 3;

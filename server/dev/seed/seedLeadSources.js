@@ -1,7 +1,11 @@
 import { CaptureSource } from '../../src/models/CaptureSource.js';
 import { LandingPage } from '../../src/models/LandingPage.js';
 import { Lead } from '../../src/models/Lead.js';
-import { findRecord, findRecords, updateRecords } from '../../src/services/records/recordStore.js';
+import {
+  findRecord,
+  findRecords,
+  updateRecords,
+} from '../../src/services/core/records/recordStore.js';
 
 /** A landing page takes as many leads as it has submissions; any other source takes them all. */
 async function attributeLeads(context, source) {

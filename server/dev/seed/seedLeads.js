@@ -1,11 +1,11 @@
 import { Lead } from '../../src/models/Lead.js';
-import { createActivity } from '../../src/services/activities/activities.js';
-import { createWebForm } from '../../src/services/capture/captureSources.js';
-import { captureLead } from '../../src/services/capture/leadCapture.js';
-import { createLead, updateLead } from '../../src/services/leads/leads.js';
-import { createRoutingRule } from '../../src/services/leads/routingRules.js';
-import { createScoringRule } from '../../src/services/leads/scoringRules.js';
-import { getRecord } from '../../src/services/records/recordStore.js';
+import { createActivity } from '../../src/services/core/timeline/activities.js';
+import { createWebForm } from '../../src/services/sales/capture/captureSources.js';
+import { captureLead } from '../../src/services/sales/capture/leadCapture.js';
+import { createLead, updateLead } from '../../src/services/sales/leads/leads.js';
+import { createRoutingRule } from '../../src/services/sales/leads/routingRules.js';
+import { createScoringRule } from '../../src/services/sales/leads/scoringRules.js';
+import { getRecord } from '../../src/services/core/records/recordStore.js';
 import { buildDemoPerson } from './demoPeople.js';
 
 const LEAD_COUNT = 96;

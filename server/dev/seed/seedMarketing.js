@@ -2,21 +2,24 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { Campaign } from '../../src/models/Campaign.js';
 import { Lead } from '../../src/models/Lead.js';
-import { insertRecipients } from '../../src/services/campaigns/audience.js';
-import { createCampaign } from '../../src/services/campaigns/campaignDrafts.js';
+import { insertRecipients } from '../../src/services/marketing/campaigns/audience.js';
+import { createCampaign } from '../../src/services/marketing/campaigns/campaignDrafts.js';
 import {
   finishCampaign,
   scheduleCampaign,
-} from '../../src/services/campaigns/campaignLifecycle.js';
+} from '../../src/services/marketing/campaigns/campaignLifecycle.js';
 import {
   creditLeadConversion,
   recordRecipientEvent,
-} from '../../src/services/campaigns/recipientEvents.js';
-import { findQueuedRecipients } from '../../src/services/campaigns/recipients.js';
-import { recordOutcomes } from '../../src/services/campaigns/relayOutcomes.js';
-import { createLandingPage } from '../../src/services/landingPages/landingPages.js';
-import { findRecords, updateRecords } from '../../src/services/records/recordStore.js';
-import { createSuppression, suppressEmail } from '../../src/services/suppressions/suppressions.js';
+} from '../../src/services/marketing/campaigns/recipientEvents.js';
+import { findQueuedRecipients } from '../../src/services/marketing/campaigns/recipients.js';
+import { recordOutcomes } from '../../src/services/marketing/campaigns/relayOutcomes.js';
+import { createLandingPage } from '../../src/services/marketing/landingPages/landingPages.js';
+import { findRecords, updateRecords } from '../../src/services/core/records/recordStore.js';
+import {
+  createSuppression,
+  suppressEmail,
+} from '../../src/services/mail/suppressions/suppressions.js';
 import {
   DRAFT_CAMPAIGN,
   LANDING_PAGES,

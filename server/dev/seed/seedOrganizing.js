@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import { createCustomField } from '../../src/services/customFields/customFields.js';
-import { queryRows } from '../../src/services/records/transactions.js';
-import { createSavedView } from '../../src/services/savedViews/savedViews.js';
-import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
+import { createCustomField } from '../../src/services/core/customFields/customFields.js';
+import { queryRows } from '../../src/services/core/records/transactions.js';
+import { createSavedView } from '../../src/services/core/savedViews/savedViews.js';
+import { getWorkspaceDate } from '../../src/services/core/workspaces/workspaceTime.js';
 
 const SETUP_AGE_HOURS = 1800;
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { Lead } from '../../src/models/Lead.js';
-import { createActivity } from '../../src/services/activities/activities.js';
-import { convertLead } from '../../src/services/opportunities/leadConversion.js';
-import { updateOpportunity } from '../../src/services/opportunities/opportunities.js';
-import { listStages } from '../../src/services/opportunities/stages.js';
-import { findRecords } from '../../src/services/records/recordStore.js';
-import { getWorkspaceDate } from '../../src/services/workspaces/workspaceTime.js';
+import { createActivity } from '../../src/services/core/timeline/activities.js';
+import { convertLead } from '../../src/services/sales/opportunities/leadConversion.js';
+import { updateOpportunity } from '../../src/services/sales/opportunities/opportunities.js';
+import { listStages } from '../../src/services/sales/opportunities/stages.js';
+import { findRecords } from '../../src/services/core/records/recordStore.js';
+import { getWorkspaceDate } from '../../src/services/core/workspaces/workspaceTime.js';
 import { seedTasks } from './seedTasks.js';
 
 const UNCONVERTED_LEAD_COUNT = 5;

@@ -1,9 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { createActivity } from '../../src/services/activities/activities.js';
-import { leadEntity } from '../../src/services/leads/entities.js';
-import { opportunityEntity } from '../../src/services/opportunities/entities.js';
-import { findRecords } from '../../src/services/records/recordStore.js';
+import { createActivity } from '../../src/services/core/timeline/activities.js';
+import { leadEntity } from '../../src/services/sales/leads/entities.js';
+import { opportunityEntity } from '../../src/services/sales/opportunities/entities.js';
+import { findRecords } from '../../src/services/core/records/recordStore.js';
 
 const TASK_AGE_HOURS = 1;
 

@@ -1,4 +1,4 @@
-import { getVisibleAttachment, storeAttachment } from '../services/messages/attachments.js';
+import { getVisibleAttachment, storeAttachment } from '../services/core/files/attachments.js';
 import { sendData } from './responses.js';
 
 export async function uploadAttachment({ context, file }, response) {

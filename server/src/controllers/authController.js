@@ -1,5 +1,5 @@
-import * as accounts from '../services/auth/accounts.js';
-import * as sessions from '../services/auth/sessions.js';
+import * as accounts from '../services/accounts/auth/accounts.js';
+import * as sessions from '../services/accounts/auth/sessions.js';
 import { sendData } from './responses.js';
 
 export async function registerUser(request, response) {

@@ -1,5 +1,5 @@
-import { readTrackingToken, recordEngagement } from '../services/campaigns/tracking.js';
-import * as unsubscribes from '../services/campaigns/unsubscribes.js';
+import { readTrackingToken, recordEngagement } from '../services/marketing/campaigns/tracking.js';
+import * as unsubscribes from '../services/marketing/campaigns/unsubscribes.js';
 import { renderPage } from '../views/render.js';
 import { createNotFoundPageHandler, sendMessagePage } from './responses.js';
 

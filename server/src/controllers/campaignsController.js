@@ -1,10 +1,10 @@
-import * as audience from '../services/campaigns/audience.js';
-import * as lifecycle from '../services/campaigns/campaignLifecycle.js';
-import * as preview from '../services/campaigns/campaignPreview.js';
-import { campaignEntity } from '../services/campaigns/entities.js';
-import * as recipients from '../services/campaigns/recipients.js';
-import * as marketingDashboard from '../services/dashboard/marketingDashboard.js';
-import { serializeRecord } from '../services/records/visibleRecords.js';
+import * as audience from '../services/marketing/campaigns/audience.js';
+import * as lifecycle from '../services/marketing/campaigns/campaignLifecycle.js';
+import * as preview from '../services/marketing/campaigns/campaignPreview.js';
+import { campaignEntity } from '../services/marketing/campaigns/entities.js';
+import * as recipients from '../services/marketing/campaigns/recipients.js';
+import * as marketingDashboard from '../services/insights/dashboards/marketingDashboard.js';
+import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
 export async function sendCampaign({ context, params, body }, response) {

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { createCsvStream } from '../services/exports/csvStream.js';
+import { createCsvStream } from '../services/dataTransfer/exports/csvStream.js';
 
 export async function sendCsvFile(response, { fileName, rows }) {
   response.attachment(fileName).set('Cache-Control', 'no-store');

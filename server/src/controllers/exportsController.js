@@ -1,4 +1,4 @@
-import * as exportService from '../services/exports/exports.js';
+import * as exportService from '../services/dataTransfer/exports/exports.js';
 import { sendCsvFile } from './csvResponses.js';
 
 export async function exportRecords({ context, params, query }, response) {

@@ -1,5 +1,5 @@
-import * as importResults from '../services/imports/importResults.js';
-import * as imports from '../services/imports/imports.js';
+import * as importResults from '../services/dataTransfer/imports/importResults.js';
+import * as imports from '../services/dataTransfer/imports/imports.js';
 import { sendCsvFile } from './csvResponses.js';
 import { sendData } from './responses.js';
 

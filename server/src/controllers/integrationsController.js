@@ -1,8 +1,8 @@
-import { integrationEntity } from '../services/integrations/entities.js';
-import * as connection from '../services/integrations/integrationConnection.js';
-import * as integrations from '../services/integrations/integrations.js';
-import * as skippedRecords from '../services/integrations/skippedRecords.js';
-import { serializeRecord } from '../services/records/visibleRecords.js';
+import { integrationEntity } from '../services/dataTransfer/integrations/entities.js';
+import * as connection from '../services/dataTransfer/integrations/integrationConnection.js';
+import * as integrations from '../services/dataTransfer/integrations/integrations.js';
+import * as skippedRecords from '../services/dataTransfer/integrations/skippedRecords.js';
+import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
 export function listProviders({ app }, response) {

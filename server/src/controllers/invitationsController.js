@@ -1,4 +1,4 @@
-import * as invitations from '../services/workspaces/invitations.js';
+import * as invitations from '../services/accounts/workspaces/invitations.js';
 import { sendData } from './responses.js';
 
 export async function inviteMember(request, response) {

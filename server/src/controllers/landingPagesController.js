@@ -1,7 +1,7 @@
-import { landingPageEntity } from '../services/landingPages/entities.js';
-import * as landingPages from '../services/landingPages/landingPages.js';
-import { renderLandingPage } from '../services/landingPages/pageRendering.js';
-import { serializeRecord } from '../services/records/visibleRecords.js';
+import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
+import * as landingPages from '../services/marketing/landingPages/landingPages.js';
+import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
+import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
 export async function publishLandingPage({ context, params }, response) {

@@ -1,6 +1,6 @@
-import * as members from '../services/workspaces/members.js';
-import * as openRecords from '../services/workspaces/openRecords.js';
-import * as reassignment from '../services/workspaces/reassignment.js';
+import * as members from '../services/accounts/workspaces/members.js';
+import * as openRecords from '../services/accounts/workspaces/openRecords.js';
+import * as reassignment from '../services/accounts/workspaces/reassignment.js';
 import { sendData } from './responses.js';
 
 export async function updateMember({ context, params, body }, response) {

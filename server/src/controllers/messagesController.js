@@ -1,5 +1,5 @@
-import * as memberMessages from '../services/messages/memberMessages.js';
-import * as outgoingMessages from '../services/messages/outgoingMessages.js';
+import * as memberMessages from '../services/mail/messages/memberMessages.js';
+import * as outgoingMessages from '../services/mail/messages/outgoingMessages.js';
 import { sendData } from './responses.js';
 
 export async function sendMessage({ context, body }, response) {

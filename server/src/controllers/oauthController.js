@@ -1,9 +1,9 @@
 import { NotFoundError } from '../errors.js';
-import { finishIntegrationAuthorization } from '../services/integrations/integrationConnection.js';
-import { finishSocialAuthorization } from '../services/social/socialAuthorization.js';
-import { consumeAuthorization } from '../services/vendors/authorizations.js';
-import { SALES_VENDORS } from '../services/vendors/salesVendors.js';
-import { SOCIAL_VENDORS } from '../services/vendors/socialVendors.js';
+import { finishIntegrationAuthorization } from '../services/dataTransfer/integrations/integrationConnection.js';
+import { finishSocialAuthorization } from '../services/marketing/social/socialAuthorization.js';
+import { consumeAuthorization } from '../services/vendors/client/authorizations.js';
+import { SALES_VENDORS } from '../services/vendors/registry/salesVendors.js';
+import { SOCIAL_VENDORS } from '../services/vendors/registry/socialVendors.js';
 import { renderPage } from '../views/render.js';
 
 const FLOWS = [

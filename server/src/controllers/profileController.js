@@ -1,5 +1,5 @@
-import * as accountDeletion from '../services/auth/accountDeletion.js';
-import * as profile from '../services/auth/profile.js';
+import * as accountDeletion from '../services/accounts/profile/accountDeletion.js';
+import * as profile from '../services/accounts/profile/profile.js';
 import { sendData } from './responses.js';
 
 export async function getProfile(request, response) {

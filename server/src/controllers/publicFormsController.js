@@ -1,7 +1,7 @@
-import { getForm, submitWebForm } from '../services/capture/webForms.js';
-import { buildPageUrl } from '../services/landingPages/landingPages.js';
-import { renderLandingPage } from '../services/landingPages/pageRendering.js';
-import { getPageVisit, submitLandingPage } from '../services/landingPages/pageVisits.js';
+import { getForm, submitWebForm } from '../services/sales/capture/webForms.js';
+import { buildPageUrl } from '../services/marketing/landingPages/landingPages.js';
+import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
+import { getPageVisit, submitLandingPage } from '../services/marketing/landingPages/pageVisits.js';
 import { sendThankYouPage } from './publicPagesController.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 

@@ -1,7 +1,7 @@
-import { renderLandingPage } from '../services/landingPages/pageRendering.js';
-import { getPageVisit, recordPageView } from '../services/landingPages/pageVisits.js';
-import { renderMarkdown } from '../services/templates/markdown.js';
-import { findSystemContextBySlug } from '../services/workspaces/workspaceLookup.js';
+import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
+import { getPageVisit, recordPageView } from '../services/marketing/landingPages/pageVisits.js';
+import { renderMarkdown } from '../services/mail/templates/markdown.js';
+import { findSystemContextBySlug } from '../services/core/workspaces/workspaceLookup.js';
 import { renderPage } from '../views/render.js';
 import { createNotFoundPageHandler } from './responses.js';
 

@@ -1,6 +1,6 @@
-import * as surveyAnswers from '../services/surveys/surveyAnswers.js';
-import { SURVEY_RATINGS } from '../services/surveys/surveyRatings.js';
-import { buildSurveyUrl } from '../services/surveys/surveys.js';
+import * as surveyAnswers from '../services/support/surveys/surveyAnswers.js';
+import { SURVEY_RATINGS } from '../services/mail/templates/surveyRatings.js';
+import { buildSurveyUrl } from '../services/support/surveys/surveys.js';
 import { renderPage } from '../views/render.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 

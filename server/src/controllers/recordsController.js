@@ -1,8 +1,8 @@
 import { NotFoundError } from '../errors.js';
-import { findEntity } from '../services/records/entityRegistry.js';
-import * as visibleRecords from '../services/records/visibleRecords.js';
-import { listChangedRecords } from '../services/sync/changeFeed.js';
-import { listWorkingSet } from '../services/sync/workingSet.js';
+import { findEntity } from '../services/core/records/entityRegistry.js';
+import * as visibleRecords from '../services/core/access/visibleRecords.js';
+import { listChangedRecords } from '../services/core/sync/changeFeed.js';
+import { listWorkingSet } from '../services/core/sync/workingSet.js';
 import { sendData } from './responses.js';
 
 function getRecordEntity(entityName) {

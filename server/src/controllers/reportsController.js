@@ -1,4 +1,4 @@
-import * as reports from '../services/reports/reports.js';
+import * as reports from '../services/insights/reports/reports.js';
 import { sendData } from './responses.js';
 
 export async function getReport({ context, params, query }, response) {

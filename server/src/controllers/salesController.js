@@ -1,8 +1,8 @@
-import * as contactSummary from '../services/contacts/contactSummary.js';
-import * as salesDashboard from '../services/dashboard/salesDashboard.js';
-import * as forecast from '../services/opportunities/forecast.js';
-import * as pipeline from '../services/opportunities/pipeline.js';
-import * as search from '../services/search/search.js';
+import * as contactSummary from '../services/insights/customerSummaries/contactSummary.js';
+import * as salesDashboard from '../services/insights/dashboards/salesDashboard.js';
+import * as forecast from '../services/sales/opportunities/forecast.js';
+import * as pipeline from '../services/sales/opportunities/pipeline.js';
+import * as search from '../services/insights/search/search.js';
 import { sendData } from './responses.js';
 
 export async function getSalesDashboard({ context }, response) {

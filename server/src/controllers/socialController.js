@@ -1,9 +1,9 @@
-import { serializeRecord } from '../services/records/visibleRecords.js';
-import { socialConnectionEntity, socialPostEntity } from '../services/social/entities.js';
-import * as publishing from '../services/social/postPublishing.js';
-import * as authorization from '../services/social/socialAuthorization.js';
-import * as connections from '../services/social/socialConnections.js';
-import * as posts from '../services/social/socialPosts.js';
+import { serializeRecord } from '../services/core/access/visibleRecords.js';
+import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
+import * as publishing from '../services/marketing/social/postPublishing.js';
+import * as authorization from '../services/marketing/social/socialAuthorization.js';
+import * as connections from '../services/marketing/social/socialConnections.js';
+import * as posts from '../services/marketing/social/socialPosts.js';
 import { sendData } from './responses.js';
 
 export function listProviders({ app }, response) {

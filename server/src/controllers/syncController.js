@@ -1,5 +1,5 @@
-import * as outbox from '../services/sync/outbox.js';
-import * as syncState from '../services/sync/syncState.js';
+import * as outbox from '../services/core/sync/outbox.js';
+import * as syncState from '../services/core/sync/syncState.js';
 import { sendData } from './responses.js';
 
 export async function getSyncState(request, response) {

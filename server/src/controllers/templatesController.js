@@ -1,4 +1,4 @@
-import * as templatePreview from '../services/templates/templatePreview.js';
+import * as templatePreview from '../services/mail/templates/templatePreview.js';
 import { sendData } from './responses.js';
 
 export async function previewTemplate({ context, body }, response) {

@@ -1,6 +1,6 @@
-import * as supportDashboard from '../services/dashboard/supportDashboard.js';
-import * as surveys from '../services/surveys/surveys.js';
-import * as ticketCounts from '../services/tickets/ticketCounts.js';
+import * as supportDashboard from '../services/insights/dashboards/supportDashboard.js';
+import * as surveys from '../services/support/surveys/surveys.js';
+import * as ticketCounts from '../services/support/tickets/ticketCounts.js';
 import { sendData } from './responses.js';
 
 export async function getTicketCounts({ context, query }, response) {

@@ -1,4 +1,4 @@
-import * as webhooks from '../services/social/webhooks.js';
+import * as webhooks from '../services/marketing/social/webhooks.js';
 import { sendData } from './responses.js';
 
 export function answerChallenge({ app, params, query }, response) {

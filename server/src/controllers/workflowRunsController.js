@@ -1,6 +1,6 @@
-import { serializeRecord } from '../services/records/visibleRecords.js';
-import { workflowRunEntity } from '../services/workflows/entities.js';
-import * as runRetry from '../services/workflows/runRetry.js';
+import { serializeRecord } from '../services/core/access/visibleRecords.js';
+import { workflowRunEntity } from '../services/automation/workflows/entities.js';
+import * as runRetry from '../services/automation/workflows/runRetry.js';
 import { sendData } from './responses.js';
 
 export async function retryRun({ context, params }, response) {

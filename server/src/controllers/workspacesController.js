@@ -1,6 +1,6 @@
-import * as members from '../services/workspaces/members.js';
-import * as workspaceDeletion from '../services/workspaces/workspaceDeletion.js';
-import * as workspaces from '../services/workspaces/workspaces.js';
+import * as members from '../services/accounts/workspaces/members.js';
+import * as workspaceDeletion from '../services/accounts/workspaces/workspaceDeletion.js';
+import * as workspaces from '../services/accounts/workspaces/workspaces.js';
 import { sendData } from './responses.js';
 
 export async function createWorkspace(request, response) {

@@ -9,7 +9,7 @@ import { invitationsRouter } from '../routes/invitationsRouter.js';
 import { membersRouter } from '../routes/membersRouter.js';
 import { profileRouter } from '../routes/profileRouter.js';
 import { workspacesRouter } from '../routes/workspacesRouter.js';
-import { invitationEntity, memberEntity } from '../services/workspaces/entities.js';
+import { invitationEntity, memberEntity } from '../services/accounts/workspaces/entities.js';
 
 export const accountsFeature = {
   entities: [memberEntity, invitationEntity],

@@ -1,7 +1,7 @@
 import { importQueue } from '../queues/importQueue.js';
 import { exportsRouter } from '../routes/exportsRouter.js';
 import { importsRouter } from '../routes/importsRouter.js';
-import { deleteExpiredDrafts } from '../services/imports/imports.js';
+import { deleteExpiredDrafts } from '../services/dataTransfer/imports/imports.js';
 
 const DRAFT_CLEANUP_INTERVAL_MS = 3_600_000;
 

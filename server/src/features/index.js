@@ -13,7 +13,7 @@ import { workflowsFeature } from './workflows.js';
 /**
  * What one area of the product contributes to the server. Every list is optional.
  * @typedef {object} Feature
- * @property {import('../services/records/entityRegistry.js').Entity[]} [entities]
+ * @property {import('../services/core/records/entityRegistry.js').Entity[]} [entities]
  * @property {import('express').Router[]} [publicRouters] No token, body parser or contract check.
  * @property {import('express').Router[]} [accountRouters] Contract check; no membership check.
  * @property {import('express').Router[]} [workspaceRouters] Requests have `request.context`.

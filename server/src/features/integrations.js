@@ -3,9 +3,9 @@ import { socialQueue } from '../queues/socialQueue.js';
 import { integrationsRouter } from '../routes/integrationsRouter.js';
 import { socialRouter } from '../routes/socialRouter.js';
 import { vendorCallbacksRouter } from '../routes/vendorCallbacksRouter.js';
-import { integrationEntity } from '../services/integrations/entities.js';
-import { socialConnectionEntity, socialPostEntity } from '../services/social/entities.js';
-import { attributeLeadToPost } from '../services/social/socialPosts.js';
+import { integrationEntity } from '../services/dataTransfer/integrations/entities.js';
+import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
+import { attributeLeadToPost } from '../services/marketing/social/socialPosts.js';
 
 export const integrationsFeature = {
   entities: [integrationEntity, socialConnectionEntity, socialPostEntity],

@@ -1,8 +1,12 @@
 import { rescoreQueue } from '../queues/rescoreQueue.js';
 import { publicFormsRouter } from '../routes/publicFormsRouter.js';
-import { captureSourceEntity } from '../services/capture/entities.js';
-import { leadEntity, routingRuleEntity, scoringRuleEntity } from '../services/leads/entities.js';
-import { markLeadContacted } from '../services/leads/leads.js';
+import { captureSourceEntity } from '../services/sales/capture/entities.js';
+import {
+  leadEntity,
+  routingRuleEntity,
+  scoringRuleEntity,
+} from '../services/sales/leads/entities.js';
+import { markLeadContacted } from '../services/sales/leads/leads.js';
 
 export const leadsFeature = {
   entities: [leadEntity, scoringRuleEntity, routingRuleEntity, captureSourceEntity],

@@ -3,12 +3,12 @@ import { campaignLinksRouter } from '../routes/campaignLinksRouter.js';
 import { campaignsRouter } from '../routes/campaignsRouter.js';
 import { landingPagesRouter } from '../routes/landingPagesRouter.js';
 import { publicPagesRouter } from '../routes/publicPagesRouter.js';
-import { recordDeliveryReport } from '../services/campaigns/bounces.js';
-import { campaignEntity } from '../services/campaigns/entities.js';
-import { creditLeadConversion } from '../services/campaigns/recipientEvents.js';
-import { landingPageEntity } from '../services/landingPages/entities.js';
-import { removeCustomFieldFromPages } from '../services/landingPages/pageFields.js';
-import { suppressionEntity } from '../services/suppressions/entities.js';
+import { recordDeliveryReport } from '../services/marketing/campaigns/bounces.js';
+import { campaignEntity } from '../services/marketing/campaigns/entities.js';
+import { creditLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
+import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
+import { removeCustomFieldFromPages } from '../services/marketing/landingPages/pageFields.js';
+import { suppressionEntity } from '../services/mail/suppressions/entities.js';
 
 export const marketingFeature = {
   entities: [campaignEntity, landingPageEntity, suppressionEntity],

@@ -1,12 +1,12 @@
 import { salesRouter } from '../routes/salesRouter.js';
-import { activityEntity } from '../services/activities/entities.js';
-import { contactEntity } from '../services/contacts/entities.js';
+import { activityEntity } from '../services/core/timeline/entities.js';
+import { contactEntity } from '../services/customers/contacts/entities.js';
 import {
   leadConversionEntity,
   opportunityEntity,
   stageChangeEntity,
   stageEntity,
-} from '../services/opportunities/entities.js';
+} from '../services/sales/opportunities/entities.js';
 
 export const salesFeature = {
   entities: [

@@ -4,12 +4,16 @@ import { messagesRouter } from '../routes/messagesRouter.js';
 import { publicSurveysRouter } from '../routes/publicSurveysRouter.js';
 import { templatesRouter } from '../routes/templatesRouter.js';
 import { ticketsRouter } from '../routes/ticketsRouter.js';
-import { createEmailSource } from '../services/capture/captureSources.js';
-import { startSmtpListener } from '../services/inboundMail/smtpListener.js';
-import { deleteUnusedUploads } from '../services/messages/attachments.js';
-import { templateEntity } from '../services/templates/entities.js';
-import { notifyTicketsDueSoon } from '../services/tickets/dueNotifications.js';
-import { surveyEntity, ticketEntity, ticketMessageEntity } from '../services/tickets/entities.js';
+import { createEmailSource } from '../services/sales/capture/captureSources.js';
+import { startSmtpListener } from '../services/mail/inbound/smtpListener.js';
+import { deleteUnusedUploads } from '../services/core/files/attachments.js';
+import { templateEntity } from '../services/mail/templates/entities.js';
+import { notifyTicketsDueSoon } from '../services/support/tickets/dueNotifications.js';
+import {
+  surveyEntity,
+  ticketEntity,
+  ticketMessageEntity,
+} from '../services/support/tickets/entities.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

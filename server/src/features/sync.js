@@ -1,6 +1,6 @@
 import { recordsRouter } from '../routes/recordsRouter.js';
 import { syncRouter } from '../routes/syncRouter.js';
-import { notificationEntity } from '../services/notifications/entities.js';
+import { notificationEntity } from '../services/core/notifications/entities.js';
 
 export const syncFeature = {
   entities: [notificationEntity],

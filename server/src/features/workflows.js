@@ -1,9 +1,9 @@
 import { workflowQueue } from '../queues/workflowQueue.js';
 import { workflowRunsRouter } from '../routes/workflowRunsRouter.js';
-import { workflowEntity, workflowRunEntity } from '../services/workflows/entities.js';
-import { TRIGGER_NAMES } from '../services/workflows/triggers.js';
-import { startWorkflowRuns } from '../services/workflows/workflowRuns.js';
-import { disableWorkflowsWithCondition } from '../services/workflows/workflows.js';
+import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
+import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
+import { startWorkflowRuns } from '../services/automation/workflows/workflowRuns.js';
+import { disableWorkflowsWithCondition } from '../services/automation/workflows/workflows.js';
 
 export const workflowsFeature = {
   entities: [workflowEntity, workflowRunEntity],

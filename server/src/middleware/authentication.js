@@ -1,6 +1,6 @@
 import { NotFoundError } from '../errors.js';
-import { assertPermission } from '../services/access/permissions.js';
-import { authenticateMember, authenticateUser } from '../services/auth/authentication.js';
+import { assertPermission } from '../services/core/access/permissions.js';
+import { authenticateMember, authenticateUser } from '../services/accounts/auth/authentication.js';
 import { consumeApiRequest } from './rateLimit.js';
 
 function getBearerToken(request) {

@@ -1,5 +1,5 @@
 import { ApiError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
-import { RateLimitError } from '../services/access/rateLimits.js';
+import { RateLimitError } from '../services/core/access/rateLimits.js';
 
 const ERROR_CODE_BY_STATUS = {
   400: 'VALIDATION_FAILED',

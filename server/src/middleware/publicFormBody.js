@@ -1,6 +1,6 @@
 import express from 'express';
 import { ApiError } from '../errors.js';
-import { toStorableText } from '../services/records/normalization.js';
+import { toStorableText } from '../services/core/records/normalization.js';
 
 const PUBLIC_FORM_LIMIT = '64kb';
 

@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { settings } from '../config/settings.js';
-import { consumeRateLimit, createSharedRateLimiter } from '../services/access/rateLimits.js';
+import { consumeRateLimit, createSharedRateLimiter } from '../services/core/access/rateLimits.js';
 
 const WINDOW_SECONDS = 60;
 

@@ -1,9 +1,9 @@
 import { DelayedError } from 'bullmq';
-import { deliverCampaignSlice } from '../services/campaigns/campaignDelivery.js';
+import { deliverCampaignSlice } from '../services/marketing/campaigns/campaignDelivery.js';
 import {
   CAMPAIGN_QUEUE_NAME,
   findPendingCampaigns,
-} from '../services/campaigns/campaignLifecycle.js';
+} from '../services/marketing/campaigns/campaignLifecycle.js';
 
 async function handleJob(job, { campaignTransport }) {
   const hasQueuedRecipients = await deliverCampaignSlice(job.data, campaignTransport);

@@ -1,5 +1,5 @@
-import { findActiveImports, runImportJob } from '../services/imports/importJob.js';
-import { IMPORT_QUEUE_NAME } from '../services/imports/imports.js';
+import { findActiveImports, runImportJob } from '../services/dataTransfer/imports/importJob.js';
+import { IMPORT_QUEUE_NAME } from '../services/dataTransfer/imports/imports.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 1000;

@@ -4,7 +4,7 @@ import {
   INBOUND_MAIL_QUEUE_NAME,
   markInboundMailFailed,
   processInboundMail,
-} from '../services/inboundMail/inboundMails.js';
+} from '../services/mail/inbound/inboundMails.js';
 
 const MAX_ATTEMPT_COUNT = 8;
 const RETRY_DELAY_MS = 1000;

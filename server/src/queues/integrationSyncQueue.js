@@ -1,5 +1,8 @@
-import { INTEGRATION_SYNC_QUEUE_NAME } from '../services/integrations/integrations.js';
-import { findDueIntegrations, syncIntegration } from '../services/integrations/integrationSync.js';
+import { INTEGRATION_SYNC_QUEUE_NAME } from '../services/dataTransfer/integrations/integrations.js';
+import {
+  findDueIntegrations,
+  syncIntegration,
+} from '../services/dataTransfer/integrations/integrationSync.js';
 
 export const integrationSyncQueue = {
   name: INTEGRATION_SYNC_QUEUE_NAME,

@@ -1,5 +1,5 @@
-import { deliverMail } from '../services/mail/mailDelivery.js';
-import { findQueuedMails, MAIL_QUEUE_NAME } from '../services/mail/outgoingMail.js';
+import { deliverMail } from '../services/mail/delivery/mailDelivery.js';
+import { findQueuedMails, MAIL_QUEUE_NAME } from '../services/mail/outgoing/outgoingMail.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 1000;

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { pruneExpiredRows } from '../services/records/retention.js';
+import { pruneExpiredRows } from '../services/core/records/retention.js';
 
 export const pruneSchedule = {
   name: 'prune-expired-rows',

@@ -2,7 +2,7 @@ import {
   findPendingReassignments,
   REASSIGNMENT_QUEUE_NAME,
   runReassignment,
-} from '../services/workspaces/reassignment.js';
+} from '../services/accounts/workspaces/reassignment.js';
 
 export const reassignmentQueue = {
   name: REASSIGNMENT_QUEUE_NAME,

@@ -2,7 +2,7 @@ import {
   findRescoreRequests,
   RESCORE_QUEUE_NAME,
   rescoreLeads,
-} from '../services/leads/rescoring.js';
+} from '../services/sales/leads/rescoring.js';
 
 export const rescoreQueue = {
   name: RESCORE_QUEUE_NAME,

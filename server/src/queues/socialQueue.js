@@ -1,7 +1,7 @@
-import { findDueLeadEvents, processLeadEvent } from '../services/social/leadEvents.js';
-import { deliverPost, findDuePosts } from '../services/social/postPublishing.js';
-import { SOCIAL_QUEUE_NAME } from '../services/social/queueName.js';
-import { findSystemContext } from '../services/workspaces/workspaceLookup.js';
+import { findDueLeadEvents, processLeadEvent } from '../services/marketing/social/leadEvents.js';
+import { deliverPost, findDuePosts } from '../services/marketing/social/postPublishing.js';
+import { SOCIAL_QUEUE_NAME } from '../services/marketing/social/queueName.js';
+import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
 
 /** The job's id names either a lead event or a post; the other handler finds no row. */
 async function handleJob({ data }, { vendors }) {

@@ -1,5 +1,8 @@
-import { executeQueuedRuns } from '../services/workflows/runExecution.js';
-import { findQueuedRuns, WORKFLOW_QUEUE_NAME } from '../services/workflows/workflowRuns.js';
+import { executeQueuedRuns } from '../services/automation/workflows/runExecution.js';
+import {
+  findQueuedRuns,
+  WORKFLOW_QUEUE_NAME,
+} from '../services/automation/workflows/workflowRuns.js';
 
 export const workflowQueue = {
   name: WORKFLOW_QUEUE_NAME,

@@ -2,7 +2,7 @@ import {
   findDeletedWorkspaces,
   purgeWorkspace,
   WORKSPACE_PURGE_QUEUE_NAME,
-} from '../services/workspaces/workspacePurge.js';
+} from '../services/accounts/workspaces/workspacePurge.js';
 
 export const workspacePurgeQueue = {
   name: WORKSPACE_PURGE_QUEUE_NAME,

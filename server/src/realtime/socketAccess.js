@@ -1,8 +1,8 @@
 import { logger } from '../config/logger.js';
 import { ApiError } from '../errors.js';
-import { accessEvents } from '../services/access/accessEvents.js';
-import { verifyAccessToken } from '../services/auth/accessTokens.js';
-import { getMemberContext } from '../services/auth/authentication.js';
+import { accessEvents } from '../services/core/access/accessEvents.js';
+import { verifyAccessToken } from '../services/accounts/auth/accessTokens.js';
+import { getMemberContext } from '../services/accounts/auth/authentication.js';
 
 // Bounds how long a socket keeps its subscription when its process misses an access change.
 const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;

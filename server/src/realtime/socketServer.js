@@ -2,9 +2,9 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createConnectionPool, releaseClientsOnEnd } from '../config/database.js';
 import { logger } from '../config/logger.js';
-import { commitEvents } from '../services/records/transactions.js';
-import { getLatestChangeTimes } from '../services/sync/syncState.js';
-import { findSystemContext } from '../services/workspaces/workspaceLookup.js';
+import { commitEvents } from '../services/core/records/transactions.js';
+import { getLatestChangeTimes } from '../services/core/sync/syncState.js';
+import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
 import { enforceSocketAccess } from './socketAccess.js';
 
 // Commits of one workspace within this time share one event.

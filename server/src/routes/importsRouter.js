@@ -2,7 +2,7 @@ import { Router } from 'express';
 import * as controller from '../controllers/importsController.js';
 import { requirePermission } from '../middleware/authentication.js';
 import { createUploadParser } from '../middleware/fileUpload.js';
-import { MAX_FILE_BYTES } from '../services/importFiles/fileLimits.js';
+import { MAX_FILE_BYTES } from '../services/dataTransfer/importFiles/fileLimits.js';
 
 const parseUpload = createUploadParser({
   maxByteCount: MAX_FILE_BYTES,

@@ -1,15 +1,15 @@
 import { uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { CAMPAIGN_CONNECTION_COUNT } from '../../src/config/mailTransport.js';
-import { readError } from '../support/responses.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
+import { readError } from '../helpers/responses.js';
+import { createLeadFixture } from '../helpers/salesFixtures.js';
 import {
   listServers,
   mailRecorder,
   postgres,
   queryDatabase,
   stopServers,
-} from './support/cluster.js';
+} from './helpers/cluster.js';
 import {
   countRows,
   IMPORT_ROW_COUNT,
@@ -18,8 +18,8 @@ import {
   startCampaign,
   startImport,
   subscribeToChanges,
-} from './support/fixtures.js';
-import { NO_ANOMALIES, startLoad } from './support/load.js';
+} from './helpers/fixtures.js';
+import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 
 let admin;
 

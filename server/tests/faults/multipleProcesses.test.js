@@ -1,8 +1,8 @@
 import { countBy, range, uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
-import { createHttpClient, readData } from '../support/apiClient.js';
-import { createContactFixture } from '../support/salesFixtures.js';
-import { listServers, queryDatabase } from './support/cluster.js';
+import { createHttpClient, readData } from '../helpers/apiClient.js';
+import { createContactFixture } from '../helpers/salesFixtures.js';
+import { listServers, queryDatabase } from './helpers/cluster.js';
 import {
   countRows,
   RECIPIENT_COUNT,
@@ -10,7 +10,7 @@ import {
   startCampaign,
   startImport,
   subscribeToChanges,
-} from './support/fixtures.js';
+} from './helpers/fixtures.js';
 
 let admin;
 

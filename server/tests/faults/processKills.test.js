@@ -1,9 +1,9 @@
 import { range, uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { CAMPAIGN_CONNECTION_COUNT } from '../../src/config/mailTransport.js';
-import { buildCreateItem } from '../support/apiClient.js';
-import { createWorkflowFixture } from '../support/workflowFixtures.js';
-import { addServer, listServers, stopServers } from './support/cluster.js';
+import { buildCreateItem } from '../helpers/apiClient.js';
+import { createWorkflowFixture } from '../helpers/workflowFixtures.js';
+import { addServer, listServers, stopServers } from './helpers/cluster.js';
 import {
   countRows,
   IMPORT_ROW_COUNT,
@@ -11,8 +11,8 @@ import {
   registerAdmin,
   startCampaign,
   startImport,
-} from './support/fixtures.js';
-import { NO_ANOMALIES, startLoad } from './support/load.js';
+} from './helpers/fixtures.js';
+import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 
 let admin;
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { CAMPAIGN_CONNECTION_COUNT } from '../../src/config/mailTransport.js';
-import { readData } from '../support/apiClient.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
-import { mailRecorder, relayProxy } from './support/cluster.js';
-import { RECIPIENT_COUNT, registerAdmin, startCampaign } from './support/fixtures.js';
-import { NO_ANOMALIES, startLoad } from './support/load.js';
+import { readData } from '../helpers/apiClient.js';
+import { createLeadFixture } from '../helpers/salesFixtures.js';
+import { mailRecorder, relayProxy } from './helpers/cluster.js';
+import { RECIPIENT_COUNT, registerAdmin, startCampaign } from './helpers/fixtures.js';
+import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 
 const MAX_MESSAGE_COUNT = RECIPIENT_COUNT + CAMPAIGN_CONNECTION_COUNT;
 

@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { beforeEach, expect, test } from 'vitest';
 import { createDatabaseIfMissing } from '../../dev/databases.js';
-import { buildCreateItem, createHttpClient, readData } from '../support/apiClient.js';
-import { listIds } from '../support/responses.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
-import { postgres, startMissingServers, stopServers } from './support/cluster.js';
-import { registerAdmin } from './support/fixtures.js';
-import { NO_ANOMALIES, startLoad } from './support/load.js';
-import { runPostgresProgram } from './support/postgresInstance.js';
+import { buildCreateItem, createHttpClient, readData } from '../helpers/apiClient.js';
+import { listIds } from '../helpers/responses.js';
+import { createLeadFixture } from '../helpers/salesFixtures.js';
+import { postgres, startMissingServers, stopServers } from './helpers/cluster.js';
+import { registerAdmin } from './helpers/fixtures.js';
+import { NO_ANOMALIES, startLoad } from './helpers/load.js';
+import { runPostgresProgram } from './helpers/postgresInstance.js';
 
 let admin;
 

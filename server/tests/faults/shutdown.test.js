@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Agent, request as createRequest } from 'node:http';
 import { beforeEach, expect, test } from 'vitest';
-import { addServer, listServers, stopServers } from './support/cluster.js';
+import { addServer, listServers, stopServers } from './helpers/cluster.js';
 import {
   IMPORT_ROW_COUNT,
   RECIPIENT_COUNT,
@@ -9,8 +9,8 @@ import {
   startCampaign,
   startImport,
   subscribeToChanges,
-} from './support/fixtures.js';
-import { NO_ANOMALIES, startLoad } from './support/load.js';
+} from './helpers/fixtures.js';
+import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 
 let admin;
 

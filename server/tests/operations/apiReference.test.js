@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createHttpClient } from '../support/apiClient.js';
+import { createHttpClient } from '../helpers/apiClient.js';
 
 test('serves the contract as one document, without a token', async () => {
   const { body, text } = await createHttpClient().get('/openapi.json');

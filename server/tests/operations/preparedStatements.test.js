@@ -3,7 +3,7 @@ import {
   queryPreparedRows,
   queryRows,
   runInTransaction,
-} from '../../src/services/records/transactions.js';
+} from '../../src/services/core/records/transactions.js';
 
 function countPreparedStatements(context, sqlFragment) {
   return queryRows(

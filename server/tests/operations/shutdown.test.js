@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { expect, test } from 'vitest';
 import { startSocketServer } from '../../src/realtime/socketServer.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { startServerProcess } from '../helpers/serverProcess.js';
 
 test.each(['api', 'worker'])('PROCESS_ROLE=%s exits with code 0 on SIGTERM', async (role) => {
   const server = await startServerProcess(role);

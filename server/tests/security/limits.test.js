@@ -1,11 +1,11 @@
 import { gzipSync } from 'node:zlib';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { EXPECTATION_BY_ENTITY } from '../access/outboxExpectations.js';
-import { createAdminClient, generateEmail } from '../support/accountFixtures.js';
-import { buildCreateItem } from '../support/apiClient.js';
-import { postMessage } from '../support/mailFixtures.js';
-import { createContactFixture } from '../support/salesFixtures.js';
+import { EXPECTATION_BY_ENTITY } from '../core/access/outboxExpectations.js';
+import { createAdminClient, generateEmail } from '../helpers/accountFixtures.js';
+import { buildCreateItem } from '../helpers/apiClient.js';
+import { postMessage } from '../helpers/mailFixtures.js';
+import { createContactFixture } from '../helpers/salesFixtures.js';
 
 // tests/mail and tests/imports cover the limits of mail, attachments and import files.
 

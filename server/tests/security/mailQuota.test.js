@@ -3,18 +3,21 @@ import supertest from 'supertest';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../src/config/settings.js';
 import { Workspace } from '../../src/models/Workspace.js';
-import { startCampaignIfDue } from '../../src/services/campaigns/campaignLifecycle.js';
-import { consumeMailQuota, CREATOR_LIMIT_FACTOR } from '../../src/services/mail/mailQuota.js';
-import { runInTransaction } from '../../src/services/records/transactions.js';
-import { findSystemContext } from '../../src/services/workspaces/workspaceLookup.js';
-import { generateEmail } from '../support/accountFixtures.js';
-import { createHttpClient, createMemberClient, readData } from '../support/apiClient.js';
+import { startCampaignIfDue } from '../../src/services/marketing/campaigns/campaignLifecycle.js';
+import {
+  consumeMailQuota,
+  CREATOR_LIMIT_FACTOR,
+} from '../../src/services/mail/outgoing/mailQuota.js';
+import { runInTransaction } from '../../src/services/core/records/transactions.js';
+import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
+import { generateEmail } from '../helpers/accountFixtures.js';
+import { createHttpClient, createMemberClient, readData } from '../helpers/apiClient.js';
 import {
   createTemplateFixture,
   postMessage,
   receiveMail,
   waitForMailJobs,
-} from '../support/mailFixtures.js';
+} from '../helpers/mailFixtures.js';
 import {
   createAudience,
   createCampaignFixture,
@@ -23,19 +26,19 @@ import {
   requestSend,
   sendCampaignFixture,
   waitForCampaignState,
-} from '../support/marketingFixtures.js';
-import { readError } from '../support/responses.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
-import { startServerProcess } from '../support/serverProcess.js';
-import { postRegistration, readSession, waitForCode } from '../support/sessionFixtures.js';
-import { queryWorkspace } from '../support/syncFixtures.js';
-import { mailRecorder } from '../support/testServer.js';
-import { createTicketFixture } from '../support/ticketFixtures.js';
+} from '../helpers/marketingFixtures.js';
+import { readError } from '../helpers/responses.js';
+import { createLeadFixture } from '../helpers/salesFixtures.js';
+import { startServerProcess } from '../helpers/serverProcess.js';
+import { postRegistration, readSession, waitForCode } from '../helpers/sessionFixtures.js';
+import { queryWorkspace } from '../helpers/syncFixtures.js';
+import { mailRecorder } from '../helpers/testServer.js';
+import { createTicketFixture } from '../helpers/ticketFixtures.js';
 import {
   createEmailAction,
   createWorkflowFixture,
   waitForRuns,
-} from '../support/workflowFixtures.js';
+} from '../helpers/workflowFixtures.js';
 
 const ACCEPTED = { status: 200 };
 const MAIL_LIMIT_REACHED = { status: 409, code: 'MAIL_LIMIT_REACHED' };

@@ -4,12 +4,12 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { settings } from '../../src/config/settings.js';
-import { createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../support/accountFixtures.js';
-import { generateClientAddress, readData } from '../support/apiClient.js';
-import { waitForMailJobs } from '../support/mailFixtures.js';
-import { findFreePort } from '../support/ports.js';
-import { createLeadFixture } from '../support/salesFixtures.js';
-import { spawnServerProcess, startServerProcess } from '../support/serverProcess.js';
+import { createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../helpers/accountFixtures.js';
+import { generateClientAddress, readData } from '../helpers/apiClient.js';
+import { waitForMailJobs } from '../helpers/mailFixtures.js';
+import { findFreePort } from '../helpers/ports.js';
+import { createLeadFixture } from '../helpers/salesFixtures.js';
+import { spawnServerProcess, startServerProcess } from '../helpers/serverProcess.js';
 
 describe('start-up', () => {
   async function runUntilExit(environment) {

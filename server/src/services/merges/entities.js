@@ -1,5 +1,5 @@
-import { mergeContacts } from './contactMerge.js';
-import { mergeLeads } from './leadMerge.js';
+import { mergeContacts } from '../customers/contacts/contactMerge.js';
+import { mergeLeads } from '../sales/leads/leadMerge.js';
 
 export const leadMergeEntity = {
   name: 'lead-merges',

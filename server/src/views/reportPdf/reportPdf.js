@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { formatInstant } from '../../services/workspaces/workspaceTime.js';
+import { formatInstant } from '../../services/core/workspaces/workspaceTime.js';
 import { drawChart, measureChartHeight } from './chart.js';
 import { drawDivider, drawText, measureTextWidth, reserveHeight } from './drawing.js';
 import { createValueFormatter, formatPeriod } from './formatting.js';

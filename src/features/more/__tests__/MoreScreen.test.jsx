@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { openTab } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { listPermissions } from '../../../../server/src/services/access/permissions';
+import { listPermissions } from '../../../../server/src/services/core/access/permissions';
 import { getEnumValues } from '../../../api/validation';
 import { FEATURES } from '../../../app/features';
 import { isPermitted } from '../../featureRegistry';

@@ -1,6 +1,6 @@
-import { requestCredentials } from '../oauthTokens.js';
-import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
-import { readDelayMs, sendVendorRequest } from '../vendorHttp.js';
+import { requestCredentials } from '../client/oauthTokens.js';
+import { getErrorCodeForStatus, VendorError } from '../client/vendorErrors.js';
+import { readDelayMs, sendVendorRequest } from '../client/vendorHttp.js';
 import * as reader from './reader.js';
 import * as writer from './writer.js';
 

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
-import { splitFullName } from '../../leads/leadNames.js';
-import { VendorError } from '../vendorErrors.js';
+import { splitFullName } from '../../core/people/personNames.js';
+import { VendorError } from '../client/vendorErrors.js';
 import { CONTACTS_PATH, DEALS_PATH } from './paths.js';
 
 const DEAL_TO_CONTACT = { associationCategory: 'HUBSPOT_DEFINED', associationTypeId: 3 };

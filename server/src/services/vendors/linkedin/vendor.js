@@ -1,5 +1,5 @@
-import { requestCredentials } from '../oauthTokens.js';
-import { sendVendorRequest } from '../vendorHttp.js';
+import { requestCredentials } from '../client/oauthTokens.js';
+import { sendVendorRequest } from '../client/vendorHttp.js';
 import * as leads from './leads.js';
 import * as webhook from './webhook.js';
 

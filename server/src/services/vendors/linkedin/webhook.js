@@ -1,5 +1,5 @@
-import { calculateHmacHex, matchesSecret } from '../../auth/signatures.js';
-import { matchesSchema } from '../../records/contractSchemas.js';
+import { calculateHmacHex, matchesSecret } from '../../core/secrets/signatures.js';
+import { matchesSchema } from '../../core/records/contractSchemas.js';
 
 const SIGNATURE_PREFIX = Buffer.from('hmacsha256=');
 

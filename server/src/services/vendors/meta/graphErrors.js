@@ -1,5 +1,5 @@
 import { findKey, range } from 'es-toolkit';
-import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
+import { getErrorCodeForStatus, VendorError } from '../client/vendorErrors.js';
 
 // The Graph API answers most failures with HTTP 400, and tells them apart by `error.code`.
 const GRAPH_CODES_BY_ERROR_CODE = {

@@ -1,5 +1,5 @@
-import { calculateHmacHex } from '../../auth/signatures.js';
-import { sendVendorRequest } from '../vendorHttp.js';
+import { calculateHmacHex } from '../../core/secrets/signatures.js';
+import { sendVendorRequest } from '../client/vendorHttp.js';
 import { buildGraphError } from './graphErrors.js';
 import * as webhook from './webhook.js';
 

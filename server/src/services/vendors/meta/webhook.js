@@ -1,4 +1,4 @@
-import { calculateHmacHex, matchesSecret } from '../../auth/signatures.js';
+import { calculateHmacHex, matchesSecret } from '../../core/secrets/signatures.js';
 
 const NUMERIC_ID_PATTERN = /("(?:leadgen_id|page_id)"\s*:\s*)(\d+)/g;
 

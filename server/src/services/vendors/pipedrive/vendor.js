@@ -1,6 +1,6 @@
-import { requestTokensWithBasicAuth, toCredentials } from '../oauthTokens.js';
-import { getErrorCodeForStatus, VendorError } from '../vendorErrors.js';
-import { getTrustedOrigin, readDelayMs, sendVendorRequest } from '../vendorHttp.js';
+import { requestTokensWithBasicAuth, toCredentials } from '../client/oauthTokens.js';
+import { getErrorCodeForStatus, VendorError } from '../client/vendorErrors.js';
+import { getTrustedOrigin, readDelayMs, sendVendorRequest } from '../client/vendorHttp.js';
 import * as reader from './reader.js';
 import * as writer from './writer.js';
 

@@ -1,4 +1,4 @@
-import { getLeadName } from '../../leads/leadNames.js';
+import { getLeadName } from '../../core/people/personNames.js';
 import { findRowId } from './lookups.js';
 
 // JSON leaves out an undefined value, so a field that is not in `changes` is not written.

@@ -1,6 +1,6 @@
-import { requestTokens, toCredentials } from '../oauthTokens.js';
-import { VendorError } from '../vendorErrors.js';
-import { getTrustedOrigin, REQUEST_TIMEOUT_MS } from '../vendorHttp.js';
+import { requestTokens, toCredentials } from '../client/oauthTokens.js';
+import { VendorError } from '../client/vendorErrors.js';
+import { getTrustedOrigin, REQUEST_TIMEOUT_MS } from '../client/vendorHttp.js';
 import * as reader from './reader.js';
 import * as writer from './writer.js';
 

@@ -1,4 +1,4 @@
-import { splitFullName } from '../../leads/leadNames.js';
+import { splitFullName } from '../../core/people/personNames.js';
 import { MISSING_VALUE, OBJECT_BY_RECORD_TYPE } from './soql.js';
 
 // JSON leaves out an undefined value, so a field that is not in `changes` is not written.

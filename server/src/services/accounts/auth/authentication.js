@@ -1,0 +1,56 @@
+import { ForbiddenError, UnauthorizedError } from '../../../errors.js';
+import { Session } from '../../../models/Session.js';
+import { queryPreparedRows } from '../../core/records/transactions.js';
+import { verifyAccessToken } from './accessTokens.js';
+
+function createSessionEndedError(sessionId) {
+  return new UnauthorizedError('UNAUTHENTICATED', `Session "${sessionId}" has ended`);
+}
+
+/** Returns the token's session. */
+export async function authenticateUser(accessToken) {
+  const { sid: sessionId } = verifyAccessToken(accessToken);
+
+  const session = await Session.findByPk(sessionId, { raw: true });
+  if (!session) {
+    throw createSessionEndedError(sessionId);
+  }
+  return session;
+}
+
+/**
+ * Checks the session and the membership in one query, because every request runs it.
+ * @param {{ sid: string, workspaceId: string | null }} claims A verified access token's claims.
+ * @returns {Promise<import('../../core/records/transactions.js').Context>}
+ */
+export async function getMemberContext({ sid: sessionId, workspaceId }) {
+  const [row] = await queryPreparedRows(
+    { workspaceId },
+    `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
+       display_name AS "displayName", workspaces.id, name, slug, currency,
+       time_zone AS "timeZone", postal_address AS "postalAddress",
+       workspaces.created_at AS "createdAt", workspaces.updated_at AS "updatedAt"
+     FROM sessions
+     LEFT JOIN members
+       ON members.user_id = sessions.user_id AND members.workspace_id = $workspaceId AND active
+     LEFT JOIN workspaces ON workspaces.id = members.workspace_id AND deleted_at IS NULL
+     WHERE sessions.id = $sessionId`,
+    { sessionId },
+  );
+  if (!row) {
+    throw createSessionEndedError(sessionId);
+  }
+
+  const { memberId, userId, role, email, displayName, ...workspace } = row;
+  if (!workspace.id) {
+    throw new ForbiddenError(
+      'NOT_A_MEMBER',
+      `User is not an active member of workspace "${workspaceId}"`,
+    );
+  }
+  return { workspaceId, workspace, member: { id: memberId, userId, role, email, displayName } };
+}
+
+export async function authenticateMember(accessToken) {
+  return getMemberContext(verifyAccessToken(accessToken));
+}

@@ -1,0 +1,58 @@
+import { sortBy } from 'es-toolkit';
+import { ValidationError } from '../../../errors.js';
+import { Member } from '../../../models/Member.js';
+import { listRolesWithPermission } from '../../core/access/permissions.js';
+import { listRecordEntities } from '../../core/records/entityRegistry.js';
+import { countRecords, getRecord } from '../../core/records/recordStore.js';
+
+/** Lists parents before tasks, because a task's visibility follows its parent's owner. */
+function listAssignableEntities() {
+  const entities = listRecordEntities().filter(
+    (entity) => entity.ownerField && entity.openCondition,
+  );
+  return sortBy(entities, [(entity) => (entity.parentType ? 0 : 1)]);
+}
+
+export function selectAssignableEntities(entityNames) {
+  const entities = listAssignableEntities();
+  if (!entityNames) {
+    return entities;
+  }
+
+  const knownNames = entities.map((entity) => entity.name);
+  const unknownName = entityNames.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'entities',
+      `entities must be among ${knownNames.join(', ')}; received "${unknownName}"`,
+    );
+  }
+  return entities.filter((entity) => entityNames.includes(entity.name));
+}
+
+export function buildOpenRecordCondition(entity, member) {
+  return { ...entity.openCondition, [entity.ownerField]: member.id };
+}
+
+/** Returns `{ entity, recordCount }` for each entity in which the member has open records. */
+export async function countOpenRecordsByEntity(context, member, entities) {
+  const counts = await Promise.all(
+    entities.map(async (entity) => {
+      const condition = buildOpenRecordCondition(entity, member);
+      return { entity, recordCount: await countRecords(context, entity.model, condition) };
+    }),
+  );
+  return counts.filter(({ recordCount }) => recordCount > 0);
+}
+
+export function serializeCount({ entity, recordCount }) {
+  const assignableRoles = listRolesWithPermission(entity.permissions.update);
+  return { entity: entity.name, recordCount, assignableRoles };
+}
+
+export async function countOpenRecords(context, memberId) {
+  const member = await getRecord(context, Member, memberId);
+  const counts = await countOpenRecordsByEntity(context, member, listAssignableEntities());
+  return counts.map(serializeCount);
+}

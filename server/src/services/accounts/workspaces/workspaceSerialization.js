@@ -1,0 +1,9 @@
+import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
+
+export function serializeWorkspace({ deletedAt, ...workspace }) {
+  return {
+    ...workspace,
+    supportAddress: buildMailboxAddress(workspace, 'support'),
+    captureAddress: buildMailboxAddress(workspace, 'leads'),
+  };
+}

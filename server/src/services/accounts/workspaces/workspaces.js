@@ -1,0 +1,86 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { deburr } from 'es-toolkit';
+import { ValidationError } from '../../../errors.js';
+import { SyncClock } from '../../../models/SyncClock.js';
+import { Workspace } from '../../../models/Workspace.js';
+import { assertPermission } from '../../core/access/permissions.js';
+import { getUser } from '../../core/users/users.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { createDefaultStages } from '../../sales/opportunities/stages.js';
+import { normalizeValues } from '../../core/records/normalization.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { joinWorkspace } from './members.js';
+import { serializeWorkspace } from './workspaceSerialization.js';
+import { isTimeZone } from '../../core/workspaces/workspaceTime.js';
+
+const MAX_SLUG_NAME_LENGTH = 24;
+const SLUG_SUFFIX_BYTE_COUNT = 3;
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+
+function generateSlug(workspaceName) {
+  const shortName = deburr(workspaceName).toLowerCase().slice(0, MAX_SLUG_NAME_LENGTH);
+  const words = shortName.match(/[a-z0-9]+/g) ?? ['team'];
+  return [...words, randomBytes(SLUG_SUFFIX_BYTE_COUNT).toString('hex')].join('-');
+}
+
+function assertTimeZone(timeZone) {
+  if (!isTimeZone(timeZone)) {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'timeZone',
+      `timeZone must be an IANA name, received "${timeZone}"`,
+    );
+  }
+}
+
+function assertCurrency(currency) {
+  if (!CURRENCY_CODES.has(currency)) {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'currency',
+      `currency must be an ISO 4217 code, received "${currency}"`,
+    );
+  }
+}
+
+/** Creates a workspace with the session's user as its admin, and switches the session to it. */
+export async function createWorkspace(session, { name, currency, timeZone = 'UTC' }) {
+  assertCurrency(currency);
+  assertTimeZone(timeZone);
+  const user = await getUser(session.userId);
+
+  return runInTransaction({ workspaceId: randomUUID(), member: null }, async (baseContext) => {
+    const { workspaceId, transaction } = baseContext;
+    const values = {
+      id: workspaceId,
+      name: name.trim(),
+      slug: generateSlug(name),
+      currency,
+      timeZone,
+    };
+    const { dataValues: workspace } = await Workspace.create(values, { transaction });
+    await SyncClock.create({ workspaceId }, { transaction });
+
+    const context = { ...baseContext, workspace };
+    await createDefaultStages(context);
+    await publishEvent(context, 'workspace_created', workspace);
+    return joinWorkspace(context, { session, user, role: 'admin' });
+  });
+}
+
+export async function updateWorkspace(context, changes) {
+  // Campaign mail needs the postal address, so a marketer may set that field.
+  const isAddressOnly = Object.keys(changes).every((field) => field === 'postalAddress');
+  assertPermission(context, isAddressOnly ? 'marketing.edit' : 'settings.manage');
+  if (changes.timeZone !== undefined) {
+    assertTimeZone(changes.timeZone);
+  }
+
+  const [, [workspace]] = await runInTransaction(context, ({ transaction, editedAt }) =>
+    Workspace.update(
+      { ...normalizeValues(changes), updatedAt: editedAt },
+      { where: { id: context.workspaceId }, returning: true, raw: true, transaction },
+    ),
+  );
+  return serializeWorkspace(workspace);
+}

@@ -1,0 +1,23 @@
+import { Workflow } from '../../../models/Workflow.js';
+import { WorkflowRun } from '../../../models/WorkflowRun.js';
+import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import { addParentNames } from '../../core/timeline/activityList.js';
+import { createWorkflow, deleteWorkflow, updateWorkflow } from './workflows.js';
+
+export const workflowEntity = {
+  name: 'workflows',
+  schemaName: 'Workflow',
+  model: Workflow,
+  parentType: 'workflow',
+  permissions: SETTINGS_PERMISSIONS,
+  operations: { create: createWorkflow, update: updateWorkflow, delete: deleteWorkflow },
+};
+
+export const workflowRunEntity = {
+  name: 'workflow-runs',
+  schemaName: 'WorkflowRun',
+  model: WorkflowRun,
+  permissions: { read: 'settings.manage' },
+  buildListQuery: (where) => ({ where, sort: { field: 'sequenceNumber', direction: 'DESC' } }),
+  addDerivedFields: addParentNames,
+};

@@ -1,0 +1,23 @@
+import { queryRows } from '../../core/records/transactions.js';
+
+export const RUN_HISTORY_SIZE = 100;
+
+/** Keeps every run of an originating event that is still in progress: insertRun reads them. */
+export async function pruneRunHistory(context, workflowId) {
+  await queryRows(
+    context,
+    `DELETE FROM workflow_runs AS expired
+     WHERE workspace_id = $workspaceId AND workflow_id = $workflowId AND status <> 'queued'
+       AND sequence_number <= (
+         SELECT sequence_number FROM workflow_runs
+         WHERE workspace_id = $workspaceId AND workflow_id = $workflowId AND status <> 'queued'
+         ORDER BY sequence_number DESC OFFSET $historySize LIMIT 1
+       )
+       AND NOT EXISTS (
+         SELECT 1 FROM workflow_runs
+         WHERE workspace_id = $workspaceId AND origin_event_id = expired.origin_event_id
+           AND status = 'queued'
+       )`,
+    { workflowId, historySize: RUN_HISTORY_SIZE },
+  );
+}

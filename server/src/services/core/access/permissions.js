@@ -1,0 +1,82 @@
+import { ForbiddenError } from '../../../errors.js';
+
+/** The role matrix. "readAll" lifts the restriction to a member's own records. */
+const ROLES_BY_PERMISSION = {
+  'workspace.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
+  'settings.manage': ['admin'],
+
+  'leads.read': ['admin', 'manager', 'rep', 'marketer'],
+  'leads.readAll': ['admin', 'manager', 'marketer'],
+  'leads.create': ['admin', 'manager', 'rep', 'marketer'],
+  'leads.tag': ['admin', 'manager', 'rep', 'marketer'],
+  'leads.edit': ['admin', 'manager', 'rep'],
+  'leads.delete': ['admin', 'manager', 'rep'],
+  'leads.assign': ['admin', 'manager'],
+
+  'opportunities.read': ['admin', 'manager', 'rep'],
+  'opportunities.readAll': ['admin', 'manager'],
+  'opportunities.edit': ['admin', 'manager', 'rep'],
+  'opportunities.delete': ['admin', 'manager', 'rep'],
+  'opportunities.assign': ['admin', 'manager'],
+
+  'contacts.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
+  'contacts.readSummary': ['admin', 'manager', 'rep', 'agent'],
+  'contacts.edit': ['admin', 'manager', 'rep', 'agent'],
+  'contacts.delete': ['admin', 'manager'],
+
+  'tickets.read': ['admin', 'manager', 'agent'],
+  'tickets.edit': ['admin', 'agent'],
+
+  'marketing.read': ['admin', 'manager', 'marketer'],
+  'marketing.edit': ['admin', 'marketer'],
+
+  'dashboard.readAll': ['admin', 'manager', 'agent', 'marketer'],
+  'reports.campaignPerformance': ['admin', 'manager', 'marketer'],
+  'reports.leadSources': ['admin', 'manager', 'rep', 'marketer'],
+  'reports.winRate': ['admin', 'manager', 'rep'],
+  'reports.ticketResolution': ['admin', 'manager', 'agent'],
+  'reports.repPerformance': ['admin', 'manager'],
+
+  'leads.import': ['admin', 'manager', 'marketer'],
+  'records.import': ['admin', 'manager'],
+  'records.export': ['admin', 'manager'],
+  'records.merge': ['admin', 'manager'],
+};
+
+/** The `permissions` of an entity that only admins read and write. */
+export const SETTINGS_PERMISSIONS = {
+  read: 'settings.manage',
+  create: 'settings.manage',
+  update: 'settings.manage',
+  delete: 'settings.manage',
+};
+
+/** The `permissions` of an entity that marketers edit and managers read. */
+export const MARKETING_PERMISSIONS = {
+  read: 'marketing.read',
+  create: 'marketing.edit',
+  update: 'marketing.edit',
+  delete: 'marketing.edit',
+};
+
+export function listRolesWithPermission(permission) {
+  return ROLES_BY_PERMISSION[permission];
+}
+
+/** A context without a member is the system's, which has every permission. */
+export function hasPermission({ member }, permission) {
+  return !member || ROLES_BY_PERMISSION[permission].includes(member.role);
+}
+
+export function listPermissions(member) {
+  return Object.keys(ROLES_BY_PERMISSION).filter((name) => hasPermission({ member }, name));
+}
+
+export function assertPermission(context, permission) {
+  if (!hasPermission(context, permission)) {
+    throw new ForbiddenError(
+      'FORBIDDEN',
+      `Role "${context.member.role}" lacks permission "${permission}"`,
+    );
+  }
+}

@@ -1,0 +1,75 @@
+import { pick } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { NotFoundError } from '../../../errors.js';
+import { assertPermission, hasPermission } from './permissions.js';
+import { buildVisibilityCondition } from './visibility.js';
+import { listSchemaProperties } from '../records/contractSchemas.js';
+import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
+import { findRecords } from '../records/recordStore.js';
+import { selectRow } from '../records/rowStatements.js';
+
+/** Keeps only the fields that the entity's OpenAPI schema lists, so no internal column leaks. */
+export async function serializeRecords(context, entity, records) {
+  const completeRecords = (await entity.addDerivedFields?.(context, records)) ?? records;
+  const fields = listSchemaProperties(entity.schemaName);
+  return completeRecords.map((record) => pick(record, fields));
+}
+
+export async function serializeRecord(context, entity, record) {
+  const [serializedRecord] = await serializeRecords(context, entity, [record]);
+  return serializedRecord;
+}
+
+export async function findVisibleRecords(context, entity, where, options) {
+  if (!hasPermission(context, entity.permissions.read)) {
+    return [];
+  }
+  const conditions = [buildVisibilityCondition(context, entity), where];
+  return findRecords(context, entity.model, { [Op.and]: conditions }, options);
+}
+
+/** Returns null for a missing record and for a hidden one. */
+export async function findVisibleRecord(context, entity, id, options) {
+  // Only an entity's own visibility rule can be more than an equality.
+  if (!entity.buildVisibilityCondition && hasPermission(context, entity.permissions.read)) {
+    const values = { id, ...buildVisibilityCondition(context, entity) };
+    return selectRow(context, entity.model, values, options);
+  }
+  const [record] = await findVisibleRecords(context, entity, { id }, options);
+  return record ?? null;
+}
+
+/** Throws the same NotFoundError for a missing record and for a hidden one. */
+export async function getVisibleRecord(context, entity, id, options) {
+  const record = await findVisibleRecord(context, entity, id, options);
+  if (!record) {
+    throw new NotFoundError(`${entity.schemaName} "${id}" does not exist or is not visible`);
+  }
+  return record;
+}
+
+/** Returns `{ where, sort }` for the records that match `filters` and that the member may read. */
+export function buildVisibleListQuery(context, entity, filters) {
+  assertPermission(context, entity.permissions.read);
+
+  const { where, sort = NEWEST_FIRST } = entity.buildListQuery?.(filters, context) ?? {
+    where: filters,
+  };
+  return { where: { [Op.and]: [buildVisibilityCondition(context, entity), where] }, sort };
+}
+
+export async function listRecords(context, entity, { limit, cursor, ...filters }) {
+  const { where, sort } = buildVisibleListQuery(context, entity, filters);
+  const position = decodeCursor(cursor);
+  const visibilityCondition = buildVisibilityCondition(context, entity);
+  const [{ records, nextPosition }, recordCount] = await Promise.all([
+    findPage(context, entity.model, { where, sort, position, limit }),
+    position ? undefined : entity.countRecords?.(context, filters, visibilityCondition),
+  ]);
+
+  const meta = { nextCursor: nextPosition && encodeCursor(nextPosition) };
+  if (!position) {
+    meta.total = nextPosition ? recordCount : records.length;
+  }
+  return { data: await serializeRecords(context, entity, records), meta };
+}

@@ -1,0 +1,119 @@
+import { capitalize, isNil, lowerCase } from 'es-toolkit';
+import { Member } from '../../../models/Member.js';
+import { addTimelineEvent } from '../timeline/activities.js';
+import { formatFields } from '../../sales/capture/formFields.js';
+import { listCustomFields } from '../customFields/customFields.js';
+import { getCustomFieldPath } from '../records/customFieldValues.js';
+import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';
+import { deleteRecords, findRecords, getRecord, updateRecords } from '../records/recordStore.js';
+import { addRecordAlias } from '../sync/recordAliases.js';
+import { moveReferences } from './recordReferences.js';
+
+/** @typedef {{ survivor: object, duplicate: object, fieldsFromDuplicate: string[] }} Merge */
+
+/** @returns {Promise<Merge>} Both are one record when an earlier merge already joined them. */
+export async function lockMergeRecords(
+  context,
+  model,
+  { survivorId, duplicateId, fieldsFromDuplicate = [] },
+) {
+  // Locking in id order prevents a deadlock with the opposite merge.
+  await findRecords(
+    context,
+    model,
+    { id: [survivorId, duplicateId] },
+    { order: ['id'], lock: true },
+  );
+  return {
+    survivor: await getRecord(context, model, survivorId),
+    duplicate: await getRecord(context, model, duplicateId),
+    fieldsFromDuplicate,
+  };
+}
+
+function isEmptyValue(value) {
+  return isNil(value) || value === '';
+}
+
+/** Returns the record whose value of `fieldPath` is kept. */
+export function selectSourceRecord({ survivor, duplicate, fieldsFromDuplicate }, fieldPath) {
+  const usesDuplicate =
+    fieldsFromDuplicate.includes(fieldPath) || isEmptyValue(getFieldValue(survivor, fieldPath));
+  return usesDuplicate ? duplicate : survivor;
+}
+
+export function selectValues(merge, fields) {
+  return Object.fromEntries(
+    fields.map((field) => [field, selectSourceRecord(merge, field)[field]]),
+  );
+}
+
+function selectCustomFieldValues(merge) {
+  const ids = Object.keys({ ...merge.survivor.customFields, ...merge.duplicate.customFields });
+  return Object.fromEntries(
+    ids.map((id) => [id, selectSourceRecord(merge, getCustomFieldPath({ id })).customFields[id]]),
+  );
+}
+
+/**
+ * Deletes the duplicate, and returns the survivor with its history, the chosen custom field values
+ * and the earlier creation time. The values are not validated again: a choice can have lost an option.
+ */
+export async function replaceDuplicate(context, model, merge) {
+  const { survivor, duplicate } = merge;
+  await moveReferences(context, model, merge);
+  await deleteRecords(context, model, { id: duplicate.id });
+  await addRecordAlias(context, duplicate.id, survivor.id);
+
+  const [record] = await updateRecords(
+    context,
+    model,
+    { id: survivor.id },
+    {
+      ...mergeNestedChanges(survivor, { customFields: selectCustomFieldValues(merge) }),
+      createdAt: new Date(Math.min(survivor.createdAt, duplicate.createdAt)),
+    },
+  );
+  return record;
+}
+
+function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
+  const keptValues = [getFieldValue(mergedRecord, fieldPath)].flat();
+  return [survivor, duplicate]
+    .flatMap((record) => getFieldValue(record, fieldPath))
+    .filter((value) => !isEmptyValue(value) && !keptValues.includes(value));
+}
+
+/** Puts the merge on the timeline, with each value of `fields` that `parent.record` did not keep. */
+export async function addMergeNote(context, parent, merge, { entityName, fields, duplicateName }) {
+  const members = await findRecords(context, Member);
+  const labelsByValue = new Map([
+    [true, 'Yes'],
+    [false, 'No'],
+    ...members.map((member) => [member.id, member.displayName]),
+  ]);
+
+  const customFields = await listCustomFields(context, entityName);
+  const namedFields = [
+    ...fields.map((field) => ({
+      path: field,
+      name: capitalize(lowerCase(field.replace(/Id$/, ''))),
+    })),
+    ...customFields.map((customField) => ({
+      path: getCustomFieldPath(customField),
+      name: customField.name,
+    })),
+  ];
+  const discardedFields = namedFields.flatMap(({ path, name }) =>
+    listDiscardedValues(merge, parent.record, path).map((value) => ({
+      name,
+      value: path === 'source' ? lowerCase(value) : (labelsByValue.get(value) ?? value),
+    })),
+  );
+
+  const discardedText = formatFields(discardedFields);
+  await addTimelineEvent(context, parent, {
+    event: { type: 'record_merged', duplicateName },
+    body: discardedText && `Not kept:\n${discardedText}`,
+  });
+}

@@ -1,0 +1,12 @@
+import { Notification } from '../../../models/Notification.js';
+import { buildNotificationVisibilityCondition } from '../access/visibility.js';
+import { updateNotification } from './notifications.js';
+
+export const notificationEntity = {
+  name: 'notifications',
+  schemaName: 'Notification',
+  model: Notification,
+  permissions: { read: 'workspace.read', update: 'workspace.read' },
+  buildVisibilityCondition: buildNotificationVisibilityCondition,
+  operations: { update: updateNotification },
+};

@@ -1,0 +1,49 @@
+import Ajv2020 from 'ajv/dist/2020.js';
+import addFormats from 'ajv-formats';
+import { memoize } from 'es-toolkit';
+import { openApiDocument } from '../../../config/openApiDocument.js';
+import { ValidationError } from '../../../errors.js';
+
+const { schemas } = openApiDocument.components;
+
+const ajv = new Ajv2020({ strict: false, validateSchema: false });
+addFormats(ajv);
+ajv.addSchema({ components: { schemas } }, 'contract');
+
+function getValidator(schemaName) {
+  return ajv.getSchema(`contract#/components/schemas/${schemaName}`);
+}
+
+export function hasSchema(schemaName) {
+  return schemaName in schemas;
+}
+
+export function matchesSchema(schemaName, value) {
+  return getValidator(schemaName)(value);
+}
+
+/** Throws ValidationError for the first field that does not match the OpenAPI schema. */
+export function assertMatchesSchema(schemaName, values) {
+  const validateValues = getValidator(schemaName);
+  if (validateValues(values)) {
+    return;
+  }
+
+  const [{ instancePath, params, message }] = validateValues.errors;
+  const property =
+    params.missingProperty ?? params.unevaluatedProperty ?? params.additionalProperty;
+  const field = [...instancePath.split('/'), property].filter(Boolean).join('.');
+  throw new ValidationError('VALIDATION_FAILED', field, `${field || schemaName}: ${message}`);
+}
+
+function collectPropertyNames(schema) {
+  if (schema.$ref) {
+    return collectPropertyNames(schemas[schema.$ref.split('/').at(-1)]);
+  }
+  const inheritedNames = (schema.allOf ?? []).flatMap(collectPropertyNames);
+  return [...inheritedNames, ...Object.keys(schema.properties ?? {})];
+}
+
+export const listSchemaProperties = memoize((schemaName) => [
+  ...new Set(collectPropertyNames(schemas[schemaName])),
+]);

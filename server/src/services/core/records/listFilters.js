@@ -1,0 +1,78 @@
+import { literal } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+
+const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+const MAX_SEARCH_TERM_COUNT = 8;
+
+// The trigram index can find one or two letters only at the start of a word.
+const PREFIX_TERM_PATTERN = /^\p{Script=Latin}{1,2}$/u;
+
+function buildLikeSql(pattern) {
+  return `search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`;
+}
+
+function buildContainsSql(term) {
+  if (PREFIX_TERM_PATTERN.test(term)) {
+    return `(${buildLikeSql(`${term}%`)} OR ${buildLikeSql(`% ${term}%`)})`;
+  }
+  return buildLikeSql(`%${term.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
+/** @param {(termConditions: string[]) => string} combineConditions */
+function buildTermCondition(searchText = '', combineConditions) {
+  const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  if (terms.length === 0) {
+    return {};
+  }
+
+  const termLists = PHONE_NUMBER_PATTERN.test(searchText)
+    ? [terms, [searchText.replace(/\D/g, '')]]
+    : [terms];
+  const alternatives = termLists.map((termList) =>
+    combineConditions(termList.map(buildContainsSql)),
+  );
+  return literal(`(${alternatives.join(' OR ')})`);
+}
+
+/**
+ * Matches rows whose `search_text` has every term, ignoring case, accents and phone punctuation.
+ * A term of one or two Latin letters must start a word.
+ */
+export function buildSearchCondition(searchText) {
+  return buildTermCondition(searchText, (termConditions) => termConditions.join(' AND '));
+}
+
+/** A match has a term in its own text or every term in its contact's, and indexes can find both. */
+function buildCandidateSql({ workspaceId, contactCandidateLimit = 'ALL' }, termConditions) {
+  return `(${termConditions.join(' OR ')} OR contact_id = ANY(ARRAY(
+    SELECT id FROM contacts
+    WHERE workspace_id = ${sequelize.escape(workspaceId)} AND ${termConditions.join(' AND ')}
+    ORDER BY created_at DESC LIMIT ${contactCandidateLimit}
+  )))`;
+}
+
+/** Each term can occur in the row itself or in its contact's name, company, email or phone. */
+export function buildSearchConditionWithContact(context, searchText) {
+  const extendToContact = (termCondition) => `(${termCondition} OR (
+    SELECT ${termCondition} FROM contacts
+    WHERE workspace_id = ${sequelize.escape(context.workspaceId)} AND id = contact_id
+  ))`;
+
+  return buildTermCondition(searchText, (termConditions) =>
+    [buildCandidateSql(context, termConditions), ...termConditions.map(extendToContact)].join(
+      ' AND ',
+    ),
+  );
+}
+
+/** @param {string} [memberId] A member id, or "none" for records without one. */
+export function buildMemberCondition(field, memberId) {
+  if (memberId === undefined) {
+    return {};
+  }
+  return { [field]: memberId === 'none' ? null : memberId };
+}
+
+export function buildTagCondition(tag) {
+  return literal(`lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`);
+}

@@ -1,0 +1,61 @@
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+import { ValidationError } from '../../../errors.js';
+import { findRecords } from './recordStore.js';
+
+export const NEWEST_FIRST = { field: 'createdAt', direction: 'DESC' };
+
+/** @param {{ value: unknown, id: string }} position The sort value and id of a page's last row. */
+export function encodeCursor(position) {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor(cursor) {
+  if (!cursor) {
+    return null;
+  }
+  try {
+    const { value, id, ...otherFields } = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    return { ...otherFields, value: value.toString(), id: id.toString() };
+  } catch {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'cursor',
+      'cursor must be a meta.nextCursor value',
+    );
+  }
+}
+
+// A row comparison lets PostgreSQL start the index scan at the position.
+function buildKeysetCondition(model, sort, position) {
+  const column = `"${model.name}"."${model.getAttributes()[sort.field].field}"`;
+  const operator = sort.direction === 'DESC' ? '<' : '>';
+  const values = `${sequelize.escape(position.value)}, ${sequelize.escape(position.id)}`;
+  return literal(`(${column}, "${model.name}".id) ${operator} (${values})`);
+}
+
+/**
+ * Returns up to `limit` rows after `position`. `sort.field` must not be nullable.
+ * @returns {Promise<{ records: object[], nextPosition: object | null }>}
+ */
+export async function findPage(context, model, { where, sort, position, limit }) {
+  const keysetCondition = position ? buildKeysetCondition(model, sort, position) : {};
+  const rows = await findRecords(
+    context,
+    model,
+    { [Op.and]: [where, keysetCondition] },
+    {
+      order: [
+        [sort.field, sort.direction],
+        ['id', sort.direction],
+      ],
+      limit: limit + 1,
+    },
+  );
+
+  const records = rows.slice(0, limit);
+  const lastRecord = records.at(-1);
+  const nextPosition =
+    rows.length > limit ? { value: lastRecord[sort.field], id: lastRecord.id } : null;
+  return { records, nextPosition };
+}

@@ -1,0 +1,97 @@
+import { EventEmitter } from 'node:events';
+import { QueryTypes } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+import { markAsPrepared } from '../../../config/preparedStatements.js';
+import {
+  SQLSTATE_DEADLOCK,
+  SQLSTATE_TRANSACTION_ABORTED,
+  SQLSTATE_UNIQUE_VIOLATION,
+} from '../../../errors.js';
+
+/**
+ * The first parameter of every service function.
+ * @typedef {object} Context
+ * @property {string} workspaceId
+ * @property {object} workspace
+ * @property {object | null} member Null when the system acts: a capture, a job or a workflow.
+ * @property {import('sequelize').Transaction} [transaction] Set inside runInTransaction.
+ * @property {boolean} [skipsNotifications] Set by bulk work that would notify for each record.
+ * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.
+ * @property {Date} [editedAt] When the user made the edit. Set inside runInTransaction.
+ */
+
+export const BULK_BATCH_SIZE = 1000;
+
+const MAX_ATTEMPT_COUNT = 3;
+
+// After a unique violation, the next attempt's duplicate check sees the concurrent row.
+const RETRYABLE_SQL_STATES = [SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION];
+
+/** Emits "commit" with the workspace id. */
+export const commitEvents = new EventEmitter();
+
+/**
+ * Calls `callback` with a context that has a transaction. The callback can run again after a
+ * concurrency failure, so its only side effects must be in the database, in one workspace.
+ */
+export async function runInTransaction(context, callback) {
+  const editedAt = context.editedAt ?? new Date();
+
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      const result = await sequelize.transaction((transaction) =>
+        callback({ ...context, editedAt, transaction }),
+      );
+      if (context.workspaceId) {
+        commitEvents.emit('commit', context.workspaceId);
+      }
+      return result;
+    } catch (error) {
+      const isRetryable = RETRYABLE_SQL_STATES.includes(error.parent?.code);
+      if (!isRetryable || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
+/**
+ * Replaces Promise.all for the statements of one transaction, which then share a round trip. A
+ * failed statement also fails each later one, and Promise.all can reject with any of their errors.
+ * This throws the cause, and only when none of `promises` can send a statement after the rollback.
+ */
+export async function awaitStatements(promises) {
+  const results = await Promise.allSettled(promises);
+
+  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+  if (errors.length > 0) {
+    throw errors.find((error) => error.parent?.code !== SQLSTATE_TRANSACTION_ABORTED) ?? errors[0];
+  }
+  return results.map(({ value }) => value);
+}
+
+/** Runs SQL with `$name` parameters and returns its rows. `$workspaceId` is always bound. */
+export function queryRows({ workspaceId, transaction }, sql, parameters = {}) {
+  return sequelize.query(sql, {
+    type: QueryTypes.SELECT,
+    bind: { workspaceId, ...parameters },
+    transaction,
+  });
+}
+
+/**
+ * Like queryRows, but each connection plans `sql` once. Use it for a frequent statement whose best
+ * plan does not depend on its parameters, such as a lookup by key.
+ */
+export function queryPreparedRows(context, sql, parameters) {
+  return queryRows(context, markAsPrepared(sql), parameters);
+}
+
+/** Serializes the workspace's transactions that use `lockName`, until this one ends. */
+export async function acquireWorkspaceLock(context, lockName) {
+  await queryPreparedRows(
+    context,
+    'SELECT pg_advisory_xact_lock(hashtext($workspaceId), hashtext($lockName))',
+    { lockName },
+  );
+}

@@ -1,0 +1,16 @@
+import { SavedView } from '../../../models/SavedView.js';
+import { createSavedView, deleteSavedView, updateSavedView } from './savedViews.js';
+
+export const savedViewEntity = {
+  name: 'saved-views',
+  schemaName: 'SavedView',
+  model: SavedView,
+  permissions: {
+    read: 'leads.read',
+    create: 'leads.read',
+    update: 'leads.read',
+    delete: 'leads.read',
+  },
+  buildVisibilityCondition: (context) => ({ memberId: context.member.id }),
+  operations: { create: createSavedView, update: updateSavedView, delete: deleteSavedView },
+};

@@ -1,0 +1,84 @@
+import { NotFoundError } from '../../../errors.js';
+import { assertPermission } from '../access/permissions.js';
+import { deleteChildRecords } from '../timeline/activities.js';
+import { validateCustomFields } from '../records/customFieldValues.js';
+import { stampFieldEdits } from '../records/fieldEdits.js';
+import { findVisibleRecord } from '../access/visibleRecords.js';
+import { isRecordDeleted } from './changeFeed.js';
+import { addConflictNote } from './conflictNotes.js';
+import { resolveConflicts } from './conflicts.js';
+
+/** Returns the locked record, or null when it was deleted. */
+async function lockTargetRecord(context, entity, id) {
+  const record = await findVisibleRecord(context, entity, id, { lock: true });
+  if (record || (await isRecordDeleted(context, entity, id))) {
+    return record ?? null;
+  }
+  throw new NotFoundError(`${entity.schemaName} "${id}" does not exist or is not visible`);
+}
+
+function assertUpdatePermissions(context, { permissions }, fields) {
+  if (fields.length === 0) {
+    assertPermission(context, permissions.update);
+  }
+  for (const field of fields) {
+    assertPermission(context, permissions.updateByField?.[field] ?? permissions.update);
+  }
+}
+
+async function applyCreate(context, entity, { payload }) {
+  assertPermission(context, entity.permissions.create);
+
+  return { status: 'applied', record: await entity.operations.create(context, payload) };
+}
+
+async function applyUpdate(context, entity, { payload, baseValues = {} }) {
+  const { id, ...values } = payload;
+  assertUpdatePermissions(context, entity, Object.keys(values));
+
+  const storedRecord = await lockTargetRecord(context, entity, id);
+  if (!storedRecord) {
+    throw new NotFoundError(`${entity.schemaName} "${id}" was deleted`, 'RECORD_DELETED');
+  }
+
+  const { changes, repeatedValues, conflicts } = resolveConflicts(
+    context,
+    storedRecord,
+    // A value for a deleted custom field must not count as a conflict.
+    await validateCustomFields(context, entity.model, values),
+    baseValues,
+  );
+  // An edit that repeats the stored value must still outrank an older edit that arrives later.
+  const fieldEdits = stampFieldEdits(context, storedRecord.fieldEdits, repeatedValues);
+  const record = await entity.operations.update(context, { ...storedRecord, fieldEdits }, changes);
+
+  if (conflicts.length === 0) {
+    return { status: 'applied', record };
+  }
+  if (entity.parentType) {
+    await addConflictNote(context, { type: entity.parentType, record }, conflicts);
+  } else if (entity.getConflictParent) {
+    await addConflictNote(context, await entity.getConflictParent(context, record), conflicts);
+  }
+  return { status: 'conflict', record };
+}
+
+async function applyDelete(context, entity, { payload }) {
+  assertPermission(context, entity.permissions.delete);
+
+  const record = await lockTargetRecord(context, entity, payload.id);
+  if (record) {
+    await entity.operations.delete(context, record, payload);
+  }
+  if (record && entity.parentType) {
+    await deleteChildRecords(context, { type: entity.parentType, record });
+  }
+  return { status: 'applied', record: null };
+}
+
+const APPLY_FUNCTION_BY_OP = { create: applyCreate, update: applyUpdate, delete: applyDelete };
+
+/** @returns {Promise<{ status: 'applied' | 'conflict', record: object | null }>} */
+export function applyOperation(context, entity, item) {
+  return APPLY_FUNCTION_BY_OP[item.op](context, entity, item);
+}

@@ -1,0 +1,39 @@
+import { ValidationError } from '../../../errors.js';
+import { notifyMember } from '../notifications/notifications.js';
+import { findEntityByParentType } from '../records/entityRegistry.js';
+import { truncateName } from '../records/normalization.js';
+import { findVisibleRecords } from '../access/visibleRecords.js';
+import { getAssignableMember } from '../workspaces/memberLookup.js';
+
+/** A task follows its parent's visibility, so an assignee without access would never see it. */
+export async function assertAssigneeCanReadParent(context, { assigneeId, parentType, parentId }) {
+  const entity = findEntityByParentType(parentType);
+  const member = await getAssignableMember(
+    context,
+    assigneeId,
+    entity.permissions.read,
+    'assigneeId',
+  );
+
+  const visibleParents = await findVisibleRecords({ ...context, member }, entity, { id: parentId });
+  if (visibleParents.length === 0) {
+    throw new ValidationError(
+      'MEMBER_NOT_ASSIGNABLE',
+      'assigneeId',
+      `Member "${assigneeId}" cannot read ${parentType} "${parentId}"`,
+    );
+  }
+}
+
+export function notifyTaskAssignee(context, task) {
+  return notifyMember(context, task.assigneeId, {
+    kind: 'task_assigned',
+    title: truncateName(task.body),
+    parentType: task.parentType,
+    parentId: task.parentId,
+  });
+}
+
+export function isOwnTask({ member }, activity) {
+  return activity.kind === 'task' && activity.assigneeId === member?.id;
+}

@@ -1,0 +1,56 @@
+import { ConflictError } from '../../../errors.js';
+import { Contact } from '../../../models/Contact.js';
+import { Opportunity } from '../../../models/Opportunity.js';
+import { Ticket } from '../../../models/Ticket.js';
+import { normalizeValues } from '../../core/records/normalization.js';
+import {
+  countRecords,
+  deleteRecords,
+  findRecordByEmail,
+  insertRecord,
+  pickChangedValues,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+
+async function assertEmailUnused(context, { id, email }) {
+  const existingContact = await findRecordByEmail(context, Contact, email);
+  if (existingContact && existingContact.id !== id) {
+    const message = `A contact with email "${email}" already exists`;
+    throw new ConflictError('DUPLICATE_CONTACT', message, [
+      { field: 'email', message, recordId: existingContact.id },
+    ]);
+  }
+}
+
+export async function createContact(context, input) {
+  const values = normalizeValues(input);
+  await assertEmailUnused(context, values);
+
+  return insertRecord(context, Contact, values);
+}
+
+/** Returns the locked contact that has `values.email`, unchanged, or creates one. */
+export async function findOrCreateContact(context, input) {
+  const values = normalizeValues(input);
+  const existingContact = await findRecordByEmail(context, Contact, values.email, { lock: true });
+  return existingContact ?? insertRecord(context, Contact, values);
+}
+
+export async function updateContact(context, contact, input) {
+  const changes = pickChangedValues(contact, normalizeValues(input));
+  await assertEmailUnused(context, { id: contact.id, email: changes.email });
+
+  return saveRecordChanges(context, Contact, contact, changes);
+}
+
+export async function deleteContact(context, contact) {
+  const opportunityCount = await countRecords(context, Opportunity, { contactId: contact.id });
+  const ticketCount = await countRecords(context, Ticket, { contactId: contact.id });
+  if (opportunityCount + ticketCount > 0) {
+    throw new ConflictError(
+      'CONTACT_IN_USE',
+      `Contact "${contact.id}" has ${opportunityCount} opportunities and ${ticketCount} tickets`,
+    );
+  }
+  await deleteRecords(context, Contact, { id: contact.id });
+}

@@ -1,0 +1,40 @@
+import { ApiError, ValidationError } from '../../../errors.js';
+
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 50 * MEBIBYTE;
+export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
+export const MAX_ROW_COUNT = 250_000;
+export const MAX_COLUMN_COUNT = 1000;
+export const MAX_CELL_COUNT = 50_000_000;
+export const MAX_ROW_LENGTH = 1_000_000;
+
+// Excel can save every row of a sheet, however many are empty.
+export const MAX_EMPTY_ROW_COUNT = 1_048_576;
+
+/** The header, and the start of the footer, are sought in this many rows at each end. */
+export const MARGIN_ROW_COUNT = 50;
+
+export function buildLimitError(code, message) {
+  return new ApiError(413, code, message, [{ field: 'file', message }]);
+}
+
+export function buildUnsupportedFileError() {
+  return new ValidationError(
+    'UNSUPPORTED_FILE',
+    'file',
+    'file must be CSV text, or an XLSX workbook without a password',
+  );
+}
+
+export function assertRowCountAllowed(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw buildLimitError('TOO_MANY_ROWS', `file must have at most ${MAX_ROW_COUNT} rows`);
+  }
+}
+
+export function assertColumnCountAllowed(columnCount) {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw buildLimitError('TOO_MANY_COLUMNS', `file must have at most ${MAX_COLUMN_COUNT} columns`);
+  }
+}

@@ -1,0 +1,68 @@
+import { removeTextPrefix } from '../../core/text/spreadsheetText.js';
+import { assertColumnCountAllowed, MARGIN_ROW_COUNT } from './fileLimits.js';
+
+/**
+ * @typedef {object} Row
+ * @property {number} rowNumber As a spreadsheet numbers it, from 1.
+ * @property {(string | number)[]} cells Without trailing blanks. Only XLSX has number cells.
+ */
+
+const INVISIBLE_CHARACTER_PATTERN = /[\0\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
+
+const NO_BREAK_SPACE_PATTERN = /[\u00A0\u202F]/g;
+const DIVIDER_PATTERN = /^[-=_*`]{3,}$/;
+
+// Some tools write ="0123" so that a spreadsheet keeps the leading zero.
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+
+// Most cells are Latin text that normalizing would not change, and this test is much faster.
+const PLAIN_TEXT_PATTERN = /^(?![ '=])[ -~\u00A1-\u024F]*(?<! )$/;
+
+function normalizeCell(value) {
+  if (typeof value === 'number' || (typeof value === 'string' && PLAIN_TEXT_PATTERN.test(value))) {
+    return value;
+  }
+  if (value instanceof Date) {
+    return value.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  }
+
+  const text = String(value ?? '')
+    .toWellFormed()
+    .normalize()
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(NO_BREAK_SPACE_PATTERN, ' ')
+    .trim();
+  return removeTextPrefix(text.replace(TEXT_FORMULA_PATTERN, '$1'));
+}
+
+/** @returns {Row} An empty row or a divider line has no cells. */
+export function buildRow(rowNumber, values) {
+  const allCells = values.map(normalizeCell);
+  const cells = allCells.slice(0, allCells.findLastIndex((cell) => cell !== '') + 1);
+  assertColumnCountAllowed(cells.length);
+  return { rowNumber, cells: cells.every((cell) => DIVIDER_PATTERN.test(cell)) ? [] : cells };
+}
+
+export function listFilledCells(row) {
+  return row.cells.filter((cell) => cell !== '');
+}
+
+export function* generateChunks(rows, chunkRowCount) {
+  let chunkRows = [];
+  for (const row of rows) {
+    chunkRows.push(row);
+    if (chunkRows.length === chunkRowCount) {
+      yield chunkRows;
+      chunkRows = [];
+    }
+  }
+  if (chunkRows.length > 0) {
+    yield chunkRows;
+  }
+}
+
+/** Returns the rows in which the header is sought. */
+export function takeFirstRows(rows) {
+  const [firstRows = []] = generateChunks(rows, MARGIN_ROW_COUNT);
+  return firstRows;
+}

@@ -1,0 +1,75 @@
+import { SPELLINGS_BY_LEAD_FIELD } from '../../sales/capture/formFields.js';
+
+// A spelling is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
+// the spellings of web forms with those of other products' exports and of European languages.
+
+function splitWords(text) {
+  return text.trim().split(/\s+/);
+}
+
+function extendFormSpellings(leadField, text) {
+  return [...SPELLINGS_BY_LEAD_FIELD[leadField], ...splitWords(text)];
+}
+
+const firstName = extendFormSpellings('firstName', 'vorname prenom voornaam');
+const lastName = extendFormSpellings(
+  'lastName',
+  'nachname nomdefamille apellido apellidos achternaam cognome',
+);
+const fullName = extendFormSpellings(
+  'fullName',
+  'displayname contact contactperson customer customername leadname nom nombre naam nome',
+);
+const email = extendFormSpellings(
+  'email',
+  `emailvalue emailwork emailhome emailother emailid primaryemail personalemail contactemail
+  emailadresse adresseemail courriel correo correoelectronico`,
+);
+const phone = extendFormSpellings(
+  'phone',
+  `phonevalue phonework phonehome phonemobile phoneother phoneno businessphone homephone otherphone
+  primaryphone contactphone cell cellphone mobilenumber mobilephonenumber workphonenumber
+  telephonenumber telefon telefonnummer telefono telefoon`,
+);
+const company = extendFormSpellings(
+  'company',
+  `associatedcompany companyaccount accountname organizationname organisationname firma
+  unternehmen societe entreprise empresa bedrijf azienda`,
+);
+const owner = splitWords(
+  'owner ownername owneremail assignedto leadowner contactowner dealowner opportunityowner',
+);
+const tags = splitWords('tags tag labels label groupmembership categories');
+
+/** The standard fields that each entity can import, with the headers that suggest them. */
+export const SPELLINGS_BY_ENTITY = {
+  leads: {
+    firstName,
+    lastName,
+    fullName,
+    email,
+    phone,
+    company,
+    status: splitWords('status leadstatus'),
+    disqualifyReason: splitWords('disqualifyreason disqualifiedreason unqualifiedreason'),
+    owner,
+    tags,
+  },
+  contacts: { name: fullName, firstName, lastName, email, phone, company },
+  opportunities: {
+    title: splitWords('title name deal dealname dealtitle opportunity opportunityname'),
+    amount: splitWords('amount value dealamount dealvalue dealsize'),
+    stage: splitWords('stage stagename dealstage salesstage'),
+    status: splitWords('status dealstatus'),
+    closeDate: splitWords('closedate closingdate expectedclose expectedclosedate'),
+    lostReason: splitWords('lostreason closedlostreason lossreason'),
+    owner,
+    tags,
+    contactName: splitWords(
+      'contact contactname contactperson personname primarycontact associatedcontact customer',
+    ),
+    email,
+    phone,
+    company,
+  },
+};

@@ -1,0 +1,16 @@
+import { addTimelineEvents } from '../../core/timeline/activities.js';
+import { formatFields } from '../../sales/capture/formFields.js';
+
+const MAX_NOTE_LENGTH = 100_000;
+
+/** Keeps the mapped values that no field could hold, such as a second phone number. */
+export function addUnusedValueNotes(context, parentType, fileName, createdResults) {
+  const events = createdResults
+    .filter(({ entry }) => entry.unusedValues.length > 0)
+    .map(({ entry, record }) => ({
+      record,
+      event: { type: 'record_imported', fileName },
+      body: formatFields(entry.unusedValues).slice(0, MAX_NOTE_LENGTH).toWellFormed(),
+    }));
+  return addTimelineEvents(context, parentType, events);
+}

@@ -1,0 +1,108 @@
+import { isTransientDatabaseError } from '../../../errors.js';
+import { Import } from '../../../models/Import.js';
+import { ImportChunk } from '../../../models/ImportChunk.js';
+import { notifyMember } from '../../core/notifications/notifications.js';
+import {
+  countRecords,
+  deleteRecords,
+  findRecord,
+  updateRecords,
+} from '../../core/records/recordStore.js';
+import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { importRemainingRows } from './batchScheduling.js';
+import { undoNextBatch } from './importUndo.js';
+
+const RECORD_NOUN_BY_ENTITY = { leads: 'lead', opportunities: 'deal' };
+
+export function findActiveImports() {
+  return Import.findAll({
+    attributes: ['id', 'workspaceId'],
+    where: { state: ['running', 'undoing'] },
+    raw: true,
+  });
+}
+
+async function notifyOwners(context, { id: importId, entity, fileName }) {
+  const ownerCounts = await queryRows(
+    context,
+    `SELECT owner_id AS "ownerId", count(*)::integer AS "recordCount" FROM import_rows
+     WHERE workspace_id = $workspaceId AND import_id = $importId AND owner_id IS NOT NULL
+     GROUP BY owner_id`,
+    { importId },
+  );
+
+  for (const { ownerId, recordCount } of ownerCounts) {
+    const noun = RECORD_NOUN_BY_ENTITY[entity] + (recordCount === 1 ? '' : 's');
+    await notifyMember(context, ownerId, {
+      kind: `${entity}_imported`,
+      title: `${recordCount.toLocaleString('en-US')} ${noun} from ${fileName}`,
+    });
+  }
+}
+
+/** The lock serializes two jobs for one import. Returns null for another state. */
+function lockImportInState(context, id, state) {
+  return findRecord(context, Import, { id, state }, { lock: true });
+}
+
+/** An import with rows left stays running, and the sweep enqueues it again. */
+async function completeImport(context, id) {
+  const importRecord = await lockImportInState(context, id, 'running');
+  if (!importRecord || (await countRecords(context, ImportChunk, { importId: id })) > 0) {
+    return;
+  }
+  await notifyOwners(context, importRecord);
+  await updateRecords(context, Import, { id }, { state: 'completed', finishedAt: new Date() });
+}
+
+/** Returns whether batches remain. */
+async function advanceUndo(context, id) {
+  const importRecord = await lockImportInState(context, id, 'undoing');
+  if (!importRecord) {
+    return false;
+  }
+  if (await undoNextBatch(context, importRecord)) {
+    return true;
+  }
+  await deleteRecords(context, ImportChunk, { importId: id });
+  await updateRecords(context, Import, { id }, { state: 'undone' });
+  return false;
+}
+
+async function processImport(systemContext, id) {
+  const importRecord = await findRecord(systemContext, Import, { id });
+
+  if (importRecord?.state === 'running') {
+    await importRemainingRows(systemContext, importRecord);
+    await runInTransaction(systemContext, (context) => completeImport(context, id));
+  }
+
+  let isUndoing = importRecord?.state === 'undoing';
+  while (isUndoing) {
+    isUndoing = await runInTransaction(systemContext, (context) => advanceUndo(context, id));
+  }
+}
+
+/** Each batch commits with its progress, so the job can stop at any point and run again. */
+export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
+  const context = await findSystemContext(workspaceId);
+  if (!context) {
+    return;
+  }
+
+  try {
+    await processImport(context, id);
+  } catch (error) {
+    // After a database outage the import stays running, and the sweep enqueues it again.
+    if (remainingAttemptCount <= 0 && !isTransientDatabaseError(error)) {
+      await updateRecords(
+        context,
+        Import,
+        { id, state: 'running' },
+        { state: 'failed', finishedAt: new Date() },
+      );
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,161 @@
+import { ValidationError } from '../../../errors.js';
+import { hasPermission } from '../../core/access/permissions.js';
+import { listCustomFields } from '../../core/customFields/customFields.js';
+import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
+import { getCustomFieldHeader } from '../exports/exportColumns.js';
+import { listHeaderSpellings } from '../importFiles/headers.js';
+import { toComparableText } from '../../core/records/normalization.js';
+import { SPELLINGS_BY_ENTITY } from './headerSpellings.js';
+
+const TYPE_BY_FIELD = { amount: 'number', closeDate: 'date' };
+const PERSON_IDENTIFYING_FIELDS = [
+  'name',
+  'fullName',
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'company',
+];
+
+/** Lists the fields that a column can be mapped to. A custom field comes with its definition. */
+export async function listImportFields(context, entityName) {
+  const identifyingFields = entityName === 'opportunities' ? ['title'] : PERSON_IDENTIFYING_FIELDS;
+  const standardFields = Object.keys(SPELLINGS_BY_ENTITY[entityName])
+    .filter((field) => field !== 'owner' || hasPermission(context, `${entityName}.assign`))
+    .map((field) => ({
+      field,
+      type: TYPE_BY_FIELD[field] ?? 'text',
+      isIdentifying: identifyingFields.includes(field),
+    }));
+
+  const customFields = await listCustomFields(context, entityName);
+  return [
+    ...standardFields,
+    ...customFields.map((customField) => ({
+      ...customField,
+      field: getCustomFieldPath(customField),
+      isIdentifying: false,
+    })),
+  ];
+}
+
+/** Covers every entity, so that a header row is found in a file of another kind of record too. */
+export function listKnownSpellings(fields) {
+  const standardSpellings = Object.values(SPELLINGS_BY_ENTITY).flatMap(Object.values).flat();
+  const customSpellings = fields.flatMap(({ name }) => (name ? listHeaderSpellings(name) : []));
+  return new Set([...standardSpellings, ...customSpellings].filter(Boolean));
+}
+
+function toComparableHeader(header) {
+  return toComparableText(header).replace(/[\s_?:*-]/g, '');
+}
+
+function suggestField(entityName, fields, columnName) {
+  const customField = fields.find(
+    (candidate) =>
+      candidate.name &&
+      toComparableHeader(getCustomFieldHeader(candidate)) === toComparableHeader(columnName),
+  );
+  const standardFields = listHeaderSpellings(columnName).map((spelling) =>
+    fields.find(({ field }) => SPELLINGS_BY_ENTITY[entityName][field]?.includes(spelling)),
+  );
+  return [customField, ...standardFields].find(Boolean)?.field ?? null;
+}
+
+/** Finds the first column whose preview has only phone numbers in international format. */
+async function findPhoneColumn({ columns, preview }) {
+  // Loaded on first use, to keep start-up short.
+  const { isValidPhoneNumber } = await import('libphonenumber-js');
+
+  return columns.find((_column, index) => {
+    const cells = preview.map((row) => row[index]).filter(Boolean);
+    return cells.length > 0 && cells.every((cell) => isValidPhoneNumber(cell));
+  });
+}
+
+export async function suggestMapping(entityName, fields, parsedFile) {
+  const mapping = Object.fromEntries(
+    parsedFile.columns.map(({ name }) => [name, suggestField(entityName, fields, name)]),
+  );
+
+  // A form's export has its questions as headers, so only the values identify the phone column.
+  const isPhoneUnmapped =
+    fields.some(({ field }) => field === 'phone') && !Object.values(mapping).includes('phone');
+  const phoneColumn = isPhoneUnmapped && (await findPhoneColumn(parsedFile));
+  if (phoneColumn) {
+    mapping[phoneColumn.name] ??= 'phone';
+  }
+  return mapping;
+}
+
+/** Lists each mapped column with its `index` and its `target` field, while that field exists. */
+export function listMappedColumns({ columns, mapping }, fields) {
+  return columns
+    .map((column, index) => ({
+      ...column,
+      index,
+      target: fields.find(({ field }) => field === mapping[column.name]),
+    }))
+    .filter((column) => column.target);
+}
+
+/** Returns the columns with the user's answers in place of the inferred formats. */
+export function applyFormatAnswers(columns, { dateOrders = {}, decimalSeparators = {} }) {
+  return columns.map((column) => ({
+    ...column,
+    dateOrder: dateOrders[column.name] ?? column.dateOrder,
+    decimalSeparator: decimalSeparators[column.name] ?? column.decimalSeparator,
+  }));
+}
+
+function assertFormatKnown({
+  name,
+  target,
+  dateOrder,
+  ambiguousDate,
+  decimalSeparator,
+  ambiguousNumber,
+}) {
+  if (target.type === 'date' && ambiguousDate && !dateOrder) {
+    throw new ValidationError(
+      'DATE_ORDER_REQUIRED',
+      name,
+      `dateOrders must have column "${name}", because "${ambiguousDate.text}" is ambiguous`,
+    );
+  }
+  if (target.type === 'number' && ambiguousNumber && !decimalSeparator) {
+    throw new ValidationError(
+      'DECIMAL_SEPARATOR_REQUIRED',
+      name,
+      `decimalSeparators must have column "${name}", because "${ambiguousNumber.text}" is ambiguous`,
+    );
+  }
+}
+
+export function assertMappingValid({ columns, mapping }, fields) {
+  const mappedColumns = listMappedColumns({ columns, mapping }, fields);
+  const mappedNames = new Set(mappedColumns.map((column) => column.name));
+
+  for (const [columnName, field] of Object.entries(mapping)) {
+    if (field && !mappedNames.has(columnName)) {
+      throw new ValidationError(
+        'INVALID_MAPPING',
+        'mapping',
+        `mapping has an unknown column or field: "${columnName}" to "${field}"`,
+      );
+    }
+  }
+
+  if (!mappedColumns.some((column) => column.target.isIdentifying)) {
+    const identifyingFields = fields
+      .filter((field) => field.isIdentifying)
+      .map(({ field }) => field);
+    throw new ValidationError(
+      'REQUIRED_FIELD_NOT_MAPPED',
+      'mapping',
+      `mapping must have a column for one of: ${identifyingFields.join(', ')}`,
+    );
+  }
+  mappedColumns.forEach(assertFormatKnown);
+}

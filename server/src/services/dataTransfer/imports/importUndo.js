@@ -1,0 +1,94 @@
+import { Op } from 'sequelize';
+import { Import } from '../../../models/Import.js';
+import { ImportRow } from '../../../models/ImportRow.js';
+import { Notification } from '../../../models/Notification.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
+import { deleteRecords, findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
+
+// Workflows and rescoring edit without a member, so they do not keep a record.
+const UNEDITED_CONDITION = `
+  NOT jsonb_path_exists(target.field_edits, '$.*.byMemberId ? (@ != null)')
+  AND NOT EXISTS (
+    SELECT 1 FROM activities
+    WHERE workspace_id = $workspaceId AND parent_id = target.id
+      AND (by_member_id IS NOT NULL OR field_edits <> '{}' OR kind = 'email'
+        OR event ->> 'type' = 'lead_captured')
+  )`;
+
+const UNUSED_CONTACT_CONDITION = `
+  NOT EXISTS (SELECT 1 FROM opportunities WHERE workspace_id = $workspaceId AND contact_id = target.id)
+  AND NOT EXISTS (SELECT 1 FROM tickets WHERE workspace_id = $workspaceId AND contact_id = target.id)`;
+
+/** Deletes the records among `ids` that nobody has worked on, and counts both kinds. */
+async function deleteUneditedRecords(context, entityName, ids) {
+  const { model } = findEntity(entityName);
+  // After the lock, the next statement sees every edit and activity that was being written.
+  const storedRecords = await findRecords(
+    context,
+    model,
+    { id: ids },
+    { attributes: ['id'], lock: true },
+  );
+
+  const conditions =
+    entityName === 'contacts'
+      ? [UNEDITED_CONDITION, UNUSED_CONTACT_CONDITION]
+      : [UNEDITED_CONDITION];
+  const deletedRecords = await queryRows(
+    context,
+    `DELETE FROM ${model.tableName} AS target
+     WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[]) AND ${conditions.join(' AND ')}
+     RETURNING id`,
+    { ids },
+  );
+  await deleteRecords(context, Notification, { parentId: deletedRecords.map(({ id }) => id) });
+
+  return {
+    deletedCount: deletedRecords.length,
+    keptCount: storedRecords.length - deletedRecords.length,
+  };
+}
+
+/**
+ * Undoes the next rows of a locked import, and returns false when none were left. It goes from the
+ * last row up, so that a contact is reached after every imported opportunity that uses it.
+ */
+export async function undoNextBatch(context, importRecord) {
+  const { id: importId, entity, lastUndoneRowNumber } = importRecord;
+  const remainingCondition = lastUndoneRowNumber
+    ? { rowNumber: { [Op.lt]: lastUndoneRowNumber } }
+    : {};
+  const rows = await findRecords(
+    context,
+    ImportRow,
+    { importId, outcome: 'created', ...remainingCondition },
+    { order: [['rowNumber', 'DESC']], limit: BULK_BATCH_SIZE },
+  );
+  if (rows.length === 0) {
+    return false;
+  }
+
+  const { deletedCount, keptCount } = await deleteUneditedRecords(
+    context,
+    entity,
+    rows.map((row) => row.recordId),
+  );
+  await deleteUneditedRecords(
+    context,
+    'contacts',
+    rows.flatMap((row) => row.createdContactId ?? []),
+  );
+
+  await updateRecords(
+    context,
+    Import,
+    { id: importId },
+    {
+      undoneCount: importRecord.undoneCount + deletedCount,
+      keptCount: importRecord.keptCount + keptCount,
+      lastUndoneRowNumber: rows.at(-1).rowNumber,
+    },
+  );
+  return true;
+}

@@ -1,0 +1,214 @@
+import { subHours } from 'date-fns/subHours';
+import { pick, Semaphore } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { ConflictError, NotFoundError, ValidationError } from '../../../errors.js';
+import { Import } from '../../../models/Import.js';
+import { ImportChunk } from '../../../models/ImportChunk.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { assertPermission, hasPermission } from '../../core/access/permissions.js';
+import { parseImportFile } from '../importFiles/parseImportFile.js';
+import { assertMatchesSchema, listSchemaProperties } from '../../core/records/contractSchemas.js';
+import { truncateName } from '../../core/records/normalization.js';
+import {
+  decodeCursor,
+  encodeCursor,
+  findPage,
+  NEWEST_FIRST,
+} from '../../core/records/pagination.js';
+import {
+  findRecord,
+  generateRecordId,
+  insertRecord,
+  insertRecords,
+  updateRecords,
+} from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import {
+  applyFormatAnswers,
+  assertMappingValid,
+  listImportFields,
+  listKnownSpellings,
+  suggestMapping,
+} from './importMapping.js';
+
+export const IMPORT_QUEUE_NAME = 'imports';
+
+const DRAFT_TTL_HOURS = 24;
+
+// Each upload that is being read holds a thread and a database connection.
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+
+const uploadSemaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
+
+function pickSchemaFields(schemaName, values) {
+  return pick(values, listSchemaProperties(schemaName));
+}
+
+async function serializeImport(context, importRecord) {
+  const fields = await listImportFields(context, importRecord.entity);
+  return {
+    ...pickSchemaFields('Import', addProcessedCount(importRecord)),
+    columns: importRecord.columns.map((column) => pickSchemaFields('ImportColumn', column)),
+    fields: fields.map((field) => pickSchemaFields('ImportField', field)),
+  };
+}
+
+function addProcessedCount(importRecord) {
+  const { createdCount, duplicateCount, rejectedCount } = importRecord;
+  return { ...importRecord, processedCount: createdCount + duplicateCount + rejectedCount };
+}
+
+/** A member who may import only leads sees only their own imports. */
+function buildVisibilityCondition(context) {
+  assertPermission(context, 'leads.import');
+  return hasPermission(context, 'records.import')
+    ? {}
+    : { memberId: context.member.id, entity: 'leads' };
+}
+
+export async function getVisibleImport(context, id, options) {
+  const importRecord = await findRecord(
+    context,
+    Import,
+    { ...buildVisibilityCondition(context), id },
+    options,
+  );
+  if (!importRecord) {
+    throw new NotFoundError(`Import "${id}" does not exist or is not visible`);
+  }
+  return importRecord;
+}
+
+export async function getImport(context, id) {
+  return serializeImport(context, await getVisibleImport(context, id));
+}
+
+export async function listImports(context, { limit, cursor }) {
+  const { records, nextPosition } = await findPage(context, Import, {
+    where: { ...buildVisibilityCondition(context), state: { [Op.ne]: 'draft' } },
+    sort: NEWEST_FIRST,
+    position: decodeCursor(cursor),
+    limit,
+  });
+  return {
+    data: records.map((record) => pickSchemaFields('ImportSummary', addProcessedCount(record))),
+    meta: { nextCursor: nextPosition && encodeCursor(nextPosition) },
+  };
+}
+
+async function insertDraft(context, { entity, encoding, fileName, content }) {
+  const importId = generateRecordId();
+  const fields = await listImportFields(context, entity);
+
+  const parsedFile = await parseImportFile(
+    content,
+    { knownSpellings: listKnownSpellings(fields), encoding },
+    (chunks) =>
+      insertRecords(
+        context,
+        ImportChunk,
+        chunks.map((chunk) => ({ ...chunk, importId })),
+      ),
+  );
+  const draft = await insertRecord(context, Import, {
+    ...parsedFile,
+    id: importId,
+    entity,
+    encoding,
+    fileName: truncateName(fileName),
+    memberId: context.member.id,
+    mapping: await suggestMapping(entity, fields, parsedFile),
+  });
+  return serializeImport(context, draft);
+}
+
+/** @param {{ entity: string, encoding?: string, fileName: string, content: Buffer }} upload */
+export async function createImport(requestContext, upload) {
+  const { entity, encoding, fileName } = upload;
+  assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
+  assertPermission(requestContext, entity === 'leads' ? 'leads.import' : 'records.import');
+
+  await uploadSemaphore.acquire();
+  try {
+    return await runInTransaction(requestContext, (context) => insertDraft(context, upload));
+  } finally {
+    uploadSemaphore.release();
+  }
+}
+
+/** A Western European reading needs no confirmation, because most such files have it. */
+function assertEncodingKnown({ encoding, textReadings }) {
+  if (!encoding && textReadings.length > 0 && textReadings[0].encoding !== 'windows-1252') {
+    const choices = textReadings.map((reading) => `${reading.encoding} ("${reading.text}")`);
+    throw new ValidationError(
+      'ENCODING_REQUIRED',
+      'encoding',
+      `file must be uploaded again with encoding, because it can be ${choices.join(' or ')}`,
+    );
+  }
+}
+
+async function validateOptions(context, draft, options) {
+  const tag = options.tag?.trim() || null;
+  if (tag && draft.entity === 'contacts') {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'tag',
+      'tag is not supported for entity "contacts"',
+    );
+  }
+
+  const mapping = options.mapping ?? draft.mapping;
+  const columns = applyFormatAnswers(draft.columns, options);
+  assertMappingValid({ columns, mapping }, await listImportFields(context, draft.entity));
+  return { mapping, columns, tag, runWorkflows: options.runWorkflows ?? false };
+}
+
+async function saveAndEnqueue(context, { id }, changes) {
+  const [importRecord] = await updateRecords(context, Import, { id }, changes);
+  // The job of the previous state can still be active, and the queue would ignore its id.
+  enqueueJobAfterCommit(context, IMPORT_QUEUE_NAME, importRecord, {
+    jobId: changes.state === 'undoing' ? `undo-${id}` : id,
+  });
+  return serializeImport(context, importRecord);
+}
+
+/** Repeating the request changes nothing, so a client can retry after a lost response. */
+export function startImport(requestContext, id, options) {
+  return runInTransaction(requestContext, async (context) => {
+    const importRecord = await getVisibleImport(context, id, { lock: true });
+
+    if (importRecord.state === 'draft') {
+      assertEncodingKnown(importRecord);
+      const values = await validateOptions(context, importRecord, options);
+      return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
+    }
+    if (importRecord.state === 'failed') {
+      return saveAndEnqueue(context, importRecord, { state: 'running', finishedAt: null });
+    }
+    return serializeImport(context, importRecord);
+  });
+}
+
+export function undoImport(requestContext, id) {
+  return runInTransaction(requestContext, async (context) => {
+    const importRecord = await getVisibleImport(context, id, { lock: true });
+
+    if (['draft', 'running'].includes(importRecord.state)) {
+      throw new ConflictError(
+        'IMPORT_NOT_FINISHED',
+        `import.state must be "completed" or "failed", received "${importRecord.state}"`,
+      );
+    }
+    if (['undoing', 'undone'].includes(importRecord.state)) {
+      return serializeImport(context, importRecord);
+    }
+    return saveAndEnqueue(context, importRecord, { state: 'undoing' });
+  });
+}
+
+export async function deleteExpiredDrafts() {
+  await Import.destroy({
+    where: { state: 'draft', createdAt: { [Op.lt]: subHours(new Date(), DRAFT_TTL_HOURS) } },
+  });
+}

@@ -1,0 +1,52 @@
+import { toComparableText } from '../../core/records/normalization.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { addWarning } from './rowEntries.js';
+
+/** Returns the one member whose email or name is in the row's owner cell; otherwise warns. */
+export function matchOwner(entry, members) {
+  if (!entry.values.owner) {
+    return undefined;
+  }
+
+  const ownerText = toComparableText(entry.values.owner);
+  const matchingMembers = members.filter(({ email, displayName }) =>
+    [email, displayName].map(toComparableText).includes(ownerText),
+  );
+  if (matchingMembers.length !== 1) {
+    addWarning(entry, 'UNKNOWN_OWNER', 'owner');
+    return undefined;
+  }
+  return matchingMembers[0];
+}
+
+/**
+ * Returns, for each new record, the id of the stored or earlier record that it duplicates, else
+ * its own id.
+ * @param {{ matchKey: string | null, storedId: string | null }[]} matches One for each record.
+ */
+export function resolveDuplicateIds(records, matches) {
+  const idsByMatchKey = new Map();
+
+  return matches.map(({ matchKey, storedId }, index) => {
+    const id = storedId ?? idsByMatchKey.get(matchKey) ?? records[index].id;
+    if (matchKey !== null) {
+      idsByMatchKey.set(matchKey, id);
+    }
+    return id;
+  });
+}
+
+/** The bulk form of findRecordByEmail. PostgreSQL folds the case, as its unique index does. */
+export async function matchByEmail(context, model, records) {
+  const matches = await queryRows(
+    context,
+    `SELECT lower(input.email) AS "matchKey", (
+       SELECT id FROM ${model.tableName}
+       WHERE workspace_id = $workspaceId AND lower(email) = lower(input.email)
+     ) AS "storedId"
+     FROM unnest($emails::text[]) WITH ORDINALITY AS input (email, position)
+     ORDER BY position`,
+    { emails: records.map((record) => record.email) },
+  );
+  return resolveDuplicateIds(records, matches);
+}

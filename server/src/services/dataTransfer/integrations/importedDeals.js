@@ -1,0 +1,83 @@
+import { addDays } from 'date-fns/addDays';
+import { isNil, omitBy } from 'es-toolkit';
+import { ValidationError } from '../../../errors.js';
+import { updateOpportunity } from '../../sales/opportunities/opportunities.js';
+import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
+import { toShortText } from '../../vendors/client/vendorText.js';
+import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
+import { findDealContactId, findOrCreateCompanyContactId } from './dealContacts.js';
+
+const DEFAULT_DAYS_TO_CLOSE = 30;
+
+export function getDealCurrency({ sync }, vendorRecord) {
+  return vendorRecord.currency || sync.account.currency;
+}
+
+function assertWorkspaceCurrency({ workspace }, currency) {
+  if (currency !== workspace.currency) {
+    throw new ValidationError(
+      'CURRENCY_MISMATCH',
+      'currency',
+      `currency must be "${workspace.currency}", received "${currency}"`,
+    );
+  }
+}
+
+function buildDefaultLostReason({ sync }) {
+  return `Lost in ${sync.vendor.name}`;
+}
+
+/** Leaves out each value that the vendor does not have, so that it does not replace Tercet's. */
+export async function buildDealValues(context, vendorRecord) {
+  const { externalStageId, closesAt, closeDate } = vendorRecord;
+  assertWorkspaceCurrency(context, getDealCurrency(context, vendorRecord));
+
+  const isDealStage = (stage) => stage.externalId === externalStageId;
+  const status = vendorRecord.status ?? context.sync.vendorStages.find(isDealStage)?.status;
+  const lostReason = status === 'lost' ? toShortText(vendorRecord.lostReason) : '';
+  const values = omitBy(
+    {
+      title: toShortText(vendorRecord.title),
+      amount: Number(vendorRecord.amount ?? 0).toFixed(2),
+      closeDate: closesAt ? getWorkspaceDate(context.workspace, new Date(closesAt)) : closeDate,
+      stageId: context.sync.stageMappings.find(isDealStage)?.stageId,
+      status,
+      lostReason: lostReason || null,
+      contactId: await findDealContactId(context, vendorRecord),
+    },
+    isNil,
+  );
+  assertMatchesSchema('OpportunityFields', values);
+  return values;
+}
+
+export async function buildDealDefaults(context, vendorRecord, { status = 'open', contactId }) {
+  const { stages, memberIdByOwnerId } = context.sync;
+  const isOpen = status === 'open';
+  const closesAt = isOpen ? addDays(new Date(), DEFAULT_DAYS_TO_CLOSE) : context.editedAt;
+
+  return {
+    contactId: contactId ?? (await findOrCreateCompanyContactId(context, vendorRecord)),
+    stageId: stages.at(isOpen ? 0 : -1).id,
+    closeDate: getWorkspaceDate(context.workspace, closesAt),
+    lostReason: status === 'lost' ? buildDefaultLostReason(context) : null,
+    ownerId: memberIdByOwnerId.get(vendorRecord.externalOwnerId) ?? null,
+  };
+}
+
+export async function updateImportedDeal(
+  context,
+  opportunity,
+  { closeDate, lostReason, ...changes },
+) {
+  const isLost = (changes.status ?? opportunity.status) === 'lost';
+  const savedOpportunity = await updateOpportunity(context, opportunity, {
+    ...changes,
+    lostReason: isLost
+      ? (lostReason ?? opportunity.lostReason ?? buildDefaultLostReason(context))
+      : null,
+  });
+
+  // Closing a deal sets its close date to the day of the edit, so the vendor's date follows it.
+  return closeDate ? updateOpportunity(context, savedOpportunity, { closeDate }) : savedOpportunity;
+}

@@ -1,0 +1,88 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { chunk, union } from 'es-toolkit';
+import { queryRows } from '../../core/records/transactions.js';
+import { OVERLAP_MINUTES } from './collectionImport.js';
+import { RECORD_TYPES } from './recordTypes.js';
+import { buildProgress, commitSyncState } from './syncState.js';
+import { writeBatch } from './writeBatches.js';
+import { planWrites } from './writePlans.js';
+
+/**
+ * Lists the records that changed since their last write-back, and Tercet's own records that were
+ * created or edited since the switch was turned on. An interrupted create is repeated only after
+ * the imports have had time to find its result.
+ */
+async function listChangedIds(context, recordType) {
+  const { integration, startedAt } = context.sync;
+  const rows = await queryRows(
+    context,
+    `SELECT records.id FROM ${RECORD_TYPES[recordType].model.tableName} records
+     LEFT JOIN integration_links links ON links.workspace_id = $workspaceId
+       AND links.record_id = records.id AND links.integration_id = $integrationId
+     WHERE records.workspace_id = $workspaceId
+       AND CASE
+         WHEN links.id IS NULL THEN records.updated_at >= $writeBackSince
+           ${recordType === 'lead' ? "AND records.status <> 'converted'" : ''}
+           AND NOT EXISTS (
+             SELECT FROM integration_links
+             WHERE workspace_id = $workspaceId AND record_id = records.id AND is_imported
+           )
+         WHEN links.external_id IS NULL THEN links.created_at < $pendingBefore
+         ELSE links.record_type = $recordType AND links.synced_version IS DISTINCT FROM records.version
+       END
+       AND NOT EXISTS (
+         SELECT FROM skipped_records
+         WHERE workspace_id = $workspaceId AND integration_id = $integrationId
+           AND record_id = records.id
+           AND (record_version = records.version
+             OR (direction = 'import' AND reason_code = 'CURRENCY_MISMATCH'))
+       )
+     ORDER BY records.updated_at`,
+    {
+      recordType,
+      integrationId: integration.id,
+      writeBackSince: integration.writeBackSince,
+      pendingBefore: subMinutes(startedAt, OVERLAP_MINUTES),
+    },
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Lists the contacts that must exist at the vendor before the new deals among `opportunityIds`. */
+async function listUnlinkedContactIds(context, opportunityIds) {
+  const rows = await queryRows(
+    context,
+    `SELECT DISTINCT contact_id AS id FROM opportunities
+     WHERE workspace_id = $workspaceId AND id = ANY($opportunityIds)
+       AND NOT EXISTS (
+         SELECT FROM integration_links
+         WHERE workspace_id = $workspaceId AND integration_id = $integrationId
+           AND record_id IN (opportunities.id, opportunities.contact_id)
+       )`,
+    { opportunityIds, integrationId: context.sync.integration.id },
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function writeBackChanges(context) {
+  const opportunityIds = await listChangedIds(context, 'opportunity');
+  const idsByRecordType = {
+    lead: await listChangedIds(context, 'lead'),
+    contact: union(
+      await listChangedIds(context, 'contact'),
+      await listUnlinkedContactIds(context, opportunityIds),
+    ),
+    opportunity: opportunityIds,
+  };
+  let processedCount = 0;
+
+  for (const [recordType, recordIds] of Object.entries(idsByRecordType)) {
+    for (const batchIds of chunk(recordIds, context.sync.vendor.writeBatchSize)) {
+      await commitSyncState(context, {
+        progress: buildProgress(context, 'write_back', processedCount),
+      });
+      await writeBatch(context, recordType, await planWrites(context, recordType, batchIds));
+      processedCount += batchIds.length;
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { assertPermission } from '../../core/access/permissions.js';
+import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { assertPeriodOrdered } from '../../core/workspaces/workspaceTime.js';
+import { campaignPerformanceReport } from './campaignPerformance.js';
+import { leadSourcesReport } from './leadSources.js';
+import { getMetric } from './metrics.js';
+import { repPerformanceReport } from './repPerformance.js';
+import { ticketResolutionReport } from './ticketResolution.js';
+import { winRateReport } from './winRate.js';
+
+/**
+ * What a report covers. A null bound leaves that end of the period open.
+ * @typedef {object} Scope
+ * @property {string | null} from The first date.
+ * @property {string | null} to The last date.
+ * @property {Date | null} startAt The start of `from` in the workspace's time zone.
+ * @property {Date | null} endAt The start of the day after `to`.
+ * @property {string | null} ownerId Set for a member who sees only their own records.
+ */
+
+const REPORTS_BY_NAME = {
+  'campaign-performance': campaignPerformanceReport,
+  'lead-sources': leadSourcesReport,
+  'win-rate': winRateReport,
+  'ticket-resolution': ticketResolutionReport,
+  'rep-performance': repPerformanceReport,
+};
+
+/** @returns {Promise<Scope>} */
+async function resolveScope(context, { from = null, to = null }) {
+  const [instants] = await queryRows(
+    context,
+    `SELECT $from::date::timestamp AT TIME ZONE $timeZone AS "startAt",
+       ($to::date + 1)::timestamp AT TIME ZONE $timeZone AS "endAt"`,
+    { from, to, timeZone: context.workspace.timeZone },
+  );
+  return { from, to, ...instants, ownerId: getVisibleOwnerId(context) };
+}
+
+/** Returns the data that both the screen and the PDF show. */
+export async function getReport(context, name, period) {
+  const { title, description, permission, summaryKeys, loadSections } = REPORTS_BY_NAME[name];
+  assertPermission(context, permission);
+  assertPeriodOrdered(period);
+
+  const scope = await resolveScope(context, period);
+  const sections = await loadSections(context, scope);
+
+  return {
+    name,
+    title,
+    description,
+    from: scope.from,
+    to: scope.to,
+    ownerName: scope.ownerId && context.member.displayName,
+    summary: summaryKeys.map((key) => ({ ...getMetric(key), value: sections[0].totals[key] })),
+    sections,
+  };
+}

@@ -1,9 +1,0 @@
-import { Integration } from '../../models/Integration.js';
-
-export const integrationEntity = {
-  name: 'integrations',
-  schemaName: 'Integration',
-  model: Integration,
-  parentType: 'integration',
-  permissions: { read: 'settings.manage' },
-};

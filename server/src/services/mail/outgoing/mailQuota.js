@@ -1,0 +1,97 @@
+import { minBy } from 'es-toolkit';
+import { settings } from '../../../config/settings.js';
+import { ApiError } from '../../../errors.js';
+import { queryPreparedRows } from '../../core/records/transactions.js';
+
+// Anyone can create workspaces, so two daily quotas apply to a mail: its workspace's, and one that
+// all workspaces of the same creator share. Both count recipients.
+
+/** A verified creator's quota, as a multiple of a workspace's. */
+export const CREATOR_LIMIT_FACTOR = 3;
+
+const LIMIT_REFUSAL = { status: 409, code: 'MAIL_LIMIT_REACHED' };
+const UNVERIFIED_REFUSAL = { status: 403, code: 'EMAIL_NOT_VERIFIED' };
+
+export class MailQuotaError extends ApiError {
+  constructor({ status, code, limit, remainingCount }, recipientCount) {
+    const message = `${recipientCount} recipients exceed the ${remainingCount} that remain of the daily mail limit of ${limit}`;
+    super(status, code, message, [{ field: 'recipients', message, limit, remainingCount }]);
+    this.limit = limit;
+  }
+}
+
+function toUtcDate(instant) {
+  return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** The creator is the earliest member who still has an account. */
+async function getSender(context) {
+  const [sender] = await queryPreparedRows(
+    context,
+    `SELECT users.id AS "creatorId", bool_or(email_verified) OVER () AS "hasVerifiedMember"
+     FROM members JOIN users ON users.id = members.user_id
+     WHERE workspace_id = $workspaceId
+     ORDER BY members.created_at
+     LIMIT 1`,
+  );
+  return sender;
+}
+
+function buildQuota(refusal, limit, usedCount) {
+  return { ...refusal, limit, remainingCount: Math.max(0, limit - usedCount) };
+}
+
+async function assertWithinQuotas(context, sender, { usageDate, recipientCount }) {
+  const [{ workspaceCount, creatorCount }] = await queryPreparedRows(
+    context,
+    `SELECT coalesce(sum(recipient_count), 0)::integer AS "creatorCount",
+       coalesce(sum(recipient_count) FILTER (WHERE used_by_workspace_id = $workspaceId), 0)::integer
+         AS "workspaceCount"
+     FROM mail_usage
+     WHERE usage_date = $usageDate
+       AND (used_by_workspace_id = $workspaceId OR creator_id = $creatorId)`,
+    { usageDate, creatorId: sender.creatorId },
+  );
+
+  const workspaceQuota = buildQuota(LIMIT_REFUSAL, settings.mailsPerDay, workspaceCount);
+  const creatorQuota = sender.hasVerifiedMember
+    ? buildQuota(LIMIT_REFUSAL, settings.mailsPerDay * CREATOR_LIMIT_FACTOR, creatorCount)
+    : buildQuota(UNVERIFIED_REFUSAL, settings.unverifiedMailsPerDay, creatorCount);
+
+  const quota = minBy([workspaceQuota, creatorQuota], ({ remainingCount }) => remainingCount);
+  if (recipientCount > quota.remainingCount) {
+    throw new MailQuotaError(quota, recipientCount);
+  }
+}
+
+/** Throws MailQuotaError unless `recipientCount` fits on the day of `sendTime`. Counts nothing. */
+export async function assertMailQuotaAvailable(context, recipientCount, sendTime) {
+  const usage = { usageDate: toUtcDate(sendTime), recipientCount };
+  await assertWithinQuotas(context, await getSender(context), usage);
+}
+
+/**
+ * Counts all recipients, or counts none and throws MailQuotaError. Call it in the transaction that
+ * queues the mail, so that a rollback also returns the quota.
+ */
+export async function consumeMailQuota(context, recipientCount) {
+  // Not context.editedAt, which a client chooses for an outbox item.
+  const usage = { usageDate: toUtcDate(new Date()), recipientCount };
+  const sender = await getSender(context);
+  const { creatorId } = sender;
+
+  await queryPreparedRows(
+    context,
+    "SELECT pg_advisory_xact_lock(hashtext($creatorId), hashtext('mail-quota'))",
+    { creatorId },
+  );
+  await assertWithinQuotas(context, sender, usage);
+
+  await queryPreparedRows(
+    context,
+    `INSERT INTO mail_usage AS stored VALUES ($usageDate, $workspaceId, $creatorId, $recipientCount)
+     ON CONFLICT (usage_date, used_by_workspace_id)
+     DO UPDATE SET recipient_count = stored.recipient_count + excluded.recipient_count`,
+    { ...usage, creatorId },
+  );
+}

@@ -1,0 +1,60 @@
+import { OutgoingMail } from '../../../models/OutgoingMail.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { consumeMailQuota, MailQuotaError } from './mailQuota.js';
+
+export const MAIL_QUEUE_NAME = 'mail';
+
+const QUEUED_STATE = { status: 'queued', lastError: null };
+
+/** Members read this text under the message. */
+function describeQuotaError({ code, limit }) {
+  const reason = `The limit of ${limit.toLocaleString('en-US')} emails a day was reached`;
+  return code === 'EMAIL_NOT_VERIFIED'
+    ? `${reason}. Confirm your email address to send more`
+    : reason;
+}
+
+/**
+ * Counts the mail against the quota, and returns its `{ status, lastError }`. Past the quota, a
+ * member's request is refused. Automatic mail is stored as failed instead, so that the ticket or
+ * lead that caused it is kept and a member can retry the mail.
+ */
+async function applyMailQuota(context, message) {
+  try {
+    await consumeMailQuota(context, message.envelope?.to.length ?? 1);
+    return QUEUED_STATE;
+  } catch (error) {
+    if (context.member || !(error instanceof MailQuotaError)) {
+      throw error;
+    }
+    return { status: 'failed', lastError: describeQuotaError(error) };
+  }
+}
+
+/**
+ * Returns the stored mail, whose `status` is "failed" for automatic mail past the quota.
+ * @param {import('nodemailer').SendMailOptions} message Must be serializable as JSON.
+ * @param {{ ticketMessageId?: string, activityId?: string }} [messageKey] The record whose
+ *   attachments are sent, and which receives the delivery status.
+ */
+export async function queueMail(context, message, messageKey = {}) {
+  const { workspaceId, transaction } = context;
+  const state = workspaceId ? await applyMailQuota(context, message) : QUEUED_STATE;
+
+  const { dataValues: mail } = await OutgoingMail.create(
+    { ...messageKey, ...state, workspaceId, message },
+    { transaction },
+  );
+  if (mail.status === 'queued') {
+    enqueueJobAfterCommit(context, MAIL_QUEUE_NAME, mail);
+  }
+  return mail;
+}
+
+export function findQueuedMails() {
+  return OutgoingMail.findAll({
+    attributes: ['id', 'workspaceId'],
+    where: { status: 'queued' },
+    raw: true,
+  });
+}

@@ -1,0 +1,42 @@
+import { ConflictError } from '../../../errors.js';
+import { Suppression } from '../../../models/Suppression.js';
+import {
+  deleteRecords,
+  findRecordByEmail,
+  insertRecord,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+
+/** True when marketing mail must not go to `email`. Case is ignored. */
+export async function isEmailSuppressed(context, email) {
+  return (await findRecordByEmail(context, Suppression, email)) !== null;
+}
+
+/** @param {'unsubscribed' | 'bounced'} reason "unsubscribed" replaces any earlier reason. */
+export async function suppressEmail(context, email, reason) {
+  const suppression = await findRecordByEmail(context, Suppression, email, { lock: true });
+  if (!suppression) {
+    await insertRecord(context, Suppression, { email, reason });
+  } else if (reason === 'unsubscribed' && suppression.reason !== reason) {
+    await saveRecordChanges(context, Suppression, suppression, { reason });
+  }
+}
+
+export async function createSuppression(context, values) {
+  const email = values.email.trim();
+  if (await isEmailSuppressed(context, email)) {
+    const message = `email "${email}" is already suppressed`;
+    throw new ConflictError('ALREADY_SUPPRESSED', message, [{ field: 'email', message }]);
+  }
+  return insertRecord(context, Suppression, { id: values.id, email, reason: 'manual' });
+}
+
+export async function deleteSuppression(context, suppression) {
+  if (suppression.reason === 'unsubscribed') {
+    throw new ConflictError(
+      'SUPPRESSION_NOT_DELETABLE',
+      'suppression.reason must be "manual" or "bounced", received "unsubscribed"',
+    );
+  }
+  await deleteRecords(context, Suppression, { id: suppression.id });
+}

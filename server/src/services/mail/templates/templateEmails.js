@@ -1,0 +1,37 @@
+import { isEmailSuppressed } from '../suppressions/suppressions.js';
+import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
+import { loadMergeValues } from './mergeValues.js';
+import { renderTemplate } from './templateRendering.js';
+import { queueMessage } from '../messages/outgoingMessages.js';
+import { getRecipient } from '../messages/recipients.js';
+
+/**
+ * Emails `template` as the system to the person of a lead, contact, opportunity or ticket. The
+ * email appears on the record with its delivery status. Suppression applies only to leads.
+ * @param {import('../../core/timeline/activities.js').Parent} parent
+ * @returns {Promise<{ message: object } | { skipReason: 'automated_mail' | 'no_email' | 'suppressed' }>}
+ */
+export async function sendTemplateEmail(callerContext, parent, template) {
+  const context = { ...callerContext, member: null };
+  if (context.isAutomatedMail || parent.record.isAutomated) {
+    return { skipReason: 'automated_mail' };
+  }
+  const recipient = await getRecipient(context, parent);
+  if (!recipient.email) {
+    return { skipReason: 'no_email' };
+  }
+  const isLead = parent.type === 'lead';
+  if (isLead && (await isEmailSuppressed(context, recipient.email))) {
+    return { skipReason: 'suppressed' };
+  }
+
+  const mergeValues = await loadMergeValues(context, parent, recipient);
+  const unsubscribeUrl = isLead ? buildUnsubscribeUrl(context.workspaceId, recipient.email) : null;
+  const message = await queueMessage(context, parent, {
+    ...renderTemplate(template, mergeValues, { unsubscribeUrl }),
+    recipient,
+    templateKind: template.kind,
+    headers: unsubscribeUrl && buildUnsubscribeHeaders(unsubscribeUrl),
+  });
+  return { message };
+}

@@ -1,0 +1,45 @@
+import { ValidationError } from '../../../errors.js';
+import { Template } from '../../../models/Template.js';
+import { normalizeValues } from '../../core/records/normalization.js';
+import {
+  deleteRecords,
+  findRecord,
+  insertRecord,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+
+function assertTemplateComplete({ kind, subject, body }) {
+  if (!body) {
+    throw new ValidationError('BODY_REQUIRED', 'body', 'body must not be blank');
+  }
+  if (!subject && kind !== 'saved_reply') {
+    throw new ValidationError(
+      'SUBJECT_REQUIRED',
+      'subject',
+      `subject must not be blank for kind "${kind}"`,
+    );
+  }
+}
+
+export function createTemplate(context, input) {
+  const values = normalizeValues(input);
+  assertTemplateComplete(values);
+
+  return insertRecord(context, Template, values);
+}
+
+export function updateTemplate(context, template, input) {
+  const changes = normalizeValues(input);
+  assertTemplateComplete({ ...template, ...changes });
+
+  return saveRecordChanges(context, Template, template, changes);
+}
+
+export async function deleteTemplate(context, template) {
+  await deleteRecords(context, Template, { id: template.id });
+}
+
+/** Returns the most recently edited enabled template of `kind`, or null. */
+export function findActiveTemplate(context, kind) {
+  return findRecord(context, Template, { kind, enabled: true }, { order: [['updatedAt', 'DESC']] });
+}

@@ -1,0 +1,92 @@
+import { settings } from '../../../config/settings.js';
+import { renderMailHtml } from '../../../views/render.js';
+import { clearPlaceholderNames, getLeadName } from '../../core/people/personNames.js';
+import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
+import {
+  buildUnsubscribeHeaders,
+  buildUnsubscribeUrl,
+} from '../../mail/suppressions/unsubscribeLinks.js';
+import { compileMarkdown, mergeText } from '../../mail/templates/markdown.js';
+import { buildMessageSource } from './messageSource.js';
+import { buildClickUrl, buildOpenUrl } from './tracking.js';
+
+const MESSAGE_ID_PATTERN = /^<?campaign-([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@/;
+
+/** Returns undefined for the Message-ID of any other mail. */
+export function parseRecipientId(messageId) {
+  return MESSAGE_ID_PATTERN.exec(messageId)?.[1];
+}
+
+/**
+ * Parses the body once, for rendering with each person's values.
+ * @returns {(person: object, links: { unsubscribeUrl?: string, openUrl?: string,
+ *   rewriteLink?: Function }) => { subject: string, html: string, text: string }}
+ */
+export function compileCampaignContent(workspace, campaign) {
+  const renderBody = compileMarkdown(campaign.body);
+  const { name: senderName, postalAddress } = workspace;
+
+  return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
+    const { firstName, lastName, name, company, email } = clearPlaceholderNames({
+      ...person,
+      name: getLeadName(person),
+    });
+    const mergeValues = { firstName, lastName, name, company, email, workspaceName: senderName };
+
+    const subject = mergeText(campaign.subject, mergeValues);
+    const body = renderBody(mergeValues, { rewriteLink });
+    const footerLines = [
+      senderName,
+      postalAddress,
+      unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
+    ];
+    return {
+      subject,
+      html: renderMailHtml('campaignMail', {
+        subject,
+        senderName,
+        bodyHtml: body.html,
+        postalAddress,
+        unsubscribeUrl,
+        openUrl,
+      }),
+      text: `${body.text}\n\n-- \n${footerLines.filter(Boolean).join('\n')}`,
+    };
+  };
+}
+
+/** Returns Nodemailer's address options. Delivery reports go to the envelope sender. */
+export function buildAddressOptions(workspace, email) {
+  const to = { name: '', address: email };
+  return {
+    from: { name: workspace.name, address: buildMailboxAddress(workspace, 'replies') },
+    to,
+    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to },
+  };
+}
+
+/** Returns a function that builds the tracked Nodemailer message for one recipient. */
+export function compileCampaignMessage(workspace, campaign) {
+  const renderContent = compileCampaignContent(workspace, campaign);
+
+  return function buildMessage(recipient) {
+    const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
+    const { from, to, envelope } = buildAddressOptions(workspace, recipient.email);
+    const content = renderContent(recipient, {
+      unsubscribeUrl,
+      openUrl: buildOpenUrl(workspace.id, recipient.id),
+      rewriteLink: (targetUrl) => buildClickUrl(workspace.id, recipient.id, targetUrl),
+    });
+
+    const headers = {
+      From: from,
+      To: to,
+      Subject: content.subject,
+      // The id is stable, so that mailboxes can drop a message that is sent again after a crash.
+      'Message-ID': `<campaign-${recipient.id}@${settings.mailDomain}>`,
+      Precedence: 'bulk',
+      ...buildUnsubscribeHeaders(unsubscribeUrl),
+    };
+    return { envelope, raw: buildMessageSource(headers, content) };
+  };
+}

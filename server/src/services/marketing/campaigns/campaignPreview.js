@@ -1,0 +1,39 @@
+import { ApiError } from '../../../errors.js';
+import { assertEmailVerified, getUser } from '../../core/users/users.js';
+import { splitFullName } from '../../core/people/personNames.js';
+import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { assertContentPresent } from './campaignDrafts.js';
+import { buildAddressOptions, compileCampaignContent } from './campaignMessage.js';
+
+/** Renders `{ subject, body }` for the member, without tracking. */
+export function previewCampaign({ workspace, member }, content) {
+  const person = {
+    ...splitFullName(member.displayName),
+    email: member.email,
+    company: workspace.name,
+  };
+  return compileCampaignContent(workspace, content)(person);
+}
+
+/** Waits for the relay, so that the member learns of a failure. Returns the address it went to. */
+export async function sendTestMessage(context, content, mailTransport) {
+  const user = await getUser(context.member.userId);
+  assertEmailVerified(user);
+  assertContentPresent(content);
+  await runInTransaction(context, (quotaContext) => consumeMailQuota(quotaContext, 1));
+
+  const { subject, html, text } = previewCampaign(context, content);
+  const addressOptions = buildAddressOptions(context.workspace, user.email);
+  try {
+    await mailTransport.sendMail({ ...addressOptions, subject: `[Test] ${subject}`, html, text });
+  } catch (error) {
+    const reason = error.response ?? error.code;
+    throw new ApiError(
+      502,
+      'MAIL_RELAY_FAILED',
+      `The SMTP relay did not take the message: ${reason}`,
+    );
+  }
+  return { email: user.email };
+}

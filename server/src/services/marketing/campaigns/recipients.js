@@ -1,0 +1,78 @@
+import { pick } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { Campaign } from '../../../models/Campaign.js';
+import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
+import { listSchemaProperties } from '../../core/records/contractSchemas.js';
+import { decodeCursor, encodeCursor, findPage } from '../../core/records/pagination.js';
+import { getRecord } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
+
+const IS_SET = { [Op.not]: null };
+
+const CONDITION_BY_STAT = {
+  sent: { status: 'sent' },
+  delivered: { status: 'sent', bouncedAt: null },
+  opened: { openedAt: IS_SET },
+  clicked: { clickedAt: IS_SET },
+  bounced: { bouncedAt: IS_SET },
+  unsubscribed: { unsubscribedAt: IS_SET },
+  converted: { convertedAt: IS_SET },
+  skipped: { status: 'skipped' },
+  failed: { status: 'failed' },
+};
+
+/** Returns `{ where, sort }`. Throws NotFoundError unless the workspace has the campaign. */
+export async function buildRecipientQuery(context, campaignId, stat) {
+  await getRecord(context, Campaign, campaignId);
+
+  return {
+    where: { campaignId, ...CONDITION_BY_STAT[stat] },
+    sort: { field: 'email', direction: 'ASC' },
+  };
+}
+
+export async function listRecipients(context, campaignId, { stat, cursor, limit }) {
+  const { records, nextPosition } = await findPage(context, CampaignRecipient, {
+    ...(await buildRecipientQuery(context, campaignId, stat)),
+    position: decodeCursor(cursor),
+    limit,
+  });
+  return {
+    data: records.map((record) => pick(record, listSchemaProperties('CampaignRecipient'))),
+    meta: { nextCursor: nextPosition && encodeCursor(nextPosition) },
+  };
+}
+
+/** Returns the next recipients to send to, each with its current `isSuppressed`. */
+export function findQueuedRecipients(context, campaignId, limit) {
+  return queryRows(
+    context,
+    `SELECT id, lead_id AS "leadId", email, first_name AS "firstName", last_name AS "lastName",
+       company,
+       EXISTS (
+         SELECT 1 FROM suppressions
+         WHERE workspace_id = $workspaceId AND lower(email) = lower(recipients.email)
+       ) AS "isSuppressed"
+     FROM (
+       SELECT * FROM campaign_recipients
+       WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'queued'
+       ORDER BY email
+       LIMIT $limit
+     ) AS recipients
+     ORDER BY email`,
+    { campaignId, limit },
+  );
+}
+
+/** Returns the number of recipients that had `fromStatus`. */
+export async function changeRecipientStatuses(
+  { workspaceId, transaction },
+  campaignId,
+  { fromStatus, toStatus, lastError = null },
+) {
+  const [recipientCount] = await CampaignRecipient.update(
+    { status: toStatus, lastError },
+    { where: { workspaceId, campaignId, status: fromStatus }, transaction },
+  );
+  return recipientCount;
+}

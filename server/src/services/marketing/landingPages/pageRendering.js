@@ -1,0 +1,41 @@
+import { renderPage } from '../../../views/render.js';
+import { HONEYPOT_FIELD_NAME } from '../../sales/capture/webForms.js';
+import { renderMarkdown } from '../../mail/templates/markdown.js';
+import { listPageFields } from './pageFields.js';
+
+function buildControl(field, submittedFields, error) {
+  const value = submittedFields.find(({ name }) => name === field.name)?.value ?? '';
+  return {
+    ...field,
+    value,
+    hasOptions: Boolean(field.options),
+    options: field.options?.map((option) => ({ option, isSelected: option === value })),
+    errorMessage: error?.field === field.name ? error.message : null,
+  };
+}
+
+/**
+ * @param {object} form
+ * @param {string} [form.actionUrl] Absent in a preview, whose form cannot be submitted.
+ * @param {boolean} [form.isClosed] The page's capture source is switched off.
+ * @param {{ name: string, value: string }[]} [form.submittedFields] What the visitor typed.
+ * @param {{ field?: string, message: string }} [form.error]
+ */
+export async function renderLandingPage(context, page, form = {}) {
+  const { actionUrl, isClosed, submittedFields = [], error } = form;
+  const fields = await listPageFields(context, page);
+  const controls = fields.map((field) => buildControl(field, submittedFields, error));
+  const { html: contentHtml } = renderMarkdown(page.content);
+
+  return renderPage('landingPage', {
+    title: page.title,
+    workspaceName: context.workspace.name,
+    contentHtml,
+    hasOwnHeading: contentHtml.includes('<h1>'),
+    actionUrl,
+    isClosed,
+    controls,
+    formErrorMessage: controls.some((control) => control.errorMessage) ? null : error?.message,
+    honeypotFieldName: HONEYPOT_FIELD_NAME,
+  });
+}

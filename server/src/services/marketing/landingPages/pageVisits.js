@@ -1,0 +1,83 @@
+import { NotFoundError } from '../../../errors.js';
+import { CaptureSource } from '../../../models/CaptureSource.js';
+import { LandingPage } from '../../../models/LandingPage.js';
+import { buildFormUrl } from '../../sales/capture/captureSources.js';
+import { captureLead } from '../../sales/capture/leadCapture.js';
+import { isSpamSubmission } from '../../sales/capture/webForms.js';
+import { parseCustomFieldText } from '../../core/customFields/customFieldText.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { matchesSchema } from '../../core/records/contractSchemas.js';
+import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
+import { selectRow } from '../../core/records/rowStatements.js';
+import { queryPreparedRows, runInTransaction } from '../../core/records/transactions.js';
+import { listPageFields } from './pageFields.js';
+
+/**
+ * Returns `{ context, page, source, ref, actionUrl }` for a published page; otherwise throws
+ * NotFoundError.
+ * @param {object | null} context Null for an unknown workspace.
+ * @param {unknown} [refParameter] The id of the link that led here; anything else is ignored.
+ */
+export async function getPageVisit(context, slug, refParameter) {
+  const page = context && (await selectRow(context, LandingPage, { slug, published: true }));
+  const source = page && (await selectRow(context, CaptureSource, { id: page.id }));
+  if (!source) {
+    throw new NotFoundError(`Landing page "${slug}" does not exist or is not published`);
+  }
+
+  const ref = matchesSchema('Id', refParameter) ? refParameter : null;
+  const formUrl = buildFormUrl(context.workspace, slug);
+  return { context, page, source, ref, actionUrl: ref ? `${formUrl}&ref=${ref}` : formUrl };
+}
+
+/** @param {'views' | 'submissions'} counterName */
+function incrementPageCounter(context, { id }, counterName) {
+  return queryPreparedRows(
+    context,
+    `UPDATE landing_pages SET ${counterName} = ${counterName} + 1
+     WHERE workspace_id = $workspaceId AND id = $id`,
+    { id },
+  );
+}
+
+export function recordPageView(visit) {
+  return runInTransaction(visit.context, (context) =>
+    incrementPageCounter(context, visit.page, 'views'),
+  );
+}
+
+/** Returns the custom fields' values by id, and their answers under the names that people read. */
+function readCustomAnswers(pageFields, submittedFields) {
+  const customFields = {};
+  const answers = [];
+
+  for (const { name, label, customField } of pageFields.filter((field) => field.customField)) {
+    const text = submittedFields.find((field) => field.name === name)?.value;
+    if (!text) {
+      continue;
+    }
+    answers.push({ name: label, value: text });
+    const value = parseCustomFieldText(customField, text, { decimalSeparator: '.' });
+    if (value !== undefined) {
+      customFields[customField.id] = value;
+    }
+  }
+  return { customFields, answers };
+}
+
+/** Spam is dropped without an error, so that its sender cannot tell. */
+export async function submitLandingPage(visit, submittedFields) {
+  if (isSpamSubmission(submittedFields)) {
+    return;
+  }
+  const { page, source, ref } = visit;
+  const standardFields = submittedFields.filter(({ name }) => !isCustomFieldPath(name));
+
+  await runInTransaction(visit.context, async (context) => {
+    const customAnswers = readCustomAnswers(await listPageFields(context, page), submittedFields);
+    const { lead, isRepeat } = await captureLead(context, source, standardFields, customAnswers);
+
+    await incrementPageCounter(context, page, 'submissions');
+    await publishEvent(context, 'landing_page_submitted', { page, lead, isRepeat, ref });
+  });
+}

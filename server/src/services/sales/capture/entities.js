@@ -1,0 +1,18 @@
+import { CaptureSource } from '../../../models/CaptureSource.js';
+import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import {
+  addSourceAddresses,
+  createWebForm,
+  deleteWebForm,
+  updateCaptureSource,
+} from './captureSources.js';
+
+export const captureSourceEntity = {
+  name: 'capture-sources',
+  schemaName: 'CaptureSource',
+  model: CaptureSource,
+  parentType: 'capture_source',
+  permissions: SETTINGS_PERMISSIONS,
+  addDerivedFields: addSourceAddresses,
+  operations: { create: createWebForm, update: updateCaptureSource, delete: deleteWebForm },
+};

@@ -1,0 +1,57 @@
+import { CaptureSource } from '../../../models/CaptureSource.js';
+import { Lead } from '../../../models/Lead.js';
+import { addTimelineEvent } from '../../core/timeline/activities.js';
+import { getLeadName } from '../../core/people/personNames.js';
+import { createLead } from '../leads/leads.js';
+import { notifyMember } from '../../core/notifications/notifications.js';
+import { findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
+import { acquireWorkspaceLock } from '../../core/records/transactions.js';
+import { formatFields, mapFieldsToLead } from './formFields.js';
+
+/**
+ * Creates a lead from a submission, or adds the submission to the lead that has its email.
+ * @param {object} source A capture source; its `kind` becomes the lead's `source`.
+ * @param {{ name: string, value: string }[]} fields
+ * @param {{ customFields?: object, answers?: object[] }} [customAnswers] Custom field values by
+ *   id, and the same answers as `{ name, value }` for the timeline.
+ * @returns {Promise<{ lead: object, isRepeat: boolean }>}
+ */
+export async function captureLead(context, source, fields, customAnswers = {}) {
+  const { customFields = {}, answers = [] } = customAnswers;
+  const { values, extraFields } = mapFieldsToLead(fields);
+  if (values.email) {
+    await acquireWorkspaceLock(context, `capture:${values.email.toLowerCase()}`);
+  }
+
+  const existingLead = await findRecordByEmail(context, Lead, values.email, { lock: true });
+  const isRepeat = existingLead !== null;
+  const lead =
+    existingLead ??
+    (await createLead(context, {
+      ...values,
+      customFields,
+      source: source.kind,
+      sourceRef: source.id,
+    }));
+
+  await addTimelineEvent(
+    context,
+    { type: 'lead', record: lead },
+    {
+      event: { type: 'lead_captured', sourceKind: source.kind, sourceName: source.name, isRepeat },
+      // A repeat overwrites nothing, so its note keeps every submitted field.
+      body: formatFields([...(isRepeat ? fields : extraFields), ...answers]),
+    },
+  );
+  if (isRepeat) {
+    await notifyMember(context, lead.ownerId, {
+      kind: 'lead_recaptured',
+      title: getLeadName(lead),
+      parentType: 'lead',
+      parentId: lead.id,
+    });
+  }
+
+  await updateRecords(context, CaptureSource, { id: source.id }, { lastLeadAt: context.editedAt });
+  return { lead, isRepeat };
+}

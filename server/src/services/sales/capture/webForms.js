@@ -1,0 +1,35 @@
+import { NotFoundError } from '../../../errors.js';
+import { CaptureSource } from '../../../models/CaptureSource.js';
+import { findRecord } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { findFormContext } from './formSlugs.js';
+import { captureLead } from './leadCapture.js';
+
+/** A field that forms hide from people, so that only bots fill it. */
+export const HONEYPOT_FIELD_NAME = '_gotcha';
+
+export function isSpamSubmission(fields) {
+  return fields.some(({ name, value }) => name === HONEYPOT_FIELD_NAME && value !== '');
+}
+
+/**
+ * Returns `{ context, source }` for the enabled source of a web form or a landing page; otherwise
+ * throws NotFoundError.
+ */
+export async function getForm(slug, workspaceSlug) {
+  const context = await findFormContext(slug, workspaceSlug);
+  const source = context && (await findRecord(context, CaptureSource, { slug, enabled: true }));
+
+  if (!source) {
+    throw new NotFoundError(`Form "${slug}" does not exist or is disabled`);
+  }
+  return { context, source };
+}
+
+/** Spam is dropped without an error, so that its sender cannot tell. */
+export async function submitWebForm({ context, source }, fields) {
+  if (isSpamSubmission(fields)) {
+    return;
+  }
+  await runInTransaction(context, (captureContext) => captureLead(captureContext, source, fields));
+}

@@ -1,0 +1,50 @@
+import { Lead } from '../../../models/Lead.js';
+import { RoutingRule } from '../../../models/RoutingRule.js';
+import { ScoringRule } from '../../../models/ScoringRule.js';
+import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import { buildAssignmentEvent } from './leadAssignment.js';
+import { buildLeadListQuery, countLeads } from './leadList.js';
+import { createLead, deleteLead, updateLead } from './leads.js';
+import { OPEN_LEAD_STATUSES } from './leadStatus.js';
+import { createRoutingRule, deleteRoutingRule, updateRoutingRule } from './routingRules.js';
+import { createScoringRule, deleteScoringRule, updateScoringRule } from './scoringRules.js';
+
+export const leadEntity = {
+  name: 'leads',
+  schemaName: 'Lead',
+  model: Lead,
+  parentType: 'lead',
+  permissions: {
+    read: 'leads.read',
+    readAll: 'leads.readAll',
+    create: 'leads.create',
+    update: 'leads.edit',
+    updateByField: { tags: 'leads.tag', ownerId: 'leads.assign' },
+    delete: 'leads.delete',
+  },
+  ownerField: 'ownerId',
+  openCondition: { status: OPEN_LEAD_STATUSES },
+  buildAssignmentEvent,
+  buildListQuery: buildLeadListQuery,
+  countRecords: countLeads,
+  operations: { create: createLead, update: updateLead, delete: deleteLead },
+};
+
+export const scoringRuleEntity = {
+  name: 'scoring-rules',
+  schemaName: 'ScoringRule',
+  model: ScoringRule,
+  parentType: 'scoring_rule',
+  permissions: SETTINGS_PERMISSIONS,
+  operations: { create: createScoringRule, update: updateScoringRule, delete: deleteScoringRule },
+};
+
+export const routingRuleEntity = {
+  name: 'routing-rules',
+  schemaName: 'RoutingRule',
+  model: RoutingRule,
+  parentType: 'routing_rule',
+  permissions: SETTINGS_PERMISSIONS,
+  buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  operations: { create: createRoutingRule, update: updateRoutingRule, delete: deleteRoutingRule },
+};

@@ -1,0 +1,124 @@
+import { ConflictError } from '../../../errors.js';
+import { Lead } from '../../../models/Lead.js';
+import { hasPermission } from '../../core/access/permissions.js';
+import { addTimelineEvent } from '../../core/timeline/activities.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
+import { normalizeValues } from '../../core/records/normalization.js';
+import {
+  deleteRecords,
+  findRecordByEmail,
+  insertRecord,
+  pickChangedValues,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+import { awaitStatements } from '../../core/records/transactions.js';
+import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { chooseAssignment, recordAssignment } from './leadAssignment.js';
+import { assertLeadNamed } from '../../core/people/personNames.js';
+import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js';
+import { calculateScore, loadScoringRules } from './scoring.js';
+
+const NEW_LEAD_DEFAULTS = { source: 'manual', status: 'new', tags: [], customFields: {} };
+
+/** The error names the existing lead only to a member who may read it. */
+async function assertEmailUnused(context, { id, email }) {
+  const existingLead = await findRecordByEmail(context, Lead, email);
+  if (!existingLead || existingLead.id === id) {
+    return;
+  }
+
+  const message = `A lead with email "${email}" already exists`;
+  const isVisible =
+    hasPermission(context, 'leads.readAll') || existingLead.ownerId === context.member.id;
+  const detail = { field: 'email', message, recordId: isVisible ? existingLead.id : undefined };
+  throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
+}
+
+/** Applies the defaults and the checks that need no query. */
+export function buildNewLeadValues(input) {
+  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
+  assertLeadNamed(values);
+  assertDisqualifyReason(values);
+  return values;
+}
+
+export async function createLead(context, input) {
+  const values = buildNewLeadValues(input);
+  const [scoringRules] = await awaitStatements([
+    loadScoringRules(context),
+    assertEmailUnused(context, values),
+  ]);
+
+  const scoredValues = { ...values, ...calculateScore(values, scoringRules) };
+  const assignment = await chooseAssignment(context, scoredValues);
+  const lead = await insertRecord(context, Lead, {
+    ...scoredValues,
+    ownerId: assignment?.owner.id ?? null,
+  });
+
+  await awaitStatements([
+    assignment && recordAssignment(context, lead, assignment),
+    publishEvent(context, 'lead_created', lead),
+  ]);
+  return lead;
+}
+
+export async function updateLead(context, lead, input) {
+  const changes = pickChangedValues(lead, normalizeValues(input));
+  if (changes.status) {
+    assertStatusTransition(lead.status, changes.status);
+  }
+  const isDisqualified = (changes.status ?? lead.status) === 'disqualified';
+  if (!isDisqualified && (changes.disqualifyReason || lead.disqualifyReason)) {
+    changes.disqualifyReason = null;
+  }
+
+  const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
+  assertLeadNamed(nextLead);
+  assertDisqualifyReason(nextLead);
+  if (changes.email) {
+    await assertEmailUnused(context, nextLead);
+  }
+  const owner =
+    changes.ownerId && (await getAssignableMember(context, changes.ownerId, 'leads.edit'));
+
+  const savedLead = await saveLeadChanges(context, lead, changes);
+
+  if ('ownerId' in changes) {
+    await recordAssignment(context, savedLead, { owner });
+  }
+  return savedLead;
+}
+
+/** Rescores and saves validated changes, and puts a status change on the timeline. */
+export async function saveLeadChanges(context, lead, changes) {
+  const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
+  const scoreChanges = pickChangedValues(
+    lead,
+    calculateScore(nextLead, await loadScoringRules(context)),
+  );
+  const savedLead = await saveRecordChanges(context, Lead, lead, { ...changes, ...scoreChanges });
+
+  if (changes.status) {
+    await addTimelineEvent(
+      context,
+      { type: 'lead', record: savedLead },
+      {
+        event: { type: 'lead_status_changed', status: savedLead.status },
+        body: savedLead.status === 'disqualified' ? savedLead.disqualifyReason : '',
+      },
+    );
+  }
+  return savedLead;
+}
+
+export async function markLeadContacted(context, lead) {
+  if (lead.status === 'new') {
+    await saveLeadChanges(context, lead, { status: 'contacted' });
+  }
+}
+
+export async function deleteLead(context, lead) {
+  await deleteRecords(context, Lead, { id: lead.id });
+}

@@ -1,0 +1,82 @@
+import { isEqual } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { Lead } from '../../../models/Lead.js';
+import { RescoreRequest } from '../../../models/RescoreRequest.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import {
+  deleteRecords,
+  findRecord,
+  findRecords,
+  insertRecord,
+} from '../../core/records/recordStore.js';
+import {
+  acquireWorkspaceLock,
+  queryRows,
+  runInTransaction,
+} from '../../core/records/transactions.js';
+import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { calculateScore, loadScoringRules, SCORING_LOCK_NAME } from './scoring.js';
+
+export const RESCORE_QUEUE_NAME = 'rescore';
+
+// Edits to a batch's leads, and all of the workspace's commits, wait while the batch commits.
+const RESCORE_BATCH_SIZE = 200;
+
+/** Replaces any unfinished request, whose job then stops at its next batch. */
+export async function requestRescore(context) {
+  await deleteRecords(context, RescoreRequest, {});
+  const rescoreRequest = await insertRecord(context, RescoreRequest, {});
+  enqueueJobAfterCommit(context, RESCORE_QUEUE_NAME, rescoreRequest);
+}
+
+export function findRescoreRequests() {
+  return RescoreRequest.findAll({ raw: true });
+}
+
+/** Rescores the leads after `previousLeadId` and returns the last id, or null at the end. */
+async function rescoreBatch(context, previousLeadId) {
+  const leads = await findRecords(
+    context,
+    Lead,
+    previousLeadId ? { id: { [Op.gt]: previousLeadId } } : {},
+    { order: ['id'], limit: RESCORE_BATCH_SIZE, lock: true },
+  );
+  const scoringRules = await loadScoringRules(context);
+
+  const changedScores = leads.flatMap((lead) => {
+    const { score, scoreBreakdown } = calculateScore(lead, scoringRules);
+    return isEqual(scoreBreakdown, lead.scoreBreakdown)
+      ? []
+      : { id: lead.id, score, scoreBreakdown };
+  });
+  await queryRows(
+    context,
+    `UPDATE leads SET score = changed.score, score_breakdown = changed."scoreBreakdown"
+     FROM jsonb_to_recordset($changedScores) AS changed (id uuid, score integer, "scoreBreakdown" jsonb)
+     WHERE leads.workspace_id = $workspaceId AND leads.id = changed.id`,
+    { changedScores: JSON.stringify(changedScores) },
+  );
+  return leads.at(-1)?.id ?? null;
+}
+
+export async function rescoreLeads({ workspaceId, id }) {
+  const context = await findSystemContext(workspaceId);
+  if (!context) {
+    return;
+  }
+
+  // Leads that were scored with the previous rules must be committed before the scan starts.
+  await runInTransaction(context, (lockContext) =>
+    acquireWorkspaceLock(lockContext, SCORING_LOCK_NAME),
+  );
+
+  let lastLeadId = null;
+  do {
+    const previousLeadId = lastLeadId;
+    lastLeadId = await runInTransaction(context, (batchContext) =>
+      rescoreBatch(batchContext, previousLeadId),
+    );
+  } while (lastLeadId && (await findRecord(context, RescoreRequest, { id })));
+
+  await deleteRecords(context, RescoreRequest, { id });
+}

@@ -1,0 +1,54 @@
+import { Opportunity } from '../../../models/Opportunity.js';
+import { Stage } from '../../../models/Stage.js';
+import { StageChange } from '../../../models/StageChange.js';
+import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import { convertLead } from './leadConversion.js';
+import { createOpportunity, deleteOpportunity, updateOpportunity } from './opportunities.js';
+import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityList.js';
+import { createStage, deleteStage, updateStage } from './stages.js';
+
+export const stageEntity = {
+  name: 'stages',
+  schemaName: 'Stage',
+  model: Stage,
+  parentType: 'stage',
+  permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
+  buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  operations: { create: createStage, update: updateStage, delete: deleteStage },
+};
+
+export const opportunityEntity = {
+  name: 'opportunities',
+  schemaName: 'Opportunity',
+  model: Opportunity,
+  parentType: 'opportunity',
+  permissions: {
+    read: 'opportunities.read',
+    readAll: 'opportunities.readAll',
+    create: 'opportunities.edit',
+    update: 'opportunities.edit',
+    updateByField: { ownerId: 'opportunities.assign' },
+    delete: 'opportunities.delete',
+  },
+  ownerField: 'ownerId',
+  openCondition: { status: 'open' },
+  buildListQuery: buildOpportunityListQuery,
+  addDerivedFields: addOpportunityDetails,
+  operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
+};
+
+export const stageChangeEntity = {
+  name: 'stage-changes',
+  schemaName: 'StageChange',
+  model: StageChange,
+  permissions: { read: 'opportunities.read', readAll: 'opportunities.readAll' },
+  ownerField: 'parentOwnerId',
+};
+
+export const leadConversionEntity = {
+  name: 'lead-conversions',
+  schemaName: 'LeadConversion',
+  result: { entityName: 'opportunities', idField: 'opportunityId' },
+  permissions: { create: 'opportunities.edit' },
+  operations: { create: convertLead },
+};

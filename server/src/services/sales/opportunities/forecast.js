@@ -1,0 +1,102 @@
+import { keyBy, pick } from 'es-toolkit';
+import { ValidationError } from '../../../errors.js';
+import { assertPermission } from '../../core/access/permissions.js';
+import { calculateWinRate } from '../../core/statistics/rates.js';
+import {
+  addMonthsToMonth,
+  assertPeriodOrdered,
+  getWorkspaceMonth,
+} from '../../core/workspaces/workspaceTime.js';
+import { queryTotals } from './opportunityTotals.js';
+
+const DEFAULT_MONTH_COUNT = 6;
+const MAX_MONTH_COUNT = 60;
+
+const EMPTY_FIGURES = {
+  totalAmount: '0.00',
+  wonAmount: '0.00',
+  weightedAmount: '0.00',
+  openCount: 0,
+  wonCount: 0,
+  lostCount: 0,
+};
+
+function listMonths({ from, to }) {
+  const months = [];
+  for (let month = from; month <= to; month = addMonthsToMonth(month, 1)) {
+    if (months.length === MAX_MONTH_COUNT) {
+      throw new ValidationError(
+        'INVALID_PERIOD',
+        'to',
+        `The period must have at most ${MAX_MONTH_COUNT} months, received ${from} to ${to}`,
+      );
+    }
+    months.push(month);
+  }
+  return months;
+}
+
+/** A row with a null `month` covers the whole period; one with `isAllOwners`, every owner. */
+function loadForecastRows(context, filters) {
+  return queryTotals(
+    context,
+    filters,
+    `SELECT sums.*, members.display_name AS "ownerName",
+       round(won + weighted, 2) AS "totalAmount",
+       round(won, 2) AS "wonAmount",
+       round(weighted, 2) AS "weightedAmount"
+     FROM (
+       SELECT close_month AS month, owner_id AS "ownerId", grouping(owner_id) = 1 AS "isAllOwners",
+         coalesce(sum(amount) FILTER (WHERE status = 'won'), 0) AS won,
+         coalesce(sum(weighted_amount) FILTER (WHERE status = 'open'), 0) AS weighted,
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'open'), 0)::integer AS "openCount",
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'won'), 0)::integer AS "wonCount",
+         coalesce(sum(opportunity_count) FILTER (WHERE status = 'lost'), 0)::integer AS "lostCount"
+       FROM totals
+       GROUP BY CUBE (close_month, owner_id)
+     ) AS sums
+     LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = "ownerId"
+     ORDER BY won + weighted DESC, "ownerName"`,
+  );
+}
+
+function pickFigures(row = EMPTY_FIGURES) {
+  return { ...pick(row, Object.keys(EMPTY_FIGURES)), winRate: calculateWinRate(row) };
+}
+
+function summarizeRows(rows, months) {
+  const rowsByMonth = keyBy(rows, (row) => row.month);
+  return {
+    ...pickFigures(rows.find((row) => row.month === null)),
+    months: months.map((month) => ({ month, ...pickFigures(rowsByMonth[month]) })),
+  };
+}
+
+/** Checks no permission, because every role's dashboard shows the monthly figures. */
+export async function calculateForecast(context, { from, to, ownerId }) {
+  const months = listMonths({ from, to });
+  const rows = await loadForecastRows(context, { from, to, ownerId });
+  const overallRows = rows.filter((row) => row.isAllOwners);
+  const ownerRows = rows.filter((row) => !row.isAllOwners);
+
+  const repForecasts = ownerRows
+    .filter((row) => row.month === null)
+    .map((owner) => ({
+      ...pick(owner, ['ownerId', 'ownerName']),
+      ...summarizeRows(
+        ownerRows.filter((row) => row.ownerId === owner.ownerId),
+        months,
+      ),
+    }));
+  return { from, to, ...summarizeRows(overallRows, months), repForecasts };
+}
+
+export function getForecast(context, filters) {
+  assertPermission(context, 'opportunities.read');
+
+  const from = filters.from ?? getWorkspaceMonth(context.workspace, new Date());
+  const to = filters.to ?? addMonthsToMonth(from, DEFAULT_MONTH_COUNT - 1);
+  assertPeriodOrdered({ from, to });
+
+  return calculateForecast(context, { ...filters, from, to });
+}

@@ -1,0 +1,61 @@
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+import { Contact } from '../../../models/Contact.js';
+import {
+  buildMemberCondition,
+  buildSearchConditionWithContact,
+} from '../../core/records/listFilters.js';
+import { NEWEST_FIRST } from '../../core/records/pagination.js';
+import { findRecords } from '../../core/records/recordStore.js';
+import { listStages } from './stages.js';
+
+const PROBABILITY_BY_CLOSED_STATUS = { won: 100, lost: 0 };
+
+const SORT_BY_NAME = {
+  newest: NEWEST_FIRST,
+  closeDate: { field: 'closeDate', direction: 'ASC' },
+  latestCloseDate: { field: 'closeDate', direction: 'DESC' },
+  amount: { field: 'amount', direction: 'DESC' },
+};
+
+export function buildOpportunityListQuery(filters, context) {
+  const {
+    q: searchText,
+    sort = 'newest',
+    ownerId,
+    closeFrom,
+    closeTo,
+    lostReason,
+    ...fieldFilters
+  } = filters;
+  const conditions = [
+    fieldFilters,
+    buildMemberCondition('ownerId', ownerId),
+    searchText && buildSearchConditionWithContact(context, searchText),
+    closeFrom && { closeDate: { [Op.gte]: closeFrom } },
+    closeTo && { closeDate: { [Op.lte]: closeTo } },
+    lostReason && literal(`lower(lost_reason) = lower(${sequelize.escape(lostReason)})`),
+  ];
+  return { where: { [Op.and]: conditions.filter(Boolean) }, sort: SORT_BY_NAME[sort] };
+}
+
+export async function addOpportunityDetails(context, opportunities) {
+  const stages = await listStages(context);
+  const contacts = await findRecords(
+    context,
+    Contact,
+    { id: opportunities.map((opportunity) => opportunity.contactId) },
+    { attributes: ['id', 'name', 'company'] },
+  );
+  const probabilityByStageId = new Map(stages.map((stage) => [stage.id, stage.probability]));
+  const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
+
+  return opportunities.map((opportunity) => ({
+    ...opportunity,
+    probability:
+      PROBABILITY_BY_CLOSED_STATUS[opportunity.status] ??
+      probabilityByStageId.get(opportunity.stageId),
+    contactName: contactsById.get(opportunity.contactId)?.name,
+    contactCompany: contactsById.get(opportunity.contactId)?.company,
+  }));
+}

@@ -1,0 +1,36 @@
+import { hasPermission } from '../../core/access/permissions.js';
+import { queryPreparedRows } from '../../core/records/transactions.js';
+
+const EARLIEST_MONTH = '0000-01';
+const LATEST_MONTH = '9999-12';
+
+/** Returns the id of a member whose figures cover only their own records, otherwise null. */
+export function getVisibleOwnerId(context) {
+  return hasPermission(context, 'dashboard.readAll') ? null : context.member.id;
+}
+
+/**
+ * Runs `selectSql` over `totals`: the visible rows of opportunity_totals that match `filters`,
+ * each with an unrounded `weighted_amount`. Callers round once, after they sum.
+ * @param {{ from?: string, to?: string, ownerId?: string }} filters `from` and `to` are inclusive
+ *   "YYYY-MM" close months. `ownerId` can be "none".
+ */
+export function queryTotals(context, filters, selectSql) {
+  const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null } = filters;
+
+  // Listing every status lets the index, which starts with it, find the months.
+  return queryPreparedRows(
+    context,
+    `WITH totals AS (
+       SELECT stored.*, amount * probability * 0.01 AS weighted_amount
+       FROM opportunity_totals AS stored
+       JOIN stages ON (stages.workspace_id, stages.id) = (stored.workspace_id, stored.stage_id)
+       WHERE stored.workspace_id = $workspaceId AND opportunity_count > 0
+         AND status IN ('open', 'won', 'lost') AND close_month BETWEEN $from AND $to
+         AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
+         AND ($visibleOwnerId::uuid IS NULL OR owner_id = $visibleOwnerId)
+     )
+     ${selectSql}`,
+    { from, to, ownerId, visibleOwnerId: getVisibleOwnerId(context) },
+  );
+}

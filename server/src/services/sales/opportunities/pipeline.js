@@ -1,0 +1,59 @@
+import { pick } from 'es-toolkit';
+import { assertPermission } from '../../core/access/permissions.js';
+import { assertPeriodOrdered } from '../../core/workspaces/workspaceTime.js';
+import { queryTotals } from './opportunityTotals.js';
+import { listStages } from './stages.js';
+
+const EMPTY_TOTAL = { count: 0, amount: '0.00', weightedAmount: '0.00' };
+
+/** Returns a row for each status and stage, and one with a null `stageId` for each status. */
+function loadPipelineRows(context, filters) {
+  return queryTotals(
+    context,
+    filters,
+    `SELECT status, stage_id AS "stageId", sum(opportunity_count)::integer AS count,
+       round(sum(amount), 2) AS amount,
+       round(sum(
+         CASE status WHEN 'open' THEN weighted_amount WHEN 'won' THEN amount ELSE 0 END
+       ), 2) AS "weightedAmount"
+     FROM totals
+     GROUP BY status, ROLLUP (stage_id)`,
+  );
+}
+
+function findTotal(rows, status, stageId = null) {
+  const total = rows.find((row) => row.status === status && row.stageId === stageId);
+  return pick(total ?? EMPTY_TOTAL, Object.keys(EMPTY_TOTAL));
+}
+
+export async function getOpenPipeline(context) {
+  const [total] = await queryTotals(
+    context,
+    {},
+    `SELECT coalesce(sum(opportunity_count), 0)::integer AS count,
+       coalesce(sum(amount), 0.00) AS amount
+     FROM totals WHERE status = 'open'`,
+  );
+  return total;
+}
+
+export async function getPipeline(context, filters) {
+  assertPermission(context, 'opportunities.read');
+  assertPeriodOrdered(filters);
+
+  const [stages, rows] = await Promise.all([
+    listStages(context),
+    loadPipelineRows(context, filters),
+  ]);
+  return {
+    stages: stages.map(({ id, name, probability }) => ({
+      stageId: id,
+      name,
+      probability,
+      ...findTotal(rows, 'open', id),
+    })),
+    open: findTotal(rows, 'open'),
+    won: findTotal(rows, 'won'),
+    lost: findTotal(rows, 'lost'),
+  };
+}

@@ -1,0 +1,114 @@
+import { ConflictError, ValidationError } from '../../../errors.js';
+import { Opportunity } from '../../../models/Opportunity.js';
+import { Stage } from '../../../models/Stage.js';
+import { normalizeValues, toComparableText } from '../../core/records/normalization.js';
+import {
+  assertBelowRecordLimit,
+  countRecords,
+  deleteRecords,
+  findRecord,
+  findRecords,
+  getNextOrder,
+  insertRecord,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+import { acquireWorkspaceLock, queryRows } from '../../core/records/transactions.js';
+
+const MAX_STAGE_COUNT = 50;
+const STAGE_LOCK_NAME = 'stages';
+
+const DEFAULT_STAGES = [
+  { name: 'Discovery', probability: 10 },
+  { name: 'Demo', probability: 25 },
+  { name: 'Proposal', probability: 50 },
+  { name: 'Negotiation', probability: 75 },
+];
+
+export async function createDefaultStages(context) {
+  for (const [order, stage] of DEFAULT_STAGES.entries()) {
+    await insertRecord(context, Stage, { ...stage, order });
+  }
+}
+
+export function listStages(context) {
+  return findRecords(context, Stage, {}, { order: ['order', 'id'] });
+}
+
+export function getFirstStage(context) {
+  return findRecord(context, Stage, {}, { order: ['order', 'id'] });
+}
+
+async function assertNameUnused(context, { id, name }) {
+  const isDuplicate = (stage) =>
+    stage.id !== id && toComparableText(stage.name) === toComparableText(name);
+
+  if ((await listStages(context)).some(isDuplicate)) {
+    const message = `A stage with name "${name}" already exists`;
+    throw new ConflictError('DUPLICATE_STAGE', message, [{ field: 'name', message }]);
+  }
+}
+
+export async function createStage(context, input) {
+  await acquireWorkspaceLock(context, STAGE_LOCK_NAME);
+  await assertBelowRecordLimit(context, Stage, MAX_STAGE_COUNT);
+  await assertNameUnused(context, input);
+
+  const order = await getNextOrder(context, Stage);
+  return insertRecord(context, Stage, { order, ...normalizeValues(input) });
+}
+
+export async function updateStage(context, stage, changes) {
+  if (changes.name) {
+    await assertNameUnused(context, { id: stage.id, name: changes.name });
+  }
+  return saveRecordChanges(context, Stage, stage, normalizeValues(changes));
+}
+
+/** Publishes no `stage_changed` event: a settings change must not run workflows on every deal. */
+async function moveOpportunities(context, fromStage, toStage) {
+  await queryRows(
+    context,
+    `WITH moved AS (
+       UPDATE opportunities SET stage_id = $toStageId
+       WHERE workspace_id = $workspaceId AND stage_id = $fromStageId
+       RETURNING id, owner_id
+     )
+     INSERT INTO stage_changes (
+       workspace_id, id, opportunity_id, parent_owner_id, from_stage_id, from_stage_name,
+       to_stage_id, to_stage_name, at, by_member_id
+     )
+     SELECT $workspaceId, gen_random_uuid(), id, owner_id, $fromStageId, $fromStageName,
+       $toStageId, $toStageName, now(), $memberId
+     FROM moved`,
+    {
+      fromStageId: fromStage.id,
+      fromStageName: fromStage.name,
+      toStageId: toStage.id,
+      toStageName: toStage.name,
+      memberId: context.member.id,
+    },
+  );
+}
+
+export async function deleteStage(context, stage, { destinationStageId }) {
+  // Without the lock, two concurrent deletions could each see the other's stage as the survivor.
+  await acquireWorkspaceLock(context, STAGE_LOCK_NAME);
+
+  const otherStages = (await listStages(context)).filter(({ id }) => id !== stage.id);
+  if (otherStages.length === 0) {
+    throw new ConflictError('LAST_STAGE', `Stage "${stage.id}" is the workspace's only stage`);
+  }
+
+  if ((await countRecords(context, Opportunity, { stageId: stage.id })) > 0) {
+    const destinationStage = otherStages.find(({ id }) => id === destinationStageId);
+    if (!destinationStage) {
+      throw new ValidationError(
+        'DESTINATION_REQUIRED',
+        'destinationStageId',
+        `destinationStageId must name another stage, because stage "${stage.id}" has opportunities`,
+      );
+    }
+    await moveOpportunities(context, stage, destinationStage);
+  }
+  await deleteRecords(context, Stage, { id: stage.id });
+}

@@ -1,0 +1,50 @@
+import { addHours } from 'date-fns/addHours';
+import { ApiError, ConflictError, NotFoundError } from '../../../errors.js';
+import { Survey } from '../../../models/Survey.js';
+import { Ticket } from '../../../models/Ticket.js';
+import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
+import { getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+
+export const SURVEY_TTL_DAYS = 14;
+
+function assertSurveyAnswerable(survey) {
+  if (survey.answeredAt) {
+    throw new ConflictError('SURVEY_ALREADY_ANSWERED', 'survey.answeredAt is already set');
+  }
+  if (addHours(survey.sentAt, SURVEY_TTL_DAYS * 24) < new Date()) {
+    throw new ApiError(
+      410,
+      'SURVEY_EXPIRED',
+      `survey.sentAt is more than ${SURVEY_TTL_DAYS} days ago`,
+    );
+  }
+}
+
+/** Returns `{ context, survey, ticket }`; throws unless the survey exists and takes an answer. */
+export async function getAnswerableSurvey(token) {
+  const survey = await Survey.findOne({ where: { token }, raw: true });
+  const context = survey && (await findSystemContext(survey.workspaceId));
+  if (!context) {
+    throw new NotFoundError('No survey has this token');
+  }
+  assertSurveyAnswerable(survey);
+
+  return { context, survey, ticket: await getRecord(context, Ticket, survey.ticketId) };
+}
+
+export async function answerSurvey(surveyContext, surveyId, answer) {
+  assertMatchesSchema('SurveyAnswer', answer);
+
+  await runInTransaction(surveyContext, async (context) => {
+    const survey = await getRecord(context, Survey, surveyId, { lock: true });
+    assertSurveyAnswerable(survey);
+
+    await saveRecordChanges(context, Survey, survey, {
+      rating: answer.rating,
+      comment: answer.comment || null,
+      answeredAt: context.editedAt,
+    });
+  });
+}

@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { settings } from '../../../config/settings.js';
+import { ConflictError } from '../../../errors.js';
+import { Survey } from '../../../models/Survey.js';
+import { lockMessageParent } from '../../mail/messages/messageStore.js';
+import { queueMessage } from '../../mail/messages/outgoingMessages.js';
+import { getRecipient } from '../../mail/messages/recipients.js';
+import { findRecord, insertRecord } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { serializeRecord } from '../../core/access/visibleRecords.js';
+import { loadMergeValues } from '../../mail/templates/mergeValues.js';
+import { renderTemplate } from '../../mail/templates/templateRendering.js';
+import { findActiveTemplate } from '../../mail/templates/templates.js';
+import { surveyEntity } from '../tickets/entities.js';
+
+const TOKEN_BYTE_COUNT = 20;
+
+const DEFAULT_TEMPLATE = {
+  subject: 'How did we do? {{ticketSubject}}',
+  body: 'Hi {{firstName|there}},\n\nWe have resolved your request “{{ticketSubject}}”. How would you rate the help you got?',
+};
+
+export function buildSurveyUrl({ token }) {
+  return `${settings.publicUrl}/public/surveys/${token}`;
+}
+
+async function assertSurveySendable(context, ticket) {
+  if (await findRecord(context, Survey, { ticketId: ticket.id })) {
+    throw new ConflictError('SURVEY_ALREADY_SENT', `Ticket "${ticket.id}" already has a survey`);
+  }
+  if (ticket.status !== 'resolved') {
+    throw new ConflictError(
+      'TICKET_NOT_RESOLVED',
+      `ticket.status must be "resolved", received "${ticket.status}"`,
+    );
+  }
+}
+
+export async function createSurvey(context, ticketId) {
+  const parent = await lockMessageParent(context, { ticketId });
+  await assertSurveySendable(context, parent.record);
+
+  const survey = await insertRecord(context, Survey, {
+    ticketId,
+    token: randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
+    sentAt: context.editedAt,
+  });
+
+  const template = (await findActiveTemplate(context, 'survey')) ?? DEFAULT_TEMPLATE;
+  const recipient = await getRecipient(context, parent);
+  const mergeValues = await loadMergeValues(context, parent, recipient);
+  const content = renderTemplate(template, mergeValues, { surveyUrl: buildSurveyUrl(survey) });
+  await queueMessage(context, parent, { ...content, recipient, templateKind: 'survey' });
+  return survey;
+}
+
+export function sendSurvey(requestContext, ticketId) {
+  return runInTransaction(requestContext, async (context) =>
+    serializeRecord(context, surveyEntity, await createSurvey(context, ticketId)),
+  );
+}

@@ -1,0 +1,112 @@
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { Op } from 'sequelize';
+import { Ticket } from '../../../models/Ticket.js';
+import { TicketMessage } from '../../../models/TicketMessage.js';
+import { findOrCreateContact } from '../../customers/contacts/contacts.js';
+import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
+import { isSameSubject } from '../../mail/messages/subjects.js';
+import { truncateName } from '../../core/records/normalization.js';
+import { countRecords, findRecords, getRecord } from '../../core/records/recordStore.js';
+import { findActiveTemplate } from '../../mail/templates/templates.js';
+import { publishTicketCreation, insertTicket, notifyAssignee, updateTicket } from './tickets.js';
+import { REOPENABLE_TICKET_STATUSES, UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
+import { addReceivedMessage, findReferencedMessage } from '../../mail/inbound/receivedMessages.js';
+
+// A sender opens at most one ticket in this interval, and so gets at most one auto-response.
+const SAME_TICKET_MINUTES = 10;
+
+// A responder that sets no marker and no threading header is recognized by its volume.
+const MAX_UNANSWERED_TICKET_COUNT = 3;
+const LOOP_DETECTION_HOURS = 24;
+
+function buildTicketSubject(mail) {
+  return truncateName(mail.subject) || '(No subject)';
+}
+
+/** Returns the contact's unresolved ticket with the same subject, else their very recent one. */
+async function findContactTicket(context, contact, mail) {
+  const intervalStart = subMinutes(context.editedAt, SAME_TICKET_MINUTES);
+  const tickets = await findRecords(
+    context,
+    Ticket,
+    {
+      contactId: contact.id,
+      [Op.or]: [{ status: UNRESOLVED_TICKET_STATUSES }, { createdAt: { [Op.gte]: intervalStart } }],
+    },
+    { order: [['createdAt', 'DESC']], lock: true },
+  );
+
+  const subject = buildTicketSubject(mail);
+  return (
+    tickets.find(
+      (ticket) => ticket.status !== 'resolved' && isSameSubject(ticket.subject, subject),
+    ) ?? tickets.find((ticket) => ticket.createdAt >= intervalStart)
+  );
+}
+
+async function isLoopSuspected(context, contact) {
+  const ticketCount = await countRecords(context, Ticket, {
+    contactId: contact.id,
+    source: 'email',
+    firstResponseAt: null,
+    createdAt: { [Op.gte]: subHours(context.editedAt, LOOP_DETECTION_HOURS) },
+  });
+  return ticketCount >= MAX_UNANSWERED_TICKET_COUNT;
+}
+
+async function openTicketFromMail(context, contact, mail) {
+  const ticket = await insertTicket(context, {
+    contactId: contact.id,
+    subject: buildTicketSubject(mail),
+    source: 'email',
+    isAutomated: mail.isAutomated || (await isLoopSuspected(context, contact)),
+  });
+  const parent = { type: 'ticket', record: ticket };
+  await addReceivedMessage(context, parent, mail);
+
+  const template = await findActiveTemplate(context, 'auto_response');
+  if (template) {
+    await sendTemplateEmail(context, parent, template);
+  }
+  await publishTicketCreation(context, ticket);
+  return ticket;
+}
+
+async function appendMailToTicket(context, ticket, mail) {
+  await addReceivedMessage(context, { type: 'ticket', record: ticket }, mail);
+  if (mail.isAutomated) {
+    return ticket;
+  }
+
+  await notifyAssignee(context, ticket, 'ticket_replied');
+  return updateTicket(
+    context,
+    ticket,
+    REOPENABLE_TICKET_STATUSES.includes(ticket.status) ? { status: 'open' } : {},
+  );
+}
+
+/**
+ * Adds `mail` to the ticket that it continues, or to a new one, and returns the ticket.
+ * @param {import('../../mail/inbound/mailParsing.js').ParsedMail} mail
+ */
+export async function receiveSupportMail(context, mail) {
+  const referencedMessage = await findReferencedMessage(context, TicketMessage, mail);
+  if (referencedMessage) {
+    const referencedTicket = await getRecord(context, Ticket, referencedMessage.ticketId, {
+      lock: true,
+    });
+    return appendMailToTicket(context, referencedTicket, mail);
+  }
+
+  const { name, address } = mail.customer;
+  const contact = await findOrCreateContact(context, {
+    name: truncateName(name || address || 'Unknown sender'),
+    email: address,
+  });
+  const ticket = await findContactTicket(context, contact, mail);
+  return ticket
+    ? appendMailToTicket(context, ticket, mail)
+    : openTicketFromMail(context, contact, mail);
+}

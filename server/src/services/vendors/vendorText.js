@@ -1,6 +1,0 @@
-import { toStorableText, truncateName } from '../records/normalization.js';
-
-/** Converts a vendor's value, which can be absent, to text that fits a name column. */
-export function toShortText(value) {
-  return toStorableText(truncateName(String(value ?? '')));
-}

@@ -1,0 +1,105 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { WorkflowRun } from '../../../src/models/WorkflowRun.js';
+import { getQueue } from '../../../src/queues/jobQueue.js';
+import { findRecord } from '../../../src/services/core/records/recordStore.js';
+import {
+  advanceRun,
+  executeQueuedRuns,
+} from '../../../src/services/automation/workflows/runExecution.js';
+import {
+  findQueuedRuns,
+  WORKFLOW_QUEUE_NAME,
+} from '../../../src/services/automation/workflows/workflowRuns.js';
+import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
+import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
+import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import { mailRecorder } from '../../helpers/testServer.js';
+import {
+  createEmailAction,
+  createWorkflowFixture,
+  waitForRuns,
+} from '../../helpers/workflowFixtures.js';
+
+// The queue is paused, so each test acts as the worker and chooses where it is interrupted.
+
+let admin;
+let context;
+let workflow;
+let lead;
+
+beforeEach(async () => {
+  await getQueue(WORKFLOW_QUEUE_NAME).pause();
+  admin = await createAdminClient();
+  context = await findSystemContext(admin.workspace.id);
+  workflow = await createWorkflowFixture(admin, {
+    actions: [
+      { type: 'set_field', field: 'company', value: 'Acme' },
+      await createEmailAction(admin),
+      { type: 'add_tag', tag: 'welcomed' },
+    ],
+  });
+  lead = await createLeadFixture(admin, { email: generateEmail() });
+});
+
+afterEach(() => getQueue(WORKFLOW_QUEUE_NAME).resume());
+
+function loadRun() {
+  return findRecord(context, WorkflowRun, {});
+}
+
+/** Waits for the lead's only email activity to be sent, and returns the relay's messages. */
+async function waitForDeliveredMails() {
+  await expect
+    .poll(() => admin.getData('/activities', { kind: 'email' }))
+    .toMatchObject([{ deliveryStatus: 'sent' }]);
+  return mailRecorder.listMails(lead.email);
+}
+
+test.each([1, 2, 3])(
+  'sends one email when the worker stops after action %i',
+  async (actionCount) => {
+    for (let index = 0; index < actionCount; index += 1) {
+      await advanceRun(context, await loadRun());
+    }
+
+    await executeQueuedRuns(await loadRun());
+
+    expect(await waitForDeliveredMails()).toHaveLength(1);
+    expect(await admin.getData(`/leads/${lead.id}`)).toMatchObject({
+      company: 'Acme',
+      tags: ['welcomed'],
+    });
+  },
+);
+
+test('sends one email when several workers receive the same job', async () => {
+  const run = await loadRun();
+
+  await Promise.all([run, run, run].map(executeQueuedRuns));
+
+  expect(await waitForDeliveredMails()).toHaveLength(1);
+});
+
+test('lists an interrupted run for the periodic sweep', async () => {
+  const run = await loadRun();
+
+  await advanceRun(context, run);
+
+  expect(await findQueuedRuns()).toContainEqual({ id: run.id, workspaceId: run.workspaceId });
+});
+
+test('stops a queued run whose record is deleted', async () => {
+  await admin.submitDelete('leads', lead);
+
+  await executeQueuedRuns(await loadRun());
+
+  expect(await waitForRuns(admin)).toMatchObject([{ stopReason: 'record_deleted' }]);
+});
+
+test('stops a queued run whose workflow is disabled', async () => {
+  await admin.updateRecord('workflows', workflow, { enabled: false });
+
+  await executeQueuedRuns(await loadRun());
+
+  expect(await waitForRuns(admin)).toMatchObject([{ stopReason: 'workflow_disabled' }]);
+});

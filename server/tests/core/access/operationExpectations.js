@@ -1,0 +1,253 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { generateEmail } from '../../helpers/accountFixtures.js';
+import { buildCreateItem } from '../../helpers/apiClient.js';
+import { createInvitation, createTargetRecord } from './accessFixtures.js';
+import {
+  ADMIN,
+  CONTACT_EDITORS,
+  LEAD_READERS,
+  MANAGERS,
+  MARKETING,
+  MARKETING_READERS,
+  ROLES,
+  SALES,
+  SUPPORT,
+  SUPPORT_READERS,
+} from './roles.js';
+
+/**
+ * @typedef {object} Expectation
+ * @property {string[]} roles The roles that may call the operation.
+ * @property {string} [refusalCode] What the other roles get, if not FORBIDDEN.
+ * @property {(records: object) => object} [buildQuery]
+ * @property {(records: object) => object} [buildBody]
+ * @property {object} [uploadFields] Makes the request multipart, with these fields and a file.
+ * @property {Function} [createTarget] Creates the record for `{id}`, in place of the shared one.
+ * @property {string} [errorCode] A refusal of the input, which comes after authorization.
+ * @property {boolean} [endsAccess] The call ends the caller's session or membership.
+ * @property {number} [otherWorkspaceStatus] The status for another workspace's ids, if not 404.
+ */
+
+export const PUBLIC_OPERATIONS = [
+  'GET /docs',
+  'GET /health',
+  'GET /oauth/{provider}/callback',
+  'GET /openapi.json',
+  'GET /p/{workspaceSlug}/{slug}',
+  'GET /p/{workspaceSlug}/{slug}/thanks',
+  'GET /public/clicks/{token}',
+  'GET /public/opens/{token}',
+  'GET /public/surveys/{token}',
+  'GET /public/unsubscribe/{token}',
+  'GET /webhooks/{provider}',
+  'POST /auth/forgot-password',
+  'POST /auth/login',
+  'POST /auth/logout',
+  'POST /auth/refresh',
+  'POST /auth/register',
+  'POST /auth/reset-password',
+  'POST /public/forms/{slug}',
+  'POST /public/surveys/{token}',
+  'POST /public/unsubscribe/{token}',
+  'POST /webhooks/{provider}',
+];
+
+export const READ_ROLES_BY_ENTITY = {
+  activities: ROLES,
+  campaigns: MARKETING_READERS,
+  'capture-sources': ADMIN,
+  contacts: ROLES,
+  'custom-fields': ROLES,
+  integrations: ADMIN,
+  invitations: ADMIN,
+  'landing-pages': MARKETING_READERS,
+  leads: LEAD_READERS,
+  members: ROLES,
+  notifications: ROLES,
+  opportunities: SALES,
+  'routing-rules': ADMIN,
+  'saved-views': LEAD_READERS,
+  'scoring-rules': ADMIN,
+  'social-connections': MARKETING_READERS,
+  'social-posts': MARKETING_READERS,
+  'stage-changes': SALES,
+  stages: ROLES,
+  suppressions: MARKETING_READERS,
+  surveys: SUPPORT_READERS,
+  templates: ROLES,
+  'ticket-messages': SUPPORT_READERS,
+  tickets: SUPPORT_READERS,
+  'workflow-runs': ADMIN,
+  workflows: ADMIN,
+};
+
+const ROLES_BY_REPORT = {
+  'campaign-performance': MARKETING_READERS,
+  'lead-sources': LEAD_READERS,
+  'rep-performance': MANAGERS,
+  'ticket-resolution': SUPPORT_READERS,
+  'win-rate': SALES,
+};
+
+function expandReads(rolesByName, buildPath, refusalCode) {
+  return Object.fromEntries(
+    Object.entries(rolesByName).map(([name, roles]) => [
+      `GET ${buildPath(name)}`,
+      { roles, refusalCode },
+    ]),
+  );
+}
+
+function allowRoles(roles, body, errorCode) {
+  return { roles, buildBody: () => body, errorCode };
+}
+
+function allowOwnRecord(entityName) {
+  return {
+    roles: READ_ROLES_BY_ENTITY[entityName],
+    refusalCode: 'NOT_FOUND',
+    createTarget: (workspace, role) => createTargetRecord(workspace, entityName, role),
+  };
+}
+
+const MESSAGE = { subject: 'News', body: 'Hello' };
+const WRONG_PASSWORD = 'wrong password';
+
+/** @type {Record<string, Expectation>} */
+export const EXPECTATION_BY_OPERATION = {
+  ...expandReads(READ_ROLES_BY_ENTITY, (name) => `/${name}`),
+  ...expandReads(READ_ROLES_BY_ENTITY, (name) => `/${name}/{id}`, 'NOT_FOUND'),
+  ...expandReads(ROLES_BY_REPORT, (name) => `/reports/${name}`),
+  ...expandReads(ROLES_BY_REPORT, (name) => `/reports/${name}/pdf`),
+  'GET /notifications/{id}': allowOwnRecord('notifications'),
+  'GET /saved-views/{id}': allowOwnRecord('saved-views'),
+  'GET /sync/state': allowRoles(ROLES),
+  'POST /outbox': {
+    roles: ROLES,
+    buildBody: ({ workspaces }) => ({
+      workspaceId: workspaces.id,
+      sentAt: new Date(),
+      items: [buildCreateItem('contacts', { name: 'Tom Berg' })],
+    }),
+    otherWorkspaceStatus: 409,
+  },
+
+  'GET /me': allowRoles(ROLES),
+  'PATCH /me': allowRoles(ROLES, { displayName: 'Renamed' }),
+  'POST /me/delete': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /auth/verify-email': allowRoles(ROLES, { code: '000000' }),
+  'POST /auth/resend-verification': allowRoles(ROLES),
+  'POST /auth/change-password': allowRoles(
+    ROLES,
+    { currentPassword: WRONG_PASSWORD, newPassword: WRONG_PASSWORD },
+    'INCORRECT_PASSWORD',
+  ),
+  'POST /auth/logout-all': { roles: ROLES, endsAccess: true },
+
+  'POST /workspaces': allowRoles(ROLES, { name: 'Harbor', currency: 'USD' }),
+  'PATCH /workspaces/{id}': allowRoles(ADMIN, { name: 'Renamed' }),
+  'POST /workspaces/{id}/leave': { roles: ROLES, endsAccess: true },
+  'POST /workspaces/{id}/delete': allowRoles(ADMIN, { name: 'Other' }, 'WORKSPACE_NAME_MISMATCH'),
+  'POST /invitations': allowRoles(ADMIN, { email: generateEmail(), role: 'admin' }),
+  'POST /invitations/{id}/resend': allowRoles(ADMIN),
+  'POST /invitations/{id}/accept': { roles: ROLES, errorCode: 'INVITATION_UNAVAILABLE' },
+  'DELETE /invitations/{id}': {
+    roles: ADMIN,
+    createTarget: ({ clientsByRole }) => createInvitation(clientsByRole.admin),
+  },
+  'PATCH /members/{id}': allowRoles(ADMIN, { role: 'admin' }),
+  'GET /members/{id}/open-records': allowRoles(ADMIN),
+  'GET /members/{id}/reassignment': allowRoles(ADMIN),
+  'POST /members/{id}/reassign': allowRoles(ADMIN, { targetMemberId: null }),
+
+  'GET /dashboard/sales': allowRoles(ROLES),
+  'GET /dashboard/support': allowRoles(ROLES),
+  'GET /dashboard/marketing': allowRoles(ROLES),
+  'GET /search': { roles: ROLES, buildQuery: () => ({ q: 'Raman' }) },
+  'GET /pipeline': allowRoles(SALES),
+  'GET /forecast': allowRoles(SALES),
+  'GET /contacts/{id}/summary': allowRoles(CONTACT_EDITORS),
+
+  'GET /tickets/counts': allowRoles(SUPPORT_READERS),
+  'POST /tickets/{id}/survey': {
+    roles: SUPPORT,
+    refusalCode: expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']),
+  },
+  'POST /attachments': { roles: CONTACT_EDITORS, uploadFields: {} },
+  'GET /attachments/{id}': allowRoles(ROLES),
+  'POST /messages': {
+    roles: CONTACT_EDITORS,
+    buildBody: ({ contacts }) => ({
+      ...MESSAGE,
+      id: randomUUID(),
+      parentType: 'contact',
+      parentId: contacts.id,
+    }),
+  },
+  'POST /messages/{id}/retry': allowRoles(CONTACT_EDITORS),
+  'POST /templates/preview': {
+    roles: SUPPORT_READERS,
+    refusalCode: 'NOT_FOUND',
+    buildBody: ({ tickets }) => ({ ...MESSAGE, parentType: 'ticket', parentId: tickets.id }),
+  },
+
+  'POST /campaign-audience': allowRoles(MARKETING_READERS, { segment: { statuses: [], tags: [] } }),
+  'POST /campaign-previews': allowRoles(MARKETING_READERS, MESSAGE),
+  'POST /campaign-tests': allowRoles(MARKETING, MESSAGE),
+  'GET /campaigns/{id}/recipients': allowRoles(MARKETING_READERS),
+  'POST /campaigns/{id}/send': { roles: MARKETING, errorCode: 'NO_RECIPIENTS' },
+  'POST /campaigns/{id}/unschedule': allowRoles(MARKETING),
+  'POST /campaigns/{id}/retry': allowRoles(MARKETING),
+  'POST /landing-pages/{id}/publish': allowRoles(MARKETING),
+  'POST /landing-pages/{id}/unpublish': allowRoles(MARKETING),
+  'POST /landing-page-previews': {
+    roles: MARKETING_READERS,
+    buildBody: (records) => ({ title: 'Hi', content: '', fields: records['landing-pages'].fields }),
+  },
+
+  'GET /imports': allowRoles(MARKETING_READERS),
+  'POST /imports': { roles: MARKETING_READERS, uploadFields: { entity: 'leads' } },
+  'GET /imports/{id}': allowRoles(MARKETING_READERS),
+  'POST /imports/{id}/start': allowRoles(MARKETING_READERS),
+  'POST /imports/{id}/undo': allowRoles(MARKETING_READERS),
+  'GET /imports/{id}/rows': allowRoles(MARKETING_READERS),
+  'GET /imports/{id}/rejected-rows': allowRoles(MARKETING_READERS),
+  'GET /exports/activities': allowRoles(MANAGERS),
+  'GET /exports/campaign-recipients': {
+    roles: MANAGERS,
+    buildQuery: (records) => ({ campaignId: records.campaigns.id }),
+  },
+  'GET /exports/campaigns': allowRoles(MANAGERS),
+  'GET /exports/contacts': allowRoles(MANAGERS),
+  'GET /exports/landing-pages': allowRoles(MANAGERS),
+  'GET /exports/leads': allowRoles(MANAGERS),
+  'GET /exports/opportunities': allowRoles(MANAGERS),
+  'GET /exports/social-posts': allowRoles(MANAGERS),
+  'GET /exports/suppressions': allowRoles(MANAGERS),
+  'GET /exports/surveys': allowRoles(MANAGERS),
+  'GET /exports/tickets': allowRoles(MANAGERS),
+
+  'POST /workflow-runs/{id}/retry': allowRoles(ADMIN),
+  'GET /integration-providers': allowRoles(ADMIN),
+  'POST /integration-authorizations': allowRoles(ADMIN, { provider: 'hubspot' }),
+  'POST /integrations': allowRoles(
+    ADMIN,
+    { provider: 'pipedrive', apiToken: 'unknown' },
+    'INVALID_API_TOKEN',
+  ),
+  'PATCH /integrations/{id}': allowRoles(ADMIN, { writeBack: false }),
+  'POST /integrations/{id}/sync': allowRoles(ADMIN),
+  'POST /integrations/{id}/disconnect': allowRoles(ADMIN),
+  'GET /integrations/{id}/skipped-records': allowRoles(ADMIN),
+  'GET /social-providers': allowRoles(MARKETING_READERS),
+  'POST /social-authorizations': {
+    roles: ADMIN,
+    buildBody: (records) => ({ provider: 'meta', connectionId: records['social-connections'].id }),
+  },
+  'POST /social-connections/{id}/page': allowRoles(ADMIN, { pageId: '1' }, 'PAGE_NOT_AVAILABLE'),
+  'POST /social-connections/{id}/disconnect': allowRoles(ADMIN),
+  'POST /social-posts/{id}/publish': allowRoles(MARKETING, {}),
+  'POST /social-posts/{id}/unschedule': allowRoles(MARKETING),
+  'GET /social-posts/{id}/leads': allowRoles(MARKETING_READERS),
+};

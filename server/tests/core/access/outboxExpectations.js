@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { Notification } from '../../../src/models/Notification.js';
+import { generateEmail } from '../../helpers/accountFixtures.js';
+import {
+  buildConversionItem,
+  createContactFixture,
+  createLeadFixture,
+} from '../../helpers/salesFixtures.js';
+import { buildWorkflowValues } from '../../helpers/workflowFixtures.js';
+import {
+  ADMIN,
+  CONTACT_EDITORS,
+  LEAD_READERS,
+  MANAGERS,
+  MARKETING,
+  ROLES,
+  SALES,
+  SUPPORT,
+} from './roles.js';
+
+function allowWrites(roles) {
+  return { create: roles, update: roles, delete: roles };
+}
+
+async function buildMergeValues(createRecord, client) {
+  const [survivor, duplicate] = await Promise.all([createRecord(client), createRecord(client)]);
+  return { survivorId: survivor.id, duplicateId: duplicate.id };
+}
+
+export function buildNoteValues(parentType, { id }) {
+  return { parentType, parentId: id, kind: 'note', body: 'Confidential' };
+}
+
+/**
+ * For each outbox entity: the roles of each op, valid create values, and valid `changes`.
+ * `buildValues` receives the workspace's records by entity, and the client that owns them.
+ * A record that `isPrivate` is visible to one member alone.
+ */
+export const EXPECTATION_BY_ENTITY = {
+  leads: {
+    rolesByOp: { ...allowWrites(SALES), create: LEAD_READERS },
+    buildValues: () => ({ lastName: 'Raman' }),
+    changes: { phone: '555 0101' },
+  },
+  contacts: {
+    rolesByOp: { ...allowWrites(CONTACT_EDITORS), delete: MANAGERS },
+    buildValues: () => ({ name: 'Priya Raman' }),
+    changes: { phone: '555 0101' },
+  },
+  opportunities: {
+    rolesByOp: allowWrites(SALES),
+    buildValues: ({ contacts }) => ({
+      contactId: contacts.id,
+      title: 'Raman fit-out',
+      closeDate: '2099-01-15',
+    }),
+    changes: { title: 'Renamed' },
+  },
+  activities: {
+    rolesByOp: allowWrites(CONTACT_EDITORS),
+    buildValues: ({ contacts }) => ({
+      ...buildNoteValues('contact', contacts),
+      kind: 'task',
+      dueAt: '2099-01-15T09:00:00Z',
+    }),
+    changes: { done: true },
+  },
+  tickets: {
+    rolesByOp: allowWrites(SUPPORT),
+    buildValues: ({ contacts }) => ({ contactId: contacts.id, subject: 'Raman pallet' }),
+    changes: { priority: 'high' },
+  },
+  'ticket-messages': {
+    rolesByOp: { create: SUPPORT },
+    buildValues: ({ tickets }) => ({ ticketId: tickets.id, body: 'Confidential' }),
+  },
+  campaigns: {
+    rolesByOp: allowWrites(MARKETING),
+    buildValues: () => ({ name: 'Raman news', subject: 'News', body: 'Hello' }),
+    changes: { name: 'Renamed' },
+  },
+  'landing-pages': {
+    rolesByOp: allowWrites(MARKETING),
+    buildValues: () => ({ title: 'Spring offer', slug: randomUUID(), content: 'Save 15%.' }),
+    changes: { title: 'Renamed' },
+  },
+  'social-posts': {
+    rolesByOp: allowWrites(MARKETING),
+    buildValues: (records) => ({ connectionId: records['social-connections'].id, body: 'Hello' }),
+    changes: { body: 'Hello again' },
+  },
+  suppressions: {
+    rolesByOp: { create: MARKETING, delete: MARKETING },
+    buildValues: () => ({ email: generateEmail() }),
+  },
+  stages: {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ name: randomUUID(), probability: 5 }),
+    changes: { probability: 10 },
+  },
+  templates: {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ kind: 'workflow', subject: 'Welcome', body: 'Hello' }),
+    changes: { body: 'Hello again' },
+  },
+  'custom-fields': {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ entity: 'leads', name: randomUUID(), type: 'text' }),
+    changes: { order: 5 },
+  },
+  'scoring-rules': {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ field: 'email', operator: 'present', points: 5 }),
+    changes: { points: 10 },
+  },
+  'routing-rules': {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: (_records, { member }) => ({ targetMemberIds: [member.id] }),
+    changes: { mode: 'fixed' },
+  },
+  'capture-sources': {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ kind: 'web_form', name: 'Website' }),
+    changes: { enabled: false },
+  },
+  workflows: {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => buildWorkflowValues({ trigger: 'ticket_resolved' }),
+    changes: { enabled: false },
+  },
+  'saved-views': {
+    rolesByOp: allowWrites(LEAD_READERS),
+    isPrivate: true,
+    buildValues: () => ({ name: randomUUID(), filters: {} }),
+    changes: { filters: { minScore: 5 } },
+  },
+  notifications: {
+    rolesByOp: { update: ROLES },
+    isPrivate: true,
+    insertRecord: ({ workspace, member }) =>
+      Notification.create({
+        workspaceId: workspace.id,
+        memberId: member.id,
+        kind: 'lead_assigned',
+        title: 'Raman',
+      }),
+    changes: { read: true },
+  },
+  'lead-conversions': {
+    rolesByOp: { create: SALES },
+    buildValues: async (_records, client) =>
+      buildConversionItem(await createLeadFixture(client, { status: 'qualified' })).payload,
+  },
+  'lead-merges': {
+    rolesByOp: { create: MANAGERS },
+    buildValues: (_records, client) => buildMergeValues(createLeadFixture, client),
+  },
+  'contact-merges': {
+    rolesByOp: { create: MANAGERS },
+    buildValues: (_records, client) => buildMergeValues(createContactFixture, client),
+  },
+};

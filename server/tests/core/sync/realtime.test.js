@@ -1,0 +1,113 @@
+import { once } from 'node:events';
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import {
+  addMemberClient,
+  createAdminClient,
+  FIXTURE_PASSWORD,
+} from '../../helpers/accountFixtures.js';
+import { createContactFixture, createLeadFixture } from '../../helpers/salesFixtures.js';
+import { startServerProcess } from '../../helpers/serverProcess.js';
+import { postLogin, readSession } from '../../helpers/sessionFixtures.js';
+import { baseUrl } from '../../helpers/testServer.js';
+
+let secondServer;
+let admin;
+let rep;
+
+beforeAll(async () => {
+  secondServer = await startServerProcess('api');
+});
+
+afterAll(() => secondServer.stopProcess());
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  rep = await addMemberClient(admin, 'rep');
+});
+
+describe.each([
+  ['the process that handles the request', () => baseUrl],
+  ['another process', () => secondServer.url],
+])('a socket on %s', (_description, getServerUrl) => {
+  function openSocket(accessToken) {
+    const socket = io(getServerUrl(), {
+      auth: { accessToken },
+      transports: ['websocket'],
+      forceNew: true,
+    });
+    onTestFinished(() => socket.disconnect());
+    return socket;
+  }
+
+  /** Returns the connected socket and the list that collects its `[name, payload]` events. */
+  async function subscribeClient({ accessToken }) {
+    const events = [];
+    const socket = openSocket(accessToken).onAny((...event) => events.push(event));
+    await once(socket, 'connect');
+    return { socket, events };
+  }
+
+  function listChangeTimes(events, entityName) {
+    return events.flatMap(([, payload]) => payload.entities?.[entityName] ?? []);
+  }
+
+  test('receives the change time of a teammate’s edit, without record data', async () => {
+    const { events } = await subscribeClient(admin);
+
+    const lead = await createLeadFixture(rep);
+
+    const { entities } = await admin.getData('/sync/state');
+    await expect.poll(() => listChangeTimes(events, 'leads')).toContain(entities.leads);
+    expect(JSON.stringify(events)).not.toContain(lead.id);
+  });
+
+  test('receives nothing from another workspace', async () => {
+    const { events } = await subscribeClient(admin);
+
+    await createLeadFixture(await createAdminClient());
+    await createContactFixture(admin);
+
+    await expect.poll(() => listChangeTimes(events, 'contacts')).not.toEqual([]);
+    expect(listChangeTimes(events, 'leads')).toEqual([]);
+  });
+
+  test('is refused without a valid token', async () => {
+    const [error] = await once(openSocket('invalid'), 'connect_error');
+
+    expect(error.message).toBe('UNAUTHENTICATED');
+  });
+
+  test.each([
+    [
+      'deactivation',
+      'NOT_A_MEMBER',
+      () => admin.http.patch(`/members/${rep.member.id}`).send({ active: false }),
+    ],
+    [
+      'workspace deletion',
+      'NOT_A_MEMBER',
+      () => admin.http.post(`/workspaces/${admin.workspace.id}/delete`).send({ name: 'Acme' }),
+    ],
+    ['sign-out everywhere', 'UNAUTHENTICATED', () => rep.http.post('/auth/logout-all')],
+  ])('is disconnected on %s with code %s', async (_cause, code, revokeAccess) => {
+    const { socket, events } = await subscribeClient(rep);
+
+    await revokeAccess();
+
+    await expect.poll(() => socket.connected).toBe(false);
+    expect(events).toContainEqual(['accessRevoked', { code }]);
+  });
+
+  test('stays subscribed when only the user’s other session ends', async () => {
+    const { events } = await subscribeClient(rep);
+    const otherSubscription = await subscribeClient(await readSession(postLogin(rep.user)));
+
+    const passwords = { currentPassword: FIXTURE_PASSWORD, newPassword: 'a new password' };
+    await rep.http.post('/auth/change-password').send(passwords);
+    await expect.poll(() => otherSubscription.socket.connected).toBe(false);
+    await createLeadFixture(rep);
+
+    await expect.poll(() => listChangeTimes(events, 'leads')).not.toEqual([]);
+  });
+});

@@ -1,0 +1,89 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createAdminClient } from '../../helpers/accountFixtures.js';
+import { readData } from '../../helpers/apiClient.js';
+import {
+  importFile,
+  listImportedRecords,
+  undoImport,
+  uploadFile,
+} from '../../helpers/importFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../../helpers/salesFixtures.js';
+
+let admin;
+beforeEach(async () => {
+  admin = await createAdminClient();
+});
+
+test('keeps the leads that have an edit or a note', async () => {
+  await admin.createRecord('routing-rules', { targetMemberIds: [admin.member.id] });
+  const importRecord = await importFile(admin, 'leads', 'Name\nEdited\nNoted\nUnchanged');
+  const [editedLead, notedLead] = await listImportedRecords(admin, importRecord);
+  await admin.updateRecord('leads', editedLead, { phone: '555 0101' });
+  await admin.createRecord('activities', {
+    parentType: 'lead',
+    parentId: notedLead.id,
+    kind: 'note',
+    body: 'Call back',
+  });
+
+  const result = await undoImport(admin, importRecord);
+
+  const leads = await admin.getData('/leads');
+  expect(result).toMatchObject({ undoneCount: 1, keptCount: 2 });
+  expect(leads.map((lead) => lead.lastName).sort()).toEqual(['Edited', 'Noted']);
+});
+
+test('does not count rescoring as an edit', async () => {
+  const importRecord = await importFile(admin, 'leads', 'Name\nRaman');
+  await admin.createRecord('scoring-rules', { field: 'lastName', operator: 'present', points: 10 });
+  await expect.poll(() => admin.getData('/leads')).toMatchObject([{ score: 10 }]);
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/leads')).toEqual([]);
+});
+
+test('keeps a lead that a row duplicated', async () => {
+  const storedLead = await createLeadFixture(admin, { email: 'priya@example.com' });
+
+  await undoImport(admin, await importFile(admin, 'leads', 'Email\npriya@example.com'));
+
+  expect(await admin.getData('/leads')).toEqual([storedLead]);
+});
+
+test('keeps an imported contact that has an opportunity', async () => {
+  const importRecord = await importFile(admin, 'contacts', 'Name\nPriya\nTom');
+  const [contact] = await listImportedRecords(admin, importRecord);
+  await createOpportunityFixture(admin, { contactId: contact.id });
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/contacts')).toEqual([contact]);
+});
+
+test('deletes opportunities and only the contacts that they created, across batches', async () => {
+  const storedContact = await createContactFixture(admin, { name: 'Priya' });
+  const rows = Array.from({ length: 1001 }, (_row, index) => `Deal ${index},Tom`);
+  const importRecord = await importFile(
+    admin,
+    'opportunities',
+    ['Title,Contact', ...rows, 'Kits,Priya'].join('\n'),
+  );
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/opportunities')).toEqual([]);
+  expect(await admin.getData('/contacts')).toEqual([storedContact]);
+});
+
+test('refuses to undo a draft', async () => {
+  const draft = await readData(uploadFile(admin, 'leads', 'Name\nRaman'));
+
+  const response = await admin.http.post(`/imports/${draft.id}/undo`);
+
+  expect(response.body.error.code).toBe('IMPORT_NOT_FINISHED');
+});

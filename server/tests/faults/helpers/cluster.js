@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+import { afterAll, beforeEach } from 'vitest';
+import { createDatabaseIfMissing } from '../../../dev/databases.js';
+import { startMailRecorder } from '../../../dev/mail/mailRecorder.js';
+import { migrateDatabase } from '../../../src/config/migrations.js';
+import { startServerProcess } from '../../helpers/serverProcess.js';
+import { startPostgresInstance } from './postgresInstance.js';
+import { startTcpProxy } from './tcpProxy.js';
+
+// A test file that imports this module gets its own deployment: PostgreSQL, a relay, and two API
+// and two worker processes behind load balancers. Stopped processes are replaced before each test.
+
+const PROCESS_COUNT_PER_ROLE = 2;
+const UNREACHED_RATE_LIMIT = 1_000_000;
+
+const servers = new Set();
+
+export const postgres = await startPostgresInstance();
+export const mailRecorder = await startMailRecorder();
+export const relayProxy = await startTcpProxy(() => [Number(new URL(mailRecorder.smtpUrl).port)]);
+export const smtpBalancer = await startTcpProxy(() =>
+  listServers('api').map((server) => server.smtpPort),
+);
+const httpBalancer = await startTcpProxy(() => listServers('api').map((server) => server.port));
+
+Object.assign(process.env, {
+  DATABASE_URL: postgres.buildUrl('tercet'),
+  HOST: '127.0.0.1',
+  PUBLIC_URL: `http://127.0.0.1:${httpBalancer.port}`,
+  TRUSTED_PROXY_COUNT: 1,
+  JWT_SECRET: randomBytes(32).toString('hex'),
+  ENCRYPTION_KEY: randomBytes(32).toString('hex'),
+  SMTP_URL: `smtp://127.0.0.1:${relayProxy.port}`,
+  MAIL_DOMAIN: 'mail.tercet.example',
+  CAMPAIGN_SEND_RATE: 100,
+  API_RATE_LIMIT: UNREACHED_RATE_LIMIT,
+});
+
+export function listServers(processRole) {
+  return [...servers].filter((server) => !processRole || server.processRole === processRole);
+}
+
+export async function addServer(processRole) {
+  const server = await startServerProcess(processRole);
+
+  // As with a load balancer's health check, only a process that has exited loses its traffic.
+  servers.add(server);
+  server.pendingExitCode.then(() => servers.delete(server));
+}
+
+/** Returns the exit codes. Without `processRole`, stops every process. */
+export function stopServers(signal, processRole) {
+  return Promise.all(listServers(processRole).map((server) => server.stopProcess(signal)));
+}
+
+export async function startMissingServers() {
+  const missingRoles = ['api', 'worker'].flatMap((processRole) =>
+    Array(PROCESS_COUNT_PER_ROLE - listServers(processRole).length).fill(processRole),
+  );
+  await Promise.all(missingRoles.map(addServer));
+}
+
+/** Uses a new connection, so that a database restart does not affect the test's own queries. */
+export async function queryDatabase(sql, parameters) {
+  const client = new pg.Client(process.env.DATABASE_URL);
+  await client.connect();
+  try {
+    return (await client.query(sql, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+beforeEach(async () => {
+  relayProxy.allowConnections();
+  await createDatabaseIfMissing(process.env.DATABASE_URL);
+  await migrateDatabase(process.env.DATABASE_URL);
+  await startMissingServers();
+});
+
+afterAll(async () => {
+  await stopServers('SIGKILL');
+  await postgres.removeInstance();
+});

@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+import { createMailTransports } from '../../../src/config/mailTransport.js';
+import { dependencies } from '../../helpers/testServer.js';
+
+/**
+ * Starts a loopback relay that takes the current test's campaign mail. After `acceptLimit`
+ * messages it drops each connection, or with `overLimit: 'stall'` withholds its answer, until
+ * `removeLimit` is called.
+ */
+export async function startScriptedRelay({ acceptLimit, overLimit }) {
+  const receivedAddresses = [];
+  const withheldAnswers = [];
+  let isLimited = true;
+
+  function answerMessage(address, sendAnswer) {
+    const isOverLimit = isLimited && receivedAddresses.length >= acceptLimit;
+    if (isOverLimit && overLimit === 'drop') {
+      sendAnswer(Object.assign(new Error('Closing the connection'), { responseCode: 421 }));
+      return;
+    }
+
+    receivedAddresses.push(address);
+    if (isOverLimit) {
+      withheldAnswers.push(sendAnswer);
+    } else {
+      sendAnswer();
+    }
+  }
+
+  function removeLimit() {
+    isLimited = false;
+    withheldAnswers.splice(0).forEach((sendAnswer) => sendAnswer());
+  }
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, sendAnswer) {
+      stream.on('end', () => answerMessage(envelope.rcptTo[0].address, sendAnswer)).resume();
+    },
+  });
+  // A killed sender resets its connections.
+  smtpServer.on('error', () => {});
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  const smtpUrl = `smtp://127.0.0.1:${listener.address().port}`;
+  const originalTransport = dependencies.campaignTransport;
+  const { campaignTransport } = createMailTransports(smtpUrl);
+  dependencies.campaignTransport = campaignTransport;
+  onTestFinished(() => {
+    removeLimit();
+    dependencies.campaignTransport = originalTransport;
+    campaignTransport.close();
+    smtpServer.close();
+  });
+
+  return { smtpUrl, receivedAddresses, removeLimit };
+}

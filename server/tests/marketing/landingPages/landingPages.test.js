@@ -1,0 +1,267 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
+import { createHttpClient, readData } from '../../helpers/apiClient.js';
+import { createLandingPageFixture, publishPageFixture } from '../../helpers/marketingFixtures.js';
+
+let admin;
+let visitor;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  visitor = createHttpClient();
+});
+
+function openPage(page) {
+  return visitor.get(new URL(page.url).pathname);
+}
+
+function postForm(page, workspace = admin.workspace) {
+  return visitor
+    .post(`/public/forms/${page.slug}`)
+    .query({ workspace: workspace.slug })
+    .type('form');
+}
+
+describe('editing', () => {
+  test.each(['My Page', 'ab', 'a'.repeat(61), 'café'])(
+    'refuses the slug %s and saves no page',
+    async (slug) => {
+      const result = await admin.submitCreate('landing-pages', { title: 'Offer', slug });
+
+      expect(result.error).toMatchObject({
+        code: 'VALIDATION_FAILED',
+        details: [{ field: 'slug' }],
+      });
+      expect(await admin.getData('/landing-pages')).toEqual([]);
+    },
+  );
+
+  test('refuses the slug of another page in the workspace', async () => {
+    const { slug } = await createLandingPageFixture(admin);
+
+    const result = await admin.submitUpdate(
+      'landing-pages',
+      await createLandingPageFixture(admin),
+      { slug },
+    );
+
+    expect(result.error.code).toBe('SLUG_TAKEN');
+  });
+
+  test('refuses to publish a form that cannot identify a lead', async () => {
+    const { id } = await createLandingPageFixture(admin, { fields: ['message'] });
+
+    const response = await admin.http.post(`/landing-pages/${id}/publish`);
+
+    expect(response.body.error.code).toBe('FORM_FIELD_REQUIRED');
+  });
+
+  test('forbids a manager to publish', async () => {
+    const manager = await addMemberClient(admin, 'manager');
+    const { id } = await createLandingPageFixture(admin);
+
+    expect((await manager.http.post(`/landing-pages/${id}/publish`)).status).toBe(403);
+  });
+
+  test("gives the capture source the page's title and slug", async () => {
+    const changes = { title: 'Summer offer', slug: randomUUID() };
+
+    await admin.updateRecord('landing-pages', await createLandingPageFixture(admin), changes);
+
+    expect(await admin.getData('/capture-sources')).toContainEqual(
+      expect.objectContaining({ kind: 'landing_page', name: changes.title, slug: changes.slug }),
+    );
+  });
+
+  test.each(['landing-pages', 'capture-sources'])(
+    'removes a deleted page from %s',
+    async (entityName) => {
+      const page = await createLandingPageFixture(admin);
+
+      await admin.submitDelete('landing-pages', page);
+
+      expect((await admin.http.get(`/${entityName}/${page.id}`)).status).toBe(404);
+    },
+  );
+
+  test('previews unsaved content with a form that cannot be submitted', async () => {
+    const { html } = await readData(
+      admin.http
+        .post('/landing-page-previews')
+        .send({ title: 'Offer', content: '**Save**', fields: ['phone'] }),
+    );
+
+    expect(html).toContain('<strong>Save</strong>');
+    expect(html).toContain('<button type="submit" disabled>');
+  });
+});
+
+describe('the public page', () => {
+  test('creates a lead with source landing_page', async () => {
+    const page = await publishPageFixture(admin);
+
+    await postForm(page).send({ lastName: 'Raman', email: 'priya@example.com' });
+
+    expect(await admin.getData('/leads')).toMatchObject([
+      { lastName: 'Raman', source: 'landing_page', sourceRef: page.id },
+    ]);
+  });
+
+  test('counts views and submissions', async () => {
+    const page = await publishPageFixture(admin);
+
+    await Promise.all([openPage(page), openPage(page)]);
+    await postForm(page).send({ lastName: 'Raman', email: 'priya@example.com' });
+
+    expect(await admin.getData(`/landing-pages/${page.id}`)).toMatchObject({
+      views: 2,
+      submissions: 1,
+      conversionRate: 0.5,
+    });
+  });
+
+  test('keeps markup in the title and content as text', async () => {
+    const page = await publishPageFixture(admin, {
+      title: '<i>Offer</i>',
+      content: '<script>alert(1)</script> [x](javascript:alert(1))',
+    });
+
+    const { text: html } = await openPage(page);
+
+    expect(html).toContain('&lt;script&gt;alert(1)');
+    expect(html).not.toMatch(/<script|<i>|href="javascript/);
+  });
+
+  test('keeps what the visitor typed after a validation error', async () => {
+    const page = await publishPageFixture(admin);
+
+    const response = await postForm(page)
+      .accept('html')
+      .send({ company: 'A "B" Co', email: 'priya@home' });
+
+    expect(response.status).toBe(400);
+    expect(response.text).toContain('value="A &quot;B&quot; Co"');
+    expect(response.text).toMatch(/value="priya@home"[^>]+aria-invalid="true"/);
+  });
+
+  test("redirects a browser to the page's thank-you text", async () => {
+    const page = await publishPageFixture(admin, { thankYouText: 'Your quote is on its way.' });
+
+    const response = await postForm(page)
+      .accept('html')
+      .redirects(1)
+      .send({ email: 'priya@example.com' });
+
+    expect(response.text).toContain('Your quote is on its way.');
+  });
+
+  test('drops a post that fills the honeypot field', async () => {
+    await postForm(await publishPageFixture(admin)).send({
+      email: 'bot@example.com',
+      _gotcha: 'x',
+    });
+
+    expect(await admin.getData('/leads')).toEqual([]);
+  });
+
+  test('answers 404 for an unpublished page and its form', async () => {
+    const page = await publishPageFixture(admin);
+
+    await readData(admin.http.post(`/landing-pages/${page.id}/unpublish`));
+
+    expect((await openPage(page)).status).toBe(404);
+    expect((await postForm(page).send({ lastName: 'Raman' })).status).toBe(404);
+  });
+
+  test.each(['unknown', 'a%00b'])('answers 404 for the slug %s', async (slug) => {
+    expect(await visitor.get(`/p/${admin.workspace.slug}/${slug}`)).toHaveProperty('status', 404);
+  });
+
+  test('closes the form while its capture source is off', async () => {
+    const page = await publishPageFixture(admin);
+
+    await admin.updateRecord('capture-sources', { id: page.id, enabled: true }, { enabled: false });
+
+    expect((await openPage(page)).text).not.toContain('<form');
+    expect((await postForm(page).send({ lastName: 'Raman' })).status).toBe(404);
+  });
+
+  test("carries a ref parameter into the form's address", async () => {
+    const ref = randomUUID();
+
+    const response = await openPage(await publishPageFixture(admin)).query({ ref });
+
+    expect(response.text).toContain(`&ref=${ref}"`);
+  });
+
+  test('ignores a ref parameter that is no id', async () => {
+    const response = await openPage(await publishPageFixture(admin)).query({ ref: '"newsletter' });
+
+    expect(response.status).toBe(200);
+    expect(response.text).not.toContain('newsletter');
+  });
+});
+
+describe('custom fields', () => {
+  let customField;
+  let page;
+
+  beforeEach(async () => {
+    customField = await admin.createRecord('custom-fields', {
+      entity: 'leads',
+      name: 'Rooms',
+      type: 'number',
+    });
+    page = await publishPageFixture(admin, { fields: ['email', `customFields.${customField.id}`] });
+  });
+
+  test('stores an answer on the lead', async () => {
+    await postForm(page).send({
+      email: 'priya@example.com',
+      [`customFields.${customField.id}`]: '40',
+    });
+
+    expect(await admin.getData('/leads')).toMatchObject([
+      { customFields: { [customField.id]: 40 } },
+    ]);
+  });
+
+  test('removes a deleted field from the form', async () => {
+    await admin.submitDelete('custom-fields', customField);
+
+    expect(await admin.getData(`/landing-pages/${page.id}`)).toMatchObject({ fields: ['email'] });
+  });
+});
+
+describe('the workspace parameter', () => {
+  test('gives each of two workspaces with the same slug only its own leads', async () => {
+    const otherAdmin = await createAdminClient();
+    const page = await publishPageFixture(admin);
+    await publishPageFixture(otherAdmin, { slug: page.slug });
+
+    await postForm(page).send({ lastName: 'Raman' });
+    await postForm(page, otherAdmin.workspace).send({ lastName: 'Kimura' });
+
+    expect(await admin.getData('/leads')).toMatchObject([{ lastName: 'Raman' }]);
+    expect(await otherAdmin.getData('/leads')).toMatchObject([{ lastName: 'Kimura' }]);
+  });
+
+  test('is optional while one workspace has used the slug', async () => {
+    const { slug } = await publishPageFixture(admin);
+
+    const response = await visitor.post(`/public/forms/${slug}`).send({ lastName: 'Raman' });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('stays required after the first workspace deletes its page', async () => {
+    const page = await publishPageFixture(admin);
+    await admin.submitDelete('landing-pages', page);
+    await publishPageFixture(await createAdminClient(), { slug: page.slug });
+
+    const response = await visitor.post(`/public/forms/${page.slug}`).send({ lastName: 'Raman' });
+
+    expect(response.body.error.code).toBe('WORKSPACE_REQUIRED');
+  });
+});

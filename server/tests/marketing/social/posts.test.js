@@ -1,0 +1,225 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { SocialPost } from '../../../src/models/SocialPost.js';
+import { socialQueue } from '../../../src/queues/socialQueue.js';
+import { addMemberClient } from '../../helpers/accountFixtures.js';
+import { createHttpClient, readData } from '../../helpers/apiClient.js';
+import { downloadRows } from '../../helpers/importFixtures.js';
+import { publishPageFixture } from '../../helpers/marketingFixtures.js';
+import {
+  createSocialScenario,
+  enqueuePendingRows,
+  SOCIAL_PROVIDERS,
+  waitForJobEnd,
+} from '../../helpers/vendorFixtures.js';
+
+const BODY = 'Spring sale (20% off) for @everyone_here #tools';
+const FUTURE_INSTANT = '2099-01-15T09:00:00.000Z';
+
+async function createPostScenario(provider) {
+  const { admin, account, connectPage, getConnection } = await createSocialScenario(provider);
+  const connection = await connectPage();
+  const post = await admin.createRecord('social-posts', {
+    connectionId: connection.id,
+    body: BODY,
+  });
+  const path = `/social-posts/${post.id}`;
+
+  async function waitForOutcome() {
+    await expect.poll(async () => (await admin.getData(path)).status).toMatch(/published|failed/);
+    await waitForJobEnd(socialQueue.name, post.id);
+    return admin.getData(path);
+  }
+
+  async function linkLandingPage() {
+    const page = await publishPageFixture(admin, { fields: ['email'] });
+    await admin.updateRecord('social-posts', post, { landingPageId: page.id });
+    return page;
+  }
+
+  const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
+  const publishPostAndWait = () => readData(requestPublication()).then(waitForOutcome);
+  return {
+    admin,
+    account,
+    post,
+    path,
+    getConnection,
+    waitForOutcome,
+    linkLandingPage,
+    requestPublication,
+    publishPostAndWait,
+  };
+}
+
+describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
+  test('publishes the whole text with a link that names the post', async () => {
+    const { account, post, linkLandingPage, publishPostAndWait } =
+      await createPostScenario(provider);
+    const page = await linkLandingPage();
+
+    const publishedPost = await publishPostAndWait();
+
+    expect(account.posts).toMatchObject([{ text: `${BODY}\n\n${page.url}?ref=${post.id}` }]);
+    expect(publishedPost).toMatchObject({
+      status: 'published',
+      externalUrl: expect.stringContaining(account.posts[0].id),
+    });
+  });
+
+  test('publishes on a retry after a rate limit', async () => {
+    const { account, publishPostAndWait } = await createPostScenario(provider);
+    account.injectFault('quota');
+    const failedPost = await publishPostAndWait();
+
+    const retriedPost = await publishPostAndWait();
+
+    expect(failedPost).toMatchObject({ status: 'failed', lastErrorCode: 'VENDOR_RATE_LIMITED' });
+    expect(retriedPost).toMatchObject({ status: 'published', lastErrorCode: null });
+  });
+
+  test('does not repeat a post whose response was lost', async () => {
+    const { account, publishPostAndWait } = await createPostScenario(provider);
+    account.injectFault('lost_response');
+
+    expect(await publishPostAndWait()).toMatchObject({
+      status: 'failed',
+      lastErrorCode: 'OUTCOME_UNKNOWN',
+    });
+    expect(account.posts).toHaveLength(1);
+  });
+
+  test('notifies the admin when access is revoked', async () => {
+    const { admin, account, publishPostAndWait, getConnection } =
+      await createPostScenario(provider);
+    account.revokeAccess();
+
+    await publishPostAndWait();
+
+    const { pageName } = await getConnection();
+    expect(await admin.getData('/notifications')).toMatchObject([
+      { kind: 'social_reconnect_required', title: expect.stringContaining(pageName) },
+    ]);
+  });
+
+  test('marks the connection when access is revoked', async () => {
+    const { account, publishPostAndWait, getConnection } = await createPostScenario(provider);
+    account.revokeAccess();
+
+    await publishPostAndWait();
+
+    expect(await getConnection()).toMatchObject({
+      status: 'error',
+      lastErrorCode: 'ACCESS_REVOKED',
+    });
+  });
+});
+
+test('holds a scheduled post until its time', async () => {
+  const { post, requestPublication } = await createPostScenario('meta');
+
+  await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
+
+  expect(await socialQueue.findPendingRows()).not.toContainEqual(
+    expect.objectContaining({ id: post.id }),
+  );
+});
+
+test('publishes a scheduled post at its time', async () => {
+  const { post, requestPublication, waitForOutcome } = await createPostScenario('meta');
+  await requestPublication({ scheduledAt: FUTURE_INSTANT });
+
+  await SocialPost.update({ scheduledAt: new Date(0) }, { where: { id: post.id } });
+  await enqueuePendingRows(socialQueue);
+
+  expect(await waitForOutcome()).toMatchObject({ status: 'published' });
+});
+
+test('turns a scheduled post back into a draft', async () => {
+  const { admin, path, requestPublication } = await createPostScenario('meta');
+  await requestPublication({ scheduledAt: FUTURE_INSTANT });
+
+  const post = await readData(admin.http.post(`${path}/unschedule`));
+
+  expect(post).toMatchObject({ status: 'draft', scheduledAt: null });
+});
+
+test('fails a post whose worker stopped, instead of sending it again', async () => {
+  const { account, post, waitForOutcome } = await createPostScenario('meta');
+  const interruptedAttempt = {
+    status: 'publishing',
+    scheduledAt: new Date(0),
+    attemptedAt: new Date(0),
+  };
+
+  await SocialPost.update(interruptedAttempt, { where: { id: post.id } });
+  await enqueuePendingRows(socialQueue);
+
+  expect(await waitForOutcome()).toMatchObject({ lastErrorCode: 'OUTCOME_UNKNOWN' });
+  expect(account.posts).toEqual([]);
+});
+
+test('refuses a time in the past', async () => {
+  const { requestPublication } = await createPostScenario('meta');
+
+  const response = await requestPublication({ scheduledAt: '2020-01-01T00:00:00Z' });
+
+  expect(response.body.error.code).toBe('SCHEDULED_AT_IN_PAST');
+});
+
+test('refuses a link to an unpublished landing page', async () => {
+  const { admin, linkLandingPage, requestPublication } = await createPostScenario('meta');
+  const page = await linkLandingPage();
+  await readData(admin.http.post(`/landing-pages/${page.id}/unpublish`));
+
+  expect((await requestPublication()).body.error.code).toBe('LANDING_PAGE_NOT_PUBLISHED');
+});
+
+test('refuses to publish a post twice', async () => {
+  const { publishPostAndWait, requestPublication } = await createPostScenario('meta');
+  await publishPostAndWait();
+
+  expect((await requestPublication()).body.error.code).toBe('POST_NOT_EDITABLE');
+});
+
+test('refuses to edit a published post', async () => {
+  const { admin, post, publishPostAndWait } = await createPostScenario('meta');
+  await publishPostAndWait();
+
+  const result = await admin.submitUpdate('social-posts', post, { body: 'Edited' });
+
+  expect(result.error.code).toBe('POST_NOT_EDITABLE');
+});
+
+test('refuses publishing for a manager', async () => {
+  const { admin, path } = await createPostScenario('meta');
+  const manager = await addMemberClient(admin, 'manager');
+
+  expect((await manager.http.post(`${path}/publish`).send({})).status).toBe(403);
+});
+
+test("lists once each lead that came through the post's link", async () => {
+  const { admin, post, path, linkLandingPage } = await createPostScenario('meta');
+  const { slug } = await linkLandingPage();
+  const submitPage = (email, ref) =>
+    createHttpClient()
+      .post(`/public/forms/${slug}`)
+      .query({ ref, workspace: admin.workspace.slug })
+      .type('form')
+      .send({ email });
+
+  await submitPage('priya@example.com', post.id);
+  await submitPage('priya@example.com', post.id);
+  await submitPage('aiko@example.com', randomUUID());
+
+  expect(await admin.getData(`${path}/leads`)).toMatchObject([{ email: 'priya@example.com' }]);
+  expect(await admin.getData(path)).toMatchObject({ leadCount: 1 });
+});
+
+test('exports a post with its status', async () => {
+  const { admin } = await createPostScenario('meta');
+
+  expect(await downloadRows(admin, '/exports/social-posts')).toMatchObject([
+    { Text: BODY, Status: 'Draft', Leads: '0' },
+  ]);
+});
