@@ -1,6 +1,7 @@
 import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/core/customFields/entities.js';
-import { contactMergeEntity, leadMergeEntity } from '../services/merges/entities.js';
+import { contactMergeEntity } from '../services/customers/contacts/entities.js';
+import { leadMergeEntity } from '../services/sales/leads/entities.js';
 import { savedViewEntity } from '../services/core/savedViews/entities.js';
 
 const CLEAR_VALUES_INTERVAL_MS = 60_000;

@@ -3,7 +3,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { CampaignRecipient } from '../../../src/models/CampaignRecipient.js';
 import { Integration } from '../../../src/models/Integration.js';
 import { IntegrationLink } from '../../../src/models/IntegrationLink.js';
-import { REFERENCES_BY_TABLE } from '../../../src/services/core/merges/recordReferences.js';
+import { findEntity } from '../../../src/services/core/records/entityRegistry.js';
+import { getColumnName, listReferencesTo } from '../../../src/services/core/records/references.js';
 import { queryRows } from '../../../src/services/core/records/transactions.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createLeadPair, submitLeadMerge } from '../../helpers/mergeFixtures.js';
@@ -38,9 +39,9 @@ test.each(['leads', 'contacts'])('a merge handles every foreign key to %s', asyn
     { tableName },
   );
 
-  const handledKeys = REFERENCES_BY_TABLE[tableName].map(({ table, column }) => ({
-    table,
-    column,
+  const handledKeys = listReferencesTo(findEntity(tableName)).map(({ model, field }) => ({
+    table: model.tableName,
+    column: getColumnName(model, field),
   }));
   expect(foreignKeys).not.toEqual([]);
   expect(handledKeys).toEqual(expect.arrayContaining(foreignKeys));

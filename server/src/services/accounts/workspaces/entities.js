@@ -1,5 +1,8 @@
+import { Import } from '../../../models/Import.js';
 import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
+import { OAuthState } from '../../../models/OAuthState.js';
+import { Reassignment } from '../../../models/Reassignment.js';
 
 // Membership changes are direct calls, so neither entity has outbox operations.
 
@@ -7,6 +10,22 @@ export const memberEntity = {
   name: 'members',
   schemaName: 'Member',
   model: Member,
+  getTitle: (member) => member.displayName,
+  internalTables: [
+    { model: Import, references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }] },
+    {
+      model: OAuthState,
+      references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }],
+    },
+    {
+      model: Reassignment,
+      references: [
+        { field: 'memberId', entity: 'members', onDelete: 'restrict' },
+        { field: 'targetMemberId', entity: 'members', onDelete: 'restrict' },
+        { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+      ],
+    },
+  ],
   permissions: { read: 'workspace.read' },
 };
 

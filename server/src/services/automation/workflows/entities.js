@@ -9,6 +9,11 @@ export const workflowEntity = {
   schemaName: 'Workflow',
   model: Workflow,
   parentType: 'workflow',
+  getTitle: (workflow) => workflow.name,
+  references: [
+    { field: 'actions', key: 'memberId', entity: 'members', onDelete: 'keep' },
+    { field: 'actions', key: 'templateId', entity: 'templates', onDelete: 'keep' },
+  ],
   permissions: SETTINGS_PERMISSIONS,
   operations: { create: createWorkflow, update: updateWorkflow, delete: deleteWorkflow },
 };
@@ -17,6 +22,10 @@ export const workflowRunEntity = {
   name: 'workflow-runs',
   schemaName: 'WorkflowRun',
   model: WorkflowRun,
+  references: [
+    { field: 'workflowId', entity: 'workflows', onDelete: 'cascade' },
+    { field: 'parentId', typeField: 'parentType', onDelete: 'keep' },
+  ],
   permissions: { read: 'settings.manage' },
   buildListQuery: (where) => ({ where, sort: { field: 'sequenceNumber', direction: 'DESC' } }),
   addDerivedFields: addParentNames,

@@ -8,6 +8,7 @@ export const customFieldEntity = {
   schemaName: 'CustomField',
   model: CustomField,
   parentType: 'custom_field',
+  getTitle: (customField) => customField.name,
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: (where) => ({ where, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createCustomField, update: updateCustomField, delete: deleteCustomField },

@@ -6,6 +6,10 @@ export const notificationEntity = {
   name: 'notifications',
   schemaName: 'Notification',
   model: Notification,
+  references: [
+    { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },
+    { field: 'memberId', entity: 'members', onDelete: 'restrict' },
+  ],
   permissions: { read: 'workspace.read', update: 'workspace.read' },
   buildVisibilityCondition: buildNotificationVisibilityCondition,
   operations: { update: updateNotification },

@@ -9,6 +9,13 @@
  * @property {object} [model] Absent for a command, which has `result` instead.
  * @property {{ entityName: string, idField: string }} [result] The record that a command returns.
  * @property {string} [parentType] The `parentType` of its activities and conflict notes.
+ * @property {(record: object) => string} [getTitle] The name by which users know a record.
+ * @property {import('./references.js').Reference[]} [references] Its fields that hold record ids.
+ * @property {{ model: object, references: import('./references.js').Reference[] }[]} [internalTables]
+ *   Tables that support the entity and are not synced, such as a campaign's recipients.
+ * @property {string[]} [payloadIdFields] Ids in an outbox payload that are not stored fields.
+ * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
+ * @property {string[]} [setFields] Arrays whose order has no meaning.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns
  *   the parent that takes the conflict notes of an entity without a `parentType`.
  * @property {object} permissions Permission names for `read`, `readAll`, `create`, `update` and
@@ -44,4 +51,9 @@ export function listRecordEntities() {
 
 export function findEntityByParentType(parentType) {
   return listRecordEntities().find((entity) => entity.parentType === parentType);
+}
+
+/** @returns {Entity | undefined} Undefined for the model of an internal table. */
+export function findEntityByModel(model) {
+  return listRecordEntities().find((entity) => entity.model === model);
 }

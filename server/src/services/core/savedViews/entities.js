@@ -5,6 +5,11 @@ export const savedViewEntity = {
   name: 'saved-views',
   schemaName: 'SavedView',
   model: SavedView,
+  getTitle: (view) => view.name,
+  references: [
+    { field: 'memberId', entity: 'members', onDelete: 'cascade' },
+    { field: 'filters', key: 'ownerId', entity: 'members', onDelete: 'keep' },
+  ],
   permissions: {
     read: 'leads.read',
     create: 'leads.read',

@@ -1,4 +1,6 @@
 import { Activity } from '../../../models/Activity.js';
+import { Attachment } from '../../../models/Attachment.js';
+import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { buildParentVisibilityCondition } from '../access/visibility.js';
 import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
@@ -7,6 +9,25 @@ export const activityEntity = {
   name: 'activities',
   schemaName: 'Activity',
   model: Activity,
+  references: [
+    { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },
+    { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },
+    { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
+    { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+  ],
+  internalTables: [
+    {
+      model: Attachment,
+      references: [
+        { field: 'activityId', entity: 'activities', onDelete: 'cascade' },
+        { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+      ],
+    },
+    {
+      model: OutgoingMail,
+      references: [{ field: 'activityId', entity: 'activities', onDelete: 'cascade' }],
+    },
+  ],
   // Each operation also requires the parent's update permission.
   permissions: {
     read: 'workspace.read',

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
 import { buildSearchCondition } from '../../core/records/listFilters.js';
+import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
 
 function buildContactListQuery({ q: searchText, ...fieldFilters }) {
@@ -12,6 +13,8 @@ export const contactEntity = {
   schemaName: 'Contact',
   model: Contact,
   parentType: 'contact',
+  getTitle: (contact) => contact.name,
+  references: [{ field: 'leadId', entity: 'leads', onDelete: 'setNull' }],
   permissions: {
     read: 'contacts.read',
     create: 'contacts.edit',
@@ -20,4 +23,13 @@ export const contactEntity = {
   },
   buildListQuery: buildContactListQuery,
   operations: { create: createContact, update: updateContact, delete: deleteContact },
+};
+
+export const contactMergeEntity = {
+  name: 'contact-merges',
+  schemaName: 'ContactMerge',
+  result: { entityName: 'contacts', idField: 'survivorId' },
+  payloadIdFields: ['survivorId', 'duplicateId'],
+  permissions: { create: 'records.merge' },
+  operations: { create: mergeContacts },
 };

@@ -1,9 +1,30 @@
 import { Integration } from '../../../models/Integration.js';
+import { IntegrationLink } from '../../../models/IntegrationLink.js';
+import { SkippedRecord } from '../../../models/SkippedRecord.js';
 
 export const integrationEntity = {
   name: 'integrations',
   schemaName: 'Integration',
   model: Integration,
   parentType: 'integration',
+  internalTables: [
+    {
+      model: IntegrationLink,
+      references: [
+        { field: 'integrationId', entity: 'integrations', onDelete: 'cascade' },
+        // The link of a deleted record stops the integration from importing it again.
+        {
+          field: 'recordId',
+          typeField: 'recordType',
+          onDelete: 'keep',
+          uniqueWith: 'integrationId',
+        },
+      ],
+    },
+    {
+      model: SkippedRecord,
+      references: [{ field: 'integrationId', entity: 'integrations', onDelete: 'cascade' }],
+    },
+  ],
   permissions: { read: 'settings.manage' },
 };

@@ -7,6 +7,7 @@ export const templateEntity = {
   schemaName: 'Template',
   model: Template,
   parentType: 'template',
+  getTitle: (template) => template.name,
   // Every member reads templates, because composers offer the saved replies.
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   operations: { create: createTemplate, update: updateTemplate, delete: deleteTemplate },

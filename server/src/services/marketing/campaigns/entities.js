@@ -1,4 +1,5 @@
 import { Campaign } from '../../../models/Campaign.js';
+import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createCampaign, deleteCampaign, updateCampaign } from './campaignDrafts.js';
 import { addCampaignResults } from './campaignStats.js';
@@ -8,6 +9,16 @@ export const campaignEntity = {
   schemaName: 'Campaign',
   model: Campaign,
   parentType: 'campaign',
+  getTitle: (campaign) => campaign.name,
+  internalTables: [
+    {
+      model: CampaignRecipient,
+      references: [
+        { field: 'campaignId', entity: 'campaigns', onDelete: 'cascade' },
+        { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+      ],
+    },
+  ],
   permissions: MARKETING_PERMISSIONS,
   addDerivedFields: addCampaignResults,
   operations: { create: createCampaign, update: updateCampaign, delete: deleteCampaign },

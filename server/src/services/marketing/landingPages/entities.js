@@ -12,6 +12,8 @@ export const landingPageEntity = {
   schemaName: 'LandingPage',
   model: LandingPage,
   parentType: 'landing_page',
+  getTitle: (page) => page.title,
+  references: [{ field: 'id', entity: 'capture-sources', onDelete: 'cascade' }],
   permissions: MARKETING_PERMISSIONS,
   addDerivedFields: addPageDerivedFields,
   operations: { create: createLandingPage, update: updateLandingPage, delete: deleteLandingPage },

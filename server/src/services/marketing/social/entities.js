@@ -1,5 +1,7 @@
 import { SocialConnection } from '../../../models/SocialConnection.js';
+import { SocialLeadEvent } from '../../../models/SocialLeadEvent.js';
 import { SocialPost } from '../../../models/SocialPost.js';
+import { SocialPostLead } from '../../../models/SocialPostLead.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createSocialPost, deleteSocialPost, updateSocialPost } from './socialPosts.js';
 
@@ -7,6 +9,13 @@ export const socialConnectionEntity = {
   name: 'social-connections',
   schemaName: 'SocialConnection',
   model: SocialConnection,
+  references: [{ field: 'captureSourceId', entity: 'capture-sources', onDelete: 'restrict' }],
+  internalTables: [
+    {
+      model: SocialLeadEvent,
+      references: [{ field: 'connectionId', entity: 'social-connections', onDelete: 'cascade' }],
+    },
+  ],
   permissions: { read: 'marketing.read' },
 };
 
@@ -15,6 +24,19 @@ export const socialPostEntity = {
   schemaName: 'SocialPost',
   model: SocialPost,
   parentType: 'social_post',
+  references: [
+    { field: 'connectionId', entity: 'social-connections', onDelete: 'restrict' },
+    { field: 'landingPageId', entity: 'landing-pages', onDelete: 'keep' },
+  ],
+  internalTables: [
+    {
+      model: SocialPostLead,
+      references: [
+        { field: 'postId', entity: 'social-posts', onDelete: 'cascade' },
+        { field: 'leadId', entity: 'leads', onDelete: 'cascade', uniqueWith: 'postId' },
+      ],
+    },
+  ],
   permissions: MARKETING_PERMISSIONS,
   operations: { create: createSocialPost, update: updateSocialPost, delete: deleteSocialPost },
 };

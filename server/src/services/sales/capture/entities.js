@@ -12,6 +12,7 @@ export const captureSourceEntity = {
   schemaName: 'CaptureSource',
   model: CaptureSource,
   parentType: 'capture_source',
+  getTitle: (source) => source.name,
   permissions: SETTINGS_PERMISSIONS,
   addDerivedFields: addSourceAddresses,
   operations: { create: createWebForm, update: updateCaptureSource, delete: deleteWebForm },

@@ -2,8 +2,10 @@ import { Lead } from '../../../models/Lead.js';
 import { RoutingRule } from '../../../models/RoutingRule.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import { getLeadName } from '../../core/people/personNames.js';
 import { buildAssignmentEvent } from './leadAssignment.js';
 import { buildLeadListQuery, countLeads } from './leadList.js';
+import { mergeLeads } from './leadMerge.js';
 import { createLead, deleteLead, updateLead } from './leads.js';
 import { OPEN_LEAD_STATUSES } from './leadStatus.js';
 import { createRoutingRule, deleteRoutingRule, updateRoutingRule } from './routingRules.js';
@@ -14,6 +16,9 @@ export const leadEntity = {
   schemaName: 'Lead',
   model: Lead,
   parentType: 'lead',
+  getTitle: getLeadName,
+  references: [{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
+  setFields: ['tags'],
   permissions: {
     read: 'leads.read',
     readAll: 'leads.readAll',
@@ -44,7 +49,17 @@ export const routingRuleEntity = {
   schemaName: 'RoutingRule',
   model: RoutingRule,
   parentType: 'routing_rule',
+  references: [{ field: 'targetMemberIds', entity: 'members', onDelete: 'keep' }],
   permissions: SETTINGS_PERMISSIONS,
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createRoutingRule, update: updateRoutingRule, delete: deleteRoutingRule },
+};
+
+export const leadMergeEntity = {
+  name: 'lead-merges',
+  schemaName: 'LeadMerge',
+  result: { entityName: 'leads', idField: 'survivorId' },
+  payloadIdFields: ['survivorId', 'duplicateId'],
+  permissions: { create: 'records.merge' },
+  operations: { create: mergeLeads },
 };

@@ -12,6 +12,8 @@ export const stageEntity = {
   schemaName: 'Stage',
   model: Stage,
   parentType: 'stage',
+  getTitle: (stage) => stage.name,
+  payloadIdFields: ['destinationStageId'],
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createStage, update: updateStage, delete: deleteStage },
@@ -22,6 +24,15 @@ export const opportunityEntity = {
   schemaName: 'Opportunity',
   model: Opportunity,
   parentType: 'opportunity',
+  getTitle: (opportunity) => opportunity.title,
+  references: [
+    { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
+    { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+    { field: 'stageId', entity: 'stages', onDelete: 'restrict' },
+    { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
+  ],
+  decimalFields: ['amount'],
+  setFields: ['tags'],
   permissions: {
     read: 'opportunities.read',
     readAll: 'opportunities.readAll',
@@ -41,6 +52,13 @@ export const stageChangeEntity = {
   name: 'stage-changes',
   schemaName: 'StageChange',
   model: StageChange,
+  references: [
+    { field: 'opportunityId', entity: 'opportunities', onDelete: 'cascade' },
+    { field: 'fromStageId', entity: 'stages', onDelete: 'keep' },
+    { field: 'toStageId', entity: 'stages', onDelete: 'keep' },
+    { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },
+    { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+  ],
   permissions: { read: 'opportunities.read', readAll: 'opportunities.readAll' },
   ownerField: 'parentOwnerId',
 };
@@ -49,6 +67,7 @@ export const leadConversionEntity = {
   name: 'lead-conversions',
   schemaName: 'LeadConversion',
   result: { entityName: 'opportunities', idField: 'opportunityId' },
+  payloadIdFields: ['leadId', 'contactId', 'opportunityId', 'stageId'],
   permissions: { create: 'opportunities.edit' },
   operations: { create: convertLead },
 };

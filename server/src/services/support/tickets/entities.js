@@ -1,4 +1,6 @@
 import { Op } from 'sequelize';
+import { Attachment } from '../../../models/Attachment.js';
+import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
@@ -23,6 +25,12 @@ export const ticketEntity = {
   schemaName: 'Ticket',
   model: Ticket,
   parentType: 'ticket',
+  getTitle: (ticket) => ticket.subject,
+  references: [
+    { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
+    { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
+  ],
+  setFields: ['tags'],
   permissions: {
     read: 'tickets.read',
     create: 'tickets.edit',
@@ -40,6 +48,20 @@ export const ticketMessageEntity = {
   name: 'ticket-messages',
   schemaName: 'TicketMessage',
   model: TicketMessage,
+  references: [
+    { field: 'ticketId', entity: 'tickets', onDelete: 'cascade' },
+    { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+  ],
+  internalTables: [
+    {
+      model: Attachment,
+      references: [{ field: 'ticketMessageId', entity: 'ticket-messages', onDelete: 'cascade' }],
+    },
+    {
+      model: OutgoingMail,
+      references: [{ field: 'ticketMessageId', entity: 'ticket-messages', onDelete: 'cascade' }],
+    },
+  ],
   permissions: { read: 'tickets.read', create: 'tickets.edit' },
   operations: { create: createInternalNote },
 };
@@ -48,6 +70,7 @@ export const surveyEntity = {
   name: 'surveys',
   schemaName: 'Survey',
   model: Survey,
+  references: [{ field: 'ticketId', entity: 'tickets', onDelete: 'cascade' }],
   permissions: { read: 'tickets.read' },
   buildListQuery: buildSurveyListQuery,
 };
