@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listPermissions } from '../../server/src/services/core/access/permissions';
+import { listRolePermissions } from '../../server/src/services/core/access/permissions';
 
 function encodeUnsignedToken(claims) {
   return ['e30', Buffer.from(JSON.stringify(claims)).toString('base64url'), randomUUID()].join('.');
@@ -92,7 +92,7 @@ export function createAccountStore(records) {
         user: publicUser,
         workspace,
         member,
-        permissions: member ? listPermissions(member) : [],
+        permissions: member ? listRolePermissions(member.role) : [],
         workspaces: workspaces
           .map(({ id, name }) => ({ id, name, role: findMember(user, id)?.role }))
           .filter(({ role }) => role),

@@ -39,13 +39,8 @@ export async function createDemoWorkspace() {
     currency: 'USD',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  await updateWorkspace(
-    { workspaceId: workspace.id },
-    {
-      postalAddress: '18 Wharf Street, Portland, ME 04101',
-    },
-  );
-  const context = await findSystemContext(workspace.id);
+  const context = await findSystemContext(workspace.id, 'maintenance');
+  await updateWorkspace(context, { postalAddress: '18 Wharf Street, Portland, ME 04101' });
 
   const members = [admin];
   for (const login of otherLogins) {
@@ -62,7 +57,7 @@ export async function createDemoWorkspace() {
     findMember: (memberId) => members.find((member) => member.id === memberId),
     runAs: (member, ageInHours, callback) =>
       runInTransaction(
-        { ...context, member, editedAt: subHours(new Date(), ageInHours) },
+        { ...buildMemberContext(context, member), editedAt: subHours(new Date(), ageInHours) },
         callback,
       ),
   };

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import { getActingMember } from '../../src/services/core/access/actors.js';
 import { createActivity } from '../../src/services/core/timeline/activities.js';
 import { leadEntity } from '../../src/services/sales/leads/entities.js';
 import { opportunityEntity } from '../../src/services/sales/opportunities/entities.js';
@@ -21,7 +22,7 @@ async function seedMemberTasks(context) {
     const parents = await findRecords(
       context,
       entity.model,
-      { ...entity.openCondition, ownerId: context.member.id },
+      { ...entity.openCondition, ownerId: getActingMember(context).id },
       { order: [['createdAt', 'DESC']], limit: index + 1 },
     );
     await createActivity(context, {

@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { Lead } from '../../src/models/Lead.js';
 import { Opportunity } from '../../src/models/Opportunity.js';
 import { WorkflowRun } from '../../src/models/WorkflowRun.js';
+import { buildSystemContext } from '../../src/services/core/access/actors.js';
 import { addTimelineEvent } from '../../src/services/core/timeline/activities.js';
 import { listStages } from '../../src/services/sales/opportunities/stages.js';
 import { findRecords, insertRecord } from '../../src/services/core/records/recordStore.js';
@@ -123,6 +124,6 @@ export function seedWorkflows({ members, runAs }) {
     for (const values of buildWorkflows({ agent: members.noor, template, negotiationStage })) {
       workflows.push(await createWorkflow(context, values));
     }
-    await seedRuns({ ...context, member: null }, workflows, negotiationStage);
+    await seedRuns(buildSystemContext(context, 'workflow'), workflows, negotiationStage);
   });
 }

@@ -8,7 +8,11 @@ import { createNotFoundPageHandler } from './responses.js';
 const DEFAULT_THANK_YOU_TEXT = 'We have your details and will be in touch soon.';
 
 async function getRequestedVisit({ params, query }) {
-  return getPageVisit(await findSystemContextBySlug(params.workspaceSlug), params.slug, query.ref);
+  return getPageVisit(
+    await findSystemContextBySlug(params.workspaceSlug, 'capture'),
+    params.slug,
+    query.ref,
+  );
 }
 
 export function sendThankYouPage(response, workspace, thankYouText) {

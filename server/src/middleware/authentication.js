@@ -1,4 +1,5 @@
 import { NotFoundError } from '../errors.js';
+import { getActingMember } from '../services/core/access/actors.js';
 import { assertPermission } from '../services/core/access/permissions.js';
 import { authenticateMember, authenticateUser } from '../services/accounts/auth/authentication.js';
 import { consumeApiRequest } from './rateLimit.js';
@@ -17,7 +18,7 @@ export async function requireUser(request, _response, next) {
 /** Sets `request.context` from the member's current row, not from the token's role claim. */
 export async function requireMember(request, _response, next) {
   request.context = await authenticateMember(getBearerToken(request));
-  await consumeApiRequest(request.context.member.userId);
+  await consumeApiRequest(getActingMember(request.context).userId);
   next();
 }
 

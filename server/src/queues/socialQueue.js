@@ -5,7 +5,7 @@ import { findSystemContext } from '../services/core/workspaces/workspaceLookup.j
 
 /** The job's id names either a lead event or a post; the other handler finds no row. */
 async function handleJob({ data }, { vendors }) {
-  const context = await findSystemContext(data.workspaceId);
+  const context = await findSystemContext(data.workspaceId, 'social');
   if (context) {
     await processLeadEvent(context, vendors, data.id);
     await deliverPost(context, vendors, data.id);

@@ -11,9 +11,9 @@ const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;
 async function authorizeHandshake(socket, next) {
   try {
     const claims = verifyAccessToken(socket.handshake.auth.accessToken);
-    const { workspaceId, member } = await getMemberContext(claims);
+    const { workspaceId, actor } = await getMemberContext(claims);
     socket.data.claims = claims;
-    await socket.join([workspaceId, member.userId]);
+    await socket.join([workspaceId, actor.member.userId]);
     next();
   } catch (error) {
     next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'));

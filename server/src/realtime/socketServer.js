@@ -32,7 +32,7 @@ export function startSocketServer(httpServer) {
   async function broadcastChanges(workspaceId) {
     timersByWorkspaceId.delete(workspaceId);
 
-    const context = await findSystemContext(workspaceId);
+    const context = await findSystemContext(workspaceId, 'maintenance');
     if (context) {
       io.to(workspaceId).emit('changes', {
         entities: await getLatestChangeTimes(context),

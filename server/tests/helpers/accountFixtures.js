@@ -40,7 +40,7 @@ export async function createAdminClient(workspaceValues = {}) {
 export async function addMemberClient(admin, role, displayName = `Test ${role}`) {
   const { user, session } = await createAccount(displayName);
   const membership = await runInTransaction(
-    await findSystemContext(admin.workspace.id),
+    await findSystemContext(admin.workspace.id, 'account'),
     (context) => joinWorkspace(context, { session, user, role }),
   );
   return createMemberClient({ ...membership, user });

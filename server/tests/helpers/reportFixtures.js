@@ -3,7 +3,7 @@ import { findSystemContext } from '../../src/services/core/workspaces/workspaceL
 
 /** Runs `callback` as a system edit made at `instant` in the client's workspace. */
 export async function runAtInstant(client, instant, callback) {
-  const context = await findSystemContext(client.workspace.id);
+  const context = await findSystemContext(client.workspace.id, 'maintenance');
   return runInTransaction({ ...context, editedAt: new Date(instant) }, callback);
 }
 

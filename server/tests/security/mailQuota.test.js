@@ -231,7 +231,7 @@ describe('a campaign to three leads', () => {
     const campaign = await createCampaignFixture(admin, { scheduledAt: FUTURE_TIME });
     await readData(requestSend(admin, campaign));
     await setRemainingQuota(2);
-    const systemContext = await findSystemContext(admin.workspace.id);
+    const systemContext = await findSystemContext(admin.workspace.id, 'campaign');
 
     await runInTransaction({ ...systemContext, editedAt: new Date(FUTURE_TIME) }, (context) =>
       startCampaignIfDue(context, campaign.id),

@@ -168,7 +168,7 @@ test('send_email skips a suppressed lead', async () => {
 
 test('send_email skips a lead that automated mail created', async () => {
   await createWorkflowFixture(admin, { actions: [await createEmailAction(admin)] });
-  const systemContext = await findSystemContext(admin.workspace.id);
+  const systemContext = await findSystemContext(admin.workspace.id, 'mail');
 
   await runInTransaction({ ...systemContext, isAutomatedMail: true }, (context) =>
     createLead(context, { lastName: 'Mailer', email: generateEmail() }),

@@ -30,7 +30,7 @@ let lead;
 beforeEach(async () => {
   await getQueue(WORKFLOW_QUEUE_NAME).pause();
   admin = await createAdminClient();
-  context = await findSystemContext(admin.workspace.id);
+  context = await findSystemContext(admin.workspace.id, 'workflow');
   workflow = await createWorkflowFixture(admin, {
     actions: [
       { type: 'set_field', field: 'company', value: 'Acme' },

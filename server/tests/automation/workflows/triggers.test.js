@@ -101,7 +101,7 @@ test('does not run a disabled workflow', async () => {
 
 test('does not run in a context with skipsWorkflows', async () => {
   await createWorkflowFixture(admin);
-  const systemContext = await findSystemContext(admin.workspace.id);
+  const systemContext = await findSystemContext(admin.workspace.id, 'import');
 
   await runInTransaction({ ...systemContext, skipsWorkflows: true }, (context) =>
     createLead(context, { lastName: 'Raman' }),

@@ -46,7 +46,7 @@ test('pages through records that share one commit time', async () => {
 });
 
 test('delivers a transaction that commits after a later one was pulled', async () => {
-  const systemContext = await findSystemContext(admin.workspace.id);
+  const systemContext = await findSystemContext(admin.workspace.id, 'maintenance');
   const { lateLead, firstPull } = await runInTransaction(systemContext, async (context) => {
     const uncommittedLead = await createLead(context, { lastName: 'Late' });
     await createLeadFixture(admin);

@@ -84,7 +84,10 @@ describe('preview', () => {
 describe('template email to a lead', () => {
   async function sendToLead(leadValues, contextValues) {
     const record = await createLeadFixture(admin, leadValues);
-    const systemContext = { ...(await findSystemContext(admin.workspace.id)), ...contextValues };
+    const systemContext = {
+      ...(await findSystemContext(admin.workspace.id, 'workflow')),
+      ...contextValues,
+    };
     const result = await runInTransaction(systemContext, (context) =>
       sendTemplateEmail(context, { type: 'lead', record }, TEMPLATE),
     );

@@ -66,7 +66,7 @@ describe('by a later report', () => {
       messageIds: [mail.messageId],
       ...values,
     };
-    await runInTransaction(await findSystemContext(admin.workspace.id), (context) =>
+    await runInTransaction(await findSystemContext(admin.workspace.id, 'mail'), (context) =>
       recordDeliveryReport(context, report),
     );
     return (await getCampaign(admin, campaign)).stats;

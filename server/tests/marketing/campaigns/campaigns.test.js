@@ -141,7 +141,7 @@ describe('scheduling', () => {
 
     // One transaction keeps the workers, which use the real clock, away from the campaign.
     const states = await runInTransaction(
-      await findSystemContext(admin.workspace.id),
+      await findSystemContext(admin.workspace.id, 'campaign'),
       async (context) => {
         const startAt = (instant) => startCampaignIfDue(setContextTime(context, instant), id);
         const draft = await startAt('2027-03-26T10:00:00Z');
@@ -194,7 +194,10 @@ describe('scheduling', () => {
     const campaign = await scheduleFixture();
     const [lead] = await admin.getData('/leads');
     await admin.submitDelete('leads', lead);
-    const futureContext = setContextTime(await findSystemContext(admin.workspace.id), FUTURE_TIME);
+    const futureContext = setContextTime(
+      await findSystemContext(admin.workspace.id, 'campaign'),
+      FUTURE_TIME,
+    );
 
     await runInTransaction(futureContext, (context) => startCampaignIfDue(context, campaign.id));
 

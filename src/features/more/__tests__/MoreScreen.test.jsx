@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { openTab } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
-import { listPermissions } from '../../../../server/src/services/core/access/permissions';
+import { listRolePermissions } from '../../../../server/src/services/core/access/permissions';
 import { getEnumValues } from '../../../api/validation';
 import { FEATURES } from '../../../app/features';
 import { isPermitted } from '../../featureRegistry';
 
 function listPermittedEntries(role, listName) {
-  const profile = { permissions: listPermissions({ role }) };
+  const profile = { permissions: listRolePermissions(role) };
   return FEATURES.flatMap((feature) => feature[listName] ?? []).filter((entry) =>
     isPermitted(profile, entry),
   );

@@ -1,5 +1,6 @@
 import { ForbiddenError, UnauthorizedError } from '../../../errors.js';
 import { Session } from '../../../models/Session.js';
+import { createMemberActor } from '../../core/access/actors.js';
 import { queryPreparedRows } from '../../core/records/transactions.js';
 import { verifyAccessToken } from './accessTokens.js';
 
@@ -48,7 +49,8 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
       `User is not an active member of workspace "${workspaceId}"`,
     );
   }
-  return { workspaceId, workspace, member: { id: memberId, userId, role, email, displayName } };
+  const actor = createMemberActor({ id: memberId, userId, role, email, displayName });
+  return { workspaceId, workspace, actor };
 }
 
 export async function authenticateMember(accessToken) {

@@ -1,6 +1,6 @@
 import { Member } from '../../../models/Member.js';
 import { User } from '../../../models/User.js';
-import { listPermissions } from '../../core/access/permissions.js';
+import { listRolePermissions } from '../../core/access/permissions.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
@@ -16,7 +16,7 @@ import { serializeWorkspace } from '../workspaces/workspaceSerialization.js';
 import { getUser, serializeUser } from '../../core/users/users.js';
 
 async function getMembership(userWorkspace) {
-  const context = userWorkspace && (await findSystemContext(userWorkspace.id));
+  const context = userWorkspace && (await findSystemContext(userWorkspace.id, 'account'));
   if (!context) {
     return { workspace: null, member: null, permissions: [] };
   }
@@ -25,7 +25,7 @@ async function getMembership(userWorkspace) {
   return {
     workspace: serializeWorkspace(context.workspace),
     member: await serializeRecord(context, memberEntity, member),
-    permissions: listPermissions(member),
+    permissions: listRolePermissions(member.role),
   };
 }
 

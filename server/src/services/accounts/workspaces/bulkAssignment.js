@@ -1,5 +1,6 @@
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
+import { buildMemberContext } from '../../core/access/actors.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { stampFieldEdits } from '../../core/records/fieldEdits.js';
 import { findRecords, updateRecords } from '../../core/records/recordStore.js';
@@ -52,7 +53,7 @@ export async function reassignEntity(context, entity, member, targetMember) {
   const openCondition = buildOpenRecordCondition(entity, member);
 
   if (targetMember) {
-    const targetContext = { ...context, member: targetMember };
+    const targetContext = buildMemberContext(context, targetMember);
     const conditions = [openCondition, entity.buildVisibilityCondition?.(targetContext) ?? {}];
     await assignRecords(context, entity, { [Op.and]: conditions }, targetMember);
   }

@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { ConflictError, NotFoundError } from '../../../errors.js';
 import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { consumeRateLimit, createSharedRateLimiter } from '../../core/access/rateLimits.js';
 import { assertEmailVerified, getUser, normalizeEmail } from '../../core/users/users.js';
 import { queueInvitationMail } from '../../mail/outgoing/accountMail.js';
@@ -32,7 +33,7 @@ const invitationLimiter = createSharedRateLimiter(
 /** Inviting an address again renews its invitation, with the new role. */
 export async function inviteMember(requestContext, input) {
   const email = normalizeEmail(input.email);
-  await consumeRateLimit(invitationLimiter, requestContext.member.userId);
+  await consumeRateLimit(invitationLimiter, getActingMember(requestContext).userId);
 
   return runInTransaction(requestContext, async (context) => {
     if (await findRecord(context, Member, { email, active: true })) {
@@ -42,7 +43,7 @@ export async function inviteMember(requestContext, input) {
     const values = {
       email,
       role: input.role,
-      invitedByName: context.member.displayName,
+      invitedByName: getActingMember(context).displayName,
       expiresAt: addDays(context.editedAt, INVITATION_TTL_DAYS),
     };
     const previousInvitation = await findRecord(context, Invitation, { email }, { lock: true });
@@ -93,7 +94,8 @@ export async function acceptInvitation(session, invitationId) {
     where: { id: invitationId, email: user.email, expiresAt: { [Op.gt]: new Date() } },
     raw: true,
   });
-  const workspaceContext = invitation && (await findSystemContext(invitation.workspaceId));
+  const workspaceContext =
+    invitation && (await findSystemContext(invitation.workspaceId, 'account'));
   if (!workspaceContext) {
     throw new NotFoundError(
       `Invitation "${invitationId}" does not exist or has expired`,

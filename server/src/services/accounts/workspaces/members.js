@@ -1,6 +1,7 @@
 import { ConflictError } from '../../../errors.js';
 import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
 import { switchSessionWorkspace } from '../auth/sessions.js';
 import {
@@ -76,13 +77,13 @@ export function updateMember(requestContext, memberId, changes) {
 }
 
 export async function leaveWorkspace(context) {
-  await updateMember(context, context.member.id, { active: false });
+  await updateMember(context, getActingMember(context).id, { active: false });
 }
 
 /** Changes the user's member row in each workspace, active or not, one transaction a workspace. */
 export async function updateUserMemberships(userId, changes) {
   for (const member of await Member.findAll({ where: { userId }, raw: true })) {
-    const context = await findSystemContext(member.workspaceId);
+    const context = await findSystemContext(member.workspaceId, 'account');
     if (context) {
       await updateMember(context, member.id, changes);
     }

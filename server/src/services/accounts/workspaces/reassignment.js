@@ -2,7 +2,8 @@ import { ValidationError } from '../../../errors.js';
 import { Member } from '../../../models/Member.js';
 import { Reassignment } from '../../../models/Reassignment.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
-import { hasPermission } from '../../core/access/permissions.js';
+import { buildMemberContext, getActingMember } from '../../core/access/actors.js';
+import { listRolePermissions } from '../../core/access/permissions.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import {
   deleteRecords,
@@ -61,7 +62,7 @@ export async function requestReassignment(requestContext, memberId, input) {
     const reassignment = await insertRecord(context, Reassignment, {
       memberId: member.id,
       targetMemberId: targetMember?.id ?? null,
-      byMemberId: context.member.id,
+      byMemberId: getActingMember(context).id,
       entities: entities.map((entity) => entity.name),
     });
     enqueueJobAfterCommit(context, REASSIGNMENT_QUEUE_NAME, reassignment);
@@ -81,19 +82,23 @@ export function findPendingReassignments() {
 
 /** The target can be deactivated, or get another role, between the request and its job. */
 function canTakeEntity(targetMember, entity) {
-  return targetMember.active && hasPermission({ member: targetMember }, entity.permissions.update);
+  return (
+    targetMember.active &&
+    listRolePermissions(targetMember.role).includes(entity.permissions.update)
+  );
 }
 
 /** Each batch commits on its own, so a repeated job completes an interrupted one. */
 export async function runReassignment({ id, workspaceId }) {
-  const systemContext = await findSystemContext(workspaceId);
+  const systemContext = await findSystemContext(workspaceId, 'maintenance');
   const reassignment = systemContext && (await findRecord(systemContext, Reassignment, { id }));
   if (!reassignment) {
     return;
   }
 
   const { memberId, targetMemberId, byMemberId } = reassignment;
-  const context = { ...systemContext, member: await getRecord(systemContext, Member, byMemberId) };
+  const requestingMember = await getRecord(systemContext, Member, byMemberId);
+  const context = buildMemberContext(systemContext, requestingMember);
   const member = await getRecord(context, Member, memberId);
   const targetMember = targetMemberId && (await getRecord(context, Member, targetMemberId));
   const entities = selectAssignableEntities(reassignment.entities).filter(

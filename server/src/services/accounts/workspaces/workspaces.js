@@ -3,6 +3,7 @@ import { deburr } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { SyncClock } from '../../../models/SyncClock.js';
 import { Workspace } from '../../../models/Workspace.js';
+import { createSystemActor } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getUser } from '../../core/users/users.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
@@ -48,8 +49,9 @@ export async function createWorkspace(session, { name, currency, timeZone = 'UTC
   assertCurrency(currency);
   assertTimeZone(timeZone);
   const user = await getUser(session.userId);
+  const actor = createSystemActor('account');
 
-  return runInTransaction({ workspaceId: randomUUID(), member: null }, async (baseContext) => {
+  return runInTransaction({ workspaceId: randomUUID(), actor }, async (baseContext) => {
     const { workspaceId, transaction } = baseContext;
     const values = {
       id: workspaceId,

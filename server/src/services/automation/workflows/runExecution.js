@@ -3,6 +3,7 @@ import { logger } from '../../../config/logger.js';
 import { toApiError } from '../../../errors.js';
 import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
+import { buildSystemContext } from '../../core/access/actors.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
 import { findRecord, getRecord } from '../../core/records/recordStore.js';
@@ -66,12 +67,18 @@ function describeFailure(error) {
 }
 
 /** Skips `callback` when another worker has advanced the run since it was read. */
-function runWithRunLock(systemContext, { id, version, originEventId, isAutomatedMail }, callback) {
-  return runInTransaction({ ...systemContext, originEventId, isAutomatedMail }, async (context) => {
-    if (await findRecord(context, WorkflowRun, { id, version }, { lock: true })) {
-      await callback(context);
-    }
-  });
+function runWithRunLock(systemContext, run, callback) {
+  const { id, version, originEventId, isAutomatedMail } = run;
+  const workflowContext = buildSystemContext(systemContext, 'workflow', run.workflowId);
+
+  return runInTransaction(
+    { ...workflowContext, originEventId, isAutomatedMail },
+    async (context) => {
+      if (await findRecord(context, WorkflowRun, { id, version }, { lock: true })) {
+        await callback(context);
+      }
+    },
+  );
 }
 
 /** Commits one action together with its outcome, so that no crash can repeat or lose it. */
@@ -91,7 +98,7 @@ function findNextRun(context, parentId) {
 
 /** Executes every queued run of the record that run `id` concerns, oldest first. */
 export async function executeQueuedRuns({ workspaceId, id }) {
-  const systemContext = await findSystemContext(workspaceId);
+  const systemContext = await findSystemContext(workspaceId, 'workflow');
   const jobRun = systemContext && (await findRecord(systemContext, WorkflowRun, { id }));
   if (!jobRun) {
     return;

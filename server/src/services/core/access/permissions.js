@@ -43,6 +43,8 @@ const ROLES_BY_PERMISSION = {
   'records.merge': ['admin', 'manager'],
 };
 
+export const ALL_PERMISSIONS = Object.keys(ROLES_BY_PERMISSION);
+
 /** The `permissions` of an entity that only admins read and write. */
 export const SETTINGS_PERMISSIONS = {
   read: 'settings.manage',
@@ -63,20 +65,24 @@ export function listRolesWithPermission(permission) {
   return ROLES_BY_PERMISSION[permission];
 }
 
-/** A context without a member is the system's, which has every permission. */
-export function hasPermission({ member }, permission) {
-  return !member || ROLES_BY_PERMISSION[permission].includes(member.role);
+export function listRolePermissions(role) {
+  return ALL_PERMISSIONS.filter((permission) => ROLES_BY_PERMISSION[permission].includes(role));
 }
 
-export function listPermissions(member) {
-  return Object.keys(ROLES_BY_PERMISSION).filter((name) => hasPermission({ member }, name));
+/** A context without an actor has no permission. */
+export function hasPermission({ actor }, permission) {
+  return actor?.permissions.includes(permission) ?? false;
+}
+
+function describeActor(actor) {
+  return actor?.member ? `Role "${actor.member.role}"` : `Actor of type "${actor?.type}"`;
 }
 
 export function assertPermission(context, permission) {
   if (!hasPermission(context, permission)) {
     throw new ForbiddenError(
       'FORBIDDEN',
-      `Role "${context.member.role}" lacks permission "${permission}"`,
+      `${describeActor(context.actor)} lacks permission "${permission}"`,
     );
   }
 }

@@ -1,8 +1,9 @@
 import { Op } from 'sequelize';
+import { getActingMember } from './actors.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { hasPermission } from './permissions.js';
 
-// Each function returns the Sequelize condition for the rows that `context.member` may read.
+// Each function returns the Sequelize condition for the rows that `context.actor` may read.
 
 export function listReadableEntities(context) {
   return listRecordEntities().filter((entity) => hasPermission(context, entity.permissions.read));
@@ -16,7 +17,9 @@ export function buildVisibilityCondition(context, entity) {
   if (entity.buildVisibilityCondition) {
     return entity.buildVisibilityCondition(context);
   }
-  return isLimitedToOwnRecords(context, entity) ? { [entity.ownerField]: context.member.id } : {};
+  return isLimitedToOwnRecords(context, entity)
+    ? { [entity.ownerField]: getActingMember(context).id }
+    : {};
 }
 
 /** For rows with `parentType` and `parentOwnerId`, which follow their parent's visibility. */
@@ -34,7 +37,7 @@ export function buildParentVisibilityCondition(context) {
     parentType: listParentTypes(parentEntities),
     [Op.or]: [
       { parentType: listParentTypes(unrestrictedEntities) },
-      { parentOwnerId: context.member.id },
+      { parentOwnerId: getActingMember(context).id },
     ],
   };
 }
@@ -42,7 +45,7 @@ export function buildParentVisibilityCondition(context) {
 export function buildNotificationVisibilityCondition(context) {
   const parentTypes = listReadableEntities(context).flatMap((entity) => entity.parentType ?? []);
   return {
-    memberId: context.member.id,
+    memberId: getActingMember(context).id,
     [Op.or]: [{ parentType: null }, { parentType: parentTypes }],
   };
 }

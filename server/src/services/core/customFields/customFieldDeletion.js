@@ -53,7 +53,7 @@ export async function deleteCustomField(context, customField) {
 
 export async function clearDeletedFieldValues() {
   for (const deletion of await CustomFieldDeletion.findAll({ raw: true })) {
-    const context = await findSystemContext(deletion.workspaceId);
+    const context = await findSystemContext(deletion.workspaceId, 'maintenance');
     if (!context) {
       continue;
     }

@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
+import { getActingMember } from '../access/actors.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
 import { findRecords, getRecord } from '../records/recordStore.js';
@@ -19,7 +20,7 @@ export async function storeAttachment(context, { fileName, contentType, content 
   const { dataValues: attachment } = await Attachment.create(
     {
       workspaceId: context.workspaceId,
-      byMemberId: context.member?.id ?? null,
+      byMemberId: context.actor.member?.id ?? null,
       // A client saves the download under this name, so it must not hold a path.
       fileName: truncateName(fileName.toWellFormed().replace(/[\p{Cc}/\\]/gu, '_')),
       contentType,
@@ -36,7 +37,7 @@ export async function lockUnusedAttachments(context, attachmentIds) {
   const attachments = await findRecords(
     context,
     Attachment,
-    { ...UNUSED_CONDITION, id: attachmentIds, byMemberId: context.member?.id ?? null },
+    { ...UNUSED_CONDITION, id: attachmentIds, byMemberId: context.actor.member?.id ?? null },
     { attributes: METADATA_FIELDS, order: ['createdAt'], lock: true },
   );
   if (attachments.length !== attachmentIds.length) {
@@ -51,7 +52,7 @@ export async function lockUnusedAttachments(context, attachmentIds) {
 
 async function isAttachmentVisible(context, { ticketMessageId, activityId, byMemberId }) {
   if (!ticketMessageId && !activityId) {
-    return byMemberId === context.member.id;
+    return byMemberId === getActingMember(context).id;
   }
   const entity = findEntity(ticketMessageId ? 'ticket-messages' : 'activities');
   const messages = await findVisibleRecords(context, entity, { id: ticketMessageId ?? activityId });

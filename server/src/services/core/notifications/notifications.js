@@ -8,7 +8,7 @@ import { listAssignableMembers } from '../workspaces/memberLookup.js';
  *   `title` names the record; the app words the event from `kind`.
  */
 export async function notifyMember(context, memberId, notification) {
-  if (!memberId || memberId === context.member?.id || context.skipsNotifications) {
+  if (!memberId || memberId === context.actor.member?.id || context.skipsNotifications) {
     return;
   }
   await insertRecord(context, Notification, { ...notification, memberId });

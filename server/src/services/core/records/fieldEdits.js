@@ -53,7 +53,7 @@ export function stampFieldEdits(context, fieldEdits, changes) {
     const previousEditedAt = fieldEdits[fieldPath]?.at ?? editedAt;
     stampedEdits[fieldPath] = {
       at: previousEditedAt > editedAt ? previousEditedAt : editedAt,
-      byMemberId: context.member?.id ?? null,
+      byMemberId: context.actor.member?.id ?? null,
     };
   }
   return stampedEdits;

@@ -13,7 +13,7 @@ import {
  * @typedef {object} Context
  * @property {string} workspaceId
  * @property {object} workspace
- * @property {object | null} member Null when the system acts: a capture, a job or a workflow.
+ * @property {import('../access/actors.js').Actor} actor
  * @property {import('sequelize').Transaction} [transaction] Set inside runInTransaction.
  * @property {boolean} [skipsNotifications] Set by bulk work that would notify for each record.
  * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.

@@ -1,4 +1,5 @@
 import { SavedView } from '../../../models/SavedView.js';
+import { getActingMember } from '../access/actors.js';
 import { createSavedView, deleteSavedView, updateSavedView } from './savedViews.js';
 
 export const savedViewEntity = {
@@ -16,6 +17,6 @@ export const savedViewEntity = {
     update: 'leads.read',
     delete: 'leads.read',
   },
-  buildVisibilityCondition: (context) => ({ memberId: context.member.id }),
+  buildVisibilityCondition: (context) => ({ memberId: getActingMember(context).id }),
   operations: { create: createSavedView, update: updateSavedView, delete: deleteSavedView },
 };

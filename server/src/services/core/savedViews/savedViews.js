@@ -1,5 +1,6 @@
 import { ConflictError } from '../../../errors.js';
 import { SavedView } from '../../../models/SavedView.js';
+import { getActingMember } from '../access/actors.js';
 import { normalizeValues } from '../records/normalization.js';
 import {
   countRecords,
@@ -11,7 +12,7 @@ import {
 const MAX_SAVED_VIEW_COUNT = 50;
 
 export async function createSavedView(context, input) {
-  const memberId = context.member.id;
+  const memberId = getActingMember(context).id;
   if ((await countRecords(context, SavedView, { memberId })) >= MAX_SAVED_VIEW_COUNT) {
     throw new ConflictError(
       'LIMIT_REACHED',

@@ -1,3 +1,4 @@
+import { getActingMember } from '../access/actors.js';
 import { assertPermission } from '../access/permissions.js';
 import { decodeCursor, encodeCursor } from '../records/pagination.js';
 import { queryRows } from '../records/transactions.js';
@@ -31,7 +32,9 @@ function listRemovedIds(context, changes, visibleRecords) {
   const visibleIds = new Set(visibleRecords.map((record) => record.id));
   return changes
     .filter((change) => !visibleIds.has(change.id))
-    .filter((change) => change.deleted || change.formerOwnerIds.includes(context.member.id))
+    .filter(
+      (change) => change.deleted || change.formerOwnerIds.includes(getActingMember(context).id),
+    )
     .map((change) => change.id);
 }
 

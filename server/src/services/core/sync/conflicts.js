@@ -35,7 +35,7 @@ export function resolveConflicts(context, record, values, baseValues) {
     };
     const incomingEdit = {
       at: context.editedAt.toISOString(),
-      byMemberId: context.member?.id ?? null,
+      byMemberId: context.actor.member?.id ?? null,
       value: getFieldValue(values, field),
     };
 

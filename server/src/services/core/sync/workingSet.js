@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { getActingMember } from '../access/actors.js';
 import { assertPermission } from '../access/permissions.js';
 import { buildVisibilityCondition } from '../access/visibility.js';
 import { decodeCursor, encodeCursor, findPage } from '../records/pagination.js';
@@ -13,7 +14,7 @@ function listSegmentConditions(context, { ownerField, openCondition }) {
   if (!openCondition) {
     return [{}];
   }
-  const ownOpenCondition = { ...openCondition, [ownerField]: context.member.id };
+  const ownOpenCondition = { ...openCondition, [ownerField]: getActingMember(context).id };
   return [ownOpenCondition, { [Op.or]: [{ [ownerField]: null }, { [Op.not]: ownOpenCondition }] }];
 }
 

@@ -43,7 +43,7 @@ export async function lockEditableParent(context, parentReference) {
 function buildActivityValues(context, parent, values) {
   return {
     at: context.editedAt,
-    byMemberId: context.member?.id ?? null,
+    byMemberId: context.actor.member?.id ?? null,
     ...values,
     parentType: parent.type,
     parentId: parent.record.id,
@@ -87,7 +87,7 @@ function assertActivityEditable(context, activity) {
   if (activity.kind === 'task') {
     return;
   }
-  const isAuthor = activity.byMemberId === context.member?.id;
+  const isAuthor = activity.byMemberId === context.actor.member?.id;
   const isSystemRecord = activity.event !== null || activity.kind === 'email';
   if (isSystemRecord || !(isAuthor || hasPermission(context, 'settings.manage'))) {
     throw new ForbiddenError('FORBIDDEN', `Activity "${activity.id}" is read-only for this member`);
@@ -96,7 +96,7 @@ function assertActivityEditable(context, activity) {
 
 export async function createActivity(context, input) {
   const isTask = input.kind === 'task';
-  const values = { assigneeId: isTask ? context.member?.id : null, ...input };
+  const values = { assigneeId: isTask ? context.actor.member?.id : null, ...input };
   assertBodyPresent(values);
   const parent = await lockEditableParent(context, values);
   if (values.assigneeId) {

@@ -1,4 +1,5 @@
 import { ValidationError } from '../../../errors.js';
+import { buildMemberContext } from '../access/actors.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
@@ -15,7 +16,8 @@ export async function assertAssigneeCanReadParent(context, { assigneeId, parentT
     'assigneeId',
   );
 
-  const visibleParents = await findVisibleRecords({ ...context, member }, entity, { id: parentId });
+  const assigneeContext = buildMemberContext(context, member);
+  const visibleParents = await findVisibleRecords(assigneeContext, entity, { id: parentId });
   if (visibleParents.length === 0) {
     throw new ValidationError(
       'MEMBER_NOT_ASSIGNABLE',
@@ -34,6 +36,6 @@ export function notifyTaskAssignee(context, task) {
   });
 }
 
-export function isOwnTask({ member }, activity) {
-  return activity.kind === 'task' && activity.assigneeId === member?.id;
+export function isOwnTask({ actor }, activity) {
+  return activity.kind === 'task' && activity.assigneeId === actor.member?.id;
 }

@@ -1,18 +1,23 @@
 import { Workspace } from '../../../models/Workspace.js';
+import { createSystemActor } from '../access/actors.js';
 
-async function findContext(condition) {
+async function findContext(condition, actor) {
   const workspace = await Workspace.findOne({
     where: { ...condition, deletedAt: null },
     raw: true,
   });
-  return workspace && { workspaceId: workspace.id, workspace, member: null };
+  return workspace && { workspaceId: workspace.id, workspace, actor };
 }
 
-/** Returns the context for work that no member performs, or null for a deleted workspace. */
-export function findSystemContext(workspaceId) {
-  return findContext({ id: workspaceId });
+/**
+ * Returns the context for work that the system performs, or null for a deleted workspace.
+ * @param {string} cause One of SYSTEM_CAUSES.
+ * @param {string} [causeId] The id of the workflow, import, integration or campaign.
+ */
+export function findSystemContext(workspaceId, cause, causeId) {
+  return findContext({ id: workspaceId }, createSystemActor(cause, causeId));
 }
 
-export function findSystemContextBySlug(workspaceSlug) {
-  return findContext({ slug: workspaceSlug });
+export function findSystemContextBySlug(workspaceSlug, cause) {
+  return findContext({ slug: workspaceSlug }, createSystemActor(cause));
 }

@@ -86,7 +86,7 @@ async function processImport(systemContext, id) {
 
 /** Each batch commits with its progress, so the job can stop at any point and run again. */
 export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
-  const context = await findSystemContext(workspaceId);
+  const context = await findSystemContext(workspaceId, 'import', id);
   if (!context) {
     return;
   }

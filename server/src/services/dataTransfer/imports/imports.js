@@ -5,6 +5,7 @@ import { ConflictError, NotFoundError, ValidationError } from '../../../errors.j
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission, hasPermission } from '../../core/access/permissions.js';
 import { parseImportFile } from '../importFiles/parseImportFile.js';
 import { assertMatchesSchema, listSchemaProperties } from '../../core/records/contractSchemas.js';
@@ -63,7 +64,7 @@ function buildVisibilityCondition(context) {
   assertPermission(context, 'leads.import');
   return hasPermission(context, 'records.import')
     ? {}
-    : { memberId: context.member.id, entity: 'leads' };
+    : { memberId: getActingMember(context).id, entity: 'leads' };
 }
 
 export async function getVisibleImport(context, id, options) {
@@ -116,7 +117,7 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
     entity,
     encoding,
     fileName: truncateName(fileName),
-    memberId: context.member.id,
+    memberId: getActingMember(context).id,
     mapping: await suggestMapping(entity, fields, parsedFile),
   });
   return serializeImport(context, draft);

@@ -153,7 +153,7 @@ async function runSync(context, integration, vendors) {
 
 /** Syncs the integration while it is due, which it is again after a request during a sync. */
 export async function syncIntegration({ id, workspaceId }, vendors) {
-  const context = await findSystemContext(workspaceId);
+  const context = await findSystemContext(workspaceId, 'integration', id);
   let integration = context && (await claimDueIntegration(context, id));
 
   while (integration) {

@@ -1,3 +1,4 @@
+import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
 import { queryRows } from '../../core/records/transactions.js';
@@ -53,7 +54,7 @@ export async function getReport(context, name, period) {
     description,
     from: scope.from,
     to: scope.to,
-    ownerName: scope.ownerId && context.member.displayName,
+    ownerName: scope.ownerId && getActingMember(context).displayName,
     summary: summaryKeys.map((key) => ({ ...getMetric(key), value: sections[0].totals[key] })),
     sections,
   };

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { Attachment } from '../../../models/Attachment.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
+import { createSystemActor } from '../../core/access/actors.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
@@ -51,8 +52,9 @@ function saveDeliveryResult(mail, status, lastError = null) {
   const messageId = getMessageId(mail);
   // Account mail can hold a verification code, so only mail that can be retried is kept.
   const values = { status, lastError, message: messageId ? mail.message : null };
+  const actor = createSystemActor('mail');
 
-  return runInTransaction({ workspaceId: mail.workspaceId }, async (context) => {
+  return runInTransaction({ workspaceId: mail.workspaceId, actor }, async (context) => {
     await OutgoingMail.update(values, { where: { id: mail.id }, transaction: context.transaction });
 
     // A bounce can be processed first, and its "failed" status must stay.

@@ -50,7 +50,7 @@ async function applyInboundMail(context, { id, mailbox }, mail) {
 }
 
 export async function processInboundMail({ id, workspaceId }) {
-  const systemContext = await findSystemContext(workspaceId);
+  const systemContext = await findSystemContext(workspaceId, 'mail');
   const inboundMail =
     systemContext && (await findRecord(systemContext, InboundMail, { id, status: 'queued' }));
   if (!inboundMail) {

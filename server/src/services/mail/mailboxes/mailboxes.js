@@ -22,6 +22,7 @@ export function isLocalAddress(address) {
 /** Returns `{ context, mailbox }` for an address of an existing workspace, otherwise null. */
 export async function findMailbox(address) {
   const { mailbox, slug, domain } = ADDRESS_PATTERN.exec(address.toLowerCase())?.groups ?? {};
-  const context = domain === settings.mailDomain ? await findSystemContextBySlug(slug) : null;
+  const context =
+    domain === settings.mailDomain ? await findSystemContextBySlug(slug, 'mail') : null;
   return context && { context, mailbox };
 }

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
 import { Ticket } from '../../../models/Ticket.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { isLocalAddress } from '../mailboxes/mailboxes.js';
 import { updateRecords } from '../../core/records/recordStore.js';
@@ -41,7 +42,7 @@ async function listTicketCcAddresses(context, parent, recipient) {
 async function recordTicketReply(context, ticket) {
   await updateTicket(context, ticket, {
     status: ticket.status === 'new' ? 'open' : ticket.status,
-    assigneeId: ticket.assigneeId ?? context.member.id,
+    assigneeId: ticket.assigneeId ?? getActingMember(context).id,
   });
   await updateRecords(
     context,

@@ -83,7 +83,7 @@ async function insertMessageRow(context, parent, values) {
     ticketId: parent.record.id,
     at,
     createdAt: at,
-    byMemberId: context.member?.id ?? null,
+    byMemberId: context.actor.member?.id ?? null,
   });
 }
 

@@ -20,7 +20,7 @@ import {
 import { assertRecipientHasEmail, getRecipient } from './recipients.js';
 import { isSameSubject } from './subjects.js';
 
-function buildSender({ workspace, member }, parent) {
+function buildSender({ workspace, actor: { member } }, parent) {
   if (parent.type === 'ticket') {
     return { name: workspace.name, address: buildMailboxAddress(workspace, 'support') };
   }

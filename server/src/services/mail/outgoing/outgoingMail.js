@@ -24,7 +24,7 @@ async function applyMailQuota(context, message) {
     await consumeMailQuota(context, message.envelope?.to.length ?? 1);
     return QUEUED_STATE;
   } catch (error) {
-    if (context.member || !(error instanceof MailQuotaError)) {
+    if (context.actor.type !== 'system' || !(error instanceof MailQuotaError)) {
       throw error;
     }
     return { status: 'failed', lastError: describeQuotaError(error) };

@@ -5,7 +5,7 @@ import { findRecord } from '../../core/records/recordStore.js';
 async function getSenderName(context, record) {
   const memberId = record.ownerId ?? record.assigneeId;
   const sender =
-    context.member ?? (memberId && (await findRecord(context, Member, { id: memberId })));
+    context.actor.member ?? (memberId && (await findRecord(context, Member, { id: memberId })));
   return sender?.displayName ?? context.workspace.name;
 }
 

@@ -1,3 +1,4 @@
+import { buildSystemContext } from '../../core/access/actors.js';
 import { isEmailSuppressed } from '../suppressions/suppressions.js';
 import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
 import { loadMergeValues } from './mergeValues.js';
@@ -12,7 +13,10 @@ import { getRecipient } from '../messages/recipients.js';
  * @returns {Promise<{ message: object } | { skipReason: 'automated_mail' | 'no_email' | 'suppressed' }>}
  */
 export async function sendTemplateEmail(callerContext, parent, template) {
-  const context = { ...callerContext, member: null };
+  const context =
+    callerContext.actor.type === 'system'
+      ? callerContext
+      : buildSystemContext(callerContext, 'mail');
   if (context.isAutomatedMail || parent.record.isAutomated) {
     return { skipReason: 'automated_mail' };
   }

@@ -68,7 +68,7 @@ async function sendBatches(systemContext, campaign, transport) {
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
     const [currentContext, recipients] = await Promise.all([
-      findSystemContext(campaign.workspaceId),
+      findSystemContext(campaign.workspaceId, 'campaign', campaign.id),
       findQueuedRecipients(systemContext, campaign.id, batchSize),
     ]);
     const isWorkspaceDeleted = !currentContext;
@@ -95,7 +95,7 @@ async function sendBatches(systemContext, campaign, transport) {
 
 /** Sends a due campaign's messages for one time slice. Returns whether more remain. */
 export async function deliverCampaignSlice({ id, workspaceId }, transport) {
-  const systemContext = await findSystemContext(workspaceId);
+  const systemContext = await findSystemContext(workspaceId, 'campaign', id);
   if (!systemContext) {
     return false;
   }

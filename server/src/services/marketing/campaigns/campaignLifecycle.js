@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { ApiError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { assertMailQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
@@ -91,7 +92,7 @@ async function requeueFailedRecipients(context, campaign) {
 
 /** @param {string | null} [requestedTime] Null sends now; undefined keeps `campaign.scheduledAt`. */
 export async function sendCampaign(requestContext, campaignId, requestedTime) {
-  assertEmailVerified(await getUser(requestContext.member.userId));
+  assertEmailVerified(await getUser(getActingMember(requestContext).userId));
 
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });

@@ -1,4 +1,5 @@
 import { ApiError } from '../../../errors.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { splitFullName } from '../../core/people/personNames.js';
 import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
@@ -7,7 +8,9 @@ import { assertContentPresent } from './campaignDrafts.js';
 import { buildAddressOptions, compileCampaignContent } from './campaignMessage.js';
 
 /** Renders `{ subject, body }` for the member, without tracking. */
-export function previewCampaign({ workspace, member }, content) {
+export function previewCampaign(context, content) {
+  const { workspace } = context;
+  const member = getActingMember(context);
   const person = {
     ...splitFullName(member.displayName),
     email: member.email,
@@ -18,7 +21,7 @@ export function previewCampaign({ workspace, member }, content) {
 
 /** Waits for the relay, so that the member learns of a failure. Returns the address it went to. */
 export async function sendTestMessage(context, content, mailTransport) {
-  const user = await getUser(context.member.userId);
+  const user = await getUser(getActingMember(context).userId);
   assertEmailVerified(user);
   assertContentPresent(content);
   await runInTransaction(context, (quotaContext) => consumeMailQuota(quotaContext, 1));

@@ -25,7 +25,7 @@ export function readTrackingToken(purpose, token) {
 
 /** A click also counts as an open, because many mail clients load no images. */
 export async function recordEngagement({ workspaceId, recipientId, targetUrl }) {
-  const systemContext = await findSystemContext(workspaceId);
+  const systemContext = await findSystemContext(workspaceId, 'campaign');
   if (!systemContext) {
     return;
   }

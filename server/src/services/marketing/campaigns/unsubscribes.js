@@ -10,7 +10,7 @@ import { recordRecipientEvent } from './recipientEvents.js';
 /** Returns `{ context, email, recipientId, isUnsubscribed }` for an unsubscribe link's token. */
 export async function getSubscription(token) {
   const { workspaceId, email, recipientId } = readUnsubscribeToken(token);
-  const context = await findSystemContext(workspaceId);
+  const context = await findSystemContext(workspaceId, 'mail');
   if (!context) {
     throw new NotFoundError(`Workspace "${workspaceId}" does not exist`);
   }

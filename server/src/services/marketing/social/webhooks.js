@@ -58,7 +58,7 @@ export async function receiveWebhook(vendors, provider, { rawBody, headers }) {
       raw: true,
     });
     for (const connection of connections) {
-      const context = await findSystemContext(connection.workspaceId);
+      const context = await findSystemContext(connection.workspaceId, 'social');
       if (context) {
         await runInTransaction(context, (saveContext) =>
           queueLeadEvent(saveContext, connection, event),

@@ -19,7 +19,7 @@ export async function recordSlugUse(context, slug) {
  */
 export async function findFormContext(slug, workspaceSlug) {
   if (workspaceSlug) {
-    return findSystemContextBySlug(workspaceSlug);
+    return findSystemContextBySlug(workspaceSlug, 'capture');
   }
 
   const uses = await queryRows(
@@ -33,5 +33,5 @@ export async function findFormContext(slug, workspaceSlug) {
       'WORKSPACE_REQUIRED',
     );
   }
-  return uses.length === 1 ? findSystemContext(uses[0].workspaceId) : null;
+  return uses.length === 1 ? findSystemContext(uses[0].workspaceId, 'capture') : null;
 }

@@ -12,7 +12,7 @@ import { routeLead, saveAssignmentTimes } from './routing.js';
  * @returns {Promise<{ owner: object, rule?: object } | null>} Null leaves the lead unassigned.
  */
 export async function chooseAssignment(context, lead) {
-  const { member } = context;
+  const { member } = context.actor;
 
   if (lead.ownerId) {
     if (lead.ownerId !== member?.id) {

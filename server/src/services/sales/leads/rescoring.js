@@ -60,7 +60,7 @@ async function rescoreBatch(context, previousLeadId) {
 }
 
 export async function rescoreLeads({ workspaceId, id }) {
-  const context = await findSystemContext(workspaceId);
+  const context = await findSystemContext(workspaceId, 'maintenance');
   if (!context) {
     return;
   }

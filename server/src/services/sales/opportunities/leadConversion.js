@@ -66,7 +66,7 @@ export async function convertLead(context, { leadId, contactId, opportunityId, .
     id: opportunityId,
     contactId: contact.id,
     leadId,
-    ownerId: (leadOwner ?? context.member).id,
+    ownerId: (leadOwner ?? context.actor.member).id,
   });
 
   const convertedLead = await saveLeadChanges(context, lead, {

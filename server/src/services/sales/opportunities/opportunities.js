@@ -37,12 +37,12 @@ function insertStageChange(context, opportunity, fromStage, toStage) {
     toStageId: toStage.id,
     toStageName: toStage.name,
     at: context.editedAt,
-    byMemberId: context.member?.id,
+    byMemberId: context.actor.member?.id,
   });
 }
 
 export async function createOpportunity(context, input) {
-  const memberId = context.member?.id ?? null;
+  const memberId = context.actor.member?.id ?? null;
   const values = { amount: '0', ownerId: memberId, ...normalizeValues(input) };
   assertLostReason(values);
   if (values.ownerId !== memberId) {

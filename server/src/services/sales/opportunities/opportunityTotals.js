@@ -1,3 +1,4 @@
+import { getActingMember } from '../../core/access/actors.js';
 import { hasPermission } from '../../core/access/permissions.js';
 import { queryPreparedRows } from '../../core/records/transactions.js';
 
@@ -6,7 +7,7 @@ const LATEST_MONTH = '9999-12';
 
 /** Returns the id of a member whose figures cover only their own records, otherwise null. */
 export function getVisibleOwnerId(context) {
-  return hasPermission(context, 'dashboard.readAll') ? null : context.member.id;
+  return hasPermission(context, 'dashboard.readAll') ? null : getActingMember(context).id;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { Stage } from '../../../models/Stage.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { normalizeValues, toComparableText } from '../../core/records/normalization.js';
 import {
   assertBelowRecordLimit,
@@ -85,7 +86,7 @@ async function moveOpportunities(context, fromStage, toStage) {
       fromStageName: fromStage.name,
       toStageId: toStage.id,
       toStageName: toStage.name,
-      memberId: context.member.id,
+      memberId: getActingMember(context).id,
     },
   );
 }

@@ -25,7 +25,7 @@ function assertSurveyAnswerable(survey) {
 /** Returns `{ context, survey, ticket }`; throws unless the survey exists and takes an answer. */
 export async function getAnswerableSurvey(token) {
   const survey = await Survey.findOne({ where: { token }, raw: true });
-  const context = survey && (await findSystemContext(survey.workspaceId));
+  const context = survey && (await findSystemContext(survey.workspaceId, 'survey'));
   if (!context) {
     throw new NotFoundError('No survey has this token');
   }

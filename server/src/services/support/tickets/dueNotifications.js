@@ -47,7 +47,7 @@ export async function notifyTicketsDueSoon() {
   });
 
   for (const { workspaceId } of rows) {
-    const systemContext = await findSystemContext(workspaceId);
+    const systemContext = await findSystemContext(workspaceId, 'maintenance');
     if (systemContext) {
       await runInTransaction(systemContext, (context) =>
         notifyWorkspaceMembers(context, dueSoonCondition),

@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { settings } from '../../../config/settings.js';
 import { ConflictError } from '../../../errors.js';
 import { OAuthState } from '../../../models/OAuthState.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { deleteRecords, insertRecord } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
@@ -45,7 +46,7 @@ export async function startAuthorization(context, { provider, vendor, vendorSett
   await insertRecord(context, OAuthState, {
     provider,
     stateHash: hashSecret(state),
-    memberId: context.member.id,
+    memberId: getActingMember(context).id,
     encryptedPayload: encryptJson(context, { codeVerifier, options }),
     expiresAt: addMinutes(new Date(), STATE_TTL_MINUTES),
   });
@@ -73,7 +74,7 @@ export async function consumeAuthorization(provider, state) {
     return null;
   }
 
-  const context = await findSystemContext(storedState.workspaceId);
+  const context = await findSystemContext(storedState.workspaceId, 'integration');
   if (!context || !(await findAssignableMember(context, storedState.memberId, 'settings.manage'))) {
     return null;
   }

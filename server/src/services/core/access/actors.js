@@ -1,0 +1,52 @@
+import { ForbiddenError } from '../../../errors.js';
+import { ALL_PERMISSIONS, listRolePermissions } from './permissions.js';
+
+/**
+ * Who performs a service call.
+ * @typedef {object} Actor
+ * @property {'member' | 'api_key' | 'system'} type
+ * @property {string[]} permissions
+ * @property {object} [member] Set only when `type` is "member".
+ * @property {string} [cause] One of SYSTEM_CAUSES. Set only when `type` is "system".
+ * @property {string | null} [causeId] The id of the workflow, import, integration or campaign.
+ */
+
+export const SYSTEM_CAUSES = [
+  'account',
+  'campaign',
+  'capture',
+  'import',
+  'integration',
+  'mail',
+  'maintenance',
+  'social',
+  'survey',
+  'workflow',
+];
+
+export function createMemberActor(member) {
+  return { type: 'member', permissions: listRolePermissions(member.role), member };
+}
+
+export function createSystemActor(cause, causeId = null) {
+  if (!SYSTEM_CAUSES.includes(cause)) {
+    throw new TypeError(`cause must be one of ${SYSTEM_CAUSES.join(', ')}, received "${cause}"`);
+  }
+  return { type: 'system', permissions: ALL_PERMISSIONS, cause, causeId };
+}
+
+export function buildMemberContext(context, member) {
+  return { ...context, actor: createMemberActor(member) };
+}
+
+export function buildSystemContext(context, cause, causeId) {
+  return { ...context, actor: createSystemActor(cause, causeId) };
+}
+
+/** For an operation that only a person can perform. Throws ForbiddenError for any other actor. */
+export function getActingMember({ actor }) {
+  if (!actor?.member) {
+    throw new ForbiddenError('FORBIDDEN', `actor.type must be "member", received "${actor?.type}"`);
+  }
+  return actor.member;
+}
