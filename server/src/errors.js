@@ -42,7 +42,6 @@ export class ConflictError extends ApiError {
 const SQLSTATE_DATA_EXCEPTION_CLASS = '22';
 const SQLSTATE_FOREIGN_KEY_VIOLATION = '23503';
 export const SQLSTATE_UNIQUE_VIOLATION = '23505';
-export const SQLSTATE_TRANSACTION_ABORTED = '25P02';
 export const SQLSTATE_DEADLOCK = '40P01';
 
 // Cardinality, data, constraint, syntax, program limit and PL/pgSQL errors repeat on every attempt.

@@ -1,26 +1,18 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { logger } from './logger.js';
-import { nameMarkedStatement } from './preparedStatements.js';
+import { PreparedStatementClient } from './preparedStatements.js';
 import { settings } from './settings.js';
 
-/** Adds two node-postgres features that Sequelize cannot enable: pipelining and statement names. */
-class DatabaseClient extends pg.Client {
-  constructor(options) {
-    super({ ...options, pipeline: true });
-  }
-
-  query(query, ...otherArguments) {
-    return super.query(nameMarkedStatement(query), ...otherArguments);
-  }
-}
+// Replacing a connection frees the plans of its prepared statements in PostgreSQL's memory.
+const MAX_CONNECTION_USE_COUNT = 5000;
 
 export const sequelize = new Sequelize(settings.databaseUrl, {
-  dialectModule: { ...pg, Client: DatabaseClient },
+  dialectModule: { ...pg, Client: PreparedStatementClient },
   // Compiling a plan takes longer than any request's query. The default page cost is a hard disk's.
   dialectOptions: { options: '-c jit=off -c random_page_cost=1.1' },
   logging: false,
-  pool: { max: settings.databasePoolSize },
+  pool: { max: settings.databasePoolSize, maxUses: MAX_CONNECTION_USE_COUNT },
   define: { underscored: true, timestamps: false },
 });
 

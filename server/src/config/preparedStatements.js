@@ -1,24 +1,18 @@
-const MARKER = '/* prepared */ ';
+import pg from 'pg';
 
-// Each connection keeps the plans of its statements in PostgreSQL's memory.
-const MAX_STATEMENT_COUNT = 300;
+const statementNamesBySql = new Map();
 
-const namesByText = new Map();
-
-/** Returns undefined past MAX_STATEMENT_COUNT, which runs the statement unprepared. */
-function getStatementName(text) {
-  if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
-    namesByText.set(text, `statement_${namesByText.size}`);
+/** Makes each connection plan `sql` once. Its parameters must be positional: `$1`, `$2`. */
+export function registerPreparedStatement(sql) {
+  if (!statementNamesBySql.has(sql)) {
+    statementNamesBySql.set(sql, `statement_${statementNamesBySql.size}`);
   }
-  return namesByText.get(text);
-}
-
-export function markAsPrepared(sql) {
-  return MARKER + sql;
 }
 
 /** node-postgres prepares a statement that has a name, and Sequelize has no option to pass one. */
-export function nameMarkedStatement(query) {
-  const isMarked = typeof query === 'string' && query.startsWith(MARKER);
-  return isMarked ? { text: query, name: getStatementName(query) } : query;
+export class PreparedStatementClient extends pg.Client {
+  query(query, ...otherArguments) {
+    const name = statementNamesBySql.get(query);
+    return super.query(name ? { name, text: query } : query, ...otherArguments);
+  }
 }

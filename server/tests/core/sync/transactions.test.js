@@ -8,7 +8,7 @@ import { createAdminClient } from '../../helpers/accountFixtures.js';
 
 const SQLSTATE_LOCK_NOT_AVAILABLE = '55P03';
 
-test('throws the error of the pipelined statement that aborted the transaction', async () => {
+test('throws the error of the statement that aborted the transaction', async () => {
   const admin = await createAdminClient();
   const systemContext = await findSystemContext(admin.workspace.id, 'maintenance');
   await admin.createRecord('routing-rules', { targetMemberIds: [admin.member.id] });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { findRecord, insertRecord, updateRecords } from '../../core/records/recordStore.js';
-import { BULK_BATCH_SIZE, queryPreparedRows } from '../../core/records/transactions.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
 
@@ -37,7 +37,7 @@ export async function startWorkflowRuns(context, trigger, record) {
   }
 
   // The lock keeps a concurrent deletion of a workflow from failing the member's edit.
-  const workflows = await queryPreparedRows(
+  const workflows = await queryRows(
     context,
     `SELECT id, trigger, conditions, actions FROM workflows
      WHERE workspace_id = $workspaceId AND trigger = $trigger AND enabled

@@ -1,6 +1,7 @@
 import { memoize, omit } from 'es-toolkit';
-import { DataTypes } from 'sequelize';
-import { queryPreparedRows } from './transactions.js';
+import { DataTypes, QueryTypes } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+import { registerPreparedStatement } from '../../../config/preparedStatements.js';
 
 // Prepared statements for a model's rows. A model's own methods build their SQL on every call, and
 // PostgreSQL then plans it, which together cost several times more than executing it.
@@ -10,6 +11,24 @@ export const buildSelectList = memoize((model) =>
     .map(([name, attribute]) => `"${attribute.field}" AS "${name}"`)
     .join(', '),
 );
+
+const PARAMETER_PATTERN = /\$(\w+)/g;
+
+/** Converts `$name` parameters to positional ones, and returns their names in that order. */
+const prepareStatement = memoize((namedSql) => {
+  const names = [...new Set(Array.from(namedSql.matchAll(PARAMETER_PATTERN), ([, name]) => name))];
+  const sql = namedSql
+    .trim()
+    .replace(PARAMETER_PATTERN, (_match, name) => `$${names.indexOf(name) + 1}`);
+  registerPreparedStatement(sql);
+  return { sql, names };
+});
+
+function executeStatement({ transaction }, namedSql, parameters) {
+  const { sql, names } = prepareStatement(namedSql);
+  const bind = names.map((name) => parameters[name]);
+  return sequelize.query(sql, { type: QueryTypes.SELECT, bind, transaction });
+}
 
 function getColumn(model, name) {
   return `"${model.getAttributes()[name].field}"`;
@@ -34,7 +53,7 @@ async function queryRow(context, model, sql, values) {
   }
   parameters.workspaceId = context.workspaceId;
 
-  const [row] = await queryPreparedRows(context, sql, parameters);
+  const [row] = await executeStatement(context, sql, parameters);
   return row ?? null;
 }
 
@@ -74,7 +93,7 @@ export async function insertRows(context, model, rows, defaults) {
 
   const columns = [...sharedNames, ...rowNames].map((name) => getColumn(model, name));
   const inputColumns = rowNames.map((name) => `"${name}" ${model.getAttributes()[name].type}`);
-  await queryPreparedRows(
+  await executeStatement(
     context,
     `INSERT INTO ${model.tableName} (${columns})
      SELECT ${sharedNames.map((name) => `$${name}`)}, *

@@ -1,12 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { QueryTypes } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
-import { markAsPrepared } from '../../../config/preparedStatements.js';
-import {
-  SQLSTATE_DEADLOCK,
-  SQLSTATE_TRANSACTION_ABORTED,
-  SQLSTATE_UNIQUE_VIOLATION,
-} from '../../../errors.js';
+import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../../errors.js';
 
 /**
  * The first parameter of every service function.
@@ -32,7 +27,8 @@ export const commitEvents = new EventEmitter();
 
 /**
  * Calls `callback` with a context that has a transaction. The callback can run again after a
- * concurrency failure, so its only side effects must be in the database, in one workspace.
+ * concurrency failure, so its only side effects must be in the database, in one workspace. A
+ * transaction has one connection: await each statement before sending the next.
  */
 export async function runInTransaction(context, callback) {
   const editedAt = context.editedAt ?? new Date();
@@ -55,21 +51,6 @@ export async function runInTransaction(context, callback) {
   }
 }
 
-/**
- * Replaces Promise.all for the statements of one transaction, which then share a round trip. A
- * failed statement also fails each later one, and Promise.all can reject with any of their errors.
- * This throws the cause, and only when none of `promises` can send a statement after the rollback.
- */
-export async function awaitStatements(promises) {
-  const results = await Promise.allSettled(promises);
-
-  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
-  if (errors.length > 0) {
-    throw errors.find((error) => error.parent?.code !== SQLSTATE_TRANSACTION_ABORTED) ?? errors[0];
-  }
-  return results.map(({ value }) => value);
-}
-
 /** Runs SQL with `$name` parameters and returns its rows. `$workspaceId` is always bound. */
 export function queryRows({ workspaceId, transaction }, sql, parameters = {}) {
   return sequelize.query(sql, {
@@ -79,17 +60,9 @@ export function queryRows({ workspaceId, transaction }, sql, parameters = {}) {
   });
 }
 
-/**
- * Like queryRows, but each connection plans `sql` once. Use it for a frequent statement whose best
- * plan does not depend on its parameters, such as a lookup by key.
- */
-export function queryPreparedRows(context, sql, parameters) {
-  return queryRows(context, markAsPrepared(sql), parameters);
-}
-
 /** Serializes the workspace's transactions that use `lockName`, until this one ends. */
 export async function acquireWorkspaceLock(context, lockName) {
-  await queryPreparedRows(
+  await queryRows(
     context,
     'SELECT pg_advisory_xact_lock(hashtext($workspaceId), hashtext($lockName))',
     { lockName },

@@ -7,7 +7,7 @@ import {
 } from '../../../errors.js';
 import { assertMatchesSchema, hasSchema } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { awaitStatements, runInTransaction } from '../records/transactions.js';
+import { runInTransaction } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecord } from '../access/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { applyOperation } from './outboxOperations.js';
@@ -49,10 +49,8 @@ async function resolveItemIds(context, entity, item) {
 
 async function applyItemOnce(context, entity, item) {
   const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
-  const [previousReceipt, resolvedItem] = await awaitStatements([
-    claimReceipt(context, item.id),
-    resolveItemIds(context, entity, item),
-  ]);
+  const previousReceipt = await claimReceipt(context, item.id);
+  const resolvedItem = await resolveItemIds(context, entity, item);
 
   let outcome;
   if (previousReceipt) {

@@ -4,7 +4,7 @@ import { RecordAlias } from '../../../models/RecordAlias.js';
 import { matchesSchema } from '../records/contractSchemas.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { insertRecord, updateRecords } from '../records/recordStore.js';
-import { queryPreparedRows, queryRows } from '../records/transactions.js';
+import { queryRows } from '../records/transactions.js';
 
 function isId(field, value) {
   return (field === 'id' || field.endsWith('Id')) && matchesSchema('Id', value);
@@ -39,7 +39,7 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
 /** Returns the item with its ids in lower case, and each alias replaced by the kept record's id. */
 export async function resolveAliases(context, item) {
   const { payload, baseValues = {} } = item;
-  const aliases = await queryPreparedRows(
+  const aliases = await queryRows(
     context,
     `SELECT id, record_id AS "recordId" FROM record_aliases
      WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,

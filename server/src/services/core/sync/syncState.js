@@ -1,6 +1,6 @@
 import { getActingMember } from '../access/actors.js';
 import { listReadableEntities } from '../access/visibility.js';
-import { queryPreparedRows } from '../records/transactions.js';
+import { queryRows } from '../records/transactions.js';
 
 /** Formats `changed_at` in SQL, because a JavaScript Date would drop its microseconds. */
 export function formatChangeTimeSql(expression) {
@@ -9,7 +9,7 @@ export function formatChangeTimeSql(expression) {
 
 /** Returns `{ [entityName]: changedAt | null }` for the entities that the context may read. */
 export async function getLatestChangeTimes(context) {
-  const rows = await queryPreparedRows(
+  const rows = await queryRows(
     context,
     `SELECT name, (
        SELECT ${formatChangeTimeSql('max(changed_at)')} FROM record_changes
@@ -26,7 +26,7 @@ export async function getLatestChangeTimes(context) {
  * workspace's epoch, and with the object ids that PostgreSQL assigns when a dump is restored.
  */
 async function getSyncScope(context) {
-  const [{ scope }] = await queryPreparedRows(
+  const [{ scope }] = await queryRows(
     context,
     `SELECT md5(concat_ws(':', $role::text, epoch, sync_clocks.tableoid, pg_database.oid)) AS scope
      FROM sync_clocks, pg_database

@@ -6,11 +6,11 @@ import { calculateForecast } from '../../sales/opportunities/forecast.js';
 import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
 import { getOpenPipeline } from '../../sales/opportunities/pipeline.js';
 import { findRecord } from '../../core/records/recordStore.js';
-import { queryPreparedRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
 
 function loadLeadCounts(context, ownerId) {
-  return queryPreparedRows(
+  return queryRows(
     context,
     `SELECT status, owner_id IS NULL AS "isUnassigned", sum(lead_count)::integer AS "leadCount"
      FROM lead_counts

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { ApiError } from '../../../errors.js';
-import { queryPreparedRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 
 // Anyone can create workspaces, so two daily quotas apply to a mail: its workspace's, and one that
 // all workspaces of the same creator share. Both count recipients.
@@ -26,7 +26,7 @@ function toUtcDate(instant) {
 
 /** The creator is the earliest member who still has an account. */
 async function getSender(context) {
-  const [sender] = await queryPreparedRows(
+  const [sender] = await queryRows(
     context,
     `SELECT users.id AS "creatorId", bool_or(email_verified) OVER () AS "hasVerifiedMember"
      FROM members JOIN users ON users.id = members.user_id
@@ -42,7 +42,7 @@ function buildQuota(refusal, limit, usedCount) {
 }
 
 async function assertWithinQuotas(context, sender, { usageDate, recipientCount }) {
-  const [{ workspaceCount, creatorCount }] = await queryPreparedRows(
+  const [{ workspaceCount, creatorCount }] = await queryRows(
     context,
     `SELECT coalesce(sum(recipient_count), 0)::integer AS "creatorCount",
        coalesce(sum(recipient_count) FILTER (WHERE used_by_workspace_id = $workspaceId), 0)::integer
@@ -80,14 +80,14 @@ export async function consumeMailQuota(context, recipientCount) {
   const sender = await getSender(context);
   const { creatorId } = sender;
 
-  await queryPreparedRows(
+  await queryRows(
     context,
     "SELECT pg_advisory_xact_lock(hashtext($creatorId), hashtext('mail-quota'))",
     { creatorId },
   );
   await assertWithinQuotas(context, sender, usage);
 
-  await queryPreparedRows(
+  await queryRows(
     context,
     `INSERT INTO mail_usage AS stored VALUES ($usageDate, $workspaceId, $creatorId, $recipientCount)
      ON CONFLICT (usage_date, used_by_workspace_id)

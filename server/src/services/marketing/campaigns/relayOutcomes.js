@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { HARD_BOUNCE_STATUSES } from '../../mail/delivery/deliveryReports.js';
-import { awaitStatements, queryRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 import { recordBounce } from './bounces.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
@@ -92,12 +92,10 @@ export async function recordOutcomes(context, campaign, outcomes) {
   const sentLeadIds = sentOutcomes.map((outcome) => outcome.recipient.leadId);
   const countIncrements = countBy(outcomes, (outcome) => `${outcome.status}Count`);
 
-  // The statements run in this order, which is the lock order of recordRecipientEvent.
-  await awaitStatements([
-    insertSentActivities(context, campaign, sentLeadIds),
-    updateRecipients(context, campaign, outcomes),
-    incrementCampaignCounts(context, campaign.id, countIncrements),
-  ]);
+  // This is the lock order of recordRecipientEvent.
+  await insertSentActivities(context, campaign, sentLeadIds);
+  await updateRecipients(context, campaign, outcomes);
+  await incrementCampaignCounts(context, campaign.id, countIncrements);
 
   for (const { recipient, bounce } of sentOutcomes.filter((outcome) => outcome.bounce)) {
     await recordBounce(context, recipient, bounce);

@@ -9,7 +9,7 @@ import { publishEvent } from '../../core/events/domainEvents.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
 import { selectRow } from '../../core/records/rowStatements.js';
-import { queryPreparedRows, runInTransaction } from '../../core/records/transactions.js';
+import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { listPageFields } from './pageFields.js';
 
 /**
@@ -32,7 +32,7 @@ export async function getPageVisit(context, slug, refParameter) {
 
 /** @param {'views' | 'submissions'} counterName */
 function incrementPageCounter(context, { id }, counterName) {
-  return queryPreparedRows(
+  return queryRows(
     context,
     `UPDATE landing_pages SET ${counterName} = ${counterName} + 1
      WHERE workspace_id = $workspaceId AND id = $id`,

@@ -2,7 +2,6 @@ import { pick } from 'es-toolkit';
 import { assertPermission } from '../../core/access/permissions.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
-import { awaitStatements } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getLeadName } from '../../core/people/personNames.js';
 import { routeLead, saveAssignmentTimes } from './routing.js';
@@ -44,9 +43,9 @@ export async function recordAssignment(context, lead, assignment) {
     parentId: lead.id,
   };
 
-  await awaitStatements([
-    addTimelineEvent(context, { type: 'lead', record: lead }, { event }),
-    notifyMember(context, lead.ownerId, notification),
-    assignment.rule && saveAssignmentTimes(context, [assignment]),
-  ]);
+  await addTimelineEvent(context, { type: 'lead', record: lead }, { event });
+  await notifyMember(context, lead.ownerId, notification);
+  if (assignment.rule) {
+    await saveAssignmentTimes(context, [assignment]);
+  }
 }

@@ -5,7 +5,7 @@ import {
   buildTagCondition,
 } from '../../core/records/listFilters.js';
 import { NEWEST_FIRST } from '../../core/records/pagination.js';
-import { queryPreparedRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 
 const SORT_BY_NAME = { newest: NEWEST_FIRST, score: { field: 'score', direction: 'DESC' } };
 
@@ -43,7 +43,7 @@ export async function countLeads(context, filters, visibilityCondition) {
 
   const { status = null, source = null, ownerId = null } = filters;
   const visibleOwnerId = visibilityCondition.ownerId ?? null;
-  const [{ leadCount }] = await queryPreparedRows(
+  const [{ leadCount }] = await queryRows(
     context,
     `SELECT coalesce(sum(lead_count), 0)::integer AS "leadCount" FROM lead_counts
      WHERE workspace_id = $workspaceId

@@ -13,7 +13,6 @@ import {
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
-import { awaitStatements } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { chooseAssignment, recordAssignment } from './leadAssignment.js';
 import { assertLeadNamed } from '../../core/people/personNames.js';
@@ -46,10 +45,8 @@ export function buildNewLeadValues(input) {
 
 export async function createLead(context, input) {
   const values = buildNewLeadValues(input);
-  const [scoringRules] = await awaitStatements([
-    loadScoringRules(context),
-    assertEmailUnused(context, values),
-  ]);
+  const scoringRules = await loadScoringRules(context);
+  await assertEmailUnused(context, values);
 
   const scoredValues = { ...values, ...calculateScore(values, scoringRules) };
   const assignment = await chooseAssignment(context, scoredValues);
@@ -58,10 +55,10 @@ export async function createLead(context, input) {
     ownerId: assignment?.owner.id ?? null,
   });
 
-  await awaitStatements([
-    assignment && recordAssignment(context, lead, assignment),
-    publishEvent(context, 'lead_created', lead),
-  ]);
+  if (assignment) {
+    await recordAssignment(context, lead, assignment);
+  }
+  await publishEvent(context, 'lead_created', lead);
   return lead;
 }
 

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { listRolesWithPermission } from '../../core/access/permissions.js';
 import { getFieldValue } from '../../core/records/fieldEdits.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { queryPreparedRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 
 const ROUTING_LOCK_NAME = 'routing';
 
@@ -24,7 +24,7 @@ function matchesRoutingRule(lead, { conditionField, conditionValue }) {
 }
 
 function loadRoutingRules(context) {
-  return queryPreparedRows(
+  return queryRows(
     context,
     `SELECT id, mode, condition_field AS "conditionField", condition_value AS "conditionValue",
        target_member_ids AS "targetMemberIds"
@@ -38,7 +38,7 @@ function loadRoutingRules(context) {
  * concurrent leads would read the same `lastAssignedAt` and pick one member.
  */
 async function lockAssignableMembers(context) {
-  const members = await queryPreparedRows(
+  const members = await queryRows(
     context,
     `SELECT id, display_name AS "displayName",
        rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"
@@ -67,7 +67,7 @@ export async function saveAssignmentTimes(context, assignments) {
   const ownerIds = [...new Set(assignments.map((assignment) => assignment.owner))]
     .sort((first, second) => first.assignmentRank - second.assignmentRank)
     .map((owner) => owner.id);
-  await queryPreparedRows(
+  await queryRows(
     context,
     `UPDATE members SET last_assigned_at =
        statement_timestamp() + array_position($ownerIds::uuid[], id) * interval '1 microsecond'

@@ -1,6 +1,6 @@
 import { getActingMember } from '../../core/access/actors.js';
 import { hasPermission } from '../../core/access/permissions.js';
-import { queryPreparedRows } from '../../core/records/transactions.js';
+import { queryRows } from '../../core/records/transactions.js';
 
 const EARLIEST_MONTH = '0000-01';
 const LATEST_MONTH = '9999-12';
@@ -20,7 +20,7 @@ export function queryTotals(context, filters, selectSql) {
   const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null } = filters;
 
   // Listing every status lets the index, which starts with it, find the months.
-  return queryPreparedRows(
+  return queryRows(
     context,
     `WITH totals AS (
        SELECT stored.*, amount * probability * 0.01 AS weighted_amount
