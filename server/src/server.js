@@ -3,13 +3,11 @@ import { createApp } from './app.js';
 import { sequelize } from './config/database.js';
 import { assertDatabaseMigrated } from './config/schemaVersion.js';
 import { settings } from './config/settings.js';
-import { collectFromFeatures } from './features/index.js';
+import { collectFromFeatures, registerFeatures } from './features/index.js';
 import { createHttpServer } from './httpServer.js';
 import { closeQueues, openQueues } from './queues/jobQueue.js';
 import { startWorkers } from './queues/workers.js';
 import { startSocketServer } from './realtime/socketServer.js';
-import { registerEventListeners } from './services/core/events/domainEvents.js';
-import { registerEntities } from './services/core/records/entityRegistry.js';
 
 async function connectToDatabase() {
   try {
@@ -26,8 +24,7 @@ async function connectToDatabase() {
  * @returns {Promise<() => Promise<void>>} A function that drains and stops every part.
  */
 export async function startServer(dependencies, appOptions) {
-  registerEntities(collectFromFeatures('entities'));
-  registerEventListeners(collectFromFeatures('eventListeners'));
+  registerFeatures();
 
   const queues = collectFromFeatures('queues');
   await connectToDatabase();

@@ -1,5 +1,5 @@
 import * as surveyAnswers from '../services/support/surveys/surveyAnswers.js';
-import { SURVEY_RATINGS } from '../services/mail/templates/surveyRatings.js';
+import { SURVEY_RATINGS } from '../services/support/surveys/surveyRatings.js';
 import { buildSurveyUrl } from '../services/support/surveys/surveys.js';
 import { renderPage } from '../views/render.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';

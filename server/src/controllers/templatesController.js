@@ -1,6 +1,9 @@
 import * as templatePreview from '../services/mail/templates/templatePreview.js';
+import { previewSurveyTemplate } from '../services/support/surveys/surveys.js';
 import { sendData } from './responses.js';
 
 export async function previewTemplate({ context, body }, response) {
-  sendData(response, await templatePreview.previewTemplate(context, body));
+  const buildPreview =
+    body.kind === 'survey' ? previewSurveyTemplate : templatePreview.previewTemplate;
+  sendData(response, await buildPreview(context, body));
 }

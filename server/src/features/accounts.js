@@ -1,10 +1,6 @@
-import { mailQueue } from '../queues/mailQueue.js';
-import { pruneSchedule } from '../queues/pruneSchedule.js';
 import { reassignmentQueue } from '../queues/reassignmentQueue.js';
 import { workspacePurgeQueue } from '../queues/workspacePurgeQueue.js';
 import { authRouter } from '../routes/authRouter.js';
-import { docsRouter } from '../routes/docsRouter.js';
-import { healthRouter } from '../routes/healthRouter.js';
 import { invitationsRouter } from '../routes/invitationsRouter.js';
 import { membersRouter } from '../routes/membersRouter.js';
 import { profileRouter } from '../routes/profileRouter.js';
@@ -13,9 +9,7 @@ import { invitationEntity, memberEntity } from '../services/accounts/workspaces/
 
 export const accountsFeature = {
   entities: [memberEntity, invitationEntity],
-  publicRouters: [healthRouter, docsRouter],
   accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
   workspaceRouters: [membersRouter],
-  queues: [mailQueue, reassignmentQueue, workspacePurgeQueue],
-  schedules: [pruneSchedule],
+  queues: [reassignmentQueue, workspacePurgeQueue],
 };

@@ -1,17 +1,20 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { importQueue } from '../queues/importQueue.js';
+import { integrationSyncQueue } from '../queues/integrationSyncQueue.js';
 import { exportsRouter } from '../routes/exportsRouter.js';
 import { importsRouter } from '../routes/importsRouter.js';
+import { integrationsRouter } from '../routes/integrationsRouter.js';
 import { deleteExpiredDrafts } from '../services/dataTransfer/imports/imports.js';
-
-const DRAFT_CLEANUP_INTERVAL_MS = 3_600_000;
+import { integrationEntity } from '../services/dataTransfer/integrations/entities.js';
 
 export const dataTransferFeature = {
-  workspaceRouters: [importsRouter, exportsRouter],
-  queues: [importQueue],
+  entities: [integrationEntity],
+  workspaceRouters: [importsRouter, exportsRouter, integrationsRouter],
+  queues: [importQueue, integrationSyncQueue],
   schedules: [
     {
       name: 'delete-expired-import-drafts',
-      intervalMs: DRAFT_CLEANUP_INTERVAL_MS,
+      intervalMs: millisecondsInHour,
       runTask: deleteExpiredDrafts,
     },
   ],

@@ -1,14 +1,17 @@
+import { registerEventListeners } from '../services/core/events/domainEvents.js';
+import { registerEntities } from '../services/core/records/entityRegistry.js';
+import { registerMailboxHandlers } from '../services/mail/inbound/mailRouting.js';
 import { accountsFeature } from './accounts.js';
+import { automationFeature } from './automation.js';
+import { coreFeature } from './core.js';
+import { customersFeature } from './customers.js';
 import { dataTransferFeature } from './dataTransfer.js';
-import { integrationsFeature } from './integrations.js';
-import { leadsFeature } from './leads.js';
+import { insightsFeature } from './insights.js';
+import { mailFeature } from './mail.js';
 import { marketingFeature } from './marketing.js';
-import { organizingFeature } from './organizing.js';
-import { reportsFeature } from './reports.js';
 import { salesFeature } from './sales.js';
 import { supportFeature } from './support.js';
-import { syncFeature } from './sync.js';
-import { workflowsFeature } from './workflows.js';
+import { vendorsFeature } from './vendors.js';
 
 /**
  * What one area of the product contributes to the server. Every list is optional.
@@ -20,25 +23,33 @@ import { workflowsFeature } from './workflows.js';
  * @property {import('../queues/workers.js').QueueDefinition[]} [queues]
  * @property {import('../queues/workers.js').Schedule[]} [schedules]
  * @property {{ eventName: string, handleEvent: Function }[]} [eventListeners]
+ * @property {import('../services/mail/inbound/mailRouting.js').MailboxHandler[]} [mailboxHandlers]
  * @property {Function[]} [networkListeners] Each starts a listener and returns its stop function.
  */
 
-// syncFeature is last, so that a fixed path such as /leads/tags precedes its /leads/:id.
+// coreFeature is last, so that a fixed path such as /leads/tags precedes its /leads/:id.
 const FEATURES = [
-  accountsFeature,
-  leadsFeature,
+  customersFeature,
+  mailFeature,
+  vendorsFeature,
   salesFeature,
   supportFeature,
   marketingFeature,
-  workflowsFeature,
-  reportsFeature,
+  automationFeature,
+  accountsFeature,
+  insightsFeature,
   dataTransferFeature,
-  organizingFeature,
-  integrationsFeature,
-  syncFeature,
+  coreFeature,
 ];
 
 /** @param {keyof Feature} listName */
 export function collectFromFeatures(listName) {
   return FEATURES.flatMap((feature) => feature[listName] ?? []);
+}
+
+/** Fills the registries through which a lower area reaches a higher one. */
+export function registerFeatures() {
+  registerEntities(collectFromFeatures('entities'));
+  registerEventListeners(collectFromFeatures('eventListeners'));
+  registerMailboxHandlers(collectFromFeatures('mailboxHandlers'));
 }

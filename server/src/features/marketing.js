@@ -1,23 +1,27 @@
 import { campaignQueue } from '../queues/campaignQueue.js';
+import { socialQueue } from '../queues/socialQueue.js';
 import { campaignLinksRouter } from '../routes/campaignLinksRouter.js';
 import { campaignsRouter } from '../routes/campaignsRouter.js';
 import { landingPagesRouter } from '../routes/landingPagesRouter.js';
 import { publicPagesRouter } from '../routes/publicPagesRouter.js';
+import { socialRouter } from '../routes/socialRouter.js';
 import { recordDeliveryReport } from '../services/marketing/campaigns/bounces.js';
 import { campaignEntity } from '../services/marketing/campaigns/entities.js';
 import { creditLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
 import { removeCustomFieldFromPages } from '../services/marketing/landingPages/pageFields.js';
-import { suppressionEntity } from '../services/mail/suppressions/entities.js';
+import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
+import { attributeLeadToPost } from '../services/marketing/social/socialPosts.js';
 
 export const marketingFeature = {
-  entities: [campaignEntity, landingPageEntity, suppressionEntity],
+  entities: [campaignEntity, landingPageEntity, socialConnectionEntity, socialPostEntity],
   publicRouters: [campaignLinksRouter, publicPagesRouter],
-  workspaceRouters: [campaignsRouter, landingPagesRouter],
-  queues: [campaignQueue],
+  workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter],
+  queues: [campaignQueue, socialQueue],
   eventListeners: [
     { eventName: 'lead_converted', handleEvent: creditLeadConversion },
     { eventName: 'delivery_failed', handleEvent: recordDeliveryReport },
     { eventName: 'custom_field_deleted', handleEvent: removeCustomFieldFromPages },
+    { eventName: 'landing_page_submitted', handleEvent: attributeLeadToPost },
   ],
 };

@@ -1,6 +1,21 @@
+import { rescoreQueue } from '../queues/rescoreQueue.js';
+import { publicFormsRouter } from '../routes/publicFormsRouter.js';
 import { salesRouter } from '../routes/salesRouter.js';
-import { activityEntity } from '../services/core/timeline/entities.js';
-import { contactEntity } from '../services/customers/contacts/entities.js';
+import { createEmailSource } from '../services/sales/capture/captureSources.js';
+import { captureSourceEntity } from '../services/sales/capture/entities.js';
+import {
+  isLeadsMailboxEnabled,
+  receiveLeadMail,
+  receiveReplyMail,
+} from '../services/sales/capture/salesMail.js';
+import { deleteRulesOfCustomField } from '../services/sales/leads/customFieldRules.js';
+import {
+  leadEntity,
+  leadMergeEntity,
+  routingRuleEntity,
+  scoringRuleEntity,
+} from '../services/sales/leads/entities.js';
+import { markLeadContacted } from '../services/sales/leads/leads.js';
 import {
   leadConversionEntity,
   opportunityEntity,
@@ -10,12 +25,26 @@ import {
 
 export const salesFeature = {
   entities: [
+    leadEntity,
+    leadMergeEntity,
+    leadConversionEntity,
+    scoringRuleEntity,
+    routingRuleEntity,
+    captureSourceEntity,
     stageEntity,
-    contactEntity,
     opportunityEntity,
     stageChangeEntity,
-    leadConversionEntity,
-    activityEntity,
   ],
+  publicRouters: [publicFormsRouter],
   workspaceRouters: [salesRouter],
+  queues: [rescoreQueue],
+  eventListeners: [
+    { eventName: 'workspace_created', handleEvent: createEmailSource },
+    { eventName: 'lead_contacted', handleEvent: markLeadContacted },
+    { eventName: 'custom_field_deleted', handleEvent: deleteRulesOfCustomField },
+  ],
+  mailboxHandlers: [
+    { mailbox: 'leads', handleMail: receiveLeadMail, isEnabled: isLeadsMailboxEnabled },
+    { mailbox: 'replies', handleMail: receiveReplyMail },
+  ],
 };

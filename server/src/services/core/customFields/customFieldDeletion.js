@@ -1,16 +1,10 @@
 import { CustomField } from '../../../models/CustomField.js';
 import { CustomFieldDeletion } from '../../../models/CustomFieldDeletion.js';
-import { RoutingRule } from '../../../models/RoutingRule.js';
-import { ScoringRule } from '../../../models/ScoringRule.js';
-import { deleteChildRecords } from '../timeline/activities.js';
 import { publishEvent } from '../events/domainEvents.js';
-import { deleteRoutingRule } from '../../sales/leads/routingRules.js';
-import { deleteScoringRule } from '../../sales/leads/scoringRules.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { deleteRecords, findRecords, insertRecord } from '../records/recordStore.js';
+import { deleteRecords, insertRecord } from '../records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows, runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
-import { getCustomFieldPath } from '../records/customFieldValues.js';
 
 /** Clears the field on one batch of records, and returns whether others can still hold it. */
 async function clearValueBatch(context, { id, entity }) {
@@ -29,21 +23,9 @@ async function clearValueBatch(context, { id, entity }) {
   return clearedRows.length === BULK_BATCH_SIZE;
 }
 
-async function deleteDependentRules(context, fieldPath) {
-  for (const rule of await findRecords(context, ScoringRule, { field: fieldPath })) {
-    await deleteScoringRule(context, rule);
-    await deleteChildRecords(context, { type: 'scoring_rule', record: rule });
-  }
-  for (const rule of await findRecords(context, RoutingRule, { conditionField: fieldPath })) {
-    await deleteRoutingRule(context, rule);
-    await deleteChildRecords(context, { type: 'routing_rule', record: rule });
-  }
-}
-
 /** Clears the first batch of values at once, and leaves the rest to clearDeletedFieldValues. */
 export async function deleteCustomField(context, customField) {
   await deleteRecords(context, CustomField, { id: customField.id });
-  await deleteDependentRules(context, getCustomFieldPath(customField));
   await publishEvent(context, 'custom_field_deleted', customField);
 
   if (await clearValueBatch(context, customField)) {

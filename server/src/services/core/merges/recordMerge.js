@@ -1,7 +1,7 @@
 import { capitalize, isNil, lowerCase } from 'es-toolkit';
 import { Member } from '../../../models/Member.js';
 import { addTimelineEvent } from '../timeline/activities.js';
-import { formatFields } from '../../sales/capture/formFields.js';
+import { formatFields } from '../text/fieldText.js';
 import { listCustomFields } from '../customFields/customFields.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
 import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';

@@ -1,13 +1,5 @@
-import { ValidationError } from '../../../errors.js';
-
 export function getLeadName(lead) {
   return [lead.firstName, lead.lastName].filter(Boolean).join(' ') || lead.company;
-}
-
-export function assertLeadNamed(lead) {
-  if (!lead.lastName && !lead.company) {
-    throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
-  }
 }
 
 /** The first word is the first name, unless it is the only word. */

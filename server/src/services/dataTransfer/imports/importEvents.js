@@ -1,5 +1,5 @@
 import { addTimelineEvents } from '../../core/timeline/activities.js';
-import { formatFields } from '../../sales/capture/formFields.js';
+import { formatFields } from '../../core/text/fieldText.js';
 
 const MAX_NOTE_LENGTH = 100_000;
 

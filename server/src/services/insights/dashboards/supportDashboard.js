@@ -5,7 +5,7 @@ import { Ticket } from '../../../models/Ticket.js';
 import { countRecords } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { calculateRate } from '../../core/statistics/rates.js';
-import { SURVEY_RATINGS } from '../../mail/templates/surveyRatings.js';
+import { SURVEY_RATINGS } from '../../support/surveys/surveyRatings.js';
 import {
   TICKET_PRIORITIES,
   UNRESOLVED_TICKET_STATUSES,

@@ -1,40 +1,27 @@
-import { Activity } from '../../../models/Activity.js';
-import { findEnabledEmailSource } from '../../sales/capture/captureSources.js';
-import { findMessage } from '../messages/messageStore.js';
 import { applyDeliveryReport } from '../delivery/deliveryReports.js';
-import { findReferencedMessage } from './receivedMessages.js';
-import {
-  addTimelineReply,
-  captureMailAsLead,
-  findReplyTargetByAddress,
-} from '../../sales/capture/salesMail.js';
-import { receiveSupportMail } from '../../support/tickets/supportMail.js';
+import { findMessage } from '../messages/messageStore.js';
 
-async function findReplyTarget(context, mailbox, mail) {
-  const referencedActivity = await findReferencedMessage(context, Activity, mail);
-  if (referencedActivity || mailbox !== 'replies') {
-    return referencedActivity;
-  }
-  return findReplyTargetByAddress(context, mail.customer.address);
+/**
+ * @typedef {object} MailboxHandler
+ * @property {import('../mailboxes/mailboxes.js').Mailbox} mailbox
+ * @property {(context: object, mail: import('./mailParsing.js').ParsedMail) => Promise<unknown>} handleMail
+ * @property {(context: object) => Promise<boolean>} [isEnabled] A disabled mailbox refuses mail.
+ */
+
+let handlersByMailbox = new Map();
+
+/** @param {MailboxHandler[]} handlers */
+export function registerMailboxHandlers(handlers) {
+  handlersByMailbox = new Map(handlers.map((handler) => [handler.mailbox, handler]));
 }
 
-async function routeSalesMail(context, mailbox, mail) {
-  const replyTarget = await findReplyTarget(context, mailbox, mail);
-  if (replyTarget) {
-    await addTimelineReply(context, replyTarget, mail);
-    return;
-  }
+export async function isMailboxEnabled(context, mailbox) {
+  return (await handlersByMailbox.get(mailbox)?.isEnabled?.(context)) ?? true;
+}
 
-  const source = mailbox === 'leads' && (await findEnabledEmailSource(context));
-  if (source && mail.customer.address) {
-    await captureMailAsLead(context, source, mail);
-    return;
-  }
-
-  // A person's mail that fits no record, such as an answer about a deleted lead, must be read.
-  if (mailbox === 'leads' || !mail.isAutomated) {
-    await receiveSupportMail(context, mail);
-  }
+/** Runs the handler of `mailbox`. A handler calls this to pass on mail that is not its own. */
+export async function dispatchMail(context, mailbox, mail) {
+  await handlersByMailbox.get(mailbox).handleMail(context, mail);
 }
 
 /**
@@ -55,9 +42,7 @@ export async function routeMail(context, mailbox, mail) {
   }
 
   // Only responders write to the envelope sender, so other mail to "bounces" has no effect.
-  if (mailbox === 'support') {
-    await receiveSupportMail(context, mail);
-  } else if (mailbox !== 'bounces') {
-    await routeSalesMail(context, mailbox, mail);
+  if (mailbox !== 'bounces') {
+    await dispatchMail(context, mailbox, mail);
   }
 }

@@ -3,10 +3,10 @@ import { uniqBy } from 'es-toolkit';
 import { SMTPServer } from 'smtp-server';
 import { logger } from '../../../config/logger.js';
 import { settings } from '../../../config/settings.js';
-import { findEnabledEmailSource } from '../../sales/capture/captureSources.js';
 import { findMailbox } from '../mailboxes/mailboxes.js';
 import { MAX_MAIL_BYTE_COUNT } from '../../core/files/attachments.js';
 import { storeInboundMail } from './inboundMails.js';
+import { isMailboxEnabled } from './mailRouting.js';
 import { readTlsCredentials, reloadTlsCredentials } from './smtpCertificate.js';
 
 // Each client can hold one whole message in memory.
@@ -36,7 +36,7 @@ async function getMailbox({ address }) {
   if (!mailbox) {
     throw new SmtpError(550, 'Unknown recipient');
   }
-  if (mailbox === 'leads' && !(await findEnabledEmailSource(context))) {
+  if (!(await isMailboxEnabled(context, mailbox))) {
     throw new SmtpError(550, 'Mailbox disabled');
   }
   return { context, mailbox };

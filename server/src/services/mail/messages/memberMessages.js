@@ -1,12 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
-import { Ticket } from '../../../models/Ticket.js';
-import { getActingMember } from '../../core/access/actors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { isLocalAddress } from '../mailboxes/mailboxes.js';
-import { updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { updateTicket } from '../../support/tickets/tickets.js';
 import {
   assertMessageNotEmpty,
   findMessage,
@@ -38,20 +34,6 @@ async function listTicketCcAddresses(context, parent, recipient) {
   );
 }
 
-/** The author takes an unassigned ticket, so that the customer's answer notifies someone. */
-async function recordTicketReply(context, ticket) {
-  await updateTicket(context, ticket, {
-    status: ticket.status === 'new' ? 'open' : ticket.status,
-    assigneeId: ticket.assigneeId ?? getActingMember(context).id,
-  });
-  await updateRecords(
-    context,
-    Ticket,
-    { id: ticket.id, firstResponseAt: null },
-    { firstResponseAt: context.editedAt },
-  );
-}
-
 /** Emails `body` as plain text, exactly as the member wrote it and with no earlier message. */
 export async function addMemberMessage(context, parent, { id, subject, body, attachmentIds }) {
   assertMessageNotEmpty({ body, attachmentIds });
@@ -68,7 +50,7 @@ export async function addMemberMessage(context, parent, { id, subject, body, att
   });
 
   if (parent.type === 'ticket') {
-    await recordTicketReply(context, parent.record);
+    await publishEvent(context, 'ticket_answered', parent.record);
   }
   if (parent.type === 'lead') {
     await publishEvent(context, 'lead_contacted', parent.record);

@@ -24,10 +24,10 @@ async function loadPreviewValues(context, parentType, parentId) {
   return loadMergeValues(context, parent, await getRecipient(context, parent));
 }
 
-export async function previewTemplate(context, { kind, subject = '', body, parentType, parentId }) {
+/** @param {object} [links] The links that renderTemplate adds below the body. */
+export async function previewTemplate(context, input, links = {}) {
+  const { subject = '', body, parentType, parentId } = input;
   const mergeValues = await loadPreviewValues(context, parentType, parentId);
-  const content = renderTemplate({ subject, body }, mergeValues, {
-    surveyUrl: kind === 'survey' ? '#' : null,
-  });
+  const content = renderTemplate({ subject, body }, mergeValues, links);
   return { subject: content.subject, html: content.html, text: content.body, mergeValues };
 }

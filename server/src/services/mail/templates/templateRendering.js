@@ -1,15 +1,11 @@
 import { renderMailHtml } from '../../../views/render.js';
-import { SURVEY_RATINGS } from './surveyRatings.js';
 import { mergeText, renderMarkdown } from './markdown.js';
 
 /** Returns `{ subject, body, text, html }`. Only `text` and `html` hold the optional links. */
-export function renderTemplate(template, mergeValues, { surveyUrl, unsubscribeUrl }) {
+export function renderTemplate(template, mergeValues, { ratingLinks = [], unsubscribeUrl }) {
   const subject = mergeText(template.subject, mergeValues);
   const { html: bodyHtml, text: body } = renderMarkdown(template.body, mergeValues);
 
-  const ratingLinks = surveyUrl
-    ? SURVEY_RATINGS.map((option) => ({ ...option, url: `${surveyUrl}?rating=${option.rating}` }))
-    : [];
   const ratingLines = ratingLinks.map(({ rating, label, url }) => `${rating} (${label}): ${url}`);
   const unsubscribeLines = unsubscribeUrl ? [`Unsubscribe: ${unsubscribeUrl}`] : [];
 

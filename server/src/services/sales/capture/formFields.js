@@ -75,10 +75,3 @@ export function mapFieldsToLead(fields) {
   }
   return { values: completeName(values), extraFields };
 }
-
-export function formatFields(fields) {
-  return fields
-    .filter(({ value }) => value !== '')
-    .map(({ name, value }) => `${name}: ${value}`)
-    .join('\n');
-}

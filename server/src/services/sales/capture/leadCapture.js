@@ -6,7 +6,8 @@ import { createLead } from '../leads/leads.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import { findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock } from '../../core/records/transactions.js';
-import { formatFields, mapFieldsToLead } from './formFields.js';
+import { formatFields } from '../../core/text/fieldText.js';
+import { mapFieldsToLead } from './formFields.js';
 
 /**
  * Creates a lead from a submission, or adds the submission to the lead that has its email.

@@ -1,13 +1,15 @@
 import { Activity } from '../../../models/Activity.js';
 import { Lead } from '../../../models/Lead.js';
-import { captureLead } from './leadCapture.js';
 import { lockMessageParent } from '../../mail/messages/messageStore.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { findRecord, findRecordByEmail } from '../../core/records/recordStore.js';
-import { addReceivedMessage } from '../../mail/inbound/receivedMessages.js';
+import { dispatchMail } from '../../mail/inbound/mailRouting.js';
+import { addReceivedMessage, findReferencedMessage } from '../../mail/inbound/receivedMessages.js';
+import { findEnabledEmailSource } from './captureSources.js';
+import { captureLead } from './leadCapture.js';
 
-export async function captureMailAsLead(context, source, mail) {
+async function captureMailAsLead(context, source, mail) {
   const { lead } = await captureLead(context, source, [
     { name: 'Name', value: mail.customer.name },
     { name: 'Email', value: mail.customer.address },
@@ -20,7 +22,7 @@ export async function captureMailAsLead(context, source, mail) {
  * the lead with that address is the fallback.
  * @returns {Promise<{ parentType: string, parentId: string, byMemberId?: string } | null>}
  */
-export async function findReplyTargetByAddress(context, address) {
+async function findReplyTargetByAddress(context, address) {
   const lastEmail = await findRecord(
     context,
     Activity,
@@ -35,7 +37,7 @@ export async function findReplyTargetByAddress(context, address) {
 }
 
 /** Notifies the record's owner; without one, the author of the answered email. */
-export async function addTimelineReply(context, replyTarget, mail) {
+async function addTimelineReply(context, replyTarget, mail) {
   const parent = await lockMessageParent(context, replyTarget);
   await addReceivedMessage(context, parent, mail);
 
@@ -46,5 +48,38 @@ export async function addTimelineReply(context, replyTarget, mail) {
       parentType: parent.type,
       parentId: parent.record.id,
     });
+  }
+}
+
+export async function isLeadsMailboxEnabled(context) {
+  return Boolean(await findEnabledEmailSource(context));
+}
+
+/** Mail that answers no email and cannot become a lead goes to support, so that it is read. */
+export async function receiveLeadMail(context, mail) {
+  const replyTarget = await findReferencedMessage(context, Activity, mail);
+  if (replyTarget) {
+    await addTimelineReply(context, replyTarget, mail);
+    return;
+  }
+
+  const source = await findEnabledEmailSource(context);
+  if (source && mail.customer.address) {
+    await captureMailAsLead(context, source, mail);
+  } else {
+    await dispatchMail(context, 'support', mail);
+  }
+}
+
+/** A person's reply that fits no record, such as one about a deleted lead, goes to support. */
+export async function receiveReplyMail(context, mail) {
+  const replyTarget =
+    (await findReferencedMessage(context, Activity, mail)) ??
+    (await findReplyTargetByAddress(context, mail.customer.address));
+
+  if (replyTarget) {
+    await addTimelineReply(context, replyTarget, mail);
+  } else if (!mail.isAutomated) {
+    await dispatchMail(context, 'support', mail);
   }
 }

@@ -2,8 +2,8 @@ import { pick } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
-import { assertLeadNamed, getLeadName } from '../../core/people/personNames.js';
-import { saveLeadChanges } from './leads.js';
+import { getLeadName } from '../../core/people/personNames.js';
+import { assertLeadNamed, saveLeadChanges } from './leads.js';
 import { normalizeTags } from '../../core/records/normalization.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import {

@@ -1,4 +1,4 @@
-import { ConflictError } from '../../../errors.js';
+import { ConflictError, ValidationError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { hasPermission } from '../../core/access/permissions.js';
@@ -15,11 +15,16 @@ import {
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { chooseAssignment, recordAssignment } from './leadAssignment.js';
-import { assertLeadNamed } from '../../core/people/personNames.js';
 import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js';
 import { calculateScore, loadScoringRules } from './scoring.js';
 
 const NEW_LEAD_DEFAULTS = { source: 'manual', status: 'new', tags: [], customFields: {} };
+
+export function assertLeadNamed(lead) {
+  if (!lead.lastName && !lead.company) {
+    throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
+  }
+}
 
 /** The error names the existing lead only to a member who may read it. */
 async function assertEmailUnused(context, { id, email }) {

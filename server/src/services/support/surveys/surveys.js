@@ -9,9 +9,11 @@ import { findRecord, insertRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
 import { loadMergeValues } from '../../mail/templates/mergeValues.js';
+import { previewTemplate } from '../../mail/templates/templatePreview.js';
 import { renderTemplate } from '../../mail/templates/templateRendering.js';
 import { findActiveTemplate } from '../../mail/templates/templates.js';
 import { surveyEntity } from '../tickets/entities.js';
+import { buildRatingLinks } from './surveyRatings.js';
 
 const TOKEN_BYTE_COUNT = 20;
 
@@ -49,7 +51,9 @@ export async function createSurvey(context, ticketId) {
   const template = (await findActiveTemplate(context, 'survey')) ?? DEFAULT_TEMPLATE;
   const recipient = await getRecipient(context, parent);
   const mergeValues = await loadMergeValues(context, parent, recipient);
-  const content = renderTemplate(template, mergeValues, { surveyUrl: buildSurveyUrl(survey) });
+  const content = renderTemplate(template, mergeValues, {
+    ratingLinks: buildRatingLinks(buildSurveyUrl(survey)),
+  });
   await queueMessage(context, parent, { ...content, recipient, templateKind: 'survey' });
   return survey;
 }
@@ -58,4 +62,8 @@ export function sendSurvey(requestContext, ticketId) {
   return runInTransaction(requestContext, async (context) =>
     serializeRecord(context, surveyEntity, await createSurvey(context, ticketId)),
   );
+}
+
+export function previewSurveyTemplate(context, input) {
+  return previewTemplate(context, input, { ratingLinks: buildRatingLinks('#') });
 }

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import { normalizeValues } from '../../core/records/normalization.js';
@@ -12,6 +13,7 @@ import {
   insertRecord,
   pickChangedValues,
   saveRecordChanges,
+  updateRecords,
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
@@ -115,6 +117,20 @@ export async function updateTicket(context, ticket, input) {
     await publishEvent(context, 'ticket_resolved', savedTicket);
   }
   return savedTicket;
+}
+
+/** The author takes an unassigned ticket, so that the customer's answer notifies someone. */
+export async function recordTicketReply(context, ticket) {
+  await updateTicket(context, ticket, {
+    status: ticket.status === 'new' ? 'open' : ticket.status,
+    assigneeId: ticket.assigneeId ?? getActingMember(context).id,
+  });
+  await updateRecords(
+    context,
+    Ticket,
+    { id: ticket.id, firstResponseAt: null },
+    { firstResponseAt: context.editedAt },
+  );
 }
 
 export async function deleteTicket(context, ticket) {

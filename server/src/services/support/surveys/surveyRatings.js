@@ -5,3 +5,10 @@ export const SURVEY_RATINGS = [
   { rating: 4, label: 'Good' },
   { rating: 5, label: 'Great' },
 ];
+
+export function buildRatingLinks(surveyUrl) {
+  return SURVEY_RATINGS.map((option) => ({
+    ...option,
+    url: `${surveyUrl}?rating=${option.rating}`,
+  }));
+}

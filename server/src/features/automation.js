@@ -5,7 +5,7 @@ import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
 import { startWorkflowRuns } from '../services/automation/workflows/workflowRuns.js';
 import { disableWorkflowsWithCondition } from '../services/automation/workflows/workflows.js';
 
-export const workflowsFeature = {
+export const automationFeature = {
   entities: [workflowEntity, workflowRunEntity],
   workspaceRouters: [workflowRunsRouter],
   queues: [workflowQueue],

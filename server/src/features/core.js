@@ -1,0 +1,28 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { pruneSchedule } from '../queues/pruneSchedule.js';
+import { attachmentsRouter } from '../routes/attachmentsRouter.js';
+import { docsRouter } from '../routes/docsRouter.js';
+import { healthRouter } from '../routes/healthRouter.js';
+import { recordsRouter } from '../routes/recordsRouter.js';
+import { syncRouter } from '../routes/syncRouter.js';
+import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
+import { customFieldEntity } from '../services/core/customFields/entities.js';
+import { deleteUnusedUploads } from '../services/core/files/attachments.js';
+import { notificationEntity } from '../services/core/notifications/entities.js';
+import { savedViewEntity } from '../services/core/savedViews/entities.js';
+import { activityEntity } from '../services/core/timeline/entities.js';
+
+export const coreFeature = {
+  entities: [activityEntity, notificationEntity, customFieldEntity, savedViewEntity],
+  publicRouters: [healthRouter, docsRouter],
+  workspaceRouters: [attachmentsRouter, syncRouter, recordsRouter],
+  schedules: [
+    pruneSchedule,
+    {
+      name: 'clear-deleted-field-values',
+      intervalMs: millisecondsInMinute,
+      runTask: clearDeletedFieldValues,
+    },
+    { name: 'delete-unused-uploads', intervalMs: millisecondsInHour, runTask: deleteUnusedUploads },
+  ],
+};

@@ -1,0 +1,5 @@
+import { reportsRouter } from '../routes/reportsRouter.js';
+
+export const insightsFeature = {
+  workspaceRouters: [reportsRouter],
+};

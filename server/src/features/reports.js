@@ -1,3 +1,0 @@
-import { reportsRouter } from '../routes/reportsRouter.js';
-
-export const reportsFeature = { workspaceRouters: [reportsRouter] };

@@ -1,0 +1,5 @@
+import { vendorCallbacksRouter } from '../routes/vendorCallbacksRouter.js';
+
+export const vendorsFeature = {
+  publicRouters: [vendorCallbacksRouter],
+};
