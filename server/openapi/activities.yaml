@@ -97,7 +97,7 @@ schemas:
       parentType: { $ref: '#/schemas/ParentType' }
       parentId: { $ref: 'common.yaml#/schemas/Id' }
       parentName:
-        description: The name of a lead, contact, opportunity or ticket when the activity is read.
+        description: The parent's name when the activity is read.
         type: [string, 'null']
       kind: { $ref: '#/schemas/ActivityKind' }
       body: { type: string }

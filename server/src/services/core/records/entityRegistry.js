@@ -29,6 +29,12 @@
  *   By default each filter matches the field of its name, and the newest record is first.
  * @property {(context: object, filters: object, visibilityCondition: object) => Promise<number | undefined>} [countRecords]
  * @property {(context: object, records: object[]) => Promise<object[]>} [addDerivedFields]
+ * @property {boolean} [isSearchable] `GET /search` lists it, with the filter `q`.
+ * @property {Record<string, (record: object, lookups: object) => unknown>} [exportColumns] The
+ *   cell of each CSV header, in column order. `lookups` has `workspace`, and `getTitle(id)` and
+ *   `findRecord(id)` for the ids in `references`.
+ * @property {{ filterName: string, buildParentIdsSql: (context: object, id: string) => string }} [timeline]
+ *   A filter of `GET /activities` that includes the activities of a record's related records.
  * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`
  *   and `delete(context, record, payload)`. `record` is locked; create and update return it.
  */

@@ -1,3 +1,5 @@
+import { capitalize, lowerCase } from 'es-toolkit';
+
 // A leading apostrophe makes a spreadsheet keep a cell as text. csv-stringify adds it to formulas.
 // These other texts get it here: digits that would lose a leading zero or precision, and text that
 // already starts with an apostrophe, which removeTextPrefix could not otherwise tell apart.
@@ -15,6 +17,11 @@ export function addTextPrefix(text) {
 
 export function removeTextPrefix(text) {
   return text.replace(PREFIX_PATTERN, '');
+}
+
+/** Turns "web_form" into "Web form". */
+export function formatEnumValue(value) {
+  return value && capitalize(lowerCase(value));
 }
 
 /** Puts a list in one cell, with quotes around each item that contains a separator. */

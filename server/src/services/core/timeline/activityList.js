@@ -1,42 +1,28 @@
-import { groupBy } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
-import { sequelize } from '../../../config/database.js';
-import { getLeadName } from '../people/personNames.js';
-import { findEntityByParentType } from '../records/entityRegistry.js';
-import { findRecords } from '../records/recordStore.js';
+import { listRecordEntities } from '../records/entityRegistry.js';
+import { loadReferencedRecords } from '../records/referencedRecords.js';
+
+const PARENT_REFERENCE = { field: 'parentId', typeField: 'parentType' };
 
 const SORT_BY_NAME = {
   newest: { field: 'at', direction: 'DESC' },
   dueAt: { field: 'dueAt', direction: 'ASC' },
 };
 
-const NAME_GETTER_BY_PARENT_TYPE = {
-  lead: getLeadName,
-  contact: (contact) => contact.name,
-  opportunity: (opportunity) => opportunity.title,
-  ticket: (ticket) => ticket.subject,
-};
-
-/** Matches the activities of a contact and of every record that belongs to it. */
-function buildContactCondition({ workspaceId }, contactId) {
-  const workspaceSql = `workspace_id = ${sequelize.escape(workspaceId)}`;
-  const contactIdSql = sequelize.escape(contactId);
-
-  return literal(`parent_id = ANY (ARRAY(
-    SELECT unnest(ARRAY[id, lead_id]) FROM contacts WHERE ${workspaceSql} AND id = ${contactIdSql}
-    UNION ALL
-    SELECT unnest(ARRAY[id, lead_id]) FROM opportunities
-    WHERE ${workspaceSql} AND contact_id = ${contactIdSql}
-    UNION ALL
-    SELECT id FROM tickets WHERE ${workspaceSql} AND contact_id = ${contactIdSql}
-  ))`);
+/** A filter that an entity declares in `timeline` selects its parents; any other matches a field. */
+function buildFilterCondition(context, filterName, value) {
+  const entity = listRecordEntities().find(({ timeline }) => timeline?.filterName === filterName);
+  return entity
+    ? literal(`parent_id = ANY (ARRAY(${entity.timeline.buildParentIdsSql(context, value)}))`)
+    : { [filterName]: value };
 }
 
 export function buildActivityListQuery(filters, context) {
-  const { sort = 'newest', contactId, dueFrom, dueBefore, ...fieldFilters } = filters;
+  const { sort = 'newest', dueFrom, dueBefore, ...otherFilters } = filters;
   const conditions = [
-    fieldFilters,
-    contactId && buildContactCondition(context, contactId),
+    ...Object.entries(otherFilters).map(([name, value]) =>
+      buildFilterCondition(context, name, value),
+    ),
     dueFrom && { dueAt: { [Op.gte]: dueFrom } },
     dueBefore && { dueAt: { [Op.lt]: dueBefore } },
     sort === 'dueAt' && { dueAt: { [Op.ne]: null } },
@@ -44,24 +30,10 @@ export function buildActivityListQuery(filters, context) {
   return { where: { [Op.and]: conditions.filter(Boolean) }, sort: SORT_BY_NAME[sort] };
 }
 
-export async function addParentNames(context, activities) {
-  const activitiesByParentType = groupBy(
-    activities.filter((activity) => activity.parentType in NAME_GETTER_BY_PARENT_TYPE),
-    (activity) => activity.parentType,
-  );
-
-  const namesByParentId = new Map();
-  for (const [type, children] of Object.entries(activitiesByParentType)) {
-    const records = await findRecords(context, findEntityByParentType(type).model, {
-      id: children.map((activity) => activity.parentId),
-    });
-    for (const record of records) {
-      namesByParentId.set(record.id, NAME_GETTER_BY_PARENT_TYPE[type](record));
-    }
-  }
-
-  return activities.map((activity) => ({
-    ...activity,
-    parentName: namesByParentId.get(activity.parentId) ?? null,
+export async function addParentNames(context, records) {
+  const parents = await loadReferencedRecords(context, [PARENT_REFERENCE], records);
+  return records.map((record) => ({
+    ...record,
+    parentName: parents.get(record.parentId)?.title ?? null,
   }));
 }

@@ -4,6 +4,7 @@ import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { buildParentVisibilityCondition } from '../access/visibility.js';
 import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
+import { ACTIVITY_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const activityEntity = {
   name: 'activities',
@@ -41,5 +42,6 @@ export const activityEntity = {
   buildListQuery: buildActivityListQuery,
   addDerivedFields: addParentNames,
   getConflictParent: lockVisibleParent,
+  exportColumns: ACTIVITY_EXPORT_COLUMNS,
   operations: { create: createActivity, update: updateActivity, delete: deleteActivity },
 };

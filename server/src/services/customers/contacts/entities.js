@@ -3,6 +3,8 @@ import { Contact } from '../../../models/Contact.js';
 import { buildSearchCondition } from '../../core/records/listFilters.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
+import { CONTACT_EXPORT_COLUMNS } from './exportColumns.js';
+import { buildContactParentIdsSql } from './contactTimeline.js';
 
 function buildContactListQuery({ q: searchText, ...fieldFilters }) {
   return { where: { [Op.and]: [fieldFilters, buildSearchCondition(searchText)] } };
@@ -22,6 +24,9 @@ export const contactEntity = {
     delete: 'contacts.delete',
   },
   buildListQuery: buildContactListQuery,
+  isSearchable: true,
+  exportColumns: CONTACT_EXPORT_COLUMNS,
+  timeline: { filterName: 'contactId', buildParentIdsSql: buildContactParentIdsSql },
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };
 

@@ -1,8 +1,6 @@
 import { hasPermission } from '../../core/access/permissions.js';
-import { findEntity } from '../../core/records/entityRegistry.js';
+import { listRecordEntities } from '../../core/records/entityRegistry.js';
 import { listRecords } from '../../core/access/visibleRecords.js';
-
-const SEARCHABLE_ENTITY_NAMES = ['leads', 'contacts', 'opportunities', 'tickets'];
 
 // For text that more contacts match, only the newest of them contribute their deals and tickets.
 const CONTACT_CANDIDATE_LIMIT = 500;
@@ -16,12 +14,13 @@ async function searchEntity(context, entity, searchText, limit) {
   return data;
 }
 
-/** Returns up to `limit` visible records for each entity name. */
+/** Returns up to `limit` visible records for the name of each searchable entity. */
 export async function searchRecords(context, { q: searchText = '', limit }) {
+  const entities = listRecordEntities().filter((entity) => entity.isSearchable);
   const entries = await Promise.all(
-    SEARCHABLE_ENTITY_NAMES.map(async (entityName) => [
-      entityName,
-      await searchEntity(context, findEntity(entityName), searchText, limit),
+    entities.map(async (entity) => [
+      entity.name,
+      await searchEntity(context, entity, searchText, limit),
     ]),
   );
   return Object.fromEntries(entries);

@@ -3,6 +3,7 @@ import { Suppression } from '../../../models/Suppression.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { buildSearchCondition } from '../../core/records/listFilters.js';
 import { createSuppression, deleteSuppression } from './suppressions.js';
+import { SUPPRESSION_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const suppressionEntity = {
   name: 'suppressions',
@@ -12,5 +13,6 @@ export const suppressionEntity = {
   buildListQuery: ({ q: searchText, ...fieldFilters }) => ({
     where: { [Op.and]: [fieldFilters, buildSearchCondition(searchText)] },
   }),
+  exportColumns: SUPPRESSION_EXPORT_COLUMNS,
   operations: { create: createSuppression, delete: deleteSuppression },
 };

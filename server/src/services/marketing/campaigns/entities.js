@@ -3,6 +3,7 @@ import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createCampaign, deleteCampaign, updateCampaign } from './campaignDrafts.js';
 import { addCampaignResults } from './campaignStats.js';
+import { CAMPAIGN_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const campaignEntity = {
   name: 'campaigns',
@@ -21,5 +22,6 @@ export const campaignEntity = {
   ],
   permissions: MARKETING_PERMISSIONS,
   addDerivedFields: addCampaignResults,
+  exportColumns: CAMPAIGN_EXPORT_COLUMNS,
   operations: { create: createCampaign, update: updateCampaign, delete: deleteCampaign },
 };

@@ -6,6 +6,7 @@ import {
   deleteLandingPage,
   updateLandingPage,
 } from './landingPages.js';
+import { LANDING_PAGE_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const landingPageEntity = {
   name: 'landing-pages',
@@ -16,5 +17,6 @@ export const landingPageEntity = {
   references: [{ field: 'id', entity: 'capture-sources', onDelete: 'cascade' }],
   permissions: MARKETING_PERMISSIONS,
   addDerivedFields: addPageDerivedFields,
+  exportColumns: LANDING_PAGE_EXPORT_COLUMNS,
   operations: { create: createLandingPage, update: updateLandingPage, delete: deleteLandingPage },
 };

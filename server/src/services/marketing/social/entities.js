@@ -4,6 +4,7 @@ import { SocialPost } from '../../../models/SocialPost.js';
 import { SocialPostLead } from '../../../models/SocialPostLead.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createSocialPost, deleteSocialPost, updateSocialPost } from './socialPosts.js';
+import { SOCIAL_POST_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const socialConnectionEntity = {
   name: 'social-connections',
@@ -38,5 +39,6 @@ export const socialPostEntity = {
     },
   ],
   permissions: MARKETING_PERMISSIONS,
+  exportColumns: SOCIAL_POST_EXPORT_COLUMNS,
   operations: { create: createSocialPost, update: updateSocialPost, delete: deleteSocialPost },
 };

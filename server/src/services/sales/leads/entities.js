@@ -10,6 +10,7 @@ import { createLead, deleteLead, updateLead } from './leads.js';
 import { OPEN_LEAD_STATUSES } from './leadStatus.js';
 import { createRoutingRule, deleteRoutingRule, updateRoutingRule } from './routingRules.js';
 import { createScoringRule, deleteScoringRule, updateScoringRule } from './scoringRules.js';
+import { LEAD_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const leadEntity = {
   name: 'leads',
@@ -32,6 +33,8 @@ export const leadEntity = {
   buildAssignmentEvent,
   buildListQuery: buildLeadListQuery,
   countRecords: countLeads,
+  isSearchable: true,
+  exportColumns: LEAD_EXPORT_COLUMNS,
   operations: { create: createLead, update: updateLead, delete: deleteLead },
 };
 

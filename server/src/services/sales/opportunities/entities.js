@@ -6,6 +6,7 @@ import { convertLead } from './leadConversion.js';
 import { createOpportunity, deleteOpportunity, updateOpportunity } from './opportunities.js';
 import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityList.js';
 import { createStage, deleteStage, updateStage } from './stages.js';
+import { OPPORTUNITY_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const stageEntity = {
   name: 'stages',
@@ -45,6 +46,8 @@ export const opportunityEntity = {
   openCondition: { status: 'open' },
   buildListQuery: buildOpportunityListQuery,
   addDerivedFields: addOpportunityDetails,
+  isSearchable: true,
+  exportColumns: OPPORTUNITY_EXPORT_COLUMNS,
   operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
 };
 

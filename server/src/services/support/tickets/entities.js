@@ -8,6 +8,7 @@ import { createInternalNote } from './internalNotes.js';
 import { addContactNames, buildTicketListQuery } from './ticketList.js';
 import { createTicket, deleteTicket, updateTicket } from './tickets.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
+import { SURVEY_EXPORT_COLUMNS, TICKET_EXPORT_COLUMNS } from './exportColumns.js';
 
 function buildSurveyListQuery({ answered, answeredFrom, ...fieldFilters }) {
   if (!answered && !answeredFrom) {
@@ -41,6 +42,8 @@ export const ticketEntity = {
   openCondition: { status: UNRESOLVED_TICKET_STATUSES },
   buildListQuery: buildTicketListQuery,
   addDerivedFields: addContactNames,
+  isSearchable: true,
+  exportColumns: TICKET_EXPORT_COLUMNS,
   operations: { create: createTicket, update: updateTicket, delete: deleteTicket },
 };
 
@@ -73,4 +76,5 @@ export const surveyEntity = {
   references: [{ field: 'ticketId', entity: 'tickets', onDelete: 'cascade' }],
   permissions: { read: 'tickets.read' },
   buildListQuery: buildSurveyListQuery,
+  exportColumns: SURVEY_EXPORT_COLUMNS,
 };

@@ -1,0 +1,28 @@
+import { formatEnumValue } from '../../core/text/spreadsheetText.js';
+
+export const CAMPAIGN_EXPORT_COLUMNS = {
+  Name: (campaign) => campaign.name,
+  Subject: (campaign) => campaign.subject,
+  Status: (campaign) => formatEnumValue(campaign.state),
+  Started: (campaign) => campaign.startedAt,
+  Sent: (campaign) => campaign.sentCount,
+  Bounced: (campaign) => campaign.bouncedCount,
+  Opened: (campaign) => campaign.openedCount,
+  Clicked: (campaign) => campaign.clickedCount,
+  Unsubscribed: (campaign) => campaign.unsubscribedCount,
+  Converted: (campaign) => campaign.convertedCount,
+};
+
+export const RECIPIENT_EXPORT_COLUMNS = {
+  Email: (recipient) => recipient.email,
+  'First name': (recipient) => recipient.firstName,
+  'Last name': (recipient) => recipient.lastName,
+  Company: (recipient) => recipient.company,
+  Status: (recipient) => formatEnumValue(recipient.status),
+  Sent: (recipient) => recipient.sentAt,
+  Bounced: (recipient) => recipient.bouncedAt,
+  Opened: (recipient) => recipient.openedAt,
+  Clicked: (recipient) => recipient.clickedAt,
+  Unsubscribed: (recipient) => recipient.unsubscribedAt,
+  Converted: (recipient) => recipient.convertedAt,
+};
