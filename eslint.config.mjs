@@ -84,6 +84,19 @@ const SYNTAX_FAILING_ON_PHONES = [
   },
 ];
 
+const PASCAL_CASE_LITERAL = 'Literal[value=/^([A-Z][a-z]+)+$/]';
+
+const ROUTE_NAME_LITERALS = [
+  'CallExpression[callee.object.name="navigation"]',
+  'CallExpression[callee.name=/(Screen|^useCloseEditor)$/]',
+  'Property[key.name=/[sS]creen$/]',
+  'Property[key.name="screens"] Property[key.name="name"]',
+  'JSXAttribute[name.name=/[sS]creen$/]',
+].map((parentSelector) => ({
+  selector: `${parentSelector} > ${PASCAL_CASE_LITERAL}`,
+  message: 'Use a constant from src/core/routes.js.',
+}));
+
 const NATIVE_ONLY_IMPORTS = [
   '@notifee/react-native',
   '@react-native-community/datetimepicker',
@@ -148,9 +161,10 @@ const DEPENDENCY_ZONES = [
   ...SCREEN_ZONES,
   { target: ['./src', './index.js'], from: ['./dev', './e2e', './server'] },
   { target: './src/features', from: ['./src/navigation', './src/app'] },
+  { target: './src/core', from: ['./src/features', './src/navigation', './src/app'] },
   {
     target: LOWER_LAYERS.map((layer) => `./src/${layer}`),
-    from: ['./src/features', './src/navigation', './src/app'],
+    from: ['./src/core', './src/features', './src/navigation', './src/app'],
   },
 ];
 
@@ -174,6 +188,7 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'import/named': 'error',
+      'import/namespace': 'error',
       'import/no-duplicates': 'error',
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
@@ -195,7 +210,7 @@ export default [
         { paths: [...NATIVE_ONLY_IMPORTS, ...BARREL_IMPORTS, PAPER_IMPORTS] },
       ],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_PHONES],
+      'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_PHONES, ...ROUTE_NAME_LITERALS],
     },
   },
   {

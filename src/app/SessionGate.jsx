@@ -26,16 +26,16 @@ export function SessionGate() {
     return restoreError && <ErrorState error={restoreError} onRetry={restoreSession} />;
   }
   if (!profile) {
-    return <RootNavigator stage="signedOut" />;
+    return <RootNavigator sessionState="signedOut" />;
   }
   return (
     <ProfileContext value={profile}>
       {workspaceSync ? (
         <WorkspaceProvider key={workspaceSync.workspaceId} workspaceSync={workspaceSync}>
-          <RootNavigator stage="workspace" />
+          <RootNavigator sessionState="workspace" />
         </WorkspaceProvider>
       ) : (
-        <RootNavigator stage="onboarding" />
+        <RootNavigator sessionState="onboarding" />
       )}
     </ProfileContext>
   );

@@ -1,16 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useProfile } from '../api/sessionHooks';
-import { useFeatureEntries } from '../features/featureRegistry';
+import { useFeatureEntries } from '../core/featureRegistry';
+import * as ROUTES from '../core/routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 const TAB_NAMES_BY_ROLE = {
-  admin: ['Dashboard', 'Leads', 'Pipeline', 'Tickets', 'More'],
-  manager: ['Dashboard', 'Leads', 'Pipeline', 'Tickets', 'More'],
-  rep: ['Dashboard', 'Leads', 'Pipeline', 'Tasks', 'More'],
-  agent: ['Dashboard', 'Tickets', 'Contacts', 'Tasks', 'More'],
-  marketer: ['Dashboard', 'Leads', 'Campaigns', 'LandingPages', 'More'],
+  admin: [ROUTES.DASHBOARD, ROUTES.LEADS, ROUTES.PIPELINE, ROUTES.TICKETS, ROUTES.MORE],
+  manager: [ROUTES.DASHBOARD, ROUTES.LEADS, ROUTES.PIPELINE, ROUTES.TICKETS, ROUTES.MORE],
+  rep: [ROUTES.DASHBOARD, ROUTES.LEADS, ROUTES.PIPELINE, ROUTES.TASKS, ROUTES.MORE],
+  agent: [ROUTES.DASHBOARD, ROUTES.TICKETS, ROUTES.CONTACTS, ROUTES.TASKS, ROUTES.MORE],
+  marketer: [ROUTES.DASHBOARD, ROUTES.LEADS, ROUTES.CAMPAIGNS, ROUTES.LANDING_PAGES, ROUTES.MORE],
 };
 
 export function RoleTabs() {

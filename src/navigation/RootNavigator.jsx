@@ -5,9 +5,10 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useProfile } from '../api/sessionHooks';
+import { FeaturesContext, isPermitted } from '../core/featureRegistry';
+import * as ROUTES from '../core/routes';
 import { ForbiddenState, Screen, useTheme } from '../design-system';
 import { DialogProvider } from '../design-system/dialogs/DialogProvider';
-import { FeaturesContext, isPermitted } from '../features/featureRegistry';
 import { RoleTabs } from './RoleTabs';
 import { WorkspaceFrame } from './WorkspaceFrame';
 
@@ -27,16 +28,16 @@ function ForbiddenScreen() {
   );
 }
 
-function StageStack({ stage }) {
+function ScreenStack({ sessionState }) {
   const profile = useProfile();
   const formOptions = useReducedMotion() ? REDUCED_MOTION_FORM_OPTIONS : FORM_OPTIONS;
   const screens = useContext(FeaturesContext)
     .flatMap((feature) => feature.screens ?? [])
-    .filter(({ stages = ['workspace'] }) => stages.includes(stage));
+    .filter(({ sessionStates = ['workspace'] }) => sessionStates.includes(sessionState));
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {stage === 'workspace' && <Stack.Screen name="Tabs" component={RoleTabs} />}
+      {sessionState === 'workspace' && <Stack.Screen name={ROUTES.TABS} component={RoleTabs} />}
       {screens.map((screen) => (
         <Stack.Screen
           key={screen.name}
@@ -49,17 +50,17 @@ function StageStack({ stage }) {
   );
 }
 
-/** @param {{ stage: 'signedOut' | 'onboarding' | 'workspace' }} props */
-export function RootNavigator({ stage }) {
+/** @param {{ sessionState: 'signedOut' | 'onboarding' | 'workspace' }} props */
+export function RootNavigator({ sessionState }) {
   const { navigationTheme } = useTheme();
-  const stack = <StageStack stage={stage} />;
+  const stack = <ScreenStack sessionState={sessionState} />;
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <BottomSheetModalProvider>
         <DialogProvider>
           <KeyboardAvoidingView behavior="padding" style={styles.container}>
-            {stage === 'workspace' ? <WorkspaceFrame>{stack}</WorkspaceFrame> : stack}
+            {sessionState === 'workspace' ? <WorkspaceFrame>{stack}</WorkspaceFrame> : stack}
           </KeyboardAvoidingView>
         </DialogProvider>
       </BottomSheetModalProvider>

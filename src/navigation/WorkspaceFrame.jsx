@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFeatureEntries } from '../features/featureRegistry';
+import { useFeatureEntries } from '../core/featureRegistry';
 
 /** Takes the top inset for all screens, so that a banner fits between it and them. */
 export function WorkspaceFrame({ children }) {

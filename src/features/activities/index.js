@@ -1,14 +1,15 @@
 import { t } from 'i18next';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { getActivitySummary } from './activityPresentation';
+import * as ROUTES from '../../core/routes';
+import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { ActivityFormScreen } from './screens/ActivityFormScreen';
 import strings from './strings.json';
 
 export const activitiesFeature = {
   name: 'activities',
   strings,
-  screens: [{ name: 'ActivityForm', component: ActivityFormScreen, isForm: true }],
+  screens: [{ name: ROUTES.ACTIVITY_FORM, component: ActivityFormScreen, isForm: true }],
   recordTypes: [
     {
       entity: 'activities',
@@ -16,7 +17,7 @@ export const activitiesFeature = {
       fieldsKey: 'activities:fields',
       icon: StickyNote,
       getTitle: getActivitySummary,
-      formScreen: 'ActivityForm',
+      formScreen: ROUTES.ACTIVITY_FORM,
     },
   ],
   timelineEvents: [

@@ -1,3 +1,4 @@
+import * as ROUTES from '../../core/routes';
 import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 import { RegisterScreen } from './screens/RegisterScreen';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
@@ -9,15 +10,20 @@ export const authFeature = {
   name: 'auth',
   strings,
   screens: [
-    { name: 'SignIn', component: SignInScreen, stages: ['signedOut'] },
-    { name: 'Register', component: RegisterScreen, stages: ['signedOut'], isForm: true },
+    { name: ROUTES.SIGN_IN, component: SignInScreen, sessionStates: ['signedOut'] },
     {
-      name: 'ForgotPassword',
-      component: ForgotPasswordScreen,
-      stages: ['signedOut'],
+      name: ROUTES.REGISTER,
+      component: RegisterScreen,
+      sessionStates: ['signedOut'],
       isForm: true,
     },
-    { name: 'ResetPassword', component: ResetPasswordScreen, stages: ['signedOut'] },
-    { name: 'VerifyEmail', component: VerifyEmailScreen },
+    {
+      name: ROUTES.FORGOT_PASSWORD,
+      component: ForgotPasswordScreen,
+      sessionStates: ['signedOut'],
+      isForm: true,
+    },
+    { name: ROUTES.RESET_PASSWORD, component: ResetPasswordScreen, sessionStates: ['signedOut'] },
+    { name: ROUTES.VERIFY_EMAIL, component: VerifyEmailScreen },
   ],
 };

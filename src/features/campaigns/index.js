@@ -1,5 +1,6 @@
 import MailX from 'lucide-react-native/icons/mail-x';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import * as ROUTES from '../../core/routes';
 import { MarketingTab } from './components/MarketingTab';
 import { CampaignDetailScreen } from './screens/CampaignDetailScreen';
 import { CampaignFormScreen } from './screens/CampaignFormScreen';
@@ -15,30 +16,34 @@ export const campaignsFeature = {
   strings,
   screens: [
     {
-      name: 'Campaigns',
+      name: ROUTES.CAMPAIGNS,
       component: CampaignsScreen,
       permission: 'marketing.read',
       tab: { labelKey: 'campaigns:title', icon: Megaphone },
     },
-    { name: 'CampaignDetail', component: CampaignDetailScreen, permission: 'marketing.read' },
-    { name: 'CampaignPreview', component: CampaignPreviewScreen, permission: 'marketing.read' },
+    { name: ROUTES.CAMPAIGN_DETAIL, component: CampaignDetailScreen, permission: 'marketing.read' },
     {
-      name: 'CampaignRecipients',
+      name: ROUTES.CAMPAIGN_PREVIEW,
+      component: CampaignPreviewScreen,
+      permission: 'marketing.read',
+    },
+    {
+      name: ROUTES.CAMPAIGN_RECIPIENTS,
       component: CampaignRecipientsScreen,
       permission: 'marketing.read',
     },
     {
-      name: 'CampaignForm',
+      name: ROUTES.CAMPAIGN_FORM,
       component: CampaignFormScreen,
       permission: 'marketing.edit',
       isForm: true,
     },
-    { name: 'Suppressions', component: SuppressionsScreen, permission: 'marketing.read' },
+    { name: ROUTES.SUPPRESSIONS, component: SuppressionsScreen, permission: 'marketing.read' },
   ],
   menuItems: [
     {
       section: 'marketing',
-      screen: 'Campaigns',
+      screen: ROUTES.CAMPAIGNS,
       labelKey: 'campaigns:title',
       icon: Megaphone,
       permission: 'marketing.read',
@@ -52,8 +57,8 @@ export const campaignsFeature = {
       fieldsKey: 'campaigns:fields',
       icon: Megaphone,
       getTitle: (campaign) => campaign.name,
-      detailScreen: 'CampaignDetail',
-      formScreen: 'CampaignForm',
+      detailScreen: ROUTES.CAMPAIGN_DETAIL,
+      formScreen: ROUTES.CAMPAIGN_FORM,
     },
     {
       entity: 'suppressions',

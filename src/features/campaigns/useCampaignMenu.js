@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
@@ -24,7 +25,7 @@ export function useCampaignMenu(campaign) {
       localValues: NEW_CAMPAIGN_LOCAL_VALUES,
     });
     showSuccess(t('duplicate.done'));
-    navigation.replace('CampaignDetail', { id });
+    navigation.replace(ROUTES.CAMPAIGN_DETAIL, { id });
   });
 
   const [renameCampaign] = useAction(async () => {

@@ -1,4 +1,5 @@
 import Magnet from 'lucide-react-native/icons/magnet';
+import * as ROUTES from '../../core/routes';
 import { CaptureSourceDetailScreen } from './screens/CaptureSourceDetailScreen';
 import { CaptureSourcesScreen } from './screens/CaptureSourcesScreen';
 import strings from './strings.json';
@@ -9,13 +10,13 @@ export const captureFeature = {
   name: 'capture',
   strings,
   screens: [
-    { name: 'CaptureSources', component: CaptureSourcesScreen, permission },
-    { name: 'CaptureSourceDetail', component: CaptureSourceDetailScreen, permission },
+    { name: ROUTES.CAPTURE_SOURCES, component: CaptureSourcesScreen, permission },
+    { name: ROUTES.CAPTURE_SOURCE_DETAIL, component: CaptureSourceDetailScreen, permission },
   ],
   menuItems: [
     {
       section: 'workspace',
-      screen: 'CaptureSources',
+      screen: ROUTES.CAPTURE_SOURCES,
       labelKey: 'capture:title',
       icon: Magnet,
       permission,
@@ -29,7 +30,7 @@ export const captureFeature = {
       fieldsKey: 'capture:fields',
       icon: Magnet,
       getTitle: (source) => source.name,
-      detailScreen: 'CaptureSourceDetail',
+      detailScreen: ROUTES.CAPTURE_SOURCE_DETAIL,
     },
   ],
 };

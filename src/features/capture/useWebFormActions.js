@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
@@ -25,7 +26,7 @@ export function useWebFormActions() {
       const options = { localValues: NEW_FORM_LOCAL_VALUES };
       const id = await createRecord('capture-sources', { name }, options);
       showSuccess(t('webForm.created'));
-      navigation.navigate('CaptureSourceDetail', { id });
+      navigation.navigate(ROUTES.CAPTURE_SOURCE_DETAIL, { id });
     }
   });
 

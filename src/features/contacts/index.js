@@ -1,4 +1,5 @@
 import SquareUser from 'lucide-react-native/icons/square-user';
+import * as ROUTES from '../../core/routes';
 import { CREATION_EVENT_TYPES } from './contactTimeline';
 import { ContactDetailScreen } from './screens/ContactDetailScreen';
 import { ContactFormScreen } from './screens/ContactFormScreen';
@@ -10,14 +11,14 @@ export const contactsFeature = {
   strings,
   screens: [
     {
-      name: 'Contacts',
+      name: ROUTES.CONTACTS,
       component: ContactsScreen,
       permission: 'contacts.read',
       tab: { labelKey: 'contacts:title', icon: SquareUser },
     },
-    { name: 'ContactDetail', component: ContactDetailScreen, permission: 'contacts.read' },
+    { name: ROUTES.CONTACT_DETAIL, component: ContactDetailScreen, permission: 'contacts.read' },
     {
-      name: 'ContactForm',
+      name: ROUTES.CONTACT_FORM,
       component: ContactFormScreen,
       permission: 'contacts.edit',
       isForm: true,
@@ -26,7 +27,7 @@ export const contactsFeature = {
   menuItems: [
     {
       section: 'sales',
-      screen: 'Contacts',
+      screen: ROUTES.CONTACTS,
       labelKey: 'contacts:title',
       icon: SquareUser,
       permission: 'contacts.read',
@@ -40,8 +41,8 @@ export const contactsFeature = {
       fieldsKey: 'contacts:fields',
       icon: SquareUser,
       getTitle: (contact) => contact.name,
-      detailScreen: 'ContactDetail',
-      formScreen: 'ContactForm',
+      detailScreen: ROUTES.CONTACT_DETAIL,
+      formScreen: ROUTES.CONTACT_FORM,
     },
   ],
   timelineEvents: CREATION_EVENT_TYPES,

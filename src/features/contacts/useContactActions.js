@@ -6,9 +6,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import { useCanOpenScreen } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
-import { useCanOpenScreen } from '../featureRegistry';
 
 /** Returns the `headerActions` and the optional `mainAction` that the member may use on a contact. */
 export function useContactActions(contact, { opportunities, tickets }) {
@@ -36,13 +37,13 @@ export function useContactActions(contact, { opportunities, tickets }) {
   }
 
   const addActions = [
-    buildLink(Handshake, t('detail.addDeal'), 'OpportunityForm', { contactId: id }),
-    buildLink(LifeBuoy, t('detail.addTicket'), 'TicketForm', { contactId: id }),
+    buildLink(Handshake, t('detail.addDeal'), ROUTES.OPPORTUNITY_FORM, { contactId: id }),
+    buildLink(LifeBuoy, t('detail.addTicket'), ROUTES.TICKET_FORM, { contactId: id }),
   ];
-  const editAction = buildLink(Pencil, t('editor.editTitle'), 'ContactForm', { id });
+  const editAction = buildLink(Pencil, t('editor.editTitle'), ROUTES.CONTACT_FORM, { id });
   const menuAction = useMenuAction(name, [
     ...addActions,
-    buildLink(Merge, t('detail.merge'), 'MergeRecords', { entity: 'contacts', id }),
+    buildLink(Merge, t('detail.merge'), ROUTES.MERGE_RECORDS, { entity: 'contacts', id }),
     canDelete && {
       icon: Trash,
       tone: 'danger',

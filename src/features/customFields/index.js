@@ -1,4 +1,5 @@
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import * as ROUTES from '../../core/routes';
 import { CustomFieldFormScreen } from './screens/CustomFieldFormScreen';
 import { CustomFieldsScreen } from './screens/CustomFieldsScreen';
 import strings from './strings.json';
@@ -9,13 +10,13 @@ export const customFieldsFeature = {
   name: 'customFields',
   strings,
   screens: [
-    { name: 'CustomFields', component: CustomFieldsScreen, permission },
-    { name: 'CustomFieldForm', component: CustomFieldFormScreen, permission, isForm: true },
+    { name: ROUTES.CUSTOM_FIELDS, component: CustomFieldsScreen, permission },
+    { name: ROUTES.CUSTOM_FIELD_FORM, component: CustomFieldFormScreen, permission, isForm: true },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'CustomFields',
+      screen: ROUTES.CUSTOM_FIELDS,
       labelKey: 'customFields:title',
       descriptionKey: 'customFields:description',
       icon: TextCursorInput,
@@ -30,7 +31,7 @@ export const customFieldsFeature = {
       fieldsKey: 'customFields:fields',
       icon: TextCursorInput,
       getTitle: (customField) => customField.name,
-      formScreen: 'CustomFieldForm',
+      formScreen: ROUTES.CUSTOM_FIELD_FORM,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import * as ROUTES from '../../core/routes';
 import { DashboardScreen } from './screens/DashboardScreen';
 import strings from './strings.json';
 
@@ -7,7 +8,7 @@ export const dashboardFeature = {
   strings,
   screens: [
     {
-      name: 'Dashboard',
+      name: ROUTES.DASHBOARD,
       component: DashboardScreen,
       tab: { labelKey: 'dashboard:title', icon: LayoutGrid },
     },

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
+import * as ROUTES from '../../core/routes';
 import { ImportDetailScreen } from './screens/ImportDetailScreen';
 import { ImportMappingScreen } from './screens/ImportMappingScreen';
 import { ImportScreen } from './screens/ImportScreen';
@@ -11,14 +12,14 @@ export const dataTransferFeature = {
   name: 'dataTransfer',
   strings,
   screens: [
-    { name: 'Import', component: ImportScreen, permission },
-    { name: 'ImportMapping', component: ImportMappingScreen, permission },
-    { name: 'ImportDetail', component: ImportDetailScreen, permission },
+    { name: ROUTES.IMPORT, component: ImportScreen, permission },
+    { name: ROUTES.IMPORT_MAPPING, component: ImportMappingScreen, permission },
+    { name: ROUTES.IMPORT_DETAIL, component: ImportDetailScreen, permission },
   ],
   menuItems: [
     {
       section: 'workspace',
-      screen: 'Import',
+      screen: ROUTES.IMPORT,
       labelKey: 'dataTransfer:title',
       icon: FileUp,
       permission,

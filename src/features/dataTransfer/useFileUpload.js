@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
+import * as ROUTES from '../../core/routes';
 import { useAction } from '../../design-system';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -40,7 +41,9 @@ export function useFileUpload(entity) {
   const [chooseFile] = useAction(async () => {
     const file = await files.pickFile({ mimeTypes: IMPORT_MIME_TYPES });
     if (file) {
-      mutate(file, { onSuccess: ({ id }) => navigation.navigate('ImportMapping', { id, file }) });
+      mutate(file, {
+        onSuccess: ({ id }) => navigation.navigate(ROUTES.IMPORT_MAPPING, { id, file }),
+      });
     }
   });
 

@@ -1,15 +1,16 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import * as ROUTES from '../../core/routes';
 import { ForecastScreen } from './screens/ForecastScreen';
 import strings from './strings.json';
 
 export const forecastFeature = {
   name: 'forecast',
   strings,
-  screens: [{ name: 'Forecast', component: ForecastScreen, permission: 'opportunities.read' }],
+  screens: [{ name: ROUTES.FORECAST, component: ForecastScreen, permission: 'opportunities.read' }],
   menuItems: [
     {
       section: 'sales',
-      screen: 'Forecast',
+      screen: ROUTES.FORECAST,
       labelKey: 'forecast:title',
       icon: ChartColumn,
       permission: 'opportunities.read',

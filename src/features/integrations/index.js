@@ -1,4 +1,5 @@
 import Plug from 'lucide-react-native/icons/plug';
+import * as ROUTES from '../../core/routes';
 import { DeepLinkHandler } from './components/DeepLinkHandler';
 import { getProviderName } from './integrationPresentation';
 import { ConnectIntegrationScreen } from './screens/ConnectIntegrationScreen';
@@ -14,16 +15,26 @@ export const integrationsFeature = {
   name: 'integrations',
   strings,
   screens: [
-    { name: 'Integrations', component: IntegrationsScreen, permission, linkHost: 'integrations' },
-    { name: 'ConnectIntegration', component: ConnectIntegrationScreen, permission, isForm: true },
-    { name: 'IntegrationDetail', component: IntegrationDetailScreen, permission },
-    { name: 'StageMapping', component: StageMappingScreen, permission },
-    { name: 'SkippedRecords', component: SkippedRecordsScreen, permission },
+    {
+      name: ROUTES.INTEGRATIONS,
+      component: IntegrationsScreen,
+      permission,
+      linkHost: 'integrations',
+    },
+    {
+      name: ROUTES.CONNECT_INTEGRATION,
+      component: ConnectIntegrationScreen,
+      permission,
+      isForm: true,
+    },
+    { name: ROUTES.INTEGRATION_DETAIL, component: IntegrationDetailScreen, permission },
+    { name: ROUTES.STAGE_MAPPING, component: StageMappingScreen, permission },
+    { name: ROUTES.SKIPPED_RECORDS, component: SkippedRecordsScreen, permission },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'Integrations',
+      screen: ROUTES.INTEGRATIONS,
       labelKey: 'integrations:title',
       descriptionKey: 'integrations:description',
       icon: Plug,
@@ -37,7 +48,7 @@ export const integrationsFeature = {
       labelKey: 'integrations:integration',
       icon: Plug,
       getTitle: (integration) => getProviderName(integration.provider),
-      detailScreen: 'IntegrationDetail',
+      detailScreen: ROUTES.INTEGRATION_DETAIL,
     },
   ],
   workspaceComponents: [{ key: 'deepLinks', component: DeepLinkHandler }],

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
+import * as ROUTES from '../../core/routes';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
@@ -49,7 +50,7 @@ export function useSlugCheck(pageId) {
 export function useOpenPreview() {
   const navigation = useNavigation();
   return ({ title, content, fields }) =>
-    navigation.navigate('LandingPagePreview', { title, content, fields });
+    navigation.navigate(ROUTES.LANDING_PAGE_PREVIEW, { title, content, fields });
 }
 
 export function usePagePreview(values) {

@@ -1,4 +1,5 @@
 import PanelsTopLeft from 'lucide-react-native/icons/panels-top-left';
+import * as ROUTES from '../../core/routes';
 import { LandingPageDetailScreen } from './screens/LandingPageDetailScreen';
 import { LandingPageFormScreen } from './screens/LandingPageFormScreen';
 import { LandingPagePreviewScreen } from './screens/LandingPagePreviewScreen';
@@ -10,19 +11,23 @@ export const landingPagesFeature = {
   strings,
   screens: [
     {
-      name: 'LandingPages',
+      name: ROUTES.LANDING_PAGES,
       component: LandingPagesScreen,
       permission: 'marketing.read',
       tab: { labelKey: 'landingPages:tab', icon: PanelsTopLeft },
     },
-    { name: 'LandingPageDetail', component: LandingPageDetailScreen, permission: 'marketing.read' },
     {
-      name: 'LandingPagePreview',
+      name: ROUTES.LANDING_PAGE_DETAIL,
+      component: LandingPageDetailScreen,
+      permission: 'marketing.read',
+    },
+    {
+      name: ROUTES.LANDING_PAGE_PREVIEW,
       component: LandingPagePreviewScreen,
       permission: 'marketing.read',
     },
     {
-      name: 'LandingPageForm',
+      name: ROUTES.LANDING_PAGE_FORM,
       component: LandingPageFormScreen,
       permission: 'marketing.edit',
       isForm: true,
@@ -31,7 +36,7 @@ export const landingPagesFeature = {
   menuItems: [
     {
       section: 'marketing',
-      screen: 'LandingPages',
+      screen: ROUTES.LANDING_PAGES,
       labelKey: 'landingPages:title',
       icon: PanelsTopLeft,
       permission: 'marketing.read',
@@ -45,8 +50,8 @@ export const landingPagesFeature = {
       fieldsKey: 'landingPages:fields',
       icon: PanelsTopLeft,
       getTitle: (page) => page.title,
-      detailScreen: 'LandingPageDetail',
-      formScreen: 'LandingPageForm',
+      detailScreen: ROUTES.LANDING_PAGE_DETAIL,
+      formScreen: ROUTES.LANDING_PAGE_FORM,
     },
   ],
 };

@@ -1,5 +1,6 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import Route from 'lucide-react-native/icons/route';
+import * as ROUTES from '../../core/routes';
 import { describeRoutingCondition, describeScoringCondition } from '../leads/ruleConditions';
 import { RoutingRuleFormScreen } from './screens/RoutingRuleFormScreen';
 import { RoutingRulesScreen } from './screens/RoutingRulesScreen';
@@ -13,15 +14,15 @@ export const leadRulesFeature = {
   name: 'leadRules',
   strings,
   screens: [
-    { name: 'ScoringRules', component: ScoringRulesScreen, permission },
-    { name: 'ScoringRuleForm', component: ScoringRuleFormScreen, permission, isForm: true },
-    { name: 'RoutingRules', component: RoutingRulesScreen, permission },
-    { name: 'RoutingRuleForm', component: RoutingRuleFormScreen, permission, isForm: true },
+    { name: ROUTES.SCORING_RULES, component: ScoringRulesScreen, permission },
+    { name: ROUTES.SCORING_RULE_FORM, component: ScoringRuleFormScreen, permission, isForm: true },
+    { name: ROUTES.ROUTING_RULES, component: RoutingRulesScreen, permission },
+    { name: ROUTES.ROUTING_RULE_FORM, component: RoutingRuleFormScreen, permission, isForm: true },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'ScoringRules',
+      screen: ROUTES.SCORING_RULES,
       labelKey: 'leadRules:scoring.title',
       descriptionKey: 'leadRules:scoring.description',
       icon: Gauge,
@@ -29,7 +30,7 @@ export const leadRulesFeature = {
     },
     {
       section: 'settings',
-      screen: 'RoutingRules',
+      screen: ROUTES.ROUTING_RULES,
       labelKey: 'leadRules:routing.title',
       descriptionKey: 'leadRules:routing.description',
       icon: Route,
@@ -44,7 +45,7 @@ export const leadRulesFeature = {
       fieldsKey: 'leadRules:fields',
       icon: Gauge,
       getTitle: (rule, customFields = []) => describeScoringCondition(rule, customFields),
-      formScreen: 'ScoringRuleForm',
+      formScreen: ROUTES.SCORING_RULE_FORM,
     },
     {
       entity: 'routing-rules',
@@ -53,7 +54,7 @@ export const leadRulesFeature = {
       fieldsKey: 'leadRules:fields',
       icon: Route,
       getTitle: (rule, customFields = []) => describeRoutingCondition(rule, customFields),
-      formScreen: 'RoutingRuleForm',
+      formScreen: ROUTES.ROUTING_RULE_FORM,
     },
   ],
 };

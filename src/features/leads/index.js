@@ -1,6 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
+import * as ROUTES from '../../core/routes';
 import { SalesTab } from './components/SalesTab';
 import { getLeadName } from './leadPresentation';
 import { ConvertLeadScreen } from './screens/ConvertLeadScreen';
@@ -15,14 +16,19 @@ export const leadsFeature = {
   strings,
   screens: [
     {
-      name: 'Leads',
+      name: ROUTES.LEADS,
       component: LeadsScreen,
       permission: 'leads.read',
       tab: { labelKey: 'leads:title', icon: Users },
     },
-    { name: 'LeadDetail', component: LeadDetailScreen, permission: 'leads.read' },
-    { name: 'LeadForm', component: LeadFormScreen, permission: 'leads.create', isForm: true },
-    { name: 'ConvertLead', component: ConvertLeadScreen, permission: 'leads.edit', isForm: true },
+    { name: ROUTES.LEAD_DETAIL, component: LeadDetailScreen, permission: 'leads.read' },
+    { name: ROUTES.LEAD_FORM, component: LeadFormScreen, permission: 'leads.create', isForm: true },
+    {
+      name: ROUTES.CONVERT_LEAD,
+      component: ConvertLeadScreen,
+      permission: 'leads.edit',
+      isForm: true,
+    },
   ],
   dashboardTabs: [{ key: 'sales', labelKey: 'leads:dashboard.tab', component: SalesTab }],
   recordTypes: [
@@ -33,8 +39,8 @@ export const leadsFeature = {
       fieldsKey: 'leads:fields',
       icon: Users,
       getTitle: getLeadName,
-      detailScreen: 'LeadDetail',
-      formScreen: 'LeadForm',
+      detailScreen: ROUTES.LEAD_DETAIL,
+      formScreen: ROUTES.LEAD_FORM,
     },
     {
       entity: 'lead-conversions',

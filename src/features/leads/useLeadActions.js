@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
+import { SALES_ROLES, useMemberOptions } from '../../core/members/hooks';
 import { useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
-import { SALES_ROLES, useMemberOptions } from '../members/hooks';
 import { useLeadTagLookup } from './hooks';
 import {
   advanceLead,

@@ -7,8 +7,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
+import { useCanOpenScreen } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
-import { useCanOpenScreen } from '../featureRegistry';
 import { getLeadName } from './leadPresentation';
 import { listRemainingStatuses } from './leadStatus';
 
@@ -19,7 +20,7 @@ export function useLeadDetailHeader(lead, leadActions) {
   const canOpenScreen = useCanOpenScreen();
   const { showActions } = useDialogs();
 
-  const openForm = () => navigation.navigate('LeadForm', { id: lead.id });
+  const openForm = () => navigation.navigate(ROUTES.LEAD_FORM, { id: lead.id });
 
   async function deleteLead() {
     if (await leadActions.deleteLeads([lead])) {
@@ -42,10 +43,10 @@ export function useLeadDetailHeader(lead, leadActions) {
       icon: UserCheck,
       onPress: () => leadActions.assignLeads([lead]),
     },
-    canOpenScreen('MergeRecords') && {
+    canOpenScreen(ROUTES.MERGE_RECORDS) && {
       label: t('detail.merge'),
       icon: Merge,
-      onPress: () => navigation.navigate('MergeRecords', { entity: 'leads', id: lead.id }),
+      onPress: () => navigation.navigate(ROUTES.MERGE_RECORDS, { entity: 'leads', id: lead.id }),
     },
     leadActions.canDelete && {
       label: t('delete.action'),

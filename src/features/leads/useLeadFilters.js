@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
+import { useMember } from '../../core/members/hooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { formatDate, getCalendarDateInTimeZone } from '../../utils/dates';
-import { useMember } from '../members/hooks';
 import {
   haveSameConditions,
   listActiveFilterNames,

@@ -9,9 +9,10 @@ import Upload from 'lucide-react-native/icons/upload';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import { useCanOpenScreen } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
 import { useExportAction } from '../dataTransfer/hooks';
-import { useCanOpenScreen } from '../featureRegistry';
 import { SavedViewList } from './components/SavedViewList';
 import { useUnassignedLeadCount } from './hooks';
 import { toServerFilters, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
@@ -55,16 +56,16 @@ function useMenuActions(list, { filters, replaceFilters }, selection) {
       icon: Inbox,
       onPress: () => replaceFilters(UNASSIGNED_QUEUE_FILTERS),
     },
-    canOpenScreen('Import') && {
+    canOpenScreen(ROUTES.IMPORT) && {
       label: t('import'),
       icon: Upload,
-      onPress: () => navigation.navigate('Import', { entity: 'leads' }),
+      onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'leads' }),
     },
     hasLeads && exportAction,
-    canOpenScreen('CaptureSources') && {
+    canOpenScreen(ROUTES.CAPTURE_SOURCES) && {
       label: t('setUpCapture'),
       icon: Magnet,
-      onPress: () => navigation.navigate('CaptureSources'),
+      onPress: () => navigation.navigate(ROUTES.CAPTURE_SOURCES),
     },
   ];
 }

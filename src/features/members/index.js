@@ -1,4 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
+import * as ROUTES from '../../core/routes';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { ReassignRecordsScreen } from './screens/ReassignRecordsScreen';
@@ -10,14 +11,14 @@ export const membersFeature = {
   name: 'members',
   strings,
   screens: [
-    { name: 'Members', component: MembersScreen, permission },
-    { name: 'InviteMember', component: InviteMemberScreen, permission, isForm: true },
-    { name: 'ReassignRecords', component: ReassignRecordsScreen, permission, isForm: true },
+    { name: ROUTES.MEMBERS, component: MembersScreen, permission },
+    { name: ROUTES.INVITE_MEMBER, component: InviteMemberScreen, permission, isForm: true },
+    { name: ROUTES.REASSIGN_RECORDS, component: ReassignRecordsScreen, permission, isForm: true },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'Members',
+      screen: ROUTES.MEMBERS,
       labelKey: 'members:title',
       descriptionKey: 'members:description',
       icon: UsersRound,

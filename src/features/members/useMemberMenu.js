@@ -5,6 +5,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
+import * as ROUTES from '../../core/routes';
 import { useDialogs, useFeedback } from '../../design-system';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { countOpenRecords, updateMember } from './api';
@@ -29,7 +30,7 @@ export function useMemberMenu(member) {
   }
 
   function openReassignment() {
-    navigation.navigate('ReassignRecords', { id: member.id });
+    navigation.navigate(ROUTES.REASSIGN_RECORDS, { id: member.id });
   }
 
   function confirmOwnDemotion() {

@@ -1,5 +1,6 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { t } from 'i18next';
+import * as ROUTES from '../../core/routes';
 import { MergeRecordsScreen } from './screens/MergeRecordsScreen';
 import { MergeValuesScreen } from './screens/MergeValuesScreen';
 import strings from './strings.json';
@@ -8,9 +9,9 @@ export const mergeFeature = {
   name: 'merge',
   strings,
   screens: [
-    { name: 'MergeRecords', component: MergeRecordsScreen, permission: 'records.merge' },
+    { name: ROUTES.MERGE_RECORDS, component: MergeRecordsScreen, permission: 'records.merge' },
     {
-      name: 'MergeValues',
+      name: ROUTES.MERGE_VALUES,
       component: MergeValuesScreen,
       permission: 'records.merge',
       isForm: true,

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useCanOpenScreen } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
-import { useCanOpenScreen } from '../featureRegistry';
 import { previewTemplate } from '../templates/api';
 import { useTemplateOptions } from '../templates/hooks';
 import { sendMessage, uploadAttachment } from './api';
@@ -58,7 +59,7 @@ function useMissingRepliesPrompt() {
   const { showWarning } = useFeedback();
 
   return async function reportMissingReplies() {
-    if (!canOpenScreen('TemplateForm')) {
+    if (!canOpenScreen(ROUTES.TEMPLATE_FORM)) {
       showWarning(t('savedReplies.askAdmin'));
       return;
     }
@@ -69,7 +70,7 @@ function useMissingRepliesPrompt() {
       tone: 'primary',
     });
     if (isConfirmed) {
-      navigation.navigate('TemplateForm', { kind: 'saved_reply' });
+      navigation.navigate(ROUTES.TEMPLATE_FORM, { kind: 'saved_reply' });
     }
   };
 }

@@ -1,3 +1,5 @@
+import * as ROUTES from '../../core/routes';
+import { ActivityAttachments, EmailActions } from './components/TimelineSections';
 import { ComposeEmailScreen } from './screens/ComposeEmailScreen';
 import strings from './strings.json';
 
@@ -6,10 +8,14 @@ export const messagesFeature = {
   strings,
   screens: [
     {
-      name: 'ComposeEmail',
+      name: ROUTES.COMPOSE_EMAIL,
       component: ComposeEmailScreen,
       permission: 'contacts.edit',
       isForm: true,
     },
+  ],
+  timelineSections: [
+    { key: 'attachments', slot: 'body', component: ActivityAttachments },
+    { key: 'emailActions', slot: 'footer', component: EmailActions },
   ],
 };

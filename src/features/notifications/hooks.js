@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useCanOpenScreen, useFeatureEntries } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useFeedback } from '../../design-system';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
 import { LIST_SCREENS_BY_KIND } from './notificationKinds';
 
 export function useUnreadNotifications() {
@@ -42,7 +43,7 @@ export function useOpenNotification() {
       // `navigate` would reuse an open detail screen, with another record's unsent input.
       navigation.dispatch(StackActions.push(recordType.detailScreen, { id: parentId }));
     } else {
-      navigation.navigate(LIST_SCREENS_BY_KIND[kind]?.find(canOpenScreen) ?? 'Notifications');
+      navigation.navigate(LIST_SCREENS_BY_KIND[kind]?.find(canOpenScreen) ?? ROUTES.NOTIFICATIONS);
     }
   };
 }

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import * as ROUTES from '../../core/routes';
 import { DeviceAlerts } from './components/DeviceAlerts';
 import { NotificationPressHandler } from './components/NotificationPressHandler';
 import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
@@ -9,11 +10,16 @@ export const notificationsFeature = {
   name: 'notifications',
   strings,
   screens: [
-    { name: 'Notifications', component: NotificationsScreen },
-    { name: 'NotificationSettings', component: NotificationSettingsScreen },
+    { name: ROUTES.NOTIFICATIONS, component: NotificationsScreen },
+    { name: ROUTES.NOTIFICATION_SETTINGS, component: NotificationSettingsScreen },
   ],
   menuItems: [
-    { section: 'workspace', screen: 'Notifications', labelKey: 'notifications:title', icon: Bell },
+    {
+      section: 'workspace',
+      screen: ROUTES.NOTIFICATIONS,
+      labelKey: 'notifications:title',
+      icon: Bell,
+    },
   ],
   workspaceComponents: [
     { key: 'deviceAlerts', component: DeviceAlerts },

@@ -14,6 +14,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import * as ROUTES from '../../core/routes';
 
 /** One switch mutes all kinds of a `topic`. "task_due" is a reminder; the server sends the rest. */
 const KINDS = {
@@ -41,10 +42,10 @@ const UNKNOWN_KIND = { icon: Bell, tone: 'neutral' };
 
 /** A notification without a record opens the first of these that the member may open. */
 export const LIST_SCREENS_BY_KIND = {
-  records_reassigned: ['Leads', 'Tickets'],
-  leads_imported: ['Leads'],
-  opportunities_imported: ['Pipeline'],
-  social_reconnect_required: ['SocialConnections'],
+  records_reassigned: [ROUTES.LEADS, ROUTES.TICKETS],
+  leads_imported: [ROUTES.LEADS],
+  opportunities_imported: [ROUTES.PIPELINE],
+  social_reconnect_required: [ROUTES.SOCIAL_CONNECTIONS],
 };
 
 export const TOPIC_SECTIONS = [

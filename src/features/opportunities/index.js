@@ -1,5 +1,6 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import * as ROUTES from '../../core/routes';
 import { OpportunitiesScreen } from './screens/OpportunitiesScreen';
 import { OpportunityDetailScreen } from './screens/OpportunityDetailScreen';
 import { OpportunityFormScreen } from './screens/OpportunityFormScreen';
@@ -12,19 +13,23 @@ export const opportunitiesFeature = {
   strings,
   screens: [
     {
-      name: 'Pipeline',
+      name: ROUTES.PIPELINE,
       component: PipelineScreen,
       permission: 'opportunities.read',
       tab: { labelKey: 'opportunities:pipeline.title', icon: SquareKanban },
     },
-    { name: 'Opportunities', component: OpportunitiesScreen, permission: 'opportunities.read' },
     {
-      name: 'OpportunityDetail',
+      name: ROUTES.OPPORTUNITIES,
+      component: OpportunitiesScreen,
+      permission: 'opportunities.read',
+    },
+    {
+      name: ROUTES.OPPORTUNITY_DETAIL,
       component: OpportunityDetailScreen,
       permission: 'opportunities.read',
     },
     {
-      name: 'OpportunityForm',
+      name: ROUTES.OPPORTUNITY_FORM,
       component: OpportunityFormScreen,
       permission: 'opportunities.edit',
       isForm: true,
@@ -38,8 +43,8 @@ export const opportunitiesFeature = {
       fieldsKey: 'opportunities:fields',
       icon: Handshake,
       getTitle: (opportunity) => opportunity.title,
-      detailScreen: 'OpportunityDetail',
-      formScreen: 'OpportunityForm',
+      detailScreen: ROUTES.OPPORTUNITY_DETAIL,
+      formScreen: ROUTES.OPPORTUNITY_FORM,
     },
   ],
   timelineEvents: OPPORTUNITY_EVENT_TYPES,

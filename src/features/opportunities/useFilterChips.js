@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { usePermission, useProfile } from '../../api/sessionHooks';
 import { getEnumValues } from '../../api/validation';
+import { useOwnerFilterOptions } from '../../core/members/hooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { formatDate, getTodayInTimeZone } from '../../utils/dates';
-import { useOwnerFilterOptions } from '../members/hooks';
 import { useStages } from '../stages/hooks';
 import { listStageOptions } from '../stages/stagePresentation';
 import { getPeriodRange } from './closePeriods';

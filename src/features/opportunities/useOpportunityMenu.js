@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import { SALES_ROLES, useMemberOptions } from '../../core/members/hooks';
 import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
-import { SALES_ROLES, useMemberOptions } from '../members/hooks';
 import { useOpportunityEdits } from './useOpportunityEdits';
 
 /** Returns the header action that opens an opportunity's menu. */

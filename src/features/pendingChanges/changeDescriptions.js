@@ -1,12 +1,13 @@
 import { t } from 'i18next';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import * as ROUTES from '../../core/routes';
 import { listEffects, mergeValues } from '../../sync/outboxItems';
 import { formatCustomFieldValue } from '../customFields/customFieldValues';
 import { findTranslation, formatFieldValue, isEmptyValue } from './changeValues';
 
 /** `entity` is that of the record that the command is about. */
 const COMMANDS = {
-  'lead-conversions': { entity: 'leads', formScreen: 'ConvertLead' },
+  'lead-conversions': { entity: 'leads', formScreen: ROUTES.CONVERT_LEAD },
   'lead-merges': { entity: 'leads' },
   'contact-merges': { entity: 'contacts' },
 };

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
+import { useFeatureEntries } from '../../core/featureRegistry';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { findWaitingItemIds, listDependentItems } from '../../sync/outboxItems';
@@ -8,7 +9,6 @@ import { countStoredChanges } from '../../sync/storedWorkspaces';
 import { usePendingChanges, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { useFeatureEntries } from '../featureRegistry';
 import { describeChange, getChangeSubject } from './changeDescriptions';
 
 /** Lists `{ id, item, status }`: rejected changes first, then the others in sending order. */

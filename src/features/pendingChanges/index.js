@@ -1,4 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import * as ROUTES from '../../core/routes';
 import { SyncBanner } from './components/SyncBanner';
 import { PendingChangesScreen } from './screens/PendingChangesScreen';
 import strings from './strings.json';
@@ -6,11 +7,11 @@ import strings from './strings.json';
 export const pendingChangesFeature = {
   name: 'pendingChanges',
   strings,
-  screens: [{ name: 'PendingChanges', component: PendingChangesScreen }],
+  screens: [{ name: ROUTES.PENDING_CHANGES, component: PendingChangesScreen }],
   menuItems: [
     {
       section: 'workspace',
-      screen: 'PendingChanges',
+      screen: ROUTES.PENDING_CHANGES,
       labelKey: 'pendingChanges:title',
       icon: CloudUpload,
     },

@@ -1,3 +1,4 @@
+import * as ROUTES from '../../core/routes';
 import { ChangeNameScreen } from './screens/ChangeNameScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
@@ -5,15 +6,15 @@ import { ProfileScreen } from './screens/ProfileScreen';
 import strings from './strings.json';
 
 // A user without a workspace can also manage and delete the account.
-const stages = ['onboarding', 'workspace'];
+const sessionStates = ['onboarding', 'workspace'];
 
 export const profileFeature = {
   name: 'profile',
   strings,
   screens: [
-    { name: 'Profile', component: ProfileScreen, stages },
-    { name: 'ChangeName', component: ChangeNameScreen, stages, isForm: true },
-    { name: 'ChangePassword', component: ChangePasswordScreen, stages, isForm: true },
-    { name: 'DeleteAccount', component: DeleteAccountScreen, stages, isForm: true },
+    { name: ROUTES.PROFILE, component: ProfileScreen, sessionStates },
+    { name: ROUTES.CHANGE_NAME, component: ChangeNameScreen, sessionStates, isForm: true },
+    { name: ROUTES.CHANGE_PASSWORD, component: ChangePasswordScreen, sessionStates, isForm: true },
+    { name: ROUTES.DELETE_ACCOUNT, component: DeleteAccountScreen, sessionStates, isForm: true },
   ],
 };

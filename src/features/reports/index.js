@@ -1,4 +1,5 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
+import * as ROUTES from '../../core/routes';
 import { ReportScreen } from './screens/ReportScreen';
 import { ReportsScreen } from './screens/ReportsScreen';
 import strings from './strings.json';
@@ -7,10 +8,10 @@ export const reportsFeature = {
   name: 'reports',
   strings,
   screens: [
-    { name: 'Reports', component: ReportsScreen },
-    { name: 'Report', component: ReportScreen },
+    { name: ROUTES.REPORTS, component: ReportsScreen },
+    { name: ROUTES.REPORT, component: ReportScreen },
   ],
   menuItems: [
-    { section: 'workspace', screen: 'Reports', labelKey: 'reports:title', icon: ChartPie },
+    { section: 'workspace', screen: ROUTES.REPORTS, labelKey: 'reports:title', icon: ChartPie },
   ],
 };

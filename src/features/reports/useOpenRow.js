@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
 
 const SCREEN_BY_LINK_ENTITY = {
-  campaigns: 'CampaignDetail',
-  leads: 'Leads',
-  opportunities: 'Opportunities',
-  tickets: 'Tickets',
+  campaigns: ROUTES.CAMPAIGN_DETAIL,
+  leads: ROUTES.LEADS,
+  opportunities: ROUTES.OPPORTUNITIES,
+  tickets: ROUTES.TICKETS,
 };
 
 /** Returns `openRow(row)`. It asks which list to open when a rep has both leads and closed deals. */

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
+import { useFeatureEntries } from '../../core/featureRegistry';
 import { useMemberPreference } from '../../preferences/usePreference';
 import { useRecordList } from '../../sync/useRecordList';
 import { useContactList } from '../contacts/hooks';
-import { useFeatureEntries } from '../featureRegistry';
 import { buildLeadMatcher } from '../leads/leadFilters';
 import { useOpportunityList } from '../opportunities/hooks';
 import { useTicketList } from '../tickets/hooks';

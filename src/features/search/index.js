@@ -1,8 +1,9 @@
+import * as ROUTES from '../../core/routes';
 import { SearchScreen } from './screens/SearchScreen';
 import strings from './strings.json';
 
 export const searchFeature = {
   name: 'search',
   strings,
-  screens: [{ name: 'Search', component: SearchScreen }],
+  screens: [{ name: ROUTES.SEARCH, component: SearchScreen }],
 };

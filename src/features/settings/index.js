@@ -1,15 +1,16 @@
 import Settings from 'lucide-react-native/icons/settings';
+import * as ROUTES from '../../core/routes';
 import { SettingsScreen } from './screens/SettingsScreen';
 import strings from './strings.json';
 
 export const settingsFeature = {
   name: 'settings',
   strings,
-  screens: [{ name: 'Settings', component: SettingsScreen, permission: 'settings.manage' }],
+  screens: [{ name: ROUTES.SETTINGS, component: SettingsScreen, permission: 'settings.manage' }],
   menuItems: [
     {
       section: 'workspace',
-      screen: 'Settings',
+      screen: ROUTES.SETTINGS,
       labelKey: 'settings:title',
       icon: Settings,
       permission: 'settings.manage',

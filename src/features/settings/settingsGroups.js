@@ -1,7 +1,9 @@
+import * as ROUTES from '../../core/routes';
+
 const SCREENS_BY_GROUP = {
-  workspace: ['WorkspaceDetails', 'Members', 'Plan'],
-  sales: ['Stages', 'ScoringRules', 'RoutingRules'],
-  automation: ['Workflows', 'Templates'],
+  workspace: [ROUTES.WORKSPACE_DETAILS, ROUTES.MEMBERS, ROUTES.PLAN],
+  sales: [ROUTES.STAGES, ROUTES.SCORING_RULES, ROUTES.ROUTING_RULES],
+  automation: [ROUTES.WORKFLOWS, ROUTES.TEMPLATES],
 };
 
 const DEFAULT_GROUP = 'data';
@@ -13,7 +15,7 @@ function getGroupName({ screen }) {
   );
 }
 
-/** @param {import('../featureRegistry').MenuItem[]} menuItems The items of every section. */
+/** @param {import('../../core/featureRegistry').MenuItem[]} menuItems The items of every section. */
 export function listSettingsGroups(menuItems) {
   const settingsItems = menuItems.filter(({ section }) => section === 'settings');
   return [...Object.keys(SCREENS_BY_GROUP), DEFAULT_GROUP].map((name) => ({

@@ -1,5 +1,6 @@
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import Share2 from 'lucide-react-native/icons/share-2';
+import * as ROUTES from '../../core/routes';
 import { SocialConnectionsScreen } from './screens/SocialConnectionsScreen';
 import { SocialPostDetailScreen } from './screens/SocialPostDetailScreen';
 import { SocialPostFormScreen } from './screens/SocialPostFormScreen';
@@ -12,16 +13,24 @@ export const socialFeature = {
   strings,
   screens: [
     {
-      name: 'SocialConnections',
+      name: ROUTES.SOCIAL_CONNECTIONS,
       component: SocialConnectionsScreen,
       permission: 'settings.manage',
       linkHost: 'social-connections',
     },
-    { name: 'SocialPosts', component: SocialPostsScreen, permission: 'marketing.read' },
-    { name: 'SocialPostDetail', component: SocialPostDetailScreen, permission: 'marketing.read' },
-    { name: 'SocialPostLeads', component: SocialPostLeadsScreen, permission: 'marketing.read' },
+    { name: ROUTES.SOCIAL_POSTS, component: SocialPostsScreen, permission: 'marketing.read' },
     {
-      name: 'SocialPostForm',
+      name: ROUTES.SOCIAL_POST_DETAIL,
+      component: SocialPostDetailScreen,
+      permission: 'marketing.read',
+    },
+    {
+      name: ROUTES.SOCIAL_POST_LEADS,
+      component: SocialPostLeadsScreen,
+      permission: 'marketing.read',
+    },
+    {
+      name: ROUTES.SOCIAL_POST_FORM,
       component: SocialPostFormScreen,
       permission: 'marketing.edit',
       isForm: true,
@@ -30,14 +39,14 @@ export const socialFeature = {
   menuItems: [
     {
       section: 'marketing',
-      screen: 'SocialPosts',
+      screen: ROUTES.SOCIAL_POSTS,
       labelKey: 'social:posts.title',
       icon: MessageSquareShare,
       permission: 'marketing.read',
     },
     {
       section: 'settings',
-      screen: 'SocialConnections',
+      screen: ROUTES.SOCIAL_CONNECTIONS,
       labelKey: 'social:connections.title',
       descriptionKey: 'social:connections.description',
       icon: Share2,
@@ -52,8 +61,8 @@ export const socialFeature = {
       fieldsKey: 'social:fields',
       icon: MessageSquareShare,
       getTitle: (post) => post.body,
-      detailScreen: 'SocialPostDetail',
-      formScreen: 'SocialPostForm',
+      detailScreen: ROUTES.SOCIAL_POST_DETAIL,
+      formScreen: ROUTES.SOCIAL_POST_FORM,
     },
   ],
 };

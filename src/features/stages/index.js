@@ -1,4 +1,5 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import * as ROUTES from '../../core/routes';
 import { StageFormScreen } from './screens/StageFormScreen';
 import { StagesScreen } from './screens/StagesScreen';
 import strings from './strings.json';
@@ -7,13 +8,18 @@ export const stagesFeature = {
   name: 'stages',
   strings,
   screens: [
-    { name: 'Stages', component: StagesScreen, permission: 'settings.manage' },
-    { name: 'StageForm', component: StageFormScreen, permission: 'settings.manage', isForm: true },
+    { name: ROUTES.STAGES, component: StagesScreen, permission: 'settings.manage' },
+    {
+      name: ROUTES.STAGE_FORM,
+      component: StageFormScreen,
+      permission: 'settings.manage',
+      isForm: true,
+    },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'Stages',
+      screen: ROUTES.STAGES,
       labelKey: 'stages:title',
       descriptionKey: 'stages:description',
       icon: SquareKanban,
@@ -28,7 +34,7 @@ export const stagesFeature = {
       fieldsKey: 'stages:fields',
       icon: SquareKanban,
       getTitle: (stage) => stage.name,
-      formScreen: 'StageForm',
+      formScreen: ROUTES.STAGE_FORM,
     },
   ],
 };

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { compareLatestFirst, useActivityEdits } from '../../core/timeline/hooks';
 import { useFeedback } from '../../design-system';
 import { useRecordList } from '../../sync/useRecordList';
 import { buildDuePresets } from '../activities/duePresets';
-import { compareLatestFirst, useActivityEdits } from '../activities/hooks';
 import { compareByDueTime } from './taskSections';
 
 /** Lists open tasks by due time, or with `done` the completed ones, latest first. */

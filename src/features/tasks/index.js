@@ -1,4 +1,5 @@
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import * as ROUTES from '../../core/routes';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TasksScreen } from './screens/TasksScreen';
 import strings from './strings.json';
@@ -8,11 +9,13 @@ export const tasksFeature = {
   strings,
   screens: [
     {
-      name: 'Tasks',
+      name: ROUTES.TASKS,
       component: TasksScreen,
       tab: { labelKey: 'tasks:title', icon: SquareCheckBig },
     },
-    { name: 'TaskForm', component: TaskFormScreen, isForm: true },
+    { name: ROUTES.TASK_FORM, component: TaskFormScreen, isForm: true },
   ],
-  menuItems: [{ section: 'sales', screen: 'Tasks', labelKey: 'tasks:title', icon: SquareCheckBig }],
+  menuItems: [
+    { section: 'sales', screen: ROUTES.TASKS, labelKey: 'tasks:title', icon: SquareCheckBig },
+  ],
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
 import { useCachedRecords } from '../../sync/useRecordList';
 import {
@@ -39,7 +40,7 @@ export function useTemplateCreation() {
     ...APPEARANCE_BY_KIND[kind],
     label: t(`kinds.${kind}`),
     description: t(`kindDetails.${kind}.description`),
-    onPress: () => navigation.navigate('TemplateForm', { kind }),
+    onPress: () => navigation.navigate(ROUTES.TEMPLATE_FORM, { kind }),
   }));
 
   return () => showActions({ title: t('add'), actions });

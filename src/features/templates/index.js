@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import * as ROUTES from '../../core/routes';
 import { TemplateFormScreen } from './screens/TemplateFormScreen';
 import { TemplatePreviewScreen } from './screens/TemplatePreviewScreen';
 import { TemplatesScreen } from './screens/TemplatesScreen';
@@ -11,14 +12,14 @@ export const templatesFeature = {
   name: 'templates',
   strings,
   screens: [
-    { name: 'Templates', component: TemplatesScreen, permission },
-    { name: 'TemplateForm', component: TemplateFormScreen, permission, isForm: true },
-    { name: 'TemplatePreview', component: TemplatePreviewScreen, permission },
+    { name: ROUTES.TEMPLATES, component: TemplatesScreen, permission },
+    { name: ROUTES.TEMPLATE_FORM, component: TemplateFormScreen, permission, isForm: true },
+    { name: ROUTES.TEMPLATE_PREVIEW, component: TemplatePreviewScreen, permission },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'Templates',
+      screen: ROUTES.TEMPLATES,
       labelKey: 'templates:title',
       descriptionKey: 'templates:description',
       icon: FileText,
@@ -33,7 +34,7 @@ export const templatesFeature = {
       fieldsKey: 'templates:fields',
       icon: FileText,
       getTitle: getTemplateName,
-      formScreen: 'TemplateForm',
+      formScreen: ROUTES.TEMPLATE_FORM,
     },
   ],
 };

@@ -1,6 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
-import { getActivitySummary } from '../activities/activityPresentation';
+import * as ROUTES from '../../core/routes';
+import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { SupportTab } from './components/SupportTab';
 import { SurveyAnswersScreen } from './screens/SurveyAnswersScreen';
 import { TicketDetailScreen } from './screens/TicketDetailScreen';
@@ -14,15 +15,20 @@ export const ticketsFeature = {
   strings,
   screens: [
     {
-      name: 'Tickets',
+      name: ROUTES.TICKETS,
       component: TicketsScreen,
       permission: 'tickets.read',
       tab: { labelKey: 'tickets:title', icon: LifeBuoy },
     },
-    { name: 'TicketDetail', component: TicketDetailScreen, permission: 'tickets.read' },
-    { name: 'TicketInfo', component: TicketInfoScreen, permission: 'tickets.read' },
-    { name: 'TicketForm', component: TicketFormScreen, permission: 'tickets.edit', isForm: true },
-    { name: 'SurveyAnswers', component: SurveyAnswersScreen, permission: 'tickets.read' },
+    { name: ROUTES.TICKET_DETAIL, component: TicketDetailScreen, permission: 'tickets.read' },
+    { name: ROUTES.TICKET_INFO, component: TicketInfoScreen, permission: 'tickets.read' },
+    {
+      name: ROUTES.TICKET_FORM,
+      component: TicketFormScreen,
+      permission: 'tickets.edit',
+      isForm: true,
+    },
+    { name: ROUTES.SURVEY_ANSWERS, component: SurveyAnswersScreen, permission: 'tickets.read' },
   ],
   dashboardTabs: [{ key: 'support', labelKey: 'tickets:dashboard.title', component: SupportTab }],
   recordTypes: [
@@ -33,8 +39,8 @@ export const ticketsFeature = {
       fieldsKey: 'tickets:fields',
       icon: LifeBuoy,
       getTitle: (ticket) => ticket.subject,
-      detailScreen: 'TicketDetail',
-      formScreen: 'TicketForm',
+      detailScreen: ROUTES.TICKET_DETAIL,
+      formScreen: ROUTES.TICKET_FORM,
     },
     {
       entity: 'ticket-messages',

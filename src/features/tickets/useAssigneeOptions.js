@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SUPPORT_ROLES, useMemberOptions } from '../members/hooks';
+import { SUPPORT_ROLES, useMemberOptions } from '../../core/members/hooks';
 
 export function useAssigneeOptions() {
   const { t } = useTranslation();

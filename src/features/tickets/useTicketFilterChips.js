@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useProfile } from '../../api/sessionHooks';
+import { useMember } from '../../core/members/hooks';
 import { formatDate } from '../../utils/dates';
-import { useMember } from '../members/hooks';
 import { useContactName } from './hooks';
 import { listPriorityOptions, listTypeOptions } from './ticketPresentation';
 

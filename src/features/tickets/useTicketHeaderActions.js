@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import * as ROUTES from '../../core/routes';
 import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useTicketActions } from './useTicketActions';
@@ -32,7 +33,7 @@ export function useTicketHeaderActions(ticket) {
   const infoAction = {
     icon: Info,
     label: t('commands.showInfo'),
-    onPress: () => navigation.navigate('TicketInfo', { id }),
+    onPress: () => navigation.navigate(ROUTES.TICKET_INFO, { id }),
   };
   const menuAction = useMenuAction(subject, [
     infoAction,
@@ -44,12 +45,12 @@ export function useTicketHeaderActions(ticket) {
     {
       icon: SquareCheckBig,
       label: t('commands.addTask'),
-      onPress: () => navigation.navigate('TaskForm', { parentType: 'ticket', parentId: id }),
+      onPress: () => navigation.navigate(ROUTES.TASK_FORM, { parentType: 'ticket', parentId: id }),
     },
     {
       icon: Pencil,
       label: t('editor.editTitle'),
-      onPress: () => navigation.navigate('TicketForm', { id }),
+      onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { id }),
     },
     { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteTicket },
   ]);

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { getContractSchema, getEnumValues } from '../../api/validation';
+import { SALES_ROLES, SUPPORT_ROLES } from '../../core/members/hooks';
 import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
-import { SALES_ROLES, SUPPORT_ROLES } from '../members/hooks';
 
 /**
  * @typedef {object} FieldDefinition

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import Workflow from 'lucide-react-native/icons/workflow';
+import * as ROUTES from '../../core/routes';
 import { WorkflowFormScreen } from './screens/WorkflowFormScreen';
 import { WorkflowRunsScreen } from './screens/WorkflowRunsScreen';
 import { WorkflowsScreen } from './screens/WorkflowsScreen';
@@ -11,14 +12,14 @@ export const workflowsFeature = {
   name: 'workflows',
   strings,
   screens: [
-    { name: 'Workflows', component: WorkflowsScreen, permission },
-    { name: 'WorkflowForm', component: WorkflowFormScreen, permission, isForm: true },
-    { name: 'WorkflowRuns', component: WorkflowRunsScreen, permission },
+    { name: ROUTES.WORKFLOWS, component: WorkflowsScreen, permission },
+    { name: ROUTES.WORKFLOW_FORM, component: WorkflowFormScreen, permission, isForm: true },
+    { name: ROUTES.WORKFLOW_RUNS, component: WorkflowRunsScreen, permission },
   ],
   menuItems: [
     {
       section: 'settings',
-      screen: 'Workflows',
+      screen: ROUTES.WORKFLOWS,
       labelKey: 'workflows:title',
       descriptionKey: 'workflows:description',
       icon: Workflow,
@@ -33,7 +34,7 @@ export const workflowsFeature = {
       fieldsKey: 'workflows:fields',
       icon: Workflow,
       getTitle: (workflow) => workflow.name,
-      formScreen: 'WorkflowForm',
+      formScreen: ROUTES.WORKFLOW_FORM,
     },
   ],
   timelineEvents: [

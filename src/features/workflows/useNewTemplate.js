@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as ROUTES from '../../core/routes';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { generateId } from '../../utils/ids';
 
@@ -18,7 +19,7 @@ export function useNewTemplate() {
 
   return async function writeTemplate() {
     const newId = generateId();
-    navigation.navigate('TemplateForm', { kind: 'workflow', newId });
+    navigation.navigate(ROUTES.TEMPLATE_FORM, { kind: 'workflow', newId });
     await waitForFocus();
     return getRecordView('templates').getRecord(newId);
   };

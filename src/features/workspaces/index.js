@@ -1,4 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
+import * as ROUTES from '../../core/routes';
 import { LastWorkspaceRecorder } from './components/LastWorkspaceRecorder';
 import { CreateWorkspaceScreen } from './screens/CreateWorkspaceScreen';
 import { DeleteWorkspaceScreen } from './screens/DeleteWorkspaceScreen';
@@ -10,21 +11,21 @@ export const workspacesFeature = {
   name: 'workspaces',
   strings,
   screens: [
-    { name: 'Welcome', component: WelcomeScreen, stages: ['onboarding'] },
+    { name: ROUTES.WELCOME, component: WelcomeScreen, sessionStates: ['onboarding'] },
     {
-      name: 'CreateWorkspace',
+      name: ROUTES.CREATE_WORKSPACE,
       component: CreateWorkspaceScreen,
-      stages: ['onboarding', 'workspace'],
+      sessionStates: ['onboarding', 'workspace'],
       isForm: true,
     },
     {
-      name: 'WorkspaceDetails',
+      name: ROUTES.WORKSPACE_DETAILS,
       component: WorkspaceDetailsScreen,
       permission: 'settings.manage',
       isForm: true,
     },
     {
-      name: 'DeleteWorkspace',
+      name: ROUTES.DELETE_WORKSPACE,
       component: DeleteWorkspaceScreen,
       permission: 'settings.manage',
       isForm: true,
@@ -33,7 +34,7 @@ export const workspacesFeature = {
   menuItems: [
     {
       section: 'settings',
-      screen: 'WorkspaceDetails',
+      screen: ROUTES.WORKSPACE_DETAILS,
       labelKey: 'workspaces:details.title',
       descriptionKey: 'workspaces:details.description',
       icon: Building,

@@ -4,6 +4,12 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
+import {
+  useActivityDeletion,
+  useActivityEdits,
+  useActivityParent,
+} from '../../../core/timeline/hooks';
 import {
   Chip,
   FormScreen,
@@ -15,7 +21,6 @@ import {
 import { useEditedRecord } from '../../../sync/useRecord';
 import { activityResolver, LOGGABLE_KINDS } from '../activityForm';
 import { DueTimeField } from '../components/DueTimeField';
-import { useActivityDeletion, useActivityEdits, useActivityParent } from '../hooks';
 
 /** A new `activity` has only `parentType`, `parentId` and `kind`. */
 function ActivityEditor({ activity, personName }) {
@@ -123,7 +128,7 @@ export function ActivityFormScreen({ navigation, route }) {
   // Links by record type know only the entity, which notes and tasks share.
   useEffect(() => {
     if (isTask) {
-      navigation.replace('TaskForm', { id });
+      navigation.replace(ROUTES.TASK_FORM, { id });
     }
   }, [isTask, id, navigation]);
 

@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { FormScreen } from '../../../design-system';
 import { requestPasswordReset } from '../api';
 import { resetRequestResolver } from '../authForms';
@@ -21,7 +22,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
     // The screen stays in the stack, so that the user can go back and correct the address.
     form.reset({ email });
     if (navigation.isFocused()) {
-      navigation.navigate('ResetPassword', { email });
+      navigation.navigate(ROUTES.RESET_PASSWORD, { email });
     }
   }
 

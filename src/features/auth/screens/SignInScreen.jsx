@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Button,
   Column,
@@ -51,7 +52,9 @@ export function SignInScreen({ navigation }) {
           variant="text"
           size="compact"
           label={t('signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          onPress={() =>
+            navigation.navigate(ROUTES.FORGOT_PASSWORD, { email: form.getValues('email') })
+          }
           style={styles.forgotPassword}
         />
         <ErrorNotice message={errorMessage} />
@@ -64,7 +67,7 @@ export function SignInScreen({ navigation }) {
             variant="text"
             size="compact"
             label={t('register.title')}
-            onPress={() => navigation.navigate('Register')}
+            onPress={() => navigation.navigate(ROUTES.REGISTER)}
             style={styles.inlineButton}
           />
         </Row>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
@@ -14,7 +15,7 @@ export function CampaignFooter({ campaign }) {
   const isOffline = useIsOffline();
   const { sendAction, unscheduleAction, retryAction } = useStateActions(campaign);
   const { id, state } = campaign;
-  const editCampaign = () => navigation.navigate('CampaignForm', { id });
+  const editCampaign = () => navigation.navigate(ROUTES.CAMPAIGN_FORM, { id });
 
   if (state === 'draft' && listSendErrors(campaign).length > 0) {
     return <Button label={t('plan.continueEditing')} onPress={editCampaign} />;

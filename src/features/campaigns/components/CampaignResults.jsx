@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   ListGroup,
@@ -21,7 +22,7 @@ export function CampaignResults({ campaign }) {
   const navigation = useNavigation();
   const { id, state, stats, skippedCount, failedCount } = campaign;
 
-  const openRecipients = (stat) => navigation.navigate('CampaignRecipients', { id, stat });
+  const openRecipients = (stat) => navigation.navigate(ROUTES.CAMPAIGN_RECIPIENTS, { id, stat });
   const getStatProps = (stat) => ({
     ...APPEARANCE_BY_STAT[stat],
     onPress: () => openRecipients(stat),

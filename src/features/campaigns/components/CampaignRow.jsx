@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   Column,
@@ -40,7 +41,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign }) {
   const navigation = useNavigation();
 
   return (
-    <Card onPress={() => navigation.navigate('CampaignDetail', { id: campaign.id })}>
+    <Card onPress={() => navigation.navigate(ROUTES.CAMPAIGN_DETAIL, { id: campaign.id })}>
       <Column gap="xs">
         <Row>
           <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { ListItem } from '../../../design-system';
 import { describeSubject } from '../campaignPresentation';
 
@@ -14,7 +15,7 @@ export function EmailPreviewItem({ campaign: { subject, body } }) {
       tone="neutral"
       title={t('preview.open')}
       description={describeSubject(subject)}
-      onPress={() => navigation.navigate('CampaignPreview', { subject, body })}
+      onPress={() => navigation.navigate(ROUTES.CAMPAIGN_PREVIEW, { subject, body })}
     />
   );
 }

@@ -3,6 +3,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   layoutStyles,
@@ -54,7 +55,7 @@ function RecentCampaignItem({ campaign: { id, name, state, startedAt, openRate }
         date: formatDate(startedAt),
         rate: formatRate(openRate ?? 0),
       })}
-      onPress={() => navigation.navigate('CampaignDetail', { id })}
+      onPress={() => navigation.navigate(ROUTES.CAMPAIGN_DETAIL, { id })}
     />
   );
 }
@@ -72,7 +73,10 @@ function CampaignLinks({ dashboard: { scheduledCount, draftCount, recentCampaign
     <>
       <SectionTitle
         title={t('title')}
-        action={{ label: t('dashboard.allCampaigns'), onPress: () => navigation.push('Campaigns') }}
+        action={{
+          label: t('dashboard.allCampaigns'),
+          onPress: () => navigation.push(ROUTES.CAMPAIGNS),
+        }}
       />
       <ListGroup>
         {unsentCounts.map(({ state, count }) => (
@@ -80,7 +84,7 @@ function CampaignLinks({ dashboard: { scheduledCount, draftCount, recentCampaign
             key={state}
             {...APPEARANCE_BY_STATE[state]}
             title={t(`dashboard.${state}`, { count })}
-            onPress={() => navigation.push('Campaigns', { filters: { state } })}
+            onPress={() => navigation.push(ROUTES.CAMPAIGNS, { filters: { state } })}
           />
         ))}
         {recentCampaigns.map((campaign) => (
@@ -91,7 +95,7 @@ function CampaignLinks({ dashboard: { scheduledCount, draftCount, recentCampaign
             icon={Megaphone}
             title={t(canEdit ? 'add' : 'empty.all.title')}
             description={t('empty.all.message')}
-            onPress={canEdit ? () => navigation.navigate('CampaignForm') : undefined}
+            onPress={canEdit ? () => navigation.navigate(ROUTES.CAMPAIGN_FORM) : undefined}
           />
         )}
       </ListGroup>
@@ -107,7 +111,7 @@ export function MarketingTab() {
   const buildLinkHandler = (screenName, params) =>
     canRead ? () => navigation.push(screenName, params) : undefined;
   // The report's default period is the dashboard's, so its rows are the campaigns in the totals.
-  const openReport = buildLinkHandler('Report', { name: 'campaign-performance' });
+  const openReport = buildLinkHandler(ROUTES.REPORT, { name: 'campaign-performance' });
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
@@ -120,7 +124,7 @@ export function MarketingTab() {
             )}
             <LandingPagesCard
               totals={dashboard.landingPages}
-              onPress={buildLinkHandler('LandingPages', { tabKey: 'published' })}
+              onPress={buildLinkHandler(ROUTES.LANDING_PAGES, { tabKey: 'published' })}
             />
             {canRead && <CampaignLinks dashboard={dashboard} />}
           </>

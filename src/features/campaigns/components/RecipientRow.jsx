@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { Avatar, Card, Column, Row, Typography } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { getLeadName } from '../../leads/leadPresentation';
 import { getRecipientEventTime } from '../campaignPresentation';
 
@@ -12,10 +13,10 @@ export function RecipientRow({ recipient, stat }) {
   const { leadId, email, lastError } = recipient;
   const name = getLeadName(recipient) || email;
   const eventTime = getRecipientEventTime(recipient, stat);
-  const openLead = () => navigation.navigate('LeadDetail', { id: leadId });
+  const openLead = () => navigation.navigate(ROUTES.LEAD_DETAIL, { id: leadId });
 
   return (
-    <Card onPress={leadId && canOpenScreen('LeadDetail') ? openLead : undefined}>
+    <Card onPress={leadId && canOpenScreen(ROUTES.LEAD_DETAIL) ? openLead : undefined}>
       <Row gap="md">
         <Avatar name={name} />
         <Column fill>

@@ -3,6 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   Column,
   RecordFallbackScreen,
@@ -16,8 +18,6 @@ import {
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useRecord } from '../../../sync/useRecord';
 import { formatTimeAgo, toCalendarDate } from '../../../utils/dates';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { describeDelivery } from '../campaignPresentation';
 import { CampaignFooter, STATES_WITH_FOOTER } from '../components/CampaignFooter';
 import { CampaignPlan } from '../components/CampaignPlan';

@@ -3,6 +3,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   EmptyState,
   FormScreen,
@@ -14,7 +16,6 @@ import {
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import {
   campaignResolver,
   getCampaignFormValues,
@@ -40,7 +41,7 @@ function CampaignEditor({ campaign }) {
     record: campaign,
     localValues: NEW_CAMPAIGN_LOCAL_VALUES,
   });
-  const closeEditor = useCloseEditor('CampaignDetail', recordId);
+  const closeEditor = useCloseEditor(ROUTES.CAMPAIGN_DETAIL, recordId);
 
   async function saveCampaign(values) {
     await saveDraft(values);
@@ -68,7 +69,7 @@ function CampaignEditor({ campaign }) {
 
   function openPreview() {
     const { subject, body } = form.getValues();
-    navigation.navigate('CampaignPreview', { subject, body });
+    navigation.navigate(ROUTES.CAMPAIGN_PREVIEW, { subject, body });
   }
 
   return (
@@ -105,7 +106,7 @@ export function CampaignFormScreen({ navigation, route }) {
           message={t('errors:CAMPAIGN_NOT_EDITABLE')}
           secondaryAction={{
             label: t('editor.openCampaign'),
-            onPress: () => navigation.replace('CampaignDetail', { id }),
+            onPress: () => navigation.replace(ROUTES.CAMPAIGN_DETAIL, { id }),
           }}
         />
       </Screen>

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
   FloatingButton,
@@ -27,7 +28,7 @@ function useListMenu(state) {
     icon: MailX,
     label: t('suppressions.title'),
     description: t('suppressions.subtitle'),
-    onPress: () => navigation.navigate('Suppressions'),
+    onPress: () => navigation.navigate(ROUTES.SUPPRESSIONS),
   };
 
   return useMenuAction(t('title'), [suppressionsAction, exportAction]);
@@ -42,7 +43,7 @@ export function CampaignsScreen({ navigation, route }) {
   const list = useCampaignList(state);
   const menuAction = useListMenu(state);
 
-  const addCampaign = () => navigation.navigate('CampaignForm');
+  const addCampaign = () => navigation.navigate(ROUTES.CAMPAIGN_FORM);
 
   const emptyState = (
     <EmptyState

@@ -4,6 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   ListGroup,
   ListItem,
@@ -13,8 +16,6 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { CopyableText } from '../components/CopyableText';
 import { SourceItem } from '../components/SourceItem';
 import { buildFormSnippet } from '../formSnippet';
@@ -75,20 +76,22 @@ export function CaptureSourceDetailScreen({ navigation, route }) {
           <ListItem
             icon={Users}
             title={t('viewLeads')}
-            onPress={() => navigation.push('Leads', { filters: { sourceRef: id, sort: 'newest' } })}
+            onPress={() =>
+              navigation.push(ROUTES.LEADS, { filters: { sourceRef: id, sort: 'newest' } })
+            }
           />
           {kind === 'landing_page' && (
             <ListItem
               icon={Pencil}
               title={t('landingPage.edit')}
-              onPress={() => navigation.navigate('LandingPageForm', { id })}
+              onPress={() => navigation.navigate(ROUTES.LANDING_PAGE_FORM, { id })}
             />
           )}
           {kind === 'social' && (
             <ListItem
               icon={Plug}
               title={t('social.manage')}
-              onPress={() => navigation.navigate('SocialConnections')}
+              onPress={() => navigation.navigate(ROUTES.SOCIAL_CONNECTIONS)}
             />
           )}
         </ListGroup>

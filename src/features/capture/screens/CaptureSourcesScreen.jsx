@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   ListFallback,
   ListGroup,
@@ -57,7 +58,7 @@ export function CaptureSourcesScreen({ navigation }) {
 
   const sectionProps = {
     sources: list.records,
-    onOpen: ({ id }) => navigation.navigate('CaptureSourceDetail', { id }),
+    onOpen: ({ id }) => navigation.navigate(ROUTES.CAPTURE_SOURCE_DETAIL, { id }),
   };
 
   return (
@@ -77,12 +78,12 @@ export function CaptureSourcesScreen({ navigation }) {
         <SourceSection
           {...sectionProps}
           kind="landing_page"
-          onAdd={() => navigation.navigate('LandingPageForm')}
+          onAdd={() => navigation.navigate(ROUTES.LANDING_PAGE_FORM)}
         />
         <SourceSection
           {...sectionProps}
           kind="social"
-          onAdd={() => navigation.navigate('SocialConnections')}
+          onAdd={() => navigation.navigate(ROUTES.SOCIAL_CONNECTIONS)}
         />
       </ScrollContent>
     </Screen>

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { usePhoneCall } from '../../../core/timeline/usePhoneCall';
 import { Avatar, IconButton, ListGroup, ListItem, SyncMarker } from '../../../design-system';
 import { insertBreakOpportunities } from '../../../utils/lineBreaks';
-import { usePhoneCall } from '../../activities/usePhoneCall';
 
 export const ContactRow = memo(function ContactRow({ contact }) {
   const { t } = useTranslation('contacts');
@@ -31,7 +32,7 @@ export const ContactRow = memo(function ContactRow({ contact }) {
             />
           )
         }
-        onPress={() => navigation.navigate('ContactDetail', { id })}
+        onPress={() => navigation.navigate(ROUTES.CONTACT_DETAIL, { id })}
       />
     </ListGroup>
   );

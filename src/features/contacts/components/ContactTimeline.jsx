@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
+import { compareLatestFirst, useActivityList } from '../../../core/timeline/hooks';
+import { TimelineList } from '../../../core/timeline/TimelineList';
 import { useCachedRecords } from '../../../sync/useRecordList';
-import { TimelineList } from '../../activities/components/TimelineList';
-import { compareLatestFirst, useActivityList } from '../../activities/hooks';
 import { buildCreationActivities, collectParentIds } from '../contactTimeline';
 
 /** One timeline for a contact and its leads, opportunities and tickets. */

@@ -4,11 +4,12 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
 import { Button, ListGroup, ListItem, Notice, Typography } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import { APPEARANCE_BY_CLOSED_STATUS } from '../../opportunities/opportunityPresentation';
 
 const MAX_OPPORTUNITY_ROW_COUNT = 3;
@@ -68,7 +69,7 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
             <OpportunityRow
               key={opportunity.id}
               opportunity={opportunity}
-              onPress={() => navigation.navigate('OpportunityDetail', { id: opportunity.id })}
+              onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id: opportunity.id })}
             />
           ))}
           {opportunities.length > MAX_OPPORTUNITY_ROW_COUNT && (
@@ -76,7 +77,7 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
               variant="text"
               size="compact"
               label={t('related.allDeals')}
-              onPress={() => navigation.navigate('Opportunities', { filters: { contactId } })}
+              onPress={() => navigation.navigate(ROUTES.OPPORTUNITIES, { filters: { contactId } })}
             />
           )}
         </ListGroup>
@@ -94,7 +95,7 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
             <TicketRow
               key={ticket.id}
               ticket={ticket}
-              onPress={() => navigation.navigate('TicketDetail', { id: ticket.id })}
+              onPress={() => navigation.navigate(ROUTES.TICKET_DETAIL, { id: ticket.id })}
             />
           ))}
           {summary.tickets.map((ticket) => (

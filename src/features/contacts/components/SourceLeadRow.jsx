@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { DetailRow } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 
@@ -15,7 +16,7 @@ export function SourceLeadRow({ leadId }) {
       value={[t('leads:lead'), lead && t(`leads:sources.${lead.source}`)]
         .filter(Boolean)
         .join(' · ')}
-      onPress={lead && (() => navigation.navigate('LeadDetail', { id: leadId }))}
+      onPress={lead && (() => navigation.navigate(ROUTES.LEAD_DETAIL, { id: leadId }))}
     />
   );
 }

@@ -1,4 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { QuickActions } from '../../../core/recordDetail/QuickActions';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
+import { usePhoneCall } from '../../../core/timeline/usePhoneCall';
 import {
   Avatar,
   Button,
@@ -14,9 +18,6 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { formatDate } from '../../../utils/dates';
-import { QuickActions } from '../../activities/components/QuickActions';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
-import { usePhoneCall } from '../../activities/usePhoneCall';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { ContactTimeline } from '../components/ContactTimeline';
@@ -71,7 +72,7 @@ function ContactDetail({ contact, onRefresh }) {
     <Screen actions={headerActions} footer={mainAction && <Button {...mainAction} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <ContactIdentity contact={contact} />
-        <RejectionNotice recordId={id} detailScreen="ContactDetail" />
+        <RejectionNotice recordId={id} detailScreen={ROUTES.CONTACT_DETAIL} />
         <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
         <RelatedRecords contactId={id} {...related} />
         <RecordTabs

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
@@ -19,7 +20,7 @@ function ContactEditor({ contact }) {
       await updateRecord('contacts', contact, values);
       navigation.goBack();
     } else {
-      navigation.replace('ContactDetail', { id: await createRecord('contacts', values) });
+      navigation.replace(ROUTES.CONTACT_DETAIL, { id: await createRecord('contacts', values) });
     }
     showSuccess(t('editor.saved'));
   }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
   FloatingButton,
@@ -27,12 +28,12 @@ export function ContactsScreen({ navigation }) {
   const addAction = usePermission('contacts.edit') && {
     icon: Plus,
     label: t('add'),
-    onPress: () => navigation.navigate('ContactForm'),
+    onPress: () => navigation.navigate(ROUTES.CONTACT_FORM),
   };
   const importAction = usePermission('records.import') && {
     icon: Upload,
     label: t('import'),
-    onPress: () => navigation.navigate('Import', { entity: 'contacts' }),
+    onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'contacts' }),
   };
   const exportAction = useExportAction('contacts', { q: searchText || undefined });
   const menuAction = useMenuAction(t('title'), [importAction, exportAction]);

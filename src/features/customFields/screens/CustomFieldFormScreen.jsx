@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getEnumValues } from '../../../api/validation';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   DetailRow,
   FormScreen,
@@ -14,7 +15,6 @@ import {
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { customFieldResolver, getCustomFieldFormValues } from '../customFieldForm';
 import { useCustomFieldEdits, useCustomFields } from '../hooks';
 

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getEnumValues } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import {
   Button,
   EmptyState,
@@ -34,7 +35,7 @@ function EntityFields({ entity, hasFields, addAction }) {
       {hasFields ? (
         <CustomFieldList
           entity={entity}
-          onOpen={({ id }) => navigation.navigate('CustomFieldForm', { id })}
+          onOpen={({ id }) => navigation.navigate(ROUTES.CUSTOM_FIELD_FORM, { id })}
         />
       ) : (
         <EmptyState
@@ -55,7 +56,7 @@ export function CustomFieldsScreen({ navigation }) {
   const addAction = {
     icon: Plus,
     label: t('add'),
-    onPress: () => navigation.navigate('CustomFieldForm', { entity }),
+    onPress: () => navigation.navigate(ROUTES.CUSTOM_FIELD_FORM, { entity }),
   };
 
   return (

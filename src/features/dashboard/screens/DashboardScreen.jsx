@@ -3,8 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useFeatureEntries } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { Screen, TabPager } from '../../../design-system';
-import { useFeatureEntries } from '../../featureRegistry';
 import { useUnreadNotificationCount } from '../../notifications/hooks';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { useGreeting } from '../hooks';
@@ -29,12 +30,12 @@ export function DashboardScreen({ navigation }) {
   }));
 
   const actions = [
-    { icon: Search, label: t('actions.search'), onPress: () => navigation.navigate('Search') },
+    { icon: Search, label: t('actions.search'), onPress: () => navigation.navigate(ROUTES.SEARCH) },
     {
       icon: Bell,
       label: t('notifications', { count: unreadCount }),
       badgeCount: unreadCount,
-      onPress: () => navigation.navigate('Notifications'),
+      onPress: () => navigation.navigate(ROUTES.NOTIFICATIONS),
     },
   ];
 

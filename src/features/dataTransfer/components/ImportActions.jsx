@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row, useAction, useDialogs } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
@@ -8,9 +9,9 @@ import { hasImportedRecords } from '../importStates';
 
 function getListRoute({ id, entity }) {
   const routeByEntity = {
-    leads: { name: 'Leads', params: { filters: { source: 'import', sourceRef: id } } },
-    contacts: { name: 'Contacts' },
-    opportunities: { name: 'Opportunities', params: { filters: { sort: 'newest' } } },
+    leads: { name: ROUTES.LEADS, params: { filters: { source: 'import', sourceRef: id } } },
+    contacts: { name: ROUTES.CONTACTS },
+    opportunities: { name: ROUTES.OPPORTUNITIES, params: { filters: { sort: 'newest' } } },
   };
   return routeByEntity[entity];
 }

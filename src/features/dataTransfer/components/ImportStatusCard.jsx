@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import {
   Card,
   Column,
@@ -11,7 +12,6 @@ import {
 } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { useMember } from '../../members/hooks';
 import { APPEARANCE_BY_STATE, getImportProgress, isImportActive } from '../importStates';
 
 const IMPORT_COUNT_COLORS = {

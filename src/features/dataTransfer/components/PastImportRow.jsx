@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { ListItem, Pill } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { APPEARANCE_BY_STATE } from '../importStates';
@@ -21,7 +22,7 @@ export function PastImportRow({
       trailing={
         <Pill tone={APPEARANCE_BY_STATE[state].tone} label={t(`importStates.${state}.label`)} />
       }
-      onPress={() => navigation.navigate('ImportDetail', { id })}
+      onPress={() => navigation.navigate(ROUTES.IMPORT_DETAIL, { id })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { buildOptionalTextRule } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import {
   FormScreen,
   Notice,
@@ -49,7 +50,7 @@ function MappingForm({ firstDraft, file }) {
     }
 
     await startImport(buildImportOptions(draft, values));
-    navigation.replace('ImportDetail', { id });
+    navigation.replace(ROUTES.IMPORT_DETAIL, { id });
   }
 
   return (

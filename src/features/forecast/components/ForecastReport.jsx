@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { EmptyState, ListGroup, ListItem, SectionTitle, Typography } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
@@ -69,7 +70,7 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
   const repFigures = listRepFigures(forecast, month);
 
   function openDeals(title, extraFilters) {
-    navigation.navigate('Opportunities', {
+    navigation.navigate(ROUTES.OPPORTUNITIES, {
       title,
       filters: { ...filters, status: FORECAST_STATUSES, ...extraFilters },
     });
@@ -92,7 +93,7 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
         action={{
           icon: Plus,
           label: t('opportunities:add'),
-          onPress: () => navigation.navigate('OpportunityForm'),
+          onPress: () => navigation.navigate(ROUTES.OPPORTUNITY_FORM),
         }}
       />
     );

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { useOwnerFilterOptions } from '../../../core/members/hooks';
 import {
   ChipRow,
   Column,
@@ -16,7 +17,6 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { getTodayInTimeZone } from '../../../utils/dates';
-import { useOwnerFilterOptions } from '../../members/hooks';
 import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
 import { UnsentChangesNotice } from '../../opportunities/components/UnsentChangesNotice';
 import { ForecastReport } from '../components/ForecastReport';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
+import { FeaturesContext } from '../../../core/featureRegistry';
 import { useDialogs, useFeedback } from '../../../design-system';
-import { FeaturesContext } from '../../featureRegistry';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 

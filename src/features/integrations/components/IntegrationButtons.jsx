@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import { Button, Row } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useIntegrationActions } from '../hooks';
@@ -26,7 +27,7 @@ export function IntegrationButtons({ integration, onManage }) {
         <Button
           {...getButtonProps('reconnect')}
           disabled={isOffline}
-          onPress={() => navigation.navigate('ConnectIntegration', { provider })}
+          onPress={() => navigation.navigate(ROUTES.CONNECT_INTEGRATION, { provider })}
         />
       )}
       {canSync(integration) && (

@@ -5,6 +5,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Toggle } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useIntegrationActions } from '../hooks';
@@ -41,14 +42,14 @@ export function IntegrationSettings({ integration }) {
           icon={Shuffle}
           title={t('stageMapping.title')}
           description={t('stageMapping.suggestedCount', { count: suggestedCount })}
-          onPress={() => navigation.navigate('StageMapping', { id })}
+          onPress={() => navigation.navigate(ROUTES.STAGE_MAPPING, { id })}
         />
         <ListItem
           icon={ListX}
           tone={counts.skipped > 0 ? 'warning' : 'primary'}
           title={t('skipped.title')}
           description={t('skipped.count', { count: counts.skipped })}
-          onPress={() => navigation.navigate('SkippedRecords', { id, provider })}
+          onPress={() => navigation.navigate(ROUTES.SKIPPED_RECORDS, { id, provider })}
         />
       </ListGroup>
       <ListGroup>
@@ -59,7 +60,7 @@ export function IntegrationSettings({ integration }) {
             title={t('buttons.reconnect')}
             description={t('reconnectHint')}
             disabled={isOffline}
-            onPress={() => navigation.navigate('ConnectIntegration', { provider })}
+            onPress={() => navigation.navigate(ROUTES.CONNECT_INTEGRATION, { provider })}
           />
         )}
         <ListItem

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, Card, Typography } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import {
@@ -35,7 +36,7 @@ function UnconnectedProviderCard({ provider, integration, setup }) {
           variant="tonal"
           label={t('connect.title', { vendor })}
           disabled={isOffline}
-          onPress={() => navigation.navigate('ConnectIntegration', { provider })}
+          onPress={() => navigation.navigate(ROUTES.CONNECT_INTEGRATION, { provider })}
         />
       )}
     </Card>
@@ -59,7 +60,7 @@ export function ProviderCard({ provider, integration, setup }) {
       )}
       <IntegrationButtons
         integration={integration}
-        onManage={() => navigation.navigate('IntegrationDetail', { id: integration.id })}
+        onManage={() => navigation.navigate(ROUTES.INTEGRATION_DETAIL, { id: integration.id })}
       />
     </Card>
   );

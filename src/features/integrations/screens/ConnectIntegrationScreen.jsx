@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { buildRequiredTextRule } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   EmptyState,
@@ -68,7 +69,7 @@ function ConnectionForm({ title, provider, authMethods, isReconnection }) {
       showSuccess(t('connect.done', { vendor }));
     }
     if (navigation.isFocused()) {
-      navigation.popTo('Integrations');
+      navigation.popTo(ROUTES.INTEGRATIONS);
     }
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useFeatureEntries } from '../../../core/featureRegistry';
 import {
   Card,
   Column,
@@ -12,7 +13,6 @@ import {
   Screen,
   Typography,
 } from '../../../design-system';
-import { useFeatureEntries } from '../../featureRegistry';
 import { useSkippedRecordList } from '../hooks';
 import { describeSkipReason, getProviderName } from '../integrationPresentation';
 

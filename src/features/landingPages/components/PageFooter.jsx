@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
@@ -15,7 +16,7 @@ export function PageFooter({ page }) {
 
   const editAction = {
     label: t('detail.edit'),
-    onPress: () => navigation.navigate('LandingPageForm', { id: page.id }),
+    onPress: () => navigation.navigate(ROUTES.LANDING_PAGE_FORM, { id: page.id }),
   };
   const [publishPage, isPublishing] = useAction(async () => {
     await sendRecordRequest(page.id, publishLandingPage);

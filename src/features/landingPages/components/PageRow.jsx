@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import * as ROUTES from '../../../core/routes';
 import { Card, Column, Divider, Row, SyncMarker, Typography } from '../../../design-system';
 import { VisitFigures } from '../../campaigns/components/VisitFigures';
 import { PageStatePill } from './PageStatePill';
@@ -8,7 +9,7 @@ export const PageRow = memo(function PageRow({ page }) {
   const navigation = useNavigation();
 
   return (
-    <Card onPress={() => navigation.navigate('LandingPageDetail', { id: page.id })}>
+    <Card onPress={() => navigation.navigate(ROUTES.LANDING_PAGE_DETAIL, { id: page.id })}>
       <Row align="flex-start">
         <Column fill gap="xxs">
           <Typography variant="bodyStrong" numberOfLines={2}>

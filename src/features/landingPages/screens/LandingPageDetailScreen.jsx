@@ -4,6 +4,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   Card,
   ListGroup,
@@ -18,8 +21,6 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { VisitFigures } from '../../campaigns/components/VisitFigures';
 import { PageAddressCard } from '../components/PageAddressCard';
 import { PageFooter } from '../components/PageFooter';
@@ -53,7 +54,7 @@ function PageDetail({ page, onRefresh }) {
   const openPreview = useOpenPreview();
   const hasResults = page.published || page.views > 0 || page.submissions > 0;
   const openLeads = () =>
-    navigation.push('Leads', { filters: { sourceRef: page.id, sort: 'newest' } });
+    navigation.push(ROUTES.LEADS, { filters: { sourceRef: page.id, sort: 'newest' } });
 
   return (
     <Screen

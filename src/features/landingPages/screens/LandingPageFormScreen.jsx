@@ -2,6 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Globe from 'lucide-react-native/icons/globe';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
   Notice,
@@ -13,7 +15,6 @@ import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { publishLandingPage } from '../api';
 import { PageInputs } from '../components/PageInputs';
 import { useOpenPreview, useSlugCheck } from '../hooks';
@@ -34,7 +35,7 @@ function PageEditor({ page }) {
   });
   const assertSlugAvailable = useSlugCheck(recordId);
   const sendRecordRequest = useRecordRequest('landing-pages');
-  const closeEditor = useCloseEditor('LandingPageDetail', recordId);
+  const closeEditor = useCloseEditor(ROUTES.LANDING_PAGE_DETAIL, recordId);
 
   async function savePage(values) {
     assertSlugAvailable(values.slug);

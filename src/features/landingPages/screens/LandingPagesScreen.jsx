@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { EmptyState, FloatingButton, RecordList, Screen, TopTabs } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
@@ -29,7 +30,7 @@ export function LandingPagesScreen({ navigation, route }) {
   const addAction = {
     label: t('add'),
     icon: Plus,
-    onPress: () => navigation.navigate('LandingPageForm'),
+    onPress: () => navigation.navigate(ROUTES.LANDING_PAGE_FORM),
   };
 
   return (

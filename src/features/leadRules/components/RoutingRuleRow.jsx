@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   radii,
@@ -11,7 +13,6 @@ import {
 } from '../../../design-system';
 import { useCustomFields } from '../../customFields/hooks';
 import { describeRoutingCondition } from '../../leads/ruleConditions';
-import { SALES_ROLES, useMemberOptions } from '../../members/hooks';
 import { describeRoutingAction, findRoutingWarning } from '../routingRules';
 import { RuleSentence } from './RuleSentence';
 
@@ -27,7 +28,7 @@ export function RoutingRuleRow({ rules, index, onMove }) {
   return (
     <Card style={styles.card}>
       <Touchable
-        onPress={() => navigation.navigate('RoutingRuleForm', { id: rule.id })}
+        onPress={() => navigation.navigate(ROUTES.ROUTING_RULE_FORM, { id: rule.id })}
         style={styles.content}
       >
         <RuleSentence

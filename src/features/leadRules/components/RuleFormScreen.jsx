@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import { Card, FormScreen, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { RuleSentence } from './RuleSentence';
 
 /**

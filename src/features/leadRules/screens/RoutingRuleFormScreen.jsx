@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
 import {
   MultiSelectField,
   RecordFallbackScreen,
@@ -10,7 +11,6 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { getNextOrder } from '../../../utils/ordering';
 import { useCustomFields } from '../../customFields/hooks';
 import { describeRoutingCondition, describeRuleField } from '../../leads/ruleConditions';
-import { SALES_ROLES, useMemberOptions } from '../../members/hooks';
 import { RuleFormScreen } from '../components/RuleFormScreen';
 import { RuleValueField } from '../components/RuleValueField';
 import { useRoutingRuleList } from '../hooks';

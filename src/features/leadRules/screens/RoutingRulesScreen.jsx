@@ -1,4 +1,5 @@
 import Route from 'lucide-react-native/icons/route';
+import * as ROUTES from '../../../core/routes';
 import { useRecordReordering } from '../../../sync/useRecordReordering';
 import { RoutingRuleRow } from '../components/RoutingRuleRow';
 import { RuleListScreen } from '../components/RuleListScreen';
@@ -13,7 +14,7 @@ export function RoutingRulesScreen() {
       kind="routing"
       icon={Route}
       list={list}
-      formScreen="RoutingRuleForm"
+      formScreen={ROUTES.ROUTING_RULE_FORM}
       renderItem={({ index }) => (
         <RoutingRuleRow rules={list.records} index={index} onMove={moveRule} />
       )}

@@ -1,4 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
+import * as ROUTES from '../../../core/routes';
 import { Card, SyncMarker } from '../../../design-system';
 import { useCustomFields } from '../../customFields/hooks';
 import { describeScoringCondition, formatPoints, getPointsTone } from '../../leads/ruleConditions';
@@ -13,7 +14,7 @@ export function ScoringRulesScreen({ navigation }) {
 
   function renderRule({ item: rule }) {
     return (
-      <Card gap="sm" onPress={() => navigation.navigate('ScoringRuleForm', { id: rule.id })}>
+      <Card gap="sm" onPress={() => navigation.navigate(ROUTES.SCORING_RULE_FORM, { id: rule.id })}>
         <RuleSentence
           badge={{ text: formatPoints(rule.points), tone: getPointsTone(rule.points) }}
           condition={describeScoringCondition(rule, customFields)}
@@ -29,7 +30,7 @@ export function ScoringRulesScreen({ navigation }) {
       kind="scoring"
       icon={Gauge}
       list={list}
-      formScreen="ScoringRuleForm"
+      formScreen={ROUTES.SCORING_RULE_FORM}
       renderItem={renderRule}
     />
   );

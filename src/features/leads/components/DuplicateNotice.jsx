@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requiredEmailRule } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import { Notice } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { hasDuplicateEmail } from '../../../utils/emails';
@@ -30,7 +31,7 @@ function DuplicateLookup({ email, leadId }) {
       message={t('duplicate.message', { name: getLeadName(duplicate) })}
       action={{
         label: t('duplicate.open'),
-        onPress: () => navigation.push('LeadDetail', { id: duplicate.id }),
+        onPress: () => navigation.push(ROUTES.LEAD_DETAIL, { id: duplicate.id }),
       }}
     />
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import { Column, DetailRow, ListGroup, Pill } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
-import { useMember } from '../../members/hooks';
 
 export function LeadFieldRows({ lead, leadActions: { canAssign, assignLeads } }) {
   const { t } = useTranslation('leads');

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
+import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
 import {
   Chip,
   ChipRow,
@@ -15,7 +16,6 @@ import {
   SearchField,
   useDialogs,
 } from '../../../design-system';
-import { SALES_ROLES, useMemberOptions } from '../../members/hooks';
 import { useLeadTagLookup } from '../hooks';
 import { NO_OWNER } from '../leadFilters';
 import { listLeadSourceOptions, listLeadStatusOptions } from '../leadPresentation';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row, useAction, useDialogs } from '../../../design-system';
 
 /** The main actions of a lead that is not converted. */
@@ -22,7 +23,7 @@ export function LeadFooter({ lead, leadActions: { advanceLead, disqualifyLead, r
 
   const [startConversion] = useAction(async () => {
     if (lead.status === 'qualified' || (await offerQualification())) {
-      navigation.navigate('ConvertLead', { id: lead.id });
+      navigation.navigate(ROUTES.CONVERT_LEAD, { id: lead.id });
     }
   });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import { Avatar, Column, Row, SyncMarker, Typography, ValueText } from '../../../design-system';
 import { abbreviateName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import { getLeadName, getLeadSubtitle } from '../leadPresentation';
 
 const MAX_TITLE_LENGTH = 30;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { useOwnerOptions } from '../../../core/members/hooks';
 import { SelectField, TagField, TextField } from '../../../design-system';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
-import { useOwnerOptions } from '../../members/hooks';
 import { useLeadTagLookup } from '../hooks';
 import { listLeadSourceOptions } from '../leadPresentation';
 import { DuplicateNotice } from './DuplicateNotice';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useLeadOpportunities } from '../hooks';
@@ -25,7 +26,7 @@ export function LeadOpportunities({ leadId }) {
           tone={status === 'lost' ? 'neutral' : 'success'}
           title={title}
           description={`${t(`detail.deals.${status}`)} · ${formatMoney(amount, workspace.currency)}`}
-          onPress={() => navigation.navigate('OpportunityDetail', { id })}
+          onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id })}
         />
       ))}
     </ListGroup>

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../../core/members/hooks';
 import {
   Avatar,
   Card,
@@ -20,7 +21,6 @@ import {
   useTheme,
 } from '../../../design-system';
 import { abbreviateName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import {
   getLeadName,
   getLeadSubtitle,

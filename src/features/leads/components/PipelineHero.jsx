@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { HeroPanel } from '../../../design-system';
 import { formatMonth, toCalendarDate, toDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { useCanOpenScreen } from '../../featureRegistry';
 
 function buildForecastFilters(month) {
   return {
@@ -20,10 +21,10 @@ export function PipelineHero({ openPipeline, forecast }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { currency } = useProfile().workspace;
-  const canOpenList = useCanOpenScreen()('Opportunities');
+  const canOpenList = useCanOpenScreen()(ROUTES.OPPORTUNITIES);
 
   const buildListOpener = (filters) =>
-    canOpenList ? () => navigation.navigate('Opportunities', { filters }) : undefined;
+    canOpenList ? () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }) : undefined;
 
   return (
     <HeroPanel

@@ -3,6 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { ListItem, QueryContent, ScrollContent, spacing } from '../../../design-system';
 import { formatDuration, toDate } from '../../../utils/dates';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
@@ -35,7 +36,7 @@ export function SalesTab() {
   const queue = query.data?.unassignedQueue;
 
   // A pushed list leads back here, and leaves the filters of the Leads tab as they are.
-  const openLeads = (filters) => navigation.push('Leads', { filters });
+  const openLeads = (filters) => navigation.push(ROUTES.LEADS, { filters });
 
   return (
     <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   Column,
@@ -13,7 +15,6 @@ import {
 } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useCustomFields } from '../../customFields/hooks';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { describeScoringCondition, formatPoints, getPointsTone } from '../ruleConditions';
 import { ScoreRing } from './ScoreRing';
 
@@ -52,13 +53,13 @@ export const ScoreCard = memo(function ScoreCard({ score, scoreBreakdown }) {
             {matchSummary}
           </Typography>
         </Column>
-        {canOpenScreen('ScoringRules') && (
+        {canOpenScreen(ROUTES.SCORING_RULES) && (
           <IconButton
             icon={SlidersHorizontal}
             iconSize={18}
             color="textTertiary"
             label={t('score.editRules')}
-            onPress={() => navigation.navigate('ScoringRules')}
+            onPress={() => navigation.navigate(ROUTES.SCORING_RULES)}
           />
         )}
       </Row>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   DateField,
@@ -57,7 +58,7 @@ function ConversionEditor({ lead }) {
     });
     await submitCommand('lead-conversions', payload, { effects, record: lead });
     showSuccess(t('convert.done'));
-    navigation.replace('OpportunityDetail', { id: payload.opportunityId });
+    navigation.replace(ROUTES.OPPORTUNITY_DETAIL, { id: payload.opportunityId });
   }
 
   return (

@@ -1,10 +1,11 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
+import { QuickActions } from '../../../core/recordDetail/QuickActions';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
+import { Timeline } from '../../../core/timeline/Timeline';
 import { Notice, RecordFallbackScreen, Screen, ScrollContent } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { QuickActions } from '../../activities/components/QuickActions';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
-import { Timeline } from '../../activities/components/Timeline';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { LeadFieldRows } from '../components/LeadFieldRows';
 import { LeadFooter } from '../components/LeadFooter';
@@ -30,7 +31,7 @@ function LeadDetail({ lead, onRefresh }) {
     >
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <LeadIdentity lead={lead} />
-        <RejectionNotice recordId={lead.id} detailScreen="LeadDetail" />
+        <RejectionNotice recordId={lead.id} detailScreen={ROUTES.LEAD_DETAIL} />
         {lead.status === 'disqualified' ? (
           <Notice
             tone="neutral"

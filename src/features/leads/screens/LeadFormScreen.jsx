@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
@@ -39,7 +40,7 @@ function LeadEditor({ lead }) {
       await updateLead(lead, values);
       navigation.goBack();
     } else {
-      navigation.replace('LeadDetail', { id: await createLead(values) });
+      navigation.replace(ROUTES.LEAD_DETAIL, { id: await createLead(values) });
     }
     showSuccess(t('editor.saved'));
   }

@@ -3,6 +3,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
   FloatingButton,
@@ -10,7 +12,6 @@ import {
   RecordList,
   Screen,
 } from '../../../design-system';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { LeadFilterBar } from '../components/LeadFilterBar';
 import { LeadRow } from '../components/LeadRow';
 import { SelectionActions } from '../components/SelectionActions';
@@ -45,11 +46,11 @@ function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, cl
       icon={UserPlus}
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('add'), icon: Plus, onPress: () => navigation.navigate('LeadForm') }}
+      action={{ label: t('add'), icon: Plus, onPress: () => navigation.navigate(ROUTES.LEAD_FORM) }}
       secondaryAction={
-        canOpenScreen('CaptureSources') && {
+        canOpenScreen(ROUTES.CAPTURE_SOURCES) && {
           label: t('setUpCapture'),
-          onPress: () => navigation.navigate('CaptureSources'),
+          onPress: () => navigation.navigate(ROUTES.CAPTURE_SOURCES),
         }
       }
     />
@@ -65,7 +66,7 @@ export function LeadsScreen({ navigation, route }) {
   const headerProps = useLeadListHeader(list, filterState, selection);
 
   const openLead = useCallback(
-    (lead) => navigation.navigate('LeadDetail', { id: lead.id }),
+    (lead) => navigation.navigate(ROUTES.LEAD_DETAIL, { id: lead.id }),
     [navigation],
   );
 
@@ -95,7 +96,7 @@ export function LeadsScreen({ navigation, route }) {
         )}
       />
       {hasLeads && !isSelecting && (
-        <FloatingButton label={t('add')} onPress={() => navigation.navigate('LeadForm')} />
+        <FloatingButton label={t('add')} onPress={() => navigation.navigate(ROUTES.LEAD_FORM)} />
       )}
     </Screen>
   );

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { useMemberOptions } from '../../../core/members/hooks';
 import { FormScreen, SelectField } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
-import { useMemberOptions } from '../hooks';
 import { listAssignableRoles } from '../roles';
 import { OpenRecordList } from './OpenRecordList';
 

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { requiredEmailRule } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import { FormScreen, useFeedback } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
@@ -24,7 +25,7 @@ export function InviteMemberScreen({ navigation }) {
     await requestSync();
     showSuccess(t('invite.sent', { email }));
     if (navigation.isFocused()) {
-      navigation.popTo('Members', { tabKey: 'invited' });
+      navigation.popTo(ROUTES.MEMBERS, { tabKey: 'invited' });
     }
   }
 

@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   Button,
   EmptyState,
@@ -58,7 +59,7 @@ export function MembersScreen({ navigation, route }) {
         <Button
           icon={UserPlus}
           label={t('invite.title')}
-          onPress={() => navigation.navigate('InviteMember')}
+          onPress={() => navigation.navigate(ROUTES.INVITE_MEMBER)}
         />
       }
     >

@@ -1,13 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import { EmptyState, QueryContent, Screen, ScrollContent } from '../../../design-system';
 import { useApi } from '../../../sync/syncHooks';
 import { useServerQuery } from '../../../sync/useServerQuery';
 import { countOpenRecords, reassignOpenRecords } from '../api';
 import { ReassignmentForm } from '../components/ReassignmentForm';
 import { ReassignmentProgress } from '../components/ReassignmentProgress';
-import { useMember } from '../hooks';
 
 export function ReassignRecordsScreen({ navigation, route }) {
   const { id } = route.params;

@@ -3,6 +3,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   EmptyState,
@@ -51,7 +52,7 @@ function DuplicatePicker({ entity, survivor }) {
   const { getName } = MERGEABLE_ENTITIES[entity];
 
   function openMergeValues({ id }) {
-    navigation.navigate('MergeValues', { entity, survivorId: survivor.id, duplicateId: id });
+    navigation.navigate(ROUTES.MERGE_VALUES, { entity, survivorId: survivor.id, duplicateId: id });
   }
 
   const emptyState = searchText ? (

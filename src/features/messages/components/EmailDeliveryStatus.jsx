@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { canEditParent } from '../../../core/timeline/activityPermissions';
 import {
   Button,
   Column,
@@ -16,7 +17,6 @@ import {
 } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
-import { canEditParent } from '../../activities/activityPermissions';
 import { retryMessage } from '../api';
 
 // A bounce without a diagnostic text has only a status code, such as "5.1.1".

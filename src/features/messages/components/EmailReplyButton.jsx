@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
+import { canEditParent } from '../../../core/timeline/activityPermissions';
 import { Chip, Row } from '../../../design-system';
-import { canEditParent } from '../../activities/activityPermissions';
 
 /** Opens the composer for a received email. Renders nothing for other activities. */
 export function EmailReplyButton({ activity: { direction, mail, parentType, parentId } }) {
@@ -20,7 +21,7 @@ export function EmailReplyButton({ activity: { direction, mail, parentType, pare
       <Chip
         icon={Reply}
         label={t('reply')}
-        onPress={() => navigation.navigate('ComposeEmail', { parentType, parentId, subject })}
+        onPress={() => navigation.navigate(ROUTES.COMPOSE_EMAIL, { parentType, parentId, subject })}
       />
     </Row>
   );

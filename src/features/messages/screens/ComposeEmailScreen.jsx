@@ -4,6 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   Chip,
   ChipGroup,
@@ -77,7 +78,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
     >
       <RecipientField
         recipient={recipient}
-        formScreen={parent.parentType === 'lead' ? 'LeadForm' : 'ContactForm'}
+        formScreen={parent.parentType === 'lead' ? ROUTES.LEAD_FORM : ROUTES.CONTACT_FORM}
       />
       <TextField
         form={form}

@@ -5,7 +5,7 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { listRolePermissions } from '../../../../server/src/services/core/access/permissions';
 import { getEnumValues } from '../../../api/validation';
 import { FEATURES } from '../../../app/features';
-import { isPermitted } from '../../featureRegistry';
+import { isPermitted } from '../../../core/featureRegistry';
 
 function listPermittedEntries(role, listName) {
   const profile = { permissions: listRolePermissions(role) };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListItem } from '../../../design-system';
 
-/** @param {{ menuItems: import('../../featureRegistry').MenuItem[] }} props */
+/** @param {{ menuItems: import('../../../core/featureRegistry').MenuItem[] }} props */
 export function MenuGroup({ title, tone, menuItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,8 +2,9 @@ import { useNavigationState } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useFeatureEntries } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { Screen, ScrollContent, useTheme } from '../../../design-system';
-import { useFeatureEntries } from '../../featureRegistry';
 import { PersonCard } from '../../members/components/PersonCard';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { MenuGroup } from '../components/MenuGroup';
@@ -37,7 +38,7 @@ export function MoreScreen({ navigation }) {
           caption={user.email}
           memberRole={member.role}
           trailing={<ChevronRight size={18} color={colors.textTertiary} />}
-          onPress={() => navigation.navigate('Profile')}
+          onPress={() => navigation.navigate(ROUTES.PROFILE)}
         />
         {Object.entries(TONE_BY_SECTION).map(([section, tone]) => (
           <MenuGroup

@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { isPermitted } from '../../../core/featureRegistry';
 import {
   ListGroup,
   ListItem,
@@ -12,7 +13,6 @@ import {
 } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
-import { isPermitted } from '../../featureRegistry';
 import { getKindAppearance, listTopicKinds, TOPIC_SECTIONS } from '../notificationKinds';
 import { useAlertPermission, useAlertTopics } from '../settingsHooks';
 

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { EmptyState, RecordList, Screen, useAction, useFeedback } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
@@ -18,7 +19,7 @@ export function NotificationsScreen({ navigation }) {
   const currentTime = useCurrentTime();
 
   const unreadCount = unreadNotifications.length;
-  const openSettings = () => navigation.navigate('NotificationSettings');
+  const openSettings = () => navigation.navigate(ROUTES.NOTIFICATION_SETTINGS);
   const [markAllAsRead] = useAction(async () => {
     await markAsRead(unreadNotifications);
     showSuccess(t('markedAllRead'));

@@ -3,6 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   layoutStyles,
@@ -16,7 +18,6 @@ import {
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import { formatProbability } from '../../stages/stagePresentation';
 import { useCustomerName } from '../hooks';
 import { describeCloseDate } from '../opportunityPresentation';
@@ -55,7 +56,7 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
   return (
     <Card style={styles.card}>
       <Touchable
-        onPress={() => navigation.navigate('OpportunityDetail', { id })}
+        onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id })}
         style={styles.summary}
       >
         <Row gap="md" align="flex-start">

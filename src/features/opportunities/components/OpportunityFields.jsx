@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import { DetailRow, ListGroup, Pill } from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
 import { SourceLeadRow } from '../../contacts/components/SourceLeadRow';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
-import { useMember } from '../../members/hooks';
 
 export function OpportunityFields({ opportunity, contact }) {
   const { t } = useTranslation('opportunities');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { EmptyState, FloatingButton, NoMatchesState, RecordList } from '../../../design-system';
 import { OpportunityCard } from './OpportunityCard';
 
@@ -24,7 +25,7 @@ export function OpportunityList({
   const addAction = {
     label: t('add'),
     icon: Plus,
-    onPress: () => navigation.navigate('OpportunityForm', { stageId }),
+    onPress: () => navigation.navigate(ROUTES.OPPORTUNITY_FORM, { stageId }),
   };
 
   const emptyState =

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
 import {
   Column,
   Divider,
@@ -13,7 +14,6 @@ import {
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import { useStages } from '../../stages/hooks';
 import { formatProbability } from '../../stages/stagePresentation';
 import { useCustomerName } from '../hooks';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { TimelineList } from '../../activities/components/TimelineList';
-import { useActivityList } from '../../activities/hooks';
+import { useActivityList } from '../../../core/timeline/hooks';
+import { TimelineList } from '../../../core/timeline/TimelineList';
 
 /** The activities of an opportunity, and of the lead that it was converted from. */
 export function OpportunityTimeline({ opportunity: { id, leadId, contactId } }) {

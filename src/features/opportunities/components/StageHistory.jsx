@@ -3,6 +3,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import {
   Button,
   Column,
@@ -17,7 +18,6 @@ import { useRecordList } from '../../../sync/useRecordList';
 import { formatDateTime, formatDuration } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useMember } from '../../members/hooks';
 import { buildStageHistory } from '../stageHistory';
 
 function HistoryRow({ entry }) {

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import { QuickActions } from '../../../core/recordDetail/QuickActions';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   Button,
@@ -12,8 +15,6 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { QuickActions } from '../../activities/components/QuickActions';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { OpportunityFields } from '../components/OpportunityFields';
 import { OpportunitySummary } from '../components/OpportunitySummary';
@@ -51,21 +52,23 @@ function OpportunityDetail({ opportunity, onRefresh }) {
   const editAction = {
     icon: Pencil,
     label: t('editor.editTitle'),
-    onPress: () => navigation.navigate('OpportunityForm', { id: opportunity.id }),
+    onPress: () => navigation.navigate(ROUTES.OPPORTUNITY_FORM, { id: opportunity.id }),
   };
 
   return (
     <Screen actions={[editAction, menuAction]} footer={<StatusButtons opportunity={opportunity} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <OpportunitySummary opportunity={opportunity} />
-        <RejectionNotice recordId={opportunity.id} detailScreen="OpportunityDetail" />
+        <RejectionNotice recordId={opportunity.id} detailScreen={ROUTES.OPPORTUNITY_DETAIL} />
         <ListGroup>
           <StageProgress opportunity={opportunity} />
           <ListItem
             leading={<Avatar name={contactName} size={36} />}
             title={contactName}
             details={[contact?.phone || contact?.email].filter(Boolean)}
-            onPress={() => navigation.navigate('ContactDetail', { id: opportunity.contactId })}
+            onPress={() =>
+              navigation.navigate(ROUTES.CONTACT_DETAIL, { id: opportunity.contactId })
+            }
           />
         </ListGroup>
         <QuickActions

@@ -3,6 +3,8 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { useOwnerOptions } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
 import {
   DateField,
   FormScreen,
@@ -17,7 +19,6 @@ import { useCachedRecords } from '../../../sync/useRecordList';
 import { listTagsByUsage } from '../../../utils/tags';
 import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
-import { useOwnerOptions } from '../../members/hooks';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stagePresentation';
 import {
@@ -54,7 +55,7 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
       await updateOpportunity(opportunity, values);
       navigation.goBack();
     } else {
-      navigation.replace('OpportunityDetail', { id: await createOpportunity(values) });
+      navigation.replace(ROUTES.OPPORTUNITY_DETAIL, { id: await createOpportunity(values) });
     }
     showSuccess(t('editor.saved'));
   }

@@ -6,6 +6,8 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import {
   ChipRow,
   FilterChip,
@@ -16,7 +18,6 @@ import {
 } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useExportAction } from '../../dataTransfer/hooks';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { useStageList } from '../../stages/hooks';
 import { PipelinePage } from '../components/PipelinePage';
 import { usePipelineTotals } from '../hooks';
@@ -30,18 +31,18 @@ function usePipelineMenu(navigation, filters) {
     {
       icon: List,
       label: t('pipeline.allDeals'),
-      onPress: () => navigation.navigate('Opportunities', { filters }),
+      onPress: () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }),
     },
     usePermission('records.import') && {
       icon: Upload,
       label: t('import'),
-      onPress: () => navigation.navigate('Import', { entity: 'opportunities' }),
+      onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'opportunities' }),
     },
     useExportAction('opportunities', filters),
-    canOpenScreen('Stages') && {
+    canOpenScreen(ROUTES.STAGES) && {
       icon: Pencil,
       label: t('pipeline.editStages'),
-      onPress: () => navigation.navigate('Stages'),
+      onPress: () => navigation.navigate(ROUTES.STAGES),
     },
   ];
 
@@ -71,7 +72,7 @@ export function PipelineScreen({ navigation }) {
     {
       icon: ChartColumn,
       label: t('pipeline.forecast'),
-      onPress: () => navigation.navigate('Forecast'),
+      onPress: () => navigation.navigate(ROUTES.FORECAST),
     },
     {
       icon: SlidersHorizontal,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
 import {
   Button,
   Card,
@@ -17,7 +18,6 @@ import {
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { formatTimeAgo } from '../../../utils/dates';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { useChangeDescription, useChangeDiscard } from '../hooks';
 import { ChangedFields } from './ChangedFields';
 

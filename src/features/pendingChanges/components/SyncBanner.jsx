@@ -5,6 +5,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   layoutStyles,
   sizes,
@@ -26,7 +27,7 @@ function Banner({ icon: Icon, tone, message }) {
     <Touchable
       aria-label={message}
       accessibilityHint={t('banner.hint')}
-      onPress={() => navigation.navigate('PendingChanges')}
+      onPress={() => navigation.navigate(ROUTES.PENDING_CHANGES)}
       style={[styles.banner, { backgroundColor: containerColor }]}
     >
       <Icon size={16} color={color} />

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Notice, Screen, ScrollContent } from '../../../design-system';
 import { ProfileHeader } from '../components/ProfileHeader';
 import { SessionActions } from '../components/SessionActions';
@@ -25,7 +26,7 @@ export function ProfileScreen({ navigation }) {
             message={t('unverified.message')}
             action={{
               label: t('unverified.action'),
-              onPress: () => navigation.navigate('VerifyEmail'),
+              onPress: () => navigation.navigate(ROUTES.VERIFY_EMAIL),
             }}
           />
         )}
@@ -33,12 +34,12 @@ export function ProfileScreen({ navigation }) {
           <ListItem
             title={t('name.action')}
             icon={UserPen}
-            onPress={() => navigation.navigate('ChangeName')}
+            onPress={() => navigation.navigate(ROUTES.CHANGE_NAME)}
           />
           <ListItem
             title={t('password.action')}
             icon={KeyRound}
-            onPress={() => navigation.navigate('ChangePassword')}
+            onPress={() => navigation.navigate(ROUTES.CHANGE_PASSWORD)}
           />
         </ListGroup>
         <ListGroup title={t('groups.preferences')}>
@@ -49,7 +50,7 @@ export function ProfileScreen({ navigation }) {
               description={t('notifications.description')}
               icon={Bell}
               tone="info"
-              onPress={() => navigation.navigate('NotificationSettings')}
+              onPress={() => navigation.navigate(ROUTES.NOTIFICATION_SETTINGS)}
             />
           )}
         </ListGroup>
@@ -60,7 +61,7 @@ export function ProfileScreen({ navigation }) {
             titleColor="danger"
             icon={Trash}
             tone="danger"
-            onPress={() => navigation.navigate('DeleteAccount')}
+            onPress={() => navigation.navigate(ROUTES.DELETE_ACCOUNT)}
           />
         </ListGroup>
       </ScrollContent>

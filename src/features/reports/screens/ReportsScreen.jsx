@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { isPermitted } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Screen, ScrollContent } from '../../../design-system';
-import { isPermitted } from '../../featureRegistry';
 import { REPORT_DEFINITIONS } from '../reportDefinitions';
 
 const TONE_BY_GROUP = { sales: 'primary', support: 'success', marketing: 'info' };
@@ -26,7 +27,7 @@ export function ReportsScreen({ navigation }) {
                   tone={TONE_BY_GROUP[group]}
                   title={t(`reports.${name}.title`)}
                   description={t(`reports.${name}.question`)}
-                  onPress={() => navigation.navigate('Report', { name })}
+                  onPress={() => navigation.navigate(ROUTES.REPORT, { name })}
                 />
               ))}
           </ListGroup>

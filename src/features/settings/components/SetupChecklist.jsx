@@ -7,6 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Column,
   ListGroup,
@@ -22,9 +23,9 @@ import { useSetupProgress } from '../hooks';
 import { ForwardingInstructions } from './ForwardingInstructions';
 
 const STEPS = [
-  { name: 'inviteTeam', icon: UserPlus, screen: 'InviteMember' },
-  { name: 'setUpCapture', icon: Magnet, screen: 'CaptureSources' },
-  { name: 'addScoringRule', icon: Gauge, screen: 'ScoringRules' },
+  { name: 'inviteTeam', icon: UserPlus, screen: ROUTES.INVITE_MEMBER },
+  { name: 'setUpCapture', icon: Magnet, screen: ROUTES.CAPTURE_SOURCES },
+  { name: 'addScoringRule', icon: Gauge, screen: ROUTES.SCORING_RULES },
   { name: 'forwardSupportMail', icon: Inbox, sheet: ForwardingInstructions },
 ];
 

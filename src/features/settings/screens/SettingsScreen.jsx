@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useFeatureEntries } from '../../../core/featureRegistry';
 import { Screen, ScrollContent } from '../../../design-system';
-import { useFeatureEntries } from '../../featureRegistry';
 import { MenuGroup } from '../../more/components/MenuGroup';
 import { listSettingsGroups } from '../settingsGroups';
 

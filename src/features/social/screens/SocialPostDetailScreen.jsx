@@ -5,6 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   ListGroup,
   ListItem,
@@ -17,8 +20,6 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useCachedRecord, useRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { VendorErrorNotice } from '../../integrations/components/VendorErrorNotice';
 import { PostCard } from '../components/PostCard';
 import { PostFooter } from '../components/PostFooter';
@@ -32,7 +33,7 @@ function PostResults({ post, network }) {
   const { links } = usePlatform();
   const [openPost] = useAction(() => links.openUrl(post.externalUrl));
   const hasLink = Boolean(post.landingPageId);
-  const openLeads = () => navigation.navigate('SocialPostLeads', { id: post.id });
+  const openLeads = () => navigation.navigate(ROUTES.SOCIAL_POST_LEADS, { id: post.id });
 
   return (
     <ListGroup>
@@ -76,7 +77,7 @@ function PostDetail({ post, onRefresh }) {
   const editAction = {
     icon: Pencil,
     label: t('editor.editTitle'),
-    onPress: () => navigation.navigate('SocialPostForm', { id: post.id }),
+    onPress: () => navigation.navigate(ROUTES.SOCIAL_POST_FORM, { id: post.id }),
   };
   const deleteAction = {
     icon: Trash,

@@ -1,5 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
   RecordFallbackScreen,
@@ -12,7 +14,6 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { publishPost } from '../api';
 import { PostInputs } from '../components/PostInputs';
 import { ReconnectNotice } from '../components/ReconnectNotice';
@@ -48,7 +49,7 @@ function PostEditor({ post }) {
     record: post,
     localValues: NEW_POST_LOCAL_VALUES,
   });
-  const closeEditor = useCloseEditor('SocialPostDetail', recordId);
+  const closeEditor = useCloseEditor(ROUTES.SOCIAL_POST_DETAIL, recordId);
 
   const requestPublication = (scheduledAt) =>
     sendRecordRequest(recordId, (api, id) => publishPost(api, id, scheduledAt));

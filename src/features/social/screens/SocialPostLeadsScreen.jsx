@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   EmptyState,
@@ -25,7 +26,7 @@ export function SocialPostLeadsScreen({ navigation, route }) {
         trailing={
           <Pill tone={LEAD_STATUS_TONES[lead.status]} label={t(`leads:statuses.${lead.status}`)} />
         }
-        onPress={() => navigation.push('LeadDetail', { id: lead.id })}
+        onPress={() => navigation.push(ROUTES.LEAD_DETAIL, { id: lead.id })}
       />
     </ListGroup>
   );

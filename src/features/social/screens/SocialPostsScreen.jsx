@@ -2,10 +2,11 @@ import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
+import * as ROUTES from '../../../core/routes';
 import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
-import { useCanOpenScreen } from '../../featureRegistry';
 import { NoPageState } from '../components/NoPageState';
 import { PostCard } from '../components/PostCard';
 import { listPageOptions } from '../postForm';
@@ -19,15 +20,15 @@ export function SocialPostsScreen({ navigation }) {
   const exportMenu = useExportMenu('social-posts', {}, t('posts.title'));
   const hasPage = listPageOptions(useCachedRecords('social-connections')).length > 0;
 
-  const addAction = canOpenScreen('SocialPostForm') && {
+  const addAction = canOpenScreen(ROUTES.SOCIAL_POST_FORM) && {
     label: t('posts.add'),
     icon: Plus,
-    onPress: () => navigation.navigate('SocialPostForm'),
+    onPress: () => navigation.navigate(ROUTES.SOCIAL_POST_FORM),
   };
-  const connectionsAction = canOpenScreen('SocialConnections') && {
+  const connectionsAction = canOpenScreen(ROUTES.SOCIAL_CONNECTIONS) && {
     label: t('connections.title'),
     icon: Settings,
-    onPress: () => navigation.navigate('SocialConnections'),
+    onPress: () => navigation.navigate(ROUTES.SOCIAL_CONNECTIONS),
   };
   const noPostsState = (
     <EmptyState
@@ -46,7 +47,7 @@ export function SocialPostsScreen({ navigation }) {
           <PostCard
             post={item}
             numberOfLines={EXCERPT_LINE_COUNT}
-            onPress={() => navigation.navigate('SocialPostDetail', { id: item.id })}
+            onPress={() => navigation.navigate(ROUTES.SOCIAL_POST_DETAIL, { id: item.id })}
           />
         )}
         emptyState={hasPage ? noPostsState : <NoPageState />}

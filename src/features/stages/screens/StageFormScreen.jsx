@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
   RecordFallbackScreen,
@@ -11,7 +12,6 @@ import {
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { StageDeletion } from '../components/StageDeletion';
 import { useStageEdits, useStages } from '../hooks';
 import { stageResolver } from '../stageForm';

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   Button,
   ListFallback,
@@ -57,7 +58,11 @@ export function StagesScreen({ navigation }) {
     <Screen
       title={t('title')}
       footer={
-        <Button icon={Plus} label={t('add')} onPress={() => navigation.navigate('StageForm')} />
+        <Button
+          icon={Plus}
+          label={t('add')}
+          onPress={() => navigation.navigate(ROUTES.STAGE_FORM)}
+        />
       }
     >
       <ScrollContent onRefresh={list.refresh}>
@@ -66,7 +71,7 @@ export function StagesScreen({ navigation }) {
         </Typography>
         <StageRows
           stages={list.records}
-          onOpen={({ id }) => navigation.navigate('StageForm', { id })}
+          onOpen={({ id }) => navigation.navigate(ROUTES.STAGE_FORM, { id })}
         />
       </ScrollContent>
     </Screen>

@@ -3,6 +3,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
+import { canEditParent } from '../../../core/timeline/activityPermissions';
 import {
   Button,
   Column,
@@ -12,7 +14,6 @@ import {
   ListItem,
   PartialListNotice,
 } from '../../../design-system';
-import { canEditParent } from '../../activities/activityPermissions';
 import { useTaskList } from '../hooks';
 import { TaskRow } from './TaskRow';
 
@@ -58,7 +59,7 @@ export function RecordTasks({ parentType, parentId }) {
           variant="tonal"
           icon={Plus}
           label={t('add')}
-          onPress={() => navigation.navigate('TaskForm', { parentType, parentId })}
+          onPress={() => navigation.navigate(ROUTES.TASK_FORM, { parentType, parentId })}
         />
       )}
       {doneTasks.records.length > 0 && (

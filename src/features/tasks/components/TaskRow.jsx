@@ -4,6 +4,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
+import { canEditActivity } from '../../../core/timeline/activityPermissions';
+import { getActivitySummary } from '../../../core/timeline/activityPresentation';
+import { useActivityParent } from '../../../core/timeline/hooks';
 import {
   Column,
   IconButton,
@@ -17,10 +22,6 @@ import {
 import { formatDate, formatTime } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { canEditActivity } from '../../activities/activityPermissions';
-import { getActivitySummary } from '../../activities/activityPresentation';
-import { useActivityParent } from '../../activities/hooks';
-import { useMember } from '../../members/hooks';
 import { useTaskActions } from '../hooks';
 import { isTaskOverdue } from '../taskSections';
 
@@ -83,7 +84,7 @@ export function TaskRow({ task, showsParent = true }) {
       />
       <Touchable
         disabled={isReadOnly}
-        onPress={() => navigation.navigate('TaskForm', { id: task.id })}
+        onPress={() => navigation.navigate(ROUTES.TASK_FORM, { id: task.id })}
         style={styles.content}
       >
         <Column fill>

@@ -4,6 +4,8 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { canEditActivity, canEditParent } from '../../../core/timeline/activityPermissions';
+import { useActivityDeletion } from '../../../core/timeline/hooks';
 import {
   ListGroup,
   Pill,
@@ -15,8 +17,6 @@ import {
 } from '../../../design-system';
 import { formatNumber } from '../../../utils/numbers';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { canEditActivity, canEditParent } from '../../activities/activityPermissions';
-import { useActivityDeletion } from '../../activities/hooks';
 import { useTaskActions } from '../hooks';
 import { insertSectionHeaders } from '../taskSections';
 import { TaskRow } from './TaskRow';

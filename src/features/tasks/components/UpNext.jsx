@@ -3,6 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { Column, ListGroup, ListItem, SectionTitle } from '../../../design-system';
 import { useTaskList } from '../hooks';
 import { TaskRow } from './TaskRow';
@@ -24,7 +25,7 @@ export function UpNext({ children }) {
     <Column gap="md">
       <SectionTitle
         title={t('upNext.title')}
-        action={{ label: t('upNext.allTasks'), onPress: () => navigation.navigate('Tasks') }}
+        action={{ label: t('upNext.allTasks'), onPress: () => navigation.navigate(ROUTES.TASKS) }}
       />
       <ListGroup>
         {tasks.slice(0, MAX_TASK_COUNT).map((task) => (

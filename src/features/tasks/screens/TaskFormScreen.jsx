@@ -4,6 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { canEditParent } from '../../../core/timeline/activityPermissions';
+import {
+  useActivityDeletion,
+  useActivityEdits,
+  useActivityParent,
+} from '../../../core/timeline/hooks';
 import {
   FormScreen,
   RecordFallbackScreen,
@@ -14,9 +20,7 @@ import {
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
-import { canEditParent } from '../../activities/activityPermissions';
 import { DueTimeField } from '../../activities/components/DueTimeField';
-import { useActivityDeletion, useActivityEdits, useActivityParent } from '../../activities/hooks';
 import { TaskParentField, TaskParentLink } from '../components/TaskParentField';
 import {
   getNewTaskValues,

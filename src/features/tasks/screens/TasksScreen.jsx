@@ -5,6 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
+import { useMemberOptions } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
+import { listEditableParentTypes } from '../../../core/timeline/activityPermissions';
 import {
   Chip,
   ChipRow,
@@ -14,9 +17,7 @@ import {
   NoMatchesState,
   Screen,
 } from '../../../design-system';
-import { listEditableParentTypes } from '../../activities/activityPermissions';
 import { useExportMenu } from '../../dataTransfer/hooks';
-import { useMemberOptions } from '../../members/hooks';
 import { TaskSectionList } from '../components/TaskSectionList';
 import { useTaskList } from '../hooks';
 
@@ -40,7 +41,7 @@ export function TasksScreen({ navigation }) {
   const addAction = listEditableParentTypes(profile).length > 0 && {
     icon: Plus,
     label: t('add'),
-    onPress: () => navigation.navigate('TaskForm'),
+    onPress: () => navigation.navigate(ROUTES.TASK_FORM),
   };
   const menuAction = useExportMenu(
     'activities',

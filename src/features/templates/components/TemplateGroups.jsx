@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Pill, SyncMarker } from '../../../design-system';
 import {
   APPEARANCE_BY_KIND,
@@ -26,7 +27,7 @@ function TemplateRow({ template, state }) {
       title={getTemplateName(template)}
       description={getTemplateExcerpt(template)}
       trailing={template.syncStatus ? <SyncMarker record={template} /> : statePill}
-      onPress={() => navigation.navigate('TemplateForm', { id: template.id })}
+      onPress={() => navigation.navigate(ROUTES.TEMPLATE_FORM, { id: template.id })}
     />
   );
 }

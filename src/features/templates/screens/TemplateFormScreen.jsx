@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
   MarkdownField,
@@ -13,7 +15,6 @@ import {
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { getNewTemplateValues, listMergeFields, useTemplateForm } from '../templateForm';
 import { getTemplateName } from '../templatePresentation';
 
@@ -44,7 +45,7 @@ function TemplateEditor({ template, kind, newId }) {
 
   async function openPreview() {
     if (await form.trigger(['subject', 'body'], { shouldFocus: true })) {
-      navigation.navigate('TemplatePreview', { template: form.getValues() });
+      navigation.navigate(ROUTES.TEMPLATE_PREVIEW, { template: form.getValues() });
     }
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { Avatar, Button, ListGroup, ListItem } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
@@ -45,7 +46,7 @@ export function CustomerCard({ ticket, contact }) {
         leading={<Avatar name={name} size={36} />}
         title={name}
         description={[contact?.company, dealsLabel].filter(Boolean).join(' · ') || contact?.email}
-        onPress={() => navigation.push('ContactDetail', { id: ticket.contactId })}
+        onPress={() => navigation.push(ROUTES.CONTACT_DETAIL, { id: ticket.contactId })}
       />
       {openTaskCount > 0 && (
         <Button
@@ -53,7 +54,7 @@ export function CustomerCard({ ticket, contact }) {
           size="compact"
           icon={SquareCheckBig}
           label={t('customer.openTasks', { count: openTaskCount })}
-          onPress={() => navigation.navigate('TicketInfo', { id: ticket.id })}
+          onPress={() => navigation.navigate(ROUTES.TICKET_INFO, { id: ticket.id })}
         />
       )}
     </ListGroup>

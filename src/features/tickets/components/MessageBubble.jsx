@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMember } from '../../../core/members/hooks';
 import {
   Button,
   Column,
@@ -14,7 +15,6 @@ import {
 } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { getFirstName } from '../../../utils/names';
-import { useMember } from '../../members/hooks';
 import { AttachmentList } from '../../messages/components/AttachmentList';
 import { EmailDeliveryStatus } from '../../messages/components/EmailDeliveryStatus';
 import { getBubbleColors, getBubbleHeading } from '../messagePresentation';

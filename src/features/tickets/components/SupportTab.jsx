@@ -4,6 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   Card,
   QueryContent,
@@ -61,7 +62,7 @@ function SupportFigures({ figures }) {
   const canReadTickets = usePermission('tickets.read');
   const buildOpener = (screen, params) =>
     canReadTickets ? () => navigation.push(screen, params) : undefined;
-  const buildListOpener = (filters) => buildOpener('Tickets', { filters });
+  const buildListOpener = (filters) => buildOpener(ROUTES.TICKETS, { filters });
 
   return (
     <>
@@ -82,7 +83,7 @@ function SupportFigures({ figures }) {
           onPress={buildListOpener({ unresolved: true, assigneeId: 'none' })}
         />
       </Row>
-      <SatisfactionCard figures={figures} onPress={buildOpener('SurveyAnswers')} />
+      <SatisfactionCard figures={figures} onPress={buildOpener(ROUTES.SURVEY_ANSWERS)} />
       {figures.openCount > 0 && (
         <Card gap="xs" style={styles.priorityCard}>
           <SectionTitle title={t('dashboard.byPriority')} />

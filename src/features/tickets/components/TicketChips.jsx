@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
 import { Chip, ChipRow, useDialogs } from '../../../design-system';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useMember } from '../../members/hooks';
 import {
   describeDueTime,
   listPriorityOptions,

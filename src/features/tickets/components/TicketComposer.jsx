@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { getContractSchema } from '../../../api/validation';
+import * as ROUTES from '../../../core/routes';
 import {
   BareTextInput,
   Chip,
@@ -91,7 +92,9 @@ export function TicketComposer({ ticket, contact }) {
   return (
     <Column gap="xs" style={styles.composer}>
       <ComposerToolbar composer={composer} />
-      {isEmailMissing && <MissingEmailNotice recipient={contact} formScreen="ContactForm" />}
+      {isEmailMissing && (
+        <MissingEmailNotice recipient={contact} formScreen={ROUTES.CONTACT_FORM} />
+      )}
       {mode === 'reply' && ccAddresses.length > 0 && (
         <Typography variant="caption" color="textSecondary" numberOfLines={2}>
           {t('composer.reply.cc', { addresses: ccAddresses.join(', ') })}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
 import { DetailRow, ListGroup, Pill } from '../../../design-system';
 import { formatDateTime } from '../../../utils/dates';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
-import { useMember } from '../../members/hooks';
 import { PRIORITY_TONES, STATUS_TONES } from '../ticketPresentation';
 
 const TIME_FIELDS = ['createdAt', 'dueAt', 'firstResponseAt', 'resolvedAt'];

@@ -4,6 +4,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
   FloatingButton,
@@ -46,7 +47,7 @@ export function TicketPage({ tab: { key, status }, filters, filterLabels, onClea
   const addAction = usePermission('tickets.edit') && {
     icon: Plus,
     label: t('add'),
-    onPress: () => navigation.navigate('TicketForm', { contactId: filters.contactId }),
+    onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { contactId: filters.contactId }),
   };
 
   const emptyState =

@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   Card,
@@ -43,7 +44,11 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
   const details = [formatTicketNumber(ticket), showsStatus && t(`statuses.${status}`)];
 
   return (
-    <Card gap="sm" onPress={() => navigation.push('TicketDetail', { id })} style={styles.card}>
+    <Card
+      gap="sm"
+      onPress={() => navigation.push(ROUTES.TICKET_DETAIL, { id })}
+      style={styles.card}
+    >
       <Row gap="md">
         <Avatar name={contactName} size={40} />
         <Column fill>

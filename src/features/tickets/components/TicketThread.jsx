@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   Button,
   ErrorState,
@@ -10,8 +12,6 @@ import {
   Typography,
 } from '../../../design-system';
 import { compareAscendingBy } from '../../../utils/comparators';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
-import { RejectionNotice } from '../../activities/components/RejectionNotice';
 import { useTicketChildList } from '../hooks';
 import { MessageBubble } from './MessageBubble';
 import { TicketSurvey } from './TicketSurvey';

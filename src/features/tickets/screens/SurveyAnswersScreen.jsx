@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Card, EmptyState, RecordList, Screen, Typography } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
@@ -20,7 +21,7 @@ function AnswerCard({ survey }) {
   const contactName = useContactName(ticket ?? {});
 
   return (
-    <Card gap="sm" onPress={() => navigation.push('TicketDetail', { id: survey.ticketId })}>
+    <Card gap="sm" onPress={() => navigation.push(ROUTES.TICKET_DETAIL, { id: survey.ticketId })}>
       <SurveyAnswer survey={survey} numberOfLines={4} />
       {ticket && (
         <Typography variant="caption" color="textTertiary" numberOfLines={2}>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMember } from '../../../core/members/hooks';
+import * as ROUTES from '../../../core/routes';
 import {
   FormScreen,
   RecordFallbackScreen,
@@ -15,7 +17,6 @@ import { useCachedRecords } from '../../../sync/useRecordList';
 import { listTagsByUsage } from '../../../utils/tags';
 import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
-import { useMember } from '../../members/hooks';
 import { useTicketForm } from '../ticketForm';
 import { listPriorityOptions, listTypeOptions } from '../ticketPresentation';
 import { useAssigneeOptions } from '../useAssigneeOptions';
@@ -42,7 +43,7 @@ function TicketEditor({ ticket, contactId }) {
       if (note.trim() !== '') {
         await addInternalNote(id, { body: note });
       }
-      navigation.replace('TicketDetail', { id });
+      navigation.replace(ROUTES.TICKET_DETAIL, { id });
     }
     showSuccess(t('feedback.saved'));
   }

@@ -2,6 +2,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
+import { useActivityList } from '../../../core/timeline/hooks';
+import { TimelineList } from '../../../core/timeline/TimelineList';
 import {
   RecordFallbackScreen,
   Screen,
@@ -10,8 +13,6 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { TimelineList } from '../../activities/components/TimelineList';
-import { useActivityList } from '../../activities/hooks';
 import { RecordTasks } from '../../tasks/components/RecordTasks';
 import { TicketFields } from '../components/TicketFields';
 import { formatTicketNumber } from '../ticketPresentation';
@@ -43,7 +44,7 @@ export function TicketInfoScreen({ navigation, route }) {
   const editAction = usePermission('tickets.edit') && {
     icon: Pencil,
     label: t('editor.editTitle'),
-    onPress: () => navigation.navigate('TicketForm', { id }),
+    onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { id }),
   };
 
   const ticket = query.record;

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useMemberOptions } from '../../../core/members/hooks';
 import { Button, SelectField, TextField } from '../../../design-system';
-import { useMemberOptions } from '../../members/hooks';
 import { useTemplateOptions } from '../../templates/hooks';
 import { formatDueDelay } from '../descriptions';
 import { buildActionResolver, getActionFormValues, toAction } from '../entryForms';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFeatureEntries } from '../../../core/featureRegistry';
 import {
   Button,
   Column,
@@ -16,7 +17,6 @@ import {
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
-import { useFeatureEntries } from '../../featureRegistry';
 import { retryWorkflowRun } from '../api';
 import { buildCatalog } from '../catalog';
 import { useWorkflowReferences } from '../hooks';

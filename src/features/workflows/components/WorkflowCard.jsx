@@ -7,6 +7,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as ROUTES from '../../../core/routes';
 import {
   Column,
   layoutStyles,
@@ -41,7 +42,7 @@ function RunHistoryLink({ workflow }) {
   return (
     <Touchable
       aria-label={t('runs.linkLabel', { name: workflow.name, summary: text })}
-      onPress={() => navigation.navigate('WorkflowRuns', { id: workflow.id })}
+      onPress={() => navigation.navigate(ROUTES.WORKFLOW_RUNS, { id: workflow.id })}
       style={styles.historyLink}
     >
       <History size={15} color={colors[color]} />
@@ -62,7 +63,7 @@ export function WorkflowCard({ workflow }) {
   const catalog = buildCatalog(PARENT_TYPE_BY_TRIGGER[workflow.trigger], useWorkflowReferences());
   const isInvalid = filterValidEntries(workflow, catalog).invalidCount > 0;
   const actionTypes = [...new Set(workflow.actions.map(({ type }) => type))];
-  const openEditor = () => navigation.navigate('WorkflowForm', { id: workflow.id });
+  const openEditor = () => navigation.navigate(ROUTES.WORKFLOW_FORM, { id: workflow.id });
 
   const [setEnabled] = useAction(async (enabled) => {
     if (enabled && isInvalid) {

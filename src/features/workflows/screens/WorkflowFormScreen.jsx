@@ -3,6 +3,8 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
   RecordFallbackScreen,
@@ -13,7 +15,6 @@ import {
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { ConflictNotice } from '../../activities/components/ConflictNotice';
 import { WorkflowDefinition } from '../components/WorkflowDefinition';
 import { useRunSummary, useWorkflowReferences } from '../hooks';
 import { listRecipes } from '../recipes';
@@ -47,11 +48,11 @@ function WorkflowEditor({ workflow, recipe }) {
       message: t('deleteMessage'),
       successMessage: t('deleted'),
       form,
-      onDeleted: () => navigation.popTo('Workflows'),
+      onDeleted: () => navigation.popTo(ROUTES.WORKFLOWS),
     });
   }
 
-  const openHistory = () => navigation.navigate('WorkflowRuns', { id: workflow.id });
+  const openHistory = () => navigation.navigate(ROUTES.WORKFLOW_RUNS, { id: workflow.id });
 
   return (
     <FormScreen

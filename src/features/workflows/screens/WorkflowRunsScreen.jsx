@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
   RecordFallbackScreen,
@@ -30,7 +31,7 @@ export function WorkflowRunsScreen({ navigation, route }) {
   const { failedCount } = useRunSummary(id);
 
   // `pop` returns to the editor when this screen was opened from it.
-  const openEditor = () => navigation.navigate('WorkflowForm', { id }, { pop: true });
+  const openEditor = () => navigation.navigate(ROUTES.WORKFLOW_FORM, { id }, { pop: true });
 
   if (!query.record) {
     return <RecordFallbackScreen title={t('runs.title')} query={query} />;

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import {
   Button,
   EmptyState,
@@ -23,14 +24,14 @@ export function WorkflowsScreen({ navigation }) {
     label: t('startBlank'),
     icon: Plus,
     tone: 'primary',
-    onPress: () => navigation.navigate('WorkflowForm'),
+    onPress: () => navigation.navigate(ROUTES.WORKFLOW_FORM),
   };
   const recipeActions = listRecipes().map(({ key, name, description, icon, tone }) => ({
     label: name,
     description,
     icon,
     tone,
-    onPress: () => navigation.navigate('WorkflowForm', { recipeKey: key }),
+    onPress: () => navigation.navigate(ROUTES.WORKFLOW_FORM, { recipeKey: key }),
   }));
 
   const emptyState = (

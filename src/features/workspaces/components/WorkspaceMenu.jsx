@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
 import { Button, Column, Notice } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
@@ -29,7 +30,10 @@ export function WorkspaceMenu({ closeSheet }) {
       {!user.emailVerified && (
         <Notice
           message={t('switcher.verifyMessage')}
-          action={{ label: t('switcher.verifyAction'), onPress: () => openScreen('VerifyEmail') }}
+          action={{
+            label: t('switcher.verifyAction'),
+            onPress: () => openScreen(ROUTES.VERIFY_EMAIL),
+          }}
         />
       )}
       <Column gap="xs">
@@ -38,7 +42,7 @@ export function WorkspaceMenu({ closeSheet }) {
           icon={Plus}
           label={t('create.title')}
           disabled={isOffline}
-          onPress={() => openScreen('CreateWorkspace')}
+          onPress={() => openScreen(ROUTES.CREATE_WORKSPACE)}
         />
         <Button
           variant="text"

@@ -2,6 +2,7 @@ import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { Button, Notice, Screen, ScrollContent } from '../../../design-system';
 import { getFirstName } from '../../../utils/names';
 import { OtherOutboxNotices } from '../../pendingChanges/components/OtherOutboxNotices';
@@ -32,7 +33,7 @@ export function WelcomeScreen({ navigation }) {
         {
           icon: CircleUser,
           label: t('profile:title'),
-          onPress: () => navigation.navigate('Profile'),
+          onPress: () => navigation.navigate(ROUTES.PROFILE),
         },
       ]}
     >
@@ -55,7 +56,7 @@ export function WelcomeScreen({ navigation }) {
           <Button
             variant={isCreationOnlyOption ? 'filled' : 'tonal'}
             label={t('create.title')}
-            onPress={() => navigation.navigate('CreateWorkspace')}
+            onPress={() => navigation.navigate(ROUTES.CREATE_WORKSPACE)}
           />
         </WelcomeCard>
         <Button

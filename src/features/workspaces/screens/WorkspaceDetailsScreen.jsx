@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile, useSession } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import {
   DetailRow,
   FormScreen,
@@ -81,7 +82,7 @@ export function WorkspaceDetailsScreen({ navigation }) {
           description={t('delete.description')}
           icon={Trash}
           tone="danger"
-          onPress={() => navigation.navigate('DeleteWorkspace')}
+          onPress={() => navigation.navigate(ROUTES.DELETE_WORKSPACE)}
         />
       </ListGroup>
     </FormScreen>

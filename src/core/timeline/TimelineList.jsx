@@ -9,7 +9,7 @@ import {
   ListGroup,
   ListItem,
   PartialListNotice,
-} from '../../../design-system';
+} from '../../design-system';
 import { TimelineEntry } from './TimelineEntry';
 
 // A timeline scrolls with its screen and is not virtualized.

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '../../../api/sessionHooks';
+import { useProfile } from '../../api/sessionHooks';
 import {
   Column,
   IconButton,
@@ -14,20 +14,18 @@ import {
   spacing,
   SyncMarker,
   Typography,
-} from '../../../design-system';
-import { useCachedRecords } from '../../../sync/useRecordList';
-import { formatAge, formatDateTime, formatInstant } from '../../../utils/dates';
-import { abbreviateName } from '../../../utils/names';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useFeatureEntries } from '../../featureRegistry';
-import { useMember } from '../../members/hooks';
-import { AttachmentList } from '../../messages/components/AttachmentList';
-import { EmailDeliveryStatus } from '../../messages/components/EmailDeliveryStatus';
-import { EmailReplyButton } from '../../messages/components/EmailReplyButton';
-import { canEditActivity } from '../activityPermissions';
-import { describeActivity, getActivitySummary } from '../activityPresentation';
-import { useActivityParent } from '../hooks';
+} from '../../design-system';
+import { useCachedRecords } from '../../sync/useRecordList';
+import { formatAge, formatDateTime, formatInstant } from '../../utils/dates';
+import { abbreviateName } from '../../utils/names';
+import { useCurrentTime } from '../../utils/useCurrentTime';
+import { useFeatureEntries } from '../featureRegistry';
+import { useMember } from '../members/hooks';
+import * as ROUTES from '../routes';
+import { canEditActivity } from './activityPermissions';
+import { describeActivity, getActivitySummary } from './activityPresentation';
 import { ExpandableText } from './ExpandableText';
+import { useActivityParent } from './hooks';
 
 function EntryAge({ at }) {
   useCurrentTime();
@@ -62,6 +60,12 @@ function EntryByline({ activity, parent }) {
   );
 }
 
+function EntrySections({ activity, slot }) {
+  return useFeatureEntries('timelineSections')
+    .filter((section) => section.slot === slot)
+    .map(({ key, component: Section }) => <Section key={key} activity={activity} />);
+}
+
 /** `isRelated` marks an activity of another record, which the entry names and opens. */
 export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }) {
   const { t } = useTranslation('activities');
@@ -84,7 +88,8 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
   const editButton = canEditActivity(profile, activity) && {
     icon: Pencil,
     label: t('timeline.edit', { summary: getActivitySummary(activity) }),
-    onPress: () => navigation.navigate(kind === 'task' ? 'TaskForm' : 'ActivityForm', { id }),
+    onPress: () =>
+      navigation.navigate(kind === 'task' ? ROUTES.TASK_FORM : ROUTES.ACTIVITY_FORM, { id }),
   };
   const button = openButton || editButton;
 
@@ -106,10 +111,9 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
             {Boolean(text || mail?.quotedText) && (
               <ExpandableText text={text} expandedText={mail?.quotedText} />
             )}
-            <AttachmentList attachments={activity.attachments} />
+            <EntrySections activity={activity} slot="body" />
             <EntryByline activity={activity} parent={isRelated ? parent : undefined} />
-            {activity.deliveryStatus !== 'sent' && <EmailDeliveryStatus activity={activity} />}
-            <EmailReplyButton activity={activity} />
+            <EntrySections activity={activity} slot="footer" />
           </Column>
           {button && (
             <IconButton iconSize={16} color="textTertiary" style={styles.button} {...button} />

@@ -6,10 +6,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '../../../api/sessionHooks';
-import { Card, Row, spacing, Typography, useTheme } from '../../../design-system';
-import { canEditParent } from '../activityPermissions';
-import { usePhoneCall } from '../usePhoneCall';
+import { useProfile } from '../../api/sessionHooks';
+import { Card, Row, spacing, Typography, useTheme } from '../../design-system';
+import * as ROUTES from '../routes';
+import { canEditParent } from '../timeline/activityPermissions';
+import { usePhoneCall } from '../timeline/usePhoneCall';
 
 function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
   const { colors } = useTheme();
@@ -55,17 +56,17 @@ export const QuickActions = memo(function QuickActions({
         icon={Mail}
         label={t('kinds.email')}
         iconColor={email ? 'primary' : 'textTertiary'}
-        onPress={() => navigation.navigate('ComposeEmail', parent)}
+        onPress={() => navigation.navigate(ROUTES.COMPOSE_EMAIL, parent)}
       />
       <ActionTile
         icon={StickyNote}
         label={t('kinds.note')}
-        onPress={() => navigation.navigate('ActivityForm', { ...parent, name, kind: 'note' })}
+        onPress={() => navigation.navigate(ROUTES.ACTIVITY_FORM, { ...parent, name, kind: 'note' })}
       />
       <ActionTile
         icon={SquareCheckBig}
         label={t('kinds.task')}
-        onPress={() => navigation.navigate('TaskForm', parent)}
+        onPress={() => navigation.navigate(ROUTES.TASK_FORM, parent)}
       />
     </Row>
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../../design-system';
-import { getErrorMessage } from '../../../i18n/errorMessages';
-import { listEffects } from '../../../sync/outboxItems';
-import { useOutboxItems } from '../../../sync/syncHooks';
+import { ErrorNotice } from '../../design-system';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { listEffects } from '../../sync/outboxItems';
+import { useOutboxItems } from '../../sync/syncHooks';
+import * as ROUTES from '../routes';
 
 /** Explains a change to a record that the server rejected. A duplicate opens in `detailScreen`. */
 export function RejectionNotice({ recordId, detailScreen }) {
@@ -23,7 +24,7 @@ export function RejectionNotice({ recordId, detailScreen }) {
         label: t('rejection.openDuplicate'),
         onPress: () => navigation.push(detailScreen, { id: duplicateId }),
       }
-    : { label: t('rejection.review'), onPress: () => navigation.navigate('PendingChanges') };
+    : { label: t('rejection.review'), onPress: () => navigation.navigate(ROUTES.PENDING_CHANGES) };
 
   return <ErrorNotice message={getErrorMessage(error)} action={action} />;
 }

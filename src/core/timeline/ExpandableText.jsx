@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, spacing, Typography } from '../../../design-system';
+import { Button, Column, spacing, Typography } from '../../design-system';
 
 const COLLAPSED_LINE_COUNT = 3;
 const MAX_SHORT_TEXT_LENGTH = 180;

@@ -19,8 +19,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} name
  * @property {Function} component
  * @property {string} [permission]
- * @property {('signedOut' | 'onboarding' | 'workspace')[]} [stages] Defaults to "workspace". The
- *   first screen of the other stages opens first.
+ * @property {('signedOut' | 'onboarding' | 'workspace')[]} [sessionStates] Defaults to
+ *   "workspace". In the other states, the first screen is the initial route.
  * @property {string} [linkHost] The link `tercet://<linkHost>` opens the screen.
  * @property {boolean} [isForm] Slides up from the bottom.
  * @property {{ labelKey: string, icon: Function }} [tab] How it looks in a role's tab bar.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
+import * as ROUTES from '../routes';
 import { canEditParent } from './activityPermissions';
 import { buildDialUrl } from './dialUrl';
 
@@ -16,7 +17,7 @@ export function usePhoneCall({ parentType, parentId, name, phone }) {
   const canLogCall = canEditParent(useProfile(), parentType);
 
   function logCall() {
-    navigation.navigate('ActivityForm', { parentType, parentId, name, kind: 'call' });
+    navigation.navigate(ROUTES.ACTIVITY_FORM, { parentType, parentId, name, kind: 'call' });
   }
 
   /** The sheet opens behind the dialer, so it is there when the user returns. */

@@ -1,5 +1,5 @@
 import { memo, useCallback } from 'react';
-import { useActivityList } from '../hooks';
+import { useActivityList } from './hooks';
 import { TimelineList } from './TimelineList';
 
 /** The notes, calls, emails, tasks and events of one record, for use inside a ScrollContent. */

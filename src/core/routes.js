@@ -1,0 +1,155 @@
+// Import as `import * as ROUTES`, so that ESLint's import/namespace rejects an undefined name.
+
+export const TABS = 'Tabs';
+
+// activities
+export const ACTIVITY_FORM = 'ActivityForm';
+
+// auth
+export const FORGOT_PASSWORD = 'ForgotPassword';
+export const REGISTER = 'Register';
+export const RESET_PASSWORD = 'ResetPassword';
+export const SIGN_IN = 'SignIn';
+export const VERIFY_EMAIL = 'VerifyEmail';
+
+// campaigns
+export const CAMPAIGN_DETAIL = 'CampaignDetail';
+export const CAMPAIGN_FORM = 'CampaignForm';
+export const CAMPAIGN_PREVIEW = 'CampaignPreview';
+export const CAMPAIGN_RECIPIENTS = 'CampaignRecipients';
+export const CAMPAIGNS = 'Campaigns';
+export const SUPPRESSIONS = 'Suppressions';
+
+// capture
+export const CAPTURE_SOURCE_DETAIL = 'CaptureSourceDetail';
+export const CAPTURE_SOURCES = 'CaptureSources';
+
+// contacts
+export const CONTACT_DETAIL = 'ContactDetail';
+export const CONTACT_FORM = 'ContactForm';
+export const CONTACTS = 'Contacts';
+
+// customFields
+export const CUSTOM_FIELD_FORM = 'CustomFieldForm';
+export const CUSTOM_FIELDS = 'CustomFields';
+
+// dashboard
+export const DASHBOARD = 'Dashboard';
+
+// dataTransfer
+export const IMPORT = 'Import';
+export const IMPORT_DETAIL = 'ImportDetail';
+export const IMPORT_MAPPING = 'ImportMapping';
+
+// forecast
+export const FORECAST = 'Forecast';
+
+// integrations
+export const CONNECT_INTEGRATION = 'ConnectIntegration';
+export const INTEGRATION_DETAIL = 'IntegrationDetail';
+export const INTEGRATIONS = 'Integrations';
+export const SKIPPED_RECORDS = 'SkippedRecords';
+export const STAGE_MAPPING = 'StageMapping';
+
+// landingPages
+export const LANDING_PAGE_DETAIL = 'LandingPageDetail';
+export const LANDING_PAGE_FORM = 'LandingPageForm';
+export const LANDING_PAGE_PREVIEW = 'LandingPagePreview';
+export const LANDING_PAGES = 'LandingPages';
+
+// leadRules
+export const ROUTING_RULE_FORM = 'RoutingRuleForm';
+export const ROUTING_RULES = 'RoutingRules';
+export const SCORING_RULE_FORM = 'ScoringRuleForm';
+export const SCORING_RULES = 'ScoringRules';
+
+// leads
+export const CONVERT_LEAD = 'ConvertLead';
+export const LEAD_DETAIL = 'LeadDetail';
+export const LEAD_FORM = 'LeadForm';
+export const LEADS = 'Leads';
+
+// members
+export const INVITE_MEMBER = 'InviteMember';
+export const MEMBERS = 'Members';
+export const REASSIGN_RECORDS = 'ReassignRecords';
+
+// merge
+export const MERGE_RECORDS = 'MergeRecords';
+export const MERGE_VALUES = 'MergeValues';
+
+// messages
+export const COMPOSE_EMAIL = 'ComposeEmail';
+
+// more
+export const MORE = 'More';
+
+// notifications
+export const NOTIFICATION_SETTINGS = 'NotificationSettings';
+export const NOTIFICATIONS = 'Notifications';
+
+// opportunities
+export const OPPORTUNITIES = 'Opportunities';
+export const OPPORTUNITY_DETAIL = 'OpportunityDetail';
+export const OPPORTUNITY_FORM = 'OpportunityForm';
+export const PIPELINE = 'Pipeline';
+
+// pendingChanges
+export const PENDING_CHANGES = 'PendingChanges';
+
+// plan
+export const PLAN = 'Plan';
+
+// profile
+export const CHANGE_NAME = 'ChangeName';
+export const CHANGE_PASSWORD = 'ChangePassword';
+export const DELETE_ACCOUNT = 'DeleteAccount';
+export const PROFILE = 'Profile';
+
+// reports
+export const REPORT = 'Report';
+export const REPORTS = 'Reports';
+
+// search
+export const SEARCH = 'Search';
+
+// settings
+export const SETTINGS = 'Settings';
+
+// social
+export const SOCIAL_CONNECTIONS = 'SocialConnections';
+export const SOCIAL_POST_DETAIL = 'SocialPostDetail';
+export const SOCIAL_POST_FORM = 'SocialPostForm';
+export const SOCIAL_POST_LEADS = 'SocialPostLeads';
+export const SOCIAL_POSTS = 'SocialPosts';
+
+// stages
+export const STAGE_FORM = 'StageForm';
+export const STAGES = 'Stages';
+
+// tasks
+export const TASK_FORM = 'TaskForm';
+export const TASKS = 'Tasks';
+
+// templates
+export const TEMPLATE_FORM = 'TemplateForm';
+export const TEMPLATE_PREVIEW = 'TemplatePreview';
+export const TEMPLATES = 'Templates';
+
+// tickets
+export const SURVEY_ANSWERS = 'SurveyAnswers';
+export const TICKET_DETAIL = 'TicketDetail';
+export const TICKET_FORM = 'TicketForm';
+export const TICKET_INFO = 'TicketInfo';
+export const TICKETS = 'Tickets';
+
+// workflows
+export const WORKFLOW_FORM = 'WorkflowForm';
+export const WORKFLOW_RUNS = 'WorkflowRuns';
+export const WORKFLOWS = 'Workflows';
+
+// workspaces
+export const CREATE_WORKSPACE = 'CreateWorkspace';
+export const DELETE_WORKSPACE = 'DeleteWorkspace';
+export const WELCOME = 'Welcome';
+export const WORKSPACE_DETAILS = 'WorkspaceDetails';
