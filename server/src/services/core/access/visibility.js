@@ -1,24 +1,47 @@
 import { Op } from 'sequelize';
-import { getActingMember } from './actors.js';
+import { NIL as NIL_UUID } from 'uuid';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { hasPermission } from './permissions.js';
 
-// Each function returns the Sequelize condition for the rows that `context.actor` may read.
+/** The owner id of the actor's own records. An actor that is not a member owns no record. */
+export function getActorOwnerId({ actor }) {
+  return actor?.member?.id ?? NIL_UUID;
+}
+
+/**
+ * The visibility rule, from which every row check, SQL condition and Sequelize condition derives:
+ * an actor without `readAllPermission` reads only its own records.
+ * @returns {string | null} The one owner whose records are visible, or null for all owners.
+ */
+export function getVisibleOwnerId(context, readAllPermission) {
+  return hasPermission(context, readAllPermission) ? null : getActorOwnerId(context);
+}
+
+export function isOwnerVisible(context, readAllPermission, ownerId) {
+  const visibleOwnerId = getVisibleOwnerId(context, readAllPermission);
+  return visibleOwnerId === null || ownerId === visibleOwnerId;
+}
+
+/** The statement must bind `$visibleOwnerId` to the result of getVisibleOwnerId. */
+export function buildVisibilitySql(ownerColumn) {
+  return `($visibleOwnerId::uuid IS NULL OR ${ownerColumn} = $visibleOwnerId)`;
+}
 
 export function listReadableEntities(context) {
   return listRecordEntities().filter((entity) => hasPermission(context, entity.permissions.read));
 }
 
-function isLimitedToOwnRecords(context, { permissions }) {
-  return Boolean(permissions.readAll) && !hasPermission(context, permissions.readAll);
+function isLimitedToOwnRecords(context, { permissions: { readAll } }) {
+  return Boolean(readAll) && getVisibleOwnerId(context, readAll) !== null;
 }
 
+/** Returns the Sequelize condition for the records of `entity` that the actor may read. */
 export function buildVisibilityCondition(context, entity) {
   if (entity.buildVisibilityCondition) {
     return entity.buildVisibilityCondition(context);
   }
   return isLimitedToOwnRecords(context, entity)
-    ? { [entity.ownerField]: getActingMember(context).id }
+    ? { [entity.ownerField]: getActorOwnerId(context) }
     : {};
 }
 
@@ -37,15 +60,20 @@ export function buildParentVisibilityCondition(context) {
     parentType: listParentTypes(parentEntities),
     [Op.or]: [
       { parentType: listParentTypes(unrestrictedEntities) },
-      { parentOwnerId: getActingMember(context).id },
+      { parentOwnerId: getActorOwnerId(context) },
     ],
   };
+}
+
+/** For rows with a `memberId`, which only that member reads. */
+export function buildPrivateVisibilityCondition(context) {
+  return { memberId: getActorOwnerId(context) };
 }
 
 export function buildNotificationVisibilityCondition(context) {
   const parentTypes = listReadableEntities(context).flatMap((entity) => entity.parentType ?? []);
   return {
-    memberId: getActingMember(context).id,
+    ...buildPrivateVisibilityCondition(context),
     [Op.or]: [{ parentType: null }, { parentType: parentTypes }],
   };
 }

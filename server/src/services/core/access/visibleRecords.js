@@ -48,7 +48,7 @@ export async function getVisibleRecord(context, entity, id, options) {
   return record;
 }
 
-/** Returns `{ where, sort }` for the records that match `filters` and that the member may read. */
+/** Returns `{ where, sort }` for the records that match `filters` and that the actor may read. */
 export function buildVisibleListQuery(context, entity, filters) {
   assertPermission(context, entity.permissions.read);
 
@@ -61,10 +61,9 @@ export function buildVisibleListQuery(context, entity, filters) {
 export async function listRecords(context, entity, { limit, cursor, ...filters }) {
   const { where, sort } = buildVisibleListQuery(context, entity, filters);
   const position = decodeCursor(cursor);
-  const visibilityCondition = buildVisibilityCondition(context, entity);
   const [{ records, nextPosition }, recordCount] = await Promise.all([
     findPage(context, entity.model, { where, sort, position, limit }),
-    position ? undefined : entity.countRecords?.(context, filters, visibilityCondition),
+    position ? undefined : entity.countRecords?.(context, filters),
   ]);
 
   const meta = { nextCursor: nextPosition && encodeCursor(nextPosition) };

@@ -27,7 +27,7 @@
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]
  *   By default each filter matches the field of its name, and the newest record is first.
- * @property {(context: object, filters: object, visibilityCondition: object) => Promise<number | undefined>} [countRecords]
+ * @property {(context: object, filters: object) => Promise<number | undefined>} [countRecords]
  * @property {(context: object, records: object[]) => Promise<object[]>} [addDerivedFields]
  * @property {boolean} [isSearchable] `GET /search` lists it, with the filter `q`.
  * @property {Record<string, (record: object, lookups: object) => unknown>} [exportColumns] The

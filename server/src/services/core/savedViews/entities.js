@@ -1,5 +1,5 @@
 import { SavedView } from '../../../models/SavedView.js';
-import { getActingMember } from '../access/actors.js';
+import { buildPrivateVisibilityCondition } from '../access/visibility.js';
 import { createSavedView, deleteSavedView, updateSavedView } from './savedViews.js';
 
 export const savedViewEntity = {
@@ -17,6 +17,6 @@ export const savedViewEntity = {
     update: 'leads.read',
     delete: 'leads.read',
   },
-  buildVisibilityCondition: (context) => ({ memberId: getActingMember(context).id }),
+  buildVisibilityCondition: buildPrivateVisibilityCondition,
   operations: { create: createSavedView, update: updateSavedView, delete: deleteSavedView },
 };

@@ -1,4 +1,4 @@
-import { getActingMember } from '../access/actors.js';
+import { getActorOwnerId } from '../access/visibility.js';
 import { assertPermission } from '../access/permissions.js';
 import { decodeCursor, encodeCursor } from '../records/pagination.js';
 import { queryRows } from '../records/transactions.js';
@@ -32,9 +32,7 @@ function listRemovedIds(context, changes, visibleRecords) {
   const visibleIds = new Set(visibleRecords.map((record) => record.id));
   return changes
     .filter((change) => !visibleIds.has(change.id))
-    .filter(
-      (change) => change.deleted || change.formerOwnerIds.includes(getActingMember(context).id),
-    )
+    .filter((change) => change.deleted || change.formerOwnerIds.includes(getActorOwnerId(context)))
     .map((change) => change.id);
 }
 

@@ -1,7 +1,6 @@
 import { Op } from 'sequelize';
-import { getActingMember } from '../access/actors.js';
 import { assertPermission } from '../access/permissions.js';
-import { buildVisibilityCondition } from '../access/visibility.js';
+import { buildVisibilityCondition, getActorOwnerId } from '../access/visibility.js';
 import { decodeCursor, encodeCursor, findPage } from '../records/pagination.js';
 import { serializeRecords } from '../access/visibleRecords.js';
 
@@ -14,7 +13,7 @@ function listSegmentConditions(context, { ownerField, openCondition }) {
   if (!openCondition) {
     return [{}];
   }
-  const ownOpenCondition = { ...openCondition, [ownerField]: getActingMember(context).id };
+  const ownOpenCondition = { ...openCondition, [ownerField]: getActorOwnerId(context) };
   return [ownOpenCondition, { [Op.or]: [{ [ownerField]: null }, { [Op.not]: ownOpenCondition }] }];
 }
 

@@ -1,7 +1,7 @@
 import { Contact } from '../../../models/Contact.js';
 import { Ticket } from '../../../models/Ticket.js';
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { assertPermission } from '../../core/access/permissions.js';
-import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
 import { findRecords, getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { UNRESOLVED_TICKET_STATUSES } from '../../support/tickets/ticketStatus.js';
@@ -9,16 +9,15 @@ import { UNRESOLVED_TICKET_STATUSES } from '../../support/tickets/ticketStatus.j
 function listOpenOpportunities(context, contactId) {
   return queryRows(
     context,
-    `SELECT deals.id, deals.title, deals.amount, stages.name AS "stageName",
-       deals.owner_id AS "ownerId", members.display_name AS "ownerName"
-     FROM opportunities AS deals
-     JOIN stages ON (stages.workspace_id, stages.id) = (deals.workspace_id, deals.stage_id)
-     LEFT JOIN members ON (members.workspace_id, members.id) = (deals.workspace_id, deals.owner_id)
-     WHERE deals.workspace_id = $workspaceId AND deals.contact_id = $contactId
-       AND deals.status = 'open'
-       AND ($visibleOwnerId::uuid IS NULL OR deals.owner_id = $visibleOwnerId)
-     ORDER BY deals.amount DESC, deals.id`,
-    { contactId, visibleOwnerId: getVisibleOwnerId(context) },
+    `SELECT opportunities.id, title, amount, stages.name AS "stageName",
+       owner_id AS "ownerId", members.display_name AS "ownerName"
+     FROM opportunities
+     JOIN stages ON stages.workspace_id = $workspaceId AND stages.id = stage_id
+     LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = owner_id
+     WHERE opportunities.workspace_id = $workspaceId AND contact_id = $contactId AND status = 'open'
+       AND ${buildVisibilitySql('owner_id')}
+     ORDER BY amount DESC, opportunities.id`,
+    { contactId, visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
   );
 }
 

@@ -1,22 +1,22 @@
 import { sumBy } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { hasPermission } from '../../core/access/permissions.js';
 import { LEAD_STATUSES, OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
 import { calculateForecast } from '../../sales/opportunities/forecast.js';
-import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
 import { getOpenPipeline } from '../../sales/opportunities/pipeline.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
 
-function loadLeadCounts(context, ownerId) {
+function loadLeadCounts(context) {
   return queryRows(
     context,
     `SELECT status, owner_id IS NULL AS "isUnassigned", sum(lead_count)::integer AS "leadCount"
      FROM lead_counts
-     WHERE workspace_id = $workspaceId AND ($ownerId::uuid IS NULL OR owner_id = $ownerId)
+     WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
      GROUP BY 1, 2`,
-    { ownerId },
+    { visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
   );
 }
 
@@ -41,7 +41,7 @@ export async function getSalesDashboard(context) {
   const currentMonth = getWorkspaceMonth(context.workspace, new Date());
 
   const [countRows, openPipeline, forecast] = await Promise.all([
-    loadLeadCounts(context, getVisibleOwnerId(context)),
+    loadLeadCounts(context),
     getOpenPipeline(context),
     calculateForecast(context, { from: currentMonth, to: addMonthsToMonth(currentMonth, 1) }),
   ]);

@@ -1,13 +1,8 @@
+import { buildVisibilitySql } from '../../core/access/visibility.js';
 import { OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { calculateRate } from '../../core/statistics/rates.js';
-import {
-  buildCountSql,
-  buildListLink,
-  buildPeriodSql,
-  buildSection,
-  OWNER_SQL,
-} from './sections.js';
+import { buildCountSql, buildListLink, buildPeriodSql, buildSection } from './sections.js';
 
 const LABEL_BY_SOURCE = {
   web_form: 'Web form',
@@ -24,7 +19,8 @@ async function loadSourceRows(context, scope) {
     context,
     `WITH counts AS (
        SELECT source, status, count(*) AS record_count FROM leads
-       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${buildPeriodSql('created_at')}
+       WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
+         AND ${buildPeriodSql('created_at')}
        GROUP BY source, status
      )
      SELECT source AS key, grouping(source) = 1 AS "isTotal", ${buildCountSql()} AS "leadCount",

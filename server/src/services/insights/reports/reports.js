@@ -1,6 +1,6 @@
+import { getVisibleOwnerId } from '../../core/access/visibility.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
-import { getVisibleOwnerId } from '../../sales/opportunities/opportunityTotals.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { assertPeriodOrdered } from '../../core/workspaces/workspaceTime.js';
 import { campaignPerformanceReport } from './campaignPerformance.js';
@@ -17,7 +17,7 @@ import { winRateReport } from './winRate.js';
  * @property {string | null} to The last date.
  * @property {Date | null} startAt The start of `from` in the workspace's time zone.
  * @property {Date | null} endAt The start of the day after `to`.
- * @property {string | null} ownerId Set for a member who sees only their own records.
+ * @property {string | null} visibleOwnerId Set for an actor that reads only its own records.
  */
 
 const REPORTS_BY_NAME = {
@@ -36,7 +36,8 @@ async function resolveScope(context, { from = null, to = null }) {
        ($to::date + 1)::timestamp AT TIME ZONE $timeZone AS "endAt"`,
     { from, to, timeZone: context.workspace.timeZone },
   );
-  return { from, to, ...instants, ownerId: getVisibleOwnerId(context) };
+  const visibleOwnerId = getVisibleOwnerId(context, 'dashboard.readAll');
+  return { from, to, ...instants, visibleOwnerId };
 }
 
 /** Returns the data that both the screen and the PDF show. */
@@ -54,7 +55,7 @@ export async function getReport(context, name, period) {
     description,
     from: scope.from,
     to: scope.to,
-    ownerName: scope.ownerId && getActingMember(context).displayName,
+    ownerName: scope.visibleOwnerId && getActingMember(context).displayName,
     summary: summaryKeys.map((key) => ({ ...getMetric(key), value: sections[0].totals[key] })),
     sections,
   };

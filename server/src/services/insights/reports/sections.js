@@ -3,8 +3,6 @@ import { getMetric } from './metrics.js';
 
 // The SQL conditions take a Scope (see reports.js) as their parameters.
 
-export const OWNER_SQL = '($ownerId::uuid IS NULL OR owner_id = $ownerId)';
-
 export const CLOSED_IN_PERIOD_SQL = `status <> 'open' AND close_date
   BETWEEN coalesce($from::date, '-infinity') AND coalesce($to::date, 'infinity')`;
 

@@ -1,12 +1,7 @@
+import { buildVisibilitySql } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { calculateWinRate } from '../../core/statistics/rates.js';
-import {
-  buildCountSql,
-  buildListLink,
-  buildSection,
-  CLOSED_IN_PERIOD_SQL,
-  OWNER_SQL,
-} from './sections.js';
+import { buildCountSql, buildListLink, buildSection, CLOSED_IN_PERIOD_SQL } from './sections.js';
 
 /** `closeFrom` and `closeTo` are the part of the month that is within the period. */
 async function loadMonthRows(context, scope) {
@@ -16,7 +11,8 @@ async function loadMonthRows(context, scope) {
        SELECT date_trunc('month', close_date::timestamp) AS first_day, status,
          count(*) AS record_count, sum(amount) AS amount
        FROM opportunities
-       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
+       WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
+         AND ${CLOSED_IN_PERIOD_SQL}
        GROUP BY close_date, status
      )
      SELECT to_char(first_day, 'YYYY-MM') AS key, to_char(first_day, 'FMMonth YYYY') AS label,
@@ -40,7 +36,8 @@ function loadLostReasonRows(context, scope) {
     context,
     `WITH spellings AS (
        SELECT lost_reason, count(*) AS record_count, sum(amount) AS amount FROM opportunities
-       WHERE workspace_id = $workspaceId AND ${OWNER_SQL} AND ${CLOSED_IN_PERIOD_SQL}
+       WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
+         AND ${CLOSED_IN_PERIOD_SQL}
          AND status = 'lost'
        GROUP BY lost_reason
      )

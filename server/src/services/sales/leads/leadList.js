@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import {
   buildMemberCondition,
   buildSearchCondition,
@@ -36,13 +37,13 @@ export function buildLeadListQuery(filters) {
 }
 
 /** Returns undefined for filters whose count would need a scan of the workspace's leads. */
-export async function countLeads(context, filters, visibilityCondition) {
+export async function countLeads(context, filters) {
   if (!Object.keys(filters).every((name) => COUNTABLE_FILTERS.includes(name))) {
     return undefined;
   }
 
   const { status = null, source = null, ownerId = null } = filters;
-  const visibleOwnerId = visibilityCondition.ownerId ?? null;
+  const visibleOwnerId = getVisibleOwnerId(context, 'leads.readAll');
   const [{ leadCount }] = await queryRows(
     context,
     `SELECT coalesce(sum(lead_count), 0)::integer AS "leadCount" FROM lead_counts
@@ -50,7 +51,7 @@ export async function countLeads(context, filters, visibilityCondition) {
        AND ($status::text[] IS NULL OR status = ANY($status))
        AND ($source::text[] IS NULL OR source = ANY($source))
        AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
-       AND ($visibleOwnerId::uuid IS NULL OR owner_id = $visibleOwnerId)`,
+       AND ${buildVisibilitySql('owner_id')}`,
     { status, source, ownerId, visibleOwnerId },
   );
   return leadCount;

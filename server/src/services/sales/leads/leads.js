@@ -1,7 +1,6 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
-import { getActingMember } from '../../core/access/actors.js';
-import { hasPermission } from '../../core/access/permissions.js';
+import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
@@ -34,8 +33,7 @@ async function assertEmailUnused(context, { id, email }) {
   }
 
   const message = `A lead with email "${email}" already exists`;
-  const isVisible =
-    hasPermission(context, 'leads.readAll') || existingLead.ownerId === getActingMember(context).id;
+  const isVisible = isOwnerVisible(context, 'leads.readAll', existingLead.ownerId);
   const detail = { field: 'email', message, recordId: isVisible ? existingLead.id : undefined };
   throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
 }

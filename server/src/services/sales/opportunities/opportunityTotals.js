@@ -1,14 +1,8 @@
-import { getActingMember } from '../../core/access/actors.js';
-import { hasPermission } from '../../core/access/permissions.js';
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 
 const EARLIEST_MONTH = '0000-01';
 const LATEST_MONTH = '9999-12';
-
-/** Returns the id of a member whose figures cover only their own records, otherwise null. */
-export function getVisibleOwnerId(context) {
-  return hasPermission(context, 'dashboard.readAll') ? null : getActingMember(context).id;
-}
 
 /**
  * Runs `selectSql` over `totals`: the visible rows of opportunity_totals that match `filters`,
@@ -29,9 +23,9 @@ export function queryTotals(context, filters, selectSql) {
        WHERE stored.workspace_id = $workspaceId AND opportunity_count > 0
          AND status IN ('open', 'won', 'lost') AND close_month BETWEEN $from AND $to
          AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
-         AND ($visibleOwnerId::uuid IS NULL OR owner_id = $visibleOwnerId)
+         AND ${buildVisibilitySql('owner_id')}
      )
      ${selectSql}`,
-    { from, to, ownerId, visibleOwnerId: getVisibleOwnerId(context) },
+    { from, to, ownerId, visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
   );
 }
