@@ -1,5 +1,6 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
+import { getActingMember } from '../../core/access/actors.js';
 import { findOrCreateContact } from '../../customers/contacts/contacts.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { leadEntity } from '../leads/entities.js';
@@ -66,7 +67,7 @@ export async function convertLead(context, { leadId, contactId, opportunityId, .
     id: opportunityId,
     contactId: contact.id,
     leadId,
-    ownerId: (leadOwner ?? context.actor.member).id,
+    ownerId: (leadOwner ?? getActingMember(context)).id,
   });
 
   const convertedLead = await saveLeadChanges(context, lead, {
