@@ -1,3 +1,5 @@
+import { normalizeSearchText } from './search';
+
 function compareValues(firstValue, secondValue) {
   if (firstValue === secondValue) {
     return 0;
@@ -15,6 +17,21 @@ export function compareAscendingBy(field) {
 export function compareDescendingBy(field) {
   const compareAscending = compareAscendingBy(field);
   return (first, second) => compareAscending(second, first);
+}
+
+/** Ignores case and accents. Keys are cached, because each edit sorts the list again. */
+export function compareAlphabeticallyBy(field) {
+  const sortKeysByRecord = new WeakMap();
+
+  function getSortKey(record) {
+    if (!sortKeysByRecord.has(record)) {
+      sortKeysByRecord.set(record, normalizeSearchText(record[field]));
+    }
+    return sortKeysByRecord.get(record);
+  }
+
+  return (first, second) =>
+    compareValues(getSortKey(first), getSortKey(second)) || compareValues(first.id, second.id);
 }
 
 export const compareOldestFirst = compareAscendingBy('createdAt');

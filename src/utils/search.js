@@ -1,22 +1,41 @@
+// These rules repeat the server's, in listFilters.js. The shared list cases hold both to them.
+
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+const PREFIX_TERM_PATTERN = /^[a-zA-ZÀ-ÖØ-öø-\u024f\u1e00-\u1eff]{1,2}$/;
+const MAX_SEARCH_TERM_COUNT = 8;
 
-// As on the server, so that a list and its export have the same records.
-const PREFIX_TERM_PATTERN = /^[a-z]{1,2}$/;
-
-// Letters that Unicode does not decompose, mapped as the server's search maps them.
-const BASE_LETTERS = {
-  ß: 'ss',
-  æ: 'ae',
-  ð: 'd',
-  ø: 'o',
-  þ: 'th',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  œ: 'oe',
-  '’': "'",
+// Characters without a Unicode decomposition, by the text that PostgreSQL's unaccent gives them.
+const VARIANTS_BY_BASE_TEXT = {
+  ae: 'æ',
+  b: 'ɓ',
+  d: 'ðđɖɗ',
+  e: 'ɛ',
+  f: 'ƒ',
+  h: 'ħ',
+  i: 'ı',
+  k: 'ƙ',
+  l: 'łŀ',
+  n: 'ŋɲ',
+  o: 'ø',
+  oe: 'œ',
+  ss: 'ß',
+  t: 'ŧ',
+  th: 'þ',
+  y: 'ƴ',
+  "'": '‘’ʻʼ′',
+  '"': '“”″',
+  '-': '‐‑‒–—−',
+  '...': '…',
 };
 
+const BASE_TEXT_BY_VARIANT = Object.fromEntries(
+  Object.entries(VARIANTS_BY_BASE_TEXT).flatMap(([baseText, variants]) =>
+    [...variants].map((variant) => [variant, baseText]),
+  ),
+);
+
+// Latin, Greek, ligatures, full-width forms and "ё". Elsewhere a mark makes another letter: й, ガ.
+const DECOMPOSABLE_PATTERN = /[À-\u024f\u0370-\u03ff\u1e00-\u1fff\ufb00-\ufb06\uff01-\uff5eё]+/g;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 export function normalizeSearchText(text) {
@@ -26,9 +45,10 @@ export function normalizeSearchText(text) {
   }
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .replace(/[^ -~]/g, (character) => BASE_TEXT_BY_VARIANT[character] ?? character)
+    .replace(DECOMPOSABLE_PATTERN, (letters) => letters.normalize('NFKD'))
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæðøþđıłœ’]/g, (letter) => BASE_LETTERS[letter]);
+    .replace(/ς/g, 'σ');
 }
 
 function extractDigits(text) {
@@ -37,37 +57,49 @@ function extractDigits(text) {
 
 /** A term of one or two Latin letters must start a word, so it includes the preceding space. */
 function listSearchTerms(searchText) {
-  return normalizeSearchText(searchText)
+  return searchText
     .split(/\s+/)
     .filter(Boolean)
-    .map((term) => (PREFIX_TERM_PATTERN.test(term) ? ` ${term}` : term));
+    .slice(0, MAX_SEARCH_TERM_COUNT)
+    .map((term) => (PREFIX_TERM_PATTERN.test(term.normalize('NFC')) ? ` ${term}` : term))
+    .map(normalizeSearchText);
+}
+
+/** A search field for `record.phone`, whose punctuation a search ignores. */
+export function getPhoneDigits(record) {
+  return extractDigits(record.phone ?? '');
 }
 
 /**
- * Returns `buildMatcher(searchText)`, whose result tells whether a record has every word, ignoring
- * case, accents and phone punctuation. Call it once for each record type: it caches by record.
+ * Returns `getSearchText(record)`. Call it once for each record type: it caches by record.
+ * @param {(string | ((record: object) => string))[]} fields Field names, or getters of a value.
  */
-export function createRecordSearch(fields) {
+export function createSearchTextGetter(fields) {
   const textByRecord = new WeakMap();
 
-  function getRecordText(record) {
-    let text = textByRecord.get(record);
-    if (text === undefined) {
+  return function getSearchText(record) {
+    if (!textByRecord.has(record)) {
       const values = fields.map((field) =>
-        field === 'phone' ? extractDigits(record.phone ?? '') : record[field],
+        typeof field === 'function' ? field(record) : record[field],
       );
-      text = normalizeSearchText(` ${values.join(' ')}`);
-      textByRecord.set(record, text);
+      textByRecord.set(record, normalizeSearchText(` ${values.join(' ')}`));
     }
-    return text;
-  }
-
-  return function buildMatcher(searchText) {
-    const terms = listSearchTerms(searchText);
-    const digits = PHONE_NUMBER_PATTERN.test(searchText) ? extractDigits(searchText) : null;
-
-    return (record) =>
-      terms.every((term) => getRecordText(record).includes(term)) ||
-      (digits !== null && getRecordText(record).includes(digits));
+    return textByRecord.get(record);
   };
+}
+
+/** Matches a record whose text has every term, ignoring case, accents and phone punctuation. */
+export function buildSearchMatcher(searchText, getSearchText) {
+  const terms = listSearchTerms(searchText);
+  const digits = PHONE_NUMBER_PATTERN.test(searchText) ? extractDigits(searchText) : null;
+
+  return (record) =>
+    terms.every((term) => getSearchText(record).includes(term)) ||
+    (digits !== null && getSearchText(record).includes(digits));
+}
+
+/** Returns `buildMatcher(searchText)` for the `fields` of createSearchTextGetter. */
+export function createRecordSearch(fields) {
+  const getSearchText = createSearchTextGetter(fields);
+  return (searchText) => buildSearchMatcher(searchText, getSearchText);
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { createRecordSearch } from '../../utils/search';
+import { createRecordSearch, getPhoneDigits } from '../../utils/search';
 import { compareContactsByName } from './contactOrder';
 
-export const buildContactMatcher = createRecordSearch(['name', 'company', 'email', 'phone']);
+export const buildContactMatcher = createRecordSearch(['name', 'company', 'email', getPhoneDigits]);
 
 /** Alphabetical while the phone holds every contact; otherwise newest first, as the server pages. */
 export function useContactList(searchText) {

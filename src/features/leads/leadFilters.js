@@ -1,6 +1,6 @@
 import { getContractSchema } from '../../api/validation';
 import { compareDescendingBy, compareNewestFirst } from '../../utils/comparators';
-import { createRecordSearch } from '../../utils/search';
+import { createRecordSearch, getPhoneDigits } from '../../utils/search';
 import { hasTag } from '../../utils/tags';
 import { OPEN_LEAD_STATUSES } from './leadStatus';
 
@@ -17,7 +17,7 @@ export const buildLeadMatcher = createRecordSearch([
   'lastName',
   'company',
   'email',
-  'phone',
+  getPhoneDigits,
 ]);
 
 const compareHighestScoreFirst = compareDescendingBy('score');

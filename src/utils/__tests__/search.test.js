@@ -1,4 +1,4 @@
-import { createRecordSearch } from '../search';
+import { createRecordSearch, getPhoneDigits } from '../search';
 
 const CONTACT = { name: 'Tomás Beltrán', phone: '+1 (207) 555-0101' };
 
@@ -11,7 +11,7 @@ test.each([
   ['207-5550', true],
   ['tomas lund', false],
 ])('the search text "%s" matches the contact: %s', (searchText, isExpectedMatch) => {
-  const matchesRecord = createRecordSearch(['name', 'phone'])(searchText);
+  const matchesRecord = createRecordSearch(['name', getPhoneDigits])(searchText);
 
   expect(matchesRecord(CONTACT)).toBe(isExpectedMatch);
 });

@@ -7,15 +7,25 @@ const MAX_SEARCH_TERM_COUNT = 8;
 // The trigram index can find one or two letters only at the start of a word.
 const PREFIX_TERM_PATTERN = /^\p{Script=Latin}{1,2}$/u;
 
-function buildLikeSql(pattern) {
-  return `search_text LIKE normalize_search_text(${sequelize.escape(pattern)})`;
+// Lower case has two forms of the Greek sigma, and the end of a term does not tell which applies.
+const LAST_SIGMA_PATTERN = /[Σσς]$/;
+
+/** Escapes `term` after normalizing it, which can produce a wildcard: "％" becomes "%". */
+function buildLikeSql(patternPrefix, term) {
+  const termSql = `normalize_search_text(${sequelize.escape(term)})`;
+  const escapedTermSql = String.raw`regexp_replace(${termSql}, '[\\%_]', '\\\&', 'g')`;
+  return `search_text LIKE ('${patternPrefix}' || ${escapedTermSql} || '%')`;
 }
 
 function buildContainsSql(term) {
-  if (PREFIX_TERM_PATTERN.test(term)) {
-    return `(${buildLikeSql(`${term}%`)} OR ${buildLikeSql(`% ${term}%`)})`;
+  if (PREFIX_TERM_PATTERN.test(term.normalize('NFC'))) {
+    return `(${buildLikeSql('', term)} OR ${buildLikeSql('% ', term)})`;
   }
-  return buildLikeSql(`%${term.replace(/[\\%_]/g, '\\$&')}%`);
+  if (LAST_SIGMA_PATTERN.test(term)) {
+    const stem = term.slice(0, -1);
+    return `(${buildLikeSql('%', `${stem}σ`)} OR ${buildLikeSql('%', `${stem}ς`)})`;
+  }
+  return buildLikeSql('%', term);
 }
 
 /** @param {(termConditions: string[]) => string} combineConditions */

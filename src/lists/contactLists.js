@@ -1,0 +1,33 @@
+import { compareAlphabeticallyBy } from '../utils/comparators';
+import { buildSearchMatcher, createSearchTextGetter, getPhoneDigits } from '../utils/search';
+import { buildEqualityFilters } from './filters';
+
+const getContactText = createSearchTextGetter(['name', 'company', 'email', getPhoneDigits]);
+const getCopiedContactText = createSearchTextGetter(['contactName', 'contactCompany']);
+
+export const contactList = {
+  filters: {
+    ...buildEqualityFilters('leadId'),
+    q: (searchText) => buildSearchMatcher(searchText, getContactText),
+  },
+  localSorts: { name: compareAlphabeticallyBy('name') },
+};
+
+/**
+ * Returns a search filter in which each term can occur in the record's `fields` or in its contact.
+ * The record's copy of the contact's name can be stale, so it serves only for an uncached contact.
+ */
+export function createSearchWithContact(fields) {
+  const getOwnText = createSearchTextGetter(fields);
+
+  return (searchText, { recordsByEntity }) => {
+    const contactsById = new Map(recordsByEntity.contacts.map((contact) => [contact.id, contact]));
+
+    return buildSearchMatcher(searchText, (record) => {
+      const contact = contactsById.get(record.contactId);
+      return (
+        getOwnText(record) + (contact ? getContactText(contact) : getCopiedContactText(record))
+      );
+    });
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  compareAscendingBy,
+  compareByOrder,
+  compareDescendingBy,
+  compareNewestFirst,
+} from '../utils/comparators';
+import { createSearchWithContact } from './contactLists';
+import {
+  buildAnyOfFilter,
+  buildBoundFilter,
+  buildEqualityFilters,
+  buildMemberFilter,
+  isAtLeast,
+  isAtMost,
+} from './filters';
+
+const compareByIdDescending = compareDescendingBy('id');
+
+export const opportunityList = {
+  filters: {
+    ...buildEqualityFilters('stageId', 'contactId', 'leadId'),
+    q: createSearchWithContact(['title']),
+    status: buildAnyOfFilter('status'),
+    ownerId: buildMemberFilter('ownerId'),
+    closeFrom: buildBoundFilter('closeDate', isAtLeast),
+    closeTo: buildBoundFilter('closeDate', isAtMost),
+    lostReason: (reason) => (opportunity) =>
+      opportunity.lostReason?.toLowerCase() === reason.toLowerCase(),
+  },
+  relatedEntitiesByFilter: { q: ['contacts'] },
+  sorts: {
+    newest: compareNewestFirst,
+    closeDate: compareAscendingBy('closeDate'),
+    latestCloseDate: compareDescendingBy('closeDate'),
+    amount: (first, second) => second.amount - first.amount || compareByIdDescending(first, second),
+  },
+};
+
+export const stageList = { getDefaultComparator: () => compareByOrder };
+
+export const stageChangeList = { filters: buildEqualityFilters('opportunityId') };
