@@ -97,8 +97,8 @@ test.each(RECORD_ENTITIES.filter((entity) => entity.setFields))(
 
 test.each(ENTITIES.filter((entity) => entity.operations))(
   '$name declares every id of its outbox payloads',
-  ({ schemaName, references = [], payloadIdFields = [] }) => {
-    const declaredFields = [...references.map(({ field }) => field), ...payloadIdFields];
+  ({ schemaName, references = [], payloadReferences = [] }) => {
+    const declaredFields = [...references, ...payloadReferences].map(({ field }) => field);
 
     const idFields = ['Create', 'Update', 'Delete']
       .map((suffix) => schemaName + suffix)

@@ -11,6 +11,9 @@ export const workflowEntity = {
   parentType: 'workflow',
   getTitle: (workflow) => workflow.name,
   references: [
+    { field: 'conditions', key: 'value', entity: 'members', onDelete: 'keep' },
+    { field: 'conditions', key: 'value', entity: 'stages', onDelete: 'keep' },
+    { field: 'actions', key: 'value', entity: 'stages', onDelete: 'keep' },
     { field: 'actions', key: 'memberId', entity: 'members', onDelete: 'keep' },
     { field: 'actions', key: 'templateId', entity: 'templates', onDelete: 'keep' },
   ],

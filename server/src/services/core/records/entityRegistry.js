@@ -13,7 +13,8 @@
  * @property {import('./references.js').Reference[]} [references] Its fields that hold record ids.
  * @property {{ model: object, references: import('./references.js').Reference[] }[]} [internalTables]
  *   Tables that support the entity and are not synced, such as a campaign's recipients.
- * @property {string[]} [payloadIdFields] Ids in an outbox payload that are not stored fields.
+ * @property {{ field: string, entity: string }[]} [payloadReferences] Ids in an outbox payload
+ *   that are not stored fields.
  * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
  * @property {string[]} [setFields] Arrays whose order has no meaning.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns

@@ -1,32 +1,28 @@
-import { capitalize, lowerCase } from 'es-toolkit';
-import { Contact } from '../../../models/Contact.js';
+import { DataTypes } from 'sequelize';
 import { CustomField } from '../../../models/CustomField.js';
 import { Member } from '../../../models/Member.js';
-import { Stage } from '../../../models/Stage.js';
-import { addTimelineEvent } from '../timeline/activities.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
 import { findRecords } from '../records/recordStore.js';
+import { loadReferencedRecords } from '../records/referencedRecords.js';
+import { formatFieldName } from '../text/fieldText.js';
+import { addTimelineEvent } from '../timeline/activities.js';
 import { formatInstant } from '../workspaces/workspaceTime.js';
 
-/** Maps the ids that a conflicting field can hold to names that a user recognizes. */
-async function loadNamesById(context, conflicts) {
-  const contactIds = conflicts
-    .filter((conflict) => conflict.field === 'contactId')
-    .flatMap((conflict) => [conflict.winningEdit.value, conflict.losingEdit.value]);
+/** Maps the authors' ids, and those in the conflicting values, to names that a user recognizes. */
+async function loadNamesById(context, { references = [] }, conflicts) {
+  const editedValues = conflicts.flatMap(({ field, winningEdit, losingEdit }) => [
+    { [field]: winningEdit.value },
+    { [field]: losingEdit.value },
+  ]);
 
+  const referencedRecords = await loadReferencedRecords(context, references, editedValues);
   const members = await findRecords(context, Member);
-  const stages = await findRecords(context, Stage);
-  const contacts = await findRecords(context, Contact, { id: contactIds });
   const customFields = await findRecords(context, CustomField);
   return new Map([
     ...customFields.map((customField) => [getCustomFieldPath(customField), customField.name]),
     ...members.map((member) => [member.id, member.displayName]),
-    ...[...stages, ...contacts].map((record) => [record.id, record.name]),
+    ...[...referencedRecords].map(([id, { title }]) => [id, title]),
   ]);
-}
-
-function formatFieldName(field) {
-  return capitalize(lowerCase(field.replace(/Id(s?)$/, '$1')));
 }
 
 function formatValue(value, namesById) {
@@ -44,9 +40,9 @@ function formatValue(value, namesById) {
   return namesById.get(value) ?? String(value ?? '');
 }
 
-function describeConflict(workspace, { field, winningEdit, losingEdit }, namesById) {
+function describeConflict(workspace, { model }, { field, winningEdit, losingEdit }, namesById) {
   function describeEdit({ value, at, byMemberId, authorName }) {
-    const isInstant = value && field.endsWith('At');
+    const isInstant = value && model.getAttributes()[field]?.type instanceof DataTypes.DATE;
     const text = isInstant ? formatInstant(workspace, value) : formatValue(value, namesById);
     const author = authorName ?? namesById.get(byMemberId) ?? 'Tercet';
     return `${text ? `“${text}”` : 'empty'} (${author}, ${formatInstant(workspace, at)})`;
@@ -59,14 +55,25 @@ function describeConflict(workspace, { field, winningEdit, losingEdit }, namesBy
   ].join('\n');
 }
 
+function findNoteParent(context, entity, record) {
+  return entity.parentType
+    ? { type: entity.parentType, record }
+    : entity.getConflictParent?.(context, record);
+}
+
 /**
- * Keeps the losing values, with their authors and times, as a note on `parent`. An edit that no
- * member made can have an `authorName`, such as a vendor's.
+ * Keeps the losing values, with their authors and times, as a note on `record` or on its parent.
+ * An edit that no member made can have an `authorName`, such as a vendor's.
  */
-export async function addConflictNote(context, parent, conflicts) {
-  const namesById = await loadNamesById(context, conflicts);
+export async function addConflictNote(context, entity, record, conflicts) {
+  const parent = await findNoteParent(context, entity, record);
+  if (!parent) {
+    return;
+  }
+
+  const namesById = await loadNamesById(context, entity, conflicts);
   const paragraphs = conflicts.map((conflict) =>
-    describeConflict(context.workspace, conflict, namesById),
+    describeConflict(context.workspace, entity, conflict, namesById),
   );
 
   await addTimelineEvent(context, parent, {

@@ -1,10 +1,14 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, isNil } from 'es-toolkit';
 import { getFieldValue, listFieldPaths, pickFieldPaths } from '../records/fieldEdits.js';
 
+function parseDecimal(value) {
+  return isNil(value) ? null : Number(value);
+}
+
 /** Ignores differences that normalization on write causes, such as "10.5" and "10.50". */
-function isSameValue(fieldPath, firstValue, secondValue) {
-  if (fieldPath === 'amount') {
-    return Number(firstValue) === Number(secondValue);
+function isSameValue({ decimalFields = [] }, fieldPath, firstValue, secondValue) {
+  if (decimalFields.includes(fieldPath)) {
+    return parseDecimal(firstValue) === parseDecimal(secondValue);
   }
   if (firstValue instanceof Date) {
     return firstValue.getTime() === Date.parse(secondValue);
@@ -20,7 +24,7 @@ function isSameValue(fieldPath, firstValue, secondValue) {
  * @returns {{ changes: object, repeatedValues: object, conflicts: object[] }} `repeatedValues`
  *   are edits to the value that is already stored.
  */
-export function resolveConflicts(context, record, values, baseValues) {
+export function resolveConflicts(context, entity, record, { values, baseValues }) {
   const changedPaths = [];
   const repeatedPaths = [];
   const conflicts = [];
@@ -39,14 +43,16 @@ export function resolveConflicts(context, record, values, baseValues) {
       value: getFieldValue(values, field),
     };
 
-    if (isSameValue(field, storedEdit.value, incomingEdit.value)) {
+    if (isSameValue(entity, field, storedEdit.value, incomingEdit.value)) {
       repeatedPaths.push(field);
       continue;
     }
 
     const isIncomingLater = !record.fieldEdits[field] || incomingEdit.at >= storedEdit.at;
     const isConflict =
-      baseValue === undefined ? !isIncomingLater : !isSameValue(field, storedEdit.value, baseValue);
+      baseValue === undefined
+        ? !isIncomingLater
+        : !isSameValue(entity, field, storedEdit.value, baseValue);
 
     if (!isConflict) {
       changedPaths.push(field);

@@ -44,7 +44,7 @@ async function resolveItemIds(context, entity, item) {
   // A merge deletes its duplicate; a later deletion of that id must not reach the survivor.
   const isRepeatedDeletion =
     item.op === 'delete' && (await isRecordDeleted(context, entity, item.payload.id));
-  return isRepeatedDeletion ? item : resolveAliases(context, item);
+  return isRepeatedDeletion ? item : resolveAliases(context, entity, item);
 }
 
 async function applyItemOnce(context, entity, item) {

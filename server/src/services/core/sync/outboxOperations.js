@@ -41,13 +41,11 @@ async function applyUpdate(context, entity, { payload, baseValues = {} }) {
     throw new NotFoundError(`${entity.schemaName} "${id}" was deleted`, 'RECORD_DELETED');
   }
 
-  const { changes, repeatedValues, conflicts } = resolveConflicts(
-    context,
-    storedRecord,
+  const { changes, repeatedValues, conflicts } = resolveConflicts(context, entity, storedRecord, {
     // A value for a deleted custom field must not count as a conflict.
-    await validateCustomFields(context, entity.model, values),
+    values: await validateCustomFields(context, entity.model, values),
     baseValues,
-  );
+  });
   // An edit that repeats the stored value must still outrank an older edit that arrives later.
   const fieldEdits = stampFieldEdits(context, storedRecord.fieldEdits, repeatedValues);
   const record = await entity.operations.update(context, { ...storedRecord, fieldEdits }, changes);
@@ -55,11 +53,7 @@ async function applyUpdate(context, entity, { payload, baseValues = {} }) {
   if (conflicts.length === 0) {
     return { status: 'applied', record };
   }
-  if (entity.parentType) {
-    await addConflictNote(context, { type: entity.parentType, record }, conflicts);
-  } else if (entity.getConflictParent) {
-    await addConflictNote(context, await entity.getConflictParent(context, record), conflicts);
-  }
+  await addConflictNote(context, entity, record, conflicts);
   return { status: 'conflict', record };
 }
 

@@ -1,19 +1,29 @@
-import { mapValues } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
 import { RecordAlias } from '../../../models/RecordAlias.js';
-import { matchesSchema } from '../records/contractSchemas.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { insertRecord, updateRecords } from '../records/recordStore.js';
+import { listReferencedIds, replaceReferencedIds } from '../records/references.js';
 import { queryRows } from '../records/transactions.js';
 
-function isId(field, value) {
-  return (field === 'id' || field.endsWith('Id')) && matchesSchema('Id', value);
+function listPayloadReferences({ references = [], payloadReferences = [] }, values) {
+  return [{ field: 'id' }, ...references, ...payloadReferences].filter(
+    ({ field }) => field in values,
+  );
 }
 
-function listIds(values) {
-  return Object.entries(values)
-    .filter(([field, value]) => isId(field, value))
-    .map(([, value]) => value);
+function listIds(entity, values) {
+  return listPayloadReferences(entity, values).flatMap((reference) =>
+    listReferencedIds(reference, values[reference.field]),
+  );
+}
+
+function replaceIds(entity, values, replaceId) {
+  const replacedValues = { ...values };
+  for (const reference of listPayloadReferences(entity, values)) {
+    const { field } = reference;
+    replacedValues[field] = replaceReferencedIds(reference, replacedValues[field], replaceId);
+  }
+  return replacedValues;
 }
 
 /** Redirects later outbox items that name `aliasId` to `recordId`. */
@@ -37,21 +47,20 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
 }
 
 /** Returns the item with its ids in lower case, and each alias replaced by the kept record's id. */
-export async function resolveAliases(context, item) {
+export async function resolveAliases(context, entity, item) {
   const { payload, baseValues = {} } = item;
   const aliases = await queryRows(
     context,
     `SELECT id, record_id AS "recordId" FROM record_aliases
      WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,
-    { ids: [...listIds(payload), ...listIds(baseValues)] },
+    { ids: [...listIds(entity, payload), ...listIds(entity, baseValues)] },
   );
 
   const recordIdByAliasId = new Map(aliases.map((alias) => [alias.id, alias.recordId]));
-  const resolveId = (id) => recordIdByAliasId.get(id) ?? id;
-  const replaceId = (value, field) => (isId(field, value) ? resolveId(value.toLowerCase()) : value);
+  const resolveId = (id) => recordIdByAliasId.get(id.toLowerCase()) ?? id.toLowerCase();
   return {
     ...item,
-    payload: mapValues(payload, replaceId),
-    baseValues: mapValues(baseValues, replaceId),
+    payload: replaceIds(entity, payload, resolveId),
+    baseValues: replaceIds(entity, baseValues, resolveId),
   };
 }

@@ -34,7 +34,10 @@ export const contactMergeEntity = {
   name: 'contact-merges',
   schemaName: 'ContactMerge',
   result: { entityName: 'contacts', idField: 'survivorId' },
-  payloadIdFields: ['survivorId', 'duplicateId'],
+  payloadReferences: [
+    { field: 'survivorId', entity: 'contacts' },
+    { field: 'duplicateId', entity: 'contacts' },
+  ],
   permissions: { create: 'records.merge' },
   operations: { create: mergeContacts },
 };

@@ -1,4 +1,5 @@
 import { mapValues, pick } from 'es-toolkit';
+import { findEntityByParentType } from '../../core/records/entityRegistry.js';
 import { addConflictNote } from '../../core/sync/conflictNotes.js';
 import { resolveConflicts } from '../../core/sync/conflicts.js';
 import { pickDifferingValues, RECORD_TYPES } from './recordTypes.js';
@@ -26,11 +27,12 @@ export async function mergeVendorValues(context, { recordType, record, syncedVal
   const { writableFields, updateRecord } = RECORD_TYPES[recordType];
   const vendorChanges = pickDifferingValues(values, syncedValues);
   const baseValues = mapValues(vendorChanges, (_value, field) => syncedValues[field] ?? null);
+  const entity = findEntityByParentType(recordType);
   const { changes, conflicts } = resolveConflicts(
     context,
+    entity,
     addCreationEdits(record, vendorChanges),
-    vendorChanges,
-    baseValues,
+    { values: vendorChanges, baseValues },
   );
 
   // Closing a deal would replace its close date, even one that the vendor has kept.
@@ -44,7 +46,7 @@ export async function mergeVendorValues(context, { recordType, record, syncedVal
     const attributedConflicts = conflicts.map((conflict) =>
       attributeToVendor(context, conflict, changes),
     );
-    await addConflictNote(context, { type: recordType, record: savedRecord }, attributedConflicts);
+    await addConflictNote(context, entity, savedRecord, attributedConflicts);
   }
 
   // What the update derived, such as a default loss reason, is not an edit to write back.

@@ -10,6 +10,7 @@ export const socialConnectionEntity = {
   name: 'social-connections',
   schemaName: 'SocialConnection',
   model: SocialConnection,
+  getTitle: (connection) => connection.pageName,
   references: [{ field: 'captureSourceId', entity: 'capture-sources', onDelete: 'restrict' }],
   internalTables: [
     {

@@ -62,7 +62,10 @@ export const leadMergeEntity = {
   name: 'lead-merges',
   schemaName: 'LeadMerge',
   result: { entityName: 'leads', idField: 'survivorId' },
-  payloadIdFields: ['survivorId', 'duplicateId'],
+  payloadReferences: [
+    { field: 'survivorId', entity: 'leads' },
+    { field: 'duplicateId', entity: 'leads' },
+  ],
   permissions: { create: 'records.merge' },
   operations: { create: mergeLeads },
 };

@@ -14,7 +14,7 @@ export const stageEntity = {
   model: Stage,
   parentType: 'stage',
   getTitle: (stage) => stage.name,
-  payloadIdFields: ['destinationStageId'],
+  payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createStage, update: updateStage, delete: deleteStage },
@@ -70,7 +70,12 @@ export const leadConversionEntity = {
   name: 'lead-conversions',
   schemaName: 'LeadConversion',
   result: { entityName: 'opportunities', idField: 'opportunityId' },
-  payloadIdFields: ['leadId', 'contactId', 'opportunityId', 'stageId'],
+  payloadReferences: [
+    { field: 'leadId', entity: 'leads' },
+    { field: 'contactId', entity: 'contacts' },
+    { field: 'opportunityId', entity: 'opportunities' },
+    { field: 'stageId', entity: 'stages' },
+  ],
   permissions: { create: 'opportunities.edit' },
   operations: { create: convertLead },
 };
