@@ -8,6 +8,7 @@ import { syncRouter } from '../routes/syncRouter.js';
 import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/core/customFields/entities.js';
 import { deleteUnusedUploads } from '../services/core/files/attachments.js';
+import { insertHistoryEntries } from '../services/core/history/recordHistory.js';
 import { notificationEntity } from '../services/core/notifications/entities.js';
 import { savedViewEntity } from '../services/core/savedViews/entities.js';
 import { activityEntity } from '../services/core/timeline/entities.js';
@@ -16,6 +17,7 @@ export const coreFeature = {
   entities: [activityEntity, notificationEntity, customFieldEntity, savedViewEntity],
   publicRouters: [healthRouter, docsRouter],
   workspaceRouters: [attachmentsRouter, syncRouter, recordsRouter],
+  changeListeners: [{ handleChanges: insertHistoryEntries }],
   schedules: [
     pruneSchedule,
     {

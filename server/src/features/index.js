@@ -1,3 +1,4 @@
+import { registerChangeListeners } from '../services/core/events/changeEvents.js';
 import { registerEventListeners } from '../services/core/events/domainEvents.js';
 import { registerEntities } from '../services/core/records/entityRegistry.js';
 import { registerMailboxHandlers } from '../services/mail/inbound/mailRouting.js';
@@ -23,6 +24,7 @@ import { vendorsFeature } from './vendors.js';
  * @property {import('../queues/workers.js').QueueDefinition[]} [queues]
  * @property {import('../queues/workers.js').Schedule[]} [schedules]
  * @property {{ eventName: string, handleEvent: Function }[]} [eventListeners]
+ * @property {import('../services/core/events/changeEvents.js').ChangeListener[]} [changeListeners]
  * @property {import('../services/mail/inbound/mailRouting.js').MailboxHandler[]} [mailboxHandlers]
  * @property {Function[]} [networkListeners] Each starts a listener and returns its stop function.
  */
@@ -51,5 +53,6 @@ export function collectFromFeatures(listName) {
 export function registerFeatures() {
   registerEntities(collectFromFeatures('entities'));
   registerEventListeners(collectFromFeatures('eventListeners'));
+  registerChangeListeners(collectFromFeatures('changeListeners'));
   registerMailboxHandlers(collectFromFeatures('mailboxHandlers'));
 }

@@ -1,6 +1,7 @@
 import { rescoreQueue } from '../queues/rescoreQueue.js';
 import { publicFormsRouter } from '../routes/publicFormsRouter.js';
 import { salesRouter } from '../routes/salesRouter.js';
+import { transferOpenTasks } from '../services/core/timeline/taskTransfer.js';
 import { createEmailSource } from '../services/sales/capture/captureSources.js';
 import { captureSourceEntity } from '../services/sales/capture/entities.js';
 import {
@@ -43,6 +44,7 @@ export const salesFeature = {
     { eventName: 'lead_contacted', handleEvent: markLeadContacted },
     { eventName: 'custom_field_deleted', handleEvent: deleteRulesOfCustomField },
   ],
+  changeListeners: [{ entityNames: ['leads', 'opportunities'], handleChanges: transferOpenTasks }],
   mailboxHandlers: [
     { mailbox: 'leads', handleMail: receiveLeadMail, isEnabled: isLeadsMailboxEnabled },
     { mailbox: 'replies', handleMail: receiveReplyMail },

@@ -3,27 +3,12 @@ import { sequelize } from '../../../config/database.js';
 import { buildMemberContext } from '../../core/access/actors.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { stampFieldEdits } from '../../core/records/fieldEdits.js';
-import { findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { updateRecordBatch } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../../core/records/transactions.js';
 import { buildOpenRecordCondition } from './openRecords.js';
 
-async function addAssignmentEvents(context, entity, recordIds, owner) {
-  const events = recordIds.map((id) => ({
-    record: { id, ownerId: owner?.id },
-    event: entity.buildAssignmentEvent({ owner }),
-  }));
-  await addTimelineEvents(context, entity.parentType, events);
-}
-
 /** Returns the number of records assigned. */
 async function assignBatch(context, entity, condition, owner) {
-  const records = await findRecords(context, entity.model, condition, {
-    attributes: ['id'],
-    limit: BULK_BATCH_SIZE,
-    lock: true,
-  });
-  const recordIds = records.map((record) => record.id);
-
   const changes = { [entity.ownerField]: owner?.id ?? null };
   const fieldEditsJson = JSON.stringify(stampFieldEdits(context, {}, changes));
   const values = {
@@ -31,12 +16,14 @@ async function assignBatch(context, entity, condition, owner) {
     fieldEdits: literal(`field_edits || ${sequelize.escape(fieldEditsJson)}`),
     updatedAt: context.editedAt,
   };
-  await updateRecords(context, entity.model, { id: recordIds }, values);
+  const records = await updateRecordBatch(context, entity.model, condition, values);
 
   if (entity.buildAssignmentEvent) {
-    await addAssignmentEvents(context, entity, recordIds, owner);
+    const event = entity.buildAssignmentEvent({ owner });
+    const events = records.map((record) => ({ record, event }));
+    await addTimelineEvents(context, entity.parentType, events);
   }
-  return recordIds.length;
+  return records.length;
 }
 
 async function assignRecords(context, entity, condition, owner) {

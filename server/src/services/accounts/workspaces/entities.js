@@ -10,6 +10,8 @@ export const memberEntity = {
   name: 'members',
   schemaName: 'Member',
   model: Member,
+  // Deleting an account leaves no copy of its address.
+  untrackedFields: ['email', 'userId', 'lastAssignedAt'],
   getTitle: (member) => member.displayName,
   internalTables: [
     { model: Import, references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }] },
@@ -33,5 +35,7 @@ export const invitationEntity = {
   name: 'invitations',
   schemaName: 'Invitation',
   model: Invitation,
+  // Deleting an account leaves no copy of its address.
+  untrackedFields: ['email'],
   permissions: { read: 'settings.manage' },
 };

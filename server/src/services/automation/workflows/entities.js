@@ -25,6 +25,7 @@ export const workflowRunEntity = {
   name: 'workflow-runs',
   schemaName: 'WorkflowRun',
   model: WorkflowRun,
+  isDerived: true,
   references: [
     { field: 'workflowId', entity: 'workflows', onDelete: 'cascade' },
     { field: 'parentId', typeField: 'parentType', onDelete: 'keep' },

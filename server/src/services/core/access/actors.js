@@ -7,6 +7,7 @@ import { ALL_PERMISSIONS, listRolePermissions } from './permissions.js';
  * @property {'member' | 'api_key' | 'system'} type
  * @property {string[]} permissions
  * @property {object} [member] Set only when `type` is "member".
+ * @property {{ id: string }} [apiKey] Set only when `type` is "api_key".
  * @property {string} [cause] One of SYSTEM_CAUSES. Set only when `type` is "system".
  * @property {string | null} [causeId] The id of the workflow, import, integration or campaign.
  */

@@ -5,8 +5,7 @@ import { assertPermission, hasPermission } from './permissions.js';
 import { buildVisibilityCondition } from './visibility.js';
 import { listSchemaProperties } from '../records/contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
-import { findRecords } from '../records/recordStore.js';
-import { selectRow } from '../records/rowStatements.js';
+import { findRecordByKey, findRecords } from '../records/recordStore.js';
 
 /** Keeps only the fields that the entity's OpenAPI schema lists, so no internal column leaks. */
 export async function serializeRecords(context, entity, records) {
@@ -33,7 +32,7 @@ export async function findVisibleRecord(context, entity, id, options) {
   // Only an entity's own visibility rule can be more than an equality.
   if (!entity.buildVisibilityCondition && hasPermission(context, entity.permissions.read)) {
     const values = { id, ...buildVisibilityCondition(context, entity) };
-    return selectRow(context, entity.model, values, options);
+    return findRecordByKey(context, entity.model, values, options);
   }
   const [record] = await findVisibleRecords(context, entity, { id }, options);
   return record ?? null;

@@ -1,26 +1,23 @@
+import { literal } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { CustomFieldDeletion } from '../../../models/CustomFieldDeletion.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { deleteRecords, insertRecord } from '../records/recordStore.js';
-import { BULK_BATCH_SIZE, queryRows, runInTransaction } from '../records/transactions.js';
+import { deleteRecords, insertRecord, updateRecordBatch } from '../records/recordStore.js';
+import { BULK_BATCH_SIZE, runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 
 /** Clears the field on one batch of records, and returns whether others can still hold it. */
 async function clearValueBatch(context, { id, entity }) {
-  const { tableName } = findEntity(entity).model;
-  const clearedRows = await queryRows(
+  const idSql = sequelize.escape(id);
+  const clearedRecords = await updateRecordBatch(
     context,
-    `UPDATE ${tableName} SET custom_fields = custom_fields - $id::text
-     WHERE workspace_id = $workspaceId AND id IN (
-       SELECT id FROM ${tableName}
-       WHERE workspace_id = $workspaceId AND custom_fields ? $id::text
-       LIMIT $batchSize
-     )
-     RETURNING id`,
-    { id, batchSize: BULK_BATCH_SIZE },
+    findEntity(entity).model,
+    literal(`custom_fields ? ${idSql}`),
+    { customFields: literal(`custom_fields - ${idSql}`) },
   );
-  return clearedRows.length === BULK_BATCH_SIZE;
+  return clearedRecords.length === BULK_BATCH_SIZE;
 }
 
 /** Clears the first batch of values at once, and leaves the rest to clearDeletedFieldValues. */

@@ -1,28 +1,21 @@
 import { uniq } from 'es-toolkit';
-import { DataTypes } from 'sequelize';
+import { DataTypes, Op } from 'sequelize';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 import {
   buildReferenceCondition,
-  getColumnName,
   listReferencesTo,
   replaceReferencedIds,
 } from '../records/references.js';
-import { queryRows } from '../records/transactions.js';
 
-function buildMoveStatement({ model, field, uniqueWith }) {
-  const column = getColumnName(model, field);
-  const statement = `UPDATE ${model.tableName} SET ${column} = $survivorId
-    WHERE workspace_id = $workspaceId AND ${column} = $duplicateId`;
-  if (!uniqueWith) {
-    return statement;
+async function moveIdReference(context, { model, field, uniqueWith }, { survivorId, duplicateId }) {
+  const where = { [field]: duplicateId };
+  if (uniqueWith) {
+    const options = { attributes: [uniqueWith] };
+    const survivorRows = await findRecords(context, model, { [field]: survivorId }, options);
+    where[uniqueWith] = { [Op.notIn]: survivorRows.map((row) => row[uniqueWith]) };
   }
-
-  const uniqueColumn = getColumnName(model, uniqueWith);
-  return `${statement} AND ${uniqueColumn} NOT IN (
-    SELECT ${uniqueColumn} FROM ${model.tableName}
-    WHERE workspace_id = $workspaceId AND ${column} = $survivorId
-  )`;
+  await updateRecords(context, model, where, { [field]: survivorId });
 }
 
 /** Replaces the duplicate's id inside an array or JSON field. */
@@ -45,7 +38,7 @@ export async function moveReferences(context, model, { survivor, duplicate }) {
 
   for (const reference of listReferencesTo(entity)) {
     if (reference.model.getAttributes()[reference.field].type instanceof DataTypes.UUID) {
-      await queryRows(context, buildMoveStatement(reference), ids);
+      await moveIdReference(context, reference, ids);
     } else {
       await moveNestedReference(context, entity, reference, ids);
     }

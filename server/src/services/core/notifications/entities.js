@@ -6,6 +6,7 @@ export const notificationEntity = {
   name: 'notifications',
   schemaName: 'Notification',
   model: Notification,
+  isDerived: true,
   references: [
     { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },
     { field: 'memberId', entity: 'members', onDelete: 'restrict' },

@@ -31,19 +31,9 @@ function validateValue(customField, inputValue) {
   return value;
 }
 
-/**
- * Returns `values` with its `customFields` checked against their definitions; blank text becomes
- * null. An id without a definition is dropped, because an offline edit can name a deleted field.
- * @param {object} model Its table name is the definitions' `entity`.
- */
-export async function validateCustomFields({ workspaceId, transaction }, model, values) {
-  const ids = Object.keys(values.customFields ?? {});
-  if (ids.length === 0) {
-    return values;
-  }
-
-  // The lock makes a concurrent deletion of a field wait, so that it also clears these values.
-  const definitions = await CustomField.findAll({
+/** The lock makes a concurrent deletion of a field wait, so that it also clears these values. */
+function lockDefinitions({ workspaceId, transaction }, model, ids) {
+  return CustomField.findAll({
     where: {
       workspaceId,
       entity: model.tableName,
@@ -53,9 +43,29 @@ export async function validateCustomFields({ workspaceId, transaction }, model, 
     transaction,
     raw: true,
   });
-  const entries = definitions.map((customField) => [
-    customField.id,
-    validateValue(customField, values.customFields[customField.id]),
-  ]);
-  return { ...values, customFields: Object.fromEntries(entries) };
+}
+
+/**
+ * Returns `rows` with their `customFields` checked against the definitions; blank text becomes
+ * null. An id without a definition is dropped, because an offline edit can name a deleted field.
+ * @param {object} model Its table name is the definitions' `entity`.
+ */
+export async function validateCustomFieldsOfRows(context, model, rows) {
+  const ids = [...new Set(rows.flatMap((row) => Object.keys(row.customFields ?? {})))];
+  if (ids.length === 0) {
+    return rows;
+  }
+
+  const definitions = await lockDefinitions(context, model, ids);
+  return rows.map(({ customFields = {}, ...values }) => {
+    const entries = definitions
+      .filter(({ id }) => id in customFields)
+      .map((definition) => [definition.id, validateValue(definition, customFields[definition.id])]);
+    return { ...values, customFields: Object.fromEntries(entries) };
+  });
+}
+
+export async function validateCustomFields(context, model, values) {
+  const [validValues] = await validateCustomFieldsOfRows(context, model, [values]);
+  return validValues;
 }

@@ -15,6 +15,10 @@
  *   Tables that support the entity and are not synced, such as a campaign's recipients.
  * @property {{ field: string, entity: string }[]} [payloadReferences] Ids in an outbox payload
  *   that are not stored fields.
+ * @property {string[]} [untrackedFields] Fields that cause no change event and stay out of the
+ *   history, such as scores and counters.
+ * @property {boolean} [isDerived] The server derives its records, so they cause no change events.
+ * @property {(record: object) => boolean} [isDerivedRecord] The same for some of its records.
  * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
  * @property {string[]} [setFields] Arrays whose order has no meaning.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns

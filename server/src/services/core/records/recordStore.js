@@ -1,19 +1,24 @@
 import { isEqual, isUndefined, omitBy, pickBy } from 'es-toolkit';
-import { literal, Op } from 'sequelize';
+import { DataTypes, literal, Op, Transaction } from 'sequelize';
 import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../../errors.js';
-import { validateCustomFields } from './customFieldValues.js';
+import { findTrackedEntity, listTrackedFields, publishTrackedChanges } from './changeTracking.js';
+import { validateCustomFields, validateCustomFieldsOfRows } from './customFieldValues.js';
 import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
+import { buildReferenceCondition, listReferencesTo } from './references.js';
 import {
   buildSelectList,
+  insertAndSelectRows,
   insertRow,
   insertRows,
+  selectRow,
   selectRowByEmail,
   updateRow,
 } from './rowStatements.js';
+import { BULK_BATCH_SIZE, queryRows } from './transactions.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
-// They check no permission; visibleRecords.js does.
+// Their writes publish change events. They check no permission; visibleRecords.js does.
 
 function scopeQuery({ workspaceId, transaction }, where, options) {
   return { ...options, where: { [Op.and]: [{ workspaceId }, where] }, transaction, raw: true };
@@ -27,6 +32,15 @@ export function findRecords(context, model, where = {}, options = {}) {
 
 export function findRecord(context, model, where, options = {}) {
   return model.findOne(scopeQuery(context, where, options));
+}
+
+/**
+ * The prepared form of findRecord.
+ * @param {object} values A unique key, and any other values that the record must have.
+ * @param {{ lock?: boolean }} [options]
+ */
+export function findRecordByKey(context, model, values, options) {
+  return selectRow(context, model, values, options);
 }
 
 /** Throws NotFoundError unless the workspace has the record. */
@@ -64,49 +78,146 @@ export function generateRecordId() {
   return generateUuidV7();
 }
 
-export async function insertRecord(context, model, input) {
-  const defaults = {
-    id: generateRecordId(),
-    createdAt: context.editedAt,
-    updatedAt: context.editedAt,
-  };
-  const values = mergeNestedChanges({}, await validateCustomFields(context, model, input));
-  return insertRow(context, model, { ...defaults, ...omitBy(values, isUndefined) });
+function addRecordId(values) {
+  return { ...values, id: values.id ?? generateRecordId() };
 }
 
-/** Inserts rows with one statement. Every row must set the same fields. */
-export async function insertRecords(context, model, rows) {
-  if (rows.length === 0) {
-    return;
+function buildCreationTimes({ editedAt }) {
+  return { createdAt: editedAt, updatedAt: editedAt };
+}
+
+/** Inserts with one statement and returns the records. Every input must set the same fields. */
+export async function insertRecords(context, model, inputs) {
+  if (inputs.length === 0) {
+    return [];
   }
 
-  const needsIds = 'id' in model.getAttributes() && !rows[0].id;
-  const records = needsIds ? rows.map((row) => ({ ...row, id: generateRecordId() })) : rows;
-  await insertRows(context, model, records, {
-    createdAt: context.editedAt,
-    updatedAt: context.editedAt,
-  });
+  const validInputs = await validateCustomFieldsOfRows(context, model, inputs);
+  const rows = validInputs.map((input) => addRecordId(mergeNestedChanges({}, input)));
+  const times = buildCreationTimes(context);
+  const records =
+    rows.length === 1
+      ? [await insertRow(context, model, { ...times, ...omitBy(rows[0], isUndefined) })]
+      : await insertAndSelectRows(context, model, rows, times);
+
+  const changes = records.map((after) => ({ after }));
+  await publishTrackedChanges(context, model, 'create', changes);
+  return records;
 }
 
-/** Writes values that the server maintains. It moves neither `updatedAt` nor the edit times. */
-export async function updateRecords(context, model, where, values) {
-  const options = scopeQuery(context, where, { returning: true, validate: false, hooks: false });
-  const [, records] = await model.update(values, options);
-  return records;
+export async function insertRecord(context, model, input) {
+  const [record] = await insertRecords(context, model, [input]);
+  return record;
 }
 
 /** Writes an edit to a locked record, with the time and author that settle later conflicts. */
 export async function saveRecordChanges(context, model, record, input) {
   const changes = await validateCustomFields(context, model, input);
-  return updateRow(context, model, record.id, {
+  const { before, after } = await updateRow(context, model, record.id, {
     ...mergeNestedChanges(record, changes),
     fieldEdits: stampFieldEdits(context, record.fieldEdits, changes),
     updatedAt: new Date(Math.max(record.updatedAt, context.editedAt)),
   });
+
+  await publishTrackedChanges(context, model, 'update', [{ before, after }]);
+  return after;
 }
 
-export function deleteRecords(context, model, where) {
-  return model.destroy(scopeQuery(context, where));
+async function updateRows(context, model, where, values) {
+  // The contents of files are not read back.
+  const returning = Object.values(model.getAttributes())
+    .filter(({ type }) => !(type instanceof DataTypes.BLOB))
+    .map(({ field }) => field);
+  const options = scopeQuery(context, where, { returning, validate: false, hooks: false });
+  const [, records] = await model.update(values, options);
+  return records;
+}
+
+async function updateTrackedRecords(context, model, where, values, options) {
+  const lock = Transaction.LOCK.NO_KEY_UPDATE;
+  const oldRecords = await findRecords(context, model, where, { ...options, lock });
+  if (oldRecords.length === 0) {
+    return [];
+  }
+
+  const oldRecordsById = new Map(oldRecords.map((record) => [record.id, record]));
+  const records = await updateRows(context, model, { id: [...oldRecordsById.keys()] }, values);
+
+  const changes = records.map((after) => ({ before: oldRecordsById.get(after.id), after }));
+  await publishTrackedChanges(context, model, 'update', changes);
+  return records;
+}
+
+/**
+ * Sets `values` on the matching records and returns them. Unlike saveRecordChanges, it validates
+ * nothing and moves neither `updatedAt` nor the edit times.
+ */
+export function updateRecords(context, model, where, values) {
+  const entity = findTrackedEntity(model);
+  const isTracked = entity && listTrackedFields(entity).some((field) => field in values);
+  return isTracked
+    ? updateTrackedRecords(context, model, where, values)
+    : updateRows(context, model, where, values);
+}
+
+/** Like updateRecords, for at most BULK_BATCH_SIZE of the matching records. */
+export function updateRecordBatch(context, model, where, values) {
+  return updateTrackedRecords(context, model, where, values, { limit: BULK_BATCH_SIZE });
+}
+
+/** Precedes the deletion, because a foreign key's own action would publish no change events. */
+async function applyDeleteRules(context, entity, ids) {
+  for (const reference of listReferencesTo(entity)) {
+    const { model, field, onDelete } = reference;
+    const where = buildReferenceCondition(reference, entity, ids);
+
+    if (onDelete === 'cascade') {
+      await deleteRecords(context, model, where);
+    } else if (onDelete === 'setNull') {
+      await updateRecords(context, model, where, { [field]: null });
+    }
+  }
+}
+
+/** Also deletes or clears what refers to the records, as declared. Returns their number. */
+export async function deleteRecords(context, model, where) {
+  const entity = findTrackedEntity(model);
+  if (!entity) {
+    return model.destroy(scopeQuery(context, where));
+  }
+
+  const records = await findRecords(context, model, where, { lock: true });
+  if (records.length === 0) {
+    return 0;
+  }
+
+  const ids = records.map((record) => record.id);
+  await applyDeleteRules(context, entity, ids);
+  await model.destroy(scopeQuery(context, { id: ids }));
+
+  const changes = records.map((before) => ({ before }));
+  await publishTrackedChanges(context, model, 'delete', changes);
+  return records.length;
+}
+
+/**
+ * Inserts rows that the server derives, such as timeline events, with one statement. It publishes
+ * no change events and reads nothing back. Every row must set the same fields.
+ * @param {object} [sharedValues] Values that all of the rows have.
+ */
+export async function insertDerivedRecords(context, model, rows, sharedValues) {
+  if (rows.length > 0) {
+    const records = 'id' in model.getAttributes() ? rows.map(addRecordId) : rows;
+    await insertRows(context, model, records, { ...buildCreationTimes(context), ...sharedValues });
+  }
+}
+
+/**
+ * Runs SQL that writes an entity's table without change events. It may write only derived records
+ * and untracked fields, such as scores and counters. Parameters are as for queryRows.
+ */
+export async function writeDerivedValues(context, sql, parameters) {
+  await queryRows(context, sql, parameters);
 }
 
 /** Returns the entries of `values` that differ from `record`. */

@@ -1,7 +1,8 @@
-import { memoize, omit } from 'es-toolkit';
+import { memoize, omit, pick } from 'es-toolkit';
 import { DataTypes, QueryTypes } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { registerPreparedStatement } from '../../../config/preparedStatements.js';
+import { NotFoundError } from '../../../errors.js';
 
 // Prepared statements for a model's rows. A model's own methods build their SQL on every call, and
 // PostgreSQL then plans it, which together cost several times more than executing it.
@@ -62,7 +63,6 @@ function buildSelectSql(model, conditions, { lock } = {}) {
     WHERE workspace_id = $workspaceId AND ${conditions.join(' AND ')} ${lock ? 'FOR UPDATE' : ''}`;
 }
 
-/** @param {{ id: string }} values The id, and any other values that the row must have. */
 export function selectRow(context, model, values, options) {
   const sql = buildSelectSql(model, buildEqualities(model, Object.keys(values)), options);
   return queryRow(context, model, sql, values);
@@ -80,11 +80,8 @@ export function insertRow(context, model, values) {
   return queryRow(context, model, sql, values);
 }
 
-/**
- * The rows travel as one JSON parameter, because bulkCreate builds a model instance for each.
- * @param {object} defaults Values for the attributes that the rows do not set.
- */
-export async function insertRows(context, model, rows, defaults) {
+/** The rows travel as one JSON parameter, because bulkCreate builds a model instance for each. */
+function buildBulkInsert(context, model, rows, defaults) {
   const rowNames = Object.keys(model.getAttributes()).filter(
     (name) => name in rows[0] && name !== 'workspaceId',
   );
@@ -93,18 +90,42 @@ export async function insertRows(context, model, rows, defaults) {
 
   const columns = [...sharedNames, ...rowNames].map((name) => getColumn(model, name));
   const inputColumns = rowNames.map((name) => `"${name}" ${model.getAttributes()[name].type}`);
-  await executeStatement(
-    context,
-    `INSERT INTO ${model.tableName} (${columns})
-     SELECT ${sharedNames.map((name) => `$${name}`)}, *
-     FROM jsonb_to_recordset($rows) AS input (${inputColumns})`,
-    { ...sharedValues, rows: JSON.stringify(rows) },
-  );
+  return {
+    sql: `INSERT INTO ${model.tableName} (${columns})
+      SELECT ${sharedNames.map((name) => `$${name}`)}, *
+      FROM jsonb_to_recordset($rows) AS input (${inputColumns})`,
+    parameters: { ...sharedValues, rows: JSON.stringify(rows) },
+  };
 }
 
-export function updateRow(context, model, id, values) {
-  const assignments = buildEqualities(model, listDefinedAttributes(model, values));
-  const sql = `UPDATE ${model.tableName} SET ${assignments}
-    WHERE workspace_id = $workspaceId AND id = $id RETURNING ${buildSelectList(model)}`;
-  return queryRow(context, model, sql, { ...values, id });
+/** @param {object} defaults Values for the attributes that the rows do not set. */
+export async function insertRows(context, model, rows, defaults) {
+  const { sql, parameters } = buildBulkInsert(context, model, rows, defaults);
+  await executeStatement(context, sql, parameters);
+}
+
+/** Like insertRows, and returns the stored rows in the same order. */
+export function insertAndSelectRows(context, model, rows, defaults) {
+  const { sql, parameters } = buildBulkInsert(context, model, rows, defaults);
+  return executeStatement(context, `${sql} RETURNING ${buildSelectList(model)}`, parameters);
+}
+
+/** Returns the row as `{ before, after }`. It reads both, since a caller's copy can be stale. */
+export async function updateRow(context, model, id, values) {
+  const names = listDefinedAttributes(model, values);
+  const getOldAlias = (name) => `old.${name}`;
+  const oldColumns = names.map((name) => `${getColumn(model, name)} AS "${getOldAlias(name)}"`);
+  const condition = 'workspace_id = $workspaceId AND id = $id';
+
+  const sql = `UPDATE ${model.tableName} SET ${buildEqualities(model, names)}
+    FROM (SELECT ${oldColumns} FROM ${model.tableName} WHERE ${condition} FOR NO KEY UPDATE) AS old_row
+    WHERE ${condition} RETURNING ${buildSelectList(model)}, old_row.*`;
+  const row = await queryRow(context, model, sql, { ...values, id });
+  if (!row) {
+    throw new NotFoundError(`${model.name} "${id}" does not exist`);
+  }
+
+  const after = pick(row, Object.keys(model.getAttributes()));
+  const oldValues = Object.fromEntries(names.map((name) => [name, row[getOldAlias(name)]]));
+  return { before: { ...after, ...oldValues }, after };
 }

@@ -1,6 +1,5 @@
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
-import { deleteChildRecords } from '../timeline/activities.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
 import { stampFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
@@ -63,9 +62,6 @@ async function applyDelete(context, entity, { payload }) {
   const record = await lockTargetRecord(context, entity, payload.id);
   if (record) {
     await entity.operations.delete(context, record, payload);
-  }
-  if (record && entity.parentType) {
-    await deleteChildRecords(context, { type: entity.parentType, record });
   }
   return { status: 'applied', record: null };
 }

@@ -1,13 +1,12 @@
 import { ForbiddenError, ValidationError } from '../../../errors.js';
 import { Activity } from '../../../models/Activity.js';
-import { Notification } from '../../../models/Notification.js';
 import { assertPermission, hasPermission } from '../access/permissions.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import {
   deleteRecords,
+  insertDerivedRecords,
   insertRecord,
-  insertRecords,
   saveRecordChanges,
 } from '../records/recordStore.js';
 import { getVisibleRecord } from '../access/visibleRecords.js';
@@ -73,7 +72,7 @@ export function addTimelineEvents(context, parentType, events) {
   const activities = events.map(({ record, event, body = '' }) =>
     buildActivityValues(context, { type: parentType, record }, { kind: 'note', event, body }),
   );
-  return insertRecords(context, Activity, activities);
+  return insertDerivedRecords(context, Activity, activities);
 }
 
 function assertBodyPresent({ kind, body = '' }) {
@@ -137,11 +136,4 @@ export async function deleteActivity(context, activity) {
   assertActivityEditable(context, activity);
 
   await deleteRecords(context, Activity, { id: activity.id });
-}
-
-/** Deletes the activities and notifications of a deleted record. */
-export async function deleteChildRecords(context, parent) {
-  const condition = { parentType: parent.type, parentId: parent.record.id };
-  await deleteRecords(context, Activity, condition);
-  await deleteRecords(context, Notification, condition);
 }

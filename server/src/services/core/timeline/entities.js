@@ -10,6 +10,8 @@ export const activityEntity = {
   name: 'activities',
   schemaName: 'Activity',
   model: Activity,
+  untrackedFields: ['attachments', 'mail', 'deliveryStatus', 'deliveryError'],
+  isDerivedRecord: (activity) => activity.kind === 'note' && activity.event !== null,
   references: [
     { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },
     { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },

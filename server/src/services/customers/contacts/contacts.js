@@ -7,7 +7,7 @@ import {
   countRecords,
   deleteRecords,
   findRecordByEmail,
-  insertRecord,
+  insertRecords,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
@@ -22,18 +22,28 @@ async function assertEmailUnused(context, { id, email }) {
   }
 }
 
-export async function createContact(context, input) {
-  const values = normalizeValues(input);
-  await assertEmailUnused(context, values);
-
-  return insertRecord(context, Contact, values);
+/** The caller checks for duplicate emails. Every input must set the same fields. */
+export function insertContacts(context, inputs) {
+  return insertRecords(context, Contact, inputs.map(normalizeValues));
 }
 
-/** Returns the locked contact that has `values.email`, unchanged, or creates one. */
+export async function createContact(context, input) {
+  await assertEmailUnused(context, normalizeValues(input));
+
+  const [contact] = await insertContacts(context, [input]);
+  return contact;
+}
+
+/** Returns the locked contact that has `input.email`, unchanged, or creates one. */
 export async function findOrCreateContact(context, input) {
-  const values = normalizeValues(input);
-  const existingContact = await findRecordByEmail(context, Contact, values.email, { lock: true });
-  return existingContact ?? insertRecord(context, Contact, values);
+  const { email } = normalizeValues(input);
+  const existingContact = await findRecordByEmail(context, Contact, email, { lock: true });
+  if (existingContact) {
+    return existingContact;
+  }
+
+  const [contact] = await insertContacts(context, [input]);
+  return contact;
 }
 
 export async function updateContact(context, contact, input) {

@@ -1,6 +1,7 @@
 import { Contact } from '../../../models/Contact.js';
 import { truncateName } from '../../core/records/normalization.js';
-import { generateRecordId, insertRecords } from '../../core/records/recordStore.js';
+import { generateRecordId } from '../../core/records/recordStore.js';
+import { insertContacts } from '../../customers/contacts/contacts.js';
 import { matchByEmail } from './recordMatching.js';
 import { addError } from './rowEntries.js';
 
@@ -33,9 +34,8 @@ async function importEntries(context, _importRecord, entries) {
   const contacts = entries.map(({ values }) => buildContact(getContactName(values), values));
 
   const recordIds = await matchByEmail(context, Contact, contacts);
-  await insertRecords(
+  await insertContacts(
     context,
-    Contact,
     contacts.filter((contact, index) => contact.id === recordIds[index]),
   );
 

@@ -6,8 +6,12 @@ import { ImportRow } from '../../../models/ImportRow.js';
 import { listFilledCells } from '../importFiles/rows.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { truncateName } from '../../core/records/normalization.js';
-import { deleteRecords, findRecord, findRecords } from '../../core/records/recordStore.js';
-import { insertRows } from '../../core/records/rowStatements.js';
+import {
+  deleteRecords,
+  findRecord,
+  findRecords,
+  insertDerivedRecords,
+} from '../../core/records/recordStore.js';
 import { contactImporter } from './contactImporter.js';
 import { addUnusedValueNotes } from './importEvents.js';
 import { listImportFields, listMappedColumns } from './importMapping.js';
@@ -138,7 +142,7 @@ export async function writeBatch(context, importRecord, batch) {
   await addUnusedValueNotes(context, findEntity(entity).parentType, fileName, createdResults);
 
   const importRows = [...results.map(buildAcceptedRow), ...rejectedEntries.map(buildRejectedRow)];
-  await insertRows(context, ImportRow, importRows, { importId });
+  await insertDerivedRecords(context, ImportRow, importRows, { importId });
 
   await Import.increment(
     {

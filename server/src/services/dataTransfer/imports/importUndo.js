@@ -1,7 +1,6 @@
 import { Op } from 'sequelize';
 import { Import } from '../../../models/Import.js';
 import { ImportRow } from '../../../models/ImportRow.js';
-import { Notification } from '../../../models/Notification.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { deleteRecords, findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
@@ -35,19 +34,16 @@ async function deleteUneditedRecords(context, entityName, ids) {
     entityName === 'contacts'
       ? [UNEDITED_CONDITION, UNUSED_CONTACT_CONDITION]
       : [UNEDITED_CONDITION];
-  const deletedRecords = await queryRows(
+  const uneditedRecords = await queryRows(
     context,
-    `DELETE FROM ${model.tableName} AS target
-     WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[]) AND ${conditions.join(' AND ')}
-     RETURNING id`,
+    `SELECT id FROM ${model.tableName} AS target
+     WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[]) AND ${conditions.join(' AND ')}`,
     { ids },
   );
-  await deleteRecords(context, Notification, { parentId: deletedRecords.map(({ id }) => id) });
 
-  return {
-    deletedCount: deletedRecords.length,
-    keptCount: storedRecords.length - deletedRecords.length,
-  };
+  const uneditedIds = uneditedRecords.map(({ id }) => id);
+  const deletedCount = await deleteRecords(context, model, { id: uneditedIds });
+  return { deletedCount, keptCount: storedRecords.length - deletedCount };
 }
 
 /**

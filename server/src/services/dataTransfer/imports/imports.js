@@ -19,8 +19,8 @@ import {
 import {
   findRecord,
   generateRecordId,
+  insertDerivedRecords,
   insertRecord,
-  insertRecords,
   updateRecords,
 } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
@@ -104,12 +104,7 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
   const parsedFile = await parseImportFile(
     content,
     { knownSpellings: listKnownSpellings(fields), encoding },
-    (chunks) =>
-      insertRecords(
-        context,
-        ImportChunk,
-        chunks.map((chunk) => ({ ...chunk, importId })),
-      ),
+    (chunks) => insertDerivedRecords(context, ImportChunk, chunks, { importId }),
   );
   const draft = await insertRecord(context, Import, {
     ...parsedFile,

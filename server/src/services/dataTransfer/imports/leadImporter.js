@@ -1,14 +1,13 @@
-import { compact, pick } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
-import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { completeName } from '../../sales/capture/formFields.js';
-import { publishEvent } from '../../core/events/domainEvents.js';
-import { buildAssignmentEvent } from '../../sales/leads/leadAssignment.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { buildNewLeadValues } from '../../sales/leads/leads.js';
-import { routeLeads, saveAssignmentTimes } from '../../sales/leads/routing.js';
-import { calculateScore, loadScoringRules } from '../../sales/leads/scoring.js';
-import { findRecords, generateRecordId, insertRecords } from '../../core/records/recordStore.js';
+import {
+  buildNewLeadValues,
+  insertLeads,
+  scoreAndRouteLeads,
+} from '../../sales/leads/leadCreation.js';
+import { generateRecordId } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { matchByEmail, matchOwner } from './recordMatching.js';
@@ -72,49 +71,21 @@ function buildLead(entry, importId, owner) {
   });
 }
 
-async function scoreLeads(context, leads) {
-  const scoringRules = await loadScoringRules(context);
-  for (const lead of leads) {
-    Object.assign(lead, calculateScore(lead, scoringRules));
-  }
-}
-
-async function reserveAssignments(context, leads) {
-  const assignments = await routeLeads(context, leads);
-  await saveAssignmentTimes(context, compact(assignments));
-  return assignments;
-}
-
 /**
- * Scores the leads, routes those without an owner, and inserts them. Routing commits in its own
- * transaction, so that other new leads do not wait for the batch. A batch that then fails has only
- * advanced the round robin.
+ * Routing commits in its own transaction, so that other new leads do not wait for the batch. A batch
+ * that then fails has only advanced the round robin.
  */
-async function insertLeads(context, leads) {
-  const unownedLeads = leads.filter((lead) => !lead.ownerId);
-  const assignments = await runInTransaction(context, async (routingContext) => {
-    // The batch takes the scoring lock only after it has this second connection. During a rescore,
-    // the requests that wait for that lock can exhaust the pool.
-    await scoreLeads(context, leads);
-    return reserveAssignments(routingContext, unownedLeads);
-  });
+async function createImportedLeads(context, { runWorkflows }, leads) {
+  const drafts = leads.map((values) => ({ values }));
+  // The batch takes the scoring lock only after it has this second connection. During a rescore,
+  // the requests that wait for that lock can exhaust the pool.
+  const routedDrafts = await runInTransaction(context, (routingContext) =>
+    scoreAndRouteLeads(context, drafts, routingContext),
+  );
 
-  const assignmentEvents = [];
-  for (const [index, lead] of unownedLeads.entries()) {
-    if (assignments[index]) {
-      lead.ownerId = assignments[index].owner.id;
-      assignmentEvents.push({ record: lead, event: buildAssignmentEvent(assignments[index]) });
-    }
-  }
-
-  await insertRecords(context, Lead, leads);
-  await addTimelineEvents(context, 'lead', assignmentEvents);
-}
-
-async function publishCreationEvents(context, leads) {
-  for (const lead of await findRecords(context, Lead, { id: leads.map(({ id }) => id) })) {
-    await publishEvent(context, 'lead_created', lead);
-  }
+  // Each owner gets one notification when the import completes.
+  const importContext = { ...context, skipsNotifications: true, skipsWorkflows: !runWorkflows };
+  return insertLeads(importContext, routedDrafts);
 }
 
 function validateEntry(entry) {
@@ -131,14 +102,12 @@ async function importEntries(context, importRecord, entries) {
 
   const recordIds = await matchByEmail(context, Lead, leads);
   const newLeads = leads.filter((lead, index) => lead.id === recordIds[index]);
-  await insertLeads(context, newLeads);
-  if (importRecord.runWorkflows) {
-    await publishCreationEvents(context, newLeads);
-  }
+  const createdLeads = await createImportedLeads(context, importRecord, newLeads);
+  const createdLeadsById = keyBy(createdLeads, (lead) => lead.id);
 
   return leads.map((lead, index) => ({
     entry: entries[index],
-    record: lead,
+    record: createdLeadsById[lead.id] ?? lead,
     recordId: recordIds[index],
     label: getLeadName(lead),
   }));

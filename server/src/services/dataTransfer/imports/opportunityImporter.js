@@ -1,11 +1,13 @@
 import { pick } from 'es-toolkit';
-import { Contact } from '../../../models/Contact.js';
-import { Opportunity } from '../../../models/Opportunity.js';
-import { StageChange } from '../../../models/StageChange.js';
+import { insertContacts } from '../../customers/contacts/contacts.js';
+import {
+  buildNewOpportunityValues,
+  insertOpportunities,
+} from '../../sales/opportunities/opportunities.js';
 import { listStages } from '../../sales/opportunities/stages.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { generateRecordId, insertRecords } from '../../core/records/recordStore.js';
+import { generateRecordId } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock, queryRows } from '../../core/records/transactions.js';
 import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
@@ -62,7 +64,7 @@ function buildOpportunity(entry, contactId, { stages, members, defaultOwner, tod
     addWarning(entry, 'CLOSE_DATE_MISSING');
   }
 
-  return {
+  return buildNewOpportunityValues({
     id: generateRecordId(),
     ...pick(values, ['title', 'tags', 'customFields']),
     contactId,
@@ -72,7 +74,7 @@ function buildOpportunity(entry, contactId, { stages, members, defaultOwner, tod
     lostReason: status === 'lost' ? (values.lostReason ?? DEFAULT_LOST_REASON) : null,
     closeDate: values.closeDate ?? today,
     ownerId: (matchOwner(entry, members) ?? defaultOwner)?.id ?? null,
-  };
+  });
 }
 
 /** An opportunity duplicates one with the same contact, title, amount and close date. */
@@ -96,23 +98,9 @@ async function matchOpportunities(context, opportunities) {
   return resolveDuplicateIds(opportunities, matches);
 }
 
-async function insertOpportunities(context, opportunities, { stages, memberId }) {
-  const stageChanges = opportunities.map(({ id, ownerId, stageId }) => ({
-    opportunityId: id,
-    parentOwnerId: ownerId,
-    toStageId: stageId,
-    toStageName: stages.find((stage) => stage.id === stageId).name,
-    at: context.editedAt,
-    byMemberId: memberId,
-  }));
-  await insertRecords(context, Opportunity, opportunities);
-  await insertRecords(context, StageChange, stageChanges);
-}
-
 async function loadLookups(context, { memberId }) {
   const members = await listAssignableMembers(context, 'opportunities.edit');
   return {
-    memberId,
     members,
     defaultOwner: members.find((member) => member.id === memberId),
     stages: await listStages(context),
@@ -136,9 +124,8 @@ async function importEntries(context, importRecord, entries) {
 
   const contacts = entries.map(readOpportunityContact);
   const contactIds = await matchContacts(context, contacts);
-  await insertRecords(
+  await insertContacts(
     context,
-    Contact,
     contacts.filter((contact, index) => contact.id === contactIds[index]),
   );
 
@@ -149,7 +136,7 @@ async function importEntries(context, importRecord, entries) {
   await insertOpportunities(
     context,
     opportunities.filter(({ id }, index) => id === recordIds[index]),
-    lookups,
+    importRecord.memberId,
   );
 
   return opportunities.map((opportunity, index) => ({

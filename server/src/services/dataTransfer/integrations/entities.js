@@ -6,6 +6,15 @@ export const integrationEntity = {
   name: 'integrations',
   schemaName: 'Integration',
   model: Integration,
+  untrackedFields: [
+    'syncState',
+    'progress',
+    'counts',
+    'lastSyncAt',
+    'nextSyncAt',
+    'lastErrorCode',
+    'lastError',
+  ],
   parentType: 'integration',
   internalTables: [
     {

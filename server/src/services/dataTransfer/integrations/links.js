@@ -5,6 +5,7 @@ import {
   findRecords,
   insertRecord,
   updateRecords,
+  writeDerivedValues,
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 
@@ -28,7 +29,7 @@ export function deleteLinks(context, where) {
 }
 
 function addOpportunityExternalId(context, { recordId, externalId }) {
-  return queryRows(
+  return writeDerivedValues(
     context,
     `UPDATE opportunities
      SET external_ids = external_ids || jsonb_build_object($provider::text, $externalId::text)

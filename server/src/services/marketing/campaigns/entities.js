@@ -9,6 +9,7 @@ export const campaignEntity = {
   name: 'campaigns',
   schemaName: 'Campaign',
   model: Campaign,
+  untrackedFields: ['recipientCount', 'skippedCount', 'failedCount'],
   parentType: 'campaign',
   getTitle: (campaign) => campaign.name,
   internalTables: [

@@ -1,5 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { HARD_BOUNCE_STATUSES } from '../../mail/delivery/deliveryReports.js';
+import { writeDerivedValues } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { recordBounce } from './bounces.js';
 import { incrementCampaignCounts } from './campaignStats.js';
@@ -50,7 +51,7 @@ export function isTransientRelayError(error) {
 // activity out of the phones' working sets. LATERAL keeps the planner on the primary key.
 function insertSentActivities(context, campaign, leadIds) {
   const event = { type: 'campaign_sent', campaignId: campaign.id, campaignName: campaign.name };
-  return queryRows(
+  return writeDerivedValues(
     context,
     `INSERT INTO activities
        (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, event, at, created_at, updated_at)

@@ -12,6 +12,7 @@ export const landingPageEntity = {
   name: 'landing-pages',
   schemaName: 'LandingPage',
   model: LandingPage,
+  untrackedFields: ['views', 'submissions'],
   parentType: 'landing_page',
   getTitle: (page) => page.title,
   references: [{ field: 'id', entity: 'capture-sources', onDelete: 'cascade' }],

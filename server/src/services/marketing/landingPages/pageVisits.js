@@ -8,8 +8,8 @@ import { parseCustomFieldText } from '../../core/customFields/customFieldText.js
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
-import { selectRow } from '../../core/records/rowStatements.js';
-import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { findRecordByKey, writeDerivedValues } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
 import { listPageFields } from './pageFields.js';
 
 /**
@@ -19,8 +19,8 @@ import { listPageFields } from './pageFields.js';
  * @param {unknown} [refParameter] The id of the link that led here; anything else is ignored.
  */
 export async function getPageVisit(context, slug, refParameter) {
-  const page = context && (await selectRow(context, LandingPage, { slug, published: true }));
-  const source = page && (await selectRow(context, CaptureSource, { id: page.id }));
+  const page = context && (await findRecordByKey(context, LandingPage, { slug, published: true }));
+  const source = page && (await findRecordByKey(context, CaptureSource, { id: page.id }));
   if (!source) {
     throw new NotFoundError(`Landing page "${slug}" does not exist or is not published`);
   }
@@ -32,7 +32,7 @@ export async function getPageVisit(context, slug, refParameter) {
 
 /** @param {'views' | 'submissions'} counterName */
 function incrementPageCounter(context, { id }, counterName) {
-  return queryRows(
+  return writeDerivedValues(
     context,
     `UPDATE landing_pages SET ${counterName} = ${counterName} + 1
      WHERE workspace_id = $workspaceId AND id = $id`,

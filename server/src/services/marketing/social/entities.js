@@ -11,6 +11,7 @@ export const socialConnectionEntity = {
   schemaName: 'SocialConnection',
   model: SocialConnection,
   getTitle: (connection) => connection.pageName,
+  untrackedFields: ['availablePages', 'lastErrorCode', 'lastError'],
   references: [{ field: 'captureSourceId', entity: 'capture-sources', onDelete: 'restrict' }],
   internalTables: [
     {
@@ -25,6 +26,7 @@ export const socialPostEntity = {
   name: 'social-posts',
   schemaName: 'SocialPost',
   model: SocialPost,
+  untrackedFields: ['leadCount', 'lastErrorCode', 'lastError'],
   parentType: 'social_post',
   references: [
     { field: 'connectionId', entity: 'social-connections', onDelete: 'restrict' },

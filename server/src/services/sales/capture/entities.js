@@ -11,6 +11,7 @@ export const captureSourceEntity = {
   name: 'capture-sources',
   schemaName: 'CaptureSource',
   model: CaptureSource,
+  untrackedFields: ['lastLeadAt'],
   parentType: 'capture_source',
   getTitle: (source) => source.name,
   permissions: SETTINGS_PERMISSIONS,

@@ -2,7 +2,6 @@ import { RoutingRule } from '../../../models/RoutingRule.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
 import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
 import { findRecords } from '../../core/records/recordStore.js';
-import { deleteChildRecords } from '../../core/timeline/activities.js';
 import { deleteRoutingRule } from './routingRules.js';
 import { deleteScoringRule } from './scoringRules.js';
 
@@ -11,10 +10,8 @@ export async function deleteRulesOfCustomField(context, customField) {
 
   for (const rule of await findRecords(context, ScoringRule, { field: fieldPath })) {
     await deleteScoringRule(context, rule);
-    await deleteChildRecords(context, { type: 'scoring_rule', record: rule });
   }
   for (const rule of await findRecords(context, RoutingRule, { conditionField: fieldPath })) {
     await deleteRoutingRule(context, rule);
-    await deleteChildRecords(context, { type: 'routing_rule', record: rule });
   }
 }

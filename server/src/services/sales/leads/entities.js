@@ -16,6 +16,7 @@ export const leadEntity = {
   name: 'leads',
   schemaName: 'Lead',
   model: Lead,
+  untrackedFields: ['score', 'scoreBreakdown'],
   parentType: 'lead',
   getTitle: getLeadName,
   references: [{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],

@@ -1,16 +1,15 @@
 import { pick } from 'es-toolkit';
 import { assertPermission } from '../../core/access/permissions.js';
-import { addTimelineEvent } from '../../core/timeline/activities.js';
+import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { routeLead, saveAssignmentTimes } from './routing.js';
 
 /**
- * Chooses the owner of a new, scored lead. The caller must pass the result to recordAssignment.
- * @returns {Promise<{ owner: object, rule?: object } | null>} Null leaves the lead unassigned.
+ * Returns the assignment of a new lead to the owner that it names, else to the rep who creates it.
+ * @returns {Promise<{ owner: object } | null>} Null leaves the lead to the routing rules.
  */
-export async function chooseAssignment(context, lead) {
+export async function findDirectAssignment(context, lead) {
   const { member } = context.actor;
 
   if (lead.ownerId) {
@@ -22,7 +21,7 @@ export async function chooseAssignment(context, lead) {
   if (member?.role === 'rep') {
     return { owner: member };
   }
-  return routeLead(context, lead);
+  return null;
 }
 
 export function buildAssignmentEvent({ owner, rule }) {
@@ -33,19 +32,27 @@ export function buildAssignmentEvent({ owner, rule }) {
   };
 }
 
-/** Puts the assignment on the lead's timeline, notifies the owner and advances the round robin. */
-export async function recordAssignment(context, lead, assignment) {
-  const event = buildAssignmentEvent(assignment);
-  const notification = {
-    kind: 'lead_assigned',
-    title: getLeadName(lead),
-    parentType: 'lead',
-    parentId: lead.id,
-  };
+/**
+ * Puts each assignment on its lead's timeline and notifies the owner.
+ * @param {{ lead: object, assignment: object }[]} assignedLeads
+ */
+export async function recordAssignments(context, assignedLeads) {
+  const events = assignedLeads.map(({ lead, assignment }) => ({
+    record: lead,
+    event: buildAssignmentEvent(assignment),
+  }));
+  await addTimelineEvents(context, 'lead', events);
 
-  await addTimelineEvent(context, { type: 'lead', record: lead }, { event });
-  await notifyMember(context, lead.ownerId, notification);
-  if (assignment.rule) {
-    await saveAssignmentTimes(context, [assignment]);
+  for (const { lead } of assignedLeads) {
+    await notifyMember(context, lead.ownerId, {
+      kind: 'lead_assigned',
+      title: getLeadName(lead),
+      parentType: 'lead',
+      parentId: lead.id,
+    });
   }
+}
+
+export function recordAssignment(context, lead, assignment) {
+  return recordAssignments(context, [{ lead, assignment }]);
 }

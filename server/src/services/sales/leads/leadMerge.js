@@ -3,7 +3,8 @@ import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { assertLeadNamed, saveLeadChanges } from './leads.js';
+import { assertLeadNamed } from './leadCreation.js';
+import { saveLeadChanges } from './leads.js';
 import { normalizeTags } from '../../core/records/normalization.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import {

@@ -1,4 +1,4 @@
-import { ConflictError, ValidationError } from '../../../errors.js';
+import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
@@ -8,22 +8,19 @@ import { normalizeValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecordByEmail,
-  insertRecord,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
-import { chooseAssignment, recordAssignment } from './leadAssignment.js';
+import { findDirectAssignment, recordAssignment } from './leadAssignment.js';
+import {
+  assertLeadNamed,
+  buildNewLeadValues,
+  insertLeads,
+  scoreAndRouteLeads,
+} from './leadCreation.js';
 import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js';
 import { calculateScore, loadScoringRules } from './scoring.js';
-
-const NEW_LEAD_DEFAULTS = { source: 'manual', status: 'new', tags: [], customFields: {} };
-
-export function assertLeadNamed(lead) {
-  if (!lead.lastName && !lead.company) {
-    throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
-  }
-}
 
 /** The error names the existing lead only to a member who may read it. */
 async function assertEmailUnused(context, { id, email }) {
@@ -38,30 +35,13 @@ async function assertEmailUnused(context, { id, email }) {
   throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
 }
 
-/** Applies the defaults and the checks that need no query. */
-export function buildNewLeadValues(input) {
-  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
-  assertLeadNamed(values);
-  assertDisqualifyReason(values);
-  return values;
-}
-
 export async function createLead(context, input) {
   const values = buildNewLeadValues(input);
-  const scoringRules = await loadScoringRules(context);
   await assertEmailUnused(context, values);
+  const assignment = await findDirectAssignment(context, values);
 
-  const scoredValues = { ...values, ...calculateScore(values, scoringRules) };
-  const assignment = await chooseAssignment(context, scoredValues);
-  const lead = await insertRecord(context, Lead, {
-    ...scoredValues,
-    ownerId: assignment?.owner.id ?? null,
-  });
-
-  if (assignment) {
-    await recordAssignment(context, lead, assignment);
-  }
-  await publishEvent(context, 'lead_created', lead);
+  const drafts = await scoreAndRouteLeads(context, [{ values, assignment }]);
+  const [lead] = await insertLeads(context, drafts);
   return lead;
 }
 

@@ -8,12 +8,9 @@ import {
   findRecord,
   findRecords,
   insertRecord,
+  writeDerivedValues,
 } from '../../core/records/recordStore.js';
-import {
-  acquireWorkspaceLock,
-  queryRows,
-  runInTransaction,
-} from '../../core/records/transactions.js';
+import { acquireWorkspaceLock, runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { calculateScore, loadScoringRules, SCORING_LOCK_NAME } from './scoring.js';
 
@@ -49,7 +46,7 @@ async function rescoreBatch(context, previousLeadId) {
       ? []
       : { id: lead.id, score, scoreBreakdown };
   });
-  await queryRows(
+  await writeDerivedValues(
     context,
     `UPDATE leads SET score = changed.score, score_breakdown = changed."scoreBreakdown"
      FROM jsonb_to_recordset($changedScores) AS changed (id uuid, score integer, "scoreBreakdown" jsonb)

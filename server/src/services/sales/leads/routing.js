@@ -1,7 +1,8 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import { listRolesWithPermission } from '../../core/access/permissions.js';
 import { getFieldValue } from '../../core/records/fieldEdits.js';
 import { toComparableText } from '../../core/records/normalization.js';
+import { writeDerivedValues } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 
 const ROUTING_LOCK_NAME = 'routing';
@@ -63,11 +64,11 @@ function findAssignment(matchingRules, membersById) {
 }
 
 /** Advances `lastAssignedAt`, one microsecond apart, in the order of the owners' ranks. */
-export async function saveAssignmentTimes(context, assignments) {
+async function saveAssignmentTimes(context, assignments) {
   const ownerIds = [...new Set(assignments.map((assignment) => assignment.owner))]
     .sort((first, second) => first.assignmentRank - second.assignmentRank)
     .map((owner) => owner.id);
-  await queryRows(
+  await writeDerivedValues(
     context,
     `UPDATE members SET last_assigned_at =
        statement_timestamp() + array_position($ownerIds::uuid[], id) * interval '1 microsecond'
@@ -77,8 +78,8 @@ export async function saveAssignmentTimes(context, assignments) {
 }
 
 /**
- * Routes the leads in order, and returns `{ owner, rule }` or null for each. The same transaction
- * must pass the assignments to saveAssignmentTimes. Other routing waits until it ends.
+ * Routes the leads in order, advances the round robin, and returns `{ owner, rule }` or null for
+ * each. Other routing waits until the transaction ends.
  */
 export async function routeLeads(context, leads) {
   const rules = await loadRoutingRules(context);
@@ -99,10 +100,7 @@ export async function routeLeads(context, leads) {
       assignment.owner.assignmentRank = membersById.size + assignments.length;
     }
   }
-  return assignments;
-}
 
-export async function routeLead(context, lead) {
-  const [assignment] = await routeLeads(context, [lead]);
-  return assignment;
+  await saveAssignmentTimes(context, compact(assignments));
+  return assignments;
 }

@@ -24,6 +24,7 @@ export const opportunityEntity = {
   name: 'opportunities',
   schemaName: 'Opportunity',
   model: Opportunity,
+  untrackedFields: ['externalIds'],
   parentType: 'opportunity',
   getTitle: (opportunity) => opportunity.title,
   references: [
@@ -55,6 +56,7 @@ export const stageChangeEntity = {
   name: 'stage-changes',
   schemaName: 'StageChange',
   model: StageChange,
+  isDerived: true,
   references: [
     { field: 'opportunityId', entity: 'opportunities', onDelete: 'cascade' },
     { field: 'fromStageId', entity: 'stages', onDelete: 'keep' },

@@ -1,22 +1,22 @@
-import { ValidationError } from '../../../errors.js';
+import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { Stage } from '../../../models/Stage.js';
-import { StageChange } from '../../../models/StageChange.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   getRecord,
-  insertRecord,
+  insertRecords,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
-import { getFirstStage } from './stages.js';
+import { insertStageChanges } from './stageChanges.js';
+import { listStages } from './stages.js';
 
 function assertLostReason({ status, lostReason }) {
   if (status === 'lost' && !lostReason) {
@@ -28,23 +28,45 @@ function assertLostReason({ status, lostReason }) {
   }
 }
 
-function insertStageChange(context, opportunity, fromStage, toStage) {
-  return insertRecord(context, StageChange, {
-    opportunityId: opportunity.id,
-    parentOwnerId: opportunity.ownerId,
-    fromStageId: fromStage?.id,
-    fromStageName: fromStage?.name,
-    toStageId: toStage.id,
-    toStageName: toStage.name,
-    at: context.editedAt,
-    byMemberId: context.actor.member?.id,
-  });
+/** Applies the defaults and the checks that need no query. */
+export function buildNewOpportunityValues(input) {
+  const values = { amount: '0', ...normalizeValues(input) };
+  assertLostReason(values);
+  return values;
+}
+
+function getInitialStage(stages, { stageId }) {
+  const stage = stageId ? stages.find(({ id }) => id === stageId) : stages[0];
+  if (!stage) {
+    throw new NotFoundError(`Stage "${stageId}" does not exist`);
+  }
+  return stage;
+}
+
+/**
+ * Inserts the opportunities, each with its first stage change. The caller checks their owners.
+ * @param {object[]} valueSets Results of buildNewOpportunityValues that set the same fields.
+ * @param {string | null} creatorId The member whom the stage changes name.
+ */
+export async function insertOpportunities(context, valueSets, creatorId) {
+  const stages = await listStages(context);
+  const inputs = valueSets.map((values) => ({
+    ...values,
+    stageId: getInitialStage(stages, values).id,
+  }));
+  const opportunities = await insertRecords(context, Opportunity, inputs);
+
+  const moves = opportunities.map((opportunity) => ({
+    opportunity,
+    toStage: getInitialStage(stages, opportunity),
+  }));
+  await insertStageChanges(context, moves, creatorId);
+  return opportunities;
 }
 
 export async function createOpportunity(context, input) {
   const memberId = context.actor.member?.id ?? null;
-  const values = { amount: '0', ownerId: memberId, ...normalizeValues(input) };
-  assertLostReason(values);
+  const values = buildNewOpportunityValues({ ownerId: memberId, ...input });
   if (values.ownerId !== memberId) {
     assertPermission(context, 'opportunities.assign');
   }
@@ -52,11 +74,7 @@ export async function createOpportunity(context, input) {
     values.ownerId && (await getAssignableMember(context, values.ownerId, 'opportunities.edit'));
   await getRecord(context, Contact, values.contactId);
 
-  const stage = values.stageId
-    ? await getRecord(context, Stage, values.stageId)
-    : await getFirstStage(context);
-  const opportunity = await insertRecord(context, Opportunity, { ...values, stageId: stage.id });
-  await insertStageChange(context, opportunity, null, stage);
+  const [opportunity] = await insertOpportunities(context, [values], memberId);
 
   const isAssignedToColleague = owner && memberId && owner.id !== memberId;
   if (isAssignedToColleague) {
@@ -94,7 +112,9 @@ export async function updateOpportunity(context, opportunity, input) {
   }
   if (nextStage) {
     const previousStage = await getRecord(context, Stage, opportunity.stageId);
-    await insertStageChange(context, savedOpportunity, previousStage, nextStage);
+    await insertStageChanges(context, [
+      { opportunity: savedOpportunity, fromStage: previousStage, toStage: nextStage },
+    ]);
     await publishEvent(context, 'stage_changed', savedOpportunity);
   }
   return savedOpportunity;

@@ -1,19 +1,19 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { Stage } from '../../../models/Stage.js';
-import { getActingMember } from '../../core/access/actors.js';
 import { normalizeValues, toComparableText } from '../../core/records/normalization.js';
 import {
   assertBelowRecordLimit,
   countRecords,
   deleteRecords,
-  findRecord,
   findRecords,
   getNextOrder,
   insertRecord,
   saveRecordChanges,
+  updateRecordBatch,
 } from '../../core/records/recordStore.js';
-import { acquireWorkspaceLock, queryRows } from '../../core/records/transactions.js';
+import { acquireWorkspaceLock, BULK_BATCH_SIZE } from '../../core/records/transactions.js';
+import { insertStageChanges } from './stageChanges.js';
 
 const MAX_STAGE_COUNT = 50;
 const STAGE_LOCK_NAME = 'stages';
@@ -33,10 +33,6 @@ export async function createDefaultStages(context) {
 
 export function listStages(context) {
   return findRecords(context, Stage, {}, { order: ['order', 'id'] });
-}
-
-export function getFirstStage(context) {
-  return findRecord(context, Stage, {}, { order: ['order', 'id'] });
 }
 
 async function assertNameUnused(context, { id, name }) {
@@ -67,28 +63,18 @@ export async function updateStage(context, stage, changes) {
 
 /** Publishes no `stage_changed` event: a settings change must not run workflows on every deal. */
 async function moveOpportunities(context, fromStage, toStage) {
-  await queryRows(
-    context,
-    `WITH moved AS (
-       UPDATE opportunities SET stage_id = $toStageId
-       WHERE workspace_id = $workspaceId AND stage_id = $fromStageId
-       RETURNING id, owner_id
-     )
-     INSERT INTO stage_changes (
-       workspace_id, id, opportunity_id, parent_owner_id, from_stage_id, from_stage_name,
-       to_stage_id, to_stage_name, at, by_member_id
-     )
-     SELECT $workspaceId, gen_random_uuid(), id, owner_id, $fromStageId, $fromStageName,
-       $toStageId, $toStageName, now(), $memberId
-     FROM moved`,
-    {
-      fromStageId: fromStage.id,
-      fromStageName: fromStage.name,
-      toStageId: toStage.id,
-      toStageName: toStage.name,
-      memberId: getActingMember(context).id,
-    },
-  );
+  // An opportunity can have entered the stage after an offline deletion, so it leaves it now.
+  const moveContext = { ...context, editedAt: new Date() };
+  const condition = { stageId: fromStage.id };
+
+  let opportunities;
+  do {
+    opportunities = await updateRecordBatch(moveContext, Opportunity, condition, {
+      stageId: toStage.id,
+    });
+    const moves = opportunities.map((opportunity) => ({ opportunity, fromStage, toStage }));
+    await insertStageChanges(moveContext, moves);
+  } while (opportunities.length === BULK_BATCH_SIZE);
 }
 
 export async function deleteStage(context, stage, { destinationStageId }) {

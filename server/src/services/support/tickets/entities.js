@@ -51,6 +51,7 @@ export const ticketMessageEntity = {
   name: 'ticket-messages',
   schemaName: 'TicketMessage',
   model: TicketMessage,
+  untrackedFields: ['attachments', 'mail', 'deliveryStatus', 'deliveryError'],
   references: [
     { field: 'ticketId', entity: 'tickets', onDelete: 'cascade' },
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },

@@ -1,0 +1,81 @@
+import { ValidationError } from '../../../errors.js';
+import { Lead } from '../../../models/Lead.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { normalizeValues } from '../../core/records/normalization.js';
+import { insertRecords } from '../../core/records/recordStore.js';
+import { recordAssignments } from './leadAssignment.js';
+import { assertDisqualifyReason } from './leadStatus.js';
+import { routeLeads } from './routing.js';
+import { calculateScore, loadScoringRules } from './scoring.js';
+
+/**
+ * A lead that is not stored yet.
+ * @typedef {object} LeadDraft
+ * @property {object} values The result of buildNewLeadValues.
+ * @property {{ owner: object, rule?: object } | null} [assignment] Sets the owner, and goes on the
+ *   timeline. Without one, `values.ownerId` is stored as it is.
+ */
+
+const NEW_LEAD_DEFAULTS = {
+  source: 'manual',
+  status: 'new',
+  ownerId: null,
+  tags: [],
+  customFields: {},
+};
+
+export function assertLeadNamed(lead) {
+  if (!lead.lastName && !lead.company) {
+    throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
+  }
+}
+
+/** Applies the defaults and the checks that need no query. */
+export function buildNewLeadValues(input) {
+  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
+  assertLeadNamed(values);
+  assertDisqualifyReason(values);
+  return values;
+}
+
+/**
+ * Scores the drafts, and routes those without an owner.
+ * @param {LeadDraft[]} drafts
+ * @param {object} [routingContext] Its transaction holds the routing lock until it ends.
+ * @returns {Promise<LeadDraft[]>}
+ */
+export async function scoreAndRouteLeads(context, drafts, routingContext = context) {
+  const scoringRules = await loadScoringRules(context);
+  const scoredDrafts = drafts.map(({ values, assignment }) => ({
+    values: { ...values, ...calculateScore(values, scoringRules) },
+    assignment,
+  }));
+
+  const unownedDrafts = scoredDrafts.filter((draft) => !draft.assignment && !draft.values.ownerId);
+  if (unownedDrafts.length > 0) {
+    const unownedLeads = unownedDrafts.map((draft) => draft.values);
+    const assignments = await routeLeads(routingContext, unownedLeads);
+    for (const [index, draft] of unownedDrafts.entries()) {
+      draft.assignment = assignments[index];
+    }
+  }
+  return scoredDrafts;
+}
+
+/** @param {LeadDraft[]} drafts The result of scoreAndRouteLeads. */
+export async function insertLeads(context, drafts) {
+  const inputs = drafts.map(({ values, assignment }) =>
+    assignment ? { ...values, ownerId: assignment.owner.id } : values,
+  );
+  const leads = await insertRecords(context, Lead, inputs);
+
+  const assignedLeads = drafts.flatMap(({ assignment }, index) =>
+    assignment ? { lead: leads[index], assignment } : [],
+  );
+  await recordAssignments(context, assignedLeads);
+
+  for (const lead of leads) {
+    await publishEvent(context, 'lead_created', lead);
+  }
+  return leads;
+}
