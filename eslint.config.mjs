@@ -138,6 +138,7 @@ const LOWER_LAYERS = [
   'api',
   'design-system',
   'i18n',
+  'lists',
   'platform',
   'preferences',
   'realtime',

@@ -29,10 +29,10 @@ export const opportunityList = {
   },
   relatedEntitiesByFilter: { q: ['contacts'] },
   sorts: {
-    newest: compareNewestFirst,
+    amount: (first, second) => second.amount - first.amount || compareByIdDescending(first, second),
     closeDate: compareAscendingBy('closeDate'),
     latestCloseDate: compareDescendingBy('closeDate'),
-    amount: (first, second) => second.amount - first.amount || compareByIdDescending(first, second),
+    newest: compareNewestFirst,
   },
 };
 

@@ -1,19 +1,38 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import { compareNewestFirst } from '../utils/comparators';
+import { findServerSort, getListComparator, toServerFilters } from '../lists/listQuery';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { buildListKey } from './displayedRecords';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
+import { useListMatcher } from './useListMatcher';
 import { useScreenSubscription } from './useScreenSubscription';
 
 const PAGE_SIZE = 100;
-const matchAnyRecord = () => true;
 
 /** Returns every record of the entity that is on the phone, in no particular order. */
 export function useCachedRecords(entity) {
   const { getRecordView } = useWorkspaceSync();
   return useSyncExternalStore(useScreenSubscription(), () => getRecordView(entity).records);
+}
+
+/** Returns the records on the phone that match `query`, in no particular order. */
+export function useCachedMatches(entity, query) {
+  const records = useCachedRecords(entity);
+  const matchesRecord = useListMatcher(entity, query);
+  return useMemo(() => records.filter(matchesRecord), [records, matchesRecord]);
+}
+
+/** Returns the records on the phone that match `query`, in its order, without any request. */
+export function useCachedList(entity, query = {}) {
+  const { q: searchText, ...filters } = query;
+  const records = useCachedMatches(entity, filters);
+  const compareRecords = getListComparator(entity, query);
+  const sortedRecords = useMemo(() => [...records].sort(compareRecords), [records, compareRecords]);
+
+  // The search applies last, so that a keystroke does not repeat the sort.
+  const matchesSearch = useListMatcher(entity, { q: searchText });
+  return useMemo(() => sortedRecords.filter(matchesSearch), [sortedRecords, matchesSearch]);
 }
 
 /** Loads list pages into the record cache. */
@@ -68,24 +87,12 @@ function useServerPages(entity, serverFilters, isEnabled) {
 
 /**
  * Lists records from the cache, with unsent edits applied. When the phone holds only part of the
- * entity, pages for `serverFilters` are loaded into the cache as the user scrolls.
- * @param {object} [options] The functions need a stable identity, and must select and order
- *   records as `serverFilters` does on the server.
- * @param {(record: object) => boolean} [options.matchesRecord]
- * @param {(record: object) => boolean} [options.matchesFilters] A further condition that the user
- *   changes often, such as a search. It applies after the sort, which a change then does not repeat.
- * @param {(first: object, second: object) => number} [options.compareRecords]
- * @param {object} [options.serverFilters] Query parameters of `GET /{entity}`.
+ * entity, the server's pages are loaded into the cache as the user scrolls.
+ * @param {object} [listQuery] Filters and a `sort` of the entity's list definition. It needs no
+ *   stable identity.
  */
-export function useRecordList(entity, options = {}) {
-  const {
-    matchesRecord = matchAnyRecord,
-    matchesFilters = matchAnyRecord,
-    compareRecords = compareNewestFirst,
-    serverFilters = {},
-  } = options;
+export function useRecordList(entity, listQuery = {}) {
   const { requestSync } = useWorkspaceSync();
-  const cachedRecords = useCachedRecords(entity);
   const { coverage, error: syncError } = useEntityCoverage(entity);
   const isOffline = useIsOffline();
 
@@ -93,20 +100,20 @@ export function useRecordList(entity, options = {}) {
   const { query, serverTotal, lastLoadedRecord } = useServerPages(
     entity,
     // A complete cache never requests pages, so new filters need no new query.
-    coverage === 'complete' ? {} : serverFilters,
+    coverage === 'complete' ? {} : toServerFilters(entity, listQuery),
     usesServerPages,
   );
 
-  const sortedRecords = useMemo(
-    () => cachedRecords.filter((record) => matchesRecord(record)).sort(compareRecords),
-    [cachedRecords, matchesRecord, compareRecords],
-  );
+  // Pages can extend a list only in an order that the server has.
+  const sort = coverage === 'partial' ? findServerSort(entity, listQuery) : listQuery.sort;
+  const cachedRecords = useCachedList(entity, { ...listQuery, sort });
+  const compareRecords = getListComparator(entity, { ...listQuery, sort });
   const records = useMemo(() => {
     // Past the last loaded page, the cache has gaps that would make the list look complete.
     const isLoaded = (record) =>
       !lastLoadedRecord || record.syncStatus || compareRecords(record, lastLoadedRecord) <= 0;
-    return sortedRecords.filter((record) => matchesFilters(record) && isLoaded(record));
-  }, [sortedRecords, matchesFilters, compareRecords, lastLoadedRecord]);
+    return cachedRecords.filter(isLoaded);
+  }, [cachedRecords, compareRecords, lastLoadedRecord]);
 
   const error = syncError ?? (usesServerPages ? query.error : null);
   const isWaitingForServer = coverage === 'loading' || (usesServerPages && query.isPending);

@@ -1,9 +1,9 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../design-system';
+import { compareLatestFirst } from '../../lists/activityLists';
 import { useMemberPreference } from '../../preferences/usePreference';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { compareLatestFirst } from './hooks';
 
 /** Shows a record's conflict notes above an editor that has no timeline, until they are dismissed. */
 export function ConflictNotice({ parentId }) {

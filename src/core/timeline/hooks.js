@@ -4,20 +4,7 @@ import { useProfile } from '../../api/sessionHooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
-import { useRecordList } from '../../sync/useRecordList';
-import { compareDescendingBy } from '../../utils/comparators';
 import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
-
-export const compareLatestFirst = compareDescendingBy('at');
-
-/** Lists activities, latest first. The parameters are those of useRecordList. */
-export function useActivityList(matchesRecord, serverFilters) {
-  return useRecordList('activities', {
-    matchesRecord,
-    compareRecords: compareLatestFirst,
-    serverFilters,
-  });
-}
 
 /** Describes the record of an activity. `detailScreen` is absent when the member cannot open it. */
 export function useActivityParent({ parentType, parentId, parentName }) {

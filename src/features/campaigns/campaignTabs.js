@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { getEnumValues } from '../../api/validation';
+import { buildListMatcher } from '../../lists/listQuery';
 
 export const ALL_STATES_KEY = 'all';
 
@@ -11,7 +12,7 @@ export function listCampaignTabs(campaigns, selectedKey) {
     .map((state) => ({
       key: state,
       label: t(`campaigns:tabs.${state}`),
-      count: campaigns.filter((campaign) => campaign.state === state).length || undefined,
+      count: campaigns.filter(buildListMatcher('campaigns', { state })).length || undefined,
     }))
     .filter(({ key, count }) => count || key === selectedKey || !TRANSIENT_STATES.includes(key));
 

@@ -1,5 +1,4 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useRecordList } from '../../sync/useRecordList';
 import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
@@ -13,8 +12,7 @@ import {
 
 /** An undefined `state` lists every campaign. */
 export function useCampaignList(state) {
-  const matchesRecord = useCallback((campaign) => !state || campaign.state === state, [state]);
-  return useRecordList('campaigns', { matchesRecord, serverFilters: { state } });
+  return useRecordList('campaigns', { state });
 }
 
 export function useAudience(segment) {

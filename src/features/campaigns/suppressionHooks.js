@@ -1,25 +1,12 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requiredEmailRule } from '../../api/validation';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { createRecordSearch } from '../../utils/search';
-
-const buildSuppressionMatcher = createRecordSearch(['email']);
 
 export function useSuppressionList({ searchText, reason }) {
-  const matchesRecord = useMemo(() => {
-    const matchesSearch = buildSuppressionMatcher(searchText);
-    return (suppression) =>
-      (!reason || suppression.reason === reason) && matchesSearch(suppression);
-  }, [searchText, reason]);
-
-  return useRecordList('suppressions', {
-    matchesRecord,
-    serverFilters: { q: searchText || undefined, reason },
-  });
+  return useRecordList('suppressions', { q: searchText, reason });
 }
 
 export function useSuppressionActions() {

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareOldestFirst } from '../../utils/comparators';
 import { formatTimeAgo } from '../../utils/dates';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 
 export function useCaptureSourceList() {
-  return useRecordList('capture-sources', { compareRecords: compareOldestFirst });
+  return useRecordList('capture-sources', { sort: 'oldest' });
 }
 
 /**

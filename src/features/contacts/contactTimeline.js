@@ -48,8 +48,3 @@ export function buildCreationActivities(recordsByParentType) {
     })),
   );
 }
-
-/** Returns the ids of `records` and of the leads that they came from. */
-export function collectParentIds(records) {
-  return new Set(records.flatMap(({ id, leadId }) => (leadId ? [id, leadId] : [id])));
-}

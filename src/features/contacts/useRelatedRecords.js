@@ -1,8 +1,6 @@
-import { useCallback } from 'react';
 import { usePermission } from '../../api/sessionHooks';
 import { useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { useOpportunityList } from '../opportunities/hooks';
 import { fetchContactSummary } from './api';
 
 /**
@@ -16,12 +14,8 @@ export function useRelatedRecords({ id: contactId, version }) {
     usePermission('contacts.readSummary') && !(canReadOpportunities && canReadTickets);
   const isOnServer = version !== undefined;
 
-  const matchesRecord = useCallback((ticket) => ticket.contactId === contactId, [contactId]);
-  const { records: tickets } = useRecordList('tickets', {
-    matchesRecord,
-    serverFilters: { contactId },
-  });
-  const { records: opportunities } = useOpportunityList({ contactId });
+  const { records: tickets } = useRecordList('tickets', { contactId });
+  const { records: opportunities } = useRecordList('opportunities', { contactId });
   const summaryQuery = useServerQuery({
     queryKey: ['contact-summary', contactId],
     fetchData: (api) => fetchContactSummary(api, contactId),

@@ -1,16 +1,10 @@
-import { useMemo } from 'react';
 import { useRecordEdits } from '../../sync/syncHooks';
-import { useCachedRecords } from '../../sync/useRecordList';
-import { compareByOrder } from '../../utils/comparators';
+import { useCachedList } from '../../sync/useRecordList';
 import { getNextOrder } from '../../utils/ordering';
 
 /** @returns {import('../../api/schema').components['schemas']['CustomField'][]} In form order. */
 export function useCustomFields(entity) {
-  const customFields = useCachedRecords('custom-fields');
-  return useMemo(
-    () => customFields.filter((field) => field.entity === entity).sort(compareByOrder),
-    [customFields, entity],
-  );
+  return useCachedList('custom-fields', { entity });
 }
 
 export function useCustomFieldEdits(entity) {

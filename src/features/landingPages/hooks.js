@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
 import * as ROUTES from '../../core/routes';
@@ -12,11 +11,7 @@ import { STANDARD_FIELDS } from './pageForm';
 
 /** An undefined `published` lists every page. */
 export function usePageList(published) {
-  const matchesRecord = useCallback(
-    (page) => published === undefined || page.published === published,
-    [published],
-  );
-  return useRecordList('landing-pages', { matchesRecord, serverFilters: { published } });
+  return useRecordList('landing-pages', { published });
 }
 
 /** Lists the `{ value, label }` of each field that a page's form can have. */

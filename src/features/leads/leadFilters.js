@@ -1,34 +1,13 @@
 import { getContractSchema } from '../../api/validation';
-import { compareDescendingBy, compareNewestFirst } from '../../utils/comparators';
-import { createRecordSearch, getPhoneDigits } from '../../utils/search';
-import { hasTag } from '../../utils/tags';
+import { NO_MEMBER } from '../../lists/filters';
 import { OPEN_LEAD_STATUSES } from './leadStatus';
 
 /** @typedef {import('../../api/schema').components['schemas']['LeadFilters']} LeadFilters */
 
-export const NO_OWNER = 'none';
-export const UNASSIGNED_QUEUE_FILTERS = { ownerId: NO_OWNER, status: OPEN_LEAD_STATUSES };
+export const UNASSIGNED_QUEUE_FILTERS = { ownerId: NO_MEMBER, status: OPEN_LEAD_STATUSES };
 
 const DEFAULT_SORT = 'score';
 const FILTER_SCHEMAS = getContractSchema('LeadFilters').properties;
-
-export const buildLeadMatcher = createRecordSearch([
-  'firstName',
-  'lastName',
-  'company',
-  'email',
-  getPhoneDigits,
-]);
-
-const compareHighestScoreFirst = compareDescendingBy('score');
-
-export const LEAD_COMPARATORS = {
-  newest: compareNewestFirst,
-  // A lead that has not synced has no score. It comes first, so that its author finds it.
-  score: (first, second) =>
-    Number(second.score === null) - Number(first.score === null) ||
-    compareHighestScoreFirst(first, second),
-};
 
 /**
  * Drops empty and unknown filters. A list filter can be an array or comma-separated text.
@@ -60,29 +39,4 @@ function serializeConditions(filters) {
 /** Tells whether both filters select the same leads, in any order. */
 export function haveSameConditions(firstFilters, secondFilters) {
   return serializeConditions(firstFilters) === serializeConditions(secondFilters);
-}
-
-/** @param {LeadFilters} filters */
-export function toServerFilters(filters) {
-  return { ...filters, status: filters.status?.join(), source: filters.source?.join() };
-}
-
-/**
- * Returns a function that selects the leads that `GET /leads` selects.
- * @param {LeadFilters} filters
- */
-export function buildFilterMatcher(filters) {
-  const { status, source, sourceRef, ownerId, minScore, tag, createdFrom, createdBefore } = filters;
-  const matchesSearch = buildLeadMatcher(filters.q ?? '');
-
-  return (lead) =>
-    (!status || status.includes(lead.status)) &&
-    (!source || source.includes(lead.source)) &&
-    (!sourceRef || lead.sourceRef === sourceRef) &&
-    (!ownerId || (lead.ownerId ?? NO_OWNER) === ownerId) &&
-    (!minScore || lead.score >= minScore) &&
-    (!tag || hasTag(lead.tags, tag)) &&
-    (!createdFrom || Date.parse(lead.createdAt) >= Date.parse(createdFrom)) &&
-    (!createdBefore || Date.parse(lead.createdAt) < Date.parse(createdBefore)) &&
-    matchesSearch(lead);
 }

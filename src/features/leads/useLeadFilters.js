@@ -2,14 +2,10 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useMember } from '../../core/members/hooks';
+import { NO_MEMBER } from '../../lists/filters';
 import { useCachedRecord } from '../../sync/useRecord';
 import { formatDate, getCalendarDateInTimeZone } from '../../utils/dates';
-import {
-  haveSameConditions,
-  listActiveFilterNames,
-  NO_OWNER,
-  normalizeFilters,
-} from './leadFilters';
+import { haveSameConditions, listActiveFilterNames, normalizeFilters } from './leadFilters';
 import { OPEN_LEAD_STATUSES } from './leadStatus';
 
 /** Returns `{ name, label }` for each active filter. */
@@ -30,7 +26,7 @@ function useActiveFilters(filters) {
     source: (source) => source.map((value) => t(`sources.${value}`)).join(', '),
     sourceRef: () => captureSource?.name ?? landingPage?.title ?? t('filters.unnamedSource'),
     ownerId: (ownerId) =>
-      ownerId === NO_OWNER ? t('unassigned') : (owner?.displayName ?? t('filters.unnamedOwner')),
+      ownerId === NO_MEMBER ? t('unassigned') : (owner?.displayName ?? t('filters.unnamedOwner')),
     minScore: (score) => t('filters.minScoreValue', { score }),
     tag: (tag) => t('filters.tagValue', { tag }),
     createdFrom: (instant) => t('filters.createdFrom', { date: formatDay(instant) }),

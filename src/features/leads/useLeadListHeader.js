@@ -12,10 +12,11 @@ import { usePermission } from '../../api/sessionHooks';
 import { useCanOpenScreen } from '../../core/featureRegistry';
 import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
+import { toServerFilters } from '../../lists/listQuery';
 import { useExportAction } from '../dataTransfer/hooks';
 import { SavedViewList } from './components/SavedViewList';
 import { useUnassignedLeadCount } from './hooks';
-import { toServerFilters, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
+import { UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
 import { useSavedViewActions, useSavedViews } from './useSavedViews';
 
 function useListSummary(list, hasFilters) {
@@ -42,7 +43,7 @@ function useMenuActions(list, { filters, replaceFilters }, selection) {
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
   const canAssign = usePermission('leads.assign');
-  const exportAction = useExportAction('leads', toServerFilters(filters));
+  const exportAction = useExportAction('leads', toServerFilters('leads', filters));
   const hasLeads = list.records.length > 0;
 
   return [

@@ -3,16 +3,14 @@ import { usePermission } from '../../api/sessionHooks';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
-import { useCachedRecords } from '../../sync/useRecordList';
+import { useCachedList } from '../../sync/useRecordList';
 import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
 
 /** Lists the unassigned queue and the member's views. `activeView` is the one `filters` equal. */
 export function useSavedViews(filters) {
   const { t } = useTranslation('leads');
   const canAssign = usePermission('leads.assign');
-  const savedViews = [...useCachedRecords('saved-views')].sort((first, second) =>
-    first.name.localeCompare(second.name),
-  );
+  const savedViews = useCachedList('saved-views', { sort: 'name' });
 
   const queueView = {
     id: 'unassigned-queue',

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
+import { useListMatcher } from '../../sync/useListMatcher';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { formatCustomFieldValue } from '../customFields/customFieldValues';
 import { MERGEABLE_ENTITIES } from './mergeableEntities';
@@ -9,13 +10,10 @@ import { buildSimilarityFinder } from './similarity';
 
 /** A useRecordList result without `survivor`. Likely duplicates come first, with a `similarity`. */
 export function useDuplicateCandidates(entity, survivor, searchText) {
-  const { buildMatcher, getName } = MERGEABLE_ENTITIES[entity];
+  const { getName } = MERGEABLE_ENTITIES[entity];
   const cachedRecords = useCachedRecords(entity);
-  const matchesRecord = useMemo(() => buildMatcher(searchText), [buildMatcher, searchText]);
-  const list = useRecordList(entity, {
-    matchesRecord,
-    serverFilters: { q: searchText || undefined },
-  });
+  const matchesSearch = useListMatcher(entity, { q: searchText });
+  const list = useRecordList(entity, { q: searchText });
 
   const similarRecords = useMemo(() => {
     const findSimilarity = buildSimilarityFinder(survivor, getName);
@@ -26,7 +24,7 @@ export function useDuplicateCandidates(entity, survivor, searchText) {
 
   const excludedIds = new Set([survivor, ...similarRecords].map(({ id }) => id));
   const otherRecords = list.records.filter(({ id }) => !excludedIds.has(id));
-  return { ...list, records: [...similarRecords.filter(matchesRecord), ...otherRecords] };
+  return { ...list, records: [...similarRecords.filter(matchesSearch), ...otherRecords] };
 }
 
 /** Returns functions that put a MergeField's name and values in the user's words. */

@@ -1,5 +1,3 @@
-import { buildContactMatcher } from '../contacts/hooks';
-import { buildLeadMatcher } from '../leads/leadFilters';
 import { getLeadName } from '../leads/leadPresentation';
 
 /** `referenceFields` names, for each other entity, its field that holds this entity's id. */
@@ -7,14 +5,12 @@ export const MERGEABLE_ENTITIES = {
   leads: {
     command: 'lead-merges',
     getName: getLeadName,
-    buildMatcher: buildLeadMatcher,
     fields: ['firstName', 'lastName', 'company', 'email', 'phone', 'status', 'source', 'ownerId'],
     referenceFields: { activities: 'parentId', contacts: 'leadId', opportunities: 'leadId' },
   },
   contacts: {
     command: 'contact-merges',
     getName: (contact) => contact.name,
-    buildMatcher: buildContactMatcher,
     fields: ['name', 'company', 'email', 'phone'],
     referenceFields: { activities: 'parentId', opportunities: 'contactId', tickets: 'contactId' },
   },

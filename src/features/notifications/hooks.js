@@ -1,15 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useCanOpenScreen, useFeatureEntries } from '../../core/featureRegistry';
 import * as ROUTES from '../../core/routes';
 import { useFeedback } from '../../design-system';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
-import { useCachedRecords } from '../../sync/useRecordList';
+import { useCachedMatches } from '../../sync/useRecordList';
 import { LIST_SCREENS_BY_KIND } from './notificationKinds';
 
 export function useUnreadNotifications() {
-  const notifications = useCachedRecords('notifications');
-  return useMemo(() => notifications.filter(({ read }) => !read), [notifications]);
+  return useCachedMatches('notifications', { read: false });
 }
 
 export function useUnreadNotificationCount() {

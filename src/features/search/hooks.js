@@ -1,12 +1,7 @@
-import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
 import { useFeatureEntries } from '../../core/featureRegistry';
 import { useMemberPreference } from '../../preferences/usePreference';
 import { useRecordList } from '../../sync/useRecordList';
-import { useContactList } from '../contacts/hooks';
-import { buildLeadMatcher } from '../leads/leadFilters';
-import { useOpportunityList } from '../opportunities/hooks';
-import { useTicketList } from '../tickets/hooks';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
 
@@ -17,14 +12,12 @@ const MAX_RECENT_SEARCH_COUNT = 6;
 export function useSearchSections(searchText) {
   const { permissions } = useProfile();
   const recordTypes = useFeatureEntries('recordTypes');
-  const matchesLead = useMemo(() => buildLeadMatcher(searchText), [searchText]);
-  const serverFilters = { q: searchText || undefined };
 
   const listsByEntity = {
-    contacts: useContactList(searchText),
-    leads: useRecordList('leads', { matchesRecord: matchesLead, serverFilters }),
-    opportunities: useOpportunityList(serverFilters),
-    tickets: useTicketList(serverFilters),
+    contacts: useRecordList('contacts', { q: searchText, sort: 'name' }),
+    leads: useRecordList('leads', { q: searchText }),
+    opportunities: useRecordList('opportunities', { q: searchText }),
+    tickets: useRecordList('tickets', { q: searchText }),
   };
 
   return Object.entries(listsByEntity)

@@ -1,17 +1,14 @@
-import { useMemo } from 'react';
 import { useRecordEdits } from '../../sync/syncHooks';
-import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareByOrder } from '../../utils/comparators';
+import { useCachedList, useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { getNextOrder } from '../../utils/ordering';
 
 export function useStageList() {
-  return useRecordList('stages', { compareRecords: compareByOrder });
+  return useRecordList('stages');
 }
 
 /** @returns {import('../../api/schema').components['schemas']['Stage'][]} In pipeline order. */
 export function useStages() {
-  const stages = useCachedRecords('stages');
-  return useMemo(() => [...stages].sort(compareByOrder), [stages]);
+  return useCachedList('stages');
 }
 
 export function useStageEdits() {

@@ -1,27 +1,13 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { compareLatestFirst, useActivityEdits } from '../../core/timeline/hooks';
+import { useActivityEdits } from '../../core/timeline/hooks';
 import { useFeedback } from '../../design-system';
 import { useRecordList } from '../../sync/useRecordList';
 import { buildDuePresets } from '../activities/duePresets';
-import { compareByDueTime } from './taskSections';
 
 /** Lists open tasks by due time, or with `done` the completed ones, latest first. */
 export function useTaskList({ assigneeId, parentId, done = false }) {
-  const matchesRecord = useCallback(
-    (activity) =>
-      activity.kind === 'task' &&
-      Boolean(activity.done) === done &&
-      (!assigneeId || activity.assigneeId === assigneeId) &&
-      (!parentId || activity.parentId === parentId),
-    [assigneeId, parentId, done],
-  );
-
-  return useRecordList('activities', {
-    matchesRecord,
-    compareRecords: done ? compareLatestFirst : compareByDueTime,
-    serverFilters: { kind: 'task', assigneeId, parentId, done, sort: done ? 'newest' : 'dueAt' },
-  });
+  const sort = done ? 'newest' : 'dueAtThenUndated';
+  return useRecordList('activities', { kind: 'task', assigneeId, parentId, done, sort });
 }
 
 /** The count for a record's Tasks tab; undefined when it has no open task. */

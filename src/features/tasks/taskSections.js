@@ -1,11 +1,5 @@
 import { getCalendarDateInTimeZone } from '../../utils/dates';
 
-/** Earliest due time first, then tasks without one. Ties are broken by id, as on the server. */
-export function compareByDueTime(first, second) {
-  const getDueTime = ({ dueAt }) => (dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER);
-  return getDueTime(first) - getDueTime(second) || first.id.localeCompare(second.id);
-}
-
 export function isTaskOverdue({ done, dueAt }, currentTime) {
   return !done && Boolean(dueAt) && Date.parse(dueAt) < currentTime;
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
-import { useCachedRecords } from '../../sync/useRecordList';
+import { useCachedMatches } from '../../sync/useRecordList';
 import {
   APPEARANCE_BY_KIND,
   compareTemplateNames,
@@ -14,12 +14,12 @@ import {
 
 /** Lists the enabled templates of `kind` as options for a choice sheet. */
 export function useTemplateOptions(kind) {
-  const templates = useCachedRecords('templates');
+  const templates = useCachedMatches('templates', { kind });
 
   return useMemo(
     () =>
       templates
-        .filter((template) => template.kind === kind && template.enabled)
+        .filter((template) => template.enabled)
         .sort(compareTemplateNames)
         .map((template) => ({
           value: template.id,
@@ -27,7 +27,7 @@ export function useTemplateOptions(kind) {
           description: getTemplateExcerpt(template),
           template,
         })),
-    [templates, kind],
+    [templates],
   );
 }
 

@@ -10,10 +10,6 @@ export const TICKET_PRIORITIES = Object.keys(DUE_HOURS_BY_PRIORITY);
 export const SURVEY_RATINGS = [1, 2, 3, 4, 5];
 const SURVEY_TTL_HOURS = 14 * 24;
 
-export function isTicketOverdue({ status, dueAt }, currentTime) {
-  return status !== 'resolved' && Date.parse(dueAt) < currentTime;
-}
-
 export function isSurveyExpired({ sentAt }, currentTime) {
   return addHours(sentAt, SURVEY_TTL_HOURS) < currentTime;
 }

@@ -1,5 +1,5 @@
 import { useProfile } from '../../api/sessionHooks';
-import { useTicketChildList } from './hooks';
+import { useRecordList } from '../../sync/useRecordList';
 
 const MAX_CC_COUNT = 25;
 
@@ -10,7 +10,7 @@ function getDomain(address) {
 /** Lists the addresses that the server copies on a reply: the others in the last received email. */
 export function useReplyCcAddresses(ticket, contact) {
   const { supportAddress } = useProfile().workspace;
-  const { records: messages } = useTicketChildList('ticket-messages', ticket.id);
+  const { records: messages } = useRecordList('ticket-messages', { ticketId: ticket.id });
   const lastEmail = messages.find(({ direction, mail }) => direction === 'in' && !mail.isAutomated);
   if (!lastEmail || !contact?.email) {
     return [];

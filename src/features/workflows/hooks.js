@@ -1,13 +1,17 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
-import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
-import { compareByOrder, compareOldestFirst } from '../../utils/comparators';
+import {
+  useCachedList,
+  useCachedMatches,
+  useCachedRecords,
+  useRecordList,
+} from '../../sync/useRecordList';
 import { useStages } from '../stages/hooks';
 import { summarizeRuns } from './runSummary';
 
 /** Lists workflows in the order in which the server starts them. */
 export function useWorkflowList() {
-  return useRecordList('workflows', { compareRecords: compareOldestFirst });
+  return useRecordList('workflows', { sort: 'oldest' });
 }
 
 /** The workspace's records that a workflow can refer to, for buildCatalog. */
@@ -16,24 +20,17 @@ export function useWorkflowReferences() {
     stages: useStages(),
     members: useCachedRecords('members'),
     templates: useCachedRecords('templates'),
-    customFields: [...useCachedRecords('custom-fields')].sort(compareByOrder),
+    customFields: useCachedList('custom-fields'),
     currency: useProfile().workspace.currency,
   };
 }
 
 /** An undefined `status` lists every run. */
 export function useRunList(workflowId, status) {
-  const matchesRecord = useCallback(
-    (run) => run.workflowId === workflowId && (!status || run.status === status),
-    [workflowId, status],
-  );
-  return useRecordList('workflow-runs', { matchesRecord, serverFilters: { workflowId, status } });
+  return useRecordList('workflow-runs', { workflowId, status });
 }
 
 export function useRunSummary(workflowId) {
-  const runs = useCachedRecords('workflow-runs');
-  return useMemo(
-    () => summarizeRuns(runs.filter((run) => run.workflowId === workflowId)),
-    [runs, workflowId],
-  );
+  const runs = useCachedMatches('workflow-runs', { workflowId });
+  return useMemo(() => summarizeRuns(runs), [runs]);
 }

@@ -2,14 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { launchSyncedApp } from '../../../dev/testing/headlessApp';
 import { createTestWorkspace } from '../../../dev/testing/testWorkspace';
-import { compareDescendingBy } from '../../utils/comparators';
+import { ProfileContext } from '../../api/sessionHooks';
 import { WorkspaceSyncContext } from '../syncHooks';
 import { useRecord } from '../useRecord';
 import { useRecordList } from '../useRecordList';
 
 const LEAD_COUNT = 150;
 const WORKING_SET_SIZE = 10;
-const LIST_OPTIONS = { compareRecords: compareDescendingBy('score') };
+const PROFILE = { workspace: { timeZone: 'UTC' } };
 
 let workspace;
 let sync;
@@ -26,14 +26,16 @@ beforeEach(async () => {
 
 function SyncProviders({ children }) {
   return (
-    <WorkspaceSyncContext value={sync}>
-      <QueryClientProvider client={sync.queryClient}>{children}</QueryClientProvider>
-    </WorkspaceSyncContext>
+    <ProfileContext value={PROFILE}>
+      <WorkspaceSyncContext value={sync}>
+        <QueryClientProvider client={sync.queryClient}>{children}</QueryClientProvider>
+      </WorkspaceSyncContext>
+    </ProfileContext>
   );
 }
 
 async function renderLeadList() {
-  const { result } = renderHook(() => useRecordList('leads', LIST_OPTIONS), {
+  const { result } = renderHook(() => useRecordList('leads', { sort: 'score' }), {
     wrapper: SyncProviders,
   });
   await waitFor(() => expect(result.current.total).toBe(LEAD_COUNT));

@@ -11,8 +11,8 @@ import {
   useFormSubmit,
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
+import { useRecordList } from '../../../sync/useRecordList';
 import { useContactForm } from '../contactForm';
-import { useContactList } from '../hooks';
 import { ContactInputs } from './ContactInputs';
 
 // The rows are not virtualized; search reaches the rest.
@@ -59,7 +59,7 @@ export function ContactPicker({ selectedId, closeSheet }) {
   const { t } = useTranslation('contacts');
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const list = useContactList(searchText);
+  const list = useRecordList('contacts', { q: searchText, sort: 'name' });
   const hintKey = getHintKey(list, searchText);
 
   if (isCreating) {

@@ -1,17 +1,12 @@
-import { useCallback, useMemo } from 'react';
-import { compareLatestFirst, useActivityList } from '../../../core/timeline/hooks';
 import { TimelineList } from '../../../core/timeline/TimelineList';
-import { useCachedRecords } from '../../../sync/useRecordList';
-import { buildCreationActivities, collectParentIds } from '../contactTimeline';
+import { collectParentIds, compareLatestFirst } from '../../../lists/activityLists';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
+import { buildCreationActivities } from '../contactTimeline';
 
 /** One timeline for a contact and its leads, opportunities and tickets. */
 export function ContactTimeline({ contact, opportunities, tickets }) {
-  const parentIds = useMemo(
-    () => collectParentIds([contact, ...opportunities, ...tickets]),
-    [contact, opportunities, tickets],
-  );
-  const matchesRecord = useCallback((activity) => parentIds.has(activity.parentId), [parentIds]);
-  const list = useActivityList(matchesRecord, { contactId: contact.id });
+  const list = useRecordList('activities', { contactId: contact.id });
+  const parentIds = collectParentIds([contact, ...opportunities]);
 
   const creationActivities = buildCreationActivities({
     contact: [contact],

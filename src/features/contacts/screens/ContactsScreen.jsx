@@ -16,14 +16,14 @@ import {
   spacing,
   useMenuAction,
 } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { ContactRow } from '../components/ContactRow';
-import { useContactList } from '../hooks';
 
 export function ContactsScreen({ navigation }) {
   const { t } = useTranslation('contacts');
   const [searchText, setSearchText] = useState('');
-  const list = useContactList(searchText);
+  const list = useRecordList('contacts', { q: searchText, sort: 'name' });
 
   const addAction = usePermission('contacts.edit') && {
     icon: Plus,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { EmptyState, FloatingButton, RecordList, Screen, TopTabs } from '../../../design-system';
+import { buildListMatcher } from '../../../lists/listQuery';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { PageRow } from '../components/PageRow';
@@ -22,10 +23,12 @@ export function LandingPagesScreen({ navigation, route }) {
   const list = usePageList(filters.published);
   const menuAction = useExportMenu('landing-pages', filters, t('title'));
 
-  const tabs = Object.entries(FILTERS_BY_TAB_KEY).map(([key, { published }]) => ({
+  const countPages = (query) =>
+    pages.filter(buildListMatcher('landing-pages', query)).length || undefined;
+  const tabs = Object.entries(FILTERS_BY_TAB_KEY).map(([key, tabFilters]) => ({
     key,
     label: t(`tabs.${key}`),
-    count: pages.filter((page) => page.published === published).length || undefined,
+    count: key === 'all' ? undefined : countPages(tabFilters),
   }));
   const addAction = {
     label: t('add'),

@@ -1,10 +1,5 @@
-import {
-  buildFilterMatcher,
-  haveSameConditions,
-  LEAD_COMPARATORS,
-  normalizeFilters,
-  toServerFilters,
-} from '../leadFilters';
+import { buildListMatcher, getListComparator, toServerFilters } from '../../../lists/listQuery';
+import { haveSameConditions, normalizeFilters } from '../leadFilters';
 import { buildLead } from './leadFixtures';
 
 const LEAD = buildLead({
@@ -36,7 +31,7 @@ test.each([
   [{ createdBefore: '2027-01-10T00:00:01Z' }, true],
   [{ createdBefore: '2027-01-10T00:00:00Z' }, false],
 ])('filters %j match the lead: %s', (filters, expected) => {
-  expect(buildFilterMatcher(normalizeFilters(filters))(LEAD)).toBe(expected);
+  expect(buildListMatcher('leads', normalizeFilters(filters))(LEAD)).toBe(expected);
 });
 
 test('drops empty and unknown filters', () => {
@@ -46,7 +41,9 @@ test('drops empty and unknown filters', () => {
 });
 
 test('sends list filters as comma-separated text', () => {
-  expect(toServerFilters({ status: ['new', 'contacted'] })).toEqual({ status: 'new,contacted' });
+  expect(toServerFilters('leads', { status: ['new', 'contacted'] })).toEqual({
+    status: 'new,contacted',
+  });
 });
 
 test('ignores the sort and the order of values when comparing conditions', () => {
@@ -58,5 +55,7 @@ test('ignores the sort and the order of values when comparing conditions', () =>
 test('sorts an unscored lead before the highest score', () => {
   const leads = [10, null, 90].map((score) => ({ id: String(score), score }));
 
-  expect(leads.sort(LEAD_COMPARATORS.score).map((lead) => lead.score)).toEqual([null, 90, 10]);
+  expect(
+    leads.sort(getListComparator('leads', { sort: 'score' })).map((lead) => lead.score),
+  ).toEqual([null, 90, 10]);
 });

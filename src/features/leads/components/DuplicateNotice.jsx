@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requiredEmailRule } from '../../../api/validation';
@@ -14,12 +13,8 @@ import { getLeadName } from '../leadPresentation';
 function DuplicateLookup({ email, leadId }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
-  const matchesRecord = useCallback(
-    (lead) => hasDuplicateEmail(lead, { id: leadId, email }),
-    [email, leadId],
-  );
-  const { records } = useRecordList('leads', { matchesRecord, serverFilters: { q: email } });
-  const [duplicate] = records;
+  const { records } = useRecordList('leads', { q: email });
+  const duplicate = records.find((lead) => hasDuplicateEmail(lead, { id: leadId, email }));
 
   if (!duplicate) {
     return null;

@@ -16,8 +16,8 @@ import {
   SearchField,
   useDialogs,
 } from '../../../design-system';
+import { NO_MEMBER } from '../../../lists/filters';
 import { useLeadTagLookup } from '../hooks';
-import { NO_OWNER } from '../leadFilters';
 import { listLeadSourceOptions, listLeadStatusOptions } from '../leadPresentation';
 
 const MIN_SCORE_CHOICES = [90, 80, 70, 60, 50, 40, 30, 20, 10];
@@ -44,7 +44,7 @@ function useFilterPickers() {
   }
 
   const listOwnerOptions = () =>
-    canAssign ? [{ value: NO_OWNER, label: t('unassigned') }, ...memberOptions] : memberOptions;
+    canAssign ? [{ value: NO_MEMBER, label: t('unassigned') }, ...memberOptions] : memberOptions;
   const listScoreOptions = () =>
     MIN_SCORE_CHOICES.map((score) => ({
       value: score,

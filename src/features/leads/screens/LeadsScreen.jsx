@@ -12,10 +12,10 @@ import {
   RecordList,
   Screen,
 } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
 import { LeadFilterBar } from '../components/LeadFilterBar';
 import { LeadRow } from '../components/LeadRow';
 import { SelectionActions } from '../components/SelectionActions';
-import { useLeadList } from '../hooks';
 import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
 import { useLeadActions } from '../useLeadActions';
 import { useLeadFilters } from '../useLeadFilters';
@@ -60,7 +60,7 @@ function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, cl
 export function LeadsScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
   const filterState = useLeadFilters(route.params?.filters);
-  const list = useLeadList(filterState.filters);
+  const list = useRecordList('leads', filterState.filters);
   const selection = useLeadSelection(list.records);
   const leadActions = useLeadActions();
   const headerProps = useLeadListHeader(list, filterState, selection);

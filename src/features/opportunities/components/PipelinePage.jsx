@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { Notice, OutdatedDataNotice } from '../../../design-system';
-import { useCachedRecords } from '../../../sync/useRecordList';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
 import { formatProbability } from '../../stages/stagePresentation';
-import { useOpportunityList } from '../hooks';
 import { OpportunityList } from './OpportunityList';
 import { TotalsLine } from './TotalsLine';
 import { UnsentChangesNotice } from './UnsentChangesNotice';
@@ -47,7 +46,7 @@ function TabTotals({ tab: { total, stage, filters } }) {
 
 /** One tab of listPipelineTabs. `serverQuery` is present when its totals come from the server. */
 export function PipelinePage({ tab, filters, serverQuery, ...listProps }) {
-  const list = useOpportunityList({ ...filters, ...tab.filters });
+  const list = useRecordList('opportunities', { ...filters, ...tab.filters });
   const isPipelineEmpty = useCachedRecords('opportunities').length === 0;
 
   return (

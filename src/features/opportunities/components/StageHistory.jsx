@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../core/members/hooks';
 import {
@@ -47,12 +46,7 @@ function HistoryRow({ entry }) {
 
 export function StageHistory({ opportunity }) {
   const { t } = useTranslation('opportunities');
-  const opportunityId = opportunity.id;
-  const matchesRecord = useCallback(
-    (change) => change.opportunityId === opportunityId,
-    [opportunityId],
-  );
-  const list = useRecordList('stage-changes', { matchesRecord, serverFilters: { opportunityId } });
+  const list = useRecordList('stage-changes', { opportunityId: opportunity.id });
   const entries = buildStageHistory(list.records, opportunity, useCurrentTime());
 
   if (list.isLoading) {

@@ -11,13 +11,13 @@ import {
   Screen,
   SearchField,
 } from '../../../design-system';
+import { opportunityList } from '../../../lists/opportunityLists';
+import { useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { useStages } from '../../stages/hooks';
 import { OpportunityList } from '../components/OpportunityList';
 import { TotalsLine } from '../components/TotalsLine';
-import { useOpportunityList } from '../hooks';
-import { COMPARATOR_BY_SORT } from '../opportunityFilters';
 import { sumOpportunities } from '../opportunityTotals';
 import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
 
@@ -48,7 +48,7 @@ export function OpportunitiesScreen({ route }) {
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
   const listFilters = { ...filters, sort };
-  const list = useOpportunityList(listFilters);
+  const list = useRecordList('opportunities', listFilters);
   const menuAction = useExportMenu('opportunities', listFilters, t('title'));
   const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
 
@@ -75,7 +75,7 @@ export function OpportunitiesScreen({ route }) {
           <FilterChip
             icon={ArrowDownWideNarrow}
             label={t('filters.sort')}
-            options={Object.keys(COMPARATOR_BY_SORT).map((value) => ({
+            options={Object.keys(opportunityList.sorts).map((value) => ({
               value,
               label: t(`sorts.${value}`),
             }))}

@@ -1,4 +1,5 @@
-import { compareByDueTime, getTaskSection, insertSectionHeaders } from '../taskSections';
+import { getListComparator } from '../../../lists/listQuery';
+import { getTaskSection, insertSectionHeaders } from '../taskSections';
 
 // 12:00 on 1 May in Los Angeles.
 const clock = { currentTime: Date.parse('2027-05-01T19:00:00Z'), timeZone: 'America/Los_Angeles' };
@@ -19,7 +20,9 @@ test('sorts tasks without a due time last', () => {
     { id: 'earlier', dueAt: '2027-05-01T00:00:00Z' },
   ];
 
-  expect(tasks.sort(compareByDueTime).map(({ id }) => id)).toEqual(['earlier', 'later', 'undated']);
+  tasks.sort(getListComparator('activities', { sort: 'dueAtThenUndated' }));
+
+  expect(tasks.map(({ id }) => id)).toEqual(['earlier', 'later', 'undated']);
 });
 
 test('inserts one counted header before each section that has tasks', () => {

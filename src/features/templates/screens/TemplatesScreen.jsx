@@ -16,9 +16,11 @@ import { compareTemplateNames } from '../templatePresentation';
 
 export function TemplatesScreen() {
   const { t } = useTranslation('templates');
-  const list = useRecordList('templates', { compareRecords: compareTemplateNames });
+  const list = useRecordList('templates');
+  // A template without a name is shown, and so sorted, under a translated label.
+  const templates = [...list.records].sort(compareTemplateNames);
   const addAction = { icon: Plus, label: t('add'), onPress: useTemplateCreation() };
-  const hasTemplates = list.records.length > 0;
+  const hasTemplates = templates.length > 0;
 
   const fallback = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
@@ -37,7 +39,7 @@ export function TemplatesScreen() {
         <ListShimmer />
       ) : (
         <ScrollContent onRefresh={list.refresh}>
-          {hasTemplates ? <TemplateGroups templates={list.records} /> : fallback}
+          {hasTemplates ? <TemplateGroups templates={templates} /> : fallback}
         </ScrollContent>
       )}
     </Screen>

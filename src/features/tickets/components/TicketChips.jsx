@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
 import { Chip, ChipRow, useDialogs } from '../../../design-system';
+import { isTicketOverdue } from '../../../lists/ticketLists';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import {
@@ -13,7 +14,6 @@ import {
   PRIORITY_TONES,
   STATUS_TONES,
 } from '../ticketPresentation';
-import { isTicketOverdue } from '../ticketRules';
 import { useAssigneeOptions } from '../useAssigneeOptions';
 import { useTicketActions } from '../useTicketActions';
 

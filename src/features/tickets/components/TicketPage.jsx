@@ -12,9 +12,8 @@ import {
   RecordList,
   useDialogs,
 } from '../../../design-system';
-import { useCachedRecords } from '../../../sync/useRecordList';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { ForwardingInstructions } from '../../settings/components/ForwardingInstructions';
-import { useTicketList } from '../hooks';
 import { TicketRow } from './TicketRow';
 
 function NoTicketsState({ tabKey, addAction }) {
@@ -43,7 +42,11 @@ export function TicketPage({ tab: { key, status }, filters, filterLabels, onClea
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const isUnresolvedOnly = status ? status !== 'resolved' : filters.unresolved || filters.overdue;
-  const list = useTicketList({ ...filters, status, sort: isUnresolvedOnly ? 'due' : 'newest' });
+  const list = useRecordList('tickets', {
+    ...filters,
+    status,
+    sort: isUnresolvedOnly ? 'due' : 'newest',
+  });
   const addAction = usePermission('tickets.edit') && {
     icon: Plus,
     label: t('add'),

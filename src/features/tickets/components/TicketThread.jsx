@@ -11,8 +11,8 @@ import {
   ScrollContent,
   Typography,
 } from '../../../design-system';
+import { useRecordList } from '../../../sync/useRecordList';
 import { compareAscendingBy } from '../../../utils/comparators';
-import { useTicketChildList } from '../hooks';
 import { MessageBubble } from './MessageBubble';
 import { TicketSurvey } from './TicketSurvey';
 
@@ -62,8 +62,8 @@ function EmptyThread({ list }) {
 export function TicketThread({ ticket, contact }) {
   const { t } = useTranslation('tickets');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const list = useTicketChildList('ticket-messages', ticket.id);
-  const surveyList = useTicketChildList('surveys', ticket.id);
+  const list = useRecordList('ticket-messages', { ticketId: ticket.id });
+  const surveyList = useRecordList('surveys', { ticketId: ticket.id });
   const [survey] = surveyList.records;
   const messages = [...list.records].sort(compareOldestFirst).slice(-visibleCount);
   const lastMessage = messages.at(-1);

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { subDays } from 'date-fns/subDays';
 import Star from 'lucide-react-native/icons/star';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import { Card, EmptyState, RecordList, Screen, Typography } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
-import { compareDescendingBy } from '../../../utils/comparators';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { SurveyAnswer } from '../components/SurveyAnswer';
 import { useContactName } from '../hooks';
 
 const CSAT_PERIOD_DAYS = 30;
-const compareLatestAnswerFirst = compareDescendingBy('answeredAt');
 
 function AnswerCard({ survey }) {
   const navigation = useNavigation();
@@ -36,17 +34,9 @@ function AnswerCard({ survey }) {
 export function SurveyAnswersScreen() {
   const { t } = useTranslation('tickets');
   const [periodStart] = useState(() => subDays(new Date(), CSAT_PERIOD_DAYS).toISOString());
-  const matchesRecord = useCallback(
-    ({ answeredAt }) => Boolean(answeredAt) && answeredAt >= periodStart,
-    [periodStart],
-  );
-  const serverFilters = { answeredFrom: periodStart };
-  const exportMenu = useExportMenu('surveys', serverFilters, t('survey.answersTitle'));
-  const list = useRecordList('surveys', {
-    matchesRecord,
-    compareRecords: compareLatestAnswerFirst,
-    serverFilters,
-  });
+  const filters = { answeredFrom: periodStart };
+  const exportMenu = useExportMenu('surveys', filters, t('survey.answersTitle'));
+  const list = useRecordList('surveys', filters);
 
   return (
     <Screen

@@ -1,9 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import { useActivityList } from '../../../core/timeline/hooks';
 import { TimelineList } from '../../../core/timeline/TimelineList';
 import {
   RecordFallbackScreen,
@@ -13,6 +11,7 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
+import { useRecordList } from '../../../sync/useRecordList';
 import { RecordTasks } from '../../tasks/components/RecordTasks';
 import { TicketFields } from '../components/TicketFields';
 import { formatTicketNumber } from '../ticketPresentation';
@@ -20,11 +19,11 @@ import { formatTicketNumber } from '../ticketPresentation';
 /** System entries, such as workflow runs and conflict notes. Most tickets have none. */
 function TicketHistory({ ticketId }) {
   const { t } = useTranslation('tickets');
-  const matchesRecord = useCallback(
-    ({ parentId, kind }) => parentId === ticketId && kind !== 'task',
-    [ticketId],
-  );
-  const list = useActivityList(matchesRecord, { parentType: 'ticket', parentId: ticketId });
+  const list = useRecordList('activities', {
+    parentType: 'ticket',
+    parentId: ticketId,
+    excludedKind: 'task',
+  });
 
   if (list.records.length === 0) {
     return null;

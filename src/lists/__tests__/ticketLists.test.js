@@ -1,4 +1,4 @@
-import { buildTicketFilter } from '../ticketFilters';
+import { buildListMatcher } from '../listQuery';
 
 const NOW = '2030-03-10T12:00:00.000Z';
 const TICKET = {
@@ -25,5 +25,5 @@ test.each([
 ])('in New York, the filters %j match a ticket with %j: %s', (filters, values, expected) => {
   const options = { timeZone: 'America/New_York', currentTime: Date.parse(NOW) };
 
-  expect(buildTicketFilter(filters, options)({ ...TICKET, ...values })).toBe(expected);
+  expect(buildListMatcher('tickets', filters, options)({ ...TICKET, ...values })).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { buildOpportunityFilter, COMPARATOR_BY_SORT } from '../opportunityFilters';
+import { buildListMatcher, getListComparator } from '../listQuery';
 
 const opportunity = { status: 'lost', ownerId: null, closeDate: '2027-05-01', lostReason: 'Price' };
 
@@ -11,11 +11,13 @@ test.each([
   [{ closeTo: '2027-04-30' }, false],
   [{ lostReason: 'price' }, true],
 ])('evaluates %j as %s', (filters, expectedResult) => {
-  expect(buildOpportunityFilter(filters)(opportunity)).toBe(expectedResult);
+  expect(buildListMatcher('opportunities', filters)(opportunity)).toBe(expectedResult);
 });
 
 test('sorts amounts as numbers', () => {
   const opportunities = [{ amount: '900.00' }, { amount: '1000.00' }];
 
-  expect(opportunities.sort(COMPARATOR_BY_SORT.amount)[0].amount).toBe('1000.00');
+  expect(opportunities.sort(getListComparator('opportunities', { sort: 'amount' }))[0].amount).toBe(
+    '1000.00',
+  );
 });
