@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { listRolePermissions } from '../../server/src/services/core/access/permissions';
+import {
+  listRolePermissions,
+  ROLES_BY_PERMISSION,
+} from '../../server/src/services/core/access/permissions';
 
 function encodeUnsignedToken(claims) {
   return ['e30', Buffer.from(JSON.stringify(claims)).toString('base64url'), randomUUID()].join('.');
@@ -93,6 +96,7 @@ export function createAccountStore(records) {
         workspace,
         member,
         permissions: member ? listRolePermissions(member.role) : [],
+        rolesByPermission: ROLES_BY_PERMISSION,
         workspaces: workspaces
           .map(({ id, name }) => ({ id, name, role: findMember(user, id)?.role }))
           .filter(({ role }) => role),

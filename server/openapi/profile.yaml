@@ -87,12 +87,26 @@ schemas:
       mutedNotificationKinds: { $ref: '#/schemas/MutedNotificationKinds' }
   Profile:
     type: object
-    required: [user, workspace, member, permissions, workspaces, deactivatedWorkspaces, invitations]
+    required:
+      [
+        user,
+        workspace,
+        member,
+        permissions,
+        rolesByPermission,
+        workspaces,
+        deactivatedWorkspaces,
+        invitations,
+      ]
     properties:
       user: { $ref: '#/schemas/User' }
       workspace: { anyOf: [{ $ref: 'workspaces.yaml#/schemas/Workspace' }, { type: 'null' }] }
       member: { anyOf: [{ $ref: 'members.yaml#/schemas/Member' }, { type: 'null' }] }
       permissions: { type: array, items: { type: string } }
+      rolesByPermission:
+        type: object
+        description: The roles that hold each permission.
+        additionalProperties: { type: array, items: { $ref: 'members.yaml#/schemas/Role' } }
       workspaces:
         type: array
         items:

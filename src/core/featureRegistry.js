@@ -11,12 +11,17 @@ import { useProfile } from '../api/sessionHooks';
  * @property {MenuItem[]} [menuItems]
  * @property {RecordType[]} [recordTypes]
  * @property {{ key: string, labelKey: string, component: Function }[]} [dashboardTabs]
+ * @property {(DetailEntry & DetailSection)[]} [detailSections]
+ * @property {(DetailEntry & DetailTab)[]} [detailTabs]
+ * @property {(DetailEntry & DetailAction)[]} [detailActions]
  * @property {TimelineEventType[]} [timelineEvents]
+ * @property {{ key: string, slot: 'body' | 'footer', component: Function }[]} [timelineSections]
+ *   Rendered with the prop `activity` in every timeline entry, before or after its byline.
  * @property {{ key: string, component: Function }[]} [workspaceComponents] Mounted above the
  *   screens while a workspace is open: a banner, or a component that only runs effects.
  *
  * @typedef {object} ScreenDefinition
- * @property {string} name
+ * @property {string} name A constant from routes.js.
  * @property {Function} component
  * @property {string} [permission]
  * @property {('signedOut' | 'onboarding' | 'workspace')[]} [sessionStates] Defaults to
@@ -43,6 +48,28 @@ import { useProfile } from '../api/sessionHooks';
  * @property {(record: object, customFields?: object[]) => string} getTitle
  * @property {string} [detailScreen] Takes the route parameter `id`.
  * @property {string} [formScreen] Takes the route parameter `id`.
+ *
+ * @typedef {object} DetailEntry Selects the detail screens that an entry extends.
+ * @property {string[]} [parentTypes] Defaults to every type.
+ * @property {(record: object) => boolean} [isAvailable] Defaults to every record.
+ * @property {string} [permission]
+ *
+ * @typedef {object} DetailSection Rendered above the tabs, or on a ticket's info screen.
+ * @property {string} key
+ * @property {Function} component Takes the props `parentType` and `record`.
+ *
+ * @typedef {object} DetailTab
+ * @property {string} key
+ * @property {string} labelKey
+ * @property {Function} component Takes the props `parentType` and `record`.
+ * @property {(record: object) => number} [useCount] A hook. The label shows a count above 0.
+ *
+ * @typedef {object} DetailAction A row of the record's menu, for members who may open `screen`.
+ * @property {Function} icon
+ * @property {string} labelKey
+ * @property {string} screen
+ * @property {(record: object, parentType: string) => object} buildParams
+ * @property {boolean} [isPrimary] The first such action is also a contact's footer button.
  *
  * @typedef {object} TimelineEventType How an activity with that `event.type` looks.
  * @property {string} type

@@ -1,14 +1,20 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../api/sessionHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords } from '../../sync/useRecordList';
 import { compareByLabel } from '../../utils/comparators';
 
-/** The roles that can own leads and opportunities. */
-export const SALES_ROLES = ['admin', 'manager', 'rep'];
+const NO_ROLES = [];
 
-/** The roles that can be assigned tickets. */
-export const SUPPORT_ROLES = ['admin', 'agent'];
+/**
+ * Returns the server's role matrix. It is empty while the profile is one that version 1.0 stored,
+ * until the next `GET /me`.
+ * @returns {Record<string, string[]>}
+ */
+export function useRolesByPermission() {
+  return useProfile().rolesByPermission ?? {};
+}
 
 /** @returns {import('../../api/schema').components['schemas']['Member'] | undefined} */
 export function useMember(memberId) {
@@ -34,9 +40,14 @@ export function useMemberOptions(roles) {
   );
 }
 
+/** Lists the active members that can own, or be assigned, a record of `entity`. */
+export function useAssignableMemberOptions(entity) {
+  return useMemberOptions(useRolesByPermission()[`${entity}.edit`] ?? NO_ROLES);
+}
+
 /** Lists the possible owners, and also `currentOwnerId` when that member can no longer be one. */
-export function useOwnerOptions(currentOwnerId) {
-  const options = useMemberOptions(SALES_ROLES);
+export function useOwnerOptions(entity, currentOwnerId) {
+  const options = useAssignableMemberOptions(entity);
   const currentOwner = useMember(currentOwnerId);
 
   if (!currentOwner || options.some(({ value }) => value === currentOwnerId)) {
@@ -45,7 +56,7 @@ export function useOwnerOptions(currentOwnerId) {
   return [...options, { value: currentOwnerId, label: currentOwner.displayName }];
 }
 
-export function useOwnerFilterOptions(currentOwnerId) {
+export function useOwnerFilterOptions(entity, currentOwnerId) {
   const { t } = useTranslation();
-  return [...useOwnerOptions(currentOwnerId), { value: 'none', label: t('unassigned') }];
+  return [...useOwnerOptions(entity, currentOwnerId), { value: 'none', label: t('unassigned') }];
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Handshake from 'lucide-react-native/icons/handshake';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
 import { useCanOpenScreen } from '../../core/featureRegistry';
+import { useDetailActions, usePrimaryDetailAction } from '../../core/recordDetail/hooks';
 import * as ROUTES from '../../core/routes';
 import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
@@ -18,6 +16,8 @@ export function useContactActions(contact, { opportunities, tickets }) {
   const canOpenScreen = useCanOpenScreen();
   const canDelete = usePermission('contacts.delete');
   const confirmAndDelete = useRecordDeletion('contacts');
+  const featureActions = useDetailActions('contact', contact);
+  const mainAction = usePrimaryDetailAction('contact', contact);
   const isInUse = opportunities.length + tickets.length > 0;
   const { id, name } = contact;
 
@@ -30,20 +30,13 @@ export function useContactActions(contact, { opportunities, tickets }) {
     });
   }
 
-  function buildLink(icon, label, screen, params) {
-    return (
-      canOpenScreen(screen) && { icon, label, onPress: () => navigation.navigate(screen, params) }
-    );
-  }
-
-  const addActions = [
-    buildLink(Handshake, t('detail.addDeal'), ROUTES.OPPORTUNITY_FORM, { contactId: id }),
-    buildLink(LifeBuoy, t('detail.addTicket'), ROUTES.TICKET_FORM, { contactId: id }),
-  ];
-  const editAction = buildLink(Pencil, t('editor.editTitle'), ROUTES.CONTACT_FORM, { id });
+  const editAction = canOpenScreen(ROUTES.CONTACT_FORM) && {
+    icon: Pencil,
+    label: t('editor.editTitle'),
+    onPress: () => navigation.navigate(ROUTES.CONTACT_FORM, { id }),
+  };
   const menuAction = useMenuAction(name, [
-    ...addActions,
-    buildLink(Merge, t('detail.merge'), ROUTES.MERGE_RECORDS, { entity: 'contacts', id }),
+    ...featureActions,
     canDelete && {
       icon: Trash,
       tone: 'danger',
@@ -54,5 +47,5 @@ export function useContactActions(contact, { opportunities, tickets }) {
     },
   ]);
 
-  return { headerActions: [editAction, menuAction], mainAction: addActions.find(Boolean) };
+  return { headerActions: [editAction, menuAction], mainAction };
 }

@@ -30,11 +30,12 @@ export function useLeadOpportunities(leadId) {
 
 export function useLeadEdits() {
   const { member } = useProfile();
+  const canReadAll = usePermission('leads.readAll');
   const { createRecord, updateRecord } = useRecordEdits();
 
   return {
     createLead(values) {
-      const ownerId = member.role === 'rep' ? member.id : values.ownerId;
+      const ownerId = canReadAll ? values.ownerId : member.id;
       return createRecord('leads', { ...values, ownerId }, { localValues: NEW_LEAD_LOCAL_VALUES });
     },
     updateLead: (lead, values) => updateRecord('leads', lead, values),

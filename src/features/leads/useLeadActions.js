@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
-import { SALES_ROLES, useMemberOptions } from '../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../core/members/hooks';
 import { useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useLeadTagLookup } from './hooks';
@@ -22,7 +22,7 @@ export function useLeadActions() {
   const dialogs = useDialogs();
   const feedback = useFeedback();
   const edits = useRecordEdits();
-  const ownerOptions = useMemberOptions(SALES_ROLES);
+  const ownerOptions = useAssignableMemberOptions('leads');
   const listTags = useLeadTagLookup();
 
   return useMemo(() => {

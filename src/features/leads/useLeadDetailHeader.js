@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
-import { useCanOpenScreen } from '../../core/featureRegistry';
+import { useDetailActions } from '../../core/recordDetail/hooks';
 import * as ROUTES from '../../core/routes';
 import { useDialogs } from '../../design-system';
 import { getLeadName } from './leadPresentation';
@@ -17,7 +16,7 @@ import { listRemainingStatuses } from './leadStatus';
 export function useLeadDetailHeader(lead, leadActions) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
-  const canOpenScreen = useCanOpenScreen();
+  const featureActions = useDetailActions('lead', lead);
   const { showActions } = useDialogs();
 
   const openForm = () => navigation.navigate(ROUTES.LEAD_FORM, { id: lead.id });
@@ -43,11 +42,7 @@ export function useLeadDetailHeader(lead, leadActions) {
       icon: UserCheck,
       onPress: () => leadActions.assignLeads([lead]),
     },
-    canOpenScreen(ROUTES.MERGE_RECORDS) && {
-      label: t('detail.merge'),
-      icon: Merge,
-      onPress: () => navigation.navigate(ROUTES.MERGE_RECORDS, { entity: 'leads', id: lead.id }),
-    },
+    ...featureActions,
     leadActions.canDelete && {
       label: t('delete.action'),
       icon: Trash,

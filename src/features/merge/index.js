@@ -5,6 +5,16 @@ import { MergeRecordsScreen } from './screens/MergeRecordsScreen';
 import { MergeValuesScreen } from './screens/MergeValuesScreen';
 import strings from './strings.json';
 
+function defineMergeAction(parentType, entity) {
+  return {
+    parentTypes: [parentType],
+    icon: Merge,
+    labelKey: 'merge:detailAction',
+    screen: ROUTES.MERGE_RECORDS,
+    buildParams: ({ id }) => ({ entity, id }),
+  };
+}
+
 export const mergeFeature = {
   name: 'merge',
   strings,
@@ -25,4 +35,5 @@ export const mergeFeature = {
       getTitle: ({ duplicateName }) => t('merge:event', { name: duplicateName }),
     },
   ],
+  detailActions: [defineMergeAction('lead', 'leads'), defineMergeAction('contact', 'contacts')],
 };

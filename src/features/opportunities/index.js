@@ -1,6 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import * as ROUTES from '../../core/routes';
+import { ContactOpportunities } from './components/ContactOpportunities';
 import { OpportunitiesScreen } from './screens/OpportunitiesScreen';
 import { OpportunityDetailScreen } from './screens/OpportunityDetailScreen';
 import { OpportunityFormScreen } from './screens/OpportunityFormScreen';
@@ -48,4 +49,17 @@ export const opportunitiesFeature = {
     },
   ],
   timelineEvents: OPPORTUNITY_EVENT_TYPES,
+  detailSections: [
+    { key: 'opportunities', parentTypes: ['contact'], component: ContactOpportunities },
+  ],
+  detailActions: [
+    {
+      parentTypes: ['contact'],
+      icon: Handshake,
+      labelKey: 'opportunities:contactSection.add',
+      screen: ROUTES.OPPORTUNITY_FORM,
+      buildParams: ({ id }) => ({ contactId: id }),
+      isPrimary: true,
+    },
+  ],
 };

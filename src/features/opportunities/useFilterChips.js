@@ -67,7 +67,7 @@ function listStatusOptions(currentStatus) {
 export function useFilterChips(filters, setFilters) {
   const { workspace } = useProfile();
   const canFilterByOwner = usePermission('opportunities.readAll');
-  const ownerOptions = useOwnerFilterOptions(filters.ownerId);
+  const ownerOptions = useOwnerFilterOptions('opportunities', filters.ownerId);
   const contact = useCachedRecord('contacts', filters.contactId);
   const stages = useStages();
   const { status, lostReason } = filters;

@@ -3,7 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { SALES_ROLES, useMemberOptions } from '../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../core/members/hooks';
+import { useDetailActions } from '../../core/recordDetail/hooks';
 import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useOpportunityEdits } from './useOpportunityEdits';
@@ -13,10 +14,11 @@ export function useOpportunityMenu(opportunity) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
   const canAssign = usePermission('opportunities.assign');
-  const ownerOptions = useMemberOptions(SALES_ROLES);
+  const ownerOptions = useAssignableMemberOptions('opportunities');
   const { chooseOption } = useDialogs();
   const { showSuccess } = useFeedback();
   const { updateOpportunity } = useOpportunityEdits();
+  const featureActions = useDetailActions('opportunity', opportunity);
   const confirmAndDelete = useRecordDeletion('opportunities');
 
   const [reassignOpportunity] = useAction(async () => {
@@ -47,6 +49,7 @@ export function useOpportunityMenu(opportunity) {
       label: t('commands.reassign'),
       onPress: reassignOpportunity,
     },
+    ...featureActions,
     { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteOpportunity },
   ]);
 }

@@ -11,8 +11,8 @@ export function useTaskList({ assigneeId, parentId, done = false }) {
 }
 
 /** The count for a record's Tasks tab; undefined when it has no open task. */
-export function useOpenTaskCount(parentId) {
-  return useTaskList({ parentId }).records.length || undefined;
+export function useOpenTaskCount({ id: parentId }) {
+  return useTaskList({ parentId }).records.length;
 }
 
 /** One-tap edits, each confirmed by a toast that offers Undo. */

@@ -1,5 +1,7 @@
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import * as ROUTES from '../../core/routes';
+import { RecordTasks } from './components/RecordTasks';
+import { useOpenTaskCount } from './hooks';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TasksScreen } from './screens/TasksScreen';
 import strings from './strings.json';
@@ -17,5 +19,19 @@ export const tasksFeature = {
   ],
   menuItems: [
     { section: 'sales', screen: ROUTES.TASKS, labelKey: 'tasks:title', icon: SquareCheckBig },
+  ],
+  detailTabs: [
+    { key: 'tasks', labelKey: 'tasks:title', component: RecordTasks, useCount: useOpenTaskCount },
+  ],
+  // A ticket's screens have no tabs and no quick actions.
+  detailSections: [{ key: 'tasks', parentTypes: ['ticket'], component: RecordTasks }],
+  detailActions: [
+    {
+      parentTypes: ['ticket'],
+      icon: SquareCheckBig,
+      labelKey: 'tasks:add',
+      screen: ROUTES.TASK_FORM,
+      buildParams: ({ id }, parentType) => ({ parentType, parentId: id }),
+    },
   ],
 };

@@ -5,14 +5,6 @@ import { buildRequiredTextRule } from '../../api/validation';
 import { compareByLabel } from '../../utils/comparators';
 import { buildDuePresets } from '../activities/duePresets';
 
-/** The roles that read every record of a type. Any other member reads only their own. */
-const READER_ROLES_BY_PARENT_TYPE = {
-  lead: ['admin', 'manager', 'marketer'],
-  opportunity: ['admin', 'manager'],
-  ticket: ['admin', 'manager', 'agent'],
-  contact: ['admin', 'manager', 'rep', 'agent', 'marketer'],
-};
-
 export const taskResolver = yupResolver(
   object({
     body: buildRequiredTextRule('ActivityFields.body').trim(),
@@ -34,9 +26,13 @@ export function getTaskFormValues(task) {
   return { body, parent: { parentType, parentId, parentName }, dueAt, assigneeId, done };
 }
 
-/** A task follows its record's visibility, so only a member who reads the record can take it. */
-export function listAssigneeOptions(members, { parentType, ownerId }) {
-  const readerRoles = READER_ROLES_BY_PARENT_TYPE[parentType] ?? [];
+/**
+ * A task follows its record's visibility, so only a member who reads the record can take it. Where
+ * `entity` has a "readAll" permission, a role without it reads only its own records.
+ */
+export function listAssigneeOptions(members, rolesByPermission, { entity, ownerId }) {
+  const readerRoles =
+    rolesByPermission[`${entity}.readAll`] ?? rolesByPermission[`${entity}.read`] ?? [];
 
   return members
     .filter(({ id, active, role }) => active && (id === ownerId || readerRoles.includes(role)))

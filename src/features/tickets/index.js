@@ -2,6 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import * as ROUTES from '../../core/routes';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
+import { ContactTickets } from './components/ContactTickets';
 import { SupportTab } from './components/SupportTab';
 import { SurveyAnswersScreen } from './screens/SurveyAnswersScreen';
 import { TicketDetailScreen } from './screens/TicketDetailScreen';
@@ -48,6 +49,17 @@ export const ticketsFeature = {
       fieldsKey: 'tickets:noteFields',
       icon: Lock,
       getTitle: ({ body }) => getActivitySummary({ kind: 'note', body }),
+    },
+  ],
+  detailSections: [{ key: 'tickets', parentTypes: ['contact'], component: ContactTickets }],
+  detailActions: [
+    {
+      parentTypes: ['contact'],
+      icon: LifeBuoy,
+      labelKey: 'tickets:contactSection.add',
+      screen: ROUTES.TICKET_FORM,
+      buildParams: ({ id }) => ({ contactId: id }),
+      isPrimary: true,
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { SUPPORT_ROLES, useMemberOptions } from '../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../core/members/hooks';
 
 export function useAssigneeOptions() {
   const { t } = useTranslation();
-  return [...useMemberOptions(SUPPORT_ROLES), { value: null, label: t('unassigned') }];
+  return [...useAssignableMemberOptions('tickets'), { value: null, label: t('unassigned') }];
 }

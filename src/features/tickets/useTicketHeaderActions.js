@@ -3,11 +3,11 @@ import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
+import { useDetailActions } from '../../core/recordDetail/hooks';
 import * as ROUTES from '../../core/routes';
 import { useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
@@ -18,6 +18,7 @@ export function useTicketHeaderActions(ticket) {
   const navigation = useNavigation();
   const canEdit = usePermission('tickets.edit');
   const { changeStatus, isAssignedToMember, assignToMember } = useTicketActions(ticket);
+  const featureActions = useDetailActions('ticket', ticket);
   const confirmAndDelete = useRecordDeletion('tickets');
   const { id, status, subject } = ticket;
 
@@ -42,11 +43,7 @@ export function useTicketHeaderActions(ticket) {
       label: t('commands.assignToMe'),
       onPress: assignToMember,
     },
-    {
-      icon: SquareCheckBig,
-      label: t('commands.addTask'),
-      onPress: () => navigation.navigate(ROUTES.TASK_FORM, { parentType: 'ticket', parentId: id }),
-    },
+    ...featureActions,
     {
       icon: Pencil,
       label: t('editor.editTitle'),

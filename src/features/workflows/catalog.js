@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { getContractSchema, getEnumValues } from '../../api/validation';
-import { SALES_ROLES, SUPPORT_ROLES } from '../../core/members/hooks';
 import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
 
@@ -31,19 +30,9 @@ export const PARENT_TYPE_BY_TRIGGER = {
 
 // No edit can move a record to its `unsettableStatus`.
 const TARGET_BY_PARENT_TYPE = {
-  lead: {
-    entity: 'leads',
-    schemaName: 'Lead',
-    assigneeRoles: SALES_ROLES,
-    unsettableStatus: 'converted',
-  },
-  opportunity: { entity: 'opportunities', schemaName: 'Opportunity', assigneeRoles: SALES_ROLES },
-  ticket: {
-    entity: 'tickets',
-    schemaName: 'Ticket',
-    assigneeRoles: SUPPORT_ROLES,
-    unsettableStatus: 'new',
-  },
+  lead: { entity: 'leads', schemaName: 'Lead', unsettableStatus: 'converted' },
+  opportunity: { entity: 'opportunities', schemaName: 'Opportunity' },
+  ticket: { entity: 'tickets', schemaName: 'Ticket', unsettableStatus: 'new' },
 };
 
 const LABELS_KEY_BY_ENUM_FIELD = {
@@ -60,6 +49,11 @@ const OPERATOR_SCHEMA_BY_FIELD_TYPE = {
   date: 'WorkflowNumberOperator',
   choice: 'WorkflowChoiceOperator',
 };
+
+function buildTarget(parentType, rolesByPermission) {
+  const target = TARGET_BY_PARENT_TYPE[parentType];
+  return { ...target, assigneeRoles: rolesByPermission[`${target.entity}.edit`] ?? [] };
+}
 
 function listChoiceOptions(name, target, { stages, members }) {
   if (name === 'stageId') {
@@ -127,8 +121,8 @@ function defineCustomField(customField) {
  * @returns {Catalog}
  */
 export function buildCatalog(parentType, references) {
-  const { members, templates, currency } = references;
-  const target = TARGET_BY_PARENT_TYPE[parentType];
+  const { members, templates, currency, rolesByPermission } = references;
+  const target = buildTarget(parentType, rolesByPermission);
   const conditionFields = getEnumValues(`${target.schemaName}WorkflowConditionField`).map((name) =>
     defineBuiltInField(name, target, references),
   );

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
+import { useRolesByPermission } from '../../core/members/hooks';
 import {
   useCachedList,
   useCachedMatches,
@@ -19,6 +20,7 @@ export function useWorkflowReferences() {
   return {
     stages: useStages(),
     members: useCachedRecords('members'),
+    rolesByPermission: useRolesByPermission(),
     templates: useCachedRecords('templates'),
     customFields: useCachedList('custom-fields'),
     currency: useProfile().workspace.currency,

@@ -23,6 +23,15 @@ function createOwnWorkspace(client) {
   return readData(client.http.post('/workspaces').send({ name: 'Solo', currency: 'EUR' }));
 }
 
+test('lists the roles of permissions that the member lacks', async () => {
+  const { rolesByPermission } = await readData(rep.http.get('/me'));
+
+  expect(rolesByPermission).toMatchObject({
+    'leads.readAll': ['admin', 'manager', 'marketer'],
+    'tickets.edit': ['admin', 'agent'],
+  });
+});
+
 describe('profile update', () => {
   test('renames the user and the member in every workspace', async () => {
     await createOwnWorkspace(rep);

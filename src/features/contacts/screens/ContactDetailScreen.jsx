@@ -1,4 +1,7 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
+import { DetailSections } from '../../../core/recordDetail/DetailSections';
+import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
@@ -9,6 +12,7 @@ import {
   Column,
   DetailRow,
   ListGroup,
+  Notice,
   RecordFallbackScreen,
   Row,
   Screen,
@@ -19,9 +23,7 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { formatDate } from '../../../utils/dates';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
-import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { ContactTimeline } from '../components/ContactTimeline';
-import { RelatedRecords } from '../components/RelatedRecords';
 import { SourceLeadRow } from '../components/SourceLeadRow';
 import { useContactActions } from '../useContactActions';
 import { useRelatedRecords } from '../useRelatedRecords';
@@ -63,6 +65,19 @@ function ContactFields({ contact }) {
   );
 }
 
+function SummaryErrorNotice({ onRetry }) {
+  const { t } = useTranslation('contacts');
+
+  return (
+    <Notice
+      tone="neutral"
+      icon={CloudOff}
+      message={t('detail.summaryUnavailable')}
+      action={{ label: t('actions.tryAgain'), onPress: onRetry }}
+    />
+  );
+}
+
 function ContactDetail({ contact, onRefresh }) {
   const related = useRelatedRecords(contact);
   const { headerActions, mainAction } = useContactActions(contact, related);
@@ -74,10 +89,11 @@ function ContactDetail({ contact, onRefresh }) {
         <ContactIdentity contact={contact} />
         <RejectionNotice recordId={id} detailScreen={ROUTES.CONTACT_DETAIL} />
         <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
-        <RelatedRecords contactId={id} {...related} />
-        <RecordTabs
+        <DetailSections parentType="contact" record={contact} />
+        {related.summary.error && <SummaryErrorNotice onRetry={related.summary.refresh} />}
+        <DetailTabs
           parentType="contact"
-          parentId={id}
+          record={contact}
           timeline={<ContactTimeline contact={contact} {...related} />}
           details={<ContactFields contact={contact} />}
         />

@@ -40,7 +40,7 @@ export function ForecastScreen() {
   const [periodName, setPeriodName] = useState(PERIOD_NAMES[0]);
   const [ownerId, setOwnerId] = useState();
   const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(today));
-  const ownerOptions = useOwnerFilterOptions(ownerId);
+  const ownerOptions = useOwnerFilterOptions('opportunities', ownerId);
   const reportRef = useRef(null);
 
   const filters = { ownerId, ...getPeriodRange(periodName, today) };

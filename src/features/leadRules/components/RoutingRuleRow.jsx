@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import {
   Card,
@@ -19,7 +19,7 @@ import { RuleSentence } from './RuleSentence';
 export function RoutingRuleRow({ rules, index, onMove }) {
   const navigation = useNavigation();
   const customFields = useCustomFields('leads');
-  const ownerOptions = useMemberOptions(SALES_ROLES);
+  const ownerOptions = useAssignableMemberOptions('leads');
 
   const rule = rules[index];
   const condition = describeRoutingCondition(rule, customFields);

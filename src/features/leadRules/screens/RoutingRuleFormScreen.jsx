@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../../core/members/hooks';
 import {
   MultiSelectField,
   RecordFallbackScreen,
@@ -38,7 +38,7 @@ function ConditionValueField({ conditionField, customFields, ...fieldProps }) {
 function RoutingRuleEditor({ rule }) {
   const { t } = useTranslation('leadRules');
   const customFields = useCustomFields('leads');
-  const ownerOptions = useMemberOptions(SALES_ROLES);
+  const ownerOptions = useAssignableMemberOptions('leads');
   const { records: rules } = useRoutingRuleList();
   const form = useForm({
     resolver: routingRuleResolver,

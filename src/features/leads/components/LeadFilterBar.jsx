@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
-import { SALES_ROLES, useMemberOptions } from '../../../core/members/hooks';
+import { useAssignableMemberOptions } from '../../../core/members/hooks';
 import {
   Chip,
   ChipRow,
@@ -28,7 +28,7 @@ function useFilterPickers() {
   const { chooseOption, chooseValues } = useDialogs();
   const canReadAll = usePermission('leads.readAll');
   const canAssign = usePermission('leads.assign');
-  const memberOptions = useMemberOptions(SALES_ROLES);
+  const memberOptions = useAssignableMemberOptions('leads');
   const listTags = useLeadTagLookup();
 
   function buildSinglePicker(name, listOptions) {

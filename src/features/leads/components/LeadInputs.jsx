@@ -10,7 +10,7 @@ import { DuplicateNotice } from './DuplicateNotice';
 
 function OwnerField({ form, lead }) {
   const { t } = useTranslation('leads');
-  const memberOptions = useOwnerOptions(lead?.ownerId);
+  const memberOptions = useOwnerOptions('leads', lead?.ownerId);
   const noOwnerOption = { value: null, label: t(lead ? 'unassigned' : 'editor.automaticOwner') };
 
   return (

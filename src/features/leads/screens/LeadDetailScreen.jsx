@@ -1,12 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
+import { DetailSections } from '../../../core/recordDetail/DetailSections';
+import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
 import { Timeline } from '../../../core/timeline/Timeline';
 import { Notice, RecordFallbackScreen, Screen, ScrollContent } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { LeadFieldRows } from '../components/LeadFieldRows';
 import { LeadFooter } from '../components/LeadFooter';
 import { LeadIdentity } from '../components/LeadIdentity';
@@ -51,9 +52,10 @@ function LeadDetail({ lead, onRefresh }) {
           email={lead.email}
         />
         <ScoreCard score={lead.score} scoreBreakdown={lead.scoreBreakdown} />
-        <RecordTabs
+        <DetailSections parentType="lead" record={lead} />
+        <DetailTabs
           parentType="lead"
-          parentId={lead.id}
+          record={lead}
           timeline={<Timeline parentType="lead" parentId={lead.id} />}
           details={<LeadFieldRows lead={lead} leadActions={leadActions} />}
         />

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import { DetailSections } from '../../../core/recordDetail/DetailSections';
+import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
@@ -15,7 +17,6 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { RecordTabs } from '../../tasks/components/RecordTabs';
 import { OpportunityFields } from '../components/OpportunityFields';
 import { OpportunitySummary } from '../components/OpportunitySummary';
 import { OpportunityTimeline } from '../components/OpportunityTimeline';
@@ -48,7 +49,6 @@ function OpportunityDetail({ opportunity, onRefresh }) {
   const menuAction = useOpportunityMenu(opportunity);
   const { record: contact } = useRecord('contacts', opportunity.contactId);
   const contactName = contact?.name ?? opportunity.contactName ?? t('fields.contactId');
-  const parent = { parentType: 'opportunity', parentId: opportunity.id };
   const editAction = {
     icon: Pencil,
     label: t('editor.editTitle'),
@@ -72,13 +72,16 @@ function OpportunityDetail({ opportunity, onRefresh }) {
           />
         </ListGroup>
         <QuickActions
-          {...parent}
+          parentType="opportunity"
+          parentId={opportunity.id}
           name={contactName}
           phone={contact?.phone}
           email={contact?.email}
         />
-        <RecordTabs
-          {...parent}
+        <DetailSections parentType="opportunity" record={opportunity} />
+        <DetailTabs
+          parentType="opportunity"
+          record={opportunity}
           timeline={<OpportunityTimeline opportunity={opportunity} />}
           details={<OpportunityFields opportunity={opportunity} contact={contact} />}
           extraTabs={[

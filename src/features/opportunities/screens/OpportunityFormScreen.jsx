@@ -39,7 +39,7 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
   const profile = useProfile();
   const canAssign = usePermission('opportunities.assign');
   const stages = useStages();
-  const ownerOptions = useOwnerOptions(opportunity?.ownerId);
+  const ownerOptions = useOwnerOptions('opportunities', opportunity?.ownerId);
   const usedTags = useUsedTags();
   const { showSuccess } = useFeedback();
   const { createOpportunity, updateOpportunity } = useOpportunityEdits();

@@ -22,7 +22,7 @@ function renderTask(task) {
 }
 
 /** The open and completed tasks of one record, for use inside a ScrollContent. */
-export function RecordTasks({ parentType, parentId }) {
+export function RecordTasks({ parentType, record: { id: parentId } }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const canAddTask = canEditParent(useProfile(), parentType);

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { useRolesByPermission } from '../../../core/members/hooks';
 import { canEditParent } from '../../../core/timeline/activityPermissions';
 import {
   useActivityDeletion,
@@ -32,7 +33,8 @@ import {
 function AssigneeField({ form, parent }) {
   const { t } = useTranslation('tasks');
   const members = useCachedRecords('members');
-  const { record } = useActivityParent(parent);
+  const rolesByPermission = useRolesByPermission();
+  const { record, recordType } = useActivityParent(parent);
   // When the record is not on the phone, the current assignee is known to read it.
   const ownerId = record ? record.ownerId : form.formState.defaultValues.assigneeId;
 
@@ -43,7 +45,10 @@ function AssigneeField({ form, parent }) {
       label={t('editor.assignee')}
       hint={t('editor.assigneeHint')}
       placeholder={t('unassigned')}
-      options={listAssigneeOptions(members, { parentType: parent.parentType, ownerId })}
+      options={listAssigneeOptions(members, rolesByPermission, {
+        entity: recordType?.entity,
+        ownerId,
+      })}
     />
   );
 }

@@ -38,7 +38,7 @@ export function CustomerCard({ ticket, contact }) {
   const navigation = useNavigation();
   const name = useContactName(ticket);
   const dealsLabel = useOpenDealsLabel(ticket.contactId, contact);
-  const openTaskCount = useOpenTaskCount(ticket.id);
+  const openTaskCount = useOpenTaskCount(ticket);
 
   return (
     <ListGroup>

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import * as ROUTES from '../../../core/routes';
 import { TimelineList } from '../../../core/timeline/TimelineList';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
-import { RecordTasks } from '../../tasks/components/RecordTasks';
 import { TicketFields } from '../components/TicketFields';
 import { formatTicketNumber } from '../ticketPresentation';
 
@@ -60,7 +60,7 @@ export function TicketInfoScreen({ navigation, route }) {
         <Typography selectable variant="title">
           {ticket.subject}
         </Typography>
-        <RecordTasks parentType="ticket" parentId={id} />
+        <DetailSections parentType="ticket" record={ticket} />
         <TicketFields ticket={ticket} />
         <TicketHistory ticketId={id} />
       </ScrollContent>

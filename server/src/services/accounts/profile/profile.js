@@ -1,6 +1,6 @@
 import { Member } from '../../../models/Member.js';
 import { User } from '../../../models/User.js';
-import { listRolePermissions } from '../../core/access/permissions.js';
+import { listRolePermissions, ROLES_BY_PERMISSION } from '../../core/access/permissions.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
@@ -36,6 +36,7 @@ export async function getProfile(session) {
   return {
     user: serializeUser(user),
     ...(await getMembership(workspaces.find(({ id }) => id === session.workspaceId))),
+    rolesByPermission: ROLES_BY_PERMISSION,
     workspaces,
     deactivatedWorkspaces: await listDeactivatedWorkspaces({}, user.id),
     invitations: await listPendingInvitations(user),

@@ -1,7 +1,7 @@
 import { ForbiddenError } from '../../../errors.js';
 
 /** The role matrix. "readAll" lifts the restriction to a member's own records. */
-const ROLES_BY_PERMISSION = {
+export const ROLES_BY_PERMISSION = {
   'workspace.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
   'settings.manage': ['admin'],
 

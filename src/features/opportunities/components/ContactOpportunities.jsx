@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Handshake from 'lucide-react-native/icons/handshake';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
-import { Button, ListGroup, ListItem, Notice, Typography } from '../../../design-system';
+import { Button, ListGroup, ListItem, Typography } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
-import { APPEARANCE_BY_CLOSED_STATUS } from '../../opportunities/opportunityPresentation';
+import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { APPEARANCE_BY_CLOSED_STATUS } from '../opportunityPresentation';
 
 const MAX_OPPORTUNITY_ROW_COUNT = 3;
 
@@ -37,34 +36,17 @@ function OpportunityRow({ opportunity, onPress }) {
   );
 }
 
-function TicketRow({ ticket: { subject, number, status }, onPress }) {
-  const { t } = useTranslation('contacts');
-  const details = [
-    number && t('related.ticketNumber', { number }),
-    t(`tickets:statuses.${status}`),
-  ];
-
-  return (
-    <ListItem
-      icon={LifeBuoy}
-      tone="info"
-      title={subject}
-      description={details.filter(Boolean).join(' · ')}
-      onPress={onPress}
-    />
-  );
-}
-
-/** Shows the result of useRelatedRecords. A row of the summary cannot be opened. */
-export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
-  const { t } = useTranslation('contacts');
+/** A section of the contact screen. A row from the ContactSummary cannot be opened. */
+export function ContactOpportunities({ record: contact }) {
+  const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
-  const openTickets = tickets.filter(({ status }) => status !== 'resolved');
+  const { opportunities, summary } = useRelatedRecords(contact);
+  const contactId = contact.id;
 
   return (
     <>
       {opportunities.length > 0 && (
-        <ListGroup title={t('related.deals')}>
+        <ListGroup title={t('contactSection.title')}>
           {opportunities.slice(0, MAX_OPPORTUNITY_ROW_COUNT).map((opportunity) => (
             <OpportunityRow
               key={opportunity.id}
@@ -76,40 +58,18 @@ export function RelatedRecords({ contactId, opportunities, tickets, summary }) {
             <Button
               variant="text"
               size="compact"
-              label={t('related.allDeals')}
+              label={t('contactSection.showAll')}
               onPress={() => navigation.navigate(ROUTES.OPPORTUNITIES, { filters: { contactId } })}
             />
           )}
         </ListGroup>
       )}
       {summary.opportunities.length > 0 && (
-        <ListGroup title={t('related.openDeals')}>
+        <ListGroup title={t('contactSection.openTitle')}>
           {summary.opportunities.map((opportunity) => (
             <OpportunityRow key={opportunity.id} opportunity={opportunity} />
           ))}
         </ListGroup>
-      )}
-      {openTickets.length + summary.tickets.length > 0 && (
-        <ListGroup title={t('related.openTickets')}>
-          {openTickets.map((ticket) => (
-            <TicketRow
-              key={ticket.id}
-              ticket={ticket}
-              onPress={() => navigation.navigate(ROUTES.TICKET_DETAIL, { id: ticket.id })}
-            />
-          ))}
-          {summary.tickets.map((ticket) => (
-            <TicketRow key={ticket.id} ticket={ticket} />
-          ))}
-        </ListGroup>
-      )}
-      {summary.error && (
-        <Notice
-          tone="neutral"
-          icon={CloudOff}
-          message={t('related.unavailable')}
-          action={{ label: t('actions.tryAgain'), onPress: summary.refresh }}
-        />
       )}
     </>
   );

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import * as ROUTES from '../../../core/routes';
+import { ListGroup, ListItem } from '../../../design-system';
+import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { formatTicketNumber } from '../ticketPresentation';
+
+/** `ticket` is a full record or an entry of a ContactSummary. */
+function ContactTicketRow({ ticket, onPress }) {
+  const { t } = useTranslation('tickets');
+  const details = [formatTicketNumber(ticket), t(`statuses.${ticket.status}`)];
+
+  return (
+    <ListItem
+      icon={LifeBuoy}
+      tone="info"
+      title={ticket.subject}
+      description={details.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
+
+/** A section of the contact screen. A row from the ContactSummary cannot be opened. */
+export function ContactTickets({ record: contact }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const { tickets, summary } = useRelatedRecords(contact);
+  const openTickets = tickets.filter(({ status }) => status !== 'resolved');
+
+  if (openTickets.length + summary.tickets.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup title={t('contactSection.title')}>
+      {openTickets.map((ticket) => (
+        <ContactTicketRow
+          key={ticket.id}
+          ticket={ticket}
+          onPress={() => navigation.navigate(ROUTES.TICKET_DETAIL, { id: ticket.id })}
+        />
+      ))}
+      {summary.tickets.map((ticket) => (
+        <ContactTicketRow key={ticket.id} ticket={ticket} />
+      ))}
+    </ListGroup>
+  );
+}
