@@ -6,6 +6,7 @@ import { hashPassword } from '../../src/services/accounts/auth/passwords.js';
 import { findUserByEmail } from '../../src/services/core/users/users.js';
 import { runInTransaction } from '../../src/services/core/records/transactions.js';
 import { joinWorkspace } from '../../src/services/accounts/workspaces/members.js';
+import { buildMemberContext } from '../../src/services/core/access/actors.js';
 import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
 import {
   createWorkspace,
@@ -55,10 +56,10 @@ export async function createDemoWorkspace() {
     context,
     members: Object.fromEntries(members.map((member) => [member.email.split('@')[0], member])),
     findMember: (memberId) => members.find((member) => member.id === memberId),
-    runAs: (member, ageInHours, callback) =>
-      runInTransaction(
-        { ...buildMemberContext(context, member), editedAt: subHours(new Date(), ageInHours) },
-        callback,
-      ),
+    runAs: (member, ageInHours, callback) => {
+      const actorContext = member ? buildMemberContext(context, member) : context;
+      const editedAt = subHours(new Date(), ageInHours);
+      return runInTransaction({ ...actorContext, editedAt }, callback);
+    },
   };
 }
