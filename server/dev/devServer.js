@@ -20,11 +20,11 @@ export async function startDevServer(mailRecorder) {
   });
   await seedDemoWorkspace(vendorMocks);
 
-  const toolsApp = express()
+  const devToolsApp = express()
     .use(createMailRouter(mailRecorder))
     .use(surveyRouter)
     .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
-  await once(toolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
+  await once(devToolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
 
   return stopServer;
 }

@@ -2,8 +2,8 @@
 export const SENT_CAMPAIGNS = [
   {
     ageInDays: 41,
-    openShare: 0.46,
-    clickShare: 0.14,
+    openRatio: 0.46,
+    clickRatio: 0.14,
     name: 'Autumn restock reminder',
     subject: 'Stock up before the holiday rush',
     segment: {},
@@ -17,8 +17,8 @@ Theo at Harborlight`,
   },
   {
     ageInDays: 19,
-    openShare: 0.62,
-    clickShare: 0.25,
+    openRatio: 0.62,
+    clickRatio: 0.25,
     name: 'Volume pricing for large sites',
     subject: 'Better prices for {{company|your team}}',
     segment: { tags: ['enterprise', 'referral'] },
@@ -36,8 +36,8 @@ Ordering for several sites? Your orders now count together.
   },
   {
     ageInDays: 2,
-    openShare: 0.42,
-    clickShare: 0.12,
+    openRatio: 0.42,
+    clickRatio: 0.12,
     name: 'Winter product update',
     subject: 'What is new this winter',
     segment: { tags: ['newsletter'] },

@@ -3,7 +3,7 @@ import { seedIntegrations } from './seedIntegrations.js';
 import { seedLeads } from './seedLeads.js';
 import { seedLeadSources } from './seedLeadSources.js';
 import { seedMarketing } from './seedMarketing.js';
-import { seedOrganizing } from './seedOrganizing.js';
+import { seedCustomization } from './seedCustomization.js';
 import { seedSales } from './seedSales.js';
 import { seedSupport } from './seedSupport.js';
 import { seedWorkflows } from './seedWorkflows.js';
@@ -19,7 +19,7 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedSales(demo);
   await seedSupport(demo);
   await seedMarketing(demo);
-  await seedOrganizing(demo);
+  await seedCustomization(demo);
   await seedIntegrations(demo, vendorMocks);
   await seedLeadSources(demo);
   await seedWorkflows(demo);

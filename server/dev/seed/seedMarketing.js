@@ -9,7 +9,7 @@ import {
   scheduleCampaign,
 } from '../../src/services/marketing/campaigns/campaignLifecycle.js';
 import {
-  creditLeadConversion,
+  attributeLeadConversion,
   recordRecipientEvent,
 } from '../../src/services/marketing/campaigns/recipientEvents.js';
 import { findQueuedRecipients } from '../../src/services/marketing/campaigns/recipients.js';
@@ -50,11 +50,11 @@ async function recordSentCampaign(context, values) {
 }
 
 /** The last recipient who opens the message unsubscribes. */
-async function recordResponses(context, recipients, { openShare, clickShare }) {
-  const readers = recipients.slice(0, Math.ceil(recipients.length * openShare));
+async function recordResponses(context, recipients, { openRatio, clickRatio }) {
+  const readers = recipients.slice(0, Math.ceil(recipients.length * openRatio));
   for (const [index, { id }] of readers.entries()) {
     await recordRecipientEvent(context, id, 'opened');
-    if (index < recipients.length * clickShare) {
+    if (index < recipients.length * clickRatio) {
       await recordRecipientEvent(context, id, 'clicked');
     }
   }
@@ -64,19 +64,19 @@ async function recordResponses(context, recipients, { openShare, clickShare }) {
 }
 
 export async function seedMarketing({ members: { theo }, runAs }) {
-  for (const { ageInDays, openShare, clickShare, ...values } of SENT_CAMPAIGNS) {
+  for (const { ageInDays, openRatio, clickRatio, ...values } of SENT_CAMPAIGNS) {
     const ageInHours = ageInDays * 24;
     const recipients = await runAs(null, ageInHours, (context) =>
       recordSentCampaign(context, values),
     );
     await runAs(null, ageInHours - 3, (context) =>
-      recordResponses(context, recipients, { openShare, clickShare }),
+      recordResponses(context, recipients, { openRatio, clickRatio }),
     );
   }
 
   await runAs(null, 0, async (context) => {
     for (const lead of await findRecords(context, Lead, { status: 'converted' })) {
-      await creditLeadConversion({ ...context, editedAt: lead.convertedAt }, lead);
+      await attributeLeadConversion({ ...context, editedAt: lead.convertedAt }, lead);
     }
   });
 

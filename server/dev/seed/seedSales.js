@@ -20,7 +20,7 @@ const WON = { status: 'won' };
 const LOST_ON_PRICE = { status: 'lost', lostReason: 'Price' };
 const LOST_TO_COMPETITOR = { status: 'lost', lostReason: 'Chose a competitor' };
 
-const DEALS = [
+const OPPORTUNITIES = [
   { title: 'Warehouse fit-out', amount: 42000, stageIndex: 2, closeInDays: -3 },
   { title: 'Cold storage shelving', amount: 24000, stageIndex: 3, outcome: WON },
   { title: 'Annual supply contract', amount: 36500, stageIndex: 2, closeInDays: 14 },
@@ -41,15 +41,24 @@ const DEALS = [
   { title: 'Office refurbishment', amount: 28500, stageIndex: 3, outcome: WON },
 ];
 
-const DEAL_NOTES = [
+const OPPORTUNITY_NOTES = [
   'They want delivery in two phases. Finance signs off on anything over $10,000.',
   'Sent samples. The operations lead is on our side.',
   'Asked for a 5% discount in return for a two-year term.',
 ];
 
-async function seedDeal({ context: { workspace }, findMember, runAs }, { lead, stages, index }) {
-  const { title, amount, stageIndex, closeInDays = 0, outcome } = DEALS[index % DEALS.length];
-  const cycleIndex = Math.floor(index / DEALS.length);
+async function seedOpportunity(
+  { context: { workspace }, findMember, runAs },
+  { lead, stages, index },
+) {
+  const {
+    title,
+    amount,
+    stageIndex,
+    closeInDays = 0,
+    outcome,
+  } = OPPORTUNITIES[index % OPPORTUNITIES.length];
+  const cycleIndex = Math.floor(index / OPPORTUNITIES.length);
   const owner = findMember(lead.ownerId);
   let ageInHours = differenceInHours(new Date(), lead.updatedAt) - 1;
 
@@ -79,7 +88,7 @@ async function seedDeal({ context: { workspace }, findMember, runAs }, { lead, s
         parentType: 'opportunity',
         parentId: opportunity.id,
         kind: 'note',
-        body: DEAL_NOTES[index % DEAL_NOTES.length],
+        body: OPPORTUNITY_NOTES[index % OPPORTUNITY_NOTES.length],
       }),
     );
   }
@@ -95,7 +104,7 @@ export async function seedSales(demo) {
   );
 
   for (const [index, lead] of leads.entries()) {
-    await seedDeal(demo, { lead, stages, index });
+    await seedOpportunity(demo, { lead, stages, index });
   }
   await seedTasks(demo);
 }

@@ -55,7 +55,7 @@ export class MockAccount {
     return () => events.emit('resume');
   }
 
-  takeFault(request) {
+  consumeFault(request) {
     const fault = this.#faults.find(({ matchesRequest }) => matchesRequest(request));
     this.#faults = this.#faults.filter((otherFault) => otherFault !== fault);
     return fault;
@@ -82,7 +82,7 @@ export function requireAccount(accounts, failures, getToken = getBearerToken) {
     const requestText = `${request.method} ${decodeURIComponent(request.originalUrl)} ${JSON.stringify(request.body ?? {})}`;
     account?.requests.push(requestText);
 
-    const fault = account ? account.takeFault(requestText) : { kind: 'unauthorized' };
+    const fault = account ? account.consumeFault(requestText) : { kind: 'unauthorized' };
     await fault?.resumption;
     if (fault?.kind === 'lost_response') {
       response.end = () => response.destroy();

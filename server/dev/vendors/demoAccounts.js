@@ -13,7 +13,7 @@ const OWNERS = [
 const SALES_DATA = {
   salesforce: {
     firstIndex: 400,
-    deals: [
+    opportunities: [
       { title: 'Regional depot racking', amount: 58000 },
       { title: 'Fleet first-aid kits', amount: 8700 },
       { title: 'Clinic consumables', amount: 21400 },
@@ -24,7 +24,7 @@ const SALES_DATA = {
   },
   hubspot: {
     firstIndex: 450,
-    deals: [
+    opportunities: [
       { title: 'Guest amenities restock', amount: 14800 },
       { title: 'Taproom glassware', amount: 6200 },
       { title: 'Classroom furniture', amount: 31000 },
@@ -35,7 +35,7 @@ const SALES_DATA = {
   },
   pipedrive: {
     firstIndex: 500,
-    deals: [
+    opportunities: [
       { title: 'Marina dock supplies', amount: 12600 },
       { title: 'Studio lighting rigs', amount: 17400 },
       { title: 'Bakery trays and racks', amount: 4900 },
@@ -51,14 +51,14 @@ function buildRecordFields(index) {
   return { id: index, ownerId: OWNERS[index % OWNERS.length].id, createdAt, modifiedAt: createdAt };
 }
 
-function fillSalesAccount(account, { firstIndex, deals }) {
+function fillSalesAccount(account, { firstIndex, opportunities }) {
   const buildPerson = (index) => ({ ...buildDemoPerson(index), ...buildRecordFields(index) });
 
-  for (const [offset, deal] of deals.entries()) {
+  for (const [offset, opportunity] of opportunities.entries()) {
     const contact = account.addRecord('contacts', buildPerson(firstIndex + offset));
-    const closesAt = addDays(new Date(), deal.status ? -2 : 12 + offset * 17);
-    account.addRecord('deals', {
-      ...deal,
+    const closesAt = addDays(new Date(), opportunity.status ? -2 : 12 + offset * 17);
+    account.addRecord('opportunities', {
+      ...opportunity,
       ...buildRecordFields(contact.id),
       contactId: contact.id,
       company: contact.company,
@@ -68,7 +68,7 @@ function fillSalesAccount(account, { firstIndex, deals }) {
   }
   for (let offset = 0; offset < LEAD_COUNT; offset += 1) {
     account.addRecord('leads', {
-      ...buildPerson(firstIndex + deals.length + offset),
+      ...buildPerson(firstIndex + opportunities.length + offset),
       isContacted: offset % 3 === 0,
     });
   }

@@ -36,8 +36,10 @@ const FAILURES = {
   outage: { status: 502, body: { status: 'error', message: 'Bad gateway' } },
 };
 
+const COLLECTION_BY_OBJECT = { contacts: 'contacts', deals: 'opportunities' };
+
 function listObjects({ account, params }) {
-  return params.objectType === 'deals' ? account.deals : account.listPeople();
+  return params.objectType === 'deals' ? account.opportunities : account.listPeople();
 }
 
 function searchObjects(request, response) {
@@ -48,8 +50,8 @@ function searchObjects(request, response) {
   const fieldByProperty = { hs_object_id: 'id', [modifiedProperty]: 'modifiedAt' };
   const [{ filters }] = filterGroups;
 
-  const hasKnownProperties = filters.every(({ propertyName }) => propertyName in fieldByProperty);
-  if (!hasKnownProperties || limit > MAX_SEARCH_PAGE_SIZE || nextOffset > MAX_SEARCH_RESULT_COUNT) {
+  const hasValidProperties = filters.every(({ propertyName }) => propertyName in fieldByProperty);
+  if (!hasValidProperties || limit > MAX_SEARCH_PAGE_SIZE || nextOffset > MAX_SEARCH_RESULT_COUNT) {
     response
       .status(400)
       .json(buildError('VALIDATION_ERROR', 'There was a problem with the request.'));
@@ -112,7 +114,8 @@ function createObject({ account, params }, input) {
 
   const isLead =
     params.objectType === 'contacts' && (properties.lifecyclestage ?? 'lead') === 'lead';
-  const record = account.writeRecord(isLead ? 'leads' : params.objectType, null, values);
+  const collectionName = isLead ? 'leads' : COLLECTION_BY_OBJECT[params.objectType];
+  const record = account.writeRecord(collectionName, null, values);
   return { ...buildRow(account, record), objectWriteTraceId };
 }
 
@@ -131,10 +134,11 @@ function updateBatch(request, response) {
     return;
   }
 
+  const collectionName = COLLECTION_BY_OBJECT[params.objectType];
   const outcomes = body.inputs.map((input) => {
     const record = listObjects(request).find(({ id }) => String(id) === input.id);
     return record
-      ? buildRow(account, account.writeRecord(params.objectType, record, parseInput(input)))
+      ? buildRow(account, account.writeRecord(collectionName, record, parseInput(input)))
       : buildNotFoundError(input.id);
   });
   sendBatchResponse(response, outcomes);
@@ -142,7 +146,7 @@ function updateBatch(request, response) {
 
 function readDealContacts({ account, body }, response) {
   const outcomes = body.inputs.map(({ id }) => {
-    const contactId = account.deals.find((deal) => String(deal.id) === id)?.contactId;
+    const contactId = account.opportunities.find((deal) => String(deal.id) === id)?.contactId;
     return contactId ? { from: { id }, to: [{ toObjectId: contactId }] } : buildNotFoundError(id);
   });
   sendBatchResponse(response, outcomes);

@@ -31,7 +31,7 @@ const FAILURES = {
 };
 
 function listDealRows(account, isArchived) {
-  const deals = account.deals.filter((deal) => Boolean(deal.isArchived) === isArchived);
+  const deals = account.opportunities.filter((deal) => Boolean(deal.isArchived) === isArchived);
   return deals.map((deal) => buildDealRow(account, deal));
 }
 
@@ -99,7 +99,7 @@ function sendRowById(response, rows, id) {
 
 function saveRow({ account, params, body }, response) {
   const isDeal = params.collection === 'deals';
-  const record = (isDeal ? account.deals : account.listPeople()).find(
+  const record = (isDeal ? account.opportunities : account.listPeople()).find(
     ({ id }) => String(id) === params.id,
   );
   const values = parseBody(account, body);
@@ -113,7 +113,7 @@ function saveRow({ account, params, body }, response) {
   } else if (account.violatesRule(values)) {
     sendError(response, 400, VALIDATION_MESSAGE);
   } else {
-    const savedRecord = account.writeRecord(isDeal ? 'deals' : 'contacts', record, values);
+    const savedRecord = account.writeRecord(isDeal ? 'opportunities' : 'contacts', record, values);
     sendData(response, (isDeal ? buildDealRow : buildPersonRow)(account, savedRecord));
   }
 }

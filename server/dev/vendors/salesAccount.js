@@ -16,7 +16,7 @@ export class SalesAccount extends MockAccount {
   owners = [];
   leads = [];
   contacts = [];
-  deals = [];
+  opportunities = [];
 
   /** @param {{ id: string, name: string, probability: number }[]} stages The open stages. */
   constructor(stages) {
@@ -24,14 +24,18 @@ export class SalesAccount extends MockAccount {
     this.stages = stages;
   }
 
-  /** @param {'leads' | 'contacts' | 'deals'} collectionName */
+  /** @param {'leads' | 'contacts' | 'opportunities'} collectionName */
   addRecord(collectionName, values) {
-    const dealDefaults = { currency: this.currency, stageId: this.stages[0].id, status: 'open' };
+    const opportunityDefaults = {
+      currency: this.currency,
+      stageId: this.stages[0].id,
+      status: 'open',
+    };
     const record = {
       id: generateSerial(),
       createdAt: new Date(),
       modifiedAt: new Date(),
-      ...(collectionName === 'deals' && dealDefaults),
+      ...(collectionName === 'opportunities' && opportunityDefaults),
       ...omitBy(values, isUndefined),
     };
     this[collectionName].push(record);

@@ -1,6 +1,10 @@
 const ID_PREFIX_BY_OBJECT = { Lead: '00Q', Contact: '003', Opportunity: '006', User: '005' };
 
-export const COLLECTION_BY_OBJECT = { Lead: 'leads', Contact: 'contacts', Opportunity: 'deals' };
+export const COLLECTION_BY_OBJECT = {
+  Lead: 'leads',
+  Contact: 'contacts',
+  Opportunity: 'opportunities',
+};
 
 const CLOSED_STAGES = [
   { id: 'Closed Won', name: 'Closed Won', probability: 100, status: 'won' },
@@ -45,17 +49,18 @@ function buildStatusFields({ status = 'open' }) {
   return { IsClosed: status !== 'open', IsWon: status === 'won' };
 }
 
-function buildDealRow(account, deal) {
+function buildOpportunityRow(account, opportunity) {
   return {
-    ...buildCommonFields('Opportunity', deal),
-    ...buildAccountField(deal),
-    ...buildStatusFields(deal),
-    ...(account.isMultiCurrency && { CurrencyIsoCode: deal.currency }),
-    Name: deal.title,
-    Amount: deal.amount ?? null,
-    CloseDate: deal.closeDate ?? null,
-    StageName: CLOSED_STAGES.find(({ status }) => status === deal.status)?.id ?? deal.stageId,
-    ContactId: formatId('Contact', deal.contactId),
+    ...buildCommonFields('Opportunity', opportunity),
+    ...buildAccountField(opportunity),
+    ...buildStatusFields(opportunity),
+    ...(account.isMultiCurrency && { CurrencyIsoCode: opportunity.currency }),
+    Name: opportunity.title,
+    Amount: opportunity.amount ?? null,
+    CloseDate: opportunity.closeDate ?? null,
+    StageName:
+      CLOSED_STAGES.find(({ status }) => status === opportunity.status)?.id ?? opportunity.stageId,
+    ContactId: formatId('Contact', opportunity.contactId),
   };
 }
 
@@ -72,7 +77,8 @@ export const ROW_LISTER_BY_OBJECT = {
       ...buildPersonRow('Contact', contact),
       ...buildAccountField(contact),
     })),
-  Opportunity: (account) => account.deals.map((deal) => buildDealRow(account, deal)),
+  Opportunity: (account) =>
+    account.opportunities.map((opportunity) => buildOpportunityRow(account, opportunity)),
   User: ({ owners }) =>
     owners.map(({ id, email }) => ({
       Id: formatId('User', id),

@@ -7,7 +7,7 @@ import { publicPagesRouter } from '../routes/publicPagesRouter.js';
 import { socialRouter } from '../routes/socialRouter.js';
 import { recordDeliveryReport } from '../services/marketing/campaigns/bounces.js';
 import { campaignEntity } from '../services/marketing/campaigns/entities.js';
-import { creditLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
+import { attributeLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
 import { removeCustomFieldFromPages } from '../services/marketing/landingPages/pageFields.js';
 import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
@@ -19,7 +19,7 @@ export const marketingFeature = {
   workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter],
   queues: [campaignQueue, socialQueue],
   eventListeners: [
-    { eventName: 'lead_converted', handleEvent: creditLeadConversion },
+    { eventName: 'lead_converted', handleEvent: attributeLeadConversion },
     { eventName: 'delivery_failed', handleEvent: recordDeliveryReport },
     { eventName: 'custom_field_deleted', handleEvent: removeCustomFieldFromPages },
     { eventName: 'landing_page_submitted', handleEvent: attributeLeadToPost },

@@ -93,8 +93,13 @@ export async function createSalesScenario(provider, accountValues) {
     listSkippedRecords: async () => admin.getData(await buildPath('/skipped-records')),
     addLead: (values) => addRecord('leads', buildPerson(values)),
     addContact: (values) => addRecord('contacts', buildPerson(values)),
-    addDeal: (values) =>
-      addRecord('deals', { title: 'Fit-out', amount: 1200.5, closeDate: '2099-03-31', ...values }),
+    addOpportunity: (values) =>
+      addRecord('opportunities', {
+        title: 'Fit-out',
+        amount: 1200.5,
+        closeDate: '2099-03-31',
+        ...values,
+      }),
   };
 }
 

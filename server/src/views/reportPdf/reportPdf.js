@@ -45,10 +45,13 @@ function drawSummary(document, summary, top, formatValue) {
   const tileWidth = (CONTENT_WIDTH + TILE_GAP) / summary.length - TILE_GAP;
   const texts = summary.map(({ value, format }) => formatValue(value, format));
 
-  // The figures shrink to fit, because a truncated number would mislead.
-  const textWidths = texts.map((text) => measureTextWidth(document, text, TEXT_STYLES.figure));
+  // The values shrink to fit, because a truncated number would mislead.
+  const textWidths = texts.map((text) => measureTextWidth(document, text, TEXT_STYLES.metricValue));
   const scale = Math.min(1, (tileWidth - 2 * TILE_PADDING) / Math.max(...textWidths));
-  const figureStyle = { ...TEXT_STYLES.figure, size: TEXT_STYLES.figure.size * scale };
+  const metricValueStyle = {
+    ...TEXT_STYLES.metricValue,
+    size: TEXT_STYLES.metricValue.size * scale,
+  };
 
   for (const [index, { label }] of summary.entries()) {
     const left = MARGIN + index * (tileWidth + TILE_GAP);
@@ -59,7 +62,7 @@ function drawSummary(document, summary, top, formatValue) {
 
     const x = left + TILE_PADDING;
     drawText(document, label, TEXT_STYLES.caption, { x, y: top + TILE_PADDING });
-    drawText(document, texts[index], figureStyle, { x, y: top + 26 });
+    drawText(document, texts[index], metricValueStyle, { x, y: top + 26 });
   }
 }
 

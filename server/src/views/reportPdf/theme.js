@@ -29,7 +29,7 @@ export const COLORS = {
 export const TEXT_STYLES = {
   title: { font: FONT_PATHS.semiBold, size: 26, color: COLORS.onPrimary },
   subtitle: { font: FONT_PATHS.regular, size: 11, color: COLORS.onPrimary },
-  figure: { font: FONT_PATHS.semiBold, size: 18, color: COLORS.textPrimary },
+  metricValue: { font: FONT_PATHS.semiBold, size: 18, color: COLORS.textPrimary },
   heading: { font: FONT_PATHS.semiBold, size: 13, color: COLORS.textPrimary },
   body: { font: FONT_PATHS.regular, size: 9.5, color: COLORS.textPrimary },
   bodyStrong: { font: FONT_PATHS.semiBold, size: 9.5, color: COLORS.textPrimary },

@@ -25,7 +25,7 @@ import {
  * @property {object} [uploadFields] Makes the request multipart, with these fields and a file.
  * @property {Function} [createTarget] Creates the record for `{id}`, in place of the shared one.
  * @property {string} [errorCode] A refusal of the input, which comes after authorization.
- * @property {boolean} [endsAccess] The call ends the caller's session or membership.
+ * @property {boolean} [revokesAccess] The call ends the caller's session or membership.
  * @property {number} [otherWorkspaceStatus] The status for another workspace's ids, if not 404.
  */
 
@@ -143,11 +143,11 @@ export const EXPECTATION_BY_OPERATION = {
     { currentPassword: WRONG_PASSWORD, newPassword: WRONG_PASSWORD },
     'INCORRECT_PASSWORD',
   ),
-  'POST /auth/logout-all': { roles: ROLES, endsAccess: true },
+  'POST /auth/logout-all': { roles: ROLES, revokesAccess: true },
 
   'POST /workspaces': allowRoles(ROLES, { name: 'Harbor', currency: 'USD' }),
   'PATCH /workspaces/{id}': allowRoles(ADMIN, { name: 'Renamed' }),
-  'POST /workspaces/{id}/leave': { roles: ROLES, endsAccess: true },
+  'POST /workspaces/{id}/leave': { roles: ROLES, revokesAccess: true },
   'POST /workspaces/{id}/delete': allowRoles(ADMIN, { name: 'Other' }, 'WORKSPACE_NAME_MISMATCH'),
   'POST /invitations': allowRoles(ADMIN, { email: generateEmail(), role: 'admin' }),
   'POST /invitations/{id}/resend': allowRoles(ADMIN),

@@ -78,12 +78,12 @@ test('every route that bypasses the contract check is a listed public operation'
 });
 
 describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expectation) => {
-  const { roles, errorCode, endsAccess, buildQuery, buildBody } = expectation;
+  const { roles, errorCode, revokesAccess, buildQuery, buildBody } = expectation;
   const { refusalCode = 'FORBIDDEN', otherWorkspaceStatus = 404 } = expectation;
 
   async function sendAsMember(client) {
     const { role } = client.member;
-    const { http } = endsAccess ? await addMemberClient(client, role) : client;
+    const { http } = revokesAccess ? await addMemberClient(client, role) : client;
     return sendRequest(http, operation, role);
   }
 

@@ -153,7 +153,7 @@ const SCENARIOS = {
   async 'a sales tool sync'() {
     const scenario = await createSalesScenario('hubspot');
     scenario.addLead();
-    scenario.addDeal();
+    scenario.addOpportunity();
 
     await scenario.connectWithWriteBack();
     return scenario.admin;

@@ -12,8 +12,8 @@ import {
   uploadFile,
 } from '../../helpers/importFixtures.js';
 
-const CLEAN_TEXT = readImportFixture('deals.csv').toString();
-const [HEADER, ...DATA_ROWS] = Papa.parse(CLEAN_TEXT.trim()).data;
+const BASELINE_CSV_TEXT = readImportFixture('deals.csv').toString();
+const [HEADER, ...DATA_ROWS] = Papa.parse(BASELINE_CSV_TEXT.trim()).data;
 const EXPECTED_ROWS = [
   {
     Title: 'Warehouse fit-out',
@@ -65,17 +65,17 @@ const WORKBOOK_ROWS = formatRows({
 });
 
 const CONTENT_BY_VARIANT = {
-  'plain UTF-8': CLEAN_TEXT,
-  'a byte order mark and CRLF': `\uFEFF${CLEAN_TEXT.replaceAll('\n', '\r\n')}`,
+  'plain UTF-8': BASELINE_CSV_TEXT,
+  'a byte order mark and CRLF': `\uFEFF${BASELINE_CSV_TEXT.replaceAll('\n', '\r\n')}`,
   'UTF-16 and tabs': iconv.encode(formatForLocale('en-GB', '\t'), 'utf-16'),
-  'Windows-1252': iconv.encode(CLEAN_TEXT, 'windows-1252'),
+  'Windows-1252': iconv.encode(BASELINE_CSV_TEXT, 'windows-1252'),
   'German separators and dates': `sep=;\n${formatForLocale('de', ';')}`,
   'American separators and dates': formatForLocale('en-US', ','),
-  'title, empty, divider and total rows': `Deals, spring\n\n${CLEAN_TEXT.replaceAll('\n', '\n,,\n')}-----\nTotal,44214.75`,
+  'title, empty, divider and total rows': `Deals, spring\n\n${BASELINE_CSV_TEXT.replaceAll('\n', '\n,,\n')}-----\nTotal,44214.75`,
   'a repeated upper-case header': Papa.unparse(
     DATA_ROWS.flatMap((row) => [HEADER.map((name) => name.toUpperCase()), row]),
   ),
-  'no-break spaces and full-width digits': CLEAN_TEXT.replaceAll(' ', '\u00A0').replace(
+  'no-break spaces and full-width digits': BASELINE_CSV_TEXT.replaceAll(' ', '\u00A0').replace(
     '980',
     '９８０',
   ),

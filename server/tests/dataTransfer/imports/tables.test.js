@@ -5,7 +5,7 @@ import { expect, test, vi } from 'vitest';
 import { MAX_ROW_COUNT } from '../../../src/services/dataTransfer/importFiles/fileLimits.js';
 import { readTable } from '../../../src/services/dataTransfer/importFiles/tables.js';
 
-const OPTIONS = { knownSpellings: new Set(['name', 'company']) };
+const OPTIONS = { headerAliases: new Set(['name', 'company']) };
 
 async function readRows(content) {
   const rows = [];

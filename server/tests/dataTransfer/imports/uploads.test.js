@@ -26,7 +26,7 @@ async function buildWorkbookWithDeclaredSize(byteCount) {
   return workbook;
 }
 
-function buildWorkbookWithDistantCell(rowNumber, columnNumber) {
+function buildSparseWorkbook(rowNumber, columnNumber) {
   const lastRow = [...Array(columnNumber - 1).fill(null), 'Raman'];
   return writeExcelFile([['Name'], ...Array(rowNumber - 2).fill([]), lastRow]).toBuffer();
 }
@@ -61,11 +61,7 @@ test.each([
   ['over the row limit', 'TOO_MANY_ROWS', () => `Name\n${'Raman\n'.repeat(MAX_ROW_COUNT + 1)}`],
   ['with millions of empty rows', 'TOO_MANY_ROWS', () => `Name\nRaman${'\n'.repeat(5_000_000)}`],
   ['over the column limit', 'TOO_MANY_COLUMNS', () => `${'a,'.repeat(1001)}\n${'b,'.repeat(1001)}`],
-  [
-    'with a cell in column XFD',
-    'TOO_MANY_COLUMNS',
-    () => buildWorkbookWithDistantCell(20_000, 16_384),
-  ],
+  ['with a cell in column XFD', 'TOO_MANY_COLUMNS', () => buildSparseWorkbook(20_000, 16_384)],
   ['that unpacks to 2 GB', 'FILE_TOO_LARGE', () => buildWorkbookWithDeclaredSize(2e9)],
   [
     'that unpacks to more than it declares',

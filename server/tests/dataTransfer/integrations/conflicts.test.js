@@ -6,11 +6,11 @@ import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtur
 
 const LOCAL_EDIT_AGE_MINUTES = 2;
 
-/** Renames a synced deal in Tercet, edits it at the vendor, and returns both after a sync. */
+/** Renames a synced opportunity in Tercet, edits it at the vendor, syncs, and returns both. */
 async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinutes }) {
-  const { admin, account, addDeal, connectWithWriteBack, runSync } =
+  const { admin, account, addOpportunity, connectWithWriteBack, runSync } =
     await createSalesScenario(provider);
-  const deal = addDeal();
+  const vendorOpportunity = addOpportunity();
   await connectWithWriteBack();
   const [importedOpportunity] = await admin.getData('/opportunities');
 
@@ -18,7 +18,7 @@ async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinut
   await admin.submitItem(
     buildUpdateItem('opportunities', importedOpportunity, { title: 'Local title' }, { createdAt }),
   );
-  account.editRecord(deal, {
+  account.editRecord(vendorOpportunity, {
     ...vendorChanges,
     modifiedAt: subMinutes(new Date(), vendorEditAgeMinutes),
   });
@@ -29,41 +29,41 @@ async function syncConcurrentEdits(provider, { vendorChanges, vendorEditAgeMinut
   const notes = activities
     .filter(({ event }) => event?.type === 'conflict')
     .map(({ body }) => body);
-  return { deal, opportunity, notes };
+  return { vendorOpportunity, opportunity, notes };
 }
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   const vendorChanges = { title: 'Vendor title' };
 
   test("a newer vendor edit wins, and Tercet's becomes a note", async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+    const { vendorOpportunity, opportunity, notes } = await syncConcurrentEdits(provider, {
       vendorChanges,
       vendorEditAgeMinutes: 1,
     });
 
-    expect([deal.title, opportunity.title]).toEqual(['Vendor title', 'Vendor title']);
+    expect([vendorOpportunity.title, opportunity.title]).toEqual(['Vendor title', 'Vendor title']);
     expect(notes).toEqual([expect.stringContaining('Replaced: “Local title” (Ada Admin')]);
   });
 
   test("a newer Tercet edit wins, and the vendor's becomes a note", async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+    const { vendorOpportunity, opportunity, notes } = await syncConcurrentEdits(provider, {
       vendorChanges,
       vendorEditAgeMinutes: 3,
     });
 
-    expect([deal.title, opportunity.title]).toEqual(['Local title', 'Local title']);
+    expect([vendorOpportunity.title, opportunity.title]).toEqual(['Local title', 'Local title']);
     expect(notes).toEqual([
       expect.stringContaining(`Replaced: “Vendor title” (${vendorMocks[provider].name}`),
     ]);
   });
 
   test('edits to different fields both apply', async () => {
-    const { deal, opportunity, notes } = await syncConcurrentEdits(provider, {
+    const { vendorOpportunity, opportunity, notes } = await syncConcurrentEdits(provider, {
       vendorChanges: { amount: 75 },
       vendorEditAgeMinutes: 1,
     });
 
-    expect(deal).toMatchObject({ title: 'Local title', amount: 75 });
+    expect(vendorOpportunity).toMatchObject({ title: 'Local title', amount: 75 });
     expect(opportunity).toMatchObject({ title: 'Local title', amount: '75.00' });
     expect(notes).toEqual([]);
   });

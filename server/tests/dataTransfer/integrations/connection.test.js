@@ -63,9 +63,9 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('reconnects after revoked access without duplicates', async () => {
-    const { admin, account, addDeal, connectAccount, runSync } =
+    const { admin, account, addOpportunity, connectAccount, runSync } =
       await createSalesScenario(provider);
-    addDeal({ modifiedAt: new Date() });
+    addOpportunity({ modifiedAt: new Date() });
     await connectAccount();
     account.revokeAccess();
     await runSync();
@@ -77,9 +77,9 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
 describe.each(['hubspot', 'pipedrive'])('%s API token', (provider) => {
   test('imports without app credentials', async () => {
-    const { admin, account, addDeal, waitForSync } = await createSalesScenario(provider);
+    const { admin, account, addOpportunity, waitForSync } = await createSalesScenario(provider);
     removeAppCredentials(provider);
-    addDeal();
+    addOpportunity();
 
     await admin.http
       .post('/integrations')
@@ -187,8 +187,8 @@ test('erases the credentials on disconnect', async () => {
 });
 
 test('keeps the imported records on disconnect', async () => {
-  const { admin, addDeal, connectAccount, buildPath } = await createSalesScenario('hubspot');
-  addDeal();
+  const { admin, addOpportunity, connectAccount, buildPath } = await createSalesScenario('hubspot');
+  addOpportunity();
   await connectAccount();
 
   await readData(admin.http.post(await buildPath('/disconnect')));
@@ -197,11 +197,11 @@ test('keeps the imported records on disconnect', async () => {
 });
 
 test("does not apply one account's ids to another account's records", async () => {
-  const { admin, addDeal, connectAccount } = await createSalesScenario('pipedrive');
-  const { id } = addDeal();
+  const { admin, addOpportunity, connectAccount } = await createSalesScenario('pipedrive');
+  const { id } = addOpportunity();
   await connectAccount();
   const otherAccount = vendorMocks.pipedrive.createAccount();
-  otherAccount.addRecord('deals', { id, title: 'Another deal' });
+  otherAccount.addRecord('opportunities', { id, title: 'Another deal' });
 
   await connectAccount({}, otherAccount);
 

@@ -55,10 +55,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('repeats without duplicates a sync that crashed before it stored its cursor', async () => {
-    const { admin, addDeal, connectAccount, waitForSync } = await createSalesScenario(provider);
-    addDeal();
+    const { admin, addOpportunity, connectAccount, waitForSync } =
+      await createSalesScenario(provider);
+    addOpportunity();
     const { id } = await connectAccount();
-    addDeal();
+    addOpportunity();
     await Integration.update(
       { syncState: 'running', cursors: {}, nextSyncAt: new Date(0) },
       { where: { id } },
@@ -80,7 +81,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await runSync();
 
     expect(failedIntegration.lastErrorCode).toBe('VENDOR_UNAVAILABLE');
-    expect(account.deals).toHaveLength(1);
+    expect(account.opportunities).toHaveLength(1);
     expect(await admin.getData('/opportunities')).toMatchObject([
       { id, externalIds: { [provider]: expect.any(String) } },
     ]);
@@ -97,14 +98,14 @@ test('repeats an interrupted create whose result no import has found', async () 
 
   await runSync();
 
-  expect(account.deals).toMatchObject([{ title: 'Racking' }]);
+  expect(account.opportunities).toMatchObject([{ title: 'Racking' }]);
 });
 
 test.each(['hubspot', 'pipedrive'])(
   'retries a request after the %s burst limit',
   async (provider) => {
-    const { account, addDeal, connectAccount } = await createSalesScenario(provider);
-    addDeal();
+    const { account, addOpportunity, connectAccount } = await createSalesScenario(provider);
+    addOpportunity();
     account.injectFault('burst_limit', (request) => request.includes('/deals'));
 
     expect(await connectAccount()).toMatchObject({
@@ -136,9 +137,9 @@ test("reads past HubSpot's 10,000-result search cap when all records share a tim
 });
 
 test('syncs on the schedule', async () => {
-  const { admin, addDeal, connectAccount } = await createSalesScenario('hubspot');
+  const { admin, addOpportunity, connectAccount } = await createSalesScenario('hubspot');
   const { id } = await connectAccount();
-  addDeal({ modifiedAt: new Date() });
+  addOpportunity({ modifiedAt: new Date() });
 
   await Integration.update({ nextSyncAt: new Date() }, { where: { id } });
   await enqueuePendingRows(integrationSyncQueue);

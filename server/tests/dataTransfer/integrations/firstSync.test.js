@@ -61,7 +61,7 @@ test('reports its progress while it runs', async () => {
 
 test('stops when the admin disconnects during it', async () => {
   const scenario = await createSalesScenario('hubspot');
-  scenario.addDeal();
+  scenario.addOpportunity();
   const resumeRequest = scenario.account.pauseRequest((request) =>
     request.includes('deals/search'),
   );

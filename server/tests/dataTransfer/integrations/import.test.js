@@ -24,12 +24,16 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     ]);
   });
 
-  test('imports a deal with its contact, stage, owner and origin', async () => {
-    const { admin, account, addContact, addDeal, connectAccount } =
+  test('imports an opportunity with its contact, stage, owner and origin', async () => {
+    const { admin, account, addContact, addOpportunity, connectAccount } =
       await createSalesScenario(provider);
     const rep = await addMemberClient(admin, 'rep');
     account.owners.push({ id: 7, email: rep.user.email });
-    const deal = addDeal({ contactId: addContact().id, stageId: account.stages[2].id, ownerId: 7 });
+    const vendorOpportunity = addOpportunity({
+      contactId: addContact().id,
+      stageId: account.stages[2].id,
+      ownerId: 7,
+    });
 
     await connectAccount();
 
@@ -43,7 +47,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
         contactId: contact.id,
         ownerId: rep.member.id,
         stageId: stages.find(({ name }) => name === 'Proposal').id,
-        externalIds: { [provider]: expect.stringContaining(String(deal.id)) },
+        externalIds: { [provider]: expect.stringContaining(String(vendorOpportunity.id)) },
       },
     ]);
   });
@@ -69,19 +73,22 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     expect(leads.map((lead) => lead.lastName).sort()).toEqual(['Kimura', 'Raman']);
   });
 
-  test.each(['won', 'lost'])("closes a deal as %s with the vendor's close date", async (status) => {
-    const { admin, account, addDeal, connectAccount, runSync } =
-      await createSalesScenario(provider);
-    const deal = addDeal({ closeDate: '2026-11-30' });
-    await connectAccount();
-    account.editRecord(deal, { status });
+  test.each(['won', 'lost'])(
+    "closes an opportunity as %s with the vendor's close date",
+    async (status) => {
+      const { admin, account, addOpportunity, connectAccount, runSync } =
+        await createSalesScenario(provider);
+      const vendorOpportunity = addOpportunity({ closeDate: '2026-11-30' });
+      await connectAccount();
+      account.editRecord(vendorOpportunity, { status });
 
-    await runSync();
+      await runSync();
 
-    expect(await admin.getData('/opportunities')).toMatchObject([
-      { status, closeDate: '2026-11-30' },
-    ]);
-  });
+      expect(await admin.getData('/opportunities')).toMatchObject([
+        { status, closeDate: '2026-11-30' },
+      ]);
+    },
+  );
 
   test('matches a contact by email and erases none of its values', async () => {
     const { admin, addContact, connectAccount } = await createSalesScenario(provider);
@@ -98,11 +105,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     ]);
   });
 
-  test('lists a deal in another currency and imports the rest', async () => {
-    const { admin, addDeal, connectAccount, listSkippedRecords } =
+  test('lists an opportunity in another currency and imports the rest', async () => {
+    const { admin, addOpportunity, connectAccount, listSkippedRecords } =
       await createSalesScenario(provider);
-    addDeal({ title: 'Lyon', currency: 'EUR' });
-    addDeal({ title: 'Portland' });
+    addOpportunity({ title: 'Lyon', currency: 'EUR' });
+    addOpportunity({ title: 'Portland' });
 
     await connectAccount();
 
@@ -112,12 +119,12 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     ]);
   });
 
-  test("uses the account's currency for a deal without its own", async () => {
+  test("uses the account's currency for an opportunity without its own", async () => {
     const scenario = await createSalesScenario(provider, {
       currency: 'GBP',
       isMultiCurrency: false,
     });
-    scenario.addDeal();
+    scenario.addOpportunity();
 
     await scenario.connectAccount();
 
@@ -127,11 +134,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('keeps a record that the vendor deleted', async () => {
-    const { admin, account, addDeal, connectAccount, runSync } =
+    const { admin, account, addOpportunity, connectAccount, runSync } =
       await createSalesScenario(provider);
-    addDeal();
+    addOpportunity();
     await connectAccount();
-    account.deals = [];
+    account.opportunities = [];
 
     await runSync();
 
@@ -139,25 +146,26 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 });
 
-test('takes an imported deal out of the totals when its currency changes', async () => {
-  const { admin, account, addDeal, connectWithWriteBack, runSync } =
+test('takes an imported opportunity out of the totals when its currency changes', async () => {
+  const { admin, account, addOpportunity, connectWithWriteBack, runSync } =
     await createSalesScenario('pipedrive');
-  const deal = addDeal();
+  const vendorOpportunity = addOpportunity();
   await connectWithWriteBack();
-  account.editRecord(deal, { currency: 'JPY', amount: 180000 });
+  account.editRecord(vendorOpportunity, { currency: 'JPY', amount: 180000 });
 
   await runSync();
 
   expect(await admin.getData('/opportunities')).toMatchObject([{ amount: '0.00' }]);
-  expect(deal.amount).toBe(180000);
+  expect(vendorOpportunity.amount).toBe(180000);
 });
 
 test.each([
   ['amount', { amount: -5 }],
   ['title', { title: ' ' }],
-])('lists a deal with an invalid %s', async (field, values) => {
-  const { addDeal, connectAccount, listSkippedRecords } = await createSalesScenario('hubspot');
-  addDeal(values);
+])('lists an opportunity with an invalid %s', async (field, values) => {
+  const { addOpportunity, connectAccount, listSkippedRecords } =
+    await createSalesScenario('hubspot');
+  addOpportunity(values);
 
   await connectAccount();
 
@@ -175,11 +183,11 @@ test('imports a skipped record once the vendor corrects it', async () => {
   expect(await runSync()).toMatchObject({ counts: { contacts: 1, skipped: 0 } });
 });
 
-test("gives a duplicate contact's deal to the contact that has its email", async () => {
-  const { admin, addContact, addDeal, connectAccount, listSkippedRecords } =
+test("gives a duplicate contact's opportunity to the contact that has its email", async () => {
+  const { admin, addContact, addOpportunity, connectAccount, listSkippedRecords } =
     await createSalesScenario('salesforce');
   const { email } = addContact();
-  addDeal({ contactId: addContact({ email }).id });
+  addOpportunity({ contactId: addContact({ email }).id });
 
   await connectAccount();
 
@@ -190,29 +198,29 @@ test("gives a duplicate contact's deal to the contact that has its email", async
   ]);
 });
 
-test("gives a company's deals without a contact one contact with its name", async () => {
-  const { admin, addDeal, connectAccount } = await createSalesScenario('salesforce');
-  addDeal({ company: 'Fjord Cycles' });
-  addDeal({ company: 'Fjord Cycles' });
+test("gives a company's opportunities without a contact one contact with its name", async () => {
+  const { admin, addOpportunity, connectAccount } = await createSalesScenario('salesforce');
+  addOpportunity({ company: 'Fjord Cycles' });
+  addOpportunity({ company: 'Fjord Cycles' });
 
   await connectAccount();
 
   expect(await admin.getData('/contacts')).toMatchObject([{ name: 'Fjord Cycles' }]);
 });
 
-test('imports the HubSpot lead that a deal names as its contact', async () => {
-  const { admin, addLead, addDeal, connectAccount } = await createSalesScenario('hubspot');
+test('imports the HubSpot lead that an opportunity names as its contact', async () => {
+  const { admin, addLead, addOpportunity, connectAccount } = await createSalesScenario('hubspot');
   const { id, email } = addLead();
-  addDeal({ contactId: id });
+  addOpportunity({ contactId: id });
 
   await connectAccount();
 
   expect(await admin.getData('/contacts')).toMatchObject([{ email }]);
 });
 
-test("imports Pipedrive's archived deals", async () => {
-  const { addDeal, connectAccount } = await createSalesScenario('pipedrive');
-  addDeal({ isArchived: true, status: 'won' });
+test("imports Pipedrive's archived vendorOpportunities", async () => {
+  const { addOpportunity, connectAccount } = await createSalesScenario('pipedrive');
+  addOpportunity({ isArchived: true, status: 'won' });
 
   expect(await connectAccount()).toMatchObject({ counts: { opportunities: 1 } });
 });

@@ -10,34 +10,34 @@ test.each(SALES_PROVIDERS)('suggests a stage for each open %s stage', async (pro
   expect(stageMappings).toMatchObject(stages.map(({ id }) => ({ stageId: id, isSuggested: true })));
 });
 
-/** Imports a deal with write-back on, and then maps its vendor stage to the last Tercet stage. */
-async function remapDealStage() {
-  const { admin, account, addDeal, connectWithWriteBack, updateSettings } =
+/** Imports an opportunity with write-back on, then maps its vendor stage to the last stage. */
+async function remapOpportunityStage() {
+  const { admin, account, addOpportunity, connectWithWriteBack, updateSettings } =
     await createSalesScenario('hubspot');
-  const deal = addDeal();
+  const vendorOpportunity = addOpportunity();
   await connectWithWriteBack();
   const { id: stageId } = (await admin.getData('/stages')).at(-1);
 
   const { stageMappings } = await updateSettings({
-    stageMappings: [{ externalId: deal.stageId, stageId }],
+    stageMappings: [{ externalId: vendorOpportunity.stageId, stageId }],
   });
   return { admin, account, stageId, stageMappings };
 }
 
 test('marks a chosen mapping as no longer suggested', async () => {
-  const { stageId, stageMappings } = await remapDealStage();
+  const { stageId, stageMappings } = await remapOpportunityStage();
 
   expect(stageMappings[0]).toMatchObject({ stageId, isSuggested: false });
 });
 
-test('moves imported deals to a newly mapped stage', async () => {
-  const { admin, stageId } = await remapDealStage();
+test('moves imported opportunities to a newly mapped stage', async () => {
+  const { admin, stageId } = await remapOpportunityStage();
 
   expect(await admin.getData('/opportunities')).toMatchObject([{ stageId }]);
 });
 
 test('writes nothing back after a change of mapping', async () => {
-  const { account } = await remapDealStage();
+  const { account } = await remapOpportunityStage();
 
   expect(account.writeCount).toBe(0);
 });
@@ -55,9 +55,9 @@ test("refuses another workspace's stage", async () => {
   expect(response.status).toBe(400);
 });
 
-test('lists a deal whose stage no vendor stage maps to', async () => {
+test('lists an opportunity whose stage no vendor stage maps to', async () => {
   const scenario = await createSalesScenario('salesforce');
-  scenario.addDeal();
+  scenario.addOpportunity();
   const { stageMappings } = await scenario.connectWithWriteBack();
   const [firstMapping, secondMapping] = stageMappings;
   await scenario.updateSettings({

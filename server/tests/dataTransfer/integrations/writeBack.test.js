@@ -48,7 +48,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     expect(vendorLead.phone).toBeFalsy();
   });
 
-  test('creates a deal together with its older contact', async () => {
+  test('creates an opportunity together with its older contact', async () => {
     const { admin, account, connectWithWriteBack, runSync } = await createSalesScenario(provider);
     const contact = await createContactFixture(admin, { email: "o'neil@example.com" });
     await connectWithWriteBack();
@@ -61,7 +61,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await runSync();
 
     expect(account.contacts).toMatchObject([{ email: "o'neil@example.com" }]);
-    expect(account.deals).toMatchObject([
+    expect(account.opportunities).toMatchObject([
       {
         title: 'Racking',
         amount: 950.25,
@@ -71,23 +71,24 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     ]);
   });
 
-  test('closes a deal at the vendor', async () => {
-    const { admin, addDeal, connectWithWriteBack, runSync } = await createSalesScenario(provider);
-    const deal = addDeal();
+  test('closes an opportunity at the vendor', async () => {
+    const { admin, addOpportunity, connectWithWriteBack, runSync } =
+      await createSalesScenario(provider);
+    const vendorOpportunity = addOpportunity();
     await connectWithWriteBack();
     const [opportunity] = await admin.getData('/opportunities');
     const { closeDate } = await admin.updateRecord('opportunities', opportunity, { status: 'won' });
 
     await runSync();
 
-    expect(deal).toMatchObject({ status: 'won', closeDate });
+    expect(vendorOpportunity).toMatchObject({ status: 'won', closeDate });
   });
 
   test('writes nothing on either side in a second sync', async () => {
-    const { admin, account, addLead, addDeal, connectWithWriteBack, runSync } =
+    const { admin, account, addLead, addOpportunity, connectWithWriteBack, runSync } =
       await createSalesScenario(provider);
     addLead({ modifiedAt: new Date() });
-    addDeal({ modifiedAt: new Date(), status: 'lost' });
+    addOpportunity({ modifiedAt: new Date(), status: 'lost' });
     await connectWithWriteBack();
     await createLeadFixture(admin, { lastName: 'Raman' });
     await createLeadFixture(admin, { lastName: '', company: 'Fjord Cycles', phone: '555 0100' });
@@ -107,10 +108,11 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test("does not echo the vendor's change back", async () => {
-    const { account, addDeal, connectWithWriteBack, runSync } = await createSalesScenario(provider);
-    const deal = addDeal();
+    const { account, addOpportunity, connectWithWriteBack, runSync } =
+      await createSalesScenario(provider);
+    const vendorOpportunity = addOpportunity();
     await connectWithWriteBack();
-    account.editRecord(deal, { amount: 5000, status: 'lost' });
+    account.editRecord(vendorOpportunity, { amount: 5000, status: 'lost' });
 
     await runSync();
 
@@ -168,7 +170,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
   test('lists a rejected update and updates the rest of its batch', async () => {
     const scenario = await createSalesScenario(provider, { rejectedValue: 'Refused' });
-    const deals = [scenario.addDeal(), scenario.addDeal()];
+    const vendorOpportunities = [scenario.addOpportunity(), scenario.addOpportunity()];
     await scenario.connectWithWriteBack();
     const [firstOpportunity, secondOpportunity] = await scenario.admin.getData('/opportunities');
     await scenario.admin.updateRecord('opportunities', firstOpportunity, { title: 'Refused' });
@@ -176,7 +178,10 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
     await scenario.runSync();
 
-    expect(deals.map((deal) => deal.title).sort()).toEqual(['Accepted', 'Fit-out']);
+    expect(vendorOpportunities.map((vendorOpportunity) => vendorOpportunity.title).sort()).toEqual([
+      'Accepted',
+      'Fit-out',
+    ]);
     expect(await scenario.listSkippedRecords()).toMatchObject([{ recordId: firstOpportunity.id }]);
   });
 });

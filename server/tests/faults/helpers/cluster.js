@@ -12,7 +12,7 @@ import { startTcpProxy } from './tcpProxy.js';
 // and two worker processes behind load balancers. Stopped processes are replaced before each test.
 
 const PROCESS_COUNT_PER_ROLE = 2;
-const UNREACHED_RATE_LIMIT = 1_000_000;
+const DISABLED_RATE_LIMIT = 1_000_000;
 
 const servers = new Set();
 
@@ -34,7 +34,7 @@ Object.assign(process.env, {
   SMTP_URL: `smtp://127.0.0.1:${relayProxy.port}`,
   MAIL_DOMAIN: 'mail.tercet.example',
   CAMPAIGN_SEND_RATE: 100,
-  API_RATE_LIMIT: UNREACHED_RATE_LIMIT,
+  API_RATE_LIMIT: DISABLED_RATE_LIMIT,
 });
 
 export function listServers(processRole) {

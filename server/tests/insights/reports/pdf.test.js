@@ -12,7 +12,7 @@ async function downloadPageTexts(client, reportName, period = {}) {
   return (await extractText(new Uint8Array(response.body))).text;
 }
 
-test('prints the workspace, the period and the figures', async () => {
+test('prints the workspace, the period and the metrics', async () => {
   const admin = await createAdminClient({ name: 'Harborlight Supply', currency: 'EUR' });
   const values = { status: 'won', amount: '1400.50', closeDate: '2027-05-01' };
   await createOpportunityFixture(admin, values);

@@ -32,7 +32,7 @@ test.each([
   }
 });
 
-test.each(REPORT_NAMES)('returns %s without rows or figures for a new workspace', async (name) => {
+test.each(REPORT_NAMES)('returns %s without rows or metrics for a new workspace', async (name) => {
   const { sections, summary } = await admin.getData(`/reports/${name}`);
 
   expect(sections.flatMap((section) => section.rows)).toEqual([]);

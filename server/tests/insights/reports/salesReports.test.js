@@ -12,7 +12,7 @@ import {
 const SAMPLE_OPTIONS = { seed: 8, numRuns: 45, unbiased: true };
 const PERIOD = { from: '2026-01-15', to: '2026-03-10' };
 
-const DEALS = fc.sample(
+const OPPORTUNITIES = fc.sample(
   fc.record({
     ownerIndex: fc.nat(1),
     cents: fc.nat(9_999_999),
@@ -30,7 +30,7 @@ const LEADS = fc.sample(
   }),
   SAMPLE_OPTIONS,
 );
-const PERIOD_DEALS = DEALS.filter(
+const PERIOD_OPPORTUNITIES = OPPORTUNITIES.filter(
   ({ closeDate }) => closeDate >= PERIOD.from && closeDate <= PERIOD.to,
 );
 
@@ -54,7 +54,7 @@ beforeAll(async () => {
   admin = await createAdminClient();
   reps = [await addMemberClient(admin, 'rep'), await addMemberClient(admin, 'rep')];
 
-  for (const { ownerIndex, cents, reason, ...values } of DEALS) {
+  for (const { ownerIndex, cents, reason, ...values } of OPPORTUNITIES) {
     await createOpportunityFixture(reps[ownerIndex], {
       ...values,
       amount: formatCents(cents),
@@ -74,14 +74,14 @@ function filterSamples(samples, field, value) {
   return samples.filter((sample) => sample[field] === value);
 }
 
-function calculateDealValues(deals) {
-  const wonDeals = filterSamples(deals, 'status', 'won');
-  const lostCount = filterSamples(deals, 'status', 'lost').length;
+function calculateOpportunityValues(opportunities) {
+  const wonOpportunities = filterSamples(opportunities, 'status', 'won');
+  const lostCount = filterSamples(opportunities, 'status', 'lost').length;
   return {
-    wonCount: wonDeals.length,
+    wonCount: wonOpportunities.length,
     lostCount,
-    winRate: wonDeals.length / (wonDeals.length + lostCount),
-    wonAmount: formatCents(sumBy(wonDeals, (deal) => deal.cents)),
+    winRate: wonOpportunities.length / (wonOpportunities.length + lostCount),
+    wonAmount: formatCents(sumBy(wonOpportunities, (opportunity) => opportunity.cents)),
   };
 }
 
@@ -96,9 +96,9 @@ function calculateLeadValues(leads) {
   };
 }
 
-function calculateRepValues(leads, deals) {
+function calculateRepValues(leads, opportunities) {
   return {
-    ...calculateDealValues(deals),
+    ...calculateOpportunityValues(opportunities),
     leadCount: leads.length,
     callCount: filterSamples(leads, 'status', 'contacted').length,
   };
@@ -107,23 +107,27 @@ function calculateRepValues(leads, deals) {
 test('totals the opportunities that closed in the period', async () => {
   const [months] = await loadSections(admin, 'win-rate', PERIOD);
 
-  expect(months.totals).toEqual(calculateDealValues(PERIOD_DEALS));
+  expect(months.totals).toEqual(calculateOpportunityValues(PERIOD_OPPORTUNITIES));
 });
 
 test.each(['2026-01', '2026-02', '2026-03'])('calculates the win rate of %s', async (month) => {
   const [months] = await loadSections(admin, 'win-rate', PERIOD);
 
-  const deals = PERIOD_DEALS.filter((deal) => deal.closeDate.startsWith(month));
-  expect(getRowValues(months, month)).toEqual(calculateDealValues(deals));
+  const opportunities = PERIOD_OPPORTUNITIES.filter((opportunity) =>
+    opportunity.closeDate.startsWith(month),
+  );
+  expect(getRowValues(months, month)).toEqual(calculateOpportunityValues(opportunities));
 });
 
 test('groups lost reasons without regard to case', async () => {
   const [, reasons] = await loadSections(admin, 'win-rate');
 
-  const deals = filterSamples(DEALS, 'status', 'lost').filter((deal) => /price/i.test(deal.reason));
+  const opportunities = filterSamples(OPPORTUNITIES, 'status', 'lost').filter((opportunity) =>
+    /price/i.test(opportunity.reason),
+  );
   expect(getRowValues(reasons, 'price')).toEqual({
-    lostCount: deals.length,
-    lostAmount: formatCents(sumBy(deals, (deal) => deal.cents)),
+    lostCount: opportunities.length,
+    lostAmount: formatCents(sumBy(opportunities, (opportunity) => opportunity.cents)),
   });
 });
 
@@ -140,7 +144,7 @@ test('labels a lost reason with its most frequent spelling', async () => {
 
 test.each([
   ['lead-sources', calculateLeadValues(LEADS)],
-  ['rep-performance', calculateRepValues(LEADS, DEALS)],
+  ['rep-performance', calculateRepValues(LEADS, OPPORTUNITIES)],
 ])("totals every rep's records in the %s report", async (reportName, expectedTotals) => {
   const [section] = await loadSections(admin, reportName);
 
@@ -158,14 +162,14 @@ test.each([0, 1])('calculates the performance of rep %i', async (ownerIndex) => 
   const [owners] = await loadSections(admin, 'rep-performance');
 
   const leads = filterSamples(LEADS, 'ownerIndex', ownerIndex);
-  const deals = filterSamples(DEALS, 'ownerIndex', ownerIndex);
+  const opportunities = filterSamples(OPPORTUNITIES, 'ownerIndex', ownerIndex);
   expect(getRowValues(owners, reps[ownerIndex].member.id)).toEqual(
-    calculateRepValues(leads, deals),
+    calculateRepValues(leads, opportunities),
   );
 });
 
 test.each([
-  ['win-rate', calculateDealValues(filterSamples(DEALS, 'ownerIndex', 0))],
+  ['win-rate', calculateOpportunityValues(filterSamples(OPPORTUNITIES, 'ownerIndex', 0))],
   ['lead-sources', calculateLeadValues(filterSamples(LEADS, 'ownerIndex', 0))],
 ])("limits a rep's %s report to their own records", async (reportName, expectedTotals) => {
   const [section] = await loadSections(reps[0], reportName);

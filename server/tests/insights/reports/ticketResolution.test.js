@@ -81,7 +81,7 @@ test('totals the tickets resolved in the period in both sections', async () => {
   expect(sections.map((section) => section.totals)).toEqual([expectedTotals, expectedTotals]);
 });
 
-test.each(PRIORITIES)('calculates the figures of priority %s', async (priority) => {
+test.each(PRIORITIES)('calculates the metrics of priority %s', async (priority) => {
   const [priorities] = await loadSections(admin, 'ticket-resolution', PERIOD);
 
   const tickets = PERIOD_TICKETS.filter((ticket) => ticket.priority === priority);
@@ -91,7 +91,7 @@ test.each(PRIORITIES)('calculates the figures of priority %s', async (priority) 
 test.each([
   ['Ada Admin', true],
   ['Unassigned', false],
-])('calculates the figures of the assignee row "%s"', async (label, isAssigned) => {
+])('calculates the metrics of the assignee row "%s"', async (label, isAssigned) => {
   const [, assignees] = await loadSections(admin, 'ticket-resolution', PERIOD);
 
   const tickets = PERIOD_TICKETS.filter((ticket) => ticket.isAssigned === isAssigned);

@@ -11,34 +11,34 @@ import { dependencies } from '../../helpers/testServer.js';
  */
 export async function startScriptedRelay({ acceptLimit, overLimit }) {
   const receivedAddresses = [];
-  const withheldAnswers = [];
+  const pendingCallbacks = [];
   let isLimited = true;
 
-  function answerMessage(address, sendAnswer) {
+  function handleMessage(address, callback) {
     const isOverLimit = isLimited && receivedAddresses.length >= acceptLimit;
     if (isOverLimit && overLimit === 'drop') {
-      sendAnswer(Object.assign(new Error('Closing the connection'), { responseCode: 421 }));
+      callback(Object.assign(new Error('Closing the connection'), { responseCode: 421 }));
       return;
     }
 
     receivedAddresses.push(address);
     if (isOverLimit) {
-      withheldAnswers.push(sendAnswer);
+      pendingCallbacks.push(callback);
     } else {
-      sendAnswer();
+      callback();
     }
   }
 
   function removeLimit() {
     isLimited = false;
-    withheldAnswers.splice(0).forEach((sendAnswer) => sendAnswer());
+    pendingCallbacks.splice(0).forEach((callback) => callback());
   }
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData(stream, { envelope }, sendAnswer) {
-      stream.on('end', () => answerMessage(envelope.rcptTo[0].address, sendAnswer)).resume();
+    onData(stream, { envelope }, callback) {
+      stream.on('end', () => handleMessage(envelope.rcptTo[0].address, callback)).resume();
     },
   });
   // A killed sender resets its connections.

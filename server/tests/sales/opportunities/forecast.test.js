@@ -83,7 +83,7 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
-test('gives monthly figures for each owner, largest total first', async () => {
+test('gives monthly metrics for each owner, largest total first', async () => {
   const rep = await addMemberClient(admin, 'rep', 'Jonas Weber');
   await createProposal(admin, { amount: '200', closeDate: '2030-01-31', ownerId: null });
   await createProposal(rep, { amount: '600', closeDate: '2030-02-01' });

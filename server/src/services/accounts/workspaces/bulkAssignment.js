@@ -2,7 +2,7 @@ import { literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { buildMemberContext } from '../../core/access/actors.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
-import { stampFieldEdits } from '../../core/records/fieldEdits.js';
+import { addFieldEdits } from '../../core/records/fieldEdits.js';
 import { updateRecordBatch } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../../core/records/transactions.js';
 import { buildOpenRecordCondition } from './openRecords.js';
@@ -10,7 +10,7 @@ import { buildOpenRecordCondition } from './openRecords.js';
 /** Returns the number of records assigned. */
 async function assignBatch(context, entity, condition, owner) {
   const changes = { [entity.ownerField]: owner?.id ?? null };
-  const fieldEditsJson = JSON.stringify(stampFieldEdits(context, {}, changes));
+  const fieldEditsJson = JSON.stringify(addFieldEdits(context, {}, changes));
   const values = {
     ...changes,
     fieldEdits: literal(`field_edits || ${sequelize.escape(fieldEditsJson)}`),

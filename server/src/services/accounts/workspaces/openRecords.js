@@ -19,13 +19,13 @@ export function selectAssignableEntities(entityNames) {
     return entities;
   }
 
-  const knownNames = entities.map((entity) => entity.name);
-  const unknownName = entityNames.find((name) => !knownNames.includes(name));
+  const validNames = entities.map((entity) => entity.name);
+  const unknownName = entityNames.find((name) => !validNames.includes(name));
   if (unknownName !== undefined) {
     throw new ValidationError(
       'VALIDATION_FAILED',
       'entities',
-      `entities must be among ${knownNames.join(', ')}; received "${unknownName}"`,
+      `entities must be among ${validNames.join(', ')}; received "${unknownName}"`,
     );
   }
   return entities.filter((entity) => entityNames.includes(entity.name));

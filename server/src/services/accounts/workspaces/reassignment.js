@@ -81,7 +81,7 @@ export function findPendingReassignments() {
 }
 
 /** The target can be deactivated, or get another role, between the request and its job. */
-function canTakeEntity(targetMember, entity) {
+function isAssignableForEntity(targetMember, entity) {
   return (
     targetMember.active &&
     listRolePermissions(targetMember.role).includes(entity.permissions.update)
@@ -102,7 +102,7 @@ export async function runReassignment({ id, workspaceId }) {
   const member = await getRecord(context, Member, memberId);
   const targetMember = targetMemberId && (await getRecord(context, Member, targetMemberId));
   const entities = selectAssignableEntities(reassignment.entities).filter(
-    (entity) => !targetMember || canTakeEntity(targetMember, entity),
+    (entity) => !targetMember || isAssignableForEntity(targetMember, entity),
   );
 
   for (const entity of entities) {

@@ -3,7 +3,7 @@ import { listDateReadings } from '../text/dateText.js';
 import { listNumberReadings } from '../text/numberText.js';
 
 // Spreadsheets write TRUE and FALSE in the user's language.
-const TRUE_SPELLINGS = [
+const TRUE_LITERALS = [
   'yes',
   'y',
   'true',
@@ -19,7 +19,7 @@ const TRUE_SPELLINGS = [
   'sí',
   'verdadero',
 ];
-const FALSE_SPELLINGS = [
+const FALSE_LITERALS = [
   'no',
   'n',
   'false',
@@ -34,11 +34,11 @@ const FALSE_SPELLINGS = [
 ];
 
 function parseBoolean(text) {
-  const spelling = toComparableText(text);
-  if (TRUE_SPELLINGS.includes(spelling)) {
+  const normalizedText = toComparableText(text);
+  if (TRUE_LITERALS.includes(normalizedText)) {
     return true;
   }
-  return FALSE_SPELLINGS.includes(spelling) ? false : undefined;
+  return FALSE_LITERALS.includes(normalizedText) ? false : undefined;
 }
 
 function selectReading(readings, format) {

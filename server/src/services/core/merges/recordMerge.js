@@ -37,9 +37,9 @@ function isEmptyValue(value) {
 
 /** Returns the record whose value of `fieldPath` is kept. */
 export function selectSourceRecord({ survivor, duplicate, fieldsFromDuplicate }, fieldPath) {
-  const usesDuplicate =
+  const usesDuplicateValue =
     fieldsFromDuplicate.includes(fieldPath) || isEmptyValue(getFieldValue(survivor, fieldPath));
-  return usesDuplicate ? duplicate : survivor;
+  return usesDuplicateValue ? duplicate : survivor;
 }
 
 export function selectValues(merge, fields) {
@@ -78,10 +78,10 @@ export async function replaceDuplicate(context, model, merge) {
 }
 
 function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
-  const keptValues = [getFieldValue(mergedRecord, fieldPath)].flat();
+  const retainedValues = [getFieldValue(mergedRecord, fieldPath)].flat();
   return [survivor, duplicate]
     .flatMap((record) => getFieldValue(record, fieldPath))
-    .filter((value) => !isEmptyValue(value) && !keptValues.includes(value));
+    .filter((value) => !isEmptyValue(value) && !retainedValues.includes(value));
 }
 
 /** Puts the merge on the timeline, with each value of `fields` that `parent.record` did not keep. */

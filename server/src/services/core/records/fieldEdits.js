@@ -45,16 +45,16 @@ export function mergeNestedChanges(record, changes) {
 }
 
 /** Returns `fieldEdits` with `{ at, byMemberId }` for each changed field. Times never go back. */
-export function stampFieldEdits(context, fieldEdits, changes) {
+export function addFieldEdits(context, fieldEdits, changes) {
   const editedAt = context.editedAt.toISOString();
-  const stampedEdits = { ...fieldEdits };
+  const updatedEdits = { ...fieldEdits };
 
   for (const fieldPath of listFieldPaths(changes)) {
     const previousEditedAt = fieldEdits[fieldPath]?.at ?? editedAt;
-    stampedEdits[fieldPath] = {
+    updatedEdits[fieldPath] = {
       at: previousEditedAt > editedAt ? previousEditedAt : editedAt,
       byMemberId: context.actor.member?.id ?? null,
     };
   }
-  return stampedEdits;
+  return updatedEdits;
 }

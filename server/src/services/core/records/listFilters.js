@@ -63,13 +63,13 @@ function buildCandidateSql({ workspaceId, contactCandidateLimit = 'ALL' }, termC
 
 /** Each term can occur in the row itself or in its contact's name, company, email or phone. */
 export function buildSearchConditionWithContact(context, searchText) {
-  const extendToContact = (termCondition) => `(${termCondition} OR (
+  const addContactCondition = (termCondition) => `(${termCondition} OR (
     SELECT ${termCondition} FROM contacts
     WHERE workspace_id = ${sequelize.escape(context.workspaceId)} AND id = contact_id
   ))`;
 
   return buildTermCondition(searchText, (termConditions) =>
-    [buildCandidateSql(context, termConditions), ...termConditions.map(extendToContact)].join(
+    [buildCandidateSql(context, termConditions), ...termConditions.map(addContactCondition)].join(
       ' AND ',
     ),
   );

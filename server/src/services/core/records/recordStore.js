@@ -4,7 +4,7 @@ import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../../errors.js';
 import { findTrackedEntity, listTrackedFields, publishTrackedChanges } from './changeTracking.js';
 import { validateCustomFields, validateCustomFieldsOfRows } from './customFieldValues.js';
-import { mergeNestedChanges, stampFieldEdits } from './fieldEdits.js';
+import { mergeNestedChanges, addFieldEdits } from './fieldEdits.js';
 import { buildReferenceCondition, listReferencesTo } from './references.js';
 import {
   buildSelectList,
@@ -115,7 +115,7 @@ export async function saveRecordChanges(context, model, record, input) {
   const changes = await validateCustomFields(context, model, input);
   const { before, after } = await updateRow(context, model, record.id, {
     ...mergeNestedChanges(record, changes),
-    fieldEdits: stampFieldEdits(context, record.fieldEdits, changes),
+    fieldEdits: addFieldEdits(context, record.fieldEdits, changes),
     updatedAt: new Date(Math.max(record.updatedAt, context.editedAt)),
   });
 

@@ -1,7 +1,7 @@
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
-import { stampFieldEdits } from '../records/fieldEdits.js';
+import { addFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { addConflictNote } from './conflictNotes.js';
@@ -46,7 +46,7 @@ async function applyUpdate(context, entity, { payload, baseValues = {} }) {
     baseValues,
   });
   // An edit that repeats the stored value must still outrank an older edit that arrives later.
-  const fieldEdits = stampFieldEdits(context, storedRecord.fieldEdits, repeatedValues);
+  const fieldEdits = addFieldEdits(context, storedRecord.fieldEdits, repeatedValues);
   const record = await entity.operations.update(context, { ...storedRecord, fieldEdits }, changes);
 
   if (conflicts.length === 0) {

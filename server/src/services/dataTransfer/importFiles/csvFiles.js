@@ -7,11 +7,11 @@ import {
   assertRowCountAllowed,
   buildLimitError,
   buildUnsupportedFileError,
-  MARGIN_ROW_COUNT,
+  LAYOUT_SCAN_ROW_COUNT,
   MAX_EMPTY_ROW_COUNT,
   MAX_ROW_LENGTH,
 } from './fileLimits.js';
-import { countKnownHeaders } from './headers.js';
+import { countMatchingHeaders } from './headers.js';
 import { buildRow } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -38,18 +38,18 @@ function* generateTextBlocks(buffer, encoding, blockByteCount) {
 }
 
 /** Papa's own guess needs rows of equal length, which titles and decimal commas defeat. */
-function chooseDelimiter(text, knownSpellings) {
+function chooseDelimiter(text, headerAliases) {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text, {
       delimiter,
-      preview: MARGIN_ROW_COUNT,
+      preview: LAYOUT_SCAN_ROW_COUNT,
       skipEmptyLines: true,
     });
     return {
       delimiter,
       knownHeaderCount: Math.max(
         0,
-        ...data.map((cells) => countKnownHeaders({ cells }, knownSpellings)),
+        ...data.map((cells) => countMatchingHeaders({ cells }, headerAliases)),
       ),
       typicalCellCount: median(data.map((cells) => cells.length)) || 0,
     };
@@ -122,7 +122,7 @@ export function openCsvFile(buffer, options) {
   }
 
   const [sampleText] = generateTextBlocks(buffer, encoding, DELIMITER_SAMPLE_BYTES);
-  const delimiter = chooseDelimiter(sampleText, options.knownSpellings);
+  const delimiter = chooseDelimiter(sampleText, options.headerAliases);
   return {
     generateRows: () => generateCsvRows(buffer, encoding, delimiter),
     isWorkbook: false,

@@ -40,7 +40,7 @@ const DETECTION_OPTIONS = {
 
 // Names are too little text to tell these apart: one byte is "ñ" in "Muñoz" and "ń" in "Kamiński".
 const LATIN_ENCODINGS = ['windows-1252', 'windows-1250', 'windows-1254', 'windows-1257'];
-const OFFERED_ENCODINGS = [...LATIN_ENCODINGS, 'windows-1251', 'macintosh'];
+const SELECTABLE_ENCODINGS = [...LATIN_ENCODINGS, 'windows-1251', 'macintosh'];
 
 const MAX_ASCII_BYTE = 0x7f;
 const SAMPLE_BYTES = 200_000;
@@ -86,10 +86,10 @@ export function listTextReadings(sample, detectedEncoding) {
     return [];
   }
 
-  const texts = decodeDistinguishingWords(sample, OFFERED_ENCODINGS);
-  const detectedText = texts[OFFERED_ENCODINGS.indexOf(detectedEncoding)];
+  const texts = decodeDistinguishingWords(sample, SELECTABLE_ENCODINGS);
+  const detectedText = texts[SELECTABLE_ENCODINGS.indexOf(detectedEncoding)];
   return uniq([detectedText, ...texts]).map((text) => ({
-    encoding: OFFERED_ENCODINGS[texts.indexOf(text)],
+    encoding: SELECTABLE_ENCODINGS[texts.indexOf(text)],
     text: truncateName(text),
   }));
 }

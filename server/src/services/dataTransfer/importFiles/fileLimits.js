@@ -13,7 +13,7 @@ export const MAX_ROW_LENGTH = 1_000_000;
 export const MAX_EMPTY_ROW_COUNT = 1_048_576;
 
 /** The header, and the start of the footer, are sought in this many rows at each end. */
-export const MARGIN_ROW_COUNT = 50;
+export const LAYOUT_SCAN_ROW_COUNT = 50;
 
 export function buildLimitError(code, message) {
   return new ApiError(413, code, message, [{ field: 'file', message }]);

@@ -1,43 +1,43 @@
 import { deburr, maxBy, range } from 'es-toolkit';
 import { truncateName } from '../../core/records/normalization.js';
-import { listFilledCells } from './rows.js';
+import { listNonEmptyCells } from './rows.js';
 
 // Pipedrive names a column "Person - Email - Work".
 const ENTITY_PREFIX_PATTERN = /^(?:person|lead|deal)[\s_]*-[\s_]*/i;
 const EMAIL_ADDRESS_PATTERN = /^[^\s@]+@[^\s@]+$/;
 
-function toSpelling(text) {
+function normalizeHeader(text) {
   return deburr(text).toLowerCase().replace(/\P{L}/gu, '');
 }
 
 /** Returns the header's letters in lower case: first whole, then without an entity prefix. */
-export function listHeaderSpellings(header) {
+export function listNormalizedHeaders(header) {
   const text = String(header);
-  return [toSpelling(text), toSpelling(text.replace(ENTITY_PREFIX_PATTERN, ''))];
+  return [normalizeHeader(text), normalizeHeader(text.replace(ENTITY_PREFIX_PATTERN, ''))];
 }
 
 /** One known word among other values is data, such as a source of "Email", and counts as none. */
-export function countKnownHeaders(row, knownSpellings) {
-  const filledCells = listFilledCells(row);
-  const knownCount = filledCells.filter((cell) =>
-    listHeaderSpellings(cell).some((spelling) => knownSpellings.has(spelling)),
+export function countMatchingHeaders(row, headerAliases) {
+  const nonEmptyCells = listNonEmptyCells(row);
+  const matchCount = nonEmptyCells.filter((cell) =>
+    listNormalizedHeaders(cell).some((normalizedHeader) => headerAliases.has(normalizedHeader)),
   ).length;
-  return knownCount > 1 || filledCells.length === 1 ? knownCount : 0;
+  return matchCount > 1 || nonEmptyCells.length === 1 ? matchCount : 0;
 }
 
 /**
  * Returns the index of the first row below any titles, and whether that row is a header.
- * @param {Set<string>} knownSpellings The spellings of the headers that have a field.
+ * @param {Set<string>} headerAliases The aliases of the headers that have a field.
  */
-export function locateHeader(firstRows, knownSpellings) {
-  const maxFilledCount = Math.max(...firstRows.map((row) => listFilledCells(row).length));
+export function findHeaderRow(firstRows, headerAliases) {
+  const maxNonEmptyCount = Math.max(...firstRows.map((row) => listNonEmptyCells(row).length));
   const candidateRows = firstRows.filter(
     (row) =>
-      listFilledCells(row).length > maxFilledCount / 2 ||
-      countKnownHeaders(row, knownSpellings) > 1,
+      listNonEmptyCells(row).length > maxNonEmptyCount / 2 ||
+      countMatchingHeaders(row, headerAliases) > 1,
   );
 
-  const row = maxBy(candidateRows, (candidate) => countKnownHeaders(candidate, knownSpellings));
+  const row = maxBy(candidateRows, (candidate) => countMatchingHeaders(candidate, headerAliases));
   const isHeader = !row.cells.some((cell) => EMAIL_ADDRESS_PATTERN.test(cell));
   return { index: firstRows.indexOf(row), isHeader };
 }

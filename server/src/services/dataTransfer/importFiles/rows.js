@@ -1,5 +1,5 @@
 import { removeTextPrefix } from '../../core/text/spreadsheetText.js';
-import { assertColumnCountAllowed, MARGIN_ROW_COUNT } from './fileLimits.js';
+import { assertColumnCountAllowed, LAYOUT_SCAN_ROW_COUNT } from './fileLimits.js';
 
 /**
  * @typedef {object} Row
@@ -43,7 +43,7 @@ export function buildRow(rowNumber, values) {
   return { rowNumber, cells: cells.every((cell) => DIVIDER_PATTERN.test(cell)) ? [] : cells };
 }
 
-export function listFilledCells(row) {
+export function listNonEmptyCells(row) {
   return row.cells.filter((cell) => cell !== '');
 }
 
@@ -63,6 +63,6 @@ export function* generateChunks(rows, chunkRowCount) {
 
 /** Returns the rows in which the header is sought. */
 export function takeFirstRows(rows) {
-  const [firstRows = []] = generateChunks(rows, MARGIN_ROW_COUNT);
+  const [firstRows = []] = generateChunks(rows, LAYOUT_SCAN_ROW_COUNT);
   return firstRows;
 }

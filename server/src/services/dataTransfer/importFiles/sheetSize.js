@@ -2,7 +2,7 @@ import {
   assertColumnCountAllowed,
   assertRowCountAllowed,
   buildLimitError,
-  MARGIN_ROW_COUNT,
+  LAYOUT_SCAN_ROW_COUNT,
   MAX_CELL_COUNT,
   MAX_EMPTY_ROW_COUNT,
 } from './fileLimits.js';
@@ -27,8 +27,8 @@ function assertCellCountAllowed(rowCount, columnCount) {
  * throws for such a sheet. The heap limit still bounds a file whose markup this check misses.
  */
 export function createSheetSizeCheck() {
-  let filledRowCount = 0;
-  let lastFilledRowNumber = 0;
+  let nonEmptyRowCount = 0;
+  let lastNonEmptyRowNumber = 0;
   let columnCount = 0;
 
   return function assertSheetSizeAllowed(xmlChunk) {
@@ -37,11 +37,11 @@ export function createSheetSizeCheck() {
       assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
 
       if (letters && !tagEnd.endsWith('/')) {
-        filledRowCount += rowNumber === lastFilledRowNumber ? 0 : 1;
-        lastFilledRowNumber = rowNumber;
+        nonEmptyRowCount += rowNumber === lastNonEmptyRowNumber ? 0 : 1;
+        lastNonEmptyRowNumber = rowNumber;
         columnCount = Math.max(columnCount, parseColumnNumber(letters));
 
-        assertRowCountAllowed(filledRowCount - 2 * MARGIN_ROW_COUNT);
+        assertRowCountAllowed(nonEmptyRowCount - 2 * LAYOUT_SCAN_ROW_COUNT);
         assertCellCountAllowed(rowNumber, columnCount);
       }
     }

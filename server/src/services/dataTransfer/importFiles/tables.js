@@ -2,10 +2,10 @@ import { isEqual } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { ColumnAnalysis } from './columnAnalysis.js';
-import { assertRowCountAllowed, MARGIN_ROW_COUNT } from './fileLimits.js';
+import { assertRowCountAllowed, LAYOUT_SCAN_ROW_COUNT } from './fileLimits.js';
 import { listFooterRows } from './footers.js';
-import { buildColumnNames, locateHeader } from './headers.js';
-import { generateChunks, listFilledCells, takeFirstRows } from './rows.js';
+import { buildColumnNames, findHeaderRow } from './headers.js';
+import { generateChunks, listNonEmptyCells, takeFirstRows } from './rows.js';
 
 /**
  * @typedef {object} RowSource
@@ -49,26 +49,26 @@ function assertRowsPresent(rowCount) {
 }
 
 /** A file without a header gets an empty one, above its first row. */
-function readHeader(source, knownSpellings) {
+function readHeader(source, headerAliases) {
   const firstRows = takeFirstRows(source.generateRows());
   assertRowsPresent(firstRows.length);
 
-  const { index, isHeader } = locateHeader(firstRows, knownSpellings);
+  const { index, isHeader } = findHeaderRow(firstRows, headerAliases);
   return isHeader
     ? { titleRows: firstRows.slice(0, index), headerRow: firstRows[index] }
     : { titleRows: [], headerRow: { rowNumber: 0, cells: [] } };
 }
 
 /** The first pass. It finds the footer, and refuses a file before any of its rows is stored. */
-function readLayout(source, knownSpellings) {
-  const header = readHeader(source, knownSpellings);
+function readLayout(source, headerAliases) {
+  const header = readHeader(source, headerAliases);
   let bodyRowCount = 0;
   let lastRows = [];
 
   for (const rows of generateChunks(generateBodyRows(source, header), CHUNK_ROW_COUNT)) {
     bodyRowCount += rows.length;
-    assertRowCountAllowed(bodyRowCount - MARGIN_ROW_COUNT);
-    lastRows = [...lastRows.slice(-MARGIN_ROW_COUNT), ...rows];
+    assertRowCountAllowed(bodyRowCount - LAYOUT_SCAN_ROW_COUNT);
+    lastRows = [...lastRows.slice(-LAYOUT_SCAN_ROW_COUNT), ...rows];
   }
 
   const footerRows = listFooterRows(lastRows);
@@ -92,12 +92,12 @@ function describeColumns({ isWorkbook }, headerCells, analyses) {
 
 /**
  * Reads a CSV or XLSX file. This takes seconds for a large one; requests use parseImportFile.
- * @param {{ knownSpellings: Set<string>, encoding?: string }} options
+ * @param {{ headerAliases: Set<string>, encoding?: string }} options
  * @param {(rows: import('./rows.js').Row[]) => Promise<void>} saveChunk Receives the data rows.
  */
 export async function readTable(buffer, options, saveChunk) {
   const source = await openFile(buffer, options);
-  const layout = readLayout(source, options.knownSpellings);
+  const layout = readLayout(source, options.headerAliases);
   const analyses = [];
   let previewRows;
 
@@ -120,7 +120,7 @@ export async function readTable(buffer, options, saveChunk) {
       columns.map((_column, index) => truncateName(String(cells[index] ?? ''))),
     ),
     skippedLines: [...layout.titleRows, ...layout.footerRows].map((row) =>
-      truncateName(listFilledCells(row).join(', ')),
+      truncateName(listNonEmptyCells(row).join(', ')),
     ),
     sheetName: source.sheetName,
     textReadings: source.textReadings,

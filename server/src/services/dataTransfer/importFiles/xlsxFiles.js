@@ -4,13 +4,13 @@ import yauzl from 'yauzl';
 import { ApiError } from '../../../errors.js';
 import { buildLimitError, buildUnsupportedFileError, MAX_UNPACKED_BYTES } from './fileLimits.js';
 import { convertErrorCellsToText, hasErrorCell } from './formulaErrors.js';
-import { countKnownHeaders } from './headers.js';
+import { countMatchingHeaders } from './headers.js';
 import { buildRow, takeFirstRows } from './rows.js';
 import { createSheetSizeCheck } from './sheetSize.js';
 import { generateXmlChunks } from './xmlChunks.js';
 
 // A spreadsheet stores 17 significant digits and shows 15.
-const SHOWN_DIGIT_COUNT = 15;
+const SIGNIFICANT_DIGIT_COUNT = 15;
 
 async function listEntries(archive) {
   const entries = [];
@@ -46,7 +46,7 @@ async function prepareWorkbook(buffer) {
 async function readSheets(buffer) {
   try {
     return await readExcelFile(await prepareWorkbook(buffer), {
-      parseNumber: (text) => Number(Number(text).toPrecision(SHOWN_DIGIT_COUNT)),
+      parseNumber: (text) => Number(Number(text).toPrecision(SIGNIFICANT_DIGIT_COUNT)),
     });
   } catch (error) {
     throw error instanceof ApiError ? error : buildUnsupportedFileError();
@@ -66,18 +66,18 @@ function* generateSheetRows({ data }) {
  * Opens the sheet with the most known headers. `sheetName` is null unless there was a choice.
  * @returns {Promise<import('./tables.js').RowSource>}
  */
-export async function openXlsxFile(buffer, { knownSpellings }) {
-  const filledSheets = (await readSheets(buffer))
+export async function openXlsxFile(buffer, { headerAliases }) {
+  const nonEmptySheets = (await readSheets(buffer))
     .map((sheet) => ({ ...sheet, firstRows: takeFirstRows(generateSheetRows(sheet)) }))
     .filter(({ firstRows }) => firstRows.length > 0);
-  const bestSheet = maxBy(filledSheets, ({ firstRows }) =>
-    Math.max(...firstRows.map((row) => countKnownHeaders(row, knownSpellings))),
+  const bestSheet = maxBy(nonEmptySheets, ({ firstRows }) =>
+    Math.max(...firstRows.map((row) => countMatchingHeaders(row, headerAliases))),
   );
 
   return {
     generateRows: () => (bestSheet ? generateSheetRows(bestSheet) : []),
     isWorkbook: true,
-    sheetName: filledSheets.length > 1 ? bestSheet.sheet : null,
+    sheetName: nonEmptySheets.length > 1 ? bestSheet.sheet : null,
     textReadings: [],
   };
 }

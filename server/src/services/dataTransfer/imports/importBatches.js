@@ -3,7 +3,7 @@ import { Transaction } from 'sequelize';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
 import { ImportRow } from '../../../models/ImportRow.js';
-import { listFilledCells } from '../importFiles/rows.js';
+import { listNonEmptyCells } from '../importFiles/rows.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { truncateName } from '../../core/records/normalization.js';
 import {
@@ -115,7 +115,7 @@ function buildRejectedRow({ row, errors }) {
   return {
     outcome: 'rejected',
     rowNumber: row.rowNumber,
-    label: truncateName(listFilledCells(row).slice(0, LABEL_CELL_COUNT).join(', ')),
+    label: truncateName(listNonEmptyCells(row).slice(0, LABEL_CELL_COUNT).join(', ')),
     issues: truncateIssueValues(errors),
     rejectedCells: row.cells,
     recordId: null,

@@ -3,9 +3,9 @@ import { hasPermission } from '../../core/access/permissions.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
 import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
 import { getCustomFieldHeader } from '../exports/exportColumns.js';
-import { listHeaderSpellings } from '../importFiles/headers.js';
+import { listNormalizedHeaders } from '../importFiles/headers.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { SPELLINGS_BY_ENTITY } from './headerSpellings.js';
+import { HEADER_ALIASES_BY_ENTITY } from './headerAliases.js';
 
 const TYPE_BY_FIELD = { amount: 'number', closeDate: 'date' };
 const PERSON_IDENTIFYING_FIELDS = [
@@ -21,7 +21,7 @@ const PERSON_IDENTIFYING_FIELDS = [
 /** Lists the fields that a column can be mapped to. A custom field comes with its definition. */
 export async function listImportFields(context, entityName) {
   const identifyingFields = entityName === 'opportunities' ? ['title'] : PERSON_IDENTIFYING_FIELDS;
-  const standardFields = Object.keys(SPELLINGS_BY_ENTITY[entityName])
+  const standardFields = Object.keys(HEADER_ALIASES_BY_ENTITY[entityName])
     .filter((field) => field !== 'owner' || hasPermission(context, `${entityName}.assign`))
     .map((field) => ({
       field,
@@ -41,10 +41,10 @@ export async function listImportFields(context, entityName) {
 }
 
 /** Covers every entity, so that a header row is found in a file of another kind of record too. */
-export function listKnownSpellings(fields) {
-  const standardSpellings = Object.values(SPELLINGS_BY_ENTITY).flatMap(Object.values).flat();
-  const customSpellings = fields.flatMap(({ name }) => (name ? listHeaderSpellings(name) : []));
-  return new Set([...standardSpellings, ...customSpellings].filter(Boolean));
+export function collectHeaderAliases(fields) {
+  const standardAliases = Object.values(HEADER_ALIASES_BY_ENTITY).flatMap(Object.values).flat();
+  const customAliases = fields.flatMap(({ name }) => (name ? listNormalizedHeaders(name) : []));
+  return new Set([...standardAliases, ...customAliases].filter(Boolean));
 }
 
 function toComparableHeader(header) {
@@ -57,8 +57,10 @@ function suggestField(entityName, fields, columnName) {
       candidate.name &&
       toComparableHeader(getCustomFieldHeader(candidate)) === toComparableHeader(columnName),
   );
-  const standardFields = listHeaderSpellings(columnName).map((spelling) =>
-    fields.find(({ field }) => SPELLINGS_BY_ENTITY[entityName][field]?.includes(spelling)),
+  const standardFields = listNormalizedHeaders(columnName).map((normalizedHeader) =>
+    fields.find(({ field }) =>
+      HEADER_ALIASES_BY_ENTITY[entityName][field]?.includes(normalizedHeader),
+    ),
   );
   return [customField, ...standardFields].find(Boolean)?.field ?? null;
 }
@@ -101,7 +103,7 @@ export function listMappedColumns({ columns, mapping }, fields) {
 }
 
 /** Returns the columns with the user's answers in place of the inferred formats. */
-export function applyFormatAnswers(columns, { dateOrders = {}, decimalSeparators = {} }) {
+export function applyFormatOverrides(columns, { dateOrders = {}, decimalSeparators = {} }) {
   return columns.map((column) => ({
     ...column,
     dateOrder: dateOrders[column.name] ?? column.dateOrder,
@@ -109,7 +111,7 @@ export function applyFormatAnswers(columns, { dateOrders = {}, decimalSeparators
   }));
 }
 
-function assertFormatKnown({
+function assertFormatUnambiguous({
   name,
   target,
   dateOrder,
@@ -157,5 +159,5 @@ export function assertMappingValid({ columns, mapping }, fields) {
       `mapping must have a column for one of: ${identifyingFields.join(', ')}`,
     );
   }
-  mappedColumns.forEach(assertFormatKnown);
+  mappedColumns.forEach(assertFormatUnambiguous);
 }

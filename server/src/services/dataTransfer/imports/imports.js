@@ -25,10 +25,10 @@ import {
 } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import {
-  applyFormatAnswers,
+  applyFormatOverrides,
   assertMappingValid,
   listImportFields,
-  listKnownSpellings,
+  collectHeaderAliases,
   suggestMapping,
 } from './importMapping.js';
 
@@ -103,7 +103,7 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
 
   const parsedFile = await parseImportFile(
     content,
-    { knownSpellings: listKnownSpellings(fields), encoding },
+    { headerAliases: collectHeaderAliases(fields), encoding },
     (chunks) => insertDerivedRecords(context, ImportChunk, chunks, { importId }),
   );
   const draft = await insertRecord(context, Import, {
@@ -133,7 +133,7 @@ export async function createImport(requestContext, upload) {
 }
 
 /** A Western European reading needs no confirmation, because most such files have it. */
-function assertEncodingKnown({ encoding, textReadings }) {
+function assertEncodingUnambiguous({ encoding, textReadings }) {
   if (!encoding && textReadings.length > 0 && textReadings[0].encoding !== 'windows-1252') {
     const choices = textReadings.map((reading) => `${reading.encoding} ("${reading.text}")`);
     throw new ValidationError(
@@ -155,7 +155,7 @@ async function validateOptions(context, draft, options) {
   }
 
   const mapping = options.mapping ?? draft.mapping;
-  const columns = applyFormatAnswers(draft.columns, options);
+  const columns = applyFormatOverrides(draft.columns, options);
   assertMappingValid({ columns, mapping }, await listImportFields(context, draft.entity));
   return { mapping, columns, tag, runWorkflows: options.runWorkflows ?? false };
 }
@@ -175,7 +175,7 @@ export function startImport(requestContext, id, options) {
     const importRecord = await getVisibleImport(context, id, { lock: true });
 
     if (importRecord.state === 'draft') {
-      assertEncodingKnown(importRecord);
+      assertEncodingUnambiguous(importRecord);
       const values = await validateOptions(context, importRecord, options);
       return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
     }

@@ -1,6 +1,6 @@
 import { keyBy, pick } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
-import { completeName } from '../../sales/capture/formFields.js';
+import { deriveNameFields } from '../../sales/capture/formFields.js';
 import { getLeadName } from '../../core/people/personNames.js';
 import {
   buildNewLeadValues,
@@ -16,7 +16,7 @@ import { addError, addWarning } from './rowEntries.js';
 const NAME_SOURCE_FIELDS = ['firstName', 'lastName', 'fullName', 'email', 'phone', 'company'];
 
 // Our statuses, and the default ones of HubSpot, Salesforce and Meta, as lower-case letters.
-const SPELLINGS_BY_STATUS = {
+const ALIASES_BY_STATUS = {
   new: ['new', 'open', 'notcontacted', 'opennotcontacted', 'created', 'complete', 'intake'],
   contacted: [
     'contacted',
@@ -34,9 +34,9 @@ const SPELLINGS_BY_STATUS = {
 };
 
 function readStatus(entry) {
-  const spelling = (entry.values.status ?? 'new').toLowerCase().replace(/\P{L}/gu, '');
-  const status = Object.keys(SPELLINGS_BY_STATUS).find((key) =>
-    SPELLINGS_BY_STATUS[key].includes(spelling),
+  const normalizedStatus = (entry.values.status ?? 'new').toLowerCase().replace(/\P{L}/gu, '');
+  const status = Object.keys(ALIASES_BY_STATUS).find((key) =>
+    ALIASES_BY_STATUS[key].includes(normalizedStatus),
   );
   if (!status) {
     addWarning(entry, 'UNKNOWN_STATUS', 'status');
@@ -47,7 +47,7 @@ function readStatus(entry) {
 function readNames({ fullName, ...values }) {
   // Exports have the whole name beside its parts, and then it adds nothing.
   const repeatsLastName = values.lastName && fullName?.includes(values.lastName);
-  return completeName(repeatsLastName ? values : { ...values, fullName });
+  return deriveNameFields(repeatsLastName ? values : { ...values, fullName });
 }
 
 function buildLead(entry, importId, owner) {

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { chunk } from 'es-toolkit';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { prependMissingContacts } from './dealContacts.js';
+import { prependMissingContacts } from './opportunityContacts.js';
 import { importVendorRecord } from './recordImport.js';
 import { buildProgress, commitSyncState, updateRunningSync } from './syncState.js';
 

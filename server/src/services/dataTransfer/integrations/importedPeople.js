@@ -1,20 +1,20 @@
-import { completeName } from '../../sales/capture/formFields.js';
+import { deriveNameFields } from '../../sales/capture/formFields.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
-import { toShortText } from '../../vendors/client/vendorText.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
 
 function buildContactDetails({ email, phone, company }) {
   return {
-    email: toShortText(email) || null,
-    phone: toShortText(phone) || null,
-    company: toShortText(company) || null,
+    email: truncateVendorText(email) || null,
+    phone: truncateVendorText(phone) || null,
+    company: truncateVendorText(company) || null,
   };
 }
 
 export function buildLeadValues(_context, vendorRecord) {
   const details = buildContactDetails(vendorRecord);
-  const { firstName = '', lastName } = completeName({
-    firstName: toShortText(vendorRecord.firstName),
-    lastName: toShortText(vendorRecord.lastName),
+  const { firstName = '', lastName } = deriveNameFields({
+    firstName: truncateVendorText(vendorRecord.firstName),
+    lastName: truncateVendorText(vendorRecord.lastName),
     ...details,
   });
 
@@ -36,7 +36,8 @@ export function buildLeadDefaults({ sync }, { status = 'new', externalOwnerId })
 
 export function buildContactValues(_context, vendorRecord) {
   const details = buildContactDetails(vendorRecord);
-  const name = toShortText(vendorRecord.name) || details.email || details.company || details.phone;
+  const name =
+    truncateVendorText(vendorRecord.name) || details.email || details.company || details.phone;
 
   const values = { name, ...details };
   assertMatchesSchema('ContactFields', values);

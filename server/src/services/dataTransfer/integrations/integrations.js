@@ -48,27 +48,27 @@ export function requestSync(requestContext, integrationId) {
   });
 }
 
-/** Dropping the deal cursors makes the next sync read every deal, and so move it. */
+/** Dropping the opportunity cursors makes the next sync read every opportunity, and so move it. */
 async function buildMappingChanges(context, integration, choices) {
   const stages = await findRecords(context, Stage);
-  const dealCollectionNames = SALES_VENDORS[integration.provider].collections
+  const opportunityCollectionNames = SALES_VENDORS[integration.provider].collections
     .filter((collection) => collection.step === 'deals')
     .map((collection) => collection.name);
 
   return {
     stageMappings: applyStageChoices(stages, integration.stageMappings, choices),
-    cursors: omit(integration.cursors, dealCollectionNames),
+    cursors: omit(integration.cursors, opportunityCollectionNames),
   };
 }
 
 export function updateIntegration(requestContext, integrationId, { writeBack, stageMappings }) {
   return runInTransaction(requestContext, async (context) => {
     const integration = await getRecord(context, Integration, integrationId, { lock: true });
-    const isTurnedOn = writeBack && !integration.writeBack;
+    const isEnablingWriteBack = writeBack && !integration.writeBack;
 
     const savedIntegration = await saveIntegration(context, integration, {
       writeBack,
-      writeBackSince: isTurnedOn ? context.editedAt : integration.writeBackSince,
+      writeBackSince: isEnablingWriteBack ? context.editedAt : integration.writeBackSince,
       ...(stageMappings && (await buildMappingChanges(context, integration, stageMappings))),
     });
     return needsReconnect(integration) ? savedIntegration : queueSync(context, savedIntegration);

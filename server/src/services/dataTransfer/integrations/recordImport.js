@@ -1,7 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import { ApiError, ConflictError } from '../../../errors.js';
 import { findRecord, findRecordByEmail } from '../../core/records/recordStore.js';
-import { getDealCurrency } from './importedDeals.js';
+import { getOpportunityCurrency } from './importedOpportunities.js';
 import { findLink, findLinks, saveLink } from './links.js';
 import { mergeVendorValues } from './recordMerge.js';
 import { getRecordName, RECORD_TYPES } from './recordTypes.js';
@@ -94,7 +94,7 @@ async function applyVendorRecord(context, link, vendorRecord) {
 
 function describeSkipReason(context, vendorRecord, { code, details, message }) {
   if (code === 'CURRENCY_MISMATCH') {
-    return { reasonCode: code, detail: getDealCurrency(context, vendorRecord) };
+    return { reasonCode: code, detail: getOpportunityCurrency(context, vendorRecord) };
   }
   if (code.startsWith('DUPLICATE_')) {
     return { reasonCode: 'DUPLICATE_EMAIL', detail: vendorRecord.email };
@@ -107,7 +107,7 @@ export async function importVendorRecord(context, vendorRecord) {
   const { recordType, externalId, modifiedAt } = vendorRecord;
   const link = await findLink(context, { recordType, externalId });
   const isAuxiliaryContact = link?.recordId === null;
-  if (isAuxiliaryContact && !vendorRecord.isDealContact) {
+  if (isAuxiliaryContact && !vendorRecord.isOpportunityContact) {
     return;
   }
 
@@ -120,7 +120,7 @@ export async function importVendorRecord(context, vendorRecord) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    // An imported deal that moves to another currency must leave the totals.
+    // An imported opportunity that moves to another currency must leave the totals.
     if (error.code === 'CURRENCY_MISMATCH' && link) {
       await updateLinkedRecord(context, link, vendorRecord, { amount: '0.00' });
     }

@@ -35,11 +35,11 @@ export async function mergeVendorValues(context, { recordType, record, syncedVal
     { values: vendorChanges, baseValues },
   );
 
-  // Closing a deal would replace its close date, even one that the vendor has kept.
-  const keptValues = changes.status && values.closeDate ? { closeDate: record.closeDate } : {};
+  // Closing an opportunity would replace its close date, even one that the vendor has kept.
+  const retainedValues = changes.status && values.closeDate ? { closeDate: record.closeDate } : {};
   const hasChanges = Object.keys(changes).length > 0;
   const savedRecord = hasChanges
-    ? await updateRecord(context, record, { ...keptValues, ...changes })
+    ? await updateRecord(context, record, { ...retainedValues, ...changes })
     : record;
 
   if (conflicts.length > 0) {

@@ -6,7 +6,11 @@ import { createContact, updateContact } from '../../customers/contacts/contacts.
 import { getLeadName } from '../../core/people/personNames.js';
 import { createLead, updateLead } from '../../sales/leads/leads.js';
 import { createOpportunity } from '../../sales/opportunities/opportunities.js';
-import { buildDealDefaults, buildDealValues, updateImportedDeal } from './importedDeals.js';
+import {
+  buildOpportunityDefaults,
+  buildOpportunityValues,
+  updateImportedOpportunity,
+} from './importedOpportunities.js';
 import { buildContactValues, buildLeadDefaults, buildLeadValues } from './importedPeople.js';
 
 /**
@@ -32,10 +36,10 @@ export const RECORD_TYPES = {
   opportunity: {
     model: Opportunity,
     writableFields: ['title', 'amount', 'closeDate', 'stageId', 'status', 'lostReason'],
-    buildValues: buildDealValues,
-    buildDefaults: buildDealDefaults,
+    buildValues: buildOpportunityValues,
+    buildDefaults: buildOpportunityDefaults,
     createRecord: createOpportunity,
-    updateRecord: updateImportedDeal,
+    updateRecord: updateImportedOpportunity,
   },
 };
 

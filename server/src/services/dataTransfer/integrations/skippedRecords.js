@@ -3,7 +3,7 @@ import { SkippedRecord } from '../../../models/SkippedRecord.js';
 import { deleteRecords, getRecord, insertRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { listRecords } from '../../core/access/visibleRecords.js';
-import { toShortText } from '../../vendors/client/vendorText.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
 
 const SKIPPED_RECORD_LIST = {
   schemaName: 'SkippedRecord',
@@ -31,8 +31,8 @@ export async function saveSkippedRecord(context, { direction, recordType, source
     direction,
     recordType,
     sourceId,
-    name: toShortText(values.name) || sourceId,
-    detail: toShortText(values.detail),
+    name: truncateVendorText(values.name) || sourceId,
+    detail: truncateVendorText(values.detail),
   });
 }
 

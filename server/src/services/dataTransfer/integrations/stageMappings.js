@@ -20,8 +20,8 @@ function findByName(stages, name) {
 }
 
 function suggestStage(stages, { name, probability }) {
-  const getDistance = (stage) => Math.abs(stage.probability - (probability ?? 0));
-  return findByName(stages, name) ?? minBy(stages, getDistance);
+  const getProbabilityDifference = (stage) => Math.abs(stage.probability - (probability ?? 0));
+  return findByName(stages, name) ?? minBy(stages, getProbabilityDifference);
 }
 
 /** Maps each open vendor stage. A previous mapping stays while its stage exists. */
@@ -47,10 +47,10 @@ export function buildStageMappings(stages, vendorStages, previousMappings) {
 
 export function applyStageChoices(stages, mappings, choices) {
   for (const { externalId, stageId } of choices) {
-    const isKnown =
+    const isValidChoice =
       mappings.some((mapping) => mapping.externalId === externalId) &&
       stages.some((stage) => stage.id === stageId);
-    if (!isKnown) {
+    if (!isValidChoice) {
       throw new ValidationError(
         'VALIDATION_FAILED',
         'stageMappings',

@@ -48,7 +48,7 @@ async function listChangedIds(context, recordType) {
   return rows.map((row) => row.id);
 }
 
-/** Lists the contacts that must exist at the vendor before the new deals among `opportunityIds`. */
+/** Lists the contacts that the vendor needs before it can create any of `opportunityIds`. */
 async function listUnlinkedContactIds(context, opportunityIds) {
   const rows = await queryRows(
     context,

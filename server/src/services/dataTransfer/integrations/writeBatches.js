@@ -2,7 +2,7 @@ import { compact, partition } from 'es-toolkit';
 import { toComparableText } from '../../core/records/normalization.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { isDefiniteRefusal } from '../../vendors/client/vendorErrors.js';
+import { isDefiniteRejection } from '../../vendors/client/vendorErrors.js';
 import { deleteLinks, findLink } from './links.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import {
@@ -58,7 +58,7 @@ async function requestCreates(context, writes) {
   try {
     return await vendor.createRecords(callApi, writes[0].recordType, writes, account);
   } catch (error) {
-    if (isDefiniteRefusal(error)) {
+    if (isDefiniteRejection(error)) {
       await deletePendingLinks(context, writes);
     }
     throw error;

@@ -13,7 +13,7 @@ function getInstantOnDate(workspace, date) {
   return instant.toISOString().replace('.000', '');
 }
 
-function addDealDetails({ sync, workspace }, write, contactLink) {
+function addOpportunityFields({ sync, workspace }, write, contactLink) {
   const { record, changes, link, externalId } = write;
   const { account, stages } = sync;
   if (account.isSingleCurrency && account.currency !== workspace.currency) {
@@ -27,13 +27,13 @@ function addDealDetails({ sync, workspace }, write, contactLink) {
     return { ...write, skip: { reasonCode: 'STAGE_NOT_MAPPED', detail: stageName } };
   }
 
-  const newDealDetails = {
+  const newOpportunityFields = {
     currency: workspace.currency,
     externalContactId: contactLink?.externalId ?? undefined,
   };
   return {
     ...write,
-    ...(!externalId && newDealDetails),
+    ...(!externalId && newOpportunityFields),
     stage,
     closesAt: changes.closeDate && getInstantOnDate(workspace, changes.closeDate),
   };
@@ -63,6 +63,6 @@ export async function planWrites(context, recordType, recordIds) {
   const contactLinks = await findLinks(context, { recordType: 'contact', recordId: contactIds });
   return writes.map((write) => {
     const contactLink = contactLinks.find(({ recordId }) => recordId === write.record.contactId);
-    return addDealDetails(context, write, contactLink);
+    return addOpportunityFields(context, write, contactLink);
   });
 }

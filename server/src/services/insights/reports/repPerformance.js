@@ -9,7 +9,7 @@ import {
   CLOSED_IN_PERIOD_SQL,
 } from './sections.js';
 
-/** Every active rep has a row; other owners have one when they have a figure in the period. */
+/** Every active rep has a row; other owners have one when they have a record in the period. */
 async function loadOwnerRows(context, scope) {
   const rows = await queryRows(
     context,

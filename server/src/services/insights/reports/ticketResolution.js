@@ -32,7 +32,7 @@ function loadRows(context, scope) {
          END AS response_seconds
        FROM tickets
        WHERE workspace_id = $workspaceId AND ${buildPeriodSql('resolved_at')}
-     ), figures AS (
+     ), metrics AS (
        SELECT priority, assignee_id,
          grouping(priority) = 1 AND grouping(assignee_id) = 1 AS "isTotal",
          count(*)::integer AS "resolvedCount",
@@ -44,10 +44,11 @@ function loadRows(context, scope) {
        FROM resolved
        GROUP BY GROUPING SETS (priority, assignee_id, ())
      )
-     SELECT figures.*, CASE WHEN priority IS NULL THEN 'assignee' ELSE 'priority' END AS "groupingKey",
+     SELECT metrics.*,
+       CASE WHEN priority IS NULL THEN 'assignee' ELSE 'priority' END AS "groupingKey",
        coalesce(priority, assignee_id::text, 'none') AS key,
        coalesce(initcap(priority), display_name, 'Unassigned') AS label
-     FROM figures
+     FROM metrics
      LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = assignee_id
      ORDER BY array_position(ARRAY['urgent', 'high', 'normal', 'low'], priority),
        "resolvedCount" DESC, label`,

@@ -34,7 +34,7 @@ async function loadMonthRows(context, scope) {
 function loadLostReasonRows(context, scope) {
   return queryRows(
     context,
-    `WITH spellings AS (
+    `WITH reason_variants AS (
        SELECT lost_reason, count(*) AS record_count, sum(amount) AS amount FROM opportunities
        WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
          AND ${CLOSED_IN_PERIOD_SQL}
@@ -44,7 +44,7 @@ function loadLostReasonRows(context, scope) {
      SELECT lower(lost_reason) AS key, grouping(lower(lost_reason)) = 1 AS "isTotal",
        (array_agg(lost_reason ORDER BY record_count DESC, lost_reason))[1] AS label,
        ${buildCountSql()} AS "lostCount", coalesce(sum(amount), 0.00) AS "lostAmount"
-     FROM spellings
+     FROM reason_variants
      GROUP BY ROLLUP (lower(lost_reason))
      ORDER BY "lostCount" DESC, "lostAmount" DESC, key`,
     scope,

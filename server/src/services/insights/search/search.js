@@ -2,7 +2,7 @@ import { hasPermission } from '../../core/access/permissions.js';
 import { listRecordEntities } from '../../core/records/entityRegistry.js';
 import { listRecords } from '../../core/access/visibleRecords.js';
 
-// For text that more contacts match, only the newest of them contribute their deals and tickets.
+// When more contacts match, only the newest contribute their opportunities and tickets.
 const CONTACT_CANDIDATE_LIMIT = 500;
 
 async function searchEntity(context, entity, searchText, limit) {

@@ -38,7 +38,7 @@ function findQuoteLineIndex(sampleLines) {
   });
 }
 
-function hasAnswerAfterSample(lines, sampleLineCount) {
+function hasUnquotedTextAfterSample(lines, sampleLineCount) {
   const [firstLine, ...otherLines] = lines.slice(sampleLineCount - 1).filter(Boolean);
   return firstLine?.startsWith('>') && otherLines.some((line) => !line.startsWith('>'));
 }
@@ -48,7 +48,7 @@ export function splitQuotedText(text) {
   const lines = text.split('\n');
   const sampleLines = takeSampleLines(lines);
   const quoteLineIndex = findQuoteLineIndex(sampleLines);
-  if (quoteLineIndex <= 0 || hasAnswerAfterSample(lines, sampleLines.length)) {
+  if (quoteLineIndex <= 0 || hasUnquotedTextAfterSample(lines, sampleLines.length)) {
     return { body: text, quotedText: '' };
   }
   return {

@@ -53,7 +53,7 @@ async function listThreadMessageIds(context, parent, subject) {
     .reverse();
 }
 
-function assertAttachmentsFit(attachments) {
+function assertAttachmentSizeAllowed(attachments) {
   const byteCount = sumBy(attachments, (attachment) => attachment.size);
   if (byteCount > MAX_MAIL_BYTE_COUNT) {
     throw new ValidationError(
@@ -90,7 +90,7 @@ export async function queueMessage(context, parent, draft) {
     mailMessageId: `<${randomUUID()}@${settings.mailDomain}>`,
     deliveryStatus: 'queued',
   });
-  assertAttachmentsFit(message.attachments);
+  assertAttachmentSizeAllowed(message.attachments);
 
   const mailOptions = {
     from: buildSender(context, parent),

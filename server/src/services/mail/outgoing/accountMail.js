@@ -4,7 +4,7 @@ import { queueMail } from './outgoingMail.js';
 
 const PRODUCT_NAME = 'Tercet';
 
-const CODE_WORDING_BY_PURPOSE = {
+const CODE_MAIL_CONTENT_BY_PURPOSE = {
   verify_email: {
     subject: 'Confirm your email address',
     introduction: 'Enter this code in Tercet to confirm your email address.',
@@ -37,7 +37,7 @@ function queueAccountMail(context, recipientAddress, content) {
 
 export function queueCodeMail(context, recipientAddress, { purpose, code, ttlMinutes }) {
   return queueAccountMail(context, recipientAddress, {
-    ...CODE_WORDING_BY_PURPOSE[purpose],
+    ...CODE_MAIL_CONTENT_BY_PURPOSE[purpose],
     code,
     closing: `The code works for ${ttlMinutes} minutes. If you did not ask for it, you can ignore this email.`,
   });

@@ -9,8 +9,8 @@ import { queryRows } from '../../core/records/transactions.js';
 /** A verified creator's quota, as a multiple of a workspace's. */
 export const CREATOR_LIMIT_FACTOR = 3;
 
-const LIMIT_REFUSAL = { status: 409, code: 'MAIL_LIMIT_REACHED' };
-const UNVERIFIED_REFUSAL = { status: 403, code: 'EMAIL_NOT_VERIFIED' };
+const LIMIT_ERROR = { status: 409, code: 'MAIL_LIMIT_REACHED' };
+const UNVERIFIED_ERROR = { status: 403, code: 'EMAIL_NOT_VERIFIED' };
 
 export class MailQuotaError extends ApiError {
   constructor({ status, code, limit, remainingCount }, recipientCount) {
@@ -53,10 +53,10 @@ async function assertWithinQuotas(context, sender, { usageDate, recipientCount }
     { usageDate, creatorId: sender.creatorId },
   );
 
-  const workspaceQuota = buildQuota(LIMIT_REFUSAL, settings.mailsPerDay, workspaceCount);
+  const workspaceQuota = buildQuota(LIMIT_ERROR, settings.mailsPerDay, workspaceCount);
   const creatorQuota = sender.hasVerifiedMember
-    ? buildQuota(LIMIT_REFUSAL, settings.mailsPerDay * CREATOR_LIMIT_FACTOR, creatorCount)
-    : buildQuota(UNVERIFIED_REFUSAL, settings.unverifiedMailsPerDay, creatorCount);
+    ? buildQuota(LIMIT_ERROR, settings.mailsPerDay * CREATOR_LIMIT_FACTOR, creatorCount)
+    : buildQuota(UNVERIFIED_ERROR, settings.unverifiedMailsPerDay, creatorCount);
 
   const quota = minBy([workspaceQuota, creatorQuota], ({ remainingCount }) => remainingCount);
   if (recipientCount > quota.remainingCount) {

@@ -42,7 +42,7 @@ export async function recordRecipientEvent(context, recipientId, eventName, body
 }
 
 /** Credits the last campaign that the lead clicked, else the last one that it received. */
-export async function creditLeadConversion(context, lead) {
+export async function attributeLeadConversion(context, lead) {
   const recipient = await findRecord(
     context,
     CampaignRecipient,

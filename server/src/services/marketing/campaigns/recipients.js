@@ -7,16 +7,16 @@ import { decodeCursor, encodeCursor, findPage } from '../../core/records/paginat
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 
-const IS_SET = { [Op.not]: null };
+const IS_NOT_NULL = { [Op.not]: null };
 
 const CONDITION_BY_STAT = {
   sent: { status: 'sent' },
   delivered: { status: 'sent', bouncedAt: null },
-  opened: { openedAt: IS_SET },
-  clicked: { clickedAt: IS_SET },
-  bounced: { bouncedAt: IS_SET },
-  unsubscribed: { unsubscribedAt: IS_SET },
-  converted: { convertedAt: IS_SET },
+  opened: { openedAt: IS_NOT_NULL },
+  clicked: { clickedAt: IS_NOT_NULL },
+  bounced: { bouncedAt: IS_NOT_NULL },
+  unsubscribed: { unsubscribedAt: IS_NOT_NULL },
+  converted: { convertedAt: IS_NOT_NULL },
   skipped: { status: 'skipped' },
   failed: { status: 'failed' },
 };

@@ -44,8 +44,8 @@ function describeCustomField(customField) {
 export async function listPageFields(context, page) {
   const hasCustomField = page.fields.some(isCustomFieldPath);
   const customFields = hasCustomField ? await listCustomFields(context, 'leads') : [];
-  const knownFields = [...STANDARD_FIELDS, ...customFields.map(describeCustomField)];
-  return page.fields.flatMap((name) => knownFields.find((field) => field.name === name) ?? []);
+  const availableFields = [...STANDARD_FIELDS, ...customFields.map(describeCustomField)];
+  return page.fields.flatMap((name) => availableFields.find((field) => field.name === name) ?? []);
 }
 
 export async function removeCustomFieldFromPages(context, customField) {

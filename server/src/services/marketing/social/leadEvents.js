@@ -82,7 +82,7 @@ async function captureEventOnce(context, { event, connection, fields }) {
 }
 
 /** An event without a next attempt waits for a reconnect. */
-async function postponeEvent(context, { event, connection, failure }) {
+async function rescheduleEvent(context, { event, connection, failure }) {
   const attemptCount = event.attemptCount + 1;
   const isRetried = !isAccessFailure(failure) && attemptCount < MAX_ATTEMPT_COUNT;
   const delayMs = FIRST_RETRY_DELAY_MS * 2 ** event.attemptCount;
@@ -117,7 +117,7 @@ export async function processLeadEvent(context, vendors, eventId) {
   } catch (error) {
     const failure = describeFailure(error);
     await runInTransaction(context, (saveContext) =>
-      postponeEvent(saveContext, { event, connection, failure }),
+      rescheduleEvent(saveContext, { event, connection, failure }),
     );
   }
 }

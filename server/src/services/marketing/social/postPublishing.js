@@ -12,7 +12,7 @@ import { SOCIAL_VENDORS } from '../../vendors/registry/socialVendors.js';
 import {
   CLEARED_FAILURE,
   describeFailure,
-  isDefiniteRefusal,
+  isDefiniteRejection,
 } from '../../vendors/client/vendorErrors.js';
 import { createConnectionApi, markConnectionFailed } from './connectionAccess.js';
 import { SOCIAL_QUEUE_NAME } from './queueName.js';
@@ -131,7 +131,7 @@ function describePostFailure(error) {
     return { lastErrorCode: error.code, lastError: error.message };
   }
   const failure = describeFailure(error);
-  return isDefiniteRefusal(error) ? failure : { ...failure, lastErrorCode: 'OUTCOME_UNKNOWN' };
+  return isDefiniteRejection(error) ? failure : { ...failure, lastErrorCode: 'OUTCOME_UNKNOWN' };
 }
 
 /** Returns the values that record the attempt's outcome. */

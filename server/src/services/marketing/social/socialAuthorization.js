@@ -53,7 +53,7 @@ function saveConnectionWithoutPage({ context, provider }, values) {
   );
 }
 
-async function connectOrOfferPages(authorization, vendors) {
+async function connectOrRequestPageChoice(authorization, vendors) {
   const { context, provider, options } = authorization;
   const pages = await listAuthorizedPages(authorization, vendors);
 
@@ -73,7 +73,7 @@ async function connectOrOfferPages(authorization, vendors) {
 /** Returns the failure's code, which the synced record also carries, or null on success. */
 export async function finishSocialAuthorization(authorization, vendors) {
   try {
-    await connectOrOfferPages(authorization, vendors);
+    await connectOrRequestPageChoice(authorization, vendors);
     return null;
   } catch (error) {
     const failure = describeFailure(error);

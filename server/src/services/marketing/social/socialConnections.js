@@ -16,7 +16,7 @@ import { decryptJson, encryptJson } from '../../core/secrets/encryption.js';
 import { SOCIAL_VENDORS } from '../../vendors/registry/socialVendors.js';
 import { createVendorApi } from '../../vendors/client/vendorApi.js';
 import { CLEARED_FAILURE } from '../../vendors/client/vendorErrors.js';
-import { toShortText } from '../../vendors/client/vendorText.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { createConnectionApi } from './connectionAccess.js';
 import { resumeLeadEvents } from './leadEvents.js';
 
@@ -43,7 +43,7 @@ function findSubscribedConnection(condition) {
 async function enableCaptureSource(context, provider, page) {
   const connection = await findRecord(context, SocialConnection, { provider, pageId: page.id });
   if (!connection) {
-    const name = toShortText(`${SOCIAL_VENDORS[provider].name}: ${page.name}`);
+    const name = truncateVendorText(`${SOCIAL_VENDORS[provider].name}: ${page.name}`);
     const source = await insertRecord(context, CaptureSource, { kind: 'social', name });
     return source.id;
   }

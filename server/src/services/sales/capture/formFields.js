@@ -3,8 +3,8 @@ import { splitFullName } from '../../core/people/personNames.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
 
-// Spellings are in lower case, without separators or a leading "your".
-export const SPELLINGS_BY_LEAD_FIELD = {
+// Aliases are in lower case, without separators or a leading "your".
+export const ALIASES_BY_LEAD_FIELD = {
   firstName: ['firstname', 'first', 'fname', 'givenname', 'forename'],
   lastName: ['lastname', 'last', 'lname', 'surname', 'familyname'],
   fullName: ['name', 'fullname', 'contactname'],
@@ -14,17 +14,17 @@ export const SPELLINGS_BY_LEAD_FIELD = {
 };
 
 function findLeadField(fieldName) {
-  const spelling = fieldName
+  const normalizedName = fieldName
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '')
     .replace(/^your/, '');
-  return Object.keys(SPELLINGS_BY_LEAD_FIELD).find((leadField) =>
-    SPELLINGS_BY_LEAD_FIELD[leadField].includes(spelling),
+  return Object.keys(ALIASES_BY_LEAD_FIELD).find((leadField) =>
+    ALIASES_BY_LEAD_FIELD[leadField].includes(normalizedName),
   );
 }
 
 /** A capture is never dropped for a missing name: `email` or `phone` becomes `lastName`. */
-export function completeName({ fullName, ...otherValues }) {
+export function deriveNameFields({ fullName, ...otherValues }) {
   const values = { ...otherValues };
   if (fullName && values.lastName) {
     values.firstName ??= fullName;
@@ -73,5 +73,5 @@ export function mapFieldsToLead(fields) {
       `email must be well formed, received "${values.email}"`,
     );
   }
-  return { values: completeName(values), extraFields };
+  return { values: deriveNameFields(values), extraFields };
 }

@@ -24,7 +24,7 @@ const NEW_LEAD_DEFAULTS = {
   customFields: {},
 };
 
-export function assertLeadNamed(lead) {
+export function assertLeadHasName(lead) {
   if (!lead.lastName && !lead.company) {
     throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
   }
@@ -33,7 +33,7 @@ export function assertLeadNamed(lead) {
 /** Applies the defaults and the checks that need no query. */
 export function buildNewLeadValues(input) {
   const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
-  assertLeadNamed(values);
+  assertLeadHasName(values);
   assertDisqualifyReason(values);
   return values;
 }

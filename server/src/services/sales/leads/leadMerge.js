@@ -3,7 +3,7 @@ import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { assertLeadNamed } from './leadCreation.js';
+import { assertLeadHasName } from './leadCreation.js';
 import { saveLeadChanges } from './leads.js';
 import { normalizeTags } from '../../core/records/normalization.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
@@ -42,7 +42,7 @@ export async function mergeLeads(context, payload) {
   }
 
   const values = selectLeadValues(merge);
-  assertLeadNamed(values);
+  assertLeadHasName(values);
 
   // Reassigning the duplicate first gives its activities and open tasks to the final owner.
   await updateRecords(context, Lead, { id: merge.duplicate.id }, { ownerId: values.ownerId });

@@ -14,7 +14,7 @@ import {
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { findDirectAssignment, recordAssignment } from './leadAssignment.js';
 import {
-  assertLeadNamed,
+  assertLeadHasName,
   buildNewLeadValues,
   insertLeads,
   scoreAndRouteLeads,
@@ -56,7 +56,7 @@ export async function updateLead(context, lead, input) {
   }
 
   const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
-  assertLeadNamed(nextLead);
+  assertLeadHasName(nextLead);
   assertDisqualifyReason(nextLead);
   if (changes.email) {
     await assertEmailUnused(context, nextLead);

@@ -12,7 +12,7 @@ import { queryTotals } from './opportunityTotals.js';
 const DEFAULT_MONTH_COUNT = 6;
 const MAX_MONTH_COUNT = 60;
 
-const EMPTY_FIGURES = {
+const EMPTY_FORECAST_METRICS = {
   totalAmount: '0.00',
   wonAmount: '0.00',
   weightedAmount: '0.00',
@@ -60,19 +60,19 @@ function loadForecastRows(context, filters) {
   );
 }
 
-function pickFigures(row = EMPTY_FIGURES) {
-  return { ...pick(row, Object.keys(EMPTY_FIGURES)), winRate: calculateWinRate(row) };
+function buildForecastMetrics(row = EMPTY_FORECAST_METRICS) {
+  return { ...pick(row, Object.keys(EMPTY_FORECAST_METRICS)), winRate: calculateWinRate(row) };
 }
 
 function summarizeRows(rows, months) {
   const rowsByMonth = keyBy(rows, (row) => row.month);
   return {
-    ...pickFigures(rows.find((row) => row.month === null)),
-    months: months.map((month) => ({ month, ...pickFigures(rowsByMonth[month]) })),
+    ...buildForecastMetrics(rows.find((row) => row.month === null)),
+    months: months.map((month) => ({ month, ...buildForecastMetrics(rowsByMonth[month]) })),
   };
 }
 
-/** Checks no permission, because every role's dashboard shows the monthly figures. */
+/** Checks no permission, because every role's dashboard shows the monthly metrics. */
 export async function calculateForecast(context, { from, to, ownerId }) {
   const months = listMonths({ from, to });
   const rows = await loadForecastRows(context, { from, to, ownerId });

@@ -76,8 +76,8 @@ export async function createOpportunity(context, input) {
 
   const [opportunity] = await insertOpportunities(context, [values], memberId);
 
-  const isAssignedToColleague = owner && memberId && owner.id !== memberId;
-  if (isAssignedToColleague) {
+  const isAssignedToOtherMember = owner && memberId && owner.id !== memberId;
+  if (isAssignedToOtherMember) {
     await recordOwnerChange(context, opportunity, owner);
   }
   return opportunity;

@@ -61,7 +61,7 @@ export async function updateStage(context, stage, changes) {
   return saveRecordChanges(context, Stage, stage, normalizeValues(changes));
 }
 
-/** Publishes no `stage_changed` event: a settings change must not run workflows on every deal. */
+/** Publishes no `stage_changed` event: a settings change must not run workflows. */
 async function moveOpportunities(context, fromStage, toStage) {
   // An opportunity can have entered the stage after an offline deletion, so it leaves it now.
   const moveContext = { ...context, editedAt: new Date() };

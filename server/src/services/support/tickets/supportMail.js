@@ -14,7 +14,7 @@ import { REOPENABLE_TICKET_STATUSES, UNRESOLVED_TICKET_STATUSES } from './ticket
 import { addReceivedMessage, findReferencedMessage } from '../../mail/inbound/receivedMessages.js';
 
 // A sender opens at most one ticket in this interval, and so gets at most one auto-response.
-const SAME_TICKET_MINUTES = 10;
+const THREADING_WINDOW_MINUTES = 10;
 
 // A responder that sets no marker and no threading header is recognized by its volume.
 const MAX_UNANSWERED_TICKET_COUNT = 3;
@@ -26,7 +26,7 @@ function buildTicketSubject(mail) {
 
 /** Returns the contact's unresolved ticket with the same subject, else their very recent one. */
 async function findContactTicket(context, contact, mail) {
-  const intervalStart = subMinutes(context.editedAt, SAME_TICKET_MINUTES);
+  const intervalStart = subMinutes(context.editedAt, THREADING_WINDOW_MINUTES);
   const tickets = await findRecords(
     context,
     Ticket,

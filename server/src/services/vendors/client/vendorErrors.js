@@ -1,6 +1,6 @@
 import { logger } from '../../../config/logger.js';
 import { ApiError } from '../../../errors.js';
-import { toShortText } from './vendorText.js';
+import { truncateVendorText } from './vendorText.js';
 
 const HTTP_FAILED_DEPENDENCY = 424;
 
@@ -25,7 +25,7 @@ export function getErrorCodeForStatus(status) {
 }
 
 /** False when the vendor may have applied the request, as after a timeout. */
-export function isDefiniteRefusal(error) {
+export function isDefiniteRejection(error) {
   return error instanceof VendorError && error.code !== 'VENDOR_UNAVAILABLE';
 }
 
@@ -39,7 +39,7 @@ export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };
 /** Returns the `lastErrorCode` and `lastError` to store. Logs an unexpected error. */
 export function describeFailure(error) {
   if (error instanceof VendorError) {
-    return { lastErrorCode: error.code, lastError: toShortText(error.message) };
+    return { lastErrorCode: error.code, lastError: truncateVendorText(error.message) };
   }
   logger.error({ err: error }, 'Vendor operation failed');
   return { lastErrorCode: 'INTERNAL_ERROR', lastError: 'Unexpected server error' };

@@ -71,7 +71,7 @@ function toLead(row) {
   return { ...toVendorRecord('lead', row), firstName, lastName, email, phone, company, status };
 }
 
-function toDeal(row, associations) {
+function toOpportunity(row, associations) {
   const [contact] = associations.find(({ from }) => from.id === row.id)?.to ?? [];
   return {
     ...toVendorRecord('opportunity', row),
@@ -130,7 +130,10 @@ async function* readDealPages(callApi, cursor) {
       method: 'POST',
       json: { inputs: rows.map(({ id }) => ({ id })) },
     });
-    yield { records: rows.map((row) => toDeal(row, associations)), position: rows.at(-1).id };
+    yield {
+      records: rows.map((row) => toOpportunity(row, associations)),
+      position: rows.at(-1).id,
+    };
   }
 }
 

@@ -7,7 +7,7 @@ import { salesforceVendor } from '../salesforce/vendor.js';
  * @typedef {object} SalesVendor
  * @property {boolean} acceptsApiToken
  * @property {Function} getAccount Returns `{ id, name, currency, isSingleCurrency }`. `currency`
- *   can be null when every deal names its own.
+ *   can be null when every opportunity names its own.
  * @property {Function} listOwners Returns `{ externalId, email }` for each user.
  * @property {Function} listStages Returns `{ externalId, name, status, probability, pipelineId,
  *   pipelineName }` for each stage, in order.
@@ -37,9 +37,9 @@ import { salesforceVendor } from '../salesforce/vendor.js';
  * @property {object} record
  * @property {object} changes The values to write.
  * @property {string} [externalId]
- * @property {object} [stage] The vendor stage that stands for the deal's stage and status.
- * @property {string} [externalContactId] Only for a new deal.
- * @property {string} [currency] Only for a new deal.
+ * @property {object} [stage] The vendor stage that stands for the opportunity's stage and status.
+ * @property {string} [externalContactId] Only for a new opportunity.
+ * @property {string} [currency] Only for a new opportunity.
  * @property {string} [closesAt] An instant on `changes.closeDate`.
  *
  * @typedef {object} WriteResult

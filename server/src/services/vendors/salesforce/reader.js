@@ -9,7 +9,7 @@ import {
 const COMMON_FIELDS = 'Id, CreatedDate, LastModifiedDate, OwnerId';
 const LEAD_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Company, Status`;
 const CONTACT_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Account.Name`;
-const DEAL_FIELDS = `${COMMON_FIELDS}, Name, Amount, CloseDate, StageName, IsClosed, IsWon, ContactId, Account.Name`;
+const OPPORTUNITY_FIELDS = `${COMMON_FIELDS}, Name, Amount, CloseDate, StageName, IsClosed, IsWon, ContactId, Account.Name`;
 
 // The values of the standard picklists. Any other status is imported as "new".
 const LEAD_STATUS_BY_LABEL = new Map([
@@ -22,7 +22,7 @@ const LEAD_STATUS_BY_LABEL = new Map([
   ['Closed - Not Converted', 'disqualified'],
 ]);
 
-function getDealStatus({ IsClosed, IsWon }) {
+function getOpportunityStatus({ IsClosed, IsWon }) {
   if (!IsClosed) {
     return 'open';
   }
@@ -61,14 +61,14 @@ function toContact(row) {
   };
 }
 
-function toDeal(row) {
+function toOpportunity(row) {
   return {
     ...toVendorRecord('opportunity', row),
     title: row.Name,
     amount: row.Amount,
     currency: row.CurrencyIsoCode,
     closeDate: row.CloseDate,
-    status: getDealStatus(row),
+    status: getOpportunityStatus(row),
     externalStageId: row.StageName,
     externalContactId: row.ContactId,
     company: row.Account?.Name,
@@ -95,7 +95,7 @@ function readContactPages(callApi, cursor) {
   });
 }
 
-/** A converted lead arrives as its contact and deal. */
+/** A converted lead arrives as its contact and opportunity. */
 function readLeadPages(callApi, cursor) {
   const selection = `${LEAD_FIELDS} FROM Lead`;
   return readPages(callApi, cursor, {
@@ -106,15 +106,20 @@ function readLeadPages(callApi, cursor) {
 }
 
 /** CurrencyIsoCode exists only in an org with several currencies. */
-function readDealPages(callApi, cursor, account) {
-  const fields = account.isSingleCurrency ? DEAL_FIELDS : `${DEAL_FIELDS}, CurrencyIsoCode`;
-  return readPages(callApi, cursor, { selection: `${fields} FROM Opportunity`, toRecord: toDeal });
+function readOpportunityPages(callApi, cursor, account) {
+  const fields = account.isSingleCurrency
+    ? OPPORTUNITY_FIELDS
+    : `${OPPORTUNITY_FIELDS}, CurrencyIsoCode`;
+  return readPages(callApi, cursor, {
+    selection: `${fields} FROM Opportunity`,
+    toRecord: toOpportunity,
+  });
 }
 
 export const collections = [
   { name: 'contacts', step: 'contacts', readPages: readContactPages },
   { name: 'leads', step: 'leads', readPages: readLeadPages },
-  { name: 'deals', step: 'deals', readPages: readDealPages },
+  { name: 'deals', step: 'deals', readPages: readOpportunityPages },
 ];
 
 export async function getAccount(callApi) {
@@ -142,7 +147,7 @@ export async function listStages(callApi) {
   return rows.map((row) => ({
     externalId: row.ApiName,
     name: row.MasterLabel,
-    status: getDealStatus(row),
+    status: getOpportunityStatus(row),
     probability: row.DefaultProbability,
     pipelineId: null,
     pipelineName: null,

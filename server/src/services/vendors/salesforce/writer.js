@@ -23,7 +23,7 @@ function buildContactFields({ changes }) {
   return { FirstName: firstName, LastName: lastName, Email: changes.email, Phone: changes.phone };
 }
 
-function buildDealFields({ changes, stage, externalContactId, currency }, account) {
+function buildOpportunityFields({ changes, stage, externalContactId, currency }, account) {
   return {
     Name: changes.title,
     Amount: changes.amount && Number(changes.amount),
@@ -37,7 +37,7 @@ function buildDealFields({ changes, stage, externalContactId, currency }, accoun
 const FIELD_BUILDER_BY_RECORD_TYPE = {
   lead: buildLeadFields,
   contact: buildContactFields,
-  opportunity: buildDealFields,
+  opportunity: buildOpportunityFields,
 };
 
 async function sendCollection(callApi, method, { recordType, writes, account }) {

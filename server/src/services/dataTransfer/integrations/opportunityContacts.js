@@ -4,12 +4,12 @@ import { Contact } from '../../../models/Contact.js';
 import { RecordAlias } from '../../../models/RecordAlias.js';
 import { createContact } from '../../customers/contacts/contacts.js';
 import { findRecord, findRecordByEmail } from '../../core/records/recordStore.js';
-import { toShortText } from '../../vendors/client/vendorText.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { findLink, findLinks, saveLink } from './links.js';
 
 const CONTACT_BATCH_SIZE = 100;
 
-/** Puts the contacts that the page's deals need, and that are not imported yet, before them. */
+/** Prepends the contacts that the page's opportunities need and that are not imported yet. */
 export async function prependMissingContacts(context, vendorRecords) {
   const { vendor, callApi } = context.sync;
   const externalIds = uniq(compact(vendorRecords.map((record) => record.externalContactId)));
@@ -30,7 +30,7 @@ export async function prependMissingContacts(context, vendorRecords) {
 
   const emailById = new Map(contacts.map((contact) => [contact.externalId, contact.email]));
   return [
-    ...contacts.map((contact) => ({ ...contact, isDealContact: true })),
+    ...contacts.map((contact) => ({ ...contact, isOpportunityContact: true })),
     ...vendorRecords.map((record) => ({
       ...record,
       contactEmail: emailById.get(record.externalContactId),
@@ -47,21 +47,21 @@ async function findLinkedContact(context, link) {
   return findRecord(context, Contact, { id: alias?.recordId ?? link.recordId });
 }
 
-export async function findDealContactId(context, { externalContactId, contactEmail }) {
+export async function findOpportunityContactId(context, { externalContactId, contactEmail }) {
   if (!externalContactId) {
     return null;
   }
   const link = await findLink(context, { recordType: 'contact', externalId: externalContactId });
   const contact =
     (await findLinkedContact(context, link)) ??
-    (await findRecordByEmail(context, Contact, toShortText(contactEmail)));
+    (await findRecordByEmail(context, Contact, truncateVendorText(contactEmail)));
   return contact?.id;
 }
 
-/** An opportunity needs a contact, so a deal without one gets a contact named after its company. */
+/** An opportunity needs a contact, so one that has none gets a contact named after its company. */
 export async function findOrCreateCompanyContactId(context, vendorRecord) {
-  const company = toShortText(vendorRecord.company);
-  const name = company || toShortText(vendorRecord.title);
+  const company = truncateVendorText(vendorRecord.company);
+  const name = company || truncateVendorText(vendorRecord.title);
   const identity = { recordType: 'company', externalId: name };
 
   const link = await findLink(context, identity);

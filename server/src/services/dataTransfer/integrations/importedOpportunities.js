@@ -3,13 +3,13 @@ import { isNil, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { updateOpportunity } from '../../sales/opportunities/opportunities.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
-import { toShortText } from '../../vendors/client/vendorText.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
-import { findDealContactId, findOrCreateCompanyContactId } from './dealContacts.js';
+import { findOpportunityContactId, findOrCreateCompanyContactId } from './opportunityContacts.js';
 
 const DEFAULT_DAYS_TO_CLOSE = 30;
 
-export function getDealCurrency({ sync }, vendorRecord) {
+export function getOpportunityCurrency({ sync }, vendorRecord) {
   return vendorRecord.currency || sync.account.currency;
 }
 
@@ -28,22 +28,22 @@ function buildDefaultLostReason({ sync }) {
 }
 
 /** Leaves out each value that the vendor does not have, so that it does not replace Tercet's. */
-export async function buildDealValues(context, vendorRecord) {
+export async function buildOpportunityValues(context, vendorRecord) {
   const { externalStageId, closesAt, closeDate } = vendorRecord;
-  assertWorkspaceCurrency(context, getDealCurrency(context, vendorRecord));
+  assertWorkspaceCurrency(context, getOpportunityCurrency(context, vendorRecord));
 
-  const isDealStage = (stage) => stage.externalId === externalStageId;
-  const status = vendorRecord.status ?? context.sync.vendorStages.find(isDealStage)?.status;
-  const lostReason = status === 'lost' ? toShortText(vendorRecord.lostReason) : '';
+  const isOpportunityStage = (stage) => stage.externalId === externalStageId;
+  const status = vendorRecord.status ?? context.sync.vendorStages.find(isOpportunityStage)?.status;
+  const lostReason = status === 'lost' ? truncateVendorText(vendorRecord.lostReason) : '';
   const values = omitBy(
     {
-      title: toShortText(vendorRecord.title),
+      title: truncateVendorText(vendorRecord.title),
       amount: Number(vendorRecord.amount ?? 0).toFixed(2),
       closeDate: closesAt ? getWorkspaceDate(context.workspace, new Date(closesAt)) : closeDate,
-      stageId: context.sync.stageMappings.find(isDealStage)?.stageId,
+      stageId: context.sync.stageMappings.find(isOpportunityStage)?.stageId,
       status,
       lostReason: lostReason || null,
-      contactId: await findDealContactId(context, vendorRecord),
+      contactId: await findOpportunityContactId(context, vendorRecord),
     },
     isNil,
   );
@@ -51,7 +51,11 @@ export async function buildDealValues(context, vendorRecord) {
   return values;
 }
 
-export async function buildDealDefaults(context, vendorRecord, { status = 'open', contactId }) {
+export async function buildOpportunityDefaults(
+  context,
+  vendorRecord,
+  { status = 'open', contactId },
+) {
   const { stages, memberIdByOwnerId } = context.sync;
   const isOpen = status === 'open';
   const closesAt = isOpen ? addDays(new Date(), DEFAULT_DAYS_TO_CLOSE) : context.editedAt;
@@ -65,7 +69,7 @@ export async function buildDealDefaults(context, vendorRecord, { status = 'open'
   };
 }
 
-export async function updateImportedDeal(
+export async function updateImportedOpportunity(
   context,
   opportunity,
   { closeDate, lostReason, ...changes },
@@ -78,6 +82,6 @@ export async function updateImportedDeal(
       : null,
   });
 
-  // Closing a deal sets its close date to the day of the edit, so the vendor's date follows it.
+  // Closing sets the close date to the day of the edit, so the vendor's date follows it.
   return closeDate ? updateOpportunity(context, savedOpportunity, { closeDate }) : savedOpportunity;
 }

@@ -1,37 +1,37 @@
-import { SPELLINGS_BY_LEAD_FIELD } from '../../sales/capture/formFields.js';
+import { ALIASES_BY_LEAD_FIELD } from '../../sales/capture/formFields.js';
 
-// A spelling is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
-// the spellings of web forms with those of other products' exports and of European languages.
+// An alias is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
+// the aliases of web forms with those of other products' exports and of European languages.
 
 function splitWords(text) {
   return text.trim().split(/\s+/);
 }
 
-function extendFormSpellings(leadField, text) {
-  return [...SPELLINGS_BY_LEAD_FIELD[leadField], ...splitWords(text)];
+function extendFormAliases(leadField, text) {
+  return [...ALIASES_BY_LEAD_FIELD[leadField], ...splitWords(text)];
 }
 
-const firstName = extendFormSpellings('firstName', 'vorname prenom voornaam');
-const lastName = extendFormSpellings(
+const firstName = extendFormAliases('firstName', 'vorname prenom voornaam');
+const lastName = extendFormAliases(
   'lastName',
   'nachname nomdefamille apellido apellidos achternaam cognome',
 );
-const fullName = extendFormSpellings(
+const fullName = extendFormAliases(
   'fullName',
   'displayname contact contactperson customer customername leadname nom nombre naam nome',
 );
-const email = extendFormSpellings(
+const email = extendFormAliases(
   'email',
   `emailvalue emailwork emailhome emailother emailid primaryemail personalemail contactemail
   emailadresse adresseemail courriel correo correoelectronico`,
 );
-const phone = extendFormSpellings(
+const phone = extendFormAliases(
   'phone',
   `phonevalue phonework phonehome phonemobile phoneother phoneno businessphone homephone otherphone
   primaryphone contactphone cell cellphone mobilenumber mobilephonenumber workphonenumber
   telephonenumber telefon telefonnummer telefono telefoon`,
 );
-const company = extendFormSpellings(
+const company = extendFormAliases(
   'company',
   `associatedcompany companyaccount accountname organizationname organisationname firma
   unternehmen societe entreprise empresa bedrijf azienda`,
@@ -42,7 +42,7 @@ const owner = splitWords(
 const tags = splitWords('tags tag labels label groupmembership categories');
 
 /** The standard fields that each entity can import, with the headers that suggest them. */
-export const SPELLINGS_BY_ENTITY = {
+export const HEADER_ALIASES_BY_ENTITY = {
   leads: {
     firstName,
     lastName,

@@ -63,7 +63,7 @@ async function seedCustomFields(context, entity, definitions) {
   );
 }
 
-export async function seedOrganizing({ members, runAs }) {
+export async function seedCustomization({ members, runAs }) {
   for (const [entity, definitions] of Object.entries(CUSTOM_FIELDS_BY_ENTITY)) {
     await runAs(members.maya, SETUP_AGE_HOURS, (context) =>
       seedCustomFields(context, entity, definitions),
