@@ -1,25 +1,46 @@
-// Generates the app's API types and field rules from the server's OpenAPI file.
+// Generates the app's API types and field rules from the server's OpenAPI file, and the app's copy
+// of the server's entity declarations.
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { bundle } from '@apidevtools/json-schema-ref-parser';
 import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+import { applyDevEnvironment } from '../server/dev/environment.js';
 
 const CONTRACT_URL = new URL('../server/openapi.yaml', import.meta.url);
 const TYPES_URL = new URL('../src/api/schema.d.ts', import.meta.url);
 const FIELD_RULES_URL = new URL('../src/api/fieldRules.json', import.meta.url);
+const ENTITIES_URL = new URL('../src/api/entities.json', import.meta.url);
 
 function omitDescription(key, value) {
   return key === 'description' && typeof value === 'string' ? undefined : value;
 }
 
-/** Writes one schema a line, which keeps diffs small. */
-function formatSchemas(schemas) {
-  const lines = Object.entries(schemas).map(
-    ([name, schema]) => `  "${name}": ${JSON.stringify(schema, omitDescription)}`,
+/** Writes one entry a line, which keeps diffs small. */
+function formatEntries(entries) {
+  const lines = entries.map(
+    ([name, value]) => `  "${name}": ${JSON.stringify(value, omitDescription)}`,
   );
   return `{\n${lines.join(',\n')}\n}\n`;
 }
 
+/** Leaves out the references inside JSON fields, which the app does not follow. */
+function toAppDeclaration({ schemaName, parentType, result, references, payloadReferences }) {
+  const fieldReferences = references?.filter((reference) => !reference.key);
+  return { schemaName, parentType, result, references: fieldReferences, payloadReferences };
+}
+
+async function listDeclarationEntries() {
+  // The server's modules read their settings on import. They open no connection.
+  applyDevEnvironment();
+  process.env.SMTP_URL ??= 'smtp://unused.invalid';
+  const { collectFromFeatures } = await import('../server/src/features/index.js');
+
+  return collectFromFeatures('entities')
+    .toSorted((first, second) => first.name.localeCompare(second.name, 'en'))
+    .map((entity) => [entity.name, toAppDeclaration(entity)]);
+}
+
 const contract = await bundle(fileURLToPath(CONTRACT_URL));
-await writeFile(FIELD_RULES_URL, formatSchemas(contract.components.schemas));
+await writeFile(FIELD_RULES_URL, formatEntries(Object.entries(contract.components.schemas)));
+await writeFile(ENTITIES_URL, formatEntries(await listDeclarationEntries()));
 await writeFile(TYPES_URL, COMMENT_HEADER + astToString(await generateTypes(contract)));

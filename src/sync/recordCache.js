@@ -1,14 +1,12 @@
 import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
+import { listReferencesTo } from '../api/entityDeclarations';
 
 const BUCKET_COUNT = 32;
 const BUCKET_INDEXES = Array.from({ length: BUCKET_COUNT }, (_, index) => index);
 const STORAGE_PREFIX = 'query';
 const PULL_STATE_KEY = ['pull-state'];
 const INITIAL_PULL_STATE = { entities: {} };
-
-/** A record is evicted with the record that one of these fields names. */
-const PARENT_ID_FIELDS = ['parentId', 'opportunityId', 'ticketId'];
 
 function getBucketIndex(recordId) {
   return parseInt(recordId.slice(-2), 16) % BUCKET_COUNT;
@@ -166,10 +164,10 @@ export function createRecordCache({ queryClient, storage, onChange }) {
       ids.forEach((id) => removedRecordIds.add(id));
 
       evictRecords(entity, (record) => ids.has(record.id));
-      for (const childEntity of Object.keys(getPullState().entities)) {
-        evictRecords(childEntity, (record) =>
-          PARENT_ID_FIELDS.some((field) => ids.has(record[field])),
-        );
+      for (const reference of listReferencesTo(entity)) {
+        if (reference.onDelete === 'cascade') {
+          evictRecords(reference.entity, (record) => ids.has(record[reference.field]));
+        }
       }
     },
 

@@ -48,6 +48,7 @@ export const leadsFeature = {
       fieldsKey: 'leads:convert.fields',
       icon: Handshake,
       getTitle: getLeadName,
+      formScreen: ROUTES.CONVERT_LEAD,
     },
     {
       entity: 'saved-views',

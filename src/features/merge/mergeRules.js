@@ -1,3 +1,4 @@
+import { listReferencesTo } from '../../api/entityDeclarations';
 import { addTags } from '../../utils/tags';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
 import { MERGEABLE_ENTITIES } from './mergeableEntities';
@@ -66,15 +67,14 @@ function buildSurvivorValues(merge, fieldsFromDuplicate) {
 }
 
 function listReferenceEffects({ entity, survivor, duplicate }, listCachedRecords) {
-  return Object.entries(MERGEABLE_ENTITIES[entity].referenceFields).flatMap(
-    ([otherEntity, field]) =>
-      listCachedRecords(otherEntity)
-        .filter((record) => record[field] === duplicate.id)
-        .map(({ id }) => ({
-          entity: otherEntity,
-          op: 'update',
-          payload: { id, [field]: survivor.id },
-        })),
+  return listReferencesTo(entity).flatMap(({ entity: otherEntity, field }) =>
+    listCachedRecords(otherEntity)
+      .filter((record) => record[field] === duplicate.id)
+      .map(({ id }) => ({
+        entity: otherEntity,
+        op: 'update',
+        payload: { id, [field]: survivor.id },
+      })),
   );
 }
 

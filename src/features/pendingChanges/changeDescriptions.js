@@ -1,16 +1,9 @@
 import { t } from 'i18next';
 import FilePen from 'lucide-react-native/icons/file-pen';
-import * as ROUTES from '../../core/routes';
+import { findCommandSubject } from '../../api/entityDeclarations';
 import { listEffects, mergeValues } from '../../sync/outboxItems';
 import { formatCustomFieldValue } from '../customFields/customFieldValues';
 import { findTranslation, formatFieldValue, isEmptyValue } from './changeValues';
-
-/** `entity` is that of the record that the command is about. */
-const COMMANDS = {
-  'lead-conversions': { entity: 'leads', formScreen: ROUTES.CONVERT_LEAD },
-  'lead-merges': { entity: 'leads' },
-  'contact-merges': { entity: 'contacts' },
-};
 
 // A role change can take away the feature that made a change.
 const UNKNOWN_RECORD_TYPE = {
@@ -64,7 +57,7 @@ function describeFields(context, item, recordType) {
 
 /** Identifies the record that an item is about. */
 export function getChangeSubject({ entity, record, payload }) {
-  return { entity: COMMANDS[entity]?.entity ?? entity, id: (record ?? payload).id };
+  return { entity: findCommandSubject(entity) ?? entity, id: (record ?? payload).id };
 }
 
 /**
@@ -74,27 +67,27 @@ export function getChangeSubject({ entity, record, payload }) {
  * @param {import('../../sync/outboxItems').OutboxItem} item
  */
 export function describeChange(context, item) {
-  const command = COMMANDS[item.entity];
   const { entity, id } = getChangeSubject(item);
+  const isCommand = entity !== item.entity;
   const findRecordType = (name) => context.recordTypes.find((type) => type.entity === name);
   const recordType = findRecordType(item.entity) ?? findRecordType(entity) ?? UNKNOWN_RECORD_TYPE;
   const [namespace] = recordType.labelKey.split(':');
 
-  const record = command
+  const record = isCommand
     ? item.record
     : mergeValues(item.record ?? {}, listEffects(item)[0].payload);
   const typeLabel =
     entity === 'activities' ? t(`activities:kinds.${record.kind}`) : t(recordType.labelKey);
-  const { formScreen } = command ?? recordType;
+  const formScreen = findRecordType(item.entity)?.formScreen;
   const isEditable = formScreen && item.op !== 'delete';
 
   return {
     icon: recordType.icon,
     title: recordType.getTitle(record, context.customFields) || typeLabel,
-    summary: command
+    summary: isCommand
       ? t(`pendingChanges:commands.${item.entity}`)
       : t(`pendingChanges:operations.${item.op}`, { type: typeLabel }),
-    fields: describeFields({ ...context, namespace }, item, recordType),
+    fields: describeFields({ ...context, entity: item.entity, namespace }, item, recordType),
     editRoute: isEditable ? { name: formScreen, params: { id } } : undefined,
   };
 }

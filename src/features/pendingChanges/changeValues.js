@@ -1,4 +1,5 @@
 import i18next, { t } from 'i18next';
+import { findFieldType, findReferencedEntity } from '../../api/entityDeclarations';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
@@ -14,15 +15,12 @@ const LABELS_KEY_BY_ENUM_FIELD = {
   type: 'types',
 };
 
-const ENTITY_BY_REFERENCE_FIELD = {
-  assigneeId: 'members',
-  connectionId: 'social-connections',
-  contactId: 'contacts',
-  destinationStageId: 'stages',
-  landingPageId: 'landing-pages',
-  ownerId: 'members',
-  stageId: 'stages',
-  targetMemberIds: 'members',
+const FORMAT_FUNCTION_BY_FIELD_TYPE = {
+  Amount: (value, { currency }) => formatMoney(value, currency),
+  CalendarDate: (value) => formatDate(value),
+  Instant: (value) => formatDateTime(value),
+  OptionalInstant: (value) => formatDateTime(value),
+  Id: () => undefined,
 };
 
 /** Their values are internal. A rule's title states its condition as a sentence instead. */
@@ -36,7 +34,7 @@ const OPAQUE_FIELDS = [
   'value',
 ];
 
-const READABLE_LIST_FIELDS = ['options', 'tags', 'targetMemberIds'];
+const READABLE_LIST_FIELDS = ['options', 'tags'];
 
 export function findTranslation(keys) {
   return i18next.exists(keys, { returnObjects: false }) ? t(keys) : undefined;
@@ -49,13 +47,15 @@ export function isEmptyValue(value) {
 /**
  * Returns a field's value in the user's words, or undefined when it has no short wording, as for a
  * workflow's actions or a record that is not on the phone.
- * @param {{ namespace: string, currency: string, findRecord: Function }} context
+ * @param {{ entity: string, namespace: string, currency: string, findRecord: Function }} context
  */
 export function formatFieldValue(context, field, value) {
   if (isEmptyValue(value)) {
     return t('pendingChanges:values.empty');
   }
-  if (Array.isArray(value) && READABLE_LIST_FIELDS.includes(field)) {
+
+  const referencedEntity = findReferencedEntity(context.entity, field);
+  if (Array.isArray(value) && (referencedEntity || READABLE_LIST_FIELDS.includes(field))) {
     return value.flatMap((element) => formatFieldValue(context, field, element) ?? []).join(', ');
   }
   if (typeof value === 'object' || OPAQUE_FIELDS.includes(field)) {
@@ -67,15 +67,11 @@ export function formatFieldValue(context, field, value) {
   if (field in LABELS_KEY_BY_ENUM_FIELD) {
     return findTranslation(`${context.namespace}:${LABELS_KEY_BY_ENUM_FIELD[field]}.${value}`);
   }
-  if (/Ids?$/.test(field)) {
-    const record = context.findRecord(ENTITY_BY_REFERENCE_FIELD[field], value);
+  if (referencedEntity) {
+    const record = context.findRecord(referencedEntity, value);
     return record?.displayName ?? record?.name ?? record?.title ?? record?.pageName;
   }
-  if (field === 'amount') {
-    return formatMoney(value, context.currency);
-  }
-  if (field.endsWith('Date')) {
-    return formatDate(value);
-  }
-  return field.endsWith('At') ? formatDateTime(value) : String(value);
+
+  const formatValue = FORMAT_FUNCTION_BY_FIELD_TYPE[findFieldType(context.entity, field)] ?? String;
+  return formatValue(value, context);
 }

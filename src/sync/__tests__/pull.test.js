@@ -69,6 +69,16 @@ test('evicts a removed record’s children', async () => {
   expect(sync.getRecordView('activities').records).toEqual([]);
 });
 
+test('keeps a record whose reference to a removed record does not cascade', async () => {
+  const contact = workspace.saveRecord('contacts', { name: 'Priya Raman', leadId: lead.id });
+  await sync.requestSync();
+  workspace.server.records.deleteRecord(workspace.workspace.id, 'leads', lead.id);
+
+  await sync.requestSync();
+
+  expect(sync.getRecordView('contacts').records).toEqual([contact]);
+});
+
 test('receives a late commit whose updatedAt precedes the last pull', async () => {
   const lateLead = workspace.saveRecord('leads', { updatedAt: '2020-01-01T00:00:00.000Z' });
 

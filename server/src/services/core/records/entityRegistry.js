@@ -14,7 +14,7 @@
  * @property {{ model: object, references: import('./references.js').Reference[] }[]} [internalTables]
  *   Tables that support the entity and are not synced, such as a campaign's recipients.
  * @property {{ field: string, entity: string }[]} [payloadReferences] Ids in an outbox payload
- *   that are not stored fields.
+ *   that are not stored fields. A command's first one is the record that it is about.
  * @property {string[]} [untrackedFields] Fields that cause no change event and stay out of the
  *   history, such as scores and counters.
  * @property {boolean} [isDerived] The server derives its records, so they cause no change events.
