@@ -28,7 +28,7 @@ paths:
     get:
       operationId: downloadAttachment
       tags: [Support]
-      summary: Download a file of a message that the member may read
+      summary: Download a file of a record that the member may read
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       responses:

@@ -2,8 +2,8 @@ import { DataTypes } from 'sequelize';
 import { defineTenantModel } from './defineModel.js';
 
 export const Attachment = defineTenantModel('Attachment', 'attachments', {
-  ticketMessageId: DataTypes.UUID,
-  activityId: DataTypes.UUID,
+  parentEntity: DataTypes.TEXT,
+  parentId: DataTypes.UUID,
   byMemberId: DataTypes.UUID,
   fileName: DataTypes.TEXT,
   contentType: DataTypes.TEXT,

@@ -2,10 +2,10 @@ import { Router } from 'express';
 import * as controller from '../controllers/attachmentsController.js';
 import { requirePermission } from '../middleware/authentication.js';
 import { createUploadParser } from '../middleware/fileUpload.js';
-import { MAX_MAIL_BYTE_COUNT } from '../services/core/files/attachments.js';
+import { MAX_ATTACHMENT_BYTE_COUNT } from '../services/core/files/attachments.js';
 
 const parseUpload = createUploadParser({
-  maxByteCount: MAX_MAIL_BYTE_COUNT,
+  maxByteCount: MAX_ATTACHMENT_BYTE_COUNT,
   sizeErrorCode: 'PAYLOAD_TOO_LARGE',
 });
 

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { MAX_MAIL_BYTE_COUNT } from '../../../src/services/core/files/attachments.js';
+import { MAX_ATTACHMENT_BYTE_COUNT } from '../../../src/services/core/files/attachments.js';
 import {
   addMemberClient,
   createAdminClient,
@@ -99,7 +99,7 @@ test("a reply cannot take an internal note's attachment", async () => {
 });
 
 test('refuses an upload over 25 MB', async () => {
-  const response = await uploadFile(admin, Buffer.alloc(MAX_MAIL_BYTE_COUNT + 1));
+  const response = await uploadFile(admin, Buffer.alloc(MAX_ATTACHMENT_BYTE_COUNT + 1));
 
   expect(response.status).toBe(413);
 });

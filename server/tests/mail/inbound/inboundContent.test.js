@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendInboundMail } from '../../../dev/mail/inboundSender.js';
 import { settings } from '../../../src/config/settings.js';
-import { MAX_MAIL_BYTE_COUNT } from '../../../src/services/core/files/attachments.js';
+import { MAX_MAIL_BYTE_COUNT } from '../../../src/services/mail/mailboxes/mailboxes.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { receiveMail } from '../../helpers/mailFixtures.js';
 

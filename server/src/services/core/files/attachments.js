@@ -1,24 +1,46 @@
 import { subDays } from 'date-fns/subDays';
 import { pick } from 'es-toolkit';
-import { Op } from 'sequelize';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
 import { getActingMember } from '../access/actors.js';
+import { hasPermission } from '../access/permissions.js';
+import { findVisibleRecord } from '../access/visibleRecords.js';
+import { deleteRowsInBatches } from '../records/bulkDeletion.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
-import { findRecords, getRecord } from '../records/recordStore.js';
-import { findVisibleRecords } from '../access/visibleRecords.js';
+import { findRecords, getRecord, updateRecords } from '../records/recordStore.js';
 
-export const MAX_MAIL_BYTE_COUNT = 25 * 1024 * 1024;
+/**
+ * The record whose visibility, merge and deletion an attachment follows.
+ * @typedef {object} AttachmentParent
+ * @property {string} parentEntity An entity's name, or WORKSPACE_PARENT_ENTITY.
+ * @property {string} parentId
+ */
+
+export const MAX_ATTACHMENT_BYTE_COUNT = 25 * 1024 * 1024;
+
+/** For a file of the workspace itself, which every member may read. */
+export const WORKSPACE_PARENT_ENTITY = 'workspaces';
 
 const UNUSED_UPLOAD_TTL_DAYS = 30;
 const METADATA_FIELDS = ['id', 'fileName', 'contentType', 'size'];
-const UNUSED_CONDITION = { ticketMessageId: null, activityId: null };
 
-/** Stores a file that no message has yet, and returns its metadata. */
-export async function storeAttachment(context, { fileName, contentType, content }) {
+export const attachmentTable = {
+  model: Attachment,
+  references: [
+    { field: 'parentId', typeField: 'parentEntity', typeProperty: 'name', onDelete: 'cascade' },
+    { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+  ],
+};
+
+/**
+ * Stores a file and returns its metadata.
+ * @param {AttachmentParent} [parent] Without it, the file is an upload for attachUploads.
+ */
+export async function storeAttachment(context, { fileName, contentType, content }, parent) {
   const { dataValues: attachment } = await Attachment.create(
     {
+      ...parent,
       workspaceId: context.workspaceId,
       byMemberId: context.actor.member?.id ?? null,
       // A client saves the download under this name, so it must not hold a path.
@@ -32,31 +54,50 @@ export async function storeAttachment(context, { fileName, contentType, content 
   return pick(attachment, METADATA_FIELDS);
 }
 
-/** Returns the metadata of files that the same member stored and that no message has. */
-export async function lockUnusedAttachments(context, attachmentIds) {
-  const attachments = await findRecords(
+/**
+ * Gives `parent` uploads that the same actor stored, and returns their metadata. The caller checks
+ * that the actor may edit the parent, and locks or inserts it in this transaction.
+ * @param {AttachmentParent} parent
+ */
+export async function attachUploads(context, parent, attachmentIds) {
+  if (attachmentIds.length === 0) {
+    return [];
+  }
+
+  const uploads = await findRecords(
     context,
     Attachment,
-    { ...UNUSED_CONDITION, id: attachmentIds, byMemberId: context.actor.member?.id ?? null },
+    { id: attachmentIds, parentId: null, byMemberId: context.actor.member?.id ?? null },
     { attributes: METADATA_FIELDS, order: ['createdAt'], lock: true },
   );
-  if (attachments.length !== attachmentIds.length) {
+  if (uploads.length !== attachmentIds.length) {
     throw new ValidationError(
       'ATTACHMENT_NOT_FOUND',
       'attachmentIds',
-      "attachmentIds must name this member's uploads that no message has",
+      "attachmentIds must name this member's uploads that no record has",
     );
   }
-  return attachments;
+
+  await updateRecords(context, Attachment, { id: attachmentIds }, parent);
+  return uploads;
 }
 
-async function isAttachmentVisible(context, { ticketMessageId, activityId, byMemberId }) {
-  if (!ticketMessageId && !activityId) {
+/**
+ * Returns the attachments with their content, oldest first. It checks no permission.
+ * @param {AttachmentParent} parent
+ */
+export function loadAttachments(context, parent) {
+  return findRecords(context, Attachment, parent, { order: ['createdAt'] });
+}
+
+async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId }) {
+  if (!parentId) {
     return byMemberId === getActingMember(context).id;
   }
-  const entity = findEntity(ticketMessageId ? 'ticket-messages' : 'activities');
-  const messages = await findVisibleRecords(context, entity, { id: ticketMessageId ?? activityId });
-  return messages.length > 0;
+  if (parentEntity === WORKSPACE_PARENT_ENTITY) {
+    return hasPermission(context, 'workspace.read');
+  }
+  return Boolean(await findVisibleRecord(context, findEntity(parentEntity), parentId));
 }
 
 /** Throws the same NotFoundError for a missing attachment and for a hidden one. */
@@ -70,7 +111,8 @@ export async function getVisibleAttachment(context, id) {
   return getRecord(context, Attachment, id);
 }
 
-export async function deleteUnusedUploads() {
-  const createdAt = { [Op.lt]: subDays(new Date(), UNUSED_UPLOAD_TTL_DAYS) };
-  await Attachment.destroy({ where: { ...UNUSED_CONDITION, createdAt } });
+export function deleteUnusedUploads() {
+  return deleteRowsInBatches('attachments', 'parent_id IS NULL AND created_at < $expiredBefore', {
+    expiredBefore: subDays(new Date(), UNUSED_UPLOAD_TTL_DAYS),
+  });
 }

@@ -11,7 +11,9 @@ import { listRecordEntities } from './entityRegistry.js';
  *   each element of the array.
  * @property {string} [entity] The name of the referenced entity.
  * @property {string} [typeField] Replaces `entity` in a polymorphic reference: the field that holds
- *   the referenced entity's `parentType`.
+ *   the referenced entity's `typeProperty`.
+ * @property {'parentType' | 'name'} [typeProperty] By default "parentType", which only an entity
+ *   with a timeline has.
  * @property {'cascade' | 'setNull' | 'restrict' | 'keep'} onDelete What a deletion of the
  *   referenced record does: it deletes this row, clears the field, is refused, or leaves the id.
  * @property {string} [uniqueWith] A field that is unique together with `field`. A merge does not
@@ -27,10 +29,16 @@ export function listReferences() {
     );
 }
 
+function getTypeValue({ typeProperty = 'parentType' }, entity) {
+  return entity[typeProperty];
+}
+
 /** @returns {(Reference & { model: object })[]} The references that can hold an id of `entity`. */
 export function listReferencesTo(entity) {
   return listReferences().filter((reference) =>
-    reference.typeField ? Boolean(entity.parentType) : reference.entity === entity.name,
+    reference.typeField
+      ? Boolean(getTypeValue(reference, entity))
+      : reference.entity === entity.name,
   );
 }
 
@@ -39,7 +47,8 @@ export function getColumnName(model, field) {
 }
 
 /** Matches the rows of `reference.model` that refer to one of the `ids` of `entity`. */
-export function buildReferenceCondition({ model, field, key, typeField }, entity, ids) {
+export function buildReferenceCondition(reference, entity, ids) {
+  const { model, field, key, typeField } = reference;
   if (key) {
     // A JSON path applies a key to each element of an array.
     return literal(
@@ -50,7 +59,9 @@ export function buildReferenceCondition({ model, field, key, typeField }, entity
   if (model.getAttributes()[field].type instanceof DataTypes.ARRAY) {
     return { [field]: { [Op.overlap]: ids } };
   }
-  return typeField ? { [typeField]: entity.parentType, [field]: ids } : { [field]: ids };
+  return typeField
+    ? { [typeField]: getTypeValue(reference, entity), [field]: ids }
+    : { [field]: ids };
 }
 
 /** Lists the ids in `value`, which is a value of `reference.field`. */

@@ -1,7 +1,7 @@
 import { Activity } from '../../../models/Activity.js';
-import { Attachment } from '../../../models/Attachment.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { buildParentVisibilityCondition } from '../access/visibility.js';
+import { attachmentTable } from '../files/attachments.js';
 import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
 import { ACTIVITY_EXPORT_COLUMNS } from './exportColumns.js';
@@ -19,13 +19,7 @@ export const activityEntity = {
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
   ],
   internalTables: [
-    {
-      model: Attachment,
-      references: [
-        { field: 'activityId', entity: 'activities', onDelete: 'cascade' },
-        { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
-      ],
-    },
+    attachmentTable,
     {
       model: OutgoingMail,
       references: [{ field: 'activityId', entity: 'activities', onDelete: 'cascade' }],

@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { Attachment } from '../../../models/Attachment.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { createSystemActor } from '../../core/access/actors.js';
 import { findMessage, updateMessage } from '../messages/messageStore.js';
-import { findRecords } from '../../core/records/recordStore.js';
+import { loadAttachments } from '../../core/files/attachments.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 
 const MIN_PERMANENT_RESPONSE_CODE = 500;
@@ -21,15 +20,16 @@ function isRecentAccountMail(mail) {
   return !getMessageId(mail) && ageInMinutes < ACCOUNT_MAIL_RETRY_MINUTES;
 }
 
-async function loadAttachments({ workspaceId, ticketMessageId, activityId }) {
-  if (!ticketMessageId && !activityId) {
+async function loadMailAttachments(mail) {
+  const parentId = getMessageId(mail);
+  if (!parentId) {
     return [];
   }
-  const attachments = await findRecords(
-    { workspaceId },
-    Attachment,
-    { ticketMessageId, activityId },
-    { order: ['createdAt'] },
+
+  const parentEntity = mail.ticketMessageId ? 'ticket-messages' : 'activities';
+  const attachments = await loadAttachments(
+    { workspaceId: mail.workspaceId },
+    { parentEntity, parentId },
   );
   return attachments.map(({ fileName, contentType, content }) => ({
     filename: fileName,
@@ -77,7 +77,7 @@ export async function deliverMail(mailId, mailTransport, remainingAttemptCount) 
     return;
   }
 
-  const attachments = await loadAttachments(mail);
+  const attachments = await loadMailAttachments(mail);
   try {
     await sendToRelay({ ...mail.message, attachments }, mailTransport);
   } catch (error) {

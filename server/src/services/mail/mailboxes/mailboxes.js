@@ -7,6 +7,8 @@ import { findSystemContextBySlug } from '../../core/workspaces/workspaceLookup.j
  * @typedef {'support' | 'leads' | 'replies' | 'bounces'} Mailbox
  */
 
+export const MAX_MAIL_BYTE_COUNT = 25 * 1024 * 1024;
+
 const ADDRESS_PATTERN =
   /^(?<mailbox>support|leads|replies|bounces)-(?<slug>[a-z0-9-]+)(\+[^@]*)?@(?<domain>.+)$/;
 

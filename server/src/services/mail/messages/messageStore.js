@@ -1,18 +1,18 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ValidationError } from '../../../errors.js';
 import { Activity } from '../../../models/Activity.js';
-import { Attachment } from '../../../models/Attachment.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
 import { insertActivity, lockEditableParent } from '../../core/timeline/activities.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import {
   findRecord,
   findRecords,
+  generateRecordId,
   insertRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
-import { lockUnusedAttachments } from '../../core/files/attachments.js';
+import { attachUploads } from '../../core/files/attachments.js';
 
 // A message is a TicketMessage row on a ticket, or an Activity row of kind "email" on any other
 // parent. These functions select between the two tables.
@@ -29,7 +29,7 @@ export function assertMessageNotEmpty({ body, attachmentIds = [] }) {
   }
 }
 
-/** Returns the foreign key by which attachments and outgoing mails refer to `message`. */
+/** Returns the foreign key by which an outgoing mail refers to `message`. */
 export function buildMessageKey(message) {
   return message.ticketId ? { ticketMessageId: message.id } : { activityId: message.id };
 }
@@ -89,14 +89,11 @@ async function insertMessageRow(context, parent, values) {
 
 /** @param {import('../../core/timeline/activities.js').Parent} parent */
 export async function insertMessage(context, parent, { attachmentIds = [], ...values }) {
-  if (attachmentIds.length === 0) {
-    return insertMessageRow(context, parent, values);
-  }
+  const id = values.id ?? generateRecordId();
+  const parentEntity = parent.type === 'ticket' ? 'ticket-messages' : 'activities';
 
-  const attachments = await lockUnusedAttachments(context, attachmentIds);
-  const message = await insertMessageRow(context, parent, { ...values, attachments });
-  await updateRecords(context, Attachment, { id: attachmentIds }, buildMessageKey(message));
-  return message;
+  const attachments = await attachUploads(context, { parentEntity, parentId: id }, attachmentIds);
+  return insertMessageRow(context, parent, { ...values, id, attachments });
 }
 
 export function serializeMessage(context, message) {

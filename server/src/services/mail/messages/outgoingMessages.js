@@ -3,11 +3,10 @@ import { sumBy } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
-import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
+import { buildMailboxAddress, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
 import { deleteRecords, findRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { MAX_MAIL_BYTE_COUNT } from '../../core/files/attachments.js';
 import {
   buildMessageKey,
   findMessage,

@@ -1,5 +1,4 @@
 import { Op } from 'sequelize';
-import { Attachment } from '../../../models/Attachment.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
@@ -57,10 +56,6 @@ export const ticketMessageEntity = {
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
   ],
   internalTables: [
-    {
-      model: Attachment,
-      references: [{ field: 'ticketMessageId', entity: 'ticket-messages', onDelete: 'cascade' }],
-    },
     {
       model: OutgoingMail,
       references: [{ field: 'ticketMessageId', entity: 'ticket-messages', onDelete: 'cascade' }],
