@@ -3,6 +3,26 @@ import vitest from '@vitest/eslint-plugin';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 
+// The areas of src/services, lowest row first. An area imports only from the rows before its own.
+export const AREA_ROWS = [
+  ['core'],
+  ['customers', 'mail', 'vendors'],
+  ['sales', 'support'],
+  ['marketing'],
+  ['automation', 'accounts'],
+  ['insights', 'dataTransfer', 'governance'],
+];
+
+const AREA_ZONES = AREA_ROWS.flatMap((areas, rowIndex) => {
+  const lowerAreas = AREA_ROWS.slice(0, rowIndex).flat();
+  return areas.map((area) => ({
+    target: `./src/services/${area}`,
+    from: './src/services',
+    except: [area, ...lowerAreas],
+    message: `"${area}" imports only from lower rows. Register a listener in a manifest instead.`,
+  }));
+});
+
 // Dependencies point one way: routes -> controllers -> services -> models.
 const DEPENDENCY_ZONES = [
   { target: ['./src', './index.js'], from: ['./bench', './dev', './tests'] },
@@ -11,7 +31,11 @@ const DEPENDENCY_ZONES = [
     target: './src/controllers',
     from: ['./src/routes', './src/models', './src/services/core/records/transactions.js'],
   },
-  { target: './src/services', from: ['./src/routes', './src/controllers', './src/middleware'] },
+  {
+    target: './src/services',
+    from: ['./src/features', './src/routes', './src/controllers', './src/middleware'],
+  },
+  { target: './src/services', from: './src/queues', except: ['jobQueue.js'] },
   { target: './src/models', from: ['./src/routes', './src/controllers', './src/services'] },
 ];
 
@@ -27,7 +51,7 @@ export default [
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: DEPENDENCY_ZONES },
+        { basePath: import.meta.dirname, zones: [...DEPENDENCY_ZONES, ...AREA_ZONES] },
       ],
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],

@@ -3,7 +3,6 @@ import * as lifecycle from '../services/marketing/campaigns/campaignLifecycle.js
 import * as preview from '../services/marketing/campaigns/campaignPreview.js';
 import { campaignEntity } from '../services/marketing/campaigns/entities.js';
 import * as recipients from '../services/marketing/campaigns/recipients.js';
-import * as marketingDashboard from '../services/insights/dashboards/marketingDashboard.js';
 import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
@@ -38,8 +37,4 @@ export function previewCampaign({ context, body }, response) {
 export async function sendTestMessage({ app, context, body }, response) {
   const { mailTransport } = app.locals.dependencies;
   sendData(response, await preview.sendTestMessage(context, body, mailTransport));
-}
-
-export async function getMarketingDashboard({ context }, response) {
-  sendData(response, await marketingDashboard.getMarketingDashboard(context));
 }

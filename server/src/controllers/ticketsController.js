@@ -1,4 +1,3 @@
-import * as supportDashboard from '../services/insights/dashboards/supportDashboard.js';
 import * as surveys from '../services/support/surveys/surveys.js';
 import * as ticketCounts from '../services/support/tickets/ticketCounts.js';
 import { sendData } from './responses.js';
@@ -9,8 +8,4 @@ export async function getTicketCounts({ context, query }, response) {
 
 export async function sendSurvey({ context, params }, response) {
   sendData(response, await surveys.sendSurvey(context, params.id));
-}
-
-export async function getSupportDashboard({ context }, response) {
-  sendData(response, await supportDashboard.getSupportDashboard(context));
 }

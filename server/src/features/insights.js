@@ -1,5 +1,6 @@
+import { insightsRouter } from '../routes/insightsRouter.js';
 import { reportsRouter } from '../routes/reportsRouter.js';
 
 export const insightsFeature = {
-  workspaceRouters: [reportsRouter],
+  workspaceRouters: [insightsRouter, reportsRouter],
 };

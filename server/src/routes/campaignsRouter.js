@@ -12,5 +12,4 @@ export const campaignsRouter = Router()
   .get('/campaigns/:id/recipients', requireReader, controller.listRecipients)
   .post('/campaign-audience', requireReader, controller.countAudience)
   .post('/campaign-previews', requireReader, controller.previewCampaign)
-  .post('/campaign-tests', requireEditor, controller.sendTestMessage)
-  .get('/dashboard/marketing', controller.getMarketingDashboard);
+  .post('/campaign-tests', requireEditor, controller.sendTestMessage);

@@ -3,5 +3,4 @@ import * as controller from '../controllers/ticketsController.js';
 
 export const ticketsRouter = Router()
   .get('/tickets/counts', controller.getTicketCounts)
-  .post('/tickets/:id/survey', controller.sendSurvey)
-  .get('/dashboard/support', controller.getSupportDashboard);
+  .post('/tickets/:id/survey', controller.sendSurvey);
