@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readVendorSettings } from '../../../src/config/vendorSettings.js';
+import { readVendorSettings } from '../../src/config/vendorSettings.js';
 
 test.each([
   ['salesforce', 'https://acme.my.salesforce.com', true],
