@@ -1,4 +1,4 @@
-import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import { listReferencesTo } from '../api/entityDeclarations';
 
@@ -16,15 +16,6 @@ function buildBucketKey(entity, bucketIndex) {
   return ['records', entity, bucketIndex];
 }
 
-/** Returns the data of a query that the persister stored, or undefined for a corrupt `value`. */
-function parseStoredData(value) {
-  try {
-    return JSON.parse(value).state.data;
-  } catch {
-    return undefined;
-  }
-}
-
 /**
  * The server's records, held in the query cache. Each entity is split by id into buckets, and each
  * bucket is one persisted query, so that one edit rewrites one small value.
@@ -32,27 +23,13 @@ function parseStoredData(value) {
  */
 export function createRecordCache({ queryClient, storage, onChange }) {
   const persister = createQueryPersister({ storage, maxAge: Infinity, prefix: STORAGE_PREFIX });
-  const unparsedValues = new Map();
   const unsavedKeys = new Map();
 
   // A list response that was requested before a removal must not bring the record back.
   const removedRecordIds = new Set();
 
-  /** Parses a stored query on first use, since a launch shows few of the cached megabytes. */
-  function getQueryData(queryKey) {
-    const data = queryClient.getQueryData(queryKey);
-    if (data) {
-      return data;
-    }
-
-    const storageKey = `${STORAGE_PREFIX}-${hashKey(queryKey)}`;
-    const value = unparsedValues.get(storageKey);
-    unparsedValues.delete(storageKey);
-    return value ? queryClient.setQueryData(queryKey, parseStoredData(value)) : undefined;
-  }
-
   function getBucket(entity, bucketIndex) {
-    return getQueryData(buildBucketKey(entity, bucketIndex)) ?? {};
+    return queryClient.getQueryData(buildBucketKey(entity, bucketIndex)) ?? {};
   }
 
   function getRecord(entity, id) {
@@ -64,7 +41,7 @@ export function createRecordCache({ queryClient, storage, onChange }) {
   }
 
   function getPullState() {
-    return getQueryData(PULL_STATE_KEY) ?? INITIAL_PULL_STATE;
+    return queryClient.getQueryData(PULL_STATE_KEY) ?? INITIAL_PULL_STATE;
   }
 
   /** @param {[string, object | null][]} entries Record ids with their records; null removes one. */
@@ -141,11 +118,7 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     evictRecords,
     saveBuckets,
 
-    async restoreCache() {
-      for (const [storageKey, value] of await storage.entries()) {
-        unparsedValues.set(storageKey, value);
-      }
-    },
+    restoreCache: () => persister.restoreQueries(queryClient),
 
     /** Stores records from a request that can overlap a push or a pull. */
     storeFetchedRecords(entity, records) {
