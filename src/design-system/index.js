@@ -17,7 +17,6 @@ export { IconButton } from './components/IconButton';
 export { IconTile } from './components/IconTile';
 export { ListGroup } from './components/ListGroup';
 export { ListItem } from './components/ListItem';
-export { memoizePressable } from './components/memoizePressable';
 export { Meter } from './components/Meter';
 export { Notice } from './components/Notice';
 export { Pill } from './components/Pill';

@@ -6,14 +6,13 @@ import { buildListKey } from './displayedRecords';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
 import { useListMatcher } from './useListMatcher';
-import { useScreenSubscription } from './useScreenSubscription';
 
 const PAGE_SIZE = 100;
 
 /** Returns every record of the entity that is on the phone, in no particular order. */
 export function useCachedRecords(entity) {
-  const { getRecordView } = useWorkspaceSync();
-  return useSyncExternalStore(useScreenSubscription(), () => getRecordView(entity).records);
+  const { subscribe, getRecordView } = useWorkspaceSync();
+  return useSyncExternalStore(subscribe, () => getRecordView(entity).records);
 }
 
 /** Returns the records on the phone that match `query`, in no particular order. */

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { getInitials } from '../../utils/names';
 import { useToneColors } from '../themes';
@@ -13,7 +12,7 @@ function selectTone(name) {
   return AVATAR_TONES[codeSum % AVATAR_TONES.length];
 }
 
-export const Avatar = memo(function Avatar({ name, size = 44 }) {
+export function Avatar({ name, size = 44 }) {
   const tone = selectTone(name);
   const circleStyle = {
     width: size,
@@ -35,7 +34,7 @@ export const Avatar = memo(function Avatar({ name, size = 44 }) {
       {getInitials(name)}
     </Typography>
   );
-});
+}
 
 const styles = StyleSheet.create({
   circle: {

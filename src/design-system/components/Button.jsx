@@ -3,8 +3,6 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
-import { Icon } from './Icon';
-import { memoizePressable } from './memoizePressable';
 import { layoutStyles } from './Stack';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -19,13 +17,13 @@ const SPINNER_DELAY_MS = 150;
  * @param {'filled' | 'tonal' | 'text'} [props.variant]
  * @param {'regular' | 'compact'} [props.size]
  */
-export const Button = memoizePressable(function Button({
+export function Button({
   label,
   variant = 'filled',
   tone = 'primary',
   size = 'regular',
-  icon,
-  trailingIcon,
+  icon: Icon,
+  trailingIcon: TrailingIcon,
   isLoading = false,
   disabled = false,
   style,
@@ -45,7 +43,7 @@ export const Button = memoizePressable(function Button({
       {...touchableProps}
     >
       {showsSpinner && <ActivityIndicator size={ICON_SIZE} color={colors[textColor]} />}
-      {icon && !showsSpinner && <Icon icon={icon} size={ICON_SIZE} color={colors[textColor]} />}
+      {Icon && !showsSpinner && <Icon size={ICON_SIZE} color={colors[textColor]} />}
       <Typography
         variant={size === 'compact' ? 'labelStrong' : 'bodyStrong'}
         color={textColor}
@@ -54,10 +52,10 @@ export const Button = memoizePressable(function Button({
       >
         {label}
       </Typography>
-      {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={colors[textColor]} />}
+      {TrailingIcon && <TrailingIcon size={ICON_SIZE} color={colors[textColor]} />}
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,20 +1,18 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
-import { Icon } from './Icon';
-import { memoizePressable } from './memoizePressable';
 import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
 const ICON_SIZE = 15;
 
 /** A small button for a filter or a choice. Its touch area is taller than its outline. */
-export const Chip = memoizePressable(function Chip({
+export function Chip({
   label,
   isSelected = false,
   tone = 'primary',
-  icon,
-  trailingIcon,
+  icon: Icon,
+  trailingIcon: TrailingIcon,
   ...pressableProps
 }) {
   const { colors } = useTheme();
@@ -30,7 +28,7 @@ export const Chip = memoizePressable(function Chip({
       {...pressableProps}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
-        {icon && <Icon icon={icon} size={ICON_SIZE} color={colors[color]} />}
+        {Icon && <Icon size={ICON_SIZE} color={colors[color]} />}
         <Typography
           variant={isSelected ? 'labelStrong' : 'label'}
           color={color}
@@ -39,11 +37,11 @@ export const Chip = memoizePressable(function Chip({
         >
           {label}
         </Typography>
-        {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} color={colors[color]} />}
+        {TrailingIcon && <TrailingIcon size={ICON_SIZE} color={colors[color]} />}
       </View>
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   touchArea: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },

@@ -3,26 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useTheme } from '../themes';
 import { radii, shadows, sizes, spacing } from '../tokens/layout';
-import { Icon } from './Icon';
-import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 
-export const FloatingButton = memoizePressable(function FloatingButton({
-  label,
-  icon = Plus,
-  onPress,
-}) {
+export function FloatingButton({ label, icon: Icon = Plus, onPress }) {
   const { colors } = useTheme();
   const bottom = useBottomInset() + spacing.lg;
 
   return (
     <View style={[styles.container, { bottom, backgroundColor: colors.primary }]}>
       <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-        <Icon icon={icon} size={26} color={colors.onPrimary} />
+        <Icon size={26} color={colors.onPrimary} />
       </Touchable>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: {

@@ -3,16 +3,14 @@ import { Badge } from 'react-native-paper';
 import { useTheme } from '../themes';
 import { radii, sizes } from '../tokens/layout';
 import { fontFamilies } from '../tokens/typography';
-import { Icon } from './Icon';
-import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
 const BADGE_SIZE = 18;
 
 /** `label` is read by screen readers. */
-export const IconButton = memoizePressable(function IconButton({
-  icon,
+export function IconButton({
+  icon: Icon,
   label,
   color = 'textPrimary',
   iconSize = 22,
@@ -30,7 +28,7 @@ export const IconButton = memoizePressable(function IconButton({
       style={[styles.button, disabled && styles.disabled, style]}
       {...touchableProps}
     >
-      <Icon icon={icon} size={iconSize} color={colors[color]} />
+      <Icon size={iconSize} color={colors[color]} />
       {badgeCount > 0 && (
         <Badge
           size={BADGE_SIZE}
@@ -42,7 +40,7 @@ export const IconButton = memoizePressable(function IconButton({
       )}
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

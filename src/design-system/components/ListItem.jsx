@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { spacing } from '../tokens/layout';
-import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
@@ -57,7 +56,7 @@ export function ListItem({
         </Column>
         {trailing}
         {onPress && !disabled && trailing === undefined && !control && (
-          <Icon icon={ChevronRight} size={18} color={colors.textTertiary} />
+          <ChevronRight size={18} color={colors.textTertiary} />
         )}
       </Container>
       {control && <View style={styles.control}>{control}</View>}

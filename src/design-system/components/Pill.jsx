@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToneColors } from '../themes';
 import { radii, spacing } from '../tokens/layout';
@@ -6,7 +5,7 @@ import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
 /** A read-only label for a status or a category. */
-export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon, style }) {
+export function Pill({ label, tone = 'neutral', icon: Icon, style }) {
   const { color, containerColor } = useToneColors(tone);
   const pillStyle = [styles.pill, { backgroundColor: containerColor }, style];
   const textProps = { variant: 'captionStrong', color: tone, numberOfLines: 1, children: label };
@@ -20,7 +19,7 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon: Icon, st
       <Typography {...textProps} style={layoutStyles.shrink} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   pill: {

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { BareTextInput } from '../forms/BareTextInput';
 import { useTheme } from '../themes';
 import { radii, spacing } from '../tokens/layout';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -17,7 +16,7 @@ export function SearchField({ placeholder, value, onChangeText, ...inputProps })
 
   return (
     <Row style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-      <Icon icon={Search} size={18} color={colors.textTertiary} />
+      <Search size={18} color={colors.textTertiary} />
       <BareTextInput
         role="searchbox"
         aria-label={placeholder}

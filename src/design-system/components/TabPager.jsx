@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -14,9 +14,6 @@ export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
     0,
     tabs.findIndex((tab) => tab.key === selectedKey),
   );
-
-  // The first frame needs only the selected page.
-  const maxPageDistance = useDeferredValue(1, 0);
 
   useEffect(() => {
     if (isMotionReduced) {
@@ -44,7 +41,7 @@ export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
             aria-hidden={index !== selectedIndex}
             style={PAGE_STYLE}
           >
-            {Math.abs(index - selectedIndex) <= maxPageDistance && renderPage(tab)}
+            {Math.abs(index - selectedIndex) <= 1 && renderPage(tab)}
           </View>
         ))}
       </PagerView>

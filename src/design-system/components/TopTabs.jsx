@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../utils/numbers';
 import { useTheme } from '../themes';
 import { sizes, spacing } from '../tokens/layout';
-import { memoizePressable } from './memoizePressable';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -12,14 +11,7 @@ const TAB_PADDING = 10;
 // Part of the previous tab stays visible, to show that the row scrolls.
 const SCROLL_MARGIN = 96;
 
-const Tab = memoizePressable(function Tab({
-  tabKey,
-  label,
-  count,
-  isSelected,
-  offsetsByKey,
-  onPress,
-}) {
+function Tab({ label, count, isSelected, onLayout, onPress }) {
   const { colors } = useTheme();
 
   return (
@@ -27,9 +19,7 @@ const Tab = memoizePressable(function Tab({
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      onLayout={({ nativeEvent }) => {
-        offsetsByKey.current[tabKey] = nativeEvent.layout.x;
-      }}
+      onLayout={onLayout}
       style={styles.tab}
     >
       <Typography
@@ -42,7 +32,7 @@ const Tab = memoizePressable(function Tab({
       {isSelected && <View style={[styles.indicator, { backgroundColor: colors.primary }]} />}
     </Touchable>
   );
-});
+}
 
 /** @param {{ tabs: { key: string, label: string, count?: number }[] }} props */
 export function TopTabs({ tabs, selectedKey, onSelect, style }) {
@@ -68,11 +58,12 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
         {tabs.map(({ key, label, count }) => (
           <Tab
             key={key}
-            tabKey={key}
             label={label}
             count={count}
             isSelected={key === selectedKey}
-            offsetsByKey={offsetsByKey}
+            onLayout={({ nativeEvent }) => {
+              offsetsByKey.current[key] = nativeEvent.layout.x;
+            }}
             onPress={() => onSelect(key)}
           />
         ))}

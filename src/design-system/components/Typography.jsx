@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { I18nManager, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../themes';
 import { MAX_FONT_SCALE, textStyles } from '../tokens/typography';
 
 /** `variant` names a text style and `color` a theme colour. */
-export const Typography = memo(function Typography({
+export function Typography({
   variant = 'body',
   color = 'textPrimary',
   align,
@@ -25,7 +24,7 @@ export const Typography = memo(function Typography({
       {...textProps}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   ...textStyles,

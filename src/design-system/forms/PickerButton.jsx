@@ -1,7 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../components/Icon';
-import { memoizePressable } from '../components/memoizePressable';
 import { layoutStyles } from '../components/Stack';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
@@ -9,11 +7,11 @@ import { useTheme } from '../themes';
 import { useControlStyle } from './FieldFrame';
 
 /** A form control that shows `valueText` and opens a picker. */
-export const PickerButton = memoizePressable(function PickerButton({
+export function PickerButton({
   label,
   valueText,
   placeholder,
-  icon = ChevronDown,
+  icon: Icon = ChevronDown,
   hasError,
   onPress,
   style,
@@ -34,7 +32,7 @@ export const PickerButton = memoizePressable(function PickerButton({
       >
         {valueText || (placeholder ?? t('form.choose'))}
       </Typography>
-      {icon && <Icon icon={icon} size={18} color={colors.textTertiary} />}
+      {Icon && <Icon size={18} color={colors.textTertiary} />}
     </Touchable>
   );
-});
+}

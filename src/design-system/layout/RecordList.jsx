@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -18,25 +18,8 @@ const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.xxl;
 // FlashList would keep the first visible row in position, which hides a new first row.
 const CONTENT_POSITION = { disabled: true };
 
-// Rows within this many points of the viewport are rendered ahead of a scroll.
-const DRAW_DISTANCE = 250;
-
-// React skips a constant element, although FlashList gives its component new props with each row.
-const ROW_SEPARATOR = <View style={{ height: 10 }} />;
-
 function RowSeparator() {
-  return ROW_SEPARATOR;
-}
-
-/** While `isDeferred`, keeps the previous `children` until the urgent render has been shown. */
-function DeferrableRow({ isDeferred, children }) {
-  const deferredChildren = useDeferredValue(children);
-  return isDeferred ? deferredChildren : children;
-}
-
-function isBelowFirstViewport(flashList, index) {
-  const layout = flashList?.getLayout(index);
-  return Boolean(layout) && layout.y >= flashList.getWindowSize().height;
+  return <View style={styles.separator} />;
 }
 
 function getRecordId(record) {
@@ -50,14 +33,7 @@ function getRecordId(record) {
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
  * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
-export function RecordList({
-  list,
-  renderItem,
-  emptyState,
-  header,
-  scrollResetKey,
-  ...flashListProps
-}) {
+export function RecordList({ list, emptyState, header, scrollResetKey, ...flashListProps }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
@@ -67,14 +43,6 @@ export function RecordList({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
-
-  // New filters replace every row, and the rows that are rendered ahead of a scroll can wait.
-  const isReplacingRows = useDeferredValue(scrollResetKey) !== scrollResetKey;
-  const renderRow = (row) => (
-    <DeferrableRow isDeferred={isReplacingRows && isBelowFirstViewport(listRef.current, row.index)}>
-      {renderItem(row)}
-    </DeferrableRow>
-  );
 
   const partialNotice = list.isPartial && <PartialListNotice />;
 
@@ -100,9 +68,7 @@ export function RecordList({
     <FlashList
       ref={listRef}
       data={list.records}
-      renderItem={renderRow}
       keyExtractor={getRecordId}
-      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={listHeader}
       ListFooterComponent={
@@ -123,5 +89,6 @@ export function RecordList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { paddingBottom: spacing.md },
+  separator: { height: 10 },
   footer: { padding: spacing.lg },
 });

@@ -1,7 +1,6 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloseIcon from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
@@ -60,13 +59,7 @@ function useFilterPickers() {
   ].filter(Boolean);
 }
 
-function haveSameChips(previousProps, nextProps) {
-  const serializeChips = ({ sort, removableFilters }) => JSON.stringify([sort, removableFilters]);
-  return serializeChips(previousProps) === serializeChips(nextProps);
-}
-
-/** Skips the renders that typing a search causes. `updateFilters` needs a stable identity. */
-const FilterChips = memo(function FilterChips({ sort, removableFilters, updateFilters }) {
+function FilterChips({ sort, removableFilters, updateFilters }) {
   const { t } = useTranslation('leads');
   const usedNames = removableFilters.map(({ name }) => name);
   const unusedPickers = useFilterPickers().filter(({ name }) => !usedNames.includes(name));
@@ -105,7 +98,7 @@ const FilterChips = memo(function FilterChips({ sort, removableFilters, updateFi
       ))}
     </ChipRow>
   );
-}, haveSameChips);
+}
 
 /** Search, the sort order, a removable chip for each active filter, then the unused filters. */
 export function LeadFilterBar({ filterState: { filters, activeFilters, updateFilters } }) {

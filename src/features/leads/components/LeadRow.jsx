@@ -1,10 +1,10 @@
-import { t } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../../core/members/hooks';
 import {
@@ -30,29 +30,28 @@ import {
 import { listRemainingStatuses } from '../leadStatus';
 import { ScoreRing } from './ScoreRing';
 
-function listSwipeActions(lead, leadActions) {
+function useSwipeActions(lead, leadActions) {
+  const { t } = useTranslation('leads');
   const { canEdit, canAssign, canDelete } = leadActions;
   const [nextStatus] = listRemainingStatuses(lead);
 
   if (!canEdit) {
-    return [
-      { labelKey: 'leads:tag.label', icon: Tag, onPress: () => leadActions.tagLeads([lead]) },
-    ];
+    return [{ label: t('tag.label'), icon: Tag, onPress: () => leadActions.tagLeads([lead]) }];
   }
   return [
     nextStatus && {
-      labelKey: `leads:advance.${nextStatus}.shortAction`,
+      label: t(`advance.${nextStatus}.shortAction`),
       icon: CircleCheck,
       tone: 'success',
       onPress: () => leadActions.advanceLead(lead, nextStatus),
     },
     canAssign && {
-      labelKey: 'leads:assign.action',
+      label: t('assign.action'),
       icon: UserCheck,
       onPress: () => leadActions.assignLeads([lead]),
     },
     canDelete && {
-      labelKey: 'actions.delete',
+      label: t('actions.delete'),
       icon: Trash,
       tone: 'danger',
       onPress: () => leadActions.deleteLeads([lead]),
@@ -73,27 +72,8 @@ function SelectionMark({ isSelected }) {
   );
 }
 
-const StatusPill = memo(function StatusPill({ status }) {
-  return (
-    <Pill
-      tone={LEAD_STATUS_TONES[status]}
-      label={t(`leads:statuses.${status}`)}
-      style={styles.status}
-    />
-  );
-});
-
-const SourcePill = memo(function SourcePill({ source }) {
-  return (
-    <Pill
-      icon={LEAD_SOURCE_ICONS[source]}
-      label={t(`leads:sources.${source}`)}
-      style={styles.source}
-    />
-  );
-});
-
-const OwnerLabel = memo(function OwnerLabel({ ownerId }) {
+function OwnerLabel({ ownerId }) {
+  const { t } = useTranslation();
   const owner = useMember(ownerId);
 
   return (
@@ -106,7 +86,7 @@ const OwnerLabel = memo(function OwnerLabel({ ownerId }) {
       {ownerId ? abbreviateName(owner?.displayName ?? '') : t('unassigned')}
     </Typography>
   );
-});
+}
 
 /** Every prop but `lead` and the two booleans needs a stable identity. */
 export const LeadRow = memo(function LeadRow({
@@ -117,7 +97,9 @@ export const LeadRow = memo(function LeadRow({
   onOpen,
   onToggle,
 }) {
+  const { t } = useTranslation('leads');
   const { colors } = useTheme();
+  const swipeActions = useSwipeActions(lead, leadActions);
   const name = getLeadName(lead);
   const subtitle = getLeadSubtitle(lead);
 
@@ -125,7 +107,7 @@ export const LeadRow = memo(function LeadRow({
     <SwipeActions
       // Changing `recordId` closes a swiped row when selection starts.
       recordId={isSelecting ? null : lead.id}
-      actions={isSelecting ? [] : listSwipeActions(lead, leadActions)}
+      actions={isSelecting ? [] : swipeActions}
     >
       <Card
         gap="sm"
@@ -150,8 +132,16 @@ export const LeadRow = memo(function LeadRow({
           <ScoreRing score={lead.score} />
         </Row>
         <Row gap="xs">
-          <StatusPill status={lead.status} />
-          <SourcePill source={lead.source} />
+          <Pill
+            tone={LEAD_STATUS_TONES[lead.status]}
+            label={t(`statuses.${lead.status}`)}
+            style={styles.status}
+          />
+          <Pill
+            icon={LEAD_SOURCE_ICONS[lead.source]}
+            label={t(`sources.${lead.source}`)}
+            style={styles.source}
+          />
           {lead.syncStatus ? <SyncMarker record={lead} /> : <OwnerLabel ownerId={lead.ownerId} />}
         </Row>
       </Card>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  memoizePressable,
   radii,
   Row,
   sizes,
@@ -13,7 +12,7 @@ import {
 } from '../../../design-system';
 import { LEAD_STATUS_STEPS, listRemainingStatuses } from '../leadStatus';
 
-const StatusStep = memoizePressable(function StatusStep({ status, isReached, isCurrent, onPress }) {
+function StatusStep({ status, isReached, isCurrent, onPress }) {
   const { t } = useTranslation('leads');
   const { colors } = useTheme();
   const label = t(`statuses.${status}`);
@@ -38,7 +37,7 @@ const StatusStep = memoizePressable(function StatusStep({ status, isReached, isC
       </Typography>
     </Container>
   );
-});
+}
 
 /** Shows the lead's progress. Pressing a later step moves the lead there, which has no undo. */
 export function StatusSteps({ lead, leadActions }) {

@@ -45,6 +45,7 @@ function SectionHeader({ section, taskCount }) {
 
 /** The task's form offers both swipe actions too. */
 const TaskCard = memo(function TaskCard({ task }) {
+  const { t } = useTranslation('tasks');
   const profile = useProfile();
   const { postponeTask } = useTaskActions(task);
   const deleteTask = useActivityDeletion();
@@ -52,13 +53,13 @@ const TaskCard = memo(function TaskCard({ task }) {
     !task.done &&
       canEditActivity(profile, task) && {
         icon: Sunrise,
-        labelKey: 'tasks:postpone',
+        label: t('postpone'),
         onPress: postponeTask,
       },
     canEditParent(profile, task.parentType) && {
       icon: Trash,
       tone: 'danger',
-      labelKey: 'actions.delete',
+      label: t('actions.delete'),
       onPress: () => deleteTask(task),
     },
   ];
@@ -94,7 +95,6 @@ export function TaskSectionList({ list, ...listProps }) {
     <RecordList
       list={list}
       data={rows}
-
       getItemType={(row) => (row.section ? 'header' : 'task')}
       renderItem={renderRow}
       {...listProps}
