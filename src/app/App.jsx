@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { SessionContext } from '../api/sessionHooks';
@@ -32,12 +33,14 @@ export function App({ platform }) {
           <StoreProvider store={store}>
             <SessionContext value={session}>
               <FeaturesContext value={FEATURES}>
-                <ThemeProvider>
-                  <ErrorBoundary>
-                    <SessionGate />
-                  </ErrorBoundary>
-                  <ToastHost />
-                </ThemeProvider>
+                <KeyboardProvider>
+                  <ThemeProvider>
+                    <ErrorBoundary>
+                      <SessionGate />
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </ThemeProvider>
+                </KeyboardProvider>
               </FeaturesContext>
             </SessionContext>
           </StoreProvider>

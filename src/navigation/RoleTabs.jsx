@@ -23,7 +23,7 @@ export function RoleTabs() {
 
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabScreens.map(({ name, component, tab }) => (

@@ -2,7 +2,6 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useProfile } from '../api/sessionHooks';
 import { FeaturesContext, isPermitted } from '../core/featureRegistry';
@@ -36,7 +35,7 @@ function ScreenStack({ sessionState }) {
     .filter(({ sessionStates = ['workspace'] }) => sessionStates.includes(sessionState));
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       {sessionState === 'workspace' && <Stack.Screen name={ROUTES.TABS} component={RoleTabs} />}
       {screens.map((screen) => (
         <Stack.Screen
@@ -59,15 +58,9 @@ export function RootNavigator({ sessionState }) {
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <BottomSheetModalProvider>
         <DialogProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.container}>
-            {sessionState === 'workspace' ? <WorkspaceFrame>{stack}</WorkspaceFrame> : stack}
-          </KeyboardAvoidingView>
+          {sessionState === 'workspace' ? <WorkspaceFrame>{stack}</WorkspaceFrame> : stack}
         </DialogProvider>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  radii,
-  spacing,
-  Touchable,
-  Typography,
-  useIsKeyboardVisible,
-  useTheme,
-} from '../design-system';
+import { radii, spacing, Touchable, Typography, useTheme } from '../design-system';
 
 function TabButton({ tab: { icon: Icon, labelKey }, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -44,9 +37,6 @@ function TabButton({ tab: { icon: Icon, labelKey }, isSelected, onPress }) {
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
-  if (useIsKeyboardVisible()) {
-    return null;
-  }
 
   function selectTab(route) {
     // Lists listen for this event to scroll to the top.

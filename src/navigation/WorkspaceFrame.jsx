@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layoutStyles, ScreenOffsetContext } from '../design-system';
 import { useFeatureEntries } from '../core/featureRegistry';
 
 /** Takes the top inset for all screens, so that a banner fits between it and them. */
@@ -8,17 +9,21 @@ export function WorkspaceFrame({ children }) {
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const workspaceComponents = useFeatureEntries('workspaceComponents');
+  const [screenOffset, setScreenOffset] = useState(insets.top);
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top }]}>
+    <View style={[layoutStyles.fill, { paddingTop: insets.top }]}>
       {workspaceComponents.map(({ key, component: WorkspaceComponent }) => (
         <WorkspaceComponent key={key} />
       ))}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <View
+        onLayout={({ nativeEvent }) => setScreenOffset(nativeEvent.layout.y)}
+        style={layoutStyles.fill}
+      >
+        <SafeAreaInsetsContext value={screenInsets}>
+          <ScreenOffsetContext value={screenOffset}>{children}</ScreenOffsetContext>
+        </SafeAreaInsetsContext>
+      </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-});

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { darkTheme, lightTheme, ThemeContext, useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 import { Button } from './Button';
@@ -54,7 +54,7 @@ const TOAST_CONFIG = { message: ({ props }) => props.message && <ToastMessage {.
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -64,7 +64,7 @@ export function ToastHost() {
       position="bottom"
       // The library avoids the keyboard only on iOS, and then covers the footer.
       avoidKeyboard={false}
-      bottomOffset={keyboardHeight + insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );

@@ -1,13 +1,16 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloseIcon from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { layoutStyles, Row } from '../components/Stack';
-import { Screen } from '../layout/Screen';
-import { ScrollContent } from '../layout/ScrollContent';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { ScreenFooter, ScreenFrame } from '../layout/ScreenFrame';
 import { ErrorNotice } from '../states/ErrorNotice';
+import { FormContent } from './FormContent';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -68,16 +71,26 @@ function FormFooter({
  */
 export function FormScreen({ title, subtitle, actions, backButton, children, ...footerProps }) {
   const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
 
+  // The footer moves over the content, and leaves only its bottom inset under the keyboard.
   return (
-    <Screen
+    <ScreenFrame
       title={title}
       subtitle={subtitle}
       actions={actions}
       backButton={backButton ?? { icon: CloseIcon, label: t('actions.close') }}
-      footer={<FormFooter {...footerProps} />}
     >
-      <ScrollContent>{children}</ScrollContent>
-    </Screen>
+      <FormContent bottomOffset={footerHeight - bottomInset}>{children}</FormContent>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <ScreenFooter>
+          <FormFooter {...footerProps} />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </ScreenFrame>
   );
 }

@@ -1,13 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { layoutStyles } from '../components/Stack';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useTheme } from '../themes';
-import { spacing } from '../tokens/layout';
-import { ScreenHeader } from './ScreenHeader';
+import { ScreenFooter, ScreenFrame } from './ScreenFrame';
+
+/** The distance in points from the top of the window to the top of the screens. */
+export const ScreenOffsetContext = createContext(0);
 
 /**
- * The frame of every screen: a header, the content and an optional footer for the main action.
+ * A header, the content and an optional footer for the main action. It shrinks to the area above
+ * the keyboard. For inputs that scroll, use FormScreen.
  * @param {object} props
  * @param {string} [props.title]
  * @param {import('react').ReactNode} [props.subtitle]
@@ -15,34 +18,20 @@ import { ScreenHeader } from './ScreenHeader';
  * @param {import('react').ReactNode} [props.footer]
  */
 export function Screen({ footer, children, ...headerProps }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const footerStyle = {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    paddingBottom: useBottomInset() + spacing.md,
-  };
-  const frameStyle = {
-    backgroundColor: colors.background,
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const screenOffset = useContext(ScreenOffsetContext);
+  const bottomInset = useBottomInset();
 
   return (
-    <View style={[layoutStyles.fill, frameStyle]}>
-      <ScreenHeader {...headerProps} />
-      <View style={layoutStyles.fill}>{children}</View>
-      {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The bottom inset is empty, so the keyboard may cover it.
+      keyboardVerticalOffset={screenOffset - bottomInset}
+      style={layoutStyles.fill}
+    >
+      <ScreenFrame {...headerProps}>
+        <View style={layoutStyles.fill}>{children}</View>
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      </ScreenFrame>
+    </KeyboardAvoidingView>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
-});

@@ -7,9 +7,10 @@ import {
   Button,
   Column,
   ErrorNotice,
+  FormContent,
   Notice,
   Row,
-  ScrollContent,
+  sizes,
   spacing,
   Typography,
   useFormSubmit,
@@ -19,6 +20,9 @@ import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordFields';
+
+// The two buttons under the password stay above the keyboard.
+const BUTTONS_HEIGHT = 2 * sizes.control;
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -34,7 +38,11 @@ export function SignInScreen({ navigation }) {
   });
 
   return (
-    <ScrollContent bounces={false} contentContainerStyle={styles.content}>
+    <FormContent
+      bounces={false}
+      bottomOffset={BUTTONS_HEIGHT}
+      contentContainerStyle={styles.content}
+    >
       <BrandHero />
       <Column gap="lg" style={styles.form}>
         <Column>
@@ -72,7 +80,7 @@ export function SignInScreen({ navigation }) {
           />
         </Row>
       </Column>
-    </ScrollContent>
+    </FormContent>
   );
 }
 

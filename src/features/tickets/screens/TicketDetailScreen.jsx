@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePermission } from '../../../api/sessionHooks';
-import {
-  Divider,
-  RecordFallbackScreen,
-  Screen,
-  spacing,
-  SyncMarker,
-  useIsKeyboardVisible,
-} from '../../../design-system';
+import { Divider, RecordFallbackScreen, Screen, spacing, SyncMarker } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { CustomerCard } from '../components/CustomerCard';
 import { TicketChips } from '../components/TicketChips';
@@ -20,7 +14,7 @@ import { useTicketHeaderActions } from '../useTicketHeaderActions';
 function TicketDetail({ ticket }) {
   const { t } = useTranslation('tickets');
   const canEdit = usePermission('tickets.edit');
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const headerActions = useTicketHeaderActions(ticket);
   const { record: contact } = useRecord('contacts', ticket.contactId);
   const summary = [formatTicketNumber(ticket), t(`types.${ticket.type}`), ...ticket.tags];

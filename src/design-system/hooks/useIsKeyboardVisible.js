@@ -1,5 +1,0 @@
-import { useKeyboardHeight } from './useKeyboardHeight';
-
-export function useIsKeyboardVisible() {
-  return useKeyboardHeight() > 0;
-}
