@@ -10,6 +10,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 
+// Jest resolves its CommonJS build, whose gestures Babel cannot turn into worklets. The end-to-end
+// tests swipe the real component.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'ReanimatedSwipeable');
+
 // The query persister throttles with a timer that cannot be cancelled. Unreferenced, it lets a
 // worker exit after its last test.
 timeoutManager.setTimeoutProvider({

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layoutStyles, ScreenOffsetContext } from '../design-system';
 import { useFeatureEntries } from '../core/featureRegistry';
+import { layoutStyles, ScreenOffsetContext } from '../design-system';
 
 /** Takes the top inset for all screens, so that a banner fits between it and them. */
 export function WorkspaceFrame({ children }) {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Freeze } from 'react-freeze';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
@@ -32,6 +33,13 @@ function listRenderedScores() {
   return [...new Set(ScoreRing.mock.calls.map(([{ score }]) => score))];
 }
 
+/** Opens two screens, because a phone does not freeze the screen directly under the top one. */
+async function coverList() {
+  await pressButton(/Priya Raman 0/);
+  await pressButton('Edit lead');
+  await waitFor(() => expect(screen.UNSAFE_getAllByType(Freeze)[0].props.freeze).toBe(true));
+}
+
 test('editing one of 5,000 leads renders only its row', async () => {
   const { leads, editLead, syncNow, listRerenderedScores } = await renderLargeList();
 
@@ -60,7 +68,7 @@ test('a search also replaces the rows below the viewport', async () => {
 
 test('a covered list does not render during an edit', async () => {
   const { leads, editLead, listRerenderedScores } = await renderLargeList();
-  await pressButton(/Priya Raman 0/);
+  await coverList();
   ScoreRing.mockClear();
 
   await editLead(leads[1]);
@@ -70,9 +78,10 @@ test('a covered list does not render during an edit', async () => {
 
 test('a covered list shows an edit as soon as it has the focus again', async () => {
   const { leads, editLead } = await renderLargeList();
-  await pressButton(/Priya Raman 0/);
+  await coverList();
   await editLead(leads[1]);
 
+  await pressButton('Close');
   await pressButton('Back');
 
   expect(screen.getByText('Acme')).toBeOnTheScreen();
