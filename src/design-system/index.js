@@ -61,6 +61,7 @@ export { useMenuAction } from './hooks/useMenuAction';
 export { useScrollIntoView } from './hooks/useScrollIntoView';
 export { RecordList } from './layout/RecordList';
 export { Screen, ScreenOffsetContext } from './layout/Screen';
+export { ScreenFrame } from './layout/ScreenFrame';
 export { ScrollContent } from './layout/ScrollContent';
 export { EmptyState } from './states/EmptyState';
 export { ErrorNotice } from './states/ErrorNotice';

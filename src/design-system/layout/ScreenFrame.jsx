@@ -6,7 +6,7 @@ import { useTheme } from '../themes';
 import { spacing } from '../tokens/layout';
 import { ScreenHeader } from './ScreenHeader';
 
-/** The background, safe area and header that Screen and FormScreen share. */
+/** A screen's background, safe area and header. It leaves the keyboard to its children. */
 export function ScreenFrame({ children, ...headerProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

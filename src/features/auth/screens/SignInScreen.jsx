@@ -10,7 +10,6 @@ import {
   FormContent,
   Notice,
   Row,
-  sizes,
   spacing,
   Typography,
   useFormSubmit,
@@ -20,9 +19,6 @@ import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordFields';
-
-// The two buttons under the password stay above the keyboard.
-const BUTTONS_HEIGHT = 2 * sizes.control;
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
@@ -40,7 +36,7 @@ export function SignInScreen({ navigation }) {
   return (
     <FormContent
       bounces={false}
-      bottomOffset={BUTTONS_HEIGHT}
+
       contentContainerStyle={styles.content}
     >
       <BrandHero />

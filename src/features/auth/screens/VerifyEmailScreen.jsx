@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { Screen, ScrollContent, useCloseEditor } from '../../../design-system';
+import { FormContent, ScreenFrame, useCloseEditor } from '../../../design-system';
 import { EmailVerificationForm } from '../components/EmailVerificationForm';
 import { FormIntroduction } from '../components/FormIntroduction';
 
@@ -11,15 +11,15 @@ export function VerifyEmailScreen() {
   const closeEditor = useCloseEditor();
 
   return (
-    <Screen>
-      <ScrollContent>
+    <ScreenFrame>
+      <FormContent>
         <FormIntroduction
           icon={MailCheck}
           title={t('verify.title')}
           message={t('verify.introduction', { email })}
         />
         <EmailVerificationForm onVerified={closeEditor} />
-      </ScrollContent>
-    </Screen>
+      </FormContent>
+    </ScreenFrame>
   );
 }

@@ -3,7 +3,7 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import { Button, Notice, Screen, ScrollContent } from '../../../design-system';
+import { Button, FormContent, Notice, ScreenFrame } from '../../../design-system';
 import { getFirstName } from '../../../utils/names';
 import { OtherOutboxNotices } from '../../pendingChanges/components/OtherOutboxNotices';
 import { useOtherOutboxes } from '../../pendingChanges/hooks';
@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }) {
   const isCreationOnlyOption = user.emailVerified && workspaces.length + invitations.length === 0;
 
   return (
-    <Screen
+    <ScreenFrame
       title={t('welcome.title', { name: getFirstName(user.displayName) })}
       subtitle={user.email}
       actions={[
@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
         },
       ]}
     >
-      <ScrollContent onRefresh={session.reloadProfile}>
+      <FormContent onRefresh={session.reloadProfile}>
         {hasLostWorkspace && (
           <Notice
             tone="warning"
@@ -65,7 +65,7 @@ export function WelcomeScreen({ navigation }) {
           label={t('profile:signOut.action')}
           onPress={signOut}
         />
-      </ScrollContent>
-    </Screen>
+      </FormContent>
+    </ScreenFrame>
   );
 }
