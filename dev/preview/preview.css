@@ -70,6 +70,11 @@ svg {
   visibility: hidden;
 }
 
+/* ReanimatedSwipeable gives an open row "pointer-events: box-only", which is not valid CSS. */
+div:has(> [aria-hidden='true'][style^='width'] > [role='button']) + div * {
+  pointer-events: none !important;
+}
+
 body.desktop {
   display: grid;
   place-items: center;
