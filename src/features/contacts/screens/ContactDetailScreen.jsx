@@ -26,6 +26,7 @@ import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { ContactTimeline } from '../components/ContactTimeline';
 import { SourceLeadRow } from '../components/SourceLeadRow';
 import { useContactActions } from '../useContactActions';
+import { useContactSummary } from '../useContactSummary';
 import { useRelatedRecords } from '../useRelatedRecords';
 
 function ContactIdentity({ contact }) {
@@ -65,15 +66,19 @@ function ContactFields({ contact }) {
   );
 }
 
-function SummaryErrorNotice({ onRetry }) {
+function SummaryErrorNotice({ contact }) {
   const { t } = useTranslation('contacts');
+  const { error, refresh } = useContactSummary(contact);
 
+  if (!error) {
+    return null;
+  }
   return (
     <Notice
       tone="neutral"
       icon={CloudOff}
       message={t('detail.summaryUnavailable')}
-      action={{ label: t('actions.tryAgain'), onPress: onRetry }}
+      action={{ label: t('actions.tryAgain'), onPress: refresh }}
     />
   );
 }
@@ -90,7 +95,7 @@ function ContactDetail({ contact, onRefresh }) {
         <RejectionNotice recordId={id} detailScreen={ROUTES.CONTACT_DETAIL} />
         <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
         <DetailSections parentType="contact" record={contact} />
-        {related.summary.error && <SummaryErrorNotice onRetry={related.summary.refresh} />}
+        <SummaryErrorNotice contact={contact} />
         <DetailTabs
           parentType="contact"
           record={contact}

@@ -6,9 +6,10 @@ import { useMember } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import { Button, ListGroup, ListItem, Typography } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
+import { useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
-import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { useContactSummary } from '../../contacts/useContactSummary';
 import { APPEARANCE_BY_CLOSED_STATUS } from '../opportunityPresentation';
 
 const MAX_OPPORTUNITY_ROW_COUNT = 3;
@@ -40,8 +41,9 @@ function OpportunityRow({ opportunity, onPress }) {
 export function ContactOpportunities({ record: contact }) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
-  const { opportunities, summary } = useRelatedRecords(contact);
   const contactId = contact.id;
+  const { records: opportunities } = useRecordList('opportunities', { contactId });
+  const summary = useContactSummary(contact);
 
   return (
     <>

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ResultGroups } from '../../../core/search/ResultGroups';
+import { ResultRow } from '../../../core/search/ResultRow';
+import { useSearchSections } from '../../../core/search/useSearchSections';
 import {
   ListGroup,
   NoMatchesState,
@@ -7,9 +10,6 @@ import {
   ScrollContent,
   TopTabs,
 } from '../../../design-system';
-import { useSearchSections } from '../hooks';
-import { ResultGroups } from './ResultGroups';
-import { ResultRow } from './ResultRow';
 
 const ALL_ENTITIES_KEY = 'all';
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { RecordPicker } from '../../../core/search/RecordPicker';
 import { listEditableParentTypes } from '../../../core/timeline/activityPermissions';
 import { useActivityParent } from '../../../core/timeline/hooks';
 import { FieldFrame, ListGroup, ListItem, PickerButton, useDialogs } from '../../../design-system';
-import { RecordPicker } from '../../search/components/RecordPicker';
 
 /** Opens the record of a saved task, which cannot move to another record. */
 export function TaskParentLink({ task }) {

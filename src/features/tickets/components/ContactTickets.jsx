@@ -3,7 +3,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem } from '../../../design-system';
-import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { useRecordList } from '../../../sync/useRecordList';
+import { useContactSummary } from '../../contacts/useContactSummary';
 import { formatTicketNumber } from '../ticketPresentation';
 
 /** `ticket` is a full record or an entry of a ContactSummary. */
@@ -26,7 +27,8 @@ function ContactTicketRow({ ticket, onPress }) {
 export function ContactTickets({ record: contact }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
-  const { tickets, summary } = useRelatedRecords(contact);
+  const { records: tickets } = useRecordList('tickets', { contactId: contact.id });
+  const summary = useContactSummary(contact);
   const openTickets = tickets.filter(({ status }) => status !== 'resolved');
 
   if (openTickets.length + summary.tickets.length === 0) {

@@ -5,15 +5,17 @@ import { useProfile } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { Avatar, Button, ListGroup, ListItem } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
+import { useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
-import { useRelatedRecords } from '../../contacts/useRelatedRecords';
+import { useContactSummary } from '../../contacts/useContactSummary';
 import { useOpenTaskCount } from '../../tasks/hooks';
 import { useContactName } from '../hooks';
 
 function useOpenDealsLabel(contactId, contact) {
   const { t } = useTranslation('tickets');
   const { currency } = useProfile().workspace;
-  const { opportunities, summary } = useRelatedRecords(contact ?? { id: contactId });
+  const { records: opportunities } = useRecordList('opportunities', { contactId });
+  const summary = useContactSummary(contact ?? { id: contactId });
   const openOpportunities = [
     ...opportunities.filter(({ status }) => status === 'open'),
     ...summary.opportunities,

@@ -5,7 +5,7 @@ import {
   FiguresShimmer,
   ListGroup,
   PartialListNotice,
-} from '../../../design-system';
+} from '../../design-system';
 import { ResultRow } from './ResultRow';
 
 const MAX_GROUP_ROW_COUNT = 4;

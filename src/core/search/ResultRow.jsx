@@ -1,9 +1,9 @@
 import { t } from 'i18next';
-import { useProfile } from '../../../api/sessionHooks';
-import { Avatar, ListItem } from '../../../design-system';
-import { useCachedRecord } from '../../../sync/useRecord';
-import { insertBreakOpportunities } from '../../../utils/lineBreaks';
-import { formatMoney } from '../../../utils/money';
+import { useProfile } from '../../api/sessionHooks';
+import { Avatar, ListItem } from '../../design-system';
+import { useCachedRecord } from '../../sync/useRecord';
+import { insertBreakOpportunities } from '../../utils/lineBreaks';
+import { formatMoney } from '../../utils/money';
 
 const PRESENTATION_BY_ENTITY = {
   leads: {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchField, Typography } from '../../../design-system';
-import { useSearchSections } from '../hooks';
+import { SearchField, Typography } from '../../design-system';
 import { ResultGroups } from './ResultGroups';
+import { useSearchSections } from './useSearchSections';
 
 /** Sheet content that resolves to the `{ parentType, parentId }` of a record of `parentTypes`. */
 export function RecordPicker({ parentTypes, closeSheet }) {
