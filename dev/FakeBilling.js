@@ -1,6 +1,6 @@
 import { createBillingError } from '../src/platform/billingError';
 
-const OUTCOMES = ['success', 'cancelled', 'refused', 'unreachable'];
+const PURCHASE_OUTCOMES = ['success', 'cancelled', 'refused', 'unreachable'];
 
 const OFFERS = [
   { planId: 'team', priceLabel: '$29.00' },
@@ -22,8 +22,10 @@ export function createFakeBilling() {
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
 
     setOutcome(nextOutcome) {
-      if (!OUTCOMES.includes(nextOutcome)) {
-        throw new Error(`outcome must be one of ${OUTCOMES.join(', ')}, received "${nextOutcome}"`);
+      if (!PURCHASE_OUTCOMES.includes(nextOutcome)) {
+        throw new Error(
+          `outcome must be one of ${PURCHASE_OUTCOMES.join(', ')}, received "${nextOutcome}"`,
+        );
       }
       outcome = nextOutcome;
     },

@@ -14,9 +14,21 @@ import { expect, test } from '../support/fixtures.mjs';
 import { grantAccess, readApiToken, waitForFirstSync } from '../support/vendors.mjs';
 
 const VENDOR_CASES = [
-  { vendor: 'Salesforce', dealTitle: 'Regional depot racking', connectVendor: connectWithOAuth },
-  { vendor: 'HubSpot', dealTitle: 'Guest amenities restock', connectVendor: connectWithOAuth },
-  { vendor: 'Pipedrive', dealTitle: 'Marina dock supplies', connectVendor: connectWithApiToken },
+  {
+    vendor: 'Salesforce',
+    opportunityTitle: 'Regional depot racking',
+    connectVendor: connectWithOAuth,
+  },
+  {
+    vendor: 'HubSpot',
+    opportunityTitle: 'Guest amenities restock',
+    connectVendor: connectWithOAuth,
+  },
+  {
+    vendor: 'Pipedrive',
+    opportunityTitle: 'Marina dock supplies',
+    connectVendor: connectWithApiToken,
+  },
 ];
 
 async function connectWithOAuth(page, vendor) {
@@ -40,39 +52,39 @@ async function openIntegrations(page) {
   return admin;
 }
 
-async function findDeal(admin, title) {
-  return (await admin.getData('/opportunities')).find((deal) => deal.title === title);
+async function findOpportunity(admin, title) {
+  return (await admin.getData('/opportunities')).find((opportunity) => opportunity.title === title);
 }
 
-/** The label of the forecast's bar for the month in which `deal` closes, computed from the deals. */
-async function buildExpectedBarLabel(admin, deal) {
+/** The label of the forecast's bar for the month in which `opportunity` closes. */
+async function buildExpectedBarLabel(admin, opportunity) {
   const getMonthName = ({ closeDate }) =>
     new Date(closeDate).toLocaleString('en-US', { month: 'long', timeZone: 'UTC' });
   const getProbability = ({ status, probability }) =>
     ({ won: 100, lost: 0 })[status] ?? probability;
 
   const total = (await admin.getData('/opportunities'))
-    .filter((other) => getMonthName(other) === getMonthName(deal))
+    .filter((other) => getMonthName(other) === getMonthName(opportunity))
     .reduce((sum, other) => sum + (other.amount * getProbability(other)) / 100, 0);
-  return `${getMonthName(deal)}: $${total.toLocaleString('en-US')}`;
+  return `${getMonthName(opportunity)}: $${total.toLocaleString('en-US')}`;
 }
 
-for (const { vendor, dealTitle, connectVendor } of VENDOR_CASES) {
+for (const { vendor, opportunityTitle, connectVendor } of VENDOR_CASES) {
   test(`shows a ${vendor} deal in the pipeline and the forecast`, async ({ page }) => {
     const admin = await openIntegrations(page);
 
     await connectVendor(page, vendor);
 
     await expect(getText(page, /^6 leads · \d+ contacts · 5 deals · 1 skipped$/)).toBeVisible();
-    const deal = await findDeal(admin, dealTitle);
-    const stage = await admin.getData(`/stages/${deal.stageId}`);
+    const opportunity = await findOpportunity(admin, opportunityTitle);
+    const stage = await admin.getData(`/stages/${opportunity.stageId}`);
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');
     await openTab(page, 'Pipeline');
     await openTab(page, new RegExp(`^${stage.name}`));
-    await expect(getButton(page, new RegExp(`^${dealTitle}`))).toContainText(vendor);
+    await expect(getButton(page, new RegExp(`^${opportunityTitle}`))).toContainText(vendor);
     await pressButton(page, 'Forecast');
-    await expect(getButton(page, await buildExpectedBarLabel(admin, deal))).toBeVisible();
+    await expect(getButton(page, await buildExpectedBarLabel(admin, opportunity))).toBeVisible();
   });
 }
 
@@ -88,7 +100,7 @@ test('moves imported deals when their stage is mapped to another one', async ({ 
   await chooseOption(page, 'Negotiation');
 
   await expect
-    .poll(() => findDeal(admin, 'Marina dock supplies'))
+    .poll(() => findOpportunity(admin, 'Marina dock supplies'))
     .toMatchObject({ stageId: stage.id });
 });
 

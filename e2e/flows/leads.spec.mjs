@@ -12,7 +12,7 @@ import { expect, test } from '../support/fixtures.mjs';
 import { swipeRowLeft } from '../support/gestures.mjs';
 
 const COMPANY_RULE = { field: 'company', operator: 'present', points: 20 };
-const PRIYA = { firstName: 'Priya', lastName: 'Raman', company: 'Northfield Labs' };
+const LEAD_VALUES = { firstName: 'Priya', lastName: 'Raman', company: 'Northfield Labs' };
 
 async function openLead(page, client, name) {
   await signIn(page, client);
@@ -72,7 +72,7 @@ test('a form post with a known email in upper case adds an activity to that lead
   request,
 }) => {
   const admin = await createAdminClient();
-  await admin.createRecord('leads', { ...PRIYA, email: 'priya@example.com' });
+  await admin.createRecord('leads', { ...LEAD_VALUES, email: 'priya@example.com' });
   const form = await admin.createRecord('capture-sources', { name: 'Contact form' });
   await openLead(page, admin, 'Priya Raman');
 
@@ -84,7 +84,7 @@ test('a form post with a known email in upper case adds an activity to that lead
 
 test('converting a contacted lead is blocked with "Qualify first"', async ({ page }) => {
   const admin = await createAdminClient();
-  await admin.createRecord('leads', { ...PRIYA, status: 'contacted' });
+  await admin.createRecord('leads', { ...LEAD_VALUES, status: 'contacted' });
   await openLead(page, admin, 'Priya Raman');
 
   await pressButton(page, 'Convert');
@@ -133,7 +133,7 @@ test('a post from the copied snippet becomes a scored, routed lead that converts
 
 test('a conversion made offline links to its deal and syncs later', async ({ page, context }) => {
   const admin = await createAdminClient();
-  const lead = await admin.createRecord('leads', { ...PRIYA, status: 'qualified' });
+  const lead = await admin.createRecord('leads', { ...LEAD_VALUES, status: 'qualified' });
   await openLead(page, admin, 'Priya Raman');
   await pressButton(page, 'Convert');
   await expect(getButton(page, 'Stage: Discovery')).toBeVisible();
@@ -151,7 +151,7 @@ test('a conversion made offline links to its deal and syncs later', async ({ pag
 
 test('a rep learns that a lead of another owner has the email', async ({ page }) => {
   const admin = await createAdminClient();
-  await admin.createRecord('leads', { ...PRIYA, email: 'priya@example.com' });
+  await admin.createRecord('leads', { ...LEAD_VALUES, email: 'priya@example.com' });
   await signIn(page, await addMemberClient(admin, 'rep', 'Jonas Weber'));
   await openTab(page, 'Leads');
 
@@ -169,7 +169,7 @@ test('selected leads of a saved view are assigned together', async ({ page }) =>
   const rep = await addMemberClient(admin, 'rep', 'Jonas Weber');
   await admin.createRecord('leads', { company: 'Andes Freight', source: 'social' });
   await admin.createRecord('leads', { company: 'Fjord Cycles', source: 'social' });
-  await admin.createRecord('leads', PRIYA);
+  await admin.createRecord('leads', LEAD_VALUES);
   await signIn(page, admin);
   await openTab(page, 'Leads');
   await pressButton(page, 'Source');
@@ -191,7 +191,7 @@ test('selected leads of a saved view are assigned together', async ({ page }) =>
 });
 
 async function swipeContactedLead(page, admin) {
-  await admin.createRecord('leads', { ...PRIYA, status: 'contacted' });
+  await admin.createRecord('leads', { ...LEAD_VALUES, status: 'contacted' });
   await signIn(page, admin);
   await openTab(page, 'Leads');
   await swipeRowLeft(page, 'Priya Raman');

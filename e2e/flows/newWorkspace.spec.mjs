@@ -3,7 +3,7 @@ import { generateEmail } from '../support/apiClient.mjs';
 import { getButton, getText, openTab, pressButton } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
-const ZERO_FIGURES_BY_TAB = {
+const ZERO_METRICS_BY_TAB = {
   Sales: [
     'Open pipeline · 0 deals: €0',
     'New: 0',
@@ -60,10 +60,10 @@ async function expectEmptyScreens(page, emptyTitlesByRow) {
 test('a new workspace’s Dashboard shows zeros', async ({ page }) => {
   await expect(getButton(page, /forecast: €0$/)).toHaveCount(2);
 
-  for (const [tabName, figures] of Object.entries(ZERO_FIGURES_BY_TAB)) {
+  for (const [tabName, metrics] of Object.entries(ZERO_METRICS_BY_TAB)) {
     await openTab(page, tabName);
-    for (const figure of figures) {
-      await expect(getButton(page, figure)).toBeVisible();
+    for (const metric of metrics) {
+      await expect(getButton(page, metric)).toBeVisible();
     }
   }
 });

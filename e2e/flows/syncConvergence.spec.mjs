@@ -55,16 +55,16 @@ test('three phones converge, and each edit is current, knowingly replaced or in 
     expect(phones.flatMap((phone) => phone.outbox.listItems())).toEqual([]);
 
     const notes = listLeadEvents(phones[0], lead, 'conflict');
-    const seenValues = [
+    const observedValues = [
       ...FIELDS.map((field) => lead[field]),
       ...edits.map((edit) => edit.oldValue),
     ];
-    const lostEdits = edits
-      .filter(({ newValue }) => !seenValues.includes(newValue))
+    const missingEdits = edits
+      .filter(({ newValue }) => !observedValues.includes(newValue))
       .filter(
         ({ newValue }) => !notes.some(({ body }) => body.includes(`Replaced: “${newValue}”`)),
       );
-    expect(lostEdits).toEqual([]);
+    expect(missingEdits).toEqual([]);
   });
 
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });

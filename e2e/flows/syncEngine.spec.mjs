@@ -69,12 +69,14 @@ test.describe('two offline phones', () => {
     expect(listLeadEvents(repPhone, lead, 'conflict')).toEqual([]);
   });
 
-  for (const arrival of ['first', 'last']) {
-    test(`the later edit of one field wins when it arrives ${arrival}`, async () => {
+  for (const arrivalOrder of ['first', 'last']) {
+    test(`the later edit of one field wins when it arrives ${arrivalOrder}`, async () => {
       await runWithClockOffset(-HOUR_MS, () => editLead(repPhone, lead, { company: 'Earlier' }));
       await editLead(adminPhone, lead, { company: 'Later' });
 
-      await reconnectPhones(arrival === 'first' ? [adminPhone, repPhone] : [repPhone, adminPhone]);
+      await reconnectPhones(
+        arrivalOrder === 'first' ? [adminPhone, repPhone] : [repPhone, adminPhone],
+      );
 
       expectConflictOutcome({ keptValue: 'Later', replacedValue: 'Earlier' });
     });

@@ -127,7 +127,7 @@ test('retries a failed run with the corrected action', async ({ page }) => {
 });
 
 test('saves every recipe as it is', async ({ page }) => {
-  const [firstRecipeName, ...otherRecipeNames] = [
+  const [firstPresetName, ...otherPresetNames] = [
     /^Call hot/,
     /^Keep big/,
     /^Escalate/,
@@ -137,11 +137,11 @@ test('saves every recipe as it is', async ({ page }) => {
   await signIn(page, admin);
   await openSetting(page, 'Workflows');
 
-  await pressButton(page, firstRecipeName);
+  await pressButton(page, firstPresetName);
   await pressButton(page, 'Save workflow');
-  for (const recipeName of otherRecipeNames) {
+  for (const presetName of otherPresetNames) {
     await pressButton(page, 'New workflow');
-    await pressSheetButton(page, recipeName);
+    await pressSheetButton(page, presetName);
     await pressButton(page, 'Save workflow');
   }
 

@@ -32,26 +32,26 @@ test('banner and pending changes', async ({ page }) => {
 
 test('notifications', async ({ page }) => {
   const admin = await createAdminClient();
-  const teammate = await addMemberClient(admin, 'admin', 'Maya Okafor');
+  const otherMember = await addMemberClient(admin, 'admin', 'Maya Okafor');
   await signIn(page, admin);
   await pressButton(page, /^Notifications/);
   await expect(getText(page, 'You’re all caught up')).toBeVisible();
   await captureScreen(page, 'sync/notifications-empty');
 
   const memberId = admin.member.id;
-  const contact = await teammate.createRecord('contacts', { name: 'Elin Lund' });
-  await teammate.createRecord('leads', { lastName: 'Aiko Kimura', ownerId: memberId });
+  const contact = await otherMember.createRecord('contacts', { name: 'Elin Lund' });
+  await otherMember.createRecord('leads', { lastName: 'Aiko Kimura', ownerId: memberId });
   const [readNotification] = await admin.getData('/notifications');
   await admin.updateRecord('notifications', readNotification, { read: true });
-  await teammate.createRecord('leads', { lastName: LONG_NAME, ownerId: memberId });
-  await teammate.createRecord('activities', {
+  await otherMember.createRecord('leads', { lastName: LONG_NAME, ownerId: memberId });
+  await otherMember.createRecord('activities', {
     parentType: 'contact',
     parentId: contact.id,
     kind: 'task',
     body: 'Send the revised quote',
     assigneeId: memberId,
   });
-  await teammate.createRecord('tickets', {
+  await otherMember.createRecord('tickets', {
     contactId: contact.id,
     subject: 'Invoice shows the wrong address',
     assigneeId: memberId,

@@ -5,7 +5,7 @@ import { build, preview } from 'vite';
 import { waitForUrl } from '../../dev/waitForUrl.mjs';
 import { findFreePort } from '../../server/tests/helpers/ports.js';
 
-const UNREACHED_RATE_LIMIT = '1000000';
+const TEST_RATE_LIMIT = '1000000';
 
 function resolveProjectPath(path) {
   return fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -15,9 +15,9 @@ function spawnServer(ports) {
   const env = {
     ...process.env,
     ...ports,
-    AUTH_RATE_LIMIT: UNREACHED_RATE_LIMIT,
-    PUBLIC_RATE_LIMIT: UNREACHED_RATE_LIMIT,
-    API_RATE_LIMIT: UNREACHED_RATE_LIMIT,
+    AUTH_RATE_LIMIT: TEST_RATE_LIMIT,
+    PUBLIC_RATE_LIMIT: TEST_RATE_LIMIT,
+    API_RATE_LIMIT: TEST_RATE_LIMIT,
   };
   return spawn(
     process.execPath,

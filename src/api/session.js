@@ -43,7 +43,7 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
   // late response cannot undo a sign-out.
   const enqueueTransition = createSerialQueue();
   let profileRequestCount = 0;
-  let latestAnsweredRequest = 0;
+  let latestAppliedRequestNumber = 0;
 
   // Outlives the tokens: deleting the account can end the session just before signOut runs.
   let lastUserId = null;
@@ -93,8 +93,8 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     }
 
     await enqueueTransition(async () => {
-      if (belongsToTokenUser(profile) && requestNumber > latestAnsweredRequest) {
-        latestAnsweredRequest = requestNumber;
+      if (belongsToTokenUser(profile) && requestNumber > latestAppliedRequestNumber) {
+        latestAppliedRequestNumber = requestNumber;
         await storage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(profile));
         await publishProfile(profile);
       }

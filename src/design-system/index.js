@@ -69,7 +69,7 @@ export { ListFallback } from './states/ListFallback';
 export { PartialListNotice } from './states/PartialListNotice';
 export { OutdatedDataNotice, QueryContent } from './states/QueryContent';
 export { RecordFallbackScreen } from './states/RecordFallbackScreen';
-export { DetailShimmer, FiguresShimmer, ListShimmer, ShimmerBlock } from './states/Shimmer';
+export { DetailShimmer, MetricsShimmer, ListShimmer, ShimmerBlock } from './states/Shimmer';
 export { ErrorState, ForbiddenState, NoMatchesState } from './states/StandardStates';
 export { radii, sizes, spacing } from './tokens/layout';
 export { textStyles } from './tokens/typography';

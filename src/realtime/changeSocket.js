@@ -7,11 +7,11 @@ export function connectChangeSocket({ apiUrl, session, workspaceSync }) {
     transports: ['websocket'],
     auth: (sendCredentials) => sendCredentials({ accessToken: session.getAccessToken() }),
   });
-  let refusalCount = 0;
+  let rejectionCount = 0;
   let reconnectTimer;
 
   function handleConnection() {
-    refusalCount = 0;
+    rejectionCount = 0;
     workspaceSync.requestSync();
   }
 
@@ -20,8 +20,8 @@ export function connectChangeSocket({ apiUrl, session, workspaceSync }) {
   function handleLostConnection() {
     workspaceSync.requestSync();
     if (!socket.active) {
-      refusalCount += 1;
-      reconnectTimer = setTimeout(() => socket.connect(), getRetryDelayMs(refusalCount));
+      rejectionCount += 1;
+      reconnectTimer = setTimeout(() => socket.connect(), getRetryDelayMs(rejectionCount));
     }
   }
 

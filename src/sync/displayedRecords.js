@@ -26,14 +26,16 @@ async function reloadOpenLists({ queryClient }, entity) {
     .flatMap(([, { pages }]) => pages.flatMap((page) => page.recordIds));
 }
 
-async function reloadOpenRecords(syncParts, entity, currentIds) {
-  const openIds = syncParts.queryClient
+async function reloadOpenRecords(syncContext, entity, currentIds) {
+  const openIds = syncContext.queryClient
     .getQueryCache()
     .findAll({ queryKey: buildRecordKey(entity) })
     .map((query) => query.meta.recordId)
     .filter((id) => id && !currentIds.has(id));
 
-  const results = await Promise.allSettled(openIds.map((id) => fetchRecord(syncParts, entity, id)));
+  const results = await Promise.allSettled(
+    openIds.map((id) => fetchRecord(syncContext, entity, id)),
+  );
   return results.flatMap((result) => result.value ?? []);
 }
 
@@ -41,7 +43,7 @@ async function reloadOpenRecords(syncParts, entity, currentIds) {
  * Fetches again what screens show beyond `currentIds`. Returns `currentIds` plus the ids that the
  * server still returns, which a working-set reload must not evict.
  */
-export async function reloadDisplayedRecords(syncParts, entity, currentIds) {
-  const listedIds = new Set([...currentIds, ...(await reloadOpenLists(syncParts, entity))]);
-  return new Set([...listedIds, ...(await reloadOpenRecords(syncParts, entity, listedIds))]);
+export async function reloadDisplayedRecords(syncContext, entity, currentIds) {
+  const listedIds = new Set([...currentIds, ...(await reloadOpenLists(syncContext, entity))]);
+  return new Set([...listedIds, ...(await reloadOpenRecords(syncContext, entity, listedIds))]);
 }

@@ -13,8 +13,8 @@ const MAX_CONCURRENT_PULL_COUNT = 3;
 const PRIORITY_ENTITIES = ['members', 'stages', 'leads', 'tickets', 'opportunities', 'activities'];
 
 /** Replaces the entity's records, page by page. Returns the entity's pull state. */
-async function loadWorkingSet(syncParts, entity, changedAt) {
-  const { api, cache } = syncParts;
+async function loadWorkingSet(syncContext, entity, changedAt) {
+  const { api, cache } = syncContext;
   const loadedIds = new Set();
   let meta = { isComplete: true };
 
@@ -35,7 +35,7 @@ async function loadWorkingSet(syncParts, entity, changedAt) {
 
   const retainedIds = meta.isComplete
     ? loadedIds
-    : await reloadDisplayedRecords(syncParts, entity, loadedIds);
+    : await reloadDisplayedRecords(syncContext, entity, loadedIds);
   cache.evictRecords(entity, (record) => !retainedIds.has(record.id));
   return { syncedAt: changedAt, isComplete: meta.isComplete, loadedCount: retainedIds.size };
 }
@@ -61,20 +61,21 @@ async function loadChanges({ api, cache }, entity, { syncedAt: updatedSince, loa
   return cache.listRecords(entity).length > maxRecordCount ? null : meta.syncedAt;
 }
 
-async function pullEntity(syncParts, entity, changedAt) {
-  const { cache } = syncParts;
+async function pullEntity(syncContext, entity, changedAt) {
+  const { cache } = syncContext;
   const previousState = cache.getPullState().entities[entity];
 
-  const syncedAt = previousState?.syncedAt && (await loadChanges(syncParts, entity, previousState));
+  const syncedAt =
+    previousState?.syncedAt && (await loadChanges(syncContext, entity, previousState));
   const entityState = syncedAt
     ? { ...previousState, syncedAt }
-    : await loadWorkingSet(syncParts, entity, changedAt);
+    : await loadWorkingSet(syncContext, entity, changedAt);
 
   cache.updatePullState({ entities: { ...cache.getPullState().entities, [entity]: entityState } });
 }
 
 /** Returns the errors. A failure ends one worker, so a lost connection costs few timeouts. */
-async function pullEntities(syncParts, entities, changeTimes) {
+async function pullEntities(syncContext, entities, changeTimes) {
   // An entity without any change needs no request.
   const queue = [
     ...new Set([
@@ -87,7 +88,7 @@ async function pullEntities(syncParts, entities, changeTimes) {
   async function runWorker() {
     while (queue.length > 0) {
       const entity = queue.shift();
-      await pullEntity(syncParts, entity, changeTimes[entity]);
+      await pullEntity(syncContext, entity, changeTimes[entity]);
     }
   }
 
@@ -137,11 +138,11 @@ export function getCoverage(pullState, entity) {
 
 /**
  * Pulls the entities that changed on the server.
- * @param {() => Promise<void>} syncParts.reloadProfile Called when the role or workspace changed.
- * @param {(entities: string[]) => void} syncParts.onEntitiesPulled
+ * @param {() => Promise<void>} syncContext.reloadProfile Called when the role or workspace changed.
+ * @param {(entities: string[]) => void} syncContext.onEntitiesPulled
  */
-export async function pullChanges(syncParts) {
-  const { api, cache, reloadProfile, onEntitiesPulled } = syncParts;
+export async function pullChanges(syncContext) {
+  const { api, cache, reloadProfile, onEntitiesPulled } = syncContext;
   const previousState = cache.getPullState();
   const { scope, resyncRequired, workspaceUpdatedAt, entities } = await api.get('/sync/state', {
     scope: previousState.scope,
@@ -161,7 +162,7 @@ export async function pullChanges(syncParts) {
   }
 
   cache.updatePullState({ scope, workspaceUpdatedAt, readableEntities: Object.keys(entities) });
-  const errors = await pullEntities(syncParts, outdatedEntities, entities);
+  const errors = await pullEntities(syncContext, outdatedEntities, entities);
   onEntitiesPulled(outdatedEntities);
   await cache.savePullState();
 

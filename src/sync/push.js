@@ -80,21 +80,21 @@ async function rejectItem(outbox, item, { status, code, message, details }) {
   }
 }
 
-async function applyResults(syncParts, batch, results) {
+async function applyResults(syncContext, batch, results) {
   const appliedResults = [];
   for (const [index, { status, record, error }] of results.entries()) {
     if (status === 'rejected') {
-      await rejectItem(syncParts.outbox, batch[index], error);
+      await rejectItem(syncContext.outbox, batch[index], error);
     } else {
       appliedResults.push({ item: batch[index], record });
     }
   }
-  await acknowledgeItems(syncParts, appliedResults);
+  await acknowledgeItems(syncContext, appliedResults);
 }
 
 /** When the server refuses the whole batch, sends its first half, down to the item at fault. */
-async function sendBatch(syncParts, batch) {
-  const { api, outbox, workspaceId } = syncParts;
+async function sendBatch(syncContext, batch) {
+  const { api, outbox, workspaceId } = syncContext;
   const [firstItem] = batch;
 
   let results;
@@ -108,17 +108,17 @@ async function sendBatch(syncParts, batch) {
     }
     return batch.length === 1
       ? rejectItem(outbox, firstItem, error)
-      : sendBatch(syncParts, batch.slice(0, Math.floor(batch.length / 2)));
+      : sendBatch(syncContext, batch.slice(0, Math.floor(batch.length / 2)));
   }
-  return applyResults(syncParts, batch, results);
+  return applyResults(syncContext, batch, results);
 }
 
 /** Sends every item that is neither rejected nor waiting, in order. */
-export async function pushOutbox(syncParts) {
-  let batch = selectBatch(syncParts.outbox.listItems());
+export async function pushOutbox(syncContext) {
+  let batch = selectBatch(syncContext.outbox.listItems());
   while (batch.length > 0) {
-    await sendBatch(syncParts, batch);
-    batch = selectBatch(syncParts.outbox.listItems());
+    await sendBatch(syncContext, batch);
+    batch = selectBatch(syncContext.outbox.listItems());
   }
 }
 

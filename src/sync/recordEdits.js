@@ -91,7 +91,7 @@ export function createRecordEdits({ outbox, requestSync }) {
     updateRecord: (entity, record, values, options) =>
       updateRecords(entity, [record], values, options),
 
-    /** `options.values` are extra payload fields, such as the destination of a stage's deals. */
+    /** `options.values` are extra payload fields, such as a deleted stage's replacement. */
     deleteRecord(entity, record, { values, ...options } = {}) {
       // The server never had this record, so a delete item would wait for its create forever.
       const rejectedCreate = listRejectedCreates(entity).find(

@@ -56,7 +56,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
     onChange: (items) => invalidateViews(items.flatMap(listEffects).map((effect) => effect.entity)),
   });
 
-  const syncParts = {
+  const syncContext = {
     api,
     cache,
     outbox,
@@ -68,8 +68,8 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
 
   // Push and pull never overlap, so an older pull cannot undo an acknowledged edit.
   const { status, requestSync, handleConnectivityChange, stopLoop } = createSyncLoop(async () => {
-    await pushOutbox(syncParts);
-    await pullChanges(syncParts);
+    await pushOutbox(syncContext);
+    await pullChanges(syncContext);
     await removeAcknowledgedItems(outbox);
     refetchFailedQueries(queryClient);
   });

@@ -69,9 +69,9 @@ export function createScopedStorage(storage, prefix) {
       const firstChunks = await storage.getMany(firstChunkKeys);
 
       // A value can be removed between the two reads.
-      const presentKeys = firstChunkKeys.filter((storedKey) => firstChunks[storedKey] !== null);
+      const existingKeys = firstChunkKeys.filter((storedKey) => firstChunks[storedKey] !== null);
       return Promise.all(
-        presentKeys.map(async (storedKey) => {
+        existingKeys.map(async (storedKey) => {
           const key = storedKey.slice(prefix.length, -suffix.length);
           return [key, await appendRemainingChunks(key, firstChunks[storedKey])];
         }),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorState,
-  FiguresShimmer,
+  MetricsShimmer,
   ListGroup,
   PartialListNotice,
 } from '../../design-system';
@@ -17,7 +17,7 @@ export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
   const failedList = sections.find(({ list }) => list.error)?.list;
 
   if (matchingSections.length === 0 && sections.some(({ list }) => list.isLoading)) {
-    return <FiguresShimmer />;
+    return <MetricsShimmer />;
   }
   if (matchingSections.length === 0 && failedList) {
     return <ErrorState error={failedList.error} onRetry={failedList.refresh} />;

@@ -5,7 +5,7 @@ import {
   Button,
   Column,
   ErrorState,
-  FiguresShimmer,
+  MetricsShimmer,
   ListGroup,
   ListItem,
   PartialListNotice,
@@ -29,7 +29,7 @@ export function TimelineList({ list, parentId }) {
   }
 
   if (list.isLoading) {
-    return <FiguresShimmer />;
+    return <MetricsShimmer />;
   }
   if (error && records.length === 0) {
     return <ErrorState error={error} onRetry={list.refresh} />;

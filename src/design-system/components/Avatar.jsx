@@ -8,8 +8,8 @@ const AVATAR_TONES = ['primary', 'info', 'success', 'warning', 'danger'];
 const FONT_SIZE_RATIO = 0.36;
 
 function selectTone(name) {
-  const codeSum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return AVATAR_TONES[codeSum % AVATAR_TONES.length];
+  const codePointSum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return AVATAR_TONES[codePointSum % AVATAR_TONES.length];
 }
 
 export function Avatar({ name, size = 44 }) {

@@ -8,9 +8,9 @@ import { layoutStyles, Row } from './Stack';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** @typedef {{ label: string, value: string, caption?: string, onPress?: () => void }} HeroFigure */
+/** @typedef {{ label: string, value: string, caption?: string, onPress?: () => void }} HeroMetric */
 
-function Figure({ label, value, caption, onPress, variant, trailing, style }) {
+function LabeledMetric({ label, value, caption, onPress, variant, trailing, style }) {
   const Container = onPress ? Touchable : View;
 
   return (
@@ -19,7 +19,7 @@ function Figure({ label, value, caption, onPress, variant, trailing, style }) {
       aria-label={`${label}: ${value}`}
       accessibilityHint={caption}
       onPress={onPress}
-      style={[styles.figure, style]}
+      style={[styles.metric, style]}
     >
       <Row justify="space-between">
         <Typography variant="label" color="onGradientSecondary" style={layoutStyles.shrink}>
@@ -40,23 +40,28 @@ function Figure({ label, value, caption, onPress, variant, trailing, style }) {
 }
 
 /**
- * A screen's headline figure, above a row of lesser ones that wraps when a value is too long.
- * @param {{ headline: HeroFigure, figures: HeroFigure[] }} props
+ * A screen's headline metric, above a row of lesser ones that wraps when a value is too long.
+ * @param {{ headline: HeroMetric, metrics: HeroMetric[] }} props
  */
-export function HeroPanel({ headline, figures }) {
+export function HeroPanel({ headline, metrics }) {
   const { colors } = useTheme();
 
   return (
     <GradientPanel style={styles.panel}>
-      <Figure
+      <LabeledMetric
         {...headline}
         variant="display"
         trailing={<ChevronRight size={18} color={colors.onGradient} />}
       />
       <Divider color="gradientBorder" style={styles.divider} />
       <View style={styles.row}>
-        {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} variant="amountLarge" style={styles.rowFigure} />
+        {metrics.map((metric) => (
+          <LabeledMetric
+            key={metric.label}
+            {...metric}
+            variant="amountLarge"
+            style={styles.rowMetric}
+          />
         ))}
       </View>
     </GradientPanel>
@@ -65,8 +70,8 @@ export function HeroPanel({ headline, figures }) {
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs },
-  figure: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  metric: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   divider: { marginHorizontal: spacing.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
-  rowFigure: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
+  rowMetric: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

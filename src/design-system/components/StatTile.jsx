@@ -5,7 +5,7 @@ import { IconTile } from './IconTile';
 import { Column, layoutStyles, Row } from './Stack';
 import { Typography } from './Typography';
 
-/** One figure. Put two in a `<Row gap="md" align="stretch">`. */
+/** One metric. Put two in a `<Row gap="md" align="stretch">`. */
 export function StatTile({ icon, tone, value, label, onPress }) {
   const { colors } = useTheme();
 

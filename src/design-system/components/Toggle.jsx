@@ -4,7 +4,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../themes';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '../tokens/layout';
 
-const THUMB_TRAVEL = 18;
+const THUMB_TRANSLATE_X = 18;
 
 /** An on/off switch. `label` is read by screen readers. */
 export function Toggle({ label, value, onChange, disabled }) {
@@ -12,7 +12,7 @@ export function Toggle({ label, value, onChange, disabled }) {
   const { haptics } = usePlatform();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+      { translateX: withTiming(value ? THUMB_TRANSLATE_X : 0, { duration: MOTION_DURATION_MS }) },
     ],
   }));
 

@@ -20,7 +20,7 @@ import { BareTextInput } from './BareTextInput';
 import { FieldFrame, useControlStyle } from './FieldFrame';
 import { insertLink, insertText, toggleLinePrefix, wrapSelection } from './markdownEdits';
 
-const TOOLS = [
+const TOOLBAR_ACTIONS = [
   { key: 'heading', icon: Heading, editText: toggleLinePrefix, syntax: '# ' },
   { key: 'bold', icon: Bold, editText: wrapSelection, syntax: '**' },
   { key: 'italic', icon: Italic, editText: wrapSelection, syntax: '*' },
@@ -82,7 +82,7 @@ export function MarkdownField({ form, name, label, hint, placeholder, mergeField
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <View style={[controlStyle, styles.editor]}>
         <Row role="toolbar" style={styles.toolbar}>
-          {TOOLS.map(({ key, icon, editText, syntax }) => (
+          {TOOLBAR_ACTIONS.map(({ key, icon, editText, syntax }) => (
             <IconButton
               key={key}
               icon={icon}

@@ -22,29 +22,29 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({ hasError: fieldState.invalid, isFocused });
 
-  const finishedTags = draft?.finishedTags ?? field.value;
+  const committedTags = draft?.committedTags ?? field.value;
   const draftText = draft?.text ?? '';
   const visibleSuggestions = suggestions
     .filter(
       (tag) =>
-        !hasTag(finishedTags, tag) && tag.toLowerCase().includes(draftText.trim().toLowerCase()),
+        !hasTag(committedTags, tag) && tag.toLowerCase().includes(draftText.trim().toLowerCase()),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 
   // The form's value includes the unfinished text, so that saving never loses it.
   function updateTags(tags, text) {
-    setDraft(text === '' ? null : { finishedTags: tags, text });
+    setDraft(text === '' ? null : { committedTags: tags, text });
     field.onChange(addTags(tags, [text]));
   }
 
   function handleTextChange(text) {
     const parts = text.split(',');
-    updateTags(addTags(finishedTags, parts.slice(0, -1)), parts.at(-1));
+    updateTags(addTags(committedTags, parts.slice(0, -1)), parts.at(-1));
   }
 
   function removeTag(tag) {
     updateTags(
-      finishedTags.filter((otherTag) => otherTag !== tag),
+      committedTags.filter((otherTag) => otherTag !== tag),
       draftText,
     );
   }
@@ -66,9 +66,9 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {finishedTags.length + visibleSuggestions.length > 0 && (
+      {committedTags.length + visibleSuggestions.length > 0 && (
         <ChipGroup>
-          {finishedTags.map((tag) => (
+          {committedTags.map((tag) => (
             <Chip
               key={tag}
               label={tag}
@@ -83,7 +83,7 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
               key={tag}
               label={tag}
               icon={Plus}
-              onPress={() => updateTags([...finishedTags, tag], '')}
+              onPress={() => updateTags([...committedTags, tag], '')}
             />
           ))}
         </ChipGroup>

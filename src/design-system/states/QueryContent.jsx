@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { formatTimeAgo } from '../../utils/dates';
 import { Notice } from '../components/Notice';
-import { FiguresShimmer } from './Shimmer';
+import { MetricsShimmer } from './Shimmer';
 import { ErrorState } from './StandardStates';
 
 export function OutdatedDataNotice({ query }) {
@@ -34,7 +34,7 @@ export function OutdatedDataNotice({ query }) {
  * Shows the result of useServerQuery inside a ScrollContent. The last value stays after a failure.
  * @param {(data: unknown) => import('react').ReactNode} props.children
  */
-export function QueryContent({ query, shimmer = <FiguresShimmer />, children }) {
+export function QueryContent({ query, shimmer = <MetricsShimmer />, children }) {
   if (query.data === undefined) {
     return query.error ? <ErrorState error={query.error} onRetry={query.refresh} /> : shimmer;
   }

@@ -46,7 +46,7 @@ function IdentityShimmer({ avatarSize }) {
   );
 }
 
-function FigureCardShimmer() {
+function MetricCardShimmer() {
   return (
     <Card gap="lg">
       <ShimmerBlock width={112} />
@@ -74,18 +74,18 @@ export function DetailShimmer() {
   return (
     <ShimmerGroup style={styles.screen}>
       <IdentityShimmer avatarSize={60} />
-      <FigureCardShimmer />
-      <FigureCardShimmer />
+      <MetricCardShimmer />
+      <MetricCardShimmer />
     </ShimmerGroup>
   );
 }
 
-/** For figures inside a ScrollContent, which supplies the padding. */
-export function FiguresShimmer() {
+/** For metrics inside a ScrollContent, which supplies the padding. */
+export function MetricsShimmer() {
   return (
     <ShimmerGroup>
-      <FigureCardShimmer />
-      <FigureCardShimmer />
+      <MetricCardShimmer />
+      <MetricCardShimmer />
     </ShimmerGroup>
   );
 }

@@ -66,7 +66,7 @@ export function getSendProgress({ stats, recipientCount, skippedCount, failedCou
 }
 
 /** @param {import('../../api/schema').components['schemas']['CampaignResults']} results */
-export function listRateFigures(results) {
+export function listRateMetrics(results) {
   return ['openRate', 'clickRate', 'conversionRate'].map((rateName) => ({
     label: t(`campaigns:rates.${rateName}`),
     value: formatRate(results[rateName]),

@@ -21,7 +21,7 @@ export const CREATION_EVENT_TYPES = [
     type: 'opportunity_added',
     icon: Handshake,
     tone: 'success',
-    getTitle: () => t('contacts:events.dealAdded'),
+    getTitle: () => t('contacts:events.opportunityAdded'),
   },
   {
     type: 'ticket_added',

@@ -98,8 +98,11 @@ export function findMappingError(draft, choices) {
     return t('dataTransfer:mapping.identityRequired', { context: draft.entity });
   }
 
-  const unanswered = listFormatAnswers(draft, choices).find(({ answer }) => !answer);
-  return unanswered && t('dataTransfer:mapping.answerRequired', { name: unanswered.columnName });
+  const unresolvedFormat = listFormatAnswers(draft, choices).find(({ answer }) => !answer);
+  return (
+    unresolvedFormat &&
+    t('dataTransfer:mapping.answerRequired', { name: unresolvedFormat.columnName })
+  );
 }
 
 /** @returns {import('../../api/schema').components['schemas']['ImportOptions']} */

@@ -1,6 +1,6 @@
 import { useServerQuery } from '../../sync/useServerQuery';
 import { toMonthParameters } from '../opportunities/closePeriods';
-import { SALES_FIGURE_ENTITIES } from '../opportunities/hooks';
+import { SALES_METRIC_ENTITIES } from '../opportunities/hooks';
 import { fetchForecast } from './api';
 
 export function useForecast({ ownerId, ...closeRange }) {
@@ -9,6 +9,6 @@ export function useForecast({ ownerId, ...closeRange }) {
   return useServerQuery({
     queryKey: ['forecast', parameters],
     fetchData: (api) => fetchForecast(api, parameters),
-    entities: [...SALES_FIGURE_ENTITIES, 'members'],
+    entities: [...SALES_METRIC_ENTITIES, 'members'],
   });
 }

@@ -23,7 +23,7 @@ export function useLeadTagLookup() {
   return useCallback(() => listTagsByUsage(getRecordView('leads').records), [getRecordView]);
 }
 
-/** Lists the deals that came from the lead and that the member may read. */
+/** Lists the opportunities that came from the lead and that the member may read. */
 export function useLeadOpportunities(leadId) {
   return useRecordList('opportunities', { leadId }).records;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs, useFeedback } from '../../design-system';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { resendInvitation, revokeInvitation } from './api';
-import { useConnectedActions } from './useConnectedActions';
+import { useOnlineOnlyActions } from './useOnlineOnlyActions';
 
 /** Returns a function that opens the admin's actions for an invitation. */
 export function useInvitationMenu({ id, email, invitedByName }) {
@@ -12,7 +12,7 @@ export function useInvitationMenu({ id, email, invitedByName }) {
   const { api, requestSync } = useWorkspaceSync();
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const showActions = useConnectedActions();
+  const showActions = useOnlineOnlyActions();
 
   async function handleResend() {
     await resendInvitation(api, id);

@@ -10,7 +10,7 @@ import { useDialogs, useFeedback } from '../../design-system';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { countOpenRecords, updateMember } from './api';
 import { listAssignableRoles, listRoleOptions } from './roles';
-import { useConnectedActions } from './useConnectedActions';
+import { useOnlineOnlyActions } from './useOnlineOnlyActions';
 
 /** Returns a function that opens the admin's actions for `member`. */
 export function useMemberMenu(member) {
@@ -19,7 +19,7 @@ export function useMemberMenu(member) {
   const { api, requestSync } = useWorkspaceSync();
   const { chooseOption, confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const showActions = useConnectedActions();
+  const showActions = useOnlineOnlyActions();
   const isSelf = useProfile().member.id === member.id;
   const name = member.displayName;
 

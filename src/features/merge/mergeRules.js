@@ -19,7 +19,7 @@ function listDistinctValues(values) {
 function listStandardFields({ entity, survivor, duplicate }) {
   return MERGEABLE_ENTITIES[entity].fields.map((path) => {
     const values = listDistinctValues([survivor[path], duplicate[path]]);
-    // A converted lead's deal moves to the survivor, which therefore is converted too.
+    // A converted lead's opportunity moves to the survivor, which therefore is converted too.
     const isConverted = path === 'status' && values.includes('converted');
     return { path, values: isConverted ? ['converted'] : values };
   });

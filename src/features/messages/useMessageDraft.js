@@ -17,12 +17,12 @@ export function useMessageDraft(draftKey, defaultSubject = '') {
   // A stored "" would also hide the default subject of a later reply.
   const blankSubject = defaultSubject ? '' : undefined;
 
-  function editPart(storePart, value) {
+  function editField(storeField, value) {
     // A draft keeps a default subject, such as a reply's, when it opens again without one.
     if (defaultSubject) {
       storeSubject(subject);
     }
-    storePart(value);
+    storeField(value);
     if (messageId) {
       storeMessageId(undefined);
     }
@@ -34,9 +34,9 @@ export function useMessageDraft(draftKey, defaultSubject = '') {
     attachments,
     attachmentIds: attachments.map(({ id }) => id),
     hasContent: body.trim() !== '' || attachments.length > 0,
-    setSubject: (text) => editPart(storeSubject, text || blankSubject),
-    setBody: (text) => editPart(storeBody, text || undefined),
-    setAttachments: (files) => editPart(storeAttachments, files),
+    setSubject: (text) => editField(storeSubject, text || blankSubject),
+    setBody: (text) => editField(storeBody, text || undefined),
+    setAttachments: (files) => editField(storeAttachments, files),
 
     /** The id lasts until the next edit, so sending again after a lost response sends no copy. */
     reserveMessageId() {
@@ -46,8 +46,8 @@ export function useMessageDraft(draftKey, defaultSubject = '') {
     },
 
     clearDraft() {
-      for (const storePart of [storeSubject, storeBody, storeAttachments, storeMessageId]) {
-        storePart(undefined);
+      for (const storeField of [storeSubject, storeBody, storeAttachments, storeMessageId]) {
+        storeField(undefined);
       }
     },
   };

@@ -21,10 +21,10 @@ const KINDS = {
   lead_assigned: { topic: 'newLeads', icon: UserPlus, tone: 'primary' },
   email_replied: { topic: 'leadActivity', icon: Mail, tone: 'info' },
   lead_recaptured: { topic: 'leadActivity', icon: Repeat, tone: 'info' },
-  opportunity_assigned: { topic: 'deals', icon: Handshake, tone: 'primary' },
-  opportunity_won: { topic: 'deals', icon: Trophy, tone: 'success' },
-  opportunity_lost: { topic: 'deals', icon: CircleX, tone: 'danger' },
-  opportunity_reopened: { topic: 'deals', icon: RotateCcw, tone: 'info' },
+  opportunity_assigned: { topic: 'opportunities', icon: Handshake, tone: 'primary' },
+  opportunity_won: { topic: 'opportunities', icon: Trophy, tone: 'success' },
+  opportunity_lost: { topic: 'opportunities', icon: CircleX, tone: 'danger' },
+  opportunity_reopened: { topic: 'opportunities', icon: RotateCcw, tone: 'info' },
   ticket_assigned: { topic: 'newTickets', icon: LifeBuoy, tone: 'primary' },
   ticket_replied: { topic: 'ticketReplies', icon: MessageSquare, tone: 'info' },
   ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
@@ -49,7 +49,11 @@ export const LIST_SCREENS_BY_KIND = {
 };
 
 export const TOPIC_SECTIONS = [
-  { key: 'sales', permission: 'opportunities.read', topics: ['newLeads', 'leadActivity', 'deals'] },
+  {
+    key: 'sales',
+    permission: 'opportunities.read',
+    topics: ['newLeads', 'leadActivity', 'opportunities'],
+  },
   {
     key: 'support',
     permission: 'tickets.edit',

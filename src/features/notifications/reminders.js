@@ -1,7 +1,7 @@
 import { compareAscendingBy } from '../../utils/comparators';
 import { getKindLabel } from './notificationKinds';
 
-const TICKET_LEAD_TIME_MS = 30 * 60_000;
+const TICKET_REMINDER_OFFSET_MS = 30 * 60_000;
 const MAX_BODY_LENGTH = 255;
 
 // iOS keeps 64 scheduled notifications for an app, and notifee allows 50 on Android.
@@ -39,7 +39,7 @@ function buildTicketReminder(workspace, ticket) {
   return buildReminder(workspace, ticket, {
     kind: 'ticket_due_soon',
     text: ticket.subject,
-    timestamp: Date.parse(ticket.dueAt) - TICKET_LEAD_TIME_MS,
+    timestamp: Date.parse(ticket.dueAt) - TICKET_REMINDER_OFFSET_MS,
     parentType: 'ticket',
     parentId: ticket.id,
   });

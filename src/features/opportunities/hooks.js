@@ -7,8 +7,8 @@ import { fetchPipeline } from './api';
 import { toMonthParameters } from './closePeriods';
 import { summarizePipeline } from './opportunityTotals';
 
-/** The entities from which the server computes pipeline and forecast figures. */
-export const SALES_FIGURE_ENTITIES = ['opportunities', 'stages'];
+/** The entities from which the server computes pipeline and forecast metrics. */
+export const SALES_METRIC_ENTITIES = ['opportunities', 'stages'];
 
 /**
  * While the phone holds every opportunity, `totals` are sums of the rows on screen, so they follow
@@ -22,7 +22,7 @@ export function usePipelineTotals({ ownerId, closeFrom, closeTo }, stages) {
   const serverQuery = useServerQuery({
     queryKey: ['pipeline', parameters],
     fetchData: (api) => fetchPipeline(api, parameters),
-    entities: SALES_FIGURE_ENTITIES,
+    entities: SALES_METRIC_ENTITIES,
     enabled: coverage === 'partial',
   });
   const cachedTotals = useMemo(

@@ -40,7 +40,7 @@ export const opportunitiesFeature = {
     {
       entity: 'opportunities',
       parentType: 'opportunity',
-      labelKey: 'opportunities:deal',
+      labelKey: 'opportunities:opportunity',
       fieldsKey: 'opportunities:fields',
       icon: Handshake,
       getTitle: (opportunity) => opportunity.title,

@@ -46,7 +46,7 @@ export function buildBars(section, metrics, currency) {
       tone: getMetricTone(metric),
       value: Number(row.values[metric.key]),
     }));
-    const figures = metrics.map(
+    const metricLabels = metrics.map(
       (metric) =>
         `${getMetricLabel(metric)} ${formatMetricValue(metric, row.values[metric.key], currency)}`,
     );
@@ -57,7 +57,7 @@ export function buildBars(section, metrics, currency) {
       key: row.key,
       label: section.key === 'month' ? formatMonth(row.key, 'short') : rowLabel,
       valueLabel: hasValue ? formatTotal(total) : MISSING_VALUE,
-      description: `${rowLabel}: ${figures.join(', ')}`,
+      description: `${rowLabel}: ${metricLabels.join(', ')}`,
       segments: segments.reverse(),
     };
   });

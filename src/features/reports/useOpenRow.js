@@ -12,7 +12,7 @@ const SCREEN_BY_LINK_ENTITY = {
   tickets: ROUTES.TICKETS,
 };
 
-/** Returns `openRow(row)`. It asks which list to open when a rep has both leads and closed deals. */
+/** Returns `openRow(row)`. It offers a choice when a rep has leads and closed opportunities. */
 export function useOpenRow() {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function useOpenRow() {
     const actions = [
       {
         icon: Handshake,
-        label: t('rowLinks.closedDeals', { count: closedCount }),
+        label: t('rowLinks.closedOpportunities', { count: closedCount }),
         onPress: () => openLink(link),
       },
       {

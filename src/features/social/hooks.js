@@ -29,7 +29,7 @@ export function useAuthorization(request) {
   });
 }
 
-/** Returns `[endConnection, isEnding]`. It asks first when the connection has a page. */
+/** Returns `[disconnectNetwork, isDisconnecting]`. It asks first when the connection has a page. */
 export function useDisconnection({ id, pageId, pageName }) {
   const { t } = useTranslation('social');
   const { api, requestSync } = useWorkspaceSync();

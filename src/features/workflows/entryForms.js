@@ -22,10 +22,10 @@ const VALUE_RULE_BY_FIELD_TYPE = {
 
 const fieldValueSchema = lazy((values, { context }) => {
   const field = findField(context.fields, values.field);
-  const takesValue = field && !isUnaryOperator(values.operator) && !values.clearsField;
+  const requiresValue = field && !isUnaryOperator(values.operator) && !values.clearsField;
   return object({
     field: choiceRule,
-    value: takesValue ? VALUE_RULE_BY_FIELD_TYPE[field.type] : mixed().nullable(),
+    value: requiresValue ? VALUE_RULE_BY_FIELD_TYPE[field.type] : mixed().nullable(),
   });
 });
 

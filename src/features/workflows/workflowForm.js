@@ -5,7 +5,7 @@ import { buildRequiredTextRule } from '../../api/validation';
 import { buildCatalog, PARENT_TYPE_BY_TRIGGER } from './catalog';
 import { filterValidEntries } from './definitionErrors';
 
-/** @param {object} [source] A workflow or a recipe. */
+/** @param {object} [source] A workflow or a preset. */
 export function getWorkflowFormValues(source = {}) {
   const { name = '', trigger = 'lead_created', conditions = [], actions = [] } = source;
   return { name, trigger, conditions, actions, enabled: source.enabled ?? true };

@@ -14,12 +14,12 @@ import {
 import { formatNumber, formatRate } from '../../../utils/numbers';
 import { describeDelivery, describeSubject } from '../campaignPresentation';
 import { CampaignStatePill } from './CampaignStatePill';
-import { FigureRow } from './FigureRow';
+import { MetricRow } from './MetricRow';
 import { SendProgress } from './SendProgress';
 
 function ResultSummary({ campaign }) {
   const { t } = useTranslation('campaigns');
-  const figures = [
+  const metrics = [
     { label: t('stats.delivered'), value: formatNumber(campaign.stats.delivered) },
     { label: t('stats.opened'), value: formatRate(campaign.openRate) },
     { label: t('stats.clicked'), value: formatRate(campaign.clickRate) },
@@ -31,7 +31,7 @@ function ResultSummary({ campaign }) {
       {campaign.state === 'sending' ? (
         <SendProgress campaign={campaign} />
       ) : (
-        <FigureRow figures={figures} />
+        <MetricRow metrics={metrics} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HeroPanel } from '../../../design-system';
 import { formatNumber } from '../../../utils/numbers';
-import { listRateFigures } from '../campaignPresentation';
+import { listRateMetrics } from '../campaignPresentation';
 
 export function MarketingHero({ dashboard, onPress }) {
   const { t } = useTranslation('campaigns');
@@ -13,7 +13,7 @@ export function MarketingHero({ dashboard, onPress }) {
         value: formatNumber(dashboard.stats.sent),
         onPress,
       }}
-      figures={listRateFigures(dashboard).map((figure) => ({ ...figure, onPress }))}
+      metrics={listRateMetrics(dashboard).map((metric) => ({ ...metric, onPress }))}
     />
   );
 }

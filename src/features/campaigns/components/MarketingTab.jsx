@@ -22,7 +22,7 @@ import { APPEARANCE_BY_STATE } from '../campaignPresentation';
 import { useMarketingDashboard } from '../hooks';
 import { FunnelCard } from './FunnelCard';
 import { MarketingHero } from './MarketingHero';
-import { VisitFigures } from './VisitFigures';
+import { VisitMetrics } from './VisitMetrics';
 
 function LandingPagesCard({ totals, onPress }) {
   const { t } = useTranslation('campaigns');
@@ -37,7 +37,7 @@ function LandingPagesCard({ totals, onPress }) {
           {t('dashboard.published', { count: totals.publishedCount })}
         </Typography>
       </Row>
-      <VisitFigures totals={totals} variant="amountLarge" />
+      <VisitMetrics totals={totals} variant="amountLarge" />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 
-const FIGURES = {
+const METRICS = {
   totalAmount: '650.00',
   wonAmount: '400.00',
   weightedAmount: '250.00',
@@ -20,11 +20,11 @@ async function renderForecast() {
   workspace.saveOpportunity({ title: 'Later deal', closeDate: '2099-06-01' });
   workspace.saveOpportunity({ title: 'Unassigned deal', amount: '0.00', ownerId: null });
 
-  const months = [{ month: '2099-05', ...FIGURES }];
+  const months = [{ month: '2099-05', ...METRICS }];
   const repForecasts = [
-    { ...FIGURES, months, ownerId: workspace.member.id, ownerName: 'Ada Lovell' },
+    { ...METRICS, months, ownerId: workspace.member.id, ownerName: 'Ada Lovell' },
   ];
-  workspace.server.setResponse('GET /forecast', { ...FIGURES, months, repForecasts });
+  workspace.server.setResponse('GET /forecast', { ...METRICS, months, repForecasts });
   await renderScreen(workspace, 'Forecast');
   return workspace;
 }

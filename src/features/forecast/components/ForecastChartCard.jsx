@@ -17,9 +17,9 @@ import {
 } from '../../../design-system';
 import { formatMonth } from '../../../utils/dates';
 import { formatCompactMoney, formatMoney } from '../../../utils/money';
-import { formatForecastMonth } from '../forecastFigures';
+import { formatForecastMonth } from '../forecastMetrics';
 
-/** The figures of `months[selectedIndex]` above a bar for each month. */
+/** The metrics of `months[selectedIndex]` above a bar for each month. */
 export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpenMonth }) {
   const { t } = useTranslation('forecast');
   const { currency } = useProfile().workspace;
@@ -41,8 +41,8 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
   useAnnouncement(bars[selectedIndex].description);
 
   function getStepProps(indexOffset) {
-    const figures = months[selectedIndex + indexOffset];
-    return { iconSize: 20, disabled: !figures, onPress: () => onSelectMonth(figures.month) };
+    const metrics = months[selectedIndex + indexOffset];
+    return { iconSize: 20, disabled: !metrics, onPress: () => onSelectMonth(metrics.month) };
   }
 
   return (

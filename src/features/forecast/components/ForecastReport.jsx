@@ -14,17 +14,17 @@ import { getMonthRange } from '../../opportunities/closePeriods';
 import {
   FORECAST_STATUSES,
   formatForecastMonth,
-  hasForecastDeals,
-  listRepFigures,
-} from '../forecastFigures';
+  hasForecastOpportunities,
+  listRepMetrics,
+} from '../forecastMetrics';
 import { ForecastChartCard } from './ForecastChartCard';
 import { RepTable } from './RepTable';
 
-function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
+function PeriodMetrics({ forecast, periodLabel, onOpenOpportunities }) {
   const { t } = useTranslation('forecast');
   const { currency } = useProfile().workspace;
   const { totalAmount, wonAmount, winRate, openCount, wonCount, lostCount } = forecast;
-  const repFigures = forecast.repForecasts.filter(hasForecastDeals);
+  const repMetrics = forecast.repForecasts.filter(hasForecastOpportunities);
 
   return (
     <>
@@ -38,7 +38,7 @@ function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
             count: openCount,
           })}
           trailing={<Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>}
-          onPress={() => onOpenDeals({})}
+          onPress={() => onOpenOpportunities({})}
         />
         <ListItem
           icon={Trophy}
@@ -46,30 +46,34 @@ function PeriodFigures({ forecast, periodLabel, onOpenDeals }) {
           title={t('winRate')}
           description={t('wonAndLost', { wonCount, lostCount })}
           trailing={<Typography variant="amount">{formatRate(winRate)}</Typography>}
-          onPress={() => onOpenDeals({ status: ['won', 'lost'] })}
+          onPress={() => onOpenOpportunities({ status: ['won', 'lost'] })}
         />
       </ListGroup>
-      {repFigures.length > 1 && (
-        <RepTable periodLabel={periodLabel} repFigures={repFigures} onOpenDeals={onOpenDeals} />
+      {repMetrics.length > 1 && (
+        <RepTable
+          periodLabel={periodLabel}
+          repMetrics={repMetrics}
+          onOpenOpportunities={onOpenOpportunities}
+        />
       )}
     </>
   );
 }
 
-/** Every figure opens the opportunities that match the forecast's `filters` and add up to it. */
+/** Every metric opens the opportunities that match the forecast's `filters` and add up to it. */
 export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, onSelectMonth }) {
   const { t } = useTranslation('forecast');
   const navigation = useNavigation();
   const { months, repForecasts } = forecast;
   const selectedIndex = Math.max(
     0,
-    months.findIndex((figures) => figures.month === selectedMonth),
+    months.findIndex((metrics) => metrics.month === selectedMonth),
   );
   const { month } = months[selectedIndex];
   const monthLabel = formatForecastMonth(month);
-  const repFigures = listRepFigures(forecast, month);
+  const repMetrics = listRepMetrics(forecast, month);
 
-  function openDeals(title, extraFilters) {
+  function openOpportunityList(title, extraFilters) {
     navigation.navigate(ROUTES.OPPORTUNITIES, {
       title,
       filters: { ...filters, status: FORECAST_STATUSES, ...extraFilters },
@@ -78,7 +82,7 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
 
   function openMonth(openedMonth, extraFilters) {
     onSelectMonth(openedMonth);
-    openDeals(t('dealsTitle', { period: formatForecastMonth(openedMonth) }), {
+    openOpportunityList(t('opportunitiesTitle', { period: formatForecastMonth(openedMonth) }), {
       ...getMonthRange(openedMonth),
       ...extraFilters,
     });
@@ -109,22 +113,22 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
       />
       <RepTable
         periodLabel={monthLabel}
-        repFigures={repFigures}
-        onOpenDeals={(extraFilters) => openMonth(month, extraFilters)}
+        repMetrics={repMetrics}
+        onOpenOpportunities={(extraFilters) => openMonth(month, extraFilters)}
       >
-        {repFigures.length === 0 && (
+        {repMetrics.length === 0 && (
           <ListItem
             icon={CalendarX}
             tone="neutral"
-            title={t('noDealsTitle', { month: monthLabel })}
-            description={t('noDealsMessage')}
+            title={t('noOpportunitiesTitle', { month: monthLabel })}
+            description={t('noOpportunitiesMessage')}
           />
         )}
       </RepTable>
-      <PeriodFigures
+      <PeriodMetrics
         forecast={forecast}
         periodLabel={periodLabel}
-        onOpenDeals={(extraFilters) => openDeals(periodLabel, extraFilters)}
+        onOpenOpportunities={(extraFilters) => openOpportunityList(periodLabel, extraFilters)}
       />
     </>
   );

@@ -4,8 +4,8 @@ import { useProfile } from '../../../api/sessionHooks';
 import { Avatar, ListGroup, ListItem, SectionTitle, Typography } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 
-/** `onOpenDeals(filters)` opens the deals behind a row or the whole table. `children` follow the rows. */
-export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
+/** `onOpenOpportunities(filters)` opens a row's or the table's list. `children` come last. */
+export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, children }) {
   const { t } = useTranslation('forecast');
   const { currency } = useProfile().workspace;
 
@@ -13,10 +13,10 @@ export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
     <>
       <SectionTitle
         title={t('byRep', { period: periodLabel })}
-        action={{ label: t('seeDeals'), onPress: () => onOpenDeals({}) }}
+        action={{ label: t('seeOpportunities'), onPress: () => onOpenOpportunities({}) }}
       />
       <ListGroup>
-        {repFigures.map(({ ownerId, ownerName, totalAmount, wonAmount, openCount }) => (
+        {repMetrics.map(({ ownerId, ownerName, totalAmount, wonAmount, openCount }) => (
           <ListItem
             key={ownerId}
             icon={UserRoundX}
@@ -30,7 +30,7 @@ export function RepTable({ periodLabel, repFigures, onOpenDeals, children }) {
             trailing={
               <Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>
             }
-            onPress={() => onOpenDeals({ ownerId: ownerId ?? 'none' })}
+            onPress={() => onOpenOpportunities({ ownerId: ownerId ?? 'none' })}
           />
         ))}
         {children}

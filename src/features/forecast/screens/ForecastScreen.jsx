@@ -45,14 +45,14 @@ export function ForecastScreen() {
 
   const filters = { ownerId, ...getPeriodRange(periodName, today) };
   const query = useForecast(filters);
-  const hasDeals = query.data?.repForecasts.length > 0;
+  const hasOpportunities = query.data?.repForecasts.length > 0;
   const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
   const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
 
   return (
     <Screen
       title={t('title')}
-      actions={[hasDeals && { icon: Share, label: t('share'), onPress: shareReport }]}
+      actions={[hasOpportunities && { icon: Share, label: t('share'), onPress: shareReport }]}
     >
       <ChipRow>
         <FilterChip

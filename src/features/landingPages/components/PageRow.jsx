@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import * as ROUTES from '../../../core/routes';
 import { Card, Column, Divider, Row, SyncMarker, Typography } from '../../../design-system';
-import { VisitFigures } from '../../campaigns/components/VisitFigures';
+import { VisitMetrics } from '../../campaigns/components/VisitMetrics';
 import { PageStatePill } from './PageStatePill';
 
 export const PageRow = memo(function PageRow({ page }) {
@@ -25,7 +25,7 @@ export const PageRow = memo(function PageRow({ page }) {
         </Column>
       </Row>
       <Divider />
-      <VisitFigures totals={page} />
+      <VisitMetrics totals={page} />
     </Card>
   );
 });

@@ -21,7 +21,7 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
-import { VisitFigures } from '../../campaigns/components/VisitFigures';
+import { VisitMetrics } from '../../campaigns/components/VisitMetrics';
 import { PageAddressCard } from '../components/PageAddressCard';
 import { PageFooter } from '../components/PageFooter';
 import { PageStatePill } from '../components/PageStatePill';
@@ -75,7 +75,7 @@ function PageDetail({ page, onRefresh }) {
         )}
         {hasResults && (
           <Card>
-            <VisitFigures totals={page} variant="title" />
+            <VisitMetrics totals={page} variant="title" />
           </Card>
         )}
         <ListGroup>

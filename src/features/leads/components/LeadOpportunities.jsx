@@ -7,7 +7,7 @@ import { ListGroup, ListItem } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { useLeadOpportunities } from '../hooks';
 
-/** Links a converted lead to its deal. A merged lead can have several. */
+/** Links a converted lead to its opportunity. A merged lead can have several. */
 export function LeadOpportunities({ leadId }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function LeadOpportunities({ leadId }) {
           icon={Handshake}
           tone={status === 'lost' ? 'neutral' : 'success'}
           title={title}
-          description={`${t(`detail.deals.${status}`)} · ${formatMoney(amount, workspace.currency)}`}
+          description={`${t(`detail.opportunities.${status}`)} · ${formatMoney(amount, workspace.currency)}`}
           onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id })}
         />
       ))}

@@ -16,14 +16,14 @@ function buildForecastFilters(month) {
   };
 }
 
-/** Each figure opens its deals, for a member who may read deals. */
+/** Each metric opens its opportunities, for a member who may read opportunities. */
 export function PipelineHero({ openPipeline, forecast }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { currency } = useProfile().workspace;
   const canOpenList = useCanOpenScreen()(ROUTES.OPPORTUNITIES);
 
-  const buildListOpener = (filters) =>
+  const buildListHandler = (filters) =>
     canOpenList ? () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }) : undefined;
 
   return (
@@ -31,12 +31,12 @@ export function PipelineHero({ openPipeline, forecast }) {
       headline={{
         label: t('dashboard.openPipeline', { count: openPipeline.count }),
         value: formatMoney(openPipeline.amount, currency),
-        onPress: buildListOpener({ status: 'open' }),
+        onPress: buildListHandler({ status: 'open' }),
       }}
-      figures={forecast.map(({ month, totalAmount }) => ({
+      metrics={forecast.map(({ month, totalAmount }) => ({
         label: t('dashboard.forecast', { month: formatMonth(month) }),
         value: formatMoney(totalAmount, currency),
-        onPress: buildListOpener(buildForecastFilters(month)),
+        onPress: buildListHandler(buildForecastFilters(month)),
       }))}
     />
   );

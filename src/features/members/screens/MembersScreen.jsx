@@ -17,7 +17,7 @@ import {
 } from '../../../design-system';
 import { InvitationRow } from '../components/InvitationRow';
 import { MemberRow } from '../components/MemberRow';
-import { useTeamLists } from '../useTeamLists';
+import { useMemberLists } from '../useMemberLists';
 
 const EMPTY_ICON_BY_TAB = { active: UserPlus, invited: MailPlus, deactivated: UserX };
 
@@ -33,7 +33,7 @@ function renderInvitation({ item }) {
 export function MembersScreen({ navigation, route }) {
   const { t } = useTranslation('members');
   const [searchText, setSearchText] = useState('');
-  const listsByTab = useTeamLists(searchText);
+  const listsByTab = useMemberLists(searchText);
   const selectedKey = route.params?.tabKey ?? 'active';
 
   const tabs = Object.entries(listsByTab).map(([key, list]) => ({

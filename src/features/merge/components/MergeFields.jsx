@@ -14,7 +14,7 @@ export function MergeFields({ form, merge }) {
   });
   const { getFieldLabel, formatFieldValue } = useMergeFieldText(merge.entity);
   const fields = listMergeFields(merge);
-  const decidedFields = fields.filter((field) => !hasConflict(field));
+  const nonConflictingFields = fields.filter((field) => !hasConflict(field));
 
   function listSourceOptions(field) {
     const [survivorText, duplicateText] = field.values.map((value) =>
@@ -42,9 +42,9 @@ export function MergeFields({ form, merge }) {
           onChange={(source) => selectSource(field, source)}
         />
       ))}
-      {decidedFields.length > 0 && (
+      {nonConflictingFields.length > 0 && (
         <ListGroup title={t('combinedValues')}>
-          {decidedFields.map((field) => (
+          {nonConflictingFields.map((field) => (
             <DetailRow
               key={field.path}
               label={getFieldLabel(field)}

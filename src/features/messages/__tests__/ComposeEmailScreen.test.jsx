@@ -3,7 +3,7 @@ import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 
-/** Opens the composer from a deal, and types a body. */
+/** Opens the composer from an opportunity, and types a body. */
 async function renderComposer() {
   const workspace = await createSalesWorkspace();
   const { id } = workspace.saveOpportunity();

@@ -21,7 +21,7 @@ import { getProbability, sumOpportunities } from '../opportunityTotals';
 import { OriginBadges } from './OriginBadges';
 import { StatusNotice } from './StatusNotice';
 
-function Figure({ label, value }) {
+function LabeledMetric({ label, value }) {
   return (
     <Column accessible aria-label={`${label}: ${value}`}>
       <Typography variant="caption" color="onGradientSecondary">
@@ -34,7 +34,7 @@ function Figure({ label, value }) {
   );
 }
 
-/** The top of the detail screen: the title, the figures and a closed or overdue state. */
+/** The top of the detail screen: the title, the metrics and a closed or overdue state. */
 export function OpportunitySummary({ opportunity }) {
   const { t } = useTranslation('opportunities');
   const { currency } = useProfile().workspace;
@@ -66,12 +66,15 @@ export function OpportunitySummary({ opportunity }) {
         </Typography>
         <Divider color="gradientBorder" />
         <Row wrap gap="md" justify="space-between">
-          <Figure
+          <LabeledMetric
             label={t('fields.probability')}
             value={formatProbability(getProbability(opportunity, stages))}
           />
-          <Figure label={t('detail.weighted')} value={formatMoney(weightedAmount, currency)} />
-          <Figure label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
+          <LabeledMetric
+            label={t('detail.weighted')}
+            value={formatMoney(weightedAmount, currency)}
+          />
+          <LabeledMetric label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
         </Row>
       </GradientPanel>
       <StatusNotice opportunity={opportunity} />

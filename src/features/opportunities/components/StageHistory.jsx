@@ -7,7 +7,7 @@ import {
   Button,
   Column,
   ErrorState,
-  FiguresShimmer,
+  MetricsShimmer,
   ListGroup,
   ListItem,
   Pill,
@@ -50,7 +50,7 @@ export function StageHistory({ opportunity }) {
   const entries = buildStageHistory(list.records, opportunity, useCurrentTime());
 
   if (list.isLoading) {
-    return <FiguresShimmer />;
+    return <MetricsShimmer />;
   }
   if (list.error && entries.length === 0) {
     return <ErrorState error={list.error} onRetry={list.refresh} />;

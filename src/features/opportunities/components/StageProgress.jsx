@@ -11,7 +11,7 @@ export function StageProgress({ opportunity }) {
   const { colors } = useTheme();
   const stages = useStages();
   const stageIndex = stages.findIndex(({ id }) => id === opportunity.stageId);
-  const reachedColor = colors[APPEARANCE_BY_CLOSED_STATUS[opportunity.status]?.tone ?? 'primary'];
+  const completedColor = colors[APPEARANCE_BY_CLOSED_STATUS[opportunity.status]?.tone ?? 'primary'];
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -30,7 +30,7 @@ export function StageProgress({ opportunity }) {
             key={id}
             style={[
               styles.step,
-              { backgroundColor: index <= stageIndex ? reachedColor : colors.neutralContainer },
+              { backgroundColor: index <= stageIndex ? completedColor : colors.neutralContainer },
             ]}
           />
         ))}

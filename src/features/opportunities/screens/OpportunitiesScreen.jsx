@@ -52,7 +52,7 @@ export function OpportunitiesScreen({ route }) {
   const menuAction = useExportMenu('opportunities', listFilters, t('title'));
   const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
 
-  const hasEveryRow = !list.hasMore && !list.isPartial;
+  const isListComplete = !list.hasMore && !list.isPartial;
 
   return (
     <Screen
@@ -86,7 +86,7 @@ export function OpportunitiesScreen({ route }) {
       </Column>
       <OpportunityList
         list={list}
-        header={hasEveryRow && <ListTotals opportunities={list.records} />}
+        header={isListComplete && <ListTotals opportunities={list.records} />}
         scrollResetKey={JSON.stringify(listFilters)}
         emptyVariant="list"
         filterLabels={[filters.q, ...listActiveFilterLabels(chips)].filter(Boolean)}

@@ -30,7 +30,7 @@ function usePipelineMenu(navigation, filters) {
   const actions = [
     {
       icon: List,
-      label: t('pipeline.allDeals'),
+      label: t('pipeline.allOpportunities'),
       onPress: () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }),
     },
     usePermission('records.import') && {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FiguresShimmer, Notice, Screen, ScrollContent } from '../../../design-system';
+import { Button, MetricsShimmer, Notice, Screen, ScrollContent } from '../../../design-system';
 import { CurrentPlanPanel } from '../components/CurrentPlanPanel';
 import { OfferCard } from '../components/OfferCard';
 import { SubscriptionTerms } from '../components/SubscriptionTerms';
@@ -22,7 +22,7 @@ export function PlanScreen() {
             action={{ label: t('actions.tryAgain'), onPress: billing.reloadPlan }}
           />
         )}
-        {billing.isLoading && <FiguresShimmer />}
+        {billing.isLoading && <MetricsShimmer />}
         {offers?.length === 0 && <Notice tone="neutral" message={t('noOffers')} />}
         {offers?.map((offer) => (
           <OfferCard

@@ -4,7 +4,7 @@ import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { pressButton } from '../../../../dev/testing/screenActions';
 import { saveLead } from '../../leads/__tests__/leadFixtures';
 
-/** Shows the row of a rep with one lead and `wonCount` closed deals. */
+/** Shows the row of a rep with one lead and `wonCount` closed opportunities. */
 async function renderRepRow(wonCount) {
   const workspace = await createSalesWorkspace();
   const ownerId = workspace.member.id;

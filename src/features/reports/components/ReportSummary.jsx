@@ -5,12 +5,12 @@ import { formatMetricValue, getMetricLabel } from '../reportValues';
 
 export function ReportSummary({ report }) {
   const { currency } = useProfile().workspace;
-  const [headline, ...figures] = report.summary.map((metric) => ({
+  const [headline, ...metrics] = report.summary.map((metric) => ({
     label: getMetricLabel(metric),
     value: formatMetricValue(metric, metric.value, currency),
   }));
 
   return (
-    <HeroPanel headline={{ ...headline, caption: formatPeriodDates(report) }} figures={figures} />
+    <HeroPanel headline={{ ...headline, caption: formatPeriodDates(report) }} metrics={metrics} />
   );
 }

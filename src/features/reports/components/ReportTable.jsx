@@ -13,7 +13,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { getRowLabel } from '../reportRows';
-import { MetricFigure } from './MetricFigure';
+import { MetricValue } from './MetricValue';
 
 const PAGE_SIZE = 12;
 const MAX_SINGLE_LINE_CELL_COUNT = 4;
@@ -43,7 +43,7 @@ function TableRow({ columns, label, values, onPress }) {
       <View style={styles.cells}>
         {columns.map((metric) => (
           <View key={metric.key} style={cellStyle}>
-            <MetricFigure metric={metric} value={values[metric.key]} />
+            <MetricValue metric={metric} value={values[metric.key]} />
           </View>
         ))}
       </View>

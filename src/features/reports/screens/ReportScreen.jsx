@@ -45,7 +45,7 @@ function ReportViewer({ definition }) {
   return (
     <Screen
       title={t(`reports.${name}.title`)}
-      subtitle={Boolean(query.data?.ownerName) && t('ownFigures')}
+      subtitle={Boolean(query.data?.ownerName) && t('ownMetrics')}
       footer={
         hasRows && (
           <Button

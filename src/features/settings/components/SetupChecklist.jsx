@@ -22,7 +22,7 @@ import { useMemberPreference } from '../../../preferences/usePreference';
 import { useSetupProgress } from '../hooks';
 import { ForwardingInstructions } from './ForwardingInstructions';
 
-const STEPS = [
+const SETUP_STEPS = [
   { name: 'inviteTeam', icon: UserPlus, screen: ROUTES.INVITE_MEMBER },
   { name: 'setUpCapture', icon: Magnet, screen: ROUTES.CAPTURE_SOURCES },
   { name: 'addScoringRule', icon: Gauge, screen: ROUTES.SCORING_RULES },
@@ -60,13 +60,13 @@ function StepRow({ step: { name, icon, screen, sheet }, isDone }) {
 function StepList({ onDismiss }) {
   const { t } = useTranslation('settings');
   const progress = useSetupProgress();
-  const doneCount = STEPS.filter(({ name }) => progress?.[name]).length;
+  const doneCount = SETUP_STEPS.filter(({ name }) => progress?.[name]).length;
 
-  if (!progress || doneCount === STEPS.length) {
+  if (!progress || doneCount === SETUP_STEPS.length) {
     return null;
   }
 
-  const progressLabel = t('checklist.progress', { doneCount, stepCount: STEPS.length });
+  const progressLabel = t('checklist.progress', { doneCount, stepCount: SETUP_STEPS.length });
   return (
     <Column gap="md">
       <SectionTitle
@@ -78,9 +78,9 @@ function StepList({ onDismiss }) {
           <Typography variant="label" color="textSecondary">
             {progressLabel}
           </Typography>
-          <Meter fraction={doneCount / STEPS.length} label={progressLabel} />
+          <Meter fraction={doneCount / SETUP_STEPS.length} label={progressLabel} />
         </Column>
-        {STEPS.map((step) => (
+        {SETUP_STEPS.map((step) => (
           <StepRow key={step.name} step={step} isDone={progress[step.name]} />
         ))}
       </ListGroup>

@@ -19,7 +19,7 @@ export function ConnectionCard({ connection }) {
   const isOffline = useIsOffline();
   const captureSource = useCachedRecord('capture-sources', captureSourceId);
   const [openConsentPage, isOpening] = useAuthorization({ provider, connectionId: id });
-  const [endConnection] = useDisconnection(connection);
+  const [disconnectNetwork] = useDisconnection(connection);
   const network = getNetworkName(provider);
   const title = pageName ?? network;
 
@@ -57,7 +57,7 @@ export function ConnectionCard({ connection }) {
             {...getButtonProps(t(pageId ? 'connections.disconnect' : 'connections.dismiss'))}
             variant="text"
             tone={pageId ? 'danger' : 'neutral'}
-            onPress={endConnection}
+            onPress={disconnectNetwork}
           />
         )}
       </Row>

@@ -9,7 +9,7 @@ import {
   Button,
   Column,
   ErrorState,
-  FiguresShimmer,
+  MetricsShimmer,
   ListGroup,
   ListItem,
   PartialListNotice,
@@ -31,7 +31,7 @@ export function RecordTasks({ parentType, record: { id: parentId } }) {
   const incompleteList = [openTasks, doneTasks].find((list) => list.hasMore);
 
   if (openTasks.isLoading) {
-    return <FiguresShimmer />;
+    return <MetricsShimmer />;
   }
   if (openTasks.error && openTasks.records.length === 0) {
     return (

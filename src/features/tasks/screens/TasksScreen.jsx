@@ -29,13 +29,13 @@ export function TasksScreen({ navigation }) {
   const defaultFilters = { assigneeId: profile.member.id, done: false };
   const [filters, setFilters] = useState(defaultFilters);
   const list = useTaskList(filters);
-  const teammateOptions = useMemberOptions(ALL_ROLES).filter(
+  const otherMemberOptions = useMemberOptions(ALL_ROLES).filter(
     ({ value }) => value !== profile.member.id,
   );
 
   const { assigneeId, done } = filters;
   const filterLabels = [
-    teammateOptions.find(({ value }) => value === assigneeId)?.label,
+    otherMemberOptions.find(({ value }) => value === assigneeId)?.label,
     done && t('sections.done'),
   ].filter(Boolean);
   const addAction = listEditableParentTypes(profile).length > 0 && {
@@ -74,7 +74,7 @@ export function TasksScreen({ navigation }) {
           options={[
             { value: profile.member.id, label: t('filters.mine') },
             { value: undefined, label: t('filters.everyone') },
-            ...teammateOptions,
+            ...otherMemberOptions,
           ]}
           value={assigneeId}
           onChange={(value) => setFilters({ assigneeId: value, done })}

@@ -3,7 +3,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { openTab, pressButton } from '../../../../dev/testing/screenActions';
 import { createSupportWorkspace, getInstantInHours } from './ticketFixtures';
 
-const FIGURES = {
+const METRICS = {
   openCount: 3,
   overdueCount: 2,
   unassignedCount: 1,
@@ -16,7 +16,7 @@ const FIGURES = {
 };
 
 async function renderSupportTab(workspace) {
-  workspace.server.setResponse('GET /dashboard/support', FIGURES);
+  workspace.server.setResponse('GET /dashboard/support', METRICS);
   await renderApp(workspace);
   await openTab('Support');
 }

@@ -11,7 +11,7 @@ import { useContactSummary } from '../../contacts/useContactSummary';
 import { useOpenTaskCount } from '../../tasks/hooks';
 import { useContactName } from '../hooks';
 
-function useOpenDealsLabel(contactId, contact) {
+function useOpenOpportunitiesLabel(contactId, contact) {
   const { t } = useTranslation('tickets');
   const { currency } = useProfile().workspace;
   const { records: opportunities } = useRecordList('opportunities', { contactId });
@@ -27,19 +27,19 @@ function useOpenDealsLabel(contactId, contact) {
   }
 
   const totalAmount = openOpportunities.reduce((sum, { amount }) => sum + Number(amount), 0);
-  return t(openOpportunities.length === 1 ? 'customer.deal' : 'customer.deals', {
+  return t(openOpportunities.length === 1 ? 'customer.opportunity' : 'customer.opportunities', {
     count: openOpportunities.length,
     amount: formatMoney(totalAmount, currency),
     stage: stage?.name ?? firstOpportunity.stageName,
   });
 }
 
-/** The customer with their open deals, and the ticket's open tasks. */
+/** The customer with their open opportunities, and the ticket's open tasks. */
 export function CustomerCard({ ticket, contact }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const name = useContactName(ticket);
-  const dealsLabel = useOpenDealsLabel(ticket.contactId, contact);
+  const opportunitiesLabel = useOpenOpportunitiesLabel(ticket.contactId, contact);
   const openTaskCount = useOpenTaskCount(ticket);
 
   return (
@@ -47,7 +47,9 @@ export function CustomerCard({ ticket, contact }) {
       <ListItem
         leading={<Avatar name={name} size={36} />}
         title={name}
-        description={[contact?.company, dealsLabel].filter(Boolean).join(' · ') || contact?.email}
+        description={
+          [contact?.company, opportunitiesLabel].filter(Boolean).join(' · ') || contact?.email
+        }
         onPress={() => navigation.push(ROUTES.CONTACT_DETAIL, { id: ticket.contactId })}
       />
       {openTaskCount > 0 && (

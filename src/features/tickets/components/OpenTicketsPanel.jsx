@@ -3,8 +3,8 @@ import { HeroPanel } from '../../../design-system';
 import { formatNumber } from '../../../utils/numbers';
 import { UNRESOLVED_STATUSES } from '../ticketRules';
 
-/** `buildListOpener(filters)` returns a press handler, or undefined without access to the list. */
-export function OpenTicketsPanel({ figures: { openCount, statusCounts }, buildListOpener }) {
+/** `buildListHandler(filters)` returns a press handler, or undefined without access to the list. */
+export function OpenTicketsPanel({ metrics: { openCount, statusCounts }, buildListHandler }) {
   const { t } = useTranslation('tickets');
 
   return (
@@ -12,12 +12,12 @@ export function OpenTicketsPanel({ figures: { openCount, statusCounts }, buildLi
       headline={{
         label: t('dashboard.openTickets'),
         value: formatNumber(openCount),
-        onPress: buildListOpener({ unresolved: true }),
+        onPress: buildListHandler({ unresolved: true }),
       }}
-      figures={UNRESOLVED_STATUSES.map((status) => ({
+      metrics={UNRESOLVED_STATUSES.map((status) => ({
         label: t(`statuses.${status}`),
         value: formatNumber(statusCounts[status]),
-        onPress: buildListOpener({ status }),
+        onPress: buildListHandler({ status }),
       }))}
     />
   );

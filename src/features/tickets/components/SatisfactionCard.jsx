@@ -9,7 +9,7 @@ import { CountMeter } from './CountMeter';
 
 const TONE_BY_RATING = { 1: 'danger', 2: 'danger', 3: 'warning', 4: 'success', 5: 'success' };
 
-export function SatisfactionCard({ figures: { csat, answerCount, ratingCounts }, onPress }) {
+export function SatisfactionCard({ metrics: { csat, answerCount, ratingCounts }, onPress }) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const answersLabel = t('dashboard.answerCount', { count: answerCount });

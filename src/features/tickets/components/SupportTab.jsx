@@ -29,7 +29,7 @@ import { SatisfactionCard } from './SatisfactionCard';
 // A ticket becomes overdue without a change, and some roles receive no ticket changes.
 const REFETCH_INTERVAL_MS = 60_000;
 
-function PriorityRow({ priority, figures: { priorityCounts, openCount }, onPress }) {
+function PriorityRow({ priority, metrics: { priorityCounts, openCount }, onPress }) {
   const { t } = useTranslation('tickets');
   const Container = onPress ? Touchable : View;
   const label = t(`priorities.${priority}`);
@@ -56,35 +56,35 @@ function PriorityRow({ priority, figures: { priorityCounts, openCount }, onPress
   );
 }
 
-function SupportFigures({ figures }) {
+function SupportMetrics({ metrics }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const canReadTickets = usePermission('tickets.read');
-  const buildOpener = (screen, params) =>
+  const buildNavigationHandler = (screen, params) =>
     canReadTickets ? () => navigation.push(screen, params) : undefined;
-  const buildListOpener = (filters) => buildOpener(ROUTES.TICKETS, { filters });
+  const buildListHandler = (filters) => buildNavigationHandler(ROUTES.TICKETS, { filters });
 
   return (
     <>
-      <OpenTicketsPanel figures={figures} buildListOpener={buildListOpener} />
+      <OpenTicketsPanel metrics={metrics} buildListHandler={buildListHandler} />
       <Row gap="md" align="stretch">
         <StatTile
           icon={ClockAlert}
-          tone={figures.overdueCount > 0 ? 'danger' : 'neutral'}
+          tone={metrics.overdueCount > 0 ? 'danger' : 'neutral'}
           label={t('dashboard.overdue')}
-          value={formatNumber(figures.overdueCount)}
-          onPress={buildListOpener({ overdue: true })}
+          value={formatNumber(metrics.overdueCount)}
+          onPress={buildListHandler({ overdue: true })}
         />
         <StatTile
           icon={Inbox}
-          tone={figures.unassignedCount > 0 ? 'warning' : 'neutral'}
+          tone={metrics.unassignedCount > 0 ? 'warning' : 'neutral'}
           label={t('unassigned')}
-          value={formatNumber(figures.unassignedCount)}
-          onPress={buildListOpener({ unresolved: true, assigneeId: 'none' })}
+          value={formatNumber(metrics.unassignedCount)}
+          onPress={buildListHandler({ unresolved: true, assigneeId: 'none' })}
         />
       </Row>
-      <SatisfactionCard figures={figures} onPress={buildOpener(ROUTES.SURVEY_ANSWERS)} />
-      {figures.openCount > 0 && (
+      <SatisfactionCard metrics={metrics} onPress={buildNavigationHandler(ROUTES.SURVEY_ANSWERS)} />
+      {metrics.openCount > 0 && (
         <Card gap="xs" style={styles.priorityCard}>
           <SectionTitle title={t('dashboard.byPriority')} />
           <View>
@@ -92,8 +92,8 @@ function SupportFigures({ figures }) {
               <PriorityRow
                 key={priority}
                 priority={priority}
-                figures={figures}
-                onPress={buildListOpener({ unresolved: true, priority })}
+                metrics={metrics}
+                onPress={buildListHandler({ unresolved: true, priority })}
               />
             ))}
           </View>
@@ -113,7 +113,7 @@ export function SupportTab() {
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
-      <QueryContent query={query}>{(figures) => <SupportFigures figures={figures} />}</QueryContent>
+      <QueryContent query={query}>{(metrics) => <SupportMetrics metrics={metrics} />}</QueryContent>
     </ScrollContent>
   );
 }

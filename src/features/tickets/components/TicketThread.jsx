@@ -6,7 +6,7 @@ import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   Button,
   ErrorState,
-  FiguresShimmer,
+  MetricsShimmer,
   PartialListNotice,
   ScrollContent,
   Typography,
@@ -47,7 +47,7 @@ function EmptyThread({ list }) {
   const { t } = useTranslation('tickets');
 
   if (list.isLoading) {
-    return <FiguresShimmer />;
+    return <MetricsShimmer />;
   }
   if (list.error) {
     return <ErrorState error={list.error} onRetry={list.refresh} />;

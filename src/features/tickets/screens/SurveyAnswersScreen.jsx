@@ -30,7 +30,7 @@ function AnswerCard({ survey }) {
   );
 }
 
-/** The answers behind the dashboard's satisfaction figure. */
+/** The answers behind the dashboard's satisfaction metric. */
 export function SurveyAnswersScreen() {
   const { t } = useTranslation('tickets');
   const [periodStart] = useState(() => subDays(new Date(), CSAT_PERIOD_DAYS).toISOString());

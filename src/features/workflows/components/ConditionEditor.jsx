@@ -16,7 +16,7 @@ export function ConditionEditor({ condition, catalog, closeSheet }) {
     defaultValues: getEntryFormValues(condition, fields),
   });
   const field = findField(fields, form.watch('field'));
-  const takesValue = !isUnaryOperator(form.watch('operator'));
+  const requiresValue = !isUnaryOperator(form.watch('operator'));
 
   function resetComparison(fieldName) {
     const nextField = findField(fields, fieldName);
@@ -44,7 +44,7 @@ export function ConditionEditor({ condition, catalog, closeSheet }) {
           }))}
         />
       )}
-      {field && takesValue && <FieldValueInput form={form} field={field} />}
+      {field && requiresValue && <FieldValueInput form={form} field={field} />}
       <Button
         label={t('actions.done')}
         onPress={form.handleSubmit((values) => closeSheet(toCondition(values)))}

@@ -17,10 +17,10 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { WorkflowDefinition } from '../components/WorkflowDefinition';
 import { useRunSummary, useWorkflowReferences } from '../hooks';
-import { listRecipes } from '../recipes';
+import { listPresets } from '../presets';
 import { getWorkflowFormValues, workflowResolver } from '../workflowForm';
 
-function WorkflowEditor({ workflow, recipe }) {
+function WorkflowEditor({ workflow, preset }) {
   const { t } = useTranslation('workflows');
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -31,7 +31,7 @@ function WorkflowEditor({ workflow, recipe }) {
   const form = useForm({
     resolver: workflowResolver,
     context: { references, workflow },
-    defaultValues: getWorkflowFormValues(workflow ?? recipe),
+    defaultValues: getWorkflowFormValues(workflow ?? preset),
   });
 
   async function saveWorkflow(values) {
@@ -79,12 +79,12 @@ function WorkflowEditor({ workflow, recipe }) {
 }
 
 export function WorkflowFormScreen({ route }) {
-  const { id, recipeKey } = route.params ?? {};
+  const { id, presetKey } = route.params ?? {};
   const query = useEditedRecord('workflows', id);
-  const recipe = listRecipes().find(({ key }) => key === recipeKey);
+  const preset = listPresets().find(({ key }) => key === presetKey);
 
   if (id && !query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <WorkflowEditor workflow={query.record} recipe={recipe} />;
+  return <WorkflowEditor workflow={query.record} preset={preset} />;
 }

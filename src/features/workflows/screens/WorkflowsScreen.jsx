@@ -13,7 +13,7 @@ import {
 } from '../../../design-system';
 import { WorkflowCard } from '../components/WorkflowCard';
 import { useWorkflowList } from '../hooks';
-import { listRecipes } from '../recipes';
+import { listPresets } from '../presets';
 
 export function WorkflowsScreen({ navigation }) {
   const { t } = useTranslation('workflows');
@@ -26,12 +26,12 @@ export function WorkflowsScreen({ navigation }) {
     tone: 'primary',
     onPress: () => navigation.navigate(ROUTES.WORKFLOW_FORM),
   };
-  const recipeActions = listRecipes().map(({ key, name, description, icon, tone }) => ({
+  const presetActions = listPresets().map(({ key, name, description, icon, tone }) => ({
     label: name,
     description,
     icon,
     tone,
-    onPress: () => navigation.navigate(ROUTES.WORKFLOW_FORM, { recipeKey: key }),
+    onPress: () => navigation.navigate(ROUTES.WORKFLOW_FORM, { presetKey: key }),
   }));
 
   const emptyState = (
@@ -42,8 +42,8 @@ export function WorkflowsScreen({ navigation }) {
         message={t('emptyMessage')}
         action={blankAction}
       />
-      <ListGroup title={t('recipes.title')}>
-        {recipeActions.map(({ label, ...itemProps }) => (
+      <ListGroup title={t('presets.title')}>
+        {presetActions.map(({ label, ...itemProps }) => (
           <ListItem key={label} title={label} {...itemProps} />
         ))}
       </ListGroup>
@@ -54,7 +54,7 @@ export function WorkflowsScreen({ navigation }) {
     <Button
       label={t('add')}
       icon={Plus}
-      onPress={() => showActions({ title: t('add'), actions: [blankAction, ...recipeActions] })}
+      onPress={() => showActions({ title: t('add'), actions: [blankAction, ...presetActions] })}
     />
   );
 

@@ -22,7 +22,8 @@ export function WelcomeScreen({ navigation }) {
   const [signOut] = useSignOut();
   const otherOutboxes = useOtherOutboxes();
 
-  const hasLostWorkspace = lastWorkspace && !workspaces.some(({ id }) => id === lastWorkspace.id);
+  const isWorkspaceAccessRevoked =
+    lastWorkspace && !workspaces.some(({ id }) => id === lastWorkspace.id);
   const isCreationOnlyOption = user.emailVerified && workspaces.length + invitations.length === 0;
 
   return (
@@ -38,7 +39,7 @@ export function WelcomeScreen({ navigation }) {
       ]}
     >
       <FormContent onRefresh={session.reloadProfile}>
-        {hasLostWorkspace && (
+        {isWorkspaceAccessRevoked && (
           <Notice
             tone="warning"
             title={t('welcome.lostTitle', { name: lastWorkspace.name })}

@@ -3,7 +3,7 @@ import { getDateFormatter } from '../../utils/intlFormatters';
 
 /** @typedef {import('../../api/schema').components['schemas']['Forecast']} Forecast */
 
-/** Lost opportunities count at 0%, so they are not among the deals behind a figure. */
+/** Lost opportunities count at 0%, so they are not among the opportunities behind a metric. */
 export const FORECAST_STATUSES = ['open', 'won'];
 
 /** "January", with the year when it is not this year. */
@@ -13,20 +13,20 @@ export function formatForecastMonth(month) {
   return getDateFormatter({ month: 'long', year }).format(date);
 }
 
-export function hasForecastDeals({ openCount, wonCount }) {
+export function hasForecastOpportunities({ openCount, wonCount }) {
   return openCount + wonCount > 0;
 }
 
 /**
- * Lists each owner's figures for one month, largest total first.
+ * Lists each owner's metrics for one month, largest total first.
  * @param {Forecast} forecast
  */
-export function listRepFigures({ repForecasts }, month) {
+export function listRepMetrics({ repForecasts }, month) {
   return repForecasts
     .flatMap(({ ownerId, ownerName, months }) =>
       months
-        .filter((figures) => figures.month === month && hasForecastDeals(figures))
-        .map((figures) => ({ ...figures, ownerId, ownerName })),
+        .filter((metrics) => metrics.month === month && hasForecastOpportunities(metrics))
+        .map((metrics) => ({ ...metrics, ownerId, ownerName })),
     )
     .sort((first, second) => second.totalAmount - first.totalAmount);
 }

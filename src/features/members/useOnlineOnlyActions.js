@@ -2,7 +2,7 @@ import { useAction, useDialogs } from '../../design-system';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 
 /** Returns a `showActions` for async actions that need a connection. A failure shows a toast. */
-export function useConnectedActions() {
+export function useOnlineOnlyActions() {
   const { showActions } = useDialogs();
   const offlineReason = useOfflineReason();
   const [runAction] = useAction((action) => action.onPress());

@@ -5,8 +5,8 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 
 /** Starting points that fit any workspace, because they name no stage, member or template. */
-export function listRecipes() {
-  const recipes = [
+export function listPresets() {
+  const presets = [
     {
       key: 'hotLeads',
       icon: Flame,
@@ -14,19 +14,23 @@ export function listRecipes() {
       trigger: 'lead_created',
       conditions: [{ field: 'score', operator: 'at_least', value: 60 }],
       actions: [
-        { type: 'add_tag', tag: t('workflows:recipes.hotLeads.tag') },
-        { type: 'create_task', body: t('workflows:recipes.hotLeads.task'), dueInHours: 4 },
+        { type: 'add_tag', tag: t('workflows:presets.hotLeads.tag') },
+        { type: 'create_task', body: t('workflows:presets.hotLeads.task'), dueInHours: 4 },
       ],
     },
     {
-      key: 'largeDeals',
+      key: 'largeOpportunities',
       icon: Handshake,
       tone: 'success',
       trigger: 'stage_changed',
       conditions: [{ field: 'amount', operator: 'at_least', value: '10000.00' }],
       actions: [
-        { type: 'add_tag', tag: t('workflows:recipes.largeDeals.tag') },
-        { type: 'create_task', body: t('workflows:recipes.largeDeals.task'), dueInHours: 48 },
+        { type: 'add_tag', tag: t('workflows:presets.largeOpportunities.tag') },
+        {
+          type: 'create_task',
+          body: t('workflows:presets.largeOpportunities.task'),
+          dueInHours: 48,
+        },
       ],
     },
     {
@@ -47,14 +51,14 @@ export function listRecipes() {
       trigger: 'ticket_resolved',
       conditions: [{ field: 'priority', operator: 'equals', value: 'urgent' }],
       actions: [
-        { type: 'create_task', body: t('workflows:recipes.urgentTickets.task'), dueInHours: 72 },
+        { type: 'create_task', body: t('workflows:presets.urgentTickets.task'), dueInHours: 72 },
       ],
     },
   ];
 
-  return recipes.map((recipe) => ({
-    ...recipe,
-    name: t(`workflows:recipes.${recipe.key}.name`),
-    description: t(`workflows:recipes.${recipe.key}.description`),
+  return presets.map((preset) => ({
+    ...preset,
+    name: t(`workflows:presets.${preset.key}.name`),
+    description: t(`workflows:presets.${preset.key}.description`),
   }));
 }

@@ -3,7 +3,7 @@ import { Column, Typography } from '../../../design-system';
 import { formatMetricValue, getMetricLabel } from '../reportValues';
 
 /** A value above its metric's label. */
-export function MetricFigure({ metric, value }) {
+export function MetricValue({ metric, value }) {
   const { currency } = useProfile().workspace;
   const label = getMetricLabel(metric);
   const valueText = formatMetricValue(metric, value, currency);

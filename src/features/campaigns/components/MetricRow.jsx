@@ -1,10 +1,10 @@
 import { Column, Row, Typography } from '../../../design-system';
 
-/** @param {{ figures: { label: string, value: string }[] }} props */
-export function FigureRow({ figures, variant = 'amount' }) {
+/** @param {{ metrics: { label: string, value: string }[] }} props */
+export function MetricRow({ metrics, variant = 'amount' }) {
   return (
     <Row align="flex-start">
-      {figures.map(({ label, value }) => (
+      {metrics.map(({ label, value }) => (
         <Column key={label} fill accessible aria-label={`${label}: ${value}`}>
           <Typography variant={variant} numberOfLines={1} adjustsFontSizeToFit>
             {value}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatRate } from '../../../utils/numbers';
-import { FigureRow } from './FigureRow';
+import { MetricRow } from './MetricRow';
 
 /** `totals` is one landing page, or the sums of several. */
-export function VisitFigures({ totals: { views, submissions, conversionRate }, variant }) {
+export function VisitMetrics({ totals: { views, submissions, conversionRate }, variant }) {
   const { t } = useTranslation('campaigns');
-  const figures = [
+  const metrics = [
     { label: t('visits.views'), value: formatNumber(views) },
     { label: t('visits.submissions'), value: formatNumber(submissions) },
     { label: t('rates.conversionRate'), value: formatRate(conversionRate) },
   ];
-  return <FigureRow figures={figures} variant={variant} />;
+  return <MetricRow metrics={metrics} variant={variant} />;
 }
