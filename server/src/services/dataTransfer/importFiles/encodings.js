@@ -77,7 +77,7 @@ function decodeDistinguishingWords(sample, encodings) {
   return texts;
 }
 
-/** @returns {TextReading[]} The spellings to ask the user about, with the detected one first. */
+/** @returns {TextReading[]} The decodings to ask the user about, with the detected one first. */
 export function listTextReadings(sample, detectedEncoding) {
   const isAmbiguous =
     LATIN_ENCODINGS.includes(detectedEncoding) &&
