@@ -1,15 +1,25 @@
-import { capitalize, isNil, lowerCase } from 'es-toolkit';
-import { Member } from '../../../models/Member.js';
+import { isNil } from 'es-toolkit';
 import { addTimelineEvent } from '../timeline/activities.js';
-import { formatFields } from '../text/fieldText.js';
+import { formatFieldName, formatFields } from '../text/fieldText.js';
 import { listCustomFields } from '../customFields/customFields.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
 import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';
 import { deleteRecords, findRecords, getRecord, updateRecords } from '../records/recordStore.js';
 import { addRecordAlias } from '../sync/recordAliases.js';
+import { findEntityByModel } from '../records/entityRegistry.js';
+import { normalizeTags } from '../records/normalization.js';
+import { loadReferencedRecords } from '../records/referencedRecords.js';
 import { moveReferences } from './recordReferences.js';
 
-/** @typedef {{ survivor: object, duplicate: object, fieldsFromDuplicate: string[] }} Merge */
+/**
+ * @typedef {object} Merge
+ * @property {import('../records/entityRegistry.js').Entity} entity
+ * @property {object} survivor
+ * @property {object} duplicate
+ * @property {string[]} fieldsFromDuplicate
+ */
+
+const MAX_SET_SIZE = 50;
 
 /** @returns {Promise<Merge>} Both are one record when an earlier merge already joined them. */
 export async function lockMergeRecords(
@@ -25,6 +35,7 @@ export async function lockMergeRecords(
     { order: ['id'], lock: true },
   );
   return {
+    entity: findEntityByModel(model),
     survivor: await getRecord(context, model, survivorId),
     duplicate: await getRecord(context, model, duplicateId),
     fieldsFromDuplicate,
@@ -45,6 +56,16 @@ export function selectSourceRecord({ survivor, duplicate, fieldsFromDuplicate },
 export function selectValues(merge, fields) {
   return Object.fromEntries(
     fields.map((field) => [field, selectSourceRecord(merge, field)[field]]),
+  );
+}
+
+/** Returns the union of both records' values for each of the entity's `setFields`. */
+export function combineSetValues({ entity: { setFields = [] }, survivor, duplicate }) {
+  return Object.fromEntries(
+    setFields.map((field) => [
+      field,
+      normalizeTags([...survivor[field], ...duplicate[field]]).slice(0, MAX_SET_SIZE),
+    ]),
   );
 }
 
@@ -84,36 +105,43 @@ function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
     .filter((value) => !isEmptyValue(value) && !retainedValues.includes(value));
 }
 
-/** Puts the merge on the timeline, with each value of `fields` that `parent.record` did not keep. */
-export async function addMergeNote(context, parent, merge, { entityName, fields, duplicateName }) {
-  const members = await findRecords(context, Member);
+/**
+ * Puts the merge on the timeline, with each value of `fields` that `mergedRecord` did not keep.
+ * @param {{ fields: string[], formatFunctionByField?: Record<string, Function> }} options
+ */
+export async function addMergeNote(context, merge, mergedRecord, options) {
+  const { entity, survivor, duplicate } = merge;
+  const { fields, formatFunctionByField = {} } = options;
+
+  const referencedRecords = await loadReferencedRecords(context, entity.references ?? [], [
+    survivor,
+    duplicate,
+  ]);
   const labelsByValue = new Map([
     [true, 'Yes'],
     [false, 'No'],
-    ...members.map((member) => [member.id, member.displayName]),
+    ...[...referencedRecords].map(([id, { title }]) => [id, title]),
   ]);
 
-  const customFields = await listCustomFields(context, entityName);
+  const customFields = await listCustomFields(context, entity.name);
   const namedFields = [
-    ...fields.map((field) => ({
-      path: field,
-      name: capitalize(lowerCase(field.replace(/Id$/, ''))),
-    })),
+    ...fields.map((field) => ({ path: field, name: formatFieldName(field) })),
     ...customFields.map((customField) => ({
       path: getCustomFieldPath(customField),
       name: customField.name,
     })),
   ];
   const discardedFields = namedFields.flatMap(({ path, name }) =>
-    listDiscardedValues(merge, parent.record, path).map((value) => ({
+    listDiscardedValues(merge, mergedRecord, path).map((value) => ({
       name,
-      value: path === 'source' ? lowerCase(value) : (labelsByValue.get(value) ?? value),
+      value: formatFunctionByField[path]?.(value) ?? labelsByValue.get(value) ?? value,
     })),
   );
 
   const discardedText = formatFields(discardedFields);
+  const parent = { type: entity.parentType, record: mergedRecord };
   await addTimelineEvent(context, parent, {
-    event: { type: 'record_merged', duplicateName },
+    event: { type: 'record_merged', duplicateName: entity.getTitle(duplicate) },
     body: discardedText && `Not kept:\n${discardedText}`,
   });
 }

@@ -1,6 +1,7 @@
 import { ValidationError } from '../../../errors.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { matchesSchema } from './contractSchemas.js';
+import { findEntityByModel } from './entityRegistry.js';
 
 const VALIDATE_FUNCTION_BY_TYPE = {
   text: (value) => matchesSchema('ShortText', value),
@@ -36,7 +37,7 @@ function lockDefinitions({ workspaceId, transaction }, model, ids) {
   return CustomField.findAll({
     where: {
       workspaceId,
-      entity: model.tableName,
+      entity: findEntityByModel(model).name,
       id: ids.filter((id) => matchesSchema('Id', id)),
     },
     lock: transaction.LOCK.KEY_SHARE,
@@ -48,7 +49,6 @@ function lockDefinitions({ workspaceId, transaction }, model, ids) {
 /**
  * Returns `rows` with their `customFields` checked against the definitions; blank text becomes
  * null. An id without a definition is dropped, because an offline edit can name a deleted field.
- * @param {object} model Its table name is the definitions' `entity`.
  */
 export async function validateCustomFieldsOfRows(context, model, rows) {
   const ids = [...new Set(rows.flatMap((row) => Object.keys(row.customFields ?? {})))];

@@ -20,7 +20,8 @@
  * @property {boolean} [isDerived] The server derives its records, so they cause no change events.
  * @property {(record: object) => boolean} [isDerivedRecord] The same for some of its records.
  * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
- * @property {string[]} [setFields] Arrays whose order has no meaning.
+ * @property {string[]} [setFields] Arrays without repeats, which a merge combines.
+ * @property {string[]} [optionalTextFields] Text fields that store blank text as null.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns
  *   the parent that takes the conflict notes of an entity without a `parentType`.
  * @property {object} permissions Permission names for `read`, `readAll`, `create`, `update` and

@@ -1,6 +1,5 @@
 import { mapValues, uniqBy } from 'es-toolkit';
-
-const OPTIONAL_TEXT_FIELDS = ['email', 'phone', 'company', 'disqualifyReason', 'lostReason'];
+import { findEntityByModel } from './entityRegistry.js';
 
 export const MAX_NAME_LENGTH = 255;
 
@@ -10,17 +9,19 @@ export function normalizeTags(tags) {
   return uniqBy(trimmedTags, (tag) => tag.toLowerCase());
 }
 
-/** Trims text values and tags. Blank optional text becomes null. */
+/** Trims text values. */
 export function normalizeValues(values) {
-  return mapValues(values, (value, field) => {
-    if (field === 'tags') {
+  return mapValues(values, (value) => (typeof value === 'string' ? value.trim() : value));
+}
+
+/** Also normalizes the entity's `setFields`, and turns its blank `optionalTextFields` into null. */
+export function normalizeRecordValues(model, values) {
+  const { setFields = [], optionalTextFields = [] } = findEntityByModel(model);
+  return mapValues(normalizeValues(values), (value, field) => {
+    if (setFields.includes(field)) {
       return normalizeTags(value);
     }
-    if (typeof value !== 'string') {
-      return value;
-    }
-    const trimmedValue = value.trim();
-    return trimmedValue === '' && OPTIONAL_TEXT_FIELDS.includes(field) ? null : trimmedValue;
+    return value === '' && optionalTextFields.includes(field) ? null : value;
   });
 }
 

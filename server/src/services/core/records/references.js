@@ -42,6 +42,11 @@ export function listReferencesTo(entity) {
   );
 }
 
+/** Lists the references that refuse the deletion of a record of `entity`. */
+export function listRestrictingReferences(entity) {
+  return listReferencesTo(entity).filter(({ onDelete }) => onDelete === 'restrict');
+}
+
 export function getColumnName(model, field) {
   return model.getAttributes()[field].field;
 }

@@ -19,10 +19,6 @@ export async function mergeContacts(context, payload) {
   const changes = pickChangedValues(survivor, selectValues(merge, [...CONTACT_FIELDS, 'leadId']));
   const contact = await saveRecordChanges(context, Contact, survivor, changes);
 
-  await addMergeNote(context, { type: 'contact', record: contact }, merge, {
-    entityName: 'contacts',
-    fields: CONTACT_FIELDS,
-    duplicateName: merge.duplicate.name,
-  });
+  await addMergeNote(context, merge, contact, { fields: CONTACT_FIELDS });
   return contact;
 }

@@ -1,8 +1,6 @@
 import { ConflictError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
-import { Opportunity } from '../../../models/Opportunity.js';
-import { Ticket } from '../../../models/Ticket.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   countRecords,
   deleteRecords,
@@ -11,6 +9,8 @@ import {
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { findEntityByModel } from '../../core/records/entityRegistry.js';
+import { listRestrictingReferences } from '../../core/records/references.js';
 
 async function assertEmailUnused(context, { id, email }) {
   const existingContact = await findRecordByEmail(context, Contact, email);
@@ -24,11 +24,15 @@ async function assertEmailUnused(context, { id, email }) {
 
 /** The caller checks for duplicate emails. Every input must set the same fields. */
 export function insertContacts(context, inputs) {
-  return insertRecords(context, Contact, inputs.map(normalizeValues));
+  return insertRecords(
+    context,
+    Contact,
+    inputs.map((input) => normalizeRecordValues(Contact, input)),
+  );
 }
 
 export async function createContact(context, input) {
-  await assertEmailUnused(context, normalizeValues(input));
+  await assertEmailUnused(context, normalizeRecordValues(Contact, input));
 
   const [contact] = await insertContacts(context, [input]);
   return contact;
@@ -36,7 +40,7 @@ export async function createContact(context, input) {
 
 /** Returns the locked contact that has `input.email`, unchanged, or creates one. */
 export async function findOrCreateContact(context, input) {
-  const { email } = normalizeValues(input);
+  const { email } = normalizeRecordValues(Contact, input);
   const existingContact = await findRecordByEmail(context, Contact, email, { lock: true });
   if (existingContact) {
     return existingContact;
@@ -47,20 +51,21 @@ export async function findOrCreateContact(context, input) {
 }
 
 export async function updateContact(context, contact, input) {
-  const changes = pickChangedValues(contact, normalizeValues(input));
+  const changes = pickChangedValues(contact, normalizeRecordValues(Contact, input));
   await assertEmailUnused(context, { id: contact.id, email: changes.email });
 
   return saveRecordChanges(context, Contact, contact, changes);
 }
 
 export async function deleteContact(context, contact) {
-  const opportunityCount = await countRecords(context, Opportunity, { contactId: contact.id });
-  const ticketCount = await countRecords(context, Ticket, { contactId: contact.id });
-  if (opportunityCount + ticketCount > 0) {
-    throw new ConflictError(
-      'CONTACT_IN_USE',
-      `Contact "${contact.id}" has ${opportunityCount} opportunities and ${ticketCount} tickets`,
-    );
+  for (const { model, field } of listRestrictingReferences(findEntityByModel(Contact))) {
+    const recordCount = await countRecords(context, model, { [field]: contact.id });
+    if (recordCount > 0) {
+      throw new ConflictError(
+        'CONTACT_IN_USE',
+        `Contact "${contact.id}" has ${recordCount} ${model.tableName}`,
+      );
+    }
   }
   await deleteRecords(context, Contact, { id: contact.id });
 }

@@ -17,6 +17,7 @@ export const contactEntity = {
   parentType: 'contact',
   getTitle: (contact) => contact.name,
   references: [{ field: 'leadId', entity: 'leads', onDelete: 'setNull' }],
+  optionalTextFields: ['email', 'phone', 'company'],
   permissions: {
     read: 'contacts.read',
     create: 'contacts.edit',

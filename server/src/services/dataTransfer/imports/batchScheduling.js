@@ -1,9 +1,11 @@
 import { chunk, intersection, noop } from 'es-toolkit';
 import { ImportChunk } from '../../../models/ImportChunk.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
 import { toComparableText } from '../../core/records/normalization.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { readBatch, writeBatch } from './importBatches.js';
+import { findImporter, IMPORTERS } from './importers.js';
 
 // A batch's commit delays the workspace's other writes, so it stays short. Workflows add writes.
 const CHUNKS_PER_BATCH = 2;
@@ -24,21 +26,20 @@ async function listChunkIndexesByBatch(context, { id: importId, runWorkflows }) 
 
 /** Analyzing every column would take seconds, and key lookups depend only on this one. */
 function analyzeImportedTables(context) {
-  return queryRows(
-    context,
-    `ANALYZE (SKIP_LOCKED)
-       leads (workspace_id), contacts (workspace_id), opportunities (workspace_id)`,
+  const targets = IMPORTERS.map(
+    ({ entityName }) => `${findEntity(entityName).model.tableName} (workspace_id)`,
   );
+  return queryRows(context, `ANALYZE (SKIP_LOCKED) ${targets.join(', ')}`);
 }
 
 function listEmails({ entries }) {
   return entries.flatMap(({ values }) => values.email ?? []).map(toComparableText);
 }
 
-/** Of two matching rows, the earlier must be the one created. Opportunities also match by name. */
+/** Of two matching rows, the earlier must be the one created. */
 function canWriteConcurrently({ entity }, firstBatch, secondBatch) {
   const sharedEmails = intersection(listEmails(firstBatch), listEmails(secondBatch));
-  return entity !== 'opportunities' && sharedEmails.length === 0;
+  return findImporter(entity).matchesOnlyByEmail && sharedEmails.length === 0;
 }
 
 function startWrite(systemContext, importRecord, batch) {

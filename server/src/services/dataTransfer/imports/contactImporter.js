@@ -4,6 +4,7 @@ import { generateRecordId } from '../../core/records/recordStore.js';
 import { insertContacts } from '../../customers/contacts/contacts.js';
 import { matchByEmail } from './recordMatching.js';
 import { addError } from './rowEntries.js';
+import { CONTACT_IMPORT_FIELDS } from './contactFields.js';
 
 /** A "Name" column beside a surname column holds either the whole name or the first name. */
 function getPersonName({ name, firstName, lastName }) {
@@ -47,5 +48,12 @@ async function importEntries(context, _importRecord, entries) {
   }));
 }
 
-/** @type {import('./importBatches.js').Importer} */
-export const contactImporter = { validateEntry, importEntries };
+/** @type {import('./importers.js').Importer} */
+export const contactImporter = {
+  entityName: 'contacts',
+  permission: 'records.import',
+  fields: CONTACT_IMPORT_FIELDS,
+  matchesOnlyByEmail: true,
+  validateEntry,
+  importEntries,
+};

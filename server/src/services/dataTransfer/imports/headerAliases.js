@@ -3,7 +3,7 @@ import { ALIASES_BY_LEAD_FIELD } from '../../sales/capture/formFields.js';
 // An alias is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
 // the aliases of web forms with those of other products' exports and of European languages.
 
-function splitWords(text) {
+export function splitWords(text) {
   return text.trim().split(/\s+/);
 }
 
@@ -41,35 +41,5 @@ const owner = splitWords(
 );
 const tags = splitWords('tags tag labels label groupmembership categories');
 
-/** The standard fields that each entity can import, with the headers that suggest them. */
-export const HEADER_ALIASES_BY_ENTITY = {
-  leads: {
-    firstName,
-    lastName,
-    fullName,
-    email,
-    phone,
-    company,
-    status: splitWords('status leadstatus'),
-    disqualifyReason: splitWords('disqualifyreason disqualifiedreason unqualifiedreason'),
-    owner,
-    tags,
-  },
-  contacts: { name: fullName, firstName, lastName, email, phone, company },
-  opportunities: {
-    title: splitWords('title name deal dealname dealtitle opportunity opportunityname'),
-    amount: splitWords('amount value dealamount dealvalue dealsize'),
-    stage: splitWords('stage stagename dealstage salesstage'),
-    status: splitWords('status dealstatus'),
-    closeDate: splitWords('closedate closingdate expectedclose expectedclosedate'),
-    lostReason: splitWords('lostreason closedlostreason lossreason'),
-    owner,
-    tags,
-    contactName: splitWords(
-      'contact contactname contactperson personname primarycontact associatedcontact customer',
-    ),
-    email,
-    phone,
-    company,
-  },
-};
+/** The aliases of the fields that several entities have. */
+export const HEADER_ALIASES = { firstName, lastName, fullName, email, phone, company, owner, tags };

@@ -12,33 +12,12 @@ import {
   findRecords,
   insertDerivedRecords,
 } from '../../core/records/recordStore.js';
-import { contactImporter } from './contactImporter.js';
 import { addUnusedValueNotes } from './importEvents.js';
 import { listImportFields, listMappedColumns } from './importMapping.js';
-import { leadImporter } from './leadImporter.js';
-import { opportunityImporter } from './opportunityImporter.js';
 import { addError, readEntry } from './rowEntries.js';
+import { findImporter } from './importers.js';
 
-/**
- * @typedef {{ chunkIndexes: number[], entries: import('./rowEntries.js').Entry[] }} Batch
- *
- * @typedef {object} Importer
- * @property {(entry: object) => void} validateEntry Adds the entity's own errors.
- * @property {(context: object, importRecord: object, entries: object[]) => Promise<Result[]>} importEntries
- *
- * @typedef {object} Result
- * @property {import('./rowEntries.js').Entry} entry
- * @property {object} record The values that the row gave.
- * @property {string} recordId `record.id` if it was created, else the id of what it duplicates.
- * @property {string} label
- * @property {string | null} [createdContactId]
- */
-
-const IMPORTER_BY_ENTITY = {
-  leads: leadImporter,
-  contacts: contactImporter,
-  opportunities: opportunityImporter,
-};
+/** @typedef {{ chunkIndexes: number[], entries: import('./rowEntries.js').Entry[] }} Batch */
 
 const LABEL_CELL_COUNT = 3;
 
@@ -59,7 +38,7 @@ export async function readBatch(context, importRecord, chunkIndexes) {
     if (row.cells.length > columns.length) {
       addError(entry, 'TOO_MANY_CELLS');
     }
-    IMPORTER_BY_ENTITY[entity].validateEntry(entry);
+    findImporter(entity).validateEntry(entry);
     return entry;
   });
   return { chunkIndexes, entries };
@@ -133,11 +112,7 @@ export async function writeBatch(context, importRecord, batch) {
 
   const entries = batch.entries.map(copyEntry);
   const [validEntries, rejectedEntries] = partition(entries, (entry) => entry.errors.length === 0);
-  const results = await IMPORTER_BY_ENTITY[entity].importEntries(
-    context,
-    importRecord,
-    validEntries,
-  );
+  const results = await findImporter(entity).importEntries(context, importRecord, validEntries);
   const [createdResults, duplicateResults] = partition(results, isCreated);
   await addUnusedValueNotes(context, findEntity(entity).parentType, fileName, createdResults);
 

@@ -12,8 +12,7 @@ import { queryRows, runInTransaction } from '../../core/records/transactions.js'
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { importRemainingRows } from './batchScheduling.js';
 import { undoNextBatch } from './importUndo.js';
-
-const RECORD_NOUN_BY_ENTITY = { leads: 'lead', opportunities: 'deal' };
+import { findImporter } from './importers.js';
 
 export function findActiveImports() {
   return Import.findAll({
@@ -33,7 +32,7 @@ async function notifyOwners(context, { id: importId, entity, fileName }) {
   );
 
   for (const { ownerId, recordCount } of ownerCounts) {
-    const noun = RECORD_NOUN_BY_ENTITY[entity] + (recordCount === 1 ? '' : 's');
+    const noun = findImporter(entity).nouns[recordCount === 1 ? 'one' : 'other'];
     await notifyMember(context, ownerId, {
       kind: `${entity}_imported`,
       title: `${recordCount.toLocaleString('en-US')} ${noun} from ${fileName}`,

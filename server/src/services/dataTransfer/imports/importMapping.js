@@ -5,29 +5,13 @@ import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
 import { getCustomFieldHeader } from '../exports/exportColumns.js';
 import { listNormalizedHeaders } from '../importFiles/headers.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { HEADER_ALIASES_BY_ENTITY } from './headerAliases.js';
-
-const TYPE_BY_FIELD = { amount: 'number', closeDate: 'date' };
-const PERSON_IDENTIFYING_FIELDS = [
-  'name',
-  'fullName',
-  'firstName',
-  'lastName',
-  'email',
-  'phone',
-  'company',
-];
+import { findImporter, IMPORTERS } from './importers.js';
 
 /** Lists the fields that a column can be mapped to. A custom field comes with its definition. */
 export async function listImportFields(context, entityName) {
-  const identifyingFields = entityName === 'opportunities' ? ['title'] : PERSON_IDENTIFYING_FIELDS;
-  const standardFields = Object.keys(HEADER_ALIASES_BY_ENTITY[entityName])
-    .filter((field) => field !== 'owner' || hasPermission(context, `${entityName}.assign`))
-    .map((field) => ({
-      field,
-      type: TYPE_BY_FIELD[field] ?? 'text',
-      isIdentifying: identifyingFields.includes(field),
-    }));
+  const standardFields = Object.entries(findImporter(entityName).fields)
+    .map(([field, definition]) => ({ field, type: 'text', isIdentifying: false, ...definition }))
+    .filter(({ permission }) => !permission || hasPermission(context, permission));
 
   const customFields = await listCustomFields(context, entityName);
   return [
@@ -42,7 +26,9 @@ export async function listImportFields(context, entityName) {
 
 /** Covers every entity, so that a header row is found in a file of another kind of record too. */
 export function collectHeaderAliases(fields) {
-  const standardAliases = Object.values(HEADER_ALIASES_BY_ENTITY).flatMap(Object.values).flat();
+  const standardAliases = IMPORTERS.flatMap((importer) =>
+    Object.values(importer.fields).flatMap(({ aliases }) => aliases),
+  );
   const customAliases = fields.flatMap(({ name }) => (name ? listNormalizedHeaders(name) : []));
   return new Set([...standardAliases, ...customAliases].filter(Boolean));
 }
@@ -51,16 +37,14 @@ function toComparableHeader(header) {
   return toComparableText(header).replace(/[\s_?:*-]/g, '');
 }
 
-function suggestField(entityName, fields, columnName) {
+function suggestField(fields, columnName) {
   const customField = fields.find(
     (candidate) =>
       candidate.name &&
       toComparableHeader(getCustomFieldHeader(candidate)) === toComparableHeader(columnName),
   );
   const standardFields = listNormalizedHeaders(columnName).map((normalizedHeader) =>
-    fields.find(({ field }) =>
-      HEADER_ALIASES_BY_ENTITY[entityName][field]?.includes(normalizedHeader),
-    ),
+    fields.find(({ aliases }) => aliases?.includes(normalizedHeader)),
   );
   return [customField, ...standardFields].find(Boolean)?.field ?? null;
 }
@@ -76,9 +60,9 @@ async function findPhoneColumn({ columns, preview }) {
   });
 }
 
-export async function suggestMapping(entityName, fields, parsedFile) {
+export async function suggestMapping(fields, parsedFile) {
   const mapping = Object.fromEntries(
-    parsedFile.columns.map(({ name }) => [name, suggestField(entityName, fields, name)]),
+    parsedFile.columns.map(({ name }) => [name, suggestField(fields, name)]),
   );
 
   // A form's export has its questions as headers, so only the values identify the phone column.

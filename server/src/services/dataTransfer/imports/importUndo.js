@@ -4,6 +4,7 @@ import { ImportRow } from '../../../models/ImportRow.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { deleteRecords, findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
+import { getColumnName, listRestrictingReferences } from '../../core/records/references.js';
 
 // Workflows and rescoring edit without a member, so they do not keep a record.
 const UNEDITED_CONDITION = `
@@ -15,13 +16,20 @@ const UNEDITED_CONDITION = `
         OR event ->> 'type' = 'lead_captured')
   )`;
 
-const UNUSED_CONTACT_CONDITION = `
-  NOT EXISTS (SELECT 1 FROM opportunities WHERE workspace_id = $workspaceId AND contact_id = target.id)
-  AND NOT EXISTS (SELECT 1 FROM tickets WHERE workspace_id = $workspaceId AND contact_id = target.id)`;
+/** Lists the conditions under which no reference restricts the deletion of a record. */
+function listUnusedConditions(entity) {
+  return listRestrictingReferences(entity).map(
+    ({ model, field }) => `NOT EXISTS (
+      SELECT 1 FROM ${model.tableName}
+      WHERE workspace_id = $workspaceId AND ${getColumnName(model, field)} = target.id
+    )`,
+  );
+}
 
 /** Deletes the records among `ids` that nobody has worked on, and counts both kinds. */
 async function deleteUneditedRecords(context, entityName, ids) {
-  const { model } = findEntity(entityName);
+  const entity = findEntity(entityName);
+  const { model } = entity;
   // After the lock, the next statement sees every edit and activity that was being written.
   const storedRecords = await findRecords(
     context,
@@ -30,10 +38,7 @@ async function deleteUneditedRecords(context, entityName, ids) {
     { attributes: ['id'], lock: true },
   );
 
-  const conditions =
-    entityName === 'contacts'
-      ? [UNEDITED_CONDITION, UNUSED_CONTACT_CONDITION]
-      : [UNEDITED_CONDITION];
+  const conditions = [UNEDITED_CONDITION, ...listUnusedConditions(entity)];
   const uneditedRecords = await queryRows(
     context,
     `SELECT id FROM ${model.tableName} AS target

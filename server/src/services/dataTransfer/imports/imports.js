@@ -31,6 +31,7 @@ import {
   collectHeaderAliases,
   suggestMapping,
 } from './importMapping.js';
+import { findImporter } from './importers.js';
 
 export const IMPORT_QUEUE_NAME = 'imports';
 
@@ -113,7 +114,7 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
     encoding,
     fileName: truncateName(fileName),
     memberId: getActingMember(context).id,
-    mapping: await suggestMapping(entity, fields, parsedFile),
+    mapping: await suggestMapping(fields, parsedFile),
   });
   return serializeImport(context, draft);
 }
@@ -122,7 +123,7 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
 export async function createImport(requestContext, upload) {
   const { entity, encoding, fileName } = upload;
   assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
-  assertPermission(requestContext, entity === 'leads' ? 'leads.import' : 'records.import');
+  assertPermission(requestContext, findImporter(entity).permission);
 
   await uploadSemaphore.acquire();
   try {
@@ -146,11 +147,11 @@ function assertEncodingUnambiguous({ encoding, textReadings }) {
 
 async function validateOptions(context, draft, options) {
   const tag = options.tag?.trim() || null;
-  if (tag && draft.entity === 'contacts') {
+  if (tag && !findImporter(draft.entity).fields.tags) {
     throw new ValidationError(
       'VALIDATION_FAILED',
       'tag',
-      'tag is not supported for entity "contacts"',
+      `tag is not supported for entity "${draft.entity}"`,
     );
   }
 

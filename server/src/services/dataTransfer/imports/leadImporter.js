@@ -12,6 +12,7 @@ import { runInTransaction } from '../../core/records/transactions.js';
 import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { matchByEmail, matchOwner } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
+import { LEAD_IMPORT_FIELDS } from './leadFields.js';
 
 const NAME_SOURCE_FIELDS = ['firstName', 'lastName', 'fullName', 'email', 'phone', 'company'];
 
@@ -113,5 +114,13 @@ async function importEntries(context, importRecord, entries) {
   }));
 }
 
-/** @type {import('./importBatches.js').Importer} */
-export const leadImporter = { validateEntry, importEntries };
+/** @type {import('./importers.js').Importer} */
+export const leadImporter = {
+  entityName: 'leads',
+  permission: 'leads.import',
+  nouns: { one: 'lead', other: 'leads' },
+  fields: LEAD_IMPORT_FIELDS,
+  matchesOnlyByEmail: true,
+  validateEntry,
+  importEntries,
+};

@@ -14,6 +14,7 @@ import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { matchContacts, readOpportunityContact } from './opportunityContacts.js';
 import { matchOwner, resolveDuplicateIds } from './recordMatching.js';
 import { addError, addWarning } from './rowEntries.js';
+import { OPPORTUNITY_IMPORT_FIELDS } from './opportunityFields.js';
 
 // HubSpot and Salesforce have no status; their stages are "Closed Won" and "Closed Lost".
 const STATUS_PATTERN = /^(?:closed[\s_-]*)?(open|won|lost)$/;
@@ -148,5 +149,12 @@ async function importEntries(context, importRecord, entries) {
   }));
 }
 
-/** @type {import('./importBatches.js').Importer} */
-export const opportunityImporter = { validateEntry, importEntries };
+/** @type {import('./importers.js').Importer} */
+export const opportunityImporter = {
+  entityName: 'opportunities',
+  permission: 'records.import',
+  nouns: { one: 'deal', other: 'deals' },
+  fields: OPPORTUNITY_IMPORT_FIELDS,
+  validateEntry,
+  importEntries,
+};

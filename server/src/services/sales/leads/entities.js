@@ -21,6 +21,7 @@ export const leadEntity = {
   getTitle: getLeadName,
   references: [{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
   setFields: ['tags'],
+  optionalTextFields: ['email', 'phone', 'company', 'disqualifyReason'],
   permissions: {
     read: 'leads.read',
     readAll: 'leads.readAll',

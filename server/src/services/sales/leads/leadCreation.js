@@ -1,7 +1,7 @@
 import { ValidationError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import { insertRecords } from '../../core/records/recordStore.js';
 import { recordAssignments } from './leadAssignment.js';
 import { assertDisqualifyReason } from './leadStatus.js';
@@ -32,7 +32,7 @@ export function assertLeadHasName(lead) {
 
 /** Applies the defaults and the checks that need no query. */
 export function buildNewLeadValues(input) {
-  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeValues(input) };
+  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeRecordValues(Lead, input) };
   assertLeadHasName(values);
   assertDisqualifyReason(values);
   return values;

@@ -1,21 +1,19 @@
-import { pick } from 'es-toolkit';
+import { lowerCase, pick } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
-import { getLeadName } from '../../core/people/personNames.js';
 import { assertLeadHasName } from './leadCreation.js';
 import { saveLeadChanges } from './leads.js';
-import { normalizeTags } from '../../core/records/normalization.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import {
   addMergeNote,
+  combineSetValues,
   lockMergeRecords,
   replaceDuplicate,
   selectSourceRecord,
   selectValues,
 } from '../../core/merges/recordMerge.js';
 
-const MAX_TAG_COUNT = 50;
 const INDEPENDENT_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'company', 'ownerId'];
 
 function selectLeadValues(merge) {
@@ -31,7 +29,7 @@ function selectLeadValues(merge) {
       'disqualifyReason',
       'convertedAt',
     ]),
-    tags: normalizeTags([...survivor.tags, ...duplicate.tags]).slice(0, MAX_TAG_COUNT),
+    ...combineSetValues(merge),
   };
 }
 
@@ -54,10 +52,9 @@ export async function mergeLeads(context, payload) {
       owner: await findRecord(context, Member, { id: lead.ownerId }),
     });
   }
-  await addMergeNote(context, { type: 'lead', record: lead }, merge, {
-    entityName: 'leads',
+  await addMergeNote(context, merge, lead, {
     fields: [...INDEPENDENT_FIELDS, 'source', 'status', 'disqualifyReason', 'tags'],
-    duplicateName: getLeadName(merge.duplicate),
+    formatFunctionByField: { source: lowerCase },
   });
   return lead;
 }

@@ -4,7 +4,7 @@ import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecordByEmail,
@@ -46,7 +46,7 @@ export async function createLead(context, input) {
 }
 
 export async function updateLead(context, lead, input) {
-  const changes = pickChangedValues(lead, normalizeValues(input));
+  const changes = pickChangedValues(lead, normalizeRecordValues(Lead, input));
   if (changes.status) {
     assertStatusTransition(lead.status, changes.status);
   }

@@ -35,6 +35,7 @@ export const opportunityEntity = {
   ],
   decimalFields: ['amount'],
   setFields: ['tags'],
+  optionalTextFields: ['lostReason'],
   permissions: {
     read: 'opportunities.read',
     readAll: 'opportunities.readAll',

@@ -4,7 +4,7 @@ import { Opportunity } from '../../../models/Opportunity.js';
 import { Stage } from '../../../models/Stage.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   getRecord,
@@ -30,7 +30,7 @@ function assertLostReason({ status, lostReason }) {
 
 /** Applies the defaults and the checks that need no query. */
 export function buildNewOpportunityValues(input) {
-  const values = { amount: '0', ...normalizeValues(input) };
+  const values = { amount: '0', ...normalizeRecordValues(Opportunity, input) };
   assertLostReason(values);
   return values;
 }
@@ -84,7 +84,7 @@ export async function createOpportunity(context, input) {
 }
 
 export async function updateOpportunity(context, opportunity, input) {
-  const changes = pickChangedValues(opportunity, normalizeValues(input));
+  const changes = pickChangedValues(opportunity, normalizeRecordValues(Opportunity, input));
   if (changes.status && changes.status !== 'open') {
     changes.closeDate = getWorkspaceDate(context.workspace, context.editedAt);
   }

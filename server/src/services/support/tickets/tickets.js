@@ -5,7 +5,7 @@ import { TicketMessage } from '../../../models/TicketMessage.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecords,
@@ -60,7 +60,7 @@ export function notifyAssignee(context, ticket, kind) {
 
 /** Inserts a ticket without publishing "ticket_created", so that the caller can add a message. */
 export async function insertTicket(context, input) {
-  const values = { ...NEW_TICKET_DEFAULTS, ...normalizeValues(input) };
+  const values = { ...NEW_TICKET_DEFAULTS, ...normalizeRecordValues(Ticket, input) };
   await assertReferencesValid(context, values);
 
   return insertRecord(context, Ticket, {
@@ -92,7 +92,7 @@ async function hasLaterCustomerReply(context, ticket) {
 }
 
 export async function updateTicket(context, ticket, input) {
-  const changes = pickChangedValues(ticket, normalizeValues(input));
+  const changes = pickChangedValues(ticket, normalizeRecordValues(Ticket, input));
   if (changes.status) {
     assertTicketTransition(ticket, changes.status);
   }
