@@ -104,6 +104,8 @@ schemas:
       event:
         description: Present on an entry that the system wrote; `type` names what happened.
         type: [object, 'null']
+        properties:
+          type: { $ref: '../openapi.yaml#/components/schemas/TimelineEventType' }
         additionalProperties: true
       dueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       done: { type: boolean }
@@ -116,3 +118,7 @@ schemas:
       deliveryStatus: { $ref: 'common-mail.yaml#/schemas/DeliveryStatus' }
       deliveryError:
         { type: [string, 'null'], description: The mail server's reason for a failure. }
+
+enumValues:
+  NotificationKind:
+    - task_assigned

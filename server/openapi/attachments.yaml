@@ -49,3 +49,7 @@ schemas:
       fileName: { type: string }
       contentType: { type: string }
       size: { type: integer, description: In bytes. }
+
+enumValues:
+  ErrorCode:
+    - ATTACHMENT_NOT_FOUND

@@ -223,3 +223,14 @@ schemas:
         { type: string, description: 'Lasts 15 minutes. Claims: sub, workspaceId, role.' }
       refreshToken: { type: string, description: Lasts 30 days. }
       user: { $ref: 'profile.yaml#/schemas/User' }
+
+enumValues:
+  ErrorCode:
+    - EMAIL_NOT_VERIFIED
+    - EMAIL_TAKEN
+    - INCORRECT_PASSWORD
+    - INVALID_CODE
+    - INVALID_CREDENTIALS
+    - NOT_A_MEMBER
+    - SESSION_EXPIRED
+    - UNAUTHENTICATED

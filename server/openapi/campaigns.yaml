@@ -185,3 +185,21 @@ schemas:
       errorCode:
         description: Why a scheduled campaign returned to draft, such as NO_RECIPIENTS.
         type: [string, 'null']
+
+enumValues:
+  ErrorCode:
+    - CAMPAIGN_ALREADY_SENT
+    - CAMPAIGN_NOT_EDITABLE
+    - CAMPAIGN_NOT_FAILED
+    - CAMPAIGN_NOT_SCHEDULED
+    - CAMPAIGN_SENDING
+    - NO_RECIPIENTS
+    - POSTAL_ADDRESS_REQUIRED
+    - SCHEDULED_AT_IN_PAST
+  TimelineEventType:
+    - campaign_bounced
+    - campaign_clicked
+    - campaign_converted
+    - campaign_opened
+    - campaign_sent
+    - campaign_unsubscribed

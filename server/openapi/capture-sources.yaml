@@ -100,3 +100,15 @@ schemas:
       slug: { type: [string, 'null'] }
       url: { type: [string, 'null'], description: The address that takes form posts. }
       lastLeadAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+
+enumValues:
+  ErrorCode:
+    - SOURCE_NOT_DELETABLE
+  PublicErrorCode:
+    - EMPTY_SUBMISSION
+    - INVALID_EMAIL
+    - WORKSPACE_REQUIRED
+  TimelineEventType:
+    - lead_captured
+  NotificationKind:
+    - lead_recaptured

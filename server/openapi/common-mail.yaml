@@ -16,3 +16,9 @@ schemas:
       quotedText: { type: string, description: The quoted history that follows `body`. }
       isAutomated: { type: boolean, description: No person wrote the message. }
       templateKind: { $ref: 'templates.yaml#/schemas/TemplateKind' }
+
+enumValues:
+  ErrorCode:
+    - MAIL_LIMIT_REACHED
+    - MAIL_RELAY_FAILED
+    - SUBJECT_REQUIRED

@@ -129,7 +129,11 @@ schemas:
     required: [code, message]
     properties:
       status: { type: integer, description: Only in an outbox result. }
-      code: { type: string }
+      code:
+        description: Only public pages and vendor webhooks receive a PublicErrorCode.
+        anyOf:
+          - $ref: '../openapi.yaml#/components/schemas/ErrorCode'
+          - $ref: '../openapi.yaml#/components/schemas/PublicErrorCode'
       message: { type: string }
       details:
         type: array
@@ -143,3 +147,24 @@ schemas:
             limit: { type: integer, description: The daily mail limit that refused the request. }
             remainingCount:
               { type: integer, description: The recipients that `limit` still allows. }
+
+enumValues:
+  ErrorCode:
+    - ALREADY_EXISTS
+    - BODY_REQUIRED
+    - DATABASE_UNAVAILABLE
+    - FILE_REQUIRED
+    - FORBIDDEN
+    - INTERNAL_ERROR
+    - INVALID_PERIOD
+    - INVALID_REFERENCE
+    - INVALID_STATUS_TRANSITION
+    - LIMIT_REACHED
+    - METHOD_NOT_ALLOWED
+    - NOT_FOUND
+    - PAYLOAD_TOO_LARGE
+    - RATE_LIMITED
+    - REASON_REQUIRED
+    - UNSUPPORTED_MEDIA_TYPE
+    - VALIDATION_FAILED
+    - VALUE_REQUIRED

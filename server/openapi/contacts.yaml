@@ -110,3 +110,8 @@ schemas:
             number: { type: integer }
             subject: { type: string }
             status: { type: string, enum: [new, open, pending] }
+
+enumValues:
+  ErrorCode:
+    - CONTACT_IN_USE
+    - DUPLICATE_CONTACT

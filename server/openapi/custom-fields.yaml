@@ -85,3 +85,9 @@ schemas:
     properties:
       entity: { $ref: '#/schemas/CustomFieldEntity' }
       type: { $ref: '#/schemas/CustomFieldType' }
+
+enumValues:
+  ErrorCode:
+    - DUPLICATE_NAME
+    - INVALID_CUSTOM_FIELD_VALUE
+    - OPTIONS_REQUIRED

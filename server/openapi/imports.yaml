@@ -308,3 +308,24 @@ schemas:
         description: The created record, or the one that the row duplicates.
         allOf: [{ $ref: 'common.yaml#/schemas/OptionalId' }]
       issues: { type: array, items: { $ref: '#/schemas/ImportIssue' } }
+
+enumValues:
+  ErrorCode:
+    - DATE_ORDER_REQUIRED
+    - DECIMAL_SEPARATOR_REQUIRED
+    - EMPTY_FILE
+    - ENCODING_REQUIRED
+    - FILE_TOO_LARGE
+    - IMPORT_NOT_FINISHED
+    - INVALID_MAPPING
+    - REQUIRED_FIELD_NOT_MAPPED
+    - ROW_TOO_LONG
+    - TOO_MANY_COLUMNS
+    - TOO_MANY_ROWS
+    - UNCLOSED_QUOTE
+    - UNSUPPORTED_FILE
+  TimelineEventType:
+    - record_imported
+  NotificationKind:
+    - leads_imported
+    - opportunities_imported

@@ -321,3 +321,21 @@ schemas:
         description: By reason, the currency code, field name, email, stage name or vendor's message.
         type: string
       createdAt: { $ref: 'common.yaml#/schemas/Instant' }
+
+enumValues:
+  ErrorCode:
+    - ACCESS_REVOKED
+    - CURRENCY_MISMATCH
+    - DUPLICATE_EMAIL
+    - INVALID_API_TOKEN
+    - PERMISSION_DENIED
+    - PROVIDER_NOT_CONFIGURED
+    - RECONNECT_REQUIRED
+    - UNTRUSTED_VENDOR_URL
+    - VENDOR_RATE_LIMITED
+    - VENDOR_REJECTED
+    - VENDOR_UNAVAILABLE
+  PublicErrorCode:
+    - AUTHORIZATION_DENIED
+  NotificationKind:
+    - integration_reconnect_required

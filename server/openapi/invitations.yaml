@@ -124,3 +124,8 @@ schemas:
       role: { $ref: 'members.yaml#/schemas/Role' }
       invitedByName: { type: string }
       expiresAt: { $ref: 'common.yaml#/schemas/Instant' }
+
+enumValues:
+  ErrorCode:
+    - ALREADY_MEMBER
+    - INVITATION_UNAVAILABLE

@@ -183,3 +183,8 @@ schemas:
     required: [html]
     properties:
       html: { type: string }
+
+enumValues:
+  ErrorCode:
+    - FORM_FIELD_REQUIRED
+    - SLUG_TAKEN

@@ -130,3 +130,15 @@ schemas:
       amount: { $ref: 'common.yaml#/schemas/Amount' }
       closeDate: { $ref: 'common.yaml#/schemas/CalendarDate' }
       stageId: { $ref: 'common.yaml#/schemas/Id' }
+
+enumValues:
+  ErrorCode:
+    - CLOSE_DATE_IN_PAST
+    - DUPLICATE_LEAD
+    - LEAD_NAME_REQUIRED
+    - LEAD_NOT_QUALIFIED
+  TimelineEventType:
+    - lead_assigned
+    - lead_status_changed
+  NotificationKind:
+    - lead_assigned

@@ -179,3 +179,11 @@ schemas:
       role: { $ref: '#/schemas/Role' }
       active: { type: boolean }
       lastAssignedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+
+enumValues:
+  ErrorCode:
+    - ACCOUNT_DELETED
+    - LAST_ADMIN
+    - MEMBER_NOT_ASSIGNABLE
+  NotificationKind:
+    - records_reassigned

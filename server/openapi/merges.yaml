@@ -43,3 +43,7 @@ schemas:
           anyOf:
             - { type: string, enum: [name, email, phone, company] }
             - $ref: 'scoring-rules.yaml#/schemas/CustomFieldPath'
+
+enumValues:
+  TimelineEventType:
+    - record_merged

@@ -62,3 +62,10 @@ schemas:
     anyOf:
       - $ref: 'ticket-messages.yaml#/schemas/TicketMessage'
       - $ref: 'activities.yaml#/schemas/Activity'
+
+enumValues:
+  ErrorCode:
+    - ATTACHMENTS_TOO_LARGE
+    - RECIPIENT_EMAIL_MISSING
+  NotificationKind:
+    - email_replied

@@ -56,7 +56,7 @@ schemas:
     required: [memberId, kind, title, read]
     properties:
       memberId: { $ref: 'common.yaml#/schemas/Id' }
-      kind: { type: string, description: 'What happened, such as `lead_assigned`.' }
+      kind: { $ref: '../openapi.yaml#/components/schemas/NotificationKind' }
       title: { type: string, description: The name of the record. }
       parentType: { type: [string, 'null'] }
       parentId: { $ref: 'common.yaml#/schemas/OptionalId' }

@@ -103,3 +103,15 @@ schemas:
       contactName: { type: string, description: The contact's name when the record is read. }
       contactCompany: { type: [string, 'null'] }
       externalIds: { type: object, additionalProperties: { type: string } }
+
+enumValues:
+  TimelineEventType:
+    - opportunity_assigned
+    - opportunity_lost
+    - opportunity_reopened
+    - opportunity_won
+  NotificationKind:
+    - opportunity_assigned
+    - opportunity_lost
+    - opportunity_reopened
+    - opportunity_won

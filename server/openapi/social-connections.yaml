@@ -193,3 +193,13 @@ schemas:
       captureSourceId: { $ref: 'common.yaml#/schemas/OptionalId' }
       lastErrorCode: { $ref: 'integrations.yaml#/schemas/VendorErrorCode' }
       lastError: { type: [string, 'null'] }
+
+enumValues:
+  ErrorCode:
+    - PAGE_NOT_AVAILABLE
+  PublicErrorCode:
+    - INVALID_CHALLENGE
+    - INVALID_SIGNATURE
+    - NO_PAGES
+  NotificationKind:
+    - social_reconnect_required

@@ -148,3 +148,8 @@ schemas:
       leadCount: { type: integer }
       lastErrorCode: { $ref: 'integrations.yaml#/schemas/VendorErrorCode' }
       lastError: { type: [string, 'null'] }
+
+enumValues:
+  ErrorCode:
+    - LANDING_PAGE_NOT_PUBLISHED
+    - POST_NOT_EDITABLE

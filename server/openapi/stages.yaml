@@ -67,3 +67,9 @@ schemas:
   Stage:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/StageFields' }]
+
+enumValues:
+  ErrorCode:
+    - DESTINATION_REQUIRED
+    - DUPLICATE_STAGE
+    - LAST_STAGE

@@ -62,3 +62,8 @@ schemas:
     required: [reason]
     properties:
       reason: { $ref: '#/schemas/SuppressionReason' }
+
+enumValues:
+  ErrorCode:
+    - ALREADY_SUPPRESSED
+    - SUPPRESSION_NOT_DELETABLE

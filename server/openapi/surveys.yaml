@@ -127,3 +127,11 @@ schemas:
       rating: { type: [integer, 'null'], minimum: 1, maximum: 5 }
       comment: { type: [string, 'null'] }
       answeredAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+
+enumValues:
+  ErrorCode:
+    - SURVEY_ALREADY_SENT
+    - TICKET_NOT_RESOLVED
+  PublicErrorCode:
+    - SURVEY_ALREADY_ANSWERED
+    - SURVEY_EXPIRED

@@ -84,3 +84,11 @@ schemas:
         type: [object, 'null']
         additionalProperties: true
       error: { $ref: 'common.yaml#/schemas/ApiError' }
+
+enumValues:
+  ErrorCode:
+    - RECORD_DELETED
+    - UNSUPPORTED_OPERATION
+    - WORKSPACE_MISMATCH
+  TimelineEventType:
+    - conflict

@@ -151,3 +151,9 @@ schemas:
       dueAt: { $ref: 'common.yaml#/schemas/Instant' }
       firstResponseAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       resolvedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+
+enumValues:
+  NotificationKind:
+    - ticket_assigned
+    - ticket_due_soon
+    - ticket_replied

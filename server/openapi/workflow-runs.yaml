@@ -91,3 +91,11 @@ schemas:
         type: [string, 'null']
         enum: [already_ran, workflow_disabled, record_deleted, null]
       steps: { type: array, items: { $ref: '#/schemas/WorkflowStep' } }
+
+enumValues:
+  ErrorCode:
+    - RUN_NOT_FAILED
+    - WORKFLOW_DISABLED
+    - WORKFLOW_TRIGGER_CHANGED
+  TimelineEventType:
+    - workflow_ran

@@ -149,3 +149,10 @@ schemas:
   Workflow:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/WorkflowFields' }]
+
+enumValues:
+  ErrorCode:
+    - TEMPLATE_NOT_FOUND
+    - WORKFLOW_FIELD_UNAVAILABLE
+    - WORKFLOW_OPERATOR_UNAVAILABLE
+    - WORKFLOW_VALUE_INVALID

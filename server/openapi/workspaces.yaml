@@ -118,3 +118,7 @@ schemas:
       workspace: { $ref: '#/schemas/Workspace' }
       member: { $ref: 'members.yaml#/schemas/Member' }
       accessToken: { type: string }
+
+enumValues:
+  ErrorCode:
+    - WORKSPACE_NAME_MISMATCH

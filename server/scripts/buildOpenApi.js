@@ -1,4 +1,4 @@
-// Rewrites the reference lists in openapi.yaml, and openapi.json, from the files in openapi/.
+// Rewrites the lists in openapi.yaml, and openapi.json, from the files in openapi/.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { bundle } from '@apidevtools/json-schema-ref-parser';
@@ -34,12 +34,31 @@ function buildReferences(resources, sectionName) {
   return references;
 }
 
+/** Joins the files' `enumValues` sections, so that each resource lists only its own values. */
+function buildEnumSchemas(resources) {
+  const schemas = {};
+  for (const { fileName, sections } of resources) {
+    for (const [schemaName, values] of Object.entries(sections.enumValues ?? {})) {
+      const previousValues = schemas[schemaName]?.enum ?? [];
+      const repeatedValue = values.find((value) => previousValues.includes(value));
+      if (repeatedValue) {
+        throw new Error(`${fileName} repeats ${schemaName} value "${repeatedValue}"`);
+      }
+      schemas[schemaName] = { type: 'string', enum: [...previousValues, ...values].sort() };
+    }
+  }
+  return schemas;
+}
+
 const fileNames = await readdir(RESOURCE_DIRECTORY_URL);
 const resources = await Promise.all(fileNames.sort().map(readResource));
 const rootDocument = parseDocument(await readFile(ROOT_URL, 'utf8'));
 
 for (const [sectionName, rootPath] of Object.entries(ROOT_PATH_BY_SECTION)) {
-  rootDocument.setIn(rootPath, buildReferences(resources, sectionName));
+  rootDocument.setIn(rootPath, rootDocument.createNode(buildReferences(resources, sectionName)));
+}
+for (const [schemaName, schema] of Object.entries(buildEnumSchemas(resources))) {
+  rootDocument.setIn([...ROOT_PATH_BY_SECTION.schemas, schemaName], schema);
 }
 await writeFile(ROOT_URL, rootDocument.toString({ lineWidth: 0 }));
 await writeFile(BUNDLE_URL, `${JSON.stringify(await bundle(fileURLToPath(ROOT_URL)))}\n`);
