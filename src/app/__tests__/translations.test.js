@@ -1,30 +1,27 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import i18next from 'i18next';
-import { listMatches, listSourceFiles } from '../../../dev/testing/sourceFiles';
+import { parseTranslationKeys } from '../../../dev/testing/translationKeys';
 import { initializeTranslations } from '../../i18n';
 import commonStrings from '../../i18n/common.json';
 import { FEATURES } from '../features';
 
-const LITERAL_KEY_PATTERNS = [
-  /\bt\(\s*'([^']+)'/g,
-  /\bt\([^,()`]+\?\s*'([^']+)'/g,
-  /\bt\([^,()`]+\?[^,()`]+:\s+'([^']+)'/g,
-  /\b(?:label|description|fields)Key: '([^']+)'/g,
-];
+const SOURCE_PATHS = readdirSync('src', { recursive: true })
+  .filter((name) => /\.jsx?$/.test(name) && !name.includes('__tests__'))
+  .map((name) => join('src', name));
 
 // A key can exist only in its plural forms, or only with an entity as its context.
 const KEY_SUFFIXES = ['', '_other', '_leads'];
 
-function listMissingKeys(file) {
-  const namespaces = ['common', ...listMatches([file], /useTranslation\('(\w+)'\)/g)];
+function listMissingKeys(sourceText) {
+  const { keys, namespaces } = parseTranslationKeys(sourceText);
   const isDefined = (key) =>
     i18next.exists(
       KEY_SUFFIXES.map((suffix) => key + suffix),
-      { ns: namespaces },
+      { ns: ['common', ...namespaces] },
     );
 
-  return LITERAL_KEY_PATTERNS.flatMap((pattern) => listMatches([file], pattern))
-    .filter((key) => !isDefined(key))
-    .map((key) => `${file.path}: ${key}`);
+  return keys.filter((key) => !isDefined(key));
 }
 
 beforeAll(() => initializeTranslations(FEATURES));
@@ -38,11 +35,15 @@ test('defines each error code once, because all features share the errors namesp
 });
 
 test('defines every literal translation key', () => {
-  expect(listSourceFiles('src').flatMap(listMissingKeys)).toEqual([]);
+  const missingKeys = SOURCE_PATHS.flatMap((path) =>
+    listMissingKeys(readFileSync(path, 'utf8')).map((key) => `${path}: ${key}`),
+  );
+
+  expect(missingKeys).toEqual([]);
 });
 
 test('detects a literal key that is not defined', () => {
-  const file = { path: 'Example.jsx', text: "t(isNew ? 'actions.save' : 'actions.undefined')" };
+  const sourceText = "t(isNew ? 'actions.save' : 'actions.undefined')";
 
-  expect(listMissingKeys(file)).toEqual(['Example.jsx: actions.undefined']);
+  expect(listMissingKeys(sourceText)).toEqual(['actions.undefined']);
 });
