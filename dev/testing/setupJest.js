@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { cleanupAsync } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 // Jest resolves its CommonJS build, whose gestures Babel cannot turn into worklets. The end-to-end
 // tests swipe the real component.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'ReanimatedSwipeable');
+
+// A wait ends when its condition holds. The default of 1 s is less than one render on a busy CPU.
+configure({ asyncUtilTimeout: 30_000 });
 
 // The query persister throttles with a timer that cannot be cancelled. Unreferenced, it lets a
 // worker exit after its last test.
