@@ -48,9 +48,14 @@ export function createAccountRouter(accounts, records) {
     sendData(response, accounts.getProfile(Object.assign(user, body)).user);
   }
 
+  function sendMembership(response, user) {
+    const { accessToken } = accounts.issueTokens(user);
+    sendData(response, { ...accounts.getMembership(user), accessToken });
+  }
+
   function createWorkspace({ session: { user }, body }, response) {
     accounts.addMember(user, accounts.addWorkspace(body).id, 'admin');
-    sendData(response, { ...accounts.getMembership(user), ...accounts.issueTokens(user) });
+    sendMembership(response, user);
   }
 
   function inviteMember({ session, body }, response) {
@@ -58,10 +63,10 @@ export function createAccountRouter(accounts, records) {
   }
 
   function acceptInvitation({ session: { user }, params }, response) {
-    const { id, workspaceId, role } = records.findRecord(params.id);
+    const { id, workspaceId, role } = records.findRecord('invitations', params.id);
     records.deleteRecord(workspaceId, 'invitations', id);
     accounts.addMember(user, workspaceId, role);
-    sendData(response, { ...accounts.getMembership(user), ...accounts.issueTokens(user) });
+    sendMembership(response, user);
   }
 
   return Router()

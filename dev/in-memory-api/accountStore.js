@@ -28,6 +28,15 @@ export function createAccountStore(records) {
     return { member, workspace: member && workspaces.find(({ id }) => id === user.workspaceId) };
   }
 
+  function listInvitations(user) {
+    return workspaces.flatMap(({ id: workspaceId, name: workspaceName }) =>
+      records
+        .listRecords(workspaceId, 'invitations')
+        .filter(({ email }) => email === user.email)
+        .map(({ id, role, invitedByName }) => ({ id, role, invitedByName, workspaceName })),
+    );
+  }
+
   return {
     getMembership,
     findUserByEmail: (email) => users.find((user) => user.email === email),
@@ -48,6 +57,7 @@ export function createAccountStore(records) {
       };
       workspaces.push({
         id: randomUUID(),
+        slug: 'workspace',
         timeZone: 'UTC',
         updatedAt: new Date().toISOString(),
         ...addresses,
@@ -85,11 +95,6 @@ export function createAccountStore(records) {
     getProfile(user) {
       const { password, workspaceId, ...publicUser } = user;
       const { workspace, member } = getMembership(user);
-      const listInvitations = ({ id, name }) =>
-        records
-          .listRecords(id, 'invitations')
-          .filter(({ email }) => email === user.email)
-          .map((invitation) => ({ ...invitation, workspaceName: name }));
 
       return {
         user: publicUser,
@@ -103,7 +108,7 @@ export function createAccountStore(records) {
         deactivatedWorkspaces: workspaces
           .filter(({ id }) => findAnyMember(user, id)?.active === false)
           .map(({ id, name }) => ({ id, name })),
-        invitations: workspaces.flatMap(listInvitations),
+        invitations: listInvitations(user),
       };
     },
   };

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { createAccountRouter } from './accountRouter';
 import { createAccountStore } from './accountStore';
+import { createContractCheck } from './contractCheck';
 import { createFaultInjector } from './faults';
 import { createRecordRouter } from './recordRouter';
 import { createRecordStore } from './recordStore';
@@ -9,12 +10,14 @@ import { sendData, sendError } from './responses';
 
 /**
  * Starts a stand-in for the server on loopback. It stores what it is given and has no business
- * rules, so a test sets any computed answer with `setResponse`.
+ * rules, so a test sets any computed answer with `setResponse`. A required field that a record
+ * or a response omits gets an empty value.
  */
 export async function startInMemoryApi() {
   const records = createRecordStore();
   const accounts = createAccountStore(records);
   const faults = createFaultInjector();
+  const contract = createContractCheck();
   const dataByRoute = new Map();
   const requests = [];
 
@@ -29,6 +32,7 @@ export async function startInMemoryApi() {
   }
 
   const httpServer = express()
+    .use(contract.checkResponse)
     .use(express.json({ limit: '2mb' }), recordRequest, faults.injectFaults, sendPresetResponse)
     .use(createAccountRouter(accounts, records), createRecordRouter(records, faults))
     .use((_request, response) => sendError(response, 404, 'NOT_FOUND'))
@@ -41,6 +45,7 @@ export async function startInMemoryApi() {
     accounts,
     records,
     faults,
+    contract,
 
     /** @param {string} route Such as "GET /dashboard/sales". */
     setResponse: (route, data) => dataByRoute.set(route, data),

@@ -24,7 +24,9 @@ export function createRecordRouter(records, faults) {
       records.deleteRecord(workspaceId, entity, payload.id);
     } else {
       const initialValues = op === 'create' ? getInitialValues(entity) : {};
-      record = records.saveRecord(workspaceId, entity, { ...initialValues, ...payload });
+      // Only a request has `attachmentIds`.
+      const { attachmentIds, ...values } = payload;
+      record = records.saveRecord(workspaceId, entity, { ...initialValues, ...values });
     }
     resultsByItemId.set(id, { id, status: 'applied', record });
     return resultsByItemId.get(id);
@@ -83,7 +85,7 @@ export function createRecordRouter(records, faults) {
   }
 
   function getRecord({ params }, response) {
-    const record = records.findRecord(params.id);
+    const record = records.findRecord(params.entity, params.id);
     return record ? sendData(response, record) : sendError(response, 404, 'NOT_FOUND');
   }
 

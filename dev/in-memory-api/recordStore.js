@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { completeRecord } from './contractCheck';
+
+// An id alone is not unique: a landing page shares it with its capture source.
+function buildKey(entity, id) {
+  return `${entity}/${id}`;
+}
 
 export function createRecordStore() {
-  const entriesById = new Map();
+  const entriesByKey = new Map();
   let lastChangeTime = Date.now();
 
   function writeEntry(entity, record, isDeleted) {
     lastChangeTime += 1;
-    entriesById.set(record.id, {
+    entriesByKey.set(buildKey(entity, record.id), {
       entity,
       record,
       isDeleted,
@@ -14,9 +20,14 @@ export function createRecordStore() {
     });
   }
 
+  function findRecord(entity, id) {
+    const entry = entriesByKey.get(buildKey(entity, id));
+    return entry?.isDeleted ? undefined : entry?.record;
+  }
+
   /** Lists `{ entity, record, isDeleted, changedAt }`, oldest change first. */
   function listChanges(workspaceId) {
-    return [...entriesById.values()]
+    return [...entriesByKey.values()]
       .filter((entry) => entry.record.workspaceId === workspaceId)
       .sort((first, second) => Date.parse(first.changedAt) - Date.parse(second.changedAt));
   }
@@ -26,7 +37,7 @@ export function createRecordStore() {
     workingSetSize: 5000,
 
     listChanges,
-    findRecord: (id) => (entriesById.get(id)?.isDeleted ? undefined : entriesById.get(id)?.record),
+    findRecord,
 
     listRecords: (workspaceId, entity) =>
       listChanges(workspaceId)
@@ -36,18 +47,18 @@ export function createRecordStore() {
     /** Creates the record, or merges `values` into the one with their id. */
     saveRecord(workspaceId, entity, values) {
       const now = new Date().toISOString();
-      const previousRecord = entriesById.get(values.id)?.record ?? {
+      const previousRecord = findRecord(entity, values.id) ?? {
         id: randomUUID(),
         version: 0,
         createdAt: now,
       };
-      const record = {
+      const record = completeRecord(entity, {
         ...previousRecord,
         updatedAt: now,
         ...values,
         workspaceId,
         version: previousRecord.version + 1,
-      };
+      });
       writeEntry(entity, record, false);
       return record;
     },

@@ -2,11 +2,20 @@ import { startInMemoryApi } from '../in-memory-api';
 import { createFakePlatform } from './fakePlatform';
 
 const cleanupFunctions = [];
+const startedServers = [];
+
+function assertResponsesMatchContract(servers) {
+  const violations = servers.flatMap((server) => server.contract.listViolations());
+  if (violations.length > 0) {
+    throw new Error(`Responses must match server/openapi.json:\n${violations.join('\n')}`);
+  }
+}
 
 afterEach(async () => {
   for (const runCleanup of cleanupFunctions.splice(0).reverse()) {
     await runCleanup();
   }
+  assertResponsesMatchContract(startedServers.splice(0));
 });
 
 export function registerCleanup(runCleanup) {
@@ -17,6 +26,7 @@ export function registerCleanup(runCleanup) {
 export async function createTestWorkspace({ role = 'admin', ...workspaceValues } = {}) {
   const server = await startInMemoryApi();
   registerCleanup(server.stopServer);
+  startedServers.push(server);
 
   const { accounts, records } = server;
   const user = accounts.addUser({

@@ -13,7 +13,7 @@ afterEach(() => {
 test('restores a 5 MB cache and pending changes offline, 72 hours later', async () => {
   const workspace = await createTestWorkspace();
   const leads = Array.from({ length: 2500 }, () =>
-    workspace.saveRecord('leads', { company: 'x'.repeat(2000) }),
+    workspace.saveRecord('leads', { tags: Array(8).fill('x'.repeat(250)) }),
   );
   const { now } = Date;
   const earlierClock = jest.spyOn(Date, 'now').mockImplementation(() => now() - 72 * HOUR_MS);

@@ -90,15 +90,17 @@ test.each([
 });
 
 test('shrinks a batch that keeps timing out', async () => {
-  const lastNames = ['A', 'B'].map((letter) => letter.repeat(20_000));
+  const bodies = ['A', 'B'].map((letter) => letter.repeat(20_000));
   failBatches((items) => items.length > 1, { code: NETWORK_ERROR_CODE });
-  await createLeadsOffline(lastNames);
+  await editOffline(workspace, sync, (edits) =>
+    Promise.all(bodies.map((body) => edits.createRecord('templates', { body }))),
+  );
 
   for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
     await sync.requestSync();
   }
 
-  expect(workspace.listRecords('leads')).toHaveLength(2);
+  expect(workspace.listRecords('templates')).toHaveLength(2);
 });
 
 test('acknowledges 200 items with one removal and no scan of storage', async () => {

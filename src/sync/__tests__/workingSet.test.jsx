@@ -18,8 +18,8 @@ let leads;
 beforeEach(async () => {
   workspace = await createTestWorkspace();
   workspace.server.records.workingSetSize = WORKING_SET_SIZE;
-  leads = Array.from({ length: LEAD_COUNT }, (_, score) =>
-    workspace.saveRecord('leads', { score }),
+  leads = Array.from({ length: LEAD_COUNT }, (_, index) =>
+    workspace.saveRecord('leads', { score: Math.floor(index / 2) }),
   );
   ({ sync } = await launchSyncedApp(workspace));
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
@@ -21,9 +22,9 @@ test('shows the author and age of a note', async () => {
 
 test('shows the source lead’s activities on an opportunity', async () => {
   const workspace = await createSalesWorkspace({ role: 'rep' });
-  const { id } = workspace.saveOpportunity({ leadId: 'source-lead' });
-  workspace.saveActivity({ parentType: 'lead', parentId: 'source-lead', body: 'Budget approved' });
-  workspace.saveActivity({ parentType: 'lead', parentId: 'other-lead', body: 'Left a voicemail' });
+  const { id, leadId } = workspace.saveOpportunity({ leadId: randomUUID() });
+  workspace.saveActivity({ parentType: 'lead', parentId: leadId, body: 'Budget approved' });
+  workspace.saveActivity({ parentType: 'lead', parentId: randomUUID(), body: 'Left a voicemail' });
 
   await renderScreen(workspace, 'OpportunityDetail', { id });
 
@@ -37,11 +38,17 @@ test.each([
   [{ kind: 'task', done: true }, 'Task completed'],
   [{ event: { type: 'conflict' } }, 'Edited in two places'],
   [{ event: { type: 'opportunity_assigned', ownerName: 'Jonas Weber' } }, 'Assigned to Jonas W.'],
-  [{ event: { type: 'from_a_newer_server' } }, 'Record updated'],
 ])('titles %j as "%s"', async (values, expectedTitle) => {
   await renderTimeline(values);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('gives an event type from a newer server a general title', async () => {
+  const { workspace } = await renderTimeline({ event: { type: 'from_a_newer_server' } });
+  workspace.server.contract.allowUnknownValue('from_a_newer_server');
+
+  expect(screen.getByText('Record updated')).toBeOnTheScreen();
 });
 
 test('expands a long body on request', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
@@ -23,7 +24,7 @@ test.each([
 ])('the %s stat opens its recipients', async (stat, buttonName) => {
   const { server, campaign } = await renderDetail(SENT_VALUES);
   const route = `GET /campaigns/${campaign.id}/recipients`;
-  server.setResponse(route, [{ id: 'recipient-1', lastName: 'Raman', email: 'priya@example.com' }]);
+  server.setResponse(route, [{ id: randomUUID(), lastName: 'Raman', email: 'priya@example.com' }]);
 
   await pressButton(buttonName);
 

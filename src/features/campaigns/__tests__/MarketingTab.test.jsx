@@ -5,8 +5,9 @@ import { createMarketingWorkspace, SENT_VALUES } from './campaignFixtures';
 
 async function renderMarketingTab(role) {
   const workspace = await createMarketingWorkspace({ role });
+  const { stats, openRate, clickRate, conversionRate } = SENT_VALUES;
   workspace.server.setResponse('GET /dashboard/marketing', {
-    ...SENT_VALUES,
+    stats, openRate, clickRate, conversionRate,
     periodDays: 90,
     draftCount: 1,
     scheduledCount: 0,

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { fillField, pressButton } from '../../../../dev/testing/screenActions';
 
 const SUMMARY = {
-  opportunities: [{ id: 'deal-id', title: 'Linen refresh', stageName: 'Demo', amount: '900.00' }],
-  tickets: [{ id: 'ticket-id', number: 7, subject: 'Late delivery', status: 'open' }],
+  opportunities: [{ id: randomUUID(), title: 'Linen refresh', stageName: 'Demo', amount: '900.00' }],
+  tickets: [{ id: randomUUID(), number: 7, subject: 'Late delivery', status: 'open' }],
 };
 
 test('puts the activity of the contact’s lead and deal on one timeline', async () => {
@@ -28,7 +29,7 @@ test('puts the activity of the contact’s lead and deal on one timeline', async
     parentId: opportunity.id,
     body: 'Entry of the deal',
   });
-  workspace.saveActivity({ parentId: 'other-contact', body: 'Entry of another contact' });
+  workspace.saveActivity({ parentId: randomUUID(), body: 'Entry of another contact' });
 
   await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
 

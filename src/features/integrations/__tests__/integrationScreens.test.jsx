@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
@@ -82,11 +83,12 @@ test('quotes the vendor’s explanation of a refusal', async () => {
 });
 
 test('shows lastError for a code from a newer server', async () => {
-  await renderIntegrations({
+  const { server } = await renderIntegrations({
     status: 'error',
     lastErrorCode: 'SEAT_LIMIT',
     lastError: 'No seat is free',
   });
+  server.contract.allowUnknownValue('SEAT_LIMIT');
 
   expect(await screen.findByText('No seat is free')).toBeOnTheScreen();
 });
@@ -144,7 +146,7 @@ test.each([
   const { server, integration } = await renderIntegrations();
   server.setResponse(`GET /integrations/${integration.id}/skipped-records`, [
     {
-      id: 'skipped-id',
+      id: randomUUID(),
       direction: 'import',
       recordType: 'opportunity',
       name: 'Lyon',

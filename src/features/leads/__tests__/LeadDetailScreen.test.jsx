@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
@@ -12,7 +13,7 @@ async function renderLead(values, role) {
 }
 
 test('explains a score that was clamped', async () => {
-  const scoreBreakdown = [{ ruleId: 'rule-1', field: 'company', operator: 'present', points: -10 }];
+  const scoreBreakdown = [{ ruleId: randomUUID(), field: 'company', operator: 'present', points: -10 }];
 
   await renderLead({ score: 0, scoreBreakdown });
 

@@ -74,6 +74,7 @@ test('marking all as read offline counts as no pending change', async () => {
 });
 
 test('a kind from a newer server has a general label', async () => {
+  workspace.server.contract.allowUnknownValue('quote_signed');
   addNotification({ kind: 'quote_signed' });
 
   await renderScreen(workspace, 'Notifications');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
 import { runBackgroundSync } from '../../../app/backgroundSync';
@@ -109,7 +110,7 @@ test('schedules a ticket 30 minutes before its due time, and a task at it', asyn
 
 test.each([
   ['done', { done: true }, []],
-  ['reassigned', { assigneeId: 'another-member' }, []],
+  ['reassigned', { assigneeId: randomUUID() }, []],
   ['postponed', { dueAt: new Date(DUE_TIME + MINUTE_MS).toISOString() }, [DUE_TIME + MINUTE_MS]],
 ])('updates the reminder of a task that is %s', async (_description, changes, expectedTimes) => {
   const { id } = addTask();

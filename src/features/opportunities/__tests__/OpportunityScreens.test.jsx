@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
@@ -173,7 +174,7 @@ test('changes the close date of an overdue deal without its form', async () => {
 test('offers a retry when the stage history fails to load', async () => {
   const workspace = await createSalesWorkspace();
   const { id } = workspace.saveOpportunity();
-  ['first', 'second', 'third'].forEach((opportunityId) =>
+  [randomUUID(), randomUUID(), randomUUID()].forEach((opportunityId) =>
     workspace.saveRecord('stage-changes', { opportunityId }),
   );
   workspace.server.records.workingSetSize = 2;

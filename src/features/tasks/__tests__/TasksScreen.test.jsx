@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
@@ -9,7 +10,7 @@ async function renderTaskList() {
     body: 'Send the quote',
     assigneeId: workspace.member.id,
   });
-  workspace.saveActivity({ kind: 'task', body: 'Ship samples', assigneeId: 'other-member' });
+  workspace.saveActivity({ kind: 'task', body: 'Ship samples', assigneeId: randomUUID() });
   await renderScreen(workspace, 'Tasks');
   return { workspace, task };
 }

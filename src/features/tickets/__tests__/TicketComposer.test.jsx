@@ -5,8 +5,9 @@ import { renderTicket } from './ticketFixtures';
 
 /** Sends a reply whose response never arrives. The next request succeeds. */
 async function sendWithLostResponse() {
-  const { server, buildMessage } = await renderTicket();
-  const message = buildMessage({ id: generateId(), version: 1, deliveryStatus: 'queued' });
+  const { server, ticket, buildMessage } = await renderTicket();
+  const { workspaceId, createdAt, updatedAt } = ticket;
+  const message = buildMessage({ id: generateId(), workspaceId, version: 1, createdAt, updatedAt, deliveryStatus: 'queued' });
   server.setResponse('POST /messages', message);
   server.faults.loseNextResponse('POST /messages');
 

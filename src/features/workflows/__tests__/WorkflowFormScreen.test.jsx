@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import {
@@ -10,7 +11,7 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 const TAG_ACTION = { type: 'add_tag', tag: 'hot' };
 const TASK_ACTION = { type: 'create_task', body: 'Call', dueInHours: 24 };
-const DELETED_TEMPLATE_ACTION = { type: 'send_email', templateId: 'deleted' };
+const DELETED_TEMPLATE_ACTION = { type: 'send_email', templateId: randomUUID() };
 
 async function renderEditor(workflowValues) {
   const workspace = await createTestWorkspace();
@@ -155,7 +156,7 @@ test('removes only the entries that do not fit a new trigger', async () => {
 
 test.each([
   [/template was deleted/, DELETED_TEMPLATE_ACTION],
-  [/can no longer take these/, { type: 'assign', memberId: 'deleted' }],
+  [/can no longer take these/, { type: 'assign', memberId: randomUUID() }],
   [/field was deleted/, { type: 'set_field', field: 'customFields.deleted', value: 1 }],
   [/needs a reason/, { type: 'set_field', field: 'status', value: 'disqualified' }],
 ])('refuses to save an action marked %s', async (expectedMessage, action) => {
@@ -238,13 +239,14 @@ describe('clearing a field', () => {
   }
 
   test.each(['Phone', 'Partner'])('saves null as the value of %s', async (fieldLabel) => {
-    const workspace = await renderEditor({ actions: [] });
+    const workspace = await renderEditor();
     await startFieldChange(fieldLabel);
 
     await pressControl('switch', CLEAR_LABEL);
     await pressButton('Done');
 
     expect((await saveWorkflow(workspace)).actions).toEqual([
+      TAG_ACTION,
       { type: 'set_field', field: expect.any(String), value: null },
     ]);
   });

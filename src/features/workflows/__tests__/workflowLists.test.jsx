@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton, pressControl } from '../../../../dev/testing/screenActions';
@@ -25,7 +26,7 @@ async function renderRun(runValues) {
   const run = workspace.saveRecord('workflow-runs', {
     workflowId: id,
     parentType: 'lead',
-    parentId: 'lead-id',
+    parentId: randomUUID(),
     parentName: 'Elin Lund',
     steps: [{ action, status: 'pending' }],
     ...runValues,

@@ -1,0 +1,96 @@
+import Ajv2020 from 'ajv/dist/2020';
+import addFormats from 'ajv-formats';
+import contract from '../../server/openapi.json';
+import { buildResponseSchema, resolveReference } from './responseSchemas';
+
+// With `useDefaults`, validation adds each missing required field to the value.
+const ajv = new Ajv2020({ allErrors: true, strict: false, useDefaults: true, validateSchema: false, verbose: true });
+addFormats(ajv);
+
+const validatorsByResponse = new Map();
+
+function cloneJson(value) {
+  return JSON.parse(JSON.stringify(value));
+}
+
+function matchesPathTemplate(path, template) {
+  return new RegExp(`^${template.replace(/\{\w+\}/g, '[^/]+')}$`).test(path);
+}
+
+/** Returns the contract's 2xx response, or undefined when the contract lacks the route. */
+function findSuccessResponse(method, path) {
+  const templates = Object.keys(contract.paths).filter((name) => matchesPathTemplate(path, name));
+  const pathItem = contract.paths[path] ?? contract.paths[templates[0]];
+  const responses = pathItem?.[method.toLowerCase()]?.responses ?? {};
+  return Object.entries(responses).find(([status]) => status.startsWith('2'))?.[1];
+}
+
+/** Adds the required fields that `body` lacks, and returns Ajv's errors. */
+function completeAndValidateBody(contractResponse, body) {
+  if (!validatorsByResponse.has(contractResponse)) {
+    const { schema } = resolveReference(contractResponse).content['application/json'];
+    // Every success has `meta`, but the contract declares it only where it has content.
+    const bodySchema = buildResponseSchema({ ...schema, additionalProperties: true });
+    validatorsByResponse.set(contractResponse, ajv.compile(bodySchema));
+  }
+
+  const validateBody = validatorsByResponse.get(contractResponse);
+  validateBody(body);
+  return validateBody.errors ?? [];
+}
+
+function describeError({ instancePath, message, params, data }) {
+  return params.additionalProperty
+    ? `${instancePath}/${params.additionalProperty} is not in the contract`
+    : `${instancePath} ${message}, received ${JSON.stringify(data)}`;
+}
+
+/** Returns a copy of `record` with the required fields of its entity. */
+export function completeRecord(entity, record) {
+  const body = { data: [cloneJson(record)] };
+  const listResponse = findSuccessResponse('GET', `/${entity}`);
+  // An outbox command, such as a merge, has no list route.
+  if (listResponse) {
+    completeAndValidateBody(listResponse, body);
+  }
+  return body.data[0];
+}
+
+export function createContractCheck() {
+  const valuesByViolation = new Map();
+  const allowedValues = new Set();
+
+  function checkBody({ method, path }, body) {
+    const successResponse = findSuccessResponse(method, path);
+    if (!successResponse) {
+      valuesByViolation.set(`${method} ${path}: the route is not in the contract`, path);
+      return;
+    }
+
+    const contractResponse = body.error ? contract.components.responses.Error : successResponse;
+    for (const error of completeAndValidateBody(contractResponse, body)) {
+      valuesByViolation.set(`${method} ${path}: ${describeError(error)}`, error.data);
+    }
+  }
+
+  return {
+    /** Middleware that completes each JSON body and records its violations. */
+    checkResponse(request, response, next) {
+      const sendJson = response.json.bind(response);
+      response.json = (value) => {
+        const body = cloneJson(value);
+        checkBody(request, body);
+        return sendJson(body);
+      };
+      next();
+    },
+
+    /** For a test of how the app handles an enum value that only a newer server sends. */
+    allowUnknownValue: (value) => allowedValues.add(value),
+
+    listViolations: () =>
+      [...valuesByViolation]
+        .filter(([, value]) => !allowedValues.has(value))
+        .map(([violation]) => violation),
+  };
+}
