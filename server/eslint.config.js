@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import vitest from '@vitest/eslint-plugin';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
+import { UNLISTED_ERROR_CODE } from './eslint.errorCodes.js';
 
 // The areas of src/services, lowest row first. An area imports only from the rows before its own.
 export const AREA_ROWS = [
@@ -61,5 +62,6 @@ export default [
       'prefer-const': 'error',
     },
   },
+  { files: ['src/**/*.js'], rules: { 'no-restricted-syntax': ['error', UNLISTED_ERROR_CODE] } },
   { files: ['tests/**/*.js'], ...vitest.configs.recommended },
 ];

@@ -921,6 +921,7 @@ components:
         - METHOD_NOT_ALLOWED
         - NOT_A_MEMBER
         - NOT_FOUND
+        - NO_RECIPIENTS
         - OPTIONS_REQUIRED
         - PAGE_NOT_AVAILABLE
         - PAYLOAD_TOO_LARGE
@@ -993,6 +994,7 @@ components:
         - INVALID_CHALLENGE
         - INVALID_EMAIL
         - INVALID_SIGNATURE
+        - NO_PAGES
         - SURVEY_ALREADY_ANSWERED
         - SURVEY_EXPIRED
         - WORKSPACE_REQUIRED
