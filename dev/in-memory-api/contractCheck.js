@@ -4,7 +4,13 @@ import contract from '../../server/openapi.json';
 import { buildResponseSchema, resolveReference } from './responseSchemas';
 
 // With `useDefaults`, validation adds each missing required field to the value.
-const ajv = new Ajv2020({ allErrors: true, strict: false, useDefaults: true, validateSchema: false, verbose: true });
+const ajv = new Ajv2020({
+  allErrors: true,
+  strict: false,
+  useDefaults: true,
+  validateSchema: false,
+  verbose: true,
+});
 addFormats(ajv);
 
 const validatorsByResponse = new Map();

@@ -17,7 +17,14 @@ const DEFAULT_BY_FORMAT = {
   'date-time': '2099-01-01T00:00:00.000Z',
   uuid: ZERO_UUID,
 };
-const DEFAULT_BY_TYPE = { array: [], boolean: false, integer: 0, number: 0, object: {}, string: '' };
+const DEFAULT_BY_TYPE = {
+  array: [],
+  boolean: false,
+  integer: 0,
+  number: 0,
+  object: {},
+  string: '',
+};
 
 /** Replaces `$ref` with the component that it names, and adds that name as `title`. */
 export function resolveReference({ $ref, ...keywords }) {

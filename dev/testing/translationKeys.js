@@ -1,6 +1,4 @@
-import { parseSync, types } from '@babel/core';
-
-const PARSER_OPTIONS = { babelrc: false, browserslistConfigFile: false, configFile: false, parserOpts: { plugins: ['jsx'] } };
+import { listSyntaxNodes } from './sourceFiles';
 
 // A manifest or an option list holds these keys, and a shared component translates them.
 const KEY_PROPERTY_NAMES = ['labelKey', 'descriptionKey', 'fieldsKey'];
@@ -17,7 +15,7 @@ export function parseTranslationKeys(sourceText) {
   const keys = [];
   const namespaces = [];
 
-  types.traverseFast(parseSync(sourceText, PARSER_OPTIONS), (node) => {
+  for (const node of listSyntaxNodes(sourceText)) {
     if (node.callee?.name === 'useTranslation') {
       namespaces.push(...listStringLiterals(node.arguments[0]));
     }
@@ -27,6 +25,6 @@ export function parseTranslationKeys(sourceText) {
     if (KEY_PROPERTY_NAMES.includes(node.key?.name)) {
       keys.push(...listStringLiterals(node.value));
     }
-  });
+  }
   return { keys, namespaces };
 }

@@ -1,7 +1,5 @@
 import { dirname, join, sep } from 'node:path';
-import { listMatches, listSourceFiles } from '../../../dev/testing/sourceFiles';
-
-const RELATIVE_IMPORT_PATTERN = /(?:from |import[ (])'(\.[^']+)'/g;
+import { listSourceFiles, listSyntaxNodes } from '../../../dev/testing/sourceFiles';
 
 function getFeatureName(path) {
   const [, layer, name] = path.split(sep);
@@ -11,7 +9,9 @@ function getFeatureName(path) {
 function listFeatureImports(file) {
   const source = getFeatureName(file.path);
 
-  return listMatches([file], RELATIVE_IMPORT_PATTERN)
+  return listSyntaxNodes(file.text)
+    .map((node) => node.source?.value)
+    .filter((specifier) => specifier?.startsWith('.'))
     .map((specifier) => getFeatureName(join(dirname(file.path), specifier)))
     .filter((target) => target && target !== source)
     .map((target) => ({ path: file.path, source, target }));

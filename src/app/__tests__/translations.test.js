@@ -1,14 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import i18next from 'i18next';
+import { listSourceFiles } from '../../../dev/testing/sourceFiles';
 import { parseTranslationKeys } from '../../../dev/testing/translationKeys';
 import { initializeTranslations } from '../../i18n';
 import commonStrings from '../../i18n/common.json';
 import { FEATURES } from '../features';
-
-const SOURCE_PATHS = readdirSync('src', { recursive: true })
-  .filter((name) => /\.jsx?$/.test(name) && !name.includes('__tests__'))
-  .map((name) => join('src', name));
 
 // A key can exist only in its plural forms, or only with an entity as its context.
 const KEY_SUFFIXES = ['', '_other', '_leads'];
@@ -35,8 +30,8 @@ test('defines each error code once, because all features share the errors namesp
 });
 
 test('defines every literal translation key', () => {
-  const missingKeys = SOURCE_PATHS.flatMap((path) =>
-    listMissingKeys(readFileSync(path, 'utf8')).map((key) => `${path}: ${key}`),
+  const missingKeys = listSourceFiles('src').flatMap(({ path, text }) =>
+    listMissingKeys(text).map((key) => `${path}: ${key}`),
   );
 
   expect(missingKeys).toEqual([]);

@@ -7,7 +7,10 @@ async function renderMarketingTab(role) {
   const workspace = await createMarketingWorkspace({ role });
   const { stats, openRate, clickRate, conversionRate } = SENT_VALUES;
   workspace.server.setResponse('GET /dashboard/marketing', {
-    stats, openRate, clickRate, conversionRate,
+    stats,
+    openRate,
+    clickRate,
+    conversionRate,
     periodDays: 90,
     draftCount: 1,
     scheduledCount: 0,

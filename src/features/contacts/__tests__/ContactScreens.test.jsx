@@ -5,7 +5,9 @@ import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { fillField, pressButton } from '../../../../dev/testing/screenActions';
 
 const SUMMARY = {
-  opportunities: [{ id: randomUUID(), title: 'Linen refresh', stageName: 'Demo', amount: '900.00' }],
+  opportunities: [
+    { id: randomUUID(), title: 'Linen refresh', stageName: 'Demo', amount: '900.00' },
+  ],
   tickets: [{ id: randomUUID(), number: 7, subject: 'Late delivery', status: 'open' }],
 };
 

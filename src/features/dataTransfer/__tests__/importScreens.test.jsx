@@ -151,11 +151,13 @@ test('follows a running import until it finishes', async () => {
   const { server } = await renderImport('ImportDetail', { state: 'running', processedCount: 10 });
   await screen.findByText('10 of 40 rows');
 
-  server.setResponse(`GET /imports/${IMPORT_ID}`, { ...DRAFT, state: 'completed', processedCount: 40 });
+  server.setResponse(`GET /imports/${IMPORT_ID}`, {
+    ...DRAFT,
+    state: 'completed',
+    processedCount: 40,
+  });
 
-  expect(
-    await screen.findByText('Import finished'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Import finished')).toBeOnTheScreen();
 });
 
 test('resumes a failed import', async () => {

@@ -13,7 +13,9 @@ async function renderLead(values, role) {
 }
 
 test('explains a score that was clamped', async () => {
-  const scoreBreakdown = [{ ruleId: randomUUID(), field: 'company', operator: 'present', points: -10 }];
+  const scoreBreakdown = [
+    { ruleId: randomUUID(), field: 'company', operator: 'present', points: -10 },
+  ];
 
   await renderLead({ score: 0, scoreBreakdown });
 

@@ -7,7 +7,14 @@ import { renderTicket } from './ticketFixtures';
 async function sendWithLostResponse() {
   const { server, ticket, buildMessage } = await renderTicket();
   const { workspaceId, createdAt, updatedAt } = ticket;
-  const message = buildMessage({ id: generateId(), workspaceId, version: 1, createdAt, updatedAt, deliveryStatus: 'queued' });
+  const message = buildMessage({
+    id: generateId(),
+    workspaceId,
+    version: 1,
+    createdAt,
+    updatedAt,
+    deliveryStatus: 'queued',
+  });
   server.setResponse('POST /messages', message);
   server.faults.loseNextResponse('POST /messages');
 
