@@ -29,6 +29,16 @@ test('an upgrade from 1.0.0 counts the existing tickets', async () => {
   expect(counts).toEqual([{ status: 'open', ticket_count: 1 }]);
 });
 
+test('an upgrade starts a workspace’s history, without entries for earlier changes', async () => {
+  const rows = await database.queryRows(
+    `SELECT history_started_at > created_at AS "startsAfterCreation",
+       EXISTS (TABLE history_entries) AS "hasEntries"
+     FROM workspaces`,
+  );
+
+  expect(rows).toEqual([{ startsAfterCreation: true, hasEntries: false }]);
+});
+
 test('the search functions return the values that 1.0.0 indexed', async () => {
   const rows = await database.queryRows(
     `SELECT build_search_text(phone, first_name, last_name, company, email) AS "searchText",

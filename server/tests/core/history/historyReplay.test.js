@@ -66,6 +66,12 @@ async function createLeadWithTask(rep, values) {
   return lead;
 }
 
+async function reassignToAdmin(admin, owner) {
+  const path = `/members/${owner.member.id}`;
+  await readData(admin.http.post(`${path}/reassign`).send({ targetMemberId: admin.member.id }));
+  await expect.poll(() => admin.getData(`${path}/open-records`)).toEqual([]);
+}
+
 /** Each returns the admin of the workspace that it wrote. */
 const SCENARIOS = {
   async 'a bulk reassignment'() {
@@ -74,9 +80,7 @@ const SCENARIOS = {
     await createLeadWithTask(rep);
     await createOpportunityFixture(rep);
 
-    const path = `/members/${rep.member.id}`;
-    await readData(admin.http.post(`${path}/reassign`).send({ targetMemberId: admin.member.id }));
-    await expect.poll(() => admin.getData(`${path}/open-records`)).toEqual([]);
+    await reassignToAdmin(admin, rep);
     return admin;
   },
 

@@ -1,10 +1,10 @@
-import { queryRows } from '../../core/records/transactions.js';
+import { writeDerivedValues } from '../../core/records/recordStore.js';
 
 export const RUN_HISTORY_SIZE = 100;
 
 /** Keeps every run of an originating event that is still in progress: insertRun reads them. */
 export async function pruneRunHistory(context, workflowId) {
-  await queryRows(
+  await writeDerivedValues(
     context,
     `DELETE FROM workflow_runs AS expired
      WHERE workspace_id = $workspaceId AND workflow_id = $workflowId AND status <> 'queued'

@@ -2,7 +2,6 @@ import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
-import { publishEvent } from '../../core/events/domainEvents.js';
 import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
