@@ -71,7 +71,7 @@ svg {
 }
 
 /* ReanimatedSwipeable gives an open row "pointer-events: box-only", which is not valid CSS. */
-div:has(> [aria-hidden='true'][style^='width'] > [role='button']) + div * {
+div:has(> [aria-hidden='true'][style^='width'] > [role='button']) + div > div * {
   pointer-events: none !important;
 }
 
