@@ -111,7 +111,7 @@ describe('a file that fits several character sets', () => {
     { encoding: 'windows-1250', text: 'Łukasz' },
   ];
 
-  async function chooseSpelling(server) {
+  async function chooseSampleEncoding(server) {
     const columns = [{ name: 'Deal', samples: ['Kits for Łukasz'] }, DRAFT.columns[1]];
     const draft = { ...DRAFT, id: secondId, encoding: 'windows-1250', textReadings, columns };
     server.setResponse('POST /imports', draft);
@@ -136,7 +136,7 @@ describe('a file that fits several character sets', () => {
     await mapAmountColumn();
     await chooseOption(/^1200/);
 
-    await chooseSpelling(server);
+    await chooseSampleEncoding(server);
     await pressButton('Import 40 rows');
 
     await screen.findByText('Importing…');

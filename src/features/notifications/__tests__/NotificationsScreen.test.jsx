@@ -5,8 +5,11 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { navigationRef } from '../../../navigation/RootNavigator';
 import { generateId } from '../../../utils/ids';
 
-const DEAL_REFERENCE = { parentType: 'opportunity', parentId: generateId() };
-const DEAL_ROUTE = { name: 'OpportunityDetail', params: { id: DEAL_REFERENCE.parentId } };
+const OPPORTUNITY_REFERENCE = { parentType: 'opportunity', parentId: generateId() };
+const OPPORTUNITY_ROUTE = {
+  name: 'OpportunityDetail',
+  params: { id: OPPORTUNITY_REFERENCE.parentId },
+};
 
 let workspace;
 let notifications;
@@ -17,7 +20,12 @@ beforeEach(async () => {
 });
 
 function addNotification(values) {
-  const defaults = { kind: 'opportunity_won', title: 'Fit-out', read: false, ...DEAL_REFERENCE };
+  const defaults = {
+    kind: 'opportunity_won',
+    title: 'Fit-out',
+    read: false,
+    ...OPPORTUNITY_REFERENCE,
+  };
   return workspace.saveRecord('notifications', { ...defaults, ...values });
 }
 
@@ -31,7 +39,7 @@ describe('a pressed row', () => {
   });
 
   test('opens its record', () => {
-    expect(navigationRef.getCurrentRoute()).toMatchObject(DEAL_ROUTE);
+    expect(navigationRef.getCurrentRoute()).toMatchObject(OPPORTUNITY_ROUTE);
   });
 
   test('is marked as read', async () => {
@@ -109,11 +117,14 @@ test('after a refusal, only the counter shows an arrival', async () => {
 });
 
 test('the press that launched the app opens its record', async () => {
-  notifications.state.initialPress = { workspaceId: workspace.workspace.id, ...DEAL_REFERENCE };
+  notifications.state.initialPress = {
+    workspaceId: workspace.workspace.id,
+    ...OPPORTUNITY_REFERENCE,
+  };
 
   await renderApp(workspace);
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(DEAL_ROUTE));
+  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(OPPORTUNITY_ROUTE));
 });
 
 test('a press for another workspace switches to it and opens the record', async () => {
@@ -122,9 +133,9 @@ test('a press for another workspace switches to it and opens the record', async 
   accounts.addMember({ ...workspace.user }, workspaceId, 'rep');
   await renderApp(workspace);
 
-  await act(async () => notifications.pressNotification({ workspaceId, ...DEAL_REFERENCE }));
+  await act(async () => notifications.pressNotification({ workspaceId, ...OPPORTUNITY_REFERENCE }));
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(DEAL_ROUTE));
+  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(OPPORTUNITY_ROUTE));
   expect(workspace.user.workspaceId).toBe(workspaceId);
 });
 
