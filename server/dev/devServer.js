@@ -3,13 +3,14 @@ import express from 'express';
 import { createMailTransports } from '../src/config/mailTransport.js';
 import { settings } from '../src/config/settings.js';
 import { startServer } from '../src/server.js';
+import { createDnsRouter } from './mail/dnsRouter.js';
 import { createMailRouter } from './mail/mailRouter.js';
 import { seedDemoWorkspace } from './seed/index.js';
 import { surveyRouter } from './surveyRouter.js';
 import { startVendorMocks } from './vendors/index.js';
 
 /** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
-export async function startDevServer(mailRecorder) {
+export async function startDevServer(mailRecorder, dnsServer) {
   const vendorMocks = await startVendorMocks({
     port: process.env.VENDOR_MOCK_PORT,
     serverPort: settings.port,
@@ -22,6 +23,7 @@ export async function startDevServer(mailRecorder) {
 
   const devToolsApp = express()
     .use(createMailRouter(mailRecorder))
+    .use(createDnsRouter(dnsServer))
     .use(surveyRouter)
     .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(devToolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');

@@ -9,6 +9,7 @@ import {
   dropDatabase,
 } from './databases.js';
 import { applyDevEnvironment } from './environment.js';
+import { startDnsServer } from './mail/dnsServer.js';
 import { startMailRecorder } from './mail/mailRecorder.js';
 
 const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
@@ -30,9 +31,11 @@ await migrateDatabase(process.env.DATABASE_URL);
 
 const mailRecorder = await startMailRecorder();
 process.env.SMTP_URL = mailRecorder.smtpUrl;
+const dnsServer = await startDnsServer();
+process.env.DNS_SERVERS ||= dnsServer.address;
 
 const { startDevServer } = await import('./devServer.js');
-const stopDevServer = await startDevServer(mailRecorder);
+const stopDevServer = await startDevServer(mailRecorder, dnsServer);
 
 // Ctrl-C reaches this process from the terminal and again from the process that started it.
 const stopProcess = once(async () => {

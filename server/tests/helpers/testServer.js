@@ -1,5 +1,6 @@
 import { inject } from 'vitest';
 import { applyDevEnvironment } from '../../dev/environment.js';
+import { startDnsServer } from '../../dev/mail/dnsServer.js';
 import { startMailRecorder } from '../../dev/mail/mailRecorder.js';
 import { startVendorMocks } from '../../dev/vendors/index.js';
 import { migrateDatabase } from '../../src/config/migrations.js';
@@ -9,6 +10,7 @@ const port = await findFreePort();
 
 export const baseUrl = `http://127.0.0.1:${port}`;
 export const mailRecorder = await startMailRecorder();
+export const dnsServer = await startDnsServer();
 
 Object.assign(process.env, {
   DATABASE_URL: inject('databaseUrls')[process.env.VITEST_POOL_ID - 1],
@@ -16,6 +18,7 @@ Object.assign(process.env, {
   PUBLIC_URL: baseUrl,
   INBOUND_SMTP_PORT: await findFreePort(),
   SMTP_URL: mailRecorder.smtpUrl,
+  DNS_SERVERS: dnsServer.address,
   // Each test client sends its own X-Forwarded-For value, so it has its own rate limits.
   TRUSTED_PROXY_COUNT: 1,
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',

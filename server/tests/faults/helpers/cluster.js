@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { afterAll, beforeEach } from 'vitest';
 import { createDatabaseIfMissing } from '../../../dev/databases.js';
+import { startDnsServer } from '../../../dev/mail/dnsServer.js';
 import { startMailRecorder } from '../../../dev/mail/mailRecorder.js';
 import { migrateDatabase } from '../../../src/config/migrations.js';
 import { startServerProcess } from '../../helpers/serverProcess.js';
@@ -18,6 +19,7 @@ const servers = new Set();
 
 export const postgres = await startPostgresInstance();
 export const mailRecorder = await startMailRecorder();
+const dnsServer = await startDnsServer();
 export const relayProxy = await startTcpProxy(() => [Number(new URL(mailRecorder.smtpUrl).port)]);
 export const smtpBalancer = await startTcpProxy(() =>
   listServers('api').map((server) => server.smtpPort),
@@ -32,6 +34,7 @@ Object.assign(process.env, {
   JWT_SECRET: randomBytes(32).toString('hex'),
   ENCRYPTION_KEY: randomBytes(32).toString('hex'),
   SMTP_URL: `smtp://127.0.0.1:${relayProxy.port}`,
+  DNS_SERVERS: dnsServer.address,
   MAIL_DOMAIN: 'mail.tercet.example',
   CAMPAIGN_SEND_RATE: 100,
   API_RATE_LIMIT: DISABLED_RATE_LIMIT,
