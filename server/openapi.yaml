@@ -71,6 +71,12 @@ paths:
     $ref: openapi/capture-sources.yaml#/paths/~1capture-sources~1{id}
   /public/forms/{slug}:
     $ref: openapi/capture-sources.yaml#/paths/~1public~1forms~1{slug}
+  /companies:
+    $ref: openapi/companies.yaml#/paths/~1companies
+  /companies/{id}:
+    $ref: openapi/companies.yaml#/paths/~1companies~1{id}
+  /exports/companies:
+    $ref: openapi/companies.yaml#/paths/~1exports~1companies
   /contacts:
     $ref: openapi/contacts.yaml#/paths/~1contacts
   /contacts/{id}:
@@ -320,6 +326,8 @@ components:
       $ref: openapi/common.yaml#/parameters/SearchText
     OwnerFilter:
       $ref: openapi/common.yaml#/parameters/OwnerFilter
+    CompanyFilter:
+      $ref: openapi/companies.yaml#/parameters/CompanyFilter
   responses:
     Empty:
       $ref: openapi/common.yaml#/responses/Empty
@@ -460,6 +468,16 @@ components:
       $ref: openapi/common.yaml#/schemas/ListMeta
     ApiError:
       $ref: openapi/common.yaml#/schemas/ApiError
+    CompanyFields:
+      $ref: openapi/companies.yaml#/schemas/CompanyFields
+    CompanyCreate:
+      $ref: openapi/companies.yaml#/schemas/CompanyCreate
+    CompanyUpdate:
+      $ref: openapi/companies.yaml#/schemas/CompanyUpdate
+    Company:
+      $ref: openapi/companies.yaml#/schemas/Company
+    CompanyMergeCreate:
+      $ref: openapi/companies.yaml#/schemas/CompanyMergeCreate
     ContactFields:
       $ref: openapi/contacts.yaml#/schemas/ContactFields
     ContactCreate:
@@ -884,6 +902,7 @@ components:
         - DATE_ORDER_REQUIRED
         - DECIMAL_SEPARATOR_REQUIRED
         - DESTINATION_REQUIRED
+        - DUPLICATE_COMPANY
         - DUPLICATE_CONTACT
         - DUPLICATE_EMAIL
         - DUPLICATE_LEAD
@@ -897,11 +916,13 @@ components:
         - FILE_TOO_LARGE
         - FORBIDDEN
         - FORM_FIELD_REQUIRED
+        - FREE_EMAIL_DOMAIN
         - IMPORT_NOT_FINISHED
         - INCORRECT_PASSWORD
         - INTERNAL_ERROR
         - INVALID_API_TOKEN
         - INVALID_CODE
+        - INVALID_COMPANY_DOMAIN
         - INVALID_CREDENTIALS
         - INVALID_CUSTOM_FIELD_VALUE
         - INVALID_MAPPING

@@ -10,6 +10,7 @@ paths:
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200':
@@ -68,6 +69,7 @@ schemas:
       email: { $ref: 'common.yaml#/schemas/OptionalEmail' }
       phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       company: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
       customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }
   ContactCreate:
     type: object

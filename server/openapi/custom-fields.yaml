@@ -42,7 +42,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  CustomFieldEntity: { type: string, enum: [leads, contacts, opportunities, tickets] }
+  CustomFieldEntity: { type: string, enum: [leads, contacts, companies, opportunities, tickets] }
   CustomFieldType:
     description: >-
       A record's `customFields.<id>` holds a string for text, a JSON number for number,

@@ -6,6 +6,7 @@ paths:
       summary: Download leads as CSV, with the filters of `GET /leads`
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
         - name: status
           in: query
@@ -49,6 +50,7 @@ paths:
       summary: Download contacts as CSV, with the filters of `GET /contacts`
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
@@ -62,6 +64,7 @@ paths:
       summary: Download opportunities as CSV, with the filters of `GET /opportunities`
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
         - name: status
           in: query
@@ -108,6 +111,7 @@ paths:
           in: query
           schema: { type: string, enum: [newest, due] }
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - name: priority
           in: query
           schema: { $ref: 'tickets.yaml#/schemas/TicketPriority' }

@@ -10,6 +10,7 @@ paths:
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
         - name: status
           in: query
@@ -85,6 +86,7 @@ schemas:
       email: { $ref: 'common.yaml#/schemas/OptionalEmail' }
       phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       company: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
       source: { $ref: '#/schemas/LeadSource' }
       sourceRef: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       status: { $ref: '#/schemas/LeadStatus' }

@@ -10,6 +10,7 @@ paths:
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
         - name: status
           in: query
@@ -71,6 +72,7 @@ schemas:
     type: object
     properties:
       contactId: { $ref: 'common.yaml#/schemas/Id' }
+      companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
       title: { $ref: 'common.yaml#/schemas/Name' }
       amount: { $ref: 'common.yaml#/schemas/Amount' }
       stageId: { $ref: 'common.yaml#/schemas/Id' }

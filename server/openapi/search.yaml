@@ -25,9 +25,10 @@ paths:
 schemas:
   SearchResults:
     type: object
-    required: [leads, contacts, opportunities, tickets]
+    required: [leads, contacts, companies, opportunities, tickets]
     properties:
       leads: { type: array, items: { $ref: 'leads.yaml#/schemas/Lead' } }
       contacts: { type: array, items: { $ref: 'contacts.yaml#/schemas/Contact' } }
+      companies: { type: array, items: { $ref: 'companies.yaml#/schemas/Company' } }
       opportunities: { type: array, items: { $ref: 'opportunities.yaml#/schemas/Opportunity' } }
       tickets: { type: array, items: { $ref: 'tickets.yaml#/schemas/Ticket' } }

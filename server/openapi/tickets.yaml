@@ -17,6 +17,7 @@ paths:
           schema: { type: array, items: { $ref: '#/schemas/TicketStatus' } }
         - { name: sort, in: query, schema: { type: string, enum: [newest, due] } }
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: priority, in: query, schema: { $ref: '#/schemas/TicketPriority' } }
         - { name: type, in: query, schema: { $ref: '#/schemas/TicketType' } }
         - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/MemberIdOrNone' } }
@@ -54,6 +55,7 @@ paths:
         Date ranges are inclusive and in the workspace's time zone.
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
+        - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: priority, in: query, schema: { $ref: '#/schemas/TicketPriority' } }
         - { name: type, in: query, schema: { $ref: '#/schemas/TicketType' } }
         - { name: assigneeId, in: query, schema: { $ref: 'common.yaml#/schemas/MemberIdOrNone' } }
@@ -120,6 +122,7 @@ schemas:
     type: object
     properties:
       contactId: { $ref: 'common.yaml#/schemas/Id' }
+      companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
       subject: { $ref: 'common.yaml#/schemas/Name' }
       type: { $ref: '#/schemas/TicketType' }
       priority: { $ref: '#/schemas/TicketPriority' }

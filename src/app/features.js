@@ -2,6 +2,7 @@ import { activitiesFeature } from '../features/activities';
 import { authFeature } from '../features/auth';
 import { campaignsFeature } from '../features/campaigns';
 import { captureFeature } from '../features/capture';
+import { companiesFeature } from '../features/companies';
 import { contactsFeature } from '../features/contacts';
 import { customFieldsFeature } from '../features/customFields';
 import { dashboardFeature } from '../features/dashboard';
@@ -39,6 +40,7 @@ export const FEATURES = [
   leadsFeature,
   opportunitiesFeature,
   contactsFeature,
+  companiesFeature,
   tasksFeature,
   forecastFeature,
   activitiesFeature,

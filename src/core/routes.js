@@ -24,6 +24,11 @@ export const SUPPRESSIONS = 'Suppressions';
 export const CAPTURE_SOURCE_DETAIL = 'CaptureSourceDetail';
 export const CAPTURE_SOURCES = 'CaptureSources';
 
+// companies
+export const COMPANIES = 'Companies';
+export const COMPANY_DETAIL = 'CompanyDetail';
+export const COMPANY_FORM = 'CompanyForm';
+
 // contacts
 export const CONTACT_DETAIL = 'ContactDetail';
 export const CONTACT_FORM = 'ContactForm';

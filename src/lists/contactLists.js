@@ -7,7 +7,7 @@ const getCopiedContactText = createSearchTextGetter(['contactName', 'contactComp
 
 export const contactList = {
   filters: {
-    ...buildEqualityFilters('leadId'),
+    ...buildEqualityFilters('leadId', 'companyId'),
     q: (searchText) => buildSearchMatcher(searchText, getContactText),
   },
   localSorts: { name: compareAlphabeticallyBy('name') },

@@ -21,7 +21,7 @@ const compareHighestScoreFirst = compareDescendingBy('score');
 
 export const leadList = {
   filters: {
-    ...buildEqualityFilters('sourceRef'),
+    ...buildEqualityFilters('sourceRef', 'companyId'),
     q: createRecordSearch(['firstName', 'lastName', 'company', 'email', getPhoneDigits]),
     status: buildAnyOfFilter('status'),
     source: buildAnyOfFilter('source'),

@@ -1,5 +1,6 @@
 import { compareNewestFirst } from '../utils/comparators';
 import { activityList, notificationList } from './activityLists';
+import { companyList } from './companyLists';
 import { contactList } from './contactLists';
 import { captureSourceList, leadList, routingRuleList, scoringRuleList } from './leadLists';
 import { campaignList, landingPageList, socialPostList, suppressionList } from './marketingLists';
@@ -42,6 +43,7 @@ const DEFINITIONS_BY_ENTITY = {
   activities: activityList,
   campaigns: campaignList,
   'capture-sources': captureSourceList,
+  companies: companyList,
   contacts: contactList,
   'custom-fields': customFieldList,
   integrations: integrationList,

@@ -18,7 +18,7 @@ const compareByIdDescending = compareDescendingBy('id');
 
 export const opportunityList = {
   filters: {
-    ...buildEqualityFilters('stageId', 'contactId', 'leadId'),
+    ...buildEqualityFilters('stageId', 'contactId', 'leadId', 'companyId'),
     q: createSearchWithContact(['title']),
     status: buildAnyOfFilter('status'),
     ownerId: buildMemberFilter('ownerId'),

@@ -25,7 +25,7 @@ function getNumberText({ number }) {
 
 export const ticketList = {
   filters: {
-    ...buildEqualityFilters('priority', 'type', 'contactId'),
+    ...buildEqualityFilters('priority', 'type', 'contactId', 'companyId'),
     q: createSearchWithContact([getNumberText, 'subject']),
     status: buildAnyOfFilter('status'),
     assigneeId: buildMemberFilter('assigneeId'),

@@ -6,6 +6,7 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   email: DataTypes.TEXT,
   phone: DataTypes.TEXT,
   company: DataTypes.TEXT,
+  companyId: DataTypes.UUID,
   leadId: DataTypes.UUID,
   customFields: DataTypes.JSONB,
 });

@@ -7,6 +7,7 @@ export const Lead = defineSyncedModel('Lead', 'leads', {
   email: DataTypes.TEXT,
   phone: DataTypes.TEXT,
   company: DataTypes.TEXT,
+  companyId: DataTypes.UUID,
   source: DataTypes.TEXT,
   sourceRef: DataTypes.TEXT,
   status: DataTypes.TEXT,

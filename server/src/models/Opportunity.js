@@ -3,6 +3,7 @@ import { defineSyncedModel } from './defineModel.js';
 
 export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   contactId: DataTypes.UUID,
+  companyId: DataTypes.UUID,
   leadId: DataTypes.UUID,
   title: DataTypes.TEXT,
   amount: DataTypes.DECIMAL(12, 2),

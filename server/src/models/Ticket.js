@@ -4,6 +4,7 @@ import { defineSyncedModel } from './defineModel.js';
 export const Ticket = defineSyncedModel('Ticket', 'tickets', {
   number: DataTypes.INTEGER,
   contactId: DataTypes.UUID,
+  companyId: DataTypes.UUID,
   subject: DataTypes.TEXT,
   type: DataTypes.TEXT,
   priority: DataTypes.TEXT,

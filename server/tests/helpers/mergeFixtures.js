@@ -1,7 +1,7 @@
 import { buildOutboxItem } from './apiClient.js';
 import { createLeadFixture } from './salesFixtures.js';
 
-/** @param {'lead-merges' | 'contact-merges'} entity */
+/** @param {'lead-merges' | 'contact-merges' | 'company-merges'} entity */
 export function submitMerge(client, entity, { survivor, duplicate, fieldsFromDuplicate }) {
   const payload = { survivorId: survivor.id, duplicateId: duplicate.id, fieldsFromDuplicate };
   return client.submitItem(buildOutboxItem(entity, 'create', payload));

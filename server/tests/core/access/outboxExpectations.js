@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Notification } from '../../../src/models/Notification.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
+import { createCompanyFixture } from '../../helpers/companyFixtures.js';
 import {
   buildConversionItem,
   createContactFixture,
@@ -40,6 +41,11 @@ export const EXPECTATION_BY_ENTITY = {
   leads: {
     rolesByOp: { ...allowWrites(SALES), create: LEAD_READERS },
     buildValues: () => ({ lastName: 'Raman' }),
+    changes: { phone: '555 0101' },
+  },
+  companies: {
+    rolesByOp: { ...allowWrites(CONTACT_EDITORS), delete: MANAGERS },
+    buildValues: () => ({ name: 'Raman Labs' }),
     changes: { phone: '555 0101' },
   },
   contacts: {
@@ -154,6 +160,10 @@ export const EXPECTATION_BY_ENTITY = {
   'lead-merges': {
     rolesByOp: { create: MANAGERS },
     buildValues: (_records, client) => buildMergeValues(createLeadFixture, client),
+  },
+  'company-merges': {
+    rolesByOp: { create: MANAGERS },
+    buildValues: (_records, client) => buildMergeValues(createCompanyFixture, client),
   },
   'contact-merges': {
     rolesByOp: { create: MANAGERS },

@@ -11,6 +11,7 @@ import {
 } from '../../core/records/recordStore.js';
 import { findEntityByModel } from '../../core/records/entityRegistry.js';
 import { listRestrictingReferences } from '../../core/records/references.js';
+import { addCompanyChanges, linkPeopleToCompanies } from '../companies/companyLinks.js';
 
 async function assertEmailUnused(context, { id, email }) {
   const existingContact = await findRecordByEmail(context, Contact, email);
@@ -23,12 +24,9 @@ async function assertEmailUnused(context, { id, email }) {
 }
 
 /** The caller checks for duplicate emails. Every input must set the same fields. */
-export function insertContacts(context, inputs) {
-  return insertRecords(
-    context,
-    Contact,
-    inputs.map((input) => normalizeRecordValues(Contact, input)),
-  );
+export async function insertContacts(context, inputs) {
+  const contacts = inputs.map((input) => normalizeRecordValues(Contact, input));
+  return insertRecords(context, Contact, await linkPeopleToCompanies(context, Contact, contacts));
 }
 
 export async function createContact(context, input) {
@@ -54,7 +52,8 @@ export async function updateContact(context, contact, input) {
   const changes = pickChangedValues(contact, normalizeRecordValues(Contact, input));
   await assertEmailUnused(context, { id: contact.id, email: changes.email });
 
-  return saveRecordChanges(context, Contact, contact, changes);
+  const linkedChanges = await addCompanyChanges(context, Contact, contact, changes);
+  return saveRecordChanges(context, Contact, contact, linkedChanges);
 }
 
 export async function deleteContact(context, contact) {

@@ -3,6 +3,7 @@ import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import { insertRecords } from '../../core/records/recordStore.js';
+import { linkPeopleToCompanies } from '../../customers/companies/companyLinks.js';
 import { recordAssignments } from './leadAssignment.js';
 import { assertDisqualifyReason } from './leadStatus.js';
 import { routeLeads } from './routing.js';
@@ -67,7 +68,7 @@ export async function insertLeads(context, drafts) {
   const inputs = drafts.map(({ values, assignment }) =>
     assignment ? { ...values, ownerId: assignment.owner.id } : values,
   );
-  const leads = await insertRecords(context, Lead, inputs);
+  const leads = await insertRecords(context, Lead, await linkPeopleToCompanies(context, Lead, inputs));
 
   const assignedLeads = drafts.flatMap(({ assignment }, index) =>
     assignment ? { lead: leads[index], assignment } : [],

@@ -11,6 +11,7 @@ import {
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { addCompanyChanges } from '../../customers/companies/companyLinks.js';
 import { findDirectAssignment, recordAssignment } from './leadAssignment.js';
 import {
   assertLeadHasName,
@@ -72,7 +73,8 @@ export async function updateLead(context, lead, input) {
 }
 
 /** Rescores and saves validated changes, and puts a status change on the timeline. */
-export async function saveLeadChanges(context, lead, changes) {
+export async function saveLeadChanges(context, lead, input) {
+  const changes = await addCompanyChanges(context, Lead, lead, input);
   const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
   const scoreChanges = pickChangedValues(
     lead,

@@ -14,6 +14,7 @@ import {
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
+import { addContactCompanyChange, addContactCompanyIds } from '../../customers/companies/companyLinks.js';
 import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
 import { insertStageChanges } from './stageChanges.js';
 import { listStages } from './stages.js';
@@ -50,7 +51,7 @@ function getInitialStage(stages, { stageId }) {
  */
 export async function insertOpportunities(context, valueSets, creatorId) {
   const stages = await listStages(context);
-  const inputs = valueSets.map((values) => ({
+  const inputs = (await addContactCompanyIds(context, valueSets)).map((values) => ({
     ...values,
     stageId: getInitialStage(stages, values).id,
   }));
@@ -102,7 +103,8 @@ export async function updateOpportunity(context, opportunity, input) {
   }
   const nextStage = changes.stageId && (await getRecord(context, Stage, changes.stageId));
 
-  const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, changes);
+  const linkedChanges = await addContactCompanyChange(context, opportunity, changes);
+  const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, linkedChanges);
 
   if ('ownerId' in changes) {
     await recordOwnerChange(context, savedOpportunity, owner);

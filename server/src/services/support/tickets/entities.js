@@ -26,7 +26,7 @@ export const ticketEntity = {
   model: Ticket,
   parentType: 'ticket',
   getTitle: (ticket) => ticket.subject,
-  references: [
+  references: [{ field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
     { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
   ],

@@ -17,6 +17,7 @@ import {
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { addContactCompanyChange, addContactCompanyIds } from '../../customers/companies/companyLinks.js';
 import {
   assertTicketTransition,
   calculateDueValues,
@@ -62,9 +63,10 @@ export function notifyAssignee(context, ticket, kind) {
 export async function insertTicket(context, input) {
   const values = { ...NEW_TICKET_DEFAULTS, ...normalizeRecordValues(Ticket, input) };
   await assertReferencesValid(context, values);
+  const [linkedValues] = await addContactCompanyIds(context, [values]);
 
   return insertRecord(context, Ticket, {
-    ...values,
+    ...linkedValues,
     ...calculateDueValues(context.editedAt, values.priority),
     number: await allocateTicketNumber(context),
   });
@@ -106,7 +108,7 @@ export async function updateTicket(context, ticket, input) {
   await assertReferencesValid(context, changes);
 
   const savedTicket = await saveRecordChanges(context, Ticket, ticket, {
-    ...changes,
+    ...(await addContactCompanyChange(context, ticket, changes)),
     ...deriveTimeChanges(ticket, changes, context.editedAt),
   });
 

@@ -1,0 +1,73 @@
+import { col, fn, Op, where } from 'sequelize';
+import { ConflictError } from '../../../errors.js';
+import { Company } from '../../../models/Company.js';
+import { Contact } from '../../../models/Contact.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
+import {
+  deleteRecords,
+  findRecordByKey,
+  insertRecord,
+  pickChangedValues,
+  saveRecordChanges,
+  updateRecords,
+} from '../../core/records/recordStore.js';
+import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { parseCompanyDomain } from './companyDomains.js';
+
+/** Applies the normalization and the checks that need no query. */
+export function normalizeCompanyValues(input) {
+  const values = normalizeRecordValues(Company, input);
+  return values.domain ? { ...values, domain: parseCompanyDomain(values.domain) } : values;
+}
+
+async function assertDomainUnused(context, domain) {
+  const existingCompany = await findRecordByKey(context, Company, { domain });
+  if (existingCompany) {
+    const message = `A company with domain "${domain}" already exists`;
+    throw new ConflictError('DUPLICATE_COMPANY', message, [
+      { field: 'domain', message, recordId: existingCompany.id },
+    ]);
+  }
+}
+
+async function assertChangesValid(context, { domain, ownerId }) {
+  if (domain) {
+    await assertDomainUnused(context, domain);
+  }
+  if (ownerId) {
+    await getAssignableMember(context, ownerId, 'contacts.edit');
+  }
+}
+
+export async function createCompany(context, input) {
+  const values = normalizeCompanyValues(input);
+  await assertChangesValid(context, values);
+
+  return insertRecord(context, Company, values);
+}
+
+/** Gives the company's name to its contacts whose `company` text is `formerName`. */
+export async function renameContactCompany(context, company, formerName) {
+  if (formerName === company.name) {
+    return;
+  }
+  const condition = {
+    companyId: company.id,
+    [Op.and]: where(fn('lower', col('company')), fn('lower', formerName)),
+  };
+  await updateRecords(context, Contact, condition, { company: company.name });
+}
+
+export async function updateCompany(context, company, input) {
+  const changes = pickChangedValues(company, normalizeCompanyValues(input));
+  await assertChangesValid(context, changes);
+
+  const savedCompany = await saveRecordChanges(context, Company, company, changes);
+  await renameContactCompany(context, savedCompany, company.name);
+  return savedCompany;
+}
+
+/** Its people, opportunities and tickets stay, without a company. */
+export async function deleteCompany(context, company) {
+  await deleteRecords(context, Company, { id: company.id });
+}

@@ -1,0 +1,53 @@
+import { toComparableText } from '../../core/records/normalization.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { listJoinedDomains } from './companyDomains.js';
+
+function listPersonDomains({ email, otherEmails }) {
+  return [email, ...(otherEmails ?? [])].flatMap(listJoinedDomains);
+}
+
+/** Finds a person's company by email domain, else by name. The first company added wins a tie. */
+export function createCompanyLookup(companies) {
+  const idsByDomain = new Map();
+  const idsByName = new Map();
+
+  function addCompany({ id, name, domain }) {
+    const nameKey = toComparableText(name);
+    idsByName.set(nameKey, idsByName.get(nameKey) ?? id);
+    idsByDomain.set(domain, idsByDomain.get(domain) ?? id);
+  }
+
+  function findCompanyId(person) {
+    const domain = listPersonDomains(person).find((candidate) => idsByDomain.has(candidate));
+    const id = domain ? idsByDomain.get(domain) : idsByName.get(toComparableText(person.company));
+    return id ?? null;
+  }
+
+  companies.forEach(addCompany);
+  return { addCompany, findCompanyId };
+}
+
+/** Returns a lookup of the stored companies that any of `people` can join. */
+export async function loadCompanyLookup(context, people) {
+  const domains = people.flatMap(listPersonDomains);
+  const names = people.flatMap((person) => person.company || []);
+  if (domains.length === 0 && names.length === 0) {
+    return createCompanyLookup([]);
+  }
+
+  const companies = await queryRows(
+    context,
+    `SELECT id, name, domain FROM (
+       SELECT workspace_id, id, name, domain, created_at FROM companies
+       UNION ALL
+       SELECT workspace_id, company_id, name, domain, NULL FROM company_aliases
+     ) AS candidates
+     WHERE workspace_id = $workspaceId AND (
+       domain = ANY($domains::text[])
+       OR lower(name) = ANY(ARRAY(SELECT lower(unnest($names::text[]))))
+     )
+     ORDER BY created_at NULLS LAST, id`,
+    { domains, names },
+  );
+  return createCompanyLookup(companies);
+}

@@ -1,0 +1,53 @@
+import { Op } from 'sequelize';
+import { Company } from '../../../models/Company.js';
+import { CompanyAlias } from '../../../models/CompanyAlias.js';
+import { buildMemberCondition, buildSearchCondition } from '../../core/records/listFilters.js';
+import { createCompany, deleteCompany, updateCompany } from './companies.js';
+import { mergeCompanies } from './companyMerge.js';
+import { COMPANY_EXPORT_COLUMNS } from './exportColumns.js';
+
+function buildCompanyListQuery({ q: searchText, ownerId }) {
+  const conditions = [buildMemberCondition('ownerId', ownerId), buildSearchCondition(searchText)];
+  return { where: { [Op.and]: conditions } };
+}
+
+export const companyEntity = {
+  name: 'companies',
+  schemaName: 'Company',
+  model: Company,
+  parentType: 'company',
+  getTitle: (company) => company.name,
+  references: [{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
+  internalTables: [
+    {
+      model: CompanyAlias,
+      references: [{ field: 'companyId', entity: 'companies', onDelete: 'cascade' }],
+    },
+  ],
+  setFields: ['tags'],
+  optionalTextFields: ['domain', 'phone', 'address'],
+  permissions: {
+    read: 'contacts.read',
+    create: 'contacts.edit',
+    update: 'contacts.edit',
+    updateByField: { tags: 'contacts.tag' },
+    delete: 'contacts.delete',
+  },
+  ownerField: 'ownerId',
+  buildListQuery: buildCompanyListQuery,
+  isSearchable: true,
+  exportColumns: COMPANY_EXPORT_COLUMNS,
+  operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
+};
+
+export const companyMergeEntity = {
+  name: 'company-merges',
+  schemaName: 'CompanyMerge',
+  result: { entityName: 'companies', idField: 'survivorId' },
+  payloadReferences: [
+    { field: 'survivorId', entity: 'companies' },
+    { field: 'duplicateId', entity: 'companies' },
+  ],
+  permissions: { create: 'records.merge' },
+  operations: { create: mergeCompanies },
+};

@@ -1,0 +1,67 @@
+import { groupBy } from 'es-toolkit';
+import { Contact } from '../../../models/Contact.js';
+import { Lead } from '../../../models/Lead.js';
+import { Opportunity } from '../../../models/Opportunity.js';
+import { Ticket } from '../../../models/Ticket.js';
+import { findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { createCompanyLookup } from './companyLookup.js';
+
+async function linkRecords(context, model, records, getCompanyId) {
+  const recordsByCompanyId = groupBy(records.filter(getCompanyId), getCompanyId);
+  for (const [companyId, companyRecords] of Object.entries(recordsByCompanyId)) {
+    const condition = { id: companyRecords.map((record) => record.id), companyId: null };
+    await updateRecords(context, model, condition, { companyId });
+  }
+}
+
+function findUnlinkedPeople(context, model, companies) {
+  return queryRows(
+    context,
+    `SELECT id, email, company FROM ${model.tableName}
+     WHERE workspace_id = $workspaceId AND company_id IS NULL AND (
+       get_email_domain(email) = ANY($domains::text[])
+       OR lower(company) = ANY(ARRAY(SELECT lower(unnest($names::text[]))))
+     )`,
+    {
+      domains: companies.flatMap((company) => company.domain ?? []),
+      names: companies.map((company) => company.name),
+    },
+  );
+}
+
+/** A company that is created, or gets another name or domain, takes the people who have none. */
+export async function linkMatchingPeople(context, companyEvents) {
+  const companies = companyEvents
+    .filter(({ op }) => op !== 'delete')
+    .filter(({ before, after }) => before?.name !== after.name || before.domain !== after.domain)
+    .map((event) => event.after);
+  if (companies.length === 0) {
+    return;
+  }
+
+  const { findCompanyId } = createCompanyLookup(companies);
+  for (const model of [Lead, Contact]) {
+    const people = await findUnlinkedPeople(context, model, companies);
+    await linkRecords(context, model, people, findCompanyId);
+  }
+}
+
+/** A contact who joins a company brings those of their opportunities and tickets that have none. */
+export async function linkContactRecords(context, contactEvents) {
+  const companyIdsByContactId = new Map(
+    contactEvents
+      .filter(({ op }) => op === 'update')
+      .filter(({ before, after }) => after.companyId && after.companyId !== before.companyId)
+      .map(({ after }) => [after.id, after.companyId]),
+  );
+  if (companyIdsByContactId.size === 0) {
+    return;
+  }
+
+  const condition = { contactId: [...companyIdsByContactId.keys()], companyId: null };
+  const getCompanyId = (record) => companyIdsByContactId.get(record.contactId);
+  for (const model of [Opportunity, Ticket]) {
+    await linkRecords(context, model, await findRecords(context, model, condition), getCompanyId);
+  }
+}

@@ -1,0 +1,13 @@
+import { compareAlphabeticallyBy } from '../utils/comparators';
+import { buildSearchMatcher, createSearchTextGetter, getPhoneDigits } from '../utils/search';
+import { buildMemberFilter } from './filters';
+
+const getCompanyText = createSearchTextGetter(['name', 'domain', getPhoneDigits]);
+
+export const companyList = {
+  filters: {
+    ownerId: buildMemberFilter('ownerId'),
+    q: (searchText) => buildSearchMatcher(searchText, getCompanyText),
+  },
+  localSorts: { name: compareAlphabeticallyBy('name') },
+};
