@@ -21,6 +21,7 @@ export const ROLES_BY_PERMISSION = {
 
   'contacts.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
   'contacts.readSummary': ['admin', 'manager', 'rep', 'agent'],
+  'contacts.tag': ['admin', 'manager', 'rep', 'agent', 'marketer'],
   'contacts.edit': ['admin', 'manager', 'rep', 'agent'],
   'contacts.delete': ['admin', 'manager'],
 

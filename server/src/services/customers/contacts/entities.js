@@ -16,7 +16,10 @@ export const contactEntity = {
   model: Contact,
   parentType: 'contact',
   getTitle: (contact) => contact.name,
-  references: [{ field: 'companyId', entity: 'companies', onDelete: 'setNull' },{ field: 'leadId', entity: 'leads', onDelete: 'setNull' }],
+  references: [
+    { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
+    { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+  ],
   optionalTextFields: ['email', 'phone', 'company'],
   permissions: {
     read: 'contacts.read',

@@ -19,7 +19,10 @@ export const leadEntity = {
   untrackedFields: ['score', 'scoreBreakdown'],
   parentType: 'lead',
   getTitle: getLeadName,
-  references: [{ field: 'companyId', entity: 'companies', onDelete: 'setNull' },{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
+  references: [
+    { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
+    { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
+  ],
   setFields: ['tags'],
   optionalTextFields: ['email', 'phone', 'company', 'disqualifyReason'],
   permissions: {

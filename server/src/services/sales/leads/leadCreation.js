@@ -68,7 +68,11 @@ export async function insertLeads(context, drafts) {
   const inputs = drafts.map(({ values, assignment }) =>
     assignment ? { ...values, ownerId: assignment.owner.id } : values,
   );
-  const leads = await insertRecords(context, Lead, await linkPeopleToCompanies(context, Lead, inputs));
+  const leads = await insertRecords(
+    context,
+    Lead,
+    await linkPeopleToCompanies(context, Lead, inputs),
+  );
 
   const assignedLeads = drafts.flatMap(({ assignment }, index) =>
     assignment ? { lead: leads[index], assignment } : [],

@@ -27,7 +27,8 @@ export const opportunityEntity = {
   untrackedFields: ['externalIds'],
   parentType: 'opportunity',
   getTitle: (opportunity) => opportunity.title,
-  references: [{ field: 'companyId', entity: 'companies', onDelete: 'setNull' },
+  references: [
+    { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
     { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
     { field: 'stageId', entity: 'stages', onDelete: 'restrict' },

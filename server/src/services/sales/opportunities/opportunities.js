@@ -14,7 +14,10 @@ import {
 } from '../../core/records/recordStore.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
-import { addContactCompanyChange, addContactCompanyIds } from '../../customers/companies/companyLinks.js';
+import {
+  addContactCompanyChange,
+  addContactCompanyIds,
+} from '../../customers/companies/companyLinks.js';
 import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
 import { insertStageChanges } from './stageChanges.js';
 import { listStages } from './stages.js';
@@ -104,7 +107,12 @@ export async function updateOpportunity(context, opportunity, input) {
   const nextStage = changes.stageId && (await getRecord(context, Stage, changes.stageId));
 
   const linkedChanges = await addContactCompanyChange(context, opportunity, changes);
-  const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, linkedChanges);
+  const savedOpportunity = await saveRecordChanges(
+    context,
+    Opportunity,
+    opportunity,
+    linkedChanges,
+  );
 
   if ('ownerId' in changes) {
     await recordOwnerChange(context, savedOpportunity, owner);

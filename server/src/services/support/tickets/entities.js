@@ -26,7 +26,8 @@ export const ticketEntity = {
   model: Ticket,
   parentType: 'ticket',
   getTitle: (ticket) => ticket.subject,
-  references: [{ field: 'companyId', entity: 'companies', onDelete: 'setNull' },
+  references: [
+    { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
     { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
   ],

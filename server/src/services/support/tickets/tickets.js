@@ -17,7 +17,10 @@ import {
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
-import { addContactCompanyChange, addContactCompanyIds } from '../../customers/companies/companyLinks.js';
+import {
+  addContactCompanyChange,
+  addContactCompanyIds,
+} from '../../customers/companies/companyLinks.js';
 import {
   assertTicketTransition,
   calculateDueValues,
