@@ -82,6 +82,17 @@ schemas:
     anyOf:
       - $ref: '#/schemas/Email'
       - { type: [string, 'null'], maxLength: 254, pattern: '^\s*$' }
+  OtherEmails:
+    description: Addresses besides `email`. An address belongs to at most one lead and one contact.
+    type: array
+    maxItems: 50
+    items: { $ref: '#/schemas/Email' }
+  OtherPhones:
+    description: Numbers besides `phone`.
+    type: array
+    maxItems: 50
+    items: { $ref: '#/schemas/ShortText' }
+  OptionalPostalAddress: { type: [string, 'null'], maxLength: 1000, pattern: '^[^\x00]*$' }
   Tags: { type: array, maxItems: 50, items: { $ref: '#/schemas/ShortText' } }
   Order: { type: integer, minimum: 0, maximum: 1000000 }
   CustomFieldValues:

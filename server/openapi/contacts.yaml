@@ -70,6 +70,12 @@ schemas:
       phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       company: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      jobTitle: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      address: { $ref: 'common.yaml#/schemas/OptionalPostalAddress' }
+      otherEmails: { $ref: 'common.yaml#/schemas/OtherEmails' }
+      otherPhones: { $ref: 'common.yaml#/schemas/OtherPhones' }
+      ownerId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      tags: { $ref: 'common.yaml#/schemas/Tags' }
       customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }
   ContactCreate:
     type: object

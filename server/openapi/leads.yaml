@@ -78,7 +78,7 @@ schemas:
   LeadSource: { type: string, enum: [web_form, email, social, landing_page, manual, import] }
   Score: { type: integer, minimum: 0, maximum: 100 }
   LeadFields:
-    description: A lead needs a lastName or a company.
+    description: A lead that a member creates needs a lastName or a company.
     type: object
     properties:
       firstName: { $ref: 'common.yaml#/schemas/ShortText' }
@@ -87,6 +87,10 @@ schemas:
       phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       company: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      jobTitle: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      address: { $ref: 'common.yaml#/schemas/OptionalPostalAddress' }
+      otherEmails: { $ref: 'common.yaml#/schemas/OtherEmails' }
+      otherPhones: { $ref: 'common.yaml#/schemas/OtherPhones' }
       source: { $ref: '#/schemas/LeadSource' }
       sourceRef: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       status: { $ref: '#/schemas/LeadStatus' }

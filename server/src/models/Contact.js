@@ -7,6 +7,12 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   phone: DataTypes.TEXT,
   company: DataTypes.TEXT,
   companyId: DataTypes.UUID,
+  jobTitle: DataTypes.TEXT,
+  address: DataTypes.TEXT,
+  otherEmails: DataTypes.ARRAY(DataTypes.TEXT),
+  otherPhones: DataTypes.ARRAY(DataTypes.TEXT),
+  ownerId: DataTypes.UUID,
+  tags: DataTypes.ARRAY(DataTypes.TEXT),
   leadId: DataTypes.UUID,
   customFields: DataTypes.JSONB,
 });

@@ -24,7 +24,7 @@ test('prepares a row statement once for a connection and binds new values on eac
   const results = await runInTransaction({ workspaceId: admin.workspace.id }, async (context) => [
     await findRecordByEmail(context, Contact, 'raman@example.com'),
     await findRecordByEmail(context, Contact, 'okafor@example.com'),
-    await countPreparedStatements(context, 'FROM contacts%lower(email)'),
+    await countPreparedStatements(context, 'FROM contacts%person_emails'),
   ]);
 
   expect(results).toMatchObject([{ name: 'Raman' }, { name: 'Okafor' }, 1]);

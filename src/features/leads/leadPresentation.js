@@ -28,7 +28,8 @@ export const LEAD_SOURCE_ICONS = {
 
 /** @param {Lead} lead */
 export function getLeadName(lead) {
-  return [lead.firstName, lead.lastName].filter(Boolean).join(' ') || lead.company;
+  const fullName = [lead.firstName, lead.lastName].filter(Boolean).join(' ');
+  return fullName || lead.company || lead.email || lead.phone;
 }
 
 /** The first of company, email and phone that is not already the lead's name. */

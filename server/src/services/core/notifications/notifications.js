@@ -1,5 +1,9 @@
+import { Member } from '../../../models/Member.js';
 import { Notification } from '../../../models/Notification.js';
-import { insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import { buildMemberContext } from '../access/actors.js';
+import { findVisibleRecord } from '../access/visibleRecords.js';
+import { findEntityByParentType } from '../records/entityRegistry.js';
+import { findRecordByKey, insertRecord, saveRecordChanges } from '../records/recordStore.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 
 /**
@@ -14,10 +18,37 @@ export async function notifyMember(context, memberId, notification) {
   await insertRecord(context, Notification, { ...notification, memberId });
 }
 
-export async function notifyAdmins(context, notification) {
-  for (const admin of await listAssignableMembers(context, 'settings.manage')) {
-    await notifyMember(context, admin.id, notification);
+async function canOpenNotification(context, memberId, { parentType, parentId }) {
+  const member = await findRecordByKey(context, Member, { id: memberId, active: true });
+  if (!member || !parentType) {
+    return member !== null;
   }
+  const entity = findEntityByParentType(parentType);
+  return Boolean(await findVisibleRecord(buildMemberContext(context, member), entity, parentId));
+}
+
+/**
+ * Notifies the first of `memberIds` who is active and can open the notification's record. Without
+ * one, it notifies every active member whose role has `permission`.
+ * @param {{ memberIds?: (string | null)[], permission: string }} recipients `memberIds` is in order
+ *   of preference, such as the owner and then the author.
+ */
+export async function notifyResponsibleMembers(context, recipients, notification) {
+  const { memberIds = [], permission } = recipients;
+
+  for (const memberId of memberIds.filter(Boolean)) {
+    if (await canOpenNotification(context, memberId, notification)) {
+      await notifyMember(context, memberId, notification);
+      return;
+    }
+  }
+  for (const member of await listAssignableMembers(context, permission)) {
+    await notifyMember(context, member.id, notification);
+  }
+}
+
+export function notifyAdmins(context, notification) {
+  return notifyResponsibleMembers(context, { permission: 'settings.manage' }, notification);
 }
 
 export function updateNotification(context, notification, changes) {

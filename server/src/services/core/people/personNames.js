@@ -1,19 +1,76 @@
-export function getLeadName(lead) {
-  return [lead.firstName, lead.lastName].filter(Boolean).join(' ') || lead.company;
+/** The name of a contact whose mail had no sender. */
+export const UNKNOWN_SENDER_NAME = 'Unknown sender';
+
+// Only a leading word is a title, because "Herr" and "Dame" are also last names.
+const TITLES_PATTERN =
+  /^((mr|mrs|ms|miss|mx|dr|dra|prof|professor|doctor|rev|sir|dame|herr|frau|mme|mlle|sr|sra|srta|dott|ing)(\. ?| ))+(?=\S)/i;
+
+// A suffix follows at least two words, because "Mba" is also a last name.
+const SUFFIXES_PATTERN =
+  /(?<= [^ ,]+)((, ?| )(jr|sr|jnr|snr|iii|esq|ph\.?d|m\.d|mba|msc|bsc|cpa|cfa|pmp)\.?)+$/i;
+
+// Any capitals after a whole name and a comma, as in "Ana Silva, RN".
+const CREDENTIALS_PATTERN = /(?<=^[^,]+ [^,]*\p{Ll})(, ?[A-Z.]{2,6})+$/u;
+const COMMENT_PATTERN = /\([^()]*\)/g;
+
+function removeAffixes(fullName) {
+  return fullName
+    .replace(COMMENT_PATTERN, ' ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(TITLES_PATTERN, '')
+    .replace(SUFFIXES_PATTERN, '')
+    .replace(CREDENTIALS_PATTERN, '');
 }
 
-/** The first word is the first name, unless it is the only word. */
+/**
+ * Reads "Jane Doe" and "Doe, Jane", without titles, suffixes and comments in parentheses. Every
+ * word after the first belongs to the last name, and so does a single word.
+ * @returns {{ firstName: string, lastName: string }}
+ */
 export function splitFullName(fullName) {
-  const [firstWord, ...otherWords] = fullName.trim().split(/\s+/);
-  if (otherWords.length === 0) {
-    return { firstName: '', lastName: firstWord };
+  const [name = '', ...givenNames] = removeAffixes(fullName).split(/ ?, ?/).filter(Boolean);
+  if (givenNames.length > 0) {
+    return { firstName: givenNames.join(' ').replace(TITLES_PATTERN, ''), lastName: name };
   }
-  return { firstName: firstWord, lastName: otherWords.join(' ') };
+
+  const [firstWord, ...otherWords] = name.split(' ');
+  return otherWords.length === 0
+    ? { firstName: '', lastName: firstWord }
+    : { firstName: firstWord, lastName: otherWords.join(' ') };
 }
 
-/** Capture stores a missing name as the email address, which must not appear in a greeting. */
-export function clearPlaceholderNames(person) {
-  return person.name === person.email
-    ? { ...person, name: '', firstName: '', lastName: '' }
-    : person;
+export function joinNames({ firstName, lastName }) {
+  return [firstName, lastName].filter(Boolean).join(' ');
+}
+
+/** The title of a lead in lists and notifications. */
+export function getLeadName(lead) {
+  return joinNames(lead) || lead.company || lead.email || lead.phone;
+}
+
+/** True when `name` only repeats an address of `person`. A contact requires some name. */
+export function isPlaceholderName(name, { email, phone, otherEmails = [], otherPhones = [] }) {
+  return [UNKNOWN_SENDER_NAME, email, phone, ...otherEmails, ...otherPhones].some(
+    (placeholder) => placeholder?.toLowerCase() === name.toLowerCase(),
+  );
+}
+
+/**
+ * Returns the names of a lead or contact for merge fields. None of them is ever an address.
+ * @returns {{ name: string, firstName: string, lastName: string }}
+ */
+export function getGreetingNames(person) {
+  if ('lastName' in person) {
+    const { firstName, lastName, company } = person;
+    return { name: joinNames(person) || company || '', firstName, lastName };
+  }
+
+  const { name } = person;
+  if (isPlaceholderName(name, person)) {
+    return { name: '', firstName: '', lastName: '' };
+  }
+  const { firstName, lastName } = splitFullName(name);
+  // "Rosa" and "Dr. Smith" are greeted as they are written.
+  return firstName ? { name, firstName, lastName } : { name, firstName: name, lastName: '' };
 }

@@ -52,7 +52,7 @@ export async function getRecord(context, model, id, options = {}) {
   return record;
 }
 
-/** Compares without regard to case. A blank `email` matches nothing. */
+/** Matches any of a record's addresses, without regard to case. A blank `email` matches nothing. */
 export async function findRecordByEmail(context, model, email, options = {}) {
   if (!email) {
     return null;

@@ -68,8 +68,19 @@ export function selectRow(context, model, values, options) {
   return queryRow(context, model, sql, values);
 }
 
+/** A subquery for the id of the lead or contact that has `emailSql` among its addresses. */
+export function buildPersonIdSql(model, emailSql) {
+  return `(SELECT record_id FROM person_emails
+    WHERE workspace_id = $workspaceId AND entity = '${model.tableName}'
+      AND person_emails.email = lower(${emailSql}))`;
+}
+
 export function selectRowByEmail(context, model, email, options) {
-  const sql = buildSelectSql(model, ['lower(email) = lower($email)'], options);
+  const condition =
+    'otherEmails' in model.getAttributes()
+      ? `id = ${buildPersonIdSql(model, '$email')}`
+      : 'lower(email) = lower($email)';
+  const sql = buildSelectSql(model, [condition], options);
   return queryRow(context, model, sql, { email });
 }
 

@@ -18,13 +18,15 @@ export const contactEntity = {
   getTitle: (contact) => contact.name,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
-    { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
-  ],
-  optionalTextFields: ['email', 'phone', 'company'],
+{ field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
+  setFields: ['tags', 'otherEmails', 'otherPhones'],
+  optionalTextFields: ['email', 'phone', 'company', 'jobTitle', 'address'],
   permissions: {
     read: 'contacts.read',
     create: 'contacts.edit',
     update: 'contacts.edit',
+    updateByField: { tags: 'contacts.tag' },
     delete: 'contacts.delete',
   },
   buildListQuery: buildContactListQuery,

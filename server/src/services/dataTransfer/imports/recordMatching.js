@@ -1,5 +1,5 @@
+import { matchPeopleByEmail } from '../../core/people/personLookup.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { queryRows } from '../../core/records/transactions.js';
 import { addWarning } from './rowEntries.js';
 
 /** Returns the one member whose email or name is in the row's owner cell; otherwise warns. */
@@ -36,17 +36,7 @@ export function resolveDuplicateIds(records, matches) {
   });
 }
 
-/** The bulk form of findRecordByEmail. PostgreSQL folds the case, as its unique index does. */
 export async function matchByEmail(context, model, records) {
-  const matches = await queryRows(
-    context,
-    `SELECT lower(input.email) AS "matchKey", (
-       SELECT id FROM ${model.tableName}
-       WHERE workspace_id = $workspaceId AND lower(email) = lower(input.email)
-     ) AS "storedId"
-     FROM unnest($emails::text[]) WITH ORDINALITY AS input (email, position)
-     ORDER BY position`,
-    { emails: records.map((record) => record.email) },
-  );
-  return resolveDuplicateIds(records, matches);
+  const emails = records.map((record) => record.email);
+  return resolveDuplicateIds(records, await matchPeopleByEmail(context, model, emails));
 }

@@ -1,6 +1,6 @@
 import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
-import { clearPlaceholderNames, getLeadName } from '../../core/people/personNames.js';
+import { getGreetingNames } from '../../core/people/personNames.js';
 import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
 import {
   buildUnsubscribeHeaders,
@@ -27,11 +27,8 @@ export function compileCampaignContent(workspace, campaign) {
   const { name: senderName, postalAddress } = workspace;
 
   return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
-    const { firstName, lastName, name, company, email } = clearPlaceholderNames({
-      ...person,
-      name: getLeadName(person),
-    });
-    const mergeValues = { firstName, lastName, name, company, email, workspaceName: senderName };
+    const { company, email } = person;
+    const mergeValues = { ...getGreetingNames(person), company, email, workspaceName: senderName };
 
     const subject = mergeText(campaign.subject, mergeValues);
     const body = renderBody(mergeValues, { rewriteLink });

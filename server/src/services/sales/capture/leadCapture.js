@@ -2,15 +2,15 @@ import { CaptureSource } from '../../../models/CaptureSource.js';
 import { Lead } from '../../../models/Lead.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { createLead } from '../leads/leads.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
+import { createLead, enrichLead } from '../leads/leads.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock } from '../../core/records/transactions.js';
 import { formatFields } from '../../core/text/fieldText.js';
 import { mapFieldsToLead } from './formFields.js';
 
 /**
- * Creates a lead from a submission, or adds the submission to the lead that has its email.
+ * Creates a lead from a submission, or fills the blanks of the lead that has its email.
  * @param {object} source A capture source; its `kind` becomes the lead's `source`.
  * @param {{ name: string, value: string }[]} fields
  * @param {{ customFields?: object, answers?: object[] }} [customAnswers] Custom field values by
@@ -26,14 +26,10 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
 
   const existingLead = await findRecordByEmail(context, Lead, values.email, { lock: true });
   const isRepeat = existingLead !== null;
-  const lead =
-    existingLead ??
-    (await createLead(context, {
-      ...values,
-      customFields,
-      source: source.kind,
-      sourceRef: source.id,
-    }));
+  const input = { ...values, customFields };
+  const lead = isRepeat
+    ? await enrichLead(context, existingLead, input)
+    : await createLead(context, { ...input, source: source.kind, sourceRef: source.id });
 
   await addTimelineEvent(
     context,
@@ -45,7 +41,8 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
     },
   );
   if (isRepeat) {
-    await notifyMember(context, lead.ownerId, {
+    const recipients = { memberIds: [lead.ownerId], permission: 'leads.assign' };
+    await notifyResponsibleMembers(context, recipients, {
       kind: 'lead_recaptured',
       title: getLeadName(lead),
       parentType: 'lead',

@@ -23,8 +23,8 @@ export const leadEntity = {
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
   ],
-  setFields: ['tags'],
-  optionalTextFields: ['email', 'phone', 'company', 'disqualifyReason'],
+  setFields: ['tags', 'otherEmails', 'otherPhones'],
+  optionalTextFields: ['email', 'phone', 'company', 'jobTitle', 'address', 'disqualifyReason'],
   permissions: {
     read: 'leads.read',
     readAll: 'leads.readAll',

@@ -1,6 +1,8 @@
 import { ValidationError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
+import { removeRepeatedAddresses } from '../../core/people/personAddresses.js';
+import { getLeadName } from '../../core/people/personNames.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import { insertRecords } from '../../core/records/recordStore.js';
 import { linkPeopleToCompanies } from '../../customers/companies/companyLinks.js';
@@ -25,16 +27,27 @@ const NEW_LEAD_DEFAULTS = {
   customFields: {},
 };
 
+/** The rule for what a member types. A captured or imported lead can lack both fields. */
 export function assertLeadHasName(lead) {
   if (!lead.lastName && !lead.company) {
     throw new ValidationError('LEAD_NAME_REQUIRED', 'lastName', 'lastName or company is required');
   }
 }
 
+export function assertLeadIdentifiable(lead) {
+  if (!getLeadName(lead)) {
+    throw new ValidationError(
+      'LEAD_NAME_REQUIRED',
+      'lastName',
+      'One of firstName, lastName, company, email and phone is required',
+    );
+  }
+}
+
 /** Applies the defaults and the checks that need no query. */
 export function buildNewLeadValues(input) {
-  const values = { ...NEW_LEAD_DEFAULTS, ...normalizeRecordValues(Lead, input) };
-  assertLeadHasName(values);
+  const values = removeRepeatedAddresses({ ...NEW_LEAD_DEFAULTS, ...normalizeRecordValues(Lead, input) });
+  assertLeadIdentifiable(values);
   assertDisqualifyReason(values);
   return values;
 }

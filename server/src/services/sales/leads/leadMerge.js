@@ -2,7 +2,7 @@ import { lowerCase, pick } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
-import { assertLeadHasName } from './leadCreation.js';
+import { assertLeadIdentifiable } from './leadCreation.js';
 import { saveLeadChanges } from './leads.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import {
@@ -40,7 +40,7 @@ export async function mergeLeads(context, payload) {
   }
 
   const values = selectLeadValues(merge);
-  assertLeadHasName(values);
+  assertLeadIdentifiable(values);
 
   // Reassigning the duplicate first gives its activities and open tasks to the final owner.
   await updateRecords(context, Lead, { id: merge.duplicate.id }, { ownerId: values.ownerId });

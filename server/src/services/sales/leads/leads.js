@@ -2,11 +2,13 @@ import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
+import { removeRepeatedAddresses } from '../../core/people/personAddresses.js';
+import { buildEnrichment } from '../../core/people/personEnrichment.js';
+import { findEmailConflict } from '../../core/people/personLookup.js';
 import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
-  findRecordByEmail,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
@@ -15,6 +17,7 @@ import { addCompanyChanges } from '../../customers/companies/companyLinks.js';
 import { findDirectAssignment, recordAssignment } from './leadAssignment.js';
 import {
   assertLeadHasName,
+  assertLeadIdentifiable,
   buildNewLeadValues,
   insertLeads,
   scoreAndRouteLeads,
@@ -23,21 +26,25 @@ import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js'
 import { calculateScore, loadScoringRules } from './scoring.js';
 
 /** The error names the existing lead only to a member who may read it. */
-async function assertEmailUnused(context, { id, email }) {
-  const existingLead = await findRecordByEmail(context, Lead, email);
-  if (!existingLead || existingLead.id === id) {
+async function assertEmailsUnused(context, values) {
+  const conflict = await findEmailConflict(context, Lead, values);
+  if (!conflict) {
     return;
   }
 
+  const { field, email, record: existingLead } = conflict;
   const message = `A lead with email "${email}" already exists`;
   const isVisible = isOwnerVisible(context, 'leads.readAll', existingLead.ownerId);
-  const detail = { field: 'email', message, recordId: isVisible ? existingLead.id : undefined };
+  const detail = { field, message, recordId: isVisible ? existingLead.id : undefined };
   throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
 }
 
 export async function createLead(context, input) {
   const values = buildNewLeadValues(input);
-  await assertEmailUnused(context, values);
+  if (context.actor.type !== 'system') {
+    assertLeadHasName(values);
+  }
+  await assertEmailsUnused(context, values);
   const assignment = await findDirectAssignment(context, values);
 
   const drafts = await scoreAndRouteLeads(context, [{ values, assignment }]);
@@ -46,7 +53,8 @@ export async function createLead(context, input) {
 }
 
 export async function updateLead(context, lead, input) {
-  const changes = pickChangedValues(lead, normalizeRecordValues(Lead, input));
+  const values = removeRepeatedAddresses(normalizeRecordValues(Lead, input), lead);
+  const changes = pickChangedValues(lead, values);
   if (changes.status) {
     assertStatusTransition(lead.status, changes.status);
   }
@@ -56,11 +64,12 @@ export async function updateLead(context, lead, input) {
   }
 
   const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
-  assertLeadHasName(nextLead);
-  assertDisqualifyReason(nextLead);
-  if (changes.email) {
-    await assertEmailUnused(context, nextLead);
+  if (context.actor.type !== 'system' && (lead.lastName || lead.company)) {
+    assertLeadHasName(nextLead);
   }
+  assertLeadIdentifiable(nextLead);
+  assertDisqualifyReason(nextLead);
+  await assertEmailsUnused(context, { ...changes, id: lead.id });
   const owner =
     changes.ownerId && (await getAssignableMember(context, changes.ownerId, 'leads.edit'));
 
@@ -70,6 +79,12 @@ export async function updateLead(context, lead, input) {
     await recordAssignment(context, savedLead, { owner });
   }
   return savedLead;
+}
+
+/** Adds outside data to a locked lead: it fills blanks, adds addresses and overwrites nothing. */
+export async function enrichLead(context, lead, input) {
+  const { changes } = await buildEnrichment(context, Lead, lead, input);
+  return Object.keys(changes).length > 0 ? updateLead(context, lead, changes) : lead;
 }
 
 /** Rescores and saves validated changes, and puts a status change on the timeline. */
