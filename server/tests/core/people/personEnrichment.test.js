@@ -31,10 +31,14 @@ test('replaces a name that only repeats the email address', () => {
   expect(calculateEnrichment(contact, { name: 'Eve Adams' }).changes).toEqual({ name: 'Eve Adams' });
 });
 
-test('does not repeat the first name as the last name', () => {
+test.each([
+  [{ firstName: 'EVE', lastName: 'Adams' }, { lastName: 'Adams' }],
+  [{ firstName: 'Tom', lastName: 'Berg' }, {}],
+  [{ lastName: 'Eve' }, {}],
+])('completes the name "Eve" from %j with %j', (values, expectedChanges) => {
   const lead = { ...PERSON, firstName: 'Eve', lastName: '' };
 
-  expect(calculateEnrichment(lead, { lastName: 'Eve' }).changes).toEqual({});
+  expect(calculateEnrichment(lead, values).changes).toEqual(expectedChanges);
 });
 
 test('reports the values that it skips', () => {

@@ -26,7 +26,7 @@ async function countRepeatNotifications(client) {
 test('fills blank fields, adds the phone number and overwrites nothing', async () => {
   await submitForm({ first_name: 'Dora', phone: '555 0101' });
 
-  await submitForm({ name: 'Dorothy Marsh', phone: '555 0199', job_title: 'Buyer' });
+  await submitForm({ name: 'Dora Marsh', phone: '555 0199', job_title: 'Buyer' });
 
   expect(await admin.getData('/leads')).toMatchObject([
     { firstName: 'Dora', lastName: 'Marsh', jobTitle: 'Buyer', phone: '555 0101', otherPhones: ['555 0199'] },
@@ -72,7 +72,7 @@ test('notifies the managers of a disqualified lead without an owner', async () =
 test.each([{ active: false }, { role: 'agent' }])('notifies the managers when the owner has %j', async (changes) => {
   const rep = await addMemberClient(admin, 'rep');
   await createLeadFixture(rep, { email: EMAIL });
-  await admin.patch(`/members/${rep.member.id}`).send(changes).expect(200);
+  await admin.http.patch(`/members/${rep.member.id}`).send(changes).expect(200);
 
   await submitForm();
 

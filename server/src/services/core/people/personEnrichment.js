@@ -1,28 +1,35 @@
-import { isEqual, isNil, omit, omitBy, partition } from 'es-toolkit';
+import { isEqual, isNil, omit, omitBy, partition, uniq } from 'es-toolkit';
 import { getFieldValue, listFieldPaths, pickFieldPaths } from '../records/fieldEdits.js';
-import { normalizeRecordValues, normalizeTags } from '../records/normalization.js';
+import { normalizeRecordValues, normalizeTags, toComparableText } from '../records/normalization.js';
 import { pickChangedValues } from '../records/recordStore.js';
 import { collectOtherAddresses, listEmails, listPhones } from './personAddresses.js';
 import { matchPeopleByEmail } from './personLookup.js';
 import { isPlaceholderName } from './personNames.js';
 
 const ADDITIVE_FIELDS = ['email', 'otherEmails', 'phone', 'otherPhones', 'tags'];
+const NAME_FIELDS = ['firstName', 'lastName'];
 const MAX_TAG_COUNT = 50;
 
 function isBlank(value) {
   return isNil(value) || value === '';
 }
 
+/** Parts of two different names must not combine, and "Rosa" must not become "Rosa Rosa". */
+function areNamesCompatible(person, values) {
+  const [firstNames, lastNames] = NAME_FIELDS.map((field) =>
+    uniq([person[field], values[field]].map(toComparableText).filter(Boolean)),
+  );
+  return firstNames.length <= 1 && lastNames.length <= 1 && firstNames[0] !== lastNames[0];
+}
+
 function canFillField(person, values, fieldPath) {
   if (fieldPath === 'name') {
     return isPlaceholderName(person.name, person) && !isPlaceholderName(values.name, values);
   }
-  // A single word can arrive as either part, and "Rosa" must not become "Rosa Rosa".
-  const repeatsName =
-    ['firstName', 'lastName'].includes(fieldPath) &&
-    [person.firstName, person.lastName].includes(values[fieldPath]);
-
-  return isBlank(getFieldValue(person, fieldPath)) && !repeatsName;
+  if (NAME_FIELDS.includes(fieldPath) && !areNamesCompatible(person, values)) {
+    return false;
+  }
+  return isBlank(getFieldValue(person, fieldPath));
 }
 
 function combineAdditiveFields(person, values) {
