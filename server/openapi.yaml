@@ -454,6 +454,12 @@ components:
       $ref: openapi/common.yaml#/schemas/Email
     OptionalEmail:
       $ref: openapi/common.yaml#/schemas/OptionalEmail
+    OtherEmails:
+      $ref: openapi/common.yaml#/schemas/OtherEmails
+    OtherPhones:
+      $ref: openapi/common.yaml#/schemas/OtherPhones
+    OptionalPostalAddress:
+      $ref: openapi/common.yaml#/schemas/OptionalPostalAddress
     Tags:
       $ref: openapi/common.yaml#/schemas/Tags
     Order:

@@ -28,7 +28,9 @@ test('an upgrade from 1.1.0 clears the last names that repeat an email or phone'
     "SELECT last_name, updated_at FROM leads WHERE source_ref = 'upgrade' ORDER BY first_name",
   );
 
-  expect(leads).toEqual(['Silva', '', ''].map((name) => ({ last_name: name, updated_at: UPDATED_AT })));
+  expect(leads).toEqual(
+    ['Silva', '', ''].map((name) => ({ last_name: name, updated_at: UPDATED_AT })),
+  );
 });
 
 test('an upgrade from 1.1.0 indexes the email of every lead and contact', async () => {
@@ -37,7 +39,9 @@ test('an upgrade from 1.1.0 indexes the email of every lead and contact', async 
      UNION ALL SELECT id, lower(email) FROM contacts WHERE email IS NOT NULL ORDER BY id`,
   );
 
-  const rows = await database.queryRows('SELECT record_id AS id, email FROM person_emails ORDER BY id');
+  const rows = await database.queryRows(
+    'SELECT record_id AS id, email FROM person_emails ORDER BY id',
+  );
 
   expect(rows).toEqual(expectedRows);
 });

@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { Contact } from '../../../src/models/Contact.js';
 import { Lead } from '../../../src/models/Lead.js';
-import { matchPeopleByEmail, matchPeopleByPhone } from '../../../src/services/core/people/personLookup.js';
+import {
+  matchPeopleByEmail,
+  matchPeopleByPhone,
+} from '../../../src/services/core/people/personLookup.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildCreateItem } from '../../helpers/apiClient.js';
 
@@ -21,7 +24,8 @@ describe.each([
   { entity: 'contacts', model: Contact, names: { name: 'Dora' }, errorCode: 'DUPLICATE_CONTACT' },
 ])('$entity', ({ entity, model, names, errorCode }) => {
   const createPerson = (values) => admin.createRecord(entity, { ...names, ...values });
-  const submitPerson = (values) => admin.submitItem(buildCreateItem(entity, { ...names, ...values }));
+  const submitPerson = (values) =>
+    admin.submitItem(buildCreateItem(entity, { ...names, ...values }));
 
   test('stores each address once', async () => {
     const person = await createPerson({
@@ -73,7 +77,11 @@ describe.each([
   test('matches a batch of email addresses in order', async () => {
     const { id } = await createPerson({ email: WORK_EMAIL, otherEmails: [HOME_EMAIL] });
 
-    const matches = await matchPeopleByEmail(context, model, ['DORA@home.example', null, WORK_EMAIL]);
+    const matches = await matchPeopleByEmail(context, model, [
+      'DORA@home.example',
+      null,
+      WORK_EMAIL,
+    ]);
 
     expect(matches.map((match) => match.storedId)).toEqual([id, null, id]);
   });
@@ -81,7 +89,11 @@ describe.each([
   test('matches a batch of phone numbers in any form', async () => {
     const { id } = await createPerson({ otherPhones: ['+44 20 7946 0123'] });
 
-    const idLists = await matchPeopleByPhone(context, model, ['0161 946 0123', null, '02079460123']);
+    const idLists = await matchPeopleByPhone(context, model, [
+      '0161 946 0123',
+      null,
+      '02079460123',
+    ]);
 
     expect(idLists).toEqual([[], [], [id]]);
   });

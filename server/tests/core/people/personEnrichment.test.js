@@ -20,7 +20,11 @@ test.each([
   ['adds a phone number', { phone: '07700 900123' }, { otherPhones: ['07700 900123'] }],
   ['ignores another form of an address', { email: 'EVE@exist.example', phone: '02079460123' }, {}],
   ['adds tags', { tags: ['VIP', 'expo'] }, { tags: ['vip', 'expo'] }],
-  ['fills only blank custom fields', { customFields: { seats: 5, region: 'North' } }, { customFields: { region: 'North' } }],
+  [
+    'fills only blank custom fields',
+    { customFields: { seats: 5, region: 'North' } },
+    { customFields: { region: 'North' } },
+  ],
 ])('%s', (_behaviour, values, expectedChanges) => {
   expect(calculateEnrichment(PERSON, values).changes).toEqual(expectedChanges);
 });
@@ -28,7 +32,9 @@ test.each([
 test('replaces a name that only repeats the email address', () => {
   const contact = { ...PERSON, name: PERSON.email };
 
-  expect(calculateEnrichment(contact, { name: 'Eve Adams' }).changes).toEqual({ name: 'Eve Adams' });
+  expect(calculateEnrichment(contact, { name: 'Eve Adams' }).changes).toEqual({
+    name: 'Eve Adams',
+  });
 });
 
 test.each([

@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { getGreetingNames, getLeadName, splitFullName } from '../../../src/services/core/people/personNames.js';
+import {
+  getGreetingNames,
+  getLeadName,
+  splitFullName,
+} from '../../../src/services/core/people/personNames.js';
 
 test.each([
   ['Jane Doe', 'Jane', 'Doe'],

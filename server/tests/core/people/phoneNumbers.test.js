@@ -1,10 +1,19 @@
 import { expect, test } from 'vitest';
-import { isSamePhoneNumber, readPhoneNumber } from '../../../src/services/core/people/phoneNumbers.js';
+import {
+  isSamePhoneNumber,
+  readPhoneNumber,
+} from '../../../src/services/core/people/phoneNumbers.js';
 
 test.each([
-  ['+44 20 7946 0123', { text: '+44 20 7946 0123', nationalNumber: '2079460123', callingCode: '44' }],
+  [
+    '+44 20 7946 0123',
+    { text: '+44 20 7946 0123', nationalNumber: '2079460123', callingCode: '44' },
+  ],
   ['p:+442079460123', { text: '+442079460123', nationalNumber: '2079460123', callingCode: '44' }],
-  ['020 7946 0123 ext. 4', { text: '020 7946 0123 ext. 4', nationalNumber: '2079460123', callingCode: null }],
+  [
+    '020 7946 0123 ext. 4',
+    { text: '020 7946 0123 ext. 4', nationalNumber: '2079460123', callingCode: null },
+  ],
   ['n/a', null],
   ['123', null],
   ['4.42079E+11', null],

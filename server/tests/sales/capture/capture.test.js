@@ -33,13 +33,13 @@ test.each([
 
 test.each([
   [{ Name: 'Priya Raman' }, { firstName: 'Priya', lastName: 'Raman' }],
-  [
-    { 'E-mail': ' priya@example.com ' },
-    { email: 'priya@example.com', lastName: '' },
-  ],
+  [{ 'E-mail': ' priya@example.com ' }, { email: 'priya@example.com', lastName: '' }],
   [{ 'your-phone': '555 0101' }, { phone: '555 0101', lastName: '' }],
   [{ name: 'Doe, Jane' }, { firstName: 'Jane', lastName: 'Doe' }],
-  [{ first_name: 'Rosa', email: 'rosa@visitor.example' }, { firstName: 'Rosa', lastName: '' }],
+  [
+    { first_name: 'Rosa', email: 'rosa@visitor.example' },
+    { firstName: 'Rosa', lastName: '' },
+  ],
   [{ 'contact[email]': 'rosa@visitor.example' }, { email: 'rosa@visitor.example' }],
   [{ Organisation: 'North\0field' }, { company: 'Northfield', lastName: '' }],
 ])('maps the fields %j to the lead', async (fields, expectedValues) => {

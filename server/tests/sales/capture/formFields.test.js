@@ -7,9 +7,12 @@ function mapFields(valuesByName) {
   return mapFieldsToLead(Object.entries(valuesByName).map(([name, value]) => ({ name, value })));
 }
 
-test.each(['contact[email]', 'form_fields[email]', 'data.contact.email', 'contact_email'])('reads the field "%s" as the email', (name) => {
-  expect(mapFields({ [name]: EMAIL }).values.email).toBe(EMAIL);
-});
+test.each(['contact[email]', 'form_fields[email]', 'data.contact.email', 'contact_email'])(
+  'reads the field "%s" as the email',
+  (name) => {
+    expect(mapFields({ [name]: EMAIL }).values.email).toBe(EMAIL);
+  },
+);
 
 test("does not read another person's email as the lead's", () => {
   expect(mapFields({ name: 'Rosa Diaz', 'referrer[email]': EMAIL }).values.email).toBeUndefined();

@@ -15,7 +15,10 @@ beforeEach(async () => {
 
 function submitForm(fields) {
   const { pathname, search } = new URL(webForm.url);
-  return createHttpClient().post(pathname + search).send({ email: EMAIL, ...fields }).expect(200);
+  return createHttpClient()
+    .post(pathname + search)
+    .send({ email: EMAIL, ...fields })
+    .expect(200);
 }
 
 async function countRepeatNotifications(client) {
@@ -29,7 +32,13 @@ test('fills blank fields, adds the phone number and overwrites nothing', async (
   await submitForm({ name: 'Dora Marsh', phone: '555 0199', job_title: 'Buyer' });
 
   expect(await admin.getData('/leads')).toMatchObject([
-    { firstName: 'Dora', lastName: 'Marsh', jobTitle: 'Buyer', phone: '555 0101', otherPhones: ['555 0199'] },
+    {
+      firstName: 'Dora',
+      lastName: 'Marsh',
+      jobTitle: 'Buyer',
+      phone: '555 0101',
+      otherPhones: ['555 0199'],
+    },
   ]);
 });
 
@@ -62,19 +71,27 @@ test('notifies only the owner of an assigned lead', async () => {
 
 test('notifies the managers of a disqualified lead without an owner', async () => {
   const manager = await addMemberClient(admin, 'manager');
-  await admin.createRecord('leads', { lastName: 'Marsh', email: EMAIL, status: 'disqualified', disqualifyReason: 'No budget' });
+  await admin.createRecord('leads', {
+    lastName: 'Marsh',
+    email: EMAIL,
+    status: 'disqualified',
+    disqualifyReason: 'No budget',
+  });
 
   await submitForm({ message: 'We have budget now' });
 
   expect(await countRepeatNotifications(manager)).toBe(1);
 });
 
-test.each([{ active: false }, { role: 'agent' }])('notifies the managers when the owner has %j', async (changes) => {
-  const rep = await addMemberClient(admin, 'rep');
-  await createLeadFixture(rep, { email: EMAIL });
-  await admin.http.patch(`/members/${rep.member.id}`).send(changes).expect(200);
+test.each([{ active: false }, { role: 'agent' }])(
+  'notifies the managers when the owner has %j',
+  async (changes) => {
+    const rep = await addMemberClient(admin, 'rep');
+    await createLeadFixture(rep, { email: EMAIL });
+    await admin.http.patch(`/members/${rep.member.id}`).send(changes).expect(200);
 
-  await submitForm();
+    await submitForm();
 
-  expect(await countRepeatNotifications(admin)).toBe(1);
-});
+    expect(await countRepeatNotifications(admin)).toBe(1);
+  },
+);

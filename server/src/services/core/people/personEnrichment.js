@@ -1,6 +1,10 @@
 import { isEqual, isNil, omit, omitBy, partition, uniq } from 'es-toolkit';
 import { getFieldValue, listFieldPaths, pickFieldPaths } from '../records/fieldEdits.js';
-import { normalizeRecordValues, normalizeTags, toComparableText } from '../records/normalization.js';
+import {
+  normalizeRecordValues,
+  normalizeTags,
+  toComparableText,
+} from '../records/normalization.js';
 import { pickChangedValues } from '../records/recordStore.js';
 import { collectOtherAddresses, listEmails, listPhones } from './personAddresses.js';
 import { matchPeopleByEmail } from './personLookup.js';

@@ -36,7 +36,9 @@ async function assertOwnerAssignable(context, { ownerId }) {
 
 /** The caller checks for duplicate emails. Every input must set the same fields. */
 export async function insertContacts(context, inputs) {
-  const contacts = inputs.map((input) => removeRepeatedAddresses(normalizeRecordValues(Contact, input)));
+  const contacts = inputs.map((input) =>
+    removeRepeatedAddresses(normalizeRecordValues(Contact, input)),
+  );
   return insertRecords(context, Contact, await linkPeopleToCompanies(context, Contact, contacts));
 }
 

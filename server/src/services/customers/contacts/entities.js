@@ -18,8 +18,9 @@ export const contactEntity = {
   getTitle: (contact) => contact.name,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
-{ field: 'leadId', entity: 'leads', onDelete: 'setNull' },
-{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
+    { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+    { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
+  ],
   setFields: ['tags', 'otherEmails', 'otherPhones'],
   optionalTextFields: ['email', 'phone', 'company', 'jobTitle', 'address'],
   permissions: {

@@ -4,7 +4,9 @@ import { getGreetingNames } from '../../core/people/personNames.js';
 import { getRecord } from '../../core/records/recordStore.js';
 
 function getPerson(context, { type, record }) {
-  return ['lead', 'contact'].includes(type) ? record : getRecord(context, Contact, record.contactId);
+  return ['lead', 'contact'].includes(type)
+    ? record
+    : getRecord(context, Contact, record.contactId);
 }
 
 /** Returns the lead or contact that email on `parent` goes to, with all three name fields. */

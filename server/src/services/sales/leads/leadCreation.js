@@ -46,7 +46,10 @@ export function assertLeadIdentifiable(lead) {
 
 /** Applies the defaults and the checks that need no query. */
 export function buildNewLeadValues(input) {
-  const values = removeRepeatedAddresses({ ...NEW_LEAD_DEFAULTS, ...normalizeRecordValues(Lead, input) });
+  const values = removeRepeatedAddresses({
+    ...NEW_LEAD_DEFAULTS,
+    ...normalizeRecordValues(Lead, input),
+  });
   assertLeadIdentifiable(values);
   assertDisqualifyReason(values);
   return values;
