@@ -1,6 +1,7 @@
 import { Integration } from '../../../models/Integration.js';
 import { IntegrationLink } from '../../../models/IntegrationLink.js';
 import { SkippedRecord } from '../../../models/SkippedRecord.js';
+import { sourceIdTable } from '../sourceIds/sourceIds.js';
 
 export const integrationEntity = {
   name: 'integrations',
@@ -17,6 +18,7 @@ export const integrationEntity = {
   ],
   parentType: 'integration',
   internalTables: [
+    sourceIdTable,
     {
       model: IntegrationLink,
       references: [
