@@ -5,6 +5,7 @@ import {
   compareNewestFirst,
 } from '../utils/comparators';
 import { createSearchWithContact } from './contactLists';
+import { getCustomFieldText } from './customFieldText';
 import {
   buildAnyOfFilter,
   buildBoundFilter,
@@ -19,7 +20,7 @@ const compareByIdDescending = compareDescendingBy('id');
 export const opportunityList = {
   filters: {
     ...buildEqualityFilters('stageId', 'contactId', 'leadId', 'companyId'),
-    q: createSearchWithContact(['title']),
+    q: createSearchWithContact(['title', getCustomFieldText]),
     status: buildAnyOfFilter('status'),
     ownerId: buildMemberFilter('ownerId'),
     closeFrom: buildBoundFilter('closeDate', isAtLeast),

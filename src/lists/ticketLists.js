@@ -1,5 +1,6 @@
 import { compareAscendingBy, compareDescendingBy, compareNewestFirst } from '../utils/comparators';
 import { createSearchWithContact } from './contactLists';
+import { getCustomFieldText } from './customFieldText';
 import {
   buildAnyOfFilter,
   buildDayFilter,
@@ -26,7 +27,7 @@ function getNumberText({ number }) {
 export const ticketList = {
   filters: {
     ...buildEqualityFilters('priority', 'type', 'contactId', 'companyId'),
-    q: createSearchWithContact([getNumberText, 'subject']),
+    q: createSearchWithContact([getNumberText, 'subject', getCustomFieldText]),
     status: buildAnyOfFilter('status'),
     assigneeId: buildMemberFilter('assigneeId'),
     tag: buildTagFilter('tags'),
