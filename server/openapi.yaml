@@ -91,6 +91,8 @@ paths:
     $ref: openapi/docs.yaml#/paths/~1docs
   /openapi.json:
     $ref: openapi/docs.yaml#/paths/~1openapi.json
+  /duplicates:
+    $ref: openapi/duplicates.yaml#/paths/~1duplicates
   /exports/leads:
     $ref: openapi/exports.yaml#/paths/~1exports~1leads
   /exports/contacts:
@@ -506,6 +508,12 @@ components:
       $ref: openapi/custom-fields.yaml#/schemas/CustomFieldUpdate
     CustomField:
       $ref: openapi/custom-fields.yaml#/schemas/CustomField
+    Person:
+      $ref: openapi/duplicates.yaml#/schemas/Person
+    NonDuplicateIds:
+      $ref: openapi/duplicates.yaml#/schemas/NonDuplicateIds
+    LikelyDuplicates:
+      $ref: openapi/duplicates.yaml#/schemas/LikelyDuplicates
     ForecastFigures:
       $ref: openapi/forecast.yaml#/schemas/ForecastFigures
     MonthlyForecast:

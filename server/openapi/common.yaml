@@ -24,8 +24,8 @@ parameters:
     name: q
     in: query
     description: >-
-      Every word must occur; one or two Latin letters must start a word. Case, accents and phone
-      punctuation are ignored.
+      Every word must occur; one or two Latin letters must start a word. Case, accents and commas
+      are ignored, and a phone number matches in its national and international form.
     allowReserved: true
     allowEmptyValue: true
     schema: { type: string, maxLength: 255 }

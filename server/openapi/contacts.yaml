@@ -74,6 +74,7 @@ schemas:
       address: { $ref: 'common.yaml#/schemas/OptionalPostalAddress' }
       otherEmails: { $ref: 'common.yaml#/schemas/OtherEmails' }
       otherPhones: { $ref: 'common.yaml#/schemas/OtherPhones' }
+      nonDuplicateIds: { $ref: 'duplicates.yaml#/schemas/NonDuplicateIds' }
       ownerId: { $ref: 'common.yaml#/schemas/OptionalId' }
       tags: { $ref: 'common.yaml#/schemas/Tags' }
       customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }

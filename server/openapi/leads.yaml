@@ -91,6 +91,7 @@ schemas:
       address: { $ref: 'common.yaml#/schemas/OptionalPostalAddress' }
       otherEmails: { $ref: 'common.yaml#/schemas/OtherEmails' }
       otherPhones: { $ref: 'common.yaml#/schemas/OtherPhones' }
+      nonDuplicateIds: { $ref: 'duplicates.yaml#/schemas/NonDuplicateIds' }
       source: { $ref: '#/schemas/LeadSource' }
       sourceRef: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       status: { $ref: '#/schemas/LeadStatus' }

@@ -3,7 +3,7 @@ schemas:
     description: >-
       The payload of the `lead-merges` outbox command, which returns the survivor. The duplicate is
       deleted, its history moves to the survivor, and later items that name it reach the survivor.
-      Tags are combined, and the survivor is converted if either lead was.
+      Tags, email addresses and phone numbers are combined, and the survivor is converted if either lead was.
     type: object
     required: [survivorId, duplicateId]
     additionalProperties: false
@@ -20,7 +20,19 @@ schemas:
           anyOf:
             - {
                 type: string,
-                enum: [firstName, lastName, email, phone, company, source, status, ownerId],
+                enum:
+                  [
+                    firstName,
+                    lastName,
+                    email,
+                    phone,
+                    company,
+                    jobTitle,
+                    address,
+                    source,
+                    status,
+                    ownerId,
+                  ],
               }
             - $ref: 'scoring-rules.yaml#/schemas/CustomFieldPath'
   ContactMergeCreate:
@@ -41,7 +53,7 @@ schemas:
         maxItems: 250
         items:
           anyOf:
-            - { type: string, enum: [name, email, phone, company] }
+            - { type: string, enum: [name, email, phone, company, jobTitle, address, ownerId] }
             - $ref: 'scoring-rules.yaml#/schemas/CustomFieldPath'
 
 enumValues:

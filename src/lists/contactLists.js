@@ -1,8 +1,9 @@
 import { compareAlphabeticallyBy } from '../utils/comparators';
-import { buildSearchMatcher, createSearchTextGetter, getPhoneDigits } from '../utils/search';
+import { buildSearchMatcher, createSearchTextGetter } from '../utils/search';
 import { buildEqualityFilters } from './filters';
+import { PERSON_SEARCH_FIELDS } from './personSearch';
 
-const getContactText = createSearchTextGetter(['name', 'company', 'email', getPhoneDigits]);
+const getContactText = createSearchTextGetter(['name', ...PERSON_SEARCH_FIELDS]);
 const getCopiedContactText = createSearchTextGetter(['contactName', 'contactCompany']);
 
 export const contactList = {

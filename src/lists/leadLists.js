@@ -4,7 +4,7 @@ import {
   compareNewestFirst,
   compareOldestFirst,
 } from '../utils/comparators';
-import { createRecordSearch, getPhoneDigits } from '../utils/search';
+import { createRecordSearch } from '../utils/search';
 import {
   buildAnyOfFilter,
   buildBooleanFilter,
@@ -16,13 +16,14 @@ import {
   isAtLeast,
   isLessThan,
 } from './filters';
+import { PERSON_SEARCH_FIELDS } from './personSearch';
 
 const compareHighestScoreFirst = compareDescendingBy('score');
 
 export const leadList = {
   filters: {
     ...buildEqualityFilters('sourceRef', 'companyId'),
-    q: createRecordSearch(['firstName', 'lastName', 'company', 'email', getPhoneDigits]),
+    q: createRecordSearch(['firstName', 'lastName', ...PERSON_SEARCH_FIELDS]),
     status: buildAnyOfFilter('status'),
     source: buildAnyOfFilter('source'),
     ownerId: buildMemberFilter('ownerId'),

@@ -1,8 +1,12 @@
+import { getNationalNumber, listPhones } from './phones';
+
 // These rules repeat the server's, in listFilters.js. The shared list cases hold both to them.
 
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const PREFIX_TERM_PATTERN = /^[a-zA-ZÀ-ÖØ-öø-\u024f\u1e00-\u1eff]{1,2}$/;
+const TERM_SEPARATOR_PATTERN = /\s+|(?<=[^\s,])[,，、]/;
 const MAX_SEARCH_TERM_COUNT = 8;
+const MIN_NATIONAL_DIGIT_COUNT = 5;
 
 // Characters without a Unicode decomposition, by the text that PostgreSQL's unaccent gives them.
 const VARIANTS_BY_BASE_TEXT = {
@@ -58,16 +62,24 @@ function extractDigits(text) {
 /** A term of one or two Latin letters must start a word, so it includes the preceding space. */
 function listSearchTerms(searchText) {
   return searchText
-    .split(/\s+/)
+    .split(TERM_SEPARATOR_PATTERN)
     .filter(Boolean)
     .slice(0, MAX_SEARCH_TERM_COUNT)
     .map((term) => (PREFIX_TERM_PATTERN.test(term.normalize('NFC')) ? ` ${term}` : term))
     .map(normalizeSearchText);
 }
 
-/** A search field for `record.phone`, whose punctuation a search ignores. */
+/** Every form of a number contains its national digits. A few digits are searched as typed. */
+function getPhoneTerm(searchText) {
+  const nationalNumber = getNationalNumber(searchText);
+  return nationalNumber.length >= MIN_NATIONAL_DIGIT_COUNT
+    ? nationalNumber
+    : extractDigits(searchText);
+}
+
+/** A search field for a record's phone numbers, whose punctuation a search ignores. */
 export function getPhoneDigits(record) {
-  return extractDigits(record.phone ?? '');
+  return listPhones(record).map(extractDigits).join(' ');
 }
 
 /**
@@ -91,7 +103,7 @@ export function createSearchTextGetter(fields) {
 /** Matches a record whose text has every term, ignoring case, accents and phone punctuation. */
 export function buildSearchMatcher(searchText, getSearchText) {
   const terms = listSearchTerms(searchText);
-  const digits = PHONE_NUMBER_PATTERN.test(searchText) ? extractDigits(searchText) : null;
+  const digits = PHONE_NUMBER_PATTERN.test(searchText) ? getPhoneTerm(searchText) : null;
 
   return (record) =>
     terms.every((term) => getSearchText(record).includes(term)) ||

@@ -2,6 +2,7 @@ import * as contactSummary from '../services/insights/customerSummaries/contactS
 import * as marketingDashboard from '../services/insights/dashboards/marketingDashboard.js';
 import * as salesDashboard from '../services/insights/dashboards/salesDashboard.js';
 import * as supportDashboard from '../services/insights/dashboards/supportDashboard.js';
+import * as likelyDuplicates from '../services/insights/search/likelyDuplicates.js';
 import * as search from '../services/insights/search/search.js';
 import { sendData } from './responses.js';
 
@@ -15,6 +16,10 @@ export async function getSupportDashboard({ context }, response) {
 
 export async function getMarketingDashboard({ context }, response) {
   sendData(response, await marketingDashboard.getMarketingDashboard(context));
+}
+
+export async function listLikelyDuplicates({ context, query }, response) {
+  sendData(response, await likelyDuplicates.listLikelyDuplicates(context, query));
 }
 
 export async function searchRecords({ context, query }, response) {

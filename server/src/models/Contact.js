@@ -11,6 +11,7 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   address: DataTypes.TEXT,
   otherEmails: DataTypes.ARRAY(DataTypes.TEXT),
   otherPhones: DataTypes.ARRAY(DataTypes.TEXT),
+  nonDuplicateIds: DataTypes.ARRAY(DataTypes.UUID),
   ownerId: DataTypes.UUID,
   tags: DataTypes.ARRAY(DataTypes.TEXT),
   leadId: DataTypes.UUID,

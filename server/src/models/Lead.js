@@ -12,6 +12,7 @@ export const Lead = defineSyncedModel('Lead', 'leads', {
   address: DataTypes.TEXT,
   otherEmails: DataTypes.ARRAY(DataTypes.TEXT),
   otherPhones: DataTypes.ARRAY(DataTypes.TEXT),
+  nonDuplicateIds: DataTypes.ARRAY(DataTypes.UUID),
   source: DataTypes.TEXT,
   sourceRef: DataTypes.TEXT,
   status: DataTypes.TEXT,

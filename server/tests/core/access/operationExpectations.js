@@ -165,6 +165,7 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /dashboard/sales': allowRoles(ROLES),
   'GET /dashboard/support': allowRoles(ROLES),
   'GET /dashboard/marketing': allowRoles(ROLES),
+  'GET /duplicates': { roles: MANAGERS, buildQuery: () => ({ entity: 'leads' }) },
   'GET /search': { roles: ROLES, buildQuery: () => ({ q: 'Raman' }) },
   'GET /pipeline': allowRoles(SALES),
   'GET /forecast': allowRoles(SALES),

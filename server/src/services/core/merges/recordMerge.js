@@ -2,6 +2,7 @@ import { isNil } from 'es-toolkit';
 import { addTimelineEvent } from '../timeline/activities.js';
 import { formatFieldName, formatFields } from '../text/fieldText.js';
 import { listCustomFields } from '../customFields/customFields.js';
+import { listEmails, listPhones } from '../people/personAddresses.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
 import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';
 import { deleteRecords, findRecords, getRecord, updateRecords } from '../records/recordStore.js';
@@ -99,7 +100,12 @@ export async function replaceDuplicate(context, model, merge) {
 }
 
 function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
-  const retainedValues = [getFieldValue(mergedRecord, fieldPath)].flat();
+  const retainedValues = [
+    getFieldValue(mergedRecord, fieldPath),
+    // An address can move between the main field and the list of others.
+    listEmails(mergedRecord),
+    listPhones(mergedRecord),
+  ].flat();
   return [survivor, duplicate]
     .flatMap((record) => getFieldValue(record, fieldPath))
     .filter((value) => !isEmptyValue(value) && !retainedValues.includes(value));

@@ -42,10 +42,14 @@ function getNationalNumber({ nationalNumber, callingCode }, defaultCallingCode) 
 
 /** A number without a calling code is read in the country of the other. */
 export function isSamePhoneNumber(firstText, secondText) {
+  if (firstText === secondText) {
+    return Boolean(firstText);
+  }
+
   const first = readPhoneNumber(firstText);
   const second = readPhoneNumber(secondText);
   if (!first || !second) {
-    return Boolean(firstText) && firstText === secondText;
+    return false;
   }
   if (first.callingCode && second.callingCode && first.callingCode !== second.callingCode) {
     return false;

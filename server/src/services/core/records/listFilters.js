@@ -1,8 +1,13 @@
 import { literal } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
+import { readPhoneNumber } from '../people/phoneNumbers.js';
 
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const MAX_SEARCH_TERM_COUNT = 8;
+const MIN_NATIONAL_DIGIT_COUNT = 5;
+
+// A comma after a word also ends a term, as in "Berg, Anna".
+const TERM_SEPARATOR_PATTERN = /\s+|(?<=[^\s,])[,，、]/;
 
 // The trigram index can find one or two letters only at the start of a word.
 const PREFIX_TERM_PATTERN = /^\p{Script=Latin}{1,2}$/u;
@@ -28,15 +33,26 @@ function buildContainsSql(term) {
   return buildLikeSql('%', term);
 }
 
+/** Every form of a number contains its national digits. A few digits are searched as typed. */
+function getPhoneTerm(searchText) {
+  const nationalNumber = readPhoneNumber(searchText)?.nationalNumber ?? '';
+  return nationalNumber.length >= MIN_NATIONAL_DIGIT_COUNT
+    ? nationalNumber
+    : searchText.replace(/\D/g, '');
+}
+
 /** @param {(termConditions: string[]) => string} combineConditions */
 function buildTermCondition(searchText = '', combineConditions) {
-  const terms = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  const terms = searchText
+    .split(TERM_SEPARATOR_PATTERN)
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_TERM_COUNT);
   if (terms.length === 0) {
     return {};
   }
 
   const termLists = PHONE_NUMBER_PATTERN.test(searchText)
-    ? [terms, [searchText.replace(/\D/g, '')]]
+    ? [terms, [getPhoneTerm(searchText)]]
     : [terms];
   const alternatives = termLists.map((termList) =>
     combineConditions(termList.map(buildContainsSql)),

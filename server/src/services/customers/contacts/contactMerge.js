@@ -1,13 +1,12 @@
 import { Contact } from '../../../models/Contact.js';
 import { pickChangedValues, saveRecordChanges } from '../../core/records/recordStore.js';
+import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
 import {
   addMergeNote,
   lockMergeRecords,
   replaceDuplicate,
   selectValues,
 } from '../../core/merges/recordMerge.js';
-
-const CONTACT_FIELDS = ['name', 'email', 'phone', 'company'];
 
 export async function mergeContacts(context, payload) {
   const merge = await lockMergeRecords(context, Contact, payload);
@@ -16,9 +15,10 @@ export async function mergeContacts(context, payload) {
   }
 
   const survivor = await replaceDuplicate(context, Contact, merge);
-  const changes = pickChangedValues(survivor, selectValues(merge, [...CONTACT_FIELDS, 'leadId']));
+  const values = { ...selectValues(merge, ['name', 'leadId']), ...selectPersonValues(merge) };
+  const changes = pickChangedValues(survivor, values);
   const contact = await saveRecordChanges(context, Contact, survivor, changes);
 
-  await addMergeNote(context, merge, contact, { fields: CONTACT_FIELDS });
+  await addMergeNote(context, merge, contact, { fields: ['name', ...PERSON_NOTE_FIELDS] });
   return contact;
 }

@@ -19,15 +19,16 @@ export const contactEntity = {
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+    { field: 'nonDuplicateIds', entity: 'contacts', onDelete: 'keep' },
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
   ],
-  setFields: ['tags', 'otherEmails', 'otherPhones'],
+  setFields: ['tags', 'otherEmails', 'otherPhones', 'nonDuplicateIds'],
   optionalTextFields: ['email', 'phone', 'company', 'jobTitle', 'address'],
   permissions: {
     read: 'contacts.read',
     create: 'contacts.edit',
     update: 'contacts.edit',
-    updateByField: { tags: 'contacts.tag' },
+    updateByField: { tags: 'contacts.tag', nonDuplicateIds: 'records.merge' },
     delete: 'contacts.delete',
   },
   buildListQuery: buildContactListQuery,

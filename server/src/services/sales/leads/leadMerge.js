@@ -5,16 +5,16 @@ import { recordAssignment } from './leadAssignment.js';
 import { assertLeadIdentifiable } from './leadCreation.js';
 import { saveLeadChanges } from './leads.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
+import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
 import {
   addMergeNote,
-  combineSetValues,
   lockMergeRecords,
   replaceDuplicate,
   selectSourceRecord,
   selectValues,
 } from '../../core/merges/recordMerge.js';
 
-const INDEPENDENT_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'company', 'ownerId'];
+const NAME_FIELDS = ['firstName', 'lastName'];
 
 function selectLeadValues(merge) {
   const { survivor, duplicate } = merge;
@@ -22,14 +22,14 @@ function selectLeadValues(merge) {
   const convertedLead = [survivor, duplicate].find((lead) => lead.status === 'converted');
 
   return {
-    ...selectValues(merge, INDEPENDENT_FIELDS),
+    ...selectValues(merge, NAME_FIELDS),
+    ...selectPersonValues(merge),
     ...pick(selectSourceRecord(merge, 'source'), ['source', 'sourceRef']),
     ...pick(convertedLead ?? selectSourceRecord(merge, 'status'), [
       'status',
       'disqualifyReason',
       'convertedAt',
     ]),
-    ...combineSetValues(merge),
   };
 }
 
@@ -53,7 +53,7 @@ export async function mergeLeads(context, payload) {
     });
   }
   await addMergeNote(context, merge, lead, {
-    fields: [...INDEPENDENT_FIELDS, 'source', 'status', 'disqualifyReason', 'tags'],
+    fields: [...NAME_FIELDS, ...PERSON_NOTE_FIELDS, 'source', 'status', 'disqualifyReason'],
     formatFunctionByField: { source: lowerCase },
   });
   return lead;

@@ -1,12 +1,10 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
 import { getActingMember } from '../../core/access/actors.js';
-import { findOrCreateContact } from '../../customers/contacts/contacts.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { leadEntity } from '../leads/entities.js';
-import { getLeadName } from '../../core/people/personNames.js';
+import { findOrCreateLeadContact } from '../leads/leadContact.js';
 import { saveLeadChanges } from '../leads/leads.js';
-import { truncateName } from '../../core/records/normalization.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { getVisibleRecord } from '../../core/access/visibleRecords.js';
 import { addUnusedIdAlias } from '../../core/sync/recordAliases.js';
@@ -36,14 +34,7 @@ function assertCloseDateNotPast(context, closeDate) {
 }
 
 async function convertToContact(context, lead, contactId) {
-  const contact = await findOrCreateContact(context, {
-    id: contactId,
-    name: truncateName(getLeadName(lead)),
-    email: lead.email,
-    phone: lead.phone,
-    company: lead.company,
-    leadId: lead.id,
-  });
+  const contact = await findOrCreateLeadContact(context, lead, contactId);
 
   if (contact.id !== contactId) {
     await addUnusedIdAlias(context, contactId, contact.id);

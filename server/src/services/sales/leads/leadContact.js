@@ -1,0 +1,87 @@
+import { pick } from 'es-toolkit';
+import { Contact } from '../../../models/Contact.js';
+import { listCustomFields } from '../../core/customFields/customFields.js';
+import { listEmails } from '../../core/people/personAddresses.js';
+import { getLeadName, joinNames } from '../../core/people/personNames.js';
+import { isValidCustomFieldValue } from '../../core/records/customFieldValues.js';
+import { toComparableText, truncateName } from '../../core/records/normalization.js';
+import { findRecordByEmail } from '../../core/records/recordStore.js';
+import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { enrichContact, insertContacts } from '../../customers/contacts/contacts.js';
+
+const COPIED_FIELDS = [
+  'email',
+  'otherEmails',
+  'phone',
+  'otherPhones',
+  'jobTitle',
+  'address',
+  'tags',
+];
+const COMPANY_FIELDS = ['company', 'companyId'];
+
+function isSameDefinition(firstField, secondField) {
+  return (
+    firstField.type === secondField.type &&
+    toComparableText(firstField.name) === toComparableText(secondField.name)
+  );
+}
+
+/** Returns the lead's custom values by the id of the contact field with the same name and type. */
+async function mapCustomFields(context, lead) {
+  if (Object.keys(lead.customFields).length === 0) {
+    return {};
+  }
+  const leadFields = await listCustomFields(context, 'leads');
+  const contactFields = await listCustomFields(context, 'contacts');
+
+  const values = {};
+  for (const contactField of contactFields) {
+    const leadField = leadFields.find((field) => isSameDefinition(field, contactField));
+    const value = lead.customFields[leadField?.id];
+    if (value !== undefined && isValidCustomFieldValue(contactField, value)) {
+      values[contactField.id] = value;
+    }
+  }
+  return values;
+}
+
+async function lockContactOfLead(context, lead) {
+  for (const email of listEmails(lead)) {
+    const contact = await findRecordByEmail(context, Contact, email, { lock: true });
+    if (contact) {
+      return contact;
+    }
+  }
+  return null;
+}
+
+/**
+ * Returns the contact that has one of the lead's email addresses, with its blanks filled from the
+ * lead. Without one, it creates the contact as `contactId`.
+ */
+export async function findOrCreateLeadContact(context, lead, contactId) {
+  const owner = await findAssignableMember(context, lead.ownerId, 'contacts.edit');
+  const values = {
+    ...pick(lead, COPIED_FIELDS),
+    ownerId: owner?.id ?? null,
+    customFields: await mapCustomFields(context, lead),
+  };
+
+  const existingContact = await lockContactOfLead(context, lead);
+  if (existingContact) {
+    // The text and the id must name one company.
+    const hasCompany = COMPANY_FIELDS.some((field) => existingContact[field]);
+    const isOtherCompany =
+      hasCompany && lead.companyId && lead.companyId !== existingContact.companyId;
+    const companyValues = isOtherCompany ? {} : pick(lead, COMPANY_FIELDS);
+    const name = truncateName(joinNames(lead));
+    return enrichContact(context, existingContact, { ...values, ...companyValues, name });
+  }
+
+  const name = truncateName(getLeadName(lead));
+  const [contact] = await insertContacts(context, [
+    { ...values, ...pick(lead, COMPANY_FIELDS), id: contactId, name, leadId: lead.id },
+  ]);
+  return contact;
+}
