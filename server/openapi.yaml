@@ -77,6 +77,10 @@ paths:
     $ref: openapi/companies.yaml#/paths/~1companies~1{id}
   /exports/companies:
     $ref: openapi/companies.yaml#/paths/~1exports~1companies
+  /company-summaries:
+    $ref: openapi/company-summaries.yaml#/paths/~1company-summaries
+  /company-summaries/{id}:
+    $ref: openapi/company-summaries.yaml#/paths/~1company-summaries~1{id}
   /contacts:
     $ref: openapi/contacts.yaml#/paths/~1contacts
   /contacts/{id}:
@@ -486,6 +490,14 @@ components:
       $ref: openapi/companies.yaml#/schemas/Company
     CompanyMergeCreate:
       $ref: openapi/companies.yaml#/schemas/CompanyMergeCreate
+    CompanySummary:
+      $ref: openapi/company-summaries.yaml#/schemas/CompanySummary
+    CompanySales:
+      $ref: openapi/company-summaries.yaml#/schemas/CompanySales
+    CompanySupport:
+      $ref: openapi/company-summaries.yaml#/schemas/CompanySupport
+    CompanyMarketing:
+      $ref: openapi/company-summaries.yaml#/schemas/CompanyMarketing
     ContactFields:
       $ref: openapi/contacts.yaml#/schemas/ContactFields
     ContactCreate:
@@ -634,6 +646,8 @@ components:
       $ref: openapi/notifications.yaml#/schemas/Notification
     OpportunityStatus:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityStatus
+    Participants:
+      $ref: openapi/opportunities.yaml#/schemas/Participants
     OpportunityFields:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityFields
     OpportunityCreate:
@@ -957,6 +971,7 @@ components:
         - NOT_A_MEMBER
         - NOT_FOUND
         - NO_RECIPIENTS
+        - OPPORTUNITY_NOT_JOINABLE
         - OPTIONS_REQUIRED
         - PAGE_NOT_AVAILABLE
         - PAYLOAD_TOO_LARGE

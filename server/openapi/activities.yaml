@@ -18,6 +18,14 @@ paths:
           in: query
           description: The contact's own activities and those of its leads, opportunities and tickets.
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: companyId
+          in: query
+          description: The company's own activities and those of its people, opportunities and tickets.
+          schema: { $ref: 'common.yaml#/schemas/Id' }
+        - name: opportunityId
+          in: query
+          description: The opportunity's own activities and those of its leads.
+          schema: { $ref: 'common.yaml#/schemas/Id' }
         - name: dueFrom
           in: query
           allowReserved: true

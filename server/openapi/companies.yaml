@@ -67,7 +67,7 @@ schemas:
         maxLength: 255
         pattern: '^[^\x00]*$'
       phone: { $ref: 'common.yaml#/schemas/OptionalShortText' }
-      address: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      address: { $ref: 'common.yaml#/schemas/OptionalPostalAddress' }
       ownerId: { $ref: 'common.yaml#/schemas/OptionalId' }
       tags: { $ref: 'common.yaml#/schemas/Tags' }
       customFields: { $ref: 'common.yaml#/schemas/CustomFieldValues' }

@@ -92,6 +92,10 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/ContactFields' }]
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      otherLeadIds:
+        description: Further leads that were converted into it.
+        type: array
+        items: { $ref: 'common.yaml#/schemas/Id' }
   ContactSummary:
     type: object
     required: [opportunities, tickets]

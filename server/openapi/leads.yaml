@@ -125,9 +125,13 @@ schemas:
             ruleId: { $ref: 'common.yaml#/schemas/Id' }
       convertedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
   LeadConversionCreate:
-    description: The payload of the `lead-conversions` outbox command, which returns the opportunity.
+    description: >-
+      The payload of the `lead-conversions` outbox command, which returns the opportunity. A new
+      `opportunityId` needs `title`, `amount` and `closeDate`. The id of an open opportunity of the
+      lead's company adds the person to its participants instead, with `role`.
     type: object
-    required: [leadId, contactId, opportunityId, title, amount, closeDate]
+    required: [leadId, contactId, opportunityId]
+    dependentRequired: { title: [amount, closeDate], amount: [title], closeDate: [title] }
     additionalProperties: false
     properties:
       leadId: { $ref: 'common.yaml#/schemas/Id' }
@@ -137,6 +141,7 @@ schemas:
       amount: { $ref: 'common.yaml#/schemas/Amount' }
       closeDate: { $ref: 'common.yaml#/schemas/CalendarDate' }
       stageId: { $ref: 'common.yaml#/schemas/Id' }
+      role: { $ref: 'common.yaml#/schemas/OptionalShortText' }
 
 enumValues:
   ErrorCode:
@@ -144,6 +149,7 @@ enumValues:
     - DUPLICATE_LEAD
     - LEAD_NAME_REQUIRED
     - LEAD_NOT_QUALIFIED
+    - OPPORTUNITY_NOT_JOINABLE
   TimelineEventType:
     - lead_assigned
     - lead_status_changed

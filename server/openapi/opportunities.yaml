@@ -34,6 +34,10 @@ paths:
           schema: { type: string, enum: [newest, closeDate, latestCloseDate, amount] }
         - { name: stageId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: contactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - name: involvedContactId
+          in: query
+          description: The main contact or a participant.
+          schema: { $ref: 'common.yaml#/schemas/Id' }
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200':
@@ -68,11 +72,23 @@ paths:
 
 schemas:
   OpportunityStatus: { type: string, enum: [open, won, lost] }
+  Participants:
+    description: The people on an opportunity beside its main contact. A `role` is free text.
+    type: array
+    maxItems: 50
+    items:
+      type: object
+      required: [contactId]
+      additionalProperties: false
+      properties:
+        contactId: { $ref: 'common.yaml#/schemas/Id' }
+        role: { $ref: 'common.yaml#/schemas/OptionalShortText' }
   OpportunityFields:
     type: object
     properties:
       contactId: { $ref: 'common.yaml#/schemas/Id' }
       companyId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      participants: { $ref: '#/schemas/Participants' }
       title: { $ref: 'common.yaml#/schemas/Name' }
       amount: { $ref: 'common.yaml#/schemas/Amount' }
       stageId: { $ref: 'common.yaml#/schemas/Id' }
@@ -99,6 +115,10 @@ schemas:
     required: [probability]
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      otherLeadIds:
+        description: Further leads that were converted into it.
+        type: array
+        items: { $ref: 'common.yaml#/schemas/Id' }
       probability:
         description: The stage's probability when the record is read; 100 when won and 0 when lost.
         type: integer

@@ -15,26 +15,34 @@ function compareByDueTime(first, second) {
   return getDueTime(first) - getDueTime(second) || first.id.localeCompare(second.id);
 }
 
-/** Returns the ids of `records` and of the leads that they were converted from. */
-export function collectParentIds(records) {
-  return new Set(records.flatMap(({ id, leadId }) => (leadId ? [id, leadId] : [id])));
+/** Lists the leads that were converted into a contact or an opportunity. */
+export function listSourceLeadIds({ leadId, otherLeadIds = [] }) {
+  return leadId ? [leadId, ...otherLeadIds] : otherLeadIds;
 }
 
-/** Matches the activities of a contact and of every record that belongs to it. */
-function buildContactMatcher(contactId, { recordsByEntity }) {
-  const { contacts, opportunities, tickets } = recordsByEntity;
-  const parentIds = collectParentIds([
-    ...contacts.filter((contact) => contact.id === contactId),
-    ...[...opportunities, ...tickets].filter((record) => record.contactId === contactId),
-  ]);
-  return (activity) => parentIds.has(activity.parentId);
+/** Returns the ids of `records` and of the leads that they were converted from. */
+export function collectParentIds(records) {
+  return new Set(records.flatMap((record) => [record.id, ...listSourceLeadIds(record)]));
+}
+
+/** Matches the activities of a record, of the records whose `field` names it, and of their leads. */
+function buildTimelineFilter(field) {
+  return (id, { recordsByEntity }) => {
+    const records = Object.values(recordsByEntity).flatMap((entityRecords) =>
+      entityRecords.filter((record) => record.id === id || record[field] === id),
+    );
+    const parentIds = collectParentIds([{ id }, ...records]);
+    return (activity) => parentIds.has(activity.parentId);
+  };
 }
 
 export const activityList = {
   filters: {
     ...buildEqualityFilters('parentId', 'parentType', 'kind', 'assigneeId'),
     done: buildBooleanFilter('done'),
-    contactId: buildContactMatcher,
+    companyId: buildTimelineFilter('companyId'),
+    contactId: buildTimelineFilter('contactId'),
+    opportunityId: buildTimelineFilter('opportunityId'),
     dueFrom: buildInstantFilter('dueAt', isAtLeast),
     dueBefore: buildInstantFilter('dueAt', isLessThan),
     // The API's `dueAt` order leaves out activities without a due time.
@@ -44,7 +52,11 @@ export const activityList = {
     parentIds: (parentIds) => (activity) => parentIds.includes(activity.parentId),
     excludedKind: (kind) => (activity) => activity.kind !== kind,
   },
-  relatedEntitiesByFilter: { contactId: ['contacts', 'opportunities', 'tickets'] },
+  relatedEntitiesByFilter: {
+    companyId: ['leads', 'contacts', 'opportunities', 'tickets'],
+    contactId: ['contacts', 'opportunities', 'tickets'],
+    opportunityId: ['opportunities'],
+  },
   sorts: { newest: compareLatestFirst, dueAt: compareByDueTime },
   localSorts: { dueAtThenUndated: compareByDueTime },
   getDefaultComparator: () => compareLatestFirst,

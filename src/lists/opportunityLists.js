@@ -4,6 +4,7 @@ import {
   compareDescendingBy,
   compareNewestFirst,
 } from '../utils/comparators';
+import { listSourceLeadIds } from './activityLists';
 import { createSearchWithContact } from './contactLists';
 import { getCustomFieldText } from './customFieldText';
 import {
@@ -19,7 +20,12 @@ const compareByIdDescending = compareDescendingBy('id');
 
 export const opportunityList = {
   filters: {
-    ...buildEqualityFilters('stageId', 'contactId', 'leadId', 'companyId'),
+    ...buildEqualityFilters('stageId', 'contactId', 'companyId'),
+    leadId: (leadId) => (opportunity) => listSourceLeadIds(opportunity).includes(leadId),
+    involvedContactId: (contactId) => (opportunity) =>
+      [opportunity, ...(opportunity.participants ?? [])].some(
+        (entry) => entry.contactId === contactId,
+      ),
     q: createSearchWithContact(['title', getCustomFieldText]),
     status: buildAnyOfFilter('status'),
     ownerId: buildMemberFilter('ownerId'),

@@ -1,6 +1,14 @@
 import { insightsRouter } from '../routes/insightsRouter.js';
 import { reportsRouter } from '../routes/reportsRouter.js';
+import { companySummaryEntity } from '../services/insights/customerSummaries/entities.js';
+import {
+  markPersonCompanyChanged,
+  summaryChangeListeners,
+} from '../services/insights/customerSummaries/summaryChanges.js';
 
 export const insightsFeature = {
+  entities: [companySummaryEntity],
   workspaceRouters: [insightsRouter, reportsRouter],
+  eventListeners: [{ eventName: 'campaign_clicked', handleEvent: markPersonCompanyChanged }],
+  changeListeners: summaryChangeListeners,
 };

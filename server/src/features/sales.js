@@ -23,6 +23,10 @@ import {
   stageChangeEntity,
   stageEntity,
 } from '../services/sales/opportunities/entities.js';
+import {
+  removeDeletedParticipants,
+  removeRepeatedParticipants,
+} from '../services/sales/opportunities/participants.js';
 
 export const salesFeature = {
   entities: [
@@ -44,7 +48,11 @@ export const salesFeature = {
     { eventName: 'lead_contacted', handleEvent: markLeadContacted },
     { eventName: 'custom_field_deleted', handleEvent: deleteRulesOfCustomField },
   ],
-  changeListeners: [{ entityNames: ['leads', 'opportunities'], handleChanges: transferOpenTasks }],
+  changeListeners: [
+    { entityNames: ['leads', 'opportunities'], handleChanges: transferOpenTasks },
+    { entityNames: ['opportunities'], handleChanges: removeRepeatedParticipants },
+    { entityNames: ['contacts'], handleChanges: removeDeletedParticipants },
+  ],
   mailboxHandlers: [
     { mailbox: 'leads', handleMail: receiveLeadMail, isEnabled: isLeadsMailboxEnabled },
     { mailbox: 'replies', handleMail: receiveReplyMail },

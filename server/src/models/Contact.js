@@ -15,5 +15,6 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   ownerId: DataTypes.UUID,
   tags: DataTypes.ARRAY(DataTypes.TEXT),
   leadId: DataTypes.UUID,
+  otherLeadIds: DataTypes.ARRAY(DataTypes.UUID),
   customFields: DataTypes.JSONB,
 });

@@ -5,6 +5,8 @@ export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   contactId: DataTypes.UUID,
   companyId: DataTypes.UUID,
   leadId: DataTypes.UUID,
+  otherLeadIds: DataTypes.ARRAY(DataTypes.UUID),
+  participants: DataTypes.JSONB,
   title: DataTypes.TEXT,
   amount: DataTypes.DECIMAL(12, 2),
   stageId: DataTypes.UUID,

@@ -8,7 +8,7 @@ const MIGRATED_COLUMNS_BY_TABLE = {
   attachments: ['ticket_message_id', 'activity_id'],
   leads: ['last_name', 'search_text', 'version'],
   record_changes: ['changed_at'],
-  sync_clocks: ['changed_at'],
+  sync_clocks: ['changed_at', 'epoch'],
 };
 
 let database;

@@ -76,10 +76,10 @@ function getStatus({ member }) {
   return admin.getData(`/members/${member.id}/reassignment`);
 }
 
-function createOwnTask(client, lead) {
+function createOwnTask(client, parent, parentType = 'lead') {
   return client.createRecord('activities', {
-    parentType: 'lead',
-    parentId: lead.id,
+    parentType,
+    parentId: parent.id,
     kind: 'task',
     body: 'Call back',
     assigneeId: client.member.id,
@@ -143,13 +143,44 @@ test('unassigns the records when the target is null', async () => {
   expect(await admin.getData('/leads')).toMatchObject([{ ownerId: null }]);
 });
 
-test('unassigns a task whose parent the target may not read', async () => {
-  const closedLead = await createLeadFixture(formerRep, DISQUALIFIED_VALUES);
-  const task = await createOwnTask(formerRep, closedLead);
+test.each([
+  ['lead', () => createLeadFixture(formerRep, DISQUALIFIED_VALUES)],
+  ['opportunity', () => createOpportunityFixture(formerRep, { status: 'won' })],
+])('gives the target an open task on a closed %s', async (parentType, createParent) => {
+  const task = await createOwnTask(formerRep, await createParent(), parentType);
 
   await reassignRecords(formerRep, targetRep);
 
-  expect(await admin.getData(`/activities/${task.id}`)).toHaveProperty('assigneeId', null);
+  const { assigneeId } = await targetRep.getData(`/activities/${task.id}`);
+  expect(assigneeId).toBe(targetRep.member.id);
+});
+
+test('gives the requesting admin a task whose parent the target may not read', async () => {
+  const manager = await addMemberClient(admin, 'manager');
+  const task = await createOwnTask(manager, await createLeadFixture(formerRep));
+
+  await reassignRecords(manager, targetRep);
+
+  const { assigneeId } = await admin.getData(`/activities/${task.id}`);
+  expect(assigneeId).toBe(admin.member.id);
+});
+
+test('moves the companies and contacts that the member owns', async () => {
+  const values = { name: 'Elin Abbott', company: 'Kestrel', ownerId: formerRep.member.id };
+  await formerRep.createRecord('contacts', values);
+
+  await reassignRecords(formerRep, targetRep);
+
+  expect(await countOpenRecords(targetRep)).toEqual({ companies: 1, contacts: 1 });
+});
+
+test('names the new owner on the opportunity’s timeline', async () => {
+  const opportunity = await createOpportunityFixture(formerRep);
+
+  await reassignRecords(formerRep, targetRep);
+
+  const [latestActivity] = await listTimelineEvents(targetRep, opportunity, 'opportunity_assigned');
+  expect(latestActivity.event.ownerName).toBe('Tess');
 });
 
 test('moves only the requested entities', async () => {

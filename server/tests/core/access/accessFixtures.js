@@ -20,7 +20,13 @@ import { EXPECTATION_BY_ENTITY } from './outboxExpectations.js';
 import { ROLES } from './roles.js';
 
 // The server creates these as a side effect of other requests.
-const DERIVED_ENTITY_NAMES = ['integrations', 'stage-changes', 'surveys', 'workflow-runs'];
+const DERIVED_ENTITY_NAMES = [
+  'company-summaries',
+  'integrations',
+  'stage-changes',
+  'surveys',
+  'workflow-runs',
+];
 
 export function createInvitation({ http }) {
   return readData(http.post('/invitations').send({ email: generateEmail(), role: 'admin' }));
@@ -113,6 +119,7 @@ export async function createPopulatedWorkspace() {
     }
   }
 
+  await admin.updateRecord('tickets', records.tickets, { companyId: records.companies.id });
   await addMailRecords(admin, records);
   await authorizeVendor(admin, '/integration-authorizations', 'hubspot');
   for (const entityName of DERIVED_ENTITY_NAMES) {

@@ -58,6 +58,7 @@ export const READ_ROLES_BY_ENTITY = {
   campaigns: MARKETING_READERS,
   'capture-sources': ADMIN,
   companies: ROLES,
+  'company-summaries': ROLES,
   contacts: ROLES,
   'custom-fields': ROLES,
   integrations: ADMIN,

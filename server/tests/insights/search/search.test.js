@@ -54,9 +54,9 @@ test.each(['', '  ', '%', "'_$1"])('finds nothing for "%s"', async (searchText) 
 });
 
 test.each([
-  ['rep', { leads: 0, contacts: 1, opportunities: 0, tickets: 0 }],
-  ['agent', { leads: 0, contacts: 1, opportunities: 0, tickets: 1 }],
-  ['marketer', { leads: 1, contacts: 1, opportunities: 0, tickets: 0 }],
+  ['rep', { leads: 0, contacts: 1, companies: 0, opportunities: 0, tickets: 0 }],
+  ['agent', { leads: 0, contacts: 1, companies: 0, opportunities: 0, tickets: 1 }],
+  ['marketer', { leads: 1, contacts: 1, companies: 0, opportunities: 0, tickets: 0 }],
 ])('returns only the records that role %s may read', async (role, expectedCounts) => {
   const client = await addMemberClient(admin, role);
 

@@ -1,6 +1,6 @@
 import { literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
-import { buildMemberContext } from '../../core/access/actors.js';
+import { buildMemberContext, getActingMember } from '../../core/access/actors.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { addFieldEdits } from '../../core/records/fieldEdits.js';
 import { updateRecordBatch } from '../../core/records/recordStore.js';
@@ -39,11 +39,24 @@ async function assignRecords(context, entity, condition, owner) {
 export async function reassignEntity(context, entity, member, targetMember) {
   const openCondition = buildOpenRecordCondition(entity, member);
 
-  if (targetMember) {
-    const targetContext = buildMemberContext(context, targetMember);
-    const conditions = [openCondition, entity.buildVisibilityCondition?.(targetContext) ?? {}];
-    await assignRecords(context, entity, { [Op.and]: conditions }, targetMember);
+  if (!targetMember || !entity.buildVisibilityCondition) {
+    await assignRecords(context, entity, openCondition, targetMember);
+    return;
   }
-  // With a target, only tasks on records that the target may not read remain.
-  await assignRecords(context, entity, openCondition, null);
+
+  const visibleCondition = entity.buildVisibilityCondition(
+    buildMemberContext(context, targetMember),
+  );
+  await assignRecords(
+    context,
+    entity,
+    { [Op.and]: [openCondition, visibleCondition] },
+    targetMember,
+  );
+
+  // Tasks on records that the target may not read go to the admin who made the request.
+  const requestingMember = getActingMember(context);
+  if (requestingMember.id !== member.id) {
+    await assignRecords(context, entity, openCondition, requestingMember);
+  }
 }

@@ -1,4 +1,6 @@
 import { sortBy } from 'es-toolkit';
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
 import { ValidationError } from '../../../errors.js';
 import { Member } from '../../../models/Member.js';
 import { listRolesWithPermission } from '../../core/access/permissions.js';
@@ -31,8 +33,23 @@ export function selectAssignableEntities(entityNames) {
   return entities.filter((entity) => entityNames.includes(entity.name));
 }
 
-export function buildOpenRecordCondition(entity, member) {
-  return { ...entity.openCondition, [entity.ownerField]: member.id };
+function buildOpenTaskCondition({ id, workspaceId }) {
+  return literal(`id IN (
+    SELECT parent_id FROM activities
+    WHERE workspace_id = ${sequelize.escape(workspaceId)} AND assignee_id = ${sequelize.escape(id)}
+      AND kind = 'task' AND NOT done
+  )`);
+}
+
+/**
+ * A rep reads only their own leads and opportunities, so a closed one counts as open while its owner
+ * has an open task on it: the task can move only with its record.
+ */
+export function buildOpenRecordCondition({ ownerField, openCondition, permissions }, member) {
+  const condition = permissions.readAll
+    ? { [Op.or]: [openCondition, buildOpenTaskCondition(member)] }
+    : openCondition;
+  return { ...condition, [ownerField]: member.id };
 }
 
 /** Returns `{ entity, recordCount }` for each entity in which the member has open records. */

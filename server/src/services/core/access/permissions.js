@@ -25,6 +25,11 @@ export const ROLES_BY_PERMISSION = {
   'contacts.edit': ['admin', 'manager', 'rep', 'agent'],
   'contacts.delete': ['admin', 'manager'],
 
+  'companies.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
+  'companies.tag': ['admin', 'manager', 'rep', 'agent', 'marketer'],
+  'companies.edit': ['admin', 'manager', 'rep', 'agent'],
+  'companies.delete': ['admin', 'manager'],
+
   'tickets.read': ['admin', 'manager', 'agent'],
   'tickets.edit': ['admin', 'agent'],
 

@@ -1,6 +1,8 @@
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { NIL as NIL_UUID } from 'uuid';
+import { sequelize } from '../../../config/database.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
+import { getColumnName, listSuccessions } from '../records/references.js';
 import { hasPermission } from './permissions.js';
 
 /** The owner id of the actor's own records. An actor that is not a member owns no record. */
@@ -45,7 +47,24 @@ export function buildVisibilityCondition(context, entity) {
     : {};
 }
 
-/** For rows with `parentType` and `parentOwnerId`, which follow their parent's visibility. */
+/** Matches the rows whose parent has a successor that the actor owns. */
+function listInheritedHistoryConditions(context) {
+  return listSuccessions()
+    .filter(({ successorEntity }) => hasPermission(context, successorEntity.permissions.read))
+    .map(({ successorEntity: { model, ownerField }, predecessorEntity, references }) => {
+      const columns = references.map(({ field }) => getColumnName(model, field));
+      const predecessorIdsSql = `
+        SELECT unnest('{}'::uuid[] || ${columns.join(' || ')}) FROM ${model.tableName}
+        WHERE workspace_id = ${sequelize.escape(context.workspaceId)}
+          AND ${getColumnName(model, ownerField)} = ${sequelize.escape(getActorOwnerId(context))}`;
+      return {
+        parentType: predecessorEntity.parentType,
+        parentId: { [Op.in]: literal(`(${predecessorIdsSql})`) },
+      };
+    });
+}
+
+/** For rows with `parentType` and `parentOwnerId`, which follow their parent or its successor. */
 export function buildParentVisibilityCondition(context) {
   const parentEntities = listReadableEntities(context).filter((entity) => entity.parentType);
   const listParentTypes = (entities) => entities.map((entity) => entity.parentType);
@@ -61,6 +80,7 @@ export function buildParentVisibilityCondition(context) {
     [Op.or]: [
       { parentType: listParentTypes(unrestrictedEntities) },
       { parentOwnerId: getActorOwnerId(context) },
+      ...listInheritedHistoryConditions(context),
     ],
   };
 }

@@ -1,6 +1,7 @@
 import { Member } from '../../../models/Member.js';
 import { Notification } from '../../../models/Notification.js';
 import { buildMemberContext } from '../access/actors.js';
+import { findSuccessor } from '../access/successors.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import { findRecordByKey, insertRecord, saveRecordChanges } from '../records/recordStore.js';
@@ -27,20 +28,46 @@ async function canOpenNotification(context, memberId, { parentType, parentId }) 
   return Boolean(await findVisibleRecord(buildMemberContext(context, member), entity, parentId));
 }
 
+/** Returns the id of the first of `memberIds` who can open the notification, which that member gets. */
+async function notifyFirstMember(context, memberIds, notification) {
+  for (const memberId of memberIds.filter(Boolean)) {
+    if (await canOpenNotification(context, memberId, notification)) {
+      await notifyMember(context, memberId, notification);
+      return memberId;
+    }
+  }
+  return null;
+}
+
+/** Returns the notified member's id, or null. */
+async function notifySuccessorOwner(context, notification) {
+  const successor = await findSuccessor(context, notification);
+  if (!successor) {
+    return null;
+  }
+  const { type: parentType, record } = successor;
+  return notifyFirstMember(context, [record.ownerId], {
+    ...notification,
+    parentType,
+    parentId: record.id,
+  });
+}
+
 /**
  * Notifies the first of `memberIds` who is active and can open the notification's record. Without
- * one, it notifies every active member whose role has `permission`.
+ * one, it notifies every active member whose role has `permission`. For a converted lead, it also
+ * notifies the owner of its opportunity.
  * @param {{ memberIds?: (string | null)[], permission: string }} recipients `memberIds` is in order
  *   of preference, such as the owner and then the author.
  */
 export async function notifyResponsibleMembers(context, recipients, notification) {
   const { memberIds = [], permission } = recipients;
 
-  for (const memberId of memberIds.filter(Boolean)) {
-    if (await canOpenNotification(context, memberId, notification)) {
-      await notifyMember(context, memberId, notification);
-      return;
-    }
+  const successorOwnerId = await notifySuccessorOwner(context, notification);
+  const otherMemberIds = memberIds.filter((memberId) => memberId !== successorOwnerId);
+  const notifiedMemberId = await notifyFirstMember(context, otherMemberIds, notification);
+  if (successorOwnerId || notifiedMemberId) {
+    return;
   }
   for (const member of await listAssignableMembers(context, permission)) {
     await notifyMember(context, member.id, notification);

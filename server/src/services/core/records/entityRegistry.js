@@ -27,7 +27,8 @@
  * @property {object} permissions Permission names for `read`, `readAll`, `create`, `update` and
  *   `delete`. `updateByField` replaces `update` for the fields that it names.
  * @property {string} [ownerField] The member id that `readAll` and the working set refer to.
- * @property {object} [openCondition] Selects records that still need their owner's work.
+ * @property {object} [openCondition] Selects records that still need their owner's work. An empty
+ *   condition selects all of them.
  * @property {(assignment: { owner: object | null }) => object} [buildAssignmentEvent] Returns the
  *   timeline event that a bulk reassignment adds to each record.
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.

@@ -1,7 +1,7 @@
 import { DataTypes, literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { matchesSchema } from './contractSchemas.js';
-import { listRecordEntities } from './entityRegistry.js';
+import { findEntity, listRecordEntities } from './entityRegistry.js';
 
 /**
  * A field that holds the id of another record, or an array of such ids.
@@ -18,6 +18,8 @@ import { listRecordEntities } from './entityRegistry.js';
  *   referenced record does: it deletes this row, clears the field, is refused, or leaves the id.
  * @property {string} [uniqueWith] A field that is unique together with `field`. A merge does not
  *   move a row when the survivor has one with the same value.
+ * @property {boolean} [inheritsHistory] This record is the referenced record's successor: whoever
+ *   reads it also reads the referenced record's activities.
  */
 
 /** @returns {(Reference & { model: object })[]} Those of entities and of their internal tables. */
@@ -45,6 +47,16 @@ export function listReferencesTo(entity) {
 /** Lists the references that refuse the deletion of a record of `entity`. */
 export function listRestrictingReferences(entity) {
   return listReferencesTo(entity).filter(({ onDelete }) => onDelete === 'restrict');
+}
+
+/** Lists each entity that has references with `inheritsHistory`, and the entity that they name. */
+export function listSuccessions() {
+  return listRecordEntities().flatMap((successorEntity) => {
+    const references = successorEntity.references?.filter(({ inheritsHistory }) => inheritsHistory);
+    return references?.length > 0
+      ? { successorEntity, predecessorEntity: findEntity(references[0].entity), references }
+      : [];
+  });
 }
 
 export function getColumnName(model, field) {

@@ -1,4 +1,4 @@
-import { ForbiddenError, ValidationError } from '../../../errors.js';
+import { ForbiddenError, NotFoundError, ValidationError } from '../../../errors.js';
 import { Activity } from '../../../models/Activity.js';
 import { assertPermission, hasPermission } from '../access/permissions.js';
 import { publishEvent } from '../events/domainEvents.js';
@@ -9,7 +9,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../records/recordStore.js';
-import { getVisibleRecord } from '../access/visibleRecords.js';
+import { findVisibleParent } from '../access/successors.js';
 import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './tasks.js';
 
 /**
@@ -17,7 +17,7 @@ import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './ta
  *   must be locked or new, so that its owner cannot change before the commit.
  */
 
-/** @returns {Promise<Parent>} */
+/** @returns {Promise<Parent>} The record, or its successor when the actor reads only that. */
 export async function lockVisibleParent(context, { parentType, parentId }) {
   const entity = findEntityByParentType(parentType);
   if (!entity?.permissions.update) {
@@ -28,8 +28,11 @@ export async function lockVisibleParent(context, { parentType, parentId }) {
     );
   }
 
-  const record = await getVisibleRecord(context, entity, parentId, { lock: true });
-  return { type: parentType, record };
+  const parent = await findVisibleParent(context, { parentType, parentId }, { lock: true });
+  if (!parent) {
+    throw new NotFoundError(`${entity.schemaName} "${parentId}" does not exist or is not visible`);
+  }
+  return parent;
 }
 
 /** @returns {Promise<Parent>} */
@@ -39,14 +42,17 @@ export async function lockEditableParent(context, parentReference) {
   return parent;
 }
 
+/** @param {Parent} parent */
+export function buildParentValues({ type, record }) {
+  return { parentType: type, parentId: record.id, parentOwnerId: record.ownerId ?? null };
+}
+
 function buildActivityValues(context, parent, values) {
   return {
     at: context.editedAt,
     byMemberId: context.actor.member?.id ?? null,
     ...values,
-    parentType: parent.type,
-    parentId: parent.record.id,
-    parentOwnerId: parent.record.ownerId ?? null,
+    ...buildParentValues(parent),
   };
 }
 

@@ -3,7 +3,7 @@ import { buildMemberContext } from '../access/actors.js';
 import { notifyMember } from '../notifications/notifications.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
-import { findVisibleRecords } from '../access/visibleRecords.js';
+import { findVisibleParent } from '../access/successors.js';
 import { getAssignableMember } from '../workspaces/memberLookup.js';
 
 /** A task follows its parent's visibility, so an assignee without access would never see it. */
@@ -17,8 +17,7 @@ export async function assertAssigneeCanReadParent(context, { assigneeId, parentT
   );
 
   const assigneeContext = buildMemberContext(context, member);
-  const visibleParents = await findVisibleRecords(assigneeContext, entity, { id: parentId });
-  if (visibleParents.length === 0) {
+  if (!(await findVisibleParent(assigneeContext, { parentType, parentId }))) {
     throw new ValidationError(
       'MEMBER_NOT_ASSIGNABLE',
       'assigneeId',

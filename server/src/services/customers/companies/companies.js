@@ -35,7 +35,7 @@ async function assertChangesValid(context, { domain, ownerId }) {
     await assertDomainUnused(context, domain);
   }
   if (ownerId) {
-    await getAssignableMember(context, ownerId, 'contacts.edit');
+    await getAssignableMember(context, ownerId, 'companies.edit');
   }
 }
 

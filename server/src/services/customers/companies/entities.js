@@ -4,6 +4,7 @@ import { CompanyAlias } from '../../../models/CompanyAlias.js';
 import { buildMemberCondition, buildSearchCondition } from '../../core/records/listFilters.js';
 import { createCompany, deleteCompany, updateCompany } from './companies.js';
 import { mergeCompanies } from './companyMerge.js';
+import { buildCompanyParentIdsSql } from './companyTimeline.js';
 import { COMPANY_EXPORT_COLUMNS } from './exportColumns.js';
 
 function buildCompanyListQuery({ q: searchText, ownerId }) {
@@ -27,16 +28,18 @@ export const companyEntity = {
   setFields: ['tags'],
   optionalTextFields: ['domain', 'phone', 'address'],
   permissions: {
-    read: 'contacts.read',
-    create: 'contacts.edit',
-    update: 'contacts.edit',
-    updateByField: { tags: 'contacts.tag' },
-    delete: 'contacts.delete',
+    read: 'companies.read',
+    create: 'companies.edit',
+    update: 'companies.edit',
+    updateByField: { tags: 'companies.tag' },
+    delete: 'companies.delete',
   },
   ownerField: 'ownerId',
+  openCondition: {},
   buildListQuery: buildCompanyListQuery,
   isSearchable: true,
   exportColumns: COMPANY_EXPORT_COLUMNS,
+  timeline: { filterName: 'companyId', buildParentIdsSql: buildCompanyParentIdsSql },
   operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
 };
 

@@ -7,6 +7,7 @@ import {
   replaceDuplicate,
   selectValues,
 } from '../../core/merges/recordMerge.js';
+import { combineSourceLeads } from '../../core/timeline/sourceLeads.js';
 
 export async function mergeContacts(context, payload) {
   const merge = await lockMergeRecords(context, Contact, payload);
@@ -15,7 +16,11 @@ export async function mergeContacts(context, payload) {
   }
 
   const survivor = await replaceDuplicate(context, Contact, merge);
-  const values = { ...selectValues(merge, ['name', 'leadId']), ...selectPersonValues(merge) };
+  const values = {
+    ...selectValues(merge, ['name']),
+    ...selectPersonValues(merge),
+    ...combineSourceLeads([merge.survivor, merge.duplicate]),
+  };
   const changes = pickChangedValues(survivor, values);
   const contact = await saveRecordChanges(context, Contact, survivor, changes);
 

@@ -19,6 +19,7 @@ export const contactEntity = {
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+    { field: 'otherLeadIds', entity: 'leads', onDelete: 'keep' },
     { field: 'nonDuplicateIds', entity: 'contacts', onDelete: 'keep' },
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
   ],
@@ -31,6 +32,8 @@ export const contactEntity = {
     updateByField: { tags: 'contacts.tag', nonDuplicateIds: 'records.merge' },
     delete: 'contacts.delete',
   },
+  ownerField: 'ownerId',
+  openCondition: {},
   buildListQuery: buildContactListQuery,
   isSearchable: true,
   exportColumns: CONTACT_EXPORT_COLUMNS,

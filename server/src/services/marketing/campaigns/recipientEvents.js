@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { Lead } from '../../../models/Lead.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { incrementCampaignCounts } from './campaignStats.js';
@@ -38,6 +39,7 @@ export async function recordRecipientEvent(context, recipientId, eventName, body
     const { name } = await getRecord(context, Campaign, campaignId, { attributes: ['name'] });
     const event = { type: `campaign_${eventName}`, campaignId, campaignName: name };
     await addTimelineEvent(context, { type: 'lead', record: lead }, { event, body });
+    await publishEvent(context, event.type, lead);
   }
 }
 

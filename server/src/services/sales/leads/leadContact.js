@@ -1,10 +1,9 @@
 import { pick } from 'es-toolkit';
 import { Contact } from '../../../models/Contact.js';
-import { listCustomFields } from '../../core/customFields/customFields.js';
+import { mapCustomFieldValues } from '../../core/customFields/customFieldTransfer.js';
 import { listEmails } from '../../core/people/personAddresses.js';
 import { getLeadName, joinNames } from '../../core/people/personNames.js';
-import { isValidCustomFieldValue } from '../../core/records/customFieldValues.js';
-import { toComparableText, truncateName } from '../../core/records/normalization.js';
+import { truncateName } from '../../core/records/normalization.js';
 import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { enrichContact, insertContacts } from '../../customers/contacts/contacts.js';
@@ -19,32 +18,6 @@ const COPIED_FIELDS = [
   'tags',
 ];
 const COMPANY_FIELDS = ['company', 'companyId'];
-
-function isSameDefinition(firstField, secondField) {
-  return (
-    firstField.type === secondField.type &&
-    toComparableText(firstField.name) === toComparableText(secondField.name)
-  );
-}
-
-/** Returns the lead's custom values by the id of the contact field with the same name and type. */
-async function mapCustomFields(context, lead) {
-  if (Object.keys(lead.customFields).length === 0) {
-    return {};
-  }
-  const leadFields = await listCustomFields(context, 'leads');
-  const contactFields = await listCustomFields(context, 'contacts');
-
-  const values = {};
-  for (const contactField of contactFields) {
-    const leadField = leadFields.find((field) => isSameDefinition(field, contactField));
-    const value = lead.customFields[leadField?.id];
-    if (value !== undefined && isValidCustomFieldValue(contactField, value)) {
-      values[contactField.id] = value;
-    }
-  }
-  return values;
-}
 
 async function lockContactOfLead(context, lead) {
   for (const email of listEmails(lead)) {
@@ -65,7 +38,7 @@ export async function findOrCreateLeadContact(context, lead, contactId) {
   const values = {
     ...pick(lead, COPIED_FIELDS),
     ownerId: owner?.id ?? null,
-    customFields: await mapCustomFields(context, lead),
+    customFields: await mapCustomFieldValues(context, lead.customFields, 'leads', 'contacts'),
   };
 
   const existingContact = await lockContactOfLead(context, lead);

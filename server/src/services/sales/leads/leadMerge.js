@@ -3,7 +3,7 @@ import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
 import { assertLeadIdentifiable } from './leadCreation.js';
-import { saveLeadChanges } from './leads.js';
+import { saveScoredChanges } from './leads.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
 import {
@@ -45,7 +45,7 @@ export async function mergeLeads(context, payload) {
   // Reassigning the duplicate first gives its activities and open tasks to the final owner.
   await updateRecords(context, Lead, { id: merge.duplicate.id }, { ownerId: values.ownerId });
   const survivor = await replaceDuplicate(context, Lead, merge);
-  const lead = await saveLeadChanges(context, survivor, pickChangedValues(survivor, values));
+  const lead = await saveScoredChanges(context, survivor, pickChangedValues(survivor, values));
 
   if (lead.ownerId !== survivor.ownerId) {
     await recordAssignment(context, lead, {

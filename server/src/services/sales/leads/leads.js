@@ -2,6 +2,7 @@ import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
+import { moveHistoryToSuccessor } from '../../core/timeline/historyTransfer.js';
 import { removeRepeatedAddresses } from '../../core/people/personAddresses.js';
 import { buildEnrichment } from '../../core/people/personEnrichment.js';
 import { findEmailConflict } from '../../core/people/personLookup.js';
@@ -87,15 +88,20 @@ export async function enrichLead(context, lead, input) {
   return Object.keys(changes).length > 0 ? updateLead(context, lead, changes) : lead;
 }
 
-/** Rescores and saves validated changes, and puts a status change on the timeline. */
-export async function saveLeadChanges(context, lead, input) {
+/** Rescores and saves validated changes. */
+export async function saveScoredChanges(context, lead, input) {
   const changes = await addCompanyChanges(context, Lead, lead, input);
   const nextLead = { ...lead, ...mergeNestedChanges(lead, changes) };
   const scoreChanges = pickChangedValues(
     lead,
     calculateScore(nextLead, await loadScoringRules(context)),
   );
-  const savedLead = await saveRecordChanges(context, Lead, lead, { ...changes, ...scoreChanges });
+  return saveRecordChanges(context, Lead, lead, { ...changes, ...scoreChanges });
+}
+
+/** Like saveScoredChanges, and puts a status change on the timeline. */
+export async function saveLeadChanges(context, lead, changes) {
+  const savedLead = await saveScoredChanges(context, lead, changes);
 
   if (changes.status) {
     await addTimelineEvent(
@@ -117,5 +123,6 @@ export async function markLeadContacted(context, lead) {
 }
 
 export async function deleteLead(context, lead) {
+  await moveHistoryToSuccessor(context, { type: 'lead', record: lead });
   await deleteRecords(context, Lead, { id: lead.id });
 }

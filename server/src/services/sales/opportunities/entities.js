@@ -5,6 +5,9 @@ import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { convertLead } from './leadConversion.js';
 import { createOpportunity, deleteOpportunity, updateOpportunity } from './opportunities.js';
 import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityList.js';
+import { buildAssignmentEvent } from './opportunityEvents.js';
+import { buildOpportunityParentIdsSql } from './opportunityTimeline.js';
+import { PARTICIPANT_REFERENCE } from './participants.js';
 import { createStage, deleteStage, updateStage } from './stages.js';
 import { OPPORTUNITY_EXPORT_COLUMNS } from './exportColumns.js';
 
@@ -30,7 +33,9 @@ export const opportunityEntity = {
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
     { field: 'contactId', entity: 'contacts', onDelete: 'restrict' },
-    { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+    PARTICIPANT_REFERENCE,
+    { field: 'leadId', entity: 'leads', onDelete: 'setNull', inheritsHistory: true },
+    { field: 'otherLeadIds', entity: 'leads', onDelete: 'keep', inheritsHistory: true },
     { field: 'stageId', entity: 'stages', onDelete: 'restrict' },
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
   ],
@@ -47,10 +52,12 @@ export const opportunityEntity = {
   },
   ownerField: 'ownerId',
   openCondition: { status: 'open' },
+  buildAssignmentEvent,
   buildListQuery: buildOpportunityListQuery,
   addDerivedFields: addOpportunityDetails,
   isSearchable: true,
   exportColumns: OPPORTUNITY_EXPORT_COLUMNS,
+  timeline: { filterName: 'opportunityId', buildParentIdsSql: buildOpportunityParentIdsSql },
   operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
 };
 

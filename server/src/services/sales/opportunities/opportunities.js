@@ -19,6 +19,7 @@ import {
   addContactCompanyIds,
 } from '../../customers/companies/companyLinks.js';
 import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
+import { assertParticipantsExist, normalizeParticipants } from './participants.js';
 import { insertStageChanges } from './stageChanges.js';
 import { listStages } from './stages.js';
 
@@ -32,9 +33,15 @@ function assertLostReason({ status, lostReason }) {
   }
 }
 
+function normalizeOpportunityValues(input) {
+  const values = normalizeRecordValues(Opportunity, input);
+  const { participants } = values;
+  return participants ? { ...values, participants: normalizeParticipants(participants) } : values;
+}
+
 /** Applies the defaults and the checks that need no query. */
 export function buildNewOpportunityValues(input) {
-  const values = { amount: '0', ...normalizeRecordValues(Opportunity, input) };
+  const values = { amount: '0', ...normalizeOpportunityValues(input) };
   assertLostReason(values);
   return values;
 }
@@ -77,6 +84,7 @@ export async function createOpportunity(context, input) {
   const owner =
     values.ownerId && (await getAssignableMember(context, values.ownerId, 'opportunities.edit'));
   await getRecord(context, Contact, values.contactId);
+  await assertParticipantsExist(context, values.participants);
 
   const [opportunity] = await insertOpportunities(context, [values], memberId);
 
@@ -88,7 +96,7 @@ export async function createOpportunity(context, input) {
 }
 
 export async function updateOpportunity(context, opportunity, input) {
-  const changes = pickChangedValues(opportunity, normalizeRecordValues(Opportunity, input));
+  const changes = pickChangedValues(opportunity, normalizeOpportunityValues(input));
   if (changes.status && changes.status !== 'open') {
     changes.closeDate = getWorkspaceDate(context.workspace, context.editedAt);
   }
@@ -104,6 +112,7 @@ export async function updateOpportunity(context, opportunity, input) {
   if (changes.contactId) {
     await getRecord(context, Contact, changes.contactId);
   }
+  await assertParticipantsExist(context, changes.participants);
   const nextStage = changes.stageId && (await getRecord(context, Stage, changes.stageId));
 
   const linkedChanges = await addContactCompanyChange(context, opportunity, changes);

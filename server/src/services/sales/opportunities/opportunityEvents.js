@@ -25,8 +25,10 @@ export function recordStatusChange(context, opportunity) {
   });
 }
 
+export function buildAssignmentEvent({ owner }) {
+  return { type: 'opportunity_assigned', ownerName: owner?.displayName ?? null };
+}
+
 export function recordOwnerChange(context, opportunity, owner) {
-  return recordEvent(context, opportunity, {
-    event: { type: 'opportunity_assigned', ownerName: owner?.displayName ?? null },
-  });
+  return recordEvent(context, opportunity, { event: buildAssignmentEvent({ owner }) });
 }

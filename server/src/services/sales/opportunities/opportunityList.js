@@ -7,6 +7,7 @@ import {
 } from '../../core/records/listFilters.js';
 import { NEWEST_FIRST } from '../../core/records/pagination.js';
 import { findRecords } from '../../core/records/recordStore.js';
+import { buildInvolvementCondition } from './participants.js';
 import { listStages } from './stages.js';
 
 const PROBABILITY_BY_CLOSED_STATUS = { won: 100, lost: 0 };
@@ -26,12 +27,16 @@ export function buildOpportunityListQuery(filters, context) {
     closeFrom,
     closeTo,
     lostReason,
+    involvedContactId,
+    leadId,
     ...fieldFilters
   } = filters;
   const conditions = [
     fieldFilters,
     buildMemberCondition('ownerId', ownerId),
     searchText && buildSearchConditionWithContact(context, searchText),
+    involvedContactId && buildInvolvementCondition(involvedContactId),
+    leadId && { [Op.or]: [{ leadId }, { otherLeadIds: { [Op.contains]: [leadId] } }] },
     closeFrom && { closeDate: { [Op.gte]: closeFrom } },
     closeTo && { closeDate: { [Op.lte]: closeTo } },
     lostReason && literal(`lower(lost_reason) = lower(${sequelize.escape(lostReason)})`),

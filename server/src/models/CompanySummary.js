@@ -1,0 +1,3 @@
+import { defineSyncedModel } from './defineModel.js';
+
+export const CompanySummary = defineSyncedModel('CompanySummary', 'company_summaries', {});

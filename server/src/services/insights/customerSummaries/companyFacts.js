@@ -1,0 +1,119 @@
+import { subDays } from 'date-fns/subDays';
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
+import { queryRows } from '../../core/records/transactions.js';
+
+// Each function returns rows with a `companyId`, for all of `companyIds` in one statement.
+
+const MAX_LISTED_OPPORTUNITY_COUNT = 20;
+const MAX_LISTED_TICKET_COUNT = 20;
+const MAX_LISTED_CLICK_COUNT = 5;
+const RECENT_CLICK_DAYS = 30;
+
+const COMPANY_CONDITION_SQL =
+  'workspace_id = $workspaceId AND company_id = ANY($companyIds::uuid[])';
+
+/** An agent reads every amount in brief, and a rep only those of their own opportunities. */
+function queryOpportunities(context, companyIds, sql) {
+  const visibleOwnerId = getVisibleOwnerId(context, 'dashboard.readAll');
+  return queryRows(context, sql, { companyIds, visibleOwnerId });
+}
+
+export function listOpportunityTotals(context, companyIds) {
+  return queryOpportunities(
+    context,
+    companyIds,
+    `SELECT company_id AS "companyId",
+       count(*) FILTER (WHERE status = 'open')::integer AS "openCount",
+       coalesce(sum(amount) FILTER (WHERE status = 'open'), 0.00) AS "openAmount",
+       coalesce(sum(amount) FILTER (WHERE status = 'won'), 0.00) AS "wonAmount"
+     FROM opportunities
+     WHERE ${COMPANY_CONDITION_SQL} AND ${buildVisibilitySql('owner_id')}
+     GROUP BY company_id`,
+  );
+}
+
+export function listColleagueCounts(context, companyIds) {
+  return queryOpportunities(
+    context,
+    companyIds,
+    `SELECT company_id AS "companyId", owner_id AS "ownerId",
+       count(*) FILTER (WHERE status = 'open')::integer AS "openCount",
+       count(*) FILTER (WHERE status = 'won')::integer AS "wonCount"
+     FROM opportunities
+     WHERE ${COMPANY_CONDITION_SQL} AND status <> 'lost'
+       AND ${buildVisibilitySql('owner_id')} IS NOT TRUE
+     GROUP BY company_id, owner_id
+     ORDER BY "openCount" DESC, owner_id`,
+  );
+}
+
+export function listOpenOpportunities(context, companyIds) {
+  return queryOpportunities(
+    context,
+    companyIds,
+    `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
+       SELECT company_id AS "companyId", id, title, amount, stage_id AS "stageId",
+         owner_id AS "ownerId"
+       FROM opportunities
+       WHERE workspace_id = $workspaceId AND company_id = companies.id AND status = 'open'
+         AND ${buildVisibilitySql('owner_id')}
+       ORDER BY amount DESC, id LIMIT ${MAX_LISTED_OPPORTUNITY_COUNT}
+     ) AS listed`,
+  );
+}
+
+export function listSupportTotals(context, companyIds) {
+  return queryRows(
+    context,
+    `SELECT company_id AS "companyId", count(*)::integer AS "ticketCount",
+       count(rating)::integer AS "answerCount",
+       count(*) FILTER (WHERE rating >= 4)::float / nullif(count(rating), 0) AS csat
+     FROM (SELECT id, company_id FROM tickets WHERE ${COMPANY_CONDITION_SQL}) AS tickets
+     LEFT JOIN surveys ON surveys.workspace_id = $workspaceId AND ticket_id = tickets.id
+     GROUP BY company_id`,
+    { companyIds },
+  );
+}
+
+/** Unresolved tickets are first, and among them complaints. */
+export function listTickets(context, companyIds) {
+  return queryRows(
+    context,
+    `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
+       SELECT company_id AS "companyId", id, number, subject, type, priority, status,
+         contact_id AS "contactId", due_at AS "dueAt", resolved_at AS "resolvedAt",
+         created_at AS "createdAt"
+       FROM tickets
+       WHERE workspace_id = $workspaceId AND company_id = companies.id
+       ORDER BY status = 'resolved', status = 'resolved' OR type <> 'complaint', number DESC
+       LIMIT ${MAX_LISTED_TICKET_COUNT}
+     ) AS listed`,
+    { companyIds },
+  );
+}
+
+/** A colleague's lead is named only once it is a contact, which every role reads. */
+export function listCampaignClicks(context, companyIds) {
+  return queryRows(
+    context,
+    `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
+       SELECT leads.company_id AS "companyId", recipients.id, campaign_id AS "campaignId",
+         campaigns.name AS "campaignName", clicked_at AS "clickedAt",
+         CASE WHEN leads.status = 'converted' OR ${buildVisibilitySql('leads.owner_id')}
+           THEN nullif(trim(leads.first_name || ' ' || leads.last_name), '')
+         END AS "personName"
+       FROM leads
+       JOIN campaign_recipients AS recipients
+         ON recipients.workspace_id = $workspaceId AND recipients.lead_id = leads.id
+       JOIN campaigns ON campaigns.workspace_id = $workspaceId AND campaigns.id = campaign_id
+       WHERE leads.workspace_id = $workspaceId AND leads.company_id = companies.id
+         AND clicked_at >= $clickedFrom
+       ORDER BY clicked_at DESC, recipients.id LIMIT ${MAX_LISTED_CLICK_COUNT}
+     ) AS listed`,
+    {
+      companyIds,
+      clickedFrom: subDays(new Date(), RECENT_CLICK_DAYS),
+      visibleOwnerId: getVisibleOwnerId(context, 'leads.readAll'),
+    },
+  );
+}

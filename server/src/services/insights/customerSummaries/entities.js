@@ -1,0 +1,12 @@
+import { CompanySummary } from '../../../models/CompanySummary.js';
+import { addSummarySections } from './companySummaries.js';
+
+/** Syncs what each team knows about a company to the phones of those who may not read the records. */
+export const companySummaryEntity = {
+  name: 'company-summaries',
+  schemaName: 'CompanySummary',
+  model: CompanySummary,
+  isDerived: true,
+  permissions: { read: 'contacts.read' },
+  addDerivedFields: addSummarySections,
+};
