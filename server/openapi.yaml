@@ -121,8 +121,20 @@ paths:
     $ref: openapi/exports.yaml#/paths/~1exports~1campaign-recipients
   /forecast:
     $ref: openapi/forecast.yaml#/paths/~1forecast
+  /forwarding-routes:
+    $ref: openapi/forwarding-routes.yaml#/paths/~1forwarding-routes
+  /forwarding-routes/{id}:
+    $ref: openapi/forwarding-routes.yaml#/paths/~1forwarding-routes~1{id}
+  /forwarding-tests:
+    $ref: openapi/forwarding-routes.yaml#/paths/~1forwarding-tests
   /health:
     $ref: openapi/health.yaml#/paths/~1health
+  /held-mails:
+    $ref: openapi/held-mails.yaml#/paths/~1held-mails
+  /held-mails/{id}:
+    $ref: openapi/held-mails.yaml#/paths/~1held-mails~1{id}
+  /held-mails/{id}/release:
+    $ref: openapi/held-mails.yaml#/paths/~1held-mails~1{id}~1release
   /imports:
     $ref: openapi/imports.yaml#/paths/~1imports
   /imports/{id}:
@@ -177,6 +189,10 @@ paths:
     $ref: openapi/leads.yaml#/paths/~1leads
   /leads/{id}:
     $ref: openapi/leads.yaml#/paths/~1leads~1{id}
+  /mail-settings:
+    $ref: openapi/mailboxes.yaml#/paths/~1mail-settings
+  /mail-settings/logging-address:
+    $ref: openapi/mailboxes.yaml#/paths/~1mail-settings~1logging-address
   /dashboard/marketing:
     $ref: openapi/marketing-dashboard.yaml#/paths/~1dashboard~1marketing
   /members:
@@ -534,6 +550,16 @@ components:
       $ref: openapi/forecast.yaml#/schemas/RepForecast
     Forecast:
       $ref: openapi/forecast.yaml#/schemas/Forecast
+    ForwardingMailbox:
+      $ref: openapi/forwarding-routes.yaml#/schemas/ForwardingMailbox
+    ForwardingTest:
+      $ref: openapi/forwarding-routes.yaml#/schemas/ForwardingTest
+    ForwardingRoute:
+      $ref: openapi/forwarding-routes.yaml#/schemas/ForwardingRoute
+    HeldMailReason:
+      $ref: openapi/held-mails.yaml#/schemas/HeldMailReason
+    HeldMail:
+      $ref: openapi/held-mails.yaml#/schemas/HeldMail
     ImportEntity:
       $ref: openapi/imports.yaml#/schemas/ImportEntity
     ImportUploadFields:
@@ -618,6 +644,12 @@ components:
       $ref: openapi/leads.yaml#/schemas/Lead
     LeadConversionCreate:
       $ref: openapi/leads.yaml#/schemas/LeadConversionCreate
+    MailSettingsUpdate:
+      $ref: openapi/mailboxes.yaml#/schemas/MailSettingsUpdate
+    MailSettings:
+      $ref: openapi/mailboxes.yaml#/schemas/MailSettings
+    MailSettingsResponse:
+      $ref: openapi/mailboxes.yaml#/schemas/MailSettingsResponse
     MarketingDashboard:
       $ref: openapi/marketing-dashboard.yaml#/schemas/MarketingDashboard
     Role:
@@ -636,6 +668,10 @@ components:
       $ref: openapi/merges.yaml#/schemas/LeadMergeCreate
     ContactMergeCreate:
       $ref: openapi/merges.yaml#/schemas/ContactMergeCreate
+    MessageToAddresses:
+      $ref: openapi/messages.yaml#/schemas/MessageToAddresses
+    MessageCcAddresses:
+      $ref: openapi/messages.yaml#/schemas/MessageCcAddresses
     MessageRequest:
       $ref: openapi/messages.yaml#/schemas/MessageRequest
     Message:
@@ -891,11 +927,14 @@ components:
     NotificationKind:
       type: string
       enum:
+        - email_not_logged
         - email_replied
+        - forwarding_requested
         - integration_reconnect_required
         - lead_assigned
         - lead_recaptured
         - leads_imported
+        - mail_held
         - opportunities_imported
         - opportunity_assigned
         - opportunity_lost
@@ -944,6 +983,7 @@ components:
         - FILE_TOO_LARGE
         - FORBIDDEN
         - FORM_FIELD_REQUIRED
+        - FORWARDING_ADDRESS_LOCAL
         - FREE_EMAIL_DOMAIN
         - IMPORT_NOT_FINISHED
         - INCORRECT_PASSWORD
@@ -982,6 +1022,7 @@ components:
         - RATE_LIMITED
         - REASON_REQUIRED
         - RECIPIENT_EMAIL_MISSING
+        - RECIPIENT_IS_OWN_INBOX
         - RECONNECT_REQUIRED
         - RECORD_DELETED
         - REQUIRED_FIELD_NOT_MAPPED

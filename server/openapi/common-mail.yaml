@@ -10,9 +10,28 @@ schemas:
     properties:
       subject: { type: string }
       name:
-        { type: string, description: The sender of received mail or the recipient of sent mail. }
+        { type: string, description: The author of received mail or the recipient of sent mail. }
       address: { type: [string, 'null'], description: That person's address. }
+      otherTo: { type: array, items: { type: string }, description: Further To addresses. }
       cc: { type: array, items: { type: string } }
+      participants:
+        description: Who gets a reply after this message, besides the record's own address.
+        type: array
+        items: { type: string }
+      via:
+        description: The From address, when a group, form mailer or member passed the message on.
+        type: string
+      replyTo: { type: [string, 'null'], description: Set when answers do not go to `address`. }
+      authentication:
+        description: It is `failed` when the From domain's DMARC policy refuses the message.
+        type: string
+        enum: [passed, failed, unknown]
+      kind:
+        description: Only received mail of kind `personal` gets an automatic answer.
+        type: string
+        enum: [personal, uncertain, auto_reply, bulk, notification]
+      isIncomplete: { type: boolean, description: Only the attached original is whole. }
+      isLogged: { type: boolean, description: The member sent it from their own mail app. }
       quotedText: { type: string, description: The quoted history that follows `body`. }
       isAutomated: { type: boolean, description: No person wrote the message. }
       templateKind: { $ref: 'templates.yaml#/schemas/TemplateKind' }

@@ -5,8 +5,11 @@ paths:
       tags: [Support]
       summary: Email the person of a ticket, lead, contact or opportunity
       description: >-
-        A repeated `id` returns the stored message and sends nothing. A ticket reply also goes to the
-        CC addresses of the customer's last message. Fails with `RECIPIENT_EMAIL_MISSING` when the
+        A repeated `id` returns the stored message and sends nothing. By default `to` is the
+        person, and `cc` is the conversation's other participants: those of the ticket, or of the
+        record's emails with the same subject. The recipients become its participants. Fails with
+        `RECIPIENT_IS_OWN_INBOX` for an address that forwards to the workspace, with
+        `RECIPIENT_EMAIL_MISSING` when the
         person has no address, with `ATTACHMENTS_TOO_LARGE` past 25 MB in total, and with
         `MAIL_LIMIT_REACHED` or `EMAIL_NOT_VERIFIED` past a daily mail limit.
       requestBody:
@@ -46,6 +49,9 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  MessageToAddresses:
+    { type: array, minItems: 1, maxItems: 25, items: { $ref: 'common.yaml#/schemas/Email' } }
+  MessageCcAddresses: { type: array, maxItems: 25, items: { $ref: 'common.yaml#/schemas/Email' } }
   MessageRequest:
     type: object
     required: [id, parentType, parentId, body]
@@ -54,6 +60,8 @@ schemas:
       id: { $ref: 'common.yaml#/schemas/Id' }
       parentType: { $ref: 'templates.yaml#/schemas/MessageParentType' }
       parentId: { $ref: 'common.yaml#/schemas/Id' }
+      to: { $ref: '#/schemas/MessageToAddresses' }
+      cc: { $ref: '#/schemas/MessageCcAddresses' }
       subject: { $ref: 'common.yaml#/schemas/ShortText' }
       body: { $ref: 'common.yaml#/schemas/LongText' }
       attachmentIds: { $ref: 'attachments.yaml#/schemas/AttachmentIds' }
@@ -67,5 +75,6 @@ enumValues:
   ErrorCode:
     - ATTACHMENTS_TOO_LARGE
     - RECIPIENT_EMAIL_MISSING
+    - RECIPIENT_IS_OWN_INBOX
   NotificationKind:
     - email_replied

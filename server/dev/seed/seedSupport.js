@@ -18,10 +18,16 @@ const STEP_HOURS_BY_PRIORITY = { urgent: 0.5, high: 1.5, normal: 3, low: 6 };
 
 function buildCustomerMail({ subject, thread, file }, contact, messageIndex) {
   const isFirstMessage = messageIndex === 0;
+  const customer = { name: contact.name, address: contact.email };
+  const cc = file ? [contact.email.replace(/^[^@]+/, 'purchasing')] : [];
   return {
     messageId: `<${randomUUID()}@customer.example>`,
-    customer: { name: contact.name, address: contact.email },
-    cc: [],
+    author: customer,
+    customer,
+    hasTrustedAuthor: true,
+    inboxAddresses: [],
+    to: [],
+    cc,
     subject,
     body: thread[messageIndex],
     quotedText: isFirstMessage ? '' : `> ${thread[messageIndex - 1]}`,

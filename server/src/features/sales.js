@@ -4,6 +4,7 @@ import { salesRouter } from '../routes/salesRouter.js';
 import { transferOpenTasks } from '../services/core/timeline/taskTransfer.js';
 import { createEmailSource } from '../services/sales/capture/captureSources.js';
 import { captureSourceEntity } from '../services/sales/capture/entities.js';
+import { receiveLoggedMail } from '../services/sales/capture/loggedMail.js';
 import {
   isLeadsMailboxEnabled,
   receiveLeadMail,
@@ -56,5 +57,6 @@ export const salesFeature = {
   mailboxHandlers: [
     { mailbox: 'leads', handleMail: receiveLeadMail, isEnabled: isLeadsMailboxEnabled },
     { mailbox: 'replies', handleMail: receiveReplyMail },
+    { mailbox: 'log', handleMail: receiveLoggedMail },
   ],
 };

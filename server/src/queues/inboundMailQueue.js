@@ -4,6 +4,7 @@ import {
   INBOUND_MAIL_QUEUE_NAME,
   markInboundMailFailed,
   processInboundMail,
+  recoverInboundMail,
 } from '../services/mail/inbound/inboundMails.js';
 
 const MAX_ATTEMPT_COUNT = 8;
@@ -14,7 +15,7 @@ async function handleJob(job) {
     await processInboundMail(job.data);
   } catch (error) {
     if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT && !isTransientDatabaseError(error)) {
-      await markInboundMailFailed(job.data, error);
+      await recoverInboundMail(job.data).catch(() => markInboundMailFailed(job.data, error));
     }
     throw error;
   }

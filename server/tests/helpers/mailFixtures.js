@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { expect } from 'vitest';
 import { sendInboundMail } from '../../dev/mail/inboundSender.js';
 import { InboundMail } from '../../src/models/InboundMail.js';
@@ -21,6 +22,24 @@ export async function receiveMail(client, message) {
     text: 'Two cartons were crushed.',
     ...message,
   });
+  await waitForMailJobs(client);
+}
+
+/** Returns a file of fixtures/inboundMail, with every occurrence of each key of `replacements` replaced. */
+export function readMailFixture(name, replacements = {}) {
+  const rawMail = readFileSync(
+    new URL(`../fixtures/inboundMail/${name}.eml`, import.meta.url),
+    'utf8',
+  );
+  return Object.entries(replacements).reduce(
+    (text, [oldText, newText]) => text.replaceAll(oldText, newText),
+    rawMail,
+  );
+}
+
+/** Sends `raw` as a forwarder does, by default to the support address, and waits for its effects. */
+export async function receiveRawMail(client, raw, to = client.workspace.supportAddress) {
+  await sendInboundMail({ envelope: { from: 'forwarder@biz.example', to }, raw });
   await waitForMailJobs(client);
 }
 

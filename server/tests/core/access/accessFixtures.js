@@ -36,7 +36,7 @@ export function createInvitation({ http }) {
 function getOwnerClient({ clientsByRole }, entityName, role) {
   const { rolesByOp, isPrivate } = EXPECTATION_BY_ENTITY[entityName];
   const ownerRole = isPrivate ? role : 'rep';
-  const editorRoles = rolesByOp.update ?? rolesByOp.create;
+  const editorRoles = rolesByOp.update ?? rolesByOp.create ?? rolesByOp.delete;
   return clientsByRole[editorRoles.includes(ownerRole) ? ownerRole : 'admin'];
 }
 

@@ -61,6 +61,8 @@ export const READ_ROLES_BY_ENTITY = {
   'company-summaries': ROLES,
   contacts: ROLES,
   'custom-fields': ROLES,
+  'forwarding-routes': ADMIN,
+  'held-mails': MANAGERS,
   integrations: ADMIN,
   invitations: ADMIN,
   'landing-pages': MARKETING_READERS,
@@ -179,6 +181,14 @@ export const EXPECTATION_BY_OPERATION = {
   },
   'POST /attachments': { roles: CONTACT_EDITORS, uploadFields: {} },
   'GET /attachments/{id}': allowRoles(ROLES),
+  'GET /mail-settings': allowRoles(CONTACT_EDITORS),
+  'PATCH /mail-settings': allowRoles(CONTACT_EDITORS, { signature: 'Ada' }),
+  'POST /mail-settings/logging-address': allowRoles(CONTACT_EDITORS),
+  'POST /forwarding-tests': allowRoles(ADMIN, { address: generateEmail(), mailbox: 'support' }),
+  'POST /held-mails/{id}/release': {
+    roles: MANAGERS,
+    createTarget: (workspace, role) => createTargetRecord(workspace, 'held-mails', role),
+  },
   'POST /messages': {
     roles: CONTACT_EDITORS,
     buildBody: ({ contacts }) => ({

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { ForwardingRoute } from '../../../src/models/ForwardingRoute.js';
+import { HeldMail } from '../../../src/models/HeldMail.js';
 import { Notification } from '../../../src/models/Notification.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { createCompanyFixture } from '../../helpers/companyFixtures.js';
@@ -139,6 +141,28 @@ export const EXPECTATION_BY_ENTITY = {
     isPrivate: true,
     buildValues: () => ({ name: randomUUID(), filters: {} }),
     changes: { filters: { minScore: 5 } },
+  },
+  'held-mails': {
+    rolesByOp: { delete: MANAGERS },
+    insertRecord: ({ workspace }) =>
+      HeldMail.create({
+        workspaceId: workspace.id,
+        mailbox: 'leads',
+        reason: 'bulk',
+        name: 'Trade Weekly',
+        subject: 'News',
+        excerpt: '',
+      }),
+  },
+  'forwarding-routes': {
+    rolesByOp: { delete: ADMIN },
+    insertRecord: ({ workspace }) =>
+      ForwardingRoute.create({
+        workspaceId: workspace.id,
+        address: generateEmail(),
+        mailbox: 'support',
+        status: 'verified',
+      }),
   },
   notifications: {
     rolesByOp: { update: ROLES },

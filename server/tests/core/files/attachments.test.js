@@ -46,6 +46,17 @@ test.each([
   },
 );
 
+test.each([
+  ['Q3%20Angebot%20M%C3%BCller.pdf', 'Q3 Angebot Müller.pdf'],
+  ['100%25.pdf', '100%.pdf'],
+  ['100%.pdf', '100%.pdf'],
+  ['50%ab 20%25.pdf', '50%ab 20%25.pdf'],
+])('an upload named %j is stored as %j', async (fileName, expectedName) => {
+  const upload = admin.http.post('/attachments').attach('file', Buffer.from('x'), fileName);
+
+  expect(await readData(upload)).toHaveProperty('fileName', expectedName);
+});
+
 test('another workspace cannot download an attachment', async () => {
   const otherAdmin = await createAdminClient();
 

@@ -2,6 +2,8 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendInboundMail } from '../../../dev/mail/inboundSender.js';
 import { settings } from '../../../src/config/settings.js';
+import { InboundMail } from '../../../src/models/InboundMail.js';
+import { recoverInboundMail } from '../../../src/services/mail/inbound/inboundMails.js';
 import { MAX_MAIL_BYTE_COUNT } from '../../../src/services/mail/mailboxes/mailboxes.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { receiveMail } from '../../helpers/mailFixtures.js';
@@ -140,6 +142,53 @@ describe('content', () => {
     const html = `<p>Order 4417</p>${'<span></span>'.repeat(20_000)}`;
 
     expect(await receiveMessage({ text: undefined, html })).toHaveProperty('body', 'Order 4417');
+  });
+
+  test('keeps the last line of HTML with 250 unclosed tags', async () => {
+    const html = `${'<font>line<br>'.repeat(250)}Call me today.`;
+
+    expect((await receiveMessage({ text: undefined, html })).body).toMatch(/Call me today\.$/);
+  });
+
+  test('keeps text that follows the end of the HTML body', async () => {
+    const html = '<html><head><title>Mail</title></head><body>Hello</body></html><p>Call me.</p>';
+
+    expect((await receiveMessage({ text: undefined, html })).body).toBe('Hello\n\nCall me.');
+  });
+
+  test.each([
+    ['HTML with 1,000 unclosed tags', { text: undefined, html: '<font>line<br>'.repeat(1000) }],
+    ['101 files', { attachments: range(101).map(() => ({ content: 'x' })) }],
+    ['1,100 parts', { attachments: range(1100).map(() => ({ content: 'x' })) }],
+  ])('makes a ticket with the original attached for %s', async (_description, values) => {
+    const message = await receiveMessage(values);
+
+    expect(message.mail).toMatchObject({ address: from, isIncomplete: true });
+    expect(message.attachments.map(({ fileName }) => fileName)).toContain('original-message.eml');
+  });
+
+  test('recovers mail that cannot be processed as a ticket with the original attached', async () => {
+    const { dataValues: inboundMail } = await InboundMail.create({
+      workspaceId: admin.workspace.id,
+      mailbox: 'leads',
+      envelopeSender: from,
+      content: Buffer.from(`From: ${from}\r\nSubject: Help\r\n\r\nCall me.`),
+    });
+
+    await recoverInboundMail(inboundMail);
+
+    expect(await admin.getData('/ticket-messages')).toMatchObject([
+      { mail: { subject: 'Help' }, attachments: [{ fileName: 'original-message.eml' }] },
+    ]);
+  });
+
+  test.each([
+    [false, 'image.png'],
+    ['Screenshot', 'Screenshot.png'],
+  ])('gives an inline image named %j an extension', async (filename, expectedName) => {
+    const attachments = [{ filename, cid: 'photo', contentType: 'image/png', content: 'x' }];
+
+    expect((await receiveMessage({ attachments })).attachments[0].fileName).toBe(expectedName);
   });
 
   test('shortens a long body and attaches the original message', async () => {

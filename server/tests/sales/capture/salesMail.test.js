@@ -129,6 +129,17 @@ describe('email from a record', () => {
     expect(await listEmails(lead)).toMatchObject([{ direction: 'in' }]);
   });
 
+  test("an unowned lead's answer to a campaign notifies the managers", async () => {
+    const manager = await addMemberClient(admin, 'manager');
+    const lead = await createLeadFixture(admin, { email });
+
+    await receiveMail(admin, { from: email, to: buildMailboxAddress(admin.workspace, 'replies') });
+
+    expect(await manager.getData('/notifications')).toMatchObject([
+      { kind: 'email_replied', parentId: lead.id },
+    ]);
+  });
+
   test('an out-of-office from an unknown address opens no ticket', async () => {
     await receiveMail(admin, {
       from: email,

@@ -34,6 +34,12 @@ export async function deleteAccount(userId, password) {
   await assertPasswordCorrect(await getUser(userId), password, 'password');
   await assertNotLastAdmin(userId);
 
+  await queryRows(
+    {},
+    `DELETE FROM member_mailboxes
+     WHERE (workspace_id, member_id) IN (SELECT workspace_id, id FROM members WHERE user_id = $userId)`,
+    { userId },
+  );
   await updateUserMemberships(userId, { active: false, userId: null, email: '' });
   await runInTransaction({}, async (context) => {
     await endAllSessions(context, userId);

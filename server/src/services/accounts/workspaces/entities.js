@@ -3,6 +3,7 @@ import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
 import { OAuthState } from '../../../models/OAuthState.js';
 import { Reassignment } from '../../../models/Reassignment.js';
+import { memberMailTables } from '../../mail/inbound/entities.js';
 
 // Membership changes are direct calls, so neither entity has outbox operations.
 
@@ -14,6 +15,7 @@ export const memberEntity = {
   untrackedFields: ['email', 'userId', 'lastAssignedAt'],
   getTitle: (member) => member.displayName,
   internalTables: [
+    ...memberMailTables,
     { model: Import, references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }] },
     {
       model: OAuthState,

@@ -147,7 +147,11 @@ export async function addMergeNote(context, merge, mergedRecord, options) {
   const discardedText = formatFields(discardedFields);
   const parent = { type: entity.parentType, record: mergedRecord };
   await addTimelineEvent(context, parent, {
-    event: { type: 'record_merged', duplicateName: entity.getTitle(duplicate) },
+    event: {
+      type: 'record_merged',
+      duplicateId: duplicate.id,
+      duplicateName: entity.getTitle(duplicate),
+    },
     body: discardedText && `Not kept:\n${discardedText}`,
   });
 }

@@ -1,4 +1,4 @@
-import { ALIASES_BY_LEAD_FIELD } from '../../sales/capture/formFields.js';
+import { ALIASES_BY_LEAD_FIELD } from '../../core/people/leadFieldNames.js';
 
 // An alias is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
 // the aliases of web forms with those of other products' exports and of European languages.

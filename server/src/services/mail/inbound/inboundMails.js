@@ -3,12 +3,15 @@ import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { countRecords, findRecord, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock, runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
-import { parseMail } from './mailParsing.js';
-import { routeMail } from './mailRouting.js';
+import { loadOwnAddresses } from '../mailboxes/ownAddresses.js';
+import { decodeHeaders, decodeMail } from '../parsing/mailContent.js';
+import { parseMail } from '../parsing/mailParsing.js';
+import { authenticateSender } from '../parsing/senderAuthentication.js';
+import { dispatchMail, routeMail } from './mailRouting.js';
 
 export const INBOUND_MAIL_QUEUE_NAME = 'inbound-mail';
 
-/** @param {{ mailbox: string, envelopeSender: string, content: Buffer }} values */
+/** @param values The raw message as `content`, its mailbox, and what the SMTP session showed. */
 export function storeInboundMail(systemContext, values) {
   return runInTransaction(systemContext, async (context) => {
     const { workspaceId, transaction } = context;
@@ -29,11 +32,11 @@ export function findQueuedInboundMails() {
   });
 }
 
-async function applyInboundMail(context, { id, mailbox }, mail) {
+async function applyInboundMail(context, mail, routeReceivedMail) {
   // Threading and the auto-response limit read what the previous mail wrote.
   await acquireWorkspaceLock(context, INBOUND_MAIL_QUEUE_NAME);
 
-  const { messageId } = mail;
+  const { inboundMailId: id, mailbox, messageId } = mail;
   const isRepeat =
     messageId !== null &&
     (await countRecords(context, InboundMail, { mailbox, mailMessageId: messageId })) > 0;
@@ -41,15 +44,33 @@ async function applyInboundMail(context, { id, mailbox }, mail) {
     context,
     InboundMail,
     { id, status: 'queued' },
-    { status: 'processed', content: null, mailMessageId: isRepeat ? null : messageId },
+    { status: 'processed', mailMessageId: isRepeat ? null : messageId },
   );
 
   if (processedMail && !isRepeat) {
-    await routeMail(context, mailbox, mail);
+    await routeReceivedMail(context, mail);
   }
+  // Held mail keeps its raw message.
+  await updateRecords(context, InboundMail, { id, status: 'processed' }, { content: null });
 }
 
-export async function processInboundMail({ id, workspaceId }) {
+/** @returns {Promise<import('./mailRouting.js').ReceivedMail>} */
+async function readInboundMail(context, inboundMail, decodeRawMail) {
+  const { id, mailbox, memberId, content: rawMail, envelopeSender, isReleased } = inboundMail;
+  const ownAddresses = await loadOwnAddresses(context);
+  const authentication = await authenticateSender(inboundMail, ownAddresses.domains);
+  const delivery = { rawMail, mailbox, envelopeSender, authentication, ownAddresses };
+
+  return {
+    ...(await parseMail(await decodeRawMail(rawMail), delivery)),
+    ...(isReleased && { kind: 'uncertain', isAutomated: false }),
+    inboundMailId: id,
+    mailbox,
+    mailboxMemberId: memberId,
+  };
+}
+
+async function handleQueuedMail({ id, workspaceId }, decodeRawMail, routeReceivedMail) {
   const systemContext = await findSystemContext(workspaceId, 'mail');
   const inboundMail =
     systemContext && (await findRecord(systemContext, InboundMail, { id, status: 'queued' }));
@@ -57,9 +78,21 @@ export async function processInboundMail({ id, workspaceId }) {
     return;
   }
 
-  const mail = await parseMail(inboundMail);
-  await runInTransaction({ ...systemContext, isAutomatedMail: mail.isAutomated }, (context) =>
-    applyInboundMail(context, inboundMail, mail),
+  const mail = await readInboundMail(systemContext, inboundMail, decodeRawMail);
+  const allowsAutomaticAnswer = mail.kind === 'personal' && mail.authentication !== 'failed';
+  await runInTransaction({ ...systemContext, isAutomatedMail: !allowsAutomaticAnswer }, (context) =>
+    applyInboundMail(context, mail, routeReceivedMail),
+  );
+}
+
+export function processInboundMail(mailKey) {
+  return handleQueuedMail(mailKey, decodeMail, routeMail);
+}
+
+/** For mail that cannot be processed: makes a ticket from its headers, with the original attached. */
+export function recoverInboundMail(mailKey) {
+  return handleQueuedMail(mailKey, decodeHeaders, (context, mail) =>
+    dispatchMail(context, mail.mailbox === 'log' ? 'log' : 'support', mail),
   );
 }
 

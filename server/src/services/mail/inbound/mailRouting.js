@@ -1,10 +1,18 @@
 import { applyDeliveryReport } from '../delivery/deliveryReports.js';
+import { applySetupMail } from '../forwarding/forwardingRoutes.js';
 import { findMessage } from '../messages/messageStore.js';
 
 /**
+ * @typedef {object} MailArrival
+ * @property {string} inboundMailId
+ * @property {import('../mailboxes/mailboxes.js').Mailbox} mailbox
+ * @property {string | null} mailboxMemberId The owner of the "log" mailbox.
+ *
+ * @typedef {import('../parsing/mailParsing.js').ParsedMail & MailArrival} ReceivedMail
+ *
  * @typedef {object} MailboxHandler
  * @property {import('../mailboxes/mailboxes.js').Mailbox} mailbox
- * @property {(context: object, mail: import('./mailParsing.js').ParsedMail) => Promise<unknown>} handleMail
+ * @property {(context: object, mail: ReceivedMail) => Promise<unknown>} handleMail
  * @property {(context: object) => Promise<boolean>} [isEnabled] A disabled mailbox refuses mail.
  */
 
@@ -24,20 +32,21 @@ export async function dispatchMail(context, mailbox, mail) {
   await handlersByMailbox.get(mailbox).handleMail(context, mail);
 }
 
-/**
- * @param {import('../mailboxes/mailboxes.js').Mailbox} mailbox
- * @param {import('./mailParsing.js').ParsedMail} mail
- */
-export async function routeMail(context, mailbox, mail) {
+/** A workspace's own mail comes back when a CC address forwards to it. */
+async function isReturnedMail(context, { messageId }) {
+  const message =
+    messageId && (await findMessage(context, { mailMessageId: messageId, direction: 'out' }));
+  return Boolean(message) && !message.mail.isLogged;
+}
+
+/** @param {ReceivedMail} mail */
+export async function routeMail(context, mail) {
+  const { mailbox } = mail;
   if (mail.deliveryReport) {
     await applyDeliveryReport(context, mail.deliveryReport);
     return;
   }
-  // A workspace's own mail comes back when a CC address forwards to it.
-  if (
-    mail.messageId &&
-    (await findMessage(context, { mailMessageId: mail.messageId, direction: 'out' }))
-  ) {
+  if ((await isReturnedMail(context, mail)) || (await applySetupMail(context, mailbox, mail))) {
     return;
   }
 

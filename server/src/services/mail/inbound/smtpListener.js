@@ -3,7 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { SMTPServer } from 'smtp-server';
 import { logger } from '../../../config/logger.js';
 import { settings } from '../../../config/settings.js';
+import { toStorableText } from '../../core/records/normalization.js';
 import { findMailbox, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
+import { findLoggingMailbox } from '../mailboxes/memberMailboxes.js';
 import { storeInboundMail } from './inboundMails.js';
 import { isMailboxEnabled } from './mailRouting.js';
 import { readTlsCredentials, reloadTlsCredentials } from './smtpCertificate.js';
@@ -31,14 +33,15 @@ function toSmtpError(error) {
 }
 
 async function getMailbox({ address }) {
-  const { context, mailbox } = (await findMailbox(address)) ?? {};
+  const { context, mailbox, memberId } =
+    (await findMailbox(address)) ?? (await findLoggingMailbox(address)) ?? {};
   if (!mailbox) {
     throw new SmtpError(550, 'Unknown recipient');
   }
   if (!(await isMailboxEnabled(context, mailbox))) {
     throw new SmtpError(550, 'Mailbox disabled');
   }
-  return { context, mailbox };
+  return { context, mailbox, memberId };
 }
 
 async function readContent(stream) {
@@ -58,14 +61,21 @@ async function readContent(stream) {
 /** Addresses that differ only in their "+tag" name one mailbox. */
 async function listDistinctMailboxes(recipients) {
   const mailboxes = await Promise.all(recipients.map(getMailbox));
-  return uniqBy(mailboxes, ({ context, mailbox }) => `${mailbox}:${context.workspaceId}`);
+  return uniqBy(mailboxes, ({ context, mailbox, memberId }) =>
+    [context.workspaceId, mailbox, memberId].join(),
+  );
 }
 
-async function receiveMail(stream, { mailFrom, rcptTo }) {
-  const content = await readContent(stream);
+async function receiveMail(stream, { envelope, remoteAddress, hostNameAppearsAs }) {
+  const values = {
+    content: await readContent(stream),
+    envelopeSender: envelope.mailFrom.address,
+    clientAddress: remoteAddress,
+    heloName: toStorableText(hostNameAppearsAs || ''),
+  };
 
-  for (const { context, mailbox } of await listDistinctMailboxes(rcptTo)) {
-    await storeInboundMail(context, { mailbox, envelopeSender: mailFrom.address, content });
+  for (const { context, mailbox, memberId } of await listDistinctMailboxes(envelope.rcptTo)) {
+    await storeInboundMail(context, { ...values, mailbox, memberId });
   }
 }
 
@@ -99,8 +109,7 @@ export async function startSmtpListener() {
       callback();
     },
     onRcptTo: (recipient, _session, callback) => replyWhenSettled(getMailbox(recipient), callback),
-    onData: (stream, { envelope }, callback) =>
-      replyWhenSettled(receiveMail(stream, envelope), callback),
+    onData: (stream, session, callback) => replyWhenSettled(receiveMail(stream, session), callback),
   });
   smtpServer.on('error', (error) => logger.warn({ err: error }, 'SMTP listener error'));
   await once(smtpServer.listen(settings.inboundSmtpPort, settings.host), 'listening');

@@ -3,8 +3,9 @@ import { findSystemContextBySlug } from '../../core/workspaces/workspaceLookup.j
 
 /**
  * "support" makes tickets and "leads" captures leads. "replies" is the sender of email on a lead,
- * contact or opportunity, and "bounces" is the envelope sender of all workspace mail.
- * @typedef {'support' | 'leads' | 'replies' | 'bounces'} Mailbox
+ * contact or opportunity, and "bounces" is the envelope sender of all workspace mail. "log" takes
+ * the copies that members send from their own mail apps, at a private address for each member.
+ * @typedef {'support' | 'leads' | 'replies' | 'bounces' | 'log'} Mailbox
  */
 
 export const MAX_MAIL_BYTE_COUNT = 25 * 1024 * 1024;

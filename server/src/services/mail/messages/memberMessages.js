@@ -1,12 +1,14 @@
-import { uniq } from 'es-toolkit';
-import { ConflictError } from '../../../errors.js';
+import { difference, uniq, without } from 'es-toolkit';
+import { ConflictError, ValidationError } from '../../../errors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { isLocalAddress } from '../mailboxes/mailboxes.js';
+import { findSignature } from '../mailboxes/memberMailboxes.js';
+import { loadOwnAddresses } from '../mailboxes/ownAddresses.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { loadConversation } from './conversations.js';
 import {
   assertMessageNotEmpty,
   findMessage,
-  listRecentEmails,
   lockMessageParent,
   serializeMessage,
 } from './messageStore.js';
@@ -14,38 +16,65 @@ import { queueMessage } from './outgoingMessages.js';
 import { getRecipient } from './recipients.js';
 import { buildReplySubject } from './subjects.js';
 
-// The sender chooses the CC addresses, so one reply must not become a mass mailing.
-const MAX_CC_COUNT = 25;
-
 function buildDefaultSubject({ workspace }, { type, record }) {
   return type === 'ticket' ? buildReplySubject(record.subject) : `Message from ${workspace.name}`;
 }
 
-/** Lists the other participants in the last message that a person sent to the ticket. */
-async function listTicketCcAddresses(context, parent, recipient) {
-  const emails = await listRecentEmails(context, parent);
-  const lastEmail = emails.find(({ direction, mail }) => direction === 'in' && !mail.isAutomated);
-  const addresses = lastEmail
-    ? [lastEmail.mail.address, ...lastEmail.mail.cc.slice(0, MAX_CC_COUNT)]
-    : [];
-
-  return uniq(addresses).filter(
-    (address) => address !== recipient.email?.toLowerCase() && !isLocalAddress(address),
-  );
+function normalizeAddresses(addresses) {
+  return uniq(addresses.map((address) => address.trim().toWellFormed().toLowerCase()));
 }
 
-/** Emails `body` as plain text, exactly as the member wrote it and with no earlier message. */
-export async function addMemberMessage(context, parent, { id, subject, body, attachmentIds }) {
+function assertNoOwnInbox(field, addresses, inboxAddresses) {
+  const address = addresses.find(
+    (entry) => isLocalAddress(entry) || inboxAddresses.includes(entry),
+  );
+  if (address) {
+    const message = `${field} must not hold an inbox of the workspace, received "${address}"`;
+    throw new ValidationError('RECIPIENT_IS_OWN_INBOX', field, message);
+  }
+}
+
+/** By default a message goes to the record's person, and to the other participants as Cc. */
+async function resolveAddressing(context, parent, subject, input) {
+  const person = await getRecipient(context, parent);
+  const personAddress = person.email?.toLowerCase();
+  const conversation = await loadConversation(context, parent, subject);
+  const { inboxAddresses } = await loadOwnAddresses(context);
+
+  const to = input.to ? normalizeAddresses(input.to) : [personAddress];
+  const defaultCc = difference(conversation.participants, inboxAddresses);
+  const cc = difference(normalizeAddresses(input.cc ?? defaultCc), to);
+  assertNoOwnInbox('to', without(to, personAddress), inboxAddresses);
+  assertNoOwnInbox('cc', cc, inboxAddresses);
+
+  const [mainAddress, ...otherTo] = to;
+  const isCustomRecipient = mainAddress !== personAddress;
+  return {
+    recipient: isCustomRecipient ? { name: '', email: mainAddress } : person,
+    cc,
+    mailDetails: {
+      otherTo,
+      isCustomRecipient,
+      participants: without([...to, ...cc], personAddress),
+      inboxAddresses: conversation.inboxAddresses,
+    },
+  };
+}
+
+/** Emails `input.body` as plain text, with the member's signature and no earlier message. */
+export async function addMemberMessage(context, parent, input) {
+  const { id, body, attachmentIds } = input;
   assertMessageNotEmpty({ body, attachmentIds });
-  const recipient = await getRecipient(context, parent);
+  const subject = input.subject?.trim().toWellFormed() || buildDefaultSubject(context, parent);
+  const signature = await findSignature(context);
 
   const message = await queueMessage(context, parent, {
+    ...(await resolveAddressing(context, parent, subject, input)),
     id,
-    recipient,
-    cc: parent.type === 'ticket' ? await listTicketCcAddresses(context, parent, recipient) : [],
-    subject: subject?.trim().toWellFormed() || buildDefaultSubject(context, parent),
+    subject,
     body,
-    text: body.toWellFormed(),
+    // Mail apps recognize a signature by the delimiter "-- " (RFC 3676).
+    text: (signature ? `${body.trimEnd()}\n\n-- \n${signature}` : body).toWellFormed(),
     attachmentIds,
   });
 

@@ -11,13 +11,12 @@ import {
   buildMessageKey,
   findMessage,
   insertMessage,
-  listRecentEmails,
   lockMessageParent,
   serializeMessage,
   updateMessage,
 } from './messageStore.js';
 import { assertRecipientHasEmail, getRecipient } from './recipients.js';
-import { isSameSubject } from './subjects.js';
+import { listThreadEmails } from './conversations.js';
 
 function buildSender({ workspace, actor: { member } }, parent) {
   if (parent.type === 'ticket') {
@@ -27,11 +26,11 @@ function buildSender({ workspace, actor: { member } }, parent) {
   return { name, address: buildMailboxAddress(workspace, 'replies') };
 }
 
-function buildAddressing(workspace, { name, address, cc }) {
+function buildAddressing(workspace, { name, address, otherTo = [], cc }) {
   return {
-    to: { name, address },
+    to: [{ name, address }, ...otherTo],
     cc,
-    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to: [address, ...cc] },
+    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to: [address, ...otherTo, ...cc] },
   };
 }
 
@@ -43,13 +42,9 @@ function buildAutomationHeaders(templateKind) {
   };
 }
 
-/** A ticket is one thread. Any other parent has one thread for each subject. */
 async function listThreadMessageIds(context, parent, subject) {
-  const emails = await listRecentEmails(context, parent);
-  return emails
-    .filter((email) => parent.type === 'ticket' || isSameSubject(email.mail.subject, subject))
-    .flatMap((email) => email.mailMessageId ?? [])
-    .reverse();
+  const emails = await listThreadEmails(context, parent, subject);
+  return emails.flatMap((email) => email.mailMessageId ?? []).reverse();
 }
 
 function assertAttachmentSizeAllowed(attachments) {
@@ -66,7 +61,8 @@ function assertAttachmentSizeAllowed(attachments) {
 /**
  * Adds an outgoing message to `parent` and queues its email.
  * @param {object} draft `body` is what members read on the record; `subject`, `text` and `html`
- *   are what `recipient` gets. `templateKind` marks an automatic email.
+ *   are what `recipient` gets. `templateKind` marks an automatic email. `mailDetails` are further
+ *   fields of the message's `mail`.
  */
 export async function queueMessage(context, parent, draft) {
   const { id = randomUUID(), recipient, subject, cc = [], templateKind } = draft;
@@ -85,6 +81,7 @@ export async function queueMessage(context, parent, draft) {
       cc,
       isAutomated: Boolean(templateKind),
       templateKind,
+      ...draft.mailDetails,
     },
     mailMessageId: `<${randomUUID()}@${settings.mailDomain}>`,
     deliveryStatus: 'queued',

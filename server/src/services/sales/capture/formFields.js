@@ -1,5 +1,6 @@
 import { groupBy, mapValues, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
+import { findLeadField } from '../../core/people/leadFieldNames.js';
 import { listPhones } from '../../core/people/personAddresses.js';
 import {
   getLeadName,
@@ -11,36 +12,8 @@ import { readPhoneNumber } from '../../core/people/phoneNumbers.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
 
-// Aliases are in lower case, without separators or a leading "your".
-export const ALIASES_BY_LEAD_FIELD = {
-  firstName: ['firstname', 'first', 'fname', 'givenname', 'forename'],
-  lastName: ['lastname', 'last', 'lname', 'surname', 'familyname'],
-  fullName: ['name', 'fullname', 'contactname'],
-  email: ['email', 'emailaddress', 'mail', 'workemail', 'businessemail'],
-  phone: ['phone', 'phonenumber', 'tel', 'telephone', 'mobile', 'mobilephone', 'workphone'],
-  company: ['company', 'companyname', 'organization', 'organisation', 'business', 'businessname'],
-  jobTitle: ['jobtitle', 'position', 'jobrole'],
-  address: ['address', 'postaladdress', 'streetaddress', 'mailingaddress'],
-};
-
 const NAME_FIELDS = ['firstName', 'lastName', 'fullName'];
 const MAX_PHONE_FIELD_COUNT = 5;
-
-// Form builders nest the visitor's fields under these names: "contact[email]", "fields.email".
-// Any other prefix, as in "referrer[email]", can describe someone else.
-const GROUP_PREFIX_PATTERN =
-  /^((contact|customer|lead|person|user|visitor|subscriber|enquiry|inquiry|form|fields?|data)[^a-z0-9]+)+(?=[a-z])/;
-
-function findLeadField(fieldName) {
-  const normalizedName = fieldName
-    .toLowerCase()
-    .replace(GROUP_PREFIX_PATTERN, '')
-    .replace(/[^a-z0-9]/g, '')
-    .replace(/^your/, '');
-  return Object.keys(ALIASES_BY_LEAD_FIELD).find((leadField) =>
-    ALIASES_BY_LEAD_FIELD[leadField].includes(normalizedName),
-  );
-}
 
 function hasLastName(fullName, lastName) {
   return ` ${splitFullName(fullName).lastName}`.endsWith(` ${lastName}`);

@@ -1,20 +1,39 @@
 import { Activity } from '../../../models/Activity.js';
 import { Lead } from '../../../models/Lead.js';
-import { lockMessageParent } from '../../mail/messages/messageStore.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
+import { buildMemberContext } from '../../core/access/actors.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
+import { UNKNOWN_SENDER_NAME } from '../../core/people/personNames.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { findRecord, findRecordByEmail } from '../../core/records/recordStore.js';
+import { formatFieldName } from '../../core/text/fieldText.js';
+import { holdMail } from '../../mail/inbound/heldMails.js';
 import { dispatchMail } from '../../mail/inbound/mailRouting.js';
-import { addReceivedMessage, findReferencedMessage } from '../../mail/inbound/receivedMessages.js';
+import {
+  addFirstMessage,
+  addForwardRemark,
+  addReceivedMessage,
+  findReferencedMessage,
+} from '../../mail/inbound/receivedMessages.js';
+import { lockMessageParent } from '../../mail/messages/messageStore.js';
 import { findEnabledEmailSource } from './captureSources.js';
 import { captureLead } from './leadCapture.js';
 
+/** A member's forward is captured as that member, so a rep owns the lead as if they had added it. */
 async function captureMailAsLead(context, source, mail) {
-  const { lead } = await captureLead(context, source, [
-    { name: 'Name', value: mail.customer.name },
-    { name: 'Email', value: mail.customer.address },
-  ]);
-  await addReceivedMessage(context, { type: 'lead', record: lead }, mail);
+  const { customer, customerDetails, member, memberForward } = mail;
+  const values = { name: customer.name, email: customer.address ?? '', ...customerDetails };
+  const fields = Object.entries(values).map(([field, value]) => ({
+    name: formatFieldName(field),
+    value,
+  }));
+
+  const captureContext = memberForward ? buildMemberContext(context, member) : context;
+  const { lead, isRepeat } = await captureLead(captureContext, source, fields);
+
+  const parent = { type: 'lead', record: lead };
+  const addMessage = isRepeat ? addReceivedMessage : addFirstMessage;
+  await addMessage(context, parent, mail);
+  await addForwardRemark(context, parent, mail);
 }
 
 /**
@@ -36,35 +55,50 @@ async function findReplyTargetByAddress(context, address) {
   return lead && { parentType: 'lead', parentId: lead.id };
 }
 
-/** Notifies the record's owner; without one, the author of the answered email. */
+/** Notifies the record's owner, else the author of the answered email, else the managers. */
 async function addTimelineReply(context, replyTarget, mail) {
   const parent = await lockMessageParent(context, replyTarget);
   await addReceivedMessage(context, parent, mail);
-
-  if (!mail.isAutomated) {
-    await notifyMember(context, parent.record.ownerId ?? replyTarget.byMemberId, {
-      kind: 'email_replied',
-      title: truncateName(mail.customer.name || mail.customer.address),
-      parentType: parent.type,
-      parentId: parent.record.id,
-    });
+  await addForwardRemark(context, parent, mail);
+  if (mail.isAutomated) {
+    return;
   }
+
+  const { type, record } = parent;
+  await notifyResponsibleMembers(
+    context,
+    { memberIds: [record.ownerId, replyTarget.byMemberId], permission: 'leads.assign' },
+    {
+      kind: 'email_replied',
+      title: truncateName(mail.author.name || mail.author.address || UNKNOWN_SENDER_NAME),
+      parentType: type,
+      parentId: record.id,
+    },
+  );
 }
 
 export async function isLeadsMailboxEnabled(context) {
   return Boolean(await findEnabledEmailSource(context));
 }
 
-/** Mail that answers no email and cannot become a lead goes to support, so that it is read. */
+/**
+ * Automated mail waits for review. Mail that answers no email and names nobody who could be a lead
+ * goes to support, so that it is read.
+ * @param {import('../../mail/inbound/mailRouting.js').ReceivedMail} mail
+ */
 export async function receiveLeadMail(context, mail) {
   const replyTarget = await findReferencedMessage(context, Activity, mail);
   if (replyTarget) {
     await addTimelineReply(context, replyTarget, mail);
     return;
   }
+  if (mail.isAutomated) {
+    await holdMail(context, mail, mail.kind);
+    return;
+  }
 
   const source = await findEnabledEmailSource(context);
-  if (source && mail.customer.address) {
+  if (source && (mail.customer.address || mail.customerDetails.phone)) {
     await captureMailAsLead(context, source, mail);
   } else {
     await dispatchMail(context, 'support', mail);

@@ -6,12 +6,24 @@ import { TicketMessage } from '../../../models/TicketMessage.js';
 import { findOrCreateContact } from '../../customers/contacts/contacts.js';
 import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
 import { isSameSubject } from '../../mail/messages/subjects.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
+import { readPhoneNumber } from '../../core/people/phoneNumbers.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { countRecords, findRecords, getRecord } from '../../core/records/recordStore.js';
 import { findActiveTemplate } from '../../mail/templates/templates.js';
-import { publishTicketCreation, insertTicket, notifyAssignee, updateTicket } from './tickets.js';
+import {
+  buildTicketNotification,
+  insertTicket,
+  publishTicketCreation,
+  updateTicket,
+} from './tickets.js';
 import { REOPENABLE_TICKET_STATUSES, UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
-import { addReceivedMessage, findReferencedMessage } from '../../mail/inbound/receivedMessages.js';
+import {
+  addFirstMessage,
+  addForwardRemark,
+  addReceivedMessage,
+  findReferencedMessage,
+} from '../../mail/inbound/receivedMessages.js';
 
 // A sender opens at most one ticket in this interval, and so gets at most one auto-response.
 const THREADING_WINDOW_MINUTES = 10;
@@ -60,10 +72,14 @@ async function openTicketFromMail(context, contact, mail) {
     contactId: contact.id,
     subject: buildTicketSubject(mail),
     source: 'email',
-    isAutomated: mail.isAutomated || (await isLoopSuspected(context, contact)),
+    isAutomated:
+      mail.isAutomated ||
+      mail.authentication === 'failed' ||
+      (await isLoopSuspected(context, contact)),
   });
   const parent = { type: 'ticket', record: ticket };
-  await addReceivedMessage(context, parent, mail);
+  await addFirstMessage(context, parent, mail);
+  await addForwardRemark(context, parent, mail);
 
   const template = await findActiveTemplate(context, 'auto_response');
   if (template) {
@@ -74,12 +90,18 @@ async function openTicketFromMail(context, contact, mail) {
 }
 
 async function appendMailToTicket(context, ticket, mail) {
-  await addReceivedMessage(context, { type: 'ticket', record: ticket }, mail);
+  const parent = { type: 'ticket', record: ticket };
+  await addReceivedMessage(context, parent, mail);
+  await addForwardRemark(context, parent, mail);
   if (mail.isAutomated) {
     return ticket;
   }
 
-  await notifyAssignee(context, ticket, 'ticket_replied');
+  await notifyResponsibleMembers(
+    context,
+    { memberIds: [ticket.assigneeId], permission: 'tickets.edit' },
+    buildTicketNotification(ticket, 'ticket_replied'),
+  );
   return updateTicket(
     context,
     ticket,
@@ -89,7 +111,7 @@ async function appendMailToTicket(context, ticket, mail) {
 
 /**
  * Adds `mail` to the ticket that it continues, or to a new one, and returns the ticket.
- * @param {import('../../mail/inbound/mailParsing.js').ParsedMail} mail
+ * @param {import('../../mail/inbound/mailRouting.js').ReceivedMail} mail
  */
 export async function receiveSupportMail(context, mail) {
   const referencedMessage = await findReferencedMessage(context, TicketMessage, mail);
@@ -101,7 +123,10 @@ export async function receiveSupportMail(context, mail) {
   }
 
   const { name, address } = mail.customer;
+  const { phone = '', ...details } = mail.customerDetails;
   const contact = await findOrCreateContact(context, {
+    ...details,
+    phone: readPhoneNumber(phone)?.text ?? null,
     name: truncateName(name || address || 'Unknown sender'),
     email: address,
   });

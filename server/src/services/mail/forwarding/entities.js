@@ -1,0 +1,11 @@
+import { ForwardingRoute } from '../../../models/ForwardingRoute.js';
+import { deleteForwardingRoute } from './forwardingRoutes.js';
+
+export const forwardingRouteEntity = {
+  name: 'forwarding-routes',
+  schemaName: 'ForwardingRoute',
+  model: ForwardingRoute,
+  untrackedFields: ['confirmationCode', 'confirmationUrl', 'testSentAt'],
+  permissions: { read: 'settings.manage', delete: 'settings.manage' },
+  operations: { delete: deleteForwardingRoute },
+};

@@ -1,0 +1,97 @@
+import { subDays } from 'date-fns/subDays';
+import { HeldMail } from '../../../models/HeldMail.js';
+import { InboundMail } from '../../../models/InboundMail.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { assertPermission } from '../../core/access/permissions.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
+import { deleteRowsInBatches } from '../../core/records/bulkDeletion.js';
+import { toStorableText, truncateName } from '../../core/records/normalization.js';
+import {
+  countRecords,
+  deleteRecords,
+  getRecord,
+  insertRecord,
+  updateRecords,
+} from '../../core/records/recordStore.js';
+import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { INBOUND_MAIL_QUEUE_NAME } from './inboundMails.js';
+
+// A held mail is the summary that reviewers read. The inbound mail of the same id keeps the raw message.
+
+const HELD_MAIL_TTL_DAYS = 30;
+const MAX_EXCERPT_LENGTH = 2000;
+const REVIEW_PERMISSION = 'leads.assign';
+
+/**
+ * Puts `mail` on the review list. Reviewers are notified when the list was empty.
+ * @param {import('./mailRouting.js').ReceivedMail} mail
+ * @param {string} reason A HeldMailReason of the contract.
+ */
+export async function holdMail(context, mail, reason) {
+  const { inboundMailId: id, mailbox, author } = mail;
+  await updateRecords(context, InboundMail, { id }, { status: 'held' });
+  const heldMail = await insertRecord(context, HeldMail, {
+    id,
+    mailbox,
+    reason,
+    name: truncateName(author.name),
+    address: author.address,
+    subject: truncateName(mail.subject),
+    excerpt: toStorableText(mail.body.slice(0, MAX_EXCERPT_LENGTH)),
+  });
+
+  if ((await countRecords(context, HeldMail)) === 1) {
+    await notifyResponsibleMembers(
+      context,
+      { permission: REVIEW_PERMISSION },
+      { kind: 'mail_held', title: heldMail.subject || (heldMail.address ?? '') },
+    );
+  }
+}
+
+/** Processes the mail again, as a person's. It still gets no automatic answer. */
+export function releaseHeldMail(requestContext, id) {
+  assertPermission(requestContext, REVIEW_PERMISSION);
+
+  return runInTransaction(requestContext, async (context) => {
+    const heldMail = await getRecord(context, HeldMail, id, { lock: true });
+    await deleteRecords(context, HeldMail, { id });
+    await updateRecords(
+      context,
+      InboundMail,
+      { id, status: 'held' },
+      { status: 'queued', isReleased: true, mailMessageId: null },
+    );
+    enqueueJobAfterCommit(context, INBOUND_MAIL_QUEUE_NAME, heldMail);
+  });
+}
+
+export async function deleteHeldMail(context, { id }) {
+  await deleteRecords(context, HeldMail, { id });
+  await updateRecords(context, InboundMail, { id }, { status: 'processed', content: null });
+}
+
+/** Held mail is in the change feed, whose transactions must stay within one workspace. */
+export async function deleteExpiredHeldMails() {
+  const expiredBefore = subDays(new Date(), HELD_MAIL_TTL_DAYS);
+  const rows = await queryRows(
+    {},
+    'SELECT DISTINCT workspace_id AS "workspaceId" FROM held_mails WHERE created_at < $expiredBefore',
+    { expiredBefore },
+  );
+
+  for (const { workspaceId } of rows) {
+    await deleteRowsInBatches(
+      'held_mails',
+      'workspace_id = $workspaceId AND created_at < $expiredBefore',
+      { workspaceId, expiredBefore },
+    );
+  }
+  await deleteRowsInBatches(
+    'inbound_mails',
+    `status = 'held' AND NOT EXISTS (
+       SELECT 1 FROM held_mails
+       WHERE workspace_id = inbound_mails.workspace_id AND id = inbound_mails.id
+     )`,
+  );
+}

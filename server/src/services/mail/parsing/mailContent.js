@@ -1,0 +1,121 @@
+import { extname } from 'node:path';
+import { uniq } from 'es-toolkit';
+import mimeTypes from 'mime-types';
+import { toStorableText } from '../../core/records/normalization.js';
+import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
+
+/**
+ * What a mail app shows of a message.
+ * @typedef {object} MailContent
+ * @property {import('./mailHeaders.js').Person} from
+ * @property {import('./mailHeaders.js').Person} [replyTo]
+ * @property {string[]} to
+ * @property {string[]} cc
+ * @property {string} subject
+ * @property {string} text
+ * @property {{ fileName: string, contentType: string, content: Buffer }[]} attachments
+ * @property {boolean} isIncomplete Some text or some files are only in the raw message.
+ *
+ * @typedef {{ source: import('mailparser').ParsedMail, content: MailContent }} DecodedMail
+ */
+
+const MAX_BODY_LENGTH = 100_000;
+// Conversion time grows with the square of the nesting depth, which only the length bounds.
+const MAX_HTML_LENGTH = 200_000;
+const MAX_HTML_DEPTH = 400;
+const MAX_ATTACHMENT_COUNT = 100;
+const MAX_HEADER_BYTE_COUNT = 256 * 1024;
+const OMISSION_MARK = '[… not shown …]';
+
+const PARSER_OPTIONS = {
+  keepDeliveryStatus: true,
+  skipImageLinks: true,
+  skipTextToHtml: true,
+  maxHtmlLengthToParse: MAX_HTML_LENGTH,
+};
+
+const HTML_CONVERSION_OPTIONS = {
+  wordwrap: false,
+  limits: { maxDepth: MAX_HTML_DEPTH, ellipsis: OMISSION_MARK },
+  // By default, text outside <body> is left out, as is the text of a second HTML part.
+  baseElements: { selectors: [] },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    { selector: 'title', format: 'skip' },
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+    // By default the cells of a table run together without a separator.
+    ...['td', 'th'].map((selector) => ({
+      selector,
+      format: 'block',
+      options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
+    })),
+  ],
+};
+
+/** mailparser's own conversion wraps lines, and skips HTML-only mail that has an attachment. */
+async function readText({ text, html, headers, textConversionError }) {
+  const hasTextPart = text?.trim() && headers.get('content-type')?.value !== 'text/html';
+  if (hasTextPart || !html) {
+    return { text: toStorableText(text), hasOmissions: Boolean(textConversionError) };
+  }
+
+  const { convert } = await import('html-to-text');
+  const convertedText = convert(html.slice(0, MAX_HTML_LENGTH), HTML_CONVERSION_OPTIONS);
+  return {
+    text: toStorableText(convertedText),
+    // The mark is in capitals inside a heading.
+    hasOmissions:
+      html.length > MAX_HTML_LENGTH || convertedText.toLowerCase().includes(OMISSION_MARK),
+  };
+}
+
+/** A phone chooses the app that opens a file by its extension. */
+function buildFileName(givenName, contentType) {
+  const fileName = givenName || (contentType.startsWith('image/') ? 'image' : 'attachment');
+  const extension = contentType !== 'application/octet-stream' && mimeTypes.extension(contentType);
+  return extension && !extname(fileName) ? `${fileName}.${extension}` : fileName;
+}
+
+function toAttachment({ filename, contentType, content }) {
+  const storableType = toStorableText(contentType || 'application/octet-stream');
+  return {
+    fileName: buildFileName(toStorableText(filename), storableType),
+    contentType: storableType,
+    content,
+  };
+}
+
+function listAddresses(addressHeader) {
+  return uniq(listPeople(addressHeader).map(({ address }) => address));
+}
+
+async function decodeMime(rawMail) {
+  const { simpleParser } = await import('mailparser');
+  const source = await simpleParser(rawMail, PARSER_OPTIONS);
+  const { text, hasOmissions } = await readText(source);
+  const hasExcessAttachments = source.attachments.length > MAX_ATTACHMENT_COUNT;
+
+  const content = {
+    from: listPeople(source.from)[0] ?? UNKNOWN_PERSON,
+    replyTo: listPeople(source.replyTo)[0],
+    to: listAddresses(source.to),
+    cc: listAddresses(source.cc),
+    subject: toStorableText(source.subject),
+    text: toStorableText(text.slice(0, MAX_BODY_LENGTH)),
+    attachments: source.attachments.slice(0, MAX_ATTACHMENT_COUNT).map(toAttachment),
+    isIncomplete: hasOmissions || text.length > MAX_BODY_LENGTH || hasExcessAttachments,
+  };
+  return { source, content };
+}
+
+/** @returns {Promise<DecodedMail>} The message without its body. */
+export async function decodeHeaders(rawMail) {
+  const [headerText] = rawMail.toString('latin1', 0, MAX_HEADER_BYTE_COUNT).split(/\r?\n\r?\n/, 1);
+  const { source, content } = await decodeMime(Buffer.from(`${headerText}\r\n\r\n`, 'latin1'));
+  return { source, content: { ...content, attachments: [], isIncomplete: true } };
+}
+
+/** @returns {Promise<DecodedMail>} Only the headers of mail that is past the parser's limits. */
+export function decodeMail(rawMail) {
+  return decodeMime(rawMail).catch(() => decodeHeaders(rawMail));
+}
