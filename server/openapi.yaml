@@ -55,6 +55,12 @@ paths:
     $ref: openapi/campaign-messages.yaml#/paths/~1campaign-tests
   /campaigns/{id}/recipients:
     $ref: openapi/campaign-messages.yaml#/paths/~1campaigns~1{id}~1recipients
+  /campaign-pauses:
+    $ref: openapi/campaign-pauses.yaml#/paths/~1campaign-pauses
+  /campaign-pauses/{id}:
+    $ref: openapi/campaign-pauses.yaml#/paths/~1campaign-pauses~1{id}
+  /campaign-pauses/{id}/resume:
+    $ref: openapi/campaign-pauses.yaml#/paths/~1campaign-pauses~1{id}~1resume
   /campaigns:
     $ref: openapi/campaigns.yaml#/paths/~1campaigns
   /campaigns/{id}:
@@ -243,6 +249,12 @@ paths:
     $ref: openapi/scoring-rules.yaml#/paths/~1scoring-rules~1{id}
   /search:
     $ref: openapi/search.yaml#/paths/~1search
+  /sending-domains:
+    $ref: openapi/sending-domains.yaml#/paths/~1sending-domains
+  /sending-domains/{id}:
+    $ref: openapi/sending-domains.yaml#/paths/~1sending-domains~1{id}
+  /sending-domains/{id}/verify:
+    $ref: openapi/sending-domains.yaml#/paths/~1sending-domains~1{id}~1verify
   /social-providers:
     $ref: openapi/social-connections.yaml#/paths/~1social-providers
   /social-authorizations:
@@ -412,6 +424,8 @@ components:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignTest
     CampaignRecipient:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignRecipient
+    CampaignPause:
+      $ref: openapi/campaign-pauses.yaml#/schemas/CampaignPause
     CampaignState:
       $ref: openapi/campaigns.yaml#/schemas/CampaignState
     CampaignSegment:
@@ -644,6 +658,10 @@ components:
       $ref: openapi/leads.yaml#/schemas/Lead
     LeadConversionCreate:
       $ref: openapi/leads.yaml#/schemas/LeadConversionCreate
+    DeliveryFailureReason:
+      $ref: openapi/mail-delivery.yaml#/schemas/DeliveryFailureReason
+    RecipientDeliveries:
+      $ref: openapi/mail-delivery.yaml#/schemas/RecipientDeliveries
     MailSettingsUpdate:
       $ref: openapi/mailboxes.yaml#/schemas/MailSettingsUpdate
     MailSettings:
@@ -762,6 +780,14 @@ components:
       $ref: openapi/scoring-rules.yaml#/schemas/ScoringRule
     SearchResults:
       $ref: openapi/search.yaml#/schemas/SearchResults
+    SendingDomainRequest:
+      $ref: openapi/sending-domains.yaml#/schemas/SendingDomainRequest
+    SendingDomainUpdate:
+      $ref: openapi/sending-domains.yaml#/schemas/SendingDomainUpdate
+    DnsRecord:
+      $ref: openapi/sending-domains.yaml#/schemas/DnsRecord
+    SendingDomain:
+      $ref: openapi/sending-domains.yaml#/schemas/SendingDomain
     SocialProvider:
       $ref: openapi/social-connections.yaml#/schemas/SocialProvider
     WebhookEvent:
@@ -927,6 +953,12 @@ components:
     NotificationKind:
       type: string
       enum:
+        - campaign_failed
+        - campaign_paused
+        - campaigns_paused
+        - domain_unverified
+        - domain_verified
+        - email_failed
         - email_not_logged
         - email_replied
         - forwarding_requested
@@ -940,6 +972,7 @@ components:
         - opportunity_lost
         - opportunity_reopened
         - opportunity_won
+        - post_failed
         - records_reassigned
         - social_reconnect_required
         - task_assigned
@@ -951,12 +984,14 @@ components:
       enum:
         - ACCESS_REVOKED
         - ACCOUNT_DELETED
+        - ADDRESS_NOT_ON_DOMAIN
         - ALREADY_EXISTS
         - ALREADY_MEMBER
         - ALREADY_SUPPRESSED
         - ATTACHMENTS_TOO_LARGE
         - ATTACHMENT_NOT_FOUND
         - BODY_REQUIRED
+        - CAMPAIGNS_PAUSED
         - CAMPAIGN_ALREADY_SENT
         - CAMPAIGN_NOT_EDITABLE
         - CAMPAIGN_NOT_FAILED
@@ -969,12 +1004,14 @@ components:
         - DATE_ORDER_REQUIRED
         - DECIMAL_SEPARATOR_REQUIRED
         - DESTINATION_REQUIRED
+        - DOMAIN_TAKEN
         - DUPLICATE_COMPANY
         - DUPLICATE_CONTACT
         - DUPLICATE_EMAIL
         - DUPLICATE_LEAD
         - DUPLICATE_NAME
         - DUPLICATE_STAGE
+        - EMAIL_NOT_DELIVERED
         - EMAIL_NOT_VERIFIED
         - EMAIL_TAKEN
         - EMPTY_FILE
@@ -1029,6 +1066,7 @@ components:
         - ROW_TOO_LONG
         - RUN_NOT_FAILED
         - SCHEDULED_AT_IN_PAST
+        - SENDING_DOMAIN_EXISTS
         - SESSION_EXPIRED
         - SLUG_TAKEN
         - SOURCE_NOT_DELETABLE
@@ -1062,6 +1100,7 @@ components:
       enum:
         - campaign_bounced
         - campaign_clicked
+        - campaign_complained
         - campaign_converted
         - campaign_opened
         - campaign_sent

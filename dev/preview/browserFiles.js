@@ -42,4 +42,5 @@ export const browserFiles = {
   },
 
   shareLink: ({ url }) => navigator.clipboard.writeText(url),
+  shareText: ({ text }) => navigator.clipboard.writeText(text),
 };

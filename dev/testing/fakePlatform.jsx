@@ -38,6 +38,7 @@ export function createFakePlatform(apiUrl) {
       shareDownload: jest.fn(),
       shareViewImage: jest.fn(),
       shareLink: jest.fn(),
+      shareText: jest.fn(),
     },
     billing: createFakeBilling(),
     components: {

@@ -126,6 +126,7 @@ schemas:
       deliveryStatus: { $ref: 'common-mail.yaml#/schemas/DeliveryStatus' }
       deliveryError:
         { type: [string, 'null'], description: The mail server's reason for a failure. }
+      recipientDeliveries: { $ref: 'mail-delivery.yaml#/schemas/RecipientDeliveries' }
 
 enumValues:
   NotificationKind:

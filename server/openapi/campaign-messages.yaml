@@ -90,7 +90,21 @@ paths:
 schemas:
   RecipientStat:
     type: string
-    enum: [sent, delivered, opened, clicked, bounced, unsubscribed, converted, skipped, failed]
+    enum:
+      [
+        sent,
+        delivered,
+        opened,
+        clicked,
+        bounced,
+        hardBounced,
+        softBounced,
+        complained,
+        unsubscribed,
+        converted,
+        skipped,
+        failed,
+      ]
   CampaignAudienceRequest:
     type: object
     required: [segment]
@@ -135,7 +149,10 @@ schemas:
       lastName: { type: string }
       company: { type: [string, 'null'] }
       status: { type: string, enum: [queued, sent, skipped, failed] }
-      lastError: { type: [string, 'null'], description: The reason for a bounce or a failure. }
+      lastError: { type: [string, 'null'], description: The mail server's answer. }
+      failureReason: { $ref: 'mail-delivery.yaml#/schemas/DeliveryFailureReason' }
+      isHardBounce: { type: boolean }
+      complainedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       sentAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       openedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       clickedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }

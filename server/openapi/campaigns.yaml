@@ -46,7 +46,8 @@ paths:
       tags: [Marketing]
       summary: Send or schedule a campaign
       description: >-
-        A failed campaign is retried. Refusals: EMAIL_NOT_VERIFIED, SUBJECT_REQUIRED, BODY_REQUIRED,
+        A failed or paused campaign continues. Refusals: CAMPAIGNS_PAUSED, EMAIL_NOT_VERIFIED,
+        SUBJECT_REQUIRED, BODY_REQUIRED,
         NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, MAIL_LIMIT_REACHED, SCHEDULED_AT_IN_PAST and
         CAMPAIGN_ALREADY_SENT.
       parameters:
@@ -90,9 +91,9 @@ paths:
     post:
       operationId: retryCampaign
       tags: [Marketing]
-      summary: Send the messages that the relay did not take
+      summary: Send the rest of a failed or paused campaign
       description: >-
-        Refused with CAMPAIGN_NOT_FAILED in any other state.
+        Refusals: CAMPAIGN_NOT_FAILED in any other state, and CAMPAIGNS_PAUSED.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       responses:
@@ -108,7 +109,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  CampaignState: { type: string, enum: [draft, scheduled, sending, sent, failed] }
+  CampaignState: { type: string, enum: [draft, scheduled, sending, paused, sent, failed] }
   CampaignSegment:
     description: Leads with one of the statuses and one of the tags. An empty list matches all.
     type: object
@@ -182,6 +183,17 @@ schemas:
         type: integer
       skippedCount: { type: integer, description: Addresses on the suppression list. }
       failedCount: { type: integer, description: Messages that the relay did not take. }
+      hardBouncedCount:
+        { type: integer, description: Bounces of addresses that do not exist and are suppressed. }
+      softBouncedCount: { type: integer, description: The rest of `stats.bounced`. }
+      complainedCount: { type: integer, description: Recipients who reported the mail as spam. }
+      throttledRate:
+        description: Messages a second while the relay throttles the campaign.
+        type: [integer, 'null']
+      nextAttemptAt:
+        description: Set while the campaign waits after the relay's temporary failures.
+        type: [string, 'null']
+        format: date-time
       errorCode:
         description: Why a scheduled campaign returned to draft, such as NO_RECIPIENTS.
         type: [string, 'null']
@@ -196,9 +208,13 @@ enumValues:
     - NO_RECIPIENTS
     - POSTAL_ADDRESS_REQUIRED
     - SCHEDULED_AT_IN_PAST
+  NotificationKind:
+    - campaign_failed
+    - campaign_paused
   TimelineEventType:
     - campaign_bounced
     - campaign_clicked
+    - campaign_complained
     - campaign_converted
     - campaign_opened
     - campaign_sent

@@ -150,6 +150,8 @@ schemas:
       lastError: { type: [string, 'null'] }
 
 enumValues:
+  NotificationKind:
+    - post_failed
   ErrorCode:
     - LANDING_PAGE_NOT_PUBLISHED
     - POST_NOT_EDITABLE

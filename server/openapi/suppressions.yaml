@@ -43,7 +43,7 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  SuppressionReason: { type: string, enum: [unsubscribed, bounced, manual] }
+  SuppressionReason: { type: string, enum: [unsubscribed, complained, bounced, manual] }
   SuppressionFields:
     type: object
     properties:
@@ -56,7 +56,7 @@ schemas:
     required: [email]
     unevaluatedProperties: false
   Suppression:
-    description: An unsubscribe cannot be deleted (SUPPRESSION_NOT_DELETABLE).
+    description: An unsubscribe or a complaint cannot be deleted (SUPPRESSION_NOT_DELETABLE).
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/SuppressionFields' }]
     required: [reason]

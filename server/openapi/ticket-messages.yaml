@@ -70,3 +70,4 @@ schemas:
       deliveryStatus: { $ref: 'common-mail.yaml#/schemas/DeliveryStatus' }
       deliveryError:
         { type: [string, 'null'], description: The mail server's reason for a failure. }
+      recipientDeliveries: { $ref: 'mail-delivery.yaml#/schemas/RecipientDeliveries' }

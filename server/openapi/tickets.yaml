@@ -154,6 +154,8 @@ schemas:
       dueAt: { $ref: 'common.yaml#/schemas/Instant' }
       firstResponseAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       resolvedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      hasFailedDelivery:
+        { type: boolean, description: An email failed and no member has replied since. }
 
 enumValues:
   NotificationKind:

@@ -72,6 +72,7 @@ schemas:
       action: { $ref: 'workflows.yaml#/schemas/WorkflowAction' }
       status: { type: string, enum: [pending, succeeded, skipped, failed] }
       skipReason: { type: string, enum: [no_email, automated_mail, suppressed, template_disabled] }
+      messageId: { type: string, format: uuid, description: The email that the step queued. }
       error: { $ref: 'common.yaml#/schemas/ApiError' }
   WorkflowRun:
     description: >-
@@ -94,6 +95,7 @@ schemas:
 
 enumValues:
   ErrorCode:
+    - EMAIL_NOT_DELIVERED
     - RUN_NOT_FAILED
     - WORKFLOW_DISABLED
     - WORKFLOW_TRIGGER_CHANGED

@@ -7,6 +7,7 @@ import { contactsFeature } from '../features/contacts';
 import { customFieldsFeature } from '../features/customFields';
 import { dashboardFeature } from '../features/dashboard';
 import { dataTransferFeature } from '../features/dataTransfer';
+import { emailDomainFeature } from '../features/emailDomain';
 import { forecastFeature } from '../features/forecast';
 import { integrationsFeature } from '../features/integrations';
 import { landingPagesFeature } from '../features/landingPages';
@@ -62,6 +63,7 @@ export const FEATURES = [
   customFieldsFeature,
   mergeFeature,
   settingsFeature,
+  emailDomainFeature,
   profileFeature,
   planFeature,
   notificationsFeature,

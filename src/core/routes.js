@@ -46,6 +46,10 @@ export const IMPORT = 'Import';
 export const IMPORT_DETAIL = 'ImportDetail';
 export const IMPORT_MAPPING = 'ImportMapping';
 
+// emailDomain
+export const EMAIL_DOMAIN = 'EmailDomain';
+export const EMAIL_DOMAIN_FORM = 'EmailDomainForm';
+
 // forecast
 export const FORECAST = 'Forecast';
 

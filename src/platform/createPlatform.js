@@ -14,7 +14,7 @@ import { keychain } from './keychain';
 import { links } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
-import { shareDownload, shareLink, shareViewImage } from './sharing';
+import { shareDownload, shareLink, shareText, shareViewImage } from './sharing';
 import { createStoreBilling } from './storeBilling';
 
 /**
@@ -37,7 +37,7 @@ export function createPlatform({
     links,
     notifications: createNotifications(storage),
     backgroundSync: { startBackgroundSync },
-    files: { pickFile, shareDownload, shareViewImage, shareLink },
+    files: { pickFile, shareDownload, shareViewImage, shareLink, shareText },
     billing,
     components: { PagerView, LinearGradient, MaskedView, HtmlView, DateTimePicker },
   };

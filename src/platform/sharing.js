@@ -23,3 +23,7 @@ export async function shareViewImage(viewRef, fileName) {
 export async function shareLink({ title, url }) {
   await Share.open({ title, subject: title, url, failOnCancel: false });
 }
+
+export async function shareText({ title, text }) {
+  await Share.open({ title, subject: title, message: text, failOnCancel: false });
+}

@@ -13,9 +13,10 @@ import {
   recordRecipientEvent,
 } from '../../src/services/marketing/campaigns/recipientEvents.js';
 import { findQueuedRecipients } from '../../src/services/marketing/campaigns/recipients.js';
-import { recordOutcomes } from '../../src/services/marketing/campaigns/relayOutcomes.js';
+import { recordBatch } from '../../src/services/marketing/campaigns/relayOutcomes.js';
 import { createLandingPage } from '../../src/services/marketing/landingPages/landingPages.js';
 import { findRecords, updateRecords } from '../../src/services/core/records/recordStore.js';
+import { classifyBounce } from '../../src/services/mail/delivery/deliveryFailures.js';
 import {
   createSuppression,
   suppressEmail,
@@ -28,9 +29,10 @@ import {
 } from './demoMarketing.js';
 
 const MAX_RECIPIENT_COUNT = 500;
-const HARD_BOUNCE = { reason: '550 5.1.1 No such user', isHardBounce: true };
+const HARD_BOUNCE = classifyBounce('5.1.1', '550 5.1.1 No such user');
+const SOFT_BOUNCE = classifyBounce('5.2.2', '552 5.2.2 Mailbox full');
 
-/** Records a campaign as sent, without mail. The last recipient bounces; returns the others. */
+/** Records a campaign as sent, without mail. The last two recipients bounce; returns the others. */
 async function recordSentCampaign(context, values) {
   const campaign = await createCampaign(context, values);
   const counts = await insertRecipients(context, campaign);
@@ -42,11 +44,12 @@ async function recordSentCampaign(context, values) {
   );
 
   const recipients = await findQueuedRecipients(context, campaign.id, MAX_RECIPIENT_COUNT);
-  const outcomes = recipients.map((recipient) => ({ recipient, status: 'sent' }));
-  outcomes.at(-1).bounce = HARD_BOUNCE;
-  await recordOutcomes(context, campaign, outcomes);
+  const attempts = recipients.map((recipient) => ({ recipient }));
+  attempts.at(-2).failure = SOFT_BOUNCE;
+  attempts.at(-1).failure = HARD_BOUNCE;
+  await recordBatch(context, campaign, { attempts, skippedRecipients: [] });
   await finishCampaign(context, campaign.id);
-  return recipients.slice(0, -1);
+  return recipients.slice(0, -2);
 }
 
 /** The last recipient who opens the message unsubscribes. */

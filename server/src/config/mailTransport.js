@@ -1,13 +1,17 @@
 import nodemailer from 'nodemailer';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const SOCKET_TIMEOUT_MS = 30_000;
+const GREETING_TIMEOUT_MS = 30_000;
+
+// RFC 5321, section 4.5.3.2.6, gives a relay 10 minutes to acknowledge a message. A client that
+// gives up earlier sends the message twice.
+const SOCKET_TIMEOUT_MS = 600_000;
 
 export const CAMPAIGN_CONNECTION_COUNT = 32;
 
 const COMMON_OPTIONS = {
   connectionTimeout: CONNECTION_TIMEOUT_MS,
-  greetingTimeout: CONNECTION_TIMEOUT_MS,
+  greetingTimeout: GREETING_TIMEOUT_MS,
   socketTimeout: SOCKET_TIMEOUT_MS,
   disableFileAccess: true,
   disableUrlAccess: true,

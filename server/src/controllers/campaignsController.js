@@ -1,7 +1,8 @@
 import * as audience from '../services/marketing/campaigns/audience.js';
 import * as lifecycle from '../services/marketing/campaigns/campaignLifecycle.js';
+import * as pauses from '../services/marketing/campaigns/campaignPauses.js';
 import * as preview from '../services/marketing/campaigns/campaignPreview.js';
-import { campaignEntity } from '../services/marketing/campaigns/entities.js';
+import { campaignEntity, campaignPauseEntity } from '../services/marketing/campaigns/entities.js';
 import * as recipients from '../services/marketing/campaigns/recipients.js';
 import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
@@ -19,6 +20,11 @@ export async function unscheduleCampaign({ context, params }, response) {
 export async function retryCampaign({ context, params }, response) {
   const campaign = await lifecycle.retryCampaign(context, params.id);
   sendData(response, await serializeRecord(context, campaignEntity, campaign));
+}
+
+export async function resumeCampaigns({ context, params }, response) {
+  const pause = await pauses.resumeCampaigns(context, params.id);
+  sendData(response, await serializeRecord(context, campaignPauseEntity, pause));
 }
 
 export async function listRecipients({ context, params, query }, response) {

@@ -1,5 +1,5 @@
+import * as messageRetry from '../services/mail/delivery/messageRetry.js';
 import * as memberMessages from '../services/mail/messages/memberMessages.js';
-import * as outgoingMessages from '../services/mail/messages/outgoingMessages.js';
 import { sendData } from './responses.js';
 
 export async function sendMessage({ context, body }, response) {
@@ -7,5 +7,5 @@ export async function sendMessage({ context, body }, response) {
 }
 
 export async function retryMessage({ context, params }, response) {
-  sendData(response, await outgoingMessages.retryMessage(context, params.id));
+  sendData(response, await messageRetry.retryMessage(context, params.id));
 }

@@ -1,5 +1,6 @@
 import { workflowQueue } from '../queues/workflowQueue.js';
 import { workflowRunsRouter } from '../routes/workflowRunsRouter.js';
+import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
 import { startWorkflowRuns } from '../services/automation/workflows/workflowRuns.js';
@@ -15,5 +16,6 @@ export const automationFeature = {
       handleEvent: (context, record) => startWorkflowRuns(context, trigger, record),
     })),
     { eventName: 'custom_field_deleted', handleEvent: disableWorkflowsWithCondition },
+    { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatusToRun },
   ],
 };

@@ -5,8 +5,8 @@ import { campaignsRouter } from '../routes/campaignsRouter.js';
 import { landingPagesRouter } from '../routes/landingPagesRouter.js';
 import { publicPagesRouter } from '../routes/publicPagesRouter.js';
 import { socialRouter } from '../routes/socialRouter.js';
-import { recordDeliveryReport } from '../services/marketing/campaigns/bounces.js';
-import { campaignEntity } from '../services/marketing/campaigns/entities.js';
+import { recordComplaint, recordReportedBounce } from '../services/marketing/campaigns/bounces.js';
+import { campaignEntity, campaignPauseEntity } from '../services/marketing/campaigns/entities.js';
 import { attributeLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
 import { removeCustomFieldFromPages } from '../services/marketing/landingPages/pageFields.js';
@@ -14,13 +14,20 @@ import { socialConnectionEntity, socialPostEntity } from '../services/marketing/
 import { attributeLeadToPost } from '../services/marketing/social/socialPosts.js';
 
 export const marketingFeature = {
-  entities: [campaignEntity, landingPageEntity, socialConnectionEntity, socialPostEntity],
+  entities: [
+    campaignEntity,
+    campaignPauseEntity,
+    landingPageEntity,
+    socialConnectionEntity,
+    socialPostEntity,
+  ],
   publicRouters: [campaignLinksRouter, publicPagesRouter],
   workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter],
   queues: [campaignQueue, socialQueue],
   eventListeners: [
     { eventName: 'lead_converted', handleEvent: attributeLeadConversion },
-    { eventName: 'delivery_failed', handleEvent: recordDeliveryReport },
+    { eventName: 'bounce_received', handleEvent: recordReportedBounce },
+    { eventName: 'complaint_received', handleEvent: recordComplaint },
     { eventName: 'custom_field_deleted', handleEvent: removeCustomFieldFromPages },
     { eventName: 'landing_page_submitted', handleEvent: attributeLeadToPost },
   ],

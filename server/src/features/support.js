@@ -7,6 +7,7 @@ import {
   ticketEntity,
   ticketMessageEntity,
 } from '../services/support/tickets/entities.js';
+import { applyDeliveryStatusToTicket } from '../services/support/tickets/replyDelivery.js';
 import { receiveSupportMail } from '../services/support/tickets/supportMail.js';
 import { recordTicketReply } from '../services/support/tickets/tickets.js';
 
@@ -21,6 +22,9 @@ export const supportFeature = {
       runTask: notifyTicketsDueSoon,
     },
   ],
-  eventListeners: [{ eventName: 'ticket_answered', handleEvent: recordTicketReply }],
+  eventListeners: [
+    { eventName: 'ticket_answered', handleEvent: recordTicketReply },
+    { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatusToTicket },
+  ],
   mailboxHandlers: [{ mailbox: 'support', handleMail: receiveSupportMail }],
 };

@@ -9,5 +9,9 @@ export const OutgoingMail = defineModel('OutgoingMail', 'outgoing_mails', {
   message: DataTypes.JSONB,
   status: DataTypes.TEXT,
   lastError: DataTypes.TEXT,
+  deferredRecipients: DataTypes.ARRAY(DataTypes.TEXT),
+  deferredAt: DataTypes.DATE,
+  nextAttemptAt: DataTypes.DATE,
+  relayMessageId: DataTypes.TEXT,
   createdAt: DataTypes.DATE,
 });

@@ -9,6 +9,7 @@ export const SocialPost = defineSyncedModel('SocialPost', 'social_posts', {
   scheduledAt: DataTypes.DATE,
   attemptedAt: DataTypes.DATE,
   publishedAt: DataTypes.DATE,
+  publishedByMemberId: DataTypes.UUID,
   externalUrl: DataTypes.TEXT,
   leadCount: DataTypes.INTEGER,
   lastErrorCode: DataTypes.TEXT,

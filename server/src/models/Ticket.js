@@ -16,6 +16,7 @@ export const Ticket = defineSyncedModel('Ticket', 'tickets', {
   dueAt: DataTypes.DATE,
   dueSoonNotified: DataTypes.BOOLEAN,
   firstResponseAt: DataTypes.DATE,
+  hasFailedDelivery: DataTypes.BOOLEAN,
   resolvedAt: DataTypes.DATE,
   tags: DataTypes.ARRAY(DataTypes.TEXT),
   customFields: DataTypes.JSONB,

@@ -8,4 +8,5 @@ export const MAIL_ATTRIBUTES = {
   mailMessageId: DataTypes.TEXT,
   deliveryStatus: DataTypes.TEXT,
   deliveryError: DataTypes.TEXT,
+  recipientDeliveries: DataTypes.JSONB,
 };

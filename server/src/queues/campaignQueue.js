@@ -1,17 +1,14 @@
-import { DelayedError } from 'bullmq';
 import { deliverCampaignSlice } from '../services/marketing/campaigns/campaignDelivery.js';
 import {
   CAMPAIGN_QUEUE_NAME,
   findPendingCampaigns,
 } from '../services/marketing/campaigns/campaignLifecycle.js';
+import { postponeJob } from './jobQueue.js';
 
 async function handleJob(job, { campaignTransport }) {
-  const hasQueuedRecipients = await deliverCampaignSlice(job.data, campaignTransport);
-
-  if (hasQueuedRecipients) {
-    // This is how BullMQ puts an active job behind the waiting ones.
-    await job.moveToDelayed(Date.now(), job.token);
-    throw new DelayedError();
+  const nextSliceAt = await deliverCampaignSlice(job.data, campaignTransport);
+  if (nextSliceAt) {
+    await postponeJob(job, nextSliceAt);
   }
 }
 

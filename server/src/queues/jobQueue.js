@@ -1,4 +1,10 @@
-import { createPostgresBackend, DEFAULT_SCHEMA, Queue, setDefaultBackendFactory } from 'bullmq';
+import {
+  createPostgresBackend,
+  DEFAULT_SCHEMA,
+  DelayedError,
+  Queue,
+  setDefaultBackendFactory,
+} from 'bullmq';
 import { createConnectionPool } from '../config/database.js';
 import { logger } from '../config/logger.js';
 
@@ -63,4 +69,10 @@ export function enqueueJobAfterCommit({ transaction }, queueName, row, jobOption
       logger.warn({ err: error, queueName, jobId: row.id }, 'Cannot enqueue job');
     }
   });
+}
+
+/** Ends the handler of an active job, which runs again at `time`, behind the waiting jobs. */
+export async function postponeJob(job, time) {
+  await job.moveToDelayed(time.getTime(), job.token);
+  throw new DelayedError();
 }

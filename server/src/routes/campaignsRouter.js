@@ -10,6 +10,11 @@ export const campaignsRouter = Router()
   .post('/campaigns/:id/unschedule', requireEditor, controller.unscheduleCampaign)
   .post('/campaigns/:id/retry', requireEditor, controller.retryCampaign)
   .get('/campaigns/:id/recipients', requireReader, controller.listRecipients)
+  .post(
+    '/campaign-pauses/:id/resume',
+    requirePermission('settings.manage'),
+    controller.resumeCampaigns,
+  )
   .post('/campaign-audience', requireReader, controller.countAudience)
   .post('/campaign-previews', requireReader, controller.previewCampaign)
   .post('/campaign-tests', requireEditor, controller.sendTestMessage);

@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { CAMPAIGN_CONNECTION_COUNT } from '../../src/config/mailTransport.js';
 import { readData } from '../helpers/apiClient.js';
 import { createLeadFixture } from '../helpers/salesFixtures.js';
-import { mailRecorder, relayProxy } from './helpers/cluster.js';
+import { mailRecorder, queryDatabase, relayProxy } from './helpers/cluster.js';
 import { RECIPIENT_COUNT, registerAdmin, startCampaign } from './helpers/fixtures.js';
 import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 
@@ -53,11 +53,20 @@ test('a campaign continues after a short outage', async () => {
   expect(listRecipients().length).toBeLessThanOrEqual(MAX_MESSAGE_COUNT);
 });
 
-test('a campaign fails in a long outage, and its retry sends the rest', async () => {
+test('a campaign fails after an outage of a day, and its retry sends the rest', async () => {
   const { id, getCampaign, listRecipients } = await startCampaign(admin);
 
   relayProxy.blockConnections();
-  await expect.poll(getCampaign).toMatchObject({ state: 'failed' });
+  await expect.poll(getCampaign).not.toMatchObject({ nextAttemptAt: null });
+  await expect
+    .poll(async () => {
+      await queryDatabase(
+        "UPDATE campaigns SET deferred_at = now() - interval '25 hours' WHERE id = $1 AND state = 'sending'",
+        [id],
+      );
+      return getCampaign();
+    })
+    .toMatchObject({ state: 'failed' });
   relayProxy.allowConnections();
   await readData(admin.http.post(`/campaigns/${id}/retry`));
 

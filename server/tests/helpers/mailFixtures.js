@@ -108,9 +108,33 @@ export function buildDeliveryReport(
     'Content-Type: message/rfc822',
     '',
     `Message-ID: ${mail.messageId}`,
+    `Subject: ${mail.subject}`,
     '',
     mail.text,
     '--part--',
   ];
   return { envelope: { from: '', to: reportAddress }, raw: lines.join('\r\n') };
+}
+
+/** Builds the RFC 5965 report that a mailbox provider sends about a recorded `mail`. */
+export function buildComplaint(mail, feedbackType = 'abuse') {
+  const lines = [
+    'From: feedback@provider.example',
+    `Message-ID: <${randomUUID()}@provider.example>`,
+    'Content-Type: multipart/report; report-type=feedback-report; boundary=part',
+    '',
+    '--part',
+    'Content-Type: message/feedback-report',
+    '',
+    `Feedback-Type: ${feedbackType}`,
+    '',
+    '--part',
+    'Content-Type: text/rfc822-headers',
+    '',
+    `To: ${mail.recipients[0]}`,
+    `Message-ID: ${mail.messageId}`,
+    '',
+    '--part--',
+  ];
+  return { envelope: { from: '', to: mail.envelopeSender }, raw: lines.join('\r\n') };
 }

@@ -30,6 +30,10 @@ export function retryCampaign(api, campaignId) {
   return api.post(`/campaigns/${campaignId}/retry`);
 }
 
+export function resumeCampaigns(api, pauseId) {
+  return api.post(`/campaign-pauses/${pauseId}/resume`);
+}
+
 /** @returns {Promise<{ data: Schemas['CampaignRecipient'][], meta: Schemas['ListMeta'] }>} */
 export function fetchRecipientPage(api, campaignId, { stat, cursor }) {
   return api.getPage(`/campaigns/${campaignId}/recipients`, {

@@ -3,14 +3,17 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { formatDateTime } from '../../utils/dates';
 import { formatRate } from '../../utils/numbers';
 import { labelMergeFields } from '../templates/templatePresentation';
@@ -21,6 +24,7 @@ export const APPEARANCE_BY_STATE = {
   draft: { icon: Pencil, tone: 'neutral' },
   scheduled: { icon: CalendarClock, tone: 'info' },
   sending: { icon: Send, tone: 'primary' },
+  paused: { icon: CirclePause, tone: 'warning' },
   sent: { icon: Check, tone: 'success' },
   failed: { icon: CircleAlert, tone: 'danger' },
 };
@@ -32,9 +36,18 @@ export const APPEARANCE_BY_STAT = {
   clicked: { icon: MousePointerClick, tone: 'info' },
   converted: { icon: Handshake, tone: 'success' },
   bounced: { icon: MailX, tone: 'danger' },
+  hardBounced: { icon: MailX, tone: 'danger' },
+  softBounced: { icon: MailWarning, tone: 'warning' },
+  complained: { icon: ShieldAlert, tone: 'danger' },
   unsubscribed: { icon: BellOff, tone: 'warning' },
   skipped: { icon: CircleSlash, tone: 'neutral' },
   failed: { icon: CircleAlert, tone: 'danger' },
+};
+
+const TIME_FIELD_BY_STAT = {
+  delivered: 'sentAt',
+  hardBounced: 'bouncedAt',
+  softBounced: 'bouncedAt',
 };
 
 export function describeSubject(subject) {
@@ -75,5 +88,5 @@ export function listRateMetrics(results) {
 
 /** Returns when `stat` happened to the recipient. Skipped and failed recipients have no time. */
 export function getRecipientEventTime(recipient, stat) {
-  return stat === 'delivered' ? recipient.sentAt : recipient[`${stat}At`];
+  return recipient[TIME_FIELD_BY_STAT[stat] ?? `${stat}At`];
 }

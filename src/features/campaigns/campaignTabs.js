@@ -4,7 +4,7 @@ import { buildListMatcher } from '../../lists/listQuery';
 
 export const ALL_STATES_KEY = 'all';
 
-const TRANSIENT_STATES = ['sending', 'failed'];
+const TRANSIENT_STATES = ['sending', 'paused', 'failed'];
 
 /** A transient state has a tab only while a campaign is in it, or while that tab is selected. */
 export function listCampaignTabs(campaigns, selectedKey) {

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useRecordList } from '../../sync/useRecordList';
+import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -13,6 +13,11 @@ import {
 /** An undefined `state` lists every campaign. */
 export function useCampaignList(state) {
   return useRecordList('campaigns', { state });
+}
+
+/** Returns the pause that stops the workspace's campaigns, or undefined. */
+export function useActivePause() {
+  return useCachedRecords('campaign-pauses').find((pause) => !pause.resumedAt);
 }
 
 export function useAudience(segment) {

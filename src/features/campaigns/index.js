@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import * as ROUTES from '../../core/routes';
@@ -59,6 +60,14 @@ export const campaignsFeature = {
       getTitle: (campaign) => campaign.name,
       detailScreen: ROUTES.CAMPAIGN_DETAIL,
       formScreen: ROUTES.CAMPAIGN_FORM,
+    },
+    {
+      entity: 'campaign-pauses',
+      parentType: 'campaign_pause',
+      labelKey: 'campaigns:title',
+      icon: Megaphone,
+      getTitle: () => t('campaigns:pause.title'),
+      detailScreen: ROUTES.CAMPAIGNS,
     },
     {
       entity: 'suppressions',

@@ -131,7 +131,10 @@ export function useStateActions(campaign) {
       isLoading: isUnscheduling,
     },
     retryAction: {
-      label: t('failure.retry', { count: campaign.failedCount }),
+      label:
+        campaign.state === 'paused'
+          ? t('pause.sendRest')
+          : t('failure.retry', { count: campaign.failedCount }),
       onPress: retrySend,
       isLoading: isRetrying,
     },

@@ -1,12 +1,16 @@
 import { t } from 'i18next';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Handshake from 'lucide-react-native/icons/handshake';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Mail from 'lucide-react-native/icons/mail';
+import MailX from 'lucide-react-native/icons/mail-x';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -30,6 +34,13 @@ const KINDS = {
   ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
   task_assigned: { topic: 'newTasks', icon: SquareCheck, tone: 'primary' },
   task_due: { topic: 'dueTasks', icon: AlarmClock, tone: 'warning' },
+  email_failed: { topic: 'sendingFailures', icon: MailX, tone: 'danger' },
+  campaign_failed: { topic: 'sendingFailures', icon: CircleAlert, tone: 'danger' },
+  campaign_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
+  campaigns_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
+  post_failed: { topic: 'sendingFailures', icon: CircleAlert, tone: 'danger' },
+  domain_verified: { topic: 'emailDomain', icon: AtSign, tone: 'success' },
+  domain_unverified: { topic: 'emailDomain', icon: AtSign, tone: 'danger' },
   records_reassigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'neutral' },
   leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
@@ -59,8 +70,8 @@ export const TOPIC_SECTIONS = [
     permission: 'tickets.edit',
     topics: ['newTickets', 'ticketReplies', 'dueTickets'],
   },
-  { key: 'work', topics: ['newTasks', 'dueTasks', 'handovers'] },
-  { key: 'workspace', permission: 'settings.manage', topics: ['connections'] },
+  { key: 'work', topics: ['newTasks', 'dueTasks', 'sendingFailures', 'handovers'] },
+  { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
 ];
 
 export function getKindAppearance(kind) {

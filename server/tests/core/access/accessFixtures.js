@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CampaignPause } from '../../../src/models/CampaignPause.js';
 import { findEntity } from '../../../src/services/core/records/entityRegistry.js';
 import {
   addMemberClient,
@@ -84,6 +85,18 @@ async function connectSocialPage(admin) {
   );
 }
 
+async function insertEndedPause({ workspace }) {
+  const { dataValues } = await CampaignPause.create({
+    workspaceId: workspace.id,
+    reason: 'bounces',
+    sentCount: 100,
+    affectedCount: 10,
+    maxRate: 0.05,
+    resumedAt: new Date(),
+  });
+  return dataValues;
+}
+
 async function addMailRecords(admin, records) {
   await admin.updateRecord('contacts', records.contacts, { email: generateEmail() });
   records.attachments = await readData(
@@ -110,6 +123,7 @@ export async function createPopulatedWorkspace() {
     members: admin.member,
     invitations: await createInvitation(admin),
     imports: await readData(uploadFile(clientsByRole.marketer, 'leads', 'Name\nRaman')),
+    'campaign-pauses': await insertEndedPause(admin),
     'social-connections': await connectSocialPage(admin),
   };
   const workspace = { clientsByRole, records };

@@ -55,6 +55,7 @@ export const PUBLIC_OPERATIONS = [
 
 export const READ_ROLES_BY_ENTITY = {
   activities: ROLES,
+  'campaign-pauses': MARKETING_READERS,
   campaigns: MARKETING_READERS,
   'capture-sources': ADMIN,
   companies: ROLES,
@@ -73,6 +74,7 @@ export const READ_ROLES_BY_ENTITY = {
   'routing-rules': ADMIN,
   'saved-views': LEAD_READERS,
   'scoring-rules': ADMIN,
+  'sending-domains': ADMIN,
   'social-connections': MARKETING_READERS,
   'social-posts': MARKETING_READERS,
   'stage-changes': SALES,
@@ -212,6 +214,9 @@ export const EXPECTATION_BY_OPERATION = {
   'POST /campaigns/{id}/send': { roles: MARKETING, errorCode: 'NO_RECIPIENTS' },
   'POST /campaigns/{id}/unschedule': allowRoles(MARKETING),
   'POST /campaigns/{id}/retry': allowRoles(MARKETING),
+  'POST /campaign-pauses/{id}/resume': allowRoles(ADMIN),
+  'POST /sending-domains': allowRoles(ADMIN, { domain: 'acme.example' }),
+  'POST /sending-domains/{id}/verify': allowRoles(ADMIN),
   'POST /landing-pages/{id}/publish': allowRoles(MARKETING),
   'POST /landing-pages/{id}/unpublish': allowRoles(MARKETING),
   'POST /landing-page-previews': {

@@ -4,6 +4,7 @@ import { HeldMail } from '../../../src/models/HeldMail.js';
 import { Notification } from '../../../src/models/Notification.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { createCompanyFixture } from '../../helpers/companyFixtures.js';
+import { createDomainFixture } from '../../helpers/domainFixtures.js';
 import {
   buildConversionItem,
   createContactFixture,
@@ -96,6 +97,11 @@ export const EXPECTATION_BY_ENTITY = {
     rolesByOp: allowWrites(MARKETING),
     buildValues: (records) => ({ connectionId: records['social-connections'].id, body: 'Hello' }),
     changes: { body: 'Hello again' },
+  },
+  'sending-domains': {
+    rolesByOp: { update: ADMIN, delete: ADMIN },
+    insertRecord: (client) => createDomainFixture(client, 'acme.example'),
+    changes: { supportAddress: 'help@acme.example' },
   },
   suppressions: {
     rolesByOp: { create: MARKETING, delete: MARKETING },

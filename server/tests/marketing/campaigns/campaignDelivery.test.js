@@ -29,11 +29,20 @@ beforeEach(async () => {
   admin = await createSenderClient();
 });
 
+async function waitForJobEnd({ id }) {
+  await expect.poll(() => getQueue(CAMPAIGN_QUEUE_NAME).getJob(id)).toBeFalsy();
+}
+
 /** Sends a campaign whose first batch waits at the relay while one recipient is still queued. */
 async function startStalledCampaign() {
   const relay = await startScriptedRelay({ acceptLimit: 0, overLimit: 'stall' });
   const leads = await createAudience(admin, CONNECTION_COUNT + 1);
   const campaign = await readData(requestSend(admin, await createCampaignFixture(admin)));
+  // An unfinished campaign would continue at the next test's relay.
+  onTestFinished(async () => {
+    relay.removeLimit();
+    await waitForJobEnd(campaign);
+  });
   await expect.poll(() => relay.receivedAddresses).toHaveLength(CONNECTION_COUNT);
 
   const queuedLead = leads.find((lead) => !relay.receivedAddresses.includes(lead.email));
@@ -85,9 +94,9 @@ test('sends exactly 100 messages for two workers and two concurrent send calls',
 });
 
 test.each(['retry', 'send'])(
-  'POST %s sends the other 6 after the relay drops at 4 of 10',
+  'POST %s sends the other 6 after the relay refuses at 4 of 10',
   async (action) => {
-    const relay = await startScriptedRelay({ acceptLimit: 4, overLimit: 'drop' });
+    const relay = await startScriptedRelay({ acceptLimit: 4, overLimit: 'refuse' });
     const leads = await createAudience(admin, 10);
     const failedCampaign = await sendCampaignFixture(admin, {}, 'failed');
     relay.removeLimit();
@@ -101,8 +110,25 @@ test.each(['retry', 'send'])(
   },
 );
 
-test('fails every recipient when the relay is down', async () => {
-  await startScriptedRelay({ acceptLimit: 0, overLimit: 'drop' });
+test.each(['throttle', 'drop'])(
+  'slows down and finishes when the relay answers %s',
+  async (overLimit) => {
+    const relay = await startScriptedRelay({ acceptLimit: 4, overLimit });
+    const leads = await createAudience(admin, 10);
+    const campaign = await readData(requestSend(admin, await createCampaignFixture(admin)));
+    await expect
+      .poll(() => getCampaign(admin, campaign))
+      .toMatchObject({ state: 'sending', throttledRate: 4 });
+
+    relay.removeLimit();
+    await waitForCampaignState(admin, campaign, 'sent');
+
+    expect(relay.receivedAddresses.toSorted()).toEqual(leads.map((lead) => lead.email).sort());
+  },
+);
+
+test('fails every recipient when the relay refuses a whole batch', async () => {
+  await startScriptedRelay({ acceptLimit: 0, overLimit: 'refuse' });
   await createAudience(admin, CONNECTION_COUNT + 5);
 
   const campaign = await sendCampaignFixture(admin, {}, 'failed');
@@ -177,7 +203,7 @@ test('sends no further batch after the workspace is deleted', async () => {
   );
   relay.removeLimit();
 
-  await expect.poll(() => getQueue(CAMPAIGN_QUEUE_NAME).getJob(campaign.id)).toBeFalsy();
+  await waitForJobEnd(campaign);
   expect(relay.receivedAddresses).toHaveLength(CONNECTION_COUNT);
 });
 

@@ -4,9 +4,11 @@ import { onTestFinished } from 'vitest';
 import { createMailTransports } from '../../../src/config/mailTransport.js';
 import { dependencies } from '../../helpers/testServer.js';
 
+const RESPONSE_CODES = { throttle: 454, drop: 421, refuse: 554 };
+
 /**
  * Starts a loopback relay that takes the current test's campaign mail. After `acceptLimit`
- * messages it drops each connection, or with `overLimit: 'stall'` withholds its answer, until
+ * messages it answers with the code of `overLimit`, or for "stall" withholds its answer, until
  * `removeLimit` is called.
  */
 export async function startScriptedRelay({ acceptLimit, overLimit }) {
@@ -16,8 +18,10 @@ export async function startScriptedRelay({ acceptLimit, overLimit }) {
 
   function handleMessage(address, callback) {
     const isOverLimit = isLimited && receivedAddresses.length >= acceptLimit;
-    if (isOverLimit && overLimit === 'drop') {
-      callback(Object.assign(new Error('Closing the connection'), { responseCode: 421 }));
+    if (isOverLimit && overLimit !== 'stall') {
+      callback(
+        Object.assign(new Error('Over the limit'), { responseCode: RESPONSE_CODES[overLimit] }),
+      );
       return;
     }
 

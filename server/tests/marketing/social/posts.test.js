@@ -99,6 +99,7 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     const { pageName } = await getConnection();
     expect(await admin.getData('/notifications')).toMatchObject([
       { kind: 'social_reconnect_required', title: expect.stringContaining(pageName) },
+      { kind: 'post_failed', title: BODY },
     ]);
   });
 

@@ -19,7 +19,9 @@ test.each([
   ['opened', 'Opened: 42'],
   ['clicked', 'Clicked: 9'],
   ['converted', 'Converted: 3'],
-  ['bounced', /^4 bounced/],
+  ['hardBounced', /^3 hard bounces/],
+  ['softBounced', /^1 soft bounce/],
+  ['complained', /^1 spam report/],
   ['unsubscribed', /^2 unsubscribed/],
 ])('the %s stat opens its recipients', async (stat, buttonName) => {
   const { server, campaign } = await renderDetail(SENT_VALUES);
@@ -36,6 +38,24 @@ test('leaves skipped recipients out of the progress', async () => {
   await renderDetail({ ...SENT_VALUES, state: 'sending', recipientCount: 206 });
 
   expect(await screen.findByText('104 of 200 emails')).toBeOnTheScreen();
+});
+
+test('lets the rest of a paused campaign be sent after an admin resumes', async () => {
+  const workspace = await createMarketingWorkspace({ role: 'admin' });
+  const { id } = workspace.saveCampaign({ ...SENT_VALUES, state: 'paused', recipientCount: 206 });
+  const pause = workspace.saveRecord('campaign-pauses', { reason: 'bounces', resumedAt: null });
+  workspace.server.setResponse(`POST /campaign-pauses/${pause.id}/resume`, {
+    ...pause,
+    version: pause.version + 1,
+    resumedAt: '2027-01-07T09:00:00.000Z',
+  });
+  await renderScreen(workspace, 'CampaignDetail', { id });
+  expect(await screen.findByRole('button', { name: 'Send the rest' })).toBeDisabled();
+
+  await pressButton('Resume');
+  await pressButton('Resume campaigns');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send the rest' })).toBeEnabled());
 });
 
 test('retries a failed campaign', async () => {

@@ -6,6 +6,8 @@ export const SENT_VALUES = {
   recipientCount: 110,
   skippedCount: 6,
   failedCount: 0,
+  hardBouncedCount: 3,
+  complainedCount: 1,
   stats: {
     sent: 104,
     delivered: 100,

@@ -5,14 +5,18 @@ import { Button, layoutStyles, Row } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { listSendErrors } from '../campaignForm';
+import { useActivePause } from '../hooks';
 import { useStateActions } from '../sendHooks';
 
-export const STATES_WITH_FOOTER = ['draft', 'scheduled', 'failed'];
+const STOPPED_STATES = ['paused', 'failed'];
+
+export const STATES_WITH_FOOTER = ['draft', 'scheduled', ...STOPPED_STATES];
 
 export function CampaignFooter({ campaign }) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const isSendingPaused = Boolean(useActivePause());
   const { sendAction, unscheduleAction, retryAction } = useStateActions(campaign);
   const { id, state } = campaign;
   const editCampaign = () => navigation.navigate(ROUTES.CAMPAIGN_FORM, { id });
@@ -35,7 +39,11 @@ export function CampaignFooter({ campaign }) {
           />
         )}
         {state === 'scheduled' && <Button variant="tonal" {...buttonProps} {...unscheduleAction} />}
-        <Button {...buttonProps} {...(state === 'failed' ? retryAction : sendAction)} />
+        <Button
+          {...buttonProps}
+          {...(STOPPED_STATES.includes(state) ? retryAction : sendAction)}
+          disabled={isOffline || isSendingPaused}
+        />
       </Row>
     </>
   );

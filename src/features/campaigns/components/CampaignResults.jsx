@@ -21,6 +21,8 @@ export function CampaignResults({ campaign }) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
   const { id, state, stats, skippedCount, failedCount } = campaign;
+  const { hardBouncedCount = 0, complainedCount = 0 } = campaign;
+  const isThrottled = Boolean(campaign.throttledRate ?? campaign.nextAttemptAt);
 
   const openRecipients = (stat) => navigation.navigate(ROUTES.CAMPAIGN_RECIPIENTS, { id, stat });
   const getStatProps = (stat) => ({
@@ -34,8 +36,13 @@ export function CampaignResults({ campaign }) {
         <Card gap="sm">
           <SendProgress campaign={campaign} />
           <Typography variant="caption" color="textTertiary">
-            {t('progress.hint')}
+            {t(isThrottled ? 'progress.throttled' : 'progress.hint')}
           </Typography>
+        </Card>
+      )}
+      {state === 'paused' && (
+        <Card>
+          <SendProgress campaign={campaign} />
         </Card>
       )}
       {state === 'failed' && (
@@ -61,10 +68,22 @@ export function CampaignResults({ campaign }) {
       <FunnelCard stats={stats} onOpenStat={openRecipients} />
       <ListGroup>
         <ListItem
-          {...getStatProps('bounced')}
-          title={t('results.bounced', { count: stats.bounced })}
-          description={t('results.bouncedHint')}
+          {...getStatProps('hardBounced')}
+          title={t('results.hardBounced', { count: hardBouncedCount })}
+          description={t('results.hardBouncedHint')}
         />
+        <ListItem
+          {...getStatProps('softBounced')}
+          title={t('results.softBounced', { count: stats.bounced - hardBouncedCount })}
+          description={t('results.softBouncedHint')}
+        />
+        {complainedCount > 0 && (
+          <ListItem
+            {...getStatProps('complained')}
+            title={t('results.complained', { count: complainedCount })}
+            description={t('results.complainedHint')}
+          />
+        )}
         <ListItem
           {...getStatProps('unsubscribed')}
           title={t('results.unsubscribed', { count: stats.unsubscribed })}

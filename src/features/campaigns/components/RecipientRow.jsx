@@ -4,13 +4,14 @@ import * as ROUTES from '../../../core/routes';
 import { Avatar, Card, Column, Row, Typography } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { getLeadName } from '../../leads/leadPresentation';
+import { describeFailureReason } from '../../messages/deliveryPresentation';
 import { getRecipientEventTime } from '../campaignPresentation';
 
 /** Opens the recipient's lead, unless it was deleted. */
 export function RecipientRow({ recipient, stat }) {
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
-  const { leadId, email, lastError } = recipient;
+  const { leadId, email, failureReason, lastError } = recipient;
   const name = getLeadName(recipient) || email;
   const eventTime = getRecipientEventTime(recipient, stat);
   const openLead = () => navigation.navigate(ROUTES.LEAD_DETAIL, { id: leadId });
@@ -33,8 +34,13 @@ export function RecipientRow({ recipient, stat }) {
           )}
         </Column>
       </Row>
+      {Boolean(failureReason) && (
+        <Typography variant="label" color="danger">
+          {describeFailureReason(failureReason)}
+        </Typography>
+      )}
       {Boolean(lastError) && (
-        <Typography variant="caption" color="danger" numberOfLines={3}>
+        <Typography variant="caption" color="textTertiary" numberOfLines={3}>
           {lastError}
         </Typography>
       )}

@@ -18,14 +18,17 @@ import { APPEARANCE_BY_STAT } from '../campaignPresentation';
 
 const APPEARANCE_BY_REASON = {
   unsubscribed: APPEARANCE_BY_STAT.unsubscribed,
+  complained: APPEARANCE_BY_STAT.complained,
   bounced: APPEARANCE_BY_STAT.bounced,
   manual: APPEARANCE_BY_STAT.skipped,
 };
 
+const REMOVABLE_REASONS = ['bounced', 'manual'];
+
 export function SuppressionRow({ suppression, onRemove }) {
   const { t } = useTranslation('campaigns');
   const { email, reason, createdAt } = suppression;
-  const canRemove = usePermission('marketing.edit') && reason !== 'unsubscribed';
+  const canRemove = usePermission('marketing.edit') && REMOVABLE_REASONS.includes(reason);
 
   return (
     <Card style={styles.card}>

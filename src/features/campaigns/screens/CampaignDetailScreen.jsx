@@ -20,6 +20,7 @@ import { useRecord } from '../../../sync/useRecord';
 import { formatTimeAgo, toCalendarDate } from '../../../utils/dates';
 import { describeDelivery } from '../campaignPresentation';
 import { CampaignFooter, STATES_WITH_FOOTER } from '../components/CampaignFooter';
+import { CampaignPauseNotice } from '../components/CampaignPauseNotice';
 import { CampaignPlan } from '../components/CampaignPlan';
 import { CampaignResults } from '../components/CampaignResults';
 import { CampaignStatePill } from '../components/CampaignStatePill';
@@ -64,6 +65,7 @@ function CampaignDetail({ campaign, onRefresh }) {
           </RecordHeading>
           <RejectionNotice recordId={campaign.id} />
           <ConflictNotice parentId={campaign.id} />
+          {campaign.state !== 'sent' && <CampaignPauseNotice />}
           {hasStarted ? (
             <CampaignResults campaign={campaign} />
           ) : (

@@ -4,6 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import {
@@ -11,12 +12,14 @@ import {
   FloatingButton,
   RecordList,
   Screen,
+  spacing,
   TopTabs,
   useMenuAction,
 } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { ALL_STATES_KEY, listCampaignTabs } from '../campaignTabs';
+import { CampaignPauseNotice } from '../components/CampaignPauseNotice';
 import { CampaignRow } from '../components/CampaignRow';
 import { useCampaignList } from '../hooks';
 
@@ -60,6 +63,7 @@ export function CampaignsScreen({ navigation, route }) {
       subtitle={list.total !== undefined && t('count', { count: campaigns.length })}
       actions={[menuAction]}
     >
+      <CampaignPauseNotice style={styles.notice} />
       {campaigns.length > 0 && (
         <TopTabs
           tabs={listCampaignTabs(campaigns, selectedKey)}
@@ -79,3 +83,7 @@ export function CampaignsScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

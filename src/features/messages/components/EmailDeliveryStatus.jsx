@@ -18,14 +18,14 @@ import {
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { retryMessage } from '../api';
+import { getDeliveryState, listDeliveryProblems } from '../deliveryPresentation';
 
-// A bounce without a diagnostic text has only a status code, such as "5.1.1".
-const STATUS_CODE_PATTERN = /^[\d.]+$/;
-
-const APPEARANCE_BY_STATUS = {
+const APPEARANCE_BY_STATE = {
   queued: { icon: Clock, color: 'textTertiary' },
+  delayed: { icon: Clock, color: 'warning' },
   sent: { icon: Check, color: 'textTertiary' },
-  failed: { icon: CircleAlert, color: 'danger' },
+  partlySent: { icon: CircleAlert, color: 'danger', canRetry: true },
+  failed: { icon: CircleAlert, color: 'danger', canRetry: true },
 };
 
 function RetryButton({ messageId }) {
@@ -64,29 +64,33 @@ export function EmailDeliveryStatus({ activity, detail, align = 'left' }) {
   const { t } = useTranslation('messages');
   const { colors } = useTheme();
   const profile = useProfile();
-  const { id, deliveryStatus, deliveryError, parentType = 'ticket' } = activity;
-  if (!deliveryStatus) {
+  const { id, parentType = 'ticket' } = activity;
+  const state = getDeliveryState(activity);
+  if (!state) {
     return null;
   }
 
-  const { icon: Icon, color } = APPEARANCE_BY_STATUS[deliveryStatus];
-  const hasFailed = deliveryStatus === 'failed';
+  const { icon: Icon, color, canRetry } = APPEARANCE_BY_STATE[state];
   return (
     <Column style={styles.status}>
       <Row gap="xs" justify={align === 'right' ? 'flex-end' : undefined}>
         <Icon size={14} color={colors[color]} />
         <Typography variant="caption" color={color} style={layoutStyles.shrink}>
-          {[t(`delivery.${deliveryStatus}`), detail].filter(Boolean).join(' · ')}
+          {[t(`delivery.${state}`), detail].filter(Boolean).join(' · ')}
         </Typography>
-        {hasFailed && canEditParent(profile, parentType) && <RetryButton messageId={id} />}
+        {canRetry && canEditParent(profile, parentType) && <RetryButton messageId={id} />}
       </Row>
-      {hasFailed && Boolean(deliveryError) && (
-        <Typography variant="caption" color="textTertiary" align={align} numberOfLines={3}>
-          {t(STATUS_CODE_PATTERN.test(deliveryError) ? 'delivery.bounced' : 'delivery.reason', {
-            reason: deliveryError,
-          })}
+      {listDeliveryProblems(activity).map((problem) => (
+        <Typography
+          key={problem}
+          variant="caption"
+          color="textTertiary"
+          align={align}
+          numberOfLines={3}
+        >
+          {problem}
         </Typography>
-      )}
+      ))}
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { getDeliveryState } from '../deliveryPresentation';
 import { AttachmentList } from './AttachmentList';
 import { EmailDeliveryStatus } from './EmailDeliveryStatus';
 import { EmailReplyButton } from './EmailReplyButton';
@@ -9,7 +10,7 @@ export function ActivityAttachments({ activity }) {
 export function EmailActions({ activity }) {
   return (
     <>
-      {activity.deliveryStatus !== 'sent' && <EmailDeliveryStatus activity={activity} />}
+      {getDeliveryState(activity) !== 'sent' && <EmailDeliveryStatus activity={activity} />}
       <EmailReplyButton activity={activity} />
     </>
   );

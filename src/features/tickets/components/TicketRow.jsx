@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
+import MailX from 'lucide-react-native/icons/mail-x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -82,7 +83,11 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
       <Row wrap justify="space-between">
         <Row gap="xs">
           <Pill icon={Flag} tone={PRIORITY_TONES[priority]} label={t(`priorities.${priority}`)} />
-          <Pill label={t(`types.${type}`)} />
+          {ticket.hasFailedDelivery ? (
+            <Pill icon={MailX} tone="danger" label={t('messages:delivery.failed')} />
+          ) : (
+            <Pill label={t(`types.${type}`)} />
+          )}
         </Row>
         <DueTime {...describeDueTime(ticket, currentTime)} />
       </Row>

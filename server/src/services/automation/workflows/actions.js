@@ -7,6 +7,7 @@ import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { normalizeTags } from '../../core/records/normalization.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { buildEmailOutcome } from './emailSteps.js';
 
 const REASON_FIELD_BY_STATUS = { disqualified: 'disqualifyReason', lost: 'lostReason' };
 
@@ -86,6 +87,9 @@ const EXECUTE_FUNCTION_BY_ACTION_TYPE = {
 export async function executeAction(context, target, action, precedingActions = []) {
   const applyAction = EXECUTE_FUNCTION_BY_ACTION_TYPE[action.type];
   const result = await applyAction(context, target, action, precedingActions);
+  if (result?.message) {
+    return buildEmailOutcome(result.message);
+  }
   const skipReason = result?.skipReason;
   return skipReason ? { status: 'skipped', skipReason } : { status: 'succeeded' };
 }

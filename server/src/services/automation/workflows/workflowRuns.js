@@ -69,11 +69,14 @@ export async function updateRun(context, { id }, changes) {
   return run;
 }
 
+/** An email can fail at any time after its step, so that failure stops no later step. */
 function deriveRunStatus(steps) {
-  if (steps.some((step) => step.status === 'failed')) {
-    return 'failed';
+  const failedSteps = steps.filter((step) => step.status === 'failed');
+  const isStopped = failedSteps.some((step) => !step.messageId);
+  if (!isStopped && steps.some((step) => step.status === 'pending')) {
+    return 'queued';
   }
-  return steps.some((step) => step.status === 'pending') ? 'queued' : 'succeeded';
+  return failedSteps.length > 0 ? 'failed' : 'succeeded';
 }
 
 export function saveRunSteps(context, run, steps) {

@@ -10,7 +10,13 @@ export const activityEntity = {
   name: 'activities',
   schemaName: 'Activity',
   model: Activity,
-  untrackedFields: ['attachments', 'mail', 'deliveryStatus', 'deliveryError'],
+  untrackedFields: [
+    'attachments',
+    'mail',
+    'deliveryStatus',
+    'deliveryError',
+    'recipientDeliveries',
+  ],
   isDerivedRecord: (activity) => activity.kind === 'note' && activity.event !== null,
   references: [
     { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },

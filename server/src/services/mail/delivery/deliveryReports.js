@@ -1,96 +1,115 @@
-import { uniq } from 'es-toolkit';
+import { subDays } from 'date-fns/subDays';
+import { maxBy } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { settings } from '../../../config/settings.js';
+import { Activity } from '../../../models/Activity.js';
+import { TicketMessage } from '../../../models/TicketMessage.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { findMessage, updateMessage } from '../messages/messageStore.js';
-import { matchesSchema } from '../../core/records/contractSchemas.js';
-import { toStorableText, truncateName } from '../../core/records/normalization.js';
-import { extractMessageIds } from '../messages/messageIds.js';
+import { findRecords } from '../../core/records/recordStore.js';
+import { buildDelivery, listDeliveries, saveDeliveries } from '../messages/messageDeliveries.js';
+import { findMessage } from '../messages/messageStore.js';
+import { suppressEmail } from '../suppressions/suppressions.js';
+import { isHardBounce } from './deliveryFailures.js';
+import { restoreMessageIds } from './relayMessageIds.js';
 
-const STATUS_CONTENT_TYPES = ['message/delivery-status', 'message/global-delivery-status'];
-export const HARD_BOUNCE_STATUSES = ['5.1.1', '5.1.2', '5.1.6', '5.1.10'];
-const UNDEFINED_FAILURE_STATUS = '5.0.0';
-const MAX_MESSAGE_ID_COUNT = 20;
+/**
+ * Identifies the mail that a report concerns. The events "bounce_received" and
+ * "complaint_received" carry it when that mail is not a message on a record.
+ * @typedef {object} ReportedMail
+ * @property {string | null} email
+ * @property {string[]} messageIds Only ids that this server issued. Empty when the report omits
+ *   the returned message, or the relay replaced its Message-ID.
+ * @property {string | null} subject
+ * @property {Date} sentAfter Bounds a match by `email`.
+ */
 
-function readField(fieldGroup, fieldName) {
-  return new RegExp(`^${fieldName}:(.*)$`, 'im').exec(fieldGroup)?.[1].trim() ?? '';
+// Mail servers stop retrying after about five days. A person can complain later.
+const BOUNCE_WINDOW_DAYS = 7;
+const COMPLAINT_WINDOW_DAYS = 30;
+
+/** Header folding changes whitespace. */
+function removeWhitespace(text) {
+  return text.replace(/\s/g, '');
 }
 
-/** Reads a field of the form "type; value", such as "rfc822; ana@example.com". */
-function readTypedField(fieldGroup, fieldName) {
-  return readField(fieldGroup, fieldName).replace(/^[\w-]+ *; */, '');
-}
-
-function readRecipientResult(fieldGroup) {
-  // After forwarding, only Original-Recipient is the address that the mail was sent to.
-  const address =
-    readTypedField(fieldGroup, 'Original-Recipient') ||
-    readTypedField(fieldGroup, 'Final-Recipient');
-  return {
-    email: address.replace(/[<>]/g, '').toLowerCase(),
-    isFailed: /^failed/i.test(readField(fieldGroup, 'Action')),
-    status: readField(fieldGroup, 'Status').split(' ')[0],
-    diagnostic: readTypedField(fieldGroup, 'Diagnostic-Code'),
+async function findMessageByAddress(context, { email, subject, sentAfter }) {
+  const where = {
+    recipientDeliveries: { [Op.contains]: [{ address: email }] },
+    at: { [Op.gte]: sentAfter },
   };
+  const messages = [
+    ...(await findRecords(context, TicketMessage, where, { lock: true })),
+    ...(await findRecords(context, Activity, where, { lock: true })),
+  ];
+  return maxBy(
+    messages.filter(
+      ({ mail }) =>
+        subject === null || removeWhitespace(mail.subject) === removeWhitespace(subject),
+    ),
+    (message) => message.at.getTime(),
+  );
 }
 
-/** The returned message can be an inline part, which mailparser renders without its Message-ID. */
-function listOriginalMessageIds(mail, content) {
-  const headerLines = content.toString('latin1').match(/^message-id:\s*<[^\s<>]+>/gim) ?? [];
-  const messageIds = extractMessageIds([...headerLines, mail.inReplyTo].join(' '));
-  return uniq(messageIds)
-    .filter((messageId) => messageId !== mail.messageId)
-    .slice(0, MAX_MESSAGE_ID_COUNT);
+/** @param {ReportedMail} reportedMail */
+function findReportedMessage(context, reportedMail) {
+  const { messageIds } = reportedMail;
+  return messageIds.length > 0
+    ? findMessage(context, { mailMessageId: messageIds, direction: 'out' }, { lock: true })
+    : findMessageByAddress(context, reportedMail);
 }
 
-function readFailures(statusPart) {
-  const unfoldedText = toStorableText(statusPart.content.toString()).replace(/\r?\n[ \t]+/g, ' ');
-  return unfoldedText
-    .split(/\r?\n\r?\n/)
-    .map(readRecipientResult)
-    .filter((result) => result.isFailed);
+/** A report can name a forwarding target or no address, which is unambiguous for one recipient. */
+function findRecipientAddress(message, email) {
+  const addresses = listDeliveries(message).map(({ address }) => address);
+  return addresses.length === 1 ? addresses[0] : addresses.find((address) => address === email);
 }
 
-/** A plain-text bounce has no status code, and names its recipients in a header or not at all. */
-function readPlainTextFailures({ headers }) {
-  const addresses = String(headers.get('x-failed-recipients') ?? '').split(',');
-  return addresses.map((address) => ({
-    email: address.trim().toLowerCase(),
-    status: UNDEFINED_FAILURE_STATUS,
-  }));
-}
-
-export function isMultipartReport({ headers }) {
-  return headers.get('content-type')?.value.toLowerCase() === 'multipart/report';
-}
-
-/** Returns null unless `mail` is a delivery status notification (RFC 3464) or a plain-text bounce. */
-export function readDeliveryReport(mail, content) {
-  // A report that a customer forwards is nested in a message of another type.
-  const statusPart =
-    isMultipartReport(mail) &&
-    mail.attachments.find((part) => STATUS_CONTENT_TYPES.includes(part.contentType));
-  if (!statusPart && !/^mailer-daemon@/i.test(mail.from?.value[0]?.address ?? '')) {
-    return null;
+async function applyBounce(context, reportedMail, failure) {
+  const message = await findReportedMessage(context, reportedMail);
+  if (!message) {
+    await publishEvent(context, 'bounce_received', { ...reportedMail, failure });
+    return;
   }
 
-  const failures = statusPart ? readFailures(statusPart) : readPlainTextFailures(mail);
-  return {
-    failures: failures.filter(({ email }) => matchesSchema('Email', email)),
-    messageIds: listOriginalMessageIds(mail, content),
-  };
+  const address = findRecipientAddress(message, reportedMail.email);
+  if (!address) {
+    return;
+  }
+  await saveDeliveries(context, message, [buildDelivery(address, 'failed', failure)]);
+  if (isHardBounce(failure)) {
+    await suppressEmail(context, address, 'bounced');
+  }
 }
 
-/** Marks the reported message failed, unless only a CC address failed. */
-export async function applyDeliveryReport(context, { failures, messageIds }) {
-  const message = await findMessage(context, { mailMessageId: messageIds, direction: 'out' });
+async function applyComplaint(context, reportedMail) {
+  const message = await findReportedMessage(context, reportedMail);
+  if (!message) {
+    await publishEvent(context, 'complaint_received', reportedMail);
+    return;
+  }
 
-  for (const { email, status, diagnostic } of failures) {
-    if (message && !message.mail.cc.includes(email)) {
-      await updateMessage(context, message, {
-        deliveryStatus: 'failed',
-        deliveryError: truncateName(diagnostic || status),
-      });
-    }
-    const isHardBounce = HARD_BOUNCE_STATUSES.includes(status);
-    await publishEvent(context, 'delivery_failed', { email, status, isHardBounce, messageIds });
+  const address = findRecipientAddress(message, reportedMail.email);
+  if (address) {
+    await suppressEmail(context, address, 'complained');
+  }
+}
+
+/**
+ * Anyone can mail a report, so one about mail that the workspace never sent changes nothing.
+ * @param {import('./reportParsing.js').DeliveryReport} report
+ */
+export async function applyDeliveryReport(context, report) {
+  const { failures, complaint, subject } = report;
+  const messageIds = (await restoreMessageIds(context, report.messageIds)).filter((messageId) =>
+    messageId.endsWith(`@${settings.mailDomain}>`),
+  );
+
+  for (const { email, ...failure } of failures) {
+    const sentAfter = subDays(context.editedAt, BOUNCE_WINDOW_DAYS);
+    await applyBounce(context, { email, messageIds, subject, sentAfter }, failure);
+  }
+  if (complaint) {
+    const sentAfter = subDays(context.editedAt, COMPLAINT_WINDOW_DAYS);
+    await applyComplaint(context, { email: complaint.email, messageIds, subject, sentAfter });
   }
 }

@@ -1,36 +1,40 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { createSystemActor } from '../../core/access/actors.js';
-import { findMessage, updateMessage } from '../messages/messageStore.js';
 import { loadAttachments } from '../../core/files/attachments.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { buildDelivery, saveDeliveries } from '../messages/messageDeliveries.js';
+import { findMessage } from '../messages/messageStore.js';
+import { getEnvelope } from '../outgoing/outgoingMail.js';
+import { resolveSender } from '../outgoing/senders.js';
+import { suppressEmail } from '../suppressions/suppressions.js';
+import { isHardBounce } from './deliveryFailures.js';
+import { sendToRelay } from './relay.js';
+import { getNextAttemptTime, hasRetryPeriodEnded } from './retrySchedule.js';
 
-const MIN_PERMANENT_RESPONSE_CODE = 500;
-
-// A code or an invitation has no Retry button, so it stays queued this long for the periodic sweep.
-const ACCOUNT_MAIL_RETRY_MINUTES = 30;
+// Mail without a workspace holds a code, which has expired by this time.
+const CODE_RETRY_PERIOD_MS = 30 * millisecondsInMinute;
 
 /** Returns the id of the ticket message or activity that `mail` delivers; null for account mail. */
 function getMessageId(mail) {
   return mail.ticketMessageId ?? mail.activityId;
 }
 
-function isRecentAccountMail(mail) {
-  const ageInMinutes = differenceInMinutes(new Date(), mail.createdAt);
-  return !getMessageId(mail) && ageInMinutes < ACCOUNT_MAIL_RETRY_MINUTES;
+function findMailContext({ workspaceId }) {
+  return workspaceId
+    ? findSystemContext(workspaceId, 'mail')
+    : { actor: createSystemActor('mail') };
 }
 
-async function loadMailAttachments(mail) {
+async function loadMailAttachments(context, mail) {
   const parentId = getMessageId(mail);
   if (!parentId) {
     return [];
   }
 
   const parentEntity = mail.ticketMessageId ? 'ticket-messages' : 'activities';
-  const attachments = await loadAttachments(
-    { workspaceId: mail.workspaceId },
-    { parentEntity, parentId },
-  );
+  const attachments = await loadAttachments(context, { parentEntity, parentId });
   return attachments.map(({ fileName, contentType, content }) => ({
     filename: fileName,
     contentType,
@@ -38,55 +42,80 @@ async function loadMailAttachments(mail) {
   }));
 }
 
-async function sendToRelay(message, mailTransport) {
-  const { envelope, rejectedErrors = [] } = await mailTransport.sendMail(message);
-
-  // sendMail resolves if the relay accepts any recipient, which can be a CC address alone.
-  const recipientError = rejectedErrors.find((error) => error.recipient === envelope.to[0]);
-  if (recipientError) {
-    throw recipientError;
-  }
-}
-
-function saveDeliveryResult(mail, status, lastError = null) {
-  const messageId = getMessageId(mail);
-  // Account mail can hold a verification code, so only mail that can be retried is kept.
-  const values = { status, lastError, message: messageId ? mail.message : null };
-  const actor = createSystemActor('mail');
-
-  return runInTransaction({ workspaceId: mail.workspaceId, actor }, async (context) => {
-    await OutgoingMail.update(values, { where: { id: mail.id }, transaction: context.transaction });
-
-    // A bounce can be processed first, and its "failed" status must stay.
-    const message =
-      messageId &&
-      (await findMessage(context, { id: messageId, deliveryStatus: 'queued' }, { lock: true }));
-    if (message) {
-      await updateMessage(context, message, { deliveryStatus: status, deliveryError: lastError });
-    }
+/** The headers name every recipient, and the envelope only those who still lack the message. */
+async function sendToPendingRecipients(context, mail, mailTransport) {
+  const envelope = getEnvelope(mail.message);
+  return sendToRelay(mailTransport, await resolveSender(context, mail.message.from), {
+    ...mail.message,
+    envelope: { from: envelope.from, to: mail.deferredRecipients ?? envelope.to },
+    attachments: await loadMailAttachments(context, mail),
   });
 }
 
-/**
- * Rethrows a transient relay error while attempts remain, so that the queue retries the job.
- * Delivery is at least once: a crash between the relay's reply and the status write resends.
- */
-export async function deliverMail(mailId, mailTransport, remainingAttemptCount) {
-  const mail = await OutgoingMail.findOne({ where: { id: mailId, status: 'queued' }, raw: true });
-  if (!mail) {
-    return;
+function getRecipientStatus(mail, failure, now) {
+  if (!failure) {
+    return 'sent';
+  }
+  const retryPeriodMs = mail.workspaceId ? millisecondsInDay : CODE_RETRY_PERIOD_MS;
+  const isFinal = failure.isPermanent || hasRetryPeriodEnded(mail.deferredAt, now, retryPeriodMs);
+  return isFinal ? 'failed' : 'queued';
+}
+
+function buildMailChanges(mail, deliveries, now) {
+  const queuedDeliveries = deliveries.filter(({ status }) => status === 'queued');
+  if (queuedDeliveries.length > 0) {
+    const deferredAt = mail.deferredAt ?? now;
+    return {
+      deferredRecipients: queuedDeliveries.map(({ address }) => address),
+      deferredAt,
+      nextAttemptAt: getNextAttemptTime(deferredAt, now),
+    };
   }
 
-  const attachments = await loadMailAttachments(mail);
-  try {
-    await sendToRelay({ ...mail.message, attachments }, mailTransport);
-  } catch (error) {
-    const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
-    if (!isPermanent && (remainingAttemptCount > 0 || isRecentAccountMail(mail))) {
-      throw error;
+  const failedDelivery = deliveries.find(({ status }) => status === 'failed');
+  return {
+    status: failedDelivery ? 'failed' : 'sent',
+    lastError: failedDelivery?.response ?? failedDelivery?.reason ?? null,
+    nextAttemptAt: null,
+    // Account mail can hold a verification code, so only mail that can be retried is kept.
+    message: getMessageId(mail) ? mail.message : null,
+  };
+}
+
+/** Returns the time of the next attempt, or null. */
+async function saveAttempt(context, mail, { results, relayMessageId }) {
+  const { editedAt, transaction } = context;
+  const deliveries = results.map(({ address, failure }) =>
+    buildDelivery(address, getRecipientStatus(mail, failure, editedAt), failure),
+  );
+  const changes = buildMailChanges(mail, deliveries, editedAt);
+  await OutgoingMail.update(
+    { ...changes, relayMessageId: mail.relayMessageId ?? relayMessageId },
+    { where: { id: mail.id }, transaction },
+  );
+
+  const id = getMessageId(mail);
+  const message = id && (await findMessage(context, { id }, { lock: true }));
+  if (message) {
+    await saveDeliveries(context, message, deliveries);
+    for (const { address } of deliveries.filter(isHardBounce)) {
+      await suppressEmail(context, address, 'bounced');
     }
-    await saveDeliveryResult(mail, 'failed', error.response ?? error.code ?? error.message);
-    return;
   }
-  await saveDeliveryResult(mail, 'sent');
+  return changes.nextAttemptAt;
+}
+
+/**
+ * Makes one attempt, and returns the time of the next, or null when no recipient is left.
+ * Delivery is at least once: a crash between the relay's reply and the status write resends.
+ */
+export async function deliverMail(mailId, mailTransport) {
+  const mail = await OutgoingMail.findOne({ where: { id: mailId, status: 'queued' }, raw: true });
+  const mailContext = mail && (await findMailContext(mail));
+  if (!mailContext) {
+    return null;
+  }
+
+  const attempt = await sendToPendingRecipients(mailContext, mail, mailTransport);
+  return runInTransaction(mailContext, (context) => saveAttempt(context, mail, attempt));
 }

@@ -1,4 +1,5 @@
 import { applyDeliveryReport } from '../delivery/deliveryReports.js';
+import { restoreMessageIds } from '../delivery/relayMessageIds.js';
 import { applySetupMail } from '../forwarding/forwardingRoutes.js';
 import { findMessage } from '../messages/messageStore.js';
 
@@ -52,6 +53,7 @@ export async function routeMail(context, mail) {
 
   // Only responders write to the envelope sender, so other mail to "bounces" has no effect.
   if (mailbox !== 'bounces') {
-    await dispatchMail(context, mailbox, mail);
+    const referenceIds = await restoreMessageIds(context, mail.referenceIds);
+    await dispatchMail(context, mailbox, { ...mail, referenceIds });
   }
 }

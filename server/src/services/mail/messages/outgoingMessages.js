@@ -1,32 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
-import { NotFoundError, ValidationError } from '../../../errors.js';
-import { OutgoingMail } from '../../../models/OutgoingMail.js';
+import { ValidationError } from '../../../errors.js';
 import { buildMailboxAddress, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
-import { deleteRecords, findRecord } from '../../core/records/recordStore.js';
-import { runInTransaction } from '../../core/records/transactions.js';
-import {
-  buildMessageKey,
-  findMessage,
-  insertMessage,
-  lockMessageParent,
-  serializeMessage,
-  updateMessage,
-} from './messageStore.js';
+import { buildSalesSender, buildSupportSender } from '../outgoing/senders.js';
+import { buildDelivery, saveDeliveries } from './messageDeliveries.js';
+import { buildMessageKey, insertMessage } from './messageStore.js';
 import { assertRecipientHasEmail, getRecipient } from './recipients.js';
 import { listThreadEmails } from './conversations.js';
 
-function buildSender({ workspace, actor: { member } }, parent) {
-  if (parent.type === 'ticket') {
-    return { name: workspace.name, address: buildMailboxAddress(workspace, 'support') };
-  }
-  const name = member ? `${member.displayName} at ${workspace.name}` : workspace.name;
-  return { name, address: buildMailboxAddress(workspace, 'replies') };
+function buildSender({ workspace, actor }, parent) {
+  return parent.type === 'ticket'
+    ? buildSupportSender(workspace)
+    : buildSalesSender(workspace, actor.member);
 }
 
-function buildAddressing(workspace, { name, address, otherTo = [], cc }) {
+export function buildAddressing(workspace, { name, address, otherTo = [], cc }) {
   return {
     to: [{ name, address }, ...otherTo],
     cc,
@@ -100,47 +90,20 @@ export async function queueMessage(context, parent, draft) {
     html: draft.html,
   };
   const { status, lastError } = await queueMail(context, mailOptions, buildMessageKey(message));
-  return status === 'failed'
-    ? updateMessage(context, message, { deliveryStatus: status, deliveryError: lastError })
-    : message;
-}
-
-/** The address is read again, because correcting it is the usual remedy for a bounce. */
-async function requeueMessage(context, parent, message) {
-  const recipient = await getRecipient(context, parent);
-  assertRecipientHasEmail(recipient);
-  const mail = { ...message.mail, name: recipient.name, address: recipient.email.toLowerCase() };
-
-  const messageKey = buildMessageKey(message);
-  const failedMail = await findRecord(context, OutgoingMail, messageKey);
-  if (!failedMail) {
-    // The bounce arrived after the sent copy was pruned.
-    throw new NotFoundError(`The email of message "${message.id}" is no longer stored`);
+  if (status !== 'failed') {
+    return message;
   }
 
-  await deleteRecords(context, OutgoingMail, messageKey);
-  await queueMail(
-    context,
-    { ...failedMail.message, ...buildAddressing(context.workspace, mail) },
-    messageKey,
+  const failure = { reason: 'limit_reached', response: lastError };
+  const outcomes = mailOptions.envelope.to.map((address) =>
+    buildDelivery(address, 'failed', failure),
   );
-
-  return updateMessage(context, message, { mail, deliveryStatus: 'queued', deliveryError: null });
+  return saveDeliveries(context, message, outcomes);
 }
 
-/** A message that is not failed stays unchanged, so a repeated request sends nothing. */
-export function retryMessage(requestContext, id) {
-  return runInTransaction(requestContext, async (context) => {
-    const message = await findMessage(context, { id, direction: 'out' }, { lock: true });
-    if (!message) {
-      throw new NotFoundError(`Outgoing message "${id}" does not exist`);
-    }
-    const parent = await lockMessageParent(context, message);
-
-    const isFailed = message.deliveryStatus === 'failed';
-    return serializeMessage(
-      context,
-      isFailed ? await requeueMessage(context, parent, message) : message,
-    );
-  });
+/** Returns `message.mail` for a retry. Correcting the address is the usual remedy for a bounce. */
+export async function readCurrentAddressing(context, parent, message) {
+  const recipient = await getRecipient(context, parent);
+  assertRecipientHasEmail(recipient);
+  return { ...message.mail, name: recipient.name, address: recipient.email.toLowerCase() };
 }

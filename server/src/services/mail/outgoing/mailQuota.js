@@ -6,6 +6,11 @@ import { queryRows } from '../../core/records/transactions.js';
 // Anyone can create workspaces, so two daily quotas apply to a mail: its workspace's, and one that
 // all workspaces of the same creator share. Both count recipients.
 
+/**
+ * Each kind has quotas of its own, so that a campaign cannot use up those for replies.
+ * @typedef {'message' | 'campaign'} MailKind
+ */
+
 /** A verified creator's quota, as a multiple of a workspace's. */
 export const CREATOR_LIMIT_FACTOR = 3;
 
@@ -41,16 +46,16 @@ function buildQuota(refusal, limit, usedCount) {
   return { ...refusal, limit, remainingCount: Math.max(0, limit - usedCount) };
 }
 
-async function assertWithinQuotas(context, sender, { usageDate, recipientCount }) {
+async function assertWithinQuotas(context, sender, { usageDate, recipientCount, kind }) {
   const [{ workspaceCount, creatorCount }] = await queryRows(
     context,
     `SELECT coalesce(sum(recipient_count), 0)::integer AS "creatorCount",
        coalesce(sum(recipient_count) FILTER (WHERE used_by_workspace_id = $workspaceId), 0)::integer
          AS "workspaceCount"
      FROM mail_usage
-     WHERE usage_date = $usageDate
+     WHERE usage_date = $usageDate AND kind = $kind
        AND (used_by_workspace_id = $workspaceId OR creator_id = $creatorId)`,
-    { usageDate, creatorId: sender.creatorId },
+    { usageDate, kind, creatorId: sender.creatorId },
   );
 
   const workspaceQuota = buildQuota(LIMIT_ERROR, settings.mailsPerDay, workspaceCount);
@@ -65,18 +70,19 @@ async function assertWithinQuotas(context, sender, { usageDate, recipientCount }
 }
 
 /** Throws MailQuotaError unless `recipientCount` fits on the day of `sendTime`. Counts nothing. */
-export async function assertMailQuotaAvailable(context, recipientCount, sendTime) {
-  const usage = { usageDate: toUtcDate(sendTime), recipientCount };
+export async function assertCampaignQuotaAvailable(context, recipientCount, sendTime) {
+  const usage = { usageDate: toUtcDate(sendTime), recipientCount, kind: 'campaign' };
   await assertWithinQuotas(context, await getSender(context), usage);
 }
 
 /**
  * Counts all recipients, or counts none and throws MailQuotaError. Call it in the transaction that
  * queues the mail, so that a rollback also returns the quota.
+ * @param {MailKind} [kind]
  */
-export async function consumeMailQuota(context, recipientCount) {
+export async function consumeMailQuota(context, recipientCount, kind = 'message') {
   // Not context.editedAt, which a client chooses for an outbox item.
-  const usage = { usageDate: toUtcDate(new Date()), recipientCount };
+  const usage = { usageDate: toUtcDate(new Date()), recipientCount, kind };
   const sender = await getSender(context);
   const { creatorId } = sender;
 
@@ -89,8 +95,9 @@ export async function consumeMailQuota(context, recipientCount) {
 
   await queryRows(
     context,
-    `INSERT INTO mail_usage AS stored VALUES ($usageDate, $workspaceId, $creatorId, $recipientCount)
-     ON CONFLICT (usage_date, used_by_workspace_id)
+    `INSERT INTO mail_usage AS stored
+     VALUES ($usageDate, $workspaceId, $creatorId, $recipientCount, $kind)
+     ON CONFLICT (usage_date, used_by_workspace_id, kind)
      DO UPDATE SET recipient_count = stored.recipient_count + excluded.recipient_count`,
     { ...usage, creatorId },
   );

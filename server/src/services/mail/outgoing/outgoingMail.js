@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { consumeMailQuota, MailQuotaError } from './mailQuota.js';
@@ -5,6 +6,11 @@ import { consumeMailQuota, MailQuotaError } from './mailQuota.js';
 export const MAIL_QUEUE_NAME = 'mail';
 
 const QUEUED_STATE = { status: 'queued', lastError: null };
+
+/** A message without an `envelope` has one recipient, whose address is `to`. */
+export function getEnvelope({ envelope, from, to }) {
+  return envelope ?? { from: from.address, to: [to] };
+}
 
 /** Members read this text under the message. */
 function describeQuotaError({ code, limit }) {
@@ -21,7 +27,7 @@ function describeQuotaError({ code, limit }) {
  */
 async function applyMailQuota(context, message) {
   try {
-    await consumeMailQuota(context, message.envelope?.to.length ?? 1);
+    await consumeMailQuota(context, getEnvelope(message).to.length);
     return QUEUED_STATE;
   } catch (error) {
     if (context.actor.type !== 'system' || !(error instanceof MailQuotaError)) {
@@ -33,7 +39,8 @@ async function applyMailQuota(context, message) {
 
 /**
  * Returns the stored mail, whose `status` is "failed" for automatic mail past the quota.
- * @param {import('nodemailer').SendMailOptions} message Must be serializable as JSON.
+ * @param {import('nodemailer').SendMailOptions} message Must be serializable as JSON. Its `from`
+ *   is a Sender of senders.js.
  * @param {{ ticketMessageId?: string, activityId?: string }} [messageKey] The record whose
  *   attachments are sent, and which receives the delivery status.
  */
@@ -51,10 +58,13 @@ export async function queueMail(context, message, messageKey = {}) {
   return mail;
 }
 
-export function findQueuedMails() {
+export function findDueMails() {
   return OutgoingMail.findAll({
     attributes: ['id', 'workspaceId'],
-    where: { status: 'queued' },
+    where: {
+      status: 'queued',
+      [Op.or]: [{ nextAttemptAt: null }, { nextAttemptAt: { [Op.lte]: new Date() } }],
+    },
     raw: true,
   });
 }

@@ -1,4 +1,4 @@
-import { isMultipartReport } from '../delivery/deliveryReports.js';
+import { isMultipartReport } from '../delivery/reportParsing.js';
 import { getDomain } from '../mailboxes/ownAddresses.js';
 import { hasMatchingHeader, listHeaderValues } from './mailHeaders.js';
 

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { readDeliveryReport } from '../delivery/deliveryReports.js';
+import { readDeliveryReport } from '../delivery/reportParsing.js';
 import { isOwnInbox } from '../mailboxes/ownAddresses.js';
 import { extractMessageIds } from '../messages/messageIds.js';
 import { AUTOMATED_MAIL_KINDS } from './mailKinds.js';

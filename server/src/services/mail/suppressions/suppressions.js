@@ -7,17 +7,20 @@ import {
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 
+// The recipient made these choices, so no member can undo them.
+const OPT_OUT_REASONS = ['unsubscribed', 'complained'];
+
 /** True when marketing mail must not go to `email`. Case is ignored. */
 export async function isEmailSuppressed(context, email) {
   return (await findRecordByEmail(context, Suppression, email)) !== null;
 }
 
-/** @param {'unsubscribed' | 'bounced'} reason "unsubscribed" replaces any earlier reason. */
+/** @param {'unsubscribed' | 'complained' | 'bounced'} reason An opt-out replaces any other. */
 export async function suppressEmail(context, email, reason) {
   const suppression = await findRecordByEmail(context, Suppression, email, { lock: true });
   if (!suppression) {
     await insertRecord(context, Suppression, { email, reason });
-  } else if (reason === 'unsubscribed' && suppression.reason !== reason) {
+  } else if (OPT_OUT_REASONS.includes(reason) && suppression.reason !== reason) {
     await saveRecordChanges(context, Suppression, suppression, { reason });
   }
 }
@@ -32,10 +35,10 @@ export async function createSuppression(context, values) {
 }
 
 export async function deleteSuppression(context, suppression) {
-  if (suppression.reason === 'unsubscribed') {
+  if (OPT_OUT_REASONS.includes(suppression.reason)) {
     throw new ConflictError(
       'SUPPRESSION_NOT_DELETABLE',
-      'suppression.reason must be "manual" or "bounced", received "unsubscribed"',
+      `suppression.reason must be "manual" or "bounced", received "${suppression.reason}"`,
     );
   }
   await deleteRecords(context, Suppression, { id: suppression.id });

@@ -1,42 +1,64 @@
-import { subDays } from 'date-fns/subDays';
-import { Op } from 'sequelize';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
-import { Lead } from '../../../models/Lead.js';
-import { findRecord, findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
+import { findRecord, updateRecords } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { isHardBounce } from '../../mail/delivery/deliveryFailures.js';
 import { suppressEmail } from '../../mail/suppressions/suppressions.js';
 import { parseRecipientId } from './campaignMessage.js';
+import { pauseCampaignsIfOverLimit } from './campaignPauses.js';
+import { incrementCampaignCounts } from './campaignStats.js';
 import { recordRecipientEvent } from './recipientEvents.js';
 
-// Mail servers stop retrying a message after about five days.
-const REPORT_WINDOW_DAYS = 7;
+/** A hard bounce replaces a soft one, and is final. */
+export async function recordBounce(context, recipient, failure) {
+  await recordRecipientEvent(context, recipient.id, 'bounced', failure.response ?? undefined);
 
-export async function recordBounce(context, recipient, { reason, isHardBounce }) {
-  await recordRecipientEvent(context, recipient.id, 'bounced', reason);
-  await updateRecords(context, CampaignRecipient, { id: recipient.id }, { lastError: reason });
-
-  if (isHardBounce) {
+  const [savedRecipient] = await updateRecords(
+    context,
+    CampaignRecipient,
+    { id: recipient.id, isHardBounce: false },
+    {
+      isHardBounce: isHardBounce(failure),
+      failureReason: failure.reason,
+      lastError: failure.response,
+    },
+  );
+  if (savedRecipient?.isHardBounce) {
+    await incrementCampaignCounts(context, savedRecipient.campaignId, { hardBouncedCount: 1 });
     await suppressEmail(context, recipient.email, 'bounced');
   }
 }
 
-async function findReportedRecipient(context, { email, messageIds }) {
+/** @param {import('../../mail/delivery/deliveryReports.js').ReportedMail} reportedMail */
+async function findReportedRecipient(context, { email, messageIds, sentAfter }) {
   if (messageIds.length > 0) {
     const recipientIds = messageIds.map(parseRecipientId).filter(Boolean);
     return findRecord(context, CampaignRecipient, { id: recipientIds });
   }
 
-  // RFC 3464 lets a report omit the original message.
-  const lead = await findRecordByEmail(context, Lead, email);
-  const sentAt = { [Op.gte]: subDays(context.editedAt, REPORT_WINDOW_DAYS) };
-  const options = { order: [['sentAt', 'DESC']] };
-  return lead && findRecord(context, CampaignRecipient, { leadId: lead.id, sentAt }, options);
+  const [recipient] = await queryRows(
+    context,
+    `SELECT id, email FROM campaign_recipients
+     WHERE workspace_id = $workspaceId AND lower(email) = $email AND sent_at >= $sentAfter
+     ORDER BY sent_at DESC
+     LIMIT 1`,
+    { email, sentAfter },
+  );
+  return recipient;
 }
 
-/** Anyone can mail a report, so one that concerns no campaign message changes nothing. */
-export async function recordDeliveryReport(context, report) {
-  const recipient = await findReportedRecipient(context, report);
+export async function recordReportedBounce(context, { failure, ...reportedMail }) {
+  const recipient = await findReportedRecipient(context, reportedMail);
   if (recipient) {
-    const reason = `Delivery failed with status ${report.status}`;
-    await recordBounce(context, recipient, { reason, isHardBounce: report.isHardBounce });
+    await recordBounce(context, recipient, failure);
+    await pauseCampaignsIfOverLimit(context);
+  }
+}
+
+export async function recordComplaint(context, reportedMail) {
+  const recipient = await findReportedRecipient(context, reportedMail);
+  if (recipient) {
+    await recordRecipientEvent(context, recipient.id, 'complained');
+    await suppressEmail(context, recipient.email, 'complained');
+    await pauseCampaignsIfOverLimit(context);
   }
 }

@@ -1,22 +1,21 @@
-import { delay, retry } from 'es-toolkit';
+import { delay, partition } from 'es-toolkit';
 import { sequelize } from '../../../config/database.js';
 import { settings } from '../../../config/settings.js';
+import { Campaign } from '../../../models/Campaign.js';
+import { findRecordByKey } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { sendToRelay } from '../../mail/delivery/relay.js';
 import { finishCampaign, startCampaignIfDue } from './campaignLifecycle.js';
-import { compileCampaignMessage } from './campaignMessage.js';
-import { incrementCampaignCounts } from './campaignStats.js';
-import { changeRecipientStatuses, findQueuedRecipients } from './recipients.js';
-import { classifyRelayError, isTransientRelayError, recordOutcomes } from './relayOutcomes.js';
+import { compileCampaignMessage, resolveCampaignSender } from './campaignMessage.js';
+import { findQueuedRecipients } from './recipients.js';
+import { recordBatch } from './relayOutcomes.js';
 
 // A batch has one message for each SMTP connection, and its outcomes are committed before the
 // next batch starts. So a crash can repeat at most one message a connection.
 
 // A job yields after this time, so that campaigns alternate and a worker can stop.
 const TIME_SLICE_MS = 2000;
-
-// A restart of the relay must not fail the rest of a campaign.
-const RELAY_RETRY_OPTIONS = { retries: 2, delay: 1500, shouldRetry: isTransientRelayError };
 
 /**
  * One process sends at a time, so no recipient is read twice and the rate limit holds across
@@ -29,85 +28,83 @@ function runWithRelayLock(callback) {
   });
 }
 
-/** @returns {Promise<import('./relayOutcomes.js').Outcome>} */
-async function sendToRecipient(recipient, buildMessage, transport) {
-  if (recipient.isSuppressed) {
-    return { recipient, status: 'skipped' };
+/** Returns a function that sends to a batch of recipients, and returns what recordBatch takes. */
+async function createBatchSender(systemContext, campaign, transport) {
+  const sender = await resolveCampaignSender(systemContext);
+  const buildMessage = compileCampaignMessage(systemContext.workspace, campaign, sender);
+
+  async function sendToRecipient(recipient) {
+    const { results } = await sendToRelay(transport, sender, buildMessage(recipient));
+    return { recipient, failure: results[0].failure };
   }
 
-  const message = buildMessage(recipient);
-  try {
-    await retry(() => transport.sendMail(message), RELAY_RETRY_OPTIONS);
-    return { recipient, status: 'sent' };
-  } catch (error) {
-    return { recipient, ...classifyRelayError(error) };
-  }
+  return async function sendBatch(recipients) {
+    const [skippedRecipients, otherRecipients] = partition(
+      recipients,
+      (recipient) => recipient.isSuppressed,
+    );
+    return { skippedRecipients, attempts: await Promise.all(otherRecipients.map(sendToRecipient)) };
+  };
 }
 
-async function recordBatch(context, campaign, outcomes) {
-  await recordOutcomes(context, campaign, outcomes);
-
-  // With the relay down, each remaining batch would wait for its own timeout.
-  if (outcomes.every((outcome) => outcome.isRelayFailure)) {
-    const failedCount = await changeRecipientStatuses(context, campaign.id, {
-      fromStatus: 'queued',
-      toStatus: 'failed',
-      lastError: outcomes[0].failureReason,
-    });
-    await incrementCampaignCounts(context, campaign.id, { failedCount });
-  }
+/** Returns null once the campaign is paused, or its workspace is deleted. */
+async function findSendingCampaign(systemContext, id) {
+  const [currentContext, campaign] = await Promise.all([
+    findSystemContext(systemContext.workspaceId, 'campaign', id),
+    findRecordByKey(systemContext, Campaign, { id, state: 'sending' }),
+  ]);
+  return currentContext && campaign;
 }
 
-/** Returns the campaign, whose state is still "sending" when the time slice ran out. */
-async function sendBatches(systemContext, campaign, transport) {
-  const messagesPerSecond = settings.campaignMessagesPerSecond;
-  const batchSize = Math.min(transport.options.maxConnections, messagesPerSecond);
-  const buildMessage = compileCampaignMessage(systemContext.workspace, campaign);
+async function sendBatches(systemContext, startedCampaign, transport) {
+  const { id } = startedCampaign;
+  const sendBatch = await createBatchSender(systemContext, startedCampaign, transport);
   const startTime = performance.now();
-  let messageCount = 0;
+  let nextBatchTime = startTime;
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
-    const [currentContext, recipients] = await Promise.all([
-      findSystemContext(campaign.workspaceId, 'campaign', campaign.id),
-      findQueuedRecipients(systemContext, campaign.id, batchSize),
-    ]);
-    const isWorkspaceDeleted = !currentContext;
-    if (isWorkspaceDeleted) {
-      break;
+    const campaign = await findSendingCampaign(systemContext, id);
+    if (!campaign) {
+      return null;
     }
+
+    const messagesPerSecond = campaign.throttledRate ?? settings.campaignMessagesPerSecond;
+    const batchSize = Math.min(transport.options.maxConnections, messagesPerSecond);
+    const recipients = await findQueuedRecipients(systemContext, id, batchSize);
     if (recipients.length === 0) {
-      return runInTransaction(systemContext, (context) => finishCampaign(context, campaign.id));
+      await runInTransaction(systemContext, (context) => finishCampaign(context, id));
+      return null;
     }
 
-    const outcomes = await Promise.all(
-      recipients.map((recipient) => sendToRecipient(recipient, buildMessage, transport)),
-    );
-    await runInTransaction(systemContext, (context) => recordBatch(context, campaign, outcomes));
+    const now = new Date();
+    const isWaiting = ({ nextAttemptAt }) => nextAttemptAt !== null && nextAttemptAt > now;
+    const waitingRow = [campaign, recipients[0]].find(isWaiting);
+    if (waitingRow) {
+      return waitingRow.nextAttemptAt;
+    }
 
-    messageCount += recipients.length;
-    const nextBatchTime = startTime + (messageCount / messagesPerSecond) * 1000;
+    const batch = await sendBatch(recipients.filter((recipient) => !isWaiting(recipient)));
+    await runInTransaction(systemContext, (context) => recordBatch(context, campaign, batch));
+
+    nextBatchTime += (batch.attempts.length / messagesPerSecond) * 1000;
     if (nextBatchTime > performance.now()) {
       await delay(nextBatchTime - performance.now());
     }
   }
-  return campaign;
+  return new Date();
 }
 
-/** Sends a due campaign's messages for one time slice. Returns whether more remain. */
+/** Sends a due campaign's messages for one time slice. Returns when to continue, or null. */
 export async function deliverCampaignSlice({ id, workspaceId }, transport) {
   const systemContext = await findSystemContext(workspaceId, 'campaign', id);
   if (!systemContext) {
-    return false;
+    return null;
   }
 
   return runWithRelayLock(async () => {
     const campaign = await runInTransaction(systemContext, (context) =>
       startCampaignIfDue(context, id),
     );
-    if (campaign?.state !== 'sending') {
-      return false;
-    }
-    const { state } = await sendBatches(systemContext, campaign, transport);
-    return state === 'sending';
+    return campaign?.state === 'sending' ? sendBatches(systemContext, campaign, transport) : null;
   });
 }

@@ -43,6 +43,10 @@ export function updateCampaign(context, campaign, changes) {
 }
 
 export async function deleteCampaign(context, campaign) {
-  assertCampaignState(campaign, ['draft', 'scheduled', 'sent', 'failed'], 'CAMPAIGN_SENDING');
+  assertCampaignState(
+    campaign,
+    ['draft', 'scheduled', 'paused', 'sent', 'failed'],
+    'CAMPAIGN_SENDING',
+  );
   await deleteRecords(context, Campaign, { id: campaign.id });
 }

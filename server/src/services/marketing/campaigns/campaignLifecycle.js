@@ -4,19 +4,25 @@ import { Campaign } from '../../../models/Campaign.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
-import { assertMailQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
+import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { countAudience, insertRecipients } from './audience.js';
 import { assertCampaignState, assertContentPresent } from './campaignDrafts.js';
-import { changeRecipientStatuses } from './recipients.js';
+import { notifyCampaignAuthor } from './campaignNotifications.js';
+import { assertCampaignsNotPaused } from './campaignPauses.js';
+import { requeueFailedRecipients } from './recipients.js';
 
 export const CAMPAIGN_QUEUE_NAME = 'campaigns';
 
 // A time picker has no seconds, so the current minute still counts as a valid time.
 const SCHEDULE_TOLERANCE_MS = 60_000;
 
+const STOPPED_STATES = ['failed', 'paused'];
+const FULL_SPEED = { throttledRate: null, deferredAt: null, nextAttemptAt: null };
+
 async function assertCampaignSendable(context, campaign, sendTime) {
+  await assertCampaignsNotPaused(context);
   assertContentPresent(campaign);
 
   const { recipientCount } = await countAudience(context, campaign.segment);
@@ -34,12 +40,12 @@ async function assertCampaignSendable(context, campaign, sendTime) {
       'workspace.postalAddress is required in campaign mail',
     );
   }
-  await assertMailQuotaAvailable(context, recipientCount, sendTime);
+  await assertCampaignQuotaAvailable(context, recipientCount, sendTime);
 }
 
 async function startCampaign(context, campaign) {
   const counts = await insertRecipients(context, campaign);
-  await consumeMailQuota(context, counts.recipientCount - counts.skippedCount);
+  await consumeMailQuota(context, counts.recipientCount - counts.skippedCount, 'campaign');
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
   return saveRecordChanges(context, Campaign, campaign, {
@@ -47,6 +53,7 @@ async function startCampaign(context, campaign) {
     state: 'sending',
     scheduledAt: campaign.scheduledAt,
     startedAt: context.editedAt,
+    sentByMemberId: context.actor.member?.id ?? campaign.sentByMemberId,
     errorCode: null,
   });
 }
@@ -71,21 +78,23 @@ export function scheduleCampaign(context, campaign, scheduledAt) {
   return saveRecordChanges(context, Campaign, campaign, {
     state: 'scheduled',
     scheduledAt,
+    sentByMemberId: context.actor.member?.id ?? null,
     errorCode: null,
   });
 }
 
 /** The mail quota counted these recipients when the campaign started. */
-async function requeueFailedRecipients(context, campaign) {
-  await changeRecipientStatuses(context, campaign.id, { fromStatus: 'failed', toStatus: 'queued' });
+async function sendRemainingMessages(context, campaign) {
+  await assertCampaignsNotPaused(context);
+  await requeueFailedRecipients(context, campaign.id);
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign, {
     // The job that marked the campaign as failed can still hold the campaign's id.
     jobId: `${campaign.id}-retry-${campaign.version}`,
   });
   return saveRecordChanges(context, Campaign, campaign, {
+    ...FULL_SPEED,
     state: 'sending',
-    failedCount: 0,
     finishedAt: null,
   });
 }
@@ -96,8 +105,8 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
 
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
-    if (campaign.state === 'failed' && !requestedTime) {
-      return requeueFailedRecipients(context, campaign);
+    if (STOPPED_STATES.includes(campaign.state) && !requestedTime) {
+      return sendRemainingMessages(context, campaign);
     }
     assertCampaignState(campaign, ['draft', 'scheduled'], 'CAMPAIGN_ALREADY_SENT');
 
@@ -114,9 +123,9 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
 export function retryCampaign(requestContext, campaignId) {
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
-    assertCampaignState(campaign, ['failed'], 'CAMPAIGN_NOT_FAILED');
+    assertCampaignState(campaign, STOPPED_STATES, 'CAMPAIGN_NOT_FAILED');
 
-    return requeueFailedRecipients(context, campaign);
+    return sendRemainingMessages(context, campaign);
   });
 }
 
@@ -145,6 +154,7 @@ export async function startCampaignIfDue(context, campaignId) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
+    await notifyCampaignAuthor(context, campaign, 'campaign_failed');
     const changes = { state: 'draft', scheduledAt: null, errorCode: error.code };
     return saveRecordChanges(context, Campaign, campaign, changes);
   }
@@ -154,8 +164,13 @@ export async function startCampaignIfDue(context, campaignId) {
 /** Call it when no recipient is queued. */
 export async function finishCampaign(context, campaignId) {
   const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
+  const hasFailed = campaign.failedCount > 0;
+  if (hasFailed) {
+    await notifyCampaignAuthor(context, campaign, 'campaign_failed');
+  }
   return saveRecordChanges(context, Campaign, campaign, {
-    state: campaign.failedCount > 0 ? 'failed' : 'sent',
+    ...FULL_SPEED,
+    state: hasFailed ? 'failed' : 'sent',
     finishedAt: context.editedAt,
   });
 }

@@ -2,6 +2,7 @@ import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
 import { getGreetingNames } from '../../core/people/personNames.js';
 import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
+import { buildSalesSender, resolveSender } from '../../mail/outgoing/senders.js';
 import {
   buildUnsubscribeHeaders,
   buildUnsubscribeUrl,
@@ -52,23 +53,25 @@ export function compileCampaignContent(workspace, campaign) {
   };
 }
 
-/** Returns Nodemailer's address options. Delivery reports go to the envelope sender. */
+export function resolveCampaignSender(context) {
+  return resolveSender(context, buildSalesSender(context.workspace));
+}
+
+/** Returns Nodemailer's recipient options. Delivery reports go to the envelope sender. */
 export function buildAddressOptions(workspace, email) {
-  const to = { name: '', address: email };
   return {
-    from: { name: workspace.name, address: buildMailboxAddress(workspace, 'replies') },
-    to,
-    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to },
+    to: { name: '', address: email },
+    envelope: { from: buildMailboxAddress(workspace, 'bounces'), to: [email] },
   };
 }
 
 /** Returns a function that builds the tracked Nodemailer message for one recipient. */
-export function compileCampaignMessage(workspace, campaign) {
+export function compileCampaignMessage(workspace, campaign, { from, replyTo }) {
   const renderContent = compileCampaignContent(workspace, campaign);
 
   return function buildMessage(recipient) {
     const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
-    const { from, to, envelope } = buildAddressOptions(workspace, recipient.email);
+    const { to, envelope } = buildAddressOptions(workspace, recipient.email);
     const content = renderContent(recipient, {
       unsubscribeUrl,
       openUrl: buildOpenUrl(workspace.id, recipient.id),
@@ -77,6 +80,7 @@ export function compileCampaignMessage(workspace, campaign) {
 
     const headers = {
       From: from,
+      ...(replyTo && { 'Reply-To': replyTo }),
       To: to,
       Subject: content.subject,
       // The id is stable, so that mailboxes can drop a message that is sent again after a crash.

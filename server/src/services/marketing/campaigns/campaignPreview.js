@@ -2,10 +2,15 @@ import { ApiError } from '../../../errors.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { splitFullName } from '../../core/people/personNames.js';
+import { sendToRelay } from '../../mail/delivery/relay.js';
 import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { assertContentPresent } from './campaignDrafts.js';
-import { buildAddressOptions, compileCampaignContent } from './campaignMessage.js';
+import {
+  buildAddressOptions,
+  compileCampaignContent,
+  resolveCampaignSender,
+} from './campaignMessage.js';
 
 /** Renders `{ subject, body }` for the member, without tracking. */
 export function previewCampaign(context, content) {
@@ -28,10 +33,11 @@ export async function sendTestMessage(context, content, mailTransport) {
 
   const { subject, html, text } = previewCampaign(context, content);
   const addressOptions = buildAddressOptions(context.workspace, user.email);
-  try {
-    await mailTransport.sendMail({ ...addressOptions, subject: `[Test] ${subject}`, html, text });
-  } catch (error) {
-    const reason = error.response ?? error.code;
+  const message = { ...addressOptions, subject: `[Test] ${subject}`, html, text };
+  const sender = await resolveCampaignSender(context);
+  const [{ failure }] = (await sendToRelay(mailTransport, sender, message)).results;
+  if (failure) {
+    const reason = failure.response ?? failure.reason;
     throw new ApiError(
       502,
       'MAIL_RELAY_FAILED',

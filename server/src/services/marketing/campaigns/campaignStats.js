@@ -37,5 +37,9 @@ export function incrementCampaignCounts({ workspaceId, transaction }, id, increm
 }
 
 export function addCampaignResults(_context, campaigns) {
-  return campaigns.map((campaign) => ({ ...campaign, ...buildCampaignResults(campaign) }));
+  return campaigns.map((campaign) => ({
+    ...campaign,
+    ...buildCampaignResults(campaign),
+    softBouncedCount: campaign.bouncedCount - campaign.hardBouncedCount,
+  }));
 }

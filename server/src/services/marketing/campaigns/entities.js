@@ -1,4 +1,5 @@
 import { Campaign } from '../../../models/Campaign.js';
+import { CampaignPause } from '../../../models/CampaignPause.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createCampaign, deleteCampaign, updateCampaign } from './campaignDrafts.js';
@@ -9,9 +10,16 @@ export const campaignEntity = {
   name: 'campaigns',
   schemaName: 'Campaign',
   model: Campaign,
-  untrackedFields: ['recipientCount', 'skippedCount', 'failedCount'],
+  untrackedFields: [
+    'recipientCount',
+    'skippedCount',
+    'failedCount',
+    'throttledRate',
+    'nextAttemptAt',
+  ],
   parentType: 'campaign',
   getTitle: (campaign) => campaign.name,
+  references: [{ field: 'sentByMemberId', entity: 'members', onDelete: 'restrict' }],
   internalTables: [
     {
       model: CampaignRecipient,
@@ -25,4 +33,12 @@ export const campaignEntity = {
   addDerivedFields: addCampaignResults,
   exportColumns: CAMPAIGN_EXPORT_COLUMNS,
   operations: { create: createCampaign, update: updateCampaign, delete: deleteCampaign },
+};
+
+export const campaignPauseEntity = {
+  name: 'campaign-pauses',
+  schemaName: 'CampaignPause',
+  model: CampaignPause,
+  parentType: 'campaign_pause',
+  permissions: { read: 'marketing.read' },
 };

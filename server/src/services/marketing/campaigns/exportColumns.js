@@ -11,6 +11,8 @@ export const CAMPAIGN_EXPORT_COLUMNS = {
   Clicked: (campaign) => campaign.clickedCount,
   Unsubscribed: (campaign) => campaign.unsubscribedCount,
   Converted: (campaign) => campaign.convertedCount,
+  'Hard bounces': (campaign) => campaign.hardBouncedCount,
+  'Spam complaints': (campaign) => campaign.complainedCount,
 };
 
 export const RECIPIENT_EXPORT_COLUMNS = {
@@ -25,4 +27,6 @@ export const RECIPIENT_EXPORT_COLUMNS = {
   Clicked: (recipient) => recipient.clickedAt,
   Unsubscribed: (recipient) => recipient.unsubscribedAt,
   Converted: (recipient) => recipient.convertedAt,
+  'Failure reason': ({ failureReason }) => failureReason && formatEnumValue(failureReason),
+  'Marked as spam': (recipient) => recipient.complainedAt,
 };

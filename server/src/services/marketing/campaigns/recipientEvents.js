@@ -13,7 +13,7 @@ const CONVERSION_WINDOW_DAYS = 30;
 /**
  * Records the first event of its kind for a recipient, in the campaign's stats and on the lead's
  * timeline. A repeated event and a deleted campaign are ignored.
- * @param {'opened' | 'clicked' | 'bounced' | 'unsubscribed' | 'converted'} eventName
+ * @param {'opened' | 'clicked' | 'bounced' | 'complained' | 'unsubscribed' | 'converted'} eventName
  * @param {string} [body] The text of the timeline entry.
  */
 export async function recordRecipientEvent(context, recipientId, eventName, body) {

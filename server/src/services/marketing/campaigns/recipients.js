@@ -6,6 +6,7 @@ import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage } from '../../core/records/pagination.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
+import { incrementCampaignCounts } from './campaignStats.js';
 
 const IS_NOT_NULL = { [Op.not]: null };
 
@@ -15,6 +16,9 @@ const CONDITION_BY_STAT = {
   opened: { openedAt: IS_NOT_NULL },
   clicked: { clickedAt: IS_NOT_NULL },
   bounced: { bouncedAt: IS_NOT_NULL },
+  hardBounced: { isHardBounce: true },
+  softBounced: { bouncedAt: IS_NOT_NULL, isHardBounce: false },
+  complained: { complainedAt: IS_NOT_NULL },
   unsubscribed: { unsubscribedAt: IS_NOT_NULL },
   converted: { convertedAt: IS_NOT_NULL },
   skipped: { status: 'skipped' },
@@ -43,12 +47,12 @@ export async function listRecipients(context, campaignId, { stat, cursor, limit 
   };
 }
 
-/** Returns the next recipients to send to, each with its current `isSuppressed`. */
+/** Returns the next recipients, each with its current `isSuppressed`. Deferred ones come last. */
 export function findQueuedRecipients(context, campaignId, limit) {
   return queryRows(
     context,
     `SELECT id, lead_id AS "leadId", email, first_name AS "firstName", last_name AS "lastName",
-       company,
+       company, deferred_at AS "deferredAt", next_attempt_at AS "nextAttemptAt",
        EXISTS (
          SELECT 1 FROM suppressions
          WHERE workspace_id = $workspaceId AND lower(email) = lower(recipients.email)
@@ -56,23 +60,38 @@ export function findQueuedRecipients(context, campaignId, limit) {
      FROM (
        SELECT * FROM campaign_recipients
        WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'queued'
-       ORDER BY email
+       ORDER BY next_attempt_at NULLS FIRST, email
        LIMIT $limit
      ) AS recipients
-     ORDER BY email`,
+     ORDER BY next_attempt_at NULLS FIRST, email`,
     { campaignId, limit },
   );
 }
 
-/** Returns the number of recipients that had `fromStatus`. */
-export async function changeRecipientStatuses(
-  { workspaceId, transaction },
-  campaignId,
-  { fromStatus, toStatus, lastError = null },
-) {
+/** Returns the number of matching recipients, without reading them back. */
+async function updateRecipients({ workspaceId, transaction }, condition, values) {
   const [recipientCount] = await CampaignRecipient.update(
-    { status: toStatus, lastError },
-    { where: { workspaceId, campaignId, status: fromStatus }, transaction },
+    { ...values, deferredAt: null, nextAttemptAt: null },
+    { where: { workspaceId, ...condition }, transaction },
   );
   return recipientCount;
+}
+
+/** @param {import('../../mail/delivery/deliveryFailures.js').DeliveryFailure} failure */
+export async function failQueuedRecipients(context, campaignId, failure) {
+  const failedCount = await updateRecipients(
+    context,
+    { campaignId, status: 'queued' },
+    { status: 'failed', failureReason: failure.reason, lastError: failure.response },
+  );
+  await incrementCampaignCounts(context, campaignId, { failedCount });
+}
+
+export async function requeueFailedRecipients(context, campaignId) {
+  const requeuedCount = await updateRecipients(
+    context,
+    { campaignId, status: 'failed' },
+    { status: 'queued', failureReason: null, lastError: null },
+  );
+  await incrementCampaignCounts(context, campaignId, { failedCount: -requeuedCount });
 }

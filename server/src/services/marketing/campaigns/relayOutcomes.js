@@ -1,51 +1,23 @@
 import { countBy } from 'es-toolkit';
-import { HARD_BOUNCE_STATUSES } from '../../mail/delivery/deliveryReports.js';
-import { writeDerivedValues } from '../../core/records/recordStore.js';
+import { Campaign } from '../../../models/Campaign.js';
+import {
+  pickChangedValues,
+  updateRecords,
+  writeDerivedValues,
+} from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
+import { settings } from '../../../config/settings.js';
+import { getNextAttemptTime } from '../../mail/delivery/retrySchedule.js';
+import {
+  calculatePacing,
+  decideOutcomes,
+  findCampaignFailure,
+  hasFirstAcceptance,
+} from './batchOutcomes.js';
 import { recordBounce } from './bounces.js';
+import { pauseCampaignsIfOverLimit } from './campaignPauses.js';
 import { incrementCampaignCounts } from './campaignStats.js';
-
-/**
- * What happened to one message at the relay. A bounced message counts as sent.
- * @typedef {object} Outcome
- * @property {{ id: string, leadId: string | null, email: string }} recipient
- * @property {'sent' | 'skipped' | 'failed'} status
- * @property {string} [failureReason]
- * @property {boolean} [isRelayFailure] The failure does not concern this recipient alone.
- * @property {{ reason: string, isHardBounce: boolean }} [bounce]
- */
-
-const MIN_PERMANENT_RESPONSE_CODE = 500;
-const ENHANCED_STATUS_PATTERN = /^\d{3}[ -](5\.\d+\.\d+)/;
-
-// For a relay without enhanced status codes: unknown mailbox, and mailbox full.
-const STATUS_BY_RESPONSE_CODE = { 550: '5.1.1', 552: '5.2.2' };
-
-/** Converts a Nodemailer error to the fields of an Outcome. */
-export function classifyRelayError({ command, response, responseCode, code }) {
-  // Nodemailer's own message can name the relay's host, which members must not see.
-  const reason = response ?? `The message was not handed to the mail server (${code})`;
-
-  // Nodemailer reports a malformed address as command "API", before it uses the relay.
-  if (command !== 'RCPT TO' && command !== 'API') {
-    return { status: 'failed', failureReason: reason, isRelayFailure: true };
-  }
-
-  if (responseCode >= MIN_PERMANENT_RESPONSE_CODE) {
-    const status =
-      ENHANCED_STATUS_PATTERN.exec(response)?.[1] ?? STATUS_BY_RESPONSE_CODE[responseCode];
-    const isHardBounce = HARD_BOUNCE_STATUSES.includes(status);
-    if (isHardBounce || status?.startsWith('5.2.')) {
-      return { status: 'sent', bounce: { reason, isHardBounce } };
-    }
-  }
-  return { status: 'failed', failureReason: reason };
-}
-
-export function isTransientRelayError(error) {
-  const isPermanent = error.responseCode >= MIN_PERMANENT_RESPONSE_CODE;
-  return !isPermanent && Boolean(classifyRelayError(error).isRelayFailure);
-}
+import { failQueuedRecipients, requeueFailedRecipients } from './recipients.js';
 
 // An entry takes its lead's updated_at, so that a large campaign does not push every other
 // activity out of the phones' working sets. LATERAL keeps the planner on the primary key.
@@ -63,42 +35,88 @@ function insertSentActivities(context, campaign, leadIds) {
   );
 }
 
-// The table's statistics predate a new audience; without the email range, PostgreSQL then reads
-// all of the workspace's recipients for each batch.
+// The table's statistics predate a new audience; without the list of addresses, PostgreSQL then
+// reads all of the workspace's recipients for each batch.
 function updateRecipients(context, campaign, outcomes) {
+  const now = context.editedAt;
+  const rows = outcomes.map(({ recipient, status, failure }) => {
+    const deferredAt = status === 'queued' ? (recipient.deferredAt ?? now) : null;
+    return {
+      id: recipient.id,
+      status,
+      failure_reason: failure?.reason,
+      last_error: failure?.response,
+      sent_at: status === 'sent' ? now : null,
+      deferred_at: deferredAt,
+      next_attempt_at: deferredAt && getNextAttemptTime(deferredAt, now),
+    };
+  });
+
   return queryRows(
     context,
-    `UPDATE campaign_recipients SET
-       status = outcome.status,
-       last_error = outcome.last_error,
-       sent_at = CASE WHEN outcome.status = 'sent' THEN $at::timestamptz END
-     FROM unnest($ids::uuid[], $statuses::text[], $errors::text[]) AS outcome (id, status, last_error)
-     WHERE workspace_id = $workspaceId AND campaign_recipients.id = outcome.id
-       AND campaign_id = $campaignId AND email BETWEEN $firstEmail AND $lastEmail`,
+    `UPDATE campaign_recipients AS stored
+     SET status = outcome.status, failure_reason = outcome.failure_reason,
+       last_error = outcome.last_error, sent_at = outcome.sent_at,
+       deferred_at = outcome.deferred_at, next_attempt_at = outcome.next_attempt_at
+     FROM jsonb_populate_recordset(null::campaign_recipients, $rows) AS outcome
+     WHERE stored.workspace_id = $workspaceId AND stored.id = outcome.id
+       AND stored.campaign_id = $campaignId AND stored.email = ANY($emails)`,
     {
       campaignId: campaign.id,
-      firstEmail: outcomes[0].recipient.email,
-      lastEmail: outcomes.at(-1).recipient.email,
-      at: context.editedAt,
-      ids: outcomes.map((outcome) => outcome.recipient.id),
-      statuses: outcomes.map((outcome) => outcome.status),
-      errors: outcomes.map((outcome) => outcome.failureReason ?? null),
+      emails: outcomes.map(({ recipient }) => recipient.email),
+      rows: JSON.stringify(rows),
     },
   );
 }
 
-/** @param {Outcome[]} outcomes In the order of findQueuedRecipients. */
-export async function recordOutcomes(context, campaign, outcomes) {
-  const sentOutcomes = outcomes.filter((outcome) => outcome.status === 'sent');
-  const sentLeadIds = sentOutcomes.map((outcome) => outcome.recipient.leadId);
-  const countIncrements = countBy(outcomes, (outcome) => `${outcome.status}Count`);
+/** @param {import('./batchOutcomes.js').Outcome[]} outcomes */
+async function recordOutcomes(context, campaign, outcomes) {
+  const sentOutcomes = outcomes.filter(({ status }) => status === 'sent');
+  const sentLeadIds = sentOutcomes.map(({ recipient }) => recipient.leadId);
+  const { sent = 0, skipped = 0, failed = 0 } = countBy(outcomes, ({ status }) => status);
 
   // This is the lock order of recordRecipientEvent.
   await insertSentActivities(context, campaign, sentLeadIds);
   await updateRecipients(context, campaign, outcomes);
-  await incrementCampaignCounts(context, campaign.id, countIncrements);
+  await incrementCampaignCounts(context, campaign.id, {
+    sentCount: sent,
+    skippedCount: skipped,
+    failedCount: failed,
+  });
 
-  for (const { recipient, bounce } of sentOutcomes.filter((outcome) => outcome.bounce)) {
-    await recordBounce(context, recipient, bounce);
+  const bounces = sentOutcomes.filter(({ failure }) => failure);
+  for (const { recipient, failure } of bounces) {
+    await recordBounce(context, recipient, failure);
+  }
+  if (bounces.length > 0) {
+    await pauseCampaignsIfOverLimit(context);
+  }
+}
+
+/**
+ * @param {object} campaign As it was before the batch.
+ * @param {{ attempts: import('./batchOutcomes.js').Attempt[], skippedRecipients: object[] }} batch
+ */
+export async function recordBatch(context, campaign, { attempts, skippedRecipients }) {
+  const now = context.editedAt;
+  const outcomes = decideOutcomes(campaign, attempts, now);
+  const skippedOutcomes = skippedRecipients.map((recipient) => ({ recipient, status: 'skipped' }));
+  await recordOutcomes(context, campaign, [...outcomes, ...skippedOutcomes]);
+
+  const campaignFailure = findCampaignFailure(outcomes);
+  if (campaignFailure) {
+    await failQueuedRecipients(context, campaign.id, campaignFailure);
+  } else if (campaign.failedCount > 0 && hasFirstAcceptance(campaign, attempts)) {
+    // The relay does take mail, so the next refusal of these addresses is a bounce.
+    await requeueFailedRecipients(context, campaign.id);
+  }
+
+  const maxRate = settings.campaignMessagesPerSecond;
+  const changes = pickChangedValues(
+    campaign,
+    calculatePacing(campaign, attempts, { now, maxRate }),
+  );
+  if (Object.keys(changes).length > 0) {
+    await updateRecords(context, Campaign, { id: campaign.id }, changes);
   }
 }

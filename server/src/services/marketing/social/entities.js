@@ -31,6 +31,7 @@ export const socialPostEntity = {
   references: [
     { field: 'connectionId', entity: 'social-connections', onDelete: 'restrict' },
     { field: 'landingPageId', entity: 'landing-pages', onDelete: 'keep' },
+    { field: 'publishedByMemberId', entity: 'members', onDelete: 'restrict' },
   ],
   internalTables: [
     {

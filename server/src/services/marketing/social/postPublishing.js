@@ -6,6 +6,8 @@ import { SocialConnection } from '../../../models/SocialConnection.js';
 import { SocialPost } from '../../../models/SocialPost.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildPageUrl } from '../landingPages/landingPages.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
+import { truncateName } from '../../core/records/normalization.js';
 import { findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { SOCIAL_VENDORS } from '../../vendors/registry/socialVendors.js';
@@ -28,6 +30,16 @@ async function savePost(context, { id }, values) {
     { ...values, updatedAt: context.editedAt },
   );
   return post;
+}
+
+function notifyPostFailure(context, post) {
+  const recipients = { memberIds: [post.publishedByMemberId], permission: 'marketing.edit' };
+  return notifyResponsibleMembers(context, recipients, {
+    kind: 'post_failed',
+    title: truncateName(post.body),
+    parentType: 'social_post',
+    parentId: post.id,
+  });
 }
 
 /** The `ref` parameter attributes the page's submissions to the post. */
@@ -78,6 +90,7 @@ export function publishPost(requestContext, postId, { scheduledAt }) {
       status: scheduledAt ? 'scheduled' : 'publishing',
       scheduledAt: scheduledAt ?? context.editedAt,
       attemptedAt: null,
+      publishedByMemberId: context.actor.member?.id ?? null,
     });
   });
 }
@@ -122,6 +135,7 @@ async function claimDuePost(context, id) {
       lastErrorCode: 'OUTCOME_UNKNOWN',
       lastError,
     });
+    await notifyPostFailure(context, post);
   }
   return null;
 }
@@ -160,6 +174,9 @@ export async function deliverPost(context, vendors, postId) {
 
   await runInTransaction(context, async (saveContext) => {
     await savePost(saveContext, post, outcome);
+    if (outcome.status === 'failed') {
+      await notifyPostFailure(saveContext, post);
+    }
     if (outcome.lastErrorCode === 'ACCESS_REVOKED') {
       await markConnectionFailed(saveContext, connection, outcome);
     }

@@ -24,6 +24,7 @@ export const ticketEntity = {
   name: 'tickets',
   schemaName: 'Ticket',
   model: Ticket,
+  untrackedFields: ['hasFailedDelivery'],
   parentType: 'ticket',
   getTitle: (ticket) => ticket.subject,
   references: [
@@ -51,7 +52,13 @@ export const ticketMessageEntity = {
   name: 'ticket-messages',
   schemaName: 'TicketMessage',
   model: TicketMessage,
-  untrackedFields: ['attachments', 'mail', 'deliveryStatus', 'deliveryError'],
+  untrackedFields: [
+    'attachments',
+    'mail',
+    'deliveryStatus',
+    'deliveryError',
+    'recipientDeliveries',
+  ],
   references: [
     { field: 'ticketId', entity: 'tickets', onDelete: 'cascade' },
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
