@@ -188,6 +188,9 @@ schemas:
     properties:
       refreshToken: { type: string, maxLength: 255 }
       workspaceId: { $ref: 'common.yaml#/schemas/Id' }
+      switchesWorkspace:
+        description: With false, the token is for `workspaceId` but the session keeps its workspace.
+        type: boolean
   EmailVerification:
     type: object
     required: [code]

@@ -155,6 +155,7 @@ schemas:
             field: { type: string }
             message: { type: string }
             recordId: { $ref: '#/schemas/Id' }
+            memberName: { type: string, description: Who already did what the request asks for. }
             limit: { type: integer, description: The daily mail limit that refused the request. }
             remainingCount:
               { type: integer, description: The recipients that `limit` still allows. }
@@ -166,6 +167,7 @@ enumValues:
     - DATABASE_UNAVAILABLE
     - FILE_REQUIRED
     - FORBIDDEN
+    - IDEMPOTENCY_KEY_REUSED
     - INTERNAL_ERROR
     - INVALID_PERIOD
     - INVALID_REFERENCE
@@ -176,6 +178,7 @@ enumValues:
     - PAYLOAD_TOO_LARGE
     - RATE_LIMITED
     - REASON_REQUIRED
+    - REQUEST_IN_PROGRESS
     - UNSUPPORTED_MEDIA_TYPE
     - VALIDATION_FAILED
     - VALUE_REQUIRED

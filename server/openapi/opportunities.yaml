@@ -124,6 +124,10 @@ schemas:
         type: integer
       contactName: { type: string, description: The contact's name when the record is read. }
       contactCompany: { type: [string, 'null'] }
+      plannedCloseDate:
+        description: The close date that winning or losing replaced, and that reopening restores.
+        type: [string, 'null']
+        format: date
       externalIds: { type: object, additionalProperties: { type: string } }
 
 enumValues:

@@ -73,6 +73,14 @@ schemas:
         description: For an update, the changed fields' values before the edit.
         type: object
         additionalProperties: true
+      baseUpdatedAt:
+        description: The `updatedAt` of the record that the user saw. The edit is not older than it.
+        $ref: 'common.yaml#/schemas/Instant'
+      joinsDuplicate:
+        description: >-
+          A new contact joins the contact that has its email address, and is not rejected. By
+          default it does so when another item of the request refers to it.
+        type: boolean
   OutboxResult:
     type: object
     required: [status]

@@ -11,6 +11,7 @@ export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   amount: DataTypes.DECIMAL(12, 2),
   stageId: DataTypes.UUID,
   closeDate: DataTypes.DATEONLY,
+  plannedCloseDate: DataTypes.DATEONLY,
   ownerId: DataTypes.UUID,
   status: DataTypes.TEXT,
   lostReason: DataTypes.TEXT,

@@ -6,6 +6,8 @@ export const WorkflowRun = defineSyncedModel('WorkflowRun', 'workflow_runs', {
   workflowId: DataTypes.UUID,
   originEventId: DataTypes.UUID,
   isAutomatedMail: DataTypes.BOOLEAN,
+  historySequenceNumber: DataTypes.BIGINT,
+  mailDueAt: DataTypes.DATE,
   parentType: DataTypes.TEXT,
   parentId: DataTypes.UUID,
   status: DataTypes.TEXT,

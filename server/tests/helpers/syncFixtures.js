@@ -1,4 +1,6 @@
+import { subHours } from 'date-fns/subHours';
 import { queryRows } from '../../src/services/core/records/transactions.js';
+import { buildUpdateItem } from './apiClient.js';
 
 export const EARLIEST_INSTANT = new Date(0).toISOString();
 
@@ -44,4 +46,28 @@ export function pullChanges(client, entityName, updatedSince = EARLIEST_INSTANT)
 export async function listTimelineEvents(client, record, eventType) {
   const activities = await client.getData('/activities', { parentId: record.id });
   return activities.filter((activity) => activity.event?.type === eventType);
+}
+
+/** Returns the lines of the record's conflict notes, without their authors and times. */
+export async function listConflictLines(client, record) {
+  const notes = await listTimelineEvents(client, record, 'conflict');
+  return notes.flatMap(({ body }) => body.replaceAll(/ \(.*\)$/gm, '').split('\n'));
+}
+
+/** Makes the table's records old enough for backdated edits, which are never older than them. */
+export async function backdateRecords(client, tableName) {
+  await queryWorkspace(
+    client,
+    `UPDATE ${tableName} SET created_at = '2020-01-01' WHERE workspace_id = $workspaceId`,
+  );
+}
+
+/** Submits consecutive edits of `record` that were made an hour ago. Returns the last result. */
+export async function submitOfflineEdits(client, entityName, record, changeSets) {
+  const createdAt = subHours(new Date(), 1);
+  const items = changeSets.map((changes, index) => {
+    const displayedRecord = Object.assign({}, record, ...changeSets.slice(0, index));
+    return buildUpdateItem(entityName, displayedRecord, changes, { createdAt });
+  });
+  return (await client.submitItems(items)).at(-1);
 }

@@ -14,7 +14,7 @@ import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
 import { getLastHistoryEntry, listHistoryEntries } from '../../helpers/historyFixtures.js';
 import { importFile } from '../../helpers/importFixtures.js';
 import { createLeadFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
-import { queryWorkspace } from '../../helpers/syncFixtures.js';
+import { backdateRecords, queryWorkspace } from '../../helpers/syncFixtures.js';
 import { createSalesScenario } from '../../helpers/vendorFixtures.js';
 import { createWorkflowFixture, waitForRuns } from '../../helpers/workflowFixtures.js';
 
@@ -89,6 +89,7 @@ test('a custom field is a field of its own', async () => {
 
 test('an offline edit sets editedAt and cannot backdate at', async () => {
   const lead = await createLeadFixture(admin);
+  await backdateRecords(admin, 'leads');
   const createdAt = subDays(new Date(), 2).toISOString();
 
   await admin.submitItem(buildUpdateItem('leads', lead, { company: 'Northfield' }, { createdAt }));

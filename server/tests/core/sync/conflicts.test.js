@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildUpdateItem } from '../../helpers/apiClient.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
-import { listTimelineEvents } from '../../helpers/syncFixtures.js';
+import { backdateRecords, listTimelineEvents } from '../../helpers/syncFixtures.js';
 
 let admin;
 let rep;
@@ -14,6 +14,7 @@ beforeEach(async () => {
   admin = await createAdminClient();
   rep = await addMemberClient(admin, 'rep', 'Ravi Shah');
   lead = await createLeadFixture(rep);
+  await backdateRecords(admin, 'leads');
 });
 
 /** Submits an edit of the original `lead`, made `ageMinutes` ago on the client's own clock. */

@@ -50,7 +50,7 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     );
   }
   const actor = createMemberActor({ id: memberId, userId, role, email, displayName });
-  return { workspaceId, workspace, actor };
+  return { workspaceId, workspace, actor, sessionId };
 }
 
 export async function authenticateMember(accessToken) {

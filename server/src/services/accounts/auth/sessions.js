@@ -65,7 +65,7 @@ async function rotateRefreshToken(context, { tokenHash, sessionId, generation })
   return issueRefreshToken(context, sessionId, generation + 1);
 }
 
-export function refreshSession({ refreshToken, workspaceId }) {
+export function refreshSession({ refreshToken, workspaceId, switchesWorkspace = true }) {
   return runInTransaction({}, async (context) => {
     const queryOptions = { raw: true, transaction: context.transaction };
     const storedToken = await RefreshToken.findByPk(hashToken(refreshToken), queryOptions);
@@ -83,9 +83,10 @@ export function refreshSession({ refreshToken, workspaceId }) {
     }
 
     return {
-      accessToken: workspaceId
-        ? await switchSessionWorkspace(context, session, workspace)
-        : signAccessToken(session, workspace),
+      accessToken:
+        workspaceId && switchesWorkspace
+          ? await switchSessionWorkspace(context, session, workspace)
+          : signAccessToken(session, workspace),
       refreshToken: await rotateRefreshToken(context, storedToken),
     };
   });

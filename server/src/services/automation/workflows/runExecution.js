@@ -3,6 +3,7 @@ import { logger } from '../../../config/logger.js';
 import { toApiError } from '../../../errors.js';
 import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
+import { enqueueJob } from '../../../queues/jobQueue.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
@@ -11,11 +12,21 @@ import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { executeAction } from './actions.js';
 import { pruneRunHistory } from './runHistory.js';
+import { isTriggerUndone } from './undoPeriod.js';
 import { assertActionValid } from './validation.js';
-import { saveRunSteps, updateRun } from './workflowRuns.js';
+import { saveRunSteps, updateRun, WORKFLOW_QUEUE_NAME } from './workflowRuns.js';
 
 function getNextStepIndex(run) {
   return run.steps.findIndex((step) => step.status === 'pending');
+}
+
+function isMailNext(run) {
+  return run.steps[getNextStepIndex(run)].action.type === 'send_email';
+}
+
+/** Returns how long the next step must wait for a possible Undo. */
+function getStepDelayMs(run) {
+  return run.mailDueAt && isMailNext(run) ? run.mailDueAt - Date.now() : 0;
 }
 
 function saveStepOutcome(context, run, outcome) {
@@ -33,6 +44,10 @@ async function executeNextStep(context, run) {
   const record = await findRecord(context, entity.model, { id: run.parentId }, { lock: true });
   if (!record) {
     return updateRun(context, run, { status: 'stopped', stopReason: 'record_deleted' });
+  }
+
+  if (isMailNext(run) && (await isTriggerUndone(context, workflow.trigger, run))) {
+    return saveStepOutcome(context, run, { status: 'skipped', skipReason: 'undone' });
   }
 
   const stepIndex = getNextStepIndex(run);
@@ -106,6 +121,11 @@ export async function executeQueuedRuns({ workspaceId, id }) {
 
   let run = await findNextRun(systemContext, jobRun.parentId);
   while (run) {
+    const delay = getStepDelayMs(run);
+    if (delay > 0) {
+      await enqueueJob(WORKFLOW_QUEUE_NAME, run, { jobId: `${run.id}-mail`, delay });
+      return;
+    }
     await advanceRun(systemContext, run);
     run = await findNextRun(systemContext, jobRun.parentId);
   }

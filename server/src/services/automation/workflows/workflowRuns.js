@@ -5,6 +5,7 @@ import { findRecord, insertRecord, updateRecords } from '../../core/records/reco
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
+import { buildUndoPeriod } from './undoPeriod.js';
 
 export const WORKFLOW_QUEUE_NAME = 'workflows';
 
@@ -20,6 +21,7 @@ async function insertRun(context, workflow, record) {
   const run = await insertRecord(context, WorkflowRun, {
     ...runKey,
     ...(previousRun ? { status: 'stopped', stopReason: 'already_ran' } : { status: 'queued' }),
+    ...(await buildUndoPeriod(context, workflow.trigger, record)),
     isAutomatedMail: Boolean(context.isAutomatedMail),
     parentType: getTriggerEntity(workflow.trigger).parentType,
     parentId: record.id,

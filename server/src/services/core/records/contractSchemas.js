@@ -36,14 +36,19 @@ export function assertMatchesSchema(schemaName, values) {
   throw new ValidationError('VALIDATION_FAILED', field, `${field || schemaName}: ${message}`);
 }
 
-function collectPropertyNames(schema) {
-  if (schema.$ref) {
-    return collectPropertyNames(schemas[schema.$ref.split('/').at(-1)]);
-  }
-  const inheritedNames = (schema.allOf ?? []).flatMap(collectPropertyNames);
-  return [...inheritedNames, ...Object.keys(schema.properties ?? {})];
+function resolveSchema(schema) {
+  return schema?.$ref ? resolveSchema(schemas[schema.$ref.split('/').at(-1)]) : schema;
 }
 
-export const listSchemaProperties = memoize((schemaName) => [
-  ...new Set(collectPropertyNames(schemas[schemaName])),
-]);
+function collectProperties(schema) {
+  const { allOf = [], properties } = resolveSchema(schema);
+  return Object.assign({}, ...allOf.map(collectProperties), properties);
+}
+
+export const listSchemaProperties = memoize((schemaName) =>
+  Object.keys(collectProperties(schemas[schemaName])),
+);
+
+export function findPropertySchema(schemaName, propertyName) {
+  return resolveSchema(collectProperties(schemas[schemaName])[propertyName]);
+}

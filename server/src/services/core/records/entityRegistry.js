@@ -20,7 +20,14 @@
  * @property {boolean} [isDerived] The server derives its records, so they cause no change events.
  * @property {(record: object) => boolean} [isDerivedRecord] The same for some of its records.
  * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
- * @property {string[]} [setFields] Arrays without repeats, which a merge combines.
+ * @property {string[]} [setFields] Arrays without repeats, which a merge and concurrent edits combine.
+ * @property {string[]} [lifecycleFields] Fields, such as a status, that an edit of a merged
+ *   duplicate never changes on the survivor.
+ * @property {(context: object, record: object, changes: object) => object} [getImpliedValues] The
+ *   values that `changes` set as well, such as a won deal's close date. They take part in conflicts.
+ *   `operations.update` applies those that its changes do not state.
+ * @property {string} [duplicateErrorCode] The error with which `operations.create`, before any
+ *   write, names an existing record that an outbox item can join.
  * @property {string[]} [optionalTextFields] Text fields that store blank text as null.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns
  *   the parent that takes the conflict notes of an entity without a `parentType`.

@@ -44,7 +44,7 @@ export function mergeNestedChanges(record, changes) {
   return { ...changes, customFields };
 }
 
-/** Returns `fieldEdits` with `{ at, byMemberId }` for each changed field. Times never go back. */
+/** Returns `fieldEdits` with the time and origin of each changed field. Times never go back. */
 export function addFieldEdits(context, fieldEdits, changes) {
   const editedAt = context.editedAt.toISOString();
   const updatedEdits = { ...fieldEdits };
@@ -54,6 +54,8 @@ export function addFieldEdits(context, fieldEdits, changes) {
     updatedEdits[fieldPath] = {
       at: previousEditedAt > editedAt ? previousEditedAt : editedAt,
       byMemberId: context.actor.member?.id ?? null,
+      sessionId: context.sessionId,
+      aliasId: context.aliasId,
     };
   }
   return updatedEdits;

@@ -2,6 +2,7 @@ import { deleteRowsInBatches } from './bulkDeletion.js';
 import { queryRows } from './transactions.js';
 
 const MIN_SESSION_RETENTION_DAYS = 30;
+const IDEMPOTENCY_KEY_RETENTION_DAYS = 1;
 const MAIL_RETENTION_DAYS = 30;
 const IMPORT_RETENTION_DAYS = 90;
 const READ_NOTIFICATION_RETENTION_DAYS = 90;
@@ -27,6 +28,7 @@ const EXPIRY_CONDITION_BY_TABLE = {
   refresh_tokens: 'expires_at < now()',
   sessions: `${buildAgeCondition('created_at', MIN_SESSION_RETENTION_DAYS)}
     AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id)`,
+  idempotency_keys: buildAgeCondition('created_at', IDEMPOTENCY_KEY_RETENTION_DAYS),
   oauth_states: 'expires_at < now()',
   // The copy of a failed message stays, because Retry sends it. A bounce fails a sent message.
   outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'

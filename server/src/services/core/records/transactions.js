@@ -12,6 +12,8 @@ import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../../errors.js
  * @property {import('sequelize').Transaction} [transaction] Set inside runInTransaction.
  * @property {boolean} [skipsNotifications] Set by bulk work that would notify for each record.
  * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.
+ * @property {string} [sessionId] The session of a member's request, which stands for one phone.
+ * @property {string} [aliasId] The merged duplicate that a redirected edit was made to.
  * @property {Date} [editedAt] When the user made the edit. Set inside runInTransaction.
  */
 

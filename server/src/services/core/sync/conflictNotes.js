@@ -1,4 +1,3 @@
-import { DataTypes } from 'sequelize';
 import { CustomField } from '../../../models/CustomField.js';
 import { Member } from '../../../models/Member.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
@@ -7,6 +6,7 @@ import { loadReferencedRecords } from '../records/referencedRecords.js';
 import { formatFieldName } from '../text/fieldText.js';
 import { addTimelineEvent } from '../timeline/activities.js';
 import { formatInstant } from '../workspaces/workspaceTime.js';
+import { findValueType, formatConflictValue } from './conflictValueText.js';
 
 /** Maps the authors' ids, and those in the conflicting values, to names that a user recognizes. */
 async function loadNamesById(context, { references = [] }, conflicts) {
@@ -17,39 +17,25 @@ async function loadNamesById(context, { references = [] }, conflicts) {
 
   const referencedRecords = await loadReferencedRecords(context, references, editedValues);
   const members = await findRecords(context, Member);
-  const customFields = await findRecords(context, CustomField);
   return new Map([
-    ...customFields.map((customField) => [getCustomFieldPath(customField), customField.name]),
     ...members.map((member) => [member.id, member.displayName]),
     ...[...referencedRecords].map(([id, { title }]) => [id, title]),
   ]);
 }
 
-function formatValue(value, namesById) {
-  if (typeof value === 'boolean') {
-    return value ? 'Yes' : 'No';
-  }
-  if (Array.isArray(value)) {
-    return value.map((element) => formatValue(element, namesById)).join(', ');
-  }
-  if (value !== null && typeof value === 'object') {
-    return Object.entries(value)
-      .map(([key, entryValue]) => `${formatFieldName(key)}: ${formatValue(entryValue, namesById)}`)
-      .join('; ');
-  }
-  return namesById.get(value) ?? String(value ?? '');
-}
+function describeConflict(entity, { field, winningEdit, losingEdit }, lookups) {
+  const { workspace, namesById, customFields } = lookups;
+  const customField = customFields.find((candidate) => getCustomFieldPath(candidate) === field);
+  const valueType = customField?.type ?? findValueType(entity, field);
 
-function describeConflict(workspace, { model }, { field, winningEdit, losingEdit }, namesById) {
   function describeEdit({ value, at, byMemberId, authorName }) {
-    const isInstant = value && model.getAttributes()[field]?.type instanceof DataTypes.DATE;
-    const text = isInstant ? formatInstant(workspace, value) : formatValue(value, namesById);
+    const text = formatConflictValue(value, { workspace, namesById, valueType });
     const author = authorName ?? namesById.get(byMemberId) ?? 'Tercet';
     return `${text ? `“${text}”` : 'empty'} (${author}, ${formatInstant(workspace, at)})`;
   }
 
   return [
-    namesById.get(field) ?? formatFieldName(field),
+    customField?.name ?? formatFieldName(field),
     `Kept: ${describeEdit(winningEdit)}`,
     `Replaced: ${describeEdit(losingEdit)}`,
   ].join('\n');
@@ -72,8 +58,9 @@ export async function addConflictNote(context, entity, record, conflicts) {
   }
 
   const namesById = await loadNamesById(context, entity, conflicts);
+  const customFields = await findRecords(context, CustomField);
   const paragraphs = conflicts.map((conflict) =>
-    describeConflict(context.workspace, entity, conflict, namesById),
+    describeConflict(entity, conflict, { workspace: context.workspace, namesById, customFields }),
   );
 
   await addTimelineEvent(context, parent, {

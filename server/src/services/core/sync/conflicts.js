@@ -6,7 +6,7 @@ function parseDecimal(value) {
 }
 
 /** Ignores differences that normalization on write causes, such as "10.5" and "10.50". */
-function isSameValue({ decimalFields = [] }, fieldPath, firstValue, secondValue) {
+export function isSameValue({ decimalFields = [] }, fieldPath, firstValue, secondValue) {
   if (decimalFields.includes(fieldPath)) {
     return parseDecimal(firstValue) === parseDecimal(secondValue);
   }
@@ -17,14 +17,23 @@ function isSameValue({ decimalFields = [] }, fieldPath, firstValue, secondValue)
   return isEqual(normalizeValue(firstValue), normalizeValue(secondValue));
 }
 
+export function isLatestEdit(context, record, fieldPath) {
+  const storedEdit = record.fieldEdits[fieldPath];
+  return !storedEdit || context.editedAt.toISOString() >= storedEdit.at;
+}
+
 /**
- * Decides each field of an update. A field conflicts when the stored value differs from both its
- * base value and its new value; the later edit then wins. Without a base value, a field conflicts
- * only when the stored edit is later.
+ * Decides each field of an update. A field conflicts when the stored value differs from the new
+ * one, and either differs from the base value or was edited later, since a value can be changed
+ * and changed back. The later edit then wins.
+ * @param {object} update `values`, `baseValues`, and optional `retainedFields`, whose stored value
+ *   wins regardless of time.
  * @returns {{ changes: object, repeatedValues: object, conflicts: object[] }} `repeatedValues`
- *   are edits to the value that is already stored.
+ *   are later edits to the value that is already stored.
  */
-export function resolveConflicts(context, entity, record, { values, baseValues }) {
+export function resolveConflicts(context, entity, record, update) {
+  const { values, baseValues, retainedFields = [] } = update;
+  const createdAt = record.createdAt.toISOString();
   const changedPaths = [];
   const repeatedPaths = [];
   const conflicts = [];
@@ -32,7 +41,7 @@ export function resolveConflicts(context, entity, record, { values, baseValues }
   for (const field of listFieldPaths(values)) {
     const baseValue = getFieldValue(baseValues, field);
     const storedEdit = {
-      at: record.createdAt.toISOString(),
+      at: createdAt,
       byMemberId: null,
       ...record.fieldEdits[field],
       value: getFieldValue(record, field),
@@ -43,20 +52,24 @@ export function resolveConflicts(context, entity, record, { values, baseValues }
       value: getFieldValue(values, field),
     };
 
+    const isIncomingLater = isLatestEdit(context, record, field);
+    const isRetained = retainedFields.includes(field);
+    const canWin = isIncomingLater && !isRetained;
+
     if (isSameValue(entity, field, storedEdit.value, incomingEdit.value)) {
-      repeatedPaths.push(field);
+      if (canWin) {
+        repeatedPaths.push(field);
+      }
       continue;
     }
 
-    const isIncomingLater = !record.fieldEdits[field] || incomingEdit.at >= storedEdit.at;
-    const isConflict =
-      baseValue === undefined
-        ? !isIncomingLater
-        : !isSameValue(entity, field, storedEdit.value, baseValue);
+    const isBaseOutdated =
+      baseValue !== undefined && !isSameValue(entity, field, storedEdit.value, baseValue);
+    const wasEditedLater = !isIncomingLater && storedEdit.at > createdAt;
 
-    if (!isConflict) {
+    if (!isBaseOutdated && !wasEditedLater && !isRetained) {
       changedPaths.push(field);
-    } else if (isIncomingLater) {
+    } else if (canWin) {
       changedPaths.push(field);
       conflicts.push({ field, winningEdit: incomingEdit, losingEdit: storedEdit });
     } else {

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { logger } from '../../../config/logger.js';
 import {
   ConflictError,
@@ -10,6 +11,7 @@ import { findEntity } from '../records/entityRegistry.js';
 import { runInTransaction } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecord } from '../access/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
+import { calculateEditTime } from './editTimes.js';
 import { applyOperation } from './outboxOperations.js';
 import { claimReceipt, markReceiptConflicted } from './outboxReceipts.js';
 import { resolveAliases } from './recordAliases.js';
@@ -32,12 +34,6 @@ function validateItem(item) {
   const schemaName = entity.schemaName + SCHEMA_SUFFIX_BY_OP[item.op];
   assertMatchesSchema(hasSchema(schemaName) ? schemaName : 'RecordReference', item.payload);
   return entity;
-}
-
-/** Converts the item's time from the client's clock to the server's; it is never in the future. */
-function calculateEditTime(item, { sentAt, receivedAt }) {
-  const ageMs = Math.max(0, Date.parse(sentAt) - Date.parse(item.createdAt)) || 0;
-  return new Date(Math.max(0, receivedAt - ageMs));
 }
 
 async function resolveItemIds(context, entity, item) {
@@ -101,6 +97,11 @@ async function processItem(context, item, requestTimes) {
   }
 }
 
+/** Returns the ids that the items' payloads refer to. */
+function collectReferencedIds(items) {
+  return new Set(items.flatMap(({ payload }) => Object.values(omit({ ...payload }, ['id']))));
+}
+
 /** Applies the items in order, each in its own transaction, and returns one result for each. */
 export async function processOutbox(context, { workspaceId, sentAt, items }) {
   if (workspaceId !== context.workspaceId) {
@@ -111,9 +112,11 @@ export async function processOutbox(context, { workspaceId, sentAt, items }) {
   }
 
   const requestTimes = { sentAt, receivedAt: Date.now() };
+  const referencedIds = collectReferencedIds(items);
   const results = [];
   for (const item of items) {
-    results.push(await processItem(context, item, requestTimes));
+    const joinsDuplicate = referencedIds.has(item.payload?.id);
+    results.push(await processItem(context, { joinsDuplicate, ...item }, requestTimes));
   }
   return results;
 }

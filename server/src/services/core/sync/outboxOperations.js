@@ -1,3 +1,4 @@
+import { isNil, mapValues, omitBy } from 'es-toolkit';
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
@@ -5,7 +6,9 @@ import { addFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { addConflictNote } from './conflictNotes.js';
-import { resolveConflicts } from './conflicts.js';
+import { raiseEditTime } from './editTimes.js';
+import { addUnusedIdAlias } from './recordAliases.js';
+import { resolveUpdate } from './updateResolution.js';
 
 /** Returns the locked record, or null when it was deleted. */
 async function lockTargetRecord(context, entity, id) {
@@ -25,25 +28,22 @@ function assertUpdatePermissions(context, { permissions }, fields) {
   }
 }
 
-async function applyCreate(context, entity, { payload }) {
-  assertPermission(context, entity.permissions.create);
-
-  return { status: 'applied', record: await entity.operations.create(context, payload) };
-}
-
-async function applyUpdate(context, entity, { payload, baseValues = {} }) {
+async function applyUpdate(itemContext, entity, { payload, baseValues = {}, alias }) {
   const { id, ...values } = payload;
-  assertUpdatePermissions(context, entity, Object.keys(values));
+  assertUpdatePermissions(itemContext, entity, Object.keys(values));
 
-  const storedRecord = await lockTargetRecord(context, entity, id);
+  const storedRecord = await lockTargetRecord(itemContext, entity, id);
   if (!storedRecord) {
     throw new NotFoundError(`${entity.schemaName} "${id}" was deleted`, 'RECORD_DELETED');
   }
 
-  const { changes, repeatedValues, conflicts } = resolveConflicts(context, entity, storedRecord, {
+  const editedAt = raiseEditTime(itemContext, entity, storedRecord, { payload, baseValues });
+  const context = { ...itemContext, editedAt, aliasId: alias?.id };
+  const { changes, repeatedValues, conflicts } = resolveUpdate(context, entity, storedRecord, {
     // A value for a deleted custom field must not count as a conflict.
     values: await validateCustomFields(context, entity.model, values),
     baseValues,
+    precedesMerge: Boolean(alias) && editedAt <= alias.aliasedAt,
   });
   // An edit that repeats the stored value must still outrank an older edit that arrives later.
   const fieldEdits = addFieldEdits(context, storedRecord.fieldEdits, repeatedValues);
@@ -54,6 +54,28 @@ async function applyUpdate(context, entity, { payload, baseValues = {} }) {
   }
   await addConflictNote(context, entity, record, conflicts);
   return { status: 'conflict', record };
+}
+
+/** Treats a new record as a duplicate that was merged into the record that `field` matched. */
+async function joinExistingRecord(context, entity, { id, ...input }, { recordId, field }) {
+  const alias = await addUnusedIdAlias(context, id, recordId);
+  const values = omitBy(input, (value, name) => name === field || isNil(value) || value === '');
+  const baseValues = mapValues(values, (value) => (Array.isArray(value) ? [] : null));
+
+  return applyUpdate(context, entity, { payload: { ...values, id: recordId }, baseValues, alias });
+}
+
+async function applyCreate(context, entity, { payload, joinsDuplicate }) {
+  assertPermission(context, entity.permissions.create);
+
+  try {
+    return { status: 'applied', record: await entity.operations.create(context, payload) };
+  } catch (error) {
+    if (joinsDuplicate && entity.duplicateErrorCode && error.code === entity.duplicateErrorCode) {
+      return joinExistingRecord(context, entity, payload, error.details[0]);
+    }
+    throw error;
+  }
 }
 
 async function applyDelete(context, entity, { payload }) {

@@ -17,19 +17,30 @@ function listIds(entity, values) {
   );
 }
 
-function replaceIds(entity, values, replaceId) {
+function replaceIds(entity, values, findAlias) {
   const replacedValues = { ...values };
   for (const reference of listPayloadReferences(entity, values)) {
     const { field } = reference;
+    const replaceId = (id) => findAlias(reference, id)?.recordId ?? id.toLowerCase();
     replacedValues[field] = replaceReferencedIds(reference, replacedValues[field], replaceId);
   }
   return replacedValues;
 }
 
+async function insertAlias(context, { id, recordId, isReplacement }) {
+  const target = { recordId, aliasedAt: new Date() };
+  await updateRecords(context, RecordAlias, { recordId: id }, target);
+  return insertRecord(context, RecordAlias, { id, isReplacement, ...target });
+}
+
 /** Redirects later outbox items that name `aliasId` to `recordId`. */
-export async function addRecordAlias(context, aliasId, recordId) {
-  await updateRecords(context, RecordAlias, { recordId: aliasId }, { recordId });
-  await insertRecord(context, RecordAlias, { id: aliasId, recordId });
+export function addRecordAlias(context, aliasId, recordId) {
+  return insertAlias(context, { id: aliasId, recordId, isReplacement: false });
+}
+
+/** Redirects later references to a deleted record, but not edits of it, to `recordId`. */
+export function addReplacementAlias(context, deletedId, recordId) {
+  return insertAlias(context, { id: deletedId, recordId, isReplacement: true });
 }
 
 /** Aliases an id that a client generated. An existing record's id would redirect others' edits. */
@@ -43,24 +54,33 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
   if (changes.length > 0) {
     throw new ConflictError('ALREADY_EXISTS', `Id "${aliasId}" belongs to another record`);
   }
-  await addRecordAlias(context, aliasId, recordId);
+  return addRecordAlias(context, aliasId, recordId);
 }
 
-/** Returns the item with its ids in lower case, and each alias replaced by the kept record's id. */
+/**
+ * Returns the item with its ids in lower case, and each alias replaced by the kept record's id.
+ * `alias` is the one that redirected `payload.id`, if any.
+ */
 export async function resolveAliases(context, entity, item) {
   const { payload, baseValues = {} } = item;
   const aliases = await queryRows(
     context,
-    `SELECT id, record_id AS "recordId" FROM record_aliases
-     WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,
+    `SELECT id, record_id AS "recordId", is_replacement AS "isReplacement", aliased_at AS "aliasedAt"
+     FROM record_aliases WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,
     { ids: [...listIds(entity, payload), ...listIds(entity, baseValues)] },
   );
+  const aliasesById = new Map(aliases.map((alias) => [alias.id, alias]));
 
-  const recordIdByAliasId = new Map(aliases.map((alias) => [alias.id, alias.recordId]));
-  const resolveId = (id) => recordIdByAliasId.get(id.toLowerCase()) ?? id.toLowerCase();
+  function findAlias({ field, onDelete }, id) {
+    const alias = aliasesById.get(id?.toLowerCase());
+    const keepsDeletedId = field === 'id' || onDelete === 'keep';
+    return alias?.isReplacement && keepsDeletedId ? undefined : alias;
+  }
+
   return {
     ...item,
-    payload: replaceIds(entity, payload, resolveId),
-    baseValues: replaceIds(entity, baseValues, resolveId),
+    payload: replaceIds(entity, payload, findAlias),
+    baseValues: replaceIds(entity, baseValues, findAlias),
+    alias: findAlias({ field: 'id' }, payload.id),
   };
 }

@@ -38,6 +38,7 @@ export const contactEntity = {
   isSearchable: true,
   exportColumns: CONTACT_EXPORT_COLUMNS,
   timeline: { filterName: 'contactId', buildParentIdsSql: buildContactParentIdsSql },
+  duplicateErrorCode: 'DUPLICATE_CONTACT',
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };
 

@@ -7,7 +7,7 @@ import { buildAssignmentEvent } from './leadAssignment.js';
 import { buildLeadListQuery, countLeads } from './leadList.js';
 import { mergeLeads } from './leadMerge.js';
 import { createLead, deleteLead, updateLead } from './leads.js';
-import { OPEN_LEAD_STATUSES } from './leadStatus.js';
+import { getImpliedLeadValues, OPEN_LEAD_STATUSES } from './leadStatus.js';
 import { createRoutingRule, deleteRoutingRule, updateRoutingRule } from './routingRules.js';
 import { createScoringRule, deleteScoringRule, updateScoringRule } from './scoringRules.js';
 import { LEAD_EXPORT_COLUMNS } from './exportColumns.js';
@@ -36,6 +36,8 @@ export const leadEntity = {
   },
   ownerField: 'ownerId',
   openCondition: { status: OPEN_LEAD_STATUSES },
+  lifecycleFields: ['status', 'disqualifyReason'],
+  getImpliedValues: (_context, _lead, changes) => getImpliedLeadValues(changes),
   buildAssignmentEvent,
   buildListQuery: buildLeadListQuery,
   countRecords: countLeads,

@@ -21,6 +21,10 @@ export function assertStatusTransition(currentStatus, nextStatus) {
   }
 }
 
+export function getImpliedLeadValues({ status }) {
+  return status && status !== 'disqualified' ? { disqualifyReason: null } : {};
+}
+
 export function assertDisqualifyReason(lead) {
   if (lead.status === 'disqualified' && !lead.disqualifyReason) {
     throw new ValidationError(

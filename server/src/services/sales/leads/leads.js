@@ -23,7 +23,11 @@ import {
   insertLeads,
   scoreAndRouteLeads,
 } from './leadCreation.js';
-import { assertDisqualifyReason, assertStatusTransition } from './leadStatus.js';
+import {
+  assertDisqualifyReason,
+  assertStatusTransition,
+  getImpliedLeadValues,
+} from './leadStatus.js';
 import { calculateScore, loadScoringRules } from './scoring.js';
 
 /** The error names the existing lead only to a member who may read it. */
@@ -96,7 +100,11 @@ export async function saveScoredChanges(context, lead, input) {
     lead,
     calculateScore(nextLead, await loadScoringRules(context)),
   );
-  return saveRecordChanges(context, Lead, lead, { ...changes, ...scoreChanges });
+  return saveRecordChanges(context, Lead, lead, {
+    ...getImpliedLeadValues(changes),
+    ...changes,
+    ...scoreChanges,
+  });
 }
 
 /** Like saveScoredChanges, and puts a status change on the timeline. */

@@ -3,7 +3,12 @@ import { Stage } from '../../../models/Stage.js';
 import { StageChange } from '../../../models/StageChange.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { convertLead } from './leadConversion.js';
-import { createOpportunity, deleteOpportunity, updateOpportunity } from './opportunities.js';
+import {
+  createOpportunity,
+  deleteOpportunity,
+  getImpliedOpportunityValues,
+  updateOpportunity,
+} from './opportunities.js';
 import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityList.js';
 import { buildAssignmentEvent } from './opportunityEvents.js';
 import { buildOpportunityParentIdsSql } from './opportunityTimeline.js';
@@ -27,7 +32,7 @@ export const opportunityEntity = {
   name: 'opportunities',
   schemaName: 'Opportunity',
   model: Opportunity,
-  untrackedFields: ['externalIds'],
+  untrackedFields: ['externalIds', 'plannedCloseDate'],
   parentType: 'opportunity',
   getTitle: (opportunity) => opportunity.title,
   references: [
@@ -42,6 +47,7 @@ export const opportunityEntity = {
   decimalFields: ['amount'],
   setFields: ['tags'],
   optionalTextFields: ['lostReason'],
+  getImpliedValues: getImpliedOpportunityValues,
   permissions: {
     read: 'opportunities.read',
     readAll: 'opportunities.readAll',

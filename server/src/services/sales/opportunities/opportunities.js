@@ -95,10 +95,28 @@ export async function createOpportunity(context, input) {
   return opportunity;
 }
 
+/** Closing sets the close date to the day of the edit, and reopening restores the planned one. */
+export function getImpliedOpportunityValues(context, opportunity, { status }) {
+  if (!status) {
+    return {};
+  }
+
+  const closeDate =
+    status === 'open'
+      ? (opportunity.plannedCloseDate ?? opportunity.closeDate)
+      : getWorkspaceDate(context.workspace, context.editedAt);
+  return status === 'lost' ? { closeDate } : { closeDate, lostReason: null };
+}
+
 export async function updateOpportunity(context, opportunity, input) {
   const changes = pickChangedValues(opportunity, normalizeOpportunityValues(input));
-  if (changes.status && changes.status !== 'open') {
-    changes.closeDate = getWorkspaceDate(context.workspace, context.editedAt);
+  if (changes.status) {
+    const { closeDate } = getImpliedOpportunityValues(context, opportunity, changes);
+    const plannedCloseDate = opportunity.plannedCloseDate ?? opportunity.closeDate;
+    changes.plannedCloseDate = changes.status === 'open' ? null : plannedCloseDate;
+    if (!input.closeDate) {
+      changes.closeDate = closeDate;
+    }
   }
   // A reason can arrive without its status, when that status lost a conflict.
   const isLost = (changes.status ?? opportunity.status) === 'lost';

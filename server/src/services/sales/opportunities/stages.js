@@ -13,6 +13,7 @@ import {
   updateRecordBatch,
 } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock, BULK_BATCH_SIZE } from '../../core/records/transactions.js';
+import { addReplacementAlias } from '../../core/sync/recordAliases.js';
 import { insertStageChanges } from './stageChanges.js';
 
 const MAX_STAGE_COUNT = 50;
@@ -86,8 +87,8 @@ export async function deleteStage(context, stage, { destinationStageId }) {
     throw new ConflictError('LAST_STAGE', `Stage "${stage.id}" is the workspace's only stage`);
   }
 
+  const destinationStage = otherStages.find(({ id }) => id === destinationStageId);
   if ((await countRecords(context, Opportunity, { stageId: stage.id })) > 0) {
-    const destinationStage = otherStages.find(({ id }) => id === destinationStageId);
     if (!destinationStage) {
       throw new ValidationError(
         'DESTINATION_REQUIRED',
@@ -98,4 +99,9 @@ export async function deleteStage(context, stage, { destinationStageId }) {
     await moveOpportunities(context, stage, destinationStage);
   }
   await deleteRecords(context, Stage, { id: stage.id });
+
+  // A phone that is offline can still add an opportunity to the stage, even to an empty one.
+  const precedingStage = otherStages.findLast(({ order }) => order <= stage.order);
+  const replacementStage = destinationStage ?? precedingStage ?? otherStages[0];
+  await addReplacementAlias(context, stage.id, replacementStage.id);
 }

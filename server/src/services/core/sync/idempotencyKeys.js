@@ -1,0 +1,81 @@
+import { settings } from '../../../config/settings.js';
+import { ConflictError } from '../../../errors.js';
+import { queryRows } from '../records/transactions.js';
+import { decryptJson, encryptJson } from '../secrets/encryption.js';
+import { calculateHmacHex } from '../secrets/signatures.js';
+
+/**
+ * @typedef {object} KeyedRequest
+ * @property {string} callerId The id of whoever authenticated. Each caller has its own keys.
+ * @property {string} key
+ * @property {unknown} content What a repeat of the request must equal.
+ */
+
+// A key without a response after this time belongs to a process that was stopped.
+const CLAIM_TIMEOUT_MINUTES = 5;
+
+const KEY_CONDITION = 'caller_id = $callerId AND key = $key';
+
+/** A response can hold a token, so it is stored encrypted and decrypts only for its caller. */
+function buildEncryptionScope(callerId) {
+  return { workspaceId: callerId };
+}
+
+/**
+ * Claims the key and returns null, or returns the `{ status, body }` of the request that has it.
+ * @param {KeyedRequest} request
+ */
+export async function claimIdempotencyKey({ callerId, key, content }) {
+  // A keyed hash, because `content` can hold a password.
+  const requestHash = calculateHmacHex(settings.encryptionKey, JSON.stringify(content));
+  const claimedRows = await queryRows(
+    {},
+    `INSERT INTO idempotency_keys AS stored (caller_id, key, request_hash)
+     VALUES ($callerId, $key, $requestHash)
+     ON CONFLICT (caller_id, key) DO UPDATE SET created_at = now()
+     WHERE stored.response_status IS NULL AND stored.request_hash = $requestHash
+       AND stored.created_at < now() - interval '${CLAIM_TIMEOUT_MINUTES} minutes'
+     RETURNING 1`,
+    { callerId, key, requestHash },
+  );
+  if (claimedRows.length > 0) {
+    return null;
+  }
+
+  const [row] = await queryRows(
+    {},
+    `SELECT request_hash AS "requestHash", response_status AS status,
+       encrypted_response AS "encryptedResponse"
+     FROM idempotency_keys WHERE ${KEY_CONDITION}`,
+    { callerId, key },
+  );
+  if (row && row.requestHash !== requestHash) {
+    throw new ConflictError(
+      'IDEMPOTENCY_KEY_REUSED',
+      `Idempotency-Key "${key}" was used with another method, path or body`,
+    );
+  }
+  if (!row?.status) {
+    throw new ConflictError(
+      'REQUEST_IN_PROGRESS',
+      `The request with Idempotency-Key "${key}" has not finished`,
+    );
+  }
+  const body = decryptJson(buildEncryptionScope(callerId), row.encryptedResponse);
+  return { status: row.status, body };
+}
+
+/** Stores a successful response. A failure releases the key, so that a repeat is handled again. */
+export async function settleIdempotencyKey({ callerId, key }, { status, body }) {
+  if (status >= 400) {
+    await queryRows({}, `DELETE FROM idempotency_keys WHERE ${KEY_CONDITION}`, { callerId, key });
+    return;
+  }
+
+  await queryRows(
+    {},
+    `UPDATE idempotency_keys SET response_status = $status, encrypted_response = $encryptedResponse
+     WHERE ${KEY_CONDITION}`,
+    { callerId, key, status, encryptedResponse: encryptJson(buildEncryptionScope(callerId), body) },
+  );
+}
