@@ -20,7 +20,9 @@ export function createAccountRouter(accounts, records) {
     if (!user) {
       return sendError(response, 401, 'SESSION_EXPIRED');
     }
-    user.workspaceId = body.workspaceId ?? user.workspaceId;
+    if (body.workspaceId && body.switchesWorkspace !== false) {
+      user.workspaceId = body.workspaceId;
+    }
     return sendData(response, accounts.issueTokens(user));
   }
 

@@ -35,8 +35,8 @@ export function createFaultInjector() {
       return releaseRequest;
     },
 
-    rejectNextItem: (code, status = 409) =>
-      itemRejections.push({ status, code, message: `Item rejected with ${code}` }),
+    rejectNextItem: (code, status = 409, details = []) =>
+      itemRejections.push({ status, code, message: `Item rejected with ${code}`, details }),
     takeItemRejection: () => itemRejections.shift(),
 
     async injectFaults(request, response, next) {

@@ -21,8 +21,8 @@ export async function startInMemoryApi() {
   const dataByRoute = new Map();
   const requests = [];
 
-  function recordRequest({ method, path, query, body }, _response, next) {
-    requests.push({ route: `${method} ${path}`, query, body });
+  function recordRequest({ method, path, query, headers, body }, _response, next) {
+    requests.push({ route: `${method} ${path}`, query, headers, body });
     next();
   }
 

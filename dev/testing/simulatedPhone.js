@@ -45,7 +45,13 @@ export async function startSimulatedPhone(apiUrl, tokens) {
     }
     const identity = { userId: profile.user.id, workspaceId: profile.workspace.id };
     const api = addNetworkFaults(session.createWorkspaceApi(identity), network);
-    return openWorkspaceSync({ ...identity, api, storage, reloadProfile: session.reloadProfile });
+    return openWorkspaceSync({
+      ...identity,
+      api,
+      storage,
+      reloadProfile: session.reloadProfile,
+      listWorkspaces: () => [profile.workspace],
+    });
   }
 
   await session.adoptTokens(tokens);

@@ -1,13 +1,16 @@
 export const NETWORK_ERROR_CODE = 'NETWORK_UNAVAILABLE';
 
+const AXIOS_TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
 export class ApiError extends Error {
   /** @param {import('./schema').components['schemas']['ApiError']} error */
-  constructor({ status, code, message, details = [] }) {
+  constructor({ status, code, message, details = [], isTimeout = false }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.details = details;
+    this.isTimeout = isTimeout;
   }
 }
 
@@ -15,7 +18,7 @@ export class ApiError extends Error {
  * An answer without the API's error body comes from a proxy, so it counts as a network failure.
  * The exception is the proxy's size limit, which no retry would pass.
  */
-export function convertAxiosError({ response, message }) {
+export function convertAxiosError({ response, code, message }) {
   const body = response?.data?.error;
   if (body?.code) {
     return new ApiError({ ...body, status: response.status });
@@ -23,5 +26,6 @@ export function convertAxiosError({ response, message }) {
   if (response?.status === 413) {
     return new ApiError({ status: 413, code: 'PAYLOAD_TOO_LARGE', message });
   }
-  return new ApiError({ code: NETWORK_ERROR_CODE, message });
+  const isTimeout = AXIOS_TIMEOUT_CODES.includes(code) || response?.status === 504;
+  return new ApiError({ code: NETWORK_ERROR_CODE, message, isTimeout });
 }

@@ -1,4 +1,5 @@
 import { ApiError } from './ApiError';
+import { addIdempotencyKeys } from './idempotency';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
@@ -53,12 +54,16 @@ export function createApiClient({ httpClient, tokenManager, requiredClaims, onMe
     return data;
   }
 
+  const sendWrite = addIdempotencyKeys(requestData);
+
   return {
     get: (url, params) => requestData({ url, params }),
-    post: (url, data) => requestData({ method: 'post', url, data }),
-    put: (url, data) => requestData({ method: 'put', url, data }),
-    patch: (url, data) => requestData({ method: 'patch', url, data }),
-    delete: (url, data) => requestData({ method: 'delete', url, data }),
+
+    /** `options.isIdempotent` marks a request that is safe to repeat, and so needs no key. */
+    post: (url, data, options) => sendWrite({ method: 'post', url, data, ...options }),
+    put: (url, data) => sendWrite({ method: 'put', url, data }),
+    patch: (url, data) => sendWrite({ method: 'patch', url, data }),
+    delete: (url, data) => sendWrite({ method: 'delete', url, data }),
 
     /** Returns `{ data, meta }`. */
     getPage: (url, params) => sendRequest({ url, params }),

@@ -25,17 +25,25 @@ export function listReferencesTo(targetEntity) {
   );
 }
 
+export function findReference(entity, field) {
+  const { references, payloadReferences } = getDeclaration(entity);
+  return [...references, ...payloadReferences].find((reference) => reference.field === field);
+}
+
 /** Returns the entity whose ids `field` holds in an outbox payload of `entity`. */
 export function findReferencedEntity(entity, field) {
-  const { references, payloadReferences } = getDeclaration(entity);
-  return [...references, ...payloadReferences].find((reference) => reference.field === field)
-    ?.entity;
+  return findReference(entity, field)?.entity;
 }
 
 /** Returns "leads" for "lead-merges", and undefined when `entity` is not a command. */
 export function findCommandSubject(entity) {
   const { result, payloadReferences } = getDeclaration(entity);
   return result && payloadReferences[0].entity;
+}
+
+/** @returns {{ entityName: string, idField: string } | undefined} The record that a command returns. */
+export function findCommandResult(entity) {
+  return getDeclaration(entity).result;
 }
 
 function getSchemaName({ $ref }) {

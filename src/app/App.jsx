@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { SessionContext } from '../api/sessionHooks';
 import { FeaturesContext } from '../core/featureRegistry';
+import { SecondTapOverlay } from '../design-system/components/SecondTapOverlay';
 import { ToastHost } from '../design-system/components/ToastHost';
 import { ThemeProvider } from '../design-system/ThemeProvider';
 import { initializeTranslations } from '../i18n';
@@ -46,6 +47,7 @@ export function App({ platform }) {
           </StoreProvider>
         </PlatformContext>
       </SafeAreaProvider>
+      <SecondTapOverlay />
     </GestureHandlerRootView>
   );
 }

@@ -35,7 +35,14 @@ function createAppServices(platform) {
       return null;
     }
     const api = session.createWorkspaceApi(identity);
-    return openWorkspaceSync({ ...identity, api, storage, reloadProfile: session.reloadProfile });
+    return openWorkspaceSync({
+      ...identity,
+      api,
+      storage,
+      reloadProfile: session.reloadProfile,
+      listWorkspaces: () => session.getState().profile?.workspaces ?? [],
+      openOtherWorkspaceApi: session.openOtherWorkspaceApi,
+    });
   }
 
   return { store, session };

@@ -1,4 +1,5 @@
-import { listDependentItems, listEffects, mergeValues } from './outboxItems';
+import { findReference } from '../api/entityDeclarations';
+import { findWaitingItemIds, listDiscardedItems, listEffects, mergeValues } from './outboxItems';
 
 function filterFields(values, shouldKeepField) {
   return Object.fromEntries(Object.entries(values).filter(([field]) => shouldKeepField(field)));
@@ -17,11 +18,25 @@ function transformItem(item, transformPayload) {
   };
 }
 
-/** Editing a record is how the user fixes its rejected create, or its rejected field values. */
-export async function amendRejectedItems(outbox, recordId, changes) {
-  for (const item of listRecordItems(outbox, recordId).filter(({ error }) => error)) {
+/**
+ * Editing a record is how the user fixes its rejected create or field values, and those that wait
+ * for another record's rejected create.
+ */
+export async function amendBlockedItems(outbox, recordId, changes) {
+  const recordItems = listRecordItems(outbox, recordId);
+  if (recordItems.length === 0) {
+    return;
+  }
+
+  const waitingItemIds = findWaitingItemIds(outbox.listItems());
+  for (const item of recordItems.filter(({ id, error }) => error || waitingItemIds.has(id))) {
     // Other fields go in their own update, because a create does not accept every field.
-    const corrections = filterFields(changes, (field) => field in item.payload);
+    // A waiting item takes only references, since nothing else can end its wait.
+    const isCorrectable = (field) => item.error || findReference(item.entity, field);
+    const corrections = filterFields(
+      changes,
+      (field) => field in item.payload && isCorrectable(field),
+    );
 
     if (item.op === 'create' || Object.keys(corrections).length > 0) {
       await outbox.updateItem(item.id, {
@@ -49,9 +64,12 @@ export async function removeSupersededValues(outbox, appliedItem) {
 }
 
 /** The server never had a discarded value, so an update based on it would count as a conflict. */
-async function rebaseLaterUpdates(outbox, discardedItem) {
+async function rebaseLaterUpdates(outbox, discardedItem, discardedItems) {
   const laterUpdates = listRecordItems(outbox, discardedItem.payload.id).filter(
-    (item) => item.op === 'update' && item.sequence > discardedItem.sequence,
+    (item) =>
+      item.op === 'update' &&
+      item.sequence > discardedItem.sequence &&
+      !discardedItems.includes(item),
   );
 
   let remainingValues = discardedItem.baseValues;
@@ -62,10 +80,13 @@ async function rebaseLaterUpdates(outbox, discardedItem) {
   }
 }
 
-/** Removes the item, and the items that need a record that it creates. */
+/** Removes the items of the action that queued `item`, and those that need a record it creates. */
 export async function discardItem(outbox, item) {
-  if (item.op === 'update') {
-    await rebaseLaterUpdates(outbox, item);
+  const discardedItems = listDiscardedItems(outbox.listItems(), item);
+
+  // Latest first, so that a remaining update ends with the base values of the earliest.
+  for (const update of discardedItems.filter(({ op }) => op === 'update').reverse()) {
+    await rebaseLaterUpdates(outbox, update, discardedItems);
   }
-  await outbox.removeItems([item, ...listDependentItems(outbox.listItems(), item)]);
+  await outbox.removeItems(discardedItems);
 }

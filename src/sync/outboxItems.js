@@ -10,6 +10,7 @@
  * @property {number} sequence
  * @property {string} createdAt
  * @property {number} attempts
+ * @property {string} [actionId] Shared by the items that one action of the user queued.
  * @property {object} [baseValues] The changed fields' values before an update.
  * @property {object} [record] The record as the user saw it, to describe the change later.
  * @property {RecordChange[]} [effects] What screens show until the server's records arrive. The
@@ -22,6 +23,25 @@
 
 export function isPendingChange(item) {
   return !item.isAcknowledged && !item.isDisposable;
+}
+
+/** @returns {OutboxItem[][]} The unsent items of each action of the user, oldest action first. */
+export function listPendingActions(items) {
+  const itemsByActionId = new Map();
+  for (const item of items.filter(isPendingChange)) {
+    const actionId = item.actionId ?? item.id;
+    if (!itemsByActionId.has(actionId)) {
+      itemsByActionId.set(actionId, []);
+    }
+    itemsByActionId.get(actionId).push(item);
+  }
+  return [...itemsByActionId.values()];
+}
+
+/** Lists the unsent items of the action that queued `item`. */
+export function listActionItems(items, item) {
+  const includesItem = (actionItems) => actionItems.some(({ id }) => id === item.id);
+  return listPendingActions(items).find(includesItem) ?? [];
 }
 
 export function listEffects(item) {
@@ -46,18 +66,22 @@ function referencesAnyRecord(item, recordIds) {
   return recordIds.some((recordId) => JSON.stringify(item.payload).includes(recordId));
 }
 
-/** Lists the later items that name a record that `rootItem` creates, directly or through another. */
-export function listDependentItems(items, rootItem) {
-  const createdIds = listCreatedIds(rootItem);
-  const dependentItems = [];
+/**
+ * Lists what goes when `item` is discarded: the items of its action, and the later items that name
+ * a record that those create, directly or through another.
+ */
+export function listDiscardedItems(items, item) {
+  const actionItems = new Set(listActionItems(items, item));
+  const createdIds = [];
+  const discardedItems = [];
 
-  for (const item of items) {
-    if (item.sequence > rootItem.sequence && referencesAnyRecord(item, createdIds)) {
-      dependentItems.push(item);
-      createdIds.push(...listCreatedIds(item));
+  for (const candidate of items) {
+    if (actionItems.has(candidate) || referencesAnyRecord(candidate, createdIds)) {
+      discardedItems.push(candidate);
+      createdIds.push(...listCreatedIds(candidate));
     }
   }
-  return dependentItems;
+  return discardedItems;
 }
 
 /**
@@ -82,6 +106,13 @@ export function findWaitingItemIds(items) {
     }
   }
   return waitingItemIds;
+}
+
+export function listSendableItems(items) {
+  const waitingItemIds = findWaitingItemIds(items);
+  return items.filter(
+    (item) => !item.error && !item.isAcknowledged && !waitingItemIds.has(item.id),
+  );
 }
 
 /** Merges `changes` into `values`. `customFields` is a patch, so it is merged by key. */

@@ -1,5 +1,5 @@
 import { removeSupersededValues } from './outboxCorrections';
-import { findWaitingItemIds, listEffects } from './outboxItems';
+import { findWaitingItemIds, listEffects, listSendableItems } from './outboxItems';
 
 const MAX_BATCH_ITEM_COUNT = 200;
 
@@ -10,23 +10,35 @@ const MAX_BATCH_LENGTH = 600_000;
 // failure concerns the session, the membership or the server, and no item is at fault.
 const CONTENT_ERROR_STATUSES = [400, 413, 415, 422];
 
-function toRequestItem({ id, entity, op, payload, baseValues, createdAt }) {
-  return { id, entity, op, payload, baseValues, createdAt };
+function toRequestItem({ id, entity, op, payload, baseValues, createdAt, record }) {
+  // A record that the server has not sent yet has no version, and a time from the phone's clock.
+  const baseUpdatedAt = record?.version === undefined ? undefined : record.updatedAt;
+  const joinsDuplicate = op === 'create' || undefined;
+  return { id, entity, op, payload, baseValues, createdAt, baseUpdatedAt, joinsDuplicate };
 }
 
-function selectBatch(items) {
-  const waitingItemIds = findWaitingItemIds(items);
-  const sendableItems = items.filter(
-    (item) => !item.error && !item.isAcknowledged && !waitingItemIds.has(item.id),
+function isSameEdit(item, previousItem) {
+  return (
+    Boolean(item.actionId) &&
+    item.actionId === previousItem.actionId &&
+    item.payload.id === previousItem.payload.id
   );
+}
 
-  // Each failure halves the size, until a batch fits into the timeout of a slow connection.
-  const maxLength = MAX_BATCH_LENGTH / 2 ** (sendableItems[0]?.attempts ?? 0);
+function selectBatch({ outbox, batchLimit }) {
+  const sendableItems = listSendableItems(outbox.listItems());
+
+  // Each failure halves the limits, until a batch gets through a slow or unsteady connection.
+  const divisor = 2 ** (sendableItems[0]?.attempts ?? 0);
+  const maxLength = MAX_BATCH_LENGTH / divisor;
+  const maxItemCount = Math.min(MAX_BATCH_ITEM_COUNT / divisor, batchLimit.itemCount ?? Infinity);
+
   const batch = [];
   let batchLength = 0;
   for (const item of sendableItems.slice(0, MAX_BATCH_ITEM_COUNT)) {
     batchLength += JSON.stringify(toRequestItem(item)).length;
-    if (batchLength > maxLength && batch.length > 0) {
+    const isFull = batchLength > maxLength || batch.length >= maxItemCount;
+    if (isFull && batch.length > 0 && !isSameEdit(item, batch.at(-1))) {
       break;
     }
     batch.push(item);
@@ -50,17 +62,28 @@ function cacheResults(cache, appliedResults) {
     cache.storeRecords(entity, records);
     cache.removeRecords(entity, removedIds);
   }
+
+  for (const { item, record } of recordResults) {
+    if (item.op === 'create' && record && record.id !== item.payload.id) {
+      cache.addAlias(item.payload.id, record.id);
+    }
+  }
 }
 
-/** The records are saved before their items are removed, so that a crash hides no edit. */
+/**
+ * The records are saved before their items are removed, so that a crash hides no edit. A workspace
+ * that is not open has no `cache`, so its items stay until its next pull.
+ */
 async function acknowledgeItems({ cache, outbox }, appliedResults) {
-  cacheResults(cache, appliedResults);
-  await cache.saveBuckets();
+  if (cache) {
+    cacheResults(cache, appliedResults);
+    await cache.saveBuckets();
+  }
 
   const completedItems = [];
   for (const { item } of appliedResults) {
     await removeSupersededValues(outbox, item);
-    if (listEffects(item).every((effect) => isOwnEffect(item, effect))) {
+    if (cache && listEffects(item).every((effect) => isOwnEffect(item, effect))) {
       completedItems.push(item);
     } else {
       await outbox.updateItem(item.id, { isAcknowledged: true });
@@ -94,14 +117,18 @@ async function applyResults(syncContext, batch, results) {
 
 /** When the server refuses the whole batch, sends its first half, down to the item at fault. */
 async function sendBatch(syncContext, batch) {
-  const { api, outbox, workspaceId } = syncContext;
+  const { api, outbox, workspaceId, batchLimit } = syncContext;
   const [firstItem] = batch;
 
   let results;
   try {
     const sentAt = new Date().toISOString();
-    results = await api.post('/outbox', { workspaceId, sentAt, items: batch.map(toRequestItem) });
+    const request = { workspaceId, sentAt, items: batch.map(toRequestItem) };
+    results = await api.post('/outbox', request, { isIdempotent: true });
   } catch (error) {
+    if (error.isTimeout) {
+      batchLimit.itemCount = Math.ceil(batch.length / 2);
+    }
     if (!CONTENT_ERROR_STATUSES.includes(error.status)) {
       await outbox.updateItem(firstItem.id, { attempts: firstItem.attempts + 1 });
       throw error;
@@ -113,13 +140,17 @@ async function sendBatch(syncContext, batch) {
   return applyResults(syncContext, batch, results);
 }
 
-/** Sends every item that is neither rejected nor waiting, in order. */
+/**
+ * Sends every item that is neither rejected nor waiting, in order.
+ * @param {{ itemCount?: number }} syncContext.batchLimit A timeout sets it until all are sent.
+ */
 export async function pushOutbox(syncContext) {
-  let batch = selectBatch(syncContext.outbox.listItems());
+  let batch = selectBatch(syncContext);
   while (batch.length > 0) {
     await sendBatch(syncContext, batch);
-    batch = selectBatch(syncContext.outbox.listItems());
+    batch = selectBatch(syncContext);
   }
+  syncContext.batchLimit.itemCount = undefined;
 }
 
 /** Call after a pull, which has brought the server's version of these items' effects. */

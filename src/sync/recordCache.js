@@ -28,6 +28,9 @@ export function createRecordCache({ queryClient, storage, onChange }) {
   // A list response that was requested before a removal must not bring the record back.
   const removedRecordIds = new Set();
 
+  // An open screen can hold the id of a new record that the server joined to an existing one.
+  const recordIdsByAliasId = new Map();
+
   function getBucket(entity, bucketIndex) {
     return queryClient.getQueryData(buildBucketKey(entity, bucketIndex)) ?? {};
   }
@@ -109,6 +112,46 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     }
   }
 
+  function listBucketIndexes(entity) {
+    return BUCKET_INDEXES.filter((index) =>
+      queryClient.getQueryData(buildBucketKey(entity, index)),
+    );
+  }
+
+  function updatePullState(changes) {
+    queryClient.setQueryData(PULL_STATE_KEY, { ...getPullState(), ...changes });
+    onChange();
+  }
+
+  /** Saves the buckets first, so that a stored cursor never runs ahead of the stored records. */
+  async function savePullState() {
+    const bucketIndexes = Object.fromEntries(
+      Object.keys(getPullState().entities).map((entity) => [entity, listBucketIndexes(entity)]),
+    );
+    await saveBuckets();
+    queryClient.setQueryData(PULL_STATE_KEY, { ...getPullState(), bucketIndexes });
+    await persister.persistQueryByKey(PULL_STATE_KEY, queryClient);
+  }
+
+  /** The persister drops a bucket that it cannot read, so its entity must be loaded again. */
+  async function restoreCache() {
+    await persister.restoreQueries(queryClient);
+
+    const { entities, bucketIndexes } = getPullState();
+    const damagedEntities = Object.keys(entities).filter((entity) => {
+      const restoredIndexes = listBucketIndexes(entity);
+      return !bucketIndexes?.[entity]?.every((index) => restoredIndexes.includes(index));
+    });
+    if (damagedEntities.length === 0) {
+      return;
+    }
+
+    const resetEntries = damagedEntities.map((entity) => [entity, { isComplete: false }]);
+    updatePullState({ entities: { ...entities, ...Object.fromEntries(resetEntries) } });
+    // A full disk must not keep the workspace from opening.
+    await Promise.allSettled([savePullState()]);
+  }
+
   return {
     getRecord,
     listRecords,
@@ -117,8 +160,12 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     overwriteRecords,
     evictRecords,
     saveBuckets,
+    updatePullState,
+    savePullState,
+    restoreCache,
 
-    restoreCache: () => persister.restoreQueries(queryClient),
+    addAlias: (aliasId, recordId) => recordIdsByAliasId.set(aliasId, recordId),
+    resolveAlias: (id) => recordIdsByAliasId.get(id) ?? id,
 
     /** Stores records from a request that can overlap a push or a pull. */
     storeFetchedRecords(entity, records) {
@@ -142,17 +189,6 @@ export function createRecordCache({ queryClient, storage, onChange }) {
           evictRecords(reference.entity, (record) => ids.has(record[reference.field]));
         }
       }
-    },
-
-    updatePullState(changes) {
-      queryClient.setQueryData(PULL_STATE_KEY, { ...getPullState(), ...changes });
-      onChange();
-    },
-
-    /** Saves the buckets first, so that a stored cursor never runs ahead of the stored records. */
-    async savePullState() {
-      await saveBuckets();
-      await persister.persistQueryByKey(PULL_STATE_KEY, queryClient);
     },
   };
 }

@@ -1,5 +1,7 @@
+import { findCommandResult } from '../api/entityDeclarations';
 import { generateId } from '../utils/ids';
-import { amendRejectedItems, discardItem } from './outboxCorrections';
+import { amendBlockedItems, discardItem } from './outboxCorrections';
+import { listActionItems } from './outboxItems';
 
 // The screen shows an edit before its request is built, and consecutive edits share one request.
 const PUSH_DELAY_MS = 100;
@@ -43,10 +45,13 @@ function addEffects(change, { localValues, sideEffects = [], isDisposable } = {}
  * - `sideEffects`: RecordChange objects for other records that the server will change.
  * - `isDisposable`: see OutboxItem.
  */
-export function createRecordEdits({ outbox, requestSync }) {
+export function createRecordEdits({ outbox, requestSync, actionId }) {
+  const createActionEdits = (id) => createRecordEdits({ outbox, requestSync, actionId: id });
+
   async function enqueueChanges(changes) {
     if (changes.length > 0) {
-      await outbox.addItems(changes);
+      const sharedId = actionId ?? (changes.length > 1 ? generateId() : undefined);
+      await outbox.addItems(changes.map((change) => ({ ...change, actionId: sharedId })));
       setTimeout(requestSync, PUSH_DELAY_MS);
     }
   }
@@ -68,7 +73,7 @@ export function createRecordEdits({ outbox, requestSync }) {
     for (const record of records) {
       const { changes, baseValues } = diffValues(record, values);
       if (Object.keys(changes).length > 0) {
-        await amendRejectedItems(outbox, record.id, changes);
+        await amendBlockedItems(outbox, record.id, changes);
         const payload = { id: record.id, ...changes };
         updates.push(addEffects({ entity, op: 'update', payload, baseValues, record }, options));
       }
@@ -79,6 +84,9 @@ export function createRecordEdits({ outbox, requestSync }) {
   return {
     updateRecords,
     discardItem: discardAndSync,
+
+    /** Calls `makeEdits(edits)`. What it queues through `edits` is one pending change. */
+    groupEdits: (makeEdits) => makeEdits(createActionEdits(actionId ?? generateId())),
 
     /** Returns the new record's id. */
     async createRecord(entity, values, options) {
@@ -113,13 +121,30 @@ export function createRecordEdits({ outbox, requestSync }) {
       const replacedItems = listRejectedCreates(entity).filter(
         (item) => item.record.id === record.id,
       );
-      await outbox.addItems([{ entity, op: 'create', payload, effects, record }]);
+      await outbox.addItems([{ entity, op: 'create', payload, effects, record, actionId }]);
       await outbox.removeItems(replacedItems);
       requestSync();
     },
 
+    /** Replaces the values of an unsent command. `payload` must keep the ids that it creates. */
+    async amendCommand(item, payload, { effects }) {
+      const { entityName, idField } = findCommandResult(item.entity);
+      const sharedId = item.actionId ?? item.id;
+      await outbox.updateItem(item.id, { payload, effects, actionId: sharedId, error: undefined });
+
+      // The server ignores the new payload if it has applied the old one, so an update repeats it.
+      if (!item.error) {
+        const result = { ...item.payload, id: payload[idField] };
+        await createActionEdits(sharedId).updateRecord(entityName, result, payload);
+      }
+      requestSync();
+    },
+
     async retryItem(item) {
-      await outbox.updateItem(item.id, { error: undefined });
+      const rejectedItems = listActionItems(outbox.listItems(), item).filter(({ error }) => error);
+      for (const { id } of rejectedItems) {
+        await outbox.updateItem(id, { error: undefined });
+      }
       requestSync();
     },
   };

@@ -8,6 +8,11 @@ function getSyncStatus(item, record) {
   return item.isAcknowledged ? record?.syncStatus : 'pending';
 }
 
+/** A list shows a new record that the server rejected, so that it can be fixed, but does not count it. */
+export function isRecordCounted(record) {
+  return record.syncStatus !== 'rejected' || record.version !== undefined;
+}
+
 /** A rejected item keeps showing the values that the user typed, but none of its other effects. */
 function listVisibleEffects(item) {
   const isOwnEdit = (effect) => effect.entity === item.entity && effect.op !== 'delete';
@@ -42,8 +47,9 @@ export function buildRecordView(entity, cache, outboxItems, previousView) {
   for (const item of outboxItems) {
     for (const effect of listVisibleEffects(item)) {
       if (effect.entity === entity) {
-        const { id } = effect.payload;
-        editedRecordsById.set(id, applyEffect(getRecord(id), item, effect));
+        const id = cache.resolveAlias(effect.payload.id);
+        const payload = { ...effect.payload, id };
+        editedRecordsById.set(id, applyEffect(getRecord(id), item, { op: effect.op, payload }));
       }
     }
   }
@@ -54,7 +60,7 @@ export function buildRecordView(entity, cache, outboxItems, previousView) {
 
   let records;
   return {
-    getRecord,
+    getRecord: (id) => getRecord(cache.resolveAlias(id)),
 
     /** Built on first use, so that showing one edited record does not list thousands. */
     get records() {

@@ -1,7 +1,7 @@
 import { buildAreaPrefix, buildWorkspacePrefix } from '../api/storageKeys';
 import { createScopedStorage, removeStoredKeys } from '../utils/scopedStorage';
 import { readStoredItems } from './outbox';
-import { isPendingChange } from './outboxItems';
+import { listPendingActions } from './outboxItems';
 
 /**
  * Removes the caches of workspaces that the user can no longer open, and the outboxes of deleted
@@ -28,5 +28,5 @@ export async function countStoredChanges(storage, { userId, workspaceId }) {
     ? buildWorkspacePrefix({ userId, workspaceId }, 'outbox')
     : buildAreaPrefix(userId, 'outbox');
   const items = await readStoredItems(createScopedStorage(storage, prefix));
-  return items.filter(isPendingChange).length;
+  return listPendingActions(items).length;
 }

@@ -1,5 +1,5 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { isPendingChange } from './outboxItems';
+import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { listPendingActions } from './outboxItems';
 import { getCoverage } from './pull';
 
 export const WorkspaceSyncContext = createContext(null);
@@ -30,10 +30,19 @@ export function useOutboxItems() {
   return useSyncExternalStore(subscribe, outbox.listItems);
 }
 
-/** The outbox items that hold work of the user's that the server does not have yet. */
+/** The user's actions that the server does not have yet, each as the list of its outbox items. */
 export function usePendingChanges() {
   const items = useOutboxItems();
-  return useMemo(() => items.filter(isPendingChange), [items]);
+  return useMemo(() => listPendingActions(items), [items]);
+}
+
+/** Returns the unsent `entity` command about a record, as it was when the screen opened. */
+export function useEditedCommand(entity, recordId) {
+  const { outbox } = useWorkspaceSync();
+  const isMatch = (item) =>
+    item.entity === entity && item.record.id === recordId && !item.isAcknowledged;
+  const [item] = useState(() => outbox.listItems().find(isMatch));
+  return item;
 }
 
 /** The failure of the latest sync, or null. */

@@ -48,7 +48,7 @@ export function useEditedRecord(entity, id) {
 
   // An open form stops following its record, so that saving does not render the form again.
   const query = useRecord(entity, openedRecord?.id === id ? undefined : id);
-  if (query.record) {
+  if (query.record && query.record.id !== openedRecord?.id) {
     setOpenedRecord(query.record);
   }
   return { ...query, record: openedRecord };

@@ -3,6 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { findServerSort, getListComparator, toServerFilters } from '../lists/listQuery';
 import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { buildListKey } from './displayedRecords';
+import { isRecordCounted } from './recordViews';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
 import { useListMatcher } from './useListMatcher';
@@ -117,7 +118,7 @@ export function useRecordList(entity, listQuery = {}) {
   const error = syncError ?? (usesServerPages ? query.error : null);
   const isWaitingForServer = coverage === 'loading' || (usesServerPages && query.isPending);
   const hasMore = Boolean(lastLoadedRecord);
-  const total = hasMore ? serverTotal : records.length;
+  const total = hasMore ? serverTotal : records.filter(isRecordCounted).length;
   const isUnloaded = records.length === 0 && (isWaitingForServer || Boolean(error));
 
   return {

@@ -7,12 +7,14 @@ import { useRecordEdits } from './syncHooks';
  * every record, because offline edits on two phones can leave equal orders.
  */
 export function useRecordReordering(entity, records) {
-  const { updateRecord } = useRecordEdits();
+  const { groupEdits } = useRecordEdits();
 
   const [moveRecord] = useAction((fromIndex, toIndex) =>
-    Promise.all(
-      moveElement(records, fromIndex, toIndex).map((record, order) =>
-        updateRecord(entity, record, { order }),
+    groupEdits(({ updateRecord }) =>
+      Promise.all(
+        moveElement(records, fromIndex, toIndex).map((record, order) =>
+          updateRecord(entity, record, { order }),
+        ),
       ),
     ),
   );

@@ -1,6 +1,7 @@
 import { buildWorkspacePrefix } from '../api/storageKeys';
 import { createObservable } from '../utils/observable';
 import { createScopedStorage } from '../utils/scopedStorage';
+import { createOtherOutboxPush } from './otherOutboxes';
 import { createOutbox } from './outbox';
 import { listEffects } from './outboxItems';
 import { isCacheOutdated, pullChanges } from './pull';
@@ -17,24 +18,36 @@ import {
 import { createSyncLoop } from './syncLoop';
 
 /** Opens one user's cache and outbox for one workspace, without waiting for the network. */
-export async function openWorkspaceSync({ userId, workspaceId, api, storage, reloadProfile }) {
+export async function openWorkspaceSync({
+  userId,
+  workspaceId,
+  api,
+  storage,
+  reloadProfile,
+  listWorkspaces,
+  openOtherWorkspaceApi,
+}) {
   const changes = createObservable({});
   const viewsByEntity = new Map();
   const outdatedViewEntities = new Set();
   let isClosed = false;
 
-  /** A response can arrive after a sign-out has cleared storage, and must not be written. */
-  function openStorage(area, directory = '') {
+  /** A sync can outlast a sign-out, and must then neither write nor use the next user's tokens. */
+  function assertOpen() {
+    if (isClosed) {
+      throw new Error(`Workspace "${workspaceId}" is closed`);
+    }
+  }
+
+  function openStorage(area, directory = '', storageWorkspaceId = workspaceId) {
     const scopedStorage = createScopedStorage(
       storage,
-      buildWorkspacePrefix({ userId, workspaceId }, area) + directory,
+      buildWorkspacePrefix({ userId, workspaceId: storageWorkspaceId }, area) + directory,
     );
     return {
       ...scopedStorage,
       async setItem(key, value) {
-        if (isClosed) {
-          throw new Error(`Cannot write "${key}": workspace "${workspaceId}" is closed`);
-        }
+        assertOpen();
         await scopedStorage.setItem(key, value);
       },
     };
@@ -62,9 +75,22 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
     outbox,
     queryClient,
     workspaceId,
+    batchLimit: {},
     reloadProfile,
     onEntitiesPulled: (entities) => invalidateDependentQueries(queryClient, entities),
   };
+
+  const pushOtherOutboxes = createOtherOutboxPush({
+    listWorkspaceIds: () =>
+      listWorkspaces()
+        .map(({ id }) => id)
+        .filter((id) => id !== workspaceId),
+    openStorage: (otherWorkspaceId) => openStorage('outbox', '', otherWorkspaceId),
+    openApi(otherWorkspaceId) {
+      assertOpen();
+      return openOtherWorkspaceApi(otherWorkspaceId);
+    },
+  });
 
   // Push and pull never overlap, so an older pull cannot undo an acknowledged edit.
   const { status, requestSync, handleConnectivityChange, stopLoop } = createSyncLoop(async () => {
@@ -72,6 +98,7 @@ export async function openWorkspaceSync({ userId, workspaceId, api, storage, rel
     await pullChanges(syncContext);
     await removeAcknowledgedItems(outbox);
     refetchFailedQueries(queryClient);
+    await pushOtherOutboxes();
   });
 
   const [stopPersisting] = await Promise.all([

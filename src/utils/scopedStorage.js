@@ -3,6 +3,29 @@ const MAX_CHUNK_LENGTH = 300_000;
 const CHUNK_PATTERN = new RegExp(`[^]{1,${MAX_CHUNK_LENGTH}}[\\uDC00-\\uDFFF]?`, 'g');
 const CHUNK_KEY_SEPARATOR = '#';
 
+// SQLite on Android 7 to 11 allows 999 parameters in a statement, and each key is one.
+const MAX_KEYS_PER_CALL = 999;
+
+function splitIntoBatches(keys) {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+}
+
+async function readKeys(storage, keys) {
+  const valuesByKey = {};
+  for (const batch of splitIntoBatches(keys)) {
+    Object.assign(valuesByKey, await storage.getMany(batch));
+  }
+  return valuesByKey;
+}
+
+async function removeKeys(storage, keys) {
+  for (const batch of splitIntoBatches(keys)) {
+    await storage.removeMany(batch);
+  }
+}
+
 function buildChunkKey(key, chunkIndex) {
   return `${key}${CHUNK_KEY_SEPARATOR}${chunkIndex}`;
 }
@@ -39,7 +62,7 @@ export function createScopedStorage(storage, prefix) {
   }
 
   async function removeItems(keys) {
-    await storage.removeMany(keys.flatMap(listChunkKeys));
+    await removeKeys(storage, keys.flatMap(listChunkKeys));
     keys.forEach((key) => chunkCountByKey.delete(key));
   }
 
@@ -66,7 +89,7 @@ export function createScopedStorage(storage, prefix) {
       const firstChunkKeys = (await storage.getAllKeys()).filter(
         (storedKey) => storedKey.startsWith(prefix) && storedKey.endsWith(suffix),
       );
-      const firstChunks = await storage.getMany(firstChunkKeys);
+      const firstChunks = await readKeys(storage, firstChunkKeys);
 
       // A value can be removed between the two reads.
       const existingKeys = firstChunkKeys.filter((storedKey) => firstChunks[storedKey] !== null);
@@ -82,5 +105,5 @@ export function createScopedStorage(storage, prefix) {
 
 export async function removeStoredKeys(storage, shouldRemoveKey) {
   const storedKeys = await storage.getAllKeys();
-  await storage.removeMany(storedKeys.filter(shouldRemoveKey));
+  await removeKeys(storage, storedKeys.filter(shouldRemoveKey));
 }

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
+import { guardPress } from './pressGuard';
 import { layoutStyles } from './Stack';
 import { Typography } from './Typography';
 
@@ -13,6 +14,7 @@ export function Chip({
   tone = 'primary',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  onPress,
   ...pressableProps
 }) {
   const { colors } = useTheme();
@@ -25,6 +27,7 @@ export function Chip({
       role="button"
       aria-label={label}
       style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
+      onPress={guardPress(onPress)}
       {...pressableProps}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>

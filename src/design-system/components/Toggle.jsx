@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../themes';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '../tokens/layout';
+import { guardPress } from './pressGuard';
 
 const THUMB_TRANSLATE_X = 18;
 
@@ -27,7 +28,7 @@ export function Toggle({ label, value, onChange, disabled }) {
       aria-label={label}
       aria-checked={Boolean(value)}
       disabled={disabled}
-      onPress={toggleValue}
+      onPress={guardPress(toggleValue)}
       style={[styles.touchArea, disabled && styles.disabled]}
     >
       <View

@@ -7,7 +7,10 @@ import { usePlatform } from '../../platform/PlatformContext';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 
+let latestTone;
+
 function showToast(message, tone, action) {
+  latestTone = tone;
   const visibilityTime = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type: 'message', visibilityTime, props: { message, tone, action } });
   AccessibilityInfo.announceForAccessibility(message);
@@ -22,6 +25,15 @@ export function useFeedback() {
       showSuccess(message, action) {
         haptics.triggerSuccess();
         showToast(message, 'success', action);
+      },
+      /** Removes a success toast at once, for an action that turned out to have failed. */
+      retractSuccess() {
+        haptics.triggerWarning();
+        if (latestTone === 'success') {
+          // Toast.hide() alone would keep the text on screen while it slides away.
+          Toast.show({ type: 'message', autoHide: false, props: {} });
+          Toast.hide();
+        }
       },
       showWarning(message, action) {
         haptics.triggerWarning();

@@ -14,7 +14,9 @@ function describeLeads(leads) {
 }
 
 function updateLeads({ edits }, leads, getChanges) {
-  return Promise.all(leads.map((lead) => edits.updateRecord('leads', lead, getChanges(lead))));
+  return edits.groupEdits(({ updateRecord }) =>
+    Promise.all(leads.map((lead) => updateRecord('leads', lead, getChanges(lead)))),
+  );
 }
 
 export async function assignLeads(context, leads) {
@@ -71,17 +73,21 @@ export async function deleteLeads({ dialogs, edits, feedback }, leads) {
     return false;
   }
 
-  await Promise.all(leads.map((lead) => edits.deleteRecord('leads', lead)));
+  await edits.groupEdits(({ deleteRecord }) =>
+    Promise.all(leads.map((lead) => deleteRecord('leads', lead))),
+  );
   feedback.showSuccess(t('leads:delete.done', { count }));
   return true;
 }
 
 export async function advanceLead({ edits, feedback }, lead, targetStatus) {
-  let currentLead = lead;
-  for (const status of listStatusTransitions(lead, targetStatus)) {
-    await edits.updateRecord('leads', currentLead, { status });
-    currentLead = { ...currentLead, status };
-  }
+  await edits.groupEdits(async ({ updateRecord }) => {
+    let currentLead = lead;
+    for (const status of listStatusTransitions(lead, targetStatus)) {
+      await updateRecord('leads', currentLead, { status });
+      currentLead = { ...currentLead, status };
+    }
+  });
   feedback.showSuccess(t(`leads:advance.${targetStatus}.done`));
   return true;
 }

@@ -4,6 +4,7 @@ import { object, string } from 'yup';
 import { amountRule, buildRequiredTextRule } from '../../api/validation';
 import { getTodayInTimeZone } from '../../utils/dates';
 import { generateId } from '../../utils/ids';
+import { formatAmountInput } from '../../utils/money';
 import { getNewOpportunityValues } from '../opportunities/opportunityForm';
 import { getLeadName } from './leadPresentation';
 
@@ -27,10 +28,15 @@ export function getConversionFormValues(profile, lead, stages) {
   return { title: lead.company || getLeadName(lead), amount, closeDate, stageId };
 }
 
-function buildContact(lead) {
+/** Returns the form's values for the `payload` of an unsent conversion. */
+export function getEditedConversionValues({ leadId, contactId, opportunityId, ...values }) {
+  return { ...values, amount: formatAmountInput(values.amount) };
+}
+
+function buildContact(lead, id) {
   const { email, phone, company } = lead;
   return {
-    id: generateId(),
+    id,
     name: getLeadName(lead),
     email,
     phone,
@@ -40,14 +46,25 @@ function buildContact(lead) {
   };
 }
 
-/** Returns the `payload` of a conversion, and the `effects` that show until the server answers. */
-export function buildConversionCommand({ lead, values, stages, existingContact, memberId }) {
-  const newContact = buildContact(lead);
+/**
+ * Returns the `payload` of a conversion, and the `effects` that show until the server answers.
+ * `editedPayload` is that of an unsent conversion, whose ids later changes may name.
+ */
+export function buildConversionCommand({
+  lead,
+  values,
+  stages,
+  existingContact,
+  memberId,
+  editedPayload = {},
+}) {
+  const { contactId = generateId(), opportunityId = generateId() } = editedPayload;
+  const newContact = buildContact(lead, contactId);
   const contact = existingContact ?? newContact;
 
   const opportunity = {
     ...values,
-    id: generateId(),
+    id: opportunityId,
     leadId: lead.id,
     contactId: contact.id,
     contactName: contact.name,

@@ -5,11 +5,15 @@ import { generateId } from '../../utils/ids';
 import { useStages } from '../stages/hooks';
 
 /** The values that the server sets when an edit changes the status to `status`. */
-function getDerivedValues(status, timeZone) {
-  if (!status) {
+function getDerivedValues(opportunity, status, timeZone) {
+  if (!status || status === opportunity.status) {
     return {};
   }
-  return status === 'open' ? { lostReason: null } : { closeDate: getTodayInTimeZone(timeZone) };
+
+  const plannedCloseDate = opportunity.plannedCloseDate ?? opportunity.closeDate;
+  return status === 'open'
+    ? { closeDate: plannedCloseDate, plannedCloseDate: null, lostReason: null }
+    : { closeDate: getTodayInTimeZone(timeZone), plannedCloseDate };
 }
 
 /** Queues edits together with the values and history that the server will derive from them. */
@@ -48,7 +52,7 @@ export function useOpportunityEdits() {
       const isMoved = stageId !== opportunity.stageId;
 
       return updateRecord('opportunities', opportunity, values, {
-        localValues: getDerivedValues(status, workspace.timeZone),
+        localValues: getDerivedValues(opportunity, status, workspace.timeZone),
         sideEffects: isMoved ? [buildStageChangeEffect(opportunity.id, stageId)] : [],
       });
     },

@@ -61,6 +61,28 @@ export function getChangeSubject({ entity, record, payload }) {
 }
 
 /**
+ * Reduces the items of one action to the `item` that stands for it: the first rejected one, or else
+ * the first, with the action's other values for that record.
+ */
+export function combineItems(items) {
+  const mainItem = items.find((item) => item.error) ?? items[0];
+  const similarItems = items.filter(({ entity }) => entity === mainItem.entity);
+  const getSubjectId = (item) => getChangeSubject(item).id;
+  const recordItems = similarItems.filter((item) => getSubjectId(item) === getSubjectId(mainItem));
+
+  const payloads = recordItems.map((item) => item.payload);
+  const baseValueSets = recordItems.map((item) => item.baseValues ?? {});
+  return {
+    item: {
+      ...mainItem,
+      payload: payloads.reduce(mergeValues),
+      baseValues: baseValueSets.reduceRight(mergeValues),
+    },
+    otherRecordCount: new Set(similarItems.map(getSubjectId)).size - 1,
+  };
+}
+
+/**
  * Describes an outbox item in the user's words. The item holds its own copy of the record, so it
  * stays readable after the record has left the phone.
  * @param {object} context Has `recordTypes`, `customFields`, `currency` and `findRecord`.

@@ -4,27 +4,36 @@ import { useProfile } from '../../api/sessionHooks';
 import { useFeatureEntries } from '../../core/featureRegistry';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
-import { findWaitingItemIds, listDependentItems } from '../../sync/outboxItems';
+import { findWaitingItemIds, listDiscardedItems, listPendingActions } from '../../sync/outboxItems';
 import { countStoredChanges } from '../../sync/storedWorkspaces';
-import { usePendingChanges, useWorkspaceSync } from '../../sync/syncHooks';
+import { useOutboxItems, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { describeChange, getChangeSubject } from './changeDescriptions';
+import { combineItems, describeChange, getChangeSubject } from './changeDescriptions';
 
-/** Lists `{ id, item, status }`: rejected changes first, then the others in sending order. */
+function getChangeStatus(items, waitingItemIds) {
+  if (items.some((item) => item.error)) {
+    return 'rejected';
+  }
+  return items.every((item) => waitingItemIds.has(item.id)) ? 'waiting' : 'pending';
+}
+
+/** Lists a row for each action: rejected ones first, then the others in sending order. */
 export function useChangeRows() {
-  const items = usePendingChanges();
+  const outboxItems = useOutboxItems();
 
   return useMemo(() => {
-    const waitingItemIds = findWaitingItemIds(items);
-    const buildRow = (item, status) => ({ id: item.id, item, status });
+    const waitingItemIds = findWaitingItemIds(outboxItems);
+    const rows = listPendingActions(outboxItems).map((items) => ({
+      ...combineItems(items),
+      id: items[0].id,
+      status: getChangeStatus(items, waitingItemIds),
+    }));
     return [
-      ...items.filter((item) => item.error).map((item) => buildRow(item, 'rejected')),
-      ...items
-        .filter((item) => !item.error)
-        .map((item) => buildRow(item, waitingItemIds.has(item.id) ? 'waiting' : 'pending')),
+      ...rows.filter(({ status }) => status === 'rejected'),
+      ...rows.filter(({ status }) => status !== 'rejected'),
     ];
-  }, [items]);
+  }, [outboxItems]);
 }
 
 /** A change whose record has left the phone has no `editRoute`. */
@@ -52,7 +61,10 @@ export function useChangeDiscard() {
   const { outbox, edits } = useWorkspaceSync();
 
   const [discardChange] = useAction(async (item) => {
-    const dependentCount = listDependentItems(outbox.listItems(), item).length;
+    const [, ...dependentActions] = listPendingActions(
+      listDiscardedItems(outbox.listItems(), item),
+    );
+    const dependentCount = dependentActions.length;
     const isConfirmed = await confirmAction({
       title: t('discard.title'),
       message: t('discard.message', { count: dependentCount }),
@@ -86,11 +98,14 @@ export function useOtherOutboxes() {
   const { storage } = usePlatform();
   const { showError } = useFeedback();
   const profile = useProfile();
+  const syncStatus = useWorkspaceSync()?.status;
   const [outboxes, setOutboxes] = useState([]);
 
   useEffect(() => {
-    listOtherOutboxes(storage, profile).then(setOutboxes, showError);
-  }, [storage, profile, showError]);
+    const loadOutboxes = () => listOtherOutboxes(storage, profile).then(setOutboxes, showError);
+    loadOutboxes();
+    return syncStatus?.subscribe(loadOutboxes);
+  }, [storage, profile, syncStatus, showError]);
 
   return outboxes;
 }

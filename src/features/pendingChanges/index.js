@@ -1,5 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import * as ROUTES from '../../core/routes';
+import { RejectionWatcher } from './components/RejectionWatcher';
 import { SyncBanner } from './components/SyncBanner';
 import { PendingChangesScreen } from './screens/PendingChangesScreen';
 import strings from './strings.json';
@@ -16,5 +17,8 @@ export const pendingChangesFeature = {
       icon: CloudUpload,
     },
   ],
-  workspaceComponents: [{ key: 'syncBanner', component: SyncBanner }],
+  workspaceComponents: [
+    { key: 'syncBanner', component: SyncBanner },
+    { key: 'rejectionWatcher', component: RejectionWatcher },
+  ],
 };

@@ -52,6 +52,16 @@ describe('a rejected create with a note on its record', () => {
     expect(workspace.listRecords('leads')).toMatchObject([{ status: 'contacted' }]);
   });
 
+  test('stops holding back the note once that names another record', async () => {
+    const contactId = workspace.saveRecord('contacts', {}).id;
+    const [note] = sync.getRecordView('activities').records;
+
+    await sync.edits.updateRecord('activities', note, { parentId: contactId });
+    await sync.requestSync();
+
+    expect(workspace.listRecords('activities')).toMatchObject([{ parentId: contactId }]);
+  });
+
   test('is discarded together with the note', async () => {
     await sync.edits.discardItem(getFirstItem());
 

@@ -103,6 +103,27 @@ test('shrinks a batch that keeps timing out', async () => {
   expect(workspace.listRecords('templates')).toHaveLength(2);
 });
 
+test('sends 600 small items after one timeout', async () => {
+  failBatches((items) => items.length > 100, { code: NETWORK_ERROR_CODE, isTimeout: true });
+  await createLeadsOffline(Array(600).fill('A'));
+
+  await sync.requestSync();
+
+  const batchSizes = sync.api.post.mock.calls.map(([, { items }]) => items.length);
+  expect(batchSizes).toEqual([200, 100, 100, 100, 100, 100, 100]);
+});
+
+test('shows the existing record under the id of a new one that joined it', async () => {
+  const record = workspace.saveRecord('contacts', { name: 'Priya Raman' });
+  workspace.server.setResponse('POST /outbox', [{ status: 'applied', record }]);
+
+  const id = await sync.edits.createRecord('contacts', { name: 'P. Raman' });
+  await sync.requestSync();
+
+  expect(getDisplayedRecord(sync, 'contacts', id)).toEqual(record);
+  expect(sync.getRecordView('contacts').records).toEqual([record]);
+});
+
 test('acknowledges 200 items with one removal and no scan of storage', async () => {
   const leads = Array.from({ length: 200 }, () => workspace.saveRecord('leads', {}));
   await sync.requestSync();

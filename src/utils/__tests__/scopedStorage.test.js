@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../../../dev/testing/memoryStorage';
-import { createScopedStorage } from '../scopedStorage';
+import { createScopedStorage, removeStoredKeys } from '../scopedStorage';
 
 // The odd offset puts a surrogate pair across a chunk boundary.
 const LARGE_VALUE = `x${'😀'.repeat(800_000)}`;
@@ -37,6 +37,14 @@ test('leaves no text of a longer previous value', async () => {
 
 test('removes every chunk of a value', async () => {
   await reopenedStorage.removeItem('key');
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('removes more keys than Android allows in one call', async () => {
+  await Promise.all(Array.from({ length: 2000 }, (_, index) => storage.setItem(`${index}`, '')));
+
+  await removeStoredKeys(storage, () => true);
 
   expect(await storage.getAllKeys()).toEqual([]);
 });

@@ -92,7 +92,7 @@ function ContactDetail({ contact, onRefresh }) {
     <Screen actions={headerActions} footer={mainAction && <Button {...mainAction} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <ContactIdentity contact={contact} />
-        <RejectionNotice recordId={id} detailScreen={ROUTES.CONTACT_DETAIL} />
+        <RejectionNotice recordId={id} />
         <QuickActions parentType="contact" parentId={id} name={name} phone={phone} email={email} />
         <DetailSections parentType="contact" record={contact} />
         <SummaryErrorNotice contact={contact} />

@@ -57,8 +57,18 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
           >
             {formatForecastMonth(selected.month)}
           </Typography>
-          <IconButton icon={ChevronLeft} label={t('previousMonth')} {...getStepProps(-1)} />
-          <IconButton icon={ChevronRight} label={t('nextMonth')} {...getStepProps(1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('previousMonth')}
+            isRepeatable
+            {...getStepProps(-1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('nextMonth')}
+            isRepeatable
+            {...getStepProps(1)}
+          />
         </Row>
         <Column gap="xs">
           <Typography variant="display" numberOfLines={1} adjustsFontSizeToFit>

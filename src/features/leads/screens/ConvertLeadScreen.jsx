@@ -14,7 +14,7 @@ import {
   TextField,
   useFeedback,
 } from '../../../design-system';
-import { useRecordEdits } from '../../../sync/syncHooks';
+import { useEditedCommand, useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
@@ -25,6 +25,7 @@ import {
   buildConversionCommand,
   conversionResolver,
   getConversionFormValues,
+  getEditedConversionValues,
 } from '../leadConversion';
 import { getLeadName } from '../leadPresentation';
 
@@ -33,10 +34,11 @@ function ConversionEditor({ lead }) {
   const navigation = useNavigation();
   const { workspace, member } = useProfile();
   const { showSuccess } = useFeedback();
-  const { submitCommand } = useRecordEdits();
+  const { amendCommand, submitCommand } = useRecordEdits();
+  const editedItem = useEditedCommand('lead-conversions', lead.id);
   const stages = useStages();
-  const existingContact = useCachedRecords('contacts').find((contact) =>
-    hasEmail(contact, lead.email),
+  const existingContact = useCachedRecords('contacts').find(
+    (contact) => hasEmail(contact, lead.email) && contact.id !== editedItem?.payload.contactId,
   );
 
   const today = getTodayInTimeZone(workspace.timeZone);
@@ -44,7 +46,9 @@ function ConversionEditor({ lead }) {
   const form = useForm({
     resolver: conversionResolver,
     context: workspace,
-    defaultValues: getConversionFormValues({ workspace, member }, lead, stages),
+    defaultValues: editedItem
+      ? getEditedConversionValues(editedItem.payload)
+      : getConversionFormValues({ workspace, member }, lead, stages),
   });
   const getFieldProps = (name) => ({ form, name, label: t(`convert.fields.${name}`) });
 
@@ -55,8 +59,11 @@ function ConversionEditor({ lead }) {
       stages,
       existingContact,
       memberId: member.id,
+      editedPayload: editedItem?.payload,
     });
-    await submitCommand('lead-conversions', payload, { effects, record: lead });
+    await (editedItem
+      ? amendCommand(editedItem, payload, { effects })
+      : submitCommand('lead-conversions', payload, { effects, record: lead }));
     showSuccess(t('convert.done'));
     navigation.replace(ROUTES.OPPORTUNITY_DETAIL, { id: payload.opportunityId });
   }

@@ -32,7 +32,7 @@ function LeadDetail({ lead, onRefresh }) {
     >
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <LeadIdentity lead={lead} />
-        <RejectionNotice recordId={lead.id} detailScreen={ROUTES.LEAD_DETAIL} />
+        <RejectionNotice recordId={lead.id} />
         {lead.status === 'disqualified' ? (
           <Notice
             tone="neutral"

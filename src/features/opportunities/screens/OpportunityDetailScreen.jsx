@@ -2,20 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import { DetailFallbackScreen } from '../../../core/recordDetail/DetailFallbackScreen';
 import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
-import {
-  Avatar,
-  Button,
-  ListGroup,
-  ListItem,
-  RecordFallbackScreen,
-  Screen,
-  ScrollContent,
-} from '../../../design-system';
+import { Avatar, Button, ListGroup, ListItem, Screen, ScrollContent } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { OpportunityFields } from '../components/OpportunityFields';
 import { OpportunitySummary } from '../components/OpportunitySummary';
@@ -59,7 +52,7 @@ function OpportunityDetail({ opportunity, onRefresh }) {
     <Screen actions={[editAction, menuAction]} footer={<StatusButtons opportunity={opportunity} />}>
       <ScrollContent gap="md" onRefresh={onRefresh}>
         <OpportunitySummary opportunity={opportunity} />
-        <RejectionNotice recordId={opportunity.id} detailScreen={ROUTES.OPPORTUNITY_DETAIL} />
+        <RejectionNotice recordId={opportunity.id} />
         <ListGroup>
           <StageProgress opportunity={opportunity} />
           <ListItem
@@ -101,7 +94,7 @@ export function OpportunityDetailScreen({ route }) {
   const query = useRecord('opportunities', route.params.id);
 
   if (!query.record) {
-    return <RecordFallbackScreen query={query} />;
+    return <DetailFallbackScreen recordId={route.params.id} query={query} />;
   }
   return <OpportunityDetail opportunity={query.record} onRefresh={query.refresh} />;
 }

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
-import { pressButton } from '../../../../dev/testing/screenActions';
+import { fillField, openTab, pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
+import { advanceLead } from '../../leads/leadActions';
 import { saveLead } from '../../leads/__tests__/leadFixtures';
 
 let workspace;
@@ -24,6 +25,11 @@ function submitEdits(makeEdits) {
 }
 
 const updateLead = (values) => submitEdits((edits) => edits.updateRecord('leads', lead, values));
+
+const qualifyLead = () =>
+  submitEdits((edits) =>
+    advanceLead({ edits, feedback: { showSuccess: jest.fn() } }, lead, 'qualified'),
+  );
 
 describe('while the server does not answer', () => {
   beforeEach(async () => {
@@ -47,6 +53,35 @@ describe('while the server does not answer', () => {
     expect(await screen.findByLabelText('Lead edited: Priya Raman')).toHaveTextContent(
       /StatusContactedWas: NewOwnerAda Lovell/,
     );
+  });
+
+  test('an action of two steps is one change', async () => {
+    await qualifyLead();
+
+    await pressButton('Offline — 1 change pending');
+
+    expect(await screen.findByLabelText('Lead edited: Priya Raman')).toHaveTextContent(
+      /StatusQualifiedWas: New/,
+    );
+  });
+
+  test('one discard removes both steps of an action', async () => {
+    await qualifyLead();
+    await pressButton('Offline — 1 change pending');
+
+    await pressButton('Discard');
+    await pressButton('Discard change');
+
+    expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+  });
+
+  test('a bulk edit is one change that counts its records', async () => {
+    const leads = [lead, saveLead(workspace), saveLead(workspace)];
+    await submitEdits((edits) => edits.updateRecords('leads', leads, { company: 'Fjord Cycles' }));
+
+    await pressButton('Offline — 1 change pending');
+
+    expect(await screen.findByText('Priya Raman and 2 others')).toBeOnTheScreen();
   });
 
   test('a conversion shows its amount and date', async () => {
@@ -126,4 +161,30 @@ describe('a rejected change', () => {
 
     expect(await screen.findByText('1 unsent change in Acme Supply')).toBeOnTheScreen();
   });
+});
+
+test('a rejection removes the toast that confirmed the save', async () => {
+  const { syncNow } = await renderScreen(workspace, 'LeadForm', { id: lead.id });
+  const releaseRequests = workspace.server.faults.blockRequests('POST /outbox');
+  workspace.server.faults.rejectNextItem('DUPLICATE_LEAD');
+  await fillField('Last name', 'Lund');
+  await pressButton('Save lead');
+  await screen.findByText('Lead saved');
+
+  releaseRequests();
+  await syncNow();
+
+  expect(screen.queryByText('Lead saved')).toBeNull();
+});
+
+test('a list does not count a new record that was rejected', async () => {
+  const { submitRejectedEdit } = await renderApp(workspace);
+  await openTab(/^Leads/);
+
+  await submitRejectedEdit('DUPLICATE_LEAD', (edits) =>
+    edits.createRecord('leads', { lastName: 'Lund', status: 'new', source: 'manual', tags: [] }),
+  );
+
+  expect(await screen.findByText('Lund')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 lead\b/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
+import { useExistingRecordAction } from '../../../core/recordDetail/rejections';
 import {
   Button,
   Card,
@@ -23,19 +24,26 @@ import { ChangedFields } from './ChangedFields';
 
 const TONE_BY_STATUS = { pending: 'warning', waiting: 'neutral', rejected: 'danger' };
 
+/** No edit and no retry can get a change past these. */
+const FINAL_ERROR_CODES = ['LEAD_ALREADY_CONVERTED', 'RECORD_DELETED'];
+
 function ChangeButton(props) {
   return <Button variant="tonal" size="compact" style={styles.button} {...props} />;
 }
 
-/** @param {{ item: object, status: keyof TONE_BY_STATUS }} props */
-export function ChangeCard({ item, status }) {
+/** @param {{ item: object, status: keyof TONE_BY_STATUS, otherRecordCount: number }} props */
+export function ChangeCard({ item, status, otherRecordCount }) {
   const { t } = useTranslation('pendingChanges');
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
-  const { icon, title, summary, fields, editRoute } = useChangeDescription(item);
+  const { icon, title: name, summary, fields, editRoute } = useChangeDescription(item);
+  const title = t('recordNames', { name, count: otherRecordCount });
+  const existingRecordAction = useExistingRecordAction(item);
   const [retryChange] = useAction(useRecordEdits().retryItem);
   const discardChange = useChangeDiscard();
-  const canRetry = status === 'rejected' && item.error.code !== 'RECORD_DELETED';
+  const isFinal = FINAL_ERROR_CODES.includes(item.error?.code);
+  const canRetry = status === 'rejected' && !isFinal;
+  const canEdit = !isFinal && otherRecordCount === 0 && editRoute && canOpenScreen(editRoute.name);
 
   return (
     <Card role="group" aria-label={`${summary}: ${title}`}>
@@ -52,7 +60,9 @@ export function ChangeCard({ item, status }) {
         <Pill label={t(`statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
       </Row>
       {fields.length > 0 && <ChangedFields fields={fields} />}
-      {status === 'rejected' && <ErrorNotice message={getErrorMessage(item.error)} />}
+      {status === 'rejected' && (
+        <ErrorNotice message={getErrorMessage(item.error)} action={existingRecordAction} />
+      )}
       {status === 'waiting' && (
         <Notice tone="neutral" icon={Hourglass} message={t('waitingReason')} />
       )}
@@ -64,7 +74,7 @@ export function ChangeCard({ item, status }) {
           onPress={() => discardChange(item)}
         />
         {canRetry && <ChangeButton label={t('actions.retry')} onPress={() => retryChange(item)} />}
-        {editRoute && canOpenScreen(editRoute.name) && (
+        {canEdit && (
           <ChangeButton
             label={t('actions.edit')}
             onPress={() => navigation.navigate(editRoute.name, editRoute.params)}

@@ -43,9 +43,9 @@ export function SyncBanner() {
   const { t } = useTranslation('pendingChanges');
   const isOffline = useIsOffline();
   const syncError = useSyncError();
-  const items = usePendingChanges();
-  const count = items.length;
-  const rejectedCount = items.filter((item) => item.error).length;
+  const changes = usePendingChanges();
+  const count = changes.length;
+  const rejectedCount = changes.filter((items) => items.some((item) => item.error)).length;
 
   if (isOffline) {
     return <Banner icon={CloudOff} tone="warning" message={t('banner.offline', { count })} />;

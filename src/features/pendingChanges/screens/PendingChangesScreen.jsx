@@ -64,7 +64,9 @@ export function PendingChangesScreen() {
         list={{ records: rows, refresh: requestSync }}
         header={notices}
         emptyState={emptyState}
-        renderItem={({ item: row }) => <ChangeCard item={row.item} status={row.status} />}
+        renderItem={({ item: row }) => (
+          <ChangeCard item={row.item} status={row.status} otherRecordCount={row.otherRecordCount} />
+        )}
       />
     </Screen>
   );
