@@ -2,7 +2,7 @@ import { addMemberClient, createAdminClient } from '../support/apiClient.mjs';
 import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { editLeadField, openLoadedLeads } from '../support/offline.mjs';
+import { convertLeadOffline, editLeadField, openLoadedLeads, submitConversion } from '../support/offline.mjs';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegel von Hohenzollern';
 
@@ -28,6 +28,22 @@ test('banner and pending changes', async ({ page }) => {
   await captureScreen(page, 'sync/changes-discard');
   await pressSheetButton(page, 'Discard change');
   await captureScreen(page, 'sync/changes-empty');
+});
+
+test('a lead that a colleague converted', async ({ page }) => {
+  const admin = await createAdminClient();
+  const manager = await addMemberClient(admin, 'manager', 'Maya Okafor');
+  const values = { firstName: 'Priya', lastName: 'Raman', status: 'qualified' };
+  const lead = await admin.createRecord('leads', values);
+  await signIn(page, admin);
+  await convertLeadOffline(page, 'Priya Raman', '500');
+
+  await submitConversion(manager, lead);
+  await page.context().setOffline(false);
+  await expect(getButton(page, '1 change couldn’t be saved')).toBeVisible();
+  await captureScreen(page, 'sync/conversion-rejected');
+  await pressButton(page, '1 change couldn’t be saved');
+  await captureScreen(page, 'sync/changes-converted');
 });
 
 test('notifications', async ({ page }) => {
