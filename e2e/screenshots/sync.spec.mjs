@@ -2,7 +2,12 @@ import { addMemberClient, createAdminClient } from '../support/apiClient.mjs';
 import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { convertLeadOffline, editLeadField, openLoadedLeads, submitConversion } from '../support/offline.mjs';
+import {
+  convertLeadOffline,
+  editLeadField,
+  openLoadedLeads,
+  submitConversion,
+} from '../support/offline.mjs';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegel von Hohenzollern';
 

@@ -29,7 +29,7 @@ export const test = baseTest.extend({
 export async function runWithClockOffset(offsetMs, runAction) {
   mock.timers.enable({ apis: ['Date'], now: Date.now() + offsetMs });
   try {
-    await runAction();
+    return await runAction();
   } finally {
     mock.timers.reset();
   }

@@ -71,7 +71,8 @@ schemas:
     properties:
       action: { $ref: 'workflows.yaml#/schemas/WorkflowAction' }
       status: { type: string, enum: [pending, succeeded, skipped, failed] }
-      skipReason: { type: string, enum: [no_email, automated_mail, suppressed, template_disabled, undone] }
+      skipReason:
+        { type: string, enum: [no_email, automated_mail, suppressed, template_disabled, undone] }
       messageId: { type: string, format: uuid, description: The email that the step queued. }
       error: { $ref: 'common.yaml#/schemas/ApiError' }
   WorkflowRun:
