@@ -84,6 +84,7 @@ export const MEMBERS = 'Members';
 export const REASSIGN_RECORDS = 'ReassignRecords';
 
 // merge
+export const DUPLICATES = 'Duplicates';
 export const MERGE_RECORDS = 'MergeRecords';
 export const MERGE_VALUES = 'MergeValues';
 

@@ -1,6 +1,11 @@
-/** Compares without regard to case. A blank `email` matches no record. */
+/** Lists the email addresses of a record, the main one first. */
+export function listEmails({ email, otherEmails = [] }) {
+  return [email, ...otherEmails].filter(Boolean);
+}
+
+/** Compares each address without regard to case. A blank `email` matches no record. */
 export function hasEmail(record, email) {
-  return Boolean(email) && record.email?.toLowerCase() === email.toLowerCase();
+  return Boolean(email) && listEmails(record).some((address) => address.toLowerCase() === email.toLowerCase());
 }
 
 /** The server does not hold a rejected edit, so its email is still available. */

@@ -35,6 +35,7 @@ const INPUT_PROPS_BY_KIND = {
  * @param {keyof INPUT_PROPS_BY_KIND} [props.kind] Selects the keyboard.
  * @param {string} [props.nextField] The field that the return key focuses.
  * @param {string} [props.suffix] A unit, such as a currency code.
+ * @param {import('react').ReactNode} [props.trailing] A control inside the outline, after the text.
  */
 export function TextField({
   form,
@@ -44,6 +45,7 @@ export function TextField({
   kind = 'text',
   icon: Icon,
   suffix,
+  trailing,
   nextField,
   style,
   ...inputProps
@@ -85,6 +87,7 @@ export function TextField({
             {suffix}
           </Typography>
         )}
+        {trailing}
         {kind === 'password' && (
           <IconButton
             icon={isPasswordVisible ? EyeOff : Eye}

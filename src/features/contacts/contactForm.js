@@ -2,11 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import {
-  buildOptionalTextRule,
-  buildRequiredTextRule,
-  optionalEmailRule,
-} from '../../api/validation';
+import { usePermission, useProfile } from '../../api/sessionHooks';
+import { buildRequiredTextRule, optionalEmailRule } from '../../api/validation';
+import { buildPersonRules, getPersonFormValues } from '../../core/people/personForm';
 import { useCachedRecords } from '../../sync/useRecordList';
 import { hasDuplicateEmail } from '../../utils/emails';
 import { customFieldsRule } from '../customFields/customFieldValues';
@@ -25,9 +23,7 @@ function checkEmailUnused(email, { options, createError }) {
 const contactResolver = yupResolver(
   object({
     name: buildRequiredTextRule('ContactFields.name').trim(),
-    company: buildOptionalTextRule('ContactFields.company').trim(),
-    email: optionalEmailRule.test(checkEmailUnused),
-    phone: buildOptionalTextRule('ContactFields.phone').trim(),
+    ...buildPersonRules(optionalEmailRule.test(checkEmailUnused)),
     customFields: customFieldsRule,
   }),
 );
@@ -35,16 +31,16 @@ const contactResolver = yupResolver(
 /** @param {Partial<import('../../api/schema').components['schemas']['Contact']>} [contact] */
 export function useContactForm(contact) {
   const contacts = useCachedRecords('contacts');
+  const { member } = useProfile();
+  const isSalesMember = usePermission('opportunities.edit');
+  const defaultOwnerId = isSalesMember && !contact?.id ? member.id : null;
 
   return useForm({
     resolver: contactResolver,
     context: { contacts, contactId: contact?.id },
     defaultValues: {
+      ...getPersonFormValues({ ownerId: defaultOwnerId, ...contact }),
       name: contact?.name ?? '',
-      company: contact?.company ?? '',
-      email: contact?.email ?? '',
-      phone: contact?.phone ?? '',
-      customFields: contact?.customFields ?? {},
     },
   });
 }

@@ -20,7 +20,7 @@ export const contactsFeature = {
     {
       name: ROUTES.CONTACT_FORM,
       component: ContactFormScreen,
-      permission: 'contacts.edit',
+      permission: 'contacts.tag',
       isForm: true,
     },
   ],

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
-import { useCanOpenScreen } from '../../core/featureRegistry';
 import { useDetailActions, usePrimaryDetailAction } from '../../core/recordDetail/hooks';
 import * as ROUTES from '../../core/routes';
 import { useMenuAction } from '../../design-system';
@@ -13,7 +13,7 @@ import { useRecordDeletion } from '../../sync/useRecordDeletion';
 export function useContactActions(contact, { opportunities, tickets }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
-  const canOpenScreen = useCanOpenScreen();
+  const canEdit = usePermission('contacts.edit');
   const canDelete = usePermission('contacts.delete');
   const confirmAndDelete = useRecordDeletion('contacts');
   const featureActions = useDetailActions('contact', contact);
@@ -30,9 +30,9 @@ export function useContactActions(contact, { opportunities, tickets }) {
     });
   }
 
-  const editAction = canOpenScreen(ROUTES.CONTACT_FORM) && {
-    icon: Pencil,
-    label: t('editor.editTitle'),
+  const editAction = {
+    icon: canEdit ? Pencil : Tag,
+    label: t(canEdit ? 'editor.editTitle' : 'recordTags.edit'),
     onPress: () => navigation.navigate(ROUTES.CONTACT_FORM, { id }),
   };
   const menuAction = useMenuAction(name, [

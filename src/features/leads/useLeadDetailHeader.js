@@ -28,7 +28,7 @@ export function useLeadDetailHeader(lead, leadActions) {
   }
 
   if (!leadActions.canEdit) {
-    return [{ icon: Tag, label: t('editor.tagsTitle'), onPress: openForm }];
+    return [{ icon: Tag, label: t('recordTags.edit'), onPress: openForm }];
   }
 
   const menuActions = [

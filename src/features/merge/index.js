@@ -1,6 +1,8 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { t } from 'i18next';
 import * as ROUTES from '../../core/routes';
+import { DuplicateSuggestion } from './components/DuplicateSuggestion';
+import { DuplicatesScreen } from './screens/DuplicatesScreen';
 import { MergeRecordsScreen } from './screens/MergeRecordsScreen';
 import { MergeValuesScreen } from './screens/MergeValuesScreen';
 import strings from './strings.json';
@@ -19,12 +21,26 @@ export const mergeFeature = {
   name: 'merge',
   strings,
   screens: [
+    { name: ROUTES.DUPLICATES, component: DuplicatesScreen, permission: 'records.merge' },
     { name: ROUTES.MERGE_RECORDS, component: MergeRecordsScreen, permission: 'records.merge' },
     {
       name: ROUTES.MERGE_VALUES,
       component: MergeValuesScreen,
       permission: 'records.merge',
       isForm: true,
+    },
+  ],
+  menuItems: [
+    { section: 'sales', screen: ROUTES.DUPLICATES, labelKey: 'merge:suggestions.title', icon: Merge, permission: 'records.merge' },
+  ],
+  detailSections: [
+    {
+      key: 'duplicateSuggestion',
+      component: DuplicateSuggestion,
+      parentTypes: ['lead', 'contact'],
+      permission: 'records.merge',
+      // A record that has not synced is unknown to the server.
+      isAvailable: (record) => record.version !== undefined,
     },
   ],
   timelineEvents: [
@@ -35,5 +51,5 @@ export const mergeFeature = {
       getTitle: ({ duplicateName }) => t('merge:event', { name: duplicateName }),
     },
   ],
-  detailActions: [defineMergeAction('lead', 'leads'), defineMergeAction('contact', 'contacts')],
+  detailActions: [defineMergeAction('lead', 'leads'), defineMergeAction('contact', 'contacts'), defineMergeAction('company', 'companies')],
 };

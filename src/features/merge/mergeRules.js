@@ -1,4 +1,6 @@
 import { listReferencesTo } from '../../api/entityDeclarations';
+import { hasEmail, listEmails } from '../../utils/emails';
+import { getNationalNumber, listPhones } from '../../utils/phones';
 import { addTags } from '../../utils/tags';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
 import { MERGEABLE_ENTITIES } from './mergeableEntities';
@@ -52,6 +54,25 @@ export function hasConflict({ values }) {
   return values.length > 1;
 }
 
+/** A contact that is named by its email address takes the duplicate's name by default. */
+export function listDefaultFieldsFromDuplicate({ survivor, duplicate }) {
+  return hasEmail(survivor, survivor.name) && !hasEmail(duplicate, duplicate.name) ? ['name'] : [];
+}
+
+function listOtherAddresses(mainAddress, addresses, getKey) {
+  const keys = addresses.map(getKey);
+  const mainKey = mainAddress && getKey(mainAddress);
+  return addresses.filter((_address, index) => keys[index] !== mainKey && keys.indexOf(keys[index]) === index);
+}
+
+function collectOtherAddresses({ survivor, duplicate }, { email, phone }) {
+  const people = [survivor, duplicate];
+  return {
+    otherEmails: listOtherAddresses(email, people.flatMap(listEmails), (address) => address.toLowerCase()),
+    otherPhones: listOtherAddresses(phone, people.flatMap(listPhones), getNationalNumber),
+  };
+}
+
 function buildSurvivorValues(merge, fieldsFromDuplicate) {
   const survivorValues = { id: merge.survivor.id, customFields: {} };
 
@@ -63,7 +84,9 @@ function buildSurvivorValues(merge, fieldsFromDuplicate) {
       survivorValues[path] = value;
     }
   }
-  return survivorValues;
+  return MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses
+    ? { ...survivorValues, ...collectOtherAddresses(merge, survivorValues) }
+    : survivorValues;
 }
 
 function listReferenceEffects({ entity, survivor, duplicate }, listCachedRecords) {

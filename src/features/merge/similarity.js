@@ -1,15 +1,14 @@
+import { listEmails } from '../../utils/emails';
+import { getNationalNumber, listPhones } from '../../utils/phones';
 import { normalizeSearchText } from '../../utils/search';
-
-// Comparing only the last digits ignores a country code or a trunk prefix.
-const COMPARED_PHONE_DIGIT_COUNT = 9;
 
 /** Returns `findSimilarity(other)`, which gives "email", "phone", "name" or undefined. */
 export function buildSimilarityFinder(record, getName) {
   function getIdentifiers(candidate) {
     return {
-      email: candidate.email?.toLowerCase(),
-      phone: candidate.phone?.replace(/\D/g, '').slice(-COMPARED_PHONE_DIGIT_COUNT),
-      name: normalizeSearchText(getName(candidate)),
+      email: listEmails(candidate).map((email) => email.toLowerCase()),
+      phone: listPhones(candidate).map(getNationalNumber).filter(Boolean),
+      name: [normalizeSearchText(getName(candidate))],
     };
   }
 
@@ -17,8 +16,8 @@ export function buildSimilarityFinder(record, getName) {
 
   return function findSimilarity(other) {
     const otherIdentifiers = getIdentifiers(other);
-    return Object.keys(identifiers).find(
-      (key) => identifiers[key] && identifiers[key] === otherIdentifiers[key],
+    return Object.keys(identifiers).find((key) =>
+      identifiers[key].some((identifier) => otherIdentifiers[key].includes(identifier)),
     );
   };
 }

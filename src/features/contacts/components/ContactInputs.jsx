@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AddressListField } from '../../../core/people/AddressListField';
 import { TextField } from '../../../design-system';
 
 export function ContactInputs({ form }) {
@@ -12,16 +13,11 @@ export function ContactInputs({ form }) {
         name="company"
         kind="name"
         label={t('fields.company')}
-        nextField="email"
+        nextField="jobTitle"
       />
-      <TextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('fields.email')}
-        nextField="phone"
-      />
-      <TextField form={form} name="phone" kind="phone" label={t('fields.phone')} />
+      <TextField form={form} name="jobTitle" label={t('fields.jobTitle')} nextField="email" />
+      <AddressListField form={form} kind="email" nextField="phone" />
+      <AddressListField form={form} kind="phone" />
     </>
   );
 }

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { toPersonValues } from '../../../core/people/personForm';
 import {
   Button,
   ChoiceRow,
@@ -25,7 +26,7 @@ function NewContactForm({ searchText, onCreated, onCancel }) {
     searchText.includes('@') ? { email: searchText } : { name: searchText },
   );
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
-    onCreated(await createRecord('contacts', values)),
+    onCreated(await createRecord('contacts', toPersonValues(values))),
   );
 
   return (

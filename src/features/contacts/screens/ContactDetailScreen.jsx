@@ -1,11 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
+import { PersonDetails } from '../../../core/people/PersonDetails';
 import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
+import { TagsRow } from '../../../core/recordDetail/TagsRow';
 import * as ROUTES from '../../../core/routes';
-import { usePhoneCall } from '../../../core/timeline/usePhoneCall';
 import {
   Avatar,
   Button,
@@ -30,8 +32,8 @@ import { useContactSummary } from '../useContactSummary';
 import { useRelatedRecords } from '../useRelatedRecords';
 
 function ContactIdentity({ contact }) {
-  const { name, company, email } = contact;
-  const subtitle = company || email;
+  const { name, jobTitle, company, email } = contact;
+  const subtitle = [jobTitle, company].filter(Boolean).join(' · ') || email;
 
   return (
     <Row gap="md">
@@ -49,15 +51,15 @@ function ContactIdentity({ contact }) {
 
 function ContactFields({ contact }) {
   const { t } = useTranslation('contacts');
-  const { id, name, company, email, phone, leadId, createdAt } = contact;
-  const { startCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone });
+  const { name, ownerId, tags, leadId, createdAt } = contact;
+  const owner = useMember(ownerId);
 
   return (
     <>
+      <PersonDetails parentType="contact" person={contact} name={name} />
       <ListGroup>
-        <DetailRow label={t('fields.company')} value={company} />
-        <DetailRow label={t('fields.email')} value={email} />
-        <DetailRow label={t('fields.phone')} value={phone} onPress={startCall} />
+        <DetailRow label={t('fields.ownerId')} value={owner?.displayName ?? t('unassigned')} />
+        <TagsRow tags={tags} />
         {Boolean(leadId) && <SourceLeadRow leadId={leadId} />}
         <DetailRow label={t('detail.added')} value={formatDate(createdAt)} />
       </ListGroup>

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
+import { OwnerField } from '../../../core/members/OwnerField';
+import { toPersonValues } from '../../../core/people/personForm';
+import { PostalAddressField } from '../../../core/people/PostalAddressField';
+import { RecordTagField } from '../../../core/recordDetail/RecordTagField';
+import { TagsEditor } from '../../../core/recordDetail/TagsEditor';
 import * as ROUTES from '../../../core/routes';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
@@ -15,7 +21,8 @@ function ContactEditor({ contact }) {
   const { createRecord, updateRecord } = useRecordEdits();
   const form = useContactForm(contact);
 
-  async function saveContact(values) {
+  async function saveContact(formValues) {
+    const values = toPersonValues(formValues);
     if (contact) {
       await updateRecord('contacts', contact, values);
       navigation.goBack();
@@ -33,6 +40,9 @@ function ContactEditor({ contact }) {
       onSubmit={saveContact}
     >
       <ContactInputs form={form} />
+      <PostalAddressField form={form} />
+      <OwnerField form={form} entity="contacts" currentOwnerId={contact?.ownerId} />
+      <RecordTagField form={form} entity="contacts" />
       <CustomFieldInputs form={form} entity="contacts" />
     </FormScreen>
   );
@@ -41,9 +51,13 @@ function ContactEditor({ contact }) {
 export function ContactFormScreen({ route }) {
   const contactId = route.params?.id;
   const query = useEditedRecord('contacts', contactId);
+  const canEdit = usePermission('contacts.edit');
 
   if (contactId && !query.record) {
     return <RecordFallbackScreen query={query} />;
+  }
+  if (contactId && !canEdit) {
+    return <TagsEditor entity="contacts" record={query.record} name={query.record.name} />;
   }
   return <ContactEditor contact={query.record} />;
 }

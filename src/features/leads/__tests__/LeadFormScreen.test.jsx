@@ -102,3 +102,14 @@ test('saves a custom field', async () => {
 
   expect(workspace.listSentPayloads()).toEqual([{ id, customFields: { [field.id]: 12 } }]);
 });
+
+test('saves a captured lead that has no last name and no company', async () => {
+  const workspace = await createTestWorkspace();
+  const { id } = saveLead(workspace, { firstName: '', lastName: '', email: 'rosa@example.com' });
+  await renderScreen(workspace, 'LeadForm', { id });
+
+  fireEvent.changeText(screen.getByLabelText('Job title'), 'Buyer');
+  await pressButton('Save lead');
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toEqual([{ id, jobTitle: 'Buyer' }]));
+});

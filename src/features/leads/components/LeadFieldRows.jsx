@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../core/members/hooks';
-import { Column, DetailRow, ListGroup, Pill } from '../../../design-system';
+import { PersonDetails } from '../../../core/people/PersonDetails';
+import { TagsRow } from '../../../core/recordDetail/TagsRow';
+import { Column, DetailRow, ListGroup } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
+import { getLeadName } from '../leadPresentation';
 
 export function LeadFieldRows({ lead, leadActions: { canAssign, assignLeads } }) {
   const { t } = useTranslation('leads');
@@ -13,21 +16,15 @@ export function LeadFieldRows({ lead, leadActions: { canAssign, assignLeads } })
 
   return (
     <Column gap="md">
+      <PersonDetails parentType="lead" person={lead} name={getLeadName(lead)} />
       <ListGroup>
-        <DetailRow label={t('fields.email')} value={lead.email} />
-        <DetailRow label={t('fields.phone')} value={lead.phone} />
-        <DetailRow label={t('fields.company')} value={lead.company} />
         <DetailRow
           label={t('fields.ownerId')}
           value={owner?.displayName ?? t('unassigned')}
           onPress={canAssign ? () => assignLeads([lead]) : undefined}
         />
         <DetailRow label={t('fields.source')} value={sourceText} />
-        <DetailRow label={t('fields.tags')}>
-          {lead.tags.length > 0
-            ? lead.tags.map((tag) => <Pill key={tag} tone="primary" label={tag} />)
-            : null}
-        </DetailRow>
+        <TagsRow tags={lead.tags} />
         <DetailRow label={t('fields.createdAt')} value={formatDateTime(lead.createdAt)} />
         {Boolean(lead.convertedAt) && (
           <DetailRow label={t('fields.convertedAt')} value={formatDateTime(lead.convertedAt)} />

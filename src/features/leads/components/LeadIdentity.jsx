@@ -24,7 +24,7 @@ export function LeadIdentity({ lead }) {
           value={name}
         />
         <Typography variant="label" color="textSecondary">
-          {[getLeadSubtitle(lead), ownerText].filter(Boolean).join(' · ')}
+          {[lead.jobTitle, getLeadSubtitle(lead), ownerText].filter(Boolean).join(' · ')}
         </Typography>
         <SyncMarker record={lead} />
       </Column>

@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { toPersonValues } from '../../../core/people/personForm';
+import { TagsEditor } from '../../../core/recordDetail/TagsEditor';
 import * as ROUTES from '../../../core/routes';
 import { FormScreen, RecordFallbackScreen, useFeedback } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { hasDuplicateEmail } from '../../../utils/emails';
-import { LeadInputs, LeadTagField } from '../components/LeadInputs';
+import { LeadInputs } from '../components/LeadInputs';
 import { useLeadEdits } from '../hooks';
-import {
-  canEmailBeDuplicate,
-  getLeadFormValues,
-  leadResolver,
-  leadTagsResolver,
-} from '../leadForm';
+import { findDuplicateEmailField, getLeadFormValues, leadResolver } from '../leadForm';
 import { getLeadName } from '../leadPresentation';
 
 function LeadEditor({ lead }) {
@@ -23,19 +19,16 @@ function LeadEditor({ lead }) {
   const { showSuccess } = useFeedback();
   const { createLead, updateLead } = useLeadEdits();
   const { getRecordView } = useWorkspaceSync();
-  const form = useForm({ resolver: leadResolver, defaultValues: getLeadFormValues(lead) });
+  const form = useForm({ resolver: leadResolver, context: { lead }, defaultValues: getLeadFormValues(lead) });
 
-  function isEmailDuplicate(email) {
-    const isDuplicate = (otherLead) => hasDuplicateEmail(otherLead, { id: lead?.id, email });
-    return canEmailBeDuplicate(lead, email) && getRecordView('leads').records.some(isDuplicate);
-  }
-
-  async function saveLead(values) {
-    if (isEmailDuplicate(values.email)) {
-      form.setError('email', { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
+  async function saveLead(formValues) {
+    const duplicateField = findDuplicateEmailField(lead, formValues, getRecordView('leads').records);
+    if (duplicateField) {
+      form.setError(duplicateField, { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
       return;
     }
 
+    const values = toPersonValues(formValues);
     if (lead) {
       await updateLead(lead, values);
       navigation.goBack();
@@ -57,32 +50,6 @@ function LeadEditor({ lead }) {
   );
 }
 
-function LeadTagsEditor({ lead }) {
-  const { t } = useTranslation('leads');
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
-  const { updateLead } = useLeadEdits();
-  const form = useForm({ resolver: leadTagsResolver, defaultValues: { tags: lead.tags } });
-
-  async function saveTags(values) {
-    await updateLead(lead, values);
-    showSuccess(t('editor.tagsSaved'));
-    navigation.goBack();
-  }
-
-  return (
-    <FormScreen
-      title={t('editor.tagsTitle')}
-      subtitle={getLeadName(lead)}
-      form={form}
-      submitLabel={t('editor.saveTags')}
-      onSubmit={saveTags}
-    >
-      <LeadTagField form={form} />
-    </FormScreen>
-  );
-}
-
 export function LeadFormScreen({ route }) {
   const leadId = route.params?.id;
   const query = useEditedRecord('leads', leadId);
@@ -92,7 +59,7 @@ export function LeadFormScreen({ route }) {
     return <RecordFallbackScreen query={query} />;
   }
   if (leadId && !canEdit) {
-    return <LeadTagsEditor lead={query.record} />;
+    return <TagsEditor entity="leads" record={query.record} name={getLeadName(query.record)} />;
   }
   return <LeadEditor lead={query.record} />;
 }

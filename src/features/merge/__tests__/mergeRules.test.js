@@ -1,5 +1,5 @@
 import { buildLead } from '../../leads/__tests__/leadFixtures';
-import { hasConflict, listMergeEffects, listMergeFields } from '../mergeRules';
+import { hasConflict, listDefaultFieldsFromDuplicate, listMergeEffects, listMergeFields } from '../mergeRules';
 
 function buildMerge(survivorValues, duplicateValues) {
   return {
@@ -68,4 +68,24 @@ test('moves only the records that refer to the duplicate', () => {
   expect(effects.filter(({ entity }) => entity === 'activities')).toEqual([
     { entity: 'activities', op: 'update', payload: { id: 'note', parentId: 'survivor' } },
   ]);
+});
+
+test('keeps the addresses that were not chosen', () => {
+  const merge = buildMerge(
+    { email: 'dora@work.example', phone: '+44 20 7946 0123' },
+    { email: 'dora@home.example', phone: '020 7946 0123' },
+  );
+
+  expect(getMergedValues(merge, ['email'])).toMatchObject({
+    otherEmails: ['dora@work.example'],
+    otherPhones: [],
+  });
+});
+
+test('prefers the duplicate’s name to one that repeats the email address', () => {
+  const survivor = { name: 'eve@exist.example', email: 'eve@exist.example' };
+
+  const fields = listDefaultFieldsFromDuplicate({ survivor, duplicate: { name: 'Eve Adams' } });
+
+  expect(fields).toEqual(['name']);
 });

@@ -49,3 +49,40 @@ test('sends the fields that take the duplicate’s value', async () => {
     ]),
   );
 });
+
+async function createWorkspaceWithSuggestion() {
+  const workspace = await createSalesWorkspace();
+  const survivor = saveLead(workspace, { phone: '555 0101' });
+  const duplicate = saveLead(workspace, { firstName: 'P.', phone: '555 0101' });
+  const pairs = [{ reasons: ['phone'], survivor, duplicate }];
+  workspace.server.setResponse('GET /duplicates', { pairs, nextCursor: null });
+  return { ...workspace, survivor, duplicate };
+}
+
+test('a merge from the suggestion on a lead returns to that lead', async () => {
+  const workspace = await createWorkspaceWithSuggestion();
+  await renderScreen(workspace, 'LeadDetail', { id: workspace.survivor.id });
+  await screen.findByText('Possible duplicate: P. Raman');
+
+  await pressButton('Compare');
+  await pressButton('Merge leads');
+  await screen.findByText('Merge these two?');
+  await pressButton('Merge leads');
+
+  expect(await screen.findByRole('button', { name: 'Edit lead' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Possible duplicate/)).toBeNull();
+});
+
+test('a dismissed pair leaves the list of duplicates', async () => {
+  const workspace = await createWorkspaceWithSuggestion();
+  await renderScreen(workspace, 'Duplicates');
+
+  await pressButton('Not the same');
+
+  expect(await screen.findByText('No duplicates found')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(workspace.listSentPayloads()).toEqual([
+      { id: workspace.survivor.id, nonDuplicateIds: [workspace.duplicate.id] },
+    ]),
+  );
+});

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, RadioGroup } from '../../../design-system';
 import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { useMergeFieldText } from '../hooks';
+import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 import { hasConflict, listMergeFields } from '../mergeRules';
+
+const MAIN_ADDRESS_FIELDS = ['email', 'phone'];
 
 /** Edits the form's `fieldsFromDuplicate`, and lists the values that need no choice. */
 export function MergeFields({ form, merge }) {
@@ -15,6 +18,11 @@ export function MergeFields({ form, merge }) {
   const { getFieldLabel, formatFieldValue } = useMergeFieldText(merge.entity);
   const fields = listMergeFields(merge);
   const nonConflictingFields = fields.filter((field) => !hasConflict(field));
+
+  function getChoiceLabel(field) {
+    const keepsBothValues = MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses && MAIN_ADDRESS_FIELDS.includes(field.path);
+    return keepsBothValues ? t(`mainAddresses.${field.path}`) : getFieldLabel(field);
+  }
 
   function listSourceOptions(field) {
     const [survivorText, duplicateText] = field.values.map((value) =>
@@ -36,7 +44,7 @@ export function MergeFields({ form, merge }) {
       {fields.filter(hasConflict).map((field) => (
         <RadioGroup
           key={field.path}
-          label={getFieldLabel(field)}
+          label={getChoiceLabel(field)}
           options={listSourceOptions(field)}
           value={selection.value.includes(field.path) ? 'duplicate' : 'survivor'}
           onChange={(source) => selectSource(field, source)}

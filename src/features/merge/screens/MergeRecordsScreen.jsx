@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as ROUTES from '../../../core/routes';
 import {
-  Avatar,
   EmptyState,
   layoutStyles,
   ListGroup,
-  ListItem,
   NoMatchesState,
   RecordFallbackScreen,
   RecordList,
@@ -18,17 +16,17 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
+import { MergeRecordItem } from '../components/MergeRecordItem';
 import { useDuplicateCandidates } from '../hooks';
 import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 
-function CandidateRow({ name, candidate: { company, email, phone, similarity }, onPress }) {
+function CandidateRow({ entity, candidate, onPress }) {
   const { t } = useTranslation('merge');
+  const { similarity } = candidate;
 
   return (
     <ListGroup>
-      <ListItem
-        leading={<Avatar name={name} />}
-        title={name}
+      <MergeRecordItem entity={entity} record={candidate}
         description={
           similarity && (
             <Typography variant="captionStrong" color="warning">
@@ -36,8 +34,6 @@ function CandidateRow({ name, candidate: { company, email, phone, similarity }, 
             </Typography>
           )
         }
-        details={[email || phone, company].filter((text) => text && text !== name)}
-
         onPress={onPress}
       />
     </ListGroup>
@@ -70,7 +66,7 @@ function DuplicatePicker({ entity, survivor }) {
     <Screen title={t('picker.title')} subtitle={t('picker.subtitle', { name: getName(survivor) })}>
       <View style={layoutStyles.screenPadding}>
         <SearchField
-          placeholder={t('picker.searchPlaceholder')}
+          placeholder={t('picker.searchPlaceholder', { context: entity })}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -81,7 +77,7 @@ function DuplicatePicker({ entity, survivor }) {
         scrollResetKey={searchText}
         renderItem={({ item }) => (
           <CandidateRow
-            name={getName(item)}
+            entity={entity}
             candidate={item}
             onPress={() => openMergeValues(item)}
           />

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
   FormScreen,
   ListGroup,
-  ListItem,
   Pill,
   RecordFallbackScreen,
   Typography,
@@ -13,11 +11,13 @@ import {
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { formatDate } from '../../../utils/dates';
 import { useCustomFields } from '../../customFields/hooks';
 import { MergeFields } from '../components/MergeFields';
+import { MergeRecordItem } from '../components/MergeRecordItem';
 import { useMergeCommand } from '../hooks';
 import { MERGEABLE_ENTITIES } from '../mergeableEntities';
+import { listDefaultFieldsFromDuplicate } from '../mergeRules';
+import { usePairDismissal } from '../suggestionHooks';
 
 // This screen and the duplicate picker, which lie above the survivor's detail screen.
 const MERGE_SCREEN_COUNT = 2;
@@ -26,17 +26,11 @@ const TONE_BY_ROLE = { survivor: 'success', duplicate: 'neutral' };
 
 function RecordPair({ merge }) {
   const { t } = useTranslation('merge');
-  const { getName } = MERGEABLE_ENTITIES[merge.entity];
 
   return (
     <ListGroup>
       {Object.entries(TONE_BY_ROLE).map(([role, tone]) => (
-        <ListItem
-          key={role}
-          leading={<Avatar name={getName(merge[role])} />}
-          title={getName(merge[role])}
-          description={t('added', { date: formatDate(merge[role].createdAt) })}
-          details={[merge[role].email || merge[role].phone].filter(Boolean)}
+        <MergeRecordItem key={role} entity={merge.entity} record={merge[role]}
           trailing={<Pill tone={tone} label={t(role)} />}
         />
       ))}
@@ -44,13 +38,14 @@ function RecordPair({ merge }) {
   );
 }
 
-function MergeForm({ merge }) {
+function MergeForm({ merge, isSuggested }) {
   const { t } = useTranslation('merge');
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const submitMerge = useMergeCommand();
-  const form = useForm({ defaultValues: { fieldsFromDuplicate: [] } });
+  const dismissPair = usePairDismissal(merge.entity);
+  const form = useForm({ defaultValues: { fieldsFromDuplicate: listDefaultFieldsFromDuplicate(merge) } });
   const { entity, duplicate } = merge;
   const submitLabel = t('action', { context: entity });
 
@@ -63,12 +58,17 @@ function MergeForm({ merge }) {
     if (isConfirmed) {
       await submitMerge(merge, fieldsFromDuplicate);
       showSuccess(t('done', { context: entity }));
-      navigation.pop(MERGE_SCREEN_COUNT);
+      navigation.pop(isSuggested ? 1 : MERGE_SCREEN_COUNT);
     }
   }
 
+  async function dismissSuggestion() {
+    await dismissPair(merge);
+    navigation.goBack();
+  }
+
   return (
-    <FormScreen title={t('title')} form={form} submitLabel={submitLabel} onSubmit={confirmMerge}>
+    <FormScreen title={t('title')} form={form} submitLabel={submitLabel} onSubmit={confirmMerge} secondarySubmit={isSuggested && { label: t('suggestions.dismiss'), onSubmit: dismissSuggestion }}>
       <RecordPair merge={merge} />
       <Typography variant="label" color="textSecondary">
         {t('explanation')}
@@ -78,8 +78,9 @@ function MergeForm({ merge }) {
   );
 }
 
+/** With the route parameter `isSuggested`, no picker lies under it, and the pair can be dismissed. */
 export function MergeValuesScreen({ route }) {
-  const { entity, survivorId, duplicateId } = route.params;
+  const { entity, survivorId, duplicateId, isSuggested } = route.params;
   const customFields = useCustomFields(entity);
   const queries = [useEditedRecord(entity, survivorId), useEditedRecord(entity, duplicateId)];
 
@@ -89,5 +90,5 @@ export function MergeValuesScreen({ route }) {
   }
 
   const [survivor, duplicate] = queries.map((query) => query.record);
-  return <MergeForm merge={{ entity, survivor, duplicate, customFields }} />;
+  return <MergeForm merge={{ entity, survivor, duplicate, customFields }} isSuggested={isSuggested} />;
 }
