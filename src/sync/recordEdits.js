@@ -6,9 +6,10 @@ import { listActionItems } from './outboxItems';
 // The screen shows an edit before its request is built, and consecutive edits share one request.
 const PUSH_DELAY_MS = 100;
 
-/** Forms hold "" where a record holds null, and the two mean the same. */
+/** Forms hold "" or [] where a record holds nothing, and these mean the same. */
 function isSameValue(firstValue, secondValue) {
-  return JSON.stringify(firstValue ?? '') === JSON.stringify(secondValue ?? '');
+  const serializeValue = (value) => JSON.stringify(value?.length === 0 ? '' : (value ?? ''));
+  return serializeValue(firstValue) === serializeValue(secondValue);
 }
 
 /** Returns the entries of `values` that differ from `record`, and their previous values. */

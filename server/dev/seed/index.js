@@ -1,4 +1,5 @@
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
+import { seedDuplicates } from './seedDuplicates.js';
 import { seedIntegrations } from './seedIntegrations.js';
 import { seedLeads } from './seedLeads.js';
 import { seedLeadSources } from './seedLeadSources.js';
@@ -22,5 +23,6 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedCustomization(demo);
   await seedIntegrations(demo, vendorMocks);
   await seedLeadSources(demo);
+  await seedDuplicates(demo);
   await seedWorkflows(demo);
 }

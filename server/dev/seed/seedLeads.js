@@ -45,6 +45,8 @@ const STATUSES = [
   'qualified',
   'new',
 ];
+const JOB_TITLES = ['Operations manager', 'Head of purchasing', null, 'Founder', 'Facilities lead'];
+const STREETS = ['Commercial Street', 'Congress Street', 'Forest Avenue'];
 const CALL_NOTES = [
   'Budget approved. Wants a quote by Friday.',
   'Opening a second site in spring. Asked for the catalog.',
@@ -86,6 +88,9 @@ async function seedLead({ findMember, runAs }, index) {
     createLead(context, {
       ...person,
       phone: index % 4 === 3 ? null : person.phone,
+      otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
+      jobTitle: JOB_TITLES[index % JOB_TITLES.length],
+      address: index % 2 === 0 ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101` : null,
       source: SOURCES[index % SOURCES.length],
       tags: TAG_SETS[index % TAG_SETS.length],
     }),

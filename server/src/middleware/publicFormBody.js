@@ -1,6 +1,8 @@
+import { isPlainObject } from 'es-toolkit';
 import express from 'express';
 import { ApiError } from '../errors.js';
 import { toStorableText } from '../services/core/records/normalization.js';
+import { FIELD_GROUP_NAMES } from '../services/core/people/leadFieldNames.js';
 
 const PUBLIC_FORM_LIMIT = '64kb';
 
@@ -14,11 +16,20 @@ function formatFieldValue(value) {
   return value !== null && typeof value === 'object' ? JSON.stringify(value) : String(value ?? '');
 }
 
+/** Gives `{ contact: { email } }` the field name that a form gives it: "contact[email]". */
+function listJsonEntries(json) {
+  return Object.entries(json).flatMap(([name, value]) =>
+    FIELD_GROUP_NAMES.includes(name) && isPlainObject(value)
+      ? Object.entries(value).map(([key, nestedValue]) => [`${name}[${key}]`, nestedValue])
+      : [[name, value]],
+  );
+}
+
 async function readEntries(request) {
   const body = new Response(request.body, {
     headers: { 'content-type': request.get('content-type') },
   });
-  const entries = request.is('json') ? Object.entries(await body.json()) : await body.formData();
+  const entries = request.is('json') ? listJsonEntries(await body.json()) : await body.formData();
   return [...entries].map(([name, value]) => [name, formatFieldValue(value)]);
 }
 

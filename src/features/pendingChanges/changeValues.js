@@ -34,7 +34,7 @@ const OPAQUE_FIELDS = [
   'value',
 ];
 
-const READABLE_LIST_FIELDS = ['options', 'tags'];
+const READABLE_LIST_FIELDS = ['options', 'otherEmails', 'otherPhones', 'tags'];
 
 export function findTranslation(keys) {
   return i18next.exists(keys, { returnObjects: false }) ? t(keys) : undefined;

@@ -40,6 +40,7 @@ test.each([
     { first_name: 'Rosa', email: 'rosa@visitor.example' },
     { firstName: 'Rosa', lastName: '' },
   ],
+  [{ contact: { email: 'rosa@visitor.example' } }, { email: 'rosa@visitor.example' }],
   [{ 'contact[email]': 'rosa@visitor.example' }, { email: 'rosa@visitor.example' }],
   [{ Organisation: 'North\0field' }, { company: 'Northfield', lastName: '' }],
 ])('maps the fields %j to the lead', async (fields, expectedValues) => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
+import { saveLead } from '../../leads/__tests__/leadFixtures';
 
 function renderPicker(workspace) {
   return renderScreen(workspace, 'MergeRecords', { entity: 'contacts', id: workspace.contact.id });
