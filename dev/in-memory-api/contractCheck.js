@@ -51,6 +51,10 @@ function describeError({ instancePath, message, params, data }) {
     : `${instancePath} ${message}, received ${JSON.stringify(data)}`;
 }
 
+export function hasListRoute(entity) {
+  return Boolean(findSuccessResponse('GET', `/${entity}`));
+}
+
 /** Returns a copy of `record` with the required fields of its entity. */
 export function completeRecord(entity, record) {
   const body = { data: [cloneJson(record)] };

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { hasListRoute } from './contractCheck';
 import { sendData, sendError } from './responses';
 
 /** The values that the server sets on a new record, and without which its row cannot render. */
@@ -40,7 +41,7 @@ export function createRecordRouter(records, faults) {
   }
 
   function getSyncState({ session: { workspace, member }, query }, response) {
-    const changes = records.listChanges(workspace.id);
+    const changes = records.listChanges(workspace.id).filter(({ entity }) => hasListRoute(entity));
     sendData(response, {
       scope: member.role,
       resyncRequired: (query.scope ?? member.role) !== member.role,
@@ -92,6 +93,7 @@ export function createRecordRouter(records, faults) {
   return Router()
     .post('/outbox', processOutbox)
     .get('/sync/state', getSyncState)
+    .get('/duplicates', (_request, response) => sendData(response, { pairs: [], nextCursor: null }))
     .get('/:entity', listRecords)
     .get('/:entity/:id', getRecord);
 }
