@@ -1,5 +1,12 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { getButton, getText, openTab, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import {
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 

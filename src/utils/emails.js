@@ -5,7 +5,10 @@ export function listEmails({ email, otherEmails = [] }) {
 
 /** Compares each address without regard to case. A blank `email` matches no record. */
 export function hasEmail(record, email) {
-  return Boolean(email) && listEmails(record).some((address) => address.toLowerCase() === email.toLowerCase());
+  return (
+    Boolean(email) &&
+    listEmails(record).some((address) => address.toLowerCase() === email.toLowerCase())
+  );
 }
 
 /** The server does not hold a rejected edit, so its email is still available. */

@@ -90,7 +90,10 @@ async function seedLead({ findMember, runAs }, index) {
       phone: index % 4 === 3 ? null : person.phone,
       otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
       jobTitle: JOB_TITLES[index % JOB_TITLES.length],
-      address: index % 2 === 0 ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101` : null,
+      address:
+        index % 2 === 0
+          ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101`
+          : null,
       source: SOURCES[index % SOURCES.length],
       tags: TAG_SETS[index % TAG_SETS.length],
     }),

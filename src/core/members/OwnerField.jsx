@@ -9,6 +9,11 @@ export function OwnerField({ form, entity, currentOwnerId, noOwnerLabel }) {
   const noOwnerOption = { value: null, label: noOwnerLabel ?? t('unassigned') };
 
   return (
-    <SelectField form={form} name="ownerId" label={t('owner')} options={[noOwnerOption, ...memberOptions]} />
+    <SelectField
+      form={form}
+      name="ownerId"
+      label={t('owner')}
+      options={[noOwnerOption, ...memberOptions]}
+    />
   );
 }

@@ -43,7 +43,12 @@ export function AddressListField({ form, kind, nextField, children }) {
           description: t(`person.${kind}.mainHint`),
           onPress: () => swapWithMainValue(rowNames[index]),
         },
-        { icon: Trash, tone: 'danger', label: t('person.remove'), onPress: () => rows.remove(index) },
+        {
+          icon: Trash,
+          tone: 'danger',
+          label: t('person.remove'),
+          onPress: () => rows.remove(index),
+        },
       ],
     });
   }

@@ -18,11 +18,20 @@ export function PersonDetails({ parentType, person, name }) {
     <ListGroup>
       <DetailRow label={t('person.email.label')} value={person.email} />
       {otherEmails.map((email, index) => (
-        <DetailRow key={email} label={t('person.email.numbered', { number: index + 2 })} value={email} />
+        <DetailRow
+          key={email}
+          label={t('person.email.numbered', { number: index + 2 })}
+          value={email}
+        />
       ))}
       <PhoneRow label={t('person.phone.label')} phone={person.phone} callee={callee} />
       {otherPhones.map((phone, index) => (
-        <PhoneRow key={phone} label={t('person.phone.numbered', { number: index + 2 })} phone={phone} callee={callee} />
+        <PhoneRow
+          key={phone}
+          label={t('person.phone.numbered', { number: index + 2 })}
+          phone={phone}
+          callee={callee}
+        />
       ))}
       {Boolean(address) && <AddressRow address={address} />}
       <DetailRow label={t('person.company')} value={person.company} />

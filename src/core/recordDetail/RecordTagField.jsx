@@ -10,5 +10,7 @@ export function RecordTagField({ form, entity }) {
   const { getRecordView } = useWorkspaceSync();
   const [suggestions] = useState(() => listTagsByUsage(getRecordView(entity).records));
 
-  return <TagField form={form} name="tags" label={t('recordTags.label')} suggestions={suggestions} />;
+  return (
+    <TagField form={form} name="tags" label={t('recordTags.label')} suggestions={suggestions} />
+  );
 }

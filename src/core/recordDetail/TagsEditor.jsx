@@ -25,7 +25,13 @@ export function TagsEditor({ entity, record, name }) {
   }
 
   return (
-    <FormScreen title={t('recordTags.edit')} subtitle={name} form={form} submitLabel={t('recordTags.save')} onSubmit={saveTags}>
+    <FormScreen
+      title={t('recordTags.edit')}
+      subtitle={name}
+      form={form}
+      submitLabel={t('recordTags.save')}
+      onSubmit={saveTags}
+    >
       <RecordTagField form={form} entity={entity} />
     </FormScreen>
   );

@@ -35,7 +35,10 @@ export function canEmailBeDuplicate(lead, email) {
 export function findDuplicateEmailField(lead, values, otherLeads) {
   const fields = [
     { name: 'email', email: values.email },
-    ...values.otherEmails.map((row, index) => ({ name: `otherEmails.${index}.value`, email: row.value })),
+    ...values.otherEmails.map((row, index) => ({
+      name: `otherEmails.${index}.value`,
+      email: row.value,
+    })),
   ];
   return fields.find(
     ({ email }) =>

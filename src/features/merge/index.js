@@ -31,7 +31,13 @@ export const mergeFeature = {
     },
   ],
   menuItems: [
-    { section: 'sales', screen: ROUTES.DUPLICATES, labelKey: 'merge:suggestions.title', icon: Merge, permission: 'records.merge' },
+    {
+      section: 'sales',
+      screen: ROUTES.DUPLICATES,
+      labelKey: 'merge:suggestions.title',
+      icon: Merge,
+      permission: 'records.merge',
+    },
   ],
   detailSections: [
     {
@@ -51,5 +57,9 @@ export const mergeFeature = {
       getTitle: ({ duplicateName }) => t('merge:event', { name: duplicateName }),
     },
   ],
-  detailActions: [defineMergeAction('lead', 'leads'), defineMergeAction('contact', 'contacts'), defineMergeAction('company', 'companies')],
+  detailActions: [
+    defineMergeAction('lead', 'leads'),
+    defineMergeAction('contact', 'contacts'),
+    defineMergeAction('company', 'companies'),
+  ],
 };

@@ -62,13 +62,17 @@ export function listDefaultFieldsFromDuplicate({ survivor, duplicate }) {
 function listOtherAddresses(mainAddress, addresses, getKey) {
   const keys = addresses.map(getKey);
   const mainKey = mainAddress && getKey(mainAddress);
-  return addresses.filter((_address, index) => keys[index] !== mainKey && keys.indexOf(keys[index]) === index);
+  return addresses.filter(
+    (_address, index) => keys[index] !== mainKey && keys.indexOf(keys[index]) === index,
+  );
 }
 
 function collectOtherAddresses({ survivor, duplicate }, { email, phone }) {
   const people = [survivor, duplicate];
   return {
-    otherEmails: listOtherAddresses(email, people.flatMap(listEmails), (address) => address.toLowerCase()),
+    otherEmails: listOtherAddresses(email, people.flatMap(listEmails), (address) =>
+      address.toLowerCase(),
+    ),
     otherPhones: listOtherAddresses(phone, people.flatMap(listPhones), getNationalNumber),
   };
 }

@@ -36,7 +36,9 @@ export function usePairDismissal(entity) {
 
   return async function dismissPair({ survivor, duplicate }) {
     const previousValues = { nonDuplicateIds: survivor.nonDuplicateIds ?? [] };
-    const nonDuplicateIds = [...previousValues.nonDuplicateIds, duplicate.id].slice(-MAX_DISMISSAL_COUNT);
+    const nonDuplicateIds = [...previousValues.nonDuplicateIds, duplicate.id].slice(
+      -MAX_DISMISSAL_COUNT,
+    );
 
     await updateRecord(entity, survivor, { nonDuplicateIds });
     showSuccess(t('suggestions.dismissed'), {

@@ -28,7 +28,9 @@ test.each([
   ['Make this the main email', { email: HOME_EMAIL, otherEmails: [WORK_EMAIL] }],
   ['Remove', { otherEmails: [] }],
 ])('the row action "%s" saves %j', async (label, expectedChanges) => {
-  const { id, listSentPayloads } = await renderContact('ContactForm', { otherEmails: [HOME_EMAIL] });
+  const { id, listSentPayloads } = await renderContact('ContactForm', {
+    otherEmails: [HOME_EMAIL],
+  });
 
   await pressButton('Options for Email 2');
   await pressButton(new RegExp(`^${label}`));

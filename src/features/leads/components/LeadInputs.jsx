@@ -22,12 +22,19 @@ export function LeadInputs({ form, lead }) {
       <TextField {...getFieldProps('company')} kind="name" nextField="jobTitle" />
       <TextField {...getFieldProps('jobTitle')} nextField="email" />
       <AddressListField form={form} kind="email" nextField="phone">
-      <DuplicateNotice form={form} lead={lead} />
+        <DuplicateNotice form={form} lead={lead} />
       </AddressListField>
       <AddressListField form={form} kind="phone" />
       <PostalAddressField form={form} />
       <SelectField {...getFieldProps('source')} options={listLeadSourceOptions()} />
-      {canAssign && <OwnerField form={form} entity="leads" currentOwnerId={lead?.ownerId} noOwnerLabel={t(lead ? 'unassigned' : 'editor.automaticOwner')} />}
+      {canAssign && (
+        <OwnerField
+          form={form}
+          entity="leads"
+          currentOwnerId={lead?.ownerId}
+          noOwnerLabel={t(lead ? 'unassigned' : 'editor.automaticOwner')}
+        />
+      )}
       <RecordTagField form={form} entity="leads" />
       <CustomFieldInputs form={form} entity="leads" />
     </>

@@ -19,10 +19,18 @@ function LeadEditor({ lead }) {
   const { showSuccess } = useFeedback();
   const { createLead, updateLead } = useLeadEdits();
   const { getRecordView } = useWorkspaceSync();
-  const form = useForm({ resolver: leadResolver, context: { lead }, defaultValues: getLeadFormValues(lead) });
+  const form = useForm({
+    resolver: leadResolver,
+    context: { lead },
+    defaultValues: getLeadFormValues(lead),
+  });
 
   async function saveLead(formValues) {
-    const duplicateField = findDuplicateEmailField(lead, formValues, getRecordView('leads').records);
+    const duplicateField = findDuplicateEmailField(
+      lead,
+      formValues,
+      getRecordView('leads').records,
+    );
     if (duplicateField) {
       form.setError(duplicateField, { message: t('errors:DUPLICATE_LEAD') }, { shouldFocus: true });
       return;

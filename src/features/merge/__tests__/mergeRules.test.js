@@ -1,5 +1,10 @@
 import { buildLead } from '../../leads/__tests__/leadFixtures';
-import { hasConflict, listDefaultFieldsFromDuplicate, listMergeEffects, listMergeFields } from '../mergeRules';
+import {
+  hasConflict,
+  listDefaultFieldsFromDuplicate,
+  listMergeEffects,
+  listMergeFields,
+} from '../mergeRules';
 
 function buildMerge(survivorValues, duplicateValues) {
   return {

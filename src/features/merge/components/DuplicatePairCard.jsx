@@ -24,8 +24,21 @@ export function DuplicatePairCard({ entity, pair }) {
       <MergeRecordItem entity={entity} record={pair.survivor} />
       <MergeRecordItem entity={entity} record={pair.duplicate} />
       <Row align="stretch" style={styles.actions}>
-        <Button variant="tonal" tone="neutral" size="compact" label={t('suggestions.dismiss')} onPress={() => dismissPair(pair)} style={layoutStyles.fill} />
-        <Button variant="tonal" size="compact" label={t('suggestions.compare')} onPress={openMerge} style={layoutStyles.fill} />
+        <Button
+          variant="tonal"
+          tone="neutral"
+          size="compact"
+          label={t('suggestions.dismiss')}
+          onPress={() => dismissPair(pair)}
+          style={layoutStyles.fill}
+        />
+        <Button
+          variant="tonal"
+          size="compact"
+          label={t('suggestions.compare')}
+          onPress={openMerge}
+          style={layoutStyles.fill}
+        />
       </Row>
     </Card>
   );

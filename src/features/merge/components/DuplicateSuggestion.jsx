@@ -25,7 +25,8 @@ function FirstPairNotice({ entity, pairs }) {
       message={describeReasons(pair)}
       action={{
         label: t('suggestions.compare'),
-        onPress: () => navigation.navigate(ROUTES.MERGE_VALUES, buildSuggestionParams(entity, pair)),
+        onPress: () =>
+          navigation.navigate(ROUTES.MERGE_VALUES, buildSuggestionParams(entity, pair)),
       }}
     />
   );

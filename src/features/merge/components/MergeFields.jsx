@@ -20,7 +20,9 @@ export function MergeFields({ form, merge }) {
   const nonConflictingFields = fields.filter((field) => !hasConflict(field));
 
   function getChoiceLabel(field) {
-    const keepsBothValues = MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses && MAIN_ADDRESS_FIELDS.includes(field.path);
+    const keepsBothValues =
+      MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses &&
+      MAIN_ADDRESS_FIELDS.includes(field.path);
     return keepsBothValues ? t(`mainAddresses.${field.path}`) : getFieldLabel(field);
   }
 

@@ -31,7 +31,9 @@ function DuplicatePairList({ entity }) {
         <EmptyState
           icon={CircleCheck}
           tone="success"
-          title={t(nextPageAction || cursor ? 'suggestions.emptyPageTitle' : 'suggestions.emptyTitle')}
+          title={t(
+            nextPageAction || cursor ? 'suggestions.emptyPageTitle' : 'suggestions.emptyTitle',
+          )}
           message={t('suggestions.emptyMessage', { context: entity })}
           action={nextPageAction}
         />

@@ -26,7 +26,9 @@ function CandidateRow({ entity, candidate, onPress }) {
 
   return (
     <ListGroup>
-      <MergeRecordItem entity={entity} record={candidate}
+      <MergeRecordItem
+        entity={entity}
+        record={candidate}
         description={
           similarity && (
             <Typography variant="captionStrong" color="warning">
@@ -76,11 +78,7 @@ function DuplicatePicker({ entity, survivor }) {
         emptyState={emptyState}
         scrollResetKey={searchText}
         renderItem={({ item }) => (
-          <CandidateRow
-            entity={entity}
-            candidate={item}
-            onPress={() => openMergeValues(item)}
-          />
+          <CandidateRow entity={entity} candidate={item} onPress={() => openMergeValues(item)} />
         )}
       />
     </Screen>

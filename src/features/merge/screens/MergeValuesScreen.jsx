@@ -30,7 +30,10 @@ function RecordPair({ merge }) {
   return (
     <ListGroup>
       {Object.entries(TONE_BY_ROLE).map(([role, tone]) => (
-        <MergeRecordItem key={role} entity={merge.entity} record={merge[role]}
+        <MergeRecordItem
+          key={role}
+          entity={merge.entity}
+          record={merge[role]}
           trailing={<Pill tone={tone} label={t(role)} />}
         />
       ))}
@@ -45,7 +48,9 @@ function MergeForm({ merge, isSuggested }) {
   const { showSuccess } = useFeedback();
   const submitMerge = useMergeCommand();
   const dismissPair = usePairDismissal(merge.entity);
-  const form = useForm({ defaultValues: { fieldsFromDuplicate: listDefaultFieldsFromDuplicate(merge) } });
+  const form = useForm({
+    defaultValues: { fieldsFromDuplicate: listDefaultFieldsFromDuplicate(merge) },
+  });
   const { entity, duplicate } = merge;
   const submitLabel = t('action', { context: entity });
 
@@ -68,7 +73,15 @@ function MergeForm({ merge, isSuggested }) {
   }
 
   return (
-    <FormScreen title={t('title')} form={form} submitLabel={submitLabel} onSubmit={confirmMerge} secondarySubmit={isSuggested && { label: t('suggestions.dismiss'), onSubmit: dismissSuggestion }}>
+    <FormScreen
+      title={t('title')}
+      form={form}
+      submitLabel={submitLabel}
+      onSubmit={confirmMerge}
+      secondarySubmit={
+        isSuggested && { label: t('suggestions.dismiss'), onSubmit: dismissSuggestion }
+      }
+    >
       <RecordPair merge={merge} />
       <Typography variant="label" color="textSecondary">
         {t('explanation')}
@@ -90,5 +103,7 @@ export function MergeValuesScreen({ route }) {
   }
 
   const [survivor, duplicate] = queries.map((query) => query.record);
-  return <MergeForm merge={{ entity, survivor, duplicate, customFields }} isSuggested={isSuggested} />;
+  return (
+    <MergeForm merge={{ entity, survivor, duplicate, customFields }} isSuggested={isSuggested} />
+  );
 }

@@ -12,7 +12,21 @@ export const ALIASES_BY_LEAD_FIELD = {
 
 // Form builders nest the visitor's fields under these names: "contact[email]", "fields.email".
 // Any other prefix, as in "referrer[email]", can describe someone else.
-export const FIELD_GROUP_NAMES = ['contact', 'customer', 'data', 'enquiry', 'field', 'fields', 'form', 'inquiry', 'lead', 'person', 'subscriber', 'user', 'visitor'];
+export const FIELD_GROUP_NAMES = [
+  'contact',
+  'customer',
+  'data',
+  'enquiry',
+  'field',
+  'fields',
+  'form',
+  'inquiry',
+  'lead',
+  'person',
+  'subscriber',
+  'user',
+  'visitor',
+];
 const GROUP_PREFIX_PATTERN = new RegExp(`^((${FIELD_GROUP_NAMES.join('|')})[^a-z0-9]+)+(?=[a-z])`);
 
 /** Returns the lead field that a form's field name or label stands for, or undefined. */

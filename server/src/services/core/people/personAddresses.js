@@ -1,5 +1,5 @@
 import { uniqWith } from 'es-toolkit';
-import { isSamePhoneNumber } from './phoneNumbers.js';
+import { isSamePhoneNumber } from '../text/phoneNumbers.js';
 
 /** The limit of `otherEmails` and of `otherPhones`. */
 const MAX_OTHER_ADDRESS_COUNT = 50;

@@ -1,7 +1,7 @@
 import { findRecordByEmail } from '../records/recordStore.js';
 import { buildPersonIdSql } from '../records/rowStatements.js';
 import { queryRows } from '../records/transactions.js';
-import { isSamePhoneNumber } from './phoneNumbers.js';
+import { isSamePhoneNumber } from '../text/phoneNumbers.js';
 
 // More people than this with one number share a switchboard or a dummy value.
 const MAX_PHONE_MATCH_COUNT = 50;

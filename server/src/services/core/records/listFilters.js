@@ -1,6 +1,6 @@
 import { literal } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
-import { readPhoneNumber } from '../people/phoneNumbers.js';
+import { readPhoneNumber } from '../text/phoneNumbers.js';
 
 const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const MAX_SEARCH_TERM_COUNT = 8;

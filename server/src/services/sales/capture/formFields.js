@@ -8,7 +8,7 @@ import {
   joinNames,
   splitFullName,
 } from '../../core/people/personNames.js';
-import { readPhoneNumber } from '../../core/people/phoneNumbers.js';
+import { readPhoneNumber } from '../../core/text/phoneNumbers.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
 

@@ -7,7 +7,7 @@ import { findOrCreateContact } from '../../customers/contacts/contacts.js';
 import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
 import { isSameSubject } from '../../mail/messages/subjects.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
-import { readPhoneNumber } from '../../core/people/phoneNumbers.js';
+import { readPhoneNumber } from '../../core/text/phoneNumbers.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { countRecords, findRecords, getRecord } from '../../core/records/recordStore.js';
 import { findActiveTemplate } from '../../mail/templates/templates.js';

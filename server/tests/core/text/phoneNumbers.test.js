@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   isSamePhoneNumber,
   readPhoneNumber,
-} from '../../../src/services/core/people/phoneNumbers.js';
+} from '../../../src/services/core/text/phoneNumbers.js';
 
 test.each([
   [
