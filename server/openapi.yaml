@@ -41,6 +41,12 @@ paths:
     $ref: openapi/auth.yaml#/paths/~1auth~1change-password
   /auth/logout-all:
     $ref: openapi/auth.yaml#/paths/~1auth~1logout-all
+  /bulk-jobs:
+    $ref: openapi/bulk-jobs.yaml#/paths/~1bulk-jobs
+  /bulk-jobs/{id}/start:
+    $ref: openapi/bulk-jobs.yaml#/paths/~1bulk-jobs~1{id}~1start
+  /bulk-jobs/{id}/stop:
+    $ref: openapi/bulk-jobs.yaml#/paths/~1bulk-jobs~1{id}~1stop
   /public/opens/{token}:
     $ref: openapi/campaign-links.yaml#/paths/~1public~1opens~1{token}
   /public/clicks/{token}:
@@ -362,7 +368,13 @@ components:
       $ref: openapi/common.yaml#/parameters/OwnerFilter
     CompanyFilter:
       $ref: openapi/companies.yaml#/parameters/CompanyFilter
+    Conditions:
+      $ref: openapi/lists.yaml#/parameters/Conditions
+    NameSort:
+      $ref: openapi/lists.yaml#/parameters/NameSort
   responses:
+    BulkJob:
+      $ref: openapi/bulk-jobs.yaml#/responses/BulkJob
     Empty:
       $ref: openapi/common.yaml#/responses/Empty
     Error:
@@ -410,6 +422,12 @@ components:
       $ref: openapi/auth.yaml#/schemas/PasswordChange
     SessionTokens:
       $ref: openapi/auth.yaml#/schemas/SessionTokens
+    BulkRecordIds:
+      $ref: openapi/bulk-jobs.yaml#/schemas/BulkRecordIds
+    BulkAction:
+      $ref: openapi/bulk-jobs.yaml#/schemas/BulkAction
+    BulkJob:
+      $ref: openapi/bulk-jobs.yaml#/schemas/BulkJob
     RecipientStat:
       $ref: openapi/campaign-messages.yaml#/schemas/RecipientStat
     CampaignAudienceRequest:
@@ -658,6 +676,14 @@ components:
       $ref: openapi/leads.yaml#/schemas/Lead
     LeadConversionCreate:
       $ref: openapi/leads.yaml#/schemas/LeadConversionCreate
+    ListEntity:
+      $ref: openapi/lists.yaml#/schemas/ListEntity
+    ListCondition:
+      $ref: openapi/lists.yaml#/schemas/ListCondition
+    ListConditions:
+      $ref: openapi/lists.yaml#/schemas/ListConditions
+    ListFilters:
+      $ref: openapi/lists.yaml#/schemas/ListFilters
     DeliveryFailureReason:
       $ref: openapi/mail-delivery.yaml#/schemas/DeliveryFailureReason
     RecipientDeliveries:
@@ -754,8 +780,6 @@ components:
       $ref: openapi/routing-rules.yaml#/schemas/RoutingRule
     SalesDashboard:
       $ref: openapi/sales-dashboard.yaml#/schemas/SalesDashboard
-    LeadFilters:
-      $ref: openapi/saved-views.yaml#/schemas/LeadFilters
     SavedViewFields:
       $ref: openapi/saved-views.yaml#/schemas/SavedViewFields
     SavedViewCreate:
@@ -953,9 +977,13 @@ components:
     NotificationKind:
       type: string
       enum:
+        - bulk_job_completed
+        - bulk_job_incomplete
         - campaign_failed
         - campaign_paused
         - campaigns_paused
+        - companies_assigned
+        - contacts_assigned
         - domain_unverified
         - domain_verified
         - email_failed
@@ -965,8 +993,10 @@ components:
         - integration_reconnect_required
         - lead_assigned
         - lead_recaptured
+        - leads_assigned
         - leads_imported
         - mail_held
+        - opportunities_assigned
         - opportunities_imported
         - opportunity_assigned
         - opportunity_lost
@@ -979,6 +1009,7 @@ components:
         - ticket_assigned
         - ticket_due_soon
         - ticket_replied
+        - tickets_assigned
     ErrorCode:
       type: string
       enum:
@@ -1018,6 +1049,7 @@ components:
         - ENCODING_REQUIRED
         - FILE_REQUIRED
         - FILE_TOO_LARGE
+        - FILTER_MISMATCH
         - FORBIDDEN
         - FORM_FIELD_REQUIRED
         - FORWARDING_ADDRESS_LOCAL
@@ -1069,6 +1101,7 @@ components:
         - ROW_TOO_LONG
         - RUN_NOT_FAILED
         - SCHEDULED_AT_IN_PAST
+        - SELECTION_CHANGED
         - SENDING_DOMAIN_EXISTS
         - SESSION_EXPIRED
         - SLUG_TAKEN
@@ -1098,6 +1131,13 @@ components:
         - WORKFLOW_VALUE_INVALID
         - WORKSPACE_MISMATCH
         - WORKSPACE_NAME_MISMATCH
+    BulkActionType:
+      type: string
+      enum:
+        - add_tags
+        - delete
+        - remove_tags
+        - update
     TimelineEventType:
       type: string
       enum:

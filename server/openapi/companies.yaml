@@ -11,6 +11,8 @@ paths:
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'lists.yaml#/parameters/Conditions'
+        - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
         '200':
           description: OK
@@ -49,6 +51,8 @@ paths:
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'lists.yaml#/parameters/Conditions'
+        - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
         '200': { $ref: 'exports.yaml#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }

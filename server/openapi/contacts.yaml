@@ -12,6 +12,9 @@ paths:
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'lists.yaml#/parameters/Conditions'
+        - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
         '200':
           description: OK

@@ -40,6 +40,7 @@ paths:
           in: query
           allowReserved: true
           schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -54,6 +55,9 @@ paths:
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'lists.yaml#/parameters/Conditions'
+        - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -93,6 +97,7 @@ paths:
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -146,6 +151,7 @@ paths:
         - name: resolvedTo
           in: query
           schema: { $ref: 'common.yaml#/schemas/CalendarDate' }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }

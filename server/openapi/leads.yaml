@@ -42,6 +42,7 @@ paths:
           in: query
           allowReserved: true
           schema: { $ref: 'common.yaml#/schemas/Instant' }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
           description: OK

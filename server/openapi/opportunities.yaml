@@ -39,6 +39,7 @@ paths:
           description: The main contact or a participant.
           schema: { $ref: 'common.yaml#/schemas/Id' }
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
           description: OK

@@ -14,6 +14,7 @@ paths:
           in: query
           description: The last close month; unbounded by default.
           schema: { $ref: 'common.yaml#/schemas/Month' }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
           description: OK

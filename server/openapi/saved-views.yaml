@@ -41,40 +41,29 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  LeadFilters:
-    description: The query parameters of `GET /leads`.
-    type: object
-    additionalProperties: false
-    properties:
-      q: { $ref: 'common.yaml#/schemas/ShortText' }
-      status: { type: array, uniqueItems: true, items: { $ref: 'leads.yaml#/schemas/LeadStatus' } }
-      source: { type: array, uniqueItems: true, items: { $ref: 'leads.yaml#/schemas/LeadSource' } }
-      sourceRef: { $ref: 'common.yaml#/schemas/Name' }
-      ownerId: { $ref: 'common.yaml#/schemas/MemberIdOrNone' }
-      minScore: { $ref: 'leads.yaml#/schemas/Score' }
-      tag: { $ref: 'common.yaml#/schemas/Name' }
-      createdFrom: { $ref: 'common.yaml#/schemas/Instant' }
-      createdBefore: { $ref: 'common.yaml#/schemas/Instant' }
-      sort: { type: string, enum: [score, newest] }
   SavedViewFields:
     type: object
     properties:
       name: { $ref: 'common.yaml#/schemas/Name' }
-      filters: { $ref: '#/schemas/LeadFilters' }
+      filters: { $ref: 'lists.yaml#/schemas/ListFilters' }
+      shared: { type: boolean, description: Every member who can read the entity gets the view. }
   SavedViewCreate:
-    description: Rejected with LIMIT_REACHED past 50 views a member.
+    description: Rejected with LIMIT_REACHED past 50 views of one entity for a member.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/SavedViewFields' }]
     required: [name, filters]
+    properties:
+      entity: { $ref: 'lists.yaml#/schemas/ListEntity' }
     unevaluatedProperties: false
   SavedViewUpdate:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/SavedViewFields' }]
     unevaluatedProperties: false
   SavedView:
-    description: A named lead filter that only its member can read.
+    description: Named filters for `entity`, by default leads. Its member or an admin can change it.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/SavedViewFields' }]
-    required: [memberId, name, filters]
+    required: [memberId, entity, name, filters, shared]
     properties:
+      entity: { $ref: 'lists.yaml#/schemas/ListEntity' }
       memberId: { $ref: 'common.yaml#/schemas/Id' }

@@ -34,6 +34,7 @@ paths:
         - { name: createdTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: resolvedFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: resolvedTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
           description: OK
@@ -72,6 +73,7 @@ paths:
         - { name: createdTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: resolvedFrom, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: resolvedTo, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
           description: OK

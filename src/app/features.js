@@ -13,6 +13,7 @@ import { integrationsFeature } from '../features/integrations';
 import { landingPagesFeature } from '../features/landingPages';
 import { leadRulesFeature } from '../features/leadRules';
 import { leadsFeature } from '../features/leads';
+import { listsFeature } from '../features/lists';
 import { membersFeature } from '../features/members';
 import { mergeFeature } from '../features/merge';
 import { messagesFeature } from '../features/messages';
@@ -62,6 +63,7 @@ export const FEATURES = [
   integrationsFeature,
   customFieldsFeature,
   mergeFeature,
+  listsFeature,
   settingsFeature,
   emailDomainFeature,
   profileFeature,

@@ -78,6 +78,9 @@ export const LEAD_DETAIL = 'LeadDetail';
 export const LEAD_FORM = 'LeadForm';
 export const LEADS = 'Leads';
 
+// lists
+export const BULK_JOBS = 'BulkJobs';
+
 // members
 export const INVITE_MEMBER = 'InviteMember';
 export const MEMBERS = 'Members';

@@ -1,5 +1,6 @@
-import { compareAlphabeticallyBy } from '../utils/comparators';
+import { compareAlphabeticallyBy, compareNewestFirst } from '../utils/comparators';
 import { buildSearchMatcher, createSearchTextGetter, getPhoneDigits } from '../utils/search';
+import { buildConditionsMatcher } from './conditions';
 import { getCustomFieldText } from './customFieldText';
 import { buildMemberFilter } from './filters';
 
@@ -12,8 +13,9 @@ const getCompanyText = createSearchTextGetter([
 
 export const companyList = {
   filters: {
+    conditions: buildConditionsMatcher,
     ownerId: buildMemberFilter('ownerId'),
     q: (searchText) => buildSearchMatcher(searchText, getCompanyText),
   },
-  localSorts: { name: compareAlphabeticallyBy('name') },
+  sorts: { name: compareAlphabeticallyBy('name'), newest: compareNewestFirst },
 };

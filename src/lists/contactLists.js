@@ -1,6 +1,7 @@
-import { compareAlphabeticallyBy } from '../utils/comparators';
+import { compareAlphabeticallyBy, compareNewestFirst } from '../utils/comparators';
 import { buildSearchMatcher, createSearchTextGetter } from '../utils/search';
-import { buildEqualityFilters } from './filters';
+import { buildConditionsMatcher } from './conditions';
+import { buildEqualityFilters, buildMemberFilter } from './filters';
 import { PERSON_SEARCH_FIELDS } from './personSearch';
 
 const getContactText = createSearchTextGetter(['name', ...PERSON_SEARCH_FIELDS]);
@@ -8,10 +9,12 @@ const getCopiedContactText = createSearchTextGetter(['contactName', 'contactComp
 
 export const contactList = {
   filters: {
+    conditions: buildConditionsMatcher,
+    ownerId: buildMemberFilter('ownerId'),
     ...buildEqualityFilters('leadId', 'companyId'),
     q: (searchText) => buildSearchMatcher(searchText, getContactText),
   },
-  localSorts: { name: compareAlphabeticallyBy('name') },
+  sorts: { name: compareAlphabeticallyBy('name'), newest: compareNewestFirst },
 };
 
 /**

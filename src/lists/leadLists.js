@@ -5,6 +5,7 @@ import {
   compareOldestFirst,
 } from '../utils/comparators';
 import { createRecordSearch } from '../utils/search';
+import { buildConditionsMatcher } from './conditions';
 import {
   buildAnyOfFilter,
   buildBooleanFilter,
@@ -22,6 +23,7 @@ const compareHighestScoreFirst = compareDescendingBy('score');
 
 export const leadList = {
   filters: {
+    conditions: buildConditionsMatcher,
     ...buildEqualityFilters('sourceRef', 'companyId'),
     q: createRecordSearch(['firstName', 'lastName', ...PERSON_SEARCH_FIELDS]),
     status: buildAnyOfFilter('status'),

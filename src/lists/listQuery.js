@@ -38,11 +38,18 @@ export function findServerSort(entity, query) {
   return Object.keys(sorts).find((name) => sorts[name] === compareRecords);
 }
 
-/** Returns the part of `query` that the API takes, with arrays as comma-separated text. */
+function toParameterValue(name, value) {
+  if (!Array.isArray(value)) {
+    return value;
+  }
+  return name === 'conditions' ? JSON.stringify(value) : value.join();
+}
+
+/** Returns the part of `query` that the API takes, with arrays as text. */
 export function toServerFilters(entity, query) {
   const { filters } = getListDefinition(entity);
   const entries = listActiveEntries({ ...query, sort: findServerSort(entity, query) })
     .filter(([name]) => name === 'sort' || name in filters)
-    .map(([name, value]) => [name, Array.isArray(value) ? value.join() : value]);
+    .map(([name, value]) => [name, toParameterValue(name, value)]);
   return Object.fromEntries(entries);
 }

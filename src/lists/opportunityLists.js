@@ -5,6 +5,7 @@ import {
   compareNewestFirst,
 } from '../utils/comparators';
 import { listSourceLeadIds } from './activityLists';
+import { buildConditionsMatcher } from './conditions';
 import { createSearchWithContact } from './contactLists';
 import { getCustomFieldText } from './customFieldText';
 import {
@@ -26,6 +27,7 @@ export const opportunityList = {
       [opportunity, ...(opportunity.participants ?? [])].some(
         (entry) => entry.contactId === contactId,
       ),
+    conditions: buildConditionsMatcher,
     q: createSearchWithContact(['title', getCustomFieldText]),
     status: buildAnyOfFilter('status'),
     ownerId: buildMemberFilter('ownerId'),

@@ -15,7 +15,11 @@ export const customFieldList = {
   getDefaultComparator: () => compareByOrder,
 };
 
-export const savedViewList = { localSorts: { name: compareAlphabeticallyBy('name') } };
+export const savedViewList = {
+  // A view that version 1.1 stored on the phone has no `entity`.
+  localFilters: { entity: (entity) => (view) => (view.entity ?? 'leads') === entity },
+  localSorts: { name: compareAlphabeticallyBy('name') },
+};
 
 export const templateList = { filters: buildEqualityFilters('kind') };
 

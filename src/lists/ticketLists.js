@@ -1,4 +1,5 @@
 import { compareAscendingBy, compareDescendingBy, compareNewestFirst } from '../utils/comparators';
+import { buildConditionsMatcher } from './conditions';
 import { createSearchWithContact } from './contactLists';
 import { getCustomFieldText } from './customFieldText';
 import {
@@ -26,6 +27,7 @@ function getNumberText({ number }) {
 
 export const ticketList = {
   filters: {
+    conditions: buildConditionsMatcher,
     ...buildEqualityFilters('priority', 'type', 'contactId', 'companyId'),
     q: createSearchWithContact([getNumberText, 'subject', getCustomFieldText]),
     status: buildAnyOfFilter('status'),

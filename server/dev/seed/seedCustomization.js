@@ -22,6 +22,20 @@ const CUSTOM_FIELDS_BY_ENTITY = {
 
 const JOB_TITLES = ['Operations manager', 'Owner', 'Head of purchasing', 'Facilities lead'];
 
+const SHARED_VIEWS = [
+  {
+    entity: 'leads',
+    name: 'Qualified, not enterprise',
+    filters: {
+      status: ['qualified'],
+      conditions: [{ field: 'tags', operator: 'not_equals', value: 'enterprise' }],
+    },
+  },
+  { entity: 'opportunities', name: 'Biggest wins', filters: { status: ['won'], sort: 'amount' } },
+  { entity: 'tickets', name: 'Complaints', filters: { type: 'complaint' } },
+  { entity: 'companies', name: 'Needs an owner', filters: { ownerId: 'none' } },
+];
+
 const SAVED_VIEWS = [
   { name: 'Hot and new', filters: { status: ['new'], minScore: 70, sort: 'score' } },
   { name: 'Enterprise', filters: { tag: 'enterprise', sort: 'score' } },
@@ -70,6 +84,11 @@ export async function seedCustomization({ members, runAs }) {
     );
   }
 
+  for (const savedView of SHARED_VIEWS) {
+    await runAs(members.maya, SETUP_AGE_HOURS, (context) =>
+      createSavedView(context, { ...savedView, shared: true }),
+    );
+  }
   for (const member of [members.maya, members.daniel, members.jonas]) {
     for (const savedView of SAVED_VIEWS) {
       await runAs(member, SETUP_AGE_HOURS, (context) => createSavedView(context, savedView));

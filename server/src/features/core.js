@@ -1,10 +1,13 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { bulkJobQueue } from '../queues/bulkJobQueue.js';
 import { pruneSchedule } from '../queues/pruneSchedule.js';
 import { attachmentsRouter } from '../routes/attachmentsRouter.js';
+import { bulkJobsRouter } from '../routes/bulkJobsRouter.js';
 import { docsRouter } from '../routes/docsRouter.js';
 import { healthRouter } from '../routes/healthRouter.js';
 import { recordsRouter } from '../routes/recordsRouter.js';
 import { syncRouter } from '../routes/syncRouter.js';
+import { RECORD_BULK_ACTIONS } from '../services/core/bulkJobs/bulkActions.js';
 import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/core/customFields/entities.js';
 import { deleteUnusedUploads } from '../services/core/files/attachments.js';
@@ -16,8 +19,10 @@ import { activityEntity } from '../services/core/timeline/entities.js';
 export const coreFeature = {
   entities: [activityEntity, notificationEntity, customFieldEntity, savedViewEntity],
   publicRouters: [healthRouter, docsRouter],
-  workspaceRouters: [attachmentsRouter, syncRouter, recordsRouter],
+  workspaceRouters: [attachmentsRouter, bulkJobsRouter, syncRouter, recordsRouter],
   changeListeners: [{ handleChanges: insertHistoryEntries }],
+  bulkActions: RECORD_BULK_ACTIONS,
+  queues: [bulkJobQueue],
   schedules: [
     pruneSchedule,
     {

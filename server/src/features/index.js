@@ -1,3 +1,4 @@
+import { registerBulkActions } from '../services/core/bulkJobs/bulkActions.js';
 import { registerChangeListeners } from '../services/core/events/changeEvents.js';
 import { registerEventListeners } from '../services/core/events/domainEvents.js';
 import { registerEntities } from '../services/core/records/entityRegistry.js';
@@ -18,6 +19,7 @@ import { vendorsFeature } from './vendors.js';
  * What one area of the product contributes to the server. Every list is optional.
  * @typedef {object} Feature
  * @property {import('../services/core/records/entityRegistry.js').Entity[]} [entities]
+ * @property {import('../services/core/bulkJobs/bulkActions.js').BulkAction[]} [bulkActions]
  * @property {import('express').Router[]} [publicRouters] No token, body parser or contract check.
  * @property {import('express').Router[]} [accountRouters] Contract check; no membership check.
  * @property {import('express').Router[]} [workspaceRouters] Requests have `request.context`.
@@ -52,6 +54,7 @@ export function collectFromFeatures(listName) {
 /** Fills the registries through which a lower area reaches a higher one. */
 export function registerFeatures() {
   registerEntities(collectFromFeatures('entities'));
+  registerBulkActions(collectFromFeatures('bulkActions'));
   registerEventListeners(collectFromFeatures('eventListeners'));
   registerChangeListeners(collectFromFeatures('changeListeners'));
   registerMailboxHandlers(collectFromFeatures('mailboxHandlers'));

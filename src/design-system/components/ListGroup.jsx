@@ -7,7 +7,7 @@ import { Column } from './Stack';
 import { Typography } from './Typography';
 
 /** A card of rows with dividers, under an optional small `title`. */
-export function ListGroup({ title, children }) {
+export function ListGroup({ title, cardStyle, children }) {
   return (
     <Column gap="sm">
       {Boolean(title) && (
@@ -15,7 +15,7 @@ export function ListGroup({ title, children }) {
           {title}
         </Typography>
       )}
-      <Card style={styles.card}>
+      <Card style={[styles.card, cardStyle]}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={child.key}>
             {index > 0 && <Divider style={styles.divider} />}

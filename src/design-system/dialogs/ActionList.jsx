@@ -11,17 +11,19 @@ export function ActionList({ actions, closeSheet }) {
 
   return (
     <View style={styles.list}>
-      {actions.filter(Boolean).map(({ label, tone = 'neutral', onPress, ...itemProps }) => (
-        <ListItem
-          key={label}
-          title={label}
-          titleColor={tone === 'danger' ? 'danger' : undefined}
-          tone={tone}
-          trailing={null}
-          onPress={() => runAction(onPress)}
-          {...itemProps}
-        />
-      ))}
+      {actions
+        .filter(Boolean)
+        .map(({ label, key = label, tone = 'neutral', onPress, ...itemProps }) => (
+          <ListItem
+            key={key}
+            title={label}
+            titleColor={tone === 'danger' ? 'danger' : undefined}
+            tone={tone}
+            trailing={null}
+            onPress={() => runAction(onPress)}
+            {...itemProps}
+          />
+        ))}
     </View>
   );
 }

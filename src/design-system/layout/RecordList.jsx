@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Column } from '../components/Stack';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -11,6 +11,7 @@ import { PartialListNotice } from '../states/PartialListNotice';
 import { ListShimmer } from '../states/Shimmer';
 import { ErrorState } from '../states/StandardStates';
 import { sizes, spacing } from '../tokens/layout';
+import { ListAddButton } from './ListAddButton';
 import { ScrollContent } from './ScrollContent';
 
 const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.xxl;
@@ -31,11 +32,20 @@ function getRecordId(record) {
  * @param {object} props Also any FlashList prop, such as `renderItem`.
  * @param {import('react').ReactNode} props.emptyState
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
+ * @param {object | false} [props.addAction] FloatingButton props.
  * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
-export function RecordList({ list, emptyState, header, scrollResetKey, ...flashListProps }) {
+export function RecordList({
+  list,
+  emptyState,
+  header,
+  addAction,
+  scrollResetKey,
+  ...flashListProps
+}) {
   const { t } = useTranslation();
   const listRef = useRef(null);
+  const addButtonRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
   useScrollToTop(listRef);
@@ -51,7 +61,7 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
   }
   if (list.records.length === 0) {
     return (
-      <ScrollContent onRefresh={list.refresh}>
+      <ScrollContent onRefresh={list.refresh} onScrollBeginDrag={Keyboard.dismiss}>
         {partialNotice}
         {list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : emptyState}
       </ScrollContent>
@@ -65,24 +75,29 @@ export function RecordList({ list, emptyState, header, scrollResetKey, ...flashL
     </Column>
   );
   return (
-    <FlashList
-      ref={listRef}
-      data={list.records}
-      keyExtractor={getRecordId}
-      ItemSeparatorComponent={RowSeparator}
-      ListHeaderComponent={listHeader}
-      ListFooterComponent={
-        list.hasMore ? (
-          <ActivityIndicator aria-label={t('states.loading')} style={styles.footer} />
-        ) : null
-      }
-      onEndReached={list.loadMore}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...styles.content, paddingBottom }}
-      {...flashListProps}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={list.records}
+        keyExtractor={getRecordId}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={
+          list.hasMore ? (
+            <ActivityIndicator aria-label={t('states.loading')} style={styles.footer} />
+          ) : null
+        }
+        onEndReached={list.loadMore}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...styles.content, paddingBottom }}
+        onScrollBeginDrag={Keyboard.dismiss}
+        onScroll={(event) => addButtonRef.current?.handleScroll(event)}
+        {...flashListProps}
+      />
+      {addAction && <ListAddButton ref={addButtonRef} {...addAction} />}
+    </>
   );
 }
 

@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import { usePermission, useProfile } from '../../api/sessionHooks';
-import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
+import { useTagLookup } from '../../core/lists/filters/fieldHooks';
+import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { listTagsByUsage } from '../../utils/tags';
 import { fetchSalesDashboard } from './api';
 import { UNASSIGNED_QUEUE_FILTERS } from './leadFilters';
 
@@ -17,10 +16,8 @@ export function useUnassignedLeadCount() {
   return canAssign ? total : 0;
 }
 
-/** Returns `listTags()`. It reads the cache on demand, so editing a lead keeps its identity. */
 export function useLeadTagLookup() {
-  const { getRecordView } = useWorkspaceSync();
-  return useCallback(() => listTagsByUsage(getRecordView('leads').records), [getRecordView]);
+  return useTagLookup('leads');
 }
 
 /** Lists the opportunities that came from the lead and that the member may read. */

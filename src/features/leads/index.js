@@ -1,4 +1,3 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
 import * as ROUTES from '../../core/routes';
@@ -49,13 +48,6 @@ export const leadsFeature = {
       icon: Handshake,
       getTitle: getLeadName,
       formScreen: ROUTES.CONVERT_LEAD,
-    },
-    {
-      entity: 'saved-views',
-      labelKey: 'leads:views.view',
-      fieldsKey: 'leads:views.fields',
-      icon: Bookmark,
-      getTitle: (view) => view.name,
     },
   ],
   timelineEvents: LEAD_EVENT_TYPES,

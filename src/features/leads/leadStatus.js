@@ -1,7 +1,7 @@
 export const OPEN_LEAD_STATUSES = ['new', 'contacted', 'qualified'];
 export const LEAD_STATUS_STEPS = [...OPEN_LEAD_STATUSES, 'converted'];
 
-function isLeadOpen(lead) {
+export function isLeadOpen(lead) {
   return OPEN_LEAD_STATUSES.includes(lead.status);
 }
 

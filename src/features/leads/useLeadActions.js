@@ -1,47 +1,39 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
-import { useAssignableMemberOptions } from '../../core/members/hooks';
-import { useDialogs, useFeedback } from '../../design-system';
+import { useBulkActionRunner } from '../../core/lists/selection/useBulkActionRunner';
+import { useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
-import { useLeadTagLookup } from './hooks';
-import {
-  advanceLead,
-  assignLeads,
-  deleteLeads,
-  disqualifyLead,
-  reopenLead,
-  tagLeads,
-} from './leadActions';
+import { advanceLead, reopenLead } from './leadActions';
+import { LEAD_BULK_ACTIONS } from './leadListDeclaration';
 
 /**
- * Binds the functions of leadActions.js, and tells which of them the member may use. The result
- * keeps its identity when a lead changes, so memoized rows can take it as a prop.
+ * Binds the actions on leads, and tells which of them the member may use. Each resolves to true
+ * once it is queued. The result keeps its identity when a lead changes, so memoized rows can take it.
  */
 export function useLeadActions() {
   const { permissions } = useProfile();
-  const dialogs = useDialogs();
   const feedback = useFeedback();
   const edits = useRecordEdits();
-  const ownerOptions = useAssignableMemberOptions('leads');
-  const listTags = useLeadTagLookup();
+  const { applyToRecords } = useBulkActionRunner('leads');
 
   return useMemo(() => {
-    const context = { dialogs, feedback, edits, ownerOptions, listTags };
-
     function bindAction(runAction) {
-      return (...parameters) => runAction(context, ...parameters).catch(feedback.showError);
+      return (...parameters) =>
+        runAction({ feedback, edits }, ...parameters).catch(feedback.showError);
     }
+
+    const applyToLeads = (action, leads) => applyToRecords(action, leads).catch(feedback.showError);
 
     return {
       canAssign: permissions.includes('leads.assign'),
       canEdit: permissions.includes('leads.edit'),
       canDelete: permissions.includes('leads.delete'),
       advanceLead: bindAction(advanceLead),
-      assignLeads: bindAction(assignLeads),
-      deleteLeads: bindAction(deleteLeads),
-      disqualifyLead: bindAction(disqualifyLead),
       reopenLead: bindAction(reopenLead),
-      tagLeads: bindAction(tagLeads),
+      assignLeads: (leads) => applyToLeads(LEAD_BULK_ACTIONS.assign, leads),
+      deleteLeads: (leads) => applyToLeads(LEAD_BULK_ACTIONS.delete, leads),
+      tagLeads: (leads) => applyToLeads(LEAD_BULK_ACTIONS.addTags, leads),
+      disqualifyLead: (lead) => applyToLeads(LEAD_BULK_ACTIONS.disqualify, [lead]),
     };
-  }, [permissions, dialogs, feedback, edits, ownerOptions, listTags]);
+  }, [permissions, feedback, edits, applyToRecords]);
 }

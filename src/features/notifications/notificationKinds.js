@@ -8,6 +8,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Layers from 'lucide-react-native/icons/layers';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -42,6 +43,13 @@ const KINDS = {
   domain_verified: { topic: 'emailDomain', icon: AtSign, tone: 'success' },
   domain_unverified: { topic: 'emailDomain', icon: AtSign, tone: 'danger' },
   records_reassigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'neutral' },
+  leads_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
+  contacts_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
+  companies_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
+  opportunities_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
+  tickets_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
+  bulk_job_completed: { icon: Layers, tone: 'success' },
+  bulk_job_incomplete: { icon: Layers, tone: 'warning' },
   leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   integration_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
@@ -54,6 +62,13 @@ const UNKNOWN_KIND = { icon: Bell, tone: 'neutral' };
 /** A notification without a record opens the first of these that the member may open. */
 export const LIST_SCREENS_BY_KIND = {
   records_reassigned: [ROUTES.LEADS, ROUTES.TICKETS],
+  leads_assigned: [ROUTES.LEADS],
+  contacts_assigned: [ROUTES.CONTACTS],
+  companies_assigned: [ROUTES.COMPANIES],
+  opportunities_assigned: [ROUTES.PIPELINE],
+  tickets_assigned: [ROUTES.TICKETS],
+  bulk_job_completed: [ROUTES.BULK_JOBS],
+  bulk_job_incomplete: [ROUTES.BULK_JOBS],
   leads_imported: [ROUTES.LEADS],
   opportunities_imported: [ROUTES.PIPELINE],
   social_reconnect_required: [ROUTES.SOCIAL_CONNECTIONS],

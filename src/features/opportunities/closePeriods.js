@@ -37,6 +37,13 @@ export function getMonthOfDate(calendarDate) {
   return calendarDate?.slice(0, 'YYYY-MM'.length);
 }
 
+/** @param {CloseRange} range */
+export function hasWholeMonths(range) {
+  return ['closeFrom', 'closeTo'].every(
+    (bound) => !range[bound] || range[bound] === getMonthRange(getMonthOfDate(range[bound]))[bound],
+  );
+}
+
 /** Converts a CloseRange to the `from` and `to` parameters of the server's totals. */
 export function toMonthParameters({ closeFrom, closeTo }) {
   return { from: getMonthOfDate(closeFrom), to: getMonthOfDate(closeTo) };

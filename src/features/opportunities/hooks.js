@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { toServerFilters } from '../../lists/listQuery';
 import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedMatches } from '../../sync/useRecordList';
@@ -14,10 +15,11 @@ export const SALES_METRIC_ENTITIES = ['opportunities', 'stages'];
  * While the phone holds every opportunity, `totals` are sums of the rows on screen, so they follow
  * unsent edits. In a larger workspace they come from `serverQuery`.
  */
-export function usePipelineTotals({ ownerId, closeFrom, closeTo }, stages) {
-  const opportunities = useCachedMatches('opportunities', { ownerId, closeFrom, closeTo });
+export function usePipelineTotals(filters, stages) {
+  const opportunities = useCachedMatches('opportunities', filters);
   const { coverage } = useEntityCoverage('opportunities');
-  const parameters = { ownerId, ...toMonthParameters({ closeFrom, closeTo }) };
+  const { ownerId, conditions } = toServerFilters('opportunities', filters);
+  const parameters = { ownerId, conditions, ...toMonthParameters(filters) };
 
   const serverQuery = useServerQuery({
     queryKey: ['pipeline', parameters],

@@ -1,6 +1,14 @@
 import { t } from 'i18next';
+import { hasWholeMonths } from './closePeriods';
 
 const CLOSED_STATUSES = ['won', 'lost'];
+const PIPELINE_FILTER_NAMES = ['ownerId', 'closeFrom', 'closeTo', 'conditions', 'sort'];
+
+/** Tells whether the tabs and their totals can follow `filters`, such as those of a saved view. */
+export function arePipelineFilters(filters) {
+  const names = Object.keys(filters);
+  return names.every((name) => PIPELINE_FILTER_NAMES.includes(name)) && hasWholeMonths(filters);
+}
 
 /**
  * Returns one tab for each stage, then Won and Lost. A tab's `filters` select its rows.

@@ -23,6 +23,12 @@ export function formatCountSummary(counts) {
     .join(' · ');
 }
 
+/** Returns what a tab adds to `filters`. A list of unresolved tickets starts with the one due first. */
+export function buildTabFilters({ status }, filters) {
+  const isUnresolvedOnly = status ? status !== 'resolved' : filters.unresolved || filters.overdue;
+  return { status, sort: isUnresolvedOnly ? 'due' : 'newest' };
+}
+
 // `counts` is undefined until it has loaded.
 
 export function buildAllStatusesTab(counts) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { generateEmail } from '../../helpers/accountFixtures.js';
-import { buildCreateItem } from '../../helpers/apiClient.js';
+import { buildCreateItem, readData } from '../../helpers/apiClient.js';
 import { createInvitation, createTargetRecord } from './accessFixtures.js';
 import {
   ADMIN,
@@ -72,7 +72,7 @@ export const READ_ROLES_BY_ENTITY = {
   notifications: ROLES,
   opportunities: SALES,
   'routing-rules': ADMIN,
-  'saved-views': LEAD_READERS,
+  'saved-views': ROLES,
   'scoring-rules': ADMIN,
   'sending-domains': ADMIN,
   'social-connections': MARKETING_READERS,
@@ -117,6 +117,11 @@ function allowOwnRecord(entityName) {
   };
 }
 
+function createBulkJob({ clientsByRole }, role) {
+  const { http } = clientsByRole[role];
+  return readData(http.post('/bulk-jobs').send({ entity: 'contacts', filters: { q: 'Nobody' } }));
+}
+
 const MESSAGE = { subject: 'News', body: 'Hello' };
 const WRONG_PASSWORD = 'wrong password';
 
@@ -128,6 +133,13 @@ export const EXPECTATION_BY_OPERATION = {
   ...expandReads(ROLES_BY_REPORT, (name) => `/reports/${name}/pdf`),
   'GET /notifications/{id}': allowOwnRecord('notifications'),
   'GET /saved-views/{id}': allowOwnRecord('saved-views'),
+  'GET /bulk-jobs': allowRoles(ROLES),
+  'POST /bulk-jobs': allowRoles(LEAD_READERS, { entity: 'leads', filters: {} }),
+  'POST /bulk-jobs/{id}/start': {
+    ...allowRoles(MANAGERS, { name: 'Delete', action: { type: 'delete' }, expectedCount: 1 }),
+    createTarget: createBulkJob,
+  },
+  'POST /bulk-jobs/{id}/stop': { roles: ROLES, createTarget: createBulkJob },
   'GET /sync/state': allowRoles(ROLES),
   'POST /outbox': {
     roles: ROLES,

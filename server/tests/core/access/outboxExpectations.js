@@ -143,10 +143,10 @@ export const EXPECTATION_BY_ENTITY = {
     changes: { enabled: false },
   },
   'saved-views': {
-    rolesByOp: allowWrites(LEAD_READERS),
+    rolesByOp: allowWrites(ROLES),
     isPrivate: true,
-    buildValues: () => ({ name: randomUUID(), filters: {} }),
-    changes: { filters: { minScore: 5 } },
+    buildValues: () => ({ entity: 'contacts', name: randomUUID(), filters: {} }),
+    changes: { filters: { q: 'Berg' } },
   },
   'held-mails': {
     rolesByOp: { delete: MANAGERS },

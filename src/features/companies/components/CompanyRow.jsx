@@ -1,22 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-complex';
 import { memo } from 'react';
+import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import * as ROUTES from '../../../core/routes';
 import { IconTile, ListGroup, ListItem, SyncMarker } from '../../../design-system';
 import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 
-export const CompanyRow = memo(function CompanyRow({ company }) {
+export const CompanyRow = memo(function CompanyRow({ company, ...rowProps }) {
   const navigation = useNavigation();
   const detail = company.domain ?? company.phone;
+  const { isSelecting, isSelected } = rowProps;
+  const { pressProps, cardStyle } = useSelectableRow(company, rowProps, () =>
+    navigation.navigate(ROUTES.COMPANY_DETAIL, { id: company.id }),
+  );
 
   return (
-    <ListGroup>
+    <ListGroup cardStyle={cardStyle}>
       <ListItem
-        leading={<IconTile icon={Building} tone="info" size={44} />}
+        leading={
+          isSelecting ? (
+            <SelectionMark isSelected={isSelected} />
+          ) : (
+            <IconTile icon={Building} tone="info" size={44} />
+          )
+        }
         title={insertBreakOpportunities(company.name)}
         details={detail ? [detail] : []}
         trailing={<SyncMarker record={company} />}
-        onPress={() => navigation.navigate(ROUTES.COMPANY_DETAIL, { id: company.id })}
+        {...pressProps}
       />
     </ListGroup>
   );

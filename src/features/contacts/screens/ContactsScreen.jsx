@@ -1,83 +1,20 @@
-import Plus from 'lucide-react-native/icons/plus';
 import SquareUser from 'lucide-react-native/icons/square-user';
-import Upload from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { usePermission } from '../../../api/sessionHooks';
+import { useCommonFields } from '../../../core/lists/filters/fieldHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  EmptyState,
-  FloatingButton,
-  NoMatchesState,
-  RecordList,
-  Screen,
-  SearchField,
-  spacing,
-  useMenuAction,
-} from '../../../design-system';
-import { useRecordList } from '../../../sync/useRecordList';
-import { useExportAction } from '../../dataTransfer/hooks';
+import { DirectoryScreen } from '../../lists/components/DirectoryScreen';
+import { buildDirectoryDeclaration } from '../../lists/directoryDeclaration';
 import { ContactRow } from '../components/ContactRow';
 
-export function ContactsScreen({ navigation }) {
-  const { t } = useTranslation('contacts');
-  const [searchText, setSearchText] = useState('');
-  const list = useRecordList('contacts', { q: searchText, sort: 'name' });
+const CONTACT_LIST_DECLARATION = buildDirectoryDeclaration('contacts');
 
-  const addAction = usePermission('contacts.edit') && {
-    icon: Plus,
-    label: t('add'),
-    onPress: () => navigation.navigate(ROUTES.CONTACT_FORM),
-  };
-  const importAction = usePermission('records.import') && {
-    icon: Upload,
-    label: t('import'),
-    onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'contacts' }),
-  };
-  const exportAction = useExportAction('contacts', { q: searchText || undefined });
-  const menuAction = useMenuAction(t('title'), [importAction, exportAction]);
-
-  const emptyState = searchText ? (
-    <NoMatchesState filterLabels={[searchText]} onClear={() => setSearchText('')} />
-  ) : (
-    <EmptyState
+export function ContactsScreen() {
+  return (
+    <DirectoryScreen
+      declaration={CONTACT_LIST_DECLARATION}
       icon={SquareUser}
-      title={t('empty.title')}
-      message={t('empty.message')}
-      action={addAction}
-      secondaryAction={importAction}
+      formScreen={ROUTES.CONTACT_FORM}
+      fields={useCommonFields()}
+      renderRow={(contact, rowProps) => <ContactRow contact={contact} {...rowProps} />}
     />
   );
-  const hasSearchField = searchText !== '' || list.isLoading || list.records.length > 0;
-  const isTotalKnown = list.total !== undefined;
-
-  return (
-    <Screen
-      title={t('title')}
-      subtitle={isTotalKnown && t('count', { count: list.total })}
-      actions={[menuAction]}
-    >
-      {hasSearchField && (
-        <View style={styles.search}>
-          <SearchField
-            placeholder={t('searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </View>
-      )}
-      <RecordList
-        list={list}
-        emptyState={emptyState}
-        scrollResetKey={searchText}
-        renderItem={({ item }) => <ContactRow contact={item} />}
-      />
-      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
-    </Screen>
-  );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});

@@ -1,5 +1,6 @@
+import { haveSameFilters, normalizeFilters } from '../../../core/lists/filters/listFilters';
 import { buildListMatcher, getListComparator, toServerFilters } from '../../../lists/listQuery';
-import { haveSameConditions, normalizeFilters } from '../leadFilters';
+import { LEAD_LIST_DECLARATION } from '../leadListDeclaration';
 import { buildLead } from './leadFixtures';
 
 const LEAD = buildLead({
@@ -31,11 +32,20 @@ test.each([
   [{ createdBefore: '2027-01-10T00:00:01Z' }, true],
   [{ createdBefore: '2027-01-10T00:00:00Z' }, false],
 ])('filters %j match the lead: %s', (filters, expected) => {
-  expect(buildListMatcher('leads', normalizeFilters(filters))(LEAD)).toBe(expected);
+  expect(buildListMatcher('leads', normalizeFilters(LEAD_LIST_DECLARATION, filters))(LEAD)).toBe(
+    expected,
+  );
 });
 
 test('drops empty and unknown filters', () => {
-  expect(normalizeFilters({ q: '', status: [], tag: undefined, stageId: 'stage-1' })).toEqual({
+  expect(
+    normalizeFilters(LEAD_LIST_DECLARATION, {
+      q: '',
+      status: [],
+      tag: undefined,
+      stageId: 'stage-1',
+    }),
+  ).toEqual({
     sort: 'score',
   });
 });
@@ -49,7 +59,7 @@ test('sends list filters as comma-separated text', () => {
 test('ignores the sort and the order of values when comparing conditions', () => {
   const firstFilters = { status: ['new', 'contacted'], sort: 'newest' };
 
-  expect(haveSameConditions(firstFilters, { status: ['contacted', 'new'] })).toBe(true);
+  expect(haveSameFilters('leads', firstFilters, { status: ['contacted', 'new'] })).toBe(true);
 });
 
 test('sorts an unscored lead before the highest score', () => {

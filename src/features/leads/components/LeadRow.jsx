@@ -1,24 +1,22 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import { useMember } from '../../../core/members/hooks';
 import {
   Avatar,
   Card,
   Column,
   Pill,
-  radii,
   Row,
   spacing,
   SwipeActions,
   SyncMarker,
   Typography,
-  useTheme,
 } from '../../../design-system';
 import { abbreviateName } from '../../../utils/names';
 import {
@@ -59,19 +57,6 @@ function useSwipeActions(lead, leadActions) {
   ].filter(Boolean);
 }
 
-function SelectionMark({ isSelected }) {
-  const { colors } = useTheme();
-  const markStyle = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.inputBorder };
-
-  return (
-    <View style={[styles.selectionMark, markStyle]}>
-      {isSelected && <Check size={18} color={colors.onPrimary} />}
-    </View>
-  );
-}
-
 function OwnerLabel({ ownerId }) {
   const { t } = useTranslation();
   const owner = useMember(ownerId);
@@ -89,16 +74,10 @@ function OwnerLabel({ ownerId }) {
 }
 
 /** Every prop but `lead` and the two booleans needs a stable identity. */
-export const LeadRow = memo(function LeadRow({
-  lead,
-  leadActions,
-  isSelecting,
-  isSelected,
-  onOpen,
-  onToggle,
-}) {
+export const LeadRow = memo(function LeadRow({ lead, leadActions, onOpen, ...rowProps }) {
   const { t } = useTranslation('leads');
-  const { colors } = useTheme();
+  const { isSelecting, isSelected } = rowProps;
+  const { pressProps, cardStyle } = useSelectableRow(lead, rowProps, () => onOpen(lead));
   const swipeActions = useSwipeActions(lead, leadActions);
   const name = getLeadName(lead);
   const subtitle = getLeadSubtitle(lead);
@@ -109,14 +88,7 @@ export const LeadRow = memo(function LeadRow({
       recordId={isSelecting ? null : lead.id}
       actions={isSelecting ? [] : swipeActions}
     >
-      <Card
-        gap="sm"
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelecting ? isSelected : undefined}
-        onPress={() => (isSelecting ? onToggle(lead) : onOpen(lead))}
-        onLongPress={() => onToggle(lead)}
-        style={[styles.card, isSelected && { borderColor: colors.primary }]}
-      >
+      <Card gap="sm" {...pressProps} style={[styles.card, cardStyle]}>
         <Row gap="md">
           {isSelecting ? <SelectionMark isSelected={isSelected} /> : <Avatar name={name} />}
           <Column fill>
@@ -155,13 +127,4 @@ const styles = StyleSheet.create({
   status: { flexShrink: 0 },
   source: { marginRight: 'auto' },
   owner: { maxWidth: '35%' },
-  selectionMark: {
-    width: 28,
-    height: 28,
-    margin: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: radii.pill,
-  },
 });

@@ -1,103 +1,105 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import Magnet from 'lucide-react-native/icons/magnet';
 import Plus from 'lucide-react-native/icons/plus';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Upload from 'lucide-react-native/icons/upload';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
+import { FilterBar } from '../../../core/lists/filters/FilterBar';
+import { haveSameFilters } from '../../../core/lists/filters/listFilters';
+import { useListFilters } from '../../../core/lists/filters/useListFilters';
+import { useListControls } from '../../../core/lists/useListControls';
 import * as ROUTES from '../../../core/routes';
-import {
-  EmptyState,
-  FloatingButton,
-  NoMatchesState,
-  RecordList,
-  Screen,
-} from '../../../design-system';
-import { useRecordList } from '../../../sync/useRecordList';
-import { LeadFilterBar } from '../components/LeadFilterBar';
+import { RecordList } from '../../../design-system';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
+import { ListScreen } from '../../lists/components/ListScreen';
+import { formatListCount } from '../../lists/listPresentation';
 import { LeadRow } from '../components/LeadRow';
-import { SelectionActions } from '../components/SelectionActions';
-import { haveSameConditions, UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
+import { LeadsEmptyState } from '../components/LeadsEmptyState';
+import { useUnassignedLeadCount } from '../hooks';
+import { OPEN_LEAD_FILTERS, UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
+import { LEAD_LIST_DECLARATION } from '../leadListDeclaration';
 import { useLeadActions } from '../useLeadActions';
-import { useLeadFilters } from '../useLeadFilters';
-import { useLeadListHeader } from '../useLeadListHeader';
-import { useLeadSelection } from '../useLeadSelection';
+import { useLeadFilterFields } from '../useLeadFilterFields';
 
-function LeadsEmptyState({ navigation, filterState: { filters, activeFilters, clearFilters } }) {
-  const { t } = useTranslation('leads');
-  const canOpenScreen = useCanOpenScreen();
-
-  if (haveSameConditions(filters, UNASSIGNED_QUEUE_FILTERS)) {
-    return (
-      <EmptyState
-        icon={UserCheck}
-        tone="success"
-        title={t('empty.queueTitle')}
-        message={t('empty.queueMessage')}
-        secondaryAction={{ label: t('empty.showAll'), onPress: clearFilters }}
-      />
-    );
-  }
-  if (activeFilters.length > 0) {
-    const filterLabels = activeFilters.map((filter) => filter.label);
-    return <NoMatchesState filterLabels={filterLabels} onClear={clearFilters} />;
-  }
-  return (
-    <EmptyState
-      icon={UserPlus}
-      title={t('empty.title')}
-      message={t('empty.message')}
-      action={{ label: t('add'), icon: Plus, onPress: () => navigation.navigate(ROUTES.LEAD_FORM) }}
-      secondaryAction={
-        canOpenScreen(ROUTES.CAPTURE_SOURCES) && {
-          label: t('setUpCapture'),
-          onPress: () => navigation.navigate(ROUTES.CAPTURE_SOURCES),
-        }
-      }
-    />
-  );
-}
-
+/** Route parameter: `filters`, as for `GET /leads`. Without it, the list has the open leads. */
 export function LeadsScreen({ navigation, route }) {
   const { t } = useTranslation('leads');
-  const filterState = useLeadFilters(route.params?.filters);
-  const list = useRecordList('leads', filterState.filters);
-  const selection = useLeadSelection(list.records);
+  const canOpenScreen = useCanOpenScreen();
+  const filterState = useListFilters(LEAD_LIST_DECLARATION, route.params?.filters);
+  const controls = useListControls(filterState, { fields: useLeadFilterFields(filterState) });
+  const { query, selection, replaceFilters } = controls;
+  const list = useRecordList('leads', query);
   const leadActions = useLeadActions();
-  const headerProps = useLeadListHeader(list, filterState, selection);
+  const unassignedCount = useUnassignedLeadCount();
+  const hasLeads = useCachedRecords('leads').length > 0;
 
   const openLead = useCallback(
     (lead) => navigation.navigate(ROUTES.LEAD_DETAIL, { id: lead.id }),
     [navigation],
   );
 
-  const { isSelecting } = selection;
-  const hasLeads = list.records.length > 0;
-  const showsFilterBar = hasLeads || list.isLoading || filterState.activeFilters.length > 0;
+  const addAction = {
+    label: t('add'),
+    icon: Plus,
+    onPress: () => navigation.navigate(ROUTES.LEAD_FORM),
+  };
+  const captureAction = canOpenScreen(ROUTES.CAPTURE_SOURCES) && {
+    label: t('setUpCapture'),
+    onPress: () => navigation.navigate(ROUTES.CAPTURE_SOURCES),
+  };
+  const menuActions = [
+    canOpenScreen(ROUTES.IMPORT) && {
+      label: t('import'),
+      icon: Upload,
+      onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'leads' }),
+    },
+    leadActions.canAssign && {
+      label: t('views.unassignedQueue'),
+      icon: Inbox,
+      onPress: () => replaceFilters(UNASSIGNED_QUEUE_FILTERS),
+    },
+    captureAction && { ...captureAction, icon: Magnet },
+  ];
+
+  const isNarrowed = ![{}, OPEN_LEAD_FILTERS].some((filters) =>
+    haveSameFilters('leads', filters, query),
+  );
+  const isFirstUse = !hasLeads && !isNarrowed && !list.isLoading;
+  const summaryParts = [
+    formatListCount('leads', list),
+    !isNarrowed && unassignedCount > 0 && t('unassignedCount', { count: unassignedCount }),
+  ];
 
   return (
-    <Screen
-      {...headerProps}
-      footer={isSelecting && <SelectionActions selection={selection} leadActions={leadActions} />}
+    <ListScreen
+      controls={controls}
+      title={t('title')}
+      subtitle={summaryParts.filter(Boolean).join(' · ') || undefined}
+      menuActions={menuActions}
     >
-      {showsFilterBar && <LeadFilterBar filterState={filterState} />}
+      {!isFirstUse && <FilterBar controls={controls} />}
       <RecordList
         list={list}
-        scrollResetKey={JSON.stringify(filterState.filters)}
-        emptyState={<LeadsEmptyState navigation={navigation} filterState={filterState} />}
+        addAction={!selection.isSelecting && addAction}
+        scrollResetKey={JSON.stringify(query)}
+        emptyState={
+          <LeadsEmptyState
+            controls={controls}
+            isFirstUse={isFirstUse}
+            addAction={addAction}
+            captureAction={captureAction}
+          />
+        }
         renderItem={({ item }) => (
           <LeadRow
             lead={item}
             leadActions={leadActions}
-            isSelecting={isSelecting}
-            isSelected={selection.isSelected(item)}
             onOpen={openLead}
-            onToggle={selection.toggleLead}
+            {...selection.getRowProps(item)}
           />
         )}
       />
-      {hasLeads && !isSelecting && (
-        <FloatingButton label={t('add')} onPress={() => navigation.navigate(ROUTES.LEAD_FORM)} />
-      )}
-    </Screen>
+    </ListScreen>
   );
 }

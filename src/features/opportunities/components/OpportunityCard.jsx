@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import { useMember } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import {
@@ -44,7 +45,11 @@ function StageWeight({ opportunity, currency }) {
 }
 
 /** `showsStage` adds the stage and weighted amount, for a list that mixes stages. */
-export const OpportunityCard = memo(function OpportunityCard({ opportunity, showsStage = false }) {
+export const OpportunityCard = memo(function OpportunityCard({
+  opportunity,
+  showsStage = false,
+  ...rowProps
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency, timeZone } = useProfile().workspace;
@@ -52,14 +57,16 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
   const customerName = useCustomerName(opportunity);
   const ownerName = owner ? abbreviateName(owner.displayName) : t('unassigned');
   const { id, title, amount, status, lostReason, externalIds } = opportunity;
+  const { isSelecting, isSelected } = rowProps;
+  const { pressProps, cardStyle } = useSelectableRow(opportunity, rowProps, () =>
+    navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id }),
+  );
 
   return (
-    <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id })}
-        style={styles.summary}
-      >
-        <Row gap="md" align="flex-start">
+    <Card style={[styles.card, cardStyle]}>
+      <Touchable {...pressProps} style={styles.summary}>
+        <Row gap="md" align={isSelecting ? 'center' : 'flex-start'}>
+          {isSelecting && <SelectionMark isSelected={isSelected} size={22} />}
           <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
             {title}
           </Typography>
@@ -86,7 +93,7 @@ export const OpportunityCard = memo(function OpportunityCard({ opportunity, show
           <Pill {...describeCloseDate(opportunity, timeZone)} />
           {status === 'lost' && <Pill label={lostReason} />}
         </Row>
-        {status === 'open' && <MoveStageButton opportunity={opportunity} />}
+        {status === 'open' && !isSelecting && <MoveStageButton opportunity={opportunity} />}
       </Row>
     </Card>
   );

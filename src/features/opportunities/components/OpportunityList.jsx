@@ -3,11 +3,11 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
-import { EmptyState, FloatingButton, NoMatchesState, RecordList } from '../../../design-system';
+import { EmptyState, NoMatchesState, RecordList } from '../../../design-system';
 import { OpportunityCard } from './OpportunityCard';
 
 /**
- * Shows the result of useOpportunityList with its add button.
+ * Shows a list of opportunities with its add button.
  * @param {object} props Also any RecordList prop.
  * @param {'list' | 'open' | 'won' | 'lost'} props.emptyVariant Selects the empty state's wording.
  * @param {string} [props.stageId] The stage of every row, in which a new opportunity starts.
@@ -16,8 +16,7 @@ export function OpportunityList({
   list,
   emptyVariant,
   stageId,
-  filterLabels,
-  onClearFilters,
+  controls: { filterLabels, selection, clearFilters },
   ...listProps
 }) {
   const { t } = useTranslation('opportunities');
@@ -30,7 +29,7 @@ export function OpportunityList({
 
   const emptyState =
     filterLabels.length > 0 ? (
-      <NoMatchesState filterLabels={filterLabels} onClear={onClearFilters} />
+      <NoMatchesState filterLabels={filterLabels} onClear={clearFilters} />
     ) : (
       <EmptyState
         icon={Handshake}
@@ -41,15 +40,18 @@ export function OpportunityList({
     );
 
   return (
-    <>
-      <RecordList
-        list={list}
-
-        emptyState={emptyState}
-        renderItem={({ item }) => <OpportunityCard opportunity={item} showsStage={!stageId} />}
-        {...listProps}
-      />
-      {list.records.length > 0 && <FloatingButton {...addAction} />}
-    </>
+    <RecordList
+      list={list}
+      emptyState={emptyState}
+      addAction={!selection.isSelecting && addAction}
+      renderItem={({ item }) => (
+        <OpportunityCard
+          opportunity={item}
+          showsStage={!stageId}
+          {...selection.getRowProps(item)}
+        />
+      )}
+      {...listProps}
+    />
   );
 }

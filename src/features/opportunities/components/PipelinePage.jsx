@@ -45,7 +45,8 @@ function TabTotals({ tab: { total, stage, filters } }) {
 }
 
 /** One tab of listPipelineTabs. `serverQuery` is present when its totals come from the server. */
-export function PipelinePage({ tab, filters, serverQuery, ...listProps }) {
+export function PipelinePage({ tab, controls, serverQuery }) {
+  const { filters } = controls;
   const list = useRecordList('opportunities', { ...filters, ...tab.filters });
   const isPipelineEmpty = useCachedRecords('opportunities').length === 0;
 
@@ -61,7 +62,7 @@ export function PipelinePage({ tab, filters, serverQuery, ...listProps }) {
       emptyVariant={isPipelineEmpty ? 'list' : tab.filters.status}
       stageId={tab.stage?.id}
       scrollResetKey={filters}
-      {...listProps}
+      controls={controls}
     />
   );
 }

@@ -1,25 +1,18 @@
-import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import {
-  ChipRow,
-  Column,
-  FilterChip,
-  layoutStyles,
-  Screen,
-  SearchField,
-} from '../../../design-system';
-import { opportunityList } from '../../../lists/opportunityLists';
+import { FilterBar } from '../../../core/lists/filters/FilterBar';
+import { useListFilters } from '../../../core/lists/filters/useListFilters';
+import { useListControls } from '../../../core/lists/useListControls';
 import { useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
-import { useExportMenu } from '../../dataTransfer/hooks';
+import { ListScreen } from '../../lists/components/ListScreen';
+import { formatListCount } from '../../lists/listPresentation';
 import { useStages } from '../../stages/hooks';
 import { OpportunityList } from '../components/OpportunityList';
 import { TotalsLine } from '../components/TotalsLine';
+import { useOpportunityFilterFields } from '../opportunityFilterFields';
+import { OPPORTUNITY_LIST_DECLARATION } from '../opportunityListDeclarations';
 import { sumOpportunities } from '../opportunityTotals';
-import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
 
 function ListTotals({ opportunities }) {
   const { t } = useTranslation('opportunities');
@@ -41,57 +34,27 @@ function ListTotals({ opportunities }) {
 export function OpportunitiesScreen({ route }) {
   const { t } = useTranslation('opportunities');
   const { title, filters: linkedFilters } = route.params ?? {};
-  const [initialFilters] = useState({
-    ...linkedFilters,
-    status: linkedFilters?.status?.toString(),
-  });
-  const [filters, setFilters] = useState(initialFilters);
-  const [sort, setSort] = useState(initialFilters.sort ?? 'amount');
-  const listFilters = { ...filters, sort };
-  const list = useRecordList('opportunities', listFilters);
-  const menuAction = useExportMenu('opportunities', listFilters, t('title'));
-  const chips = Object.values(useFilterChips(filters, setFilters)).filter(Boolean);
+  const filterState = useListFilters(OPPORTUNITY_LIST_DECLARATION, linkedFilters);
+  const fields = useOpportunityFilterFields(filterState);
+  const controls = useListControls(filterState, { fields });
+  const list = useRecordList('opportunities', controls.query);
 
   const isListComplete = !list.hasMore && !list.isPartial;
 
   return (
-    <Screen
-      title={title && filters === initialFilters ? title : t('title')}
-      actions={[menuAction]}
-      subtitle={list.total !== undefined && t('count', { count: list.total })}
+    <ListScreen
+      controls={controls}
+      title={title && controls.hasRouteFilters ? title : t('title')}
+      subtitle={formatListCount('opportunities', list)}
     >
-      <Column gap="xs">
-        <View style={layoutStyles.screenPadding}>
-          <SearchField
-            placeholder={t('searchPlaceholder')}
-            value={filters.q ?? ''}
-            onChangeText={(text) => setFilters({ ...filters, q: text || undefined })}
-          />
-        </View>
-        <ChipRow>
-          {chips.map((chip) => (
-            <FilterChip key={chip.label} {...chip} />
-          ))}
-          <FilterChip
-            icon={ArrowDownWideNarrow}
-            label={t('filters.sort')}
-            options={Object.keys(opportunityList.sorts).map((value) => ({
-              value,
-              label: t(`sorts.${value}`),
-            }))}
-            value={sort}
-            onChange={setSort}
-          />
-        </ChipRow>
-      </Column>
+      <FilterBar controls={controls} />
       <OpportunityList
         list={list}
+        controls={controls}
         header={isListComplete && <ListTotals opportunities={list.records} />}
-        scrollResetKey={JSON.stringify(listFilters)}
+        scrollResetKey={JSON.stringify(controls.query)}
         emptyVariant="list"
-        filterLabels={[filters.q, ...listActiveFilterLabels(chips)].filter(Boolean)}
-        onClearFilters={() => setFilters({})}
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,33 +1,30 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
+import { useListFilters } from '../../../core/lists/filters/useListFilters';
+import { useListControls } from '../../../core/lists/useListControls';
+import { useCollapsibleFilters } from '../../../core/lists/useCollapsibleFilters';
 import * as ROUTES from '../../../core/routes';
-import {
-  ChipRow,
-  FilterChip,
-  ListFallback,
-  Screen,
-  TabPager,
-  useMenuAction,
-} from '../../../design-system';
+import { ListFallback, TabPager } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
-import { useExportAction } from '../../dataTransfer/hooks';
+import { ListScreen } from '../../lists/components/ListScreen';
 import { useStageList } from '../../stages/hooks';
 import { PipelinePage } from '../components/PipelinePage';
 import { usePipelineTotals } from '../hooks';
-import { listPipelineTabs } from '../pipelineTabs';
-import { listActiveFilterLabels, useFilterChips } from '../useFilterChips';
+import { usePipelineFilterFields } from '../opportunityFilterFields';
+import { PIPELINE_DECLARATION } from '../opportunityListDeclarations';
+import { arePipelineFilters, listPipelineTabs } from '../pipelineTabs';
 
-function usePipelineMenu(navigation, filters) {
+function useMenuActions(navigation, filters) {
   const { t } = useTranslation('opportunities');
   const canOpenScreen = useCanOpenScreen();
-  const actions = [
+
+  return [
     {
       icon: List,
       label: t('pipeline.allOpportunities'),
@@ -38,84 +35,77 @@ function usePipelineMenu(navigation, filters) {
       label: t('import'),
       onPress: () => navigation.navigate(ROUTES.IMPORT, { entity: 'opportunities' }),
     },
-    useExportAction('opportunities', filters),
     canOpenScreen(ROUTES.STAGES) && {
       icon: Pencil,
       label: t('pipeline.editStages'),
       onPress: () => navigation.navigate(ROUTES.STAGES),
     },
   ];
-
-  return useMenuAction(t('pipeline.title'), actions);
 }
 
 export function PipelineScreen({ navigation }) {
   const { t } = useTranslation('opportunities');
   const { currency } = useProfile().workspace;
   const [selectedKey, setSelectedKey] = useState();
-  const [filters, setFilters] = useState({});
-  const [areFiltersVisible, setAreFiltersVisible] = useState(false);
+  const filterState = useListFilters(PIPELINE_DECLARATION);
   const stageList = useStageList();
-  const { totals, serverQuery } = usePipelineTotals(filters, stageList.records);
-  const { owner, period } = useFilterChips(filters, setFilters);
-  const menuAction = usePipelineMenu(navigation, filters);
+  const { totals, serverQuery } = usePipelineTotals(filterState.filters, stageList.records);
+  const tabs = listPipelineTabs(stageList.records, totals);
+  const selectedTab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];
 
-  const chips = [owner, period].filter(Boolean);
-  const filterLabels = listActiveFilterLabels(chips);
+  function applyView(filters) {
+    if (arePipelineFilters(filters)) {
+      filterState.replaceFilters(filters);
+    } else {
+      navigation.navigate(ROUTES.OPPORTUNITIES, { filters });
+    }
+  }
+
+  const controls = useListControls(filterState, {
+    fields: usePipelineFilterFields(filterState),
+    tabFilters: selectedTab.filters,
+    applyView,
+  });
+  const { filterAction, filterChips } = useCollapsibleFilters(controls, {
+    label: t('pipeline.filter'),
+  });
+  const menuActions = useMenuActions(navigation, filterState.filters);
+
   const subtitle =
     totals &&
     t('pipeline.summary', {
       amount: formatMoney(totals.open.amount, currency),
       count: totals.open.count,
     });
-  const actions = [
-    {
-      icon: ChartColumn,
-      label: t('pipeline.forecast'),
-      onPress: () => navigation.navigate(ROUTES.FORECAST),
-    },
-    {
-      icon: SlidersHorizontal,
-      label: t('pipeline.filter'),
-      color: areFiltersVisible ? 'primary' : 'textPrimary',
-      badgeCount: filterLabels.length,
-      'aria-expanded': areFiltersVisible,
-      onPress: () => setAreFiltersVisible(!areFiltersVisible),
-    },
-    menuAction,
-  ];
-
-  function renderPage(tab) {
-    return (
-      <PipelinePage
-        tab={tab}
-        filters={filters}
-        serverQuery={serverQuery}
-        filterLabels={filterLabels}
-        onClearFilters={() => setFilters({})}
-      />
-    );
-  }
+  const forecastAction = {
+    icon: ChartColumn,
+    label: t('pipeline.forecast'),
+    onPress: () => navigation.navigate(ROUTES.FORECAST),
+  };
 
   return (
-    <Screen title={t('pipeline.title')} subtitle={subtitle} actions={actions}>
-      {areFiltersVisible && (
-        <ChipRow>
-          {chips.map((chip) => (
-            <FilterChip key={chip.label} {...chip} />
-          ))}
-        </ChipRow>
-      )}
+    <ListScreen
+      controls={controls}
+      title={t('pipeline.title')}
+      subtitle={subtitle}
+      actions={[forecastAction, filterAction]}
+      selectionAction={filterAction}
+      menuActions={menuActions}
+      tabLabel={selectedTab.label}
+    >
+      {filterChips}
       {stageList.isLoading || stageList.error ? (
         <ListFallback list={stageList} />
       ) : (
         <TabPager
-          tabs={listPipelineTabs(stageList.records, totals)}
+          tabs={tabs}
           selectedKey={selectedKey}
           onSelect={setSelectedKey}
-          renderPage={renderPage}
+          renderPage={(tab) => (
+            <PipelinePage tab={tab} controls={controls} serverQuery={serverQuery} />
+          )}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, openTab, pressButton } from '../../../../dev/testing/screenActions';
 import { createSupportWorkspace, getInstantInHours } from './ticketFixtures';
@@ -12,6 +12,7 @@ async function renderTickets(params) {
   saveTicket({ subject: 'Order C', dueAt, status: 'pending' });
   saveTicket({ subject: 'Order D', dueAt, status: 'resolved', resolvedAt: dueAt, number: 77 });
   await renderScreen(workspace, 'Tickets', params);
+  return workspace;
 }
 
 async function listSubjects() {
@@ -49,7 +50,7 @@ test.each([
   await renderTickets();
 
   await pressButton('Filter tickets');
-  fireEvent.press(screen.getByRole('checkbox', { name }));
+  await pressButton(name);
 
   expect(await listSubjects()).toEqual(expectedSubjects);
 });
@@ -58,6 +59,22 @@ test('lists a link’s tickets across statuses', async () => {
   await renderTickets({ filters: { overdue: true } });
 
   expect(await listSubjects()).toEqual(['Order B', 'Order C']);
+});
+
+test('exports only the tickets of the selected tab, in its order', async () => {
+  const { platform } = await renderTickets();
+  await openTab('Pending 1');
+
+  await pressButton('More actions');
+  await pressButton(/^Export as CSV/);
+
+  await waitFor(() =>
+    expect(platform.files.shareDownload).toHaveBeenCalledWith(
+      expect.objectContaining({
+        url: expect.stringContaining('/exports/tickets?status=pending&sort=due'),
+      }),
+    ),
+  );
 });
 
 test('searches across statuses', async () => {

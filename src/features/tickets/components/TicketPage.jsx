@@ -5,15 +5,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  EmptyState,
-  FloatingButton,
-  NoMatchesState,
-  RecordList,
-  useDialogs,
-} from '../../../design-system';
+import { EmptyState, NoMatchesState, RecordList, useDialogs } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { ForwardingInstructions } from '../../settings/components/ForwardingInstructions';
+import { buildTabFilters } from '../ticketTabs';
 import { TicketRow } from './TicketRow';
 
 function NoTicketsState({ tabKey, addAction }) {
@@ -37,16 +32,11 @@ function NoTicketsState({ tabKey, addAction }) {
   );
 }
 
-/** One tab of the ticket list. A list of unresolved tickets starts with the one due first. */
-export function TicketPage({ tab: { key, status }, filters, filterLabels, onClearFilters }) {
+/** One tab of the ticket list. `controls` is the result of useListControls. */
+export function TicketPage({ tab, controls: { filters, filterLabels, selection, clearFilters } }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
-  const isUnresolvedOnly = status ? status !== 'resolved' : filters.unresolved || filters.overdue;
-  const list = useRecordList('tickets', {
-    ...filters,
-    status,
-    sort: isUnresolvedOnly ? 'due' : 'newest',
-  });
+  const list = useRecordList('tickets', { ...filters, ...buildTabFilters(tab, filters) });
   const addAction = usePermission('tickets.edit') && {
     icon: Plus,
     label: t('add'),
@@ -55,20 +45,20 @@ export function TicketPage({ tab: { key, status }, filters, filterLabels, onClea
 
   const emptyState =
     filterLabels.length > 0 ? (
-      <NoMatchesState filterLabels={filterLabels} onClear={onClearFilters} />
+      <NoMatchesState filterLabels={filterLabels} onClear={clearFilters} />
     ) : (
-      <NoTicketsState tabKey={key} addAction={addAction} />
+      <NoTicketsState tabKey={tab.key} addAction={addAction} />
     );
 
   return (
-    <>
-      <RecordList
-        list={list}
-        emptyState={emptyState}
-        scrollResetKey={JSON.stringify(filters)}
-        renderItem={({ item }) => <TicketRow ticket={item} showsStatus={!status} />}
-      />
-      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
-    </>
+    <RecordList
+      list={list}
+      emptyState={emptyState}
+      addAction={!selection.isSelecting && addAction}
+      scrollResetKey={JSON.stringify(filters)}
+      renderItem={({ item }) => (
+        <TicketRow ticket={item} showsStatus={!tab.status} {...selection.getRowProps(item)} />
+      )}
+    />
   );
 }

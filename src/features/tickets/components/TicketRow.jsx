@@ -4,6 +4,7 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
@@ -22,6 +23,8 @@ import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useContactName } from '../hooks';
 import { describeDueTime, formatTicketNumber, PRIORITY_TONES } from '../ticketPresentation';
 
+const AVATAR_SIZE = 40;
+
 function DueTime({ label, color, icon: Icon }) {
   const { colors } = useTheme();
 
@@ -36,22 +39,26 @@ function DueTime({ label, color, icon: Icon }) {
 }
 
 /** `showsStatus` is for a list that mixes statuses. */
-export const TicketRow = memo(function TicketRow({ ticket, showsStatus }) {
+export const TicketRow = memo(function TicketRow({ ticket, showsStatus, ...rowProps }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const contactName = useContactName(ticket);
   const { id, subject, status, priority, type, createdAt } = ticket;
   const details = [formatTicketNumber(ticket), showsStatus && t(`statuses.${status}`)];
+  const { isSelecting, isSelected } = rowProps;
+  const { pressProps, cardStyle } = useSelectableRow(ticket, rowProps, () =>
+    navigation.push(ROUTES.TICKET_DETAIL, { id }),
+  );
 
   return (
-    <Card
-      gap="sm"
-      onPress={() => navigation.push(ROUTES.TICKET_DETAIL, { id })}
-      style={styles.card}
-    >
+    <Card gap="sm" {...pressProps} style={[styles.card, cardStyle]}>
       <Row gap="md">
-        <Avatar name={contactName} size={40} />
+        {isSelecting ? (
+          <SelectionMark isSelected={isSelected} size={AVATAR_SIZE} />
+        ) : (
+          <Avatar name={contactName} size={AVATAR_SIZE} />
+        )}
         <Column fill>
           <Typography variant="bodyStrong" numberOfLines={2}>
             {subject}

@@ -1,3 +1,4 @@
+import { BulkJob } from '../../../models/BulkJob.js';
 import { Import } from '../../../models/Import.js';
 import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
@@ -21,6 +22,7 @@ export const memberEntity = {
       model: OAuthState,
       references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }],
     },
+    { model: BulkJob, references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }] },
     {
       model: Reassignment,
       references: [

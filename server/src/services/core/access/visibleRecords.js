@@ -4,6 +4,7 @@ import { NotFoundError } from '../../../errors.js';
 import { assertPermission, hasPermission } from './permissions.js';
 import { buildVisibilityCondition } from './visibility.js';
 import { listSchemaProperties } from '../records/contractSchemas.js';
+import { buildConditionsWhere, parseConditions } from '../records/listConditions.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
 import { findRecordByKey, findRecords } from '../records/recordStore.js';
 
@@ -48,13 +49,18 @@ export async function getVisibleRecord(context, entity, id, options) {
 }
 
 /** Returns `{ where, sort }` for the records that match `filters` and that the actor may read. */
-export function buildVisibleListQuery(context, entity, filters) {
+export function buildVisibleListQuery(context, entity, { conditions, ...filters }) {
   assertPermission(context, entity.permissions.read);
 
   const { where, sort = NEWEST_FIRST } = entity.buildListQuery?.(filters, context) ?? {
     where: filters,
   };
-  return { where: { [Op.and]: [buildVisibilityCondition(context, entity), where] }, sort };
+  const whereParts = [
+    buildVisibilityCondition(context, entity),
+    where,
+    conditions ? buildConditionsWhere(parseConditions(conditions)) : {},
+  ];
+  return { where: { [Op.and]: whereParts }, sort };
 }
 
 export async function listRecords(context, entity, { limit, cursor, ...filters }) {

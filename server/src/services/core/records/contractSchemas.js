@@ -24,7 +24,16 @@ export function matchesSchema(schemaName, value) {
 
 /** Throws ValidationError for the first field that does not match the OpenAPI schema. */
 export function assertMatchesSchema(schemaName, values) {
-  const validateValues = getValidator(schemaName);
+  assertValid(getValidator(schemaName), schemaName, values);
+}
+
+/** Returns `assertMatches(values)` for a JSON schema, which can refer to the contract's schemas. */
+export function createSchemaAssertion(schema) {
+  const validateValues = ajv.compile({ ...schema, components: { schemas } });
+  return (values) => assertValid(validateValues, 'values', values);
+}
+
+function assertValid(validateValues, schemaName, values) {
   if (validateValues(values)) {
     return;
   }

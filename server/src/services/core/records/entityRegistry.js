@@ -39,6 +39,8 @@
  * @property {(assignment: { owner: object | null }) => object} [buildAssignmentEvent] Returns the
  *   timeline event that a bulk reassignment adds to each record.
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
+ * @property {boolean} [canBecomeHidden] An edit other than a reassignment can hide a record, so a
+ *   pull lists the id of every changed record that is hidden as removed.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]
  *   By default each filter matches the field of its name, and the newest record is first.
  * @property {(context: object, filters: object) => Promise<number | undefined>} [countRecords]

@@ -26,16 +26,26 @@ export function decodeCursor(cursor) {
   }
 }
 
+function buildKeySql(sort, valueSql) {
+  return sort.buildKeySql?.(valueSql) ?? valueSql;
+}
+
+function buildColumnKeySql(model, sort) {
+  return buildKeySql(sort, `"${model.name}"."${model.getAttributes()[sort.field].field}"`);
+}
+
 // A row comparison lets PostgreSQL start the index scan at the position.
 function buildKeysetCondition(model, sort, position) {
-  const column = `"${model.name}"."${model.getAttributes()[sort.field].field}"`;
+  const column = buildColumnKeySql(model, sort);
   const operator = sort.direction === 'DESC' ? '<' : '>';
-  const values = `${sequelize.escape(position.value)}, ${sequelize.escape(position.id)}`;
+  const positionKey = buildKeySql(sort, sequelize.escape(position.value));
+  const values = `${positionKey}, ${sequelize.escape(position.id)}`;
   return literal(`(${column}, "${model.name}".id) ${operator} (${values})`);
 }
 
 /**
- * Returns up to `limit` rows after `position`. `sort.field` must not be nullable.
+ * Returns up to `limit` rows after `position`. `sort.field` must not be nullable. An optional
+ * `sort.buildKeySql(valueSql)` orders by an expression of that field.
  * @returns {Promise<{ records: object[], nextPosition: object | null }>}
  */
 export async function findPage(context, model, { where, sort, position, limit }) {
@@ -46,7 +56,7 @@ export async function findPage(context, model, { where, sort, position, limit })
     { [Op.and]: [where, keysetCondition] },
     {
       order: [
-        [sort.field, sort.direction],
+        [literal(buildColumnKeySql(model, sort)), sort.direction],
         ['id', sort.direction],
       ],
       limit: limit + 1,

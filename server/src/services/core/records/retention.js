@@ -5,6 +5,8 @@ const MIN_SESSION_RETENTION_DAYS = 30;
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 1;
 const MAIL_RETENTION_DAYS = 30;
 const IMPORT_RETENTION_DAYS = 90;
+const BULK_JOB_RETENTION_DAYS = 30;
+const BULK_DRAFT_RETENTION_DAYS = 1;
 const READ_NOTIFICATION_RETENTION_DAYS = 90;
 
 // A phone keeps its outbox through an expired session, and an item without a receipt applies again.
@@ -29,6 +31,10 @@ const EXPIRY_CONDITION_BY_TABLE = {
   sessions: `${buildAgeCondition('created_at', MIN_SESSION_RETENTION_DAYS)}
     AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id)`,
   idempotency_keys: buildAgeCondition('created_at', IDEMPOTENCY_KEY_RETENTION_DAYS),
+  bulk_jobs: `CASE state
+    WHEN 'running' THEN false
+    WHEN 'draft' THEN ${buildAgeCondition('created_at', BULK_DRAFT_RETENTION_DAYS)}
+    ELSE ${buildAgeCondition('created_at', BULK_JOB_RETENTION_DAYS)} END`,
   oauth_states: 'expires_at < now()',
   // The copy of a failed message stays, because Retry sends it. A bounce fails a sent message.
   outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'

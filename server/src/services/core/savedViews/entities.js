@@ -1,6 +1,10 @@
 import { SavedView } from '../../../models/SavedView.js';
-import { buildPrivateVisibilityCondition } from '../access/visibility.js';
-import { createSavedView, deleteSavedView, updateSavedView } from './savedViews.js';
+import {
+  buildSavedViewVisibilityCondition,
+  createSavedView,
+  deleteSavedView,
+  updateSavedView,
+} from './savedViews.js';
 
 export const savedViewEntity = {
   name: 'saved-views',
@@ -10,13 +14,18 @@ export const savedViewEntity = {
   references: [
     { field: 'memberId', entity: 'members', onDelete: 'cascade' },
     { field: 'filters', key: 'ownerId', entity: 'members', onDelete: 'keep' },
+    { field: 'filters', key: 'assigneeId', entity: 'members', onDelete: 'keep' },
+    { field: 'filters', key: 'companyId', entity: 'companies', onDelete: 'keep' },
+    { field: 'filters', key: 'contactId', entity: 'contacts', onDelete: 'keep' },
+    { field: 'filters', key: 'stageId', entity: 'stages', onDelete: 'keep' },
   ],
   permissions: {
-    read: 'leads.read',
-    create: 'leads.read',
-    update: 'leads.read',
-    delete: 'leads.read',
+    read: 'workspace.read',
+    create: 'workspace.read',
+    update: 'workspace.read',
+    delete: 'workspace.read',
   },
-  buildVisibilityCondition: buildPrivateVisibilityCondition,
+  buildVisibilityCondition: buildSavedViewVisibilityCondition,
+  canBecomeHidden: true,
   operations: { create: createSavedView, update: updateSavedView, delete: deleteSavedView },
 };

@@ -28,11 +28,13 @@ async function isBacklogTooLarge(context, entity, position) {
   return excessChanges.length > 0;
 }
 
-function listRemovedIds(context, changes, visibleRecords) {
+function listRemovedIds(context, entity, changes, visibleRecords) {
   const visibleIds = new Set(visibleRecords.map((record) => record.id));
+  const canBeCached = ({ deleted, formerOwnerIds }) =>
+    deleted || entity.canBecomeHidden || formerOwnerIds.includes(getActorOwnerId(context));
+
   return changes
-    .filter((change) => !visibleIds.has(change.id))
-    .filter((change) => change.deleted || change.formerOwnerIds.includes(getActorOwnerId(context)))
+    .filter((change) => !visibleIds.has(change.id) && canBeCached(change))
     .map((change) => change.id);
 }
 
@@ -46,7 +48,7 @@ export async function listChangedRecords(context, entity, { updatedSince, cursor
   const lastChange = changes.at(-1);
 
   const records = await findVisibleRecords(context, entity, { id: changes.map(({ id }) => id) });
-  const meta = { removedIds: listRemovedIds(context, changes, records), nextCursor: null };
+  const meta = { removedIds: listRemovedIds(context, entity, changes, records), nextCursor: null };
 
   if (rows.length > limit) {
     meta.nextCursor = encodeCursor({ value: lastChange.changedAt, id: lastChange.id });

@@ -19,7 +19,7 @@ async function lockTargetRecord(context, entity, id) {
   throw new NotFoundError(`${entity.schemaName} "${id}" does not exist or is not visible`);
 }
 
-function assertUpdatePermissions(context, { permissions }, fields) {
+export function assertUpdatePermissions(context, { permissions }, fields) {
   if (fields.length === 0) {
     assertPermission(context, permissions.update);
   }

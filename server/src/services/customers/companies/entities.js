@@ -1,16 +1,10 @@
-import { Op } from 'sequelize';
 import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
-import { buildMemberCondition, buildSearchCondition } from '../../core/records/listFilters.js';
+import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { createCompany, deleteCompany, updateCompany } from './companies.js';
 import { mergeCompanies } from './companyMerge.js';
 import { buildCompanyParentIdsSql } from './companyTimeline.js';
 import { COMPANY_EXPORT_COLUMNS } from './exportColumns.js';
-
-function buildCompanyListQuery({ q: searchText, ownerId }) {
-  const conditions = [buildMemberCondition('ownerId', ownerId), buildSearchCondition(searchText)];
-  return { where: { [Op.and]: conditions } };
-}
 
 export const companyEntity = {
   name: 'companies',
@@ -36,7 +30,7 @@ export const companyEntity = {
   },
   ownerField: 'ownerId',
   openCondition: {},
-  buildListQuery: buildCompanyListQuery,
+  buildListQuery: buildDirectoryListQuery,
   isSearchable: true,
   exportColumns: COMPANY_EXPORT_COLUMNS,
   timeline: { filterName: 'companyId', buildParentIdsSql: buildCompanyParentIdsSql },

@@ -1,14 +1,9 @@
-import { Op } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
-import { buildSearchCondition } from '../../core/records/listFilters.js';
+import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
 import { CONTACT_EXPORT_COLUMNS } from './exportColumns.js';
 import { buildContactParentIdsSql } from './contactTimeline.js';
-
-function buildContactListQuery({ q: searchText, ...fieldFilters }) {
-  return { where: { [Op.and]: [fieldFilters, buildSearchCondition(searchText)] } };
-}
 
 export const contactEntity = {
   name: 'contacts',
@@ -34,7 +29,7 @@ export const contactEntity = {
   },
   ownerField: 'ownerId',
   openCondition: {},
-  buildListQuery: buildContactListQuery,
+  buildListQuery: buildDirectoryListQuery,
   isSearchable: true,
   exportColumns: CONTACT_EXPORT_COLUMNS,
   timeline: { filterName: 'contactId', buildParentIdsSql: buildContactParentIdsSql },

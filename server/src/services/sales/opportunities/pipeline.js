@@ -1,5 +1,11 @@
 import { pick } from 'es-toolkit';
+import { literal, Op } from 'sequelize';
+import { sequelize } from '../../../config/database.js';
+import { Opportunity } from '../../../models/Opportunity.js';
 import { assertPermission } from '../../core/access/permissions.js';
+import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
+import { findRecords } from '../../core/records/recordStore.js';
 import { assertPeriodOrdered } from '../../core/workspaces/workspaceTime.js';
 import { queryTotals } from './opportunityTotals.js';
 import { listStages } from './stages.js';
@@ -18,6 +24,33 @@ function loadPipelineRows(context, filters) {
        ), 2) AS "weightedAmount"
      FROM totals
      GROUP BY status, ROLLUP (stage_id)`,
+  );
+}
+
+/** Returns the rows of loadPipelineRows for `conditions`, which the stored totals cannot answer. */
+function scanPipelineRows(context, { from, to, ...filters }) {
+  const { where } = buildVisibleListQuery(context, findEntity('opportunities'), filters);
+  const buildMonthCondition = (comparator, month) =>
+    month ? literal(`to_char(close_date, 'YYYY-MM') ${comparator} ${sequelize.escape(month)}`) : {};
+  const weightSql = `CASE status WHEN 'won' THEN 1 WHEN 'lost' THEN 0 ELSE (
+    SELECT probability * 0.01 FROM stages
+    WHERE (stages.workspace_id, stages.id) = ("Opportunity".workspace_id, stage_id)
+  ) END`;
+
+  return findRecords(
+    context,
+    Opportunity,
+    { [Op.and]: [where, buildMonthCondition('>=', from), buildMonthCondition('<=', to)] },
+    {
+      attributes: [
+        'status',
+        'stageId',
+        [literal('count(*)::integer'), 'count'],
+        [literal('round(sum(amount), 2)'), 'amount'],
+        [literal(`round(sum(amount * ${weightSql}), 2)`), 'weightedAmount'],
+      ],
+      group: [literal('status, ROLLUP (stage_id)')],
+    },
   );
 }
 
@@ -43,7 +76,7 @@ export async function getPipeline(context, filters) {
 
   const [stages, rows] = await Promise.all([
     listStages(context),
-    loadPipelineRows(context, filters),
+    filters.conditions ? scanPipelineRows(context, filters) : loadPipelineRows(context, filters),
   ]);
   return {
     stages: stages.map(({ id, name, probability }) => ({

@@ -1,9 +1,10 @@
 import { literal, Op } from 'sequelize';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketCount } from '../../../models/TicketCount.js';
-import { assertPermission } from '../../core/access/permissions.js';
+import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
 import { countRecords, findRecords } from '../../core/records/recordStore.js';
-import { buildOverdueCondition, buildTicketListQuery } from './ticketList.js';
+import { buildOverdueCondition } from './ticketList.js';
 
 // The filters that ticket_counts can answer. Any other filter needs the tickets themselves.
 const COUNTABLE_FILTERS = ['assigneeId', 'priority', 'type', 'unresolved'];
@@ -22,8 +23,7 @@ async function countByStatus(context, { model, countSql }, where) {
 
 /** Counts the tickets that match `filters`, for each status and past their due time. */
 export async function getTicketCounts(context, filters) {
-  assertPermission(context, 'tickets.read');
-  const { where } = buildTicketListQuery(filters, context);
+  const { where } = buildVisibleListQuery(context, findEntity('tickets'), filters);
   const isCountable = Object.keys(filters).every((name) => COUNTABLE_FILTERS.includes(name));
 
   const [statusCounts, overdueCount] = await Promise.all([

@@ -1,0 +1,149 @@
+import { isEqual } from 'es-toolkit';
+import { Op } from 'sequelize';
+import { NIL as NIL_UUID } from 'uuid';
+import { ConflictError, NotFoundError } from '../../../errors.js';
+import { BulkJob } from '../../../models/BulkJob.js';
+import { BulkJobRecord } from '../../../models/BulkJobRecord.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { getActingMember } from '../access/actors.js';
+import { buildVisibleListQuery } from '../access/visibleRecords.js';
+import { findEntity } from '../records/entityRegistry.js';
+import {
+  countRecords,
+  deleteRecords,
+  findRecord,
+  findRecords,
+  insertRecord,
+  updateRecords,
+} from '../records/recordStore.js';
+import { assertListFilters } from '../records/storedFilters.js';
+import { queryRows, runInTransaction } from '../records/transactions.js';
+import { getBulkAction } from './bulkActions.js';
+import { serializeBulkJob } from './bulkJobResults.js';
+
+export const BULK_JOB_QUEUE_NAME = 'bulk-jobs';
+
+const SELECTION_PAGE_SIZE = 10_000;
+const LISTED_JOB_COUNT = 20;
+
+export async function updateBulkJob(context, { id }, values) {
+  const [job] = await updateRecords(context, BulkJob, { id }, values);
+  return job;
+}
+
+function insertJobRecords(context, { id }, { recordIds, isHandPicked }) {
+  return queryRows(
+    context,
+    `INSERT INTO bulk_job_records (workspace_id, bulk_job_id, record_id, is_hand_picked)
+     SELECT $workspaceId::uuid, $id::uuid, unnest($recordIds::uuid[]), $isHandPicked::boolean
+     ON CONFLICT DO NOTHING`,
+    { id, recordIds, isHandPicked },
+  );
+}
+
+/** Stores the id of every record that matches `where`, a page a statement, and counts them. */
+async function storeMatchingIds(context, job, { model }, where) {
+  let recordCount = 0;
+  let recordIds = [NIL_UUID];
+  do {
+    const rows = await findRecords(
+      context,
+      model,
+      { [Op.and]: [where, { id: { [Op.gt]: recordIds.at(-1) } }] },
+      { attributes: ['id'], order: ['id'], limit: SELECTION_PAGE_SIZE },
+    );
+    recordIds = rows.map((row) => row.id);
+    await insertJobRecords(context, job, { recordIds, isHandPicked: false });
+    recordCount += recordIds.length;
+  } while (recordIds.length === SELECTION_PAGE_SIZE);
+  return recordCount;
+}
+
+/** Fixes the selection as a draft, so that a record that matches later is never changed. */
+export async function createBulkJob(context, input) {
+  const entity = findEntity(input.entity);
+  assertListFilters(entity, input.filters);
+  const { where } = buildVisibleListQuery(context, entity, input.filters);
+
+  const values = { memberId: getActingMember(context).id, entity: entity.name, state: 'draft' };
+  await deleteRecords(context, BulkJob, values);
+  const job = await insertRecord(context, BulkJob, { ...values, filters: input.filters });
+
+  const recordCount = await storeMatchingIds(context, job, entity, where);
+  return serializeBulkJob(context, await updateBulkJob(context, job, { recordCount }));
+}
+
+async function lockOwnJob(context, id) {
+  const memberId = getActingMember(context).id;
+  const job = await findRecord(context, BulkJob, { id, memberId }, { lock: true });
+  if (!job) {
+    throw new NotFoundError(`BulkJob "${id}" does not exist`);
+  }
+  return job;
+}
+
+async function adjustSelection(context, job, { addedIds = [], excludedIds = [], expectedCount }) {
+  await insertJobRecords(context, job, { recordIds: addedIds, isHandPicked: true });
+  await deleteRecords(context, BulkJobRecord, { bulkJobId: job.id, recordId: excludedIds });
+
+  const recordCount = await countRecords(context, BulkJobRecord, { bulkJobId: job.id });
+  if (recordCount !== expectedCount) {
+    throw new ConflictError(
+      'SELECTION_CHANGED',
+      `expectedCount must be the selection's ${recordCount}, received ${expectedCount}`,
+    );
+  }
+}
+
+async function startDraft(context, job, { name, action, ...selection }) {
+  const entity = findEntity(job.entity);
+  await getBulkAction(entity, action.type).validateRequest(context, entity, action.values ?? {});
+  await adjustSelection(context, job, selection);
+
+  enqueueJobAfterCommit(context, BULK_JOB_QUEUE_NAME, job);
+  const recordCount = selection.expectedCount;
+  return updateBulkJob(context, job, { name, action, recordCount, state: 'running' });
+}
+
+/** A repeated request returns the job that the first one started. */
+export function startBulkJob(requestContext, id, input) {
+  return runInTransaction(requestContext, async (context) => {
+    const job = await lockOwnJob(context, id);
+    if (job.state === 'draft') {
+      return serializeBulkJob(context, await startDraft(context, job, input));
+    }
+    if (!isEqual(job.action, input.action)) {
+      throw new ConflictError('SELECTION_CHANGED', `BulkJob "${id}" already has another action`);
+    }
+    return serializeBulkJob(context, job);
+  });
+}
+
+/** Records that the job has already changed stay changed. */
+export function stopBulkJob(requestContext, id) {
+  return runInTransaction(requestContext, async (context) => {
+    const job = await lockOwnJob(context, id);
+    const state = job.state === 'running' ? 'stopped' : job.state;
+    return serializeBulkJob(context, await updateBulkJob(context, job, { state }));
+  });
+}
+
+export async function listBulkJobs(context) {
+  const jobs = await findRecords(
+    context,
+    BulkJob,
+    { memberId: getActingMember(context).id, state: { [Op.ne]: 'draft' } },
+    { order: [['createdAt', 'DESC']], limit: LISTED_JOB_COUNT },
+  );
+
+  const serializedJobs = [];
+  for (const job of jobs) {
+    serializedJobs.push(await serializeBulkJob(context, job));
+  }
+  return serializedJobs;
+}
+
+export function findRunningBulkJobs() {
+  const where = { state: 'running' };
+  return BulkJob.findAll({ attributes: ['id', 'workspaceId'], where, raw: true });
+}
