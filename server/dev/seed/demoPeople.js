@@ -14,6 +14,9 @@ const COMPANIES = `Northfield Labs, Andes Freight, Juniper Dental Group, Brightw
   Solano Foods, Kestrel Aviation, Tidewater Marine, Lumen Studios, Oakhurst Care,
   Summit Outfitters, Bluebell Bakery, Granite Works`.split(/,\s+/);
 
+// An area has only 100 fictional numbers, and two people with one number look like duplicates.
+const AREA_CODES = [207, 401, 413, 508, 802, 860, 978];
+
 function toAddressPart(text) {
   return deburr(text).toLowerCase().replaceAll(' ', '');
 }
@@ -23,12 +26,13 @@ export function buildDemoPerson(index) {
   const firstName = FIRST_NAMES[index % FIRST_NAMES.length];
   const lastName = LAST_NAMES[index % LAST_NAMES.length];
   const company = COMPANIES[index % COMPANIES.length];
+  const areaCode = AREA_CODES[Math.floor(index / 100) % AREA_CODES.length];
 
   return {
     firstName,
     lastName,
     company,
     email: `${toAddressPart(firstName)}.${toAddressPart(lastName)}@${toAddressPart(company)}.example`,
-    phone: `+1 207 555 01${String(index % 100).padStart(2, '0')}`,
+    phone: `+1 ${areaCode} 555 01${String(index % 100).padStart(2, '0')}`,
   };
 }
