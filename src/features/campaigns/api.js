@@ -4,12 +4,12 @@ const RECIPIENT_PAGE_SIZE = 100;
 
 /** @returns {Promise<Schemas['CampaignAudience']>} */
 export function countAudience(api, segment) {
-  return api.post('/campaign-audience', { segment });
+  return api.post('/campaign-audience', { segment }, { isIdempotent: true });
 }
 
 /** @returns {Promise<Schemas['CampaignPreview']>} */
 export function fetchCampaignPreview(api, { subject, body }) {
-  return api.post('/campaign-previews', { subject, body });
+  return api.post('/campaign-previews', { subject, body }, { isIdempotent: true });
 }
 
 /** @returns {Promise<Schemas['CampaignTest']>} */

@@ -15,5 +15,5 @@ export function unpublishLandingPage(api, pageId) {
  * @returns {Promise<Schemas['LandingPagePreview']>}
  */
 export function fetchPagePreview(api, values) {
-  return api.post('/landing-page-previews', values);
+  return api.post('/landing-page-previews', values, { isIdempotent: true });
 }

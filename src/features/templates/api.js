@@ -3,5 +3,5 @@
  * @returns {Promise<import('../../api/schema').components['schemas']['TemplatePreview']>}
  */
 export function previewTemplate(api, { kind, subject, body }, parent) {
-  return api.post('/templates/preview', { kind, subject, body, ...parent });
+  return api.post('/templates/preview', { kind, subject, body, ...parent }, { isIdempotent: true });
 }

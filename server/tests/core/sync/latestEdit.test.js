@@ -1,8 +1,11 @@
-import { subMinutes } from 'date-fns/subMinutes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildUpdateItem } from '../../helpers/apiClient.js';
-import { createLeadFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../../helpers/salesFixtures.js';
 import {
   backdateRecords,
   listConflictLines,
@@ -127,6 +130,16 @@ describe('sets', () => {
     const result = await submitRepEdits({ tags });
 
     expect(result).toMatchObject({ status: 'applied', record: { tags: expectedTags } });
+  });
+
+  test('concurrent edits keep both new participants', async () => {
+    const buyer = { contactId: (await createContactFixture(rep)).id, role: 'Buyer' };
+    const engineer = { contactId: (await createContactFixture(rep)).id, role: 'Engineer' };
+    await submitAdminEdits({ participants: [buyer] });
+
+    const { record } = await submitRepEdits({ participants: [engineer] });
+
+    expect(record.participants).toEqual([buyer, engineer]);
   });
 
   test('the later edit wins when the union passes the limit', async () => {

@@ -21,6 +21,8 @@
  * @property {(record: object) => boolean} [isDerivedRecord] The same for some of its records.
  * @property {string[]} [decimalFields] Decimal strings, which are compared by value.
  * @property {string[]} [setFields] Arrays without repeats, which a merge and concurrent edits combine.
+ * @property {Record<string, string>} [keyByObjectSetField] Arrays of objects that concurrent edits
+ *   combine, each with the property that identifies an element.
  * @property {string[]} [lifecycleFields] Fields, such as a status, that an edit of a merged
  *   duplicate never changes on the survivor.
  * @property {(context: object, record: object, changes: object) => object} [getImpliedValues] The

@@ -1,35 +1,7 @@
-import { differenceBy, isNil, mapValues, omit, pick, unionBy } from 'es-toolkit';
-import { matchesSchema } from '../records/contractSchemas.js';
+import { isNil, mapValues, omit, pick } from 'es-toolkit';
 import { getFieldValue, listFieldPaths } from '../records/fieldEdits.js';
-import { toComparableText } from '../records/normalization.js';
 import { isLatestEdit, isSameValue, resolveConflicts } from './conflicts.js';
-
-/** Applies the additions and removals of each edited set to the stored set. */
-function mergeSets(entity, record, { values, baseValues, precedesMerge }) {
-  const mergedSets = {};
-
-  for (const field of entity.setFields ?? []) {
-    if (!values[field] || !Array.isArray(baseValues[field])) {
-      continue;
-    }
-    const addedElements = differenceBy(values[field], baseValues[field], toComparableText);
-    const removedElements = precedesMerge
-      ? []
-      : differenceBy(baseValues[field], values[field], toComparableText);
-    const remainingElements = differenceBy(record[field], removedElements, toComparableText);
-    const mergedSet = unionBy(remainingElements, addedElements, toComparableText);
-
-    // Without a concurrent edit, the edit's own order and spelling apply. A union that passes the
-    // field's size limit is decided like any other value.
-    const isConcurrent =
-      precedesMerge || !isSameValue(entity, field, record[field], baseValues[field]);
-    const value = isConcurrent ? mergedSet : values[field];
-    if (matchesSchema(`${entity.schemaName}Update`, { id: record.id, [field]: value })) {
-      mergedSets[field] = value;
-    }
-  }
-  return mergedSets;
-}
+import { mergeSets } from './setMerge.js';
 
 /** An edit of a duplicate that precedes its merge only fills the survivor's blank fields. */
 function listRetainedFields({ aliasId }, entity, survivor, { values, precedesMerge }) {

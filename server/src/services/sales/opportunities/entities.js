@@ -46,6 +46,7 @@ export const opportunityEntity = {
   ],
   decimalFields: ['amount'],
   setFields: ['tags'],
+  keyByObjectSetField: { participants: 'contactId' },
   optionalTextFields: ['lostReason'],
   getImpliedValues: getImpliedOpportunityValues,
   permissions: {
