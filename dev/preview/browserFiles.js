@@ -8,6 +8,16 @@ function saveBlob(blob, fileName) {
   link.click();
 }
 
+async function downloadBlob({ url, headers }) {
+  const response = await fetch(url, { headers });
+  if (!response.ok) {
+    throw Object.assign(new Error(`Download failed with status ${response.status}`), {
+      status: response.status,
+    });
+  }
+  return response.blob();
+}
+
 /** The browser's file chooser stands in for the document picker, and a download for sharing. */
 export const browserFiles = {
   pickFile({ mimeTypes = [] } = {}) {
@@ -27,14 +37,10 @@ export const browserFiles = {
     });
   },
 
-  async shareDownload({ url, headers, fileName }) {
-    const response = await fetch(url, { headers });
-    if (!response.ok) {
-      throw Object.assign(new Error(`Download failed with status ${response.status}`), {
-        status: response.status,
-      });
-    }
-    saveBlob(await response.blob(), fileName);
+  downloadToUri: async (download) => URL.createObjectURL(await downloadBlob(download)),
+
+  async shareDownload(download) {
+    saveBlob(await downloadBlob(download), download.fileName);
   },
 
   async shareViewImage(viewRef, fileName) {

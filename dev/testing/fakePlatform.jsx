@@ -35,6 +35,7 @@ export function createFakePlatform(apiUrl) {
     backgroundSync: { startBackgroundSync: jest.fn() },
     files: {
       pickFile: jest.fn(),
+      downloadToUri: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       shareDownload: jest.fn(),
       shareViewImage: jest.fn(),
       shareLink: jest.fn(),

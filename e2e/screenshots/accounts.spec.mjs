@@ -69,7 +69,7 @@ test('first sign-in', async ({ page }) => {
   await captureScreen(page, 'onboarding/checklist');
   await pressButton(page, /^Forward support email/);
   await captureScreen(page, 'onboarding/forwarding');
-  await pressSheetButton(page, 'Copy address');
+  await pressButton(page, 'Back');
 
   await openMenuPath(page, 'Profile');
   await captureScreen(page, 'onboarding/profile-unverified');

@@ -19,3 +19,12 @@ export async function waitForMail(recipientAddress) {
   const [mail] = await listMails(recipientAddress);
   return mail;
 }
+
+/** Publishes records, such as `{ TXT: ['v=spf1 -all'] }`, on the server's loopback DNS server. */
+export async function publishDnsRecords(name, records) {
+  await fetch(`${process.env.E2E_DEV_TOOLS_URL}/dns/${name}`, {
+    method: 'PUT',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(records),
+  });
+}

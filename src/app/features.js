@@ -9,6 +9,7 @@ import { dashboardFeature } from '../features/dashboard';
 import { dataTransferFeature } from '../features/dataTransfer';
 import { emailDomainFeature } from '../features/emailDomain';
 import { forecastFeature } from '../features/forecast';
+import { inboxesFeature } from '../features/inboxes';
 import { integrationsFeature } from '../features/integrations';
 import { landingPagesFeature } from '../features/landingPages';
 import { leadRulesFeature } from '../features/leadRules';
@@ -56,6 +57,7 @@ export const FEATURES = [
   captureFeature,
   dataTransferFeature,
   membersFeature,
+  inboxesFeature,
   stagesFeature,
   leadRulesFeature,
   workflowsFeature,

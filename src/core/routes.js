@@ -93,6 +93,10 @@ export const MERGE_VALUES = 'MergeValues';
 
 // messages
 export const COMPOSE_EMAIL = 'ComposeEmail';
+export const MAIL_SETTINGS = 'MailSettings';
+export const SIGNATURE_FORM = 'SignatureForm';
+export const FORWARDING = 'Forwarding';
+export const HELD_MAILS = 'HeldMails';
 
 // more
 export const MORE = 'More';

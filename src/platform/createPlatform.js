@@ -8,6 +8,7 @@ import { readApiUrl, readLegalUrls } from './buildConfig';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
 import { pickFile } from './documentPicker';
+import { downloadToUri } from './fileCache';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
 import { keychain } from './keychain';
@@ -37,7 +38,7 @@ export function createPlatform({
     links,
     notifications: createNotifications(storage),
     backgroundSync: { startBackgroundSync },
-    files: { pickFile, shareDownload, shareViewImage, shareLink, shareText },
+    files: { pickFile, downloadToUri, shareDownload, shareViewImage, shareLink, shareText },
     billing,
     components: { PagerView, LinearGradient, MaskedView, HtmlView, DateTimePicker },
   };

@@ -34,6 +34,15 @@ export async function downloadToCache({ url, headers, fileName }) {
   return path;
 }
 
+export function buildFileUri(path) {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** Like downloadToCache, but resolves to a URI that an Image can show. */
+export async function downloadToUri(download) {
+  return buildFileUri(await downloadToCache(download));
+}
+
 /** Resolves to the file's path. */
 export async function writeBase64ToCache(base64Content, fileName) {
   const path = await createCachePath(fileName);

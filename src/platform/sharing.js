@@ -1,11 +1,10 @@
 import Share from 'react-native-share';
 
-import { downloadToCache, writeBase64ToCache } from './fileCache';
+import { buildFileUri, downloadToCache, writeBase64ToCache } from './fileCache';
 import { captureViewAsPng } from './viewCapture';
 
 async function shareFile(path, mimeType) {
-  const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-  await Share.open({ url, type: mimeType, failOnCancel: false });
+  await Share.open({ url: buildFileUri(path), type: mimeType, failOnCancel: false });
 }
 
 export async function shareDownload({ url, headers, fileName, mimeType }) {

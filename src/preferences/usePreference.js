@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useProfile } from '../api/sessionHooks';
 import { buildUserPrefix, buildWorkspacePrefix } from '../api/storageKeys';
 import { buildPreferenceKey, setPreference } from './preferencesSlice';
@@ -27,9 +27,24 @@ export function useUserPreference(name, defaultValue) {
   return useStoredValue(buildPreferenceKey(buildUserPrefix(user.id), name), defaultValue);
 }
 
+function useMemberPrefix() {
+  const { user, workspace } = useProfile();
+  return buildWorkspacePrefix({ userId: user.id, workspaceId: workspace.id }, 'cache');
+}
+
 /** For a member's own state, such as a filter or a reply draft. Signing out removes it. */
 export function useMemberPreference(name, defaultValue) {
-  const { user, workspace } = useProfile();
-  const prefix = buildWorkspacePrefix({ userId: user.id, workspaceId: workspace.id }, 'cache');
-  return useStoredValue(buildPreferenceKey(prefix, name), defaultValue);
+  return useStoredValue(buildPreferenceKey(useMemberPrefix(), name), defaultValue);
+}
+
+/** Reads and writes a member's preferences by name. A change causes no render of the caller. */
+export function useMemberPreferenceStore() {
+  const store = useStore();
+  const prefix = useMemberPrefix();
+
+  return {
+    getPreference: (name) => store.getState().preferences[buildPreferenceKey(prefix, name)],
+    setPreference: (name, value) =>
+      store.dispatch(setPreference({ storageKey: buildPreferenceKey(prefix, name), value })),
+  };
 }

@@ -1,5 +1,6 @@
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
 import { seedDuplicates } from './seedDuplicates.js';
+import { seedInboxes } from './seedInboxes.js';
 import { seedIntegrations } from './seedIntegrations.js';
 import { seedLeads } from './seedLeads.js';
 import { seedLeadSources } from './seedLeadSources.js';
@@ -19,6 +20,7 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedLeads(demo);
   await seedSales(demo);
   await seedSupport(demo);
+  await seedInboxes(demo);
   await seedMarketing(demo);
   await seedCustomization(demo);
   await seedIntegrations(demo, vendorMocks);

@@ -1,16 +1,9 @@
-import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { ApiError, ValidationError } from '../errors.js';
+import { decodeFileName } from './uploadNames.js';
 
 const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 1024 };
-
-/** React Native's FormData percent-encodes a name. Another client's "100%.pdf" stays as it is. */
-function decodeFileName(fileName) {
-  const decodedName = querystring.unescape(fileName);
-  const isEncoded = encodeURIComponent(decodedName) === fileName && !decodedName.includes('\0');
-  return isEncoded ? decodedName : fileName;
-}
 
 /** Returns middleware that sets `request.file` from the multipart field `file`. */
 export function createUploadParser({ maxByteCount, sizeErrorCode }) {

@@ -15,7 +15,7 @@ const MAX_SUGGESTION_COUNT = 6;
 const MAX_TAG_LENGTH = getContractSchema('ShortText').maxLength;
 
 /** Its value is an array of tags. A comma or the return key ends a tag. */
-export function TagField({ form, name, label, hint, suggestions = [] }) {
+export function TagField({ form, name, label, hint, suggestions = [], ...inputProps }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const [draft, setDraft] = useState(null);
@@ -64,6 +64,7 @@ export function TagField({ form, name, label, hint, suggestions = [] }) {
           onSubmitEditing={() => setDraft(null)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          {...inputProps}
         />
       </View>
       {committedTags.length + visibleSuggestions.length > 0 && (

@@ -23,3 +23,17 @@ export function downloadAttachment(api, { id, fileName, contentType }, saveFile)
     saveFile({ ...request, fileName, mimeType: contentType }),
   );
 }
+
+/** @returns {Promise<Schemas['MailSettings']>} */
+export function fetchMailSettings(api) {
+  return api.get('/mail-settings');
+}
+
+/** @param {Schemas['MailSettingsUpdate']} changes */
+export function updateMailSettings(api, changes) {
+  return api.patch('/mail-settings', changes);
+}
+
+export function replaceLoggingAddress(api) {
+  return api.post('/mail-settings/logging-address');
+}

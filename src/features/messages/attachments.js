@@ -7,6 +7,20 @@ const MEGABYTE = 1024 * KILOBYTE;
 const MAX_TOTAL_BYTE_COUNT = 25 * MEGABYTE;
 const MAX_ATTACHMENT_COUNT = getContractSchema('AttachmentIds').maxItems;
 
+// A thumbnail downloads the whole image, without a tap.
+const THUMBNAIL_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'];
+const MAX_THUMBNAIL_BYTE_COUNT = 10 * MEGABYTE;
+const MAX_THUMBNAIL_COUNT = 6;
+
+export function listThumbnailImages(attachments) {
+  return attachments
+    .filter(
+      ({ contentType, size }) =>
+        THUMBNAIL_TYPES.includes(contentType) && size <= MAX_THUMBNAIL_BYTE_COUNT,
+    )
+    .slice(0, MAX_THUMBNAIL_COUNT);
+}
+
 export function formatFileSize(byteCount) {
   if (byteCount < MEGABYTE) {
     return t('messages:fileSize.kilobytes', {

@@ -12,18 +12,28 @@ import { findExceededLimit } from './attachments';
 
 // `draft` is a result of useMessageDraft, and `parent` is `{ parentType, parentId }`.
 
-/** Returns `sendDraft()`, which keeps the draft when it throws. */
-export function useDraftSender(draft, parent) {
+/**
+ * Returns `sendDraft()`, which keeps the draft when it throws.
+ * @param {string[]} [participants] The Cc on screen until it is edited. Without it, the server decides.
+ */
+export function useDraftSender(draft, parent, participants) {
   const { api, cache, requestSync } = useWorkspaceSync();
   const entity = parent.parentType === 'ticket' ? 'ticket-messages' : 'activities';
 
   return async function sendDraft() {
-    const { subject, body, attachmentIds } = draft;
+    const { subject, body, attachmentIds, recipients = { cc: participants } } = draft;
     const id = draft.reserveMessageId();
 
     // The parent, or a corrected email address, can still be in the outbox.
     await requestSync();
-    const message = await sendMessage(api, { id, ...parent, subject, body, attachmentIds });
+    const message = await sendMessage(api, {
+      id,
+      ...parent,
+      ...recipients,
+      subject,
+      body,
+      attachmentIds,
+    });
 
     draft.clearDraft();
     cache.storeFetchedRecords(entity, [message]);

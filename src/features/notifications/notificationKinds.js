@@ -25,6 +25,8 @@ import * as ROUTES from '../../core/routes';
 const KINDS = {
   lead_assigned: { topic: 'newLeads', icon: UserPlus, tone: 'primary' },
   email_replied: { topic: 'leadActivity', icon: Mail, tone: 'info' },
+  email_not_logged: { topic: 'leadActivity', icon: Mail, tone: 'warning' },
+  mail_held: { topic: 'leadActivity', icon: Mail, tone: 'neutral' },
   lead_recaptured: { topic: 'leadActivity', icon: Repeat, tone: 'info' },
   opportunity_assigned: { topic: 'opportunities', icon: Handshake, tone: 'primary' },
   opportunity_won: { topic: 'opportunities', icon: Trophy, tone: 'success' },
@@ -52,6 +54,7 @@ const KINDS = {
   bulk_job_incomplete: { icon: Layers, tone: 'warning' },
   leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
+  forwarding_requested: { topic: 'connections', icon: Mail, tone: 'warning' },
   integration_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
   social_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
 };
@@ -69,6 +72,9 @@ export const LIST_SCREENS_BY_KIND = {
   tickets_assigned: [ROUTES.TICKETS],
   bulk_job_completed: [ROUTES.BULK_JOBS],
   bulk_job_incomplete: [ROUTES.BULK_JOBS],
+  mail_held: [ROUTES.HELD_MAILS],
+  email_not_logged: [ROUTES.MAIL_SETTINGS],
+  forwarding_requested: [ROUTES.FORWARDING],
   leads_imported: [ROUTES.LEADS],
   opportunities_imported: [ROUTES.PIPELINE],
   social_reconnect_required: [ROUTES.SOCIAL_CONNECTIONS],

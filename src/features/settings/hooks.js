@@ -19,14 +19,17 @@ export function useSetupProgress() {
   const captureSources = useLoadedRecords('capture-sources');
   const scoringRules = useLoadedRecords('scoring-rules');
   const tickets = useLoadedRecords('tickets');
+  const routes = useLoadedRecords('forwarding-routes');
 
-  if (![members, invitations, captureSources, scoringRules, tickets].every(Boolean)) {
+  if (![members, invitations, captureSources, scoringRules, tickets, routes].every(Boolean)) {
     return null;
   }
   return {
     inviteTeam: members.length > 1 || invitations.length > 0,
     setUpCapture: captureSources.some(isSourceInUse),
     addScoringRule: scoringRules.length > 0,
-    forwardSupportMail: tickets.some((ticket) => ticket.source === 'email'),
+    forwardSupportMail:
+      tickets.some((ticket) => ticket.source === 'email') ||
+      routes.some(({ mailbox, status }) => mailbox === 'support' && status === 'verified'),
   };
 }

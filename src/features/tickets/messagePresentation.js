@@ -5,7 +5,13 @@ import Zap from 'lucide-react-native/icons/zap';
 /** @typedef {import('../../api/schema').components['schemas']['TicketMessage']} TicketMessage */
 
 const BUBBLE_COLORS = {
-  received: { background: 'surface', border: 'border', text: 'textPrimary', accent: 'primary' },
+  received: {
+    background: 'surface',
+    border: 'border',
+    text: 'textPrimary',
+    detail: 'textTertiary',
+    accent: 'primary',
+  },
   sent: { background: 'primary', text: 'onPrimary', accent: 'onPrimary' },
   failed: { background: 'dangerContainer', text: 'textPrimary', accent: 'danger' },
   note: { background: 'warningContainer', text: 'textPrimary', accent: 'warning' },

@@ -3,10 +3,12 @@ import { useAction } from '../../design-system';
 import { useIsOffline } from '../../sync/syncHooks';
 import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../messages/hooks';
 import { useMessageDraft } from '../messages/useMessageDraft';
+import { useRecipientEditing } from '../messages/useRecipientEditing';
+import { useTicketConversation } from './useTicketConversation';
 import { useTicketEdits } from './useTicketEdits';
 
 /** The reply and the note have separate drafts, so a note's text cannot reach the customer. */
-export function useTicketComposer(ticket) {
+export function useTicketComposer(ticket, contact) {
   const parent = { parentType: 'ticket', parentId: ticket.id };
   const replyDraft = useMessageDraft(`${ticket.id}.reply`);
   const noteDraft = useMessageDraft(`${ticket.id}.note`);
@@ -17,7 +19,9 @@ export function useTicketComposer(ticket) {
 
   const isOffline = useIsOffline();
   const { addInternalNote } = useTicketEdits();
-  const sendReply = useDraftSender(replyDraft, parent);
+  const conversation = useTicketConversation(ticket, contact);
+  const recipients = useRecipientEditing(replyDraft, contact, conversation);
+  const sendReply = useDraftSender(replyDraft, parent, conversation.participants);
   const [attachFile, isUploading] = useAttachmentUpload(draft);
   const [insertSavedReply, isInserting] = useSavedReplyInsertion(replyDraft, parent);
 
@@ -31,6 +35,7 @@ export function useTicketComposer(ticket) {
     mode,
     setMode,
     draft,
+    recipients,
     attachFile,
     insertSavedReply,
     submitDraft,

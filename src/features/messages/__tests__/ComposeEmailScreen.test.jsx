@@ -2,10 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
 import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { buildWorkspacePrefix } from '../../../api/storageKeys';
+import { buildPreferenceKey, savePreference } from '../../../preferences/preferencesSlice';
+import { generateId } from '../../../utils/ids';
+
+async function createMailWorkspace() {
+  const workspace = await createSalesWorkspace();
+  workspace.server.setResponse('GET /mail-settings', { signature: '' });
+  return workspace;
+}
 
 /** Opens the composer from an opportunity, and types a body. */
 async function renderComposer() {
-  const workspace = await createSalesWorkspace();
+  const workspace = await createMailWorkspace();
   const { id } = workspace.saveOpportunity();
   workspace.saveRecord('templates', {
     kind: 'saved_reply',
@@ -71,8 +80,9 @@ test('adds a saved reply after the typed text', async () => {
 });
 
 async function renderReceivedEmail() {
-  const workspace = await createSalesWorkspace();
-  workspace.saveActivity({ kind: 'email', direction: 'in', mail: { subject: 'RE: Quote' } });
+  const workspace = await createMailWorkspace();
+  const mail = { subject: 'RE: Quote', address: 'di@x.example' };
+  workspace.saveActivity({ kind: 'email', direction: 'in', mail });
   await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
 }
 
@@ -97,4 +107,46 @@ test('gives a reply its subject after an earlier subject was cleared', async () 
   await pressButton('Reply');
 
   expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: Quote');
+});
+
+test('does not give a reply the subject of an abandoned email', async () => {
+  await renderReceivedEmail();
+  await pressButton('Email');
+  await fillField('Subject', 'Hello');
+  await pressButton('Close');
+
+  await pressButton('Reply');
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: Quote');
+});
+
+test('addresses a reply to the colleague who wrote, and the next email to the contact', async () => {
+  await renderReceivedEmail();
+  await pressButton('Reply');
+  expect(await screen.findByText('di@x.example')).toBeOnTheScreen();
+  await pressButton('Close');
+
+  await pressButton('Email');
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('');
+  expect(screen.queryByText('di@x.example')).not.toBeOnTheScreen();
+});
+
+test('continues the draft of a contact that a teammate merged into this one', async () => {
+  const workspace = await createMailWorkspace();
+  const duplicateId = generateId();
+  const prefix = buildWorkspacePrefix(
+    { userId: workspace.user.id, workspaceId: workspace.workspace.id },
+    'cache',
+  );
+  await savePreference(workspace.platform.storage, {
+    storageKey: buildPreferenceKey(prefix, `drafts.${duplicateId}.body`),
+    value: 'Here it is.',
+  });
+  workspace.saveActivity({ kind: 'note', event: { type: 'record_merged', duplicateId } });
+  await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
+
+  await pressButton('Email');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Here it is.');
 });

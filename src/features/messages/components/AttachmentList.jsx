@@ -1,13 +1,15 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Chip, ChipGroup, useAction, useFeedback } from '../../../design-system';
+import { Chip, ChipGroup, Row, spacing, useAction, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useApi } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { downloadAttachment } from '../api';
-import { formatFileSize } from '../attachments';
+import { formatFileSize, listThumbnailImages } from '../attachments';
+import { ImageThumbnail } from './ImageThumbnail';
 
 function AttachmentChip({ attachment: { fileName, size }, ...chipProps }) {
   return (
@@ -21,7 +23,7 @@ function AttachmentChip({ attachment: { fileName, size }, ...chipProps }) {
   );
 }
 
-function DownloadChip({ attachment }) {
+function AttachmentButton({ attachment, hasThumbnail }) {
   const { t } = useTranslation('messages');
   const api = useApi();
   const { files } = usePlatform();
@@ -30,29 +32,42 @@ function DownloadChip({ attachment }) {
   const [openAttachment, isDownloading] = useAction(() =>
     downloadAttachment(api, attachment, files.shareDownload),
   );
+  const buttonProps = {
+    attachment,
+    'aria-label': t('attachments.open', { name: attachment.fileName }),
+    'aria-busy': isDownloading,
+    onPress: offlineReason ? () => showWarning(offlineReason) : openAttachment,
+  };
 
-  return (
-    <AttachmentChip
-      attachment={attachment}
-      icon={isDownloading ? ActivityIndicator : Paperclip}
-      aria-label={t('attachments.open', { name: attachment.fileName })}
-      aria-busy={isDownloading}
-      onPress={offlineReason ? () => showWarning(offlineReason) : openAttachment}
-    />
+  return hasThumbnail ? (
+    <ImageThumbnail {...buttonProps} isOpening={isDownloading} />
+  ) : (
+    <AttachmentChip {...buttonProps} icon={isDownloading ? ActivityIndicator : Paperclip} />
   );
 }
 
 /** The files of a message. Pressing one downloads it and opens the share sheet. */
 export function AttachmentList({ attachments = [] }) {
-  if (attachments.length === 0) {
-    return null;
-  }
+  const images = listThumbnailImages(attachments);
+  const otherFiles = attachments.filter((attachment) => !images.includes(attachment));
+
   return (
-    <ChipGroup>
-      {attachments.map((attachment) => (
-        <DownloadChip key={attachment.id} attachment={attachment} />
-      ))}
-    </ChipGroup>
+    <>
+      {images.length > 0 && (
+        <Row wrap style={styles.thumbnails}>
+          {images.map((attachment) => (
+            <AttachmentButton key={attachment.id} attachment={attachment} hasThumbnail />
+          ))}
+        </Row>
+      )}
+      {otherFiles.length > 0 && (
+        <ChipGroup>
+          {otherFiles.map((attachment) => (
+            <AttachmentButton key={attachment.id} attachment={attachment} />
+          ))}
+        </ChipGroup>
+      )}
+    </>
   );
 }
 
@@ -76,3 +91,7 @@ export function DraftAttachmentChips({ draft: { attachments, setAttachments }, i
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnails: { paddingVertical: spacing.xs },
+});

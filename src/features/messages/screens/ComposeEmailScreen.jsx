@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as ROUTES from '../../../core/routes';
@@ -19,9 +20,12 @@ import { useIsOffline } from '../../../sync/syncHooks';
 import { DraftAttachmentChips } from '../components/AttachmentList';
 import { RecipientField } from '../components/RecipientField';
 import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../hooks';
+import { useDraftKeyFinder } from '../useDraftKeyFinder';
 import { useEmailForm } from '../useEmailForm';
-import { useMessageDraft } from '../useMessageDraft';
+import { useMailSettings } from '../useMailSettings';
+import { useDraftStore, useMessageDraft } from '../useMessageDraft';
 import { useRecipient } from '../useRecipient';
+import { useRecipientEditing } from '../useRecipientEditing';
 
 function useDiscardAction(draft) {
   const { t } = useTranslation('messages');
@@ -43,14 +47,33 @@ function useDiscardAction(draft) {
   return { icon: Trash, label: t('compose.discard'), onPress: discardDraft };
 }
 
-function EmailEditor({ parent, recipient, defaultSubject }) {
+/** Leaving without text or files ends the draft, so its subject and recipients are not reused. */
+function useRecordDraft(parentId) {
+  const navigation = useNavigation();
+  const findDraftKey = useDraftKeyFinder();
+  const { hasDraft, clearDraft } = useDraftStore();
+  const [draftKey] = useState(() => findDraftKey(parentId));
+
+  useEffect(() =>
+    navigation.addListener('beforeRemove', () => {
+      if (!hasDraft(draftKey)) {
+        clearDraft(draftKey);
+      }
+    }),
+  );
+  return useMessageDraft(draftKey);
+}
+
+function EmailEditor({ parent, person }) {
   const { t } = useTranslation('messages');
   const closeEditor = useCloseEditor();
   const isOffline = useIsOffline();
   const { showSuccess, showWarning } = useFeedback();
-  const draft = useMessageDraft(parent.parentId, defaultSubject);
+  const draft = useRecordDraft(parent.parentId);
+  const recipients = useRecipientEditing(draft, person);
+  const signature = useMailSettings().data?.signature;
   const form = useEmailForm(draft);
-  const sendDraft = useDraftSender(draft, parent);
+  const sendDraft = useDraftSender(draft, parent, recipients.cc);
   const discardAction = useDiscardAction(draft);
   const [attachFile, isUploading] = useAttachmentUpload(draft);
   const [insertSavedReply, isInserting] = useSavedReplyInsertion(draft, parent);
@@ -77,7 +100,8 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
       onSubmit={sendEmail}
     >
       <RecipientField
-        recipient={recipient}
+        person={person}
+        recipients={recipients}
         formScreen={parent.parentType === 'lead' ? ROUTES.LEAD_FORM : ROUTES.CONTACT_FORM}
       />
       <TextField
@@ -94,6 +118,7 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
         name="body"
         kind="multiline"
         label={t('compose.body')}
+        hint={signature && t('compose.signature')}
         value={draft.body}
         onChangeText={draft.setBody}
         readOnly={isLocked}
@@ -116,16 +141,16 @@ function EmailEditor({ parent, recipient, defaultSubject }) {
   );
 }
 
-/** Route parameters: `parentType` and `parentId` of a sales record, and an initial `subject`. */
+/** Route parameters: `parentType` and `parentId` of a sales record. */
 export function ComposeEmailScreen({ route }) {
-  const { parentType, parentId, subject } = route.params;
+  const { parentType, parentId } = route.params;
   const parent = { parentType, parentId };
   const query = useRecipient(parent);
 
   if (!query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <EmailEditor parent={parent} recipient={query.record} defaultSubject={subject} />;
+  return <EmailEditor parent={parent} person={query.record} />;
 }
 
 const styles = StyleSheet.create({

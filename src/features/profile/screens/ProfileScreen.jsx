@@ -1,10 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Notice, Screen, ScrollContent } from '../../../design-system';
 import { ProfileHeader } from '../components/ProfileHeader';
@@ -14,6 +16,7 @@ import { ThemeRow } from '../components/ThemeRow';
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const { user, workspace } = useProfile();
+  const canOpenScreen = useCanOpenScreen();
 
   return (
     <Screen title={t('title')}>
@@ -51,6 +54,15 @@ export function ProfileScreen({ navigation }) {
               icon={Bell}
               tone="info"
               onPress={() => navigation.navigate(ROUTES.NOTIFICATION_SETTINGS)}
+            />
+          )}
+          {workspace && canOpenScreen(ROUTES.MAIL_SETTINGS) && (
+            <ListItem
+              title={t('messages:settings.title')}
+              description={t('messages:settings.description')}
+              icon={PenLine}
+              tone="success"
+              onPress={() => navigation.navigate(ROUTES.MAIL_SETTINGS)}
             />
           )}
         </ListGroup>

@@ -16,23 +16,20 @@ import {
   SectionTitle,
   spacing,
   Typography,
-  useDialogs,
 } from '../../../design-system';
 import { useMemberPreference } from '../../../preferences/usePreference';
 import { useSetupProgress } from '../hooks';
-import { ForwardingInstructions } from './ForwardingInstructions';
 
 const SETUP_STEPS = [
   { name: 'inviteTeam', icon: UserPlus, screen: ROUTES.INVITE_MEMBER },
   { name: 'setUpCapture', icon: Magnet, screen: ROUTES.CAPTURE_SOURCES },
   { name: 'addScoringRule', icon: Gauge, screen: ROUTES.SCORING_RULES },
-  { name: 'forwardSupportMail', icon: Inbox, sheet: ForwardingInstructions },
+  { name: 'forwardSupportMail', icon: Inbox, screen: ROUTES.FORWARDING },
 ];
 
-function StepRow({ step: { name, icon, screen, sheet }, isDone }) {
+function StepRow({ step: { name, icon, screen }, isDone }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const { showSheet } = useDialogs();
   const title = t(`checklist.steps.${name}.title`);
 
   if (isDone) {
@@ -52,7 +49,7 @@ function StepRow({ step: { name, icon, screen, sheet }, isDone }) {
       title={title}
       description={t(`checklist.steps.${name}.description`)}
       icon={icon}
-      onPress={() => (screen ? navigation.navigate(screen) : showSheet(sheet, { title }))}
+      onPress={() => navigation.navigate(screen)}
     />
   );
 }

@@ -93,5 +93,35 @@ test('names the other people who will get the reply', async () => {
 
   await saveMessage({ direction: 'in', mail: { address: contact.email, cc } });
 
-  expect(screen.getByText('Also goes to buyer@andes.example')).toBeOnTheScreen();
+  expect(screen.getByText('To Tomás Beltrán · Cc buyer@andes.example')).toBeOnTheScreen();
+});
+
+test('sends the reply to the edited recipients', async () => {
+  const { contact, server, saveMessage } = await renderTicket();
+  server.faults.failNextRequest('POST /messages', 400, 'RECIPIENT_IS_OWN_INBOX');
+  const mail = { address: contact.email, participants: ['buyer@andes.example'] };
+  await saveMessage({ direction: 'in', mail });
+
+  await pressButton('Edit recipients');
+  await pressButton('Remove buyer@andes.example');
+  await fillField('Cc', 'Finance@andes.example');
+  await pressButton('Done');
+  await screen.findByText(/Cc finance@andes.example$/);
+  await fillField('Reply to Tomás', 'On its way.');
+  await pressButton('Send reply');
+
+  await screen.findByText(/^One of the recipients is your own inbox/);
+  expect(server.listRequests('POST /messages')).toMatchObject([
+    { body: { to: [contact.email], cc: ['finance@andes.example'] } },
+  ]);
+});
+
+test('refuses a recipient that is not an address', async () => {
+  await renderTicket();
+  await pressButton('Edit recipients');
+
+  await fillField('Cc', 'finance');
+  await pressButton('Done');
+
+  expect(await screen.findByText('“finance” is not an email address.')).toBeOnTheScreen();
 });

@@ -127,3 +127,13 @@ test('explains an edit that the server rejected', async () => {
 
   expect(screen.getByText(/The status changed in the meantime/)).toBeOnTheScreen();
 });
+
+test('shows the address of a sender who uses the customer’s name', async () => {
+  const { saveMessage } = await renderTicket();
+  const mail = { name: 'Tomás Beltrán', address: 'eve@x.example', authentication: 'failed' };
+
+  await saveMessage({ direction: 'in', mail });
+
+  expect(screen.getByText('From: eve@x.example')).toBeOnTheScreen();
+  expect(screen.getByText('The sender may be forged')).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import { formatInstant } from '../../../utils/dates';
 import { getFirstName } from '../../../utils/names';
 import { AttachmentList } from '../../messages/components/AttachmentList';
 import { EmailDeliveryStatus } from '../../messages/components/EmailDeliveryStatus';
+import { MailDetails } from '../../messages/components/MailDetails';
 import { getBubbleColors, getBubbleHeading } from '../messagePresentation';
 
 const MAX_COLLAPSED_LENGTH = 1500;
@@ -78,15 +79,16 @@ function MessageByline({ message }) {
   );
 }
 
-export const MessageBubble = memo(function MessageBubble({ message, ticketSubject }) {
+export const MessageBubble = memo(function MessageBubble({ message, ticketSubject, contactEmail }) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const { direction, mail, attachments } = message;
   const heading = getBubbleHeading(message);
   const bubbleColors = getBubbleColors(message);
-  const { background, border = background, text, accent } = bubbleColors;
+  const { background, border = background, text, detail = text, accent } = bubbleColors;
   const hasOwnSubject =
     direction === 'in' && Boolean(mail.subject) && !mail.subject.endsWith(ticketSubject);
+  const hasNotice = mail?.authentication === 'failed' || mail?.isIncomplete;
   const emptyText = attachments.length === 0 ? t('thread.noText') : '';
 
   return (
@@ -95,6 +97,7 @@ export const MessageBubble = memo(function MessageBubble({ message, ticketSubjec
         gap="xs"
         style={[
           styles.bubble,
+          hasNotice && styles.wideBubble,
           { backgroundColor: colors[background], borderColor: colors[border] },
         ]}
       >
@@ -106,11 +109,7 @@ export const MessageBubble = memo(function MessageBubble({ message, ticketSubjec
             </Typography>
           </Row>
         )}
-        {mail?.cc.length > 0 && (
-          <Typography selectable variant="caption" color={text} numberOfLines={3}>
-            {t('thread.cc', { addresses: mail.cc.join(', ') })}
-          </Typography>
-        )}
+        {mail && <MailDetails message={message} personEmail={contactEmail} color={detail} />}
         {hasOwnSubject && (
           <Typography selectable variant="bodyStrong" color={text}>
             {mail.subject}
@@ -138,6 +137,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  // A notice takes the width that it is given, and has none of its own.
+  wideBubble: { width: '86%' },
   byline: { maxWidth: '100%', paddingHorizontal: spacing.xs },
   toggle: { alignSelf: 'flex-start', marginVertical: -spacing.sm, paddingHorizontal: 0 },
 });

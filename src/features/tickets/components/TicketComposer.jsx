@@ -26,8 +26,8 @@ import { getFirstName } from '../../../utils/names';
 import { DraftAttachmentChips } from '../../messages/components/AttachmentList';
 import { MissingEmailNotice } from '../../messages/components/MissingEmailNotice';
 import { useContactName } from '../hooks';
-import { useReplyCcAddresses } from '../useReplyCcAddresses';
 import { useTicketComposer } from '../useTicketComposer';
+import { ReplyRecipients } from './ReplyRecipients';
 
 const MAX_BODY_LENGTH = getContractSchema('MessageRequest.body').maxLength;
 
@@ -79,13 +79,12 @@ export function TicketComposer({ ticket, contact }) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const firstName = getFirstName(useContactName(ticket));
-  const composer = useTicketComposer(ticket);
-  const ccAddresses = useReplyCcAddresses(ticket, contact);
-  const { mode, draft, isUploading } = composer;
+  const composer = useTicketComposer(ticket, contact);
+  const { mode, draft, recipients, isUploading } = composer;
 
   const inputLabel = t(`composer.${mode}.placeholder`, { name: firstName });
   const isTooLong = draft.body.length > MAX_BODY_LENGTH;
-  const isEmailMissing = mode === 'reply' && Boolean(contact) && !contact.email;
+  const isEmailMissing = mode === 'reply' && Boolean(contact) && recipients.to.length === 0;
   const controlStyle = useControlStyle({ hasError: isTooLong });
   const noteStyle = mode === 'note' && { backgroundColor: colors.warningContainer };
 
@@ -95,10 +94,8 @@ export function TicketComposer({ ticket, contact }) {
       {isEmailMissing && (
         <MissingEmailNotice recipient={contact} formScreen={ROUTES.CONTACT_FORM} />
       )}
-      {mode === 'reply' && ccAddresses.length > 0 && (
-        <Typography variant="caption" color="textSecondary" numberOfLines={2}>
-          {t('composer.reply.cc', { addresses: ccAddresses.join(', ') })}
-        </Typography>
+      {mode === 'reply' && recipients.to.length > 0 && (
+        <ReplyRecipients contact={contact} recipients={recipients} />
       )}
       {(draft.attachments.length > 0 || isUploading) && (
         <View style={styles.attachments}>

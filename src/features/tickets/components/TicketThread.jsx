@@ -96,7 +96,12 @@ export function TicketThread({ ticket, contact }) {
       )}
       {messages.length === 0 && <EmptyThread list={list} />}
       {messages.map((message) => (
-        <MessageBubble key={message.id} message={message} ticketSubject={ticket.subject} />
+        <MessageBubble
+          key={message.id}
+          message={message}
+          ticketSubject={ticket.subject}
+          contactEmail={contact?.email}
+        />
       ))}
       <RejectionNotice recordId={ticket.id} />
       <ConflictNotice parentId={ticket.id} />
