@@ -12,7 +12,7 @@ function getDeclaration(entity) {
 
 /**
  * Lists the fields, of any entity, whose value can be the id of a record of `targetEntity`.
- * @returns {{ entity: string, field: string, onDelete: string }[]}
+ * @returns {{ entity: string, field: string, onDelete: string, inheritsHistory?: boolean }[]}
  */
 export function listReferencesTo(targetEntity) {
   const isParent = Boolean(getDeclaration(targetEntity).parentType);
@@ -21,7 +21,12 @@ export function listReferencesTo(targetEntity) {
       .references.filter((reference) =>
         reference.typeField ? isParent : reference.entity === targetEntity,
       )
-      .map(({ field, onDelete }) => ({ entity, field, onDelete })),
+      .map(({ field, onDelete, inheritsHistory }) => ({
+        entity,
+        field,
+        onDelete,
+        inheritsHistory,
+      })),
   );
 }
 

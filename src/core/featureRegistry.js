@@ -14,6 +14,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {(DetailEntry & DetailSection)[]} [detailSections]
  * @property {(DetailEntry & DetailTab)[]} [detailTabs]
  * @property {(DetailEntry & DetailAction)[]} [detailActions]
+ * @property {(DetailEntry & BriefingSource)[]} [briefingSources]
+ * @property {QuickAction[]} [quickActions]
  * @property {TimelineEventType[]} [timelineEvents]
  * @property {{ key: string, slot: 'body' | 'footer', component: Function }[]} [timelineSections]
  *   Rendered with the prop `activity` in every timeline entry, before or after its byline.
@@ -62,7 +64,22 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} key
  * @property {string} labelKey
  * @property {Function} component Takes the props `parentType` and `record`.
- * @property {(record: object) => number} [useCount] A hook. The label shows a count above 0.
+ * @property {(record: object, parentType: string) => number} [useCount] A hook. The label shows a
+ *   count above 0.
+ * @property {number} [order] Puts the tab before Timeline, in ascending order from 1.
+ *
+ * @typedef {object} BriefingSource Adds rows to a company's "Know before you go".
+ * @property {string} key
+ * @property {number} order
+ * @property {(record: object) => object[]} useItems A hook that returns ListItem props with a
+ *   `key`, most important first.
+ *
+ * @typedef {object} QuickAction A tile after Call, Note and Task.
+ * @property {string[]} [parentTypes] Defaults to every type.
+ * @property {string} [permission]
+ * @property {Function} icon
+ * @property {string} labelKey
+ * @property {string} screen Takes the route parameters `parentType` and `parentId`.
  *
  * @typedef {object} DetailAction A row of the record's menu, for members who may open `screen`.
  * @property {Function} icon

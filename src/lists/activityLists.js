@@ -49,7 +49,6 @@ export const activityList = {
     sort: (sort) => (activity) => sort !== 'dueAt' || Boolean(activity.dueAt),
   },
   localFilters: {
-    parentIds: (parentIds) => (activity) => parentIds.includes(activity.parentId),
     excludedKind: (kind) => (activity) => activity.kind !== kind,
   },
   relatedEntitiesByFilter: {

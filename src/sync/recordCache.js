@@ -102,6 +102,16 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     );
   }
 
+  /** Returns the ids of `entity` whose history a cached record shares, as a deal does its lead's. */
+  function collectInheritedIds(entity) {
+    const references = listReferencesTo(entity).filter(({ inheritsHistory }) => inheritsHistory);
+    return new Set(
+      references.flatMap((reference) =>
+        listRecords(reference.entity).flatMap((record) => record[reference.field] ?? []),
+      ),
+    );
+  }
+
   async function saveBuckets() {
     for (const [name, queryKey] of [...unsavedKeys]) {
       await persister.persistQueryByKey(queryKey, queryClient);
@@ -184,6 +194,9 @@ export function createRecordCache({ queryClient, storage, onChange }) {
       ids.forEach((id) => removedRecordIds.add(id));
 
       evictRecords(entity, (record) => ids.has(record.id));
+
+      // The children's own change feed tells whether shared history stays.
+      collectInheritedIds(entity).forEach((id) => ids.delete(id));
       for (const reference of listReferencesTo(entity)) {
         if (reference.onDelete === 'cascade') {
           evictRecords(reference.entity, (record) => ids.has(record[reference.field]));

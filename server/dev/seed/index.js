@@ -1,4 +1,5 @@
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
+import { seedCompanies } from './seedCompanies.js';
 import { seedDuplicates } from './seedDuplicates.js';
 import { seedInboxes } from './seedInboxes.js';
 import { seedIntegrations } from './seedIntegrations.js';
@@ -19,6 +20,7 @@ export async function seedDemoWorkspace(vendorMocks) {
   const demo = await createDemoWorkspace();
   await seedLeads(demo);
   await seedSales(demo);
+  await seedCompanies(demo);
   await seedSupport(demo);
   await seedInboxes(demo);
   await seedMarketing(demo);

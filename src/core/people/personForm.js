@@ -25,6 +25,7 @@ function toRows(values = []) {
 export function getPersonFormValues(person) {
   return {
     company: person?.company ?? '',
+    ...(person?.companyId && { companyId: person.companyId }),
     jobTitle: person?.jobTitle ?? '',
     email: person?.email ?? '',
     otherEmails: toRows(person?.otherEmails),

@@ -5,26 +5,32 @@ import { spacing, TopTabs, useScrollIntoView } from '../../design-system';
 import { formatNumber } from '../../utils/numbers';
 import { useDetailEntries } from './hooks';
 
-function LabelWithCount({ label, useCount, record }) {
-  const count = useCount(record);
+function LabelWithCount({ label, useCount, parentType, record }) {
+  const count = useCount(record, parentType);
   return count ? `${label} ${formatNumber(count)}` : label;
 }
 
 /**
- * The tabs of a detail screen, for use inside a ScrollContent: Timeline, Details, the manifests'
- * `detailTabs`, and then `extraTabs`.
+ * The tabs of a detail screen, for use inside a ScrollContent: the manifests' `detailTabs` that have
+ * an `order`, Timeline, Details, their other tabs, and then `extraTabs`.
  * @param {object} props `timeline` and `details` are the content of those tabs.
  * @param {{ key: string, label: string, content: import('react').ReactNode }[]} [props.extraTabs]
  */
 export function DetailTabs({ parentType, record, timeline, details, extraTabs = [] }) {
   const { t } = useTranslation();
-  const [selectedKey, setSelectedKey] = useState('timeline');
+  const [selectedKey, setSelectedKey] = useState();
   const [tabsRef, scrollIntoView] = useScrollIntoView();
   const featureTabs = useDetailEntries('detailTabs', parentType, record).map(
-    ({ key, labelKey, useCount, component: Content }) => ({
+    ({ key, order, labelKey, useCount, component: Content }) => ({
       key,
+      order,
       label: useCount ? (
-        <LabelWithCount label={t(labelKey)} useCount={useCount} record={record} />
+        <LabelWithCount
+          label={t(labelKey)}
+          useCount={useCount}
+          parentType={parentType}
+          record={record}
+        />
       ) : (
         t(labelKey)
       ),
@@ -32,9 +38,10 @@ export function DetailTabs({ parentType, record, timeline, details, extraTabs = 
     }),
   );
   const tabs = [
+    ...featureTabs.filter((tab) => tab.order).sort((first, second) => first.order - second.order),
     { key: 'timeline', label: t('detailTabs.timeline'), content: timeline },
     { key: 'details', label: t('detailTabs.details'), content: details },
-    ...featureTabs,
+    ...featureTabs.filter((tab) => !tab.order),
     ...extraTabs,
   ];
   const selectedTab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];

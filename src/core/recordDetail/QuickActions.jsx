@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -8,9 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/sessionHooks';
 import { Card, Row, spacing, Typography, useTheme } from '../../design-system';
+import { useOpenMap } from '../people/useOpenMap';
 import * as ROUTES from '../routes';
 import { canEditParent } from '../timeline/activityPermissions';
 import { usePhoneCall } from '../timeline/usePhoneCall';
+import { useDetailEntries } from './hooks';
 
 function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
   const { colors } = useTheme();
@@ -25,8 +28,23 @@ function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
   );
 }
 
+function DirectionsTile({ address }) {
+  const { t } = useTranslation();
+  const openMap = useOpenMap(address);
+
+  return (
+    <ActionTile
+      icon={Navigation}
+      label={t('directions.label')}
+      iconColor={address ? 'primary' : 'textTertiary'}
+      onPress={openMap}
+    />
+  );
+}
+
 /**
- * Call, Email, Note and Task for a record that the member may edit.
+ * Call, Email, Note, Task and the manifests' `quickActions`, for a record that the member may edit.
+ * A company has Directions to its `address` in place of Email.
  * @param {object} props `name`, `phone` and `email` are those of the person behind the record.
  */
 export const QuickActions = memo(function QuickActions({
@@ -35,11 +53,13 @@ export const QuickActions = memo(function QuickActions({
   name,
   phone,
   email,
+  address,
 }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const profile = useProfile();
   const { startCall, logCall } = usePhoneCall({ parentType, parentId, name, phone });
+  const featureActions = useDetailEntries('quickActions', parentType);
   const parent = { parentType, parentId };
 
   if (!canEditParent(profile, parentType)) {
@@ -52,12 +72,16 @@ export const QuickActions = memo(function QuickActions({
         label={t(phone ? 'kinds.call' : 'call.log')}
         onPress={phone ? startCall : logCall}
       />
-      <ActionTile
-        icon={Mail}
-        label={t('kinds.email')}
-        iconColor={email ? 'primary' : 'textTertiary'}
-        onPress={() => navigation.navigate(ROUTES.COMPOSE_EMAIL, parent)}
-      />
+      {parentType === 'company' ? (
+        <DirectionsTile address={address} />
+      ) : (
+        <ActionTile
+          icon={Mail}
+          label={t('kinds.email')}
+          iconColor={email ? 'primary' : 'textTertiary'}
+          onPress={() => navigation.navigate(ROUTES.COMPOSE_EMAIL, parent)}
+        />
+      )}
       <ActionTile
         icon={StickyNote}
         label={t('kinds.note')}
@@ -68,6 +92,14 @@ export const QuickActions = memo(function QuickActions({
         label={t('kinds.task')}
         onPress={() => navigation.navigate(ROUTES.TASK_FORM, parent)}
       />
+      {featureActions.map(({ icon, labelKey, screen }) => (
+        <ActionTile
+          key={labelKey}
+          icon={icon}
+          label={t(labelKey)}
+          onPress={() => navigation.navigate(screen, parent)}
+        />
+      ))}
     </Row>
   );
 });

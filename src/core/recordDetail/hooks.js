@@ -4,7 +4,7 @@ import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
 
 /**
  * Lists the manifests' entries that apply to one record.
- * @param {'detailSections' | 'detailTabs' | 'detailActions'} listName
+ * @param {'detailSections' | 'detailTabs' | 'detailActions' | 'briefingSources' | 'quickActions'} listName
  */
 export function useDetailEntries(listName, parentType, record) {
   return useFeatureEntries(listName)

@@ -17,6 +17,7 @@ const PRESENTATION_BY_ENTITY = {
     isPerson: true,
     listDetails: (contact) => [contact.company || contact.email, contact.phone],
   },
+  companies: { tone: 'info', listDetails: (company) => [company.domain, company.phone] },
   opportunities: {
     tone: 'success',
     listDetails: (opportunity, { currency, contactName }) => [
@@ -35,7 +36,7 @@ const PRESENTATION_BY_ENTITY = {
   },
 };
 
-/** A ListGroup row for a lead, contact, opportunity or ticket. */
+/** A ListGroup row for a searchable record. */
 export function ResultRow({ recordType, record, onSelect }) {
   const { currency } = useProfile().workspace;
   const contactName = useCachedRecord('contacts', record.contactId)?.name ?? record.contactName;

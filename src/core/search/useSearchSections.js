@@ -11,6 +11,7 @@ export function useSearchSections(searchText) {
   const recordTypes = useFeatureEntries('recordTypes');
 
   const listsByEntity = {
+    companies: useRecordList('companies', { q: searchText, sort: 'name' }),
     contacts: useRecordList('contacts', { q: searchText, sort: 'name' }),
     leads: useRecordList('leads', { q: searchText }),
     opportunities: useRecordList('opportunities', { q: searchText }),

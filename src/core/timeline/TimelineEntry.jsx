@@ -80,6 +80,7 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
   const { id, kind, mail, parentId } = activity;
 
   const openButton = isRelated &&
+    parent.record &&
     parent.detailScreen && {
       icon: ChevronRight,
       label: t('timeline.openParent', { name: parent.name }),

@@ -1,6 +1,7 @@
 const EDIT_PERMISSION_BY_PARENT_TYPE = {
   lead: 'leads.edit',
   contact: 'contacts.edit',
+  company: 'companies.edit',
   opportunity: 'opportunities.edit',
   ticket: 'tickets.edit',
 };

@@ -11,6 +11,7 @@ import { CampaignsScreen } from './screens/CampaignsScreen';
 import { SuppressionsScreen } from './screens/SuppressionsScreen';
 import strings from './strings.json';
 import { CAMPAIGN_EVENT_TYPES } from './timelineEvents';
+import { useClickItems } from './useClickItems';
 
 export const campaignsFeature = {
   name: 'campaigns',
@@ -81,4 +82,7 @@ export const campaignsFeature = {
     { key: 'marketing', labelKey: 'campaigns:dashboard.tab', component: MarketingTab },
   ],
   timelineEvents: CAMPAIGN_EVENT_TYPES,
+  briefingSources: [
+    { key: 'clicks', parentTypes: ['company'], order: 40, useItems: useClickItems },
+  ],
 };

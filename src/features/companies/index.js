@@ -1,19 +1,33 @@
 import Building from 'lucide-react-native/icons/building-complex';
 import * as ROUTES from '../../core/routes';
+import { CompanyPeople } from './components/CompanyPeople';
+import { CompanySection } from './components/CompanySection';
 import { CompaniesScreen } from './screens/CompaniesScreen';
+import { CompanyDetailScreen } from './screens/CompanyDetailScreen';
+import { CompanyFormScreen } from './screens/CompanyFormScreen';
 import strings from './strings.json';
+import { useCompanyPeopleCount } from './useCompanyPeople';
 
 export const companiesFeature = {
   name: 'companies',
   strings,
-  screens: [{ name: ROUTES.COMPANIES, component: CompaniesScreen, permission: 'contacts.read' }],
+  screens: [
+    { name: ROUTES.COMPANIES, component: CompaniesScreen, permission: 'companies.read' },
+    { name: ROUTES.COMPANY_DETAIL, component: CompanyDetailScreen, permission: 'companies.read' },
+    {
+      name: ROUTES.COMPANY_FORM,
+      component: CompanyFormScreen,
+      permission: 'companies.tag',
+      isForm: true,
+    },
+  ],
   menuItems: [
     {
       section: 'sales',
       screen: ROUTES.COMPANIES,
       labelKey: 'companies:title',
       icon: Building,
-      permission: 'contacts.read',
+      permission: 'companies.read',
     },
   ],
   recordTypes: [
@@ -24,6 +38,21 @@ export const companiesFeature = {
       fieldsKey: 'companies:fields',
       icon: Building,
       getTitle: (company) => company.name,
+      detailScreen: ROUTES.COMPANY_DETAIL,
+      formScreen: ROUTES.COMPANY_FORM,
+    },
+  ],
+  detailSections: [
+    { key: 'company', parentTypes: ['lead', 'contact', 'ticket'], component: CompanySection },
+  ],
+  detailTabs: [
+    {
+      key: 'people',
+      parentTypes: ['company'],
+      order: 10,
+      labelKey: 'companies:people.title',
+      component: CompanyPeople,
+      useCount: useCompanyPeopleCount,
     },
   ],
 };

@@ -37,13 +37,15 @@ export const CREATION_EVENT_TYPES = [
  */
 export function buildCreationActivities(recordsByParentType) {
   return Object.entries(recordsByParentType).flatMap(([parentType, records]) =>
-    records.map(({ id, createdAt }) => ({
+    records.map(({ id, subject, createdAt }) => ({
       id,
       kind: 'note',
       event: { type: `${parentType}_added` },
       body: '',
       parentType,
       parentId: id,
+      // A ticket from a summary is not among the cached records.
+      parentName: subject,
       at: createdAt,
     })),
   );

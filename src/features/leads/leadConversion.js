@@ -5,11 +5,12 @@ import { amountRule, buildRequiredTextRule } from '../../api/validation';
 import { getTodayInTimeZone } from '../../utils/dates';
 import { generateId } from '../../utils/ids';
 import { formatAmountInput } from '../../utils/money';
-import { getNewOpportunityValues } from '../opportunities/opportunityForm';
+import { getNewOpportunityValues, roleRule } from '../opportunities/opportunityForm';
 import { getLeadName } from './leadPresentation';
 
-/** The form's `context` is the workspace, whose `timeZone` defines today. */
-export const conversionResolver = yupResolver(
+const joinResolver = yupResolver(object({ role: roleRule }));
+
+const creationResolver = yupResolver(
   object({
     title: buildRequiredTextRule('LeadConversionCreate.title').trim(),
     amount: amountRule,
@@ -21,29 +22,59 @@ export const conversionResolver = yupResolver(
   }),
 );
 
+/** The form's `context` is the workspace, whose `timeZone` defines today. */
+export function conversionResolver(values, context, options) {
+  const resolveValues = values.joinedOpportunityId ? joinResolver : creationResolver;
+  return resolveValues(values, context, options);
+}
+
 export function getConversionFormValues(profile, lead, stages) {
   const { amount, closeDate, stageId } = getNewOpportunityValues(profile, {
     stageId: stages[0]?.id,
   });
-  return { title: lead.company || getLeadName(lead), amount, closeDate, stageId };
+  return {
+    title: lead.company || getLeadName(lead),
+    amount,
+    closeDate,
+    stageId,
+    joinedOpportunityId: null,
+    role: '',
+  };
 }
 
-/** Returns the form's values for the `payload` of an unsent conversion. */
+/** Returns the form's values that the `payload` of an unsent conversion sets. */
 export function getEditedConversionValues({ leadId, contactId, opportunityId, ...values }) {
-  return { ...values, amount: formatAmountInput(values.amount) };
+  return values.title
+    ? { ...values, amount: formatAmountInput(values.amount) }
+    : { ...values, joinedOpportunityId: opportunityId };
 }
 
-function buildContact(lead, id) {
-  const { email, phone, company } = lead;
+/** Returns the id of the opportunity that `payload` creates, or undefined when it joins one. */
+export function getCreatedOpportunityId(payload) {
+  return payload?.title ? payload.opportunityId : undefined;
+}
+
+function buildContact(lead, id = generateId()) {
+  const { email, phone, jobTitle, company, companyId } = lead;
   return {
     id,
     name: getLeadName(lead),
     email,
     phone,
+    jobTitle,
     company,
+    companyId,
     leadId: lead.id,
     customFields: {},
   };
+}
+
+function listPersonEffects(lead, newContact, existingContact) {
+  const leadChanges = { id: lead.id, status: 'converted', convertedAt: new Date().toISOString() };
+  return [
+    { entity: 'leads', op: 'update', payload: leadChanges },
+    !existingContact && { entity: 'contacts', op: 'create', payload: newContact },
+  ].filter(Boolean);
 }
 
 /**
@@ -58,8 +89,8 @@ export function buildConversionCommand({
   memberId,
   editedPayload = {},
 }) {
-  const { contactId = generateId(), opportunityId = generateId() } = editedPayload;
-  const newContact = buildContact(lead, contactId);
+  const opportunityId = getCreatedOpportunityId(editedPayload) ?? generateId();
+  const newContact = buildContact(lead, editedPayload.contactId);
   const contact = existingContact ?? newContact;
 
   const opportunity = {
@@ -67,6 +98,7 @@ export function buildConversionCommand({
     id: opportunityId,
     leadId: lead.id,
     contactId: contact.id,
+    companyId: lead.companyId ?? contact.companyId,
     contactName: contact.name,
     contactCompany: contact.company,
     ownerId: lead.ownerId ?? memberId,
@@ -75,7 +107,6 @@ export function buildConversionCommand({
     tags: [],
     customFields: {},
   };
-  const leadChanges = { id: lead.id, status: 'converted', convertedAt: new Date().toISOString() };
 
   return {
     payload: {
@@ -85,9 +116,29 @@ export function buildConversionCommand({
       opportunityId: opportunity.id,
     },
     effects: [
-      { entity: 'leads', op: 'update', payload: leadChanges },
+      ...listPersonEffects(lead, newContact, existingContact),
       { entity: 'opportunities', op: 'create', payload: opportunity },
-      !existingContact && { entity: 'contacts', op: 'create', payload: newContact },
-    ].filter(Boolean),
+    ],
+  };
+}
+
+/** Like buildConversionCommand, for a lead that joins `opportunity` as a participant. */
+export function buildJoinCommand({ lead, role, existingContact, opportunity, editedPayload = {} }) {
+  const newContact = buildContact(lead, editedPayload.contactId);
+  const contactId = (existingContact ?? newContact).id;
+  const { id, participants = [], otherLeadIds = [] } = opportunity;
+  const isInvolved = [opportunity, ...participants].some((entry) => entry.contactId === contactId);
+
+  const opportunityChanges = {
+    id,
+    participants: isInvolved ? participants : [...participants, { contactId, role }],
+    otherLeadIds: [...otherLeadIds, lead.id],
+  };
+  return {
+    payload: { leadId: lead.id, contactId: newContact.id, opportunityId: id, role },
+    effects: [
+      ...listPersonEffects(lead, newContact, existingContact),
+      { entity: 'opportunities', op: 'update', payload: opportunityChanges },
+    ],
   };
 }

@@ -1,6 +1,8 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import * as ROUTES from '../../core/routes';
+import { useOpenColleagueItems, useCompanyOpportunityCount } from './companyHooks';
+import { CompanyOpportunities } from './components/CompanyOpportunities';
 import { ContactOpportunities } from './components/ContactOpportunities';
 import { OpportunitiesScreen } from './screens/OpportunitiesScreen';
 import { OpportunityDetailScreen } from './screens/OpportunityDetailScreen';
@@ -51,6 +53,20 @@ export const opportunitiesFeature = {
   timelineEvents: OPPORTUNITY_EVENT_TYPES,
   detailSections: [
     { key: 'opportunities', parentTypes: ['contact'], component: ContactOpportunities },
+  ],
+  detailTabs: [
+    {
+      key: 'opportunities',
+      parentTypes: ['company'],
+      permission: 'contacts.readSummary',
+      order: 20,
+      labelKey: 'opportunities:title',
+      component: CompanyOpportunities,
+      useCount: useCompanyOpportunityCount,
+    },
+  ],
+  briefingSources: [
+    { key: 'colleagues', parentTypes: ['company'], order: 30, useItems: useOpenColleagueItems },
   ],
   detailActions: [
     {

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { object, string } from 'yup';
 import {
   amountRule,
+  buildOptionalTextRule,
   buildRequiredTextRule,
   getRequiredMessage,
   tagsRule,
@@ -13,6 +14,8 @@ import { formatAmountInput } from '../../utils/money';
 import { customFieldsRule } from '../customFields/customFieldValues';
 
 const DEFAULT_DAYS_TO_CLOSE = 30;
+
+export const roleRule = buildOptionalTextRule('OptionalShortText').trim();
 
 export const opportunityResolver = yupResolver(
   object({
@@ -25,12 +28,16 @@ export const opportunityResolver = yupResolver(
   }),
 );
 
-export function getNewOpportunityValues({ member, workspace }, { contactId = null, stageId }) {
+export function getNewOpportunityValues(
+  { member, workspace },
+  { contactId = null, companyId, stageId },
+) {
   const today = toDate(getTodayInTimeZone(workspace.timeZone));
 
   return {
     title: '',
     contactId,
+    companyId,
     amount: '',
     stageId,
     closeDate: toCalendarDate(addDays(today, DEFAULT_DAYS_TO_CLOSE)),
@@ -45,6 +52,7 @@ export function getOpportunityFormValues(opportunity) {
   const {
     title,
     contactId,
+    companyId,
     amount,
     stageId,
     closeDate,
@@ -55,6 +63,7 @@ export function getOpportunityFormValues(opportunity) {
   return {
     title,
     contactId,
+    companyId,
     amount: formatAmountInput(amount),
     stageId,
     closeDate,

@@ -1,4 +1,5 @@
 import { useProfile } from '../../api/sessionHooks';
+import { useAddContactCompany } from '../../core/companies/hooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { getTodayInTimeZone } from '../../utils/dates';
 import { generateId } from '../../utils/ids';
@@ -20,6 +21,7 @@ function getDerivedValues(opportunity, status, timeZone) {
 export function useOpportunityEdits() {
   const { member, workspace } = useProfile();
   const stages = useStages();
+  const addContactCompany = useAddContactCompany();
   const { createRecord, updateRecord } = useRecordEdits();
 
   function buildStageChangeEffect(opportunityId, stageId) {
@@ -39,7 +41,7 @@ export function useOpportunityEdits() {
       const id = generateId();
       return createRecord(
         'opportunities',
-        { id, ...values },
+        { id, ...addContactCompany(values) },
         {
           localValues: { status: 'open' },
           sideEffects: [buildStageChangeEffect(id, values.stageId)],

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../api/sessionHooks';
@@ -8,6 +9,7 @@ import { useDetailActions } from '../../core/recordDetail/hooks';
 import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useOpportunityEdits } from './useOpportunityEdits';
+import { useParticipantActions } from './useParticipantActions';
 
 /** Returns the header action that opens an opportunity's menu. */
 export function useOpportunityMenu(opportunity) {
@@ -18,6 +20,7 @@ export function useOpportunityMenu(opportunity) {
   const { chooseOption } = useDialogs();
   const { showSuccess } = useFeedback();
   const { updateOpportunity } = useOpportunityEdits();
+  const { addParticipant } = useParticipantActions(opportunity);
   const featureActions = useDetailActions('opportunity', opportunity);
   const confirmAndDelete = useRecordDeletion('opportunities');
 
@@ -49,6 +52,7 @@ export function useOpportunityMenu(opportunity) {
       label: t('commands.reassign'),
       onPress: reassignOpportunity,
     },
+    { icon: UserPlus, label: t('participants.add'), onPress: addParticipant },
     ...featureActions,
     { icon: Trash, tone: 'danger', label: t('commands.delete'), onPress: deleteOpportunity },
   ]);

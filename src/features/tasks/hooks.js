@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useActivityEdits } from '../../core/timeline/hooks';
+import { buildTimelineQuery } from '../../core/timeline/timelineQuery';
 import { useFeedback } from '../../design-system';
 import { useRecordList } from '../../sync/useRecordList';
 import { buildDuePresets } from '../activities/duePresets';
 
 /** Lists open tasks by due time, or with `done` the completed ones, latest first. */
-export function useTaskList({ assigneeId, parentId, done = false }) {
+export function useTaskList({ done = false, ...filters }) {
   const sort = done ? 'newest' : 'dueAtThenUndated';
-  return useRecordList('activities', { kind: 'task', assigneeId, parentId, done, sort });
+  return useRecordList('activities', { kind: 'task', ...filters, done, sort });
 }
 
 /** The count for a record's Tasks tab; undefined when it has no open task. */
-export function useOpenTaskCount({ id: parentId }) {
-  return useTaskList({ parentId }).records.length;
+export function useOpenTaskCount({ id }, parentType) {
+  return useTaskList(buildTimelineQuery(parentType, id)).records.length;
 }
 
 /** One-tap edits, each confirmed by a toast that offers Undo. */

@@ -5,6 +5,7 @@ import { useOpenTaskCount } from './hooks';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TasksScreen } from './screens/TasksScreen';
 import strings from './strings.json';
+import { useOverdueTaskItems } from './useOverdueTaskItems';
 
 export const tasksFeature = {
   name: 'tasks',
@@ -22,6 +23,9 @@ export const tasksFeature = {
   ],
   detailTabs: [
     { key: 'tasks', labelKey: 'tasks:title', component: RecordTasks, useCount: useOpenTaskCount },
+  ],
+  briefingSources: [
+    { key: 'overdueTasks', parentTypes: ['company'], order: 20, useItems: useOverdueTaskItems },
   ],
   // A ticket's screens have no tabs and no quick actions.
   detailSections: [{ key: 'tasks', parentTypes: ['ticket'], component: RecordTasks }],

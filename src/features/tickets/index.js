@@ -2,6 +2,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import * as ROUTES from '../../core/routes';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
+import { useCompanyTicketCount, useComplaintItems } from './companyHooks';
+import { CompanyTickets } from './components/CompanyTickets';
 import { ContactTickets } from './components/ContactTickets';
 import { SupportTab } from './components/SupportTab';
 import { SurveyAnswersScreen } from './screens/SurveyAnswersScreen';
@@ -52,6 +54,20 @@ export const ticketsFeature = {
     },
   ],
   detailSections: [{ key: 'tickets', parentTypes: ['contact'], component: ContactTickets }],
+  detailTabs: [
+    {
+      key: 'tickets',
+      parentTypes: ['company'],
+      permission: 'contacts.readSummary',
+      order: 30,
+      labelKey: 'tickets:title',
+      component: CompanyTickets,
+      useCount: useCompanyTicketCount,
+    },
+  ],
+  briefingSources: [
+    { key: 'complaints', parentTypes: ['company'], order: 10, useItems: useComplaintItems },
+  ],
   detailActions: [
     {
       parentTypes: ['contact'],

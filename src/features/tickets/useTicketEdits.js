@@ -1,4 +1,5 @@
 import { useProfile } from '../../api/sessionHooks';
+import { useAddContactCompany } from '../../core/companies/hooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { calculateDueValues, listStatusTransitions, predictTimeChanges } from './ticketRules';
 
@@ -6,11 +7,16 @@ import { calculateDueValues, listStatusTransitions, predictTimeChanges } from '.
 export function useTicketEdits() {
   const { member } = useProfile();
   const { createRecord, updateRecord } = useRecordEdits();
+  const addContactCompany = useAddContactCompany();
 
   function createTicket(values) {
     const dueValues = calculateDueValues(new Date().toISOString(), values.priority);
     const localValues = { ...dueValues, source: 'manual' };
-    return createRecord('tickets', { ...values, status: 'new' }, { localValues });
+    return createRecord(
+      'tickets',
+      { ...addContactCompany(values), status: 'new' },
+      { localValues },
+    );
   }
 
   function updateTicket(ticket, changes) {

@@ -69,6 +69,17 @@ test('evicts a removed record’s children', async () => {
   expect(sync.getRecordView('activities').records).toEqual([]);
 });
 
+test('keeps the activities of a removed lead whose opportunity is cached', async () => {
+  workspace.saveRecord('opportunities', { leadId: lead.id });
+  const activity = workspace.saveRecord('activities', { parentId: lead.id });
+  await sync.requestSync();
+  workspace.server.records.deleteRecord(workspace.workspace.id, 'leads', lead.id);
+
+  await sync.requestSync();
+
+  expect(sync.getRecordView('activities').records).toEqual([activity]);
+});
+
 test('keeps a record whose reference to a removed record does not cascade', async () => {
   const contact = workspace.saveRecord('contacts', { name: 'Priya Raman', leadId: lead.id });
   await sync.requestSync();

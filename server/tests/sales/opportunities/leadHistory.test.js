@@ -4,6 +4,7 @@ import {
   createAdminClient,
   generateEmail,
 } from '../../helpers/accountFixtures.js';
+import { receiveMail, sendMessageFixture } from '../../helpers/mailFixtures.js';
 import { submitLeadMerge, submitMerge } from '../../helpers/mergeFixtures.js';
 import { buildConversionItem, createLeadFixture } from '../../helpers/salesFixtures.js';
 import { listTimelineEvents, pullChanges } from '../../helpers/syncFixtures.js';
@@ -83,6 +84,17 @@ describe("the owner of another rep's converted opportunity", () => {
     const result = await opportunityOwner.submitUpdate('activities', laterTask, { done: true });
 
     expect(result).toMatchObject({ status: 'applied', record: { done: true } });
+  });
+
+  test("is notified of a reply to the other rep's email", async () => {
+    await sendMessageFixture(leadOwner, 'lead', lead, { subject: 'Quote' });
+    const to = admin.workspace.captureAddress.replace('leads-', 'replies-');
+
+    await receiveMail(admin, { from: lead.email, to, subject: 'Re: Quote', text: 'We accept' });
+
+    expect(
+      await opportunityOwner.getData('/notifications', { kind: 'email_replied' }),
+    ).toMatchObject([{ parentType: 'opportunity', parentId: opportunity.id }]);
   });
 
   test("pulls the history's removal when the opportunity moves on", async () => {

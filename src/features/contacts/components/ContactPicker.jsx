@@ -55,12 +55,19 @@ function getHintKey({ records, isLoading, isPartial, error }, searchText) {
   return records.length > MAX_VISIBLE_CONTACT_COUNT ? 'picker.searchForMore' : null;
 }
 
-/** Sheet content that resolves to the id of a chosen or new contact. */
-export function ContactPicker({ selectedId, closeSheet }) {
+/**
+ * Sheet content that resolves to the id of a chosen or new contact. With `companyId`, it lists that
+ * company's people until the user searches.
+ */
+export function ContactPicker({ selectedId, companyId, closeSheet }) {
   const { t } = useTranslation('contacts');
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const list = useRecordList('contacts', { q: searchText, sort: 'name' });
+  const list = useRecordList('contacts', {
+    q: searchText,
+    companyId: searchText ? undefined : (companyId ?? undefined),
+    sort: 'name',
+  });
   const hintKey = getHintKey(list, searchText);
 
   if (isCreating) {

@@ -14,12 +14,12 @@ import { CustomFieldInputs } from '../../customFields/components/CustomFieldInpu
 import { ContactInputs } from '../components/ContactInputs';
 import { useContactForm } from '../contactForm';
 
-function ContactEditor({ contact }) {
+function ContactEditor({ contact, initialValues }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
-  const form = useContactForm(contact);
+  const form = useContactForm(contact ?? initialValues);
 
   async function saveContact(formValues) {
     const values = toPersonValues(formValues);
@@ -48,6 +48,7 @@ function ContactEditor({ contact }) {
   );
 }
 
+/** Route parameters: `id`, or the optional `initialValues` of a new contact. */
 export function ContactFormScreen({ route }) {
   const contactId = route.params?.id;
   const query = useEditedRecord('contacts', contactId);
@@ -59,5 +60,5 @@ export function ContactFormScreen({ route }) {
   if (contactId && !canEdit) {
     return <TagsEditor entity="contacts" record={query.record} name={query.record.name} />;
   }
-  return <ContactEditor contact={query.record} />;
+  return <ContactEditor contact={query.record} initialValues={route.params?.initialValues} />;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
+import { CompanyNameField } from '../../../core/companies/CompanyNameField';
 import { OwnerField } from '../../../core/members/OwnerField';
 import { AddressListField } from '../../../core/people/AddressListField';
 import { PostalAddressField } from '../../../core/people/PostalAddressField';
@@ -19,7 +20,7 @@ export function LeadInputs({ form, lead }) {
     <>
       <TextField {...getFieldProps('firstName')} kind="name" nextField="lastName" />
       <TextField {...getFieldProps('lastName')} kind="name" nextField="company" />
-      <TextField {...getFieldProps('company')} kind="name" nextField="jobTitle" />
+      <CompanyNameField form={form} label={t('fields.company')} nextField="jobTitle" />
       <TextField {...getFieldProps('jobTitle')} nextField="email" />
       <AddressListField form={form} kind="email" nextField="phone">
         <DuplicateNotice form={form} lead={lead} />

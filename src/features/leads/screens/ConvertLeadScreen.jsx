@@ -15,19 +15,50 @@ import {
   useFeedback,
 } from '../../../design-system';
 import { useEditedCommand, useRecordEdits } from '../../../sync/syncHooks';
-import { useEditedRecord } from '../../../sync/useRecord';
-import { useCachedRecords } from '../../../sync/useRecordList';
+import { useCachedRecord, useEditedRecord } from '../../../sync/useRecord';
+import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { hasEmail } from '../../../utils/emails';
+import { formatMoney } from '../../../utils/money';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stagePresentation';
 import {
   buildConversionCommand,
+  buildJoinCommand,
   conversionResolver,
   getConversionFormValues,
+  getCreatedOpportunityId,
   getEditedConversionValues,
 } from '../leadConversion';
 import { getLeadName } from '../leadPresentation';
+
+/** Lists the open opportunities of the company that the member may read. */
+function useJoinableOpportunities(companyId) {
+  const { records } = useRecordList('opportunities', { companyId, status: 'open' });
+  return companyId ? records : [];
+}
+
+function OpportunityChoiceField({ form, opportunities }) {
+  const { t } = useTranslation('leads');
+  const { currency } = useProfile().workspace;
+  const options = opportunities.map(({ id, title, amount }) => ({
+    value: id,
+    label: title,
+    detail: formatMoney(amount, currency),
+  }));
+
+  return (
+    <SelectField
+      form={form}
+      name="joinedOpportunityId"
+      label={t('convert.fields.joinedOpportunityId')}
+      hint={
+        opportunities.length > 0 && t('convert.openOpportunities', { count: opportunities.length })
+      }
+      options={[{ value: null, label: t('convert.newOpportunity') }, ...options]}
+    />
+  );
+}
 
 function ConversionEditor({ lead }) {
   const { t } = useTranslation('leads');
@@ -40,27 +71,36 @@ function ConversionEditor({ lead }) {
   const existingContact = useCachedRecords('contacts').find(
     (contact) => hasEmail(contact, lead.email) && contact.id !== editedItem?.payload.contactId,
   );
+  const openOpportunities = useJoinableOpportunities(
+    lead.companyId ?? existingContact?.companyId,
+  ).filter(({ id }) => id !== getCreatedOpportunityId(editedItem?.payload));
 
   const today = getTodayInTimeZone(workspace.timeZone);
   const contactName = existingContact?.name ?? getLeadName(lead);
   const form = useForm({
     resolver: conversionResolver,
     context: workspace,
-    defaultValues: editedItem
-      ? getEditedConversionValues(editedItem.payload)
-      : getConversionFormValues({ workspace, member }, lead, stages),
+    defaultValues: {
+      ...getConversionFormValues({ workspace, member }, lead, stages),
+      ...(editedItem && getEditedConversionValues(editedItem.payload)),
+    },
   });
+  const joinedOpportunityId = form.watch('joinedOpportunityId');
+  const joinedOpportunity = useCachedRecord('opportunities', joinedOpportunityId) ?? {
+    id: joinedOpportunityId,
+  };
+  // The server can already have applied a pending conversion, so its opportunity and role are fixed.
+  const isPending = Boolean(editedItem) && !editedItem.error;
+  const canChooseOpportunity =
+    !isPending && (openOpportunities.length > 0 || joinedOpportunityId !== null);
   const getFieldProps = (name) => ({ form, name, label: t(`convert.fields.${name}`) });
 
-  async function convertLead(values) {
-    const { payload, effects } = buildConversionCommand({
-      lead,
-      values,
-      stages,
-      existingContact,
-      memberId: member.id,
-      editedPayload: editedItem?.payload,
-    });
+  async function convertLead({ role, title, amount, closeDate, stageId }) {
+    const conversion = { lead, existingContact, editedPayload: editedItem?.payload };
+    const values = { title, amount, closeDate, stageId };
+    const { payload, effects } = joinedOpportunityId
+      ? buildJoinCommand({ ...conversion, role, opportunity: joinedOpportunity })
+      : buildConversionCommand({ ...conversion, values, stages, memberId: member.id });
     await (editedItem
       ? amendCommand(editedItem, payload, { effects })
       : submitCommand('lead-conversions', payload, { effects, record: lead }));
@@ -72,7 +112,7 @@ function ConversionEditor({ lead }) {
     <FormScreen
       title={t('convert.title')}
       form={form}
-      submitLabel={t('convert.submit')}
+      submitLabel={t(joinedOpportunityId ? 'convert.submitJoin' : 'convert.submit')}
       onSubmit={convertLead}
     >
       <ListGroup>
@@ -82,10 +122,24 @@ function ConversionEditor({ lead }) {
           description={t(existingContact ? 'convert.existingContact' : 'convert.newContact')}
         />
       </ListGroup>
-      <TextField {...getFieldProps('title')} nextField="amount" />
-      <TextField {...getFieldProps('amount')} kind="amount" suffix={workspace.currency} />
-      <DateField {...getFieldProps('closeDate')} minimumDate={today} />
-      <SelectField {...getFieldProps('stageId')} options={listStageOptions(stages)} />
+      {canChooseOpportunity && (
+        <OpportunityChoiceField form={form} opportunities={openOpportunities} />
+      )}
+      {joinedOpportunityId ? (
+        <TextField
+          {...getFieldProps('role')}
+          placeholder={t('convert.rolePlaceholder')}
+          readOnly={isPending}
+          hint={isPending && t('convert.roleFixed')}
+        />
+      ) : (
+        <>
+          <TextField {...getFieldProps('title')} nextField="amount" />
+          <TextField {...getFieldProps('amount')} kind="amount" suffix={workspace.currency} />
+          <DateField {...getFieldProps('closeDate')} minimumDate={today} />
+          <SelectField {...getFieldProps('stageId')} options={listStageOptions(stages)} />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -1,41 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
-import { useMember } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
-import { Button, ListGroup, ListItem, Typography } from '../../../design-system';
-import { useCachedRecord } from '../../../sync/useRecord';
+import { Button, ListGroup } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
-import { formatMoney } from '../../../utils/money';
-import { abbreviateName } from '../../../utils/names';
 import { useContactSummary } from '../../contacts/useContactSummary';
-import { APPEARANCE_BY_CLOSED_STATUS } from '../opportunityPresentation';
+import { OpportunityRow } from './OpportunityRow';
 
 const MAX_OPPORTUNITY_ROW_COUNT = 3;
-
-/** `opportunity` is a full record or an entry of a ContactSummary. */
-function OpportunityRow({ opportunity, onPress }) {
-  const { t } = useTranslation('opportunities');
-  const { currency } = useProfile().workspace;
-  const { title, amount, status = 'open', stageId, stageName, ownerId } = opportunity;
-  const stage = useCachedRecord('stages', stageId);
-  const owner = useMember(ownerId);
-  const progress = status === 'open' ? (stage?.name ?? stageName) : t(`statuses.${status}`);
-
-  return (
-    <ListItem
-      icon={Handshake}
-      {...APPEARANCE_BY_CLOSED_STATUS[status]}
-      title={title}
-      description={[progress, owner && abbreviateName(owner.displayName)]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={<Typography variant="amount">{formatMoney(amount, currency)}</Typography>}
-      onPress={onPress}
-    />
-  );
-}
 
 /** A section of the contact screen. A row from the ContactSummary cannot be opened. */
 export function ContactOpportunities({ record: contact }) {
@@ -43,19 +14,22 @@ export function ContactOpportunities({ record: contact }) {
   const navigation = useNavigation();
   const contactId = contact.id;
   const { records: opportunities } = useRecordList('opportunities', { contactId });
+  const joinedOpportunities = useRecordList('opportunities', {
+    involvedContactId: contactId,
+  }).records.filter((opportunity) => opportunity.contactId !== contactId);
   const summary = useContactSummary(contact);
+
+  function renderOpportunity(opportunity) {
+    const { id } = opportunity;
+    const openOpportunity = () => navigation.push(ROUTES.OPPORTUNITY_DETAIL, { id });
+    return <OpportunityRow key={id} opportunity={opportunity} onPress={openOpportunity} />;
+  }
 
   return (
     <>
       {opportunities.length > 0 && (
         <ListGroup title={t('contactSection.title')}>
-          {opportunities.slice(0, MAX_OPPORTUNITY_ROW_COUNT).map((opportunity) => (
-            <OpportunityRow
-              key={opportunity.id}
-              opportunity={opportunity}
-              onPress={() => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id: opportunity.id })}
-            />
-          ))}
+          {opportunities.slice(0, MAX_OPPORTUNITY_ROW_COUNT).map(renderOpportunity)}
           {opportunities.length > MAX_OPPORTUNITY_ROW_COUNT && (
             <Button
               variant="text"
@@ -64,6 +38,11 @@ export function ContactOpportunities({ record: contact }) {
               onPress={() => navigation.navigate(ROUTES.OPPORTUNITIES, { filters: { contactId } })}
             />
           )}
+        </ListGroup>
+      )}
+      {joinedOpportunities.length > 0 && (
+        <ListGroup title={t('contactSection.joinedTitle')}>
+          {joinedOpportunities.map(renderOpportunity)}
         </ListGroup>
       )}
       {summary.opportunities.length > 0 && (

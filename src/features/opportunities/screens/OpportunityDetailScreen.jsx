@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import { CompanyLinkRow } from '../../../core/companies/CompanyLinkRow';
 import { DetailFallbackScreen } from '../../../core/recordDetail/DetailFallbackScreen';
 import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
@@ -14,6 +15,7 @@ import { OpportunityFields } from '../components/OpportunityFields';
 import { OpportunitySummary } from '../components/OpportunitySummary';
 import { OpportunityTimeline } from '../components/OpportunityTimeline';
 import { OutcomeButtons } from '../components/OutcomeButtons';
+import { ParticipantRow } from '../components/ParticipantRow';
 import { StageHistory } from '../components/StageHistory';
 import { StageProgress } from '../components/StageProgress';
 import { useOpportunityMenu } from '../useOpportunityMenu';
@@ -41,6 +43,7 @@ function OpportunityDetail({ opportunity, onRefresh }) {
   const navigation = useNavigation();
   const menuAction = useOpportunityMenu(opportunity);
   const { record: contact } = useRecord('contacts', opportunity.contactId);
+  const { record: company } = useRecord('companies', opportunity.companyId);
   const contactName = contact?.name ?? opportunity.contactName ?? t('fields.contactId');
   const editAction = {
     icon: Pencil,
@@ -63,6 +66,16 @@ function OpportunityDetail({ opportunity, onRefresh }) {
               navigation.navigate(ROUTES.CONTACT_DETAIL, { id: opportunity.contactId })
             }
           />
+          {(opportunity.participants ?? [])
+            .filter(({ contactId }) => contactId !== opportunity.contactId)
+            .map((participant) => (
+              <ParticipantRow
+                key={participant.contactId}
+                opportunity={opportunity}
+                participant={participant}
+              />
+            ))}
+          {company && <CompanyLinkRow company={company} />}
         </ListGroup>
         <QuickActions
           parentType="opportunity"

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { CompanyField } from '../../../core/companies/CompanyField';
 import { useOwnerOptions } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import {
@@ -33,7 +34,7 @@ function useUsedTags() {
   return useMemo(() => listTagsByUsage(opportunities), [opportunities]);
 }
 
-function OpportunityEditor({ opportunity, contactId, stageId }) {
+function OpportunityEditor({ opportunity, initialValues }) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
   const profile = useProfile();
@@ -47,7 +48,10 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
     resolver: opportunityResolver,
     defaultValues: opportunity
       ? getOpportunityFormValues(opportunity)
-      : getNewOpportunityValues(profile, { contactId, stageId: stageId ?? stages[0]?.id }),
+      : getNewOpportunityValues(profile, {
+          ...initialValues,
+          stageId: initialValues.stageId ?? stages[0]?.id,
+        }),
   });
 
   async function saveOpportunity(values) {
@@ -75,7 +79,17 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
         label={t('fields.amount')}
         suffix={profile.workspace.currency}
       />
-      <ContactField form={form} name="contactId" label={t('fields.contactId')} />
+      <ContactField
+        form={form}
+        name="contactId"
+        label={t('fields.contactId')}
+        companyId={initialValues.companyId}
+      />
+      <CompanyField
+        form={form}
+        label={t('fields.companyId')}
+        placeholder={t('editor.companyPlaceholder')}
+      />
       <SelectField
         form={form}
         name="stageId"
@@ -98,13 +112,13 @@ function OpportunityEditor({ opportunity, contactId, stageId }) {
   );
 }
 
-/** Route parameters: `id`, or the initial `contactId` and `stageId` of a new opportunity. */
+/** Route parameters: `id`, or a new opportunity's `contactId`, `companyId` and `stageId`. */
 export function OpportunityFormScreen({ route }) {
-  const { id, contactId, stageId } = route.params ?? {};
+  const { id, ...initialValues } = route.params ?? {};
   const query = useEditedRecord('opportunities', id);
 
   if (id && !query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <OpportunityEditor opportunity={query.record} contactId={contactId} stageId={stageId} />;
+  return <OpportunityEditor opportunity={query.record} initialValues={initialValues} />;
 }

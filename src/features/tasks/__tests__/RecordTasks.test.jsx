@@ -32,3 +32,14 @@ test('lists the tasks after a successful retry', async () => {
   expect(await screen.findAllByText('Send the quote')).not.toHaveLength(0);
   expect(screen.queryByText('Couldn’t load this')).toBeNull();
 });
+
+test("lists a deal's open task on its contact", async () => {
+  const workspace = await createSalesWorkspace();
+  const { id: parentId } = workspace.saveOpportunity();
+  workspace.saveActivity({ kind: 'task', body: 'Follow up', parentType: 'opportunity', parentId });
+  await renderScreen(workspace, 'ContactDetail', { id: workspace.contact.id });
+
+  await openTab('Tasks 1');
+
+  expect(screen.getByRole('checkbox', { name: /Follow up/ })).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { canEditParent } from '../../../core/timeline/activityPermissions';
+import { buildTimelineQuery } from '../../../core/timeline/timelineQuery';
 import {
   Button,
   Column,
@@ -17,18 +18,19 @@ import {
 import { useTaskList } from '../hooks';
 import { TaskRow } from './TaskRow';
 
-function renderTask(task) {
-  return <TaskRow key={task.id} task={task} showsParent={false} />;
-}
-
-/** The open and completed tasks of one record, for use inside a ScrollContent. */
+/** The open and completed tasks of a record and its related records, for use inside a ScrollContent. */
 export function RecordTasks({ parentType, record: { id: parentId } }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const canAddTask = canEditParent(useProfile(), parentType);
-  const openTasks = useTaskList({ parentId });
-  const doneTasks = useTaskList({ parentId, done: true });
+  const query = buildTimelineQuery(parentType, parentId);
+  const openTasks = useTaskList(query);
+  const doneTasks = useTaskList({ ...query, done: true });
   const incompleteList = [openTasks, doneTasks].find((list) => list.hasMore);
+
+  function renderTask(task) {
+    return <TaskRow key={task.id} task={task} showsParent={task.parentId !== parentId} />;
+  }
 
   if (openTasks.isLoading) {
     return <MetricsShimmer />;

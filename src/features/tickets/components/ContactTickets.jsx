@@ -1,27 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
-import { ListGroup, ListItem } from '../../../design-system';
+import { ListGroup } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { useContactSummary } from '../../contacts/useContactSummary';
-import { formatTicketNumber } from '../ticketPresentation';
-
-/** `ticket` is a full record or an entry of a ContactSummary. */
-function ContactTicketRow({ ticket, onPress }) {
-  const { t } = useTranslation('tickets');
-  const details = [formatTicketNumber(ticket), t(`statuses.${ticket.status}`)];
-
-  return (
-    <ListItem
-      icon={LifeBuoy}
-      tone="info"
-      title={ticket.subject}
-      description={details.filter(Boolean).join(' · ')}
-      onPress={onPress}
-    />
-  );
-}
+import { TicketSummaryRow } from './TicketSummaryRow';
 
 /** A section of the contact screen. A row from the ContactSummary cannot be opened. */
 export function ContactTickets({ record: contact }) {
@@ -37,14 +20,14 @@ export function ContactTickets({ record: contact }) {
   return (
     <ListGroup title={t('contactSection.title')}>
       {openTickets.map((ticket) => (
-        <ContactTicketRow
+        <TicketSummaryRow
           key={ticket.id}
           ticket={ticket}
           onPress={() => navigation.navigate(ROUTES.TICKET_DETAIL, { id: ticket.id })}
         />
       ))}
       {summary.tickets.map((ticket) => (
-        <ContactTicketRow key={ticket.id} ticket={ticket} />
+        <TicketSummaryRow key={ticket.id} ticket={ticket} />
       ))}
     </ListGroup>
   );

@@ -40,7 +40,7 @@ export function CustomerCard({ ticket, contact }) {
   const navigation = useNavigation();
   const name = useContactName(ticket);
   const opportunitiesLabel = useOpenOpportunitiesLabel(ticket.contactId, contact);
-  const openTaskCount = useOpenTaskCount(ticket);
+  const openTaskCount = useOpenTaskCount(ticket, 'ticket');
 
   return (
     <ListGroup>
