@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { drawText, measureTextWidth } from './drawing.js';
+import { drawText, measureTextWidth } from '../pdfText/pdfText.js';
 import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './theme.js';
 
 const MAX_ROW_COUNT = 8;

@@ -1,14 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { formatInstant } from '../../services/core/workspaces/workspaceTime.js';
+import { DEFAULT_FONT_PATH, drawText, measureTextWidth } from '../pdfText/pdfText.js';
 import { drawChart, measureChartHeight } from './chart.js';
-import { drawDivider, drawText, measureTextWidth, reserveHeight } from './drawing.js';
+import { drawDivider, reserveHeight } from './drawing.js';
 import { createValueFormatter, formatPeriod } from './formatting.js';
 import { drawTable } from './table.js';
 import {
   COLORS,
   CONTENT_WIDTH,
-  FONT_PATHS,
   MARGIN,
   PAGE_HEIGHT,
   PAGE_WIDTH,
@@ -106,7 +106,7 @@ export function renderReportPdf(workspace, report) {
     // reserveHeight adds the pages; with a margin, pdfkit would add its own for the footer.
     margin: 0,
     bufferPages: true,
-    font: FONT_PATHS.regular,
+    font: DEFAULT_FONT_PATH,
     lang: 'en',
     info: {
       Title: `${report.title} · ${workspace.name}`,

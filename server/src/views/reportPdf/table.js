@@ -1,11 +1,6 @@
 import { sum } from 'es-toolkit';
-import {
-  applyTextStyle,
-  drawDivider,
-  drawText,
-  measureTextWidth,
-  reserveHeight,
-} from './drawing.js';
+import { drawLines, drawText, getLineHeight, measureTextWidth, wrapText } from '../pdfText/pdfText.js';
+import { drawDivider, reserveHeight } from './drawing.js';
 import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './theme.js';
 
 const PADDING_X = 10;
@@ -26,7 +21,7 @@ function measureColumns(document, rows) {
 }
 
 function measureRowHeight(document, { label, style }, { labelWidth }) {
-  const textHeight = applyTextStyle(document, style).heightOfString(label, { width: labelWidth });
+  const textHeight = wrapText(document, label, style, labelWidth).length * getLineHeight(style);
   return textHeight + 2 * PADDING_Y;
 }
 
@@ -41,7 +36,8 @@ function drawRow(document, row, layout, top) {
 
   const y = top + PADDING_Y;
   let x = MARGIN + PADDING_X;
-  applyTextStyle(document, row.style).text(row.label, x, y, { width: layout.labelWidth });
+  const labelLines = wrapText(document, row.label, row.style, layout.labelWidth);
+  drawLines(document, labelLines, row.style, { x, y });
   x += layout.labelWidth;
 
   for (const [index, width] of layout.cellWidths.entries()) {

@@ -1,15 +1,3 @@
-import { fileURLToPath } from 'node:url';
-
-function getFontPath(fileName) {
-  return fileURLToPath(new URL(`../../../assets/fonts/${fileName}`, import.meta.url));
-}
-
-// Inter covers Greek and Cyrillic, which the app's own fonts do not.
-export const FONT_PATHS = {
-  regular: getFontPath('Inter-Regular.ttf'),
-  semiBold: getFontPath('Inter-SemiBold.ttf'),
-};
-
 export const COLORS = {
   background: '#F8F7FC',
   border: '#E6E2F2',
@@ -27,14 +15,14 @@ export const COLORS = {
 };
 
 export const TEXT_STYLES = {
-  title: { font: FONT_PATHS.semiBold, size: 26, color: COLORS.onPrimary },
-  subtitle: { font: FONT_PATHS.regular, size: 11, color: COLORS.onPrimary },
-  metricValue: { font: FONT_PATHS.semiBold, size: 18, color: COLORS.textPrimary },
-  heading: { font: FONT_PATHS.semiBold, size: 13, color: COLORS.textPrimary },
-  body: { font: FONT_PATHS.regular, size: 9.5, color: COLORS.textPrimary },
-  bodyStrong: { font: FONT_PATHS.semiBold, size: 9.5, color: COLORS.textPrimary },
-  label: { font: FONT_PATHS.semiBold, size: 8.5, color: COLORS.textSecondary },
-  caption: { font: FONT_PATHS.regular, size: 8.5, color: COLORS.textTertiary },
+  title: { weight: 'semiBold', size: 26, color: COLORS.onPrimary },
+  subtitle: { weight: 'regular', size: 11, color: COLORS.onPrimary },
+  metricValue: { weight: 'semiBold', size: 18, color: COLORS.textPrimary },
+  heading: { weight: 'semiBold', size: 13, color: COLORS.textPrimary },
+  body: { weight: 'regular', size: 9.5, color: COLORS.textPrimary },
+  bodyStrong: { weight: 'semiBold', size: 9.5, color: COLORS.textPrimary },
+  label: { weight: 'semiBold', size: 8.5, color: COLORS.textSecondary },
+  caption: { weight: 'regular', size: 8.5, color: COLORS.textTertiary },
 };
 
 // Lengths are in points, on an A4 page.

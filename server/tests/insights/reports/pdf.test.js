@@ -1,5 +1,6 @@
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
+import { splitTextRuns } from '../../../src/views/pdfText/textRuns.js';
 import { createValueFormatter } from '../../../src/views/reportPdf/formatting.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createOpportunityFixture } from '../../helpers/salesFixtures.js';
@@ -27,7 +28,7 @@ test('prints the workspace, the period and the metrics', async () => {
   expect(text).toContain('May 2027 1 0 100% €1,400.50');
 });
 
-test.each(['Łukasz Nguyễn-Şahin', 'Ελένη Παπαδοπούλου', 'Євгенія Щербакова'])(
+test.each(['Łukasz Nguyễn-Şahin', 'Ελένη Παπαδοπούλου', 'Євгенія Щербакова', '王伟', '山田商事', 'さくらマーケット', '陳臺灣', '김민준', 'דוד', 'สมชาย', 'Acme 東京'])(
   'prints the name %s',
   async (displayName) => {
     const admin = await createAdminClient();
@@ -38,6 +39,12 @@ test.each(['Łukasz Nguyễn-Şahin', 'Ελένη Παπαδοπούλου', 'Є
     expect(text).toContain(displayName);
   },
 );
+
+test('places the words of a right-to-left name from the right', () => {
+  const texts = splitTextRuns('דוד כהן 24').map((run) => run.text);
+
+  expect(texts).toEqual(['24', ' ', 'כהן', ' ', 'דוד']);
+});
 
 test('continues a long table on numbered pages that repeat its header', async () => {
   const admin = await createAdminClient();
