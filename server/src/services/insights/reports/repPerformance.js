@@ -19,8 +19,7 @@ async function loadOwnerRows(context, scope) {
        GROUP BY owner_id, status
        UNION ALL
        SELECT owner_id, 'lead', count(*), 0 FROM leads
-       WHERE workspace_id = $workspaceId AND owner_id IS NOT NULL
-         AND ${buildPeriodSql('created_at')}
+       WHERE workspace_id = $workspaceId AND ${buildPeriodSql('created_at')}
        GROUP BY owner_id
        UNION ALL
        SELECT by_member_id, 'call', count(*), 0 FROM activities
