@@ -16,6 +16,8 @@ export class MockAccount {
   name = 'Harborlight Supply';
   requests = [];
   refreshCount = 0;
+  /** The `scope` of the last authorization. */
+  grantedScope = '';
   #faults = [];
   #minSerialByTokenKind = { access: 0, refresh: 0, api: 0, shortLived: 0 };
 

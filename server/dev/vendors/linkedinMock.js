@@ -71,7 +71,12 @@ function listRoles({ account, query }, response) {
 }
 
 function readOrganization({ account, params }, response) {
-  response.json({ localizedName: account.pages.find(({ id }) => id === params.id).name });
+  const page = account.pages.find(({ id }) => id === params.id);
+  if (page.isLookupDenied) {
+    response.status(FAILURES.forbidden.status).json(FAILURES.forbidden.body);
+  } else {
+    response.json({ localizedName: page.name });
+  }
 }
 
 /** Each organization has one ad account, with the same number. */

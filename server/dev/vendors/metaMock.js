@@ -31,13 +31,15 @@ const FAILURES = {
 function listPages({ account, query }, response) {
   const offset = Number(query.after ?? 0);
   const after = offset + PAGE_SIZE;
+  const readsBusinessPages = account.grantedScope.includes('business_management');
+  const pages = account.pages.filter((page) => readsBusinessPages || !page.isBusinessOwned);
   response.json({
-    data: account.pages
+    data: pages
       .slice(offset, after)
       .map((page) => ({ ...page, access_token: account.issueToken('access') })),
     paging: {
       cursors: { after: String(after) },
-      next: after < account.pages.length ? `?after=${after}` : undefined,
+      next: after < pages.length ? `?after=${after}` : undefined,
     },
   });
 }

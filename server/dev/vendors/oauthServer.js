@@ -53,7 +53,8 @@ export function createOAuthRouter(mock, accounts, origin) {
   function redeemCode(parameters) {
     const grant = grantsByCode.get(parameters.code);
     grantsByCode.delete(parameters.code);
-    return matchesGrant(mock, grant, parameters) ? accounts.get(grant.accountId) : null;
+    const account = matchesGrant(mock, grant, parameters) && accounts.get(grant.accountId);
+    return account && Object.assign(account, { grantedScope: grant.scope ?? '' });
   }
 
   /** Every mock rotates, which is the strictest behavior that a vendor may have. */

@@ -29,9 +29,14 @@ export function isDefiniteRejection(error) {
   return error instanceof VendorError && error.code !== 'VENDOR_UNAVAILABLE';
 }
 
-/** True for a failure that needs a reconnect. */
+/** True when the vendor refused this one request, and can still answer others. */
+export function isRefusal(error) {
+  return error.code === 'PERMISSION_DENIED' || error.code === 'VENDOR_REJECTED';
+}
+
+/** True for a failure that lasts until an admin grants access. */
 export function isAccessFailure({ lastErrorCode }) {
-  return lastErrorCode === 'ACCESS_REVOKED' || lastErrorCode === 'PERMISSION_DENIED';
+  return ['ACCESS_REVOKED', 'PERMISSION_DENIED', 'OPT_OUTS_HIDDEN'].includes(lastErrorCode);
 }
 
 export const CLEARED_FAILURE = { lastErrorCode: null, lastError: null };

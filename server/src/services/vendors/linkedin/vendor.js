@@ -1,4 +1,5 @@
 import { requestCredentials } from '../client/oauthTokens.js';
+import { isRefusal } from '../client/vendorErrors.js';
 import { sendVendorRequest } from '../client/vendorHttp.js';
 import * as leads from './leads.js';
 import * as webhook from './webhook.js';
@@ -18,6 +19,19 @@ function sendRequest({ apiUrl, apiVersion }, { accessToken }, path, request) {
   return sendVendorRequest(apiUrl + path, { ...request, headers });
 }
 
+/** The lookup can be denied for an organization whose forms and posts are still accessible. */
+async function readOrganizationName(callApi, urn) {
+  const id = urn.split(':').at(-1);
+  try {
+    return (await callApi(`/organizations/${id}`)).body.localizedName;
+  } catch (error) {
+    if (isRefusal(error)) {
+      return `LinkedIn page ${id}`;
+    }
+    throw error;
+  }
+}
+
 /** A page's id is its organization URN. */
 async function listPages(callApi) {
   const pages = [];
@@ -34,8 +48,7 @@ async function listPages(callApi) {
     for (const role of body.elements) {
       // Published examples of this response use either name.
       const urn = role.organization ?? role.organizationTarget;
-      const { body: organization } = await callApi(`/organizations/${urn.split(':').at(-1)}`);
-      pages.push({ id: urn, name: organization.localizedName });
+      pages.push({ id: urn, name: await readOrganizationName(callApi, urn) });
     }
   }
   return pages;

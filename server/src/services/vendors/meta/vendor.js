@@ -90,6 +90,8 @@ export const metaVendor = {
     'pages_manage_ads',
     'pages_manage_posts',
     'ads_management',
+    // Without it, /me/accounts omits the pages that a business portfolio owns.
+    'business_management',
   ].join(','),
   requestCredentials,
   sendRequest,
