@@ -161,6 +161,24 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Integration' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /integrations/{id}/write-back-preview:
+    get:
+      operationId: previewWriteBack
+      tags: [Integrations]
+      summary: Show what turning write-back on would send
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/WriteBackPreview' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /integrations/{id}/skipped-records:
     get:
       operationId: listSkippedRecords
@@ -200,7 +218,7 @@ paths:
 schemas:
   IntegrationStatus: { type: string, enum: [connected, error, disconnected] }
   IntegrationProvider: { type: string, enum: [salesforce, hubspot, pipedrive] }
-  IntegrationRecordType: { type: string, enum: [lead, contact, opportunity] }
+  IntegrationRecordType: { type: string, enum: [lead, contact, opportunity, company] }
   VendorErrorCode:
     description: ACCESS_REVOKED and PERMISSION_DENIED need a reconnect.
     type: [string, 'null']
@@ -208,6 +226,7 @@ schemas:
       - AUTHORIZATION_DENIED
       - ACCESS_REVOKED
       - PERMISSION_DENIED
+      - OPT_OUTS_HIDDEN
       - UNTRUSTED_VENDOR_URL
       - VENDOR_RATE_LIMITED
       - VENDOR_REJECTED
@@ -288,7 +307,7 @@ schemas:
         type: [object, 'null']
         required: [step, stepIndex, stepCount, processedCount]
         properties:
-          step: { type: string, enum: [contacts, leads, deals, write_back] }
+          step: { type: string, enum: [companies, contacts, leads, deals, notes, write_back] }
           stepIndex: { type: integer, description: Starts at 0. }
           stepCount: { type: integer }
           processedCount: { type: integer, description: The records handled in this step. }
@@ -300,11 +319,46 @@ schemas:
           leads: { type: integer }
           contacts: { type: integer }
           opportunities: { type: integer }
+          companies: { type: integer }
+          notes: { type: integer }
           skipped: { type: integer }
       lastSyncAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       nextSyncAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       lastErrorCode: { $ref: '#/schemas/VendorErrorCode' }
       lastError: { type: [string, 'null'], description: The vendor's message. }
+  WriteBackPreview:
+    type: object
+    required: [unsentCounts, updateCount, updates]
+    properties:
+      unsentCounts:
+        description: Tercet's own records, each of which is created at the vendor at its next edit.
+        type: object
+        required: [leads, contacts, opportunities]
+        properties:
+          leads: { type: integer }
+          contacts: { type: integer }
+          opportunities: { type: integer }
+      updateCount: { type: integer, description: The vendor records that change at once. }
+      updates:
+        description: The first 50 of them.
+        type: array
+        items:
+          type: object
+          required: [recordType, recordId, name, changes]
+          properties:
+            recordType: { $ref: '#/schemas/IntegrationRecordType' }
+            recordId: { $ref: 'common.yaml#/schemas/Id' }
+            name: { type: string }
+            changes:
+              type: array
+              items:
+                description: The values of `stageId` are stage names.
+                type: object
+                required: [field, oldValue, newValue]
+                properties:
+                  field: { type: string }
+                  oldValue: { type: [string, 'null'] }
+                  newValue: { type: [string, 'null'] }
   SkippedRecord:
     type: object
     required: [id, direction, recordType, name, reasonCode, detail, createdAt]
@@ -339,3 +393,5 @@ enumValues:
     - AUTHORIZATION_DENIED
   NotificationKind:
     - integration_reconnect_required
+  TimelineEventType:
+    - vendor_values_differ

@@ -46,6 +46,12 @@ const SALES_DATA = {
   },
 };
 
+const NOTES = [
+  'Asked for samples before the next budget meeting.',
+  'Prefers deliveries on Tuesday mornings, at the side entrance.',
+  'Is comparing us with the current supplier on lead times.',
+];
+
 function buildRecordFields(index) {
   const createdAt = subDays(new Date(), 3 + (index % 25));
   return { id: index, ownerId: OWNERS[index % OWNERS.length].id, createdAt, modifiedAt: createdAt };
@@ -56,10 +62,18 @@ function fillSalesAccount(account, { firstIndex, opportunities }) {
 
   for (const [offset, opportunity] of opportunities.entries()) {
     const contact = account.addRecord('contacts', buildPerson(firstIndex + offset));
+    const recordFields = buildRecordFields(contact.id);
+    if (!account.findCompanyId(contact)) {
+      const domain = contact.email.split('@')[1];
+      account.addRecord('companies', { ...recordFields, name: contact.company, domain });
+    }
+    const body = NOTES[offset % NOTES.length];
+    account.addRecord('notes', { ...recordFields, body, contactId: contact.id });
+
     const closesAt = addDays(new Date(), opportunity.status ? -2 : 12 + offset * 17);
     account.addRecord('opportunities', {
       ...opportunity,
-      ...buildRecordFields(contact.id),
+      ...recordFields,
       contactId: contact.id,
       company: contact.company,
       stageId: account.stages[offset % account.stages.length].id,

@@ -36,17 +36,18 @@ const FAILURES = {
   outage: { status: 502, body: { status: 'error', message: 'Bad gateway' } },
 };
 
-const COLLECTION_BY_OBJECT = { contacts: 'contacts', deals: 'opportunities' };
+const COLLECTION_BY_OBJECT = { companies: 'companies', contacts: 'contacts', deals: 'opportunities', notes: 'notes' };
 
 function listObjects({ account, params }) {
-  return params.objectType === 'deals' ? account.opportunities : account.listPeople();
+  const collectionName = COLLECTION_BY_OBJECT[params.objectType];
+  return collectionName === 'contacts' ? account.listPeople() : account[collectionName];
 }
 
 function searchObjects(request, response) {
   const { filterGroups, properties, limit, after = 0 } = request.body;
   const nextOffset = Number(after) + limit;
   const modifiedProperty =
-    request.params.objectType === 'deals' ? 'hs_lastmodifieddate' : 'lastmodifieddate';
+    request.params.objectType === 'contacts' ? 'lastmodifieddate' : 'hs_lastmodifieddate';
   const fieldByProperty = { hs_object_id: 'id', [modifiedProperty]: 'modifiedAt' };
   const [{ filters }] = filterGroups;
 
@@ -108,7 +109,7 @@ function createObject({ account, params }, input) {
   if (values.email && account.listPeople().some(({ email }) => email === values.email)) {
     return buildError('CONFLICT', 'Contact already exists.', context);
   }
-  if (account.violatesRule(values)) {
+  if (account.violatesRule(values) || (account.requiresOwner && !values.ownerId)) {
     return buildError('VALIDATION_ERROR', VALIDATION_MESSAGE, context);
   }
 
@@ -144,10 +145,16 @@ function updateBatch(request, response) {
   sendBatchResponse(response, outcomes);
 }
 
-function readDealContacts({ account, body }, response) {
+function readAssociations({ account, params, body }, response) {
+  const records = listObjects({ account, params });
   const outcomes = body.inputs.map(({ id }) => {
-    const contactId = account.opportunities.find((deal) => String(deal.id) === id)?.contactId;
-    return contactId ? { from: { id }, to: [{ toObjectId: contactId }] } : buildNotFoundError(id);
+    const record = records.find((candidate) => candidate.id === Number(id)) ?? {};
+    const toObjectId = {
+      companies: record.companyId,
+      contacts: record.contactId ?? record.leadId,
+      deals: record.opportunityId,
+    }[params.toType];
+    return toObjectId ? { from: { id }, to: [{ toObjectId }] } : buildNotFoundError(id);
   });
   sendBatchResponse(response, outcomes);
 }
@@ -188,5 +195,5 @@ export const hubspotMock = {
       .post('/crm/objects/2026-09/:objectType/batch/read', readBatch)
       .post('/crm/objects/2026-09/:objectType/batch/create', createBatch)
       .post('/crm/objects/2026-09/:objectType/batch/update', updateBatch)
-      .post('/crm/associations/2026-09/deals/contacts/batch/read', readDealContacts),
+      .post('/crm/associations/2026-09/:objectType/:toType/batch/read', readAssociations),
 };

@@ -1,9 +1,14 @@
-import { pick } from 'es-toolkit';
+import { escape, pick } from 'es-toolkit';
 
 export const CLOSED_STAGES = [
   { id: 'closedwon', name: 'Closed Won', probability: 100, status: 'won' },
   { id: 'closedlost', name: 'Closed Lost', probability: 0, status: 'lost' },
 ];
+
+function getLifecycleStage(account, record) {
+  const isLead = !record.conversion && account.leads.includes(record);
+  return record.lifecycleStage ?? (isLead ? 'lead' : 'customer');
+}
 
 function buildProperties(account, record) {
   return {
@@ -12,7 +17,16 @@ function buildProperties(account, record) {
     email: record.email,
     phone: record.phone,
     company: record.company,
-    lifecyclestage: account.leads.includes(record) ? 'lead' : 'customer',
+    lifecyclestage: getLifecycleStage(account, record),
+    associatedcompanyid: account.findCompanyId(record)?.toString(),
+    hs_primary_associated_company: account.findCompanyId(record)?.toString(),
+    hs_email_optout: record.isOptedOut ? 'true' : null,
+    hs_merged_object_ids: record.mergedIds?.join(';'),
+    name: record.name,
+    domain: record.domain,
+    address: record.address,
+    hs_note_body: record.body && `<p>${escape(record.body)}</p>`,
+    hs_timestamp: record.createdAt,
     hs_lead_status: record.isContacted ? 'CONNECTED' : null,
     hubspot_owner_id: record.ownerId?.toString(),
     dealname: record.title,
@@ -42,6 +56,8 @@ export function parseInput({ properties, associations }) {
     email: properties.email?.toLowerCase(),
     phone: properties.phone,
     company: properties.company,
+    lifecycleStage: properties.lifecyclestage,
+    ownerId: properties.hubspot_owner_id && Number(properties.hubspot_owner_id),
     title: properties.dealname,
     amount: properties.amount && Number(properties.amount),
     currency: properties.deal_currency_code,

@@ -1,12 +1,7 @@
 import { Router } from 'express';
 import { getBearerToken, requireAccount } from './accounts.js';
-import {
-  buildDealRow,
-  buildLeadRow,
-  buildPersonRow,
-  getOrganizationId,
-  parseBody,
-} from './pipedriveRows.js';
+import { LIST_BY_PATH, listLeads, listNotes, listRows, searchRows, sendData, sendError } from './pipedriveLists.js';
+import { buildDealRow, buildLeadRow, buildPersonRow, formatLeadId, parseBody } from './pipedriveRows.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
 
 const STAGES = ['Qualified', 'Demo Scheduled', 'Proposal Made', 'Negotiations Started'].map(
@@ -19,6 +14,7 @@ function buildFailure(status, error, headers) {
 
 const FAILURES = {
   unauthorized: buildFailure(401, 'Invalid token: access token is invalid'),
+  forbidden: buildFailure(403, 'Scope and URL mismatch'),
   burst_limit: buildFailure(429, 'Request over limit', {
     'x-ratelimit-remaining': '0',
     'x-ratelimit-reset': '1',
@@ -30,68 +26,26 @@ const FAILURES = {
   outage: buildFailure(503, 'Service unavailable'),
 };
 
-function listDealRows(account, isArchived) {
-  const deals = account.opportunities.filter((deal) => Boolean(deal.isArchived) === isArchived);
-  return deals.map((deal) => buildDealRow(account, deal));
-}
+// The `x-token-cost` of each read in Pipedrive's OpenAPI files. The first match applies.
+const READ_COSTS = [
+  [/^\/v1\/(users\/me|leads\/.+)$/, 2],
+  [/^\/v1\/|\/(search|archived)$/, 20],
+  [/\/(pipelines|stages)$/, 5],
+  [/\/\d+$/, 1],
+  [/^\/v2\//, 10],
+];
 
-const ROW_LISTER_BY_PATH = {
-  '/persons': (account) => account.listPeople().map((person) => buildPersonRow(account, person)),
-  '/deals': (account) => listDealRows(account, false),
-  '/deals/archived': (account) => listDealRows(account, true),
-  '/organizations': (account) =>
-    account.organizationNames.map((name, index) => ({ id: index + 1, name })),
-  '/pipelines': () => [{ id: 1, name: 'Sales', order_nr: 1 }],
-  '/stages': ({ stages }) =>
-    stages.map(({ id, name, probability }) => ({
-      id: Number(id),
-      name,
-      order_nr: Number(id),
-      pipeline_id: 1,
-      deal_probability: probability,
-    })),
-};
-
-function sendData(response, data, additionalData) {
-  response.json({ success: true, data, additional_data: additionalData });
-}
-
-function sendError(response, status, error) {
-  response.status(status).json({ success: false, error });
-}
-
-function filterRows(rows, { updated_since: since = '', ids, person_id: personId }) {
-  return rows
-    .filter((row) => !since || row.update_time >= since)
-    .filter((row) => !ids || ids.split(',').includes(String(row.id)))
-    .filter((row) => !personId || row.person_id === Number(personId));
-}
-
-function listRows({ account, path, query }, response) {
-  if (query.updated_since?.includes('.')) {
-    sendError(response, 400, 'updated_since: This value is not a valid datetime.');
-    return;
+function countReadTokens({ account, method, path }, _response, next) {
+  if (method === 'GET') {
+    account.usedTokenCount += READ_COSTS.find(([pattern]) => pattern.test(path))[1];
   }
-  const rows = filterRows(ROW_LISTER_BY_PATH[path](account), query).filter(
-    (row) => row.id > Number(query.cursor ?? 0),
-  );
-  const pageRows = rows.slice(0, query.limit ?? 100);
-  const nextCursor = pageRows.length < rows.length ? String(pageRows.at(-1).id) : null;
-  sendData(response, pageRows, { next_cursor: nextCursor });
+  next();
 }
 
-function searchRows({ account, params, query }, response) {
-  const rows = ROW_LISTER_BY_PATH[`/${params.collection}`](account).filter((row) => {
-    const values = query.fields === 'email' ? row.emails.map(({ value }) => value) : [row.name];
-    return values.some((value) => value.toLowerCase() === query.term.toLowerCase());
-  });
-  sendData(response, { items: rows.map(({ id }) => ({ result_score: 1, item: { id } })) });
-}
-
-function sendRowById(response, rows, id) {
-  const row = rows.find((candidate) => String(candidate.id) === id);
-  if (row) {
-    sendData(response, row);
+function sendPerson({ account, params }, response) {
+  const person = account.listPeople().find(({ id }) => String(id) === params.id);
+  if (person) {
+    sendData(response, buildPersonRow(account, person));
   } else {
     sendError(response, 404, 'Not found');
   }
@@ -106,6 +60,8 @@ function saveRow({ account, params, body }, response) {
 
   if (params.id && !record) {
     sendError(response, 404, 'Not found');
+  } else if (record?.isReadOnly) {
+    sendError(response, 403, 'You do not have permissions to do this.');
   } else if (
     [body.value, body.person_id, body.stage_id].some((value) => typeof value === 'string')
   ) {
@@ -118,26 +74,20 @@ function saveRow({ account, params, body }, response) {
   }
 }
 
-function listLeadRows(account) {
-  return account.leads.map((lead) => buildLeadRow(account, lead));
-}
-
-function listLeads({ account, query }, response) {
-  const rows = filterRows(listLeadRows(account), query);
-  const start = Number(query.start ?? 0);
-  const limit = Number(query.limit ?? 100);
-  const pagination = { start, limit, more_items_in_collection: start + limit < rows.length };
-  sendData(response, rows.slice(start, start + limit), { pagination });
-}
-
-/** A lead's details are its person's, so a patch has nothing more to store. */
-function sendLead({ account, params }, response) {
-  sendRowById(response, listLeadRows(account), params.id);
+/** A lead's details are its person's, so a patch stores only `is_archived`. */
+function updateLead({ account, params, body }, response) {
+  const lead = account.leads.find(({ id }) => formatLeadId(id) === params.id);
+  if (lead) {
+    lead.isArchived = body.is_archived ?? lead.isArchived;
+    sendData(response, buildLeadRow(account, lead));
+  } else {
+    sendError(response, 404, 'Not found');
+  }
 }
 
 function createLead({ account, body }, response) {
   const person = account.listPeople().find(({ id }) => id === body.person_id);
-  account.leads.push(person);
+  account.leads.push(Object.assign(person, { leadCreatedAt: new Date() }));
   sendData(response.status(201), buildLeadRow(account, person));
 }
 
@@ -151,17 +101,15 @@ const version1Router = Router()
   .get('/users', ({ account }, response) => sendData(response, account.owners))
   .get('/leads', listLeads)
   .post('/leads', createLead)
-  .get('/leads/:id', sendLead)
-  .patch('/leads/:id', sendLead);
+  .patch('/leads/:id', updateLead)
+  .get('/notes', listNotes);
 
 const version2Router = Router()
-  .get(Object.keys(ROW_LISTER_BY_PATH), listRows)
+  .get(Object.keys(LIST_BY_PATH), listRows)
   .get('/:collection/search', searchRows)
-  .get('/persons/:id', ({ account, params }, response) =>
-    sendRowById(response, ROW_LISTER_BY_PATH['/persons'](account), params.id),
-  )
+  .get('/persons/:id', sendPerson)
   .post('/organizations', ({ account, body }, response) =>
-    sendData(response, { id: getOrganizationId(account, body.name) }),
+    sendData(response, { id: account.addRecord('companies', { name: body.name }).id }),
   )
   .post('/:collection', saveRow)
   .patch('/:collection/:id', saveRow);
@@ -170,7 +118,7 @@ export const pipedriveMock = {
   name: 'Pipedrive',
   apiPath: '/api',
   usesBasicAuth: true,
-  createAccount: () => Object.assign(new SalesAccount(STAGES), { organizationNames: [] }),
+  createAccount: () => new SalesAccount(STAGES),
   buildTokenResponse: (tokens, apiUrl) => ({ ...tokens, expires_in: 3599, api_domain: apiUrl }),
   createApiRouter: (accounts) =>
     Router()
@@ -181,6 +129,7 @@ export const pipedriveMock = {
           (request) => request.get('x-api-token') ?? getBearerToken(request),
         ),
       )
+      .use(countReadTokens)
       .use('/v1', version1Router)
       .use('/v2', version2Router),
 };

@@ -1,13 +1,4 @@
-/** An organization's id is the position of its name, from 1. */
-export function getOrganizationId(account, name) {
-  if (!name) {
-    return null;
-  }
-  if (!account.organizationNames.includes(name)) {
-    account.organizationNames.push(name);
-  }
-  return account.organizationNames.indexOf(name) + 1;
-}
+import { escape } from 'es-toolkit';
 
 function buildCommonFields(record) {
   const formatInstant = (instant) => instant.toISOString().replace(/\.\d+Z$/, 'Z');
@@ -25,26 +16,42 @@ function buildEntries(values) {
     .map((value, index) => ({ value, primary: index === 0, label: 'work' }));
 }
 
-export function buildPersonRow(account, person) {
+export function buildOrganizationRow(_account, company) {
+  const { name, domain = null, address } = company;
+  return { ...buildCommonFields(company), name, website: domain, address: address ? { value: address } : null };
+}
+
+export function buildPersonRow(account, person, query = {}) {
+  const marketingStatus = person.isOptedOut ? 'unsubscribed' : 'no_consent';
   return {
+    ...(query.include_fields === 'marketing_status' && { marketing_status: marketingStatus }),
     ...buildCommonFields(person),
     name: [person.firstName, person.lastName].filter(Boolean).join(' '),
     first_name: person.firstName ?? '',
     last_name: person.lastName ?? '',
     emails: buildEntries([person.email, person.secondaryEmail]),
     phones: buildEntries([person.phone]),
-    org_id: getOrganizationId(account, person.company),
+    org_id: account.findOrAddCompanyId(person),
   };
+}
+
+export function formatLeadId(personId) {
+  return `00000000-0000-4000-8000-${personId.toString(16).padStart(12, '0')}`;
+}
+
+/** Editing a lead's person does not move the lead's own update time. */
+export function getLeadModifiedAt(lead) {
+  return lead.conversion?.at ?? lead.leadCreatedAt ?? lead.createdAt;
 }
 
 export function buildLeadRow(account, lead) {
   return {
-    // Editing a lead's person does not move the lead's own update time.
-    ...buildCommonFields({ ...lead, modifiedAt: lead.createdAt }),
-    id: `00000000-0000-4000-8000-${lead.id.toString(16).padStart(12, '0')}`,
+    ...buildCommonFields({ ...lead, modifiedAt: getLeadModifiedAt(lead) }),
+    id: formatLeadId(lead.id),
+    deal_id: lead.conversion?.opportunityId ?? null,
     title: `${lead.company ?? lead.lastName} lead`,
     person_id: lead.id,
-    organization_id: getOrganizationId(account, lead.company),
+    organization_id: account.findOrAddCompanyId(lead),
   };
 }
 
@@ -55,12 +62,27 @@ export function buildDealRow(account, deal) {
     value: deal.amount ?? 0,
     currency: deal.currency,
     person_id: deal.contactId ?? null,
-    org_id: getOrganizationId(account, deal.company),
+    org_id: account.findOrAddCompanyId(deal),
     stage_id: Number(deal.stageId),
     status: deal.status,
     lost_reason: deal.lostReason ?? null,
     expected_close_date: deal.closeDate ?? null,
     close_time: deal.status === 'open' ? null : `${deal.closeDate}T12:00:00Z`,
+  };
+}
+
+export function buildNoteRow(_account, note) {
+  const formatInstant = (instant) => instant.toISOString().replace(/T(.+)\..+/, ' $1');
+  return {
+    id: note.id,
+    content: `<p>${escape(note.body)}</p>`,
+    user_id: note.ownerId,
+    add_time: formatInstant(note.createdAt),
+    update_time: formatInstant(note.modifiedAt),
+    lead_id: note.leadId ? formatLeadId(note.leadId) : null,
+    deal_id: note.opportunityId ?? null,
+    person_id: note.contactId ?? null,
+    org_id: note.companyId ?? null,
   };
 }
 
@@ -72,7 +94,7 @@ export function parseBody(account, body) {
     email: body.emails && (body.emails[0]?.value ?? null),
     secondaryEmail: body.emails && (body.emails[1]?.value ?? null),
     phone: body.phones && (body.phones[0]?.value ?? null),
-    company: body.org_id && account.organizationNames[body.org_id - 1],
+    company: body.org_id && account.companies.find(({ id }) => id === body.org_id).name,
     title: body.title,
     amount: body.value,
     currency: body.currency,

@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit';
-import { Router } from 'express';
-import { requireAccount } from './accounts.js';
+import { escape, pick } from 'es-toolkit';
+import { Router, text as parseTextBody } from 'express';
+import { generateSerial, requireAccount } from './accounts.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
 import {
   COLLECTION_BY_OBJECT,
@@ -9,8 +9,10 @@ import {
   parseRow,
   ROW_LISTER_BY_OBJECT,
 } from './salesforceRows.js';
+import { convertLead, readElement } from './salesforceSoap.js';
 
-const API_PATH = '/services/data/v68.0';
+const API_PATH = '/services';
+const REST_PATH = '/data/v68.0';
 
 // Salesforce may return as few as 200 of its default 2,000 records.
 const PAGE_SIZE = 200;
@@ -34,6 +36,7 @@ function buildFailure(status, errorCode, message) {
 
 const FAILURES = {
   unauthorized: buildFailure(401, 'INVALID_SESSION_ID', 'Session expired or invalid'),
+  forbidden: buildFailure(403, 'INSUFFICIENT_ACCESS', 'You do not have the level of access necessary.'),
   quota: buildFailure(403, 'REQUEST_LIMIT_EXCEEDED', 'TotalRequests Limit exceeded.'),
   outage: buildFailure(503, 'SERVER_UNAVAILABLE', 'Server temporarily unavailable'),
 };
@@ -53,9 +56,22 @@ function matchesCondition(row, condition) {
   }[operator];
 }
 
+function sendPage(account, response, rows) {
+  const done = rows.length <= PAGE_SIZE;
+  const locator = String(generateSerial());
+  if (!done) {
+    account.rowsByLocator.set(locator, rows.slice(PAGE_SIZE));
+  }
+  response.json({
+    done,
+    nextRecordsUrl: done ? undefined : `${API_PATH}${REST_PATH}/query/${locator}`,
+    records: rows.slice(0, PAGE_SIZE),
+  });
+}
+
 /** Understands only the SOQL that Tercet sends. Rows are stored in the order that it asks for. */
-function sendQueryPage({ account }, response, { soql, offset }) {
-  const [, selection, objectName, filter] = soql.match(
+function runQuery({ account, query }, response) {
+  const [, selection, objectName, filter] = query.q.match(
     /^SELECT (.+) FROM (\w+)(?: WHERE (.+?))?(?: ORDER BY \w+)?$/,
   );
   const fields = selection.split(', ').map((field) => field.split('.')[0]);
@@ -72,18 +88,29 @@ function sendQueryPage({ account }, response, { soql, offset }) {
     return;
   }
 
-  const nextOffset = offset + PAGE_SIZE;
-  const done = nextOffset >= rows.length;
-  const locator = Buffer.from(JSON.stringify({ soql, offset: nextOffset })).toString('base64url');
-  response.json({
-    totalSize: rows.length,
-    done,
-    nextRecordsUrl: done ? undefined : `${API_PATH}/query/${locator}`,
-    records: rows.slice(offset, nextOffset).map((row) => pick(row, fields)),
-  });
+  sendPage(account, response, rows.map((row) => pick(row, fields)));
 }
 
-function saveRow(account, row) {
+function sendNextPage({ account, params }, response) {
+  sendPage(account, response, account.rowsByLocator.get(params.locator));
+}
+
+function sendNoteContent({ account, params }, response) {
+  const { body } = account.notes.find(({ id }) => id === parseId(params.id));
+  response.type('application/octetstream').send(`<p>${escape(body)}</p>`);
+}
+
+/** The standard contact duplicate rule also matches leads, and blocks unless the caller allows it. */
+function violatesDuplicateRule({ account, headers }, row) {
+  return (
+    row.attributes.type === 'Contact' &&
+    headers['sforce-duplicate-rule-header'] !== 'allowSave=true' &&
+    account.leads.some((lead) => !lead.conversion && lead.email && lead.email === row.Email)
+  );
+}
+
+function saveRow(request, row) {
+  const { account } = request;
   const objectName = row.attributes.type;
   const collectionName = COLLECTION_BY_OBJECT[objectName];
   const record = account[collectionName].find(({ id }) => id === parseId(row.id));
@@ -107,13 +134,18 @@ function saveRow(account, row) {
   if (account.violatesRule(row)) {
     return buildRejection('FIELD_CUSTOM_VALIDATION_EXCEPTION', VALIDATION_MESSAGE);
   }
+  if (violatesDuplicateRule(request, row)) {
+    return buildRejection('DUPLICATES_DETECTED', 'Use one of these records?');
+  }
 
-  const { id } = account.writeRecord(collectionName, record, parseRow(row));
+  const runsAssignmentRule = objectName === 'Lead' && request.get('sforce-auto-assign') !== 'FALSE';
+  const ownerId = runsAssignmentRule ? account.assignmentRuleOwnerId : undefined;
+  const { id } = account.writeRecord(collectionName, record, { ...parseRow(row), ownerId });
   return { id: formatId(objectName, id), success: true, errors: [] };
 }
 
-function saveCollection({ account, body }, response) {
-  response.json(body.records.map((row) => saveRow(account, row)));
+function saveCollection(request, response) {
+  response.json(request.body.records.map((row) => saveRow(request, row)));
 }
 
 function describeOrganization({ account }, response) {
@@ -124,26 +156,27 @@ function describeOrganization({ account }, response) {
   response.json({ orgId: `00D${account.id}`, name: account.name, features });
 }
 
+const restRouter = Router()
+  .get('/connect/organization', describeOrganization)
+  .get('/query', runQuery)
+  .get('/query/:locator', sendNextPage)
+  .get('/sobjects/ContentVersion/:id/VersionData', sendNoteContent)
+  .post('/composite/sobjects', saveCollection)
+  .patch('/composite/sobjects', saveCollection);
+
 export const salesforceMock = {
   name: 'Salesforce',
   apiPath: API_PATH,
   requiresPkce: true,
-  createAccount: () => new SalesAccount(STAGES),
+  createAccount: () => Object.assign(new SalesAccount(STAGES, { hasSeparateLeads: true }), { rowsByLocator: new Map() }),
   buildTokenResponse: (tokens, apiUrl) => ({ ...tokens, instance_url: apiUrl }),
   createApiRouter: (accounts) =>
     Router()
-      .use(requireAccount(accounts, FAILURES))
-      .get('/connect/organization', describeOrganization)
-      .get('/query', (request, response) =>
-        sendQueryPage(request, response, { soql: request.query.q, offset: 0 }),
-      )
-      .get('/query/:locator', (request, response) =>
-        sendQueryPage(
-          request,
-          response,
-          JSON.parse(Buffer.from(request.params.locator, 'base64url')),
-        ),
-      )
-      .post('/composite/sobjects', saveCollection)
-      .patch('/composite/sobjects', saveCollection),
+      .use(REST_PATH, requireAccount(accounts, FAILURES), restRouter)
+      .post(
+        '/Soap/u/68.0',
+        parseTextBody({ type: 'text/xml' }),
+        requireAccount(accounts, FAILURES, ({ body }) => readElement(body, 'sessionId')),
+        convertLead,
+      ),
 };

@@ -1,4 +1,4 @@
-const ID_PREFIX_BY_OBJECT = { Lead: '00Q', Contact: '003', Opportunity: '006', User: '005' };
+const ID_PREFIX_BY_OBJECT = { Lead: '00Q', Contact: '003', Opportunity: '006', User: '005', Account: '001', Note: '002', ContentDocument: '069', ContentVersion: '068' };
 
 export const COLLECTION_BY_OBJECT = {
   Lead: 'leads',
@@ -30,7 +30,7 @@ function buildCommonFields(objectName, record) {
   };
 }
 
-function buildPersonRow(objectName, record) {
+function buildPersonRow(account, objectName, record) {
   const { firstName = null, lastName = null, email = null, phone = null } = record;
   return {
     ...buildCommonFields(objectName, record),
@@ -38,11 +38,42 @@ function buildPersonRow(objectName, record) {
     LastName: lastName,
     Email: email,
     Phone: phone,
+    ...(account.hasOptOutField && { HasOptedOutOfEmail: Boolean(record.isOptedOut) }),
   };
 }
 
-function buildAccountField({ company }) {
-  return { Account: company ? { Name: company } : null };
+function buildAccountFields(account, record) {
+  return {
+    AccountId: formatId('Account', account.findOrAddCompanyId(record)),
+    Account: record.company ? { Name: record.company } : null,
+  };
+}
+
+function buildAccountRow(company) {
+  return {
+    ...buildCommonFields('Account', company),
+    Name: company.name,
+    Website: company.domain ? `https://www.${company.domain}` : null,
+    Phone: company.phone ?? null,
+    BillingStreet: company.address ?? null,
+    BillingCity: null,
+    BillingState: null,
+    BillingPostalCode: null,
+    BillingCountry: null,
+  };
+}
+
+function getNoteParentId(note) {
+  return (
+    formatId('Lead', note.leadId) ??
+    formatId('Contact', note.contactId) ??
+    formatId('Opportunity', note.opportunityId) ??
+    formatId('Account', note.companyId)
+  );
+}
+
+function listLightningNotes({ notes }) {
+  return notes.filter((note) => !note.isClassic);
 }
 
 function buildStatusFields({ status = 'open' }) {
@@ -52,7 +83,7 @@ function buildStatusFields({ status = 'open' }) {
 function buildOpportunityRow(account, opportunity) {
   return {
     ...buildCommonFields('Opportunity', opportunity),
-    ...buildAccountField(opportunity),
+    ...buildAccountFields(account, opportunity),
     ...buildStatusFields(opportunity),
     ...(account.isMultiCurrency && { CurrencyIsoCode: opportunity.currency }),
     Name: opportunity.title,
@@ -65,20 +96,46 @@ function buildOpportunityRow(account, opportunity) {
 }
 
 export const ROW_LISTER_BY_OBJECT = {
-  Lead: ({ leads }) =>
-    leads.map((lead) => ({
-      ...buildPersonRow('Lead', lead),
+  Account: ({ companies }) => companies.map(buildAccountRow),
+  Lead: (account) =>
+    account.leads.map((lead) => ({
+      ...buildPersonRow(account, 'Lead', lead),
       Company: lead.company ?? null,
       Status: lead.isContacted ? 'Working - Contacted' : 'Open - Not Contacted',
-      IsConverted: false,
+      IsConverted: Boolean(lead.conversion),
+      ConvertedContactId: formatId('Contact', lead.conversion?.contactId),
+      ConvertedOpportunityId: formatId('Opportunity', lead.conversion?.opportunityId),
     })),
-  Contact: ({ contacts }) =>
-    contacts.map((contact) => ({
-      ...buildPersonRow('Contact', contact),
-      ...buildAccountField(contact),
+  LeadStatus: () => [{ ApiName: 'Closed - Converted', IsConverted: true }],
+  Contact: (account) =>
+    account.contacts.map((contact) => ({
+      ...buildPersonRow(account, 'Contact', contact),
+      ...buildAccountFields(account, contact),
     })),
   Opportunity: (account) =>
     account.opportunities.map((opportunity) => buildOpportunityRow(account, opportunity)),
+  Note: ({ notes }) =>
+    notes
+      .filter((note) => note.isClassic)
+      .map((note) => ({
+        ...buildCommonFields('Note', note),
+        ParentId: getNoteParentId(note),
+        Title: note.title ?? null,
+        Body: note.body,
+        IsPrivate: Boolean(note.isPrivate),
+      })),
+  ContentDocument: (account) =>
+    listLightningNotes(account).map((note) => ({
+      ...buildCommonFields('ContentDocument', note),
+      Title: note.title ?? null,
+      FileType: 'SNOTE',
+      LatestPublishedVersionId: formatId('ContentVersion', note.id),
+    })),
+  ContentDocumentLink: (account) =>
+    listLightningNotes(account).map((note) => ({
+      ContentDocumentId: formatId('ContentDocument', note.id),
+      LinkedEntityId: getNoteParentId(note),
+    })),
   User: ({ owners }) =>
     owners.map(({ id, email }) => ({
       Id: formatId('User', id),

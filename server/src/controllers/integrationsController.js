@@ -2,6 +2,7 @@ import { integrationEntity } from '../services/dataTransfer/integrations/entitie
 import * as connection from '../services/dataTransfer/integrations/integrationConnection.js';
 import * as integrations from '../services/dataTransfer/integrations/integrations.js';
 import * as skippedRecords from '../services/dataTransfer/integrations/skippedRecords.js';
+import * as writeBackPreview from '../services/dataTransfer/integrations/writeBackPreview.js';
 import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
@@ -39,4 +40,8 @@ export async function disconnectIntegration({ context, params }, response) {
 export async function listSkippedRecords({ context, params, query }, response) {
   const { data, meta } = await skippedRecords.listSkippedRecords(context, params.id, query);
   sendData(response, data, meta);
+}
+
+export async function previewWriteBack({ context, params }, response) {
+  sendData(response, await writeBackPreview.previewWriteBack(context, params.id));
 }

@@ -11,4 +11,5 @@ export const integrationsRouter = Router()
   .patch('/integrations/:id', requireAdmin, controller.updateIntegration)
   .post('/integrations/:id/sync', requireAdmin, controller.requestSync)
   .post('/integrations/:id/disconnect', requireAdmin, controller.disconnectIntegration)
+  .get('/integrations/:id/write-back-preview', requireAdmin, controller.previewWriteBack)
   .get('/integrations/:id/skipped-records', requireAdmin, controller.listSkippedRecords);

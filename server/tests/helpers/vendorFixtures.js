@@ -49,8 +49,8 @@ export async function createSalesScenario(provider, accountValues) {
     return integrations.find((integration) => integration.provider === provider);
   }
 
-  async function waitForSync() {
-    await expect.poll(getIntegration).toMatchObject({ syncState: 'idle' });
+  async function waitForSync(pollOptions) {
+    await expect.poll(getIntegration, pollOptions).toMatchObject({ syncState: 'idle' });
     const integration = await getIntegration();
     await waitForJobEnd(INTEGRATION_SYNC_QUEUE_NAME, integration.id);
     return integration;
@@ -64,8 +64,12 @@ export async function createSalesScenario(provider, accountValues) {
     return admin.http.post('/integration-authorizations').send({ provider, ...options });
   }
 
-  async function connectAccount(options, chosenAccount = account) {
+  async function authorizeAccount(options, chosenAccount = account) {
     await createHttpClient().get(await answerConsent(requestAuthorization(options), chosenAccount));
+  }
+
+  async function connectAccount(options, chosenAccount) {
+    await authorizeAccount(options, chosenAccount);
     return waitForSync();
   }
 
@@ -86,6 +90,7 @@ export async function createSalesScenario(provider, accountValues) {
     getIntegration,
     waitForSync,
     requestAuthorization,
+    authorizeAccount,
     connectAccount,
     runSync,
     updateSettings,

@@ -271,6 +271,7 @@ export const EXPECTATION_BY_OPERATION = {
   'POST /integrations/{id}/sync': allowRoles(ADMIN),
   'POST /integrations/{id}/disconnect': allowRoles(ADMIN),
   'GET /integrations/{id}/skipped-records': allowRoles(ADMIN),
+  'GET /integrations/{id}/write-back-preview': allowRoles(ADMIN),
   'GET /social-providers': allowRoles(MARKETING_READERS),
   'POST /social-authorizations': {
     roles: ADMIN,

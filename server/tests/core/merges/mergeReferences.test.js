@@ -22,6 +22,7 @@ async function createIntegrationLinks(provider, leads) {
     leads.map((lead) => ({
       workspaceId,
       integrationId,
+      accountId: `${provider}-account`,
       recordType: 'lead',
       recordId: lead.id,
       externalId: randomUUID(),

@@ -124,13 +124,14 @@ test("reads past HubSpot's 10,000-result search cap when all records share a tim
   const callApi = createVendorApi(hubspotVendor, dependencies.vendors.hubspot, {
     apiToken: account.issueToken('api'),
   });
-  const [contactCollection] = hubspotVendor.collections;
+  const contactCollection = hubspotVendor.collections.find(({ name }) => name === 'contacts');
 
   const externalIds = [];
   for await (const { records } of contactCollection.readPages(callApi, {
     since: modifiedAt.toISOString(),
   })) {
-    externalIds.push(...records.map((record) => record.externalId));
+    const vendorContacts = records.filter((record) => record.recordType === 'contact');
+    externalIds.push(...vendorContacts.map((record) => record.externalId));
   }
 
   expect(externalIds).toEqual(contacts.map((contact) => String(contact.id)));

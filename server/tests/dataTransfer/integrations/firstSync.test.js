@@ -52,7 +52,7 @@ test('reports its progress while it runs', async () => {
 
   await expect.poll(scenario.getIntegration).toMatchObject({
     syncState: 'running',
-    progress: { step: 'contacts', stepIndex: 0, stepCount: 2, processedCount: 1 },
+    progress: { step: 'contacts', stepIndex: 1, stepCount: 4, processedCount: 1 },
   });
   resumeRequest();
 

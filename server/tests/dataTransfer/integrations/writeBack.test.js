@@ -91,6 +91,7 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     addOpportunity({ modifiedAt: new Date(), status: 'lost' });
     await connectWithWriteBack();
     await createLeadFixture(admin, { lastName: 'Raman' });
+    await admin.createRecord('companies', { name: 'Fjord Cycles' });
     await createLeadFixture(admin, { lastName: '', company: 'Fjord Cycles', phone: '555 0100' });
     const contact = await createContactFixture(admin, { company: 'Solano Foods' });
     await createOpportunityFixture(admin, {

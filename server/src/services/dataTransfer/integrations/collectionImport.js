@@ -1,15 +1,26 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
+import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { suppressEmail } from '../../mail/suppressions/suppressions.js';
+import { isRefusal } from '../../vendors/client/vendorErrors.js';
+import { truncateVendorText } from '../../vendors/client/vendorText.js';
+import { addAccountSetup } from './accountSetup.js';
+import { importVendorNotes } from './importedNotes.js';
+import { appendHeldLeads, reserveLeadContacts } from './leadContacts.js';
+import { importConversions, markLeadsWithOpportunities } from './leadConversions.js';
 import { prependMissingContacts } from './opportunityContacts.js';
-import { importVendorRecord } from './recordImport.js';
+import { importVendorRecords } from './recordImport.js';
 import { buildProgress, commitSyncState, updateRunningSync } from './syncState.js';
 
 /** Each sync reads this far before the previous one, for clock skew and lagging search indexes. */
 export const OVERLAP_MINUTES = 5;
 
 // Short transactions keep members' own edits from waiting on row locks.
-const RECORDS_PER_TRANSACTION = 50;
+const RECORDS_PER_TRANSACTION = 200;
+
+// People and deals keep syncing when the vendor refuses these steps.
+const OPTIONAL_STEPS = ['companies', 'notes'];
 
 /** Pipedrive refuses fractional seconds. */
 function calculateNextSince() {
@@ -25,12 +36,33 @@ function buildFullReadContext(context) {
   return { ...context, skipsNotifications: true, skipsWorkflows: !runsWorkflows };
 }
 
-function importBatch(context, vendorRecords, progress) {
-  return runInTransaction(context, async (batchContext) => {
-    await updateRunningSync(batchContext, { progress });
-    for (const vendorRecord of vendorRecords) {
-      await importVendorRecord(batchContext, vendorRecord);
+/** An opt-out also counts when its record is skipped, or was deleted in Tercet. */
+async function importOptOuts(context, vendorRecords) {
+  const emails = vendorRecords
+    .flatMap((record) => record.optedOutEmails ?? [])
+    .map(truncateVendorText)
+    .filter((email) => matchesSchema('Email', email));
+  for (const email of uniq(emails)) {
+    await suppressEmail(context, email, 'unsubscribed');
+  }
+}
+
+function importBatch(requestContext, batch, progress) {
+  return runInTransaction(requestContext, async (context) => {
+    await updateRunningSync(context, { progress });
+    const vendorRecords = batch.map((record) => ({
+      ...record,
+      modifiedAt: new Date(Math.min(record.modifiedAt, context.editedAt)),
+    }));
+    if (progress.step === 'notes') {
+      await importVendorNotes(context, vendorRecords);
+      return;
     }
+
+    await importOptOuts(context, vendorRecords);
+    await reserveLeadContacts(context, vendorRecords);
+    await importVendorRecords(context, await appendHeldLeads(context, vendorRecords));
+    await markLeadsWithOpportunities(context, vendorRecords);
   });
 }
 
@@ -43,9 +75,9 @@ async function importCollection(context, collection, cursor, saveCursor) {
   for await (const { records, position } of collection.readPages(callApi, cursor, account)) {
     const vendorRecords = await prependMissingContacts(context, records);
     for (const batch of chunk(vendorRecords, RECORDS_PER_TRANSACTION)) {
-      processedCount += batch.length;
+      processedCount += batch.filter((record) => !record.isUpdateOnly).length;
       await importBatch(
-        importContext,
+        await addAccountSetup(importContext),
         batch,
         buildProgress(context, collection.step, processedCount),
       );
@@ -55,14 +87,29 @@ async function importCollection(context, collection, cursor, saveCursor) {
   await saveCursor({ since: nextSince });
 }
 
-/** Imports the vendor's changes. A cursor is stored after each page, so a failed sync resumes. */
+/**
+ * Imports the vendor's changes. A cursor is stored after each page, so a failed sync resumes.
+ * @returns {Promise<Error | undefined>} The vendor's refusal of an optional step.
+ */
 export async function importCollections(context) {
-  const cursors = { ...context.sync.integration.cursors };
+  const { integration, vendor, isFullSync } = context.sync;
+  const collections = vendor.collections.filter(({ isInfrequent }) => isFullSync || !isInfrequent);
+  const cursors = { ...integration.cursors };
+  let refusal;
 
-  for (const collection of context.sync.vendor.collections) {
-    await importCollection(context, collection, cursors[collection.name] ?? {}, (cursor) => {
-      cursors[collection.name] = cursor;
-      return commitSyncState(context, { cursors });
-    });
+  for (const collection of collections) {
+    try {
+      await importCollection(context, collection, cursors[collection.name] ?? {}, (cursor) => {
+        cursors[collection.name] = cursor;
+        return commitSyncState(context, { cursors });
+      });
+    } catch (error) {
+      if (!OPTIONAL_STEPS.includes(collection.step) || !isRefusal(error)) {
+        throw error;
+      }
+      refusal ??= error;
+    }
   }
+  await importConversions(context);
+  return refusal;
 }

@@ -28,7 +28,7 @@ export const integrationEntity = {
           field: 'recordId',
           typeField: 'recordType',
           onDelete: 'keep',
-          uniqueWith: 'integrationId',
+          uniqueWith: 'accountId',
         },
       ],
     },

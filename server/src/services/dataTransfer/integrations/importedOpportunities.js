@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { isNil, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
-import { updateOpportunity } from '../../sales/opportunities/opportunities.js';
+import { buildNewOpportunityValues, insertOpportunities, updateOpportunity } from '../../sales/opportunities/opportunities.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
-import { findOpportunityContactId, findOrCreateCompanyContactId } from './opportunityContacts.js';
+import { findOrCreateCompanyContactIds } from './opportunityContacts.js';
 
 const DEFAULT_DAYS_TO_CLOSE = 30;
 
@@ -28,7 +28,7 @@ function buildDefaultLostReason({ sync }) {
 }
 
 /** Leaves out each value that the vendor does not have, so that it does not replace Tercet's. */
-export async function buildOpportunityValues(context, vendorRecord) {
+export function buildOpportunityValues(context, vendorRecord) {
   const { externalStageId, closesAt, closeDate } = vendorRecord;
   assertWorkspaceCurrency(context, getOpportunityCurrency(context, vendorRecord));
 
@@ -43,7 +43,7 @@ export async function buildOpportunityValues(context, vendorRecord) {
       stageId: context.sync.stageMappings.find(isOpportunityStage)?.stageId,
       status,
       lostReason: lostReason || null,
-      contactId: await findOpportunityContactId(context, vendorRecord),
+      contactId: vendorRecord.contactId,
     },
     isNil,
   );
@@ -51,22 +51,32 @@ export async function buildOpportunityValues(context, vendorRecord) {
   return values;
 }
 
-export async function buildOpportunityDefaults(
-  context,
-  vendorRecord,
-  { status = 'open', contactId },
-) {
-  const { stages, memberIdByOwnerId } = context.sync;
+function buildDefaults(context, { status = 'open', updatedAt }) {
   const isOpen = status === 'open';
-  const closesAt = isOpen ? addDays(new Date(), DEFAULT_DAYS_TO_CLOSE) : context.editedAt;
+  const closesAt = isOpen ? addDays(new Date(), DEFAULT_DAYS_TO_CLOSE) : updatedAt;
 
   return {
-    contactId: contactId ?? (await findOrCreateCompanyContactId(context, vendorRecord)),
-    stageId: stages.at(isOpen ? 0 : -1).id,
+    status,
+    stageId: context.sync.stages.at(isOpen ? 0 : -1).id,
     closeDate: getWorkspaceDate(context.workspace, closesAt),
     lostReason: status === 'lost' ? buildDefaultLostReason(context) : null,
-    ownerId: memberIdByOwnerId.get(vendorRecord.externalOwnerId) ?? null,
   };
+}
+
+export async function insertImportedOpportunities(context, entries) {
+  const recordsWithoutContact = entries
+    .filter(({ input }) => !input.contactId)
+    .map((entry) => entry.vendorRecord);
+  const contactIds = await findOrCreateCompanyContactIds(context, recordsWithoutContact);
+
+  const valueSets = entries.map(({ vendorRecord, input }) =>
+    buildNewOpportunityValues({
+      ...buildDefaults(context, input),
+      contactId: contactIds.get(vendorRecord.externalId),
+      ...input,
+    }),
+  );
+  return insertOpportunities(context, valueSets, null);
 }
 
 export async function updateImportedOpportunity(

@@ -1,5 +1,7 @@
+import { omit, pick } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { Integration } from '../../../models/Integration.js';
+import { SkippedRecord } from '../../../models/SkippedRecord.js';
 import { deleteRecords, findRecord, insertRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import {
@@ -12,6 +14,8 @@ import { SALES_VENDORS } from '../../vendors/registry/salesVendors.js';
 import { createVendorApi } from '../../vendors/client/vendorApi.js';
 import { CLEARED_FAILURE, describeFailure } from '../../vendors/client/vendorErrors.js';
 import { queueSync, saveIntegration } from './integrations.js';
+
+const NEW_ACCOUNT_SETTINGS = { writeBack: false, writeBackSince: null, stageMappings: [] };
 
 export function listIntegrationProviders(vendors) {
   return Object.entries(SALES_VENDORS).map(([provider, { acceptsApiToken }]) => ({
@@ -26,14 +30,26 @@ async function findOrCreateIntegration(context, provider) {
   return integration ?? insertRecord(context, Integration, { provider });
 }
 
-/** Another account's ids name other records, so the integration and its links are replaced. */
+/** Each account has its own links and settings, which apply again when it is reconnected. */
 async function resolveIntegrationForAccount(context, provider, account) {
   const integration = await findOrCreateIntegration(context, provider);
   if (integration.accountId === null || integration.accountId === account.id) {
     return integration;
   }
-  await deleteRecords(context, Integration, { id: integration.id });
-  return insertRecord(context, Integration, { provider });
+
+  const { id, accountId, formerAccounts } = integration;
+  await deleteRecords(context, SkippedRecord, { integrationId: id });
+  return saveIntegration(context, integration, {
+    ...(formerAccounts[account.id] ?? NEW_ACCOUNT_SETTINGS),
+    formerAccounts: {
+      ...omit(formerAccounts, [account.id]),
+      [accountId]: pick(integration, Object.keys(NEW_ACCOUNT_SETTINGS)),
+    },
+    cursors: {},
+    counts: { leads: 0, contacts: 0, opportunities: 0, skipped: 0 },
+    firstSyncRunsWorkflows: false,
+    lastSyncAt: null,
+  });
 }
 
 /** Checks the credentials with the vendor, stores them and starts a sync. */

@@ -1,8 +1,7 @@
+import { once } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { Integration } from '../../../models/Integration.js';
 import { notifyAdmins } from '../../core/notifications/notifications.js';
-import { listStages } from '../../sales/opportunities/stages.js';
-import { toComparableText } from '../../core/records/normalization.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { SALES_VENDORS } from '../../vendors/registry/salesVendors.js';
@@ -12,16 +11,16 @@ import {
   describeFailure,
   isAccessFailure,
 } from '../../vendors/client/vendorErrors.js';
-import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { readAccountSetup } from './accountSetup.js';
 import { importCollections } from './collectionImport.js';
 import { countSyncedRecords } from './links.js';
 import { pruneSkippedRecords } from './skippedRecords.js';
-import { buildStageMappings } from './stageMappings.js';
 import { commitSyncState, SyncSupersededError } from './syncState.js';
 import { writeBackChanges } from './writeBack.js';
 
 const SYNC_INTERVAL_MS = 15 * 60_000;
+const FULL_SYNC_INTERVAL_MS = 3 * 60 * 60_000;
 const MIN_RETRY_DELAY_MS = 60_000;
 
 export function findDueIntegrations() {
@@ -42,14 +41,6 @@ async function claimDueIntegration(context, id) {
   return integration;
 }
 
-async function mapOwnersToMembers(context, owners) {
-  const members = await listAssignableMembers(context, 'opportunities.edit');
-  const idByEmail = new Map(members.map(({ id, email }) => [toComparableText(email), id]));
-  return new Map(
-    owners.map((owner) => [owner.externalId, idByEmail.get(toComparableText(owner.email))]),
-  );
-}
-
 /** Returns `context.sync`: what every step of one sync shares. */
 async function prepareSync(context, integration, vendors) {
   const startedAt = new Date();
@@ -62,32 +53,28 @@ async function prepareSync(context, integration, vendors) {
   });
 
   const account = await vendor.getAccount(callApi);
-  const memberIdByOwnerId = await mapOwnersToMembers(context, await vendor.listOwners(callApi));
-  const vendorStages = await vendor.listStages(callApi);
-  const stages = await listStages(context);
-  const stageMappings = buildStageMappings(stages, vendorStages, integration.stageMappings);
-
-  return {
-    integration,
-    startedAt,
-    vendor,
-    callApi,
-    account,
-    memberIdByOwnerId,
-    vendorStages,
-    stages,
-    stageMappings,
-  };
+  const isFullSync = startedAt - (integration.lastFullSyncAt ?? 0) >= FULL_SYNC_INTERVAL_MS;
+  const sync = { integration, startedAt, isFullSync, vendor, callApi, account };
+  return { ...sync, loadAccountSetup: once(() => readAccountSetup({ ...context, sync })) };
 }
 
 /** Imports first, so that the write-back sends only the edits that won. */
 async function exchangeChanges(context) {
-  const { integration, stageMappings, account } = context.sync;
-  await commitSyncState(context, { stageMappings, accountName: account.name });
+  const { integration, isFullSync, startedAt, loadAccountSetup } = context.sync;
+  if (isFullSync) {
+    await loadAccountSetup();
+  }
 
-  await importCollections(context);
+  const refusal = await importCollections(context);
   if (integration.writeBack) {
     await writeBackChanges(context);
+  }
+
+  if (refusal) {
+    throw refusal;
+  }
+  if (isFullSync) {
+    await commitSyncState(context, { lastFullSyncAt: startedAt });
   }
 }
 

@@ -18,12 +18,13 @@ export async function saveIntegration(context, { id }, values) {
   return integration;
 }
 
-/** A running sync stops at its next step and starts again from its cursors. */
+/** Queues a full sync. A running one stops at its next step and starts again from its cursors. */
 export function queueSync(context, integration) {
   enqueueJobAfterCommit(context, INTEGRATION_SYNC_QUEUE_NAME, integration);
   return saveIntegration(context, integration, {
     syncState: 'queued',
     progress: null,
+    lastFullSyncAt: null,
     nextSyncAt: context.editedAt,
   });
 }
@@ -75,7 +76,7 @@ export function updateIntegration(requestContext, integrationId, { writeBack, st
   });
 }
 
-/** Keeps the links and cursors, so that reconnecting the same account creates no duplicates. */
+/** Keeps the links, cursors and settings, so that a reconnect continues where it stopped. */
 export function disconnectIntegration(requestContext, integrationId) {
   return runInTransaction(requestContext, async (context) => {
     const integration = await getRecord(context, Integration, integrationId, { lock: true });
@@ -83,7 +84,6 @@ export function disconnectIntegration(requestContext, integrationId) {
       ...CLEARED_FAILURE,
       status: 'disconnected',
       encryptedCredentials: null,
-      writeBack: false,
       syncState: 'idle',
       progress: null,
       nextSyncAt: null,

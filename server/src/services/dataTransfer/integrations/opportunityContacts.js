@@ -1,18 +1,27 @@
-import { chunk, compact, difference, uniq } from 'es-toolkit';
+import { chunk, compact, difference, uniq, uniqBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
-import { RecordAlias } from '../../../models/RecordAlias.js';
-import { createContact } from '../../customers/contacts/contacts.js';
-import { findRecord, findRecordByEmail } from '../../core/records/recordStore.js';
+import { findRecordByEmail } from '../../core/records/recordStore.js';
+import { insertContacts } from '../../customers/contacts/contacts.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
-import { findLink, findLinks, saveLink } from './links.js';
+import { loadLinkedRecords, loadLinkTargets } from './linkedRecords.js';
+import { findLinks, mapLinksByExternalId, saveLinks } from './links.js';
 
 const CONTACT_BATCH_SIZE = 100;
+
+function listExternalContactIds(vendorRecords) {
+  const opportunities = vendorRecords.filter((record) => record.recordType === 'opportunity');
+  return uniq(compact(opportunities.map((record) => record.externalContactId)));
+}
 
 /** Prepends the contacts that the page's opportunities need and that are not imported yet. */
 export async function prependMissingContacts(context, vendorRecords) {
   const { vendor, callApi } = context.sync;
-  const externalIds = uniq(compact(vendorRecords.map((record) => record.externalContactId)));
+  const externalIds = listExternalContactIds(vendorRecords);
+  if (externalIds.length === 0) {
+    return vendorRecords;
+  }
+
   const links = await findLinks(context, {
     recordType: 'contact',
     externalId: externalIds,
@@ -38,39 +47,49 @@ export async function prependMissingContacts(context, vendorRecords) {
   ];
 }
 
-/** Follows a merge to the contact that was kept. Returns null for a deleted contact. */
-async function findLinkedContact(context, link) {
-  if (!link?.recordId) {
-    return null;
+/** A contact that was skipped for its email stands for the contact that has the address. */
+export async function addOpportunityContactIds(context, vendorRecords) {
+  const externalIds = listExternalContactIds(vendorRecords);
+  const contacts = await loadLinkedRecords(context, 'contact', externalIds);
+
+  const records = [];
+  for (const record of vendorRecords) {
+    const contact =
+      contacts.get(record.externalContactId) ??
+      (await findRecordByEmail(context, Contact, truncateVendorText(record.contactEmail)));
+    records.push({ ...record, contactId: contact?.id });
   }
-  const alias = await findRecord(context, RecordAlias, { id: link.recordId });
-  return findRecord(context, Contact, { id: alias?.recordId ?? link.recordId });
+  return records;
 }
 
-export async function findOpportunityContactId(context, { externalContactId, contactEmail }) {
-  if (!externalContactId) {
-    return null;
-  }
-  const link = await findLink(context, { recordType: 'contact', externalId: externalContactId });
-  const contact =
-    (await findLinkedContact(context, link)) ??
-    (await findRecordByEmail(context, Contact, truncateVendorText(contactEmail)));
-  return contact?.id;
+function buildCompanyContact({ company, companyId, title }) {
+  const name = truncateVendorText(company) || truncateVendorText(title);
+  return { name, company: truncateVendorText(company), companyId };
 }
 
-/** An opportunity needs a contact, so one that has none gets a contact named after its company. */
-export async function findOrCreateCompanyContactId(context, vendorRecord) {
-  const company = truncateVendorText(vendorRecord.company);
-  const name = company || truncateVendorText(vendorRecord.title);
-  const identity = { recordType: 'company', externalId: name };
-
-  const link = await findLink(context, identity);
-  const existingContact = await findLinkedContact(context, link);
-  if (existingContact) {
-    return existingContact.id;
+/**
+ * An opportunity needs a contact, so one that has none gets a contact named after its company.
+ * @returns {Promise<Map<string, string>>} The contact id by the opportunity's external id.
+ */
+export async function findOrCreateCompanyContactIds(context, vendorRecords) {
+  if (vendorRecords.length === 0) {
+    return new Map();
   }
+  const recordType = 'company_contact';
+  const inputs = vendorRecords.map(buildCompanyContact);
+  const names = inputs.map((input) => input.name);
+  const links = await mapLinksByExternalId(context, recordType, names);
+  const targets = await loadLinkTargets(context, 'contact', [...links.values()]);
+  const idsByName = new Map(targets.map(({ link, record }) => [link.externalId, record.id]));
 
-  const contact = await createContact(context, { name, company });
-  await saveLink(context, link, { ...identity, recordId: contact.id, isImported: true });
-  return contact.id;
+  const newInputs = uniqBy(inputs, ({ name }) => name).filter(({ name }) => !idsByName.has(name));
+  const contacts = await insertContacts(context, newInputs);
+  const linkChanges = contacts.map(({ id, name }) => ({
+    link: links.get(name),
+    values: { recordType, externalId: name, recordId: id, isImported: true },
+  }));
+  await saveLinks(context, linkChanges);
+
+  contacts.forEach(({ id, name }) => idsByName.set(name, id));
+  return new Map(vendorRecords.map(({ externalId }, index) => [externalId, idsByName.get(names[index])]));
 }

@@ -1,7 +1,8 @@
-import { mapValues, pick } from 'es-toolkit';
+import { mapValues, omit, pick } from 'es-toolkit';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
 import { addConflictNote } from '../../core/sync/conflictNotes.js';
 import { resolveConflicts } from '../../core/sync/conflicts.js';
+import { isSameName, NAME_FIELDS } from './importedPeople.js';
 import { pickDifferingValues, RECORD_TYPES } from './recordTypes.js';
 
 /** A field that was never edited counts as written when its record was created. */
@@ -21,9 +22,12 @@ function attributeToVendor({ sync }, conflict, changes) {
 /**
  * Applies the vendor's changes since `syncedValues`. Where both sides changed a field, the newer
  * edit wins and the other becomes a note.
- * @returns {Promise<object>} The link's next `syncedValues`.
+ * @returns {Promise<object>} The link's next `syncedValues` and `unsentValues`.
  */
-export async function mergeVendorValues(context, { recordType, record, syncedValues, values }) {
+export async function mergeVendorValues(context, { record, values: vendorValues, ...link }) {
+  const { recordType, syncedValues, unsentValues } = link;
+  const isRenamed = recordType === 'company' || !isSameName(vendorValues, syncedValues);
+  const values = isRenamed ? vendorValues : omit(vendorValues, NAME_FIELDS);
   const { writableFields, updateRecord } = RECORD_TYPES[recordType];
   const vendorChanges = pickDifferingValues(values, syncedValues);
   const baseValues = mapValues(vendorChanges, (_value, field) => syncedValues[field] ?? null);
@@ -51,5 +55,8 @@ export async function mergeVendorValues(context, { recordType, record, syncedVal
 
   // What the update derived, such as a default loss reason, is not an edit to write back.
   const derivedValues = pickDifferingValues(pick(savedRecord, writableFields), record);
-  return { ...syncedValues, ...values, ...derivedValues };
+  return {
+    syncedValues: { ...syncedValues, ...values, ...derivedValues },
+    unsentValues: omit(unsentValues, Object.keys(vendorChanges)),
+  };
 }

@@ -1,44 +1,47 @@
 import { pickBy } from 'es-toolkit';
+import { Company } from '../../../models/Company.js';
 import { Contact } from '../../../models/Contact.js';
 import { Lead } from '../../../models/Lead.js';
 import { Opportunity } from '../../../models/Opportunity.js';
-import { createContact, updateContact } from '../../customers/contacts/contacts.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { createLead, updateLead } from '../../sales/leads/leads.js';
-import { createOpportunity } from '../../sales/opportunities/opportunities.js';
+import { updateContact } from '../../customers/contacts/contacts.js';
+import { updateLead } from '../../sales/leads/leads.js';
+import { buildCompanyValues, insertImportedCompanies, updateImportedCompany } from './importedCompanies.js';
 import {
-  buildOpportunityDefaults,
   buildOpportunityValues,
+  insertImportedOpportunities,
   updateImportedOpportunity,
 } from './importedOpportunities.js';
-import { buildContactValues, buildLeadDefaults, buildLeadValues } from './importedPeople.js';
+import { buildContactValues, buildLeadValues, insertImportedContacts, insertImportedLeads } from './importedPeople.js';
 
-/**
- * `buildValues` converts a vendor record to the values that stay in sync, and `buildDefaults`
- * adds those that only a new record takes.
- */
+/** In import order. `buildValues` converts a vendor record to the values that stay in sync. */
 export const RECORD_TYPES = {
-  lead: {
-    model: Lead,
-    writableFields: ['firstName', 'lastName', 'email', 'phone', 'company'],
-    buildValues: buildLeadValues,
-    buildDefaults: buildLeadDefaults,
-    createRecord: createLead,
-    updateRecord: updateLead,
+  company: {
+    model: Company,
+    writableFields: [],
+    buildValues: buildCompanyValues,
+    insertRecords: insertImportedCompanies,
+    updateRecord: updateImportedCompany,
   },
   contact: {
     model: Contact,
     writableFields: ['name', 'email', 'phone', 'company'],
     buildValues: buildContactValues,
-    createRecord: createContact,
+    insertRecords: insertImportedContacts,
     updateRecord: updateContact,
+  },
+  lead: {
+    model: Lead,
+    writableFields: ['firstName', 'lastName', 'email', 'phone', 'company'],
+    buildValues: buildLeadValues,
+    insertRecords: insertImportedLeads,
+    updateRecord: updateLead,
   },
   opportunity: {
     model: Opportunity,
     writableFields: ['title', 'amount', 'closeDate', 'stageId', 'status', 'lostReason'],
     buildValues: buildOpportunityValues,
-    buildDefaults: buildOpportunityDefaults,
-    createRecord: createOpportunity,
+    insertRecords: insertImportedOpportunities,
     updateRecord: updateImportedOpportunity,
   },
 };

@@ -1,24 +1,27 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { chunk, union } from 'es-toolkit';
 import { queryRows } from '../../core/records/transactions.js';
+import { addAccountSetup } from './accountSetup.js';
 import { OVERLAP_MINUTES } from './collectionImport.js';
+import { sendConversions } from './leadConversions.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { buildProgress, commitSyncState } from './syncState.js';
 import { writeBatch } from './writeBatches.js';
-import { planWrites } from './writePlans.js';
 
 /**
  * Lists the records that changed since their last write-back, and Tercet's own records that were
- * created or edited since the switch was turned on. An interrupted create is repeated only after
+ * created or edited since `writeBackSince`. An interrupted create is repeated only after
  * the imports have had time to find its result.
  */
-async function listChangedIds(context, recordType) {
+export function listChangedRecords(context, recordType, writeBackSince) {
   const { integration, startedAt } = context.sync;
-  const rows = await queryRows(
+  return queryRows(
     context,
-    `SELECT records.id FROM ${RECORD_TYPES[recordType].model.tableName} records
+    `SELECT records.id, links.external_id IS NOT NULL AS "isLinked"
+     FROM ${RECORD_TYPES[recordType].model.tableName} records
      LEFT JOIN integration_links links ON links.workspace_id = $workspaceId
        AND links.record_id = records.id AND links.integration_id = $integrationId
+       AND links.account_id = $accountId
      WHERE records.workspace_id = $workspaceId
        AND CASE
          WHEN links.id IS NULL THEN records.updated_at >= $writeBackSince
@@ -41,15 +44,22 @@ async function listChangedIds(context, recordType) {
     {
       recordType,
       integrationId: integration.id,
-      writeBackSince: integration.writeBackSince,
+      accountId: integration.accountId,
+      writeBackSince,
       pendingBefore: subMinutes(startedAt, OVERLAP_MINUTES),
     },
   );
-  return rows.map((row) => row.id);
+}
+
+async function listChangedIds(context, recordType) {
+  const { writeBackSince } = context.sync.integration;
+  const records = await listChangedRecords(context, recordType, writeBackSince);
+  return records.map((record) => record.id);
 }
 
 /** Lists the contacts that the vendor needs before it can create any of `opportunityIds`. */
 async function listUnlinkedContactIds(context, opportunityIds) {
+  const { id: integrationId, accountId } = context.sync.integration;
   const rows = await queryRows(
     context,
     `SELECT DISTINCT contact_id AS id FROM opportunities
@@ -57,9 +67,9 @@ async function listUnlinkedContactIds(context, opportunityIds) {
        AND NOT EXISTS (
          SELECT FROM integration_links
          WHERE workspace_id = $workspaceId AND integration_id = $integrationId
-           AND record_id IN (opportunities.id, opportunities.contact_id)
+           AND account_id = $accountId AND record_id IN (opportunities.id, opportunities.contact_id)
        )`,
-    { opportunityIds, integrationId: context.sync.integration.id },
+    { opportunityIds, integrationId, accountId },
   );
   return rows.map((row) => row.id);
 }
@@ -77,11 +87,15 @@ export async function writeBackChanges(context) {
   let processedCount = 0;
 
   for (const [recordType, recordIds] of Object.entries(idsByRecordType)) {
+    // A conversion follows the lead's last edits, and yields the vendor's contact.
+    if (recordType === 'contact') {
+      await sendConversions(context, opportunityIds);
+    }
     for (const batchIds of chunk(recordIds, context.sync.vendor.writeBatchSize)) {
       await commitSyncState(context, {
         progress: buildProgress(context, 'write_back', processedCount),
       });
-      await writeBatch(context, recordType, await planWrites(context, recordType, batchIds));
+      await writeBatch(await addAccountSetup(context), recordType, batchIds);
       processedCount += batchIds.length;
     }
   }

@@ -1,44 +1,15 @@
-import { compact, partition } from 'es-toolkit';
-import { toComparableText } from '../../core/records/normalization.js';
-import { findRecord } from '../../core/records/recordStore.js';
+import { partition } from 'es-toolkit';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { isDefiniteRejection } from '../../vendors/client/vendorErrors.js';
-import { deleteLinks, findLink } from './links.js';
-import { RECORD_TYPES } from './recordTypes.js';
+import { addLeadContact } from './leadContacts.js';
+import { linkKnownPeople } from './writeMatching.js';
+import { planChanges, planWrites } from './writePlans.js';
 import {
   deletePendingLinks,
   savePendingLinks,
   saveSkippedWrite,
   saveWriteResult,
 } from './writeResults.js';
-
-/** Takes over the vendor record's link, unless that link's own record still exists. */
-async function claimVendorRecord(context, write, externalId) {
-  const { recordType, record } = write;
-  const link = await findLink(context, { recordType, externalId });
-  if (link && (await findRecord(context, RECORD_TYPES[recordType].model, { id: link.recordId }))) {
-    return { ...write, skip: { reasonCode: 'DUPLICATE_EMAIL', detail: record.email } };
-  }
-
-  await deleteLinks(context, { recordType, externalId });
-  return { ...write, externalId };
-}
-
-/** Turns a create into an update when the vendor already has a record with the email. */
-async function matchByEmail(context, recordType, writes) {
-  const { vendor, callApi } = context.sync;
-  const getUnlinkedEmail = (write) => (write.externalId ? null : write.record.email);
-  const emails = compact(writes.map(getUnlinkedEmail));
-  const matches = emails.length > 0 ? await vendor.findByEmails(callApi, recordType, emails) : [];
-
-  const matchedWrites = [];
-  for (const write of writes) {
-    const email = toComparableText(getUnlinkedEmail(write));
-    const match = email && matches.find((entry) => toComparableText(entry.email) === email);
-    matchedWrites.push(match ? await claimVendorRecord(context, write, match.externalId) : write);
-  }
-  return matchedWrites;
-}
 
 function saveWriteResults(context, writes, results) {
   return runInTransaction(context, async (saveContext) => {
@@ -48,15 +19,24 @@ function saveWriteResults(context, writes, results) {
   });
 }
 
-function requestUpdates({ sync }, writes) {
-  return sync.vendor.updateRecords(sync.callApi, writes[0].recordType, writes, sync.account);
+async function requestWrites(context, plannedWrites, writeRecords) {
+  const { callApi, account } = context.sync;
+  const writes = [];
+  for (const write of plannedWrites) {
+    writes.push(await addLeadContact(context, write));
+  }
+  const results = await writeRecords(callApi, writes[0].recordType, writes, account);
+  await saveWriteResults(context, writes, results);
+}
+
+function requestUpdates(context, writes) {
+  return requestWrites(context, writes, context.sync.vendor.updateRecords);
 }
 
 async function requestCreates(context, writes) {
-  const { vendor, callApi, account } = context.sync;
   await runInTransaction(context, (saveContext) => savePendingLinks(saveContext, writes));
   try {
-    return await vendor.createRecords(callApi, writes[0].recordType, writes, account);
+    await requestWrites(context, writes, context.sync.vendor.createRecords);
   } catch (error) {
     if (isDefiniteRejection(error)) {
       await deletePendingLinks(context, writes);
@@ -66,23 +46,23 @@ async function requestCreates(context, writes) {
 }
 
 /** When the vendor refuses a whole batch for one record's sake, each record is sent alone. */
-async function sendWrites(context, writes, requestWrites) {
+async function sendWrites(context, writes, sendRequest) {
   if (writes.length === 0) {
     return;
   }
 
   try {
-    await saveWriteResults(context, writes, await requestWrites(context, writes));
+    await sendRequest(context, writes);
   } catch (error) {
-    if (writes.length === 1 && ['VENDOR_REJECTED', 'PERMISSION_DENIED'].includes(error.code)) {
-      await saveWriteResults(context, writes, [{ rejection: error.message }]);
-      return;
-    }
     if (error.code !== 'VENDOR_REJECTED') {
       throw error;
     }
+    if (writes.length === 1) {
+      await saveWriteResults(context, writes, [{ rejection: error.message }]);
+      return;
+    }
     for (const write of writes) {
-      await sendWrites(context, [write], requestWrites);
+      await sendWrites(context, [write], sendRequest);
     }
   }
 }
@@ -99,8 +79,12 @@ function saveUnsentWrites(context, writes) {
   });
 }
 
-export async function writeBatch(context, recordType, plannedWrites) {
-  const writes = await matchByEmail(context, recordType, plannedWrites);
+export async function writeBatch(context, recordType, recordIds) {
+  const writableIds =
+    recordType === 'opportunity'
+      ? recordIds
+      : await linkKnownPeople(context, recordType, await planChanges(context, recordType, recordIds));
+  const writes = await planWrites(context, recordType, writableIds);
   const [unsentWrites, sentWrites] = partition(
     writes,
     (write) => Boolean(write.skip) || Object.keys(write.changes).length === 0,

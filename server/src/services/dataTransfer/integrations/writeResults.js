@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { findLink, deleteLinks, saveLink } from './links.js';
 import { getRecordName } from './recordTypes.js';
 import { clearSkippedRecords, saveSkippedRecord } from './skippedRecords.js';
@@ -33,7 +34,7 @@ export async function saveSkippedWrite(context, write, skip) {
 export async function saveWriteResult(
   context,
   write,
-  { externalId, rejection, auxiliaryContactId },
+  { externalId, rejection },
 ) {
   if (!externalId) {
     await saveSkippedWrite(context, write, { reasonCode: 'VENDOR_REJECTED', detail: rejection });
@@ -46,13 +47,11 @@ export async function saveWriteResult(
     recordType,
     externalId,
     recordId: record.id,
+    externalContactId: recordType === 'lead' ? write.externalContactId : undefined,
     pipelineId: stage?.pipelineId ?? link?.pipelineId,
-    syncedValues: { ...link?.syncedValues, ...changes },
+    syncedValues: link?.externalId ? { ...link.syncedValues, ...changes } : changes,
+    unsentValues: omit(link?.unsentValues ?? {}, Object.keys(changes)),
     syncedVersion: record.version,
   });
   await clearSkippedRecords(context, buildSkipKey(write));
-
-  if (auxiliaryContactId) {
-    await saveLink(context, null, { recordType: 'contact', externalId: auxiliaryContactId });
-  }
 }

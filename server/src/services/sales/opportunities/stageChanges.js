@@ -10,6 +10,8 @@ export function insertStageChanges(context, moves, byMemberId = context.actor.me
     fromStageName: fromStage?.name ?? null,
     toStageId: toStage.id,
     toStageName: toStage.name,
+    // An imported opportunity has been in its first stage at least since its last modification.
+    at: fromStage ? context.editedAt : opportunity.updatedAt,
   }));
-  return insertDerivedRecords(context, StageChange, rows, { at: context.editedAt, byMemberId });
+  return insertDerivedRecords(context, StageChange, rows, { byMemberId });
 }

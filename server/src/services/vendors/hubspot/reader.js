@@ -1,145 +1,79 @@
-import { sortBy } from 'es-toolkit';
-import {
-  ACCOUNT_PATH,
-  CONTACTS_PATH,
-  DEAL_CONTACTS_PATH,
-  DEALS_PATH,
-  OWNERS_PATH,
-  PIPELINES_PATH,
-} from './paths.js';
+import { compact, sortBy } from 'es-toolkit';
+import { ACCOUNT_PATH, OWNERS_PATH, PIPELINES_PATH } from './paths.js';
+import { readContactPages } from './people.js';
+import { readAssociatedIds, searchPages, toVendorRecord } from './search.js';
 
-const PAGE_SIZE = 200;
+export { findByEmails, readContacts } from './people.js';
 
-const CONTACT_SEARCH = {
-  path: CONTACTS_PATH,
-  modifiedProperty: 'lastmodifieddate',
-  properties: [
-    'firstname',
-    'lastname',
-    'email',
-    'phone',
-    'company',
-    'lifecyclestage',
-    'hs_lead_status',
-    'hubspot_owner_id',
-  ],
-};
+const ADDRESS_PROPERTIES = ['address', 'address2', 'city', 'state', 'zip', 'country'];
+const COMPANY_PROPERTIES = ['name', 'domain', 'phone', ...ADDRESS_PROPERTIES];
+const NOTE_PROPERTIES = ['hs_note_body', 'hs_timestamp'];
+const DEAL_PROPERTIES = [
+  'dealname',
+  'amount',
+  'deal_currency_code',
+  'closedate',
+  'dealstage',
+  'closed_lost_reason',
+  'hs_primary_associated_company',
+];
 
-const DEAL_SEARCH = {
-  path: DEALS_PATH,
-  modifiedProperty: 'hs_lastmodifieddate',
-  properties: [
-    'dealname',
-    'amount',
-    'deal_currency_code',
-    'closedate',
-    'dealstage',
-    'closed_lost_reason',
-    'hubspot_owner_id',
-  ],
-};
-
-const LEAD_LIFECYCLE_STAGES = ['lead', 'marketingqualifiedlead', 'salesqualifiedlead'];
-
-const LEAD_STATUS_BY_HUBSPOT_STATUS = new Map([
-  ['ATTEMPTED_TO_CONTACT', 'contacted'],
-  ['CONNECTED', 'contacted'],
-  ['IN_PROGRESS', 'contacted'],
-  ['OPEN_DEAL', 'qualified'],
-  ['UNQUALIFIED', 'disqualified'],
-]);
-
-function toVendorRecord(recordType, row) {
-  return {
-    recordType,
-    externalId: row.id,
-    externalOwnerId: row.properties.hubspot_owner_id,
-    createdAt: new Date(row.createdAt),
-    modifiedAt: new Date(row.updatedAt),
-  };
-}
-
-function toContact(row) {
-  const { firstname, lastname, email, phone, company } = row.properties;
-  const name = [firstname, lastname].join(' ');
-  return { ...toVendorRecord('contact', row), name, email, phone, company };
-}
-
-function toLead(row) {
-  const { firstname: firstName, lastname: lastName, email, phone, company } = row.properties;
-  const status = LEAD_STATUS_BY_HUBSPOT_STATUS.get(row.properties.hs_lead_status);
-  return { ...toVendorRecord('lead', row), firstName, lastName, email, phone, company, status };
-}
-
-function toOpportunity(row, associations) {
-  const [contact] = associations.find(({ from }) => from.id === row.id)?.to ?? [];
-  return {
-    ...toVendorRecord('opportunity', row),
-    title: row.properties.dealname,
-    amount: row.properties.amount,
-    currency: row.properties.deal_currency_code,
-    closesAt: row.properties.closedate,
-    lostReason: row.properties.closed_lost_reason,
-    externalStageId: row.properties.dealstage,
-    externalContactId: contact?.toObjectId.toString(),
-  };
-}
-
-/**
- * Each page is a new search that starts after the last id. That avoids the cap of 10,000 results
- * for one search, also when more records than that share one modification time.
- */
-async function* searchPages(callApi, { path, modifiedProperty, properties }, { since, position }) {
-  const sinceFilters = since
-    ? [{ propertyName: modifiedProperty, operator: 'GTE', value: String(Date.parse(since)) }]
-    : [];
-  let lastId = position ?? '0';
-
-  while (lastId) {
-    const idFilter = { propertyName: 'hs_object_id', operator: 'GT', value: lastId };
-    const { results, paging } = await callApi(`${path}/search`, {
-      method: 'POST',
-      json: {
-        filterGroups: [{ filters: [idFilter, ...sinceFilters] }],
-        sorts: [{ propertyName: 'hs_object_id', direction: 'ASCENDING' }],
-        properties,
-        limit: PAGE_SIZE,
-      },
-    });
-    if (results.length === 0) {
-      return;
-    }
-    yield results;
-    lastId = paging?.next ? results.at(-1).id : null;
-  }
-}
-
-/** A HubSpot contact is a lead while its lifecycle stage says so. */
-async function* readContactPages(callApi, cursor) {
-  for await (const rows of searchPages(callApi, CONTACT_SEARCH, cursor)) {
-    const records = rows.map((row) =>
-      LEAD_LIFECYCLE_STAGES.includes(row.properties.lifecyclestage) ? toLead(row) : toContact(row),
-    );
-    yield { records, position: rows.at(-1).id };
+async function* readCompanyPages(callApi, cursor) {
+  const pages = searchPages(callApi, 'companies', COMPANY_PROPERTIES, cursor);
+  for await (const { rows, position } of pages) {
+    const records = rows.map((row) => ({
+      ...toVendorRecord('company', row),
+      name: row.properties.name,
+      website: row.properties.domain,
+      phone: row.properties.phone,
+      address: compact(ADDRESS_PROPERTIES.map((name) => row.properties[name])).join(', '),
+    }));
+    yield { records, position };
   }
 }
 
 async function* readDealPages(callApi, cursor) {
-  for await (const rows of searchPages(callApi, DEAL_SEARCH, cursor)) {
-    const { results: associations } = await callApi(`${DEAL_CONTACTS_PATH}/batch/read`, {
-      method: 'POST',
-      json: { inputs: rows.map(({ id }) => ({ id })) },
-    });
-    yield {
-      records: rows.map((row) => toOpportunity(row, associations)),
-      position: rows.at(-1).id,
-    };
+  for await (const { rows, position } of searchPages(callApi, 'deals', DEAL_PROPERTIES, cursor)) {
+    const contactIds = await readAssociatedIds(callApi, 'deals', 'contacts', rows);
+    const records = rows.map((row) => ({
+      ...toVendorRecord('opportunity', row),
+      title: row.properties.dealname,
+      amount: row.properties.amount,
+      currency: row.properties.deal_currency_code,
+      closesAt: row.properties.closedate,
+      lostReason: row.properties.closed_lost_reason,
+      externalStageId: row.properties.dealstage,
+      externalContactId: contactIds.get(row.id),
+      externalCompanyId: row.properties.hs_primary_associated_company,
+    }));
+    yield { records, position };
+  }
+}
+
+async function* readNotePages(callApi, cursor) {
+  for await (const { rows, position } of searchPages(callApi, 'notes', NOTE_PROPERTIES, cursor)) {
+    const dealIds = await readAssociatedIds(callApi, 'notes', 'deals', rows);
+    const contactIds = await readAssociatedIds(callApi, 'notes', 'contacts', rows);
+    const companyIds = await readAssociatedIds(callApi, 'notes', 'companies', rows);
+    const records = rows.map((row) => ({
+      ...toVendorRecord('note', row),
+      createdAt: new Date(row.properties.hs_timestamp ?? row.createdAt),
+      html: row.properties.hs_note_body,
+      parents: [
+        { recordType: 'opportunity', externalId: dealIds.get(row.id) },
+        { recordType: 'contact', externalId: contactIds.get(row.id) },
+        { recordType: 'company', externalId: companyIds.get(row.id) },
+      ],
+    }));
+    yield { records, position };
   }
 }
 
 export const collections = [
+  { name: 'companies', step: 'companies', readPages: readCompanyPages },
   { name: 'contacts', step: 'contacts', readPages: readContactPages },
   { name: 'deals', step: 'deals', readPages: readDealPages },
+  { name: 'notes', step: 'notes', readPages: readNotePages },
 ];
 
 export async function getAccount(callApi) {
@@ -177,22 +111,4 @@ export async function listStages(callApi) {
       pipelineName: pipeline.label,
     })),
   );
-}
-
-async function readContactRows(callApi, ids, idProperty) {
-  const { results } = await callApi(`${CONTACTS_PATH}/batch/read`, {
-    method: 'POST',
-    json: { inputs: ids.map((id) => ({ id })), idProperty, properties: CONTACT_SEARCH.properties },
-  });
-  return results;
-}
-
-export async function readContacts(callApi, externalIds) {
-  const rows = await readContactRows(callApi, externalIds);
-  return rows.map(toContact);
-}
-
-export async function findByEmails(callApi, _recordType, emails) {
-  const rows = await readContactRows(callApi, emails, 'email');
-  return rows.map(toContact);
 }

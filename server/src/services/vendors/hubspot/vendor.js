@@ -25,6 +25,7 @@ export const hubspotVendor = {
   name: 'HubSpot',
   scope: [
     'oauth',
+    'crm.objects.companies.read',
     'crm.objects.contacts.read',
     'crm.objects.contacts.write',
     'crm.objects.deals.read',
@@ -33,6 +34,7 @@ export const hubspotVendor = {
   ].join(' '),
   acceptsApiToken: true,
   writeBatchSize: 100,
+  hasSharedPersonIds: true,
   readOnlyFields: {},
   requestCredentials,
   sendRequest,

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { splitFullName } from '../../core/people/personNames.js';
 import { VendorError } from '../client/vendorErrors.js';
-import { CONTACTS_PATH, DEALS_PATH } from './paths.js';
+import { buildObjectsPath } from './paths.js';
 
 const DEAL_TO_CONTACT = { associationCategory: 'HUBSPOT_DEFINED', associationTypeId: 3 };
 
@@ -33,10 +33,11 @@ function buildDealProperties({ changes, stage, currency, closesAt }, account) {
 }
 
 function buildInput(recordType, write, account) {
-  const properties =
+  const ownProperties =
     recordType === 'opportunity'
       ? buildDealProperties(write, account)
       : buildPersonProperties(recordType, write);
+  const properties = { ...ownProperties, hubspot_owner_id: write.externalOwnerId };
 
   return {
     id: write.externalId,
@@ -72,7 +73,7 @@ function getWriteResult({ results, errors = [] }, { id, objectWriteTraceId }) {
 }
 
 async function sendBatch(callApi, action, { recordType, writes, account }) {
-  const path = recordType === 'opportunity' ? DEALS_PATH : CONTACTS_PATH;
+  const path = buildObjectsPath(recordType === 'opportunity' ? 'deals' : 'contacts');
   const inputs = writes.map((write) => buildInput(recordType, write, account));
 
   const response = await callApi(`${path}/batch/${action}`, { method: 'POST', json: { inputs } });
@@ -85,4 +86,13 @@ export function createRecords(callApi, recordType, writes, account) {
 
 export function updateRecords(callApi, recordType, writes, account) {
   return sendBatch(callApi, 'update', { recordType, writes, account });
+}
+
+export async function convertLead(callApi, { externalId }) {
+  const inputs = [{ id: externalId, properties: { lifecyclestage: 'opportunity' } }];
+  await callApi(`${buildObjectsPath('contacts')}/batch/update`, {
+    method: 'POST',
+    json: { inputs },
+  });
+  return externalId;
 }

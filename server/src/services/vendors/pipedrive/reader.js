@@ -1,101 +1,27 @@
 import { sortBy } from 'es-toolkit';
-import { findRowId, PAGE_SIZE, readAllRows, readCursorPages, readRowsById } from './lookups.js';
+import {
+  readAllRows,
+  readCursorPages,
+  readOffsetPages,
+  readOrganizations,
+  toVendorRecord,
+} from './lookups.js';
+import { readLeadPages, readPersonPages } from './people.js';
+
+export { findByEmails, readContacts } from './people.js';
 
 const DEFAULT_STAGE_PROBABILITY = 100;
 
-function getPrimaryValue(entries) {
-  return (entries?.find((entry) => entry.primary) ?? entries?.[0])?.value;
-}
-
-function toVendorRecord(recordType, row) {
-  return {
-    recordType,
-    externalId: String(row.id),
-    externalOwnerId: row.owner_id?.toString(),
-    createdAt: new Date(row.add_time),
-    modifiedAt: new Date(row.update_time),
-  };
-}
-
-function readOrganizations(callApi, rows, idField) {
-  return readRowsById(
-    callApi,
-    '/api/v2/organizations',
-    rows.map((row) => row[idField]),
-  );
-}
-
-async function toContacts(callApi, persons) {
-  const organizations = await readOrganizations(callApi, persons, 'org_id');
-  return persons.map((person) => ({
-    ...toVendorRecord('contact', person),
-    name: person.name,
-    email: getPrimaryValue(person.emails),
-    phone: getPrimaryValue(person.phones),
-    company: organizations.get(person.org_id)?.name,
-  }));
-}
-
-/** A person named after the company only holds its email and phone. */
-function getLeadNames(person, company) {
-  if (!person || person.name === company) {
-    return {};
-  }
-  return person.last_name
-    ? { firstName: person.first_name, lastName: person.last_name }
-    : { lastName: person.name };
-}
-
-async function toLeads(callApi, rows) {
-  const persons = await readRowsById(
-    callApi,
-    '/api/v2/persons',
-    rows.map((row) => row.person_id),
-  );
-  const organizations = await readOrganizations(callApi, rows, 'organization_id');
-
-  return rows.map((row) => {
-    const person = persons.get(row.person_id);
-    const company = organizations.get(row.organization_id)?.name;
-    const updateTimes = [row.update_time, (person ?? row).update_time].map(Date.parse);
-    return {
-      ...toVendorRecord('lead', row),
-      ...getLeadNames(person, company),
-      modifiedAt: new Date(Math.max(...updateTimes)),
-      email: getPrimaryValue(person?.emails),
-      phone: getPrimaryValue(person?.phones),
-      company,
-    };
-  });
-}
-
-/** Editing a person leaves the update time of its leads as it was, so they are read with it. */
-async function readLeadsOfPersons(callApi, persons) {
-  const leads = [];
-  for (const person of persons.filter((row) => row.update_time !== row.add_time)) {
-    const { data: rows } = await callApi('/api/v1/leads', { query: { person_id: person.id } });
-    leads.push(...(await toLeads(callApi, rows ?? [])));
-  }
-  return leads;
-}
-
-async function* readPersonPages(callApi, cursor) {
-  for await (const { rows, position } of readCursorPages(callApi, '/api/v2/persons', cursor)) {
-    const contacts = await toContacts(callApi, rows);
-    const leads = cursor.since ? await readLeadsOfPersons(callApi, rows) : [];
-    yield { records: [...contacts, ...leads], position };
-  }
-}
-
-/** Sources disagree on where v1 reports further pages, so a short page ends the list. */
-async function* readLeadPages(callApi, { since, position }) {
-  for (let start = position ?? 0; ; start += PAGE_SIZE) {
-    const query = { start, limit: PAGE_SIZE, sort: 'add_time ASC, id ASC', updated_since: since };
-    const rows = (await callApi('/api/v1/leads', { query })).data ?? [];
-    yield { records: await toLeads(callApi, rows), position: start + rows.length };
-    if (rows.length < PAGE_SIZE) {
-      return;
-    }
+async function* readOrganizationPages(callApi, cursor) {
+  const pages = readCursorPages(callApi, '/api/v2/organizations', cursor);
+  for await (const { rows, position } of pages) {
+    const records = rows.map((row) => ({
+      ...toVendorRecord('company', row),
+      name: row.name,
+      website: row.website,
+      address: row.address?.value,
+    }));
+    yield { records, position };
   }
 }
 
@@ -113,15 +39,34 @@ async function* readDealPages(callApi, path, cursor) {
       lostReason: row.lost_reason,
       externalStageId: String(row.stage_id),
       externalContactId: row.person_id?.toString(),
+      externalCompanyId: row.org_id?.toString(),
       company: organizations.get(row.org_id)?.name,
     }));
     yield { records, position };
   }
 }
 
+async function* readNotePages(callApi, cursor) {
+  for await (const { rows, position } of readOffsetPages(callApi, '/api/v1/notes', cursor)) {
+    const records = rows.map((row) => ({
+      ...toVendorRecord('note', row),
+      html: row.content,
+      parents: [
+        { recordType: 'opportunity', externalId: row.deal_id?.toString() },
+        { recordType: 'lead', externalId: row.lead_id },
+        { recordType: 'contact', externalId: row.person_id?.toString() },
+        { recordType: 'company', externalId: row.org_id?.toString() },
+      ],
+    }));
+    yield { records, position };
+  }
+}
+
 export const collections = [
-  { name: 'persons', step: 'contacts', readPages: readPersonPages },
+  { name: 'organizations', step: 'companies', isInfrequent: true, readPages: readOrganizationPages },
+  // Leads come first, so that a person who only holds a lead does not also become a contact.
   { name: 'leads', step: 'leads', readPages: readLeadPages },
+  { name: 'persons', step: 'contacts', readPages: readPersonPages },
   {
     name: 'deals',
     step: 'deals',
@@ -130,8 +75,10 @@ export const collections = [
   {
     name: 'archivedDeals',
     step: 'deals',
+    isInfrequent: true,
     readPages: (callApi, cursor) => readDealPages(callApi, '/api/v2/deals/archived', cursor),
   },
+  { name: 'notes', step: 'notes', isInfrequent: true, readPages: readNotePages },
 ];
 
 export async function getAccount(callApi) {
@@ -160,26 +107,4 @@ export async function listStages(callApi) {
         pipelineName: pipeline.name,
       })),
   );
-}
-
-export async function readContacts(callApi, externalIds) {
-  const persons = await readRowsById(callApi, '/api/v2/persons', externalIds);
-  return toContacts(callApi, [...persons.values()]);
-}
-
-async function findIdByEmail(callApi, recordType, email) {
-  const personId = await findRowId(callApi, '/api/v2/persons', 'email', email);
-  if (!personId || recordType === 'contact') {
-    return personId?.toString();
-  }
-  const { data: leads } = await callApi('/api/v1/leads', { query: { person_id: personId } });
-  return leads?.[0]?.id;
-}
-
-export async function findByEmails(callApi, recordType, emails) {
-  const matches = [];
-  for (const email of emails) {
-    matches.push({ email, externalId: await findIdByEmail(callApi, recordType, email) });
-  }
-  return matches.filter((match) => match.externalId);
 }

@@ -1,13 +1,24 @@
 import { getLeadName } from '../../core/people/personNames.js';
+import { VendorError } from '../client/vendorErrors.js';
 import { findRowId } from './lookups.js';
 
 // JSON leaves out an undefined value, so a field that is not in `changes` is not written.
 
+/** A 403 that names no scope concerns this row alone, so it does not stop the sync. */
+async function updateRow(callApi, path, id, json) {
+  try {
+    return (await callApi(`${path}/${id}`, { method: 'PATCH', json })).data;
+  } catch (error) {
+    const isRowDenied = error.code === 'PERMISSION_DENIED' && !/scope/i.test(error.message);
+    throw isRowDenied ? new VendorError('VENDOR_REJECTED', error.message) : error;
+  }
+}
+
 /** Updates the row, or creates one when `id` is absent. Returns its id. */
 async function saveRow(callApi, path, id, json) {
-  const { data: row } = id
-    ? await callApi(`${path}/${id}`, { method: 'PATCH', json })
-    : await callApi(path, { method: 'POST', json });
+  const row = id
+    ? await updateRow(callApi, path, id, json)
+    : (await callApi(path, { method: 'POST', json })).data;
   return row.id;
 }
 
@@ -40,17 +51,10 @@ async function savePerson(callApi, personId, { email, phone }, fields) {
   });
 }
 
-async function saveContact(callApi, { externalId, changes }) {
+async function saveContact(callApi, { externalId, record, changes }) {
   const organizationId = await findOrCreateOrganization(callApi, changes.company);
-  const fields = { name: changes.name, org_id: organizationId };
+  const fields = { name: externalId ? changes.name : record.name, org_id: organizationId };
   return { externalId: String(await savePerson(callApi, externalId, changes, fields)) };
-}
-
-async function findLeadPersonId(callApi, { externalId, record }) {
-  if (externalId) {
-    return (await callApi(`/api/v1/leads/${externalId}`)).data.person_id;
-  }
-  return record.email && findRowId(callApi, '/api/v2/persons', 'email', record.email);
 }
 
 function buildNameFields(lead) {
@@ -59,23 +63,44 @@ function buildNameFields(lead) {
     : { name: getLeadName(lead) };
 }
 
-/** A lead's name, email and phone are stored on its person. */
-async function saveLead(callApi, write) {
-  const { externalId, record, changes } = write;
-  const organizationId = await findOrCreateOrganization(callApi, changes.company);
-  const existingPersonId = await findLeadPersonId(callApi, write);
+/** Returns the id of a new person, which holds the lead's name, email and phone. */
+export async function createLeadContact(callApi, lead) {
+  const organizationId = await findOrCreateOrganization(callApi, lead.company ?? undefined);
+  const fields = { ...buildNameFields(lead), org_id: organizationId };
+  return String(await savePerson(callApi, null, lead, fields));
+}
 
-  const isNameWritten = !existingPersonId || 'firstName' in changes || 'lastName' in changes;
-  const personId = await savePerson(callApi, existingPersonId, changes, {
-    ...(isNameWritten && buildNameFields(record)),
+async function createLead(callApi, { record, externalContactId }) {
+  const { data: person } = await callApi(`/api/v2/persons/${externalContactId}`);
+  return saveRow(callApi, '/api/v1/leads', null, {
+    title: getLeadName(record),
+    person_id: person.id,
+    organization_id: person.org_id ?? undefined,
+  });
+}
+
+async function updateLead(callApi, { externalId, externalContactId, record, changes }) {
+  const organizationId = await findOrCreateOrganization(callApi, changes.company);
+  const isRenamed = 'firstName' in changes || 'lastName' in changes;
+  const personId = await savePerson(callApi, externalContactId, changes, {
+    ...(isRenamed && buildNameFields(record)),
     org_id: organizationId,
   });
-  const leadId = await saveRow(callApi, '/api/v1/leads', externalId, {
-    title: externalId ? undefined : getLeadName(record),
+  return saveRow(callApi, '/api/v1/leads', externalId, {
     person_id: personId,
     organization_id: organizationId,
   });
-  return { externalId: leadId, auxiliaryContactId: existingPersonId ? null : String(personId) };
+}
+
+async function saveLead(callApi, write) {
+  const writeLead = write.externalId ? updateLead : createLead;
+  return { externalId: await writeLead(callApi, write) };
+}
+
+/** Pipedrive's own conversion would add a second deal, so the lead is archived. */
+export async function convertLead(callApi, { externalId }) {
+  const lead = await updateRow(callApi, '/api/v1/leads', externalId, { is_archived: true });
+  return lead.person_id?.toString() ?? null;
 }
 
 async function saveDeal(callApi, write) {

@@ -1,15 +1,22 @@
+import { compact } from 'es-toolkit';
+import { readClassicNotePages, readLightningNotePages } from './notes.js';
 import {
+  COMMON_FIELDS,
   formatSoqlList,
   MISSING_VALUE,
-  OBJECT_BY_RECORD_TYPE,
   queryAllRows,
-  queryPages,
+  queryChangedRows,
+  toVendorRecord,
 } from './soql.js';
 
-const COMMON_FIELDS = 'Id, CreatedDate, LastModifiedDate, OwnerId';
-const LEAD_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Company, Status`;
-const CONTACT_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, Account.Name`;
-const OPPORTUNITY_FIELDS = `${COMMON_FIELDS}, Name, Amount, CloseDate, StageName, IsClosed, IsWon, ContactId, Account.Name`;
+const ADDRESS_FIELDS = ['Street', 'City', 'State', 'PostalCode', 'Country'].map(
+  (name) => `Billing${name}`,
+);
+const ACCOUNT_FIELDS = `${COMMON_FIELDS}, Name, Website, Phone, ${ADDRESS_FIELDS.join(', ')}`;
+const PERSON_FIELDS = `${COMMON_FIELDS}, FirstName, LastName, Email, Phone, HasOptedOutOfEmail`;
+const LEAD_FIELDS = `${PERSON_FIELDS}, Company, Status, IsConverted, ConvertedContactId, ConvertedOpportunityId`;
+const CONTACT_FIELDS = `${PERSON_FIELDS}, AccountId, Account.Name`;
+const OPPORTUNITY_FIELDS = `${COMMON_FIELDS}, Name, Amount, CloseDate, StageName, IsClosed, IsWon, ContactId, AccountId, Account.Name`;
 
 // The values of the standard picklists. Any other status is imported as "new".
 const LEAD_STATUS_BY_LABEL = new Map([
@@ -29,35 +36,52 @@ function getOpportunityStatus({ IsClosed, IsWon }) {
   return IsWon ? 'won' : 'lost';
 }
 
-function toVendorRecord(recordType, row) {
+function readRequiredValue(value) {
+  return value === MISSING_VALUE ? null : value;
+}
+
+function toCompany(row) {
   return {
-    recordType,
-    externalId: row.Id,
-    externalOwnerId: row.OwnerId,
-    createdAt: new Date(row.CreatedDate),
-    modifiedAt: new Date(row.LastModifiedDate),
+    ...toVendorRecord('company', row),
+    name: row.Name,
+    website: row.Website,
+    phone: row.Phone,
+    address: compact(ADDRESS_FIELDS.map((field) => row[field])).join(', '),
+    // Converting a lead without a company creates an account with this name.
+    isUpdateOnly: row.Name === MISSING_VALUE,
   };
 }
 
-function toLead(row) {
+function toPerson(recordType, row) {
   return {
-    ...toVendorRecord('lead', row),
-    firstName: row.FirstName,
-    lastName: row.LastName === MISSING_VALUE ? null : row.LastName,
+    ...toVendorRecord(recordType, row),
     email: row.Email,
     phone: row.Phone,
-    company: row.Company === MISSING_VALUE ? null : row.Company,
+    optedOutEmails: row.HasOptedOutOfEmail ? [row.Email] : [],
+  };
+}
+
+/** A converted lead is read-only, so its last modification is its conversion. */
+function toLead(row) {
+  return {
+    ...toPerson('lead', row),
+    firstName: row.FirstName,
+    lastName: readRequiredValue(row.LastName),
+    company: readRequiredValue(row.Company),
     status: LEAD_STATUS_BY_LABEL.get(row.Status),
+    externalContactId: row.ConvertedContactId,
+    externalOpportunityId: row.ConvertedOpportunityId,
+    convertedAt: row.IsConverted ? new Date(row.LastModifiedDate) : null,
+    isUpdateOnly: row.IsConverted,
   };
 }
 
 function toContact(row) {
   return {
-    ...toVendorRecord('contact', row),
-    name: [row.FirstName, row.LastName].join(' '),
-    email: row.Email,
-    phone: row.Phone,
-    company: row.Account?.Name,
+    ...toPerson('contact', row),
+    name: [row.FirstName, readRequiredValue(row.LastName)].join(' '),
+    company: readRequiredValue(row.Account?.Name),
+    externalCompanyId: row.AccountId,
   };
 }
 
@@ -71,38 +95,27 @@ function toOpportunity(row) {
     status: getOpportunityStatus(row),
     externalStageId: row.StageName,
     externalContactId: row.ContactId,
+    externalCompanyId: row.AccountId,
     company: row.Account?.Name,
   };
 }
 
-async function* readPages(callApi, { since, position }, { selection, condition, toRecord }) {
-  const conditions = [
-    condition,
-    since && `SystemModstamp >= ${since}`,
-    position && `Id > '${position}'`,
-  ].filter(Boolean);
-  const whereClause = conditions.length > 0 ? ` WHERE ${conditions.join(' AND ')}` : '';
-
-  for await (const rows of queryPages(callApi, `SELECT ${selection}${whereClause} ORDER BY Id`)) {
+async function* readPages(callApi, cursor, selection, toRecord) {
+  for await (const rows of queryChangedRows(callApi, selection, cursor)) {
     yield { records: rows.map(toRecord), position: rows.at(-1)?.Id };
   }
 }
 
-function readContactPages(callApi, cursor) {
-  return readPages(callApi, cursor, {
-    selection: `${CONTACT_FIELDS} FROM Contact`,
-    toRecord: toContact,
-  });
+function readAccountPages(callApi, cursor) {
+  return readPages(callApi, cursor, `${ACCOUNT_FIELDS} FROM Account`, toCompany);
 }
 
-/** A converted lead arrives as its contact and opportunity. */
+function readContactPages(callApi, cursor) {
+  return readPages(callApi, cursor, `${CONTACT_FIELDS} FROM Contact`, toContact);
+}
+
 function readLeadPages(callApi, cursor) {
-  const selection = `${LEAD_FIELDS} FROM Lead`;
-  return readPages(callApi, cursor, {
-    selection,
-    condition: 'IsConverted = false',
-    toRecord: toLead,
-  });
+  return readPages(callApi, cursor, `${LEAD_FIELDS} FROM Lead`, toLead);
 }
 
 /** CurrencyIsoCode exists only in an org with several currencies. */
@@ -110,16 +123,16 @@ function readOpportunityPages(callApi, cursor, account) {
   const fields = account.isSingleCurrency
     ? OPPORTUNITY_FIELDS
     : `${OPPORTUNITY_FIELDS}, CurrencyIsoCode`;
-  return readPages(callApi, cursor, {
-    selection: `${fields} FROM Opportunity`,
-    toRecord: toOpportunity,
-  });
+  return readPages(callApi, cursor, `${fields} FROM Opportunity`, toOpportunity);
 }
 
 export const collections = [
+  { name: 'companies', step: 'companies', readPages: readAccountPages },
   { name: 'contacts', step: 'contacts', readPages: readContactPages },
   { name: 'leads', step: 'leads', readPages: readLeadPages },
   { name: 'deals', step: 'deals', readPages: readOpportunityPages },
+  { name: 'classicNotes', step: 'notes', readPages: readClassicNotePages },
+  { name: 'lightningNotes', step: 'notes', readPages: readLightningNotePages },
 ];
 
 export async function getAccount(callApi) {
@@ -161,11 +174,11 @@ export async function readContacts(callApi, externalIds) {
 }
 
 export async function findByEmails(callApi, recordType, emails) {
-  const leadCondition = recordType === 'lead' ? ' AND IsConverted = false' : '';
-  const rows = await queryAllRows(
-    callApi,
-    `SELECT Id, Email FROM ${OBJECT_BY_RECORD_TYPE[recordType]} ` +
-      `WHERE Email IN ${formatSoqlList(emails)}${leadCondition}`,
-  );
-  return rows.map((row) => ({ externalId: row.Id, email: row.Email }));
+  const condition = `Email IN ${formatSoqlList(emails)}`;
+  if (recordType === 'lead') {
+    const soql = `SELECT ${LEAD_FIELDS} FROM Lead WHERE ${condition} AND IsConverted = false`;
+    return (await queryAllRows(callApi, soql)).map(toLead);
+  }
+  const soql = `SELECT ${CONTACT_FIELDS} FROM Contact WHERE ${condition}`;
+  return (await queryAllRows(callApi, soql)).map(toContact);
 }

@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { requestTokens, toCredentials } from '../client/oauthTokens.js';
 import { VendorError } from '../client/vendorErrors.js';
 import { getTrustedOrigin, REQUEST_TIMEOUT_MS } from '../client/vendorHttp.js';
@@ -13,10 +14,12 @@ const REQUEST_OPTIONS = {
   retry: { methods: [] },
 };
 
-// Without the second header, Connect resources return HTML-escaped text.
 const REQUEST_HEADERS = {
   'content-type': 'application/json',
+  // Connect resources otherwise return HTML-escaped text.
   'x-chatter-entity-encoding': 'false',
+  // Acknowledges a duplicate rule that only alerts, such as the standard one that matches leads.
+  'sforce-duplicate-rule-header': 'allowSave=true',
 };
 
 const ERROR_CODE_BY_SALESFORCE_CODE = {
@@ -25,10 +28,12 @@ const ERROR_CODE_BY_SALESFORCE_CODE = {
   API_DISABLED_FOR_ORG: 'PERMISSION_DENIED',
   API_CURRENTLY_DISABLED: 'PERMISSION_DENIED',
   INSUFFICIENT_ACCESS: 'PERMISSION_DENIED',
+  ERROR_HTTP_404: 'VENDOR_REJECTED',
   INVALID_FIELD: 'VENDOR_REJECTED',
   INVALID_TYPE: 'VENDOR_REJECTED',
   JSON_PARSER_ERROR: 'VENDOR_REJECTED',
   MALFORMED_QUERY: 'VENDOR_REJECTED',
+  NOT_FOUND: 'VENDOR_REJECTED',
 };
 
 async function requestCredentials(vendorSettings, grant) {
@@ -36,7 +41,19 @@ async function requestCredentials(vendorSettings, grant) {
   return { ...toCredentials(tokens), apiUrl: tokens.instance_url };
 }
 
-async function sendRequest(vendorSettings, credentials, path, { method = 'GET', json }) {
+function buildError({ errorCode, message }) {
+  // Field-level security answers as if a hidden field did not exist.
+  if (errorCode === 'INVALID_FIELD' && message.includes("column 'HasOptedOutOfEmail'")) {
+    return new VendorError('OPT_OUTS_HIDDEN', message);
+  }
+  // The code of a SOAP fault has a namespace prefix.
+  const code = ERROR_CODE_BY_SALESFORCE_CODE[errorCode?.split(':').at(-1)];
+  return new VendorError(code ?? 'VENDOR_UNAVAILABLE', message);
+}
+
+/** With `request.soap`, `path` names a call of the SOAP API, and `soap` is its argument. */
+async function sendRequest(vendorSettings, credentials, path, request) {
+  const { method = 'GET', headers, json, soap } = request;
   const { Connection } = await import('@jsforce/jsforce-node');
   const connection = new Connection({
     instanceUrl: getTrustedOrigin(vendorSettings, credentials.apiUrl),
@@ -49,16 +66,16 @@ async function sendRequest(vendorSettings, credentials, path, { method = 'GET', 
   }
 
   try {
-    const request = {
-      method,
-      url: path,
-      headers: { ...REQUEST_HEADERS },
-      body: JSON.stringify(json),
-    };
-    return await connection.request(request, REQUEST_OPTIONS);
+    if (soap) {
+      return await withTimeout(() => connection.soap[path.slice(1)](soap), REQUEST_TIMEOUT_MS);
+    }
+    const body = JSON.stringify(json);
+    return await connection.request(
+      { method, url: path, headers: { ...REQUEST_HEADERS, ...headers }, body },
+      REQUEST_OPTIONS,
+    );
   } catch (error) {
-    const code = ERROR_CODE_BY_SALESFORCE_CODE[error.errorCode] ?? 'VENDOR_UNAVAILABLE';
-    throw new VendorError(code, error.message);
+    throw buildError(error);
   }
 }
 

@@ -1,0 +1,90 @@
+import { Lead } from '../../../models/Lead.js';
+import { Opportunity } from '../../../models/Opportunity.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { findRecordByKey, findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { saveLeadChanges } from '../../sales/leads/leads.js';
+import { loadLinkedRecords } from './linkedRecords.js';
+import { findLink, findLinks, saveLink, updateLinks } from './links.js';
+import { RECORD_TYPES } from './recordTypes.js';
+import { saveSkippedWrite } from './writeResults.js';
+
+/** Where a lead and a contact are one vendor record, a deal that names it converts the lead. */
+export async function markLeadsWithOpportunities(context, vendorRecords) {
+  const contacts = vendorRecords.filter((record) => record.isOpportunityContact);
+  if (context.sync.vendor.hasSharedPersonIds && contacts.length > 0) {
+    const externalId = contacts.map((contact) => contact.externalId);
+    await updateLinks(
+      context,
+      { recordType: 'lead', externalId, convertedAt: null },
+      { convertedAt: context.editedAt, isConversionPending: true },
+    );
+  }
+}
+
+async function setLeadId(context, lead, recordType, externalId) {
+  const { model } = RECORD_TYPES[recordType];
+  const record = (await loadLinkedRecords(context, recordType, [externalId])).get(externalId);
+  if (record && !record.leadId) {
+    await updateRecords(context, model, { id: record.id }, { leadId: lead.id });
+  }
+}
+
+async function importConversion(context, link) {
+  const { recordId: id, convertedAt, externalContactId, externalOpportunityId } = link;
+  await saveLink(context, link, { isConversionPending: false });
+  const lead = await findRecordByKey(context, Lead, { id }, { lock: true });
+  if (!lead || lead.status === 'converted') {
+    return;
+  }
+
+  await setLeadId(context, lead, 'contact', externalContactId);
+  await setLeadId(context, lead, 'opportunity', externalOpportunityId);
+  const changes = { status: 'converted', disqualifyReason: null, convertedAt };
+  await publishEvent(context, 'lead_converted', await saveLeadChanges(context, lead, changes));
+}
+
+/** Converts the leads that the vendor converted. It follows the import of contacts and deals. */
+export async function importConversions(context) {
+  for (const link of await findLinks(context, { isConversionPending: true })) {
+    await runInTransaction(context, (saveContext) => importConversion(saveContext, link));
+  }
+}
+
+async function findExternalId(context, recordType, recordId) {
+  const link = recordId && (await findLink(context, { recordType, recordId }));
+  return link?.externalId;
+}
+
+async function sendConversion(context, link, { contactId, companyId }) {
+  const { vendor, callApi } = context.sync;
+  try {
+    const externalContactId = await vendor.convertLead(callApi, {
+      externalId: link.externalId,
+      externalContactId: await findExternalId(context, 'contact', contactId),
+      externalCompanyId: await findExternalId(context, 'company', companyId),
+    });
+    await saveLink(context, link, { externalContactId, convertedAt: new Date() });
+  } catch (error) {
+    if (error.code !== 'VENDOR_REJECTED') {
+      throw error;
+    }
+    const record = await findRecordByKey(context, Lead, { id: link.recordId });
+    const skip = { reasonCode: error.code, detail: error.message };
+    await runInTransaction(context, (saveContext) =>
+      saveSkippedWrite(saveContext, { recordType: 'lead', record }, skip),
+    );
+  }
+}
+
+/** Converts at the vendor each linked lead whose opportunity is about to be created there. */
+export async function sendConversions(context, opportunityIds) {
+  const opportunities = await findRecords(context, Opportunity, { id: opportunityIds });
+
+  for (const opportunity of opportunities.filter(({ leadId }) => leadId)) {
+    const link = await findLink(context, { recordId: opportunity.leadId, convertedAt: null });
+    if (link?.externalId && !(await findLink(context, { recordId: opportunity.id }))) {
+      await sendConversion(context, link, opportunity);
+    }
+  }
+}
