@@ -13,7 +13,8 @@ import { expect, test } from '../support/fixtures.mjs';
 import { answerConsentPage, returnToApp, waitForFirstSync } from '../support/vendors.mjs';
 
 test('connecting and managing a sales tool', async ({ page, context }) => {
-  await signIn(page, await createAdminClient());
+  const admin = await createAdminClient();
+  await signIn(page, admin);
   await openSetting(page, 'Integrations');
   await expect(getButton(page, 'Connect HubSpot')).toBeVisible();
   await captureScreen(page, 'integrations/list-unconnected');
@@ -46,6 +47,14 @@ test('connecting and managing a sales tool', async ({ page, context }) => {
   await pressButton(page, /^Skipped records/);
   await expect(getText(page, 'Toronto showroom')).toBeVisible();
   await captureScreen(page, 'integrations/skipped-records');
+  await pressButton(page, 'Back');
+
+  const [opportunity] = await admin.getData('/opportunities', { status: 'open' });
+  await admin.updateRecord('opportunities', opportunity, { amount: '61500', status: 'won' });
+  await admin.createRecord('leads', { lastName: 'Okafor' });
+  await page.getByRole('switch', { name: 'Send changes to Salesforce' }).click();
+  await expect(getText(page, opportunity.title)).toBeVisible();
+  await captureScreen(page, 'integrations/write-back-preview');
   await pressButton(page, 'Back');
 
   await context.setOffline(true);

@@ -58,6 +58,7 @@ export const CONNECT_INTEGRATION = 'ConnectIntegration';
 export const INTEGRATION_DETAIL = 'IntegrationDetail';
 export const INTEGRATIONS = 'Integrations';
 export const SKIPPED_RECORDS = 'SkippedRecords';
+export const WRITE_BACK_PREVIEW = 'WriteBackPreview';
 export const STAGE_MAPPING = 'StageMapping';
 
 // landingPages

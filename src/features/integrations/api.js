@@ -26,3 +26,7 @@ export function disconnectIntegration(api, integrationId) {
 export function fetchSkippedRecordPage(api, integrationId, cursor) {
   return api.getPage(`/integrations/${integrationId}/skipped-records`, { cursor });
 }
+
+export function fetchWriteBackPreview(api, integrationId) {
+  return api.get(`/integrations/${integrationId}/write-back-preview`);
+}

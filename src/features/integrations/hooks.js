@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordRequest } from '../../sync/useRecordRequest';
@@ -7,6 +8,7 @@ import {
   disconnectIntegration,
   fetchProviderSetups,
   fetchSkippedRecordPage,
+  fetchWriteBackPreview,
   syncIntegration,
   updateIntegration,
 } from './api';
@@ -24,9 +26,19 @@ export function useSkippedRecordList(integrationId) {
   });
 }
 
+export function useWriteBackPreview(integrationId) {
+  return useServerQuery({
+    queryKey: ['write-back-preview', integrationId],
+    fetchData: (api) => fetchWriteBackPreview(api, integrationId),
+    entities: ['leads', 'contacts', 'opportunities'],
+    isPersisted: false,
+  });
+}
+
 /** Each action needs a connection, and shows its own failure. */
 export function useIntegrationActions(integration) {
   const { t } = useTranslation('integrations');
+  const navigation = useNavigation();
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const sendRecordRequest = useRecordRequest('integrations');
@@ -35,24 +47,18 @@ export function useIntegrationActions(integration) {
   const saveSettings = (settings) =>
     sendRecordRequest(integration.id, (api, id) => updateIntegration(api, id, settings));
 
-  const confirmChange = (key, tone) =>
-    confirmAction({
-      title: t(`${key}.confirmTitle`, { vendor }),
-      message: t(`${key}.confirmMessage`, { vendor }),
-      confirmLabel: t(`${key}.confirm`),
-      tone,
-    });
-
   const [startSync, isStartingSync] = useAction(async () => {
     await sendRecordRequest(integration.id, syncIntegration);
     showSuccess(t('syncStarted'));
   });
 
-  const [setWriteBack, isSavingWriteBack] = useAction(async (writeBack) => {
-    if (!writeBack || (await confirmChange('writeBack', 'primary'))) {
-      await saveSettings({ writeBack });
-    }
+  const [enableWriteBack, isEnablingWriteBack] = useAction(async () => {
+    await saveSettings({ writeBack: true });
+    showSuccess(t('writeBack.done', { vendor }));
+    navigation.goBack();
   });
+
+  const [disableWriteBack, isDisablingWriteBack] = useAction(() => saveSettings({ writeBack: false }));
 
   const [saveStageMapping, isSavingStageMapping] = useAction(async (stageMapping) => {
     await saveSettings({ stageMappings: [stageMapping] });
@@ -60,7 +66,13 @@ export function useIntegrationActions(integration) {
   });
 
   const [disconnectProvider] = useAction(async () => {
-    if (await confirmChange('disconnect', 'danger')) {
+    const isConfirmed = await confirmAction({
+      title: t('disconnect.confirmTitle', { vendor }),
+      message: t('disconnect.confirmMessage'),
+      confirmLabel: t('disconnect.confirm'),
+      tone: 'danger',
+    });
+    if (isConfirmed) {
       await sendRecordRequest(integration.id, disconnectIntegration);
       showSuccess(t('disconnect.done', { vendor }));
     }
@@ -69,8 +81,9 @@ export function useIntegrationActions(integration) {
   return {
     startSync,
     isStartingSync,
-    setWriteBack,
-    isSavingWriteBack,
+    enableWriteBack,
+    disableWriteBack,
+    isSavingWriteBack: isEnablingWriteBack || isDisablingWriteBack,
     saveStageMapping,
     isSavingStageMapping,
     disconnectProvider,

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import Plug from 'lucide-react-native/icons/plug';
 import * as ROUTES from '../../core/routes';
 import { DeepLinkHandler } from './components/DeepLinkHandler';
@@ -7,6 +8,7 @@ import { IntegrationDetailScreen } from './screens/IntegrationDetailScreen';
 import { IntegrationsScreen } from './screens/IntegrationsScreen';
 import { SkippedRecordsScreen } from './screens/SkippedRecordsScreen';
 import { StageMappingScreen } from './screens/StageMappingScreen';
+import { WriteBackPreviewScreen } from './screens/WriteBackPreviewScreen';
 import strings from './strings.json';
 
 const permission = 'settings.manage';
@@ -30,6 +32,7 @@ export const integrationsFeature = {
     { name: ROUTES.INTEGRATION_DETAIL, component: IntegrationDetailScreen, permission },
     { name: ROUTES.STAGE_MAPPING, component: StageMappingScreen, permission },
     { name: ROUTES.SKIPPED_RECORDS, component: SkippedRecordsScreen, permission },
+    { name: ROUTES.WRITE_BACK_PREVIEW, component: WriteBackPreviewScreen, permission },
   ],
   menuItems: [
     {
@@ -49,6 +52,14 @@ export const integrationsFeature = {
       icon: Plug,
       getTitle: (integration) => getProviderName(integration.provider),
       detailScreen: ROUTES.INTEGRATION_DETAIL,
+    },
+  ],
+  timelineEvents: [
+    {
+      type: 'vendor_values_differ',
+      icon: Plug,
+      tone: 'neutral',
+      getTitle: ({ vendorName }) => t('integrations:valuesDiffer', { vendor: vendorName }),
     },
   ],
   workspaceComponents: [{ key: 'deepLinks', component: DeepLinkHandler }],

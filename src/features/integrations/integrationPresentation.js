@@ -2,7 +2,8 @@ import { t } from 'i18next';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Orbit from 'lucide-react-native/icons/orbit';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import { formatTimeAgo } from '../../utils/dates';
+import { formatFullDate, formatTimeAgo } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
 
 export const APPEARANCE_BY_PROVIDER = {
   salesforce: { icon: Cloud, tone: 'info' },
@@ -59,4 +60,17 @@ export function describeSkipReason({ reasonCode, detail }, { vendor, currency })
     ]);
   }
   return t(`integrations:skipped.reasons.${reasonCode}`, { detail, vendor, currency });
+}
+
+/** Formats one side of a change in the write-back preview. */
+export function formatChangedValue(field, value, currency) {
+  if (value === null) {
+    return t('integrations:writeBack.emptyValue');
+  }
+  const formatFunctionByField = {
+    amount: () => formatMoney(value, currency),
+    closeDate: () => formatFullDate(value),
+    status: () => t(`integrations:writeBack.statuses.${value}`),
+  };
+  return formatFunctionByField[field]?.() ?? value;
 }

@@ -123,13 +123,20 @@ test('shows a refused API token beside its field', async () => {
   expect(await screen.findByText(/This token was not accepted/)).toBeOnTheScreen();
 });
 
-test('turns write-back on after a confirmation', async () => {
+test('turns write-back on after showing what it will change', async () => {
   const { server, integration } = await renderIntegrations();
   const route = `PATCH /integrations/${integration.id}`;
   server.setResponse(route, integration);
+  const changes = [{ field: 'amount', oldValue: '900.00', newValue: '1200.00' }];
+  server.setResponse(`GET /integrations/${integration.id}/write-back-preview`, {
+    unsentCounts: { leads: 4, contacts: 0, opportunities: 0 },
+    updateCount: 1,
+    updates: [{ recordType: 'opportunity', recordId: randomUUID(), name: 'Racking', changes }],
+  });
 
   await pressButton('Manage: HubSpot');
   await pressControl('switch', 'Send changes to HubSpot');
+  expect(await screen.findByText('$900 → $1,200')).toBeOnTheScreen();
   await pressButton('Turn on');
 
   await waitFor(() =>

@@ -15,12 +15,13 @@ export function IntegrationSettings({ integration }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { setWriteBack, isSavingWriteBack, disconnectProvider } =
+  const { disableWriteBack, isSavingWriteBack, disconnectProvider } =
     useIntegrationActions(integration);
   const { id, provider, status, writeBack, stageMappings, counts } = integration;
   const vendor = getProviderName(provider);
   const writeBackLabel = t('writeBack.label', { vendor });
   const suggestedCount = stageMappings.filter(({ isSuggested }) => isSuggested).length;
+  const openPreview = () => navigation.navigate(ROUTES.WRITE_BACK_PREVIEW, { id });
 
   return (
     <>
@@ -34,7 +35,7 @@ export function IntegrationSettings({ integration }) {
               label={writeBackLabel}
               value={writeBack}
               disabled={isOffline || isSavingWriteBack}
-              onChange={setWriteBack}
+              onChange={writeBack ? disableWriteBack : openPreview}
             />
           }
         />

@@ -1,49 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
-import { useFeatureEntries } from '../../../core/featureRegistry';
-import {
-  Card,
-  Column,
-  EmptyState,
-  IconTile,
-  RecordList,
-  Row,
-  Screen,
-  Typography,
-} from '../../../design-system';
+import { EmptyState, RecordList, Screen, Typography } from '../../../design-system';
+import { SyncedRecordCard } from '../components/SyncedRecordCard';
 import { useSkippedRecordList } from '../hooks';
 import { describeSkipReason, getProviderName } from '../integrationPresentation';
 
-/** Opens the record when Tercet has it. */
 function SkippedRecordCard({ skippedRecord, vendor }) {
   const { t } = useTranslation('integrations');
-  const navigation = useNavigation();
   const { currency } = useProfile().workspace;
-  const { name, direction, recordId } = skippedRecord;
-  const recordType = useFeatureEntries('recordTypes').find(
-    ({ parentType }) => parentType === skippedRecord.recordType,
-  );
-  const openRecord = () => navigation.push(recordType.detailScreen, { id: recordId });
+  const caption = t(`skipped.directions.${skippedRecord.direction}`, { vendor });
 
   return (
-    <Card gap="sm" onPress={recordId ? openRecord : undefined}>
-      <Row gap="md">
-        <IconTile icon={recordType.icon} tone="warning" />
-        <Column fill>
-          <Typography variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Typography>
-          <Typography variant="caption" color="textTertiary">
-            {`${t(recordType.labelKey)} · ${t(`skipped.directions.${direction}`, { vendor })}`}
-          </Typography>
-        </Column>
-      </Row>
+    <SyncedRecordCard record={skippedRecord} caption={caption} tone="warning">
       <Typography variant="label" color="textSecondary">
         {describeSkipReason(skippedRecord, { vendor, currency })}
       </Typography>
-    </Card>
+    </SyncedRecordCard>
   );
 }
 
