@@ -171,6 +171,8 @@ paths:
     $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1sync
   /integrations/{id}/disconnect:
     $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1disconnect
+  /integrations/{id}/write-back-preview:
+    $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1write-back-preview
   /integrations/{id}/skipped-records:
     $ref: openapi/integrations.yaml#/paths/~1integrations~1{id}~1skipped-records
   /oauth/{provider}/callback:
@@ -640,6 +642,8 @@ components:
       $ref: openapi/integrations.yaml#/schemas/StageMapping
     Integration:
       $ref: openapi/integrations.yaml#/schemas/Integration
+    WriteBackPreview:
+      $ref: openapi/integrations.yaml#/schemas/WriteBackPreview
     SkippedRecord:
       $ref: openapi/integrations.yaml#/schemas/SkippedRecord
     InvitationCreate:
@@ -1158,6 +1162,7 @@ components:
         - opportunity_won
         - record_imported
         - record_merged
+        - vendor_values_differ
         - workflow_ran
     PublicErrorCode:
       type: string

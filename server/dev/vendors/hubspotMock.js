@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { Router } from 'express';
 import { requireAccount } from './accounts.js';
-import { buildRow, CLOSED_STAGES, parseInput } from './hubspotRows.js';
+import { buildRow, CLOSED_STAGES, listPropertyNames, parseInput } from './hubspotRows.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
 
 const MAX_SEARCH_RESULT_COUNT = 10_000;
@@ -36,7 +36,12 @@ const FAILURES = {
   outage: { status: 502, body: { status: 'error', message: 'Bad gateway' } },
 };
 
-const COLLECTION_BY_OBJECT = { companies: 'companies', contacts: 'contacts', deals: 'opportunities', notes: 'notes' };
+const COLLECTION_BY_OBJECT = {
+  companies: 'companies',
+  contacts: 'contacts',
+  deals: 'opportunities',
+  notes: 'notes',
+};
 
 function listObjects({ account, params }) {
   const collectionName = COLLECTION_BY_OBJECT[params.objectType];
@@ -176,6 +181,10 @@ function describeAccount({ account }, response) {
   response.json({ portalId: Number(account.id), companyCurrency: account.currency });
 }
 
+function listProperties({ account }, response) {
+  response.json({ results: listPropertyNames(account).map((name) => ({ name })) });
+}
+
 function listOwners({ account }, response) {
   response.json({ results: account.owners.map(({ id, email }) => ({ id: String(id), email })) });
 }
@@ -190,6 +199,7 @@ export const hubspotMock = {
       .use(requireAccount(accounts, FAILURES))
       .get('/account-info/2026-09/details', describeAccount)
       .get('/crm/owners/2026-09', listOwners)
+      .get('/crm/properties/2026-09/contacts', listProperties)
       .get('/crm/pipelines/2026-09/deals', listPipelines)
       .post('/crm/objects/2026-09/:objectType/search', searchObjects)
       .post('/crm/objects/2026-09/:objectType/batch/read', readBatch)

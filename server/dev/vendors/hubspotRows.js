@@ -21,6 +21,7 @@ function buildProperties(account, record) {
     associatedcompanyid: account.findCompanyId(record)?.toString(),
     hs_primary_associated_company: account.findCompanyId(record)?.toString(),
     hs_email_optout: record.isOptedOut ? 'true' : null,
+    hs_email_optout_5720344: record.isOptedOutOfMarketing ? 'true' : null,
     hs_merged_object_ids: record.mergedIds?.join(';'),
     name: record.name,
     domain: record.domain,
@@ -36,6 +37,10 @@ function buildProperties(account, record) {
     dealstage: CLOSED_STAGES.find(({ status }) => status === record.status)?.id ?? record.stageId,
     closed_lost_reason: record.lostReason,
   };
+}
+
+export function listPropertyNames(account) {
+  return Object.keys(buildProperties(account, {}));
 }
 
 export function buildRow(account, record, propertyNames = []) {

@@ -22,7 +22,13 @@ function listDeals(account, isArchived) {
 }
 
 function buildStageRow(_account, { id, name, probability }) {
-  return { id: Number(id), name, order_nr: Number(id), pipeline_id: 1, deal_probability: probability };
+  return {
+    id: Number(id),
+    name,
+    order_nr: Number(id),
+    pipeline_id: 1,
+    deal_probability: probability,
+  };
 }
 
 export const LIST_BY_PATH = {
@@ -82,7 +88,12 @@ export function listLeads(request, response) {
 }
 
 export function listNotes(request, response) {
-  sendOffsetPage(request, response, filterRecords(request.account.notes, request.query), buildNoteRow);
+  sendOffsetPage(
+    request,
+    response,
+    filterRecords(request.account.notes, request.query),
+    buildNoteRow,
+  );
 }
 
 export function searchRows({ account, params, query }, response) {

@@ -1,7 +1,21 @@
 import { Router } from 'express';
 import { getBearerToken, requireAccount } from './accounts.js';
-import { LIST_BY_PATH, listLeads, listNotes, listRows, searchRows, sendData, sendError } from './pipedriveLists.js';
-import { buildDealRow, buildLeadRow, buildPersonRow, formatLeadId, parseBody } from './pipedriveRows.js';
+import {
+  LIST_BY_PATH,
+  listLeads,
+  listNotes,
+  listRows,
+  searchRows,
+  sendData,
+  sendError,
+} from './pipedriveLists.js';
+import {
+  buildDealRow,
+  buildLeadRow,
+  buildPersonRow,
+  formatLeadId,
+  parseBody,
+} from './pipedriveRows.js';
 import { SalesAccount, VALIDATION_MESSAGE } from './salesAccount.js';
 
 const STAGES = ['Qualified', 'Demo Scheduled', 'Proposal Made', 'Negotiations Started'].map(

@@ -18,7 +18,12 @@ function buildEntries(values) {
 
 export function buildOrganizationRow(_account, company) {
   const { name, domain = null, address } = company;
-  return { ...buildCommonFields(company), name, website: domain, address: address ? { value: address } : null };
+  return {
+    ...buildCommonFields(company),
+    name,
+    website: domain,
+    address: address ? { value: address } : null,
+  };
 }
 
 export function buildPersonRow(account, person, query = {}) {

@@ -68,7 +68,9 @@ export class SalesAccount extends MockAccount {
 
   /** For a vendor that stores no company name without a company record. */
   findOrAddCompanyId({ company: name }) {
-    return name ? (this.#companiesByName.get(name) ?? this.addRecord('companies', { name })).id : null;
+    return name
+      ? (this.#companiesByName.get(name) ?? this.addRecord('companies', { name })).id
+      : null;
   }
 
   convertLead(lead, { contactId: chosenContactId, opportunity }) {

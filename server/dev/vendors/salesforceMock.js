@@ -36,7 +36,11 @@ function buildFailure(status, errorCode, message) {
 
 const FAILURES = {
   unauthorized: buildFailure(401, 'INVALID_SESSION_ID', 'Session expired or invalid'),
-  forbidden: buildFailure(403, 'INSUFFICIENT_ACCESS', 'You do not have the level of access necessary.'),
+  forbidden: buildFailure(
+    403,
+    'INSUFFICIENT_ACCESS',
+    'You do not have the level of access necessary.',
+  ),
   quota: buildFailure(403, 'REQUEST_LIMIT_EXCEEDED', 'TotalRequests Limit exceeded.'),
   outage: buildFailure(503, 'SERVER_UNAVAILABLE', 'Server temporarily unavailable'),
 };
@@ -88,7 +92,11 @@ function runQuery({ account, query }, response) {
     return;
   }
 
-  sendPage(account, response, rows.map((row) => pick(row, fields)));
+  sendPage(
+    account,
+    response,
+    rows.map((row) => pick(row, fields)),
+  );
 }
 
 function sendNextPage({ account, params }, response) {
@@ -168,7 +176,10 @@ export const salesforceMock = {
   name: 'Salesforce',
   apiPath: API_PATH,
   requiresPkce: true,
-  createAccount: () => Object.assign(new SalesAccount(STAGES, { hasSeparateLeads: true }), { rowsByLocator: new Map() }),
+  createAccount: () =>
+    Object.assign(new SalesAccount(STAGES, { hasSeparateLeads: true }), {
+      rowsByLocator: new Map(),
+    }),
   buildTokenResponse: (tokens, apiUrl) => ({ ...tokens, instance_url: apiUrl }),
   createApiRouter: (accounts) =>
     Router()

@@ -1,4 +1,13 @@
-const ID_PREFIX_BY_OBJECT = { Lead: '00Q', Contact: '003', Opportunity: '006', User: '005', Account: '001', Note: '002', ContentDocument: '069', ContentVersion: '068' };
+const ID_PREFIX_BY_OBJECT = {
+  Lead: '00Q',
+  Contact: '003',
+  Opportunity: '006',
+  User: '005',
+  Account: '001',
+  Note: '002',
+  ContentDocument: '069',
+  ContentVersion: '068',
+};
 
 export const COLLECTION_BY_OBJECT = {
   Lead: 'leads',

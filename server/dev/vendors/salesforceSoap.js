@@ -22,8 +22,10 @@ function buildConversionResult(account, xml) {
 
 export function convertLead({ account, body }, response) {
   const result = `<result>${buildConversionResult(account, body)}</result>`;
-  response.type('text/xml').send(
-    '<soapenv:Envelope xmlns:soapenv="http://schemas.xmlsoap.org/soap/envelope/"><soapenv:Body>' +
-      `<convertLeadResponse>${result}</convertLeadResponse></soapenv:Body></soapenv:Envelope>`,
-  );
+  response
+    .type('text/xml')
+    .send(
+      '<soapenv:Envelope xmlns:soapenv="http://schemas.xmlsoap.org/soap/envelope/"><soapenv:Body>' +
+        `<convertLeadResponse>${result}</convertLeadResponse></soapenv:Body></soapenv:Envelope>`,
+    );
 }

@@ -58,7 +58,9 @@ export function useIntegrationActions(integration) {
     navigation.goBack();
   });
 
-  const [disableWriteBack, isDisablingWriteBack] = useAction(() => saveSettings({ writeBack: false }));
+  const [disableWriteBack, isDisablingWriteBack] = useAction(() =>
+    saveSettings({ writeBack: false }),
+  );
 
   const [saveStageMapping, isSavingStageMapping] = useAction(async (stageMapping) => {
     await saveSettings({ stageMappings: [stageMapping] });

@@ -38,7 +38,9 @@ export function wrapText(document, text, style, width) {
       return paragraph;
     }
     const lines = [''];
-    const pieces = splitWords(paragraph).flatMap((word) => (fitsWidth(word) ? word : splitGraphemes(word)));
+    const pieces = splitWords(paragraph).flatMap((word) =>
+      fitsWidth(word) ? word : splitGraphemes(word),
+    );
     for (const piece of pieces) {
       if (fitsWidth(lines.at(-1) + piece)) {
         lines[lines.length - 1] += piece;

@@ -6,14 +6,7 @@ import { drawChart, measureChartHeight } from './chart.js';
 import { drawDivider, reserveHeight } from './drawing.js';
 import { createValueFormatter, formatPeriod } from './formatting.js';
 import { drawTable } from './table.js';
-import {
-  COLORS,
-  CONTENT_WIDTH,
-  MARGIN,
-  PAGE_HEIGHT,
-  PAGE_WIDTH,
-  TEXT_STYLES,
-} from './theme.js';
+import { COLORS, CONTENT_WIDTH, MARGIN, PAGE_HEIGHT, PAGE_WIDTH, TEXT_STYLES } from './theme.js';
 
 const HEADER_HEIGHT = 124;
 const TILE_HEIGHT = 58;

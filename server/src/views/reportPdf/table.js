@@ -1,5 +1,11 @@
 import { sum } from 'es-toolkit';
-import { drawLines, drawText, getLineHeight, measureTextWidth, wrapText } from '../pdfText/pdfText.js';
+import {
+  drawLines,
+  drawText,
+  getLineHeight,
+  measureTextWidth,
+  wrapText,
+} from '../pdfText/pdfText.js';
 import { drawDivider, reserveHeight } from './drawing.js';
 import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './theme.js';
 

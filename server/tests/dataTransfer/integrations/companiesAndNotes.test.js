@@ -1,7 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
 
-const COMPANY_VALUES = { name: 'Northfield Labs', domain: 'northfield.example', address: '1 Quay St' };
+const COMPANY_VALUES = {
+  name: 'Northfield Labs',
+  domain: 'northfield.example',
+  address: '1 Quay St',
+};
 
 async function listNotes(admin) {
   const activities = await admin.getData('/activities');
@@ -10,7 +14,8 @@ async function listNotes(admin) {
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test('imports a company with its contacts and deals', async () => {
-    const { admin, account, addContact, addOpportunity, connectAccount } = await createSalesScenario(provider);
+    const { admin, account, addContact, addOpportunity, connectAccount } =
+      await createSalesScenario(provider);
     account.addRecord('companies', COMPANY_VALUES);
     addOpportunity({ contactId: addContact().id, company: COMPANY_VALUES.name });
 
@@ -31,13 +36,20 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
       { leadId: scenario.addLead().id },
       { opportunityId: scenario.addOpportunity().id },
     ];
-    parents.forEach((parent) => account.addRecord('notes', { ...parent, body: 'R&D <5', createdAt }));
+    parents.forEach((parent) =>
+      account.addRecord('notes', { ...parent, body: 'R&D <5', createdAt }),
+    );
     await scenario.connectAccount();
 
     await scenario.runSync();
 
     const notes = await listNotes(admin);
-    expect(notes.map((note) => note.parentType).sort()).toEqual(['company', 'contact', 'lead', 'opportunity']);
+    expect(notes.map((note) => note.parentType).sort()).toEqual([
+      'company',
+      'contact',
+      'lead',
+      'opportunity',
+    ]);
     expect(notes[0]).toMatchObject({ body: 'R&D <5', at: createdAt.toISOString() });
   });
 });
@@ -49,7 +61,9 @@ test('fills only the blanks of a stored company', async () => {
 
   await connectAccount();
 
-  expect(await admin.getData('/companies')).toMatchObject([{ ...COMPANY_VALUES, name: 'Northfield' }]);
+  expect(await admin.getData('/companies')).toMatchObject([
+    { ...COMPANY_VALUES, name: 'Northfield' },
+  ]);
 });
 
 test('imports two companies that share a website', async () => {
@@ -61,7 +75,8 @@ test('imports two companies that share a website', async () => {
 });
 
 test("takes the vendor's edit of a note", async () => {
-  const { admin, account, addContact, connectAccount, runSync } = await createSalesScenario('hubspot');
+  const { admin, account, addContact, connectAccount, runSync } =
+    await createSalesScenario('hubspot');
   const note = account.addRecord('notes', { contactId: addContact().id, body: 'Call in May' });
   await connectAccount();
   account.editRecord(note, { body: 'Call in June' });

@@ -11,7 +11,9 @@ import { vendorMocks } from '../../helpers/testServer.js';
 import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
 
 function listOpenLeads({ leads }) {
-  return leads.filter((lead) => !lead.conversion && !lead.isArchived && (lead.lifecycleStage ?? 'lead') === 'lead');
+  return leads.filter(
+    (lead) => !lead.conversion && !lead.isArchived && (lead.lifecycleStage ?? 'lead') === 'lead',
+  );
 }
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
@@ -25,7 +27,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('converts a lead that the vendor converted', async () => {
-    const { admin, account, addLead, connectAccount, runSync } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectAccount, runSync } =
+      await createSalesScenario(provider);
     const vendorLead = addLead({ email: null });
     await connectAccount();
     account.convertLead(vendorLead, { opportunity: { title: 'Racking' } });
@@ -39,7 +42,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('converts at the vendor a lead that a member converted', async () => {
-    const { admin, account, addLead, connectWithWriteBack, runSync } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectWithWriteBack, runSync } =
+      await createSalesScenario(provider);
     addLead({ email: null });
     await connectWithWriteBack();
     let [lead] = await admin.getData('/leads');
@@ -71,7 +75,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('matches equal records that have neither an email nor an id, one to one', async () => {
-    const { admin, addContact, addOpportunity, connectAccount } = await createSalesScenario(provider);
+    const { admin, addContact, addOpportunity, connectAccount } =
+      await createSalesScenario(provider);
     const vendorContact = addContact({ email: null });
     addOpportunity({ contactId: vendorContact.id });
     addOpportunity({ contactId: vendorContact.id });
@@ -88,19 +93,22 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 test.each([
   ['Fit-out', ['won']],
   ["Another tool's deal", ['open', 'won']],
-])('matches a file\'s deal "%s" by its id only with the same title', async (title, expectedStatuses) => {
-  const { admin, addOpportunity, connectAccount } = await createSalesScenario('hubspot');
-  const sourceId = String(addOpportunity({ status: 'won' }).id);
-  const { id: recordId } = await createOpportunityFixture(admin, { title });
-  await runInTransaction({ workspaceId: admin.workspace.id }, (context) =>
-    saveSourceIds(context, 'opportunities', [{ sourceId, recordId }]),
-  );
+])(
+  'matches a file\'s deal "%s" by its id only with the same title',
+  async (title, expectedStatuses) => {
+    const { admin, addOpportunity, connectAccount } = await createSalesScenario('hubspot');
+    const sourceId = String(addOpportunity({ status: 'won' }).id);
+    const { id: recordId } = await createOpportunityFixture(admin, { title });
+    await runInTransaction({ workspaceId: admin.workspace.id }, (context) =>
+      saveSourceIds(context, 'opportunities', [{ sourceId, recordId }]),
+    );
 
-  await connectAccount();
+    await connectAccount();
 
-  const opportunities = await admin.getData('/opportunities');
-  expect(opportunities.map(({ status }) => status).sort()).toEqual(expectedStatuses);
-});
+    const opportunities = await admin.getData('/opportunities');
+    expect(opportunities.map(({ status }) => status).sort()).toEqual(expectedStatuses);
+  },
+);
 
 test('creates no lead for a HubSpot person who is already a contact', async () => {
   const { admin, addLead, connectAccount } = await createSalesScenario('hubspot');
@@ -126,7 +134,8 @@ test.each([
 });
 
 test('counts two deals that HubSpot merged once', async () => {
-  const { admin, account, addOpportunity, connectAccount, runSync } = await createSalesScenario('hubspot');
+  const { admin, account, addOpportunity, connectAccount, runSync } =
+    await createSalesScenario('hubspot');
   const vendorOpportunities = [addOpportunity({ amount: 100 }), addOpportunity({ amount: 70 })];
   await connectAccount();
   const { id } = account.mergeRecords('opportunities', vendorOpportunities);
@@ -139,7 +148,8 @@ test('counts two deals that HubSpot merged once', async () => {
 });
 
 test('keeps syncing a contact that HubSpot merged', async () => {
-  const { admin, account, addContact, connectAccount, runSync } = await createSalesScenario('hubspot');
+  const { admin, account, addContact, connectAccount, runSync } =
+    await createSalesScenario('hubspot');
   const vendorContacts = [addContact(), addContact()];
   await connectAccount();
   account.editRecord(account.mergeRecords('contacts', vendorContacts), { phone: '555 0100' });

@@ -2,12 +2,18 @@ import { describe, expect, test } from 'vitest';
 import { createContactFixture, createLeadFixture } from '../../helpers/salesFixtures.js';
 import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
 
-const VENDOR_VALUES = { firstName: 'Robert', lastName: 'Kline', phone: '555 0100', company: 'Northfield Labs' };
+const VENDOR_VALUES = {
+  firstName: 'Robert',
+  lastName: 'Kline',
+  phone: '555 0100',
+  company: 'Northfield Labs',
+};
 const TYPED_VALUES = { firstName: 'bob', lastName: 'k', phone: '000', company: 'n/a' };
 
 describe.each(SALES_PROVIDERS)('%s', (provider) => {
   test("a customer's new lead overwrites nothing on either side", async () => {
-    const { admin, addContact, connectWithWriteBack, runSync } = await createSalesScenario(provider);
+    const { admin, addContact, connectWithWriteBack, runSync } =
+      await createSalesScenario(provider);
     const customer = addContact(VENDOR_VALUES);
     await connectWithWriteBack();
     await createLeadFixture(admin, { ...TYPED_VALUES, email: customer.email });
@@ -28,7 +34,9 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
     await connectWithWriteBack();
 
     expect(vendorLead).toMatchObject(VENDOR_VALUES);
-    expect(await admin.getData('/leads')).toMatchObject([{ ...TYPED_VALUES, otherPhones: ['555 0100'] }]);
+    expect(await admin.getData('/leads')).toMatchObject([
+      { ...TYPED_VALUES, otherPhones: ['555 0100'] },
+    ]);
     expect(await admin.getData('/activities', { parentId: id })).toMatchObject([
       {
         event: { type: 'vendor_values_differ' },

@@ -21,7 +21,8 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
   });
 
   test('takes a later opt-out of a lead that was deleted in Tercet', async () => {
-    const { admin, account, addLead, connectAccount, runSync } = await createSalesScenario(provider);
+    const { admin, account, addLead, connectAccount, runSync } =
+      await createSalesScenario(provider);
     const vendorLead = addLead();
     await connectAccount();
     const [lead] = await admin.getData('/leads');
@@ -32,6 +33,15 @@ describe.each(SALES_PROVIDERS)('%s', (provider) => {
 
     expect(await listUnsubscribedEmails(admin)).toEqual([vendorLead.email]);
   });
+});
+
+test('takes a HubSpot opt-out from one subscription type', async () => {
+  const { admin, addLead, connectAccount } = await createSalesScenario('hubspot');
+  const { email } = addLead({ isOptedOutOfMarketing: true });
+
+  await connectAccount();
+
+  expect(await listUnsubscribedEmails(admin)).toEqual([email]);
 });
 
 test('imports nobody while Salesforce hides the opt-out field', async () => {
@@ -49,5 +59,8 @@ test('imports from a Pipedrive account without the Campaigns product', async () 
   const scenario = await createSalesScenario('pipedrive', { hasOptOutField: false });
   scenario.addLead();
 
-  expect(await scenario.connectAccount()).toMatchObject({ status: 'connected', counts: { leads: 1 } });
+  expect(await scenario.connectAccount()).toMatchObject({
+    status: 'connected',
+    counts: { leads: 1 },
+  });
 });

@@ -4,7 +4,11 @@ import { Integration } from '../../../src/models/Integration.js';
 import { integrationSyncQueue } from '../../../src/queues/integrationSyncQueue.js';
 import { createContactFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
 import { vendorMocks } from '../../helpers/testServer.js';
-import { createSalesScenario, enqueuePendingRows, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
+import {
+  createSalesScenario,
+  enqueuePendingRows,
+  SALES_PROVIDERS,
+} from '../../helpers/vendorFixtures.js';
 
 test.each(SALES_PROVIDERS)('a write that %s forbids needs a reconnect', async (provider) => {
   const { admin, account, connectWithWriteBack, runSync } = await createSalesScenario(provider);
@@ -20,7 +24,8 @@ test.each(SALES_PROVIDERS)('a write that %s forbids needs a reconnect', async (p
 });
 
 test('skips one Pipedrive record that the user may not edit', async () => {
-  const { admin, addContact, connectWithWriteBack, runSync } = await createSalesScenario('pipedrive');
+  const { admin, addContact, connectWithWriteBack, runSync } =
+    await createSalesScenario('pipedrive');
   addContact({ isReadOnly: true });
   await connectWithWriteBack();
   const [contact] = await admin.getData('/contacts');
@@ -45,7 +50,10 @@ test('keeps the write-back switch of each account apart', async () => {
   const { connectAccount, connectWithWriteBack } = await createSalesScenario('hubspot');
   await connectWithWriteBack();
 
-  const integrations = [await connectAccount({}, vendorMocks.hubspot.createAccount()), await connectAccount()];
+  const integrations = [
+    await connectAccount({}, vendorMocks.hubspot.createAccount()),
+    await connectAccount(),
+  ];
 
   expect(integrations).toMatchObject([{ writeBack: false }, { writeBack: true }]);
 });
@@ -63,7 +71,8 @@ test("an edit does not run Salesforce's assignment rules", async () => {
 });
 
 test("Salesforce's standard duplicate rule accepts a contact that matches a lead", async () => {
-  const { admin, account, addLead, connectWithWriteBack, runSync } = await createSalesScenario('salesforce');
+  const { admin, account, addLead, connectWithWriteBack, runSync } =
+    await createSalesScenario('salesforce');
   const { email } = addLead();
   await connectWithWriteBack();
   await createContactFixture(admin, { email });
@@ -83,22 +92,29 @@ test('sends the owner that HubSpot requires', async () => {
 
   await scenario.runSync();
 
-  expect([...account.contacts, ...account.opportunities]).toMatchObject([{ ownerId: 7 }, { ownerId: 7 }]);
+  expect([...account.contacts, ...account.opportunities]).toMatchObject([
+    { ownerId: 7 },
+    { ownerId: 7 },
+  ]);
 });
 
 test.each([
   [0, 42],
   [10, 92],
-])('a scheduled Pipedrive sync of %i edited people costs %i tokens', async (editCount, expectedTokenCount) => {
-  const { account, addLead, connectAccount, waitForSync } = await createSalesScenario('pipedrive');
-  const vendorLeads = range(editCount).map(() => addLead());
-  const { id } = await connectAccount();
-  vendorLeads.forEach((lead) => account.editRecord(lead, { phone: '555 0100' }));
-  account.usedTokenCount = 0;
+])(
+  'a scheduled Pipedrive sync of %i edited people costs %i tokens',
+  async (editCount, expectedTokenCount) => {
+    const { account, addLead, connectAccount, waitForSync } =
+      await createSalesScenario('pipedrive');
+    const vendorLeads = range(editCount).map(() => addLead());
+    const { id } = await connectAccount();
+    vendorLeads.forEach((lead) => account.editRecord(lead, { phone: '555 0100' }));
+    account.usedTokenCount = 0;
 
-  await Integration.update({ syncState: 'queued', nextSyncAt: new Date() }, { where: { id } });
-  await enqueuePendingRows(integrationSyncQueue);
-  await waitForSync();
+    await Integration.update({ syncState: 'queued', nextSyncAt: new Date() }, { where: { id } });
+    await enqueuePendingRows(integrationSyncQueue);
+    await waitForSync();
 
-  expect(account.usedTokenCount).toBe(expectedTokenCount);
-});
+    expect(account.usedTokenCount).toBe(expectedTokenCount);
+  },
+);

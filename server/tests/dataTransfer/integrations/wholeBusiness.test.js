@@ -26,12 +26,20 @@ function fillAccount(account, { companies, contacts, leads, deals }) {
     return account.addRecord(collectionName, { ...values, createdAt, modifiedAt: createdAt });
   }
   const addPerson = (collectionName, person) =>
-    addRecord(collectionName, { ...person, company: person.company.name, isOptedOut: person.hasOptedOut });
+    addRecord(collectionName, {
+      ...person,
+      company: person.company.name,
+      isOptedOut: person.hasOptedOut,
+    });
 
   companies.forEach((company) => addRecord('companies', company));
   leads.forEach((lead) => addPerson('leads', lead));
-  const idsByContact = new Map(contacts.map((contact) => [contact, addPerson('contacts', contact).id]));
-  deals.forEach((deal) => addRecord('opportunities', { ...deal, contactId: idsByContact.get(deal.contact) }));
+  const idsByContact = new Map(
+    contacts.map((contact) => [contact, addPerson('contacts', contact).id]),
+  );
+  deals.forEach((deal) =>
+    addRecord('opportunities', { ...deal, contactId: idsByContact.get(deal.contact) }),
+  );
 }
 
 function formatRows(rows) {
@@ -39,14 +47,28 @@ function formatRows(rows) {
 }
 
 function listExpectedRows({ companies, contacts, leads, deals }) {
-  const toPersonRow = ({ firstName, lastName, email, phone, company, createdAt }) =>
-    [`${firstName} ${lastName}`, email, phone, company.domain, createdAt];
+  const toPersonRow = ({ firstName, lastName, email, phone, company, createdAt }) => [
+    `${firstName} ${lastName}`,
+    email,
+    phone,
+    company.domain,
+    createdAt,
+  ];
   return {
     companies: companies.map(({ name, domain, createdAt }) => [name, domain, createdAt]),
     contacts: contacts.map(toPersonRow),
     leads: leads.map(toPersonRow),
-    deals: deals.map((deal) => [deal.title, deal.amount, deal.status, deal.closeDate, deal.contact.phone, deal.createdAt]),
-    optOuts: [...contacts, ...leads].filter((person) => person.hasOptedOut).map(({ email }) => [email]),
+    deals: deals.map((deal) => [
+      deal.title,
+      deal.amount,
+      deal.status,
+      deal.closeDate,
+      deal.contact.phone,
+      deal.createdAt,
+    ]),
+    optOuts: [...contacts, ...leads]
+      .filter((person) => person.hasOptedOut)
+      .map(({ email }) => [email]),
   };
 }
 

@@ -17,7 +17,10 @@ let admin;
 /** Records of each status belong to a rep, a deactivated rep, the admin and nobody. */
 beforeAll(async () => {
   admin = await createAdminClient({ timeZone: 'UTC' });
-  const [rep, formerRep] = [await addMemberClient(admin, 'rep'), await addMemberClient(admin, 'rep')];
+  const [rep, formerRep] = [
+    await addMemberClient(admin, 'rep'),
+    await addMemberClient(admin, 'rep'),
+  ];
 
   for (const ownerId of [rep.member.id, formerRep.member.id, admin.member.id, null]) {
     await createLeadFixture(admin, { ownerId });
@@ -25,10 +28,18 @@ beforeAll(async () => {
     for (const [index, status] of ['open', 'won', 'lost'].entries()) {
       const lostReason = status === 'lost' ? 'Price' : null;
       const amount = `${index + 1}00.25`;
-      await createOpportunityFixture(admin, { ownerId, status, lostReason, amount, closeDate: TODAY });
+      await createOpportunityFixture(admin, {
+        ownerId,
+        status,
+        lostReason,
+        amount,
+        closeDate: TODAY,
+      });
     }
   }
-  await admin.submitItem(buildConversionItem(await createLeadFixture(admin, { status: 'qualified' })));
+  await admin.submitItem(
+    buildConversionItem(await createLeadFixture(admin, { status: 'qualified' })),
+  );
   await admin.http.patch(`/members/${formerRep.member.id}`).send({ active: false }).expect(200);
 
   for (const index of range(5)) {
@@ -78,7 +89,9 @@ test('the dashboards equal their lists', async () => {
   const opportunities = await listRecords({ entity: 'opportunities', filters: { status: 'open' } });
 
   expect(openPipeline).toMatchObject({ count: 5, amount: sumAmounts(opportunities) });
-  expect(unassignedQueue.count).toBe(await countRecords('leads', { ownerId: 'none', status: 'new' }));
+  expect(unassignedQueue.count).toBe(
+    await countRecords('leads', { ownerId: 'none', status: 'new' }),
+  );
   expect(support).toMatchObject({
     openCount: await countRecords('tickets', { status: 'pending' }),
     resolvedCount: await countRecords('tickets', { status: 'resolved' }),
@@ -91,14 +104,17 @@ test.each([
   ['rep-performance', 'link', ['wonCount', 'lostCount']],
   ['win-rate', 'link', ['wonCount', 'lostCount']],
   ['ticket-resolution', 'link', ['resolvedCount']],
-])('each row of %s equals the list of its %s, and the rows add up', async (name, linkName, keys) => {
-  const getCount = (values) => sumBy(keys, (key) => values[key] ?? 0);
+])(
+  'each row of %s equals the list of its %s, and the rows add up',
+  async (name, linkName, keys) => {
+    const getCount = (values) => sumBy(keys, (key) => values[key] ?? 0);
 
-  for (const { rows, totals } of await loadSections(admin, name)) {
-    const lists = await Promise.all(rows.map((row) => listRecords(row[linkName])));
+    for (const { rows, totals } of await loadSections(admin, name)) {
+      const lists = await Promise.all(rows.map((row) => listRecords(row[linkName])));
 
-    expect(lists.map((list) => list.length)).toEqual(rows.map((row) => getCount(row.values)));
-    expect(lists.flat()).toHaveLength(getCount(totals));
-    expect(getCount(totals)).toBeGreaterThan(0);
-  }
-});
+      expect(lists.map((list) => list.length)).toEqual(rows.map((row) => getCount(row.values)));
+      expect(lists.flat()).toHaveLength(getCount(totals));
+      expect(getCount(totals)).toBeGreaterThan(0);
+    }
+  },
+);

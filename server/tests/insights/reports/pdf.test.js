@@ -28,17 +28,26 @@ test('prints the workspace, the period and the metrics', async () => {
   expect(text).toContain('May 2027 1 0 100% €1,400.50');
 });
 
-test.each(['Łukasz Nguyễn-Şahin', 'Ελένη Παπαδοπούλου', 'Євгенія Щербакова', '王伟', '山田商事', 'さくらマーケット', '陳臺灣', '김민준', 'דוד', 'สมชาย', 'Acme 東京'])(
-  'prints the name %s',
-  async (displayName) => {
-    const admin = await createAdminClient();
-    await addMemberClient(admin, 'rep', displayName);
+test.each([
+  'Łukasz Nguyễn-Şahin',
+  'Ελένη Παπαδοπούλου',
+  'Євгенія Щербакова',
+  '王伟',
+  '山田商事',
+  'さくらマーケット',
+  '陳臺灣',
+  '김민준',
+  'דוד',
+  'สมชาย',
+  'Acme 東京',
+])('prints the name %s', async (displayName) => {
+  const admin = await createAdminClient();
+  await addMemberClient(admin, 'rep', displayName);
 
-    const [text] = await downloadPageTexts(admin, 'rep-performance');
+  const [text] = await downloadPageTexts(admin, 'rep-performance');
 
-    expect(text).toContain(displayName);
-  },
-);
+  expect(text).toContain(displayName);
+});
 
 test('places the words of a right-to-left name from the right', () => {
   const texts = splitTextRuns('דוד כהן 24').map((run) => run.text);

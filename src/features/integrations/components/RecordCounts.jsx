@@ -26,8 +26,10 @@ export function RecordCounts({ counts }) {
         ))}
       </Row>
       {Boolean(otherCountsText) && (
-<Typography variant="caption" color="textSecondary">{otherCountsText}</Typography>
-)}
+        <Typography variant="caption" color="textSecondary">
+          {otherCountsText}
+        </Typography>
+      )}
     </Card>
   );
 }

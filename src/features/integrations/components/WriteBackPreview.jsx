@@ -25,7 +25,9 @@ function FieldChange({ change: { field, oldValue, newValue } }) {
       </Typography>
       <Explanation>
         {`${formatChangedValue(field, oldValue, currency)} → `}
-        <Typography variant="labelStrong">{formatChangedValue(field, newValue, currency)}</Typography>
+        <Typography variant="labelStrong">
+          {formatChangedValue(field, newValue, currency)}
+        </Typography>
       </Explanation>
     </Column>
   );
@@ -53,7 +55,9 @@ export function WriteBackPreview({ preview: { unsentCounts, updateCount, updates
           ))}
         </SyncedRecordCard>
       ))}
-      {unlistedCount > 0 && <Explanation>{t('writeBack.unlisted', { count: unlistedCount })}</Explanation>}
+      {unlistedCount > 0 && (
+        <Explanation>{t('writeBack.unlisted', { count: unlistedCount })}</Explanation>
+      )}
     </>
   );
 }

@@ -42,5 +42,9 @@ export async function insertImportedCompanies(context, entries) {
 
 export async function updateImportedCompany(context, company, changes) {
   const usedDomains = await findUsedDomains(context, [changes]);
-  return updateCompany(context, company, usedDomains.size > 0 ? omit(changes, ['domain']) : changes);
+  return updateCompany(
+    context,
+    company,
+    usedDomains.size > 0 ? omit(changes, ['domain']) : changes,
+  );
 }

@@ -28,7 +28,9 @@ async function lockParents(context, notes) {
 
   // A note on a vendor contact that is only a lead in Tercet goes to that lead.
   const leadLinks = await findLinks(context, { externalContactId: listIds('contact') });
-  for (const { link, record } of await loadLinkTargets(context, 'lead', leadLinks, { lock: true })) {
+  for (const { link, record } of await loadLinkTargets(context, 'lead', leadLinks, {
+    lock: true,
+  })) {
     parentsByKey.set(`contact:${link.externalContactId}`, { type: 'lead', record });
   }
   for (const type of Object.keys(RECORD_TYPES)) {
@@ -59,7 +61,8 @@ async function insertNotes(context, notes) {
   for (const note of attachedNotes) {
     const { type, record } = findParent(note);
     const storedNote = storedNotes.find(
-      ({ id, parentId, body }) => parentId === record.id && body === note.body && !linkedIds.has(id),
+      ({ id, parentId, body }) =>
+        parentId === record.id && body === note.body && !linkedIds.has(id),
     );
     const id = storedNote?.id ?? generateRecordId();
     linkedIds.add(id);

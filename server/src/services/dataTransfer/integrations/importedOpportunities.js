@@ -1,7 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { isNil, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
-import { buildNewOpportunityValues, insertOpportunities, updateOpportunity } from '../../sales/opportunities/opportunities.js';
+import {
+  buildNewOpportunityValues,
+  insertOpportunities,
+  updateOpportunity,
+} from '../../sales/opportunities/opportunities.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';

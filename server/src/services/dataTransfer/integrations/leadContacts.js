@@ -20,7 +20,9 @@ export async function reserveLeadContacts(context, vendorRecords) {
   if (!context.sync.vendor.createLeadContact) {
     return;
   }
-  const leads = vendorRecords.filter((record) => record.recordType === 'lead' && !record.isUpdateOnly);
+  const leads = vendorRecords.filter(
+    (record) => record.recordType === 'lead' && !record.isUpdateOnly,
+  );
   await reserveContacts(
     context,
     leads.flatMap((lead) => lead.externalContactId ?? []),

@@ -91,5 +91,7 @@ export async function findOrCreateCompanyContactIds(context, vendorRecords) {
   await saveLinks(context, linkChanges);
 
   contacts.forEach(({ id, name }) => idsByName.set(name, id));
-  return new Map(vendorRecords.map(({ externalId }, index) => [externalId, idsByName.get(names[index])]));
+  return new Map(
+    vendorRecords.map(({ externalId }, index) => [externalId, idsByName.get(names[index])]),
+  );
 }

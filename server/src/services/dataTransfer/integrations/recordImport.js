@@ -62,7 +62,11 @@ async function skipEntry(context, { link, vendorRecord }, error) {
   // An imported opportunity that moves to another currency must leave the totals.
   if (error.code === 'CURRENCY_MISMATCH' && link) {
     const editedRecord = { ...vendorRecord, modifiedAt: context.editedAt };
-    await updateLinkedRecord(context, { link, vendorRecord: editedRecord, values: { amount: '0.00' } });
+    await updateLinkedRecord(context, {
+      link,
+      vendorRecord: editedRecord,
+      values: { amount: '0.00' },
+    });
   }
   await saveSkippedRecord(context, {
     direction: 'import',
@@ -88,7 +92,10 @@ async function processEntries(context, entries, processEntry) {
 }
 
 function refuseDuplicate({ values }) {
-  throw new ConflictError('DUPLICATE_EMAIL', `email "${values.email}" belongs to another linked record`);
+  throw new ConflictError(
+    'DUPLICATE_EMAIL',
+    `email "${values.email}" belongs to another linked record`,
+  );
 }
 
 async function addCompanies(context, vendorRecords) {
@@ -107,14 +114,20 @@ async function buildEntries(context, recordType, vendorRecords) {
   const pendingLinks = new Set(await findLinks(context, { recordType, externalId: null }));
   await clearSkippedRecords(context, { direction: 'import', recordType, sourceId: externalIds });
 
-  const records = await addOpportunityContactIds(context, await addCompanies(context, vendorRecords));
+  const records = await addOpportunityContactIds(
+    context,
+    await addCompanies(context, vendorRecords),
+  );
   const entries = records
     .map((vendorRecord) => ({ vendorRecord, link: links.get(vendorRecord.externalId) }))
-    .filter(({ vendorRecord, link }) => link?.recordId !== null || vendorRecord.isOpportunityContact);
+    .filter(
+      ({ vendorRecord, link }) => link?.recordId !== null || vendorRecord.isOpportunityContact,
+    );
 
   return processEntries(context, entries, ({ vendorRecord, link: ownLink }) => {
     const values = RECORD_TYPES[recordType].buildValues(context, vendorRecord);
-    const link = ownLink ?? [...pendingLinks].find((pendingLink) => isCreateResult(pendingLink, values));
+    const link =
+      ownLink ?? [...pendingLinks].find((pendingLink) => isCreateResult(pendingLink, values));
     pendingLinks.delete(link);
     return { vendorRecord, link, values };
   });
@@ -149,7 +162,9 @@ async function linkMatches(context, recordType, matches) {
 async function importRecordsOfType(context, recordType, vendorRecords) {
   await applyVendorMerges(context, vendorRecords);
   const entries = await buildEntries(context, recordType, vendorRecords);
-  const [linkedEntries, unlinkedEntries] = partition(entries, ({ link }) => Boolean(link?.recordId));
+  const [linkedEntries, unlinkedEntries] = partition(entries, ({ link }) =>
+    Boolean(link?.recordId),
+  );
   await processEntries(context, linkedEntries, (entry) => updateLinkedRecord(context, entry));
 
   const [matches, newEntries] = partition(

@@ -1,6 +1,6 @@
 import { col, fn, Op, where } from 'sequelize';
 import { matchPeopleByEmail } from '../../core/people/personLookup.js';
-import { isSamePhoneNumber } from '../../core/people/phoneNumbers.js';
+import { isSamePhoneNumber } from '../../core/text/phoneNumbers.js';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
 import { toComparableText } from '../../core/records/normalization.js';
 import { findRecords } from '../../core/records/recordStore.js';
@@ -77,7 +77,8 @@ const MATCHER_BY_RECORD_TYPE = {
     rules: [
       (record, values) => hasSameTerms(record, values) && record.contactId === values.contactId,
       // A file without contacts gives its deals one that the vendor does not know.
-      (record, values, linkedIds) => hasSameTerms(record, values) && !linkedIds.has(record.contactId),
+      (record, values, linkedIds) =>
+        hasSameTerms(record, values) && !linkedIds.has(record.contactId),
     ],
   },
 };
@@ -85,7 +86,8 @@ const MATCHER_BY_RECORD_TYPE = {
 /** True when the create request of `link`, interrupted before its response, made these values. */
 export function isCreateResult({ syncedValues }, values) {
   return (
-    (hasSameName(syncedValues, values) || (Boolean(values.name) && isSameName(values, syncedValues))) &&
+    (hasSameName(syncedValues, values) ||
+      (Boolean(values.name) && isSameName(values, syncedValues))) &&
     isSameText(syncedValues.email, values.email) &&
     syncedValues.amount === values.amount
   );
@@ -93,7 +95,8 @@ export function isCreateResult({ syncedValues }, values) {
 
 async function findCandidates(context, recordType, valueSets, ids) {
   const { model } = RECORD_TYPES[recordType];
-  const condition = valueSets.length > 0 && MATCHER_BY_RECORD_TYPE[recordType].buildCondition(valueSets);
+  const condition =
+    valueSets.length > 0 && MATCHER_BY_RECORD_TYPE[recordType].buildCondition(valueSets);
   const options = { order: ['id'], lock: true };
   return [
     ...(ids.length > 0 ? await findRecords(context, model, { id: ids }, options) : []),
@@ -145,7 +148,8 @@ export async function matchRecords(context, recordType, entries) {
   const hasSourceId = (record, { vendorRecord }) =>
     idsBySourceId.get(vendorRecord.externalId).includes(record?.id);
   // Two tools can use the same id, so the name must agree too.
-  const isSourceMatch = (record, match) => hasSourceId(record, match) && hasSameName(record, match.values);
+  const isSourceMatch = (record, match) =>
+    hasSourceId(record, match) && hasSameName(record, match.values);
   const valueRules = MATCHER_BY_RECORD_TYPE[recordType].rules.map(
     (rule) => (record, match) => rule(record, match.values, linkedIds),
   );

@@ -6,13 +6,22 @@ import { Opportunity } from '../../../models/Opportunity.js';
 import { getLeadName } from '../../core/people/personNames.js';
 import { updateContact } from '../../customers/contacts/contacts.js';
 import { updateLead } from '../../sales/leads/leads.js';
-import { buildCompanyValues, insertImportedCompanies, updateImportedCompany } from './importedCompanies.js';
+import {
+  buildCompanyValues,
+  insertImportedCompanies,
+  updateImportedCompany,
+} from './importedCompanies.js';
 import {
   buildOpportunityValues,
   insertImportedOpportunities,
   updateImportedOpportunity,
 } from './importedOpportunities.js';
-import { buildContactValues, buildLeadValues, insertImportedContacts, insertImportedLeads } from './importedPeople.js';
+import {
+  buildContactValues,
+  buildLeadValues,
+  insertImportedContacts,
+  insertImportedLeads,
+} from './importedPeople.js';
 
 /** In import order. `buildValues` converts a vendor record to the values that stay in sync. */
 export const RECORD_TYPES = {

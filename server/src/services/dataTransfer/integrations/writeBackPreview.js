@@ -9,7 +9,11 @@ import { listChangedRecords } from './writeBack.js';
 import { planChanges } from './writePlans.js';
 
 const MAX_LISTED_UPDATE_COUNT = 50;
-const COUNT_NAME_BY_RECORD_TYPE = { lead: 'leads', contact: 'contacts', opportunity: 'opportunities' };
+const COUNT_NAME_BY_RECORD_TYPE = {
+  lead: 'leads',
+  contact: 'contacts',
+  opportunity: 'opportunities',
+};
 
 function describeUpdate(stages, { recordType, record, link, changes }) {
   const formatValue = (field, value) =>

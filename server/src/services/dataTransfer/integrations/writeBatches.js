@@ -83,7 +83,11 @@ export async function writeBatch(context, recordType, recordIds) {
   const writableIds =
     recordType === 'opportunity'
       ? recordIds
-      : await linkKnownPeople(context, recordType, await planChanges(context, recordType, recordIds));
+      : await linkKnownPeople(
+          context,
+          recordType,
+          await planChanges(context, recordType, recordIds),
+        );
   const writes = await planWrites(context, recordType, writableIds);
   const [unsentWrites, sentWrites] = partition(
     writes,

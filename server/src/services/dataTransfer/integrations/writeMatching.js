@@ -12,7 +12,9 @@ import { saveSkippedWrite } from './writeResults.js';
 /** Returns a Map from lead id to the vendor contact that is the same person. */
 async function readLeadContacts(context, records) {
   const { vendor, callApi } = context.sync;
-  const links = await findLinks(context, { recordId: compact(records.map(({ leadId }) => leadId)) });
+  const links = await findLinks(context, {
+    recordId: compact(records.map(({ leadId }) => leadId)),
+  });
   const externalIds = uniq(compact(links.map((link) => link.externalContactId)));
   const contacts = externalIds.length > 0 ? await vendor.readContacts(callApi, externalIds) : [];
 

@@ -31,11 +31,7 @@ export async function saveSkippedWrite(context, write, skip) {
   });
 }
 
-export async function saveWriteResult(
-  context,
-  write,
-  { externalId, rejection },
-) {
+export async function saveWriteResult(context, write, { externalId, rejection }) {
   if (!externalId) {
     await saveSkippedWrite(context, write, { reasonCode: 'VENDOR_REJECTED', detail: rejection });
     return;

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { uniq } from 'es-toolkit';
 import mimeTypes from 'mime-types';
 import { toStorableText } from '../../core/records/normalization.js';
+import { convertHtmlToText, MAX_HTML_LENGTH, OMISSION_MARK } from '../../core/text/htmlText.js';
 import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
 
 /**
@@ -20,36 +21,14 @@ import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
  */
 
 const MAX_BODY_LENGTH = 100_000;
-// Conversion time grows with the square of the nesting depth, which only the length bounds.
-const MAX_HTML_LENGTH = 200_000;
-const MAX_HTML_DEPTH = 400;
 const MAX_ATTACHMENT_COUNT = 100;
 const MAX_HEADER_BYTE_COUNT = 256 * 1024;
-const OMISSION_MARK = '[… not shown …]';
 
 const PARSER_OPTIONS = {
   keepDeliveryStatus: true,
   skipImageLinks: true,
   skipTextToHtml: true,
   maxHtmlLengthToParse: MAX_HTML_LENGTH,
-};
-
-const HTML_CONVERSION_OPTIONS = {
-  wordwrap: false,
-  limits: { maxDepth: MAX_HTML_DEPTH, ellipsis: OMISSION_MARK },
-  // By default, text outside <body> is left out, as is the text of a second HTML part.
-  baseElements: { selectors: [] },
-  selectors: [
-    { selector: 'img', format: 'skip' },
-    { selector: 'title', format: 'skip' },
-    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-    // By default the cells of a table run together without a separator.
-    ...['td', 'th'].map((selector) => ({
-      selector,
-      format: 'block',
-      options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
-    })),
-  ],
 };
 
 /** mailparser's own conversion wraps lines, and skips HTML-only mail that has an attachment. */
@@ -59,8 +38,7 @@ async function readText({ text, html, headers, textConversionError }) {
     return { text: toStorableText(text), hasOmissions: Boolean(textConversionError) };
   }
 
-  const { convert } = await import('html-to-text');
-  const convertedText = convert(html.slice(0, MAX_HTML_LENGTH), HTML_CONVERSION_OPTIONS);
+  const convertedText = await convertHtmlToText(html);
   return {
     text: toStorableText(convertedText),
     // The mark is in capitals inside a heading.

@@ -2,6 +2,7 @@ const API_VERSION = '2026-09';
 
 export const ACCOUNT_PATH = `/account-info/${API_VERSION}/details`;
 export const OWNERS_PATH = `/crm/owners/${API_VERSION}`;
+export const CONTACT_PROPERTIES_PATH = `/crm/properties/${API_VERSION}/contacts`;
 export const PIPELINES_PATH = `/crm/pipelines/${API_VERSION}/deals`;
 
 export function buildObjectsPath(objectType) {

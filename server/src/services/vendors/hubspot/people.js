@@ -1,4 +1,4 @@
-import { buildObjectsPath } from './paths.js';
+import { buildObjectsPath, CONTACT_PROPERTIES_PATH } from './paths.js';
 import { searchPages, toVendorRecord } from './search.js';
 
 const PROPERTIES = [
@@ -10,8 +10,10 @@ const PROPERTIES = [
   'associatedcompanyid',
   'lifecyclestage',
   'hs_lead_status',
-  'hs_email_optout',
 ];
+
+// One property stands for all email, and one with a number for each subscription type.
+const OPT_OUT_PROPERTY_PATTERN = /^hs_email_optout(_\d+)?$/;
 
 const LEAD_LIFECYCLE_STAGES = ['lead', 'marketingqualifiedlead', 'salesqualifiedlead'];
 const CONVERTED_LIFECYCLE_STAGES = ['opportunity', 'customer', 'evangelist'];
@@ -24,15 +26,21 @@ const LEAD_STATUS_BY_HUBSPOT_STATUS = new Map([
   ['UNQUALIFIED', 'disqualified'],
 ]);
 
+function hasOptedOut({ properties }) {
+  return Object.keys(properties).some(
+    (name) => properties[name] === 'true' && OPT_OUT_PROPERTY_PATTERN.test(name),
+  );
+}
+
 function toPerson(recordType, row) {
-  const { email, phone, company, associatedcompanyid, hs_email_optout } = row.properties;
+  const { email, phone, company, associatedcompanyid } = row.properties;
   return {
     ...toVendorRecord(recordType, row),
     email,
     phone,
     company,
     externalCompanyId: associatedcompanyid,
-    optedOutEmails: hs_email_optout === 'true' ? [email] : [],
+    optedOutEmails: hasOptedOut(row) ? [email] : [],
   };
 }
 
@@ -70,8 +78,14 @@ function toPersonRecords(row) {
   ];
 }
 
+async function listOptOutProperties(callApi) {
+  const { results } = await callApi(CONTACT_PROPERTIES_PATH);
+  return results.map(({ name }) => name).filter((name) => OPT_OUT_PROPERTY_PATTERN.test(name));
+}
+
 export async function* readContactPages(callApi, cursor) {
-  for await (const { rows, position } of searchPages(callApi, 'contacts', PROPERTIES, cursor)) {
+  const properties = [...PROPERTIES, ...(await listOptOutProperties(callApi))];
+  for await (const { rows, position } of searchPages(callApi, 'contacts', properties, cursor)) {
     yield { records: rows.flatMap(toPersonRecords), position };
   }
 }

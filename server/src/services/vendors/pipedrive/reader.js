@@ -63,7 +63,12 @@ async function* readNotePages(callApi, cursor) {
 }
 
 export const collections = [
-  { name: 'organizations', step: 'companies', isInfrequent: true, readPages: readOrganizationPages },
+  {
+    name: 'organizations',
+    step: 'companies',
+    isInfrequent: true,
+    readPages: readOrganizationPages,
+  },
   // Leads come first, so that a person who only holds a lead does not also become a contact.
   { name: 'leads', step: 'leads', readPages: readLeadPages },
   { name: 'persons', step: 'contacts', readPages: readPersonPages },

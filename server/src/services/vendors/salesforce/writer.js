@@ -21,7 +21,12 @@ function buildLeadFields({ externalId, record, changes }) {
 
 function buildContactFields({ externalId, changes }) {
   const { firstName, lastName } = changes.name ? splitFullName(changes.name) : {};
-  return { FirstName: firstName, LastName: externalId ? lastName : lastName || MISSING_VALUE, Email: changes.email, Phone: changes.phone };
+  return {
+    FirstName: firstName,
+    LastName: externalId ? lastName : lastName || MISSING_VALUE,
+    Email: changes.email,
+    Phone: changes.phone,
+  };
 }
 
 function buildOpportunityFields({ changes, stage, externalContactId, currency }, account) {
