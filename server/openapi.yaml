@@ -988,6 +988,7 @@ components:
         - campaigns_paused
         - companies_assigned
         - contacts_assigned
+        - domain_refused
         - domain_unverified
         - domain_verified
         - email_failed

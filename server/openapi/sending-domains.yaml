@@ -126,6 +126,9 @@ schemas:
       dnsRecords: { type: array, items: { $ref: '#/schemas/DnsRecord' } }
       verifiedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       checkedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      isRefusedByRelay:
+        description: The relay refused this sender, so the domain is unused until its next check.
+        type: boolean
       hasLookupFailed:
         description: DNS gave no answer for a record in the last check, so its `isFound` is older.
         type: boolean
@@ -136,5 +139,6 @@ enumValues:
     - DOMAIN_TAKEN
     - SENDING_DOMAIN_EXISTS
   NotificationKind:
+    - domain_refused
     - domain_unverified
     - domain_verified

@@ -17,6 +17,7 @@ import { recordBatch } from '../../src/services/marketing/campaigns/relayOutcome
 import { createLandingPage } from '../../src/services/marketing/landingPages/landingPages.js';
 import { findRecords, updateRecords } from '../../src/services/core/records/recordStore.js';
 import { classifyBounce } from '../../src/services/mail/delivery/deliveryFailures.js';
+import { createSendingDomain } from '../../src/services/mail/domains/sendingDomains.js';
 import {
   createSuppression,
   suppressEmail,
@@ -66,7 +67,9 @@ async function recordResponses(context, recipients, { openRatio, clickRatio }) {
   await suppressEmail(context, readers.at(-1).email, 'unsubscribed');
 }
 
-export async function seedMarketing({ members: { theo }, runAs }) {
+export async function seedMarketing({ context: systemContext, members: { theo }, runAs }) {
+  await createSendingDomain(systemContext, { domain: 'harborlight.example' });
+
   for (const { ageInDays, openRatio, clickRatio, ...values } of SENT_CAMPAIGNS) {
     const ageInHours = ageInDays * 24;
     const recipients = await runAs(null, ageInHours, (context) =>

@@ -9,5 +9,6 @@ export const SendingDomain = defineSyncedModel('SendingDomain', 'sending_domains
   encryptedPrivateKey: DataTypes.TEXT,
   verifiedAt: DataTypes.DATE,
   checkedAt: DataTypes.DATE,
+  isRefusedByRelay: DataTypes.BOOLEAN,
   hasLookupFailed: DataTypes.BOOLEAN,
 });

@@ -18,7 +18,7 @@ Object.assign(process.env, {
   PUBLIC_URL: baseUrl,
   INBOUND_SMTP_PORT: await findFreePort(),
   SMTP_URL: mailRecorder.smtpUrl,
-  DNS_SERVERS: dnsServer.address,
+  DNS_SERVERS: inject('dnsAddress') ?? dnsServer.address,
   // Each test client sends its own X-Forwarded-For value, so it has its own rate limits.
   TRUSTED_PROXY_COUNT: 1,
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',

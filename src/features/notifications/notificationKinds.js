@@ -43,6 +43,7 @@ const KINDS = {
   campaigns_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
   post_failed: { topic: 'sendingFailures', icon: CircleAlert, tone: 'danger' },
   domain_verified: { topic: 'emailDomain', icon: AtSign, tone: 'success' },
+  domain_refused: { topic: 'emailDomain', icon: AtSign, tone: 'danger' },
   domain_unverified: { topic: 'emailDomain', icon: AtSign, tone: 'danger' },
   records_reassigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'neutral' },
   leads_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },

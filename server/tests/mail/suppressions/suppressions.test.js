@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { Suppression } from '../../../src/models/Suppression.js';
+import { generateEmail } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
 import {
   createAudience,
@@ -136,4 +138,15 @@ describe('the list', () => {
       { email: 'priya@northfield.example' },
     ]);
   });
+});
+
+test.each([
+  ['unsubscribed', 1],
+  ['bounced', 0],
+])("a lead's other address that is %s skips %i leads", async (reason, expectedCount) => {
+  const email = generateEmail();
+  await admin.updateRecord('leads', lead, { otherEmails: [email] });
+  await Suppression.create({ workspaceId: admin.workspace.id, email, reason });
+
+  expect(await sendCampaignFixture(admin)).toHaveProperty('skippedCount', expectedCount);
 });

@@ -24,7 +24,8 @@ import { useDomainMenu } from '../hooks';
 function DomainDetail({ sendingDomain, onRefresh }) {
   const { t } = useTranslation('emailDomain');
   const menuAction = useDomainMenu(sendingDomain);
-  const { domain, supportAddress, status, dnsRecords, hasLookupFailed } = sendingDomain;
+  const { domain, supportAddress, status, dnsRecords, hasLookupFailed, isRefusedByRelay } =
+    sendingDomain;
   const isVerified = status === 'verified';
   const progress = { foundCount: countFoundRecords(sendingDomain), totalCount: dnsRecords.length };
 
@@ -38,7 +39,7 @@ function DomainDetail({ sendingDomain, onRefresh }) {
         <RecordHeading
           record={sendingDomain}
           title={insertBreakOpportunities(domain)}
-          subtitle={t(`summaries.${status}`)}
+          subtitle={t(`summaries.${isRefusedByRelay ? 'refused' : status}`)}
         >
           {isVerified ? (
             <Pill icon={Check} tone="success" label={t('verified')} />
@@ -47,7 +48,8 @@ function DomainDetail({ sendingDomain, onRefresh }) {
           )}
         </RecordHeading>
         {hasLookupFailed && <Notice tone="warning" message={t('check.lookupFailed')} />}
-        {isVerified && (
+        {isRefusedByRelay && <Notice tone="warning" message={t('refusal')} />}
+        {isVerified && !isRefusedByRelay && (
           <ListGroup>
             <DetailRow label={t('senders.support')} value={supportAddress} />
             <DetailRow label={t('senders.members')} value={t('senders.ownAddress', { domain })} />

@@ -45,11 +45,13 @@ async function loadMailAttachments(context, mail) {
 /** The headers name every recipient, and the envelope only those who still lack the message. */
 async function sendToPendingRecipients(context, mail, mailTransport) {
   const envelope = getEnvelope(mail.message);
-  return sendToRelay(mailTransport, await resolveSender(context, mail.message.from), {
+  const sender = await resolveSender(context, mail.message.from);
+  const message = {
     ...mail.message,
     envelope: { from: envelope.from, to: mail.deferredRecipients ?? envelope.to },
     attachments: await loadMailAttachments(context, mail),
-  });
+  };
+  return sendToRelay(context, mailTransport, sender, () => message);
 }
 
 function getRecipientStatus(mail, failure, now) {

@@ -1,8 +1,11 @@
 import { logger } from '../../../config/logger.js';
+import { recordRelayRefusal } from '../domains/domainVerification.js';
 import { classifyRelayError, isRelayFailure } from './deliveryFailures.js';
 
 // Amazon SES answers "250 Ok <id>", and replaces the Message-ID with one whose local part is <id>.
 const RELAY_MESSAGE_ID_PATTERN = /^250 Ok ([\w-]{20,200})$/;
+
+const SENDER_REFUSAL_REASONS = ['relay_refused', 'message_rejected'];
 
 async function submitMessage(transport, message) {
   try {
@@ -15,14 +18,8 @@ async function submitMessage(transport, message) {
   }
 }
 
-/**
- * The only function that hands mail to the relay. It returns failures instead of throwing them.
- * @param {import('../outgoing/senders.js').ResolvedSender} sender
- * @param {import('nodemailer').SendMailOptions} message `envelope.to` lists plain addresses.
- * @returns {Promise<{ relayMessageId: string | null, results: { address: string,
- *   failure?: import('./deliveryFailures.js').DeliveryFailure }[] }>}
- */
-export async function sendToRelay(transport, sender, message) {
+async function sendAsSender(transport, sender, buildMessage) {
+  const message = buildMessage(sender);
   const { response, error, rejectedErrors } = await submitMessage(transport, {
     ...message,
     ...sender,
@@ -35,4 +32,30 @@ export async function sendToRelay(transport, sender, message) {
     return { address, failure: recipientError && classifyRelayError(recipientError) };
   });
   return { results, relayMessageId: RELAY_MESSAGE_ID_PATTERN.exec(response)?.[1] ?? null };
+}
+
+/**
+ * The only function that hands mail to the relay. It returns failures instead of throwing them.
+ * Some relays refuse a From domain that is not registered with them, and the mail then leaves from
+ * the workspace's mailbox.
+ * @param {import('../outgoing/senders.js').ResolvedSender} sender
+ * @param {(sender: object) => import('nodemailer').SendMailOptions} buildMessage Its `envelope.to`
+ *   must list plain addresses.
+ * @returns {Promise<{ relayMessageId: string | null, results: { address: string,
+ *   failure?: import('./deliveryFailures.js').DeliveryFailure }[] }>}
+ */
+export async function sendToRelay(context, transport, sender, buildMessage) {
+  const attempt = await sendAsSender(transport, sender, buildMessage);
+  const isRefused = attempt.results.every(({ failure }) =>
+    SENDER_REFUSAL_REASONS.includes(failure?.reason),
+  );
+  if (!sender.dkim || !isRefused) {
+    return attempt;
+  }
+
+  const fallbackAttempt = await sendAsSender(transport, { from: sender.replyTo }, buildMessage);
+  if (fallbackAttempt.results.some(({ failure }) => !failure)) {
+    await recordRelayRefusal(context);
+  }
+  return fallbackAttempt;
 }

@@ -1,6 +1,7 @@
 import { logger } from '../../../config/logger.js';
 import { isMissingRecordError, resolveDnsRecords } from '../../../config/dnsResolver.js';
 import { SendingDomain } from '../../../models/SendingDomain.js';
+import { buildSystemContext } from '../../core/access/actors.js';
 import { notifyAdmins } from '../../core/notifications/notifications.js';
 import { getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
@@ -9,6 +10,10 @@ import { isRecordPublished } from './dnsRecords.js';
 import { assertDomainAvailable } from './sendingDomains.js';
 
 const NOTIFICATION_KIND_BY_STATUS = { verified: 'domain_verified', pending: 'domain_unverified' };
+
+function notifyDomainChange(context, { id, domain }, kind) {
+  return notifyAdmins(context, { kind, title: domain, parentType: 'sending_domain', parentId: id });
+}
 
 /** Returns null when DNS gives no answer, which says nothing about the record. */
 async function lookUpRecord(dnsRecord) {
@@ -39,16 +44,12 @@ async function saveVerification(context, id, lookupResults) {
     verifiedAt: isVerified ? (sendingDomain.verifiedAt ?? context.editedAt) : null,
     checkedAt: context.editedAt,
     hasLookupFailed: lookupResults.includes(null),
+    isRefusedByRelay: false,
   };
   const [savedDomain] = await updateRecords(context, SendingDomain, { id }, changes);
 
   if (savedDomain.status !== sendingDomain.status) {
-    await notifyAdmins(context, {
-      kind: NOTIFICATION_KIND_BY_STATUS[savedDomain.status],
-      title: savedDomain.domain,
-      parentType: 'sending_domain',
-      parentId: id,
-    });
+    await notifyDomainChange(context, savedDomain, NOTIFICATION_KIND_BY_STATUS[savedDomain.status]);
   }
   return savedDomain;
 }
@@ -58,6 +59,21 @@ export async function verifySendingDomain(callerContext, id) {
   const lookupResults = await Promise.all(dnsRecords.map(lookUpRecord));
 
   return runInTransaction(callerContext, (context) => saveVerification(context, id, lookupResults));
+}
+
+/** Takes the workspace's domain out of use until its next check. */
+export function recordRelayRefusal(callerContext) {
+  return runInTransaction(buildSystemContext(callerContext, 'mail'), async (context) => {
+    const [refusedDomain] = await updateRecords(
+      context,
+      SendingDomain,
+      { isRefusedByRelay: false },
+      { isRefusedByRelay: true },
+    );
+    if (refusedDomain) {
+      await notifyDomainChange(context, refusedDomain, 'domain_refused');
+    }
+  });
 }
 
 /** Checks each domain once a day, and on every run after a lookup that failed. */

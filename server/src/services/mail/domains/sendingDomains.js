@@ -99,8 +99,8 @@ export function findSendingDomain(context) {
   return findRecord(context, SendingDomain, {});
 }
 
-export function findVerifiedDomain(context) {
-  return findRecord(context, SendingDomain, { status: 'verified' });
+export function findUsableDomain(context) {
+  return findRecord(context, SendingDomain, { status: 'verified', isRefusedByRelay: false });
 }
 
 /** The key is parsed here, so that a campaign does not parse it for each message. */

@@ -1,4 +1,4 @@
-import { findVerifiedDomain, getSigningKey } from '../domains/sendingDomains.js';
+import { findUsableDomain, getSigningKey } from '../domains/sendingDomains.js';
 import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
 
 /**
@@ -45,7 +45,7 @@ function isWorkspaceSender({ workspace }, address) {
  * @returns {Promise<ResolvedSender>}
  */
 export async function resolveSender(context, { name, address, memberAddress }) {
-  const sendingDomain = isWorkspaceSender(context, address) && (await findVerifiedDomain(context));
+  const sendingDomain = isWorkspaceSender(context, address) && (await findUsableDomain(context));
   if (!sendingDomain) {
     return { from: { name, address } };
   }

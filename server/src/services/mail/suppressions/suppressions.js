@@ -6,6 +6,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
 
 // The recipient made these choices, so no member can undo them.
 const OPT_OUT_REASONS = ['unsubscribed', 'complained'];
@@ -13,6 +14,34 @@ const OPT_OUT_REASONS = ['unsubscribed', 'complained'];
 /** True when marketing mail must not go to `email`. Case is ignored. */
 export async function isEmailSuppressed(context, email) {
   return (await findRecordByEmail(context, Suppression, email)) !== null;
+}
+
+/**
+ * SQL that is true when marketing mail must not go to a person. A bounce stops only its own
+ * address; any other reason stops every address of that person.
+ */
+export function buildSuppressedSql(emailSql, otherEmailsSql) {
+  return `(
+    EXISTS (
+      SELECT 1 FROM suppressions
+      WHERE workspace_id = $workspaceId AND lower(suppressions.email) = lower(${emailSql})
+    ) OR EXISTS (
+      SELECT 1 FROM unnest(${otherEmailsSql}) AS other_email
+      WHERE (
+        SELECT reason FROM suppressions
+        WHERE workspace_id = $workspaceId AND lower(suppressions.email) = lower(other_email)
+      ) <> 'bounced'
+    )
+  )`;
+}
+
+export async function isPersonSuppressed(context, { email, otherEmails }) {
+  const [{ isSuppressed }] = await queryRows(
+    context,
+    `SELECT ${buildSuppressedSql('$email', '$otherEmails::text[]')} AS "isSuppressed"`,
+    { email, otherEmails },
+  );
+  return isSuppressed;
 }
 
 /** @param {'unsubscribed' | 'complained' | 'bounced'} reason An opt-out replaces any other. */

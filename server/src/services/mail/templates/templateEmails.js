@@ -1,5 +1,5 @@
 import { buildSystemContext } from '../../core/access/actors.js';
-import { isEmailSuppressed } from '../suppressions/suppressions.js';
+import { isPersonSuppressed } from '../suppressions/suppressions.js';
 import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
 import { loadMergeValues } from './mergeValues.js';
 import { renderTemplate } from './templateRendering.js';
@@ -25,7 +25,7 @@ export async function sendTemplateEmail(callerContext, parent, template) {
     return { skipReason: 'no_email' };
   }
   const isLead = parent.type === 'lead';
-  if (isLead && (await isEmailSuppressed(context, recipient.email))) {
+  if (isLead && (await isPersonSuppressed(context, parent.record))) {
     return { skipReason: 'suppressed' };
   }
 

@@ -1,11 +1,12 @@
 import { queryRows } from '../../core/records/transactions.js';
+import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { normalizeSegment } from './campaignDrafts.js';
 
-// Takes the parameters $statuses and $tags. `suppressions.id` is set for a suppressed lead.
+const IS_SUPPRESSED_SQL = buildSuppressedSql('leads.email', 'leads.other_emails');
+
+// Takes the parameters $statuses and $tags.
 const SEGMENT_LEADS_SQL = `
   FROM leads
-  LEFT JOIN suppressions
-    ON suppressions.workspace_id = $workspaceId AND lower(suppressions.email) = lower(leads.email)
   WHERE leads.workspace_id = $workspaceId
     AND (cardinality($statuses::text[]) = 0 OR leads.status = ANY($statuses))
     AND (cardinality($tags::text[]) = 0 OR EXISTS (
@@ -14,15 +15,20 @@ const SEGMENT_LEADS_SQL = `
     ))`;
 
 export async function countAudience(context, segment) {
-  const [counts] = await queryRows(
+  const [{ emailCount, suppressedCount, missingEmailCount }] = await queryRows(
     context,
-    `SELECT (count(leads.email) - count(suppressions.id))::integer AS "recipientCount",
-       count(suppressions.id)::integer AS "suppressedCount",
+    `SELECT count(leads.email)::integer AS "emailCount",
+       (count(leads.email) FILTER (WHERE ${IS_SUPPRESSED_SQL}))::integer AS "suppressedCount",
        (count(*) - count(leads.email))::integer AS "missingEmailCount"
      ${SEGMENT_LEADS_SQL}`,
     normalizeSegment(segment),
   );
-  return { ...counts, skippedCount: counts.suppressedCount + counts.missingEmailCount };
+  return {
+    recipientCount: emailCount - suppressedCount,
+    skippedCount: suppressedCount + missingEmailCount,
+    suppressedCount,
+    missingEmailCount,
+  };
 }
 
 /** Fixes the audience, one row an address. Returns `{ recipientCount, skippedCount }`. */
@@ -33,7 +39,7 @@ export async function insertRecipients(context, campaign) {
        INSERT INTO campaign_recipients
          (workspace_id, campaign_id, lead_id, email, first_name, last_name, company, status)
        SELECT leads.workspace_id, $campaignId, leads.id, leads.email, first_name, last_name, company,
-         CASE WHEN suppressions.id IS NULL THEN 'queued' ELSE 'skipped' END
+         CASE WHEN ${IS_SUPPRESSED_SQL} THEN 'skipped' ELSE 'queued' END
        ${SEGMENT_LEADS_SQL} AND leads.email IS NOT NULL
        RETURNING status
      )

@@ -31,10 +31,12 @@ function runWithRelayLock(callback) {
 /** Returns a function that sends to a batch of recipients, and returns what recordBatch takes. */
 async function createBatchSender(systemContext, campaign, transport) {
   const sender = await resolveCampaignSender(systemContext);
-  const buildMessage = compileCampaignMessage(systemContext.workspace, campaign, sender);
+  const buildMessage = compileCampaignMessage(systemContext.workspace, campaign);
 
   async function sendToRecipient(recipient) {
-    const { results } = await sendToRelay(transport, sender, buildMessage(recipient));
+    const { results } = await sendToRelay(systemContext, transport, sender, (chosenSender) =>
+      buildMessage(recipient, chosenSender),
+    );
     return { recipient, failure: results[0].failure };
   }
 

@@ -66,10 +66,10 @@ export function buildAddressOptions(workspace, email) {
 }
 
 /** Returns a function that builds the tracked Nodemailer message for one recipient. */
-export function compileCampaignMessage(workspace, campaign, { from, replyTo }) {
+export function compileCampaignMessage(workspace, campaign) {
   const renderContent = compileCampaignContent(workspace, campaign);
 
-  return function buildMessage(recipient) {
+  return function buildMessage(recipient, { from, replyTo }) {
     const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
     const { to, envelope } = buildAddressOptions(workspace, recipient.email);
     const content = renderContent(recipient, {

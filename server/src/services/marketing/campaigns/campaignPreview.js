@@ -35,7 +35,7 @@ export async function sendTestMessage(context, content, mailTransport) {
   const addressOptions = buildAddressOptions(context.workspace, user.email);
   const message = { ...addressOptions, subject: `[Test] ${subject}`, html, text };
   const sender = await resolveCampaignSender(context);
-  const [{ failure }] = (await sendToRelay(mailTransport, sender, message)).results;
+  const [{ failure }] = (await sendToRelay(context, mailTransport, sender, () => message)).results;
   if (failure) {
     const reason = failure.response ?? failure.reason;
     throw new ApiError(

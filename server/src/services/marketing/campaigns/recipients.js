@@ -6,6 +6,7 @@ import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage } from '../../core/records/pagination.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
+import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
 const IS_NOT_NULL = { [Op.not]: null };
@@ -24,6 +25,9 @@ const CONDITION_BY_STAT = {
   skipped: { status: 'skipped' },
   failed: { status: 'failed' },
 };
+
+const OTHER_EMAILS_SQL =
+  '(SELECT other_emails FROM leads WHERE workspace_id = $workspaceId AND id = recipients.lead_id)';
 
 /** Returns `{ where, sort }`. Throws NotFoundError unless the workspace has the campaign. */
 export async function buildRecipientQuery(context, campaignId, stat) {
@@ -53,10 +57,7 @@ export function findQueuedRecipients(context, campaignId, limit) {
     context,
     `SELECT id, lead_id AS "leadId", email, first_name AS "firstName", last_name AS "lastName",
        company, deferred_at AS "deferredAt", next_attempt_at AS "nextAttemptAt",
-       EXISTS (
-         SELECT 1 FROM suppressions
-         WHERE workspace_id = $workspaceId AND lower(email) = lower(recipients.email)
-       ) AS "isSuppressed"
+       ${buildSuppressedSql('recipients.email', OTHER_EMAILS_SQL)} AS "isSuppressed"
      FROM (
        SELECT * FROM campaign_recipients
        WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'queued'
