@@ -11,6 +11,10 @@ const MAX_SEPARATE_ALERT_COUNT = 4;
 // The screens and the background task can both ask for an update, and must not both show an alert.
 const enqueueUpdate = createSerialQueue();
 
+// A force-stop on Android cancels the alarms while notifee still lists them. So each process
+// schedules every reminder once, and trusts only its own.
+const scheduledRemindersByStorage = new WeakMap();
+
 async function readValue(storage, key) {
   return JSON.parse(await storage.getItem(key));
 }
@@ -37,8 +41,9 @@ async function updateReminders({ storage, notifications, workspace }, reminders)
   const scheduledReminders = await scheduleReminders(notifications, workspace, {
     upcomingReminders: reminders.filter((reminder) => reminder.timestamp > now),
     elapsedReminders,
-    previousReminders,
+    previousReminders: scheduledRemindersByStorage.get(storage) ?? [],
   });
+  scheduledRemindersByStorage.set(storage, scheduledReminders);
 
   const activeReminders = [...elapsedReminders, ...scheduledReminders];
   if (JSON.stringify(activeReminders) !== JSON.stringify(previousReminders)) {

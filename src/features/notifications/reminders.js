@@ -64,7 +64,8 @@ export function includesReminder(reminders, reminder) {
 
 /**
  * Makes the earliest of `upcomingReminders` the workspace's scheduled reminders, and returns them.
- * @param {object[]} options.elapsedReminders Not cancelled, because Android can deliver them late.
+ * @param {object[]} options.elapsedReminders Shown at once if they are still scheduled, because
+ *   Android can delay an alarm or lose it.
  * @param {object[]} options.previousReminders Not scheduled again when they are unchanged.
  */
 export async function scheduleReminders(notifications, workspace, options) {
@@ -79,8 +80,12 @@ export async function scheduleReminders(notifications, workspace, options) {
   // The open workspace has priority when all reminders together exceed the limit.
   const replaceableIds =
     reminders.length + otherWorkspaceCount > MAX_REMINDER_COUNT ? scheduledIds : ownIds;
-  const retainedIds = [...reminders, ...elapsedReminders].map(({ id }) => id);
+  const retainedIds = reminders.map(({ id }) => id);
   await notifications.cancelReminders(replaceableIds.filter((id) => !retainedIds.includes(id)));
+
+  for (const reminder of elapsedReminders.filter(({ id }) => ownIds.includes(id))) {
+    await notifications.showNotification(reminder);
+  }
 
   for (const reminder of reminders) {
     if (!ownIds.includes(reminder.id) || !includesReminder(previousReminders, reminder)) {

@@ -150,3 +150,25 @@ test('cancels the reminders of a workspace that the user lost', async () => {
 
   expect(device.reminders).toEqual([]);
 });
+
+test('schedules a listed reminder again in a new process', async () => {
+  addTask();
+  await runHeadlessSync();
+  const scheduleReminder = jest.spyOn(workspace.platform.notifications, 'scheduleReminder');
+
+  await runHeadlessSync();
+
+  expect(scheduleReminder.mock.calls).toMatchObject([[{ body: 'Send quote' }]]);
+});
+
+test('shows an undelivered reminder once after its time', async () => {
+  addTicket();
+  await runHeadlessSync();
+  const getCurrentTime = jest.spyOn(Date, 'now').mockReturnValue(DUE_TIME - 20 * MINUTE_MS);
+
+  await runHeadlessSync();
+  await runHeadlessSync();
+  getCurrentTime.mockRestore();
+
+  expect(device.shownNotifications).toMatchObject([{ body: 'Wrong invoice' }]);
+});
