@@ -11,6 +11,7 @@ export function createFakeLinks(onOpenUrl) {
     async openUrl(url) {
       openedUrls.push(url);
       onOpenUrl?.(url);
+      return true;
     },
     subscribeToUrls(listener) {
       listeners.add(listener);

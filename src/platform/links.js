@@ -7,8 +7,21 @@ function getLaunchUrl() {
   return Platform.OS === 'ios' ? NativeModules.TercetLaunchUrl.getUrl() : Linking.getInitialURL();
 }
 
+/** Resolves to false when the user cancels the system's prompt, which iOS reports as a failure. */
+async function openUrl(url) {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch (error) {
+    if (Platform.OS === 'ios' && (await Linking.canOpenURL(url))) {
+      return false;
+    }
+    throw error;
+  }
+}
+
 export const links = {
-  openUrl: (url) => Linking.openURL(url),
+  openUrl,
 
   /** Returns the URL that launched the app once, so that a remounted caller does not reopen it. */
   async getInitialUrl() {

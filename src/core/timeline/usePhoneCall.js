@@ -35,14 +35,15 @@ export function usePhoneCall({ parentType, parentId, name, phone }) {
   }
 
   async function startCall() {
+    let isDialing;
     try {
-      await links.openUrl(buildDialUrl(phone));
+      isDialing = await links.openUrl(buildDialUrl(phone));
     } catch {
       showWarning(t('call.unavailable'), canLogCall && { label: t('call.log'), onPress: logCall });
       return;
     }
 
-    if (canLogCall) {
+    if (isDialing && canLogCall) {
       await offerCallLog();
     }
   }

@@ -49,3 +49,17 @@ test('removes the subscription on unsubscribe', () => {
 
   expect(subscription.remove).toHaveBeenCalled();
 });
+
+test('resolves to false when the user cancels the call prompt of iOS', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL: tel:5550101'));
+  Linking.canOpenURL.mockResolvedValueOnce(true);
+
+  expect(await links.openUrl('tel:5550101')).toBe(false);
+});
+
+test('rejects when no app handles the URL', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL: tel:5550101'));
+  Linking.canOpenURL.mockResolvedValueOnce(false);
+
+  await expect(links.openUrl('tel:5550101')).rejects.toThrow('Unable to open URL');
+});
