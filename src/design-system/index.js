@@ -31,6 +31,7 @@ export { SwipeActions } from './components/SwipeActions';
 export { SyncMarker } from './components/SyncMarker';
 export { TabPager } from './components/TabPager';
 export { Toggle } from './components/Toggle';
+export { buildTabRoleProps } from './components/tabRole';
 export { TopTabs } from './components/TopTabs';
 export { Touchable } from './components/Touchable';
 export { Typography } from './components/Typography';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, Touchable, Typography, useTheme } from '../design-system';
+import { buildTabRoleProps, radii, spacing, Touchable, Typography, useTheme } from '../design-system';
 
-function TabButton({ tab: { icon: Icon, labelKey }, isSelected, onPress }) {
+function TabButton({ tab: { icon: Icon, labelKey }, isSelected, roleProps, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'textTertiary';
 
   return (
     <Touchable
-      role="tab"
+      {...roleProps}
       aria-label={t(labelKey)}
       aria-selected={isSelected}
       onPress={onPress}
@@ -56,6 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           key={route.key}
           tab={descriptors[route.key].options.tab}
           isSelected={index === state.index}
+          roleProps={buildTabRoleProps(index, state.routes.length)}
           onPress={() => selectTab(route)}
         />
       ))}

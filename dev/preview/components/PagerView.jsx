@@ -22,6 +22,7 @@ export function PagerView({ ref, initialPage = 0, onPageSelected, style, childre
     const distance = swipeStartX.current - nativeEvent.pageX;
     const position = pageIndex + Math.sign(distance);
     if (Math.abs(distance) >= MIN_SWIPE_DISTANCE && pages[position]) {
+      setPageIndex(position);
       onPageSelected({ nativeEvent: { position } });
     }
   }

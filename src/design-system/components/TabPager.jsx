@@ -15,13 +15,26 @@ export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
     tabs.findIndex((tab) => tab.key === selectedKey),
   );
 
+  const pagerIndex = useRef(selectedIndex);
+
+  // After a swipe the pager is already there, and setPage would undo a second swipe in progress.
   useEffect(() => {
+    if (pagerIndex.current === selectedIndex) {
+      return;
+    }
+
+    pagerIndex.current = selectedIndex;
     if (isMotionReduced) {
       pagerRef.current.setPageWithoutAnimation(selectedIndex);
     } else {
       pagerRef.current.setPage(selectedIndex);
     }
   }, [selectedIndex, isMotionReduced]);
+
+  function handlePageSelected({ nativeEvent: { position } }) {
+    pagerIndex.current = position;
+    onSelect(tabs[position].key);
+  }
 
   return (
     <View style={layoutStyles.fill}>
@@ -31,7 +44,7 @@ export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
         key={tabs.map((tab) => tab.key).join()}
         ref={pagerRef}
         initialPage={selectedIndex}
-        onPageSelected={({ nativeEvent }) => onSelect(tabs[nativeEvent.position].key)}
+        onPageSelected={handlePageSelected}
         style={layoutStyles.fill}
       >
         {tabs.map((tab, index) => (

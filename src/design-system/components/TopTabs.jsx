@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../utils/numbers';
 import { useTheme } from '../themes';
 import { sizes, spacing } from '../tokens/layout';
+import { buildTabRoleProps } from './tabRole';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -11,12 +12,12 @@ const TAB_PADDING = 10;
 // Part of the previous tab stays visible, to show that the row scrolls.
 const SCROLL_MARGIN = 96;
 
-function Tab({ label, count, isSelected, onLayout, onPress }) {
+function Tab({ label, count, isSelected, roleProps, onLayout, onPress }) {
   const { colors } = useTheme();
 
   return (
     <Touchable
-      role="tab"
+      {...roleProps}
       aria-selected={isSelected}
       onPress={onPress}
       onLayout={onLayout}
@@ -55,12 +56,13 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {tabs.map(({ key, label, count }) => (
+        {tabs.map(({ key, label, count }, index) => (
           <Tab
             key={key}
             label={label}
             count={count}
             isSelected={key === selectedKey}
+            roleProps={buildTabRoleProps(index, tabs.length)}
             onLayout={({ nativeEvent }) => {
               offsetsByKey.current[key] = nativeEvent.layout.x;
             }}
