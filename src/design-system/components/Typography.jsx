@@ -20,6 +20,7 @@ export function Typography({
         textColorStyles[color],
         align && { textAlign: align },
         style,
+        textProps.adjustsFontSizeToFit && styles.shrinkableText,
       ]}
       {...textProps}
     />
@@ -30,4 +31,6 @@ const styles = StyleSheet.create({
   ...textStyles,
   // Text follows the layout's direction, also when it starts with a name in another script.
   text: { textAlign: 'left', writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr' },
+  // A fixed line height does not shrink with the font, so iOS would reduce the text to 4 points.
+  shrinkableText: { lineHeight: undefined },
 });
