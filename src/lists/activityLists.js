@@ -1,4 +1,4 @@
-import { compareDescendingBy } from '../utils/comparators';
+import { compareAscendingBy, compareDescendingBy } from '../utils/comparators';
 import {
   buildBooleanFilter,
   buildEqualityFilters,
@@ -9,10 +9,12 @@ import {
 
 export const compareLatestFirst = compareDescendingBy('at');
 
+const compareById = compareAscendingBy('id');
+
 /** Earliest due time first, then activities without one. */
 function compareByDueTime(first, second) {
   const getDueTime = ({ dueAt }) => (dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER);
-  return getDueTime(first) - getDueTime(second) || first.id.localeCompare(second.id);
+  return getDueTime(first) - getDueTime(second) || compareById(first, second);
 }
 
 /** Lists the leads that were converted into a contact or an opportunity. */

@@ -38,6 +38,13 @@ export const compareOldestFirst = compareAscendingBy('createdAt');
 export const compareNewestFirst = compareDescendingBy('createdAt');
 export const compareByOrder = compareAscendingBy('order');
 
+// On Hermes, localeCompare builds a collator for each comparison.
+const collator = new Intl.Collator();
+
+export function compareText(firstText, secondText) {
+  return collator.compare(firstText, secondText);
+}
+
 export function compareByLabel(first, second) {
-  return first.label.localeCompare(second.label);
+  return compareText(first.label, second.label);
 }

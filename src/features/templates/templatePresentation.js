@@ -3,6 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import Workflow from 'lucide-react-native/icons/workflow';
+import { compareText } from '../../utils/comparators';
 
 const MAX_EXCERPT_WORD_COUNT = 9;
 const MERGE_FIELD_PATTERN = /\{\{ *(\w+)[^{}]*\}\}/g;
@@ -40,5 +41,5 @@ export function getTemplateExcerpt({ body }) {
 }
 
 export function compareTemplateNames(first, second) {
-  return getTemplateName(first).localeCompare(getTemplateName(second));
+  return compareText(getTemplateName(first), getTemplateName(second));
 }
