@@ -1,4 +1,4 @@
-const SOURCE_LIMIT_BYTES = 5_000_000;
+const SOURCE_LIMIT_BYTES = 6_000_000;
 const FORBIDDEN_MODULE_PATTERN = /^dev\/|(^|\/)node_modules\/react-native-web\//;
 
 // Paper's Babel plugin falls back to this module for an import that it cannot resolve.

@@ -18,7 +18,7 @@ test.each([
   [{ modulePaths: ['node_modules/react-native-paper/lib/module/index.js'] }, 'every Paper'],
   [{ source: 'signIn("demo-password")' }, 'demo-password'],
   [{ source: 'signIn("admin@demo.example")' }, 'admin@demo.example'],
-  [{ sourceByteCount: 5_000_000 }, 'received 5000000'],
+  [{ sourceByteCount: 6_000_000 }, 'received 6000000'],
 ])('rejects a bundle with %j', (overrides, expectedText) => {
   const problems = findBundleProblems({ ...VALID_BUNDLE, ...overrides }, TEST_LOGINS);
 

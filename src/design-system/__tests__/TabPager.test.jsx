@@ -13,7 +13,12 @@ const TABS = [
 function StatefulPager() {
   const [selectedKey, setSelectedKey] = useState('new');
   return (
-    <TabPager tabs={TABS} selectedKey={selectedKey} onSelect={setSelectedKey} renderPage={() => null} />
+    <TabPager
+      tabs={TABS}
+      selectedKey={selectedKey}
+      onSelect={setSelectedKey}
+      renderPage={() => null}
+    />
   );
 }
 
@@ -56,5 +61,7 @@ test('does not move the pager after a swipe', () => {
 test('gives VoiceOver the position of a tab', () => {
   renderPager();
 
-  expect(screen.getByRole('tab', { name: 'Open' })).toHaveAccessibilityValue({ text: 'Tab, 2 of 2' });
+  expect(screen.getByRole('tab', { name: 'Open' })).toHaveAccessibilityValue({
+    text: 'Tab, 2 of 2',
+  });
 });
