@@ -151,6 +151,8 @@ paths:
     $ref: openapi/imports.yaml#/paths/~1imports
   /imports/{id}:
     $ref: openapi/imports.yaml#/paths/~1imports~1{id}
+  /imports/{id}/values:
+    $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1values
   /imports/{id}/start:
     $ref: openapi/imports.yaml#/paths/~1imports~1{id}~1start
   /imports/{id}/undo:
@@ -370,6 +372,8 @@ components:
       $ref: openapi/common.yaml#/parameters/OwnerFilter
     CompanyFilter:
       $ref: openapi/companies.yaml#/parameters/CompanyFilter
+    ImportFilter:
+      $ref: openapi/imports.yaml#/parameters/ImportFilter
     Conditions:
       $ref: openapi/lists.yaml#/parameters/Conditions
     NameSort:
@@ -602,6 +606,12 @@ components:
       $ref: openapi/imports.yaml#/schemas/ImportUpload
     ImportMapping:
       $ref: openapi/imports.yaml#/schemas/ImportMapping
+    ImportValueMappings:
+      $ref: openapi/imports.yaml#/schemas/ImportValueMappings
+    ImportValues:
+      $ref: openapi/imports.yaml#/schemas/ImportValues
+    ImportDuplicateAction:
+      $ref: openapi/imports.yaml#/schemas/ImportDuplicateAction
     ImportOptions:
       $ref: openapi/imports.yaml#/schemas/ImportOptions
     ImportField:
@@ -1051,7 +1061,6 @@ components:
         - EMAIL_NOT_VERIFIED
         - EMAIL_TAKEN
         - EMPTY_FILE
-        - ENCODING_REQUIRED
         - FILE_REQUIRED
         - FILE_TOO_LARGE
         - FILTER_MISMATCH
@@ -1072,6 +1081,7 @@ components:
         - INVALID_PERIOD
         - INVALID_REFERENCE
         - INVALID_STATUS_TRANSITION
+        - INVALID_VCARD
         - INVITATION_UNAVAILABLE
         - LANDING_PAGE_NOT_PUBLISHED
         - LAST_ADMIN

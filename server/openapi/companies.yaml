@@ -11,6 +11,7 @@ paths:
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
         - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
@@ -51,6 +52,7 @@ paths:
       parameters:
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
         - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
@@ -87,6 +89,8 @@ schemas:
   Company:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/CompanyFields' }]
+    properties:
+      importId: { $ref: 'common.yaml#/schemas/OptionalId' }
   CompanyMergeCreate:
     description: >-
       The payload of the `company-merges` outbox command, which returns the survivor. The duplicate is

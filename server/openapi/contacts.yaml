@@ -13,6 +13,7 @@ paths:
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
         - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
@@ -95,6 +96,7 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/ContactFields' }]
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      importId: { $ref: 'common.yaml#/schemas/OptionalId' }
       otherLeadIds:
         description: Further leads that were converted into it.
         type: array

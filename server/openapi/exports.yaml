@@ -56,6 +56,7 @@ paths:
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
         - $ref: 'lists.yaml#/parameters/NameSort'
       responses:
@@ -97,6 +98,7 @@ paths:
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200': { $ref: '#/responses/CsvFile' }

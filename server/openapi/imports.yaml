@@ -23,12 +23,13 @@ paths:
     post:
       operationId: createImport
       tags: [Import and export]
-      summary: Upload a CSV or XLSX file, and get a suggested mapping and a preview
+      summary: Upload a CSV, XLSX or vCard file, and get a suggested mapping and a preview
       description: >-
         Creates a draft, which is deleted after 24 hours unless it is started. Fails with
         FILE_REQUIRED, FILE_TOO_LARGE (50 MB, or an XLSX that unpacks to over 250 MB),
         TOO_MANY_ROWS (250,000), TOO_MANY_COLUMNS (1,000), ROW_TOO_LONG (a million characters),
-        EMPTY_FILE, UNSUPPORTED_FILE, or UNCLOSED_QUOTE with the row number in `details[0].field`.
+        EMPTY_FILE, UNSUPPORTED_FILE, or UNCLOSED_QUOTE or INVALID_VCARD with the number of the row
+        or card in `details[0].field`. A file of rejected rows gets the choices of their import.
       requestBody:
         required: true
         content:
@@ -47,6 +48,27 @@ paths:
       responses:
         '200': { $ref: '#/responses/Import' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /imports/{id}/values:
+    get:
+      operationId: getImportValues
+      tags: [Import and export]
+      summary: List a column's texts, each with the option of a field that it would get
+      description: A column with more than 100 distinct texts lists none.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+        - { name: columnIndex, in: query, required: true, schema: { type: integer, minimum: 0 } }
+        - { name: field, in: query, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/ImportValues' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /imports/{id}/start:
     post:
       operationId: startImport
@@ -54,7 +76,7 @@ paths:
       summary: Start a draft, or resume a failed import
       description: >-
         Changes nothing in any other state. Fails with INVALID_MAPPING, REQUIRED_FIELD_NOT_MAPPED,
-        ENCODING_REQUIRED, DATE_ORDER_REQUIRED or DECIMAL_SEPARATOR_REQUIRED; for the last two,
+        DATE_ORDER_REQUIRED or DECIMAL_SEPARATOR_REQUIRED; for the last two,
         `details[0].field` is the column's name.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
@@ -72,6 +94,7 @@ paths:
       tags: [Import and export]
       summary: Delete the imported records that nobody has worked on since
       description: >-
+        Also restores the fields that the import changed and nobody has changed since. Opt-outs stay.
         `state` becomes `undoing`, then `undone`. Fails with IMPORT_NOT_FINISHED for a draft or a
         running import.
       parameters:
@@ -90,6 +113,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - { name: outcome, in: query, schema: { $ref: '#/schemas/ImportRowOutcome' } }
         - { name: hasIssues, in: query, schema: { type: boolean } }
+        - { name: isUpdated, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: OK
@@ -113,6 +137,13 @@ paths:
         '200': { $ref: 'exports.yaml#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
 
+parameters:
+  ImportFilter:
+    name: importId
+    in: query
+    description: The import that created the record.
+    schema: { $ref: 'common.yaml#/schemas/Id' }
+
 responses:
   Import:
     description: OK
@@ -125,16 +156,26 @@ responses:
             data: { $ref: '#/schemas/Import' }
 
 schemas:
-  ImportEntity: { type: string, enum: [leads, contacts, opportunities] }
+  ImportEntity:
+    type: string
+    enum: [leads, contacts, companies, opportunities, activities, suppressions]
   ImportUploadFields:
     description: The parts of an upload. ImportUpload names the required ones.
     type: object
     properties:
       file: { type: string, format: binary }
       entity: { $ref: '#/schemas/ImportEntity' }
+      sheetName:
+        description: By default, the visible sheet of a workbook with the most known headers.
+        type: string
+      hasHeader:
+        description: Whether the first row below any titles names the columns. By default it is detected.
+        type: string
+        enum: ['true', 'false']
       encoding:
         description: >-
-          The character set of a CSV file, which is otherwise detected. See `textReadings`.
+          The character set of a text file, which is otherwise detected. Central European, Turkish,
+          Baltic, Mac and DOS files need it, because they are detected as windows-1252.
         type: string
         enum:
           [
@@ -162,16 +203,60 @@ schemas:
   ImportMapping:
     description: >-
       The `field` for each column name; null or absent skips the column. Several columns can have
-      one field: tags are combined; otherwise the first value is used and the others go in a note.
+      one field: tags, emails, phones, address parts and opt-outs are combined; otherwise the first
+      value is used and the others go in a note. In a start request, `newCustomField.<type>` creates
+      a custom field with the column's name.
     type: object
     additionalProperties: { type: [string, 'null'] }
+  ImportValueMappings:
+    description: >-
+      The option of a field with `hasOptions` that a cell's text stands for, or null for none. Other
+      texts get the suggestion of `GET /imports/{id}/values`.
+    type: array
+    maxItems: 2000
+    items:
+      type: object
+      required: [field, text, value]
+      additionalProperties: false
+      properties:
+        field: { $ref: 'common.yaml#/schemas/ShortText' }
+        text: { $ref: 'common.yaml#/schemas/ShortText' }
+        value: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+  ImportValues:
+    type: object
+    required: [options, values]
+    properties:
+      options:
+        type: array
+        items:
+          type: object
+          required: [value]
+          properties:
+            value: { type: string }
+            label: { type: string, description: The name of a stage or a member. }
+      values:
+        type: array
+        items:
+          type: object
+          required: [text, value]
+          properties:
+            text: { type: string }
+            value: { type: [string, 'null'] }
+  ImportDuplicateAction:
+    description: >-
+      What a row does to the record that it matches. `fill_blanks`, the default, fills blank fields
+      and adds addresses and tags. `update` also replaces values. A blank cell never clears one.
+    type: string
+    enum: [fill_blanks, update, skip]
   ImportOptions:
     type: object
     additionalProperties: false
     properties:
       mapping: { $ref: '#/schemas/ImportMapping' }
+      valueMappings: { $ref: '#/schemas/ImportValueMappings' }
+      duplicateAction: { $ref: '#/schemas/ImportDuplicateAction' }
       tag:
-        description: Added to each created lead or opportunity. Contacts have no tags.
+        description: Added to each created record, if the entity has the field `tags`.
         allOf: [{ $ref: 'common.yaml#/schemas/OptionalShortText' }]
       runWorkflows: { type: boolean, description: Runs `lead_created` workflows. Off by default. }
       dateOrders:
@@ -187,15 +272,12 @@ schemas:
     required: [field, type, isIdentifying]
     properties:
       field:
-        description: >-
-          Leads: firstName, lastName, fullName, email, phone, company, status, disqualifyReason,
-          owner, tags. Contacts: name, firstName, lastName, email, phone, company. Opportunities:
-          title, amount, stage, status, closeDate, lostReason, owner, tags, contactName, email,
-          phone, company. A custom field: `customFields.<id>`.
+        description: A standard field's name, or `customFields.<id>`.
         type: string
       name: { type: string, description: A custom field's name. }
       type: { $ref: 'custom-fields.yaml#/schemas/CustomFieldType' }
       isIdentifying: { type: boolean, description: A mapping needs at least one such field. }
+      hasOptions: { type: boolean, description: Its texts are mapped to options. }
   AmbiguousCell:
     description: A cell with two readings, in a column whose other cells do not decide between them.
     type: [object, 'null']
@@ -212,6 +294,7 @@ schemas:
     properties:
       name: { type: string, description: Unique in the file. }
       samples: { type: array, items: { type: string }, description: Up to 3 distinct values. }
+      suggestedType: { $ref: 'custom-fields.yaml#/schemas/CustomFieldType' }
       ambiguousDate: { $ref: '#/schemas/AmbiguousCell' }
       ambiguousNumber: { $ref: '#/schemas/AmbiguousCell' }
   ImportSummary:
@@ -225,10 +308,12 @@ schemas:
       state: { type: string, enum: [draft, running, completed, failed, undoing, undone] }
       tag: { type: [string, 'null'] }
       runWorkflows: { type: boolean }
+      duplicateAction: { $ref: '#/schemas/ImportDuplicateAction' }
       rowCount: { type: integer }
       processedCount: { type: integer }
       createdCount: { type: integer }
       duplicateCount: { type: integer }
+      updatedCount: { type: integer, description: Duplicates that changed their record. }
       rejectedCount: { type: integer }
       warningCount: { type: integer, description: Created rows that have issues. }
       undoneCount: { type: integer, description: Created records that the undo removed. }
@@ -238,9 +323,13 @@ schemas:
   Import:
     type: object
     allOf: [{ $ref: '#/schemas/ImportSummary' }]
-    required: [mapping, fields, columns, preview, skippedLines, textReadings]
+    required: [mapping, fields, columns, preview, skippedLines]
     properties:
       mapping: { $ref: '#/schemas/ImportMapping' }
+      valueMappings: { $ref: '#/schemas/ImportValueMappings' }
+      canCreateCustomFields: { type: boolean }
+      format: { type: string, enum: [csv, xlsx, vcard] }
+      hasHeader: { type: boolean }
       fields: { type: array, items: { $ref: '#/schemas/ImportField' } }
       columns: { type: array, items: { $ref: '#/schemas/ImportColumn' } }
       preview:
@@ -254,21 +343,19 @@ schemas:
       sheetName:
         description: The sheet that was read, when the workbook has several with data.
         type: [string, 'null']
+      sheetNames:
+        description: A workbook's visible sheets with data.
+        type: array
+        items: { type: string }
       encoding:
         description: The `encoding` that the upload named.
         type: [string, 'null']
-      textReadings:
+      encodingSamples:
         description: >-
-          Empty unless the bytes of a CSV file fit several character sets. It then has some of the
-          file's words in each, detected one first. To choose, upload the file again with that
-          `encoding`. Without a choice, the draft starts only if the first is windows-1252.
+          The first cells whose letters depend on the character set; empty for a file detected as
+          Unicode. If they look wrong, upload the file again with an `encoding`.
         type: array
-        items:
-          type: object
-          required: [encoding, text]
-          properties:
-            encoding: { type: string }
-            text: { type: string }
+        items: { type: string }
   ImportRowOutcome: { type: string, enum: [created, duplicate, rejected] }
   ImportIssue:
     type: object
@@ -280,6 +367,12 @@ schemas:
         enum:
           - NAME_REQUIRED
           - TITLE_REQUIRED
+          - COMPANY_NAME_REQUIRED
+          - TEXT_REQUIRED
+          - EMAIL_REQUIRED
+          - NOT_OPTED_OUT
+          - RECORD_NOT_FOUND
+          - CURRENCY_MISMATCH
           - INVALID_EMAIL
           - INVALID_DATE
           - INVALID_NUMBER
@@ -292,6 +385,11 @@ schemas:
           - UNKNOWN_STATUS
           - UNKNOWN_STAGE
           - CLOSE_DATE_MISSING
+          - CLOSE_DATE_IN_FUTURE
+          - UNKNOWN_SOURCE
+          - UNREADABLE_DATE
+          - UNUSABLE_DOMAIN
+          - NOT_UPDATED
           - CONTACT_MISSING
           - PHONE_ROUNDED
           - VALUE_SHORTENED
@@ -314,10 +412,10 @@ enumValues:
     - DATE_ORDER_REQUIRED
     - DECIMAL_SEPARATOR_REQUIRED
     - EMPTY_FILE
-    - ENCODING_REQUIRED
     - FILE_TOO_LARGE
     - IMPORT_NOT_FINISHED
     - INVALID_MAPPING
+    - INVALID_VCARD
     - REQUIRED_FIELD_NOT_MAPPED
     - ROW_TOO_LONG
     - TOO_MANY_COLUMNS

@@ -39,6 +39,7 @@ paths:
           description: The main contact or a participant.
           schema: { $ref: 'common.yaml#/schemas/Id' }
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
       responses:
         '200':
@@ -116,6 +117,7 @@ schemas:
     required: [probability]
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      importId: { $ref: 'common.yaml#/schemas/OptionalId' }
       otherLeadIds:
         description: Further leads that were converted into it.
         type: array

@@ -2,7 +2,7 @@ import { compareAlphabeticallyBy, compareNewestFirst } from '../utils/comparator
 import { buildSearchMatcher, createSearchTextGetter, getPhoneDigits } from '../utils/search';
 import { buildConditionsMatcher } from './conditions';
 import { getCustomFieldText } from './customFieldText';
-import { buildMemberFilter } from './filters';
+import { buildEqualityFilters, buildMemberFilter } from './filters';
 
 const getCompanyText = createSearchTextGetter([
   'name',
@@ -13,6 +13,7 @@ const getCompanyText = createSearchTextGetter([
 
 export const companyList = {
   filters: {
+    ...buildEqualityFilters('importId'),
     conditions: buildConditionsMatcher,
     ownerId: buildMemberFilter('ownerId'),
     q: (searchText) => buildSearchMatcher(searchText, getCompanyText),

@@ -11,7 +11,7 @@ export const contactList = {
   filters: {
     conditions: buildConditionsMatcher,
     ownerId: buildMemberFilter('ownerId'),
-    ...buildEqualityFilters('leadId', 'companyId'),
+    ...buildEqualityFilters('leadId', 'companyId', 'importId'),
     q: (searchText) => buildSearchMatcher(searchText, getContactText),
   },
   sorts: { name: compareAlphabeticallyBy('name'), newest: compareNewestFirst },

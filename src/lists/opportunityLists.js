@@ -21,7 +21,7 @@ const compareByIdDescending = compareDescendingBy('id');
 
 export const opportunityList = {
   filters: {
-    ...buildEqualityFilters('stageId', 'contactId', 'companyId'),
+    ...buildEqualityFilters('stageId', 'contactId', 'companyId', 'importId'),
     leadId: (leadId) => (opportunity) => listSourceLeadIds(opportunity).includes(leadId),
     involvedContactId: (contactId) => (opportunity) =>
       [opportunity, ...(opportunity.participants ?? [])].some(

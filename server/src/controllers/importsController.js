@@ -17,6 +17,10 @@ export async function getImport({ context, params }, response) {
   sendData(response, await imports.getImport(context, params.id));
 }
 
+export async function getImportValues({ context, params, query }, response) {
+  sendData(response, await imports.getImportValues(context, params.id, query));
+}
+
 export async function startImport({ context, params, body = {} }, response) {
   sendData(response, await imports.startImport(context, params.id, body));
 }

@@ -8,5 +8,6 @@ export const Company = defineSyncedModel('Company', 'companies', {
   address: DataTypes.TEXT,
   ownerId: DataTypes.UUID,
   tags: DataTypes.ARRAY(DataTypes.TEXT),
+  importId: DataTypes.UUID,
   customFields: DataTypes.JSONB,
 });

@@ -16,5 +16,6 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   tags: DataTypes.ARRAY(DataTypes.TEXT),
   leadId: DataTypes.UUID,
   otherLeadIds: DataTypes.ARRAY(DataTypes.UUID),
+  importId: DataTypes.UUID,
   customFields: DataTypes.JSONB,
 });

@@ -10,6 +10,7 @@ export const ImportRow = defineModel('ImportRow', 'import_rows', {
   recordId: DataTypes.UUID,
   ownerId: DataTypes.UUID,
   createdContactId: DataTypes.UUID,
+  changes: DataTypes.JSONB,
   issues: DataTypes.JSONB,
   rejectedCells: DataTypes.JSONB,
 });

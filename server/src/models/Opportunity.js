@@ -17,5 +17,6 @@ export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   lostReason: DataTypes.TEXT,
   tags: DataTypes.ARRAY(DataTypes.TEXT),
   externalIds: DataTypes.JSONB,
+  importId: DataTypes.UUID,
   customFields: DataTypes.JSONB,
 });

@@ -1,12 +1,24 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { vi } from 'vitest';
+import { readTable } from '../../src/services/dataTransfer/importFiles/tables.js';
 import { readData } from './apiClient.js';
 
 const JOB_TIMEOUT_MS = 45_000;
 
 export function readImportFixture(fileName) {
   return readFileSync(new URL(`../fixtures/imports/${fileName}`, import.meta.url));
+}
+
+/** Reads a file without a server, and returns the table with its `rows`. */
+export async function parseTable(content, options) {
+  const rows = [];
+  const table = await readTable(
+    Buffer.from(content),
+    { headerAliases: new Set(['name', 'company', 'email']), ...options },
+    async (chunkRows) => rows.push(...chunkRows),
+  );
+  return { ...table, rows };
 }
 
 /** @param {string | Buffer} content */
@@ -17,13 +29,13 @@ export function uploadFile(client, entity, content, fileName = 'people.csv') {
     .attach('file', Buffer.from(content), fileName);
 }
 
-export function waitForImportState(client, { id }, expectedState) {
+export function waitForImportState(client, { id }, expectedState, pollOptions) {
   return vi.waitUntil(
     async () => {
       const importRecord = await client.getData(`/imports/${id}`);
       return importRecord.state === expectedState && importRecord;
     },
-    { timeout: JOB_TIMEOUT_MS },
+    { timeout: JOB_TIMEOUT_MS, ...pollOptions },
   );
 }
 
@@ -44,6 +56,12 @@ export async function listImportedRecords(client, { id, entity }) {
   const rows = await client.getData(`/imports/${id}/rows`, { outcome: 'created', limit: 500 });
   const records = await client.getData(`/${entity}`, { limit: 500 });
   return rows.map((row) => records.find((record) => record.id === row.recordId));
+}
+
+/** Returns the codes of each row's issues. */
+export async function listIssueCodes(client, { id }) {
+  const rows = await client.getData(`/imports/${id}/rows`);
+  return rows.map((row) => row.issues.map((issue) => issue.code));
 }
 
 export async function importRecords(client, entity, content, options) {

@@ -13,7 +13,7 @@ export function downloadExport(api, entity, serverFilters, saveFile) {
 
 /**
  * Creates a draft. A file past the server's size limit is refused without uploading it.
- * @param {{ entity: string, encoding?: string }} fields
+ * @param {{ entity: string, encoding?: string, sheetName?: string, hasHeader?: string }} fields
  * @returns {Promise<Import>}
  */
 export async function uploadImportFile(api, file, fields) {
@@ -29,6 +29,11 @@ export async function uploadImportFile(api, file, fields) {
 /** @returns {Promise<Import>} */
 export function fetchImport(api, id) {
   return api.get(`/imports/${id}`);
+}
+
+/** @param {{ columnIndex: number, field: string }} parameters */
+export function fetchImportValues(api, id, parameters) {
+  return api.get(`/imports/${id}/values`, parameters);
 }
 
 export function fetchImportPage(api, cursor) {

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { getEnumValues } from '../../api/validation';
 
 /**
  * What the user chose for the column at the same index. `answers` is keyed by field type, so an
@@ -6,16 +7,20 @@ import { t } from 'i18next';
  * @typedef {{ field: string | null, answers: { date?: string, number?: string } }} ColumnChoice
  */
 
+const NEW_FIELD_PREFIX = 'newCustomField.';
+
 const FORMAT_QUESTION_BY_TYPE = {
   date: { cellProperty: 'ambiguousDate', optionName: 'dateOrders' },
   number: { cellProperty: 'ambiguousNumber', optionName: 'decimalSeparators' },
 };
 
 /** @param {import('./api').Import} draft */
-export function getMappingFormValues({ columns, mapping }) {
+export function getMappingFormValues({ columns, mapping, valueMappings, duplicateAction, tag }) {
   return {
     choices: columns.map(({ name }) => ({ field: mapping[name] ?? null, answers: {} })),
-    tag: '',
+    valueMappings,
+    duplicateAction,
+    tag: tag ?? '',
     runWorkflows: false,
   };
 }
@@ -38,23 +43,47 @@ export function mergeColumnChoices(choices, previousDraft, newDraft) {
   });
 }
 
-export function hasEncodingQuestion({ textReadings }) {
-  return textReadings?.length > 0;
+/** True when the server had to choose how to read the file, so that the user should check it. */
+export function hasUncertainReading({ sheetNames, hasHeader, encodingSamples }) {
+  return sheetNames.length > 1 || !hasHeader || encodingSamples.length > 0;
 }
 
-export function listFieldOptions({ fields }) {
+/** Also describes a custom field that the import is to create, which has `isNew`. */
+export function findField({ fields }, fieldName) {
+  return fieldName?.startsWith(NEW_FIELD_PREFIX)
+    ? { type: fieldName.slice(NEW_FIELD_PREFIX.length), isNew: true }
+    : fields.find(({ field }) => field === fieldName);
+}
+
+export function listFieldOptions(draft, column, chosenField) {
+  const newField = findField(draft, chosenField)?.isNew
+    ? chosenField
+    : NEW_FIELD_PREFIX + column.suggestedType;
+
   return [
     { value: null, label: t('dataTransfer:mapping.skip') },
-    ...fields.map(({ field, name }) => ({
+    draft.canCreateCustomFields && {
+      value: newField,
+      label: t('dataTransfer:mapping.newField'),
+      description: t('dataTransfer:mapping.newFieldHint', { name: column.name }),
+    },
+    ...draft.fields.map(({ field, name }) => ({
       value: field,
-      label: name ?? t(`dataTransfer:fields.${field}`),
+      label: name ?? t(`dataTransfer:fields.${field}`, { context: draft.entity }),
     })),
-  ];
+  ].filter(Boolean);
+}
+
+export function listNewFieldOptions() {
+  return getEnumValues('CustomFieldType').map((type) => ({
+    value: NEW_FIELD_PREFIX + type,
+    label: t(`customFields:types.${type}`),
+  }));
 }
 
 /** Returns `{ type, text, readings }` when a cell of `column` has two readings as `fieldName`. */
-export function findFormatQuestion({ fields }, column, fieldName) {
-  const type = fields.find(({ field }) => field === fieldName)?.type;
+export function findFormatQuestion(draft, column, fieldName) {
+  const type = findField(draft, fieldName)?.type;
   const ambiguousCell =
     type in FORMAT_QUESTION_BY_TYPE && column[FORMAT_QUESTION_BY_TYPE[type].cellProperty];
   return ambiguousCell ? { type, ...ambiguousCell } : undefined;
@@ -87,10 +116,6 @@ function listFormatAnswers(draft, choices) {
  * @param {ColumnChoice[]} choices
  */
 export function findMappingError(draft, choices) {
-  if (hasEncodingQuestion(draft) && !draft.encoding) {
-    return t('dataTransfer:errors.ENCODING_REQUIRED');
-  }
-
   const hasIdentifyingField = draft.fields.some(
     ({ field, isIdentifying }) => isIdentifying && choices.some((choice) => choice.field === field),
   );
@@ -106,13 +131,13 @@ export function findMappingError(draft, choices) {
 }
 
 /** @returns {import('../../api/schema').components['schemas']['ImportOptions']} */
-export function buildImportOptions(draft, { choices, tag, runWorkflows }) {
+export function buildImportOptions(draft, { choices, tag, ...otherValues }) {
   const options = {
+    ...otherValues,
     mapping: Object.fromEntries(
       draft.columns.map(({ name }, index) => [name, choices[index].field]),
     ),
     tag: tag || null,
-    runWorkflows,
     dateOrders: {},
     decimalSeparators: {},
   };

@@ -2,7 +2,14 @@ import { SERVER_QUERY_PREFIX } from '../../sync/serverQueries';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { fetchImport, fetchImportPage, fetchImportRowPage, startImport, undoImport } from './api';
+import {
+  fetchImport,
+  fetchImportPage,
+  fetchImportRowPage,
+  fetchImportValues,
+  startImport,
+  undoImport,
+} from './api';
 import { isImportActive } from './importStates';
 
 const IMPORTS_KEY = [SERVER_QUERY_PREFIX, 'imports'];
@@ -32,6 +39,15 @@ export function useImport(id) {
     isPersisted: false,
     refetchInterval: ({ state }) =>
       Boolean(state.data) && isImportActive(state.data) && POLL_INTERVAL_MS,
+  });
+}
+
+export function useImportValues(id, parameters) {
+  return useServerQuery({
+    queryKey: ['import-values', id, parameters],
+    fetchData: (api) => fetchImportValues(api, id, parameters),
+    entities: ['stages', 'members'],
+    isPersisted: false,
   });
 }
 

@@ -15,9 +15,9 @@ export function isImportActive({ state }) {
   return state === 'running' || state === 'undoing';
 }
 
-/** True when the import has stopped, created records and has not been undone. */
-export function hasImportedRecords({ state, createdCount }) {
-  return (state === 'completed' || state === 'failed') && createdCount > 0;
+/** True when the import has stopped, created or updated records and has not been undone. */
+export function hasImportedRecords({ state, createdCount, updatedCount }) {
+  return (state === 'completed' || state === 'failed') && createdCount + updatedCount > 0;
 }
 
 export function getImportProgress(importRecord) {

@@ -13,14 +13,21 @@ const IMPORT_MIME_TYPES = [
   CSV_MIME_TYPE,
   'text/plain',
   'text/tab-separated-values',
+  'text/vcard',
+  'text/x-vcard',
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
 function getUploadErrorMessage(error) {
-  return error.code === 'UNCLOSED_QUOTE'
-    ? t('dataTransfer:upload.unclosedQuote', { rowNumber: error.details[0].field })
-    : getErrorMessage(error);
+  switch (error.code) {
+    case 'UNCLOSED_QUOTE':
+      return t('dataTransfer:upload.unclosedQuote', { rowNumber: error.details[0].field });
+    case 'INVALID_VCARD':
+      return t('dataTransfer:upload.invalidCard', { cardNumber: error.details[0].field });
+    default:
+      return getErrorMessage(error);
+  }
 }
 
 /** `chooseFile` opens the document picker, uploads the file and opens its mapping. */

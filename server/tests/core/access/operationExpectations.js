@@ -241,6 +241,10 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /imports/{id}': allowRoles(MARKETING_READERS),
   'POST /imports/{id}/start': allowRoles(MARKETING_READERS),
   'POST /imports/{id}/undo': allowRoles(MARKETING_READERS),
+  'GET /imports/{id}/values': {
+    roles: MARKETING_READERS,
+    buildQuery: () => ({ columnIndex: 0, field: 'status' }),
+  },
   'GET /imports/{id}/rows': allowRoles(MARKETING_READERS),
   'GET /imports/{id}/rejected-rows': allowRoles(MARKETING_READERS),
   'GET /exports/activities': allowRoles(MANAGERS),

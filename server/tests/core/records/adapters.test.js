@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { openApiDocument } from '../../../src/config/openApiDocument.js';
 import { collectFromFeatures } from '../../../src/features/index.js';
-import { IMPORTERS } from '../../../src/services/dataTransfer/imports/importers.js';
+import { IMPORTERS } from '../../../src/services/dataTransfer/importers/importers.js';
 
 const { schemas } = openApiDocument.components;
 

@@ -52,7 +52,9 @@ test('sends a UTF-8 attachment with a byte order mark and CRLF', async () => {
   expect(response.headers['content-disposition']).toMatch(
     /^attachment; filename="?contacts-[\d-]{10}\.csv/,
   );
-  expect(response.text).toBe('\uFEFFName,Email,Phone,Company,Created\r\n');
+  expect(response.text).toBe(
+    '\uFEFFName,Email,Phone,Company,Created,Owner,Tags,Job title,Address,Other emails,Other phones,Email subscription,ID\r\n',
+  );
 });
 
 test('applies the filters', async () => {
@@ -195,6 +197,10 @@ describe('importing an export', () => {
       company: 'Smith, "Sons";\n& Co',
       status: 'disqualified',
       disqualifyReason: '-no budget',
+      jobTitle: 'Buyer',
+      address: '1 Quay St\nCork, Ireland',
+      otherEmails: ['zoe@example.org', 'z@example.org'],
+      otherPhones: ['+1 415 555 0101, ext. 2', '0155550102'],
       ownerId: admin.member.id,
       tags: ['Expo, 2027', '@vip', '5" pipes'],
     };

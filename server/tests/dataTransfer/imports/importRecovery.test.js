@@ -8,7 +8,7 @@ import { Import } from '../../../src/models/Import.js';
 import { ImportRow } from '../../../src/models/ImportRow.js';
 import { Lead } from '../../../src/models/Lead.js';
 import { runImportJob } from '../../../src/services/dataTransfer/imports/importJob.js';
-import { leadImporter } from '../../../src/services/dataTransfer/imports/leadImporter.js';
+import { leadImporter } from '../../../src/services/dataTransfer/importers/leadImporter.js';
 import { SCORING_LOCK_NAME } from '../../../src/services/sales/leads/scoring.js';
 import { queryRows } from '../../../src/services/core/records/transactions.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
@@ -24,7 +24,8 @@ const TEST_TIMEOUT_MS = 120_000;
 
 // Only the last row has an email, so de-duplication cannot hide a row that is imported twice.
 const LAST_ROW_EMAIL = 'last@example.com';
-const CONTENT = `Name,Email\n${'Raman,\n'.repeat(299)}Berg,${LAST_ROW_EMAIL}`;
+const ROWS = Array.from({ length: 299 }, (_row, index) => `Raman ${index},\n`);
+const CONTENT = `Name,Email\n${ROWS.join('')}Berg,${LAST_ROW_EMAIL}`;
 
 let admin;
 let workspaceId;
@@ -135,11 +136,11 @@ test('resumes a failed import after its last committed batch', async () => {
 
 test('marks an import as failed only after its concurrent batch has committed', async () => {
   const job = { workspaceId, id: draft.id };
-  const { importEntries } = leadImporter;
-  vi.spyOn(leadImporter, 'importEntries').mockImplementation((context, importRecord, entries) =>
-    entries.length === 200
+  const { createRecords } = leadImporter;
+  vi.spyOn(leadImporter, 'createRecords').mockImplementation((context, drafts, importRecord) =>
+    drafts.length === 200
       ? Promise.reject(new Error('First batch failed'))
-      : importEntries(context, importRecord, entries),
+      : createRecords(context, drafts, importRecord),
   );
   onTestFinished(() => vi.restoreAllMocks());
   await Import.update({ state: 'running' }, { where: job });

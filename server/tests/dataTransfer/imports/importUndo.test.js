@@ -87,3 +87,33 @@ test('refuses to undo a draft', async () => {
 
   expect(response.body.error.code).toBe('IMPORT_NOT_FINISHED');
 });
+
+test('deletes the companies that it made for its contacts', async () => {
+  await undoImport(admin, await importFile(admin, 'contacts', 'Name,Company\nTom,Harbor Tools'));
+
+  expect(await admin.getData('/companies')).toEqual([]);
+});
+
+test('deletes only its own notification', async () => {
+  await importFile(admin, 'leads', 'Name,Owner\nBerg,Ada Admin');
+  const notifications = await admin.getData('/notifications');
+
+  await undoImport(admin, await importFile(admin, 'leads', 'Name,Owner\nRaman,Ada Admin'));
+
+  expect(notifications).toHaveLength(1);
+  expect(await admin.getData('/notifications')).toEqual(notifications);
+});
+
+test('restores the updated fields that nobody has changed since', async () => {
+  const values = { email: 'priya@example.com', jobTitle: 'Buyer', company: 'Northwind' };
+  const lead = await createLeadFixture(admin, values);
+  const content = 'Email,Job title,Company,Status\npriya@example.com,Director,Acme,Qualified';
+  const importRecord = await importFile(admin, 'leads', content, { duplicateAction: 'update' });
+  await admin.updateRecord('leads', { ...lead, company: 'Acme' }, { company: 'Harbor' });
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/leads')).toMatchObject([
+    { jobTitle: 'Buyer', company: 'Harbor', status: 'new' },
+  ]);
+});

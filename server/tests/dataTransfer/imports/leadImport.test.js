@@ -65,7 +65,7 @@ test('shares the round robin with single leads', async () => {
 
   const leads = [
     await createLeadFixture(admin),
-    ...(await importRecords(admin, 'leads', 'Name\nRaman\nBerg\nTan')),
+    ...(await importRecords(admin, 'leads', 'Name\nLind\nBerg\nTan')),
     await createLeadFixture(admin),
   ];
 
@@ -137,6 +137,8 @@ test('pages through the row outcomes', async () => {
 test.each([
   ['UNKNOWN_OWNER', 'Owner', 'Former Colleague'],
   ['UNKNOWN_STATUS', 'Status', 'Lukewarm'],
+  ['UNKNOWN_SOURCE', 'Source', 'Trade show'],
+  ['UNREADABLE_DATE', 'Created', '01/02/2026'],
   ['PHONE_ROUNDED', 'Phone', '1.41556E+10'],
   ['VALUE_SHORTENED', 'Company', 'x'.repeat(300)],
 ])('imports a row with the warning %s and keeps the %s in a note', async (code, column, value) => {
@@ -146,4 +148,21 @@ test.each([
     { outcome: 'created', issues: [{ code, column }] },
   ]);
   expect(await admin.getData('/activities')).toMatchObject([{ body: `${column}: ${value}` }]);
+});
+
+test('keeps the job title, the address, the source and the creation time', async () => {
+  const content = [
+    'Name,Job Title,Street,City,Lead Source,Create Date',
+    '"Silva, Ana",Buyer,1 Quay St,Cork,Web form,2026-03-04T09:30:00-05:00',
+  ].join('\n');
+
+  expect(await importRecords(admin, 'leads', content)).toMatchObject([
+    {
+      firstName: 'Ana',
+      jobTitle: 'Buyer',
+      address: '1 Quay St, Cork',
+      source: 'web_form',
+      createdAt: '2026-03-04T14:30:00.000Z',
+    },
+  ]);
 });

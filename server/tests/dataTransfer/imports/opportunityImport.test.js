@@ -1,6 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
-import { importFile, importRecords, readImportFixture } from '../../helpers/importFixtures.js';
+import {
+  importFile,
+  importRecords,
+  listIssueCodes,
+  readImportFixture,
+} from '../../helpers/importFixtures.js';
 import { createContactFixture } from '../../helpers/salesFixtures.js';
 
 let admin;
@@ -53,9 +58,9 @@ test('warns about each value that it fills in', async () => {
   const [row] = await admin.getData(`/imports/${id}/rows`);
 
   expect(row.issues.map((issue) => issue.code)).toEqual([
+    'UNKNOWN_STAGE',
     'CONTACT_MISSING',
     'CLOSE_DATE_MISSING',
-    'UNKNOWN_STAGE',
   ]);
 });
 
@@ -69,5 +74,62 @@ test.each([
 
   expect(await admin.getData(`/imports/${id}/rows`)).toMatchObject([
     { outcome: 'rejected', issues: [{ code }] },
+  ]);
+});
+
+test.each([
+  'Amount\nKits,"JPY 5,000,000"',
+  'Amount\nKits,"1.000,00 €"',
+  'Amount\nKits,CA$50',
+  'Amount (EUR)\nKits,50',
+  'Deal - Value,Deal - Currency of Value\nKits,50,JPY',
+])('rejects the other currency of %j', async (content) => {
+  const result = await importFile(admin, 'opportunities', `Title,${content}`);
+
+  expect(await listIssueCodes(admin, result)).toEqual([['CURRENCY_MISMATCH']]);
+});
+
+test('reads the spellings of the workspace currency', async () => {
+  const content = 'Title,Amount,Currency\nA,$ -,\nB,US$5,usd\nC,7,US Dollar (USD) $';
+
+  const opportunities = await importRecords(admin, 'opportunities', content);
+
+  expect(opportunities.map(({ amount }) => amount)).toEqual(['0.00', '5.00', '7.00']);
+});
+
+test('gives a closed deal the day on which it closed, and an open one its estimate', async () => {
+  const content = [
+    'Deal - Title,Deal - Status,Deal - Expected close date,Deal - Won time,Deal - Lost time',
+    'A,Won,2099-06-30,2026-11-20 14:05:00,',
+    'B,Lost,2099-06-30,,2026-10-02 09:00:00',
+    'C,Open,2099-06-30,2026-11-20 14:05:00,',
+  ].join('\n');
+
+  const opportunities = await importRecords(admin, 'opportunities', content);
+
+  expect(opportunities.map(({ closeDate }) => closeDate)).toEqual([
+    '2026-11-20',
+    '2026-10-02',
+    '2099-06-30',
+  ]);
+});
+
+test('does not date a won deal by an estimate in the future', async () => {
+  const content = 'Title,Contact,Status,Expected close date\nKits,Tom,Won,2099-06-30';
+
+  const result = await importFile(admin, 'opportunities', content);
+
+  const [{ closeDate }] = await admin.getData('/opportunities');
+  expect(closeDate).not.toBe('2099-06-30');
+  expect(await listIssueCodes(admin, result)).toEqual([['CLOSE_DATE_IN_FUTURE']]);
+});
+
+test('lists the deals of one import', async () => {
+  await importFile(admin, 'opportunities', 'Title\nShelves');
+
+  const { id } = await importFile(admin, 'opportunities', 'Title\nKits');
+
+  expect(await admin.getData('/opportunities', { importId: id })).toMatchObject([
+    { title: 'Kits' },
   ]);
 });

@@ -70,13 +70,23 @@ test('turns Google labels into tags, without the system labels', async () => {
   expect(lead.tags).toEqual(['Suppliers']);
 });
 
-test('keeps a second email address and phone number in a note', async () => {
+test('keeps a second email address and phone number', async () => {
   const [lead] = await importRecords(admin, 'leads', readImportFixture('google-contacts.csv'));
 
-  expect(await admin.getData('/activities', { parentId: lead.id })).toMatchObject([
-    { body: 'E-mail 1 - Value: p.raman@example.org\nPhone 1 - Value: +14155550102' },
-  ]);
+  expect(lead).toMatchObject({
+    otherEmails: ['p.raman@example.org'],
+    otherPhones: ['+14155550102'],
+  });
 });
+
+test.each(['outlook.csv', 'salesforce-report.csv', 'google-contacts.csv'])(
+  'finds the job title in %s',
+  async (fileName) => {
+    const [lead] = await importRecords(admin, 'leads', readImportFixture(fileName));
+
+    expect(lead.jobTitle).toBe('Buyer');
+  },
+);
 
 test('translates the status and the owner of a HubSpot contact', async () => {
   const [lead] = await importRecords(admin, 'leads', readImportFixture('hubspot-contacts.csv'));

@@ -18,20 +18,29 @@ const DRAFT = {
   processedCount: 0,
   createdCount: 0,
   duplicateCount: 0,
+  updatedCount: 0,
   rejectedCount: 0,
   skippedLines: [],
   encoding: null,
-  textReadings: [],
+  encodingSamples: [],
+  format: 'csv',
+  hasHeader: true,
+  sheetNames: [],
+  valueMappings: [],
+  duplicateAction: 'fill_blanks',
+  canCreateCustomFields: true,
   mapping: { Deal: 'title', 'Est. value': null },
   fields: [
     { field: 'title', type: 'text', isIdentifying: true },
     { field: 'amount', type: 'number', isIdentifying: false },
+    { field: 'status', type: 'text', isIdentifying: false, hasOptions: true },
   ],
   columns: [
     { name: 'Deal', samples: ['Fit-out'] },
     {
       name: 'Est. value',
       samples: ['1.200'],
+      suggestedType: 'number',
       ambiguousNumber: { text: '1.200', readings: { point: 1.2, comma: 1200 } },
     },
   ],
@@ -51,6 +60,13 @@ async function mapAmountColumn() {
   await chooseOption('Amount');
 }
 
+async function submitMapping(server) {
+  server.setResponse(`GET /imports/${IMPORT_ID}`, { ...DRAFT, state: 'running' });
+  await pressButton('Import 40 rows');
+  await screen.findByText('Importing…');
+  return server.listRequests(START_ROUTE)[0].body;
+}
+
 test('refuses a file past the size limit without uploading it', async () => {
   const workspace = await createTestWorkspace();
   workspace.platform.files.pickFile.mockResolvedValue({ name: 'large.csv', size: 60_000_000 });
@@ -62,10 +78,11 @@ test('refuses a file past the size limit without uploading it', async () => {
   expect(workspace.server.listRequests('POST /imports')).toEqual([]);
 });
 
-test('offers a marketer only leads', async () => {
+test('offers a marketer only leads and suppressions', async () => {
   await renderScreen(await createTestWorkspace({ role: 'marketer' }), 'Import');
 
-  expect(screen.getByRole('radio')).toHaveTextContent(/^Leads/);
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+  expect(screen.getAllByRole('radio', { name: /^(Leads|Suppression list)/ })).toHaveLength(2);
 });
 
 test('does not start without a column that identifies the record', async () => {
@@ -91,59 +108,61 @@ test('does not start before an ambiguous number is explained', async () => {
 test('sends the changed mapping with the chosen decimal separator', async () => {
   const { server } = await renderImport('ImportMapping');
   await mapAmountColumn();
-  server.setResponse(`GET /imports/${IMPORT_ID}`, { ...DRAFT, state: 'running' });
 
   await chooseOption(/^1200/);
-  await pressButton('Import 40 rows');
 
-  await screen.findByText('Importing…');
-  expect(server.listRequests(START_ROUTE)[0].body).toMatchObject({
+  expect(await submitMapping(server)).toMatchObject({
     mapping: { Deal: 'title', 'Est. value': 'amount' },
     decimalSeparators: { 'Est. value': 'comma' },
   });
 });
 
-describe('a file that fits several character sets', () => {
-  const secondId = randomUUID();
-  const SECOND_START_ROUTE = `POST /imports/${secondId}/start`;
-  const textReadings = [
-    { encoding: 'windows-1252', text: '£ukasz' },
-    { encoding: 'windows-1250', text: 'Łukasz' },
-  ];
+test('sends a new custom field with its suggested type', async () => {
+  const { server } = await renderImport('ImportMapping');
 
-  async function chooseSampleEncoding(server) {
-    const columns = [{ name: 'Deal', samples: ['Kits for Łukasz'] }, DRAFT.columns[1]];
-    const draft = { ...DRAFT, id: secondId, encoding: 'windows-1250', textReadings, columns };
-    server.setResponse('POST /imports', draft);
-    server.setResponse(SECOND_START_ROUTE, draft);
-    server.setResponse(`GET /imports/${secondId}`, { ...draft, state: 'running' });
+  await pressButton('Est. value: Skip');
+  await chooseOption(/^New field/);
+  await chooseOption(/^1200/);
 
-    await chooseOption(/^Łukasz/);
-    await screen.findByText('Kits for Łukasz');
-  }
+  expect((await submitMapping(server)).mapping['Est. value']).toBe('newCustomField.number');
+});
 
-  test('does not start before a spelling is chosen', async () => {
-    const { server } = await renderImport('ImportMapping', { textReadings });
-
-    await pressButton('Import 40 rows');
-
-    expect(await screen.findByText(/^Tell us which spelling is right/)).toBeOnTheScreen();
-    expect(server.listRequests(START_ROUTE)).toEqual([]);
+test('sends the option chosen for a value without a suggestion', async () => {
+  const { server } = await renderImport('ImportMapping');
+  server.setResponse(`GET /imports/${IMPORT_ID}/values`, {
+    options: [{ value: 'won' }],
+    values: [{ text: 'Signed', value: null }],
   });
+  await pressButton('Est. value: Skip');
+  await chooseOption('Status');
 
-  test('starts the chosen spelling’s draft with the mapping from before the choice', async () => {
-    const { server } = await renderImport('ImportMapping', { textReadings });
-    await mapAmountColumn();
-    await chooseOption(/^1200/);
+  await pressButton('Signed: No match');
+  await chooseOption('Won');
 
-    await chooseSampleEncoding(server);
-    await pressButton('Import 40 rows');
+  expect((await submitMapping(server)).valueMappings).toEqual([
+    { field: 'status', text: 'Signed', value: 'won' },
+  ]);
+});
 
-    await screen.findByText('Importing…');
-    expect(server.listRequests(SECOND_START_ROUTE)[0].body).toMatchObject({
-      mapping: { 'Est. value': 'amount' },
-      decimalSeparators: { 'Est. value': 'comma' },
-    });
+test('starts the draft of another character set with the mapping from before', async () => {
+  const id = randomUUID();
+  const { server } = await renderImport('ImportMapping', { encodingSamples: ['£ukasz'] });
+  const draft = { ...DRAFT, id, encoding: 'windows-1250', encodingSamples: ['Łukasz'] };
+  server.setResponse('POST /imports', draft);
+  server.setResponse(`POST /imports/${id}/start`, draft);
+  server.setResponse(`GET /imports/${id}`, { ...draft, state: 'running' });
+  await mapAmountColumn();
+  await chooseOption(/^1200/);
+
+  await pressButton(/£ukasz/);
+  await chooseOption('Central European');
+  await screen.findByText('Łukasz');
+  await pressButton('Import 40 rows');
+
+  await screen.findByText('Importing…');
+  expect(server.listRequests(`POST /imports/${id}/start`)[0].body).toMatchObject({
+    mapping: { 'Est. value': 'amount' },
+    decimalSeparators: { 'Est. value': 'comma' },
   });
 });
 

@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Column,
-  FilterChip,
-  ListGroup,
-  RadioGroup,
-  Row,
-  spacing,
-  Typography,
-} from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Button, Column, ListGroup, RadioGroup, spacing, Typography } from '../../../design-system';
 import { formatFullDate } from '../../../utils/dates';
 import { formatNumberInput } from '../../../utils/numberInput';
-import { findFormatQuestion, listColumnIndexesForReview, listFieldOptions } from '../importMapping';
+import {
+  findField,
+  findFormatQuestion,
+  listColumnIndexesForReview,
+  listFieldOptions,
+  listNewFieldOptions,
+} from '../importMapping';
+import { ChoiceLine } from './ChoiceLine';
+import { ValueMapping } from './ValueMapping';
 
 // The rows are not virtualized, and another CRM's export can have hundreds of columns.
 const PAGE_SIZE = 20;
@@ -33,31 +32,49 @@ function FormatQuestion({ question: { type, text, readings }, ...radioGroupProps
   );
 }
 
-function ColumnRow({ draft, column, choice, onChange }) {
+function ColumnRow({ form, draft, columnIndex, choice, onChange }) {
   const { t } = useTranslation('dataTransfer');
+  const column = draft.columns[columnIndex];
   const question = findFormatQuestion(draft, column, choice.field);
+  const target = findField(draft, choice.field);
+  const changeField = (field) => onChange({ ...choice, field });
 
   return (
-    <Column gap="md" style={styles.row}>
-      <Row gap="md">
-        <Column fill>
-          <Typography variant="bodyStrong" numberOfLines={2}>
-            {column.name}
+    <Column gap="sm" style={styles.row}>
+      <ChoiceLine
+        label={column.name}
+        options={listFieldOptions(draft, column, choice.field)}
+        value={choice.field}
+        onChange={changeField}
+      >
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {column.name}
+        </Typography>
+        <Typography variant="caption" color="textTertiary" numberOfLines={2}>
+          {column.samples.join(' · ') || t('mapping.emptyColumn')}
+        </Typography>
+      </ChoiceLine>
+      {target?.isNew && (
+        <ChoiceLine
+          label={t('mapping.newFieldType')}
+          options={listNewFieldOptions()}
+          value={choice.field}
+          onChange={changeField}
+        >
+          <Typography variant="label" color="textSecondary">
+            {t('mapping.newFieldType')}
           </Typography>
-          <Typography variant="caption" color="textTertiary" numberOfLines={2}>
-            {column.samples.join(' · ') || t('mapping.emptyColumn')}
-          </Typography>
-        </Column>
-        <View style={styles.fieldChip}>
-          <FilterChip
-            label={column.name}
-            options={listFieldOptions(draft)}
-            value={choice.field}
-            isSelected={choice.field !== null}
-            onChange={(field) => onChange({ ...choice, field })}
-          />
-        </View>
-      </Row>
+        </ChoiceLine>
+      )}
+      {target?.hasOptions && (
+        <ValueMapping
+          key={choice.field}
+          form={form}
+          draft={draft}
+          columnIndex={columnIndex}
+          field={choice.field}
+        />
+      )}
       {question && (
         <FormatQuestion
           question={question}
@@ -89,8 +106,9 @@ export function ColumnList({ form, draft }) {
         .map((index) => (
           <ColumnRow
             key={index}
+            form={form}
             draft={draft}
-            column={draft.columns[index]}
+            columnIndex={index}
             choice={choices[index]}
             onChange={(choice) => replaceChoice(index, choice)}
           />
@@ -108,5 +126,4 @@ export function ColumnList({ form, draft }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  fieldChip: { maxWidth: '50%' },
 });

@@ -7,17 +7,20 @@ import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useImportCommands } from '../importQueries';
 import { hasImportedRecords } from '../importStates';
 
-function getListRoute({ id, entity }) {
+function getListRoute({ id, entity, fileName }) {
+  const params = { title: fileName, filters: { importId: id } };
   const routeByEntity = {
-    leads: { name: ROUTES.LEADS, params: { filters: { source: 'import', sourceRef: id } } },
-    contacts: { name: ROUTES.CONTACTS },
-    opportunities: { name: ROUTES.OPPORTUNITIES, params: { filters: { sort: 'newest' } } },
+    leads: { name: ROUTES.LEADS, params: { filters: { sourceRef: id } } },
+    contacts: { name: ROUTES.CONTACTS, params },
+    companies: { name: ROUTES.COMPANIES, params },
+    opportunities: { name: ROUTES.OPPORTUNITIES, params },
+    suppressions: { name: ROUTES.SUPPRESSIONS },
   };
   return routeByEntity[entity];
 }
 
 export function ImportActions({ importRecord }) {
-  const { id, entity, state } = importRecord;
+  const { id, entity, state, createdCount } = importRecord;
   const { t } = useTranslation('dataTransfer');
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -52,14 +55,15 @@ export function ImportActions({ importRecord }) {
             {...commandProps}
           />
         )}
-        {state === 'failed' ? (
+        {state === 'failed' && (
           <Button
             label={t('resume')}
             isLoading={isResuming}
             onPress={resumeImport}
             {...commandProps}
           />
-        ) : (
+        )}
+        {state === 'completed' && createdCount > 0 && listRoute && (
           <Button
             label={t(`openRecords.${entity}`)}
             onPress={() => navigation.push(listRoute.name, listRoute.params)}

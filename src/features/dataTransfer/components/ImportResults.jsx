@@ -15,16 +15,17 @@ import { PagedListGroup } from './PagedListGroup';
 const ROW_FILTERS_BY_COUNT_NAME = {
   rejectedCount: { outcome: 'rejected' },
   warningCount: { outcome: 'created', hasIssues: true },
+  updatedCount: { isUpdated: true },
   duplicateCount: { outcome: 'duplicate' },
   createdCount: { outcome: 'created' },
 };
 
 function listCountNames(importRecord) {
-  return Object.keys(ROW_FILTERS_BY_COUNT_NAME).filter((name) => {
-    const isRemoved =
-      importRecord.state === 'undone' && ROW_FILTERS_BY_COUNT_NAME[name].outcome === 'created';
-    return importRecord[name] > 0 && !isRemoved;
-  });
+  const countNames =
+    importRecord.state === 'undone'
+      ? ['rejectedCount', 'duplicateCount']
+      : Object.keys(ROW_FILTERS_BY_COUNT_NAME);
+  return countNames.filter((name) => importRecord[name] > 0);
 }
 
 function RejectedRowsButton({ importRecord }) {
@@ -54,11 +55,11 @@ function RejectedRowsButton({ importRecord }) {
   );
 }
 
-function RowList({ importRecord: { id, entity }, filters }) {
+function RowList({ importRecord: { id, entity, format }, filters }) {
   const { t } = useTranslation('dataTransfer');
   const navigation = useNavigation();
   const list = useImportRows(id, filters);
-  const { detailScreen } = useFeatureEntries('recordTypes').find((type) => type.entity === entity);
+  const recordType = useFeatureEntries('recordTypes').find((type) => type.entity === entity);
 
   function describeIssue({ code, column, value }) {
     const reason = t(`issues.${code}`, { value });
@@ -66,13 +67,17 @@ function RowList({ importRecord: { id, entity }, filters }) {
   }
 
   function renderRow({ rowNumber, label, recordId, issues }) {
-    const rowName = t('rows.number', { rowNumber });
+    const rowName = t('rows.number', { rowNumber, context: format });
     return (
       <ListItem
         key={rowNumber}
         title={label || rowName}
         description={[rowName, ...issues.map(describeIssue)].join(' · ')}
-        onPress={recordId ? () => navigation.push(detailScreen, { id: recordId }) : undefined}
+        onPress={
+          recordId && recordType
+            ? () => navigation.push(recordType.detailScreen, { id: recordId })
+            : undefined
+        }
       />
     );
   }

@@ -29,7 +29,7 @@ function ImportProgress({ importRecord }) {
   return (
     <Column gap="sm">
       <Meter
-        fraction={progress.processedCount / progress.totalCount}
+        fraction={progress.processedCount / Math.max(progress.totalCount, 1)}
         label={label}
         tone={APPEARANCE_BY_STATE[importRecord.state].tone}
       />
@@ -98,7 +98,7 @@ export function ImportStatusCard({ importRecord }) {
       <ImportCounts importRecord={importRecord} />
       {keptCount > 0 && (
         <Typography variant="label" color="textSecondary">
-          {t('progress.kept', { count: keptCount })}
+          {t('progress.kept', { count: keptCount, context: entity })}
         </Typography>
       )}
     </Card>

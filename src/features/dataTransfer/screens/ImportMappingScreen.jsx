@@ -3,26 +3,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { buildOptionalTextRule } from '../../../api/validation';
+import { buildOptionalTextRule, getEnumValues } from '../../../api/validation';
 import * as ROUTES from '../../../core/routes';
 import {
   FormScreen,
   Notice,
   RecordFallbackScreen,
+  SelectField,
   TextField,
   ToggleField,
 } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { ColumnList } from '../components/ColumnList';
-import { EncodingButton, EncodingQuestion } from '../components/EncodingChoice';
+import { ReadingOptions } from '../components/ReadingOptions';
 import {
   buildImportOptions,
+  findField,
   findMappingError,
   getMappingFormValues,
-  hasEncodingQuestion,
+  hasUncertainReading,
 } from '../importMapping';
 import { useImport, useImportCommands } from '../importQueries';
-import { useEncodingChoice } from '../useEncodingChoice';
+import { useFileReading } from '../useFileReading';
 
 const mappingResolver = yupResolver(object({ tag: buildOptionalTextRule('ShortText').trim() }));
 
@@ -34,15 +36,20 @@ function MappingForm({ firstDraft, file }) {
     resolver: mappingResolver,
     defaultValues: getMappingFormValues(firstDraft),
   });
-  const encodingChoice = useEncodingChoice(form, firstDraft, file);
-  const { draft } = encodingChoice;
-  const { id, entity, fileName, rowCount, sheetName, skippedLines } = draft;
+  const reading = useFileReading(form, firstDraft, file);
+  const { draft } = reading;
+  const { id, entity, fileName, rowCount, skippedLines } = draft;
   const { startImport } = useImportCommands(id);
-  const isWorkbook = /\.xlsx$/i.test(fileName);
+  const showsReadingFirst = hasUncertainReading(firstDraft);
+  const duplicateOptions = getEnumValues('ImportDuplicateAction').map((value) => ({
+    value,
+    label: t(`duplicates.actions.${value}`),
+    description: t(`duplicates.descriptions.${value}`),
+  }));
 
   async function submitMapping(values) {
-    const message = encodingChoice.isUploading
-      ? t('encoding.stillReading')
+    const message = reading.isUploading
+      ? t('reading.stillReading')
       : findMappingError(draft, values.choices);
     if (message) {
       form.setError('root', { message });
@@ -62,18 +69,24 @@ function MappingForm({ firstDraft, file }) {
       disabledReason={offlineReason}
       onSubmit={submitMapping}
     >
-      {hasEncodingQuestion(draft) && <EncodingQuestion encodingChoice={encodingChoice} />}
-      {Boolean(sheetName) && <Notice message={t('mapping.sheet', { name: sheetName })} />}
+      {showsReadingFirst && <ReadingOptions reading={reading} />}
       {skippedLines.length > 0 && (
         <Notice
           message={t('mapping.skippedLines', { count: skippedLines.length, text: skippedLines[0] })}
         />
       )}
       <ColumnList form={form} draft={draft} />
-      {!isWorkbook && !hasEncodingQuestion(draft) && (
-        <EncodingButton encodingChoice={encodingChoice} />
+      {!showsReadingFirst && <ReadingOptions reading={reading} />}
+      {entity !== 'suppressions' && (
+        <SelectField
+          form={form}
+          name="duplicateAction"
+          label={t('duplicates.label')}
+          hint={t(`duplicates.hints.${entity}`)}
+          options={duplicateOptions}
+        />
       )}
-      {entity !== 'contacts' && (
+      {findField(draft, 'tags') && (
         <TextField
           form={form}
           name="tag"

@@ -23,6 +23,8 @@ import { PastImportRow } from '../components/PastImportRow';
 import { usePastImports } from '../importQueries';
 import { useFileUpload } from '../useFileUpload';
 
+const MARKETER_ENTITIES = ['leads', 'suppressions'];
+
 function Introduction() {
   const { t } = useTranslation('dataTransfer');
 
@@ -47,7 +49,9 @@ function Introduction() {
 /** The optional route parameter `entity` preselects what to import. */
 export function ImportScreen({ route }) {
   const { t } = useTranslation('dataTransfer');
-  const entities = usePermission('records.import') ? getEnumValues('ImportEntity') : ['leads'];
+  const entities = usePermission('records.import')
+    ? getEnumValues('ImportEntity')
+    : MARKETER_ENTITIES;
   const [entity, setEntity] = useState(route.params?.entity ?? 'leads');
   const offlineReason = useOfflineReason();
   const pastImports = usePastImports();

@@ -1,45 +1,7 @@
 import { toComparableText, truncateName } from '../records/normalization.js';
+import { parseBoolean } from '../text/booleanText.js';
 import { listDateReadings } from '../text/dateText.js';
 import { listNumberReadings } from '../text/numberText.js';
-
-// Spreadsheets write TRUE and FALSE in the user's language.
-const TRUE_LITERALS = [
-  'yes',
-  'y',
-  'true',
-  't',
-  '1',
-  'on',
-  'x',
-  '✓',
-  'ja',
-  'wahr',
-  'oui',
-  'vrai',
-  'sí',
-  'verdadero',
-];
-const FALSE_LITERALS = [
-  'no',
-  'n',
-  'false',
-  'f',
-  '0',
-  'off',
-  'nein',
-  'falsch',
-  'non',
-  'faux',
-  'falso',
-];
-
-function parseBoolean(text) {
-  const normalizedText = toComparableText(text);
-  if (TRUE_LITERALS.includes(normalizedText)) {
-    return true;
-  }
-  return FALSE_LITERALS.includes(normalizedText) ? false : undefined;
-}
 
 function selectReading(readings, format) {
   const values = [...new Set(Object.values(readings))];

@@ -50,7 +50,7 @@
  * @property {boolean} [isSearchable] `GET /search` lists it, with the filter `q`.
  * @property {Record<string, (record: object, lookups: object) => unknown>} [exportColumns] The
  *   cell of each CSV header, in column order. `lookups` has `workspace`, and `getTitle(id)` and
- *   `findRecord(id)` for the ids in `references`.
+ *   `findRecord(id)` for the ids in `references`, and `findSuppressionReason(person)`.
  * @property {{ filterName: string, buildParentIdsSql: (context: object, id: string) => string }} [timeline]
  *   A filter of `GET /activities` that includes the activities of a record's related records.
  * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { once, pickBy, range } from 'es-toolkit';
 
 const MONTH_NAME_LOCALES = ['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl', 'pt'];
@@ -8,6 +9,8 @@ const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 
 const TIME_SUFFIX_PATTERN = /(?:T|,?\s(?:at\s)?)\d{1,2}:\d{2}.{0,50}$/i;
+const TIME_PATTERN =
+  /(?<hours>\d{1,2}):(?<minutes>\d{2})(?::(?<seconds>\d{2})[.\d]*)?\s?(?<period>[ap]\.?m\.?)?\s?(?<utc>Z|UTC|GMT)?(?<offset>[+-]\d{2}(?::?\d{2})?)?/i;
 const WEEKDAY_PREFIX_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})$/;
@@ -84,4 +87,21 @@ export function listDateReadings(text) {
 
   const date = parseUnambiguousDate(dateText);
   return date ? { day_first: date, month_first: date } : {};
+}
+
+/**
+ * Combines `date`, a reading of `text`, with the time of day in `text`. Without one it takes noon,
+ * which is on the same day in nearby time zones.
+ * @param {string} defaultTimeZone Applies unless `text` has a UTC offset.
+ * @returns {Date}
+ */
+export function parseInstant(date, text, defaultTimeZone) {
+  const time = TIME_PATTERN.exec(text.normalize('NFKC'))?.groups ?? {};
+  const { hours = 12, minutes = 0, seconds = 0, period, utc, offset } = time;
+  const periodStartHour = /^p/i.test(period) ? 12 : 0;
+  const dayHours = period ? (hours % 12) + periodStartHour : hours;
+
+  const [year, month, day] = date.split('-');
+  const components = [year, month - 1, day, dayHours, minutes, seconds].map(Number);
+  return new Date(new TZDate(...components, offset ?? (utc ? 'UTC' : defaultTimeZone)));
 }

@@ -1,6 +1,9 @@
-const CURRENCY_PATTERN =
-  /^[A-Z]{0,3}\p{Sc}|\p{Sc}|^[A-Z]{3}(?=[\s\d])|(?<=[\s\d])(?:[A-Z]{3}|kr\.?|zł|Kč)$/gu;
+import { removeCurrencyMarkers } from './currencyText.js';
+
 const NEGATIVE_PATTERN = /^[-−](.+)$|^\((.+)\)$|^(.+\d)-$/;
+
+// A spreadsheet's accounting format shows zero as "$ -".
+const ACCOUNTING_ZERO_PATTERN = /^[-–]$/;
 
 // Groups of two digits are the Indian style, as in 12,34,567.
 const FORMAT_BY_DECIMAL_SEPARATOR = {
@@ -19,7 +22,11 @@ const FORMAT_BY_DECIMAL_SEPARATOR = {
  * `{ point: 1.234, comma: 1234 }`, and "1.234,50 €" gives `{ comma: 1234.5 }`.
  */
 export function listNumberReadings(text) {
-  const signedText = text.normalize('NFKC').replace(CURRENCY_PATTERN, '').trim();
+  const signedText = removeCurrencyMarkers(text);
+  if (ACCOUNTING_ZERO_PATTERN.test(signedText) && signedText !== text.trim()) {
+    return { point: 0, comma: 0 };
+  }
+
   const negativeMatch = NEGATIVE_PATTERN.exec(signedText);
   const digits = (negativeMatch?.slice(1).find(Boolean) ?? signedText.replace(/^\+/, '')).trim();
 
@@ -34,4 +41,9 @@ export function listNumberReadings(text) {
     }
   }
   return readings;
+}
+
+/** A fourth decimal stops 1.234 from being read as a number with a thousands separator. */
+export function formatUnambiguousNumber(value) {
+  return String(value).replace(/\.\d{3}$/, '$&0');
 }

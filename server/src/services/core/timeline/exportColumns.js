@@ -11,4 +11,6 @@ export const ACTIVITY_EXPORT_COLUMNS = {
   Assignee: (activity, { getTitle }) => getTitle(activity.assigneeId),
   Due: (activity) => activity.dueAt,
   Done: (activity) => (activity.kind === 'task' ? activity.done : null),
+  'Parent ID': (activity) => activity.parentId,
+  ID: (activity) => activity.id,
 };

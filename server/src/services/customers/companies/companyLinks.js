@@ -48,6 +48,7 @@ async function createMissingCompanies(context, contacts) {
         name: contact.company,
         domain: getBusinessDomain(contact.email),
         ownerId: contact.ownerId ?? null,
+        importId: contact.importId ?? null,
       };
       lookup.addCompany(company);
       companies.push(company);

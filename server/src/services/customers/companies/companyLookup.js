@@ -27,15 +27,9 @@ export function createCompanyLookup(companies) {
   return { addCompany, findCompanyId };
 }
 
-/** Returns a lookup of the stored companies that any of `people` can join. */
-export async function loadCompanyLookup(context, people) {
-  const domains = people.flatMap(listPersonDomains);
-  const names = people.flatMap((person) => person.company || []);
-  if (domains.length === 0 && names.length === 0) {
-    return createCompanyLookup([]);
-  }
-
-  const companies = await queryRows(
+/** Lists the companies that have one of `domains` or `names`, or had it before a merge. */
+export function listMatchingCompanies(context, { domains, names }) {
+  return queryRows(
     context,
     `SELECT id, name, domain FROM (
        SELECT workspace_id, id, name, domain, created_at FROM companies
@@ -49,5 +43,15 @@ export async function loadCompanyLookup(context, people) {
      ORDER BY created_at NULLS LAST, id`,
     { domains, names },
   );
-  return createCompanyLookup(companies);
+}
+
+/** Returns a lookup of the stored companies that any of `people` can join. */
+export async function loadCompanyLookup(context, people) {
+  const domains = people.flatMap(listPersonDomains);
+  const names = people.flatMap((person) => person.company || []);
+  if (domains.length === 0 && names.length === 0) {
+    return createCompanyLookup([]);
+  }
+
+  return createCompanyLookup(await listMatchingCompanies(context, { domains, names }));
 }

@@ -19,6 +19,7 @@ export const companyEntity = {
       references: [{ field: 'companyId', entity: 'companies', onDelete: 'cascade' }],
     },
   ],
+  untrackedFields: ['importId'],
   setFields: ['tags'],
   optionalTextFields: ['domain', 'phone', 'address'],
   permissions: {

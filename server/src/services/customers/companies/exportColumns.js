@@ -8,4 +8,5 @@ export const COMPANY_EXPORT_COLUMNS = {
   Owner: (company, { getTitle }) => getTitle(company.ownerId),
   Tags: (company) => joinListItems(company.tags),
   Created: (company) => company.createdAt,
+  ID: (company) => company.id,
 };

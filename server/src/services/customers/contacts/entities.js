@@ -18,6 +18,7 @@ export const contactEntity = {
     { field: 'nonDuplicateIds', entity: 'contacts', onDelete: 'keep' },
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
   ],
+  untrackedFields: ['importId'],
   setFields: ['tags', 'otherEmails', 'otherPhones', 'nonDuplicateIds'],
   optionalTextFields: ['email', 'phone', 'company', 'jobTitle', 'address'],
   permissions: {

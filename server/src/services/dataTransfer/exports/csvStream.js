@@ -1,10 +1,6 @@
 import { stringify } from 'csv-stringify';
+import { formatUnambiguousNumber } from '../../core/text/numberText.js';
 import { addTextPrefix } from '../../core/text/spreadsheetText.js';
-
-/** A fourth decimal stops 1.234 from being read as a number with a thousands separator. */
-function formatNumber(value) {
-  return String(value).replace(/\.\d{3}$/, '$&0');
-}
 
 /** Returns a stream that turns arrays of cells into CSV that Excel reads without running a cell. */
 export function createCsvStream() {
@@ -16,7 +12,7 @@ export function createCsvStream() {
     quoted_match: /[\r\n\t;]/,
     cast: {
       string: addTextPrefix,
-      number: formatNumber,
+      number: formatUnambiguousNumber,
       boolean: (value) => (value ? 'Yes' : 'No'),
     },
   });

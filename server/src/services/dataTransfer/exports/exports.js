@@ -9,6 +9,7 @@ import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { loadReferencedRecords } from '../../core/records/referencedRecords.js';
 import { listExportColumns } from './exportColumns.js';
+import { loadSuppressionLookup } from './suppressionLookup.js';
 
 // Formatting a page blocks the event loop, and so delays each statement of other requests.
 const PAGE_SIZE = 100;
@@ -48,7 +49,10 @@ async function* generateRows(context, { model, references = [] }, query, columns
       page.records,
       referencedRecords,
     );
-    const lookups = createLookups(context, referencedRecords);
+    const lookups = {
+      ...createLookups(context, referencedRecords),
+      findSuppressionReason: await loadSuppressionLookup(context, page.records),
+    };
     yield* page.records.map((record) =>
       columns.map((column) => formatCell(column.getCell(record, lookups))),
     );

@@ -1,71 +1,83 @@
 import { truncateName } from '../../core/records/normalization.js';
+import { parseBoolean } from '../../core/text/booleanText.js';
 import { listDateReadings } from '../../core/text/dateText.js';
 import { listNumberReadings } from '../../core/text/numberText.js';
 
 const SAMPLE_COUNT = 3;
+const MAX_LISTED_VALUE_COUNT = 100;
+const MAX_SUGGESTED_OPTION_COUNT = 12;
 const MAX_FORMATTED_TEXT_LENGTH = 64;
 
 // Only such texts can depend on a date order or on a decimal separator.
 const SEPARATED_DIGITS_PATTERN = /\d[.,/-] ?\d/;
 
-/** Infers a column's date order or decimal separator from its cells that have only one reading. */
-class FormatInference {
-  #listReadings;
-  #provenFormats = new Set();
-  #ambiguousCell = null;
+// As a number, a postal code, a phone number or a long identifier would lose characters.
+const CODE_PATTERN = /^(?:0\d|\+|\d{12})/;
 
-  constructor(listReadings) {
-    this.#listReadings = listReadings;
-  }
+/**
+ * Infers a column's date order or decimal separator from its cells that have only one reading.
+ * Without a `format`, `ambiguousCell` is the first cell whose value depends on it, if any.
+ */
+function inferFormat(texts, listReadings) {
+  const provenFormats = new Set();
+  let ambiguousCell = null;
 
-  addText(text) {
-    const readings = this.#listReadings(text);
+  for (const text of texts) {
+    const readings = listReadings(text);
     const formats = Object.keys(readings);
     if (formats.length === 1) {
-      this.#provenFormats.add(formats[0]);
-    } else if (!this.#ambiguousCell && new Set(Object.values(readings)).size > 1) {
-      this.#ambiguousCell = { text, readings };
+      provenFormats.add(formats[0]);
+    } else if (!ambiguousCell && new Set(Object.values(readings)).size > 1) {
+      ambiguousCell = { text, readings };
     }
   }
-
-  /** Without a `format`, `ambiguousCell` is the first cell whose value depends on it, if any. */
-  getResult() {
-    if (this.#provenFormats.size === 1) {
-      return { format: [...this.#provenFormats][0], ambiguousCell: null };
-    }
-    return { format: null, ambiguousCell: this.#ambiguousCell };
-  }
+  return provenFormats.size === 1
+    ? { format: [...provenFormats][0], ambiguousCell: null }
+    : { format: null, ambiguousCell };
 }
 
-/** Examines every cell, since any column can later be mapped to a date or number field. */
-export class ColumnAnalysis {
-  #samples = new Set();
-  #dateInference = new FormatInference(listDateReadings);
-  #numberInference = new FormatInference(listNumberReadings);
+function hasReading(text, listReadings) {
+  return text.length <= MAX_FORMATTED_TEXT_LENGTH && Object.keys(listReadings(text)).length > 0;
+}
 
-  addCell(cell) {
-    if (cell !== '' && this.#samples.size < SAMPLE_COUNT) {
-      this.#samples.add(String(cell));
-    }
-    if (
-      typeof cell === 'string' &&
-      cell.length <= MAX_FORMATTED_TEXT_LENGTH &&
-      SEPARATED_DIGITS_PATTERN.test(cell)
-    ) {
-      this.#dateInference.addText(cell);
-      this.#numberInference.addText(cell);
-    }
+/** Returns the type of custom field that holds every one of `distinctTexts`. */
+function suggestType(distinctTexts, cellCount) {
+  const isNumber = (text) => hasReading(text, listNumberReadings);
+  if (distinctTexts.every(isNumber)) {
+    const isQuantity = cellCount > 0 && !distinctTexts.some((text) => CODE_PATTERN.test(text));
+    return isQuantity ? 'number' : 'text';
   }
+  if (distinctTexts.every((text) => parseBoolean(text) !== undefined)) {
+    return 'boolean';
+  }
+  if (distinctTexts.every((text) => hasReading(text, listDateReadings))) {
+    return 'date';
+  }
+  const maxOptionCount = Math.min(MAX_SUGGESTED_OPTION_COUNT, cellCount / 3);
+  return distinctTexts.length <= maxOptionCount ? 'choice' : 'text';
+}
 
-  getResult() {
-    const dateResult = this.#dateInference.getResult();
-    const numberResult = this.#numberInference.getResult();
-    return {
-      samples: [...this.#samples].map(truncateName),
-      dateOrder: dateResult.format,
-      ambiguousDate: dateResult.ambiguousCell,
-      decimalSeparator: numberResult.format,
-      ambiguousNumber: numberResult.ambiguousCell,
-    };
-  }
+/**
+ * Examines every cell, since any column can later be mapped to a date or number field.
+ * @param {(string | number)[]} cells The column's cells that are not empty.
+ */
+export function analyzeColumn(cells) {
+  const distinctCells = [...new Set(cells)];
+  const distinctTexts = distinctCells.map(String);
+  const formattedTexts = distinctCells.filter(
+    (cell) => cell.length <= MAX_FORMATTED_TEXT_LENGTH && SEPARATED_DIGITS_PATTERN.test(cell),
+  );
+  const dateResult = inferFormat(formattedTexts, listDateReadings);
+  const numberResult = inferFormat(formattedTexts, listNumberReadings);
+
+  return {
+    samples: distinctTexts.slice(0, SAMPLE_COUNT).map(truncateName),
+    distinctTexts:
+      distinctTexts.length <= MAX_LISTED_VALUE_COUNT ? distinctTexts.map(truncateName) : [],
+    suggestedType: suggestType(distinctTexts, cells.length),
+    dateOrder: dateResult.format,
+    ambiguousDate: dateResult.ambiguousCell,
+    decimalSeparator: numberResult.format,
+    ambiguousNumber: numberResult.ambiguousCell,
+  };
 }

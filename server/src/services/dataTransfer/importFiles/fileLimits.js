@@ -6,7 +6,6 @@ export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
 export const MAX_ROW_COUNT = 250_000;
 export const MAX_COLUMN_COUNT = 1000;
-export const MAX_CELL_COUNT = 50_000_000;
 export const MAX_ROW_LENGTH = 1_000_000;
 
 // Excel can save every row of a sheet, however many are empty.
@@ -23,7 +22,7 @@ export function buildUnsupportedFileError() {
   return new ValidationError(
     'UNSUPPORTED_FILE',
     'file',
-    'file must be CSV text, or an XLSX workbook without a password',
+    'file must be CSV or vCard text, or an XLSX workbook without a password',
   );
 }
 

@@ -1,5 +1,9 @@
 import { removeTextPrefix } from '../../core/text/spreadsheetText.js';
-import { assertColumnCountAllowed, LAYOUT_SCAN_ROW_COUNT } from './fileLimits.js';
+import {
+  assertColumnCountAllowed,
+  assertRowCountAllowed,
+  LAYOUT_SCAN_ROW_COUNT,
+} from './fileLimits.js';
 
 /**
  * @typedef {object} Row
@@ -22,9 +26,6 @@ function normalizeCell(value) {
   if (typeof value === 'number' || (typeof value === 'string' && PLAIN_TEXT_PATTERN.test(value))) {
     return value;
   }
-  if (value instanceof Date) {
-    return value.toISOString().slice(0, 'YYYY-MM-DD'.length);
-  }
 
   const text = String(value ?? '')
     .toWellFormed()
@@ -35,34 +36,19 @@ function normalizeCell(value) {
   return removeTextPrefix(text.replace(TEXT_FORMULA_PATTERN, '$1'));
 }
 
-/** @returns {Row} An empty row or a divider line has no cells. */
-export function buildRow(rowNumber, values) {
+/** Adds a row to `rows`, unless it is empty or a divider line. */
+export function appendRow(rows, rowNumber, values) {
   const allCells = values.map(normalizeCell);
   const cells = allCells.slice(0, allCells.findLastIndex((cell) => cell !== '') + 1);
   assertColumnCountAllowed(cells.length);
-  return { rowNumber, cells: cells.every((cell) => DIVIDER_PATTERN.test(cell)) ? [] : cells };
+  // Titles and the footer do not count towards the limit.
+  assertRowCountAllowed(rows.length - 2 * LAYOUT_SCAN_ROW_COUNT);
+
+  if (!cells.every((cell) => DIVIDER_PATTERN.test(cell))) {
+    rows.push({ rowNumber, cells });
+  }
 }
 
 export function listNonEmptyCells(row) {
   return row.cells.filter((cell) => cell !== '');
-}
-
-export function* generateChunks(rows, chunkRowCount) {
-  let chunkRows = [];
-  for (const row of rows) {
-    chunkRows.push(row);
-    if (chunkRows.length === chunkRowCount) {
-      yield chunkRows;
-      chunkRows = [];
-    }
-  }
-  if (chunkRows.length > 0) {
-    yield chunkRows;
-  }
-}
-
-/** Returns the rows in which the header is sought. */
-export function takeFirstRows(rows) {
-  const [firstRows = []] = generateChunks(rows, LAYOUT_SCAN_ROW_COUNT);
-  return firstRows;
 }

@@ -1,11 +1,13 @@
-import { chunk, intersection, noop } from 'es-toolkit';
+import { chunk, compact, intersection, noop } from 'es-toolkit';
 import { ImportChunk } from '../../../models/ImportChunk.js';
+import { listEmails } from '../../core/people/personAddresses.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { toComparableText } from '../../core/records/normalization.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { readBatch, writeBatch } from './importBatches.js';
-import { findImporter, IMPORTERS } from './importers.js';
+import { findImporter, IMPORTERS } from '../importers/importers.js';
+import { getMatchKey, getSourceId } from './recordMatching.js';
 
 // A batch's commit delays the workspace's other writes, so it stays short. Workflows add writes.
 const CHUNKS_PER_BATCH = 2;
@@ -29,17 +31,26 @@ function analyzeImportedTables(context) {
   const targets = IMPORTERS.map(
     ({ entityName }) => `${findEntity(entityName).model.tableName} (workspace_id)`,
   );
-  return queryRows(context, `ANALYZE (SKIP_LOCKED) ${targets.join(', ')}`);
+  return queryRows(context, `ANALYZE (SKIP_LOCKED) source_ids, ${targets.join(', ')}`);
 }
 
-function listEmails({ entries }) {
-  return entries.flatMap(({ values }) => values.email ?? []).map(toComparableText);
+/** Lists every value by which a row of the batch can match a record. */
+function listMatchValues(importer, { rows }) {
+  const matchValues = rows.flatMap((row) => [
+    getSourceId(row),
+    getMatchKey(importer, row.values),
+    ...listEmails(row.values),
+  ]);
+  return compact(matchValues).map(toComparableText);
 }
 
 /** Of two matching rows, the earlier must be the one created. */
-function canWriteConcurrently({ entity }, firstBatch, secondBatch) {
-  const sharedEmails = intersection(listEmails(firstBatch), listEmails(secondBatch));
-  return findImporter(entity).matchesOnlyByEmail && sharedEmails.length === 0;
+function canWriteConcurrently({ entity }, ...batches) {
+  const importer = findImporter(entity);
+  if (!importer.allowsConcurrentBatches) {
+    return false;
+  }
+  return intersection(...batches.map((batch) => listMatchValues(importer, batch))).length === 0;
 }
 
 function startWrite(systemContext, importRecord, batch) {

@@ -2,29 +2,35 @@ import { partition } from 'es-toolkit';
 import { Transaction } from 'sequelize';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
-import { ImportRow } from '../../../models/ImportRow.js';
-import { listNonEmptyCells } from '../importFiles/rows.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
-import { truncateName } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecord,
   findRecords,
-  insertDerivedRecords,
+  insertRecords,
 } from '../../core/records/recordStore.js';
+import { acquireWorkspaceLock } from '../../core/records/transactions.js';
+import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
+import { findImporter } from '../importers/importers.js';
+import { saveOptOuts } from '../importers/suppressionImporter.js';
+import { readEntry } from '../importRows/rowEntries.js';
+import { saveSourceIds } from '../sourceIds/sourceIds.js';
+import { buildDraft, buildNewValues, readRecordValues } from './importDrafts.js';
 import { addUnusedValueNotes } from './importEvents.js';
 import { listImportFields, listMappedColumns } from './importMapping.js';
-import { addError, readEntry } from './rowEntries.js';
-import { findImporter } from './importers.js';
+import { saveOutcomes } from './importOutcomes.js';
+import { getSourceId, matchDrafts } from './recordMatching.js';
+import { updateDuplicates } from './recordUpdates.js';
+import { addValueResolvers } from './valueMappings.js';
 
-/** @typedef {{ chunkIndexes: number[], entries: import('./rowEntries.js').Entry[] }} Batch */
-
-const LABEL_CELL_COUNT = 3;
+/** @typedef {{ chunkIndexes: number[], rows: { entry: object, values: object }[] }} Batch */
 
 /** @returns {Promise<Batch>} */
 export async function readBatch(context, importRecord, chunkIndexes) {
-  const { id: importId, entity, columns, tag } = importRecord;
+  const { id: importId, entity, mapping } = importRecord;
+  const { workspace } = context;
   const mappedColumns = listMappedColumns(importRecord, await listImportFields(context, entity));
+  const columns = await addValueResolvers(context, importRecord, mappedColumns);
   const chunks = await findRecords(
     context,
     ImportChunk,
@@ -32,16 +38,14 @@ export async function readBatch(context, importRecord, chunkIndexes) {
     { order: ['chunkIndex'] },
   );
 
-  const rows = chunks.flatMap((chunk) => JSON.parse(chunk.rowsJson));
-  const entries = rows.map((row) => {
-    const entry = readEntry(row, mappedColumns, tag);
-    if (row.cells.length > columns.length) {
-      addError(entry, 'TOO_MANY_CELLS');
-    }
-    findImporter(entity).validateEntry(entry);
-    return entry;
-  });
-  return { chunkIndexes, entries };
+  const file = { workspace, mapping, today: getWorkspaceDate(workspace, new Date()) };
+  const rows = chunks
+    .flatMap((chunk) => JSON.parse(chunk.rowsJson))
+    .map((row) => {
+      const entry = readEntry(row, columns, workspace.timeZone);
+      return { entry, values: readRecordValues(findImporter(entity), importRecord, entry, file) };
+    });
+  return { chunkIndexes, rows };
 }
 
 /** Deletes the chunks. Returns false when the import has stopped or another job took one. */
@@ -63,73 +67,67 @@ async function claimChunks(context, importId, chunkIndexes) {
   return true;
 }
 
-/** An importer adds warnings to its entries, and a transaction can run more than once. */
-function copyEntry(entry) {
-  return { ...entry, warnings: [...entry.warnings], unusedValues: [...entry.unusedValues] };
+async function createRecords(context, importRecord, importer, drafts) {
+  if (drafts.length === 0) {
+    return;
+  }
+
+  const { model, parentType } = findEntity(importer.entityName);
+  for (const draft of drafts) {
+    draft.newValues = buildNewValues(context, importer, importRecord, draft);
+  }
+  const records = importer.createRecords
+    ? await importer.createRecords(context, drafts, importRecord)
+    : await insertRecords(
+        context,
+        model,
+        drafts.map((draft) => draft.newValues),
+      );
+
+  for (const [index, draft] of drafts.entries()) {
+    draft.record = records[index];
+  }
+  if (parentType) {
+    await addUnusedValueNotes(context, parentType, importRecord.fileName, drafts);
+  }
 }
 
-function isCreated({ record, recordId }) {
-  return record.id === recordId;
+function saveDraftSourceIds(context, { entityName }, drafts) {
+  const pairs = drafts
+    .map((draft) => ({ sourceId: getSourceId(draft), recordId: draft.duplicateId ?? draft.id }))
+    .filter(({ sourceId, recordId }) => sourceId && sourceId !== recordId);
+  return saveSourceIds(context, entityName, pairs);
 }
 
-function truncateIssueValues(issues) {
-  return issues.map((issue) => ({ ...issue, value: issue.value && truncateName(issue.value) }));
-}
+async function importDrafts(context, importRecord, importer, drafts) {
+  const isValid = ({ entry }) => entry.errors.length === 0;
+  if (!importer.allowsConcurrentBatches) {
+    // No unique index backs these matches, so the lock serializes concurrent imports.
+    await acquireWorkspaceLock(context, `${importer.entityName}-import`);
+  }
+  await importer.linkDrafts?.(context, drafts.filter(isValid));
 
-function buildAcceptedRow(result) {
-  const { entry, record, recordId, label, createdContactId } = result;
-  return {
-    outcome: isCreated(result) ? 'created' : 'duplicate',
-    rowNumber: entry.row.rowNumber,
-    label,
-    issues: isCreated(result) ? truncateIssueValues(entry.warnings) : [],
-    rejectedCells: null,
-    recordId,
-    ownerId: isCreated(result) ? record.ownerId : null,
-    createdContactId,
-  };
-}
+  const validDrafts = drafts.filter(isValid);
+  await matchDrafts(context, importRecord.id, importer, validDrafts);
 
-function buildRejectedRow({ row, errors }) {
-  return {
-    outcome: 'rejected',
-    rowNumber: row.rowNumber,
-    label: truncateName(listNonEmptyCells(row).slice(0, LABEL_CELL_COUNT).join(', ')),
-    issues: truncateIssueValues(errors),
-    rejectedCells: row.cells,
-    recordId: null,
-    ownerId: null,
-    createdContactId: null,
-  };
+  const [duplicateDrafts, newDrafts] = partition(validDrafts, (draft) => draft.duplicateId);
+  await createRecords(context, importRecord, importer, newDrafts);
+  await updateDuplicates(context, importer, importRecord.duplicateAction, duplicateDrafts);
+  await saveDraftSourceIds(context, importer, validDrafts);
 }
 
 /** @param {Batch} batch */
 export async function writeBatch(context, importRecord, batch) {
-  const { id: importId, entity, fileName } = importRecord;
-  if (!(await claimChunks(context, importId, batch.chunkIndexes))) {
+  if (!(await claimChunks(context, importRecord.id, batch.chunkIndexes))) {
     return;
   }
 
-  const entries = batch.entries.map(copyEntry);
-  const [validEntries, rejectedEntries] = partition(entries, (entry) => entry.errors.length === 0);
-  const results = await findImporter(entity).importEntries(context, importRecord, validEntries);
-  const [createdResults, duplicateResults] = partition(results, isCreated);
-  await addUnusedValueNotes(context, findEntity(entity).parentType, fileName, createdResults);
-
-  const importRows = [...results.map(buildAcceptedRow), ...rejectedEntries.map(buildRejectedRow)];
-  await insertDerivedRecords(context, ImportRow, importRows, { importId });
-
-  await Import.increment(
-    {
-      createdCount: createdResults.length,
-      duplicateCount: duplicateResults.length,
-      rejectedCount: rejectedEntries.length,
-      warningCount: createdResults.filter(({ entry }) => entry.warnings.length > 0).length,
-    },
-    {
-      where: { workspaceId: context.workspaceId, id: importId },
-      transaction: context.transaction,
-      returning: false,
-    },
+  const importer = findImporter(importRecord.entity);
+  const drafts = batch.rows.map((row) => buildDraft(importer, row));
+  await importDrafts(context, importRecord, importer, drafts);
+  await saveOptOuts(
+    context,
+    drafts.map((draft) => draft.entry),
   );
+  await saveOutcomes(context, importRecord.id, importer, drafts);
 }

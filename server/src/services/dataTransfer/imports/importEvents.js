@@ -3,9 +3,9 @@ import { formatFields } from '../../core/text/fieldText.js';
 
 const MAX_NOTE_LENGTH = 100_000;
 
-/** Keeps the mapped values that no field could hold, such as a second phone number. */
-export function addUnusedValueNotes(context, parentType, fileName, createdResults) {
-  const events = createdResults
+/** Keeps the mapped values that no field could hold, such as an unknown owner. */
+export function addUnusedValueNotes(context, parentType, fileName, drafts) {
+  const events = drafts
     .filter(({ entry }) => entry.unusedValues.length > 0)
     .map(({ entry, record }) => ({
       record,

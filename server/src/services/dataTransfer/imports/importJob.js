@@ -1,18 +1,17 @@
 import { isTransientDatabaseError } from '../../../errors.js';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
 import {
   countRecords,
   deleteRecords,
   findRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
-import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { importRemainingRows } from './batchScheduling.js';
+import { deleteOwnerNotifications, notifyOwners } from './importNotifications.js';
 import { undoNextBatch } from './importUndo.js';
-import { findImporter } from './importers.js';
 
 export function findActiveImports() {
   return Import.findAll({
@@ -20,24 +19,6 @@ export function findActiveImports() {
     where: { state: ['running', 'undoing'] },
     raw: true,
   });
-}
-
-async function notifyOwners(context, { id: importId, entity, fileName }) {
-  const ownerCounts = await queryRows(
-    context,
-    `SELECT owner_id AS "ownerId", count(*)::integer AS "recordCount" FROM import_rows
-     WHERE workspace_id = $workspaceId AND import_id = $importId AND owner_id IS NOT NULL
-     GROUP BY owner_id`,
-    { importId },
-  );
-
-  for (const { ownerId, recordCount } of ownerCounts) {
-    const noun = findImporter(entity).nouns[recordCount === 1 ? 'one' : 'other'];
-    await notifyMember(context, ownerId, {
-      kind: `${entity}_imported`,
-      title: `${recordCount.toLocaleString('en-US')} ${noun} from ${fileName}`,
-    });
-  }
 }
 
 /** The lock serializes two jobs for one import. Returns null for another state. */
@@ -64,6 +45,7 @@ async function advanceUndo(context, id) {
   if (await undoNextBatch(context, importRecord)) {
     return true;
   }
+  await deleteOwnerNotifications(context, importRecord);
   await deleteRecords(context, ImportChunk, { importId: id });
   await updateRecords(context, Import, { id }, { state: 'undone' });
   return false;
@@ -71,15 +53,18 @@ async function advanceUndo(context, id) {
 
 async function processImport(systemContext, id) {
   const importRecord = await findRecord(systemContext, Import, { id });
+  // Each owner gets one notification when the import completes.
+  const bulkContext = { ...systemContext, skipsNotifications: true, skipsWorkflows: true };
 
   if (importRecord?.state === 'running') {
-    await importRemainingRows(systemContext, importRecord);
+    const skipsWorkflows = !importRecord.runWorkflows;
+    await importRemainingRows({ ...bulkContext, skipsWorkflows }, importRecord);
     await runInTransaction(systemContext, (context) => completeImport(context, id));
   }
 
   let isUndoing = importRecord?.state === 'undoing';
   while (isUndoing) {
-    isUndoing = await runInTransaction(systemContext, (context) => advanceUndo(context, id));
+    isUndoing = await runInTransaction(bulkContext, (context) => advanceUndo(context, id));
   }
 }
 

@@ -2,10 +2,9 @@ import { ValidationError } from '../../../errors.js';
 import { hasPermission } from '../../core/access/permissions.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
 import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
-import { getCustomFieldHeader } from '../exports/exportColumns.js';
 import { listNormalizedHeaders } from '../importFiles/headers.js';
-import { toComparableText } from '../../core/records/normalization.js';
-import { findImporter, IMPORTERS } from './importers.js';
+import { findImporter, IMPORTERS } from '../importers/importers.js';
+import { REJECTION_HEADERS } from './rejectedRows.js';
 
 /** Lists the fields that a column can be mapped to. A custom field comes with its definition. */
 export async function listImportFields(context, entityName) {
@@ -27,52 +26,15 @@ export async function listImportFields(context, entityName) {
 /** Covers every entity, so that a header row is found in a file of another kind of record too. */
 export function collectHeaderAliases(fields) {
   const standardAliases = IMPORTERS.flatMap((importer) =>
-    Object.values(importer.fields).flatMap(({ aliases }) => aliases),
+    Object.values(importer.fields).flatMap(({ aliases, fallbackAliases = [] }) => [
+      ...aliases,
+      ...fallbackAliases,
+    ]),
   );
-  const customAliases = fields.flatMap(({ name }) => (name ? listNormalizedHeaders(name) : []));
-  return new Set([...standardAliases, ...customAliases].filter(Boolean));
-}
-
-function toComparableHeader(header) {
-  return toComparableText(header).replace(/[\s_?:*-]/g, '');
-}
-
-function suggestField(fields, columnName) {
-  const customField = fields.find(
-    (candidate) =>
-      candidate.name &&
-      toComparableHeader(getCustomFieldHeader(candidate)) === toComparableHeader(columnName),
+  const otherHeaders = [...REJECTION_HEADERS, ...fields.flatMap(({ name }) => name ?? [])];
+  return new Set(
+    [...standardAliases, ...otherHeaders.flatMap(listNormalizedHeaders)].filter(Boolean),
   );
-  const standardFields = listNormalizedHeaders(columnName).map((normalizedHeader) =>
-    fields.find(({ aliases }) => aliases?.includes(normalizedHeader)),
-  );
-  return [customField, ...standardFields].find(Boolean)?.field ?? null;
-}
-
-/** Finds the first column whose preview has only phone numbers in international format. */
-async function findPhoneColumn({ columns, preview }) {
-  // Loaded on first use, to keep start-up short.
-  const { isValidPhoneNumber } = await import('libphonenumber-js');
-
-  return columns.find((_column, index) => {
-    const cells = preview.map((row) => row[index]).filter(Boolean);
-    return cells.length > 0 && cells.every((cell) => isValidPhoneNumber(cell));
-  });
-}
-
-export async function suggestMapping(fields, parsedFile) {
-  const mapping = Object.fromEntries(
-    parsedFile.columns.map(({ name }) => [name, suggestField(fields, name)]),
-  );
-
-  // A form's export has its questions as headers, so only the values identify the phone column.
-  const isPhoneUnmapped =
-    fields.some(({ field }) => field === 'phone') && !Object.values(mapping).includes('phone');
-  const phoneColumn = isPhoneUnmapped && (await findPhoneColumn(parsedFile));
-  if (phoneColumn) {
-    mapping[phoneColumn.name] ??= 'phone';
-  }
-  return mapping;
 }
 
 /** Lists each mapped column with its `index` and its `target` field, while that field exists. */
@@ -143,5 +105,6 @@ export function assertMappingValid({ columns, mapping }, fields) {
       `mapping must have a column for one of: ${identifyingFields.join(', ')}`,
     );
   }
-  mappedColumns.forEach(assertFormatUnambiguous);
+  // An ambiguous cell of a field with a `warningCode` is reported with its row instead.
+  mappedColumns.filter(({ target }) => !target.warningCode).forEach(assertFormatUnambiguous);
 }

@@ -6,19 +6,7 @@ import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { getVisibleImport } from './imports.js';
-
-const REASON_BY_CODE = {
-  NAME_REQUIRED: 'Add a name, company, email or phone number',
-  TITLE_REQUIRED: 'Add a title',
-  INVALID_EMAIL: 'Not a valid email address',
-  INVALID_DATE: 'Not a date, such as 2027-03-31',
-  INVALID_NUMBER: 'Not a number',
-  INVALID_AMOUNT: 'Not an amount from 0 to 9,999,999,999.99',
-  INVALID_CHOICE: 'Not one of the field’s options',
-  INVALID_BOOLEAN: 'Not Yes or No',
-  TOO_MANY_TAGS: 'More than 50 tags',
-  TOO_MANY_CELLS: 'More cells than the header has columns',
-};
+import { buildRejectedCells, buildRejectedHeader } from './rejectedRows.js';
 
 function findRowsAfter(context, where, previousRowNumber, limit) {
   return findRecords(
@@ -32,13 +20,14 @@ function findRowsAfter(context, where, previousRowNumber, limit) {
 export async function listImportRows(
   context,
   importId,
-  { limit, cursor = '0', outcome, hasIssues },
+  { limit, cursor = '0', outcome, hasIssues, isUpdated },
 ) {
   await getVisibleImport(context, importId);
 
   const conditions = [
     { importId },
     outcome && { outcome },
+    isUpdated !== undefined && { changes: { [isUpdated ? Op.not : Op.is]: null } },
     hasIssues !== undefined && literal(hasIssues ? "issues <> '[]'" : "issues = '[]'"),
   ];
   const rows = await findRowsAfter(
@@ -53,14 +42,8 @@ export async function listImportRows(
   };
 }
 
-function describeIssues(issues) {
-  return issues
-    .map(({ code, column }) => [column, REASON_BY_CODE[code]].filter(Boolean).join(': '))
-    .join('. ');
-}
-
 async function* generateRejectedRows(context, { id: importId, columns }) {
-  yield ['Row', 'Problem', ...columns.map((column) => column.name)];
+  yield buildRejectedHeader(columns);
 
   let rows = [];
   do {
@@ -71,7 +54,7 @@ async function* generateRejectedRows(context, { id: importId, columns }) {
       previousRowNumber,
       BULK_BATCH_SIZE,
     );
-    yield* rows.map((row) => [row.rowNumber, describeIssues(row.issues), ...row.rejectedCells]);
+    yield* rows.map((row) => buildRejectedCells(columns, row));
   } while (rows.length === BULK_BATCH_SIZE);
 }
 

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { Import } from '../../../models/Import.js';
 import { ImportRow } from '../../../models/ImportRow.js';
@@ -5,6 +6,8 @@ import { findEntity } from '../../core/records/entityRegistry.js';
 import { deleteRecords, findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { getColumnName, listRestrictingReferences } from '../../core/records/references.js';
+import { findImporter } from '../importers/importers.js';
+import { revertUpdates } from './recordUpdates.js';
 
 // Workflows and rescoring edit without a member, so they do not keep a record.
 const UNEDITED_CONDITION = `
@@ -12,7 +15,7 @@ const UNEDITED_CONDITION = `
   AND NOT EXISTS (
     SELECT 1 FROM activities
     WHERE workspace_id = $workspaceId AND parent_id = target.id
-      AND (by_member_id IS NOT NULL OR field_edits <> '{}' OR kind = 'email'
+      AND (by_member_id IS NOT NULL OR field_edits <> '{}' OR (kind <> 'task' AND event IS NULL)
         OR event ->> 'type' = 'lead_captured')
   )`;
 
@@ -38,7 +41,8 @@ async function deleteUneditedRecords(context, entityName, ids) {
     { attributes: ['id'], lock: true },
   );
 
-  const conditions = [UNEDITED_CONDITION, ...listUnusedConditions(entity)];
+  const { undoCondition = 'true' } = findImporter(entityName);
+  const conditions = [undoCondition, UNEDITED_CONDITION, ...listUnusedConditions(entity)];
   const uneditedRecords = await queryRows(
     context,
     `SELECT id FROM ${model.tableName} AS target
@@ -49,6 +53,27 @@ async function deleteUneditedRecords(context, entityName, ids) {
   const uneditedIds = uneditedRecords.map(({ id }) => id);
   const deletedCount = await deleteRecords(context, model, { id: uneditedIds });
   return { deletedCount, keptCount: storedRecords.length - deletedCount };
+}
+
+/** Deletes a batch of the companies that the import made for its contacts, and returns its size. */
+async function deleteUnusedCompanies(context, importId) {
+  const companies = await queryRows(
+    context,
+    `SELECT id FROM companies AS target
+     WHERE workspace_id = $workspaceId AND import_id = $importId AND ${UNEDITED_CONDITION}
+       AND NOT EXISTS (
+         SELECT 1 FROM (
+           SELECT workspace_id, company_id FROM contacts
+           UNION ALL SELECT workspace_id, company_id FROM opportunities
+           UNION ALL SELECT workspace_id, company_id FROM tickets
+         ) AS records WHERE workspace_id = $workspaceId AND company_id = target.id
+       )
+     LIMIT ${BULK_BATCH_SIZE}`,
+    { importId },
+  );
+
+  const ids = companies.map(({ id }) => id);
+  return (await deleteUneditedRecords(context, 'companies', ids)).deletedCount;
 }
 
 /**
@@ -63,17 +88,23 @@ export async function undoNextBatch(context, importRecord) {
   const rows = await findRecords(
     context,
     ImportRow,
-    { importId, outcome: 'created', ...remainingCondition },
+    {
+      importId,
+      [Op.or]: [{ outcome: 'created' }, { changes: { [Op.not]: null } }],
+      ...remainingCondition,
+    },
     { order: [['rowNumber', 'DESC']], limit: BULK_BATCH_SIZE },
   );
   if (rows.length === 0) {
-    return false;
+    return entity !== 'companies' && (await deleteUnusedCompanies(context, importId)) > 0;
   }
 
+  const [updatedRows, createdRows] = partition(rows, (row) => row.changes);
+  await revertUpdates(context, findImporter(entity), updatedRows);
   const { deletedCount, keptCount } = await deleteUneditedRecords(
     context,
     entity,
-    rows.map((row) => row.recordId),
+    createdRows.map((row) => row.recordId),
   );
   await deleteUneditedRecords(
     context,

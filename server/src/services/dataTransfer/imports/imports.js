@@ -29,9 +29,12 @@ import {
   assertMappingValid,
   listImportFields,
   collectHeaderAliases,
-  suggestMapping,
 } from './importMapping.js';
-import { findImporter } from './importers.js';
+import { findImporter } from '../importers/importers.js';
+import { suggestMapping } from './mappingSuggestions.js';
+import { canCreateCustomFields, createMappedCustomFields } from './newCustomFields.js';
+import { findOriginalChoices } from './rejectedRows.js';
+import { assertValueMappingsValid, describeColumnValues } from './valueMappings.js';
 
 export const IMPORT_QUEUE_NAME = 'imports';
 
@@ -51,7 +54,10 @@ async function serializeImport(context, importRecord) {
   return {
     ...pickSchemaFields('Import', addProcessedCount(importRecord)),
     columns: importRecord.columns.map((column) => pickSchemaFields('ImportColumn', column)),
-    fields: fields.map((field) => pickSchemaFields('ImportField', field)),
+    fields: fields.map((field) =>
+      pickSchemaFields('ImportField', { ...field, hasOptions: Boolean(field.listOptions) }),
+    ),
+    canCreateCustomFields: canCreateCustomFields(context, importRecord),
   };
 }
 
@@ -60,12 +66,12 @@ function addProcessedCount(importRecord) {
   return { ...importRecord, processedCount: createdCount + duplicateCount + rejectedCount };
 }
 
-/** A member who may import only leads sees only their own imports. */
+/** A member who may import only leads and suppressions sees only their own imports. */
 function buildVisibilityCondition(context) {
   assertPermission(context, 'leads.import');
   return hasPermission(context, 'records.import')
     ? {}
-    : { memberId: getActingMember(context).id, entity: 'leads' };
+    : { memberId: getActingMember(context).id, entity: ['leads', 'suppressions'] };
 }
 
 export async function getVisibleImport(context, id, options) {
@@ -85,6 +91,13 @@ export async function getImport(context, id) {
   return serializeImport(context, await getVisibleImport(context, id));
 }
 
+/** @param {{ columnIndex: number, field: string }} query */
+export async function getImportValues(context, id, query) {
+  const importRecord = await getVisibleImport(context, id);
+  const fields = await listImportFields(context, importRecord.entity);
+  return describeColumnValues(context, importRecord, fields, query);
+}
+
 export async function listImports(context, { limit, cursor }) {
   const { records, nextPosition } = await findPage(context, Import, {
     where: { ...buildVisibilityCondition(context), state: { [Op.ne]: 'draft' } },
@@ -98,15 +111,21 @@ export async function listImports(context, { limit, cursor }) {
   };
 }
 
-async function insertDraft(context, { entity, encoding, fileName, content }) {
+async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fileName, content }) {
   const importId = generateRecordId();
   const fields = await listImportFields(context, entity);
 
   const parsedFile = await parseImportFile(
     content,
-    { headerAliases: collectHeaderAliases(fields), encoding },
+    {
+      headerAliases: collectHeaderAliases(fields),
+      encoding,
+      sheetName,
+      hasHeader: hasHeader && hasHeader === 'true',
+    },
     (chunks) => insertDerivedRecords(context, ImportChunk, chunks, { importId }),
   );
+  const condition = { ...buildVisibilityCondition(context), entity };
   const draft = await insertRecord(context, Import, {
     ...parsedFile,
     id: importId,
@@ -114,16 +133,16 @@ async function insertDraft(context, { entity, encoding, fileName, content }) {
     encoding,
     fileName: truncateName(fileName),
     memberId: getActingMember(context).id,
-    mapping: await suggestMapping(fields, parsedFile),
+    mapping: suggestMapping(fields, parsedFile),
+    ...(await findOriginalChoices(context, condition, parsedFile.columns, fields)),
   });
   return serializeImport(context, draft);
 }
 
-/** @param {{ entity: string, encoding?: string, fileName: string, content: Buffer }} upload */
+/** @param {{ fileName: string, content: Buffer }} upload Also the fields of ImportUpload. */
 export async function createImport(requestContext, upload) {
-  const { entity, encoding, fileName } = upload;
-  assertMatchesSchema('ImportUpload', { entity, encoding, file: fileName });
-  assertPermission(requestContext, findImporter(entity).permission);
+  assertMatchesSchema('ImportUpload', { ...upload, file: upload.fileName });
+  assertPermission(requestContext, findImporter(upload.entity).permission);
 
   await uploadSemaphore.acquire();
   try {
@@ -133,19 +152,8 @@ export async function createImport(requestContext, upload) {
   }
 }
 
-/** A Western European reading needs no confirmation, because most such files have it. */
-function assertEncodingUnambiguous({ encoding, textReadings }) {
-  if (!encoding && textReadings.length > 0 && textReadings[0].encoding !== 'windows-1252') {
-    const choices = textReadings.map((reading) => `${reading.encoding} ("${reading.text}")`);
-    throw new ValidationError(
-      'ENCODING_REQUIRED',
-      'encoding',
-      `file must be uploaded again with encoding, because it can be ${choices.join(' or ')}`,
-    );
-  }
-}
-
-async function validateOptions(context, draft, options) {
+async function applyOptions(context, draft, input) {
+  const options = { ...draft, ...input };
   const tag = options.tag?.trim() || null;
   if (tag && !findImporter(draft.entity).fields.tags) {
     throw new ValidationError(
@@ -155,10 +163,14 @@ async function validateOptions(context, draft, options) {
     );
   }
 
-  const mapping = options.mapping ?? draft.mapping;
+  const mapping = await createMappedCustomFields(context, draft, options.mapping);
   const columns = applyFormatOverrides(draft.columns, options);
-  assertMappingValid({ columns, mapping }, await listImportFields(context, draft.entity));
-  return { mapping, columns, tag, runWorkflows: options.runWorkflows ?? false };
+  const fields = await listImportFields(context, draft.entity);
+  assertMappingValid({ columns, mapping }, fields);
+  await assertValueMappingsValid(context, input.valueMappings ?? [], fields);
+
+  const choices = pick(options, ['valueMappings', 'duplicateAction', 'runWorkflows']);
+  return { ...choices, mapping, columns, tag };
 }
 
 async function saveAndEnqueue(context, { id }, changes) {
@@ -176,8 +188,7 @@ export function startImport(requestContext, id, options) {
     const importRecord = await getVisibleImport(context, id, { lock: true });
 
     if (importRecord.state === 'draft') {
-      assertEncodingUnambiguous(importRecord);
-      const values = await validateOptions(context, importRecord, options);
+      const values = await applyOptions(context, importRecord, options);
       return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
     }
     if (importRecord.state === 'failed') {

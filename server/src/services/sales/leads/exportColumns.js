@@ -1,3 +1,4 @@
+import { PERSON_EXPORT_COLUMNS } from '../../core/people/exportColumns.js';
 import { formatEnumValue, joinListItems } from '../../core/text/spreadsheetText.js';
 
 export const LEAD_EXPORT_COLUMNS = {
@@ -13,4 +14,5 @@ export const LEAD_EXPORT_COLUMNS = {
   Owner: (lead, { getTitle }) => getTitle(lead.ownerId),
   Tags: (lead) => joinListItems(lead.tags),
   Created: (lead) => lead.createdAt,
+  ...PERSON_EXPORT_COLUMNS,
 };

@@ -32,7 +32,7 @@ export const opportunityEntity = {
   name: 'opportunities',
   schemaName: 'Opportunity',
   model: Opportunity,
-  untrackedFields: ['externalIds', 'plannedCloseDate'],
+  untrackedFields: ['externalIds', 'importId', 'plannedCloseDate'],
   parentType: 'opportunity',
   getTitle: (opportunity) => opportunity.title,
   references: [

@@ -12,7 +12,10 @@ export const OPPORTUNITY_EXPORT_COLUMNS = {
   Contact: (opportunity, { getTitle }) => getTitle(opportunity.contactId),
   'Contact email': (opportunity, { findRecord }) => findRecord(opportunity.contactId)?.email,
   'Contact phone': (opportunity, { findRecord }) => findRecord(opportunity.contactId)?.phone,
-  Company: (opportunity, { findRecord }) => findRecord(opportunity.contactId)?.company,
+  Company: (opportunity, { findRecord, getTitle }) =>
+    getTitle(opportunity.companyId) ?? findRecord(opportunity.contactId)?.company,
   Tags: (opportunity) => joinListItems(opportunity.tags),
   Created: (opportunity) => opportunity.createdAt,
+  'Contact ID': (opportunity) => opportunity.contactId,
+  ID: (opportunity) => opportunity.id,
 };

@@ -36,10 +36,41 @@ const company = extendFormAliases(
   `associatedcompany companyaccount accountname organizationname organisationname firma
   unternehmen societe entreprise empresa bedrijf azienda`,
 );
+const contactName = splitWords(
+  'contact contactname contactperson personname primarycontact associatedcontact customer',
+);
+const contactId = splitWords('contactid personid contactpersonid associatedcontactids');
+const jobTitle = extendFormAliases('jobTitle', 'organizationtitle designation');
+const address = extendFormAliases(
+  'address',
+  `addressformatted addressline street city state stateregion stateprovince province zip zipcode
+  postcode postalcode zippostalcode country countryregion mailingstreet mailingcity mailingstate
+  mailingstateprovince mailingpostalcode mailingzippostalcode mailingcountry businessstreet
+  businesscity businessstate businesspostalcode businesscountryregion billingstreet billingcity
+  billingstate billingstateprovince billingpostalcode billingzippostalcode billingcountry`,
+);
 const owner = splitWords(
-  'owner ownername owneremail assignedto leadowner contactowner dealowner opportunityowner',
+  `owner ownername owneremail assignedto leadowner contactowner dealowner opportunityowner salesrep
+  salesagent salesperson`,
+);
+const createdAt = splitWords(
+  'created createdat createdon createdate createddate createdtime datecreated dateadded addtime',
 );
 const tags = splitWords('tags tag labels label groupmembership categories');
 
 /** The aliases of the fields that several entities have. */
-export const HEADER_ALIASES = { firstName, lastName, fullName, email, phone, company, owner, tags };
+export const HEADER_ALIASES = {
+  firstName,
+  lastName,
+  fullName,
+  email,
+  phone,
+  company,
+  contactName,
+  contactId,
+  jobTitle,
+  address,
+  owner,
+  createdAt,
+  tags,
+};

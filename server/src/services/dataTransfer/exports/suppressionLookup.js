@@ -1,0 +1,32 @@
+import { listEmails } from '../../core/people/personAddresses.js';
+import { queryRows } from '../../core/records/transactions.js';
+
+/** Returns `{ matchKey, id, reason }` for each email. `id` is null unless it is suppressed. */
+export function matchSuppressions(context, emails) {
+  return queryRows(
+    context,
+    `SELECT lower(input.email) AS "matchKey", suppression.id, suppression.reason
+     FROM unnest($emails::text[]) WITH ORDINALITY AS input (email, position)
+     LEFT JOIN LATERAL (
+       SELECT id, reason FROM suppressions
+       WHERE workspace_id = $workspaceId AND lower(email) = lower(input.email) LIMIT 1
+     ) AS suppression ON true
+     ORDER BY position`,
+    { emails },
+  );
+}
+
+/** Returns a function that gives the reason why one of `people` gets no marketing mail, if any. */
+export async function loadSuppressionLookup(context, people) {
+  const emails = people.flatMap(listEmails);
+  const matches = emails.length > 0 ? await matchSuppressions(context, emails) : [];
+  const reasonsByEmail = new Map(emails.map((email, index) => [email, matches[index].reason]));
+
+  return function findSuppressionReason({ email, otherEmails }) {
+    // A bounce concerns only its own address.
+    const otherReasons = otherEmails.map((address) => reasonsByEmail.get(address));
+    return (
+      reasonsByEmail.get(email) ?? otherReasons.find((reason) => reason && reason !== 'bounced')
+    );
+  };
+}
