@@ -7,7 +7,6 @@ import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import { TagsRow } from '../../../core/recordDetail/TagsRow';
-import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   Button,
