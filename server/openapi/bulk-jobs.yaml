@@ -91,7 +91,7 @@ schemas:
   BulkAction:
     description: >-
       `update` takes the entity's update fields as `values`; `add_tags` and `remove_tags` take
-      `values.tags`.
+      `values.tags`; `disqualify`, for leads, takes `values.disqualifyReason`.
     type: object
     required: [type]
     additionalProperties: false

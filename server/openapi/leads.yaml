@@ -145,6 +145,8 @@ schemas:
       role: { $ref: 'common.yaml#/schemas/OptionalShortText' }
 
 enumValues:
+  BulkActionType:
+    - disqualify
   ErrorCode:
     - CLOSE_DATE_IN_PAST
     - DUPLICATE_LEAD

@@ -10,6 +10,7 @@ import {
   receiveLeadMail,
   receiveReplyMail,
 } from '../services/sales/capture/salesMail.js';
+import { DISQUALIFY_BULK_ACTION } from '../services/sales/leads/bulkDisqualification.js';
 import { deleteRulesOfCustomField } from '../services/sales/leads/customFieldRules.js';
 import {
   leadEntity,
@@ -43,6 +44,7 @@ export const salesFeature = {
   ],
   publicRouters: [publicFormsRouter],
   workspaceRouters: [salesRouter],
+  bulkActions: [DISQUALIFY_BULK_ACTION],
   queues: [rescoreQueue],
   eventListeners: [
     { eventName: 'workspace_created', handleEvent: createEmailSource },

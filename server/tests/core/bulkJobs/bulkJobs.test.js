@@ -90,6 +90,17 @@ test('assigns the matches of several batches, with one notification for the new 
   ]);
 });
 
+test('disqualifies an open lead, and keeps the reason of a disqualified one', async () => {
+  await createLeadFixture(admin, { status: 'disqualified', disqualifyReason: 'No budget' });
+  await createLeadFixture(admin);
+  const draft = await selectAll(admin, 'leads');
+
+  await runJob(admin, draft, { type: 'disqualify', values: { disqualifyReason: 'Spam' } });
+
+  const leads = await admin.getData('/leads', { status: 'disqualified' });
+  expect(leads.map((lead) => lead.disqualifyReason).sort()).toEqual(['No budget', 'Spam']);
+});
+
 test('leaves a record that matched only after the selection', async () => {
   await createLeadFixture(admin);
   const draft = await selectAll(admin, 'leads');

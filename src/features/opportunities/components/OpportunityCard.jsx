@@ -66,7 +66,7 @@ export const OpportunityCard = memo(function OpportunityCard({
     <Card style={[styles.card, cardStyle]}>
       <Touchable {...pressProps} style={styles.summary}>
         <Row gap="md" align={isSelecting ? 'center' : 'flex-start'}>
-          {isSelecting && <SelectionMark isSelected={isSelected} size={22} />}
+          {isSelecting && <SelectionMark isSelected={isSelected} size={28} />}
           <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
             {title}
           </Typography>

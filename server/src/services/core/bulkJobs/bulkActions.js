@@ -51,7 +51,7 @@ export async function applyRecordUpdate(context, entity, record, values) {
   await applyOperation(context, entity, { op: 'update', payload, baseValues });
 }
 
-function validateUpdate(context, entity, values) {
+export function validateUpdate(context, entity, values) {
   assertUpdatePermissions(context, entity, Object.keys(values));
   assertMatchesSchema(`${entity.schemaName}Update`, { ...values, id: NIL_UUID });
 }
