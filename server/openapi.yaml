@@ -1151,6 +1151,7 @@ components:
       enum:
         - add_tags
         - delete
+        - disqualify
         - remove_tags
         - update
     TimelineEventType:

@@ -3,7 +3,9 @@ import { getText, pressButton, pressSheetButton, signIn } from '../support/app.m
 import { expect, test } from '../support/fixtures.mjs';
 import { createLongContactList, openMoreScreen, startSelection } from '../support/lists.mjs';
 
-test('deleting all of a long list spares a deselected contact and reports a skipped one', async ({ page }) => {
+test('deleting all of a long list spares a deselected contact and reports a skipped one', async ({
+  page,
+}) => {
   const admin = await createAdminClient();
   await createLongContactList(admin);
   await signIn(page, admin);

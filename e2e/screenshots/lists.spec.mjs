@@ -1,5 +1,13 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import { chooseOption, fillField, getText, openTab, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import {
+  chooseOption,
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { createLongContactList, openMoreScreen, startSelection } from '../support/lists.mjs';

@@ -21,7 +21,11 @@ export async function createLongContactList(client) {
     payload: { id: randomUUID(), name: `Visitor ${index + 100}` },
     createdAt,
   }));
-  await client.sendRequest('POST', '/outbox', { workspaceId: client.workspace.id, sentAt: createdAt, items });
+  await client.sendRequest('POST', '/outbox', {
+    workspaceId: client.workspace.id,
+    sentAt: createdAt,
+    items,
+  });
 }
 
 export async function openMoreScreen(page, name) {

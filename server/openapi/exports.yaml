@@ -100,6 +100,7 @@ paths:
           schema: { $ref: 'common.yaml#/schemas/Id' }
         - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
+        - { name: involvedContactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -232,6 +233,8 @@ paths:
         - name: sort
           in: query
           schema: { type: string, enum: [newest, dueAt] }
+        - { name: companyId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: opportunityId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }

@@ -15,7 +15,9 @@ test.each([
   render(<ListAddButton ref={ref} testID="add" />);
 
   for (const offset of offsets) {
-    act(() => ref.current.handleScroll({ nativeEvent: { ...sizes, contentOffset: { y: offset } } }));
+    act(() =>
+      ref.current.handleScroll({ nativeEvent: { ...sizes, contentOffset: { y: offset } } }),
+    );
   }
 
   expect(screen.queryAllByTestId('add')).toHaveLength(expectedCount);

@@ -24,7 +24,8 @@ async function chooseDisqualification({ dialogs, count, subject, noun }) {
   return (
     disqualifyReason && {
       action: { type: 'disqualify', values: { disqualifyReason } },
- queueEdit: (edits, entity, lead) => edits.updateRecord(entity, lead, { status: 'disqualified', disqualifyReason }),
+      queueEdit: (edits, entity, lead) =>
+        edits.updateRecord(entity, lead, { status: 'disqualified', disqualifyReason }),
       isApplicable: isLeadOpen,
       name: t('leads:disqualify.name', { subject }),
       successMessage: t('leads:disqualify.done', { noun }),
