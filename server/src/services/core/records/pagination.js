@@ -43,14 +43,21 @@ function buildKeysetCondition(model, sort, position) {
   return literal(`(${column}, "${model.name}".id) ${operator} (${values})`);
 }
 
+async function findRecordsByIds(context, model, where, options) {
+  const rows = await findRecords(context, model, where, { ...options, attributes: ['id'] });
+  return findRecords(context, model, { id: rows.map((row) => row.id) }, options);
+}
+
 /**
  * Returns up to `limit` rows after `position`. `sort.field` must not be nullable. An optional
- * `sort.buildKeySql(valueSql)` orders by an expression of that field.
+ * `sort.buildKeySql(valueSql)` orders by an expression of that field. `sort.readsIdsFirst` suits a
+ * list whose matches a covering index can sort: only the page's rows are then read from the table.
  * @returns {Promise<{ records: object[], nextPosition: object | null }>}
  */
 export async function findPage(context, model, { where, sort, position, limit }) {
   const keysetCondition = position ? buildKeysetCondition(model, sort, position) : {};
-  const rows = await findRecords(
+  const findRows = sort.readsIdsFirst ? findRecordsByIds : findRecords;
+  const rows = await findRows(
     context,
     model,
     { [Op.and]: [where, keysetCondition] },
