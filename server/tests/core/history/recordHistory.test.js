@@ -31,6 +31,8 @@ function buildOpportunityValues({ contactId, stageId }) {
     closeDate: '2099-01-15',
     status: 'open',
     tags: [],
+    otherLeadIds: [],
+    participants: [],
     ownerId: admin.member.id,
     contactId,
     stageId,

@@ -7,7 +7,6 @@ import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
-import * as ROUTES from '../../../core/routes';
 import {
   Column,
   IconTile,
@@ -26,6 +25,8 @@ import { CompanyMetrics } from '../components/CompanyMetrics';
 import { CompanyTimeline } from '../components/CompanyTimeline';
 import { useCompanyHeaderActions } from '../useCompanyHeaderActions';
 
+const MAX_TITLE_LENGTH = 32;
+
 function CompanyIdentity({ company }) {
   const { t } = useTranslation('companies');
   const owner = useMember(company.ownerId);
@@ -35,7 +36,11 @@ function CompanyIdentity({ company }) {
     <Row gap="md">
       <IconTile icon={Building} tone="info" size={60} />
       <Column fill>
-        <ValueText role="heading" variant="title" value={company.name} />
+        <ValueText
+          role="heading"
+          variant={company.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          value={company.name}
+        />
         <Typography variant="label" color="textSecondary">
           {[company.domain, ownerText].filter(Boolean).join(' · ')}
         </Typography>

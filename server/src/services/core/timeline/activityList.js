@@ -27,7 +27,10 @@ export function buildActivityListQuery(filters, context) {
     dueBefore && { dueAt: { [Op.lt]: dueBefore } },
     sort === 'dueAt' && { dueAt: { [Op.ne]: null } },
   ];
-  return { where: { [Op.and]: conditions.filter(Boolean) }, sort: { ...SORT_BY_NAME[sort], readsIdsFirst: Boolean(filters.companyId) } };
+  return {
+    where: { [Op.and]: conditions.filter(Boolean) },
+    sort: { ...SORT_BY_NAME[sort], readsIdsFirst: Boolean(filters.companyId) },
+  };
 }
 
 export async function addParentNames(context, records) {
