@@ -134,3 +134,14 @@ describe('a new contact with the email of an existing one', () => {
     expect(await rep.submitItem(item)).toHaveProperty('error.code', 'DUPLICATE_CONTACT');
   });
 });
+
+test('a new company with the domain of an existing one passes its contact to that company', async () => {
+  const values = { name: 'Northfield', domain: 'northfield.example' };
+  const company = await admin.createRecord('companies', values);
+  const item = buildCreateItem('companies', values);
+  const contactItem = buildCreateItem('contacts', { name: 'Priya', companyId: item.payload.id });
+
+  const [, result] = await rep.submitItems([item, contactItem]);
+
+  expect(result.record.companyId).toBe(company.id);
+});

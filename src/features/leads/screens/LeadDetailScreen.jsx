@@ -4,7 +4,6 @@ import { DetailSections } from '../../../core/recordDetail/DetailSections';
 import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
-import * as ROUTES from '../../../core/routes';
 import { Timeline } from '../../../core/timeline/Timeline';
 import { Notice, RecordFallbackScreen, Screen, ScrollContent } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';

@@ -35,6 +35,7 @@ export const companyEntity = {
   isSearchable: true,
   exportColumns: COMPANY_EXPORT_COLUMNS,
   timeline: { filterName: 'companyId', buildParentIdsSql: buildCompanyParentIdsSql },
+  duplicateErrorCode: 'DUPLICATE_COMPANY',
   operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
 };
 
