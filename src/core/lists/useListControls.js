@@ -22,15 +22,15 @@ export function useListControls(filterState, options) {
   const { declaration, filters, replaceFilters } = filterState;
   const { tabFilters, applyView = replaceFilters } = options;
 
-  const fields = [
+  const ownFields = [
     ...options.fields.filter(Boolean),
     buildLinkField({
       name: 'importId',
       label: t('filters.import'),
       formatValue: () => t('filters.oneImport'),
     }),
-    ...useConditionFields(declaration.entity),
   ];
+  const fields = [...ownFields, ...useConditionFields(declaration.entity)];
   const activeChips = listActiveChips(fields, filters);
   const query = { ...filters, ...tabFilters };
   const { activeView } = useSavedViews(declaration, filters);
@@ -38,6 +38,7 @@ export function useListControls(filterState, options) {
 
   return {
     ...filterState,
+    ownFields,
     fields,
     activeChips,
     filterLabels: [filters.q, ...activeChips.map(({ label }) => label)].filter(Boolean),

@@ -45,7 +45,7 @@ export function FilterChips({ controls, children }) {
     dialogs.showSheet(FilterSheet, {
       title: t('filters.title'),
       entity: declaration.entity,
-      fields,
+      ownFields: controls.ownFields,
       initialFilters: filters,
       onChange: updateFilters,
     });

@@ -10,6 +10,7 @@ import {
   Row,
   useDialogs,
 } from '../../../design-system';
+import { useConditionFields } from './fieldHooks';
 import { listActiveChips } from './filterFields';
 import { pickFilters } from './listFilters';
 
@@ -44,12 +45,13 @@ function FilterRow({ field, filters, onChange }) {
 
 /**
  * The content of the filter sheet. It reports each change at once, so dismissing it loses nothing.
- * @param {import('./filterFields').FilterField[]} props.fields
+ * @param {import('./filterFields').FilterField[]} props.ownFields Tags and custom fields follow.
  * @param {(changes: object) => void} props.onChange
  */
-export function FilterSheet({ entity, fields, initialFilters, onChange, closeSheet }) {
+export function FilterSheet({ entity, ownFields, initialFilters, onChange, closeSheet }) {
   const { t } = useTranslation('lists');
   const [filters, setFilters] = useState(initialFilters);
+  const fields = [...ownFields, ...useConditionFields(entity)];
   const activeChips = listActiveChips(fields, filters);
   const visibleFields = fields.filter(
     (field) => field.chooseChanges || field.getValueLabel(filters),
