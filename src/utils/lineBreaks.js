@@ -20,3 +20,8 @@ function splitLongWord(word, [pattern, ...otherPatterns]) {
 export function insertBreakOpportunities(text) {
   return text.replace(/\S+/g, (word) => splitLongWord(word, BREAK_PATTERNS).join(ZERO_WIDTH_SPACE));
 }
+
+/** Lets a domain of any length wrap at its dots, for a heading that has less room than a line. */
+export function insertDomainBreaks(domain) {
+  return domain.split('.').join(`${ZERO_WIDTH_SPACE}.`);
+}

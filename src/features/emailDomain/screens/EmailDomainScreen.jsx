@@ -15,7 +15,7 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
-import { insertBreakOpportunities } from '../../../utils/lineBreaks';
+import { insertDomainBreaks } from '../../../utils/lineBreaks';
 import { DnsRecordCard } from '../components/DnsRecordCard';
 import { DomainFooter } from '../components/DomainFooter';
 import { countFoundRecords } from '../domainPresentation';
@@ -38,7 +38,7 @@ function DomainDetail({ sendingDomain, onRefresh }) {
       <ScrollContent onRefresh={onRefresh}>
         <RecordHeading
           record={sendingDomain}
-          title={insertBreakOpportunities(domain)}
+          title={insertDomainBreaks(domain)}
           subtitle={t(`summaries.${isRefusedByRelay ? 'refused' : status}`)}
         >
           {isVerified ? (

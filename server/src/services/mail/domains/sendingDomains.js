@@ -94,11 +94,6 @@ export async function deleteSendingDomain(context, { id }) {
   await deleteRecords(context, SendingDomain, { id });
 }
 
-/** Returns the workspace's domain, verified or not, or null. */
-export function findSendingDomain(context) {
-  return findRecord(context, SendingDomain, {});
-}
-
 export function findUsableDomain(context) {
   return findRecord(context, SendingDomain, { status: 'verified', isRefusedByRelay: false });
 }
