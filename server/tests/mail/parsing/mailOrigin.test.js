@@ -128,11 +128,14 @@ describe("a member's forward", () => {
     expect(await listMessages('in')).toMatchObject([{ body }]);
   });
 
-  test("is the forwarder's own mail when the forwarder is not a member", async () => {
-    await receiveRawMail(admin, readMailFixture('forward-gmail'));
+  test.each(['ana@customer.example', 'website@customer.example'])(
+    'is not imitated by a forward from %s',
+    async (email) => {
+      await receiveRawMail(admin, readMailFixture('forward-gmail', { 'rep@biz.example': email }));
 
-    expect(await admin.getData('/contacts')).toMatchObject([{ email: 'rep@biz.example' }]);
-  });
+      expect(await admin.getData('/contacts')).toMatchObject([{ email }]);
+    },
+  );
 });
 
 describe('a form mailer without Reply-To', () => {

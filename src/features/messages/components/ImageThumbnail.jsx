@@ -23,7 +23,10 @@ export function ImageThumbnail({ attachment, isOpening, ...touchableProps }) {
 
   return (
     <Touchable
-      style={[styles.thumbnail, { backgroundColor: colors.neutralContainer }]}
+      style={[
+        styles.thumbnail,
+        { backgroundColor: colors.neutralContainer, borderColor: colors.border },
+      ]}
       {...touchableProps}
     >
       {uri && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
@@ -40,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radii.control,
   },
 });

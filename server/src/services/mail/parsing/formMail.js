@@ -14,6 +14,9 @@ const MAILER_ADDRESS_PATTERN =
 const MAILER_NAME_PATTERN = /\b(website|wordpress|forms?)\b/i;
 const FORM_SUBJECT_PATTERN = /\b((contact|web|[ei]nquiry) form|(form|new) (submission|entry))\b/i;
 
+// The "From:" line of a forwarded message has its date within the next two lines.
+const FORWARDED_HEADERS_PATTERN = /^from:.*\n(.*\n)?(date|sent):/im;
+
 const MESSAGE_LABEL_PATTERN = /^\W*(your )?(message( body)?|comments?|[ei]nquiry|question)\W*$/i;
 
 /** True when the sender's name or address is that of a program that mails on a person's behalf. */
@@ -84,9 +87,9 @@ export function readFormSubmission({ from, to, subject, text }, ownAddresses) {
     return null;
   }
 
-  // In a person's mail, a "From:" line belongs to a forwarded message.
   const { from: senderLine, ...values } = readLabelledValues(text);
-  const person = readVisitor({ ...values, from: isMailer ? senderLine : undefined });
+  const hasVisitorLine = isMailer && !FORWARDED_HEADERS_PATTERN.test(text);
+  const person = readVisitor({ ...values, from: hasVisitorLine ? senderLine : undefined });
   const { name, address } = person;
   if (address === from.address || (address && isOwnInbox(ownAddresses, address))) {
     return null;
