@@ -1099,6 +1099,7 @@ components:
         - NO_RECIPIENTS
         - OPPORTUNITY_NOT_JOINABLE
         - OPTIONS_REQUIRED
+        - OPT_OUTS_HIDDEN
         - PAGE_NOT_AVAILABLE
         - PAYLOAD_TOO_LARGE
         - PERMISSION_DENIED

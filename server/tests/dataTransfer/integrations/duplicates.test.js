@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import { saveSourceIds } from '../../../src/services/dataTransfer/sourceIds/sourceIds.js';
+import { importFile } from '../../helpers/importFixtures.js';
 import {
   buildConversionItem,
   createContactFixture,
@@ -109,6 +110,25 @@ test.each([
     expect(opportunities.map(({ status }) => status).sort()).toEqual(expectedStatuses);
   },
 );
+
+test("doubles nothing when an account's CSV files were imported before it is connected", async () => {
+  const { admin, addContact, addOpportunity, connectAccount } =
+    await createSalesScenario('hubspot');
+  const contact = addContact({ email: null, phone: '555 0100' });
+  const deal = addOpportunity({ contactId: contact.id });
+  await importFile(admin, 'contacts', `Record ID,First Name,Last Name\n${contact.id},Priya,Raman`);
+  await importFile(
+    admin,
+    'opportunities',
+    `Record ID,Deal Name,Amount,Contact name\n${deal.id},Fit-out,900,Priya Raman`,
+  );
+  const [{ id, contactId }] = await admin.getData('/opportunities');
+
+  await connectAccount();
+
+  expect(await admin.getData('/opportunities')).toMatchObject([{ id, amount: '1200.50' }]);
+  expect(await admin.getData('/contacts')).toMatchObject([{ id: contactId, phone: '555 0100' }]);
+});
 
 test('creates no lead for a HubSpot person who is already a contact', async () => {
   const { admin, addLead, connectAccount } = await createSalesScenario('hubspot');

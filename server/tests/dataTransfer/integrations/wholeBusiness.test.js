@@ -89,7 +89,7 @@ test.each(SALES_PROVIDERS)(
         { workspaceId: admin.workspace.id },
         `${ROW_SQL_BY_NAME[name]} WHERE records.workspace_id = $workspaceId`,
       );
-      expect(formatRows(rows.map(Object.values)), name).toEqual(formatRows(expectedRows));
+      expect(formatRows(rows.map(Object.values))).toEqual(formatRows(expectedRows));
     }
   },
 );

@@ -9,7 +9,7 @@ import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { loadReferencedRecords } from '../../core/records/referencedRecords.js';
 import { listExportColumns } from './exportColumns.js';
-import { loadSuppressionLookup } from './suppressionLookup.js';
+import { loadSuppressionLookup } from '../../mail/suppressions/bulkSuppressions.js';
 
 // Formatting a page blocks the event loop, and so delays each statement of other requests.
 const PAGE_SIZE = 100;

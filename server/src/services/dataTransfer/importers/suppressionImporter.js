@@ -1,8 +1,4 @@
-import { uniqBy } from 'es-toolkit';
-import { Suppression } from '../../../models/Suppression.js';
-import { insertRecords } from '../../core/records/recordStore.js';
-import { suppressEmail } from '../../mail/suppressions/suppressions.js';
-import { matchSuppressions } from '../exports/suppressionLookup.js';
+import { matchSuppressions, suppressEmails } from '../../mail/suppressions/bulkSuppressions.js';
 import { addError } from '../importRows/entryIssues.js';
 import { buildCreatedAtField } from './commonFields.js';
 import { splitWords } from './headerAliases.js';
@@ -15,32 +11,8 @@ function listOptOuts(entry) {
 }
 
 /** Suppresses every address of each row that has opted out, whatever else became of the row. */
-export async function saveOptOuts(context, entries) {
-  const optOuts = entries.flatMap(listOptOuts);
-  if (optOuts.length === 0) {
-    return;
-  }
-
-  const emails = optOuts.map(({ email }) => email);
-  const matches = (await matchSuppressions(context, emails)).map((match, index) => ({
-    ...match,
-    optOut: optOuts[index],
-  }));
-  const newMatches = uniqBy(
-    matches.filter(({ id }) => !id),
-    ({ matchKey }) => matchKey,
-  );
-  await insertRecords(
-    context,
-    Suppression,
-    newMatches.map(({ optOut }) => optOut),
-  );
-
-  for (const match of matches) {
-    if (!newMatches.includes(match) && match.reason !== match.optOut.reason) {
-      await suppressEmail(context, match.optOut.email, match.optOut.reason);
-    }
-  }
+export function saveOptOuts(context, entries) {
+  return suppressEmails(context, entries.flatMap(listOptOuts));
 }
 
 /** In a file with an opt-out column, a row without an opt-out is a subscriber's. */

@@ -1,8 +1,8 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { suppressEmail } from '../../mail/suppressions/suppressions.js';
+import { suppressEmails } from '../../mail/suppressions/bulkSuppressions.js';
 import { isRefusal } from '../../vendors/client/vendorErrors.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { addAccountSetup } from './accountSetup.js';
@@ -17,7 +17,7 @@ import { buildProgress, commitSyncState, updateRunningSync } from './syncState.j
 export const OVERLAP_MINUTES = 5;
 
 // Short transactions keep members' own edits from waiting on row locks.
-const RECORDS_PER_TRANSACTION = 200;
+const RECORDS_PER_TRANSACTION = 400;
 
 // People and deals keep syncing when the vendor refuses these steps.
 const OPTIONAL_STEPS = ['companies', 'notes'];
@@ -42,9 +42,8 @@ async function importOptOuts(context, vendorRecords) {
     .flatMap((record) => record.optedOutEmails ?? [])
     .map(truncateVendorText)
     .filter((email) => matchesSchema('Email', email));
-  for (const email of uniq(emails)) {
-    await suppressEmail(context, email, 'unsubscribed');
-  }
+  const optOuts = emails.map((email) => ({ email, reason: 'unsubscribed' }));
+  await suppressEmails(context, optOuts);
 }
 
 function importBatch(requestContext, batch, progress) {

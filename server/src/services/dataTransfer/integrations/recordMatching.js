@@ -36,7 +36,8 @@ function definePersonMatcher(nameField) {
     buildCondition(valueSets) {
       const people = valueSets.filter((values) => !values.email);
       const names = people.map((values) => values[nameField] ?? getRecordName(values));
-      return names.length > 0 && { email: null, [nameField]: names };
+      const company = { [Op.or]: [null, { [Op.in]: listValues(people, 'company') }] };
+      return names.length > 0 && { email: null, [nameField]: names, company };
     },
     rules: [isSamePersonWithoutEmail],
   };

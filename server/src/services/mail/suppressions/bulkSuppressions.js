@@ -1,5 +1,9 @@
+import { uniqBy } from 'es-toolkit';
+import { Suppression } from '../../../models/Suppression.js';
+import { insertRecords } from '../../core/records/recordStore.js';
 import { listEmails } from '../../core/people/personAddresses.js';
 import { queryRows } from '../../core/records/transactions.js';
+import { suppressEmail } from './suppressions.js';
 
 /** Returns `{ matchKey, id, reason }` for each email. `id` is null unless it is suppressed. */
 export function matchSuppressions(context, emails) {
@@ -29,4 +33,32 @@ export async function loadSuppressionLookup(context, people) {
       reasonsByEmail.get(email) ?? otherReasons.find((reason) => reason && reason !== 'bounced')
     );
   };
+}
+
+/** The bulk form of suppressEmail, for `{ email, reason }` pairs. */
+export async function suppressEmails(context, optOuts) {
+  if (optOuts.length === 0) {
+    return;
+  }
+
+  const emails = optOuts.map(({ email }) => email);
+  const matches = (await matchSuppressions(context, emails)).map((match, index) => ({
+    ...match,
+    optOut: optOuts[index],
+  }));
+  const newMatches = uniqBy(
+    matches.filter(({ id }) => !id),
+    ({ matchKey }) => matchKey,
+  );
+  await insertRecords(
+    context,
+    Suppression,
+    newMatches.map(({ optOut }) => optOut),
+  );
+
+  for (const match of matches) {
+    if (!newMatches.includes(match) && match.reason !== match.optOut.reason) {
+      await suppressEmail(context, match.optOut.email, match.optOut.reason);
+    }
+  }
 }
