@@ -2,12 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { createSalesWorkspace } from '../../../../dev/testing/salesWorkspace';
-import {
-  chooseOption,
-  fillField,
-  openTab,
-  pressButton,
-} from '../../../../dev/testing/screenActions';
+import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 import * as ROUTES from '../../../core/routes';
 import { generateId } from '../../../utils/ids';
 

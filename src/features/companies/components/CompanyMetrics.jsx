@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useCompanySummary } from '../../../core/companies/hooks';
 import { Card, Column, spacing, Typography } from '../../../design-system';
+import { isRecordCounted } from '../../../sync/recordViews';
 import { useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
@@ -18,7 +19,7 @@ function useSalesTotals(company) {
     return sales;
   }
 
-  const { open, won } = summarizePipeline(list.records, []);
+  const { open, won } = summarizePipeline(list.records.filter(isRecordCounted), []);
   return { ...sales, openCount: open.count, openAmount: open.amount, wonAmount: won.amount };
 }
 
