@@ -3,10 +3,16 @@ import { useAddContactCompany } from '../../core/companies/hooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { calculateDueValues, listStatusTransitions, predictTimeChanges } from './ticketRules';
 
+function queueTicketUpdate(edits, ticket, changes) {
+  const localValues = predictTimeChanges(ticket, changes, new Date().toISOString());
+  return edits.updateRecord('tickets', ticket, changes, { localValues });
+}
+
 /** Ticket edits with the values that the server derives, so that they also show while offline. */
 export function useTicketEdits() {
   const { member } = useProfile();
-  const { createRecord, updateRecord } = useRecordEdits();
+  const recordEdits = useRecordEdits();
+  const { createRecord, groupEdits } = recordEdits;
   const addContactCompany = useAddContactCompany();
 
   function createTicket(values) {
@@ -20,16 +26,17 @@ export function useTicketEdits() {
   }
 
   function updateTicket(ticket, changes) {
-    const localValues = predictTimeChanges(ticket, changes, new Date().toISOString());
-    return updateRecord('tickets', ticket, changes, { localValues });
+    return queueTicketUpdate(recordEdits, ticket, changes);
   }
 
-  async function updateStatus(ticket, targetStatus) {
-    let previousStatus = ticket.status;
-    for (const status of listStatusTransitions(ticket.status, targetStatus)) {
-      await updateTicket({ ...ticket, status: previousStatus }, { status });
-      previousStatus = status;
-    }
+  function updateStatus(ticket, targetStatus) {
+    return groupEdits(async (edits) => {
+      let previousStatus = ticket.status;
+      for (const status of listStatusTransitions(ticket.status, targetStatus)) {
+        await queueTicketUpdate(edits, { ...ticket, status: previousStatus }, { status });
+        previousStatus = status;
+      }
+    });
   }
 
   function addInternalNote(ticketId, { body, attachments = [] }) {

@@ -13,6 +13,17 @@ test('resolves a new ticket through open with one press', async () => {
   expect(listSentPayloads().map(({ status }) => status)).toEqual(['open', 'resolved']);
 });
 
+test('resolves a new ticket offline with one pending change', async () => {
+  const { server, syncNow } = await renderTicket();
+  server.faults.setReachable(false);
+
+  await pressButton('Resolve');
+  await pressButton('Not now');
+  await syncNow();
+
+  expect(await screen.findByText('Offline — 1 change pending')).toBeOnTheScreen();
+});
+
 test('offers no second survey', async () => {
   const { ticket, saveRecord, syncNow } = await renderTicket({ status: 'open' });
   saveRecord('surveys', { ticketId: ticket.id, sentAt: getInstantInHours(-1) });
