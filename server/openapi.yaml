@@ -211,6 +211,12 @@ paths:
     $ref: openapi/mailboxes.yaml#/paths/~1mail-settings~1logging-address
   /dashboard/marketing:
     $ref: openapi/marketing-dashboard.yaml#/paths/~1dashboard~1marketing
+  /activities/{id}/invitation:
+    $ref: openapi/meetings.yaml#/paths/~1activities~1{id}~1invitation
+  /me/calendar-feed:
+    $ref: openapi/meetings.yaml#/paths/~1me~1calendar-feed
+  /public/calendars/{token}/meetings.ics:
+    $ref: openapi/meetings.yaml#/paths/~1public~1calendars~1{token}~1meetings.ics
   /members:
     $ref: openapi/members.yaml#/paths/~1members
   /members/{id}:
@@ -229,6 +235,8 @@ paths:
     $ref: openapi/notifications.yaml#/paths/~1notifications
   /notifications/{id}:
     $ref: openapi/notifications.yaml#/paths/~1notifications~1{id}
+  /public/open:
+    $ref: openapi/notifications.yaml#/paths/~1public~1open
   /opportunities:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities
   /opportunities/{id}:
@@ -392,6 +400,10 @@ components:
   schemas:
     ActivityKind:
       $ref: openapi/activities.yaml#/schemas/ActivityKind
+    CallOutcome:
+      $ref: openapi/activities.yaml#/schemas/CallOutcome
+    MentionedMemberIds:
+      $ref: openapi/activities.yaml#/schemas/MentionedMemberIds
     ParentType:
       $ref: openapi/activities.yaml#/schemas/ParentType
     ActivityFields:
@@ -710,6 +722,12 @@ components:
       $ref: openapi/mailboxes.yaml#/schemas/MailSettingsResponse
     MarketingDashboard:
       $ref: openapi/marketing-dashboard.yaml#/schemas/MarketingDashboard
+    CalendarFeedStatusResponse:
+      $ref: openapi/meetings.yaml#/schemas/CalendarFeedStatusResponse
+    MeetingGuests:
+      $ref: openapi/meetings.yaml#/schemas/MeetingGuests
+    MeetingInvitation:
+      $ref: openapi/meetings.yaml#/schemas/MeetingInvitation
     Role:
       $ref: openapi/members.yaml#/schemas/Role
     MemberUpdate:
@@ -1011,6 +1029,10 @@ components:
         - leads_assigned
         - leads_imported
         - mail_held
+        - meeting_accepted
+        - meeting_declined
+        - meeting_tentative
+        - mentioned
         - opportunities_assigned
         - opportunities_imported
         - opportunity_assigned
@@ -1092,6 +1114,7 @@ components:
         - LIMIT_REACHED
         - MAIL_LIMIT_REACHED
         - MAIL_RELAY_FAILED
+        - MEETING_ENDED
         - MEMBER_NOT_ASSIGNABLE
         - METHOD_NOT_ALLOWED
         - NOT_A_MEMBER
@@ -1140,6 +1163,7 @@ components:
         - VENDOR_RATE_LIMITED
         - VENDOR_REJECTED
         - VENDOR_UNAVAILABLE
+        - VERSION_OUTDATED
         - WORKFLOW_DISABLED
         - WORKFLOW_FIELD_UNAVAILABLE
         - WORKFLOW_OPERATOR_UNAVAILABLE

@@ -70,7 +70,16 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  ActivityKind: { type: string, enum: [note, call, email, task] }
+  ActivityKind: { type: string, enum: [note, call, email, task, meeting, text, whatsapp] }
+  CallOutcome:
+    description: Only on a call. A lead stays new after any outcome but `connected` and null.
+    type: [string, 'null']
+    enum: [connected, voicemail, no_answer, wrong_number, null]
+  MentionedMemberIds:
+    description: Each member who can read the parent gets a notification of kind `mentioned`.
+    type: array
+    maxItems: 100
+    items: { $ref: 'common.yaml#/schemas/Id' }
   ParentType:
     description: The singular name of an editable entity, such as `lead` or `scoring_rule`.
     type: string
@@ -82,15 +91,24 @@ schemas:
       dueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       done: { type: boolean }
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      endsAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      location: { type: [string, 'null'], maxLength: 1000 }
+      reminderMinutes: { type: [integer, 'null'], minimum: 0, maximum: 10080 }
+      guests: { $ref: 'meetings.yaml#/schemas/MeetingGuests' }
+      outcome: { $ref: '#/schemas/CallOutcome' }
+      mentionedMemberIds: { $ref: '#/schemas/MentionedMemberIds' }
+      attachmentIds: { $ref: 'attachments.yaml#/schemas/AttachmentIds' }
   ActivityCreate:
-    description: A task's `assigneeId` defaults to its author, and must be able to read the parent.
+    description: >-
+      The `assigneeId` of a task or meeting defaults to its author, and must be able to read the
+      parent. A meeting starts at `dueAt`, and by default ends an hour later.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/ActivityFields' }]
     required: [parentType, parentId, kind]
     properties:
       parentType: { $ref: '#/schemas/ParentType' }
       parentId: { $ref: 'common.yaml#/schemas/Id' }
-      kind: { type: string, enum: [note, call, task] }
+      kind: { type: string, enum: [note, call, task, meeting, text, whatsapp] }
       at: { $ref: 'common.yaml#/schemas/Instant' }
     unevaluatedProperties: false
   ActivityUpdate:
@@ -118,6 +136,17 @@ schemas:
       dueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       done: { type: boolean }
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      endsAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      location: { type: [string, 'null'], maxLength: 1000 }
+      reminderMinutes: { type: [integer, 'null'], minimum: 0, maximum: 10080 }
+      guests: { $ref: 'meetings.yaml#/schemas/MeetingGuests' }
+      outcome: { $ref: '#/schemas/CallOutcome' }
+      mentionedMemberIds: { $ref: '#/schemas/MentionedMemberIds' }
+      invitation: { $ref: 'meetings.yaml#/schemas/MeetingInvitation' }
+      attachmentIds:
+        description: The ids of `attachments`. Empty on an email, whose files cannot change.
+        type: array
+        items: { $ref: 'common.yaml#/schemas/Id' }
       byMemberId: { $ref: 'common.yaml#/schemas/OptionalId' }
       at: { $ref: 'common.yaml#/schemas/Instant' }
       direction: { type: [string, 'null'], enum: [in, out, null], description: Only on an email. }
@@ -130,4 +159,5 @@ schemas:
 
 enumValues:
   NotificationKind:
+    - mentioned
     - task_assigned

@@ -5,7 +5,12 @@ paths:
       tags: [Support]
       summary: Upload a file of up to 25 MB
       description: >-
-        Pass the returned `id` in a message's `attachmentIds` within 30 days.
+        Pass the returned `id` in the `attachmentIds` of a message or an activity within 30 days.
+      parameters:
+        - name: id
+          in: query
+          description: The file's id. A repeated upload returns the stored file.
+          schema: { $ref: 'common.yaml#/schemas/Id' }
       requestBody:
         content:
           multipart/form-data:

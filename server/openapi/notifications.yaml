@@ -42,6 +42,14 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Notification' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /public/open:
+    get:
+      operationId: showAlertLinkPage
+      tags: [Public]
+      summary: Pass the link of an alert email on to the app
+      security: []
+      responses:
+        '200': { description: A page that opens the app }
 
 schemas:
   NotificationUpdate:

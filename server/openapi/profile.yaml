@@ -70,6 +70,7 @@ schemas:
     properties:
       displayName: { $ref: 'common.yaml#/schemas/Name' }
       mutedNotificationKinds: { $ref: '#/schemas/MutedNotificationKinds' }
+      mutedEmailKinds: { $ref: '#/schemas/MutedNotificationKinds' }
   AccountDeletion:
     type: object
     required: [password]
@@ -85,6 +86,7 @@ schemas:
       displayName: { type: string }
       emailVerified: { type: boolean }
       mutedNotificationKinds: { $ref: '#/schemas/MutedNotificationKinds' }
+      mutedEmailKinds: { $ref: '#/schemas/MutedNotificationKinds' }
   Profile:
     type: object
     required:

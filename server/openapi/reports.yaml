@@ -68,7 +68,7 @@ schemas:
   ReportRow:
     description: "`link` selects the row's records. A rep with leads also has a `leadLink`."
     type: object
-    required: [key, label, values, link]
+    required: [key, label, values]
     properties:
       key: { type: string }
       label: { type: string }
@@ -83,7 +83,7 @@ schemas:
       key:
         description: What the rows are grouped by.
         type: string
-        enum: [campaign, source, month, lostReason, priority, assignee, owner]
+        enum: [campaign, source, month, lostReason, priority, assignee, owner, callOutcomes]
       title: { type: string }
       rowHeading: { type: string }
       chart:

@@ -1,3 +1,4 @@
+import { queryRows } from '../../src/services/core/records/transactions.js';
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
 import { seedCompanies } from './seedCompanies.js';
 import { seedDuplicates } from './seedDuplicates.js';
@@ -6,10 +7,18 @@ import { seedIntegrations } from './seedIntegrations.js';
 import { seedLeads } from './seedLeads.js';
 import { seedLeadSources } from './seedLeadSources.js';
 import { seedMarketing } from './seedMarketing.js';
+import { seedMeetings } from './seedMeetings.js';
 import { seedCustomization } from './seedCustomization.js';
 import { seedSales } from './seedSales.js';
 import { seedSupport } from './seedSupport.js';
 import { seedWorkflows } from './seedWorkflows.js';
+
+function excludeNotificationsFromAlerts(context) {
+  return queryRows(
+    context,
+    'UPDATE notifications SET notified_at = NULL WHERE workspace_id = $workspaceId',
+  );
+}
 
 /** Seeds once for each database. Drop the database to seed again. */
 export async function seedDemoWorkspace(vendorMocks) {
@@ -21,6 +30,7 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedLeads(demo);
   await seedSales(demo);
   await seedCompanies(demo);
+  await seedMeetings(demo);
   await seedSupport(demo);
   await seedInboxes(demo);
   await seedMarketing(demo);
@@ -29,4 +39,5 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedLeadSources(demo);
   await seedDuplicates(demo);
   await seedWorkflows(demo);
+  await demo.runAs(demo.members.maya, 0, excludeNotificationsFromAlerts);
 }

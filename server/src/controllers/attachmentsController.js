@@ -1,9 +1,9 @@
-import { getVisibleAttachment, storeAttachment } from '../services/core/files/attachments.js';
+import { getVisibleAttachment, storeUpload } from '../services/core/files/attachments.js';
 import { sendData } from './responses.js';
 
-export async function uploadAttachment({ context, file }, response) {
+export async function uploadAttachment({ context, file, query }, response) {
   const upload = { fileName: file.originalname, contentType: file.mimetype, content: file.buffer };
-  sendData(response, await storeAttachment(context, upload));
+  sendData(response, await storeUpload(context, { ...upload, id: query.id }));
 }
 
 /** The sender chose the content, so a browser must save it and never render it. */

@@ -8,4 +8,5 @@ export const Member = defineSyncedModel('Member', 'members', {
   role: DataTypes.TEXT,
   active: DataTypes.BOOLEAN,
   lastAssignedAt: DataTypes.DATE,
+  calendarTokenHash: DataTypes.TEXT,
 });

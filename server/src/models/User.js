@@ -8,5 +8,7 @@ export const User = defineModel('User', 'users', {
   passwordHash: DataTypes.TEXT,
   emailVerified: DataTypes.BOOLEAN,
   mutedNotificationKinds: DataTypes.ARRAY(DataTypes.TEXT),
+  mutedEmailKinds: DataTypes.ARRAY(DataTypes.TEXT),
+  alertsMailedAt: DataTypes.DATE,
   lastWorkspaceId: DataTypes.UUID,
 });

@@ -26,6 +26,10 @@ Object.assign(process.env, {
 applyDevEnvironment();
 await migrateDatabase(process.env.DATABASE_URL);
 
+// Test files share a database. The users of earlier files must not get alerts in this recorder.
+const { sequelize } = await import('../../src/config/database.js');
+await sequelize.query("UPDATE users SET alerts_mailed_at = now() + interval '1 day'");
+
 const { createMailTransports } = await import('../../src/config/mailTransport.js');
 const { startServer } = await import('../../src/server.js');
 

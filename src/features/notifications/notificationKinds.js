@@ -3,6 +3,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -21,7 +22,10 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import * as ROUTES from '../../core/routes';
 
-/** One switch mutes all kinds of a `topic`. "task_due" is a reminder; the server sends the rest. */
+/**
+ * One switch mutes all kinds of a `topic`. "task_due", "meeting_soon" and "meeting_ended" are
+ * reminders; the server sends the rest.
+ */
 const KINDS = {
   lead_assigned: { topic: 'newLeads', icon: UserPlus, tone: 'primary' },
   email_replied: { topic: 'leadActivity', icon: Mail, tone: 'info' },
@@ -37,6 +41,12 @@ const KINDS = {
   ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
   task_assigned: { topic: 'newTasks', icon: SquareCheck, tone: 'primary' },
   task_due: { topic: 'dueTasks', icon: AlarmClock, tone: 'warning' },
+  mentioned: { topic: 'mentions', icon: AtSign, tone: 'primary' },
+  meeting_soon: { topic: 'meetings', icon: CalendarClock, tone: 'primary' },
+  meeting_ended: { topic: 'meetings', icon: CalendarClock, tone: 'primary' },
+  meeting_accepted: { topic: 'meetings', icon: CalendarClock, tone: 'success' },
+  meeting_tentative: { topic: 'meetings', icon: CalendarClock, tone: 'warning' },
+  meeting_declined: { topic: 'meetings', icon: CalendarClock, tone: 'danger' },
   email_failed: { topic: 'sendingFailures', icon: MailX, tone: 'danger' },
   campaign_failed: { topic: 'sendingFailures', icon: CircleAlert, tone: 'danger' },
   campaign_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
@@ -92,7 +102,10 @@ export const TOPIC_SECTIONS = [
     permission: 'tickets.edit',
     topics: ['newTickets', 'ticketReplies', 'dueTickets'],
   },
-  { key: 'work', topics: ['newTasks', 'dueTasks', 'sendingFailures', 'handovers'] },
+  {
+    key: 'work',
+    topics: ['newTasks', 'dueTasks', 'meetings', 'mentions', 'sendingFailures', 'handovers'],
+  },
   { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
 ];
 

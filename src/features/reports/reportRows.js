@@ -11,6 +11,7 @@ export function getRowLabel(section, row) {
     case 'priority':
       return t(`tickets:priorities.${row.key}`);
     case 'owner':
+    case 'callOutcomes':
     case 'assignee':
       return row.key === 'none' ? t('unassigned') : row.label;
     default:

@@ -33,6 +33,16 @@ export function createInvitation({ http }) {
   return readData(http.post('/invitations').send({ email: generateEmail(), role: 'admin' }));
 }
 
+export function createMeeting({ clientsByRole, records }) {
+  return clientsByRole.admin.createRecord('activities', {
+    parentType: 'contact',
+    parentId: records.contacts.id,
+    kind: 'meeting',
+    dueAt: '2099-01-15T09:00:00.000Z',
+    guests: [{ email: generateEmail() }],
+  });
+}
+
 /** The rep owns every record that reps may edit, so that only the role decides an outcome. */
 function getOwnerClient({ clientsByRole }, entityName, role) {
   const { rolesByOp, isPrivate } = EXPECTATION_BY_ENTITY[entityName];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { buildCreateItem, readData } from '../../helpers/apiClient.js';
-import { createInvitation, createTargetRecord } from './accessFixtures.js';
+import { createInvitation, createMeeting, createTargetRecord } from './accessFixtures.js';
 import {
   ADMIN,
   CONTACT_EDITORS,
@@ -38,6 +38,8 @@ export const PUBLIC_OPERATIONS = [
   'GET /p/{workspaceSlug}/{slug}/thanks',
   'GET /public/clicks/{token}',
   'GET /public/opens/{token}',
+  'GET /public/calendars/{token}/meetings.ics',
+  'GET /public/open',
   'GET /public/surveys/{token}',
   'GET /public/unsubscribe/{token}',
   'GET /webhooks/{provider}',
@@ -195,6 +197,10 @@ export const EXPECTATION_BY_OPERATION = {
   },
   'POST /attachments': { roles: CONTACT_EDITORS, uploadFields: {} },
   'GET /attachments/{id}': allowRoles(ROLES),
+  'POST /activities/{id}/invitation': { roles: CONTACT_EDITORS, createTarget: createMeeting },
+  'GET /me/calendar-feed': allowRoles(ROLES),
+  'POST /me/calendar-feed': allowRoles(ROLES),
+  'DELETE /me/calendar-feed': allowRoles(ROLES),
   'GET /mail-settings': allowRoles(CONTACT_EDITORS),
   'PATCH /mail-settings': allowRoles(CONTACT_EDITORS, { signature: 'Ada' }),
   'POST /mail-settings/logging-address': allowRoles(CONTACT_EDITORS),

@@ -14,7 +14,14 @@ const RECORD_ENTITIES = ENTITIES.filter((entity) => entity.model);
 // The codes of pg_constraint.confdeltype.
 const ON_DELETE_BY_CODE = { a: 'restrict', r: 'restrict', c: 'cascade', n: 'setNull' };
 
-const NON_REFERENCE_ID_COLUMNS = ['id', 'workspace_id', 'user_id', 'origin_event_id', 'import_id'];
+const NON_REFERENCE_ID_COLUMNS = [
+  'attachment_ids',
+  'id',
+  'workspace_id',
+  'user_id',
+  'origin_event_id',
+  'import_id',
+];
 
 beforeAll(() => registerEntities(ENTITIES));
 

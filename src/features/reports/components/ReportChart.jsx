@@ -11,6 +11,8 @@ export function ReportChart({ section, onOpenRow }) {
   const { currency } = useProfile().workspace;
   const [selectedIndex, setSelectedIndex] = useState(0);
 
+  const hasLinks = section.rows.some((row) => row.link);
+  const openBar = (key) => onOpenRow(section.rows.find((row) => row.key === key));
   const isGrouped = section.chart.type === 'grouped';
   const metrics = listChartMetrics(section);
   const bars = buildBars(section, isGrouped ? [metrics[selectedIndex]] : metrics, currency);
@@ -39,7 +41,7 @@ export function ReportChart({ section, onOpenRow }) {
       <BarChart
         bars={bars}
         labelLineCount={['month', 'priority'].includes(section.key) ? 1 : 2}
-        onPressBar={(key) => onOpenRow(section.rows.find((row) => row.key === key))}
+        onPressBar={hasLinks ? openBar : undefined}
       />
       {bars.length < section.rows.length && (
         <Typography variant="caption" color="textTertiary">

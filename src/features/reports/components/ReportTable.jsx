@@ -24,7 +24,7 @@ function getCellWidth(cellCount) {
   return `${Math.floor(100 / Math.ceil(cellCount / lineCount))}%`;
 }
 
-function TableRow({ columns, label, values, onPress }) {
+function TableRow({ columns, label, values, isTotal, onPress }) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
   const cellStyle = { minWidth: getCellWidth(columns.length) };
@@ -32,7 +32,7 @@ function TableRow({ columns, label, values, onPress }) {
   return (
     <Container
       onPress={onPress}
-      style={[styles.row, !onPress && { backgroundColor: colors.background }]}
+      style={[styles.row, isTotal && { backgroundColor: colors.background }]}
     >
       <Row>
         <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
@@ -64,7 +64,7 @@ export function ReportTable({ section, onOpenRow }) {
           columns={columns}
           label={getRowLabel(section, row)}
           values={row.values}
-          onPress={() => onOpenRow(row)}
+          onPress={row.link && (() => onOpenRow(row))}
         />
       ))}
       {rows.length > visibleCount && (
@@ -74,7 +74,7 @@ export function ReportTable({ section, onOpenRow }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {rows.length > 1 && <TableRow columns={columns} label={t('total')} values={totals} />}
+      {rows.length > 1 && <TableRow isTotal columns={columns} label={t('total')} values={totals} />}
     </ListGroup>
   );
 }

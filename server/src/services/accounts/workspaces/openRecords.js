@@ -37,7 +37,7 @@ function buildOpenTaskCondition({ id, workspaceId }) {
   return literal(`id IN (
     SELECT parent_id FROM activities
     WHERE workspace_id = ${sequelize.escape(workspaceId)} AND assignee_id = ${sequelize.escape(id)}
-      AND kind = 'task' AND NOT done
+      AND kind IN ('task', 'meeting') AND NOT done
   )`);
 }
 

@@ -8,7 +8,13 @@ import { findVisibleRecord } from '../access/visibleRecords.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
-import { findRecords, getRecord, updateRecords } from '../records/recordStore.js';
+import {
+  findRecord,
+  findRecords,
+  generateRecordId,
+  getRecord,
+  updateRecords,
+} from '../records/recordStore.js';
 
 /**
  * The record whose visibility, merge and deletion an attachment follows.
@@ -37,10 +43,11 @@ export const attachmentTable = {
  * Stores a file and returns its metadata.
  * @param {AttachmentParent} [parent] Without it, the file is an upload for attachUploads.
  */
-export async function storeAttachment(context, { fileName, contentType, content }, parent) {
+export async function storeAttachment(context, { id, fileName, contentType, content }, parent) {
   const { dataValues: attachment } = await Attachment.create(
     {
       ...parent,
+      id: id ?? generateRecordId(),
       workspaceId: context.workspaceId,
       byMemberId: context.actor.member?.id ?? null,
       // A client saves the download under this name, so it must not hold a path.
@@ -52,6 +59,22 @@ export async function storeAttachment(context, { fileName, contentType, content 
     { transaction: context.transaction, returning: false },
   );
   return pick(attachment, METADATA_FIELDS);
+}
+
+/** A repeated `upload.id` returns the metadata of the file that the same actor stored. */
+export async function storeUpload(context, upload) {
+  const condition = { id: upload.id, byMemberId: context.actor.member?.id ?? null };
+  const storedUpload =
+    upload.id &&
+    (await findRecord(context, Attachment, condition, { attributes: METADATA_FIELDS }));
+  return storedUpload ?? storeAttachment(context, upload);
+}
+
+/** @param {AttachmentParent} parent */
+export async function deleteAttachments({ workspaceId, transaction }, parent, attachmentIds) {
+  if (attachmentIds.length > 0) {
+    await Attachment.destroy({ where: { ...parent, workspaceId, id: attachmentIds }, transaction });
+  }
 }
 
 /**

@@ -5,11 +5,21 @@ import { publishEvent } from '../events/domainEvents.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import {
   deleteRecords,
+  generateRecordId,
+  getRecord,
   insertDerivedRecords,
   insertRecord,
   saveRecordChanges,
 } from '../records/recordStore.js';
 import { findVisibleParent } from '../access/successors.js';
+import { replaceActivityFiles } from './activityFiles.js';
+import {
+  addMeetingEnd,
+  assertActivityValid,
+  hasReachedPerson,
+  PLANNED_KINDS,
+} from './activityRules.js';
+import { notifyMentionedMembers } from './mentions.js';
 import { assertAssigneeCanReadParent, isOwnTask, notifyTaskAssignee } from './tasks.js';
 
 /**
@@ -81,15 +91,9 @@ export function addTimelineEvents(context, parentType, events) {
   return insertDerivedRecords(context, Activity, activities);
 }
 
-function assertBodyPresent({ kind, body = '' }) {
-  if (kind !== 'call' && body.trim() === '') {
-    throw new ValidationError('BODY_REQUIRED', 'body', `body must not be blank for kind "${kind}"`);
-  }
-}
-
-/** Tasks are shared work. Other entries belong to their author, and events to nobody. */
+/** Tasks and meetings are shared work. Other entries belong to their author, and events to nobody. */
 function assertActivityEditable(context, activity) {
-  if (activity.kind === 'task') {
+  if (PLANNED_KINDS.includes(activity.kind)) {
     return;
   }
   const isAuthor = activity.byMemberId === context.actor.member?.id;
@@ -99,47 +103,77 @@ function assertActivityEditable(context, activity) {
   }
 }
 
-export async function createActivity(context, input) {
-  const isTask = input.kind === 'task';
-  const values = { assigneeId: isTask ? context.actor.member?.id : null, ...input };
-  assertBodyPresent(values);
+async function addFileValues(context, activity, values) {
+  if (!values.attachmentIds) {
+    return values;
+  }
+  const attachments = await replaceActivityFiles(context, activity, values.attachmentIds);
+  return { ...values, attachments };
+}
+
+export async function createActivity(context, { id = generateRecordId(), ...input }) {
+  const assigneeId = PLANNED_KINDS.includes(input.kind) ? context.actor.member?.id : null;
+  const values = addMeetingEnd({ id, assigneeId, ...input });
+  assertActivityValid(values);
   const parent = await lockEditableParent(context, values);
   if (values.assigneeId) {
     await assertAssigneeCanReadParent(context, values);
   }
 
-  const activity = await insertActivity(context, parent, values);
+  const storedValues = await addFileValues(context, { id, attachments: [] }, values);
+  const activity = await insertActivity(context, parent, storedValues);
 
-  if (isTask) {
+  await notifyMentionedMembers(context, activity);
+  if (activity.kind === 'task') {
     await notifyTaskAssignee(context, activity);
   }
-  if (parent.type === 'lead' && activity.kind === 'call') {
+  if (parent.type === 'lead' && hasReachedPerson(activity)) {
     await publishEvent(context, 'lead_contacted', parent.record);
   }
   return activity;
 }
 
 /** An assignee can work on a task without the permission to edit its parent. */
-export async function updateActivity(context, activity, changes) {
+export async function updateActivity(context, activity, input) {
   const lockParent = isOwnTask(context, activity) ? lockVisibleParent : lockEditableParent;
-  await lockParent(context, activity);
+  const parent = await lockParent(context, activity);
+  const changes = addMeetingEnd(input, activity);
   assertActivityEditable(context, activity);
-  assertBodyPresent({ ...activity, ...changes });
+  assertActivityValid({ ...activity, ...changes });
   if (changes.assigneeId) {
     await assertAssigneeCanReadParent(context, { ...activity, ...changes });
   }
 
-  const savedActivity = await saveRecordChanges(context, Activity, activity, changes);
+  const storedChanges = await addFileValues(context, activity, changes);
+  const savedActivity = await saveRecordChanges(context, Activity, activity, storedChanges);
 
+  await notifyMentionedMembers(context, savedActivity, activity.mentionedMemberIds);
   if (activity.kind === 'task' && changes.assigneeId) {
     await notifyTaskAssignee(context, savedActivity);
   }
-  return savedActivity;
+  if (parent.type === 'lead' && !hasReachedPerson(activity) && hasReachedPerson(savedActivity)) {
+    await publishEvent(context, 'lead_contacted', parent.record);
+  }
+  if (activity.kind !== 'meeting') {
+    return savedActivity;
+  }
+
+  await publishEvent(context, 'meeting_updated', {
+    parent,
+    before: activity,
+    after: savedActivity,
+  });
+  // A listener can change the meeting's invitation.
+  return getRecord(context, Activity, activity.id);
 }
 
 export async function deleteActivity(context, activity) {
-  await lockEditableParent(context, activity);
+  const parent = await lockEditableParent(context, activity);
   assertActivityEditable(context, activity);
 
   await deleteRecords(context, Activity, { id: activity.id });
+
+  if (activity.kind === 'meeting') {
+    await publishEvent(context, 'meeting_deleted', { parent, meeting: activity });
+  }
 }

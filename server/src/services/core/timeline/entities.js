@@ -4,6 +4,7 @@ import { buildParentVisibilityCondition } from '../access/visibility.js';
 import { attachmentTable } from '../files/attachments.js';
 import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
+import { PLANNED_KINDS } from './activityRules.js';
 import { ACTIVITY_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const activityEntity = {
@@ -12,6 +13,7 @@ export const activityEntity = {
   model: Activity,
   untrackedFields: [
     'attachments',
+    'invitation',
     'mail',
     'deliveryStatus',
     'deliveryError',
@@ -23,7 +25,10 @@ export const activityEntity = {
     { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },
     { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
+    { field: 'mentionedMemberIds', entity: 'members', onDelete: 'keep' },
   ],
+  setFields: ['mentionedMemberIds', 'attachmentIds'],
+  optionalTextFields: ['location'],
   internalTables: [
     attachmentTable,
     {
@@ -39,7 +44,7 @@ export const activityEntity = {
     delete: 'workspace.read',
   },
   ownerField: 'assigneeId',
-  openCondition: { kind: 'task', done: false },
+  openCondition: { kind: PLANNED_KINDS, done: false },
   buildVisibilityCondition: buildParentVisibilityCondition,
   buildListQuery: buildActivityListQuery,
   addDerivedFields: addParentNames,

@@ -11,6 +11,9 @@ export const ACTIVITY_EXPORT_COLUMNS = {
   Assignee: (activity, { getTitle }) => getTitle(activity.assigneeId),
   Due: (activity) => activity.dueAt,
   Done: (activity) => (activity.kind === 'task' ? activity.done : null),
+  Outcome: (activity) => activity.outcome && formatEnumValue(activity.outcome),
+  Ends: (activity) => activity.endsAt,
+  Location: (activity) => activity.location,
   'Parent ID': (activity) => activity.parentId,
   ID: (activity) => activity.id,
 };

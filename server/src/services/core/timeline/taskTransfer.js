@@ -2,9 +2,10 @@ import { groupBy } from 'es-toolkit';
 import { Activity } from '../../../models/Activity.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { updateRecords } from '../records/recordStore.js';
+import { PLANNED_KINDS } from './activityRules.js';
 
 /**
- * Gives a reassigned record's new owner the open tasks that its former owner had on it.
+ * Gives a reassigned record's new owner the former owner's open tasks and meetings on it.
  * @param {import('../events/changeEvents.js').ChangeEvent[]} events
  */
 export async function transferOpenTasks(context, events) {
@@ -22,7 +23,7 @@ export async function transferOpenTasks(context, events) {
     const condition = {
       parentType,
       parentId: ownerEvents.map((event) => event.after.id),
-      kind: 'task',
+      kind: PLANNED_KINDS,
       done: false,
       assigneeId: before[ownerField],
     };

@@ -15,7 +15,14 @@ export function findUserByEmail(email) {
 }
 
 export function serializeUser(user) {
-  return pick(user, ['id', 'email', 'displayName', 'emailVerified', 'mutedNotificationKinds']);
+  return pick(user, [
+    'id',
+    'email',
+    'displayName',
+    'emailVerified',
+    'mutedNotificationKinds',
+    'mutedEmailKinds',
+  ]);
 }
 
 export function assertEmailVerified(user) {

@@ -11,6 +11,11 @@ const METRICS_BY_KEY = {
   wonAmount: { label: 'Won value', format: 'amount' },
   lostAmount: { label: 'Lost value', format: 'amount' },
   callCount: { label: 'Calls', format: 'count' },
+  connectedCount: { label: 'Connected', format: 'count' },
+  voicemailCount: { label: 'Voicemail', format: 'count' },
+  noAnswerCount: { label: 'No answer', format: 'count' },
+  wrongNumberCount: { label: 'Wrong number', format: 'count' },
+  noOutcomeCount: { label: 'No outcome', format: 'count' },
 
   resolvedCount: { label: 'Resolved', format: 'count' },
   averageResolutionSeconds: { label: 'Average time', format: 'duration' },

@@ -39,7 +39,7 @@ export function buildSection(rows, { metricKeys, buildLink, buildLeadLink, ...se
         key: row.key,
         label: row.label,
         values: pick(row, metricKeys),
-        link: buildLink(row),
+        link: buildLink?.(row),
         leadLink: buildLeadLink?.(row),
       })),
     totals: pick(totalRow, metricKeys),

@@ -1,7 +1,9 @@
 import { applyDeliveryReport } from '../delivery/deliveryReports.js';
 import { restoreMessageIds } from '../delivery/relayMessageIds.js';
 import { applySetupMail } from '../forwarding/forwardingRoutes.js';
-import { findMessage } from '../messages/messageStore.js';
+import { applyInvitationReply } from '../meetings/invitationReplies.js';
+import { findMessage, lockMessageParent } from '../messages/messageStore.js';
+import { addReceivedMessage } from './receivedMessages.js';
 
 /**
  * @typedef {object} MailArrival
@@ -48,6 +50,14 @@ export async function routeMail(context, mail) {
     return;
   }
   if ((await isReturnedMail(context, mail)) || (await applySetupMail(context, mailbox, mail))) {
+    return;
+  }
+
+  // A calendar app wrote the answer, so it awaits no reply. Its text can hold the guest's comment.
+  const answeredMeeting = await applyInvitationReply(context, mail);
+  if (answeredMeeting) {
+    const parent = await lockMessageParent(context, answeredMeeting);
+    await addReceivedMessage(context, parent, { ...mail, attachments: [], isAutomated: true });
     return;
   }
 

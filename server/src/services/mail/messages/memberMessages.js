@@ -24,7 +24,7 @@ function normalizeAddresses(addresses) {
   return uniq(addresses.map((address) => address.trim().toWellFormed().toLowerCase()));
 }
 
-function assertNoOwnInbox(field, addresses, inboxAddresses) {
+export function assertNoOwnInbox(field, addresses, inboxAddresses) {
   const address = addresses.find(
     (entry) => isLocalAddress(entry) || inboxAddresses.includes(entry),
   );

@@ -88,6 +88,7 @@ export async function queueMessage(context, parent, draft) {
     subject,
     text: draft.text,
     html: draft.html,
+    icalEvent: draft.icalEvent,
   };
   const { status, lastError } = await queueMail(context, mailOptions, buildMessageKey(message));
   if (status !== 'failed') {

@@ -4,7 +4,7 @@ import { getGreetingNames } from '../../core/people/personNames.js';
 import { getRecord } from '../../core/records/recordStore.js';
 
 function getPerson(context, { type, record }) {
-  return ['lead', 'contact'].includes(type)
+  return ['lead', 'contact', 'company'].includes(type)
     ? record
     : getRecord(context, Contact, record.contactId);
 }

@@ -1,0 +1,45 @@
+import { logger } from '../../../config/logger.js';
+import { Attachment } from '../../../models/Attachment.js';
+import { getRecord, updateRecords } from '../records/recordStore.js';
+
+const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+const MAX_EDGE_PIXEL_COUNT = 2048;
+
+/** Returns null for content that needs no change. sharp writes no metadata unless it is asked to. */
+async function convertPhoto(content) {
+  const { default: sharp } = await import('sharp');
+  const image = sharp(content, { failOn: 'none' });
+  const { format, width, height, exif, xmp } = await image.metadata();
+  const needsConversion = exif || xmp || Math.max(width, height) > MAX_EDGE_PIXEL_COUNT;
+  if (!PHOTO_CONTENT_TYPES.includes(`image/${format}`) || !needsConversion) {
+    return null;
+  }
+
+  return image
+    .autoOrient()
+    .resize(MAX_EDGE_PIXEL_COUNT, MAX_EDGE_PIXEL_COUNT, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer();
+}
+
+/**
+ * Makes a stored photo small, upright and free of metadata such as its location, and returns the
+ * attachment's new metadata. Any other file stays as it is.
+ */
+export async function reducePhoto(context, attachment) {
+  const { id, contentType } = attachment;
+  if (!PHOTO_CONTENT_TYPES.includes(contentType)) {
+    return attachment;
+  }
+
+  const original = await getRecord(context, Attachment, id);
+  const content = await convertPhoto(original.content).catch((error) => {
+    logger.warn({ attachmentId: id, reason: error.message }, 'Cannot decode an image');
+    return null;
+  });
+  if (!content) {
+    return attachment;
+  }
+
+  await updateRecords(context, Attachment, { id }, { content, size: content.length });
+  return { ...attachment, size: content.length };
+}

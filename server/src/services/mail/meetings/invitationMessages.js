@@ -1,0 +1,58 @@
+import { buildInvitationFile, getMeetingTitle } from '../../core/calendar/calendarFiles.js';
+import { truncateName } from '../../core/records/normalization.js';
+import { loadOwnAddresses } from '../mailboxes/ownAddresses.js';
+import { assertNoOwnInbox } from '../messages/memberMessages.js';
+import { queueMessage } from '../messages/outgoingMessages.js';
+import { buildSalesSender } from '../outgoing/senders.js';
+
+const WORDING_BY_PURPOSE = {
+  invite: { method: 'REQUEST', prefix: 'Invitation', verb: 'invites you to a meeting' },
+  update: { method: 'REQUEST', prefix: 'Updated invitation', verb: 'changed this meeting' },
+  cancel: { method: 'CANCEL', prefix: 'Canceled', verb: 'canceled this meeting' },
+};
+
+function formatMeetingTime({ timeZone }, { dueAt, endsAt }) {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  }).formatRange(dueAt, endsAt);
+}
+
+/**
+ * Emails a calendar file to `attendees`, as a message on the meeting's record. The organizer is the
+ * workspace's reply address, to which calendar apps send the guests' answers.
+ * @param {{ purpose: keyof WORDING_BY_PURPOSE, sequence: number, attendees: object[] }} invitation
+ */
+export async function queueInvitationMessage(context, parent, meeting, invitation) {
+  const { purpose, sequence, attendees } = invitation;
+  if (attendees.length === 0) {
+    return;
+  }
+  const addresses = attendees.map(({ email }) => email);
+  assertNoOwnInbox('guests', addresses, (await loadOwnAddresses(context)).inboxAddresses);
+
+  const { method, prefix, verb } = WORDING_BY_PURPOSE[purpose];
+  const sender = buildSalesSender(context.workspace, context.actor.member);
+  const organizer = { name: sender.name, email: sender.address };
+  const title = getMeetingTitle(meeting);
+  const body = [formatMeetingTime(context.workspace, meeting), meeting.location]
+    .filter(Boolean)
+    .join('\n');
+
+  await queueMessage(context, parent, {
+    recipient: attendees[0],
+    mailDetails: { otherTo: addresses.slice(1), isCustomRecipient: true },
+    subject: truncateName(`${prefix}: ${title}`),
+    body,
+    text: `${sender.name} ${verb}.\n\n${title}\n${body}`,
+    icalEvent: {
+      method,
+      content: buildInvitationFile(meeting, { method, sequence, organizer, attendees }),
+    },
+  });
+}

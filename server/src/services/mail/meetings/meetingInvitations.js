@@ -1,0 +1,93 @@
+import { differenceBy, isEqual, uniqBy } from 'es-toolkit';
+import { ConflictError, ValidationError } from '../../../errors.js';
+import { Activity } from '../../../models/Activity.js';
+import { getVisibleRecord, serializeRecord } from '../../core/access/visibleRecords.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
+import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
+import { updateRecords } from '../../core/records/recordStore.js';
+import { runInTransaction } from '../../core/records/transactions.js';
+import { lockEditableParent } from '../../core/timeline/activities.js';
+import { queueInvitationMessage } from './invitationMessages.js';
+
+const TIME_FIELDS = ['dueAt', 'endsAt'];
+const INVITATION_FIELDS = [...TIME_FIELDS, 'body', 'location', 'guests'];
+
+function hasEnded(meeting) {
+  return meeting.endsAt < new Date();
+}
+
+/** @param {object[]} answeredAttendees Those whose response stays valid. */
+function listAttendees({ guests }, answeredAttendees = []) {
+  const attendees = guests.map((guest) => {
+    const email = guest.email.trim().toLowerCase();
+    const response = answeredAttendees.find((attendee) => attendee.email === email)?.response;
+    return { email, name: guest.name ?? '', response: response ?? null };
+  });
+  return uniqBy(attendees, ({ email }) => email);
+}
+
+export async function saveInvitation(context, { id }, invitation) {
+  const [meeting] = await updateRecords(context, Activity, { id }, { invitation });
+  return meeting;
+}
+
+async function inviteGuests(context, parent, meeting) {
+  if (meeting.guests.length === 0) {
+    throw new ValidationError('VALIDATION_FAILED', 'guests', 'guests must not be empty');
+  }
+  if (hasEnded(meeting)) {
+    throw new ConflictError('MEETING_ENDED', `Meeting "${meeting.id}" has an endsAt in the past`);
+  }
+
+  const invitation = { sequence: 0, attendees: listAttendees(meeting) };
+  await queueInvitationMessage(context, parent, meeting, { ...invitation, purpose: 'invite' });
+  return saveInvitation(context, meeting, invitation);
+}
+
+/** Emails the meeting's guests once. Later edits of the meeting update their calendars. */
+export function sendInvitation(requestContext, meetingId, { expectedVersion } = {}) {
+  const entity = findEntity('activities');
+
+  return runInTransaction(requestContext, async (context) => {
+    const meeting = await getVisibleRecord(context, entity, meetingId, { lock: true });
+    const parent = await lockEditableParent(context, meeting);
+    if (meeting.invitation) {
+      return serializeRecord(context, entity, meeting);
+    }
+
+    assertExpectedVersion(meeting, expectedVersion);
+    return serializeRecord(context, entity, await inviteGuests(context, parent, meeting));
+  });
+}
+
+/** A guest's answer is about a time, so a new time clears the answers. */
+export async function updateInvitation(context, { parent, before, after }) {
+  const isChanged = (field) => !isEqual(before[field], after[field]);
+  const isPast = hasEnded(before) && hasEnded(after);
+  if (!before.invitation || isPast || !INVITATION_FIELDS.some(isChanged)) {
+    return;
+  }
+
+  const previousAttendees = before.invitation.attendees;
+  const sequence = before.invitation.sequence + 1;
+  const attendees = listAttendees(after, TIME_FIELDS.some(isChanged) ? [] : previousAttendees);
+  const removedAttendees = differenceBy(previousAttendees, attendees, ({ email }) => email);
+
+  await queueInvitationMessage(context, parent, after, { purpose: 'update', sequence, attendees });
+  await queueInvitationMessage(context, parent, before, {
+    purpose: 'cancel',
+    sequence,
+    attendees: removedAttendees,
+  });
+  await saveInvitation(context, after, { sequence, attendees });
+}
+
+export async function cancelInvitation(context, { parent, meeting }) {
+  if (meeting.invitation && !hasEnded(meeting)) {
+    await queueInvitationMessage(context, parent, meeting, {
+      purpose: 'cancel',
+      sequence: meeting.invitation.sequence + 1,
+      attendees: meeting.invitation.attendees,
+    });
+  }
+}
