@@ -1,6 +1,6 @@
 import { toBlob } from 'html-to-image';
 
-function saveBlob(blob, fileName) {
+export function saveBlob(blob, fileName) {
   const link = Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(blob),
     download: fileName,
@@ -36,6 +36,9 @@ export const browserFiles = {
       input.click();
     });
   },
+
+  pickPhotos: async () => [await browserFiles.pickFile({ mimeTypes: ['image/*'] })].filter(Boolean),
+  takePhoto: () => browserFiles.pickPhotos(),
 
   downloadToUri: async (download) => URL.createObjectURL(await downloadBlob(download)),
 

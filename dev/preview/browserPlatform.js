@@ -3,6 +3,7 @@ import { createFakeBilling } from '../FakeBilling';
 import { createFakeLinks } from '../stand-ins/fakeLinks';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
 import { browserFiles } from './browserFiles';
+import { browserPendingFiles } from './browserPendingFiles';
 import { DateTimePicker } from './components/DateTimePicker';
 import { HtmlView } from './components/HtmlView';
 import { LinearGradient, MaskedView } from './components/LinearGradient';
@@ -45,6 +46,7 @@ export function createBrowserPlatform(apiUrl) {
     notifications: createFakeNotifications(),
     backgroundSync: { startBackgroundSync() {} },
     files: browserFiles,
+    pendingFiles: browserPendingFiles,
     billing: createFakeBilling(),
     components: { DateTimePicker, HtmlView, LinearGradient, MaskedView, PagerView },
   };

@@ -8,6 +8,7 @@ export function createFakeLinks(onOpenUrl) {
     receiveUrl: (url) => listeners.forEach((listener) => listener(url)),
 
     getInitialUrl: async () => null,
+    openSettings: async () => openedUrls.push('app-settings:'),
     async openUrl(url) {
       openedUrls.push(url);
       onOpenUrl?.(url);

@@ -4,6 +4,7 @@ import { PagerView } from '../preview/components/PagerView';
 import { createFakeKeychain } from '../stand-ins/fakeKeychain';
 import { createFakeLinks } from '../stand-ins/fakeLinks';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
+import { createFakePendingFiles } from '../stand-ins/fakePendingFiles';
 import { createMemoryStorage } from './memoryStorage';
 
 function createFakeNetwork() {
@@ -35,12 +36,15 @@ export function createFakePlatform(apiUrl) {
     backgroundSync: { startBackgroundSync: jest.fn() },
     files: {
       pickFile: jest.fn(),
+      pickPhotos: jest.fn(async () => []),
+      takePhoto: jest.fn(async () => []),
       downloadToUri: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       shareDownload: jest.fn(),
       shareViewImage: jest.fn(),
       shareLink: jest.fn(),
       shareText: jest.fn(),
     },
+    pendingFiles: createFakePendingFiles(),
     billing: createFakeBilling(),
     components: {
       DateTimePicker,

@@ -24,7 +24,7 @@ const EMPTY_TITLES_BY_TAB = {
 
 const EMPTY_TITLES_BY_MORE_ROW = {
   Contacts: 'No contacts yet',
-  Tasks: 'No open tasks',
+  Today: 'You’re all caught up',
   Forecast: 'Nothing to forecast yet',
   Campaigns: 'No campaigns yet',
   'Landing pages': 'No landing pages yet',

@@ -33,7 +33,8 @@ test('two taps on a task’s checkbox complete only that task', async ({ page })
   await rep.createRecord('activities', { ...task, body: 'Call', dueAt: '2099-01-15T09:00:00Z' });
   await rep.createRecord('activities', { ...task, body: 'Quote', dueAt: '2099-01-15T10:00:00Z' });
   await signIn(page, rep);
-  await openTab(page, 'Tasks');
+  await openTab(page, 'Today');
+  await pressButton(page, 'All tasks');
 
   await tapTwice(page.getByRole('checkbox', { name: 'Call' }));
 

@@ -103,7 +103,8 @@ test('tasks, contacts and search', async ({ page }) => {
   await captureScreen(page, 'sales/search-no-matches');
   await pressButton(page, 'Back');
 
-  await openTab(page, 'Tasks');
+  await openTab(page, 'Today');
+  await pressButton(page, 'All tasks');
   await expect(getText(page, 'Upcoming')).toBeVisible();
   await captureScreen(page, 'sales/tasks');
   await pressButton(page, 'Add a task');
@@ -115,10 +116,12 @@ test('tasks, contacts and search', async ({ page }) => {
   await pressButton(page, /Deal$/);
   await pressButton(page, /\d{4}$/);
   await captureScreen(page, 'sales/contact');
+  await pressButton(page, 'Note');
+  await page.getByRole('radio', { name: 'Call' }).click();
+  await captureScreen(page, 'sales/call-form');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Call');
   await captureScreen(page, 'sales/call-prompt');
-  await pressSheetButton(page, 'Log call');
-  await captureScreen(page, 'sales/call-form');
 
   await page.reload();
   await openTab(page, 'More');
@@ -128,7 +131,8 @@ test('tasks, contacts and search', async ({ page }) => {
   await captureScreen(page, 'sales/contact-form');
 
   await page.reload();
-  await openTab(page, 'Tasks');
+  await openTab(page, 'Today');
+  await pressButton(page, 'All tasks');
   await swipeRowLeft(page, 'Send the revised quote');
   await captureScreen(page, 'sales/tasks-swipe');
   await pressButton(page, 'Add a task');
@@ -141,7 +145,7 @@ test('empty sales screens and stages', async ({ page }) => {
   await openTab(page, 'More');
   for (const [name, emptyTitle] of [
     ['Contacts', 'No contacts yet'],
-    ['Tasks', 'No open tasks'],
+    ['Today', 'You’re all caught up'],
     ['Forecast', 'Nothing to forecast yet'],
   ]) {
     await pressButton(page, name);

@@ -11,6 +11,7 @@ const LIST_SCREENS = [
   'Opportunities',
   'Forecast',
   'Contacts',
+  'Today',
   'Tasks',
   'Tickets',
   'SurveyAnswers',

@@ -13,3 +13,7 @@ export function buildAreaPrefix(userId, area) {
 export function buildWorkspacePrefix({ userId, workspaceId }, area) {
   return `${buildAreaPrefix(userId, area)}${workspaceId}/`;
 }
+
+export function findOutboxPrefix(storageKey) {
+  return /^user\/[^/]+\/outbox\//.exec(storageKey)?.[0];
+}

@@ -1,12 +1,13 @@
 import { createSession } from '../api/session';
 import { cancelInaccessibleReminders } from '../features/notifications/reminders';
 import { loadPreferences, replacePreferences } from '../preferences/preferencesSlice';
+import { deleteUnusedFiles } from '../sync/fileUploads';
 import { removeInaccessibleData } from '../sync/storedWorkspaces';
 import { openWorkspaceSync } from '../sync/workspaceSync';
 import { createStore } from './store';
 
 function createAppServices(platform) {
-  const { storage, notifications } = platform;
+  const { storage, notifications, pendingFiles } = platform;
   const store = createStore(storage);
   const session = createSession(platform, prepareWorkspace);
 
@@ -30,6 +31,7 @@ function createAppServices(platform) {
       return previousSync;
     }
 
+    await Promise.allSettled([deleteUnusedFiles(platform)]);
     store.dispatch(replacePreferences(await loadPreferences(storage)));
     if (!identity.workspaceId) {
       return null;
@@ -39,6 +41,7 @@ function createAppServices(platform) {
       ...identity,
       api,
       storage,
+      pendingFiles,
       reloadProfile: session.reloadProfile,
       listWorkspaces: () => session.getState().profile?.workspaces ?? [],
       openOtherWorkspaceApi: session.openOtherWorkspaceApi,

@@ -8,6 +8,7 @@ import { customFieldsFeature } from '../features/customFields';
 import { dashboardFeature } from '../features/dashboard';
 import { dataTransferFeature } from '../features/dataTransfer';
 import { emailDomainFeature } from '../features/emailDomain';
+import { filesFeature } from '../features/files';
 import { forecastFeature } from '../features/forecast';
 import { inboxesFeature } from '../features/inboxes';
 import { integrationsFeature } from '../features/integrations';
@@ -15,6 +16,7 @@ import { landingPagesFeature } from '../features/landingPages';
 import { leadRulesFeature } from '../features/leadRules';
 import { leadsFeature } from '../features/leads';
 import { listsFeature } from '../features/lists';
+import { meetingsFeature } from '../features/meetings';
 import { membersFeature } from '../features/members';
 import { mergeFeature } from '../features/merge';
 import { messagesFeature } from '../features/messages';
@@ -32,6 +34,7 @@ import { stagesFeature } from '../features/stages';
 import { tasksFeature } from '../features/tasks';
 import { templatesFeature } from '../features/templates';
 import { ticketsFeature } from '../features/tickets';
+import { todayFeature } from '../features/today';
 import { workflowsFeature } from '../features/workflows';
 import { workspacesFeature } from '../features/workspaces';
 
@@ -40,11 +43,13 @@ export const FEATURES = [
   authFeature,
   workspacesFeature,
   dashboardFeature,
+  todayFeature,
   leadsFeature,
   opportunitiesFeature,
   contactsFeature,
   companiesFeature,
   tasksFeature,
+  filesFeature,
   forecastFeature,
   activitiesFeature,
   searchFeature,
@@ -71,6 +76,7 @@ export const FEATURES = [
   profileFeature,
   planFeature,
   notificationsFeature,
+  meetingsFeature,
   pendingChangesFeature,
   moreFeature,
 ];

@@ -11,6 +11,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {MenuItem[]} [menuItems]
  * @property {RecordType[]} [recordTypes]
  * @property {{ key: string, labelKey: string, component: Function }[]} [dashboardTabs]
+ * @property {{ key: string, component: Function }[]} [upNextSections] End the Sales dashboard, and
+ *   take its own rows as children.
  * @property {(DetailEntry & DetailSection)[]} [detailSections]
  * @property {(DetailEntry & DetailTab)[]} [detailTabs]
  * @property {(DetailEntry & DetailAction)[]} [detailActions]

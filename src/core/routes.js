@@ -50,6 +50,9 @@ export const IMPORT_MAPPING = 'ImportMapping';
 export const EMAIL_DOMAIN = 'EmailDomain';
 export const EMAIL_DOMAIN_FORM = 'EmailDomainForm';
 
+// files
+export const PHOTO_VIEWER = 'PhotoViewer';
+
 // forecast
 export const FORECAST = 'Forecast';
 
@@ -81,6 +84,11 @@ export const LEADS = 'Leads';
 
 // lists
 export const BULK_JOBS = 'BulkJobs';
+
+// meetings
+export const CALENDAR_FEED = 'CalendarFeed';
+export const MEETING_DETAIL = 'MeetingDetail';
+export const MEETING_FORM = 'MeetingForm';
 
 // members
 export const INVITE_MEMBER = 'InviteMember';
@@ -160,6 +168,10 @@ export const TICKET_DETAIL = 'TicketDetail';
 export const TICKET_FORM = 'TicketForm';
 export const TICKET_INFO = 'TicketInfo';
 export const TICKETS = 'Tickets';
+
+// today
+export const TODAY = 'Today';
+export const WORK_QUEUE = 'WorkQueue';
 
 // workflows
 export const WORKFLOW_FORM = 'WorkflowForm';

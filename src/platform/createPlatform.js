@@ -15,6 +15,8 @@ import { keychain } from './keychain';
 import { links } from './links';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { pendingFiles } from './pendingFiles';
+import { pickPhotos, takePhoto } from './photoPicker';
 import { shareDownload, shareLink, shareText, shareViewImage } from './sharing';
 import { createStoreBilling } from './storeBilling';
 
@@ -38,7 +40,17 @@ export function createPlatform({
     links,
     notifications: createNotifications(storage),
     backgroundSync: { startBackgroundSync },
-    files: { pickFile, downloadToUri, shareDownload, shareViewImage, shareLink, shareText },
+    files: {
+      pickFile,
+      pickPhotos,
+      takePhoto,
+      downloadToUri,
+      shareDownload,
+      shareViewImage,
+      shareLink,
+      shareText,
+    },
+    pendingFiles,
     billing,
     components: { PagerView, LinearGradient, MaskedView, HtmlView, DateTimePicker },
   };

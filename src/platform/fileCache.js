@@ -11,7 +11,7 @@ function getCacheDirectory() {
 }
 
 /** Each file has its own directory, so equal names do not overwrite each other. */
-async function createCachePath(fileName) {
+export async function createCachePath(fileName) {
   const directory = `${getCacheDirectory()}/${createUuid()}`;
   await BlobUtil.fs.mkdir(directory);
   return `${directory}/${sanitizeFileName(fileName)}`;

@@ -22,6 +22,7 @@ async function openUrl(url) {
 
 export const links = {
   openUrl,
+  openSettings: () => Linking.openSettings(),
 
   /** Returns the URL that launched the app once, so that a remounted caller does not reopen it. */
   async getInitialUrl() {

@@ -3,7 +3,7 @@ import Share from 'react-native-share';
 import { buildFileUri, downloadToCache, writeBase64ToCache } from './fileCache';
 import { captureViewAsPng } from './viewCapture';
 
-async function shareFile(path, mimeType) {
+export async function shareFile(path, mimeType) {
   await Share.open({ url: buildFileUri(path), type: mimeType, failOnCancel: false });
 }
 

@@ -9,7 +9,7 @@ import { pushOutbox } from './push';
  * @param {(workspaceId: string) => object} options.openStorage
  * @param {(workspaceId: string) => Promise<object>} options.openApi
  */
-export function createOtherOutboxPush({ listWorkspaceIds, openStorage, openApi }) {
+export function createOtherOutboxPush({ listWorkspaceIds, openStorage, openApi, pendingFiles }) {
   const pushContextsByWorkspaceId = new Map();
 
   async function getPushContext(workspaceId) {
@@ -24,7 +24,7 @@ export function createOtherOutboxPush({ listWorkspaceIds, openStorage, openApi }
   async function pushWorkspaceOutbox(workspaceId) {
     const pushContext = await getPushContext(workspaceId);
     if (listSendableItems(pushContext.outbox.listItems()).length > 0) {
-      await pushOutbox({ ...pushContext, api: await openApi(workspaceId) });
+      await pushOutbox({ ...pushContext, pendingFiles, api: await openApi(workspaceId) });
     }
   }
 

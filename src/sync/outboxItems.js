@@ -15,6 +15,7 @@
  * @property {object} [record] The record as the user saw it, to describe the change later.
  * @property {RecordChange[]} [effects] What screens show until the server's records arrive. The
  *   default is the item's own change.
+ * @property {object[]} [uploads] The attachments of `payload.attachmentIds` that the server lacks.
  * @property {object} [error] The server's reason for a rejection.
  * @property {boolean} [isAcknowledged] Applied by the server; kept until a pull has its effects.
  * @property {boolean} [isDisposable] Holds none of the user's work, as with a read marker. It is

@@ -1,7 +1,10 @@
+import { findPendingUpload, uploadPendingFile } from './fileUploads';
 import { removeSupersededValues } from './outboxCorrections';
 import { findWaitingItemIds, listEffects, listSendableItems } from './outboxItems';
 
 const MAX_BATCH_ITEM_COUNT = 200;
+
+const MAX_UPLOAD_TIMEOUT_COUNT = 3;
 
 // The server accepts 2 MB, and a UTF-16 code unit takes at most 3 bytes.
 const MAX_BATCH_LENGTH = 600_000;
@@ -39,6 +42,9 @@ function selectBatch({ outbox, batchLimit }) {
     batchLength += JSON.stringify(toRequestItem(item)).length;
     const isFull = batchLength > maxLength || batch.length >= maxItemCount;
     if (isFull && batch.length > 0 && !isSameEdit(item, batch.at(-1))) {
+      break;
+    }
+    if (batch.length > 0 && findPendingUpload(outbox, item)) {
       break;
     }
     batch.push(item);
@@ -140,6 +146,29 @@ async function sendBatch(syncContext, batch) {
   return applyResults(syncContext, batch, results);
 }
 
+/** A file that keeps timing out rejects its item, so that it does not block the later ones. */
+async function sendFile(syncContext, item, upload) {
+  const { outbox } = syncContext;
+  try {
+    await uploadPendingFile(syncContext, upload);
+  } catch (error) {
+    if ([403, ...CONTENT_ERROR_STATUSES].includes(error.status)) {
+      await rejectItem(outbox, item, error);
+      return;
+    }
+    if (!error.isTimeout) {
+      throw error;
+    }
+
+    const attempts = item.attempts + 1;
+    await outbox.updateItem(item.id, { attempts });
+    if (attempts < MAX_UPLOAD_TIMEOUT_COUNT) {
+      throw error;
+    }
+    await rejectItem(outbox, item, { code: 'UPLOAD_TIMEOUT', message: error.message });
+  }
+}
+
 /**
  * Sends every item that is neither rejected nor waiting, in order.
  * @param {{ itemCount?: number }} syncContext.batchLimit A timeout sets it until all are sent.
@@ -147,7 +176,8 @@ async function sendBatch(syncContext, batch) {
 export async function pushOutbox(syncContext) {
   let batch = selectBatch(syncContext);
   while (batch.length > 0) {
-    await sendBatch(syncContext, batch);
+    const upload = findPendingUpload(syncContext.outbox, batch[0]);
+    await (upload ? sendFile(syncContext, batch[0], upload) : sendBatch(syncContext, batch));
     batch = selectBatch(syncContext);
   }
   syncContext.batchLimit.itemCount = undefined;

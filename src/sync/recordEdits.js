@@ -32,10 +32,10 @@ function diffValues(record, values) {
   return { changes, baseValues };
 }
 
-function addEffects(change, { localValues, sideEffects = [], isDisposable } = {}) {
+function addEffects(change, { localValues, sideEffects = [], isDisposable, uploads } = {}) {
   const { entity, op, payload } = change;
   const ownEffect = { entity, op, payload: { ...localValues, ...payload } };
-  return { ...change, isDisposable, effects: [ownEffect, ...sideEffects] };
+  return { ...change, isDisposable, uploads, effects: [ownEffect, ...sideEffects] };
 }
 
 /**
@@ -44,7 +44,7 @@ function addEffects(change, { localValues, sideEffects = [], isDisposable } = {}
  * Options shared by createRecord and updateRecord:
  * - `localValues`: values that the server will set, shown until it answers and never sent.
  * - `sideEffects`: RecordChange objects for other records that the server will change.
- * - `isDisposable`: see OutboxItem.
+ * - `isDisposable` and `uploads`: see OutboxItem.
  */
 export function createRecordEdits({ outbox, requestSync, actionId }) {
   const createActionEdits = (id) => createRecordEdits({ outbox, requestSync, actionId: id });

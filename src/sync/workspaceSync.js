@@ -23,6 +23,7 @@ export async function openWorkspaceSync({
   workspaceId,
   api,
   storage,
+  pendingFiles,
   reloadProfile,
   listWorkspaces,
   openOtherWorkspaceApi,
@@ -73,6 +74,7 @@ export async function openWorkspaceSync({
     api,
     cache,
     outbox,
+    pendingFiles,
     queryClient,
     workspaceId,
     batchLimit: {},
@@ -81,6 +83,7 @@ export async function openWorkspaceSync({
   };
 
   const pushOtherOutboxes = createOtherOutboxPush({
+    pendingFiles,
     listWorkspaceIds: () =>
       listWorkspaces()
         .map(({ id }) => id)

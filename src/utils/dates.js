@@ -51,6 +51,11 @@ export function formatFullDate(value) {
   );
 }
 
+/** "Friday, January 22". */
+export function formatLongDate(value) {
+  return getDateFormatter({ weekday: 'long', month: 'long', day: 'numeric' }).format(toDate(value));
+}
+
 export function formatTime(value) {
   return getDateFormatter({ hour: 'numeric', minute: '2-digit' }).format(toDate(value));
 }

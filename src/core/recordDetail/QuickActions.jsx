@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Mail from 'lucide-react-native/icons/mail';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
@@ -8,14 +10,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/sessionHooks';
-import { Card, Row, spacing, Typography, useTheme } from '../../design-system';
+import { Card, Row, spacing, Typography, useDialogs, useTheme } from '../../design-system';
+import { listPhones } from '../../utils/phones';
 import { useOpenMap } from '../people/useOpenMap';
 import * as ROUTES from '../routes';
 import { canEditParent } from '../timeline/activityPermissions';
-import { usePhoneCall } from '../timeline/usePhoneCall';
+import { APPEARANCE_BY_VARIANT, MESSAGE_KINDS } from '../timeline/activityPresentation';
+import { useActivityPerson } from '../timeline/useActivityPerson';
+import { usePhoneCall, usePhoneInteraction } from '../timeline/usePhoneCall';
 import { useDetailEntries } from './hooks';
 
-function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
+export function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
   const { colors } = useTheme();
 
   return (
@@ -42,9 +47,36 @@ function DirectionsTile({ address }) {
   );
 }
 
+function MoreTile({ callee, address, meetingAction }) {
+  const { t } = useTranslation('activities');
+  const { showActions } = useDialogs();
+  const startInteraction = usePhoneInteraction();
+  const openMap = useOpenMap(address);
+  const hasPhone = listPhones(callee).length > 0;
+  const actions = [
+    meetingAction,
+    ...MESSAGE_KINDS.map((kind) => ({
+      icon: APPEARANCE_BY_VARIANT[kind].icon,
+      label: t(`kinds.${kind}`),
+      description: !hasPhone && t('message.phoneMissing'),
+      disabled: !hasPhone,
+      onPress: () => startInteraction(kind, callee),
+    })),
+    address && { icon: Navigation, label: t('directions.label'), onPress: openMap },
+  ];
+
+  return (
+    <ActionTile
+      icon={Ellipsis}
+      label={t('moreActions')}
+      onPress={() => showActions({ title: callee.name ?? t('moreActions'), actions })}
+    />
+  );
+}
+
 /**
- * Call, Email, Note, Task and the manifests' `quickActions`, for a record that the member may edit.
- * A company has Directions to its `address` in place of Email.
+ * Call, Email, Note, Task, the manifests' `quickActions` and More, for a record that the member may
+ * edit. A company has Call, Directions to its `address`, Note and Meeting.
  * @param {object} props `name`, `phone` and `email` are those of the person behind the record.
  */
 export const QuickActions = memo(function QuickActions({
@@ -58,9 +90,23 @@ export const QuickActions = memo(function QuickActions({
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const profile = useProfile();
-  const { startCall, logCall } = usePhoneCall({ parentType, parentId, name, phone });
+  const person = useActivityPerson({ parentType, parentId });
+  const callee = { parentType, parentId, name, phone, otherPhones: person.otherPhones };
+  const { startCall, logCall } = usePhoneCall(callee);
   const featureActions = useDetailEntries('quickActions', parentType);
   const parent = { parentType, parentId };
+  const isCompany = parentType === 'company';
+  const hasPhone = listPhones(callee).length > 0;
+  const meetingAction = {
+    icon: CalendarPlus,
+    label: t('kinds.meeting'),
+    onPress: () => navigation.navigate(ROUTES.MEETING_FORM, parent),
+  };
+  const taskAction = {
+    icon: SquareCheckBig,
+    label: t('kinds.task'),
+    onPress: () => navigation.navigate(ROUTES.TASK_FORM, parent),
+  };
 
   if (!canEditParent(profile, parentType)) {
     return null;
@@ -69,10 +115,10 @@ export const QuickActions = memo(function QuickActions({
     <Row align="stretch">
       <ActionTile
         icon={Phone}
-        label={t(phone ? 'kinds.call' : 'call.log')}
-        onPress={phone ? startCall : logCall}
+        label={t(hasPhone ? 'kinds.call' : 'call.log')}
+        onPress={hasPhone ? startCall : logCall}
       />
-      {parentType === 'company' ? (
+      {isCompany ? (
         <DirectionsTile address={address} />
       ) : (
         <ActionTile
@@ -87,11 +133,7 @@ export const QuickActions = memo(function QuickActions({
         label={t('kinds.note')}
         onPress={() => navigation.navigate(ROUTES.ACTIVITY_FORM, { ...parent, name, kind: 'note' })}
       />
-      <ActionTile
-        icon={SquareCheckBig}
-        label={t('kinds.task')}
-        onPress={() => navigation.navigate(ROUTES.TASK_FORM, parent)}
-      />
+      <ActionTile {...(isCompany ? meetingAction : taskAction)} />
       {featureActions.map(({ icon, labelKey, screen }) => (
         <ActionTile
           key={labelKey}
@@ -100,6 +142,9 @@ export const QuickActions = memo(function QuickActions({
           onPress={() => navigation.navigate(screen, parent)}
         />
       ))}
+      {!isCompany && (
+        <MoreTile callee={callee} address={person.address} meetingAction={meetingAction} />
+      )}
     </Row>
   );
 });

@@ -38,14 +38,14 @@ function EntryAge({ at }) {
 
 function EntryByline({ activity, parent }) {
   const { t } = useTranslation('activities');
-  const { direction, mail, dueAt, done } = activity;
+  const { kind, direction, mail, dueAt, done } = activity;
   const author = useMember(activity.byMemberId);
   const memberName = author && abbreviateName(author.displayName);
   const byline = [
     direction === 'in' ? mail?.name || mail?.address : memberName,
     parent?.name &&
       t('timeline.parent', { type: t(parent.recordType.labelKey), name: parent.name }),
-    dueAt && !done && t('timeline.due', { time: formatInstant(dueAt) }),
+    kind === 'task' && dueAt && !done && t('timeline.due', { time: formatInstant(dueAt) }),
   ].filter(Boolean);
 
   return (
@@ -92,7 +92,12 @@ export const TimelineEntry = memo(function TimelineEntry({ activity, isRelated }
     onPress: () =>
       navigation.navigate(kind === 'task' ? ROUTES.TASK_FORM : ROUTES.ACTIVITY_FORM, { id }),
   };
-  const button = openButton || editButton;
+  const meetingButton = kind === 'meeting' && {
+    icon: ChevronRight,
+    label: t('timeline.openParent', { name: getActivitySummary(activity) }),
+    onPress: () => navigation.push(ROUTES.MEETING_DETAIL, { id }),
+  };
+  const button = meetingButton || openButton || editButton;
 
   return (
     <Row gap="md" align="flex-start">

@@ -17,11 +17,14 @@ export function canEditParent(profile, parentType) {
   return listEditableParentTypes(profile).includes(parentType);
 }
 
-/** Tasks are shared work. A note or a call belongs to its author; an admin may also edit it. */
+/** Tasks and meetings are shared work. Any other entry is its author's, or an admin's, to edit. */
 export function canEditActivity(profile, { kind, event, parentType, assigneeId, byMemberId }) {
   const { member, permissions } = profile;
   if (event || kind === 'email') {
     return false;
+  }
+  if (kind === 'meeting') {
+    return canEditParent(profile, parentType);
   }
   if (kind === 'task') {
     return assigneeId === member.id || canEditParent(profile, parentType);

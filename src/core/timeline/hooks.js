@@ -4,7 +4,10 @@ import { useProfile } from '../../api/sessionHooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
+import { useCachedRecords } from '../../sync/useRecordList';
 import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
+import { useRolesByPermission } from '../members/hooks';
+import { listRecordReaders } from '../members/recordReaders';
 
 /** Describes the record of an activity. `detailScreen` is absent when the member cannot open it. */
 export function useActivityParent({ parentType, parentId, parentName }) {
@@ -22,14 +25,29 @@ export function useActivityParent({ parentType, parentId, parentName }) {
   };
 }
 
+/** Lists the teammates who can read the record of an activity. */
+export function useMentionableMembers(parent) {
+  const { member } = useProfile();
+  const members = useCachedRecords('members');
+  const rolesByPermission = useRolesByPermission();
+  const { record, recordType } = useActivityParent(parent);
+  const access = { entity: recordType?.entity, ownerId: record?.ownerId };
+
+  return listRecordReaders(members, rolesByPermission, access).filter(({ id }) => id !== member.id);
+}
+
+/** The values that the server gives a new activity. */
+export function buildLocalActivityValues(member) {
+  return { at: new Date().toISOString(), byMemberId: member.id, done: false };
+}
+
 export function useActivityEdits() {
   const { member } = useProfile();
   const { createRecord, updateRecord } = useRecordEdits();
 
   return {
     createActivity(values) {
-      const localValues = { at: new Date().toISOString(), byMemberId: member.id, done: false };
-      return createRecord('activities', values, { localValues });
+      return createRecord('activities', values, { localValues: buildLocalActivityValues(member) });
     },
     updateActivity: (activity, values) => updateRecord('activities', activity, values),
   };

@@ -3,50 +3,94 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
+import { listPhones } from '../../utils/phones';
 import * as ROUTES from '../routes';
 import { canEditParent } from './activityPermissions';
-import { buildDialUrl } from './dialUrl';
+import { buildDialUrl, buildTextUrl, buildWhatsAppUrl } from './dialUrl';
+import { InteractionSheet } from './InteractionSheet';
 
-/** Returns `startCall`, which opens the dialer, and `logCall`, which opens the call form. */
-export function usePhoneCall({ parentType, parentId, name, phone }) {
+/**
+ * The record that takes the log, with the details of the person behind it.
+ * @typedef {{ parentType: string, parentId: string, name: string, phone?: string, otherPhones?: string[] }} Callee
+ */
+
+const URL_BUILDER_BY_KIND = { call: buildDialUrl, text: buildTextUrl, whatsapp: buildWhatsAppUrl };
+
+/**
+ * Returns `startInteraction(kind, callee, sheetProps)`, which opens the phone's dialer, messages or
+ * WhatsApp and offers to log. It resolves to true once the log is saved.
+ */
+export function usePhoneInteraction() {
   const { t } = useTranslation('activities');
-  const navigation = useNavigation();
+  const profile = useProfile();
   const { links } = usePlatform();
-  const { confirmAction } = useDialogs();
-  const { showWarning } = useFeedback();
-  const canLogCall = canEditParent(useProfile(), parentType);
+  const { chooseOption, showSheet } = useDialogs();
+  const { showSuccess, showWarning } = useFeedback();
 
-  function logCall() {
-    navigation.navigate(ROUTES.ACTIVITY_FORM, { parentType, parentId, name, kind: 'call' });
-  }
-
-  /** The sheet opens behind the dialer, so it is there when the user returns. */
-  async function offerCallLog() {
-    const isConfirmed = await confirmAction({
-      title: t('call.promptTitle'),
-      message: t('call.promptMessage', { name }),
-      confirmLabel: t('call.log'),
-      cancelLabel: t('call.skip'),
-      tone: 'primary',
+  async function choosePhone(callee) {
+    const phones = listPhones(callee);
+    if (phones.length <= 1) {
+      return phones[0];
+    }
+    const options = phones.map((phone) => ({ value: phone, label: phone }));
+    const option = await chooseOption({
+      title: t('call.chooseNumber'),
+      subtitle: callee.name,
+      options,
     });
-    if (isConfirmed) {
-      logCall();
-    }
+    return option?.value;
   }
 
-  async function startCall() {
-    let isDialing;
-    try {
-      isDialing = await links.openUrl(buildDialUrl(phone));
-    } catch {
-      showWarning(t('call.unavailable'), canLogCall && { label: t('call.log'), onPress: logCall });
-      return;
+  async function offerLog(kind, callee, sheetProps) {
+    const isSaved = await showSheet(InteractionSheet, {
+      title: t(kind === 'call' ? 'call.promptTitle' : 'message.promptTitle'),
+      subtitle: [callee.name, t('duration.justNow')].filter(Boolean).join(' · '),
+      kind,
+      callee,
+      ...sheetProps,
+    });
+    if (isSaved) {
+      showSuccess(t(`editor.${kind}.saved`));
     }
-
-    if (isDialing && canLogCall) {
-      await offerCallLog();
-    }
+    return Boolean(isSaved);
   }
 
-  return { startCall, logCall };
+  return async function startInteraction(kind, callee, sheetProps) {
+    const phone = await choosePhone(callee);
+    if (!phone) {
+      return false;
+    }
+    const url = URL_BUILDER_BY_KIND[kind](phone);
+    if (!url) {
+      showWarning(t('message.countryCodeMissing'));
+      return false;
+    }
+
+    const canLog = canEditParent(profile, callee.parentType);
+    const openLog = () => offerLog(kind, callee, sheetProps);
+    const isOpened = await links.openUrl(url).catch(() => {
+      const message = t(kind === 'call' ? 'call.unavailable' : 'message.unavailable');
+      showWarning(message, canLog && { label: t('call.logAnyway'), onPress: openLog });
+      return false;
+    });
+
+    // The sheet opens behind the other app, so it is there when the user returns.
+    return isOpened && canLog && openLog();
+  };
+}
+
+/**
+ * Returns `startCall`, which opens the dialer, and `logCall`, which opens the call form.
+ * @param {Callee} callee
+ */
+export function usePhoneCall(callee) {
+  const navigation = useNavigation();
+  const startInteraction = usePhoneInteraction();
+  const { parentType, parentId, name } = callee;
+
+  return {
+    startCall: () => startInteraction('call', callee),
+    logCall: () =>
+      navigation.navigate(ROUTES.ACTIVITY_FORM, { parentType, parentId, name, kind: 'call' }),
+  };
 }

@@ -2,11 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { lazy, object } from 'yup';
 import { buildOptionalTextRule, buildRequiredTextRule } from '../../api/validation';
 
-const SCHEMA_BY_KIND = {
-  note: object({ body: buildRequiredTextRule('ActivityFields.body') }),
-  call: object({ body: buildOptionalTextRule('ActivityFields.body') }),
-};
+const REQUIRED_BODY_SCHEMA = object({ body: buildRequiredTextRule('ActivityFields.body') });
+const OPTIONAL_BODY_SCHEMA = object({ body: buildOptionalTextRule('ActivityFields.body') });
 
-export const LOGGABLE_KINDS = Object.keys(SCHEMA_BY_KIND);
+export const LOGGABLE_KINDS = ['note', 'call'];
 
-export const activityResolver = yupResolver(lazy(({ kind }) => SCHEMA_BY_KIND[kind]));
+export const activityResolver = yupResolver(
+  lazy(({ kind, attachments }) =>
+    kind === 'note' && attachments.length === 0 ? REQUIRED_BODY_SCHEMA : OPTIONAL_BODY_SCHEMA,
+  ),
+);

@@ -8,7 +8,7 @@ import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
 import { previewTemplate } from '../templates/api';
 import { useTemplateOptions } from '../templates/hooks';
 import { sendMessage, uploadAttachment } from './api';
-import { findExceededLimit } from './attachments';
+import { findExceededLimit } from '../../core/files/attachments';
 
 // `draft` is a result of useMessageDraft, and `parent` is `{ parentType, parentId }`.
 

@@ -109,6 +109,36 @@ export const TOPIC_SECTIONS = [
   { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
 ];
 
+/** The kinds that the server emails while they stay unread, by their switch. */
+export const KINDS_BY_EMAIL_TOPIC = {
+  newLeads: ['lead_assigned'],
+  newOpportunities: ['opportunity_assigned'],
+  newTickets: ['ticket_assigned'],
+  newTasks: ['task_assigned'],
+  handovers: [
+    'leads_assigned',
+    'contacts_assigned',
+    'companies_assigned',
+    'opportunities_assigned',
+    'tickets_assigned',
+  ],
+  replies: ['email_replied', 'ticket_replied'],
+  mentions: ['mentioned'],
+  failures: [
+    'email_failed',
+    'campaign_failed',
+    'post_failed',
+    'integration_reconnect_required',
+    'social_reconnect_required',
+  ],
+};
+
+export const PERMISSION_BY_EMAIL_TOPIC = {
+  newLeads: 'leads.edit',
+  newOpportunities: 'opportunities.edit',
+  newTickets: 'tickets.edit',
+};
+
 export function getKindAppearance(kind) {
   const { icon, tone } = KINDS[kind] ?? UNKNOWN_KIND;
   return { icon, tone };

@@ -1,7 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { compareAscendingBy } from '../../utils/comparators';
 import { getKindLabel } from './notificationKinds';
 
-const TICKET_REMINDER_OFFSET_MS = 30 * 60_000;
+const TICKET_REMINDER_OFFSET_MS = 30 * millisecondsInMinute;
 const MAX_BODY_LENGTH = 255;
 
 // iOS keeps 64 scheduled notifications for an app, and notifee allows 50 on Android.
@@ -15,13 +17,13 @@ export function buildReminderId(workspace, recordId) {
   return `${workspace.id}/${recordId}`;
 }
 
-function buildReminder(workspace, record, { kind, text, timestamp, parentType, parentId }) {
+function buildReminder(workspace, record, { kind, text, timestamp, ...pressData }) {
   return {
     id: buildReminderId(workspace, record.id),
     title: getKindLabel(kind),
     body: [...text].slice(0, MAX_BODY_LENGTH).join(''),
     timestamp,
-    data: { workspaceId: workspace.id, kind, parentType, parentId },
+    data: { workspaceId: workspace.id, kind, ...pressData },
   };
 }
 
@@ -35,6 +37,26 @@ function buildTaskReminder(workspace, task) {
   });
 }
 
+/** The chosen reminder before the start, and a prompt for notes at the end. */
+function buildMeetingReminders(workspace, meeting) {
+  const { id, dueAt, endsAt, reminderMinutes = null } = meeting;
+  const content = { text: getActivitySummary(meeting), meetingId: id };
+  const notesPrompt = buildReminder(
+    workspace,
+    { id: `${id}/notes` },
+    { ...content, kind: 'meeting_ended', timestamp: Date.parse(endsAt) },
+  );
+  if (reminderMinutes === null) {
+    return [notesPrompt];
+  }
+
+  const timestamp = Date.parse(dueAt) - reminderMinutes * millisecondsInMinute;
+  return [
+    buildReminder(workspace, meeting, { ...content, kind: 'meeting_soon', timestamp }),
+    notesPrompt,
+  ];
+}
+
 function buildTicketReminder(workspace, ticket) {
   return buildReminder(workspace, ticket, {
     kind: 'ticket_due_soon',
@@ -45,14 +67,18 @@ function buildTicketReminder(workspace, ticket) {
   });
 }
 
-/** Lists a reminder for each of the member's open tasks and tickets, past ones included. */
+/** Lists the reminders of the member's open tasks, meetings and tickets, past ones included. */
 export function listReminders({ user, workspace, member }, { activities, tickets }) {
   const isOwnWithDueTime = (record) => record.assigneeId === member.id && record.dueAt;
   const openTasks = activities.filter((activity) => activity.kind === 'task' && !activity.done);
+  const openMeetings = activities.filter(({ kind, done }) => kind === 'meeting' && !done);
   const openTickets = tickets.filter((ticket) => ticket.status !== 'resolved');
 
   return [
     ...openTasks.filter(isOwnWithDueTime).map((task) => buildTaskReminder(workspace, task)),
+    ...openMeetings
+      .filter(isOwnWithDueTime)
+      .flatMap((meeting) => buildMeetingReminders(workspace, meeting)),
     ...openTickets.filter(isOwnWithDueTime).map((ticket) => buildTicketReminder(workspace, ticket)),
   ].filter((reminder) => !user.mutedNotificationKinds.includes(reminder.data.kind));
 }

@@ -6,7 +6,6 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { updateProfile } from '../profile/api';
-import { listTopicKinds } from './notificationKinds';
 
 /** `enableAlerts` shows the system's prompt, or its settings once the prompt was refused. */
 export function useAlertPermission() {
@@ -35,14 +34,17 @@ export function useAlertPermission() {
   return { status, enableAlerts };
 }
 
-/** A switch moves at once, and moves back when its request fails. */
-export function useAlertTopics() {
+/**
+ * A switch moves at once, and moves back when its request fails.
+ * @param {'mutedNotificationKinds' | 'mutedEmailKinds'} userField
+ */
+export function useAlertTopics(userField, listTopicKinds) {
   const { user } = useProfile();
   const { api, reloadProfile } = useSession();
   const { showError } = useFeedback();
   const [enqueueSave] = useState(createSerialQueue);
   const [unsavedKinds, setUnsavedKinds] = useState(null);
-  const mutedKinds = unsavedKinds ?? user.mutedNotificationKinds;
+  const mutedKinds = unsavedKinds ?? user[userField] ?? [];
 
   const isTopicEnabled = (topic) =>
     listTopicKinds(topic).some((kind) => !mutedKinds.includes(kind));
@@ -54,7 +56,7 @@ export function useAlertTopics() {
 
     setUnsavedKinds(nextKinds);
     await enqueueSave(async () => {
-      await updateProfile(api, { mutedNotificationKinds: nextKinds });
+      await updateProfile(api, { [userField]: nextKinds });
       await reloadProfile();
     }).catch(showError);
     setUnsavedKinds((latestKinds) => (latestKinds === nextKinds ? null : latestKinds));

@@ -7,6 +7,7 @@ import { formatMoney } from '../../utils/money';
 const LABELS_KEY_BY_ENUM_FIELD = {
   entity: 'entities',
   kind: 'kinds',
+  outcome: 'outcomes',
   priority: 'priorities',
   role: 'roles',
   source: 'sources',

@@ -3,7 +3,8 @@ import { useActivityEdits } from '../../core/timeline/hooks';
 import { buildTimelineQuery } from '../../core/timeline/timelineQuery';
 import { useFeedback } from '../../design-system';
 import { useRecordList } from '../../sync/useRecordList';
-import { buildDuePresets } from '../activities/duePresets';
+import { buildDuePresets } from '../../core/timeline/duePresets';
+import { useNextStep } from './useNextStep';
 
 /** Lists open tasks by due time, or with `done` the completed ones, latest first. */
 export function useTaskList({ done = false, ...filters }) {
@@ -21,9 +22,13 @@ export function useTaskActions(task) {
   const { t } = useTranslation('tasks');
   const { showSuccess, showError } = useFeedback();
   const { updateActivity } = useActivityEdits();
+  const { offerNextStep } = useNextStep();
 
   async function updateWithUndo(field, value, message) {
     await updateActivity(task, { [field]: value });
+    if (field === 'done' && value) {
+      await offerNextStep(task);
+    }
 
     const undoUpdate = () =>
       updateActivity({ ...task, [field]: value }, { [field]: task[field] }).catch(showError);
@@ -32,7 +37,11 @@ export function useTaskActions(task) {
 
   return {
     toggleDone: () =>
-      updateWithUndo('done', !task.done, t(task.done ? 'reopened' : 'completed')).catch(showError),
+      updateWithUndo(
+        'done',
+        !task.done,
+        t(task.done ? 'reopened' : 'completed', { context: task.kind }),
+      ).catch(showError),
     postponeTask: () =>
       updateWithUndo('dueAt', buildDuePresets().tomorrow, t('postponed')).catch(showError),
   };

@@ -11,15 +11,8 @@ export const tasksFeature = {
   name: 'tasks',
   strings,
   screens: [
-    {
-      name: ROUTES.TASKS,
-      component: TasksScreen,
-      tab: { labelKey: 'tasks:title', icon: SquareCheckBig },
-    },
+    { name: ROUTES.TASKS, component: TasksScreen },
     { name: ROUTES.TASK_FORM, component: TaskFormScreen, isForm: true },
-  ],
-  menuItems: [
-    { section: 'sales', screen: ROUTES.TASKS, labelKey: 'tasks:title', icon: SquareCheckBig },
   ],
   detailTabs: [
     { key: 'tasks', labelKey: 'tasks:title', component: RecordTasks, useCount: useOpenTaskCount },

@@ -2,21 +2,25 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { mixed, object } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
+import { listRecordReaders } from '../../core/members/recordReaders';
+import { toDate } from '../../utils/dates';
 import { compareByLabel } from '../../utils/comparators';
-import { buildDuePresets } from '../activities/duePresets';
+import { buildDuePresets, getMorningOf } from '../../core/timeline/duePresets';
+
+export const taskBodyRule = buildRequiredTextRule('ActivityFields.body').trim();
 
 export const taskResolver = yupResolver(
   object({
-    body: buildRequiredTextRule('ActivityFields.body').trim(),
+    body: taskBodyRule,
     parent: mixed().required(() => t('tasks:editor.parentRequired')),
   }),
 );
 
-export function getNewTaskValues({ parentType, parentId }, assigneeId) {
+export function getNewTaskValues({ parentType, parentId, date }, assigneeId) {
   return {
     body: '',
     parent: parentId ? { parentType, parentId } : null,
-    dueAt: buildDuePresets().tomorrow,
+    dueAt: date ? getMorningOf(toDate(date)) : buildDuePresets().tomorrow,
     assigneeId,
   };
 }
@@ -26,16 +30,9 @@ export function getTaskFormValues(task) {
   return { body, parent: { parentType, parentId, parentName }, dueAt, assigneeId, done };
 }
 
-/**
- * A task follows its record's visibility, so only a member who reads the record can take it. Where
- * `entity` has a "readAll" permission, a role without it reads only its own records.
- */
-export function listAssigneeOptions(members, rolesByPermission, { entity, ownerId }) {
-  const readerRoles =
-    rolesByPermission[`${entity}.readAll`] ?? rolesByPermission[`${entity}.read`] ?? [];
-
-  return members
-    .filter(({ id, active, role }) => active && (id === ownerId || readerRoles.includes(role)))
+/** A task follows its record's visibility, so only a member who reads the record can take it. */
+export function listAssigneeOptions(members, rolesByPermission, access) {
+  return listRecordReaders(members, rolesByPermission, access)
     .map(({ id, displayName, role }) => ({
       value: id,
       label: displayName,

@@ -1,11 +1,11 @@
-import { getCalendarDateInTimeZone } from '../../utils/dates';
+import { isSameDay } from 'date-fns/isSameDay';
 
 export function isTaskOverdue({ done, dueAt }, currentTime) {
   return !done && Boolean(dueAt) && Date.parse(dueAt) < currentTime;
 }
 
-/** @returns {'done' | 'overdue' | 'today' | 'upcoming'} */
-export function getTaskSection(task, { currentTime, timeZone }) {
+/** @returns {'done' | 'overdue' | 'today' | 'upcoming'} In the phone's time zone. */
+export function getTaskSection(task, currentTime) {
   if (task.done) {
     return 'done';
   }
@@ -13,19 +13,16 @@ export function getTaskSection(task, { currentTime, timeZone }) {
     return 'overdue';
   }
 
-  const today = getCalendarDateInTimeZone(currentTime, timeZone);
-  return task.dueAt && getCalendarDateInTimeZone(task.dueAt, timeZone) === today
-    ? 'today'
-    : 'upcoming';
+  return task.dueAt && isSameDay(task.dueAt, currentTime) ? 'today' : 'upcoming';
 }
 
 /** Returns list rows: the sorted `tasks`, with a `{ id, section, taskCount }` before each section. */
-export function insertSectionHeaders(tasks, clock) {
+export function insertSectionHeaders(tasks, currentTime) {
   const rows = [];
   let header;
 
   for (const task of tasks) {
-    const section = getTaskSection(task, clock);
+    const section = getTaskSection(task, currentTime);
     if (section !== header?.section) {
       header = { id: section, section, taskCount: 0 };
       rows.push(header);

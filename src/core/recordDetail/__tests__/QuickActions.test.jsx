@@ -14,24 +14,51 @@ test('opens the dialer and offers to log the call', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Call' }));
 
-  expect(await screen.findByText('Log this call?')).toBeOnTheScreen();
+  expect(await screen.findByText('How did the call go?')).toBeOnTheScreen();
   expect(platform.links.openedUrls).toEqual(['tel:+15550102030']);
 });
 
 test('logs a call together with its follow-up task', async () => {
   const workspace = await renderContact();
   fireEvent.press(screen.getByRole('button', { name: 'Call' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Log call' }));
+  await chooseOption('Connected');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Tomorrow' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save call' }));
+  await chooseOption('Tomorrow');
+  await pressButton('Save call');
 
   await waitFor(() =>
     expect(workspace.listSentPayloads()).toMatchObject([
-      { kind: 'call', parentId: workspace.contact.id },
+      { kind: 'call', outcome: 'connected', parentId: workspace.contact.id },
       { kind: 'task', body: 'Follow up with Tomás Beltrán', assigneeId: workspace.member.id },
     ]),
   );
+});
+
+test('offers a choice between several numbers, and logs the text', async () => {
+  const workspace = await createSalesWorkspace();
+  const phones = { phone: '555 0101', otherPhones: ['555 0102'] };
+  const { id } = workspace.saveRecord('contacts', { name: 'Mei Tanaka', ...phones });
+  await renderScreen(workspace, 'ContactDetail', { id });
+
+  await pressButton('More');
+  await pressButton('Text message');
+  await chooseOption('555 0102');
+  await pressButton('Log message');
+
+  expect(workspace.platform.links.openedUrls).toEqual(['sms:5550102']);
+  await waitFor(() => expect(workspace.listSentPayloads()).toMatchObject([{ kind: 'text' }]));
+});
+
+test('offers the settings after a refused camera permission', async () => {
+  const { platform } = await renderContact();
+  platform.files.takePhoto.mockRejectedValue({ code: 'PHOTO_ACCESS_DENIED' });
+  await pressButton('Note');
+
+  await pressButton('Add a photo or file');
+  await pressButton('Take a photo');
+  await pressButton('Open settings');
+
+  expect(platform.links.openedUrls).toEqual(['app-settings:']);
 });
 
 test('reports a dialer that does not open', async () => {

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, Column, DateField, spacing } from '../../../design-system';
-import { buildDuePresets } from '../duePresets';
+import { buildDuePresets } from '../../../core/timeline/duePresets';
 
 /** A DateField for an instant, with one-tap presets. */
 export function DueTimeField({ form, name, ...dateFieldProps }) {

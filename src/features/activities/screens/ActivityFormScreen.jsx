@@ -3,36 +3,35 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  useActivityDeletion,
-  useActivityEdits,
-  useActivityParent,
-} from '../../../core/timeline/hooks';
-import {
-  Chip,
-  FormScreen,
-  RecordFallbackScreen,
-  Row,
-  TextField,
-  useFeedback,
-} from '../../../design-system';
-import { useEditedRecord } from '../../../sync/useRecord';
+import { useActivityDeletion, useActivityParent } from '../../../core/timeline/hooks';
+import { NoteField } from '../../../core/timeline/NoteField';
+import { OutcomeField } from '../../../core/timeline/OutcomeField';
+import { useActivityLog } from '../../../core/timeline/useActivityLog';
+import { Chip, FormScreen, RecordFallbackScreen, Row, useFeedback } from '../../../design-system';
+import { useCachedRecord, useEditedRecord } from '../../../sync/useRecord';
 import { activityResolver, LOGGABLE_KINDS } from '../activityForm';
 import { DueTimeField } from '../components/DueTimeField';
 
+const FORM_SCREEN_BY_KIND = { task: ROUTES.TASK_FORM, meeting: ROUTES.MEETING_FORM };
+
 /** A new `activity` has only `parentType`, `parentId` and `kind`. */
-function ActivityEditor({ activity, personName }) {
+function ActivityEditor({ activity, personName, meetingId }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
-  const { member } = useProfile();
   const { showSuccess } = useFeedback();
-  const { createActivity, updateActivity } = useActivityEdits();
+  const { logActivity, updateLoggedActivity } = useActivityLog({ ...activity, name: personName });
+  const meeting = useCachedRecord('activities', meetingId);
   const parent = useActivityParent(activity);
   const form = useForm({
     resolver: activityResolver,
-    defaultValues: { kind: activity.kind, body: activity.body ?? '', followUpAt: null },
+    defaultValues: {
+      kind: activity.kind,
+      body: activity.body ?? '',
+      outcome: activity.outcome ?? null,
+      attachments: activity.attachments ?? [],
+      followUpAt: null,
+    },
   });
   const deleteActivity = useActivityDeletion(form);
   const { id, parentType, parentId } = activity;
@@ -44,27 +43,8 @@ function ActivityEditor({ activity, personName }) {
     form.clearErrors('body');
   }
 
-  function createFollowUp(dueAt) {
-    const body = personName
-      ? t('editor.followUpTaskWithName', { name: personName })
-      : t('editor.followUpTask');
-    return createActivity({
-      parentType,
-      parentId,
-      kind: 'task',
-      body,
-      dueAt,
-      assigneeId: member.id,
-    });
-  }
-
-  async function saveActivity({ body, followUpAt }) {
-    await (id
-      ? updateActivity(activity, { body })
-      : createActivity({ parentType, parentId, kind, body }));
-    if (followUpAt) {
-      await createFollowUp(followUpAt);
-    }
+  async function saveActivity(values) {
+    await (id ? updateLoggedActivity(activity, values) : logActivity(values, meeting));
     showSuccess(t(`editor.${kind}.saved`));
     navigation.goBack();
   }
@@ -98,10 +78,10 @@ function ActivityEditor({ activity, personName }) {
           ))}
         </Row>
       )}
-      <TextField
+      {kind === 'call' && <OutcomeField form={form} />}
+      <NoteField
         form={form}
-        name="body"
-        kind="multiline"
+        parent={activity}
         label={t(`editor.${kind}.body`)}
         placeholder={t(`editor.${kind}.placeholder`)}
         autoFocus={!id}
@@ -119,26 +99,33 @@ function ActivityEditor({ activity, personName }) {
   );
 }
 
-/** Route parameters: `id`, or `parentType`, `parentId`, `kind` and the person's `name`. */
+/**
+ * Route parameters: `id`, or `parentType`, `parentId`, `kind`, the person's `name`, and the
+ * `meetingId` of the meeting that the note is about.
+ */
 export function ActivityFormScreen({ navigation, route }) {
-  const { id, parentType, parentId, kind = 'note', name } = route.params;
+  const { id, parentType, parentId, kind = 'note', name, meetingId } = route.params;
   const query = useEditedRecord('activities', id);
-  const isTask = query.record?.kind === 'task';
+  const otherFormScreen = FORM_SCREEN_BY_KIND[query.record?.kind];
 
-  // Links by record type know only the entity, which notes and tasks share.
+  // Links by record type know only the entity, which notes, tasks and meetings share.
   useEffect(() => {
-    if (isTask) {
-      navigation.replace(ROUTES.TASK_FORM, { id });
+    if (otherFormScreen) {
+      navigation.replace(otherFormScreen, { id });
     }
-  }, [isTask, id, navigation]);
+  }, [otherFormScreen, id, navigation]);
 
   if (id && !query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  if (isTask) {
+  if (otherFormScreen) {
     return null;
   }
   return (
-    <ActivityEditor activity={query.record ?? { parentType, parentId, kind }} personName={name} />
+    <ActivityEditor
+      activity={query.record ?? { parentType, parentId, kind }}
+      personName={name}
+      meetingId={meetingId}
+    />
   );
 }

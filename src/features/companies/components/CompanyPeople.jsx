@@ -19,9 +19,9 @@ function PersonRow({ parentType, person, name }) {
   const { t } = useTranslation('companies');
   const navigation = useNavigation();
   const canSendEmail = canEditParent(useProfile(), parentType);
-  const { id, jobTitle, email, phone } = person;
+  const { id, jobTitle, email, phone, otherPhones } = person;
   const parent = { parentType, parentId: id };
-  const { startCall } = usePhoneCall({ ...parent, name, phone });
+  const { startCall } = usePhoneCall({ ...parent, name, phone, otherPhones });
   const details = [parentType === 'lead' && t('leads:lead'), jobTitle || email];
 
   const callButton = phone && {

@@ -4,6 +4,8 @@ import { FeaturesContext } from '../../../core/featureRegistry';
 import { useDialogs, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { parseAlertLink } from '../../notifications/alertLinks';
+import { useNotificationPress } from '../../notifications/hooks';
 
 function findLinkedScreen(features, url) {
   const [, host] = /^tercet:\/\/([^/?#]+)/.exec(url) ?? [];
@@ -20,11 +22,16 @@ export function DeepLinkHandler() {
   const { requestSync } = useWorkspaceSync();
   const { showError } = useFeedback();
   const { dismissSheets } = useDialogs();
+  const [, setPress] = useNotificationPress();
 
   useEffect(() => {
     function openLink(url) {
+      const press = parseAlertLink(url);
       const screen = findLinkedScreen(features, url);
-      if (screen) {
+      if (press) {
+        // An alert is emailed while the app is closed, so the cache lacks its record.
+        requestSync().then(() => setPress(press));
+      } else if (screen) {
         // A link returns from the browser, where the user changed something on the server.
         requestSync();
         dismissSheets();
@@ -34,7 +41,7 @@ export function DeepLinkHandler() {
 
     links.getInitialUrl().then((url) => url && openLink(url), showError);
     return links.subscribeToUrls(openLink);
-  }, [links, features, navigation, requestSync, dismissSheets, showError]);
+  }, [links, features, navigation, requestSync, dismissSheets, setPress, showError]);
 
   return null;
 }

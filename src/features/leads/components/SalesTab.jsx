@@ -3,12 +3,12 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import { useFeatureEntries } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { ListItem, QueryContent, ScrollContent, spacing } from '../../../design-system';
 import { formatDuration, toDate } from '../../../utils/dates';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { SetupChecklist } from '../../settings/components/SetupChecklist';
-import { UpNext } from '../../tasks/components/UpNext';
 import { useSalesDashboard } from '../hooks';
 import { UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
 import { LeadStatusCard } from './LeadStatusCard';
@@ -32,6 +32,7 @@ function UnassignedQueueItem({ queue: { count, oldestCreatedAt }, onPress }) {
 export function SalesTab() {
   const navigation = useNavigation();
   const canReadLeads = usePermission('leads.read');
+  const upNextSections = useFeatureEntries('upNextSections');
   const query = useSalesDashboard();
   const queue = query.data?.unassignedQueue;
 
@@ -52,11 +53,11 @@ export function SalesTab() {
         )}
       </QueryContent>
       <SetupChecklist />
-      <UpNext>
+      {upNextSections.map(({ key, component: UpNext }) => (<UpNext key={key}>
         {queue?.count > 0 && (
           <UnassignedQueueItem queue={queue} onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)} />
         )}
-      </UpNext>
+      </UpNext>))}
     </ScrollContent>
   );
 }

@@ -1,15 +1,11 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Chip, ChipGroup, Row, spacing, useAction, useFeedback } from '../../../design-system';
-import { usePlatform } from '../../../platform/PlatformContext';
-import { useApi } from '../../../sync/syncHooks';
-import { useOfflineReason } from '../../../sync/useOfflineReason';
-import { downloadAttachment } from '../api';
-import { formatFileSize, listThumbnailImages } from '../attachments';
-import { ImageThumbnail } from './ImageThumbnail';
+import { formatFileSize, listThumbnailImages } from '../../../core/files/attachments';
+import { Chip, ChipGroup } from '../../../design-system';
+import { useAttachmentSharing } from '../attachmentHooks';
+import { ImageGrid } from './ImageGrid';
 
 function AttachmentChip({ attachment: { fileName, size }, ...chipProps }) {
   return (
@@ -23,43 +19,29 @@ function AttachmentChip({ attachment: { fileName, size }, ...chipProps }) {
   );
 }
 
-function AttachmentButton({ attachment, hasThumbnail }) {
+function AttachmentButton({ attachment }) {
   const { t } = useTranslation('messages');
-  const api = useApi();
-  const { files } = usePlatform();
-  const offlineReason = useOfflineReason();
-  const { showWarning } = useFeedback();
-  const [openAttachment, isDownloading] = useAction(() =>
-    downloadAttachment(api, attachment, files.shareDownload),
-  );
-  const buttonProps = {
-    attachment,
-    'aria-label': t('attachments.open', { name: attachment.fileName }),
-    'aria-busy': isDownloading,
-    onPress: offlineReason ? () => showWarning(offlineReason) : openAttachment,
-  };
+  const [shareAttachment, isSharing] = useAttachmentSharing(attachment);
 
-  return hasThumbnail ? (
-    <ImageThumbnail {...buttonProps} isOpening={isDownloading} />
-  ) : (
-    <AttachmentChip {...buttonProps} icon={isDownloading ? ActivityIndicator : Paperclip} />
+  return (
+    <AttachmentChip
+      attachment={attachment}
+      icon={isSharing ? ActivityIndicator : Paperclip}
+      aria-label={t('attachments.open', { name: attachment.fileName })}
+      aria-busy={isSharing}
+      onPress={shareAttachment}
+    />
   );
 }
 
-/** The files of a message. Pressing one downloads it and opens the share sheet. */
+/** The files of a message or a note. An image opens the viewer, and another file the share sheet. */
 export function AttachmentList({ attachments = [] }) {
   const images = listThumbnailImages(attachments);
   const otherFiles = attachments.filter((attachment) => !images.includes(attachment));
 
   return (
     <>
-      {images.length > 0 && (
-        <Row wrap style={styles.thumbnails}>
-          {images.map((attachment) => (
-            <AttachmentButton key={attachment.id} attachment={attachment} hasThumbnail />
-          ))}
-        </Row>
-      )}
+      <ImageGrid images={images} />
       {otherFiles.length > 0 && (
         <ChipGroup>
           {otherFiles.map((attachment) => (
@@ -91,7 +73,3 @@ export function DraftAttachmentChips({ draft: { attachments, setAttachments }, i
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnails: { paddingVertical: spacing.xs },
-});

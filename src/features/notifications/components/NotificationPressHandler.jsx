@@ -3,8 +3,7 @@ import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useProfile, useSession } from '../../../api/sessionHooks';
 import { useDialogs, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { useDevicePreference } from '../../../preferences/usePreference';
-import { useOpenNotification } from '../hooks';
+import { useNotificationPress, useOpenNotification } from '../hooks';
 
 /** Above the navigator, `useNavigation` returns the container, which mounts before its screens. */
 function useIsNavigationReady() {
@@ -27,8 +26,7 @@ export function NotificationPressHandler() {
   const isNavigationReady = useIsNavigationReady();
   const handledPressRef = useRef(null);
 
-  // Switching workspace mounts this component again, so the press is kept outside it.
-  const [storedPress, setPress] = useDevicePreference('notificationPress');
+  const [storedPress, setPress] = useNotificationPress();
   const press = isNavigationReady ? storedPress : undefined;
 
   useEffect(() => {

@@ -13,7 +13,13 @@ import {
 } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
-import { getKindAppearance, listTopicKinds, TOPIC_SECTIONS } from '../notificationKinds';
+import {
+  getKindAppearance,
+  KINDS_BY_EMAIL_TOPIC,
+  listTopicKinds,
+  PERMISSION_BY_EMAIL_TOPIC,
+  TOPIC_SECTIONS,
+} from '../notificationKinds';
 import { useAlertPermission, useAlertTopics } from '../settingsHooks';
 
 function PermissionNotice() {
@@ -34,11 +40,48 @@ function PermissionNotice() {
   );
 }
 
+function EmailAlertSwitches() {
+  const { t } = useTranslation('notifications');
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  const { isTopicEnabled, toggleTopic } = useAlertTopics(
+    'mutedEmailKinds',
+    (topic) => KINDS_BY_EMAIL_TOPIC[topic],
+  );
+  const topics = Object.keys(KINDS_BY_EMAIL_TOPIC).filter((topic) =>
+    isPermitted(profile, { permission: PERMISSION_BY_EMAIL_TOPIC[topic] }),
+  );
+
+  return (
+    <>
+      <ListGroup title={t('email.title')}>
+        {topics.map((topic) => (
+          <ListItem
+            key={topic}
+            title={t(`email.topics.${topic}`)}
+            control={
+              <Toggle
+                label={t('email.switch', { topic: t(`email.topics.${topic}`) })}
+                value={isTopicEnabled(topic)}
+                disabled={isOffline}
+                onChange={() => toggleTopic(topic)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      <Typography variant="caption" color="textTertiary" align="center">
+        {t(profile.user.emailVerified ? 'email.hint' : 'email.unverifiedHint')}
+      </Typography>
+    </>
+  );
+}
+
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
   const profile = useProfile();
   const isOffline = useIsOffline();
-  const { isTopicEnabled, toggleTopic } = useAlertTopics();
+  const { isTopicEnabled, toggleTopic } = useAlertTopics('mutedNotificationKinds', listTopicKinds);
   const sections = TOPIC_SECTIONS.filter((section) => isPermitted(profile, section));
 
   return (
@@ -69,6 +112,7 @@ export function NotificationSettingsScreen() {
         <Typography variant="caption" color="textTertiary" align="center">
           {t('settings.hint')}
         </Typography>
+        <EmailAlertSwitches />
       </ScrollContent>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { listEditableParentTypes } from '../../../core/timeline/activityPermissi
 import { useActivityParent } from '../../../core/timeline/hooks';
 import { FieldFrame, ListGroup, ListItem, PickerButton, useDialogs } from '../../../design-system';
 
-/** Opens the record of a saved task, which cannot move to another record. */
+/** Opens the record of a saved task or meeting, which cannot move to another record. */
 export function TaskParentLink({ task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export function TaskParentLink({ task }) {
   );
 }
 
-/** Chooses the record of a new task. */
+/** Chooses the record of a new task or meeting. */
 export function TaskParentField({ form }) {
   const { t } = useTranslation('tasks');
   const profile = useProfile();

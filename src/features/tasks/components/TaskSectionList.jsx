@@ -75,11 +75,10 @@ const TaskCard = memo(function TaskCard({ task }) {
 
 /** Shows the result of useTaskList under Overdue, Today and Upcoming. */
 export function TaskSectionList({ list, ...listProps }) {
-  const { timeZone } = useProfile().workspace;
   const currentTime = useCurrentTime();
   const rows = useMemo(
-    () => insertSectionHeaders(list.records, { currentTime, timeZone }),
-    [list.records, currentTime, timeZone],
+    () => insertSectionHeaders(list.records, currentTime),
+    [list.records, currentTime],
   );
 
   function renderRow({ item: row }) {

@@ -29,6 +29,7 @@ import {
   listAssigneeOptions,
   taskResolver,
 } from '../taskForm';
+import { useNextStep } from '../useNextStep';
 
 function AssigneeField({ form, parent }) {
   const { t } = useTranslation('tasks');
@@ -59,6 +60,7 @@ function TaskEditor({ task, initialParent }) {
   const profile = useProfile();
   const { showSuccess } = useFeedback();
   const { createActivity, updateActivity } = useActivityEdits();
+  const { offerNextStep } = useNextStep();
   const form = useForm({
     resolver: taskResolver,
     defaultValues: task
@@ -75,6 +77,9 @@ function TaskEditor({ task, initialParent }) {
       : createActivity({ kind: 'task', ...parent, ...values }));
     showSuccess(t('editor.saved'));
     navigation.goBack();
+    if (values.done && !task.done) {
+      offerNextStep(task);
+    }
   }
 
   return (
@@ -109,7 +114,7 @@ function TaskEditor({ task, initialParent }) {
   );
 }
 
-/** Route parameters: `id`, or the optional `parentType` and `parentId` of a new task. */
+/** Route parameters: `id`, or the optional `parentType`, `parentId` and `date` of a new task. */
 export function TaskFormScreen({ route }) {
   const { id, ...initialParent } = route.params ?? {};
   const query = useEditedRecord('activities', id);

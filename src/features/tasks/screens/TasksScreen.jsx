@@ -23,11 +23,12 @@ import { useTaskList } from '../hooks';
 
 const ALL_ROLES = getEnumValues('Role');
 
-export function TasksScreen({ navigation }) {
+/** Route parameter: `done`, which starts on the completed tasks. */
+export function TasksScreen({ navigation, route }) {
   const { t } = useTranslation('tasks');
   const profile = useProfile();
   const defaultFilters = { assigneeId: profile.member.id, done: false };
-  const [filters, setFilters] = useState(defaultFilters);
+  const [filters, setFilters] = useState({ ...defaultFilters, done: route.params?.done ?? false });
   const list = useTaskList(filters);
   const otherMemberOptions = useMemberOptions(ALL_ROLES).filter(
     ({ value }) => value !== profile.member.id,

@@ -12,13 +12,12 @@ const THUMBNAIL_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'];
 const MAX_THUMBNAIL_BYTE_COUNT = 10 * MEGABYTE;
 const MAX_THUMBNAIL_COUNT = 6;
 
+export function hasThumbnail({ contentType, size }) {
+  return THUMBNAIL_TYPES.includes(contentType) && size <= MAX_THUMBNAIL_BYTE_COUNT;
+}
+
 export function listThumbnailImages(attachments) {
-  return attachments
-    .filter(
-      ({ contentType, size }) =>
-        THUMBNAIL_TYPES.includes(contentType) && size <= MAX_THUMBNAIL_BYTE_COUNT,
-    )
-    .slice(0, MAX_THUMBNAIL_COUNT);
+  return attachments.filter(hasThumbnail).slice(0, MAX_THUMBNAIL_COUNT);
 }
 
 export function formatFileSize(byteCount) {
