@@ -33,8 +33,12 @@ export async function uploadPendingFile({ api, outbox, pendingFiles }, { item, a
 
 /** Covers every user and workspace on the phone. */
 async function readAllOutboxItems(storage) {
-  const prefixes = new Set((await storage.getAllKeys()).flatMap((key) => findOutboxPrefix(key) ?? []));
-  const itemLists = await Promise.all([...prefixes].map((prefix) => readStoredItems(createScopedStorage(storage, prefix))));
+  const prefixes = new Set(
+    (await storage.getAllKeys()).flatMap((key) => findOutboxPrefix(key) ?? []),
+  );
+  const itemLists = await Promise.all(
+    [...prefixes].map((prefix) => readStoredItems(createScopedStorage(storage, prefix))),
+  );
   return itemLists.flat();
 }
 
@@ -45,7 +49,9 @@ export async function deleteUnusedFiles({ storage, pendingFiles }) {
     return;
   }
 
-  const usedIds = (await readAllOutboxItems(storage)).flatMap(({ uploads = [] }) => uploads.map(({ id }) => id));
+  const usedIds = (await readAllOutboxItems(storage)).flatMap(({ uploads = [] }) =>
+    uploads.map(({ id }) => id),
+  );
   const unusedIds = fileIds.filter((id) => !usedIds.includes(id));
   await Promise.all(unusedIds.map((id) => pendingFiles.deleteFile(id)));
 }

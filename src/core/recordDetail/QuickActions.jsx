@@ -20,11 +20,11 @@ import { useActivityPerson } from '../timeline/useActivityPerson';
 import { usePhoneCall, usePhoneInteraction } from '../timeline/usePhoneCall';
 import { useDetailEntries } from './hooks';
 
-export function ActionTile({ icon: Icon, label, iconColor = 'primary', onPress }) {
+export function ActionTile({ icon: Icon, label, iconColor = 'primary', style, onPress }) {
   const { colors } = useTheme();
 
   return (
-    <Card aria-label={label} gap="xs" onPress={onPress} style={styles.tile}>
+    <Card aria-label={label} gap="xs" onPress={onPress} style={[styles.tile, style]}>
       <Icon size={20} color={colors[iconColor]} />
       <Typography variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -42,6 +42,7 @@ function DirectionsTile({ address }) {
       icon={Navigation}
       label={t('directions.label')}
       iconColor={address ? 'primary' : 'textTertiary'}
+      style={styles.wideTile}
       onPress={openMap}
     />
   );
@@ -150,5 +151,6 @@ export const QuickActions = memo(function QuickActions({
 });
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 10 },
+  tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs, paddingVertical: 10 },
+  wideTile: { minWidth: 74 },
 });

@@ -94,7 +94,8 @@ function listNewLeadItems(leads, { memberId, currentTime, startTime, getHistory,
       parentType: 'lead',
       parentId: id,
       score,
-      isRecentLead: source !== 'import' && currentTime - Date.parse(createdAt) < MAX_RECENT_LEAD_AGE_MS,
+      isRecentLead:
+        source !== 'import' && currentTime - Date.parse(createdAt) < MAX_RECENT_LEAD_AGE_MS,
       time: Date.parse(createdAt),
     }));
 }

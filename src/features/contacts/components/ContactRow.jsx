@@ -12,7 +12,13 @@ export const ContactRow = memo(function ContactRow({ contact, ...rowProps }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const { id, name, company, email, phone } = contact;
-  const { startCall } = usePhoneCall({ parentType: 'contact', parentId: id, name, phone, otherPhones: contact.otherPhones });
+  const { startCall } = usePhoneCall({
+    parentType: 'contact',
+    parentId: id,
+    name,
+    phone,
+    otherPhones: contact.otherPhones,
+  });
   const detail = [company, email, phone].find((text) => text && text !== name);
   const { isSelecting, isSelected } = rowProps;
   const { pressProps, cardStyle } = useSelectableRow(contact, rowProps, () =>

@@ -53,11 +53,16 @@ export function SalesTab() {
         )}
       </QueryContent>
       <SetupChecklist />
-      {upNextSections.map(({ key, component: UpNext }) => (<UpNext key={key}>
-        {queue?.count > 0 && (
-          <UnassignedQueueItem queue={queue} onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)} />
-        )}
-      </UpNext>))}
+      {upNextSections.map(({ key, component: UpNext }) => (
+        <UpNext key={key}>
+          {queue?.count > 0 && (
+            <UnassignedQueueItem
+              queue={queue}
+              onPress={() => openLeads(UNASSIGNED_QUEUE_FILTERS)}
+            />
+          )}
+        </UpNext>
+      ))}
     </ScrollContent>
   );
 }

@@ -20,7 +20,10 @@ function ImageThumbnail({ attachment, onPress }) {
       aria-label={t('attachments.open', { name: attachment.fileName })}
       accessibilityHint={attachment.isPending ? t('attachments.pending') : undefined}
       onPress={onPress}
-      style={[styles.thumbnail, { backgroundColor: colors.neutralContainer, borderColor: colors.border }]}
+      style={[
+        styles.thumbnail,
+        { backgroundColor: colors.neutralContainer, borderColor: colors.border },
+      ]}
     >
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />

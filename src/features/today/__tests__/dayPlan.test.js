@@ -40,7 +40,11 @@ test('orders overdue tasks, notes, replies, recent leads, due tasks, older leads
     buildTask('meeting', buildInstant(12, 8), { kind: 'meeting', endsAt: buildInstant(12, 9) }),
     buildTask('overdue', buildInstant(11, 9)),
   ];
-  const leads = [lead, { ...lead, id: 'topLead', score: 90 }, { ...lead, id: 'recentLead', createdAt: buildInstant(12, 9) }];
+  const leads = [
+    lead,
+    { ...lead, id: 'topLead', score: 90 },
+    { ...lead, id: 'recentLead', createdAt: buildInstant(12, 9) },
+  ];
 
   expect(listItemIds({ activities, leads, contacts: [contact], opportunities: [deal] })).toEqual([
     'overdue',
