@@ -13,7 +13,7 @@ export async function runProductionServer() {
   });
 
   const stopServer = await startServer({
-    ...createMailTransports(settings.smtpUrl),
+    ...createMailTransports(settings.smtpUrl, settings.mailDomain),
     vendors: readVendorSettings(process.env),
   });
 

@@ -24,11 +24,18 @@ const CAMPAIGN_POOL_OPTIONS = {
   maxRequeues: 0,
 };
 
-/** Campaigns have their own connections to the relay, so that they never delay other mail. */
-export function createMailTransports(smtpUrl) {
-  const options = { ...COMMON_OPTIONS, url: smtpUrl };
+// Replies are threaded by Message-ID, which Postmark replaces without this header.
+const MESSAGE_DEFAULTS = { headers: { 'X-PM-KeepID': 'true' } };
+
+/**
+ * Campaigns have their own connections to the relay, so that they never delay other mail.
+ * @param {string} [heloName] Nodemailer's default on a host without a full name is "[127.0.0.1]",
+ *   which Google's relay refuses.
+ */
+export function createMailTransports(smtpUrl, heloName) {
+  const options = { ...COMMON_OPTIONS, url: smtpUrl, name: heloName };
   return {
-    mailTransport: nodemailer.createTransport(options),
+    mailTransport: nodemailer.createTransport(options, MESSAGE_DEFAULTS),
     campaignTransport: nodemailer.createTransport({ ...options, ...CAMPAIGN_POOL_OPTIONS }),
   };
 }

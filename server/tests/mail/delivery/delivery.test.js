@@ -45,6 +45,12 @@ describe('replies', () => {
     });
   });
 
+  test('a reply asks Postmark to keep its Message-ID', async () => {
+    const { mail } = await sendReply();
+
+    expect(mail.headerLines['x-pm-keepid']).toMatch(/true$/);
+  });
+
   test('a reply opens a new ticket and records the first response', async () => {
     const { message } = await sendReply();
 

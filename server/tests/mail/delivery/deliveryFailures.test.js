@@ -75,3 +75,9 @@ test.each(['mailTransport', 'campaignTransport'])('%s waits 10 minutes for an an
 
   expect(transporter.options.socketTimeout).toBe(600_000);
 });
+
+test.each(['mailTransport', 'campaignTransport'])('%s greets with the given name', (name) => {
+  const { transporter } = createMailTransports(mailRecorder.smtpUrl, 'mail.example.com')[name];
+
+  expect(transporter.options.name).toBe('mail.example.com');
+});
