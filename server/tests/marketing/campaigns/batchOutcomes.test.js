@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   calculatePacing,
   decideOutcomes,
+  findCampaignFailure,
 } from '../../../src/services/marketing/campaigns/batchOutcomes.js';
 
 const NOW = new Date('2027-01-08T09:00:00Z');
@@ -36,6 +37,13 @@ test.each([
   const outcomes = decideOutcomes({ ...NEW_CAMPAIGN, ...values }, buildAttempts(answers), NOW);
 
   expect(outcomes.map(({ status }) => status)).toEqual(expectedStatuses);
+});
+
+test('an outage of a day fails the whole campaign, however small its batch', () => {
+  const campaign = { ...NEW_CAMPAIGN, ...EXPIRED, throttledRate: 1 };
+  const outcomes = decideOutcomes(campaign, buildAttempts(['outage']), NOW);
+
+  expect(findCampaignFailure(campaign, outcomes, NOW)).toBe(FAILURES.outage);
 });
 
 test.each([

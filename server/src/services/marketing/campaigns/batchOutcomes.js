@@ -79,10 +79,14 @@ export function decideOutcomes(campaign, attempts, now) {
 }
 
 /** Returns the failure that every remaining recipient would meet too, or undefined. */
-export function findCampaignFailure(outcomes) {
+export function findCampaignFailure(campaign, outcomes, now) {
   const failedOutcomes = outcomes.filter(({ status }) => status === 'failed');
+  // A throttled campaign's batch can be smaller than MIN_RELAY_REFUSAL_COUNT.
+  const minFailureCount = hasRetryPeriodEnded(campaign.deferredAt, now)
+    ? 1
+    : MIN_RELAY_REFUSAL_COUNT;
   const isRefusingAll =
-    failedOutcomes.length >= MIN_RELAY_REFUSAL_COUNT && countAcceptances(outcomes) === 0;
+    failedOutcomes.length >= minFailureCount && countAcceptances(outcomes) === 0;
   return isRefusingAll ? failedOutcomes[0].failure : undefined;
 }
 

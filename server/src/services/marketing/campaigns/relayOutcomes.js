@@ -103,7 +103,7 @@ export async function recordBatch(context, campaign, { attempts, skippedRecipien
   const skippedOutcomes = skippedRecipients.map((recipient) => ({ recipient, status: 'skipped' }));
   await recordOutcomes(context, campaign, [...outcomes, ...skippedOutcomes]);
 
-  const campaignFailure = findCampaignFailure(outcomes);
+  const campaignFailure = findCampaignFailure(campaign, outcomes, now);
   if (campaignFailure) {
     await failQueuedRecipients(context, campaign.id, campaignFailure);
   } else if (campaign.failedCount > 0 && hasFirstAcceptance(campaign, attempts)) {
