@@ -53,8 +53,10 @@ export function buildReplyRecipients(mail, workspace) {
   if (!address || mail.authentication === 'failed') {
     return { cc: participants };
   }
+  // Whoever sends in another person's name does not choose who reads the answer to that person.
+  const listedAddresses = mail.replyTo || mail.via ? [] : [...otherTo, ...cc];
   return {
     to: [address],
-    cc: listOtherAddresses([...otherTo, ...cc, ...participants], [address], workspace),
+    cc: listOtherAddresses([...listedAddresses, ...participants], [address], workspace),
   };
 }

@@ -20,6 +20,18 @@ test('a reply goes to the author, and copies the rest of the conversation once',
   });
 });
 
+test.each([
+  { address: 'eve@x.example', replyTo: 'ana@andes.example' },
+  { address: 'ana@andes.example', via: 'eve@x.example' },
+])("a reply to a stranger's mail with %j does not copy its Cc", (values) => {
+  const mail = buildMail({ ...values, cc: ['eve@x.example'], participants: ['bo@andes.example'] });
+
+  expect(buildReplyRecipients(mail, WORKSPACE)).toEqual({
+    to: ['ana@andes.example'],
+    cc: ['bo@andes.example'],
+  });
+});
+
 test('forged mail neither addresses a reply nor suggests a recipient', () => {
   const mail = buildMail({ authentication: 'failed', cc: ['eve@x.example'], participants: [] });
 
