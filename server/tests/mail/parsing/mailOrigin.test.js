@@ -111,6 +111,16 @@ describe("a member's forward", () => {
     },
   );
 
+  test('makes a lead of an original sender without a name', async () => {
+    const rawMail = readForward('forward-gmail', { 'Bo Lind <': '<' });
+
+    await receiveRawMail(admin, rawMail, admin.workspace.captureAddress);
+
+    expect(await admin.getData('/leads')).toMatchObject([
+      { lastName: '', email: 'bo@customer.example', ownerId: rep.member.id },
+    ]);
+  });
+
   test("at support makes the original sender's ticket, with an internal note", async () => {
     await receiveRawMail(admin, readForward('forward-gmail'));
 
@@ -155,6 +165,20 @@ describe('a form mailer without Reply-To', () => {
       ]);
     },
   );
+
+  test.each([
+    'Vorname: Cy\nName: Novak\nIhre E-Mail-Adresse: cy@customer.example\nTelefon: 555 0101',
+    'Prénom : Cy\nNom : Novak\nCourriel : cy@customer.example\nTéléphone : 555 0101',
+    'Tu nombre: Cy Novak\nCorreo electrónico: cy@customer.example\nTeléfono: 555 0101',
+  ])('is read with the labels of %j', async (text) => {
+    const to = admin.workspace.captureAddress;
+
+    await receiveMail(admin, { from: 'office@biz.example', to, text });
+
+    expect(await admin.getData('/leads')).toMatchObject([
+      { firstName: 'Cy', lastName: 'Novak', email: 'cy@customer.example', phone: '555 0101' },
+    ]);
+  });
 
   test('makes a ticket for each visitor', async () => {
     await receiveSubmissions('form-plain');

@@ -1,7 +1,7 @@
 import { ALIASES_BY_LEAD_FIELD } from '../../core/people/leadFieldNames.js';
 
 // An alias is a header's letters in lower case: "E-mail 1 - Value" is "emailvalue". These extend
-// the aliases of web forms with those of other products' exports and of European languages.
+// the aliases of web forms with those of other products' exports.
 
 export function splitWords(text) {
   return text.trim().split(/\s+/);
@@ -11,30 +11,24 @@ function extendFormAliases(leadField, text) {
   return [...ALIASES_BY_LEAD_FIELD[leadField], ...splitWords(text)];
 }
 
-const firstName = extendFormAliases('firstName', 'vorname prenom voornaam');
-const lastName = extendFormAliases(
-  'lastName',
-  'nachname nomdefamille apellido apellidos achternaam cognome',
-);
+const { firstName, lastName } = ALIASES_BY_LEAD_FIELD;
 const fullName = extendFormAliases(
   'fullName',
-  'displayname contact contactperson customer customername leadname nom nombre naam nome',
+  'displayname contact contactperson customer customername leadname',
 );
 const email = extendFormAliases(
   'email',
-  `emailvalue emailwork emailhome emailother emailid primaryemail personalemail contactemail
-  emailadresse adresseemail courriel correo correoelectronico`,
+  'emailvalue emailwork emailhome emailother emailid primaryemail personalemail contactemail',
 );
 const phone = extendFormAliases(
   'phone',
   `phonevalue phonework phonehome phonemobile phoneother phoneno businessphone homephone otherphone
   primaryphone contactphone cell cellphone mobilenumber mobilephonenumber workphonenumber
-  telephonenumber telefon telefonnummer telefono telefoon`,
+  telephonenumber`,
 );
 const company = extendFormAliases(
   'company',
-  `associatedcompany companyaccount accountname organizationname organisationname firma
-  unternehmen societe entreprise empresa bedrijf azienda`,
+  'associatedcompany companyaccount accountname organizationname organisationname',
 );
 const contactName = splitWords(
   'contact contactname contactperson personname primarycontact associatedcontact customer',

@@ -10,7 +10,7 @@ const MAX_LINE_COUNT = 100;
 const DETAIL_FIELDS = ['phone', 'company', 'jobTitle', 'address'];
 
 const MAILER_ADDRESS_PATTERN =
-  /(^|[-_.+])((web|contact)?forms?(ubmit)?|website|wordpress|www(-data)?|submissions?|notifications?|mailer)([-_.+][^@]*)?@/;
+  /(^|[-_.+])((web|[ck]onta[ck]t)?form(s|submit|ular|ulario|ulaire|ulier)?|website|wordpress|www(-data)?|submissions?|notifications?|mailer)([-_.+][^@]*)?@/;
 const MAILER_NAME_PATTERN = /\b(website|wordpress|forms?)\b/i;
 const FORM_SUBJECT_PATTERN = /\b((contact|web|[ei]nquiry) form|(form|new) (submission|entry))\b/i;
 
@@ -59,13 +59,21 @@ function readLabelledValues(text) {
   return values;
 }
 
+/** A field called "Name" holds the first name beside "Surname", and the last beside "First name". */
+function joinVisitorName({ fullName = '', firstName, lastName }) {
+  if (lastName) {
+    return joinNames({ firstName: firstName ?? fullName, lastName });
+  }
+  return firstName && !fullName.split(' ').includes(firstName)
+    ? joinNames({ firstName, lastName: fullName })
+    : fullName;
+}
+
 /** Contact Form 7 names the visitor in a line such as "From: Cy Novak <cy@example.com>". */
-function readVisitor({ from = '', email = from, fullName, firstName, lastName }) {
+function readVisitor({ from = '', email = from, ...names }) {
   const [address = null] = extractAddresses(email);
   const senderName = from.includes('@') ? from.replace(/\S*@.*/, '').trim() : '';
-  // Beside "Surname", a field called "Name" holds the first name.
-  const joinedName = lastName && joinNames({ firstName: firstName ?? fullName, lastName });
-  return { name: joinedName || fullName || firstName || senderName, address };
+  return { name: joinVisitorName(names) || senderName, address };
 }
 
 /**

@@ -2,7 +2,7 @@ import { CaptureSource } from '../../../models/CaptureSource.js';
 import { Lead } from '../../../models/Lead.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { getLeadName } from '../../core/people/personNames.js';
-import { createLead, enrichLead } from '../leads/leads.js';
+import { createCapturedLead, enrichLead } from '../leads/leads.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock } from '../../core/records/transactions.js';
@@ -29,7 +29,7 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
   const input = { ...values, customFields };
   const lead = isRepeat
     ? await enrichLead(context, existingLead, input)
-    : await createLead(context, { ...input, source: source.kind, sourceRef: source.id });
+    : await createCapturedLead(context, { ...input, source: source.kind, sourceRef: source.id });
 
   await addTimelineEvent(
     context,

@@ -44,17 +44,24 @@ async function assertEmailsUnused(context, values) {
   throw new ConflictError('DUPLICATE_LEAD', message, [detail]);
 }
 
-export async function createLead(context, input) {
-  const values = buildNewLeadValues(input);
-  if (context.actor.type !== 'system') {
-    assertLeadHasName(values);
-  }
+async function insertRoutedLead(context, values) {
   await assertEmailsUnused(context, values);
   const assignment = await findDirectAssignment(context, values);
 
   const drafts = await scoreAndRouteLeads(context, [{ values, assignment }]);
   const [lead] = await insertLeads(context, drafts);
   return lead;
+}
+
+export async function createLead(context, input) {
+  const values = buildNewLeadValues(input);
+  assertLeadHasName(values);
+  return insertRoutedLead(context, values);
+}
+
+/** A capture needs no name, also when a member's forward caused it. */
+export function createCapturedLead(context, input) {
+  return insertRoutedLead(context, buildNewLeadValues(input));
 }
 
 export async function updateLead(context, lead, input) {
