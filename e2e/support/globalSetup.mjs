@@ -15,6 +15,8 @@ function spawnServer(ports) {
   const env = {
     ...process.env,
     ...ports,
+    // The dev server then queries only the DNS server that it starts.
+    DNS_SERVERS: '',
     AUTH_RATE_LIMIT: TEST_RATE_LIMIT,
     PUBLIC_RATE_LIMIT: TEST_RATE_LIMIT,
     API_RATE_LIMIT: TEST_RATE_LIMIT,

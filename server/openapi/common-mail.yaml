@@ -23,9 +23,11 @@ schemas:
         type: string
       replyTo: { type: [string, 'null'], description: Set when answers do not go to `address`. }
       authentication:
-        description: It is `failed` when the From domain's DMARC policy refuses the message.
+        description: >-
+          It is `failed` when the From domain's DMARC policy refuses the message, and `unconfirmed`
+          when only its SPF record does.
         type: string
-        enum: [passed, failed, unknown]
+        enum: [passed, failed, unconfirmed, unknown]
       kind:
         description: Only received mail of kind `personal` gets an automatic answer.
         type: string

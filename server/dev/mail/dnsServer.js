@@ -21,17 +21,25 @@ function buildAnswers(question, records) {
   );
 }
 
+function isInDomains(name, domains) {
+  return [...domains].some((domain) => `.${name}`.endsWith(`.${domain}`));
+}
+
 /** Starts a DNS server on loopback. It answers from published records and never forwards. */
 export async function startDnsServer() {
   const recordsByName = new Map();
   const failingDomains = new Set();
+  const ignoredDomains = new Set();
 
   function answerRequest(request, sendResponse) {
     const [question] = request.questions;
     const name = question.name.toLowerCase();
     const response = Packet.createResponseFromRequest(request);
 
-    if ([...failingDomains].some((domain) => `.${name}`.endsWith(`.${domain}`))) {
+    if (isInDomains(name, ignoredDomains)) {
+      return;
+    }
+    if (isInDomains(name, failingDomains)) {
       response.header.rcode = Packet.RCODE.SERVFAIL;
     } else if (recordsByName.has(name)) {
       response.answers = buildAnswers(question, recordsByName.get(name));
@@ -55,5 +63,7 @@ export async function startDnsServer() {
     /** Answers SERVFAIL for `domain` and its subdomains until `restoreDomain` is called. */
     failDomain: (domain) => failingDomains.add(domain),
     restoreDomain: (domain) => failingDomains.delete(domain),
+    /** Leaves queries for `domain` and its subdomains unanswered, so that they time out. */
+    ignoreDomain: (domain) => ignoredDomains.add(domain),
   };
 }

@@ -90,7 +90,7 @@ test.each([[[]], [['v=DMARC1; p=none']]])(
 
     await receiveMail(admin, { from });
 
-    expect(await getAuthentication()).toBe('unknown');
+    expect(await getAuthentication()).toBe('unconfirmed');
   },
 );
 
@@ -100,6 +100,52 @@ test.each(['', '_domainkey.'])('a DNS failure of "%s<domain>" marks nothing', as
   await receiveSignedMail();
 
   expect(await getAuthentication()).toBe('unknown');
+});
+
+test("another domain's slow DNS does not hide the From domain's policy", async () => {
+  const domainName = `${randomUUID()}.example`;
+  dnsServer.ignoreDomain(domainName);
+
+  await receiveMail(admin, { from, dkim: { domainName, keySelector: 'test', privateKey } });
+
+  expect(await getAuthentication()).toBe('failed');
+});
+
+describe('a domain without a DMARC policy', () => {
+  beforeEach(() => {
+    dnsServer.removeRecords(`_dmarc.${domain}`);
+  });
+
+  test('vouches for forwarded mail by its DKIM signature', async () => {
+    publishKey(domain);
+
+    await receiveSignedMail();
+
+    expect(await getAuthentication()).toBe('passed');
+  });
+
+  test('gets an auto-response although forwarding broke SPF', async () => {
+    await createTemplateFixture(admin);
+
+    await receiveMail(admin, { from });
+
+    expect(await admin.getData('/ticket-messages', { direction: 'out' })).toHaveLength(1);
+  });
+
+  test.each([
+    [['v=spf1 ip4:192.0.2.1 -all'], 0],
+    [['v=spf1 ip4:192.0.2.1 ~all'], 0],
+    [['v=spf1 ip4:127.0.0.1 -all'], 1],
+    [[], 1],
+  ])("with the records %j, a member's forward adds %i notes", async (records, expectedCount) => {
+    dnsServer.publishRecords(domain, { TXT: records });
+    await Member.update({ email: from }, { where: { id: admin.member.id } });
+
+    await receiveRawMail(admin, readMailFixture('forward-gmail', { 'rep@biz.example': from }));
+
+    const notes = await admin.getData('/ticket-messages', { direction: 'internal' });
+    expect(notes).toHaveLength(expectedCount);
+  });
 });
 
 describe("mail that fails its domain's policy", () => {

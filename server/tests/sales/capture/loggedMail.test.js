@@ -82,10 +82,24 @@ test("a copy for another member's lead is not logged, and its sender is told", a
   expect(await rep.getData('/notifications')).toMatchObject([{ kind: 'email_not_logged' }]);
 });
 
-test('nobody else can log mail through the address', async () => {
+test("a blind copy from an alias on the business's domain is the member's", async () => {
+  await admin.http
+    .post('/forwarding-tests')
+    .send({ address: 'care@biz.example', mailbox: 'support' });
   await createLeadFixture(rep, { email });
 
-  await receiveBlindCopy(admin.member.email);
+  await receiveBlindCopy('orders@biz.example');
+
+  expect(await listEmails()).toMatchObject([{ direction: 'out', byMemberId: rep.member.id }]);
+});
+
+test.each([
+  ['another member', () => admin.member.email],
+  ['a stranger', () => 'eve@stranger.example'],
+])('%s cannot log mail through the address', async (_description, getSenderAddress) => {
+  await createLeadFixture(rep, { email });
+
+  await receiveBlindCopy(getSenderAddress());
 
   expect(await listEmails()).toEqual([]);
 });

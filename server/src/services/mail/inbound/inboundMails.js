@@ -59,7 +59,7 @@ async function readInboundMail(context, inboundMail, decodeRawMail) {
   const { id, mailbox, memberId, content: rawMail, envelopeSender, isReleased } = inboundMail;
   const ownAddresses = await loadOwnAddresses(context);
   const authentication = await authenticateSender(inboundMail, ownAddresses.domains);
-  const delivery = { rawMail, mailbox, envelopeSender, authentication, ownAddresses };
+  const delivery = { rawMail, mailbox, memberId, envelopeSender, authentication, ownAddresses };
 
   return {
     ...(await parseMail(await decodeRawMail(rawMail), delivery)),

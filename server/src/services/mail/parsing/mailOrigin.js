@@ -20,14 +20,25 @@ import { AUTOMATED_MAIL_KINDS, classifyContent, classifyHeaders } from './mailKi
  * @property {import('./mailKinds.js').MailKind} kind
  */
 
+/** A logging address is secret, so it needs no SPF result and takes its owner's work aliases. */
+function findSendingMember({ address }, { mailbox, memberId, authentication, ownAddresses }) {
+  const member = findMemberByAddress(ownAddresses, address);
+  if (mailbox !== 'log') {
+    return authentication === 'unconfirmed' ? undefined : member;
+  }
+  const isAlias = !member && isBusinessAddress(ownAddresses, address ?? '');
+  return isAlias ? ownAddresses.members.find(({ id }) => id === memberId) : member;
+}
+
 /** Returns the message as its author sent it. Only a member or an inbox rule can wrap one. */
-async function unwrapMail(mail, marks, { envelopeSender, authentication, ownAddresses }) {
+async function unwrapMail(mail, marks, delivery) {
+  const { envelopeSender, authentication, ownAddresses } = delivery;
   const { source, content } = mail;
   const { group, groupAuthor, inboxAddresses } = marks;
   const from = groupAuthor ?? content.from;
   const isFromTrusted =
     authentication !== 'failed' && (!groupAuthor || isBusinessAddress(ownAddresses, group.address));
-  const member = isFromTrusted ? findMemberByAddress(ownAddresses, from.address) : undefined;
+  const member = isFromTrusted ? findSendingMember(from, delivery) : undefined;
 
   const isRuleForward = marks.isFromSenderRule && content.to.some(isLocalAddress);
   const forward = member || isRuleForward ? await readForward(content) : null;
@@ -101,16 +112,16 @@ function findSubmission({ content, headerKind, isReply }, ownAddresses) {
 }
 
 /** A blind copy shows the member's message as its recipients got it, even if it is a forward. */
-function readBlindCopyOrigin(content, { authentication, ownAddresses }) {
+function readBlindCopyOrigin(content, delivery) {
   const { from } = content;
-  const isFromTrusted = authentication !== 'failed';
+  const isFromTrusted = delivery.authentication !== 'failed';
   return {
     content,
     author: from,
     customer: from,
     customerDetails: {},
     hasTrustedAuthor: isFromTrusted,
-    member: isFromTrusted ? findMemberByAddress(ownAddresses, from.address) : undefined,
+    member: isFromTrusted ? findSendingMember(from, delivery) : undefined,
     inboxAddresses: [],
     kind: 'uncertain',
   };

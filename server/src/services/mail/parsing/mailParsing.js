@@ -11,6 +11,7 @@ import { splitQuotedText } from './quotedText.js';
  * @typedef {object} Delivery
  * @property {Buffer} rawMail
  * @property {import('../mailboxes/mailboxes.js').Mailbox} mailbox
+ * @property {string | null} memberId The owner of the "log" mailbox.
  * @property {string} envelopeSender
  * @property {import('./senderAuthentication.js').Authentication} authentication
  * @property {import('../mailboxes/ownAddresses.js').OwnAddresses} ownAddresses

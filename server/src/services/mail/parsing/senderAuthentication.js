@@ -2,15 +2,21 @@ import { withTimeout } from 'es-toolkit';
 import { resolveDnsRecords } from '../../../config/dnsResolver.js';
 import { logger } from '../../../config/logger.js';
 import { settings } from '../../../config/settings.js';
+import { getDomain } from '../mailboxes/ownAddresses.js';
+import { decodeHeaders } from './mailContent.js';
 
 /**
  * Whether the From domain vouches for a message. It is "failed" only when that domain's DMARC policy
- * asks receivers to quarantine or reject it, and "unknown" without a policy or without DNS.
- * @typedef {'passed' | 'failed' | 'unknown'} Authentication
+ * asks receivers to quarantine or reject it. It is "unconfirmed" when only SPF speaks against it,
+ * which forwarding also causes, and "unknown" without such records or without DNS.
+ * @typedef {'passed' | 'failed' | 'unconfirmed' | 'unknown'} Authentication
  */
 
 // Inbound mail is processed in order, so one message's lookups must not hold up the others.
 const DNS_BUDGET_MS = 4000;
+
+const RECORD_OWNER_PATTERN = /(?:^_dmarc|\._domainkey)\.(.+)$/;
+const SPF_FAILURE_RESULTS = ['fail', 'softfail'];
 
 // Anyone can seal an ARC chain, so only these providers and the business itself are believed.
 const TRUSTED_SEALER_DOMAINS = [
@@ -21,14 +27,41 @@ const TRUSTED_SEALER_DOMAINS = [
 ];
 
 function createBoundedResolver() {
-  const deadline = Date.now() + DNS_BUDGET_MS;
+  let remainingMs = DNS_BUDGET_MS;
 
-  return async function resolveBeforeDeadline(name, recordType) {
-    const remainingMs = deadline - Date.now();
+  return async function resolveWithinBudget(name, recordType) {
     if (remainingMs <= 0) {
       throw new Error(`DNS lookups exceeded ${DNS_BUDGET_MS} ms before "${name}"`);
     }
-    return withTimeout(() => resolveDnsRecords(name, recordType), remainingMs);
+    const startTime = Date.now();
+    try {
+      return await withTimeout(() => resolveDnsRecords(name, recordType), remainingMs);
+    } finally {
+      remainingMs -= Date.now() - startTime;
+    }
+  };
+}
+
+/** True when the domains are equal, or one is a subdomain of the other. */
+function isRelatedDomain(domain, authorDomain) {
+  const [name, authorName] = [`.${domain}`.toLowerCase(), `.${authorDomain}`.toLowerCase()];
+  return name.endsWith(authorName) || authorName.endsWith(name);
+}
+
+/**
+ * The From domain's records have their own budget. With a shared one, a signature of a domain with
+ * slow DNS would keep the policy from being read.
+ */
+function createMailResolver(authorDomain, envelopeSender) {
+  const resolveAuthorRecords = createBoundedResolver();
+  const resolveOtherRecords = createBoundedResolver();
+
+  return function resolveRecords(name, recordType) {
+    // Any other name belongs to the envelope sender's SPF record.
+    const ownerDomain = RECORD_OWNER_PATTERN.exec(name)?.[1] ?? getDomain(envelopeSender);
+    return isRelatedDomain(ownerDomain, authorDomain)
+      ? resolveAuthorRecords(name, recordType)
+      : resolveOtherRecords(name, recordType);
   };
 }
 
@@ -44,18 +77,19 @@ function isVouchedByForwarder({ arc, dmarc }, businessDomains) {
   );
 }
 
-/** The library reports a DMARC failure also when the author's own key or SPF record timed out. */
-function hasFailedAuthorLookup({ dkim, spf, dmarc }) {
+/** True when an SPF or DKIM check of the From domain itself gave `result`. */
+function hasAuthorResult({ dkim, spf, dmarc }, result) {
   const checks = [
     spf,
     ...dkim.results.map(({ signingDomain, status }) => ({ domain: signingDomain, status })),
   ];
   return checks.some(
     ({ domain, status }) =>
-      status.result === 'temperror' && `.${domain}`.endsWith(`.${dmarc.domain}`),
+      status.result === result && isRelatedDomain(domain, dmarc.status.header.from),
   );
 }
 
+/** Returns null when DMARC decides nothing and no check vouches for the message. */
 function evaluateResults(results, businessDomains) {
   const { dkim, dmarc } = results;
   if (!dmarc) {
@@ -66,8 +100,14 @@ function evaluateResults(results, businessDomains) {
     return 'passed';
   }
 
-  const isRefused = dmarc.status.result === 'fail' && dmarc.policy !== 'none';
-  return isRefused && !hasFailedAuthorLookup(results) ? 'failed' : 'unknown';
+  // The library reports a DMARC failure also when the author's own key or SPF record timed out.
+  if (dmarc.status.result === 'temperror' || hasAuthorResult(results, 'temperror')) {
+    return 'unknown';
+  }
+  if (dmarc.status.result === 'fail' && dmarc.policy !== 'none') {
+    return 'failed';
+  }
+  return hasAuthorResult(results, 'pass') ? 'passed' : null;
 }
 
 /**
@@ -81,16 +121,24 @@ export async function authenticateSender(inboundMail, businessDomains) {
   }
 
   try {
-    const { authenticate } = await import('mailauth');
+    const { authenticate, spf } = await import('mailauth');
+    const authorAddress = (await decodeHeaders(content)).content.from.address ?? '';
+    const session = { ip: clientAddress, helo: heloName, mta: settings.mailDomain };
     const results = await authenticate(content, {
-      ip: clientAddress,
-      helo: heloName,
+      ...session,
       sender: envelopeSender,
-      mta: settings.mailDomain,
-      resolver: createBoundedResolver(),
+      resolver: createMailResolver(getDomain(authorAddress), envelopeSender),
       disableBimi: true,
     });
-    return evaluateResults(results, businessDomains);
+    const authentication = evaluateResults(results, businessDomains);
+    if (authentication) {
+      return authentication;
+    }
+
+    // A sender chooses the envelope's domain, so the From domain's own SPF record is checked too.
+    const resolver = createBoundedResolver();
+    const { status } = await spf({ ...session, sender: authorAddress, resolver });
+    return SPF_FAILURE_RESULTS.includes(status.result) ? 'unconfirmed' : 'unknown';
   } catch (error) {
     logger.warn({ err: error }, 'Cannot authenticate inbound mail');
     return 'unknown';

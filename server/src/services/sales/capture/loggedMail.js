@@ -82,7 +82,7 @@ async function addSentMessage(context, { parent, address }, mail) {
 export async function receiveLoggedMail(context, mail) {
   const { member, mailboxMemberId, author } = mail;
   const memberContext = member?.id === mailboxMemberId && buildMemberContext(context, member);
-  const isSentByMember = author.address === member?.email.toLowerCase();
+  const isSentByMember = !mail.via || author.address === member?.email.toLowerCase();
   const addresses = isSentByMember ? [...mail.to, ...mail.cc] : [author.address];
   const matches = memberContext ? await listMatches(memberContext, addresses) : [];
 
