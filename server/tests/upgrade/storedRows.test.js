@@ -6,6 +6,7 @@ import { createReleaseDatabase } from '../helpers/releaseDatabase.js';
 // The columns that a migration drops or rewrites. That migration has its own test.
 const MIGRATED_COLUMNS_BY_TABLE = {
   attachments: ['ticket_message_id', 'activity_id'],
+  imports: ['text_readings'],
   integrations: ['cursors'],
   leads: ['last_name', 'search_text', 'version'],
   record_changes: ['changed_at'],
