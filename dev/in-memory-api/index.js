@@ -37,6 +37,8 @@ export async function startInMemoryApi() {
     .use(createAccountRouter(accounts, records), createRecordRouter(records, faults))
     .use((_request, response) => sendError(response, 404, 'NOT_FOUND'))
     .listen(0, '127.0.0.1');
+  // After a long render, an idle timer would close a connection that holds an unread request.
+  httpServer.keepAliveTimeout = 0;
   httpServer.on('upgrade', (_request, socket) => socket.destroy());
   await once(httpServer, 'listening');
 

@@ -14,6 +14,13 @@ jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 // tests swipe the real component.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'ReanimatedSwipeable');
 
+// The in-memory API shares the test's thread, which Babel can block for longer than a request's
+// timeout during a first render. The app would then be offline.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  return { ...axios, create: (config) => axios.create({ ...config, timeout: 0 }) };
+});
+
 // A wait ends when its condition holds. The default of 1 s is less than one render on a busy CPU.
 configure({ asyncUtilTimeout: 30_000 });
 
