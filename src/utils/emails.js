@@ -11,6 +11,13 @@ export function hasEmail(record, email) {
   );
 }
 
+/** Returns the record that has one of `person`'s addresses. Like the server, it tries them in order. */
+export function findRecordByEmails(records, person) {
+  return listEmails(person)
+    .map((email) => records.find((record) => hasEmail(record, email)))
+    .find(Boolean);
+}
+
 /** The server does not hold a rejected edit, so its email is still available. */
 export function hasDuplicateEmail(otherRecord, { id, email }) {
   return (

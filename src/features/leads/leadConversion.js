@@ -55,12 +55,14 @@ export function getCreatedOpportunityId(payload) {
 }
 
 function buildContact(lead, id = generateId()) {
-  const { email, phone, jobTitle, company, companyId } = lead;
+  const { email, otherEmails, phone, otherPhones, jobTitle, company, companyId } = lead;
   return {
     id,
     name: getLeadName(lead),
     email,
+    otherEmails,
     phone,
+    otherPhones,
     jobTitle,
     company,
     companyId,

@@ -18,7 +18,7 @@ import { useEditedCommand, useRecordEdits } from '../../../sync/syncHooks';
 import { useCachedRecord, useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
-import { hasEmail } from '../../../utils/emails';
+import { findRecordByEmails } from '../../../utils/emails';
 import { formatMoney } from '../../../utils/money';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stagePresentation';
@@ -68,9 +68,10 @@ function ConversionEditor({ lead }) {
   const { amendCommand, submitCommand } = useRecordEdits();
   const editedItem = useEditedCommand('lead-conversions', lead.id);
   const stages = useStages();
-  const existingContact = useCachedRecords('contacts').find(
-    (contact) => hasEmail(contact, lead.email) && contact.id !== editedItem?.payload.contactId,
+  const contacts = useCachedRecords('contacts').filter(
+    ({ id }) => id !== editedItem?.payload.contactId,
   );
+  const existingContact = findRecordByEmails(contacts, lead);
   const openOpportunities = useJoinableOpportunities(
     lead.companyId ?? existingContact?.companyId,
   ).filter(({ id }) => id !== getCreatedOpportunityId(editedItem?.payload));
