@@ -24,9 +24,19 @@ function formatEntries(entries) {
 }
 
 /** Leaves out the references inside JSON fields, which the app does not follow. */
-function toAppDeclaration({ schemaName, parentType, result, references, payloadReferences }) {
-  const fieldReferences = references?.filter((reference) => !reference.key);
-  return { schemaName, parentType, result, references: fieldReferences, payloadReferences };
+function toAppDeclaration(entity) {
+  const { schemaName, parentType, result, payloadReferences, setFields, keyByObjectSetField } =
+    entity;
+  const references = entity.references?.filter((reference) => !reference.key);
+  return {
+    schemaName,
+    parentType,
+    result,
+    references,
+    payloadReferences,
+    setFields,
+    keyByObjectSetField,
+  };
 }
 
 async function listDeclarationEntries() {

@@ -4,7 +4,12 @@ import fieldRules from './fieldRules.json';
 // entities.json is generated from the server's entity declarations.
 
 // A newer server can send an entity that this build does not declare.
-const EMPTY_DECLARATION = { references: [], payloadReferences: [] };
+const EMPTY_DECLARATION = {
+  references: [],
+  payloadReferences: [],
+  setFields: [],
+  keyByObjectSetField: {},
+};
 
 function getDeclaration(entity) {
   return { ...EMPTY_DECLARATION, ...declarationsByEntity[entity] };
@@ -40,6 +45,11 @@ export function findReferencedEntity(entity, field) {
   return findReference(entity, field)?.entity;
 }
 
+/** Returns "lead" for "leads", and undefined for an entity without a timeline. */
+export function findParentType(entity) {
+  return getDeclaration(entity).parentType;
+}
+
 /** Returns "leads" for "lead-merges", and undefined when `entity` is not a command. */
 export function findCommandSubject(entity) {
   const { result, payloadReferences } = getDeclaration(entity);
@@ -49,6 +59,15 @@ export function findCommandSubject(entity) {
 /** @returns {{ entityName: string, idField: string } | undefined} The record that a command returns. */
 export function findCommandResult(entity) {
   return getDeclaration(entity).result;
+}
+
+/** Returns the function that identifies an element of `field`, or undefined when it is not a set. */
+export function findSetKeyGetter(entity, field) {
+  const { setFields, keyByObjectSetField } = getDeclaration(entity);
+  if (field in keyByObjectSetField) {
+    return (element) => element[keyByObjectSetField[field]];
+  }
+  return setFields.includes(field) ? (element) => element : undefined;
 }
 
 function getSchemaName({ $ref }) {

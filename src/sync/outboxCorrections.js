@@ -1,5 +1,13 @@
-import { findReference } from '../api/entityDeclarations';
-import { findWaitingItemIds, listDiscardedItems, listEffects, mergeValues } from './outboxItems';
+import { findCommandSubject, findParentType, findReference } from '../api/entityDeclarations';
+import {
+  findWaitingItemIds,
+  listActionItems,
+  listCommandActivities,
+  listDiscardedItems,
+  listEffects,
+  mergeValues,
+} from './outboxItems';
+import { applySetEdit, listEditedKeys, listSetFields } from './setEdits';
 
 function filterFields(values, shouldKeepField) {
   return Object.fromEntries(Object.entries(values).filter(([field]) => shouldKeepField(field)));
@@ -47,46 +55,91 @@ export async function amendBlockedItems(outbox, recordId, changes) {
   }
 }
 
+function isFieldSuperseded(item, laterItem, field) {
+  // `customFields` is a patch, so a later one does not replace it.
+  if (field === 'id' || field === 'customFields' || !(field in laterItem.payload)) {
+    return false;
+  }
+  if (listSetFields(item).includes(field)) {
+    const laterKeys = listEditedKeys(laterItem, field);
+    return listEditedKeys(item, field).every((key) => laterKeys.includes(key));
+  }
+  return true;
+}
+
 /** Drops the values of rejected updates that the user's later `appliedItem` has replaced. */
 export async function removeSupersededValues(outbox, appliedItem) {
-  // `customFields` is a patch, so a later one does not replace it.
-  const isRetained = (field) =>
-    field === 'id' || field === 'customFields' || !(field in appliedItem.payload);
   const rejectedUpdates = listRecordItems(outbox, appliedItem.payload.id).filter(
     (item) => item.error && item.op === 'update' && item.sequence < appliedItem.sequence,
   );
 
   for (const item of rejectedUpdates) {
-    const changes = transformItem(item, (payload) => filterFields(payload, isRetained));
+    const isRetained = (field) => !isFieldSuperseded(item, appliedItem, field);
+    const laterSets = filterFields(appliedItem.payload, (field) =>
+      listSetFields(item).includes(field),
+    );
+    const changes = transformItem(item, (payload) =>
+      filterFields({ ...payload, ...laterSets }, isRetained),
+    );
     const hasValues = Object.keys(changes.payload).some((field) => field !== 'id');
     await (hasValues ? outbox.updateItem(item.id, changes) : outbox.removeItems([item]));
   }
 }
 
-/** The server never had a discarded value, so an update based on it would count as a conflict. */
-async function rebaseLaterUpdates(outbox, discardedItem, discardedItems) {
+/**
+ * The server never had a discarded value, so an update based on it would count as a conflict, and a
+ * later edit of a set would bring the discarded elements back.
+ */
+async function rebaseLaterUpdates(outbox, discardedItem, discardedIds) {
   const laterUpdates = listRecordItems(outbox, discardedItem.payload.id).filter(
     (item) =>
-      item.op === 'update' &&
-      item.sequence > discardedItem.sequence &&
-      !discardedItems.includes(item),
+      item.op === 'update' && item.sequence > discardedItem.sequence && !discardedIds.has(item.id),
   );
 
   let remainingValues = discardedItem.baseValues;
-  for (const { id, baseValues } of laterUpdates) {
-    const inheritedValues = filterFields(remainingValues, (field) => field in baseValues);
-    remainingValues = filterFields(remainingValues, (field) => !(field in baseValues));
-    await outbox.updateItem(id, { baseValues: mergeValues(baseValues, inheritedValues) });
+  for (const item of laterUpdates) {
+    const inheritedValues = filterFields(remainingValues, (field) => field in item.baseValues);
+    const rebasedSets = Object.fromEntries(
+      listSetFields(item)
+        .filter((field) => field in inheritedValues)
+        .map((field) => [field, applySetEdit(inheritedValues[field] ?? [], item, field)]),
+    );
+    remainingValues = {
+      ...filterFields(remainingValues, (field) => !(field in inheritedValues)),
+      ...rebasedSets,
+    };
+
+    await outbox.updateItem(item.id, {
+      ...transformItem(item, (payload) => ({ ...payload, ...rebasedSets })),
+      baseValues: mergeValues(item.baseValues, inheritedValues),
+    });
   }
 }
 
-/** Removes the items of the action that queued `item`, and those that need a record it creates. */
-export async function discardItem(outbox, item) {
-  const discardedItems = listDiscardedItems(outbox.listItems(), item);
+/** Moves unsent activities to the record that `command` is about, as from a deal to its lead. */
+export async function moveActivitiesToSubject(outbox, command, activityItems) {
+  for (const item of activityItems) {
+    const parentType = findParentType(findCommandSubject(command.entity));
+    const parent = { parentType, parentId: command.record.id };
+    await outbox.updateItem(
+      item.id,
+      transformItem(item, (payload) => ({ ...payload, ...parent })),
+    );
+  }
+}
 
+/** Removes the items of listDiscardedItems, and adapts the remaining ones. */
+export async function discardItem(outbox, item) {
+  const items = outbox.listItems();
+  const discardedItems = listDiscardedItems(items, item);
+  const discardedIds = new Set(discardedItems.map(({ id }) => id));
+
+  for (const actionItem of listActionItems(items, item)) {
+    await moveActivitiesToSubject(outbox, actionItem, listCommandActivities(items, actionItem));
+  }
   // Latest first, so that a remaining update ends with the base values of the earliest.
   for (const update of discardedItems.filter(({ op }) => op === 'update').reverse()) {
-    await rebaseLaterUpdates(outbox, update, discardedItems);
+    await rebaseLaterUpdates(outbox, update, discardedIds);
   }
   await outbox.removeItems(discardedItems);
 }

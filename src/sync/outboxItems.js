@@ -1,3 +1,5 @@
+import { findCommandSubject } from '../api/entityDeclarations';
+
 /**
  * @typedef {object} RecordChange
  * @property {string} entity
@@ -49,7 +51,7 @@ export function listEffects(item) {
   return item.effects ?? [item];
 }
 
-function listCreatedIds(item) {
+export function listCreatedIds(item) {
   return listEffects(item)
     .filter((effect) => effect.op === 'create')
     .map((effect) => effect.payload.id);
@@ -67,16 +69,35 @@ function referencesAnyRecord(item, recordIds) {
   return recordIds.some((recordId) => JSON.stringify(item.payload).includes(recordId));
 }
 
+/** Lists the items that add an activity to a record that `item` creates, if it is a command. */
+export function listCommandActivities(items, item) {
+  if (!findCommandSubject(item.entity)) {
+    return [];
+  }
+  const createdIds = listCreatedIds(item);
+  return items.filter(
+    ({ entity, payload }) => entity === 'activities' && createdIds.includes(payload.parentId),
+  );
+}
+
+/** Lists the activities that outlive the discard of `item`, on the record that its command is about. */
+export function listRetainedActivities(items, item) {
+  return listActionItems(items, item).flatMap((actionItem) =>
+    listCommandActivities(items, actionItem),
+  );
+}
+
 /**
  * Lists what goes when `item` is discarded: the items of its action, and the later items that name
- * a record that those create, directly or through another.
+ * a record that those create, directly or through another, except for retained activities.
  */
 export function listDiscardedItems(items, item) {
   const actionItems = new Set(listActionItems(items, item));
+  const retainedItems = new Set(listRetainedActivities(items, item));
   const createdIds = [];
   const discardedItems = [];
 
-  for (const candidate of items) {
+  for (const candidate of items.filter((entry) => !retainedItems.has(entry))) {
     if (actionItems.has(candidate) || referencesAnyRecord(candidate, createdIds)) {
       discardedItems.push(candidate);
       createdIds.push(...listCreatedIds(candidate));

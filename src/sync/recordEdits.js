@@ -1,7 +1,7 @@
 import { findCommandResult } from '../api/entityDeclarations';
 import { generateId } from '../utils/ids';
-import { amendBlockedItems, discardItem } from './outboxCorrections';
-import { listActionItems } from './outboxItems';
+import { amendBlockedItems, discardItem, moveActivitiesToSubject } from './outboxCorrections';
+import { listActionItems, listCommandActivities, listCreatedIds } from './outboxItems';
 
 // The screen shows an edit before its request is built, and consecutive edits share one request.
 const PUSH_DELAY_MS = 100;
@@ -127,8 +127,14 @@ export function createRecordEdits({ outbox, requestSync, actionId }) {
       requestSync();
     },
 
-    /** Replaces the values of an unsent command. `payload` must keep the ids that it creates. */
+    /** Replaces the values of an unsent command. A record that it still creates must keep its id. */
     async amendCommand(item, payload, { effects }) {
+      const createdIds = listCreatedIds({ effects });
+      const orphanedItems = listCommandActivities(outbox.listItems(), item).filter(
+        (activityItem) => !createdIds.includes(activityItem.payload.parentId),
+      );
+      await moveActivitiesToSubject(outbox, item, orphanedItems);
+
       const { entityName, idField } = findCommandResult(item.entity);
       const sharedId = item.actionId ?? item.id;
       await outbox.updateItem(item.id, { payload, effects, actionId: sharedId, error: undefined });

@@ -4,7 +4,12 @@ import { useProfile } from '../../api/sessionHooks';
 import { useFeatureEntries } from '../../core/featureRegistry';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
-import { findWaitingItemIds, listDiscardedItems, listPendingActions } from '../../sync/outboxItems';
+import {
+  findWaitingItemIds,
+  listDiscardedItems,
+  listPendingActions,
+  listRetainedActivities,
+} from '../../sync/outboxItems';
 import { countStoredChanges } from '../../sync/storedWorkspaces';
 import { useOutboxItems, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
@@ -65,9 +70,14 @@ export function useChangeDiscard() {
       listDiscardedItems(outbox.listItems(), item),
     );
     const dependentCount = dependentActions.length;
+    const retainedCount = listRetainedActivities(outbox.listItems(), item).length;
+    const sentences = [
+      t('discard.message', { count: dependentCount }),
+      retainedCount > 0 && t('discard.retained', { count: retainedCount }),
+    ];
     const isConfirmed = await confirmAction({
       title: t('discard.title'),
-      message: t('discard.message', { count: dependentCount }),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('discard.confirm', { count: dependentCount + 1 }),
     });
     if (isConfirmed) {

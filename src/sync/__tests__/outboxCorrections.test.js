@@ -1,5 +1,6 @@
 import { editOffline, getDisplayedRecord, launchSyncedApp } from '../../../dev/testing/headlessApp';
 import { createTestWorkspace } from '../../../dev/testing/testWorkspace';
+import { generateId } from '../../utils/ids';
 
 let workspace;
 let sync;
@@ -131,5 +132,97 @@ describe('a record that the server has', () => {
     await sync.edits.submitCommand('lead-conversions', { amount: '2.00' }, options);
 
     expect(sync.outbox.listItems()).toMatchObject([{ payload: { amount: '2.00' } }]);
+  });
+});
+
+describe('queued edits of a set', () => {
+  async function editTagsOffline(storedTags, tagLists) {
+    leadId = workspace.saveRecord('leads', { tags: storedTags }).id;
+    await sync.requestSync();
+    await editOffline(workspace, sync, async ({ updateRecord }) => {
+      for (const tags of tagLists) {
+        await updateRecord('leads', getLead(), { tags });
+      }
+    });
+  }
+
+  test.each([
+    [
+      'an addition',
+      [
+        ['old', 'a'],
+        ['old', 'a', 'b'],
+        ['a', 'b', 'c'],
+      ],
+      ['b', 'c'],
+    ],
+    ['a removal', [[], ['b']], ['old', 'b']],
+    ['an addition that is made again', [['old', 'a'], ['old'], ['old', 'a']], ['old', 'a']],
+  ])(
+    'keep only their own changes after the discard of %s',
+    async (_description, tagLists, expectedTags) => {
+      await editTagsOffline(['old'], tagLists);
+
+      await sync.edits.discardItem(getFirstItem());
+
+      expect(getLead().tags).toEqual(expectedTags);
+      expect(sync.outbox.listItems().at(-1).payload.tags).toEqual(expectedTags);
+    },
+  );
+
+  test('keep a rejected addition when a later one is applied', async () => {
+    await editTagsOffline([], [['a'], ['a', 'b']]);
+
+    await sync.requestSync();
+
+    expect(sync.outbox.listItems()).toMatchObject([
+      {
+        baseValues: { tags: [] },
+        payload: { tags: ['a', 'b'] },
+        error: { code: 'ALREADY_EXISTS' },
+      },
+    ]);
+  });
+
+  test('drop a rejected addition that a later edit removed', async () => {
+    await editTagsOffline([], [['a'], ['b']]);
+
+    await sync.requestSync();
+
+    expect(sync.outbox.listItems()).toEqual([]);
+  });
+});
+
+describe('a rejected conversion with a note on its deal', () => {
+  beforeEach(async () => {
+    leadId = workspace.saveRecord('leads', {}).id;
+    await sync.requestSync();
+    const opportunityId = generateId();
+    const effects = [{ entity: 'opportunities', op: 'create', payload: { id: opportunityId } }];
+    const note = { parentType: 'opportunity', parentId: opportunityId, body: 'Call back' };
+
+    await sync.edits.submitCommand(
+      'lead-conversions',
+      { leadId, opportunityId },
+      { effects, record: getLead() },
+    );
+    await sync.requestSync();
+    await sync.edits.createRecord('activities', note);
+  });
+
+  test.each([
+    ['is discarded', (edits, item) => edits.discardItem(item)],
+    [
+      'joins another deal',
+      (edits, item) =>
+        edits.amendCommand(item, { leadId, opportunityId: generateId() }, { effects: [] }),
+    ],
+  ])('sends the note to the lead when it %s', async (_description, resolveRejection) => {
+    await resolveRejection(sync.edits, getFirstItem());
+    await sync.requestSync();
+
+    expect(workspace.listRecords('activities')).toMatchObject([
+      { parentType: 'lead', parentId: leadId, body: 'Call back' },
+    ]);
   });
 });
