@@ -3,6 +3,12 @@ import { addIdempotencyKeys } from './idempotency';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
+function buildFormData(fields) {
+  const formData = new FormData();
+  Object.entries(fields).forEach(([name, value]) => formData.append(name, value));
+  return formData;
+}
+
 /**
  * Creates the client that features call. Its methods return the response's `data`, or throw
  * ApiError. After a 401 it refreshes the token and repeats the request once.
@@ -70,10 +76,14 @@ export function createApiClient({ httpClient, tokenManager, requiredClaims, onMe
 
     /** Posts multipart fields. A file field takes a picked file's `formDataValue`. */
     uploadForm(url, fields) {
-      const data = new FormData();
-      Object.entries(fields).forEach(([name, value]) => data.append(name, value));
-      const headers = { 'Content-Type': 'multipart/form-data' };
-      return requestData({ method: 'post', url, data, headers, timeout: UPLOAD_TIMEOUT_MS });
+      return sendWrite({
+        method: 'post',
+        url,
+        data: fields,
+        transformRequest: buildFormData,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
+      });
     },
 
     /** Calls `saveFile({ url, headers })`, such as the platform's `shareDownload`, with a valid token. */

@@ -22,7 +22,7 @@ export function addIdempotencyKeys(sendRequest) {
     }
 
     try {
-      const headers = { 'Idempotency-Key': keysByRequest.get(requestJson) };
+      const headers = { ...config.headers, 'Idempotency-Key': keysByRequest.get(requestJson) };
       const result = await sendRequest({ ...config, headers });
       // After another write, an equal request is a new one, as in publish, unpublish, publish.
       keysByRequest.clear();

@@ -1,6 +1,8 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { ApiError, ValidationError } from '../errors.js';
+import { getActingMember } from '../services/core/access/actors.js';
+import { replayOrContinue } from './idempotency.js';
 import { decodeFileName } from './uploadNames.js';
 
 const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 1024 };
@@ -29,6 +31,6 @@ export function createUploadParser({ maxByteCount, sizeErrorCode }) {
       );
     }
     request.file.originalname = decodeFileName(request.file.originalname);
-    next();
+    await replayOrContinue(getActingMember(request.context).id, request, response, next);
   };
 }

@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
 import { ValidationError } from '../errors.js';
 import {
   claimIdempotencyKey,
+  deriveCallerId,
   settleIdempotencyKey,
 } from '../services/core/sync/idempotencyKeys.js';
 
@@ -21,14 +23,19 @@ function settleBeforeSending(request, response, keyedRequest) {
   };
 }
 
+function describeContent({ method, originalUrl, body, file }) {
+  return [method, originalUrl, body, file && [file.originalname, hash('sha256', file.buffer)]];
+}
+
 /**
- * Ends an authentication middleware. It answers a write that repeats an Idempotency-Key of
- * `callerId` with the first response, and passes any other request to `next`.
+ * Ends a middleware. It answers a write that repeats an Idempotency-Key of `callerId` with the
+ * first response, and passes any other request to `next`.
  */
 export async function replayOrContinue(callerId, request, response, next) {
-  const { method, originalUrl, body } = request;
   const key = request.get(HEADER_NAME);
-  if (!key || READ_METHODS.includes(method)) {
+  // An upload claims its key after its parser, so that a stalled transfer does not block a repeat.
+  const isUploadUnread = request.is('multipart') && !request.file;
+  if (!key || READ_METHODS.includes(request.method) || isUploadUnread) {
     next();
     return;
   }
@@ -37,7 +44,7 @@ export async function replayOrContinue(callerId, request, response, next) {
     throw new ValidationError('VALIDATION_FAILED', HEADER_NAME, message);
   }
 
-  const keyedRequest = { callerId, key, content: [method, originalUrl, body] };
+  const keyedRequest = { callerId, key, content: describeContent(request) };
   const storedResponse = await claimIdempotencyKey(keyedRequest);
   if (storedResponse) {
     response.status(storedResponse.status).type('json').send(storedResponse.body);
@@ -46,4 +53,9 @@ export async function replayOrContinue(callerId, request, response, next) {
 
   settleBeforeSending(request, response, keyedRequest);
   next();
+}
+
+/** For a route without a token, whose body holds the caller's credentials. */
+export function replayByCredentials(request, response, next) {
+  return replayOrContinue(deriveCallerId(request.body), request, response, next);
 }

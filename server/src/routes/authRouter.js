@@ -1,10 +1,11 @@
 import { Router } from 'express';
 import * as controller from '../controllers/authController.js';
 import { requireUser } from '../middleware/authentication.js';
+import { replayByCredentials } from '../middleware/idempotency.js';
 import { limitAuthRequests, limitSessionRequests } from '../middleware/rateLimit.js';
 
 export const authRouter = Router()
-  .post('/auth/register', limitAuthRequests, controller.registerUser)
+  .post('/auth/register', limitAuthRequests, replayByCredentials, controller.registerUser)
   .post('/auth/login', limitAuthRequests, controller.logInUser)
   .post('/auth/refresh', limitSessionRequests, controller.refreshSession)
   .post('/auth/logout', limitSessionRequests, controller.endSession)
@@ -18,4 +19,4 @@ export const authRouter = Router()
     controller.resendVerificationCode,
   )
   .post('/auth/forgot-password', limitAuthRequests, controller.requestPasswordReset)
-  .post('/auth/reset-password', limitAuthRequests, controller.resetPassword);
+  .post('/auth/reset-password', limitAuthRequests, replayByCredentials, controller.resetPassword);

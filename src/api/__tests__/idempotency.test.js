@@ -55,3 +55,16 @@ test('uses a new key after another write succeeded', async () => {
 
   expect(countSentKeys()).toBe(2);
 });
+
+test('repeats the key of an upload whose response was lost', async () => {
+  const uploadFile = () => Promise.allSettled([api.uploadForm('/attachments', { file: 'Quote' })]);
+  server.faults.loseNextResponse('POST /attachments');
+  await uploadFile();
+
+  await uploadFile();
+
+  const [firstKey, secondKey] = server
+    .listRequests('POST /attachments')
+    .map(({ headers }) => headers['idempotency-key']);
+  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+});

@@ -14,6 +14,8 @@ import { calculateHmacHex } from '../secrets/signatures.js';
 // A key without a response after this time belongs to a process that was stopped.
 const CLAIM_TIMEOUT_MINUTES = 5;
 
+const UUID_DIGIT_COUNT = 32;
+
 const KEY_CONDITION = 'caller_id = $callerId AND key = $key';
 
 /** A response can hold a token, so it is stored encrypted and decrypts only for its caller. */
@@ -21,21 +23,48 @@ function buildEncryptionScope(callerId) {
   return { workspaceId: callerId };
 }
 
+/** The hash is keyed, because `content` can hold a password. */
+function hashContent(content) {
+  return calculateHmacHex(settings.encryptionKey, JSON.stringify(content));
+}
+
+/** Returns a `callerId` that only a request with the same `credentials` has. */
+export function deriveCallerId(credentials) {
+  return hashContent(credentials).slice(0, UUID_DIGIT_COUNT);
+}
+
+function assertReplayable(row, { key, requestHash }) {
+  if (row && row.requestHash !== requestHash) {
+    throw new ConflictError(
+      'IDEMPOTENCY_KEY_REUSED',
+      `Idempotency-Key "${key}" was used with another method, path or body`,
+    );
+  }
+  // The process can have stopped after its commit, so the request is not handled again.
+  if (row?.isInterrupted) {
+    throw new ConflictError(
+      'REQUEST_INTERRUPTED',
+      `The request with Idempotency-Key "${key}" was interrupted, and its outcome is unknown`,
+    );
+  }
+  if (!row?.status) {
+    throw new ConflictError(
+      'REQUEST_IN_PROGRESS',
+      `The request with Idempotency-Key "${key}" has not finished`,
+    );
+  }
+}
+
 /**
  * Claims the key and returns null, or returns the `{ status, body }` of the request that has it.
  * @param {KeyedRequest} request
  */
 export async function claimIdempotencyKey({ callerId, key, content }) {
-  // A keyed hash, because `content` can hold a password.
-  const requestHash = calculateHmacHex(settings.encryptionKey, JSON.stringify(content));
+  const requestHash = hashContent(content);
   const claimedRows = await queryRows(
     {},
-    `INSERT INTO idempotency_keys AS stored (caller_id, key, request_hash)
-     VALUES ($callerId, $key, $requestHash)
-     ON CONFLICT (caller_id, key) DO UPDATE SET created_at = now()
-     WHERE stored.response_status IS NULL AND stored.request_hash = $requestHash
-       AND stored.created_at < now() - interval '${CLAIM_TIMEOUT_MINUTES} minutes'
-     RETURNING 1`,
+    `INSERT INTO idempotency_keys (caller_id, key, request_hash)
+     VALUES ($callerId, $key, $requestHash) ON CONFLICT DO NOTHING RETURNING 1`,
     { callerId, key, requestHash },
   );
   if (claimedRows.length > 0) {
@@ -45,22 +74,14 @@ export async function claimIdempotencyKey({ callerId, key, content }) {
   const [row] = await queryRows(
     {},
     `SELECT request_hash AS "requestHash", response_status AS status,
-       encrypted_response AS "encryptedResponse"
+       encrypted_response AS "encryptedResponse",
+       response_status IS NULL AND created_at < now() - interval '${CLAIM_TIMEOUT_MINUTES} minutes'
+         AS "isInterrupted"
      FROM idempotency_keys WHERE ${KEY_CONDITION}`,
     { callerId, key },
   );
-  if (row && row.requestHash !== requestHash) {
-    throw new ConflictError(
-      'IDEMPOTENCY_KEY_REUSED',
-      `Idempotency-Key "${key}" was used with another method, path or body`,
-    );
-  }
-  if (!row?.status) {
-    throw new ConflictError(
-      'REQUEST_IN_PROGRESS',
-      `The request with Idempotency-Key "${key}" has not finished`,
-    );
-  }
+  assertReplayable(row, { key, requestHash });
+
   const body = decryptJson(buildEncryptionScope(callerId), row.encryptedResponse);
   return { status: row.status, body };
 }
