@@ -10,17 +10,22 @@ ALTER TABLE tickets DISABLE TRIGGER USER;
 CREATE FUNCTION pg_temp.to_letters(input_text text) RETURNS text LANGUAGE sql
 RETURN regexp_replace(normalize_search_text(input_text), '[^[:alnum:]]', '', 'g');
 
--- The database has no list of free mail domains, so a company gets only a domain that resembles its
--- name. The excluded labels are free mail providers' that are also common words.
+-- A company gets only a domain that resembles its name, so that an agency's or an unlisted mail
+-- provider's domain does not join unrelated customers.
 CREATE TEMPORARY TABLE named_domains ON COMMIT DROP AS
 SELECT DISTINCT ON (workspace_id, domain) workspace_id, domain,
   mode() WITHIN GROUP (ORDER BY company) AS name, count(*) AS contact_count
 FROM contacts, get_email_domain(email) AS domain,
-  pg_temp.to_letters(split_part(domain, '.', 1)) AS label
-WHERE company_id IS NULL AND length(label) >= 3 AND starts_with(pg_temp.to_letters(company), label)
-  AND label <> ALL('{email,free,gmail,inbox,live,mac,mail,online,orange,outlook,post,sky,web,yahoo}')
+  pg_temp.to_letters(split_part(domain, '.', 1)) AS domain_key,
+  pg_temp.to_letters(company) AS name_key
+WHERE domain_key <> '' AND name_key <> ''
+  AND (strpos(name_key, domain_key) > 0 OR starts_with(domain_key, name_key))
 GROUP BY workspace_id, domain, lower(company)
 ORDER BY workspace_id, domain, count(*) DESC, min(created_at);
+
+-- migrateDatabase provides this setting.
+DELETE FROM named_domains
+WHERE domain IN (SELECT string_to_table(current_setting('tercet.free_email_domains'), ','));
 
 INSERT INTO companies (workspace_id, id, name, domain)
 SELECT DISTINCT ON (workspace_id, lower(name)) workspace_id, gen_random_uuid(), name, domain
@@ -32,7 +37,7 @@ ANALYZE companies;
 INSERT INTO companies (workspace_id, id, name)
 SELECT workspace_id, gen_random_uuid(), mode() WITHIN GROUP (ORDER BY company)
 FROM contacts
-WHERE company <> '' AND company_id IS NULL
+WHERE company <> ''
   AND NOT EXISTS (
     SELECT FROM companies
     WHERE workspace_id = contacts.workspace_id AND domain = get_email_domain(contacts.email)

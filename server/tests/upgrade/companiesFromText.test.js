@@ -10,6 +10,11 @@ const CONTACTS = [
   ['ada@gmail.com', 'Andes Freight'],
   ['bo@gmail.com', null],
   ['max@web.de', 'Web Works'],
+  ['al@cox.net', 'Cox Plumbing'],
+  ['di@cox.net', 'Delta Florists'],
+  ['jo@bluebell.example', 'The Bluebell Bakery'],
+  ['li@orbit-group.example', 'Orbit'],
+  ['mo@agency.example', 'Fjord Tours'],
 ];
 
 const CONTACTS_SQL = 'SELECT id, company, updated_at, version FROM contacts ORDER BY id';
@@ -53,6 +58,11 @@ test.each([
   ['pilot@gmail.com', KESTREL],
   ['ada@gmail.com', { name: 'Andes Freight', domain: null }],
   ['max@web.de', { name: 'Web Works', domain: null }],
+  ['al@cox.net', { name: 'Cox Plumbing', domain: null }],
+  ['di@cox.net', { name: 'Delta Florists', domain: null }],
+  ['jo@bluebell.example', { name: 'The Bluebell Bakery', domain: 'bluebell.example' }],
+  ['li@orbit-group.example', { name: 'Orbit', domain: 'orbit-group.example' }],
+  ['mo@agency.example', { name: 'Fjord Tours', domain: null }],
   ['bo@gmail.com', null],
 ])('contact %s gets company %j', async (email, expectedCompany) => {
   expect(await findCompany('contacts', 'email', email)).toEqual(expectedCompany);

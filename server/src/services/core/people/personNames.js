@@ -11,7 +11,9 @@ const SUFFIXES_PATTERN =
 
 // Any capitals after a whole name and a comma, as in "Ana Silva, RN".
 const CREDENTIALS_PATTERN = /(?<=^[^,]+ [^,]*\p{Ll})(, ?[A-Z.]{2,6})+$/u;
-const COMMENT_PATTERN = /\([^()]*\)/g;
+
+// As in "Jane Doe (Acme)", "Jane Doe | Acme" and "Jane Doe - Sales".
+const COMMENT_PATTERN = /\([^()]*\)| [|–—-] .*/g;
 
 function removeAffixes(fullName) {
   return fullName
@@ -24,8 +26,8 @@ function removeAffixes(fullName) {
 }
 
 /**
- * Reads "Jane Doe" and "Doe, Jane", without titles, suffixes and comments in parentheses. Every
- * word after the first belongs to the last name, and so does a single word.
+ * Reads "Jane Doe" and "Doe, Jane", without titles, suffixes and comments. Every word after
+ * the first belongs to the last name, and so does a single word.
  * @returns {{ firstName: string, lastName: string }}
  */
 export function splitFullName(fullName) {
