@@ -31,6 +31,12 @@ paths:
               properties:
                 entity: { $ref: 'lists.yaml#/schemas/ListEntity' }
                 filters: { $ref: 'lists.yaml#/schemas/ListFilters' }
+                previousDraftId:
+                  type: string
+                  format: uuid
+                  description: >-
+                    The replaced draft, whose records stay selected. Rejected with SELECTION_CHANGED
+                    unless it is the member's current draft for the entity.
       responses:
         '200': { $ref: '#/responses/BulkJob' }
         default: { $ref: 'common.yaml#/responses/Error' }

@@ -24,8 +24,8 @@ beforeEach(async () => {
   admin = await createAdminClient();
 });
 
-function selectAll(client, entity, filters = {}) {
-  return readData(client.http.post('/bulk-jobs').send({ entity, filters }));
+function selectAll(client, entity, filters = {}, previousDraftId) {
+  return readData(client.http.post('/bulk-jobs').send({ entity, filters, previousDraftId }));
 }
 
 function startJob(client, draft, action, overrides) {
@@ -63,6 +63,28 @@ test.each([
   await runJob(admin, await selectAll(admin, entity), ADD_TAG);
 
   expect(await admin.getData(`/${entity}`)).toMatchObject([{ tags: ['vip', 'expo'] }]);
+});
+
+test('a second selection keeps the records of the previous draft', async () => {
+  for (const lastName of ['Berg', 'Bergmann', 'Mann', 'Raman']) {
+    await createLeadFixture(admin, { lastName });
+  }
+  const { id: previousDraftId } = await selectAll(admin, 'leads', { q: 'berg' });
+
+  const draft = await selectAll(admin, 'leads', { q: 'mann' }, previousDraftId);
+
+  expect(await runJob(admin, draft, ADD_TAG)).toMatchObject({ recordCount: 3, appliedCount: 3 });
+});
+
+test("refuses another member's draft as previousDraftId", async () => {
+  const rep = await addMemberClient(admin, 'rep');
+  const { id: previousDraftId } = await selectAll(admin, 'leads');
+
+  const response = await rep.http
+    .post('/bulk-jobs')
+    .send({ entity: 'leads', filters: {}, previousDraftId });
+
+  expect(response.body.error.code).toBe('SELECTION_CHANGED');
 });
 
 test('removes a tag without regard to case', async () => {

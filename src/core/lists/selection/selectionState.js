@@ -35,8 +35,21 @@ export function addRecords(state, records) {
     .reduce((nextState, record) => toggleRecord(nextState, record), state);
 }
 
-/** Replaces any earlier draft, and keeps the `pickedRecords` that the new one lacks. */
-export function buildDraftSelection(draft, pickedRecords) {
-  const otherRecords = pickedRecords.filter((record) => !draft.includesRecord(record));
-  return { draft, pickedIds: otherRecords.map(({ id }) => id), excludedIds: [] };
+/**
+ * Adds the matches of `draft`, which on the server also holds the records of `state.draft`.
+ * @param {(ids: string[]) => object[]} findRecords
+ */
+export function addDraft(state, draft, findRecords) {
+  const includesRecord = (record) =>
+    draft.includesRecord(record) || Boolean(state.draft?.includesRecord(record));
+  const removeMatches = (ids) => {
+    const matches = findRecords(ids).filter(draft.includesRecord);
+    return ids.filter((id) => !matches.some((match) => match.id === id));
+  };
+
+  return {
+    draft: { ...draft, includesRecord },
+    pickedIds: removeMatches(state.pickedIds),
+    excludedIds: removeMatches(state.excludedIds),
+  };
 }

@@ -9,8 +9,8 @@ import { useListMatcher } from '../../../sync/useListMatcher';
 import { pickFilters } from '../filters/listFilters';
 import { createBulkJob } from './api';
 import {
+  addDraft,
   addRecords,
-  buildDraftSelection,
   EMPTY_SELECTION,
   isRecordSelected,
   toggleRecord,
@@ -59,14 +59,11 @@ export function useSelection(entity, query) {
   async function selectOnServer() {
     // Queued edits reach the server first, so that its matches are the rows on screen.
     await requestSync();
-    const job = await createBulkJob(api, { entity, filters: pickFilters(entity, query) });
+    const filters = pickFilters(entity, query);
+    const job = await createBulkJob(api, { entity, filters, previousDraftId: draft?.id });
     const includesRecord = (record) => record.createdAt <= job.createdAt && matchesRecord(record);
 
-    setState(
-      (previous) =>
-        previous &&
-        buildDraftSelection({ ...job, includesRecord }, findRecords(previous.pickedIds)),
-    );
+    setState((previous) => previous && addDraft(previous, { ...job, includesRecord }, findRecords));
   }
 
   const [selectAll, isSelectingAll] = useAction(async () => {

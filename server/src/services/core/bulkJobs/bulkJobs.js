@@ -41,9 +41,8 @@ function insertJobRecords(context, { id }, { recordIds, isHandPicked }) {
   );
 }
 
-/** Stores the id of every record that matches `where`, a page a statement, and counts them. */
+/** Stores the id of every record that matches `where`, a page a statement. */
 async function storeMatchingIds(context, job, { model }, where) {
-  let recordCount = 0;
   let recordIds = [NIL_UUID];
   do {
     const rows = await findRecords(
@@ -54,22 +53,48 @@ async function storeMatchingIds(context, job, { model }, where) {
     );
     recordIds = rows.map((row) => row.id);
     await insertJobRecords(context, job, { recordIds, isHandPicked: false });
-    recordCount += recordIds.length;
   } while (recordIds.length === SELECTION_PAGE_SIZE);
-  return recordCount;
+}
+
+async function assertDraftExists(context, condition) {
+  if (!(await findRecord(context, BulkJob, condition))) {
+    throw new ConflictError(
+      'SELECTION_CHANGED',
+      `previousDraftId must name the current draft, received "${condition.id}"`,
+    );
+  }
+}
+
+/** The copies count as picked by hand, because they need not match the filters of `job`. */
+function copyJobRecords(context, job, sourceJobId) {
+  return queryRows(
+    context,
+    `INSERT INTO bulk_job_records (workspace_id, bulk_job_id, record_id, is_hand_picked)
+     SELECT workspace_id, $id::uuid, record_id, true FROM bulk_job_records
+     WHERE workspace_id = $workspaceId AND bulk_job_id = $sourceJobId`,
+    { id: job.id, sourceJobId },
+  );
 }
 
 /** Fixes the selection as a draft, so that a record that matches later is never changed. */
-export async function createBulkJob(context, input) {
-  const entity = findEntity(input.entity);
-  assertListFilters(entity, input.filters);
-  const { where } = buildVisibleListQuery(context, entity, input.filters);
+export async function createBulkJob(context, { entity: entityName, filters, previousDraftId }) {
+  const entity = findEntity(entityName);
+  assertListFilters(entity, filters);
+  const { where } = buildVisibleListQuery(context, entity, filters);
 
   const values = { memberId: getActingMember(context).id, entity: entity.name, state: 'draft' };
-  await deleteRecords(context, BulkJob, values);
-  const job = await insertRecord(context, BulkJob, { ...values, filters: input.filters });
+  if (previousDraftId) {
+    await assertDraftExists(context, { ...values, id: previousDraftId });
+  }
 
-  const recordCount = await storeMatchingIds(context, job, entity, where);
+  const job = await insertRecord(context, BulkJob, { ...values, filters });
+  if (previousDraftId) {
+    await copyJobRecords(context, job, previousDraftId);
+  }
+  await storeMatchingIds(context, job, entity, where);
+  await deleteRecords(context, BulkJob, { ...values, id: { [Op.ne]: job.id } });
+
+  const recordCount = await countRecords(context, BulkJobRecord, { bulkJobId: job.id });
   return serializeBulkJob(context, await updateBulkJob(context, job, { recordCount }));
 }
 
