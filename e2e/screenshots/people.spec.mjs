@@ -46,7 +46,7 @@ test('a contact with several addresses', async ({ page }) => {
 
   await pressButton(page, 'Compare');
   await captureScreen(page, 'people/merge');
-  await pressButton(page, 'Merge contacts');
+  await pressButton(page, 'Merge');
   await pressSheetButton(page, 'Merge contacts');
   await expect(getText(page, 'Merged with D. Marsh')).toBeVisible();
   await openTab(page, 'Details');

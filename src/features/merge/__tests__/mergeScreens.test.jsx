@@ -66,7 +66,7 @@ test('a merge from the suggestion on a lead returns to that lead', async () => {
   await screen.findByText('Possible duplicate: P. Raman');
 
   await pressButton('Compare');
-  await pressButton('Merge leads');
+  await pressButton('Merge');
   await screen.findByText('Merge these two?');
   await pressButton('Merge leads');
 

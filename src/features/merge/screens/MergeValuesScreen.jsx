@@ -52,13 +52,13 @@ function MergeForm({ merge, isSuggested }) {
     defaultValues: { fieldsFromDuplicate: listDefaultFieldsFromDuplicate(merge) },
   });
   const { entity, duplicate } = merge;
-  const submitLabel = t('action', { context: entity });
+  const actionLabel = t('action', { context: entity });
 
   async function confirmMerge({ fieldsFromDuplicate }) {
     const isConfirmed = await confirmAction({
       title: t('confirmation.title'),
       message: t('confirmation.message', { name: MERGEABLE_ENTITIES[entity].getName(duplicate) }),
-      confirmLabel: submitLabel,
+      confirmLabel: actionLabel,
     });
     if (isConfirmed) {
       await submitMerge(merge, fieldsFromDuplicate);
@@ -76,7 +76,7 @@ function MergeForm({ merge, isSuggested }) {
     <FormScreen
       title={t('title')}
       form={form}
-      submitLabel={submitLabel}
+      submitLabel={isSuggested ? t('suggestions.merge') : actionLabel}
       onSubmit={confirmMerge}
       secondarySubmit={
         isSuggested && { label: t('suggestions.dismiss'), onSubmit: dismissSuggestion }
