@@ -12,6 +12,7 @@ import {
   useFormSubmit,
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
+import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { useContactForm } from '../contactForm';
 import { ContactInputs } from './ContactInputs';
@@ -19,12 +20,13 @@ import { ContactInputs } from './ContactInputs';
 // The rows are not virtualized; search reaches the rest.
 const MAX_VISIBLE_CONTACT_COUNT = 30;
 
-function NewContactForm({ searchText, onCreated, onCancel }) {
+function NewContactForm({ searchText, company, onCreated, onCancel }) {
   const { t } = useTranslation('contacts');
   const { createRecord } = useRecordEdits();
-  const form = useContactForm(
-    searchText.includes('@') ? { email: searchText } : { name: searchText },
-  );
+  const form = useContactForm({
+    ...(searchText.includes('@') ? { email: searchText } : { name: searchText }),
+    ...(company && { company: company.name, companyId: company.id }),
+  });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
     onCreated(await createRecord('contacts', toPersonValues(values))),
   );
@@ -57,7 +59,7 @@ function getHintKey({ records, isLoading, isPartial, error }, searchText) {
 
 /**
  * Sheet content that resolves to the id of a chosen or new contact. With `companyId`, it lists that
- * company's people until the user searches.
+ * company's people until the user searches, and a new contact starts in that company.
  */
 export function ContactPicker({ selectedId, companyId, closeSheet }) {
   const { t } = useTranslation('contacts');
@@ -68,12 +70,14 @@ export function ContactPicker({ selectedId, companyId, closeSheet }) {
     companyId: searchText ? undefined : (companyId ?? undefined),
     sort: 'name',
   });
+  const { record: company } = useRecord('companies', companyId);
   const hintKey = getHintKey(list, searchText);
 
   if (isCreating) {
     return (
       <NewContactForm
         searchText={searchText}
+        company={company}
         onCreated={closeSheet}
         onCancel={() => setIsCreating(false)}
       />
