@@ -297,6 +297,10 @@ paths:
     $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}~1unschedule
   /social-posts/{id}/leads:
     $ref: openapi/social-posts.yaml#/paths/~1social-posts~1{id}~1leads
+  /blocked-senders:
+    $ref: openapi/spam.yaml#/paths/~1blocked-senders
+  /blocked-senders/{id}:
+    $ref: openapi/spam.yaml#/paths/~1blocked-senders~1{id}
   /stage-changes:
     $ref: openapi/stage-changes.yaml#/paths/~1stage-changes
   /stage-changes/{id}:
@@ -339,6 +343,10 @@ paths:
     $ref: openapi/tickets.yaml#/paths/~1tickets~1counts
   /tickets/{id}:
     $ref: openapi/tickets.yaml#/paths/~1tickets~1{id}
+  /tickets/{id}/read:
+    $ref: openapi/tickets.yaml#/paths/~1tickets~1{id}~1read
+  /availability:
+    $ref: openapi/tickets.yaml#/paths/~1availability
   /workflow-runs:
     $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs
   /workflow-runs/{id}:
@@ -868,6 +876,10 @@ components:
       $ref: openapi/social-posts.yaml#/schemas/SocialPostPublication
     SocialPost:
       $ref: openapi/social-posts.yaml#/schemas/SocialPost
+    BlockedSender:
+      $ref: openapi/spam.yaml#/schemas/BlockedSender
+    SpamReportCreate:
+      $ref: openapi/spam.yaml#/schemas/SpamReportCreate
     StageChange:
       $ref: openapi/stage-changes.yaml#/schemas/StageChange
     Probability:
@@ -930,6 +942,12 @@ components:
       $ref: openapi/ticket-messages.yaml#/schemas/TicketMessageCreate
     TicketMessage:
       $ref: openapi/ticket-messages.yaml#/schemas/TicketMessage
+    TicketPresence:
+      $ref: openapi/tickets.yaml#/schemas/TicketPresence
+    TicketMergeCreate:
+      $ref: openapi/tickets.yaml#/schemas/TicketMergeCreate
+    TicketSplitCreate:
+      $ref: openapi/tickets.yaml#/schemas/TicketSplitCreate
     TicketStatus:
       $ref: openapi/tickets.yaml#/schemas/TicketStatus
     TicketPriority:
@@ -996,6 +1014,14 @@ components:
       $ref: openapi/workflows.yaml#/schemas/WorkflowUpdate
     Workflow:
       $ref: openapi/workflows.yaml#/schemas/Workflow
+    BusinessHours:
+      $ref: openapi/workspaces.yaml#/schemas/BusinessHours
+    TicketAssignment:
+      $ref: openapi/workspaces.yaml#/schemas/TicketAssignment
+    TargetHours:
+      $ref: openapi/workspaces.yaml#/schemas/TargetHours
+    TicketDueHours:
+      $ref: openapi/workspaces.yaml#/schemas/TicketDueHours
     WorkspaceCreate:
       $ref: openapi/workspaces.yaml#/schemas/WorkspaceCreate
     WorkspaceUpdate:
@@ -1042,10 +1068,13 @@ components:
         - post_failed
         - records_reassigned
         - social_reconnect_required
+        - spam_held
         - task_assigned
         - ticket_assigned
         - ticket_due_soon
+        - ticket_rated_low
         - ticket_replied
+        - ticket_unassigned
         - tickets_assigned
     ErrorCode:
       type: string
@@ -1116,10 +1145,12 @@ components:
         - MAIL_RELAY_FAILED
         - MEETING_ENDED
         - MEMBER_NOT_ASSIGNABLE
+        - MESSAGE_NOT_SEEN
         - METHOD_NOT_ALLOWED
         - NOT_A_MEMBER
         - NOT_FOUND
         - NO_RECIPIENTS
+        - ONLY_TICKET_MESSAGE
         - OPPORTUNITY_NOT_JOINABLE
         - OPTIONS_REQUIRED
         - OPT_OUTS_HIDDEN
@@ -1178,7 +1209,9 @@ components:
         - add_tags
         - delete
         - disqualify
+        - mark_spam
         - remove_tags
+        - resolve
         - update
     TimelineEventType:
       type: string
@@ -1200,6 +1233,8 @@ components:
         - opportunity_won
         - record_imported
         - record_merged
+        - ticket_split_from
+        - ticket_split_to
         - vendor_values_differ
         - workflow_ran
     PublicErrorCode:

@@ -9,6 +9,9 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - name: mailbox
+          in: query
+          schema: { $ref: 'forwarding-routes.yaml#/schemas/ForwardingMailbox' }
       responses:
         '200':
           description: OK
@@ -52,9 +55,13 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
-  HeldMailReason: { type: string, enum: [auto_reply, bulk, notification] }
+  HeldMailReason:
+    {
+      type: string,
+      enum: [auto_reply, bulk, notification, blocked_sender, suspected_spam, marked_spam],
+    }
   HeldMail:
-    description: Automated mail that did not become a lead. It is deleted after 30 days.
+    description: Automated mail that did not become a lead, or support spam. It is deleted after 30 days.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }]
     required: [mailbox, reason, name, address, subject, excerpt]

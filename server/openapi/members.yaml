@@ -178,6 +178,7 @@ schemas:
       email: { type: string, description: Empty after the user deleted the account. }
       role: { $ref: '#/schemas/Role' }
       active: { type: boolean }
+      isAway: { type: boolean }
       lastAssignedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
 
 enumValues:

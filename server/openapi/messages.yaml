@@ -65,6 +65,17 @@ schemas:
       subject: { $ref: 'common.yaml#/schemas/ShortText' }
       body: { $ref: 'common.yaml#/schemas/LongText' }
       attachmentIds: { $ref: 'attachments.yaml#/schemas/AttachmentIds' }
+      seenMessageIds:
+        description: >-
+          For a ticket: the messages that the author has read. The reply is refused with 409
+          `MESSAGE_NOT_SEEN` if another person wrote one of the last 20 and it is not listed.
+        type: array
+        maxItems: 100
+        items: { $ref: 'common.yaml#/schemas/Id' }
+      ticketStatus:
+        description: For a ticket, the status that it takes with the reply.
+        type: string
+        enum: [pending, resolved]
   Message:
     description: A ticket message on a ticket, otherwise an activity of kind `email`.
     anyOf:

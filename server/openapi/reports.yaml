@@ -83,7 +83,8 @@ schemas:
       key:
         description: What the rows are grouped by.
         type: string
-        enum: [campaign, source, month, lostReason, priority, assignee, owner, callOutcomes]
+        enum:
+          [campaign, source, month, lostReason, priority, assignee, service, owner, callOutcomes]
       title: { type: string }
       rowHeading: { type: string }
       chart:

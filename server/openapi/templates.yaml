@@ -125,3 +125,5 @@ schemas:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/TemplateFields' }]
     required: [kind, name, subject, body, enabled]
+    properties:
+      authorId: { $ref: 'common.yaml#/schemas/OptionalId' }

@@ -103,8 +103,72 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Ticket' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /tickets/{id}/read:
+    post:
+      operationId: markTicketRead
+      tags: [Support]
+      summary: Clear a ticket's unread state for the team
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  /availability:
+    put:
+      operationId: updateAvailability
+      tags: [Support]
+      summary: Mark the caller as away or available
+      description: A member who is away is assigned no ticket automatically.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [isAway]
+              additionalProperties: false
+              properties:
+                isAway: { type: boolean }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: 'members.yaml#/schemas/Member' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  TicketPresence:
+    description: The Socket.IO event `presence` that a client sends.
+    type: object
+    required: [ticketId, activity]
+    properties:
+      ticketId: { $ref: 'common.yaml#/schemas/Id' }
+      activity: { type: string, enum: [viewing, writing, left] }
+  TicketMergeCreate:
+    description: >-
+      The payload of the `ticket-merges` outbox command, which returns the survivor. It gets the
+      duplicate's messages, later mail and later edits.
+    type: object
+    required: [survivorId, duplicateId]
+    additionalProperties: false
+    properties:
+      survivorId: { $ref: 'common.yaml#/schemas/Id' }
+      duplicateId: { $ref: 'common.yaml#/schemas/Id' }
+  TicketSplitCreate:
+    description: >-
+      The payload of the `ticket-splits` outbox command. It moves a message to a new ticket with the
+      id `ticketId`, and returns that ticket.
+    type: object
+    required: [ticketMessageId, ticketId]
+    additionalProperties: false
+    properties:
+      ticketMessageId: { $ref: 'common.yaml#/schemas/Id' }
+      ticketId: { $ref: 'common.yaml#/schemas/Id' }
   TicketStatus:
     description: Every change leads to or from `open`, so `new` to `resolved` takes two updates.
     type: string
@@ -154,6 +218,23 @@ schemas:
       isAutomated: { type: boolean, description: Made by automated mail; gets no automatic email. }
       openedAt: { type: string, format: date-time, description: Creation or the last reopening. }
       dueAt: { $ref: 'common.yaml#/schemas/Instant' }
+      firstReplyDueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      remindAt:
+        description: Set under business hours. Otherwise the reminder is 30 minutes before `dueAt`.
+        type: [string, 'null']
+        format: date-time
+      pausedAt:
+        description: While it is set, the ticket is not overdue. `dueAt` moves when the pause ends.
+        type: [string, 'null']
+        format: date-time
+      isUnread: { type: boolean, description: The customer's last message has not been opened. }
+      lastMessage:
+        description: The last email that a person wrote.
+        type: [object, 'null']
+        required: [direction, excerpt]
+        properties:
+          direction: { $ref: 'ticket-messages.yaml#/schemas/MessageDirection' }
+          excerpt: { type: string }
       firstResponseAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       resolvedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       hasFailedDelivery:
@@ -163,4 +244,14 @@ enumValues:
   NotificationKind:
     - ticket_assigned
     - ticket_due_soon
+    - ticket_rated_low
     - ticket_replied
+    - ticket_unassigned
+  BulkActionType:
+    - resolve
+  ErrorCode:
+    - MESSAGE_NOT_SEEN
+    - ONLY_TICKET_MESSAGE
+  TimelineEventType:
+    - ticket_split_from
+    - ticket_split_to

@@ -76,6 +76,36 @@ paths:
         default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  BusinessHours:
+    description: In the workspace's time zone. With null, due times count calendar hours.
+    type: [object, 'null']
+    required: [intervals]
+    additionalProperties: false
+    properties:
+      intervals:
+        type: array
+        minItems: 1
+        maxItems: 42
+        items:
+          type: object
+          required: [weekday, start, end]
+          additionalProperties: false
+          properties:
+            weekday: { type: integer, minimum: 1, maximum: 7, description: Monday is 1. }
+            start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+            end: { type: string, pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$' }
+      holidays: { type: array, maxItems: 366, items: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+  TicketAssignment: { type: string, enum: [manual, round_robin, fewest_open] }
+  TargetHours: { type: integer, minimum: 1, maximum: 720 }
+  TicketDueHours:
+    type: object
+    required: [urgent, high, normal, low]
+    additionalProperties: false
+    properties:
+      urgent: { $ref: '#/schemas/TargetHours' }
+      high: { $ref: '#/schemas/TargetHours' }
+      normal: { $ref: '#/schemas/TargetHours' }
+      low: { $ref: '#/schemas/TargetHours' }
   WorkspaceCreate:
     type: object
     required: [name, currency]
@@ -91,6 +121,12 @@ schemas:
       name: { $ref: 'common.yaml#/schemas/Name' }
       timeZone: { $ref: 'common.yaml#/schemas/Name' }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      businessHours: { $ref: '#/schemas/BusinessHours' }
+      ticketAssignment: { $ref: '#/schemas/TicketAssignment' }
+      ticketDueHours: { $ref: '#/schemas/TicketDueHours' }
+      firstReplyHours: { type: [integer, 'null'], minimum: 1, maximum: 720 }
+      pausesPendingTickets: { type: boolean }
+      sendsSurveys: { type: boolean, description: Resolving a ticket sends its survey. }
   WorkspaceDeletion:
     type: object
     required: [name]
@@ -107,6 +143,12 @@ schemas:
       currency: { type: string }
       timeZone: { type: string }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
+      businessHours: { $ref: '#/schemas/BusinessHours' }
+      ticketAssignment: { $ref: '#/schemas/TicketAssignment' }
+      ticketDueHours: { $ref: '#/schemas/TicketDueHours' }
+      firstReplyHours: { type: [integer, 'null'], minimum: 1, maximum: 720 }
+      pausesPendingTickets: { type: boolean }
+      sendsSurveys: { type: boolean, description: Resolving a ticket sends its survey. }
       supportAddress: { type: string }
       captureAddress: { type: string }
       createdAt: { $ref: 'common.yaml#/schemas/Instant' }

@@ -1,20 +1,23 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '../api/sessionHooks';
 import { usePlatform } from '../platform/PlatformContext';
 import { connectChangeSocket } from '../realtime/changeSocket';
+import { createTicketPresence } from '../realtime/ticketPresence';
+import { TicketPresenceContext } from '../realtime/useTicketPeers';
 import { WorkspaceSyncContext } from '../sync/syncHooks';
 
 /** Provides the open workspace's data, and syncs on each event that can make it outdated. */
 export function WorkspaceProvider({ workspaceSync, children }) {
   const { apiUrl, network } = usePlatform();
   const session = useSession();
+  const [ticketPresence] = useState(createTicketPresence);
 
   useEffect(() => {
     workspaceSync.requestSync();
-    return connectChangeSocket({ apiUrl, session, workspaceSync });
-  }, [apiUrl, session, workspaceSync]);
+    return connectChangeSocket({ apiUrl, session, workspaceSync, ticketPresence });
+  }, [apiUrl, session, workspaceSync, ticketPresence]);
 
   useEffect(
     () => network.subscribeToConnectivity(workspaceSync.handleConnectivityChange),
@@ -33,7 +36,9 @@ export function WorkspaceProvider({ workspaceSync, children }) {
 
   return (
     <WorkspaceSyncContext value={workspaceSync}>
-      <QueryClientProvider client={workspaceSync.queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={workspaceSync.queryClient}>
+        <TicketPresenceContext value={ticketPresence}>{children}</TicketPresenceContext>
+      </QueryClientProvider>
     </WorkspaceSyncContext>
   );
 }

@@ -158,11 +158,15 @@ export const TASK_FORM = 'TaskForm';
 export const TASKS = 'Tasks';
 
 // templates
+export const SAVED_REPLIES = 'SavedReplies';
 export const TEMPLATE_FORM = 'TemplateForm';
 export const TEMPLATE_PREVIEW = 'TemplatePreview';
 export const TEMPLATES = 'Templates';
 
 // tickets
+export const BUSINESS_HOURS = 'BusinessHours';
+export const SPAM = 'Spam';
+export const SUPPORT_SETTINGS = 'SupportSettings';
 export const SURVEY_ANSWERS = 'SurveyAnswers';
 export const TICKET_DETAIL = 'TicketDetail';
 export const TICKET_FORM = 'TicketForm';

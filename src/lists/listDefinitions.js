@@ -15,7 +15,7 @@ import {
   workflowList,
   workflowRunList,
 } from './settingsLists';
-import { surveyList, ticketList, ticketMessageList } from './ticketLists';
+import { heldMailList, surveyList, ticketList, ticketMessageList } from './ticketLists';
 
 /**
  * @typedef {object} ListContext
@@ -46,6 +46,7 @@ const DEFINITIONS_BY_ENTITY = {
   companies: companyList,
   contacts: contactList,
   'custom-fields': customFieldList,
+  'held-mails': heldMailList,
   integrations: integrationList,
   invitations: invitationList,
   'landing-pages': landingPageList,

@@ -1,4 +1,5 @@
 import { compareAscendingBy, compareDescendingBy, compareNewestFirst } from '../utils/comparators';
+import { createRecordSearch } from '../utils/search';
 import { buildConditionsMatcher } from './conditions';
 import { createSearchWithContact } from './contactLists';
 import { getCustomFieldText } from './customFieldText';
@@ -14,10 +15,12 @@ import {
   isAtMost,
 } from './filters';
 
+const MIN_MESSAGE_SEARCH_LENGTH = 3;
+
 const compareLatestAnswerFirst = compareDescendingBy('answeredAt');
 
-export function isTicketOverdue({ status, dueAt }, currentTime) {
-  return status !== 'resolved' && Date.parse(dueAt) < currentTime;
+export function isTicketOverdue({ status, dueAt, pausedAt, isDueTimeUnknown }, currentTime) {
+  return status !== 'resolved' && !pausedAt && !isDueTimeUnknown && Date.parse(dueAt) < currentTime;
 }
 
 /** A ticket has no number until it has synced. */
@@ -25,11 +28,28 @@ function getNumberText({ number }) {
   return number ? `#${number}` : '';
 }
 
+const buildFieldMatcher = createSearchWithContact([getNumberText, 'subject', getCustomFieldText]);
+const buildMessageMatcher = createRecordSearch(['body']);
+
+/** Also matches a ticket of which one message has every term. Template emails are left out. */
+function buildTicketSearch(searchText, context) {
+  const matchesFields = buildFieldMatcher(searchText, context);
+  if (!searchText.split(/\s+/).some((term) => term.length >= MIN_MESSAGE_SEARCH_LENGTH)) {
+    return matchesFields;
+  }
+
+  const messages = context.recordsByEntity['ticket-messages']
+    .filter(({ direction, mail }) => direction !== 'out' || !mail?.isAutomated)
+    .filter(buildMessageMatcher(searchText));
+  const ticketIds = new Set(messages.map(({ ticketId }) => ticketId));
+  return (ticket) => ticketIds.has(ticket.id) || matchesFields(ticket);
+}
+
 export const ticketList = {
   filters: {
     conditions: buildConditionsMatcher,
     ...buildEqualityFilters('priority', 'type', 'contactId', 'companyId'),
-    q: createSearchWithContact([getNumberText, 'subject', getCustomFieldText]),
+    q: buildTicketSearch,
     status: buildAnyOfFilter('status'),
     assigneeId: buildMemberFilter('assigneeId'),
     tag: buildTagFilter('tags'),
@@ -40,12 +60,14 @@ export const ticketList = {
     resolvedFrom: buildDayFilter('resolvedAt', isAtLeast),
     resolvedTo: buildDayFilter('resolvedAt', isAtMost),
   },
-  relatedEntitiesByFilter: { q: ['contacts'] },
+  relatedEntitiesByFilter: { q: ['contacts', 'ticket-messages'] },
   readsCurrentTime: true,
   sorts: { newest: compareNewestFirst, due: compareAscendingBy('dueAt') },
 };
 
 export const ticketMessageList = { filters: buildEqualityFilters('ticketId', 'direction') };
+
+export const heldMailList = { filters: buildEqualityFilters('mailbox') };
 
 export const surveyList = {
   filters: {

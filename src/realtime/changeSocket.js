@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 import { getRetryDelayMs } from '../sync/syncLoop';
 
 /** Syncs whenever the server reports a change. Returns a function that disconnects. */
-export function connectChangeSocket({ apiUrl, session, workspaceSync }) {
+export function connectChangeSocket({ apiUrl, session, workspaceSync, ticketPresence }) {
   const socket = io(apiUrl, {
     transports: ['websocket'],
     auth: (sendCredentials) => sendCredentials({ accessToken: session.getAccessToken() }),
@@ -25,6 +25,7 @@ export function connectChangeSocket({ apiUrl, session, workspaceSync }) {
     }
   }
 
+  ticketPresence?.attachSocket(socket);
   socket.on('changes', workspaceSync.handleRemoteChanges);
   socket.on('accessRevoked', session.reloadProfileInBackground);
   socket.on('connect', handleConnection);

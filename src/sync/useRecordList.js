@@ -23,8 +23,11 @@ export function useCachedMatches(entity, query) {
   return useMemo(() => records.filter(matchesRecord), [records, matchesRecord]);
 }
 
-/** Returns the records on the phone that match `query`, in its order, without any request. */
-export function useCachedList(entity, query = {}) {
+/**
+ * Returns the records on the phone that match `query`, in its order, without any request.
+ * @param {Set<string>} [serverMatchIds] Matches of `query.q` in text that the phone can lack.
+ */
+export function useCachedList(entity, query = {}, serverMatchIds) {
   const { q: searchText, ...filters } = query;
   const records = useCachedMatches(entity, filters);
   const compareRecords = getListComparator(entity, query);
@@ -32,7 +35,10 @@ export function useCachedList(entity, query = {}) {
 
   // The search applies last, so that a keystroke does not repeat the sort.
   const matchesSearch = useListMatcher(entity, { q: searchText });
-  return useMemo(() => sortedRecords.filter(matchesSearch), [sortedRecords, matchesSearch]);
+  return useMemo(
+    () => sortedRecords.filter((record) => serverMatchIds?.has(record.id) || matchesSearch(record)),
+    [sortedRecords, matchesSearch, serverMatchIds],
+  );
 }
 
 /** Loads list pages into the record cache. */
@@ -64,6 +70,7 @@ function useServerPages(entity, serverFilters, isEnabled) {
   });
 
   const pages = isEnabled ? query.data?.pages : undefined;
+  const serverMatchIds = useMemo(() => new Set(pages?.flatMap((page) => page.recordIds)), [pages]);
 
   // A pull keeps the loaded pages' records current, so only the total is requested again.
   const totalQuery = useQuery({
@@ -80,6 +87,7 @@ function useServerPages(entity, serverFilters, isEnabled) {
 
   return {
     query,
+    serverMatchIds,
     serverTotal: totalQuery.data,
     lastLoadedRecord: pages && query.hasNextPage ? pages.at(-1).lastRecord : undefined,
   };
@@ -97,7 +105,7 @@ export function useRecordList(entity, listQuery = {}) {
   const isOffline = useIsOffline();
 
   const usesServerPages = coverage === 'partial' && !isOffline;
-  const { query, serverTotal, lastLoadedRecord } = useServerPages(
+  const { query, serverMatchIds, serverTotal, lastLoadedRecord } = useServerPages(
     entity,
     // A complete cache never requests pages, so new filters need no new query.
     coverage === 'complete' ? {} : toServerFilters(entity, listQuery),
@@ -106,7 +114,7 @@ export function useRecordList(entity, listQuery = {}) {
 
   // Pages can extend a list only in an order that the server has.
   const sort = coverage === 'partial' ? findServerSort(entity, listQuery) : listQuery.sort;
-  const cachedRecords = useCachedList(entity, { ...listQuery, sort });
+  const cachedRecords = useCachedList(entity, { ...listQuery, sort }, serverMatchIds);
   const compareRecords = getListComparator(entity, { ...listQuery, sort });
   const records = useMemo(() => {
     // Past the last loaded page, the cache has gaps that would make the list look complete.

@@ -207,3 +207,11 @@ export const DEMO_TICKETS = [
     thread: ['Our inspector asked for the data sheet. Could you send it?'],
   },
 ];
+
+export const DEMO_SPAM = {
+  mailbox: 'support',
+  reason: 'blocked_sender',
+  author: { name: 'Rank Rocket', address: 'offers@rankrocket.example' },
+  subject: 'Your website is losing customers',
+  body: 'We found 47 errors on your website. Reply today for a free audit.',
+};

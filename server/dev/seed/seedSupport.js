@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { Contact } from '../../src/models/Contact.js';
 import { Survey } from '../../src/models/Survey.js';
+import { insertHeldMail } from '../../src/services/mail/inbound/heldMails.js';
 import { addReceivedMessage } from '../../src/services/mail/inbound/receivedMessages.js';
 import { addMemberMessage } from '../../src/services/mail/messages/memberMessages.js';
 import { lockMessageParent } from '../../src/services/mail/messages/messageStore.js';
 import { findRecords, saveRecordChanges } from '../../src/services/core/records/recordStore.js';
 import { queryRows } from '../../src/services/core/records/transactions.js';
+import { blockSender } from '../../src/services/support/spam/blockedSenders.js';
 import { createSurvey } from '../../src/services/support/surveys/surveys.js';
 import { createTemplate } from '../../src/services/mail/templates/templates.js';
 import { createInternalNote } from '../../src/services/support/tickets/internalNotes.js';
 import { insertTicket, updateTicket } from '../../src/services/support/tickets/tickets.js';
-import { DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
+import { DEMO_SPAM, DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
 
 const LAST_TICKET_NUMBER = 1027;
 const STEP_HOURS_BY_PRIORITY = { urgent: 0.5, high: 1.5, normal: 3, low: 6 };
@@ -57,6 +59,7 @@ async function seedTicket({ members, runAs }, demoTicket, contact) {
       type,
       priority,
       source: 'email',
+      isUnread: !status,
       assigneeId: status ? agent.id : null,
     }),
   );
@@ -104,6 +107,8 @@ export async function seedSupport(demo) {
     for (const template of DEMO_TEMPLATES) {
       await createTemplate(context, template);
     }
+    await blockSender(context, DEMO_SPAM.author.address);
+    await insertHeldMail(context, DEMO_SPAM);
   });
 
   const contacts = await findRecords(

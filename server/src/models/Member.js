@@ -7,6 +7,7 @@ export const Member = defineSyncedModel('Member', 'members', {
   email: DataTypes.TEXT,
   role: DataTypes.TEXT,
   active: DataTypes.BOOLEAN,
+  isAway: DataTypes.BOOLEAN,
   lastAssignedAt: DataTypes.DATE,
   calendarTokenHash: DataTypes.TEXT,
 });

@@ -7,4 +7,5 @@ export const Template = defineSyncedModel('Template', 'templates', {
   subject: DataTypes.TEXT,
   body: DataTypes.TEXT,
   enabled: DataTypes.BOOLEAN,
+  authorId: DataTypes.UUID,
 });

@@ -13,6 +13,7 @@ async function authorizeHandshake(socket, next) {
     const claims = verifyAccessToken(socket.handshake.auth.accessToken);
     const { workspaceId, actor } = await getMemberContext(claims);
     socket.data.claims = claims;
+    socket.data.actor = actor;
     await socket.join([workspaceId, actor.member.userId]);
     next();
   } catch (error) {
@@ -22,7 +23,7 @@ async function authorizeHandshake(socket, next) {
 
 async function reauthorizeSocket(socket) {
   try {
-    await getMemberContext(socket.data.claims);
+    socket.data.actor = (await getMemberContext(socket.data.claims)).actor;
   } catch (error) {
     if (!(error instanceof ApiError)) {
       logger.warn({ err: error }, 'Cannot reauthorize socket');

@@ -6,6 +6,7 @@ import { commitEvents } from '../services/core/records/transactions.js';
 import { getLatestChangeTimes } from '../services/core/sync/syncState.js';
 import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
 import { enforceSocketAccess } from './socketAccess.js';
+import { relayTicketPresence } from './ticketPresence.js';
 
 // Commits of one workspace within this time share one event.
 const BROADCAST_DELAY_MS = 150;
@@ -26,6 +27,7 @@ export function startSocketServer(httpServer) {
     serveClient: false,
   });
   const stopAccessListener = enforceSocketAccess(io);
+  io.on('connection', relayTicketPresence);
 
   const timersByWorkspaceId = new Map();
 

@@ -1,4 +1,5 @@
 import { generateEmail } from './accountFixtures.js';
+import { buildOutboxItem, readData } from './apiClient.js';
 import { createContactFixture } from './salesFixtures.js';
 
 const TRANSITIONS_BY_STATUS = {
@@ -29,4 +30,17 @@ export async function createTicketFixture(
     contactId,
   });
   return moveTicketToStatus(client, ticket, status);
+}
+
+export function updateSupportSettings(admin, changes) {
+  return readData(admin.http.patch(`/workspaces/${admin.workspace.id}`).send(changes));
+}
+
+export function submitCommand(client, entity, payload) {
+  return client.submitItem(buildOutboxItem(entity, 'create', payload));
+}
+
+/** The newest notification is first. */
+export async function listNotificationKinds(client) {
+  return (await client.getData('/notifications')).map(({ kind }) => kind);
 }

@@ -5,12 +5,15 @@ import { ResultGroups } from './ResultGroups';
 import { useSearchSections } from './useSearchSections';
 
 /** Sheet content that resolves to the `{ parentType, parentId }` of a record of `parentTypes`. */
-export function RecordPicker({ parentTypes, closeSheet }) {
+export function RecordPicker({ parentTypes, excludedId, closeSheet }) {
   const { t } = useTranslation('search');
   const [searchText, setSearchText] = useState('');
-  const sections = useSearchSections(searchText).filter(({ recordType }) =>
-    parentTypes.includes(recordType.parentType),
-  );
+  const sections = useSearchSections(searchText)
+    .filter(({ recordType }) => parentTypes.includes(recordType.parentType))
+    .map(({ recordType, list }) => ({
+      recordType,
+      list: { ...list, records: list.records.filter(({ id }) => id !== excludedId) },
+    }));
 
   return (
     <>

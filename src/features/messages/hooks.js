@@ -13,14 +13,14 @@ import { findExceededLimit } from '../../core/files/attachments';
 // `draft` is a result of useMessageDraft, and `parent` is `{ parentType, parentId }`.
 
 /**
- * Returns `sendDraft()`, which keeps the draft when it throws.
+ * Returns `sendDraft(requestFields)`, which keeps the draft when it throws.
  * @param {string[]} [participants] The Cc on screen until it is edited. Without it, the server decides.
  */
 export function useDraftSender(draft, parent, participants) {
   const { api, cache, requestSync } = useWorkspaceSync();
   const entity = parent.parentType === 'ticket' ? 'ticket-messages' : 'activities';
 
-  return async function sendDraft() {
+  return async function sendDraft(requestFields) {
     const { subject, body, attachmentIds, recipients = { cc: participants } } = draft;
     const id = draft.reserveMessageId();
 
@@ -33,6 +33,7 @@ export function useDraftSender(draft, parent, participants) {
       subject,
       body,
       attachmentIds,
+      ...requestFields,
     });
 
     draft.clearDraft();

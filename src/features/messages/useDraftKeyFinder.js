@@ -2,14 +2,19 @@ import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useDraftStore } from './useMessageDraft';
 
 /**
- * Returns `findDraftKey(parentId)`. A record without a draft of its own takes over that of a record
- * that was merged into it, whether on this phone or by a teammate.
+ * Returns `findDraftKey(parentId, suffix)`. A record without a draft of its own takes over that of
+ * a record that was merged into it, whether on this phone or by a teammate.
  */
 export function useDraftKeyFinder() {
   const { outbox, getRecordView } = useWorkspaceSync();
   const { hasDraft } = useDraftStore();
 
-  return function findDraftKey(parentId) {
+  return function findDraftKey(parentId, suffix = '') {
+    const ownKey = parentId + suffix;
+    if (hasDraft(ownKey)) {
+      return ownKey;
+    }
+
     const pendingIds = outbox
       .listItems()
       .filter(({ payload }) => payload.survivorId === parentId)
@@ -18,6 +23,6 @@ export function useDraftKeyFinder() {
       .records.filter((activity) => activity.parentId === parentId)
       .flatMap(({ event }) => event?.duplicateId ?? []);
 
-    return [parentId, ...pendingIds, ...mergedIds].find(hasDraft) ?? parentId;
+    return [...pendingIds, ...mergedIds].map((id) => id + suffix).find(hasDraft) ?? ownKey;
   };
 }

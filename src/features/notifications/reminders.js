@@ -61,7 +61,9 @@ function buildTicketReminder(workspace, ticket) {
   return buildReminder(workspace, ticket, {
     kind: 'ticket_due_soon',
     text: ticket.subject,
-    timestamp: Date.parse(ticket.dueAt) - TICKET_REMINDER_OFFSET_MS,
+    timestamp: ticket.remindAt
+      ? Date.parse(ticket.remindAt)
+      : Date.parse(ticket.dueAt) - TICKET_REMINDER_OFFSET_MS,
     parentType: 'ticket',
     parentId: ticket.id,
   });
@@ -72,7 +74,9 @@ export function listReminders({ user, workspace, member }, { activities, tickets
   const isOwnWithDueTime = (record) => record.assigneeId === member.id && record.dueAt;
   const openTasks = activities.filter((activity) => activity.kind === 'task' && !activity.done);
   const openMeetings = activities.filter(({ kind, done }) => kind === 'meeting' && !done);
-  const openTickets = tickets.filter((ticket) => ticket.status !== 'resolved');
+  const openTickets = tickets.filter(
+    (ticket) => ticket.status !== 'resolved' && !ticket.pausedAt && !ticket.isDueTimeUnknown,
+  );
 
   return [
     ...openTasks.filter(isOwnWithDueTime).map((task) => buildTaskReminder(workspace, task)),

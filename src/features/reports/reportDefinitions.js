@@ -32,7 +32,7 @@ export const REPORT_DEFINITIONS = [
     group: 'support',
     icon: Timer,
     permission: 'reports.ticketResolution',
-    entities: ['tickets'],
+    entities: ['tickets', 'surveys'],
   },
   {
     name: 'campaign-performance',

@@ -14,3 +14,12 @@ export function fetchSupportDashboard(api) {
 export function sendSurvey(api, ticketId) {
   return api.post(`/tickets/${ticketId}/survey`);
 }
+
+export function markTicketRead(api, ticketId) {
+  return api.post(`/tickets/${ticketId}/read`);
+}
+
+/** @returns {Promise<Schemas['Member']>} */
+export function updateAvailability(api, isAway) {
+  return api.put('/availability', { isAway });
+}

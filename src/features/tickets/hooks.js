@@ -7,6 +7,8 @@ import { useCachedMatches } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { useCurrentTime } from '../../utils/useCurrentTime';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useDraftKeyFinder } from '../messages/useDraftKeyFinder';
+import { useMessageDraft } from '../messages/useMessageDraft';
 import { fetchTicketCounts } from './api';
 import { countTickets } from './ticketCounts';
 
@@ -33,4 +35,10 @@ export function useTicketCounts(filters) {
 export function useContactName({ contactId, contactName }) {
   const { t } = useTranslation('tickets');
   return useCachedRecord('contacts', contactId)?.name ?? contactName ?? t('fields.contactId');
+}
+
+/** @param {'reply' | 'note'} mode */
+export function useTicketDraft(ticketId, mode) {
+  const findDraftKey = useDraftKeyFinder();
+  return useMessageDraft(findDraftKey(ticketId, `.${mode}`));
 }

@@ -1,11 +1,18 @@
+import { t } from 'i18next';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
+import Split from 'lucide-react-native/icons/split';
 import * as ROUTES from '../../core/routes';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { useCompanyTicketCount, useComplaintItems } from './companyHooks';
 import { CompanyTickets } from './components/CompanyTickets';
 import { ContactTickets } from './components/ContactTickets';
 import { SupportTab } from './components/SupportTab';
+import { BusinessHoursScreen } from './screens/BusinessHoursScreen';
+import { SpamScreen } from './screens/SpamScreen';
+import { SupportSettingsScreen } from './screens/SupportSettingsScreen';
 import { SurveyAnswersScreen } from './screens/SurveyAnswersScreen';
 import { TicketDetailScreen } from './screens/TicketDetailScreen';
 import { TicketFormScreen } from './screens/TicketFormScreen';
@@ -32,7 +39,51 @@ export const ticketsFeature = {
       isForm: true,
     },
     { name: ROUTES.SURVEY_ANSWERS, component: SurveyAnswersScreen, permission: 'tickets.read' },
+    { name: ROUTES.SPAM, component: SpamScreen, permission: 'tickets.read' },
+    {
+      name: ROUTES.SUPPORT_SETTINGS,
+      component: SupportSettingsScreen,
+      permission: 'settings.manage',
+      isForm: true,
+    },
+    {
+      name: ROUTES.BUSINESS_HOURS,
+      component: BusinessHoursScreen,
+      permission: 'settings.manage',
+      isForm: true,
+    },
   ],
+  menuItems: [
+    {
+      section: 'support',
+      screen: ROUTES.SPAM,
+      labelKey: 'tickets:spam.title',
+      icon: Ban,
+      permission: 'tickets.read',
+    },
+    {
+      section: 'settings',
+      screen: ROUTES.SUPPORT_SETTINGS,
+      labelKey: 'tickets:settings.title',
+      descriptionKey: 'tickets:settings.description',
+      icon: LifeBuoy,
+      permission: 'settings.manage',
+    },
+    {
+      section: 'settings',
+      screen: ROUTES.BUSINESS_HOURS,
+      labelKey: 'tickets:hours.title',
+      descriptionKey: 'tickets:hours.description',
+      icon: CalendarClock,
+      permission: 'settings.manage',
+    },
+  ],
+  timelineEvents: ['ticket_split_from', 'ticket_split_to'].map((type) => ({
+    type,
+    icon: Split,
+    tone: 'neutral',
+    getTitle: ({ number }) => t(`tickets:thread.events.${type}`, { number }),
+  })),
   dashboardTabs: [{ key: 'support', labelKey: 'tickets:dashboard.title', component: SupportTab }],
   recordTypes: [
     {
@@ -51,6 +102,12 @@ export const ticketsFeature = {
       fieldsKey: 'tickets:noteFields',
       icon: Lock,
       getTitle: ({ body }) => getActivitySummary({ kind: 'note', body }),
+    },
+    {
+      entity: 'blocked-senders',
+      labelKey: 'tickets:blocked.sender',
+      icon: Ban,
+      getTitle: (sender) => sender.address,
     },
   ],
   detailSections: [{ key: 'tickets', parentTypes: ['contact'], component: ContactTickets }],

@@ -1,8 +1,17 @@
 import { t } from 'i18next';
 import Lock from 'lucide-react-native/icons/lock';
+import Merge from 'lucide-react-native/icons/merge';
+import Split from 'lucide-react-native/icons/split';
 import Zap from 'lucide-react-native/icons/zap';
 
 /** @typedef {import('../../api/schema').components['schemas']['TicketMessage']} TicketMessage */
+
+/** The timeline events that a thread shows between its messages. */
+export const THREAD_EVENT_ICONS = {
+  record_merged: Merge,
+  ticket_split_from: Split,
+  ticket_split_to: Split,
+};
 
 const BUBBLE_COLORS = {
   received: {

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import { getEnumValues } from '../../api/validation';
 import { formatDuration, formatTimeAgo } from '../../utils/dates';
-import { DUE_HOURS_BY_PRIORITY, TICKET_PRIORITIES, TICKET_STATUSES } from './ticketRules';
+import { getDueHours, TICKET_PRIORITIES, TICKET_STATUSES } from './ticketRules';
 
 const DUE_WARNING_MS = 60 * 60_000;
 
@@ -22,10 +23,17 @@ export function formatTicketNumber({ number }) {
 }
 
 /** Returns the `label`, `color` and `icon` for the time to a ticket's due time. */
-export function describeDueTime({ status, dueAt, resolvedAt }, currentTime) {
+export function describeDueTime(ticket, currentTime) {
+  const { status, dueAt, resolvedAt, pausedAt, isDueTimeUnknown } = ticket;
   if (status === 'resolved') {
     const label = t('tickets:due.resolved', { age: formatTimeAgo(resolvedAt) });
     return { label, color: 'textTertiary', icon: CircleCheck };
+  }
+  if (pausedAt && status === 'pending') {
+    return { label: t('tickets:due.paused'), color: 'textTertiary', icon: CirclePause };
+  }
+  if (pausedAt || isDueTimeUnknown) {
+    return { label: t('tickets:due.unknown'), color: 'textTertiary', icon: Clock };
   }
 
   const remainingMs = Date.parse(dueAt) - currentTime;
@@ -48,11 +56,12 @@ export function listStatusOptions(currentStatus) {
   );
 }
 
-export function listPriorityOptions() {
+/** With `workspace`, each option shows its hours. */
+export function listPriorityOptions(workspace) {
   return TICKET_PRIORITIES.map((value) => ({
     value,
     label: t(`tickets:priorities.${value}`),
-    detail: t('tickets:due.target', { count: DUE_HOURS_BY_PRIORITY[value] }),
+    detail: workspace && t('tickets:due.target', { count: getDueHours(workspace)[value] }),
   }));
 }
 

@@ -23,21 +23,34 @@ export function useSurveySender(ticket) {
   });
 }
 
+/** False when the survey cannot be sent now, or is sent automatically. */
+export function useCanOfferSurvey(ticket) {
+  const { workspace } = useProfile();
+  const isOffline = useIsOffline();
+  const hasSurvey = useCachedRecords('surveys').some(({ ticketId }) => ticketId === ticket.id);
+  const contact = useCachedRecord('contacts', ticket.contactId);
+
+  const isEmailMissing = contact && !contact.email;
+  return !(
+    workspace.sendsSurveys ||
+    isOffline ||
+    hasSurvey ||
+    isEmailMissing ||
+    ticket.isAutomated
+  );
+}
+
 /** Returns `reportResolution()`, which offers the survey when it can be sent now. */
 function useResolutionFeedback(ticket) {
   const { t } = useTranslation('tickets');
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
-  const isOffline = useIsOffline();
-  const surveys = useCachedRecords('surveys');
-  const contact = useCachedRecord('contacts', ticket.contactId);
+  const canOfferSurvey = useCanOfferSurvey(ticket);
   const contactName = useContactName(ticket);
   const [sendTicketSurvey] = useSurveySender(ticket);
 
   return async function reportResolution() {
-    const hasSurvey = surveys.some(({ ticketId }) => ticketId === ticket.id);
-    const isEmailMissing = contact && !contact.email;
-    if (isOffline || hasSurvey || isEmailMissing || ticket.isAutomated) {
+    if (!canOfferSurvey) {
       showSuccess(t('feedback.resolved'));
       return;
     }

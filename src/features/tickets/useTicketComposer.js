@@ -1,19 +1,22 @@
 import { useState } from 'react';
+import { usePermission } from '../../api/sessionHooks';
 import { useAction } from '../../design-system';
 import { useIsOffline } from '../../sync/syncHooks';
-import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../messages/hooks';
-import { useMessageDraft } from '../messages/useMessageDraft';
+import { useAttachmentUpload, useSavedReplyInsertion } from '../messages/hooks';
 import { useRecipientEditing } from '../messages/useRecipientEditing';
+import { useTicketDraft } from './hooks';
+import { useReplySender } from './useReplySender';
 import { useTicketConversation } from './useTicketConversation';
 import { useTicketEdits } from './useTicketEdits';
 
 /** The reply and the note have separate drafts, so a note's text cannot reach the customer. */
 export function useTicketComposer(ticket, contact) {
   const parent = { parentType: 'ticket', parentId: ticket.id };
-  const replyDraft = useMessageDraft(`${ticket.id}.reply`);
-  const noteDraft = useMessageDraft(`${ticket.id}.note`);
+  const replyDraft = useTicketDraft(ticket.id, 'reply');
+  const noteDraft = useTicketDraft(ticket.id, 'note');
+  const canReply = usePermission('tickets.edit');
   const [mode, setMode] = useState(
-    noteDraft.hasContent && !replyDraft.hasContent ? 'note' : 'reply',
+    !canReply || (noteDraft.hasContent && !replyDraft.hasContent) ? 'note' : 'reply',
   );
   const draft = mode === 'note' ? noteDraft : replyDraft;
 
@@ -21,7 +24,11 @@ export function useTicketComposer(ticket, contact) {
   const { addInternalNote } = useTicketEdits();
   const conversation = useTicketConversation(ticket, contact);
   const recipients = useRecipientEditing(replyDraft, contact, conversation);
-  const sendReply = useDraftSender(replyDraft, parent, conversation.participants);
+  const { sendReply, isInterrupted } = useReplySender(
+    ticket,
+    replyDraft,
+    conversation.participants,
+  );
   const [attachFile, isUploading] = useAttachmentUpload(draft);
   const [insertSavedReply, isInserting] = useSavedReplyInsertion(replyDraft, parent);
 
@@ -34,6 +41,8 @@ export function useTicketComposer(ticket, contact) {
   return {
     mode,
     setMode,
+    modes: canReply ? ['reply', 'note'] : ['note'],
+    isInterrupted,
     draft,
     recipients,
     attachFile,

@@ -3,20 +3,28 @@ import { useAddContactCompany } from '../../core/companies/hooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { calculateDueValues, listStatusTransitions, predictTimeChanges } from './ticketRules';
 
-function queueTicketUpdate(edits, ticket, changes) {
-  const localValues = predictTimeChanges(ticket, changes, new Date().toISOString());
+function queueTicketUpdate(edits, ticket, changes, workspace) {
+  const localValues = predictTimeChanges(ticket, changes, new Date().toISOString(), workspace);
   return edits.updateRecord('tickets', ticket, changes, { localValues });
+}
+
+export async function queueStatusChange(edits, ticket, targetStatus, workspace) {
+  let previousStatus = ticket.status;
+  for (const status of listStatusTransitions(ticket.status, targetStatus)) {
+    await queueTicketUpdate(edits, { ...ticket, status: previousStatus }, { status }, workspace);
+    previousStatus = status;
+  }
 }
 
 /** Ticket edits with the values that the server derives, so that they also show while offline. */
 export function useTicketEdits() {
-  const { member } = useProfile();
+  const { member, workspace } = useProfile();
   const recordEdits = useRecordEdits();
   const { createRecord, groupEdits } = recordEdits;
   const addContactCompany = useAddContactCompany();
 
   function createTicket(values) {
-    const dueValues = calculateDueValues(new Date().toISOString(), values.priority);
+    const dueValues = calculateDueValues(new Date().toISOString(), values.priority, workspace);
     const localValues = { ...dueValues, source: 'manual' };
     return createRecord(
       'tickets',
@@ -26,17 +34,11 @@ export function useTicketEdits() {
   }
 
   function updateTicket(ticket, changes) {
-    return queueTicketUpdate(recordEdits, ticket, changes);
+    return queueTicketUpdate(recordEdits, ticket, changes, workspace);
   }
 
   function updateStatus(ticket, targetStatus) {
-    return groupEdits(async (edits) => {
-      let previousStatus = ticket.status;
-      for (const status of listStatusTransitions(ticket.status, targetStatus)) {
-        await queueTicketUpdate(edits, { ...ticket, status: previousStatus }, { status });
-        previousStatus = status;
-      }
-    });
+    return groupEdits((edits) => queueStatusChange(edits, ticket, targetStatus, workspace));
   }
 
   function addInternalNote(ticketId, { body, attachments = [] }) {

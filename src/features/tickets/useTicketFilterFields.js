@@ -46,7 +46,7 @@ export function useTicketFilterFields(filterState) {
     buildChoiceField({
       name: 'priority',
       label: t('fields.priority'),
-      listOptions: listPriorityOptions,
+      listOptions: () => listPriorityOptions(),
     }),
     buildChoiceField({ name: 'type', label: t('fields.type'), listOptions: listTypeOptions }),
     ...useCommonFields(),

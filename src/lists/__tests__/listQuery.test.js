@@ -23,7 +23,11 @@ test.each([
 describe("a search for the name of a ticket's contact", () => {
   const ticket = { subject: 'Refund', contactId: 'contact-1', contactName: 'Anna Berg' };
   const matchesTicket = (contacts) =>
-    buildListMatcher('tickets', { q: 'berg' }, { recordsByEntity: { contacts } })(ticket);
+    buildListMatcher(
+      'tickets',
+      { q: 'berg' },
+      { recordsByEntity: { 'ticket-messages': [], contacts } },
+    )(ticket);
 
   test('reads ticket.contactName when the contact is not cached', () => {
     expect(matchesTicket([])).toBe(true);

@@ -57,6 +57,7 @@ export const PUBLIC_OPERATIONS = [
 
 export const READ_ROLES_BY_ENTITY = {
   activities: ROLES,
+  'blocked-senders': SUPPORT_READERS,
   'campaign-pauses': MARKETING_READERS,
   campaigns: MARKETING_READERS,
   'capture-sources': ADMIN,
@@ -65,7 +66,7 @@ export const READ_ROLES_BY_ENTITY = {
   contacts: ROLES,
   'custom-fields': ROLES,
   'forwarding-routes': ADMIN,
-  'held-mails': MANAGERS,
+  'held-mails': SUPPORT_READERS,
   integrations: ADMIN,
   invitations: ADMIN,
   'landing-pages': MARKETING_READERS,
@@ -191,6 +192,8 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /contacts/{id}/summary': allowRoles(CONTACT_EDITORS),
 
   'GET /tickets/counts': allowRoles(SUPPORT_READERS),
+  'POST /tickets/{id}/read': allowRoles(SUPPORT),
+  'PUT /availability': allowRoles(SUPPORT, { isAway: false }),
   'POST /tickets/{id}/survey': {
     roles: SUPPORT,
     refusalCode: expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']),
@@ -206,7 +209,7 @@ export const EXPECTATION_BY_OPERATION = {
   'POST /mail-settings/logging-address': allowRoles(CONTACT_EDITORS),
   'POST /forwarding-tests': allowRoles(ADMIN, { address: generateEmail(), mailbox: 'support' }),
   'POST /held-mails/{id}/release': {
-    roles: MANAGERS,
+    roles: SUPPORT_READERS,
     createTarget: (workspace, role) => createTargetRecord(workspace, 'held-mails', role),
   },
   'POST /messages': {

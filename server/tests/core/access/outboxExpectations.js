@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { BlockedSender } from '../../../src/models/BlockedSender.js';
 import { ForwardingRoute } from '../../../src/models/ForwardingRoute.js';
 import { HeldMail } from '../../../src/models/HeldMail.js';
 import { Notification } from '../../../src/models/Notification.js';
@@ -10,6 +11,7 @@ import {
   createContactFixture,
   createLeadFixture,
 } from '../../helpers/salesFixtures.js';
+import { createTicketFixture } from '../../helpers/ticketFixtures.js';
 import { buildWorkflowValues } from '../../helpers/workflowFixtures.js';
 import {
   ADMIN,
@@ -20,6 +22,7 @@ import {
   ROLES,
   SALES,
   SUPPORT,
+  SUPPORT_READERS,
 } from './roles.js';
 
 function allowWrites(roles) {
@@ -29,6 +32,13 @@ function allowWrites(roles) {
 async function buildMergeValues(createRecord, client) {
   const [survivor, duplicate] = await Promise.all([createRecord(client), createRecord(client)]);
   return { survivorId: survivor.id, duplicateId: duplicate.id };
+}
+
+/** Returns the second note. */
+async function insertTicketWithNotes(client, contact) {
+  const { id: ticketId } = await createTicketFixture(client, { contactId: contact.id });
+  await client.createRecord('ticket-messages', { ticketId, body: 'First' });
+  return client.createRecord('ticket-messages', { ticketId, body: 'Second' });
 }
 
 export function buildNoteValues(parentType, { id }) {
@@ -80,7 +90,7 @@ export const EXPECTATION_BY_ENTITY = {
     changes: { priority: 'high' },
   },
   'ticket-messages': {
-    rolesByOp: { create: SUPPORT },
+    rolesByOp: { create: SUPPORT_READERS },
     buildValues: ({ tickets }) => ({ ticketId: tickets.id, body: 'Confidential' }),
   },
   campaigns: {
@@ -149,16 +159,21 @@ export const EXPECTATION_BY_ENTITY = {
     changes: { filters: { q: 'Berg' } },
   },
   'held-mails': {
-    rolesByOp: { delete: MANAGERS },
+    rolesByOp: { delete: SUPPORT_READERS },
     insertRecord: ({ workspace }) =>
       HeldMail.create({
         workspaceId: workspace.id,
-        mailbox: 'leads',
-        reason: 'bulk',
+        mailbox: 'support',
+        reason: 'suspected_spam',
         name: 'Trade Weekly',
         subject: 'News',
         excerpt: '',
       }),
+  },
+  'blocked-senders': {
+    rolesByOp: { delete: SUPPORT },
+    insertRecord: ({ workspace }) =>
+      BlockedSender.create({ workspaceId: workspace.id, address: generateEmail() }),
   },
   'forwarding-routes': {
     rolesByOp: { delete: ADMIN },
@@ -190,6 +205,27 @@ export const EXPECTATION_BY_ENTITY = {
   'lead-merges': {
     rolesByOp: { create: MANAGERS },
     buildValues: (_records, client) => buildMergeValues(createLeadFixture, client),
+  },
+  'ticket-merges': {
+    rolesByOp: { create: SUPPORT },
+    buildValues: async ({ contacts }, client) => ({
+      survivorId: (await insertTicketWithNotes(client, contacts)).ticketId,
+      duplicateId: (await insertTicketWithNotes(client, contacts)).ticketId,
+    }),
+  },
+  'ticket-splits': {
+    rolesByOp: { create: SUPPORT },
+    buildValues: async ({ contacts }, client) => ({
+      ticketMessageId: (await insertTicketWithNotes(client, contacts)).id,
+      ticketId: randomUUID(),
+    }),
+  },
+  'spam-reports': {
+    rolesByOp: { create: SUPPORT },
+    buildValues: async ({ contacts }, client) => ({
+      id: randomUUID(),
+      ticketId: (await insertTicketWithNotes(client, contacts)).ticketId,
+    }),
   },
   'company-merges': {
     rolesByOp: { create: MANAGERS },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -30,8 +31,8 @@ describe.each([
   ['the process that handles the request', () => baseUrl],
   ['another process', () => secondServer.url],
 ])('a socket on %s', (_description, getServerUrl) => {
-  function openSocket(accessToken) {
-    const socket = io(getServerUrl(), {
+  function openSocket(accessToken, serverUrl = getServerUrl()) {
+    const socket = io(serverUrl, {
       auth: { accessToken },
       transports: ['websocket'],
       forceNew: true,
@@ -47,6 +48,33 @@ describe.each([
     await once(socket, 'connect');
     return { socket, events };
   }
+
+  test('gets the presence of a teammate on the same ticket, unless its role reads no tickets', async () => {
+    const agent = await addMemberClient(admin, 'agent');
+    const ticketId = randomUUID();
+    const listActivities = ({ events }) =>
+      events.filter(([name]) => name === 'presence').map(([, { activity }]) => activity);
+    const viewer = await subscribeClient(admin);
+    const outsiders = [
+      await subscribeClient(rep),
+      await subscribeClient(await createAdminClient()),
+    ];
+    for (const { socket } of [...outsiders, viewer]) {
+      socket.emit('presence', { ticketId, activity: 'viewing' });
+    }
+    const writerSocket = openSocket(agent.accessToken, baseUrl);
+
+    await expect
+      .poll(() => {
+        writerSocket.emit('presence', { ticketId, activity: 'writing' });
+        return listActivities(viewer);
+      })
+      .toContain('writing');
+    writerSocket.disconnect();
+
+    await expect.poll(() => listActivities(viewer).at(-1)).toBe('left');
+    expect(outsiders.flatMap(listActivities)).toEqual([]);
+  });
 
   function listChangeTimes(events, entityName) {
     return events.flatMap(([, payload]) => payload.entities?.[entityName] ?? []);

@@ -74,11 +74,20 @@ function calculateValues(tickets) {
   };
 }
 
-test('totals the tickets resolved in the period in both sections', async () => {
+test('totals the tickets resolved in the period in each section', async () => {
   const sections = await loadSections(admin, 'ticket-resolution', PERIOD);
 
   const expectedTotals = calculateValues(PERIOD_TICKETS);
-  expect(sections.map((section) => section.totals)).toEqual([expectedTotals, expectedTotals]);
+  expect(sections.map((section) => section.totals)).toEqual([
+    expectedTotals,
+    expectedTotals,
+    {
+      resolvedCount: PERIOD_TICKETS.length,
+      backlogCount: 0,
+      firstReplyOnTimeRate: null,
+      satisfactionRate: null,
+    },
+  ]);
 });
 
 test.each(PRIORITIES)('calculates the metrics of priority %s', async (priority) => {
@@ -112,7 +121,7 @@ test('links each row to as many tickets as it counts', async () => {
 
   const lists = await Promise.all(rows.map(({ link }) => admin.getData('/tickets', link.filters)));
 
-  expect(rows).toHaveLength(6);
+  expect(rows).toHaveLength(8);
   expect(lists.map((tickets) => tickets.length)).toEqual(
     rows.map((row) => row.values.resolvedCount),
   );

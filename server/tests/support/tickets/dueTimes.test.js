@@ -32,7 +32,10 @@ test('notifies admins and agents about an unassigned ticket', async () => {
 
   await notifyTicketsDueSoon();
 
-  expect(await admin.getData('/notifications')).toHaveLength(1);
+  expect(await admin.getData('/notifications')).toMatchObject([
+    { kind: 'ticket_due_soon' },
+    { kind: 'ticket_unassigned' },
+  ]);
   expect(await agent.getData('/notifications')).toHaveLength(1);
 });
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subDays, subMinutes } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { Ticket } from '../../../src/models/Ticket.js';
 import {
@@ -109,6 +109,22 @@ describe('threading', () => {
     expect(await admin.getData('/tickets')).toHaveLength(ticketCount);
   });
 
+  test.each([
+    [6, ['open']],
+    [8, ['new', 'resolved']],
+  ])('%i days after the resolution, the same subject leaves %j', async (dayCount, statuses) => {
+    const { ticket } = await openAgedTicket();
+    await moveTicketToStatus(admin, ticket, 'resolved');
+    await Ticket.update(
+      { resolvedAt: subDays(new Date(), dayCount) },
+      { where: { id: ticket.id } },
+    );
+
+    await receiveMail(admin, { from, subject: 'Re: Pallet arrived damaged' });
+
+    expect((await admin.getData('/tickets')).map(({ status }) => status)).toEqual(statuses);
+  });
+
   test("another workspace's Message-ID selects nothing", async () => {
     const { autoResponse } = await openAgedTicket();
     const otherAdmin = await createAdminClient();
@@ -156,6 +172,7 @@ describe('threading', () => {
 
     expect(await agent.getData('/notifications')).toMatchObject([
       { kind: 'ticket_replied', parentId: ticket.id },
+      { kind: 'ticket_unassigned', parentId: ticket.id },
     ]);
   });
 });

@@ -17,7 +17,7 @@ async function renderRoute(values) {
 
 async function openHeldMail() {
   const workspace = await createTestWorkspace();
-  workspace.saveRecord('held-mails', { name: 'Trade Weekly', reason: 'bulk' });
+  workspace.saveRecord('held-mails', { name: 'Trade Weekly', reason: 'bulk', mailbox: 'leads' });
   await renderScreen(workspace, 'HeldMails');
   await pressButton(/Trade Weekly/);
 }

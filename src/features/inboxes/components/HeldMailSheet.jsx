@@ -4,8 +4,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Typography } from '../../../design-system';
 
-/** Closes with "release" or "delete". */
-export function HeldMailSheet({ heldMail, offlineReason, closeSheet }) {
+/** Closes with "release" or "delete". `releaseButton` replaces that button's icon and label. */
+export function HeldMailSheet({ heldMail, offlineReason, releaseButton, closeSheet }) {
   const { t } = useTranslation('inboxes');
 
   return (
@@ -19,6 +19,7 @@ export function HeldMailSheet({ heldMail, offlineReason, closeSheet }) {
         label={t('held.release')}
         disabled={Boolean(offlineReason)}
         onPress={() => closeSheet('release')}
+        {...releaseButton}
       />
       <Button
         variant="tonal"

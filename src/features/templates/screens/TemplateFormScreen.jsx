@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
@@ -38,6 +39,7 @@ function useDeleteAction(template, form) {
 function TemplateEditor({ template, kind, newId }) {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
+  const { member } = useProfile();
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
   const form = useTemplateForm(template ?? getNewTemplateValues(kind));
@@ -53,7 +55,9 @@ function TemplateEditor({ template, kind, newId }) {
     if (template) {
       await updateRecord('templates', template, values);
     } else {
-      await createRecord('templates', newId ? { ...values, id: newId } : values);
+      await createRecord('templates', newId ? { ...values, id: newId } : values, {
+        localValues: { authorId: member.id },
+      });
     }
     showSuccess(t('editor.saved'));
     navigation.goBack();

@@ -85,13 +85,15 @@ test('shows only open deals on the customer card', async () => {
   expect(screen.getByText('Andes Freight · $42,000 deal in Demo')).toBeOnTheScreen();
 });
 
-test('gives a manager no way to change a ticket', async () => {
+test('lets a manager only assign a ticket and add notes', async () => {
   const { saveMessage } = await renderTicket({ role: 'manager' });
 
   await saveMessage({ deliveryStatus: 'failed' });
 
   expect(screen.getByText('Replacements leave today.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Status: New')).toBeDisabled();
+  expect(screen.getByLabelText('Assignee: Unassigned')).toBeEnabled();
+  expect(screen.getByLabelText('Note for your team')).toBeOnTheScreen();
   expect(screen.queryAllByLabelText(/^(Resolve|Retry|Send reply|More actions)$/)).toEqual([]);
 });
 

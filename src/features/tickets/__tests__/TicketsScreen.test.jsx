@@ -81,7 +81,7 @@ test('searches across statuses', async () => {
   await renderTickets();
 
   await pressButton('Search tickets');
-  await fillField('Subject, customer or number', '#77');
+  await fillField('Subject, customer, number or message', '#77');
 
   expect(await listSubjects()).toEqual(['Order D']);
 });

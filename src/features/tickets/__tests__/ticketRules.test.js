@@ -1,4 +1,9 @@
-import { isSurveyExpired, listStatusTransitions, predictTimeChanges } from '../ticketRules';
+import {
+  findNextTicket,
+  isSurveyExpired,
+  listStatusTransitions,
+  predictTimeChanges,
+} from '../ticketRules';
 
 const NOW = '2030-03-10T12:00:00.000Z';
 const TICKET = { status: 'open', priority: 'normal', openedAt: '2030-03-09T02:00:00.000Z' };
@@ -30,4 +35,19 @@ test.each([
   ['2030-02-24T11:59:00.000Z', true],
 ])('a survey sent at %s has expired: %s', (sentAt, expected) => {
   expect(isSurveyExpired({ sentAt }, Date.parse(NOW))).toBe(expected);
+});
+
+test.each([
+  ['noor', 'own'],
+  ['theo', 'unassigned'],
+])('the next ticket of %s is the %s one', (memberId, expectedId) => {
+  const tickets = [
+    { id: 'current', assigneeId: memberId },
+    { id: 'answered', assigneeId: memberId, lastMessage: { direction: 'out' } },
+    { id: 'pending', assigneeId: memberId, status: 'pending' },
+    { id: 'unassigned', assigneeId: null },
+    { id: 'own', assigneeId: 'noor' },
+  ].map((ticket) => ({ status: 'open', dueAt: NOW, ...ticket }));
+
+  expect(findNextTicket(tickets, { currentTicketId: 'current', memberId }).id).toBe(expectedId);
 });

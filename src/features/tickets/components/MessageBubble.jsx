@@ -1,3 +1,4 @@
+import Split from 'lucide-react-native/icons/split';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { useMember } from '../../../core/members/hooks';
 import {
   Button,
   Column,
+  IconButton,
   layoutStyles,
   radii,
   Row,
@@ -79,7 +81,12 @@ function MessageByline({ message }) {
   );
 }
 
-export const MessageBubble = memo(function MessageBubble({ message, ticketSubject, contactEmail }) {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  ticketSubject,
+  contactEmail,
+  onSplit,
+}) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const { direction, mail, attachments } = message;
@@ -93,35 +100,50 @@ export const MessageBubble = memo(function MessageBubble({ message, ticketSubjec
 
   return (
     <Column gap="xs" style={direction === 'in' ? styles.received : styles.sent}>
-      <Column
-        gap="xs"
-        style={[
-          styles.bubble,
-          hasNotice && styles.wideBubble,
-          { backgroundColor: colors[background], borderColor: colors[border] },
-        ]}
+      <Row
+        align="flex-end"
+        justify={direction === 'in' ? 'flex-start' : 'flex-end'}
+        style={styles.bubbleRow}
       >
-        {heading && (
-          <Row gap="xs">
-            <heading.icon size={12} color={colors[accent]} />
-            <Typography variant="captionStrong" color={accent}>
-              {heading.label}
+        <Column
+          gap="xs"
+          style={[
+            styles.bubble,
+            hasNotice && styles.wideBubble,
+            { backgroundColor: colors[background], borderColor: colors[border] },
+          ]}
+        >
+          {heading && (
+            <Row gap="xs">
+              <heading.icon size={12} color={colors[accent]} />
+              <Typography variant="captionStrong" color={accent}>
+                {heading.label}
+              </Typography>
+            </Row>
+          )}
+          {mail && <MailDetails message={message} personEmail={contactEmail} color={detail} />}
+          {hasOwnSubject && (
+            <Typography selectable variant="bodyStrong" color={text}>
+              {mail.subject}
             </Typography>
-          </Row>
+          )}
+          <MessageText
+            body={message.body.trim() || emptyText}
+            quotedText={mail?.quotedText}
+            bubbleColors={bubbleColors}
+          />
+          <AttachmentList attachments={attachments} />
+        </Column>
+        {onSplit && (
+          <IconButton
+            icon={Split}
+            iconSize={16}
+            color="textTertiary"
+            label={t('split.action')}
+            onPress={() => onSplit(message)}
+          />
         )}
-        {mail && <MailDetails message={message} personEmail={contactEmail} color={detail} />}
-        {hasOwnSubject && (
-          <Typography selectable variant="bodyStrong" color={text}>
-            {mail.subject}
-          </Typography>
-        )}
-        <MessageText
-          body={message.body.trim() || emptyText}
-          quotedText={mail?.quotedText}
-          bubbleColors={bubbleColors}
-        />
-        <AttachmentList attachments={attachments} />
-      </Column>
+      </Row>
       <MessageByline message={message} />
     </Column>
   );
@@ -130,7 +152,9 @@ export const MessageBubble = memo(function MessageBubble({ message, ticketSubjec
 const styles = StyleSheet.create({
   received: { alignItems: 'flex-start' },
   sent: { alignItems: 'flex-end' },
+  bubbleRow: { alignSelf: 'stretch', gap: 0 },
   bubble: {
+    flexShrink: 1,
     maxWidth: '86%',
     paddingHorizontal: 14,
     paddingVertical: 10,

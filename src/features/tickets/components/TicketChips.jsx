@@ -1,9 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../../api/sessionHooks';
+import { StyleSheet } from 'react-native';
+import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
-import { Chip, ChipRow, useDialogs } from '../../../design-system';
+import { Chip, ChipRow, Pill, useDialogs } from '../../../design-system';
 import { isTicketOverdue } from '../../../lists/ticketLists';
+import { formatInstant } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import {
@@ -19,7 +22,7 @@ import { useTicketActions } from '../useTicketActions';
 
 function FieldChip({ ticket, field, label, tone, options }) {
   const { t } = useTranslation('tickets');
-  const canEdit = usePermission('tickets.edit');
+  const canEdit = usePermission(field === 'assigneeId' ? 'tickets.assign' : 'tickets.edit');
   const { chooseOption } = useDialogs();
   const { changeStatus, changeFields } = useTicketActions(ticket);
   const title = t(`fields.${field}`);
@@ -50,10 +53,13 @@ function FieldChip({ ticket, field, label, tone, options }) {
 /** Status, priority, assignee and type. Each opens its choices for a member who may edit. */
 export function TicketChips({ ticket }) {
   const { t } = useTranslation('tickets');
+  const { workspace } = useProfile();
   const currentTime = useCurrentTime();
   const assignee = useMember(ticket.assigneeId);
   const assigneeOptions = useAssigneeOptions();
-  const { status, priority, type } = ticket;
+  const { status, priority, type, firstReplyDueAt } = ticket;
+  const awaitsFirstReply =
+    Boolean(firstReplyDueAt) && !ticket.firstResponseAt && status !== 'resolved';
   const dueLabel = status !== 'resolved' && describeDueTime(ticket, currentTime).label;
 
   return (
@@ -65,12 +71,20 @@ export function TicketChips({ ticket }) {
         tone={STATUS_TONES[status]}
         options={listStatusOptions(status)}
       />
+      {awaitsFirstReply && (
+        <Pill
+          icon={Clock}
+          tone={Date.parse(firstReplyDueAt) < currentTime ? 'danger' : 'warning'}
+          label={t('due.firstReply', { time: formatInstant(firstReplyDueAt) })}
+          style={styles.pill}
+        />
+      )}
       <FieldChip
         ticket={ticket}
         field="priority"
         label={[t(`priorities.${priority}`), dueLabel].filter(Boolean).join(' · ')}
         tone={isTicketOverdue(ticket, currentTime) ? 'danger' : PRIORITY_TONES[priority]}
-        options={listPriorityOptions()}
+        options={listPriorityOptions(workspace)}
       />
       <FieldChip
         ticket={ticket}
@@ -87,3 +101,5 @@ export function TicketChips({ ticket }) {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ pill: { alignSelf: 'center' } });

@@ -1,21 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { getContractSchema } from '../../../api/validation';
 import * as ROUTES from '../../../core/routes';
 import {
   BareTextInput,
+  Button,
   Chip,
   ChipRow,
   Column,
   IconButton,
-  layoutStyles,
+  Notice,
   Row,
-  sizes,
   spacing,
   textStyles,
   Typography,
@@ -28,6 +26,7 @@ import { MissingEmailNotice } from '../../messages/components/MissingEmailNotice
 import { useContactName } from '../hooks';
 import { useTicketComposer } from '../useTicketComposer';
 import { ReplyRecipients } from './ReplyRecipients';
+import { SendButtons } from './SendButtons';
 
 const MAX_BODY_LENGTH = getContractSchema('MessageRequest.body').maxLength;
 
@@ -36,15 +35,25 @@ const APPEARANCE_BY_MODE = {
   note: { tone: 'warning', icon: Lock },
 };
 
+function ToolButton({ composer: { isOffline, isLocked }, ...buttonProps }) {
+  return (
+    <IconButton
+      iconSize={20}
+      color="textSecondary"
+      disabled={isOffline || isLocked}
+      {...buttonProps}
+    />
+  );
+}
+
 function ComposerToolbar({ composer }) {
   const { t } = useTranslation('tickets');
-  const { mode, setMode, isOffline, isLocked } = composer;
-  const toolProps = { iconSize: 20, color: 'textSecondary', disabled: isOffline || isLocked };
+  const { mode, modes, setMode } = composer;
 
   return (
     <Row style={styles.toolbar}>
       <Row role="radiogroup" fill wrap style={styles.modes}>
-        {Object.entries(APPEARANCE_BY_MODE).map(([name, appearance]) => (
+        {modes.map((name) => (
           <Chip
             key={name}
             role="radio"
@@ -52,24 +61,18 @@ function ComposerToolbar({ composer }) {
             label={t(`composer.${name}.label`)}
             isSelected={name === mode}
             onPress={() => setMode(name)}
-            {...appearance}
+            {...APPEARANCE_BY_MODE[name]}
           />
         ))}
       </Row>
       {mode === 'reply' && (
-        <IconButton
+        <ToolButton
+          composer={composer}
           icon={MessageSquareText}
           label={t('messages:savedReplies.title')}
           onPress={composer.insertSavedReply}
-          {...toolProps}
         />
       )}
-      <IconButton
-        icon={Paperclip}
-        label={t('messages:attachments.add')}
-        onPress={composer.attachFile}
-        {...toolProps}
-      />
     </Row>
   );
 }
@@ -85,12 +88,16 @@ export function TicketComposer({ ticket, contact }) {
   const inputLabel = t(`composer.${mode}.placeholder`, { name: firstName });
   const isTooLong = draft.body.length > MAX_BODY_LENGTH;
   const isEmailMissing = mode === 'reply' && Boolean(contact) && recipients.to.length === 0;
+  const isDisabled = !composer.canSubmit || isEmailMissing || isTooLong;
   const controlStyle = useControlStyle({ hasError: isTooLong });
   const noteStyle = mode === 'note' && { backgroundColor: colors.warningContainer };
 
   return (
     <Column gap="xs" style={styles.composer}>
       <ComposerToolbar composer={composer} />
+      {mode === 'reply' && composer.isInterrupted && (
+        <Notice tone="danger" message={t('errors.MESSAGE_NOT_SEEN')} />
+      )}
       {isEmailMissing && (
         <MissingEmailNotice recipient={contact} formScreen={ROUTES.CONTACT_FORM} />
       )}
@@ -104,29 +111,39 @@ export function TicketComposer({ ticket, contact }) {
           </ChipRow>
         </View>
       )}
-      <Row align="flex-end">
-        <View style={[controlStyle, layoutStyles.fill, noteStyle]}>
-          <BareTextInput
-            multiline
-            aria-label={inputLabel}
-            placeholder={inputLabel}
-            value={draft.body}
-            onChangeText={draft.setBody}
-            readOnly={composer.isLocked}
-            style={styles.input}
-          />
-        </View>
-        <IconButton
-          icon={composer.isSubmitting ? ActivityIndicator : SendHorizontal}
-          iconSize={20}
-          color="onPrimary"
-          label={t(`composer.${mode}.submit`)}
-          aria-busy={composer.isSubmitting}
-          disabled={!composer.canSubmit || isEmailMissing || isTooLong}
-          onPress={composer.submitDraft}
-          style={[styles.submitButton, { backgroundColor: colors[APPEARANCE_BY_MODE[mode].tone] }]}
+      <View style={[controlStyle, noteStyle, styles.inputFrame]}>
+        <BareTextInput
+          multiline
+          aria-label={inputLabel}
+          placeholder={inputLabel}
+          value={draft.body}
+          onChangeText={draft.setBody}
+          readOnly={composer.isLocked}
+          style={styles.input}
         />
-      </Row>
+        <ToolButton
+          composer={composer}
+          icon={Paperclip}
+          label={t('messages:attachments.add')}
+          onPress={composer.attachFile}
+        />
+      </View>
+      {mode === 'reply' ? (
+        <SendButtons
+          disabled={isDisabled}
+          isSending={composer.isSubmitting}
+          onSend={composer.submitDraft}
+        />
+      ) : (
+        <Button
+          tone="warning"
+          label={t('composer.note.submit')}
+          disabled={isDisabled}
+          isLoading={composer.isSubmitting}
+          onPress={composer.submitDraft}
+          style={styles.noteButton}
+        />
+      )}
       {isTooLong && (
         <Typography role="alert" variant="caption" color="danger">
           {t('validation.maxLength', { count: MAX_BODY_LENGTH })}
@@ -152,5 +169,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     lineHeight: textStyles.body.lineHeight,
   },
-  submitButton: { width: sizes.control, height: sizes.control },
+  inputFrame: { paddingRight: 0 },
+  noteButton: { marginTop: spacing.xs },
 });

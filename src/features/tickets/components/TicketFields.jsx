@@ -5,7 +5,7 @@ import { formatDateTime } from '../../../utils/dates';
 import { CustomFieldRows } from '../../customFields/components/CustomFieldRows';
 import { PRIORITY_TONES, STATUS_TONES } from '../ticketPresentation';
 
-const TIME_FIELDS = ['createdAt', 'dueAt', 'firstResponseAt', 'resolvedAt'];
+const TIME_FIELDS = ['createdAt', 'dueAt', 'firstReplyDueAt', 'firstResponseAt', 'resolvedAt'];
 
 export function TicketFields({ ticket }) {
   const { t } = useTranslation('tickets');

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import MailX from 'lucide-react-native/icons/mail-x';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
+import { useMember } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
@@ -19,6 +21,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { formatAge } from '../../../utils/dates';
+import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useContactName } from '../hooks';
 import { describeDueTime, formatTicketNumber, PRIORITY_TONES } from '../ticketPresentation';
@@ -34,6 +37,38 @@ function DueTime({ label, color, icon: Icon }) {
       <Typography variant={color === 'textTertiary' ? 'caption' : 'captionStrong'} color={color}>
         {label}
       </Typography>
+    </Row>
+  );
+}
+
+function ConversationLine({ ticket: { lastMessage, isUnread, assigneeId } }) {
+  const { t } = useTranslation('tickets');
+  const { colors } = useTheme();
+  const assignee = useMember(assigneeId);
+  const excerpt = lastMessage?.excerpt.replace(/\s+/g, ' ').trim() || t('thread.noText');
+
+  return (
+    <Row>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('list.unread')}
+          style={[styles.unreadDot, { backgroundColor: colors.primary }]}
+        />
+      )}
+      <Typography
+        variant={isUnread ? 'labelStrong' : 'label'}
+        color={isUnread ? 'textPrimary' : 'textTertiary'}
+        numberOfLines={1}
+        style={layoutStyles.fill}
+      >
+        {t(`list.lastMessage.${lastMessage?.direction ?? 'none'}`, { excerpt })}
+      </Typography>
+      <Pill
+        icon={UserRound}
+        label={assignee ? abbreviateName(assignee.displayName) : t('list.noAssignee')}
+        style={styles.assignee}
+      />
     </Row>
   );
 }
@@ -87,6 +122,7 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus, ...rowPr
           </Typography>
         )}
       </Row>
+      <ConversationLine ticket={ticket} />
       <Row wrap justify="space-between">
         <Row gap="xs">
           <Pill icon={Flag} tone={PRIORITY_TONES[priority]} label={t(`priorities.${priority}`)} />
@@ -105,4 +141,6 @@ export const TicketRow = memo(function TicketRow({ ticket, showsStatus, ...rowPr
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
   detail: { flexShrink: 0 },
+  unreadDot: { width: 8, height: 8, borderRadius: 4 },
+  assignee: { maxWidth: '45%' },
 });

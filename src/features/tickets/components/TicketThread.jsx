@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePermission } from '../../../api/sessionHooks';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
@@ -13,7 +14,10 @@ import {
 } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
 import { compareAscendingBy } from '../../../utils/comparators';
+import { THREAD_EVENT_ICONS } from '../messagePresentation';
+import { useTicketCommands } from '../useTicketCommands';
 import { MessageBubble } from './MessageBubble';
+import { ThreadEvent } from './ThreadEvent';
 import { TicketSurvey } from './TicketSurvey';
 
 // The thread is not virtualized.
@@ -66,9 +70,14 @@ export function TicketThread({ ticket, contact }) {
   const surveyList = useRecordList('surveys', { ticketId: ticket.id });
   const [survey] = surveyList.records;
   const messages = [...list.records].sort(compareOldestFirst).slice(-visibleCount);
-  const lastMessage = messages.at(-1);
+  const activityList = useRecordList('activities', { parentType: 'ticket', parentId: ticket.id });
+  const events = activityList.records.filter(({ event }) => THREAD_EVENT_ICONS[event?.type]);
+  const entries = [...messages, ...events].sort(compareOldestFirst);
+  const { splitMessage } = useTicketCommands(ticket);
+  const canEdit = usePermission('tickets.edit');
+  const canSplit = (message) => canEdit && message.direction === 'in' && message !== messages[0];
   const scrollProps = useScrollToEnd(
-    [lastMessage?.id, ticket.status === 'resolved', survey?.rating].join(),
+    [entries.at(-1)?.id, ticket.status === 'resolved', survey?.rating].join(),
   );
 
   function showEarlierMessages() {
@@ -95,14 +104,19 @@ export function TicketThread({ ticket, contact }) {
         <Button variant="tonal" label={t('thread.showEarlier')} onPress={showEarlierMessages} />
       )}
       {messages.length === 0 && <EmptyThread list={list} />}
-      {messages.map((message) => (
-        <MessageBubble
-          key={message.id}
-          message={message}
-          ticketSubject={ticket.subject}
-          contactEmail={contact?.email}
-        />
-      ))}
+      {entries.map((entry) =>
+        entry.event ? (
+          <ThreadEvent key={entry.id} event={entry.event} />
+        ) : (
+          <MessageBubble
+            key={entry.id}
+            message={entry}
+            ticketSubject={ticket.subject}
+            contactEmail={contact?.email}
+            onSplit={canSplit(entry) ? splitMessage : undefined}
+          />
+        ),
+      )}
       <RejectionNotice recordId={ticket.id} />
       <ConflictNotice parentId={ticket.id} />
       {!surveyList.isLoading && <TicketSurvey ticket={ticket} contact={contact} survey={survey} />}

@@ -4,20 +4,24 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePermission } from '../../../api/sessionHooks';
 import { Divider, RecordFallbackScreen, Screen, spacing, SyncMarker } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
+import { useCachedRecords } from '../../../sync/useRecordList';
 import { CustomerCard } from '../components/CustomerCard';
+import { PresenceBanner } from '../components/PresenceBanner';
 import { TicketChips } from '../components/TicketChips';
 import { TicketComposer } from '../components/TicketComposer';
 import { TicketThread } from '../components/TicketThread';
 import { formatTicketNumber } from '../ticketPresentation';
+import { useReadReceipt } from '../useReadReceipt';
 import { useTicketHeaderActions } from '../useTicketHeaderActions';
 
 function TicketDetail({ ticket }) {
   const { t } = useTranslation('tickets');
-  const canEdit = usePermission('tickets.edit');
+  const canAddNote = usePermission('tickets.addNote');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const headerActions = useTicketHeaderActions(ticket);
   const { record: contact } = useRecord('contacts', ticket.contactId);
   const summary = [formatTicketNumber(ticket), t(`types.${ticket.type}`), ...ticket.tags];
+  useReadReceipt(ticket);
 
   return (
     <Screen
@@ -26,7 +30,7 @@ function TicketDetail({ ticket }) {
         ticket.syncStatus ? <SyncMarker record={ticket} /> : summary.filter(Boolean).join(' · ')
       }
       actions={headerActions}
-      footer={canEdit && <TicketComposer ticket={ticket} contact={contact} />}
+      footer={canAddNote && <TicketComposer ticket={ticket} contact={contact} />}
     >
       {/* With the keyboard open, a small phone has room only for the thread. */}
       <View style={isKeyboardVisible && styles.hidden}>
@@ -37,13 +41,17 @@ function TicketDetail({ ticket }) {
       </View>
       <Divider />
       <TicketThread ticket={ticket} contact={contact} />
+      <PresenceBanner ticketId={ticket.id} />
     </Screen>
   );
 }
 
+/** The id of a merged ticket opens its survivor. */
 export function TicketDetailScreen({ route }) {
   const { t } = useTranslation('tickets');
-  const query = useRecord('tickets', route.params.id);
+  const { id } = route.params;
+  const mergeEvent = useCachedRecords('activities').find(({ event }) => event?.duplicateId === id);
+  const query = useRecord('tickets', mergeEvent?.parentId ?? id);
 
   if (!query.record) {
     return <RecordFallbackScreen title={t('ticket')} query={query} />;

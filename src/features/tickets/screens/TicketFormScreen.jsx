@@ -25,7 +25,7 @@ import { useTicketEdits } from '../useTicketEdits';
 function TicketEditor({ ticket, contactId }) {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
-  const { member } = useProfile();
+  const { member, workspace } = useProfile();
   const { showSuccess } = useFeedback();
   const { createTicket, updateTicket, addInternalNote } = useTicketEdits();
   const assigneeOptions = useAssigneeOptions();
@@ -70,7 +70,7 @@ function TicketEditor({ ticket, contactId }) {
         form={form}
         name="priority"
         label={t('fields.priority')}
-        options={listPriorityOptions()}
+        options={listPriorityOptions(workspace)}
       />
       <SelectField form={form} name="type" label={t('fields.type')} options={listTypeOptions()} />
       <SelectField

@@ -1,13 +1,18 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Moon from 'lucide-react-native/icons/moon';
 import Search from 'lucide-react-native/icons/search';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../api/sessionHooks';
 import { ListSearchField } from '../../../core/lists/filters/FilterBar';
 import { useListFilters } from '../../../core/lists/filters/useListFilters';
 import { useListControls } from '../../../core/lists/useListControls';
 import { useCollapsibleFilters } from '../../../core/lists/useCollapsibleFilters';
+import * as ROUTES from '../../../core/routes';
 import { TabPager } from '../../../design-system';
 import { ListScreen } from '../../lists/components/ListScreen';
+import { AwayNotice } from '../components/AwayNotice';
 import { TicketPage } from '../components/TicketPage';
 import { useTicketCounts } from '../hooks';
 import { TICKET_LIST_DECLARATION } from '../ticketListDeclaration';
@@ -18,6 +23,7 @@ import {
   formatStatusCount,
   listStatusTabs,
 } from '../ticketTabs';
+import { useAvailability } from '../useAvailability';
 import { useTicketFilterFields } from '../useTicketFilterFields';
 
 /** A `status` selects a tab, and is no filter of the other tabs. */
@@ -26,7 +32,7 @@ function splitStatus({ status, ...filters } = {}) {
 }
 
 /** Route parameter: `filters`, as for `GET /tickets`. A link and a search add an "All" tab. */
-export function TicketsScreen({ route }) {
+export function TicketsScreen({ navigation, route }) {
   const { t } = useTranslation('tickets');
   const isLinked = Boolean(route.params?.filters);
   const [link] = useState(() => splitStatus(route.params?.filters));
@@ -70,6 +76,19 @@ export function TicketsScreen({ route }) {
     },
   };
 
+  const { isAway, setIsAway } = useAvailability();
+  const canEdit = usePermission('tickets.edit');
+  const menuActions = [
+    canEdit &&
+      !isAway && {
+        icon: Moon,
+        label: t('away.start'),
+        description: t('away.description'),
+        onPress: () => setIsAway(true),
+      },
+    { icon: Ban, label: t('spam.title'), onPress: () => navigation.navigate(ROUTES.SPAM) },
+  ];
+
   return (
     <ListScreen
       controls={controls}
@@ -77,8 +96,10 @@ export function TicketsScreen({ route }) {
       subtitle={counts && formatSubtitle(counts)}
       actions={[searchAction, filterAction]}
       selectionAction={searchAction}
+      menuActions={menuActions}
       tabLabel={selectedTab.label}
     >
+      {canEdit && isAway && <AwayNotice onReturn={() => setIsAway(false)} />}
       {isSearching && <ListSearchField controls={controls} autoFocus={!controls.filters.q} />}
       {filterChips}
       <TabPager

@@ -30,6 +30,9 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,
        time_zone AS "timeZone", postal_address AS "postalAddress",
+       business_hours AS "businessHours", ticket_assignment AS "ticketAssignment",
+       ticket_due_hours AS "ticketDueHours", first_reply_hours AS "firstReplyHours",
+       pauses_pending_tickets AS "pausesPendingTickets", sends_surveys AS "sendsSurveys",
        workspaces.created_at AS "createdAt", workspaces.updated_at AS "updatedAt"
      FROM sessions
      LEFT JOIN members

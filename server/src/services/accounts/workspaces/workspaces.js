@@ -12,6 +12,7 @@ import { normalizeValues } from '../../core/records/normalization.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { joinWorkspace } from './members.js';
 import { serializeWorkspace } from './workspaceSerialization.js';
+import { assertBusinessHours } from '../../core/workspaces/businessHours.js';
 import { isTimeZone } from '../../core/workspaces/workspaceTime.js';
 
 const MAX_SLUG_NAME_LENGTH = 24;
@@ -76,6 +77,9 @@ export async function updateWorkspace(context, changes) {
   assertPermission(context, isAddressOnly ? 'marketing.edit' : 'settings.manage');
   if (changes.timeZone !== undefined) {
     assertTimeZone(changes.timeZone);
+  }
+  if (changes.businessHours) {
+    assertBusinessHours(changes.businessHours);
   }
 
   const [, [workspace]] = await runInTransaction(context, ({ transaction, editedAt }) =>

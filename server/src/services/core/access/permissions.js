@@ -32,6 +32,10 @@ export const ROLES_BY_PERMISSION = {
 
   'tickets.read': ['admin', 'manager', 'agent'],
   'tickets.edit': ['admin', 'agent'],
+  'tickets.assign': ['admin', 'manager', 'agent'],
+  'tickets.addNote': ['admin', 'manager', 'agent'],
+  'tickets.supervise': ['admin', 'manager'],
+  'savedReplies.edit': ['admin', 'agent'],
 
   'marketing.read': ['admin', 'manager', 'marketer'],
   'marketing.edit': ['admin', 'marketer'],

@@ -113,11 +113,15 @@ function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {
 
 /**
  * Puts the merge on the timeline, with each value of `fields` that `mergedRecord` did not keep.
- * @param {{ fields: string[], formatFunctionByField?: Record<string, Function> }} options
+ * @param {{ fields: string[], formatFunctionByField?: Record<string, Function>, duplicateName?: string }} options
  */
 export async function addMergeNote(context, merge, mergedRecord, options) {
   const { entity, survivor, duplicate } = merge;
-  const { fields, formatFunctionByField = {} } = options;
+  const {
+    fields,
+    formatFunctionByField = {},
+    duplicateName = entity.getTitle(duplicate),
+  } = options;
 
   const referencedRecords = await loadReferencedRecords(context, entity.references ?? [], [
     survivor,
@@ -150,7 +154,7 @@ export async function addMergeNote(context, merge, mergedRecord, options) {
     event: {
       type: 'record_merged',
       duplicateId: duplicate.id,
-      duplicateName: entity.getTitle(duplicate),
+      duplicateName,
     },
     body: discardedText && `Not kept:\n${discardedText}`,
   });

@@ -17,7 +17,7 @@ function listUnresolvedGroups(context) {
   return queryRows(
     context,
     `SELECT status, priority, count(*)::integer AS "rowCount",
-       count(*) FILTER (WHERE due_at < now())::integer AS "overdueCount",
+       count(*) FILTER (WHERE due_at < now() AND paused_at IS NULL)::integer AS "overdueCount",
        count(*) FILTER (WHERE assignee_id IS NULL)::integer AS "unassignedCount"
      FROM tickets WHERE workspace_id = $workspaceId AND status = ANY($statuses::text[])
      GROUP BY status, priority`,

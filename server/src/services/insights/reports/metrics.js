@@ -22,6 +22,9 @@ const METRICS_BY_KEY = {
   medianResolutionSeconds: { label: 'Median time', format: 'duration' },
   averageFirstResponseSeconds: { label: 'First reply', format: 'duration' },
   onTimeRate: { label: 'On time', format: 'rate' },
+  firstReplyOnTimeRate: { label: 'Replied on time', format: 'rate' },
+  backlogCount: { label: 'Backlog', format: 'count' },
+  satisfactionRate: { label: 'Satisfied', format: 'rate' },
 
   sentCount: { label: 'Sent', format: 'count' },
   deliveredCount: { label: 'Delivered', format: 'count' },

@@ -1,4 +1,5 @@
 import { queryRows } from '../../core/records/transactions.js';
+import { loadAgentServiceSection } from './agentService.js';
 import { buildListLink, buildPeriodSql, buildSection } from './sections.js';
 
 const GROUPINGS = [
@@ -75,13 +76,16 @@ function buildGroupingSection(rows, scope, { filterName, ...section }) {
 
 async function loadSections(context, scope) {
   const rows = await loadRows(context, scope);
-  return GROUPINGS.map((grouping) => buildGroupingSection(rows, scope, grouping));
+  return [
+    ...GROUPINGS.map((grouping) => buildGroupingSection(rows, scope, grouping)),
+    await loadAgentServiceSection(context, scope),
+  ];
 }
 
 export const ticketResolutionReport = {
   title: 'Ticket resolution time',
   description:
-    'Tickets resolved in the period, timed from their creation. On time is the share resolved by the due time.',
+    'Tickets resolved in the period, timed from their creation. On time is the share resolved by the due time. Backlog is what is unresolved today.',
   permission: 'reports.ticketResolution',
   summaryKeys: [
     'averageResolutionSeconds',

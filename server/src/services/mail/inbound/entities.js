@@ -1,7 +1,8 @@
 import { HeldMail } from '../../../models/HeldMail.js';
 import { InboundMail } from '../../../models/InboundMail.js';
 import { MemberMailbox } from '../../../models/MemberMailbox.js';
-import { deleteHeldMail } from './heldMails.js';
+import { SpamRecord } from '../../../models/SpamRecord.js';
+import { buildHeldMailVisibilityCondition, deleteHeldMail } from './heldMails.js';
 
 const MEMBER_REFERENCE = { field: 'memberId', entity: 'members', onDelete: 'cascade' };
 
@@ -10,7 +11,14 @@ export const heldMailEntity = {
   schemaName: 'HeldMail',
   model: HeldMail,
   isDerived: true,
-  permissions: { read: 'leads.assign', delete: 'leads.assign' },
+  internalTables: [
+    {
+      model: SpamRecord,
+      references: [{ field: 'heldMailId', entity: 'held-mails', onDelete: 'cascade' }],
+    },
+  ],
+  permissions: { read: 'tickets.read', delete: 'tickets.assign' },
+  buildVisibilityCondition: buildHeldMailVisibilityCondition,
   operations: { delete: deleteHeldMail },
 };
 

@@ -2,14 +2,16 @@ import { subDays } from 'date-fns/subDays';
 import { HeldMail } from '../../../models/HeldMail.js';
 import { InboundMail } from '../../../models/InboundMail.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
-import { assertPermission } from '../../core/access/permissions.js';
+import { assertPermission, hasPermission } from '../../core/access/permissions.js';
+import { getVisibleRecord } from '../../core/access/visibleRecords.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { deleteRowsInBatches } from '../../core/records/bulkDeletion.js';
 import { toStorableText, truncateName } from '../../core/records/normalization.js';
 import {
   countRecords,
   deleteRecords,
-  getRecord,
   insertRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
@@ -22,25 +24,39 @@ const HELD_MAIL_TTL_DAYS = 30;
 const MAX_EXCERPT_LENGTH = 2000;
 const REVIEW_PERMISSION = 'leads.assign';
 
+export function insertHeldMail(context, { id, mailbox, reason, author, subject, body }) {
+  return insertRecord(context, HeldMail, {
+    id,
+    mailbox,
+    reason,
+    name: truncateName(author.name),
+    address: author.address,
+    subject: truncateName(subject),
+    excerpt: toStorableText(body.slice(0, MAX_EXCERPT_LENGTH)),
+  });
+}
+
+/** holdMail without its notification. */
+export async function storeHeldMail(context, mail, reason) {
+  const id = mail.inboundMailId;
+  await updateRecords(context, InboundMail, { id }, { status: 'held' });
+  return insertHeldMail(context, { ...mail, id, reason });
+}
+
+/** Agents review the support mailbox only. */
+export function buildHeldMailVisibilityCondition(context) {
+  return hasPermission(context, REVIEW_PERMISSION) ? {} : { mailbox: 'support' };
+}
+
 /**
  * Puts `mail` on the review list. Reviewers are notified when the list was empty.
  * @param {import('./mailRouting.js').ReceivedMail} mail
  * @param {string} reason A HeldMailReason of the contract.
  */
 export async function holdMail(context, mail, reason) {
-  const { inboundMailId: id, mailbox, author } = mail;
-  await updateRecords(context, InboundMail, { id }, { status: 'held' });
-  const heldMail = await insertRecord(context, HeldMail, {
-    id,
-    mailbox,
-    reason,
-    name: truncateName(author.name),
-    address: author.address,
-    subject: truncateName(mail.subject),
-    excerpt: toStorableText(mail.body.slice(0, MAX_EXCERPT_LENGTH)),
-  });
+  const heldMail = await storeHeldMail(context, mail, reason);
 
-  if ((await countRecords(context, HeldMail)) === 1) {
+  if ((await countRecords(context, HeldMail, { mailbox: mail.mailbox })) === 1) {
     await notifyResponsibleMembers(
       context,
       { permission: REVIEW_PERMISSION },
@@ -51,10 +67,12 @@ export async function holdMail(context, mail, reason) {
 
 /** Processes the mail again, as a person's. It still gets no automatic answer. */
 export function releaseHeldMail(requestContext, id) {
-  assertPermission(requestContext, REVIEW_PERMISSION);
+  const entity = findEntity('held-mails');
+  assertPermission(requestContext, entity.permissions.delete);
 
   return runInTransaction(requestContext, async (context) => {
-    const heldMail = await getRecord(context, HeldMail, id, { lock: true });
+    const heldMail = await getVisibleRecord(context, entity, id, { lock: true });
+    await publishEvent(context, 'held_mail_released', heldMail);
     await deleteRecords(context, HeldMail, { id });
     await updateRecords(
       context,

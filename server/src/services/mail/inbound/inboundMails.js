@@ -63,7 +63,7 @@ async function readInboundMail(context, inboundMail, decodeRawMail) {
 
   return {
     ...(await parseMail(await decodeRawMail(rawMail), delivery)),
-    ...(isReleased && { kind: 'uncertain', isAutomated: false }),
+    ...(isReleased && { kind: 'uncertain', isAutomated: false, isSuspectedSpam: false }),
     inboundMailId: id,
     mailbox,
     mailboxMemberId: memberId,

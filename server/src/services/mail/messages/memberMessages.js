@@ -79,7 +79,11 @@ export async function addMemberMessage(context, parent, input) {
   });
 
   if (parent.type === 'ticket') {
-    await publishEvent(context, 'ticket_answered', parent.record);
+    await publishEvent(context, 'ticket_answered', {
+      ticket: parent.record,
+      seenMessageIds: input.seenMessageIds,
+      ticketStatus: input.ticketStatus,
+    });
   }
   if (parent.type === 'lead') {
     await publishEvent(context, 'lead_contacted', parent.record);

@@ -2,9 +2,11 @@ import { uniq } from 'es-toolkit';
 import { readDeliveryReport } from '../delivery/reportParsing.js';
 import { isOwnInbox } from '../mailboxes/ownAddresses.js';
 import { extractMessageIds } from '../messages/messageIds.js';
+import { hasMatchingHeader } from './mailHeaders.js';
 import { AUTOMATED_MAIL_KINDS } from './mailKinds.js';
 import { readOrigin } from './mailOrigin.js';
 import { splitQuotedText } from './quotedText.js';
+import { removeSecretLinks, removeSecretLinksFromFile } from './secretLinks.js';
 
 /**
  * What is known about a message apart from its decoded content.
@@ -27,6 +29,7 @@ import { splitQuotedText } from './quotedText.js';
  * @property {{ fileName: string, contentType: string, content: Buffer }[]} attachments
  * @property {boolean} isIncomplete The raw message is then among `attachments`.
  * @property {boolean} isAutomated
+ * @property {boolean} isSuspectedSpam A mail server on its way marked it as spam.
  * @property {import('./senderAuthentication.js').Authentication} authentication
  * @property {object | null} deliveryReport
  *
@@ -35,6 +38,14 @@ import { splitQuotedText } from './quotedText.js';
 
 const MAX_REFERENCE_COUNT = 100;
 const MAX_LISTED_RECIPIENT_COUNT = 100;
+
+const SPAM_PATTERN_BY_HEADER = {
+  'x-spam': /^yes\b/i,
+  'x-spam-flag': /^yes\b/i,
+  'x-spam-status': /^yes\b/i,
+  'x-gm-spam': /^1$/,
+  'x-ms-exchange-organization-scl': /^[5-9]$/,
+};
 
 function listReferenceIds({ inReplyTo, references = [] }) {
   const ancestorIds = extractMessageIds([references].flat().join(' ')).reverse();
@@ -71,11 +82,14 @@ export async function parseMail(mail, delivery) {
     referenceIds: listReferenceIds(source),
     to: listOtherRecipients(content.to, origin, ownAddresses),
     cc: listOtherRecipients(content.cc, origin, ownAddresses),
-    subject,
-    ...splitQuotedText(content.text),
-    attachments: isIncomplete ? [...attachments, originalFile] : attachments,
+    subject: removeSecretLinks(subject),
+    ...splitQuotedText(removeSecretLinks(content.text)),
+    attachments: (isIncomplete ? [...attachments, originalFile] : attachments).map(
+      removeSecretLinksFromFile,
+    ),
     isIncomplete,
     isAutomated: AUTOMATED_MAIL_KINDS.includes(origin.kind),
+    isSuspectedSpam: hasMatchingHeader(source, SPAM_PATTERN_BY_HEADER),
     authentication,
     deliveryReport: readDeliveryReport(source, rawMail),
   };

@@ -1,5 +1,4 @@
 import { Template } from '../../../models/Template.js';
-import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { createTemplate, deleteTemplate, updateTemplate } from './templates.js';
 
 export const templateEntity = {
@@ -8,7 +7,13 @@ export const templateEntity = {
   model: Template,
   parentType: 'template',
   getTitle: (template) => template.name,
+  references: [{ field: 'authorId', entity: 'members', onDelete: 'restrict' }],
   // Every member reads templates, because composers offer the saved replies.
-  permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
+  permissions: {
+    read: 'workspace.read',
+    create: 'savedReplies.edit',
+    update: 'savedReplies.edit',
+    delete: 'savedReplies.edit',
+  },
   operations: { create: createTemplate, update: updateTemplate, delete: deleteTemplate },
 };

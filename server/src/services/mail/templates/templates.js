@@ -1,5 +1,6 @@
 import { ValidationError } from '../../../errors.js';
 import { Template } from '../../../models/Template.js';
+import { assertPermission } from '../../core/access/permissions.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
@@ -21,8 +22,16 @@ function assertTemplateComplete({ kind, subject, body }) {
   }
 }
 
+/** Only a saved reply can be written by its author without "settings.manage". */
+function assertTemplateEditable(context, { kind, authorId }) {
+  if (kind !== 'saved_reply' || authorId !== context.actor.member?.id) {
+    assertPermission(context, 'settings.manage');
+  }
+}
+
 export function createTemplate(context, input) {
-  const values = normalizeValues(input);
+  const values = { ...normalizeValues(input), authorId: context.actor.member?.id ?? null };
+  assertTemplateEditable(context, values);
   assertTemplateComplete(values);
 
   return insertRecord(context, Template, values);
@@ -30,12 +39,15 @@ export function createTemplate(context, input) {
 
 export function updateTemplate(context, template, input) {
   const changes = normalizeValues(input);
+  assertTemplateEditable(context, template);
+  assertTemplateEditable(context, { ...template, ...changes });
   assertTemplateComplete({ ...template, ...changes });
 
   return saveRecordChanges(context, Template, template, changes);
 }
 
 export async function deleteTemplate(context, template) {
+  assertTemplateEditable(context, template);
   await deleteRecords(context, Template, { id: template.id });
 }
 

@@ -2,12 +2,16 @@ import { addHours } from 'date-fns/addHours';
 import { ApiError, ConflictError, NotFoundError } from '../../../errors.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
+import { notifyMember } from '../../core/notifications/notifications.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { findAssignableMember, listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { buildTicketNotification } from '../tickets/ticketNotifications.js';
 
 export const SURVEY_TTL_DAYS = 14;
+const MAX_LOW_RATING = 2;
 
 function assertSurveyAnswerable(survey) {
   if (survey.answeredAt) {
@@ -34,6 +38,16 @@ export async function getAnswerableSurvey(token) {
   return { context, survey, ticket: await getRecord(context, Ticket, survey.ticketId) };
 }
 
+async function notifyOfLowRating(context, { ticketId }) {
+  const ticket = await getRecord(context, Ticket, ticketId);
+  const assignee = await findAssignableMember(context, ticket.assigneeId, 'tickets.read');
+  const managers = await listAssignableMembers(context, 'tickets.supervise');
+
+  for (const memberId of new Set([assignee?.id, ...managers.map((member) => member.id)])) {
+    await notifyMember(context, memberId, buildTicketNotification(ticket, 'ticket_rated_low'));
+  }
+}
+
 export async function answerSurvey(surveyContext, surveyId, answer) {
   assertMatchesSchema('SurveyAnswer', answer);
 
@@ -46,5 +60,8 @@ export async function answerSurvey(surveyContext, surveyId, answer) {
       comment: answer.comment || null,
       answeredAt: context.editedAt,
     });
+    if (answer.rating <= MAX_LOW_RATING) {
+      await notifyOfLowRating(context, survey);
+    }
   });
 }

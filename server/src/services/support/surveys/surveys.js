@@ -7,6 +7,7 @@ import { queueMessage } from '../../mail/messages/outgoingMessages.js';
 import { getRecipient } from '../../mail/messages/recipients.js';
 import { findRecord, insertRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { buildSystemContext } from '../../core/access/actors.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
 import { loadMergeValues } from '../../mail/templates/mergeValues.js';
 import { previewTemplate } from '../../mail/templates/templatePreview.js';
@@ -56,6 +57,19 @@ export async function createSurvey(context, ticketId) {
   });
   await queueMessage(context, parent, { ...content, recipient, templateKind: 'survey' });
   return survey;
+}
+
+/** Sends the survey of a resolved ticket, if the workspace does so automatically. */
+export async function sendAutomaticSurvey(callerContext, ticket) {
+  if (!callerContext.workspace.sendsSurveys || ticket.isAutomated) {
+    return;
+  }
+
+  const context = buildSystemContext(callerContext, 'survey');
+  const recipient = await getRecipient(context, { type: 'ticket', record: ticket });
+  if (recipient.email && !(await findRecord(context, Survey, { ticketId: ticket.id }))) {
+    await createSurvey(context, ticket.id);
+  }
 }
 
 export function sendSurvey(requestContext, ticketId) {

@@ -1,28 +1,20 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { Op } from 'sequelize';
 import { Ticket } from '../../../models/Ticket.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
 import { findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../../core/records/transactions.js';
-import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
-import { buildTicketNotification } from './tickets.js';
+import { DUE_SOON_MINUTES } from './dueTimes.js';
+import { notifyTicketHandlers } from './ticketNotifications.js';
 
-const DUE_SOON_MINUTES = 30;
-
-/** Nobody is responsible for an unassigned ticket, so all who could answer it are notified. */
 async function notifyWorkspaceMembers(context, dueSoonCondition) {
   const tickets = await findRecords(context, Ticket, dueSoonCondition, {
     lock: true,
     limit: BULK_BATCH_SIZE,
   });
-  const supportMembers = await listAssignableMembers(context, 'tickets.edit');
 
   for (const ticket of tickets) {
-    const assignee = supportMembers.find((member) => member.id === ticket.assigneeId);
-    for (const member of assignee ? [assignee] : supportMembers) {
-      await notifyMember(context, member.id, buildTicketNotification(ticket, 'ticket_due_soon'));
-    }
+    await notifyTicketHandlers(context, ticket, 'ticket_due_soon');
   }
   await updateRecords(
     context,
@@ -37,7 +29,11 @@ export async function notifyTicketsDueSoon() {
   const dueSoonCondition = {
     status: { [Op.ne]: 'resolved' },
     dueSoonNotified: false,
-    dueAt: { [Op.lte]: addMinutes(new Date(), DUE_SOON_MINUTES) },
+    pausedAt: null,
+    [Op.or]: [
+      { remindAt: { [Op.lte]: new Date() } },
+      { remindAt: null, dueAt: { [Op.lte]: addMinutes(new Date(), DUE_SOON_MINUTES) } },
+    ],
   };
   const rows = await Ticket.findAll({
     attributes: ['workspaceId'],

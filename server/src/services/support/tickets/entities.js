@@ -4,7 +4,9 @@ import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
 import { createInternalNote } from './internalNotes.js';
-import { addContactNames, buildTicketListQuery } from './ticketList.js';
+import { addRowDetails, buildTicketListQuery } from './ticketList.js';
+import { mergeTickets } from './ticketMerge.js';
+import { splitTicket } from './ticketSplit.js';
 import { createTicket, deleteTicket, updateTicket } from './tickets.js';
 import { UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
 import { SURVEY_EXPORT_COLUMNS, TICKET_EXPORT_COLUMNS } from './exportColumns.js';
@@ -24,7 +26,7 @@ export const ticketEntity = {
   name: 'tickets',
   schemaName: 'Ticket',
   model: Ticket,
-  untrackedFields: ['hasFailedDelivery'],
+  untrackedFields: ['hasFailedDelivery', 'isUnread', 'remindAt'],
   parentType: 'ticket',
   getTitle: (ticket) => ticket.subject,
   references: [
@@ -33,19 +35,45 @@ export const ticketEntity = {
     { field: 'assigneeId', entity: 'members', onDelete: 'restrict' },
   ],
   setFields: ['tags'],
+  lifecycleFields: ['status'],
   permissions: {
     read: 'tickets.read',
     create: 'tickets.edit',
     update: 'tickets.edit',
+    updateByField: { assigneeId: 'tickets.assign' },
     delete: 'tickets.edit',
   },
   ownerField: 'assigneeId',
   openCondition: { status: UNRESOLVED_TICKET_STATUSES },
   buildListQuery: buildTicketListQuery,
-  addDerivedFields: addContactNames,
+  addDerivedFields: addRowDetails,
   isSearchable: true,
   exportColumns: TICKET_EXPORT_COLUMNS,
   operations: { create: createTicket, update: updateTicket, delete: deleteTicket },
+};
+
+export const ticketMergeEntity = {
+  name: 'ticket-merges',
+  schemaName: 'TicketMerge',
+  result: { entityName: 'tickets', idField: 'survivorId' },
+  payloadReferences: [
+    { field: 'survivorId', entity: 'tickets' },
+    { field: 'duplicateId', entity: 'tickets' },
+  ],
+  permissions: { create: 'tickets.edit' },
+  operations: { create: mergeTickets },
+};
+
+export const ticketSplitEntity = {
+  name: 'ticket-splits',
+  schemaName: 'TicketSplit',
+  result: { entityName: 'tickets', idField: 'ticketId' },
+  payloadReferences: [
+    { field: 'ticketMessageId', entity: 'ticket-messages' },
+    { field: 'ticketId', entity: 'tickets' },
+  ],
+  permissions: { create: 'tickets.edit' },
+  operations: { create: splitTicket },
 };
 
 export const ticketMessageEntity = {
@@ -69,7 +97,7 @@ export const ticketMessageEntity = {
       references: [{ field: 'ticketMessageId', entity: 'ticket-messages', onDelete: 'cascade' }],
     },
   ],
-  permissions: { read: 'tickets.read', create: 'tickets.edit' },
+  permissions: { read: 'tickets.read', create: 'tickets.addNote' },
   operations: { create: createInternalNote },
 };
 

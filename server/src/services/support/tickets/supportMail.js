@@ -1,23 +1,17 @@
 import { subHours } from 'date-fns/subHours';
-import { subMinutes } from 'date-fns/subMinutes';
 import { Op } from 'sequelize';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
 import { findOrCreateContact } from '../../customers/contacts/contacts.js';
 import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
-import { isSameSubject } from '../../mail/messages/subjects.js';
-import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { readPhoneNumber } from '../../core/text/phoneNumbers.js';
 import { truncateName } from '../../core/records/normalization.js';
-import { countRecords, findRecords, getRecord } from '../../core/records/recordStore.js';
+import { countRecords, getRecord } from '../../core/records/recordStore.js';
 import { findActiveTemplate } from '../../mail/templates/templates.js';
-import {
-  buildTicketNotification,
-  insertTicket,
-  publishTicketCreation,
-  updateTicket,
-} from './tickets.js';
-import { REOPENABLE_TICKET_STATUSES, UNRESOLVED_TICKET_STATUSES } from './ticketStatus.js';
+import { insertTicket, publishTicketCreation, updateTicket } from './tickets.js';
+import { buildTicketSubject, findContactTicket } from './threading.js';
+import { notifyTicketHandlers } from './ticketNotifications.js';
+import { REOPENABLE_TICKET_STATUSES } from './ticketStatus.js';
 import {
   addFirstMessage,
   addForwardRemark,
@@ -25,37 +19,9 @@ import {
   findReferencedMessage,
 } from '../../mail/inbound/receivedMessages.js';
 
-// A sender opens at most one ticket in this interval, and so gets at most one auto-response.
-const THREADING_WINDOW_MINUTES = 10;
-
 // A responder that sets no marker and no threading header is recognized by its volume.
 const MAX_UNANSWERED_TICKET_COUNT = 3;
 const LOOP_DETECTION_HOURS = 24;
-
-function buildTicketSubject(mail) {
-  return truncateName(mail.subject) || '(No subject)';
-}
-
-/** Returns the contact's unresolved ticket with the same subject, else their very recent one. */
-async function findContactTicket(context, contact, mail) {
-  const intervalStart = subMinutes(context.editedAt, THREADING_WINDOW_MINUTES);
-  const tickets = await findRecords(
-    context,
-    Ticket,
-    {
-      contactId: contact.id,
-      [Op.or]: [{ status: UNRESOLVED_TICKET_STATUSES }, { createdAt: { [Op.gte]: intervalStart } }],
-    },
-    { order: [['createdAt', 'DESC']], lock: true },
-  );
-
-  const subject = buildTicketSubject(mail);
-  return (
-    tickets.find(
-      (ticket) => ticket.status !== 'resolved' && isSameSubject(ticket.subject, subject),
-    ) ?? tickets.find((ticket) => ticket.createdAt >= intervalStart)
-  );
-}
 
 async function isLoopSuspected(context, contact) {
   const ticketCount = await countRecords(context, Ticket, {
@@ -72,6 +38,7 @@ async function openTicketFromMail(context, contact, mail) {
     contactId: contact.id,
     subject: buildTicketSubject(mail),
     source: 'email',
+    isUnread: true,
     isAutomated:
       mail.isAutomated ||
       mail.authentication === 'failed' ||
@@ -97,16 +64,12 @@ async function appendMailToTicket(context, ticket, mail) {
     return ticket;
   }
 
-  await notifyResponsibleMembers(
-    context,
-    { memberIds: [ticket.assigneeId], permission: 'tickets.edit' },
-    buildTicketNotification(ticket, 'ticket_replied'),
-  );
-  return updateTicket(
-    context,
-    ticket,
-    REOPENABLE_TICKET_STATUSES.includes(ticket.status) ? { status: 'open' } : {},
-  );
+  // Reopening an unassigned ticket sends its own notification.
+  if (ticket.assigneeId || ticket.status !== 'resolved') {
+    await notifyTicketHandlers(context, ticket, 'ticket_replied');
+  }
+  const status = REOPENABLE_TICKET_STATUSES.includes(ticket.status) ? 'open' : ticket.status;
+  return updateTicket(context, ticket, { status, isUnread: true }, { teamKind: 'ticket_replied' });
 }
 
 /**

@@ -1,12 +1,9 @@
-import { addHours } from 'date-fns/addHours';
 import { ConflictError } from '../../../errors.js';
 
 export const UNRESOLVED_TICKET_STATUSES = ['new', 'open', 'pending'];
 export const REOPENABLE_TICKET_STATUSES = ['pending', 'resolved'];
 
-const DUE_HOURS_BY_PRIORITY = { urgent: 4, high: 8, normal: 24, low: 72 };
-
-export const TICKET_PRIORITIES = Object.keys(DUE_HOURS_BY_PRIORITY);
+export const TICKET_PRIORITIES = ['urgent', 'high', 'normal', 'low'];
 
 const NEXT_STATUSES_BY_STATUS = {
   new: ['open'],
@@ -22,22 +19,4 @@ export function assertTicketTransition(ticket, nextStatus) {
       `ticket.status cannot change from "${ticket.status}" to "${nextStatus}"`,
     );
   }
-}
-
-export function calculateDueValues(openedAt, priority) {
-  const dueAt = addHours(openedAt, DUE_HOURS_BY_PRIORITY[priority]);
-  return { openedAt, dueAt, dueSoonNotified: false };
-}
-
-/** Returns the due and resolution times that follow from a change of status or priority. */
-export function deriveTimeChanges(ticket, changes, editedAt) {
-  const priority = changes.priority ?? ticket.priority;
-  if (changes.status && ticket.status === 'resolved') {
-    return { ...calculateDueValues(editedAt, priority), resolvedAt: null };
-  }
-
-  return {
-    ...(changes.priority && calculateDueValues(ticket.openedAt, priority)),
-    ...(changes.status === 'resolved' && { resolvedAt: editedAt }),
-  };
 }

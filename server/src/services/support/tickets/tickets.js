@@ -2,9 +2,7 @@ import { Op } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
-import { getActingMember } from '../../core/access/actors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
@@ -13,7 +11,6 @@ import {
   insertRecord,
   pickChangedValues,
   saveRecordChanges,
-  updateRecords,
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
@@ -21,12 +18,10 @@ import {
   addContactCompanyChange,
   addContactCompanyIds,
 } from '../../customers/companies/companyLinks.js';
-import {
-  assertTicketTransition,
-  calculateDueValues,
-  deriveTimeChanges,
-  REOPENABLE_TICKET_STATUSES,
-} from './ticketStatus.js';
+import { calculateInitialTimes, deriveTimeChanges } from './dueTimes.js';
+import { allocateAssigneeId } from './ticketAssignment.js';
+import { markUnassignedNotificationsRead, notifyOfAssignment } from './ticketNotifications.js';
+import { assertTicketTransition, REOPENABLE_TICKET_STATUSES } from './ticketStatus.js';
 
 const NEW_TICKET_DEFAULTS = {
   type: 'inquiry',
@@ -54,29 +49,23 @@ async function assertReferencesValid(context, { contactId, assigneeId }) {
   }
 }
 
-export function buildTicketNotification(ticket, kind) {
-  return { kind, title: ticket.subject, parentType: 'ticket', parentId: ticket.id };
-}
-
-export function notifyAssignee(context, ticket, kind) {
-  return notifyMember(context, ticket.assigneeId, buildTicketNotification(ticket, kind));
-}
-
 /** Inserts a ticket without publishing "ticket_created", so that the caller can add a message. */
 export async function insertTicket(context, input) {
   const values = { ...NEW_TICKET_DEFAULTS, ...normalizeRecordValues(Ticket, input) };
   await assertReferencesValid(context, values);
   const [linkedValues] = await addContactCompanyIds(context, [values]);
+  const { priority, createdAt: openedAt = context.editedAt } = values;
 
   return insertRecord(context, Ticket, {
     ...linkedValues,
-    ...calculateDueValues(context.editedAt, values.priority),
+    ...calculateInitialTimes(context.workspace, { openedAt, priority }),
     number: await allocateTicketNumber(context),
+    assigneeId: values.assigneeId ?? (await allocateAssigneeId(context)),
   });
 }
 
 export async function publishTicketCreation(context, ticket) {
-  await notifyAssignee(context, ticket, 'ticket_assigned');
+  await notifyOfAssignment(context, ticket);
   await publishEvent(context, 'ticket_created', ticket);
 }
 
@@ -96,7 +85,8 @@ async function hasLaterCustomerReply(context, ticket) {
   return messages.some((message) => !message.mail.isAutomated);
 }
 
-export async function updateTicket(context, ticket, input) {
+/** @param {{ teamKind?: string }} [options] The notification kind if it reopens without an assignee. */
+export async function updateTicket(context, ticket, input, { teamKind } = {}) {
   const changes = pickChangedValues(ticket, normalizeRecordValues(Ticket, input));
   if (changes.status) {
     assertTicketTransition(ticket, changes.status);
@@ -110,13 +100,23 @@ export async function updateTicket(context, ticket, input) {
   }
   await assertReferencesValid(context, changes);
 
+  const needsAssignee =
+    ticket.status === 'resolved' && changes.status && !{ ...ticket, ...changes }.assigneeId;
+  if (needsAssignee) {
+    changes.assigneeId = await allocateAssigneeId(context);
+  }
+
   const savedTicket = await saveRecordChanges(context, Ticket, ticket, {
     ...(await addContactCompanyChange(context, ticket, changes)),
-    ...deriveTimeChanges(ticket, changes, context.editedAt),
+    ...deriveTimeChanges(context, ticket, changes),
+    ...(changes.status === 'resolved' && { isUnread: false }),
   });
 
-  if (changes.assigneeId) {
-    await notifyAssignee(context, savedTicket, 'ticket_assigned');
+  if (changes.assigneeId || needsAssignee) {
+    await notifyOfAssignment(context, savedTicket, teamKind);
+  }
+  if (!ticket.assigneeId && (changes.assigneeId || changes.status === 'resolved')) {
+    await markUnassignedNotificationsRead(context, ticket);
   }
   if (changes.status === 'resolved') {
     await publishEvent(context, 'ticket_resolved', savedTicket);
@@ -124,18 +124,13 @@ export async function updateTicket(context, ticket, input) {
   return savedTicket;
 }
 
-/** The author takes an unassigned ticket, so that the customer's answer notifies someone. */
-export async function recordTicketReply(context, ticket) {
-  await updateTicket(context, ticket, {
-    status: ticket.status === 'new' ? 'open' : ticket.status,
-    assigneeId: ticket.assigneeId ?? getActingMember(context).id,
-  });
-  await updateRecords(
-    context,
-    Ticket,
-    { id: ticket.id, firstResponseAt: null },
-    { firstResponseAt: context.editedAt },
-  );
+/** Passes through "open" where the transition needs it. */
+export async function moveTicketToStatus(context, ticket, status) {
+  if (ticket.status === status) {
+    return ticket;
+  }
+  const openTicket = await updateTicket(context, ticket, { status: 'open' });
+  return updateTicket(context, openTicket, { status });
 }
 
 export async function deleteTicket(context, ticket) {

@@ -1,0 +1,128 @@
+import { minBy, pick, uniq, without } from 'es-toolkit';
+import { Contact } from '../../../models/Contact.js';
+import { Survey } from '../../../models/Survey.js';
+import { Ticket } from '../../../models/Ticket.js';
+import { TicketMessage } from '../../../models/TicketMessage.js';
+import {
+  addMergeNote,
+  combineSetValues,
+  lockMergeRecords,
+  replaceDuplicate,
+  selectValues,
+} from '../../core/merges/recordMerge.js';
+import {
+  deleteRecords,
+  findRecord,
+  findRecords,
+  getRecord,
+  pickChangedValues,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
+import { loadConversation } from '../../mail/messages/conversations.js';
+import { updateMessage } from '../../mail/messages/messageStore.js';
+import { TICKET_PRIORITIES } from './ticketStatus.js';
+
+const STATUS_RANKS = { new: 0, open: 0, pending: 1, resolved: 2 };
+
+const PROGRESS_FIELDS = [
+  'status',
+  'openedAt',
+  'dueAt',
+  'remindAt',
+  'dueSoonNotified',
+  'pausedAt',
+  'pausedSeconds',
+  'resolvedAt',
+];
+
+function findEarliestTime(tickets, field) {
+  const times = tickets.flatMap((ticket) => ticket[field] ?? []);
+  return minBy(times, Number) ?? null;
+}
+
+/** The status and due time come from the ticket that needs the team first. */
+function combineValues(merge) {
+  const tickets = [merge.survivor, merge.duplicate];
+  const [leadingTicket] = tickets.toSorted(
+    (first, second) =>
+      STATUS_RANKS[first.status] - STATUS_RANKS[second.status] || first.dueAt - second.dueAt,
+  );
+  const isStarted = tickets.some((ticket) => ticket.status !== 'new');
+
+  return {
+    ...pick(leadingTicket, PROGRESS_FIELDS),
+    ...(leadingTicket.status === 'new' && isStarted && { status: 'open' }),
+    ...selectValues(merge, ['assigneeId', 'companyId']),
+    ...combineSetValues(merge),
+    priority: minBy(tickets, (ticket) => TICKET_PRIORITIES.indexOf(ticket.priority)).priority,
+    firstResponseAt: findEarliestTime(tickets, 'firstResponseAt'),
+    firstReplyDueAt: findEarliestTime(tickets, 'firstReplyDueAt'),
+    isAutomated: tickets.every((ticket) => ticket.isAutomated),
+    isUnread: tickets.some((ticket) => ticket.isUnread),
+    hasFailedDelivery: tickets.some((ticket) => ticket.hasFailedDelivery),
+  };
+}
+
+/** A ticket has one survey. An answered one is preferred, then the newer one. */
+async function deleteSecondSurvey(context, { survivor, duplicate }) {
+  const [, secondSurvey] = await findRecords(
+    context,
+    Survey,
+    { ticketId: [survivor.id, duplicate.id] },
+    {
+      order: [
+        ['answeredAt', 'DESC NULLS LAST'],
+        ['sentAt', 'DESC'],
+      ],
+    },
+  );
+  if (secondSurvey) {
+    await deleteRecords(context, Survey, { id: secondSurvey.id });
+  }
+}
+
+/** Lists who gets a reply. The first entry is the customer's address, or undefined. */
+async function listReplyAddresses(context, ticket) {
+  const contact = await getRecord(context, Contact, ticket.contactId);
+  const { participants } = await loadConversation(context, { type: 'ticket', record: ticket });
+  return [contact.email?.toLowerCase(), ...participants];
+}
+
+async function combineParticipants(context, { survivor, duplicate }) {
+  const [customerAddress, ...addresses] = await listReplyAddresses(context, survivor);
+  addresses.push(...(await listReplyAddresses(context, duplicate)));
+  return without(uniq(addresses), customerAddress, undefined);
+}
+
+/** The newest email holds the participants of the next reply. */
+async function saveParticipants(context, ticket, participants) {
+  const message = await findRecord(
+    context,
+    TicketMessage,
+    { ticketId: ticket.id, direction: ['in', 'out'] },
+    { order: [['at', 'DESC']] },
+  );
+  if (message) {
+    await updateMessage(context, message, { mail: { ...message.mail, participants } });
+  }
+}
+
+export async function mergeTickets(context, payload) {
+  const merge = await lockMergeRecords(context, Ticket, payload);
+  if (merge.survivor.id === merge.duplicate.id) {
+    return merge.survivor;
+  }
+
+  const participants = await combineParticipants(context, merge);
+  await deleteSecondSurvey(context, merge);
+  const survivor = await replaceDuplicate(context, Ticket, merge);
+  await saveParticipants(context, survivor, participants);
+
+  const changes = pickChangedValues(survivor, combineValues(merge));
+  const ticket = await saveRecordChanges(context, Ticket, survivor, changes);
+  await addMergeNote(context, merge, ticket, {
+    fields: ['subject', 'contactId', 'assigneeId'],
+    duplicateName: `#${merge.duplicate.number}`,
+  });
+  return ticket;
+}
