@@ -39,6 +39,11 @@ function toAppDeclaration(entity) {
   };
 }
 
+/** The fields that the app needs of an entity that can have activities. */
+function toParentDeclaration({ parentType, permissions, isSearchable, timeline }) {
+  return parentType && { editPermission: permissions.update, isSearchable, timeline };
+}
+
 async function listDeclarationEntries() {
   // The server's modules read their settings on import. They open no connection.
   applyDevEnvironment();
@@ -47,7 +52,10 @@ async function listDeclarationEntries() {
 
   return collectFromFeatures('entities')
     .toSorted((first, second) => first.name.localeCompare(second.name, 'en'))
-    .map((entity) => [entity.name, toAppDeclaration(entity)]);
+    .map((entity) => [
+      entity.name,
+      { ...toAppDeclaration(entity), ...toParentDeclaration(entity) },
+    ]);
 }
 
 const contract = await bundle(fileURLToPath(CONTRACT_URL));

@@ -52,10 +52,26 @@ import { useProfile } from '../api/sessionHooks';
  * @property {(record: object, customFields?: object[]) => string} getTitle
  * @property {string} [detailScreen] Takes the route parameter `id`.
  * @property {string} [formScreen] Takes the route parameter `id`.
+ * @property {string} [listScreen] Takes the route parameters `title` and `filters`.
+ * @property {(importId: string) => object} [buildImportParams] The parameters with which
+ *   `listScreen` shows an import's records, when it has no filter `importId`.
+ * @property {Function} [openRecordIcon] Replaces `icon` where a member's open records are counted.
+ * @property {SearchDefinition} [search] Adds it to search and to the record picker.
+ * @property {{ command: string, fields: string[], hasOtherAddresses?: boolean }} [merge] Adds
+ *   "Merge duplicate" to its menu. `fields` are those between which the user chooses.
+ *
+ * @typedef {object} SearchDefinition
+ * @property {string} permission
+ * @property {number} order Its section's position, ascending.
+ * @property {string} [sort]
+ * @property {boolean} [isPerson] Its rows have an avatar in place of the icon.
+ * @property {string} [tone]
+ * @property {(record: object, lookups: { currency: string, contactName?: string }) => unknown[]} listDetails
  *
  * @typedef {object} DetailEntry Selects the detail screens that an entry extends.
  * @property {string[]} [parentTypes] Defaults to every type.
- * @property {(record: object) => boolean} [isAvailable] Defaults to every record.
+ * @property {(record: object, recordType: RecordType) => boolean} [isAvailable] Defaults to every
+ *   record.
  * @property {string} [permission]
  *
  * @typedef {object} DetailSection Rendered above the tabs, or on a ticket's info screen.
@@ -120,6 +136,11 @@ export function useFeatureEntries(listName) {
         .filter((entry) => isPermitted(profile, entry)),
     [features, listName, profile],
   );
+}
+
+/** @returns {RecordType | undefined} */
+export function useRecordType(entity) {
+  return useFeatureEntries('recordTypes').find((recordType) => recordType.entity === entity);
 }
 
 /** Returns `canOpenScreen(name)`, for hiding a link to a screen that the member may not open. */

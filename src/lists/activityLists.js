@@ -1,3 +1,4 @@
+import { PARENT_DECLARATIONS } from '../api/parentDeclarations';
 import { compareAscendingBy, compareDescendingBy } from '../utils/comparators';
 import {
   buildBooleanFilter,
@@ -6,6 +7,8 @@ import {
   isAtLeast,
   isLessThan,
 } from './filters';
+
+const TIMELINES = PARENT_DECLARATIONS.flatMap(({ timeline }) => timeline ?? []);
 
 export const compareLatestFirst = compareDescendingBy('at');
 
@@ -42,9 +45,9 @@ export const activityList = {
   filters: {
     ...buildEqualityFilters('parentId', 'parentType', 'kind', 'assigneeId'),
     done: buildBooleanFilter('done'),
-    companyId: buildTimelineFilter('companyId'),
-    contactId: buildTimelineFilter('contactId'),
-    opportunityId: buildTimelineFilter('opportunityId'),
+    ...Object.fromEntries(
+      TIMELINES.map(({ filterName }) => [filterName, buildTimelineFilter(filterName)]),
+    ),
     dueFrom: buildInstantFilter('dueAt', isAtLeast),
     dueBefore: buildInstantFilter('dueAt', isLessThan),
     // The API's `dueAt` order leaves out activities without a due time.
@@ -53,11 +56,9 @@ export const activityList = {
   localFilters: {
     excludedKind: (kind) => (activity) => activity.kind !== kind,
   },
-  relatedEntitiesByFilter: {
-    companyId: ['leads', 'contacts', 'opportunities', 'tickets'],
-    contactId: ['contacts', 'opportunities', 'tickets'],
-    opportunityId: ['opportunities'],
-  },
+  relatedEntitiesByFilter: Object.fromEntries(
+    TIMELINES.map(({ filterName, entities }) => [filterName, entities]),
+  ),
   sorts: { newest: compareLatestFirst, dueAt: compareByDueTime },
   localSorts: { dueAtThenUndated: compareByDueTime },
   getDefaultComparator: () => compareLatestFirst,

@@ -77,7 +77,7 @@ function MoreTile({ callee, address, meetingAction }) {
 
 /**
  * Call, Email, Note, Task, the manifests' `quickActions` and More, for a record that the member may
- * edit. A company has Call, Directions to its `address`, Note and Meeting.
+ * edit. The `variant` "location" has Call, Directions to its `address`, Note and Meeting.
  * @param {object} props `name`, `phone` and `email` are those of the person behind the record.
  */
 export const QuickActions = memo(function QuickActions({
@@ -87,6 +87,7 @@ export const QuickActions = memo(function QuickActions({
   phone,
   email,
   address,
+  variant = 'person',
 }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
@@ -96,7 +97,7 @@ export const QuickActions = memo(function QuickActions({
   const { startCall, logCall } = usePhoneCall(callee);
   const featureActions = useDetailEntries('quickActions', parentType);
   const parent = { parentType, parentId };
-  const isCompany = parentType === 'company';
+  const isLocation = variant === 'location';
   const hasPhone = listPhones(callee).length > 0;
   const meetingAction = {
     icon: CalendarPlus,
@@ -119,7 +120,7 @@ export const QuickActions = memo(function QuickActions({
         label={t(hasPhone ? 'kinds.call' : 'call.log')}
         onPress={hasPhone ? startCall : logCall}
       />
-      {isCompany ? (
+      {isLocation ? (
         <DirectionsTile address={address} />
       ) : (
         <ActionTile
@@ -134,7 +135,7 @@ export const QuickActions = memo(function QuickActions({
         label={t('kinds.note')}
         onPress={() => navigation.navigate(ROUTES.ACTIVITY_FORM, { ...parent, name, kind: 'note' })}
       />
-      <ActionTile {...(isCompany ? meetingAction : taskAction)} />
+      <ActionTile {...(isLocation ? meetingAction : taskAction)} />
       {featureActions.map(({ icon, labelKey, screen }) => (
         <ActionTile
           key={labelKey}
@@ -143,7 +144,7 @@ export const QuickActions = memo(function QuickActions({
           onPress={() => navigation.navigate(screen, parent)}
         />
       ))}
-      {!isCompany && (
+      {!isLocation && (
         <MoreTile callee={callee} address={person.address} meetingAction={meetingAction} />
       )}
     </Row>

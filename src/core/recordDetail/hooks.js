@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
+import { findParentDeclaration } from '../../api/parentDeclarations';
+import { useCanOpenScreen, useFeatureEntries, useRecordType } from '../featureRegistry';
 
 /**
  * Lists the manifests' entries that apply to one record.
  * @param {'detailSections' | 'detailTabs' | 'detailActions' | 'briefingSources' | 'quickActions'} listName
  */
 export function useDetailEntries(listName, parentType, record) {
+  const recordType = useRecordType(findParentDeclaration(parentType)?.entity);
+
   return useFeatureEntries(listName)
     .filter(({ parentTypes }) => !parentTypes || parentTypes.includes(parentType))
-    .filter(({ isAvailable }) => !isAvailable || isAvailable(record));
+    .filter(({ isAvailable }) => !isAvailable || isAvailable(record, recordType));
 }
 
 function useNavigationActions(entries, parentType, record) {

@@ -2,30 +2,35 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField, Typography } from '../../design-system';
 import { ResultGroups } from './ResultGroups';
-import { useSearchSections } from './useSearchSections';
+import { SearchSections } from './SearchSections';
+
+function omitRecord({ recordType, list }, excludedId) {
+  const records = list.records.filter(({ id }) => id !== excludedId);
+  return { recordType, list: { ...list, records } };
+}
 
 /** Sheet content that resolves to the `{ parentType, parentId }` of a record of `parentTypes`. */
 export function RecordPicker({ parentTypes, excludedId, closeSheet }) {
   const { t } = useTranslation('search');
   const [searchText, setSearchText] = useState('');
-  const sections = useSearchSections(searchText)
-    .filter(({ recordType }) => parentTypes.includes(recordType.parentType))
-    .map(({ recordType, list }) => ({
-      recordType,
-      list: { ...list, records: list.records.filter(({ id }) => id !== excludedId) },
-    }));
 
   return (
     <>
       <SearchField placeholder={t('placeholder')} value={searchText} onChangeText={setSearchText} />
-      <ResultGroups
-        sections={sections}
-        emptyState={
-          <Typography variant="label" color="textTertiary" align="center">
-            {t('states.noMatchesTitle')}
-          </Typography>
-        }
-        onSelect={({ parentType }, record) => closeSheet({ parentType, parentId: record.id })}
+      <SearchSections
+        searchText={searchText}
+        parentTypes={parentTypes}
+        renderSections={(sections) => (
+          <ResultGroups
+            sections={sections.map((section) => omitRecord(section, excludedId))}
+            emptyState={
+              <Typography variant="label" color="textTertiary" align="center">
+                {t('states.noMatchesTitle')}
+              </Typography>
+            }
+            onSelect={({ parentType }, record) => closeSheet({ parentType, parentId: record.id })}
+          />
+        )}
       />
     </>
   );

@@ -10,7 +10,7 @@ import { ResultRow } from './ResultRow';
 
 const MAX_GROUP_ROW_COUNT = 4;
 
-/** The first results of each section of useSearchSections. */
+/** The first results of each section of SearchSections. */
 export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
   const { t } = useTranslation('search');
   const matchingSections = sections.filter(({ list }) => list.records.length > 0);
@@ -27,7 +27,7 @@ export function ResultGroups({ sections, emptyState, onSelect, onShowAll }) {
       {sections.some(({ list }) => list.isPartial) && <PartialListNotice />}
       {matchingSections.length === 0 && emptyState}
       {matchingSections.map(({ recordType, list }) => (
-        <ListGroup key={recordType.entity} title={t(`entities.${recordType.entity}`)}>
+        <ListGroup key={recordType.entity} title={t(`${recordType.entity}:title`)}>
           {list.records.slice(0, MAX_GROUP_ROW_COUNT).map((record) => (
             <ResultRow
               key={record.id}

@@ -1,20 +1,14 @@
-const EDIT_PERMISSION_BY_PARENT_TYPE = {
-  lead: 'leads.edit',
-  contact: 'contacts.edit',
-  company: 'companies.edit',
-  opportunity: 'opportunities.edit',
-  ticket: 'tickets.edit',
-};
+import { findParentDeclaration, PARENT_DECLARATIONS } from '../../api/parentDeclarations';
 
-/** Lists the parent types to which the member may add a note, a call or a task. */
-export function listEditableParentTypes({ permissions }) {
-  return Object.keys(EDIT_PERMISSION_BY_PARENT_TYPE).filter((parentType) =>
-    permissions.includes(EDIT_PERMISSION_BY_PARENT_TYPE[parentType]),
-  );
+export function canEditParent({ permissions }, parentType) {
+  return permissions.includes(findParentDeclaration(parentType)?.editPermission);
 }
 
-export function canEditParent(profile, parentType) {
-  return listEditableParentTypes(profile).includes(parentType);
+/** Lists the parent types among which the member can search for the record of a new activity. */
+export function listEditableParentTypes(profile) {
+  return PARENT_DECLARATIONS.filter(({ isSearchable }) => isSearchable)
+    .map(({ parentType }) => parentType)
+    .filter((parentType) => canEditParent(profile, parentType));
 }
 
 /** Tasks and meetings are shared work. Any other entry is its author's, or an admin's, to edit. */

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import * as ROUTES from '../../core/routes';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
@@ -16,6 +17,7 @@ export const activitiesFeature = {
       labelKey: 'activities:activity',
       fieldsKey: 'activities:fields',
       icon: StickyNote,
+      openRecordIcon: SquareCheckBig,
       getTitle: getActivitySummary,
       formScreen: ROUTES.ACTIVITY_FORM,
     },

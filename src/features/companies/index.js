@@ -40,6 +40,18 @@ export const companiesFeature = {
       getTitle: (company) => company.name,
       detailScreen: ROUTES.COMPANY_DETAIL,
       formScreen: ROUTES.COMPANY_FORM,
+      listScreen: ROUTES.COMPANIES,
+      search: {
+        permission: 'companies.read',
+        order: 10,
+        sort: 'name',
+        tone: 'info',
+        listDetails: (company) => [company.domain, company.phone],
+      },
+      merge: {
+        command: 'company-merges',
+        fields: ['name', 'domain', 'phone', 'address', 'ownerId'],
+      },
     },
   ],
   detailSections: [

@@ -1,4 +1,5 @@
 import SquareUser from 'lucide-react-native/icons/square-user';
+import { PERSON_MERGE_FIELDS } from '../../core/people/personFields';
 import * as ROUTES from '../../core/routes';
 import { CREATION_EVENT_TYPES } from './contactTimeline';
 import { ContactDetailScreen } from './screens/ContactDetailScreen';
@@ -43,6 +44,19 @@ export const contactsFeature = {
       getTitle: (contact) => contact.name,
       detailScreen: ROUTES.CONTACT_DETAIL,
       formScreen: ROUTES.CONTACT_FORM,
+      listScreen: ROUTES.CONTACTS,
+      search: {
+        permission: 'contacts.read',
+        order: 20,
+        sort: 'name',
+        isPerson: true,
+        listDetails: (contact) => [contact.company || contact.email, contact.phone],
+      },
+      merge: {
+        command: 'contact-merges',
+        hasOtherAddresses: true,
+        fields: ['name', ...PERSON_MERGE_FIELDS],
+      },
     },
   ],
   timelineEvents: CREATION_EVENT_TYPES,

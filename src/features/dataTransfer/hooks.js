@@ -7,6 +7,7 @@ import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 import { toCalendarDate } from '../../utils/dates';
 import { CSV_MIME_TYPE, downloadExport } from './api';
+import { getEntityText } from './entityText';
 
 /**
  * Returns the ActionList entry that shares a list as CSV, or false without the permission.
@@ -23,7 +24,7 @@ export function useExportAction(entity, serverFilters, listName) {
 
   const [exportRecords, isExporting] = useAction(async () => {
     showSuccess(t('export.preparing'));
-    const fileName = `${listName ?? t(`entities.${entity}`)} ${toCalendarDate(new Date())}.csv`;
+    const fileName = `${listName ?? getEntityText(entity, 'title')} ${toCalendarDate(new Date())}.csv`;
 
     // Queued edits reach the server first, so that the file matches the list.
     await requestSync();

@@ -1,5 +1,7 @@
+import { t } from 'i18next';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
+import { PERSON_MERGE_FIELDS } from '../../core/people/personFields';
 import * as ROUTES from '../../core/routes';
 import { SalesTab } from './components/SalesTab';
 import { getLeadName } from './leadPresentation';
@@ -40,6 +42,22 @@ export const leadsFeature = {
       getTitle: getLeadName,
       detailScreen: ROUTES.LEAD_DETAIL,
       formScreen: ROUTES.LEAD_FORM,
+      listScreen: ROUTES.LEADS,
+      buildImportParams: (importId) => ({ filters: { sourceRef: importId } }),
+      search: {
+        permission: 'leads.read',
+        order: 30,
+        isPerson: true,
+        listDetails: (lead) => [
+          t(`leads:statuses.${lead.status}`),
+          lead.company || lead.email || lead.phone,
+        ],
+      },
+      merge: {
+        command: 'lead-merges',
+        hasOtherAddresses: true,
+        fields: ['firstName', 'lastName', ...PERSON_MERGE_FIELDS, 'status', 'source'],
+      },
     },
     {
       entity: 'lead-conversions',

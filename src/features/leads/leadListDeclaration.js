@@ -44,7 +44,7 @@ export const LEAD_BULK_ACTIONS = {
     chooseChange: chooseDisqualification,
   },
   removeTag: buildRemoveTagAction('leads.tag'),
-  delete: buildDeleteAction('leads.delete', 'lists:delete.messages.leads'),
+  delete: buildDeleteAction('leads.delete', 'leads:recordType.list.deleteMessage'),
 };
 
 /** @type {import('../../core/lists/filters/listFilters').ListDeclaration} */

@@ -20,7 +20,7 @@ export function buildDirectoryDeclaration(entity) {
       buildAssignAction(`${entity}.edit`),
       buildAddTagsAction(`${entity}.tag`),
       buildRemoveTagAction(`${entity}.tag`),
-      buildDeleteAction(`${entity}.delete`, `lists:delete.messages.${entity}`),
+      buildDeleteAction(`${entity}.delete`, `${entity}:recordType.list.deleteMessage`),
     ],
   };
 }

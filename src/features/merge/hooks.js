@@ -1,26 +1,26 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecordType } from '../../core/featureRegistry';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
 import { useListMatcher } from '../../sync/useListMatcher';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { formatCustomFieldValue } from '../customFields/customFieldValues';
-import { MERGEABLE_ENTITIES } from './mergeableEntities';
 import { listMergeEffects } from './mergeRules';
 import { buildSimilarityFinder } from './similarity';
 
 /** A useRecordList result without `survivor`. Likely duplicates come first, with a `similarity`. */
 export function useDuplicateCandidates(entity, survivor, searchText) {
-  const { getName } = MERGEABLE_ENTITIES[entity];
+  const { getTitle } = useRecordType(entity);
   const cachedRecords = useCachedRecords(entity);
   const matchesSearch = useListMatcher(entity, { q: searchText });
   const list = useRecordList(entity, { q: searchText });
 
   const similarRecords = useMemo(() => {
-    const findSimilarity = buildSimilarityFinder(survivor, getName);
+    const findSimilarity = buildSimilarityFinder(survivor, getTitle);
     return cachedRecords
       .filter((record) => record.id !== survivor.id && findSimilarity(record))
       .map((record) => ({ ...record, similarity: findSimilarity(record) }));
-  }, [cachedRecords, survivor, getName]);
+  }, [cachedRecords, survivor, getTitle]);
 
   const excludedIds = new Set([survivor, ...similarRecords].map(({ id }) => id));
   const otherRecords = list.records.filter(({ id }) => !excludedIds.has(id));
@@ -61,9 +61,9 @@ export function useMergeCommand() {
   const listCachedRecords = (entity) => getRecordView(entity).records;
 
   return function submitMerge(merge, fieldsFromDuplicate) {
-    const { entity, survivor, duplicate } = merge;
+    const { recordType, survivor, duplicate } = merge;
     return submitCommand(
-      MERGEABLE_ENTITIES[entity].command,
+      recordType.merge.command,
       { survivorId: survivor.id, duplicateId: duplicate.id, fieldsFromDuplicate },
       {
         record: survivor,

@@ -1,21 +1,12 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { t } from 'i18next';
+import { findParentDeclaration } from '../../api/parentDeclarations';
 import * as ROUTES from '../../core/routes';
 import { DuplicateSuggestion } from './components/DuplicateSuggestion';
 import { DuplicatesScreen } from './screens/DuplicatesScreen';
 import { MergeRecordsScreen } from './screens/MergeRecordsScreen';
 import { MergeValuesScreen } from './screens/MergeValuesScreen';
 import strings from './strings.json';
-
-function defineMergeAction(parentType, entity) {
-  return {
-    parentTypes: [parentType],
-    icon: Merge,
-    labelKey: 'merge:detailAction',
-    screen: ROUTES.MERGE_RECORDS,
-    buildParams: ({ id }) => ({ entity, id }),
-  };
-}
 
 export const mergeFeature = {
   name: 'merge',
@@ -58,8 +49,15 @@ export const mergeFeature = {
     },
   ],
   detailActions: [
-    defineMergeAction('lead', 'leads'),
-    defineMergeAction('contact', 'contacts'),
-    defineMergeAction('company', 'companies'),
+    {
+      isAvailable: (_record, recordType) => Boolean(recordType?.merge),
+      icon: Merge,
+      labelKey: 'merge:detailAction',
+      screen: ROUTES.MERGE_RECORDS,
+      buildParams: ({ id }, parentType) => ({
+        entity: findParentDeclaration(parentType).entity,
+        id,
+      }),
+    },
   ],
 };

@@ -3,10 +3,10 @@ import { hasEmail, listEmails } from '../../utils/emails';
 import { getNationalNumber, listPhones } from '../../utils/phones';
 import { addTags } from '../../utils/tags';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
-import { MERGEABLE_ENTITIES } from './mergeableEntities';
 
 /**
- * @typedef {{ entity: string, survivor: object, duplicate: object, customFields: object[] }} Merge
+ * @typedef {{ entity: string, recordType: object, survivor: object, duplicate: object,
+ *   customFields: object[] }} Merge
  *
  * @typedef {object} MergeField
  * @property {string} path
@@ -18,8 +18,8 @@ function listDistinctValues(values) {
   return [...new Set(values.filter((value) => value != null && value !== ''))];
 }
 
-function listStandardFields({ entity, survivor, duplicate }) {
-  return MERGEABLE_ENTITIES[entity].fields.map((path) => {
+function listStandardFields({ recordType, survivor, duplicate }) {
+  return recordType.merge.fields.map((path) => {
     const values = listDistinctValues([survivor[path], duplicate[path]]);
     // A converted lead's opportunity moves to the survivor, which therefore is converted too.
     const isConverted = path === 'status' && values.includes('converted');
@@ -88,7 +88,7 @@ function buildSurvivorValues(merge, fieldsFromDuplicate) {
       survivorValues[path] = value;
     }
   }
-  return MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses
+  return merge.recordType.merge.hasOtherAddresses
     ? { ...survivorValues, ...collectOtherAddresses(merge, survivorValues) }
     : survivorValues;
 }

@@ -1,6 +1,8 @@
+import { t } from 'i18next';
 import Handshake from 'lucide-react-native/icons/handshake';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import * as ROUTES from '../../core/routes';
+import { formatMoney } from '../../utils/money';
 import { useOpenColleagueItems, useCompanyOpportunityCount } from './companyHooks';
 import { CompanyOpportunities } from './components/CompanyOpportunities';
 import { ContactOpportunities } from './components/ContactOpportunities';
@@ -48,6 +50,17 @@ export const opportunitiesFeature = {
       getTitle: (opportunity) => opportunity.title,
       detailScreen: ROUTES.OPPORTUNITY_DETAIL,
       formScreen: ROUTES.OPPORTUNITY_FORM,
+      listScreen: ROUTES.OPPORTUNITIES,
+      search: {
+        permission: 'opportunities.read',
+        order: 40,
+        tone: 'success',
+        listDetails: (opportunity, { currency, contactName }) => [
+          t(`opportunities:statuses.${opportunity.status}`),
+          formatMoney(opportunity.amount, currency),
+          contactName,
+        ],
+      },
     },
   ],
   timelineEvents: OPPORTUNITY_EVENT_TYPES,

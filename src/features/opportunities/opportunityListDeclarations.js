@@ -41,7 +41,7 @@ export const PIPELINE_DECLARATION = {
     buildAssignAction('opportunities.assign'),
     buildAddTagsAction('opportunities.edit'),
     buildRemoveTagAction('opportunities.edit'),
-    buildDeleteAction('opportunities.delete', 'lists:delete.messages.opportunities'),
+    buildDeleteAction('opportunities.delete', 'opportunities:recordType.list.deleteMessage'),
   ],
 };
 

@@ -5,7 +5,6 @@ import { formatMoney } from '../../utils/money';
 
 /** The translation object, in the record type's own namespace, that labels an enum field's values. */
 const LABELS_KEY_BY_ENUM_FIELD = {
-  entity: 'entities',
   kind: 'kinds',
   outcome: 'outcomes',
   priority: 'priorities',
@@ -64,6 +63,9 @@ export function formatFieldValue(context, field, value) {
   }
   if (typeof value === 'boolean') {
     return t(value ? 'pendingChanges:values.yes' : 'pendingChanges:values.no');
+  }
+  if (field === 'entity') {
+    return findTranslation(`${value}:title`);
   }
   if (field in LABELS_KEY_BY_ENUM_FIELD) {
     return findTranslation(`${context.namespace}:${LABELS_KEY_BY_ENUM_FIELD[field]}.${value}`);

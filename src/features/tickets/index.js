@@ -95,6 +95,16 @@ export const ticketsFeature = {
       getTitle: (ticket) => ticket.subject,
       detailScreen: ROUTES.TICKET_DETAIL,
       formScreen: ROUTES.TICKET_FORM,
+      search: {
+        permission: 'tickets.read',
+        order: 50,
+        tone: 'info',
+        listDetails: (ticket, { contactName }) => [
+          t(`tickets:statuses.${ticket.status}`),
+          ticket.number && `#${ticket.number}`,
+          contactName,
+        ],
+      },
     },
     {
       entity: 'ticket-messages',

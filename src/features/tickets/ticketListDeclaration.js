@@ -89,6 +89,6 @@ export const TICKET_LIST_DECLARATION = {
       permission: 'tickets.edit',
       chooseChange: confirmSpamReport,
     },
-    buildDeleteAction('tickets.edit', 'lists:delete.messages.tickets'),
+    buildDeleteAction('tickets.edit', 'tickets:recordType.list.deleteMessage'),
   ],
 };

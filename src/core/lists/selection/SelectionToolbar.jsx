@@ -80,7 +80,7 @@ export function SelectionToolbar({ declaration, selection }) {
       {buttons.map((button) => (
         <ToolbarButton
           key={button.label}
-          aria-label={t(`selection.action.${entity}`, { action: button.label })}
+          aria-label={t(`${entity}:recordType.list.selectionAction`, { action: button.label })}
           disabled={selection.count === 0 || selection.isSelectingAll || isRunning}
           {...button}
         />

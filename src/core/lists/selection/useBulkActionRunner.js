@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { getContractSchema } from '../../../api/validation';
 import { useDialogs, useFeedback } from '../../../design-system';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
-import { useFeatureEntries } from '../../featureRegistry';
+import { useRecordType } from '../../featureRegistry';
 import { useAssignableMemberOptions } from '../../members/hooks';
 import * as ROUTES from '../../routes';
 import { useTagLookup } from '../filters/fieldHooks';
@@ -83,7 +83,7 @@ export function useBulkActionRunner(entity) {
   const sync = useWorkspaceSync();
   const ownerOptions = useAssignableMemberOptions(entity);
   const listTags = useTagLookup(entity);
-  const recordType = useFeatureEntries('recordTypes').find((type) => type.entity === entity);
+  const recordType = useRecordType(entity);
 
   return useMemo(() => {
     const listRecords = (name) => sync.getRecordView(name).records;

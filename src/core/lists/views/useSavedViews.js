@@ -14,7 +14,13 @@ export function useSavedViews({ entity, builtInViews = [], defaultFilters }, fil
   const savedViews = useCachedList('saved-views', { entity, sort: 'name' });
 
   const views = [
-    { id: 'all', name: t(`views.all.${entity}`), filters: {}, isBuiltIn: true, isDefault: true },
+    {
+      id: 'all',
+      name: t(`${entity}:recordType.list.allView`),
+      filters: {},
+      isBuiltIn: true,
+      isDefault: true,
+    },
     ...builtInViews
       .filter((view) => isPermitted(profile, view))
       .map((view) => ({

@@ -61,6 +61,7 @@ function CompanyDetail({ company, onRefresh }) {
         <CompanyIdentity company={company} />
         <RejectionNotice recordId={id} />
         <QuickActions
+          variant="location"
           parentType="company"
           parentId={id}
           name={name}

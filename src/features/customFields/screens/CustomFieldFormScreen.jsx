@@ -73,7 +73,7 @@ function CustomFieldEditor({ entity, customField }) {
   return (
     <FormScreen
       title={t(customField ? 'editor.editTitle' : 'editor.createTitle')}
-      subtitle={t(`entities.${entity}`)}
+      subtitle={t(`${entity}:title`)}
       actions={[customField && { icon: Trash, label: t('deletion.action'), onPress: deleteField }]}
       form={form}
       submitLabel={t('editor.save')}

@@ -41,7 +41,7 @@ function EntityFields({ entity, hasFields, addAction }) {
         <EmptyState
           icon={TextCursorInput}
           title={t('empty.title')}
-          message={t(`empty.${entity}`)}
+          message={t(`${entity}:recordType.customFieldExamples`)}
           action={addAction}
         />
       )}
@@ -62,7 +62,7 @@ export function CustomFieldsScreen({ navigation }) {
   return (
     <Screen title={t('title')} footer={hasFields && <Button {...addAction} />}>
       <TopTabs
-        tabs={ENTITIES.map((key) => ({ key, label: t(`entities.${key}`) }))}
+        tabs={ENTITIES.map((key) => ({ key, label: t(`${key}:title`) }))}
         selectedKey={entity}
         onSelect={setEntity}
         style={styles.tabs}

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useRecordType } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row, useAction, useDialogs } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
+import { getEntityText } from '../entityText';
 import { useImportCommands } from '../importQueries';
 import { hasImportedRecords } from '../importStates';
 
-function getListRoute({ id, entity, fileName }) {
-  const params = { title: fileName, filters: { importId: id } };
-  const routeByEntity = {
-    leads: { name: ROUTES.LEADS, params: { filters: { sourceRef: id } } },
-    contacts: { name: ROUTES.CONTACTS, params },
-    companies: { name: ROUTES.COMPANIES, params },
-    opportunities: { name: ROUTES.OPPORTUNITIES, params },
-    suppressions: { name: ROUTES.SUPPRESSIONS },
-  };
-  return routeByEntity[entity];
+function useListRoute({ id, entity, fileName }) {
+  const { listScreen, buildImportParams } = useRecordType(entity) ?? {};
+
+  if (entity === 'suppressions') {
+    return { name: ROUTES.SUPPRESSIONS };
+  }
+  const params = buildImportParams?.(id) ?? { title: fileName, filters: { importId: id } };
+  return listScreen && { name: listScreen, params };
 }
 
 export function ImportActions({ importRecord }) {
@@ -26,7 +26,7 @@ export function ImportActions({ importRecord }) {
   const { confirmAction } = useDialogs();
   const offlineReason = useOfflineReason();
   const { startImport, undoImport } = useImportCommands(id);
-  const listRoute = getListRoute(importRecord);
+  const listRoute = useListRoute(importRecord);
   const commandProps = { disabled: Boolean(offlineReason), style: layoutStyles.fill };
 
   const [resumeImport, isResuming] = useAction(() => startImport());
@@ -65,7 +65,7 @@ export function ImportActions({ importRecord }) {
         )}
         {state === 'completed' && createdCount > 0 && listRoute && (
           <Button
-            label={t(`openRecords.${entity}`)}
+            label={getEntityText(entity, 'recordType.import.openList')}
             onPress={() => navigation.push(listRoute.name, listRoute.params)}
             style={layoutStyles.fill}
           />

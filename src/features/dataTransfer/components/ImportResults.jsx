@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFeatureEntries } from '../../../core/featureRegistry';
+import { useRecordType } from '../../../core/featureRegistry';
 import { Button, ListItem, spacing, TopTabs, Typography, useAction } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useApi, useIsOffline } from '../../../sync/syncHooks';
@@ -59,7 +59,7 @@ function RowList({ importRecord: { id, entity, format }, filters }) {
   const { t } = useTranslation('dataTransfer');
   const navigation = useNavigation();
   const list = useImportRows(id, filters);
-  const recordType = useFeatureEntries('recordTypes').find((type) => type.entity === entity);
+  const recordType = useRecordType(entity);
 
   function describeIssue({ code, column, value }) {
     const reason = t(`issues.${code}`, { value });

@@ -13,6 +13,7 @@ import {
 import { formatInstant } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { APPEARANCE_BY_STATE, getImportProgress, isImportActive } from '../importStates';
+import { getEntityText } from '../entityText';
 
 const IMPORT_COUNT_COLORS = {
   createdCount: 'success',
@@ -72,7 +73,7 @@ export function ImportStatusCard({ importRecord }) {
   useAnnouncement(heading);
 
   const details = [
-    t(`entities.${entity}`),
+    getEntityText(entity, 'title'),
     useMember(memberId)?.displayName,
     formatInstant(createdAt),
     tag && t('progress.tag', { tag }),

@@ -4,6 +4,7 @@ import * as ROUTES from '../../../core/routes';
 import { ListItem, Pill } from '../../../design-system';
 import { formatInstant } from '../../../utils/dates';
 import { APPEARANCE_BY_STATE } from '../importStates';
+import { getEntityText } from '../entityText';
 
 export function PastImportRow({
   importRecord: { id, entity, fileName, state, rowCount, createdAt },
@@ -15,7 +16,7 @@ export function PastImportRow({
     <ListItem
       title={fileName}
       description={[
-        t(`entities.${entity}`),
+        getEntityText(entity, 'title'),
         t('rowCount', { count: rowCount }),
         formatInstant(createdAt),
       ].join(' · ')}

@@ -82,7 +82,7 @@ function MappingForm({ firstDraft, file }) {
           form={form}
           name="duplicateAction"
           label={t('duplicates.label')}
-          hint={t(`duplicates.hints.${entity}`)}
+          hint={t(`${entity}:recordType.import.matching`)}
           options={duplicateOptions}
         />
       )}

@@ -20,6 +20,7 @@ import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { PagedListGroup } from '../components/PagedListGroup';
 import { PastImportRow } from '../components/PastImportRow';
+import { getEntityText } from '../entityText';
 import { usePastImports } from '../importQueries';
 import { useFileUpload } from '../useFileUpload';
 
@@ -59,8 +60,8 @@ export function ImportScreen({ route }) {
 
   const entityOptions = entities.map((value) => ({
     value,
-    label: t(`entities.${value}`),
-    description: t(`upload.entityDescriptions.${value}`),
+    label: getEntityText(value, 'title'),
+    description: getEntityText(value, 'recordType.import.description'),
   }));
   const footer = (
     <>

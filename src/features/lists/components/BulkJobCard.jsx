@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFeatureEntries } from '../../../core/featureRegistry';
+import { useRecordType } from '../../../core/featureRegistry';
 import {
   Button,
   Card,
@@ -26,7 +26,7 @@ function SkippedGroup({ entity, group: { errorCode, recordCount, records } }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const { showActions } = useDialogs();
-  const recordType = useFeatureEntries('recordTypes').find((type) => type.entity === entity);
+  const recordType = useRecordType(entity);
   const title = t('jobs.skipped', { subject: t(`${entity}:count`, { count: recordCount }) });
   const reason = getErrorMessage({ code: errorCode });
 

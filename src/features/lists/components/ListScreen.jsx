@@ -30,7 +30,7 @@ function useListMenu(
   const actions = [
     canSelect &&
       recordCount > 0 && {
-        label: t(`selection.start.${entity}`),
+        label: t(`${entity}:recordType.list.select`),
         icon: ListChecks,
         onPress: selection.startSelection,
       },

@@ -1,3 +1,4 @@
+import { leadsFeature } from '../../leads';
 import { buildLead } from '../../leads/__tests__/leadFixtures';
 import {
   hasConflict,
@@ -9,6 +10,7 @@ import {
 function buildMerge(survivorValues, duplicateValues) {
   return {
     entity: 'leads',
+    recordType: leadsFeature.recordTypes.find(({ entity }) => entity === 'leads'),
     survivor: buildLead({ id: 'survivor', ...survivorValues }),
     duplicate: buildLead({ id: 'duplicate', ...duplicateValues }),
     customFields: [{ id: 'seats', type: 'number' }],

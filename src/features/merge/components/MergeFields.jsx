@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup, RadioGroup } from '../../../design-system';
 import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { useMergeFieldText } from '../hooks';
-import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 import { hasConflict, listMergeFields } from '../mergeRules';
 
 const MAIN_ADDRESS_FIELDS = ['email', 'phone'];
@@ -21,8 +20,7 @@ export function MergeFields({ form, merge }) {
 
   function getChoiceLabel(field) {
     const keepsBothValues =
-      MERGEABLE_ENTITIES[merge.entity].hasOtherAddresses &&
-      MAIN_ADDRESS_FIELDS.includes(field.path);
+      merge.recordType.merge.hasOtherAddresses && MAIN_ADDRESS_FIELDS.includes(field.path);
     return keepsBothValues ? t(`mainAddresses.${field.path}`) : getFieldLabel(field);
   }
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useRecordType } from '../../../core/featureRegistry';
 import { Avatar, ListItem } from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
-import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 
 /** A record with the values that tell it from a similar one. Other props go to its ListItem. */
 export function MergeRecordItem({ entity, record, ...listItemProps }) {
   const { t } = useTranslation('merge');
   const { company, domain, email, phone, createdAt } = record;
-  const name = MERGEABLE_ENTITIES[entity].getName(record);
+  const name = useRecordType(entity).getTitle(record);
 
   return (
     <ListItem

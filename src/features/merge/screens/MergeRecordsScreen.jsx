@@ -3,6 +3,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRecordType } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import {
   EmptyState,
@@ -18,7 +19,6 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { MergeRecordItem } from '../components/MergeRecordItem';
 import { useDuplicateCandidates } from '../hooks';
-import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 
 function CandidateRow({ entity, candidate, onPress }) {
   const { t } = useTranslation('merge');
@@ -47,7 +47,7 @@ function DuplicatePicker({ entity, survivor }) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const list = useDuplicateCandidates(entity, survivor, searchText);
-  const { getName } = MERGEABLE_ENTITIES[entity];
+  const { getTitle } = useRecordType(entity);
 
   function openMergeValues({ id }) {
     navigation.navigate(ROUTES.MERGE_VALUES, { entity, survivorId: survivor.id, duplicateId: id });
@@ -59,16 +59,16 @@ function DuplicatePicker({ entity, survivor }) {
     <EmptyState
       icon={Merge}
       title={t('picker.emptyTitle')}
-      message={t('picker.emptyMessage', { context: entity })}
+      message={t(`${entity}:recordType.merge.noCandidates`)}
       secondaryAction={{ label: t('actions.goBack'), onPress: () => navigation.goBack() }}
     />
   );
 
   return (
-    <Screen title={t('picker.title')} subtitle={t('picker.subtitle', { name: getName(survivor) })}>
+    <Screen title={t('picker.title')} subtitle={t('picker.subtitle', { name: getTitle(survivor) })}>
       <View style={layoutStyles.screenPadding}>
         <SearchField
-          placeholder={t('picker.searchPlaceholder', { context: entity })}
+          placeholder={t(`${entity}:recordType.merge.searchPlaceholder`)}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecordType } from '../../../core/featureRegistry';
 import {
   FormScreen,
   ListGroup,
@@ -15,7 +16,6 @@ import { useCustomFields } from '../../customFields/hooks';
 import { MergeFields } from '../components/MergeFields';
 import { MergeRecordItem } from '../components/MergeRecordItem';
 import { useMergeCommand } from '../hooks';
-import { MERGEABLE_ENTITIES } from '../mergeableEntities';
 import { listDefaultFieldsFromDuplicate } from '../mergeRules';
 import { usePairDismissal } from '../suggestionHooks';
 
@@ -51,18 +51,18 @@ function MergeForm({ merge, isSuggested }) {
   const form = useForm({
     defaultValues: { fieldsFromDuplicate: listDefaultFieldsFromDuplicate(merge) },
   });
-  const { entity, duplicate } = merge;
-  const actionLabel = t('action', { context: entity });
+  const { entity, recordType, duplicate } = merge;
+  const actionLabel = t(`${entity}:recordType.merge.action`);
 
   async function confirmMerge({ fieldsFromDuplicate }) {
     const isConfirmed = await confirmAction({
       title: t('confirmation.title'),
-      message: t('confirmation.message', { name: MERGEABLE_ENTITIES[entity].getName(duplicate) }),
+      message: t('confirmation.message', { name: recordType.getTitle(duplicate) }),
       confirmLabel: actionLabel,
     });
     if (isConfirmed) {
       await submitMerge(merge, fieldsFromDuplicate);
-      showSuccess(t('done', { context: entity }));
+      showSuccess(t(`${entity}:recordType.merge.done`));
       navigation.pop(isSuggested ? 1 : MERGE_SCREEN_COUNT);
     }
   }
@@ -94,6 +94,7 @@ function MergeForm({ merge, isSuggested }) {
 /** With the route parameter `isSuggested`, no picker lies under it, and the pair can be dismissed. */
 export function MergeValuesScreen({ route }) {
   const { entity, survivorId, duplicateId, isSuggested } = route.params;
+  const recordType = useRecordType(entity);
   const customFields = useCustomFields(entity);
   const queries = [useEditedRecord(entity, survivorId), useEditedRecord(entity, duplicateId)];
 
@@ -104,6 +105,9 @@ export function MergeValuesScreen({ route }) {
 
   const [survivor, duplicate] = queries.map((query) => query.record);
   return (
-    <MergeForm merge={{ entity, survivor, duplicate, customFields }} isSuggested={isSuggested} />
+    <MergeForm
+      merge={{ entity, recordType, survivor, duplicate, customFields }}
+      isSuggested={isSuggested}
+    />
   );
 }

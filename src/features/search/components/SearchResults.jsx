@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResultGroups } from '../../../core/search/ResultGroups';
 import { ResultRow } from '../../../core/search/ResultRow';
-import { useSearchSections } from '../../../core/search/useSearchSections';
+import { SearchSections } from '../../../core/search/SearchSections';
 import {
   ListGroup,
   NoMatchesState,
@@ -13,16 +13,15 @@ import {
 
 const ALL_ENTITIES_KEY = 'all';
 
-export function SearchResults({ searchText, onSelect, onClear }) {
+function ResultTabs({ sections, searchText, onSelect, onClear }) {
   const { t } = useTranslation('search');
   const [selectedKey, setSelectedKey] = useState(ALL_ENTITIES_KEY);
-  const sections = useSearchSections(searchText);
   const selectedSection = sections.find(({ recordType }) => recordType.entity === selectedKey);
   const emptyState = <NoMatchesState filterLabels={[searchText]} onClear={onClear} />;
 
   const entityTabs = sections.map(({ recordType: { entity }, list }) => ({
     key: entity,
-    label: t(`entities.${entity}`),
+    label: t(`${entity}:title`),
     count: list.total,
   }));
 
@@ -61,5 +60,14 @@ export function SearchResults({ searchText, onSelect, onClear }) {
         </ScrollContent>
       )}
     </>
+  );
+}
+
+export function SearchResults(props) {
+  return (
+    <SearchSections
+      searchText={props.searchText}
+      renderSections={(sections) => <ResultTabs sections={sections} {...props} />}
+    />
   );
 }

@@ -51,8 +51,9 @@
  * @property {Record<string, (record: object, lookups: object) => unknown>} [exportColumns] The
  *   cell of each CSV header, in column order. `lookups` has `workspace`, and `getTitle(id)` and
  *   `findRecord(id)` for the ids in `references`, and `findSuppressionReason(person)`.
- * @property {{ filterName: string, buildParentIdsSql: (context: object, id: string) => string }} [timeline]
+ * @property {{ filterName: string, entities: string[], buildParentIdsSql: (context: object, id: string) => string }} [timeline]
  *   A filter of `GET /activities` that includes the activities of a record's related records.
+ *   The app finds those, and their source leads, among the cached records of `entities`.
  * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`
  *   and `delete(context, record, payload)`. `record` is locked; create and update return it.
  */

@@ -34,7 +34,11 @@ export const companyEntity = {
   buildListQuery: buildDirectoryListQuery,
   isSearchable: true,
   exportColumns: COMPANY_EXPORT_COLUMNS,
-  timeline: { filterName: 'companyId', buildParentIdsSql: buildCompanyParentIdsSql },
+  timeline: {
+    filterName: 'companyId',
+    entities: ['leads', 'contacts', 'opportunities', 'tickets'],
+    buildParentIdsSql: buildCompanyParentIdsSql,
+  },
   duplicateErrorCode: 'DUPLICATE_COMPANY',
   operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
 };

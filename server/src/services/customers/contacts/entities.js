@@ -33,7 +33,11 @@ export const contactEntity = {
   buildListQuery: buildDirectoryListQuery,
   isSearchable: true,
   exportColumns: CONTACT_EXPORT_COLUMNS,
-  timeline: { filterName: 'contactId', buildParentIdsSql: buildContactParentIdsSql },
+  timeline: {
+    filterName: 'contactId',
+    entities: ['contacts', 'opportunities', 'tickets'],
+    buildParentIdsSql: buildContactParentIdsSql,
+  },
   duplicateErrorCode: 'DUPLICATE_CONTACT',
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };

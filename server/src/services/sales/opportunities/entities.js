@@ -64,7 +64,11 @@ export const opportunityEntity = {
   addDerivedFields: addOpportunityDetails,
   isSearchable: true,
   exportColumns: OPPORTUNITY_EXPORT_COLUMNS,
-  timeline: { filterName: 'opportunityId', buildParentIdsSql: buildOpportunityParentIdsSql },
+  timeline: {
+    filterName: 'opportunityId',
+    entities: ['opportunities'],
+    buildParentIdsSql: buildOpportunityParentIdsSql,
+  },
   operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
 };
 
