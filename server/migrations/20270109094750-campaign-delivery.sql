@@ -40,16 +40,6 @@ CREATE TABLE campaign_pauses (
 CALL enable_sync('campaign_pauses', 'campaign-pauses');
 CREATE UNIQUE INDEX ON campaign_pauses (workspace_id) WHERE resumed_at IS NULL;
 
--- advance_sync_clock advances one workspace's clock in a transaction, and this one changes records
--- of many.
-SELECT set_config(
-  'tercet.commit_time',
-  greatest(clock_timestamp(), max(changed_at) + interval '1 microsecond')::text,
-  true
-)
-FROM sync_clocks;
-UPDATE sync_clocks SET changed_at = current_setting('tercet.commit_time')::timestamptz;
-
 -- A stored bounce was hard if it suppressed its address.
 WITH hard_bounces AS (
   UPDATE campaign_recipients AS recipients SET is_hard_bounce = true

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createLead } from '../../../src/services/sales/leads/leads.js';
-import { runInTransaction } from '../../../src/services/core/records/transactions.js';
+import { queryRows, runInTransaction } from '../../../src/services/core/records/transactions.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { listIds, readError } from '../../helpers/responses.js';
@@ -56,6 +56,22 @@ test('delivers a transaction that commits after a later one was pulled', async (
   const secondPull = await pullChanges(admin, 'leads', firstPull.syncedAt);
 
   expect(listIds(secondPull.records)).toEqual([lateLead.id]);
+});
+
+test('delivers one transaction to each workspace that it changed', async () => {
+  const clients = [admin, await createAdminClient()];
+  const leads = await Promise.all(clients.map((client) => createLeadFixture(client)));
+  const firstPulls = await Promise.all(clients.map((client) => pullChanges(client, 'leads')));
+
+  const sql = `UPDATE leads SET last_name = 'Renamed' WHERE id = ANY($ids::uuid[])`;
+  await queryRows({}, sql, { ids: listIds(leads) });
+
+  const secondPulls = await Promise.all(
+    clients.map((client, index) => pullChanges(client, 'leads', firstPulls[index].syncedAt)),
+  );
+  expect(secondPulls).toMatchObject(
+    leads.map(({ id }) => ({ records: [{ id, lastName: 'Renamed' }] })),
+  );
 });
 
 test('keeps a replica exact while eight writers commit concurrently', async () => {
