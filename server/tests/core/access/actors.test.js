@@ -27,6 +27,12 @@ describe('a context without an actor', () => {
   });
 });
 
+test('a check of an unknown permission name throws', () => {
+  const context = { actor: createSystemActor('import') };
+
+  expect(() => hasPermission(context, 'leads.raed')).toThrow('received "leads.raed"');
+});
+
 describe('an actor that is not a member', () => {
   const context = { actor: { type: 'api_key', permissions: ['leads.read'] } };
 

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { collectFromFeatures } from '../../../src/features/index.js';
+import { ALL_PERMISSIONS } from '../../../src/services/core/access/permissions.js';
 import {
   hasSchema,
   listSchemaProperties,
@@ -63,6 +64,15 @@ test('the references match the foreign keys and their delete actions', async () 
   const foreignKeys = await listForeignKeysToRecords();
 
   expect(declaredKeys.sort()).toEqual(foreignKeys.sort());
+});
+
+test('every declared permission is in the role matrix', () => {
+  const names = ENTITIES.flatMap(({ permissions: { updateByField = {}, ...permissions } }) => [
+    ...Object.values(permissions),
+    ...Object.values(updateByField),
+  ]);
+
+  expect(names.filter((name) => !ALL_PERMISSIONS.includes(name))).toEqual([]);
 });
 
 test('every reference names an entity or a type field that exists', () => {

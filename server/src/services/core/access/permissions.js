@@ -71,6 +71,14 @@ export const MARKETING_PERMISSIONS = {
   delete: 'marketing.edit',
 };
 
+function assertKnownPermission(permission) {
+  if (!Object.hasOwn(ROLES_BY_PERMISSION, permission)) {
+    throw new TypeError(
+      `permission must be a key of ROLES_BY_PERMISSION, received "${permission}"`,
+    );
+  }
+}
+
 export function listRolesWithPermission(permission) {
   return ROLES_BY_PERMISSION[permission];
 }
@@ -79,8 +87,15 @@ export function listRolePermissions(role) {
   return ALL_PERMISSIONS.filter((permission) => ROLES_BY_PERMISSION[permission].includes(role));
 }
 
-/** A context without an actor has no permission. */
+/**
+ * A context without an actor has no permission.
+ * @param {string} [permission] Undefined for an operation that an entity does not offer.
+ */
 export function hasPermission({ actor }, permission) {
+  if (permission === undefined) {
+    return false;
+  }
+  assertKnownPermission(permission);
   return actor?.permissions.includes(permission) ?? false;
 }
 
