@@ -1,7 +1,7 @@
 import { ForbiddenError, UnauthorizedError } from '../../../errors.js';
 import { Session } from '../../../models/Session.js';
 import { createMemberActor } from '../../core/access/actors.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 import { verifyAccessToken } from './accessTokens.js';
 
 function createSessionEndedError(sessionId) {
@@ -25,7 +25,7 @@ export async function authenticateUser(accessToken) {
  * @returns {Promise<import('../../core/records/transactions.js').Context>}
  */
 export async function getMemberContext({ sid: sessionId, workspaceId }) {
-  const [row] = await queryRows(
+  const [row] = await queryPreparedRows(
     { workspaceId },
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,

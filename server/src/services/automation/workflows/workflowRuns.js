@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { findRecord, insertRecord, updateRecords } from '../../core/records/recordStore.js';
-import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
+import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
 import { buildUndoPeriod } from './undoPeriod.js';
@@ -39,7 +40,7 @@ export async function startWorkflowRuns(context, trigger, record) {
   }
 
   // The lock keeps a concurrent deletion of a workflow from failing the member's edit.
-  const workflows = await queryRows(
+  const workflows = await queryPreparedRows(
     context,
     `SELECT id, trigger, conditions, actions FROM workflows
      WHERE workspace_id = $workspaceId AND trigger = $trigger AND enabled

@@ -31,6 +31,14 @@ function executeStatement({ transaction }, namedSql, parameters) {
   return sequelize.query(sql, { type: QueryTypes.SELECT, bind, transaction });
 }
 
+/**
+ * Like queryRows, for a lookup by key that most requests run. Each connection keeps a plan for each
+ * distinct `sql`, so it must be constant text.
+ */
+export function queryPreparedRows(context, sql, parameters = {}) {
+  return executeStatement(context, sql, { workspaceId: context.workspaceId, ...parameters });
+}
+
 function getColumn(model, name) {
   return `"${model.getAttributes()[name].field}"`;
 }

@@ -3,6 +3,7 @@ import { RecordAlias } from '../../../models/RecordAlias.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { insertRecord, updateRecords } from '../records/recordStore.js';
 import { listReferencedIds, replaceReferencedIds } from '../records/references.js';
+import { queryPreparedRows } from '../records/rowStatements.js';
 import { queryRows } from '../records/transactions.js';
 
 function listPayloadReferences({ references = [], payloadReferences = [] }, values) {
@@ -63,7 +64,7 @@ export async function addUnusedIdAlias(context, aliasId, recordId) {
  */
 export async function resolveAliases(context, entity, item) {
   const { payload, baseValues = {} } = item;
-  const aliases = await queryRows(
+  const aliases = await queryPreparedRows(
     context,
     `SELECT id, record_id AS "recordId", is_replacement AS "isReplacement", aliased_at AS "aliasedAt"
      FROM record_aliases WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,

@@ -3,7 +3,7 @@ import { listRolesWithPermission } from '../../core/access/permissions.js';
 import { getFieldValue } from '../../core/records/fieldEdits.js';
 import { toComparableText } from '../../core/records/normalization.js';
 import { writeDerivedValues } from '../../core/records/recordStore.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 
 const ROUTING_LOCK_NAME = 'routing';
 
@@ -25,7 +25,7 @@ function matchesRoutingRule(lead, { conditionField, conditionValue }) {
 }
 
 function loadRoutingRules(context) {
-  return queryRows(
+  return queryPreparedRows(
     context,
     `SELECT id, mode, condition_field AS "conditionField", condition_value AS "conditionValue",
        target_member_ids AS "targetMemberIds"
@@ -39,7 +39,7 @@ function loadRoutingRules(context) {
  * concurrent leads would read the same `lastAssignedAt` and pick one member.
  */
 async function lockAssignableMembers(context) {
-  const members = await queryRows(
+  const members = await queryPreparedRows(
     context,
     `SELECT id, display_name AS "displayName",
        rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"

@@ -1,7 +1,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { getFieldValue } from '../../core/records/fieldEdits.js';
 import { toComparableText } from '../../core/records/normalization.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 
 const MIN_SCORE = 0;
 const MAX_SCORE = 100;
@@ -34,7 +34,7 @@ export function calculateScore(lead, scoringRules) {
  * for every transaction that read the previous rules.
  */
 export function loadScoringRules(context) {
-  return queryRows(
+  return queryPreparedRows(
     context,
     `SELECT id AS "ruleId", field, operator, value, points
      FROM lock_and_read_scoring_rules($workspaceId, $lockName)
