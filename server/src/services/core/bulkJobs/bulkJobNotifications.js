@@ -1,12 +1,5 @@
 import { notifyMember } from '../notifications/notifications.js';
-
-const NOUNS_BY_ENTITY = {
-  leads: { one: 'lead', other: 'leads' },
-  contacts: { one: 'contact', other: 'contacts' },
-  companies: { one: 'company', other: 'companies' },
-  opportunities: { one: 'deal', other: 'deals' },
-  tickets: { one: 'ticket', other: 'tickets' },
-};
+import { findEntity } from '../records/entityRegistry.js';
 
 /** `context.actor` must be the system, because members are not notified of their own actions. */
 export function notifyJobAuthor(context, job) {
@@ -21,7 +14,7 @@ export async function notifyNewOwner(context, { action, entity, memberId, applie
     return;
   }
 
-  const noun = NOUNS_BY_ENTITY[entity][appliedCount === 1 ? 'one' : 'other'];
+  const noun = findEntity(entity).nouns[appliedCount === 1 ? 'one' : 'other'];
   await notifyMember(context, ownerId, {
     kind: `${entity}_assigned`,
     title: `${appliedCount.toLocaleString('en-US')} ${noun}`,

@@ -9,6 +9,7 @@
  * @property {object} [model] Absent for a command, which has `result` instead.
  * @property {{ entityName: string, idField: string }} [result] The record that a command returns.
  * @property {string} [parentType] The `parentType` of its activities and conflict notes.
+ * @property {{ one: string, other: string }} [nouns] How a bulk job's notification counts its records.
  * @property {(record: object) => string} [getTitle] The name by which users know a record.
  * @property {import('./references.js').Reference[]} [references] Its fields that hold record ids.
  * @property {{ model: object, references: import('./references.js').Reference[] }[]} [internalTables]

@@ -11,6 +11,7 @@ export const companyEntity = {
   schemaName: 'Company',
   model: Company,
   parentType: 'company',
+  nouns: { one: 'company', other: 'companies' },
   getTitle: (company) => company.name,
   references: [{ field: 'ownerId', entity: 'members', onDelete: 'restrict' }],
   internalTables: [

@@ -10,6 +10,7 @@ export const contactEntity = {
   schemaName: 'Contact',
   model: Contact,
   parentType: 'contact',
+  nouns: { one: 'contact', other: 'contacts' },
   getTitle: (contact) => contact.name,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },

@@ -43,14 +43,14 @@ export const PARENT_FIELDS = {
   email: { ...EMAIL_FIELD, aliases: [...HEADER_ALIASES.email, 'recordemail'] },
   contactName: { aliases: [...HEADER_ALIASES.contactName, 'person', 'lead', 'name'] },
   company: { aliases: HEADER_ALIASES.company },
-  dealTitle: {
+  opportunityTitle: {
     aliases: splitWords('deal dealname dealtitle opportunity opportunityname associateddeal'),
   },
   contactSourceId: buildIdField([...HEADER_ALIASES.contactId, 'leadid', 'whoid']),
   companySourceId: buildIdField(
     splitWords('companyid accountid organizationid associatedcompanyids'),
   ),
-  dealSourceId: buildIdField(splitWords('dealid opportunityid associateddealids')),
+  opportunitySourceId: buildIdField(splitWords('dealid opportunityid associateddealids')),
   parentName: { aliases: splitWords('record relatedto') },
   parentSourceId: buildIdField(splitWords('parentid whatid relatedtoid')),
   parentType: buildEnumField('recordtype parenttype relatedtotype', PATTERN_BY_PARENT_TYPE),

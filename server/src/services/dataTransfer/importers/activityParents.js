@@ -40,8 +40,8 @@ async function lookUpNames(context, { model, parentType }, names) {
 
 // In order of preference: the parent type, the lookup, and the fields that can hold its text.
 const LOOKUP_STEPS = [
-  ['opportunity', lookUpSourceIds, ['dealSourceId', 'parentSourceId']],
-  ['opportunity', lookUpNames, ['dealTitle']],
+  ['opportunity', lookUpSourceIds, ['opportunitySourceId', 'parentSourceId']],
+  ['opportunity', lookUpNames, ['opportunityTitle']],
   ['contact', lookUpSourceIds, ['contactSourceId', 'parentSourceId']],
   ['lead', lookUpSourceIds, ['contactSourceId', 'parentSourceId']],
   ['company', lookUpSourceIds, ['parentSourceId']],

@@ -61,8 +61,10 @@ export function buildLinkValues({ sync }, link, vendorRecord) {
 }
 
 async function saveOpportunityExternalIds(context, links) {
-  const dealLinks = links.filter((link) => link.recordType === 'opportunity' && link.externalId);
-  if (dealLinks.length === 0) {
+  const opportunityLinks = links.filter(
+    (link) => link.recordType === 'opportunity' && link.externalId,
+  );
+  if (opportunityLinks.length === 0) {
     return;
   }
   await writeDerivedValues(
@@ -74,8 +76,8 @@ async function saveOpportunityExternalIds(context, links) {
      WHERE workspace_id = $workspaceId AND id = ANY($recordIds::uuid[])`,
     {
       provider: context.sync.integration.provider,
-      recordIds: dealLinks.map((link) => link.recordId),
-      externalIds: dealLinks.map((link) => link.externalId),
+      recordIds: opportunityLinks.map((link) => link.recordId),
+      externalIds: opportunityLinks.map((link) => link.externalId),
     },
   );
 }

@@ -18,6 +18,7 @@ export const leadEntity = {
   model: Lead,
   untrackedFields: ['score', 'scoreBreakdown'],
   parentType: 'lead',
+  nouns: { one: 'lead', other: 'leads' },
   getTitle: getLeadName,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },

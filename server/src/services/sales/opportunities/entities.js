@@ -34,6 +34,7 @@ export const opportunityEntity = {
   model: Opportunity,
   untrackedFields: ['externalIds', 'importId', 'plannedCloseDate'],
   parentType: 'opportunity',
+  nouns: { one: 'deal', other: 'deals' },
   getTitle: (opportunity) => opportunity.title,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },

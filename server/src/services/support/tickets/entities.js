@@ -28,6 +28,7 @@ export const ticketEntity = {
   model: Ticket,
   untrackedFields: ['hasFailedDelivery', 'isUnread', 'remindAt'],
   parentType: 'ticket',
+  nouns: { one: 'ticket', other: 'tickets' },
   getTitle: (ticket) => ticket.subject,
   references: [
     { field: 'companyId', entity: 'companies', onDelete: 'setNull' },
