@@ -7,7 +7,7 @@ import { AREA_ROWS } from '../../eslint.config.js';
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 const SERVICES_DIRECTORY = join(SERVER_DIRECTORY, 'src/services');
-const CROSS_AREA_TEST_DIRECTORIES = ['faults', 'operations', 'security', 'upgrade'];
+const CROSS_AREA_TEST_DIRECTORIES = ['faults', 'mailServers', 'operations', 'security', 'upgrade'];
 
 const areaNames = readdirSync(SERVICES_DIRECTORY);
 const servicePaths = listFiles(SERVICES_DIRECTORY, '.js');
