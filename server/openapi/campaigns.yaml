@@ -121,6 +121,7 @@ schemas:
     type: object
     additionalProperties: false
     properties:
+      expectedVersion: { $ref: 'common.yaml#/schemas/ExpectedVersion' }
       scheduledAt:
         description: Null sends now. When omitted, the campaign's own `scheduledAt` applies.
         type: [string, 'null']

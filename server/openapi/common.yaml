@@ -114,6 +114,13 @@ schemas:
       version: { type: integer, description: Increases with every write to the record. }
       createdAt: { $ref: '#/schemas/Instant' }
       updatedAt: { $ref: '#/schemas/Instant' }
+  ExpectedVersion:
+    description: The `version` that the user confirmed. Any other is refused as VERSION_OUTDATED.
+    type: integer
+  VersionedAction:
+    type: object
+    properties:
+      expectedVersion: { $ref: '#/schemas/ExpectedVersion' }
   ListMeta:
     type: object
     required: [nextCursor]

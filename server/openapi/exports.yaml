@@ -68,6 +68,7 @@ paths:
       tags: [Import and export]
       summary: Download opportunities as CSV, with the filters of `GET /opportunities`
       parameters:
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'

@@ -6,6 +6,7 @@ paths:
       summary: Read the forecast by month and by owner; a rep gets their own
       parameters:
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - name: from
           in: query
           description: Defaults to the workspace's current month.

@@ -158,7 +158,7 @@ responses:
 schemas:
   ImportEntity:
     type: string
-    enum: [leads, contacts, companies, opportunities, activities, suppressions]
+    enum: [leads, contacts, companies, opportunities, activities, suppressions, products]
   ImportUploadFields:
     description: The parts of an upload. ImportUpload names the required ones.
     type: object
@@ -384,6 +384,10 @@ schemas:
           - UNKNOWN_OWNER
           - UNKNOWN_STATUS
           - UNKNOWN_STAGE
+          - UNKNOWN_PIPELINE
+          - PRODUCT_NAME_REQUIRED
+          - INVALID_TAX_PERCENT
+          - TOO_MANY_PRODUCTS
           - CLOSE_DATE_MISSING
           - CLOSE_DATE_IN_FUTURE
           - UNKNOWN_SOURCE

@@ -46,6 +46,10 @@ paths:
       operationId: publishLandingPage
       tags: [Marketing]
       summary: Publish a landing page
+      requestBody:
+        required: false
+        content:
+          application/json: { schema: { $ref: 'common.yaml#/schemas/VersionedAction' } }
       description: >-
         Refused with FORM_FIELD_REQUIRED when the form has no name, email, phone or company.
       parameters:

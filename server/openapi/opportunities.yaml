@@ -12,6 +12,7 @@ paths:
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - name: status
           in: query
           description: One value, or several separated by commas.
@@ -71,8 +72,44 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Opportunity' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /opportunities/{id}/history:
+    get:
+      operationId: getOpportunityHistory
+      tags: [Sales]
+      summary: List the changes of amount, close date, owner and status, newest first
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { $ref: '#/schemas/OpportunityHistory' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
+  OpportunityHistory:
+    type: object
+    required: [historyStartedAt, changes]
+    properties:
+      historyStartedAt: { $ref: 'common.yaml#/schemas/Instant' }
+      changes:
+        type: array
+        items:
+          type: object
+          required: [id, field, at]
+          properties:
+            id: { type: string }
+            field: { type: string, enum: [amount, closeDate, ownerId, status] }
+            at: { $ref: 'common.yaml#/schemas/Instant' }
+            oldValue: { type: [string, 'null'] }
+            newValue: { type: [string, 'null'] }
+            byMemberId: { $ref: 'common.yaml#/schemas/OptionalId' }
+            cause: { type: [string, 'null'], description: 'Such as `workflow` or `quote`.' }
   OpportunityStatus: { type: string, enum: [open, won, lost] }
   Participants:
     description: The people on an opportunity beside its main contact. A `role` is free text.
@@ -127,6 +164,16 @@ schemas:
         type: integer
       contactName: { type: string, description: The contact's name when the record is read. }
       contactCompany: { type: [string, 'null'] }
+      pipelineId: { $ref: 'common.yaml#/schemas/Id' }
+      stageEnteredAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      hasOpenComplaint:
+        description: Its main contact or its company has an unresolved complaint.
+        type: boolean
+      slippedFromDate:
+        description: The close date before the postponement at `slippedAt`.
+        type: [string, 'null']
+        format: date
+      slippedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       plannedCloseDate:
         description: The close date that winning or losing replaced, and that reopening restores.
         type: [string, 'null']

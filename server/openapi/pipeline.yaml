@@ -6,6 +6,7 @@ paths:
       summary: Read the totals of each stage; a rep gets their own
       parameters:
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - name: from
           in: query
           description: The first close month; unbounded by default.

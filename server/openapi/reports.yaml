@@ -6,11 +6,12 @@ paths:
       summary: Read a report; a rep gets their own figures
       description: >-
         `from` and `to` are inclusive dates in the workspace's time zone. An omitted one leaves that
-        end of the period open.
+        end of the period open. `pipelineId` applies to `win-rate` and `stage-conversion`.
       parameters:
         - { name: name, in: path, required: true, schema: { $ref: '#/schemas/ReportName' } }
         - { name: from, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: to, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
       responses:
         '200':
           description: OK
@@ -31,6 +32,7 @@ paths:
         - { name: name, in: path, required: true, schema: { $ref: '#/schemas/ReportName' } }
         - { name: from, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
         - { name: to, in: query, schema: { $ref: 'common.yaml#/schemas/CalendarDate' } }
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
       responses:
         '200':
           description: OK
@@ -41,7 +43,15 @@ paths:
 schemas:
   ReportName:
     type: string
-    enum: [campaign-performance, lead-sources, win-rate, ticket-resolution, rep-performance]
+    enum:
+      [
+        campaign-performance,
+        lead-sources,
+        win-rate,
+        ticket-resolution,
+        rep-performance,
+        stage-conversion,
+      ]
   ReportMetric:
     type: object
     required: [key, label, format]
@@ -83,8 +93,7 @@ schemas:
       key:
         description: What the rows are grouped by.
         type: string
-        enum:
-          [campaign, source, month, lostReason, priority, assignee, service, owner, callOutcomes]
+        enum: [campaign, source, stage, target, month, lostReason, priority, assignee, service, owner, callOutcomes]
       title: { type: string }
       rowHeading: { type: string }
       chart:
@@ -109,6 +118,7 @@ schemas:
       ownerName:
         description: Set when the report covers only this member's records.
         type: [string, 'null']
+      pipelineName: { type: [string, 'null'] }
       summary:
         description: The four headline figures.
         type: array

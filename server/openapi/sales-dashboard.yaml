@@ -33,6 +33,10 @@ schemas:
         properties:
           count: { type: integer }
           amount: { $ref: 'common.yaml#/schemas/AmountTotal' }
+      openPipelineTrend:
+        description: The open amount at weekly steps, from five weeks ago to the present.
+        type: array
+        items: { $ref: 'pipeline-review.yaml#/schemas/SignedAmount' }
       forecast:
         description: This month and the next.
         type: array

@@ -135,6 +135,7 @@ schemas:
     type: object
     additionalProperties: false
     properties:
+      expectedVersion: { $ref: 'common.yaml#/schemas/ExpectedVersion' }
       scheduledAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
   SocialPost:
     type: object

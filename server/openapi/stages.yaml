@@ -52,6 +52,9 @@ schemas:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/StageFields' }]
     required: [name, probability]
+    description: Without `pipelineId`, the stage joins the first pipeline.
+    properties:
+      pipelineId: { $ref: 'common.yaml#/schemas/Id' }
     unevaluatedProperties: false
   StageUpdate:
     type: object
@@ -67,6 +70,8 @@ schemas:
   Stage:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/StageFields' }]
+    properties:
+      pipelineId: { $ref: 'common.yaml#/schemas/Id' }
 
 enumValues:
   ErrorCode:

@@ -55,7 +55,7 @@ schemas:
   OpportunityWorkflowConditionField:
     description: '`stageId` is the stage that the opportunity entered.'
     type: string
-    enum: [stageId, amount, status, tags, ownerId, title]
+    enum: [stageId, pipelineId, amount, status, tags, ownerId, title]
   TicketWorkflowConditionField:
     type: string
     enum: [priority, type, status, tags, assigneeId, subject]
@@ -72,7 +72,7 @@ schemas:
   WorkflowChoiceField:
     description: A built-in field that is neither a choice nor a number is text.
     type: string
-    enum: [source, status, type, priority, stageId, ownerId, assigneeId]
+    enum: [source, status, type, priority, stageId, pipelineId, ownerId, assigneeId]
   WorkflowOperator:
     type: string
     enum: [equals, not_equals, contains, at_least, at_most, present, absent]

@@ -118,6 +118,8 @@ schemas:
     type: object
     additionalProperties: false
     properties:
+      brandColor: { $ref: 'brand.yaml#/schemas/BrandColor' }
+      logoId: { $ref: 'brand.yaml#/schemas/LogoId' }
       name: { $ref: 'common.yaml#/schemas/Name' }
       timeZone: { $ref: 'common.yaml#/schemas/Name' }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
@@ -140,6 +142,13 @@ schemas:
       id: { $ref: 'common.yaml#/schemas/Id' }
       name: { type: string }
       slug: { type: string }
+      brandColor: { $ref: 'brand.yaml#/schemas/BrandColor' }
+      logoId: { $ref: 'brand.yaml#/schemas/LogoId' }
+      brand:
+        description: The logo's address, and the brand color with its readable variants.
+        type: object
+        additionalProperties: { type: [string, 'null'] }
+      currencyDigits: { type: integer, description: The decimals to which quotes round. }
       currency: { type: string }
       timeZone: { type: string }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }

@@ -1,5 +1,6 @@
 import { activitiesFeature } from '../features/activities';
 import { authFeature } from '../features/auth';
+import { brandFeature } from '../features/brand';
 import { campaignsFeature } from '../features/campaigns';
 import { captureFeature } from '../features/capture';
 import { companiesFeature } from '../features/companies';
@@ -25,12 +26,16 @@ import { notificationsFeature } from '../features/notifications';
 import { opportunitiesFeature } from '../features/opportunities';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { planFeature } from '../features/plan';
+import { productsFeature } from '../features/products';
 import { profileFeature } from '../features/profile';
+import { quotesFeature } from '../features/quotes';
 import { reportsFeature } from '../features/reports';
+import { reviewFeature } from '../features/review';
 import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
 import { stagesFeature } from '../features/stages';
+import { targetsFeature } from '../features/targets';
 import { tasksFeature } from '../features/tasks';
 import { templatesFeature } from '../features/templates';
 import { ticketsFeature } from '../features/tickets';
@@ -42,6 +47,7 @@ import { workspacesFeature } from '../features/workspaces';
 export const FEATURES = [
   authFeature,
   workspacesFeature,
+  brandFeature,
   dashboardFeature,
   todayFeature,
   leadsFeature,
@@ -51,6 +57,10 @@ export const FEATURES = [
   tasksFeature,
   filesFeature,
   forecastFeature,
+  reviewFeature,
+  targetsFeature,
+  productsFeature,
+  quotesFeature,
   activitiesFeature,
   searchFeature,
   ticketsFeature,

@@ -12,6 +12,9 @@ export const RESET_PASSWORD = 'ResetPassword';
 export const SIGN_IN = 'SignIn';
 export const VERIFY_EMAIL = 'VerifyEmail';
 
+// brand
+export const BRAND = 'Brand';
+
 // campaigns
 export const CAMPAIGN_DETAIL = 'CampaignDetail';
 export const CAMPAIGN_FORM = 'CampaignForm';
@@ -126,15 +129,28 @@ export const PENDING_CHANGES = 'PendingChanges';
 // plan
 export const PLAN = 'Plan';
 
+// products
+export const PRODUCT_FORM = 'ProductForm';
+export const PRODUCTS = 'Products';
+
 // profile
 export const CHANGE_NAME = 'ChangeName';
 export const CHANGE_PASSWORD = 'ChangePassword';
 export const DELETE_ACCOUNT = 'DeleteAccount';
 export const PROFILE = 'Profile';
 
+// quotes
+export const QUOTE_DETAIL = 'QuoteDetail';
+export const QUOTE_FORM = 'QuoteForm';
+export const QUOTE_LINE_FORM = 'QuoteLineForm';
+
 // reports
 export const REPORT = 'Report';
 export const REPORTS = 'Reports';
+
+// review
+export const REVIEW = 'Review';
+export const REVIEW_ENTRIES = 'ReviewEntries';
 
 // search
 export const SEARCH = 'Search';
@@ -152,6 +168,9 @@ export const SOCIAL_POSTS = 'SocialPosts';
 // stages
 export const STAGE_FORM = 'StageForm';
 export const STAGES = 'Stages';
+
+// targets
+export const TARGETS = 'Targets';
 
 // tasks
 export const TASK_FORM = 'TaskForm';

@@ -4,7 +4,14 @@ import { companyList } from './companyLists';
 import { contactList } from './contactLists';
 import { captureSourceList, leadList, routingRuleList, scoringRuleList } from './leadLists';
 import { campaignList, landingPageList, socialPostList, suppressionList } from './marketingLists';
-import { opportunityList, stageChangeList, stageList } from './opportunityLists';
+import {
+  opportunityList,
+  pipelineList,
+  stageChangeList,
+  stageList,
+  targetList,
+} from './opportunityLists';
+import { productList, quoteList } from './quoteLists';
 import {
   customFieldList,
   integrationList,
@@ -54,6 +61,9 @@ const DEFINITIONS_BY_ENTITY = {
   members: memberList,
   notifications: notificationList,
   opportunities: opportunityList,
+  pipelines: pipelineList,
+  products: productList,
+  quotes: quoteList,
   'routing-rules': routingRuleList,
   'saved-views': savedViewList,
   'scoring-rules': scoringRuleList,
@@ -62,6 +72,7 @@ const DEFINITIONS_BY_ENTITY = {
   stages: stageList,
   suppressions: suppressionList,
   surveys: surveyList,
+  targets: targetList,
   templates: templateList,
   'ticket-messages': ticketMessageList,
   tickets: ticketList,

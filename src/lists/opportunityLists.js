@@ -22,6 +22,12 @@ const compareByIdDescending = compareDescendingBy('id');
 export const opportunityList = {
   filters: {
     ...buildEqualityFilters('stageId', 'contactId', 'companyId', 'importId'),
+    pipelineId(pipelineId, { recordsByEntity }) {
+      const stageIds = recordsByEntity.stages
+        .filter((stage) => stage.pipelineId === pipelineId)
+        .map((stage) => stage.id);
+      return (opportunity) => stageIds.includes(opportunity.stageId);
+    },
     leadId: (leadId) => (opportunity) => listSourceLeadIds(opportunity).includes(leadId),
     involvedContactId: (contactId) => (opportunity) =>
       [opportunity, ...(opportunity.participants ?? [])].some(
@@ -36,7 +42,7 @@ export const opportunityList = {
     lostReason: (reason) => (opportunity) =>
       opportunity.lostReason?.toLowerCase() === reason.toLowerCase(),
   },
-  relatedEntitiesByFilter: { q: ['contacts'] },
+  relatedEntitiesByFilter: { q: ['contacts'], pipelineId: ['stages'] },
   sorts: {
     amount: (first, second) => second.amount - first.amount || compareByIdDescending(first, second),
     closeDate: compareAscendingBy('closeDate'),
@@ -45,6 +51,10 @@ export const opportunityList = {
   },
 };
 
+export const pipelineList = { getDefaultComparator: () => compareByOrder };
+
 export const stageList = { getDefaultComparator: () => compareByOrder };
 
 export const stageChangeList = { filters: buildEqualityFilters('opportunityId') };
+
+export const targetList = { filters: buildEqualityFilters('memberId', 'month') };

@@ -10,7 +10,15 @@ const MAX_ADDED_RECORD_COUNT = 2500;
 const MAX_CONCURRENT_PULL_COUNT = 3;
 
 /** The first screens need these, so they load before the others. */
-const PRIORITY_ENTITIES = ['members', 'stages', 'leads', 'tickets', 'opportunities', 'activities'];
+const PRIORITY_ENTITIES = [
+  'members',
+  'pipelines',
+  'stages',
+  'leads',
+  'tickets',
+  'opportunities',
+  'activities',
+];
 
 /** Replaces the entity's records, page by page. Returns the entity's pull state. */
 async function loadWorkingSet(syncContext, entity, changedAt) {

@@ -2,6 +2,8 @@ import { t } from 'i18next';
 import { getNumberFormatter } from './intlFormatters';
 import { getDecimalSeparator } from './numbers';
 
+const MAX_PRICE_DIGIT_COUNT = 4;
+
 const COMPACT_SCALES = [
   { divisor: 1e9, suffixKey: 'numberSuffixes.billion' },
   { divisor: 1e6, suffixKey: 'numberSuffixes.million' },
@@ -17,10 +19,33 @@ export function formatMoney(amount, currency, locale) {
   return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale).format(value);
 }
 
+/** Always shows the currency's decimals. */
+export function formatExactMoney(amount, currency) {
+  return getNumberFormatter({ style: 'currency', currency }).format(Number(amount));
+}
+
+/** A unit price can have more decimals than its currency. */
+export function formatUnitPrice(price, currency) {
+  const options = { style: 'currency', currency, maximumFractionDigits: MAX_PRICE_DIGIT_COUNT };
+  return getNumberFormatter(options).format(Number(price));
+}
+
+function findCompactScale(amount) {
+  const roundedAmount = Number(Number(amount).toPrecision(3));
+  return COMPACT_SCALES.find(({ divisor }) => roundedAmount >= divisor);
+}
+
+/** "126k" or "1.2M", for a chart that has no room for a currency. */
+export function formatCompactNumber(amount) {
+  const scale = findCompactScale(amount);
+  const value = amount / (scale?.divisor ?? 1);
+  const text = getNumberFormatter({ maximumFractionDigits: value < 10 ? 1 : 0 }).format(value);
+  return scale ? text + t(scale.suffixKey) : text;
+}
+
 /** "$126k" or "$1.2M", for chart labels. Hermes on iOS has no compact notation. */
 export function formatCompactMoney(amount, currency, locale) {
-  const roundedAmount = Number(Number(amount).toPrecision(3));
-  const scale = COMPACT_SCALES.find(({ divisor }) => roundedAmount >= divisor);
+  const scale = findCompactScale(amount);
   if (!scale) {
     return formatMoney(Math.round(amount), currency, locale);
   }

@@ -5,7 +5,7 @@ export function moveElement(elements, fromIndex, toIndex) {
   return orderedElements;
 }
 
-/** Returns the `order` that puts a new record after `sortedRecords`. */
-export function getNextOrder(sortedRecords) {
-  return (sortedRecords.at(-1)?.order ?? -1) + 1;
+/** Returns the `order` that puts a new record after `records`. */
+export function getNextOrder(records) {
+  return Math.max(-1, ...records.map(({ order = -1 }) => order)) + 1;
 }

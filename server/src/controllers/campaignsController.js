@@ -8,7 +8,7 @@ import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
 export async function sendCampaign({ context, params, body }, response) {
-  const campaign = await lifecycle.sendCampaign(context, params.id, body?.scheduledAt);
+  const campaign = await lifecycle.sendCampaign(context, params.id, body);
   sendData(response, await serializeRecord(context, campaignEntity, campaign));
 }
 

@@ -4,8 +4,8 @@ import { renderLandingPage } from '../services/marketing/landingPages/pageRender
 import { serializeRecord } from '../services/core/access/visibleRecords.js';
 import { sendData } from './responses.js';
 
-export async function publishLandingPage({ context, params }, response) {
-  const page = await landingPages.publishLandingPage(context, params.id);
+export async function publishLandingPage({ context, params, body }, response) {
+  const page = await landingPages.publishLandingPage(context, params.id, body?.expectedVersion);
   sendData(response, await serializeRecord(context, landingPageEntity, page));
 }
 

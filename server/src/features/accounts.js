@@ -2,6 +2,7 @@ import { reassignmentQueue } from '../queues/reassignmentQueue.js';
 import { workspacePurgeQueue } from '../queues/workspacePurgeQueue.js';
 import { authRouter } from '../routes/authRouter.js';
 import { invitationsRouter } from '../routes/invitationsRouter.js';
+import { logosRouter } from '../routes/logosRouter.js';
 import { membersRouter } from '../routes/membersRouter.js';
 import { profileRouter } from '../routes/profileRouter.js';
 import { workspacesRouter } from '../routes/workspacesRouter.js';
@@ -9,6 +10,7 @@ import { invitationEntity, memberEntity } from '../services/accounts/workspaces/
 
 export const accountsFeature = {
   entities: [memberEntity, invitationEntity],
+  publicRouters: [logosRouter],
   accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
   workspaceRouters: [membersRouter],
   queues: [reassignmentQueue, workspacePurgeQueue],

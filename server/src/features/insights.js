@@ -1,5 +1,6 @@
 import { insightsRouter } from '../routes/insightsRouter.js';
 import { reportsRouter } from '../routes/reportsRouter.js';
+import { reviewRouter } from '../routes/reviewRouter.js';
 import { companySummaryEntity } from '../services/insights/customerSummaries/entities.js';
 import {
   markPersonCompanyChanged,
@@ -8,7 +9,7 @@ import {
 
 export const insightsFeature = {
   entities: [companySummaryEntity],
-  workspaceRouters: [insightsRouter, reportsRouter],
+  workspaceRouters: [insightsRouter, reportsRouter, reviewRouter],
   eventListeners: [{ eventName: 'campaign_clicked', handleEvent: markPersonCompanyChanged }],
   changeListeners: summaryChangeListeners,
 };

@@ -1,5 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { rescoreQueue } from '../queues/rescoreQueue.js';
 import { publicFormsRouter } from '../routes/publicFormsRouter.js';
+import { publicQuotesRouter } from '../routes/publicQuotesRouter.js';
+import { quotesRouter } from '../routes/quotesRouter.js';
 import { salesRouter } from '../routes/salesRouter.js';
 import { transferOpenTasks } from '../services/core/timeline/taskTransfer.js';
 import { createEmailSource } from '../services/sales/capture/captureSources.js';
@@ -22,6 +25,7 @@ import { markLeadContacted } from '../services/sales/leads/leads.js';
 import {
   leadConversionEntity,
   opportunityEntity,
+  pipelineEntity,
   stageChangeEntity,
   stageEntity,
 } from '../services/sales/opportunities/entities.js';
@@ -29,6 +33,12 @@ import {
   removeDeletedParticipants,
   removeRepeatedParticipants,
 } from '../services/sales/opportunities/participants.js';
+import { markComplaintChanges } from '../services/sales/opportunities/opportunityFlags.js';
+import { insertPipelineMovements } from '../services/sales/opportunities/pipelineMovements.js';
+import { productEntity } from '../services/sales/products/entities.js';
+import { quoteEntity } from '../services/sales/quotes/entities.js';
+import { expireQuotes } from '../services/sales/quotes/quoteExpiry.js';
+import { targetEntity } from '../services/sales/targets/entities.js';
 
 export const salesFeature = {
   entities: [
@@ -41,17 +51,26 @@ export const salesFeature = {
     stageEntity,
     opportunityEntity,
     stageChangeEntity,
+    pipelineEntity,
+    targetEntity,
+    productEntity,
+    quoteEntity,
   ],
-  publicRouters: [publicFormsRouter],
-  workspaceRouters: [salesRouter],
+  publicRouters: [publicFormsRouter, publicQuotesRouter],
+  workspaceRouters: [salesRouter, quotesRouter],
   bulkActions: [DISQUALIFY_BULK_ACTION],
   queues: [rescoreQueue],
+  schedules: [
+    { name: 'expire-quotes', intervalMs: 15 * millisecondsInMinute, runTask: expireQuotes },
+  ],
   eventListeners: [
     { eventName: 'workspace_created', handleEvent: createEmailSource },
     { eventName: 'lead_contacted', handleEvent: markLeadContacted },
     { eventName: 'custom_field_deleted', handleEvent: deleteRulesOfCustomField },
   ],
   changeListeners: [
+    { entityNames: ['opportunities'], handleChanges: insertPipelineMovements },
+    { entityNames: ['tickets'], handleChanges: markComplaintChanges },
     { entityNames: ['leads', 'opportunities'], handleChanges: transferOpenTasks },
     { entityNames: ['opportunities'], handleChanges: removeRepeatedParticipants },
     { entityNames: ['contacts'], handleChanges: removeDeletedParticipants },

@@ -12,6 +12,8 @@ export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   stageId: DataTypes.UUID,
   closeDate: DataTypes.DATEONLY,
   plannedCloseDate: DataTypes.DATEONLY,
+  slippedFromDate: DataTypes.DATEONLY,
+  slippedAt: DataTypes.DATE,
   ownerId: DataTypes.UUID,
   status: DataTypes.TEXT,
   lostReason: DataTypes.TEXT,

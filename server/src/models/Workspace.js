@@ -5,6 +5,8 @@ export const Workspace = defineModel('Workspace', 'workspaces', {
   id: buildIdAttribute(),
   name: DataTypes.TEXT,
   slug: DataTypes.TEXT,
+  brandColor: DataTypes.TEXT,
+  logoId: DataTypes.UUID,
   currency: DataTypes.TEXT,
   timeZone: DataTypes.TEXT,
   postalAddress: DataTypes.TEXT,

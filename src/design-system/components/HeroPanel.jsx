@@ -6,11 +6,12 @@ import { Divider } from './Divider';
 import { GradientPanel } from './GradientPanel';
 import { layoutStyles, Row } from './Stack';
 import { Touchable } from './Touchable';
+import { TrendBars } from './TrendBars';
 import { Typography } from './Typography';
 
-/** @typedef {{ label: string, value: string, caption?: string, onPress?: () => void }} HeroMetric */
+/** @typedef {{ label: string, value: string, caption?: string, trend?: number[], onPress?: () => void }} HeroMetric */
 
-function LabeledMetric({ label, value, caption, onPress, variant, trailing, style }) {
+function LabeledMetric({ label, value, caption, trend, onPress, variant, trailing, style }) {
   const Container = onPress ? Touchable : View;
 
   return (
@@ -31,9 +32,12 @@ function LabeledMetric({ label, value, caption, onPress, variant, trailing, styl
         {value}
       </Typography>
       {Boolean(caption) && (
-        <Typography variant="caption" color="onGradientSecondary">
-          {caption}
-        </Typography>
+        <Row justify="space-between" align="flex-end">
+          <Typography variant="caption" color="onGradientSecondary" style={layoutStyles.shrink}>
+            {caption}
+          </Typography>
+          {trend && <TrendBars values={trend} />}
+        </Row>
       )}
     </Container>
   );

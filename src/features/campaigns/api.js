@@ -18,8 +18,8 @@ export function sendTestMessage(api, { subject, body }) {
 }
 
 /** @param {string | null} scheduledAt Null sends now. */
-export function sendCampaign(api, campaignId, scheduledAt) {
-  return api.post(`/campaigns/${campaignId}/send`, { scheduledAt });
+export function sendCampaign(api, campaignId, { scheduledAt, expectedVersion }) {
+  return api.post(`/campaigns/${campaignId}/send`, { scheduledAt, expectedVersion });
 }
 
 export function unscheduleCampaign(api, campaignId) {

@@ -3,6 +3,7 @@ import { ApiError } from '../../api/ApiError';
 import { useProfile } from '../../api/sessionHooks';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
+import { useConfirmedRequest } from '../../sync/useConfirmedRequest';
 import { useRecordRequest } from '../../sync/useRecordRequest';
 import { formatDateTime } from '../../utils/dates';
 import {
@@ -15,6 +16,8 @@ import {
 import { listContentErrors } from './campaignForm';
 import { EmailVerificationPrompt } from './components/EmailVerificationPrompt';
 import { PostalAddressPrompt } from './components/PostalAddressPrompt';
+
+const CONTENT_FIELDS = ['subject', 'body', 'segment'];
 
 /** Each function asks for a missing detail, and resolves to true once the sender has it. */
 function useSenderPrompts() {
@@ -60,7 +63,7 @@ export function useTestSend() {
 export function useConfirmedSend() {
   const { t } = useTranslation('campaigns');
   const { api, requestSync } = useWorkspaceSync();
-  const sendRecordRequest = useRecordRequest('campaigns');
+  const sendConfirmedRequest = useConfirmedRequest('campaigns', CONTENT_FIELDS);
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const { ensureEmailVerified, ensurePostalAddress } = useSenderPrompts();
@@ -75,7 +78,8 @@ export function useConfirmedSend() {
     return recipientCount;
   }
 
-  return async function confirmAndSend({ id, name, segment, scheduledAt }) {
+  return async function confirmAndSend(campaign) {
+    const { name, segment, scheduledAt } = campaign;
     const count = await countRecipients(segment);
     const time = scheduledAt && formatDateTime(scheduledAt);
     const getText = (key) =>
@@ -94,7 +98,9 @@ export function useConfirmedSend() {
       return false;
     }
 
-    await sendRecordRequest(id, () => sendCampaign(api, id, scheduledAt));
+    await sendConfirmedRequest(campaign, (_api, id, body) =>
+      sendCampaign(api, id, { ...body, scheduledAt }),
+    );
     showSuccess(getText('done'));
     return true;
   };

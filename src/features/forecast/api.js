@@ -1,4 +1,4 @@
 /** @returns {Promise<import('../../api/schema').components['schemas']['Forecast']>} */
-export function fetchForecast(api, { ownerId, from, to }) {
-  return api.get('/forecast', { ownerId, from, to });
+export function fetchForecast(api, { ownerId, pipelineId, from, to }) {
+  return api.get('/forecast', { ownerId, pipelineId, from, to });
 }

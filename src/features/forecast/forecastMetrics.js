@@ -30,3 +30,10 @@ export function listRepMetrics({ repForecasts }, month) {
     )
     .sort((first, second) => second.totalAmount - first.totalAmount);
 }
+
+/** @param {Forecast} forecast */
+export function listForecastAmounts(forecast) {
+  return [forecast, ...forecast.repForecasts]
+    .flatMap(({ months }) => months)
+    .flatMap(({ wonAmount, weightedAmount }) => [wonAmount, weightedAmount]);
+}

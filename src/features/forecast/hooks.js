@@ -3,8 +3,8 @@ import { toMonthParameters } from '../opportunities/closePeriods';
 import { SALES_METRIC_ENTITIES } from '../opportunities/hooks';
 import { fetchForecast } from './api';
 
-export function useForecast({ ownerId, ...closeRange }) {
-  const parameters = { ownerId, ...toMonthParameters(closeRange) };
+export function useForecast({ ownerId, pipelineId, ...closeRange }) {
+  const parameters = { ownerId, pipelineId, ...toMonthParameters(closeRange) };
 
   return useServerQuery({
     queryKey: ['forecast', parameters],

@@ -1,8 +1,8 @@
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['LandingPage']>} */
-export function publishLandingPage(api, pageId) {
-  return api.post(`/landing-pages/${pageId}/publish`);
+export function publishLandingPage(api, pageId, { expectedVersion }) {
+  return api.post(`/landing-pages/${pageId}/publish`, { expectedVersion });
 }
 
 /** @returns {Promise<Schemas['LandingPage']>} */

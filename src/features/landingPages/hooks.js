@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
 import * as ROUTES from '../../core/routes';
+import { useConfirmedRequest } from '../../sync/useConfirmedRequest';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
 import { useCustomFields } from '../customFields/hooks';
-import { fetchPagePreview } from './api';
+import { fetchPagePreview, publishLandingPage } from './api';
 import { STANDARD_FIELDS } from './pageForm';
 
 /** An undefined `published` lists every page. */
@@ -54,4 +55,10 @@ export function usePagePreview(values) {
     fetchData: (api) => fetchPagePreview(api, values),
     isPersisted: false,
   });
+}
+
+/** Returns `requestPublication(page)`, for the page as it is on screen. */
+export function usePagePublication() {
+  const sendConfirmedRequest = useConfirmedRequest('landing-pages', ['title', 'content', 'fields']);
+  return (page) => sendConfirmedRequest(page, publishLandingPage);
 }

@@ -34,6 +34,8 @@ const KINDS = {
   lead_recaptured: { topic: 'leadActivity', icon: Repeat, tone: 'info' },
   opportunity_assigned: { topic: 'opportunities', icon: Handshake, tone: 'primary' },
   opportunity_won: { topic: 'opportunities', icon: Trophy, tone: 'success' },
+  quote_accepted: { topic: 'opportunities', icon: Handshake, tone: 'success' },
+  quote_declined: { topic: 'opportunities', icon: CircleX, tone: 'warning' },
   opportunity_lost: { topic: 'opportunities', icon: CircleX, tone: 'danger' },
   opportunity_reopened: { topic: 'opportunities', icon: RotateCcw, tone: 'info' },
   ticket_assigned: { topic: 'newTickets', icon: LifeBuoy, tone: 'primary' },

@@ -4,7 +4,7 @@ import { useEntityCoverage } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedMatches } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { fetchPipeline } from './api';
+import { fetchOpportunityHistory, fetchPipeline } from './api';
 import { toMonthParameters } from './closePeriods';
 import { summarizePipeline } from './opportunityTotals';
 
@@ -18,8 +18,8 @@ export const SALES_METRIC_ENTITIES = ['opportunities', 'stages'];
 export function usePipelineTotals(filters, stages) {
   const opportunities = useCachedMatches('opportunities', filters);
   const { coverage } = useEntityCoverage('opportunities');
-  const { ownerId, conditions } = toServerFilters('opportunities', filters);
-  const parameters = { ownerId, conditions, ...toMonthParameters(filters) };
+  const { ownerId, pipelineId, conditions } = toServerFilters('opportunities', filters);
+  const parameters = { ownerId, pipelineId, conditions, ...toMonthParameters(filters) };
 
   const serverQuery = useServerQuery({
     queryKey: ['pipeline', parameters],
@@ -41,4 +41,13 @@ export function usePipelineTotals(filters, stages) {
 export function useCustomerName({ contactId, contactName, contactCompany }) {
   const contact = useCachedRecord('contacts', contactId);
   return contact ? contact.company || contact.name : contactCompany || contactName;
+}
+
+export function useOpportunityHistory(id) {
+  return useServerQuery({
+    queryKey: ['opportunity-history', id],
+    fetchData: (api) => fetchOpportunityHistory(api, id),
+    entities: ['opportunities'],
+    isPersisted: false,
+  });
 }

@@ -13,8 +13,8 @@ import {
   toLinkField,
 } from '../../core/lists/filters/filterFields';
 import { formatDate, getTodayInTimeZone } from '../../utils/dates';
-import { useStages } from '../stages/hooks';
-import { listStageOptions } from '../stages/stagePresentation';
+import { usePipelines, useStages } from '../stages/hooks';
+import { listPipelineOptions, listStageOptions } from '../stages/stagePresentation';
 import { getPeriodRange } from './closePeriods';
 
 const PERIOD_NAMES = [
@@ -79,6 +79,12 @@ export function usePipelineFilterFields(filterState) {
 
 export function useOpportunityFilterFields(filterState) {
   const stages = useStages();
+  const pipelines = usePipelines();
+  const pipelineField = buildChoiceField({
+    name: 'pipelineId',
+    label: t('opportunities:fields.pipelineId'),
+    listOptions: () => listPipelineOptions(pipelines),
+  });
 
   return [
     ...usePipelineFilterFields(filterState),
@@ -92,6 +98,7 @@ export function useOpportunityFilterFields(filterState) {
       label: t('opportunities:fields.stageId'),
       listOptions: () => listStageOptions(stages),
     }),
+    pipelines.length > 1 ? pipelineField : toLinkField(pipelineField),
     ...useCommonFields(),
     useContactField(filterState),
     useContactField(filterState, 'involvedContactId'),

@@ -7,8 +7,7 @@ import {
   buildRemoveTagAction,
 } from '../../core/lists/selection/bulkActions';
 import { opportunityList } from '../../lists/opportunityLists';
-import { compareByOrder } from '../../utils/comparators';
-import { listStageOptions } from '../stages/stagePresentation';
+import { listStageOptions, sortAndLabelStages } from '../stages/stagePresentation';
 
 /** @typedef {import('../../core/lists/filters/listFilters').ListDeclaration} ListDeclaration */
 
@@ -16,7 +15,7 @@ async function chooseStageChange({ dialogs, subject, noun, listRecords }) {
   const stage = await dialogs.chooseOption({
     title: t('opportunities:bulkMove.title'),
     subtitle: subject,
-    options: listStageOptions([...listRecords('stages')].sort(compareByOrder)),
+    options: listStageOptions(sortAndLabelStages(listRecords('stages'), listRecords('pipelines'))),
   });
 
   return (

@@ -54,7 +54,10 @@ export function useOpportunityEdits() {
       const isMoved = stageId !== opportunity.stageId;
 
       return updateRecord('opportunities', opportunity, values, {
-        localValues: getDerivedValues(opportunity, status, workspace.timeZone),
+        localValues: {
+          ...getDerivedValues(opportunity, status, workspace.timeZone),
+          ...(isMoved && { stageEnteredAt: new Date().toISOString() }),
+        },
         sideEffects: isMoved ? [buildStageChangeEffect(opportunity.id, stageId)] : [],
       });
     },

@@ -1,8 +1,15 @@
-/** @returns {Promise<import('../../api/schema').components['schemas']['Report']>} */
-export function fetchReport(api, reportName, { from, to }) {
-  return api.get(`/reports/${reportName}`, { from, to });
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+export function toReportParameters({ from, to, pipelineId }) {
+  return { from, to, pipelineId };
 }
 
-export function downloadReportPdf(api, reportName, { from, to }, saveFile) {
-  return api.downloadFile(`/reports/${reportName}/pdf`, { from, to }, saveFile);
+/** @returns {Promise<Schemas['Report']>} */
+export function fetchReport(api, reportName, filters) {
+  return api.get(`/reports/${reportName}`, toReportParameters(filters));
+}
+
+/** @returns {Promise<Schemas['ReportTrend']>} */
+export function fetchReportTrend(api, reportName, filters) {
+  return api.get(`/reports/${reportName}/trend`, toReportParameters(filters));
 }

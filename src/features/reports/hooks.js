@@ -3,27 +3,34 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useApi } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
+import { usePdfSharing } from '../../sync/usePdfSharing';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { toCalendarDate } from '../../utils/dates';
-import { downloadReportPdf, fetchReport } from './api';
+import { fetchReport, fetchReportTrend, toReportParameters } from './api';
 
-export function useReport({ name, entities }, period) {
+/** @param {object} filters A Period, with an optional `pipelineId`. */
+export function useReport({ name, entities }, filters) {
   // The dates of a named period change overnight, and its last result must stay readable offline.
-  const periodKey = period.name === 'custom' ? period : period.name;
+  const periodKey = filters.name === 'custom' ? filters : filters.name;
+  const queryKey = ['reports', name, periodKey, filters.pipelineId ?? null];
 
-  return useServerQuery({
-    queryKey: ['reports', name, periodKey],
-    fetchData: (api) => fetchReport(api, name, period),
+  const query = useServerQuery({
+    queryKey,
+    fetchData: (api) => fetchReport(api, name, filters),
     entities,
   });
+  // Earlier periods seldom change, so edits do not reload them.
+  const trendQuery = useServerQuery({
+    queryKey: [...queryKey, 'trend'],
+    fetchData: (api) => fetchReportTrend(api, name, filters),
+  });
+  return { ...query, earlierPeriods: trendQuery.data?.slice(0, -1) ?? [] };
 }
 
 /** `viewRef` is the view that the shared image shows. */
-export function useReportSharing(reportName, period, viewRef) {
+export function useReportSharing(reportName, filters, viewRef) {
   const { t } = useTranslation('reports');
-  const api = useApi();
   const { files } = usePlatform();
   const { showActions } = useDialogs();
   const offlineReason = useOfflineReason();
@@ -35,15 +42,11 @@ export function useReportSharing(reportName, period, viewRef) {
   const [shareImage, isSharingImage] = useAction(() =>
     files.shareViewImage(viewRef, buildFileName('png')),
   );
-  const [sharePdf, isSharingPdf] = useAction(() =>
-    downloadReportPdf(api, reportName, period, (request) =>
-      files.shareDownload({
-        ...request,
-        fileName: buildFileName('pdf'),
-        mimeType: 'application/pdf',
-      }),
-    ),
-  );
+  const [sharePdf, isSharingPdf] = usePdfSharing({
+    path: `/reports/${reportName}/pdf`,
+    parameters: toReportParameters(filters),
+    fileName: buildFileName('pdf'),
+  });
 
   const actions = [
     {

@@ -33,11 +33,11 @@ function listChartRows({ key, rows }) {
 }
 
 /** Returns BarChart's `bars`, each with `metrics` stacked from the bottom up. */
-export function buildBars(section, metrics, currency) {
+export function buildBars(section, metrics, { currency, formatAmount }) {
   function formatTotal(total) {
     return metrics[0].format === 'amount'
       ? formatCompactMoney(total, currency)
-      : formatMetricValue(metrics[0], total, currency);
+      : formatMetricValue(metrics[0], total, formatAmount);
   }
 
   return listChartRows(section).map((row) => {
@@ -48,7 +48,7 @@ export function buildBars(section, metrics, currency) {
     }));
     const metricLabels = metrics.map(
       (metric) =>
-        `${getMetricLabel(metric)} ${formatMetricValue(metric, row.values[metric.key], currency)}`,
+        `${getMetricLabel(metric)} ${formatMetricValue(metric, row.values[metric.key], formatAmount)}`,
     );
     const hasValue = metrics.some((metric) => row.values[metric.key] !== null);
     const total = segments.reduce((sum, segment) => sum + segment.value, 0);

@@ -1,3 +1,4 @@
+import Funnel from 'lucide-react-native/icons/funnel';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Timer from 'lucide-react-native/icons/timer';
@@ -12,13 +13,22 @@ export const REPORT_DEFINITIONS = [
     icon: Trophy,
     permission: 'reports.winRate',
     entities: ['opportunities'],
+    hasPipelineFilter: true,
+  },
+  {
+    name: 'stage-conversion',
+    group: 'sales',
+    icon: Funnel,
+    permission: 'reports.winRate',
+    entities: ['opportunities', 'stages'],
+    hasPipelineFilter: true,
   },
   {
     name: 'rep-performance',
     group: 'sales',
     icon: Users,
     permission: 'reports.repPerformance',
-    entities: ['leads', 'opportunities', 'activities', 'members'],
+    entities: ['leads', 'opportunities', 'activities', 'members', 'targets'],
   },
   {
     name: 'lead-sources',

@@ -2,6 +2,36 @@ import { t } from 'i18next';
 import { toDate } from '../../utils/dates';
 import { getDateFormatter } from '../../utils/intlFormatters';
 
+const MEMBER_SECTION_KEYS = ['assignee', 'callOutcomes', 'owner', 'service', 'target'];
+const ORDERED_SECTION_KEYS = ['month', 'priority', 'stage'];
+
+// A longer resolution time is no achievement, so agents rank by their number of tickets.
+const RANK_KEYS_BY_SECTION = { assignee: ['resolvedCount'], priority: ['resolvedCount'] };
+
+export function hasMemberRows(section) {
+  return MEMBER_SECTION_KEYS.includes(section.key);
+}
+
+/** Gives each row the `fraction` of its bar, and a `rank` unless the rows have a natural order. */
+export function rankRows({ key, chart, rows }) {
+  const chartKeys = chart.type === 'stacked' ? chart.keys : chart.keys.slice(0, 1);
+  const getScore = ({ values }) =>
+    (RANK_KEYS_BY_SECTION[key] ?? chartKeys).reduce(
+      (sum, metricKey) => sum + Number(values[metricKey]),
+      0,
+    );
+  const scores = rows.map(getScore).sort((first, second) => second - first);
+  const fullScore = key === 'target' ? 1 : scores[0] || 1;
+  const scaledRows = rows.map((row) => ({ ...row, fraction: getScore(row) / fullScore }));
+
+  if (ORDERED_SECTION_KEYS.includes(key)) {
+    return scaledRows;
+  }
+  return scaledRows
+    .map((row) => ({ ...row, rank: scores.indexOf(getScore(row)) + 1 }))
+    .sort((first, second) => first.rank - second.rank);
+}
+
 export function getRowLabel(section, row) {
   switch (section.key) {
     case 'month':

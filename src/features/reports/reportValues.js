@@ -1,6 +1,6 @@
 import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
-import { formatMoney } from '../../utils/money';
+import { describeChange, describeRateChange } from '../../utils/changes';
 import { formatNumber, formatRate, MISSING_VALUE } from '../../utils/numbers';
 
 /** The two largest units, rounded as in the PDF: "2d 4h", "3h 20m" or "45m". */
@@ -17,14 +17,14 @@ function formatSeconds(seconds) {
 }
 
 /** @param {import('../../api/schema').components['schemas']['ReportMetric']} metric */
-export function formatMetricValue({ format }, value, currency) {
+export function formatMetricValue({ format }, value, formatAmount) {
   if (value == null) {
     return MISSING_VALUE;
   }
 
   switch (format) {
     case 'amount':
-      return formatMoney(value, currency);
+      return formatAmount(value);
     case 'rate':
       return formatRate(value);
     case 'duration':
@@ -36,4 +36,18 @@ export function formatMetricValue({ format }, value, currency) {
 
 export function getMetricLabel({ key }) {
   return t(`reports:metrics.${key}`);
+}
+
+export function describeMetricChange({ format, value }, previousValue) {
+  return format === 'rate'
+    ? describeRateChange(previousValue, value)
+    : describeChange(previousValue, value);
+}
+
+export function listReportAmounts({ sections }) {
+  return sections.flatMap(({ columns, rows }) =>
+    columns
+      .filter(({ format }) => format === 'amount')
+      .flatMap(({ key }) => rows.map((row) => row.values[key])),
+  );
 }

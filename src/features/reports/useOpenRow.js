@@ -22,6 +22,9 @@ export function useOpenRow() {
 
   /** @param {import('../../api/schema').components['schemas']['ReportRow']} row */
   return function openRow({ label, values, link, leadLink }) {
+    if (!link) {
+      return;
+    }
     if (!leadLink) {
       openLink(link);
       return;

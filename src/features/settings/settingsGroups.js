@@ -3,6 +3,7 @@ import * as ROUTES from '../../core/routes';
 const SCREENS_BY_GROUP = {
   workspace: [
     ROUTES.WORKSPACE_DETAILS,
+    ROUTES.BRAND,
     ROUTES.MEMBERS,
     ROUTES.FORWARDING,
     ROUTES.EMAIL_DOMAIN,

@@ -16,8 +16,8 @@ export function disconnectPage(api, connectionId) {
 }
 
 /** Without `scheduledAt`, the post is published now. */
-export function publishPost(api, postId, scheduledAt) {
-  return api.post(`/social-posts/${postId}/publish`, { scheduledAt });
+export function publishPost(api, postId, { scheduledAt, expectedVersion }) {
+  return api.post(`/social-posts/${postId}/publish`, { scheduledAt, expectedVersion });
 }
 
 export function unschedulePost(api, postId) {

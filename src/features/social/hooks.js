@@ -2,9 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
+import { useConfirmedRequest } from '../../sync/useConfirmedRequest';
 import { useServerList } from '../../sync/useServerList';
 import { useServerQuery } from '../../sync/useServerQuery';
-import { authorizeConnection, disconnectPage, fetchNetworkSetups, fetchPostLeadPage } from './api';
+import {
+  authorizeConnection,
+  disconnectPage,
+  fetchNetworkSetups,
+  fetchPostLeadPage,
+  publishPost,
+} from './api';
 
 export function useNetworkSetups() {
   return useServerQuery({ queryKey: ['social-providers'], fetchData: fetchNetworkSetups });
@@ -77,4 +84,15 @@ export function useConfirmedPublication() {
     showSuccess(t('publish.done'));
     return true;
   };
+}
+
+/** Returns `requestPublication(post, scheduledAt)`, for the post as it is on screen. */
+export function usePublicationRequest() {
+  const sendConfirmedRequest = useConfirmedRequest('social-posts', [
+    'connectionId',
+    'body',
+    'landingPageId',
+  ]);
+  return (post, scheduledAt) =>
+    sendConfirmedRequest(post, (api, id, body) => publishPost(api, id, { ...body, scheduledAt }));
 }

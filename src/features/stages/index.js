@@ -28,6 +28,14 @@ export const stagesFeature = {
   ],
   recordTypes: [
     {
+      entity: 'pipelines',
+      parentType: 'pipeline',
+      labelKey: 'stages:pipeline',
+      fieldsKey: 'stages:fields',
+      icon: SquareKanban,
+      getTitle: (pipeline) => pipeline.name,
+    },
+    {
       entity: 'stages',
       parentType: 'stage',
       labelKey: 'stages:stage',

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { getContractSchema, getEnumValues } from '../../api/validation';
 import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
+import { listPipelineOptions } from '../stages/stagePresentation';
 
 /**
  * @typedef {object} FieldDefinition
@@ -55,9 +56,12 @@ function buildTarget(parentType, rolesByPermission) {
   return { ...target, assigneeRoles: rolesByPermission[`${target.entity}.edit`] ?? [] };
 }
 
-function listChoiceOptions(name, target, { stages, members }) {
+function listChoiceOptions(name, target, { stages, pipelines, members }) {
+  if (name === 'pipelineId') {
+    return listPipelineOptions(pipelines);
+  }
   if (name === 'stageId') {
-    return stages.map((stage) => ({ value: stage.id, label: stage.name }));
+    return stages.map((stage) => ({ value: stage.id, label: stage.label }));
   }
   if (name === 'ownerId' || name === 'assigneeId') {
     return members
@@ -148,8 +152,11 @@ export function findField(fields, name) {
   return fields.find((field) => field.name === name);
 }
 
+/** One pipeline leaves nothing to choose, so its field is not offered. */
 export function listFieldOptions(fields) {
-  return fields.map(({ name, label }) => ({ value: name, label }));
+  return fields
+    .filter(({ name, options }) => name !== 'pipelineId' || options.length > 1)
+    .map(({ name, label }) => ({ value: name, label }));
 }
 
 export function listOperators(field) {

@@ -7,7 +7,7 @@ import {
   useCachedRecords,
   useRecordList,
 } from '../../sync/useRecordList';
-import { useStages } from '../stages/hooks';
+import { usePipelines, useStages } from '../stages/hooks';
 import { summarizeRuns } from './runSummary';
 
 /** Lists workflows in the order in which the server starts them. */
@@ -19,6 +19,7 @@ export function useWorkflowList() {
 export function useWorkflowReferences() {
   return {
     stages: useStages(),
+    pipelines: usePipelines(),
     members: useCachedRecords('members'),
     rolesByPermission: useRolesByPermission(),
     templates: useCachedRecords('templates'),

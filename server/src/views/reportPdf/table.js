@@ -53,23 +53,17 @@ function drawRow(document, row, layout, top) {
   return top + height;
 }
 
-/** Repeats the header on each page, and returns the table's bottom on the last one. */
-export function drawTable(document, { rowHeading, columns, rows, totals }, top, formatValue) {
-  const buildRow = (label, values, style) => ({
-    label: label.replace(/\s+/g, ' '),
-    cells: columns.map(({ key, format }) => formatValue(values[key], format)),
-    style,
-  });
-  const headerRow = {
-    label: rowHeading,
-    cells: columns.map((column) => column.label),
-    style: TEXT_STYLES.label,
-    backgroundColor: COLORS.background,
-  };
-  const bodyRows = rows.map((row) => buildRow(row.label, row.values, TEXT_STYLES.body));
-  if (rows.length > 1) {
-    bodyRows.push(buildRow('Overall', totals, TEXT_STYLES.bodyStrong));
-  }
+/**
+ * Repeats the header on each page, and returns the table's bottom on the last one.
+ * @param {{ label: string, cells: string[], style?: object }[]} rows
+ */
+export function drawTextTable(document, header, rows, top) {
+  const headerRow = { ...header, style: TEXT_STYLES.label, backgroundColor: COLORS.background };
+  const bodyRows = rows.map((row) => ({
+    style: TEXT_STYLES.body,
+    ...row,
+    label: row.label.replace(/\s+/g, ' '),
+  }));
   const layout = measureColumns(document, [headerRow, ...bodyRows]);
 
   let y = drawRow(document, headerRow, layout, top);
@@ -81,4 +75,18 @@ export function drawTable(document, { rowHeading, columns, rows, totals }, top, 
     y = drawRow(document, row, layout, y);
   }
   return y;
+}
+
+/** Draws a report section's rows, and their totals. */
+export function drawTable(document, { rowHeading, columns, rows, totals }, top, formatValue) {
+  const buildRow = (label, values) => ({
+    label,
+    cells: columns.map(({ key, format }) => formatValue(values[key], format)),
+  });
+  const header = { label: rowHeading, cells: columns.map((column) => column.label) };
+  const bodyRows = rows.map((row) => buildRow(row.label, row.values));
+  if (rows.length > 1) {
+    bodyRows.push({ ...buildRow('Overall', totals), style: TEXT_STYLES.bodyStrong });
+  }
+  return drawTextTable(document, header, bodyRows, top);
 }

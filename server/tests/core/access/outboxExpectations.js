@@ -25,6 +25,14 @@ import {
   SUPPORT_READERS,
 } from './roles.js';
 
+let targetCount = 0;
+
+/** A member has one target for a month, so each target gets its own. */
+function generateMonth() {
+  targetCount += 1;
+  return `${2100 + targetCount}-01`;
+}
+
 function allowWrites(roles) {
   return { create: roles, update: roles, delete: roles };
 }
@@ -74,6 +82,30 @@ export const EXPECTATION_BY_ENTITY = {
       closeDate: '2099-01-15',
     }),
     changes: { title: 'Renamed' },
+  },
+  quotes: {
+    rolesByOp: allowWrites(SALES),
+    buildValues: ({ opportunities }) => ({ opportunityId: opportunities.id }),
+    changes: { terms: 'Half on order.' },
+  },
+  products: {
+    rolesByOp: allowWrites(MANAGERS),
+    buildValues: () => ({ name: 'Raman rack', unitPrice: '10.00' }),
+    changes: { active: false },
+  },
+  targets: {
+    rolesByOp: allowWrites(MANAGERS),
+    buildValues: ({ opportunities }) => ({
+      memberId: opportunities.ownerId,
+      month: generateMonth(),
+      amount: '1000.00',
+    }),
+    changes: { amount: '2000.00' },
+  },
+  pipelines: {
+    rolesByOp: allowWrites(ADMIN),
+    buildValues: () => ({ name: randomUUID() }),
+    changes: { order: 5 },
   },
   activities: {
     rolesByOp: allowWrites(CONTACT_EDITORS),

@@ -85,7 +85,9 @@ test('sends a scheduled campaign ahead of its time', async () => {
   await pressButton('Send campaign');
 
   expect(await screen.findByText('Sending has started')).toBeOnTheScreen();
-  expect(listRequestBodies(route)).toEqual([{ scheduledAt: null }]);
+  expect(listRequestBodies(route)).toEqual([
+    { scheduledAt: null, expectedVersion: campaign.version },
+  ]);
 });
 
 test('sends nothing when the confirmation is cancelled', async () => {

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   BarChart,
   Card,
@@ -16,13 +17,14 @@ import {
   useAnnouncement,
 } from '../../../design-system';
 import { formatMonth } from '../../../utils/dates';
-import { formatCompactMoney, formatMoney } from '../../../utils/money';
+import { formatCompactMoney } from '../../../utils/money';
 import { formatForecastMonth } from '../forecastMetrics';
 
 /** The metrics of `months[selectedIndex]` above a bar for each month. */
 export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpenMonth }) {
   const { t } = useTranslation('forecast');
   const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
   const selected = months[selectedIndex];
 
   const bars = months.map(({ month, totalAmount, wonAmount, weightedAmount }) => ({
@@ -31,7 +33,7 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
     valueLabel: formatCompactMoney(totalAmount, currency),
     description: t('barDescription', {
       month: formatForecastMonth(month),
-      amount: formatMoney(totalAmount, currency),
+      amount: formatAmount(totalAmount),
     }),
     segments: [
       { tone: 'primary', value: Number(weightedAmount) },
@@ -72,16 +74,13 @@ export function ForecastChartCard({ months, selectedIndex, onSelectMonth, onOpen
         </Row>
         <Column gap="xs">
           <Typography variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(selected.totalAmount, currency)}
+            {formatAmount(selected.totalAmount)}
           </Typography>
           <Row wrap gap="xs">
-            <Pill
-              tone="success"
-              label={t('won', { amount: formatMoney(selected.wonAmount, currency) })}
-            />
+            <Pill tone="success" label={t('won', { amount: formatAmount(selected.wonAmount) })} />
             <Pill
               tone="primary"
-              label={t('weighted', { amount: formatMoney(selected.weightedAmount, currency) })}
+              label={t('weighted', { amount: formatAmount(selected.weightedAmount) })}
             />
           </Row>
         </Column>

@@ -5,12 +5,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import { EmptyState, ListGroup, ListItem, SectionTitle, Typography } from '../../../design-system';
-import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
 import { getMonthRange } from '../../opportunities/closePeriods';
+import { TargetCard } from '../../targets/components/TargetCard';
+import { useTargetAmount } from '../../targets/hooks';
 import {
   FORECAST_STATUSES,
   formatForecastMonth,
@@ -22,7 +23,7 @@ import { RepTable } from './RepTable';
 
 function PeriodMetrics({ forecast, periodLabel, onOpenOpportunities }) {
   const { t } = useTranslation('forecast');
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
   const { totalAmount, wonAmount, winRate, openCount, wonCount, lostCount } = forecast;
   const repMetrics = forecast.repForecasts.filter(hasForecastOpportunities);
 
@@ -34,10 +35,10 @@ function PeriodMetrics({ forecast, periodLabel, onOpenOpportunities }) {
           icon={CalendarRange}
           title={t('periodTotal')}
           description={t('wonAndOpen', {
-            amount: formatMoney(wonAmount, currency),
+            amount: formatAmount(wonAmount),
             count: openCount,
           })}
-          trailing={<Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>}
+          trailing={<Typography variant="amount">{formatAmount(totalAmount)}</Typography>}
           onPress={() => onOpenOpportunities({})}
         />
         <ListItem
@@ -72,6 +73,7 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
   const { month } = months[selectedIndex];
   const monthLabel = formatForecastMonth(month);
   const repMetrics = listRepMetrics(forecast, month);
+  const targetAmount = useTargetAmount(month, filters.ownerId);
 
   function openOpportunityList(title, extraFilters) {
     navigation.navigate(ROUTES.OPPORTUNITIES, {
@@ -111,6 +113,9 @@ export function ForecastReport({ forecast, filters, periodLabel, selectedMonth, 
         onSelectMonth={onSelectMonth}
         onOpenMonth={openMonth}
       />
+      {!filters.pipelineId && (
+        <TargetCard forecast={months[selectedIndex]} targetAmount={targetAmount} />
+      )}
       <RepTable
         periodLabel={monthLabel}
         repMetrics={repMetrics}

@@ -1,13 +1,12 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { Avatar, ListGroup, ListItem, SectionTitle, Typography } from '../../../design-system';
-import { formatMoney } from '../../../utils/money';
 
 /** `onOpenOpportunities(filters)` opens a row's or the table's list. `children` come last. */
 export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, children }) {
   const { t } = useTranslation('forecast');
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
 
   return (
     <>
@@ -24,12 +23,10 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
             leading={ownerName && <Avatar name={ownerName} size={36} />}
             title={ownerName ?? t('unassigned')}
             description={t('wonAndOpen', {
-              amount: formatMoney(wonAmount, currency),
+              amount: formatAmount(wonAmount),
               count: openCount,
             })}
-            trailing={
-              <Typography variant="amount">{formatMoney(totalAmount, currency)}</Typography>
-            }
+            trailing={<Typography variant="amount">{formatAmount(totalAmount)}</Typography>}
             onPress={() => onOpenOpportunities({ ownerId: ownerId ?? 'none' })}
           />
         ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useOwnerFilterOptions } from '../../../core/members/hooks';
+import { MoneyFormatProvider } from '../../../core/money/MoneyFormat';
 import {
   ChipRow,
   Column,
@@ -19,7 +20,9 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
 import { UnsentChangesNotice } from '../../opportunities/components/UnsentChangesNotice';
+import { PipelineChip } from '../../stages/components/PipelineChip';
 import { ForecastReport } from '../components/ForecastReport';
+import { listForecastAmounts } from '../forecastMetrics';
 import { useForecast } from '../hooks';
 
 const PERIOD_NAMES = [
@@ -39,11 +42,12 @@ export function ForecastScreen() {
   const canFilterByRep = usePermission('opportunities.readAll');
   const [periodName, setPeriodName] = useState(PERIOD_NAMES[0]);
   const [ownerId, setOwnerId] = useState();
+  const [pipelineId, setPipelineId] = useState();
   const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(today));
   const ownerOptions = useOwnerFilterOptions('opportunities', ownerId);
   const reportRef = useRef(null);
 
-  const filters = { ownerId, ...getPeriodRange(periodName, today) };
+  const filters = { ownerId, pipelineId, ...getPeriodRange(periodName, today) };
   const query = useForecast(filters);
   const hasOpportunities = query.data?.repForecasts.length > 0;
   const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
@@ -70,6 +74,7 @@ export function ForecastScreen() {
             onChange={setOwnerId}
           />
         )}
+        <PipelineChip isOptional value={pipelineId} onChange={setPipelineId} />
       </ChipRow>
       <ScrollContent onRefresh={query.refresh}>
         <QueryContent query={query}>
@@ -81,13 +86,15 @@ export function ForecastScreen() {
               style={[styles.report, { backgroundColor: colors.background }]}
             >
               <UnsentChangesNotice />
-              <ForecastReport
-                forecast={forecast}
-                filters={filters}
-                periodLabel={getPeriodLabel(periodName)}
-                selectedMonth={selectedMonth}
-                onSelectMonth={setSelectedMonth}
-              />
+              <MoneyFormatProvider amounts={listForecastAmounts(forecast)}>
+                <ForecastReport
+                  forecast={forecast}
+                  filters={filters}
+                  periodLabel={getPeriodLabel(periodName)}
+                  selectedMonth={selectedMonth}
+                  onSelectMonth={setSelectedMonth}
+                />
+              </MoneyFormatProvider>
             </Column>
           )}
         </QueryContent>

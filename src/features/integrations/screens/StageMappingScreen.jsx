@@ -26,7 +26,7 @@ function StageMappingField({ integration, mapping }) {
   const { showWarning } = useFeedback();
   const offlineReason = useOfflineReason();
   const { saveStageMapping, isSavingStageMapping } = useIntegrationActions(integration);
-  const options = useStages().map(({ id, name }) => ({ value: id, label: name }));
+  const options = useStages().map(({ id, label }) => ({ value: id, label }));
   const stageName = options.find(({ value }) => value === mapping.stageId)?.label;
 
   async function chooseStage() {

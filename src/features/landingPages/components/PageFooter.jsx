@@ -4,22 +4,21 @@ import * as ROUTES from '../../../core/routes';
 import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../design-system';
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
-import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { publishLandingPage } from '../api';
+import { usePagePublication } from '../hooks';
 
 export function PageFooter({ page }) {
   const { t } = useTranslation('landingPages');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
-  const sendRecordRequest = useRecordRequest('landing-pages');
+  const requestPublication = usePagePublication();
 
   const editAction = {
     label: t('detail.edit'),
     onPress: () => navigation.navigate(ROUTES.LANDING_PAGE_FORM, { id: page.id }),
   };
   const [publishPage, isPublishing] = useAction(async () => {
-    await sendRecordRequest(page.id, publishLandingPage);
+    await requestPublication(page);
     showSuccess(t('publish.done'));
   });
 

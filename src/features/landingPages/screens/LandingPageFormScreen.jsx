@@ -14,10 +14,8 @@ import {
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { publishLandingPage } from '../api';
 import { PageInputs } from '../components/PageInputs';
-import { useOpenPreview, useSlugCheck } from '../hooks';
+import { useOpenPreview, usePagePublication, useSlugCheck } from '../hooks';
 import { getPageFormValues, NEW_PAGE_LOCAL_VALUES, pageResolver } from '../pageForm';
 
 const FIELDS_BY_ERROR_CODE = { SLUG_TAKEN: 'slug' };
@@ -34,7 +32,7 @@ function PageEditor({ page }) {
     localValues: NEW_PAGE_LOCAL_VALUES,
   });
   const assertSlugAvailable = useSlugCheck(recordId);
-  const sendRecordRequest = useRecordRequest('landing-pages');
+  const requestPublication = usePagePublication();
   const closeEditor = useCloseEditor(ROUTES.LANDING_PAGE_DETAIL, recordId);
 
   async function savePage(values) {
@@ -46,7 +44,7 @@ function PageEditor({ page }) {
 
   async function publishPage(values) {
     assertSlugAvailable(values.slug);
-    await submitDraft(values, () => sendRecordRequest(recordId, publishLandingPage));
+    await submitDraft(values, () => requestPublication({ id: recordId, ...values }));
     showSuccess(t('publish.done'));
     closeEditor();
   }

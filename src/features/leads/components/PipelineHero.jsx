@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { HeroPanel } from '../../../design-system';
+import { describeChange } from '../../../utils/changes';
 import { formatMonth, toCalendarDate, toDate } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/money';
+import { TargetCard } from '../../targets/components/TargetCard';
+import { useTargetAmount } from '../../targets/hooks';
 
 function buildForecastFilters(month) {
   return {
@@ -17,11 +19,14 @@ function buildForecastFilters(month) {
 }
 
 /** Each metric opens its opportunities, for a member who may read opportunities. */
-export function PipelineHero({ openPipeline, forecast }) {
+function PipelinePanel({ openPipeline, openPipelineTrend, forecast }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
   const canOpenList = useCanOpenScreen()(ROUTES.OPPORTUNITIES);
+
+  const trend = openPipelineTrend?.map(Number);
+  const change = trend && describeChange(trend.at(-2), trend.at(-1));
 
   const buildListHandler = (filters) =>
     canOpenList ? () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }) : undefined;
@@ -30,14 +35,32 @@ export function PipelineHero({ openPipeline, forecast }) {
     <HeroPanel
       headline={{
         label: t('dashboard.openPipeline', { count: openPipeline.count }),
-        value: formatMoney(openPipeline.amount, currency),
+        value: formatAmount(openPipeline.amount),
+        caption: change && t('dashboard.weekChange', { change }),
+        trend,
         onPress: buildListHandler({ status: 'open' }),
       }}
       metrics={forecast.map(({ month, totalAmount }) => ({
         label: t('dashboard.forecast', { month: formatMonth(month) }),
-        value: formatMoney(totalAmount, currency),
+        value: formatAmount(totalAmount),
         onPress: buildListHandler(buildForecastFilters(month)),
       }))}
     />
+  );
+}
+
+/** The open pipeline and the forecast, and the month's target when there is one. */
+export function PipelineHero({ dashboard }) {
+  const { openPipeline, forecast } = dashboard;
+  const [currentForecast] = forecast;
+  const targetAmount = useTargetAmount(currentForecast?.month);
+  const targetAmounts = targetAmount ? [targetAmount, currentForecast.wonAmount] : [];
+  const forecastAmounts = forecast.map(({ totalAmount }) => totalAmount);
+
+  return (
+    <MoneyFormatProvider amounts={[openPipeline.amount, ...forecastAmounts, ...targetAmounts]}>
+      <PipelinePanel {...dashboard} />
+      {targetAmount && <TargetCard forecast={currentForecast} targetAmount={targetAmount} />}
+    </MoneyFormatProvider>
   );
 }

@@ -42,11 +42,11 @@ export function SalesTab() {
   return (
     <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>
       <QueryContent query={query}>
-        {({ openPipeline, forecast, leadCounts }) => (
+        {(dashboard) => (
           <>
-            <PipelineHero openPipeline={openPipeline} forecast={forecast} />
+            <PipelineHero dashboard={dashboard} />
             <LeadStatusCard
-              leadCounts={leadCounts}
+              leadCounts={dashboard.leadCounts}
               onOpenLeads={canReadLeads ? openLeads : undefined}
             />
           </>

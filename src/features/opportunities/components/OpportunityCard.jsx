@@ -24,6 +24,7 @@ import { useCustomerName } from '../hooks';
 import { describeCloseDate } from '../opportunityPresentation';
 import { sumOpportunities } from '../opportunityTotals';
 import { MoveStageButton } from './MoveStageButton';
+import { OpportunityHealth } from './OpportunityHealth';
 import { OriginBadges } from './OriginBadges';
 
 function StageWeight({ opportunity, currency }) {
@@ -87,6 +88,7 @@ export const OpportunityCard = memo(function OpportunityCard({
         {showsStage && status === 'open' && (
           <StageWeight opportunity={opportunity} currency={currency} />
         )}
+        {status === 'open' && <OpportunityHealth opportunity={opportunity} />}
       </Touchable>
       <Row wrap gap="xxs" justify="flex-end" style={styles.footer}>
         <Row wrap gap="xs" style={styles.badges}>

@@ -14,10 +14,13 @@ import {
   SyncMarker,
 } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
-import { formatDateTime, formatDuration } from '../../../utils/dates';
+import { compareDescendingBy } from '../../../utils/comparators';
+import { formatDate, formatDateTime, formatDuration } from '../../../utils/dates';
 import { abbreviateName } from '../../../utils/names';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useOpportunityHistory } from '../hooks';
 import { buildStageHistory } from '../stageHistory';
+import { FieldChangeRow } from './FieldChangeRow';
 
 function HistoryRow({ entry }) {
   const { t } = useTranslation('opportunities');
@@ -47,7 +50,9 @@ function HistoryRow({ entry }) {
 export function StageHistory({ opportunity }) {
   const { t } = useTranslation('opportunities');
   const list = useRecordList('stage-changes', { opportunityId: opportunity.id });
-  const entries = buildStageHistory(list.records, opportunity, useCurrentTime());
+  const { data: history, error, isOffline } = useOpportunityHistory(opportunity.id);
+  const stageEntries = buildStageHistory(list.records, opportunity, useCurrentTime());
+  const entries = [...stageEntries, ...(history?.changes ?? [])].sort(compareDescendingBy('at'));
 
   if (list.isLoading) {
     return <MetricsShimmer />;
@@ -57,15 +62,35 @@ export function StageHistory({ opportunity }) {
   }
   return (
     <ListGroup>
-      {entries.map((entry) => (
-        <HistoryRow key={entry.id} entry={entry} />
-      ))}
+      {entries.map((entry) =>
+        entry.field ? (
+          <FieldChangeRow key={entry.id} change={entry} />
+        ) : (
+          <HistoryRow key={entry.id} entry={entry} />
+        ),
+      )}
       {entries.length === 0 && (
         <ListItem
           icon={CloudOff}
           tone="neutral"
           title={t('history.emptyTitle')}
           description={t('history.emptyMessage')}
+        />
+      )}
+      {!history && (isOffline || Boolean(error)) && (
+        <ListItem
+          icon={CloudOff}
+          tone="neutral"
+          title={t('history.partialTitle')}
+          description={t('history.partialMessage')}
+        />
+      )}
+      {history?.historyStartedAt > opportunity.createdAt && (
+        <ListItem
+          icon={Check}
+          tone="neutral"
+          title={t('history.startTitle', { date: formatDate(history.historyStartedAt) })}
+          description={t('history.startMessage')}
         />
       )}
       {list.hasMore && (

@@ -9,7 +9,9 @@ import { MoveStageButton } from './MoveStageButton';
 export function StageProgress({ opportunity }) {
   const { t } = useTranslation('opportunities');
   const { colors } = useTheme();
-  const stages = useStages();
+  const allStages = useStages();
+  const pipelineId = allStages.find(({ id }) => id === opportunity.stageId)?.pipelineId;
+  const stages = allStages.filter((stage) => stage.pipelineId === pipelineId);
   const stageIndex = stages.findIndex(({ id }) => id === opportunity.stageId);
   const completedColor = colors[APPEARANCE_BY_CLOSED_STATUS[opportunity.status]?.tone ?? 'primary'];
 

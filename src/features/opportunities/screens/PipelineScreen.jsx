@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Upload from 'lucide-react-native/icons/upload';
@@ -10,10 +11,11 @@ import { useListFilters } from '../../../core/lists/filters/useListFilters';
 import { useListControls } from '../../../core/lists/useListControls';
 import { useCollapsibleFilters } from '../../../core/lists/useCollapsibleFilters';
 import * as ROUTES from '../../../core/routes';
-import { ListFallback, TabPager } from '../../../design-system';
+import { ChipRow, ListFallback, TabPager } from '../../../design-system';
 import { formatMoney } from '../../../utils/money';
 import { ListScreen } from '../../lists/components/ListScreen';
-import { useStageList } from '../../stages/hooks';
+import { PipelineChip } from '../../stages/components/PipelineChip';
+import { useSelectedPipeline } from '../../stages/hooks';
 import { PipelinePage } from '../components/PipelinePage';
 import { usePipelineTotals } from '../hooks';
 import { usePipelineFilterFields } from '../opportunityFilterFields';
@@ -29,6 +31,11 @@ function useMenuActions(navigation, filters) {
       icon: List,
       label: t('pipeline.allOpportunities'),
       onPress: () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }),
+    },
+    {
+      icon: ChartGantt,
+      label: t('review:title'),
+      onPress: () => navigation.navigate(ROUTES.REVIEW),
     },
     usePermission('records.import') && {
       icon: Upload,
@@ -48,9 +55,14 @@ export function PipelineScreen({ navigation }) {
   const { currency } = useProfile().workspace;
   const [selectedKey, setSelectedKey] = useState();
   const filterState = useListFilters(PIPELINE_DECLARATION);
-  const stageList = useStageList();
-  const { totals, serverQuery } = usePipelineTotals(filterState.filters, stageList.records);
-  const tabs = listPipelineTabs(stageList.records, totals);
+  const { filterId: pipelineId, selectPipeline, stageList } = useSelectedPipeline();
+  const pipelineFilter = pipelineId && { pipelineId };
+  const listFilters = { ...filterState.filters, ...pipelineFilter };
+  const { totals, serverQuery } = usePipelineTotals(listFilters, stageList.records);
+  const tabs = listPipelineTabs(stageList.records, totals).map((tab) => ({
+    ...tab,
+    filters: { ...tab.filters, ...pipelineFilter },
+  }));
   const selectedTab = tabs.find(({ key }) => key === selectedKey) ?? tabs[0];
 
   function applyView(filters) {
@@ -69,7 +81,7 @@ export function PipelineScreen({ navigation }) {
   const { filterAction, filterChips } = useCollapsibleFilters(controls, {
     label: t('pipeline.filter'),
   });
-  const menuActions = useMenuActions(navigation, filterState.filters);
+  const menuActions = useMenuActions(navigation, listFilters);
 
   const subtitle =
     totals &&
@@ -93,13 +105,19 @@ export function PipelineScreen({ navigation }) {
       menuActions={menuActions}
       tabLabel={selectedTab.label}
     >
+      {pipelineId && (
+        <ChipRow>
+          <PipelineChip value={pipelineId} onChange={selectPipeline} />
+        </ChipRow>
+      )}
       {filterChips}
       {stageList.isLoading || stageList.error ? (
         <ListFallback list={stageList} />
       ) : (
         <TabPager
+          key={pipelineId}
           tabs={tabs}
-          selectedKey={selectedKey}
+          selectedKey={selectedTab.key}
           onSelect={setSelectedKey}
           renderPage={(tab) => (
             <PipelinePage tab={tab} controls={controls} serverQuery={serverQuery} />

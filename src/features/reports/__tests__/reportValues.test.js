@@ -1,4 +1,5 @@
 import { initializeTranslations } from '../../../i18n';
+import { formatMoney } from '../../../utils/money';
 import { formatMetricValue } from '../reportValues';
 
 beforeAll(() => initializeTranslations([]));
@@ -13,5 +14,7 @@ test.each([
   ['duration', 12_000, '3h 20m'],
   ['duration', 187_500, '2d 4h'],
 ])('formats the %s %s as "%s"', (format, value, expectedText) => {
-  expect(formatMetricValue({ format }, value, 'USD')).toBe(expectedText);
+  expect(formatMetricValue({ format }, value, (amount) => formatMoney(amount, 'USD'))).toBe(
+    expectedText,
+  );
 });

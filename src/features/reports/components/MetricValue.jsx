@@ -1,12 +1,12 @@
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { Column, Typography } from '../../../design-system';
 import { formatMetricValue, getMetricLabel } from '../reportValues';
 
 /** A value above its metric's label. */
 export function MetricValue({ metric, value }) {
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
   const label = getMetricLabel(metric);
-  const valueText = formatMetricValue(metric, value, currency);
+  const valueText = formatMetricValue(metric, value, formatAmount);
 
   return (
     <Column accessible aria-label={`${label}: ${valueText}`}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { BarChart, Card, Chip, Pill, Row, Typography } from '../../../design-system';
 import { buildBars, getMetricTone, listChartMetrics } from '../reportCharts';
 import { getMetricLabel } from '../reportValues';
@@ -9,13 +10,17 @@ import { getMetricLabel } from '../reportValues';
 export function ReportChart({ section, onOpenRow }) {
   const { t } = useTranslation('reports');
   const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat();
   const [selectedIndex, setSelectedIndex] = useState(0);
 
   const hasLinks = section.rows.some((row) => row.link);
   const openBar = (key) => onOpenRow(section.rows.find((row) => row.key === key));
   const isGrouped = section.chart.type === 'grouped';
   const metrics = listChartMetrics(section);
-  const bars = buildBars(section, isGrouped ? [metrics[selectedIndex]] : metrics, currency);
+  const bars = buildBars(section, isGrouped ? [metrics[selectedIndex]] : metrics, {
+    currency,
+    formatAmount,
+  });
 
   function renderLegendEntry(metric, index) {
     const appearance = { label: getMetricLabel(metric), tone: getMetricTone(metric) };

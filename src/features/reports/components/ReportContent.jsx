@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
+import { MoneyFormatProvider } from '../../../core/money/MoneyFormat';
 import { Column, SectionTitle, spacing, Typography, useTheme } from '../../../design-system';
+import { listReportAmounts } from '../reportValues';
 import { useOpenRow } from '../useOpenRow';
 import { ReportChart } from './ReportChart';
 import { ReportSummary } from './ReportSummary';
 import { ReportTable } from './ReportTable';
 
 /** The view that `ref` receives names its report and workspace, so its image stands alone. */
-export function ReportContent({ report, ref }) {
+export function ReportContent({ report, earlierPeriods, ref }) {
   const { t } = useTranslation('reports');
   const { colors } = useTheme();
   const { workspace } = useProfile();
@@ -21,16 +23,18 @@ export function ReportContent({ report, ref }) {
       gap="xl"
       style={[styles.content, { backgroundColor: colors.background }]}
     >
-      <ReportSummary report={report} />
-      {report.sections
-        .filter((section) => section.rows.length > 0)
-        .map((section) => (
-          <Column key={section.key} gap="md">
-            <SectionTitle title={t(`sections.${section.key}`)} />
-            <ReportChart section={section} onOpenRow={openRow} />
-            <ReportTable section={section} onOpenRow={openRow} />
-          </Column>
-        ))}
+      <MoneyFormatProvider amounts={listReportAmounts(report)}>
+        <ReportSummary report={report} earlierPeriods={earlierPeriods} />
+        {report.sections
+          .filter((section) => section.rows.length > 0)
+          .map((section) => (
+            <Column key={section.key} gap="md">
+              <SectionTitle title={t(`sections.${section.key}`)} />
+              <ReportChart section={section} onOpenRow={openRow} />
+              <ReportTable section={section} onOpenRow={openRow} />
+            </Column>
+          ))}
+      </MoneyFormatProvider>
       <Column gap="xs">
         <Typography variant="captionStrong" color="textSecondary">
           {[t(`reports.${report.name}.title`), report.ownerName, workspace.name]

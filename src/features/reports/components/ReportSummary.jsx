@@ -1,16 +1,30 @@
-import { useProfile } from '../../../api/sessionHooks';
+import { useTranslation } from 'react-i18next';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { HeroPanel } from '../../../design-system';
 import { formatPeriodDates } from '../reportPeriods';
-import { formatMetricValue, getMetricLabel } from '../reportValues';
+import { describeMetricChange, formatMetricValue, getMetricLabel } from '../reportValues';
 
-export function ReportSummary({ report }) {
-  const { currency } = useProfile().workspace;
+export function ReportSummary({ report, earlierPeriods }) {
+  const { t } = useTranslation('reports');
+  const formatAmount = useMoneyFormat();
   const [headline, ...metrics] = report.summary.map((metric) => ({
     label: getMetricLabel(metric),
-    value: formatMetricValue(metric, metric.value, currency),
+    value: formatMetricValue(metric, metric.value, formatAmount),
+    caption: describeMetricChange(metric, earlierPeriods.at(-1)?.values[metric.key]),
   }));
 
+  const [{ key, value }] = report.summary;
+  const earlierValues = earlierPeriods.map(({ values }) => Number(values[key]));
+  const changeText = headline.caption && t('periodChange', { change: headline.caption });
+
   return (
-    <HeroPanel headline={{ ...headline, caption: formatPeriodDates(report) }} metrics={metrics} />
+    <HeroPanel
+      headline={{
+        ...headline,
+        caption: [formatPeriodDates(report), changeText].filter(Boolean).join('\n'),
+        trend: earlierValues.some(Boolean) ? [...earlierValues, Number(value)] : undefined,
+      }}
+      metrics={metrics}
+    />
   );
 }

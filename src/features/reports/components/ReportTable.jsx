@@ -3,16 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Avatar,
   Button,
   layoutStyles,
   ListGroup,
+  Meter,
   Row,
   spacing,
   Touchable,
   Typography,
   useTheme,
 } from '../../../design-system';
-import { getRowLabel } from '../reportRows';
+import { getRowLabel, hasMemberRows, rankRows } from '../reportRows';
 import { MetricValue } from './MetricValue';
 
 const PAGE_SIZE = 12;
@@ -24,9 +26,10 @@ function getCellWidth(cellCount) {
   return `${Math.floor(100 / Math.ceil(cellCount / lineCount))}%`;
 }
 
-function TableRow({ columns, label, values, isTotal, onPress }) {
+function TableRow({ columns, label, row: { values, rank, fraction }, hasAvatar, onPress }) {
   const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
+  const isTotal = fraction === undefined;
   const cellStyle = { minWidth: getCellWidth(columns.length) };
 
   return (
@@ -35,11 +38,22 @@ function TableRow({ columns, label, values, isTotal, onPress }) {
       style={[styles.row, isTotal && { backgroundColor: colors.background }]}
     >
       <Row>
+        {rank && (
+          <Typography aria-hidden variant="labelStrong" color="textTertiary">
+            {rank}
+          </Typography>
+        )}
+        {hasAvatar && <Avatar name={label} size={32} />}
         <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
           {label}
         </Typography>
         {onPress && <ChevronRight size={18} color={colors.textTertiary} />}
       </Row>
+      {!isTotal && (
+        <View aria-hidden>
+          <Meter fraction={fraction} />
+        </View>
+      )}
       <View style={styles.cells}>
         {columns.map((metric) => (
           <View key={metric.key} style={cellStyle}>
@@ -58,15 +72,18 @@ export function ReportTable({ section, onOpenRow }) {
 
   return (
     <ListGroup>
-      {rows.slice(0, visibleCount).map((row) => (
-        <TableRow
-          key={row.key}
-          columns={columns}
-          label={getRowLabel(section, row)}
-          values={row.values}
-          onPress={row.link && (() => onOpenRow(row))}
-        />
-      ))}
+      {rankRows(section)
+        .slice(0, visibleCount)
+        .map((row) => (
+          <TableRow
+            key={row.key}
+            columns={columns}
+            label={getRowLabel(section, row)}
+            row={row}
+            hasAvatar={hasMemberRows(section)}
+            onPress={row.link && (() => onOpenRow(row))}
+          />
+        ))}
       {rows.length > visibleCount && (
         <Button
           variant="text"
@@ -74,7 +91,9 @@ export function ReportTable({ section, onOpenRow }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {rows.length > 1 && <TableRow isTotal columns={columns} label={t('total')} values={totals} />}
+      {rows.length > 1 && (
+        <TableRow columns={columns} label={t('total')} row={{ values: totals }} />
+      )}
     </ListGroup>
   );
 }

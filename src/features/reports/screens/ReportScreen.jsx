@@ -12,6 +12,7 @@ import {
   ScrollContent,
 } from '../../../design-system';
 import { getTodayInTimeZone } from '../../../utils/dates';
+import { PipelineChip } from '../../stages/components/PipelineChip';
 import { PeriodChip } from '../components/PeriodChip';
 import { ReportContent } from '../components/ReportContent';
 import { useReport, useReportSharing } from '../hooks';
@@ -23,9 +24,11 @@ function ReportViewer({ definition }) {
   const { t } = useTranslation('reports');
   const today = getTodayInTimeZone(useProfile().workspace.timeZone);
   const [period, setPeriod] = useState(() => buildPeriod(DEFAULT_PERIOD_NAME, today));
+  const [pipelineId, setPipelineId] = useState();
+  const filters = { ...period, pipelineId };
   const contentRef = useRef(null);
-  const query = useReport(definition, period);
-  const { openShareMenu, isSharing } = useReportSharing(name, period, contentRef);
+  const query = useReport(definition, filters);
+  const { openShareMenu, isSharing } = useReportSharing(name, filters, contentRef);
 
   const hasRows = query.data?.sections.some((section) => section.rows.length > 0);
   const emptyState = (
@@ -59,10 +62,23 @@ function ReportViewer({ definition }) {
     >
       <ChipRow>
         <PeriodChip period={period} today={today} onChange={setPeriod} />
+        {definition.hasPipelineFilter && (
+          <PipelineChip isOptional value={pipelineId} onChange={setPipelineId} />
+        )}
       </ChipRow>
       <ScrollContent onRefresh={query.refresh}>
         <QueryContent query={query}>
-          {(report) => (hasRows ? <ReportContent ref={contentRef} report={report} /> : emptyState)}
+          {(report) =>
+            hasRows ? (
+              <ReportContent
+                ref={contentRef}
+                report={report}
+                earlierPeriods={query.earlierPeriods}
+              />
+            ) : (
+              emptyState
+            )
+          }
         </QueryContent>
       </ScrollContent>
     </Screen>

@@ -3,8 +3,8 @@ import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../desi
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useRecordRequest } from '../../../sync/useRecordRequest';
-import { publishPost, unschedulePost } from '../api';
-import { useConfirmedPublication } from '../hooks';
+import { unschedulePost } from '../api';
+import { useConfirmedPublication, usePublicationRequest } from '../hooks';
 
 /** Publishes, retries or unschedules a post that is not on the network yet. */
 export function PostFooter({ post }) {
@@ -12,10 +12,11 @@ export function PostFooter({ post }) {
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const confirmAndPublish = useConfirmedPublication();
+  const requestPublication = usePublicationRequest();
   const sendRecordRequest = useRecordRequest('social-posts');
 
   const [publishNow, isPublishing] = useAction(() =>
-    confirmAndPublish(post.connectionId, () => sendRecordRequest(post.id, publishPost)),
+    confirmAndPublish(post.connectionId, () => requestPublication(post)),
   );
   const [cancelSchedule, isUnscheduling] = useAction(async () => {
     await sendRecordRequest(post.id, unschedulePost);

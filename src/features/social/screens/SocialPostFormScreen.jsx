@@ -12,12 +12,10 @@ import { useIsOffline } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
-import { useRecordRequest } from '../../../sync/useRecordRequest';
 import { formatDateTime } from '../../../utils/dates';
-import { publishPost } from '../api';
 import { PostInputs } from '../components/PostInputs';
 import { ReconnectNotice } from '../components/ReconnectNotice';
-import { useConfirmedPublication } from '../hooks';
+import { useConfirmedPublication, usePublicationRequest } from '../hooks';
 import {
   getPostFormValues,
   listPageOptions,
@@ -37,7 +35,7 @@ function PostEditor({ post }) {
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const confirmAndPublish = useConfirmedPublication();
-  const sendRecordRequest = useRecordRequest('social-posts');
+  const requestPublication = usePublicationRequest();
   const pageOptions = listPageOptions(useCachedRecords('social-connections'), post);
   const form = useForm({
     resolver: postResolver,
@@ -51,9 +49,6 @@ function PostEditor({ post }) {
   });
   const closeEditor = useCloseEditor(ROUTES.SOCIAL_POST_DETAIL, recordId);
 
-  const requestPublication = (scheduledAt) =>
-    sendRecordRequest(recordId, (api, id) => publishPost(api, id, scheduledAt));
-
   async function savePost(values) {
     await saveDraft(toPostValues(values));
     showSuccess(t(values.scheduledAt ? 'editor.savedUnscheduled' : 'editor.saved'));
@@ -61,14 +56,16 @@ function PostEditor({ post }) {
   }
 
   async function schedulePost(values) {
-    await submitDraft(toPostValues(values), () => requestPublication(values.scheduledAt));
+    await submitDraft(toPostValues(values), () =>
+      requestPublication({ id: recordId, ...values }, values.scheduledAt),
+    );
     showSuccess(t('schedule.done', { time: formatDateTime(values.scheduledAt) }));
     closeEditor();
   }
 
   async function publishNow(values) {
     const isPublished = await submitDraft(toPostValues(values), () =>
-      confirmAndPublish(values.connectionId, requestPublication),
+      confirmAndPublish(values.connectionId, () => requestPublication({ id: recordId, ...values })),
     );
     if (isPublished) {
       closeEditor();

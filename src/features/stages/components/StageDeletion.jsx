@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceRow } from '../../../design-system';
 import { listStageOptions } from '../stagePresentation';
+import { StageUsageNotice } from './StageUsageNotice';
 
 /** Sheet content that confirms a deletion and resolves to the id of the destination stage. */
-export function StageDeletion({ otherStages, closeSheet }) {
+export function StageDeletion({ deletedIds, otherStages, confirmLabel, closeSheet }) {
   const { t } = useTranslation('stages');
   const [destinationId, setDestinationId] = useState(otherStages[0].id);
 
   return (
     <>
+      <StageUsageNotice ids={deletedIds} />
       <View>
         {listStageOptions(otherStages).map((option) => (
           <ChoiceRow
@@ -21,11 +23,7 @@ export function StageDeletion({ otherStages, closeSheet }) {
           />
         ))}
       </View>
-      <Button
-        tone="danger"
-        label={t('deletion.action')}
-        onPress={() => closeSheet(destinationId)}
-      />
+      <Button tone="danger" label={confirmLabel} onPress={() => closeSheet(destinationId)} />
       <Button
         variant="tonal"
         tone="neutral"

@@ -16,13 +16,15 @@ import { StageDeletion } from '../components/StageDeletion';
 import { useStageEdits, useStages } from '../hooks';
 import { stageResolver } from '../stageForm';
 
-function StageEditor({ stage }) {
+function StageEditor({ stage, pipelineId }) {
   const { t } = useTranslation('stages');
   const navigation = useNavigation();
   const { showSheet } = useDialogs();
   const { showSuccess, showWarning } = useFeedback();
   const { createStage, updateStage, deleteStage } = useStageEdits();
-  const otherStages = useStages().filter(({ id }) => id !== stage?.id);
+  const otherStages = useStages().filter(
+    (other) => other.id !== stage?.id && (!pipelineId || other.pipelineId === pipelineId),
+  );
   const form = useForm({
     resolver: stageResolver,
     context: { otherStages },
@@ -30,7 +32,7 @@ function StageEditor({ stage }) {
   });
 
   async function saveStage(values) {
-    await (stage ? updateStage(stage, values) : createStage(values));
+    await (stage ? updateStage(stage, values) : createStage({ ...values, pipelineId }));
     showSuccess(t('editor.saved'));
     navigation.goBack();
   }
@@ -44,6 +46,8 @@ function StageEditor({ stage }) {
     const destinationStageId = await showSheet(StageDeletion, {
       title: t('deletion.title', { name: stage.name }),
       subtitle: t('deletion.subtitle'),
+      confirmLabel: t('deletion.action'),
+      deletedIds: [stage.id],
       otherStages,
     });
     if (destinationStageId) {
@@ -89,5 +93,10 @@ export function StageFormScreen({ route }) {
   if (stageId && !query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <StageEditor stage={query.record} />;
+  return (
+    <StageEditor
+      stage={query.record}
+      pipelineId={query.record?.pipelineId ?? route.params?.pipelineId}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import {
   Button,
+  ChipRow,
   ListFallback,
   ListGroup,
   ListItem,
@@ -13,8 +14,10 @@ import {
   Typography,
 } from '../../../design-system';
 import { useRecordReordering } from '../../../sync/useRecordReordering';
-import { useStageList } from '../hooks';
+import { PipelineChip } from '../components/PipelineChip';
+import { useSelectedPipeline } from '../hooks';
 import { formatProbability } from '../stagePresentation';
+import { usePipelineMenu } from '../usePipelineMenu';
 
 function StageRows({ stages, onOpen }) {
   const { t } = useTranslation('stages');
@@ -39,13 +42,17 @@ function StageRows({ stages, onOpen }) {
           }
         />
       ))}
+      {stages.length === 0 && (
+        <ListItem title={t('pipelines.emptyTitle')} description={t('pipelines.emptyMessage')} />
+      )}
     </ListGroup>
   );
 }
 
 export function StagesScreen({ navigation }) {
   const { t } = useTranslation('stages');
-  const list = useStageList();
+  const { pipeline, filterId, selectPipeline, stageList: list } = useSelectedPipeline();
+  const menuAction = usePipelineMenu(pipeline, selectPipeline);
 
   if (list.isLoading || list.error) {
     return (
@@ -57,14 +64,20 @@ export function StagesScreen({ navigation }) {
   return (
     <Screen
       title={t('title')}
+      actions={[menuAction]}
       footer={
         <Button
           icon={Plus}
           label={t('add')}
-          onPress={() => navigation.navigate(ROUTES.STAGE_FORM)}
+          onPress={() => navigation.navigate(ROUTES.STAGE_FORM, { pipelineId: pipeline?.id })}
         />
       }
     >
+      {filterId && (
+        <ChipRow>
+          <PipelineChip value={filterId} onChange={selectPipeline} />
+        </ChipRow>
+      )}
       <ScrollContent onRefresh={list.refresh}>
         <Typography variant="label" color="textSecondary">
           {t('explanation')}

@@ -29,6 +29,7 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     { workspaceId },
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,
+       brand_color AS "brandColor", logo_id AS "logoId",
        time_zone AS "timeZone", postal_address AS "postalAddress",
        business_hours AS "businessHours", ticket_assignment AS "ticketAssignment",
        ticket_due_hours AS "ticketDueHours", first_reply_hours AS "firstReplyHours",

@@ -7,7 +7,8 @@ import { createSystemActor } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getUser } from '../../core/users/users.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { createDefaultStages } from '../../sales/opportunities/stages.js';
+import { replaceLogo } from '../../core/brand/logos.js';
+import { createDefaultPipeline } from '../../sales/opportunities/pipelines.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { joinWorkspace } from './members.js';
@@ -65,7 +66,7 @@ export async function createWorkspace(session, { name, currency, timeZone = 'UTC
     await SyncClock.create({ workspaceId }, { transaction });
 
     const context = { ...baseContext, workspace };
-    await createDefaultStages(context);
+    await createDefaultPipeline(context);
     await publishEvent(context, 'workspace_created', workspace);
     return joinWorkspace(context, { session, user, role: 'admin' });
   });
@@ -82,11 +83,15 @@ export async function updateWorkspace(context, changes) {
     assertBusinessHours(changes.businessHours);
   }
 
-  const [, [workspace]] = await runInTransaction(context, ({ transaction, editedAt }) =>
-    Workspace.update(
+  const [, [workspace]] = await runInTransaction(context, async (editContext) => {
+    const { transaction, editedAt } = editContext;
+    if (changes.logoId !== undefined) {
+      await replaceLogo(editContext, changes.logoId);
+    }
+    return Workspace.update(
       { ...normalizeValues(changes), updatedAt: editedAt },
       { where: { id: context.workspaceId }, returning: true, raw: true, transaction },
-    ),
-  );
+    );
+  });
   return serializeWorkspace(workspace);
 }

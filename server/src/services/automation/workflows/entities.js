@@ -13,6 +13,7 @@ export const workflowEntity = {
   references: [
     { field: 'conditions', key: 'value', entity: 'members', onDelete: 'keep' },
     { field: 'conditions', key: 'value', entity: 'stages', onDelete: 'keep' },
+    { field: 'conditions', key: 'value', entity: 'pipelines', onDelete: 'keep' },
     { field: 'actions', key: 'value', entity: 'stages', onDelete: 'keep' },
     { field: 'actions', key: 'memberId', entity: 'members', onDelete: 'keep' },
     { field: 'actions', key: 'templateId', entity: 'templates', onDelete: 'keep' },

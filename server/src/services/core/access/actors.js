@@ -20,6 +20,7 @@ export const SYSTEM_CAUSES = [
   'integration',
   'mail',
   'maintenance',
+  'quote',
   'social',
   'survey',
   'workflow',

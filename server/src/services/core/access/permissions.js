@@ -18,6 +18,8 @@ export const ROLES_BY_PERMISSION = {
   'opportunities.edit': ['admin', 'manager', 'rep'],
   'opportunities.delete': ['admin', 'manager', 'rep'],
   'opportunities.assign': ['admin', 'manager'],
+  'products.edit': ['admin', 'manager'],
+  'targets.edit': ['admin', 'manager'],
 
   'contacts.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
   'contacts.readSummary': ['admin', 'manager', 'rep', 'agent'],

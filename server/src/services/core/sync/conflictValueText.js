@@ -25,7 +25,7 @@ const FORMAT_FUNCTION_BY_VALUE_TYPE = {
 
 export function findValueType({ schemaName, decimalFields = [] }, field) {
   if (decimalFields.includes(field)) {
-    return 'amount';
+    return field.endsWith('Percent') ? 'number' : 'amount';
   }
   const schema = findPropertySchema(schemaName, field);
   return schema?.enum ? 'enum' : schema?.format;

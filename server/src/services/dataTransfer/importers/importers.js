@@ -3,6 +3,7 @@ import { companyImporter } from './companyImporter.js';
 import { contactImporter } from './contactImporter.js';
 import { leadImporter } from './leadImporter.js';
 import { opportunityImporter } from './opportunityImporter.js';
+import { productImporter } from './productImporter.js';
 import { suppressionImporter } from './suppressionImporter.js';
 
 /**
@@ -70,6 +71,7 @@ export const IMPORTERS = [
   opportunityImporter,
   activityImporter,
   suppressionImporter,
+  productImporter,
 ];
 
 export function findImporter(entityName) {

@@ -1,4 +1,4 @@
-import { listStages } from '../../sales/opportunities/stages.js';
+import { getStageLabel, listStages } from '../../sales/opportunities/stages.js';
 import { suggestByPattern, suggestStage } from '../importRows/valueSuggestions.js';
 import { CURRENCY_FIELD } from './amountFields.js';
 import {
@@ -26,12 +26,18 @@ const STAGE_FIELD = {
   async listOptions(context) {
     const stages = await listStages(context);
     return [
-      ...stages.map(({ id, name }) => ({ value: id, label: name })),
+      ...stages.map((stage) => ({
+        value: stage.id,
+        label: getStageLabel(stages, stage),
+        name: stage.name,
+      })),
       ...CLOSED_STATUSES.map((value) => ({ value })),
     ];
   },
   suggestValue(text, options) {
-    const stages = options.filter((option) => option.label);
+    const stages = options
+      .filter(({ name }) => name)
+      .map(({ value, name }) => ({ value, label: name }));
     return suggestByPattern(text, PATTERN_BY_CLOSED_STATUS) ?? suggestStage(text, stages);
   },
   warningCode: 'UNKNOWN_STAGE',
@@ -49,6 +55,7 @@ export const OPPORTUNITY_IMPORT_FIELDS = {
     type: 'number',
   },
   currency: CURRENCY_FIELD,
+  pipeline: { aliases: splitWords('pipeline pipelinename dealpipeline') },
   stage: STAGE_FIELD,
   status: buildEnumField(
     'status dealstatus',

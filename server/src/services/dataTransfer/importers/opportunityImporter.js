@@ -7,11 +7,12 @@ import {
   insertOpportunities,
   updateOpportunity,
 } from '../../sales/opportunities/opportunities.js';
-import { listStages } from '../../sales/opportunities/stages.js';
+import { filterFirstPipelineStages, listStages } from '../../sales/opportunities/stages.js';
 import { addError, addWarning } from '../importRows/entryIssues.js';
 import { readAmount } from './amountFields.js';
 import { insertNewContacts, linkContacts, readOpportunityContact } from './opportunityContacts.js';
 import { CLOSED_STATUSES, OPPORTUNITY_IMPORT_FIELDS } from './opportunityFields.js';
+import { linkPipelines } from './opportunityPipelines.js';
 
 const DEFAULT_LOST_REASON = 'Not given';
 const ESTIMATE_HEADER_PATTERN = /expected|estimated|forecast/i;
@@ -63,18 +64,23 @@ function readValues(entry, { workspace, today }) {
 
 async function linkDrafts(context, drafts) {
   await linkContacts(context, drafts);
+  await linkPipelines(context, drafts);
   for (const draft of drafts.filter(({ values }) => !values.contact)) {
     draft.identityFields = OWN_IDENTITY_FIELDS;
   }
 }
 
-function buildOpportunity({ entry, newValues }, { stages, companies, importingMember, today }) {
+function buildOpportunity(
+  { entry, newValues, pipelineStages },
+  { stages, companies, importingMember, today },
+) {
   const { status = 'open', contact, lostReason = DEFAULT_LOST_REASON } = newValues;
   // In our own export, whose ids are UUIDs, a deal without an owner is unassigned.
   const isOwnExport = matchesSchema('Id', entry.values.sourceId);
 
   return buildNewOpportunityValues({
-    stageId: stages.at(CLOSED_STATUSES.includes(entry.values.stage) ? -1 : 0).id,
+    stageId: (pipelineStages ?? stages).at(CLOSED_STATUSES.includes(entry.values.stage) ? -1 : 0)
+      .id,
     closeDate: today,
     ownerId: isOwnExport ? null : (importingMember?.id ?? null),
     companyId: contact?.company ? companies.findCompanyId({ company: contact.company }) : null,
@@ -89,7 +95,7 @@ async function createRecords(context, drafts, { id: importId, memberId }) {
 
   const companyNames = drafts.map(({ values }) => ({ company: values.contact?.company }));
   const lookups = {
-    stages: await listStages(context),
+    stages: filterFirstPipelineStages(await listStages(context)),
     companies: await loadCompanyLookup(context, companyNames),
     importingMember: await findAssignableMember(context, memberId, 'opportunities.edit'),
     today: getWorkspaceDate(context.workspace, context.editedAt),

@@ -10,6 +10,7 @@ import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { findOrCreateCompanyContactIds } from './opportunityContacts.js';
+import { filterFirstPipelineStages } from '../../sales/opportunities/stages.js';
 
 const DEFAULT_DAYS_TO_CLOSE = 30;
 
@@ -61,7 +62,7 @@ function buildDefaults(context, { status = 'open', updatedAt }) {
 
   return {
     status,
-    stageId: context.sync.stages.at(isOpen ? 0 : -1).id,
+    stageId: filterFirstPipelineStages(context.sync.stages).at(isOpen ? 0 : -1).id,
     closeDate: getWorkspaceDate(context.workspace, closesAt),
     lostReason: status === 'lost' ? buildDefaultLostReason(context) : null,
   };

@@ -1,6 +1,10 @@
 import { intersection, minBy, words } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { toComparableText } from '../../core/records/normalization.js';
+import {
+  filterFirstPipelineStages,
+  filterStagesByPipelineName,
+} from '../../sales/opportunities/stages.js';
 
 // Comparing this many leading letters matches "Negotiation" with "Negotiations Started".
 const STEM_LENGTH = 6;
@@ -19,7 +23,10 @@ function findByName(stages, name) {
   );
 }
 
-function suggestStage(stages, { name, probability }) {
+/** Chooses within the pipeline of the same name, or else within the first. */
+function suggestStage(allStages, { name, probability, pipelineName }) {
+  const namedStages = filterStagesByPipelineName(allStages, pipelineName);
+  const stages = namedStages.length > 0 ? namedStages : filterFirstPipelineStages(allStages);
   const getProbabilityDifference = (stage) => Math.abs(stage.probability - (probability ?? 0));
   return findByName(stages, name) ?? minBy(stages, getProbabilityDifference);
 }

@@ -8,6 +8,7 @@ import { getOpenPipeline } from '../../sales/opportunities/pipeline.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
+import { getOpenPipelineTrend } from '../review/pipelineReview.js';
 
 function loadLeadCounts(context) {
   return queryRows(
@@ -40,9 +41,10 @@ async function getUnassignedQueue(context, countRows) {
 export async function getSalesDashboard(context) {
   const currentMonth = getWorkspaceMonth(context.workspace, new Date());
 
-  const [countRows, openPipeline, forecast] = await Promise.all([
+  const [countRows, openPipeline, openPipelineTrend, forecast] = await Promise.all([
     loadLeadCounts(context),
     getOpenPipeline(context),
+    getOpenPipelineTrend(context),
     calculateForecast(context, { from: currentMonth, to: addMonthsToMonth(currentMonth, 1) }),
   ]);
 
@@ -55,5 +57,11 @@ export async function getSalesDashboard(context) {
   const unassignedQueue = hasPermission(context, 'leads.assign')
     ? await getUnassignedQueue(context, countRows)
     : null;
-  return { leadCounts, unassignedQueue, openPipeline, forecast: forecast.months };
+  return {
+    leadCounts,
+    unassignedQueue,
+    openPipeline,
+    openPipelineTrend,
+    forecast: forecast.months,
+  };
 }

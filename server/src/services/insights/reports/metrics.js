@@ -5,6 +5,12 @@ const METRICS_BY_KEY = {
   convertedCount: { label: 'Converted', format: 'count' },
   conversionRate: { label: 'Conversion', format: 'rate' },
 
+  enteredCount: { label: 'Entered', format: 'count' },
+  advancedCount: { label: 'Moved on', format: 'count' },
+  averageStageSeconds: { label: 'Time in stage', format: 'duration' },
+  targetAmount: { label: 'Target', format: 'amount' },
+  targetProgress: { label: 'Progress', format: 'rate' },
+
   wonCount: { label: 'Won', format: 'count' },
   lostCount: { label: 'Lost', format: 'count' },
   winRate: { label: 'Win rate', format: 'rate' },

@@ -8,6 +8,7 @@ import {
   buildSection,
   CLOSED_IN_PERIOD_SQL,
 } from './sections.js';
+import { loadTargetSections } from './targetProgress.js';
 
 const OUTCOME_METRIC_KEYS = [
   'connectedCount',
@@ -83,6 +84,7 @@ async function loadSections(context, scope) {
       metricKeys: ['callCount', ...OUTCOME_METRIC_KEYS],
       chart: { type: 'grouped', keys: ['callCount', 'connectedCount'] },
     }),
+    ...(await loadTargetSections(context, scope)),
   ];
 }
 

@@ -3,6 +3,10 @@ import { queryRows } from '../../core/records/transactions.js';
 import { calculateWinRate } from '../../core/statistics/rates.js';
 import { buildCountSql, buildListLink, buildSection, CLOSED_IN_PERIOD_SQL } from './sections.js';
 
+const IN_PIPELINE_SQL = `($pipelineId::uuid IS NULL OR stage_id IN (
+  SELECT id FROM stages WHERE workspace_id = $workspaceId AND pipeline_id = $pipelineId
+))`;
+
 /** `closeFrom` and `closeTo` are the part of the month that is within the period. */
 async function loadMonthRows(context, scope) {
   const rows = await queryRows(
@@ -12,7 +16,7 @@ async function loadMonthRows(context, scope) {
          count(*) AS record_count, sum(amount) AS amount
        FROM opportunities
        WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
-         AND ${CLOSED_IN_PERIOD_SQL}
+         AND ${IN_PIPELINE_SQL} AND ${CLOSED_IN_PERIOD_SQL}
        GROUP BY close_date, status
      )
      SELECT to_char(first_day, 'YYYY-MM') AS key, to_char(first_day, 'FMMonth YYYY') AS label,
@@ -37,7 +41,7 @@ function loadLostReasonRows(context, scope) {
     `WITH reason_variants AS (
        SELECT lost_reason, count(*) AS record_count, sum(amount) AS amount FROM opportunities
        WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
-         AND ${CLOSED_IN_PERIOD_SQL}
+         AND ${IN_PIPELINE_SQL} AND ${CLOSED_IN_PERIOD_SQL}
          AND status = 'lost'
        GROUP BY lost_reason
      )
@@ -52,7 +56,8 @@ function loadLostReasonRows(context, scope) {
 }
 
 async function loadSections(context, scope) {
-  const lostFilters = { status: 'lost', closeFrom: scope.from, closeTo: scope.to };
+  const { pipelineId } = scope;
+  const lostFilters = { status: 'lost', pipelineId, closeFrom: scope.from, closeTo: scope.to };
   return [
     buildSection(await loadMonthRows(context, scope), {
       key: 'month',
@@ -61,7 +66,7 @@ async function loadSections(context, scope) {
       metricKeys: ['wonCount', 'lostCount', 'winRate', 'wonAmount'],
       chart: { type: 'stacked', keys: ['wonCount', 'lostCount'] },
       buildLink: ({ closeFrom, closeTo }) =>
-        buildListLink('opportunities', { status: 'won,lost', closeFrom, closeTo }),
+        buildListLink('opportunities', { status: 'won,lost', pipelineId, closeFrom, closeTo }),
     }),
     buildSection(await loadLostReasonRows(context, scope), {
       key: 'lostReason',
@@ -78,6 +83,7 @@ export const winRateReport = {
   title: 'Win rate',
   description: 'Deals that closed in the period. Win rate is deals won out of deals won or lost.',
   permission: 'reports.winRate',
+  hasPipelineFilter: true,
   summaryKeys: ['winRate', 'wonCount', 'lostCount', 'wonAmount'],
   loadSections,
 };

@@ -12,6 +12,7 @@ import { assertCampaignState, assertContentPresent } from './campaignDrafts.js';
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
 import { requeueFailedRecipients } from './recipients.js';
+import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 export const CAMPAIGN_QUEUE_NAME = 'campaigns';
 
@@ -100,7 +101,8 @@ async function sendRemainingMessages(context, campaign) {
 }
 
 /** @param {string | null} [requestedTime] Null sends now; undefined keeps `campaign.scheduledAt`. */
-export async function sendCampaign(requestContext, campaignId, requestedTime) {
+export async function sendCampaign(requestContext, campaignId, request = {}) {
+  const { scheduledAt: requestedTime, expectedVersion } = request;
   assertEmailVerified(await getUser(getActingMember(requestContext).userId));
 
   return runInTransaction(requestContext, async (context) => {
@@ -109,6 +111,7 @@ export async function sendCampaign(requestContext, campaignId, requestedTime) {
       return sendRemainingMessages(context, campaign);
     }
     assertCampaignState(campaign, ['draft', 'scheduled'], 'CAMPAIGN_ALREADY_SENT');
+    assertExpectedVersion(campaign, expectedVersion);
 
     const scheduledAt = requestedTime === undefined ? campaign.scheduledAt : requestedTime;
     const sendTime = scheduledAt ? new Date(scheduledAt) : context.editedAt;

@@ -14,6 +14,7 @@ import {
 } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { calculateRate } from '../../core/statistics/rates.js';
+import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 const IDENTIFYING_FIELDS = ['firstName', 'lastName', 'email', 'phone', 'company'];
 
@@ -81,15 +82,16 @@ export async function deleteLandingPage(context, page) {
   await deleteRecords(context, CaptureSource, { id: page.id });
 }
 
-function updatePageById(requestContext, pageId, changes) {
+function updatePageById(requestContext, pageId, changes, expectedVersion) {
   return runInTransaction(requestContext, async (context) => {
     const page = await getRecord(context, LandingPage, pageId, { lock: true });
+    assertExpectedVersion(page, expectedVersion);
     return updateLandingPage(context, page, changes);
   });
 }
 
-export function publishLandingPage(context, pageId) {
-  return updatePageById(context, pageId, { published: true });
+export function publishLandingPage(context, pageId, expectedVersion) {
+  return updatePageById(context, pageId, { published: true }, expectedVersion);
 }
 
 export function unpublishLandingPage(context, pageId) {

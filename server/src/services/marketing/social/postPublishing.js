@@ -19,6 +19,7 @@ import {
 import { createConnectionApi, markConnectionFailed } from './connectionAccess.js';
 import { SOCIAL_QUEUE_NAME } from './queueName.js';
 import { assertPostStatus, EDITABLE_POST_STATUSES } from './socialPosts.js';
+import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 const ATTEMPT_TIMEOUT_MINUTES = 3;
 
@@ -70,10 +71,11 @@ async function assertPublishable(context, post) {
 }
 
 /** Publishes now or at `scheduledAt`. It also retries a failed post. */
-export function publishPost(requestContext, postId, { scheduledAt }) {
+export function publishPost(requestContext, postId, { scheduledAt, expectedVersion }) {
   return runInTransaction(requestContext, async (context) => {
     const post = await getRecord(context, SocialPost, postId, { lock: true });
     await assertPublishable(context, post);
+    assertExpectedVersion(post, expectedVersion);
     if (scheduledAt && !(new Date(scheduledAt) > context.editedAt)) {
       throw new ValidationError(
         'SCHEDULED_AT_IN_PAST',

@@ -1,4 +1,5 @@
 import { Opportunity } from '../../../models/Opportunity.js';
+import { Pipeline } from '../../../models/Pipeline.js';
 import { Stage } from '../../../models/Stage.js';
 import { StageChange } from '../../../models/StageChange.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
@@ -13,8 +14,21 @@ import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityL
 import { buildAssignmentEvent } from './opportunityEvents.js';
 import { buildOpportunityParentIdsSql } from './opportunityTimeline.js';
 import { PARTICIPANT_REFERENCE } from './participants.js';
+import { createPipeline, deletePipeline, updatePipeline } from './pipelines.js';
 import { createStage, deleteStage, updateStage } from './stages.js';
 import { OPPORTUNITY_EXPORT_COLUMNS } from './exportColumns.js';
+
+export const pipelineEntity = {
+  name: 'pipelines',
+  schemaName: 'SalesPipeline',
+  model: Pipeline,
+  parentType: 'pipeline',
+  getTitle: (pipeline) => pipeline.name,
+  payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
+  permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
+  buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  operations: { create: createPipeline, update: updatePipeline, delete: deletePipeline },
+};
 
 export const stageEntity = {
   name: 'stages',
@@ -22,6 +36,7 @@ export const stageEntity = {
   model: Stage,
   parentType: 'stage',
   getTitle: (stage) => stage.name,
+  references: [{ field: 'pipelineId', entity: 'pipelines', onDelete: 'restrict' }],
   payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
@@ -32,7 +47,7 @@ export const opportunityEntity = {
   name: 'opportunities',
   schemaName: 'Opportunity',
   model: Opportunity,
-  untrackedFields: ['externalIds', 'importId', 'plannedCloseDate'],
+  untrackedFields: ['externalIds', 'importId', 'plannedCloseDate', 'slippedFromDate', 'slippedAt'],
   parentType: 'opportunity',
   nouns: { one: 'deal', other: 'deals' },
   getTitle: (opportunity) => opportunity.title,

@@ -73,9 +73,9 @@ function summarizeRows(rows, months) {
 }
 
 /** Checks no permission, because every role's dashboard shows the monthly metrics. */
-export async function calculateForecast(context, { from, to, ownerId }) {
+export async function calculateForecast(context, { from, to, ownerId, pipelineId }) {
   const months = listMonths({ from, to });
-  const rows = await loadForecastRows(context, { from, to, ownerId });
+  const rows = await loadForecastRows(context, { from, to, ownerId, pipelineId });
   const overallRows = rows.filter((row) => row.isAllOwners);
   const ownerRows = rows.filter((row) => !row.isAllOwners);
 

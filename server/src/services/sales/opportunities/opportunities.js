@@ -19,6 +19,7 @@ import {
   addContactCompanyIds,
 } from '../../customers/companies/companyLinks.js';
 import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
+import { buildSlipChanges } from './opportunityFlags.js';
 import { assertParticipantsExist, normalizeParticipants } from './participants.js';
 import { insertStageChanges } from './stageChanges.js';
 import { listStages } from './stages.js';
@@ -134,12 +135,10 @@ export async function updateOpportunity(context, opportunity, input) {
   const nextStage = changes.stageId && (await getRecord(context, Stage, changes.stageId));
 
   const linkedChanges = await addContactCompanyChange(context, opportunity, changes);
-  const savedOpportunity = await saveRecordChanges(
-    context,
-    Opportunity,
-    opportunity,
-    linkedChanges,
-  );
+  const savedOpportunity = await saveRecordChanges(context, Opportunity, opportunity, {
+    ...linkedChanges,
+    ...buildSlipChanges(context, opportunity, changes),
+  });
 
   if ('ownerId' in changes) {
     await recordOwnerChange(context, savedOpportunity, owner);
@@ -152,7 +151,10 @@ export async function updateOpportunity(context, opportunity, input) {
     await insertStageChanges(context, [
       { opportunity: savedOpportunity, fromStage: previousStage, toStage: nextStage },
     ]);
-    await publishEvent(context, 'stage_changed', savedOpportunity);
+    await publishEvent(context, 'stage_changed', {
+      ...savedOpportunity,
+      pipelineId: nextStage.pipelineId,
+    });
   }
   return savedOpportunity;
 }

@@ -7,6 +7,7 @@ import {
 } from '../../core/records/listFilters.js';
 import { NEWEST_FIRST } from '../../core/records/pagination.js';
 import { findRecords } from '../../core/records/recordStore.js';
+import { loadOpportunityFlags } from './opportunityFlags.js';
 import { buildInvolvementCondition } from './participants.js';
 import { listStages } from './stages.js';
 
@@ -19,6 +20,14 @@ const SORT_BY_NAME = {
   amount: { field: 'amount', direction: 'DESC' },
 };
 
+function buildPipelineCondition({ workspaceId }, pipelineId) {
+  return literal(`stage_id IN (
+    SELECT id FROM stages
+    WHERE workspace_id = ${sequelize.escape(workspaceId)}
+      AND pipeline_id = ${sequelize.escape(pipelineId)}
+  )`);
+}
+
 export function buildOpportunityListQuery(filters, context) {
   const {
     q: searchText,
@@ -29,6 +38,7 @@ export function buildOpportunityListQuery(filters, context) {
     lostReason,
     involvedContactId,
     leadId,
+    pipelineId,
     ...fieldFilters
   } = filters;
   const conditions = [
@@ -37,6 +47,7 @@ export function buildOpportunityListQuery(filters, context) {
     searchText && buildSearchConditionWithContact(context, searchText),
     involvedContactId && buildInvolvementCondition(involvedContactId),
     leadId && { [Op.or]: [{ leadId }, { otherLeadIds: { [Op.contains]: [leadId] } }] },
+    pipelineId && buildPipelineCondition(context, pipelineId),
     closeFrom && { closeDate: { [Op.gte]: closeFrom } },
     closeTo && { closeDate: { [Op.lte]: closeTo } },
     lostReason && literal(`lower(lost_reason) = lower(${sequelize.escape(lostReason)})`),
@@ -52,14 +63,20 @@ export async function addOpportunityDetails(context, opportunities) {
     { id: opportunities.map((opportunity) => opportunity.contactId) },
     { attributes: ['id', 'name', 'company'] },
   );
-  const probabilityByStageId = new Map(stages.map((stage) => [stage.id, stage.probability]));
+  const flagsById = await loadOpportunityFlags(
+    context,
+    opportunities.map(({ id }) => id),
+  );
+  const stagesById = new Map(stages.map((stage) => [stage.id, stage]));
   const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
 
   return opportunities.map((opportunity) => ({
     ...opportunity,
     probability:
       PROBABILITY_BY_CLOSED_STATUS[opportunity.status] ??
-      probabilityByStageId.get(opportunity.stageId),
+      stagesById.get(opportunity.stageId)?.probability,
+    pipelineId: stagesById.get(opportunity.stageId)?.pipelineId,
+    ...flagsById.get(opportunity.id),
     contactName: contactsById.get(opportunity.contactId)?.name,
     contactCompany: contactsById.get(opportunity.contactId)?.company,
   }));

@@ -7,11 +7,11 @@ const LATEST_MONTH = '9999-12';
 /**
  * Runs `selectSql` over `totals`: the visible rows of opportunity_totals that match `filters`,
  * each with an unrounded `weighted_amount`. Callers round once, after they sum.
- * @param {{ from?: string, to?: string, ownerId?: string }} filters `from` and `to` are inclusive
- *   "YYYY-MM" close months. `ownerId` can be "none".
+ * @param {{ from?: string, to?: string, ownerId?: string, pipelineId?: string }} filters
+ *   `from` and `to` are inclusive "YYYY-MM" close months. `ownerId` can be "none".
  */
 export function queryTotals(context, filters, selectSql) {
-  const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null } = filters;
+  const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null, pipelineId = null } = filters;
 
   // Listing every status lets the index, which starts with it, find the months.
   return queryRows(
@@ -23,9 +23,16 @@ export function queryTotals(context, filters, selectSql) {
        WHERE stored.workspace_id = $workspaceId AND opportunity_count > 0
          AND status IN ('open', 'won', 'lost') AND close_month BETWEEN $from AND $to
          AND ($ownerId::text IS NULL OR coalesce(owner_id::text, 'none') = lower($ownerId))
+         AND ($pipelineId::uuid IS NULL OR pipeline_id = $pipelineId)
          AND ${buildVisibilitySql('owner_id')}
      )
      ${selectSql}`,
-    { from, to, ownerId, visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
+    {
+      from,
+      to,
+      ownerId,
+      pipelineId,
+      visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll'),
+    },
   );
 }

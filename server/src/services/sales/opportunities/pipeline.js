@@ -79,12 +79,16 @@ export async function getPipeline(context, filters) {
     filters.conditions ? scanPipelineRows(context, filters) : loadPipelineRows(context, filters),
   ]);
   return {
-    stages: stages.map(({ id, name, probability }) => ({
-      stageId: id,
-      name,
-      probability,
-      ...findTotal(rows, 'open', id),
-    })),
+    stages: stages
+      .filter(
+        ({ pipelineId }) => !filters.pipelineId || pipelineId === filters.pipelineId.toLowerCase(),
+      )
+      .map(({ id, name, probability }) => ({
+        stageId: id,
+        name,
+        probability,
+        ...findTotal(rows, 'open', id),
+      })),
     open: findTotal(rows, 'open'),
     won: findTotal(rows, 'won'),
     lost: findTotal(rows, 'lost'),

@@ -1,13 +1,17 @@
+import { literal } from 'sequelize';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Opportunity } from '../../../models/Opportunity.js';
+import { Pipeline } from '../../../models/Pipeline.js';
 import { Stage } from '../../../models/Stage.js';
 import { normalizeValues, toComparableText } from '../../core/records/normalization.js';
 import {
   assertBelowRecordLimit,
   countRecords,
   deleteRecords,
+  findRecord,
   findRecords,
   getNextOrder,
+  getRecord,
   insertRecord,
   saveRecordChanges,
   updateRecordBatch,
@@ -16,48 +20,75 @@ import { acquireWorkspaceLock, BULK_BATCH_SIZE } from '../../core/records/transa
 import { addReplacementAlias } from '../../core/sync/recordAliases.js';
 import { insertStageChanges } from './stageChanges.js';
 
-const MAX_STAGE_COUNT = 50;
+const MAX_STAGE_COUNT = 200;
 const STAGE_LOCK_NAME = 'stages';
 
-const DEFAULT_STAGES = [
-  { name: 'Discovery', probability: 10 },
-  { name: 'Demo', probability: 25 },
-  { name: 'Proposal', probability: 50 },
-  { name: 'Negotiation', probability: 75 },
-];
+const STAGE_PIPELINE_SQL = `pipelines
+  WHERE (pipelines.workspace_id, pipelines.id) = ("Stage".workspace_id, "Stage".pipeline_id)`;
 
-export async function createDefaultStages(context) {
-  for (const [order, stage] of DEFAULT_STAGES.entries()) {
-    await insertRecord(context, Stage, { ...stage, order });
-  }
+/** Without the lock, two concurrent deletions could each see the other's stage as the survivor. */
+export function lockStages(context) {
+  return acquireWorkspaceLock(context, STAGE_LOCK_NAME);
 }
 
+/** Lists the stages of one pipeline after another, each with its `pipelineName`. */
 export function listStages(context) {
-  return findRecords(context, Stage, {}, { order: ['order', 'id'] });
+  return findRecords(
+    context,
+    Stage,
+    {},
+    {
+      attributes: {
+        include: [[literal(`(SELECT name FROM ${STAGE_PIPELINE_SQL})`), 'pipelineName']],
+      },
+      order: [literal(`(SELECT "order" FROM ${STAGE_PIPELINE_SQL})`), 'pipelineId', 'order', 'id'],
+    },
+  );
 }
 
-async function assertNameUnused(context, { id, name }) {
+export function filterFirstPipelineStages(stages) {
+  return stages.filter(({ pipelineId }) => pipelineId === stages[0].pipelineId);
+}
+
+export function filterStagesByPipelineName(stages, name) {
+  return stages.filter(
+    ({ pipelineName }) => toComparableText(pipelineName) === toComparableText(name),
+  );
+}
+
+/** Also names the stage's pipeline, when `stages` has several. */
+export function getStageLabel(stages, { name, pipelineId, pipelineName }) {
+  return stages.every((stage) => stage.pipelineId === pipelineId)
+    ? name
+    : `${name} · ${pipelineName}`;
+}
+
+async function assertNameUnused(context, { id, name, pipelineId }) {
   const isDuplicate = (stage) =>
     stage.id !== id && toComparableText(stage.name) === toComparableText(name);
 
-  if ((await listStages(context)).some(isDuplicate)) {
+  if ((await findRecords(context, Stage, { pipelineId })).some(isDuplicate)) {
     const message = `A stage with name "${name}" already exists`;
     throw new ConflictError('DUPLICATE_STAGE', message, [{ field: 'name', message }]);
   }
 }
 
+/** A stage without `pipelineId` joins the first pipeline. */
 export async function createStage(context, input) {
-  await acquireWorkspaceLock(context, STAGE_LOCK_NAME);
+  await lockStages(context);
   await assertBelowRecordLimit(context, Stage, MAX_STAGE_COUNT);
-  await assertNameUnused(context, input);
+  const { id: pipelineId } = input.pipelineId
+    ? await getRecord(context, Pipeline, input.pipelineId)
+    : await findRecord(context, Pipeline, {}, { order: ['order', 'id'] });
+  await assertNameUnused(context, { ...input, pipelineId });
 
   const order = await getNextOrder(context, Stage);
-  return insertRecord(context, Stage, { order, ...normalizeValues(input) });
+  return insertRecord(context, Stage, { order, ...normalizeValues(input), pipelineId });
 }
 
 export async function updateStage(context, stage, changes) {
   if (changes.name) {
-    await assertNameUnused(context, { id: stage.id, name: changes.name });
+    await assertNameUnused(context, { ...stage, name: changes.name });
   }
   return saveRecordChanges(context, Stage, stage, normalizeValues(changes));
 }
@@ -73,21 +104,16 @@ async function moveOpportunities(context, fromStage, toStage) {
     opportunities = await updateRecordBatch(moveContext, Opportunity, condition, {
       stageId: toStage.id,
     });
-    const moves = opportunities.map((opportunity) => ({ opportunity, fromStage, toStage }));
+    // A closed opportunity only needs a stage that exists, and keeps its history.
+    const moves = opportunities
+      .filter(({ status }) => status === 'open')
+      .map((opportunity) => ({ opportunity, fromStage, toStage }));
     await insertStageChanges(moveContext, moves);
   } while (opportunities.length === BULK_BATCH_SIZE);
 }
 
-export async function deleteStage(context, stage, { destinationStageId }) {
-  // Without the lock, two concurrent deletions could each see the other's stage as the survivor.
-  await acquireWorkspaceLock(context, STAGE_LOCK_NAME);
-
-  const otherStages = (await listStages(context)).filter(({ id }) => id !== stage.id);
-  if (otherStages.length === 0) {
-    throw new ConflictError('LAST_STAGE', `Stage "${stage.id}" is the workspace's only stage`);
-  }
-
-  const destinationStage = otherStages.find(({ id }) => id === destinationStageId);
+/** Deletes `stage`. One with opportunities needs `destinationStage`. */
+export async function replaceStage(context, stage, { destinationStage, fallbackStage }) {
   if ((await countRecords(context, Opportunity, { stageId: stage.id })) > 0) {
     if (!destinationStage) {
       throw new ValidationError(
@@ -101,7 +127,20 @@ export async function deleteStage(context, stage, { destinationStageId }) {
   await deleteRecords(context, Stage, { id: stage.id });
 
   // A phone that is offline can still add an opportunity to the stage, even to an empty one.
-  const precedingStage = otherStages.findLast(({ order }) => order <= stage.order);
-  const replacementStage = destinationStage ?? precedingStage ?? otherStages[0];
-  await addReplacementAlias(context, stage.id, replacementStage.id);
+  await addReplacementAlias(context, stage.id, (destinationStage ?? fallbackStage).id);
+}
+
+export async function deleteStage(context, stage, { destinationStageId }) {
+  await lockStages(context);
+
+  const otherStages = (await listStages(context)).filter(({ id }) => id !== stage.id);
+  const siblingStages = otherStages.filter(({ pipelineId }) => pipelineId === stage.pipelineId);
+  if (siblingStages.length === 0) {
+    throw new ConflictError('LAST_STAGE', `Stage "${stage.id}" is its pipeline's only stage`);
+  }
+
+  await replaceStage(context, stage, {
+    destinationStage: otherStages.find(({ id }) => id === destinationStageId),
+    fallbackStage: siblingStages.findLast(({ order }) => order <= stage.order) ?? siblingStages[0],
+  });
 }

@@ -1,0 +1,104 @@
+import Big from 'big.js';
+import { subWeeks } from 'date-fns/subWeeks';
+import { assertPermission } from '../../core/access/permissions.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
+import { calculateForecast } from '../../sales/opportunities/forecast.js';
+import { listFlaggedOpportunities } from './flaggedOpportunities.js';
+import {
+  buildOwnerSql,
+  IS_IN_PERIOD_SQL,
+  MOVEMENTS_IN_SCOPE_SQL,
+  OPEN_IN_SCOPE_SQL,
+  resolveReviewScope,
+} from './reviewScope.js';
+
+const TREND_WEEK_COUNT = 5;
+
+const CURRENT_AMOUNT_SQL = `(
+  SELECT coalesce(sum(amount), 0.00) FROM opportunity_totals WHERE ${OPEN_IN_SCOPE_SQL}
+)`;
+
+function buildSumSql(conditionSql) {
+  return `coalesce(sum(amount) FILTER (WHERE ${conditionSql}), 0.00)`;
+}
+
+/**
+ * Subtracts movements from the current amount, which also covers deals older than the ledger. One
+ * statement reads both from one snapshot.
+ */
+async function loadAmounts(context, scope) {
+  const [amounts] = await queryRows(
+    context,
+    `WITH sums AS (
+       SELECT CASE WHEN ${IS_IN_PERIOD_SQL} THEN kind ELSE 'later' END AS part, sum(amount) AS amount
+       FROM ${MOVEMENTS_IN_SCOPE_SQL} GROUP BY 1
+     )
+     SELECT ${CURRENT_AMOUNT_SQL} - ${buildSumSql('true')} AS "startAmount",
+       ${buildSumSql("part = 'added'")} AS "addedAmount",
+       ${buildSumSql("part = 'resized'")} AS "resizedAmount",
+       -${buildSumSql("part = 'won'")} AS "wonAmount",
+       -${buildSumSql("part = 'lost'")} AS "lostAmount",
+       -${buildSumSql("part = 'removed'")} AS "removedAmount",
+       ${CURRENT_AMOUNT_SQL} - ${buildSumSql("part = 'later'")} AS "endAmount",
+       (SELECT history_started_at FROM workspaces WHERE id = $workspaceId) AS "historyStartedAt",
+       (SELECT sum(amount) FROM targets
+        WHERE workspace_id = $workspaceId AND month = $month AND ${buildOwnerSql('member_id')}
+       ) AS "targetAmount"
+     FROM sums`,
+    scope,
+  );
+  return amounts;
+}
+
+export async function getPipelineReview(context, filters) {
+  assertPermission(context, 'opportunities.read');
+  const scope = resolveReviewScope(context, filters);
+  const month = getWorkspaceMonth(context.workspace, new Date());
+
+  const [amounts, forecast, flagged] = await Promise.all([
+    loadAmounts(context, { ...scope, month }),
+    calculateForecast(context, { from: month, to: month, ownerId: scope.ownerId }),
+    listFlaggedOpportunities(context, scope),
+  ]);
+  return {
+    since: scope.since,
+    until: scope.until,
+    ...amounts,
+    forecast: forecast.months[0],
+    ...flagged,
+  };
+}
+
+/** Returns the open amount at weekly steps, ending with the present. It checks no permission. */
+export async function getOpenPipelineTrend(context) {
+  const scope = resolveReviewScope(context, { since: subWeeks(new Date(), TREND_WEEK_COUNT) });
+  const rows = await queryRows(
+    context,
+    `SELECT NULL AS "weekIndex", ${CURRENT_AMOUNT_SQL} AS amount
+     UNION ALL
+     SELECT least(date_part('day', at - $since)::integer / 7, ${TREND_WEEK_COUNT - 1}), sum(amount)
+     FROM ${MOVEMENTS_IN_SCOPE_SQL} GROUP BY 1`,
+    scope,
+  );
+  const amountByWeekIndex = new Map(rows.map((row) => [row.weekIndex, row.amount]));
+
+  const amounts = [Big(amountByWeekIndex.get(null))];
+  for (let weekIndex = TREND_WEEK_COUNT - 1; weekIndex >= 0; weekIndex -= 1) {
+    amounts.unshift(amounts[0].minus(amountByWeekIndex.get(weekIndex) ?? 0));
+  }
+  return amounts.map((amount) => amount.toFixed(2));
+}
+
+/** Names the owner and the pipeline that a review is limited to. */
+export async function listScopeNames(context, filters) {
+  const rows = await queryRows(
+    context,
+    `SELECT display_name AS name FROM members
+     WHERE workspace_id = $workspaceId AND id::text = coalesce($visibleOwnerId::text, $ownerId::text)
+     UNION ALL
+     SELECT name FROM pipelines WHERE workspace_id = $workspaceId AND id = $pipelineId`,
+    resolveReviewScope(context, filters),
+  );
+  return rows.map((row) => row.name);
+}

@@ -1,0 +1,52 @@
+import { assertPermission } from '../../core/access/permissions.js';
+import { buildVisibilitySql } from '../../core/access/visibility.js';
+import { queryRows } from '../../core/records/transactions.js';
+import {
+  IS_IN_PERIOD_SQL,
+  MOVEMENTS_IN_SCOPE_SQL,
+  OPEN_IN_SCOPE_SQL,
+  resolveReviewScope,
+} from './reviewScope.js';
+
+function buildOpenAmountsSql(laterMovementSql) {
+  return `SELECT id, amount FROM opportunities WHERE ${OPEN_IN_SCOPE_SQL}
+    UNION ALL
+    SELECT opportunity_id, -amount FROM ${MOVEMENTS_IN_SCOPE_SQL} AND ${laterMovementSql}`;
+}
+
+const MOVED_AMOUNTS_SQL = `
+  SELECT opportunity_id AS id, CASE kind WHEN 'resized' THEN amount ELSE abs(amount) END AS amount
+  FROM ${MOVEMENTS_IN_SCOPE_SQL} AND ${IS_IN_PERIOD_SQL} AND kind = $part`;
+
+const OPEN_AMOUNTS_SQL_BY_PART = {
+  start: buildOpenAmountsSql('true'),
+  end: buildOpenAmountsSql(`NOT ${IS_IN_PERIOD_SQL}`),
+};
+
+/** Lists each opportunity's share of one of the review's amounts. The shares add up to it. */
+export async function listReviewEntries(context, { part, limit, cursor = '0', ...filters }) {
+  assertPermission(context, 'opportunities.read');
+  const offset = Number(cursor);
+
+  const rows = await queryRows(
+    context,
+    `WITH entries AS (
+       SELECT id, sum(amount) AS amount
+       FROM (${OPEN_AMOUNTS_SQL_BY_PART[part] ?? MOVED_AMOUNTS_SQL}) AS amounts
+       GROUP BY id HAVING sum(amount) <> 0
+       ORDER BY abs(sum(amount)) DESC, id LIMIT $rowLimit OFFSET $offset
+     )
+     SELECT entries.*, owner_id AS "ownerId",
+       (opportunities.id IS NOT NULL AND ${buildVisibilitySql('owner_id')}) IS TRUE AS "isReadable",
+       coalesce(title, (
+         SELECT old_values ->> 'title' FROM history_entries
+         WHERE workspace_id = $workspaceId AND record_id = entries.id AND op = 'delete' LIMIT 1
+       )) AS title
+     FROM entries
+     LEFT JOIN opportunities ON workspace_id = $workspaceId AND opportunities.id = entries.id
+     ORDER BY abs(entries.amount) DESC, entries.id`,
+    { ...resolveReviewScope(context, filters), part, offset, rowLimit: limit + 1 },
+  );
+  const nextCursor = rows.length > limit ? String(offset + limit) : null;
+  return { data: rows.slice(0, limit), meta: { nextCursor } };
+}

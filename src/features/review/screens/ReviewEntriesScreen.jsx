@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../../core/members/hooks';
+import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
+import * as ROUTES from '../../../core/routes';
+import {
+  Column,
+  EmptyState,
+  ListGroup,
+  ListItem,
+  RecordList,
+  Screen,
+  Typography,
+} from '../../../design-system';
+import { usePipelineReview, useReviewEntryList } from '../hooks';
+
+function EntryRow({ entry: { id, title, amount, ownerId, isReadable } }) {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  const formatAmount = useMoneyFormat();
+  const owner = useMember(ownerId);
+
+  return (
+    <ListGroup>
+      <ListItem
+        icon={Handshake}
+        tone={isReadable ? 'primary' : 'neutral'}
+        title={title ?? t('opportunities:opportunity')}
+        description={
+          isReadable ? (owner?.displayName ?? t('unassigned')) : t('entries.unavailable')
+        }
+        trailing={<Typography variant="amount">{formatAmount(amount)}</Typography>}
+        onPress={
+          isReadable ? () => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id }) : undefined
+        }
+      />
+    </ListGroup>
+  );
+}
+
+function PartTotal({ part, amount }) {
+  const { t } = useTranslation('review');
+  const formatAmount = useMoneyFormat();
+
+  return (
+    <Column>
+      <Typography variant="title">{formatAmount(amount)}</Typography>
+      <Typography variant="label" color="textSecondary">
+        {t(`entries.descriptions.${part}`)}
+      </Typography>
+    </Column>
+  );
+}
+
+/** Route parameters: the review's `periodName` and `parameters`, and the `part` to list. */
+export function ReviewEntriesScreen({ route }) {
+  const { t } = useTranslation('review');
+  const { periodName, parameters, part } = route.params;
+  const amount = usePipelineReview(periodName, parameters).data?.[`${part}Amount`];
+  const list = useReviewEntryList({ ...parameters, part });
+
+  return (
+    <Screen title={t(`entries.titles.${part}`)} subtitle={t(`periods.${periodName}`)}>
+      <MoneyFormatProvider amounts={[amount, ...list.records.map((entry) => entry.amount)]}>
+        <RecordList
+          list={list}
+          header={amount && <PartTotal part={part} amount={amount} />}
+          emptyState={
+            <EmptyState
+              icon={Handshake}
+              title={t('entries.emptyTitle')}
+              message={t('entries.emptyMessage')}
+            />
+          }
+          renderItem={({ item }) => <EntryRow entry={item} />}
+        />
+      </MoneyFormatProvider>
+    </Screen>
+  );
+}
