@@ -15,6 +15,7 @@ import { expect, test } from '../support/fixtures.mjs';
 
 const REPORT_TITLES = [
   'Win rate',
+  'Stage conversion',
   'Rep performance',
   'Lead sources',
   'Ticket resolution',

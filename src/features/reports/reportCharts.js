@@ -2,7 +2,7 @@ import { formatMonth } from '../../utils/dates';
 import { formatCompactMoney } from '../../utils/money';
 import { MISSING_VALUE } from '../../utils/numbers';
 import { getRowLabel } from './reportRows';
-import { formatMetricValue, getMetricLabel } from './reportValues';
+import { describeMetricValues, formatMetricValue } from './reportValues';
 
 // More bars would scroll sideways, which a shared image cannot show. Names need wider bars.
 const MAX_MONTH_BAR_COUNT = 6;
@@ -46,10 +46,6 @@ export function buildBars(section, metrics, { currency, formatAmount }) {
       tone: getMetricTone(metric),
       value: Number(row.values[metric.key]),
     }));
-    const metricLabels = metrics.map(
-      (metric) =>
-        `${getMetricLabel(metric)} ${formatMetricValue(metric, row.values[metric.key], formatAmount)}`,
-    );
     const hasValue = metrics.some((metric) => row.values[metric.key] !== null);
     const total = segments.reduce((sum, segment) => sum + segment.value, 0);
 
@@ -57,7 +53,7 @@ export function buildBars(section, metrics, { currency, formatAmount }) {
       key: row.key,
       label: section.key === 'month' ? formatMonth(row.key, 'short') : rowLabel,
       valueLabel: hasValue ? formatTotal(total) : MISSING_VALUE,
-      description: `${rowLabel}: ${metricLabels.join(', ')}`,
+      description: `${rowLabel}: ${describeMetricValues(metrics, row.values, formatAmount)}`,
       segments: segments.reverse(),
     };
   });

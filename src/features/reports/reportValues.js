@@ -38,6 +38,16 @@ export function getMetricLabel({ key }) {
   return t(`reports:metrics.${key}`);
 }
 
+/** "Won 3, Lost 1", for screen readers. */
+export function describeMetricValues(metrics, values, formatAmount) {
+  return metrics
+    .map(
+      (metric) =>
+        `${getMetricLabel(metric)} ${formatMetricValue(metric, values[metric.key], formatAmount)}`,
+    )
+    .join(', ');
+}
+
 export function describeMetricChange({ format, value }, previousValue) {
   return format === 'rate'
     ? describeRateChange(previousValue, value)

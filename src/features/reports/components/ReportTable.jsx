@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
   Button,
@@ -15,6 +16,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { getRowLabel, hasMemberRows, rankRows } from '../reportRows';
+import { describeMetricValues } from '../reportValues';
 import { MetricValue } from './MetricValue';
 
 const PAGE_SIZE = 12;
@@ -28,12 +30,15 @@ function getCellWidth(cellCount) {
 
 function TableRow({ columns, label, row: { values, rank, fraction }, hasAvatar, onPress }) {
   const { colors } = useTheme();
+  const formatAmount = useMoneyFormat();
   const Container = onPress ? Touchable : View;
   const isTotal = fraction === undefined;
   const cellStyle = { minWidth: getCellWidth(columns.length) };
 
   return (
     <Container
+      accessible
+      aria-label={`${label}, ${describeMetricValues(columns, values, formatAmount)}`}
       onPress={onPress}
       style={[styles.row, isTotal && { backgroundColor: colors.background }]}
     >
