@@ -26,6 +26,10 @@ schemas:
     required: [periodDays, campaignCount, draftCount, scheduledCount, landingPages, recentCampaigns]
     properties:
       periodDays: { type: integer }
+      sentTrend:
+        description: The emails sent in five earlier periods and in this one, oldest first.
+        type: array
+        items: { type: integer }
       campaignCount: { type: integer }
       draftCount: { type: integer }
       scheduledCount: { type: integer }

@@ -34,6 +34,10 @@ schemas:
       ]
     properties:
       openCount: { type: integer, description: All unresolved tickets. }
+      openTrend:
+        description: The open count at weekly steps, from five weeks ago to the present.
+        type: array
+        items: { type: integer }
       overdueCount: { type: integer }
       unassignedCount: { type: integer }
       statusCounts:

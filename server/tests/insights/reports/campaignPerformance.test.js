@@ -93,4 +93,5 @@ test('covers the campaigns of the marketing dashboard in its last 90 days', asyn
   const dashboard = await client.getData('/dashboard/marketing');
 
   expect([campaigns.totals.sentCount, dashboard.stats.sent]).toEqual([7, 7]);
+  expect(dashboard.sentTrend.at(-1)).toBe(7);
 });

@@ -2,7 +2,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { listEarlierPeriods } from '../../../src/services/insights/reports/trendPeriods.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createOpportunityFixture } from '../../helpers/salesFixtures.js';
-import { queryWorkspace } from '../../helpers/syncFixtures.js';
+import { backdateRecords, queryWorkspace } from '../../helpers/syncFixtures.js';
+import { createTicketFixture } from '../../helpers/ticketFixtures.js';
 
 const MAY = { from: '2026-05-01', to: '2026-05-31' };
 
@@ -77,4 +78,14 @@ test('reports conversion and time for each stage', async () => {
     },
     { label: 'Demo', values: { enteredCount: 1, conversionRate: 0, averageStageSeconds: null } },
   ]);
+});
+
+test('counts the open tickets of earlier weeks', async () => {
+  await createTicketFixture(admin);
+  await backdateRecords(admin, 'tickets');
+  await createTicketFixture(admin);
+
+  const { openTrend } = await admin.getData('/dashboard/support');
+
+  expect(openTrend).toEqual([1, 1, 1, 1, 1, 2]);
 });

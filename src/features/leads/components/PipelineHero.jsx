@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useTranslation } from 'react-i18next';
+import { describeHeadlineTrend } from '../../../core/headlineTrend';
 import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { HeroPanel } from '../../../design-system';
-import { describeChange } from '../../../utils/changes';
 import { formatMonth, toCalendarDate, toDate } from '../../../utils/dates';
 import { TargetCard } from '../../targets/components/TargetCard';
 import { useTargetAmount } from '../../targets/hooks';
@@ -25,9 +25,6 @@ function PipelinePanel({ openPipeline, openPipelineTrend, forecast }) {
   const formatAmount = useMoneyFormat();
   const canOpenList = useCanOpenScreen()(ROUTES.OPPORTUNITIES);
 
-  const trend = openPipelineTrend?.map(Number);
-  const change = trend && describeChange(trend.at(-2), trend.at(-1));
-
   const buildListHandler = (filters) =>
     canOpenList ? () => navigation.navigate(ROUTES.OPPORTUNITIES, { filters }) : undefined;
 
@@ -36,8 +33,7 @@ function PipelinePanel({ openPipeline, openPipelineTrend, forecast }) {
       headline={{
         label: t('dashboard.openPipeline', { count: openPipeline.count }),
         value: formatAmount(openPipeline.amount),
-        caption: change && t('dashboard.weekChange', { change }),
-        trend,
+        ...describeHeadlineTrend(openPipelineTrend, 'change.sinceWeek'),
         onPress: buildListHandler({ status: 'open' }),
       }}
       metrics={forecast.map(({ month, totalAmount }) => ({

@@ -15,7 +15,7 @@ export function ReportSummary({ report, earlierPeriods }) {
 
   const [{ key, value }] = report.summary;
   const earlierValues = earlierPeriods.map(({ values }) => Number(values[key]));
-  const changeText = headline.caption && t('periodChange', { change: headline.caption });
+  const changeText = headline.caption && t('change.sincePeriod', { change: headline.caption });
 
   return (
     <HeroPanel

@@ -4,6 +4,7 @@ import { campaignEntity } from '../../marketing/campaigns/entities.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { findVisibleRecords, serializeRecords } from '../../core/access/visibleRecords.js';
 import { calculateRate } from '../../core/statistics/rates.js';
+import { getSentMailTrend } from './headlineTrends.js';
 
 const PERIOD_DAYS = 90;
 const RECENT_CAMPAIGN_COUNT = 5;
@@ -46,10 +47,11 @@ async function listRecentCampaigns(context) {
 }
 
 export async function getMarketingDashboard(context) {
-  const [campaignTotals, landingPages, recentCampaigns] = await Promise.all([
+  const [campaignTotals, landingPages, recentCampaigns, sentTrend] = await Promise.all([
     sumCampaigns(context),
     sumPublishedPages(context),
     listRecentCampaigns(context),
+    getSentMailTrend(context, PERIOD_DAYS),
   ]);
-  return { periodDays: PERIOD_DAYS, ...campaignTotals, landingPages, recentCampaigns };
+  return { periodDays: PERIOD_DAYS, ...campaignTotals, landingPages, recentCampaigns, sentTrend };
 }

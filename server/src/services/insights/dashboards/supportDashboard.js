@@ -10,6 +10,7 @@ import {
   TICKET_PRIORITIES,
   UNRESOLVED_TICKET_STATUSES,
 } from '../../support/tickets/ticketStatus.js';
+import { getOpenTicketTrend } from './headlineTrends.js';
 
 const PERIOD_DAYS = 30;
 
@@ -62,6 +63,7 @@ export async function getSupportDashboard(context) {
 
   return {
     openCount: sumBy(ticketGroups, (group) => group.rowCount),
+    openTrend: await getOpenTicketTrend(context),
     overdueCount: sumBy(ticketGroups, (group) => group.overdueCount),
     unassignedCount: sumBy(ticketGroups, (group) => group.unassignedCount),
     statusCounts: sumCountsByField(ticketGroups, 'status', UNRESOLVED_TICKET_STATUSES),
