@@ -41,6 +41,8 @@ paths:
     $ref: openapi/auth.yaml#/paths/~1auth~1change-password
   /auth/logout-all:
     $ref: openapi/auth.yaml#/paths/~1auth~1logout-all
+  /public/logos/{workspaceSlug}:
+    $ref: openapi/brand.yaml#/paths/~1public~1logos~1{workspaceSlug}
   /bulk-jobs:
     $ref: openapi/bulk-jobs.yaml#/paths/~1bulk-jobs
   /bulk-jobs/{id}/start:
@@ -241,12 +243,44 @@ paths:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities
   /opportunities/{id}:
     $ref: openapi/opportunities.yaml#/paths/~1opportunities~1{id}
+  /opportunities/{id}/history:
+    $ref: openapi/opportunities.yaml#/paths/~1opportunities~1{id}~1history
+  /pipeline-review:
+    $ref: openapi/pipeline-review.yaml#/paths/~1pipeline-review
+  /pipeline-review/opportunities:
+    $ref: openapi/pipeline-review.yaml#/paths/~1pipeline-review~1opportunities
+  /pipeline-review/pdf:
+    $ref: openapi/pipeline-review.yaml#/paths/~1pipeline-review~1pdf
   /pipeline:
     $ref: openapi/pipeline.yaml#/paths/~1pipeline
+  /pipelines:
+    $ref: openapi/pipelines.yaml#/paths/~1pipelines
+  /pipelines/{id}:
+    $ref: openapi/pipelines.yaml#/paths/~1pipelines~1{id}
+  /products:
+    $ref: openapi/products.yaml#/paths/~1products
+  /products/{id}:
+    $ref: openapi/products.yaml#/paths/~1products~1{id}
   /me:
     $ref: openapi/profile.yaml#/paths/~1me
   /me/delete:
     $ref: openapi/profile.yaml#/paths/~1me~1delete
+  /quotes:
+    $ref: openapi/quotes.yaml#/paths/~1quotes
+  /quotes/{id}:
+    $ref: openapi/quotes.yaml#/paths/~1quotes~1{id}
+  /quotes/{id}/send:
+    $ref: openapi/quotes.yaml#/paths/~1quotes~1{id}~1send
+  /quotes/{id}/preview:
+    $ref: openapi/quotes.yaml#/paths/~1quotes~1{id}~1preview
+  /quotes/{id}/pdf:
+    $ref: openapi/quotes.yaml#/paths/~1quotes~1{id}~1pdf
+  /public/quotes/{token}:
+    $ref: openapi/quotes.yaml#/paths/~1public~1quotes~1{token}
+  /public/quotes/{token}/pdf:
+    $ref: openapi/quotes.yaml#/paths/~1public~1quotes~1{token}~1pdf
+  /reports/{name}/trend:
+    $ref: openapi/report-trends.yaml#/paths/~1reports~1{name}~1trend
   /reports/{name}:
     $ref: openapi/reports.yaml#/paths/~1reports~1{name}
   /reports/{name}/pdf:
@@ -327,6 +361,10 @@ paths:
     $ref: openapi/sync.yaml#/paths/~1sync~1state
   /outbox:
     $ref: openapi/sync.yaml#/paths/~1outbox
+  /targets:
+    $ref: openapi/targets.yaml#/paths/~1targets
+  /targets/{id}:
+    $ref: openapi/targets.yaml#/paths/~1targets~1{id}
   /templates:
     $ref: openapi/templates.yaml#/paths/~1templates
   /templates/preview:
@@ -394,6 +432,12 @@ components:
       $ref: openapi/lists.yaml#/parameters/Conditions
     NameSort:
       $ref: openapi/lists.yaml#/parameters/NameSort
+    ReviewSince:
+      $ref: openapi/pipeline-review.yaml#/parameters/ReviewSince
+    ReviewUntil:
+      $ref: openapi/pipeline-review.yaml#/parameters/ReviewUntil
+    PipelineFilter:
+      $ref: openapi/pipelines.yaml#/parameters/PipelineFilter
   responses:
     BulkJob:
       $ref: openapi/bulk-jobs.yaml#/responses/BulkJob
@@ -448,6 +492,10 @@ components:
       $ref: openapi/auth.yaml#/schemas/PasswordChange
     SessionTokens:
       $ref: openapi/auth.yaml#/schemas/SessionTokens
+    BrandColor:
+      $ref: openapi/brand.yaml#/schemas/BrandColor
+    LogoId:
+      $ref: openapi/brand.yaml#/schemas/LogoId
     BulkRecordIds:
       $ref: openapi/bulk-jobs.yaml#/schemas/BulkRecordIds
     BulkAction:
@@ -550,6 +598,10 @@ components:
       $ref: openapi/common.yaml#/schemas/RecordReference
     SyncedRecord:
       $ref: openapi/common.yaml#/schemas/SyncedRecord
+    ExpectedVersion:
+      $ref: openapi/common.yaml#/schemas/ExpectedVersion
+    VersionedAction:
+      $ref: openapi/common.yaml#/schemas/VersionedAction
     ListMeta:
       $ref: openapi/common.yaml#/schemas/ListMeta
     ApiError:
@@ -764,6 +816,8 @@ components:
       $ref: openapi/notifications.yaml#/schemas/NotificationUpdate
     Notification:
       $ref: openapi/notifications.yaml#/schemas/Notification
+    OpportunityHistory:
+      $ref: openapi/opportunities.yaml#/schemas/OpportunityHistory
     OpportunityStatus:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityStatus
     Participants:
@@ -776,10 +830,42 @@ components:
       $ref: openapi/opportunities.yaml#/schemas/OpportunityUpdate
     Opportunity:
       $ref: openapi/opportunities.yaml#/schemas/Opportunity
+    SignedAmount:
+      $ref: openapi/pipeline-review.yaml#/schemas/SignedAmount
+    PipelineReviewPart:
+      $ref: openapi/pipeline-review.yaml#/schemas/PipelineReviewPart
+    PipelineReviewEntry:
+      $ref: openapi/pipeline-review.yaml#/schemas/PipelineReviewEntry
+    FlaggedOpportunity:
+      $ref: openapi/pipeline-review.yaml#/schemas/FlaggedOpportunity
+    PipelineReview:
+      $ref: openapi/pipeline-review.yaml#/schemas/PipelineReview
     PipelineTotal:
       $ref: openapi/pipeline.yaml#/schemas/PipelineTotal
     Pipeline:
       $ref: openapi/pipeline.yaml#/schemas/Pipeline
+    SalesPipelineFields:
+      $ref: openapi/pipelines.yaml#/schemas/SalesPipelineFields
+    SalesPipelineCreate:
+      $ref: openapi/pipelines.yaml#/schemas/SalesPipelineCreate
+    SalesPipelineUpdate:
+      $ref: openapi/pipelines.yaml#/schemas/SalesPipelineUpdate
+    SalesPipeline:
+      $ref: openapi/pipelines.yaml#/schemas/SalesPipeline
+    SalesPipelineDelete:
+      $ref: openapi/pipelines.yaml#/schemas/SalesPipelineDelete
+    UnitPrice:
+      $ref: openapi/products.yaml#/schemas/UnitPrice
+    Percent:
+      $ref: openapi/products.yaml#/schemas/Percent
+    ProductFields:
+      $ref: openapi/products.yaml#/schemas/ProductFields
+    ProductCreate:
+      $ref: openapi/products.yaml#/schemas/ProductCreate
+    ProductUpdate:
+      $ref: openapi/products.yaml#/schemas/ProductUpdate
+    Product:
+      $ref: openapi/products.yaml#/schemas/Product
     MutedNotificationKinds:
       $ref: openapi/profile.yaml#/schemas/MutedNotificationKinds
     ProfileUpdate:
@@ -790,6 +876,22 @@ components:
       $ref: openapi/profile.yaml#/schemas/User
     Profile:
       $ref: openapi/profile.yaml#/schemas/Profile
+    QuoteAmount:
+      $ref: openapi/quotes.yaml#/schemas/QuoteAmount
+    QuoteLineItem:
+      $ref: openapi/quotes.yaml#/schemas/QuoteLineItem
+    QuoteAnswer:
+      $ref: openapi/quotes.yaml#/schemas/QuoteAnswer
+    QuoteFields:
+      $ref: openapi/quotes.yaml#/schemas/QuoteFields
+    QuoteCreate:
+      $ref: openapi/quotes.yaml#/schemas/QuoteCreate
+    QuoteUpdate:
+      $ref: openapi/quotes.yaml#/schemas/QuoteUpdate
+    Quote:
+      $ref: openapi/quotes.yaml#/schemas/Quote
+    ReportTrend:
+      $ref: openapi/report-trends.yaml#/schemas/ReportTrend
     ReportName:
       $ref: openapi/reports.yaml#/schemas/ReportName
     ReportMetric:
@@ -918,6 +1020,14 @@ components:
       $ref: openapi/sync.yaml#/schemas/OutboxItem
     OutboxResult:
       $ref: openapi/sync.yaml#/schemas/OutboxResult
+    TargetFields:
+      $ref: openapi/targets.yaml#/schemas/TargetFields
+    TargetCreate:
+      $ref: openapi/targets.yaml#/schemas/TargetCreate
+    TargetUpdate:
+      $ref: openapi/targets.yaml#/schemas/TargetUpdate
+    Target:
+      $ref: openapi/targets.yaml#/schemas/Target
     TemplateKind:
       $ref: openapi/templates.yaml#/schemas/TemplateKind
     MessageParentType:
@@ -1066,6 +1176,8 @@ components:
         - opportunity_reopened
         - opportunity_won
         - post_failed
+        - quote_accepted
+        - quote_declined
         - records_reassigned
         - social_reconnect_required
         - spam_held
@@ -1107,6 +1219,8 @@ components:
         - DUPLICATE_EMAIL
         - DUPLICATE_LEAD
         - DUPLICATE_NAME
+        - DUPLICATE_PIPELINE
+        - DUPLICATE_SKU
         - DUPLICATE_STAGE
         - EMAIL_NOT_DELIVERED
         - EMAIL_NOT_VERIFIED
@@ -1128,6 +1242,7 @@ components:
         - INVALID_COMPANY_DOMAIN
         - INVALID_CREDENTIALS
         - INVALID_CUSTOM_FIELD_VALUE
+        - INVALID_LOGO
         - INVALID_MAPPING
         - INVALID_PERIOD
         - INVALID_REFERENCE
@@ -1136,6 +1251,7 @@ components:
         - INVITATION_UNAVAILABLE
         - LANDING_PAGE_NOT_PUBLISHED
         - LAST_ADMIN
+        - LAST_PIPELINE
         - LAST_STAGE
         - LEAD_ALREADY_CONVERTED
         - LEAD_NAME_REQUIRED
@@ -1160,6 +1276,11 @@ components:
         - POSTAL_ADDRESS_REQUIRED
         - POST_NOT_EDITABLE
         - PROVIDER_NOT_CONFIGURED
+        - QUOTE_EMPTY
+        - QUOTE_EXPIRED
+        - QUOTE_FROZEN
+        - QUOTE_REPLACED
+        - QUOTE_TOO_LARGE
         - RATE_LIMITED
         - REASON_REQUIRED
         - RECIPIENT_EMAIL_MISSING
@@ -1231,6 +1352,8 @@ components:
         - opportunity_lost
         - opportunity_reopened
         - opportunity_won
+        - quote_accepted
+        - quote_declined
         - record_imported
         - record_merged
         - ticket_split_from
@@ -1246,6 +1369,7 @@ components:
         - INVALID_EMAIL
         - INVALID_SIGNATURE
         - NO_PAGES
+        - QUOTE_ALREADY_ANSWERED
         - SURVEY_ALREADY_ANSWERED
         - SURVEY_EXPIRED
         - WORKSPACE_REQUIRED

@@ -64,6 +64,10 @@ test('a quote from draft to acceptance', async ({ page, context }) => {
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Share PDF')).toBeEnabled();
   await captureScreen(page, 'quotes/draft');
+  await pressButton(page, 'Preview');
+  await expect(page.locator('iframe')).toBeVisible();
+  await captureScreen(page, 'quotes/preview');
+  await pressButton(page, 'Back');
   const { url } = await sendOpenQuote(page, email);
   await capturePdf(page, 'Share PDF', 'quotes/quote');
 

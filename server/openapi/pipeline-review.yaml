@@ -92,6 +92,7 @@ schemas:
       title: { type: [string, 'null'] }
       ownerId: { $ref: 'common.yaml#/schemas/OptionalId' }
       amount: { $ref: '#/schemas/SignedAmount' }
+      customerName: { type: [string, 'null'] }
       isReadable: { type: boolean, description: False for a deleted or hidden opportunity. }
   FlaggedOpportunity:
     type: object

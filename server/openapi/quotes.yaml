@@ -65,6 +65,24 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/Quote' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /quotes/{id}/preview:
+    get:
+      operationId: previewQuote
+      tags: [Sales]
+      summary: Render a quote's page without its form
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: object, required: [html], properties: { html: { type: string } } }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /quotes/{id}/pdf:
     get:
       operationId: getQuotePdf

@@ -93,7 +93,20 @@ schemas:
       key:
         description: What the rows are grouped by.
         type: string
-        enum: [campaign, source, stage, target, month, lostReason, priority, assignee, service, owner, callOutcomes]
+        enum:
+          [
+            campaign,
+            source,
+            stage,
+            target,
+            month,
+            lostReason,
+            priority,
+            assignee,
+            service,
+            owner,
+            callOutcomes,
+          ]
       title: { type: string }
       rowHeading: { type: string }
       chart:

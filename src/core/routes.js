@@ -143,6 +143,7 @@ export const PROFILE = 'Profile';
 export const QUOTE_DETAIL = 'QuoteDetail';
 export const QUOTE_FORM = 'QuoteForm';
 export const QUOTE_LINE_FORM = 'QuoteLineForm';
+export const QUOTE_PREVIEW = 'QuotePreview';
 
 // reports
 export const REPORT = 'Report';

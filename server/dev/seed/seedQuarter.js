@@ -10,7 +10,7 @@ import {
 import { updateOpportunity } from '../../src/services/sales/opportunities/opportunities.js';
 import { createTarget } from '../../src/services/sales/targets/targets.js';
 
-const TARGET_AMOUNTS = ['60000', '45000', '40000'];
+const TARGET_AMOUNTS = ['110000', '90000'];
 
 async function seedTargets({ context: { workspace }, members, runAs }) {
   const reps = Object.values(members).filter(({ role }) => role === 'rep');

@@ -1,8 +1,6 @@
 import * as quoteAnswers from '../services/sales/quotes/quoteAnswers.js';
-import { buildQuoteDocument, buildQuoteFile } from '../services/sales/quotes/quoteDocument.js';
-import { getQuoteStatus } from '../services/sales/quotes/quoteExpiry.js';
+import { buildQuoteFile, renderQuotePage } from '../services/sales/quotes/quoteDocument.js';
 import { buildQuoteUrl, getLinkedQuote } from '../services/sales/quotes/quoteLinks.js';
-import { renderPage } from '../views/render.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 
 const PRIVATE_HEADERS = { 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' };
@@ -32,15 +30,7 @@ const ERROR_PAGE_BY_CODE = {
 };
 
 async function sendQuotePage(response, { context, quote }, token) {
-  const status = getQuoteStatus(context.workspace, quote);
-  const page = renderPage('quotePage', {
-    ...(await buildQuoteDocument(context, quote)),
-    workspaceName: quote.heading.sellerName,
-    url: buildQuoteUrl(token),
-    isAnswerable: status === 'sent',
-    isAccepted: status === 'accepted',
-  });
-  response.set(PRIVATE_HEADERS).send(page);
+  response.set(PRIVATE_HEADERS).send(await renderQuotePage(context, quote, buildQuoteUrl(token)));
 }
 
 export async function showQuotePage({ params }, response) {

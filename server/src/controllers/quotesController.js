@@ -1,6 +1,6 @@
 import { getVisibleRecord, serializeRecord } from '../services/core/access/visibleRecords.js';
 import { quoteEntity } from '../services/sales/quotes/entities.js';
-import { buildQuoteFile } from '../services/sales/quotes/quoteDocument.js';
+import { buildQuoteFile, renderQuotePage } from '../services/sales/quotes/quoteDocument.js';
 import * as quoteSending from '../services/sales/quotes/quoteSending.js';
 import { sendData } from './responses.js';
 
@@ -13,4 +13,9 @@ export async function getQuotePdf({ context, params }, response) {
   const quote = await getVisibleRecord(context, quoteEntity, params.id);
   const { fileName, content } = await buildQuoteFile(context, quote);
   response.attachment(fileName).send(content);
+}
+
+export async function previewQuote({ context, params }, response) {
+  const quote = await getVisibleRecord(context, quoteEntity, params.id);
+  sendData(response, { html: await renderQuotePage(context, quote) });
 }

@@ -34,7 +34,7 @@ export const productsFeature = {
       icon: Package,
       getTitle: (product) => product.name,
       listScreen: ROUTES.PRODUCTS,
-formScreen: ROUTES.PRODUCT_FORM,
+      formScreen: ROUTES.PRODUCT_FORM,
     },
   ],
 };

@@ -9,6 +9,7 @@ import { getQuoteTitle } from './quotePresentation';
 import { QuoteDetailScreen } from './screens/QuoteDetailScreen';
 import { QuoteFormScreen } from './screens/QuoteFormScreen';
 import { QuoteLineFormScreen } from './screens/QuoteLineFormScreen';
+import { QuotePreviewScreen } from './screens/QuotePreviewScreen';
 import strings from './strings.json';
 
 const permission = 'opportunities.edit';
@@ -18,6 +19,7 @@ export const quotesFeature = {
   strings,
   screens: [
     { name: ROUTES.QUOTE_DETAIL, component: QuoteDetailScreen, permission },
+    { name: ROUTES.QUOTE_PREVIEW, component: QuotePreviewScreen, permission },
     { name: ROUTES.QUOTE_FORM, component: QuoteFormScreen, permission, isForm: true },
     { name: ROUTES.QUOTE_LINE_FORM, component: QuoteLineFormScreen, permission, isForm: true },
   ],

@@ -204,6 +204,7 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /pipeline-review/opportunities': { roles: SALES, buildQuery: () => ({ part: 'added' }) },
   'GET /pipeline-review/pdf': allowRoles(SALES),
   'GET /quotes/{id}/pdf': { roles: SALES, refusalCode: 'NOT_FOUND' },
+  'GET /quotes/{id}/preview': { roles: SALES, refusalCode: 'NOT_FOUND' },
   'POST /quotes/{id}/send': { roles: SALES, refusalCode: 'NOT_FOUND' },
   'GET /contacts/{id}/summary': allowRoles(CONTACT_EDITORS),
 

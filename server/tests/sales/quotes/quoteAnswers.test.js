@@ -44,6 +44,13 @@ test('shows the total, and a name as text', async () => {
   expect(text).toContain('&lt;b&gt;Rack');
 });
 
+test("previews the page without the customer's link", async () => {
+  const { html } = await admin.getData(`/quotes/${quote.id}/preview`);
+
+  expect(html).toContain('$267.75');
+  expect(html).not.toContain('/public/quotes/');
+});
+
 test('records nothing on a GET', async () => {
   await createHttpClient().get(path).query(ACCEPTANCE).expect(200);
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
 import Handshake from 'lucide-react-native/icons/handshake';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
@@ -104,12 +105,17 @@ function QuoteDetail({ quote, onRefresh }) {
   const totals = calculateTotals(quote.lineItems);
   const totalText = formatAmount(totals.totalAmount);
   const statusPill = describeQuoteStatus(quote);
+  const previewAction = {
+    icon: Eye,
+    label: t('preview.title'),
+    onPress: () => navigation.navigate(ROUTES.QUOTE_PREVIEW, { id: quote.id }),
+  };
   const validityText = quote.validUntil && t('validUntil', { date: formatDate(quote.validUntil) });
 
   return (
     <Screen
       title={getQuoteTitle(quote)}
-      actions={[menuAction]}
+      actions={[previewAction, menuAction]}
       footer={
         <QuoteFooter
           quote={quote}

@@ -15,11 +15,11 @@ import {
 } from '../../../design-system';
 import { usePipelineReview, useReviewEntryList } from '../hooks';
 
-function EntryRow({ entry: { id, title, amount, ownerId, isReadable } }) {
+function EntryRow({ entry: { id, title, amount, ownerId, customerName, isReadable } }) {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const formatAmount = useMoneyFormat();
-  const owner = useMember(ownerId);
+  const ownerName = useMember(ownerId)?.displayName ?? t('unassigned');
 
   return (
     <ListGroup>
@@ -27,9 +27,7 @@ function EntryRow({ entry: { id, title, amount, ownerId, isReadable } }) {
         icon={Handshake}
         tone={isReadable ? 'primary' : 'neutral'}
         title={title ?? t('opportunities:opportunity')}
-        description={
-          isReadable ? (owner?.displayName ?? t('unassigned')) : t('entries.unavailable')
-        }
+        description={isReadable ? `${customerName} · ${ownerName}` : t('entries.unavailable')}
         trailing={<Typography variant="amount">{formatAmount(amount)}</Typography>}
         onPress={
           isReadable ? () => navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id }) : undefined

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { queryRows } from '../../core/records/transactions.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { HAS_OPEN_COMPLAINT_SQL } from '../../sales/opportunities/opportunityFlags.js';
-import { OPEN_IN_SCOPE_SQL } from './reviewScope.js';
+import { CUSTOMER_NAME_SQL, OPEN_IN_SCOPE_SQL } from './reviewScope.js';
 
 const MAX_FLAGGED_COUNT = 50;
 const QUIET_DAYS = 14;
@@ -33,10 +33,7 @@ export async function listFlaggedOpportunities(context, scope) {
      SELECT id, title, opportunities.amount, close_date AS "closeDate", owner_id AS "ownerId",
        (SELECT display_name FROM members
         WHERE workspace_id = $workspaceId AND id = opportunities.owner_id) AS "ownerName",
-       coalesce(
-         (SELECT name FROM companies WHERE workspace_id = $workspaceId AND id = opportunities.company_id),
-         (SELECT name FROM contacts WHERE workspace_id = $workspaceId AND id = opportunities.contact_id)
-       ) AS "customerName",
+       ${CUSTOMER_NAME_SQL} AS "customerName",
        ${IS_OVERDUE_SQL} AS "isOverdue",
        (${IS_SLIPPED_SQL}) IS TRUE AS "isSlipped",
        ${IS_QUIET_SQL} AS "isQuiet",

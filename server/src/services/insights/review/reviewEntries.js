@@ -2,6 +2,7 @@ import { assertPermission } from '../../core/access/permissions.js';
 import { buildVisibilitySql } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 import {
+  CUSTOMER_NAME_SQL,
   IS_IN_PERIOD_SQL,
   MOVEMENTS_IN_SCOPE_SQL,
   OPEN_IN_SCOPE_SQL,
@@ -36,7 +37,7 @@ export async function listReviewEntries(context, { part, limit, cursor = '0', ..
        GROUP BY id HAVING sum(amount) <> 0
        ORDER BY abs(sum(amount)) DESC, id LIMIT $rowLimit OFFSET $offset
      )
-     SELECT entries.*, owner_id AS "ownerId",
+     SELECT entries.*, owner_id AS "ownerId", ${CUSTOMER_NAME_SQL} AS "customerName",
        (opportunities.id IS NOT NULL AND ${buildVisibilitySql('owner_id')}) IS TRUE AS "isReadable",
        coalesce(title, (
          SELECT old_values ->> 'title' FROM history_entries

@@ -49,3 +49,8 @@ export const MOVEMENTS_IN_SCOPE_SQL = `pipeline_movements
       OR ${buildSideSql('counterpart_owner_id', 'counterpart_pipeline_id')} IS NOT TRUE)`;
 
 export const IS_IN_PERIOD_SQL = `at < coalesce($until::timestamptz, 'infinity')`;
+
+export const CUSTOMER_NAME_SQL = `coalesce(
+  (SELECT name FROM companies WHERE workspace_id = $workspaceId AND id = opportunities.company_id),
+  (SELECT name FROM contacts WHERE workspace_id = $workspaceId AND id = opportunities.contact_id)
+)`;

@@ -1,6 +1,7 @@
 import { Company } from '../../../models/Company.js';
 import { Contact } from '../../../models/Contact.js';
 import { Opportunity } from '../../../models/Opportunity.js';
+import { renderPage } from '../../../views/render.js';
 import { getBrand, loadPrintBrand } from '../../core/brand/brand.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { getCurrencyDigits } from '../../core/workspaces/workspaceCurrency.js';
@@ -104,6 +105,19 @@ export async function buildQuoteDocument(context, quote) {
     statusText: describeStatus(workspace, quote),
     brand: getBrand(workspace),
   };
+}
+
+/** Without the customer's `url`, the page is a preview that has no form and no download. */
+export async function renderQuotePage(context, quote, url) {
+  const quoteDocument = await buildQuoteDocument(context, quote);
+  const status = getQuoteStatus(context.workspace, quote);
+  return renderPage('quotePage', {
+    ...quoteDocument,
+    workspaceName: quoteDocument.sellerName,
+    url,
+    isAnswerable: Boolean(url) && status === 'sent',
+    isAccepted: status === 'accepted',
+  });
 }
 
 export async function buildQuoteFile(context, quote) {
