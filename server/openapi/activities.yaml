@@ -92,7 +92,7 @@ schemas:
       done: { type: boolean }
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
       endsAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
-      location: { type: [string, 'null'], maxLength: 1000 }
+      location: { type: [string, 'null'], maxLength: 1000, pattern: '^[^\x00]*$' }
       reminderMinutes: { type: [integer, 'null'], minimum: 0, maximum: 10080 }
       guests: { $ref: 'meetings.yaml#/schemas/MeetingGuests' }
       outcome: { $ref: '#/schemas/CallOutcome' }
@@ -137,7 +137,7 @@ schemas:
       done: { type: boolean }
       assigneeId: { $ref: 'common.yaml#/schemas/OptionalId' }
       endsAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
-      location: { type: [string, 'null'], maxLength: 1000 }
+      location: { type: [string, 'null'] }
       reminderMinutes: { type: [integer, 'null'], minimum: 0, maximum: 10080 }
       guests: { $ref: 'meetings.yaml#/schemas/MeetingGuests' }
       outcome: { $ref: '#/schemas/CallOutcome' }

@@ -93,7 +93,7 @@ schemas:
       required: [email]
       properties:
         email: { $ref: 'common.yaml#/schemas/Email' }
-        name: { type: string, maxLength: 255 }
+        name: { $ref: 'common.yaml#/schemas/ShortText' }
       additionalProperties: false
   MeetingInvitation:
     description: Null until the invitation is sent.

@@ -34,7 +34,7 @@ function ActivityEditor({ activity, personName, meetingId }) {
     },
   });
   const deleteActivity = useActivityDeletion(form);
-  const { id, parentType, parentId } = activity;
+  const { id } = activity;
   const kind = form.watch('kind');
 
   function selectKind(nextKind) {
