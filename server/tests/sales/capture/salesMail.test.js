@@ -6,11 +6,13 @@ import {
   generateEmail,
 } from '../../helpers/accountFixtures.js';
 import { postMessage, receiveMail, sendMessageFixture } from '../../helpers/mailFixtures.js';
+import { createSenderClient, sendCampaignFixture } from '../../helpers/marketingFixtures.js';
 import {
   createContactFixture,
   createLeadFixture,
   createOpportunityFixture,
 } from '../../helpers/salesFixtures.js';
+import { mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
 let rep;
@@ -165,4 +167,22 @@ describe('email from a record', () => {
 
     expect((await postMessage(rep, 'lead', lead)).status).toBe(404);
   });
+});
+
+test("a campaign's out-of-office answer at the support address makes no ticket", async () => {
+  const sender = await createSenderClient();
+  const lead = await createLeadFixture(sender, { email });
+  await sendCampaignFixture(sender);
+  const [{ messageId }] = mailRecorder.listMails(email);
+
+  await receiveMail(sender, {
+    from: email,
+    subject: 'Automatic reply: News',
+    inReplyTo: messageId,
+  });
+
+  expect(await sender.getData('/tickets')).toEqual([]);
+  expect(await sender.getData('/activities', { kind: 'email' })).toMatchObject([
+    { parentId: lead.id, direction: 'in' },
+  ]);
 });

@@ -1,12 +1,12 @@
 import { subDays } from 'date-fns/subDays';
 import { maxBy } from 'es-toolkit';
 import { Op } from 'sequelize';
-import { settings } from '../../../config/settings.js';
 import { Activity } from '../../../models/Activity.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { buildDelivery, listDeliveries, saveDeliveries } from '../messages/messageDeliveries.js';
+import { isOwnMessageId } from '../messages/messageIds.js';
 import { findMessage } from '../messages/messageStore.js';
 import { suppressEmail } from '../suppressions/suppressions.js';
 import { isHardBounce } from './deliveryFailures.js';
@@ -100,9 +100,7 @@ async function applyComplaint(context, reportedMail) {
  */
 export async function applyDeliveryReport(context, report) {
   const { failures, complaint, subject } = report;
-  const messageIds = (await restoreMessageIds(context, report.messageIds)).filter((messageId) =>
-    messageId.endsWith(`@${settings.mailDomain}>`),
-  );
+  const messageIds = (await restoreMessageIds(context, report.messageIds)).filter(isOwnMessageId);
 
   for (const { email, ...failure } of failures) {
     const sentAfter = subDays(context.editedAt, BOUNCE_WINDOW_DAYS);

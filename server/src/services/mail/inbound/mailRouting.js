@@ -1,9 +1,11 @@
+import { TicketMessage } from '../../../models/TicketMessage.js';
 import { applyDeliveryReport } from '../delivery/deliveryReports.js';
 import { restoreMessageIds } from '../delivery/relayMessageIds.js';
 import { applySetupMail } from '../forwarding/forwardingRoutes.js';
 import { applyInvitationReply } from '../meetings/invitationReplies.js';
+import { isOwnMessageId } from '../messages/messageIds.js';
 import { findMessage, lockMessageParent } from '../messages/messageStore.js';
-import { addReceivedMessage } from './receivedMessages.js';
+import { addReceivedMessage, findReferencedMessage } from './receivedMessages.js';
 
 /**
  * @typedef {object} MailArrival
@@ -42,6 +44,15 @@ async function isReturnedMail(context, { messageId }) {
   return Boolean(message) && !message.mail.isLogged;
 }
 
+/** A campaign leaves from the business's support address, so its out-of-office answers go there. */
+async function isAutoReplyToSalesMail(context, mail) {
+  return (
+    mail.kind === 'auto_reply' &&
+    mail.referenceIds.some(isOwnMessageId) &&
+    !(await findReferencedMessage(context, TicketMessage, mail))
+  );
+}
+
 /** @param {ReceivedMail} mail */
 export async function routeMail(context, mail) {
   const { mailbox } = mail;
@@ -64,6 +75,8 @@ export async function routeMail(context, mail) {
   // Only responders write to the envelope sender, so other mail to "bounces" has no effect.
   if (mailbox !== 'bounces') {
     const referenceIds = await restoreMessageIds(context, mail.referenceIds);
-    await dispatchMail(context, mailbox, { ...mail, referenceIds });
+    const threadedMail = { ...mail, referenceIds };
+    const isSalesMail = await isAutoReplyToSalesMail(context, threadedMail);
+    await dispatchMail(context, isSalesMail ? 'replies' : mailbox, threadedMail);
   }
 }
