@@ -183,6 +183,15 @@ describe('a form mailer without Reply-To', () => {
     ]);
   });
 
+  test.each([
+    ['Namn: Sven Ek\nE-post: sven@customer.example', { email: 'sven@customer.example' }],
+    ['Name: Gil Ho\nEmail: gil at nowhere', { name: 'Gil Ho', email: null }],
+  ])("of the business's own website finds the visitor in %j", async (text, expectedContact) => {
+    await receiveRawMail(admin, `From: wordpress@biz.example\nTo: care@biz.example\n\n${text}`);
+
+    expect(await admin.getData('/contacts')).toMatchObject([expectedContact]);
+  });
+
   test('makes a ticket for each visitor', async () => {
     await receiveSubmissions('form-plain');
 

@@ -17,6 +17,8 @@ const FORM_SUBJECT_PATTERN = /\b((contact|web|[ei]nquiry) form|(form|new) (submi
 // The "From:" line of a forwarded message has its date within the next two lines.
 const FORWARDED_HEADERS_PATTERN = /^from:.*\n(.*\n)?(date|sent):/im;
 
+const ADDRESS_LINE_PATTERN = /^\p{L}[^:\t\n]{0,40}[:\t] {0,40}([^\s@]{1,64}@\S{1,255}) ?$/gmu;
+
 const MESSAGE_LABEL_PATTERN = /^\W*(your )?(message( body)?|comments?|[ei]nquiry|question)\W*$/i;
 
 /** True when the sender's name or address is that of a program that mails on a person's behalf. */
@@ -59,6 +61,12 @@ function readLabelledValues(text) {
   return values;
 }
 
+/** Reads an address whose label is in any language, unless there are several. */
+function findLabelledAddress(text) {
+  const matches = [...text.matchAll(ADDRESS_LINE_PATTERN)];
+  return matches.length === 1 ? matches[0][1] : undefined;
+}
+
 /** A field called "Name" holds the first name beside "Surname", and the last beside "First name". */
 function joinVisitorName({ fullName = '', firstName, lastName }) {
   if (lastName) {
@@ -96,6 +104,10 @@ export function readFormSubmission({ from, to, subject, text }, ownAddresses) {
   }
 
   const { from: senderLine, ...values } = readLabelledValues(text);
+  const isOwnMailer = isMailerSender(from) && isFromBusiness;
+  if (isOwnMailer) {
+    values.email ??= findLabelledAddress(text);
+  }
   const hasVisitorLine = isMailer && !FORWARDED_HEADERS_PATTERN.test(text);
   const person = readVisitor({ ...values, from: hasVisitorLine ? senderLine : undefined });
   const { name, address } = person;
@@ -105,7 +117,7 @@ export function readFormSubmission({ from, to, subject, text }, ownAddresses) {
 
   // A signature or a footer also has "Email:" and "Phone:" lines, but no "Name:" line.
   const namesVisitor = name
-    ? Boolean(address || (isMailerSender(from) && values.phone))
+    ? Boolean(address || isOwnMailer || (isMailerSender(from) && values.phone))
     : isMailerSender(from) && address !== null && getDomain(address) !== senderDomain;
   return namesVisitor ? { person, details: pick(values, DETAIL_FIELDS) } : null;
 }
