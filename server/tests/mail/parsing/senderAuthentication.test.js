@@ -104,9 +104,10 @@ test.each(['', '_domainkey.'])('a DNS failure of "%s<domain>" marks nothing', as
 
 test("another domain's slow DNS does not hide the From domain's policy", async () => {
   const domainName = `${randomUUID()}.example`;
+  const keys = ['a', 'b', 'c'].map((keySelector) => ({ domainName, keySelector, privateKey }));
   dnsServer.ignoreDomain(domainName);
 
-  await receiveMail(admin, { from, dkim: { domainName, keySelector: 'test', privateKey } });
+  await receiveMail(admin, { from, dkim: { keys } });
 
   expect(await getAuthentication()).toBe('failed');
 });
