@@ -18,8 +18,9 @@ function listUnknownPermissions(sourceText) {
 }
 
 test('names only permissions of the role matrix', () => {
+  // In src/platform, a permission is one of the operating system.
   const unknownNames = listSourceFiles('src')
-    .filter(({ text }) => /permission/i.test(text))
+    .filter(({ path, text }) => !path.startsWith('src/platform') && /permission/i.test(text))
     .flatMap(({ path, text }) => listUnknownPermissions(text).map((name) => `${path}: ${name}`));
 
   expect(unknownNames).toEqual([]);
