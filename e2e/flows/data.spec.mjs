@@ -2,6 +2,7 @@ import { createAdminClient } from '../support/apiClient.mjs';
 import {
   chooseOption,
   fillField,
+  getButton,
   getText,
   openTab,
   pressButton,
@@ -94,7 +95,7 @@ test('reads a file again in the character set that the user picks', async ({ pag
   await pressButton(page, 'Letters look wrong?');
   await chooseOption(page, 'Central European');
 
-  await expect(getText(page, 'Paweł Nowak')).toBeVisible();
+  await expect(getButton(page, /Paweł Nowak/)).toBeVisible();
 });
 
 test('exports the leads that match the list’s search', async ({ page }) => {

@@ -15,6 +15,19 @@ test.each([
   ['windows-1252', 'Jürgen Müller, Jörg Weiß'],
   ['windows-1252', 'Zoë Müller, José Núñez'],
   ['windows-1252', 'João Conceição, Niccolò Forlì'],
+  ['windows-1252', 'José Núñez'],
+  [
+    'windows-1250',
+    'Łukasz Wiśniewski, Małgorzata Dąbrowska, Paweł Zieliński, Agnieszka Woźniak, Krzysztof Kozłowski, Katarzyna Szymańska',
+  ],
+  [
+    'windows-1254',
+    'Ayşe Yılmaz, Mehmet Şahin, Emine Yıldırım, Barış Aydın, Elif Doğan, Kerem Arslan, Selin Kılıç',
+  ],
+  [
+    'windows-1257',
+    'Jānis Bērziņš, Līga Kalniņa, Māris Ozoliņš, Kristīne Liepiņa, Andris Krūmiņš, Ieva Pētersone',
+  ],
   ['windows-1258', 'Nguyê\u0303n Văn Đư\u0301c, Trâ\u0300n Thi\u0323 Hương'],
   ['windows-1251', 'Иван Петров, Мария Смирнова'],
   ['windows-1253', 'Γιώργος Παπαδόπουλος, Μαρία Νικολάου'],

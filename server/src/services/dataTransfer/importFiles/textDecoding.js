@@ -2,10 +2,7 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { buildUnsupportedFileError, MAX_FILE_BYTES } from './fileLimits.js';
 
-/**
- * From jschardet's names to iconv-lite's. A few names are too little text to tell the Latin code
- * pages apart ("Núñez" is detected as the Polish "Núńez"), so all are read as the most common one.
- */
+/** From jschardet's names to iconv-lite's. */
 const ENCODING_BY_DETECTED_NAME = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
@@ -14,14 +11,14 @@ const ENCODING_BY_DETECTED_NAME = {
   'utf-16-le': 'utf-16le',
   'utf-16-be': 'utf-16be',
   cp874: 'windows-874',
-  cp1250: 'windows-1252',
+  cp1250: 'windows-1250',
   cp1251: 'windows-1251',
   cp1252: 'windows-1252',
   cp1253: 'windows-1253',
-  cp1254: 'windows-1252',
+  cp1254: 'windows-1254',
   cp1255: 'windows-1255',
   cp1256: 'windows-1256',
-  cp1257: 'windows-1252',
+  cp1257: 'windows-1257',
   cp1258: 'windows-1258',
   cp932: 'shift_jis',
   gb18030: 'gb18030',
@@ -35,8 +32,15 @@ const DETECTION_OPTIONS = {
   maxBytes: MAX_FILE_BYTES,
 };
 
+// jschardet reports these, with less than MIN_CONFIDENCE, for a few Western European names:
+// "Núñez" also reads as the Polish "Núńez" and the Greek "Nϊρez".
+const AMBIGUOUS_NAMES = ['cp1250', 'cp1253', 'cp1254', 'cp1257'];
+const MIN_CONFIDENCE = 0.08;
+
 function detectEncoding(buffer) {
-  return ENCODING_BY_DETECTED_NAME[chardet.detect(buffer, DETECTION_OPTIONS).encoding];
+  const { encoding, confidence } = chardet.detect(buffer, DETECTION_OPTIONS);
+  const isAmbiguous = AMBIGUOUS_NAMES.includes(encoding) && confidence < MIN_CONFIDENCE;
+  return isAmbiguous ? 'windows-1252' : ENCODING_BY_DETECTED_NAME[encoding];
 }
 
 /** Throws UNSUPPORTED_FILE for binary content. */
