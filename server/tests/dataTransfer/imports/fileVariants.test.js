@@ -116,7 +116,7 @@ test('keeps the first row of a file without a header', async () => {
     uploadFile(admin, 'leads', 'Priya,priya@example.com\nTom,tom@example.com'),
   );
 
-  expect(draft).toMatchObject({ rowCount: 2, mapping: { 'Column 1': null, 'Column 2': null } });
+  expect(draft).toMatchObject({ rowCount: 2, mapping: { 'Column 1': null, 'Column 2': 'email' } });
 });
 
 test.each(['Total', 'Copyright Partners'])(

@@ -30,6 +30,9 @@ test.each([
   ['Email status', 'cleaned', 'subscribed', 'bounced'],
   ['Email status', 'Spam complaint', 'Active', 'complained'],
   ['Email hard bounce reason', 'UNKNOWN_USER', '', 'bounced'],
+  ['Marketing consent', 'Consent denied', 'Consent given', 'unsubscribed'],
+  ['Marketing consent', 'Not consented', 'Consented', 'manual'],
+  ['Newsletter opt-in', 'No', 'Yes', 'manual'],
   ['Accepts Email Marketing', 'no', 'yes', 'manual'],
 ])('reads "%s" with the values %j and %j', async (header, optOutText, otherText, reason) => {
   const content = `Email,${header}\nana@example.com,${optOutText}\nbo@example.com,${otherText}`;

@@ -6,9 +6,9 @@ import { splitWords } from './headerAliases.js';
 // Each status but the last is a suppression reason. An earlier one takes precedence.
 const PATTERN_BY_EMAIL_STATUS = {
   complained: /complain|spam|abuse/,
-  unsubscribed: /unsub|opt(?:ed)? ?out|revoked|withdrawn|do not/,
+  unsubscribed: /unsub|opt(?:ed)? ?out|revoked|withdrawn|denied|declined|refused|do not/,
   bounced: /bounce|cleaned|invalid|undeliverable/,
-  manual: /manual|suppress|block|blacklist|archived|^(?:not|non|never) ?(?:subscribed|opted)/,
+  manual: /manual|suppress|block|blacklist|archived|^(?:not|non|never) ?(?:subscribed|opted|consent)/,
   subscribed:
     /subscribed|opt(?:ed)? ?in|^(?:active|valid|verified|confirmed|implied|express)|consent|pending/,
 };
@@ -53,7 +53,8 @@ export const OPT_OUT_FIELDS = {
     aliases: splitWords(
       `emailstatus emailsubscription emailsubscriptionstatus subscriptionstatus subscriberstatus
       marketingstatus emailmarketingstatus marketingconsent emailmarketingconsent emailconsent
-      emailpermissionstatus acceptsmarketing acceptsemailmarketing subscribed optin emailoptin`,
+      emailpermissionstatus acceptsmarketing acceptsemailmarketing subscribed optin emailoptin
+      optedin marketingoptin emailmarketingoptin newsletteroptin`,
     ),
   },
   emailBounced: {

@@ -27,12 +27,13 @@ function suggestField(fields, columnName) {
 }
 
 /** Lists the fields that a column's values or a vague header suggest, with their conditions. */
-function listFallbacks(fields, { preview }) {
+function listFallbacks(fields, { preview, hasHeader }) {
   const hasOnly = (isExpectedCell) => (_column, index) => {
     const cells = preview.map((row) => row[index]).filter(Boolean);
     return cells.length > 0 && cells.every((cell) => isExpectedCell(cell));
   };
-  const isOnlyColumn = preview[0].length === 1;
+  // Under an unknown header, such as "Referred by", an address can be another person's.
+  const hasOwnEmails = !hasHeader || preview[0].length === 1;
 
   return [
     ...fields.map(({ field, fallbackAliases = [] }) => ({
@@ -43,7 +44,7 @@ function listFallbacks(fields, { preview }) {
     { field: 'phone', matchesColumn: hasOnly(isValidPhoneNumber) },
     {
       field: 'email',
-      matchesColumn: hasOnly((cell) => isOnlyColumn && matchesSchema('Email', cell)),
+      matchesColumn: hasOnly((cell) => hasOwnEmails && matchesSchema('Email', cell)),
     },
   ];
 }
