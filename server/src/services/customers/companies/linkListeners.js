@@ -1,16 +1,26 @@
-import { groupBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
+import { cast, col, fn } from 'sequelize';
 import { Contact } from '../../../models/Contact.js';
 import { Lead } from '../../../models/Lead.js';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { findRecords, updateRecords } from '../../core/records/recordStore.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { createCompanyLookup } from './companyLookup.js';
 
+/** Returns SQL for each record's own company id, so that one statement links a whole batch. */
+function buildCompanyIdExpression(records, getCompanyId) {
+  const companyIdsById = Object.fromEntries(
+    records.map((record) => [record.id, getCompanyId(record)]),
+  );
+  const idText = cast(col('id'), 'text');
+  return cast(fn('jsonb_extract_path_text', JSON.stringify(companyIdsById), idText), 'uuid');
+}
+
 async function linkRecords(context, model, records, getCompanyId) {
-  const recordsByCompanyId = groupBy(records.filter(getCompanyId), getCompanyId);
-  for (const [companyId, companyRecords] of Object.entries(recordsByCompanyId)) {
-    const condition = { id: companyRecords.map((record) => record.id), companyId: null };
+  for (const batch of chunk(records.filter(getCompanyId), BULK_BATCH_SIZE)) {
+    const condition = { id: batch.map((record) => record.id), companyId: null };
+    const companyId = buildCompanyIdExpression(batch, getCompanyId);
     await updateRecords(context, model, condition, { companyId });
   }
 }

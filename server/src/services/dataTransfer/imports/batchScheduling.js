@@ -1,10 +1,13 @@
 import { chunk, compact, intersection, noop } from 'es-toolkit';
 import { ImportChunk } from '../../../models/ImportChunk.js';
+import { ImportRow } from '../../../models/ImportRow.js';
+import { SourceId } from '../../../models/SourceId.js';
 import { listEmails } from '../../core/people/personAddresses.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { toComparableText } from '../../core/records/normalization.js';
+import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
 import { findRecords } from '../../core/records/recordStore.js';
-import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { runInTransaction } from '../../core/records/transactions.js';
 import { readBatch, writeBatch } from './importBatches.js';
 import { findImporter, IMPORTERS } from '../importers/importers.js';
 import { getMatchKey, getSourceId } from './recordMatching.js';
@@ -12,10 +15,6 @@ import { getMatchKey, getSourceId } from './recordMatching.js';
 // A batch's commit delays the workspace's other writes, so it stays short. Workflows add writes.
 const CHUNKS_PER_BATCH = 2;
 const CHUNKS_PER_WORKFLOW_BATCH = 1;
-
-// A large import outgrows the statistics before autovacuum renews them, and a foreign key check
-// that was planned for a small table then scans it for every row.
-const ANALYZE_BEFORE_BATCH_INDEXES = [10, 75];
 
 async function listChunkIndexesByBatch(context, { id: importId, runWorkflows }) {
   const options = { attributes: ['chunkIndex'], order: ['chunkIndex'] };
@@ -26,12 +25,8 @@ async function listChunkIndexesByBatch(context, { id: importId, runWorkflows }) 
   );
 }
 
-/** Analyzing every column would take seconds, and key lookups depend only on this one. */
-function analyzeImportedTables(context) {
-  const targets = IMPORTERS.map(
-    ({ entityName }) => `${findEntity(entityName).model.tableName} (workspace_id)`,
-  );
-  return queryRows(context, `ANALYZE (SKIP_LOCKED) source_ids, ${targets.join(', ')}`);
+function listImportedModels() {
+  return [SourceId, ImportRow, ...IMPORTERS.map(({ entityName }) => findEntity(entityName).model)];
 }
 
 /** Lists every value by which a row of the batch can match a record. */
@@ -65,15 +60,12 @@ function startWrite(systemContext, importRecord, batch) {
 /** Imports the remaining rows, writing up to two batches at a time on their own connections. */
 export async function importRemainingRows(context, importRecord) {
   const chunkIndexLists = await listChunkIndexesByBatch(context, importRecord);
+  const refreshStatistics = createStatisticsRefresher(context, listImportedModels());
   let previousWrite;
   let currentWrite;
 
   try {
-    for (const [batchIndex, chunkIndexes] of chunkIndexLists.entries()) {
-      if (ANALYZE_BEFORE_BATCH_INDEXES.includes(batchIndex)) {
-        await analyzeImportedTables(context);
-      }
-
+    for (const chunkIndexes of chunkIndexLists) {
       const batch = await readBatch(context, importRecord, chunkIndexes);
       if (previousWrite && !canWriteConcurrently(importRecord, previousWrite.batch, batch)) {
         await previousWrite.pendingCommit;
@@ -82,6 +74,7 @@ export async function importRemainingRows(context, importRecord) {
       currentWrite = startWrite(context, importRecord, batch);
       await previousWrite?.pendingCommit;
       previousWrite = currentWrite;
+      await refreshStatistics(batch.rows.length);
     }
     await currentWrite?.pendingCommit;
   } catch (error) {

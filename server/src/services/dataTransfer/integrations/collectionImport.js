@@ -1,6 +1,8 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { chunk } from 'es-toolkit';
+import { IntegrationLink } from '../../../models/IntegrationLink.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
+import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { suppressEmails } from '../../mail/suppressions/bulkSuppressions.js';
 import { isRefusal } from '../../vendors/client/vendorErrors.js';
@@ -11,6 +13,7 @@ import { appendHeldLeads, reserveLeadContacts } from './leadContacts.js';
 import { importConversions, markLeadsWithOpportunities } from './leadConversions.js';
 import { prependMissingContacts } from './opportunityContacts.js';
 import { importVendorRecords } from './recordImport.js';
+import { RECORD_TYPES } from './recordTypes.js';
 import { buildProgress, commitSyncState, updateRunningSync } from './syncState.js';
 
 /** Each sync reads this far before the previous one, for clock skew and lagging search indexes. */
@@ -65,10 +68,15 @@ function importBatch(requestContext, batch, progress) {
   });
 }
 
+function listImportedModels() {
+  return [IntegrationLink, ...Object.values(RECORD_TYPES).map(({ model }) => model)];
+}
+
 async function importCollection(context, collection, cursor, saveCursor) {
   const { callApi, account } = context.sync;
   const { since, nextSince = calculateNextSince() } = cursor;
   const importContext = since ? context : buildFullReadContext(context);
+  const refreshStatistics = createStatisticsRefresher(context, listImportedModels());
   let processedCount = 0;
 
   for await (const { records, position } of collection.readPages(callApi, cursor, account)) {
@@ -80,6 +88,7 @@ async function importCollection(context, collection, cursor, saveCursor) {
         batch,
         buildProgress(context, collection.step, processedCount),
       );
+      await refreshStatistics(batch.length);
     }
     await saveCursor({ since, nextSince, position });
   }

@@ -7,14 +7,18 @@ import { suppressEmail } from './suppressions.js';
 
 /** Returns `{ matchKey, id, reason }` for each email. `id` is null unless it is suppressed. */
 export function matchSuppressions(context, emails) {
+  // A lookup for each email can scan the whole list each time while the statistics are outdated.
   return queryRows(
     context,
-    `SELECT lower(input.email) AS "matchKey", suppression.id, suppression.reason
+    `WITH matches AS MATERIALIZED (
+       SELECT lower(email) AS match_key, id, reason FROM suppressions
+       WHERE workspace_id = $workspaceId
+         AND lower(email) = ANY(ARRAY(SELECT lower(unnest($emails::text[]))))
+     )
+     SELECT match_key AS "matchKey", id, reason
      FROM unnest($emails::text[]) WITH ORDINALITY AS input (email, position)
-     LEFT JOIN LATERAL (
-       SELECT id, reason FROM suppressions
-       WHERE workspace_id = $workspaceId AND lower(email) = lower(input.email) LIMIT 1
-     ) AS suppression ON true
+     CROSS JOIN lower(input.email) AS match_key
+     LEFT JOIN matches USING (match_key)
      ORDER BY position`,
     { emails },
   );
