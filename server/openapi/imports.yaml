@@ -174,8 +174,8 @@ schemas:
         enum: ['true', 'false']
       encoding:
         description: >-
-          The character set of a text file, which is otherwise detected. Central European, Turkish,
-          Baltic, Mac and DOS files need it, because they are detected as windows-1252.
+          The character set of a text file, which is otherwise detected. Mac and DOS files need it,
+          and so can a file with only a few words outside Western European languages.
         type: string
         enum:
           [

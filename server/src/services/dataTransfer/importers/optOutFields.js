@@ -8,7 +8,8 @@ const PATTERN_BY_EMAIL_STATUS = {
   complained: /complain|spam|abuse/,
   unsubscribed: /unsub|opt(?:ed)? ?out|revoked|withdrawn|denied|declined|refused|do not/,
   bounced: /bounce|cleaned|invalid|undeliverable/,
-  manual: /manual|suppress|block|blacklist|archived|^(?:not|non|never) ?(?:subscribed|opted|consent)/,
+  manual:
+    /manual|suppress|block|blacklist|archived|^(?:not|non|never) ?(?:subscribed|opted|consent)/,
   subscribed:
     /subscribed|opt(?:ed)? ?in|^(?:active|valid|verified|confirmed|implied|express)|consent|pending/,
 };
