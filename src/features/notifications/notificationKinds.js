@@ -128,7 +128,7 @@ export const KINDS_BY_EMAIL_TOPIC = {
     'opportunities_assigned',
     'tickets_assigned',
   ],
-  replies: ['email_replied', 'ticket_replied'],
+  replies: ['email_replied', 'ticket_replied', 'ticket_rated_low'],
   mentions: ['mentioned'],
   failures: [
     'email_failed',

@@ -72,15 +72,19 @@ test("a blocked sender's mail is held and gets no answer", async () => {
 });
 
 test('undoing restores the ticket with its messages and files, and unblocks the sender', async () => {
+  await createTemplateFixture(admin);
   const ticket = await receiveTicket();
-  const [message] = await admin.getData('/ticket-messages');
+  const messages = await admin.getData('/ticket-messages');
+  const [attachment] = messages.flatMap((message) => message.attachments);
 
   await releaseMail(await markAsSpam(ticket));
 
   const pullQuery = { updatedSince: ticket.createdAt };
   expect(await admin.getData('/tickets', pullQuery)).toMatchObject([omit(ticket, ['version'])]);
-  expect(await admin.getData('/ticket-messages')).toMatchObject([omit(message, ['version'])]);
-  expect((await admin.http.get(`/attachments/${message.attachments[0].id}`)).status).toBe(200);
+  expect(await admin.getData('/ticket-messages')).toMatchObject(
+    messages.map((message) => omit(message, ['version'])),
+  );
+  expect((await admin.http.get(`/attachments/${attachment.id}`)).status).toBe(200);
   expect(await admin.getData('/blocked-senders')).toEqual([]);
 });
 

@@ -20,6 +20,8 @@ export const ALERT_LABEL_BY_KIND = {
   tickets_assigned: 'Assigned to you',
   email_replied: 'Reply to your email',
   ticket_replied: 'Customer replied',
+  ticket_unassigned: 'Ticket needs an agent',
+  ticket_rated_low: 'Customer gave a low rating',
   mentioned: 'You were mentioned',
   email_failed: 'Email not delivered',
   campaign_failed: 'Campaign not sent to everyone',
