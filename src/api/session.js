@@ -147,17 +147,23 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
     createWorkspaceApi: ({ userId, workspaceId }) =>
       createApiClient({ ...clientOptions, requiredClaims: { sub: userId, workspaceId } }),
 
-    /** Returns a short-lived `{ post }` for another of the user's workspaces, without a switch. */
+    /** Returns a short-lived client for another of the user's workspaces, without a switch. */
     async openOtherWorkspaceApi(workspaceId) {
       const { refreshToken } = tokenManager.getTokens();
-      async function postData(url, data, accessToken) {
-        return (await httpClient.sendRequest({ method: 'post', url, data }, accessToken)).data;
-      }
+      let tokens;
 
       // The stored refresh token stays valid, because the one in this response is never used.
-      const request = { refreshToken, workspaceId, switchesWorkspace: false };
-      const { accessToken } = await postData('/auth/refresh', request);
-      return { post: (url, data) => postData(url, data, accessToken) };
+      async function replaceAccessToken() {
+        const data = { refreshToken, workspaceId, switchesWorkspace: false };
+        tokens = (await httpClient.sendRequest({ method: 'post', url: '/auth/refresh', data }))
+          .data;
+      }
+
+      await replaceAccessToken();
+      return createApiClient({
+        ...clientOptions,
+        tokenManager: { getClaims: () => null, getTokens: () => tokens, replaceAccessToken },
+      });
     },
 
     /** Opens the stored session without waiting for the network. */

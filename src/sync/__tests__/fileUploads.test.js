@@ -67,3 +67,19 @@ test('sends later changes after an upload times out', async () => {
   expect(workspace.listRecords('leads')).toHaveLength(1);
   expect(sync.outbox.listItems()).toMatchObject([{ error: { code: 'UPLOAD_TIMEOUT' } }]);
 });
+
+test('uploads the file of a workspace that is not open', async () => {
+  const { server, platform, user } = workspace;
+  sync.closeSync();
+  const { session } = await launchApp(platform);
+  const otherWorkspace = server.accounts.addWorkspace({ name: 'Fjord Cycles', currency: 'EUR' });
+  server.accounts.addMember(user, otherWorkspace.id, 'admin');
+  await session.switchWorkspace(otherWorkspace.id);
+  server.setResponse('POST /attachments', attachment);
+  const offlineAttemptCount = server.listRequests('POST /attachments').length;
+
+  await session.getState().workspaceSync.requestSync();
+
+  expect(server.listRequests('POST /attachments')).toHaveLength(offlineAttemptCount + 1);
+  expect(workspace.listRecords('activities')).toHaveLength(1);
+});
