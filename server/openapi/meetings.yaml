@@ -10,6 +10,7 @@ paths:
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       requestBody:
+        required: false
         content:
           application/json:
             schema:
