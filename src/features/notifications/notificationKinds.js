@@ -119,7 +119,7 @@ export const TOPIC_SECTIONS = [
 export const KINDS_BY_EMAIL_TOPIC = {
   newLeads: ['lead_assigned'],
   newOpportunities: ['opportunity_assigned'],
-  newTickets: ['ticket_assigned'],
+  newTickets: ['ticket_assigned', 'ticket_unassigned'],
   newTasks: ['task_assigned'],
   handovers: [
     'leads_assigned',

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useProfile } from '../../api/sessionHooks';
 import { getContractSchema } from '../../api/validation';
-import * as ROUTES from '../../core/routes';
 import { useFeedback } from '../../design-system';
 import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
