@@ -58,6 +58,14 @@ test('leaves a skipped task waiting', async () => {
   expect(screen.getByText('1 item is still waiting in Today.')).toBeOnTheScreen();
 });
 
+test('names the deal that needs a next step', async () => {
+  workspace.saveOpportunity({ title: 'Display shelving' });
+
+  await renderScreen(workspace, 'WorkQueue');
+
+  expect(screen.getByText('Plan the next step for Display shelving')).toBeOnTheScreen();
+});
+
 test('opens the record of an alert link', async () => {
   const { platform, contact } = workspace;
   await renderScreen(workspace, 'Today');
