@@ -72,7 +72,7 @@ paths:
 schemas:
   ActivityKind: { type: string, enum: [note, call, email, task, meeting, text, whatsapp] }
   CallOutcome:
-    description: Only on a call. A lead stays new after any outcome but `connected` and null.
+    description: Only on a call. A lead stays new after `no_answer` and `wrong_number`.
     type: [string, 'null']
     enum: [connected, voicemail, no_answer, wrong_number, null]
   MentionedMemberIds:

@@ -4,8 +4,10 @@ import { getFollowUpText } from './activityPresentation';
 import { buildLocalActivityValues, useMentionableMembers } from './hooks';
 import { listMentionedMembers } from './mentions';
 
+const UNANSWERED_OUTCOMES = ['no_answer', 'wrong_number'];
+
 function hasReachedPerson({ kind, outcome }) {
-  return kind !== 'note' && (outcome ?? 'connected') === 'connected';
+  return kind !== 'note' && !UNANSWERED_OUTCOMES.includes(outcome);
 }
 
 /**

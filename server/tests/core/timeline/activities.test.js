@@ -21,7 +21,7 @@ describe('calls and messages', () => {
   test.each([
     [{ kind: 'call' }, 'contacted'],
     [{ kind: 'call', outcome: 'connected' }, 'contacted'],
-    [{ kind: 'call', outcome: 'voicemail' }, 'new'],
+    [{ kind: 'call', outcome: 'voicemail' }, 'contacted'],
     [{ kind: 'call', outcome: 'no_answer' }, 'new'],
     [{ kind: 'call', outcome: 'wrong_number' }, 'new'],
     [{ kind: 'whatsapp' }, 'contacted'],

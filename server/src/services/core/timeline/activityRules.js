@@ -6,6 +6,7 @@ import { ValidationError } from '../../../errors.js';
 export const PLANNED_KINDS = ['task', 'meeting'];
 
 const MESSAGE_KINDS = ['text', 'whatsapp'];
+const UNANSWERED_OUTCOMES = ['no_answer', 'wrong_number'];
 const KINDS_WITH_REQUIRED_BODY = ['note', 'task'];
 const DEFAULT_MEETING_DURATION_MS = millisecondsInHour;
 
@@ -68,7 +69,7 @@ export function addMeetingEnd(values, storedActivity) {
   return { ...values, endsAt: new Date(new Date(dueAt).getTime() + durationMs) };
 }
 
-/** A call without an outcome counts as answered. */
+/** A voicemail and a call without an outcome count as contact. */
 export function hasReachedPerson({ kind, outcome }) {
-  return kind === 'call' ? (outcome ?? 'connected') === 'connected' : MESSAGE_KINDS.includes(kind);
+  return kind === 'call' ? !UNANSWERED_OUTCOMES.includes(outcome) : MESSAGE_KINDS.includes(kind);
 }
