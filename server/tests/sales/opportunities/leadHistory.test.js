@@ -140,3 +140,17 @@ test('a lead merge adds no second conversion to the timeline', async () => {
   const events = await listTimelineEvents(admin, survivor, 'lead_status_changed');
   expect(events.filter(({ event }) => event.status === 'converted')).toHaveLength(1);
 });
+
+test("a lead's meeting follows its opportunity to a new owner", async () => {
+  const lead = await createLeadFixture(leadOwner, { status: 'qualified' });
+  const values = { parentType: 'lead', parentId: lead.id, dueAt: '2031-03-04T10:00:00.000Z' };
+  const meeting = await leadOwner.createRecord('activities', { ...values, kind: 'meeting' });
+  const { record: opportunity } = await leadOwner.submitItem(buildConversionItem(lead));
+
+  await assignOpportunity(opportunity, opportunityOwner);
+
+  expect(await opportunityOwner.getData(`/activities/${meeting.id}`)).toMatchObject({
+    parentId: opportunity.id,
+    assigneeId: opportunityOwner.member.id,
+  });
+});

@@ -5,9 +5,10 @@ import { buildSystemContext } from '../access/actors.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
 import { updateRecords } from '../records/recordStore.js';
 import { buildParentValues } from './activities.js';
+import { PLANNED_KINDS } from './activityRules.js';
 
 /**
- * Moves the open tasks of a record's owner to its successor, and to that successor's owner.
+ * Moves the owner's open tasks and meetings to a record's successor, and to that successor's owner.
  * @param {import('./activities.js').Parent} parent
  * @param {import('./activities.js').Parent} successor
  */
@@ -15,7 +16,7 @@ export async function moveOpenTasks(context, { type, record }, successor) {
   const condition = {
     parentType: type,
     parentId: record.id,
-    kind: 'task',
+    kind: PLANNED_KINDS,
     done: false,
     assigneeId: record.ownerId,
   };
