@@ -7,6 +7,7 @@ import {
 } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { receiveMail, waitForMailJobs } from '../../helpers/mailFixtures.js';
+import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { dependencies, mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
@@ -112,6 +113,29 @@ describe('invitations', () => {
       { uid: meeting.id, method: 'REQUEST', sequence: 1, start: '2031-03-05T10:00:00Z' },
       { uid: meeting.id, method: 'CANCEL', sequence: 2 },
     ]);
+  });
+
+  test('invites an added guest instead of announcing a change', async () => {
+    const email = generateEmail();
+    await readData(postInvitation());
+
+    await admin.updateRecord('activities', meeting, { guests: [...meeting.guests, { email }] });
+
+    expect(await listSentEvents()).toHaveLength(2);
+    expect(mailRecorder.listMails(email)).toMatchObject([
+      { subject: 'Invitation: Site visit; hangar 2' },
+    ]);
+  });
+
+  test('marks an invited new lead as contacted', async () => {
+    const lead = await createLeadFixture(admin, { email: guestEmail });
+    const { kind, dueAt, guests } = meeting;
+    const parent = { parentType: 'lead', parentId: lead.id };
+    meeting = await admin.createRecord('activities', { ...parent, kind, dueAt, guests });
+
+    await readData(postInvitation());
+
+    expect((await admin.getData(`/leads/${lead.id}`)).status).toBe('contacted');
   });
 
   test('cancels the event of a removed guest', async () => {

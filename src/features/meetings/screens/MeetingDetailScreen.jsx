@@ -38,7 +38,7 @@ import { TaskParentLink } from '../../tasks/components/TaskParentField';
 import { useInvitation, useMeetingActions, useOpenMeetingNotes } from '../hooks';
 import { describeResponse, formatMeetingHours, formatReminder } from '../meetingPresentation';
 
-function InviteButton({ meeting }) {
+function InviteButton({ meeting, variant }) {
   const { t } = useTranslation('meetings');
   const isOffline = useIsOffline();
   const [inviteGuests, isInviting] = useInvitation(meeting);
@@ -47,6 +47,7 @@ function InviteButton({ meeting }) {
     <>
       <OfflineNotice />
       <Button
+        variant={variant}
         icon={Send}
         label={t('guests.invite')}
         disabled={isOffline}
@@ -68,10 +69,18 @@ function NotesButton({ meeting }) {
 }
 
 function renderFooter(meeting, currentTime) {
-  if (Date.parse(meeting.dueAt) <= currentTime) {
-    return <NotesButton meeting={meeting} />;
-  }
-  return !meeting.invitation && meeting.guests.length > 0 && <InviteButton meeting={meeting} />;
+  const hasStarted = Date.parse(meeting.dueAt) <= currentTime;
+  const canInvite =
+    !meeting.invitation && meeting.guests.length > 0 && Date.parse(meeting.endsAt) > currentTime;
+
+  return (
+    (hasStarted || canInvite) && (
+      <>
+        {canInvite && <InviteButton meeting={meeting} variant={hasStarted ? 'tonal' : undefined} />}
+        {hasStarted && <NotesButton meeting={meeting} />}
+      </>
+    )
+  );
 }
 
 function useHeaderActions(meeting, hasEnded) {

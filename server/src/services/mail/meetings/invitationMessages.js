@@ -27,13 +27,14 @@ function formatMeetingTime({ timeZone }, { dueAt, endsAt }) {
  * Emails a calendar file to `attendees`, as a message on the meeting's record. The organizer is the
  * workspace's reply address, to which calendar apps send the guests' answers.
  * @param {{ purpose: keyof WORDING_BY_PURPOSE, sequence: number, attendees: object[] }} invitation
+ * @param {object[]} [invitation.recipients] Limits the email to some of `attendees`.
  */
 export async function queueInvitationMessage(context, parent, meeting, invitation) {
-  const { purpose, sequence, attendees } = invitation;
-  if (attendees.length === 0) {
+  const { purpose, sequence, attendees, recipients = attendees } = invitation;
+  if (recipients.length === 0) {
     return;
   }
-  const addresses = attendees.map(({ email }) => email);
+  const addresses = recipients.map(({ email }) => email);
   assertNoOwnInbox('guests', addresses, (await loadOwnAddresses(context)).inboxAddresses);
 
   const { method, prefix, verb } = WORDING_BY_PURPOSE[purpose];
@@ -45,7 +46,7 @@ export async function queueInvitationMessage(context, parent, meeting, invitatio
     .join('\n');
 
   await queueMessage(context, parent, {
-    recipient: attendees[0],
+    recipient: recipients[0],
     mailDetails: { otherTo: addresses.slice(1), isCustomRecipient: true },
     subject: truncateName(`${prefix}: ${title}`),
     body,

@@ -1,7 +1,8 @@
-import { differenceBy, isEqual, uniqBy } from 'es-toolkit';
+import { differenceBy, groupBy, isEqual, uniqBy } from 'es-toolkit';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Activity } from '../../../models/Activity.js';
 import { getVisibleRecord, serializeRecord } from '../../core/access/visibleRecords.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 import { updateRecords } from '../../core/records/recordStore.js';
@@ -41,6 +42,9 @@ async function inviteGuests(context, parent, meeting) {
 
   const invitation = { sequence: 0, attendees: listAttendees(meeting) };
   await queueInvitationMessage(context, parent, meeting, { ...invitation, purpose: 'invite' });
+  if (parent.type === 'lead') {
+    await publishEvent(context, 'lead_contacted', parent.record);
+  }
   return saveInvitation(context, meeting, invitation);
 }
 
@@ -72,8 +76,14 @@ export async function updateInvitation(context, { parent, before, after }) {
   const sequence = before.invitation.sequence + 1;
   const attendees = listAttendees(after, TIME_FIELDS.some(isChanged) ? [] : previousAttendees);
   const removedAttendees = differenceBy(previousAttendees, attendees, ({ email }) => email);
+  const recipientsByPurpose = groupBy(attendees, ({ email }) =>
+    previousAttendees.some((attendee) => attendee.email === email) ? 'update' : 'invite',
+  );
 
-  await queueInvitationMessage(context, parent, after, { purpose: 'update', sequence, attendees });
+  for (const [purpose, recipients] of Object.entries(recipientsByPurpose)) {
+    const invitation = { purpose, sequence, attendees, recipients };
+    await queueInvitationMessage(context, parent, after, invitation);
+  }
   await queueInvitationMessage(context, parent, before, {
     purpose: 'cancel',
     sequence,
