@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { OutgoingMail } from '../../../src/models/OutgoingMail.js';
 import { sendAlertDigests } from '../../../src/services/mail/alerts/alertDigests.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
+import { readData } from '../../helpers/apiClient.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
 
@@ -57,6 +58,22 @@ test('collects further alerts for 10 minutes after a digest', async () => {
 
   expect(await listAlertsAfter(11)).toHaveLength(1);
   expect((await listAlertsAfter(13))[1].subject).toBe('2 unread alerts in Tercet');
+});
+
+test("emails the handover of a teammate's records", async () => {
+  const rep = await addMemberClient(admin, 'rep');
+  await createLeadFixture(rep);
+  await readData(admin.http.patch(`/members/${rep.member.id}`).send({ active: false }));
+  await readData(
+    admin.http.post(`/members/${rep.member.id}/reassign`).send({ targetMemberId: manager.member.id }),
+  );
+  await expect
+    .poll(() => manager.getData('/notifications', { kind: 'records_reassigned' }))
+    .toHaveLength(1);
+
+  const [{ text }] = await listAlertsAfter(3);
+
+  expect(text).toContain('You took over a teammate’s records');
 });
 
 test('skips a notification that was read', async () => {
