@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
@@ -14,6 +15,9 @@ const PHOTO_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
+// The picker encodes every other format as JPEG, but reports it as "image/heic" or "image/jpg".
+const EXTENSION_BY_TYPE = { 'image/jpeg': 'jpg', 'image/png': 'png', 'image/gif': 'gif' };
+
 const ERROR_CODE_BY_PICKER_CODE = {
   camera_unavailable: 'CAMERA_UNAVAILABLE',
   permission: 'PHOTO_ACCESS_DENIED',
@@ -23,22 +27,34 @@ function createPickerError(pickerCode, message = `Photo picker failed with "${pi
   return Object.assign(new Error(message), { code: ERROR_CODE_BY_PICKER_CODE[pickerCode] });
 }
 
+/** The picker's file name is a random id, so the name is built from the current time. */
+function toPickedFile({ uri, type: pickerType, fileSize: size }, index) {
+  const type = pickerType in EXTENSION_BY_TYPE ? pickerType : 'image/jpeg';
+  const timestamp = lightFormat(Date.now(), 'yyyy-MM-dd-HHmmss');
+  const name = `photo-${timestamp}-${index + 1}.${EXTENSION_BY_TYPE[type]}`;
+  return { name, type, size, formDataValue: { uri, name, type } };
+}
+
 function toPickedFiles({ assets = [], errorCode, errorMessage }) {
   if (errorCode) {
     throw createPickerError(errorCode, errorMessage);
   }
-  return assets.map(({ uri, fileName: name, type: pickerType, fileSize: size }) => {
-    // On iOS, the picker derives the type from the extension.
-    const type = pickerType === 'image/jpg' ? 'image/jpeg' : pickerType;
-    return { name, type, size, formDataValue: { uri, name, type } };
-  });
+  return assets.map(toPickedFile);
+}
+
+/** On iOS, the picker opens the camera even when it is refused or restricted. */
+async function requestIosCameraAccess() {
+  const status = await request(PERMISSIONS.IOS.CAMERA);
+  if (status !== RESULTS.GRANTED) {
+    throw createPickerError(status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission');
+  }
 }
 
 /** Resolves to a list with the photo, or to an empty one when the user cancels. */
 export async function takePhoto() {
-  // Without access, iOS shows a black viewfinder. Android's camera app needs no permission of ours.
-  if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED) {
-    throw createPickerError('permission');
+  // Android's camera app needs no permission of ours.
+  if (Platform.OS === 'ios') {
+    await requestIosCameraAccess();
   }
   return toPickedFiles(await launchCamera(PHOTO_OPTIONS));
 }
