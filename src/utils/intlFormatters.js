@@ -15,6 +15,8 @@ export function getNumberFormatter(options, locale) {
   return getFormatter('number', Intl.NumberFormat, options, locale);
 }
 
+/** A formatter keeps the time zone of its creation, so each UTC offset of the phone has its own. */
 export function getDateFormatter(options, locale) {
-  return getFormatter('date', Intl.DateTimeFormat, options, locale);
+  const utcOffset = new Date().getTimezoneOffset();
+  return getFormatter(`date:${utcOffset}`, Intl.DateTimeFormat, options, locale);
 }

@@ -65,7 +65,9 @@ test("emails the handover of a teammate's records", async () => {
   await createLeadFixture(rep);
   await readData(admin.http.patch(`/members/${rep.member.id}`).send({ active: false }));
   await readData(
-    admin.http.post(`/members/${rep.member.id}/reassign`).send({ targetMemberId: manager.member.id }),
+    admin.http
+      .post(`/members/${rep.member.id}/reassign`)
+      .send({ targetMemberId: manager.member.id }),
   );
   await expect
     .poll(() => manager.getData('/notifications', { kind: 'records_reassigned' }))
