@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { listEarlierPeriods } from '../../../src/services/insights/reports/trendPeriods.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
+import { buildOutboxItem } from '../../helpers/apiClient.js';
 import { createOpportunityFixture } from '../../helpers/salesFixtures.js';
 import { backdateRecords, queryWorkspace } from '../../helpers/syncFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
@@ -23,7 +24,17 @@ test.each([
   [{ from: '2027-01-04', to: '2027-01-10' }, [{ from: '2026-12-28', to: '2027-01-03' }]],
   [{ from: '2027-01-04' }, []],
 ])('finds the period before %j', (period, expectedPeriods) => {
-  expect(listEarlierPeriods(period, 1)).toEqual(expectedPeriods);
+  expect(listEarlierPeriods(period, 1, '2027-06-01')).toEqual(expectedPeriods);
+});
+
+test.each([
+  ['2027-03-01', '2027-02-01'],
+  ['2027-03-09', '2027-02-09'],
+  ['2027-03-30', '2027-02-28'],
+])('on %s, compares March with February up to %s', (today, expectedEndDate) => {
+  expect(listEarlierPeriods({ from: '2027-03-01', to: '2027-03-31' }, 1, today)).toEqual([
+    { from: '2027-02-01', to: expectedEndDate },
+  ]);
 });
 
 test('returns the headline values of six periods', async () => {
@@ -78,6 +89,30 @@ test('reports conversion and time for each stage', async () => {
     },
     { label: 'Demo', values: { enteredCount: 1, conversionRate: 0, averageStageSeconds: null } },
   ]);
+});
+
+test("keeps a stage's conversion after the next stage is deleted", async () => {
+  const [, demoStage, proposalStage] = await admin.getData('/stages');
+  const opportunity = await createOpportunityFixture(admin);
+  await admin.updateRecord('opportunities', opportunity, { stageId: demoStage.id });
+  await admin.submitItem(
+    buildOutboxItem('stages', 'delete', { id: demoStage.id, destinationStageId: proposalStage.id }),
+  );
+
+  const { sections } = await admin.getData('/reports/stage-conversion');
+
+  expect(sections[0].rows).toMatchObject([
+    { label: 'Discovery', values: { conversionRate: 1 } },
+    { label: 'Proposal', values: { conversionRate: 0 } },
+  ]);
+});
+
+test('counts no stage visit for an opportunity that closed before it was added', async () => {
+  await createOpportunityFixture(admin, { status: 'won', closeDate: '2020-05-10' });
+
+  const { sections } = await admin.getData('/reports/stage-conversion');
+
+  expect(sections[0].rows).toEqual([]);
 });
 
 test('counts the open tickets of earlier weeks', async () => {

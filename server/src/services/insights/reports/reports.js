@@ -5,7 +5,7 @@ import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
-import { assertPeriodOrdered } from '../../core/workspaces/workspaceTime.js';
+import { assertPeriodOrdered, getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { campaignPerformanceReport } from './campaignPerformance.js';
 import { leadSourcesReport } from './leadSources.js';
 import { getMetric } from './metrics.js';
@@ -82,7 +82,8 @@ export async function getReportTrend(context, name, filters, earlierCount = EARL
   assertPermission(context, permission);
   assertPeriodOrdered(filters);
 
-  const earlierPeriods = listEarlierPeriods(filters, earlierCount);
+  const today = getWorkspaceDate(context.workspace, new Date());
+  const earlierPeriods = listEarlierPeriods(filters, earlierCount, today);
   if (earlierPeriods.length === 0) {
     return [];
   }

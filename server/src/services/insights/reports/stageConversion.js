@@ -4,12 +4,15 @@ import { calculateRate } from '../../core/statistics/rates.js';
 import { getStageLabel, listStages } from '../../sales/opportunities/stages.js';
 import { buildPeriodSql, buildSection } from './sections.js';
 
-/** A visit is one deal's stay in a stage. It ends with the next move, or on the day of closing. */
+/**
+ * A visit is one deal's stay in a stage. It ends with the next move, or on the day of closing. A
+ * deal that closed before it was added has none. A move to a deleted stage counts as an advance.
+ */
 function loadVisitRows(context, scope) {
   return queryRows(
     context,
     `WITH moves AS (
-       SELECT opportunity_id, to_stage_id AS stage_id, at,
+       SELECT opportunity_id, to_stage_id AS stage_id, at, from_stage_id IS NULL AS is_first,
          lead(at) OVER by_time AS left_at, lead(to_stage_id) OVER by_time AS next_stage_id
        FROM stage_changes
        WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('parent_owner_id')}
@@ -18,6 +21,7 @@ function loadVisitRows(context, scope) {
      ), visits AS (
        SELECT moves.stage_id,
          CASE WHEN left_at IS NULL THEN status = 'won'
+           WHEN next_stage.id IS NULL THEN true
            ELSE next_stage.pipeline_id = stage.pipeline_id AND next_stage."order" > stage."order"
          END AS is_advanced,
          CASE WHEN left_at IS NOT NULL THEN left_at - at
@@ -30,6 +34,8 @@ function loadVisitRows(context, scope) {
        LEFT JOIN stages AS next_stage
          ON next_stage.workspace_id = $workspaceId AND next_stage.id = next_stage_id
        WHERE ${buildPeriodSql('at')}
+         AND NOT (is_first AND left_at IS NULL AND status <> 'open'
+           AND close_date < (at AT TIME ZONE $timeZone)::date)
          AND ($pipelineId::uuid IS NULL OR stage.pipeline_id = $pipelineId)
      )
      SELECT stage_id AS key, grouping(stage_id) = 1 AS "isTotal",
