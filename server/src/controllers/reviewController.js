@@ -19,6 +19,10 @@ export async function getReviewPdf({ context, query }, response) {
 
   // Loaded on first use, because pdfkit would slow the server's start.
   const { renderReviewPdf } = await import('../views/reviewPdf/reviewPdf.js');
-  const content = await renderReviewPdf(context.workspace, { ...review, scopeNames }, brand);
+  const content = await renderReviewPdf(
+    context.workspace,
+    { ...review, scopeNames, pipelineId: query.pipelineId },
+    brand,
+  );
   response.attachment('pipeline-review.pdf').send(content);
 }

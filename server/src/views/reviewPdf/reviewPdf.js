@@ -97,7 +97,8 @@ export function renderReviewPdf(workspace, review, brand) {
     dateStyle: 'medium',
     timeZone: workspace.timeZone,
   });
-  const periodText = [review.since, review.until ?? new Date()]
+  // `until` is exclusive.
+  const periodText = [review.since, review.until ? review.until - 1 : new Date()]
     .map((instant) => dateFormatter.format(instant))
     .join(' – ');
   const document = startPdf({
@@ -113,9 +114,12 @@ export function renderReviewPdf(workspace, review, brand) {
     { label: 'Target this month', value: review.targetAmount, format: 'amount' },
   ];
   let y = HEADER_HEIGHT + GAP;
-  drawSummary(document, summary, y, formatValue);
+  // The forecast and the target cover every pipeline.
+  if (!review.pipelineId) {
+    drawSummary(document, summary, y, formatValue);
+    y += TILE_HEIGHT + GAP;
+  }
 
-  y += TILE_HEIGHT + GAP;
   const historyText = `History starts on ${dateFormatter.format(review.historyStartedAt)}`;
   drawText(document, 'What changed', TEXT_STYLES.heading, getFullWidthBox(y));
   drawText(document, historyText, TEXT_STYLES.caption, {

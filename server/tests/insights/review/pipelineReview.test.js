@@ -123,16 +123,38 @@ test('names a deleted opportunity', async () => {
   expect(entries).toMatchObject([{ title: 'Deleted deal', isReadable: false }]);
 });
 
+test("hides a reassigned opportunity's owner and customer from its former rep", async () => {
+  const [entry] = await ines.getData('/pipeline-review/opportunities', { since, part: 'removed' });
+
+  expect(entry).toMatchObject({ amount: '7000.00', ownerId: null, customerName: null });
+});
+
 test("ends the dashboard's trend with last week's amount and the current one", async () => {
   const { openPipelineTrend } = await admin.getData('/dashboard/sales');
 
   expect(openPipelineTrend.slice(-2)).toEqual(['51030.12', '12560.06']);
 });
 
-test('prints the amounts and the flags', async () => {
-  const { body } = await admin.http.get('/pipeline-review/pdf').query({ since });
+async function readPdfText(query) {
+  const { body } = await admin.http.get('/pipeline-review/pdf').query(query);
+  return (await extractText(new Uint8Array(body), { mergePages: true })).text;
+}
 
-  const { text } = await extractText(new Uint8Array(body), { mergePages: true });
+test('prints the last day of a period that has ended', async () => {
+  const text = await readPdfText({ since: '2020-01-01T00:00:00Z', until: '2020-02-01T00:00:00Z' });
+
+  expect(text).toContain('Jan 31, 2020');
+});
+
+test("prints no workspace-wide target in one pipeline's review", async () => {
+  const text = await readPdfText({ since, pipelineId: renewals.id });
+
+  expect(text).toContain('Renewals');
+  expect(text).not.toContain('Target this month');
+});
+
+test('prints the amounts and the flags', async () => {
+  const text = await readPdfText({ since });
 
   expect(text).toContain('$12,560.06');
   expect(text).toContain('down $37,800.00');

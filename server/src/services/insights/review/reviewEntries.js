@@ -24,6 +24,11 @@ const OPEN_AMOUNTS_SQL_BY_PART = {
   end: buildOpenAmountsSql(`NOT ${IS_IN_PERIOD_SQL}`),
 };
 
+/** A former owner sees only the title and their own share. */
+function redactHiddenEntry(entry) {
+  return entry.isReadable ? entry : { ...entry, ownerId: null, customerName: null };
+}
+
 /** Lists each opportunity's share of one of the review's amounts. The shares add up to it. */
 export async function listReviewEntries(context, { part, limit, cursor = '0', ...filters }) {
   assertPermission(context, 'opportunities.read');
@@ -49,5 +54,5 @@ export async function listReviewEntries(context, { part, limit, cursor = '0', ..
     { ...resolveReviewScope(context, filters), part, offset, rowLimit: limit + 1 },
   );
   const nextCursor = rows.length > limit ? String(offset + limit) : null;
-  return { data: rows.slice(0, limit), meta: { nextCursor } };
+  return { data: rows.slice(0, limit).map(redactHiddenEntry), meta: { nextCursor } };
 }
