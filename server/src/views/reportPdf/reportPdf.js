@@ -1,7 +1,7 @@
 import { formatInstant } from '../../services/core/workspaces/workspaceTime.js';
 import { drawText, measureTextWidth } from '../pdfText/pdfText.js';
 import { drawChart, measureChartHeight } from './chart.js';
-import { drawDivider, reserveHeight } from './drawing.js';
+import { reserveHeight } from './drawing.js';
 import { createValueFormatter, formatPeriod } from './formatting.js';
 import { finishPdf, getFullWidthBox, HEADER_HEIGHT, startPdf } from './pdfDocument.js';
 import { drawTable } from './table.js';

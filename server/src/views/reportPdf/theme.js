@@ -7,8 +7,6 @@ export const COLORS = {
   onPrimary: '#FFFFFF',
   primary: '#5B2FD6',
   primaryLight: '#B39DFF',
-  gradientStart: '#6B3DEB',
-  gradientEnd: '#3F1CA8',
   success: '#15703A',
   danger: '#E5776D',
   neutral: '#BDB8CF',

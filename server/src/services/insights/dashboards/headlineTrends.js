@@ -1,8 +1,27 @@
+import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 
 // Each trend is oldest first, and ends with the dashboard's headline.
 
 const EARLIER_STEP_COUNT = 5;
+
+/** Returns the open amount at weekly steps, each at the end of its day in UTC. */
+export async function getOpenPipelineTrend(context) {
+  const visibleRowsSql = `workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}`;
+  const rows = await queryRows(
+    context,
+    `SELECT (
+       SELECT coalesce(sum(amount), 0.00) FROM opportunity_totals
+       WHERE ${visibleRowsSql} AND status = 'open'
+     ) - (
+       SELECT coalesce(sum(amount), 0.00) FROM daily_movement_totals
+       WHERE ${visibleRowsSql} AND utc_date > timezone('UTC', now())::date - 7 * step
+     ) AS value
+     FROM generate_series(0, ${EARLIER_STEP_COUNT}) AS step ORDER BY step DESC`,
+    { visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
+  );
+  return rows.map((row) => row.value);
+}
 
 /** Counts the unresolved tickets at weekly steps. A reopened one counts from its creation. */
 export async function getOpenTicketTrend(context) {

@@ -8,7 +8,7 @@ import { getOpenPipeline } from '../../sales/opportunities/pipeline.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
-import { getOpenPipelineTrend } from '../review/pipelineReview.js';
+import { getOpenPipelineTrend } from './headlineTrends.js';
 
 function loadLeadCounts(context) {
   return queryRows(

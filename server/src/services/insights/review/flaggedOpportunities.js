@@ -37,7 +37,7 @@ export async function listFlaggedOpportunities(context, scope) {
        ${IS_OVERDUE_SQL} AS "isOverdue",
        (${IS_SLIPPED_SQL}) IS TRUE AS "isSlipped",
        ${IS_QUIET_SQL} AS "isQuiet",
-       ${HAS_OPEN_COMPLAINT_SQL} IS TRUE AS "hasOpenComplaint",
+       ${HAS_OPEN_COMPLAINT_SQL} AS "hasOpenComplaint",
        reductions.amount AS "reducedAmount"
      FROM (
        SELECT * FROM opportunities

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-import { subWeeks } from 'date-fns/subWeeks';
 import { assertPermission } from '../../core/access/permissions.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
@@ -12,8 +10,6 @@ import {
   OPEN_IN_SCOPE_SQL,
   resolveReviewScope,
 } from './reviewScope.js';
-
-const TREND_WEEK_COUNT = 5;
 
 const CURRENT_AMOUNT_SQL = `(
   SELECT coalesce(sum(amount), 0.00) FROM opportunity_totals WHERE ${OPEN_IN_SCOPE_SQL}
@@ -68,26 +64,6 @@ export async function getPipelineReview(context, filters) {
     forecast: forecast.months[0],
     ...flagged,
   };
-}
-
-/** Returns the open amount at weekly steps, ending with the present. It checks no permission. */
-export async function getOpenPipelineTrend(context) {
-  const scope = resolveReviewScope(context, { since: subWeeks(new Date(), TREND_WEEK_COUNT) });
-  const rows = await queryRows(
-    context,
-    `SELECT NULL AS "weekIndex", ${CURRENT_AMOUNT_SQL} AS amount
-     UNION ALL
-     SELECT least(date_part('day', at - $since)::integer / 7, ${TREND_WEEK_COUNT - 1}), sum(amount)
-     FROM ${MOVEMENTS_IN_SCOPE_SQL} GROUP BY 1`,
-    scope,
-  );
-  const amountByWeekIndex = new Map(rows.map((row) => [row.weekIndex, row.amount]));
-
-  const amounts = [Big(amountByWeekIndex.get(null))];
-  for (let weekIndex = TREND_WEEK_COUNT - 1; weekIndex >= 0; weekIndex -= 1) {
-    amounts.unshift(amounts[0].minus(amountByWeekIndex.get(weekIndex) ?? 0));
-  }
-  return amounts.map((amount) => amount.toFixed(2));
 }
 
 /** Names the owner and the pipeline that a review is limited to. */

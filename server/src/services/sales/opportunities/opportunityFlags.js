@@ -10,8 +10,8 @@ const OPEN_COMPLAINTS_SQL = `tickets
 
 /** Matches the rows of `opportunities` whose main contact or company has an unresolved complaint. */
 export const HAS_OPEN_COMPLAINT_SQL = `(
-  opportunities.contact_id = ANY(ARRAY(SELECT tickets.contact_id FROM ${OPEN_COMPLAINTS_SQL}))
-  OR opportunities.company_id = ANY(ARRAY(SELECT tickets.company_id FROM ${OPEN_COMPLAINTS_SQL}))
+  EXISTS (SELECT FROM ${OPEN_COMPLAINTS_SQL} AND contact_id = opportunities.contact_id)
+  OR EXISTS (SELECT FROM ${OPEN_COMPLAINTS_SQL} AND company_id = opportunities.company_id)
 )`;
 
 /** Returns the changes that record or clear a postponement. Postponements in a row count as one. */
@@ -38,9 +38,7 @@ export async function loadOpportunityFlags(context, ids) {
     `SELECT id,
        (SELECT max(at) FROM stage_changes
         WHERE workspace_id = $workspaceId AND opportunity_id = opportunities.id) AS "stageEnteredAt",
-       EXISTS (SELECT FROM ${OPEN_COMPLAINTS_SQL} AND contact_id = opportunities.contact_id)
-         OR EXISTS (SELECT FROM ${OPEN_COMPLAINTS_SQL} AND company_id = opportunities.company_id)
-         AS "hasOpenComplaint"
+       ${HAS_OPEN_COMPLAINT_SQL} AS "hasOpenComplaint"
      FROM opportunities WHERE workspace_id = $workspaceId AND id = ANY($ids::uuid[])`,
     { ids },
   );
