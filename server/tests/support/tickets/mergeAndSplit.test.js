@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { Survey } from '../../../src/models/Survey.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { receiveMail, sendMessageFixture } from '../../helpers/mailFixtures.js';
 import {
@@ -80,6 +81,21 @@ describe('merge', () => {
 
     expect(await admin.getData('/surveys')).toMatchObject([{ ticketId: survivor.id }]);
   });
+
+  test('the answer of the second survey stays on the timeline', async () => {
+    await updateSupportSettings(admin, { sendsSurveys: true });
+    const survivor = await createTicketFixture(admin, { status: 'resolved' });
+    const duplicate = await createTicketFixture(admin, { status: 'resolved' });
+    await Survey.update(
+      { rating: 1, comment: 'Too slow', answeredAt: new Date() },
+      { where: { workspaceId: admin.workspace.id } },
+    );
+
+    await mergeTickets(survivor, duplicate);
+
+    const [{ body }] = await admin.getData('/activities', { parentId: survivor.id });
+    expect(body).toContain('Survey rating: 1\nSurvey comment: Too slow');
+  });
 });
 
 describe('split', () => {
@@ -93,6 +109,17 @@ describe('split', () => {
 
     expect(record).toMatchObject({ number: 2, subject: 'Invoice', status: 'new' });
     expect(await admin.getData('/ticket-messages', { ticketId: record.id })).toHaveLength(2);
+  });
+
+  test("a reply on the new ticket copies only its own message's recipients", async () => {
+    const cc = generateEmail();
+    await receiveMail(admin, { from, cc: generateEmail() });
+    await receiveMail(admin, { from, cc, subject: 'Invoice' });
+    const { record } = await splitLastMessage();
+
+    const { message } = await sendMessageFixture(admin, 'ticket', record);
+
+    expect(message.mail.cc).toEqual([cc]);
   });
 
   test("refuses a ticket's only message", async () => {

@@ -81,6 +81,16 @@ test('a pause moves the due time by its business time', () => {
   });
 });
 
+test('the end of a pause does not repeat a reminder', async () => {
+  const ticket = await createTicketFixture(admin, { status: 'pending' });
+  const where = { id: ticket.id };
+  await Ticket.update({ dueSoonNotified: true }, { where });
+
+  await admin.updateRecord('tickets', ticket, { status: 'open' });
+
+  expect(await Ticket.findOne({ where })).toMatchObject({ pausedAt: null, dueSoonNotified: true });
+});
+
 test('a paused ticket is not overdue', async () => {
   const { id } = await createTicketFixture(admin, { status: 'pending' });
 

@@ -32,10 +32,12 @@ export function calculateInitialTimes(workspace, { openedAt, priority }) {
   };
 }
 
+/** A pause keeps the remaining time, so a reminder that was sent is not due again. */
 function calculateResumedValues({ workspace, editedAt }, ticket) {
   const pausedMs = measureBusinessTime(workspace, ticket.pausedAt, editedAt);
   const pausedSeconds = ticket.pausedSeconds + Math.round(pausedMs / millisecondsInSecond);
-  return { ...calculateDueValues(workspace, { ...ticket, pausedSeconds }), pausedAt: null };
+  const { dueAt, remindAt } = calculateDueValues(workspace, { ...ticket, pausedSeconds });
+  return { dueAt, remindAt, pausedSeconds, pausedAt: null };
 }
 
 /** Returns the due and resolution times that follow from a change of status or priority. */

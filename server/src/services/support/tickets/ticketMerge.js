@@ -63,7 +63,7 @@ function combineValues(merge) {
   };
 }
 
-/** A ticket has one survey. An answered one is preferred, then the newer one. */
+/** A ticket has one survey: the answered one, or else the newer one. Returns the deleted one. */
 async function deleteSecondSurvey(context, { survivor, duplicate }) {
   const [, secondSurvey] = await findRecords(
     context,
@@ -79,6 +79,7 @@ async function deleteSecondSurvey(context, { survivor, duplicate }) {
   if (secondSurvey) {
     await deleteRecords(context, Survey, { id: secondSurvey.id });
   }
+  return secondSurvey;
 }
 
 /** Lists who gets a reply. The first entry is the customer's address, or undefined. */
@@ -114,15 +115,21 @@ export async function mergeTickets(context, payload) {
   }
 
   const participants = await combineParticipants(context, merge);
-  await deleteSecondSurvey(context, merge);
+  const deletedSurvey = await deleteSecondSurvey(context, merge);
   const survivor = await replaceDuplicate(context, Ticket, merge);
   await saveParticipants(context, survivor, participants);
 
   const changes = pickChangedValues(survivor, combineValues(merge));
   const ticket = await saveRecordChanges(context, Ticket, survivor, changes);
-  await addMergeNote(context, merge, ticket, {
-    fields: ['subject', 'contactId', 'assigneeId'],
-    duplicateName: `#${merge.duplicate.number}`,
+
+  const duplicate = {
+    ...merge.duplicate,
+    surveyRating: deletedSurvey?.rating,
+    surveyComment: deletedSurvey?.comment,
+  };
+  await addMergeNote(context, { ...merge, duplicate }, ticket, {
+    fields: ['subject', 'contactId', 'assigneeId', 'surveyRating', 'surveyComment'],
+    duplicateName: `#${duplicate.number}`,
   });
   return ticket;
 }

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { intersection, pick } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
@@ -17,6 +17,15 @@ async function resolveContactId(context, sourceTicket, { direction, mail }) {
   }
   const name = truncateName((!mail.replyTo && mail.name) || email);
   return (await findOrCreateContact(context, { name, email })).id;
+}
+
+/** A reply on the new ticket must not reach people who were only on the source's other emails. */
+function restrictParticipants(mail) {
+  if (!mail?.participants) {
+    return mail;
+  }
+  const { participants, address, otherTo = [], cc = [] } = mail;
+  return { ...mail, participants: intersection(participants, [address, ...otherTo, ...cc]) };
 }
 
 /** Moves a message to a new ticket, whose due time counts from that message. */
@@ -39,7 +48,10 @@ export async function splitTicket(context, { ticketMessageId, ticketId }) {
     isUnread: message.direction === 'in',
     createdAt: message.at,
   });
-  await saveRecordChanges(context, TicketMessage, message, { ticketId: ticket.id });
+  await saveRecordChanges(context, TicketMessage, message, {
+    ticketId: ticket.id,
+    mail: restrictParticipants(message.mail),
+  });
 
   // A new version sends the source's last message to the phones.
   await saveRecordChanges(context, Ticket, sourceTicket, {});
