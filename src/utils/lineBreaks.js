@@ -21,7 +21,7 @@ export function insertBreakOpportunities(text) {
   return text.replace(/\S+/g, (word) => splitLongWord(word, BREAK_PATTERNS).join(ZERO_WIDTH_SPACE));
 }
 
-/** Lets a domain of any length wrap at its dots, for a heading that has less room than a line. */
-export function insertDomainBreaks(domain) {
-  return domain.split('.').join(`${ZERO_WIDTH_SPACE}.`);
+/** Lets a domain or an email address of any length wrap, where it has less room than a line. */
+export function insertDomainBreaks(text) {
+  return text.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
 }

@@ -13,7 +13,9 @@ const SURVEY = { token: '0a1b'.repeat(10) };
 async function redactAttachedEmail(message) {
   const transport = createTransport({ streamTransport: true, buffer: true });
   const { message: content } = await transport.sendMail(message);
-  return simpleParser(removeSecretLinksFromFile({ contentType: 'message/rfc822', content }).content);
+  return simpleParser(
+    removeSecretLinksFromFile({ contentType: 'message/rfc822', content }).content,
+  );
 }
 
 test.each(['\n> ', '=\r\n'])('removes a survey link that has %j at any index', (lineWrap) => {

@@ -19,7 +19,7 @@ import { useRecordEdits } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useRecordList } from '../../../sync/useRecordList';
 import { formatDate } from '../../../utils/dates';
-import { insertBreakOpportunities } from '../../../utils/lineBreaks';
+import { insertDomainBreaks } from '../../../utils/lineBreaks';
 import { HeldMailRow } from '../../inboxes/components/HeldMailRow';
 import { HeldMailSheet } from '../../inboxes/components/HeldMailSheet';
 import { useSpamRelease } from '../useSpamRelease';
@@ -89,7 +89,7 @@ function BlockedSenderList() {
       renderItem={({ item }) => (
         <ListGroup>
           <ListItem
-            title={insertBreakOpportunities(item.address)}
+            title={insertDomainBreaks(item.address)}
             description={t('blocked.since', { date: formatDate(item.createdAt) })}
             control={
               canEdit && (
