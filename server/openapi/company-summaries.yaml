@@ -103,6 +103,7 @@ schemas:
             status: { $ref: 'tickets.yaml#/schemas/TicketStatus' }
             contactId: { $ref: 'common.yaml#/schemas/Id' }
             dueAt: { $ref: 'common.yaml#/schemas/Instant' }
+            pausedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
             resolvedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
             createdAt: { $ref: 'common.yaml#/schemas/Instant' }
   CompanyMarketing:

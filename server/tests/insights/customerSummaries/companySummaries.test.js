@@ -11,7 +11,11 @@ import {
 import { submitMerge } from '../../helpers/mergeFixtures.js';
 import { createContactFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
 import { pullChanges, queryWorkspace } from '../../helpers/syncFixtures.js';
-import { createTicketFixture, moveTicketToStatus } from '../../helpers/ticketFixtures.js';
+import {
+  createTicketFixture,
+  moveTicketToStatus,
+  updateSupportSettings,
+} from '../../helpers/ticketFixtures.js';
 
 let admin;
 let rep;
@@ -85,6 +89,15 @@ describe("a rep's next pull has", () => {
     const { support } = await pullSummary();
 
     expect(support.tickets).toMatchObject([{ subject: ticket.subject, priority: 'urgent' }]);
+  });
+
+  test("the pause of a ticket's due time", async () => {
+    await updateSupportSettings(admin, { pausesPendingTickets: true });
+    await moveTicketToStatus(admin, ticket, 'pending');
+
+    const { support } = await pullSummary();
+
+    expect(support.tickets).toMatchObject([{ pausedAt: expect.any(String) }]);
   });
 
   test('a survey answer', async () => {

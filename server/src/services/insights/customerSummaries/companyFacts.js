@@ -82,7 +82,7 @@ export function listTickets(context, companyIds) {
     `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
        SELECT company_id AS "companyId", id, number, subject, type, priority, status,
          contact_id AS "contactId", due_at AS "dueAt", resolved_at AS "resolvedAt",
-         created_at AS "createdAt"
+         paused_at AS "pausedAt", created_at AS "createdAt"
        FROM tickets
        WHERE workspace_id = $workspaceId AND company_id = companies.id
        ORDER BY status = 'resolved', status = 'resolved' OR type <> 'complaint', number DESC
