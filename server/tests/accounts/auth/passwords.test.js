@@ -43,6 +43,14 @@ describe('password reset', () => {
     expect(await postLogin(admin.user, FIXTURE_PASSWORD)).toHaveProperty('status', 401);
   });
 
+  test('refuses a code that was requested before a password change', async () => {
+    await admin.http
+      .post('/auth/change-password')
+      .send({ currentPassword: FIXTURE_PASSWORD, newPassword: 'a changed password' });
+
+    expect(readError(await postReset())).toEqual(INVALID_CODE);
+  });
+
   test('ends earlier sessions', async () => {
     await postReset();
 

@@ -15,7 +15,7 @@ import {
 } from './passwords.js';
 import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { findUserByEmail, getUser, normalizeEmail } from '../../core/users/users.js';
-import { consumeCode, sendCode } from './verificationCodes.js';
+import { consumeCode, revokeCode, sendCode } from './verificationCodes.js';
 
 // Each new code allows more guesses, so codes are limited by address, not only by client.
 const MAX_CODES_PER_HOUR = 5;
@@ -101,6 +101,7 @@ export async function changePassword(session, { currentPassword, newPassword }) 
   await runInTransaction({}, async (context) => {
     const { transaction } = context;
     await endOtherSessions(context, session);
+    await revokeCode(context, user.id, 'reset_password');
     await User.update({ passwordHash }, { where: { id: user.id }, transaction });
   });
 }

@@ -35,6 +35,10 @@ export async function sendCode(context, user, purpose) {
   await queueCodeMail(context, user.email, { purpose, code, ttlMinutes: CODE_TTL_MINUTES });
 }
 
+export async function revokeCode({ transaction }, userId, purpose) {
+  await VerificationCode.destroy({ where: { userId, purpose }, transaction });
+}
+
 /** Runs outside a transaction, so that a failed attempt stays counted. */
 export async function consumeCode(userId, purpose, code) {
   const [storedCode] = await queryRows(
