@@ -51,6 +51,4 @@ RETURN lower(split_part(email, '@', 2));
 
 -- These find the people who belong to a new company.
 CREATE INDEX ON leads (workspace_id, lower(company)) WHERE company_id IS NULL;
-CREATE INDEX ON leads (workspace_id, get_email_domain(email)) WHERE company_id IS NULL;
 CREATE INDEX ON contacts (workspace_id, lower(company)) WHERE company_id IS NULL;
-CREATE INDEX ON contacts (workspace_id, get_email_domain(email)) WHERE company_id IS NULL;

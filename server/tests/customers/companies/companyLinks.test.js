@@ -106,6 +106,23 @@ describe('a lead', () => {
 });
 
 describe.each([
+  ['leads', createLeadFixture],
+  ['contacts', createContactFixture],
+])('a company that is created later takes %s', (entityName, createFixture) => {
+  test.each([
+    { email: 'ada@EU.andes.example' },
+    { email: 'ada@gmail.com', otherEmails: ['ada@andes.example'] },
+  ])('with %j', async (addresses) => {
+    const { id } = await createFixture(admin, addresses);
+    await createFixture(admin, { email: 'bo@grandes.example' });
+
+    const andes = await createCompanyFixture(admin, { name: 'Andes', domain: 'andes.example' });
+
+    expect(await admin.getData(`/${entityName}`, { companyId: andes.id })).toMatchObject([{ id }]);
+  });
+});
+
+describe.each([
   ['opportunities', createOpportunityFixture],
   ['tickets', createTicketFixture],
 ])('%s', (entityName, createFixture) => {

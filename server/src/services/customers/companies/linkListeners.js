@@ -28,9 +28,9 @@ async function linkRecords(context, model, records, getCompanyId) {
 function findUnlinkedPeople(context, model, companies) {
   return queryRows(
     context,
-    `SELECT id, email, company FROM ${model.tableName}
+    `SELECT id, email, other_emails AS "otherEmails", company FROM ${model.tableName}
      WHERE workspace_id = $workspaceId AND company_id IS NULL AND (
-       get_email_domain(email) = ANY($domains::text[])
+       list_email_domains(other_emails || email) && $domains::text[]
        OR lower(company) = ANY(ARRAY(SELECT lower(unnest($names::text[]))))
      )`,
     {
