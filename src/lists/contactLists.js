@@ -6,14 +6,27 @@ import { PERSON_SEARCH_FIELDS } from './personSearch';
 
 const getContactText = createSearchTextGetter(['name', ...PERSON_SEARCH_FIELDS]);
 const getCopiedContactText = createSearchTextGetter(['contactName', 'contactCompany']);
+const getCompanyName = createSearchTextGetter(['name']);
+
+/** Each term can occur in the contact or in the name of its company. */
+function buildContactSearch(searchText, { recordsByEntity }) {
+  const companyNamesById = new Map(
+    recordsByEntity.companies.map((company) => [company.id, getCompanyName(company)]),
+  );
+  return buildSearchMatcher(
+    searchText,
+    (contact) => getContactText(contact) + (companyNamesById.get(contact.companyId) ?? ''),
+  );
+}
 
 export const contactList = {
   filters: {
     conditions: buildConditionsMatcher,
     ownerId: buildMemberFilter('ownerId'),
     ...buildEqualityFilters('leadId', 'companyId', 'importId'),
-    q: (searchText) => buildSearchMatcher(searchText, getContactText),
+    q: buildContactSearch,
   },
+  relatedEntitiesByFilter: { q: ['companies'] },
   sorts: { name: compareAlphabeticallyBy('name'), newest: compareNewestFirst },
 };
 

@@ -8,6 +8,9 @@ const TERM_SEPARATOR_PATTERN = /\s+|(?<=[^\s,])[,，、]/;
 const MAX_SEARCH_TERM_COUNT = 8;
 const MIN_NATIONAL_DIGIT_COUNT = 5;
 
+// North Americans also write their calling code without "+", as in "1-415-555-2671".
+const NANP_PREFIX_PATTERN = /^1(?=\d{10}$)/;
+
 // Characters without a Unicode decomposition, by the text that PostgreSQL's unaccent gives them.
 const VARIANTS_BY_BASE_TEXT = {
   ae: 'æ',
@@ -73,7 +76,7 @@ function listSearchTerms(searchText) {
 function getPhoneTerm(searchText) {
   const nationalNumber = getNationalNumber(searchText);
   return nationalNumber.length >= MIN_NATIONAL_DIGIT_COUNT
-    ? nationalNumber
+    ? nationalNumber.replace(NANP_PREFIX_PATTERN, '')
     : extractDigits(searchText);
 }
 

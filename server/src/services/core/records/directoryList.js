@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { buildMemberCondition, buildSearchCondition } from './listFilters.js';
+import { buildMemberCondition } from './listFilters.js';
 import { NEWEST_FIRST } from './pagination.js';
 
 const SORT_BY_NAME = {
@@ -12,13 +12,13 @@ const SORT_BY_NAME = {
   },
 };
 
-/** The `buildListQuery` of an entity that has a `name` and an `ownerId`, such as contacts. */
-export function buildDirectoryListQuery(filters) {
-  const { q: searchText, sort = 'newest', ownerId, ...fieldFilters } = filters;
+/** The list query of an entity that has a `name` and an `ownerId`, such as contacts. */
+export function buildDirectoryListQuery(filters, searchCondition) {
+  const { sort = 'newest', ownerId, ...fieldFilters } = filters;
   const conditions = [
     fieldFilters,
     buildMemberCondition('ownerId', ownerId),
-    buildSearchCondition(searchText),
+    searchCondition,
   ];
   return { where: { [Op.and]: conditions }, sort: SORT_BY_NAME[sort] };
 }

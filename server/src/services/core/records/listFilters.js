@@ -6,6 +6,9 @@ const PHONE_NUMBER_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 const MAX_SEARCH_TERM_COUNT = 8;
 const MIN_NATIONAL_DIGIT_COUNT = 5;
 
+// North Americans also write their calling code without "+", as in "1-415-555-2671".
+const NANP_PREFIX_PATTERN = /^1(?=\d{10}$)/;
+
 // A comma after a word also ends a term, as in "Berg, Anna".
 const TERM_SEPARATOR_PATTERN = /\s+|(?<=[^\s,])[,，、]/;
 
@@ -37,7 +40,7 @@ function buildContainsSql(term) {
 function getPhoneTerm(searchText) {
   const nationalNumber = readPhoneNumber(searchText)?.nationalNumber ?? '';
   return nationalNumber.length >= MIN_NATIONAL_DIGIT_COUNT
-    ? nationalNumber
+    ? nationalNumber.replace(NANP_PREFIX_PATTERN, '')
     : searchText.replace(/\D/g, '');
 }
 
@@ -88,6 +91,20 @@ export function buildSearchConditionWithContact(context, searchText) {
     [buildCandidateSql(context, termConditions), ...termConditions.map(addContactCondition)].join(
       ' AND ',
     ),
+  );
+}
+
+/** Each term can occur in the row itself or in the name of its company. */
+export function buildSearchConditionWithCompany(context, searchText) {
+  // The index covers all of a company's text, so the innermost query narrows a match to its name.
+  const addCompanyCondition = (termCondition) => `(${termCondition} OR company_id = ANY(ARRAY(
+    SELECT id FROM companies
+    WHERE workspace_id = ${sequelize.escape(context.workspaceId)} AND ${termCondition}
+      AND (SELECT ${termCondition} FROM normalize_search_text(name) AS search_text)
+  )))`;
+
+  return buildTermCondition(searchText, (termConditions) =>
+    termConditions.map(addCompanyCondition).join(' AND '),
   );
 }
 

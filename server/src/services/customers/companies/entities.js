@@ -1,6 +1,7 @@
 import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
+import { buildSearchCondition } from '../../core/records/listFilters.js';
 import { createCompany, deleteCompany, updateCompany } from './companies.js';
 import { mergeCompanies } from './companyMerge.js';
 import { buildCompanyParentIdsSql } from './companyTimeline.js';
@@ -32,7 +33,8 @@ export const companyEntity = {
   },
   ownerField: 'ownerId',
   openCondition: {},
-  buildListQuery: buildDirectoryListQuery,
+  buildListQuery: ({ q: searchText, ...filters }) =>
+    buildDirectoryListQuery(filters, buildSearchCondition(searchText)),
   isSearchable: true,
   exportColumns: COMPANY_EXPORT_COLUMNS,
   timeline: {

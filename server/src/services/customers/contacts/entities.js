@@ -1,5 +1,6 @@
 import { Contact } from '../../../models/Contact.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
+import { buildSearchConditionWithCompany } from '../../core/records/listFilters.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
 import { CONTACT_EXPORT_COLUMNS } from './exportColumns.js';
@@ -31,7 +32,8 @@ export const contactEntity = {
   },
   ownerField: 'ownerId',
   openCondition: {},
-  buildListQuery: buildDirectoryListQuery,
+  buildListQuery: ({ q: searchText, ...filters }, context) =>
+    buildDirectoryListQuery(filters, buildSearchConditionWithCompany(context, searchText)),
   isSearchable: true,
   exportColumns: CONTACT_EXPORT_COLUMNS,
   timeline: {
