@@ -97,6 +97,21 @@ test('deletes a field after a confirmation', async () => {
   await waitFor(() => expect(workspace.listRecords('custom-fields')).toEqual([workspace.budget]));
 });
 
+test('names the saved views and rules that use a field before its deletion', async () => {
+  const workspace = await createWorkspaceWithFields();
+  for (const { id, name } of [workspace.region, workspace.budget]) {
+    const condition = { field: `customFields.${id}`, operator: 'contains', value: 'North' };
+    const filters = { conditions: [condition] };
+    workspace.saveRecord('saved-views', { entity: 'leads', name: `With ${name}`, filters });
+    workspace.saveRecord('scoring-rules', { ...condition, points: 5 });
+  }
+  await renderScreen(workspace, 'CustomFieldForm', { id: workspace.region.id });
+
+  await pressButton('Delete field');
+
+  expect(await screen.findByText('The saved view “With Region”\n1 scoring rule')).toBeOnTheScreen();
+});
+
 test('closes an edited form after a deletion without asking about the edit', async () => {
   const workspace = await createWorkspaceWithFields();
   await renderScreen(workspace, 'CustomFieldForm', { id: workspace.region.id });

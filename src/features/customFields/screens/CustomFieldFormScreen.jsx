@@ -15,6 +15,7 @@ import {
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
+import { CustomFieldUsageNotice } from '../components/CustomFieldUsageNotice';
 import { customFieldResolver, getCustomFieldFormValues } from '../customFieldForm';
 import { useCustomFieldEdits, useCustomFields } from '../hooks';
 
@@ -63,6 +64,7 @@ function CustomFieldEditor({ entity, customField }) {
     return confirmAndDelete(customField, {
       title: t('deletion.title', { name: customField.name }),
       message: t('deletion.message'),
+      notice: <CustomFieldUsageNotice id={customField.id} />,
       confirmLabel: t('deletion.action'),
       successMessage: t('deletion.done'),
       form,
