@@ -9,13 +9,14 @@ beforeAll(async () => {
   database = await createReleaseDatabase('1.1.0');
   await database.queryRows(
     `INSERT INTO leads
-       (workspace_id, id, source, source_ref, updated_at, first_name, last_name, email, phone)
-     SELECT (SELECT workspace_id FROM leads LIMIT 1), gen_random_uuid(), 'web_form', 'upgrade',
+       (workspace_id, id, source_ref, updated_at, source, first_name, last_name, email, phone)
+     SELECT (SELECT workspace_id FROM leads LIMIT 1), gen_random_uuid(), 'upgrade',
        '${UPDATED_AT.toISOString()}', *
      FROM (VALUES
-       ('Ana', 'Silva', 'ana@visitor.example', NULL),
-       ('Cy', '555 0101', NULL, '555 0101'),
-       ('Rosa', 'Rosa@visitor.example', 'rosa@visitor.example', NULL)
+       ('social', '', 'LinkedIn lead', NULL, NULL),
+       ('web_form', 'Ana', 'Silva', 'ana@visitor.example', NULL),
+       ('web_form', 'Cy', '555 0101', NULL, '555 0101'),
+       ('web_form', 'Rosa', 'Rosa@visitor.example', 'rosa@visitor.example', NULL)
      ) AS input`,
   );
   await database.applyMigrations();
@@ -23,13 +24,13 @@ beforeAll(async () => {
 
 afterAll(() => database.removeDatabase());
 
-test('an upgrade from 1.1.0 clears the last names that repeat an email or phone', async () => {
+test('an upgrade from 1.1.0 clears the last names that a capture invented', async () => {
   const leads = await database.queryRows(
     "SELECT last_name, updated_at FROM leads WHERE source_ref = 'upgrade' ORDER BY first_name",
   );
 
   expect(leads).toEqual(
-    ['Silva', '', ''].map((name) => ({ last_name: name, updated_at: UPDATED_AT })),
+    ['', 'Silva', '', ''].map((name) => ({ last_name: name, updated_at: UPDATED_AT })),
   );
 });
 

@@ -3,7 +3,14 @@ import { Button } from '../components/Button';
 import { Column } from '../components/Stack';
 import { Typography } from '../components/Typography';
 
-export function Confirmation({ message, notice, confirmLabel, cancelLabel, tone = 'danger', closeSheet }) {
+export function Confirmation({
+  message,
+  notice,
+  confirmLabel,
+  cancelLabel,
+  tone = 'danger',
+  closeSheet,
+}) {
   const { t } = useTranslation();
 
   return (

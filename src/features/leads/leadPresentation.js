@@ -26,10 +26,11 @@ export const LEAD_SOURCE_ICONS = {
   import: Upload,
 };
 
-/** @param {Lead} lead */
+/** @param {Lead} lead Only a social lead can be anonymous. */
 export function getLeadName(lead) {
   const fullName = [lead.firstName, lead.lastName].filter(Boolean).join(' ');
-  return fullName || lead.company || lead.email || lead.phone;
+  const name = fullName || lead.company || lead.email || lead.phone;
+  return !name && lead.source === 'social' ? t('leads:unknownSender') : name;
 }
 
 /** The first of company, email and phone that is not already the lead's name. */

@@ -102,6 +102,17 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
     expect(note).toContain('priya at northfield');
   });
 
+  test('stores no name for an anonymous lead, which can still be worked', async () => {
+    const { admin, connectPage, addLead, deliverLead } = await createSocialScenario(provider);
+    await connectPage();
+    await deliverLead(addLead({ firstName: '', lastName: '', email: undefined }));
+    const { lead } = await waitForLead(admin);
+
+    const savedLead = await admin.updateRecord('leads', lead, { status: 'contacted' });
+
+    expect(savedLead).toMatchObject({ firstName: '', lastName: '', status: 'contacted' });
+  });
+
   test('captures after a reconnect the lead that arrived while access was revoked', async () => {
     const scenario = await createSocialScenario(provider);
     const { id } = await scenario.connectPage();

@@ -1,4 +1,4 @@
-/** The name of a contact whose mail had no sender. */
+/** Stands for the name of someone whose mail or social lead form did not identify them. */
 export const UNKNOWN_SENDER_NAME = 'Unknown sender';
 
 // Only a leading word is a title, because "Herr" and "Dame" are also last names.
@@ -46,9 +46,10 @@ export function joinNames({ firstName, lastName }) {
   return [firstName, lastName].filter(Boolean).join(' ');
 }
 
-/** The title of a lead in lists and notifications. */
+/** The title of a lead in lists and notifications. Only a social lead can be anonymous. */
 export function getLeadName(lead) {
-  return joinNames(lead) || lead.company || lead.email || lead.phone;
+  const name = joinNames(lead) || lead.company || lead.email || lead.phone;
+  return !name && lead.source === 'social' ? UNKNOWN_SENDER_NAME : name;
 }
 
 /** True when `name` only repeats an address of `person`. A contact requires some name. */

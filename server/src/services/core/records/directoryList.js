@@ -15,10 +15,6 @@ const SORT_BY_NAME = {
 /** The list query of an entity that has a `name` and an `ownerId`, such as contacts. */
 export function buildDirectoryListQuery(filters, searchCondition) {
   const { sort = 'newest', ownerId, ...fieldFilters } = filters;
-  const conditions = [
-    fieldFilters,
-    buildMemberCondition('ownerId', ownerId),
-    searchCondition,
-  ];
+  const conditions = [fieldFilters, buildMemberCondition('ownerId', ownerId), searchCondition];
   return { where: { [Op.and]: conditions }, sort: SORT_BY_NAME[sort] };
 }

@@ -107,10 +107,7 @@ export async function processLeadEvent(context, vendors, eventId) {
 
   try {
     const callApi = createConnectionApi(context, vendors, connection);
-    const fields = prepareLeadFields(
-      vendor,
-      await vendor.readLeadFields(callApi, event.externalId),
-    );
+    const fields = prepareLeadFields(await vendor.readLeadFields(callApi, event.externalId));
     await runInTransaction(context, (saveContext) =>
       captureEventOnce(saveContext, { event, connection, fields }),
     );

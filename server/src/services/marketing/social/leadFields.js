@@ -9,19 +9,14 @@ function getCaptureErrorCode(fields) {
 
 /**
  * Makes the answers acceptable to captureLead, because their sender cannot be asked to correct
- * them: a malformed email goes to the timeline, and a lead without any name gets one.
+ * them: a malformed email goes to the timeline.
  */
-export function prepareLeadFields(vendor, answers) {
-  const fields = answers
+export function prepareLeadFields(answers) {
+  return answers
     .map(({ name, value }) => ({ name: toStorableText(name), value: toStorableText(value ?? '') }))
     .map((field) =>
       getCaptureErrorCode([field]) === 'INVALID_EMAIL'
         ? { ...field, name: 'Email as typed' }
         : field,
     );
-
-  if (getCaptureErrorCode(fields) === 'EMPTY_SUBMISSION') {
-    return [...fields, { name: 'Last name', value: `${vendor.name} lead` }];
-  }
-  return fields;
 }

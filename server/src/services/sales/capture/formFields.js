@@ -19,8 +19,11 @@ function hasLastName(fullName, lastName) {
   return ` ${splitFullName(fullName).lastName}`.endsWith(` ${lastName}`);
 }
 
-/** Splits `fullName`, and drops a name that only repeats an address. No name is invented. */
-export function deriveNameFields(input) {
+/**
+ * Splits `fullName`, and drops a name that only repeats an address. No name is invented.
+ * @param {string} [source] The lead's source, which decides whether it can be anonymous.
+ */
+export function deriveNameFields(input, source) {
   const { fullName, ...otherValues } = omitBy(
     input,
     (value, field) => NAME_FIELDS.includes(field) && (!value || isPlaceholderName(value, input)),
@@ -34,7 +37,7 @@ export function deriveNameFields(input) {
     Object.assign(values, splitFullName(fullName), otherValues);
   }
 
-  if (!getLeadName(values)) {
+  if (!getLeadName({ ...values, source })) {
     throw new ValidationError(
       'EMPTY_SUBMISSION',
       'email',
@@ -71,7 +74,7 @@ function isStoredAsTyped(values, { name, value }) {
  * Splits submitted fields into lead values and the rest. A value that is not stored as it was
  * typed, such as a shortened one or a name with a title, is also in `extraFields`.
  */
-export function mapFieldsToLead(fields) {
+export function mapFieldsToLead(fields, source) {
   const filledFields = fields.filter(({ value }) => value !== '');
   const input = readLeadValues(filledFields);
   if (input.email && !matchesSchema('Email', input.email)) {
@@ -82,6 +85,6 @@ export function mapFieldsToLead(fields) {
     );
   }
 
-  const values = deriveNameFields(input);
+  const values = deriveNameFields(input, source);
   return { values, extraFields: filledFields.filter((field) => !isStoredAsTyped(values, field)) };
 }

@@ -19,7 +19,7 @@ import { mapFieldsToLead } from './formFields.js';
  */
 export async function captureLead(context, source, fields, customAnswers = {}) {
   const { customFields = {}, answers = [] } = customAnswers;
-  const { values, extraFields } = mapFieldsToLead(fields);
+  const { values, extraFields } = mapFieldsToLead(fields, source.kind);
   if (values.email) {
     await acquireWorkspaceLock(context, `capture:${values.email.toLowerCase()}`);
   }
