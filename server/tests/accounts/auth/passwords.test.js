@@ -48,7 +48,7 @@ describe('password reset', () => {
       .post('/auth/change-password')
       .send({ currentPassword: FIXTURE_PASSWORD, newPassword: 'a changed password' });
 
-    expect(readError(await postReset())).toEqual(INVALID_CODE);
+    expect(await readError(postReset())).toEqual(INVALID_CODE);
   });
 
   test('ends earlier sessions', async () => {
