@@ -66,7 +66,11 @@ async function buildExpectedBarLabel(admin, opportunity) {
   const total = (await admin.getData('/opportunities'))
     .filter((other) => getMonthName(other) === getMonthName(opportunity))
     .reduce((sum, other) => sum + (other.amount * getProbability(other)) / 100, 0);
-  return `${getMonthName(opportunity)}: $${total.toLocaleString('en-US')}`;
+  // A whole amount has decimals when another amount on the screen has them.
+  const amountPattern = total
+    .toLocaleString('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 })
+    .replace('.00', '(\\.00)?');
+  return new RegExp(`^${getMonthName(opportunity)}: \\$${amountPattern}$`);
 }
 
 for (const { vendor, opportunityTitle, connectVendor } of VENDOR_CASES) {

@@ -68,10 +68,10 @@ paths:
       tags: [Import and export]
       summary: Download opportunities as CSV, with the filters of `GET /opportunities`
       parameters:
-        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
+        - $ref: 'pipelines.yaml#/parameters/PipelineFilter'
         - name: status
           in: query
           explode: false
@@ -96,12 +96,12 @@ paths:
         - name: contactId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - { name: involvedContactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - name: leadId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
         - $ref: 'imports.yaml#/parameters/ImportFilter'
         - $ref: 'lists.yaml#/parameters/Conditions'
-        - { name: involvedContactId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -223,6 +223,8 @@ paths:
         - name: contactId
           in: query
           schema: { $ref: 'common.yaml#/schemas/Id' }
+        - { name: companyId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: opportunityId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - name: dueFrom
           in: query
           allowReserved: true
@@ -234,8 +236,6 @@ paths:
         - name: sort
           in: query
           schema: { type: string, enum: [newest, dueAt] }
-        - { name: companyId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
-        - { name: opportunityId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
         '200': { $ref: '#/responses/CsvFile' }
         default: { $ref: 'common.yaml#/responses/Error' }

@@ -182,7 +182,10 @@ test.each([
   ['rep-performance', PERIOD, ({ wonCount, lostCount }) => wonCount + lostCount],
   ['lead-sources', { from: PERIOD.from }, ({ leadCount }) => leadCount],
 ])('links each %s row to as many records as it counts', async (reportName, period, getCount) => {
-  const rows = (await loadSections(admin, reportName, period)).flatMap((section) => section.rows);
+  // The app has no list of calls.
+  const rows = (await loadSections(admin, reportName, period))
+    .filter((section) => section.key !== 'callOutcomes')
+    .flatMap((section) => section.rows);
 
   const lists = await Promise.all(
     rows.map(({ link }) => admin.getData(`/${link.entity}`, link.filters)),

@@ -224,3 +224,12 @@ test('exports a post with its status', async () => {
     { Text: BODY, Status: 'Draft', Leads: '0' },
   ]);
 });
+
+test('refuses to publish an outdated version', async () => {
+  const { admin, post, requestPublication } = await createPostScenario(SOCIAL_PROVIDERS[0]);
+  await admin.updateRecord('social-posts', post, { body: 'Changed' });
+
+  const { status, body } = await requestPublication({ expectedVersion: post.version });
+
+  expect([status, body.error.code]).toEqual([409, 'VERSION_OUTDATED']);
+});
