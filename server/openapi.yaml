@@ -876,6 +876,8 @@ components:
       $ref: openapi/profile.yaml#/schemas/User
     Profile:
       $ref: openapi/profile.yaml#/schemas/Profile
+    QuoteStatus:
+      $ref: openapi/quotes.yaml#/schemas/QuoteStatus
     QuoteAmount:
       $ref: openapi/quotes.yaml#/schemas/QuoteAmount
     QuoteLineItem:

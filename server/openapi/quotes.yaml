@@ -10,6 +10,7 @@ paths:
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
         - { name: opportunityId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: status, in: query, schema: { $ref: '#/schemas/QuoteStatus' } }
       responses:
         '200':
           description: OK
@@ -139,6 +140,7 @@ paths:
         '410': { description: A revision replaced the quote }
 
 schemas:
+  QuoteStatus: { type: string, enum: [draft, sent, accepted, declined, expired, replaced] }
   QuoteAmount:
     description: A decimal string with the workspace's `currencyDigits` decimals.
     type: string
@@ -200,7 +202,7 @@ schemas:
         format: uuid
       parentOwnerId: { $ref: 'common.yaml#/schemas/OptionalId' }
       number: { type: integer }
-      status: { type: string, enum: [draft, sent, accepted, declined, expired, replaced] }
+      status: { $ref: '#/schemas/QuoteStatus' }
       subtotalAmount: { $ref: '#/schemas/QuoteAmount' }
       taxAmount: { $ref: '#/schemas/QuoteAmount' }
       totalAmount: { $ref: '#/schemas/QuoteAmount' }

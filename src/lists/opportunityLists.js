@@ -53,7 +53,10 @@ export const opportunityList = {
 
 export const pipelineList = { getDefaultComparator: () => compareByOrder };
 
-export const stageList = { getDefaultComparator: () => compareByOrder };
+export const stageList = {
+  filters: buildEqualityFilters('pipelineId'),
+  getDefaultComparator: () => compareByOrder,
+};
 
 export const stageChangeList = { filters: buildEqualityFilters('opportunityId') };
 

@@ -11,4 +11,4 @@ export const productList = {
   getDefaultComparator: () => compareByName,
 };
 
-export const quoteList = { filters: buildEqualityFilters('opportunityId') };
+export const quoteList = { filters: buildEqualityFilters('opportunityId', 'status') };

@@ -39,7 +39,7 @@ export const stageEntity = {
   references: [{ field: 'pipelineId', entity: 'pipelines', onDelete: 'restrict' }],
   payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
-  buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
+  buildListQuery: (filters) => ({ where: filters, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createStage, update: updateStage, delete: deleteStage },
 };
 
