@@ -72,6 +72,7 @@ test('reports a dialer that does not open', async () => {
 
 test('offers to add the address when Email is pressed for a contact without one', async () => {
   const workspace = await createSalesWorkspace();
+  workspace.server.setResponse('GET /mail-settings', { signature: '' });
   const { id } = workspace.saveRecord('contacts', { name: 'Mei Tanaka' });
   await renderScreen(workspace, 'ContactDetail', { id });
 
