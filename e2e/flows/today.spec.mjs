@@ -63,6 +63,20 @@ test('three taps offline log a call, complete its task and plan the follow-up', 
   expect(await rep.getData(`/leads/${lead.id}`)).toMatchObject({ status: 'new' });
 });
 
+test("sending a task's email completes the task", async ({ page }) => {
+  const task = { parentType: 'lead', parentId: lead.id, kind: 'task', body: 'Send the brochure' };
+  const { id } = await rep.createRecord('activities', { ...task, dueAt: '2020-01-15T09:00:00Z' });
+  await signIn(page, rep);
+  await openTab(page, 'Today');
+
+  await pressButton(page, 'Email: Send the brochure');
+  await fillField(page, 'Subject', 'Our brochure');
+  await fillField(page, 'Message', 'Here it is.');
+  await pressButton(page, 'Send email');
+
+  await expect.poll(() => rep.getData(`/activities/${id}`)).toMatchObject({ done: true });
+});
+
 test('an offline note keeps its photo and mention through a restart', async ({ page }) => {
   await signIn(page, rep);
   await openTab(page, 'Leads');

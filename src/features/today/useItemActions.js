@@ -49,7 +49,8 @@ function useContactHandlers({ reason, activity, parentType, parentId }, person, 
   const hasPhone = canEdit && listPhones(person).length > 0;
   const hasEmail = canEdit && Boolean(person.email) && EMAIL_PARENT_TYPES.includes(parentType);
   const isReply = reason === 'reply';
-  const sheetProps = { task: activity?.kind === 'task' ? activity : undefined, submitButton };
+  const task = activity?.kind === 'task' ? activity : undefined;
+  const sheetProps = { task, submitButton };
 
   async function startMessage() {
     const options = MESSAGE_KINDS.map((value) => ({
@@ -70,7 +71,7 @@ function useContactHandlers({ reason, activity, parentType, parentId }, person, 
     email:
       hasEmail &&
       !isReply &&
-      (() => navigation.navigate(ROUTES.COMPOSE_EMAIL, { parentType, parentId })),
+      (() => navigation.navigate(ROUTES.COMPOSE_EMAIL, { parentType, parentId, taskId: task?.id })),
     reply: canEdit && isReply && (() => openReply(activity)),
   };
 }

@@ -17,6 +17,8 @@ import {
   useFeedback,
 } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
+import { useCachedRecord } from '../../../sync/useRecord';
+import { useTaskActions } from '../../tasks/hooks';
 import { DraftAttachmentChips } from '../components/AttachmentList';
 import { RecipientField } from '../components/RecipientField';
 import { useAttachmentUpload, useDraftSender, useSavedReplyInsertion } from '../hooks';
@@ -64,7 +66,7 @@ function useRecordDraft(parentId) {
   return useMessageDraft(draftKey);
 }
 
-function EmailEditor({ parent, person }) {
+function EmailEditor({ parent, person, taskId }) {
   const { t } = useTranslation('messages');
   const closeEditor = useCloseEditor();
   const isOffline = useIsOffline();
@@ -77,6 +79,8 @@ function EmailEditor({ parent, person }) {
   const discardAction = useDiscardAction(draft);
   const [attachFile, isUploading] = useAttachmentUpload(draft);
   const [insertSavedReply, isInserting] = useSavedReplyInsertion(draft, parent);
+  const task = useCachedRecord('activities', taskId);
+  const { toggleDone } = useTaskActions(task);
   const isLocked = form.formState.isSubmitting || isInserting;
 
   async function sendEmail() {
@@ -87,6 +91,9 @@ function EmailEditor({ parent, person }) {
     await sendDraft();
     showSuccess(t('compose.sending'));
     closeEditor();
+    if (task && !task.done) {
+      toggleDone();
+    }
   }
 
   return (
@@ -141,16 +148,19 @@ function EmailEditor({ parent, person }) {
   );
 }
 
-/** Route parameters: `parentType` and `parentId` of a sales record. */
+/**
+ * Route parameters: `parentType` and `parentId` of a sales record, and the optional `taskId` of a
+ * task that the email completes.
+ */
 export function ComposeEmailScreen({ route }) {
-  const { parentType, parentId } = route.params;
+  const { parentType, parentId, taskId } = route.params;
   const parent = { parentType, parentId };
   const query = useRecipient(parent);
 
   if (!query.record) {
     return <RecordFallbackScreen query={query} />;
   }
-  return <EmailEditor parent={parent} person={query.record} />;
+  return <EmailEditor parent={parent} person={query.record} taskId={taskId} />;
 }
 
 const styles = StyleSheet.create({
