@@ -108,8 +108,10 @@ test.each([
   'each row of %s equals the list of its %s, and the rows add up',
   async (name, linkName, keys) => {
     const getCount = (values) => sumBy(keys, (key) => values[key] ?? 0);
+    // The app has no list of calls.
+    const sections = (await loadSections(admin, name)).filter(({ key }) => key !== 'callOutcomes');
 
-    for (const { rows, totals } of await loadSections(admin, name)) {
+    for (const { rows, totals } of sections) {
       const lists = await Promise.all(rows.map((row) => listRecords(row[linkName])));
 
       expect(lists.map((list) => list.length)).toEqual(rows.map((row) => getCount(row.values)));
