@@ -25,12 +25,13 @@ async function linkRecords(context, model, records, getCompanyId) {
   }
 }
 
+/** The subquery hides the length of `$domains`, for which the planner would scan the table. */
 function findUnlinkedPeople(context, model, companies) {
   return queryRows(
     context,
     `SELECT id, email, other_emails AS "otherEmails", company FROM ${model.tableName}
      WHERE workspace_id = $workspaceId AND company_id IS NULL AND (
-       list_email_domains(other_emails || email) && $domains::text[]
+       list_email_domains(other_emails || email) && (SELECT $domains::text[])
        OR lower(company) = ANY(ARRAY(SELECT lower(unnest($names::text[]))))
      )`,
     {
