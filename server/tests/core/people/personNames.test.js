@@ -46,6 +46,7 @@ test.each([
   [{ name: 'Dr. Smith' }, 'Dr. Smith'],
   [{ name: 'Eve@exist.example', email: 'eve@exist.example' }, ''],
   [{ firstName: '', lastName: '', email: 'eve@exist.example' }, ''],
+  [{ firstName: 'eve@exist.example', lastName: '', email: 'eve@exist.example' }, ''],
 ])('greets %j as "%s"', (person, expectedFirstName) => {
   expect(getGreetingNames(person).firstName).toBe(expectedFirstName);
 });

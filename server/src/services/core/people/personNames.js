@@ -65,8 +65,10 @@ export function isPlaceholderName(name, { email, phone, otherEmails = [], otherP
  */
 export function getGreetingNames(person) {
   if ('lastName' in person) {
-    const { firstName, lastName, company } = person;
-    return { name: joinNames(person) || company || '', firstName, lastName };
+    const [firstName, lastName] = [person.firstName, person.lastName].map((namePart) =>
+      namePart && isPlaceholderName(namePart, person) ? '' : namePart,
+    );
+    return { name: joinNames({ firstName, lastName }) || person.company || '', firstName, lastName };
   }
 
   const { name } = person;
