@@ -12,7 +12,7 @@ function RecordLabel({ parentType, record }) {
   return <Typography>{`Files of ${parentType} ${record.id}`}</Typography>;
 }
 
-const SECTION = { key: 'files', component: RecordLabel };
+const SECTION = { key: 'example', component: RecordLabel };
 
 const ACTION = {
   icon: Paperclip,

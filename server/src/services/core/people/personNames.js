@@ -68,7 +68,11 @@ export function getGreetingNames(person) {
     const [firstName, lastName] = [person.firstName, person.lastName].map((namePart) =>
       namePart && isPlaceholderName(namePart, person) ? '' : namePart,
     );
-    return { name: joinNames({ firstName, lastName }) || person.company || '', firstName, lastName };
+    return {
+      name: joinNames({ firstName, lastName }) || person.company || '',
+      firstName,
+      lastName,
+    };
   }
 
   const { name } = person;
