@@ -1,14 +1,14 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createReleaseDatabase } from '../helpers/releaseDatabase.js';
 
-const TABLE_NAMES = ['leads', 'contacts', 'tickets', 'record_changes', 'lead_counts'];
+const TABLE_NAMES = ['leads', 'contacts', 'tickets', 'lead_counts'];
 
 let database;
 const releasedRowsByTable = {};
 
 beforeAll(async () => {
   database = await createReleaseDatabase('1.0.0');
-  for (const tableName of TABLE_NAMES) {
+  for (const tableName of [...TABLE_NAMES, 'record_changes']) {
     releasedRowsByTable[tableName] = await database.queryRows(`TABLE ${tableName}`);
   }
 
@@ -21,6 +21,15 @@ test.each(TABLE_NAMES)('an upgrade from 1.0.0 keeps the rows of %s', async (tabl
   expect(await database.queryRows(`TABLE ${tableName}`)).toMatchObject(
     releasedRowsByTable[tableName],
   );
+});
+
+test('an upgrade from 1.0.0 keeps the change feed, and adds only new entities to it', async () => {
+  const rows = await database.queryRows(
+    `SELECT * FROM record_changes
+     WHERE entity NOT IN ('companies', 'company-summaries', 'pipelines')`,
+  );
+
+  expect(rows).toMatchObject(releasedRowsByTable.record_changes);
 });
 
 test('an upgrade from 1.0.0 counts the existing tickets', async () => {
