@@ -2,7 +2,6 @@ import { createAdminClient } from '../support/apiClient.mjs';
 import {
   chooseOption,
   fillField,
-  getButton,
   getText,
   openTab,
   pressButton,
