@@ -15,7 +15,7 @@ import { heldMailEntity } from '../services/mail/inbound/entities.js';
 import { deleteExpiredHeldMails } from '../services/mail/inbound/heldMails.js';
 import { startSmtpListener } from '../services/mail/inbound/smtpListener.js';
 import {
-  cancelInvitation,
+  cancelDeletedMeetings,
   updateInvitation,
 } from '../services/mail/meetings/meetingInvitations.js';
 import { suppressionEntity } from '../services/mail/suppressions/entities.js';
@@ -30,10 +30,8 @@ export const mailFeature = {
     sendingDomainEntity,
   ],
   publicRouters: [alertLinksRouter, calendarFeedsRouter],
-  eventListeners: [
-    { eventName: 'meeting_updated', handleEvent: updateInvitation },
-    { eventName: 'meeting_deleted', handleEvent: cancelInvitation },
-  ],
+  eventListeners: [{ eventName: 'meeting_updated', handleEvent: updateInvitation }],
+  changeListeners: [{ entityNames: ['activities'], handleChanges: cancelDeletedMeetings }],
   workspaceRouters: [
     messagesRouter,
     meetingsRouter,

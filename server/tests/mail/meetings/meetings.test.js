@@ -7,7 +7,11 @@ import {
 } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { receiveMail, waitForMailJobs } from '../../helpers/mailFixtures.js';
-import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import {
+  createContactFixture,
+  createLeadFixture,
+  createOpportunityFixture,
+} from '../../helpers/salesFixtures.js';
 import { dependencies, mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
@@ -112,6 +116,27 @@ describe('invitations', () => {
       { uid: meeting.id, method: 'REQUEST', sequence: 0 },
       { uid: meeting.id, method: 'REQUEST', sequence: 1, start: '2031-03-05T10:00:00Z' },
       { uid: meeting.id, method: 'CANCEL', sequence: 2 },
+    ]);
+  });
+
+  test.each([
+    ['lead', 'leads', () => createLeadFixture(admin)],
+    ['contact', 'contacts', () => createContactFixture(admin)],
+    ['company', 'companies', () => admin.createRecord('companies', { name: 'Fjord Cycles' })],
+    ['opportunity', 'opportunities', () => createOpportunityFixture(admin)],
+  ])('cancels the event when its %s is deleted', async (parentType, entityName, createParent) => {
+    const parent = await createParent();
+    const { kind, dueAt, guests } = meeting;
+    const values = { parentType, parentId: parent.id, kind, dueAt, guests };
+    meeting = await admin.createRecord('activities', values);
+    await readData(postInvitation());
+    await waitForMailJobs(admin);
+
+    await admin.submitDelete(entityName, parent);
+
+    expect(await listSentEvents()).toMatchObject([
+      { uid: meeting.id, method: 'REQUEST', sequence: 0 },
+      { uid: meeting.id, method: 'CANCEL', sequence: 1 },
     ]);
   });
 

@@ -168,12 +168,8 @@ export async function updateActivity(context, activity, input) {
 }
 
 export async function deleteActivity(context, activity) {
-  const parent = await lockEditableParent(context, activity);
+  await lockEditableParent(context, activity);
   assertActivityEditable(context, activity);
 
   await deleteRecords(context, Activity, { id: activity.id });
-
-  if (activity.kind === 'meeting') {
-    await publishEvent(context, 'meeting_deleted', { parent, meeting: activity });
-  }
 }

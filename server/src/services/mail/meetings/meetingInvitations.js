@@ -8,7 +8,7 @@ import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { lockEditableParent } from '../../core/timeline/activities.js';
-import { queueInvitationMessage } from './invitationMessages.js';
+import { queueCancellationMail, queueInvitationMessage } from './invitationMessages.js';
 
 const TIME_FIELDS = ['dueAt', 'endsAt'];
 const INVITATION_FIELDS = [...TIME_FIELDS, 'body', 'location', 'guests'];
@@ -92,12 +92,12 @@ export async function updateInvitation(context, { parent, before, after }) {
   await saveInvitation(context, after, { sequence, attendees });
 }
 
-export async function cancelInvitation(context, { parent, meeting }) {
-  if (meeting.invitation && !hasEnded(meeting)) {
-    await queueInvitationMessage(context, parent, meeting, {
-      purpose: 'cancel',
-      sequence: meeting.invitation.sequence + 1,
-      attendees: meeting.invitation.attendees,
-    });
+/** A change listener, so it also covers a meeting that is deleted with its parent record. */
+export async function cancelDeletedMeetings(context, activityEvents) {
+  for (const { before: meeting } of activityEvents.filter(({ op }) => op === 'delete')) {
+    if (meeting.invitation?.attendees.length > 0 && !hasEnded(meeting)) {
+      const { sequence, attendees } = meeting.invitation;
+      await queueCancellationMail(context, meeting, { sequence: sequence + 1, attendees });
+    }
   }
 }
