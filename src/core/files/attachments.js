@@ -12,6 +12,14 @@ const THUMBNAIL_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'];
 const MAX_THUMBNAIL_BYTE_COUNT = 10 * MEGABYTE;
 const MAX_THUMBNAIL_COUNT = 6;
 
+const UNSUPPORTED_PHOTO_PATTERN =
+  /(^image\/(x-adobe-)?|\.)(hei[cf]|hif|avif|dng|tiff?)(-sequence)?$/i;
+
+/** The server refuses such a photo on a note, because it cannot remove the photo's location. */
+export function isUnsupportedPhoto({ name, type }) {
+  return [name, type].some((text) => UNSUPPORTED_PHOTO_PATTERN.test(text));
+}
+
 export function hasThumbnail({ contentType, size }) {
   return THUMBNAIL_TYPES.includes(contentType) && size <= MAX_THUMBNAIL_BYTE_COUNT;
 }

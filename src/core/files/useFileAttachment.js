@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { generateId } from '../../utils/ids';
-import { findExceededLimit } from './attachments';
+import { findExceededLimit, isUnsupportedPhoto } from './attachments';
 
 const NOTE_ERROR_CODE_BY_LIMIT_CODE = {
   TOO_MANY_ATTACHMENTS: 'TOO_MANY_NOTE_FILES',
@@ -48,7 +48,9 @@ export function useFileAttachment(attachments, onChange) {
   const [attachFiles] = useAction(async (pickFiles) => {
     const pickedFiles = await pickFiles().catch(offerSettings);
     const limitCode = findExceededLimit([...attachments, ...pickedFiles]);
-    if (limitCode) {
+    if (pickedFiles.some(isUnsupportedPhoto)) {
+      showError({ code: 'UNSUPPORTED_NOTE_PHOTO' });
+    } else if (limitCode) {
       showError({ code: NOTE_ERROR_CODE_BY_LIMIT_CODE[limitCode] });
     } else if (pickedFiles.length > 0) {
       await onChange([...attachments, ...(await Promise.all(pickedFiles.map(storeFile)))]);

@@ -131,6 +131,18 @@ describe('files', () => {
     expect({ width, height, exif }).toEqual({ width: 512, height: 2048, exif: undefined });
   });
 
+  test.each(['IMG_0042.HEIC', 'site.avif', 'site.dng'])(
+    'rejects %s, which would keep its location',
+    async (fileName) => {
+      const { id } = await uploadFile(Buffer.from('Photo'), fileName);
+
+      const { error } = await submitActivity({ kind: 'note', attachmentIds: [id] });
+
+      expect(error.code).toBe('VALIDATION_FAILED');
+      expect(error.message).toContain(fileName);
+    },
+  );
+
   test('keeps an image that cannot be decoded', async () => {
     const upload = await uploadFile(Buffer.from('Not an image'), 'site.jpg');
 

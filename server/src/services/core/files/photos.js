@@ -1,9 +1,24 @@
 import { logger } from '../../../config/logger.js';
+import { ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
 import { getRecord, updateRecords } from '../records/recordStore.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_EDGE_PIXEL_COUNT = 2048;
+
+// Matches the content type or file name of a photo whose location convertPhoto cannot remove.
+const UNSUPPORTED_PHOTO_PATTERN =
+  /(^image\/(x-adobe-)?|\.)(hei[cf]|hif|avif|dng|tiff?)(-sequence)?$/i;
+
+function assertPhotoFormatSupported({ fileName, contentType }) {
+  if ([fileName, contentType].some((text) => UNSUPPORTED_PHOTO_PATTERN.test(text))) {
+    throw new ValidationError(
+      'VALIDATION_FAILED',
+      'attachmentIds',
+      `A photo in attachmentIds must be JPEG, PNG or WebP, received "${fileName}" (${contentType})`,
+    );
+  }
+}
 
 /** Returns null for content that needs no change. sharp writes no metadata unless it is asked to. */
 async function convertPhoto(content) {
@@ -23,9 +38,12 @@ async function convertPhoto(content) {
 
 /**
  * Makes a stored photo small, upright and free of metadata such as its location, and returns the
- * attachment's new metadata. Any other file stays as it is.
+ * attachment's new metadata. Throws ValidationError for a photo format that would keep its
+ * location. Any other file stays as it is.
  */
 export async function reducePhoto(context, attachment) {
+  assertPhotoFormatSupported(attachment);
+
   const { id, contentType } = attachment;
   if (!PHOTO_CONTENT_TYPES.includes(contentType)) {
     return attachment;
