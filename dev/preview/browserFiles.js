@@ -8,7 +8,7 @@ export function saveBlob(blob, fileName) {
   link.click();
 }
 
-async function downloadBlob({ url, headers }) {
+export async function downloadBlob({ url, headers }) {
   const response = await fetch(url, { headers });
   if (!response.ok) {
     throw Object.assign(new Error(`Download failed with status ${response.status}`), {
@@ -39,8 +39,6 @@ export const browserFiles = {
 
   pickPhotos: async () => [await browserFiles.pickFile({ mimeTypes: ['image/*'] })].filter(Boolean),
   takePhoto: () => browserFiles.pickPhotos(),
-
-  downloadToUri: async (download) => URL.createObjectURL(await downloadBlob(download)),
 
   async shareDownload(download) {
     saveBlob(await downloadBlob(download), download.fileName);

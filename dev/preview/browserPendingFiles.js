@@ -1,4 +1,4 @@
-import { saveBlob } from './browserFiles';
+import { downloadBlob, saveBlob } from './browserFiles';
 
 const openCache = () => caches.open('pending-files');
 
@@ -11,6 +11,11 @@ async function readBlob({ id }) {
 export const browserPendingFiles = {
   storeFile: async ({ id }, { formDataValue }) =>
     (await openCache()).put(`/${id}`, new Response(formDataValue)),
+
+  storeDownload: async ({ id }, download) =>
+    (await openCache()).put(`/${id}`, new Response(await downloadBlob(download))),
+
+  hasFile: async (attachment) => Boolean(await readBlob(attachment)),
 
   getFileUri: async (attachment) => URL.createObjectURL(await readBlob(attachment)),
 

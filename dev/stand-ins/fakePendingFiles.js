@@ -1,4 +1,4 @@
-/** Keeps the files that wait for their upload in memory. */
+/** Keeps the content of attachments in memory. */
 export function createFakePendingFiles() {
   const valuesById = new Map();
 
@@ -6,6 +6,10 @@ export function createFakePendingFiles() {
     async storeFile({ id }, pickedFile) {
       valuesById.set(id, pickedFile.formDataValue);
     },
+    async storeDownload({ id }, { url }) {
+      valuesById.set(id, url);
+    },
+    hasFile: async ({ id }) => valuesById.has(id),
     getFileUri: async ({ id }) => `file:///pending-files/${id}`,
     findFormDataValue: async ({ id }) => valuesById.get(id) ?? null,
     shareFile: async () => {},

@@ -38,7 +38,6 @@ export function createFakePlatform(apiUrl) {
       pickFile: jest.fn(),
       pickPhotos: jest.fn(async () => []),
       takePhoto: jest.fn(async () => []),
-      downloadToUri: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       shareDownload: jest.fn(),
       shareViewImage: jest.fn(),
       shareLink: jest.fn(),

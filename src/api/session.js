@@ -18,8 +18,13 @@ import { createTokenManager } from './tokenManager';
 /**
  * @param {(profile: object | null, previousSync: object | null) => Promise<object | null>} prepareWorkspace
  *   Returns the `workspaceSync` for a profile, before that profile is published.
+ * @param {() => Promise<unknown>} [onSignedOut] Runs after the user's storage keys are removed.
  */
-export function createSession({ apiUrl, keychain, storage, notifications }, prepareWorkspace) {
+export function createSession(
+  { apiUrl, keychain, storage, notifications },
+  prepareWorkspace,
+  onSignedOut,
+) {
   const state = createObservable({
     isRestored: false,
     profile: null,
@@ -194,6 +199,7 @@ export function createSession({ apiUrl, keychain, storage, notifications }, prep
       await enqueueTransition(async () => {
         await closeProfile();
         await removeStoredKeys(storage, (key) => key.startsWith(userPrefix));
+        await onSignedOut?.();
       });
     },
   };

@@ -1,4 +1,7 @@
 export const PROFILE_STORAGE_KEY = 'profile';
+export const FILE_INDEX_DIRECTORY = 'files/';
+
+const FILE_INDEX_KEY_PATTERN = new RegExp(`^user/[^/]+/cache/[^/]+/${FILE_INDEX_DIRECTORY}([^#]+)`);
 
 /** Signing out removes every key with this prefix. */
 export function buildUserPrefix(userId) {
@@ -12,6 +15,10 @@ export function buildAreaPrefix(userId, area) {
 
 export function buildWorkspacePrefix({ userId, workspaceId }, area) {
   return `${buildAreaPrefix(userId, area)}${workspaceId}/`;
+}
+
+export function findIndexedFileId(storageKey) {
+  return FILE_INDEX_KEY_PATTERN.exec(storageKey)?.[1];
 }
 
 export function findOutboxPrefix(storageKey) {

@@ -9,7 +9,8 @@ import { createStore } from './store';
 function createAppServices(platform) {
   const { storage, notifications, pendingFiles } = platform;
   const store = createStore(storage);
-  const session = createSession(platform, prepareWorkspace);
+  const pruneFiles = () => Promise.allSettled([deleteUnusedFiles(platform)]);
+  const session = createSession(platform, prepareWorkspace, pruneFiles);
 
   /** Returns the sync of the profile's workspace, and closes the previous one. */
   async function prepareWorkspace(profile, previousSync) {
@@ -31,7 +32,7 @@ function createAppServices(platform) {
       return previousSync;
     }
 
-    await Promise.allSettled([deleteUnusedFiles(platform)]);
+    await pruneFiles();
     store.dispatch(replacePreferences(await loadPreferences(storage)));
     if (!identity.workspaceId) {
       return null;

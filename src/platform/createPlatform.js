@@ -8,7 +8,6 @@ import { readApiUrl, readLegalUrls } from './buildConfig';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
 import { pickFile } from './documentPicker';
-import { downloadToUri } from './fileCache';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
 import { keychain } from './keychain';
@@ -44,7 +43,6 @@ export function createPlatform({
       pickFile,
       pickPhotos,
       takePhoto,
-      downloadToUri,
       shareDownload,
       shareViewImage,
       shareLink,

@@ -38,11 +38,6 @@ export function buildFileUri(path) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
-/** Like downloadToCache, but resolves to a URI that an Image can show. */
-export async function downloadToUri(download) {
-  return buildFileUri(await downloadToCache(download));
-}
-
 /** Resolves to the file's path. */
 export async function writeBase64ToCache(base64Content, fileName) {
   const path = await createCachePath(fileName);

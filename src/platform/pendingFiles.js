@@ -1,7 +1,7 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 
-import { buildFileUri, createCachePath } from './fileCache';
+import { buildFileUri, createCachePath, downloadToCache } from './fileCache';
 import { sanitizeFileName } from './fileNames';
 import { shareFile } from './sharing';
 
@@ -14,8 +14,22 @@ function getFilePath({ id, fileName }) {
   return `${getRootDirectory()}/${id}/${sanitizeFileName(fileName)}`;
 }
 
-/** The content of attachments that wait for their upload. */
+function hasFile(attachment) {
+  return BlobUtil.fs.exists(getFilePath(attachment));
+}
+
+async function moveFromCache(cachePath, attachment) {
+  const directory = `${getRootDirectory()}/${attachment.id}`;
+  if (!(await BlobUtil.fs.exists(directory))) {
+    await BlobUtil.fs.mkdir(directory);
+  }
+  await BlobUtil.fs.mv(cachePath, getFilePath(attachment));
+}
+
+/** The content of attachments that wait for their upload, or that the phone added or opened. */
 export const pendingFiles = {
+  hasFile,
+
   async storeFile(attachment, pickedFile) {
     // A picked URI can be a grant that ends with the process, or a file in the cloud.
     const [copy] = await keepLocalCopy({
@@ -26,9 +40,17 @@ export const pendingFiles = {
       throw new Error(`Cannot copy "${attachment.fileName}": ${copy.copyError}`);
     }
 
-    await BlobUtil.fs.mkdir(`${getRootDirectory()}/${attachment.id}`);
     const copyPath = decodeURIComponent(copy.localUri.replace(/^file:\/+/, '/'));
-    await BlobUtil.fs.mv(copyPath, getFilePath(attachment));
+    await moveFromCache(copyPath, attachment);
+  },
+
+  /** A failed or partial download never leaves the cache. */
+  async storeDownload(attachment, download) {
+    const cachePath = await downloadToCache(download);
+    // A concurrent download can finish first, and iOS refuses to move onto an existing file.
+    if (!(await hasFile(attachment))) {
+      await moveFromCache(cachePath, attachment);
+    }
   },
 
   getFileUri: async (attachment) => buildFileUri(getFilePath(attachment)),

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError';
-import { findOutboxPrefix } from '../api/storageKeys';
+import { findIndexedFileId, findOutboxPrefix } from '../api/storageKeys';
 import { createScopedStorage } from '../utils/scopedStorage';
 import { readStoredItems } from './outbox';
 
@@ -17,8 +17,16 @@ export function findPendingUpload(outbox, { payload: { attachmentIds = [] } }) {
     .find(({ attachment }) => attachmentIds.includes(attachment.id));
 }
 
+/** Exempts the attachment's content from deleteUnusedFiles until the cache is removed. */
+export function retainFile(fileIndex, { id, fileName }) {
+  return fileIndex.setItem(id, fileName);
+}
+
 /** The phone chose the file's id, so the server stores a repeated upload once. */
-export async function uploadPendingFile({ api, outbox, pendingFiles }, { item, attachment }) {
+export async function uploadPendingFile(
+  { api, outbox, fileIndex, pendingFiles },
+  { item, attachment },
+) {
   const file = await pendingFiles.findFormDataValue(attachment);
   if (!file) {
     const message = `Pending file "${attachment.id}" does not exist`;
@@ -26,6 +34,7 @@ export async function uploadPendingFile({ api, outbox, pendingFiles }, { item, a
   }
 
   await api.uploadForm(`/attachments?id=${attachment.id}`, { file });
+  await retainFile(fileIndex, attachment);
   await outbox.updateItem(item.id, {
     uploads: item.uploads.filter(({ id }) => id !== attachment.id),
   });
@@ -42,16 +51,18 @@ async function readAllOutboxItems(storage) {
   return itemLists.flat();
 }
 
-/** Deletes the files that no stored outbox needs. Call it only while no editor is open. */
+/** Deletes the files that no outbox or file index names. Call it only while no editor is open. */
 export async function deleteUnusedFiles({ storage, pendingFiles }) {
   const fileIds = await pendingFiles.listFileIds();
   if (fileIds.length === 0) {
     return;
   }
 
-  const usedIds = (await readAllOutboxItems(storage)).flatMap(({ uploads = [] }) =>
+  const pendingIds = (await readAllOutboxItems(storage)).flatMap(({ uploads = [] }) =>
     uploads.map(({ id }) => id),
   );
-  const unusedIds = fileIds.filter((id) => !usedIds.includes(id));
+  const indexedIds = (await storage.getAllKeys()).flatMap((key) => findIndexedFileId(key) ?? []);
+  const usedIds = new Set([...pendingIds, ...indexedIds]);
+  const unusedIds = fileIds.filter((id) => !usedIds.has(id));
   await Promise.all(unusedIds.map((id) => pendingFiles.deleteFile(id)));
 }

@@ -7,16 +7,29 @@ import { pushOutbox } from './push';
  * open. Such an outbox gains no items, so each is read from storage once.
  * @param {() => string[]} options.listWorkspaceIds
  * @param {(workspaceId: string) => object} options.openStorage
+ * @param {(workspaceId: string) => object} options.openFileIndex
  * @param {(workspaceId: string) => Promise<object>} options.openApi
  */
-export function createOtherOutboxPush({ listWorkspaceIds, openStorage, openApi, pendingFiles }) {
+export function createOtherOutboxPush({
+  listWorkspaceIds,
+  openStorage,
+  openFileIndex,
+  openApi,
+  pendingFiles,
+}) {
   const pushContextsByWorkspaceId = new Map();
 
   async function getPushContext(workspaceId) {
     if (!pushContextsByWorkspaceId.has(workspaceId)) {
       const outbox = createOutbox({ storage: openStorage(workspaceId), onChange() {} });
       await outbox.restoreItems();
-      pushContextsByWorkspaceId.set(workspaceId, { workspaceId, outbox, batchLimit: {} });
+      const fileIndex = openFileIndex(workspaceId);
+      pushContextsByWorkspaceId.set(workspaceId, {
+        workspaceId,
+        outbox,
+        fileIndex,
+        batchLimit: {},
+      });
     }
     return pushContextsByWorkspaceId.get(workspaceId);
   }

@@ -1,4 +1,4 @@
-import { buildWorkspacePrefix } from '../api/storageKeys';
+import { buildWorkspacePrefix, FILE_INDEX_DIRECTORY } from '../api/storageKeys';
 import { createObservable } from '../utils/observable';
 import { createScopedStorage } from '../utils/scopedStorage';
 import { createOtherOutboxPush } from './otherOutboxes';
@@ -70,10 +70,13 @@ export async function openWorkspaceSync({
     onChange: (items) => invalidateViews(items.flatMap(listEffects).map((effect) => effect.entity)),
   });
 
+  const fileIndex = openStorage('cache', FILE_INDEX_DIRECTORY);
+
   const syncContext = {
     api,
     cache,
     outbox,
+    fileIndex,
     pendingFiles,
     queryClient,
     workspaceId,
@@ -89,6 +92,8 @@ export async function openWorkspaceSync({
         .map(({ id }) => id)
         .filter((id) => id !== workspaceId),
     openStorage: (otherWorkspaceId) => openStorage('outbox', '', otherWorkspaceId),
+    openFileIndex: (otherWorkspaceId) =>
+      openStorage('cache', FILE_INDEX_DIRECTORY, otherWorkspaceId),
     openApi(otherWorkspaceId) {
       assertOpen();
       return openOtherWorkspaceApi(otherWorkspaceId);
@@ -126,6 +131,9 @@ export async function openWorkspaceSync({
 
     /** For a feature's own values, which are removed together with the cache. */
     cacheStorage: openStorage('cache', 'features/'),
+
+    /** Its keys are the ids of the attachments whose content stays on the phone. */
+    fileIndex,
 
     /** Calls the listener after each change to the cache or the outbox. */
     subscribe: changes.subscribe,

@@ -1,23 +1,33 @@
 import { useAction, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useApi } from '../../sync/syncHooks';
+import { retainFile } from '../../sync/fileUploads';
+import { useWorkspaceSync } from '../../sync/syncHooks';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 import { useServerQuery } from '../../sync/useServerQuery';
 import { downloadAttachment } from './api';
 
-// An attachment with `isPending` is on the phone and waits for its upload.
+/** Keeps the attachment's content on the phone, so that it opens offline. */
+async function storeAttachment({ api, fileIndex }, pendingFiles, attachment) {
+  await retainFile(fileIndex, attachment);
+  await downloadAttachment(api, attachment, (download) =>
+    pendingFiles.storeDownload(attachment, download),
+  );
+}
 
 /** Returns a query whose `data` is a URI that an Image can show. */
 export function useAttachmentUri(attachment) {
-  const { files, pendingFiles } = usePlatform();
+  const workspaceSync = useWorkspaceSync();
+  const { pendingFiles } = usePlatform();
 
-  // A file lasts until the next launch, and an attachment never changes.
+  // A URI is valid until the next launch, and an attachment never changes.
   return useServerQuery({
     queryKey: ['attachment', attachment.id],
-    fetchData: (api) =>
-      attachment.isPending
-        ? pendingFiles.getFileUri(attachment)
-        : downloadAttachment(api, attachment, files.downloadToUri),
+    async fetchData() {
+      if (!(await pendingFiles.hasFile(attachment))) {
+        await storeAttachment(workspaceSync, pendingFiles, attachment);
+      }
+      return pendingFiles.getFileUri(attachment);
+    },
     isPersisted: false,
     staleTime: Infinity,
     gcTime: Infinity,
@@ -26,18 +36,19 @@ export function useAttachmentUri(attachment) {
 
 /** Returns `[shareAttachment, isSharing]`. */
 export function useAttachmentSharing(attachment) {
-  const api = useApi();
-  const { files, pendingFiles } = usePlatform();
+  const workspaceSync = useWorkspaceSync();
+  const { pendingFiles } = usePlatform();
   const offlineReason = useOfflineReason();
   const { showWarning } = useFeedback();
 
   return useAction(async () => {
-    if (attachment.isPending) {
-      await pendingFiles.shareFile(attachment);
-    } else if (offlineReason) {
-      showWarning(offlineReason);
-    } else {
-      await downloadAttachment(api, attachment, files.shareDownload);
+    if (!(await pendingFiles.hasFile(attachment))) {
+      if (offlineReason) {
+        showWarning(offlineReason);
+        return;
+      }
+      await storeAttachment(workspaceSync, pendingFiles, attachment);
     }
+    await pendingFiles.shareFile(attachment);
   });
 }

@@ -5,7 +5,13 @@ import { pendingFiles } from '../pendingFiles';
 
 jest.mock('@react-native-documents/picker', () => ({ keepLocalCopy: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { DocumentDir: '/documents' }, mkdir: jest.fn(), mv: jest.fn(), exists: jest.fn() },
+  config: jest.fn(),
+  fs: {
+    dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+    exists: jest.fn(),
+  },
 }));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
@@ -20,6 +26,17 @@ test('moves a picked file out of the cache, under a safe name', async () => {
 
   expect(BlobUtil.fs.mv).toHaveBeenCalledWith(
     '/my cache/file-1',
+    '/documents/pending-files/file-1/site_plan 1.pdf',
+  );
+});
+
+test('moves a download out of the cache', async () => {
+  BlobUtil.config.mockReturnValue({ fetch: async () => ({ info: () => ({ status: 200 }) }) });
+
+  await pendingFiles.storeDownload(attachment, { fileName: attachment.fileName });
+
+  expect(BlobUtil.fs.mv).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^\/cache\/shared-files\//),
     '/documents/pending-files/file-1/site_plan 1.pdf',
   );
 });

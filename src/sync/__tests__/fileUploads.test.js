@@ -39,13 +39,32 @@ test('uploads a file once, also when its note needs a second attempt', async () 
   expect(workspace.listRecords('activities')).toHaveLength(1);
 });
 
-test('deletes an uploaded file at the next launch', async () => {
+test('keeps an uploaded file at the next launch', async () => {
   await sync.requestSync();
   sync.closeSync();
 
   await launchApp(workspace.platform);
 
+  expect(await workspace.platform.pendingFiles.listFileIds()).toEqual([attachment.id]);
+});
+
+test('deletes an uploaded file at sign-out', async () => {
+  await sync.requestSync();
+  sync.closeSync();
+  const { session } = await launchApp(workspace.platform);
+
+  await session.signOut();
+
   expect(await workspace.platform.pendingFiles.listFileIds()).toEqual([]);
+});
+
+test("deletes a discarded draft's file at the next launch", async () => {
+  await workspace.platform.pendingFiles.storeFile({ id: generateId() }, { formDataValue: 'draft' });
+  sync.closeSync();
+
+  await launchApp(workspace.platform);
+
+  expect(await workspace.platform.pendingFiles.listFileIds()).toEqual([attachment.id]);
 });
 
 test('keeps the note as rejected when its file is gone', async () => {
