@@ -218,7 +218,7 @@ test('imports the HubSpot lead that an opportunity names as its contact', async 
   expect(await admin.getData('/contacts')).toMatchObject([{ email }]);
 });
 
-test("imports Pipedrive's archived vendorOpportunities", async () => {
+test("imports Pipedrive's archived deals", async () => {
   const { addOpportunity, connectAccount } = await createSalesScenario('pipedrive');
   addOpportunity({ isArchived: true, status: 'won' });
 
