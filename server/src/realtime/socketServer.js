@@ -1,24 +1,22 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createConnectionPool, releaseClientsOnEnd } from '../config/database.js';
 import { logger } from '../config/logger.js';
 import { commitEvents } from '../services/core/records/transactions.js';
 import { getLatestChangeTimes } from '../services/core/sync/syncState.js';
 import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
+import { createAdapterPool } from './adapterPool.js';
 import { enforceSocketAccess } from './socketAccess.js';
 import { relayTicketPresence } from './ticketPresence.js';
 
 // Commits of one workspace within this time share one event.
 const BROADCAST_DELAY_MS = 150;
-const ADAPTER_CONNECTION_COUNT = 2;
 
 /**
  * After each commit, emits "changes" with `{ entities: { [name]: changedAt }, workspaceUpdatedAt }`
  * to the workspace's clients on every process. Events carry no record data.
  */
 export function startSocketServer(httpServer) {
-  const connectionPool = createConnectionPool({ max: ADAPTER_CONNECTION_COUNT });
-  releaseClientsOnEnd(connectionPool);
+  const connectionPool = createAdapterPool();
 
   const logBroadcastError = (error) => logger.warn({ err: error }, 'Cannot broadcast changes');
   const io = new Server(httpServer, {
