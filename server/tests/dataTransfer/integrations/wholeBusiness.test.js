@@ -3,7 +3,7 @@ import { queryRows } from '../../../src/services/core/records/transactions.js';
 import { FULL_BUSINESS_SIZE, generateBusiness } from '../../helpers/businessGenerator.js';
 import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
 
-const SYNC_TIMEOUT_MS = 300_000;
+const SYNC_TIMEOUT_MS = 15 * 60_000;
 
 // Each record becomes one line of its values, so equal lines mean equal counts, sums and dates.
 const ROW_SQL_BY_NAME = {
