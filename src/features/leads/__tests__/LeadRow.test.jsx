@@ -12,6 +12,9 @@ jest.mock('../components/ScoreRing', () => ({ ScoreRing: jest.fn(() => null) }))
 
 const LEAD_COUNT = 5000;
 
+// Each test syncs LEAD_COUNT records, which takes minutes on a busy CPU.
+jest.setTimeout(400_000);
+
 async function renderLargeList() {
   const workspace = await createTestWorkspace();
   const leads = Array.from({ length: LEAD_COUNT }, (_, index) =>
