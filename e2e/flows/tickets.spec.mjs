@@ -47,6 +47,13 @@ async function openNewTemplate(page, admin, kindName) {
   await pressSheetButton(page, kindName);
 }
 
+function readStoredText(page) {
+  return page.evaluate(async () => {
+    const { storage } = window.platform;
+    return Object.values(await storage.getMany(await storage.getAllKeys())).join();
+  });
+}
+
 test('makes one ticket and one auto-response from two emails within a minute', async ({ page }) => {
   const admin = await createAdminClient();
   const email = generateEmail();
@@ -135,6 +142,7 @@ test('syncs a note and a resolution made offline, and mails nothing', async ({ p
 test('keeps a reply draft across a restart', async ({ page }) => {
   await openTicket(page, 'new');
   await fillField(page, 'Reply to Tomás', 'Replacements leave today.');
+  await expect.poll(() => readStoredText(page)).toContain('Replacements leave today.');
 
   await page.reload();
   await openTab(page, 'Tickets');
