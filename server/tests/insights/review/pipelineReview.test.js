@@ -29,28 +29,30 @@ beforeAll(async () => {
     name: 'Due',
     probability: 50,
   });
-  const create = (amount, values) => createOpportunityFixture(ines, { amount, ...values });
-  const update = (record, changes) => admin.updateRecord('opportunities', record, changes);
+  const createRepOpportunity = (amount, values) =>
+    createOpportunityFixture(ines, { amount, ...values });
+  const updateOpportunity = (record, changes) =>
+    admin.updateRecord('opportunities', record, changes);
 
-  const resized = await create('42000.00');
-  const won = await create('1000.10');
-  const lost = await create('200.02');
-  const deleted = await create('30.00', { title: 'Deleted deal' });
-  const reopened = await create('500.00', { status: 'won' });
-  const reassigned = await create('7000.00');
-  const moved = await create('800.00');
+  const resized = await createRepOpportunity('42000.00');
+  const won = await createRepOpportunity('1000.10');
+  const lost = await createRepOpportunity('200.02');
+  const deleted = await createRepOpportunity('30.00', { title: 'Deleted deal' });
+  const reopened = await createRepOpportunity('500.00', { status: 'won' });
+  const reassigned = await createRepOpportunity('7000.00');
+  const moved = await createRepOpportunity('800.00');
   // Without their movements, these are opportunities from before the ledger.
   await queryWorkspace(admin, 'DELETE FROM pipeline_movements WHERE workspace_id = $workspaceId');
   await backdateRecords(admin, 'opportunities');
   since = new Date().toISOString();
 
   await submitOfflineEdits(ines, 'opportunities', resized, [{ amount: '4200.00' }]);
-  await update(won, { amount: '1100.10', status: 'won' });
-  await update(lost, { status: 'lost', lostReason: 'Price' });
+  await updateOpportunity(won, { amount: '1100.10', status: 'won' });
+  await updateOpportunity(lost, { status: 'lost', lostReason: 'Price' });
   await admin.submitDelete('opportunities', deleted);
-  await update(reopened, { status: 'open' });
-  await update(reassigned, { ownerId: jonas.member.id });
-  await update(moved, { stageId: stage.id });
+  await updateOpportunity(reopened, { status: 'open' });
+  await updateOpportunity(reassigned, { ownerId: jonas.member.id });
+  await updateOpportunity(moved, { stageId: stage.id });
   await importFile(admin, 'opportunities', 'Title,Amount\nImported deal,60.06\n');
 });
 
