@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import { inboundMailQueue } from '../queues/inboundMailQueue.js';
-import { mailQueue } from '../queues/mailQueue.js';
+import { mailQueue, urgentMailQueue } from '../queues/mailQueue.js';
 import { alertLinksRouter } from '../routes/alertLinksRouter.js';
 import { mailboxesRouter } from '../routes/mailboxesRouter.js';
 import { calendarFeedsRouter, meetingsRouter } from '../routes/meetingsRouter.js';
@@ -39,7 +39,7 @@ export const mailFeature = {
     templatesRouter,
     sendingDomainsRouter,
   ],
-  queues: [mailQueue, inboundMailQueue],
+  queues: [urgentMailQueue, mailQueue, inboundMailQueue],
   schedules: [
     {
       name: 'send-alert-digests',

@@ -1,6 +1,7 @@
 import { Worker } from 'bullmq';
 import { logger } from '../config/logger.js';
-import { enqueueJob, getQueue, getQueueConnection, SCHEDULE_QUEUE_NAME } from './jobQueue.js';
+import { getQueue, getQueueConnection, preemptLongJobs, SCHEDULE_QUEUE_NAME } from './jobQueue.js';
+import { sweepQueues } from './sweep.js';
 
 /**
  * @typedef {object} QueueDefinition
@@ -8,7 +9,7 @@ import { enqueueJob, getQueue, getQueueConnection, SCHEDULE_QUEUE_NAME } from '.
  * @property {number} concurrency
  * @property {import('bullmq').JobsOptions} [jobOptions]
  * @property {(job: import('bullmq').Job, dependencies: object) => Promise<void>} handleJob
- *   Must be idempotent. `job.data` is `{ id, workspaceId }`.
+ *   Must be idempotent. `job.data` is `{ id, workspaceId }`. A long job uses createYieldFunction.
  * @property {() => Promise<{ id: string, workspaceId: string }[]>} findPendingRows
  *
  * @typedef {object} Schedule Runs in one worker process at each interval.
@@ -22,14 +23,6 @@ const SCHEDULE_CONCURRENCY = 4;
 
 // A killed worker's job is retried within about twice this time.
 const JOB_LOCK_DURATION_MS = 15_000;
-
-async function enqueuePendingRows(queueDefinitions) {
-  for (const { name, findPendingRows } of queueDefinitions) {
-    for (const row of await findPendingRows()) {
-      await enqueueJob(name, row);
-    }
-  }
-}
 
 function createWorker(queueName, concurrency, processJob) {
   const worker = new Worker(queueName, processJob, {
@@ -61,7 +54,7 @@ export async function startWorkers(queueDefinitions, schedules, dependencies) {
   const sweepSchedule = {
     name: 'enqueue-pending-rows',
     intervalMs: SWEEP_INTERVAL_MS,
-    runTask: () => enqueuePendingRows(queueDefinitions),
+    runTask: () => sweepQueues(queueDefinitions),
   };
 
   const workers = queueDefinitions.map(({ name, concurrency, handleJob }) =>
@@ -70,6 +63,7 @@ export async function startWorkers(queueDefinitions, schedules, dependencies) {
   workers.push(await startScheduleWorker([sweepSchedule, ...schedules], dependencies));
 
   return async function stopWorkers() {
+    preemptLongJobs();
     await Promise.all(workers.map((worker) => worker.close()));
   };
 }

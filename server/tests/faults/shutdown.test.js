@@ -60,10 +60,13 @@ test('a campaign that changes workers repeats no message', async () => {
   expect(listRecipients()).toHaveLength(RECIPIENT_COUNT);
 });
 
-test('a worker finishes its import before it exits', async () => {
+test('an import that changes workers creates each row once', async () => {
   const getImport = await startImport(admin);
 
   expect(await stopServers('SIGTERM', 'worker')).toEqual([0, 0]);
+  await addServer('worker');
 
-  expect(await getImport()).toMatchObject({ state: 'completed', createdCount: IMPORT_ROW_COUNT });
+  await expect
+    .poll(getImport)
+    .toMatchObject({ state: 'completed', createdCount: IMPORT_ROW_COUNT });
 });

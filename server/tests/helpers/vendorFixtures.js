@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { expect } from 'vitest';
-import { enqueueJob, getQueue } from '../../src/queues/jobQueue.js';
+import { enqueueJob, getQueue, waitForPendingEnqueues } from '../../src/queues/jobQueue.js';
 import { INTEGRATION_SYNC_QUEUE_NAME } from '../../src/services/dataTransfer/integrations/integrations.js';
 import { createAdminClient, generateEmail } from './accountFixtures.js';
 import { createHttpClient, readData } from './apiClient.js';
@@ -26,6 +26,7 @@ export async function enqueuePendingRows({ name, findPendingRows }) {
 }
 
 export async function waitForJobEnd(queueName, jobId) {
+  await waitForPendingEnqueues();
   await expect.poll(() => getQueue(queueName).getJob(jobId)).toBeFalsy();
 }
 

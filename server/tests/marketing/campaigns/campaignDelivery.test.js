@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
-import { getQueue } from '../../../src/queues/jobQueue.js';
+import { getQueue, waitForPendingEnqueues } from '../../../src/queues/jobQueue.js';
 import { deliverCampaignSlice } from '../../../src/services/marketing/campaigns/campaignDelivery.js';
 import { CAMPAIGN_QUEUE_NAME } from '../../../src/services/marketing/campaigns/campaignLifecycle.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
@@ -30,6 +30,7 @@ beforeEach(async () => {
 });
 
 async function waitForJobEnd({ id }) {
+  await waitForPendingEnqueues();
   await expect.poll(() => getQueue(CAMPAIGN_QUEUE_NAME).getJob(id)).toBeFalsy();
 }
 

@@ -32,6 +32,9 @@ async function assignRecords(context, entity, condition, owner) {
     assignedCount = await runInTransaction(context, (batchContext) =>
       assignBatch(batchContext, entity, condition, owner),
     );
+    if (assignedCount > 0) {
+      await context.yieldIfDue();
+    }
   } while (assignedCount === BULK_BATCH_SIZE);
 }
 

@@ -89,7 +89,7 @@ function isAssignableForEntity(targetMember, entity) {
 }
 
 /** Each batch commits on its own, so a repeated job completes an interrupted one. */
-export async function runReassignment({ id, workspaceId }) {
+export async function runReassignment({ id, workspaceId }, yieldIfDue) {
   const systemContext = await findSystemContext(workspaceId, 'maintenance');
   const reassignment = systemContext && (await findRecord(systemContext, Reassignment, { id }));
   if (!reassignment) {
@@ -98,7 +98,7 @@ export async function runReassignment({ id, workspaceId }) {
 
   const { memberId, targetMemberId, byMemberId } = reassignment;
   const requestingMember = await getRecord(systemContext, Member, byMemberId);
-  const context = buildMemberContext(systemContext, requestingMember);
+  const context = { ...buildMemberContext(systemContext, requestingMember), yieldIfDue };
   const member = await getRecord(context, Member, memberId);
   const targetMember = targetMemberId && (await getRecord(context, Member, targetMemberId));
   const entities = selectAssignableEntities(reassignment.entities).filter(

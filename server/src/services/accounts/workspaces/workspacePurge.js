@@ -52,14 +52,19 @@ export function findDeletedWorkspaces() {
 }
 
 /** Removes every row of a workspace that is marked deleted. An interrupted purge can run again. */
-export async function purgeWorkspace(workspaceId) {
+export async function purgeWorkspace(workspaceId, yieldIfDue) {
   const where = { id: workspaceId, ...DELETED_CONDITION };
   if ((await Workspace.count({ where })) === 0) {
     return;
   }
 
   for (const tableName of await listTablesInPurgeOrder()) {
-    await deleteRowsInBatches(tableName, 'workspace_id = $workspaceId', { workspaceId });
+    await deleteRowsInBatches(
+      tableName,
+      'workspace_id = $workspaceId',
+      { workspaceId },
+      yieldIfDue,
+    );
   }
   await Workspace.destroy({ where });
 }

@@ -75,6 +75,7 @@ export async function importRemainingRows(context, importRecord) {
       await previousWrite?.pendingCommit;
       previousWrite = currentWrite;
       await refreshStatistics(batch.rows.length);
+      await context.yieldIfDue();
     }
     await currentWrite?.pendingCommit;
   } catch (error) {

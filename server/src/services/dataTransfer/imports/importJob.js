@@ -1,6 +1,8 @@
+import { noop } from 'es-toolkit';
 import { isTransientDatabaseError } from '../../../errors.js';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
+import { isPostponement } from '../../../queues/jobQueue.js';
 import {
   countRecords,
   deleteRecords,
@@ -62,24 +64,26 @@ async function processImport(systemContext, id) {
     await runInTransaction(systemContext, (context) => completeImport(context, id));
   }
 
-  let isUndoing = importRecord?.state === 'undoing';
-  while (isUndoing) {
-    isUndoing = await runInTransaction(bulkContext, (context) => advanceUndo(context, id));
+  if (importRecord?.state === 'undoing') {
+    while (await runInTransaction(bulkContext, (context) => advanceUndo(context, id))) {
+      await systemContext.yieldIfDue();
+    }
   }
 }
 
 /** Each batch commits with its progress, so the job can stop at any point and run again. */
-export async function runImportJob({ workspaceId, id }, remainingAttemptCount) {
+export async function runImportJob({ workspaceId, id }, remainingAttemptCount, yieldIfDue = noop) {
   const context = await findSystemContext(workspaceId, 'import', id);
   if (!context) {
     return;
   }
 
   try {
-    await processImport(context, id);
+    await processImport({ ...context, yieldIfDue }, id);
   } catch (error) {
     // After a database outage the import stays running, and the sweep enqueues it again.
-    if (remainingAttemptCount <= 0 && !isTransientDatabaseError(error)) {
+    const isResumable = isTransientDatabaseError(error) || isPostponement(error);
+    if (remainingAttemptCount <= 0 && !isResumable) {
       await updateRecords(
         context,
         Import,

@@ -91,6 +91,10 @@ async function importCollection(context, collection, cursor, saveCursor) {
       await refreshStatistics(batch.length);
     }
     await saveCursor({ since, nextSince, position });
+    // A last page can lack a position, and a sync that resumed from it would start again.
+    if (position) {
+      await context.yieldIfDue();
+    }
   }
   await saveCursor({ since: nextSince });
 }

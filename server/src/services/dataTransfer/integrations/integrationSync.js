@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { Integration } from '../../../models/Integration.js';
+import { isPostponement } from '../../../queues/jobQueue.js';
 import { notifyAdmins } from '../../core/notifications/notifications.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
@@ -132,6 +133,9 @@ async function runSync(context, integration, vendors) {
     await exchangeChanges({ ...context, sync: await prepareSync(context, integration, vendors) });
     await saveOutcome(context, integration, buildSuccessOutcome());
   } catch (error) {
+    if (isPostponement(error)) {
+      throw error;
+    }
     if (!(error instanceof SyncSupersededError)) {
       await saveOutcome(context, integration, buildFailureOutcome(error));
     }
@@ -139,12 +143,12 @@ async function runSync(context, integration, vendors) {
 }
 
 /** Syncs the integration while it is due, which it is again after a request during a sync. */
-export async function syncIntegration({ id, workspaceId }, vendors) {
+export async function syncIntegration({ id, workspaceId }, vendors, yieldIfDue) {
   const context = await findSystemContext(workspaceId, 'integration', id);
   let integration = context && (await claimDueIntegration(context, id));
 
   while (integration) {
-    await runSync(context, integration, vendors);
+    await runSync({ ...context, yieldIfDue }, integration, vendors);
     integration = await claimDueIntegration(context, id);
   }
 }

@@ -25,14 +25,15 @@ const ROLE_DESCRIPTIONS = {
 
 function queueAccountMail(context, recipientAddress, content) {
   const { subject, introduction, code, closing } = content;
-  return queueMail(context, {
+  const message = {
     from: { name: PRODUCT_NAME, address: `no-reply@${settings.mailDomain}` },
     to: recipientAddress,
     subject,
     text: [introduction, code, closing].filter(Boolean).join('\n\n'),
     html: renderMailHtml('accountMail', { ...content, senderName: PRODUCT_NAME }),
     headers: { 'Auto-Submitted': 'auto-generated' },
-  });
+  };
+  return queueMail(context, message, { isUrgent: true });
 }
 
 export function queueCodeMail(context, recipientAddress, { purpose, code, ttlMinutes }) {

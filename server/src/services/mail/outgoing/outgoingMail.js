@@ -4,6 +4,7 @@ import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { consumeMailQuota, MailQuotaError } from './mailQuota.js';
 
 export const MAIL_QUEUE_NAME = 'mail';
+export const URGENT_MAIL_QUEUE_NAME = 'urgent-mail';
 
 const QUEUED_STATE = { status: 'queued', lastError: null };
 
@@ -37,32 +38,38 @@ async function applyMailQuota(context, message) {
   }
 }
 
+function isWrittenByMember({ actor }, message) {
+  return actor.type === 'member' && !message.headers?.['Auto-Submitted'];
+}
+
 /**
  * Returns the stored mail, whose `status` is "failed" for automatic mail past the quota.
  * @param {import('nodemailer').SendMailOptions} message Must be serializable as JSON. Its `from`
  *   is a Sender of senders.js.
- * @param {{ ticketMessageId?: string, activityId?: string }} [messageKey] The record whose
- *   attachments are sent, and which receives the delivery status.
+ * @param {{ ticketMessageId?: string, activityId?: string, isUrgent?: boolean }} [values] An id
+ *   names the record whose attachments are sent, and which receives the delivery status.
  */
-export async function queueMail(context, message, messageKey = {}) {
+export async function queueMail(context, message, values = {}) {
   const { workspaceId, transaction } = context;
   const state = workspaceId ? await applyMailQuota(context, message) : QUEUED_STATE;
+  const isUrgent = values.isUrgent ?? isWrittenByMember(context, message);
 
   const { dataValues: mail } = await OutgoingMail.create(
-    { ...messageKey, ...state, workspaceId, message },
+    { ...values, ...state, workspaceId, message, isUrgent },
     { transaction },
   );
   if (mail.status === 'queued') {
-    enqueueJobAfterCommit(context, MAIL_QUEUE_NAME, mail);
+    enqueueJobAfterCommit(context, isUrgent ? URGENT_MAIL_QUEUE_NAME : MAIL_QUEUE_NAME, mail);
   }
   return mail;
 }
 
-export function findDueMails() {
+export function findDueMails({ isUrgent }) {
   return OutgoingMail.findAll({
     attributes: ['id', 'workspaceId'],
     where: {
       status: 'queued',
+      isUrgent,
       [Op.or]: [{ nextAttemptAt: null }, { nextAttemptAt: { [Op.lte]: new Date() } }],
     },
     raw: true,

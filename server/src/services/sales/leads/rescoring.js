@@ -56,7 +56,8 @@ async function rescoreBatch(context, previousLeadId) {
   return leads.at(-1)?.id ?? null;
 }
 
-export async function rescoreLeads({ workspaceId, id }) {
+/** `resumeAfterId` is the last lead that the job rescored before it yielded. */
+export async function rescoreLeads({ workspaceId, id, resumeAfterId = null }, yieldIfDue) {
   const context = await findSystemContext(workspaceId, 'maintenance');
   if (!context) {
     return;
@@ -67,13 +68,14 @@ export async function rescoreLeads({ workspaceId, id }) {
     acquireWorkspaceLock(lockContext, SCORING_LOCK_NAME),
   );
 
-  let lastLeadId = null;
-  do {
-    const previousLeadId = lastLeadId;
-    lastLeadId = await runInTransaction(context, (batchContext) =>
-      rescoreBatch(batchContext, previousLeadId),
-    );
-  } while (lastLeadId && (await findRecord(context, RescoreRequest, { id })));
+  const rescoreBatchAfter = (leadId) =>
+    runInTransaction(context, (batchContext) => rescoreBatch(batchContext, leadId));
+
+  let lastLeadId = await rescoreBatchAfter(resumeAfterId);
+  while (lastLeadId && (await findRecord(context, RescoreRequest, { id }))) {
+    await yieldIfDue({ resumeAfterId: lastLeadId });
+    lastLeadId = await rescoreBatchAfter(lastLeadId);
+  }
 
   await deleteRecords(context, RescoreRequest, { id });
 }
