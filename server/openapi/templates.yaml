@@ -68,7 +68,9 @@ schemas:
   TemplateKind: { type: string, enum: [auto_response, survey, workflow, saved_reply] }
   MessageParentType: { type: string, enum: [ticket, lead, contact, opportunity] }
   TemplateMergeField:
-    description: Written as `{{firstName}}`, or with a fallback as `{{firstName|there}}`.
+    description: >-
+      Written as `{{firstName}}`, or with a fallback as `{{firstName|there}}`. Saving a text with
+      any other field is refused with UNKNOWN_MERGE_FIELD.
     type: string
     enum:
       [
@@ -127,3 +129,7 @@ schemas:
     required: [kind, name, subject, body, enabled]
     properties:
       authorId: { $ref: 'common.yaml#/schemas/OptionalId' }
+
+enumValues:
+  ErrorCode:
+    - UNKNOWN_MERGE_FIELD

@@ -36,11 +36,11 @@ export async function trackClick(request, response) {
 }
 
 function sendUnsubscribedPage(response, { context, email }) {
-  const workspaceName = context.workspace.name;
+  const { workspace } = context;
   sendMessagePage(response, {
-    workspaceName,
+    workspace,
     title: 'You are unsubscribed',
-    message: `${email} will get no more marketing email from ${workspaceName}.`,
+    message: `${email} will get no more marketing email from ${workspace.name}.`,
     isSuccess: true,
   });
 }
@@ -56,7 +56,7 @@ export async function showUnsubscribePage(request, response) {
   response.send(
     renderPage('unsubscribePage', {
       title: 'Unsubscribe',
-      workspaceName: context.workspace.name,
+      workspace: context.workspace,
       email,
     }),
   );

@@ -56,6 +56,7 @@ async function submitPageForm(request, response, { context, source }) {
 
 export async function submitForm(request, response) {
   const form = await getForm(request.params.slug, request.query.workspace);
+  response.locals.workspace = form.context.workspace;
   if (form.source.kind === 'landing_page') {
     await submitPageForm(request, response, form);
     return;

@@ -7,23 +7,19 @@ import { createNotFoundPageHandler } from './responses.js';
 
 const DEFAULT_THANK_YOU_TEXT = 'We have your details and will be in touch soon.';
 
-async function getRequestedVisit({ params, query }) {
-  return getPageVisit(
-    await findSystemContextBySlug(params.workspaceSlug, 'capture'),
-    params.slug,
-    query.ref,
-  );
+async function getRequestedVisit({ params, query }, response) {
+  const context = await findSystemContextBySlug(params.workspaceSlug, 'capture');
+  response.locals.workspace = context?.workspace;
+  return getPageVisit(context, params.slug, query.ref);
 }
 
 export function sendThankYouPage(response, workspace, thankYouText) {
   const { html: messageHtml } = renderMarkdown(thankYouText || DEFAULT_THANK_YOU_TEXT);
-  response.send(
-    renderPage('thankYouPage', { title: 'Thank you', workspaceName: workspace.name, messageHtml }),
-  );
+  response.send(renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml }));
 }
 
 export async function showLandingPage(request, response) {
-  const visit = await getRequestedVisit(request);
+  const visit = await getRequestedVisit(request, response);
   if (request.method === 'GET') {
     await recordPageView(visit);
   }
@@ -34,7 +30,7 @@ export async function showLandingPage(request, response) {
 }
 
 export async function showThankYouPage(request, response) {
-  const { context, page } = await getRequestedVisit(request);
+  const { context, page } = await getRequestedVisit(request, response);
   sendThankYouPage(response, context.workspace, page.thankYouText);
 }
 

@@ -1,6 +1,10 @@
 import * as quoteAnswers from '../services/sales/quotes/quoteAnswers.js';
 import { buildQuoteFile, renderQuotePage } from '../services/sales/quotes/quoteDocument.js';
-import { buildQuoteUrl, getLinkedQuote } from '../services/sales/quotes/quoteLinks.js';
+import {
+  assertQuoteNotReplaced,
+  buildQuoteUrl,
+  getLinkedQuote,
+} from '../services/sales/quotes/quoteLinks.js';
 import { prefersHtml, sendData, sendMessagePage } from './responses.js';
 
 const PRIVATE_HEADERS = { 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' };
@@ -29,23 +33,30 @@ const ERROR_PAGE_BY_CODE = {
   RATE_LIMITED: { title: 'Too many attempts', message: 'Wait a minute, then try again.' },
 };
 
+async function getCurrentQuote(token, response) {
+  const { context, quote } = await getLinkedQuote(token);
+  response.locals.workspace = context.workspace;
+  assertQuoteNotReplaced(quote);
+  return { context, quote };
+}
+
 async function sendQuotePage(response, { context, quote }, token) {
   response.set(PRIVATE_HEADERS).send(await renderQuotePage(context, quote, buildQuoteUrl(token)));
 }
 
 export async function showQuotePage({ params }, response) {
-  await sendQuotePage(response, await getLinkedQuote(params.token), params.token);
+  await sendQuotePage(response, await getCurrentQuote(params.token, response), params.token);
 }
 
 export async function getQuotePdf({ params }, response) {
-  const { context, quote } = await getLinkedQuote(params.token);
+  const { context, quote } = await getCurrentQuote(params.token, response);
   const { fileName, content } = await buildQuoteFile(context, quote);
   response.set(PRIVATE_HEADERS).attachment(fileName).send(content);
 }
 
 export async function answerQuote(request, response) {
   const { token } = request.params;
-  const { context, quote: linkedQuote } = await getLinkedQuote(token);
+  const { context, quote: linkedQuote } = await getCurrentQuote(token, response);
   const answer = Object.fromEntries(request.formFields.map(({ name, value }) => [name, value]));
   const quote = await quoteAnswers.answerQuote(context, linkedQuote, answer);
 

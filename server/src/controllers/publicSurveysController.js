@@ -25,13 +25,20 @@ const ERROR_PAGE_BY_CODE = {
   RATE_LIMITED: { title: 'Too many attempts', message: 'Wait a minute, then try again.' },
 };
 
+async function getAnswerableSurvey(token, response) {
+  const linkedSurvey = await surveyAnswers.getLinkedSurvey(token);
+  response.locals.workspace = linkedSurvey.context.workspace;
+  surveyAnswers.assertSurveyAnswerable(linkedSurvey.survey);
+  return linkedSurvey;
+}
+
 /** Mail scanners follow links, so `rating` in the query only preselects an option. */
 export async function showSurveyPage({ params, query }, response) {
-  const { context, survey, ticket } = await surveyAnswers.getAnswerableSurvey(params.token);
+  const { context, survey, ticket } = await getAnswerableSurvey(params.token, response);
 
   const page = renderPage('surveyPage', {
     title: 'How did we do?',
-    workspaceName: context.workspace.name,
+    workspace: context.workspace,
     ticketSubject: ticket.subject,
     surveyUrl: buildSurveyUrl(survey),
     ratingOptions: SURVEY_RATINGS.map((option) => ({
@@ -43,7 +50,7 @@ export async function showSurveyPage({ params, query }, response) {
 }
 
 export async function answerSurvey(request, response) {
-  const { context, survey } = await surveyAnswers.getAnswerableSurvey(request.params.token);
+  const { context, survey } = await getAnswerableSurvey(request.params.token, response);
   const { rating, comment } = Object.fromEntries(
     request.formFields.map(({ name, value }) => [name, value]),
   );
@@ -54,7 +61,6 @@ export async function answerSurvey(request, response) {
     return;
   }
   sendMessagePage(response, {
-    workspaceName: context.workspace.name,
     title: 'Thank you',
     message: 'Your feedback goes straight to the people who helped you.',
     isSuccess: true,

@@ -9,9 +9,12 @@ export function prefersHtml(request) {
   return request.accepts(['json', 'html']) === 'html';
 }
 
-/** @param {{ title: string, message: string, workspaceName?: string, isSuccess?: boolean }} page */
+/**
+ * A public route sets `response.locals.workspace` once it knows it, which also brands its errors.
+ * @param {{ title: string, message: string, workspace?: object, isSuccess?: boolean }} page
+ */
 export function sendMessagePage(response, page) {
-  response.send(renderPage('messagePage', page));
+  response.send(renderPage('messagePage', { workspace: response.locals.workspace, ...page }));
 }
 
 /** Returns error middleware that answers a NOT_FOUND error with `page`. */

@@ -1,5 +1,6 @@
 import { ApiError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
 import { RateLimitError } from '../services/core/access/rateLimits.js';
+import { isVisitorRequest, sendErrorPage } from './errorPages.js';
 
 const ERROR_CODE_BY_STATUS = {
   400: 'VALIDATION_FAILED',
@@ -51,6 +52,10 @@ export function handleError(error, request, response, _next) {
   }
   if (error instanceof RateLimitError) {
     response.set('Retry-After', String(error.retryAfterSeconds));
+  }
+  if (isVisitorRequest(request)) {
+    sendErrorPage(request, response, status);
+    return;
   }
   response.status(status).json({ error: { code, message, details } });
 }

@@ -13,16 +13,22 @@ const GAP = 7;
 const BAR_LEFT = MARGIN + LABEL_WIDTH + GAP;
 const PLOT_WIDTH = CONTENT_WIDTH - LABEL_WIDTH - GAP;
 
-const COLOR_BY_METRIC_KEY = {
+const OUTCOME_COLOR_BY_METRIC_KEY = {
   convertedCount: COLORS.success,
   wonCount: COLORS.success,
   lostCount: COLORS.danger,
-  disqualifiedCount: COLORS.neutral,
-  clickRate: COLORS.primaryLight,
 };
+const NEUTRAL_METRIC_KEYS = ['disqualifiedCount', 'clickRate'];
 
-function getSeriesColor(metricKey) {
-  return COLOR_BY_METRIC_KEY[metricKey] ?? COLORS.primary;
+/** Beside an outcome, a green or red brand color would read as another outcome. */
+function getSeriesColor(metricKey, chart, brand) {
+  if (NEUTRAL_METRIC_KEYS.includes(metricKey)) {
+    return COLORS.neutral;
+  }
+  const hasOutcome = chart.keys.some((key) => key in OUTCOME_COLOR_BY_METRIC_KEY);
+  return (
+    OUTCOME_COLOR_BY_METRIC_KEY[metricKey] ?? (hasOutcome ? COLORS.neutralDark : brand.textColor)
+  );
 }
 
 /** Lists the bars of one row, each as the metric keys that it stacks. */
@@ -42,11 +48,11 @@ export function measureChartHeight({ chart, rows }) {
   return LEGEND_HEIGHT + Math.min(rows.length, MAX_ROW_COUNT) * measureRowHeight(chart) + GAP;
 }
 
-function drawLegend(document, { chart, columns, rows }, y) {
+function drawLegend(document, { chart, columns, rows }, { y, getColor }) {
   let x = MARGIN;
   for (const key of chart.keys) {
     const { label } = columns.find((column) => column.key === key);
-    document.roundedRect(x, y + 1, SWATCH_SIZE, SWATCH_SIZE, 2).fill(getSeriesColor(key));
+    document.roundedRect(x, y + 1, SWATCH_SIZE, SWATCH_SIZE, 2).fill(getColor(key));
     x += SWATCH_SIZE + GAP / 2;
     drawText(document, label, TEXT_STYLES.caption, { x, y });
     x += measureTextWidth(document, label, TEXT_STYLES.caption) + 2 * GAP;
@@ -58,7 +64,7 @@ function drawLegend(document, { chart, columns, rows }, y) {
   }
 }
 
-function drawBar(document, row, metricKeys, { y, scale }) {
+function drawBar(document, row, metricKeys, { y, scale, getColor }) {
   const barWidth = sumValues(row, metricKeys) * scale;
   const radius = Math.min(BAR_RADIUS, barWidth / 2);
   document.save().roundedRect(BAR_LEFT, y, barWidth, BAR_HEIGHT, radius).clip();
@@ -67,15 +73,16 @@ function drawBar(document, row, metricKeys, { y, scale }) {
   for (const key of metricKeys) {
     const segmentWidth = Number(row.values[key]) * scale;
     if (segmentWidth > 0) {
-      document.rect(x, y, segmentWidth, BAR_HEIGHT).fill(getSeriesColor(key));
+      document.rect(x, y, segmentWidth, BAR_HEIGHT).fill(getColor(key));
     }
     x += segmentWidth;
   }
   document.restore();
 }
 
-export function drawChart(document, section, top, formatValue) {
+export function drawChart(document, section, top, { formatValue, brand }) {
   const { chart, columns } = section;
+  const getColor = (metricKey) => getSeriesColor(metricKey, chart, brand);
   const rows = section.rows.slice(0, MAX_ROW_COUNT);
   const bars = listBars(chart);
   const { format } = columns.find((column) => column.key === chart.keys[0]);
@@ -83,7 +90,7 @@ export function drawChart(document, section, top, formatValue) {
   const valueWidth = measureTextWidth(document, formatValue(maxValue, format), TEXT_STYLES.label);
   const scale = maxValue > 0 ? (PLOT_WIDTH - GAP - valueWidth) / maxValue : 0;
 
-  drawLegend(document, section, top);
+  drawLegend(document, section, { y: top, getColor });
 
   for (const [rowIndex, row] of rows.entries()) {
     const rowTop = top + LEGEND_HEIGHT + rowIndex * measureRowHeight(chart);
@@ -96,7 +103,7 @@ export function drawChart(document, section, top, formatValue) {
     for (const [barIndex, metricKeys] of bars.entries()) {
       const y = rowTop + barIndex * BAR_PITCH;
       const value = sumValues(row, metricKeys);
-      drawBar(document, row, metricKeys, { y, scale });
+      drawBar(document, row, metricKeys, { y, scale, getColor });
       drawText(document, formatValue(value, format), TEXT_STYLES.label, {
         x: BAR_LEFT + value * scale + GAP,
         y,

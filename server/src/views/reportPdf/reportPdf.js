@@ -44,7 +44,7 @@ export function drawSummary(document, summary, top, formatValue) {
 }
 
 /** Returns the section's bottom. The heading, chart and first rows share a page. */
-function drawSection(document, section, y, formatValue) {
+function drawSection(document, section, y, { formatValue, brand }) {
   const chartHeight = measureChartHeight(section);
   const top = reserveHeight(document, y, HEADING_HEIGHT + chartHeight + MIN_TABLE_HEIGHT);
   const chartTop = top + HEADING_HEIGHT;
@@ -56,7 +56,7 @@ function drawSection(document, section, y, formatValue) {
     return chartTop + HEADING_HEIGHT;
   }
 
-  drawChart(document, section, chartTop, formatValue);
+  drawChart(document, section, chartTop, { formatValue, brand });
   return drawTable(document, section, chartTop + chartHeight, formatValue);
 }
 
@@ -80,7 +80,7 @@ export function renderReportPdf(workspace, report, brand) {
 
   let y = descriptionTop + TEXT_STYLES.caption.size;
   for (const section of report.sections) {
-    y = drawSection(document, section, y + SECTION_GAP, formatValue);
+    y = drawSection(document, section, y + SECTION_GAP, { formatValue, brand });
   }
 
   return finishPdf(document, formatInstant(workspace, new Date()));

@@ -1,15 +1,15 @@
 export const COLORS = {
-  background: '#F8F7FC',
-  border: '#E6E2F2',
-  textPrimary: '#14111F',
-  textSecondary: '#4A475C',
-  textTertiary: '#6B6880',
+  background: '#F6F7F8',
+  border: '#E3E5E8',
+  textPrimary: '#15171A',
+  textSecondary: '#474C54',
+  textTertiary: '#656A73',
   onPrimary: '#FFFFFF',
-  primary: '#5B2FD6',
-  primaryLight: '#B39DFF',
   success: '#15703A',
   danger: '#E5776D',
-  neutral: '#BDB8CF',
+  neutral: '#BABEC6',
+  neutralMedium: '#858A93',
+  neutralDark: '#474C54',
 };
 
 export const TEXT_STYLES = {

@@ -14,8 +14,8 @@ const MIN_BAR_HEIGHT = 1.5;
 
 const PARTS = [
   { field: 'startAmount', label: 'Open at start', color: COLORS.textTertiary, isTotal: true },
-  { field: 'addedAmount', label: 'New', color: COLORS.primary },
-  { field: 'resizedAmount', label: 'Resized', color: COLORS.primaryLight },
+  { field: 'addedAmount', label: 'New', color: COLORS.neutralDark },
+  { field: 'resizedAmount', label: 'Resized', color: COLORS.neutralMedium },
   { field: 'wonAmount', label: 'Won', color: COLORS.success, isOutflow: true },
   { field: 'lostAmount', label: 'Lost', color: COLORS.danger, isOutflow: true },
   { field: 'removedAmount', label: 'Removed', color: COLORS.neutral, isOutflow: true },

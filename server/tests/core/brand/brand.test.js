@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
@@ -19,20 +20,27 @@ async function saveBrand({ http, workspace }, content) {
   return http.patch(`/workspaces/${workspace.id}`).send({ logoId, brandColor: '#0F766E' });
 }
 
-test.each(['#FFFFFF', '#FFE600', '#777777', '#5B2FD6', '#000000'])(
-  'keeps text readable for %s',
-  (color) => {
-    const { onColor, textColor, darkModeTextColor } = deriveBrandColors(color);
+test('keeps text readable for any color', () => {
+  const colors = fc.stringMatching(/^#[0-9A-F]{6}$/);
+  const examples = [['#FFFFFF'], ['#FFE600'], ['#777777'], ['#00FFFF'], ['#000000']];
 
-    const ratios = [
-      calculateContrastRatio(onColor, color),
-      calculateContrastRatio(textColor, '#FFFFFF'),
-      calculateContrastRatio(darkModeTextColor, '#181423'),
-    ];
+  fc.assert(
+    fc.property(colors, (color) => {
+      const brand = deriveBrandColors(color);
 
-    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
-  },
-);
+      const ratios = [
+        [brand.onColor, color],
+        [brand.textColor, '#F6F7F8'],
+        [brand.textColor, brand.tintColor],
+        [brand.darkModeTextColor, '#17191C'],
+        [brand.darkModeTextColor, brand.darkModeTintColor],
+      ].map((pair) => calculateContrastRatio(...pair));
+
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+    }),
+    { seed: 1, numRuns: 1000, examples },
+  );
+});
 
 test('serves the logo as a small PNG without a token', async () => {
   const { brand } = await readData(saveBrand(await createAdminClient(), LOGO));

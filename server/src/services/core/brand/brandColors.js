@@ -1,10 +1,15 @@
+import { memoize } from 'es-toolkit';
+
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
-const LIGHT_BACKGROUND = '#F8F7FC';
-const DARK_SURFACE = '#181423';
+const LIGHT_BACKGROUND = '#F6F7F8';
+const DARK_SURFACE = '#17191C';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_SHAPE_CONTRAST_RATIO = 1.2;
 const MIX_STEP = 0.05;
+const TINT_RATIO = 0.08;
+const DARK_MODE_TINT_RATIO = 0.16;
 
 function parseChannels(color) {
   return [...Buffer.from(color.slice(1), 'hex')];
@@ -44,12 +49,24 @@ function adjustForContrast(color, background, limitColor) {
   return adjustedColor;
 }
 
-/** `color` fills shapes, with `onColor` on top. The text colors are its readable shades. */
-export function deriveBrandColors(color) {
+/**
+ * `color` fills shapes, with `onColor` on top and `borderColor` around. The text colors are its
+ * shades that are readable on the page and on the tints. A campaign asks once for each message.
+ */
+export const deriveBrandColors = memoize((color) => {
+  const isVisibleOnWhite = calculateContrastRatio(color, WHITE) >= MIN_SHAPE_CONTRAST_RATIO;
+  const borderColor = isVisibleOnWhite ? color : adjustForContrast(color, WHITE, BLACK);
+  const tintColor = mixColors(LIGHT_BACKGROUND, borderColor, TINT_RATIO);
+  const lightColor = adjustForContrast(color, DARK_SURFACE, WHITE);
+  const darkModeTintColor = mixColors(DARK_SURFACE, lightColor, DARK_MODE_TINT_RATIO);
+
   return {
     color,
     onColor: calculateContrastRatio(color, WHITE) >= MIN_CONTRAST_RATIO ? WHITE : BLACK,
-    textColor: adjustForContrast(color, LIGHT_BACKGROUND, BLACK),
-    darkModeTextColor: adjustForContrast(color, DARK_SURFACE, WHITE),
+    borderColor,
+    tintColor,
+    textColor: adjustForContrast(color, tintColor, BLACK),
+    darkModeTintColor,
+    darkModeTextColor: adjustForContrast(color, darkModeTintColor, WHITE),
   };
-}
+});

@@ -32,7 +32,7 @@ export async function sendTemplateEmail(callerContext, parent, template) {
   const mergeValues = await loadMergeValues(context, parent, recipient);
   const unsubscribeUrl = isLead ? buildUnsubscribeUrl(context.workspaceId, recipient.email) : null;
   const message = await queueMessage(context, parent, {
-    ...renderTemplate(template, mergeValues, { unsubscribeUrl }),
+    ...renderTemplate(context.workspace, template, mergeValues, { unsubscribeUrl }),
     recipient,
     templateKind: template.kind,
     headers: unsubscribeUrl && buildUnsubscribeHeaders(unsubscribeUrl),

@@ -28,6 +28,6 @@ async function loadPreviewValues(context, parentType, parentId) {
 export async function previewTemplate(context, input, links = {}) {
   const { subject = '', body, parentType, parentId } = input;
   const mergeValues = await loadPreviewValues(context, parentType, parentId);
-  const content = renderTemplate({ subject, body }, mergeValues, links);
+  const content = renderTemplate(context.workspace, { subject, body }, mergeValues, links);
   return { subject: content.subject, html: content.html, text: content.body, mergeValues };
 }

@@ -1,10 +1,14 @@
 import { renderMailHtml } from '../../../views/render.js';
-import { mergeText, renderMarkdown } from './markdown.js';
+import { getBrand } from '../../core/brand/brand.js';
+import { compileMailBody } from './markdown.js';
+import { mergeText } from './mergeFields.js';
 
 /** Returns `{ subject, body, text, html }`. Only `text` and `html` hold the optional links. */
-export function renderTemplate(template, mergeValues, { ratingLinks = [], unsubscribeUrl }) {
+export function renderTemplate(workspace, template, mergeValues, links) {
+  const { ratingLinks = [], unsubscribeUrl } = links;
   const subject = mergeText(template.subject, mergeValues);
-  const { html: bodyHtml, text: body } = renderMarkdown(template.body, mergeValues);
+  const renderBody = compileMailBody(template.body, getBrand(workspace));
+  const { html: bodyHtml, text: body } = renderBody(mergeValues);
 
   const ratingLines = ratingLinks.map(({ rating, label, url }) => `${rating} (${label}): ${url}`);
   const unsubscribeLines = unsubscribeUrl ? [`Unsubscribe: ${unsubscribeUrl}`] : [];
@@ -15,7 +19,7 @@ export function renderTemplate(template, mergeValues, { ratingLinks = [], unsubs
     text: [body, '', ...ratingLines, ...unsubscribeLines].join('\n').trim(),
     html: renderMailHtml('templateMail', {
       subject,
-      senderName: mergeValues.workspaceName,
+      workspace,
       bodyHtml,
       ratingLinks,
       unsubscribeUrl,

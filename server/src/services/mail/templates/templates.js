@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { Template } from '../../../models/Template.js';
 import { assertPermission } from '../../core/access/permissions.js';
@@ -8,6 +9,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { assertMergeFieldsKnown, TEMPLATE_MERGE_FIELDS } from './mergeFields.js';
 
 function assertTemplateComplete({ kind, subject, body }) {
   if (!body) {
@@ -33,6 +35,7 @@ export function createTemplate(context, input) {
   const values = { ...normalizeValues(input), authorId: context.actor.member?.id ?? null };
   assertTemplateEditable(context, values);
   assertTemplateComplete(values);
+  assertMergeFieldsKnown(pick(values, ['subject', 'body']), TEMPLATE_MERGE_FIELDS);
 
   return insertRecord(context, Template, values);
 }
@@ -42,6 +45,7 @@ export function updateTemplate(context, template, input) {
   assertTemplateEditable(context, template);
   assertTemplateEditable(context, { ...template, ...changes });
   assertTemplateComplete({ ...template, ...changes });
+  assertMergeFieldsKnown(pick(changes, ['subject', 'body']), TEMPLATE_MERGE_FIELDS);
 
   return saveRecordChanges(context, Template, template, changes);
 }

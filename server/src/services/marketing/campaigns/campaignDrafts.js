@@ -2,6 +2,7 @@ import { ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { normalizeTags, normalizeValues } from '../../core/records/normalization.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../../core/records/recordStore.js';
+import { assertMergeFieldsKnown, CAMPAIGN_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
 
 /** Throws ConflictError with `errorCode` unless `campaign.state` is one of `expectedStates`. */
 export function assertCampaignState(campaign, expectedStates, errorCode) {
@@ -13,13 +14,18 @@ export function assertCampaignState(campaign, expectedStates, errorCode) {
   }
 }
 
-export function assertContentPresent({ subject, body }) {
+function assertContentFieldsKnown({ subject, body }) {
+  assertMergeFieldsKnown({ subject, body }, CAMPAIGN_MERGE_FIELDS);
+}
+
+export function assertContentSendable({ subject, body }) {
   if (subject.trim() === '') {
     throw new ValidationError('SUBJECT_REQUIRED', 'subject', 'subject must not be blank');
   }
   if (body.trim() === '') {
     throw new ValidationError('BODY_REQUIRED', 'body', 'body must not be blank');
   }
+  assertContentFieldsKnown({ subject, body });
 }
 
 export function normalizeSegment({ statuses = [], tags = [] }) {
@@ -31,6 +37,7 @@ function normalizeCampaignValues({ segment, ...values }) {
 }
 
 export function createCampaign(context, values) {
+  assertContentFieldsKnown(values);
   return insertRecord(context, Campaign, normalizeCampaignValues(values));
 }
 
@@ -38,6 +45,7 @@ export function updateCampaign(context, campaign, changes) {
   const isRename = Object.keys(changes).every((field) => field === 'name');
   if (!isRename) {
     assertCampaignState(campaign, ['draft'], 'CAMPAIGN_NOT_EDITABLE');
+    assertContentFieldsKnown(changes);
   }
   return saveRecordChanges(context, Campaign, campaign, normalizeCampaignValues(changes));
 }

@@ -8,7 +8,7 @@ import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgo
 import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { countAudience, insertRecipients } from './audience.js';
-import { assertCampaignState, assertContentPresent } from './campaignDrafts.js';
+import { assertCampaignState, assertContentSendable } from './campaignDrafts.js';
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
 import { requeueFailedRecipients } from './recipients.js';
@@ -24,7 +24,7 @@ const FULL_SPEED = { throttledRate: null, deferredAt: null, nextAttemptAt: null 
 
 async function assertCampaignSendable(context, campaign, sendTime) {
   await assertCampaignsNotPaused(context);
-  assertContentPresent(campaign);
+  assertContentSendable(campaign);
 
   const { recipientCount } = await countAudience(context, campaign.segment);
   if (recipientCount === 0) {

@@ -1,5 +1,6 @@
 import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
+import { getBrand } from '../../core/brand/brand.js';
 import { getGreetingNames } from '../../core/people/personNames.js';
 import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
 import { buildSalesSender, resolveSender } from '../../mail/outgoing/senders.js';
@@ -7,7 +8,8 @@ import {
   buildUnsubscribeHeaders,
   buildUnsubscribeUrl,
 } from '../../mail/suppressions/unsubscribeLinks.js';
-import { compileMarkdown, mergeText } from '../../mail/templates/markdown.js';
+import { compileMailBody } from '../../mail/templates/markdown.js';
+import { mergeText } from '../../mail/templates/mergeFields.js';
 import { buildMessageSource } from './messageSource.js';
 import { buildClickUrl, buildOpenUrl } from './tracking.js';
 
@@ -24,7 +26,7 @@ export function parseRecipientId(messageId) {
  *   rewriteLink?: Function }) => { subject: string, html: string, text: string }}
  */
 export function compileCampaignContent(workspace, campaign) {
-  const renderBody = compileMarkdown(campaign.body);
+  const renderBody = compileMailBody(campaign.body, getBrand(workspace));
   const { name: senderName, postalAddress } = workspace;
 
   return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
@@ -42,7 +44,7 @@ export function compileCampaignContent(workspace, campaign) {
       subject,
       html: renderMailHtml('campaignMail', {
         subject,
-        senderName,
+        workspace,
         bodyHtml: body.html,
         postalAddress,
         unsubscribeUrl,

@@ -5,7 +5,7 @@ import { splitFullName } from '../../core/people/personNames.js';
 import { sendToRelay } from '../../mail/delivery/relay.js';
 import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { assertContentPresent } from './campaignDrafts.js';
+import { assertContentSendable } from './campaignDrafts.js';
 import {
   buildAddressOptions,
   compileCampaignContent,
@@ -28,7 +28,7 @@ export function previewCampaign(context, content) {
 export async function sendTestMessage(context, content, mailTransport) {
   const user = await getUser(getActingMember(context).userId);
   assertEmailVerified(user);
-  assertContentPresent(content);
+  assertContentSendable(content);
   await runInTransaction(context, (quotaContext) => consumeMailQuota(quotaContext, 1));
 
   const { subject, html, text } = previewCampaign(context, content);

@@ -29,7 +29,7 @@ export async function renderLandingPage(context, page, form = {}) {
 
   return renderPage('landingPage', {
     title: page.title,
-    workspaceName: context.workspace.name,
+    workspace: context.workspace,
     contentHtml,
     hasOwnHeading: contentHtml.includes('<h1>'),
     actionUrl,

@@ -29,6 +29,5 @@ export async function getLinkedQuote(token) {
   if (!context) {
     throw new NotFoundError('token matches no quote');
   }
-  assertQuoteNotReplaced(quote);
   return { context, quote };
 }

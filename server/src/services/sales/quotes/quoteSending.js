@@ -50,7 +50,12 @@ async function queueQuoteMail(context, parent, { quote, recipient, url }) {
     subject,
     body,
     text: `${body}\n\nReview and answer it here:\n${url}\n`,
-    html: renderMailHtml('quoteMail', { ...quoteDocument, subject, senderName: sellerName, url }),
+    html: renderMailHtml('quoteMail', {
+      ...quoteDocument,
+      subject,
+      senderName: sellerName,
+      button: { label: 'Review and answer', url },
+    }),
     attachmentIds: [attachment.id],
   });
 }

@@ -13,7 +13,7 @@ import { buildTicketNotification } from '../tickets/ticketNotifications.js';
 export const SURVEY_TTL_DAYS = 14;
 const MAX_LOW_RATING = 2;
 
-function assertSurveyAnswerable(survey) {
+export function assertSurveyAnswerable(survey) {
   if (survey.answeredAt) {
     throw new ConflictError('SURVEY_ALREADY_ANSWERED', 'survey.answeredAt is already set');
   }
@@ -26,15 +26,13 @@ function assertSurveyAnswerable(survey) {
   }
 }
 
-/** Returns `{ context, survey, ticket }`; throws unless the survey exists and takes an answer. */
-export async function getAnswerableSurvey(token) {
+/** Returns `{ context, survey, ticket }` for a survey link's token. */
+export async function getLinkedSurvey(token) {
   const survey = await Survey.findOne({ where: { token }, raw: true });
   const context = survey && (await findSystemContext(survey.workspaceId, 'survey'));
   if (!context) {
     throw new NotFoundError('No survey has this token');
   }
-  assertSurveyAnswerable(survey);
-
   return { context, survey, ticket: await getRecord(context, Ticket, survey.ticketId) };
 }
 

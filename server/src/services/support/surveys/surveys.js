@@ -52,7 +52,7 @@ export async function createSurvey(context, ticketId) {
   const template = (await findActiveTemplate(context, 'survey')) ?? DEFAULT_TEMPLATE;
   const recipient = await getRecipient(context, parent);
   const mergeValues = await loadMergeValues(context, parent, recipient);
-  const content = renderTemplate(template, mergeValues, {
+  const content = renderTemplate(context.workspace, template, mergeValues, {
     ratingLinks: buildRatingLinks(buildSurveyUrl(survey)),
   });
   await queueMessage(context, parent, { ...content, recipient, templateKind: 'survey' });
