@@ -1,12 +1,9 @@
-// Generates the app's API types and field rules from the server's OpenAPI file, and the app's copy
-// of the server's entity declarations.
+// Rebuilds the server's OpenAPI file, and generates the app's API types and field rules from it,
+// and the app's copy of the server's entity declarations.
 import { writeFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-import { bundle } from '@apidevtools/json-schema-ref-parser';
 import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
-import { applyDevEnvironment } from '../server/dev/environment.js';
+import { contract, entities } from '../server/scripts/buildOpenApi.js';
 
-const CONTRACT_URL = new URL('../server/openapi.yaml', import.meta.url);
 const TYPES_URL = new URL('../src/api/schema.d.ts', import.meta.url);
 const FIELD_RULES_URL = new URL('../src/api/fieldRules.json', import.meta.url);
 const ENTITIES_URL = new URL('../src/api/entities.json', import.meta.url);
@@ -44,13 +41,8 @@ function toParentDeclaration({ parentType, permissions, isSearchable, timeline }
   return parentType && { editPermission: permissions.update, isSearchable, timeline };
 }
 
-async function listDeclarationEntries() {
-  // The server's modules read their settings on import. They open no connection.
-  applyDevEnvironment();
-  process.env.SMTP_URL ??= 'smtp://unused.invalid';
-  const { collectFromFeatures } = await import('../server/src/features/index.js');
-
-  return collectFromFeatures('entities')
+function listDeclarationEntries() {
+  return entities
     .toSorted((first, second) => first.name.localeCompare(second.name, 'en'))
     .map((entity) => [
       entity.name,
@@ -58,7 +50,6 @@ async function listDeclarationEntries() {
     ]);
 }
 
-const contract = await bundle(fileURLToPath(CONTRACT_URL));
 await writeFile(FIELD_RULES_URL, formatEntries(Object.entries(contract.components.schemas)));
-await writeFile(ENTITIES_URL, formatEntries(await listDeclarationEntries()));
+await writeFile(ENTITIES_URL, formatEntries(listDeclarationEntries()));
 await writeFile(TYPES_URL, COMMENT_HEADER + astToString(await generateTypes(contract)));

@@ -29,6 +29,11 @@ parameters:
     allowReserved: true
     allowEmptyValue: true
     schema: { type: string, maxLength: 255 }
+  IdempotencyKey:
+    name: Idempotency-Key
+    in: header
+    description: For a day, a repeat with this value gets the first response and changes nothing.
+    schema: { type: string }
   OwnerFilter: { name: ownerId, in: query, schema: { $ref: '#/schemas/MemberIdOrNone' } }
 
 responses:

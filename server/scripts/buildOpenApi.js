@@ -1,8 +1,11 @@
-// Rewrites the lists in openapi.yaml, and openapi.json, from the files in openapi/.
+// Rewrites the lists in openapi.yaml, and openapi.json, from the files in openapi/ and the entity
+// declarations.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { bundle } from '@apidevtools/json-schema-ref-parser';
 import { parse, parseDocument } from 'yaml';
+import { applyDevEnvironment } from '../dev/environment.js';
+import { listRecordWriteRoutes } from './recordWriteRoutes.js';
 
 const ROOT_URL = new URL('../openapi.yaml', import.meta.url);
 const BUNDLE_URL = new URL('../openapi.json', import.meta.url);
@@ -50,6 +53,22 @@ function buildEnumSchemas(resources) {
   return schemas;
 }
 
+/** The server's modules read their settings and openapi.json on import. They open no connection. */
+async function loadEntities() {
+  applyDevEnvironment();
+  process.env.SMTP_URL ??= 'smtp://unused.invalid';
+  const { collectFromFeatures } = await import('../src/features/index.js');
+  return collectFromFeatures('entities');
+}
+
+function writeRootDocument(document) {
+  return writeFile(ROOT_URL, document.toString({ lineWidth: 0 }));
+}
+
+function writeBundle(bundledContract) {
+  return writeFile(BUNDLE_URL, `${JSON.stringify(bundledContract)}\n`);
+}
+
 const fileNames = await readdir(RESOURCE_DIRECTORY_URL);
 const resources = await Promise.all(fileNames.sort().map(readResource));
 const rootDocument = parseDocument(await readFile(ROOT_URL, 'utf8'));
@@ -60,5 +79,16 @@ for (const [sectionName, rootPath] of Object.entries(ROOT_PATH_BY_SECTION)) {
 for (const [schemaName, schema] of Object.entries(buildEnumSchemas(resources))) {
   rootDocument.setIn([...ROOT_PATH_BY_SECTION.schemas, schemaName], schema);
 }
-await writeFile(ROOT_URL, rootDocument.toString({ lineWidth: 0 }));
-await writeFile(BUNDLE_URL, `${JSON.stringify(await bundle(fileURLToPath(ROOT_URL)))}\n`);
+await writeRootDocument(rootDocument);
+
+export const contract = await bundle(fileURLToPath(ROOT_URL));
+await writeBundle(contract);
+
+export const entities = await loadEntities();
+for (const { path, method, operation } of listRecordWriteRoutes(contract, entities)) {
+  const node = rootDocument.createNode(operation, { aliasDuplicateObjects: false });
+  rootDocument.setIn(['paths', path, method], node);
+  contract.paths[path] = { ...contract.paths[path], [method]: operation };
+}
+await writeRootDocument(rootDocument);
+await writeBundle(contract);

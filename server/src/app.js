@@ -3,7 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { settings } from './config/settings.js';
 import { collectFromFeatures } from './features/index.js';
-import { requireMember } from './middleware/authentication.js';
+import { requireMemberOrApiKey } from './middleware/authentication.js';
 import { createContractValidator } from './middleware/contractValidator.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { logRequest } from './middleware/requestLogger.js';
@@ -32,7 +32,7 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
 
   app.use(express.json({ limit: JSON_BODY_LIMIT }), createContractValidator({ validateResponses }));
   app.use(collectFromFeatures('accountRouters'));
-  app.use(requireMember, collectFromFeatures('workspaceRouters'));
+  app.use(requireMemberOrApiKey, collectFromFeatures('workspaceRouters'));
 
   app.use(rejectUnknownRoute, handleError);
   return app;

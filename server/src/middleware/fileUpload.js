@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { ApiError, ValidationError } from '../errors.js';
-import { getActingMember } from '../services/core/access/actors.js';
+import { getCaller } from '../services/core/access/actors.js';
 import { replayOrContinue } from './idempotency.js';
 import { decodeFileName } from './uploadNames.js';
 
@@ -31,6 +31,6 @@ export function createUploadParser({ maxByteCount, sizeErrorCode }) {
       );
     }
     request.file.originalname = decodeFileName(request.file.originalname);
-    await replayOrContinue(getActingMember(request.context).id, request, response, next);
+    await replayOrContinue(getCaller(request.context).id, request, response, next);
   };
 }

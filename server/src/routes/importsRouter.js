@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import * as controller from '../controllers/importsController.js';
-import { requirePermission } from '../middleware/authentication.js';
+import { refuseApiKey, requirePermission } from '../middleware/authentication.js';
 import { createUploadParser } from '../middleware/fileUpload.js';
 import { MAX_FILE_BYTES } from '../services/dataTransfer/importFiles/fileLimits.js';
 
@@ -9,7 +9,9 @@ const parseUpload = createUploadParser({
   sizeErrorCode: 'FILE_TOO_LARGE',
 });
 
+// An import belongs to the member who uploaded it.
 export const importsRouter = Router()
+  .use('/imports', refuseApiKey)
   .get('/imports', controller.listImports)
   .post('/imports', requirePermission('leads.import'), parseUpload, controller.createImport)
   .get('/imports/:id', controller.getImport)

@@ -2,7 +2,8 @@ import { Router } from 'express';
 import * as controller from '../controllers/integrationsController.js';
 import { requirePermission } from '../middleware/authentication.js';
 
-const requireAdmin = requirePermission('settings.manage');
+// A connection copies records to the vendor's account, so an API key cannot manage one.
+const requireAdmin = requirePermission('workspace.manage');
 
 export const integrationsRouter = Router()
   .get('/integration-providers', requireAdmin, controller.listProviders)

@@ -3,4 +3,7 @@ import * as controller from '../controllers/recordsController.js';
 
 export const recordsRouter = Router()
   .get('/:entityName', controller.listRecords)
-  .get('/:entityName/:id', controller.getRecord);
+  .post('/:entityName', controller.createRecord)
+  .get('/:entityName/:id', controller.getRecord)
+  .patch('/:entityName/:id', controller.updateRecord)
+  .delete('/:entityName/:id', controller.deleteRecord);

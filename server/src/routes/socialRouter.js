@@ -2,7 +2,7 @@ import { Router } from 'express';
 import * as controller from '../controllers/socialController.js';
 import { requirePermission } from '../middleware/authentication.js';
 
-const requireAdmin = requirePermission('settings.manage');
+const requireAdmin = requirePermission('workspace.manage');
 const requireReader = requirePermission('marketing.read');
 const requireEditor = requirePermission('marketing.edit');
 

@@ -6,7 +6,7 @@ import { runInTransaction } from '../../src/services/core/records/transactions.j
 import { joinWorkspace } from '../../src/services/accounts/workspaces/members.js';
 import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
 import { createWorkspace } from '../../src/services/accounts/workspaces/workspaces.js';
-import { createMemberClient } from './apiClient.js';
+import { createMemberClient, readData } from './apiClient.js';
 
 export const FIXTURE_PASSWORD = randomUUID();
 const passwordHash = await hashPassword(FIXTURE_PASSWORD);
@@ -44,4 +44,15 @@ export async function addMemberClient(admin, role, displayName = `Test ${role}`)
     (context) => joinWorkspace(context, { session, user, role }),
   );
   return createMemberClient({ ...membership, user });
+}
+
+/** Creates an API key in the admin's workspace, and returns a client that has `apiKey`. */
+export async function addApiKeyClient(admin, role, values = {}) {
+  const apiKey = await readData(
+    admin.http.post('/api-keys').send({ name: 'Website', role, ...values }),
+  );
+  return {
+    ...createMemberClient({ accessToken: apiKey.token, workspace: admin.workspace }),
+    apiKey,
+  };
 }

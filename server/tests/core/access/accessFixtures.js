@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CampaignPause } from '../../../src/models/CampaignPause.js';
 import { findEntity } from '../../../src/services/core/records/entityRegistry.js';
 import {
+  addApiKeyClient,
   addMemberClient,
   createAdminClient,
   generateEmail,
@@ -18,7 +19,7 @@ import { vendorMocks } from '../../helpers/testServer.js';
 import { moveTicketToStatus } from '../../helpers/ticketFixtures.js';
 import { answerConsent } from '../../helpers/vendorFixtures.js';
 import { EXPECTATION_BY_ENTITY } from './outboxExpectations.js';
-import { ROLES } from './roles.js';
+import { mapRoles, ROLES } from './roles.js';
 
 // The server creates these as a side effect of other requests.
 const DERIVED_ENTITY_NAMES = [
@@ -31,6 +32,18 @@ const DERIVED_ENTITY_NAMES = [
 
 export function createInvitation({ http }) {
   return readData(http.post('/invitations').send({ email: generateEmail(), role: 'admin' }));
+}
+
+export async function createApiKey(admin) {
+  const { apiKey } = await addApiKeyClient(admin, 'agent');
+  return apiKey;
+}
+
+/** Returns a key's client for each role. The rep's key works on the records of the rep. */
+export function addKeyClientsByRole({ clientsByRole: { admin, rep } }) {
+  return mapRoles((role) =>
+    addApiKeyClient(admin, role, { ownerId: role === 'rep' ? rep.member.id : null }),
+  );
 }
 
 export function createMeeting({ clientsByRole, records }) {
@@ -131,6 +144,7 @@ export async function createPopulatedWorkspace() {
   const records = {
     workspaces: admin.workspace,
     members: admin.member,
+    'api-keys': await createApiKey(admin),
     invitations: await createInvitation(admin),
     imports: await readData(uploadFile(clientsByRole.marketer, 'leads', 'Name\nRaman')),
     'campaign-pauses': await insertEndedPause(admin),

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { buildCreateItem, readData } from '../../helpers/apiClient.js';
-import { createInvitation, createMeeting, createTargetRecord } from './accessFixtures.js';
+import {
+  createApiKey,
+  createInvitation,
+  createMeeting,
+  createTargetRecord,
+} from './accessFixtures.js';
 import {
   ADMIN,
   CONTACT_EDITORS,
@@ -25,6 +30,7 @@ import {
  * @property {object} [uploadFields] Makes the request multipart, with these fields and a file.
  * @property {Function} [createTarget] Creates the record for `{id}`, in place of the shared one.
  * @property {string} [errorCode] A refusal of the input, which comes after authorization.
+ * @property {boolean} [isMemberOnly] It refuses every API key, as MEMBER_ONLY_PATTERNS do.
  * @property {boolean} [revokesAccess] The call ends the caller's session or membership.
  * @property {number} [otherWorkspaceStatus] The status for another workspace's ids, if not 404.
  */
@@ -59,8 +65,22 @@ export const PUBLIC_OPERATIONS = [
   'POST /webhooks/{provider}',
 ];
 
+/** The operations that refuse every API key. Any other treats a key as a member of its role. */
+export const MEMBER_ONLY_PATTERNS = [
+  // Administration of access and of the workspace.
+  / \/(workspaces|invitations|api-keys|webhook-endpoints|webhook-deliveries|plan)(\/|$)/,
+  /^PATCH \/members\/| \/members\/{id}\//,
+  /^(POST|PATCH) \/(integration|social-authorizations|social-connections)/,
+  /^GET \/(integration-providers|integrations\/{id}\/)/,
+  // What belongs to one person.
+  / \/(auth|me|availability|mail-settings|bulk-jobs|imports)(\/|$)/,
+  /^GET \/(notifications|saved-views)\/{id}$/,
+  /^POST \/(campaign-previews|campaign-tests|campaigns\/{id}\/send)$/,
+];
+
 export const READ_ROLES_BY_ENTITY = {
   activities: ROLES,
+  'api-keys': ADMIN,
   'blocked-senders': SUPPORT_READERS,
   'campaign-pauses': MARKETING_READERS,
   campaigns: MARKETING_READERS,
@@ -186,6 +206,11 @@ export const EXPECTATION_BY_OPERATION = {
   'DELETE /invitations/{id}': {
     roles: ADMIN,
     createTarget: ({ clientsByRole }) => createInvitation(clientsByRole.admin),
+  },
+  'POST /api-keys': allowRoles(ADMIN, { name: 'Website', role: 'admin' }),
+  'DELETE /api-keys/{id}': {
+    roles: ADMIN,
+    createTarget: ({ clientsByRole }) => createApiKey(clientsByRole.admin),
   },
   'PATCH /members/{id}': allowRoles(ADMIN, { role: 'admin' }),
   'GET /members/{id}/open-records': allowRoles(ADMIN),

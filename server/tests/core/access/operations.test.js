@@ -5,22 +5,27 @@ import { addMemberClient, createAdminClient } from '../../helpers/accountFixture
 import { createHttpClient } from '../../helpers/apiClient.js';
 import { listIds } from '../../helpers/responses.js';
 import { EARLIEST_INSTANT } from '../../helpers/syncFixtures.js';
-import { createPopulatedWorkspace, hasReferences } from './accessFixtures.js';
+import { addKeyClientsByRole, createPopulatedWorkspace, hasReferences } from './accessFixtures.js';
 import {
   EXPECTATION_BY_OPERATION,
+  MEMBER_ONLY_PATTERNS,
   PUBLIC_OPERATIONS,
   READ_ROLES_BY_ENTITY,
 } from './operationExpectations.js';
+import { formatWriteOperation, WRITE_CASES } from './recordWrites.js';
 import { mapRoles } from './roles.js';
 
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+const ANY_REFUSAL_CODE = expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']);
 const REPORT_NAMES = openApiDocument.components.schemas.ReportName.enum;
 
 let workspace;
+let keyClientsByRole;
 let otherAdmin;
 
 beforeAll(async () => {
   workspace = await createPopulatedWorkspace();
+  keyClientsByRole = await addKeyClientsByRole(workspace);
   otherAdmin = await createAdminClient();
 });
 
@@ -54,7 +59,11 @@ async function sendRequest(http, operation, role) {
 }
 
 test('every operation of the contract has an expectation', () => {
-  const expectedOperations = [...PUBLIC_OPERATIONS, ...Object.keys(EXPECTATION_BY_OPERATION)];
+  const expectedOperations = [
+    ...PUBLIC_OPERATIONS,
+    ...Object.keys(EXPECTATION_BY_OPERATION),
+    ...WRITE_CASES.map(([op, entityName]) => formatWriteOperation(op, entityName)),
+  ];
 
   expect(listContractOperations()).toEqual(expectedOperations.sort());
 });
@@ -105,6 +114,21 @@ describe.each(Object.entries(EXPECTATION_BY_OPERATION))('%s', (operation, expect
 
     expect(outcomes).toEqual(
       await mapRoles((role) => (roles.includes(role) ? 'allowed' : refusalCode)),
+    );
+  });
+
+  const isMemberOnly =
+    expectation.isMemberOnly || MEMBER_ONLY_PATTERNS.some((pattern) => pattern.test(operation));
+  const keyRoles = isMemberOnly ? [] : roles;
+  const keyRefusalCode = isMemberOnly ? ANY_REFUSAL_CODE : refusalCode;
+
+  test(`allows only the API keys of [${keyRoles}]`, async () => {
+    const outcomes = await mapRoles((role) =>
+      sendRequest(keyClientsByRole[role].http, operation, role).then(getOutcome),
+    );
+
+    expect(outcomes).toEqual(
+      await mapRoles((role) => (keyRoles.includes(role) ? 'allowed' : keyRefusalCode)),
     );
   });
 

@@ -56,7 +56,8 @@ export function buildNoteValues(parentType, { id }) {
 /**
  * For each outbox entity: the roles of each op, valid create values, and valid `changes`.
  * `buildValues` receives the workspace's records by entity, and the client that owns them.
- * A record that `isPrivate` is visible to one member alone.
+ * A record that `isPrivate` is visible to one member alone. An API key can write neither such an
+ * entity nor one that `isMemberOnly`.
  */
 export const EXPECTATION_BY_ENTITY = {
   leads: {

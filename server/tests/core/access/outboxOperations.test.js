@@ -2,23 +2,23 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { collectFromFeatures } from '../../../src/features/index.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import {
+  addKeyClientsByRole,
   buildValidItem,
   createPopulatedWorkspace,
   createTargetRecord,
   hasReferences,
 } from './accessFixtures.js';
 import { buildNoteValues, EXPECTATION_BY_ENTITY } from './outboxExpectations.js';
+import { submitAsRestWrite, WRITE_CASES } from './recordWrites.js';
 import { LEAD_READERS, MANAGERS, ROLES, SALES } from './roles.js';
 
-const CASES = Object.entries(EXPECTATION_BY_ENTITY).flatMap(([entityName, { rolesByOp }]) =>
-  Object.entries(rolesByOp).map(([op, roles]) => [op, entityName, roles]),
-);
-
 let workspace;
+let keyClientsByRole;
 let otherAdmin;
 
 beforeAll(async () => {
   workspace = await createPopulatedWorkspace();
+  keyClientsByRole = await addKeyClientsByRole(workspace);
   otherAdmin = await createAdminClient();
 });
 
@@ -35,10 +35,12 @@ test('every outbox operation has an expectation', () => {
     Object.keys(entity.operations ?? {}).map((op) => `${op} ${entity.name}`),
   );
 
-  expect(operations.sort()).toEqual(CASES.map(([op, entityName]) => `${op} ${entityName}`).sort());
+  expect(operations.sort()).toEqual(
+    WRITE_CASES.map(([op, entityName]) => `${op} ${entityName}`).sort(),
+  );
 });
 
-describe.each(CASES)('%s %s', (op, entityName, roles) => {
+describe.each(WRITE_CASES)('%s %s', (op, entityName, roles) => {
   test.each(ROLES)(`as %s, needs one of ${roles}`, async (role) => {
     const item = await buildValidItem(workspace, entityName, op, role);
 
@@ -47,11 +49,25 @@ describe.each(CASES)('%s %s', (op, entityName, roles) => {
     expect(getOutcome(result)).toBe(getExpectedOutcome(role, roles));
   });
 
-  test('cannot use the ids of another workspace', async () => {
+  test.each(ROLES)('by REST, treats an API key of role %s as that role', async (role) => {
+    const { isPrivate, isMemberOnly } = EXPECTATION_BY_ENTITY[entityName];
+    const item = await buildValidItem(workspace, entityName, op, role);
+
+    const result = await submitAsRestWrite(keyClientsByRole[role], item);
+
+    expect(getOutcome(result)).toMatch(
+      isPrivate || isMemberOnly ? /^(FORBIDDEN|NOT_FOUND)$/ : getExpectedOutcome(role, roles),
+    );
+  });
+
+  test.each([
+    ['the outbox', (client, item) => client.submitItem(item)],
+    ['REST', submitAsRestWrite],
+  ])('by %s, cannot use the ids of another workspace', async (_transport, submitItem) => {
     const item = await buildValidItem(workspace, entityName, op, 'admin');
     const hasIds = op !== 'create' || hasReferences(item.payload);
 
-    const result = await otherAdmin.submitItem(item);
+    const result = await submitItem(otherAdmin, item);
 
     expect(getOutcome(result)).toMatch(hasIds ? /NOT_FOUND$|^MEMBER_NOT_ASSIGNABLE$/ : 'applied');
   });

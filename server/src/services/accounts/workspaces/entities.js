@@ -41,5 +41,5 @@ export const invitationEntity = {
   model: Invitation,
   // Deleting an account leaves no copy of its address.
   untrackedFields: ['email'],
-  permissions: { read: 'settings.manage' },
+  permissions: { read: 'workspace.manage' },
 };

@@ -1,5 +1,6 @@
+import { difference } from 'es-toolkit';
 import { ForbiddenError } from '../../../errors.js';
-import { ALL_PERMISSIONS, listRolePermissions } from './permissions.js';
+import { ALL_PERMISSIONS, MEMBER_ONLY_PERMISSIONS, listRolePermissions } from './permissions.js';
 
 /**
  * Who performs a service call.
@@ -7,7 +8,8 @@ import { ALL_PERMISSIONS, listRolePermissions } from './permissions.js';
  * @property {'member' | 'api_key' | 'system'} type
  * @property {string[]} permissions
  * @property {object} [member] Set only when `type` is "member".
- * @property {{ id: string }} [apiKey] Set only when `type` is "api_key".
+ * @property {{ id: string, name: string, role: string, owner: object | null }} [apiKey] Set only
+ *   when `type` is "api_key". `owner` is the member whose records a rep's key works on.
  * @property {string} [cause] One of SYSTEM_CAUSES. Set only when `type` is "system".
  * @property {string | null} [causeId] The id of the workflow, import, integration or campaign.
  */
@@ -28,6 +30,11 @@ export const SYSTEM_CAUSES = [
 
 export function createMemberActor(member) {
   return { type: 'member', permissions: listRolePermissions(member.role), member };
+}
+
+export function createApiKeyActor(apiKey) {
+  const permissions = difference(listRolePermissions(apiKey.role), MEMBER_ONLY_PERMISSIONS);
+  return { type: 'api_key', permissions, apiKey };
 }
 
 export function createSystemActor(cause, causeId = null) {
@@ -51,4 +58,19 @@ export function getActingMember({ actor }) {
     throw new ForbiddenError('FORBIDDEN', `actor.type must be "member", received "${actor?.type}"`);
   }
   return actor.member;
+}
+
+/** Returns the member or the API key that sent the request. */
+export function getCaller({ actor }) {
+  return actor.member ?? actor.apiKey;
+}
+
+/** Undefined for the system. */
+export function getActorRole(context) {
+  return getCaller(context)?.role;
+}
+
+/** Returns the member whose records count as the actor's own, or null. */
+export function findOwningMember({ actor }) {
+  return actor?.member ?? actor?.apiKey?.owner ?? null;
 }

@@ -3,6 +3,7 @@ import { ForbiddenError } from '../../../errors.js';
 /** The role matrix. "readAll" lifts the restriction to a member's own records. */
 export const ROLES_BY_PERMISSION = {
   'workspace.read': ['admin', 'manager', 'rep', 'agent', 'marketer'],
+  'workspace.manage': ['admin'],
   'settings.manage': ['admin'],
 
   'leads.read': ['admin', 'manager', 'rep', 'marketer'],
@@ -57,6 +58,9 @@ export const ROLES_BY_PERMISSION = {
 
 export const ALL_PERMISSIONS = Object.keys(ROLES_BY_PERMISSION);
 
+/** No API key has these, so that a leaked key cannot grant access that outlasts its revocation. */
+export const MEMBER_ONLY_PERMISSIONS = ['workspace.manage'];
+
 /** The `permissions` of an entity that only admins read and write. */
 export const SETTINGS_PERMISSIONS = {
   read: 'settings.manage',
@@ -102,7 +106,8 @@ export function hasPermission({ actor }, permission) {
 }
 
 function describeActor(actor) {
-  return actor?.member ? `Role "${actor.member.role}"` : `Actor of type "${actor?.type}"`;
+  const role = (actor?.member ?? actor?.apiKey)?.role;
+  return role ? `The ${actor.type} with role "${role}"` : `Actor of type "${actor?.type}"`;
 }
 
 export function assertPermission(context, permission) {

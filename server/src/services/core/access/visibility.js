@@ -3,11 +3,12 @@ import { NIL as NIL_UUID } from 'uuid';
 import { sequelize } from '../../../config/database.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
 import { getColumnName, listSuccessions } from '../records/references.js';
+import { findOwningMember } from './actors.js';
 import { hasPermission } from './permissions.js';
 
-/** The owner id of the actor's own records. An actor that is not a member owns no record. */
-export function getActorOwnerId({ actor }) {
-  return actor?.member?.id ?? NIL_UUID;
+/** The owner id of the actor's own records. NIL_UUID matches no record. */
+export function getActorOwnerId(context) {
+  return findOwningMember(context)?.id ?? NIL_UUID;
 }
 
 /**
@@ -86,8 +87,8 @@ export function buildParentVisibilityCondition(context) {
 }
 
 /** For rows with a `memberId`, which only that member reads. */
-export function buildPrivateVisibilityCondition(context) {
-  return { memberId: getActorOwnerId(context) };
+export function buildPrivateVisibilityCondition({ actor }) {
+  return { memberId: actor?.member?.id ?? NIL_UUID };
 }
 
 export function buildNotificationVisibilityCondition(context) {

@@ -2,7 +2,6 @@ import { subDays } from 'date-fns/subDays';
 import { pick } from 'es-toolkit';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
-import { getActingMember } from '../access/actors.js';
 import { hasPermission } from '../access/permissions.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
@@ -115,7 +114,7 @@ export function loadAttachments(context, parent) {
 
 async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId }) {
   if (!parentId) {
-    return byMemberId === getActingMember(context).id;
+    return byMemberId === context.actor.member?.id;
   }
   if (parentEntity === WORKSPACE_PARENT_ENTITY) {
     return hasPermission(context, 'workspace.read');

@@ -8,6 +8,7 @@
  *   match `${schemaName}Delete` where that schema exists.
  * @property {object} [model] Absent for a command, which has `result` instead.
  * @property {{ entityName: string, idField: string }} [result] The record that a command returns.
+ * @property {string[]} [newIdFields] A command's fields that give a new record its id.
  * @property {string} [parentType] The `parentType` of its activities and conflict notes.
  * @property {{ one: string, other: string }} [nouns] How a bulk job's notification counts its records.
  * @property {(record: object) => string} [getTitle] The name by which users know a record.
@@ -73,6 +74,11 @@ export function findEntity(entityName) {
 /** Lists the entities that have a table, which excludes commands. */
 export function listRecordEntities() {
   return [...entitiesByName.values()].filter((entity) => entity.model);
+}
+
+/** Lists the fields of a create that `POST /{entity}` generates when the request has none. */
+export function listNewIdFields(entity) {
+  return entity.model ? ['id'] : (entity.newIdFields ?? []);
 }
 
 export function findEntityByParentType(parentType) {

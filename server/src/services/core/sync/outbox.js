@@ -36,7 +36,7 @@ function validateItem(item) {
   return entity;
 }
 
-async function resolveItemIds(context, entity, item) {
+export async function resolveItemIds(context, entity, item) {
   // A merge deletes its duplicate; a later deletion of that id must not reach the survivor.
   const isRepeatedDeletion =
     item.op === 'delete' && (await isRecordDeleted(context, entity, item.payload.id));

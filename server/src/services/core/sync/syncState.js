@@ -1,4 +1,4 @@
-import { getActingMember } from '../access/actors.js';
+import { getActorRole } from '../access/actors.js';
 import { listReadableEntities } from '../access/visibility.js';
 import { queryRows } from '../records/transactions.js';
 
@@ -31,7 +31,7 @@ async function getSyncScope(context) {
     `SELECT md5(concat_ws(':', $role::text, epoch, sync_clocks.tableoid, pg_database.oid)) AS scope
      FROM sync_clocks, pg_database
      WHERE workspace_id = $workspaceId AND datname = current_database()`,
-    { role: getActingMember(context).role },
+    { role: getActorRole(context) },
   );
   return scope;
 }

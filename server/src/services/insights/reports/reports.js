@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Pipeline } from '../../../models/Pipeline.js';
 import { getVisibleOwnerId } from '../../core/access/visibility.js';
-import { getActingMember } from '../../core/access/actors.js';
+import { findOwningMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
@@ -69,7 +69,7 @@ export async function getReport(context, name, period) {
     description,
     from: scope.from,
     to: scope.to,
-    ownerName: scope.visibleOwnerId && getActingMember(context).displayName,
+    ownerName: scope.visibleOwnerId && (findOwningMember(context)?.displayName ?? null),
     pipelineName: pipeline?.name ?? null,
     summary: summaryKeys.map((key) => ({ ...getMetric(key), value: sections[0].totals[key] })),
     sections,

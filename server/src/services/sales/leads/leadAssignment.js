@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { findOwningMember, getActorRole } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
@@ -10,7 +11,7 @@ import { getLeadName } from '../../core/people/personNames.js';
  * @returns {Promise<{ owner: object } | null>} Null leaves the lead to the routing rules.
  */
 export async function findDirectAssignment(context, lead) {
-  const { member } = context.actor;
+  const member = findOwningMember(context);
 
   if (lead.ownerId) {
     if (lead.ownerId !== member?.id) {
@@ -18,7 +19,7 @@ export async function findDirectAssignment(context, lead) {
     }
     return { owner: await getAssignableMember(context, lead.ownerId, 'leads.edit') };
   }
-  if (member?.role === 'rep') {
+  if (member && getActorRole(context) === 'rep') {
     return { owner: member };
   }
   return null;

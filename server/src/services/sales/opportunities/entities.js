@@ -108,6 +108,7 @@ export const leadConversionEntity = {
   name: 'lead-conversions',
   schemaName: 'LeadConversion',
   result: { entityName: 'opportunities', idField: 'opportunityId' },
+  newIdFields: ['contactId', 'opportunityId'],
   payloadReferences: [
     { field: 'leadId', entity: 'leads' },
     { field: 'contactId', entity: 'contacts' },

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
-import { getActingMember } from '../../core/access/actors.js';
+import { findOwningMember } from '../../core/access/actors.js';
 import { findVisibleRecord, getVisibleRecord } from '../../core/access/visibleRecords.js';
 import { mapCustomFieldValues } from '../../core/customFields/customFieldTransfer.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
@@ -91,7 +91,7 @@ async function joinOpportunity(context, lead, payload, opportunity) {
 async function createLeadOpportunity(context, lead, payload) {
   assertCloseDateNotPast(context, payload.closeDate);
   const leadOwner = await findAssignableMember(context, lead.ownerId, 'opportunities.edit');
-  const ownerId = (leadOwner ?? getActingMember(context)).id;
+  const ownerId = (leadOwner ?? findOwningMember(context))?.id ?? null;
 
   return createOpportunity(context, {
     ...pick(payload, ['title', 'amount', 'closeDate', 'stageId']),

@@ -2,6 +2,7 @@ import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { Stage } from '../../../models/Stage.js';
+import { findOwningMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
@@ -78,8 +79,9 @@ export async function insertOpportunities(context, valueSets, creatorId) {
 
 export async function createOpportunity(context, input) {
   const memberId = context.actor.member?.id ?? null;
-  const values = buildNewOpportunityValues({ ownerId: memberId, ...input });
-  if (values.ownerId !== memberId) {
+  const defaultOwnerId = findOwningMember(context)?.id ?? null;
+  const values = buildNewOpportunityValues({ ownerId: defaultOwnerId, ...input });
+  if (values.ownerId !== defaultOwnerId) {
     assertPermission(context, 'opportunities.assign');
   }
   const owner =
@@ -89,7 +91,7 @@ export async function createOpportunity(context, input) {
 
   const [opportunity] = await insertOpportunities(context, [values], memberId);
 
-  const isAssignedToOtherMember = owner && memberId && owner.id !== memberId;
+  const isAssignedToOtherMember = owner && context.actor.type !== 'system' && owner.id !== memberId;
   if (isAssignedToOtherMember) {
     await recordOwnerChange(context, opportunity, owner);
   }

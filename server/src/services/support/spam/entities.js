@@ -15,6 +15,7 @@ export const spamReportEntity = {
   name: 'spam-reports',
   schemaName: 'SpamReport',
   result: { entityName: 'held-mails', idField: 'id' },
+  newIdFields: ['id'],
   payloadReferences: [{ field: 'ticketId', entity: 'tickets' }],
   permissions: { create: 'tickets.edit' },
   operations: { create: markTicketAsSpam },

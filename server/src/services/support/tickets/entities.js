@@ -69,6 +69,7 @@ export const ticketSplitEntity = {
   name: 'ticket-splits',
   schemaName: 'TicketSplit',
   result: { entityName: 'tickets', idField: 'ticketId' },
+  newIdFields: ['ticketId'],
   payloadReferences: [
     { field: 'ticketMessageId', entity: 'ticket-messages' },
     { field: 'ticketId', entity: 'tickets' },

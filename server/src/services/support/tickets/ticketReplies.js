@@ -2,7 +2,6 @@ import { literal, Op } from 'sequelize';
 import { ConflictError } from '../../../errors.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
-import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { findRecords, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
@@ -26,7 +25,7 @@ async function assertMessagesSeen(context, ticket, seenMessageIds) {
 
   const seenIds = new Set(seenMessageIds.map((id) => id.toLowerCase()));
   const unseenMessage = messages.find(
-    ({ id, byMemberId }) => byMemberId !== getActingMember(context).id && !seenIds.has(id),
+    ({ id, byMemberId }) => byMemberId !== context.actor.member?.id && !seenIds.has(id),
   );
   if (unseenMessage) {
     throw new ConflictError(
@@ -45,7 +44,7 @@ export async function recordTicketReply(context, { ticket, seenMessageIds, ticke
   const answeredTicket = await updateTicket(context, ticket, {
     status: ticket.status === 'new' ? 'open' : ticket.status,
     // The author takes an unassigned ticket, so that the customer's answer notifies them.
-    assigneeId: ticket.assigneeId ?? getActingMember(context).id,
+    assigneeId: ticket.assigneeId ?? context.actor.member?.id ?? null,
     firstResponseAt: ticket.firstResponseAt ?? context.editedAt,
     isUnread: false,
   });
