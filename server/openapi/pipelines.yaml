@@ -64,6 +64,10 @@ schemas:
     type: object
     allOf:
       [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/SalesPipelineFields' }]
+    properties:
+      isDeleting:
+        type: boolean
+        description: True while a job moves the opportunities out of a deleted pipeline.
   SalesPipelineDelete:
     description: A pipeline with opportunities needs `destinationStageId`, a stage of another one.
     type: object

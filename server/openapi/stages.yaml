@@ -62,7 +62,9 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/StageFields' }]
     unevaluatedProperties: false
   StageDelete:
-    description: A stage with opportunities of any status needs `destinationStageId`.
+    description: >-
+      A stage with opportunities of any status needs `destinationStageId`. With 1,000 or more, a job
+      moves them, and the stage remains with `replacementStageId` until it is empty.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }]
     properties:
@@ -73,6 +75,9 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/StageFields' }]
     properties:
       pipelineId: { $ref: 'common.yaml#/schemas/Id' }
+      replacementStageId:
+        description: Set while a deleted stage's opportunities move to this stage.
+        allOf: [{ $ref: 'common.yaml#/schemas/OptionalId' }]
 
 enumValues:
   ErrorCode:

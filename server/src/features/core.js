@@ -1,4 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { batchTaskQueue } from '../queues/batchTaskQueue.js';
 import { bulkJobQueue } from '../queues/bulkJobQueue.js';
 import { pruneSchedule } from '../queues/pruneSchedule.js';
 import { attachmentsRouter } from '../routes/attachmentsRouter.js';
@@ -12,6 +13,7 @@ import { clearDeletedFieldValues } from '../services/core/customFields/customFie
 import { customFieldEntity } from '../services/core/customFields/entities.js';
 import { deleteUnusedUploads } from '../services/core/files/attachments.js';
 import { insertHistoryEntries } from '../services/core/history/recordHistory.js';
+import { MERGE_TASK } from '../services/core/merges/batchedMerge.js';
 import { notificationEntity } from '../services/core/notifications/entities.js';
 import { savedViewEntity } from '../services/core/savedViews/entities.js';
 import { activityEntity } from '../services/core/timeline/entities.js';
@@ -22,7 +24,8 @@ export const coreFeature = {
   workspaceRouters: [attachmentsRouter, bulkJobsRouter, syncRouter, recordsRouter],
   changeListeners: [{ handleChanges: insertHistoryEntries }],
   bulkActions: RECORD_BULK_ACTIONS,
-  queues: [bulkJobQueue],
+  batchTasks: [MERGE_TASK],
+  queues: [batchTaskQueue, bulkJobQueue],
   schedules: [
     pruneSchedule,
     {

@@ -1,3 +1,4 @@
+import { registerBatchTasks } from '../services/core/batchTasks/batchTasks.js';
 import { registerBulkActions } from '../services/core/bulkJobs/bulkActions.js';
 import { registerChangeListeners } from '../services/core/events/changeEvents.js';
 import { registerEventListeners } from '../services/core/events/domainEvents.js';
@@ -20,6 +21,7 @@ import { vendorsFeature } from './vendors.js';
  * @typedef {object} Feature
  * @property {import('../services/core/records/entityRegistry.js').Entity[]} [entities]
  * @property {import('../services/core/bulkJobs/bulkActions.js').BulkAction[]} [bulkActions]
+ * @property {import('../services/core/batchTasks/batchTasks.js').BatchTaskDefinition[]} [batchTasks]
  * @property {import('express').Router[]} [publicRouters] No token, body parser or contract check.
  * @property {import('express').Router[]} [accountRouters] Contract check; no membership check.
  * @property {import('express').Router[]} [workspaceRouters] Requests have `request.context`.
@@ -55,6 +57,7 @@ export function collectFromFeatures(listName) {
 export function registerFeatures() {
   registerEntities(collectFromFeatures('entities'));
   registerBulkActions(collectFromFeatures('bulkActions'));
+  registerBatchTasks(collectFromFeatures('batchTasks'));
   registerEventListeners(collectFromFeatures('eventListeners'));
   registerChangeListeners(collectFromFeatures('changeListeners'));
   registerMailboxHandlers(collectFromFeatures('mailboxHandlers'));

@@ -35,6 +35,7 @@ import {
 } from '../services/sales/opportunities/participants.js';
 import { markComplaintChanges } from '../services/sales/opportunities/opportunityFlags.js';
 import { insertPipelineMovements } from '../services/sales/opportunities/pipelineMovements.js';
+import { STAGE_DELETION_TASK } from '../services/sales/opportunities/stageDeletion.js';
 import { productEntity } from '../services/sales/products/entities.js';
 import { quoteEntity } from '../services/sales/quotes/entities.js';
 import { expireQuotes } from '../services/sales/quotes/quoteExpiry.js';
@@ -59,6 +60,7 @@ export const salesFeature = {
   publicRouters: [publicFormsRouter, publicQuotesRouter],
   workspaceRouters: [salesRouter, quotesRouter],
   bulkActions: [DISQUALIFY_BULK_ACTION],
+  batchTasks: [STAGE_DELETION_TASK],
   queues: [rescoreQueue],
   schedules: [
     { name: 'expire-quotes', intervalMs: 15 * millisecondsInMinute, runTask: expireQuotes },

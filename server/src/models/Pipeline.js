@@ -4,4 +4,5 @@ import { defineSyncedModel } from './defineModel.js';
 export const Pipeline = defineSyncedModel('Pipeline', 'pipelines', {
   name: DataTypes.TEXT,
   order: DataTypes.INTEGER,
+  isDeleting: DataTypes.BOOLEAN,
 });

@@ -6,4 +6,5 @@ export const Stage = defineSyncedModel('Stage', 'stages', {
   name: DataTypes.TEXT,
   order: DataTypes.INTEGER,
   probability: DataTypes.INTEGER,
+  replacementStageId: DataTypes.UUID,
 });

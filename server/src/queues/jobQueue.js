@@ -143,6 +143,14 @@ export function createYieldFunction(job, timeSliceMs = DEFAULT_TIME_SLICE_MS) {
   };
 }
 
+/** Repeats `runBatch(job.data)`, which commits one batch, while it returns true. */
+export async function runJobBatches(job, runBatch) {
+  const yieldIfDue = createYieldFunction(job);
+  while (await runBatch(job.data)) {
+    await yieldIfDue();
+  }
+}
+
 /** Makes every long job yield after its current batch. */
 export function preemptLongJobs() {
   isShuttingDown = true;

@@ -78,13 +78,11 @@ function selectCustomFieldValues(merge) {
 }
 
 /**
- * Deletes the duplicate, and returns the survivor with its history, the chosen custom field values
- * and the earlier creation time. The values are not validated again: a choice can have lost an option.
+ * Returns the survivor with the chosen custom field values and the earlier creation time. The
+ * values are not validated again: a choice can have lost an option.
  */
-export async function replaceDuplicate(context, model, merge) {
+export async function redirectToSurvivor(context, model, merge) {
   const { survivor, duplicate } = merge;
-  await moveReferences(context, model, merge);
-  await deleteRecords(context, model, { id: duplicate.id });
   await addRecordAlias(context, duplicate.id, survivor.id);
 
   const [record] = await updateRecords(
@@ -97,6 +95,13 @@ export async function replaceDuplicate(context, model, merge) {
     },
   );
   return record;
+}
+
+/** Gives the duplicate's history to the survivor, deletes the duplicate and returns the survivor. */
+export async function replaceDuplicate(context, model, merge) {
+  await moveReferences(context, model, merge);
+  await deleteRecords(context, model, { id: merge.duplicate.id });
+  return redirectToSurvivor(context, model, merge);
 }
 
 function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {

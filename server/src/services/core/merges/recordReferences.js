@@ -7,40 +7,67 @@ import {
   listReferencesTo,
   replaceReferencedIds,
 } from '../records/references.js';
+import { BULK_BATCH_SIZE } from '../records/transactions.js';
 
-async function moveIdReference(context, { model, field, uniqueWith }, { survivorId, duplicateId }) {
+/** Returns the number of moved rows. A table without ids has few rows for one record. */
+async function moveIdReference(context, reference, { survivorId, duplicateId }, limit) {
+  const { model, field, uniqueWith } = reference;
   const where = { [field]: duplicateId };
   if (uniqueWith) {
     const options = { attributes: [uniqueWith] };
     const survivorRows = await findRecords(context, model, { [field]: survivorId }, options);
     where[uniqueWith] = { [Op.notIn]: survivorRows.map((row) => row[uniqueWith]) };
   }
-  await updateRecords(context, model, where, { [field]: survivorId });
+  if (limit && 'id' in model.getAttributes()) {
+    const rows = await findRecords(context, model, where, { attributes: ['id'], limit });
+    where.id = rows.map((row) => row.id);
+  }
+  return (await updateRecords(context, model, where, { [field]: survivorId })).length;
 }
 
-/** Replaces the duplicate's id inside an array or JSON field. */
-async function moveNestedReference(context, entity, reference, { survivorId, duplicateId }) {
+/** Replaces the duplicate's id inside an array or JSON field. Returns the number of moved rows. */
+async function moveNestedReference(context, reference, { entity, survivorId, duplicateId }, limit) {
   const { model, field } = reference;
   const condition = buildReferenceCondition(reference, entity, [duplicateId]);
   const replaceId = (id) => (id === duplicateId ? survivorId : id);
 
-  for (const record of await findRecords(context, model, condition, { lock: true })) {
+  const records = await findRecords(context, model, condition, { lock: true, limit });
+  for (const record of records) {
     const value = replaceReferencedIds(reference, record[field], replaceId);
     const values = { [field]: Array.isArray(value) ? uniq(value) : value };
     await updateRecords(context, model, { id: record.id }, values);
   }
+  return records.length;
+}
+
+function moveReference(context, reference, move, limit) {
+  const isIdField = reference.model.getAttributes()[reference.field].type instanceof DataTypes.UUID;
+  return isIdField
+    ? moveIdReference(context, reference, move, limit)
+    : moveNestedReference(context, reference, move, limit);
 }
 
 /** Points every declared reference to the duplicate at the survivor. */
 export async function moveReferences(context, model, { survivor, duplicate }) {
   const entity = findEntityByModel(model);
-  const ids = { survivorId: survivor.id, duplicateId: duplicate.id };
+  const move = { entity, survivorId: survivor.id, duplicateId: duplicate.id };
 
   for (const reference of listReferencesTo(entity)) {
-    if (reference.model.getAttributes()[reference.field].type instanceof DataTypes.UUID) {
-      await moveIdReference(context, reference, ids);
-    } else {
-      await moveNestedReference(context, entity, reference, ids);
+    await moveReference(context, reference, move);
+  }
+}
+
+/**
+ * Moves at most BULK_BATCH_SIZE references, and returns whether others can remain.
+ * @param {{ entity: object, survivorId: string, duplicateId: string }} move
+ */
+export async function moveReferenceBatch(context, move) {
+  let remainingCount = BULK_BATCH_SIZE;
+  for (const reference of listReferencesTo(move.entity)) {
+    remainingCount -= await moveReference(context, reference, move, remainingCount);
+    if (remainingCount <= 0) {
+      return true;
     }
   }
+  return false;
 }

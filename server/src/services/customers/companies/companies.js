@@ -2,6 +2,7 @@ import { col, fn, Op, where } from 'sequelize';
 import { ConflictError } from '../../../errors.js';
 import { Company } from '../../../models/Company.js';
 import { Contact } from '../../../models/Contact.js';
+import { startBatchTask } from '../../core/batchTasks/batchTasks.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
@@ -9,8 +10,9 @@ import {
   insertRecord,
   pickChangedValues,
   saveRecordChanges,
-  updateRecords,
+  updateRecordBatch,
 } from '../../core/records/recordStore.js';
+import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { parseCompanyDomain } from './companyDomains.js';
 
@@ -46,16 +48,35 @@ export async function createCompany(context, input) {
   return insertRecord(context, Company, values);
 }
 
-/** Gives the company's name to its contacts whose `company` text is `formerName`. */
-export async function renameContactCompany(context, company, formerName) {
-  if (formerName === company.name) {
-    return;
+/** Each batch reads the company, which can be renamed again while this task runs. */
+export const COMPANY_RENAME_TASK = {
+  name: 'rename-contact-company',
+  async runBatch(context, { companyId, formerName, duplicateIds }) {
+    const company = await findRecordByKey(context, Company, { id: companyId });
+    if (!company) {
+      return false;
+    }
+
+    const condition = {
+      companyId: [companyId, ...duplicateIds],
+      company: { [Op.ne]: company.name },
+      [Op.and]: where(fn('lower', col('company')), fn('lower', formerName)),
+    };
+    const values = { company: company.name };
+    const contacts = await updateRecordBatch(context, Contact, condition, values);
+    return contacts.length === BULK_BATCH_SIZE;
+  },
+};
+
+/**
+ * Gives the company's name to its contacts whose `company` text is `formerName`.
+ * @param {string[]} [duplicateIds] Merged companies, whose contacts can still be moving.
+ */
+export async function renameContactCompany(context, company, formerName, duplicateIds = []) {
+  if (formerName !== company.name) {
+    const payload = { companyId: company.id, formerName, duplicateIds };
+    await startBatchTask(context, COMPANY_RENAME_TASK, payload);
   }
-  const condition = {
-    companyId: company.id,
-    [Op.and]: where(fn('lower', col('company')), fn('lower', formerName)),
-  };
-  await updateRecords(context, Contact, condition, { company: company.name });
 }
 
 export async function updateCompany(context, company, input) {

@@ -1,10 +1,10 @@
 import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
+import { replaceDuplicateInBatches } from '../../core/merges/batchedMerge.js';
 import {
   addMergeNote,
   combineSetValues,
   lockMergeRecords,
-  replaceDuplicate,
   selectValues,
 } from '../../core/merges/recordMerge.js';
 import {
@@ -22,7 +22,7 @@ export async function mergeCompanies(context, payload) {
     return merge.survivor;
   }
 
-  const survivor = await replaceDuplicate(context, Company, merge);
+  const survivor = await replaceDuplicateInBatches(context, merge, { domain: null });
   const values = { ...selectValues(merge, COMPANY_FIELDS), ...combineSetValues(merge) };
   const changes = pickChangedValues(survivor, values);
   const company = await saveRecordChanges(context, Company, survivor, changes);
@@ -30,7 +30,7 @@ export async function mergeCompanies(context, payload) {
   for (const { name, domain } of [merge.survivor, merge.duplicate]) {
     if (name !== company.name || domain !== company.domain) {
       await insertRecord(context, CompanyAlias, { companyId: company.id, name, domain });
-      await renameContactCompany(context, company, name);
+      await renameContactCompany(context, company, name, [merge.duplicate.id]);
     }
   }
   await addMergeNote(context, merge, company, { fields: [...COMPANY_FIELDS, 'tags'] });

@@ -1,12 +1,8 @@
 import { Contact } from '../../../models/Contact.js';
 import { pickChangedValues, saveRecordChanges } from '../../core/records/recordStore.js';
+import { replaceDuplicateInBatches } from '../../core/merges/batchedMerge.js';
 import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
-import {
-  addMergeNote,
-  lockMergeRecords,
-  replaceDuplicate,
-  selectValues,
-} from '../../core/merges/recordMerge.js';
+import { addMergeNote, lockMergeRecords, selectValues } from '../../core/merges/recordMerge.js';
 import { combineSourceLeads } from '../../core/timeline/sourceLeads.js';
 
 export async function mergeContacts(context, payload) {
@@ -15,7 +11,10 @@ export async function mergeContacts(context, payload) {
     return merge.survivor;
   }
 
-  const survivor = await replaceDuplicate(context, Contact, merge);
+  const survivor = await replaceDuplicateInBatches(context, merge, {
+    email: null,
+    otherEmails: [],
+  });
   const values = {
     ...selectValues(merge, ['name']),
     ...selectPersonValues(merge),

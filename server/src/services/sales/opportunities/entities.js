@@ -14,14 +14,16 @@ import { addOpportunityDetails, buildOpportunityListQuery } from './opportunityL
 import { buildAssignmentEvent } from './opportunityEvents.js';
 import { buildOpportunityParentIdsSql } from './opportunityTimeline.js';
 import { PARTICIPANT_REFERENCE } from './participants.js';
-import { createPipeline, deletePipeline, updatePipeline } from './pipelines.js';
-import { createStage, deleteStage, updateStage } from './stages.js';
+import { createPipeline, updatePipeline } from './pipelines.js';
+import { deletePipeline, deleteStage } from './stageDeletion.js';
+import { createStage, updateStage } from './stages.js';
 import { OPPORTUNITY_EXPORT_COLUMNS } from './exportColumns.js';
 
 export const pipelineEntity = {
   name: 'pipelines',
   schemaName: 'SalesPipeline',
   model: Pipeline,
+  untrackedFields: ['isDeleting'],
   parentType: 'pipeline',
   getTitle: (pipeline) => pipeline.name,
   payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
@@ -34,9 +36,13 @@ export const stageEntity = {
   name: 'stages',
   schemaName: 'Stage',
   model: Stage,
+  untrackedFields: ['replacementStageId'],
   parentType: 'stage',
   getTitle: (stage) => stage.name,
-  references: [{ field: 'pipelineId', entity: 'pipelines', onDelete: 'restrict' }],
+  references: [
+    { field: 'pipelineId', entity: 'pipelines', onDelete: 'restrict' },
+    { field: 'replacementStageId', entity: 'stages', onDelete: 'keep' },
+  ],
   payloadReferences: [{ field: 'destinationStageId', entity: 'stages' }],
   permissions: { ...SETTINGS_PERMISSIONS, read: 'workspace.read' },
   buildListQuery: (filters) => ({ where: filters, sort: { field: 'order', direction: 'ASC' } }),

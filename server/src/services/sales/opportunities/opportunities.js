@@ -23,7 +23,7 @@ import { recordOwnerChange, recordStatusChange } from './opportunityEvents.js';
 import { buildSlipChanges } from './opportunityFlags.js';
 import { assertParticipantsExist, normalizeParticipants } from './participants.js';
 import { insertStageChanges } from './stageChanges.js';
-import { listStages } from './stages.js';
+import { isStageRetained, listStages } from './stages.js';
 
 function assertLostReason({ status, lostReason }) {
   if (status === 'lost' && !lostReason) {
@@ -49,7 +49,7 @@ export function buildNewOpportunityValues(input) {
 }
 
 function getInitialStage(stages, { stageId }) {
-  const stage = stageId ? stages.find(({ id }) => id === stageId) : stages[0];
+  const stage = stageId ? stages.find(({ id }) => id === stageId) : stages.find(isStageRetained);
   if (!stage) {
     throw new NotFoundError(`Stage "${stageId}" does not exist`);
   }

@@ -1,18 +1,16 @@
-import { partition } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
 import { Pipeline } from '../../../models/Pipeline.js';
 import { Stage } from '../../../models/Stage.js';
 import { normalizeValues, toComparableText } from '../../core/records/normalization.js';
 import {
   assertBelowRecordLimit,
-  deleteRecords,
   findRecords,
   getNextOrder,
   insertRecord,
   insertRecords,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
-import { listStages, lockStages, replaceStage } from './stages.js';
+import { lockStages } from './stages.js';
 
 const MAX_PIPELINE_COUNT = 50;
 
@@ -56,25 +54,4 @@ export async function updatePipeline(context, pipeline, changes) {
     await assertNameUnused(context, { id: pipeline.id, name: changes.name });
   }
   return saveRecordChanges(context, Pipeline, pipeline, normalizeValues(changes));
-}
-
-export async function deletePipeline(context, pipeline, { destinationStageId }) {
-  await lockStages(context);
-
-  const [ownStages, otherStages] = partition(
-    await listStages(context),
-    (stage) => stage.pipelineId === pipeline.id,
-  );
-  if (otherStages.length === 0) {
-    throw new ConflictError(
-      'LAST_PIPELINE',
-      `Pipeline "${pipeline.id}" is the workspace's only pipeline with stages`,
-    );
-  }
-
-  const destinationStage = otherStages.find(({ id }) => id === destinationStageId);
-  for (const stage of ownStages) {
-    await replaceStage(context, stage, { destinationStage, fallbackStage: otherStages[0] });
-  }
-  await deleteRecords(context, Pipeline, { id: pipeline.id });
 }

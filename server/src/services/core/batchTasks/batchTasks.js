@@ -1,0 +1,61 @@
+import { BatchTask } from '../../../models/BatchTask.js';
+import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { deleteRecords, findRecord, insertRecord } from '../records/recordStore.js';
+import { runInTransaction } from '../records/transactions.js';
+import { findSystemContext } from '../workspaces/workspaceLookup.js';
+
+/**
+ * A consequence of one edit that can change any number of rows. A manifest lists it.
+ * @typedef {object} BatchTaskDefinition
+ * @property {string} name
+ * @property {(context: object, payload: object) => Promise<boolean>} runBatch Changes at most about
+ *   BULK_BATCH_SIZE rows in `context.transaction`, and returns whether others can remain.
+ */
+
+export const BATCH_TASK_QUEUE_NAME = 'batch-tasks';
+
+let definitionsByName = new Map();
+
+/** @param {BatchTaskDefinition[]} definitions */
+export function registerBatchTasks(definitions) {
+  definitionsByName = new Map(definitions.map((definition) => [definition.name, definition]));
+}
+
+/** Leaves every batch to a job, which acts as `context.actor`. `payload` is stored as JSON. */
+export async function queueBatchTask(context, { name }, payload) {
+  const task = await insertRecord(context, BatchTask, { name, payload, actor: context.actor });
+  enqueueJobAfterCommit(context, BATCH_TASK_QUEUE_NAME, task);
+}
+
+/** Runs the first batch in the caller's transaction, and leaves any others to a job. */
+export async function startBatchTask(context, definition, payload) {
+  if (await definition.runBatch(context, payload)) {
+    await queueBatchTask(context, definition, payload);
+  }
+}
+
+export function findPendingBatchTasks() {
+  return BatchTask.findAll({ attributes: ['id', 'workspaceId'], raw: true });
+}
+
+/** Commits one batch, and returns whether the task has more. */
+export async function advanceBatchTask({ id, workspaceId }) {
+  const systemContext = await findSystemContext(workspaceId, 'maintenance');
+  if (!systemContext) {
+    return false;
+  }
+
+  return runInTransaction(systemContext, async (context) => {
+    const task = await findRecord(context, BatchTask, { id }, { lock: true });
+    if (!task) {
+      return false;
+    }
+
+    const { runBatch } = definitionsByName.get(task.name);
+    const hasMoreRows = await runBatch({ ...context, actor: task.actor }, task.payload);
+    if (!hasMoreRows) {
+      await deleteRecords(context, BatchTask, { id });
+    }
+    return hasMoreRows;
+  });
+}
