@@ -3,9 +3,14 @@ paths:
     get:
       operationId: getSyncState
       tags: [Sync]
-      summary: Read each readable entity's latest change time
+      summary: Read each readable entity's latest change time, and the recent changes
       parameters:
         - { name: scope, in: query, schema: { type: string, maxLength: 64 } }
+        - name: updatedSince
+          in: query
+          description: An earlier response's `syncedAt`. The response then has `changes`.
+          allowReserved: true
+          schema: { $ref: 'common.yaml#/schemas/Instant' }
       responses:
         '200':
           description: OK
@@ -53,6 +58,29 @@ schemas:
         description: The role changed or the database was restored; reload the working set.
       workspaceUpdatedAt: { $ref: 'common.yaml#/schemas/Instant' }
       entities: { type: object, additionalProperties: { type: [string, 'null'] } }
+      syncedAt:
+        type: string
+        description: The latest time in `entities`. Pass it on unchanged as the next `updatedSince`.
+      changes:
+        description: >-
+          With `updatedSince`, unless `resyncRequired` is true. It omits an entity that has no
+          change for the caller.
+        type: object
+        additionalProperties: { $ref: '#/schemas/EntityChanges' }
+  EntityChanges:
+    type: object
+    required: [records, removedIds, isComplete, hasBulkChanges]
+    properties:
+      records: { type: array, items: { type: object, additionalProperties: true } }
+      removedIds: { type: array, items: { $ref: 'common.yaml#/schemas/Id' } }
+      isComplete:
+        type: boolean
+        description: >-
+          False when changes were left out, as bulk work or past 1,000 changes in the response.
+          Read those from the entity's list with `updatedSince`.
+      hasBulkChanges:
+        type: boolean
+        description: A commit changed 50 or more of these records, and was left out.
   OutboxBatch:
     type: object
     required: [workspaceId, sentAt, items]

@@ -3,6 +3,7 @@ import { findEntity } from '../services/core/records/entityRegistry.js';
 import * as visibleRecords from '../services/core/access/visibleRecords.js';
 import { listChangedRecords } from '../services/core/sync/changeFeed.js';
 import * as directWrites from '../services/core/sync/directWrites.js';
+import { syncPageSemaphore } from '../services/core/sync/pullSemaphores.js';
 import { listWorkingSet } from '../services/core/sync/workingSet.js';
 import { sendData } from './responses.js';
 
@@ -14,18 +15,19 @@ function getRecordEntity(entityName) {
   return entity;
 }
 
-function selectListFunction(query) {
-  if (query.updatedSince) {
-    return listChangedRecords;
+function loadPage(context, entity, { workingSet, ...parameters }) {
+  if (!parameters.updatedSince && !workingSet) {
+    return visibleRecords.listRecords(context, entity, parameters);
   }
-  return query.workingSet ? listWorkingSet : visibleRecords.listRecords;
+
+  const loadSyncPage = parameters.updatedSince ? listChangedRecords : listWorkingSet;
+  return syncPageSemaphore.runWithPermit(context.workspaceId, () =>
+    loadSyncPage(context, entity, parameters),
+  );
 }
 
 export async function listRecords({ context, params, query }, response) {
-  const { workingSet, ...parameters } = query;
-  const listPage = selectListFunction(query);
-
-  const { data, meta } = await listPage(context, getRecordEntity(params.entityName), parameters);
+  const { data, meta } = await loadPage(context, getRecordEntity(params.entityName), query);
   sendData(response, data, meta);
 }
 

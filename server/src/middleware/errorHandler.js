@@ -1,5 +1,4 @@
 import { ApiError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
-import { RateLimitError } from '../services/core/access/rateLimits.js';
 import { isVisitorRequest, sendErrorPage } from './errorPages.js';
 
 const ERROR_CODE_BY_STATUS = {
@@ -50,7 +49,7 @@ export function handleError(error, request, response, _next) {
     response.destroy();
     return;
   }
-  if (error instanceof RateLimitError) {
+  if (error.retryAfterSeconds !== undefined) {
     response.set('Retry-After', String(error.retryAfterSeconds));
   }
   if (isVisitorRequest(request)) {

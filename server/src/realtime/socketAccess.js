@@ -1,6 +1,7 @@
 import { logger } from '../config/logger.js';
 import { ApiError } from '../errors.js';
 import { accessEvents } from '../services/core/access/accessEvents.js';
+import { findWorkspaceClock } from '../services/core/sync/changeTimes.js';
 import { verifyAccessToken } from '../services/accounts/auth/accessTokens.js';
 import { getMemberContext } from '../services/accounts/auth/authentication.js';
 
@@ -8,9 +9,14 @@ import { getMemberContext } from '../services/accounts/auth/authentication.js';
 const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;
 
 /** Subscribes the socket to the rooms named by its workspace id and its user id. */
-async function authorizeHandshake(socket, next) {
+async function authorizeHandshake(socket, pacer, next) {
   try {
     const claims = verifyAccessToken(socket.handshake.auth.accessToken);
+    // A phone syncs once it is connected, so phones that connect together are admitted gradually.
+    await new Promise((resolve) => pacer.scheduleTask(`${claims.workspaceId}:handshakes`, resolve));
+
+    // The clock is read first: a workspace that then passes the membership check had one.
+    socket.data.clock = await findWorkspaceClock(claims.workspaceId);
     const { workspaceId, actor } = await getMemberContext(claims);
     socket.data.claims = claims;
     socket.data.actor = actor;
@@ -44,7 +50,7 @@ function scheduleReauthorization(socket) {
  * "accessRevoked" with the `{ code }` that an HTTP request would get, and disconnects it.
  * @returns {() => void} A function that stops listening for access changes.
  */
-export function enforceSocketAccess(io) {
+export function enforceSocketAccess(io, pacer) {
   async function reauthorizeLocalSockets(roomName) {
     const sockets = [...io.sockets.sockets.values()].filter(({ rooms }) => rooms.has(roomName));
     for (const socket of sockets) {
@@ -58,7 +64,7 @@ export function enforceSocketAccess(io) {
     reauthorizeLocalSockets(roomName);
   }
 
-  io.use(authorizeHandshake);
+  io.use((socket, next) => authorizeHandshake(socket, pacer, next));
   io.on('connection', scheduleReauthorization);
   io.on('accessChange', reauthorizeLocalSockets);
   accessEvents.on('change', reauthorizeAllSockets);

@@ -43,6 +43,12 @@ export function pullChanges(client, entityName, updatedSince = EARLIEST_INSTANT)
   return readAllPages(client, entityName, { updatedSince });
 }
 
+/** Like pullChanges, with one request for the sync state. */
+export async function pullRecentChanges(client, entityName, updatedSince = EARLIEST_INSTANT) {
+  const { changes, syncedAt } = await client.getData('/sync/state', { updatedSince });
+  return { records: [], removedIds: [], ...changes[entityName], syncedAt };
+}
+
 export async function listTimelineEvents(client, record, eventType) {
   const activities = await client.getData('/activities', { parentId: record.id });
   return activities.filter((activity) => activity.event?.type === eventType);

@@ -10,6 +10,7 @@ import {
   EARLIEST_INSTANT,
   insertLeads,
   pullChanges,
+  pullRecentChanges,
   readAllPages,
 } from '../../helpers/syncFixtures.js';
 
@@ -74,7 +75,10 @@ test('delivers one transaction to each workspace that it changed', async () => {
   );
 });
 
-test('keeps a replica exact while eight writers commit concurrently', async () => {
+test.each([
+  ['the lead feed', (updatedSince) => readAllPages(admin, 'leads', { updatedSince, limit: 10 })],
+  ['the sync state', (updatedSince) => pullRecentChanges(admin, 'leads', updatedSince)],
+])('%s keeps a replica exact while eight writers commit concurrently', async (_source, pullLeads) => {
   const replica = {};
   let syncedAt = EARLIEST_INSTANT;
   let isWriting = true;
@@ -87,7 +91,7 @@ test('keeps a replica exact while eight writers commit concurrently', async () =
   }
 
   async function updateReplica() {
-    const changes = await readAllPages(admin, 'leads', { updatedSince: syncedAt, limit: 10 });
+    const changes = await pullLeads(syncedAt);
     Object.assign(
       replica,
       keyBy(changes.records, (lead) => lead.id),

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildUpdateItem } from '../../helpers/apiClient.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
-import { listTimelineEvents, pullChanges } from '../../helpers/syncFixtures.js';
+import { listTimelineEvents, pullChanges, pullRecentChanges } from '../../helpers/syncFixtures.js';
 
 const SEED = 20_270_108;
 const RUN_COUNT = 15;
@@ -18,7 +18,7 @@ const stepsArbitrary = fc.array(
 );
 
 /** Models a phone that holds one lead and is offline between its pushes. */
-function createReplica(client, initialLead) {
+function createReplica(client, initialLead, pullEntity) {
   let serverLead = initialLead;
   let outbox = [];
   let syncedAt;
@@ -35,7 +35,7 @@ function createReplica(client, initialLead) {
       await client.submitItems(outbox);
       outbox = [];
 
-      const changes = await pullChanges(client, 'leads', syncedAt);
+      const changes = await pullEntity(client, 'leads', syncedAt);
       serverLead = changes.records.find(({ id }) => id === serverLead.id) ?? serverLead;
       syncedAt = changes.syncedAt;
     },
@@ -64,11 +64,15 @@ async function runSteps(replicas, steps) {
 test('three replicas converge, and each edit is current, knowingly replaced or in a note', async () => {
   const admin = await createAdminClient();
   const rep = await addMemberClient(admin, 'rep');
-  const clients = [admin, rep, await addMemberClient(admin, 'manager')];
+  const manager = await addMemberClient(admin, 'manager');
 
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const initialLead = await createLeadFixture(rep);
-    const replicas = clients.map((client) => createReplica(client, initialLead));
+    const replicas = [
+      createReplica(admin, initialLead, pullRecentChanges),
+      createReplica(rep, initialLead, pullRecentChanges),
+      createReplica(manager, initialLead, pullChanges),
+    ];
 
     const edits = await runSteps(replicas, steps);
 

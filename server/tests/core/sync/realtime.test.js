@@ -100,6 +100,43 @@ describe.each([
     expect(listChangeTimes(events, 'leads')).toEqual([]);
   });
 
+  test('is told of a reassigned lead only if its member can read the lead, or could', async () => {
+    const [newOwner, otherRep, agent] = await Promise.all(
+      ['rep', 'rep', 'agent'].map((role) => addMemberClient(admin, role)),
+    );
+    const lead = await createLeadFixture(rep);
+    const subscriptions = await Promise.all([admin, rep, newOwner, otherRep, agent].map(subscribeClient));
+    const listOutcomes = (entityName) =>
+      subscriptions.map(({ events }) => listChangeTimes(events, entityName).length > 0);
+
+    await admin.updateRecord('leads', lead, { ownerId: newOwner.member.id });
+    await createContactFixture(admin);
+
+    await expect.poll(() => listOutcomes('contacts')).not.toContain(false);
+    expect(listOutcomes('leads')).toEqual([true, true, true, false, false]);
+    expect(listOutcomes('activities')).toEqual([true, true, true, false, false]);
+    expect(listOutcomes('notifications')).toEqual([false, false, true, false, false]);
+  });
+
+  test('is told of the records that its member’s new role reads', async () => {
+    const { events } = await subscribeClient(rep);
+    await admin.http.patch(`/members/${rep.member.id}`).send({ role: 'manager' });
+    await expect.poll(() => listChangeTimes(events, 'members')).not.toEqual([]);
+
+    await createLeadFixture(admin);
+
+    await expect.poll(() => listChangeTimes(events, 'leads')).not.toEqual([]);
+  });
+
+  test('is told of a change to the workspace', async () => {
+    const { events } = await subscribeClient(rep);
+
+    await admin.http.patch(`/workspaces/${admin.workspace.id}`).send({ name: 'Renamed' });
+
+    const { workspaceUpdatedAt } = await rep.getData('/sync/state');
+    await expect.poll(() => events.at(-1)).toMatchObject(['changes', { workspaceUpdatedAt }]);
+  });
+
   test('is refused without a valid token', async () => {
     const [error] = await once(openSocket('invalid'), 'connect_error');
 

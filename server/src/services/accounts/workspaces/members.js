@@ -69,7 +69,7 @@ export function updateMember(requestContext, memberId, changes) {
       // Accepting an invitation from the inactive period would overwrite the member's role.
       await deleteRecords(context, Invitation, { email: member.email });
     }
-    if (member.active && !savedMember.active) {
+    if (member.active && (!savedMember.active || savedMember.role !== member.role)) {
       publishAccessChangeAfterCommit(context, member.userId);
     }
     return serializeRecord(context, memberEntity, savedMember);

@@ -34,7 +34,7 @@ export function listReadableEntities(context) {
   return listRecordEntities().filter((entity) => hasPermission(context, entity.permissions.read));
 }
 
-function isLimitedToOwnRecords(context, { permissions: { readAll } }) {
+export function isLimitedToOwnRecords(context, { permissions: { readAll } }) {
   return Boolean(readAll) && getVisibleOwnerId(context, readAll) !== null;
 }
 

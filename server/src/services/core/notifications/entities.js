@@ -13,5 +13,6 @@ export const notificationEntity = {
   ],
   permissions: { read: 'workspace.read', update: 'workspace.read' },
   buildVisibilityCondition: buildNotificationVisibilityCondition,
+  isPrivate: true,
   operations: { update: updateNotification },
 };

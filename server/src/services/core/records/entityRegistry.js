@@ -43,6 +43,8 @@
  * @property {(assignment: { owner: object | null }) => object} [buildAssignmentEvent] Returns the
  *   timeline event that a bulk reassignment adds to each record.
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
+ * @property {boolean} [isPrivate] That condition admits at most the member in the owner column
+ *   of `enable_sync`, so no other member is told of a change.
  * @property {boolean} [canBecomeHidden] An edit other than a reassignment can hide a record, so a
  *   pull lists the id of every changed record that is hidden as removed.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]

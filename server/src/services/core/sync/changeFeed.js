@@ -1,24 +1,35 @@
-import { getActorOwnerId } from '../access/visibility.js';
+import { difference } from 'es-toolkit';
 import { assertPermission } from '../access/permissions.js';
 import { decodeCursor, encodeCursor } from '../records/pagination.js';
 import { queryRows } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecords } from '../access/visibleRecords.js';
-import { formatChangeTimeSql } from './syncState.js';
+import { AUDIENCE_SQL, getAudienceParameters } from './changeAudience.js';
+import { findLatestChangeTime, formatChangeTimeSql, selectLatestTime } from './changeTimes.js';
 import { WORKING_SET_SIZE } from './workingSet.js';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
+/** True for a row of `record_changes` whose record `$readerId` can have lost. */
+export const REMOVAL_SQL = '(deleted OR $readerId::uuid = ANY(former_owner_ids))';
+
 function findChangesAfter(context, entity, position, { limit, offset = 0 }) {
   return queryRows(
     context,
-    `SELECT record_id AS id, deleted, former_owner_ids AS "formerOwnerIds",
+    `SELECT record_id AS id, ${REMOVAL_SQL} AS "canBeRemoval",
        ${formatChangeTimeSql('changed_at')} AS "changedAt"
      FROM record_changes
-     WHERE workspace_id = $workspaceId AND entity = $entityName
+     WHERE workspace_id = $workspaceId AND entity = $entityName AND ${AUDIENCE_SQL}
        AND (changed_at, record_id) > ($changedAt::timestamptz, $recordId::uuid)
      ORDER BY changed_at, record_id
      LIMIT $limit OFFSET $offset`,
-    { entityName: entity.name, changedAt: position.value, recordId: position.id, limit, offset },
+    {
+      ...getAudienceParameters(context),
+      entityName: entity.name,
+      changedAt: position.value,
+      recordId: position.id,
+      limit,
+      offset,
+    },
   );
 }
 
@@ -28,14 +39,21 @@ async function isBacklogTooLarge(context, entity, position) {
   return excessChanges.length > 0;
 }
 
-function listRemovedIds(context, entity, changes, visibleRecords) {
-  const visibleIds = new Set(visibleRecords.map((record) => record.id));
-  const canBeCached = ({ deleted, formerOwnerIds }) =>
-    deleted || entity.canBecomeHidden || formerOwnerIds.includes(getActorOwnerId(context));
+/**
+ * Returns the visible `records` among `ids`, and the `removedIds` that a client can have cached.
+ * @param {string[]} changes.removalCandidateIds The `ids` for which REMOVAL_SQL is true.
+ */
+export async function loadChangedRecords(context, entity, { ids, removalCandidateIds }) {
+  if (ids.length === 0) {
+    return { records: [], removedIds: [] };
+  }
 
-  return changes
-    .filter((change) => !visibleIds.has(change.id) && canBeCached(change))
-    .map((change) => change.id);
+  const records = await findVisibleRecords(context, entity, { id: ids });
+  const visibleIds = records.map((record) => record.id);
+  return {
+    records: await serializeRecords(context, entity, records),
+    removedIds: difference(entity.canBecomeHidden ? ids : removalCandidateIds, visibleIds),
+  };
 }
 
 /** Returns one page of changes. Hidden records are skipped, so a page can be short or empty. */
@@ -43,20 +61,25 @@ export async function listChangedRecords(context, entity, { updatedSince, cursor
   assertPermission(context, entity.permissions.read);
 
   const position = decodeCursor(cursor) ?? { value: updatedSince, id: MAX_UUID };
+  // Read before the page, so that the last page covers every change up to this time.
+  const latestChangeTime = await findLatestChangeTime(context, entity, position.value);
   const rows = await findChangesAfter(context, entity, position, { limit: limit + 1 });
   const changes = rows.slice(0, limit);
   const lastChange = changes.at(-1);
 
-  const records = await findVisibleRecords(context, entity, { id: changes.map(({ id }) => id) });
-  const meta = { removedIds: listRemovedIds(context, entity, changes, records), nextCursor: null };
+  const { records, removedIds } = await loadChangedRecords(context, entity, {
+    ids: changes.map(({ id }) => id),
+    removalCandidateIds: changes.filter((change) => change.canBeRemoval).map(({ id }) => id),
+  });
+  const meta = { removedIds, nextCursor: null };
 
   if (rows.length > limit) {
     meta.nextCursor = encodeCursor({ value: lastChange.changedAt, id: lastChange.id });
     meta.resyncRequired = !cursor && (await isBacklogTooLarge(context, entity, position));
   } else {
-    meta.syncedAt = lastChange?.changedAt ?? position.value;
+    meta.syncedAt = selectLatestTime([lastChange?.changedAt, latestChangeTime]) ?? position.value;
   }
-  return { data: await serializeRecords(context, entity, records), meta };
+  return { data: records, meta };
 }
 
 export async function isRecordDeleted(context, entity, recordId) {
