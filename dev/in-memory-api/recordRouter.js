@@ -11,6 +11,27 @@ function getInitialValues(entity) {
   return valuesByEntity[entity];
 }
 
+function splitChanges(changes) {
+  return {
+    records: changes.filter((change) => !change.isDeleted).map((change) => change.record),
+    removedIds: changes.filter((change) => change.isDeleted).map((change) => change.record.id),
+  };
+}
+
+/** Returns the `changes` of a sync state. */
+function groupRecentChanges(allChanges, updatedSince) {
+  const recentChanges = allChanges.filter(({ changedAt }) => changedAt > updatedSince);
+  const changesByEntity = {};
+
+  for (const entity of new Set(recentChanges.map((change) => change.entity))) {
+    const changes = recentChanges.filter((change) => change.entity === entity);
+    const hasBulkChanges = changes.some((change) => change.isBulk);
+    const page = splitChanges(changes.filter((change) => !change.isBulk));
+    changesByEntity[entity] = { ...page, isComplete: !hasBulkChanges, hasBulkChanges };
+  }
+  return changesByEntity;
+}
+
 export function createRecordRouter(records, faults) {
   const resultsByItemId = new Map();
 
@@ -40,13 +61,16 @@ export function createRecordRouter(records, faults) {
     );
   }
 
-  function getSyncState({ session: { workspace, member }, query }, response) {
+  function getSyncState({ session: { workspace, member }, query: { scope, updatedSince } }, response) {
     const changes = records.listChanges(workspace.id).filter(({ entity }) => hasListRoute(entity));
+    const resyncRequired = (scope ?? member.role) !== member.role;
     sendData(response, {
       scope: member.role,
-      resyncRequired: (query.scope ?? member.role) !== member.role,
+      resyncRequired,
       workspaceUpdatedAt: workspace.updatedAt,
       entities: Object.fromEntries(changes.map(({ entity, changedAt }) => [entity, changedAt])),
+      syncedAt: changes.at(-1)?.changedAt,
+      changes: updatedSince && !resyncRequired ? groupRecentChanges(changes, updatedSince) : undefined,
     });
   }
 
@@ -54,16 +78,13 @@ export function createRecordRouter(records, faults) {
     const changes = records
       .listChanges(session.workspace.id)
       .filter(({ entity, changedAt }) => entity === params.entity && changedAt > updatedSince);
+    const page = splitChanges(changes);
 
-    sendData(
-      response,
-      changes.filter((change) => !change.isDeleted).map((change) => change.record),
-      {
-        removedIds: changes.filter((change) => change.isDeleted).map((change) => change.record.id),
-        syncedAt: changes.at(-1)?.changedAt ?? updatedSince,
-        nextCursor: null,
-      },
-    );
+    sendData(response, page.records, {
+      removedIds: page.removedIds,
+      syncedAt: changes.at(-1)?.changedAt ?? updatedSince,
+      nextCursor: null,
+    });
   }
 
   /** Pages through the latest changes first. It applies no filter. */

@@ -25,7 +25,7 @@ export function createRecordStore() {
     return entry?.isDeleted ? undefined : entry?.record;
   }
 
-  /** Lists `{ entity, record, isDeleted, changedAt }`, oldest change first. */
+  /** Lists `{ entity, record, isDeleted, isBulk, changedAt }`, oldest change first. */
   function listChanges(workspaceId) {
     return [...entriesByKey.values()]
       .filter((entry) => entry.record.workspaceId === workspaceId)
@@ -61,6 +61,11 @@ export function createRecordStore() {
       });
       writeEntry(entity, record, false);
       return record;
+    },
+
+    /** Makes the record's latest change part of bulk work, which a sync state leaves out. */
+    markBulkChange(entity, id) {
+      entriesByKey.get(buildKey(entity, id)).isBulk = true;
     },
 
     deleteRecord: (workspaceId, entity, id) => writeEntry(entity, { id, workspaceId }, true),

@@ -2,16 +2,26 @@ export const NETWORK_ERROR_CODE = 'NETWORK_UNAVAILABLE';
 
 const AXIOS_TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
+// A misconfigured proxy must not stop a phone's syncs for longer.
+const MAX_RETRY_AFTER_MS = 5 * 60_000;
+
 export class ApiError extends Error {
   /** @param {import('./schema').components['schemas']['ApiError']} error */
-  constructor({ status, code, message, details = [], isTimeout = false }) {
+  constructor({ status, code, message, details = [], isTimeout = false, retryAfterMs }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.details = details;
     this.isTimeout = isTimeout;
+    this.retryAfterMs = retryAfterMs;
   }
+}
+
+/** @param {string} [header] A number of seconds, or an HTTP date. */
+function parseRetryAfterMs(header) {
+  const delayMs = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - Date.now();
+  return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_AFTER_MS) : undefined;
 }
 
 /**
@@ -20,12 +30,13 @@ export class ApiError extends Error {
  */
 export function convertAxiosError({ response, code, message }) {
   const body = response?.data?.error;
+  const retryAfterMs = parseRetryAfterMs(response?.headers?.['retry-after']);
   if (body?.code) {
-    return new ApiError({ ...body, status: response.status });
+    return new ApiError({ ...body, status: response.status, retryAfterMs });
   }
   if (response?.status === 413) {
     return new ApiError({ status: 413, code: 'PAYLOAD_TOO_LARGE', message });
   }
   const isTimeout = AXIOS_TIMEOUT_CODES.includes(code) || response?.status === 504;
-  return new ApiError({ code: NETWORK_ERROR_CODE, message, isTimeout });
+  return new ApiError({ code: NETWORK_ERROR_CODE, message, isTimeout, retryAfterMs });
 }

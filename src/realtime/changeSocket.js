@@ -5,23 +5,33 @@ import { getRetryDelayMs } from '../sync/syncLoop';
 export function connectChangeSocket({ apiUrl, session, workspaceSync, ticketPresence }) {
   const socket = io(apiUrl, {
     transports: ['websocket'],
+    randomizationFactor: 1,
     auth: (sendCredentials) => sendCredentials({ accessToken: session.getAccessToken() }),
   });
+  let needsServerCheck = false;
   let rejectionCount = 0;
   let reconnectTimer;
 
   function handleConnection() {
+    needsServerCheck = true;
     rejectionCount = 0;
     workspaceSync.requestSync();
   }
 
   // Socket.IO does not reconnect after the server refuses or ends a socket. The sync refreshes an
-  // expired token meanwhile, and shows whether the server still answers.
-  function handleLostConnection() {
-    workspaceSync.requestSync();
-    if (!socket.active) {
-      rejectionCount += 1;
-      reconnectTimer = setTimeout(() => socket.connect(), getRetryDelayMs(rejectionCount));
+  // expired token meanwhile.
+  function handleRejection() {
+    workspaceSync.requestRealtimeSync();
+    rejectionCount += 1;
+    reconnectTimer = setTimeout(() => socket.connect(), getRetryDelayMs(rejectionCount));
+  }
+
+  // One sync shows whether the server still answers. It waits for a failed reconnection, because a
+  // restart disconnects every phone at the same moment.
+  function handleConnectionFailure() {
+    if (needsServerCheck) {
+      needsServerCheck = false;
+      workspaceSync.requestRealtimeSync();
     }
   }
 
@@ -29,8 +39,8 @@ export function connectChangeSocket({ apiUrl, session, workspaceSync, ticketPres
   socket.on('changes', workspaceSync.handleRemoteChanges);
   socket.on('accessRevoked', session.reloadProfileInBackground);
   socket.on('connect', handleConnection);
-  socket.on('disconnect', handleLostConnection);
-  socket.on('connect_error', () => !socket.active && handleLostConnection());
+  socket.on('disconnect', () => !socket.active && handleRejection());
+  socket.on('connect_error', () => (socket.active ? handleConnectionFailure() : handleRejection()));
 
   return function disconnectSocket() {
     clearTimeout(reconnectTimer);

@@ -1,108 +1,4 @@
-import { reloadDisplayedRecords } from './displayedRecords';
-
-const PAGE_SIZE = 500;
-const WORKING_SET_SIZE = 5000;
-
-// Pulls and list pages add to the working set. Past this many additions it is loaded again.
-const MAX_ADDED_RECORD_COUNT = 2500;
-
-// A phone opens few connections to one host, and a queued request's timeout is already running.
-const MAX_CONCURRENT_PULL_COUNT = 3;
-
-/** The first screens need these, so they load before the others. */
-const PRIORITY_ENTITIES = [
-  'members',
-  'pipelines',
-  'stages',
-  'leads',
-  'tickets',
-  'opportunities',
-  'activities',
-];
-
-/** Replaces the entity's records, page by page. Returns the entity's pull state. */
-async function loadWorkingSet(syncContext, entity, changedAt) {
-  const { api, cache } = syncContext;
-  const loadedIds = new Set();
-  let meta = { isComplete: true };
-
-  // An entity without any change has no records.
-  if (changedAt !== null) {
-    do {
-      const page = await api.getPage(`/${entity}`, {
-        workingSet: true,
-        limit: PAGE_SIZE,
-        cursor: meta.nextCursor,
-      });
-      page.data.forEach((record) => loadedIds.add(record.id));
-      // After a database restore, the server's versions are lower than the cached ones.
-      cache.overwriteRecords(entity, page.data);
-      meta = page.meta;
-    } while (meta.nextCursor);
-  }
-
-  const retainedIds = meta.isComplete
-    ? loadedIds
-    : await reloadDisplayedRecords(syncContext, entity, loadedIds);
-  cache.evictRecords(entity, (record) => !retainedIds.has(record.id));
-  return { syncedAt: changedAt, isComplete: meta.isComplete, loadedCount: retainedIds.size };
-}
-
-/** Returns the next `syncedAt`, or null when the working set must be loaded instead. */
-async function loadChanges({ api, cache }, entity, { syncedAt: updatedSince, loadedCount }) {
-  let meta = {};
-  do {
-    const page = await api.getPage(`/${entity}`, {
-      updatedSince,
-      limit: PAGE_SIZE,
-      cursor: meta.nextCursor,
-    });
-    meta = page.meta;
-    if (meta.resyncRequired) {
-      return null;
-    }
-    cache.removeRecords(entity, meta.removedIds);
-    cache.storeRecords(entity, page.data);
-  } while (meta.nextCursor);
-
-  const maxRecordCount = Math.max(WORKING_SET_SIZE, loadedCount) + MAX_ADDED_RECORD_COUNT;
-  return cache.listRecords(entity).length > maxRecordCount ? null : meta.syncedAt;
-}
-
-async function pullEntity(syncContext, entity, changedAt) {
-  const { cache } = syncContext;
-  const previousState = cache.getPullState().entities[entity];
-
-  const syncedAt =
-    previousState?.syncedAt && (await loadChanges(syncContext, entity, previousState));
-  const entityState = syncedAt
-    ? { ...previousState, syncedAt }
-    : await loadWorkingSet(syncContext, entity, changedAt);
-
-  cache.updatePullState({ entities: { ...cache.getPullState().entities, [entity]: entityState } });
-}
-
-/** Returns the errors. A failure ends one worker, so a lost connection costs few timeouts. */
-async function pullEntities(syncContext, entities, changeTimes) {
-  // An entity without any change needs no request.
-  const queue = [
-    ...new Set([
-      ...entities.filter((entity) => changeTimes[entity] === null),
-      ...PRIORITY_ENTITIES.filter((entity) => entities.includes(entity)),
-      ...entities,
-    ]),
-  ];
-
-  async function runWorker() {
-    while (queue.length > 0) {
-      const entity = queue.shift();
-      await pullEntity(syncContext, entity, changeTimes[entity]);
-    }
-  }
-
-  const workers = Array.from({ length: MAX_CONCURRENT_PULL_COUNT }, runWorker);
-  return (await Promise.allSettled(workers)).flatMap((result) => result.reason ?? []);
-}
+import { isWorkingSetOversized, pullEntities } from './entityPull';
 
 /** Forgets every cursor, and the records of entities that the member may no longer read. */
 function resetPullState(cache, readableEntities) {
@@ -145,36 +41,81 @@ export function getCoverage(pullState, entity) {
 }
 
 /**
- * Pulls the entities that changed on the server.
+ * Stores the changes that came with the sync state, and advances the cursors of the entities that
+ * lack no other change. Returns the entities whose records changed.
+ */
+function applyRecentChanges(cache, outdatedEntities, { entities: changeTimes, changes }) {
+  const pullState = cache.getPullState();
+  const loadedEntities = outdatedEntities.filter(
+    (entity) => pullState.entities[entity]?.syncedAt !== undefined && entity in pullState.changeTimes,
+  );
+  const changedEntities = loadedEntities.filter(
+    (entity) => changes[entity]?.records.length > 0 || changes[entity]?.removedIds.length > 0,
+  );
+
+  // A removal evicts the record's children, which can be among the changed records.
+  changedEntities.forEach((entity) => cache.removeRecords(entity, changes[entity].removedIds));
+  changedEntities.forEach((entity) => cache.storeRecords(entity, changes[entity].records));
+
+  // `changes` starts at the previous sync state, which a failed or deferred pull did not reach.
+  const incompleteEntities = [
+    ...listOutdatedEntities(pullState, pullState.changeTimes),
+    ...loadedEntities.filter((entity) => changes[entity]?.isComplete === false),
+    ...changedEntities.filter((entity) => isWorkingSetOversized(cache, entity)),
+  ];
+  const entities = { ...pullState.entities };
+  for (const entity of loadedEntities.filter((name) => !incompleteEntities.includes(name))) {
+    entities[entity] = { ...entities[entity], syncedAt: changeTimes[entity] };
+  }
+  cache.updatePullState({ entities });
+  return changedEntities;
+}
+
+/**
+ * Pulls the server's changes. One request brings the recent ones of all entities. A first load,
+ * bulk work and a long backlog take further requests.
  * @param {() => Promise<void>} syncContext.reloadProfile Called when the role or workspace changed.
  * @param {(entities: string[]) => void} syncContext.onEntitiesPulled
  */
-export async function pullChanges(syncContext) {
-  const { api, cache, reloadProfile, onEntitiesPulled } = syncContext;
+export async function pullChanges(syncContext, { defersBulkChanges }) {
+  const { api, cache, bulkWork, reloadProfile, onEntitiesPulled } = syncContext;
   const previousState = cache.getPullState();
-  const { scope, resyncRequired, workspaceUpdatedAt, entities } = await api.get('/sync/state', {
+  const syncState = await api.get('/sync/state', {
     scope: previousState.scope,
+    updatedSince: previousState.syncedAt,
   });
+  const { scope, resyncRequired, workspaceUpdatedAt, syncedAt, entities: changeTimes } = syncState;
+  bulkWork.trackChanges(syncState.changes ?? {});
 
   const hasWorkspaceChanged = previousState.workspaceUpdatedAt !== workspaceUpdatedAt;
   if (resyncRequired || (hasWorkspaceChanged && previousState.scope)) {
     await reloadProfile();
   }
   if (resyncRequired) {
-    resetPullState(cache, entities);
+    resetPullState(cache, changeTimes);
   }
 
-  const outdatedEntities = listOutdatedEntities(cache.getPullState(), entities);
+  const outdatedEntities = listOutdatedEntities(cache.getPullState(), changeTimes);
   if (outdatedEntities.length === 0 && !hasWorkspaceChanged) {
-    return;
+    return { hasDeferredChanges: false };
   }
 
-  cache.updatePullState({ scope, workspaceUpdatedAt, readableEntities: Object.keys(entities) });
-  const errors = await pullEntities(syncContext, outdatedEntities, entities);
-  onEntitiesPulled(outdatedEntities);
+  const changedEntities = syncState.changes
+    ? applyRecentChanges(cache, outdatedEntities, syncState)
+    : [];
+  const readableEntities = Object.keys(changeTimes);
+  cache.updatePullState({ scope, workspaceUpdatedAt, syncedAt, changeTimes, readableEntities });
+
+  const remainingEntities = listOutdatedEntities(cache.getPullState(), changeTimes);
+  const dueEntities = remainingEntities.filter(
+    (entity) => !(defersBulkChanges && bulkWork.hasOngoingWork(entity)),
+  );
+  const errors = await pullEntities(syncContext, dueEntities, changeTimes);
+  onEntitiesPulled([...changedEntities, ...dueEntities]);
   await cache.savePullState();
 
   if (errors.length > 0) {
     throw errors[0];
   }
+  return { hasDeferredChanges: dueEntities.length < remainingEntities.length };
 }

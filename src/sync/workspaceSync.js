@@ -1,6 +1,7 @@
 import { buildWorkspacePrefix, FILE_INDEX_DIRECTORY } from '../api/storageKeys';
 import { createObservable } from '../utils/observable';
 import { createScopedStorage } from '../utils/scopedStorage';
+import { createBulkWorkTracker } from './bulkWork';
 import { createOtherOutboxPush } from './otherOutboxes';
 import { createOutbox } from './outbox';
 import { listEffects } from './outboxItems';
@@ -81,6 +82,7 @@ export async function openWorkspaceSync({
     queryClient,
     workspaceId,
     batchLimit: {},
+    bulkWork: createBulkWorkTracker(),
     reloadProfile,
     onEntitiesPulled: (entities) => invalidateDependentQueries(queryClient, entities),
   };
@@ -101,13 +103,17 @@ export async function openWorkspaceSync({
   });
 
   // Push and pull never overlap, so an older pull cannot undo an acknowledged edit.
-  const { status, requestSync, handleConnectivityChange, stopLoop } = createSyncLoop(async () => {
+  async function syncOnce(pullOptions) {
     await pushOutbox(syncContext);
-    await pullChanges(syncContext);
+    const pullResult = await pullChanges(syncContext, pullOptions);
     await removeAcknowledgedItems(outbox);
     refetchFailedQueries(queryClient);
     await pushOtherOutboxes();
-  });
+    return pullResult;
+  }
+
+  const { status, requestSync, requestRealtimeSync, handleConnectivityChange, stopLoop } =
+    createSyncLoop(syncOnce);
 
   const [stopPersisting] = await Promise.all([
     persistServerQueries(queryClient, openStorage('cache', 'server/')),
@@ -124,6 +130,7 @@ export async function openWorkspaceSync({
     outbox,
     status,
     requestSync,
+    requestRealtimeSync,
     handleConnectivityChange,
     edits: createRecordEdits({ outbox, requestSync }),
 
@@ -150,7 +157,7 @@ export async function openWorkspaceSync({
 
     handleRemoteChanges(event) {
       if (isCacheOutdated(cache.getPullState(), event)) {
-        requestSync();
+        requestRealtimeSync();
       }
     },
 

@@ -9,3 +9,16 @@ test.each([
 ])('converts %s', (_description, response, expectedCode) => {
   expect(convertAxiosError({ response }).code).toBe(expectedCode);
 });
+
+test.each([
+  ['5', 5000],
+  ['86400', 300_000],
+  ['Fri, 01 Jan 2100 00:00:00 GMT', 300_000],
+  ['Wed, 01 Jan 2020 00:00:00 GMT', undefined],
+  ['soon', undefined],
+  [undefined, undefined],
+])('reads the Retry-After header %j as %j ms', (header, expectedMs) => {
+  const response = { status: 503, headers: { 'retry-after': header } };
+
+  expect(convertAxiosError({ response }).retryAfterMs).toBe(expectedMs);
+});

@@ -32,15 +32,110 @@ test('makes one request when nothing changed', async () => {
   ]);
 });
 
+test('makes one request when several entities changed', async () => {
+  const contact = workspace.saveRecord('contacts', { name: 'Priya Raman' });
+  await sync.requestSync();
+  const editedLead = workspace.saveRecord('leads', { id: lead.id, phone: '555 0101' });
+  workspace.server.records.deleteRecord(workspace.workspace.id, 'contacts', contact.id);
+  const previousCount = workspace.server.listRequests().length;
+
+  await sync.requestSync();
+
+  expect(workspace.server.listRequests()).toHaveLength(previousCount + 1);
+  expect(getLead()).toEqual(editedLead);
+  expect(sync.getRecordView('contacts').records).toEqual([]);
+});
+
+test('continues from the cursors of a release that stored no workspace cursor', async () => {
+  sync.cache.updatePullState({ syncedAt: undefined, changeTimes: undefined });
+  const editedLead = workspace.saveRecord('leads', { id: lead.id, phone: '555 0101' });
+
+  await sync.requestSync();
+
+  expect(getLead()).toEqual(editedLead);
+});
+
+describe('bulk work', () => {
+  let clockSpy;
+
+  function importLead() {
+    const importedLead = workspace.saveRecord('leads', { lastName: 'Imported' });
+    workspace.server.records.markBulkChange('leads', importedLead.id);
+    return importedLead;
+  }
+
+  function runRealtimeSyncAt(timeMs) {
+    clockSpy.mockReturnValue(timeMs);
+    sync.requestRealtimeSync();
+    return new Promise((resolve) => sync.status.subscribe(resolve));
+  }
+
+  beforeEach(async () => {
+    clockSpy = jest.spyOn(Date, 'now');
+    importLead();
+    await runRealtimeSyncAt(0);
+  });
+
+  afterEach(() => clockSpy.mockRestore());
+
+  test('is loaded at once during its first seconds', async () => {
+    const { id } = importLead();
+
+    await runRealtimeSyncAt(2000);
+
+    expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+  });
+
+  test('is deferred while it continues, unlike a teammate’s edit', async () => {
+    const { id } = importLead();
+    const editedLead = workspace.saveRecord('leads', { id: lead.id, phone: '555 0101' });
+
+    await runRealtimeSyncAt(3000);
+
+    expect(getDisplayedRecord(sync, 'leads', id)).toBeUndefined();
+    expect(getLead()).toEqual(editedLead);
+  });
+
+  test('is loaded after it ends, although a later edit arrived first', async () => {
+    const { id } = importLead();
+    await runRealtimeSyncAt(3000);
+    workspace.saveRecord('leads', { id: lead.id, phone: '555 0101' });
+    await runRealtimeSyncAt(4000);
+
+    await runRealtimeSyncAt(8000);
+
+    expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+  });
+
+  test('is loaded by a sync that the user asks for', async () => {
+    const { id } = importLead();
+    await runRealtimeSyncAt(3000);
+
+    await sync.requestSync();
+
+    expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+  });
+
+  test('is loaded by the next sync after its request fails', async () => {
+    const { id } = importLead();
+    workspace.server.faults.failNextRequest('GET /leads', 503, 'SERVER_BUSY');
+    await sync.requestSync();
+
+    await sync.requestSync();
+
+    expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+  });
+});
+
 test('never shows a record again that was deleted while an older pull was open', async () => {
-  const { getPage } = sync.api;
+  const { get } = sync.api;
   const displayedLeads = new Set();
   workspace.saveRecord('leads', { id: lead.id, phone: '555 0101' });
-  jest.spyOn(sync.api, 'getPage').mockImplementationOnce(async (...parameters) => {
-    const olderPage = await getPage(...parameters);
+  jest.spyOn(sync.api, 'get').mockImplementationOnce(async (...parameters) => {
+    const olderState = await get(...parameters);
     await sync.edits.deleteRecord('leads', lead);
     sync.subscribe(() => displayedLeads.add(getLead()));
-    return olderPage;
+    return olderState;
   });
 
   await sync.requestSync();
@@ -119,7 +214,7 @@ test('evicts an entity that the new role may not read', async () => {
 
 test('loads leads first, with at most three requests at a time', async () => {
   for (const entity of ['campaigns', 'templates', 'workflows', 'surveys', 'leads']) {
-    workspace.saveRecord(entity, {});
+    workspace.server.records.markBulkChange(entity, workspace.saveRecord(entity, {}).id);
   }
   const { getPage } = sync.api;
   const concurrentCounts = [];

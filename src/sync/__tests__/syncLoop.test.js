@@ -2,19 +2,61 @@ import { NETWORK_ERROR_CODE } from '../../api/ApiError';
 import { createSyncLoop } from '../syncLoop';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
-test('retries with a delay that doubles up to 30 seconds', async () => {
+/** Starts a loop whose syncs fail with `error`. `attemptSeconds` collects their times. */
+async function startFailingLoop(error, randomValue) {
+  jest.spyOn(Math, 'random').mockReturnValue(randomValue);
   const attemptSeconds = [];
   const loop = createSyncLoop(() => {
     attemptSeconds.push(Date.now() / 1000);
-    return Promise.reject({ code: NETWORK_ERROR_CODE });
+    return Promise.reject(error);
   });
+  await loop.requestSync();
+  return { loop, attemptSeconds };
+}
+
+test.each([
+  [0, [0, 0.5, 1.5, 3.5, 7.5, 15.5, 30.5, 45.5, 60.5]],
+  [1, [0, 1, 3, 7, 15, 31, 61]],
+])('with random value %i, retries with a doubling delay at %j s', async (randomValue, expected) => {
+  const { attemptSeconds } = await startFailingLoop({ code: NETWORK_ERROR_CODE }, randomValue);
+
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  expect(attemptSeconds).toEqual(expected);
+});
+
+test('sends nothing until Retry-After has passed, whatever asks for a sync', async () => {
+  const { loop, attemptSeconds } = await startFailingLoop({ status: 429, retryAfterMs: 8000 }, 0.5);
 
   await loop.requestSync();
-  await jest.advanceTimersByTimeAsync(91_000);
+  loop.requestRealtimeSync();
+  loop.handleConnectivityChange(true);
+  await jest.advanceTimersByTimeAsync(12_000);
 
-  expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+  expect(attemptSeconds).toEqual([0, 12]);
+});
+
+test('a realtime event does not shorten the delay after a 503', async () => {
+  const { loop, attemptSeconds } = await startFailingLoop({ status: 503 }, 1);
+
+  loop.requestRealtimeSync();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(attemptSeconds).toEqual([0, 1]);
+});
+
+test('syncs again within 10 seconds after it deferred changes', async () => {
+  const syncOnce = jest.fn().mockResolvedValueOnce({ hasDeferredChanges: true });
+
+  createSyncLoop(syncOnce).requestRealtimeSync();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(syncOnce).toHaveBeenCalledTimes(2);
 });
 
 test.each([
