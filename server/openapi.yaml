@@ -3364,6 +3364,8 @@ components:
       $ref: openapi/surveys.yaml#/schemas/Survey
     SyncState:
       $ref: openapi/sync.yaml#/schemas/SyncState
+    EntityChanges:
+      $ref: openapi/sync.yaml#/schemas/EntityChanges
     OutboxBatch:
       $ref: openapi/sync.yaml#/schemas/OutboxBatch
     OutboxItem:
@@ -3645,6 +3647,7 @@ components:
         - SCHEDULED_AT_IN_PAST
         - SELECTION_CHANGED
         - SENDING_DOMAIN_EXISTS
+        - SERVER_BUSY
         - SESSION_EXPIRED
         - SLUG_TAKEN
         - SOURCE_NOT_DELETABLE

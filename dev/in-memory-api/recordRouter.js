@@ -61,7 +61,10 @@ export function createRecordRouter(records, faults) {
     );
   }
 
-  function getSyncState({ session: { workspace, member }, query: { scope, updatedSince } }, response) {
+  function getSyncState(
+    { session: { workspace, member }, query: { scope, updatedSince } },
+    response,
+  ) {
     const changes = records.listChanges(workspace.id).filter(({ entity }) => hasListRoute(entity));
     const resyncRequired = (scope ?? member.role) !== member.role;
     sendData(response, {
@@ -70,7 +73,8 @@ export function createRecordRouter(records, faults) {
       workspaceUpdatedAt: workspace.updatedAt,
       entities: Object.fromEntries(changes.map(({ entity, changedAt }) => [entity, changedAt])),
       syncedAt: changes.at(-1)?.changedAt,
-      changes: updatedSince && !resyncRequired ? groupRecentChanges(changes, updatedSince) : undefined,
+      changes:
+        updatedSince && !resyncRequired ? groupRecentChanges(changes, updatedSince) : undefined,
     });
   }
 

@@ -47,7 +47,8 @@ export function getCoverage(pullState, entity) {
 function applyRecentChanges(cache, outdatedEntities, { entities: changeTimes, changes }) {
   const pullState = cache.getPullState();
   const loadedEntities = outdatedEntities.filter(
-    (entity) => pullState.entities[entity]?.syncedAt !== undefined && entity in pullState.changeTimes,
+    (entity) =>
+      pullState.entities[entity]?.syncedAt !== undefined && entity in pullState.changeTimes,
   );
   const changedEntities = loadedEntities.filter(
     (entity) => changes[entity]?.records.length > 0 || changes[entity]?.removedIds.length > 0,

@@ -15,7 +15,11 @@ test.each([
   io.mockReturnValue(socket);
   connectChangeSocket({
     session: { reloadProfileInBackground: jest.fn() },
-    workspaceSync: { requestSync, requestRealtimeSync: requestSync, handleRemoteChanges: jest.fn() },
+    workspaceSync: {
+      requestSync,
+      requestRealtimeSync: requestSync,
+      handleRemoteChanges: jest.fn(),
+    },
   });
 
   eventNames.forEach((eventName) => socket.emit(eventName));

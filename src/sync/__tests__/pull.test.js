@@ -57,6 +57,7 @@ test('continues from the cursors of a release that stored no workspace cursor', 
 
 describe('bulk work', () => {
   let clockSpy;
+  let startTime;
 
   function importLead() {
     const importedLead = workspace.saveRecord('leads', { lastName: 'Imported' });
@@ -64,13 +65,14 @@ describe('bulk work', () => {
     return importedLead;
   }
 
-  function runRealtimeSyncAt(timeMs) {
-    clockSpy.mockReturnValue(timeMs);
+  function runRealtimeSyncAt(elapsedMs) {
+    clockSpy.mockReturnValue(startTime + elapsedMs);
     sync.requestRealtimeSync();
     return new Promise((resolve) => sync.status.subscribe(resolve));
   }
 
   beforeEach(async () => {
+    startTime = Date.now();
     clockSpy = jest.spyOn(Date, 'now');
     importLead();
     await runRealtimeSyncAt(0);

@@ -106,7 +106,9 @@ describe.each(['lead_id = $leadId', 'other_lead_ids = ARRAY[$leadId::uuid]'])(
     test('receives the lead’s earlier and later notes', async () => {
       const laterNote = await addNote();
 
-      expect(await pullActivityIds()).toEqual(expect.arrayContaining([earlierNote.id, laterNote.id]));
+      expect(await pullActivityIds()).toEqual(
+        expect.arrayContaining([earlierNote.id, laterNote.id]),
+      );
     });
 
     test('receives the removal of a note from before an upgrade', async () => {

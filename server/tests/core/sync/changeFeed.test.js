@@ -78,39 +78,42 @@ test('delivers one transaction to each workspace that it changed', async () => {
 test.each([
   ['the lead feed', (updatedSince) => readAllPages(admin, 'leads', { updatedSince, limit: 10 })],
   ['the sync state', (updatedSince) => pullRecentChanges(admin, 'leads', updatedSince)],
-])('%s keeps a replica exact while eight writers commit concurrently', async (_source, pullLeads) => {
-  const replica = {};
-  let syncedAt = EARLIEST_INSTANT;
-  let isWriting = true;
+])(
+  '%s keeps a replica exact while eight writers commit concurrently',
+  async (_source, pullLeads) => {
+    const replica = {};
+    let syncedAt = EARLIEST_INSTANT;
+    let isWriting = true;
 
-  async function writeLeads() {
-    for (let roundIndex = 0; roundIndex < 4; roundIndex += 1) {
-      await admin.updateRecord('leads', await createLeadFixture(admin), { phone: '555 0101' });
-      await admin.submitDelete('leads', await createLeadFixture(admin));
+    async function writeLeads() {
+      for (let roundIndex = 0; roundIndex < 4; roundIndex += 1) {
+        await admin.updateRecord('leads', await createLeadFixture(admin), { phone: '555 0101' });
+        await admin.submitDelete('leads', await createLeadFixture(admin));
+      }
     }
-  }
 
-  async function updateReplica() {
-    const changes = await pullLeads(syncedAt);
-    Object.assign(
-      replica,
-      keyBy(changes.records, (lead) => lead.id),
-    );
-    changes.removedIds.forEach((id) => delete replica[id]);
-    syncedAt = changes.syncedAt;
-  }
+    async function updateReplica() {
+      const changes = await pullLeads(syncedAt);
+      Object.assign(
+        replica,
+        keyBy(changes.records, (lead) => lead.id),
+      );
+      changes.removedIds.forEach((id) => delete replica[id]);
+      syncedAt = changes.syncedAt;
+    }
 
-  const pendingWrites = Promise.all(Array.from({ length: 8 }, writeLeads)).finally(() => {
-    isWriting = false;
-  });
-  while (isWriting) {
+    const pendingWrites = Promise.all(Array.from({ length: 8 }, writeLeads)).finally(() => {
+      isWriting = false;
+    });
+    while (isWriting) {
+      await updateReplica();
+    }
+    await pendingWrites;
     await updateReplica();
-  }
-  await pendingWrites;
-  await updateReplica();
 
-  expect(replica).toEqual(keyBy(await admin.getData('/leads'), (lead) => lead.id));
-});
+    expect(replica).toEqual(keyBy(await admin.getData('/leads'), (lead) => lead.id));
+  },
+);
 
 test('requires a resync only when the backlog exceeds 5,000 changes', async () => {
   const getFirstPage = () => admin.http.get('/leads').query({ updatedSince: EARLIEST_INSTANT });

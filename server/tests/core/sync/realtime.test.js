@@ -105,7 +105,9 @@ describe.each([
       ['rep', 'rep', 'agent'].map((role) => addMemberClient(admin, role)),
     );
     const lead = await createLeadFixture(rep);
-    const subscriptions = await Promise.all([admin, rep, newOwner, otherRep, agent].map(subscribeClient));
+    const subscriptions = await Promise.all(
+      [admin, rep, newOwner, otherRep, agent].map(subscribeClient),
+    );
     const listOutcomes = (entityName) =>
       subscriptions.map(({ events }) => listChangeTimes(events, entityName).length > 0);
 

@@ -26,7 +26,9 @@ export const AUDIENCE_SQL = `(
 )`;
 
 function isRestrictedToReaders(context, entity) {
-  return entity.buildVisibilityCondition ? entity.isPrivate : isLimitedToOwnRecords(context, entity);
+  return entity.buildVisibilityCondition
+    ? entity.isPrivate
+    : isLimitedToOwnRecords(context, entity);
 }
 
 export function getAudienceParameters(context) {
