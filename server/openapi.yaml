@@ -124,6 +124,8 @@ paths:
     $ref: openapi/attachments.yaml#/paths/~1attachments
   /attachments/{id}:
     $ref: openapi/attachments.yaml#/paths/~1attachments~1{id}
+  /audit-events:
+    $ref: openapi/audit-events.yaml#/paths/~1audit-events
   /auth/register:
     $ref: openapi/auth.yaml#/paths/~1auth~1register
   /auth/login:
@@ -2302,6 +2304,12 @@ paths:
     $ref: openapi/tickets.yaml#/paths/~1tickets~1{id}~1read
   /availability:
     $ref: openapi/tickets.yaml#/paths/~1availability
+  /trash:
+    $ref: openapi/trash.yaml#/paths/~1trash
+  /trash/restore:
+    $ref: openapi/trash.yaml#/paths/~1trash~1restore
+  /trash/{id}/restore:
+    $ref: openapi/trash.yaml#/paths/~1trash~1{id}~1restore
   /workflow-runs:
     $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs
   /workflow-runs/{id}:
@@ -2818,6 +2826,12 @@ components:
       $ref: openapi/attachments.yaml#/schemas/AttachmentIds
     Attachment:
       $ref: openapi/attachments.yaml#/schemas/Attachment
+    AuditActor:
+      $ref: openapi/audit-events.yaml#/schemas/AuditActor
+    AuditChange:
+      $ref: openapi/audit-events.yaml#/schemas/AuditChange
+    AuditEvent:
+      $ref: openapi/audit-events.yaml#/schemas/AuditEvent
     Password:
       $ref: openapi/auth.yaml#/schemas/Password
     CurrentPassword:
@@ -3426,6 +3440,10 @@ components:
       $ref: openapi/tickets.yaml#/schemas/TicketUpdate
     Ticket:
       $ref: openapi/tickets.yaml#/schemas/Ticket
+    TrashEntity:
+      $ref: openapi/trash.yaml#/schemas/TrashEntity
+    TrashEntry:
+      $ref: openapi/trash.yaml#/schemas/TrashEntry
     WorkflowRunStatus:
       $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRunStatus
     WorkflowStep:
@@ -3504,6 +3522,7 @@ components:
         - campaigns_paused
         - companies_assigned
         - contacts_assigned
+        - deletion_failed
         - domain_refused
         - domain_unverified
         - domain_verified
@@ -3531,6 +3550,7 @@ components:
         - quote_accepted
         - quote_declined
         - records_reassigned
+        - restore_failed
         - social_reconnect_required
         - spam_held
         - task_assigned
@@ -3559,6 +3579,7 @@ components:
         - CAMPAIGN_NOT_SCHEDULED
         - CAMPAIGN_SENDING
         - CLOSE_DATE_IN_PAST
+        - CONTACT_IN_TRASH
         - CONTACT_IN_USE
         - CURRENCY_MISMATCH
         - DATABASE_UNAVAILABLE
@@ -3572,6 +3593,7 @@ components:
         - DUPLICATE_LEAD
         - DUPLICATE_NAME
         - DUPLICATE_PIPELINE
+        - DUPLICATE_RECORD
         - DUPLICATE_SKU
         - DUPLICATE_STAGE
         - EMAIL_NOT_DELIVERED
@@ -3678,6 +3700,27 @@ components:
         - WORKFLOW_VALUE_INVALID
         - WORKSPACE_MISMATCH
         - WORKSPACE_NAME_MISMATCH
+    AuditOp:
+      type: string
+      enum:
+        - create
+        - delete
+        - device_signed_out
+        - email_changed
+        - erase
+        - export
+        - password_changed
+        - password_reset
+        - recovery_code_used
+        - recovery_codes_replaced
+        - restore
+        - sign_in
+        - sign_in_failed
+        - two_step_disabled
+        - two_step_enabled
+        - two_step_reset
+        - undo
+        - update
     BulkActionType:
       type: string
       enum:

@@ -94,7 +94,10 @@ schemas:
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       entity: { type: string, maxLength: 64 }
-      op: { type: string, enum: [create, update, delete] }
+      op:
+        description: '`restore` takes the `id` of a record in the trash.'
+        type: string
+        enum: [create, update, delete, restore]
       createdAt: { $ref: 'common.yaml#/schemas/Instant' }
       payload: { type: object, additionalProperties: true }
       baseValues:

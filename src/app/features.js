@@ -40,6 +40,7 @@ import { tasksFeature } from '../features/tasks';
 import { templatesFeature } from '../features/templates';
 import { ticketsFeature } from '../features/tickets';
 import { todayFeature } from '../features/today';
+import { trashFeature } from '../features/trash';
 import { workflowsFeature } from '../features/workflows';
 import { workspacesFeature } from '../features/workspaces';
 
@@ -81,6 +82,7 @@ export const FEATURES = [
   customFieldsFeature,
   mergeFeature,
   listsFeature,
+  trashFeature,
   settingsFeature,
   emailDomainFeature,
   profileFeature,

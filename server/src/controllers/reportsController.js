@@ -1,4 +1,5 @@
 import { loadPrintBrand } from '../services/core/brand/brand.js';
+import { recordExport } from '../services/core/history/auditEvents.js';
 import * as reports from '../services/insights/reports/reports.js';
 import { sendData } from './responses.js';
 
@@ -22,5 +23,6 @@ export async function getReportPdf({ context, params, query }, response) {
   // Loaded on first use, because pdfkit would slow the server's start.
   const { renderReportPdf } = await import('../views/reportPdf/reportPdf.js');
   const content = await renderReportPdf(context.workspace, { ...report, summary }, brand);
+  await recordExport(context, 'reports', { report: params.name, ...query });
   response.attachment(`${report.name}.pdf`).send(content);
 }

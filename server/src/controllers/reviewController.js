@@ -1,4 +1,5 @@
 import { loadPrintBrand } from '../services/core/brand/brand.js';
+import { recordExport } from '../services/core/history/auditEvents.js';
 import * as pipelineReview from '../services/insights/review/pipelineReview.js';
 import * as reviewEntries from '../services/insights/review/reviewEntries.js';
 import { sendData } from './responses.js';
@@ -24,5 +25,6 @@ export async function getReviewPdf({ context, query }, response) {
     { ...review, scopeNames, pipelineId: query.pipelineId },
     brand,
   );
+  await recordExport(context, 'reports', { report: 'pipeline-review', ...query });
   response.attachment('pipeline-review.pdf').send(content);
 }

@@ -9,6 +9,7 @@ import { automationFeature } from './automation.js';
 import { coreFeature } from './core.js';
 import { customersFeature } from './customers.js';
 import { dataTransferFeature } from './dataTransfer.js';
+import { governanceFeature } from './governance.js';
 import { insightsFeature } from './insights.js';
 import { mailFeature } from './mail.js';
 import { marketingFeature } from './marketing.js';
@@ -43,6 +44,7 @@ const FEATURES = [
   marketingFeature,
   automationFeature,
   accountsFeature,
+  governanceFeature,
   insightsFeature,
   dataTransferFeature,
   coreFeature,

@@ -16,6 +16,7 @@ import { deleteExpiredHeldMails } from '../services/mail/inbound/heldMails.js';
 import { startSmtpListener } from '../services/mail/inbound/smtpListener.js';
 import {
   cancelDeletedMeetings,
+  reinviteRestoredMeetings,
   updateInvitation,
 } from '../services/mail/meetings/meetingInvitations.js';
 import { suppressionEntity } from '../services/mail/suppressions/entities.js';
@@ -31,7 +32,10 @@ export const mailFeature = {
   ],
   publicRouters: [alertLinksRouter, calendarFeedsRouter],
   eventListeners: [{ eventName: 'meeting_updated', handleEvent: updateInvitation }],
-  changeListeners: [{ entityNames: ['activities'], handleChanges: cancelDeletedMeetings }],
+  changeListeners: [
+    { entityNames: ['activities'], handleChanges: cancelDeletedMeetings },
+    { entityNames: ['activities'], handleChanges: reinviteRestoredMeetings },
+  ],
   workspaceRouters: [
     messagesRouter,
     meetingsRouter,

@@ -8,4 +8,5 @@ export const Notification = defineSyncedModel('Notification', 'notifications', {
   parentType: DataTypes.TEXT,
   parentId: DataTypes.UUID,
   read: DataTypes.BOOLEAN,
+  notifiedAt: DataTypes.DATE,
 });

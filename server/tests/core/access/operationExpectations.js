@@ -154,6 +154,12 @@ function createBulkJob({ clientsByRole }, role) {
   return readData(http.post('/bulk-jobs').send({ entity: 'contacts', filters: { q: 'Nobody' } }));
 }
 
+async function createTrashedLead(workspace) {
+  const lead = await createTargetRecord(workspace, 'leads', 'admin');
+  await workspace.clientsByRole.admin.submitDelete('leads', lead);
+  return lead;
+}
+
 const MESSAGE = { subject: 'News', body: 'Hello' };
 const WRONG_PASSWORD = 'wrong password';
 
@@ -173,6 +179,17 @@ export const EXPECTATION_BY_OPERATION = {
     createTarget: createBulkJob,
   },
   'POST /bulk-jobs/{id}/stop': { roles: ROLES, createTarget: createBulkJob },
+  'GET /trash': allowRoles(ROLES),
+  'POST /trash/restore': allowRoles(CONTACT_EDITORS, {
+    filters: { q: 'Nobody' },
+    expectedCount: 1,
+  }),
+  'POST /trash/{id}/restore': {
+    roles: MANAGERS,
+    refusalCode: expect.toBeOneOf(['FORBIDDEN', 'NOT_FOUND']),
+    createTarget: createTrashedLead,
+  },
+  'GET /audit-events': allowRoles(ADMIN),
   'GET /sync/state': allowRoles(ROLES),
   'POST /outbox': {
     roles: ROLES,

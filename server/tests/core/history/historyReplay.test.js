@@ -31,8 +31,11 @@ import { createSalesScenario, createSocialScenario } from '../../helpers/vendorF
 // A write that bypasses the record store leaves a record that its history does not add up to.
 
 async function replayHistory(admin) {
+  const entries = await listHistoryEntries(admin, {
+    entity: listRecordEntities().map(({ name }) => name),
+  });
   const valuesByRecord = {};
-  for (const { entity, recordId, op, newValues } of await listHistoryEntries(admin)) {
+  for (const { entity, recordId, op, newValues } of entries) {
     const key = `${entity} ${recordId}`;
     if (op === 'delete') {
       delete valuesByRecord[key];
@@ -143,6 +146,16 @@ const SCENARIOS = {
 
     await sendMessageFixture(admin, 'ticket', answeredTicket);
     await assertApplied(admin.submitDelete('tickets', deletedTicket));
+    return admin;
+  },
+
+  async 'a deleted and restored lead'() {
+    const admin = await createAdminClient();
+    const lead = await createLeadWithTask(admin, { status: 'qualified' });
+    await assertApplied(admin.submitItem(buildConversionItem(lead)));
+
+    await assertApplied(admin.submitDelete('leads', lead));
+    await assertApplied(admin.submitItem(buildOutboxItem('leads', 'restore', { id: lead.id })));
     return admin;
   },
 

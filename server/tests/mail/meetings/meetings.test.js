@@ -163,6 +163,21 @@ describe('invitations', () => {
     expect((await admin.getData(`/leads/${lead.id}`)).status).toBe('contacted');
   });
 
+  test('invites the guests again when its record returns from the trash', async () => {
+    await readData(postInvitation());
+    await waitForMailJobs(admin);
+
+    await admin.submitDelete('companies', { id: meeting.parentId });
+    await readData(admin.http.post(`/trash/${meeting.parentId}/restore`));
+
+    const events = await listSentEvents();
+    expect(events.map(({ sequence, method }) => `${sequence} ${method}`).sort()).toEqual([
+      '0 REQUEST',
+      '1 CANCEL',
+      '2 REQUEST',
+    ]);
+  });
+
   test('cancels the event of a removed guest', async () => {
     await readData(postInvitation());
 

@@ -7,6 +7,7 @@ import { createSystemActor } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getUser } from '../../core/users/users.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
+import { recordAuditedUpdate } from '../../core/history/auditEvents.js';
 import { replaceLogo } from '../../core/brand/logos.js';
 import { createDefaultPipeline } from '../../sales/opportunities/pipelines.js';
 import { normalizeValues } from '../../core/records/normalization.js';
@@ -83,15 +84,21 @@ export async function updateWorkspace(context, changes) {
     assertBusinessHours(changes.businessHours);
   }
 
-  const [, [workspace]] = await runInTransaction(context, async (editContext) => {
+  const workspace = await runInTransaction(context, async (editContext) => {
     const { transaction, editedAt } = editContext;
+    const options = { where: { id: context.workspaceId }, raw: true, transaction };
+    const before = await Workspace.findOne({ ...options, lock: transaction.LOCK.NO_KEY_UPDATE });
     if (changes.logoId !== undefined) {
       await replaceLogo(editContext, changes.logoId);
     }
-    return Workspace.update(
+
+    const [, [after]] = await Workspace.update(
       { ...normalizeValues(changes), updatedAt: editedAt },
-      { where: { id: context.workspaceId }, returning: true, raw: true, transaction },
+      { ...options, returning: true },
     );
+    const fields = Object.keys(changes);
+    await recordAuditedUpdate(editContext, 'workspaces', { before, after, fields });
+    return after;
   });
   return serializeWorkspace(workspace);
 }

@@ -10,7 +10,8 @@ import { ALL_PERMISSIONS, MEMBER_ONLY_PERMISSIONS, listRolePermissions } from '.
  * @property {object} [member] Set only when `type` is "member".
  * @property {{ id: string, name: string, role: string, owner: object | null }} [apiKey] Set only
  *   when `type` is "api_key". `owner` is the member whose records a rep's key works on.
- * @property {string} [cause] One of SYSTEM_CAUSES. Set only when `type` is "system".
+ * @property {string} [cause] One of SYSTEM_CAUSES when `type` is "system". Any actor has
+ *   "cascade" for the rows that follow a record into or out of the trash.
  * @property {string | null} [causeId] The id of the workflow, import, integration or campaign.
  */
 
@@ -50,6 +51,11 @@ export function buildMemberContext(context, member) {
 
 export function buildSystemContext(context, cause, causeId) {
   return { ...context, actor: createSystemActor(cause, causeId) };
+}
+
+/** The id of the member, the API key, or the record that caused the system's work. */
+export function getActorId({ member, apiKey, causeId }) {
+  return member?.id ?? apiKey?.id ?? causeId ?? null;
 }
 
 /** For an operation that only a person can perform. Throws ForbiddenError for any other actor. */

@@ -54,6 +54,12 @@ export const ROLES_BY_PERMISSION = {
   'records.import': ['admin', 'manager'],
   'records.export': ['admin', 'manager'],
   'records.merge': ['admin', 'manager'],
+
+  'records.restore': ['admin', 'manager', 'rep', 'agent'],
+  'trash.readSales': ['admin', 'manager'],
+  'trash.readTickets': ['admin'],
+  'audit.read': ['admin'],
+  'privacy.manage': ['admin'],
 };
 
 export const ALL_PERMISSIONS = Object.keys(ROLES_BY_PERMISSION);

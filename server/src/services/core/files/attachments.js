@@ -27,6 +27,9 @@ export const MAX_ATTACHMENT_BYTE_COUNT = 25 * 1024 * 1024;
 /** For a file of the workspace itself, which every member may read. */
 export const WORKSPACE_PARENT_ENTITY = 'workspaces';
 
+/** Replaces the `parentEntity` of a file whose record is in the trash. Nobody may read it. */
+export const TRASH_PARENT_ENTITY = 'trash';
+
 const UNUSED_UPLOAD_TTL_DAYS = 30;
 const METADATA_FIELDS = ['id', 'fileName', 'contentType', 'size'];
 
@@ -118,6 +121,9 @@ async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId
   }
   if (parentEntity === WORKSPACE_PARENT_ENTITY) {
     return hasPermission(context, 'workspace.read');
+  }
+  if (parentEntity === TRASH_PARENT_ENTITY) {
+    return false;
   }
   return Boolean(await findVisibleRecord(context, findEntity(parentEntity), parentId));
 }

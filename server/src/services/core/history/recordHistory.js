@@ -1,4 +1,5 @@
 import { HistoryEntry } from '../../../models/HistoryEntry.js';
+import { getActorId } from '../access/actors.js';
 import { getTrackedValues, listChangedFieldPaths } from '../records/changeTracking.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { getFieldValue } from '../records/fieldEdits.js';
@@ -24,6 +25,10 @@ function buildEntryValues(entity, { op, before, after }) {
   };
 }
 
+export function buildActorValues(actor) {
+  return { actorType: actor.type, actorId: getActorId(actor), actorCause: actor.cause ?? null };
+}
+
 /** @param {import('../events/changeEvents.js').ChangeEvent[]} events */
 export async function insertHistoryEntries(context, events) {
   const [{ entity: entityName, op, actor }] = events;
@@ -32,10 +37,8 @@ export async function insertHistoryEntries(context, events) {
   const entries = events.map((event) => buildEntryValues(entity, event));
   await insertDerivedRecords(context, HistoryEntry, entries, {
     entity: entityName,
-    op,
-    actorType: actor.type,
-    actorId: actor.member?.id ?? actor.apiKey?.id ?? actor.causeId ?? null,
-    actorCause: actor.cause ?? null,
+    op: op === 'create' && context.isRestoration ? 'restore' : op,
+    ...buildActorValues(actor),
     editedAt: context.editedAt,
   });
 }

@@ -58,8 +58,18 @@
  * @property {{ filterName: string, entities: string[], buildParentIdsSql: (context: object, id: string) => string }} [timeline]
  *   A filter of `GET /activities` that includes the activities of a record's related records.
  *   The app finds those, and their source leads, among the cached records of `entities`.
+ * @property {TrashDeclaration} [trash] Set when `operations.delete` calls moveToTrash.
  * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`
  *   and `delete(context, record, payload)`. `record` is locked; create and update return it.
+ *
+ * @typedef {object} TrashDeclaration
+ * @property {string} permission Lifts the restriction to an actor's own deletions.
+ * @property {string[]} [uniqueFields] Fields whose values a newer record can have taken.
+ * @property {(context: object, value: string) => Promise<object | null>} [findDuplicate] Returns
+ *   the record that has such a value.
+ * @property {string} [mergeCommand] The command that merges a restored record into that one.
+ * @property {(context: object, record: object) => Promise<object>} [getDerivedValues] The values
+ *   that a restore calculates again, such as a score.
  */
 
 let entitiesByName = new Map();

@@ -9,6 +9,7 @@ import { buildReferenceCondition, listReferencesTo } from './references.js';
 import {
   buildSelectList,
   insertAndSelectRows,
+  insertMissingRows,
   insertRow,
   insertRows,
   selectRow,
@@ -108,6 +109,18 @@ export async function insertRecords(context, model, inputs) {
 export async function insertRecord(context, model, input) {
   const [record] = await insertRecords(context, model, [input]);
   return record;
+}
+
+/**
+ * Stores rows again as they once were, without validation, and returns those that no unique key
+ * refused. A field that the rows lack gets its column's default.
+ */
+export async function reinsertRecords(context, model, rows) {
+  const records = rows.length > 0 ? await insertMissingRows(context, model, rows) : [];
+
+  const changes = records.map((after) => ({ after }));
+  await publishTrackedChanges(context, model, 'create', changes);
+  return records;
 }
 
 /** Writes an edit to a locked record, with the time and author that settle later conflicts. */

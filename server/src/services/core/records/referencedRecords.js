@@ -1,15 +1,12 @@
-import { findEntity, findEntityByParentType } from './entityRegistry.js';
 import { findRecords } from './recordStore.js';
-import { listReferencedIds } from './references.js';
+import { findReferencedEntity, listReferencedIds } from './references.js';
 
 /** @returns {Map<object, Set<string>>} The ids that `records` hold, by referenced entity. */
 function groupIdsByEntity(references, records) {
   const idsByEntity = new Map();
   for (const reference of references) {
     for (const record of records) {
-      const entity = reference.typeField
-        ? findEntityByParentType(record[reference.typeField])
-        : findEntity(reference.entity);
+      const entity = findReferencedEntity(reference, record);
       for (const id of listReferencedIds(reference, record[reference.field])) {
         idsByEntity.set(entity, (idsByEntity.get(entity) ?? new Set()).add(id));
       }

@@ -35,6 +35,14 @@ function getTypeValue({ typeProperty = 'parentType' }, entity) {
   return entity[typeProperty];
 }
 
+/** Returns the entity whose id `row` holds in `reference.field`. */
+export function findReferencedEntity(reference, row) {
+  const { entity: entityName, typeField } = reference;
+  return typeField
+    ? listRecordEntities().find((entity) => getTypeValue(reference, entity) === row[typeField])
+    : findEntity(entityName);
+}
+
 /** @returns {(Reference & { model: object })[]} The references that can hold an id of `entity`. */
 export function listReferencesTo(entity) {
   return listReferences().filter((reference) =>

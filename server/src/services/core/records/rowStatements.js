@@ -129,6 +129,13 @@ export function insertAndSelectRows(context, model, rows, defaults) {
   return executeStatement(context, `${sql} RETURNING ${buildSelectList(model)}`, parameters);
 }
 
+/** Like insertAndSelectRows, and skips each row that violates a unique key. */
+export function insertMissingRows(context, model, rows) {
+  const { sql, parameters } = buildBulkInsert(context, model, rows, {});
+  const suffix = `ON CONFLICT DO NOTHING RETURNING ${buildSelectList(model)}`;
+  return executeStatement(context, `${sql} ${suffix}`, parameters);
+}
+
 /** Returns the row as `{ before, after }`. It reads both, since a caller's copy can be stale. */
 export async function updateRow(context, model, id, values) {
   const names = listDefinedAttributes(model, values);

@@ -12,6 +12,7 @@ import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../../errors.js
  * @property {import('sequelize').Transaction} [transaction] Set inside runInTransaction.
  * @property {boolean} [skipsNotifications] Set by bulk work that would notify for each record.
  * @property {() => Promise<void>} [yieldIfDue] Set by a long job, which awaits it between batches.
+ * @property {boolean} [isRestoration] Set while records return from the trash.
  * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.
  * @property {string} [sessionId] The session of a member's request, which stands for one phone.
  * @property {string} [aliasId] The merged duplicate that a redirected edit was made to.

@@ -16,14 +16,20 @@ import { applyOperation } from './outboxOperations.js';
 import { claimReceipt, markReceiptConflicted } from './outboxReceipts.js';
 import { resolveAliases } from './recordAliases.js';
 
-const SCHEMA_SUFFIX_BY_OP = { create: 'Create', update: 'Update', delete: 'Delete' };
+const SCHEMA_SUFFIX_BY_OP = {
+  create: 'Create',
+  update: 'Update',
+  delete: 'Delete',
+  restore: 'Restore',
+};
 
 /** Validates the item and returns its entity. */
 function validateItem(item) {
   assertMatchesSchema('OutboxItem', item);
 
   const entity = findEntity(item.entity);
-  if (!entity?.operations?.[item.op]) {
+  const isSupported = item.op === 'restore' ? entity?.trash : entity?.operations?.[item.op];
+  if (!isSupported) {
     throw new ValidationError(
       'UNSUPPORTED_OPERATION',
       'op',

@@ -4,6 +4,7 @@ import { assertPermission } from '../access/permissions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
 import { addFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
+import { restoreRecord } from '../trash/restoration.js';
 import { isRecordDeleted } from './changeFeed.js';
 import { addConflictNote } from './conflictNotes.js';
 import { raiseEditTime } from './editTimes.js';
@@ -88,7 +89,16 @@ async function applyDelete(context, entity, { payload }) {
   return { status: 'applied', record: null };
 }
 
-const APPLY_FUNCTION_BY_OP = { create: applyCreate, update: applyUpdate, delete: applyDelete };
+async function applyRestore(context, entity, { payload }) {
+  return { status: 'applied', record: await restoreRecord(context, entity, payload.id) };
+}
+
+const APPLY_FUNCTION_BY_OP = {
+  create: applyCreate,
+  update: applyUpdate,
+  delete: applyDelete,
+  restore: applyRestore,
+};
 
 /** @returns {Promise<{ status: 'applied' | 'conflict', record: object | null }>} */
 export function applyOperation(context, entity, item) {

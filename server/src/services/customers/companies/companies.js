@@ -5,7 +5,6 @@ import { Contact } from '../../../models/Contact.js';
 import { startBatchTask } from '../../core/batchTasks/batchTasks.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
-  deleteRecords,
   findRecordByKey,
   insertRecord,
   pickChangedValues,
@@ -13,6 +12,7 @@ import {
   updateRecordBatch,
 } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
+import { moveToTrash } from '../../core/trash/trashing.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { parseCompanyDomain } from './companyDomains.js';
 
@@ -90,5 +90,5 @@ export async function updateCompany(context, company, input) {
 
 /** Its people, opportunities and tickets stay, without a company. */
 export async function deleteCompany(context, company) {
-  await deleteRecords(context, Company, { id: company.id });
+  await moveToTrash(context, Company, company);
 }

@@ -2,6 +2,7 @@ import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchCondition } from '../../core/records/listFilters.js';
+import { findRecordByKey } from '../../core/records/recordStore.js';
 import { createCompany, deleteCompany, updateCompany } from './companies.js';
 import { mergeCompanies } from './companyMerge.js';
 import { buildCompanyParentIdsSql } from './companyTimeline.js';
@@ -43,6 +44,12 @@ export const companyEntity = {
     buildParentIdsSql: buildCompanyParentIdsSql,
   },
   duplicateErrorCode: 'DUPLICATE_COMPANY',
+  trash: {
+    permission: 'trash.readSales',
+    uniqueFields: ['domain'],
+    findDuplicate: (context, domain) => findRecordByKey(context, Company, { domain }),
+    mergeCommand: 'company-merges',
+  },
   operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
 };
 

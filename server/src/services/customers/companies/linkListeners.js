@@ -68,6 +68,10 @@ export const PEOPLE_LINK_TASK = {
 
 /** A company that is created, or gets another name or domain, takes the people who have none. */
 export async function linkMatchingPeople(context, companyEvents) {
+  // A restore brings back exactly the links that the deletion removed.
+  if (context.isRestoration) {
+    return;
+  }
   const companies = companyEvents
     .filter(({ op }) => op !== 'delete')
     .filter(({ before, after }) => before?.name !== after.name || before.domain !== after.domain)
@@ -102,6 +106,9 @@ export const CONTACT_RECORD_LINK_TASK = {
 
 /** A contact who joins a company brings those of their opportunities and tickets that have none. */
 export async function linkContactRecords(context, contactEvents) {
+  if (context.isRestoration) {
+    return;
+  }
   const contacts = contactEvents
     .filter(({ op }) => op === 'update')
     .filter(({ before, after }) => after.companyId && after.companyId !== before.companyId)

@@ -6,12 +6,12 @@ import { findEmailConflict } from '../../core/people/personLookup.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   countRecords,
-  deleteRecords,
   findRecordByEmail,
   insertRecords,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { moveToTrash } from '../../core/trash/trashing.js';
 import { findEntityByModel } from '../../core/records/entityRegistry.js';
 import { listRestrictingReferences } from '../../core/records/references.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
@@ -88,5 +88,5 @@ export async function deleteContact(context, contact) {
       );
     }
   }
-  await deleteRecords(context, Contact, { id: contact.id });
+  await moveToTrash(context, Contact, contact);
 }

@@ -1,6 +1,7 @@
 import { Contact } from '../../../models/Contact.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchConditionWithCompany } from '../../core/records/listFilters.js';
+import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
 import { CONTACT_EXPORT_COLUMNS } from './exportColumns.js';
@@ -42,6 +43,12 @@ export const contactEntity = {
     buildParentIdsSql: buildContactParentIdsSql,
   },
   duplicateErrorCode: 'DUPLICATE_CONTACT',
+  trash: {
+    permission: 'trash.readSales',
+    uniqueFields: ['email', 'otherEmails'],
+    findDuplicate: (context, email) => findRecordByEmail(context, Contact, email),
+    mergeCommand: 'contact-merges',
+  },
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };
 

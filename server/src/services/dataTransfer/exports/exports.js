@@ -3,6 +3,7 @@ import { assertPermission } from '../../core/access/permissions.js';
 import { RECIPIENT_EXPORT_COLUMNS } from '../../marketing/campaigns/exportColumns.js';
 import { buildRecipientQuery } from '../../marketing/campaigns/recipients.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
+import { recordExport } from '../../core/history/auditEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { findPage } from '../../core/records/pagination.js';
 import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
@@ -78,6 +79,7 @@ export async function exportRecords(context, entityName, filters) {
 
   const entity = findEntity(entityName);
   const query = buildVisibleListQuery(context, entity, filters);
+  await recordExport(context, entityName, filters);
   return createExport(context, entity, query);
 }
 
@@ -85,5 +87,6 @@ export async function exportCampaignRecipients(context, { campaignId, stat }) {
   assertPermission(context, 'records.export');
 
   const query = await buildRecipientQuery(context, campaignId, stat);
+  await recordExport(context, RECIPIENT_EXPORT.name, { campaignId, stat });
   return createExport(context, RECIPIENT_EXPORT, query);
 }

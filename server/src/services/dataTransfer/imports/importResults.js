@@ -2,6 +2,7 @@ import { parse as parsePath } from 'node:path';
 import { pick } from 'es-toolkit';
 import { literal, Op } from 'sequelize';
 import { ImportRow } from '../../../models/ImportRow.js';
+import { recordExport } from '../../core/history/auditEvents.js';
 import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
@@ -60,6 +61,7 @@ async function* generateRejectedRows(context, { id: importId, columns }) {
 
 export async function exportRejectedRows(context, importId) {
   const importRecord = await getVisibleImport(context, importId);
+  await recordExport(context, 'import-rows', { name: importRecord.fileName });
   return {
     fileName: `${parsePath(importRecord.fileName).name}-rejected.csv`,
     rows: generateRejectedRows(context, importRecord),

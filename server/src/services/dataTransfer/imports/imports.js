@@ -7,6 +7,7 @@ import { ImportChunk } from '../../../models/ImportChunk.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission, hasPermission } from '../../core/access/permissions.js';
+import { recordAuditEvent } from '../../core/history/auditEvents.js';
 import { parseImportFile } from '../importFiles/parseImportFile.js';
 import { assertMatchesSchema, listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
@@ -189,6 +190,12 @@ export function startImport(requestContext, id, options) {
 
     if (importRecord.state === 'draft') {
       const values = await applyOptions(context, importRecord, options);
+      await recordAuditEvent(context, {
+        entity: 'imports',
+        op: 'create',
+        recordId: id,
+        newValues: { name: importRecord.fileName, rowCount: importRecord.rowCount },
+      });
       return saveAndEnqueue(context, importRecord, { ...values, state: 'running' });
     }
     if (importRecord.state === 'failed') {
@@ -211,6 +218,7 @@ export function undoImport(requestContext, id) {
     if (['undoing', 'undone'].includes(importRecord.state)) {
       return serializeImport(context, importRecord);
     }
+    await recordAuditEvent(context, { entity: 'imports', op: 'undo', recordId: id });
     return saveAndEnqueue(context, importRecord, { state: 'undoing' });
   });
 }

@@ -1,6 +1,7 @@
 import { Integration } from '../../../models/Integration.js';
 import { IntegrationLink } from '../../../models/IntegrationLink.js';
 import { SkippedRecord } from '../../../models/SkippedRecord.js';
+import { SALES_VENDORS } from '../../vendors/registry/salesVendors.js';
 import { sourceIdTable } from '../sourceIds/sourceIds.js';
 
 export const integrationEntity = {
@@ -17,6 +18,7 @@ export const integrationEntity = {
     'lastError',
   ],
   parentType: 'integration',
+  getTitle: (integration) => SALES_VENDORS[integration.provider].name,
   internalTables: [
     sourceIdTable,
     {

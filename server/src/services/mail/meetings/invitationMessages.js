@@ -64,11 +64,10 @@ export async function queueInvitationMessage(context, parent, meeting, invitatio
 }
 
 /** The email belongs to no record, because the meeting's record can be deleted with the meeting. */
-export async function queueCancellationMail(context, meeting, { sequence, attendees }) {
+export async function queueInvitationMail(context, meeting, invitation) {
   const { workspace, actor } = context;
-  const [{ name, email: address }, ...otherAttendees] = attendees;
+  const [{ name, email: address }, ...otherAttendees] = invitation.attendees;
   const otherTo = otherAttendees.map(({ email }) => email);
-  const invitation = { purpose: 'cancel', sequence, attendees };
   const { subject, text, icalEvent } = buildInvitationContent(context, meeting, invitation);
 
   await queueMail(context, {

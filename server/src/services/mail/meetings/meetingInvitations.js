@@ -8,13 +8,17 @@ import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { lockEditableParent } from '../../core/timeline/activities.js';
-import { queueCancellationMail, queueInvitationMessage } from './invitationMessages.js';
+import { queueInvitationMail, queueInvitationMessage } from './invitationMessages.js';
 
 const TIME_FIELDS = ['dueAt', 'endsAt'];
 const INVITATION_FIELDS = [...TIME_FIELDS, 'body', 'location', 'guests'];
 
 function hasEnded(meeting) {
   return meeting.endsAt < new Date();
+}
+
+function hasPendingInvitation(meeting) {
+  return meeting.invitation?.attendees.length > 0 && !hasEnded(meeting);
 }
 
 /** @param {object[]} answeredAttendees Those whose response stays valid. */
@@ -95,9 +99,23 @@ export async function updateInvitation(context, { parent, before, after }) {
 /** A change listener, so it also covers a meeting that is deleted with its parent record. */
 export async function cancelDeletedMeetings(context, activityEvents) {
   for (const { before: meeting } of activityEvents.filter(({ op }) => op === 'delete')) {
-    if (meeting.invitation?.attendees.length > 0 && !hasEnded(meeting)) {
+    if (hasPendingInvitation(meeting)) {
       const { sequence, attendees } = meeting.invitation;
-      await queueCancellationMail(context, meeting, { sequence: sequence + 1, attendees });
+      const invitation = { purpose: 'cancel', sequence: sequence + 1, attendees };
+      await queueInvitationMail(context, meeting, invitation);
+    }
+  }
+}
+
+/** Only a restored meeting is created with an invitation, which its deletion canceled. */
+export async function reinviteRestoredMeetings(context, activityEvents) {
+  for (const { after: meeting } of activityEvents.filter(({ op }) => op === 'create')) {
+    if (hasPendingInvitation(meeting)) {
+      // The cancellation took the next sequence number.
+      const sequence = meeting.invitation.sequence + 2;
+      const invitation = { sequence, attendees: listAttendees(meeting) };
+      await queueInvitationMail(context, meeting, { ...invitation, purpose: 'invite' });
+      await saveInvitation(context, meeting, invitation);
     }
   }
 }

@@ -3,12 +3,14 @@ import { RoutingRule } from '../../../models/RoutingRule.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { getLeadName } from '../../core/people/personNames.js';
+import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { buildAssignmentEvent } from './leadAssignment.js';
 import { buildLeadListQuery, countLeads } from './leadList.js';
 import { mergeLeads } from './leadMerge.js';
 import { createLead, deleteLead, updateLead } from './leads.js';
 import { getImpliedLeadValues, OPEN_LEAD_STATUSES } from './leadStatus.js';
 import { createRoutingRule, deleteRoutingRule, updateRoutingRule } from './routingRules.js';
+import { calculateScore, loadScoringRules } from './scoring.js';
 import { createScoringRule, deleteScoringRule, updateScoringRule } from './scoringRules.js';
 import { LEAD_EXPORT_COLUMNS } from './exportColumns.js';
 
@@ -44,6 +46,14 @@ export const leadEntity = {
   countRecords: countLeads,
   isSearchable: true,
   exportColumns: LEAD_EXPORT_COLUMNS,
+  trash: {
+    permission: 'trash.readSales',
+    uniqueFields: ['email', 'otherEmails'],
+    findDuplicate: (context, email) => findRecordByEmail(context, Lead, email),
+    mergeCommand: 'lead-merges',
+    getDerivedValues: async (context, lead) =>
+      calculateScore(lead, await loadScoringRules(context)),
+  },
   operations: { create: createLead, update: updateLead, delete: deleteLead },
 };
 

@@ -2,17 +2,13 @@ import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
-import { moveHistoryToSuccessor } from '../../core/timeline/historyTransfer.js';
 import { removeRepeatedAddresses } from '../../core/people/personAddresses.js';
 import { buildEnrichment } from '../../core/people/personEnrichment.js';
 import { findEmailConflict } from '../../core/people/personLookup.js';
 import { mergeNestedChanges } from '../../core/records/fieldEdits.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
-import {
-  deleteRecords,
-  pickChangedValues,
-  saveRecordChanges,
-} from '../../core/records/recordStore.js';
+import { pickChangedValues, saveRecordChanges } from '../../core/records/recordStore.js';
+import { moveToTrash } from '../../core/trash/trashing.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { addCompanyChanges } from '../../customers/companies/companyLinks.js';
 import { findDirectAssignment, recordAssignment } from './leadAssignment.js';
@@ -138,6 +134,5 @@ export async function markLeadContacted(context, lead) {
 }
 
 export async function deleteLead(context, lead) {
-  await moveHistoryToSuccessor(context, { type: 'lead', record: lead });
-  await deleteRecords(context, Lead, { id: lead.id });
+  await moveToTrash(context, Lead, lead);
 }

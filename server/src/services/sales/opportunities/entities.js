@@ -91,6 +91,7 @@ export const opportunityEntity = {
     entities: ['opportunities'],
     buildParentIdsSql: buildOpportunityParentIdsSql,
   },
+  trash: { permission: 'trash.readSales' },
   operations: { create: createOpportunity, update: updateOpportunity, delete: deleteOpportunity },
 };
 

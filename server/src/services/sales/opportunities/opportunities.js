@@ -7,12 +7,12 @@ import { assertPermission } from '../../core/access/permissions.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
-  deleteRecords,
   getRecord,
   insertRecords,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { moveToTrash } from '../../core/trash/trashing.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import {
@@ -162,5 +162,5 @@ export async function updateOpportunity(context, opportunity, input) {
 }
 
 export async function deleteOpportunity(context, opportunity) {
-  await deleteRecords(context, Opportunity, { id: opportunity.id });
+  await moveToTrash(context, Opportunity, opportunity);
 }

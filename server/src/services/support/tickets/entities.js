@@ -50,6 +50,7 @@ export const ticketEntity = {
   addDerivedFields: addRowDetails,
   isSearchable: true,
   exportColumns: TICKET_EXPORT_COLUMNS,
+  trash: { permission: 'trash.readTickets' },
   operations: { create: createTicket, update: updateTicket, delete: deleteTicket },
 };
 

@@ -5,13 +5,13 @@ import { TicketMessage } from '../../../models/TicketMessage.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
-  deleteRecords,
   findRecords,
   getRecord,
   insertRecord,
   pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { moveToTrash } from '../../core/trash/trashing.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import {
@@ -134,5 +134,5 @@ export async function moveTicketToStatus(context, ticket, status) {
 }
 
 export async function deleteTicket(context, ticket) {
-  await deleteRecords(context, Ticket, { id: ticket.id });
+  await moveToTrash(context, Ticket, ticket);
 }

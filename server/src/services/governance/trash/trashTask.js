@@ -1,0 +1,96 @@
+import { Op } from 'sequelize';
+import { logger } from '../../../config/logger.js';
+import { isTransientDatabaseError, toApiError } from '../../../errors.js';
+import { Notification } from '../../../models/Notification.js';
+import { TrashEntry } from '../../../models/TrashEntry.js';
+import { buildSystemContext } from '../../core/access/actors.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
+import { findEntity } from '../../core/records/entityRegistry.js';
+import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
+import { continueRestoring } from '../../core/trash/restoration.js';
+import {
+  buildActorCondition,
+  TRASH_TASK_NAME,
+  updateTrashEntry,
+} from '../../core/trash/trashEntries.js';
+import { continueTrashing } from '../../core/trash/trashing.js';
+
+function buildUnfinishedCondition({ actor }) {
+  return {
+    [Op.or]: [
+      { state: 'trashing', deletedBy: buildActorCondition(actor) },
+      { state: 'restoring', restoredBy: buildActorCondition(actor) },
+    ],
+  };
+}
+
+/** One unread notification stands for all the failures of a bulk request. */
+async function notifyActor(context, kind, { title }) {
+  const memberId = context.actor.member?.id;
+  const condition = { kind, read: false, ...(memberId && { memberId }) };
+
+  if (!(await findRecord(context, Notification, condition))) {
+    await notifyResponsibleMembers(
+      buildSystemContext(context, 'maintenance'),
+      { memberIds: [memberId], permission: 'settings.manage' },
+      { kind, title },
+    );
+  }
+}
+
+/** A deletion that cannot finish is reverted, and a restore that cannot start stays in the trash. */
+async function cancelRequest(context, entry) {
+  if (entry.state === 'trashing') {
+    await updateTrashEntry(context, entry, { state: 'restoring', restoredBy: entry.deletedBy });
+    await notifyActor(context, 'deletion_failed', entry);
+  } else {
+    await updateTrashEntry(context, entry, { state: 'trashed', restoredBy: null });
+    await notifyActor(context, 'restore_failed', entry);
+  }
+}
+
+async function advanceEntry(context, entry, record) {
+  await queryRows(context, 'SAVEPOINT trash_step');
+  try {
+    // A record that was merged during its deletion leaves its moved rows to the survivor.
+    await (entry.state === 'trashing' && record
+      ? continueTrashing(context, findEntity(entry.entity), record)
+      : continueRestoring(context, entry));
+  } catch (error) {
+    const isRecordRestored = entry.state === 'restoring' && !entry.fields;
+    if (isRecordRestored || isTransientDatabaseError(error)) {
+      throw error;
+    }
+    if (!toApiError(error)) {
+      logger.error({ err: error, recordId: entry.id }, 'Trash step failed');
+    }
+    await queryRows(context, 'ROLLBACK TO SAVEPOINT trash_step');
+    await cancelRequest(context, entry);
+  }
+}
+
+/**
+ * Finishes the actor's deletions and restores, the latest deletion first.
+ * @type {import('../../core/batchTasks/batchTasks.js').BatchTaskDefinition}
+ */
+export const TRASH_TASK = {
+  name: TRASH_TASK_NAME,
+  async runBatch(context) {
+    const condition = buildUnfinishedCondition(context);
+    const options = { order: [['deletedAt', 'DESC']] };
+    const nextEntry = await findRecord(context, TrashEntry, condition, options);
+    if (!nextEntry) {
+      return false;
+    }
+
+    const { id } = nextEntry;
+    const { model } = findEntity(nextEntry.entity);
+    const record = await findRecordByKey(context, model, { id }, { lock: true });
+    const entry = await findRecord(context, TrashEntry, { id, ...condition }, { lock: true });
+    if (entry) {
+      await advanceEntry(context, entry, record);
+    }
+    return true;
+  },
+};

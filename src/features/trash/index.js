@@ -1,0 +1,3 @@
+import strings from './strings.json';
+
+export const trashFeature = { name: 'trash', strings };
