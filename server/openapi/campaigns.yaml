@@ -47,7 +47,7 @@ paths:
       summary: Send or schedule a campaign
       description: >-
         A failed or paused campaign continues. Refusals: CAMPAIGNS_PAUSED, EMAIL_NOT_VERIFIED,
-        SUBJECT_REQUIRED, BODY_REQUIRED,
+        SUBJECT_REQUIRED, BODY_REQUIRED, UNKNOWN_MERGE_FIELD,
         NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, MAIL_LIMIT_REACHED, SCHEDULED_AT_IN_PAST and
         CAMPAIGN_ALREADY_SENT.
       parameters:
@@ -122,6 +122,9 @@ schemas:
     additionalProperties: false
     properties:
       expectedVersion: { $ref: 'common.yaml#/schemas/ExpectedVersion' }
+      expectedRecipientCount:
+        description: The audience that the user confirmed. Any other size is AUDIENCE_CHANGED.
+        type: integer
       scheduledAt:
         description: Null sends now. When omitted, the campaign's own `scheduledAt` applies.
         type: [string, 'null']
@@ -137,7 +140,7 @@ schemas:
         properties:
           sent: { type: integer }
           delivered: { type: integer }
-          opened: { type: integer }
+          opened: { type: integer, description: An estimate. }
           clicked: { type: integer }
           bounced: { type: integer }
           unsubscribed: { type: integer }

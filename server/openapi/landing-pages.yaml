@@ -150,6 +150,8 @@ schemas:
       title: { $ref: 'common.yaml#/schemas/Name' }
       slug: { type: string, minLength: 3, maxLength: 60, pattern: '^[a-z0-9-]+$' }
       content: { $ref: 'common.yaml#/schemas/LongText' }
+      shareDescription: { $ref: 'common.yaml#/schemas/ShortText' }
+      shareImageUrl: { $ref: 'images.yaml#/schemas/UploadedImageUrl' }
       fields: { $ref: '#/schemas/LandingPageFormFields' }
       thankYouText: { $ref: 'common.yaml#/schemas/LongText' }
   LandingPageCreate:

@@ -108,7 +108,9 @@ paths:
 schemas:
   SocialPostStatus: { type: string, enum: [draft, scheduled, publishing, published, failed] }
   SocialPostFields:
-    description: A post that is publishing or published cannot be edited (POST_NOT_EDITABLE).
+    description: >-
+      A post that is publishing or published cannot be edited (POST_NOT_EDITABLE). A post that
+      another member scheduled returns to draft when it is edited.
     type: object
     properties:
       connectionId: { $ref: 'common.yaml#/schemas/Id' }
@@ -118,6 +120,7 @@ schemas:
         minLength: 1
         maxLength: 2700
         pattern: '^\s*[^\s\x00][^\x00]*$'
+      imageUrl: { $ref: 'images.yaml#/schemas/UploadedImageUrl' }
       landingPageId: { $ref: 'common.yaml#/schemas/OptionalId' }
   SocialPostCreate:
     type: object
@@ -152,6 +155,7 @@ schemas:
 
 enumValues:
   NotificationKind:
+    - post_changed
     - post_failed
   ErrorCode:
     - LANDING_PAGE_NOT_PUBLISHED

@@ -1,5 +1,5 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import { generateSerial, requireAccount } from './accounts.js';
 import { APP_CREDENTIALS } from './oauthServer.js';
 import { SocialAccount } from './socialAccount.js';
@@ -139,11 +139,29 @@ function readFormResponse({ account, params }, response) {
   });
 }
 
+function initializeImageUpload(request, response) {
+  const { account, baseUrl, body, query } = request;
+  if (query.action !== 'initializeUpload' || !body.initializeUploadRequest?.owner) {
+    response.status(400).json({ message: 'initializeUploadRequest.owner is required' });
+    return;
+  }
+
+  const image = `urn:li:image:${generateSerial()}`;
+  const origin = account.uploadOrigin ?? `http://${request.get('host')}`;
+  response.json({ value: { image, uploadUrl: `${origin}${baseUrl}/dms-uploads/${image}` } });
+}
+
+function storeImage({ account, params, body }, response) {
+  account.imageContentsById.set(params.id, body);
+  response.status(201).end();
+}
+
 /** LinkedIn silently cuts the text at an unescaped reserved character. */
 function createPost({ account, body }, response) {
   const [escapedText] = body.commentary.match(/^(?:\\.|[^\\|{}@[\]()<>*_~])*/s);
   const id = `urn:li:share:${generateSerial()}`;
-  account.posts.push({ id, text: escapedText.replace(/\\(.)/gs, '$1') });
+  const image = account.imageContentsById.get(body.content?.media.id);
+  account.posts.push({ id, text: escapedText.replace(/\\(.)/gs, '$1'), image });
   response.status(201).set('x-restli-id', id).end();
 }
 
@@ -183,5 +201,7 @@ export const linkedinMock = {
           content: { questions: [...TEXT_QUESTIONS, CHOICE_QUESTION] },
         }),
       )
+      .post('/images', initializeImageUpload)
+      .put('/dms-uploads/:id', express.raw({ limit: '25mb' }), storeImage)
       .post('/posts', createPost),
 };

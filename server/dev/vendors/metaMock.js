@@ -84,6 +84,19 @@ function createPost({ account, params, body }, response) {
   response.json({ id });
 }
 
+/** Downloads the image only from the server that the mock was started for. */
+async function createPhotoPost({ account, params, body }, response, serverUrl) {
+  const download = await fetch(serverUrl + new URL(body.url).pathname);
+  if (!download.ok) {
+    response.status(400).json(buildFailure(400, 324, 'Missing or invalid image file').body);
+    return;
+  }
+
+  const id = `${params.pageId}_${generateSerial()}`;
+  account.posts.push({ id, text: body.caption, image: Buffer.from(await download.arrayBuffer()) });
+  response.json({ id: String(generateSerial()), post_id: id });
+}
+
 function buildWebhookRequest(lead, secret) {
   const time = Math.floor(lead.submittedAt / 1000);
   const value = {
@@ -108,12 +121,13 @@ export const metaMock = {
   createAccount: () => new SocialAccount(),
   buildTokenResponse: ({ access_token }) => ({ access_token, token_type: 'bearer' }),
   buildWebhookRequest,
-  createApiRouter: (accounts) =>
+  createApiRouter: (accounts, serverUrl) =>
     Router()
       .use(requireAccount(accounts, FAILURES))
       .get('/me/accounts', listPages)
       .post('/:pageId/subscribed_apps', subscribePage)
       .delete('/:pageId/subscribed_apps', unsubscribePage)
       .post('/:pageId/feed', createPost)
+      .post('/:pageId/photos', (request, response) => createPhotoPost(request, response, serverUrl))
       .get('/:leadId', readLead),
 };

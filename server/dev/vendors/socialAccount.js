@@ -4,6 +4,7 @@ export class SocialAccount extends MockAccount {
   pages = [];
   leads = [];
   posts = [];
+  imageContentsById = new Map();
   subscriptions = [];
 
   addPage(name, id = generateSerial()) {

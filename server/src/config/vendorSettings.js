@@ -80,6 +80,7 @@ export function readVendorSettings(environment) {
       authorizeUrl: 'https://www.linkedin.com/oauth/v2/authorization',
       tokenUrl: 'https://www.linkedin.com/oauth/v2/accessToken',
       apiUrl: 'https://api.linkedin.com/rest',
+      apiOriginPattern: /^https:\/\/(api|www)\.linkedin\.com$/,
     },
   };
 }

@@ -1,4 +1,4 @@
-import { readTrackingToken, recordEngagement } from '../services/marketing/campaigns/tracking.js';
+import { readTrackingToken, recordEngagement, UNSUBSCRIBE_LINK } from '../services/marketing/campaigns/tracking.js';
 import * as unsubscribes from '../services/marketing/campaigns/unsubscribes.js';
 import { renderPage } from '../views/render.js';
 import { createNotFoundPageHandler, sendMessagePage } from './responses.js';
@@ -9,12 +9,12 @@ const TRANSPARENT_GIF = Buffer.from(
 );
 
 /** HEAD comes from scanners, not readers. A failure to count must not break the reader's link. */
-async function countEngagement(request, trackedLink) {
+async function countEngagement(request, recipientKey, link) {
   if (request.method === 'HEAD') {
     return;
   }
   try {
-    await recordEngagement(trackedLink);
+    await recordEngagement(recipientKey, link);
   } catch (error) {
     request.log.error({ err: error }, 'Cannot record campaign engagement');
   }
@@ -29,10 +29,10 @@ export async function trackOpen(request, response) {
 }
 
 export async function trackClick(request, response) {
-  const trackedLink = readTrackingToken('click', request.params.token);
-  await countEngagement(request, trackedLink);
+  const { targetUrl, ...recipientKey } = readTrackingToken('click', request.params.token);
+  await countEngagement(request, recipientKey, targetUrl);
 
-  response.set('Cache-Control', 'no-store').redirect(trackedLink.targetUrl);
+  response.set('Cache-Control', 'no-store').redirect(targetUrl);
 }
 
 function sendUnsubscribedPage(response, { context, email }) {
@@ -47,12 +47,17 @@ function sendUnsubscribedPage(response, { context, email }) {
 
 export async function showUnsubscribePage(request, response) {
   const subscription = await unsubscribes.getSubscription(request.params.token);
+  const { context, email, recipientId } = subscription;
+  if (recipientId) {
+    const recipientKey = { workspaceId: context.workspaceId, recipientId };
+    await countEngagement(request, recipientKey, UNSUBSCRIBE_LINK);
+  }
+
   if (subscription.isUnsubscribed) {
     sendUnsubscribedPage(response, subscription);
     return;
   }
 
-  const { context, email } = subscription;
   response.send(
     renderPage('unsubscribePage', {
       title: 'Unsubscribe',

@@ -24,7 +24,7 @@ export async function showLandingPage(request, response) {
     await recordPageView(visit);
   }
 
-  const form = { actionUrl: visit.actionUrl, isClosed: !visit.source.enabled };
+  const form = { actionUrl: visit.actionUrl, ref: visit.ref, isClosed: !visit.source.enabled };
   response.set('Cache-Control', 'no-cache');
   response.send(await renderLandingPage(visit.context, visit.page, form));
 }

@@ -1,10 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { campaignQueue } from '../queues/campaignQueue.js';
 import { socialQueue } from '../queues/socialQueue.js';
 import { campaignLinksRouter } from '../routes/campaignLinksRouter.js';
 import { campaignsRouter } from '../routes/campaignsRouter.js';
+import { imagesRouter, publicImagesRouter } from '../routes/imagesRouter.js';
 import { landingPagesRouter } from '../routes/landingPagesRouter.js';
 import { publicPagesRouter } from '../routes/publicPagesRouter.js';
 import { socialRouter } from '../routes/socialRouter.js';
+import { deleteUnusedImages, markImagesUsed } from '../services/core/brand/images.js';
 import { recordComplaint, recordReportedBounce } from '../services/marketing/campaigns/bounces.js';
 import { campaignEntity, campaignPauseEntity } from '../services/marketing/campaigns/entities.js';
 import { attributeLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
@@ -21,9 +24,16 @@ export const marketingFeature = {
     socialConnectionEntity,
     socialPostEntity,
   ],
-  publicRouters: [campaignLinksRouter, publicPagesRouter],
-  workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter],
+  publicRouters: [campaignLinksRouter, publicPagesRouter, publicImagesRouter],
+  workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter, imagesRouter],
   queues: [campaignQueue, socialQueue],
+  schedules: [{ name: 'delete-unused-images', intervalMs: millisecondsInHour, runTask: deleteUnusedImages }],
+  changeListeners: [
+    {
+      entityNames: ['campaigns', 'landing-pages', 'social-posts', 'templates', 'sequences'],
+      handleChanges: markImagesUsed,
+    },
+  ],
   eventListeners: [
     { eventName: 'lead_converted', handleEvent: attributeLeadConversion },
     { eventName: 'bounce_received', handleEvent: recordReportedBounce },

@@ -21,4 +21,7 @@ export const CampaignRecipient = defineTenantModel('CampaignRecipient', 'campaig
   complainedAt: DataTypes.DATE,
   unsubscribedAt: DataTypes.DATE,
   convertedAt: DataTypes.DATE,
+  lastLink: DataTypes.TEXT,
+  lastLinkAt: DataTypes.DATE,
+  scannedAt: DataTypes.DATE,
 });

@@ -5,6 +5,8 @@ export const LandingPage = defineSyncedModel('LandingPage', 'landing_pages', {
   title: DataTypes.TEXT,
   slug: DataTypes.TEXT,
   content: DataTypes.TEXT,
+  shareDescription: DataTypes.TEXT,
+  shareImageUrl: DataTypes.TEXT,
   fields: DataTypes.ARRAY(DataTypes.TEXT),
   thankYouText: DataTypes.TEXT,
   published: DataTypes.BOOLEAN,

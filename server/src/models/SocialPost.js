@@ -4,6 +4,7 @@ import { defineSyncedModel } from './defineModel.js';
 export const SocialPost = defineSyncedModel('SocialPost', 'social_posts', {
   connectionId: DataTypes.UUID,
   body: DataTypes.TEXT,
+  imageUrl: DataTypes.TEXT,
   landingPageId: DataTypes.UUID,
   status: DataTypes.TEXT,
   scheduledAt: DataTypes.DATE,

@@ -43,6 +43,7 @@ export const PUBLIC_OPERATIONS = [
   'GET /p/{workspaceSlug}/{slug}',
   'GET /p/{workspaceSlug}/{slug}/thanks',
   'GET /public/clicks/{token}',
+  'GET /public/images/{fileName}',
   'GET /public/logos/{workspaceSlug}',
   'GET /public/opens/{token}',
   'GET /public/calendars/{token}/meetings.ics',
@@ -297,6 +298,7 @@ export const EXPECTATION_BY_OPERATION = {
   'POST /campaign-pauses/{id}/resume': allowRoles(ADMIN),
   'POST /sending-domains': allowRoles(ADMIN, { domain: 'acme.example' }),
   'POST /sending-domains/{id}/verify': allowRoles(ADMIN),
+  'POST /images': { roles: MARKETING, uploadFields: {}, errorCode: 'INVALID_IMAGE' },
   'POST /landing-pages/{id}/publish': allowRoles(MARKETING),
   'POST /landing-pages/{id}/unpublish': allowRoles(MARKETING),
   'POST /landing-page-previews': {

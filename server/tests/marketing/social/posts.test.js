@@ -4,8 +4,10 @@ import { SocialPost } from '../../../src/models/SocialPost.js';
 import { socialQueue } from '../../../src/queues/socialQueue.js';
 import { addMemberClient } from '../../helpers/accountFixtures.js';
 import { createHttpClient, readData } from '../../helpers/apiClient.js';
+import { downloadImage, uploadImageFixture } from '../../helpers/imageFixtures.js';
 import { downloadRows } from '../../helpers/importFixtures.js';
 import { publishPageFixture } from '../../helpers/marketingFixtures.js';
+import { baseUrl } from '../../helpers/testServer.js';
 import {
   createSocialScenario,
   enqueuePendingRows,
@@ -37,6 +39,12 @@ async function createPostScenario(provider) {
     return page;
   }
 
+  async function addImage() {
+    const { url } = await uploadImageFixture(admin);
+    await admin.updateRecord('social-posts', post, { imageUrl: url });
+    return url;
+  }
+
   const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
   const publishPostAndWait = () => readData(requestPublication()).then(waitForOutcome);
   return {
@@ -47,6 +55,7 @@ async function createPostScenario(provider) {
     getConnection,
     waitForOutcome,
     linkLandingPage,
+    addImage,
     requestPublication,
     publishPostAndWait,
   };
@@ -65,6 +74,18 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
       status: 'published',
       externalUrl: expect.stringContaining(account.posts[0].id),
     });
+  });
+
+  test('publishes the image with the text and the link', async () => {
+    const { account, post, addImage, linkLandingPage, publishPostAndWait } =
+      await createPostScenario(provider);
+    const page = await linkLandingPage();
+    const { body: image } = await downloadImage(await addImage());
+
+    const { externalUrl } = await publishPostAndWait();
+
+    expect(account.posts).toMatchObject([{ text: `${BODY}\n\n${page.url}?ref=${post.id}`, image }]);
+    expect(externalUrl).toContain(account.posts[0].id);
   });
 
   test('publishes on a retry after a rate limit', async () => {
@@ -232,4 +253,49 @@ test('refuses to publish an outdated version', async () => {
   const { status, body } = await requestPublication({ expectedVersion: post.version });
 
   expect([status, body.error.code]).toEqual([409, 'VERSION_OUTDATED']);
+});
+
+test('reports a failed image upload as a post that did not go out', async () => {
+  const { account, addImage, publishPostAndWait } = await createPostScenario('linkedin');
+  await addImage();
+  account.injectFault('outage', (request) => request.startsWith('PUT'));
+
+  const post = await publishPostAndWait();
+
+  expect(post).toMatchObject({ status: 'failed', lastErrorCode: 'VENDOR_UNAVAILABLE' });
+  expect(account.posts).toEqual([]);
+});
+
+test("refuses an upload URL outside the network's origins", async () => {
+  const { account, addImage, publishPostAndWait } = await createPostScenario('linkedin');
+  await addImage();
+  account.uploadOrigin = baseUrl;
+
+  const post = await publishPostAndWait();
+
+  expect(post).toMatchObject({ status: 'failed', lastErrorCode: 'UNTRUSTED_VENDOR_URL' });
+});
+
+describe('an edit of a scheduled post', () => {
+  test('keeps the schedule of the member who made it', async () => {
+    const { admin, post, path, requestPublication } = await createPostScenario('meta');
+    await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
+
+    await admin.updateRecord('social-posts', post, { body: 'Changed' });
+
+    expect(await admin.getData(path)).toMatchObject({ status: 'scheduled', body: 'Changed' });
+  });
+
+  test("cancels a colleague's schedule and notifies them", async () => {
+    const { admin, post, path, requestPublication } = await createPostScenario('meta');
+    const marketer = await addMemberClient(admin, 'marketer');
+    await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
+
+    await marketer.updateRecord('social-posts', post, { body: 'Changed' });
+
+    expect(await admin.getData(path)).toMatchObject({ status: 'draft', body: 'Changed' });
+    expect(await admin.getData('/notifications')).toContainEqual(
+      expect.objectContaining({ kind: 'post_changed', parentId: post.id }),
+    );
+  });
 });

@@ -43,7 +43,7 @@ async function loadSections(context, scope) {
 export const campaignPerformanceReport = {
   title: 'Campaign performance',
   description:
-    'Campaigns that started sending in the period. Rates are unique recipients out of delivered emails.',
+    'Campaigns that started sending in the period. Rates are unique recipients out of delivered emails. Opens are estimates.',
   permission: 'reports.campaignPerformance',
   summaryKeys: ['sentCount', 'openRate', 'clickRate', 'conversionRate'],
   loadSections,

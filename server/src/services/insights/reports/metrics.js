@@ -34,7 +34,7 @@ const METRICS_BY_KEY = {
 
   sentCount: { label: 'Sent', format: 'count' },
   deliveredCount: { label: 'Delivered', format: 'count' },
-  openRate: { label: 'Open rate', format: 'rate' },
+  openRate: { label: 'Open rate (est.)', format: 'rate' },
   clickRate: { label: 'Click rate', format: 'rate' },
   unsubscribedCount: { label: 'Unsubscribed', format: 'count' },
 };

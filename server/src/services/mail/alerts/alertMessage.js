@@ -30,6 +30,7 @@ export const ALERT_LABEL_BY_KIND = {
   campaigns_paused: 'Campaigns paused after bounces or spam reports',
   domain_refused: 'Email domain not accepted',
   domain_unverified: 'Email domain record missing',
+  post_changed: 'Your scheduled post was changed',
   post_failed: 'Your post ran into a problem',
   integration_reconnect_required: 'Reconnect to keep syncing',
   social_reconnect_required: 'Reconnect your page',

@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { ApiError, ValidationError } from '../../../errors.js';
+import { ApiError, ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { getActingMember } from '../../core/access/actors.js';
@@ -22,7 +22,7 @@ const SCHEDULE_TOLERANCE_MS = 60_000;
 const STOPPED_STATES = ['failed', 'paused'];
 const FULL_SPEED = { throttledRate: null, deferredAt: null, nextAttemptAt: null };
 
-async function assertCampaignSendable(context, campaign, sendTime) {
+async function assertCampaignSendable(context, campaign, sendTime, expectedRecipientCount) {
   await assertCampaignsNotPaused(context);
   assertContentSendable(campaign);
 
@@ -32,6 +32,12 @@ async function assertCampaignSendable(context, campaign, sendTime) {
       'NO_RECIPIENTS',
       'segment',
       'segment must match at least one recipient whose email is not suppressed',
+    );
+  }
+  if (expectedRecipientCount !== undefined && recipientCount !== expectedRecipientCount) {
+    throw new ConflictError(
+      'AUDIENCE_CHANGED',
+      `expectedRecipientCount must be ${recipientCount}, received ${expectedRecipientCount}`,
     );
   }
   if (!context.workspace.postalAddress) {
@@ -102,12 +108,13 @@ async function sendRemainingMessages(context, campaign) {
 
 /** @param {string | null} [requestedTime] Null sends now; undefined keeps `campaign.scheduledAt`. */
 export async function sendCampaign(requestContext, campaignId, request = {}) {
-  const { scheduledAt: requestedTime, expectedVersion } = request;
+  const { scheduledAt: requestedTime, expectedVersion, expectedRecipientCount } = request;
   assertEmailVerified(await getUser(getActingMember(requestContext).userId));
 
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
     if (STOPPED_STATES.includes(campaign.state) && !requestedTime) {
+      assertExpectedVersion(campaign, expectedVersion);
       return sendRemainingMessages(context, campaign);
     }
     assertCampaignState(campaign, ['draft', 'scheduled'], 'CAMPAIGN_ALREADY_SENT');
@@ -115,7 +122,7 @@ export async function sendCampaign(requestContext, campaignId, request = {}) {
 
     const scheduledAt = requestedTime === undefined ? campaign.scheduledAt : requestedTime;
     const sendTime = scheduledAt ? new Date(scheduledAt) : context.editedAt;
-    await assertCampaignSendable(context, campaign, sendTime);
+    await assertCampaignSendable(context, campaign, sendTime, expectedRecipientCount);
 
     return scheduledAt
       ? scheduleCampaign(context, campaign, sendTime)

@@ -1,11 +1,12 @@
 import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
+import { Activity } from '../../../models/Activity.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
-import { findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
+import { deleteRecords, findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
 const CONVERSION_WINDOW_DAYS = 30;
@@ -40,6 +41,25 @@ export async function recordRecipientEvent(context, recipientId, eventName, body
     const event = { type: `campaign_${eventName}`, campaignId, campaignName: name };
     await addTimelineEvent(context, { type: 'lead', record: lead }, { event, body });
     await publishEvent(context, event.type, lead);
+  }
+}
+
+/** Reverses recordRecipientEvent. */
+export async function removeRecipientEvent(context, recipient, eventName) {
+  const { id, leadId, campaignId } = recipient;
+  const timeField = `${eventName}At`;
+
+  const lead = await findRecord(context, Lead, { id: leadId }, { lock: true });
+  await updateRecords(context, CampaignRecipient, { id }, { [timeField]: null });
+  await incrementCampaignCounts(context, campaignId, { [`${eventName}Count`]: -1 });
+
+  if (lead) {
+    await deleteRecords(context, Activity, {
+      parentId: lead.id,
+      at: recipient[timeField],
+      event: { type: `campaign_${eventName}`, campaignId },
+    });
+    await publishEvent(context, 'campaign_event_removed', lead);
   }
 }
 

@@ -3,6 +3,7 @@ import { ConflictError, ValidationError } from '../../../errors.js';
 import { CaptureSource } from '../../../models/CaptureSource.js';
 import { LandingPage } from '../../../models/LandingPage.js';
 import { recordSlugUse } from '../../sales/capture/formSlugs.js';
+import { assertImageUploaded } from '../../core/brand/images.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
@@ -51,6 +52,7 @@ function assertFormIdentifiesLead({ fields }) {
 /** Also creates the page's capture source, which has the same id. */
 export async function createLandingPage(context, submittedValues) {
   const values = normalizeValues(submittedValues);
+  await assertImageUploaded(context, values, 'shareImageUrl');
   await reserveSlug(context, values.slug);
 
   const source = await insertRecord(context, CaptureSource, {
@@ -63,6 +65,7 @@ export async function createLandingPage(context, submittedValues) {
 }
 
 export async function updateLandingPage(context, page, changes) {
+  await assertImageUploaded(context, changes, 'shareImageUrl');
   if (changes.slug) {
     await reserveSlug(context, changes.slug);
   }

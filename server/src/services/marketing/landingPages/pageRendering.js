@@ -2,6 +2,7 @@ import { renderPage } from '../../../views/render.js';
 import { HONEYPOT_FIELD_NAME } from '../../sales/capture/webForms.js';
 import { renderMarkdown } from '../../mail/templates/markdown.js';
 import { listPageFields } from './pageFields.js';
+import { buildSharingValues } from './pageSharing.js';
 
 function buildControl(field, submittedFields, error) {
   const value = submittedFields.find(({ name }) => name === field.name)?.value ?? '';
@@ -17,6 +18,7 @@ function buildControl(field, submittedFields, error) {
 /**
  * @param {object} form
  * @param {string} [form.actionUrl] Absent in a preview, whose form cannot be submitted.
+ * @param {string} [form.ref] The id of the post that led here.
  * @param {boolean} [form.isClosed] The page's capture source is switched off.
  * @param {{ name: string, value: string }[]} [form.submittedFields] What the visitor typed.
  * @param {{ field?: string, message: string }} [form.error]
@@ -25,12 +27,13 @@ export async function renderLandingPage(context, page, form = {}) {
   const { actionUrl, isClosed, submittedFields = [], error } = form;
   const fields = await listPageFields(context, page);
   const controls = fields.map((field) => buildControl(field, submittedFields, error));
-  const { html: contentHtml } = renderMarkdown(page.content);
+  const { html: contentHtml, tokens } = renderMarkdown(page.content);
 
   return renderPage('landingPage', {
     title: page.title,
     workspace: context.workspace,
     contentHtml,
+    sharing: page.published && buildSharingValues(context.workspace, page, { tokens, ref: form.ref }),
     hasOwnHeading: contentHtml.includes('<h1>'),
     actionUrl,
     isClosed,

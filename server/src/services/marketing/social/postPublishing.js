@@ -6,8 +6,8 @@ import { SocialConnection } from '../../../models/SocialConnection.js';
 import { SocialPost } from '../../../models/SocialPost.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildPageUrl } from '../landingPages/landingPages.js';
-import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
-import { truncateName } from '../../core/records/normalization.js';
+import { loadImageContent } from '../../core/brand/images.js';
+import { buildImageUrl, parseImageUrl } from '../../core/brand/imageUrls.js';
 import { findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { SOCIAL_VENDORS } from '../../vendors/registry/socialVendors.js';
@@ -18,7 +18,7 @@ import {
 } from '../../vendors/client/vendorErrors.js';
 import { createConnectionApi, markConnectionFailed } from './connectionAccess.js';
 import { SOCIAL_QUEUE_NAME } from './queueName.js';
-import { assertPostStatus, EDITABLE_POST_STATUSES } from './socialPosts.js';
+import { assertPostStatus, EDITABLE_POST_STATUSES, notifyPostPublisher } from './socialPosts.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 const ATTEMPT_TIMEOUT_MINUTES = 3;
@@ -31,16 +31,6 @@ async function savePost(context, { id }, values) {
     { ...values, updatedAt: context.editedAt },
   );
   return post;
-}
-
-function notifyPostFailure(context, post) {
-  const recipients = { memberIds: [post.publishedByMemberId], permission: 'marketing.edit' };
-  return notifyResponsibleMembers(context, recipients, {
-    kind: 'post_failed',
-    title: truncateName(post.body),
-    parentType: 'social_post',
-    parentId: post.id,
-  });
 }
 
 /** The `ref` parameter attributes the page's submissions to the post. */
@@ -137,29 +127,50 @@ async function claimDuePost(context, id) {
       lastErrorCode: 'OUTCOME_UNKNOWN',
       lastError,
     });
-    await notifyPostFailure(context, post);
+    await notifyPostPublisher(context, post, 'post_failed');
   }
   return null;
 }
 
-function describePostFailure(error) {
-  if (error instanceof ConflictError) {
-    return { lastErrorCode: error.code, lastError: error.message };
+function describeDefiniteFailure(error) {
+  return error instanceof ConflictError
+    ? { lastErrorCode: error.code, lastError: error.message }
+    : describeFailure(error);
+}
+
+/** Returns the `image` that `vendor.publishPost` takes. */
+async function prepareImage(context, { vendor, callApi, pageId }, imageUrl) {
+  if (!imageUrl) {
+    return undefined;
   }
-  const failure = describeFailure(error);
-  return isDefiniteRejection(error) ? failure : { ...failure, lastErrorCode: 'OUTCOME_UNKNOWN' };
+  return vendor.uploadImage
+    ? vendor.uploadImage(callApi, pageId, await loadImageContent(context, imageUrl))
+    : buildImageUrl(parseImageUrl(imageUrl).fileName);
+}
+
+async function requestPublication({ vendor, callApi, pageId }, content) {
+  try {
+    const externalUrl = await vendor.publishPost(callApi, pageId, content);
+    return { status: 'published', publishedAt: new Date(), externalUrl };
+  } catch (error) {
+    const failure = { status: 'failed', ...describeFailure(error) };
+    return isDefiniteRejection(error) ? failure : { ...failure, lastErrorCode: 'OUTCOME_UNKNOWN' };
+  }
 }
 
 /** Returns the values that record the attempt's outcome. */
 async function sendPost(context, vendors, post, connection) {
   try {
-    const content = { body: post.body, link: await buildPostLink(context, post) };
-    const callApi = createConnectionApi(context, vendors, connection);
-    const vendor = SOCIAL_VENDORS[connection.provider];
-    const externalUrl = await vendor.publishPost(callApi, connection.pageId, content);
-    return { status: 'published', publishedAt: new Date(), externalUrl };
+    const link = await buildPostLink(context, post);
+    const network = {
+      vendor: SOCIAL_VENDORS[connection.provider],
+      callApi: createConnectionApi(context, vendors, connection),
+      pageId: connection.pageId,
+    };
+    const image = await prepareImage(context, network, post.imageUrl);
+    return await requestPublication(network, { body: post.body, link, image });
   } catch (error) {
-    return { status: 'failed', ...describePostFailure(error) };
+    return { status: 'failed', ...describeDefiniteFailure(error) };
   }
 }
 
@@ -177,7 +188,7 @@ export async function deliverPost(context, vendors, postId) {
   await runInTransaction(context, async (saveContext) => {
     await savePost(saveContext, post, outcome);
     if (outcome.status === 'failed') {
-      await notifyPostFailure(saveContext, post);
+      await notifyPostPublisher(saveContext, post, 'post_failed');
     }
     if (outcome.lastErrorCode === 'ACCESS_REVOKED') {
       await markConnectionFailed(saveContext, connection, outcome);

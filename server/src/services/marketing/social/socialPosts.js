@@ -5,12 +5,15 @@ import { LandingPage } from '../../../models/LandingPage.js';
 import { SocialConnection } from '../../../models/SocialConnection.js';
 import { SocialPost } from '../../../models/SocialPost.js';
 import { leadEntity } from '../../sales/leads/entities.js';
+import { assertImageUploaded } from '../../core/brand/images.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeValues, truncateName } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   getRecord,
   insertRecord,
+  pickChangedValues,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
@@ -27,7 +30,19 @@ export function assertPostStatus(post, statuses) {
   }
 }
 
-async function assertReferencesExist(context, { connectionId, landingPageId }) {
+export function notifyPostPublisher(context, post, kind) {
+  const recipients = { memberIds: [post.publishedByMemberId], permission: 'marketing.edit' };
+  return notifyResponsibleMembers(context, recipients, {
+    kind,
+    title: truncateName(post.body),
+    parentType: 'social_post',
+    parentId: post.id,
+  });
+}
+
+async function assertReferencesExist(context, values) {
+  const { connectionId, landingPageId } = values;
+  await assertImageUploaded(context, values, 'imageUrl');
   if (landingPageId) {
     await getRecord(context, LandingPage, landingPageId);
   }
@@ -46,10 +61,22 @@ export async function createSocialPost(context, values) {
   return insertRecord(context, SocialPost, normalizeValues(values));
 }
 
-export async function updateSocialPost(context, post, changes) {
+/** Only the member who scheduled a post can change it without scheduling it again. */
+export async function updateSocialPost(context, post, input) {
   assertPostStatus(post, EDITABLE_POST_STATUSES);
-  await assertReferencesExist(context, changes);
-  return saveRecordChanges(context, SocialPost, post, normalizeValues(changes));
+  await assertReferencesExist(context, input);
+
+  const changes = normalizeValues(input);
+  const needsConfirmation =
+    post.status === 'scheduled' &&
+    post.publishedByMemberId !== (context.actor.member?.id ?? null) &&
+    Object.keys(pickChangedValues(post, changes)).length > 0;
+  if (!needsConfirmation) {
+    return saveRecordChanges(context, SocialPost, post, changes);
+  }
+
+  await notifyPostPublisher(context, post, 'post_changed');
+  return saveRecordChanges(context, SocialPost, post, { ...changes, status: 'draft', scheduledAt: null });
 }
 
 /** A published post stays on the network. */

@@ -23,16 +23,17 @@ function buildStatusError({ status, headers, body }) {
   );
 }
 
-async function fetchResponse(url, { method = 'GET', headers, query, json, form }) {
+async function fetchResponse(url, { method = 'GET', headers, query, json, form, bytes }) {
   try {
     const response = await fetch(query ? `${url}?${buildSearchParams(query)}` : url, {
       method,
       headers: {
         accept: 'application/json',
         ...(json && { 'content-type': 'application/json' }),
+        ...(bytes && { 'content-type': 'application/octet-stream' }),
         ...headers,
       },
-      body: form ? buildSearchParams(form) : JSON.stringify(json),
+      body: bytes ?? (form ? buildSearchParams(form) : JSON.stringify(json)),
       // A redirect could carry the credentials to another host.
       redirect: 'error',
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
@@ -55,7 +56,7 @@ async function fetchResponse(url, { method = 'GET', headers, query, json, form }
 }
 
 /**
- * @param {{ method?: string, headers?: object, query?: object, json?: object, form?: object }} request
+ * @param {{ method?: string, headers?: object, query?: object, json?: object, form?: object, bytes?: Buffer }} request
  * @param {(response: object) => VendorError} [buildError] Reads the vendor's own error format.
  * @returns {Promise<{ status: number, headers: Headers, body: object | null }>}
  */

@@ -1,6 +1,6 @@
 import { requestCredentials } from '../client/oauthTokens.js';
 import { isRefusal } from '../client/vendorErrors.js';
-import { sendVendorRequest } from '../client/vendorHttp.js';
+import { getTrustedOrigin, sendVendorRequest } from '../client/vendorHttp.js';
 import * as leads from './leads.js';
 import * as webhook from './webhook.js';
 
@@ -9,14 +9,24 @@ const PAGE_SIZE = 25;
 // The reserved characters of the "little text" format. A "#" that starts a hashtag stays one.
 const RESERVED_CHARACTER_PATTERN = /[\\|{}@[\]()<>*_~]|(?<=\S)#|#(?!\p{L})/gu;
 
+/** An upload goes to an absolute URL that LinkedIn supplied, on another host than its API. */
+function resolveUrl(vendorSettings, path) {
+  if (path.startsWith('/')) {
+    return vendorSettings.apiUrl + path;
+  }
+  const origin = getTrustedOrigin(vendorSettings, path);
+  const { pathname, search } = new URL(path);
+  return origin + pathname + search;
+}
+
 /** Returns `{ body, headers }`, because a new entity's id arrives in a header. */
-function sendRequest({ apiUrl, apiVersion }, { accessToken }, path, request) {
+function sendRequest(vendorSettings, { accessToken }, path, request) {
   const headers = {
     authorization: `Bearer ${accessToken}`,
-    'linkedin-version': apiVersion,
+    'linkedin-version': vendorSettings.apiVersion,
     'x-restli-protocol-version': '2.0.0',
   };
-  return sendVendorRequest(apiUrl + path, { ...request, headers });
+  return sendVendorRequest(resolveUrl(vendorSettings, path), { ...request, headers });
 }
 
 /** The lookup can be denied for an organization whose forms and posts are still accessible. */
@@ -54,13 +64,24 @@ async function listPages(callApi) {
   return pages;
 }
 
-async function publishPost(callApi, pageId, { body, link }) {
+async function uploadImage(callApi, pageId, content) {
+  const { body } = await callApi('/images', {
+    method: 'POST',
+    query: { action: 'initializeUpload' },
+    json: { initializeUploadRequest: { owner: pageId } },
+  });
+  await callApi(body.value.uploadUrl, { method: 'PUT', bytes: content });
+  return body.value.image;
+}
+
+async function publishPost(callApi, pageId, { body, link, image }) {
   const text = link ? `${body}\n\n${link}` : body;
   const { headers } = await callApi('/posts', {
     method: 'POST',
     json: {
       author: pageId,
       commentary: text.replace(RESERVED_CHARACTER_PATTERN, '\\$&'),
+      content: image && { media: { id: image } },
       visibility: 'PUBLIC',
       distribution: { feedDistribution: 'MAIN_FEED' },
       lifecycleState: 'PUBLISHED',
@@ -75,6 +96,7 @@ export const linkedinVendor = {
   requestCredentials,
   sendRequest,
   listPages,
+  uploadImage,
   publishPost,
   ...leads,
   ...webhook,

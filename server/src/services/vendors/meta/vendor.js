@@ -72,12 +72,26 @@ async function readLeadFields(callApi, externalId) {
   return [...answers, { name: 'Platform', value: PLATFORM_NAMES[lead.platform] }];
 }
 
-async function publishPost(callApi, pageId, { body, link }) {
+/** A photo post has no link attachment, so the link goes into its caption. */
+async function createPhotoPost(callApi, pageId, { body, link, image }) {
+  const photo = await callApi(`/${pageId}/photos`, {
+    method: 'POST',
+    json: { url: image, caption: link ? `${body}\n\n${link}` : body },
+  });
+  return photo.post_id ?? photo.id;
+}
+
+async function createTextPost(callApi, pageId, { body, link }) {
   const { id } = await callApi(`/${pageId}/feed`, {
     method: 'POST',
     json: { message: body, link },
   });
-  return `https://www.facebook.com/${id}`;
+  return id;
+}
+
+async function publishPost(callApi, pageId, post) {
+  const createPost = post.image ? createPhotoPost : createTextPost;
+  return `https://www.facebook.com/${await createPost(callApi, pageId, post)}`;
 }
 
 export const metaVendor = {

@@ -10,8 +10,10 @@ import { metaVendor } from '../meta/vendor.js';
  *   `options` has `webhookUrl` and the page's `existingSubscriptions`. Returns all subscriptions.
  * @property {(callApi: Function, subscription: object) => Promise<void>} cancelSubscription
  * @property {(callApi: Function, externalId: string) => Promise<{ name: string, value: string }[]>} readLeadFields
- * @property {(callApi: Function, pageId: string, post: { body: string, link?: string }) => Promise<string>} publishPost
- *   Returns the post's URL.
+ * @property {(callApi: Function, pageId: string, content: Buffer) => Promise<string>} [uploadImage]
+ *   Returns the image's id. A network without it downloads the image from its URL.
+ * @property {(callApi: Function, pageId: string, post: { body: string, link?: string, image?: string }) => Promise<string>} publishPost
+ *   `image` is that id or URL. Returns the post's URL.
  * @property {(vendorSettings: object, query: object) => string | object | null} answerChallenge
  *   Returns null for an invalid challenge.
  * @property {(vendorSettings: object, rawBody: Buffer, headers: object) => boolean} isSignatureValid

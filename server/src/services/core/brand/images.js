@@ -1,0 +1,79 @@
+import { subDays } from 'date-fns/subDays';
+import { NotFoundError, ValidationError } from '../../../errors.js';
+import { Image } from '../../../models/Image.js';
+import { deleteRowsInBatches } from '../records/bulkDeletion.js';
+import { findRecord, generateRecordId, updateRecords } from '../records/recordStore.js';
+import { queryRows } from '../records/transactions.js';
+import { convertImage } from './imageConversion.js';
+import {
+  buildImageUrl,
+  generateImageFileName,
+  listImageReferences,
+  parseImageUrl,
+} from './imageUrls.js';
+
+// The draft that shows an image can wait in the outbox of a phone that is offline.
+const UNUSED_IMAGE_TTL_DAYS = 90;
+
+export async function storeImage({ workspaceId }, uploadedContent) {
+  const { content, width, height, extension } = await convertImage(uploadedContent);
+  const fileName = generateImageFileName({ width, height, extension });
+
+  await Image.create(
+    { workspaceId, id: generateRecordId(), fileName, content },
+    { returning: false },
+  );
+  return { url: buildImageUrl(fileName), width, height };
+}
+
+async function getUploadedImage(context, field, url, attributes) {
+  const fileName = parseImageUrl(url)?.fileName;
+  const image = fileName && (await findRecord(context, Image, { fileName }, { attributes }));
+  if (!image) {
+    throw new ValidationError(
+      'IMAGE_NOT_FOUND',
+      field,
+      `${field} must be a url that POST /images returned to this workspace`,
+    );
+  }
+  return image;
+}
+
+/** Throws ValidationError unless `values[field]` is empty or the URL of the workspace's image. */
+export async function assertImageUploaded(context, values, field) {
+  if (values[field]) {
+    await getUploadedImage(context, field, values[field], ['id']);
+  }
+}
+
+export async function loadImageContent(context, url) {
+  return (await getUploadedImage(context, 'url', url, ['content'])).content;
+}
+
+export async function getPublicImage(fileName) {
+  const [image] = await queryRows(
+    {},
+    `SELECT content FROM images JOIN workspaces ON workspaces.id = workspace_id
+     WHERE file_name = $fileName AND workspaces.deleted_at IS NULL`,
+    { fileName },
+  );
+  if (!image) {
+    throw new NotFoundError(`Image "${fileName}" does not exist`);
+  }
+  return image.content;
+}
+
+/** A change listener that exempts the images of saved records from deleteUnusedImages. */
+export async function markImagesUsed(context, events) {
+  const references = listImageReferences(JSON.stringify(events.map(({ after }) => after)));
+  if (references.length > 0) {
+    const fileName = references.map((reference) => reference.fileName);
+    await updateRecords(context, Image, { fileName, isUsed: false }, { isUsed: true });
+  }
+}
+
+export function deleteUnusedImages() {
+  return deleteRowsInBatches('images', 'NOT is_used AND created_at < $expiredBefore', {
+    expiredBefore: subDays(new Date(), UNUSED_IMAGE_TTL_DAYS),
+  });
+}
