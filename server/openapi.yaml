@@ -697,6 +697,10 @@ paths:
           $ref: "#/components/responses/Error"
   /held-mails/{id}/release:
     $ref: openapi/held-mails.yaml#/paths/~1held-mails~1{id}~1release
+  /images:
+    $ref: openapi/images.yaml#/paths/~1images
+  /public/images/{fileName}:
+    $ref: openapi/images.yaml#/paths/~1public~1images~1{fileName}
   /imports:
     $ref: openapi/imports.yaml#/paths/~1imports
   /imports/{id}:
@@ -3032,6 +3036,10 @@ components:
       $ref: openapi/held-mails.yaml#/schemas/HeldMailReason
     HeldMail:
       $ref: openapi/held-mails.yaml#/schemas/HeldMail
+    UploadedImage:
+      $ref: openapi/images.yaml#/schemas/UploadedImage
+    UploadedImageUrl:
+      $ref: openapi/images.yaml#/schemas/UploadedImageUrl
     ImportEntity:
       $ref: openapi/imports.yaml#/schemas/ImportEntity
     ImportUploadFields:
@@ -3546,6 +3554,7 @@ components:
         - opportunity_lost
         - opportunity_reopened
         - opportunity_won
+        - post_changed
         - post_failed
         - quote_accepted
         - quote_declined
@@ -3571,6 +3580,7 @@ components:
         - ALREADY_SUPPRESSED
         - ATTACHMENTS_TOO_LARGE
         - ATTACHMENT_NOT_FOUND
+        - AUDIENCE_CHANGED
         - BODY_REQUIRED
         - CAMPAIGNS_PAUSED
         - CAMPAIGN_ALREADY_SENT
@@ -3608,6 +3618,7 @@ components:
         - FORWARDING_ADDRESS_LOCAL
         - FREE_EMAIL_DOMAIN
         - IDEMPOTENCY_KEY_REUSED
+        - IMAGE_NOT_FOUND
         - IMPORT_NOT_FINISHED
         - INCORRECT_PASSWORD
         - INTERNAL_ERROR
@@ -3616,6 +3627,7 @@ components:
         - INVALID_COMPANY_DOMAIN
         - INVALID_CREDENTIALS
         - INVALID_CUSTOM_FIELD_VALUE
+        - INVALID_IMAGE
         - INVALID_LOGO
         - INVALID_MAPPING
         - INVALID_PERIOD

@@ -47,16 +47,19 @@ async function openSuppressions(page) {
 
 test('campaigns', async ({ page }) => {
   await signIn(page, await createDemoClient('marketer'));
-  await captureWhenVisible(getText(page, 'Open rate'), 'dashboard');
+  await captureWhenVisible(getText(page, 'Open rate (est.)'), 'dashboard');
   await openTab(page, 'Campaigns');
   await captureWhenVisible(getText(page, 'Trial follow-up'), 'campaigns');
 
   await pressButton(page, /^Winter product update/);
-  await captureWhenVisible(getButton(page, /^Opened: /), 'results');
-  await pressButton(page, /^Opened: /);
+  await captureWhenVisible(getButton(page, /^Opened /), 'results');
+  await pressButton(page, /^Opened /);
   await captureWhenVisible(getText(page, /@/), 'recipients');
   await getText(page, /@/).first().click();
-  await captureWhenVisible(getText(page, 'Opened “Winter product update”'), 'lead-timeline');
+  await captureWhenVisible(
+    getText(page, 'Probably opened “Winter product update”'),
+    'lead-timeline',
+  );
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Converted: 0');
@@ -130,7 +133,7 @@ test('a new workspace, long names and no connection', async ({ page, context }) 
   const admin = await createAdminClient();
   await admin.createRecord('leads', { lastName: 'Lund', email: generateEmail() });
   await signIn(page, await addMemberClient(admin, 'marketer', 'Theo Marsh'));
-  await captureWhenVisible(getText(page, 'Open rate'), 'dashboard-empty');
+  await captureWhenVisible(getText(page, 'Open rate (est.)'), 'dashboard-empty');
   await openTab(page, 'Campaigns');
   await captureWhenVisible(getText(page, 'No campaigns yet'), 'campaigns-empty');
   await openSuppressions(page);

@@ -204,6 +204,7 @@ schemas:
 
 enumValues:
   ErrorCode:
+    - AUDIENCE_CHANGED
     - CAMPAIGN_ALREADY_SENT
     - CAMPAIGN_NOT_EDITABLE
     - CAMPAIGN_NOT_FAILED

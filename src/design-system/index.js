@@ -44,7 +44,6 @@ export { DateField } from './forms/DateField';
 export { FieldFrame, useControlStyle } from './forms/FieldFrame';
 export { FormContent } from './forms/FormContent';
 export { FormScreen } from './forms/FormScreen';
-export { MarkdownField } from './forms/MarkdownField';
 export { NumberField } from './forms/NumberField';
 export { PickerButton } from './forms/PickerButton';
 export { MultiSelectField, SelectField } from './forms/SelectField';

@@ -60,7 +60,7 @@ export async function takePhoto() {
 }
 
 /** Opens the system's photo picker, which needs no permission. */
-export async function pickPhotos() {
-  const options = { ...PHOTO_OPTIONS, selectionLimit: MAX_SELECTION_COUNT };
+export async function pickPhotos({ selectionLimit = MAX_SELECTION_COUNT } = {}) {
+  const options = { ...PHOTO_OPTIONS, selectionLimit };
   return toPickedFiles(await launchImageLibrary(options));
 }

@@ -25,7 +25,11 @@ export function useRecordRequest(entity) {
 
   return async function sendRecordRequest(recordId, sendRequest) {
     await pushRecordEdits(recordId);
-    cache.storeFetchedRecords(entity, [await sendRequest(api, recordId)]);
-    requestSync();
+    try {
+      cache.storeFetchedRecords(entity, [await sendRequest(api, recordId)]);
+    } finally {
+      // A refusal can mean that the cached record is outdated.
+      requestSync();
+    }
   };
 }

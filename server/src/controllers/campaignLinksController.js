@@ -1,4 +1,8 @@
-import { readTrackingToken, recordEngagement, UNSUBSCRIBE_LINK } from '../services/marketing/campaigns/tracking.js';
+import {
+  readTrackingToken,
+  recordEngagement,
+  UNSUBSCRIBE_LINK,
+} from '../services/marketing/campaigns/tracking.js';
 import * as unsubscribes from '../services/marketing/campaigns/unsubscribes.js';
 import { renderPage } from '../views/render.js';
 import { createNotFoundPageHandler, sendMessagePage } from './responses.js';

@@ -10,6 +10,9 @@ import {
 export const insightsFeature = {
   entities: [companySummaryEntity],
   workspaceRouters: [insightsRouter, reportsRouter, reviewRouter],
-  eventListeners: [{ eventName: 'campaign_clicked', handleEvent: markPersonCompanyChanged }, { eventName: 'campaign_event_removed', handleEvent: markPersonCompanyChanged }],
+  eventListeners: [
+    { eventName: 'campaign_clicked', handleEvent: markPersonCompanyChanged },
+    { eventName: 'campaign_event_removed', handleEvent: markPersonCompanyChanged },
+  ],
   changeListeners: summaryChangeListeners,
 };

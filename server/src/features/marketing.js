@@ -27,7 +27,9 @@ export const marketingFeature = {
   publicRouters: [campaignLinksRouter, publicPagesRouter, publicImagesRouter],
   workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter, imagesRouter],
   queues: [campaignQueue, socialQueue],
-  schedules: [{ name: 'delete-unused-images', intervalMs: millisecondsInHour, runTask: deleteUnusedImages }],
+  schedules: [
+    { name: 'delete-unused-images', intervalMs: millisecondsInHour, runTask: deleteUnusedImages },
+  ],
   changeListeners: [
     {
       entityNames: ['campaigns', 'landing-pages', 'social-posts', 'templates', 'sequences'],

@@ -6,6 +6,7 @@ import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { generateId } from '../../utils/ids';
 import { findExceededLimit, isUnsupportedPhoto } from './attachments';
+import { useSettingsOffer } from './useSettingsOffer';
 
 const NOTE_ERROR_CODE_BY_LIMIT_CODE = {
   TOO_MANY_ATTACHMENTS: 'TOO_MANY_NOTE_FILES',
@@ -18,25 +19,10 @@ const NOTE_ERROR_CODE_BY_LIMIT_CODE = {
  */
 export function useFileAttachment(attachments, onChange) {
   const { t } = useTranslation('files');
-  const { files, pendingFiles, links } = usePlatform();
-  const { showActions, confirmAction } = useDialogs();
+  const { files, pendingFiles } = usePlatform();
+  const { showActions } = useDialogs();
   const { showError } = useFeedback();
-
-  async function offerSettings(error) {
-    if (error.code !== 'PHOTO_ACCESS_DENIED') {
-      throw error;
-    }
-    const isConfirmed = await confirmAction({
-      title: t('denied.title'),
-      message: t('denied.message'),
-      confirmLabel: t('denied.openSettings'),
-      tone: 'primary',
-    });
-    if (isConfirmed) {
-      await links.openSettings();
-    }
-    return [];
-  }
+  const offerSettings = useSettingsOffer();
 
   async function storeFile(pickedFile) {
     const { name: fileName, type: contentType, size } = pickedFile;

@@ -17,9 +17,9 @@ export function sendTestMessage(api, { subject, body }) {
   return api.post('/campaign-tests', { subject, body });
 }
 
-/** @param {string | null} scheduledAt Null sends now. */
-export function sendCampaign(api, campaignId, { scheduledAt, expectedVersion }) {
-  return api.post(`/campaigns/${campaignId}/send`, { scheduledAt, expectedVersion });
+/** @param {Schemas['CampaignSendRequest']} request */
+export function sendCampaign(api, campaignId, request) {
+  return api.post(`/campaigns/${campaignId}/send`, request);
 }
 
 export function unscheduleCampaign(api, campaignId) {

@@ -8,6 +8,8 @@ import {
   getContractSchema,
   tagsRule,
 } from '../../api/validation';
+import { findIncompleteLink } from '../../core/content/markdownElements';
+import { addMergeFieldTest, findMergeFieldError } from '../../core/content/mergeFields';
 import { toDate } from '../../utils/dates';
 
 export const CAMPAIGN_MERGE_FIELDS = [
@@ -23,8 +25,11 @@ export const NEW_CAMPAIGN_LOCAL_VALUES = { state: 'draft' };
 
 const campaignSchema = object({
   name: buildRequiredTextRule('CampaignFields.name'),
-  subject: buildOptionalTextRule('CampaignFields.subject'),
-  body: buildOptionalTextRule('CampaignFields.body'),
+  subject: addMergeFieldTest(
+    buildOptionalTextRule('CampaignFields.subject'),
+    CAMPAIGN_MERGE_FIELDS,
+  ),
+  body: addMergeFieldTest(buildOptionalTextRule('CampaignFields.body'), CAMPAIGN_MERGE_FIELDS),
   segment: object({ tags: tagsRule }),
 });
 
@@ -53,18 +58,27 @@ export function getDuplicateValues(campaign) {
 
 /** Lists the `{ field, message }` of each value that a draft may have but a test message may not. */
 export function listContentErrors({ subject, body }) {
-  return [
-    subject.trim() === '' && { field: 'subject', message: t('campaigns:editor.subjectRequired') },
-    body.trim() === '' && { field: 'body', message: t('campaigns:editor.bodyRequired') },
-  ].filter(Boolean);
+  return Object.entries({ subject, body })
+    .map(([field, text]) => ({
+      field,
+      message: text.trim()
+        ? findMergeFieldError(text, CAMPAIGN_MERGE_FIELDS)
+        : t(`campaigns:editor.${field}Required`),
+    }))
+    .filter(({ message }) => message);
 }
 
 /** Extends listContentErrors with the rules of a real send. */
 export function listSendErrors(campaign, currentTime = Date.now()) {
   const isInPast =
     campaign.scheduledAt && toDate(campaign.scheduledAt) < startOfMinute(currentTime);
+  const incompleteLink = findIncompleteLink(campaign.body);
   return [
     ...listContentErrors(campaign),
+    incompleteLink && {
+      field: 'body',
+      message: t('markdown.missingAddress', { label: incompleteLink.label }),
+    },
     isInPast && { field: 'scheduledAt', message: t('errors:SCHEDULED_AT_IN_PAST') },
   ].filter(Boolean);
 }

@@ -99,7 +99,7 @@ export function useConfirmedSend() {
     }
 
     await sendConfirmedRequest(campaign, (_api, id, body) =>
-      sendCampaign(api, id, { ...body, scheduledAt }),
+      sendCampaign(api, id, { ...body, scheduledAt, expectedRecipientCount: count }),
     );
     showSuccess(getText('done'));
     return true;

@@ -10,6 +10,16 @@ import { useCustomFields } from '../customFields/hooks';
 import { fetchPagePreview, publishLandingPage } from './api';
 import { STANDARD_FIELDS } from './pageForm';
 
+const CONTENT_FIELDS = [
+  'title',
+  'slug',
+  'content',
+  'fields',
+  'thankYouText',
+  'shareDescription',
+  'shareImageUrl',
+];
+
 /** An undefined `published` lists every page. */
 export function usePageList(published) {
   return useRecordList('landing-pages', { published });
@@ -59,6 +69,6 @@ export function usePagePreview(values) {
 
 /** Returns `requestPublication(page)`, for the page as it is on screen. */
 export function usePagePublication() {
-  const sendConfirmedRequest = useConfirmedRequest('landing-pages', ['title', 'content', 'fields']);
+  const sendConfirmedRequest = useConfirmedRequest('landing-pages', CONTENT_FIELDS);
   return (page) => sendConfirmedRequest(page, publishLandingPage);
 }

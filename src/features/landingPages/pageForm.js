@@ -33,6 +33,7 @@ export const pageResolver = yupResolver(
       .max(maxLength, getSlugMessage)
       .matches(new RegExp(pattern), { message: getSlugMessage }),
     content: buildOptionalTextRule('LandingPageFields.content'),
+    shareDescription: buildOptionalTextRule('LandingPageFields.shareDescription'),
     fields: array()
       .max(getContractSchema('LandingPageFormFields').maxItems, ({ max }) =>
         t('validation.maxItems', { count: max }),
@@ -51,6 +52,8 @@ export function getPageFormValues(page) {
     title: page?.title ?? '',
     slug: page?.slug ?? '',
     content: page?.content ?? '',
+    shareDescription: page?.shareDescription ?? '',
+    shareImageUrl: page?.shareImageUrl ?? null,
     fields: page?.fields ?? DEFAULT_FIELDS,
     thankYouText: page?.thankYouText ?? '',
   };

@@ -91,6 +91,7 @@ export function usePublicationRequest() {
   const sendConfirmedRequest = useConfirmedRequest('social-posts', [
     'connectionId',
     'body',
+    'imageUrl',
     'landingPageId',
   ]);
   return (post, scheduledAt) =>

@@ -25,14 +25,15 @@ export function getPostFormValues(post, pageOptions) {
   return {
     connectionId: post?.connectionId ?? onlyPageId,
     body: post?.body ?? '',
+    imageUrl: post?.imageUrl ?? null,
     landingPageId: post?.landingPageId ?? null,
     scheduledAt: post?.status === 'scheduled' ? post.scheduledAt : null,
   };
 }
 
 /** `scheduledAt` belongs to the publication request, not to the record's editable fields. */
-export function toPostValues({ connectionId, body, landingPageId }) {
-  return { connectionId, body, landingPageId };
+export function toPostValues({ connectionId, body, imageUrl, landingPageId }) {
+  return { connectionId, body, imageUrl, landingPageId };
 }
 
 /** Lists the connected pages, and the page of `post` whatever its status. */

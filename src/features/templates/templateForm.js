@@ -3,15 +3,20 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { buildOptionalTextRule, buildRequiredTextRule, getEnumValues } from '../../api/validation';
+import { addMergeFieldTest } from '../../core/content/mergeFields';
+
+const MERGE_FIELDS = getEnumValues('TemplateMergeField');
+
+const requireKnownFields = (rule) => addMergeFieldTest(rule, MERGE_FIELDS);
 
 const templateResolver = yupResolver(
   object({
     name: buildRequiredTextRule('TemplateFields.name').trim(),
-    subject: buildRequiredTextRule('TemplateFields.subject').when('kind', {
+    subject: requireKnownFields(buildRequiredTextRule('TemplateFields.subject')).when('kind', {
       is: 'saved_reply',
-      then: () => buildOptionalTextRule('TemplateFields.subject'),
+      then: () => requireKnownFields(buildOptionalTextRule('TemplateFields.subject')),
     }),
-    body: buildRequiredTextRule('TemplateFields.body'),
+    body: requireKnownFields(buildRequiredTextRule('TemplateFields.body')),
   }),
 );
 
@@ -39,7 +44,5 @@ export function useTemplateForm({ kind, name, subject, body, enabled }) {
 /** Auto-responses and surveys are sent for tickets, which have no opportunity. */
 export function listMergeFields(kind) {
   const isForTickets = kind === 'auto_response' || kind === 'survey';
-  return getEnumValues('TemplateMergeField').filter(
-    (field) => !isForTickets || field !== 'opportunityTitle',
-  );
+  return MERGE_FIELDS.filter((field) => !isForTickets || field !== 'opportunityTitle');
 }

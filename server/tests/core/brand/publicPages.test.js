@@ -30,7 +30,8 @@ async function submitForm(path, form) {
 /** Returns the names of the documents that lack the workspace's color or have the product's. */
 function listUnbrandedNames(htmlByName) {
   return Object.keys(htmlByName).filter(
-    (name) => !htmlByName[name].includes(BRAND_COLOR) || PRODUCT_COLOR_PATTERN.test(htmlByName[name]),
+    (name) =>
+      !htmlByName[name].includes(BRAND_COLOR) || PRODUCT_COLOR_PATTERN.test(htmlByName[name]),
   );
 }
 
@@ -113,7 +114,9 @@ describe('errors', () => {
   test('a browser gets a page for a form that is too large', async () => {
     const form = { message: 'a'.repeat(70_000) };
 
-    const response = await requestAsBrowser('post', '/public/forms/contact').type('form').send(form);
+    const response = await requestAsBrowser('post', '/public/forms/contact')
+      .type('form')
+      .send(form);
 
     expect(response.text).toContain('That is too long');
   });

@@ -26,6 +26,7 @@ import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useApi, useIsOffline } from '../../../sync/syncHooks';
 import { updateWorkspace } from '../../workspaces/api';
 import { BrandPreview } from '../components/BrandPreview';
+import { EmailBrandPreview } from '../components/EmailBrandPreview';
 import COLOR_BY_NAME from '../presetColors.json';
 
 const LOGO_MIME_TYPES = ['image/png', 'image/jpeg', 'image/webp'];
@@ -78,7 +79,7 @@ function BrandSettings({ brand }) {
 
   return (
     <>
-      <BrandPreview brand={brand} />
+      <EmailBrandPreview brand={brand} />
       <ListGroup title={t('logo.title')}>
         <ListItem
           icon={ImageUp}
@@ -121,6 +122,7 @@ function BrandSettings({ brand }) {
           onPress={enterColor}
         />
       </ListGroup>
+      <BrandPreview brand={brand} />
     </>
   );
 }

@@ -16,7 +16,7 @@ async function renderDetail(values, options) {
 test.each([
   ['sent', 'Sent: 104'],
   ['delivered', 'Delivered: 100'],
-  ['opened', 'Opened: 42'],
+  ['opened', 'Opened (est.): 42'],
   ['clicked', 'Clicked: 9'],
   ['converted', 'Converted: 3'],
   ['hardBounced', /^3 hard bounces/],
@@ -86,7 +86,7 @@ test('sends a scheduled campaign ahead of its time', async () => {
 
   expect(await screen.findByText('Sending has started')).toBeOnTheScreen();
   expect(listRequestBodies(route)).toEqual([
-    { scheduledAt: null, expectedVersion: campaign.version },
+    { scheduledAt: null, expectedVersion: campaign.version, expectedRecipientCount: 2 },
   ]);
 });
 

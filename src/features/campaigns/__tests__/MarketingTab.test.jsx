@@ -25,7 +25,7 @@ async function renderMarketingTab(role) {
 test('shows the open, click and conversion rates', async () => {
   await renderMarketingTab('marketer');
 
-  expect(await screen.findByLabelText('Open rate: 42%')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Open rate (est.): 42%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Click rate: 9%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Conversion: 3%')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('the landing page totals open only the published pages', async () => {
 test('gives an agent no link to campaigns or pages', async () => {
   await renderMarketingTab('agent');
 
-  await screen.findByLabelText('Open rate: 42%');
+  await screen.findByLabelText('Open rate (est.): 42%');
   expect(
     screen.queryByRole('button', { name: /Emails sent|Clicked|Landing pages|draft|campaigns/ }),
   ).toBeNull();

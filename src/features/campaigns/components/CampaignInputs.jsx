@@ -2,10 +2,11 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LayoutPicker } from '../../../core/content/LayoutPicker';
+import { MarkdownField } from '../../../core/content/MarkdownField';
 import {
   Button,
   DateField,
-  MarkdownField,
   MultiSelectField,
   SectionTitle,
   TagField,
@@ -56,6 +57,7 @@ export function CampaignInputs({ form }) {
   return (
     <>
       <TextField {...getFieldProps('name')} hint={t('editor.nameHint')} nextField="subject" />
+      <LayoutPicker form={form} name="body" namespace="campaigns" />
       <TextField {...getFieldProps('subject')} nextField="body" />
       <MarkdownField
         {...getFieldProps('body')}

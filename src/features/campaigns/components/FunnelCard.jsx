@@ -62,12 +62,16 @@ export function FunnelCard({ stats, onOpenStat }) {
           onPress={onOpenStat && (() => onOpenStat(stat))}
         />
       ))}
+      <Typography variant="caption" color="textTertiary" style={styles.hint}>
+        {t('results.estimateHint')}
+      </Typography>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
+  hint: { marginTop: spacing.sm },
   step: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -40,6 +40,7 @@ function CampaignEditor({ campaign }) {
     form,
     record: campaign,
     localValues: NEW_CAMPAIGN_LOCAL_VALUES,
+    getFormValues: getCampaignFormValues,
   });
   const closeEditor = useCloseEditor(ROUTES.CAMPAIGN_DETAIL, recordId);
 

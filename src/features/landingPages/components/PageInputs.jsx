@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { MarkdownField, TextField } from '../../../design-system';
+import { LayoutPicker } from '../../../core/content/LayoutPicker';
+import { MarkdownField } from '../../../core/content/MarkdownField';
+import { TextField } from '../../../design-system';
 import { suggestSlug } from '../pageForm';
 import { FormFieldPicker } from './FormFieldPicker';
+import { SharingInputs } from './SharingInputs';
 
 /** `page` is undefined for a new page, whose slug follows its title until the user types one. */
 export function PageInputs({ form, page }) {
@@ -18,6 +21,7 @@ export function PageInputs({ form, page }) {
 
   return (
     <>
+      <LayoutPicker form={form} name="content" namespace="landingPages" />
       <TextField {...getFieldProps('title')} nextField="slug" onChangeText={handleTitleChange} />
       <TextField
         {...getFieldProps('slug')}
@@ -25,13 +29,14 @@ export function PageInputs({ form, page }) {
         hint={t(page?.published ? 'editor.publishedSlugHint' : 'editor.slugHint')}
         nextField="content"
       />
-      <MarkdownField {...getFieldProps('content')} />
+      <MarkdownField {...getFieldProps('content')} hasForm />
       <FormFieldPicker {...getFieldProps('fields')} />
       <TextField
         {...getFieldProps('thankYouText')}
         kind="multiline"
         hint={t('editor.thankYouHint')}
       />
+      <SharingInputs form={form} />
     </>
   );
 }

@@ -30,6 +30,7 @@ function PageEditor({ page }) {
     form,
     record: page,
     localValues: NEW_PAGE_LOCAL_VALUES,
+    getFormValues: getPageFormValues,
   });
   const assertSlugAvailable = useSlugCheck(recordId);
   const requestPublication = usePagePublication();

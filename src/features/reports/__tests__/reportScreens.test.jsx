@@ -51,7 +51,7 @@ test('refuses a report of another role', async () => {
 
 test('charts one metric of a grouped chart at a time', async () => {
   await renderReport();
-  await screen.findByLabelText('Spring sale: Open rate 50%');
+  await screen.findByLabelText('Spring sale: Open rate (est.) 50%');
 
   fireEvent.press(screen.getByLabelText('Click rate'));
 
@@ -99,7 +99,7 @@ test('shows the previous day’s result while offline', async () => {
   await pressButton('Reports');
   await pressButton(/^Campaign performance/);
 
-  expect(await screen.findByLabelText('Spring sale: Open rate 50%')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Spring sale: Open rate (est.) 50%')).toBeOnTheScreen();
 });
 
 test('offers the image but not the PDF while offline', async () => {

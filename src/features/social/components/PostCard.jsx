@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { PublicImage } from '../../../core/content/PublicImage';
 import { Card, Column, IconTile, Pill, Row, SyncMarker, Typography } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
@@ -44,6 +45,9 @@ export function PostCard({ post, numberOfLines, onPress }) {
       <Typography numberOfLines={numberOfLines} selectable={!onPress}>
         {post.body}
       </Typography>
+      {Boolean(post.imageUrl) && (
+        <PublicImage url={post.imageUrl} resizeMode={onPress ? 'cover' : 'contain'} />
+      )}
       <Row wrap gap="xs">
         <Pill label={t(`statuses.${post.status}`)} {...APPEARANCE_BY_STATUS[post.status]} />
         {post.leadCount > 0 && (

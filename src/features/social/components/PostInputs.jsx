@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getContractSchema } from '../../../api/validation';
+import { ImageField } from '../../../core/content/ImageField';
 import { DateField, SelectField, TextField } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { listLandingPageOptions } from '../postForm';
@@ -25,6 +26,7 @@ export function PostInputs({ form, post, pageOptions }) {
         hint={t('editor.bodyLength', { length: body.length, maxLength: MAX_BODY_LENGTH })}
         style={styles.body}
       />
+      <ImageField {...getFieldProps('imageUrl')} />
       <SelectField
         {...getFieldProps('landingPageId')}
         options={listLandingPageOptions(landingPages, post)}

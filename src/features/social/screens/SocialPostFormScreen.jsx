@@ -25,6 +25,7 @@ import {
 } from '../postForm';
 
 const FIELDS_BY_ERROR_CODE = {
+  IMAGE_NOT_FOUND: 'imageUrl',
   LANDING_PAGE_NOT_PUBLISHED: 'landingPageId',
   RECONNECT_REQUIRED: 'connectionId',
   SCHEDULED_AT_IN_PAST: 'scheduledAt',
@@ -46,6 +47,7 @@ function PostEditor({ post }) {
     form,
     record: post,
     localValues: NEW_POST_LOCAL_VALUES,
+    getFormValues: toPostValues,
   });
   const closeEditor = useCloseEditor(ROUTES.SOCIAL_POST_DETAIL, recordId);
 

@@ -4,10 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
+import { MarkdownField } from '../../../core/content/MarkdownField';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
-  MarkdownField,
   RecordFallbackScreen,
   TextField,
   ToggleField,

@@ -11,17 +11,19 @@ export function renderTemplate(workspace, template, mergeValues, links) {
   const { html: bodyHtml, text: body } = renderBody(mergeValues);
 
   const ratingLines = ratingLinks.map(({ rating, label, url }) => `${rating} (${label}): ${url}`);
-  const unsubscribeLines = unsubscribeUrl ? [`Unsubscribe: ${unsubscribeUrl}`] : [];
+  const { postalAddress } = workspace;
+  const footerLines = unsubscribeUrl ? [postalAddress, `Unsubscribe: ${unsubscribeUrl}`] : [];
 
   return {
     subject,
     body,
-    text: [body, '', ...ratingLines, ...unsubscribeLines].join('\n').trim(),
+    text: [body, '', ...ratingLines, ...footerLines.filter(Boolean)].join('\n').trim(),
     html: renderMailHtml('templateMail', {
       subject,
       workspace,
       bodyHtml,
       ratingLinks,
+      postalAddress,
       unsubscribeUrl,
     }),
   };

@@ -6,7 +6,12 @@ import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
-import { deleteRecords, findRecord, getRecord, updateRecords } from '../../core/records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  getRecord,
+  updateRecords,
+} from '../../core/records/recordStore.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
 const CONVERSION_WINDOW_DAYS = 30;

@@ -33,7 +33,8 @@ export async function renderLandingPage(context, page, form = {}) {
     title: page.title,
     workspace: context.workspace,
     contentHtml,
-    sharing: page.published && buildSharingValues(context.workspace, page, { tokens, ref: form.ref }),
+    sharing:
+      page.published && buildSharingValues(context.workspace, page, { tokens, ref: form.ref }),
     hasOwnHeading: contentHtml.includes('<h1>'),
     actionUrl,
     isClosed,

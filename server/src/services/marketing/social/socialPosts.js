@@ -76,7 +76,11 @@ export async function updateSocialPost(context, post, input) {
   }
 
   await notifyPostPublisher(context, post, 'post_changed');
-  return saveRecordChanges(context, SocialPost, post, { ...changes, status: 'draft', scheduledAt: null });
+  return saveRecordChanges(context, SocialPost, post, {
+    ...changes,
+    status: 'draft',
+    scheduledAt: null,
+  });
 }
 
 /** A published post stays on the network. */

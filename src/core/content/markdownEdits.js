@@ -1,9 +1,9 @@
+import { formatElement, listElements } from './markdownElements';
+
 /**
- * Each function takes and returns an EditorState.
+ * Each edit takes and returns an EditorState.
  * @typedef {{ text: string, selection: { start: number, end: number } }} EditorState
  */
-
-const URL_PLACEHOLDER = 'https://';
 
 /** Replaces `range` with three parts, of which `selected` becomes the selection. */
 function replaceRange(text, range, { before = '', selected = '', after = '' }) {
@@ -32,15 +32,34 @@ export function wrapSelection(state, marker, placeholder) {
   return replaceRange(state.text, range, { before: marker, selected, after: marker });
 }
 
-/** Selects the link's target, so that pasting a URL replaces it. `prefix` is "!" for an image. */
-export function insertLink(state, prefix, placeholder) {
+/** Returns the element at the cursor, or else a new one whose label is the selected text. */
+export function getSelectedElement(state, kind) {
   const range = trimSelection(state);
-  const label = state.text.slice(range.start, range.end) || placeholder;
-  return replaceRange(state.text, range, {
-    before: `${prefix}[${label}](`,
-    selected: URL_PLACEHOLDER,
-    after: ')',
-  });
+  const element = listElements(state.text).find(
+    ({ start, end }) => start < range.end && range.start < end,
+  );
+  if (!element) {
+    const label = state.text.slice(range.start, range.end).replace(/\s+/g, ' ');
+    return { ...range, kind, label, url: '' };
+  }
+
+  // A link can become a button and back. An image and a link cannot replace each other.
+  const isReplaceable = (element.kind === 'image') === (kind === 'image');
+  return isReplaceable
+    ? { ...element, kind }
+    : { start: element.end, end: element.end, kind, label: '', url: '' };
+}
+
+/** Writes `element` over its range. A button or an image gets a paragraph of its own. */
+export function writeElement({ text }, element) {
+  if (element.kind === 'link') {
+    return replaceRange(text, element, { before: formatElement(element) });
+  }
+
+  const start = text.slice(0, element.start).trimEnd().length;
+  const end = text.length - text.slice(element.end).trimStart().length;
+  const before = `${start > 0 ? '\n\n' : ''}${formatElement(element)}\n\n`;
+  return replaceRange(text, { start, end }, { before });
 }
 
 /** Adds `prefix` to each selected line, or removes it when all of them have it. */

@@ -1,0 +1,31 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListItem } from '../../design-system';
+import { listElements } from './markdownElements';
+
+const MAX_LISTED_ELEMENT_COUNT = 4;
+
+/** Lists the links, buttons and images of `text` that have no address yet. */
+export function IncompleteElements({ text, onEdit }) {
+  const { t } = useTranslation();
+  const elements = listElements(text).filter(({ url }) => !url);
+  if (elements.length === 0) {
+    return null;
+  }
+
+  return (
+    <ListGroup>
+      {elements.slice(0, MAX_LISTED_ELEMENT_COUNT).map((element) => (
+        <ListItem
+          key={element.start}
+          icon={element.kind === 'image' ? ImagePlus : Unlink}
+          tone={element.kind === 'image' ? 'primary' : 'warning'}
+          title={t(`markdown.incomplete.${element.kind}`)}
+          description={element.kind === 'image' ? t('markdown.optionalImage') : element.label}
+          onPress={() => onEdit(element)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  FieldFrame,
+  radii,
+  Row,
+  spacing,
+  Touchable,
+  Typography,
+  useDialogs,
+  useTheme,
+} from '../../design-system';
+import { hasSameContent } from '../../sync/confirmedValues';
+import { LayoutThumbnail } from './LayoutThumbnail';
+
+/**
+ * Offers starting layouts to a form whose Markdown field `name` was empty when it opened. The
+ * strings of `namespace` hold `layouts`, each with a `name`, Markdown `blocks` and other `values`.
+ */
+export function LayoutPicker({ form, name, namespace }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { confirmAction } = useDialogs();
+  const [initialValues] = useState(() => ({ ...form.getValues() }));
+  const [chosenLayout, setChosenLayout] = useState(null);
+  if (initialValues[name].trim()) {
+    return null;
+  }
+
+  // Merge fields have the same syntax as i18next's variables.
+  const layouts = t(`${namespace}:layouts`, { returnObjects: true, skipInterpolation: true });
+  const getLayoutValues = (layout) => ({ ...layout.values, [name]: layout.blocks.join('\n\n') });
+
+  function isUserInput(field) {
+    const value = form.getValues(field);
+    const layoutValue = chosenLayout && getLayoutValues(chosenLayout)[field];
+    const defaultValue = Array.isArray(value) ? initialValues[field] : '';
+    return !hasSameContent(value, layoutValue) && !hasSameContent(value, defaultValue);
+  }
+
+  const confirmReplacement = () =>
+    confirmAction({
+      title: t('layoutPicker.replaceTitle'),
+      message: t('layoutPicker.replaceMessage'),
+      confirmLabel: t('layoutPicker.replace'),
+    });
+
+  async function applyLayout(layout) {
+    if (isUserInput(name) && !(await confirmReplacement())) {
+      return;
+    }
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    for (const [field, value] of Object.entries(getLayoutValues(layout))) {
+      if (field === name || !isUserInput(field)) {
+        form.setValue(field, value, options);
+      }
+    }
+    setChosenLayout(layout);
+  }
+
+  return (
+    <FieldFrame label={t('layoutPicker.title')}>
+      <Row role="radiogroup" aria-label={t('layoutPicker.title')} align="flex-start">
+        {layouts.map((layout) => {
+          const isChosen = layout.name === chosenLayout?.name;
+          const borderColor = isChosen ? colors.primary : colors.border;
+          return (
+            <Touchable
+              key={layout.name}
+              role="radio"
+              aria-label={layout.name}
+              aria-checked={isChosen}
+              onPress={() => applyLayout(layout)}
+              style={styles.option}
+            >
+              <View style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}>
+                <LayoutThumbnail blocks={layout.blocks} />
+              </View>
+              <Typography
+                variant="label"
+                align="center"
+                color={isChosen ? 'primary' : 'textSecondary'}
+              >
+                {layout.name}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flex: 1, gap: spacing.xs, borderRadius: radii.control },
+  tile: { padding: spacing.sm, borderWidth: 2, borderRadius: radii.control },
+});
