@@ -36,6 +36,7 @@ schemas:
       isLogged: { type: boolean, description: The member sent it from their own mail app. }
       quotedText: { type: string, description: The quoted history that follows `body`. }
       isAutomated: { type: boolean, description: No person wrote the message. }
+      sequenceName: { type: string, description: The sequence that sent the message. }
       templateKind: { $ref: 'templates.yaml#/schemas/TemplateKind' }
 
 enumValues:

@@ -72,7 +72,15 @@ schemas:
       action: { $ref: 'workflows.yaml#/schemas/WorkflowAction' }
       status: { type: string, enum: [pending, succeeded, skipped, failed] }
       skipReason:
-        { type: string, enum: [no_email, automated_mail, suppressed, template_disabled, undone] }
+        type: string
+        enum:
+          - already_enrolled
+          - automated_mail
+          - lead_closed
+          - no_email
+          - suppressed
+          - template_disabled
+          - undone
       messageId: { type: string, format: uuid, description: The email that the step queued. }
       error: { $ref: 'common.yaml#/schemas/ApiError' }
   WorkflowRun:
@@ -100,5 +108,8 @@ enumValues:
     - RUN_NOT_FAILED
     - WORKFLOW_DISABLED
     - WORKFLOW_TRIGGER_CHANGED
+  NotificationKind:
+    - workflow_alert
+    - workflow_failed
   TimelineEventType:
     - workflow_ran

@@ -45,10 +45,44 @@ paths:
 schemas:
   WorkflowTrigger:
     description: >-
-      `lead_created` takes the Lead field enums, `stage_changed` the Opportunity ones, and the other
-      two the Ticket ones. Conditions and `set_field` also take `customFields.<id>` of that entity.
+      The first three take the Lead field enums, the next three the Opportunity ones, and the last
+      three the Ticket ones. Conditions and `set_field` also take `customFields.<id>` of that entity.
+      A schema such as `DealWonTrigger` lists the condition fields that a trigger adds or limits.
     type: string
-    enum: [lead_created, stage_changed, ticket_created, ticket_resolved]
+    enum:
+      - lead_created
+      - lead_status_changed
+      - form_submitted
+      - stage_changed
+      - deal_won
+      - deal_lost
+      - ticket_created
+      - ticket_resolved
+      - survey_answered
+  LeadCreatedTrigger:
+    type: object
+    properties:
+      score: { $ref: 'leads.yaml#/schemas/Score' }
+      status: { type: string, enum: [new, contacted, qualified, disqualified] }
+  LeadStatusChangedTrigger:
+    type: object
+    properties:
+      score: { $ref: 'leads.yaml#/schemas/Score' }
+  FormSubmittedTrigger:
+    description: '`formId` is the capture source of a web form, landing page or social lead form.'
+    type: object
+    properties:
+      score: { $ref: 'leads.yaml#/schemas/Score' }
+      formId: { $ref: 'common.yaml#/schemas/Id' }
+  StageChangedTrigger: { type: object, properties: { status: { type: string, enum: [open] } } }
+  DealWonTrigger: { type: object, properties: { status: { type: string, enum: [won] } } }
+  DealLostTrigger: { type: object, properties: { status: { type: string, enum: [lost] } } }
+  TicketCreatedTrigger: { type: object, properties: { status: { type: string, enum: [new, open] } } }
+  TicketResolvedTrigger: { type: object, properties: { status: { type: string, enum: [resolved] } } }
+  SurveyAnsweredTrigger:
+    type: object
+    properties:
+      rating: { type: integer, minimum: 1, maximum: 5 }
   LeadWorkflowConditionField:
     type: string
     enum: [source, score, status, tags, ownerId, company, email, phone, firstName, lastName]
@@ -68,11 +102,15 @@ schemas:
     type: string
     enum: [stageId, status, amount, title, lostReason]
   TicketWorkflowSettableField: { type: string, enum: [priority, type, status, subject] }
-  WorkflowNumberField: { type: string, enum: [score, amount] }
+  WorkflowNumberField: { type: string, enum: [score, amount, rating] }
   WorkflowChoiceField:
     description: A built-in field that is neither a choice nor a number is text.
     type: string
-    enum: [source, status, type, priority, stageId, pipelineId, ownerId, assigneeId]
+    enum: [source, status, type, priority, stageId, pipelineId, ownerId, assigneeId, formId]
+  WorkflowRequiredField:
+    description: Never empty.
+    type: string
+    enum: [source, score, status, stageId, pipelineId, amount, title, priority, type, formId, rating]
   WorkflowOperator:
     type: string
     enum: [equals, not_equals, contains, at_least, at_most, present, absent]
@@ -95,8 +133,9 @@ schemas:
       field: { $ref: 'common.yaml#/schemas/Name' }
       operator: { $ref: '#/schemas/WorkflowOperator' }
       value: { $ref: '#/schemas/WorkflowValue' }
-  WorkflowActionType: { type: string, enum: [assign, add_tag, send_email, create_task, set_field] }
+  WorkflowActionType: { type: string, enum: [assign, add_tag, send_email, create_task, set_field, notify, enroll] }
   WorkflowAction:
+    description: '`notify` takes an optional `body`, and without `memberId` notifies the owner.'
     type: object
     required: [type]
     additionalProperties: false
@@ -105,6 +144,7 @@ schemas:
       memberId: { $ref: 'common.yaml#/schemas/Id' }
       tag: { $ref: 'common.yaml#/schemas/Name' }
       templateId: { $ref: 'common.yaml#/schemas/Id' }
+      sequenceId: { $ref: 'common.yaml#/schemas/Id' }
       body: { $ref: 'common.yaml#/schemas/Name' }
       dueInHours: { type: [number, 'null'], minimum: 0, maximum: 8760 }
       field: { $ref: 'common.yaml#/schemas/Name' }
@@ -120,6 +160,8 @@ schemas:
         then: { required: [body] }
       - if: { required: [type], properties: { type: { const: set_field } } }
         then: { required: [field, value] }
+      - if: { required: [type], properties: { type: { const: enroll } } }
+        then: { required: [sequenceId] }
   WorkflowFields:
     type: object
     properties:
@@ -131,7 +173,7 @@ schemas:
         maxItems: 20
         items: { $ref: '#/schemas/WorkflowCondition' }
       actions:
-        description: They execute in order, and a failure ends the run.
+        description: They execute in order. A failure notifies the admins, and the rest still run.
         type: array
         minItems: 1
         maxItems: 20
@@ -154,5 +196,6 @@ enumValues:
   ErrorCode:
     - TEMPLATE_NOT_FOUND
     - WORKFLOW_FIELD_UNAVAILABLE
+    - WORKFLOW_NEVER_RUNS
     - WORKFLOW_OPERATOR_UNAVAILABLE
     - WORKFLOW_VALUE_INVALID

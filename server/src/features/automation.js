@@ -1,15 +1,28 @@
+import { sequenceQueue } from '../queues/sequenceQueue.js';
 import { workflowQueue } from '../queues/workflowQueue.js';
+import { sequencesRouter } from '../routes/sequencesRouter.js';
 import { workflowRunsRouter } from '../routes/workflowRunsRouter.js';
+import { ENROLL_BULK_ACTION } from '../services/automation/sequences/enrollments.js';
+import { enrollmentEntity, sequenceEntity } from '../services/automation/sequences/entities.js';
+import {
+  applyDeliveryStatus,
+  applyReplies,
+  applySuppressions,
+  applyTaskCompletions,
+  stopClosedLeadEnrollments,
+  stopMergedEnrollments,
+} from '../services/automation/sequences/listeners.js';
 import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
-import { startWorkflowRuns } from '../services/automation/workflows/workflowRuns.js';
+import { startWorkflowRuns } from '../services/automation/workflows/workflowEvents.js';
 import { disableWorkflowsWithCondition } from '../services/automation/workflows/workflows.js';
 
 export const automationFeature = {
-  entities: [workflowEntity, workflowRunEntity],
-  workspaceRouters: [workflowRunsRouter],
-  queues: [workflowQueue],
+  entities: [workflowEntity, workflowRunEntity, sequenceEntity, enrollmentEntity],
+  bulkActions: [ENROLL_BULK_ACTION],
+  workspaceRouters: [workflowRunsRouter, sequencesRouter],
+  queues: [workflowQueue, sequenceQueue],
   eventListeners: [
     ...TRIGGER_NAMES.map((trigger) => ({
       eventName: trigger,
@@ -17,5 +30,13 @@ export const automationFeature = {
     })),
     { eventName: 'custom_field_deleted', handleEvent: disableWorkflowsWithCondition },
     { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatusToRun },
+    { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatus },
+  ],
+  changeListeners: [
+    { entityNames: ['activities', 'ticket-messages'], handleChanges: applyReplies },
+    { entityNames: ['activities'], handleChanges: applyTaskCompletions },
+    { entityNames: ['suppressions'], handleChanges: applySuppressions },
+    { entityNames: ['leads'], handleChanges: stopClosedLeadEnrollments },
+    { entityNames: ['sequence-enrollments'], handleChanges: stopMergedEnrollments },
   ],
 };

@@ -1,4 +1,5 @@
 import { executeQueuedRuns } from '../services/automation/workflows/runExecution.js';
+import { findWorkflowEvents } from '../services/automation/workflows/workflowEvents.js';
 import {
   findQueuedRuns,
   WORKFLOW_QUEUE_NAME,
@@ -8,5 +9,5 @@ export const workflowQueue = {
   name: WORKFLOW_QUEUE_NAME,
   concurrency: 2,
   handleJob: (job) => executeQueuedRuns(job.data),
-  findPendingRows: findQueuedRuns,
+  findPendingRows: async () => [...(await findQueuedRuns()), ...(await findWorkflowEvents())],
 };

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { queryWorkspace } from './syncFixtures.js';
 
 export function buildWorkflowValues(values = {}) {
   return {
@@ -23,8 +24,19 @@ export async function createEmailAction(admin) {
   return { type: 'send_email', templateId: template.id };
 }
 
+/** Lists the job data of the events and runs that a worker has yet to finish. */
+export function listWorkflowJobs(admin) {
+  return queryWorkspace(
+    admin,
+    `SELECT id, workspace_id AS "workspaceId" FROM workflow_events WHERE workspace_id = $workspaceId
+     UNION ALL
+     SELECT id, workspace_id FROM workflow_runs
+     WHERE workspace_id = $workspaceId AND status = 'queued'`,
+  );
+}
+
 /** Waits until no run is queued, and returns all runs, oldest first. */
 export async function waitForRuns(admin) {
-  await expect.poll(() => admin.getData('/workflow-runs', { status: 'queued' })).toEqual([]);
+  await expect.poll(() => listWorkflowJobs(admin)).toEqual([]);
   return (await admin.getData('/workflow-runs', { limit: 500 })).reverse();
 }

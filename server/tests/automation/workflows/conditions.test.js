@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { matchesCondition } from '../../../src/services/automation/workflows/conditions.js';
+import { findUnsatisfiableIndex } from '../../../src/services/automation/workflows/satisfiability.js';
+import { SATISFIABILITY_CASES, STAGES } from '../../fixtures/workflowConditions.js';
 
 const RECORD = {
   company: 'Andes Freight',
@@ -32,3 +34,10 @@ test.each([
 ])('%s %s %j is %s', (field, operator, value, expected) => {
   expect(matchesCondition(RECORD, { field, operator, value })).toBe(expected);
 });
+
+test.each(SATISFIABILITY_CASES)(
+  'the unsatisfiable index of $text at $trigger is $expectedIndex',
+  ({ trigger, conditions, expectedIndex }) => {
+    expect(findUnsatisfiableIndex(trigger, conditions, STAGES)).toBe(expectedIndex);
+  },
+);

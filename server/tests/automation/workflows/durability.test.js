@@ -2,10 +2,15 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { WorkflowRun } from '../../../src/models/WorkflowRun.js';
 import { getQueue } from '../../../src/queues/jobQueue.js';
 import { findRecord } from '../../../src/services/core/records/recordStore.js';
+import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import {
   advanceRun,
   executeQueuedRuns,
 } from '../../../src/services/automation/workflows/runExecution.js';
+import {
+  expandWorkflowEvents,
+  findWorkflowEvents,
+} from '../../../src/services/automation/workflows/workflowEvents.js';
 import {
   findQueuedRuns,
   WORKFLOW_QUEUE_NAME,
@@ -17,6 +22,7 @@ import { mailRecorder } from '../../helpers/testServer.js';
 import {
   createEmailAction,
   createWorkflowFixture,
+  listWorkflowJobs,
   waitForRuns,
 } from '../../helpers/workflowFixtures.js';
 
@@ -39,6 +45,7 @@ beforeEach(async () => {
     ],
   });
   lead = await createLeadFixture(admin, { email: generateEmail() });
+  await runInTransaction(context, (jobContext) => expandWorkflowEvents(jobContext, lead.id));
 });
 
 afterEach(() => getQueue(WORKFLOW_QUEUE_NAME).resume());
@@ -86,6 +93,17 @@ test('lists an interrupted run for the periodic sweep', async () => {
   await advanceRun(context, run);
 
   expect(await findQueuedRuns()).toContainEqual({ id: run.id, workspaceId: run.workspaceId });
+});
+
+test('stores one event for all matching workflows, which the periodic sweep lists', async () => {
+  await executeQueuedRuns(await loadRun());
+  await createWorkflowFixture(admin);
+
+  await createLeadFixture(admin);
+
+  const jobs = await listWorkflowJobs(admin);
+  expect(jobs).toHaveLength(1);
+  expect(await findWorkflowEvents()).toContainEqual(jobs[0]);
 });
 
 test('stops a queued run whose record is deleted', async () => {

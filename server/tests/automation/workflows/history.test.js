@@ -46,7 +46,7 @@ test('records the outcome of each action when a template is deleted', async () =
     steps: [
       { status: 'succeeded' },
       { status: 'failed', error: { code: 'TEMPLATE_NOT_FOUND' } },
-      { status: 'pending' },
+      { status: 'succeeded' },
     ],
   });
 });

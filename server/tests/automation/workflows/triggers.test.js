@@ -1,9 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
+import { Survey } from '../../../src/models/Survey.js';
 import { createLead } from '../../../src/services/sales/leads/leads.js';
 import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
-import { createAdminClient } from '../../helpers/accountFixtures.js';
-import { buildCreateItem } from '../../helpers/apiClient.js';
+import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
+import { buildCreateItem, createHttpClient, readData } from '../../helpers/apiClient.js';
+import { receiveMail } from '../../helpers/mailFixtures.js';
 import { createLeadFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
 import { createWorkflowFixture, waitForRuns } from '../../helpers/workflowFixtures.js';
@@ -63,6 +65,70 @@ test.each([
   await waitForRuns(admin);
 
   expect((await admin.getData(`/tickets/${ticket.id}`)).tags).toEqual(expectedTags);
+});
+
+test.each([
+  ['deal_won', { status: 'won' }, 1],
+  ['deal_won', { status: 'lost', lostReason: 'Price' }, 0],
+  ['deal_lost', { status: 'lost', lostReason: 'Price' }, 1],
+])('with trigger %s, the change %j starts %i runs', async (trigger, changes, expectedCount) => {
+  const [{ pipelineId }] = await admin.getData('/stages');
+  const conditions = [{ field: 'pipelineId', operator: 'equals', value: pipelineId }];
+  await createWorkflowFixture(admin, { trigger, conditions });
+
+  await admin.updateRecord('opportunities', await createOpportunityFixture(admin), changes);
+
+  expect(await waitForRuns(admin)).toHaveLength(expectedCount);
+});
+
+test('runs on lead_status_changed for the status that the lead entered', async () => {
+  const conditions = [{ field: 'status', operator: 'equals', value: 'contacted' }];
+  await createWorkflowFixture(admin, { trigger: 'lead_status_changed', conditions });
+  let lead = await createLeadFixture(admin);
+
+  for (const status of ['contacted', 'qualified']) {
+    lead = await admin.updateRecord('leads', lead, { status });
+  }
+
+  expect(await waitForRuns(admin)).toHaveLength(1);
+});
+
+test('runs on form_submitted when a known lead answers the chosen form', async () => {
+  const createForm = (name) => admin.createRecord('capture-sources', { kind: 'web_form', name });
+  const forms = [await createForm('Contact'), await createForm('Demo')];
+  const conditions = [{ field: 'formId', operator: 'equals', value: forms[1].id }];
+  await createWorkflowFixture(admin, { trigger: 'form_submitted', conditions });
+  const { id, email } = await createLeadFixture(admin, { email: generateEmail() });
+
+  for (const { pathname, search } of forms.map(({ url }) => new URL(url))) {
+    await createHttpClient().post(pathname + search).send({ email });
+  }
+
+  expect(await waitForRuns(admin)).toMatchObject([{ parentId: id }]);
+});
+
+test('does not run on form_submitted for a lead from an email', async () => {
+  await createWorkflowFixture(admin, { trigger: 'form_submitted' });
+
+  await receiveMail(admin, { from: generateEmail(), to: admin.workspace.captureAddress });
+
+  expect(await admin.getData('/leads')).toHaveLength(1);
+  expect(await waitForRuns(admin)).toEqual([]);
+});
+
+test.each([
+  [2, 1],
+  [3, 0],
+])('a survey rated %i starts %i runs for ratings up to 2', async (rating, expectedCount) => {
+  const conditions = [{ field: 'rating', operator: 'at_most', value: 2 }];
+  await createWorkflowFixture(admin, { trigger: 'survey_answered', conditions });
+  const ticket = await createTicketFixture(admin, { email: generateEmail(), status: 'resolved' });
+  const { id } = await readData(admin.http.post(`/tickets/${ticket.id}/survey`));
+  const { token } = await Survey.findOne({ where: { id } });
+
+  await createHttpClient().post(`/public/surveys/${token}`).type('form').send({ rating });
+
+  expect(await waitForRuns(admin)).toHaveLength(expectedCount);
 });
 
 test('runs two workflows that undo each other once each, and records the stop reason', async () => {

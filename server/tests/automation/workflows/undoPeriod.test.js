@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { WorkflowEvent } from '../../../src/models/WorkflowEvent.js';
 import { executeQueuedRuns } from '../../../src/services/automation/workflows/runExecution.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { createContactFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
@@ -6,6 +7,7 @@ import { queryWorkspace, submitOfflineEdits } from '../../helpers/syncFixtures.j
 import {
   createEmailAction,
   createWorkflowFixture,
+  listWorkflowJobs,
   waitForRuns,
 } from '../../helpers/workflowFixtures.js';
 
@@ -28,8 +30,19 @@ function moveThroughStages(stageIndexes) {
 }
 
 async function executeRuns() {
-  const [{ id }] = await admin.getData('/workflow-runs');
-  await executeQueuedRuns({ workspaceId: admin.workspace.id, id });
+  await expect.poll(() => WorkflowEvent.count({ where: { parentId: opportunity.id } })).toBe(0);
+  const [job] = await listWorkflowJobs(admin);
+  await executeQueuedRuns(job);
+}
+
+async function executeRunsAfterUndoPeriod() {
+  await executeRuns();
+  const [run] = await queryWorkspace(
+    admin,
+    `UPDATE workflow_runs SET mail_due_at = 'epoch' WHERE workspace_id = $workspaceId
+     RETURNING id, workspace_id AS "workspaceId"`,
+  );
+  await executeQueuedRuns(run);
 }
 
 test('holds back only the mail while the move can be undone', async () => {
@@ -50,12 +63,18 @@ test.each([
 ])('decides the mail of %s', async (_description, stageIndexes, expectedOutcomes) => {
   await moveThroughStages(stageIndexes);
 
-  await queryWorkspace(
-    admin,
-    "UPDATE workflow_runs SET mail_due_at = 'epoch' WHERE workspace_id = $workspaceId",
-  );
-  await executeRuns();
+  await executeRunsAfterUndoPeriod();
 
   const mailSteps = (await waitForRuns(admin)).map(({ steps }) => steps[1]);
   expect(mailSteps.map((step) => step.skipReason ?? step.status)).toEqual(expectedOutcomes);
+});
+
+test('notifies nobody of a win that is undone', async () => {
+  await createWorkflowFixture(admin, { trigger: 'deal_won', actions: [{ type: 'notify' }] });
+  const changeSets = [{ status: 'won' }, { status: 'open' }];
+  await submitOfflineEdits(admin, 'opportunities', opportunity, changeSets);
+
+  await executeRunsAfterUndoPeriod();
+
+  expect(await waitForRuns(admin)).toMatchObject([{ steps: [{ skipReason: 'undone' }] }]);
 });

@@ -22,6 +22,7 @@ function submitWorkflow(values) {
 test.each([
   [{ field: 'priority', operator: 'equals', value: 'high' }, 'field'],
   [{ field: `customFields.${randomUUID()}`, operator: 'present' }, 'field'],
+  [{ field: 'rating', operator: 'at_most', value: 2 }, 'field'],
   [{ field: 'company', operator: 'at_least', value: 3 }, 'operator'],
   [{ field: 'company', operator: 'contains', value: ' ' }, 'value'],
   [{ field: 'score', operator: 'at_least', value: 'high' }, 'value'],
@@ -42,6 +43,14 @@ test.each([
   const result = await submitWorkflow({ actions: [action] });
 
   expect(result.error.details).toMatchObject([{ field: `actions.0.${property}` }]);
+});
+
+test('rejects a condition that can never match at its trigger', async () => {
+  const conditions = [{ field: 'status', operator: 'equals', value: 'won' }];
+
+  const { error } = await submitWorkflow({ trigger: 'stage_changed', conditions });
+
+  expect(error).toMatchObject({ code: 'WORKFLOW_NEVER_RUNS', details: [{ field: 'conditions.0' }] });
 });
 
 test('rejects a workflow without actions', async () => {

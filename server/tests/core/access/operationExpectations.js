@@ -106,6 +106,8 @@ export const READ_ROLES_BY_ENTITY = {
   'saved-views': ROLES,
   'scoring-rules': ADMIN,
   'sending-domains': ADMIN,
+  'sequence-enrollments': LEAD_READERS,
+  sequences: LEAD_READERS,
   'social-connections': MARKETING_READERS,
   'social-posts': MARKETING_READERS,
   'stage-changes': SALES,
@@ -333,6 +335,7 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /exports/surveys': allowRoles(MANAGERS),
   'GET /exports/tickets': allowRoles(MANAGERS),
 
+  'GET /sequences/{id}/results': allowRoles(LEAD_READERS),
   'POST /workflow-runs/{id}/retry': allowRoles(ADMIN),
   'GET /integration-providers': allowRoles(ADMIN),
   'POST /integration-authorizations': allowRoles(ADMIN, { provider: 'hubspot' }),

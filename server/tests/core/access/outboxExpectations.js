@@ -19,6 +19,7 @@ import {
   LEAD_READERS,
   MANAGERS,
   MARKETING,
+  MARKETING_READERS,
   ROLES,
   SALES,
   SUPPORT,
@@ -184,6 +185,20 @@ export const EXPECTATION_BY_ENTITY = {
     rolesByOp: allowWrites(ADMIN),
     buildValues: () => buildWorkflowValues({ trigger: 'ticket_resolved' }),
     changes: { enabled: false },
+  },
+  sequences: {
+    rolesByOp: allowWrites(MARKETING_READERS),
+    buildValues: () => ({ name: 'Raman follow-up', steps: [{ type: 'wait', days: 1 }] }),
+    changes: { enabled: false },
+  },
+  'sequence-enrollments': {
+    rolesByOp: allowWrites(LEAD_READERS),
+    buildValues: async ({ sequences }, client) => ({
+      sequenceId: sequences.id,
+      parentType: 'lead',
+      parentId: (await createLeadFixture(client)).id,
+    }),
+    changes: { status: 'stopped' },
   },
   'saved-views': {
     rolesByOp: allowWrites(ROLES),

@@ -1,12 +1,15 @@
 import { addHours } from 'date-fns/addHours';
 import { ConflictError } from '../../../errors.js';
+import { Contact } from '../../../models/Contact.js';
 import { Template } from '../../../models/Template.js';
+import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { createActivity } from '../../core/timeline/activities.js';
 import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
-import { normalizeTags } from '../../core/records/normalization.js';
+import { normalizeTags, truncateName } from '../../core/records/normalization.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
+import { enrollPerson } from '../sequences/enrollments.js';
 import { buildEmailOutcome } from './emailSteps.js';
 
 const REASON_FIELD_BY_STATUS = { disqualified: 'disqualifyReason', lost: 'lostReason' };
@@ -71,12 +74,41 @@ async function sendEmail(context, { entity, record }, { templateId }) {
   return sendTemplateEmail(context, { type: entity.parentType, record }, template);
 }
 
+/** The owner is notified in place of a member who cannot read the record. */
+async function sendNotification(context, { entity, record }, { memberId, body }) {
+  const recipients = {
+    memberIds: [memberId, record[entity.ownerField]],
+    permission: `${entity.name}.assign`,
+  };
+  await notifyResponsibleMembers(context, recipients, {
+    kind: 'workflow_alert',
+    title: truncateName([entity.getTitle(record), body].filter(Boolean).join(': ')),
+    parentType: entity.parentType,
+    parentId: record.id,
+  });
+}
+
+/** Enrolls a lead, or the contact of an opportunity or a ticket. */
+async function enrollInSequence(context, { entity, record }, { sequenceId }) {
+  if (context.isAutomatedMail || record.isAutomated) {
+    return { skipReason: 'automated_mail' };
+  }
+
+  const contact =
+    record.contactId && (await getRecord(context, Contact, record.contactId, { lock: true }));
+  const parent = contact ? { type: 'contact', record: contact } : { type: entity.parentType, record };
+  const { refusal } = await enrollPerson(context, parent, { sequenceId });
+  return { skipReason: refusal };
+}
+
 const EXECUTE_FUNCTION_BY_ACTION_TYPE = {
   assign: assignRecord,
   add_tag: addTag,
   set_field: setField,
   create_task: createTask,
   send_email: sendEmail,
+  notify: sendNotification,
+  enroll: enrollInSequence,
 };
 
 /**

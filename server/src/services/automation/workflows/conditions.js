@@ -6,7 +6,7 @@ export function isBlank(value) {
   return toComparableText(value) === '';
 }
 
-function toOrderedValue(value) {
+export function toOrderedValue(value) {
   return matchesSchema('CalendarDate', value) ? Date.parse(value) : Number(value);
 }
 

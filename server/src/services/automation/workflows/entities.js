@@ -1,4 +1,5 @@
 import { Workflow } from '../../../models/Workflow.js';
+import { WorkflowEvent } from '../../../models/WorkflowEvent.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { addParentNames } from '../../core/timeline/activityList.js';
@@ -14,9 +15,11 @@ export const workflowEntity = {
     { field: 'conditions', key: 'value', entity: 'members', onDelete: 'keep' },
     { field: 'conditions', key: 'value', entity: 'stages', onDelete: 'keep' },
     { field: 'conditions', key: 'value', entity: 'pipelines', onDelete: 'keep' },
+    { field: 'conditions', key: 'value', entity: 'capture-sources', onDelete: 'keep' },
     { field: 'actions', key: 'value', entity: 'stages', onDelete: 'keep' },
     { field: 'actions', key: 'memberId', entity: 'members', onDelete: 'keep' },
     { field: 'actions', key: 'templateId', entity: 'templates', onDelete: 'keep' },
+    { field: 'actions', key: 'sequenceId', entity: 'sequences', onDelete: 'keep' },
   ],
   permissions: SETTINGS_PERMISSIONS,
   operations: { create: createWorkflow, update: updateWorkflow, delete: deleteWorkflow },
@@ -30,6 +33,12 @@ export const workflowRunEntity = {
   references: [
     { field: 'workflowId', entity: 'workflows', onDelete: 'cascade' },
     { field: 'parentId', typeField: 'parentType', onDelete: 'keep' },
+  ],
+  internalTables: [
+    {
+      model: WorkflowEvent,
+      references: [{ field: 'parentId', typeField: 'parentType', onDelete: 'keep' }],
+    },
   ],
   permissions: { read: 'settings.manage' },
   buildListQuery: (where) => ({ where, sort: { field: 'sequenceNumber', direction: 'DESC' } }),

@@ -2,31 +2,37 @@ import { BaseError as SequelizeError } from 'sequelize';
 import { logger } from '../../../config/logger.js';
 import { toApiError } from '../../../errors.js';
 import { Workflow } from '../../../models/Workflow.js';
+import { WorkflowEvent } from '../../../models/WorkflowEvent.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { enqueueJob } from '../../../queues/jobQueue.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
-import { findRecord, getRecord } from '../../core/records/recordStore.js';
+import { findRecord, findRecordByKey, getRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { executeAction } from './actions.js';
+import { notifyOfFailedAction } from './failureNotifications.js';
 import { pruneRunHistory } from './runHistory.js';
 import { isTriggerUndone } from './undoPeriod.js';
 import { assertActionValid } from './validation.js';
+import { expandWorkflowEvents } from './workflowEvents.js';
 import { saveRunSteps, updateRun, WORKFLOW_QUEUE_NAME } from './workflowRuns.js';
+
+// An Undo cannot take back what these actions tell a customer or a member.
+const MESSAGE_ACTION_TYPES = ['send_email', 'notify', 'enroll'];
 
 function getNextStepIndex(run) {
   return run.steps.findIndex((step) => step.status === 'pending');
 }
 
-function isMailNext(run) {
-  return run.steps[getNextStepIndex(run)].action.type === 'send_email';
+function isMessageNext(run) {
+  return MESSAGE_ACTION_TYPES.includes(run.steps[getNextStepIndex(run)].action.type);
 }
 
 /** Returns how long the next step must wait for a possible Undo. */
 function getStepDelayMs(run) {
-  return run.mailDueAt && isMailNext(run) ? run.mailDueAt - Date.now() : 0;
+  return run.mailDueAt && isMessageNext(run) ? run.mailDueAt - Date.now() : 0;
 }
 
 function saveStepOutcome(context, run, outcome) {
@@ -46,7 +52,7 @@ async function executeNextStep(context, run) {
     return updateRun(context, run, { status: 'stopped', stopReason: 'record_deleted' });
   }
 
-  if (isMailNext(run) && (await isTriggerUndone(context, workflow.trigger, run))) {
+  if (isMessageNext(run) && (await isTriggerUndone(context, workflow.trigger, run))) {
     return saveStepOutcome(context, run, { status: 'skipped', skipReason: 'undone' });
   }
 
@@ -102,7 +108,10 @@ export async function advanceRun(systemContext, run) {
     await runWithRunLock(systemContext, run, (context) => executeNextStep(context, run));
   } catch (error) {
     const outcome = { status: 'failed', error: describeFailure(error) };
-    await runWithRunLock(systemContext, run, (context) => saveStepOutcome(context, run, outcome));
+    await runWithRunLock(systemContext, run, async (context) => {
+      await saveStepOutcome(context, run, outcome);
+      await notifyOfFailedAction(context, run.workflowId);
+    });
   }
 }
 
@@ -111,23 +120,36 @@ function findNextRun(context, parentId) {
   return findRecord(context, WorkflowRun, where, { order: ['sequenceNumber'] });
 }
 
-/** Executes every queued run of the record that run `id` concerns, oldest first. */
+async function findJobParentId(context, id) {
+  const row =
+    (await findRecordByKey(context, WorkflowEvent, { id })) ??
+    (await findRecordByKey(context, WorkflowRun, { id }));
+  return row?.parentId;
+}
+
+/** Executes every queued run of the record that the event or run `id` concerns, oldest first. */
 export async function executeQueuedRuns({ workspaceId, id }) {
   const systemContext = await findSystemContext(workspaceId, 'workflow');
-  const jobRun = systemContext && (await findRecord(systemContext, WorkflowRun, { id }));
-  if (!jobRun) {
+  const parentId = systemContext && (await findJobParentId(systemContext, id));
+  if (!parentId) {
     return;
   }
+  await runInTransaction(systemContext, (context) => expandWorkflowEvents(context, parentId));
 
-  let run = await findNextRun(systemContext, jobRun.parentId);
+  const workflowIds = new Set();
+  let run = await findNextRun(systemContext, parentId);
   while (run) {
     const delay = getStepDelayMs(run);
     if (delay > 0) {
       await enqueueJob(WORKFLOW_QUEUE_NAME, run, { jobId: `${run.id}-mail`, delay });
-      return;
+      break;
     }
     await advanceRun(systemContext, run);
-    run = await findNextRun(systemContext, jobRun.parentId);
+    workflowIds.add(run.workflowId);
+    run = await findNextRun(systemContext, parentId);
   }
-  await runInTransaction(systemContext, (context) => pruneRunHistory(context, jobRun.workflowId));
+
+  for (const workflowId of workflowIds) {
+    await runInTransaction(systemContext, (context) => pruneRunHistory(context, workflowId));
+  }
 }

@@ -2,7 +2,7 @@ import { writeDerivedValues } from '../../core/records/recordStore.js';
 
 export const RUN_HISTORY_SIZE = 100;
 
-/** Keeps every run of an originating event that is still in progress: insertRun reads them. */
+/** Keeps every run of an originating event that is still in progress: insertRuns reads them. */
 export async function pruneRunHistory(context, workflowId) {
   await writeDerivedValues(
     context,
@@ -17,6 +17,10 @@ export async function pruneRunHistory(context, workflowId) {
          SELECT 1 FROM workflow_runs
          WHERE workspace_id = $workspaceId AND origin_event_id = expired.origin_event_id
            AND status = 'queued'
+       )
+       AND NOT EXISTS (
+         SELECT 1 FROM workflow_events
+         WHERE workspace_id = $workspaceId AND parent_id = expired.parent_id
        )`,
     { workflowId, historySize: RUN_HISTORY_SIZE },
   );

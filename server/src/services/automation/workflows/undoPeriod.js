@@ -5,7 +5,7 @@ import { findRecords } from '../../core/records/recordStore.js';
 const UNDO_PERIOD_MS = 10_000;
 
 /** The triggers whose edit the app offers to undo, with the field that it changes. */
-const UNDOABLE_FIELD_BY_TRIGGER = { stage_changed: 'stageId' };
+const UNDOABLE_FIELD_BY_TRIGGER = { stage_changed: 'stageId', deal_won: 'status', deal_lost: 'status' };
 
 /** Lists members' edits of one field, oldest first. */
 async function listFieldEdits(context, recordId, field) {
@@ -36,7 +36,7 @@ function isUndo(edits, index) {
   );
 }
 
-/** Returns the values that hold back a run's mail, when a member can undo the triggering edit. */
+/** Returns the values that hold back a run's messages, when a member can undo the triggering edit. */
 export async function buildUndoPeriod(context, trigger, record) {
   const field = UNDOABLE_FIELD_BY_TRIGGER[trigger];
   if (!field || context.actor.type !== 'member') {

@@ -24,6 +24,7 @@ export const SYSTEM_CAUSES = [
   'mail',
   'maintenance',
   'quote',
+  'sequence',
   'social',
   'survey',
   'workflow',

@@ -43,6 +43,9 @@ export const ROLES_BY_PERMISSION = {
   'marketing.read': ['admin', 'manager', 'marketer'],
   'marketing.edit': ['admin', 'marketer'],
 
+  'sequences.enroll': ['admin', 'manager', 'rep', 'marketer'],
+  'sequences.edit': ['admin', 'manager', 'marketer'],
+
   'dashboard.readAll': ['admin', 'manager', 'agent', 'marketer'],
   'reports.campaignPerformance': ['admin', 'manager', 'marketer'],
   'reports.leadSources': ['admin', 'manager', 'rep', 'marketer'],

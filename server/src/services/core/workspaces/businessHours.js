@@ -15,8 +15,7 @@ function getIntervalMinutes({ start, end }) {
   return parseMinuteOfDay(end) - parseMinuteOfDay(start);
 }
 
-export function assertBusinessHours({ intervals }) {
-  const field = 'businessHours.intervals';
+export function assertBusinessHours({ intervals }, field = 'businessHours.intervals') {
   const sortedIntervals = sortBy(intervals, ['weekday', 'start']);
   const invalidInterval = sortedIntervals.find(({ weekday, start, end }, index) => {
     const previous = sortedIntervals[index - 1];

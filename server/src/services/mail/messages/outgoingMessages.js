@@ -52,13 +52,14 @@ function assertAttachmentSizeAllowed(attachments) {
  * Adds an outgoing message to `parent` and queues its email.
  * @param {object} draft `body` is what members read on the record; `subject`, `text` and `html`
  *   are what `recipient` gets. `templateKind` marks an automatic email. `mailDetails` are further
- *   fields of the message's `mail`.
+ *   fields of the message's `mail`. `sender` and `references` replace those of the acting member
+ *   and of the subject's thread.
  */
 export async function queueMessage(context, parent, draft) {
   const { id = randomUUID(), recipient, subject, cc = [], templateKind } = draft;
   assertRecipientHasEmail(recipient);
 
-  const references = await listThreadMessageIds(context, parent, subject);
+  const references = draft.references ?? (await listThreadMessageIds(context, parent, subject));
   const message = await insertMessage(context, parent, {
     id,
     direction: 'out',
@@ -79,7 +80,7 @@ export async function queueMessage(context, parent, draft) {
   assertAttachmentSizeAllowed(message.attachments);
 
   const mailOptions = {
-    from: buildSender(context, parent),
+    from: draft.sender ?? buildSender(context, parent),
     ...buildAddressing(context.workspace, message.mail),
     messageId: message.mailMessageId,
     inReplyTo: references.at(-1),

@@ -1,5 +1,6 @@
 import { CaptureSource } from '../../../models/CaptureSource.js';
 import { Lead } from '../../../models/Lead.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { getLeadName } from '../../core/people/personNames.js';
 import { createCapturedLead, enrichLead } from '../leads/leads.js';
@@ -51,5 +52,8 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
   }
 
   await updateRecords(context, CaptureSource, { id: source.id }, { lastLeadAt: context.editedAt });
+  if (source.kind !== 'email') {
+    await publishEvent(context, 'form_submitted', { ...lead, formId: source.id });
+  }
   return { lead, isRepeat };
 }

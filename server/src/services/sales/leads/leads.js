@@ -1,6 +1,7 @@
 import { ConflictError } from '../../../errors.js';
 import { Lead } from '../../../models/Lead.js';
 import { isOwnerVisible } from '../../core/access/visibility.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { removeRepeatedAddresses } from '../../core/people/personAddresses.js';
 import { buildEnrichment } from '../../core/people/personEnrichment.js';
@@ -123,6 +124,7 @@ export async function saveLeadChanges(context, lead, changes) {
         body: savedLead.status === 'disqualified' ? savedLead.disqualifyReason : '',
       },
     );
+    await publishEvent(context, 'lead_status_changed', savedLead);
   }
   return savedLead;
 }

@@ -158,6 +158,11 @@ export async function updateOpportunity(context, opportunity, input) {
       pipelineId: nextStage.pipelineId,
     });
   }
+  if (changes.status === 'won' || changes.status === 'lost') {
+    const { pipelineId } = await getRecord(context, Stage, savedOpportunity.stageId);
+    const eventName = changes.status === 'won' ? 'deal_won' : 'deal_lost';
+    await publishEvent(context, eventName, { ...savedOpportunity, pipelineId });
+  }
   return savedOpportunity;
 }
 

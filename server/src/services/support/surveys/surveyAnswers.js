@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { ApiError, ConflictError, NotFoundError } from '../../../errors.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
+import { publishEvent } from '../../core/events/domainEvents.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
@@ -36,8 +37,7 @@ export async function getLinkedSurvey(token) {
   return { context, survey, ticket: await getRecord(context, Ticket, survey.ticketId) };
 }
 
-async function notifyOfLowRating(context, { ticketId }) {
-  const ticket = await getRecord(context, Ticket, ticketId);
+async function notifyOfLowRating(context, ticket) {
   const assignee = await findAssignableMember(context, ticket.assigneeId, 'tickets.read');
   const managers = await listAssignableMembers(context, 'tickets.supervise');
 
@@ -58,8 +58,11 @@ export async function answerSurvey(surveyContext, surveyId, answer) {
       comment: answer.comment || null,
       answeredAt: context.editedAt,
     });
+
+    const ticket = await getRecord(context, Ticket, survey.ticketId);
     if (answer.rating <= MAX_LOW_RATING) {
-      await notifyOfLowRating(context, survey);
+      await notifyOfLowRating(context, ticket);
     }
+    await publishEvent(context, 'survey_answered', { ...ticket, rating: answer.rating });
   });
 }

@@ -1,0 +1,24 @@
+import { loadSuppressionLookup } from '../../mail/suppressions/bulkSuppressions.js';
+import { OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
+import { isEmailStep } from './steps.js';
+
+/** @returns {Promise<'bounced' | 'unsubscribed' | null>} Every opt-out counts as "unsubscribed". */
+export async function findSuppressionOutcome(context, person) {
+  const findSuppressionReason = await loadSuppressionLookup(context, [person]);
+  const reason = findSuppressionReason(person);
+  if (!reason) {
+    return null;
+  }
+  return reason === 'bounced' ? 'bounced' : 'unsubscribed';
+}
+
+/** Returns the `stopReason` that keeps a lead or contact out of `sequence`, or null. */
+export async function findStopReason(context, sequence, { type, record }) {
+  if (type === 'lead' && !OPEN_LEAD_STATUSES.includes(record.status)) {
+    return record.status;
+  }
+  if (!sequence.steps.some(isEmailStep)) {
+    return null;
+  }
+  return record.email ? findSuppressionOutcome(context, record) : 'no_email';
+}
