@@ -32,6 +32,7 @@ import { quotesFeature } from '../features/quotes';
 import { reportsFeature } from '../features/reports';
 import { reviewFeature } from '../features/review';
 import { searchFeature } from '../features/search';
+import { sequencesFeature } from '../features/sequences';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
 import { stagesFeature } from '../features/stages';
@@ -62,6 +63,7 @@ export const FEATURES = [
   targetsFeature,
   productsFeature,
   quotesFeature,
+  sequencesFeature,
   activitiesFeature,
   searchFeature,
   ticketsFeature,

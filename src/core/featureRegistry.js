@@ -18,6 +18,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {(DetailEntry & DetailAction)[]} [detailActions]
  * @property {(DetailEntry & BriefingSource)[]} [briefingSources]
  * @property {QuickAction[]} [quickActions]
+ * @property {{ entities: string[], requiredEntity: string }[]} [bulkActions] BulkAction objects for
+ *   the lists of `entities`, offered while the workspace has a record of `requiredEntity`.
  * @property {TimelineEventType[]} [timelineEvents]
  * @property {{ key: string, slot: 'body' | 'footer', component: Function }[]} [timelineSections]
  *   Rendered with the prop `activity` in every timeline entry, before or after its byline.

@@ -156,6 +156,14 @@ export const REVIEW_ENTRIES = 'ReviewEntries';
 // search
 export const SEARCH = 'Search';
 
+// sequences
+export const SEQUENCE_ADD_PEOPLE = 'SequenceAddPeople';
+export const SEQUENCE_CHOICE = 'SequenceChoice';
+export const SEQUENCE_DETAIL = 'SequenceDetail';
+export const SEQUENCE_FORM = 'SequenceForm';
+export const SEQUENCE_PEOPLE = 'SequencePeople';
+export const SEQUENCES = 'Sequences';
+
 // settings
 export const SETTINGS = 'Settings';
 

@@ -12,6 +12,7 @@ import {
   targetList,
 } from './opportunityLists';
 import { productList, quoteList } from './quoteLists';
+import { enrollmentList, sequenceList } from './sequenceLists';
 import {
   customFieldList,
   integrationList,
@@ -67,6 +68,8 @@ const DEFINITIONS_BY_ENTITY = {
   'routing-rules': routingRuleList,
   'saved-views': savedViewList,
   'scoring-rules': scoringRuleList,
+  'sequence-enrollments': enrollmentList,
+  sequences: sequenceList,
   'social-posts': socialPostList,
   'stage-changes': stageChangeList,
   stages: stageList,

@@ -12,6 +12,7 @@ import { seedCustomization } from './seedCustomization.js';
 import { seedQuarter } from './seedQuarter.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedSales } from './seedSales.js';
+import { seedSequences } from './seedSequences.js';
 import { seedSupport } from './seedSupport.js';
 import { seedWorkflows } from './seedWorkflows.js';
 
@@ -43,5 +44,6 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedLeadSources(demo);
   await seedDuplicates(demo);
   await seedWorkflows(demo);
+  await seedSequences(demo);
   await demo.runAs(demo.members.maya, 0, excludeNotificationsFromAlerts);
 }

@@ -9,8 +9,10 @@ test.each([
   ['ErrorCode', 'errors:'],
   ['ImportIssue.code', 'dataTransfer:issues.'],
   ['NotificationKind', 'notifications:kinds.'],
+  ['SequenceEnrollment.stopReason', 'sequences:stopReasons.'],
   ['SkippedRecord.reasonCode', 'integrations:skipped.reasons.'],
   ['VendorErrorCode', 'integrations:vendorErrors.'],
+  ['WorkflowTrigger', 'workflows:triggers.'],
   ['WorkflowRun.stopReason', 'workflows:runs.stopReasons.'],
   ['WorkflowStep.skipReason', 'workflows:runs.skipReasons.'],
 ])('has wording for every value of %s', (schemaPath, keyPrefix) => {

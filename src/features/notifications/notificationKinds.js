@@ -20,6 +20,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Workflow from 'lucide-react-native/icons/workflow';
 import * as ROUTES from '../../core/routes';
 
 /**
@@ -57,6 +58,9 @@ const KINDS = {
   campaign_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
   campaigns_paused: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
   post_changed: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
+  sequence_stopped: { topic: 'sendingFailures', icon: CirclePause, tone: 'warning' },
+  workflow_failed: { topic: 'sendingFailures', icon: Workflow, tone: 'danger' },
+  workflow_alert: { topic: 'workflowAlerts', icon: Workflow, tone: 'primary' },
   post_failed: { topic: 'sendingFailures', icon: CircleAlert, tone: 'danger' },
   domain_verified: { topic: 'emailDomain', icon: AtSign, tone: 'success' },
   domain_refused: { topic: 'emailDomain', icon: AtSign, tone: 'danger' },
@@ -111,7 +115,7 @@ export const TOPIC_SECTIONS = [
   },
   {
     key: 'work',
-    topics: ['newTasks', 'dueTasks', 'meetings', 'mentions', 'sendingFailures', 'handovers'],
+    topics: ['newTasks', 'dueTasks', 'meetings', 'mentions', 'workflowAlerts', 'sendingFailures', 'handovers'],
   },
   { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
 ];
@@ -132,6 +136,7 @@ export const KINDS_BY_EMAIL_TOPIC = {
   ],
   replies: ['email_replied', 'ticket_replied', 'ticket_rated_low'],
   mentions: ['mentioned'],
+  workflowAlerts: ['workflow_alert'],
   failures: [
     'email_failed',
     'campaign_failed',
@@ -141,6 +146,8 @@ export const KINDS_BY_EMAIL_TOPIC = {
     'domain_unverified',
     'post_changed',
     'post_failed',
+    'sequence_stopped',
+    'workflow_failed',
     'integration_reconnect_required',
     'social_reconnect_required',
   ],

@@ -16,7 +16,7 @@ export const templatesFeature = {
     { name: ROUTES.TEMPLATES, component: TemplatesScreen, permission: 'settings.manage' },
     { name: ROUTES.SAVED_REPLIES, component: SavedRepliesScreen, permission },
     { name: ROUTES.TEMPLATE_FORM, component: TemplateFormScreen, permission, isForm: true },
-    { name: ROUTES.TEMPLATE_PREVIEW, component: TemplatePreviewScreen, permission },
+    { name: ROUTES.TEMPLATE_PREVIEW, component: TemplatePreviewScreen },
   ],
   menuItems: [
     {

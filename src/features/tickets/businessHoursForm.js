@@ -10,16 +10,21 @@ export const DEFAULT_PERIOD = { weekdays: [1, 2, 3, 4, 5], start: '09:00', end: 
 
 const HALF_HOURS_IN_DAY = 48;
 
+/** @param {string} time From "00:00" to "24:00". */
+export function formatClockTime(time) {
+  return time === '24:00'
+    ? t('tickets:hours.midnight')
+    : formatTime(new Date(2000, 0, 1, ...time.split(':').map(Number)).toISOString());
+}
+
 /** Lists each half hour from "00:00" to "24:00". */
 export function listTimeOptions() {
-  const options = Array.from({ length: HALF_HOURS_IN_DAY }, (_element, index) => {
-    const time = new Date(2000, 0, 1, 0, index * 30);
-    const value = [time.getHours(), time.getMinutes()]
+  return Array.from({ length: HALF_HOURS_IN_DAY + 1 }, (_element, index) => {
+    const value = [Math.floor(index / 2), (index % 2) * 30]
       .map((part) => String(part).padStart(2, '0'))
       .join(':');
-    return { value, label: formatTime(time.toISOString()) };
+    return { value, label: formatClockTime(value) };
   });
-  return [...options, { value: '24:00', label: t('tickets:hours.midnight') }];
 }
 
 export function toFormValues(businessHours) {
@@ -69,12 +74,12 @@ export function findPeriodError(periods) {
   return undefined;
 }
 
-export const businessHoursResolver = yupResolver(
-  object({
+export const businessHoursSchema = object({
     isEnabled: mixed(),
     periods: array().test('periods', (periods, { parent, createError }) => {
       const error = parent.isEnabled && findPeriodError(periods);
       return error ? createError(error) : true;
     }),
-  }),
-);
+});
+
+export const businessHoursResolver = yupResolver(businessHoursSchema);

@@ -3,6 +3,7 @@ import { getContractSchema, getEnumValues } from '../../api/validation';
 import { compareByLabel } from '../../utils/comparators';
 import { formatCustomFieldValue, getCustomFieldPath } from '../customFields/customFieldValues';
 import { listPipelineOptions } from '../stages/stagePresentation';
+import { findTriggerFieldSchema, listTriggerFields, PARENT_TYPE_BY_TRIGGER } from './triggers';
 
 /**
  * @typedef {object} FieldDefinition
@@ -10,24 +11,22 @@ import { listPipelineOptions } from '../stages/stagePresentation';
  * @property {string} label
  * @property {'text' | 'number' | 'amount' | 'date' | 'choice'} type
  * @property {{ value: unknown, label: string }[]} [options] Only for type "choice".
+ * @property {unknown[]} [possibleValues] The options that a record can have at the trigger.
  * @property {string} [hint] Shown under the choice.
  * @property {boolean} [isClearable] An action can set it to null.
  *
- * @typedef {object} Catalog Everything that a workflow on one type of record can refer to.
+ * @typedef {object} Catalog Everything that a workflow with one trigger can refer to.
+ * @property {string} trigger
  * @property {FieldDefinition[]} conditionFields
  * @property {FieldDefinition[]} settableFields
  * @property {string[]} assigneeRoles
+ * @property {string[]} readerRoles
  * @property {object[]} members
+ * @property {object[]} sequences
+ * @property {object[]} stages
  * @property {object[]} templates
  * @property {string} currency
  */
-
-export const PARENT_TYPE_BY_TRIGGER = {
-  lead_created: 'lead',
-  stage_changed: 'opportunity',
-  ticket_created: 'ticket',
-  ticket_resolved: 'ticket',
-};
 
 // No edit can move a record to its `unsettableStatus`.
 const TARGET_BY_PARENT_TYPE = {
@@ -53,10 +52,20 @@ const OPERATOR_SCHEMA_BY_FIELD_TYPE = {
 
 function buildTarget(parentType, rolesByPermission) {
   const target = TARGET_BY_PARENT_TYPE[parentType];
-  return { ...target, assigneeRoles: rolesByPermission[`${target.entity}.edit`] ?? [] };
+  return {
+    ...target,
+    assigneeRoles: rolesByPermission[`${target.entity}.edit`] ?? [],
+    readerRoles: rolesByPermission[`${target.entity}.read`] ?? [],
+  };
 }
 
-function listChoiceOptions(name, target, { stages, pipelines, members }) {
+function listChoiceOptions(name, target, { stages, pipelines, members, captureSources }) {
+  if (name === 'formId') {
+    return captureSources
+      .filter(({ kind }) => kind !== 'email')
+      .map((source) => ({ value: source.id, label: source.name }))
+      .sort(compareByLabel);
+  }
   if (name === 'pipelineId') {
     return listPipelineOptions(pipelines);
   }
@@ -120,16 +129,20 @@ function defineCustomField(customField) {
 }
 
 /**
- * @param {'lead' | 'opportunity' | 'ticket'} parentType
  * @param {object} references The result of useWorkflowReferences.
  * @returns {Catalog}
  */
-export function buildCatalog(parentType, references) {
-  const { members, templates, currency, rolesByPermission } = references;
-  const target = buildTarget(parentType, rolesByPermission);
-  const conditionFields = getEnumValues(`${target.schemaName}WorkflowConditionField`).map((name) =>
-    defineBuiltInField(name, target, references),
+export function buildCatalog(trigger, references) {
+  const { members, templates, sequences, stages, currency, rolesByPermission } = references;
+  const target = buildTarget(PARENT_TYPE_BY_TRIGGER[trigger], rolesByPermission);
+  const recordFieldNames = getEnumValues(`${target.schemaName}WorkflowConditionField`);
+  const addedFieldNames = listTriggerFields(trigger).filter(
+    (name) => !recordFieldNames.includes(name),
   );
+  const conditionFields = [...addedFieldNames, ...recordFieldNames].map((name) => ({
+    ...defineBuiltInField(name, target, references),
+    possibleValues: findTriggerFieldSchema(trigger, name)?.enum,
+  }));
   const settableFields = getEnumValues(`${target.schemaName}WorkflowSettableField`).map((name) =>
     defineSettableField(name, target, references),
   );
@@ -138,11 +151,15 @@ export function buildCatalog(parentType, references) {
     .map(defineCustomField);
 
   return {
+    trigger,
     conditionFields: [...conditionFields, ...customFields],
     settableFields: [...settableFields, ...customFields],
     assigneeRoles: target.assigneeRoles,
+    readerRoles: target.readerRoles,
     members,
     templates,
+    sequences,
+    stages,
     currency,
   };
 }
@@ -152,15 +169,23 @@ export function findField(fields, name) {
   return fields.find((field) => field.name === name);
 }
 
-/** One pipeline leaves nothing to choose, so its field is not offered. */
+/** One pipeline or one possible value leaves nothing to choose, so its field is not offered. */
 export function listFieldOptions(fields) {
   return fields
     .filter(({ name, options }) => name !== 'pipelineId' || options.length > 1)
+    .filter(({ possibleValues }) => possibleValues?.length !== 1)
     .map(({ name, label }) => ({ value: name, label }));
 }
 
+export function listValueOptions({ options, possibleValues }) {
+  return options.filter(({ value }) => !possibleValues || possibleValues.includes(value));
+}
+
 export function listOperators(field) {
-  return getEnumValues(OPERATOR_SCHEMA_BY_FIELD_TYPE[field.type]);
+  const isRequired = getEnumValues('WorkflowRequiredField').includes(field.name);
+  return getEnumValues(OPERATOR_SCHEMA_BY_FIELD_TYPE[field.type]).filter(
+    (operator) => !isRequired || !isUnaryOperator(operator),
+  );
 }
 
 export function isUnaryOperator(operator) {

@@ -1,4 +1,5 @@
 import { findField, isUnaryOperator } from './catalog';
+import { areConditionsSatisfiable } from './satisfiability';
 
 // Each function returns a key of the "definitionErrors" strings, or undefined for a valid input.
 
@@ -10,10 +11,22 @@ function findValueError({ type, options }, value) {
   return isRemovedOption ? 'removedOption' : undefined;
 }
 
-export function findConditionError(condition, catalog) {
+/** Checks `conditions[index]`. Of two conditions that exclude each other, the later one is at fault. */
+export function findConditionError(conditions, index, catalog) {
+  const condition = conditions[index];
   const field = findField(catalog.conditionFields, condition.field);
   if (!field) {
     return 'deletedField';
+  }
+
+  const areSatisfiable = (entries) =>
+    areConditionsSatisfiable(catalog.trigger, entries, catalog.stages);
+  const earlierConditions = conditions.slice(0, index);
+  if (!areSatisfiable([condition])) {
+    return 'neverMatches';
+  }
+  if (areSatisfiable(earlierConditions) && !areSatisfiable([...earlierConditions, condition])) {
+    return 'contradiction';
   }
   return isUnaryOperator(condition.operator) ? undefined : findValueError(field, condition.value);
 }
@@ -31,16 +44,24 @@ function findFieldChangeError(action, precedingActions, catalog) {
   return findValueError(field, action.value);
 }
 
+function findMemberError({ memberId }, roles, { members }) {
+  const member = members.find(({ id }) => id === memberId);
+  return member?.active && roles.includes(member.role) ? undefined : 'unassignableMember';
+}
+
 /** Checks `actions[index]`, which can depend on the actions before it. */
 export function findActionError(actions, index, catalog) {
   const action = actions[index];
 
   switch (action.type) {
-    case 'assign': {
-      const member = catalog.members.find(({ id }) => id === action.memberId);
-      const isAssignable = member?.active && catalog.assigneeRoles.includes(member.role);
-      return isAssignable ? undefined : 'unassignableMember';
-    }
+    case 'assign':
+      return findMemberError(action, catalog.assigneeRoles, catalog);
+    case 'notify':
+      return action.memberId && findMemberError(action, catalog.readerRoles, catalog);
+    case 'enroll':
+      return catalog.sequences.some(({ id }) => id === action.sequenceId)
+        ? undefined
+        : 'deletedSequence';
     case 'send_email':
       return catalog.templates.some(({ id }) => id === action.templateId)
         ? undefined
@@ -54,7 +75,7 @@ export function findActionError(actions, index, catalog) {
 
 /** Returns the conditions and actions that `catalog` allows, and how many it does not. */
 export function filterValidEntries({ conditions, actions }, catalog) {
-  const validConditions = conditions.filter((condition) => !findConditionError(condition, catalog));
+  const validConditions = conditions.filter((_, index) => !findConditionError(conditions, index, catalog));
   const validActions = actions.filter((_, index) => !findActionError(actions, index, catalog));
 
   return {

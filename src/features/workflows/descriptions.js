@@ -69,12 +69,23 @@ function describeFieldChange(action, catalog) {
   return t('workflows:values.fieldChange', { field: field.label, value });
 }
 
+function getMemberName({ memberId }, { members }) {
+  const member = members.find(({ id }) => id === memberId);
+  return member?.displayName ?? t('workflows:values.formerMember');
+}
+
 /** The line under an action's name, such as "Call the lead · due in 1 day". */
 export function describeActionParameters(action, catalog) {
   switch (action.type) {
-    case 'assign': {
-      const member = catalog.members.find(({ id }) => id === action.memberId);
-      return member?.displayName ?? t('workflows:values.formerMember');
+    case 'assign':
+      return getMemberName(action, catalog);
+    case 'notify': {
+      const name = action.memberId ? getMemberName(action, catalog) : t('workflows:values.owner');
+      return action.body ? `${name} · ${action.body}` : name;
+    }
+    case 'enroll': {
+      const sequence = catalog.sequences.find(({ id }) => id === action.sequenceId);
+      return sequence?.name ?? t('workflows:values.deletedSequence');
     }
     case 'send_email': {
       const template = catalog.templates.find(({ id }) => id === action.templateId);

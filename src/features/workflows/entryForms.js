@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { lazy, mixed, number, object } from 'yup';
-import { amountRule, buildRequiredTextRule } from '../../api/validation';
+import { amountRule, buildOptionalTextRule, buildRequiredTextRule } from '../../api/validation';
 import { formatAmountInput } from '../../utils/money';
 import { findField, isUnaryOperator } from './catalog';
 
@@ -35,6 +35,8 @@ const SCHEMA_BY_ACTION_TYPE = {
   send_email: object({ templateId: choiceRule }),
   create_task: object({ body: buildRequiredTextRule('WorkflowAction.body').trim() }),
   set_field: fieldValueSchema,
+  notify: object({ body: buildOptionalTextRule('WorkflowAction.body').trim() }),
+  enroll: object({ sequenceId: choiceRule }),
 };
 
 export const conditionResolver = yupResolver(fieldValueSchema);
@@ -62,10 +64,16 @@ export function getEntryFormValues(entry, fields) {
 }
 
 export function getActionFormValues(action, fields) {
+  if (action.type === 'notify') {
+    return { memberId: null, body: '', ...action };
+  }
   return { ...getEntryFormValues(action, fields), clearsField: action.value === null };
 }
 
 export function toAction({ clearsField, ...action }) {
+  if (action.type === 'notify') {
+    return Object.fromEntries(Object.entries(action).filter(([, value]) => value));
+  }
   return clearsField ? { ...action, value: null } : action;
 }
 

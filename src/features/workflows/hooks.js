@@ -23,6 +23,8 @@ export function useWorkflowReferences() {
     members: useCachedRecords('members'),
     rolesByPermission: useRolesByPermission(),
     templates: useCachedRecords('templates'),
+    sequences: useCachedRecords('sequences'),
+    captureSources: useCachedRecords('capture-sources'),
     customFields: useCachedList('custom-fields'),
     currency: useProfile().workspace.currency,
   };

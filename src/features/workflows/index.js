@@ -34,6 +34,7 @@ export const workflowsFeature = {
       fieldsKey: 'workflows:fields',
       icon: Workflow,
       getTitle: (workflow) => workflow.name,
+      detailScreen: ROUTES.WORKFLOW_RUNS,
       formScreen: ROUTES.WORKFLOW_FORM,
     },
   ],

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { array, object } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
-import { buildCatalog, PARENT_TYPE_BY_TRIGGER } from './catalog';
+import { buildCatalog } from './catalog';
 import { filterValidEntries } from './definitionErrors';
 
 /** @param {object} [source] A workflow or a preset. */
@@ -27,7 +27,7 @@ function buildEntriesRule(listName) {
     'validEntries',
     () => t(`workflows:validation.${listName}`),
     (entries, { parent: values, options: { context } }) => {
-      const catalog = buildCatalog(PARENT_TYPE_BY_TRIGGER[values.trigger], context.references);
+      const catalog = buildCatalog(values.trigger, context.references);
       return (
         !requiresValidEntries(values, context.workflow) ||
         filterValidEntries(values, catalog)[listName].length === entries.length

@@ -13,14 +13,27 @@ import {
   useDialogs,
   useToneColors,
 } from '../../../design-system';
-import { isPermitted } from '../../featureRegistry';
+import { useWorkspaceSync } from '../../../sync/syncHooks';
+import { isPermitted, useFeatureEntries } from '../../featureRegistry';
 import { useBulkActionRunner } from './useBulkActionRunner';
 
 const MAX_BUTTON_COUNT = 4;
 
-export function usePermittedBulkActions({ bulkActions }) {
+/** Lists the declaration's actions and the manifests', with the destructive ones last. */
+export function usePermittedBulkActions({ entity, bulkActions }) {
   const profile = useProfile();
-  return bulkActions.filter((action) => isPermitted(profile, action));
+  const { getRecordView } = useWorkspaceSync();
+  const featureActions = useFeatureEntries('bulkActions').filter(
+    ({ entities, requiredEntity }) =>
+      entities.includes(entity) && getRecordView(requiredEntity).records.length > 0,
+  );
+
+  const ownActions = bulkActions.filter((action) => isPermitted(profile, action));
+  return [
+    ...ownActions.filter(({ tone }) => tone !== 'danger'),
+    ...featureActions,
+    ...ownActions.filter(({ tone }) => tone === 'danger'),
+  ];
 }
 
 function ToolbarButton({ icon: Icon, label, tone = 'primary', disabled, ...touchableProps }) {

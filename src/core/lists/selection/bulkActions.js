@@ -18,6 +18,7 @@ import { toTextOptions } from '../filters/customFieldRules';
  *
  * @typedef {object} BulkContext
  * @property {object} dialogs
+ * @property {import('../../featureRegistry').RecordType} recordType
  * @property {number} count
  * @property {string} subject A record's name, or a count such as "3 leads".
  * @property {string} noun Starts a toast: "Lead" or "3 leads".

@@ -87,7 +87,7 @@ export function useBulkActionRunner(entity) {
 
   return useMemo(() => {
     const listRecords = (name) => sync.getRecordView(name).records;
-    const bulkContext = { dialogs, ownerOptions, listTags, listRecords };
+    const bulkContext = { dialogs, recordType, ownerOptions, listTags, listRecords };
     const context = { recordType, sync, feedback, navigation, bulkContext };
 
     return {

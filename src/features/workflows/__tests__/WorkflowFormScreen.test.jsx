@@ -55,6 +55,34 @@ test('offers only the fields of the trigger’s record type', async () => {
   expect(screen.queryByRole('radio', { name: /Score|Partner/ })).toBeNull();
 });
 
+test('does not offer a status that the trigger determines', async () => {
+  await renderEditor({ trigger: 'stage_changed' });
+
+  await pressButton('Add condition');
+  await pressButton('Field');
+
+  expect(screen.getByRole('radio', { name: 'Amount' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Status' })).toBeNull();
+});
+
+test('explains a stored condition that can never match', async () => {
+  const conditions = [{ field: 'status', operator: 'equals', value: 'won' }];
+
+  await renderEditor({ trigger: 'stage_changed', conditions });
+
+  expect(await screen.findByText(/never true with this trigger/)).toBeOnTheScreen();
+});
+
+test('saves a notification of the owner without empty values', async () => {
+  const workspace = await renderEditor({ trigger: 'survey_answered' });
+
+  await pressButton('Add action');
+  await pressButton(/^Notify/);
+  await pressButton('Done');
+
+  expect((await saveWorkflow(workspace)).actions).toEqual([TAG_ACTION, { type: 'notify' }]);
+});
+
 test('offers only the operators of the field’s type', async () => {
   await renderEditor();
   await startCondition('Score');

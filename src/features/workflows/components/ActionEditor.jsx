@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMemberOptions } from '../../../core/members/hooks';
 import { Button, SelectField, TextField } from '../../../design-system';
+import { listSequenceOptions } from '../../sequences/enrollment';
 import { useTemplateOptions } from '../../templates/hooks';
 import { formatDueDelay } from '../descriptions';
 import { buildActionResolver, getActionFormValues, toAction } from '../entryForms';
@@ -58,12 +59,46 @@ function TaskInputs({ form }) {
   );
 }
 
+function NotificationInputs({ form, catalog }) {
+  const { t } = useTranslation('workflows');
+  const memberOptions = useMemberOptions(catalog.readerRoles);
+
+  return (
+    <>
+      <SelectField
+        form={form}
+        name="memberId"
+        label={t('inputs.recipient')}
+        hint={t('inputs.recipientHint')}
+        options={[{ value: null, label: t('values.owner') }, ...memberOptions]}
+      />
+      <TextField form={form} name="body" label={t('inputs.message')} />
+    </>
+  );
+}
+
+function EnrollmentInputs({ form, catalog: { sequences } }) {
+  const { t } = useTranslation('workflows');
+
+  return (
+    <SelectField
+      form={form}
+      name="sequenceId"
+      label={t('inputs.sequence')}
+      hint={t(sequences.length > 0 ? 'inputs.sequenceHint' : 'inputs.noSequences')}
+      options={listSequenceOptions(sequences)}
+    />
+  );
+}
+
 const INPUTS_BY_ACTION_TYPE = {
   assign: AssignInputs,
   add_tag: TagInputs,
   send_email: EmailInputs,
   create_task: TaskInputs,
   set_field: FieldChangeInputs,
+  notify: NotificationInputs,
+  enroll: EnrollmentInputs,
 };
 
 /** A sheet's content. It closes with the edited action, or with NEW_TEMPLATE_REQUEST. */

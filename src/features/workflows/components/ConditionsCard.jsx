@@ -27,6 +27,8 @@ export function ConditionsCard({ form, catalog }) {
   const { showSheet } = useDialogs();
   const { field, fieldState } = useController({ control: form.control, name: 'conditions' });
   const conditions = field.value;
+  const errorKeys = conditions.map((_, index) => findConditionError(conditions, index, catalog));
+  const conflictKey = errorKeys.find((key) => key === 'neverMatches' || key === 'contradiction');
 
   /** An `index` past the end adds a condition. */
   async function editCondition(index) {
@@ -53,7 +55,7 @@ export function ConditionsCard({ form, catalog }) {
           <ConditionChip
             key={index}
             label={describeCondition(condition, catalog)}
-            hasError={Boolean(findConditionError(condition, catalog))}
+            hasError={Boolean(errorKeys[index])}
             onEdit={() => editCondition(index)}
             onRemove={() => field.onChange(conditions.filter((other) => other !== condition))}
           />
@@ -67,7 +69,7 @@ export function ConditionsCard({ form, catalog }) {
           />
         )}
       </View>
-      <ErrorNotice message={fieldState.error?.message} />
+      <ErrorNotice message={conflictKey ? t(`definitionErrors.${conflictKey}`) : fieldState.error?.message} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { DateField, NumberField, SelectField, TextField } from '../../../design-system';
+import { listValueOptions } from '../catalog';
 
 /**
  * Edits the form's `value`.
@@ -13,7 +14,7 @@ export function FieldValueInput({ form, field }) {
 
   switch (field.type) {
     case 'choice':
-      return <SelectField {...inputProps} hint={field.hint} options={field.options} />;
+      return <SelectField {...inputProps} hint={field.hint} options={listValueOptions(field)} />;
     case 'amount':
       return <TextField {...inputProps} kind="amount" suffix={currency} />;
     case 'number':

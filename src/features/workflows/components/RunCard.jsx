@@ -20,6 +20,7 @@ import { formatDateTime } from '../../../utils/dates';
 import { retryWorkflowRun } from '../api';
 import { buildCatalog } from '../catalog';
 import { useWorkflowReferences } from '../hooks';
+import { getFirstTrigger } from '../triggers';
 import { RunStep } from './RunStep';
 
 const TONE_BY_STATUS = {
@@ -56,7 +57,7 @@ function RetryButton({ runId }) {
 export function RunCard({ run }) {
   const { t } = useTranslation('workflows');
   const navigation = useNavigation();
-  const catalog = buildCatalog(run.parentType, useWorkflowReferences());
+  const catalog = buildCatalog(getFirstTrigger(run.parentType), useWorkflowReferences());
   const recordType = useFeatureEntries('recordTypes').find(
     ({ parentType }) => parentType === run.parentType,
   );

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getEnumValues } from '../../../api/validation';
 import { ListGroup, ListItem, useDialogs } from '../../../design-system';
-import { buildCatalog, PARENT_TYPE_BY_TRIGGER } from '../catalog';
+import { buildCatalog } from '../catalog';
 import { filterValidEntries } from '../definitionErrors';
 
 export function TriggerCard({ form, references }) {
@@ -32,7 +32,7 @@ export function TriggerCard({ form, references }) {
       return;
     }
 
-    const catalog = buildCatalog(PARENT_TYPE_BY_TRIGGER[option.value], references);
+    const catalog = buildCatalog(option.value, references);
     const { conditions, actions, invalidCount } = filterValidEntries(form.getValues(), catalog);
     if (invalidCount === 0 || (await confirmRemoval(invalidCount))) {
       form.setValue('conditions', conditions, { shouldDirty: true });

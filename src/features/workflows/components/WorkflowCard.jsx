@@ -27,7 +27,7 @@ import {
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { ICON_BY_ACTION_TYPE } from '../actionIcons';
-import { buildCatalog, PARENT_TYPE_BY_TRIGGER } from '../catalog';
+import { buildCatalog } from '../catalog';
 import { filterValidEntries } from '../definitionErrors';
 import { describeCondition } from '../descriptions';
 import { useRunSummary, useWorkflowReferences } from '../hooks';
@@ -60,7 +60,7 @@ export function WorkflowCard({ workflow }) {
   const navigation = useNavigation();
   const { showWarning } = useFeedback();
   const { updateRecord } = useRecordEdits();
-  const catalog = buildCatalog(PARENT_TYPE_BY_TRIGGER[workflow.trigger], useWorkflowReferences());
+  const catalog = buildCatalog(workflow.trigger, useWorkflowReferences());
   const isInvalid = filterValidEntries(workflow, catalog).invalidCount > 0;
   const actionTypes = [...new Set(workflow.actions.map(({ type }) => type))];
   const openEditor = () => navigation.navigate(ROUTES.WORKFLOW_FORM, { id: workflow.id });

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../../design-system';
-import { buildCatalog, PARENT_TYPE_BY_TRIGGER } from '../catalog';
+import { buildCatalog } from '../catalog';
 import { ActionsCard } from './ActionsCard';
 import { ConditionsCard } from './ConditionsCard';
 import { TriggerCard } from './TriggerCard';
@@ -13,7 +13,7 @@ const CONNECTOR_OFFSET = 34;
 export function WorkflowDefinition({ form, references }) {
   const { colors } = useTheme();
   const trigger = useWatch({ control: form.control, name: 'trigger' });
-  const catalog = buildCatalog(PARENT_TYPE_BY_TRIGGER[trigger], references);
+  const catalog = buildCatalog(trigger, references);
   const connector = <View style={[styles.connector, { backgroundColor: colors.inputBorder }]} />;
 
   return (

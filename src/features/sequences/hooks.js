@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useFeatureEntries } from '../../core/featureRegistry';
+import { useAction, useDialogs, useFeedback } from '../../design-system';
+import { useRecordEdits } from '../../sync/syncHooks';
+import { useServerQuery } from '../../sync/useServerQuery';
+import { fetchSequenceResults } from './api';
+
+export function useSequenceResults({ id, version }) {
+  return useServerQuery({
+    queryKey: ['sequence-results', id],
+    fetchData: (api) => fetchSequenceResults(api, id),
+    entities: ['sequence-enrollments'],
+    // A sequence has no version until the server has it.
+    enabled: version !== undefined,
+  });
+}
+
+export function usePersonType(parentType) {
+  return useFeatureEntries('recordTypes').find((type) => type.parentType === parentType);
+}
+
+/** Returns a function that asks, and then stops `enrollment`. */
+export function useEnrollmentStop(enrollment) {
+  const { t } = useTranslation('sequences');
+  const { confirmAction } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { updateRecord } = useRecordEdits();
+
+  const [confirmAndStop] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('stop.title', { name: enrollment.parentName }),
+      message: t('stop.message'),
+      confirmLabel: t('stop.confirm'),
+    });
+    if (isConfirmed) {
+      const localValues = { stopReason: 'removed' };
+      await updateRecord('sequence-enrollments', enrollment, { status: 'stopped' }, { localValues });
+      showSuccess(t('stop.done'));
+    }
+  });
+  return confirmAndStop;
+}
