@@ -27,12 +27,6 @@ CREATE INDEX ON sequence_enrollments USING gin (step_results jsonb_path_ops);
 CREATE INDEX sequence_enrollments_due ON sequence_enrollments (workspace_id, sequence_id, next_step_at)
   WHERE status = 'active';
 
-CREATE TABLE sequence_deletions (
-  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
-  id uuid NOT NULL,
-  PRIMARY KEY (workspace_id, id)
-);
-
 CREATE FUNCTION transfer_enrollments() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN

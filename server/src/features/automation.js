@@ -12,6 +12,7 @@ import {
   stopClosedLeadEnrollments,
   stopMergedEnrollments,
 } from '../services/automation/sequences/listeners.js';
+import { ENROLLMENT_DELETION_TASK } from '../services/automation/sequences/sequences.js';
 import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
@@ -20,6 +21,7 @@ import { disableWorkflowsWithCondition } from '../services/automation/workflows/
 
 export const automationFeature = {
   entities: [workflowEntity, workflowRunEntity, sequenceEntity, enrollmentEntity],
+  batchTasks: [ENROLLMENT_DELETION_TASK],
   bulkActions: [ENROLL_BULK_ACTION],
   workspaceRouters: [workflowRunsRouter, sequencesRouter],
   queues: [workflowQueue, sequenceQueue],

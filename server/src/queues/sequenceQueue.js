@@ -1,4 +1,3 @@
-import { findSequenceDeletions } from '../services/automation/sequences/sequenceDeletion.js';
 import {
   findDueSequences,
   SEQUENCE_QUEUE_NAME,
@@ -17,5 +16,5 @@ export const sequenceQueue = {
   name: SEQUENCE_QUEUE_NAME,
   concurrency: 2,
   handleJob,
-  findPendingRows: async () => [...(await findDueSequences()), ...(await findSequenceDeletions())],
+  findPendingRows: findDueSequences,
 };

@@ -43,6 +43,7 @@ function prepareInboundMail({ admin }, key) {
 /** Waits for the workspace's jobs, and compares its rows with the acknowledged writes. */
 async function findAnomalies(admin, acknowledgedKeys) {
   await expect.poll(() => countRows(admin, 'inbound_mails', "status <> 'processed'")).toBe(0);
+  await expect.poll(() => countRows(admin, 'workflow_events')).toBe(0);
   await expect.poll(() => countRows(admin, 'workflow_runs', "status <> 'succeeded'")).toBe(0);
 
   const rows = await queryDatabase(

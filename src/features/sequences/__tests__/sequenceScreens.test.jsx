@@ -157,6 +157,8 @@ describe('enrolling', () => {
   test('a person again needs "Start again"', async () => {
     const workspace = await createSequenceWorkspace();
     workspace.saveEnrollment({ status: 'completed' });
+    // The in-memory API would store allowsRepeat, which is not a field of the record.
+    workspace.server.faults.rejectNextItem('LEAD_CLOSED');
     await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
 
     await chooseOption(/^Demo/);

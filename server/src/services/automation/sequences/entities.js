@@ -5,8 +5,7 @@ import { lockVisibleParent } from '../../core/timeline/activities.js';
 import { addParentNames } from '../../core/timeline/activityList.js';
 import { buildEnrollmentListQuery } from './enrollmentLookup.js';
 import { createEnrollment, deleteEnrollment, updateEnrollment } from './enrollments.js';
-import { deleteSequence } from './sequenceDeletion.js';
-import { createSequence, updateSequence } from './sequences.js';
+import { createSequence, deleteSequence, updateSequence } from './sequences.js';
 
 export const sequenceEntity = {
   name: 'sequences',

@@ -12,11 +12,10 @@ import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { findStopReason } from './eligibility.js';
 import { lockEnrollment, saveEnrollment, scheduleNextStep, stopEnrollment } from './progress.js';
 import { isWindowOpen } from './sendWindow.js';
-import { continueSequenceDeletion } from './sequenceDeletion.js';
 import { createStepTask, queueStepEmail } from './stepActions.js';
 import { findNextStep } from './steps.js';
 
-export const SEQUENCE_BATCH_SIZE = 25;
+const SEQUENCE_BATCH_SIZE = 25;
 
 // Spreads a backlog, such as the one after a pause, at 5 steps a second for each sequence.
 const STEP_INTERVAL_MS = 200;
@@ -121,9 +120,12 @@ async function advanceEnrollment(systemContext, enrollment) {
   }
 }
 
-async function advanceDueEnrollments(context, sequence) {
+/** Advances one batch of a sequence's enrollments. Returns the time of the next batch, or null. */
+export async function runSequenceBatch({ workspaceId, id }) {
+  const context = await findSystemContext(workspaceId, 'sequence', id);
+  const sequence = context && (await findRecordByKey(context, Sequence, { id }));
   const now = new Date();
-  if (!sequence.enabled || !isWindowOpen(context.workspace, sequence.sendWindow, now)) {
+  if (!sequence?.enabled || !isWindowOpen(context.workspace, sequence.sendWindow, now)) {
     return null;
   }
 
@@ -139,22 +141,4 @@ async function advanceDueEnrollments(context, sequence) {
 
   const batchDurationMs = enrollments.length * STEP_INTERVAL_MS;
   return enrollments.length > 0 ? new Date(now.getTime() + batchDurationMs) : null;
-}
-
-/** Handles one batch of a sequence's enrollments. Returns the time of the next batch, or null. */
-export async function runSequenceBatch({ workspaceId, id }) {
-  const systemContext = await findSystemContext(workspaceId, 'sequence', id);
-  if (!systemContext) {
-    return null;
-  }
-
-  const sequence = await findRecordByKey(systemContext, Sequence, { id });
-  if (sequence) {
-    return advanceDueEnrollments(systemContext, sequence);
-  }
-
-  const hasMoreEnrollments = await runInTransaction(systemContext, (context) =>
-    continueSequenceDeletion(context, id),
-  );
-  return hasMoreEnrollments ? new Date() : null;
 }

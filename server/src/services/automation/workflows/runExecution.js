@@ -128,7 +128,7 @@ async function findJobParentId(context, id) {
 }
 
 /** Executes every queued run of the record that the event or run `id` concerns, oldest first. */
-export async function executeQueuedRuns({ workspaceId, id }) {
+export async function executeQueuedRuns({ workspaceId, id }, { yieldIfDue } = {}) {
   const systemContext = await findSystemContext(workspaceId, 'workflow');
   const parentId = systemContext && (await findJobParentId(systemContext, id));
   if (!parentId) {
@@ -136,7 +136,6 @@ export async function executeQueuedRuns({ workspaceId, id }) {
   }
   await runInTransaction(systemContext, (context) => expandWorkflowEvents(context, parentId));
 
-  const workflowIds = new Set();
   let run = await findNextRun(systemContext, parentId);
   while (run) {
     const delay = getStepDelayMs(run);
@@ -145,11 +144,14 @@ export async function executeQueuedRuns({ workspaceId, id }) {
       break;
     }
     await advanceRun(systemContext, run);
-    workflowIds.add(run.workflowId);
-    run = await findNextRun(systemContext, parentId);
-  }
 
-  for (const workflowId of workflowIds) {
-    await runInTransaction(systemContext, (context) => pruneRunHistory(context, workflowId));
+    const { id: previousRunId, workflowId } = run;
+    run = await findNextRun(systemContext, parentId);
+    if (run?.id !== previousRunId) {
+      await runInTransaction(systemContext, (context) => pruneRunHistory(context, workflowId));
+    }
+    if (run) {
+      await yieldIfDue?.({ id: run.id });
+    }
   }
 }
