@@ -1694,6 +1694,184 @@ paths:
           $ref: "#/components/responses/Error"
   /sending-domains/{id}/verify:
     $ref: openapi/sending-domains.yaml#/paths/~1sending-domains~1{id}~1verify
+  /sequence-enrollments:
+    $ref: openapi/sequence-enrollments.yaml#/paths/~1sequence-enrollments
+    post:
+      operationId: createSequenceEnrollment
+      tags:
+        - Workflows
+      summary: Create a sequence enrollment
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                allowsRepeat:
+                  description: Enrolls a person whose earlier enrollment in this sequence has ended.
+                  type: boolean
+                id:
+                  $ref: "#/components/schemas/Id"
+                  description: By default, the server generates it.
+              unevaluatedProperties: false
+              allOf:
+                - $ref: "#/components/schemas/SequenceEnrollmentFields"
+              required: []
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - data
+                properties:
+                  data:
+                    $ref: "#/components/schemas/SequenceEnrollment"
+        default:
+          $ref: "#/components/responses/Error"
+  /sequence-enrollments/{id}:
+    $ref: openapi/sequence-enrollments.yaml#/paths/~1sequence-enrollments~1{id}
+    patch:
+      operationId: updateSequenceEnrollment
+      tags:
+        - Workflows
+      summary: Update a sequence enrollment
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                status:
+                  type: string
+                  enum:
+                    - stopped
+              unevaluatedProperties: false
+              required: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - data
+                properties:
+                  data:
+                    $ref: "#/components/schemas/SequenceEnrollment"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSequenceEnrollment
+      tags:
+        - Workflows
+      summary: Delete a sequence enrollment
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "200":
+          $ref: "#/components/responses/Empty"
+        default:
+          $ref: "#/components/responses/Error"
+  /sequences:
+    $ref: openapi/sequences.yaml#/paths/~1sequences
+    post:
+      operationId: createSequence
+      tags:
+        - Workflows
+      summary: Create a sequence
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              unevaluatedProperties: false
+              allOf:
+                - $ref: "#/components/schemas/SequenceFields"
+              required:
+                - name
+                - steps
+              properties:
+                id:
+                  $ref: "#/components/schemas/Id"
+                  description: By default, the server generates it.
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - data
+                properties:
+                  data:
+                    $ref: "#/components/schemas/Sequence"
+        default:
+          $ref: "#/components/responses/Error"
+  /sequences/{id}:
+    $ref: openapi/sequences.yaml#/paths/~1sequences~1{id}
+    patch:
+      operationId: updateSequence
+      tags:
+        - Workflows
+      summary: Update a sequence
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              unevaluatedProperties: false
+              allOf:
+                - $ref: "#/components/schemas/SequenceFields"
+              required: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - data
+                properties:
+                  data:
+                    $ref: "#/components/schemas/Sequence"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSequence
+      tags:
+        - Workflows
+      summary: Delete a sequence
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "200":
+          $ref: "#/components/responses/Empty"
+        default:
+          $ref: "#/components/responses/Error"
+  /sequences/{id}/results:
+    $ref: openapi/sequences.yaml#/paths/~1sequences~1{id}~1results
   /social-providers:
     $ref: openapi/social-connections.yaml#/paths/~1social-providers
   /social-authorizations:
@@ -3326,6 +3504,34 @@ components:
       $ref: openapi/sending-domains.yaml#/schemas/DnsRecord
     SendingDomain:
       $ref: openapi/sending-domains.yaml#/schemas/SendingDomain
+    SequenceEnrollmentStatus:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceEnrollmentStatus
+    SequenceStepOutcome:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceStepOutcome
+    SequenceEnrollmentFields:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceEnrollmentFields
+    SequenceEnrollmentCreate:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceEnrollmentCreate
+    SequenceEnrollmentUpdate:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceEnrollmentUpdate
+    BulkEnrollmentValues:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/BulkEnrollmentValues
+    SequenceEnrollment:
+      $ref: openapi/sequence-enrollments.yaml#/schemas/SequenceEnrollment
+    SequenceStepType:
+      $ref: openapi/sequences.yaml#/schemas/SequenceStepType
+    SequenceStep:
+      $ref: openapi/sequences.yaml#/schemas/SequenceStep
+    SequenceFields:
+      $ref: openapi/sequences.yaml#/schemas/SequenceFields
+    SequenceCreate:
+      $ref: openapi/sequences.yaml#/schemas/SequenceCreate
+    SequenceUpdate:
+      $ref: openapi/sequences.yaml#/schemas/SequenceUpdate
+    Sequence:
+      $ref: openapi/sequences.yaml#/schemas/Sequence
+    SequenceResults:
+      $ref: openapi/sequences.yaml#/schemas/SequenceResults
     SocialProvider:
       $ref: openapi/social-connections.yaml#/schemas/SocialProvider
     WebhookEvent:
@@ -3460,6 +3666,24 @@ components:
       $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRun
     WorkflowTrigger:
       $ref: openapi/workflows.yaml#/schemas/WorkflowTrigger
+    LeadCreatedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/LeadCreatedTrigger
+    LeadStatusChangedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/LeadStatusChangedTrigger
+    FormSubmittedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/FormSubmittedTrigger
+    StageChangedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/StageChangedTrigger
+    DealWonTrigger:
+      $ref: openapi/workflows.yaml#/schemas/DealWonTrigger
+    DealLostTrigger:
+      $ref: openapi/workflows.yaml#/schemas/DealLostTrigger
+    TicketCreatedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/TicketCreatedTrigger
+    TicketResolvedTrigger:
+      $ref: openapi/workflows.yaml#/schemas/TicketResolvedTrigger
+    SurveyAnsweredTrigger:
+      $ref: openapi/workflows.yaml#/schemas/SurveyAnsweredTrigger
     LeadWorkflowConditionField:
       $ref: openapi/workflows.yaml#/schemas/LeadWorkflowConditionField
     OpportunityWorkflowConditionField:
@@ -3476,6 +3700,8 @@ components:
       $ref: openapi/workflows.yaml#/schemas/WorkflowNumberField
     WorkflowChoiceField:
       $ref: openapi/workflows.yaml#/schemas/WorkflowChoiceField
+    WorkflowRequiredField:
+      $ref: openapi/workflows.yaml#/schemas/WorkflowRequiredField
     WorkflowOperator:
       $ref: openapi/workflows.yaml#/schemas/WorkflowOperator
     WorkflowTextOperator:
@@ -3560,6 +3786,7 @@ components:
         - quote_declined
         - records_reassigned
         - restore_failed
+        - sequence_stopped
         - social_reconnect_required
         - spam_held
         - task_assigned
@@ -3569,12 +3796,15 @@ components:
         - ticket_replied
         - ticket_unassigned
         - tickets_assigned
+        - workflow_alert
+        - workflow_failed
     ErrorCode:
       type: string
       enum:
         - ACCESS_REVOKED
         - ACCOUNT_DELETED
         - ADDRESS_NOT_ON_DOMAIN
+        - ALREADY_ENROLLED
         - ALREADY_EXISTS
         - ALREADY_MEMBER
         - ALREADY_SUPPRESSED
@@ -3640,6 +3870,7 @@ components:
         - LAST_PIPELINE
         - LAST_STAGE
         - LEAD_ALREADY_CONVERTED
+        - LEAD_CLOSED
         - LEAD_NAME_REQUIRED
         - LEAD_NOT_QUALIFIED
         - LIMIT_REACHED
@@ -3671,6 +3902,7 @@ components:
         - REASON_REQUIRED
         - RECIPIENT_EMAIL_MISSING
         - RECIPIENT_IS_OWN_INBOX
+        - RECIPIENT_SUPPRESSED
         - RECONNECT_REQUIRED
         - RECORD_DELETED
         - REQUEST_INTERRUPTED
@@ -3681,6 +3913,7 @@ components:
         - SCHEDULED_AT_IN_PAST
         - SELECTION_CHANGED
         - SENDING_DOMAIN_EXISTS
+        - SEQUENCE_NOT_FOUND
         - SERVER_BUSY
         - SESSION_EXPIRED
         - SLUG_TAKEN
@@ -3707,6 +3940,7 @@ components:
         - VERSION_OUTDATED
         - WORKFLOW_DISABLED
         - WORKFLOW_FIELD_UNAVAILABLE
+        - WORKFLOW_NEVER_RUNS
         - WORKFLOW_OPERATOR_UNAVAILABLE
         - WORKFLOW_TRIGGER_CHANGED
         - WORKFLOW_VALUE_INVALID
@@ -3739,6 +3973,7 @@ components:
         - add_tags
         - delete
         - disqualify
+        - enroll
         - mark_spam
         - remove_tags
         - resolve
@@ -3765,6 +4000,9 @@ components:
         - quote_declined
         - record_imported
         - record_merged
+        - sequence_completed
+        - sequence_enrolled
+        - sequence_stopped
         - ticket_split_from
         - ticket_split_to
         - vendor_values_differ

@@ -20,7 +20,13 @@ test('a recipe emails an added lead, and counts the reply', async ({ page }) => 
   await pressButton(page, 'Add 1 person');
   const { from, subject, messageId } = await waitForMail(email);
   await expect(getButton(page, /1 sent · 0 replied/)).toBeVisible();
-  await sendInboundMail({ from: email, to: from.address, subject, inReplyTo: messageId, text: 'Yes' });
+  await sendInboundMail({
+    from: email,
+    to: from.address,
+    subject,
+    inReplyTo: messageId,
+    text: 'Yes',
+  });
 
   await expect(getButton(page, /1 sent · 1 replied/)).toBeVisible();
   await expect(getButton(page, 'Replied: 100%')).toBeVisible();

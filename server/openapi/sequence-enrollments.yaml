@@ -98,7 +98,19 @@ schemas:
       stopReason:
         type: [string, 'null']
         enum:
-          [replied, bounced, unsubscribed, converted, disqualified, removed, merged, no_email, failed, null]
+          [
+            replied,
+            bounced,
+            unsubscribed,
+            converted,
+            disqualified,
+            removed,
+            merged,
+            deleted,
+            no_email,
+            failed,
+            null,
+          ]
       hasReplied: { type: boolean, description: Also true for a reply after the last step. }
       nextStepAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       stepResults:

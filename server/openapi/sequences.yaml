@@ -111,7 +111,15 @@ schemas:
     description: Counts the enrollments that the caller can read.
     type: object
     required:
-      [enrolledCount, activeCount, completedCount, stoppedCount, repliedCount, replyRate, stepCounts]
+      [
+        enrolledCount,
+        activeCount,
+        completedCount,
+        stoppedCount,
+        repliedCount,
+        replyRate,
+        stepCounts,
+      ]
     properties:
       enrolledCount: { type: integer }
       activeCount: { type: integer }

@@ -77,8 +77,10 @@ schemas:
   StageChangedTrigger: { type: object, properties: { status: { type: string, enum: [open] } } }
   DealWonTrigger: { type: object, properties: { status: { type: string, enum: [won] } } }
   DealLostTrigger: { type: object, properties: { status: { type: string, enum: [lost] } } }
-  TicketCreatedTrigger: { type: object, properties: { status: { type: string, enum: [new, open] } } }
-  TicketResolvedTrigger: { type: object, properties: { status: { type: string, enum: [resolved] } } }
+  TicketCreatedTrigger:
+    { type: object, properties: { status: { type: string, enum: [new, open] } } }
+  TicketResolvedTrigger:
+    { type: object, properties: { status: { type: string, enum: [resolved] } } }
   SurveyAnsweredTrigger:
     type: object
     properties:
@@ -110,7 +112,8 @@ schemas:
   WorkflowRequiredField:
     description: Never empty.
     type: string
-    enum: [source, score, status, stageId, pipelineId, amount, title, priority, type, formId, rating]
+    enum:
+      [source, score, status, stageId, pipelineId, amount, title, priority, type, formId, rating]
   WorkflowOperator:
     type: string
     enum: [equals, not_equals, contains, at_least, at_most, present, absent]
@@ -133,7 +136,8 @@ schemas:
       field: { $ref: 'common.yaml#/schemas/Name' }
       operator: { $ref: '#/schemas/WorkflowOperator' }
       value: { $ref: '#/schemas/WorkflowValue' }
-  WorkflowActionType: { type: string, enum: [assign, add_tag, send_email, create_task, set_field, notify, enroll] }
+  WorkflowActionType:
+    { type: string, enum: [assign, add_tag, send_email, create_task, set_field, notify, enroll] }
   WorkflowAction:
     description: '`notify` takes an optional `body`, and without `memberId` notifies the owner.'
     type: object

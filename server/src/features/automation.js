@@ -11,6 +11,7 @@ import {
   applyTaskCompletions,
   stopClosedLeadEnrollments,
   stopMergedEnrollments,
+  stopRestoredEnrollments,
 } from '../services/automation/sequences/listeners.js';
 import { ENROLLMENT_DELETION_TASK } from '../services/automation/sequences/sequences.js';
 import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
@@ -40,5 +41,6 @@ export const automationFeature = {
     { entityNames: ['suppressions'], handleChanges: applySuppressions },
     { entityNames: ['leads'], handleChanges: stopClosedLeadEnrollments },
     { entityNames: ['sequence-enrollments'], handleChanges: stopMergedEnrollments },
+    { entityNames: ['sequence-enrollments'], handleChanges: stopRestoredEnrollments },
   ],
 };

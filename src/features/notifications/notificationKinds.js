@@ -115,7 +115,15 @@ export const TOPIC_SECTIONS = [
   },
   {
     key: 'work',
-    topics: ['newTasks', 'dueTasks', 'meetings', 'mentions', 'workflowAlerts', 'sendingFailures', 'handovers'],
+    topics: [
+      'newTasks',
+      'dueTasks',
+      'meetings',
+      'mentions',
+      'workflowAlerts',
+      'sendingFailures',
+      'handovers',
+    ],
   },
   { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
 ];

@@ -34,7 +34,12 @@ export function useEnrollmentStop(enrollment) {
     });
     if (isConfirmed) {
       const localValues = { stopReason: 'removed' };
-      await updateRecord('sequence-enrollments', enrollment, { status: 'stopped' }, { localValues });
+      await updateRecord(
+        'sequence-enrollments',
+        enrollment,
+        { status: 'stopped' },
+        { localValues },
+      );
       showSuccess(t('stop.done'));
     }
   });

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { array, lazy, object } from 'yup';
 import { buildOptionalTextRule, buildRequiredTextRule } from '../../api/validation';
+import { addMergeFieldTest } from '../../core/content/mergeFields';
 import { generateId } from '../../utils/ids';
 import {
   businessHoursSchema,
@@ -27,7 +28,11 @@ const DEFAULTS_BY_STEP_TYPE = {
   create_task: { body: '' },
 };
 
-const DEFAULT_WINDOW = toBusinessHours({ isEnabled: true, periods: [DEFAULT_PERIOD], holidays: [] });
+const DEFAULT_WINDOW = toBusinessHours({
+  isEnabled: true,
+  periods: [DEFAULT_PERIOD],
+  holidays: [],
+});
 
 export function buildStep(type) {
   return { id: generateId(), type, ...DEFAULTS_BY_STEP_TYPE[type] };
@@ -89,10 +94,12 @@ function buildStepSchema(step, { parent: steps }) {
     return object();
   }
 
-  const body = buildRequiredTextRule('SequenceStep.body');
   const isFirstEmail = steps.find(isEmailStep)?.id === step.id;
   const buildSubjectRule = isFirstEmail ? buildRequiredTextRule : buildOptionalTextRule;
-  return object({ subject: buildSubjectRule('SequenceStep.subject'), body });
+  return object({
+    subject: addMergeFieldTest(buildSubjectRule('SequenceStep.subject'), MERGE_FIELDS),
+    body: addMergeFieldTest(buildRequiredTextRule('SequenceStep.body'), MERGE_FIELDS),
+  });
 }
 
 export const sequenceResolver = yupResolver(

@@ -75,11 +75,11 @@ export function findPeriodError(periods) {
 }
 
 export const businessHoursSchema = object({
-    isEnabled: mixed(),
-    periods: array().test('periods', (periods, { parent, createError }) => {
-      const error = parent.isEnabled && findPeriodError(periods);
-      return error ? createError(error) : true;
-    }),
+  isEnabled: mixed(),
+  periods: array().test('periods', (periods, { parent, createError }) => {
+    const error = parent.isEnabled && findPeriodError(periods);
+    return error ? createError(error) : true;
+  }),
 });
 
 export const businessHoursResolver = yupResolver(businessHoursSchema);

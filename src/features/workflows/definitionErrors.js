@@ -75,7 +75,9 @@ export function findActionError(actions, index, catalog) {
 
 /** Returns the conditions and actions that `catalog` allows, and how many it does not. */
 export function filterValidEntries({ conditions, actions }, catalog) {
-  const validConditions = conditions.filter((_, index) => !findConditionError(conditions, index, catalog));
+  const validConditions = conditions.filter(
+    (_, index) => !findConditionError(conditions, index, catalog),
+  );
   const validActions = actions.filter((_, index) => !findActionError(actions, index, catalog));
 
   return {

@@ -6,7 +6,9 @@ import { findTriggerFieldSchema } from './triggers';
 const BLANK_MATCHING_OPERATORS = ['absent', 'not_equals'];
 
 function listValues(conditions, ...operators) {
-  return conditions.filter(({ operator }) => operators.includes(operator)).map(({ value }) => value);
+  return conditions
+    .filter(({ operator }) => operators.includes(operator))
+    .map(({ value }) => value);
 }
 
 /** `value` is a number, as text or not, or a calendar date. */
@@ -40,7 +42,9 @@ function hasValueConflict(field, conditions, schema) {
     requiredValues.every((requiredValue) => requiredValue === value) &&
     listTexts('contains').every((text) => value.includes(text));
   const candidates = schema.enum ?? requiredValues;
-  return hasEmptyRange(conditions, schema) || (candidates.length > 0 && !candidates.some(matchesAll));
+  return (
+    hasEmptyRange(conditions, schema) || (candidates.length > 0 && !candidates.some(matchesAll))
+  );
 }
 
 function hasPipelineConflict(conditions, stages) {

@@ -2,7 +2,10 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { getQueue } from '../../../src/queues/jobQueue.js';
-import { findDueSequences, SEQUENCE_QUEUE_NAME } from '../../../src/services/automation/sequences/sequenceJobs.js';
+import {
+  findDueSequences,
+  SEQUENCE_QUEUE_NAME,
+} from '../../../src/services/automation/sequences/sequenceJobs.js';
 import { runSequenceBatch } from '../../../src/services/automation/sequences/stepExecution.js';
 import {
   addMemberClient,

@@ -144,6 +144,14 @@ describe('after the first email', () => {
     expect(await admin.getData('/sequence-enrollments')).toEqual([]);
   });
 
+  test('restoring the deleted lead does not resume its enrollment', async () => {
+    await admin.submitDelete('leads', lead);
+
+    await admin.http.post(`/trash/${lead.id}/restore`).expect(200);
+
+    expect((await getEnrollment(admin, lead)).stopReason).toBe('deleted');
+  });
+
   test('deleting the sequence deletes its enrollments and keeps its emails', async () => {
     await admin.submitDelete('sequences', sequence);
 

@@ -101,7 +101,9 @@ test('runs on form_submitted when a known lead answers the chosen form', async (
   const { id, email } = await createLeadFixture(admin, { email: generateEmail() });
 
   for (const { pathname, search } of forms.map(({ url }) => new URL(url))) {
-    await createHttpClient().post(pathname + search).send({ email });
+    await createHttpClient()
+      .post(pathname + search)
+      .send({ email });
   }
 
   expect(await waitForRuns(admin)).toMatchObject([{ parentId: id }]);

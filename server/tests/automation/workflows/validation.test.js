@@ -50,7 +50,10 @@ test('rejects a condition that can never match at its trigger', async () => {
 
   const { error } = await submitWorkflow({ trigger: 'stage_changed', conditions });
 
-  expect(error).toMatchObject({ code: 'WORKFLOW_NEVER_RUNS', details: [{ field: 'conditions.0' }] });
+  expect(error).toMatchObject({
+    code: 'WORKFLOW_NEVER_RUNS',
+    details: [{ field: 'conditions.0' }],
+  });
 });
 
 test('rejects a workflow without actions', async () => {

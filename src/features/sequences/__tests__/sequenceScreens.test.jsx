@@ -17,8 +17,14 @@ const TASK_STEP = { id: randomUUID(), type: 'create_task', body: 'Call them' };
 async function createSequenceWorkspace({ role, steps = [EMAIL_STEP, WAIT_STEP, TASK_STEP] } = {}) {
   const workspace = await createTestWorkspace({ role });
   const { saveRecord, server, member } = workspace;
-  const sequence = saveRecord('sequences', { name: 'Demo', enabled: true, sendWindow: null, steps });
-  const saveLead = (values) => saveRecord('leads', { status: 'new', ownerId: member.id, ...values });
+  const sequence = saveRecord('sequences', {
+    name: 'Demo',
+    enabled: true,
+    sendWindow: null,
+    steps,
+  });
+  const saveLead = (values) =>
+    saveRecord('leads', { status: 'new', ownerId: member.id, ...values });
   const lead = saveLead({ lastName: 'Raman', email: 'raman@example.com' });
   saveLead({ lastName: 'Lund' });
 
@@ -43,8 +49,9 @@ async function renderSequenceScreen(screenName, options) {
   return workspace;
 }
 
-function expectPayloads({ listSentPayloads }, expectedPayloads) {
-  return waitFor(() => expect(listSentPayloads()).toMatchObject(expectedPayloads));
+async function waitForPayloads({ listSentPayloads }) {
+  await waitFor(() => expect(listSentPayloads()).not.toHaveLength(0));
+  return listSentPayloads();
 }
 
 describe('the sequence screen', () => {
@@ -68,7 +75,7 @@ describe('the sequence screen', () => {
 
     await pressControl('switch', 'Turned on');
 
-    await expectPayloads(workspace, [{ enabled: false }]);
+    expect(await waitForPayloads(workspace)).toMatchObject([{ enabled: false }]);
   });
 
   test('lets a rep add people but not edit', async () => {
@@ -88,7 +95,7 @@ describe('the editor', () => {
     await fillField('Message', 'Any news?');
     await pressButton('Save sequence');
 
-    await expectPayloads(workspace, [
+    expect(await waitForPayloads(workspace)).toMatchObject([
       { steps: [EMAIL_STEP, { type: 'wait' }, { subject: '', body: 'Any news?' }] },
     ]);
   });
@@ -102,7 +109,7 @@ describe('the editor', () => {
     await pressButton('Move up');
     await pressButton('Save sequence');
 
-    await expectPayloads(workspace, [
+    expect(await waitForPayloads(workspace)).toMatchObject([
       { steps: [EMAIL_STEP, { ...TASK_STEP, body: 'Visit them' }, WAIT_STEP] },
     ]);
   });
@@ -138,7 +145,7 @@ describe('enrolling', () => {
     await pressControl('checkbox', /Raman/);
     await pressButton('Add 1 person');
 
-    await expectPayloads(workspace, [workspace.enrollmentValues]);
+    expect(await waitForPayloads(workspace)).toMatchObject([workspace.enrollmentValues]);
   });
 
   test('a selection skips people without an address', async () => {
@@ -151,7 +158,7 @@ describe('enrolling', () => {
     await chooseOption(/^Demo/);
     await pressButton('Add to sequence');
 
-    await expectPayloads(workspace, [workspace.enrollmentValues]);
+    expect(await waitForPayloads(workspace)).toMatchObject([workspace.enrollmentValues]);
   });
 
   test('a person again needs "Start again"', async () => {
@@ -164,7 +171,7 @@ describe('enrolling', () => {
     await chooseOption(/^Demo/);
     await pressButton('Start again');
 
-    await expectPayloads(workspace, [{ allowsRepeat: true }]);
+    expect(await waitForPayloads(workspace)).toMatchObject([{ allowsRepeat: true }]);
   });
 });
 
@@ -176,5 +183,5 @@ test("stops an enrollment from the lead's screen", async () => {
   await pressButton('Stop Demo for Raman');
   await pressButton('Stop sequence');
 
-  await expectPayloads(workspace, [{ id, status: 'stopped' }]);
+  expect(await waitForPayloads(workspace)).toMatchObject([{ id, status: 'stopped' }]);
 });

@@ -3,6 +3,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MarkdownField } from '../../../core/content/MarkdownField';
 import * as ROUTES from '../../../core/routes';
 import {
   Button,
@@ -10,7 +11,6 @@ import {
   IconButton,
   ListGroup,
   ListItem,
-  MarkdownField,
   spacing,
   TextField,
   useDialogs,
@@ -28,7 +28,9 @@ function EmailInputs({ form, path, isFirstEmail }) {
   async function openPreview() {
     if (await form.trigger([`${path}.subject`, `${path}.body`], { shouldFocus: true })) {
       const { subject, body } = form.getValues(path);
-      navigation.navigate(ROUTES.TEMPLATE_PREVIEW, { template: { kind: 'workflow', subject, body } });
+      navigation.navigate(ROUTES.TEMPLATE_PREVIEW, {
+        template: { kind: 'workflow', subject, body },
+      });
     }
   }
 
@@ -56,7 +58,12 @@ function EmailInputs({ form, path, isFirstEmail }) {
 function TaskInputs({ form, path }) {
   const { t } = useTranslation('sequences');
   return (
-    <TextField form={form} name={`${path}.body`} label={t('editor.task')} hint={t('editor.taskHint')} />
+    <TextField
+      form={form}
+      name={`${path}.body`}
+      label={t('editor.task')}
+      hint={t('editor.taskHint')}
+    />
   );
 }
 
@@ -86,7 +93,10 @@ export function StepEditor({
     const option = await chooseOption({
       title: t('stepTypes.wait.name'),
       selectedValue: step.days,
-      options: WAIT_DAY_COUNTS.map((days) => ({ value: days, label: formatDays(days, sendWindow) })),
+      options: WAIT_DAY_COUNTS.map((days) => ({
+        value: days,
+        label: formatDays(days, sendWindow),
+      })),
     });
     if (option) {
       form.setValue(`${path}.days`, option.value, { shouldDirty: true });

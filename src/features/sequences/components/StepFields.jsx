@@ -53,7 +53,11 @@ export function StepFields({ form }) {
   }
 
   const listMenuActions = (index) => [
-    index > 0 && { label: t('editor.moveUp'), icon: ArrowUp, onPress: () => move(index, index - 1) },
+    index > 0 && {
+      label: t('editor.moveUp'),
+      icon: ArrowUp,
+      onPress: () => move(index, index - 1),
+    },
     index < steps.length - 1 && {
       label: t('editor.moveDown'),
       icon: ArrowDown,

@@ -38,8 +38,12 @@ function StepCard({ sequence, step, results }) {
       <ListItem
         {...APPEARANCE_BY_STEP_TYPE[step.type]}
         title={getStepTitle(step)}
-        description={figures.map(({ key, count }) => t(`figures.${key}.count`, { count })).join(' · ')}
-        onPress={() => navigation.push(ROUTES.SEQUENCE_PEOPLE, { id: sequence.id, stepId: step.id })}
+        description={figures
+          .map(({ key, count }) => t(`figures.${key}.count`, { count }))
+          .join(' · ')}
+        onPress={() =>
+          navigation.push(ROUTES.SEQUENCE_PEOPLE, { id: sequence.id, stepId: step.id })
+        }
       />
     </ListGroup>
   );

@@ -134,7 +134,9 @@ function SequenceDetail({ sequence }) {
           )}
         </RecordHeading>
         <RejectionNotice recordId={sequence.id} />
-        {!sequence.enabled && <Notice tone="warning" title={t('paused')} message={t('pausedHint')} />}
+        {!sequence.enabled && (
+          <Notice tone="warning" title={t('paused')} message={t('pausedHint')} />
+        )}
         <ResultTiles sequence={sequence} query={query} />
         <StepResults sequence={sequence} results={query.data} />
       </ScrollContent>

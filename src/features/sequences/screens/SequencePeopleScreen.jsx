@@ -46,7 +46,10 @@ function SequencePeople({ sequence, stepId, initialTabKey }) {
   const step = sequence.steps.find(({ id }) => id === stepId);
   const figures = step ? listStepFigures(step, results) : listSequenceFigures(results);
   const figure = figures.find(({ key }) => key === tabKey) ?? figures[0];
-  const list = useRecordList('sequence-enrollments', { sequenceId: sequence.id, ...figure.filters });
+  const list = useRecordList('sequence-enrollments', {
+    sequenceId: sequence.id,
+    ...figure.filters,
+  });
 
   const previewAction = step?.type === 'send_email' && {
     icon: Eye,

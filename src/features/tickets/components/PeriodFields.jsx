@@ -1,7 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, MultiSelectField, Row, SelectField, Typography } from '../../../design-system';
+import {
+  Button,
+  Card,
+  Column,
+  MultiSelectField,
+  Row,
+  SelectField,
+  Typography,
+} from '../../../design-system';
 import { DEFAULT_PERIOD, listTimeOptions } from '../businessHoursForm';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

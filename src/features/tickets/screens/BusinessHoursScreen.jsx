@@ -12,11 +12,7 @@ import {
   SectionTitle,
   ToggleField,
 } from '../../../design-system';
-import {
-  businessHoursResolver,
-  toBusinessHours,
-  toFormValues,
-} from '../businessHoursForm';
+import { businessHoursResolver, toBusinessHours, toFormValues } from '../businessHoursForm';
 import { PeriodFields } from '../components/PeriodFields';
 import { SupportSettingsForm } from '../components/SupportSettingsForm';
 

@@ -69,7 +69,9 @@ export function ConditionsCard({ form, catalog }) {
           />
         )}
       </View>
-      <ErrorNotice message={conflictKey ? t(`definitionErrors.${conflictKey}`) : fieldState.error?.message} />
+      <ErrorNotice
+        message={conflictKey ? t(`definitionErrors.${conflictKey}`) : fieldState.error?.message}
+      />
     </Card>
   );
 }

@@ -161,6 +161,19 @@ export async function stopMergedEnrollments(context, events) {
   }
 }
 
+/** Replies reach no record in the trash, so its enrollments do not resume when it is restored. */
+export async function stopRestoredEnrollments(context, events) {
+  if (!context.isRestoration) {
+    return;
+  }
+  for (const { op, after: enrollment } of events) {
+    if (op === 'create' && enrollment.status === 'active') {
+      const changes = { status: 'stopped', stopReason: 'deleted', nextStepAt: null };
+      await saveEnrollment(context, enrollment, changes);
+    }
+  }
+}
+
 export async function applyTaskCompletions(context, events) {
   const tasks = events
     .filter(({ op, before, after }) => op === 'update' && before.done !== after.done)

@@ -96,7 +96,9 @@ async function enrollInSequence(context, { entity, record }, { sequenceId }) {
 
   const contact =
     record.contactId && (await getRecord(context, Contact, record.contactId, { lock: true }));
-  const parent = contact ? { type: 'contact', record: contact } : { type: entity.parentType, record };
+  const parent = contact
+    ? { type: 'contact', record: contact }
+    : { type: entity.parentType, record };
   const { refusal } = await enrollPerson(context, parent, { sequenceId });
   return { skipReason: refusal };
 }

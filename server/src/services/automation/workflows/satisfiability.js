@@ -9,7 +9,9 @@ import { findTriggerFieldSchema } from './triggers.js';
 const BLANK_MATCHING_OPERATORS = ['absent', 'not_equals'];
 
 function listValues(conditions, ...operators) {
-  return conditions.filter(({ operator }) => operators.includes(operator)).map(({ value }) => value);
+  return conditions
+    .filter(({ operator }) => operators.includes(operator))
+    .map(({ value }) => value);
 }
 
 function hasBlankConflict(field, conditions) {

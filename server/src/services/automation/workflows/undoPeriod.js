@@ -5,7 +5,11 @@ import { findRecords } from '../../core/records/recordStore.js';
 const UNDO_PERIOD_MS = 10_000;
 
 /** The triggers whose edit the app offers to undo, with the field that it changes. */
-const UNDOABLE_FIELD_BY_TRIGGER = { stage_changed: 'stageId', deal_won: 'status', deal_lost: 'status' };
+const UNDOABLE_FIELD_BY_TRIGGER = {
+  stage_changed: 'stageId',
+  deal_won: 'status',
+  deal_lost: 'status',
+};
 
 /** Lists members' edits of one field, oldest first. */
 async function listFieldEdits(context, recordId, field) {
