@@ -33,6 +33,7 @@ function toAppDeclaration(entity) {
     payloadReferences,
     setFields,
     keyByObjectSetField,
+    restorePermission: entity.trash && entity.permissions.delete,
   };
 }
 

@@ -12,7 +12,8 @@ export function createFaultInjector() {
     setReachable(value) {
       isReachable = value;
     },
-    failNextRequest: (route, status, code) => failuresByRoute.set(route, { status, code }),
+    failNextRequest: (route, status, code, details) =>
+      failuresByRoute.set(route, { status, code, details }),
 
     /** Requests to `route` fail until the returned function is called. */
     failRequests(route, status, code) {
@@ -54,7 +55,7 @@ export function createFaultInjector() {
       if (!failure?.isPersistent) {
         failuresByRoute.delete(route);
       }
-      return failure ? sendError(response, failure.status, failure.code) : next();
+      return failure ? sendError(response, failure.status, failure.code, failure.details) : next();
     },
   };
 }

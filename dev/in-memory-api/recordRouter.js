@@ -44,6 +44,8 @@ export function createRecordRouter(records, faults) {
     let record = null;
     if (op === 'delete') {
       records.deleteRecord(workspaceId, entity, payload.id);
+    } else if (op === 'restore') {
+      record = records.restoreRecord(entity, payload.id);
     } else {
       const initialValues = op === 'create' ? getInitialValues(entity) : {};
       // Only a request has `attachmentIds`.

@@ -68,6 +68,13 @@ export function createRecordStore() {
       entriesByKey.get(buildKey(entity, id)).isBulk = true;
     },
 
-    deleteRecord: (workspaceId, entity, id) => writeEntry(entity, { id, workspaceId }, true),
+    deleteRecord: (workspaceId, entity, id) =>
+      writeEntry(entity, { ...findRecord(entity, id), id, workspaceId }, true),
+
+    restoreRecord(entity, id) {
+      const { record } = entriesByKey.get(buildKey(entity, id));
+      writeEntry(entity, record, false);
+      return record;
+    },
   };
 }

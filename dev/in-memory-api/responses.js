@@ -2,8 +2,8 @@ export function sendData(response, data = null, meta = {}) {
   response.json({ data, meta });
 }
 
-export function sendError(response, status, code) {
+export function sendError(response, status, code, details = []) {
   response
     .status(status)
-    .json({ error: { code, message: `Request failed with ${code}`, details: [] } });
+    .json({ error: { code, message: `Request failed with ${code}`, details } });
 }

@@ -116,7 +116,6 @@ paths:
                       id: { $ref: 'common.yaml#/schemas/Id' }
                   meta:
                     type: object
-                    required: [entity]
                     properties:
                       entity: { $ref: '#/schemas/TrashEntity' }
         default: { $ref: 'common.yaml#/responses/Error' }

@@ -50,6 +50,11 @@ export function findParentType(entity) {
   return getDeclaration(entity).parentType;
 }
 
+/** Undefined for an entity whose deletions are final. */
+export function findRestorePermission(entity) {
+  return getDeclaration(entity).restorePermission;
+}
+
 /** Returns "leads" for "lead-merges", and undefined when `entity` is not a command. */
 export function findCommandSubject(entity) {
   const { result, payloadReferences } = getDeclaration(entity);

@@ -1,4 +1,5 @@
 import { activitiesFeature } from '../features/activities';
+import { auditFeature } from '../features/audit';
 import { authFeature } from '../features/auth';
 import { brandFeature } from '../features/brand';
 import { campaignsFeature } from '../features/campaigns';
@@ -85,6 +86,7 @@ export const FEATURES = [
   mergeFeature,
   listsFeature,
   trashFeature,
+  auditFeature,
   settingsFeature,
   emailDomainFeature,
   profileFeature,

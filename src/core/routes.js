@@ -5,6 +5,9 @@ export const TABS = 'Tabs';
 // activities
 export const ACTIVITY_FORM = 'ActivityForm';
 
+// audit
+export const AUDIT_LOG = 'AuditLog';
+
 // auth
 export const FORGOT_PASSWORD = 'ForgotPassword';
 export const REGISTER = 'Register';
@@ -204,6 +207,9 @@ export const TICKETS = 'Tickets';
 // today
 export const TODAY = 'Today';
 export const WORK_QUEUE = 'WorkQueue';
+
+// trash
+export const TRASH = 'Trash';
 
 // workflows
 export const WORKFLOW_FORM = 'WorkflowForm';

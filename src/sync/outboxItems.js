@@ -3,7 +3,7 @@ import { findCommandSubject } from '../api/entityDeclarations';
 /**
  * @typedef {object} RecordChange
  * @property {string} entity
- * @property {'create' | 'update' | 'delete'} op
+ * @property {'create' | 'update' | 'delete' | 'restore'} op The effect of "restore" is a "create".
  * @property {object} payload
  *
  * @typedef {RecordChange & object} OutboxItem

@@ -64,7 +64,9 @@ function cacheResults(cache, appliedResults) {
   for (const entity of new Set(recordResults.map(({ item }) => item.entity))) {
     const results = recordResults.filter(({ item }) => item.entity === entity);
     const records = results.flatMap(({ record }) => record ?? []);
-    const removedIds = results.filter(({ record }) => !record).map(({ item }) => item.payload.id);
+    // A record's last result counts, because a restore can follow its deletion.
+    const recordsById = new Map(results.map(({ item, record }) => [item.payload.id, record]));
+    const removedIds = [...recordsById.keys()].filter((id) => !recordsById.get(id));
     cache.storeRecords(entity, records);
     cache.removeRecords(entity, removedIds);
   }

@@ -114,6 +114,14 @@ export function createRecordEdits({ outbox, requestSync, actionId }) {
       return enqueueChanges([addEffects({ entity, op: 'delete', payload, record }, options)]);
     },
 
+    /** Takes a deleted record out of the trash. The deletion may be unsent, or its outcome unknown. */
+    restoreRecord(entity, record) {
+      const effects = [{ entity, op: 'create', payload: record }];
+      return enqueueChanges([
+        { entity, op: 'restore', payload: { id: record.id }, record, effects },
+      ]);
+    },
+
     /**
      * Queues a command such as "lead-conversions". `record` is the record that it is about. It
      * replaces the same command for that record if the server rejected it.

@@ -15,7 +15,8 @@ export function isRecordCounted(record) {
 
 /** A rejected item keeps showing the values that the user typed, but none of its other effects. */
 function listVisibleEffects(item) {
-  const isOwnEdit = (effect) => effect.entity === item.entity && effect.op !== 'delete';
+  const isOwnEdit = (effect) =>
+    effect.entity === item.entity && effect.op !== 'delete' && item.op !== 'restore';
   return item.error ? listEffects(item).filter(isOwnEdit) : listEffects(item);
 }
 

@@ -28,6 +28,7 @@ export function useServerList({ queryKey, fetchPage, entities = [], getPollInter
 
   return {
     records: listPageRecords(query.data),
+    total: query.data?.pages[0].meta?.total,
     error: query.error,
     isLoading: query.isLoading,
     isPartial: query.isError && query.hasNextPage,

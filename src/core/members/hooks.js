@@ -21,6 +21,10 @@ export function useMember(memberId) {
   return useCachedRecord('members', memberId);
 }
 
+function toMemberOption(t, { id, displayName, role }) {
+  return { value: id, label: displayName, detail: t(`roles.${role}`) };
+}
+
 /** Lists the active members that have one of `roles`, as options for a choice sheet. */
 export function useMemberOptions(roles) {
   const { t } = useTranslation();
@@ -30,14 +34,19 @@ export function useMemberOptions(roles) {
     () =>
       members
         .filter((member) => member.active && roles.includes(member.role))
-        .map((member) => ({
-          value: member.id,
-          label: member.displayName,
-          detail: t(`roles.${member.role}`),
-        }))
+        .map((member) => toMemberOption(t, member))
         .sort(compareByLabel),
     [members, roles, t],
   );
+}
+
+/** Also lists deactivated members, for a filter on what members did in the past. */
+export function useAllMemberOptions() {
+  const { t } = useTranslation();
+
+  return useCachedRecords('members')
+    .map((member) => toMemberOption(t, member))
+    .sort(compareByLabel);
 }
 
 /** Lists the active members that can own, or be assigned, a record of `entity`. */

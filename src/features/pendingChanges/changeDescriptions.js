@@ -101,7 +101,7 @@ export function describeChange(context, item) {
   const typeLabel =
     entity === 'activities' ? t(`activities:kinds.${record.kind}`) : t(recordType.labelKey);
   const formScreen = findRecordType(item.entity)?.formScreen;
-  const isEditable = formScreen && item.op !== 'delete';
+  const isEditable = formScreen && ['create', 'update'].includes(item.op);
 
   return {
     icon: recordType.icon,

@@ -4,6 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { buildRequiredTextRule, tagsRule } from '../../../api/validation';
+import { buildDeletionUndo } from '../../../sync/deletionUndo';
 import { addTags, hasTag, listTagsByUsage } from '../../../utils/tags';
 import { toTextOptions } from '../filters/customFieldRules';
 
@@ -34,6 +35,7 @@ import { toTextOptions } from '../filters/customFieldRules';
  * @property {(record: object) => boolean} [isApplicable] Other picked records are skipped.
  * @property {string} name Names the job, such as "Assign 900 leads to Jonas".
  * @property {string} successMessage
+ * @property {typeof buildDeletionUndo} [buildUndoAction] Returns the action of that message's toast.
  * @property {boolean} [isConfirmed] A job then starts without a further question.
  */
 
@@ -142,6 +144,7 @@ export function buildDeleteAction(permission, messageKey) {
         queueEdit: (edits, entity, record) => edits.deleteRecord(entity, record),
         name,
         successMessage: t('lists:delete.done', { noun }),
+        buildUndoAction: buildDeletionUndo,
         isConfirmed,
       }
     );

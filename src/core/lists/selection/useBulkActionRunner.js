@@ -40,7 +40,9 @@ async function applyToRecords({ recordType, sync, feedback, bulkContext }, actio
   if (skippedCount > 0) {
     feedback.showWarning(t('lists:selection.skipped', { count: skippedCount, subject: countText }));
   } else {
-    feedback.showSuccess(change.successMessage);
+    const services = { edits: sync.edits, feedback };
+    const undoAction = change.buildUndoAction?.(services, entity, applicableRecords);
+    feedback.showSuccess(change.successMessage, undoAction);
   }
   return true;
 }

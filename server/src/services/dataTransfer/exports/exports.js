@@ -5,6 +5,7 @@ import { buildRecipientQuery } from '../../marketing/campaigns/recipients.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
 import { recordExport } from '../../core/history/auditEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
+import { parseConditions } from '../../core/records/listConditions.js';
 import { findPage } from '../../core/records/pagination.js';
 import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
@@ -79,7 +80,8 @@ export async function exportRecords(context, entityName, filters) {
 
   const entity = findEntity(entityName);
   const query = buildVisibleListQuery(context, entity, filters);
-  await recordExport(context, entityName, filters);
+  const conditions = filters.conditions && parseConditions(filters.conditions);
+  await recordExport(context, entityName, { ...filters, conditions });
   return createExport(context, entity, query);
 }
 

@@ -1,4 +1,4 @@
-import { isPlainObject, union } from 'es-toolkit';
+import { isPlainObject, mapValues, union } from 'es-toolkit';
 import { listSchemaProperties, matchesSchema } from '../../core/records/contractSchemas.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
@@ -7,20 +7,77 @@ import { formatFieldName } from '../../core/text/fieldText.js';
 
 const WORKSPACE_DECLARATION = { schemaName: 'Workspace' };
 
+// These hold names of the contract, where no schema says so: in filters, conditions and actions.
+const CONTRACT_NAME_KEYS = [
+  'conditionField',
+  'entities',
+  'field',
+  'fields',
+  'kind',
+  'operator',
+  'priority',
+  'reason',
+  'report',
+  'source',
+  'stat',
+  'status',
+  'statuses',
+  'type',
+];
+
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
 /** Lists the ids anywhere in a JSON value, also those in custom field paths. */
 export function collectIds(value) {
   if (Array.isArray(value)) {
     return value.flatMap(collectIds);
   }
   if (isPlainObject(value)) {
-    const customFieldIds = Object.keys(value).filter(isCustomFieldPath).map(getCustomFieldId);
-    return collectIds([customFieldIds, Object.values(value)]);
+    return collectIds(Object.entries(value));
+  }
+  if (typeof value === 'string' && isCustomFieldPath(value)) {
+    return collectIds(getCustomFieldId(value));
   }
   return matchesSchema('Id', value) ? [value] : [];
 }
 
 function getCustomFieldId(fieldPath) {
   return fieldPath.split('.')[1];
+}
+
+function formatUntypedText(text, key, lookups) {
+  if (isCustomFieldPath(text)) {
+    return lookups.namesById.get(getCustomFieldId(text)) ?? text;
+  }
+  if (matchesSchema('CalendarDate', text)) {
+    return formatConflictValue(text, { ...lookups, valueType: 'date' });
+  }
+  if (matchesSchema('Instant', text)) {
+    return formatConflictValue(text, { ...lookups, valueType: 'date-time' });
+  }
+  return CONTRACT_NAME_KEYS.includes(key) ? formatFieldName(text) : text;
+}
+
+/** Rewrites the parts of a value that has no declared type, such as a workflow's actions. */
+function formatUntypedValue(value, key, lookups) {
+  if (Array.isArray(value)) {
+    return value.map((element) => formatUntypedValue(element, key, lookups));
+  }
+  if (isPlainObject(value)) {
+    return mapValues(value, (entry, entryKey) => formatUntypedValue(entry, entryKey, lookups));
+  }
+  if (key === 'weekday') {
+    return WEEKDAY_NAMES[value - 1];
+  }
+  return typeof value === 'string' ? formatUntypedText(value, key, lookups) : value;
 }
 
 function describeField(declaration, field, { namesById, customFields }) {
@@ -59,7 +116,10 @@ export function listChanges(entry, lookups) {
     .filter((field) => loggedFields.includes(field))
     .map((field) => {
       const { label, valueType } = describeField(declaration, field, lookups);
-      const formatValue = (value) => formatConflictValue(value, { ...lookups, valueType });
+      const formatValue = (value) =>
+        valueType
+          ? formatConflictValue(value, { ...lookups, valueType })
+          : formatConflictValue(formatUntypedValue(value, field, lookups), lookups);
       return {
         field,
         label,

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { renderScreen } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { generateId } from '../../../utils/ids';
+
+describe('Undo after a deletion', () => {
+  async function openDeletionSheet() {
+    const workspace = await createTestWorkspace();
+    workspace.saveRecord('companies', { name: 'Kestrel Aviation' });
+    const app = await renderScreen(workspace, 'Companies');
+    await pressButton(/Kestrel Aviation/);
+    await pressButton('More actions');
+    await pressButton('Delete company');
+    return { ...workspace, ...app };
+  }
+
+  test('restores a record whose deletion the server has', async () => {
+    const { syncNow, listRecords } = await openDeletionSheet();
+    await pressButton('Delete');
+    await syncNow();
+
+    await pressButton('Undo');
+    await syncNow();
+
+    expect(listRecords('companies')).toMatchObject([{ name: 'Kestrel Aviation' }]);
+  });
+
+  test('shows the record again while offline', async () => {
+    const { server } = await openDeletionSheet();
+    server.faults.setReachable(false);
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name: /Kestrel Aviation/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the trash', () => {
+  async function renderTrash(titles) {
+    const workspace = await createTestWorkspace();
+    const entries = titles.map((title) => ({
+      id: generateId(),
+      entity: 'leads',
+      title,
+      deletedAt: new Date().toISOString(),
+      deletedBy: { type: 'member', id: workspace.member.id, name: 'Ada Lovell' },
+      expiresAt: addDays(new Date(), 30).toISOString(),
+    }));
+    workspace.server.setResponse('GET /trash', entries);
+    await renderScreen(workspace, 'Trash');
+    return { ...workspace, entries };
+  }
+
+  test('offers a merge when a restore meets a newer duplicate', async () => {
+    const { server, saveRecord, entries } = await renderTrash(['Priya Raman']);
+    const duplicate = saveRecord('leads', { lastName: 'Raman' });
+    const route = `POST /trash/${entries[0].id}/restore`;
+    const details = [{ field: 'email', message: 'Taken', recordId: duplicate.id }];
+    server.faults.failNextRequest(route, 409, 'DUPLICATE_RECORD', details);
+    server.setResponse(route, duplicate);
+    await pressButton('Restore Priya Raman');
+
+    await pressButton('Restore and merge');
+
+    expect(await screen.findByText('Restored and merged')).toBeOnTheScreen();
+    expect(server.listRequests(route).at(-1).body).toEqual({ survivorId: duplicate.id });
+  });
+});
