@@ -6,6 +6,7 @@ import { getTodayInTimeZone } from '../../utils/dates';
 import { generateId } from '../../utils/ids';
 import { formatAmountInput } from '../../utils/money';
 import { getNewOpportunityValues, roleRule } from '../opportunities/opportunityForm';
+import { isStageRetained } from '../stages/stagePresentation';
 import { getLeadName } from './leadPresentation';
 
 const joinResolver = yupResolver(object({ role: roleRule }));
@@ -30,7 +31,7 @@ export function conversionResolver(values, context, options) {
 
 export function getConversionFormValues(profile, lead, stages) {
   const { amount, closeDate, stageId } = getNewOpportunityValues(profile, {
-    stageId: stages[0]?.id,
+    stageId: stages.find(isStageRetained)?.id,
   });
   return {
     title: lead.company || getLeadName(lead),

@@ -1,8 +1,20 @@
+import { t } from 'i18next';
 import { compareByOrder } from '../../utils/comparators';
 import { formatRate } from '../../utils/numbers';
 
 export function formatProbability(probability) {
   return formatRate(probability / 100);
+}
+
+/** False for a deleted stage whose deals the server is still moving. */
+export function isStageRetained(stage) {
+  return !stage.replacementStageId;
+}
+
+/** @param {object[]} stages The result of sortAndLabelStages. */
+export function describeStageMove({ replacementStageId }, stages) {
+  const replacement = stages.find(({ id }) => id === replacementStageId);
+  return t('stages:deletion.moving', { name: replacement?.label ?? t('stages:deletion.otherStage') });
 }
 
 /** Sorts by pipeline first. With several pipelines, a `label` also names the stage's. */
@@ -28,9 +40,11 @@ export function listPipelineOptions(pipelines) {
 
 /** @param {object[]} stages The result of sortAndLabelStages. */
 export function listStageOptions(stages) {
-  return stages.map(({ id, label, probability }) => ({
-    value: id,
-    label,
-    detail: formatProbability(probability),
+  return stages.map((stage) => ({
+    value: stage.id,
+    label: stage.label,
+    detail: isStageRetained(stage)
+      ? formatProbability(stage.probability)
+      : t('stages:deletion.inProgressShort'),
   }));
 }

@@ -8,6 +8,7 @@ import { useRecordEdits } from '../../sync/syncHooks';
 import { getNextOrder } from '../../utils/ordering';
 import { StageDeletion } from './components/StageDeletion';
 import { usePipelines, useStageEdits, useStages } from './hooks';
+import { isStageRetained } from './stagePresentation';
 
 /** Returns the header action that adds a pipeline, and renames or deletes `pipeline`. */
 export function usePipelineMenu(pipeline, selectPipeline) {
@@ -18,7 +19,8 @@ export function usePipelineMenu(pipeline, selectPipeline) {
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
   const { deletePipeline } = useStageEdits();
-  const otherStages = stages.filter(({ pipelineId }) => pipelineId !== pipeline?.id);
+  const otherStages = stages.filter(isStageRetained).filter(({ pipelineId }) => pipelineId !== pipeline?.id);
+  const isDeletable = otherStages.length > 0 && !pipeline?.isDeleting;
 
   function promptName(title, editedPipeline) {
     const isNameUnused = (name) =>
@@ -73,7 +75,7 @@ export function usePipelineMenu(pipeline, selectPipeline) {
       onPress: addPipeline,
     },
     pipelines.length > 1 && { icon: Pencil, label: t('pipelines.rename'), onPress: renamePipeline },
-    otherStages.length > 0 && {
+    isDeletable && {
       icon: Trash,
       tone: 'danger',
       label: t('pipelines.delete'),

@@ -3,6 +3,7 @@ import { useProfile } from '../../../api/sessionHooks';
 import { Notice, OutdatedDataNotice } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { formatMoney } from '../../../utils/money';
+import { StageMoveNotice } from '../../stages/components/StageMoveNotice';
 import { formatProbability } from '../../stages/stagePresentation';
 import { OpportunityList } from './OpportunityList';
 import { TotalsLine } from './TotalsLine';
@@ -55,6 +56,7 @@ export function PipelinePage({ tab, controls, serverQuery }) {
       list={list}
       header={
         <>
+          {tab.stage?.replacementStageId && <StageMoveNotice stage={tab.stage} />}
           {serverQuery && <ServerTotalsNotices query={serverQuery} />}
           {tab.total && <TabTotals tab={tab} />}
         </>

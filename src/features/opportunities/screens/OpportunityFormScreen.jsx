@@ -21,7 +21,7 @@ import { listTagsByUsage } from '../../../utils/tags';
 import { ContactField } from '../../contacts/components/ContactField';
 import { CustomFieldInputs } from '../../customFields/components/CustomFieldInputs';
 import { useStages } from '../../stages/hooks';
-import { listStageOptions } from '../../stages/stagePresentation';
+import { isStageRetained, listStageOptions } from '../../stages/stagePresentation';
 import {
   getNewOpportunityValues,
   getOpportunityFormValues,
@@ -50,7 +50,7 @@ function OpportunityEditor({ opportunity, initialValues }) {
       ? getOpportunityFormValues(opportunity)
       : getNewOpportunityValues(profile, {
           ...initialValues,
-          stageId: initialValues.stageId ?? stages[0]?.id,
+          stageId: initialValues.stageId ?? stages.find(isStageRetained)?.id,
         }),
   });
 

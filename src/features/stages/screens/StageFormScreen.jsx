@@ -15,6 +15,7 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { StageDeletion } from '../components/StageDeletion';
 import { useStageEdits, useStages } from '../hooks';
 import { stageResolver } from '../stageForm';
+import { isStageRetained } from '../stagePresentation';
 
 function StageEditor({ stage, pipelineId }) {
   const { t } = useTranslation('stages');
@@ -38,7 +39,8 @@ function StageEditor({ stage, pipelineId }) {
   }
 
   const [confirmDeletion] = useAction(async () => {
-    if (otherStages.length === 0) {
+    const destinationStages = otherStages.filter(isStageRetained);
+    if (destinationStages.length === 0) {
       showWarning(t('errors.LAST_STAGE'));
       return;
     }
@@ -48,7 +50,7 @@ function StageEditor({ stage, pipelineId }) {
       subtitle: t('deletion.subtitle'),
       confirmLabel: t('deletion.action'),
       deletedIds: [stage.id],
-      otherStages,
+      otherStages: destinationStages,
     });
     if (destinationStageId) {
       form.reset();

@@ -7,6 +7,8 @@ import {
   ListFallback,
   ListGroup,
   ListItem,
+  Notice,
+  Pill,
   ReorderButtons,
   Screen,
   ScrollContent,
@@ -15,9 +17,33 @@ import {
 } from '../../../design-system';
 import { useRecordReordering } from '../../../sync/useRecordReordering';
 import { PipelineChip } from '../components/PipelineChip';
-import { useSelectedPipeline } from '../hooks';
-import { formatProbability } from '../stagePresentation';
+import { useSelectedPipeline, useStages } from '../hooks';
+import { describeStageMove, formatProbability, isStageRetained } from '../stagePresentation';
 import { usePipelineMenu } from '../usePipelineMenu';
+
+function StageRow({ stage, onOpen, ...reorderProps }) {
+  const { t } = useTranslation('stages');
+  const allStages = useStages();
+
+  if (!isStageRetained(stage)) {
+    return (
+      <ListItem
+        title={stage.name}
+        description={describeStageMove(stage, allStages)}
+        trailing={<Pill label={t('deletion.inProgressShort')} />}
+      />
+    );
+  }
+  return (
+    <ListItem
+      title={stage.name}
+      description={t('chance', { probability: formatProbability(stage.probability) })}
+      trailing={<SyncMarker record={stage} />}
+      onPress={() => onOpen(stage)}
+      control={<ReorderButtons name={stage.name} {...reorderProps} />}
+    />
+  );
+}
 
 function StageRows({ stages, onOpen }) {
   const { t } = useTranslation('stages');
@@ -26,20 +52,13 @@ function StageRows({ stages, onOpen }) {
   return (
     <ListGroup>
       {stages.map((stage, index) => (
-        <ListItem
+        <StageRow
           key={stage.id}
-          title={stage.name}
-          description={t('chance', { probability: formatProbability(stage.probability) })}
-          trailing={<SyncMarker record={stage} />}
-          onPress={() => onOpen(stage)}
-          control={
-            <ReorderButtons
-              name={stage.name}
-              index={index}
-              itemCount={stages.length}
-              onMove={moveStage}
-            />
-          }
+          stage={stage}
+          index={index}
+          itemCount={stages.length}
+          onOpen={onOpen}
+          onMove={moveStage}
         />
       ))}
       {stages.length === 0 && (
@@ -69,6 +88,7 @@ export function StagesScreen({ navigation }) {
         <Button
           icon={Plus}
           label={t('add')}
+          disabled={pipeline?.isDeleting}
           onPress={() => navigation.navigate(ROUTES.STAGE_FORM, { pipelineId: pipeline?.id })}
         />
       }
@@ -79,6 +99,9 @@ export function StagesScreen({ navigation }) {
         </ChipRow>
       )}
       <ScrollContent onRefresh={list.refresh}>
+        {pipeline?.isDeleting && (
+          <Notice title={t('pipelines.deletingTitle')} message={t('pipelines.deletingMessage')} />
+        )}
         <Typography variant="label" color="textSecondary">
           {t('explanation')}
         </Typography>
