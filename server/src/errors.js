@@ -39,6 +39,15 @@ export class ConflictError extends ApiError {
   }
 }
 
+export class DatabaseUnavailableError extends ApiError {
+  retryAfterSeconds = 5;
+
+  constructor(cause) {
+    super(503, 'DATABASE_UNAVAILABLE', 'The database is unavailable');
+    this.cause = cause;
+  }
+}
+
 const SQLSTATE_DATA_EXCEPTION_CLASS = '22';
 const SQLSTATE_FOREIGN_KEY_VIOLATION = '23503';
 export const SQLSTATE_UNIQUE_VIOLATION = '23505';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createApp } from './app.js';
 import { sequelize } from './config/database.js';
+import { startDatabaseHeartbeat } from './config/databaseHeartbeat.js';
 import { assertDatabaseMigrated } from './config/schemaVersion.js';
 import { settings } from './config/settings.js';
 import { collectFromFeatures, registerFeatures } from './features/index.js';
@@ -30,6 +31,7 @@ export async function startServer(dependencies, appOptions) {
   await connectToDatabase();
   await assertDatabaseMigrated();
   await openQueues(queues);
+  const stopDatabaseHeartbeat = startDatabaseHeartbeat();
 
   // A worker process never listens, but broadcasts its commits through the socket server.
   const app = settings.processRole === 'worker' ? null : createApp(dependencies, appOptions);
@@ -55,5 +57,6 @@ export async function startServer(dependencies, appOptions) {
     await Promise.all([socketServer.close(), ...stopFunctions.map((stopPart) => stopPart())]);
     await closeQueues();
     await sequelize.close();
+    await stopDatabaseHeartbeat();
   };
 }

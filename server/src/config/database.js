@@ -1,5 +1,6 @@
 import pg from 'pg';
-import { Sequelize } from 'sequelize';
+import { ConnectionError, Sequelize } from 'sequelize';
+import { createDatabaseSocket } from './databaseSockets.js';
 import { logger } from './logger.js';
 import { PreparedStatementClient } from './preparedStatements.js';
 import { settings } from './settings.js';
@@ -7,24 +8,66 @@ import { settings } from './settings.js';
 // Replacing a connection frees the plans of its prepared statements in PostgreSQL's memory.
 const MAX_CONNECTION_USE_COUNT = 5000;
 
+/** The longest wait for a new connection, or for one of a pool. */
+export const CONNECTION_TIMEOUT_MS = 15_000;
+
+// PostgreSQL's own timeout comes first, unless the connection is silent.
+const CLIENT_TIMEOUT_MARGIN_MS = 5000;
+
+const CLIENT_OPTIONS = {
+  stream: createDatabaseSocket,
+  connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  query_timeout: settings.databaseTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+};
+
+// PgBouncer refuses these as startup parameters. The keepalives end the session of a process that
+// has vanished, and so release its locks.
+const SESSION_SETTINGS_SQL = `
+  SET statement_timeout = ${settings.databaseTimeoutMs};
+  SET idle_in_transaction_session_timeout = ${settings.databaseTimeoutMs};
+  SET tcp_keepalives_idle = 10;
+  SET tcp_keepalives_interval = 5;
+  SET tcp_keepalives_count = 3;`;
+
+// Compiling a plan takes longer than any request's query. The default page cost is a hard disk's.
+const PLANNER_SETTINGS_SQL = 'SET jit = off; SET random_page_cost = 1.1;';
+
+async function configureSession(client) {
+  try {
+    await client.query(SESSION_SETTINGS_SQL + PLANNER_SETTINGS_SQL);
+  } catch (error) {
+    await client.end();
+    throw new ConnectionError(error);
+  }
+}
+
 export const sequelize = new Sequelize(settings.databaseUrl, {
   dialectModule: { ...pg, Client: PreparedStatementClient },
-  // Compiling a plan takes longer than any request's query. The default page cost is a hard disk's.
-  dialectOptions: { options: '-c jit=off -c random_page_cost=1.1' },
+  dialectOptions: { ...CLIENT_OPTIONS },
+  hooks: { afterConnect: configureSession },
   logging: false,
-  pool: { max: settings.databasePoolSize, maxUses: MAX_CONNECTION_USE_COUNT },
+  pool: {
+    max: settings.databasePoolSize,
+    maxUses: MAX_CONNECTION_USE_COUNT,
+    acquire: CONNECTION_TIMEOUT_MS,
+  },
   define: { underscored: true, timestamps: false },
 });
 
 /** Creates a node-postgres pool for a library that cannot use Sequelize's. */
-export function createConnectionPool(poolOptions) {
-  const pool = new pg.Pool({ connectionString: settings.databaseUrl, ...poolOptions });
+export function createConnectionPool({ max, searchPath = 'DEFAULT' }) {
   const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection failed');
-
-  // An "error" event without a listener would end the process when PostgreSQL restarts.
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  return pool;
+  const pool = new pg.Pool({
+    ...CLIENT_OPTIONS,
+    connectionString: settings.databaseUrl,
+    max,
+    async onConnect(client) {
+      // An "error" event without a listener would end the process when PostgreSQL restarts.
+      client.on('error', logConnectionError);
+      await client.query(`${SESSION_SETTINGS_SQL} SET search_path = ${searchPath}`);
+    },
+  });
+  return pool.on('error', logConnectionError);
 }
 
 /** For a library that abandons a lost connection without releasing it, which exhausts the pool. */

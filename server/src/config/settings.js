@@ -7,6 +7,7 @@ const environmentSchema = Joi.object({
   DATABASE_URL: Joi.string().required(),
   // Import batches and a campaign hold up to five connections while each waits for one more.
   DATABASE_POOL_SIZE: Joi.number().integer().min(6).default(10),
+  DATABASE_TIMEOUT_SECONDS: Joi.number().integer().min(30).max(3600).default(60),
   PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
   HOST: Joi.string().required(),
   PORT: Joi.number().port().required(),
@@ -49,6 +50,7 @@ function readSettings(environment) {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_SECONDS * 1000,
     processRole: variables.PROCESS_ROLE,
     host: variables.HOST,
     port: variables.PORT,

@@ -1,7 +1,7 @@
-import { sequelize } from '../config/database.js';
+import { assertHealthy } from '../services/core/health/healthCheck.js';
 import { sendData } from './responses.js';
 
 export async function getHealth(_request, response) {
-  await sequelize.authenticate();
+  await assertHealthy();
   sendData(response, { status: 'ok' });
 }

@@ -1,4 +1,4 @@
-import { ApiError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
+import { ApiError, DatabaseUnavailableError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
 import { isVisitorRequest, sendErrorPage } from './errorPages.js';
 
 const ERROR_CODE_BY_STATUS = {
@@ -29,7 +29,7 @@ function convertHttpError(error) {
 
 function convertUnexpectedError(error) {
   if (isTransientDatabaseError(error)) {
-    return new ApiError(503, 'DATABASE_UNAVAILABLE', 'The database is unavailable');
+    return new DatabaseUnavailableError(error);
   }
   return new ApiError(500, 'INTERNAL_ERROR', 'Unexpected server error');
 }
@@ -39,7 +39,7 @@ export function rejectUnknownRoute(request) {
 }
 
 export function handleError(error, request, response, _next) {
-  const { status, code, message, details } =
+  const { status, code, message, details, retryAfterSeconds } =
     toApiError(error) ?? convertHttpError(error) ?? convertUnexpectedError(error);
 
   if (status >= 500) {
@@ -49,8 +49,8 @@ export function handleError(error, request, response, _next) {
     response.destroy();
     return;
   }
-  if (error.retryAfterSeconds !== undefined) {
-    response.set('Retry-After', String(error.retryAfterSeconds));
+  if (retryAfterSeconds !== undefined) {
+    response.set('Retry-After', String(retryAfterSeconds));
   }
   if (isVisitorRequest(request)) {
     sendErrorPage(request, response, status);

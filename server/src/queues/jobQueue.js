@@ -31,7 +31,7 @@ export async function openQueues(queueDefinitions) {
   connectionPool = createConnectionPool({
     max: definitions.length + SHARED_CONNECTION_COUNT,
     // BullMQ sets its schema only on a pool that it creates itself.
-    options: `-c search_path=${DEFAULT_SCHEMA}`,
+    searchPath: DEFAULT_SCHEMA,
   });
   // Every queue and every worker adds its own listeners to the pool.
   connectionPool.setMaxListeners(0);

@@ -12,7 +12,6 @@ import { startTcpProxy } from './tcpProxy.js';
 // A test file that imports this module gets its own deployment: PostgreSQL, a relay, and two API
 // and two worker processes behind load balancers. Stopped processes are replaced before each test.
 
-const PROCESS_COUNT_PER_ROLE = 2;
 const DISABLED_RATE_LIMIT = 1_000_000;
 
 const servers = new Set();
@@ -40,12 +39,21 @@ Object.assign(process.env, {
   API_RATE_LIMIT: DISABLED_RATE_LIMIT,
 });
 
+const serverOptions = { processCountPerRole: 2, databasePort: postgres.port };
+
+/** Changes the deployment of the test file that calls it before its first test. */
+export function configureServers(options) {
+  Object.assign(serverOptions, options);
+}
+
 export function listServers(processRole) {
   return [...servers].filter((server) => !processRole || server.processRole === processRole);
 }
 
 export async function addServer(processRole) {
-  const server = await startServerProcess(processRole);
+  const databaseUrl = new URL(process.env.DATABASE_URL);
+  databaseUrl.port = serverOptions.databasePort;
+  const server = await startServerProcess(processRole, { DATABASE_URL: databaseUrl.href });
 
   // As with a load balancer's health check, only a process that has exited loses its traffic.
   servers.add(server);
@@ -59,7 +67,7 @@ export function stopServers(signal, processRole) {
 
 export async function startMissingServers() {
   const missingRoles = ['api', 'worker'].flatMap((processRole) =>
-    Array(PROCESS_COUNT_PER_ROLE - listServers(processRole).length).fill(processRole),
+    Array(serverOptions.processCountPerRole - listServers(processRole).length).fill(processRole),
   );
   await Promise.all(missingRoles.map(addServer));
 }

@@ -22,7 +22,7 @@ function getProgramPath(programName) {
 }
 
 /** PostgreSQL refuses to run as root. */
-function getProcessOwner() {
+export function getProcessOwner() {
   const userArguments = process.getuid() === 0 ? ['nobody'] : [];
   return {
     uid: Number(readCommandOutput('id', ['-u', ...userArguments])),
@@ -32,6 +32,13 @@ function getProcessOwner() {
 
 export function runPostgresProgram(programName, programArguments, options) {
   return promisify(execFile)(getProgramPath(programName), programArguments, options);
+}
+
+export async function waitUntilAccepting(port) {
+  await vi.waitFor(
+    () => runPostgresProgram('pg_isready', ['--host=127.0.0.1', `--port=${port}`]),
+    STARTUP_TIMEOUT_MS,
+  );
 }
 
 /** Starts a new PostgreSQL cluster in a temporary directory, on a free loopback port. */
@@ -76,10 +83,7 @@ export async function startPostgresInstance() {
       { ...spawnOptions, stdio: 'ignore' },
     );
     pendingExit = once(childProcess, 'exit');
-    await vi.waitFor(
-      () => runPostgresProgram('pg_isready', ['--host=127.0.0.1', `--port=${port}`]),
-      STARTUP_TIMEOUT_MS,
-    );
+    await waitUntilAccepting(port);
   }
 
   /** @param {'fast' | 'immediate'} shutdownMode "immediate" is a crash that needs recovery. */
@@ -94,7 +98,7 @@ export async function startPostgresInstance() {
   }
 
   await startInstance();
-  const buildUrl = (databaseName) =>
-    `postgres://postgres:${password}@127.0.0.1:${port}/${databaseName}`;
-  return { directory, buildUrl, startInstance, stopInstance, removeInstance };
+  const buildUrl = (databaseName, serverPort = port) =>
+    `postgres://postgres:${password}@127.0.0.1:${serverPort}/${databaseName}`;
+  return { directory, port, password, buildUrl, startInstance, stopInstance, removeInstance };
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { DatabaseError } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { ApiError } from '../../../errors.js';
 import { normalizeEmail } from '../users/users.js';
@@ -27,6 +28,11 @@ export function createSharedRateLimiter(keyPrefix, requestCount, windowSeconds) 
   });
 }
 
+/** The limiter queries the driver directly, so its errors lack Sequelize's wrapper. */
+function throwDatabaseError(error) {
+  throw error.parent ? error : new DatabaseError(error);
+}
+
 /** Counts one request for `key`; throws RateLimitError past the limit. */
 export async function consumeRateLimit(limiter, key) {
   try {
@@ -35,13 +41,13 @@ export async function consumeRateLimit(limiter, key) {
     if (rejection instanceof RateLimiterRes) {
       throw new RateLimitError(limiter, rejection.msBeforeNext);
     }
-    throw rejection;
+    throwDatabaseError(rejection);
   }
 }
 
 /** Throws RateLimitError when `key` has no requests left, without counting one. */
 export async function assertRateLimitNotReached(limiter, key) {
-  const usage = await limiter.get(key);
+  const usage = await limiter.get(key).catch(throwDatabaseError);
   if (usage?.remainingPoints === 0) {
     throw new RateLimitError(limiter, usage.msBeforeNext);
   }

@@ -23,6 +23,8 @@ const TIME_SLICE_MS = 2000;
  */
 function runWithRelayLock(callback) {
   return sequelize.transaction(async (transaction) => {
+    // This transaction is idle while the relay takes a batch, for which it has ten minutes.
+    await queryRows({ transaction }, "SET LOCAL idle_in_transaction_session_timeout = '25min'");
     await queryRows({ transaction }, "SELECT pg_advisory_xact_lock(hashtext('campaign-relay'))");
     return callback();
   });
