@@ -1,4 +1,10 @@
-import { ApiError, DatabaseUnavailableError, isTransientDatabaseError, NotFoundError, toApiError } from '../errors.js';
+import {
+  ApiError,
+  DatabaseUnavailableError,
+  isTransientDatabaseError,
+  NotFoundError,
+  toApiError,
+} from '../errors.js';
 import { isVisitorRequest, sendErrorPage } from './errorPages.js';
 
 const ERROR_CODE_BY_STATUS = {

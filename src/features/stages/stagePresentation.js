@@ -14,7 +14,9 @@ export function isStageRetained(stage) {
 /** @param {object[]} stages The result of sortAndLabelStages. */
 export function describeStageMove({ replacementStageId }, stages) {
   const replacement = stages.find(({ id }) => id === replacementStageId);
-  return t('stages:deletion.moving', { name: replacement?.label ?? t('stages:deletion.otherStage') });
+  return t('stages:deletion.moving', {
+    name: replacement?.label ?? t('stages:deletion.otherStage'),
+  });
 }
 
 /** Sorts by pipeline first. With several pipelines, a `label` also names the stage's. */

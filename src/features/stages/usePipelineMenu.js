@@ -19,7 +19,9 @@ export function usePipelineMenu(pipeline, selectPipeline) {
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
   const { deletePipeline } = useStageEdits();
-  const otherStages = stages.filter(isStageRetained).filter(({ pipelineId }) => pipelineId !== pipeline?.id);
+  const otherStages = stages
+    .filter(isStageRetained)
+    .filter(({ pipelineId }) => pipelineId !== pipeline?.id);
   const isDeletable = otherStages.length > 0 && !pipeline?.isDeleting;
 
   function promptName(title, editedPipeline) {

@@ -47,16 +47,19 @@ test('swaps the orders of two stages', async () => {
   );
 });
 
-test.each(['Stages', 'Pipeline'])('%s says where the deals of a deleted stage move', async (route) => {
-  const workspace = await createSalesWorkspace();
-  const { demoStage, proposalStage } = workspace;
-  workspace.saveRecord('stages', { ...demoStage, replacementStageId: proposalStage.id });
-  workspace.saveOpportunity();
+test.each(['Stages', 'Pipeline'])(
+  '%s says where the deals of a deleted stage move',
+  async (route) => {
+    const workspace = await createSalesWorkspace();
+    const { demoStage, proposalStage } = workspace;
+    workspace.saveRecord('stages', { ...demoStage, replacementStageId: proposalStage.id });
+    workspace.saveOpportunity();
 
-  await renderScreen(workspace, route);
+    await renderScreen(workspace, route);
 
-  expect(await screen.findByText('Moving its deals to Proposal…')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Moving its deals to Proposal…')).toBeOnTheScreen();
+  },
+);
 
 test('deletes a stage with a destination for its deals', async () => {
   const workspace = await createSalesWorkspace();

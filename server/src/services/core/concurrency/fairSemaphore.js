@@ -22,6 +22,7 @@ export function createFairSemaphore({
   name,
   maxPermitCount = Infinity,
   maxPermitCountPerKey = maxPermitCount,
+  maxWaiterCountPerKey = MAX_WAITER_COUNT_PER_KEY,
   timeoutMs,
 }) {
   const queuesByKey = new Map();
@@ -72,8 +73,8 @@ export function createFairSemaphore({
   /** Returns a function that releases the permit. Throws ServerBusyError. */
   async function acquirePermit(key) {
     const queue = queuesByKey.get(key) ?? { key, permitCount: 0, waiters: new Set() };
-    if (queue.waiters.size === MAX_WAITER_COUNT_PER_KEY) {
-      throw new ServerBusyError(`${MAX_WAITER_COUNT_PER_KEY} ${name} are already queued`);
+    if (queue.waiters.size === maxWaiterCountPerKey) {
+      throw new ServerBusyError(`${maxWaiterCountPerKey} ${name} are already queued`);
     }
 
     return new Promise((resolve, reject) => {

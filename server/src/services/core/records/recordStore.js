@@ -5,6 +5,7 @@ import { ConflictError, NotFoundError } from '../../../errors.js';
 import { findTrackedEntity, listTrackedFields, publishTrackedChanges } from './changeTracking.js';
 import { validateCustomFields, validateCustomFieldsOfRows } from './customFieldValues.js';
 import { mergeNestedChanges, addFieldEdits } from './fieldEdits.js';
+import { runInStatementShare } from './poolShares.js';
 import { buildReferenceCondition, listReferencesTo } from './references.js';
 import {
   buildSelectList,
@@ -28,11 +29,12 @@ function scopeQuery({ workspaceId, transaction }, where, options) {
 export function findRecords(context, model, where = {}, options = {}) {
   // Sequelize would otherwise copy and quote every attribute on each call.
   const attributes = [literal(buildSelectList(model))];
-  return model.findAll(scopeQuery(context, where, { attributes, ...options }));
+  const query = scopeQuery(context, where, { attributes, ...options });
+  return runInStatementShare(context, () => model.findAll(query));
 }
 
 export function findRecord(context, model, where, options = {}) {
-  return model.findOne(scopeQuery(context, where, options));
+  return runInStatementShare(context, () => model.findOne(scopeQuery(context, where, options)));
 }
 
 /**
@@ -62,7 +64,7 @@ export async function findRecordByEmail(context, model, email, options = {}) {
 }
 
 export function countRecords(context, model, where = {}) {
-  return model.count(scopeQuery(context, where));
+  return runInStatementShare(context, () => model.count(scopeQuery(context, where)));
 }
 
 export async function assertBelowRecordLimit(context, model, maxRecordCount) {

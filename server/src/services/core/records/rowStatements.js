@@ -3,6 +3,7 @@ import { DataTypes, QueryTypes } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { registerPreparedStatement } from '../../../config/preparedStatements.js';
 import { NotFoundError } from '../../../errors.js';
+import { runInStatementShare } from './poolShares.js';
 
 // Prepared statements for a model's rows. A model's own methods build their SQL on every call, and
 // PostgreSQL then plans it, which together cost several times more than executing it.
@@ -25,10 +26,11 @@ const prepareStatement = memoize((namedSql) => {
   return { sql, names };
 });
 
-function executeStatement({ transaction }, namedSql, parameters) {
+function executeStatement(context, namedSql, parameters) {
   const { sql, names } = prepareStatement(namedSql);
   const bind = names.map((name) => parameters[name]);
-  return sequelize.query(sql, { type: QueryTypes.SELECT, bind, transaction });
+  const options = { type: QueryTypes.SELECT, bind, transaction: context.transaction };
+  return runInStatementShare(context, () => sequelize.query(sql, options));
 }
 
 /**

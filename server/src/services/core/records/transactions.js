@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { QueryTypes } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../../errors.js';
+import { runInStatementShare, runInTransactionShare } from './poolShares.js';
 
 /**
  * The first parameter of every service function.
@@ -39,8 +40,8 @@ export async function runInTransaction(context, callback) {
 
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      const result = await sequelize.transaction((transaction) =>
-        callback({ ...context, editedAt, transaction }),
+      const result = await runInTransactionShare(context, () =>
+        sequelize.transaction((transaction) => callback({ ...context, editedAt, transaction })),
       );
       if (context.workspaceId) {
         commitEvents.emit('commit', context.workspaceId);
@@ -56,12 +57,10 @@ export async function runInTransaction(context, callback) {
 }
 
 /** Runs SQL with `$name` parameters and returns its rows. `$workspaceId` is always bound. */
-export function queryRows({ workspaceId, transaction }, sql, parameters = {}) {
-  return sequelize.query(sql, {
-    type: QueryTypes.SELECT,
-    bind: { workspaceId, ...parameters },
-    transaction,
-  });
+export function queryRows(context, sql, parameters = {}) {
+  const { workspaceId, transaction } = context;
+  const options = { type: QueryTypes.SELECT, bind: { workspaceId, ...parameters }, transaction };
+  return runInStatementShare(context, () => sequelize.query(sql, options));
 }
 
 /** Serializes the workspace's transactions that use `lockName`, until this one ends. */

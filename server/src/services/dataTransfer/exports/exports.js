@@ -2,6 +2,7 @@ import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { RECIPIENT_EXPORT_COLUMNS } from '../../marketing/campaigns/exportColumns.js';
 import { buildRecipientQuery } from '../../marketing/campaigns/recipients.js';
+import { createFairSemaphore } from '../../core/concurrency/fairSemaphore.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
 import { recordExport } from '../../core/history/auditEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
@@ -15,6 +16,14 @@ import { loadSuppressionLookup } from '../../mail/suppressions/bulkSuppressions.
 
 // Formatting a page blocks the event loop, and so delays each statement of other requests.
 const PAGE_SIZE = 100;
+
+// A workspace's exports read one page at a time, so any number of them cost as much as one.
+const pageSemaphore = createFairSemaphore({
+  name: 'export pages',
+  maxPermitCount: 2,
+  maxPermitCountPerKey: 1,
+  timeoutMs: 60_000,
+});
 
 const RECIPIENT_EXPORT = {
   name: 'campaign-recipients',
@@ -42,8 +51,7 @@ async function* generateRows(context, { model, references = [] }, query, columns
   yield columns.map((column) => column.header);
 
   let referencedRecords;
-  let position = null;
-  do {
+  async function readPage(position) {
     const page = await findPage(context, model, { ...query, position, limit: PAGE_SIZE });
     referencedRecords = await loadReferencedRecords(
       context,
@@ -55,9 +63,16 @@ async function* generateRows(context, { model, references = [] }, query, columns
       ...createLookups(context, referencedRecords),
       findSuppressionReason: await loadSuppressionLookup(context, page.records),
     };
-    yield* page.records.map((record) =>
+    const rows = page.records.map((record) =>
       columns.map((column) => formatCell(column.getCell(record, lookups))),
     );
+    return { rows, nextPosition: page.nextPosition };
+  }
+
+  let position = null;
+  do {
+    const page = await pageSemaphore.runWithPermit(context.workspaceId, () => readPage(position));
+    yield* page.rows;
     position = page.nextPosition;
   } while (position);
 }

@@ -1,0 +1,49 @@
+import { ConnectionAcquireTimeoutError } from 'sequelize';
+import { CONNECTION_TIMEOUT_MS } from '../../../config/database.js';
+import { settings } from '../../../config/settings.js';
+import { createFairSemaphore } from '../concurrency/fairSemaphore.js';
+
+/** The connections that one workspace may use for transactions, and again for other statements. */
+export const POOL_SHARE_SIZE = Math.floor(settings.databasePoolSize * 0.4);
+
+function createPoolShare(name) {
+  return createFairSemaphore({
+    name,
+    maxPermitCountPerKey: POOL_SHARE_SIZE,
+    maxWaiterCountPerKey: Infinity,
+    timeoutMs: CONNECTION_TIMEOUT_MS,
+  });
+}
+
+// With separate shares, a workspace can read while its transactions wait for a lock.
+export const transactionShare = createPoolShare('transactions');
+const statementShare = createPoolShare('statements');
+
+async function acquireSharePermit(share, workspaceId) {
+  try {
+    return await share.acquirePermit(workspaceId);
+  } catch (error) {
+    // Callers retry a database error, whereas an ApiError would reject an outbox item permanently.
+    throw new ConnectionAcquireTimeoutError(error);
+  }
+}
+
+async function runInShare(share, workspaceId, callback) {
+  const releasePermit = await acquireSharePermit(share, workspaceId);
+  try {
+    return await callback();
+  } finally {
+    releasePermit();
+  }
+}
+
+export function runInTransactionShare({ workspaceId }, runTransaction) {
+  return workspaceId ? runInShare(transactionShare, workspaceId, runTransaction) : runTransaction();
+}
+
+/** A statement of a transaction uses that transaction's connection. */
+export function runInStatementShare({ workspaceId, transaction }, runStatement) {
+  return workspaceId && !transaction
+    ? runInShare(statementShare, workspaceId, runStatement)
+    : runStatement();
+}
