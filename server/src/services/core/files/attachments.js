@@ -14,6 +14,7 @@ import {
   getRecord,
   updateRecords,
 } from '../records/recordStore.js';
+import { getContentSize, loadContent, readContentSlices } from './fileContents.js';
 
 /**
  * The record whose visibility, merge and deletion an attachment follows.
@@ -111,8 +112,13 @@ export async function attachUploads(context, parent, attachmentIds) {
  * Returns the attachments with their content, oldest first. It checks no permission.
  * @param {AttachmentParent} parent
  */
-export function loadAttachments(context, parent) {
-  return findRecords(context, Attachment, parent, { order: ['createdAt'] });
+export async function loadAttachments(context, parent) {
+  const options = { attributes: METADATA_FIELDS, order: ['createdAt'] };
+  const attachments = await findRecords(context, Attachment, parent, options);
+  for (const attachment of attachments) {
+    attachment.content = await loadContent(context, Attachment, attachment.id);
+  }
+  return attachments;
 }
 
 async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId }) {
@@ -128,15 +134,21 @@ async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId
   return Boolean(await findVisibleRecord(context, findEntity(parentEntity), parentId));
 }
 
-/** Throws the same NotFoundError for a missing attachment and for a hidden one. */
-export async function getVisibleAttachment(context, id) {
+/**
+ * Throws the same NotFoundError for a missing attachment and for a hidden one.
+ * @returns {Promise<{ fileName: string, size: number, slices: AsyncIterable<Buffer> }>}
+ */
+export async function openVisibleAttachment(context, id) {
   const metadata = await getRecord(context, Attachment, id, {
     attributes: { exclude: ['content'] },
   });
   if (!(await isAttachmentVisible(context, metadata))) {
     throw new NotFoundError(`Attachment "${id}" does not exist`);
   }
-  return getRecord(context, Attachment, id);
+
+  const size = await getContentSize(context, Attachment, id);
+  const slices = readContentSlices(context, Attachment, { id, size });
+  return { fileName: metadata.fileName, size, slices };
 }
 
 export function deleteUnusedUploads() {

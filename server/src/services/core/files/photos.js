@@ -1,7 +1,9 @@
+import { Mutex } from 'es-toolkit';
 import { logger } from '../../../config/logger.js';
 import { ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
-import { getRecord, updateRecords } from '../records/recordStore.js';
+import { updateRecords } from '../records/recordStore.js';
+import { loadContent } from './fileContents.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_EDGE_PIXEL_COUNT = 2048;
@@ -9,6 +11,9 @@ const MAX_EDGE_PIXEL_COUNT = 2048;
 // Matches the content type or file name of a photo whose location convertPhoto cannot remove.
 const UNSUPPORTED_PHOTO_PATTERN =
   /(^image\/(x-adobe-)?|\.)(hei[cf]|hif|avif|dng|tiff?)(-sequence)?$/i;
+
+// One photo at a time is in memory.
+const conversionMutex = new Mutex();
 
 function assertPhotoFormatSupported({ fileName, contentType }) {
   if ([fileName, contentType].some((text) => UNSUPPORTED_PHOTO_PATTERN.test(text))) {
@@ -36,6 +41,19 @@ async function convertPhoto(content) {
     .toBuffer();
 }
 
+async function convertStoredPhoto(context, id) {
+  await conversionMutex.acquire();
+  try {
+    const content = await loadContent(context, Attachment, id);
+    return await convertPhoto(content).catch((error) => {
+      logger.warn({ attachmentId: id, reason: error.message }, 'Cannot decode an image');
+      return null;
+    });
+  } finally {
+    conversionMutex.release();
+  }
+}
+
 /**
  * Makes a stored photo small, upright and free of metadata such as its location, and returns the
  * attachment's new metadata. Throws ValidationError for a photo format that would keep its
@@ -49,11 +67,7 @@ export async function reducePhoto(context, attachment) {
     return attachment;
   }
 
-  const original = await getRecord(context, Attachment, id);
-  const content = await convertPhoto(original.content).catch((error) => {
-    logger.warn({ attachmentId: id, reason: error.message }, 'Cannot decode an image');
-    return null;
-  });
+  const content = await convertStoredPhoto(context, id);
   if (!content) {
     return attachment;
   }

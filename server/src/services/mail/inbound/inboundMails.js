@@ -1,5 +1,7 @@
 import { InboundMail } from '../../../models/InboundMail.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { getContentSize, loadContent } from '../../core/files/fileContents.js';
+import { runWithFileMemory } from '../../core/files/transfers.js';
 import { countRecords, findRecord, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock, runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
@@ -72,17 +74,22 @@ async function readInboundMail(context, inboundMail, decodeRawMail) {
 
 async function handleQueuedMail({ id, workspaceId }, decodeRawMail, routeReceivedMail) {
   const systemContext = await findSystemContext(workspaceId, 'mail');
+  const options = { attributes: { exclude: ['content'] } };
   const inboundMail =
-    systemContext && (await findRecord(systemContext, InboundMail, { id, status: 'queued' }));
+    systemContext && (await findRecord(systemContext, InboundMail, { id, status: 'queued' }, options));
   if (!inboundMail) {
     return;
   }
 
-  const mail = await readInboundMail(systemContext, inboundMail, decodeRawMail);
-  const allowsAutomaticAnswer = mail.kind === 'personal' && mail.authentication !== 'failed';
-  await runInTransaction({ ...systemContext, isAutomatedMail: !allowsAutomaticAnswer }, (context) =>
-    applyInboundMail(context, mail, routeReceivedMail),
-  );
+  const byteCount = await getContentSize(systemContext, InboundMail, id);
+  await runWithFileMemory(workspaceId, byteCount, async () => {
+    const content = await loadContent(systemContext, InboundMail, id);
+    const mail = await readInboundMail(systemContext, { ...inboundMail, content }, decodeRawMail);
+    const isAutomatedMail = mail.kind !== 'personal' || mail.authentication === 'failed';
+    await runInTransaction({ ...systemContext, isAutomatedMail }, (context) =>
+      applyInboundMail(context, mail, routeReceivedMail),
+    );
+  });
 }
 
 export function processInboundMail(mailKey) {

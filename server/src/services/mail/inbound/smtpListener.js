@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { SMTPServer } from 'smtp-server';
 import { logger } from '../../../config/logger.js';
 import { settings } from '../../../config/settings.js';
+import { receiveFile } from '../../core/files/transfers.js';
 import { toStorableText } from '../../core/records/normalization.js';
 import { findMailbox, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
 import { findLoggingMailbox } from '../mailboxes/memberMailboxes.js';
@@ -10,8 +11,8 @@ import { storeInboundMail } from './inboundMails.js';
 import { isMailboxEnabled } from './mailRouting.js';
 import { readTlsCredentials, reloadTlsCredentials } from './smtpCertificate.js';
 
-// Each client can hold one whole message in memory.
-const MAX_CLIENT_COUNT = 100;
+// More than the transfers that one workspace can have open and queued.
+const MAX_CLIENT_COUNT = 500;
 // The minimum of RFC 5321. A sender delivers to further recipients in another transaction.
 const MAX_RECIPIENT_COUNT = 100;
 const CLOSE_TIMEOUT_MS = 5000;
@@ -44,18 +45,17 @@ async function getMailbox({ address }) {
   return { context, mailbox, memberId };
 }
 
-async function readContent(stream) {
-  const chunks = [];
-  // SMTP allows a reply only after the whole message, so the excess is read and discarded.
-  for await (const chunk of stream) {
+async function* readMessageChunks(stream) {
+  // SMTP allows a reply only after the whole message, so the excess is read and discarded. After a
+  // failed write, the library does the same with the rest.
+  for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
     if (!stream.sizeExceeded) {
-      chunks.push(chunk);
+      yield chunk;
     }
   }
   if (stream.sizeExceeded) {
     throw new SmtpError(552, `Message exceeds ${MAX_MAIL_BYTE_COUNT} bytes`);
   }
-  return Buffer.concat(chunks);
 }
 
 /** Addresses that differ only in their "+tag" name one mailbox. */
@@ -68,15 +68,22 @@ async function listDistinctMailboxes(recipients) {
 
 async function receiveMail(stream, { envelope, remoteAddress, hostNameAppearsAs }) {
   const values = {
-    content: await readContent(stream),
     envelopeSender: envelope.mailFrom.address,
     clientAddress: remoteAddress,
     heloName: toStorableText(hostNameAppearsAs || ''),
   };
 
-  for (const { context, mailbox, memberId } of await listDistinctMailboxes(envelope.rcptTo)) {
-    await storeInboundMail(context, { ...values, mailbox, memberId });
+  const mailboxes = await listDistinctMailboxes(envelope.rcptTo);
+
+  async function storeContent(content) {
+    for (const { context, mailbox, memberId } of mailboxes) {
+      await storeInboundMail(context, { ...values, content, mailbox, memberId });
+    }
   }
+
+  // Anyone can send mail, so it does not count towards the members' own transfers.
+  const key = `${mailboxes[0].context.workspaceId}:mail`;
+  await receiveFile(key, (file) => file.writeFile(readMessageChunks(stream)), storeContent);
 }
 
 function replyWhenSettled(promise, callback) {
