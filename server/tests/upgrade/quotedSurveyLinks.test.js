@@ -16,7 +16,9 @@ const FILE_CASES = [
 let database;
 
 function buildBase64Part(text) {
-  const lines = Buffer.from(text).toString('base64').match(/.{1,76}/g);
+  const lines = Buffer.from(text)
+    .toString('base64')
+    .match(/.{1,76}/g);
   return ['Content-Transfer-Encoding: base64', '', ...lines, '', '--end--'].join('\r\n');
 }
 

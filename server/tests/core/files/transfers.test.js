@@ -17,7 +17,8 @@ import { readData } from '../../helpers/apiClient.js';
 import { receiveMail } from '../../helpers/mailFixtures.js';
 import { baseUrl } from '../../helpers/testServer.js';
 
-const PART_HEADER = '--part\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n';
+const PART_HEADER =
+  '--part\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n';
 
 // More than the socket buffers of a client that does not read.
 const LARGE_FILE_BYTE_COUNT = 16 * 1024 * 1024;
@@ -78,7 +79,10 @@ test.each([0, SLICE_BYTE_COUNT, 2 * SLICE_BYTE_COUNT + 1])(
 test('a mailed file of several slices keeps its bytes', async () => {
   const content = randomBytes(2 * SLICE_BYTE_COUNT);
 
-  await receiveMail(admin, { from: generateEmail(), attachments: [{ filename: 'a.bin', content }] });
+  await receiveMail(admin, {
+    from: generateEmail(),
+    attachments: [{ filename: 'a.bin', content }],
+  });
 
   const [message] = await admin.getData('/ticket-messages');
   expect((await downloadFile(message.attachments[0])).equals(content)).toBe(true);
@@ -109,7 +113,10 @@ test('a file that is replaced between two slices is not read further', async () 
   const slices = readContentSlices({ workspaceId: admin.workspace.id }, Attachment, upload);
   await slices.next();
 
-  await Attachment.update({ content: randomBytes(2 * SLICE_BYTE_COUNT) }, { where: { id: upload.id } });
+  await Attachment.update(
+    { content: randomBytes(2 * SLICE_BYTE_COUNT) },
+    { where: { id: upload.id } },
+  );
 
   await expect(slices.next()).rejects.toHaveProperty('code', 'NOT_FOUND');
 });

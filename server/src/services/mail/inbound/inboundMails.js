@@ -76,7 +76,8 @@ async function handleQueuedMail({ id, workspaceId }, decodeRawMail, routeReceive
   const systemContext = await findSystemContext(workspaceId, 'mail');
   const options = { attributes: { exclude: ['content'] } };
   const inboundMail =
-    systemContext && (await findRecord(systemContext, InboundMail, { id, status: 'queued' }, options));
+    systemContext &&
+    (await findRecord(systemContext, InboundMail, { id, status: 'queued' }, options));
   if (!inboundMail) {
     return;
   }
