@@ -107,6 +107,8 @@ paths:
       operationId: requestPasswordReset
       tags: [Accounts]
       summary: Mail a password reset code
+      description: >-
+        A repeated request mails the same code. Past a limit it succeeds without another mail.
       security: []
       requestBody:
         required: true
@@ -161,11 +163,31 @@ paths:
       responses:
         '200': { $ref: 'common.yaml#/responses/Empty' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /auth/logout-others:
+    post:
+      operationId: logOutOtherSessions
+      tags: [Accounts]
+      summary: End every session of the user except this one
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   Password: { type: string, minLength: 8, maxLength: 255 }
   CurrentPassword: { type: string, minLength: 1, maxLength: 255 }
   VerificationCode: { type: string, pattern: '^\d{6}$' }
+  PublicCode:
+    description: The mail's 6-digit code, or its 20-digit code, which also works past a rate limit.
+    type: string
+    pattern: '^(\d{6}|\d{20})$'
+  Device:
+    description: A device that has signed in before has its own limit of wrong passwords and codes.
+    type: object
+    required: [id, name]
+    additionalProperties: false
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      name: { $ref: 'common.yaml#/schemas/Name' }
   Registration:
     type: object
     required: [email, password, displayName]
@@ -174,6 +196,7 @@ schemas:
       email: { $ref: 'common.yaml#/schemas/Email' }
       password: { $ref: '#/schemas/Password' }
       displayName: { $ref: 'common.yaml#/schemas/Name' }
+      device: { $ref: '#/schemas/Device' }
   Credentials:
     type: object
     required: [email, password]
@@ -181,6 +204,8 @@ schemas:
     properties:
       email: { $ref: 'common.yaml#/schemas/Email' }
       password: { $ref: '#/schemas/CurrentPassword' }
+      twoStepCode: { $ref: 'two-step.yaml#/schemas/TwoStepCode' }
+      device: { $ref: '#/schemas/Device' }
   RefreshRequest:
     type: object
     required: [refreshToken]
@@ -203,14 +228,17 @@ schemas:
     additionalProperties: false
     properties:
       email: { $ref: 'common.yaml#/schemas/Email' }
+      device: { $ref: '#/schemas/Device' }
   PasswordReset:
     type: object
     required: [email, code, password]
     additionalProperties: false
     properties:
       email: { $ref: 'common.yaml#/schemas/Email' }
-      code: { $ref: '#/schemas/VerificationCode' }
+      code: { $ref: '#/schemas/PublicCode' }
       password: { $ref: '#/schemas/Password' }
+      twoStepCode: { $ref: 'two-step.yaml#/schemas/TwoStepCode' }
+      device: { $ref: '#/schemas/Device' }
   PasswordChange:
     type: object
     required: [currentPassword, newPassword]

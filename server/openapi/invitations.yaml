@@ -106,6 +106,16 @@ paths:
                 properties:
                   data: { $ref: 'workspaces.yaml#/schemas/Membership' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /invitations/{id}/decline:
+    post:
+      operationId: declineInvitation
+      tags: [Workspaces]
+      summary: Decline an invitation, and notify the workspace's admins
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 
 schemas:
   InvitationCreate:
@@ -129,3 +139,5 @@ enumValues:
   ErrorCode:
     - ALREADY_MEMBER
     - INVITATION_UNAVAILABLE
+  NotificationKind:
+    - invitation_declined

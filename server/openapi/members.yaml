@@ -187,4 +187,6 @@ enumValues:
     - LAST_ADMIN
     - MEMBER_NOT_ASSIGNABLE
   NotificationKind:
+    - member_account_deleted
+    - member_left
     - records_reassigned

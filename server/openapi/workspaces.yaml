@@ -122,6 +122,7 @@ schemas:
       logoId: { $ref: 'brand.yaml#/schemas/LogoId' }
       name: { $ref: 'common.yaml#/schemas/Name' }
       timeZone: { $ref: 'common.yaml#/schemas/Name' }
+      requiresTwoStep: { type: boolean, description: The caller must have two-step sign-in. }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       businessHours: { $ref: '#/schemas/BusinessHours' }
       ticketAssignment: { $ref: '#/schemas/TicketAssignment' }
@@ -151,6 +152,7 @@ schemas:
       currencyDigits: { type: integer, description: The decimals to which quotes round. }
       currency: { type: string }
       timeZone: { type: string }
+      requiresTwoStep: { type: boolean }
       postalAddress: { $ref: 'common.yaml#/schemas/OptionalShortText' }
       businessHours: { $ref: '#/schemas/BusinessHours' }
       ticketAssignment: { $ref: '#/schemas/TicketAssignment' }

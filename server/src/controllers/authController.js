@@ -1,14 +1,16 @@
 import * as accounts from '../services/accounts/auth/accounts.js';
+import * as devices from '../services/accounts/auth/devices.js';
 import * as sessions from '../services/accounts/auth/sessions.js';
+import { getRequestClient } from './requestClient.js';
 import { sendData } from './responses.js';
 
 export async function registerUser(request, response) {
-  const session = await accounts.registerUser(request.body);
+  const session = await accounts.registerUser(request.body, getRequestClient(request));
   sendData(response.status(201), session);
 }
 
 export async function logInUser(request, response) {
-  sendData(response, await accounts.logInUser(request.body));
+  sendData(response, await accounts.logInUser(request.body, getRequestClient(request)));
 }
 
 export async function refreshSession(request, response) {
@@ -31,12 +33,12 @@ export async function resendVerificationCode(request, response) {
 }
 
 export async function requestPasswordReset(request, response) {
-  await accounts.requestPasswordReset(request.body.email);
+  await accounts.requestPasswordReset(request.body.email, getRequestClient(request));
   sendData(response);
 }
 
 export async function resetPassword(request, response) {
-  sendData(response, await accounts.resetPassword(request.body));
+  sendData(response, await accounts.resetPassword(request.body, getRequestClient(request)));
 }
 
 export async function changePassword(request, response) {
@@ -45,6 +47,11 @@ export async function changePassword(request, response) {
 }
 
 export async function logOutEverywhere(request, response) {
-  await accounts.logOutEverywhere(request.session.userId);
+  await devices.logOutEverywhere(request.session.userId);
+  sendData(response);
+}
+
+export async function logOutOtherSessions(request, response) {
+  await devices.logOutOtherSessions(request.session);
   sendData(response);
 }

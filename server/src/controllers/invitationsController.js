@@ -18,3 +18,8 @@ export async function revokeInvitation(request, response) {
 export async function acceptInvitation(request, response) {
   sendData(response, await invitations.acceptInvitation(request.session, request.params.id));
 }
+
+export async function declineInvitation(request, response) {
+  await invitations.declineInvitation(request.session, request.params.id);
+  sendData(response);
+}

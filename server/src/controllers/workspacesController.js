@@ -1,4 +1,4 @@
-import * as members from '../services/accounts/workspaces/members.js';
+import * as departures from '../services/accounts/workspaces/departures.js';
 import * as workspaceDeletion from '../services/accounts/workspaces/workspaceDeletion.js';
 import * as workspaces from '../services/accounts/workspaces/workspaces.js';
 import { sendData } from './responses.js';
@@ -13,7 +13,7 @@ export async function updateWorkspace({ context, body }, response) {
 }
 
 export async function leaveWorkspace(request, response) {
-  await members.leaveWorkspace(request.context);
+  await departures.leaveWorkspace(request.context);
   sendData(response);
 }
 

@@ -1,19 +1,21 @@
 import { reassignmentQueue } from '../queues/reassignmentQueue.js';
 import { workspacePurgeQueue } from '../queues/workspacePurgeQueue.js';
+import { accountDeletionRouter } from '../routes/accountDeletionRouter.js';
 import { apiKeysRouter } from '../routes/apiKeysRouter.js';
 import { authRouter } from '../routes/authRouter.js';
 import { invitationsRouter } from '../routes/invitationsRouter.js';
 import { logosRouter } from '../routes/logosRouter.js';
 import { membersRouter } from '../routes/membersRouter.js';
 import { profileRouter } from '../routes/profileRouter.js';
+import { twoStepRouter } from '../routes/twoStepRouter.js';
 import { workspacesRouter } from '../routes/workspacesRouter.js';
 import { apiKeyEntity } from '../services/accounts/apiKeys/entities.js';
 import { invitationEntity, memberEntity } from '../services/accounts/workspaces/entities.js';
 
 export const accountsFeature = {
   entities: [memberEntity, invitationEntity, apiKeyEntity],
-  publicRouters: [logosRouter],
-  accountRouters: [authRouter, profileRouter, workspacesRouter, invitationsRouter],
+  publicRouters: [logosRouter, accountDeletionRouter],
+  accountRouters: [authRouter, profileRouter, twoStepRouter, workspacesRouter, invitationsRouter],
   workspaceRouters: [membersRouter, apiKeysRouter],
   queues: [reassignmentQueue, workspacePurgeQueue],
 };

@@ -19,7 +19,7 @@ const apiLimiter = new RateLimiterMemory({
 });
 
 /** An IPv6 client can choose any address of its /64 network, so the network is its key. */
-function getClientKey({ ip }) {
+export function getClientKey({ ip }) {
   if (!ipaddr.isValid(ip)) {
     return ip;
   }

@@ -5,4 +5,5 @@ export const Session = defineModel('Session', 'sessions', {
   id: buildIdAttribute(),
   userId: DataTypes.UUID,
   workspaceId: DataTypes.UUID,
+  deviceName: DataTypes.TEXT,
 });

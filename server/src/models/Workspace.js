@@ -9,6 +9,7 @@ export const Workspace = defineModel('Workspace', 'workspaces', {
   logoId: DataTypes.UUID,
   currency: DataTypes.TEXT,
   timeZone: DataTypes.TEXT,
+  requiresTwoStep: DataTypes.BOOLEAN,
   postalAddress: DataTypes.TEXT,
   businessHours: DataTypes.JSONB,
   ticketAssignment: DataTypes.TEXT,

@@ -10,6 +10,7 @@ export const authRouter = Router()
   .post('/auth/refresh', limitSessionRequests, controller.refreshSession)
   .post('/auth/logout', limitSessionRequests, controller.endSession)
   .post('/auth/logout-all', requireUser, controller.logOutEverywhere)
+  .post('/auth/logout-others', requireUser, controller.logOutOtherSessions)
   .post('/auth/change-password', limitAuthRequests, requireUser, controller.changePassword)
   .post('/auth/verify-email', limitAuthRequests, requireUser, controller.verifyEmail)
   .post(

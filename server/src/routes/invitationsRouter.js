@@ -8,4 +8,5 @@ export const invitationsRouter = Router()
   .post('/invitations', requireAdmin, controller.inviteMember)
   .post('/invitations/:id/resend', requireAdmin, controller.resendInvitation)
   .delete('/invitations/:id', requireAdmin, controller.revokeInvitation)
-  .post('/invitations/:id/accept', requireUser, controller.acceptInvitation);
+  .post('/invitations/:id/accept', requireUser, controller.acceptInvitation)
+  .post('/invitations/:id/decline', requireUser, controller.declineInvitation);

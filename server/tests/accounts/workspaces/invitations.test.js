@@ -116,3 +116,18 @@ test('revokes the invitation of a member who is reactivated directly', async () 
 
   expect(await readError(postAcceptance(rep, repInvitation))).toEqual(INVITATION_UNAVAILABLE);
 });
+
+test('removes a declined invitation', async () => {
+  await readData(invitee.http.post(`/invitations/${invitation.id}/decline`));
+
+  expect(await admin.getData('/invitations')).toEqual([]);
+  expect(await readError(postAcceptance(invitee))).toEqual(INVITATION_UNAVAILABLE);
+});
+
+test('notifies the admin of a declined invitation', async () => {
+  await readData(invitee.http.post(`/invitations/${invitation.id}/decline`));
+
+  expect(await admin.getData('/notifications')).toMatchObject([
+    { kind: 'invitation_declined', title: invitee.user.displayName },
+  ]);
+});

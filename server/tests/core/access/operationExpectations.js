@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { generateEmail } from '../../helpers/accountFixtures.js';
+import { Session } from '../../../src/models/Session.js';
+import { addMemberClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { buildCreateItem, readData } from '../../helpers/apiClient.js';
 import {
   createApiKey,
@@ -44,6 +45,7 @@ export const PUBLIC_OPERATIONS = [
   'GET /p/{workspaceSlug}/{slug}/thanks',
   'GET /public/clicks/{token}',
   'GET /public/images/{fileName}',
+  'GET /public/delete-account',
   'GET /public/logos/{workspaceSlug}',
   'GET /public/opens/{token}',
   'GET /public/calendars/{token}/meetings.ics',
@@ -59,6 +61,7 @@ export const PUBLIC_OPERATIONS = [
   'POST /auth/refresh',
   'POST /auth/register',
   'POST /auth/reset-password',
+  'POST /public/delete-account',
   'POST /public/forms/{slug}',
   'POST /public/quotes/{token}',
   'POST /public/surveys/{token}',
@@ -206,6 +209,18 @@ export const EXPECTATION_BY_OPERATION = {
 
   'GET /me': allowRoles(ROLES),
   'PATCH /me': allowRoles(ROLES, { displayName: 'Renamed' }),
+  'GET /me/sessions': allowRoles(ROLES),
+  'DELETE /me/sessions/{id}': {
+    roles: ROLES,
+    createTarget: ({ clientsByRole }, role) => Session.create({ userId: clientsByRole[role].user.id }),
+  },
+  'POST /me/email-change': allowRoles(ROLES, { email: generateEmail(), password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /me/email-change/resend': allowRoles(ROLES),
+  'POST /me/email-change/confirm': allowRoles(ROLES, { code: '000000' }, 'INVALID_CODE'),
+  'POST /me/two-step/setup': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /me/two-step/enable': allowRoles(ROLES, { code: '000000' }),
+  'POST /me/two-step/disable': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /me/two-step/recovery-codes': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
   'POST /me/delete': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
   'POST /auth/verify-email': allowRoles(ROLES, { code: '000000' }),
   'POST /auth/resend-verification': allowRoles(ROLES),
@@ -214,6 +229,7 @@ export const EXPECTATION_BY_OPERATION = {
     { currentPassword: WRONG_PASSWORD, newPassword: WRONG_PASSWORD },
     'INCORRECT_PASSWORD',
   ),
+  'POST /auth/logout-others': allowRoles(ROLES),
   'POST /auth/logout-all': { roles: ROLES, revokesAccess: true },
 
   'POST /workspaces': allowRoles(ROLES, { name: 'Harbor', currency: 'USD' }),
@@ -223,6 +239,7 @@ export const EXPECTATION_BY_OPERATION = {
   'POST /invitations': allowRoles(ADMIN, { email: generateEmail(), role: 'admin' }),
   'POST /invitations/{id}/resend': allowRoles(ADMIN),
   'POST /invitations/{id}/accept': { roles: ROLES, errorCode: 'INVITATION_UNAVAILABLE' },
+  'POST /invitations/{id}/decline': { roles: ROLES, errorCode: 'INVITATION_UNAVAILABLE' },
   'DELETE /invitations/{id}': {
     roles: ADMIN,
     createTarget: ({ clientsByRole }) => createInvitation(clientsByRole.admin),
@@ -234,6 +251,11 @@ export const EXPECTATION_BY_OPERATION = {
   },
   'PATCH /members/{id}': allowRoles(ADMIN, { role: 'admin' }),
   'GET /members/{id}/open-records': allowRoles(ADMIN),
+  'GET /two-step-statuses': { roles: ADMIN, isMemberOnly: true },
+  'POST /members/{id}/reset-two-step': {
+    roles: ADMIN,
+    createTarget: async ({ clientsByRole }) => (await addMemberClient(clientsByRole.admin, 'rep')).member,
+  },
   'GET /members/{id}/reassignment': allowRoles(ADMIN),
   'POST /members/{id}/reassign': allowRoles(ADMIN, { targetMemberId: null }),
 

@@ -1,60 +1,54 @@
-import { secondsInHour } from 'date-fns/constants';
 import { ConflictError, UnauthorizedError } from '../../../errors.js';
 import { User } from '../../../models/User.js';
-import {
-  buildEmailKey,
-  consumeRateLimit,
-  createSharedRateLimiter,
-} from '../../core/access/rateLimits.js';
+import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import {
-  assertPasswordCorrect,
-  checkPassword,
-  clearFailedAttempts,
-  hashPassword,
-} from './passwords.js';
-import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { findUserByEmail, getUser, normalizeEmail } from '../../core/users/users.js';
-import { consumeCode, revokeCode, sendCode } from './verificationCodes.js';
+import { assertSecondStep } from '../twoStep/secondStep.js';
+import { updateCredentials } from './credentials.js';
+import { deleteKnownClients, describeClient } from './knownClients.js';
+import { checkPassword, clearFailedAttempts, confirmPassword, hashPassword } from './passwords.js';
+import { consumePublicCode, requestPublicCode, verifyPublicCode } from './publicCodes.js';
+import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
+import { consumeCode, consumeCodeRequest, sendCode } from './verificationCodes.js';
 
-// Each new code allows more guesses, so codes are limited by address, not only by client.
-const MAX_CODES_PER_HOUR = 5;
-const codeLimiter = createSharedRateLimiter('codes', MAX_CODES_PER_HOUR, secondsInHour);
-
-function consumeCodeRequest(email) {
-  return consumeRateLimit(codeLimiter, buildEmailKey(email));
+export async function assertEmailAvailable({ transaction }, email) {
+  if (await User.findOne({ where: { email }, transaction })) {
+    throw new ConflictError('EMAIL_TAKEN', `A user with email "${email}" already exists`);
+  }
 }
 
-export async function registerUser(input) {
+export async function registerUser(input, client) {
   const email = normalizeEmail(input.email);
   const passwordHash = await hashPassword(input.password);
 
   return runInTransaction({}, async (context) => {
-    const { transaction } = context;
-    if (await User.findOne({ where: { email }, transaction })) {
-      throw new ConflictError('EMAIL_TAKEN', `A user with email "${email}" already exists`);
-    }
+    await assertEmailAvailable(context, email);
 
     const { dataValues: user } = await User.create(
       { email, displayName: input.displayName.trim(), passwordHash },
-      { transaction },
+      { transaction: context.transaction },
     );
     await sendCode(context, user, 'verify_email');
-    return startSession(context, user);
+    return startSession(context, user, client);
   });
 }
 
-export async function logInUser({ email, password }) {
+export async function logInUser({ email, password, twoStepCode }, client) {
   const user = await findUserByEmail(email);
-  if (!(await checkPassword(email, user, password))) {
+  if (!(await checkPassword({ email, user, client }, password))) {
+    if (user) {
+      await recordAccountEvent({}, user.id, 'sign_in_failed', describeClient(client));
+    }
     throw new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
   }
-  return runInTransaction({}, (context) => startSession(context, user));
+  await assertSecondStep(user, twoStepCode, client);
+
+  return runInTransaction({}, (context) => startSession(context, user, client));
 }
 
 export async function resendVerificationCode(userId) {
   const user = await getUser(userId);
-  await consumeCodeRequest(user.email);
+  await consumeCodeRequest(user);
   await runInTransaction({}, (context) => sendCode(context, user, 'verify_email'));
 }
 
@@ -69,43 +63,34 @@ export async function verifyEmail(userId, code) {
   await User.update({ emailVerified: true }, { where: { id: userId } });
 }
 
-/** Succeeds for an unknown address too, so that it reveals no registration. */
-export async function requestPasswordReset(email) {
-  await consumeCodeRequest(email);
-
-  const user = await findUserByEmail(email);
-  if (user) {
-    await runInTransaction({}, (context) => sendCode(context, user, 'reset_password'));
-  }
+export function requestPasswordReset(email, client) {
+  return requestPublicCode('reset_password', email, client);
 }
 
 /** Ends every session and starts a new one. The code also proves ownership of the address. */
-export async function resetPassword({ email, code, password }) {
-  const user = await findUserByEmail(email);
-  await consumeCode(user?.id ?? null, 'reset_password', code);
-  await clearFailedAttempts(email);
+export async function resetPassword({ email, code, password, twoStepCode }, client) {
+  const { user, codeKey } = await verifyPublicCode('reset_password', { email, code }, client);
+  await assertSecondStep(user, twoStepCode, client);
   const changes = { passwordHash: await hashPassword(password), emailVerified: true };
 
-  return runInTransaction({}, async (context) => {
+  const tokens = await runInTransaction({}, async (context) => {
+    await consumePublicCode(context, codeKey);
     await endAllSessions(context, user.id);
-    await User.update(changes, { where: { id: user.id }, transaction: context.transaction });
-    return startSession(context, { ...user, ...changes });
+    await deleteKnownClients(context, user.id);
+    await recordAccountEvent(context, user.id, 'password_reset');
+    return startSession(context, await updateCredentials(context, user.id, changes), client);
   });
+  await clearFailedAttempts({ email, user, client });
+  return tokens;
 }
 
 export async function changePassword(session, { currentPassword, newPassword }) {
-  const user = await getUser(session.userId);
-  await assertPasswordCorrect(user, currentPassword, 'currentPassword');
+  const user = await confirmPassword(session, currentPassword, 'currentPassword');
   const passwordHash = await hashPassword(newPassword);
 
   await runInTransaction({}, async (context) => {
-    const { transaction } = context;
     await endOtherSessions(context, session);
-    await revokeCode(context, user.id, 'reset_password');
-    await User.update({ passwordHash }, { where: { id: user.id }, transaction });
+    await updateCredentials(context, user.id, { passwordHash });
+    await recordAccountEvent(context, user.id, 'password_changed');
   });
-}
-
-export function logOutEverywhere(userId) {
-  return runInTransaction({}, (context) => endAllSessions(context, userId));
 }

@@ -29,6 +29,10 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     { workspaceId },
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,
+       requires_two_step AS "requiresTwoStep",
+       requires_two_step AND (
+         SELECT encrypted_two_step_secret IS NULL FROM users WHERE users.id = sessions.user_id
+       ) AS "needsTwoStepSetup",
        brand_color AS "brandColor", logo_id AS "logoId",
        time_zone AS "timeZone", postal_address AS "postalAddress",
        business_hours AS "businessHours", ticket_assignment AS "ticketAssignment",
@@ -46,11 +50,17 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     throw createSessionEndedError(sessionId);
   }
 
-  const { memberId, userId, role, email, displayName, ...workspace } = row;
+  const { memberId, userId, role, email, displayName, needsTwoStepSetup, ...workspace } = row;
   if (!workspace.id) {
     throw new ForbiddenError(
       'NOT_A_MEMBER',
       `User is not an active member of workspace "${workspaceId}"`,
+    );
+  }
+  if (needsTwoStepSetup) {
+    throw new ForbiddenError(
+      'TWO_STEP_SETUP_REQUIRED',
+      `Workspace "${workspaceId}" requires two-step sign-in, which the user has not enabled`,
     );
   }
   const actor = createMemberActor({ id: memberId, userId, role, email, displayName });

@@ -1,17 +1,16 @@
 import argon2 from '@node-rs/argon2';
 import { secondsInHour } from 'date-fns/constants';
 import { ValidationError } from '../../../errors.js';
-import {
-  assertRateLimitNotReached,
-  buildEmailKey,
-  consumeRateLimit,
-  createSharedRateLimiter,
-} from '../../core/access/rateLimits.js';
+import { consumeRateLimit, createSharedRateLimiter } from '../../core/access/rateLimits.js';
+import { getUser } from '../../core/users/users.js';
+import { createAttemptLimit } from './attemptLimits.js';
 
-export const MAX_FAILED_ATTEMPTS_PER_HOUR = 50;
-const failureLimiter = createSharedRateLimiter(
-  'passwords',
-  MAX_FAILED_ATTEMPTS_PER_HOUR,
+export const PASSWORD_LIMITS = { clientLimit: 10, sharedLimit: 50 };
+
+const signInLimit = createAttemptLimit('passwords', PASSWORD_LIMITS);
+const confirmationLimiter = createSharedRateLimiter(
+  'password-confirmations',
+  PASSWORD_LIMITS.clientLimit,
   secondsInHour,
 );
 
@@ -34,26 +33,30 @@ async function isPasswordCorrect(user, password) {
 }
 
 /**
- * Returns whether `password` is correct. Failures count against `email`, from any client. Past the
- * limit a correct password also throws RateLimitError, so that further guesses reveal nothing.
+ * Returns whether `password` is correct, or throws RateLimitError after too many wrong ones.
+ * @param {import('./attemptLimits.js').Attempt} attempt
  */
-export async function checkPassword(email, user, password) {
-  if (await isPasswordCorrect(user, password)) {
-    await assertRateLimitNotReached(failureLimiter, buildEmailKey(email));
-    return true;
-  }
-
-  await consumeRateLimit(failureLimiter, buildEmailKey(email));
-  return false;
+export async function checkPassword(attempt, password) {
+  const isCorrect = await isPasswordCorrect(attempt.user, password);
+  await signInLimit.countGuess(attempt, { isCorrect });
+  return isCorrect;
 }
 
-export function clearFailedAttempts(email) {
-  return failureLimiter.delete(buildEmailKey(email));
+export function clearFailedAttempts(attempt) {
+  return signInLimit.resetClientCounter(attempt);
 }
 
-/** Confirms a signed-in user's password. The status is 400, because a 401 triggers a token refresh. */
-export async function assertPasswordCorrect(user, password, field) {
-  if (!(await checkPassword(user.email, user, password))) {
+/**
+ * Returns the session's user if `password` is theirs. Failures count against the session. Their
+ * status is 400, because a 401 triggers a token refresh.
+ */
+export async function confirmPassword(session, password, field) {
+  const user = await getUser(session.userId);
+  await consumeRateLimit(confirmationLimiter, session.id);
+  if (!(await isPasswordCorrect(user, password))) {
     throw new ValidationError('INCORRECT_PASSWORD', field, `${field} is incorrect`);
   }
+
+  await confirmationLimiter.delete(session.id);
+  return user;
 }

@@ -6,12 +6,14 @@ import { RefreshToken } from '../../../models/RefreshToken.js';
 import { Session } from '../../../models/Session.js';
 import { User } from '../../../models/User.js';
 import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
+import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { listUserWorkspaces } from '../../core/workspaces/memberLookup.js';
 import { signAccessToken } from './accessTokens.js';
+import { describeClient, saveKnownClient } from './knownClients.js';
 import { serializeUser } from '../../core/users/users.js';
 
-const REFRESH_TOKEN_TTL_DAYS = 30;
+export const REFRESH_TOKEN_TTL_DAYS = 30;
 const REFRESH_TOKEN_BYTE_COUNT = 32;
 
 function hashToken(refreshToken) {
@@ -38,13 +40,18 @@ export async function switchSessionWorkspace({ transaction }, session, workspace
   return signAccessToken(session, workspace);
 }
 
-export async function startSession(context, user) {
+/** @param {import('./knownClients.js').Client} client */
+export async function startSession(context, user, client) {
   const workspaces = await listUserWorkspaces(context, user.id);
   const workspace = workspaces.find(({ id }) => id === user.lastWorkspaceId) ?? workspaces[0];
+  // A deactivated member's session names the last workspace, which then opens on reactivation.
+  const workspaceId = workspace?.id ?? user.lastWorkspaceId;
   const session = await Session.create(
-    { userId: user.id, workspaceId: workspace?.id },
+    { userId: user.id, workspaceId, deviceName: client.device?.name },
     { transaction: context.transaction },
   );
+  await saveKnownClient(context, user.id, client);
+  await recordAccountEvent(context, user.id, 'sign_in', describeClient(client));
 
   return {
     accessToken: signAccessToken(session, workspace),
@@ -92,9 +99,10 @@ export function refreshSession({ refreshToken, workspaceId, switchesWorkspace = 
   });
 }
 
-async function deleteSessions(context, userId, condition = {}) {
-  await Session.destroy({ where: { ...condition, userId }, transaction: context.transaction });
+/** Returns the number of sessions that ended. */
+export function deleteSessions(context, userId, condition = {}) {
   publishAccessChangeAfterCommit(context, userId);
+  return Session.destroy({ where: { ...condition, userId }, transaction: context.transaction });
 }
 
 export async function endSession(refreshToken) {

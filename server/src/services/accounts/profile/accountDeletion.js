@@ -1,10 +1,14 @@
 import { ConflictError } from '../../../errors.js';
 import { User } from '../../../models/User.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
-import { updateUserMemberships } from '../workspaces/members.js';
-import { assertPasswordCorrect } from '../auth/passwords.js';
+import { listUserWorkspaces } from '../../core/workspaces/memberLookup.js';
+import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { requestPublicCode, verifyPublicCode } from '../auth/publicCodes.js';
+import { confirmPassword } from '../auth/passwords.js';
 import { endAllSessions } from '../auth/sessions.js';
-import { getUser } from '../../core/users/users.js';
+import { assertSecondStep } from '../twoStep/secondStep.js';
+import { reportOpenRecords } from '../workspaces/departures.js';
+import { updateUserMemberships } from '../workspaces/members.js';
 
 /** The error's details name each workspace that needs another admin, or deletion, first. */
 async function assertNotLastAdmin(userId) {
@@ -29,10 +33,22 @@ async function assertNotLastAdmin(userId) {
   }
 }
 
+async function reportDeletion({ displayName }, workspaces) {
+  for (const { id, memberId } of workspaces) {
+    const context = await findSystemContext(id, 'account');
+    if (context) {
+      await reportOpenRecords(context, { id: memberId, displayName }, 'member_account_deleted');
+    }
+  }
+}
+
 /** Member rows stay, inactive and with only the name, because the team's records refer to them. */
-export async function deleteAccount(userId, password) {
-  await assertPasswordCorrect(await getUser(userId), password, 'password');
+async function deleteUser(user, twoStepCode, client) {
+  const userId = user.id;
+  // A refusal after the second step would use up its code.
   await assertNotLastAdmin(userId);
+  await assertSecondStep(user, twoStepCode, client);
+  const workspaces = await listUserWorkspaces({}, userId);
 
   await queryRows(
     {},
@@ -45,4 +61,19 @@ export async function deleteAccount(userId, password) {
     await endAllSessions(context, userId);
     await User.destroy({ where: { id: userId }, transaction: context.transaction });
   });
+  await reportDeletion(user, workspaces);
+}
+
+export async function deleteAccount(session, { password, twoStepCode }, client) {
+  await deleteUser(await confirmPassword(session, password, 'password'), twoStepCode, client);
+}
+
+export function requestDeletionCode(email, client) {
+  return requestPublicCode('delete_account', email, client);
+}
+
+/** For the public page, whose visitor may have neither the app nor the password. */
+export async function deleteAccountByCode({ email, code, twoStepCode }, client) {
+  const { user } = await verifyPublicCode('delete_account', { email, code }, client);
+  await deleteUser(user, twoStepCode, client);
 }

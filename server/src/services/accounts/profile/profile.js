@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { Member } from '../../../models/Member.js';
 import { User } from '../../../models/User.js';
 import { listRolePermissions, ROLES_BY_PERMISSION } from '../../core/access/permissions.js';
@@ -13,7 +14,7 @@ import {
 import { updateUserMemberships } from '../workspaces/members.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { serializeWorkspace } from '../workspaces/workspaceSerialization.js';
-import { getUser, serializeUser } from '../../core/users/users.js';
+import { getUser, hasTwoStep, serializeUser } from '../../core/users/users.js';
 
 async function getMembership(userWorkspace) {
   const context = userWorkspace && (await findSystemContext(userWorkspace.id, 'account'));
@@ -32,10 +33,13 @@ async function getMembership(userWorkspace) {
 export async function getProfile(session) {
   const user = await getUser(session.userId);
   const workspaces = await listUserWorkspaces({}, user.id);
+  const sessionWorkspace = workspaces.find(({ id }) => id === session.workspaceId);
+  const needsTwoStepSetup = sessionWorkspace?.requiresTwoStep && !hasTwoStep(user);
 
   return {
     user: serializeUser(user),
-    ...(await getMembership(workspaces.find(({ id }) => id === session.workspaceId))),
+    ...(await getMembership(needsTwoStepSetup ? null : sessionWorkspace)),
+    twoStepRequiredBy: needsTwoStepSetup ? pick(sessionWorkspace, ['id', 'name']) : null,
     rolesByPermission: ROLES_BY_PERMISSION,
     workspaces,
     deactivatedWorkspaces: await listDeactivatedWorkspaces({}, user.id),

@@ -6,6 +6,7 @@ import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
 import { getActingMember } from '../../core/access/actors.js';
 import { consumeRateLimit, createSharedRateLimiter } from '../../core/access/rateLimits.js';
+import { notifyAdmins } from '../../core/notifications/notifications.js';
 import { assertEmailVerified, getUser, normalizeEmail } from '../../core/users/users.js';
 import { queueInvitationMail } from '../../mail/outgoing/accountMail.js';
 import {
@@ -86,8 +87,7 @@ export async function listPendingInvitations(user) {
   );
 }
 
-export async function acceptInvitation(session, invitationId) {
-  const user = await getUser(session.userId);
+async function getReceivedInvitation(user, invitationId) {
   assertEmailVerified(user);
 
   const invitation = await Invitation.findOne({
@@ -102,9 +102,25 @@ export async function acceptInvitation(session, invitationId) {
       'INVITATION_UNAVAILABLE',
     );
   }
+  return { invitation, workspaceContext };
+}
+
+export async function acceptInvitation(session, invitationId) {
+  const user = await getUser(session.userId);
+  const { invitation, workspaceContext } = await getReceivedInvitation(user, invitationId);
 
   return runInTransaction(workspaceContext, async (context) => {
     await deleteInvitation(context, invitationId);
     return joinWorkspace(context, { session, user, role: invitation.role });
+  });
+}
+
+export async function declineInvitation(session, invitationId) {
+  const user = await getUser(session.userId);
+  const { workspaceContext } = await getReceivedInvitation(user, invitationId);
+
+  await runInTransaction(workspaceContext, async (context) => {
+    await deleteInvitation(context, invitationId);
+    await notifyAdmins(context, { kind: 'invitation_declined', title: user.displayName });
   });
 }

@@ -1,7 +1,6 @@
 import { ConflictError } from '../../../errors.js';
 import { Invitation } from '../../../models/Invitation.js';
 import { Member } from '../../../models/Member.js';
-import { getActingMember } from '../../core/access/actors.js';
 import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
 import { switchSessionWorkspace } from '../auth/sessions.js';
 import {
@@ -65,19 +64,15 @@ export function updateMember(requestContext, memberId, changes) {
     const savedMember = await saveRecordChanges(context, Member, member, changes);
     await assertActiveAdminRemains(context);
 
-    if (changes.active) {
-      // Accepting an invitation from the inactive period would overwrite the member's role.
-      await deleteRecords(context, Invitation, { email: member.email });
+    if (savedMember.active) {
+      // Accepting one from an inactive period, or for a new address, would overwrite the role.
+      await deleteRecords(context, Invitation, { email: savedMember.email });
     }
     if (member.active && (!savedMember.active || savedMember.role !== member.role)) {
       publishAccessChangeAfterCommit(context, member.userId);
     }
     return serializeRecord(context, memberEntity, savedMember);
   });
-}
-
-export async function leaveWorkspace(context) {
-  await updateMember(context, getActingMember(context).id, { active: false });
 }
 
 /** Changes the user's member row in each workspace, active or not, one transaction a workspace. */

@@ -3,6 +3,7 @@ import { deburr } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { SyncClock } from '../../../models/SyncClock.js';
 import { Workspace } from '../../../models/Workspace.js';
+import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
 import { createSystemActor } from '../../core/access/actors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getUser } from '../../core/users/users.js';
@@ -12,6 +13,7 @@ import { replaceLogo } from '../../core/brand/logos.js';
 import { createDefaultPipeline } from '../../sales/opportunities/pipelines.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { assertCanRequireTwoStep } from '../twoStep/workspacePolicy.js';
 import { joinWorkspace } from './members.js';
 import { serializeWorkspace } from './workspaceSerialization.js';
 import { assertBusinessHours } from '../../core/workspaces/businessHours.js';
@@ -83,6 +85,9 @@ export async function updateWorkspace(context, changes) {
   if (changes.businessHours) {
     assertBusinessHours(changes.businessHours);
   }
+  if (changes.requiresTwoStep) {
+    await assertCanRequireTwoStep(context);
+  }
 
   const workspace = await runInTransaction(context, async (editContext) => {
     const { transaction, editedAt } = editContext;
@@ -90,6 +95,9 @@ export async function updateWorkspace(context, changes) {
     const before = await Workspace.findOne({ ...options, lock: transaction.LOCK.NO_KEY_UPDATE });
     if (changes.logoId !== undefined) {
       await replaceLogo(editContext, changes.logoId);
+    }
+    if (changes.requiresTwoStep) {
+      publishAccessChangeAfterCommit(editContext, context.workspaceId);
     }
 
     const [, [after]] = await Workspace.update(

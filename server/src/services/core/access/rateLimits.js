@@ -45,14 +45,6 @@ export async function consumeRateLimit(limiter, key) {
   }
 }
 
-/** Throws RateLimitError when `key` has no requests left, without counting one. */
-export async function assertRateLimitNotReached(limiter, key) {
-  const usage = await limiter.get(key).catch(throwDatabaseError);
-  if (usage?.remainingPoints === 0) {
-    throw new RateLimitError(limiter, usage.msBeforeNext);
-  }
-}
-
 /** Keeps email addresses out of the counter table, whose keys have a length limit. */
 export function buildEmailKey(email) {
   return createHash('sha256').update(normalizeEmail(email)).digest('hex');

@@ -27,6 +27,8 @@ function buildFailedMessageCondition(tableName, idColumnName) {
 // refresh_tokens precedes sessions, because a session expires with its last token.
 const EXPIRY_CONDITION_BY_TABLE = {
   verification_codes: 'expires_at < now()',
+  public_codes: 'expires_at < now()',
+  two_step_setups: 'expires_at < now()',
   refresh_tokens: 'expires_at < now()',
   sessions: `${buildAgeCondition('created_at', MIN_SESSION_RETENTION_DAYS)}
     AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id)`,

@@ -14,8 +14,12 @@ export function findUserByEmail(email) {
   return User.findOne({ where: { email: normalizeEmail(email) }, raw: true });
 }
 
+export function hasTwoStep(user) {
+  return Boolean(user.encryptedTwoStepSecret);
+}
+
 export function serializeUser(user) {
-  return pick(user, [
+  const fields = pick(user, [
     'id',
     'email',
     'displayName',
@@ -23,6 +27,11 @@ export function serializeUser(user) {
     'mutedNotificationKinds',
     'mutedEmailKinds',
   ]);
+  return {
+    ...fields,
+    hasTwoStep: hasTwoStep(user),
+    recoveryCodeCount: user.recoveryCodeHashes.length,
+  };
 }
 
 export function assertEmailVerified(user) {

@@ -29,11 +29,12 @@ export async function getAssignableMember(context, memberId, permission, field =
   return member;
 }
 
-/** Lists `{ id, name, role, memberId }` for each workspace in which the user is active. */
+/** Lists `{ id, name, role, memberId, requiresTwoStep }` for each active membership of the user. */
 export function listUserWorkspaces(context, userId) {
   return queryRows(
     context,
-    `SELECT workspaces.id, workspaces.name, members.role, members.id AS "memberId"
+    `SELECT workspaces.id, workspaces.name, members.role, members.id AS "memberId",
+       requires_two_step AS "requiresTwoStep"
      FROM members JOIN workspaces ON workspaces.id = members.workspace_id
      WHERE members.user_id = $userId AND members.active AND workspaces.deleted_at IS NULL
      ORDER BY members.created_at`,
