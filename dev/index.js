@@ -6,6 +6,7 @@ import { TurboModuleRegistry } from 'react-native';
 import { registerApp } from '../src/app/registerApp';
 import { createPlatform } from '../src/platform/createPlatform';
 import { createFakeBilling } from './FakeBilling';
+import { LEGAL_URLS } from './stand-ins/legalUrls';
 
 const DEV_SERVER_PORT = 4000;
 
@@ -15,4 +16,10 @@ function getDevServerUrl() {
   return `http://${new URL(scriptURL).hostname}:${DEV_SERVER_PORT}`;
 }
 
-registerApp(createPlatform({ apiUrl: getDevServerUrl(), billing: createFakeBilling() }));
+registerApp(
+  createPlatform({
+    apiUrl: getDevServerUrl(),
+    legalUrls: LEGAL_URLS,
+    billing: createFakeBilling(),
+  }),
+);

@@ -146,6 +146,8 @@ paths:
     $ref: openapi/auth.yaml#/paths/~1auth~1change-password
   /auth/logout-all:
     $ref: openapi/auth.yaml#/paths/~1auth~1logout-all
+  /auth/logout-others:
+    $ref: openapi/auth.yaml#/paths/~1auth~1logout-others
   /public/logos/{workspaceSlug}:
     $ref: openapi/brand.yaml#/paths/~1public~1logos~1{workspaceSlug}
   /bulk-jobs:
@@ -741,6 +743,8 @@ paths:
     $ref: openapi/invitations.yaml#/paths/~1invitations~1{id}~1resend
   /invitations/{id}/accept:
     $ref: openapi/invitations.yaml#/paths/~1invitations~1{id}~1accept
+  /invitations/{id}/decline:
+    $ref: openapi/invitations.yaml#/paths/~1invitations~1{id}~1decline
   /landing-pages:
     $ref: openapi/landing-pages.yaml#/paths/~1landing-pages
     post:
@@ -1266,8 +1270,20 @@ paths:
           $ref: "#/components/responses/Error"
   /me:
     $ref: openapi/profile.yaml#/paths/~1me
+  /me/sessions:
+    $ref: openapi/profile.yaml#/paths/~1me~1sessions
+  /me/sessions/{id}:
+    $ref: openapi/profile.yaml#/paths/~1me~1sessions~1{id}
+  /me/email-change:
+    $ref: openapi/profile.yaml#/paths/~1me~1email-change
+  /me/email-change/resend:
+    $ref: openapi/profile.yaml#/paths/~1me~1email-change~1resend
+  /me/email-change/confirm:
+    $ref: openapi/profile.yaml#/paths/~1me~1email-change~1confirm
   /me/delete:
     $ref: openapi/profile.yaml#/paths/~1me~1delete
+  /public/delete-account:
+    $ref: openapi/profile.yaml#/paths/~1public~1delete-account
   /quotes:
     $ref: openapi/quotes.yaml#/paths/~1quotes
     post:
@@ -2492,6 +2508,18 @@ paths:
     $ref: openapi/trash.yaml#/paths/~1trash~1restore
   /trash/{id}/restore:
     $ref: openapi/trash.yaml#/paths/~1trash~1{id}~1restore
+  /me/two-step/setup:
+    $ref: openapi/two-step.yaml#/paths/~1me~1two-step~1setup
+  /me/two-step/enable:
+    $ref: openapi/two-step.yaml#/paths/~1me~1two-step~1enable
+  /me/two-step/disable:
+    $ref: openapi/two-step.yaml#/paths/~1me~1two-step~1disable
+  /me/two-step/recovery-codes:
+    $ref: openapi/two-step.yaml#/paths/~1me~1two-step~1recovery-codes
+  /two-step-statuses:
+    $ref: openapi/two-step.yaml#/paths/~1two-step-statuses
+  /members/{id}/reset-two-step:
+    $ref: openapi/two-step.yaml#/paths/~1members~1{id}~1reset-two-step
   /workflow-runs:
     $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs
   /workflow-runs/{id}:
@@ -3020,6 +3048,10 @@ components:
       $ref: openapi/auth.yaml#/schemas/CurrentPassword
     VerificationCode:
       $ref: openapi/auth.yaml#/schemas/VerificationCode
+    PublicCode:
+      $ref: openapi/auth.yaml#/schemas/PublicCode
+    Device:
+      $ref: openapi/auth.yaml#/schemas/Device
     Registration:
       $ref: openapi/auth.yaml#/schemas/Registration
     Credentials:
@@ -3420,6 +3452,10 @@ components:
       $ref: openapi/profile.yaml#/schemas/ProfileUpdate
     AccountDeletion:
       $ref: openapi/profile.yaml#/schemas/AccountDeletion
+    EmailChange:
+      $ref: openapi/profile.yaml#/schemas/EmailChange
+    Session:
+      $ref: openapi/profile.yaml#/schemas/Session
     User:
       $ref: openapi/profile.yaml#/schemas/User
     Profile:
@@ -3658,6 +3694,18 @@ components:
       $ref: openapi/trash.yaml#/schemas/TrashEntity
     TrashEntry:
       $ref: openapi/trash.yaml#/schemas/TrashEntry
+    TwoStepCode:
+      $ref: openapi/two-step.yaml#/schemas/TwoStepCode
+    IdentityConfirmation:
+      $ref: openapi/two-step.yaml#/schemas/IdentityConfirmation
+    TwoStepActivation:
+      $ref: openapi/two-step.yaml#/schemas/TwoStepActivation
+    RecoveryCodes:
+      $ref: openapi/two-step.yaml#/schemas/RecoveryCodes
+    TwoStepSetup:
+      $ref: openapi/two-step.yaml#/schemas/TwoStepSetup
+    TwoStepStatus:
+      $ref: openapi/two-step.yaml#/schemas/TwoStepStatus
     WorkflowRunStatus:
       $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRunStatus
     WorkflowStep:
@@ -3765,6 +3813,7 @@ components:
         - email_replied
         - forwarding_requested
         - integration_reconnect_required
+        - invitation_declined
         - lead_assigned
         - lead_recaptured
         - leads_assigned
@@ -3773,6 +3822,8 @@ components:
         - meeting_accepted
         - meeting_declined
         - meeting_tentative
+        - member_account_deleted
+        - member_left
         - mentioned
         - opportunities_assigned
         - opportunities_imported
@@ -3836,6 +3887,7 @@ components:
         - DUPLICATE_RECORD
         - DUPLICATE_SKU
         - DUPLICATE_STAGE
+        - EMAIL_CHANGE_EXPIRED
         - EMAIL_NOT_DELIVERED
         - EMAIL_NOT_VERIFIED
         - EMAIL_TAKEN
@@ -3863,6 +3915,7 @@ components:
         - INVALID_PERIOD
         - INVALID_REFERENCE
         - INVALID_STATUS_TRANSITION
+        - INVALID_TWO_STEP_CODE
         - INVALID_VCARD
         - INVITATION_UNAVAILABLE
         - LANDING_PAGE_NOT_PUBLISHED
@@ -3878,6 +3931,7 @@ components:
         - MAIL_RELAY_FAILED
         - MEETING_ENDED
         - MEMBER_NOT_ASSIGNABLE
+        - MEMBER_OF_OTHER_WORKSPACE
         - MESSAGE_NOT_SEEN
         - METHOD_NOT_ALLOWED
         - NOT_A_MEMBER
@@ -3925,6 +3979,11 @@ components:
         - TICKET_NOT_RESOLVED
         - TOO_MANY_COLUMNS
         - TOO_MANY_ROWS
+        - TWO_STEP_CODE_REQUIRED
+        - TWO_STEP_ENFORCED
+        - TWO_STEP_NOT_ENABLED
+        - TWO_STEP_SETUP_EXPIRED
+        - TWO_STEP_SETUP_REQUIRED
         - UNAUTHENTICATED
         - UNCLOSED_QUOTE
         - UNKNOWN_MERGE_FIELD

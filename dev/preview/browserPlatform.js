@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createFakeBilling } from '../FakeBilling';
 import { createFakeLinks } from '../stand-ins/fakeLinks';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
+import { LEGAL_URLS } from '../stand-ins/legalUrls';
 import { browserFiles } from './browserFiles';
 import { browserPendingFiles } from './browserPendingFiles';
 import { DateTimePicker } from './components/DateTimePicker';
@@ -15,6 +16,12 @@ const keychain = {
   loadTokens: async () => JSON.parse(localStorage.getItem(TOKENS_STORAGE_KEY)),
   saveTokens: async (tokens) => localStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens)),
   clearTokens: async () => localStorage.removeItem(TOKENS_STORAGE_KEY),
+};
+
+const deviceLock = {
+  getUnlockMethod: async () => 'faceId',
+  authenticateUser: async ({ title }) => (window.confirm(title) ? 'confirmed' : 'cancelled'),
+  setPreviewHidden() {},
 };
 
 function subscribeToConnectivity(listener) {
@@ -37,8 +44,11 @@ function openWebUrl(url) {
 export function createBrowserPlatform(apiUrl) {
   return {
     apiUrl,
+    legalUrls: LEGAL_URLS,
+    deviceName: 'Browser preview',
     storage: createAsyncStorage('tercet'),
     keychain,
+    deviceLock,
     network: { subscribeToConnectivity },
     haptics: { triggerSelection() {}, triggerSuccess() {}, triggerWarning() {} },
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },

@@ -5,6 +5,8 @@ import { createFakeKeychain } from '../stand-ins/fakeKeychain';
 import { createFakeLinks } from '../stand-ins/fakeLinks';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
 import { createFakePendingFiles } from '../stand-ins/fakePendingFiles';
+import { LEGAL_URLS } from '../stand-ins/legalUrls';
+import { createFakeDeviceLock } from './fakeDeviceLock';
 import { createMemoryStorage } from './memoryStorage';
 
 function createFakeNetwork() {
@@ -26,8 +28,11 @@ function DateTimePicker(props) {
 export function createFakePlatform(apiUrl) {
   return {
     apiUrl,
+    legalUrls: LEGAL_URLS,
+    deviceName: 'Test phone',
     storage: createMemoryStorage(),
     keychain: createFakeKeychain(),
+    deviceLock: createFakeDeviceLock(),
     network: createFakeNetwork(),
     haptics: { triggerSelection: jest.fn(), triggerSuccess: jest.fn(), triggerWarning: jest.fn() },
     clipboard: { copyText: jest.fn() },

@@ -5,6 +5,8 @@ const AXIOS_TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 // A misconfigured proxy must not stop a phone's syncs for longer.
 const MAX_RETRY_AFTER_MS = 5 * 60_000;
 
+const MEMBERSHIP_ERROR_CODES = ['NOT_A_MEMBER', 'TWO_STEP_SETUP_REQUIRED'];
+
 export class ApiError extends Error {
   /** @param {import('./schema').components['schemas']['ApiError']} error */
   constructor({ status, code, message, details = [], isTimeout = false, retryAfterMs }) {
@@ -22,6 +24,11 @@ export class ApiError extends Error {
 function parseRetryAfterMs(header) {
   const delayMs = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - Date.now();
   return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_AFTER_MS) : undefined;
+}
+
+/** True when the user cannot use the workspace at all for now, whatever the request held. */
+export function isMembershipError(error) {
+  return MEMBERSHIP_ERROR_CODES.includes(error.code);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { ApiError } from './ApiError';
+import { ApiError, isMembershipError } from './ApiError';
 import { addIdempotencyKeys } from './idempotency';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
@@ -48,7 +48,7 @@ export function createApiClient({ httpClient, tokenManager, requiredClaims, onMe
     try {
       return await sendWithRefresh((accessToken) => httpClient.sendRequest(config, accessToken));
     } catch (error) {
-      if (error.code === 'NOT_A_MEMBER') {
+      if (isMembershipError(error)) {
         onMembershipChanged();
       }
       throw error;

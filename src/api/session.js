@@ -123,6 +123,16 @@ export function createSession(
     await enqueueTransition(() => closeProfile(state.getState().profile?.user.email));
   }
 
+  /** It must work offline, so it does not wait for the server. */
+  function endServerSession() {
+    const refreshToken = tokenManager.getTokens()?.refreshToken;
+    if (refreshToken) {
+      Promise.allSettled([
+        httpClient.sendRequest({ method: 'post', url: '/auth/logout', data: { refreshToken } }),
+      ]);
+    }
+  }
+
   async function openStoredProfile() {
     if (state.getState().isRestored) {
       return;
@@ -185,15 +195,16 @@ export function createSession(
       await reloadProfile();
     },
 
-    /** Removes the user's cache and outbox. It works offline, so it does not wait for the server. */
+    /** Ends the session, and keeps the user's cache and outbox for their next sign-in. */
+    async requireSignIn() {
+      endServerSession();
+      await expireSession();
+    },
+
+    /** Removes the user's cache and outbox. */
     async signOut() {
       const userPrefix = buildUserPrefix(lastUserId);
-      const refreshToken = tokenManager.getTokens()?.refreshToken;
-      if (refreshToken) {
-        Promise.allSettled([
-          httpClient.sendRequest({ method: 'post', url: '/auth/logout', data: { refreshToken } }),
-        ]);
-      }
+      endServerSession();
 
       await tokenManager.clearTokens();
       await enqueueTransition(async () => {

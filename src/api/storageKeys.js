@@ -1,4 +1,5 @@
 export const PROFILE_STORAGE_KEY = 'profile';
+export const DEVICE_ID_STORAGE_KEY = 'deviceId';
 export const FILE_INDEX_DIRECTORY = 'files/';
 
 const FILE_INDEX_KEY_PATTERN = new RegExp(`^user/[^/]+/cache/[^/]+/${FILE_INDEX_DIRECTORY}([^#]+)`);

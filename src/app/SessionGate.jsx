@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { ProfileContext, useSession } from '../api/sessionHooks';
 import { ErrorState } from '../design-system';
+import { AppLockGate } from '../features/appLock/components/AppLockGate';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
@@ -12,6 +13,11 @@ export function SessionGate() {
     session.getState,
   );
   const [restoreError, setRestoreError] = useState(null);
+  const [wasSignedOut, setWasSignedOut] = useState(false);
+
+  if (isRestored && !profile && !wasSignedOut) {
+    setWasSignedOut(true);
+  }
 
   const restoreSession = useCallback(
     () => session.restoreSession().catch(setRestoreError),
@@ -30,13 +36,15 @@ export function SessionGate() {
   }
   return (
     <ProfileContext value={profile}>
-      {workspaceSync ? (
-        <WorkspaceProvider key={workspaceSync.workspaceId} workspaceSync={workspaceSync}>
-          <RootNavigator sessionState="workspace" />
-        </WorkspaceProvider>
-      ) : (
-        <RootNavigator sessionState="onboarding" />
-      )}
+      <AppLockGate startsLocked={!wasSignedOut}>
+        {workspaceSync ? (
+          <WorkspaceProvider key={workspaceSync.workspaceId} workspaceSync={workspaceSync}>
+            <RootNavigator sessionState="workspace" />
+          </WorkspaceProvider>
+        ) : (
+          <RootNavigator sessionState="onboarding" />
+        )}
+      </AppLockGate>
     </ProfileContext>
   );
 }

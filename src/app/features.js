@@ -1,4 +1,5 @@
 import { activitiesFeature } from '../features/activities';
+import { appLockFeature } from '../features/appLock';
 import { auditFeature } from '../features/audit';
 import { authFeature } from '../features/auth';
 import { brandFeature } from '../features/brand';
@@ -33,6 +34,7 @@ import { quotesFeature } from '../features/quotes';
 import { reportsFeature } from '../features/reports';
 import { reviewFeature } from '../features/review';
 import { searchFeature } from '../features/search';
+import { securityFeature } from '../features/security';
 import { sequencesFeature } from '../features/sequences';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
@@ -76,6 +78,8 @@ export const FEATURES = [
   captureFeature,
   dataTransferFeature,
   membersFeature,
+  securityFeature,
+  appLockFeature,
   inboxesFeature,
   stagesFeature,
   leadRulesFeature,

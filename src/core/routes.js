@@ -12,6 +12,7 @@ export const AUDIT_LOG = 'AuditLog';
 export const FORGOT_PASSWORD = 'ForgotPassword';
 export const REGISTER = 'Register';
 export const RESET_PASSWORD = 'ResetPassword';
+export const SECOND_STEP = 'SecondStep';
 export const SIGN_IN = 'SignIn';
 export const VERIFY_EMAIL = 'VerifyEmail';
 
@@ -137,8 +138,10 @@ export const PRODUCT_FORM = 'ProductForm';
 export const PRODUCTS = 'Products';
 
 // profile
+export const CHANGE_EMAIL = 'ChangeEmail';
 export const CHANGE_NAME = 'ChangeName';
 export const CHANGE_PASSWORD = 'ChangePassword';
+export const CONFIRM_EMAIL_CHANGE = 'ConfirmEmailChange';
 export const DELETE_ACCOUNT = 'DeleteAccount';
 export const PROFILE = 'Profile';
 
@@ -158,6 +161,14 @@ export const REVIEW_ENTRIES = 'ReviewEntries';
 
 // search
 export const SEARCH = 'Search';
+
+// security
+export const DEVICES = 'Devices';
+export const DISABLE_TWO_STEP = 'DisableTwoStep';
+export const RECOVERY_CODES = 'RecoveryCodes';
+export const SIGN_IN_SECURITY = 'SignInSecurity';
+export const TWO_STEP = 'TwoStep';
+export const TWO_STEP_SETUP = 'TwoStepSetup';
 
 // sequences
 export const SEQUENCE_ADD_PEOPLE = 'SequenceAddPeople';

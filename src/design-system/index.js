@@ -37,6 +37,7 @@ export { Touchable } from './components/Touchable';
 export { Typography } from './components/Typography';
 export { ValueText } from './components/ValueText';
 export { ChoiceRow } from './dialogs/ChoiceRow';
+export { CoverableView } from './dialogs/CoverableView';
 export { DatePickerDialog } from './dialogs/DatePickerDialog';
 export { useDialogs } from './dialogs/useDialogs';
 export { BareTextInput } from './forms/BareTextInput';

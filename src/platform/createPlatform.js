@@ -7,6 +7,8 @@ import { startBackgroundSync } from './backgroundSync';
 import { readApiUrl, readLegalUrls } from './buildConfig';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
+import { deviceLock } from './deviceLock';
+import { getDeviceName } from './deviceName';
 import { pickFile } from './documentPicker';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
@@ -21,18 +23,22 @@ import { createStoreBilling } from './storeBilling';
 
 /**
  * Builds the phone's platform object. Call it once, outside React, because it registers the
- * handlers for background events. The debug entry passes its own `apiUrl` and `billing`.
+ * handlers for background events. The debug entry passes its own addresses and `billing`.
  */
 export function createPlatform({
   apiUrl = readApiUrl(),
-  billing = createStoreBilling(readLegalUrls()),
+  legalUrls = readLegalUrls(),
+  billing = createStoreBilling(legalUrls),
 } = {}) {
   const storage = createAsyncStorage('tercet');
 
   return {
     apiUrl,
+    legalUrls,
+    deviceName: getDeviceName(),
     storage,
     keychain,
+    deviceLock,
     network: createNetwork(),
     haptics,
     clipboard,

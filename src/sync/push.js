@@ -1,3 +1,4 @@
+import { isMembershipError } from '../api/ApiError';
 import { findPendingUpload, uploadPendingFile } from './fileUploads';
 import { removeSupersededValues } from './outboxCorrections';
 import { findWaitingItemIds, listEffects, listSendableItems } from './outboxItems';
@@ -154,7 +155,7 @@ async function sendFile(syncContext, item, upload) {
   try {
     await uploadPendingFile(syncContext, upload);
   } catch (error) {
-    if ([403, ...CONTENT_ERROR_STATUSES].includes(error.status)) {
+    if ([403, ...CONTENT_ERROR_STATUSES].includes(error.status) && !isMembershipError(error)) {
       await rejectItem(outbox, item, error);
       return;
     }

@@ -4,7 +4,7 @@ import { requireMember, requirePermission, requireUser } from '../middleware/aut
 import { limitAuthRequests } from '../middleware/rateLimit.js';
 
 const requireLimitedUser = [limitAuthRequests, requireUser];
-const requireAdmin = [requireMember, requirePermission('settings.manage')];
+const requireAdmin = [requireMember, requirePermission('workspace.manage')];
 
 export const twoStepRouter = Router()
   .post('/me/two-step/setup', requireLimitedUser, controller.startTwoStepSetup)

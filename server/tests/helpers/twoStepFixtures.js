@@ -1,13 +1,6 @@
-import { URI } from 'otpauth';
 import { FIXTURE_PASSWORD } from './accountFixtures.js';
 import { createHttpClient, readData } from './apiClient.js';
-
-const TIME_STEP_MS = 30_000;
-
-/** Reads the link as an authenticator app does. */
-export function generateAuthenticatorCode({ url }, stepOffset = 0) {
-  return URI.parse(url).generate({ timestamp: Date.now() + stepOffset * TIME_STEP_MS });
-}
+import { generateAuthenticatorCode } from './authenticator.js';
 
 export function postTwoStepAction({ http }, actionName, twoStepCode) {
   return http.post(`/me/two-step/${actionName}`).send({ password: FIXTURE_PASSWORD, twoStepCode });

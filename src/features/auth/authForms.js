@@ -6,10 +6,16 @@ export const displayNameRule = buildRequiredTextRule('Registration.displayName')
 export const newPasswordRule = buildRequiredTextRule('Password');
 export const currentPasswordRule = buildRequiredTextRule('CurrentPassword');
 
-// A code that is copied from a mail can include whitespace.
-const codeRule = buildRequiredTextRule('VerificationCode', 'auth:code.format').transform((text) =>
-  text.replace(/\s/g, ''),
-);
+/** A copied code can include whitespace. */
+export function buildCodeRule(schemaName, patternMessageKey = 'auth:code.format') {
+  return buildRequiredTextRule(schemaName, patternMessageKey).transform((text) =>
+    text.replace(/\s/g, ''),
+  );
+}
+
+export const twoStepCodeRule = buildCodeRule('TwoStepCode');
+
+export const secondStepResolver = yupResolver(object({ twoStepCode: twoStepCodeRule }));
 
 export const signInResolver = yupResolver(
   object({ email: requiredEmailRule, password: currentPasswordRule }),
@@ -19,10 +25,12 @@ export const registrationResolver = yupResolver(
   object({ displayName: displayNameRule, email: requiredEmailRule, password: newPasswordRule }),
 );
 
-export const verificationResolver = yupResolver(object({ code: codeRule }));
+export const verificationResolver = yupResolver(
+  object({ code: buildCodeRule('VerificationCode') }),
+);
 
 export const resetRequestResolver = yupResolver(object({ email: requiredEmailRule }));
 
 export const passwordResetResolver = yupResolver(
-  object({ code: codeRule, password: newPasswordRule }),
+  object({ code: buildCodeRule('PublicCode'), password: newPasswordRule }),
 );

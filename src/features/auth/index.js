@@ -2,6 +2,7 @@ import * as ROUTES from '../../core/routes';
 import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 import { RegisterScreen } from './screens/RegisterScreen';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+import { SecondStepScreen } from './screens/SecondStepScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { VerifyEmailScreen } from './screens/VerifyEmailScreen';
 import strings from './strings.json';
@@ -24,6 +25,7 @@ export const authFeature = {
       isForm: true,
     },
     { name: ROUTES.RESET_PASSWORD, component: ResetPasswordScreen, sessionStates: ['signedOut'] },
+    { name: ROUTES.SECOND_STEP, component: SecondStepScreen, sessionStates: ['signedOut'] },
     { name: ROUTES.VERIFY_EMAIL, component: VerifyEmailScreen },
   ],
 };

@@ -5,7 +5,7 @@ import { useFeedback } from '../../design-system';
 import { useDevicePreference } from '../../preferences/usePreference';
 import { useRecordEdits, useWorkspaceSync } from '../../sync/syncHooks';
 import { useCachedMatches } from '../../sync/useRecordList';
-import { LIST_SCREENS_BY_KIND } from './notificationKinds';
+import { LIST_PARAMS_BY_KIND, LIST_SCREENS_BY_KIND } from './notificationKinds';
 
 export function useUnreadNotifications() {
   return useCachedMatches('notifications', { read: false });
@@ -49,7 +49,8 @@ export function useOpenNotification() {
       // `navigate` would reuse an open detail screen, with another record's unsent input.
       navigation.dispatch(StackActions.push(recordType.detailScreen, { id: parentId }));
     } else {
-      navigation.navigate(LIST_SCREENS_BY_KIND[kind]?.find(canOpenScreen) ?? ROUTES.NOTIFICATIONS);
+      const screenName = LIST_SCREENS_BY_KIND[kind]?.find(canOpenScreen) ?? ROUTES.NOTIFICATIONS;
+      navigation.navigate(screenName, LIST_PARAMS_BY_KIND[kind]);
     }
   };
 }

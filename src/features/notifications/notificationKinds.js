@@ -21,6 +21,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Workflow from 'lucide-react-native/icons/workflow';
+import UserX from 'lucide-react-native/icons/user-x';
 import * as ROUTES from '../../core/routes';
 
 /**
@@ -77,6 +78,9 @@ const KINDS = {
   restore_failed: { icon: RotateCcw, tone: 'warning' },
   leads_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
   opportunities_imported: { topic: 'handovers', icon: FileUp, tone: 'neutral' },
+  invitation_declined: { topic: 'team', icon: MailX, tone: 'neutral' },
+  member_account_deleted: { topic: 'team', icon: UserX, tone: 'warning' },
+  member_left: { topic: 'team', icon: UserX, tone: 'warning' },
   forwarding_requested: { topic: 'connections', icon: Mail, tone: 'warning' },
   integration_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
   social_reconnect_required: { topic: 'connections', icon: Unplug, tone: 'danger' },
@@ -96,6 +100,9 @@ export const LIST_SCREENS_BY_KIND = {
   bulk_job_completed: [ROUTES.BULK_JOBS],
   bulk_job_incomplete: [ROUTES.BULK_JOBS],
   restore_failed: [ROUTES.TRASH],
+  invitation_declined: [ROUTES.MEMBERS],
+  member_account_deleted: [ROUTES.MEMBERS],
+  member_left: [ROUTES.MEMBERS],
   mail_held: [ROUTES.HELD_MAILS],
   spam_held: [ROUTES.SPAM],
   email_not_logged: [ROUTES.MAIL_SETTINGS],
@@ -103,6 +110,11 @@ export const LIST_SCREENS_BY_KIND = {
   leads_imported: [ROUTES.LEADS],
   opportunities_imported: [ROUTES.PIPELINE],
   social_reconnect_required: [ROUTES.SOCIAL_CONNECTIONS],
+};
+
+export const LIST_PARAMS_BY_KIND = {
+  member_account_deleted: { tabKey: 'deactivated' },
+  member_left: { tabKey: 'deactivated' },
 };
 
 export const TOPIC_SECTIONS = [
@@ -128,7 +140,11 @@ export const TOPIC_SECTIONS = [
       'handovers',
     ],
   },
-  { key: 'workspace', permission: 'settings.manage', topics: ['connections', 'emailDomain'] },
+  {
+    key: 'workspace',
+    permission: 'settings.manage',
+    topics: ['team', 'connections', 'emailDomain'],
+  },
 ];
 
 /** The kinds that the server emails while they stay unread, by their switch. */

@@ -14,6 +14,20 @@ export function endAllSessions(api) {
   return api.post('/auth/logout-all');
 }
 
-export function deleteAccount(api, password) {
-  return api.post('/me/delete', { password });
+/** @param {Schemas['EmailChange']} emailChange */
+export function requestEmailChange(api, emailChange) {
+  return api.post('/me/email-change', emailChange);
+}
+
+export function resendEmailChangeCode(api) {
+  return api.post('/me/email-change/resend');
+}
+
+export function confirmEmailChange(api, code) {
+  return api.post('/me/email-change/confirm', { code });
+}
+
+/** @param {Schemas['AccountDeletion']} identity */
+export function deleteAccount(api, identity) {
+  return api.post('/me/delete', identity);
 }

@@ -25,3 +25,7 @@ export function deleteWorkspace(api, workspaceId, name) {
 export function acceptInvitation(api, invitationId) {
   return api.post(`/invitations/${invitationId}/accept`);
 }
+
+export function declineInvitation(api, invitationId) {
+  return api.post(`/invitations/${invitationId}/decline`);
+}

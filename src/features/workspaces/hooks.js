@@ -8,6 +8,8 @@ import { isPendingChange } from '../../sync/outboxItems';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
 import { leaveWorkspace } from './api';
 
+export const ACCESS_POLL_INTERVAL_MS = 5000;
+
 /** The `{ id, name }` of the workspace that was open last, and its setter. */
 export function useLastWorkspace() {
   return useUserPreference('lastWorkspace');
@@ -27,6 +29,25 @@ export function useRefreshedProfile() {
   }, [session]);
 
   return useProfile();
+}
+
+/** A member who is kept out of a workspace has no socket that could report the return of access. */
+export function useAccessPolling() {
+  const session = useSession();
+  const { deactivatedWorkspaces, twoStepRequiredBy } = useProfile();
+  const canRegainAccess = deactivatedWorkspaces.length > 0 || Boolean(twoStepRequiredBy);
+
+  useEffect(() => {
+    if (!canRegainAccess) {
+      return undefined;
+    }
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') {
+        session.reloadProfileInBackground();
+      }
+    }, ACCESS_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [canRegainAccess, session]);
 }
 
 /**

@@ -45,9 +45,13 @@ test.each(Object.keys(BUILD_CONFIG))('throws when %s does not use HTTPS', (varia
   expect(() => createPlatform()).toThrow(variableName);
 });
 
-test('needs no build configuration when the entry passes apiUrl and billing', () => {
+test('needs no build configuration when the entry passes its own values', () => {
   Object.assign(Config, { API_URL: undefined, TERMS_URL: undefined, PRIVACY_URL: undefined });
-  const overrides = { apiUrl: 'http://localhost:4000', billing: { getPlan: jest.fn() } };
+  const overrides = {
+    apiUrl: 'http://localhost:4000',
+    legalUrls: {},
+    billing: { getPlan: jest.fn() },
+  };
 
   expect(createPlatform(overrides)).toMatchObject(overrides);
 });

@@ -75,6 +75,18 @@ test('keeps the note as rejected when its file is gone', async () => {
   expect(sync.outbox.listItems()).toMatchObject([{ error: { code: 'ATTACHMENT_NOT_FOUND' } }]);
 });
 
+test.each(['NOT_A_MEMBER', 'TWO_STEP_SETUP_REQUIRED'])(
+  'sends the note once %s has passed',
+  async (code) => {
+    uploadSpy.mockRejectedValueOnce(new ApiError({ status: 403, code }));
+
+    await sync.requestSync();
+    await sync.requestSync();
+
+    expect(workspace.listRecords('activities')).toHaveLength(1);
+  },
+);
+
 test('sends later changes after an upload times out', async () => {
   uploadSpy.mockRejectedValue(new ApiError({ code: NETWORK_ERROR_CODE, isTimeout: true }));
   await sync.edits.createRecord('leads', { lastName: 'Raman' });

@@ -23,7 +23,9 @@ beforeEach(async () => {
 
 describe('sign-in', () => {
   function postLoginFrom(http, values) {
-    return http.post('/auth/login').send({ email: user.email, password: FIXTURE_PASSWORD, ...values });
+    return http
+      .post('/auth/login')
+      .send({ email: user.email, password: FIXTURE_PASSWORD, ...values });
   }
 
   function buildDevice() {
@@ -100,7 +102,9 @@ describe('password reset', () => {
   test("mails the same code after a stranger's requests", async () => {
     const stranger = createHttpClient();
 
-    await repeatRequest(20, () => stranger.post('/auth/forgot-password').send({ email: user.email }));
+    await repeatRequest(20, () =>
+      stranger.post('/auth/forgot-password').send({ email: user.email }),
+    );
 
     expect(await requestResetCodes(user)).toEqual({ code, longCode });
     expect(await postPasswordReset(user, { code })).toHaveProperty('status', 200);

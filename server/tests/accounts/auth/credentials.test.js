@@ -1,7 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HistoryEntry } from '../../../src/models/HistoryEntry.js';
-import { createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../../helpers/accountFixtures.js';
+import {
+  createAdminClient,
+  FIXTURE_PASSWORD,
+  generateEmail,
+} from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
+import { generateAuthenticatorCode } from '../../helpers/authenticator.js';
 import { readError } from '../../helpers/responses.js';
 import {
   getWrongCode,
@@ -13,12 +18,7 @@ import {
   waitForCode,
   waitForMail,
 } from '../../helpers/sessionFixtures.js';
-import {
-  enableTwoStep,
-  generateAuthenticatorCode,
-  postActivation,
-  postTwoStepAction,
-} from '../../helpers/twoStepFixtures.js';
+import { enableTwoStep, postActivation, postTwoStepAction } from '../../helpers/twoStepFixtures.js';
 
 const INVALID_CODE = { status: 400, code: 'INVALID_CODE' };
 const EMAIL_TAKEN = { status: 409, code: 'EMAIL_TAKEN' };

@@ -13,7 +13,11 @@ let tablet;
 function logInDevice(name) {
   const credentials = { email: admin.user.email, password: FIXTURE_PASSWORD };
   const device = { id: randomUUID(), name };
-  return readSession(createHttpClient().post('/auth/login').send({ ...credentials, device }));
+  return readSession(
+    createHttpClient()
+      .post('/auth/login')
+      .send({ ...credentials, device }),
+  );
 }
 
 async function listOtherDeviceNames() {

@@ -1,10 +1,7 @@
 import { expect, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { consumeApiRequest } from '../../../src/middleware/rateLimit.js';
-import {
-  createAdminClient,
-  generateEmail,
-} from '../../helpers/accountFixtures.js';
+import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
 import { readError } from '../../helpers/responses.js';
 import { repeatRequest } from '../../helpers/sessionFixtures.js';

@@ -1,7 +1,17 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addMemberClient, createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../../helpers/accountFixtures.js';
+import {
+  addMemberClient,
+  createAdminClient,
+  FIXTURE_PASSWORD,
+  generateEmail,
+} from '../../helpers/accountFixtures.js';
 import { createHttpClient, readData } from '../../helpers/apiClient.js';
-import { getWrongCode, readCodes, requestResetCodes, waitForMail } from '../../helpers/sessionFixtures.js';
+import {
+  getWrongCode,
+  readCodes,
+  requestResetCodes,
+  waitForMail,
+} from '../../helpers/sessionFixtures.js';
 import { enableTwoStep } from '../../helpers/twoStepFixtures.js';
 
 let admin;
@@ -13,7 +23,10 @@ beforeEach(async () => {
 });
 
 describe.each([
-  ['member_account_deleted', () => rep.http.post('/me/delete').send({ password: FIXTURE_PASSWORD })],
+  [
+    'member_account_deleted',
+    () => rep.http.post('/me/delete').send({ password: FIXTURE_PASSWORD }),
+  ],
   ['member_left', () => rep.http.post(`/workspaces/${rep.workspace.id}/leave`)],
 ])('%s', (kind, postDeparture) => {
   test('notifies the admin of open records', async () => {
@@ -33,7 +46,10 @@ describe.each([
 
 describe('public page', () => {
   function postPage({ email }, values) {
-    return createHttpClient().post('/public/delete-account').type('form').send({ email, ...values });
+    return createHttpClient()
+      .post('/public/delete-account')
+      .type('form')
+      .send({ email, ...values });
   }
 
   async function requestCode(user) {

@@ -1,8 +1,14 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { User } from '../../../src/models/User.js';
 import { TWO_STEP_LIMITS } from '../../../src/services/accounts/twoStep/secondStep.js';
-import { createAdminClient, FIXTURE_PASSWORD, generateEmail } from '../../helpers/accountFixtures.js';
+import {
+  addMemberClient,
+  createAdminClient,
+  FIXTURE_PASSWORD,
+  generateEmail,
+} from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
+import { generateAuthenticatorCode } from '../../helpers/authenticator.js';
 import { readError } from '../../helpers/responses.js';
 import {
   postLogin,
@@ -15,7 +21,6 @@ import {
 } from '../../helpers/sessionFixtures.js';
 import {
   enableTwoStep,
-  generateAuthenticatorCode,
   postActivation,
   postTwoStepAction,
   postTwoStepLogin,
@@ -117,7 +122,10 @@ describe('with two-step sign-in', () => {
     await repeatRequest(TWO_STEP_LIMITS.sharedLimit, () => postTwoStepLogin(admin.user, wrongCode));
 
     expect(await postTwoStepLogin(admin.user, setup.nextCode)).toHaveProperty('status', 429);
-    expect(await postTwoStepLogin(admin.user, setup.recoveryCodes[0])).toHaveProperty('status', 200);
+    expect(await postTwoStepLogin(admin.user, setup.recoveryCodes[0])).toHaveProperty(
+      'status',
+      200,
+    );
   });
 
   test('resets the password only with the second step', async () => {
@@ -137,15 +145,22 @@ describe('with two-step sign-in', () => {
     ['/me/email-change', { email: generateEmail() }],
     ['/me/delete', {}],
   ])('%s refuses the password alone', async (path, values) => {
+    await addMemberClient(admin, 'admin');
+
     const response = admin.http.post(path).send({ password: FIXTURE_PASSWORD, ...values });
 
     expect(await readError(response)).toEqual(CODE_REQUIRED);
   });
 
   test('replaces every recovery code', async () => {
-    const { recoveryCodes } = await readData(postTwoStepAction(admin, 'recovery-codes', setup.nextCode));
+    const { recoveryCodes } = await readData(
+      postTwoStepAction(admin, 'recovery-codes', setup.nextCode),
+    );
 
-    expect(await postTwoStepLogin(admin.user, setup.recoveryCodes[0])).toHaveProperty('status', 400);
+    expect(await postTwoStepLogin(admin.user, setup.recoveryCodes[0])).toHaveProperty(
+      'status',
+      400,
+    );
     expect(await postTwoStepLogin(admin.user, recoveryCodes[0])).toHaveProperty('status', 200);
   });
 

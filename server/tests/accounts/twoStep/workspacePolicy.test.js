@@ -8,7 +8,9 @@ import { readError } from '../../helpers/responses.js';
 import { postLogin, waitForMail } from '../../helpers/sessionFixtures.js';
 import { enableTwoStep, postTwoStepAction } from '../../helpers/twoStepFixtures.js';
 
-const RESET_SCRIPT_PATH = fileURLToPath(new URL('../../../scripts/resetTwoStep.js', import.meta.url));
+const RESET_SCRIPT_PATH = fileURLToPath(
+  new URL('../../../scripts/resetTwoStep.js', import.meta.url),
+);
 
 let admin;
 let rep;
@@ -23,7 +25,10 @@ beforeEach(async () => {
 });
 
 test('refuses the requirement from an admin without two-step sign-in', async () => {
-  expect(await readError(patchRequirement())).toEqual({ status: 409, code: 'TWO_STEP_NOT_ENABLED' });
+  expect(await readError(patchRequirement())).toEqual({
+    status: 409,
+    code: 'TWO_STEP_NOT_ENABLED',
+  });
 });
 
 test('lists the members without two-step sign-in first', async () => {
@@ -90,7 +95,10 @@ describe('reset', () => {
   test('is refused for a member of a workspace that the admin does not manage', async () => {
     await readData(rep.http.post('/workspaces').send({ name: 'Harbor', currency: 'USD' }));
 
-    expect(await readError(postReset(rep))).toEqual({ status: 409, code: 'MEMBER_OF_OTHER_WORKSPACE' });
+    expect(await readError(postReset(rep))).toEqual({
+      status: 409,
+      code: 'MEMBER_OF_OTHER_WORKSPACE',
+    });
   });
 
   test('is refused for a deactivated member', async () => {

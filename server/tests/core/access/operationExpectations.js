@@ -212,15 +212,28 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /me/sessions': allowRoles(ROLES),
   'DELETE /me/sessions/{id}': {
     roles: ROLES,
-    createTarget: ({ clientsByRole }, role) => Session.create({ userId: clientsByRole[role].user.id }),
+    createTarget: ({ clientsByRole }, role) =>
+      Session.create({ userId: clientsByRole[role].user.id }),
   },
-  'POST /me/email-change': allowRoles(ROLES, { email: generateEmail(), password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /me/email-change': allowRoles(
+    ROLES,
+    { email: generateEmail(), password: WRONG_PASSWORD },
+    'INCORRECT_PASSWORD',
+  ),
   'POST /me/email-change/resend': allowRoles(ROLES),
   'POST /me/email-change/confirm': allowRoles(ROLES, { code: '000000' }, 'INVALID_CODE'),
   'POST /me/two-step/setup': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
   'POST /me/two-step/enable': allowRoles(ROLES, { code: '000000' }),
-  'POST /me/two-step/disable': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
-  'POST /me/two-step/recovery-codes': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
+  'POST /me/two-step/disable': allowRoles(
+    ROLES,
+    { password: WRONG_PASSWORD },
+    'INCORRECT_PASSWORD',
+  ),
+  'POST /me/two-step/recovery-codes': allowRoles(
+    ROLES,
+    { password: WRONG_PASSWORD },
+    'INCORRECT_PASSWORD',
+  ),
   'POST /me/delete': allowRoles(ROLES, { password: WRONG_PASSWORD }, 'INCORRECT_PASSWORD'),
   'POST /auth/verify-email': allowRoles(ROLES, { code: '000000' }),
   'POST /auth/resend-verification': allowRoles(ROLES),
@@ -254,7 +267,8 @@ export const EXPECTATION_BY_OPERATION = {
   'GET /two-step-statuses': { roles: ADMIN, isMemberOnly: true },
   'POST /members/{id}/reset-two-step': {
     roles: ADMIN,
-    createTarget: async ({ clientsByRole }) => (await addMemberClient(clientsByRole.admin, 'rep')).member,
+    createTarget: async ({ clientsByRole }) =>
+      (await addMemberClient(clientsByRole.admin, 'rep')).member,
   },
   'GET /members/{id}/reassignment': allowRoles(ADMIN),
   'POST /members/{id}/reassign': allowRoles(ADMIN, { targetMemberId: null }),

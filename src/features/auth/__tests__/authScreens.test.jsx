@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 
 async function renderSignedOutApp() {
@@ -81,4 +81,36 @@ test('requests another verification code', async () => {
 
   await screen.findByText('New code sent');
   expect(workspace.server.listRequests('POST /auth/resend-verification')).toHaveLength(1);
+});
+
+test('opens the privacy policy from the registration form', async () => {
+  const { platform } = await renderSignedOutApp();
+  await pressButton('Create an account');
+
+  await pressControl('link', 'Privacy Policy');
+
+  expect(platform.links.openedUrls).toEqual([platform.legalUrls.privacy]);
+});
+
+test('repeats a password reset with a recovery code, from the same device', async () => {
+  const { server, user } = await renderSignedOutApp();
+  const route = 'POST /auth/reset-password';
+  server.setResponse('POST /auth/forgot-password', null);
+  server.setResponse(route, server.accounts.issueTokens(user));
+  server.faults.failNextRequest(route, 400, 'TWO_STEP_CODE_REQUIRED');
+  await fillField('Work email', user.email);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await fillField('6-digit code', '1234 5678 9012 3456 7890');
+  await fillField('New password', 'new-password');
+  await pressButton('Save and sign in');
+
+  await pressButton('Use a recovery code');
+  await fillField('Recovery code', 'abcd-efgh-jkmn-pqrs');
+  await pressButton('Verify and sign in');
+
+  await screen.findAllByRole('tab');
+  const [firstBody, secondBody] = server.listRequests(route).map(({ body }) => body);
+  expect(firstBody).toMatchObject({ code: '12345678901234567890', device: { name: 'Test phone' } });
+  expect(secondBody).toEqual({ ...firstBody, twoStepCode: 'abcd-efgh-jkmn-pqrs' });
 });

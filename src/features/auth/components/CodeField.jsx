@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  spacing,
-  TextField,
-  textStyles,
-  useAction,
-  useFeedback,
-} from '../../../design-system';
+import { Column, useAction, useFeedback } from '../../../design-system';
+import { DigitsField } from './DigitsField';
+import { FieldLink } from './FieldLink';
 
 /** The field "code" of `form`. `onResend` requests another mail. */
 export function CodeField({ form, onResend, ...fieldProps }) {
@@ -23,32 +16,8 @@ export function CodeField({ form, onResend, ...fieldProps }) {
 
   return (
     <Column>
-      <TextField
-        form={form}
-        name="code"
-        kind="digits"
-        label={t('fields.code')}
-        autoComplete="one-time-code"
-        style={styles.input}
-        {...fieldProps}
-      />
-      <Button
-        variant="text"
-        size="compact"
-        label={t('code.resend')}
-        isLoading={isResending}
-        onPress={resendCode}
-        style={styles.resendButton}
-      />
+      <DigitsField form={form} name="code" label={t('fields.code')} {...fieldProps} />
+      <FieldLink label={t('code.resend')} isLoading={isResending} onPress={resendCode} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    fontFamily: textStyles.amountLarge.fontFamily,
-    fontSize: textStyles.amountLarge.fontSize,
-    letterSpacing: spacing.sm,
-  },
-  resendButton: { alignSelf: 'flex-end', marginRight: -spacing.md, marginBottom: -spacing.sm },
-});

@@ -8,7 +8,7 @@ import { resendVerificationCode, verifyEmail } from '../api';
 import { verificationResolver } from '../authForms';
 import { CodeField } from './CodeField';
 
-export function EmailVerificationForm({ onVerified }) {
+export function EmailVerificationForm({ onVerified, onChangeAddress }) {
   const { t } = useTranslation('auth');
   const session = useSession();
   const { showSuccess } = useFeedback();
@@ -40,6 +40,12 @@ export function EmailVerificationForm({ onVerified }) {
         isLoading={isSubmitting}
         disabled={Boolean(offlineReason)}
         onPress={submitForm}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        label={t('verify.changeAddress')}
+        onPress={onChangeAddress}
       />
     </Column>
   );

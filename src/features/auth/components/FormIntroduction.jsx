@@ -4,7 +4,7 @@ import { Column, IconTile, Typography } from '../../../design-system';
 export function FormIntroduction({ icon, tone, title, message }) {
   return (
     <Column gap="md">
-      <IconTile icon={icon} tone={tone} size={48} />
+      {icon && <IconTile icon={icon} tone={tone} size={48} />}
       <Column gap="xs">
         <Typography role="heading" variant="title">
           {title}

@@ -1,24 +1,23 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { FormScreen } from '../../../design-system';
-import { requestPasswordReset } from '../api';
 import { resetRequestResolver } from '../authForms';
 import { EmailField } from '../components/EmailField';
 import { FormIntroduction } from '../components/FormIntroduction';
+import { useAuthActions } from '../hooks';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
-  const { api } = useSession();
+  const { requestResetCode } = useAuthActions();
   const form = useForm({
     resolver: resetRequestResolver,
     defaultValues: { email: route.params.email },
   });
 
   async function requestCode({ email }) {
-    await requestPasswordReset(api, email);
+    await requestResetCode(email);
     // The screen stays in the stack, so that the user can go back and correct the address.
     form.reset({ email });
     if (navigation.isFocused()) {

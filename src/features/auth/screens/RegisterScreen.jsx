@@ -2,25 +2,21 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../api/sessionHooks';
-import { FormScreen, TextField } from '../../../design-system';
-import { registerUser } from '../api';
+import { Column, FormScreen, TextField, Typography } from '../../../design-system';
+import { LegalLinks } from '../../plan/components/LegalLinks';
 import { registrationResolver } from '../authForms';
 import { EmailField } from '../components/EmailField';
 import { FormIntroduction } from '../components/FormIntroduction';
 import { NewPasswordField } from '../components/PasswordFields';
+import { useAuthActions } from '../hooks';
 
 export function RegisterScreen() {
   const { t } = useTranslation('auth');
-  const session = useSession();
+  const { createAccount } = useAuthActions();
   const form = useForm({
     resolver: registrationResolver,
     defaultValues: { displayName: '', email: '', password: '' },
   });
-
-  async function createAccount(registration) {
-    await session.adoptTokens(await registerUser(session.api, registration));
-  }
 
   return (
     <FormScreen
@@ -45,6 +41,12 @@ export function RegisterScreen() {
       />
       <EmailField form={form} hint={t('register.emailHint')} nextField="password" />
       <NewPasswordField form={form} name="password" label={t('fields.password')} />
+      <Column>
+        <Typography variant="caption" color="textSecondary" align="center">
+          {t('register.legalNotice')}
+        </Typography>
+        <LegalLinks />
+      </Column>
     </FormScreen>
   );
 }

@@ -14,24 +14,34 @@ import {
   Typography,
   useFormSubmit,
 } from '../../../design-system';
-import { logInUser } from '../api';
 import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordFields';
+import { useFirstStep } from '../hooks';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const session = useSession();
   const { expiredEmail } = session.getState();
+  const signIn = useFirstStep('signIn');
   const form = useForm({
     resolver: signInResolver,
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (credentials) => {
-    await session.adoptTokens(await logInUser(session.api, credentials));
-  });
+  async function submitCredentials(credentials) {
+    try {
+      await signIn(credentials);
+    } catch (error) {
+      if (error.code !== 'RATE_LIMITED') {
+        throw error;
+      }
+      form.setError('root', { message: t('signIn.rateLimited') });
+    }
+  }
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, submitCredentials);
 
   return (
     <FormContent

@@ -168,3 +168,41 @@ test('revokes an invitation after confirmation', async () => {
   await screen.findByText('Invitation revoked');
   expect(workspace.server.listRequests(route)).toHaveLength(1);
 });
+
+describe('a pasted list', () => {
+  function listInvitedEmails() {
+    return workspace.listRecords('invitations').map(({ email }) => email);
+  }
+
+  beforeEach(async () => {
+    await renderScreen(workspace, 'InviteMember');
+    await fillField('Email', 'Ann <ann@example.com>; bo@example.com');
+  });
+
+  test('skips the address of a member', async () => {
+    workspace.server.faults.failNextRequest('POST /invitations', 409, 'ALREADY_MEMBER');
+
+    await pressButton('Send 2 invitations');
+
+    await screen.findByText(/1 person is already in the workspace/);
+    expect(listInvitedEmails()).toEqual(['bo@example.com']);
+  });
+
+  test('sends nothing while an entry is mistyped', async () => {
+    await fillField('Email', 'ann@example.com, bo@example');
+
+    await pressButton('Send invitation');
+
+    await screen.findByText('Correct or remove: bo@example');
+    expect(listInvitedEmails()).toEqual([]);
+  });
+
+  test('keeps the unsent addresses after a failure', async () => {
+    workspace.server.faults.failNextRequest('POST /invitations', 429, 'RATE_LIMITED');
+
+    await pressButton('Send 2 invitations');
+
+    await screen.findByText(/^Too many attempts/);
+    expect(screen.getByLabelText('Email').props.value).toBe('ann@example.com\nbo@example.com');
+  });
+});

@@ -102,3 +102,20 @@ test('stays on the profile when a save ends after its form was closed', async ()
   await screen.findByText(/^Password changed/);
   expect(screen.getByRole('button', { name: 'Change password' })).toBeOnTheScreen();
 });
+
+test('shows the new email address after its code is confirmed', async () => {
+  workspace.server.setResponse('POST /me/email-change', null);
+  workspace.server.setResponse('POST /me/email-change/confirm', { id: workspace.user.id });
+  await pressButton('Change email');
+  await fillField('New email', 'King@Example.com');
+  await fillField('Password', 'test-password');
+  await pressButton('Send code');
+  await screen.findByText(/sent to king@example\.com/);
+  await fillField('6-digit code', '123456');
+  workspace.user.email = 'king@example.com';
+
+  await pressButton('Confirm new email');
+
+  await screen.findByText('Email changed');
+  expect(screen.getByText(/^king.*example.*com$/)).toBeOnTheScreen();
+});

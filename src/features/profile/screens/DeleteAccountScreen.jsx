@@ -1,25 +1,23 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 import { useSession } from '../../../api/sessionHooks';
 import { useFeedback } from '../../../design-system';
-import { currentPasswordRule } from '../../auth/authForms';
 import { DeletionForm } from '../../auth/components/DeletionForm';
-import { PasswordField } from '../../auth/components/PasswordFields';
+import {
+  IDENTITY_FIELDS_BY_ERROR_CODE,
+  IdentityFields,
+} from '../../auth/components/IdentityFields';
+import { useIdentityForm } from '../../auth/hooks';
 import { deleteAccount } from '../api';
-
-const resolver = yupResolver(object({ password: currentPasswordRule }));
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('profile');
   const session = useSession();
   const { showSuccess } = useFeedback();
-  const form = useForm({ resolver, defaultValues: { password: '' } });
+  const form = useIdentityForm();
 
-  async function confirmDeletion({ password }) {
+  async function confirmDeletion(identity) {
     try {
-      await deleteAccount(session.api, password);
+      await deleteAccount(session.api, identity);
     } catch (error) {
       if (error.code !== 'LAST_ADMIN') {
         throw error;
@@ -41,9 +39,9 @@ export function DeleteAccountScreen() {
       form={form}
       submitLabel={t('delete.submit')}
       onSubmit={confirmDeletion}
-      fieldsByErrorCode={{ INCORRECT_PASSWORD: 'password' }}
+      fieldsByErrorCode={IDENTITY_FIELDS_BY_ERROR_CODE}
     >
-      <PasswordField form={form} name="password" hint={t('delete.passwordHint')} />
+      <IdentityFields form={form} hint={t('delete.passwordHint')} />
     </DeletionForm>
   );
 }

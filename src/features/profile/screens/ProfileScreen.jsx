@@ -1,3 +1,4 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -9,7 +10,9 @@ import { useProfile } from '../../../api/sessionHooks';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Notice, Screen, ScrollContent } from '../../../design-system';
+import { LegalLinks } from '../../plan/components/LegalLinks';
 import { ProfileHeader } from '../components/ProfileHeader';
+import { SecurityGroup } from '../components/SecurityGroup';
 import { SessionActions } from '../components/SessionActions';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -40,11 +43,17 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate(ROUTES.CHANGE_NAME)}
           />
           <ListItem
+            title={t('email.action')}
+            icon={AtSign}
+            onPress={() => navigation.navigate(ROUTES.CHANGE_EMAIL)}
+          />
+          <ListItem
             title={t('password.action')}
             icon={KeyRound}
             onPress={() => navigation.navigate(ROUTES.CHANGE_PASSWORD)}
           />
         </ListGroup>
+        <SecurityGroup />
         <ListGroup title={t('groups.preferences')}>
           <ThemeRow />
           {workspace && (
@@ -76,6 +85,7 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate(ROUTES.DELETE_ACCOUNT)}
           />
         </ListGroup>
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

@@ -90,3 +90,15 @@ test('sends no deletion request for a different name', async () => {
     workspace.server.listRequests(`POST /workspaces/${workspace.workspace.id}/delete`),
   ).toEqual([]);
 });
+
+test('declines an invitation after a confirmation', async () => {
+  const { server, invitation } = await renderInvitedApp();
+  const route = `POST /invitations/${invitation.id}/decline`;
+  server.setResponse(route, null);
+  await pressButton('Decline Globex');
+
+  await pressButton('Decline invitation');
+
+  await screen.findByText('Invitation declined');
+  expect(server.listRequests(route)).toHaveLength(1);
+});

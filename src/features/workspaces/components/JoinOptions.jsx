@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useProfile, useSession } from '../../../api/sessionHooks';
+import * as ROUTES from '../../../core/routes';
 import { Button, useAction, useFeedback } from '../../../design-system';
 import { EmailVerificationForm } from '../../auth/components/EmailVerificationForm';
 import { ReceivedInvitations } from './ReceivedInvitations';
@@ -10,6 +12,7 @@ import { WelcomeCard } from './WelcomeCard';
 /** The user's invitations, or the step that is missing before one can appear. */
 export function JoinOptions() {
   const { t } = useTranslation('workspaces');
+  const navigation = useNavigation();
   const session = useSession();
   const { user, invitations } = useProfile();
   const { showWarning } = useFeedback();
@@ -29,7 +32,7 @@ export function JoinOptions() {
         title={t('auth:verify.title')}
         message={t('welcome.verifyMessage', { email: user.email })}
       >
-        <EmailVerificationForm />
+        <EmailVerificationForm onChangeAddress={() => navigation.navigate(ROUTES.CHANGE_EMAIL)} />
       </WelcomeCard>
     );
   }

@@ -1,54 +1,90 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProfile, useSession } from '../../../api/sessionHooks';
 import {
   Avatar,
   Button,
+  layoutStyles,
   ListGroup,
   ListItem,
+  Row,
   spacing,
   useAction,
+  useDialogs,
   useFeedback,
 } from '../../../design-system';
-import { acceptInvitation } from '../api';
+import { acceptInvitation, declineInvitation } from '../api';
 import { usePushPendingChanges } from '../hooks';
 
-function InvitationRow({ invitation: { id, role, invitedByName, workspaceName }, disabled }) {
+function InvitationRow({ invitation: { id, role, invitedByName, workspaceName: name }, disabled }) {
   const { t } = useTranslation('workspaces');
   const session = useSession();
+  const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const pushPendingChanges = usePushPendingChanges();
 
-  const [joinWorkspace, isJoining] = useAction(async () => {
-    await pushPendingChanges();
+  async function answerInvitation(sendAnswer) {
     try {
-      await session.adoptTokens(await acceptInvitation(session.api, id));
+      return await sendAnswer(session.api, id);
     } catch (error) {
       if (error.code === 'INVITATION_UNAVAILABLE') {
         await session.reloadProfile();
       }
       throw error;
     }
-    showSuccess(t('invitations.joined', { name: workspaceName }));
+  }
+
+  const [joinWorkspace, isJoining] = useAction(async () => {
+    await pushPendingChanges();
+    await session.adoptTokens(await answerInvitation(acceptInvitation));
+    showSuccess(t('invitations.joined', { name }));
+  });
+
+  const [confirmDecline] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('invitations.declineTitle'),
+      message: t('invitations.declineMessage', { name }),
+      confirmLabel: t('invitations.declineConfirm'),
+    });
+    if (isConfirmed) {
+      await answerInvitation(declineInvitation);
+      await session.reloadProfile();
+      showSuccess(t('invitations.declined'));
+    }
   });
 
   return (
-    <ListItem
-      title={workspaceName}
-      description={t('invitations.description', { role: t(`roles.${role}`), name: invitedByName })}
-      leading={<Avatar name={workspaceName} size={40} />}
-      control={
+    <View>
+      <ListItem
+        title={name}
+        description={t('invitations.description', {
+          role: t(`roles.${role}`),
+          name: invitedByName,
+        })}
+        leading={<Avatar name={name} size={40} />}
+      />
+      <Row style={styles.actions}>
+        <Button
+          variant="tonal"
+          tone="neutral"
+          size="compact"
+          label={t('invitations.decline')}
+          aria-label={t('invitations.declineLabel', { name })}
+          disabled={disabled || isJoining}
+          onPress={confirmDecline}
+          style={layoutStyles.fill}
+        />
         <Button
           size="compact"
           label={t('invitations.join')}
-          aria-label={t('invitations.joinLabel', { name: workspaceName })}
+          aria-label={t('invitations.joinLabel', { name })}
           isLoading={isJoining}
           disabled={disabled}
           onPress={joinWorkspace}
-          style={styles.joinButton}
+          style={layoutStyles.fill}
         />
-      }
-    />
+      </Row>
+    </View>
   );
 }
 
@@ -69,9 +105,5 @@ export function ReceivedInvitations({ disabled }) {
 }
 
 const styles = StyleSheet.create({
-  joinButton: {
-    marginVertical: spacing.md,
-    marginRight: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
+  actions: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -40,7 +40,8 @@ function WorkspaceRow({ workspace: { id, name, role }, isCurrent, disabled }) {
 }
 
 export function WorkspaceList({ title, disabled }) {
-  const { workspace: currentWorkspace, workspaces } = useProfile();
+  const profile = useProfile();
+  const workspaces = profile.workspaces.filter(({ id }) => id !== profile.twoStepRequiredBy?.id);
 
   if (workspaces.length === 0) {
     return null;
@@ -51,7 +52,7 @@ export function WorkspaceList({ title, disabled }) {
         <WorkspaceRow
           key={workspace.id}
           workspace={workspace}
-          isCurrent={workspace.id === currentWorkspace?.id}
+          isCurrent={workspace.id === profile.workspace?.id}
           disabled={disabled}
         />
       ))}

@@ -1,7 +1,12 @@
 import { NotFoundError } from '../../../errors.js';
 import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
-import { deleteSessions, endAllSessions, endOtherSessions, REFRESH_TOKEN_TTL_DAYS } from './sessions.js';
+import {
+  deleteSessions,
+  endAllSessions,
+  endOtherSessions,
+  REFRESH_TOKEN_TTL_DAYS,
+} from './sessions.js';
 
 /** Lists the current session first. A session was last active when its newest token was issued. */
 export function listSessions({ id, userId }) {

@@ -1,0 +1,4 @@
+export const LEGAL_URLS = {
+  terms: 'https://example.com/terms',
+  privacy: 'https://example.com/privacy',
+};

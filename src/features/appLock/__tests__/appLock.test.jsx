@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
+import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { LOCK_TIMEOUT_MS } from '../hooks';
+
+const LOCKED_TITLE = 'Tercet is locked';
+
+const appStateListeners = new Set();
+
+let workspace;
+let deviceLock;
+
+function changeAppState(appState) {
+  return act(async () => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+async function leaveApp(durationMs) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() - durationMs);
+  await changeAppState('background');
+  clock.mockRestore();
+  await changeAppState('active');
+}
+
+beforeEach(async () => {
+  AppState.addEventListener.mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  workspace = await createTestWorkspace();
+  deviceLock = workspace.platform.deviceLock;
+  await renderScreen(workspace, 'Profile');
+  await pressControl('switch', 'App lock');
+  deviceLock.outcome = 'cancelled';
+});
+
+test('hides the content in the task switcher', async () => {
+  await changeAppState('inactive');
+
+  expect(screen.getByLabelText('Tercet’s content is hidden')).toBeOnTheScreen();
+  expect(deviceLock.isPreviewHidden).toBe(true);
+});
+
+test.each([
+  [0, false],
+  [LOCK_TIMEOUT_MS, true],
+  [-LOCK_TIMEOUT_MS, true],
+])('after %i ms in the background, locked is %s', async (durationMs, isLocked) => {
+  await leaveApp(durationMs);
+
+  expect(screen.queryByText(LOCKED_TITLE) !== null).toBe(isLocked);
+  expect(screen.queryByText('Change name') === null).toBe(isLocked);
+});
+
+test('starts locked', async () => {
+  screen.unmount();
+
+  await renderApp(workspace);
+
+  expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
+});
+
+test('keeps typed text until the app is unlocked', async () => {
+  await pressButton('Change name');
+  await fillField('Your name', 'Ada King');
+  await leaveApp(LOCK_TIMEOUT_MS);
+  deviceLock.outcome = 'confirmed';
+
+  await pressButton('Unlock');
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ada King');
+});
+
+test("unlocks with the password, and keeps the user's stored data", async () => {
+  const storageKey = `user/${workspace.user.id}/marker`;
+  await workspace.platform.storage.setItem(storageKey, 'stored');
+  await leaveApp(LOCK_TIMEOUT_MS);
+
+  await pressButton('Sign in with password');
+  await fillField('Password', 'test-password');
+  await pressButton('Sign in');
+
+  await screen.findAllByRole('tab');
+  expect(await workspace.platform.storage.getItem(storageKey)).toBe('stored');
+});
+
+test('stays on when the prompt to turn it off is cancelled', async () => {
+  await pressControl('switch', 'App lock');
+
+  expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+});

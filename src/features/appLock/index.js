@@ -1,0 +1,3 @@
+import strings from './strings.json';
+
+export const appLockFeature = { name: 'appLock', strings };
