@@ -1,4 +1,5 @@
 import { createBillingError } from '../src/platform/billingError';
+import { generateId } from '../src/utils/ids';
 
 const PURCHASE_OUTCOMES = ['success', 'cancelled', 'refused', 'unreachable'];
 
@@ -7,10 +8,16 @@ const OFFERS = [
   { planId: 'business', priceLabel: '$79.00' },
 ];
 
-/** An in-memory BillingService. `setOutcome` selects the store's response to later calls. */
+const STORE_NAME = 'app_store';
+
+/**
+ * An in-memory BillingService. `setOutcome` selects the store's response to later calls. Its
+ * receipts are unsigned, so only the dev server accepts them.
+ */
 export function createFakeBilling() {
+  const purchaseId = generateId();
   let outcome = 'success';
-  let currentPlanId = 'free';
+  let subscription = { planId: 'free' };
 
   function assertStoreReachable() {
     if (outcome === 'unreachable') {
@@ -19,6 +26,7 @@ export function createFakeBilling() {
   }
 
   return {
+    store: STORE_NAME,
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
 
     setOutcome(nextOutcome) {
@@ -32,10 +40,10 @@ export function createFakeBilling() {
 
     async getPlan() {
       assertStoreReachable();
-      return { planId: currentPlanId, offers: OFFERS };
+      return { ...subscription, offers: OFFERS };
     },
 
-    async purchase(planId) {
+    async purchase(planId, workspaceId) {
       assertStoreReachable();
       if (outcome === 'cancelled') {
         throw createBillingError('PURCHASE_CANCELLED', `The purchase of "${planId}" was cancelled`);
@@ -44,13 +52,15 @@ export function createFakeBilling() {
         throw createBillingError('PURCHASE_REFUSED', `The purchase of "${planId}" was refused`);
       }
 
-      currentPlanId = planId;
-      return { planId };
+      const productId = `com.tercet.crm.${planId}`;
+      const signedData = JSON.stringify({ purchaseId, productId, workspaceId });
+      subscription = { planId, receipt: { store: STORE_NAME, signedData } };
+      return subscription;
     },
 
     async restore() {
       assertStoreReachable();
-      return { planId: currentPlanId };
+      return subscription;
     },
   };
 }

@@ -1183,6 +1183,12 @@ paths:
           $ref: "#/components/responses/Empty"
         default:
           $ref: "#/components/responses/Error"
+  /plan:
+    $ref: openapi/plan.yaml#/paths/~1plan
+  /plan/receipts:
+    $ref: openapi/plan.yaml#/paths/~1plan~1receipts
+  /public/app-store/notifications:
+    $ref: openapi/plan.yaml#/paths/~1public~1app-store~1notifications
   /products:
     $ref: openapi/products.yaml#/paths/~1products
     post:
@@ -2520,6 +2526,61 @@ paths:
     $ref: openapi/two-step.yaml#/paths/~1two-step-statuses
   /members/{id}/reset-two-step:
     $ref: openapi/two-step.yaml#/paths/~1members~1{id}~1reset-two-step
+  /webhook-endpoints:
+    $ref: openapi/webhook-endpoints.yaml#/paths/~1webhook-endpoints
+  /webhook-endpoints/{id}:
+    $ref: openapi/webhook-endpoints.yaml#/paths/~1webhook-endpoints~1{id}
+    patch:
+      operationId: updateWebhookEndpoint
+      tags:
+        - Webhooks
+      summary: Update a webhook endpoint
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              unevaluatedProperties: false
+              allOf:
+                - $ref: "#/components/schemas/WebhookEndpointFields"
+              required: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - data
+                properties:
+                  data:
+                    $ref: "#/components/schemas/WebhookEndpoint"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteWebhookEndpoint
+      tags:
+        - Webhooks
+      summary: Delete a webhook endpoint
+      parameters:
+        - $ref: "#/components/parameters/RecordId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "200":
+          $ref: "#/components/responses/Empty"
+        default:
+          $ref: "#/components/responses/Error"
+  /webhook-endpoints/{id}/deliveries:
+    $ref: openapi/webhook-endpoints.yaml#/paths/~1webhook-endpoints~1{id}~1deliveries
+  /webhook-endpoints/{id}/test:
+    $ref: openapi/webhook-endpoints.yaml#/paths/~1webhook-endpoints~1{id}~1test
+  /webhook-deliveries/{id}/resend:
+    $ref: openapi/webhook-endpoints.yaml#/paths/~1webhook-deliveries~1{id}~1resend
   /workflow-runs:
     $ref: openapi/workflow-runs.yaml#/paths/~1workflow-runs
   /workflow-runs/{id}:
@@ -3007,6 +3068,10 @@ components:
       $ref: openapi/exports.yaml#/responses/CsvFile
     Import:
       $ref: openapi/imports.yaml#/responses/Import
+    WorkspacePlan:
+      $ref: openapi/plan.yaml#/responses/WorkspacePlan
+    WebhookDelivery:
+      $ref: openapi/webhook-endpoints.yaml#/responses/WebhookDelivery
   schemas:
     ActivityKind:
       $ref: openapi/activities.yaml#/schemas/ActivityKind
@@ -3434,6 +3499,16 @@ components:
       $ref: openapi/pipelines.yaml#/schemas/SalesPipeline
     SalesPipelineDelete:
       $ref: openapi/pipelines.yaml#/schemas/SalesPipelineDelete
+    PlanId:
+      $ref: openapi/plan.yaml#/schemas/PlanId
+    StoreName:
+      $ref: openapi/plan.yaml#/schemas/StoreName
+    StoreReceipt:
+      $ref: openapi/plan.yaml#/schemas/StoreReceipt
+    PlanLimits:
+      $ref: openapi/plan.yaml#/schemas/PlanLimits
+    WorkspacePlan:
+      $ref: openapi/plan.yaml#/schemas/WorkspacePlan
     UnitPrice:
       $ref: openapi/products.yaml#/schemas/UnitPrice
     Percent:
@@ -3706,6 +3781,26 @@ components:
       $ref: openapi/two-step.yaml#/schemas/TwoStepSetup
     TwoStepStatus:
       $ref: openapi/two-step.yaml#/schemas/TwoStepStatus
+    WebhookEventType:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookEventType
+    WebhookEndpointFields:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookEndpointFields
+    WebhookEndpointCreate:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookEndpointCreate
+    WebhookEndpointUpdate:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookEndpointUpdate
+    WebhookEndpoint:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookEndpoint
+    NewWebhookEndpoint:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/NewWebhookEndpoint
+    WebhookPayload:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookPayload
+    WebhookDeliveryStatus:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookDeliveryStatus
+    WebhookFailureReason:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookFailureReason
+    WebhookDelivery:
+      $ref: openapi/webhook-endpoints.yaml#/schemas/WebhookDelivery
     WorkflowRunStatus:
       $ref: openapi/workflow-runs.yaml#/schemas/WorkflowRunStatus
     WorkflowStep:
@@ -3831,6 +3926,7 @@ components:
         - opportunity_lost
         - opportunity_reopened
         - opportunity_won
+        - plan_ended
         - post_changed
         - post_failed
         - quote_accepted
@@ -3847,6 +3943,8 @@ components:
         - ticket_replied
         - ticket_unassigned
         - tickets_assigned
+        - webhook_disabled
+        - webhook_failing
         - workflow_alert
         - workflow_failed
     ErrorCode:
@@ -3865,6 +3963,7 @@ components:
         - BODY_REQUIRED
         - CAMPAIGNS_PAUSED
         - CAMPAIGN_ALREADY_SENT
+        - CAMPAIGN_MAIL_LIMIT_REACHED
         - CAMPAIGN_NOT_EDITABLE
         - CAMPAIGN_NOT_FAILED
         - CAMPAIGN_NOT_SCHEDULED
@@ -3930,6 +4029,7 @@ components:
         - MAIL_LIMIT_REACHED
         - MAIL_RELAY_FAILED
         - MEETING_ENDED
+        - MEMBER_LIMIT_REACHED
         - MEMBER_NOT_ASSIGNABLE
         - MEMBER_OF_OTHER_WORKSPACE
         - MESSAGE_NOT_SEEN
@@ -3947,6 +4047,8 @@ components:
         - POSTAL_ADDRESS_REQUIRED
         - POST_NOT_EDITABLE
         - PROVIDER_NOT_CONFIGURED
+        - PURCHASE_INVALID
+        - PURCHASE_IN_USE
         - QUOTE_EMPTY
         - QUOTE_EXPIRED
         - QUOTE_FROZEN
@@ -3972,6 +4074,8 @@ components:
         - SESSION_EXPIRED
         - SLUG_TAKEN
         - SOURCE_NOT_DELETABLE
+        - STORAGE_LIMIT_REACHED
+        - STORE_NOT_CONFIGURED
         - SUBJECT_REQUIRED
         - SUPPRESSION_NOT_DELETABLE
         - SURVEY_ALREADY_SENT
@@ -3997,6 +4101,8 @@ components:
         - VENDOR_REJECTED
         - VENDOR_UNAVAILABLE
         - VERSION_OUTDATED
+        - WEBHOOK_ADDRESS_REFUSED
+        - WEBHOOK_URL_INVALID
         - WORKFLOW_DISABLED
         - WORKFLOW_FIELD_UNAVAILABLE
         - WORKFLOW_NEVER_RUNS

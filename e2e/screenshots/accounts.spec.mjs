@@ -177,8 +177,11 @@ test('invitations', async ({ page }) => {
 });
 
 test('plan', async ({ page }) => {
-  await signIn(page, await createDemoClient('admin'));
+  const admin = await createAdminClient();
+  await admin.sendRequest('POST', '/invitations', { email: generateEmail(), role: 'rep' });
+  await signIn(page, admin);
   await openMenuPath(page, 'Settings', 'Plan');
+  await expect(getButton(page, 'Choose Team')).toBeEnabled();
   await captureScreen(page, 'plan/free');
   await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('link', { name: 'Privacy Policy' }).scrollIntoViewIfNeeded();
@@ -187,12 +190,13 @@ test('plan', async ({ page }) => {
   for (const outcome of ['cancelled', 'refused', 'success']) {
     await setBillingOutcome(page, outcome);
     await pressButton(page, 'Choose Team');
+    await expect(getButton(page, 'Choose Business')).toBeEnabled();
     await captureScreen(page, `plan/purchase-${outcome}`);
   }
 
   await pressButton(page, 'Back');
   await setBillingOutcome(page, 'unreachable');
   await pressButton(page, 'Plan');
-  await expect(page.getByLabel('Last known plan: Team')).toBeVisible();
+  await expect(getText(page, /^Can’t reach the store/)).toBeVisible();
   await captureScreen(page, 'plan/store-unreachable');
 });

@@ -3,6 +3,7 @@ import express from 'express';
 import { createMailTransports } from '../src/config/mailTransport.js';
 import { settings } from '../src/config/settings.js';
 import { startServer } from '../src/server.js';
+import { fakeStore } from './fakeStore.js';
 import { createDnsRouter } from './mail/dnsRouter.js';
 import { createMailRouter } from './mail/mailRouter.js';
 import { seedDemoWorkspace } from './seed/index.js';
@@ -18,6 +19,7 @@ export async function startDevServer(mailRecorder, dnsServer) {
   const stopServer = await startServer({
     ...createMailTransports(mailRecorder.smtpUrl),
     vendors: vendorMocks.vendors,
+    stores: { app_store: fakeStore },
   });
   await seedDemoWorkspace(vendorMocks);
 
@@ -25,6 +27,7 @@ export async function startDevServer(mailRecorder, dnsServer) {
     .use(createMailRouter(mailRecorder))
     .use(createDnsRouter(dnsServer))
     .use(surveyRouter)
+    .post('/webhooks/:status', ({ params }, response) => response.sendStatus(Number(params.status)))
     .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(devToolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');
 

@@ -15,6 +15,7 @@ export function applyDevEnvironment() {
     JWT_SECRET: 'a'.repeat(64),
     ENCRYPTION_KEY: 'b'.repeat(64),
     MAIL_DOMAIN: 'mail.tercet.example',
+    WEBHOOK_ALLOWED_ADDRESSES: '127.0.0.1',
     LOG_LEVEL: 'warn',
   };
 

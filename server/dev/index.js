@@ -9,11 +9,13 @@ import {
   dropDatabase,
 } from './databases.js';
 import { applyDevEnvironment } from './environment.js';
+import { DEV_PLAN_LIMITS } from './fakeStore.js';
 import { startDnsServer } from './mail/dnsServer.js';
 import { startMailRecorder } from './mail/mailRecorder.js';
 
 const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
 applyDevEnvironment();
+process.env.PLAN_LIMITS ??= JSON.stringify(DEV_PLAN_LIMITS);
 // Stored connections hold the vendor mocks' address, so a lasting database needs a fixed port.
 process.env.VENDOR_MOCK_PORT ??= options['temporary-database'] ? '0' : '4010';
 

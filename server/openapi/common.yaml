@@ -168,9 +168,8 @@ schemas:
             message: { type: string }
             recordId: { $ref: '#/schemas/Id' }
             memberName: { type: string, description: Who already did what the request asks for. }
-            limit: { type: integer, description: The daily mail limit that refused the request. }
-            remainingCount:
-              { type: integer, description: The recipients that `limit` still allows. }
+            limit: { type: integer, description: The limit that refused the request. }
+            remainingCount: { type: integer, description: What `limit` still allows. }
 
 enumValues:
   ErrorCode:

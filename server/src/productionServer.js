@@ -3,6 +3,7 @@ import { createMailTransports } from './config/mailTransport.js';
 import { settings } from './config/settings.js';
 import { readVendorSettings } from './config/vendorSettings.js';
 import { startServer } from './server.js';
+import { createStores } from './services/vendors/stores/stores.js';
 
 /** Starts the server with the real relay and vendors, and drains it on SIGINT or SIGTERM. */
 export async function runProductionServer() {
@@ -15,6 +16,7 @@ export async function runProductionServer() {
   const stopServer = await startServer({
     ...createMailTransports(settings.smtpUrl, settings.mailDomain),
     vendors: readVendorSettings(process.env),
+    stores: createStores(settings.stores),
   });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

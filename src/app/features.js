@@ -10,6 +10,7 @@ import { contactsFeature } from '../features/contacts';
 import { customFieldsFeature } from '../features/customFields';
 import { dashboardFeature } from '../features/dashboard';
 import { dataTransferFeature } from '../features/dataTransfer';
+import { developersFeature } from '../features/developers';
 import { emailDomainFeature } from '../features/emailDomain';
 import { filesFeature } from '../features/files';
 import { forecastFeature } from '../features/forecast';
@@ -95,6 +96,7 @@ export const FEATURES = [
   emailDomainFeature,
   profileFeature,
   planFeature,
+  developersFeature,
   notificationsFeature,
   meetingsFeature,
   pendingChangesFeature,

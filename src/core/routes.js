@@ -130,6 +130,13 @@ export const PIPELINE = 'Pipeline';
 // pendingChanges
 export const PENDING_CHANGES = 'PendingChanges';
 
+// developers
+export const API_KEYS = 'ApiKeys';
+export const API_KEY_FORM = 'ApiKeyForm';
+export const WEBHOOKS = 'Webhooks';
+export const WEBHOOK_DETAIL = 'WebhookDetail';
+export const WEBHOOK_FORM = 'WebhookForm';
+
 // plan
 export const PLAN = 'Plan';
 

@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { createBillingError } from './billingError';
 
@@ -10,16 +10,20 @@ const PAID_PLANS = [
 
 /**
  * BillingService on the store's own billing. The TercetBilling native module (BillingModule.kt,
- * BillingModule.swift) rejects with the codes of `createBillingError`.
+ * BillingModule.swift) rejects with the codes of `createBillingError`. Each method resolves to the
+ * store account's `planId` and, for a paid one, the signed `receipt` that the server verifies.
  * @param {{ terms: string, privacy: string }} legalUrls The pages that an offer must link to.
  */
 export function createStoreBilling(legalUrls) {
   const { TercetBilling } = NativeModules;
+  const store = Platform.OS === 'ios' ? 'app_store' : 'google_play';
 
-  async function getActivePlanId() {
-    const activeProductIds = await TercetBilling.getActiveProductIds();
-    const plan = PAID_PLANS.findLast(({ productId }) => activeProductIds.includes(productId));
-    return plan?.planId ?? 'free';
+  async function getSubscription() {
+    const receiptsByProductId = await TercetBilling.getActiveReceipts();
+    const plan = PAID_PLANS.findLast(({ productId }) => productId in receiptsByProductId);
+    return plan
+      ? { planId: plan.planId, receipt: { store, ...receiptsByProductId[plan.productId] } }
+      : { planId: 'free' };
   }
 
   async function listOffers() {
@@ -33,14 +37,16 @@ export function createStoreBilling(legalUrls) {
   }
 
   return {
+    store,
     legalUrls,
 
     async getPlan() {
-      const [planId, offers] = await Promise.all([getActivePlanId(), listOffers()]);
-      return { planId, offers };
+      const [subscription, offers] = await Promise.all([getSubscription(), listOffers()]);
+      return { ...subscription, offers };
     },
 
-    async purchase(planId) {
+    /** The store signs `workspaceId` into the purchase, which then serves only that workspace. */
+    async purchase(planId, workspaceId) {
       const plan = PAID_PLANS.find((paidPlan) => paidPlan.planId === planId);
       if (!plan) {
         throw createBillingError(
@@ -49,15 +55,15 @@ export function createStoreBilling(legalUrls) {
         );
       }
 
-      await TercetBilling.purchase(plan.productId);
+      await TercetBilling.purchase(plan.productId, workspaceId);
 
       // The App Store defers a downgrade to the renewal date, so the active plan may be unchanged.
-      return { planId: await getActivePlanId() };
+      return getSubscription();
     },
 
     async restore() {
       await TercetBilling.syncPurchases();
-      return { planId: await getActivePlanId() };
+      return getSubscription();
     },
   };
 }

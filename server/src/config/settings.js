@@ -2,6 +2,28 @@ import Joi from 'joi';
 
 const secretSchema = Joi.string().hex().length(64).required();
 const rateSchema = Joi.number().integer().min(1);
+const countSchema = Joi.number().integer().min(0);
+
+const planSchema = Joi.object({
+  members: countSchema.min(1),
+  storageMb: countSchema,
+  monthlyCampaignMails: countSchema,
+}).required();
+const planLimitsSchema = Joi.object({ free: planSchema, team: planSchema, business: planSchema });
+const addressListSchema = Joi.array().items(Joi.string().trim().ip({ cidr: 'forbidden' }));
+
+/** For an optional variable whose text `parseText` converts to a value of `valueSchema`. */
+function buildParsedSchema(parseText, valueSchema) {
+  return Joi.string()
+    .empty('')
+    .custom((text) => {
+      const { value, error } = valueSchema.validate(parseText(text));
+      if (error) {
+        throw error;
+      }
+      return value;
+    });
+}
 
 const environmentSchema = Joi.object({
   DATABASE_URL: Joi.string().required(),
@@ -26,6 +48,14 @@ const environmentSchema = Joi.object({
   INBOUND_SMTP_CERT_FILE: Joi.string().empty(''),
   INBOUND_SMTP_KEY_FILE: Joi.string().empty(''),
   DNS_SERVERS: Joi.string().empty(''),
+  WEBHOOK_ALLOWED_ADDRESSES: buildParsedSchema((text) => text.split(','), addressListSchema),
+  STORAGE_LIMIT_MB: countSchema.default(102_400),
+  UNVERIFIED_STORAGE_LIMIT_MB: countSchema.default(100),
+  PLAN_LIMITS: buildParsedSchema(JSON.parse, planLimitsSchema),
+  STORE_APP_ID: Joi.string().default('com.tercet.crm'),
+  APP_STORE_ROOT_CERT_FILE: Joi.string().empty(''),
+  PLAY_LICENSE_KEY: Joi.string().empty(''),
+  PLAY_SERVICE_ACCOUNT_FILE: Joi.string().empty(''),
   CAMPAIGN_SEND_RATE: rateSchema.default(1000),
   AUTH_RATE_LIMIT: rateSchema.default(30),
   PUBLIC_RATE_LIMIT: rateSchema.default(60),
@@ -35,10 +65,11 @@ const environmentSchema = Joi.object({
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
 })
   .and('INBOUND_SMTP_CERT_FILE', 'INBOUND_SMTP_KEY_FILE')
+  .and('PLAY_LICENSE_KEY', 'PLAY_SERVICE_ACCOUNT_FILE')
   .label('environment')
   .unknown();
 
-function readSettings(environment) {
+export function readSettings(environment) {
   const { value: variables, error } = environmentSchema.validate(environment, {
     abortEarly: false,
   });
@@ -64,6 +95,16 @@ function readSettings(environment) {
     inboundSmtpCertFile: variables.INBOUND_SMTP_CERT_FILE,
     inboundSmtpKeyFile: variables.INBOUND_SMTP_KEY_FILE,
     dnsServers: variables.DNS_SERVERS?.split(',').map((address) => address.trim()) ?? [],
+    webhookAllowedAddresses: variables.WEBHOOK_ALLOWED_ADDRESSES ?? [],
+    storageLimitMb: variables.STORAGE_LIMIT_MB,
+    unverifiedStorageLimitMb: variables.UNVERIFIED_STORAGE_LIMIT_MB,
+    planLimits: variables.PLAN_LIMITS,
+    stores: {
+      appId: variables.STORE_APP_ID,
+      appStoreRootCertFile: variables.APP_STORE_ROOT_CERT_FILE,
+      playLicenseKey: variables.PLAY_LICENSE_KEY,
+      playServiceAccountFile: variables.PLAY_SERVICE_ACCOUNT_FILE,
+    },
     campaignMessagesPerSecond: variables.CAMPAIGN_SEND_RATE,
     authRequestsPerMinute: variables.AUTH_RATE_LIMIT,
     publicRequestsPerMinute: variables.PUBLIC_RATE_LIMIT,

@@ -5,6 +5,7 @@ export const Import = defineTenantModel('Import', 'imports', {
   memberId: DataTypes.UUID,
   entity: DataTypes.TEXT,
   fileName: DataTypes.TEXT,
+  fileSize: DataTypes.INTEGER,
   format: DataTypes.TEXT,
   sheetName: DataTypes.TEXT,
   sheetNames: DataTypes.JSONB,

@@ -17,6 +17,7 @@ export const Workspace = defineModel('Workspace', 'workspaces', {
   firstReplyHours: DataTypes.INTEGER,
   pausesPendingTickets: DataTypes.BOOLEAN,
   sendsSurveys: DataTypes.BOOLEAN,
+  webhookEventTypes: DataTypes.ARRAY(DataTypes.TEXT),
   createdAt: DataTypes.DATE,
   updatedAt: DataTypes.DATE,
   deletedAt: DataTypes.DATE,

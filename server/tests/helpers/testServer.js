@@ -36,5 +36,5 @@ const { startServer } = await import('../../src/server.js');
 const { vendors, mocks } = await startVendorMocks({ port: 0, serverPort: port });
 
 export const vendorMocks = mocks;
-export const dependencies = { ...createMailTransports(mailRecorder.smtpUrl), vendors };
+export const dependencies = { ...createMailTransports(mailRecorder.smtpUrl), vendors, stores: {} };
 await startServer(dependencies, { validateResponses: true });

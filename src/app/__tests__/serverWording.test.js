@@ -11,6 +11,7 @@ test.each([
   ['NotificationKind', 'notifications:kinds.'],
   ['SequenceEnrollment.stopReason', 'sequences:stopReasons.'],
   ['SkippedRecord.reasonCode', 'integrations:skipped.reasons.'],
+  ['WebhookFailureReason', 'developers:deliveries.failures.'],
   ['VendorErrorCode', 'integrations:vendorErrors.'],
   ['WorkflowTrigger', 'workflows:triggers.'],
   ['WorkflowRun.stopReason', 'workflows:runs.stopReasons.'],

@@ -4,6 +4,7 @@ import { formatNumber } from '../../utils/numbers';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
 const MAX_TOTAL_BYTE_COUNT = 25 * MEGABYTE;
 const MAX_ATTACHMENT_COUNT = getContractSchema('AttachmentIds').maxItems;
 
@@ -33,6 +34,10 @@ export function formatFileSize(byteCount) {
     return t('messages:fileSize.kilobytes', {
       size: formatNumber(Math.ceil(byteCount / KILOBYTE)),
     });
+  }
+  if (byteCount >= GIGABYTE) {
+    const gigabyteCount = Number((byteCount / GIGABYTE).toFixed(1));
+    return t('messages:fileSize.gigabytes', { size: formatNumber(gigabyteCount) });
   }
   const megabyteCount = Number((byteCount / MEGABYTE).toFixed(1));
   return t('messages:fileSize.megabytes', { size: formatNumber(megabyteCount) });

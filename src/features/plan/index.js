@@ -1,12 +1,16 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import * as ROUTES from '../../core/routes';
+import { ReceiptSync } from './components/ReceiptSync';
 import { PlanScreen } from './screens/PlanScreen';
 import strings from './strings.json';
+
+const permission = 'workspace.manage';
 
 export const planFeature = {
   name: 'plan',
   strings,
-  screens: [{ name: ROUTES.PLAN, component: PlanScreen, permission: 'settings.manage' }],
+  screens: [{ name: ROUTES.PLAN, component: PlanScreen, permission }],
+  workspaceComponents: [{ key: 'receiptSync', component: ReceiptSync, permission }],
   menuItems: [
     {
       section: 'settings',
@@ -14,7 +18,7 @@ export const planFeature = {
       labelKey: 'plan:title',
       descriptionKey: 'plan:description',
       icon: CreditCard,
-      permission: 'settings.manage',
+      permission,
     },
   ],
 };

@@ -3,12 +3,14 @@ import { expect } from 'vitest';
 import { Session } from '../../../src/models/Session.js';
 import { addMemberClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { buildCreateItem, readData } from '../../helpers/apiClient.js';
+import { sendTestEvent } from '../../helpers/webhookFixtures.js';
 import {
   createApiKey,
   createInvitation,
   createMeeting,
   createTargetRecord,
 } from './accessFixtures.js';
+import { WEBHOOK_VALUES } from './outboxExpectations.js';
 import {
   ADMIN,
   CONTACT_EDITORS,
@@ -62,6 +64,7 @@ export const PUBLIC_OPERATIONS = [
   'POST /auth/register',
   'POST /auth/reset-password',
   'POST /public/delete-account',
+  'POST /public/app-store/notifications',
   'POST /public/forms/{slug}',
   'POST /public/quotes/{token}',
   'POST /public/surveys/{token}',
@@ -121,6 +124,7 @@ export const READ_ROLES_BY_ENTITY = {
   templates: ROLES,
   'ticket-messages': SUPPORT_READERS,
   tickets: SUPPORT_READERS,
+  'webhook-endpoints': ADMIN,
   'workflow-runs': ADMIN,
   workflows: ADMIN,
 };
@@ -262,6 +266,16 @@ export const EXPECTATION_BY_OPERATION = {
     roles: ADMIN,
     createTarget: ({ clientsByRole }) => createApiKey(clientsByRole.admin),
   },
+  'POST /webhook-endpoints': allowRoles(ADMIN, WEBHOOK_VALUES),
+  'GET /webhook-endpoints/{id}/deliveries': allowRoles(ADMIN),
+  'POST /webhook-endpoints/{id}/test': allowRoles(ADMIN),
+  'POST /webhook-deliveries/{id}/resend': {
+    roles: ADMIN,
+    createTarget: ({ clientsByRole, records }) =>
+      sendTestEvent(clientsByRole.admin, records['webhook-endpoints']),
+  },
+  'GET /plan': allowRoles(ADMIN),
+  'POST /plan/receipts': allowRoles(ADMIN, { store: 'app_store', signedData: 'receipt' }),
   'PATCH /members/{id}': allowRoles(ADMIN, { role: 'admin' }),
   'GET /members/{id}/open-records': allowRoles(ADMIN),
   'GET /two-step-statuses': { roles: ADMIN, isMemberOnly: true },

@@ -3,6 +3,8 @@ import { BlockedSender } from '../../../src/models/BlockedSender.js';
 import { ForwardingRoute } from '../../../src/models/ForwardingRoute.js';
 import { HeldMail } from '../../../src/models/HeldMail.js';
 import { Notification } from '../../../src/models/Notification.js';
+import { WebhookEndpoint } from '../../../src/models/WebhookEndpoint.js';
+import { encryptJson } from '../../../src/services/core/secrets/encryption.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { createCompanyFixture } from '../../helpers/companyFixtures.js';
 import { createDomainFixture } from '../../helpers/domainFixtures.js';
@@ -12,6 +14,7 @@ import {
   createLeadFixture,
 } from '../../helpers/salesFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
+import { listenForWebhooks } from '../../helpers/webhookFixtures.js';
 import { buildWorkflowValues } from '../../helpers/workflowFixtures.js';
 import {
   ADMIN,
@@ -25,6 +28,12 @@ import {
   SUPPORT,
   SUPPORT_READERS,
 } from './roles.js';
+
+export const WEBHOOK_VALUES = {
+  url: (await listenForWebhooks()).url,
+  eventTypes: ['leads.created'],
+  enabled: false,
+};
 
 let targetCount = 0;
 
@@ -146,6 +155,18 @@ export const EXPECTATION_BY_ENTITY = {
     rolesByOp: { update: ADMIN, delete: ADMIN },
     insertRecord: (client) => createDomainFixture(client, 'acme.example'),
     changes: { supportAddress: 'help@acme.example' },
+  },
+  'webhook-endpoints': {
+    rolesByOp: { update: ADMIN, delete: ADMIN },
+    isMemberOnly: true,
+    // The tests need more endpoints than a workspace may create.
+    insertRecord: ({ workspace }) =>
+      WebhookEndpoint.create({
+        ...WEBHOOK_VALUES,
+        workspaceId: workspace.id,
+        encryptedSecret: encryptJson({ workspaceId: workspace.id }, `whsec_${'A'.repeat(32)}`),
+      }),
+    changes: { eventTypes: ['leads.updated'] },
   },
   suppressions: {
     rolesByOp: { create: MARKETING, delete: MARKETING },

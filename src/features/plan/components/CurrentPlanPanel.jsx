@@ -1,11 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMember } from '../../../core/members/hooks';
 import { Column, Divider, GradientPanel, spacing, Typography } from '../../../design-system';
+import { formatDate } from '../../../utils/dates';
 import { getPlanName } from '../plans';
 
-export function CurrentPlanPanel({ label, planId }) {
+function usePlanDescription({ subscription, offers }) {
   const { t } = useTranslation('plan');
-  const planName = getPlanName(planId);
+  const buyer = useMember(subscription?.buyerMemberId);
+
+  if (offers.length === 0) {
+    return t('noPlans.description');
+  }
+  if (!subscription) {
+    return t('includedFeatures');
+  }
+  return t(buyer ? 'paidByMember' : 'paid', {
+    name: buyer?.displayName,
+    store: t(`stores.${subscription.store}`),
+    date: formatDate(subscription.expiresAt),
+  });
+}
+
+export function CurrentPlanPanel({ label, plan }) {
+  const { t } = useTranslation('plan');
+  const planName = plan.offers.length > 0 ? getPlanName(plan.planId) : t('noPlans.name');
+  const description = usePlanDescription(plan);
 
   return (
     <GradientPanel style={styles.panel}>
@@ -19,7 +39,7 @@ export function CurrentPlanPanel({ label, planId }) {
       </Column>
       <Divider color="gradientBorder" />
       <Typography variant="label" color="onGradientSecondary">
-        {t('includedFeatures')}
+        {description}
       </Typography>
     </GradientPanel>
   );

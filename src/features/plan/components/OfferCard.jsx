@@ -1,12 +1,43 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Pill, Row, Typography } from '../../../design-system';
+import {
+  Button,
+  Card,
+  Column,
+  layoutStyles,
+  Pill,
+  Row,
+  Typography,
+  useTheme,
+} from '../../../design-system';
 import { useOpenStoreSubscriptions } from '../hooks';
-import { getPlanName } from '../plans';
+import { formatLimitValue, getPlanName, LIMIT_NAMES } from '../plans';
 
+function LimitList({ limits }) {
+  const { t } = useTranslation('plan');
+  const { colors } = useTheme();
+
+  return (
+    <Column gap="xs">
+      {LIMIT_NAMES.map((name) => (
+        <Row key={name}>
+          <Check size={16} color={colors.success} />
+          <Typography variant="label" color="textSecondary" style={layoutStyles.fill}>
+            {limits[name] === null
+              ? t(`usage.${name}.unlimited`)
+              : t(`usage.${name}.limited`, { limit: formatLimitValue(name, limits[name]) })}
+          </Typography>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** `isCurrent` is true for the workspace's plan, and `isPaidHere` for this store account's. */
 export function OfferCard({
-  offer: { planId, priceLabel },
+  offer: { planId, priceLabel, limits },
   isCurrent,
+  isPaidHere,
   isPurchasing,
   disabled,
   onPurchase,
@@ -30,13 +61,12 @@ export function OfferCard({
             {t('perMonth')}
           </Typography>
         </Row>
-        <Typography variant="label" color="textSecondary">
-          {t(`plans.${planId}.description`)}
-        </Typography>
       </Column>
-      {isCurrent ? (
+      <LimitList limits={limits} />
+      {isPaidHere && (
         <Button variant="tonal" tone="neutral" label={t('manage')} onPress={openSubscriptions} />
-      ) : (
+      )}
+      {!isPaidHere && !(isCurrent && disabled) && (
         <Button
           variant="tonal"
           label={t('choose', { name })}

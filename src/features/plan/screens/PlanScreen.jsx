@@ -1,47 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { Button, MetricsShimmer, Notice, Screen, ScrollContent } from '../../../design-system';
+import { Notice, QueryContent, Screen, ScrollContent } from '../../../design-system';
+import { usePlatform } from '../../../platform/PlatformContext';
 import { CurrentPlanPanel } from '../components/CurrentPlanPanel';
-import { OfferCard } from '../components/OfferCard';
-import { SubscriptionTerms } from '../components/SubscriptionTerms';
-import { useBilling } from '../hooks';
-import { describeBillingError } from '../plans';
+import { StoreOffers } from '../components/StoreOffers';
+import { UsageCard } from '../components/UsageCard';
+import { usePlanChange, useWorkspacePlan } from '../hooks';
+
+function Offers({ plan, planChange }) {
+  const { t } = useTranslation('plan');
+  const { store } = usePlatform().billing;
+
+  if (plan.offers.length === 0) {
+    return null;
+  }
+  if (!plan.stores.includes(store)) {
+    return (
+      <Notice tone="neutral" message={t('storeNotSupported', { store: t(`stores.${store}`) })} />
+    );
+  }
+  return <StoreOffers plan={plan} planChange={planChange} />;
+}
 
 export function PlanScreen() {
   const { t } = useTranslation('plan');
-  const billing = useBilling();
-  const { planId, offers, loadError, outcome, activeRequest } = billing;
-  const isRestoring = activeRequest === 'restore';
+  const query = useWorkspacePlan();
+  const planChange = usePlanChange(query.data?.planId);
+  const isOutdated = query.isOffline || Boolean(query.error);
 
   return (
-    <Screen title={t('title')} footer={outcome && <Notice {...outcome} />}>
-      <ScrollContent gap="md" onRefresh={billing.reloadPlan}>
-        <CurrentPlanPanel label={t(loadError ? 'lastKnownPlan' : 'currentPlan')} planId={planId} />
-        {loadError && (
-          <Notice
-            {...describeBillingError(loadError)}
-            action={{ label: t('actions.tryAgain'), onPress: billing.reloadPlan }}
-          />
-        )}
-        {billing.isLoading && <MetricsShimmer />}
-        {offers?.length === 0 && <Notice tone="neutral" message={t('noOffers')} />}
-        {offers?.map((offer) => (
-          <OfferCard
-            key={offer.planId}
-            offer={offer}
-            isCurrent={offer.planId === planId}
-            isPurchasing={activeRequest === offer.planId}
-            disabled={Boolean(activeRequest)}
-            onPurchase={billing.purchasePlan}
-          />
-        ))}
-        <Button
-          variant="text"
-          label={t('restore')}
-          isLoading={isRestoring}
-          disabled={Boolean(activeRequest) && !isRestoring}
-          onPress={billing.restorePurchases}
-        />
-        <SubscriptionTerms />
+    <Screen title={t('title')} footer={planChange.outcome && <Notice {...planChange.outcome} />}>
+      <ScrollContent gap="md" onRefresh={query.refresh}>
+        <QueryContent query={query}>
+          {(plan) => (
+            <>
+              <CurrentPlanPanel
+                label={t(isOutdated ? 'lastKnownPlan' : 'currentPlan')}
+                plan={plan}
+              />
+              <UsageCard plan={plan} />
+              <Offers plan={plan} planChange={planChange} />
+            </>
+          )}
+        </QueryContent>
       </ScrollContent>
     </Screen>
   );

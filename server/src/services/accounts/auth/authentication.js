@@ -33,7 +33,7 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
        requires_two_step AND (
          SELECT encrypted_two_step_secret IS NULL FROM users WHERE users.id = sessions.user_id
        ) AS "needsTwoStepSetup",
-       brand_color AS "brandColor", logo_id AS "logoId",
+       brand_color AS "brandColor", logo_id AS "logoId", webhook_event_types AS "webhookEventTypes",
        time_zone AS "timeZone", postal_address AS "postalAddress",
        business_hours AS "businessHours", ticket_assignment AS "ticketAssignment",
        ticket_due_hours AS "ticketDueHours", first_reply_hours AS "firstReplyHours",

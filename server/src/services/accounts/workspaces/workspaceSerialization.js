@@ -2,7 +2,7 @@ import { getBrand } from '../../core/brand/brand.js';
 import { getCurrencyDigits } from '../../core/workspaces/workspaceCurrency.js';
 import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
 
-export function serializeWorkspace({ deletedAt, ...workspace }) {
+export function serializeWorkspace({ deletedAt, webhookEventTypes, ...workspace }) {
   return {
     ...workspace,
     currencyDigits: getCurrencyDigits(workspace.currency),

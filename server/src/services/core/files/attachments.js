@@ -4,6 +4,7 @@ import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
 import { hasPermission } from '../access/permissions.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
+import { assertStorageAvailable } from '../limits/storageQuota.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
@@ -43,7 +44,8 @@ export const attachmentTable = {
 };
 
 /**
- * Stores a file and returns its metadata.
+ * Stores a file and returns its metadata. It ignores the storage quota, so that a customer's mail
+ * keeps its attachments; storeUpload enforces it.
  * @param {AttachmentParent} [parent] Without it, the file is an upload for attachUploads.
  */
 export async function storeAttachment(context, { id, fileName, contentType, content }, parent) {
@@ -64,13 +66,26 @@ export async function storeAttachment(context, { id, fileName, contentType, cont
   return pick(attachment, METADATA_FIELDS);
 }
 
+/** The second check catches concurrent uploads, which a lock would make wait for each other. */
+async function storeWithinQuota(context, upload) {
+  await assertStorageAvailable(context, upload.content.length);
+  const attachment = await storeAttachment(context, upload);
+  try {
+    await assertStorageAvailable(context, 0);
+  } catch (error) {
+    await deleteAttachments(context, { parentId: null }, [attachment.id]);
+    throw error;
+  }
+  return attachment;
+}
+
 /** A repeated `upload.id` returns the metadata of the file that the same actor stored. */
 export async function storeUpload(context, upload) {
   const condition = { id: upload.id, byMemberId: context.actor.member?.id ?? null };
   const storedUpload =
     upload.id &&
     (await findRecord(context, Attachment, condition, { attributes: METADATA_FIELDS }));
-  return storedUpload ?? storeAttachment(context, upload);
+  return storedUpload ?? storeWithinQuota(context, upload);
 }
 
 /** @param {AttachmentParent} parent */

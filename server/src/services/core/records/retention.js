@@ -4,6 +4,7 @@ import { queryRows } from './transactions.js';
 const MIN_SESSION_RETENTION_DAYS = 30;
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 1;
 const MAIL_RETENTION_DAYS = 30;
+const WEBHOOK_DELIVERY_RETENTION_DAYS = 7;
 const IMPORT_RETENTION_DAYS = 90;
 const BULK_JOB_RETENTION_DAYS = 30;
 const BULK_DRAFT_RETENTION_DAYS = 1;
@@ -37,6 +38,8 @@ const EXPIRY_CONDITION_BY_TABLE = {
     WHEN 'running' THEN false
     WHEN 'draft' THEN ${buildAgeCondition('created_at', BULK_DRAFT_RETENTION_DAYS)}
     ELSE ${buildAgeCondition('created_at', BULK_JOB_RETENTION_DAYS)} END`,
+  webhook_deliveries: `${buildAgeCondition('created_at', WEBHOOK_DELIVERY_RETENTION_DAYS)}
+    OR endpoint_id NOT IN (SELECT id FROM webhook_endpoints)`,
   oauth_states: 'expires_at < now()',
   // The copy of a failed message stays, because Retry sends it. A bounce fails a sent message.
   outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'

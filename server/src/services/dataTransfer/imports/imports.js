@@ -9,6 +9,7 @@ import { getActingMember } from '../../core/access/actors.js';
 import { assertPermission, hasPermission } from '../../core/access/permissions.js';
 import { recordAuditEvent } from '../../core/history/auditEvents.js';
 import { parseImportFile } from '../importFiles/parseImportFile.js';
+import { assertStorageAvailable } from '../../core/limits/storageQuota.js';
 import { assertMatchesSchema, listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
 import {
@@ -113,6 +114,7 @@ export async function listImports(context, { limit, cursor }) {
 }
 
 async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fileName, content }) {
+  await assertStorageAvailable(context, content.length);
   const importId = generateRecordId();
   const fields = await listImportFields(context, entity);
 
@@ -133,6 +135,7 @@ async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fi
     entity,
     encoding,
     fileName: truncateName(fileName),
+    fileSize: content.length,
     memberId: getActingMember(context).id,
     mapping: suggestMapping(fields, parsedFile),
     ...(await findOriginalChoices(context, condition, parsedFile.columns, fields)),

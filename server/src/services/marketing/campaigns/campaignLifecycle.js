@@ -6,6 +6,10 @@ import { getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
+import {
+  assertMonthlyMailsAvailable,
+  consumeMonthlyMails,
+} from '../../core/limits/campaignMailLimit.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { countAudience, insertRecipients } from './audience.js';
 import { assertCampaignState, assertContentSendable } from './campaignDrafts.js';
@@ -40,6 +44,7 @@ async function assertCampaignSendable(context, campaign, sendTime, expectedRecip
       `expectedRecipientCount must be ${recipientCount}, received ${expectedRecipientCount}`,
     );
   }
+  await assertMonthlyMailsAvailable(context, recipientCount, sendTime);
   if (!context.workspace.postalAddress) {
     throw new ValidationError(
       'POSTAL_ADDRESS_REQUIRED',
@@ -52,6 +57,7 @@ async function assertCampaignSendable(context, campaign, sendTime, expectedRecip
 
 async function startCampaign(context, campaign) {
   const counts = await insertRecipients(context, campaign);
+  await consumeMonthlyMails(context, counts.recipientCount - counts.skippedCount);
   await consumeMailQuota(context, counts.recipientCount - counts.skippedCount, 'campaign');
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
