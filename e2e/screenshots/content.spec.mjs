@@ -54,7 +54,7 @@ async function createBrandedAdmin(page, brandColor) {
   return admin;
 }
 
-/** Returns a feature's layouts, with an image and an address in their empty elements. */
+/** Returns a feature's layouts, with an uploaded image. */
 async function loadLayouts(page, admin, featureName) {
   const image = await uploadFile(page.request, admin, '/images', await drawImage(page, PHOTO_SVG));
   const fileUrl = new URL(`../../src/features/${featureName}/strings.json`, import.meta.url);
@@ -65,14 +65,13 @@ async function loadLayouts(page, admin, featureName) {
     values,
     markdown: blocks
       .join('\n\n')
-      .replace('![](https://)', `![](${image.url})`)
-      .replace('https:// ', 'https://shop.example '),
+      .replace('![Your photo]()', `![](${image.url})`),
   }));
 }
 
 async function uploadPhoto(page, photo) {
   const pendingChooser = page.waitForEvent('filechooser');
-  await pressSheetButton(page, 'Choose a photo');
+  await pressButton(page, 'Choose a photo');
   await (await pendingChooser).setFiles(photo);
   await expect(getButton(page, 'Replace the image')).toBeVisible();
 }

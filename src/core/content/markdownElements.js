@@ -19,6 +19,9 @@ const COMPLETE_URL_PATTERN = /^(https?:\/\/[^\s/]\S*|mailto:\S+@\S+|tel:\S+)$/i;
 const EMAIL_PATTERN = /^[^\s@/:]+@[^\s@/:]+\.[^\s@/:]+$/;
 const PHONE_PATTERN = /^[+(\d][\d ().-]{5,}\d$/;
 
+// A layout's button leads to "#", with which a preview still draws it.
+const PLACEHOLDER_URLS = ['#', 'https://'];
+
 export const FORM_ANCHOR = '#form';
 
 /** @returns {MarkdownElement[]} */
@@ -28,7 +31,7 @@ export function listElements(text) {
     return {
       kind: (imageMarker && 'image') || (buttonTitle ? 'button' : 'link'),
       label: label.replace(/\\([[\]\\])/g, '$1'),
-      url: url === 'https://' ? '' : url,
+      url: PLACEHOLDER_URLS.includes(url) ? '' : url,
       start: match.index,
       end: match.index + source.length,
     };

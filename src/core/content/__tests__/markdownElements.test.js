@@ -14,9 +14,9 @@ test.each([
 });
 
 test.each([
-  ['[Order](https:// "button")', 'Order'],
-  ['[Prices]()', 'Prices'],
-  ['![](https://) [Prices](https://acme.com/?for={{company|your team}})', undefined],
+  ['[Order](# "button")', 'Order'],
+  ['[Prices](https://)', 'Prices'],
+  ['![Photo]() [Prices](https://acme.com/?for={{company|your team}})', undefined],
 ])('the incomplete link of %j is %j', (text, expectedLabel) => {
   expect(findIncompleteLink(text)?.label).toBe(expectedLabel);
 });

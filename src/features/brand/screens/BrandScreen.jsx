@@ -142,7 +142,7 @@ export function BrandScreen() {
 }
 
 const styles = StyleSheet.create({
-  swatches: { padding: spacing.lg },
+  swatches: { gap: 0, justifyContent: 'space-evenly', paddingVertical: spacing.lg },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
