@@ -63,9 +63,7 @@ async function loadLayouts(page, admin, featureName) {
   return layouts.map(({ name, values, blocks }) => ({
     name: name.toLowerCase(),
     values,
-    markdown: blocks
-      .join('\n\n')
-      .replace('![Your photo]()', `![](${image.url})`),
+    markdown: blocks.join('\n\n').replace('![Your photo]()', `![](${image.url})`),
   }));
 }
 

@@ -16,13 +16,28 @@ export function IncompleteElements({ text, onEdit }) {
 
   return (
     <ListGroup>
-      {elements.slice(0, MAX_LISTED_ELEMENT_COUNT).map((element) =>
-        element.kind === 'image' ? (
-          <ListItem key={element.start} icon={ImagePlus} title={t('markdown.incomplete.image')} description={t('markdown.optionalImage')} onPress={() => onEdit({ ...element, label: '' })} />
-        ) : (
-          <ListItem key={element.start} icon={Unlink} tone="warning" title={t(`markdown.incomplete.${element.kind}`)} description={element.label} onPress={() => onEdit(element)} />
-        ),
-      )}
+      {elements
+        .slice(0, MAX_LISTED_ELEMENT_COUNT)
+        .map((element) =>
+          element.kind === 'image' ? (
+            <ListItem
+              key={element.start}
+              icon={ImagePlus}
+              title={t('markdown.incomplete.image')}
+              description={t('markdown.optionalImage')}
+              onPress={() => onEdit({ ...element, label: '' })}
+            />
+          ) : (
+            <ListItem
+              key={element.start}
+              icon={Unlink}
+              tone="warning"
+              title={t(`markdown.incomplete.${element.kind}`)}
+              description={element.label}
+              onPress={() => onEdit(element)}
+            />
+          ),
+        )}
     </ListGroup>
   );
 }

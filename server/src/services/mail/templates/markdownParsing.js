@@ -1,17 +1,28 @@
 import MarkdownIt from 'markdown-it';
 
 const BUTTON_TITLE = 'button';
+const MAX_ADDRESS_LENGTH = 2000;
 const MAX_FIGURE_LENGTH = 24;
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 const EMAIL_PATTERN = /^[^@/:]+@[^@/:]+$/;
+const OVERLONG_HOST_PATTERN = /^[\w.-]{254}/;
 const HOST_PATTERN = /^[\w%-]+(\.[\w%-]+)+(:\d+)?([/?#]|$)/;
 
 export const markdownIt = new MarkdownIt({ html: false, linkify: true, breaks: true });
 
+/** Returns the length of the address that follows "www." at `index`, or 0. */
+function measureAddress(text, index, linkify) {
+  // Without the length check, a long run of "www." would take quadratic time.
+  if (OVERLONG_HOST_PATTERN.test(text.slice(index))) {
+    return 0;
+  }
+  const address = text.slice(index, index + MAX_ADDRESS_LENGTH);
+  return Math.max(0, linkify.testSchemaAt(`//${address}`, 'https:', 0) - '//'.length);
+}
+
 markdownIt.linkify.add('www.', {
-  validate: (text, index, linkify) =>
-    Math.max(0, linkify.testSchemaAt(`//${text.slice(index)}`, 'https:', 0) - '//'.length),
+  validate: measureAddress,
   normalize: (match) => Object.assign(match, { url: `https://${match.url}` }),
 });
 
