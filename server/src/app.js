@@ -7,6 +7,7 @@ import { requireMemberOrApiKey } from './middleware/authentication.js';
 import { createContractValidator } from './middleware/contractValidator.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { logRequest } from './middleware/requestLogger.js';
+import { measureRequest } from './middleware/requestMetrics.js';
 
 const JSON_BODY_LIMIT = '2mb';
 const CORS_MAX_AGE_SECONDS = 7200;
@@ -23,6 +24,10 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
   app.locals.dependencies = dependencies;
+
+  if (settings.metricsPort) {
+    app.use(measureRequest);
+  }
 
   // Any origin may call: credentials are bearer tokens, never cookies.
   app.use(logRequest, buildSecurityHeaders(), cors({ maxAge: CORS_MAX_AGE_SECONDS }));

@@ -6,6 +6,7 @@ import { assertDatabaseMigrated } from './config/schemaVersion.js';
 import { settings } from './config/settings.js';
 import { collectFromFeatures, registerFeatures } from './features/index.js';
 import { createHttpServer } from './httpServer.js';
+import { startMetricsServer } from './monitoring/metricsServer.js';
 import { closeQueues, openQueues } from './queues/jobQueue.js';
 import { startWorkers } from './queues/workers.js';
 import { startSocketServer } from './realtime/socketServer.js';
@@ -49,6 +50,10 @@ export async function startServer(dependencies, appOptions) {
 
   if (settings.processRole !== 'api') {
     stopFunctions.push(await startWorkers(queues, collectFromFeatures('schedules'), dependencies));
+  }
+
+  if (settings.metricsPort) {
+    stopFunctions.push(await startMetricsServer());
   }
 
   return async function stopServer() {

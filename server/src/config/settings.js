@@ -33,6 +33,8 @@ const environmentSchema = Joi.object({
   PROCESS_ROLE: Joi.string().valid('all', 'api', 'worker').default('all'),
   HOST: Joi.string().required(),
   PORT: Joi.number().port().required(),
+  METRICS_HOST: Joi.string().empty('').default('127.0.0.1'),
+  METRICS_PORT: Joi.number().port().empty('').invalid(Joi.ref('PORT')),
   PUBLIC_URL: Joi.string()
     .uri({ scheme: ['http', 'https'] })
     .replace(/\/+$/, '')
@@ -85,6 +87,8 @@ export function readSettings(environment) {
     processRole: variables.PROCESS_ROLE,
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
+    metricsPort: variables.METRICS_PORT,
     publicUrl: variables.PUBLIC_URL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     jwtSecret: variables.JWT_SECRET,

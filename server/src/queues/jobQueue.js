@@ -57,6 +57,10 @@ export function getQueue(queueName) {
   return queuesByName.get(queueName);
 }
 
+export function listQueues() {
+  return [...queuesByName.values()];
+}
+
 export function getQueueConnection() {
   return connectionPool;
 }

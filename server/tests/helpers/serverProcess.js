@@ -33,6 +33,7 @@ export async function startServerProcess(processRole, overrides = {}) {
     PROCESS_ROLE: processRole,
     PORT: port,
     INBOUND_SMTP_PORT: smtpPort,
+    METRICS_PORT: '',
     LOG_LEVEL: 'info',
     ...overrides,
   });

@@ -17,6 +17,7 @@ Object.assign(process.env, {
   PORT: port,
   PUBLIC_URL: baseUrl,
   INBOUND_SMTP_PORT: await findFreePort(),
+  METRICS_PORT: await findFreePort(),
   SMTP_URL: mailRecorder.smtpUrl,
   DNS_SERVERS: inject('dnsAddress') ?? dnsServer.address,
   // Each test client sends its own X-Forwarded-For value, so it has its own rate limits.

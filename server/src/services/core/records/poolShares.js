@@ -1,5 +1,6 @@
 import { ConnectionAcquireTimeoutError } from 'sequelize';
 import { CONNECTION_TIMEOUT_MS } from '../../../config/database.js';
+import { shareWaitDuration } from '../../../config/metrics.js';
 import { settings } from '../../../config/settings.js';
 import { createFairSemaphore } from '../concurrency/fairSemaphore.js';
 
@@ -20,11 +21,14 @@ export const transactionShare = createPoolShare('transactions');
 const statementShare = createPoolShare('statements');
 
 async function acquireSharePermit(share, workspaceId) {
+  const startTime = performance.now();
   try {
     return await share.acquirePermit(workspaceId);
   } catch (error) {
     // Callers retry a database error, whereas an ApiError would reject an outbox item permanently.
     throw new ConnectionAcquireTimeoutError(error);
+  } finally {
+    shareWaitDuration.observe((performance.now() - startTime) / 1000);
   }
 }
 

@@ -1,4 +1,5 @@
 import { logger } from '../../../config/logger.js';
+import { mailAttemptCount, mailFailureCount } from '../../../config/metrics.js';
 import { recordRelayRefusal } from '../domains/domainVerification.js';
 import { classifyRelayError, isRelayFailure } from './deliveryFailures.js';
 
@@ -18,6 +19,13 @@ async function submitMessage(transport, message) {
   }
 }
 
+function countResult({ failure }) {
+  mailAttemptCount.inc();
+  if (failure) {
+    mailFailureCount.inc({ reason: failure.reason, permanent: String(failure.isPermanent) });
+  }
+}
+
 async function sendAsSender(transport, sender, buildMessage) {
   const message = buildMessage(sender);
   const { response, error, rejectedErrors } = await submitMessage(transport, {
@@ -31,6 +39,7 @@ async function sendAsSender(transport, sender, buildMessage) {
       error;
     return { address, failure: recipientError && classifyRelayError(recipientError) };
   });
+  results.forEach(countResult);
   return { results, relayMessageId: RELAY_MESSAGE_ID_PATTERN.exec(response)?.[1] ?? null };
 }
 
