@@ -4,7 +4,7 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { ServerBusyError } from '../../../src/services/core/concurrency/fairSemaphore.js';
 import {
-  POOL_SHARE_SIZE,
+  isPoolUsedByOtherWorkspace, POOL_SHARE_SIZE,
   transactionShare,
 } from '../../../src/services/core/records/poolShares.js';
 import {
@@ -60,6 +60,14 @@ test('a workspace can read while its transactions are blocked', async () => {
   await saturateShare(runBlockedTransaction);
 
   expect(await admin.getData('/stages')).toHaveLength(4);
+});
+
+test("an export sees another workspace's statements in progress", async () => {
+  const otherAdmin = await createAdminClient();
+
+  await saturateShare(runBlockedStatement);
+
+  expect(isPoolUsedByOtherWorkspace({ workspaceId: otherAdmin.workspace.id })).toBe(true);
 });
 
 test('an outbox item that gets no connection fails the request, so that it is sent again', async () => {

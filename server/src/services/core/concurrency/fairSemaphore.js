@@ -95,5 +95,5 @@ export function createFairSemaphore({
     }
   }
 
-  return { acquirePermit, runWithPermit };
+  return { listActiveKeys: () => [...queuesByKey.keys()], acquirePermit, runWithPermit };
 }

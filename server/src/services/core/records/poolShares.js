@@ -51,3 +51,9 @@ export function runInStatementShare({ workspaceId, transaction }, runStatement) 
     ? runInShare(statementShare, workspaceId, runStatement)
     : runStatement();
 }
+
+export function isPoolUsedByOtherWorkspace({ workspaceId }) {
+  return [transactionShare, statementShare]
+    .flatMap((share) => share.listActiveKeys())
+    .some((key) => key !== workspaceId);
+}

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { RECIPIENT_EXPORT_COLUMNS } from '../../marketing/campaigns/exportColumns.js';
@@ -8,6 +9,7 @@ import { recordExport } from '../../core/history/auditEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { parseConditions } from '../../core/records/listConditions.js';
 import { findPage } from '../../core/records/pagination.js';
+import { isPoolUsedByOtherWorkspace } from '../../core/records/poolShares.js';
 import { buildVisibleListQuery } from '../../core/access/visibleRecords.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { loadReferencedRecords } from '../../core/records/referencedRecords.js';
@@ -16,6 +18,9 @@ import { loadSuppressionLookup } from '../../mail/suppressions/bulkSuppressions.
 
 // Formatting a page blocks the event loop, and so delays each statement of other requests.
 const PAGE_SIZE = 100;
+
+// Before a page, another workspace's request in progress gets this long to finish.
+const CONTENTION_DELAY_MS = 20;
 
 // A workspace's exports read one page at a time, so any number of them cost as much as one.
 const pageSemaphore = createFairSemaphore({
@@ -52,6 +57,10 @@ async function* generateRows(context, { model, references = [] }, query, columns
 
   let referencedRecords;
   async function readPage(position) {
+    if (isPoolUsedByOtherWorkspace(context)) {
+      await delay(CONTENTION_DELAY_MS);
+    }
+
     const page = await findPage(context, model, { ...query, position, limit: PAGE_SIZE });
     referencedRecords = await loadReferencedRecords(
       context,
