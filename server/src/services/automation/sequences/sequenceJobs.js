@@ -18,11 +18,10 @@ export async function findDueSequences() {
     `SELECT sequences.id, workspace_id AS "workspaceId", send_window AS "sendWindow",
        time_zone AS "timeZone", business_hours AS "businessHours"
      FROM sequences JOIN workspaces ON workspaces.id = workspace_id
-     WHERE enabled AND workspaces.deleted_at IS NULL AND $now >= (
-       SELECT next_step_at FROM sequence_enrollments
+     WHERE enabled AND workspaces.deleted_at IS NULL AND EXISTS (
+       SELECT 1 FROM sequence_enrollments
        WHERE workspace_id = sequences.workspace_id AND sequence_id = sequences.id
-         AND status = 'active'
-       ORDER BY next_step_at LIMIT 1
+         AND status = 'active' AND next_step_at <= $now
      )`,
     { now },
   );
