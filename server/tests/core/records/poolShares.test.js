@@ -4,7 +4,8 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { ServerBusyError } from '../../../src/services/core/concurrency/fairSemaphore.js';
 import {
-  isPoolUsedByOtherWorkspace, POOL_SHARE_SIZE,
+  isPoolUsedByOtherWorkspace,
+  POOL_SHARE_SIZE,
   transactionShare,
 } from '../../../src/services/core/records/poolShares.js';
 import {
