@@ -3,7 +3,7 @@ import { findEntity } from '../services/core/records/entityRegistry.js';
 import * as visibleRecords from '../services/core/access/visibleRecords.js';
 import { listChangedRecords } from '../services/core/sync/changeFeed.js';
 import * as directWrites from '../services/core/sync/directWrites.js';
-import { syncPageSemaphore } from '../services/core/sync/pullSemaphores.js';
+import { runWithPagePermit } from '../services/core/sync/pullSemaphores.js';
 import { listWorkingSet } from '../services/core/sync/workingSet.js';
 import { sendData } from './responses.js';
 
@@ -21,7 +21,7 @@ function loadPage(context, entity, { workingSet, ...parameters }) {
   }
 
   const loadSyncPage = parameters.updatedSince ? listChangedRecords : listWorkingSet;
-  return syncPageSemaphore.runWithPermit(context.workspaceId, () =>
+  return runWithPagePermit(context.workspaceId, parameters.cursor, () =>
     loadSyncPage(context, entity, parameters),
   );
 }

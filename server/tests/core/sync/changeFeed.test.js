@@ -46,6 +46,19 @@ test('pages through records that share one commit time', async () => {
   expect(listIds(records).sort()).toEqual(listIds(await admin.getData('/leads')).sort());
 });
 
+test('leaves the changes made after the first page to the next pull', async () => {
+  await insertLeads(admin, 2);
+  const query = { updatedSince: EARLIEST_INSTANT, limit: 1 };
+  const { body: firstPage } = await admin.http.get('/leads').query(query);
+  const laterLead = await createLeadFixture(admin);
+
+  const cursor = firstPage.meta.nextCursor;
+  const { meta } = (await admin.http.get('/leads').query({ ...query, cursor })).body;
+
+  expect(meta.nextCursor).toBeNull();
+  expect(await pullChanges(admin, 'leads', meta.syncedAt)).toHaveProperty('records', [laterLead]);
+});
+
 test('delivers a transaction that commits after a later one was pulled', async () => {
   const systemContext = await findSystemContext(admin.workspace.id, 'maintenance');
   const { lateLead, firstPull } = await runInTransaction(systemContext, async (context) => {

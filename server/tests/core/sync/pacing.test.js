@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import {
   createChangeSubscriber,
@@ -6,6 +6,10 @@ import {
 } from '../../../src/realtime/changeSubscriber.js';
 import { createPacer } from '../../../src/realtime/pacer.js';
 import { createMemberActor } from '../../../src/services/core/access/actors.js';
+import {
+  MAX_WAITER_COUNT_FOR_FIRST_PAGE,
+  runWithPagePermit,
+} from '../../../src/services/core/sync/pullSemaphores.js';
 
 /** `callback` is synchronous, so the test server in this process keeps its real timers. */
 function runWithFakeTimers(callback) {
@@ -67,4 +71,14 @@ test('a socket gets the first change at once, and the next second’s changes in
     { entities: { leads: 'T0' }, time: 0 },
     { entities: { leads: 'T3', contacts: 'T2' }, time: MIN_EVENT_INTERVAL_MS },
   ]);
+});
+
+test('a long queue of sync pages refuses a first page, and accepts a later one', async () => {
+  const cursors = [...Array(2 * MAX_WAITER_COUNT_FOR_FIRST_PAGE).fill('next'), undefined, 'next'];
+
+  const results = await Promise.allSettled(
+    cursors.map((cursor) => runWithPagePermit('workspace', cursor, noop)),
+  );
+
+  expect(results.slice(-2)).toMatchObject([{ reason: { status: 503 } }, { status: 'fulfilled' }]);
 });

@@ -95,5 +95,10 @@ export function createFairSemaphore({
     }
   }
 
-  return { listActiveKeys: () => [...queuesByKey.keys()], acquirePermit, runWithPermit };
+  return {
+    listActiveKeys: () => [...queuesByKey.keys()],
+    getWaiterCount: (key) => queuesByKey.get(key)?.waiters.size ?? 0,
+    acquirePermit,
+    runWithPermit,
+  };
 }

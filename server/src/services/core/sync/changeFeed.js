@@ -4,7 +4,7 @@ import { decodeCursor, encodeCursor } from '../records/pagination.js';
 import { queryRows } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecords } from '../access/visibleRecords.js';
 import { AUDIENCE_SQL, getAudienceParameters } from './changeAudience.js';
-import { findLatestChangeTime, formatChangeTimeSql, selectLatestTime } from './changeTimes.js';
+import { findLatestChangeTime, formatChangeTimeSql } from './changeTimes.js';
 import { WORKING_SET_SIZE } from './workingSet.js';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -20,6 +20,7 @@ function findChangesAfter(context, entity, position, { limit, offset = 0 }) {
      FROM record_changes
      WHERE workspace_id = $workspaceId AND entity = $entityName AND ${AUDIENCE_SQL}
        AND (changed_at, record_id) > ($changedAt::timestamptz, $recordId::uuid)
+       AND changed_at <= $endTime
      ORDER BY changed_at, record_id
      LIMIT $limit OFFSET $offset`,
     {
@@ -27,6 +28,7 @@ function findChangesAfter(context, entity, position, { limit, offset = 0 }) {
       entityName: entity.name,
       changedAt: position.value,
       recordId: position.id,
+      endTime: position.endTime,
       limit,
       offset,
     },
@@ -56,13 +58,21 @@ export async function loadChangedRecords(context, entity, { ids, removalCandidat
   };
 }
 
+/**
+ * All pages end at the time that was the latest for the first one. Otherwise a client that reads
+ * more slowly than an import writes would never reach a last page.
+ */
+async function getPagePosition(context, entity, { updatedSince, cursor }) {
+  const { value, id, endTime } = decodeCursor(cursor) ?? { value: updatedSince, id: MAX_UUID };
+  const latestTime = endTime ?? (await findLatestChangeTime(context, entity, value)) ?? value;
+  return { value, id, endTime: String(latestTime) };
+}
+
 /** Returns one page of changes. Hidden records are skipped, so a page can be short or empty. */
 export async function listChangedRecords(context, entity, { updatedSince, cursor, limit }) {
   assertPermission(context, entity.permissions.read);
 
-  const position = decodeCursor(cursor) ?? { value: updatedSince, id: MAX_UUID };
-  // Read before the page, so that the last page covers every change up to this time.
-  const latestChangeTime = await findLatestChangeTime(context, entity, position.value);
+  const position = await getPagePosition(context, entity, { updatedSince, cursor });
   const rows = await findChangesAfter(context, entity, position, { limit: limit + 1 });
   const changes = rows.slice(0, limit);
   const lastChange = changes.at(-1);
@@ -74,10 +84,10 @@ export async function listChangedRecords(context, entity, { updatedSince, cursor
   const meta = { removedIds, nextCursor: null };
 
   if (rows.length > limit) {
-    meta.nextCursor = encodeCursor({ value: lastChange.changedAt, id: lastChange.id });
+    meta.nextCursor = encodeCursor({ ...position, value: lastChange.changedAt, id: lastChange.id });
     meta.resyncRequired = !cursor && (await isBacklogTooLarge(context, entity, position));
   } else {
-    meta.syncedAt = selectLatestTime([lastChange?.changedAt, latestChangeTime]) ?? position.value;
+    meta.syncedAt = position.endTime;
   }
   return { data: records, meta };
 }

@@ -1,15 +1,9 @@
-import { compact } from 'es-toolkit';
 import { queryPreparedRows } from '../records/rowStatements.js';
 import { queryRows } from '../records/transactions.js';
 
 /** Formats `changed_at` in SQL, because a JavaScript Date would drop its microseconds. */
 export function formatChangeTimeSql(expression) {
   return `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`;
-}
-
-/** @param {(string | null | undefined)[]} changeTimes Results of formatChangeTimeSql. */
-export function selectLatestTime(changeTimes) {
-  return compact(changeTimes).sort().at(-1);
 }
 
 /** Returns null unless the entity has a change, for any reader, after `updatedSince`. */

@@ -1,7 +1,8 @@
+import { compact } from 'es-toolkit';
 import { getActorRole } from '../access/actors.js';
 import { listReadableEntities } from '../access/visibility.js';
 import { queryPreparedRows } from '../records/rowStatements.js';
-import { formatChangeTimeSql, selectLatestTime } from './changeTimes.js';
+import { formatChangeTimeSql } from './changeTimes.js';
 import { loadRecentChanges } from './recentChanges.js';
 
 // `scope` identifies what a client's cache was loaded from. It changes with the member's role, with
@@ -24,7 +25,7 @@ export async function getSyncState(context, { scope: clientScope, updatedSince }
     role: getActorRole(context),
     entityNames: listReadableEntities(context).map((entity) => entity.name),
   });
-  const syncedAt = selectLatestTime(Object.values(entities));
+  const syncedAt = compact(Object.values(entities)).sort().at(-1);
   const resyncRequired = clientScope !== undefined && clientScope !== scope;
   const workspaceUpdatedAt = context.workspace.updatedAt;
   const state = { scope, resyncRequired, workspaceUpdatedAt, entities, syncedAt };
