@@ -18,6 +18,7 @@ import { postMessage } from '../../helpers/mailFixtures.js';
 import { vendorMocks } from '../../helpers/testServer.js';
 import { moveTicketToStatus } from '../../helpers/ticketFixtures.js';
 import { answerConsent } from '../../helpers/vendorFixtures.js';
+import { waitForRuns } from '../../helpers/workflowFixtures.js';
 import { EXPECTATION_BY_ENTITY } from './outboxExpectations.js';
 import { mapRoles, ROLES } from './roles.js';
 
@@ -160,6 +161,7 @@ export async function createPopulatedWorkspace() {
   await admin.updateRecord('tickets', records.tickets, { companyId: records.companies.id });
   await addMailRecords(admin, records);
   await authorizeVendor(admin, '/integration-authorizations', 'hubspot');
+  await waitForRuns(admin);
   for (const entityName of DERIVED_ENTITY_NAMES) {
     [records[entityName]] = await admin.getData(`/${entityName}`);
   }

@@ -5,7 +5,7 @@ import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildOutboxItem } from '../../helpers/apiClient.js';
 import { importFile } from '../../helpers/importFixtures.js';
 import { createOpportunityFixture } from '../../helpers/salesFixtures.js';
-import { buildWorkflowValues } from '../../helpers/workflowFixtures.js';
+import { buildWorkflowValues, waitForRuns } from '../../helpers/workflowFixtures.js';
 
 let admin;
 let salesStages;
@@ -65,7 +65,7 @@ test('runs a workflow only for the pipeline of its condition', async () => {
   await admin.updateRecord('opportunities', sale, { stageId: salesStages[1].id });
   await admin.updateRecord('opportunities', renewal, { stageId: renewalStage.id });
 
-  expect(await admin.getData('/workflow-runs')).toMatchObject([{ parentId: renewal.id }]);
+  expect(await waitForRuns(admin)).toMatchObject([{ parentId: renewal.id }]);
 });
 
 test("imports a deal into its pipeline's stage of that name", async () => {
