@@ -1,6 +1,5 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import {
-  chooseOption,
   getButton,
   getText,
   pressButton,
@@ -32,7 +31,7 @@ test('a sequence and its people', async ({ page }) => {
   await captureScreen(page, 'sequences/lead');
   await pressButton(page, 'More actions');
   await pressSheetButton(page, 'Add to sequence');
-  await chooseOption(page, /^After a demo request/);
+  await expect(getText(page, 'They are in this sequence already.')).toBeVisible();
   await captureScreen(page, 'sequences/choice');
 });
 

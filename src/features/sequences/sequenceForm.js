@@ -86,7 +86,17 @@ export function getSequenceFormValues(source = {}) {
 }
 
 export function toSequenceValues({ name, steps, ...windowValues }) {
-  return { name, steps, sendWindow: toBusinessHours(windowValues) };
+  return { name: name.trim(), steps, sendWindow: toBusinessHours(windowValues) };
+}
+
+/** The form adds defaults to stored values, so only its own initial values show what was edited. */
+export function pickEditedValues(formValues, defaultValues) {
+  const initialValues = toSequenceValues(defaultValues);
+  return Object.fromEntries(
+    Object.entries(toSequenceValues(formValues)).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[field]),
+    ),
+  );
 }
 
 function buildStepSchema(step, { parent: steps }) {
@@ -118,4 +128,7 @@ export const sequenceResolver = yupResolver(
           !steps.some((step, index) => isEmailStep(step) && followsEmailWithoutWait(steps, index)),
       ),
   }),
+  undefined,
+  // Casting would reorder the keys that pickEditedValues compares.
+  { raw: true },
 );

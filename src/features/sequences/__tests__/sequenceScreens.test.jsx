@@ -100,6 +100,15 @@ describe('the editor', () => {
     ]);
   });
 
+  test("sends only a new name, which leaves a colleague's edit of the steps intact", async () => {
+    const workspace = await renderSequenceScreen('SequenceForm');
+
+    await fillField('Name', 'Trial');
+    await pressButton('Save sequence');
+
+    expect(await waitForPayloads(workspace)).toEqual([{ id: workspace.sequence.id, name: 'Trial' }]);
+  });
+
   test('keeps typed text when its step moves', async () => {
     const workspace = await renderSequenceScreen('SequenceForm');
     await pressButton('Call them');

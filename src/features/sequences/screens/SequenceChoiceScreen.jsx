@@ -8,6 +8,7 @@ import {
   Button,
   ChoiceRow,
   EmptyState,
+  ListGroup,
   Notice,
   RecordFallbackScreen,
   RecordList,
@@ -62,7 +63,7 @@ export function SequenceChoiceScreen({ navigation, route }) {
   const recordType = usePersonType(route.params.parentType);
   const query = useRecord(recordType.entity, route.params.parentId);
   const list = useRecordList('sequences');
-  const [sequenceId, setSequenceId] = useState();
+  const [sequenceId, setSequenceId] = useState(list.total === 1 ? list.records[0].id : undefined);
   const options = listSequenceOptions(list.records);
   const sequence = list.records.find(({ id }) => id === sequenceId);
 
@@ -83,11 +84,13 @@ export function SequenceChoiceScreen({ navigation, route }) {
         list={{ ...list, records: options }}
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => (
+          <ListGroup>
           <ChoiceRow
             option={item}
             isSelected={item.value === sequenceId}
             onPress={() => setSequenceId(item.value)}
           />
+</ListGroup>
         )}
         emptyState={
           <EmptyState

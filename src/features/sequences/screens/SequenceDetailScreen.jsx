@@ -6,11 +6,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
 import {
   Button,
+  Column,
   ErrorNotice,
   Notice,
   OutdatedDataNotice,
@@ -19,6 +21,7 @@ import {
   Row,
   Screen,
   ScrollContent,
+  spacing,
   StatTile,
   Toggle,
   useAction,
@@ -130,7 +133,9 @@ function SequenceDetail({ sequence }) {
           subtitle={t('subtitle', { window: describeSendWindow(sequence.sendWindow) })}
         >
           {canEdit && (
-            <Toggle label={t('fields.enabled')} value={sequence.enabled} onChange={setEnabled} />
+            <Column style={styles.toggle}>
+<Toggle label={t('fields.enabled')} value={sequence.enabled} onChange={setEnabled} />
+</Column>
           )}
         </RecordHeading>
         <RejectionNotice recordId={sequence.id} />
@@ -153,3 +158,8 @@ export function SequenceDetailScreen({ route }) {
   }
   return <SequenceDetail sequence={query.record} />;
 }
+
+const styles = StyleSheet.create({
+  // The switch's touch area is larger than its track, which lines up with the title.
+  toggle: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+});

@@ -20,7 +20,7 @@ import { useRecordList } from '../../../sync/useRecordList';
 import { generateId } from '../../../utils/ids';
 import { PeriodFields } from '../../tickets/components/PeriodFields';
 import { StepFields } from '../components/StepFields';
-import { getSequenceFormValues, sequenceResolver, toSequenceValues } from '../sequenceForm';
+import { getSequenceFormValues, pickEditedValues, sequenceResolver, toSequenceValues } from '../sequenceForm';
 
 function ActiveEnrollmentNotice({ sequenceId }) {
   const { t } = useTranslation('sequences');
@@ -41,10 +41,9 @@ function SequenceEditor({ sequence, initialValues }) {
   const hasWindow = useWatch({ control: form.control, name: 'isEnabled' });
 
   async function saveSequence(formValues) {
-    const values = toSequenceValues(formValues);
     await (sequence
-      ? updateRecord('sequences', sequence, values)
-      : createRecord('sequences', { ...values, id, enabled: true }));
+      ? updateRecord('sequences', sequence, pickEditedValues(formValues, defaultValues))
+      : createRecord('sequences', { ...toSequenceValues(formValues), id, enabled: true }));
     showSuccess(t('editor.saved'));
     closeEditor();
   }
