@@ -1,11 +1,5 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
-import {
-  getButton,
-  getText,
-  pressButton,
-  pressSheetButton,
-  signIn,
-} from '../support/app.mjs';
+import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { openMoreScreen } from '../support/lists.mjs';

@@ -106,7 +106,9 @@ describe('the editor', () => {
     await fillField('Name', 'Trial');
     await pressButton('Save sequence');
 
-    expect(await waitForPayloads(workspace)).toEqual([{ id: workspace.sequence.id, name: 'Trial' }]);
+    expect(await waitForPayloads(workspace)).toEqual([
+      { id: workspace.sequence.id, name: 'Trial' },
+    ]);
   });
 
   test('keeps typed text when its step moves', async () => {

@@ -85,12 +85,12 @@ export function SequenceChoiceScreen({ navigation, route }) {
         keyExtractor={({ value }) => value}
         renderItem={({ item }) => (
           <ListGroup>
-          <ChoiceRow
-            option={item}
-            isSelected={item.value === sequenceId}
-            onPress={() => setSequenceId(item.value)}
-          />
-</ListGroup>
+            <ChoiceRow
+              option={item}
+              isSelected={item.value === sequenceId}
+              onPress={() => setSequenceId(item.value)}
+            />
+          </ListGroup>
         )}
         emptyState={
           <EmptyState

@@ -134,8 +134,8 @@ function SequenceDetail({ sequence }) {
         >
           {canEdit && (
             <Column style={styles.toggle}>
-<Toggle label={t('fields.enabled')} value={sequence.enabled} onChange={setEnabled} />
-</Column>
+              <Toggle label={t('fields.enabled')} value={sequence.enabled} onChange={setEnabled} />
+            </Column>
           )}
         </RecordHeading>
         <RejectionNotice recordId={sequence.id} />

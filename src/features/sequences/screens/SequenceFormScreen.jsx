@@ -20,7 +20,12 @@ import { useRecordList } from '../../../sync/useRecordList';
 import { generateId } from '../../../utils/ids';
 import { PeriodFields } from '../../tickets/components/PeriodFields';
 import { StepFields } from '../components/StepFields';
-import { getSequenceFormValues, pickEditedValues, sequenceResolver, toSequenceValues } from '../sequenceForm';
+import {
+  getSequenceFormValues,
+  pickEditedValues,
+  sequenceResolver,
+  toSequenceValues,
+} from '../sequenceForm';
 
 function ActiveEnrollmentNotice({ sequenceId }) {
   const { t } = useTranslation('sequences');
