@@ -43,8 +43,9 @@ export async function openQueues(queueDefinitions) {
     });
     queue.on('error', (error) => logger.warn({ err: error, queueName: name }, 'Queue error'));
     queuesByName.set(name, queue);
+    // Queues that start together would each open a connection.
+    await queue.waitUntilReady();
   }
-  await Promise.all([...queuesByName.values()].map((queue) => queue.waitUntilReady()));
 }
 
 export async function closeQueues() {
