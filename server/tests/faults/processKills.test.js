@@ -2,7 +2,6 @@ import { range, uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { CAMPAIGN_CONNECTION_COUNT } from '../../src/config/mailTransport.js';
 import { buildCreateItem } from '../helpers/apiClient.js';
-import { createWorkflowFixture } from '../helpers/workflowFixtures.js';
 import { addServer, listServers, stopServers } from './helpers/cluster.js';
 import {
   countRows,
@@ -43,7 +42,9 @@ test('resumes a campaign and repeats at most one message a connection', async ()
 test('resumes workflow runs and executes each action once', async () => {
   const [leadCount, actionCount] = [60, 5];
   const countTasks = () => countRows(admin, 'activities', "kind = 'task'");
-  await createWorkflowFixture(admin, {
+  await admin.createRecord('workflows', {
+    name: 'Follow up',
+    trigger: 'lead_created',
     actions: range(actionCount).map(() => ({ type: 'create_task', body: 'Call', dueInHours: 1 })),
   });
   const pendingResults = admin.submitItems(

@@ -3,7 +3,6 @@ import { countBy } from 'es-toolkit';
 import nodemailer from 'nodemailer';
 import { expect, onTestFinished, vi } from 'vitest';
 import { buildCreateItem, createHttpClient, readData } from '../../helpers/apiClient.js';
-import { createWorkflowFixture } from '../../helpers/workflowFixtures.js';
 import { queryDatabase, smtpBalancer } from './cluster.js';
 import { countRows } from './fixtures.js';
 
@@ -65,7 +64,9 @@ export const NO_ANOMALIES = { lostKeys: [], repeatedKeys: [], taskCountDifferenc
 /** Sends edits, form posts and mail continuously. A workflow adds one task to each new lead. */
 export async function startLoad(admin) {
   const form = await admin.createRecord('capture-sources', { kind: 'web_form', name: 'Website' });
-  await createWorkflowFixture(admin, {
+  await admin.createRecord('workflows', {
+    name: 'Follow up',
+    trigger: 'lead_created',
     actions: [{ type: 'create_task', body: 'Call', dueInHours: 1 }],
   });
 
