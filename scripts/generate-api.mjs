@@ -4,6 +4,9 @@ import { writeFile } from 'node:fs/promises';
 import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 import { contract, entities } from '../server/scripts/buildOpenApi.js';
 
+// It reads the environment that buildOpenApi.js sets.
+const { listDependencyFields } = await import('../server/src/services/core/records/dependents.js');
+
 const TYPES_URL = new URL('../src/api/schema.d.ts', import.meta.url);
 const FIELD_RULES_URL = new URL('../src/api/fieldRules.json', import.meta.url);
 const ENTITIES_URL = new URL('../src/api/entities.json', import.meta.url);
@@ -42,12 +45,18 @@ function toParentDeclaration({ parentType, permissions, isSearchable, timeline }
   return parentType && { editPermission: permissions.update, isSearchable, timeline };
 }
 
+/** What the app needs to name the records that rely on another. */
+function toDependentDeclaration(entity) {
+  const { condition, linkFields } = entity.dependent;
+  return { fields: listDependencyFields(entity), condition, linkFields };
+}
+
 function listDeclarationEntries() {
   return entities
     .toSorted((first, second) => first.name.localeCompare(second.name, 'en'))
     .map((entity) => [
       entity.name,
-      { ...toAppDeclaration(entity), ...toParentDeclaration(entity) },
+      { ...toAppDeclaration(entity), ...toParentDeclaration(entity), dependent: entity.dependent && toDependentDeclaration(entity) },
     ]);
 }
 

@@ -116,9 +116,18 @@ schemas:
     required: [recipientCount, skippedCount, suppressedCount, missingEmailCount]
     properties:
       recipientCount: { type: integer }
-      skippedCount: { type: integer, description: The sum of the two counts below. }
+      skippedCount: { type: integer, description: The sum of the three counts below. }
       suppressedCount: { type: integer }
       missingEmailCount: { type: integer }
+      missingConsentCount: { type: integer }
+      sendingLimit: { $ref: '#/schemas/SendingLimit' }
+  SendingLimit:
+    type: object
+    required: [dailyLimit, remainingCount, isRising]
+    properties:
+      dailyLimit: { type: integer, description: Campaign recipients in one UTC day. }
+      remainingCount: { type: integer }
+      isRising: { type: boolean, description: The limit still rises with a clean record. }
   CampaignContent:
     type: object
     required: [subject, body]
@@ -144,11 +153,12 @@ schemas:
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      contactId: { $ref: 'common.yaml#/schemas/OptionalId' }
       email: { type: string }
       firstName: { type: string }
       lastName: { type: string }
       company: { type: [string, 'null'] }
-      status: { type: string, enum: [queued, sent, skipped, failed] }
+      status: { type: string, enum: [waiting, queued, sent, skipped, failed] }
       lastError: { type: [string, 'null'], description: The mail server's answer. }
       failureReason: { $ref: 'mail-delivery.yaml#/schemas/DeliveryFailureReason' }
       isHardBounce: { type: boolean }

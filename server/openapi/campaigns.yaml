@@ -47,7 +47,7 @@ paths:
       summary: Send or schedule a campaign
       description: >-
         A failed or paused campaign continues. Refusals: CAMPAIGNS_PAUSED, EMAIL_NOT_VERIFIED,
-        SUBJECT_REQUIRED, BODY_REQUIRED, UNKNOWN_MERGE_FIELD,
+        SUBJECT_REQUIRED, BODY_REQUIRED, UNKNOWN_MERGE_FIELD, AUDIENCE_OUTDATED,
         NO_RECIPIENTS, POSTAL_ADDRESS_REQUIRED, MAIL_LIMIT_REACHED, SCHEDULED_AT_IN_PAST and
         CAMPAIGN_ALREADY_SENT.
       parameters:
@@ -73,7 +73,8 @@ paths:
       tags: [Marketing]
       summary: Return a scheduled campaign to draft
       description: >-
-        Refused with CAMPAIGN_NOT_SCHEDULED once sending has started.
+        Once sending has started, it drops the recipients that wait for a later day, and without
+        any is refused with CAMPAIGN_NOT_SCHEDULED.
       parameters:
         - $ref: 'common.yaml#/parameters/RecordId'
       responses:
@@ -111,12 +112,30 @@ paths:
 schemas:
   CampaignState: { type: string, enum: [draft, scheduled, sending, paused, sent, failed] }
   CampaignSegment:
-    description: Leads with one of the statuses and one of the tags. An empty list matches all.
+    description: >-
+      The people who meet all of its filters. An empty list matches all. `statuses`, `sources`,
+      `sourceRef` and `minScore` do not apply to contacts. One address gets one message.
     type: object
     additionalProperties: false
     properties:
+      entities:
+        description: By default, leads.
+        type: array
+        minItems: 1
+        uniqueItems: true
+        items: { type: string, enum: [leads, contacts] }
       statuses: { type: array, maxItems: 5, items: { $ref: 'leads.yaml#/schemas/LeadStatus' } }
+      sources: { type: array, maxItems: 6, items: { $ref: 'leads.yaml#/schemas/LeadSource' } }
+      sourceRef: { $ref: 'common.yaml#/schemas/Name' }
+      minScore: { $ref: 'leads.yaml#/schemas/Score' }
       tags: { $ref: 'common.yaml#/schemas/Tags' }
+      conditions: { $ref: 'lists.yaml#/schemas/ListConditions' }
+      ownerId: { $ref: 'common.yaml#/schemas/MemberIdOrNone' }
+      companyId: { $ref: 'common.yaml#/schemas/Id' }
+      isCustomer:
+        { type: boolean, description: Whether the person or their company has a won opportunity. }
+      clickedCampaignId: { $ref: 'common.yaml#/schemas/Id' }
+      unclickedCampaignId: { $ref: 'common.yaml#/schemas/Id' }
   CampaignSendRequest:
     type: object
     additionalProperties: false
@@ -129,6 +148,9 @@ schemas:
         description: Null sends now. When omitted, the campaign's own `scheduledAt` applies.
         type: [string, 'null']
         format: date-time
+      spreadsOverDays:
+        description: Sends what exceeds the daily limit on the following days, instead of refusing.
+        type: boolean
   CampaignResults:
     type: object
     required: [stats, openRate, clickRate, conversionRate]
@@ -185,7 +207,9 @@ schemas:
       recipientCount:
         description: Sending ends when `stats.sent`, `skippedCount` and `failedCount` add up to it.
         type: integer
-      skippedCount: { type: integer, description: Addresses on the suppression list. }
+      skippedCount: { type: integer, description: Addresses that are suppressed or lack consent. }
+      waitingCount: { type: integer, description: Recipients that wait for a later day's limit. }
+      resumesAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       failedCount: { type: integer, description: Messages that the relay did not take. }
       hardBouncedCount:
         { type: integer, description: Bounces of addresses that do not exist and are suppressed. }
@@ -205,6 +229,7 @@ schemas:
 enumValues:
   ErrorCode:
     - AUDIENCE_CHANGED
+    - AUDIENCE_OUTDATED
     - CAMPAIGN_ALREADY_SENT
     - CAMPAIGN_NOT_EDITABLE
     - CAMPAIGN_NOT_FAILED

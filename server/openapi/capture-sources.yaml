@@ -49,7 +49,8 @@ paths:
       description: >-
         Accepts up to 64 KB from any origin. Common spellings of the lead's fields are recognized,
         such as `first_name`, `Name` and `E-mail`; other fields go on the lead's timeline. A post
-        with a non-empty `_gotcha` field is dropped as spam. A browser gets an HTML page.
+        with a non-empty `_gotcha` field is dropped as spam, and one that repeats a post of the last
+        10 minutes changes nothing. A browser gets an HTML page.
       security: []
       parameters:
         - { name: slug, in: path, required: true, schema: { type: string } }
@@ -74,6 +75,7 @@ schemas:
   FormSubmission: { type: object, additionalProperties: true }
   CaptureSourceFields:
     type: object
+    allOf: [{ $ref: 'consent.yaml#/schemas/FormConsentFields' }]
     properties:
       name: { $ref: 'common.yaml#/schemas/Name' }
       enabled: { type: boolean }
@@ -99,6 +101,9 @@ schemas:
       kind: { $ref: '#/schemas/CaptureSourceKind' }
       slug: { type: [string, 'null'] }
       url: { type: [string, 'null'], description: The address that takes form posts. }
+      consentValue:
+        description: As the value of `consent`, it records the present wording also after an edit.
+        type: [string, 'null']
       lastLeadAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
 
 enumValues:

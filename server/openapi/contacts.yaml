@@ -97,6 +97,7 @@ schemas:
     properties:
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
       importId: { $ref: 'common.yaml#/schemas/OptionalId' }
+      consent: { $ref: 'consent.yaml#/schemas/Consent' }
       otherLeadIds:
         description: Further leads that were converted into it.
         type: array

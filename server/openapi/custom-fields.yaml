@@ -75,10 +75,26 @@ schemas:
     type: object
     allOf:
       [{ $ref: 'common.yaml#/schemas/RecordReference' }, { $ref: '#/schemas/CustomFieldFields' }]
+    properties:
+      renamedOptions:
+        description: >-
+          Each `from` leaves `options`, and `to` is one of them, or null for a removal. Records,
+          rules, workflows, views and unsent campaigns follow. When it is omitted and `options`
+          keeps its length, a new option renames the one that it replaces at its index.
+        type: array
+        maxItems: 200
+        items:
+          type: object
+          required: [from, to]
+          additionalProperties: false
+          properties:
+            from: { $ref: 'common.yaml#/schemas/ShortText' }
+            to: { $ref: 'common.yaml#/schemas/OptionalShortText' }
     unevaluatedProperties: false
   CustomField:
     description: >-
-      Deleting a field clears its values, and deletes the scoring and routing rules that name it.
+      Deleting a field clears its values, deletes the scoring and routing rules that name it, and
+      disables such workflows.
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/CustomFieldFields' }]
     required: [entity, name, type, options, order]

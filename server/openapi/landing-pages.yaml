@@ -146,6 +146,7 @@ schemas:
   LandingPageFields:
     description: A slug that another page of the workspace has is refused with SLUG_TAKEN.
     type: object
+    allOf: [{ $ref: 'consent.yaml#/schemas/FormConsentFields' }]
     properties:
       title: { $ref: 'common.yaml#/schemas/Name' }
       slug: { type: string, minLength: 3, maxLength: 60, pattern: '^[a-z0-9-]+$' }
@@ -172,6 +173,8 @@ schemas:
     required: [published, views, submissions, conversionRate, url]
     properties:
       published: { type: boolean }
+      isFormEnabled: { type: boolean, description: False while its capture source is disabled. }
+      formerSlugs: { type: array, items: { type: string }, description: They still show the page. }
       views: { type: integer }
       submissions: { type: integer }
       conversionRate: { $ref: 'common.yaml#/schemas/Rate' }
@@ -184,6 +187,8 @@ schemas:
       title: { $ref: 'common.yaml#/schemas/ShortText' }
       content: { $ref: 'common.yaml#/schemas/LongText' }
       fields: { $ref: '#/schemas/LandingPageFormFields' }
+      consentText: { $ref: 'consent.yaml#/schemas/ConsentText' }
+      privacyUrl: { $ref: 'consent.yaml#/schemas/PrivacyUrl' }
   LandingPagePreview:
     type: object
     required: [html]

@@ -32,6 +32,7 @@ paths:
           schema: { $ref: 'common.yaml#/schemas/Name' }
         - name: sourceRef
           in: query
+          description: Also matches `otherSourceRefs`.
           allowReserved: true
           schema: { $ref: 'common.yaml#/schemas/Name' }
         - name: createdFrom
@@ -124,6 +125,11 @@ schemas:
           allOf: [{ $ref: 'scoring-rules.yaml#/schemas/ScoringRuleFields' }]
           properties:
             ruleId: { $ref: 'common.yaml#/schemas/Id' }
+      consent: { $ref: 'consent.yaml#/schemas/Consent' }
+      otherSourceRefs:
+        description: The capture sources through which the lead came in again.
+        type: array
+        items: { type: string }
       convertedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
   LeadConversionCreate:
     description: >-

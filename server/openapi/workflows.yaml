@@ -203,3 +203,5 @@ enumValues:
     - WORKFLOW_NEVER_RUNS
     - WORKFLOW_OPERATOR_UNAVAILABLE
     - WORKFLOW_VALUE_INVALID
+  NotificationKind:
+    - workflow_disabled

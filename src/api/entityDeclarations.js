@@ -92,3 +92,10 @@ export function findFieldType(entity, field) {
     .find(Boolean);
   return property && getSchemaName(property);
 }
+
+/** Lists `{ entity, fields, condition, linkFields }` for each entity that relies on settings. */
+export function listDependentDeclarations() {
+  return Object.entries(declarationsByEntity).flatMap(([entity, { dependent }]) =>
+    dependent ? { entity, ...dependent } : [],
+  );
+}

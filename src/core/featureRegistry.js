@@ -58,6 +58,7 @@ import { useProfile } from '../api/sessionHooks';
  * @property {(importId: string) => object} [buildImportParams] The parameters with which
  *   `listScreen` shows an import's records, when it has no filter `importId`.
  * @property {Function} [openRecordIcon] Replaces `icon` where a member's open records are counted.
+ * @property {boolean} [isDisabledOnLoss] The server disables it when a record that it names is gone.
  * @property {SearchDefinition} [search] Adds it to search and to the record picker.
  * @property {{ command: string, fields: string[], hasOtherAddresses?: boolean }} [merge] Adds
  *   "Merge duplicate" to its menu. `fields` are those between which the user chooses.

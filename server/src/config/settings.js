@@ -63,6 +63,9 @@ const environmentSchema = Joi.object({
   PUBLIC_RATE_LIMIT: rateSchema.default(60),
   API_RATE_LIMIT: rateSchema.default(3000),
   MAIL_DAILY_LIMIT: rateSchema.default(250_000),
+  NEW_WORKSPACE_MAIL_LIMIT: rateSchema.default(5000),
+  FORM_MAIL_DAILY_LIMIT: rateSchema.default(2000),
+  FORM_MAIL_CLIENT_LIMIT: rateSchema.default(20),
   UNVERIFIED_MAIL_LIMIT: rateSchema.default(100),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
 })
@@ -114,6 +117,9 @@ export function readSettings(environment) {
     publicRequestsPerMinute: variables.PUBLIC_RATE_LIMIT,
     apiRequestsPerMinute: variables.API_RATE_LIMIT,
     mailsPerDay: variables.MAIL_DAILY_LIMIT,
+    newWorkspaceMailsPerDay: variables.NEW_WORKSPACE_MAIL_LIMIT,
+    formMailsPerDay: variables.FORM_MAIL_DAILY_LIMIT,
+    formMailsPerClientHour: variables.FORM_MAIL_CLIENT_LIMIT,
     unverifiedMailsPerDay: variables.UNVERIFIED_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   };

@@ -33,7 +33,7 @@ export async function listRecipients({ context, params, query }, response) {
 }
 
 export async function countAudience({ context, body }, response) {
-  sendData(response, await audience.countAudience(context, body.segment));
+  sendData(response, await audience.describeAudience(context, body.segment));
 }
 
 export function previewCampaign({ context, body }, response) {

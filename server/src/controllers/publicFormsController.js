@@ -1,3 +1,4 @@
+import { getClientKey } from '../middleware/rateLimit.js';
 import { getForm, submitWebForm } from '../services/sales/capture/webForms.js';
 import { buildPageUrl } from '../services/marketing/landingPages/landingPages.js';
 import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
@@ -30,10 +31,15 @@ const INLINE_ERROR_BY_CODE = {
   EMPTY_SUBMISSION: { message: 'Add your details so that we can reach you.' },
 };
 
+function readPost(request) {
+  return { fields: request.formFields, clientAddress: getClientKey(request) };
+}
+
 async function submitPageForm(request, response, { context, source }) {
   const visit = await getPageVisit(context, source.slug, request.query.ref);
+  let outcome;
   try {
-    await submitLandingPage(visit, request.formFields);
+    outcome = await submitLandingPage(visit, readPost(request));
   } catch (submissionError) {
     const error = INLINE_ERROR_BY_CODE[submissionError.code];
     if (!error || !prefersHtml(request)) {
@@ -48,7 +54,8 @@ async function submitPageForm(request, response, { context, source }) {
 
   if (prefersHtml(request)) {
     // After a redirect, reloading the page does not submit the form again.
-    response.redirect(303, `${buildPageUrl(context.workspace, visit.page)}/thanks`);
+    const query = outcome.needsConfirmation ? '?confirm=1' : '';
+    response.redirect(303, `${buildPageUrl(context.workspace, visit.page)}/thanks${query}`);
   } else {
     sendData(response, { received: true });
   }
@@ -62,9 +69,9 @@ export async function submitForm(request, response) {
     return;
   }
 
-  await submitWebForm(form, request.formFields);
+  const { needsConfirmation } = await submitWebForm(form, readPost(request));
   if (prefersHtml(request)) {
-    sendThankYouPage(response, form.context.workspace);
+    sendThankYouPage(response, form.context.workspace, { needsConfirmation });
   } else {
     sendData(response, { received: true });
   }

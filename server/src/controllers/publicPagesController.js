@@ -13,9 +13,9 @@ async function getRequestedVisit({ params, query }, response) {
   return getPageVisit(context, params.slug, query.ref);
 }
 
-export function sendThankYouPage(response, workspace, thankYouText) {
+export function sendThankYouPage(response, workspace, { thankYouText, needsConfirmation }) {
   const { html: messageHtml } = renderMarkdown(thankYouText || DEFAULT_THANK_YOU_TEXT);
-  response.send(renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml }));
+  response.send(renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml, needsConfirmation }));
 }
 
 export async function showLandingPage(request, response) {
@@ -31,7 +31,7 @@ export async function showLandingPage(request, response) {
 
 export async function showThankYouPage(request, response) {
   const { context, page } = await getRequestedVisit(request, response);
-  sendThankYouPage(response, context.workspace, page.thankYouText);
+  sendThankYouPage(response, context.workspace, { thankYouText: page.thankYouText, needsConfirmation: request.query.confirm === '1' });
 }
 
 export const sendNotFoundPage = createNotFoundPageHandler({

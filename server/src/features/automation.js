@@ -18,7 +18,6 @@ import { applyDeliveryStatusToRun } from '../services/automation/workflows/email
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
 import { startWorkflowRuns } from '../services/automation/workflows/workflowEvents.js';
-import { disableWorkflowsWithCondition } from '../services/automation/workflows/workflows.js';
 
 export const automationFeature = {
   entities: [workflowEntity, workflowRunEntity, sequenceEntity, enrollmentEntity],
@@ -31,7 +30,6 @@ export const automationFeature = {
       eventName: trigger,
       handleEvent: (context, record) => startWorkflowRuns(context, trigger, record),
     })),
-    { eventName: 'custom_field_deleted', handleEvent: disableWorkflowsWithCondition },
     { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatusToRun },
     { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatus },
   ],

@@ -11,10 +11,12 @@ import { syncRouter } from '../routes/syncRouter.js';
 import { RECORD_BULK_ACTIONS } from '../services/core/bulkJobs/bulkActions.js';
 import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/core/customFields/entities.js';
+import { OPTION_RENAME_TASK } from '../services/core/customFields/optionRenames.js';
 import { deleteUnusedUploads } from '../services/core/files/attachments.js';
 import { insertHistoryEntries } from '../services/core/history/recordHistory.js';
 import { MERGE_TASK } from '../services/core/merges/batchedMerge.js';
 import { notificationEntity } from '../services/core/notifications/entities.js';
+import { applyLossHandlers } from '../services/core/records/dependents.js';
 import { savedViewEntity } from '../services/core/savedViews/entities.js';
 import { activityEntity } from '../services/core/timeline/entities.js';
 
@@ -22,9 +24,9 @@ export const coreFeature = {
   entities: [activityEntity, notificationEntity, customFieldEntity, savedViewEntity],
   publicRouters: [healthRouter, docsRouter],
   workspaceRouters: [attachmentsRouter, bulkJobsRouter, syncRouter, recordsRouter],
-  changeListeners: [{ handleChanges: insertHistoryEntries }],
+  changeListeners: [{ handleChanges: insertHistoryEntries }, { handleChanges: applyLossHandlers }],
   bulkActions: RECORD_BULK_ACTIONS,
-  batchTasks: [MERGE_TASK],
+  batchTasks: [MERGE_TASK, OPTION_RENAME_TASK],
   queues: [batchTaskQueue, bulkJobQueue],
   schedules: [
     pruneSchedule,

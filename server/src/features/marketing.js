@@ -10,9 +10,10 @@ import { socialRouter } from '../routes/socialRouter.js';
 import { deleteUnusedImages, markImagesUsed } from '../services/core/brand/images.js';
 import { recordComplaint, recordReportedBounce } from '../services/marketing/campaigns/bounces.js';
 import { campaignEntity, campaignPauseEntity } from '../services/marketing/campaigns/entities.js';
-import { attributeLeadConversion } from '../services/marketing/campaigns/recipientEvents.js';
+import { attributeLeadConversion, attributeNewOpportunities } from '../services/marketing/campaigns/recipientEvents.js';
+import { raiseMailLimits } from '../services/marketing/campaigns/sendingLimits.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
-import { removeCustomFieldFromPages } from '../services/marketing/landingPages/pageFields.js';
+import { copyFormStatesToPages } from '../services/marketing/landingPages/landingPages.js';
 import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
 import { attributeLeadToPost } from '../services/marketing/social/socialPosts.js';
 
@@ -29,18 +30,20 @@ export const marketingFeature = {
   queues: [campaignQueue, socialQueue],
   schedules: [
     { name: 'delete-unused-images', intervalMs: millisecondsInHour, runTask: deleteUnusedImages },
+    { name: 'raise-mail-limits', intervalMs: millisecondsInHour, runTask: raiseMailLimits },
   ],
   changeListeners: [
     {
       entityNames: ['campaigns', 'landing-pages', 'social-posts', 'templates', 'sequences'],
       handleChanges: markImagesUsed,
     },
+    { entityNames: ['capture-sources'], handleChanges: copyFormStatesToPages },
+    { entityNames: ['opportunities'], handleChanges: attributeNewOpportunities },
   ],
   eventListeners: [
     { eventName: 'lead_converted', handleEvent: attributeLeadConversion },
     { eventName: 'bounce_received', handleEvent: recordReportedBounce },
     { eventName: 'complaint_received', handleEvent: recordComplaint },
-    { eventName: 'custom_field_deleted', handleEvent: removeCustomFieldFromPages },
     { eventName: 'landing_page_submitted', handleEvent: attributeLeadToPost },
   ],
 };

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { rescoreQueue } from '../queues/rescoreQueue.js';
+import { confirmationsRouter } from '../routes/confirmationsRouter.js';
 import { publicFormsRouter } from '../routes/publicFormsRouter.js';
 import { publicQuotesRouter } from '../routes/publicQuotesRouter.js';
 import { quotesRouter } from '../routes/quotesRouter.js';
@@ -14,7 +15,6 @@ import {
   receiveReplyMail,
 } from '../services/sales/capture/salesMail.js';
 import { DISQUALIFY_BULK_ACTION } from '../services/sales/leads/bulkDisqualification.js';
-import { deleteRulesOfCustomField } from '../services/sales/leads/customFieldRules.js';
 import {
   leadEntity,
   leadMergeEntity,
@@ -22,6 +22,7 @@ import {
   scoringRuleEntity,
 } from '../services/sales/leads/entities.js';
 import { markLeadContacted } from '../services/sales/leads/leads.js';
+import { rescoreIfFieldIsScored } from '../services/sales/leads/scoringRules.js';
 import {
   leadConversionEntity,
   opportunityEntity,
@@ -57,7 +58,7 @@ export const salesFeature = {
     productEntity,
     quoteEntity,
   ],
-  publicRouters: [publicFormsRouter, publicQuotesRouter],
+  publicRouters: [confirmationsRouter, publicFormsRouter, publicQuotesRouter],
   workspaceRouters: [salesRouter, quotesRouter],
   bulkActions: [DISQUALIFY_BULK_ACTION],
   batchTasks: [STAGE_DELETION_TASK],
@@ -68,7 +69,7 @@ export const salesFeature = {
   eventListeners: [
     { eventName: 'workspace_created', handleEvent: createEmailSource },
     { eventName: 'lead_contacted', handleEvent: markLeadContacted },
-    { eventName: 'custom_field_deleted', handleEvent: deleteRulesOfCustomField },
+    { eventName: 'options_renamed', handleEvent: rescoreIfFieldIsScored },
   ],
   changeListeners: [
     { entityNames: ['opportunities'], handleChanges: insertPipelineMovements },

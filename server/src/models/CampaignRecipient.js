@@ -4,6 +4,8 @@ import { defineTenantModel } from './defineModel.js';
 export const CampaignRecipient = defineTenantModel('CampaignRecipient', 'campaign_recipients', {
   campaignId: DataTypes.UUID,
   leadId: DataTypes.UUID,
+  contactId: DataTypes.UUID,
+  contactName: DataTypes.TEXT,
   email: DataTypes.TEXT,
   firstName: DataTypes.TEXT,
   lastName: DataTypes.TEXT,

@@ -6,5 +6,8 @@ export const CaptureSource = defineSyncedModel('CaptureSource', 'capture_sources
   name: DataTypes.TEXT,
   slug: DataTypes.TEXT,
   enabled: DataTypes.BOOLEAN,
+  consentText: DataTypes.TEXT,
+  privacyUrl: DataTypes.TEXT,
+  confirmsConsent: DataTypes.BOOLEAN,
   lastLeadAt: DataTypes.DATE,
 });

@@ -17,5 +17,6 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   leadId: DataTypes.UUID,
   otherLeadIds: DataTypes.ARRAY(DataTypes.UUID),
   importId: DataTypes.UUID,
+  consent: DataTypes.JSONB,
   customFields: DataTypes.JSONB,
 });

@@ -6,5 +6,6 @@ export const CustomField = defineSyncedModel('CustomField', 'custom_fields', {
   name: DataTypes.TEXT,
   type: DataTypes.TEXT,
   options: DataTypes.ARRAY(DataTypes.TEXT),
+  formerOptions: DataTypes.JSONB,
   order: DataTypes.INTEGER,
 });

@@ -10,6 +10,11 @@ export const LandingPage = defineSyncedModel('LandingPage', 'landing_pages', {
   fields: DataTypes.ARRAY(DataTypes.TEXT),
   thankYouText: DataTypes.TEXT,
   published: DataTypes.BOOLEAN,
+  isFormEnabled: DataTypes.BOOLEAN,
+  formerSlugs: DataTypes.ARRAY(DataTypes.TEXT),
+  consentText: DataTypes.TEXT,
+  privacyUrl: DataTypes.TEXT,
+  confirmsConsent: DataTypes.BOOLEAN,
   views: DataTypes.INTEGER,
   submissions: DataTypes.INTEGER,
 });

@@ -15,6 +15,8 @@ export const Lead = defineSyncedModel('Lead', 'leads', {
   nonDuplicateIds: DataTypes.ARRAY(DataTypes.UUID),
   source: DataTypes.TEXT,
   sourceRef: DataTypes.TEXT,
+  otherSourceRefs: DataTypes.ARRAY(DataTypes.TEXT),
+  consent: DataTypes.JSONB,
   status: DataTypes.TEXT,
   score: DataTypes.INTEGER,
   scoreBreakdown: DataTypes.JSONB,

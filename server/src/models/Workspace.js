@@ -11,6 +11,8 @@ export const Workspace = defineModel('Workspace', 'workspaces', {
   timeZone: DataTypes.TEXT,
   requiresTwoStep: DataTypes.BOOLEAN,
   postalAddress: DataTypes.TEXT,
+  dailyMailLimit: DataTypes.INTEGER,
+  mailLimitRaisedAt: DataTypes.DATE,
   businessHours: DataTypes.JSONB,
   ticketAssignment: DataTypes.TEXT,
   ticketDueHours: DataTypes.JSONB,

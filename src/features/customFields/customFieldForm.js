@@ -38,3 +38,20 @@ export const customFieldResolver = yupResolver(
 export function getCustomFieldFormValues({ name = '', type = 'text', options = [] } = {}) {
   return { name, type, options: options.join('\n') };
 }
+
+/**
+ * Returns `{ from, to }` for each option that is gone. `to` is the new option that most likely
+ * replaced it, or null.
+ */
+export function suggestRenames(oldOptions, newOptions) {
+  const removedOptions = oldOptions.filter((option) => !newOptions.includes(option));
+  const addedOptions = newOptions.filter((option) => !oldOptions.includes(option));
+  if (removedOptions.length === 1 && addedOptions.length === 1) {
+    return [{ from: removedOptions[0], to: addedOptions[0] }];
+  }
+
+  return removedOptions.map((from) => {
+    const optionAtIndex = newOptions[oldOptions.indexOf(from)];
+    return { from, to: addedOptions.includes(optionAtIndex) ? optionAtIndex : null };
+  });
+}

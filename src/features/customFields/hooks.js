@@ -14,7 +14,7 @@ export function useCustomFieldEdits(entity) {
   return {
     createField: (values) =>
       createRecord('custom-fields', { ...values, entity, order: getNextOrder(customFields) }),
-    updateField: (customField, { name, options }) =>
-      updateRecord('custom-fields', customField, { name, options }),
+    updateField: (customField, { name, options, renamedOptions }) =>
+      updateRecord('custom-fields', customField, { name, options, renamedOptions }),
   };
 }

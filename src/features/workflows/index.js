@@ -35,6 +35,7 @@ export const workflowsFeature = {
       icon: Workflow,
       getTitle: (workflow) => workflow.name,
       detailScreen: ROUTES.WORKFLOW_RUNS,
+      isDisabledOnLoss: true,
       formScreen: ROUTES.WORKFLOW_FORM,
     },
   ],

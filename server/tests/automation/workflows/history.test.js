@@ -7,6 +7,7 @@ import {
 } from '../../helpers/accountFixtures.js';
 import { buildCreateItem, readData } from '../../helpers/apiClient.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import {
   createEmailAction,
   createWorkflowFixture,
@@ -27,7 +28,8 @@ async function createFailedRun() {
   const emailAction = await createEmailAction(admin);
   const actions = [TASK_ACTION, emailAction, TAG_ACTION];
   const workflow = await createWorkflowFixture(admin, { actions });
-  await admin.submitDelete('templates', { id: emailAction.templateId });
+  // As after a deletion between a run's start and this action.
+  await queryWorkspace(admin, 'DELETE FROM templates WHERE workspace_id = $workspaceId');
   await createLeadFixture(admin, { email: generateEmail() });
   const [run] = await waitForRuns(admin);
   return { workflow, run };
@@ -51,10 +53,10 @@ test('records the outcome of each action when a template is deleted', async () =
   });
 });
 
-test('fails an assignment to an inactive member', async () => {
+test('fails an assignment to a member whose role has no leads', async () => {
   const { member } = await addMemberClient(admin, 'rep');
   await createWorkflowFixture(admin, { actions: [{ type: 'assign', memberId: member.id }] });
-  await readData(admin.http.patch(`/members/${member.id}`).send({ active: false }));
+  await readData(admin.http.patch(`/members/${member.id}`).send({ role: 'agent' }));
 
   await createLeadFixture(admin);
 

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createHttpClient, readData } from '../../helpers/apiClient.js';
 import { createLandingPageFixture, publishPageFixture } from '../../helpers/marketingFixtures.js';
+import { createLeadFixture } from '../../helpers/salesFixtures.js';
 
 let admin;
 let visitor;
@@ -121,6 +122,43 @@ describe('the public page', () => {
     });
   });
 
+  test('takes a double tap as one submission', async () => {
+    const page = await publishPageFixture(admin);
+    const fields = { lastName: 'Raman', phone: '555 0101' };
+
+    const responses = await Promise.all([postForm(page).send(fields), postForm(page).send(fields)]);
+
+    expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
+    expect(await admin.getData('/leads')).toHaveLength(1);
+    expect(await admin.getData(`/landing-pages/${page.id}`)).toHaveProperty('submissions', 1);
+  });
+
+  test("lists a known lead who answered among the page's leads", async () => {
+    const page = await publishPageFixture(admin);
+    const { id, email } = await createLeadFixture(admin, { email: 'priya@example.com' });
+
+    await postForm(page).send({ email });
+
+    expect(await admin.getData('/leads', { sourceRef: page.id })).toMatchObject([{ id, source: 'manual' }]);
+  });
+
+  test("labels a known lead's answers on its timeline", async () => {
+    const page = await publishPageFixture(admin);
+    const { email } = await createLeadFixture(admin, { email: 'priya@example.com' });
+
+    await postForm(page).send({ firstName: 'Priya', email, message: 'Call me' });
+
+    const [{ body }] = await admin.getData('/activities');
+    expect(body).toBe('First name: Priya\nEmail: priya@example.com\nMessage: Call me');
+  });
+
+  test('still opens from a link with its former slug', async () => {
+    const page = await publishPageFixture(admin);
+    const { slug } = await admin.updateRecord('landing-pages', page, { slug: randomUUID() });
+
+    expect((await openPage(page)).text).toContain(`/public/forms/${slug}`);
+  });
+
   test('keeps markup in the title and content as text', async () => {
     const page = await publishPageFixture(admin, {
       title: '<i>Offer</i>',
@@ -183,6 +221,7 @@ describe('the public page', () => {
 
     await admin.updateRecord('capture-sources', { id: page.id, enabled: true }, { enabled: false });
 
+    expect(await admin.getData(`/landing-pages/${page.id}`)).toHaveProperty('isFormEnabled', false);
     expect((await openPage(page)).text).not.toContain('<form');
     expect((await postForm(page).send({ lastName: 'Raman' })).status).toBe(404);
   });

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getEnumValues } from '../../../api/validation';
+import { DependentsNotice } from '../../../core/dependents/DependentsNotice';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   DetailRow,
@@ -11,12 +12,13 @@ import {
   RecordFallbackScreen,
   SelectField,
   TextField,
+  useDialogs,
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
-import { CustomFieldUsageNotice } from '../components/CustomFieldUsageNotice';
-import { customFieldResolver, getCustomFieldFormValues } from '../customFieldForm';
+import { OptionRenames } from '../components/OptionRenames';
+import { customFieldResolver, getCustomFieldFormValues, suggestRenames } from '../customFieldForm';
 import { useCustomFieldEdits, useCustomFields } from '../hooks';
 
 function TypeField({ form }) {
@@ -41,6 +43,7 @@ function TypeField({ form }) {
 function CustomFieldEditor({ entity, customField }) {
   const { t } = useTranslation('customFields');
   const navigation = useNavigation();
+  const { showSheet } = useDialogs();
   const { showSuccess } = useFeedback();
   const { createField, updateField } = useCustomFieldEdits(entity);
   const confirmAndDelete = useRecordDeletion('custom-fields');
@@ -54,8 +57,27 @@ function CustomFieldEditor({ entity, customField }) {
   });
   const type = useWatch({ control: form.control, name: 'type' });
 
+  /** Resolves to undefined when the user cancels. */
+  function confirmRenames(options) {
+    const suggestedRenames = suggestRenames(customField?.options ?? [], options);
+    if (suggestedRenames.length === 0) {
+      return [];
+    }
+    return showSheet(OptionRenames, {
+      title: t('renames.title', { count: suggestedRenames.length }),
+      subtitle: t('renames.subtitle'),
+      customFieldId: customField.id,
+      options,
+      suggestedRenames,
+    });
+  }
+
   async function saveField(values) {
-    await (customField ? updateField(customField, values) : createField(values));
+    const renamedOptions = await confirmRenames(values.options);
+    if (!renamedOptions) {
+      return;
+    }
+    await (customField ? updateField(customField, { ...values, renamedOptions }) : createField(values));
     showSuccess(t('editor.saved'));
     navigation.goBack();
   }
@@ -64,7 +86,7 @@ function CustomFieldEditor({ entity, customField }) {
     return confirmAndDelete(customField, {
       title: t('deletion.title', { name: customField.name }),
       message: t('deletion.message'),
-      notice: <CustomFieldUsageNotice id={customField.id} />,
+      notice: <DependentsNotice ids={[customField.id]} />,
       confirmLabel: t('deletion.action'),
       successMessage: t('deletion.done'),
       form,

@@ -114,3 +114,18 @@ test('offers a manager no action that changes a page', async () => {
   expect(await screen.findByText(insertBreakOpportunities(PUBLISHED_PAGE.url))).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Edit page|More actions/ })).toBeNull();
 });
+
+test('names the campaigns and posts that link to a page before it is unpublished', async () => {
+  const workspace = await createTestWorkspace({ role: 'marketer' });
+  const { id } = workspace.saveRecord('landing-pages', PUBLISHED_PAGE);
+  const pageUrl = `https://crm.example.com/p/${workspace.workspace.slug}/spring-offer`;
+  workspace.saveRecord('campaigns', { name: 'March', state: 'sent', body: `[See](${pageUrl})` });
+  workspace.saveRecord('campaigns', { name: 'April', state: 'sent', body: `${pageUrl}-2` });
+  workspace.saveRecord('social-posts', { body: 'Save 15%', status: 'published', landingPageId: id });
+  await renderScreen(workspace, 'LandingPageDetail', { id });
+
+  await pressButton('More actions');
+  await pressButton('Unpublish');
+
+  expect(await screen.findByText(/^Campaign: March\s[^:]+: Save 15%$/)).toBeOnTheScreen();
+});

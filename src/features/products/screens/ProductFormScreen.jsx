@@ -2,6 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useDependentLookup } from '../../../core/dependents/dependents';
+import { DependentsNotice } from '../../../core/dependents/DependentsNotice';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
 import {
   FormScreen,
@@ -18,28 +20,6 @@ import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { getProductFormValues, productResolver } from '../productForm';
 
-const OPEN_QUOTE_STATUSES = ['draft', 'sent'];
-const MAX_NAMED_QUOTE_COUNT = 5;
-
-/** Names the open quotes that have the product, or returns undefined. */
-function useUsageText(product) {
-  const { t } = useTranslation('products');
-  const quotes = useCachedRecords('quotes').filter(
-    ({ status, lineItems }) =>
-      product &&
-      OPEN_QUOTE_STATUSES.includes(status) &&
-      lineItems.some(({ productId }) => productId === product.id),
-  );
-  const names = quotes
-    .slice(0, MAX_NAMED_QUOTE_COUNT)
-    .map(({ number }) => t(number ? 'quotes:numbered' : 'quotes:unnumbered', { number }));
-  const ellipsis = quotes.length > names.length ? ['…'] : [];
-
-  return quotes.length > 0
-    ? t('usage', { count: quotes.length, names: [...names, ...ellipsis].join(', ') })
-    : undefined;
-}
-
 function ProductEditor({ product }) {
   const { t } = useTranslation('products');
   const { currency } = useProfile().workspace;
@@ -48,7 +28,7 @@ function ProductEditor({ product }) {
   const { showSuccess } = useFeedback();
   const { createRecord, updateRecord } = useRecordEdits();
   const confirmAndDelete = useRecordDeletion('products');
-  const usageText = useUsageText(product);
+  const listDependents = useDependentLookup();
   const otherProducts = useCachedRecords('products').filter(({ id }) => id !== product?.id);
   const form = useForm({
     resolver: productResolver,
@@ -59,12 +39,15 @@ function ProductEditor({ product }) {
   const confirmDeactivation = () =>
     confirmAction({
       title: t('deactivation.title', { name: product.name }),
-      message: usageText,
+      message: t('deletion.message'),
+      notice: <DependentsNotice ids={[product.id]} />,
       confirmLabel: t('deactivation.action'),
     });
 
   async function saveProduct(values) {
-    if (usageText && product.active && !values.active && !(await confirmDeactivation())) {
+    const needsConfirmation =
+      product?.active && !values.active && listDependents({ ids: [product.id] }).length > 0;
+    if (needsConfirmation && !(await confirmDeactivation())) {
       return;
     }
     await (product ? updateRecord('products', product, values) : createRecord('products', values));
@@ -75,7 +58,8 @@ function ProductEditor({ product }) {
   const deleteProduct = () =>
     confirmAndDelete(product, {
       title: t('deletion.title', { name: product.name }),
-      message: usageText ?? t('deletion.message'),
+      message: t('deletion.message'),
+      notice: <DependentsNotice ids={[product.id]} />,
       successMessage: t('deletion.done'),
       form,
       onDeleted: closeEditor,

@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { DependentsNotice } from '../../../core/dependents/DependentsNotice';
 import * as ROUTES from '../../../core/routes';
 import { MarkdownField } from '../../../core/content/MarkdownField';
 import { ConflictNotice } from '../../../core/timeline/ConflictNotice';
@@ -28,6 +29,7 @@ function useDeleteAction(template, form) {
     return confirmAndDelete(template, {
       title: t('editor.deleteTitle', { name: getTemplateName(template) }),
       message: t('editor.deleteMessage'),
+      notice: <DependentsNotice ids={[template.id]} />,
       successMessage: t('editor.deleted'),
       form,
       onDeleted: () => navigation.goBack(),

@@ -15,6 +15,7 @@ export const memberEntity = {
   // Deleting an account leaves no copy of its address.
   untrackedFields: ['email', 'userId', 'lastAssignedAt'],
   getTitle: (member) => member.displayName,
+  availableCondition: { active: true },
   internalTables: [
     ...memberMailTables,
     { model: Import, references: [{ field: 'memberId', entity: 'members', onDelete: 'cascade' }] },

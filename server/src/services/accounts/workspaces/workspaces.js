@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { deburr } from 'es-toolkit';
+import { settings } from '../../../config/settings.js';
 import { ValidationError } from '../../../errors.js';
 import { SyncClock } from '../../../models/SyncClock.js';
 import { Workspace } from '../../../models/Workspace.js';
@@ -10,6 +11,7 @@ import { getUser } from '../../core/users/users.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { recordAuditedUpdate } from '../../core/history/auditEvents.js';
 import { replaceLogo } from '../../core/brand/logos.js';
+import { buildRisingMailLimit } from '../../mail/outgoing/mailQuota.js';
 import { createDefaultPipeline } from '../../sales/opportunities/pipelines.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { runInTransaction } from '../../core/records/transactions.js';
@@ -64,6 +66,7 @@ export async function createWorkspace(session, { name, currency, timeZone = 'UTC
       slug: generateSlug(name),
       currency,
       timeZone,
+      ...buildRisingMailLimit(settings.newWorkspaceMailsPerDay),
     };
     const { dataValues: workspace } = await Workspace.create(values, { transaction });
     await SyncClock.create({ workspaceId }, { transaction });

@@ -3,7 +3,7 @@ import { WorkflowEvent } from '../../../models/WorkflowEvent.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { addParentNames } from '../../core/timeline/activityList.js';
-import { createWorkflow, deleteWorkflow, updateWorkflow } from './workflows.js';
+import { createWorkflow, deleteWorkflow, disableBrokenWorkflow, updateWorkflow } from './workflows.js';
 
 export const workflowEntity = {
   name: 'workflows',
@@ -21,6 +21,16 @@ export const workflowEntity = {
     { field: 'actions', key: 'templateId', entity: 'templates', onDelete: 'keep' },
     { field: 'actions', key: 'sequenceId', entity: 'sequences', onDelete: 'keep' },
   ],
+  dependent: {
+    customFieldClauses: [{ path: 'conditions' }, { path: 'actions' }],
+    lossHandlers: {
+      'custom-fields': disableBrokenWorkflow,
+      members: disableBrokenWorkflow,
+      pipelines: disableBrokenWorkflow,
+      stages: disableBrokenWorkflow,
+      templates: disableBrokenWorkflow,
+    },
+  },
   permissions: SETTINGS_PERMISSIONS,
   operations: { create: createWorkflow, update: updateWorkflow, delete: deleteWorkflow },
 };

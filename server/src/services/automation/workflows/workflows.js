@@ -1,6 +1,6 @@
-import { Op } from 'sequelize';
 import { Workflow } from '../../../models/Workflow.js';
-import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
+import { buildSystemContext } from '../../core/access/actors.js';
+import { notifyAdmins } from '../../core/notifications/notifications.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import {
   assertBelowRecordLimit,
@@ -35,12 +35,18 @@ export async function deleteWorkflow(context, workflow) {
   await deleteRecords(context, Workflow, { id: workflow.id });
 }
 
-/** A negated condition on a deleted custom field would match every record. */
-export async function disableWorkflowsWithCondition(context, customField) {
-  await updateRecords(
-    context,
-    Workflow,
-    { conditions: { [Op.contains]: [{ field: getCustomFieldPath(customField) }] } },
-    { enabled: false },
-  );
+/** Without a record that it names, its actions would fail and a negated condition always match. */
+export async function disableBrokenWorkflow(context, workflow) {
+  if (!workflow.enabled) {
+    return;
+  }
+  await updateRecords(context, Workflow, { id: workflow.id }, { enabled: false });
+
+  // As the system, so that the admin who caused it gets the link to the workflow too.
+  await notifyAdmins(buildSystemContext(context, 'workflow', workflow.id), {
+    kind: 'workflow_disabled',
+    title: workflow.name,
+    parentType: 'workflow',
+    parentId: workflow.id,
+  });
 }

@@ -2,7 +2,6 @@ import { literal } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { CustomFieldDeletion } from '../../../models/CustomFieldDeletion.js';
-import { publishEvent } from '../events/domainEvents.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { deleteRecords, insertRecord, updateRecordBatch } from '../records/recordStore.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../records/transactions.js';
@@ -23,7 +22,6 @@ async function clearValueBatch(context, { id, entity }) {
 /** Clears the first batch of values at once, and leaves the rest to clearDeletedFieldValues. */
 export async function deleteCustomField(context, customField) {
   await deleteRecords(context, CustomField, { id: customField.id });
-  await publishEvent(context, 'custom_field_deleted', customField);
 
   if (await clearValueBatch(context, customField)) {
     await insertRecord(context, CustomFieldDeletion, customField);

@@ -2,7 +2,8 @@ import { isValidCustomFieldValue } from '../records/customFieldValues.js';
 import { toComparableText } from '../records/normalization.js';
 import { listCustomFields } from './customFields.js';
 
-function isSameField(firstField, secondField) {
+/** Fields of different entities stand for each other when their names and types agree. */
+export function isSameField(firstField, secondField) {
   return (
     firstField.type === secondField.type &&
     toComparableText(firstField.name) === toComparableText(secondField.name)

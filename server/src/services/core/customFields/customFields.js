@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { normalizeTags, normalizeValues, toComparableText } from '../records/normalization.js';
@@ -8,6 +9,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../records/recordStore.js';
+import { applyOptionRenames, buildFormerOptions } from './optionRenames.js';
 
 const MAX_CUSTOM_FIELD_COUNT = 200;
 
@@ -62,12 +64,17 @@ export async function createCustomField(context, input) {
   return insertRecord(context, CustomField, values);
 }
 
-export async function updateCustomField(context, customField, input) {
+export async function updateCustomField(context, customField, { renamedOptions = [], ...input }) {
   const changes = normalizeValues(input);
   if (changes.options) {
     changes.options = normalizeOptions(customField.type, changes.options);
+    changes.formerOptions = buildFormerOptions(customField, changes.options, renamedOptions);
   }
   await assertNameUnused(context, { ...customField, ...changes });
 
-  return saveRecordChanges(context, CustomField, customField, changes);
+  const savedField = await saveRecordChanges(context, CustomField, customField, changes);
+  if (!isEqual(savedField.formerOptions, customField.formerOptions)) {
+    await applyOptionRenames(context, savedField);
+  }
+  return savedField;
 }

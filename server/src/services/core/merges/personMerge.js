@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import { selectConsent } from '../people/consent.js';
 import { collectOtherAddresses } from '../people/personAddresses.js';
 import { combineSetValues, selectSourceRecord, selectValues } from './recordMerge.js';
 
@@ -34,6 +35,7 @@ export function selectPersonValues(merge) {
     ...values,
     ...selectCompanyValues(merge),
     ...collectOtherAddresses(values, [survivor, duplicate]),
+    consent: selectConsent([survivor.consent, duplicate.consent]),
     tags,
     nonDuplicateIds: difference(nonDuplicateIds, [survivor.id, duplicate.id]),
   };

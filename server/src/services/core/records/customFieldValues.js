@@ -2,6 +2,7 @@ import { ValidationError } from '../../../errors.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { matchesSchema } from './contractSchemas.js';
 import { findEntityByModel } from './entityRegistry.js';
+import { toComparableText } from './normalization.js';
 
 const VALIDATE_FUNCTION_BY_TYPE = {
   text: (value) => matchesSchema('ShortText', value),
@@ -20,8 +21,18 @@ export function isValidCustomFieldValue(customField, value) {
   return VALIDATE_FUNCTION_BY_TYPE[customField.type](value, customField);
 }
 
+/** Returns the present name of a renamed option, and any other `value` unchanged. */
+export function getCurrentOption({ options, formerOptions = [] }, value) {
+  if (typeof value !== 'string' || options.includes(value)) {
+    return value;
+  }
+  const rename = formerOptions.find(({ from }) => toComparableText(from) === toComparableText(value));
+  return rename?.to ?? value;
+}
+
 function validateValue(customField, inputValue) {
-  const value = typeof inputValue === 'string' ? inputValue.trim() || null : (inputValue ?? null);
+  const trimmedValue = typeof inputValue === 'string' ? inputValue.trim() || null : inputValue;
+  const value = getCurrentOption(customField, trimmedValue ?? null);
   if (value !== null && !isValidCustomFieldValue(customField, value)) {
     throw new ValidationError(
       'INVALID_CUSTOM_FIELD_VALUE',

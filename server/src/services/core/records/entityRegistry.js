@@ -15,6 +15,9 @@
  * @property {import('./references.js').Reference[]} [references] Its fields that hold record ids.
  * @property {{ model: object, references: import('./references.js').Reference[] }[]} [internalTables]
  *   Tables that support the entity and are not synced, such as a campaign's recipients.
+ * @property {import('./dependents.js').DependentDeclaration} [dependent] Its records rely on
+ *   settings, such as fields, stages, templates and members.
+ * @property {object} [availableCondition] The values that a record has while dependents can use it.
  * @property {{ field: string, entity: string }[]} [payloadReferences] Ids in an outbox payload
  *   that are not stored fields. A command's first one is the record that it is about.
  * @property {string[]} [untrackedFields] Fields that cause no change event and stay out of the

@@ -48,17 +48,18 @@ function buildCustomFieldSql({ field, operator, value }) {
   return buildersByOperator[operator]();
 }
 
+/** @param {object} condition It must match the schema ListCondition. */
+export function buildConditionSql(condition) {
+  const buildSql = condition.field === 'tags' ? buildTagSql : buildCustomFieldSql;
+  return `(${buildSql(condition)})`;
+}
+
 /**
  * Matches the records that meet all of `conditions`, on a table with `tags` and `custom_fields`.
  * @param {object[]} conditions They must match the schema ListConditions.
  */
 export function buildConditionsWhere(conditions) {
-  return {
-    [Op.and]: conditions.map((condition) => {
-      const buildSql = condition.field === 'tags' ? buildTagSql : buildCustomFieldSql;
-      return literal(`(${buildSql(condition)})`);
-    }),
-  };
+  return { [Op.and]: conditions.map((condition) => literal(buildConditionSql(condition))) };
 }
 
 function parseJson(text) {

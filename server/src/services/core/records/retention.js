@@ -5,6 +5,7 @@ const MIN_SESSION_RETENTION_DAYS = 30;
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 1;
 const MAIL_RETENTION_DAYS = 30;
 const WEBHOOK_DELIVERY_RETENTION_DAYS = 7;
+const FORM_SUBMISSION_RETENTION_DAYS = 30;
 const IMPORT_RETENTION_DAYS = 90;
 const BULK_JOB_RETENTION_DAYS = 30;
 const BULK_DRAFT_RETENTION_DAYS = 1;
@@ -45,6 +46,7 @@ const EXPIRY_CONDITION_BY_TABLE = {
   outgoing_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status <> 'queued'
     AND NOT ${buildFailedMessageCondition('ticket_messages', 'ticket_message_id')}
     AND NOT ${buildFailedMessageCondition('activities', 'activity_id')}`,
+  form_submissions: buildAgeCondition('created_at', FORM_SUBMISSION_RETENTION_DAYS),
   mail_usage: buildAgeCondition('usage_date', MAIL_RETENTION_DAYS),
   inbound_mails: `${buildAgeCondition('created_at', MAIL_RETENTION_DAYS)} AND status = 'processed'`,
   imports: `${buildAgeCondition('finished_at', IMPORT_RETENTION_DAYS)}

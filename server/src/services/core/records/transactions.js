@@ -15,6 +15,7 @@ import { runInStatementShare, runInTransactionShare } from './poolShares.js';
  * @property {() => Promise<void>} [yieldIfDue] Set by a long job, which awaits it between batches.
  * @property {boolean} [isRestoration] Set while records return from the trash.
  * @property {number} [contactCandidateLimit] Set by a search that returns only its first results.
+ * @property {'allowed' | 'limited'} [formMailState] Set for the work that a public form causes.
  * @property {string} [sessionId] The session of a member's request, which stands for one phone.
  * @property {string} [aliasId] The merged duplicate that a redirected edit was made to.
  * @property {Date} [editedAt] When the user made the edit. Set inside runInTransaction.
@@ -61,6 +62,11 @@ export function queryRows(context, sql, parameters = {}) {
   const { workspaceId, transaction } = context;
   const options = { type: QueryTypes.SELECT, bind: { workspaceId, ...parameters }, transaction };
   return runInStatementShare(context, () => sequelize.query(sql, options));
+}
+
+/** For a part of a statement with parameters: Sequelize reads `$name` inside quoted text too. */
+export function escapeBindMarkers(sql) {
+  return sql.replace(/\B\$/g, () => '$$');
 }
 
 /** Serializes the workspace's transactions that use `lockName`, until this one ends. */

@@ -19,6 +19,7 @@ export const savedViewEntity = {
     { field: 'filters', key: 'contactId', entity: 'contacts', onDelete: 'keep' },
     { field: 'filters', key: 'stageId', entity: 'stages', onDelete: 'keep' },
   ],
+  dependent: { customFieldClauses: [{ path: 'filters.conditions' }] },
   permissions: {
     read: 'workspace.read',
     create: 'workspace.read',

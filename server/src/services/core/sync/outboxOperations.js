@@ -1,6 +1,7 @@
-import { isNil, mapValues, omitBy } from 'es-toolkit';
+import { isNil, mapValues, omit, omitBy } from 'es-toolkit';
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
+import { resolveFormerOptions } from '../customFields/formerOptions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
 import { addFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
@@ -29,20 +30,22 @@ export function assertUpdatePermissions(context, { permissions }, fields) {
   }
 }
 
-async function applyUpdate(itemContext, entity, { payload, baseValues = {}, alias }) {
-  const { id, ...values } = payload;
-  assertUpdatePermissions(itemContext, entity, Object.keys(values));
+async function applyUpdate(itemContext, entity, item) {
+  const { id, ...submittedValues } = item.payload;
+  assertUpdatePermissions(itemContext, entity, Object.keys(submittedValues));
 
   const storedRecord = await lockTargetRecord(itemContext, entity, id);
   if (!storedRecord) {
     throw new NotFoundError(`${entity.schemaName} "${id}" was deleted`, 'RECORD_DELETED');
   }
 
+  const currentItem = await resolveFormerOptions(itemContext, entity, item, storedRecord);
+  const { payload, baseValues = {}, alias } = currentItem;
   const editedAt = raiseEditTime(itemContext, entity, storedRecord, { payload, baseValues });
   const context = { ...itemContext, editedAt, aliasId: alias?.id };
   const { changes, repeatedValues, conflicts } = resolveUpdate(context, entity, storedRecord, {
     // A value for a deleted custom field must not count as a conflict.
-    values: await validateCustomFields(context, entity.model, values),
+    values: await validateCustomFields(context, entity.model, omit(payload, ['id'])),
     baseValues,
     precedesMerge: Boolean(alias) && editedAt <= alias.aliasedAt,
   });
@@ -66,8 +69,9 @@ async function joinExistingRecord(context, entity, { id, ...input }, { recordId,
   return applyUpdate(context, entity, { payload: { ...values, id: recordId }, baseValues, alias });
 }
 
-async function applyCreate(context, entity, { payload, joinsDuplicate }) {
+async function applyCreate(context, entity, item) {
   assertPermission(context, entity.permissions.create);
+  const { payload, joinsDuplicate } = await resolveFormerOptions(context, entity, item);
 
   try {
     return { status: 'applied', record: await entity.operations.create(context, payload) };

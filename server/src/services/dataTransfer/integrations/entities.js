@@ -19,6 +19,8 @@ export const integrationEntity = {
   ],
   parentType: 'integration',
   getTitle: (integration) => SALES_VENDORS[integration.provider].name,
+  references: [{ field: 'stageMappings', key: 'stageId', entity: 'stages', onDelete: 'keep' }],
+  dependent: {},
   internalTables: [
     sourceIdTable,
     {

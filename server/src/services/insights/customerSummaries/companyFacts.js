@@ -97,18 +97,26 @@ export function listCampaignClicks(context, companyIds) {
   return queryRows(
     context,
     `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
-       SELECT leads.company_id AS "companyId", recipients.id, campaign_id AS "campaignId",
-         campaigns.name AS "campaignName", clicked_at AS "clickedAt",
-         CASE WHEN leads.status = 'converted' OR ${buildVisibilitySql('leads.owner_id')}
-           THEN nullif(trim(leads.first_name || ' ' || leads.last_name), '')
-         END AS "personName"
-       FROM leads
-       JOIN campaign_recipients AS recipients
-         ON recipients.workspace_id = $workspaceId AND recipients.lead_id = leads.id
+       SELECT DISTINCT ON (clicked_at, recipients.id) companies.id AS "companyId", recipients.id,
+         campaign_id AS "campaignId", campaigns.name AS "campaignName", clicked_at AS "clickedAt",
+         person_name AS "personName"
+       FROM (
+         SELECT recipients.*,
+           CASE WHEN leads.status = 'converted' OR ${buildVisibilitySql('leads.owner_id')}
+             THEN nullif(trim(leads.first_name || ' ' || leads.last_name), '')
+           END AS person_name
+         FROM leads JOIN campaign_recipients AS recipients
+           ON recipients.workspace_id = $workspaceId AND recipients.lead_id = leads.id
+         WHERE leads.workspace_id = $workspaceId AND leads.company_id = companies.id
+         UNION ALL
+         SELECT recipients.*, contacts.name
+         FROM contacts JOIN campaign_recipients AS recipients
+           ON recipients.workspace_id = $workspaceId AND recipients.contact_id = contacts.id
+         WHERE contacts.workspace_id = $workspaceId AND contacts.company_id = companies.id
+       ) AS recipients
        JOIN campaigns ON campaigns.workspace_id = $workspaceId AND campaigns.id = campaign_id
-       WHERE leads.workspace_id = $workspaceId AND leads.company_id = companies.id
-         AND clicked_at >= $clickedFrom
-       ORDER BY clicked_at DESC, recipients.id LIMIT ${MAX_LISTED_CLICK_COUNT}
+       WHERE clicked_at >= $clickedFrom
+       ORDER BY clicked_at DESC, recipients.id, person_name LIMIT ${MAX_LISTED_CLICK_COUNT}
      ) AS listed`,
     {
       companyIds,

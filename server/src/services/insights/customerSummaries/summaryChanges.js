@@ -5,6 +5,7 @@ import { findRecords, writeDerivedValues } from '../../core/records/recordStore.
 // The fields that companyFacts.js reads.
 const SUMMARIZED_FIELDS_BY_ENTITY = {
   leads: ['companyId'],
+  contacts: ['companyId'],
   opportunities: ['companyId', 'title', 'amount', 'stageId', 'status', 'ownerId'],
   tickets: ['companyId', 'subject', 'type', 'priority', 'status', 'contactId', 'dueAt'],
 };
@@ -29,8 +30,8 @@ function isSummarizedChange({ entity, op, before, after }) {
   if (op === 'update') {
     return !isEqual(pick(before, fields), pick(after, fields));
   }
-  // A new lead has no campaign clicks.
-  return entity !== 'leads' || op === 'delete';
+  // A new lead or contact has no campaign clicks.
+  return !['leads', 'contacts'].includes(entity) || op === 'delete';
 }
 
 function markRecordCompaniesChanged(context, events) {

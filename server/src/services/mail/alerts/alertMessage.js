@@ -28,6 +28,7 @@ export const ALERT_LABEL_BY_KIND = {
   campaign_failed: 'Campaign not sent to everyone',
   campaign_paused: 'Your campaign was paused',
   campaigns_paused: 'Campaigns paused after bounces or spam reports',
+  workflow_disabled: 'Workflow switched off, because something it uses is gone',
   domain_refused: 'Email domain not accepted',
   domain_unverified: 'Email domain record missing',
   post_changed: 'Your scheduled post was changed',

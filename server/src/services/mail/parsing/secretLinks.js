@@ -2,7 +2,7 @@ import { escapeRegExp, memoize } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 
 // A token in one of these paths acts as the customer, and a reply quotes it.
-const SECRET_PATH_NAMES = ['surveys', 'quotes', 'unsubscribe', 'clicks', 'opens'];
+const SECRET_PATH_NAMES = ['surveys', 'quotes', 'unsubscribe', 'confirmations', 'clicks', 'opens'];
 const REPLACEMENT_TEXT = '[link removed]';
 
 // Mail programs wrap a long line at any character, and can quote its remainder.

@@ -8,6 +8,7 @@ export const templateEntity = {
   parentType: 'template',
   getTitle: (template) => template.name,
   references: [{ field: 'authorId', entity: 'members', onDelete: 'restrict' }],
+  dependent: { linkFields: ['body'] },
   // Every member reads templates, because composers offer the saved replies.
   permissions: {
     read: 'workspace.read',

@@ -1,4 +1,5 @@
 import { buildSystemContext } from '../../core/access/actors.js';
+import { withholdFormMail } from '../outgoing/formMail.js';
 import { isPersonSuppressed } from '../suppressions/suppressions.js';
 import { buildUnsubscribeHeaders, buildUnsubscribeUrl } from '../suppressions/unsubscribeLinks.js';
 import { loadMergeValues } from './mergeValues.js';
@@ -10,7 +11,7 @@ import { getRecipient } from '../messages/recipients.js';
  * Emails `template` as the system to the person of a lead, contact, opportunity or ticket. The
  * email appears on the record with its delivery status. Suppression applies only to leads.
  * @param {import('../../core/timeline/activities.js').Parent} parent
- * @returns {Promise<{ message: object } | { skipReason: 'automated_mail' | 'no_email' | 'suppressed' }>}
+ * @returns {Promise<{ message: object } | { skipReason: 'automated_mail' | 'no_email' | 'suppressed' | 'form_mail_limit' }>}
  */
 export async function sendTemplateEmail(callerContext, parent, template) {
   const context =
@@ -27,6 +28,9 @@ export async function sendTemplateEmail(callerContext, parent, template) {
   const isLead = parent.type === 'lead';
   if (isLead && (await isPersonSuppressed(context, parent.record))) {
     return { skipReason: 'suppressed' };
+  }
+  if (await withholdFormMail(context)) {
+    return { skipReason: 'form_mail_limit' };
   }
 
   const mergeValues = await loadMergeValues(context, parent, recipient);

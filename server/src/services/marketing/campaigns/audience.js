@@ -1,52 +1,79 @@
 import { queryRows } from '../../core/records/transactions.js';
+import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
-import { normalizeSegment } from './campaignDrafts.js';
+import { compileSegment, listSegmentEntityNames } from './segments.js';
 
-const IS_SUPPRESSED_SQL = buildSuppressedSql('leads.email', 'leads.other_emails');
+// A contact without a known name has one of its addresses as its name.
+const IDENTITY_COLUMNS_BY_ENTITY = {
+  leads: 'id AS lead_id, NULL::uuid AS contact_id, first_name, last_name, NULL::text AS contact_name',
+  contacts: `NULL::uuid AS lead_id, id AS contact_id, '' AS first_name, '' AS last_name,
+    CASE WHEN array_position(other_emails || other_phones || email || phone, name) IS NULL
+      THEN name END AS contact_name`,
+};
 
-// Takes the parameters $statuses and $tags.
-const SEGMENT_LEADS_SQL = `
-  FROM leads
-  WHERE leads.workspace_id = $workspaceId
-    AND (cardinality($statuses::text[]) = 0 OR leads.status = ANY($statuses))
-    AND (cardinality($tags::text[]) = 0 OR EXISTS (
-      SELECT 1 FROM unnest(leads.tags) AS lead_tag, unnest($tags::text[]) AS segment_tag
-      WHERE lower(lead_tag) = lower(segment_tag)
-    ))`;
+/** Returns a query with a row for each lead and each contact of the segment. */
+async function buildPeopleQuery(context, segment) {
+  const { buildSourceSql, parameters } = await compileSegment(context, segment);
+  const selects = listSegmentEntityNames(segment).map(
+    (entityName) => `
+      SELECT ${IDENTITY_COLUMNS_BY_ENTITY[entityName]}, email, company,
+        ${buildSuppressedSql('people.email', 'people.other_emails')} AS is_suppressed,
+        coalesce(consent ->> 'status' <> 'granted', false) AS lacks_consent
+      ${buildSourceSql(entityName)}`,
+  );
+  return { peopleSql: selects.join(' UNION ALL '), parameters };
+}
 
 export async function countAudience(context, segment) {
-  const [{ emailCount, suppressedCount, missingEmailCount }] = await queryRows(
+  const { peopleSql, parameters } = await buildPeopleQuery(context, segment);
+  const [counts] = await queryRows(
     context,
-    `SELECT count(leads.email)::integer AS "emailCount",
-       (count(leads.email) FILTER (WHERE ${IS_SUPPRESSED_SQL}))::integer AS "suppressedCount",
-       (count(*) - count(leads.email))::integer AS "missingEmailCount"
-     ${SEGMENT_LEADS_SQL}`,
-    normalizeSegment(segment),
+    `SELECT
+       (count(address) FILTER (WHERE NOT is_suppressed AND NOT lacks_consent))::integer AS "recipientCount",
+       (count(address) FILTER (WHERE is_suppressed))::integer AS "suppressedCount",
+       (count(address) FILTER (WHERE NOT is_suppressed AND lacks_consent))::integer AS "missingConsentCount",
+       coalesce(sum(record_count) FILTER (WHERE address IS NULL), 0)::integer AS "missingEmailCount"
+     FROM (
+       SELECT lower(email) AS address, count(*) AS record_count,
+         bool_or(is_suppressed) AS is_suppressed, bool_and(lacks_consent) AS lacks_consent
+       FROM (${peopleSql}) AS matches GROUP BY lower(email)
+     ) AS addresses`,
+    parameters,
   );
-  return {
-    recipientCount: emailCount - suppressedCount,
-    skippedCount: suppressedCount + missingEmailCount,
-    suppressedCount,
-    missingEmailCount,
-  };
+
+  const { suppressedCount, missingConsentCount, missingEmailCount } = counts;
+  return { ...counts, skippedCount: suppressedCount + missingConsentCount + missingEmailCount };
+}
+
+export async function describeAudience(context, segment) {
+  const counts = await countAudience(context, segment);
+  return { ...counts, sendingLimit: await getCampaignSendingLimit(context) };
 }
 
 /** Fixes the audience, one row an address. Returns `{ recipientCount, skippedCount }`. */
 export async function insertRecipients(context, campaign) {
+  const { peopleSql, parameters } = await buildPeopleQuery(context, campaign.segment);
+  // An address has at most one lead and one contact, so each aggregate picks the one known value.
   const [counts] = await queryRows(
     context,
-    `WITH recipients AS (
-       INSERT INTO campaign_recipients
-         (workspace_id, campaign_id, lead_id, email, first_name, last_name, company, status)
-       SELECT leads.workspace_id, $campaignId, leads.id, leads.email, first_name, last_name, company,
-         CASE WHEN ${IS_SUPPRESSED_SQL} THEN 'skipped' ELSE 'queued' END
-       ${SEGMENT_LEADS_SQL} AND leads.email IS NOT NULL
+    `WITH inserted AS (
+       INSERT INTO campaign_recipients (workspace_id, campaign_id, lead_id, contact_id, email,
+         first_name, last_name, contact_name, company, status)
+       SELECT $workspaceId::uuid, $campaignId::uuid, max(lead_id::text)::uuid,
+         max(contact_id::text)::uuid, max(email), max(first_name), max(last_name), max(contact_name),
+         coalesce(max(company) FILTER (WHERE contact_id IS NOT NULL), max(company)),
+         CASE WHEN bool_or(is_suppressed) OR bool_and(lacks_consent) THEN 'skipped' ELSE $status END
+       FROM (${peopleSql}) AS matches WHERE email IS NOT NULL GROUP BY lower(email)
        RETURNING status
      )
      SELECT count(*)::integer AS "recipientCount",
        (count(*) FILTER (WHERE status = 'skipped'))::integer AS "skippedCount"
-     FROM recipients`,
-    { campaignId: campaign.id, ...campaign.segment },
+     FROM inserted`,
+    {
+      ...parameters,
+      campaignId: campaign.id,
+      status: campaign.spreadsOverDays ? 'waiting' : 'queued',
+    },
   );
   return counts;
 }

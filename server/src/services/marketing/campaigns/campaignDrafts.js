@@ -1,8 +1,9 @@
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
-import { normalizeTags, normalizeValues } from '../../core/records/normalization.js';
+import { normalizeValues } from '../../core/records/normalization.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { assertMergeFieldsKnown, CAMPAIGN_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
+import { normalizeSegment } from './segments.js';
 
 /** Throws ConflictError with `errorCode` unless `campaign.state` is one of `expectedStates`. */
 export function assertCampaignState(campaign, expectedStates, errorCode) {
@@ -26,10 +27,6 @@ export function assertContentSendable({ subject, body }) {
     throw new ValidationError('BODY_REQUIRED', 'body', 'body must not be blank');
   }
   assertContentFieldsKnown({ subject, body });
-}
-
-export function normalizeSegment({ statuses = [], tags = [] }) {
-  return { statuses, tags: normalizeTags(tags) };
 }
 
 function normalizeCampaignValues({ segment, ...values }) {

@@ -1,11 +1,12 @@
 import { Op } from 'sequelize';
 import { ApiError, ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
+import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
-import { getActingMember } from '../../core/access/actors.js';
+import { buildSystemContext, getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
-import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
+import { deleteRecords, findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import {
   assertMonthlyMailsAvailable,
   consumeMonthlyMails,
@@ -16,6 +17,7 @@ import { assertCampaignState, assertContentSendable } from './campaignDrafts.js'
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
 import { requeueFailedRecipients } from './recipients.js';
+import { releaseWaitingRecipients } from './sendingLimits.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 export const CAMPAIGN_QUEUE_NAME = 'campaigns';
@@ -52,17 +54,31 @@ async function assertCampaignSendable(context, campaign, sendTime, expectedRecip
       'workspace.postalAddress is required in campaign mail',
     );
   }
-  await assertCampaignQuotaAvailable(context, recipientCount, sendTime);
+  if (!campaign.spreadsOverDays) {
+    await assertCampaignQuotaAvailable(context, recipientCount, sendTime);
+  }
+}
+
+/** Counts the messages that go out today, and returns the campaign's values for those that wait. */
+async function applyDailyQuota(context, campaign, messageCount) {
+  if (campaign.spreadsOverDays) {
+    return releaseWaitingRecipients(context, { ...campaign, waitingCount: messageCount });
+  }
+  await consumeMailQuota(context, messageCount, 'campaign');
+  return {};
 }
 
 async function startCampaign(context, campaign) {
   const counts = await insertRecipients(context, campaign);
-  await consumeMonthlyMails(context, counts.recipientCount - counts.skippedCount);
-  await consumeMailQuota(context, counts.recipientCount - counts.skippedCount, 'campaign');
+  const messageCount = counts.recipientCount - counts.skippedCount;
+  await consumeMonthlyMails(context, messageCount);
+  const waitingValues = await applyDailyQuota(context, campaign, messageCount);
 
   enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
   return saveRecordChanges(context, Campaign, campaign, {
     ...counts,
+    ...waitingValues,
+    spreadsOverDays: campaign.spreadsOverDays,
     state: 'sending',
     scheduledAt: campaign.scheduledAt,
     startedAt: context.editedAt,
@@ -91,9 +107,16 @@ export function scheduleCampaign(context, campaign, scheduledAt) {
   return saveRecordChanges(context, Campaign, campaign, {
     state: 'scheduled',
     scheduledAt,
+    spreadsOverDays: campaign.spreadsOverDays,
     sentByMemberId: context.actor.member?.id ?? null,
     errorCode: null,
   });
+}
+
+/** An earlier job can still hold the campaign's id. */
+function enqueueNextJob(context, campaign) {
+  const jobId = `${campaign.id}-version-${campaign.version}`;
+  enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign, { jobId });
 }
 
 /** The mail quota counted these recipients when the campaign started. */
@@ -101,10 +124,7 @@ async function sendRemainingMessages(context, campaign) {
   await assertCampaignsNotPaused(context);
   await requeueFailedRecipients(context, campaign.id);
 
-  enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign, {
-    // The job that marked the campaign as failed can still hold the campaign's id.
-    jobId: `${campaign.id}-retry-${campaign.version}`,
-  });
+  enqueueNextJob(context, campaign);
   return saveRecordChanges(context, Campaign, campaign, {
     ...FULL_SPEED,
     state: 'sending',
@@ -128,11 +148,12 @@ export async function sendCampaign(requestContext, campaignId, request = {}) {
 
     const scheduledAt = requestedTime === undefined ? campaign.scheduledAt : requestedTime;
     const sendTime = scheduledAt ? new Date(scheduledAt) : context.editedAt;
-    await assertCampaignSendable(context, campaign, sendTime, expectedRecipientCount);
+    const plannedCampaign = { ...campaign, spreadsOverDays: request.spreadsOverDays ?? false };
+    await assertCampaignSendable(context, plannedCampaign, sendTime, expectedRecipientCount);
 
     return scheduledAt
-      ? scheduleCampaign(context, campaign, sendTime)
-      : startCampaign(context, { ...campaign, scheduledAt });
+      ? scheduleCampaign(context, plannedCampaign, sendTime)
+      : startCampaign(context, { ...plannedCampaign, scheduledAt });
   });
 }
 
@@ -145,13 +166,42 @@ export function retryCampaign(requestContext, campaignId) {
   });
 }
 
+async function dropWaitingRecipients(context, campaign) {
+  await deleteRecords(context, CampaignRecipient, { campaignId: campaign.id, status: 'waiting' });
+
+  enqueueNextJob(context, campaign);
+  return saveRecordChanges(context, Campaign, campaign, {
+    recipientCount: campaign.recipientCount - campaign.waitingCount,
+    waitingCount: 0,
+    resumesAt: null,
+  });
+}
+
+/** Of a campaign that goes out over several days, it cancels the later days. */
 export function unscheduleCampaign(requestContext, campaignId) {
   return runInTransaction(requestContext, async (context) => {
     const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
+    if (campaign.waitingCount > 0) {
+      return dropWaitingRecipients(context, campaign);
+    }
     assertCampaignState(campaign, ['scheduled', 'draft'], 'CAMPAIGN_NOT_SCHEDULED');
 
     return saveRecordChanges(context, Campaign, campaign, { state: 'draft', scheduledAt: null });
   });
+}
+
+async function returnToDraft(context, campaign, errorCode) {
+  await notifyCampaignAuthor(context, campaign, 'campaign_failed');
+  const changes = { state: 'draft', scheduledAt: null, errorCode };
+  return saveRecordChanges(context, Campaign, campaign, changes);
+}
+
+/** Its author learns of it now, and not at the time of sending. */
+export async function unscheduleOutdatedCampaign(context, campaign) {
+  if (campaign.state === 'scheduled') {
+    const systemContext = buildSystemContext(context, 'campaign', campaign.id);
+    await returnToDraft(systemContext, campaign, 'AUDIENCE_OUTDATED');
+  }
 }
 
 /**
@@ -170,17 +220,28 @@ export async function startCampaignIfDue(context, campaignId) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    await notifyCampaignAuthor(context, campaign, 'campaign_failed');
-    const changes = { state: 'draft', scheduledAt: null, errorCode: error.code };
-    return saveRecordChanges(context, Campaign, campaign, changes);
+    return returnToDraft(context, campaign, error.code);
   }
   return startCampaign(context, campaign);
 }
 
-/** Call it when no recipient is queued. */
+async function continueCampaignIfDue(context, campaign) {
+  if (campaign.resumesAt > context.editedAt) {
+    return campaign;
+  }
+  const waitingValues = await releaseWaitingRecipients(context, campaign);
+
+  enqueueNextJob(context, campaign);
+  return saveRecordChanges(context, Campaign, campaign, { ...FULL_SPEED, ...waitingValues });
+}
+
+/** Call it when no recipient is queued. Waiting recipients keep the campaign sending. */
 export async function finishCampaign(context, campaignId) {
   const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
   const hasFailed = campaign.failedCount > 0;
+  if (campaign.waitingCount > 0 && !hasFailed) {
+    return continueCampaignIfDue(context, campaign);
+  }
   if (hasFailed) {
     await notifyCampaignAuthor(context, campaign, 'campaign_failed');
   }

@@ -2,6 +2,7 @@ import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
 import { getBrand } from '../../core/brand/brand.js';
 import { getGreetingNames } from '../../core/people/personNames.js';
+import { blankValuesWithUrls } from '../../core/text/linkText.js';
 import { buildMailboxAddress } from '../../mail/mailboxes/mailboxes.js';
 import { buildSalesSender, resolveSender } from '../../mail/outgoing/senders.js';
 import {
@@ -31,7 +32,8 @@ export function compileCampaignContent(workspace, campaign) {
 
   return function renderContent(person, { unsubscribeUrl, openUrl, rewriteLink } = {}) {
     const { company, email } = person;
-    const mergeValues = { ...getGreetingNames(person), company, email, workspaceName: senderName };
+    const personValues = blankValuesWithUrls({ ...getGreetingNames(person), company });
+    const mergeValues = { ...personValues, email, workspaceName: senderName };
 
     const subject = mergeText(campaign.subject, mergeValues);
     const body = renderBody(mergeValues, { rewriteLink });

@@ -3,6 +3,7 @@ import { CampaignPause } from '../../../models/CampaignPause.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { MARKETING_PERMISSIONS } from '../../core/access/permissions.js';
 import { createCampaign, deleteCampaign, updateCampaign } from './campaignDrafts.js';
+import { unscheduleOutdatedCampaign } from './campaignLifecycle.js';
 import { addCampaignResults } from './campaignStats.js';
 import { CAMPAIGN_EXPORT_COLUMNS } from './exportColumns.js';
 
@@ -14,18 +15,37 @@ export const campaignEntity = {
     'recipientCount',
     'skippedCount',
     'failedCount',
+    'waitingCount',
+    'resumesAt',
     'throttledRate',
     'nextAttemptAt',
   ],
   parentType: 'campaign',
   getTitle: (campaign) => campaign.name,
-  references: [{ field: 'sentByMemberId', entity: 'members', onDelete: 'restrict' }],
+  references: [
+    { field: 'sentByMemberId', entity: 'members', onDelete: 'restrict' },
+    { field: 'segment', key: 'ownerId', entity: 'members', onDelete: 'keep' },
+    { field: 'segment', key: 'companyId', entity: 'companies', onDelete: 'keep' },
+    { field: 'segment', key: 'sourceRef', entity: 'capture-sources', onDelete: 'keep' },
+    { field: 'segment', key: 'clickedCampaignId', entity: 'campaigns', onDelete: 'keep' },
+    { field: 'segment', key: 'unclickedCampaignId', entity: 'campaigns', onDelete: 'keep' },
+  ],
+  dependent: {
+    condition: { state: ['draft', 'scheduled'] },
+    customFieldClauses: [{ path: 'segment.conditions' }],
+    linkFields: ['body'],
+    lossHandlers: {
+      campaigns: unscheduleOutdatedCampaign,
+      'custom-fields': unscheduleOutdatedCampaign,
+    },
+  },
   internalTables: [
     {
       model: CampaignRecipient,
       references: [
         { field: 'campaignId', entity: 'campaigns', onDelete: 'cascade' },
         { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
+        { field: 'contactId', entity: 'contacts', onDelete: 'setNull' },
       ],
     },
   ],

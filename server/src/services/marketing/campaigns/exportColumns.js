@@ -1,4 +1,5 @@
 import { formatEnumValue } from '../../core/text/spreadsheetText.js';
+import { addContactNames } from './recipientNames.js';
 
 export const CAMPAIGN_EXPORT_COLUMNS = {
   Name: (campaign) => campaign.name,
@@ -17,8 +18,8 @@ export const CAMPAIGN_EXPORT_COLUMNS = {
 
 export const RECIPIENT_EXPORT_COLUMNS = {
   Email: (recipient) => recipient.email,
-  'First name': (recipient) => recipient.firstName,
-  'Last name': (recipient) => recipient.lastName,
+  'First name': (recipient) => addContactNames(recipient).firstName,
+  'Last name': (recipient) => addContactNames(recipient).lastName,
   Company: (recipient) => recipient.company,
   Status: (recipient) => formatEnumValue(recipient.status),
   Sent: (recipient) => recipient.sentAt,

@@ -8,6 +8,7 @@ import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { incrementCampaignCounts } from './campaignStats.js';
+import { addContactNames } from './recipientNames.js';
 
 const IS_NOT_NULL = { [Op.not]: null };
 
@@ -26,8 +27,9 @@ const CONDITION_BY_STAT = {
   failed: { status: 'failed' },
 };
 
-const OTHER_EMAILS_SQL =
-  '(SELECT other_emails FROM leads WHERE workspace_id = $workspaceId AND id = recipients.lead_id)';
+const OTHER_EMAILS_SQL = `
+  (SELECT other_emails FROM leads WHERE workspace_id = $workspaceId AND id = recipients.lead_id) ||
+  (SELECT other_emails FROM contacts WHERE workspace_id = $workspaceId AND id = recipients.contact_id)`;
 
 /** Returns `{ where, sort }`. Throws NotFoundError unless the workspace has the campaign. */
 export async function buildRecipientQuery(context, campaignId, stat) {
@@ -46,16 +48,17 @@ export async function listRecipients(context, campaignId, { stat, cursor, limit 
     limit,
   });
   return {
-    data: records.map((record) => pick(record, listSchemaProperties('CampaignRecipient'))),
+    data: records.map((record) => pick(addContactNames(record), listSchemaProperties('CampaignRecipient'))),
     meta: { nextCursor: nextPosition && encodeCursor(nextPosition) },
   };
 }
 
 /** Returns the next recipients, each with its current `isSuppressed`. Deferred ones come last. */
-export function findQueuedRecipients(context, campaignId, limit) {
-  return queryRows(
+export async function findQueuedRecipients(context, campaignId, limit) {
+  const recipients = await queryRows(
     context,
     `SELECT id, lead_id AS "leadId", email, first_name AS "firstName", last_name AS "lastName",
+       contact_id AS "contactId", contact_name AS "contactName",
        company, deferred_at AS "deferredAt", next_attempt_at AS "nextAttemptAt",
        ${buildSuppressedSql('recipients.email', OTHER_EMAILS_SQL)} AS "isSuppressed"
      FROM (
@@ -67,6 +70,7 @@ export function findQueuedRecipients(context, campaignId, limit) {
      ORDER BY next_attempt_at NULLS FIRST, email`,
     { campaignId, limit },
   );
+  return recipients.map(addContactNames);
 }
 
 /** Returns the number of matching recipients, without reading them back. */

@@ -19,20 +19,45 @@ import { pauseCampaignsIfOverLimit } from './campaignPauses.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 import { failQueuedRecipients, requeueFailedRecipients } from './recipients.js';
 
-// An entry takes its lead's updated_at, so that a large campaign does not push every other
+// A contact's timeline already shows the entries of the leads that were converted into it.
+const TIMELINE_PARENTS = [
+  { parentType: 'lead', tableName: 'leads', idField: 'leadId', conditionSql: 'true' },
+  {
+    parentType: 'contact',
+    tableName: 'contacts',
+    idField: 'contactId',
+    conditionSql: '(recipient_lead_id = ANY(other_lead_ids || lead_id)) IS NOT TRUE',
+  },
+];
+
+// An entry takes its parent's updated_at, so that a large campaign does not push every other
 // activity out of the phones' working sets. LATERAL keeps the planner on the primary key.
-function insertSentActivities(context, campaign, leadIds) {
+async function insertSentActivities(context, campaign, sentRecipients) {
   const event = { type: 'campaign_sent', campaignId: campaign.id, campaignName: campaign.name };
-  return writeDerivedValues(
-    context,
-    `INSERT INTO activities
-       (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, event, at, created_at, updated_at)
-     SELECT workspace_id, gen_random_uuid(), 'lead', id, owner_id, 'note', $event, $at, $at, updated_at
-     FROM unnest($leadIds::uuid[]) AS lead_id, LATERAL (
-       SELECT * FROM leads WHERE workspace_id = $workspaceId AND id = lead_id FOR SHARE
-     ) AS leads`,
-    { event: JSON.stringify(event), at: context.editedAt, leadIds },
-  );
+
+  for (const { parentType, tableName, idField, conditionSql } of TIMELINE_PARENTS) {
+    const recipients = sentRecipients.filter((recipient) => recipient[idField]);
+    if (recipients.length === 0) {
+      continue;
+    }
+    await writeDerivedValues(
+      context,
+      `INSERT INTO activities
+         (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, event, at, created_at, updated_at)
+       SELECT workspace_id, gen_random_uuid(), $parentType, id, owner_id, 'note', $event, $at, $at, updated_at
+       FROM unnest($parentIds::uuid[], $leadIds::uuid[]) AS sent (parent_id, recipient_lead_id), LATERAL (
+         SELECT * FROM ${tableName} WHERE workspace_id = $workspaceId AND id = parent_id FOR SHARE
+       ) AS parents
+       WHERE ${conditionSql}`,
+      {
+        parentType,
+        event: JSON.stringify(event),
+        at: context.editedAt,
+        parentIds: recipients.map((recipient) => recipient[idField]),
+        leadIds: recipients.map((recipient) => recipient.leadId),
+      },
+    );
+  }
 }
 
 // The table's statistics predate a new audience; without the list of addresses, PostgreSQL then
@@ -72,11 +97,11 @@ function updateRecipients(context, campaign, outcomes) {
 /** @param {import('./batchOutcomes.js').Outcome[]} outcomes */
 async function recordOutcomes(context, campaign, outcomes) {
   const sentOutcomes = outcomes.filter(({ status }) => status === 'sent');
-  const sentLeadIds = sentOutcomes.map(({ recipient }) => recipient.leadId);
+  const sentRecipients = sentOutcomes.map(({ recipient }) => recipient);
   const { sent = 0, skipped = 0, failed = 0 } = countBy(outcomes, ({ status }) => status);
 
   // This is the lock order of recordRecipientEvent.
-  await insertSentActivities(context, campaign, sentLeadIds);
+  await insertSentActivities(context, campaign, sentRecipients);
   await updateRecipients(context, campaign, outcomes);
   await incrementCampaignCounts(context, campaign.id, {
     sentCount: sent,

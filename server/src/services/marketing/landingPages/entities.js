@@ -7,6 +7,7 @@ import {
   updateLandingPage,
 } from './landingPages.js';
 import { LANDING_PAGE_EXPORT_COLUMNS } from './exportColumns.js';
+import { removeFieldFromPage } from './pageFields.js';
 
 export const landingPageEntity = {
   name: 'landing-pages',
@@ -16,6 +17,12 @@ export const landingPageEntity = {
   parentType: 'landing_page',
   getTitle: (page) => page.title,
   references: [{ field: 'id', entity: 'capture-sources', onDelete: 'cascade' }],
+  dependent: {
+    customFieldClauses: [{ path: 'fields' }],
+    linkFields: ['content', 'thankYouText'],
+    lossHandlers: { 'custom-fields': removeFieldFromPage },
+  },
+  optionalTextFields: ['consentText', 'privacyUrl'],
   permissions: MARKETING_PERMISSIONS,
   addDerivedFields: addPageDerivedFields,
   exportColumns: LANDING_PAGE_EXPORT_COLUMNS,

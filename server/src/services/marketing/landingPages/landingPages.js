@@ -1,10 +1,11 @@
+import { union, without } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { CaptureSource } from '../../../models/CaptureSource.js';
 import { LandingPage } from '../../../models/LandingPage.js';
 import { recordSlugUse } from '../../sales/capture/formSlugs.js';
 import { assertImageUploaded } from '../../core/brand/images.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecord,
@@ -51,7 +52,7 @@ function assertFormIdentifiesLead({ fields }) {
 
 /** Also creates the page's capture source, which has the same id. */
 export async function createLandingPage(context, submittedValues) {
-  const values = normalizeValues(submittedValues);
+  const values = normalizeRecordValues(LandingPage, submittedValues);
   await assertImageUploaded(context, values, 'shareImageUrl');
   await reserveSlug(context, values.slug);
 
@@ -64,13 +65,15 @@ export async function createLandingPage(context, submittedValues) {
   return insertRecord(context, LandingPage, { ...values, id: source.id });
 }
 
-export async function updateLandingPage(context, page, changes) {
+export async function updateLandingPage(context, page, input) {
+  const changes = normalizeRecordValues(LandingPage, input);
   await assertImageUploaded(context, changes, 'shareImageUrl');
   if (changes.slug) {
     await reserveSlug(context, changes.slug);
+    changes.formerSlugs = without(union(page.formerSlugs, [page.slug]), changes.slug);
   }
 
-  const savedPage = await saveRecordChanges(context, LandingPage, page, normalizeValues(changes));
+  const savedPage = await saveRecordChanges(context, LandingPage, page, changes);
   if (savedPage.published) {
     assertFormIdentifiesLead(savedPage);
   }
@@ -78,6 +81,14 @@ export async function updateLandingPage(context, page, changes) {
   const sourceValues = { name: savedPage.title, slug: savedPage.slug };
   await updateRecords(context, CaptureSource, { id: page.id }, sourceValues);
   return savedPage;
+}
+
+export async function copyFormStatesToPages(context, events) {
+  for (const { op, before, after: source } of events) {
+    if (op === 'update' && before.enabled !== source.enabled) {
+      await updateRecords(context, LandingPage, { id: source.id }, { isFormEnabled: source.enabled });
+    }
+  }
 }
 
 export async function deleteLandingPage(context, page) {

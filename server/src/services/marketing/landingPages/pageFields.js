@@ -1,9 +1,8 @@
-import { Op } from 'sequelize';
 import { LandingPage } from '../../../models/LandingPage.js';
 import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
 import { listCustomFields } from '../../core/customFields/customFields.js';
 import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
-import { findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { updateRecords } from '../../core/records/recordStore.js';
 
 /**
  * @typedef {object} PageField
@@ -48,12 +47,7 @@ export async function listPageFields(context, page) {
   return page.fields.flatMap((name) => availableFields.find((field) => field.name === name) ?? []);
 }
 
-export async function removeCustomFieldFromPages(context, customField) {
-  const fieldName = getCustomFieldPath(customField);
-  const condition = { fields: { [Op.contains]: [fieldName] } };
-
-  for (const page of await findRecords(context, LandingPage, condition, { lock: true })) {
-    const fields = page.fields.filter((name) => name !== fieldName);
-    await updateRecords(context, LandingPage, { id: page.id }, { fields });
-  }
+export function removeFieldFromPage(context, page, customField) {
+  const fields = page.fields.filter((name) => name !== getCustomFieldPath(customField));
+  return updateRecords(context, LandingPage, { id: page.id }, { fields });
 }

@@ -1,4 +1,5 @@
 import { renderPage } from '../../../views/render.js';
+import { buildConsentValue, CONSENT_FIELD_NAME } from '../../sales/capture/formConsent.js';
 import { HONEYPOT_FIELD_NAME } from '../../sales/capture/webForms.js';
 import { renderMarkdown } from '../../mail/templates/markdown.js';
 import { listPageFields } from './pageFields.js';
@@ -12,6 +13,15 @@ function buildControl(field, submittedFields, error) {
     hasOptions: Boolean(field.options),
     options: field.options?.map((option) => ({ option, isSelected: option === value })),
     errorMessage: error?.field === field.name ? error.message : null,
+  };
+}
+
+function buildConsentBox(page, submittedFields) {
+  return {
+    name: CONSENT_FIELD_NAME,
+    value: buildConsentValue(page),
+    wording: page.consentText,
+    isChecked: submittedFields.some(({ name }) => name === CONSENT_FIELD_NAME),
   };
 }
 
@@ -40,6 +50,8 @@ export async function renderLandingPage(context, page, form = {}) {
     isClosed,
     controls,
     formErrorMessage: controls.some((control) => control.errorMessage) ? null : error?.message,
+    consentBox: page.consentText && buildConsentBox(page, submittedFields),
+    privacyUrl: page.privacyUrl,
     honeypotFieldName: HONEYPOT_FIELD_NAME,
   });
 }

@@ -1,16 +1,26 @@
+import { Op } from 'sequelize';
 import { NotFoundError } from '../../../errors.js';
 import { CaptureSource } from '../../../models/CaptureSource.js';
 import { LandingPage } from '../../../models/LandingPage.js';
 import { buildFormUrl } from '../../sales/capture/captureSources.js';
-import { captureLead } from '../../sales/capture/leadCapture.js';
+import { captureFormPost } from '../../sales/capture/formSubmissions.js';
 import { isSpamSubmission } from '../../sales/capture/webForms.js';
 import { parseCustomFieldText } from '../../core/customFields/customFieldText.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
-import { findRecordByKey, writeDerivedValues } from '../../core/records/recordStore.js';
+import { findRecord, findRecordByKey, writeDerivedValues } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { listPageFields } from './pageFields.js';
+
+/** Links that went out before a page's slug changed still find it. */
+async function findPublishedPage(context, slug) {
+  const formerSlugCondition = { formerSlugs: { [Op.contains]: [slug] }, published: true };
+  return (
+    (await findRecordByKey(context, LandingPage, { slug, published: true })) ??
+    findRecord(context, LandingPage, formerSlugCondition, { order: [['updatedAt', 'DESC']] })
+  );
+}
 
 /**
  * Returns `{ context, page, source, ref, actionUrl }` for a published page; otherwise throws
@@ -19,14 +29,14 @@ import { listPageFields } from './pageFields.js';
  * @param {unknown} [refParameter] The id of the link that led here; anything else is ignored.
  */
 export async function getPageVisit(context, slug, refParameter) {
-  const page = context && (await findRecordByKey(context, LandingPage, { slug, published: true }));
+  const page = context && (await findPublishedPage(context, slug));
   const source = page && (await findRecordByKey(context, CaptureSource, { id: page.id }));
   if (!source) {
     throw new NotFoundError(`Landing page "${slug}" does not exist or is not published`);
   }
 
   const ref = matchesSchema('Id', refParameter) ? refParameter : null;
-  const formUrl = buildFormUrl(context.workspace, slug);
+  const formUrl = buildFormUrl(context.workspace, page.slug);
   return { context, page, source, ref, actionUrl: ref ? `${formUrl}&ref=${ref}` : formUrl };
 }
 
@@ -65,19 +75,29 @@ function readCustomAnswers(pageFields, submittedFields) {
   return { customFields, answers };
 }
 
-/** Spam is dropped without an error, so that its sender cannot tell. */
-export async function submitLandingPage(visit, submittedFields) {
-  if (isSpamSubmission(submittedFields)) {
-    return;
+/**
+ * Spam is dropped without an error, so that its sender cannot tell.
+ * @returns {Promise<{ needsConfirmation: boolean }>}
+ */
+export async function submitLandingPage(visit, { fields, clientAddress }) {
+  if (isSpamSubmission(fields)) {
+    return { needsConfirmation: false };
   }
   const { page, source, ref } = visit;
-  const standardFields = submittedFields.filter(({ name }) => !isCustomFieldPath(name));
 
-  await runInTransaction(visit.context, async (context) => {
-    const customAnswers = readCustomAnswers(await listPageFields(context, page), submittedFields);
-    const { lead, isRepeat } = await captureLead(context, source, standardFields, customAnswers);
+  return runInTransaction(visit.context, async (context) => {
+    const { capture, needsConfirmation } = await captureFormPost(context, {
+      source,
+      form: page,
+      clientAddress,
+      fields: fields.filter(({ name }) => !isCustomFieldPath(name)),
+      customAnswers: readCustomAnswers(await listPageFields(context, page), fields),
+    });
 
-    await incrementPageCounter(context, page, 'submissions');
-    await publishEvent(context, 'landing_page_submitted', { page, lead, isRepeat, ref });
+    if (capture) {
+      await incrementPageCounter(context, page, 'submissions');
+      await publishEvent(context, 'landing_page_submitted', { ...capture, page, ref });
+    }
+    return { needsConfirmation };
   });
 }

@@ -33,6 +33,7 @@ export const socialPostEntity = {
     { field: 'landingPageId', entity: 'landing-pages', onDelete: 'keep' },
     { field: 'publishedByMemberId', entity: 'members', onDelete: 'restrict' },
   ],
+  dependent: { linkFields: ['body'] },
   internalTables: [
     {
       model: SocialPostLead,

@@ -2,13 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { settings } from '../../../config/settings.js';
 import { ConflictError } from '../../../errors.js';
 import { CaptureSource } from '../../../models/CaptureSource.js';
-import { normalizeValues } from '../../core/records/normalization.js';
+import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
   findRecord,
   insertRecord,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { buildConsentValue } from './formConsent.js';
 import { recordSlugUse } from './formSlugs.js';
 
 const SLUG_BYTE_COUNT = 10;
@@ -21,6 +22,7 @@ export function addSourceAddresses({ workspace }, sources) {
   return sources.map((source) => ({
     ...source,
     url: source.slug ? buildFormUrl(workspace, source.slug) : null,
+    consentValue: buildConsentValue(source),
   }));
 }
 
@@ -29,14 +31,14 @@ export async function createWebForm(context, values) {
   await recordSlugUse(context, slug);
 
   return insertRecord(context, CaptureSource, {
-    ...normalizeValues(values),
+    ...normalizeRecordValues(CaptureSource, values),
     kind: 'web_form',
     slug,
   });
 }
 
 export function updateCaptureSource(context, source, changes) {
-  return saveRecordChanges(context, CaptureSource, source, normalizeValues(changes));
+  return saveRecordChanges(context, CaptureSource, source, normalizeRecordValues(CaptureSource, changes));
 }
 
 export async function deleteWebForm(context, source) {

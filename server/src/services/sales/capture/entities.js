@@ -1,4 +1,5 @@
 import { CaptureSource } from '../../../models/CaptureSource.js';
+import { FormSubmission } from '../../../models/FormSubmission.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import {
   addSourceAddresses,
@@ -14,6 +15,10 @@ export const captureSourceEntity = {
   untrackedFields: ['lastLeadAt'],
   parentType: 'capture_source',
   getTitle: (source) => source.name,
+  internalTables: [
+    { model: FormSubmission, references: [{ field: 'leadId', entity: 'leads', onDelete: 'cascade' }] },
+  ],
+  optionalTextFields: ['consentText', 'privacyUrl'],
   permissions: SETTINGS_PERMISSIONS,
   addDerivedFields: addSourceAddresses,
   operations: { create: createWebForm, update: updateCaptureSource, delete: deleteWebForm },

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, omitBy } from 'es-toolkit';
+import { capitalize, groupBy, lowerCase, mapValues, omitBy } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { findLeadField } from '../../core/people/leadFieldNames.js';
 import { listPhones } from '../../core/people/personAddresses.js';
@@ -14,6 +14,14 @@ import { truncateName } from '../../core/records/normalization.js';
 
 const NAME_FIELDS = ['firstName', 'lastName', 'fullName'];
 const MAX_PHONE_FIELD_COUNT = 5;
+
+// A form control's name, such as "firstName" or "team_size", as opposed to a label.
+const IDENTIFIER_PATTERN = /^[a-z][\w-]*$/;
+
+/** Returns the submitted field under the name that people read on the timeline. */
+export function labelField({ name, value }) {
+  return { name: IDENTIFIER_PATTERN.test(name) ? capitalize(lowerCase(name)) : name, value };
+}
 
 function hasLastName(fullName, lastName) {
   return ` ${splitFullName(fullName).lastName}`.endsWith(` ${lastName}`);

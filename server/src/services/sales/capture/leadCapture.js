@@ -8,7 +8,17 @@ import { notifyResponsibleMembers } from '../../core/notifications/notifications
 import { findRecordByEmail, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock } from '../../core/records/transactions.js';
 import { formatFields } from '../../core/text/fieldText.js';
-import { mapFieldsToLead } from './formFields.js';
+import { labelField, mapFieldsToLead } from './formFields.js';
+
+async function recaptureLead(context, source, existingLead, input) {
+  const lead = await enrichLead(context, existingLead, input);
+  if ([lead.sourceRef, ...lead.otherSourceRefs].includes(source.id)) {
+    return lead;
+  }
+  const otherSourceRefs = [...lead.otherSourceRefs, source.id];
+  const [savedLead] = await updateRecords(context, Lead, { id: lead.id }, { otherSourceRefs });
+  return savedLead;
+}
 
 /**
  * Creates a lead from a submission, or fills the blanks of the lead that has its email.
@@ -29,7 +39,7 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
   const isRepeat = existingLead !== null;
   const input = { ...values, customFields };
   const lead = isRepeat
-    ? await enrichLead(context, existingLead, input)
+    ? await recaptureLead(context, source, existingLead, input)
     : await createCapturedLead(context, { ...input, source: source.kind, sourceRef: source.id });
 
   await addTimelineEvent(
@@ -38,7 +48,7 @@ export async function captureLead(context, source, fields, customAnswers = {}) {
     {
       event: { type: 'lead_captured', sourceKind: source.kind, sourceName: source.name, isRepeat },
       // A repeat overwrites nothing, so its note keeps every submitted field.
-      body: formatFields([...(isRepeat ? fields : extraFields), ...answers]),
+      body: formatFields([...(isRepeat ? fields : extraFields).map(labelField), ...answers]),
     },
   );
   if (isRepeat) {

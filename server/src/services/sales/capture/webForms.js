@@ -3,7 +3,7 @@ import { CaptureSource } from '../../../models/CaptureSource.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findFormContext } from './formSlugs.js';
-import { captureLead } from './leadCapture.js';
+import { captureFormPost } from './formSubmissions.js';
 
 /** A field that forms hide from people, so that only bots fill it. */
 export const HONEYPOT_FIELD_NAME = '_gotcha';
@@ -26,10 +26,16 @@ export async function getForm(slug, workspaceSlug) {
   return { context, source };
 }
 
-/** Spam is dropped without an error, so that its sender cannot tell. */
-export async function submitWebForm({ context, source }, fields) {
-  if (isSpamSubmission(fields)) {
-    return;
+/**
+ * Spam is dropped without an error, so that its sender cannot tell.
+ * @param {{ fields: object[], clientAddress: string }} post
+ * @returns {Promise<{ needsConfirmation: boolean }>}
+ */
+export async function submitWebForm({ context, source }, post) {
+  if (isSpamSubmission(post.fields)) {
+    return { needsConfirmation: false };
   }
-  await runInTransaction(context, (captureContext) => captureLead(captureContext, source, fields));
+  return runInTransaction(context, (captureContext) =>
+    captureFormPost(captureContext, { ...post, source, form: source }),
+  );
 }

@@ -62,6 +62,10 @@ export const scoringRuleEntity = {
   schemaName: 'ScoringRule',
   model: ScoringRule,
   parentType: 'scoring_rule',
+  dependent: {
+    customFieldClauses: [{ fieldKey: 'field', optionKey: 'value' }],
+    lossHandlers: { 'custom-fields': deleteScoringRule },
+  },
   permissions: SETTINGS_PERMISSIONS,
   operations: { create: createScoringRule, update: updateScoringRule, delete: deleteScoringRule },
 };
@@ -72,6 +76,10 @@ export const routingRuleEntity = {
   model: RoutingRule,
   parentType: 'routing_rule',
   references: [{ field: 'targetMemberIds', entity: 'members', onDelete: 'keep' }],
+  dependent: {
+    customFieldClauses: [{ fieldKey: 'conditionField', optionKey: 'conditionValue' }],
+    lossHandlers: { 'custom-fields': deleteRoutingRule },
+  },
   permissions: SETTINGS_PERMISSIONS,
   buildListQuery: () => ({ where: {}, sort: { field: 'order', direction: 'ASC' } }),
   operations: { create: createRoutingRule, update: updateRoutingRule, delete: deleteRoutingRule },

@@ -49,12 +49,14 @@ export async function findOrCreateLeadContact(context, lead, contactId) {
       hasCompany && lead.companyId && lead.companyId !== existingContact.companyId;
     const companyValues = isOtherCompany ? {} : pick(lead, COMPANY_FIELDS);
     const name = truncateName(joinNames(lead));
-    return enrichContact(context, existingContact, { ...values, ...companyValues, name });
+    // An unticked box must not take a known contact off campaigns.
+    const consent = lead.consent?.status === 'granted' ? lead.consent : null;
+    return enrichContact(context, existingContact, { ...values, ...companyValues, name, consent });
   }
 
   const name = truncateName(getLeadName(lead));
   const [contact] = await insertContacts(context, [
-    { ...values, ...pick(lead, COMPANY_FIELDS), id: contactId, name, leadId: lead.id },
+    { ...values, ...pick(lead, COMPANY_FIELDS), id: contactId, name, leadId: lead.id, consent: lead.consent },
   ]);
   return contact;
 }

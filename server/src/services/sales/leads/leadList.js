@@ -20,6 +20,7 @@ export function buildLeadListQuery(filters) {
     ownerId,
     minScore,
     tag,
+    sourceRef,
     createdFrom,
     createdBefore,
     ...fieldFilters
@@ -30,6 +31,7 @@ export function buildLeadListQuery(filters) {
     searchText && buildSearchCondition(searchText),
     minScore && { score: { [Op.gte]: minScore } },
     tag && buildTagCondition(tag),
+    sourceRef && { [Op.or]: { sourceRef, otherSourceRefs: { [Op.contains]: [sourceRef] } } },
     createdFrom && { createdAt: { [Op.gte]: createdFrom } },
     createdBefore && { createdAt: { [Op.lt]: createdBefore } },
   ];

@@ -1,4 +1,4 @@
-import { lowerCase, pick } from 'es-toolkit';
+import { difference, lowerCase, pick, uniq } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
 import { Member } from '../../../models/Member.js';
 import { recordAssignment } from './leadAssignment.js';
@@ -20,11 +20,15 @@ function selectLeadValues(merge) {
   const { survivor, duplicate } = merge;
   // A converted lead's opportunity moves to the survivor, which therefore is converted too.
   const convertedLead = [survivor, duplicate].find((lead) => lead.status === 'converted');
+  const { source, sourceRef } = selectSourceRecord(merge, 'source');
+  const sourceRefs = [survivor, duplicate].flatMap((lead) => [lead.sourceRef, ...lead.otherSourceRefs]);
 
   return {
     ...selectValues(merge, NAME_FIELDS),
     ...selectPersonValues(merge),
-    ...pick(selectSourceRecord(merge, 'source'), ['source', 'sourceRef']),
+    source,
+    sourceRef,
+    otherSourceRefs: difference(uniq(sourceRefs), [sourceRef, null]),
     ...pick(convertedLead ?? selectSourceRecord(merge, 'status'), [
       'status',
       'disqualifyReason',

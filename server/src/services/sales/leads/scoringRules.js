@@ -1,7 +1,9 @@
 import { ValidationError } from '../../../errors.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
+import { getCustomFieldPath } from '../../core/records/customFieldValues.js';
 import {
   assertBelowRecordLimit,
+  countRecords,
   deleteRecords,
   insertRecord,
   saveRecordChanges,
@@ -38,4 +40,10 @@ export async function updateScoringRule(context, rule, changes) {
 export async function deleteScoringRule(context, rule) {
   await requestRescore(context);
   await deleteRecords(context, ScoringRule, { id: rule.id });
+}
+
+export async function rescoreIfFieldIsScored(context, customField) {
+  if ((await countRecords(context, ScoringRule, { field: getCustomFieldPath(customField) })) > 0) {
+    await requestRescore(context);
+  }
 }

@@ -20,6 +20,7 @@ export const quoteEntity = {
     { field: 'replacesQuoteId', entity: 'quotes', onDelete: 'keep' },
     { field: 'lineItems', key: 'productId', entity: 'products', onDelete: 'keep' },
   ],
+  dependent: { condition: { status: ['draft', 'sent'] } },
   untrackedFields: ['parentOwnerId', 'heading'],
   decimalFields: ['subtotalAmount', 'taxAmount', 'totalAmount'],
   optionalTextFields: ['terms'],

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { DependentsNotice } from '../../core/dependents/DependentsNotice';
 import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback, useMenuAction } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
@@ -45,6 +46,7 @@ export function useCampaignMenu(campaign) {
     return confirmAndDelete(campaign, {
       title: t('deletion.title', { name: campaign.name }),
       message: t(campaign.startedAt ? 'deletion.sentMessage' : 'deletion.unsentMessage'),
+      notice: <DependentsNotice ids={[campaign.id]} />,
       confirmLabel: t('deletion.confirm'),
       successMessage: t('deletion.done'),
       onDeleted: () => navigation.goBack(),

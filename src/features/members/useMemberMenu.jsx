@@ -5,6 +5,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
+import { DependentsNotice } from '../../core/dependents/DependentsNotice';
 import * as ROUTES from '../../core/routes';
 import { useDialogs, useFeedback } from '../../design-system';
 import { useWorkspaceSync } from '../../sync/syncHooks';
@@ -71,6 +72,7 @@ export function useMemberMenu(member) {
     const isConfirmed = await confirmAction({
       title: t('deactivate.title', { name }),
       message: t('deactivate.message'),
+      notice: <DependentsNotice ids={[member.id]} />,
       confirmLabel: t('deactivate.confirm'),
     });
     if (!isConfirmed) {

@@ -7,6 +7,7 @@ import { useOfflineReason } from '../../sync/useOfflineReason';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useRecordRequest } from '../../sync/useRecordRequest';
 import { unpublishLandingPage } from './api';
+import { PageLinksNotice } from './components/PageLinksNotice';
 
 /** Returns the header action that opens the menu. */
 export function usePageMenu(page) {
@@ -22,6 +23,7 @@ export function usePageMenu(page) {
     const isConfirmed = await confirmAction({
       title: t('unpublish.title', { title: page.title }),
       message: t('unpublish.message'),
+      notice: <PageLinksNotice page={page} staysAvailable />,
       confirmLabel: t('unpublish.confirm'),
     });
     if (isConfirmed) {
@@ -34,6 +36,7 @@ export function usePageMenu(page) {
     return confirmAndDelete(page, {
       title: t('deletion.title', { title: page.title }),
       message: t('deletion.message'),
+      notice: <PageLinksNotice page={page} />,
       confirmLabel: t('deletion.confirm'),
       successMessage: t('deletion.done'),
       onDeleted: () => navigation.goBack(),

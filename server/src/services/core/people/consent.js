@@ -1,0 +1,12 @@
+import { maxBy } from 'es-toolkit';
+
+/**
+ * Returns the one of a person's Consent values that holds, or null. A box that is left unticked
+ * withdraws nothing, so it is the latest grant, else the latest answer.
+ */
+export function selectConsent(consents) {
+  const answers = consents.filter(Boolean);
+  const grants = answers.filter(({ status }) => status === 'granted');
+  const candidates = grants.length > 0 ? grants : answers;
+  return maxBy(candidates, ({ answeredAt }) => Date.parse(answeredAt)) ?? null;
+}
