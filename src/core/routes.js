@@ -29,6 +29,7 @@ export const SUPPRESSIONS = 'Suppressions';
 
 // capture
 export const CAPTURE_SOURCE_DETAIL = 'CaptureSourceDetail';
+export const CONSENT_FORM = 'ConsentForm';
 export const CAPTURE_SOURCES = 'CaptureSources';
 
 // companies

@@ -24,7 +24,8 @@ const compareHighestScoreFirst = compareDescendingBy('score');
 export const leadList = {
   filters: {
     conditions: buildConditionsMatcher,
-    ...buildEqualityFilters('sourceRef', 'companyId'),
+    ...buildEqualityFilters('companyId'),
+    sourceRef: (value) => ({ sourceRef, otherSourceRefs = [] }) => sourceRef === value || otherSourceRefs.includes(value),
     q: createRecordSearch(['firstName', 'lastName', ...PERSON_SEARCH_FIELDS]),
     status: buildAnyOfFilter('status'),
     source: buildAnyOfFilter('source'),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, ListGroup } from '../../design-system';
 import { usePhoneCall } from '../timeline/usePhoneCall';
 import { AddressRow } from './AddressRow';
+import { ConsentRow } from './ConsentRow';
 
 function PhoneRow({ label, phone, callee }) {
   const { startCall } = usePhoneCall({ ...callee, phone });
@@ -36,6 +37,7 @@ export function PersonDetails({ parentType, person, name }) {
       {Boolean(address) && <AddressRow address={address} />}
       <DetailRow label={t('person.company')} value={person.company} />
       {Boolean(jobTitle) && <DetailRow label={t('person.jobTitle')} value={jobTitle} />}
+      {person.consent && <ConsentRow consent={person.consent} />}
     </ListGroup>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { findIncompleteLink } from '../../core/content/markdownElements';
 import { addMergeFieldTest, findMergeFieldError } from '../../core/content/mergeFields';
 import { toDate } from '../../utils/dates';
+import { NEW_SEGMENT } from './segments';
 
 export const CAMPAIGN_MERGE_FIELDS = [
   'firstName',
@@ -41,7 +42,7 @@ export function getCampaignFormValues(campaign) {
     name: campaign?.name ?? '',
     subject: campaign?.subject ?? '',
     body: campaign?.body ?? '',
-    segment: campaign?.segment ?? { statuses: [], tags: [] },
+    segment: campaign?.segment ?? NEW_SEGMENT,
     scheduledAt: campaign?.scheduledAt ?? null,
   };
 }

@@ -17,6 +17,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { formatDateTime } from '../../utils/dates';
 import { formatRate } from '../../utils/numbers';
 import { labelMergeFields } from '../templates/templatePresentation';
+import { describeSegment } from './segments';
 
 /** @typedef {import('../../api/schema').components['schemas']['Campaign']} Campaign */
 
@@ -52,17 +53,6 @@ const TIME_FIELD_BY_STAT = {
 
 export function describeSubject(subject) {
   return labelMergeFields(subject) || t('campaigns:noSubject');
-}
-
-export function describeSegment({ statuses, tags }) {
-  const statusLabels = statuses.map((status) => t(`leads:statuses.${status}`));
-  const tagLabels = tags.map((tag) => `“${tag}”`);
-  const parts = [
-    statuses.length > 0 && t('campaigns:segment.statuses', { statuses: statusLabels.join(', ') }),
-    tags.length > 0 &&
-      t('campaigns:segment.tags', { count: tags.length, tags: tagLabels.join(', ') }),
-  ];
-  return parts.filter(Boolean).join(' · ') || t('campaigns:segment.all');
 }
 
 /** When the campaign went or goes out, and to whom. A draft's time is only a plan. */

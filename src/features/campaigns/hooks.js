@@ -26,7 +26,7 @@ export function useAudience(segment) {
   return useServerQuery({
     queryKey: ['campaign-audience', segmentJson],
     fetchData: (api) => countAudience(api, JSON.parse(segmentJson)),
-    entities: ['leads', 'suppressions'],
+    entities: ['leads', 'contacts', 'suppressions'],
     isPersisted: false,
     placeholderData: keepPreviousData,
   });

@@ -16,6 +16,7 @@ import {
 import { listContentErrors } from './campaignForm';
 import { EmailVerificationPrompt } from './components/EmailVerificationPrompt';
 import { PostalAddressPrompt } from './components/PostalAddressPrompt';
+import { countWaitingRecipients } from './segments';
 
 const CONTENT_FIELDS = ['subject', 'body', 'segment'];
 
@@ -68,19 +69,22 @@ export function useConfirmedSend() {
   const { showSuccess } = useFeedback();
   const { ensureEmailVerified, ensurePostalAddress } = useSenderPrompts();
 
-  async function countRecipients(segment) {
-    // Queued edits of leads and suppressions change the audience.
+  async function fetchAudience(segment) {
+    // Queued edits of people and suppressions change the audience.
     await requestSync();
-    const { recipientCount } = await countAudience(api, segment);
-    if (recipientCount === 0) {
+    const audience = await countAudience(api, segment);
+    if (audience.recipientCount === 0) {
       throw new ApiError({ code: 'NO_RECIPIENTS', message: 'segment matches no recipient' });
     }
-    return recipientCount;
+    return audience;
   }
 
   return async function confirmAndSend(campaign) {
     const { name, segment, scheduledAt } = campaign;
-    const count = await countRecipients(segment);
+    const audience = await fetchAudience(segment);
+    const count = audience.recipientCount;
+    const waitingCount = countWaitingRecipients(audience, scheduledAt);
+    const spreadsOverDays = waitingCount > 0 || undefined;
     const time = scheduledAt && formatDateTime(scheduledAt);
     const getText = (key) =>
       t(`${scheduledAt ? 'schedule' : 'send'}.${key}`, { name, count, time });
@@ -90,7 +94,7 @@ export function useConfirmedSend() {
       (await ensurePostalAddress()) &&
       (await confirmAction({
         title: getText('title'),
-        message: getText('message'),
+        message: spreadsOverDays ? t('limit.exceeded', { firstCount: count - waitingCount, count: waitingCount }) : getText('message'),
         confirmLabel: getText('confirm'),
         tone: 'primary',
       }));
@@ -99,7 +103,7 @@ export function useConfirmedSend() {
     }
 
     await sendConfirmedRequest(campaign, (_api, id, body) =>
-      sendCampaign(api, id, { ...body, scheduledAt, expectedRecipientCount: count }),
+      sendCampaign(api, id, { ...body, scheduledAt, spreadsOverDays, expectedRecipientCount: count }),
     );
     showSuccess(getText('done'));
     return true;

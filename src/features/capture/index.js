@@ -2,7 +2,9 @@ import Magnet from 'lucide-react-native/icons/magnet';
 import * as ROUTES from '../../core/routes';
 import { CaptureSourceDetailScreen } from './screens/CaptureSourceDetailScreen';
 import { CaptureSourcesScreen } from './screens/CaptureSourcesScreen';
+import { ConsentFormScreen } from './screens/ConsentFormScreen';
 import strings from './strings.json';
+import { CONSENT_EVENT_TYPES } from './timelineEvents';
 
 const permission = 'settings.manage';
 
@@ -12,6 +14,7 @@ export const captureFeature = {
   screens: [
     { name: ROUTES.CAPTURE_SOURCES, component: CaptureSourcesScreen, permission },
     { name: ROUTES.CAPTURE_SOURCE_DETAIL, component: CaptureSourceDetailScreen, permission },
+    { name: ROUTES.CONSENT_FORM, component: ConsentFormScreen, permission, isForm: true },
   ],
   menuItems: [
     {
@@ -22,6 +25,7 @@ export const captureFeature = {
       permission,
     },
   ],
+  timelineEvents: CONSENT_EVENT_TYPES,
   recordTypes: [
     {
       entity: 'capture-sources',

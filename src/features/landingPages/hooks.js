@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
 import * as ROUTES from '../../core/routes';
 import { useConfirmedRequest } from '../../sync/useConfirmedRequest';
+import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
+import { pickValidConsentValues } from '../capture/consentForm';
 import { getCustomFieldPath } from '../customFields/customFieldValues';
 import { useCustomFields } from '../customFields/hooks';
 import { fetchPagePreview, publishLandingPage } from './api';
@@ -16,6 +18,9 @@ const CONTENT_FIELDS = [
   'content',
   'fields',
   'thankYouText',
+  'consentText',
+  'privacyUrl',
+  'confirmsConsent',
   'shareDescription',
   'shareImageUrl',
 ];
@@ -23,6 +28,12 @@ const CONTENT_FIELDS = [
 /** An undefined `published` lists every page. */
 export function usePageList(published) {
   return useRecordList('landing-pages', { published });
+}
+
+/** Only an admin's phone has the page's capture source, which can hold an unsent edit. */
+export function useIsFormClosed(page) {
+  const source = useCachedRecord('capture-sources', page.id);
+  return (source?.enabled ?? page.isFormEnabled) === false;
 }
 
 /** Lists the `{ value, label }` of each field that a page's form can have. */
@@ -55,8 +66,8 @@ export function useSlugCheck(pageId) {
 /** Returns `openPreview(page)`, for a saved page or the values of its form. */
 export function useOpenPreview() {
   const navigation = useNavigation();
-  return ({ title, content, fields }) =>
-    navigation.navigate(ROUTES.LANDING_PAGE_PREVIEW, { title, content, fields });
+  return ({ title, content, fields, ...values }) =>
+    navigation.navigate(ROUTES.LANDING_PAGE_PREVIEW, { title, content, fields, ...pickValidConsentValues(values) });
 }
 
 export function usePagePreview(values) {

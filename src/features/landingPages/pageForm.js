@@ -7,6 +7,7 @@ import {
   getContractSchema,
 } from '../../api/validation';
 import { normalizeSearchText } from '../../utils/search';
+import { CONSENT_RULES, getConsentFormValues } from '../capture/consentForm';
 
 const IDENTIFYING_FIELDS = ['firstName', 'lastName', 'email', 'company', 'phone'];
 const DEFAULT_FIELDS = ['firstName', 'lastName', 'email', 'company'];
@@ -43,6 +44,7 @@ export const pageResolver = yupResolver(
         () => t('errors:FORM_FIELD_REQUIRED'),
         (fields) => fields.some((field) => IDENTIFYING_FIELDS.includes(field)),
       ),
+    ...CONSENT_RULES,
     thankYouText: buildOptionalTextRule('LandingPageFields.thankYouText'),
   }),
 );
@@ -55,6 +57,7 @@ export function getPageFormValues(page) {
     shareDescription: page?.shareDescription ?? '',
     shareImageUrl: page?.shareImageUrl ?? null,
     fields: page?.fields ?? DEFAULT_FIELDS,
+    ...getConsentFormValues(page),
     thankYouText: page?.thankYouText ?? '',
   };
 }

@@ -1,5 +1,4 @@
 import { usePermission, useProfile } from '../../api/sessionHooks';
-import { useTagLookup } from '../../core/lists/filters/fieldHooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
 import { useServerQuery } from '../../sync/useServerQuery';
@@ -14,10 +13,6 @@ export function useUnassignedLeadCount() {
   const canAssign = usePermission('leads.assign');
   const { total = 0 } = useRecordList('leads', { ...UNASSIGNED_QUEUE_FILTERS, sort: 'unsorted' });
   return canAssign ? total : 0;
-}
-
-export function useLeadTagLookup() {
-  return useTagLookup('leads');
 }
 
 /** Lists the opportunities that came from the lead and that the member may read. */

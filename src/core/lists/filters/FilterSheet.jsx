@@ -14,7 +14,7 @@ import { useConditionFields } from './fieldHooks';
 import { listActiveChips } from './filterFields';
 import { pickFilters } from './listFilters';
 
-const SECTIONS = [undefined, 'tags', 'customFields'];
+const SECTIONS = [undefined, 'leads', 'tags', 'customFields'];
 
 function FilterRow({ field, filters, onChange }) {
   const { t } = useTranslation('lists');
@@ -44,21 +44,21 @@ function FilterRow({ field, filters, onChange }) {
 }
 
 /**
- * The content of the filter sheet. It reports each change at once, so dismissing it loses nothing.
- * @param {import('./filterFields').FilterField[]} props.ownFields Tags and custom fields follow.
+ * The content of a filter sheet. It reports each change at once, so dismissing it loses nothing.
+ * @param {import('./filterFields').FilterField[]} props.fields
+ * @param {(filters: object) => object} props.normalizeFilters Drops the filters that are unused.
  * @param {(changes: object) => void} props.onChange
  */
-export function FilterSheet({ entity, ownFields, initialFilters, onChange, closeSheet }) {
+export function FilterFieldSheet({ fields, initialFilters, normalizeFilters, doneLabel, onChange, closeSheet }) {
   const { t } = useTranslation('lists');
   const [filters, setFilters] = useState(initialFilters);
-  const fields = [...ownFields, ...useConditionFields(entity)];
   const activeChips = listActiveChips(fields, filters);
   const visibleFields = fields.filter(
     (field) => field.chooseChanges || field.getValueLabel(filters),
   );
 
   function applyChanges(changes = {}) {
-    setFilters(pickFilters(entity, { ...filters, ...changes }));
+    setFilters(normalizeFilters({ ...filters, ...changes }));
     onChange(changes);
   }
 
@@ -95,11 +95,26 @@ export function FilterSheet({ entity, ownFields, initialFilters, onChange, close
           onPress={clearFields}
         />
         <Button
-          label={t('filters.showResults')}
+          label={doneLabel}
           onPress={() => closeSheet()}
           style={layoutStyles.fill}
         />
       </Row>
     </>
+  );
+}
+
+/** The filter sheet of a list, in which the entity's tags and custom fields follow `ownFields`. */
+export function FilterSheet({ entity, ownFields, ...sheetProps }) {
+  const { t } = useTranslation('lists');
+  const conditionFields = useConditionFields(entity);
+
+  return (
+    <FilterFieldSheet
+      fields={[...ownFields, ...conditionFields]}
+      normalizeFilters={(filters) => pickFilters(entity, filters)}
+      doneLabel={t('filters.showResults')}
+      {...sheetProps}
+    />
   );
 }

@@ -12,14 +12,23 @@ function findRuleValue(rules, operator) {
   return rules.find((rule) => rule.operator === operator)?.value;
 }
 
-async function chooseAnyOf({ chooseValues }, { name, options }, rules) {
-  const selectedValues = findRuleValue(rules, 'any_of') ?? [];
-  const values = await chooseValues({
+function chooseOptions({ chooseValues }, { name, options }, selectedValues) {
+  return chooseValues({
     title: name,
     options: toTextOptions([...new Set([...options, ...selectedValues])]),
     selectedValues,
   });
+}
+
+async function chooseAnyOf(dialogs, customField, rules) {
+  const values = await chooseOptions(dialogs, customField, findRuleValue(rules, 'any_of') ?? []);
   return values?.length > 0 ? [{ operator: 'any_of', value: values }] : values;
+}
+
+async function chooseNoneOf(dialogs, customField, rules) {
+  const excludedValues = rules.flatMap(({ operator, value }) => (operator === 'not_equals' ? value : []));
+  const values = await chooseOptions(dialogs, customField, excludedValues);
+  return values?.map((value) => ({ operator: 'not_equals', value }));
 }
 
 function createTextChooser(operator) {
@@ -53,6 +62,7 @@ async function chooseRange({ showSheet }, { name, type }, rules) {
 
 const CHOOSERS_BY_NAME = {
   any_of: chooseAnyOf,
+  none_of: chooseNoneOf,
   contains: createTextChooser('contains'),
   equals: createTextChooser('equals'),
   range: chooseRange,
@@ -67,7 +77,7 @@ const CHOOSER_NAMES_BY_TYPE = {
   text: ['contains', 'equals', 'present', 'absent'],
   number: ['range', 'present', 'absent'],
   date: ['range', 'present', 'absent'],
-  choice: ['any_of', 'present', 'absent'],
+  choice: ['any_of', 'none_of', 'present', 'absent'],
   boolean: ['yes', 'no'],
 };
 

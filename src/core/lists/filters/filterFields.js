@@ -5,7 +5,7 @@ import { t } from 'i18next';
  * @typedef {object} FilterField
  * @property {string} key
  * @property {string} label
- * @property {'tags' | 'customFields'} [section] Its group in the sheet.
+ * @property {'leads' | 'tags' | 'customFields'} [section] Its group in the sheet.
  * @property {(filters: object) => string | undefined} getValueLabel Undefined while it is unused.
  * @property {(valueLabel: string) => string} [getChipLabel] By default the chip shows the value.
  * @property {(filters: object) => object} getClearingChanges

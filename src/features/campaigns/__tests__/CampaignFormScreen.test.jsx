@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 import { createMarketingWorkspace, SENT_VALUES, setAudience } from './campaignFixtures';
 
 let workspace;
@@ -45,7 +45,7 @@ test('counts the audience again after the segment changes', async () => {
     missingEmailCount: 2,
   });
 
-  await fillField('Lead tags', 'vip');
+  await fillField('Tags', 'vip');
 
   expect(
     await screen.findByText('3 skipped: 1 on the suppression list, 2 without an email address.'),
@@ -108,7 +108,7 @@ describe('a new campaign whose send was cancelled', () => {
   });
 
   test('is updated by the next save and not created again', async () => {
-    await fillField('Lead tags', 'vip');
+    await fillField('Tags', 'vip');
     await pressButton('Save draft');
     await app.syncNow();
 
@@ -146,4 +146,40 @@ test('does not open a sent campaign for editing', async () => {
   await renderEditor(SENT_VALUES);
 
   expect(await screen.findByText('No longer a draft')).toBeOnTheScreen();
+});
+
+test('a new campaign leaves out disqualified leads', async () => {
+  await renderScreen(workspace, 'CampaignForm');
+  await screen.findByText('Nobody is skipped.');
+
+  const [{ segment }] = workspace.listRequestBodies('POST /campaign-audience');
+  expect(segment.statuses).toEqual(['new', 'contacted', 'qualified', 'converted']);
+});
+
+test('saves contacts who are not customers, without the filters of leads', async () => {
+  await renderEditor({ segment: { statuses: ['new'], tags: [], minScore: 50 } });
+
+  await chooseOption('Contacts');
+  await pressButton('More filters');
+  await pressButton('Customer or not');
+  await chooseOption(/^Not customers yet/);
+  await pressButton('Done');
+  await pressButton('Save draft');
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toHaveLength(1));
+  expect(workspace.listSentPayloads()[0].segment).toEqual({ entities: ['contacts'], statuses: [], tags: [], isCustomer: false });
+});
+
+test('spreads a campaign above the daily limit over days', async () => {
+  const sendingLimit = { dailyLimit: 100, remainingCount: 40, isRising: true };
+  setAudience(workspace, { recipientCount: 120, sendingLimit });
+  const { campaign } = await renderEditor();
+  const route = `POST /campaigns/${campaign.id}/send`;
+  workspace.server.setResponse(route, { ...campaign, ...SENT_VALUES });
+  await screen.findByText(/^Your daily limit covers 40 on the first day. The other 80 follow/);
+
+  await pressButton('Send now');
+  await pressButton('Send campaign');
+
+  await waitFor(() => expect(workspace.listRequestBodies(route)).toMatchObject([{ spreadsOverDays: true }]));
 });

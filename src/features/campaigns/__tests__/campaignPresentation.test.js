@@ -1,7 +1,8 @@
 import { initializeTranslations } from '../../../i18n';
 import leadStrings from '../../leads/strings.json';
-import { describeSegment, describeSubject } from '../campaignPresentation';
+import { describeSubject } from '../campaignPresentation';
 import { listCampaignTabs } from '../campaignTabs';
+import { countWaitingRecipients, describeSegment, NEW_SEGMENT } from '../segments';
 import strings from '../strings.json';
 import { CAMPAIGN_EVENT_TYPES } from '../timelineEvents';
 
@@ -11,8 +12,10 @@ initializeTranslations([
 ]);
 
 test.each([
-  [{ statuses: [], tags: [] }, 'All leads'],
-  [{ statuses: [], tags: ['newsletter'] }, 'Tag “newsletter”'],
+  [{ statuses: [], tags: [] }, 'Leads'],
+  [NEW_SEGMENT, 'Leads, unless disqualified'],
+  [{ entities: ['contacts'], isCustomer: false }, 'Contacts · 1 filter'],
+  [{ statuses: [], tags: ['newsletter'] }, 'Leads · Tag “newsletter”'],
   [{ statuses: ['new', 'qualified'], tags: ['a', 'b'] }, 'New, Qualified leads · Tags “a”, “b”'],
 ])('describes the segment %j as "%s"', (segment, expectedText) => {
   expect(describeSegment(segment)).toBe(expectedText);
@@ -40,4 +43,13 @@ test.each([
 
 test.each(CAMPAIGN_EVENT_TYPES)('the $type timeline event names its campaign', ({ getTitle }) => {
   expect(getTitle({ campaignName: 'Winter update' })).toContain('“Winter update”');
+});
+
+test.each([
+  [null, 80],
+  ['2099-03-29T07:00:00.000Z', 20],
+])('a send at %s leaves %i of 120 recipients waiting', (scheduledAt, expectedCount) => {
+  const audience = { recipientCount: 120, sendingLimit: { dailyLimit: 100, remainingCount: 40 } };
+
+  expect(countWaitingRecipients(audience, scheduledAt)).toBe(expectedCount);
 });

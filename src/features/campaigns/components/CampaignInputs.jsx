@@ -1,52 +1,19 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LayoutPicker } from '../../../core/content/LayoutPicker';
 import { MarkdownField } from '../../../core/content/MarkdownField';
 import {
   Button,
   DateField,
-  MultiSelectField,
   SectionTitle,
-  TagField,
   TextField,
 } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
-import { useLeadTagLookup } from '../../leads/hooks';
-import { listLeadStatusOptions } from '../../leads/leadPresentation';
 import { CAMPAIGN_MERGE_FIELDS } from '../campaignForm';
 import { useTestSend } from '../sendHooks';
-import { AudienceCount } from './AudienceCount';
+import { SegmentInputs } from './SegmentInputs';
 
 const FALLBACK_EXAMPLE = '{{firstName|there}}';
-
-function SegmentInputs({ form }) {
-  const { t } = useTranslation('campaigns');
-  const segment = useWatch({ control: form.control, name: 'segment' });
-  const listTags = useLeadTagLookup();
-  const tagSuggestions = useMemo(() => listTags(), [listTags]);
-
-  return (
-    <>
-      <MultiSelectField
-        form={form}
-        name="segment.statuses"
-        label={t('editor.statuses')}
-        placeholder={t('editor.anyStatus')}
-        options={listLeadStatusOptions()}
-      />
-      <TagField
-        form={form}
-        name="segment.tags"
-        label={t('editor.tags')}
-        hint={t('editor.tagsHint')}
-        suggestions={tagSuggestions}
-      />
-      <AudienceCount segment={segment} />
-    </>
-  );
-}
 
 export function CampaignInputs({ form }) {
   const { t } = useTranslation('campaigns');

@@ -2,13 +2,15 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { listActiveChips } from '../../../core/lists/filters/filterFields';
 import { DetailRow, ErrorNotice, ListGroup, ListItem, Notice } from '../../../design-system';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { formatDateTime } from '../../../utils/dates';
 import { listSendErrors } from '../campaignForm';
-import { describeSegment } from '../campaignPresentation';
+import { describeSegment, normalizeSegment } from '../segments';
 import { useTestSend } from '../sendHooks';
+import { useSegmentFields } from '../useSegmentFields';
 import { AudienceCount } from './AudienceCount';
 import { EmailPreviewItem } from './EmailPreviewItem';
 
@@ -42,6 +44,8 @@ export function CampaignPlan({ campaign }) {
   const canEdit = usePermission('marketing.edit');
   const offlineReason = useOfflineReason();
   const [sendTest, isSendingTest] = useTestSend();
+  const segment = normalizeSegment(campaign.segment);
+  const filterLabels = listActiveChips(useSegmentFields(segment), segment).map(({ label }) => label);
   const time = campaign.scheduledAt && formatDateTime(campaign.scheduledAt);
 
   return (
@@ -57,10 +61,10 @@ export function CampaignPlan({ campaign }) {
       )}
       <ListGroup>
         <DetailRow label={t('plan.sender')} value={workspace.name} />
-        <DetailRow label={t('fields.segment')} value={describeSegment(campaign.segment)} />
+        <DetailRow label={t('fields.segment')} value={describeSegment(segment, filterLabels)} />
         <DetailRow label={t('fields.scheduledAt')} value={time || t('plan.unscheduled')} />
       </ListGroup>
-      <AudienceCount segment={campaign.segment} />
+      <AudienceCount segment={segment} scheduledAt={campaign.scheduledAt} />
       <ListGroup>
         <EmailPreviewItem campaign={campaign} />
         {canEdit && (

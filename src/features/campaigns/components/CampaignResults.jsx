@@ -15,6 +15,7 @@ import { APPEARANCE_BY_STAT } from '../campaignPresentation';
 import { EmailPreviewItem } from './EmailPreviewItem';
 import { FunnelCard } from './FunnelCard';
 import { SendProgress } from './SendProgress';
+import { WaitingNotice } from './WaitingNotice';
 
 /** @param {{ campaign: import('../campaignPresentation').Campaign }} props */
 export function CampaignResults({ campaign }) {
@@ -40,6 +41,7 @@ export function CampaignResults({ campaign }) {
           </Typography>
         </Card>
       )}
+      {state === 'sending' && campaign.waitingCount > 0 && <WaitingNotice campaign={campaign} />}
       {state === 'paused' && (
         <Card>
           <SendProgress campaign={campaign} />

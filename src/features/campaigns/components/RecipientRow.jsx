@@ -7,17 +7,19 @@ import { getLeadName } from '../../leads/leadPresentation';
 import { describeFailureReason } from '../../messages/deliveryPresentation';
 import { getRecipientEventTime } from '../campaignPresentation';
 
-/** Opens the recipient's lead, unless it was deleted. */
+/** Opens the recipient's contact or lead, unless it was deleted. */
 export function RecipientRow({ recipient, stat }) {
   const navigation = useNavigation();
   const canOpenScreen = useCanOpenScreen();
-  const { leadId, email, failureReason, lastError } = recipient;
+  const { leadId, contactId, email, failureReason, lastError } = recipient;
   const name = getLeadName(recipient) || email;
   const eventTime = getRecipientEventTime(recipient, stat);
-  const openLead = () => navigation.navigate(ROUTES.LEAD_DETAIL, { id: leadId });
+  const id = contactId ?? leadId;
+  const detailScreen = contactId ? ROUTES.CONTACT_DETAIL : ROUTES.LEAD_DETAIL;
+  const openPerson = () => navigation.navigate(detailScreen, { id });
 
   return (
-    <Card onPress={leadId && canOpenScreen(ROUTES.LEAD_DETAIL) ? openLead : undefined}>
+    <Card onPress={id && canOpenScreen(detailScreen) ? openPerson : undefined}>
       <Row gap="md">
         <Avatar name={name} />
         <Column fill>

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plug from 'lucide-react-native/icons/plug';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +22,9 @@ import { SourceItem } from '../components/SourceItem';
 import { buildFormSnippet } from '../formSnippet';
 import { useWebFormActions } from '../useWebFormActions';
 
-function WebFormInstructions({ url }) {
+function WebFormInstructions({ source }) {
   const { t } = useTranslation('capture');
+  const { url } = source;
 
   if (!url) {
     return <Notice message={t('webForm.addressPending')} />;
@@ -38,7 +40,7 @@ function WebFormInstructions({ url }) {
       <CopyableText
         title={t('webForm.snippetTitle')}
         help={t('webForm.snippetHelp')}
-        text={buildFormSnippet(url)}
+        text={buildFormSnippet(source)}
         copyLabel={t('webForm.copySnippet')}
       />
     </>
@@ -80,6 +82,14 @@ export function CaptureSourceDetailScreen({ navigation, route }) {
               navigation.push(ROUTES.LEADS, { filters: { sourceRef: id, sort: 'newest' } })
             }
           />
+          {kind === 'web_form' && (
+            <ListItem
+              icon={ShieldCheck}
+              title={t('consent.title')}
+              description={source.consentText ?? t('consent.none')}
+              onPress={() => navigation.navigate(ROUTES.CONSENT_FORM, { id })}
+            />
+          )}
           {kind === 'landing_page' && (
             <ListItem
               icon={Pencil}
@@ -95,7 +105,7 @@ export function CaptureSourceDetailScreen({ navigation, route }) {
             />
           )}
         </ListGroup>
-        {kind === 'web_form' && <WebFormInstructions url={source.url} />}
+        {kind === 'web_form' && <WebFormInstructions source={source} />}
         {kind === 'email' && (
           <CopyableText
             title={t('email.addressTitle')}

@@ -129,3 +129,22 @@ test('names the campaigns and posts that link to a page before it is unpublished
 
   expect(await screen.findByText(/^Campaign: March\s[^:]+: Save 15%$/)).toBeOnTheScreen();
 });
+
+test('tells a marketer that the form of a published page is off', async () => {
+  const workspace = await createTestWorkspace({ role: 'marketer' });
+  const { id } = workspace.saveRecord('landing-pages', { ...PUBLISHED_PAGE, isFormEnabled: false });
+
+  await renderScreen(workspace, 'LandingPageDetail', { id });
+
+  expect(await screen.findByText('Form off')).toBeOnTheScreen();
+  expect(screen.getByText(/An admin can switch it on/)).toBeOnTheScreen();
+});
+
+test('completes a privacy link that is typed without its scheme', async () => {
+  const workspace = await renderPublishedPage('LandingPageForm');
+  await fillField('Privacy policy link', 'acme.example/privacy');
+
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(workspace.listSentPayloads()).toMatchObject([{ privacyUrl: 'https://acme.example/privacy' }]));
+});

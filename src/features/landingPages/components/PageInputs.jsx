@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LayoutPicker } from '../../../core/content/LayoutPicker';
 import { MarkdownField } from '../../../core/content/MarkdownField';
 import { TextField } from '../../../design-system';
+import { ConsentInputs } from '../../capture/components/ConsentInputs';
 import { suggestSlug } from '../pageForm';
 import { FormFieldPicker } from './FormFieldPicker';
 import { SharingInputs } from './SharingInputs';
@@ -31,6 +32,7 @@ export function PageInputs({ form, page }) {
       />
       <MarkdownField {...getFieldProps('content')} hasForm />
       <FormFieldPicker {...getFieldProps('fields')} />
+      <ConsentInputs form={form} />
       <TextField
         {...getFieldProps('thankYouText')}
         kind="multiline"

@@ -22,6 +22,7 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { VisitMetrics } from '../../campaigns/components/VisitMetrics';
+import { ClosedFormNotice } from '../components/ClosedFormNotice';
 import { PageAddressCard } from '../components/PageAddressCard';
 import { PageFooter } from '../components/PageFooter';
 import { PageStatePill } from '../components/PageStatePill';
@@ -41,6 +42,7 @@ function FormFieldsCard({ page }) {
         {selectedOptions.map(({ value, label }) => (
           <Pill key={value} label={label} />
         ))}
+        {Boolean(page.consentText) && <Pill tone="primary" label={t(page.confirmsConsent ? 'detail.confirmedConsent' : 'detail.consent')} />}
       </Row>
     </Card>
   );
@@ -68,6 +70,7 @@ function PageDetail({ page, onRefresh }) {
         </RecordHeading>
         <RejectionNotice recordId={page.id} />
         <ConflictNotice parentId={page.id} />
+        <ClosedFormNotice page={page} />
         {page.published ? (
           <PageAddressCard page={page} />
         ) : (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, HtmlPreview, Screen, useBottomInset } from '../../../design-system';
 import { usePagePreview } from '../hooks';
 
-/** Takes the route parameters `title`, `content` and `fields`, so that it also shows unsaved text. */
+/** Takes the page's values as route parameters, so that it also shows unsaved text. */
 export function LandingPagePreviewScreen({ route }) {
   const { t } = useTranslation('landingPages');
   const query = usePagePreview(route.params);
