@@ -65,16 +65,18 @@ test('no workflows, and a failed run', async ({ page }) => {
       { type: 'add_tag', tag: 'enterprise' },
       { type: 'send_email', templateId: template.id },
       { type: 'send_email', templateId: deletedTemplate.id },
+      // A new lead cannot become qualified, so this action fails.
+      { type: 'set_field', field: 'status', value: 'qualified' },
       { type: 'create_task', body: 'Call the lead', dueInHours: 24 },
     ],
   });
-  await admin.submitItem('templates', 'delete', { id: deletedTemplate.id });
   await admin.createRecord('leads', {
     firstName: 'Maximiliana',
     lastName: 'Wolkenstein de la Cruz',
   });
   await pressButton(page, /1 failure$/);
   await captureScreen(page, 'workflows/runs');
+  await admin.submitItem('templates', 'delete', { id: deletedTemplate.id });
   await pressButton(page, 'Edit workflow');
   await captureScreen(page, 'workflows/editor-invalid');
 });

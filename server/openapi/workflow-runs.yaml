@@ -76,6 +76,7 @@ schemas:
         enum:
           - already_enrolled
           - automated_mail
+          - form_mail_limit
           - lead_closed
           - no_email
           - suppressed

@@ -12,4 +12,6 @@ export const SequenceEnrollment = defineSyncedModel('SequenceEnrollment', 'seque
   stepResults: DataTypes.JSONB,
   nextStepAt: DataTypes.DATE,
   hasReplied: DataTypes.BOOLEAN,
+  formMailState: DataTypes.TEXT,
+  awaitsConfirmation: DataTypes.BOOLEAN,
 });

@@ -6,6 +6,7 @@ export const WorkflowRun = defineSyncedModel('WorkflowRun', 'workflow_runs', {
   workflowId: DataTypes.UUID,
   originEventId: DataTypes.UUID,
   isAutomatedMail: DataTypes.BOOLEAN,
+  formMailState: DataTypes.TEXT,
   historySequenceNumber: DataTypes.BIGINT,
   mailDueAt: DataTypes.DATE,
   parentType: DataTypes.TEXT,

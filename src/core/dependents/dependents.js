@@ -10,14 +10,16 @@ import { useWorkspaceSync } from '../../sync/syncHooks';
 
 /** @param {Dependency} dependency */
 function dependsOn({ fields, condition = {}, linkFields = [] }, record, { ids, linkPattern }) {
+  const serializeValues = (names) => JSON.stringify(names.map((field) => record[field]));
+
   // A link that has gone out outlives `condition`.
-  if (linkPattern && linkFields.some((field) => linkPattern.test(record[field]))) {
+  if (linkPattern?.test(serializeValues(linkFields))) {
     return true;
   }
   if (!Object.entries(condition).every(([field, values]) => values.includes(record[field]))) {
     return false;
   }
-  const valuesJson = JSON.stringify(fields.map((field) => record[field]));
+  const valuesJson = serializeValues(fields);
   return ids.some((id) => valuesJson.includes(id));
 }
 

@@ -95,7 +95,7 @@ export function describeStart({ enabled, steps: [firstStep], sendWindow }) {
 }
 
 /** Says where an enrollment stands. */
-export function describeProgress({ status, stopReason, hasReplied, nextStepAt }, sequence) {
+export function describeProgress({ status, stopReason, hasReplied, nextStepAt, awaitsConfirmation }, sequence) {
   if (status === 'stopped') {
     return t('sequences:progress.stopped', { reason: t(`sequences:stopReasons.${stopReason}`) });
   }
@@ -104,6 +104,9 @@ export function describeProgress({ status, stopReason, hasReplied, nextStepAt },
   }
   if (!sequence.enabled) {
     return t('sequences:paused');
+  }
+  if (awaitsConfirmation) {
+    return t('sequences:progress.awaitsConfirmation');
   }
   return Date.parse(nextStepAt) > Date.now()
     ? t('sequences:progress.scheduled', { time: formatInstant(nextStepAt) })

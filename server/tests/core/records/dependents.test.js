@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
+import { createSequenceFixture } from '../../helpers/sequenceFixtures.js';
 import { createEmailAction, createWorkflowFixture } from '../../helpers/workflowFixtures.js';
 
 let admin;
@@ -45,7 +46,16 @@ async function prepareStage() {
   };
 }
 
+async function prepareSequence() {
+  const sequence = await createSequenceFixture(admin);
+  return {
+    values: { actions: [{ type: 'enroll', sequenceId: sequence.id }] },
+    removeRecord: () => admin.submitDelete('sequences', sequence),
+  };
+}
+
 test.each([
+  ['sequence', prepareSequence],
   ['template', prepareTemplate],
   ['custom field', prepareCustomField],
   ['member', prepareMember],

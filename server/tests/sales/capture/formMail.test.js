@@ -1,8 +1,9 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
 import { waitForMailJobs } from '../../helpers/mailFixtures.js';
+import { buildEmailStep, createSequenceFixture, runDueSteps } from '../../helpers/sequenceFixtures.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
 import { createEmailAction, createWorkflowFixture, waitForRuns } from '../../helpers/workflowFixtures.js';
@@ -20,6 +21,10 @@ beforeEach(async () => {
 function postForm({ email = generateEmail(), ...fields }, visitor = createHttpClient()) {
   postedEmails.add(email);
   return visitor.post(`/public/forms/${form.slug}`).send({ email, ...fields });
+}
+
+function setDailyMailLimit(limit) {
+  return queryWorkspace(admin, 'UPDATE workspaces SET daily_mail_limit = $limit WHERE id = $workspaceId', { limit });
 }
 
 async function createWelcomeWorkflow() {
@@ -65,11 +70,52 @@ test('mails one address three confirmations a day', async () => {
 });
 
 test("lets forms use a tenth of the workspace's daily limit", async () => {
-  await queryWorkspace(admin, 'UPDATE workspaces SET daily_mail_limit = 20 WHERE id = $workspaceId');
+  await setDailyMailLimit(20);
 
   for (let index = 0; index < 3; index += 1) {
     await postForm({ consent: true });
   }
 
   expect(await listMailSubjects()).toHaveLength(2);
+});
+
+describe('a sequence that a form starts', () => {
+  let sequence;
+
+  beforeEach(async () => {
+    sequence = await createSequenceFixture(admin, { steps: [buildEmailStep('Hi {{firstName|there}}')] });
+    await createWorkflowFixture(admin, { trigger: 'form_submitted', actions: [{ type: 'enroll', sequenceId: sequence.id }] });
+  });
+
+  test("merges no visitor's link", async () => {
+    await postForm({ firstName: 'prize.xyz' });
+
+    await waitForRuns(admin);
+    await runDueSteps(admin, sequence);
+
+    expect(await listMailSubjects()).toEqual(['Hi there']);
+  });
+
+  test('enrolls nobody past a limit', async () => {
+    await setDailyMailLimit(10);
+
+    await postForm({});
+    await postForm({});
+
+    await waitForRuns(admin);
+    expect(await admin.getData('/sequence-enrollments')).toHaveLength(1);
+  });
+
+  test('holds its first email until the visitor confirms', async () => {
+    const email = generateEmail();
+    await postForm({ email, consent: true });
+    await expect.poll(() => admin.getData('/sequence-enrollments')).toMatchObject([{ awaitsConfirmation: true, stepResults: [] }]);
+    await waitForMailJobs(admin);
+    const [{ text }] = mailRecorder.listMails(email);
+
+    await createHttpClient().post(/\/public\/confirmations\/\S+/.exec(text)[0]);
+
+    await runDueSteps(admin, sequence);
+    expect(await listMailSubjects()).toContain('Hi there');
+  });
 });

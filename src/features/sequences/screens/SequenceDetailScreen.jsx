@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import { DependentsNotice } from '../../../core/dependents/DependentsNotice';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import * as ROUTES from '../../../core/routes';
 import {
@@ -51,6 +52,7 @@ function useEditActions(sequence) {
     return confirmAndDelete(sequence, {
       title: t('deletion.title', { name }),
       message: t('deletion.message'),
+      notice: <DependentsNotice ids={[sequence.id]} />,
       successMessage: t('deletion.done'),
       onDeleted: () => navigation.goBack(),
     });

@@ -72,6 +72,7 @@ export async function enrollPerson(context, parent, { id, sequenceId, allowsRepe
     id,
     sequenceId,
     byMemberId: context.actor.member?.id,
+    formMailState: context.formMailState,
   });
   const state = { enrollment, sequence, parent };
   await addSequenceEvent(context, state, { type: 'sequence_enrolled' });

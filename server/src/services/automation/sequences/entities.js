@@ -13,6 +13,7 @@ export const sequenceEntity = {
   model: Sequence,
   parentType: 'sequence',
   getTitle: (sequence) => sequence.name,
+  dependent: { linkFields: ['steps'] },
   permissions: {
     read: 'sequences.enroll',
     create: 'sequences.edit',
@@ -32,7 +33,7 @@ export const enrollmentEntity = {
     { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },
     { field: 'byMemberId', entity: 'members', onDelete: 'keep' },
   ],
-  untrackedFields: ['stepResults', 'nextStepAt'],
+  untrackedFields: ['stepResults', 'nextStepAt', 'awaitsConfirmation'],
   permissions: {
     read: 'sequences.enroll',
     create: 'sequences.enroll',

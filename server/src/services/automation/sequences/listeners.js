@@ -144,6 +144,21 @@ export async function stopClosedLeadEnrollments(context, events) {
   }
 }
 
+export async function resumeConfirmedEnrollments(context, events) {
+  const parentId = events
+    .filter(({ before, after }) => before?.consent?.status === 'pending' && after?.consent.status === 'granted')
+    .map(({ after }) => after.id);
+  if (parentId.length === 0) {
+    return;
+  }
+
+  const where = { parentId, status: 'active', awaitsConfirmation: true };
+  for (const state of await lockEnrollments(context, where)) {
+    await saveEnrollment(context, state.enrollment, { awaitsConfirmation: false });
+    await scheduleNextStep(context, state, state.enrollment.stepResults);
+  }
+}
+
 /** When a merge gives a person two enrollments in one sequence, the more advanced one continues. */
 export async function stopMergedEnrollments(context, events) {
   const moves = events.filter(

@@ -38,8 +38,9 @@ async function findResponsibleMember(context, { enrollment, parent: { type, reco
 async function loadStepValues(context, state) {
   const member = await findResponsibleMember(context, state);
   const recipient = await getRecipient(context, state.parent);
+  const { formMailState } = state.enrollment;
   const mergeValues = {
-    ...(await loadMergeValues(context, state.parent, recipient)),
+    ...(await loadMergeValues({ ...context, formMailState }, state.parent, recipient)),
     senderName: member?.displayName ?? context.workspace.name,
   };
   return { member, recipient, mergeValues };

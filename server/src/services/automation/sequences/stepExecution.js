@@ -44,6 +44,11 @@ async function stopAndNotify(context, state, stopReason) {
 
 /** The enrollment continues when the relay has accepted the email; see applyDeliveryStatus. */
 async function executeEmailStep(context, state, step) {
+  if (state.enrollment.formMailState && state.parent.record.consent?.status === 'pending') {
+    await saveEnrollment(context, state.enrollment, { awaitsConfirmation: true, nextStepAt: null });
+    return;
+  }
+
   const message = await queueStepEmail(context, state, step);
   if (message.deliveryStatus === 'failed') {
     throw new MailLimitError(message.deliveryError);

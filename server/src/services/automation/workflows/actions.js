@@ -4,6 +4,7 @@ import { Contact } from '../../../models/Contact.js';
 import { Template } from '../../../models/Template.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { createActivity } from '../../core/timeline/activities.js';
+import { withholdFormMail } from '../../mail/outgoing/formMail.js';
 import { sendTemplateEmail } from '../../mail/templates/templateEmails.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { normalizeTags, truncateName } from '../../core/records/normalization.js';
@@ -92,6 +93,9 @@ async function sendNotification(context, { entity, record }, { memberId, body })
 async function enrollInSequence(context, { entity, record }, { sequenceId }) {
   if (context.isAutomatedMail || record.isAutomated) {
     return { skipReason: 'automated_mail' };
+  }
+  if (await withholdFormMail(context)) {
+    return { skipReason: 'form_mail_limit' };
   }
 
   const contact =

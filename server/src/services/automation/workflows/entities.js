@@ -24,9 +24,11 @@ export const workflowEntity = {
   dependent: {
     customFieldClauses: [{ path: 'conditions' }, { path: 'actions' }],
     lossHandlers: {
+      'capture-sources': disableBrokenWorkflow,
       'custom-fields': disableBrokenWorkflow,
       members: disableBrokenWorkflow,
       pipelines: disableBrokenWorkflow,
+      sequences: disableBrokenWorkflow,
       stages: disableBrokenWorkflow,
       templates: disableBrokenWorkflow,
     },

@@ -89,11 +89,11 @@ function describeFailure(error) {
 
 /** Skips `callback` when another worker has advanced the run since it was read. */
 function runWithRunLock(systemContext, run, callback) {
-  const { id, version, originEventId, isAutomatedMail } = run;
+  const { id, version, originEventId, isAutomatedMail, formMailState } = run;
   const workflowContext = buildSystemContext(systemContext, 'workflow', run.workflowId);
 
   return runInTransaction(
-    { ...workflowContext, originEventId, isAutomatedMail },
+    { ...workflowContext, originEventId, isAutomatedMail, formMailState },
     async (context) => {
       if (await findRecord(context, WorkflowRun, { id, version }, { lock: true })) {
         await callback(context);

@@ -48,6 +48,7 @@ export async function startWorkflowRuns(context, trigger, record) {
       ...(await buildUndoPeriod(context, trigger, record)),
       originEventId: context.originEventId ?? randomUUID(),
       isAutomatedMail: Boolean(context.isAutomatedMail),
+      formMailState: context.formMailState,
       createdAt: context.editedAt,
     },
   });

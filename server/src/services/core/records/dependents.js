@@ -11,7 +11,7 @@ import { getColumnName } from './references.js';
  * @property {Record<string, unknown[]>} [condition] The values with which a record still relies on
  *   them, such as the states of an unsent campaign.
  * @property {CustomFieldClause[]} [customFieldClauses]
- * @property {string[]} [linkFields] Text fields that can hold the URL of a landing page.
+ * @property {string[]} [linkFields] Fields whose text can hold the URL of a landing page.
  * @property {Record<string, (context: object, dependent: object, lostRecord: object) => Promise<unknown>>} [lossHandlers]
  *   By entity name. Called for each locked dependent of a record that is deleted, or that stops
  *   meeting its entity's `availableCondition`.

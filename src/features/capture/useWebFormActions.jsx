@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { DependentsNotice } from '../../core/dependents/DependentsNotice';
 import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
@@ -47,6 +48,7 @@ export function useWebFormActions() {
     return confirmAndDelete(source, {
       title: t('webForm.deleteTitle', { name: source.name }),
       message: t('webForm.deleteMessage'),
+      notice: <DependentsNotice ids={[source.id]} />,
       successMessage: t('webForm.deleted'),
       onDeleted: () => navigation.goBack(),
     });
