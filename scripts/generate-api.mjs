@@ -56,7 +56,11 @@ function listDeclarationEntries() {
     .toSorted((first, second) => first.name.localeCompare(second.name, 'en'))
     .map((entity) => [
       entity.name,
-      { ...toAppDeclaration(entity), ...toParentDeclaration(entity), dependent: entity.dependent && toDependentDeclaration(entity) },
+      {
+        ...toAppDeclaration(entity),
+        ...toParentDeclaration(entity),
+        dependent: entity.dependent && toDependentDeclaration(entity),
+      },
     ]);
 }
 

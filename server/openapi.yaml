@@ -449,6 +449,8 @@ paths:
     $ref: openapi/company-summaries.yaml#/paths/~1company-summaries
   /company-summaries/{id}:
     $ref: openapi/company-summaries.yaml#/paths/~1company-summaries~1{id}
+  /public/confirmations/{token}:
+    $ref: openapi/consent.yaml#/paths/~1public~1confirmations~1{token}
   /contacts:
     $ref: openapi/contacts.yaml#/paths/~1contacts
     post:
@@ -598,6 +600,22 @@ paths:
             schema:
               description: The entity and the type cannot change.
               type: object
+              properties:
+                renamedOptions:
+                  description: Each `from` leaves `options`, and `to` is one of them, or null for a removal. Records, rules, workflows, views and unsent campaigns follow. When it is omitted and `options` keeps its length, a new option renames the one that it replaces at its index.
+                  type: array
+                  maxItems: 200
+                  items:
+                    type: object
+                    required:
+                      - from
+                      - to
+                    additionalProperties: false
+                    properties:
+                      from:
+                        $ref: "#/components/schemas/ShortText"
+                      to:
+                        $ref: "#/components/schemas/OptionalShortText"
               unevaluatedProperties: false
               allOf:
                 - $ref: "#/components/schemas/CustomFieldFields"
@@ -3149,6 +3167,8 @@ components:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignAudienceRequest
     CampaignAudience:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignAudience
+    SendingLimit:
+      $ref: openapi/campaign-messages.yaml#/schemas/SendingLimit
     CampaignContent:
       $ref: openapi/campaign-messages.yaml#/schemas/CampaignContent
     CampaignPreview:
@@ -3265,6 +3285,14 @@ components:
       $ref: openapi/company-summaries.yaml#/schemas/CompanySupport
     CompanyMarketing:
       $ref: openapi/company-summaries.yaml#/schemas/CompanyMarketing
+    ConsentText:
+      $ref: openapi/consent.yaml#/schemas/ConsentText
+    PrivacyUrl:
+      $ref: openapi/consent.yaml#/schemas/PrivacyUrl
+    FormConsentFields:
+      $ref: openapi/consent.yaml#/schemas/FormConsentFields
+    Consent:
+      $ref: openapi/consent.yaml#/schemas/Consent
     ContactFields:
       $ref: openapi/contacts.yaml#/schemas/ContactFields
     ContactCreate:
@@ -3906,6 +3934,7 @@ components:
         - email_failed
         - email_not_logged
         - email_replied
+        - form_mail_limited
         - forwarding_requested
         - integration_reconnect_required
         - invitation_declined
@@ -3946,6 +3975,7 @@ components:
         - webhook_disabled
         - webhook_failing
         - workflow_alert
+        - workflow_disabled
         - workflow_failed
     ErrorCode:
       type: string
@@ -3960,6 +3990,7 @@ components:
         - ATTACHMENTS_TOO_LARGE
         - ATTACHMENT_NOT_FOUND
         - AUDIENCE_CHANGED
+        - AUDIENCE_OUTDATED
         - BODY_REQUIRED
         - CAMPAIGNS_PAUSED
         - CAMPAIGN_ALREADY_SENT
@@ -4154,6 +4185,9 @@ components:
         - campaign_sent
         - campaign_unsubscribed
         - conflict
+        - consent_confirmed
+        - consent_granted
+        - consent_requested
         - lead_assigned
         - lead_captured
         - lead_status_changed

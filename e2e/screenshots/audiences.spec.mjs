@@ -1,6 +1,16 @@
 import { openMenuPath } from '../support/accounts.mjs';
 import { createAdminClient, createDemoClient, generateEmail } from '../support/apiClient.mjs';
-import { chooseOption, fillField, getButton, getText, openSetting, openTab, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getText,
+  openSetting,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { waitForMail } from '../support/mail.mjs';
@@ -86,10 +96,19 @@ test('what relies on a page and on an option', async ({ page }) => {
   const admin = await createAdminClient();
   const { id, url } = await publishPage(admin);
   await admin.updateRecord('capture-sources', { id }, { enabled: false });
-  const region = await admin.createRecord('custom-fields', { entity: 'leads', name: 'Region', type: 'choice', options: ['North', 'South'] });
+  const region = await admin.createRecord('custom-fields', {
+    entity: 'leads',
+    name: 'Region',
+    type: 'choice',
+    options: ['North', 'South'],
+  });
   const condition = { field: `customFields.${region.id}`, operator: 'equals', value: 'South' };
   await admin.createRecord('scoring-rules', { ...condition, points: 10 });
-  await admin.createRecord('campaigns', { name: 'March newsletter', body: `[See the offer](${url})`, segment: { conditions: [condition] } });
+  await admin.createRecord('campaigns', {
+    name: 'March newsletter',
+    body: `[See the offer](${url})`,
+    segment: { conditions: [condition] },
+  });
   await signIn(page, admin);
 
   await openMenuPath(page, 'Landing pages');

@@ -112,7 +112,8 @@ schemas:
             null,
           ]
       hasReplied: { type: boolean, description: Also true for a reply after the last step. }
-      awaitsConfirmation: { type: boolean, description: Its next email waits for confirmed consent. }
+      awaitsConfirmation:
+        { type: boolean, description: Its next email waits for confirmed consent. }
       nextStepAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       stepResults:
         description: The steps that have run, in that order.

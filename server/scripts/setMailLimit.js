@@ -3,7 +3,9 @@ import pg from 'pg';
 
 const [workspaceSlug, limitText = ''] = process.argv.slice(2);
 if (!process.env.DATABASE_URL || !/^(\d{1,9}|default)$/.test(limitText)) {
-  console.error('Usage, with DATABASE_URL: npm run mail:limit -- <workspace slug> <limit | default>');
+  console.error(
+    'Usage, with DATABASE_URL: npm run mail:limit -- <workspace slug> <limit | default>',
+  );
   process.exit(1);
 }
 

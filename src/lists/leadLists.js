@@ -25,7 +25,10 @@ export const leadList = {
   filters: {
     conditions: buildConditionsMatcher,
     ...buildEqualityFilters('companyId'),
-    sourceRef: (value) => ({ sourceRef, otherSourceRefs = [] }) => sourceRef === value || otherSourceRefs.includes(value),
+    sourceRef:
+      (value) =>
+      ({ sourceRef, otherSourceRefs = [] }) =>
+        sourceRef === value || otherSourceRefs.includes(value),
     q: createRecordSearch(['firstName', 'lastName', ...PERSON_SEARCH_FIELDS]),
     status: buildAnyOfFilter('status'),
     source: buildAnyOfFilter('source'),

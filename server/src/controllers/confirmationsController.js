@@ -18,7 +18,9 @@ function sendConfirmedPage(response) {
 
 /** Mail scanners follow links, so only the page's button confirms. */
 export async function showConfirmationPage(request, response) {
-  const consent = await confirmation.getSubmittedConsent(await readRequestedLink(request, response));
+  const consent = await confirmation.getSubmittedConsent(
+    await readRequestedLink(request, response),
+  );
   if (consent.confirmedAt) {
     sendConfirmedPage(response);
     return;

@@ -15,7 +15,9 @@ async function getRequestedVisit({ params, query }, response) {
 
 export function sendThankYouPage(response, workspace, { thankYouText, needsConfirmation }) {
   const { html: messageHtml } = renderMarkdown(thankYouText || DEFAULT_THANK_YOU_TEXT);
-  response.send(renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml, needsConfirmation }));
+  response.send(
+    renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml, needsConfirmation }),
+  );
 }
 
 export async function showLandingPage(request, response) {
@@ -31,7 +33,10 @@ export async function showLandingPage(request, response) {
 
 export async function showThankYouPage(request, response) {
   const { context, page } = await getRequestedVisit(request, response);
-  sendThankYouPage(response, context.workspace, { thankYouText: page.thankYouText, needsConfirmation: request.query.confirm === '1' });
+  sendThankYouPage(response, context.workspace, {
+    thankYouText: page.thankYouText,
+    needsConfirmation: request.query.confirm === '1',
+  });
 }
 
 export const sendNotFoundPage = createNotFoundPageHandler({

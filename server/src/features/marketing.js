@@ -10,7 +10,10 @@ import { socialRouter } from '../routes/socialRouter.js';
 import { deleteUnusedImages, markImagesUsed } from '../services/core/brand/images.js';
 import { recordComplaint, recordReportedBounce } from '../services/marketing/campaigns/bounces.js';
 import { campaignEntity, campaignPauseEntity } from '../services/marketing/campaigns/entities.js';
-import { attributeLeadConversion, attributeNewOpportunities } from '../services/marketing/campaigns/recipientEvents.js';
+import {
+  attributeLeadConversion,
+  attributeNewOpportunities,
+} from '../services/marketing/campaigns/recipientEvents.js';
 import { raiseMailLimits } from '../services/marketing/campaigns/sendingLimits.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
 import { copyFormStatesToPages } from '../services/marketing/landingPages/landingPages.js';

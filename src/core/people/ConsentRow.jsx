@@ -22,8 +22,12 @@ function ConsentDetails({ consent: { wording, sourceName, answeredAt, confirmedA
       <ListGroup>
         <DetailRow label={t('person.consent.form')} value={sourceName} />
         <DetailRow label={t('person.consent.answeredAt')} value={formatDateTime(answeredAt)} />
-        {Boolean(confirmedAt) && <DetailRow label={t('person.consent.confirmedAt')} value={formatDateTime(confirmedAt)} />}
-        {Boolean(privacyUrl) && <DetailRow label={t('person.consent.privacyUrl')} value={privacyUrl} />}
+        {Boolean(confirmedAt) && (
+          <DetailRow label={t('person.consent.confirmedAt')} value={formatDateTime(confirmedAt)} />
+        )}
+        {Boolean(privacyUrl) && (
+          <DetailRow label={t('person.consent.privacyUrl')} value={privacyUrl} />
+        )}
       </ListGroup>
     </>
   );

@@ -20,7 +20,9 @@ export function getAudienceKind({ entities = ['leads'] }) {
 
 /** Drops the unused filters. `isCustomer: false` is one in use. */
 export function normalizeSegment({ statuses = [], tags = [], ...filters }) {
-  const usedEntries = Object.entries(filters).filter(([, value]) => value !== undefined && value.length !== 0);
+  const usedEntries = Object.entries(filters).filter(
+    ([, value]) => value !== undefined && value.length !== 0,
+  );
   return { statuses, tags, ...Object.fromEntries(usedEntries) };
 }
 
@@ -39,7 +41,8 @@ function describePeople(kind, statuses) {
   if (kind === 'contacts' || statuses.length === 0) {
     return t(`campaigns:segment.kinds.${kind}`);
   }
-  const isDefault = statuses.length === DEFAULT_STATUSES.length && !statuses.includes('disqualified');
+  const isDefault =
+    statuses.length === DEFAULT_STATUSES.length && !statuses.includes('disqualified');
   return t(isDefault ? 'campaigns:segment.defaultStatuses' : 'campaigns:segment.statuses', {
     context: kind,
     statuses: statuses.map((status) => t(`leads:statuses.${status}`)).join(', '),
@@ -52,13 +55,16 @@ function describePeople(kind, statuses) {
  */
 export function describeSegment(segment, filterLabels) {
   const { entities, statuses, tags, conditions = [], ...filters } = normalizeSegment(segment);
-  const filterCount = Object.keys(filters).length + new Set(conditions.map(({ field }) => field)).size;
+  const filterCount =
+    Object.keys(filters).length + new Set(conditions.map(({ field }) => field)).size;
   const tagLabels = tags.map((tag) => `“${tag}”`);
 
   return [
     describePeople(getAudienceKind({ entities }), statuses),
-    tags.length > 0 && t('campaigns:segment.tags', { count: tags.length, tags: tagLabels.join(', ') }),
-    filterCount > 0 && (filterLabels?.join(' · ') ?? t('campaigns:segment.filterCount', { count: filterCount })),
+    tags.length > 0 &&
+      t('campaigns:segment.tags', { count: tags.length, tags: tagLabels.join(', ') }),
+    filterCount > 0 &&
+      (filterLabels?.join(' · ') ?? t('campaigns:segment.filterCount', { count: filterCount })),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -71,5 +77,8 @@ export function countWaitingRecipients({ recipientCount, sendingLimit }, schedul
   }
   const getUtcDate = (time) => new Date(time).toISOString().split('T')[0];
   const isToday = !scheduledAt || getUtcDate(scheduledAt) === getUtcDate(Date.now());
-  return Math.max(0, recipientCount - (isToday ? sendingLimit.remainingCount : sendingLimit.dailyLimit));
+  return Math.max(
+    0,
+    recipientCount - (isToday ? sendingLimit.remainingCount : sendingLimit.dailyLimit),
+  );
 }

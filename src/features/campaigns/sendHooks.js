@@ -94,7 +94,9 @@ export function useConfirmedSend() {
       (await ensurePostalAddress()) &&
       (await confirmAction({
         title: getText('title'),
-        message: spreadsOverDays ? t('limit.exceeded', { firstCount: count - waitingCount, count: waitingCount }) : getText('message'),
+        message: spreadsOverDays
+          ? t('limit.exceeded', { firstCount: count - waitingCount, count: waitingCount })
+          : getText('message'),
         confirmLabel: getText('confirm'),
         tone: 'primary',
       }));
@@ -103,7 +105,12 @@ export function useConfirmedSend() {
     }
 
     await sendConfirmedRequest(campaign, (_api, id, body) =>
-      sendCampaign(api, id, { ...body, scheduledAt, spreadsOverDays, expectedRecipientCount: count }),
+      sendCampaign(api, id, {
+        ...body,
+        scheduledAt,
+        spreadsOverDays,
+        expectedRecipientCount: count,
+      }),
     );
     showSuccess(getText('done'));
     return true;

@@ -2,7 +2,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listConditionFields } from '../../core/lists/filters/conditionFields';
 import { useTagLookup } from '../../core/lists/filters/fieldHooks';
-import { buildChoiceField, buildMultipleChoiceField, toLinkField } from '../../core/lists/filters/filterFields';
+import {
+  buildChoiceField,
+  buildMultipleChoiceField,
+  toLinkField,
+} from '../../core/lists/filters/filterFields';
 import { useCachedList, useCachedRecords } from '../../sync/useRecordList';
 import { formatDate } from '../../utils/dates';
 import { addTags } from '../../utils/tags';
@@ -15,7 +19,10 @@ import { ENTITIES_BY_AUDIENCE_KIND, getAudienceKind } from './segments';
 export function usePersonTagLookup() {
   const listLeadTags = useTagLookup('leads');
   const listContactTags = useTagLookup('contacts');
-  return useCallback(() => addTags(listLeadTags(), listContactTags()), [listLeadTags, listContactTags]);
+  return useCallback(
+    () => addTags(listLeadTags(), listContactTags()),
+    [listLeadTags, listContactTags],
+  );
 }
 
 function useHistoryFields() {
@@ -45,14 +52,20 @@ function useHistoryFields() {
       getChipLabel: (campaignName) => t(`filters.${name}.chip`, { name: campaignName }),
     }),
   );
-  return [customerField, ...(sentCampaigns.length > 0 ? clickFields : clickFields.map(toLinkField))];
+  return [
+    customerField,
+    ...(sentCampaigns.length > 0 ? clickFields : clickFields.map(toLinkField)),
+  ];
 }
 
 function useLeadSourceFields() {
   const { t } = useTranslation('campaigns');
   const pages = useCachedList('landing-pages');
   const webForms = useCachedRecords('capture-sources').filter(({ kind }) => kind === 'web_form');
-  const formOptions = [...pages, ...webForms].map(({ id, title, name }) => ({ value: id, label: title ?? name }));
+  const formOptions = [...pages, ...webForms].map(({ id, title, name }) => ({
+    value: id,
+    label: title ?? name,
+  }));
 
   const formField = buildChoiceField({
     name: 'sourceRef',
@@ -61,7 +74,11 @@ function useLeadSourceFields() {
     getChipLabel: (name) => t('filters.sourceRef.chip', { name }),
   });
   return [
-    buildMultipleChoiceField({ name: 'sources', label: t('leads:fields.source'), listOptions: listLeadSourceOptions }),
+    buildMultipleChoiceField({
+      name: 'sources',
+      label: t('leads:fields.source'),
+      listOptions: listLeadSourceOptions,
+    }),
     formOptions.length > 0 ? formField : toLinkField(formField),
   ];
 }
@@ -74,7 +91,10 @@ function useSegmentConditionFields(entities) {
 
   const findOfferedField = ({ name, type }) =>
     customFields.find(
-      (other) => entities.includes(other.entity) && other.type === type && other.name.toLowerCase() === name.toLowerCase(),
+      (other) =>
+        entities.includes(other.entity) &&
+        other.type === type &&
+        other.name.toLowerCase() === name.toLowerCase(),
     );
   const unofferedKeys = customFields
     .filter((customField) => findOfferedField(customField) !== customField)
@@ -89,14 +109,19 @@ function useSegmentConditionFields(entities) {
 /** Lists the filter fields of a segment, besides its statuses and tags. */
 export function useSegmentFields(segment) {
   const entities = ENTITIES_BY_AUDIENCE_KIND[getAudienceKind(segment)];
-  const listFields = useLeadFilterFields({ declaration: { entity: entities.at(-1) }, filters: segment });
+  const listFields = useLeadFilterFields({
+    declaration: { entity: entities.at(-1) },
+    filters: segment,
+  });
   const pickListFields = (...keys) => listFields.filter(({ key }) => keys.includes(key));
   const leadFields = [...useLeadSourceFields(), ...pickListFields('minScore')];
 
   return [
     ...useHistoryFields(),
     ...pickListFields('ownerId', 'companyId'),
-    ...(entities.includes('leads') ? leadFields.map((field) => ({ ...field, section: 'leads' })) : []),
+    ...(entities.includes('leads')
+      ? leadFields.map((field) => ({ ...field, section: 'leads' }))
+      : []),
     ...useSegmentConditionFields(entities),
   ];
 }

@@ -7,8 +7,12 @@ function addUrlScheme(text) {
 
 /** The rules of a page's or web form's consent fields. A null `consentText` means no box. */
 export const CONSENT_RULES = {
-  consentText: buildOptionalTextRule('ConsentText').trim().test('required', getRequiredMessage, (text) => text !== ''),
-  privacyUrl: buildOptionalTextRule('PrivacyUrl', 'capture:consent.invalidUrl').transform(addUrlScheme),
+  consentText: buildOptionalTextRule('ConsentText')
+    .trim()
+    .test('required', getRequiredMessage, (text) => text !== ''),
+  privacyUrl: buildOptionalTextRule('PrivacyUrl', 'capture:consent.invalidUrl').transform(
+    addUrlScheme,
+  ),
 };
 
 export function getConsentFormValues(record) {

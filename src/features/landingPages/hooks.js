@@ -67,7 +67,12 @@ export function useSlugCheck(pageId) {
 export function useOpenPreview() {
   const navigation = useNavigation();
   return ({ title, content, fields, ...values }) =>
-    navigation.navigate(ROUTES.LANDING_PAGE_PREVIEW, { title, content, fields, ...pickValidConsentValues(values) });
+    navigation.navigate(ROUTES.LANDING_PAGE_PREVIEW, {
+      title,
+      content,
+      fields,
+      ...pickValidConsentValues(values),
+    });
 }
 
 export function usePagePreview(values) {

@@ -95,7 +95,10 @@ export function describeStart({ enabled, steps: [firstStep], sendWindow }) {
 }
 
 /** Says where an enrollment stands. */
-export function describeProgress({ status, stopReason, hasReplied, nextStepAt, awaitsConfirmation }, sequence) {
+export function describeProgress(
+  { status, stopReason, hasReplied, nextStepAt, awaitsConfirmation },
+  sequence,
+) {
   if (status === 'stopped') {
     return t('sequences:progress.stopped', { reason: t(`sequences:stopReasons.${stopReason}`) });
   }

@@ -34,7 +34,11 @@ const DEPENDENT_CASES = [
   ['scoring-rules', (value) => ({ field, operator: 'equals', value, points: 20 })],
   [
     'routing-rules',
-    (conditionValue) => ({ conditionField: field, conditionValue, targetMemberIds: [admin.member.id] }),
+    (conditionValue) => ({
+      conditionField: field,
+      conditionValue,
+      targetMemberIds: [admin.member.id],
+    }),
   ],
   [
     'workflows',
@@ -53,7 +57,10 @@ const DEPENDENT_CASES = [
   ],
   [
     'campaigns',
-    (value) => ({ name: 'News', segment: { conditions: [{ field, operator: 'not_equals', value }] } }),
+    (value) => ({
+      name: 'News',
+      segment: { conditions: [{ field, operator: 'not_equals', value }] },
+    }),
   ],
 ];
 
@@ -100,7 +107,12 @@ describe('stored values', () => {
   });
 
   test('are rescored when their option joins a scored one', async () => {
-    await admin.createRecord('scoring-rules', { field, operator: 'equals', value: 'North', points: 20 });
+    await admin.createRecord('scoring-rules', {
+      field,
+      operator: 'equals',
+      value: 'North',
+      points: 20,
+    });
     const { id } = await createLeadIn('South');
 
     await renameSouth('North');
@@ -124,7 +136,12 @@ describe('stored values', () => {
 
 describe('a phone that was offline during a rename', () => {
   test('creates a lead that has the new name and its score', async () => {
-    await admin.createRecord('scoring-rules', { field, operator: 'equals', value: 'South', points: 20 });
+    await admin.createRecord('scoring-rules', {
+      field,
+      operator: 'equals',
+      value: 'South',
+      points: 20,
+    });
     await renameSouth();
 
     const lead = await createLeadIn('South');
@@ -142,7 +159,9 @@ describe('a phone that was offline during a rename', () => {
     const lead = await createLeadIn('South');
     await renameSouth();
 
-    const result = await admin.submitUpdate('leads', lead, { customFields: { [region.id]: 'North' } });
+    const result = await admin.submitUpdate('leads', lead, {
+      customFields: { [region.id]: 'North' },
+    });
 
     expect(result.status).toBe('applied');
   });

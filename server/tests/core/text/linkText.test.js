@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { blankValuesWithLinks, blankValuesWithUrls } from '../../../src/services/core/text/linkText.js';
+import {
+  blankValuesWithLinks,
+  blankValuesWithUrls,
+} from '../../../src/services/core/text/linkText.js';
 
 test.each([
   'claim at https://prize.example',
@@ -13,9 +16,12 @@ test.each([
   expect(blankValuesWithLinks({ name })).toEqual({ name: '' });
 });
 
-test.each(['J.R. Ewing', 'St.John', "O'Neil-Smith Jr.", 'Acme S.p.A.', '李明'])('keeps %s', (name) => {
-  expect(blankValuesWithLinks({ name })).toEqual({ name });
-});
+test.each(['J.R. Ewing', 'St.John', "O'Neil-Smith Jr.", 'Acme S.p.A.', '李明'])(
+  'keeps %s',
+  (name) => {
+    expect(blankValuesWithLinks({ name })).toEqual({ name });
+  },
+);
 
 test('a company that is named like a domain has no URL', () => {
   expect(blankValuesWithUrls({ company: 'Booking.com' })).toEqual({ company: 'Booking.com' });

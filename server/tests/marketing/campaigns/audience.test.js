@@ -33,7 +33,8 @@ beforeEach(async () => {
 });
 
 const createLead = (values) => createLeadFixture(admin, { email: generateEmail(), ...values });
-const createContact = (values) => createContactFixture(admin, { email: generateEmail(), ...values });
+const createContact = (values) =>
+  createContactFixture(admin, { email: generateEmail(), ...values });
 
 async function countRecipients(segment) {
   return (await readData(admin.http.post('/campaign-audience').send({ segment }))).recipientCount;
@@ -89,7 +90,9 @@ describe('filters', () => {
     const ownedContact = await createContact({ ownerId: member.id });
     await createLead();
 
-    expect(await listRecipientEmails({ entities, ownerId: member.id })).toEqual(listEmails(ownedContact));
+    expect(await listRecipientEmails({ entities, ownerId: member.id })).toEqual(
+      listEmails(ownedContact),
+    );
   });
 
   test('splits people into customers and others', async () => {
@@ -101,8 +104,12 @@ describe('filters', () => {
     const opportunity = await createOpportunityFixture(admin, { contactId: buyer.id });
     await admin.updateRecord('opportunities', opportunity, { status: 'won' });
 
-    expect(await listRecipientEmails({ entities, isCustomer: true })).toEqual(listEmails(buyer, colleague));
-    expect(await listRecipientEmails({ entities, isCustomer: false })).toEqual(listEmails(prospect));
+    expect(await listRecipientEmails({ entities, isCustomer: true })).toEqual(
+      listEmails(buyer, colleague),
+    );
+    expect(await listRecipientEmails({ entities, isCustomer: false })).toEqual(
+      listEmails(prospect),
+    );
   });
 
   test("splits an earlier campaign's recipients by their clicks", async () => {
@@ -111,17 +118,26 @@ describe('filters', () => {
     await recordClick(campaign, clicker);
     await createLead();
 
-    expect(await listRecipientEmails({ entities, clickedCampaignId: campaign.id })).toEqual(listEmails(clicker));
-    expect(await listRecipientEmails({ entities, unclickedCampaignId: campaign.id })).toEqual(listEmails(reader));
+    expect(await listRecipientEmails({ entities, clickedCampaignId: campaign.id })).toEqual(
+      listEmails(clicker),
+    );
+    expect(await listRecipientEmails({ entities, unclickedCampaignId: campaign.id })).toEqual(
+      listEmails(reader),
+    );
   });
 });
 
 describe('a condition on a custom field', () => {
   test('applies to the field of contacts that has the same name', async () => {
-    const [leadField, contactField] = [await createRegionField('leads'), await createRegionField('contacts')];
+    const [leadField, contactField] = [
+      await createRegionField('leads'),
+      await createRegionField('contacts'),
+    ];
     await createContact({ customFields: { [contactField.id]: 'South' } });
 
-    expect(await countRecipients({ entities, conditions: [buildNotSouthCondition(leadField)] })).toBe(0);
+    expect(
+      await countRecipients({ entities, conditions: [buildNotSouthCondition(leadField)] }),
+    ).toBe(0);
   });
 
   test('excludes the records that a rename has not reached yet', async () => {
@@ -132,7 +148,9 @@ describe('a condition on a custom field', () => {
        SELECT $workspaceId, gen_random_uuid(), 'import', index || '@example.com', '{"${region.id}": "South"}'
        FROM generate_series(1, ${MULTI_BATCH_ROW_COUNT}) AS index`,
     );
-    const draft = await createCampaignFixture(admin, { segment: { conditions: [buildNotSouthCondition(region)] } });
+    const draft = await createCampaignFixture(admin, {
+      segment: { conditions: [buildNotSouthCondition(region)] },
+    });
     await pauseBatchTasks();
 
     await admin.updateRecord('custom-fields', region, { options: ['North', 'Southern'] });
@@ -146,18 +164,26 @@ describe('a condition on a custom field', () => {
     beforeEach(async () => {
       const region = await createRegionField('leads');
       await createLead();
-      campaign = await createCampaignFixture(admin, { segment: { conditions: [buildNotSouthCondition(region)] } });
+      campaign = await createCampaignFixture(admin, {
+        segment: { conditions: [buildNotSouthCondition(region)] },
+      });
       await readData(requestSend(admin, campaign, { scheduledAt: '2099-03-29T07:00:00.000Z' }));
       await admin.submitDelete('custom-fields', region);
     });
 
     test('returns a scheduled campaign to draft, and notifies its author', async () => {
-      expect(await getCampaign(admin, campaign)).toMatchObject({ state: 'draft', errorCode: 'AUDIENCE_OUTDATED' });
+      expect(await getCampaign(admin, campaign)).toMatchObject({
+        state: 'draft',
+        errorCode: 'AUDIENCE_OUTDATED',
+      });
       expect(await admin.getData('/notifications')).toMatchObject([{ kind: 'campaign_failed' }]);
     });
 
     test('refuses the send', async () => {
-      expect(await readError(requestSend(admin, campaign))).toHaveProperty('code', 'AUDIENCE_OUTDATED');
+      expect(await readError(requestSend(admin, campaign))).toHaveProperty(
+        'code',
+        'AUDIENCE_OUTDATED',
+      );
     });
   });
 });
@@ -170,7 +196,9 @@ describe('a lead and a contact with one address', () => {
     const { id } = await sendCampaignFixture(admin, { segment: { entities } });
 
     expect(await countRecipients({ entities })).toBe(1);
-    expect(await admin.getData(`/campaigns/${id}/recipients`)).toMatchObject([{ leadId: lead.id, contactId: contact.id }]);
+    expect(await admin.getData(`/campaigns/${id}/recipients`)).toMatchObject([
+      { leadId: lead.id, contactId: contact.id },
+    ]);
   });
 
   test("are skipped when the contact's other address is suppressed", async () => {
@@ -205,7 +233,9 @@ describe('a contact that received a campaign', () => {
   });
 
   test('has its names merged', () => {
-    expect(mailRecorder.listMails(contact.email)).toMatchObject([{ subject: 'Ana, Silva, Northwind' }]);
+    expect(mailRecorder.listMails(contact.email)).toMatchObject([
+      { subject: 'Ana, Silva, Northwind' },
+    ]);
   });
 
   test('has the message and the click on its timeline', async () => {

@@ -28,13 +28,21 @@ async function getSendingLimit() {
 }
 
 function setRisingLimit(limit) {
-  return queryWorkspace(admin, 'UPDATE workspaces SET daily_mail_limit = $limit WHERE id = $workspaceId', { limit });
+  return queryWorkspace(
+    admin,
+    'UPDATE workspaces SET daily_mail_limit = $limit WHERE id = $workspaceId',
+    { limit },
+  );
 }
 
 test('a new workspace starts at NEW_WORKSPACE_MAIL_LIMIT', async () => {
   const dailyLimit = settings.newWorkspaceMailsPerDay;
 
-  expect(await getSendingLimit()).toEqual({ dailyLimit, remainingCount: dailyLimit, isRising: true });
+  expect(await getSendingLimit()).toEqual({
+    dailyLimit,
+    remainingCount: dailyLimit,
+    isRising: true,
+  });
 });
 
 test.each([
@@ -61,8 +69,14 @@ describe('after a campaign to two leads', () => {
     await setRisingLimit(limit);
     await createAudience(admin, 2);
     await sendCampaignFixture(admin);
-    await queryWorkspace(admin, `UPDATE campaign_recipients SET ${assignmentSql} WHERE workspace_id = $workspaceId`);
-    await queryWorkspace(admin, "UPDATE workspaces SET mail_limit_raised_at = now() - interval '4 days' WHERE id = $workspaceId");
+    await queryWorkspace(
+      admin,
+      `UPDATE campaign_recipients SET ${assignmentSql} WHERE workspace_id = $workspaceId`,
+    );
+    await queryWorkspace(
+      admin,
+      "UPDATE workspaces SET mail_limit_raised_at = now() - interval '4 days' WHERE id = $workspaceId",
+    );
 
     await raiseMailLimits();
     await raiseMailLimits();
@@ -79,22 +93,37 @@ describe('a campaign to three leads that is spread over days of two', () => {
     await createAudience(admin, 3);
     const draft = await createCampaignFixture(admin);
     campaign = await readData(requestSend(admin, draft, { spreadsOverDays: true }));
-    await vi.waitUntil(async () => (await getCampaign(admin, campaign)).stats.sent === 2, { timeout: 30_000 });
+    await vi.waitUntil(async () => (await getCampaign(admin, campaign)).stats.sent === 2, {
+      timeout: 30_000,
+    });
   });
 
   function runCampaignJob() {
-    return deliverCampaignSlice({ id: campaign.id, workspaceId: admin.workspace.id }, dependencies.campaignTransport);
+    return deliverCampaignSlice(
+      { id: campaign.id, workspaceId: admin.workspace.id },
+      dependencies.campaignTransport,
+    );
   }
 
   test('keeps one recipient waiting', async () => {
     await runCampaignJob();
 
-    expect(await getCampaign(admin, campaign)).toMatchObject({ state: 'sending', recipientCount: 3, waitingCount: 1 });
+    expect(await getCampaign(admin, campaign)).toMatchObject({
+      state: 'sending',
+      recipientCount: 3,
+      waitingCount: 1,
+    });
   });
 
   test('sends the rest on the next day', async () => {
-    await queryWorkspace(admin, 'UPDATE mail_usage SET usage_date = usage_date - 1 WHERE used_by_workspace_id = $workspaceId');
-    await queryWorkspace(admin, 'UPDATE campaigns SET resumes_at = started_at WHERE workspace_id = $workspaceId');
+    await queryWorkspace(
+      admin,
+      'UPDATE mail_usage SET usage_date = usage_date - 1 WHERE used_by_workspace_id = $workspaceId',
+    );
+    await queryWorkspace(
+      admin,
+      'UPDATE campaigns SET resumes_at = started_at WHERE workspace_id = $workspaceId',
+    );
 
     await runCampaignJob();
 
@@ -104,6 +133,9 @@ describe('a campaign to three leads that is spread over days of two', () => {
   test('ends when its rest is unscheduled', async () => {
     await readData(admin.http.post(`/campaigns/${campaign.id}/unschedule`));
 
-    expect(await waitForCampaignState(admin, campaign, 'sent')).toMatchObject({ recipientCount: 2, stats: { sent: 2 } });
+    expect(await waitForCampaignState(admin, campaign, 'sent')).toMatchObject({
+      recipientCount: 2,
+      stats: { sent: 2 },
+    });
   });
 });

@@ -139,7 +139,9 @@ describe('the public page', () => {
 
     await postForm(page).send({ email });
 
-    expect(await admin.getData('/leads', { sourceRef: page.id })).toMatchObject([{ id, source: 'manual' }]);
+    expect(await admin.getData('/leads', { sourceRef: page.id })).toMatchObject([
+      { id, source: 'manual' },
+    ]);
   });
 
   test("labels a known lead's answers on its timeline", async () => {

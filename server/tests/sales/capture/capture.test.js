@@ -60,7 +60,9 @@ test('adds a repeat capture to the lead whose email differs only in case', async
 
   await postForm().send({ email: 'PRIYA@EXAMPLE.COM', name: 'Other Name' });
 
-  expect(await admin.getData('/leads')).toEqual([{ ...lead, otherSourceRefs: [expect.any(String)], version: lead.version + 1 }]);
+  expect(await admin.getData('/leads')).toEqual([
+    { ...lead, otherSourceRefs: [expect.any(String)], version: lead.version + 1 },
+  ]);
   expect(await admin.getData('/activities', { parentId: lead.id })).toMatchObject([
     { event: { type: 'lead_captured', isRepeat: true } },
   ]);

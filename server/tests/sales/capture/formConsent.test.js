@@ -22,7 +22,10 @@ beforeEach(async () => {
 });
 
 function postForm({ slug }, fields) {
-  return visitor.post(`/public/forms/${slug}`).type('form').send({ email, ...fields });
+  return visitor
+    .post(`/public/forms/${slug}`)
+    .type('form')
+    .send({ email, ...fields });
 }
 
 async function getLead() {
@@ -91,7 +94,9 @@ describe('a page with a consent box', () => {
 
   test('gives the consent to the contact of a converted lead', async () => {
     await postForm(page, { consent: 'on' });
-    const contactedLead = await admin.updateRecord('leads', await getLead(), { status: 'contacted' });
+    const contactedLead = await admin.updateRecord('leads', await getLead(), {
+      status: 'contacted',
+    });
     const lead = await admin.updateRecord('leads', contactedLead, { status: 'qualified' });
 
     await admin.submitItem(buildConversionItem(lead));
@@ -113,7 +118,11 @@ describe('a web form that confirms consent', () => {
   let form;
 
   beforeEach(async () => {
-    form = await admin.createRecord('capture-sources', { name: 'Newsletter', ...CONSENT_VALUES, confirmsConsent: true });
+    form = await admin.createRecord('capture-sources', {
+      name: 'Newsletter',
+      ...CONSENT_VALUES,
+      confirmsConsent: true,
+    });
   });
 
   async function listMailsAfterPost(fields) {
@@ -134,7 +143,10 @@ describe('a web form that confirms consent', () => {
   });
 
   test('mails nothing that the visitor typed', async () => {
-    const [{ subject, text, html }] = await listMailsAfterPost({ consent: 'yes', name: 'Prize Winner' });
+    const [{ subject, text, html }] = await listMailsAfterPost({
+      consent: 'yes',
+      name: 'Prize Winner',
+    });
 
     expect(subject + text + html).not.toContain('Prize');
   });
@@ -152,7 +164,10 @@ describe('a web form that confirms consent', () => {
     await Promise.all([visitor.post(path), visitor.post(path)]);
 
     const activities = await admin.getData('/activities');
-    expect((await getLead()).consent).toMatchObject({ status: 'granted', confirmedAt: expect.any(String) });
+    expect((await getLead()).consent).toMatchObject({
+      status: 'granted',
+      confirmedAt: expect.any(String),
+    });
     expect(activities.filter(({ event }) => event.type === 'consent_confirmed')).toHaveLength(1);
   });
 

@@ -3,10 +3,18 @@ import { settings } from '../../../src/config/settings.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
 import { waitForMailJobs } from '../../helpers/mailFixtures.js';
-import { buildEmailStep, createSequenceFixture, runDueSteps } from '../../helpers/sequenceFixtures.js';
+import {
+  buildEmailStep,
+  createSequenceFixture,
+  runDueSteps,
+} from '../../helpers/sequenceFixtures.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
-import { createEmailAction, createWorkflowFixture, waitForRuns } from '../../helpers/workflowFixtures.js';
+import {
+  createEmailAction,
+  createWorkflowFixture,
+  waitForRuns,
+} from '../../helpers/workflowFixtures.js';
 
 let admin;
 let form;
@@ -15,7 +23,11 @@ let postedEmails;
 beforeEach(async () => {
   admin = await createAdminClient();
   postedEmails = new Set();
-  form = await admin.createRecord('capture-sources', { name: 'Newsletter', consentText: 'Send me news', confirmsConsent: true });
+  form = await admin.createRecord('capture-sources', {
+    name: 'Newsletter',
+    consentText: 'Send me news',
+    confirmsConsent: true,
+  });
 });
 
 function postForm({ email = generateEmail(), ...fields }, visitor = createHttpClient()) {
@@ -24,7 +36,11 @@ function postForm({ email = generateEmail(), ...fields }, visitor = createHttpCl
 }
 
 function setDailyMailLimit(limit) {
-  return queryWorkspace(admin, 'UPDATE workspaces SET daily_mail_limit = $limit WHERE id = $workspaceId', { limit });
+  return queryWorkspace(
+    admin,
+    'UPDATE workspaces SET daily_mail_limit = $limit WHERE id = $workspaceId',
+    { limit },
+  );
 }
 
 async function createWelcomeWorkflow() {
@@ -34,7 +50,9 @@ async function createWelcomeWorkflow() {
 async function listMailSubjects() {
   await waitForRuns(admin);
   await waitForMailJobs(admin);
-  return [...postedEmails].flatMap((email) => mailRecorder.listMails(email)).map(({ subject }) => subject);
+  return [...postedEmails]
+    .flatMap((email) => mailRecorder.listMails(email))
+    .map(({ subject }) => subject);
 }
 
 test("merges no visitor's link into a workflow's mail", async () => {
@@ -83,8 +101,13 @@ describe('a sequence that a form starts', () => {
   let sequence;
 
   beforeEach(async () => {
-    sequence = await createSequenceFixture(admin, { steps: [buildEmailStep('Hi {{firstName|there}}')] });
-    await createWorkflowFixture(admin, { trigger: 'form_submitted', actions: [{ type: 'enroll', sequenceId: sequence.id }] });
+    sequence = await createSequenceFixture(admin, {
+      steps: [buildEmailStep('Hi {{firstName|there}}')],
+    });
+    await createWorkflowFixture(admin, {
+      trigger: 'form_submitted',
+      actions: [{ type: 'enroll', sequenceId: sequence.id }],
+    });
   });
 
   test("merges no visitor's link", async () => {
@@ -109,7 +132,9 @@ describe('a sequence that a form starts', () => {
   test('holds its first email until the visitor confirms', async () => {
     const email = generateEmail();
     await postForm({ email, consent: true });
-    await expect.poll(() => admin.getData('/sequence-enrollments')).toMatchObject([{ awaitsConfirmation: true, stepResults: [] }]);
+    await expect
+      .poll(() => admin.getData('/sequence-enrollments'))
+      .toMatchObject([{ awaitsConfirmation: true, stepResults: [] }]);
     await waitForMailJobs(admin);
     const [{ text }] = mailRecorder.listMails(email);
 

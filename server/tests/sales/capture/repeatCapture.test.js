@@ -47,7 +47,9 @@ test('finds the lead by one of its other addresses', async () => {
 
   await submitForm();
 
-  expect(await admin.getData('/leads')).toEqual([{ ...lead, otherSourceRefs: [expect.any(String)], version: lead.version + 1 }]);
+  expect(await admin.getData('/leads')).toEqual([
+    { ...lead, otherSourceRefs: [expect.any(String)], version: lead.version + 1 },
+  ]);
 });
 
 test('a captured lead without a name can be edited', async () => {

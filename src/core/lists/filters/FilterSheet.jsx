@@ -49,7 +49,14 @@ function FilterRow({ field, filters, onChange }) {
  * @param {(filters: object) => object} props.normalizeFilters Drops the filters that are unused.
  * @param {(changes: object) => void} props.onChange
  */
-export function FilterFieldSheet({ fields, initialFilters, normalizeFilters, doneLabel, onChange, closeSheet }) {
+export function FilterFieldSheet({
+  fields,
+  initialFilters,
+  normalizeFilters,
+  doneLabel,
+  onChange,
+  closeSheet,
+}) {
   const { t } = useTranslation('lists');
   const [filters, setFilters] = useState(initialFilters);
   const activeChips = listActiveChips(fields, filters);
@@ -94,11 +101,7 @@ export function FilterFieldSheet({ fields, initialFilters, normalizeFilters, don
           disabled={activeChips.length === 0}
           onPress={clearFields}
         />
-        <Button
-          label={doneLabel}
-          onPress={() => closeSheet()}
-          style={layoutStyles.fill}
-        />
+        <Button label={doneLabel} onPress={() => closeSheet()} style={layoutStyles.fill} />
       </Row>
     </>
   );

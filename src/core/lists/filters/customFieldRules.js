@@ -26,7 +26,9 @@ async function chooseAnyOf(dialogs, customField, rules) {
 }
 
 async function chooseNoneOf(dialogs, customField, rules) {
-  const excludedValues = rules.flatMap(({ operator, value }) => (operator === 'not_equals' ? value : []));
+  const excludedValues = rules.flatMap(({ operator, value }) =>
+    operator === 'not_equals' ? value : [],
+  );
   const values = await chooseOptions(dialogs, customField, excludedValues);
   return values?.map((value) => ({ operator: 'not_equals', value }));
 }

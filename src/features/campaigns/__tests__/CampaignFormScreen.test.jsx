@@ -167,7 +167,12 @@ test('saves contacts who are not customers, without the filters of leads', async
   await pressButton('Save draft');
 
   await waitFor(() => expect(workspace.listSentPayloads()).toHaveLength(1));
-  expect(workspace.listSentPayloads()[0].segment).toEqual({ entities: ['contacts'], statuses: [], tags: [], isCustomer: false });
+  expect(workspace.listSentPayloads()[0].segment).toEqual({
+    entities: ['contacts'],
+    statuses: [],
+    tags: [],
+    isCustomer: false,
+  });
 });
 
 test('spreads a campaign above the daily limit over days', async () => {
@@ -181,5 +186,7 @@ test('spreads a campaign above the daily limit over days', async () => {
   await pressButton('Send now');
   await pressButton('Send campaign');
 
-  await waitFor(() => expect(workspace.listRequestBodies(route)).toMatchObject([{ spreadsOverDays: true }]));
+  await waitFor(() =>
+    expect(workspace.listRequestBodies(route)).toMatchObject([{ spreadsOverDays: true }]),
+  );
 });

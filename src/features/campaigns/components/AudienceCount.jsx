@@ -20,7 +20,10 @@ function SendingLimitNote({ audience, scheduledAt }) {
           tone="warning"
           icon={CalendarClock}
           title={t('limit.exceededTitle')}
-          message={t('limit.exceeded', { firstCount: recipientCount - waitingCount, count: waitingCount })}
+          message={t('limit.exceeded', {
+            firstCount: recipientCount - waitingCount,
+            count: waitingCount,
+          })}
         />
       )}
       <Typography variant="caption" color="textTertiary">
@@ -53,7 +56,8 @@ export function AudienceCount({ segment, scheduledAt }) {
     );
   }
 
-  const { recipientCount, skippedCount, suppressedCount, missingEmailCount, missingConsentCount } = audience;
+  const { recipientCount, skippedCount, suppressedCount, missingEmailCount, missingConsentCount } =
+    audience;
   const reasons = [
     suppressedCount > 0 && t('audience.suppressed', { count: suppressedCount }),
     missingConsentCount > 0 && t('audience.missingConsent', { count: missingConsentCount }),
@@ -61,12 +65,14 @@ export function AudienceCount({ segment, scheduledAt }) {
   ].filter(Boolean);
 
   return (
-    <Column gap="sm"><Notice
-      tone={recipientCount > 0 ? 'primary' : 'warning'}
-      icon={Users}
-      title={t('recipients.count', { count: recipientCount })}
-      message={t('audience.skipped', { count: skippedCount, reasons: reasons.join(', ') })}
-    />
-{audience.sendingLimit && <SendingLimitNote audience={audience} scheduledAt={scheduledAt} />}</Column>
+    <Column gap="sm">
+      <Notice
+        tone={recipientCount > 0 ? 'primary' : 'warning'}
+        icon={Users}
+        title={t('recipients.count', { count: recipientCount })}
+        message={t('audience.skipped', { count: skippedCount, reasons: reasons.join(', ') })}
+      />
+      {audience.sendingLimit && <SendingLimitNote audience={audience} scheduledAt={scheduledAt} />}
+    </Column>
   );
 }

@@ -2,12 +2,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { LayoutPicker } from '../../../core/content/LayoutPicker';
 import { MarkdownField } from '../../../core/content/MarkdownField';
-import {
-  Button,
-  DateField,
-  SectionTitle,
-  TextField,
-} from '../../../design-system';
+import { Button, DateField, SectionTitle, TextField } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { CAMPAIGN_MERGE_FIELDS } from '../campaignForm';
 import { useTestSend } from '../sendHooks';

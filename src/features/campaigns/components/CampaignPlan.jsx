@@ -45,7 +45,9 @@ export function CampaignPlan({ campaign }) {
   const offlineReason = useOfflineReason();
   const [sendTest, isSendingTest] = useTestSend();
   const segment = normalizeSegment(campaign.segment);
-  const filterLabels = listActiveChips(useSegmentFields(segment), segment).map(({ label }) => label);
+  const filterLabels = listActiveChips(useSegmentFields(segment), segment).map(
+    ({ label }) => label,
+  );
   const time = campaign.scheduledAt && formatDateTime(campaign.scheduledAt);
 
   return (

@@ -5,9 +5,21 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listActiveChips } from '../../../core/lists/filters/filterFields';
 import { FilterFieldSheet } from '../../../core/lists/filters/FilterSheet';
-import { Chip, ChipGroup, FieldFrame, MultiSelectField, TagField, useDialogs } from '../../../design-system';
+import {
+  Chip,
+  ChipGroup,
+  FieldFrame,
+  MultiSelectField,
+  TagField,
+  useDialogs,
+} from '../../../design-system';
 import { listLeadStatusOptions } from '../../leads/leadPresentation';
-import { changeAudienceKind, ENTITIES_BY_AUDIENCE_KIND, getAudienceKind, normalizeSegment } from '../segments';
+import {
+  changeAudienceKind,
+  ENTITIES_BY_AUDIENCE_KIND,
+  getAudienceKind,
+  normalizeSegment,
+} from '../segments';
 import { usePersonTagLookup, useSegmentFields } from '../useSegmentFields';
 import { AudienceCount } from './AudienceCount';
 
@@ -68,12 +80,16 @@ function SegmentFilterChips({ segment, onChange }) {
 
 export function SegmentInputs({ form }) {
   const { t } = useTranslation('campaigns');
-  const [segment, scheduledAt] = useWatch({ control: form.control, name: ['segment', 'scheduledAt'] });
+  const [segment, scheduledAt] = useWatch({
+    control: form.control,
+    name: ['segment', 'scheduledAt'],
+  });
   const listTags = usePersonTagLookup();
   const tagSuggestions = useMemo(() => listTags(), [listTags]);
   const kind = getAudienceKind(segment);
 
-  const setSegment = (value) => form.setValue('segment', normalizeSegment(value), { shouldDirty: true });
+  const setSegment = (value) =>
+    form.setValue('segment', normalizeSegment(value), { shouldDirty: true });
 
   return (
     <>

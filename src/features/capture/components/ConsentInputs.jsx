@@ -7,10 +7,17 @@ export function ConsentInputs({ form }) {
   const { t } = useTranslation('capture');
   const { workspace } = useProfile();
   const asksConsent = useWatch({ control: form.control, name: 'consentText' }) !== null;
-  const getFieldProps = (name) => ({ form, name, label: t(`fields.${name}`), hint: t(`consent.hints.${name}`) });
+  const getFieldProps = (name) => ({
+    form,
+    name,
+    label: t(`fields.${name}`),
+    hint: t(`consent.hints.${name}`),
+  });
 
   function toggleConsentBox(isEnabled) {
-    const wording = form.formState.defaultValues.consentText ?? t('consent.defaultText', { name: workspace.name });
+    const wording =
+      form.formState.defaultValues.consentText ??
+      t('consent.defaultText', { name: workspace.name });
     form.setValue('consentText', isEnabled ? wording : null, { shouldDirty: true });
   }
 
@@ -20,7 +27,9 @@ export function ConsentInputs({ form }) {
         <ListItem
           title={t('consent.toggle')}
           description={t('consent.hints.toggle')}
-          control={<Toggle label={t('consent.toggle')} value={asksConsent} onChange={toggleConsentBox} />}
+          control={
+            <Toggle label={t('consent.toggle')} value={asksConsent} onChange={toggleConsentBox} />
+          }
         />
       </ListGroup>
       {asksConsent && (

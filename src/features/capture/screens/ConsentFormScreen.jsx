@@ -2,7 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { FormScreen, Notice, RecordFallbackScreen, useCloseEditor, useFeedback } from '../../../design-system';
+import {
+  FormScreen,
+  Notice,
+  RecordFallbackScreen,
+  useCloseEditor,
+  useFeedback,
+} from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useEditedRecord } from '../../../sync/useRecord';
 import { ConsentInputs } from '../components/ConsentInputs';
@@ -25,7 +31,12 @@ function ConsentEditor({ source }) {
   }
 
   return (
-    <FormScreen title={t('consent.title')} subtitle={source.name} form={form} onSubmit={saveConsent}>
+    <FormScreen
+      title={t('consent.title')}
+      subtitle={source.name}
+      form={form}
+      onSubmit={saveConsent}
+    >
       <ConsentInputs form={form} />
       <Notice message={t('consent.webFormNotice')} />
     </FormScreen>
@@ -36,5 +47,9 @@ function ConsentEditor({ source }) {
 export function ConsentFormScreen({ route }) {
   const query = useEditedRecord('capture-sources', route.params.id);
 
-  return query.record ? <ConsentEditor source={query.record} /> : <RecordFallbackScreen query={query} />;
+  return query.record ? (
+    <ConsentEditor source={query.record} />
+  ) : (
+    <RecordFallbackScreen query={query} />
+  );
 }

@@ -109,7 +109,9 @@ test('names the saved views and rules that use a field before its deletion', asy
 
   await pressButton('Delete field');
 
-  expect(await screen.findByText(/^Saved view: With Region\sScoring rule: Region [^:]+$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Saved view: With Region\sScoring rule: Region [^:]+$/),
+  ).toBeOnTheScreen();
 });
 
 test('closes an edited form after a deletion without asking about the edit', async () => {

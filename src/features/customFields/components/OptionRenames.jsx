@@ -17,7 +17,9 @@ export function OptionRenames({ customFieldId, options, suggestedRenames, closeS
       selectedValue: to,
     });
     if (option) {
-      setRenames(renames.map((other) => (other.from === from ? { from, to: option.value } : other)));
+      setRenames(
+        renames.map((other) => (other.from === from ? { from, to: option.value } : other)),
+      );
     }
   }
 

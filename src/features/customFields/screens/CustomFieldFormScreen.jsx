@@ -77,7 +77,9 @@ function CustomFieldEditor({ entity, customField }) {
     if (!renamedOptions) {
       return;
     }
-    await (customField ? updateField(customField, { ...values, renamedOptions }) : createField(values));
+    await (customField
+      ? updateField(customField, { ...values, renamedOptions })
+      : createField(values));
     showSuccess(t('editor.saved'));
     navigation.goBack();
   }

@@ -121,7 +121,11 @@ test('names the campaigns and posts that link to a page before it is unpublished
   const pageUrl = `https://crm.example.com/p/${workspace.workspace.slug}/spring-offer`;
   workspace.saveRecord('campaigns', { name: 'March', state: 'sent', body: `[See](${pageUrl})` });
   workspace.saveRecord('campaigns', { name: 'April', state: 'sent', body: `${pageUrl}-2` });
-  workspace.saveRecord('social-posts', { body: 'Save 15%', status: 'published', landingPageId: id });
+  workspace.saveRecord('social-posts', {
+    body: 'Save 15%',
+    status: 'published',
+    landingPageId: id,
+  });
   await renderScreen(workspace, 'LandingPageDetail', { id });
 
   await pressButton('More actions');
@@ -146,5 +150,9 @@ test('completes a privacy link that is typed without its scheme', async () => {
 
   await pressButton('Save changes');
 
-  await waitFor(() => expect(workspace.listSentPayloads()).toMatchObject([{ privacyUrl: 'https://acme.example/privacy' }]));
+  await waitFor(() =>
+    expect(workspace.listSentPayloads()).toMatchObject([
+      { privacyUrl: 'https://acme.example/privacy' },
+    ]),
+  );
 });

@@ -42,7 +42,12 @@ function FormFieldsCard({ page }) {
         {selectedOptions.map(({ value, label }) => (
           <Pill key={value} label={label} />
         ))}
-        {Boolean(page.consentText) && <Pill tone="primary" label={t(page.confirmsConsent ? 'detail.confirmedConsent' : 'detail.consent')} />}
+        {Boolean(page.consentText) && (
+          <Pill
+            tone="primary"
+            label={t(page.confirmsConsent ? 'detail.confirmedConsent' : 'detail.consent')}
+          />
+        )}
       </Row>
     </Card>
   );

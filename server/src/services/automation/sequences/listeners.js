@@ -146,7 +146,10 @@ export async function stopClosedLeadEnrollments(context, events) {
 
 export async function resumeConfirmedEnrollments(context, events) {
   const parentId = events
-    .filter(({ before, after }) => before?.consent?.status === 'pending' && after?.consent.status === 'granted')
+    .filter(
+      ({ before, after }) =>
+        before?.consent?.status === 'pending' && after?.consent.status === 'granted',
+    )
     .map(({ after }) => after.id);
   if (parentId.length === 0) {
     return;

@@ -3,7 +3,12 @@ import { WorkflowEvent } from '../../../models/WorkflowEvent.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { addParentNames } from '../../core/timeline/activityList.js';
-import { createWorkflow, deleteWorkflow, disableBrokenWorkflow, updateWorkflow } from './workflows.js';
+import {
+  createWorkflow,
+  deleteWorkflow,
+  disableBrokenWorkflow,
+  updateWorkflow,
+} from './workflows.js';
 
 export const workflowEntity = {
   name: 'workflows',

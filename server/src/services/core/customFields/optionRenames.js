@@ -44,7 +44,12 @@ async function renameInDependents(context, customField) {
 }
 
 async function renameValueBatch(context, { id }) {
-  const customField = await findRecord(context, CustomField, { id }, { lock: Transaction.LOCK.KEY_SHARE });
+  const customField = await findRecord(
+    context,
+    CustomField,
+    { id },
+    { lock: Transaction.LOCK.KEY_SHARE },
+  );
   if (!customField) {
     return false;
   }
@@ -61,7 +66,9 @@ async function renameValueBatch(context, { id }) {
     literal(`${namesSql} ? ${valueSql}`),
     {
       customFields: literal(
-        escapeBindMarkers(`custom_fields || jsonb_build_object(${idSql}, ${namesSql} -> ${valueSql})`),
+        escapeBindMarkers(
+          `custom_fields || jsonb_build_object(${idSql}, ${namesSql} -> ${valueSql})`,
+        ),
       ),
     },
   );

@@ -26,7 +26,9 @@ export function getCurrentOption({ options, formerOptions = [] }, value) {
   if (typeof value !== 'string' || options.includes(value)) {
     return value;
   }
-  const rename = formerOptions.find(({ from }) => toComparableText(from) === toComparableText(value));
+  const rename = formerOptions.find(
+    ({ from }) => toComparableText(from) === toComparableText(value),
+  );
   return rename?.to ?? value;
 }
 

@@ -6,7 +6,10 @@ const DOTTED_WORD_PATTERN = /[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu;
 
 /** Browsers ignore invisible characters in a host name, and read wide forms as ASCII. */
 function normalizeLinkText(text) {
-  return text.normalize('NFKC').replace(/\p{Cf}/gu, '').replaceAll('。', '.');
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replaceAll('。', '.');
 }
 
 function containsUrl(text) {

@@ -36,8 +36,10 @@ export function buildRisingMailLimit(dailyMailLimit) {
     : { dailyMailLimit: null, mailLimitRaisedAt: null };
 }
 
-export function getDailyMailLimit({ dailyMailLimit }) {
-  return dailyMailLimit ?? settings.mailsPerDay;
+/** Only a limit that the operator has fixed can exceed MAIL_DAILY_LIMIT. */
+export function getDailyMailLimit({ dailyMailLimit, mailLimitRaisedAt }) {
+  const limit = dailyMailLimit ?? settings.mailsPerDay;
+  return mailLimitRaisedAt ? Math.min(limit, settings.mailsPerDay) : limit;
 }
 
 /** The creator is the earliest member who still has an account. */
@@ -45,7 +47,7 @@ async function getSender(context) {
   const [sender] = await queryRows(
     context,
     `SELECT users.id AS "creatorId", bool_or(email_verified) OVER () AS "hasVerifiedMember",
-       daily_mail_limit AS "dailyMailLimit", mail_limit_raised_at IS NOT NULL AS "isLimitRising"
+       daily_mail_limit AS "dailyMailLimit", mail_limit_raised_at AS "mailLimitRaisedAt"
      FROM members JOIN users ON users.id = members.user_id
      JOIN workspaces ON workspaces.id = members.workspace_id
      WHERE workspace_id = $workspaceId
@@ -72,7 +74,8 @@ async function getQuota(context, sender, { usageDate, kind }) {
        AND (used_by_workspace_id = $workspaceId OR creator_id = $creatorId)
        AND NOT EXISTS (
          SELECT 1 FROM workspaces
-         WHERE id = used_by_workspace_id AND coalesce(daily_mail_limit, $defaultLimit) > $limit
+         WHERE id = used_by_workspace_id AND id <> $workspaceId
+           AND coalesce(daily_mail_limit, $defaultLimit) > $limit
        )`,
     { usageDate, kind, creatorId: sender.creatorId, limit, defaultLimit: settings.mailsPerDay },
   );
@@ -99,7 +102,7 @@ export async function getCampaignSendingLimit(context) {
   return {
     dailyLimit: getDailyMailLimit(sender),
     remainingCount,
-    isRising: sender.isLimitRising,
+    isRising: sender.mailLimitRaisedAt !== null,
   };
 }
 

@@ -5,7 +5,8 @@ import { compileSegment, listSegmentEntityNames } from './segments.js';
 
 // A contact without a known name has one of its addresses as its name.
 const IDENTITY_COLUMNS_BY_ENTITY = {
-  leads: 'id AS lead_id, NULL::uuid AS contact_id, first_name, last_name, NULL::text AS contact_name',
+  leads:
+    'id AS lead_id, NULL::uuid AS contact_id, first_name, last_name, NULL::text AS contact_name',
   contacts: `NULL::uuid AS lead_id, id AS contact_id, '' AS first_name, '' AS last_name,
     CASE WHEN array_position(other_emails || other_phones || email || phone, name) IS NULL
       THEN name END AS contact_name`,

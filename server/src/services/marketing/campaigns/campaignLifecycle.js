@@ -6,7 +6,12 @@ import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildSystemContext, getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
-import { deleteRecords, findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  getRecord,
+  saveRecordChanges,
+} from '../../core/records/recordStore.js';
 import {
   assertMonthlyMailsAvailable,
   consumeMonthlyMails,

@@ -7,7 +7,13 @@ import { Contact } from '../../../models/Contact.js';
 import { Lead } from '../../../models/Lead.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
-import { deleteRecords, findRecord, findRecordByEmail, getRecord, updateRecords } from '../../core/records/recordStore.js';
+import {
+  deleteRecords,
+  findRecord,
+  findRecordByEmail,
+  getRecord,
+  updateRecords,
+} from '../../core/records/recordStore.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 
 const CONVERSION_WINDOW_DAYS = 30;
@@ -17,7 +23,8 @@ async function lockTimelineParents(context, { leadId, contactId }) {
   const lead = leadId && (await findRecord(context, Lead, { id: leadId }, { lock: true }));
   const contact =
     contactId && (await findRecord(context, Contact, { id: contactId }, { lock: true }));
-  const isSourceLead = lead && contact && [contact.leadId, ...contact.otherLeadIds].includes(lead.id);
+  const isSourceLead =
+    lead && contact && [contact.leadId, ...contact.otherLeadIds].includes(lead.id);
 
   return [
     { type: 'lead', record: lead },
@@ -108,7 +115,12 @@ export async function attributeLeadConversion(context, lead) {
 /** A contact converts when a deal is opened for it. An imported or synced deal is not new. */
 export async function attributeNewOpportunities(context, events) {
   for (const { op, actor, after: opportunity } of events) {
-    if (op === 'create' && actor.type !== 'system' && !context.isRestoration && !opportunity.leadId) {
+    if (
+      op === 'create' &&
+      actor.type !== 'system' &&
+      !context.isRestoration &&
+      !opportunity.leadId
+    ) {
       const { contactId, createdAt } = opportunity;
       await attributeConversion(context, [{ contactId }], createdAt);
     }

@@ -48,7 +48,9 @@ export async function listRecipients(context, campaignId, { stat, cursor, limit 
     limit,
   });
   return {
-    data: records.map((record) => pick(addContactNames(record), listSchemaProperties('CampaignRecipient'))),
+    data: records.map((record) =>
+      pick(addContactNames(record), listSchemaProperties('CampaignRecipient')),
+    ),
     meta: { nextCursor: nextPosition && encodeCursor(nextPosition) },
   };
 }

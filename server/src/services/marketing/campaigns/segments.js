@@ -64,7 +64,9 @@ const PERSON_SQL_BY_FILTER = {
   tags: 'lower_tags(tags) ?| ARRAY(SELECT lower(unnest($tags::text[])))',
   ownerId: "coalesce(owner_id::text, 'none') = lower($ownerId)",
   companyId: 'company_id = $companyId',
-  clickedCampaignId: buildRecipientSql('campaign_id = $clickedCampaignId AND clicked_at IS NOT NULL'),
+  clickedCampaignId: buildRecipientSql(
+    'campaign_id = $clickedCampaignId AND clicked_at IS NOT NULL',
+  ),
   unclickedCampaignId: `
     ${buildRecipientSql("campaign_id = $unclickedCampaignId AND status = 'sent' AND bounced_at IS NULL")}
     AND NOT ${buildRecipientSql('campaign_id = $unclickedCampaignId AND clicked_at IS NOT NULL')}`,

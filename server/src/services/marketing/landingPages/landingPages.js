@@ -86,7 +86,12 @@ export async function updateLandingPage(context, page, input) {
 export async function copyFormStatesToPages(context, events) {
   for (const { op, before, after: source } of events) {
     if (op === 'update' && before.enabled !== source.enabled) {
-      await updateRecords(context, LandingPage, { id: source.id }, { isFormEnabled: source.enabled });
+      await updateRecords(
+        context,
+        LandingPage,
+        { id: source.id },
+        { isFormEnabled: source.enabled },
+      );
     }
   }
 }

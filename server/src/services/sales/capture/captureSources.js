@@ -38,7 +38,12 @@ export async function createWebForm(context, values) {
 }
 
 export function updateCaptureSource(context, source, changes) {
-  return saveRecordChanges(context, CaptureSource, source, normalizeRecordValues(CaptureSource, changes));
+  return saveRecordChanges(
+    context,
+    CaptureSource,
+    source,
+    normalizeRecordValues(CaptureSource, changes),
+  );
 }
 
 export async function deleteWebForm(context, source) {

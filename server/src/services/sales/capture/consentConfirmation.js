@@ -45,11 +45,18 @@ function buildConfirmationMail({ workspace }, email, submission) {
 }
 
 export async function requestConfirmation(context, lead, submission) {
-  if (!lead.email || (await isPersonSuppressed(context, lead)) || (await withholdFormMail(context))) {
+  if (
+    !lead.email ||
+    (await isPersonSuppressed(context, lead)) ||
+    (await withholdFormMail(context))
+  ) {
     return;
   }
 
-  const { status } = await queueMail(context, buildConfirmationMail(context, lead.email, submission));
+  const { status } = await queueMail(
+    context,
+    buildConfirmationMail(context, lead.email, submission),
+  );
   if (status === 'queued') {
     const event = { type: 'consent_requested' };
     await addTimelineEvent(context, { type: 'lead', record: lead }, { event });

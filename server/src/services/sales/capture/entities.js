@@ -16,7 +16,10 @@ export const captureSourceEntity = {
   parentType: 'capture_source',
   getTitle: (source) => source.name,
   internalTables: [
-    { model: FormSubmission, references: [{ field: 'leadId', entity: 'leads', onDelete: 'cascade' }] },
+    {
+      model: FormSubmission,
+      references: [{ field: 'leadId', entity: 'leads', onDelete: 'cascade' }],
+    },
   ],
   optionalTextFields: ['consentText', 'privacyUrl'],
   permissions: SETTINGS_PERMISSIONS,

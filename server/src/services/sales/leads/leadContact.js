@@ -56,7 +56,14 @@ export async function findOrCreateLeadContact(context, lead, contactId) {
 
   const name = truncateName(getLeadName(lead));
   const [contact] = await insertContacts(context, [
-    { ...values, ...pick(lead, COMPANY_FIELDS), id: contactId, name, leadId: lead.id, consent: lead.consent },
+    {
+      ...values,
+      ...pick(lead, COMPANY_FIELDS),
+      id: contactId,
+      name,
+      leadId: lead.id,
+      consent: lead.consent,
+    },
   ]);
   return contact;
 }

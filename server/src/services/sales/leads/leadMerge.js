@@ -21,7 +21,10 @@ function selectLeadValues(merge) {
   // A converted lead's opportunity moves to the survivor, which therefore is converted too.
   const convertedLead = [survivor, duplicate].find((lead) => lead.status === 'converted');
   const { source, sourceRef } = selectSourceRecord(merge, 'source');
-  const sourceRefs = [survivor, duplicate].flatMap((lead) => [lead.sourceRef, ...lead.otherSourceRefs]);
+  const sourceRefs = [survivor, duplicate].flatMap((lead) => [
+    lead.sourceRef,
+    ...lead.otherSourceRefs,
+  ]);
 
   return {
     ...selectValues(merge, NAME_FIELDS),
