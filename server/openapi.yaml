@@ -1207,6 +1207,12 @@ paths:
     $ref: openapi/plan.yaml#/paths/~1plan~1receipts
   /public/app-store/notifications:
     $ref: openapi/plan.yaml#/paths/~1public~1app-store~1notifications
+  /privacy/lookups:
+    $ref: openapi/privacy.yaml#/paths/~1privacy~1lookups
+  /privacy/exports:
+    $ref: openapi/privacy.yaml#/paths/~1privacy~1exports
+  /privacy/erasures:
+    $ref: openapi/privacy.yaml#/paths/~1privacy~1erasures
   /products:
     $ref: openapi/products.yaml#/paths/~1products
     post:
@@ -3537,6 +3543,14 @@ components:
       $ref: openapi/plan.yaml#/schemas/PlanLimits
     WorkspacePlan:
       $ref: openapi/plan.yaml#/schemas/WorkspacePlan
+    ErasureTime:
+      $ref: openapi/privacy.yaml#/schemas/ErasureTime
+    Erasure:
+      $ref: openapi/privacy.yaml#/schemas/Erasure
+    PersonLookup:
+      $ref: openapi/privacy.yaml#/schemas/PersonLookup
+    PersonExport:
+      $ref: openapi/privacy.yaml#/schemas/PersonExport
     UnitPrice:
       $ref: openapi/products.yaml#/schemas/UnitPrice
     Percent:
@@ -3934,6 +3948,7 @@ components:
         - email_failed
         - email_not_logged
         - email_replied
+        - erasure_completed
         - form_mail_limited
         - forwarding_requested
         - integration_reconnect_required
@@ -4059,6 +4074,7 @@ components:
         - LIMIT_REACHED
         - MAIL_LIMIT_REACHED
         - MAIL_RELAY_FAILED
+        - MATCHES_CHANGED
         - MEETING_ENDED
         - MEMBER_LIMIT_REACHED
         - MEMBER_NOT_ASSIGNABLE
@@ -4072,6 +4088,7 @@ components:
         - OPPORTUNITY_NOT_JOINABLE
         - OPTIONS_REQUIRED
         - OPT_OUTS_HIDDEN
+        - OWN_ADDRESS
         - PAGE_NOT_AVAILABLE
         - PAYLOAD_TOO_LARGE
         - PERMISSION_DENIED
@@ -4092,6 +4109,7 @@ components:
         - RECIPIENT_SUPPRESSED
         - RECONNECT_REQUIRED
         - RECORD_DELETED
+        - RECORD_ERASED
         - REQUEST_INTERRUPTED
         - REQUEST_IN_PROGRESS
         - REQUIRED_FIELD_NOT_MAPPED

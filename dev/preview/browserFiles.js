@@ -8,8 +8,8 @@ export function saveBlob(blob, fileName) {
   link.click();
 }
 
-export async function downloadBlob({ url, headers }) {
-  const response = await fetch(url, { headers });
+export async function downloadBlob({ url, method, headers, body }) {
+  const response = await fetch(url, { method, headers, body });
   if (!response.ok) {
     throw Object.assign(new Error(`Download failed with status ${response.status}`), {
       status: response.status,

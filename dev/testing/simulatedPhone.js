@@ -5,6 +5,7 @@ import { countStoredChanges, removeInaccessibleData } from '../../src/sync/store
 import { openWorkspaceSync } from '../../src/sync/workspaceSync';
 import { createFakeKeychain } from '../stand-ins/fakeKeychain';
 import { createFakeNotifications } from '../stand-ins/fakeNotifications';
+import { createFakePendingFiles } from '../stand-ins/fakePendingFiles';
 import { createMemoryStorage } from './memoryStorage';
 
 function addNetworkFaults(api, network) {
@@ -49,6 +50,7 @@ export async function startSimulatedPhone(apiUrl, tokens) {
       ...identity,
       api,
       storage,
+      pendingFiles: createFakePendingFiles(),
       reloadProfile: session.reloadProfile,
       listWorkspaces: () => [profile.workspace],
     });

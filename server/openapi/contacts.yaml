@@ -95,6 +95,7 @@ schemas:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/ContactFields' }]
     properties:
+      erasedAt: { $ref: 'privacy.yaml#/schemas/ErasureTime' }
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
       importId: { $ref: 'common.yaml#/schemas/OptionalId' }
       consent: { $ref: 'consent.yaml#/schemas/Consent' }

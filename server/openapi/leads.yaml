@@ -116,6 +116,7 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/LeadFields' }]
     required: [score, scoreBreakdown]
     properties:
+      erasedAt: { $ref: 'privacy.yaml#/schemas/ErasureTime' }
       score: { $ref: '#/schemas/Score' }
       scoreBreakdown:
         description: The scoring rules that the lead matches.

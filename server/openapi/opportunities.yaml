@@ -153,6 +153,7 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/OpportunityFields' }]
     required: [probability]
     properties:
+      erasedAt: { $ref: 'privacy.yaml#/schemas/ErasureTime' }
       leadId: { $ref: 'common.yaml#/schemas/OptionalId' }
       importId: { $ref: 'common.yaml#/schemas/OptionalId' }
       otherLeadIds:

@@ -212,6 +212,7 @@ schemas:
     allOf: [{ $ref: 'common.yaml#/schemas/SyncedRecord' }, { $ref: '#/schemas/TicketFields' }]
     required: [number, contactId, subject, type, priority, status, dueAt]
     properties:
+      erasedAt: { $ref: 'privacy.yaml#/schemas/ErasureTime' }
       number: { type: integer }
       contactName: { type: string, description: The contact's name when the ticket was read. }
       source: { type: string, enum: [manual, email] }

@@ -56,7 +56,7 @@ paths:
                     memberId: { $ref: 'common.yaml#/schemas/Id' }
                     deletedFrom: { $ref: 'common.yaml#/schemas/Instant' }
                 expectedCount:
-                  description: Any other number of matches is refused as SELECTION_CHANGED.
+                  description: Any other number of matches is refused as MATCHES_CHANGED.
                   type: integer
                   minimum: 1
       responses:
@@ -140,6 +140,7 @@ enumValues:
   ErrorCode:
     - CONTACT_IN_TRASH
     - DUPLICATE_RECORD
+    - MATCHES_CHANGED
   NotificationKind:
     - deletion_failed
     - restore_failed

@@ -29,6 +29,7 @@ import { notificationsFeature } from '../features/notifications';
 import { opportunitiesFeature } from '../features/opportunities';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { planFeature } from '../features/plan';
+import { privacyFeature } from '../features/privacy';
 import { productsFeature } from '../features/products';
 import { profileFeature } from '../features/profile';
 import { quotesFeature } from '../features/quotes';
@@ -92,6 +93,7 @@ export const FEATURES = [
   listsFeature,
   trashFeature,
   auditFeature,
+  privacyFeature,
   settingsFeature,
   emailDomainFeature,
   profileFeature,

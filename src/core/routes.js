@@ -141,6 +141,10 @@ export const WEBHOOK_FORM = 'WebhookForm';
 // plan
 export const PLAN = 'Plan';
 
+// privacy
+export const PERSONAL_DATA = 'PersonalData';
+export const PRIVACY_REQUESTS = 'PrivacyRequests';
+
 // products
 export const PRODUCT_FORM = 'ProductForm';
 export const PRODUCTS = 'Products';

@@ -18,9 +18,9 @@ export async function createCachePath(fileName) {
 }
 
 /** Resolves to the file's path. An HTTP failure rejects with an Error that has `status`. */
-export async function downloadToCache({ url, headers, fileName }) {
+export async function downloadToCache({ url, method = 'GET', headers, body, fileName }) {
   const path = await createCachePath(fileName);
-  const request = BlobUtil.config({ path }).fetch('GET', url, headers);
+  const request = BlobUtil.config({ path }).fetch(method, url, headers, body);
 
   // The library's `timeout` option does not cover a stalled download on Android.
   const timeoutId = setTimeout(() => request.cancel(), DOWNLOAD_TIMEOUT_MS);
@@ -28,7 +28,7 @@ export async function downloadToCache({ url, headers, fileName }) {
 
   const { status } = response.info();
   if (status < 200 || status >= 300) {
-    throw Object.assign(new Error(`GET ${url} failed with status ${status}`), { status });
+    throw Object.assign(new Error(`${method} ${url} failed with status ${status}`), { status });
   }
 
   return path;

@@ -7,8 +7,8 @@ export async function shareFile(path, mimeType) {
   await Share.open({ url: buildFileUri(path), type: mimeType, failOnCancel: false });
 }
 
-export async function shareDownload({ url, headers, fileName, mimeType }) {
-  const path = await downloadToCache({ url, headers, fileName });
+export async function shareDownload({ mimeType, ...download }) {
+  const path = await downloadToCache(download);
   await shareFile(path, mimeType);
 }
 

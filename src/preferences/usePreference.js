@@ -44,6 +44,11 @@ export function useMemberPreferenceStore() {
 
   return {
     getPreference: (name) => store.getState().preferences[buildPreferenceKey(prefix, name)],
+    removePreferences(namePrefix) {
+      Object.keys(store.getState().preferences)
+        .filter((storageKey) => storageKey.startsWith(buildPreferenceKey(prefix, namePrefix)))
+        .forEach((storageKey) => store.dispatch(setPreference({ storageKey, value: undefined })));
+    },
     setPreference: (name, value) =>
       store.dispatch(setPreference({ storageKey: buildPreferenceKey(prefix, name), value })),
   };

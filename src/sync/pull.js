@@ -10,7 +10,7 @@ function resetPullState(cache, readableEntities) {
       cache.evictRecords(entity, () => true);
     }
   }
-  cache.updatePullState({ entities });
+  cache.updatePullState({ entities, hasStaleCopies: true });
 }
 
 /** @param {Record<string, string | null>} changeTimes The server's latest change of each entity. */

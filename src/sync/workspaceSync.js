@@ -16,6 +16,7 @@ import {
   persistServerQueries,
   refetchFailedQueries,
 } from './serverQueries';
+import { removeStaleCopies } from './staleCopies';
 import { createSyncLoop } from './syncLoop';
 
 /** Opens one user's cache and outbox for one workspace, without waiting for the network. */
@@ -107,6 +108,9 @@ export async function openWorkspaceSync({
     await pushOutbox(syncContext);
     const pullResult = await pullChanges(syncContext, pullOptions);
     await removeAcknowledgedItems(outbox);
+    if (!pullResult.hasDeferredChanges) {
+      await removeStaleCopies(syncContext);
+    }
     refetchFailedQueries(queryClient);
     await pushOtherOutboxes();
     return pullResult;

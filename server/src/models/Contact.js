@@ -7,6 +7,7 @@ export const Contact = defineSyncedModel('Contact', 'contacts', {
   phone: DataTypes.TEXT,
   company: DataTypes.TEXT,
   companyId: DataTypes.UUID,
+  erasedAt: DataTypes.DATE,
   jobTitle: DataTypes.TEXT,
   address: DataTypes.TEXT,
   otherEmails: DataTypes.ARRAY(DataTypes.TEXT),

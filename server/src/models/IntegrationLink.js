@@ -13,6 +13,7 @@ export const IntegrationLink = defineTenantModel('IntegrationLink', 'integration
   isConversionPending: DataTypes.BOOLEAN,
   pipelineId: DataTypes.TEXT,
   isImported: DataTypes.BOOLEAN,
+  isErased: DataTypes.BOOLEAN,
   syncedValues: DataTypes.JSONB,
   unsentValues: DataTypes.JSONB,
   syncedVersion: DataTypes.INTEGER,

@@ -8,6 +8,7 @@ export const Lead = defineSyncedModel('Lead', 'leads', {
   phone: DataTypes.TEXT,
   company: DataTypes.TEXT,
   companyId: DataTypes.UUID,
+  erasedAt: DataTypes.DATE,
   jobTitle: DataTypes.TEXT,
   address: DataTypes.TEXT,
   otherEmails: DataTypes.ARRAY(DataTypes.TEXT),

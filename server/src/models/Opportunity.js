@@ -4,6 +4,7 @@ import { defineSyncedModel } from './defineModel.js';
 export const Opportunity = defineSyncedModel('Opportunity', 'opportunities', {
   contactId: DataTypes.UUID,
   companyId: DataTypes.UUID,
+  erasedAt: DataTypes.DATE,
   leadId: DataTypes.UUID,
   otherLeadIds: DataTypes.ARRAY(DataTypes.UUID),
   participants: DataTypes.JSONB,

@@ -5,6 +5,7 @@ export const Ticket = defineSyncedModel('Ticket', 'tickets', {
   number: DataTypes.INTEGER,
   contactId: DataTypes.UUID,
   companyId: DataTypes.UUID,
+  erasedAt: DataTypes.DATE,
   subject: DataTypes.TEXT,
   type: DataTypes.TEXT,
   priority: DataTypes.TEXT,

@@ -40,6 +40,11 @@ export function renderMailHtml(templateName, { workspace, ...values }) {
   return renderView('mailLayout', { senderName: workspace?.name, brand, ...values }, templateName);
 }
 
+/** For a part of a page that is sent in pieces. */
+export function renderFragment(templateName, values) {
+  return renderView(templateName, values);
+}
+
 /** @param {{ label: string, url: string, brand: object }} button */
 export function renderMailButton(button) {
   return renderView('mailButton', button).trim();

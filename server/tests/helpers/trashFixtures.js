@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { TrashEntry } from '../../src/models/TrashEntry.js';
+import { purgeExpiredTrash } from '../../src/services/governance/trash/trashPurge.js';
 import { readData } from './apiClient.js';
 
 export async function trashRecord(client, entityName, record) {
@@ -12,6 +13,12 @@ export function postRestore(client, { id }, duplicateChoice) {
 
 export function restoreRecord(client, record, duplicateChoice) {
   return readData(postRestore(client, record, duplicateChoice));
+}
+
+/** Purges the workspace's trash, as the end of its retention period does. */
+export async function expireTrash({ workspace }) {
+  await TrashEntry.update({ deletedAt: new Date(0) }, { where: { workspaceId: workspace.id } });
+  await purgeExpiredTrash();
 }
 
 export function findTrashEntry({ id }) {

@@ -110,7 +110,8 @@ export const QuickActions = memo(function QuickActions({
     onPress: () => navigation.navigate(ROUTES.TASK_FORM, parent),
   };
 
-  if (!canEditParent(profile, parentType)) {
+  const isErasedPerson = ['lead', 'contact'].includes(parentType) && person.parent.record?.erasedAt;
+  if (!canEditParent(profile, parentType) || isErasedPerson) {
     return null;
   }
   return (

@@ -30,7 +30,7 @@ export function useContactActions(contact, { opportunities, tickets }) {
     });
   }
 
-  const editAction = {
+  const editAction = !contact.erasedAt && {
     icon: canEdit ? Pencil : Tag,
     label: t(canEdit ? 'editor.editTitle' : 'recordTags.edit'),
     onPress: () => navigation.navigate(ROUTES.CONTACT_FORM, { id }),

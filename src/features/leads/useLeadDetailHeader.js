@@ -52,7 +52,7 @@ export function useLeadDetailHeader(lead, leadActions) {
   ];
 
   return [
-    { icon: Pencil, label: t('editor.editTitle'), onPress: openForm },
+    !lead.erasedAt && { icon: Pencil, label: t('editor.editTitle'), onPress: openForm },
     {
       icon: Ellipsis,
       label: t('actions.moreActions'),

@@ -14,7 +14,7 @@ function hasContent(body = '', attachments = NO_ATTACHMENTS) {
 
 /** Reads and changes drafts from event handlers, without rendering on each of their edits. */
 export function useDraftStore() {
-  const { getPreference, setPreference } = useMemberPreferenceStore();
+  const { getPreference, setPreference, removePreferences } = useMemberPreferenceStore();
   const getPart = (draftKey, part) => getPreference(buildPartName(draftKey, part));
   const setPart = (draftKey, part, value) => setPreference(buildPartName(draftKey, part), value);
 
@@ -44,6 +44,8 @@ export function useDraftStore() {
       setPart(draftKey, 'messageId', id);
       return id;
     },
+
+    clearRecordDrafts: (recordId) => removePreferences(buildPartName(recordId, '')),
 
     clearDraft(draftKey) {
       for (const part of DRAFT_PARTS) {

@@ -39,7 +39,7 @@ afterEach(() => {
 test('sends the request headers', async () => {
   await downloadToCache(DOWNLOAD);
 
-  expect(fetchFile).toHaveBeenLastCalledWith('GET', DOWNLOAD.url, DOWNLOAD.headers);
+  expect(fetchFile).toHaveBeenLastCalledWith('GET', DOWNLOAD.url, DOWNLOAD.headers, undefined);
 });
 
 test('downloads into the cache under a sanitized name', async () => {

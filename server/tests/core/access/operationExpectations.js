@@ -202,6 +202,10 @@ export const EXPECTATION_BY_OPERATION = {
     createTarget: createTrashedLead,
   },
   'GET /audit-events': allowRoles(ADMIN),
+  'POST /privacy/lookups': allowRoles(ADMIN, { email: generateEmail() }),
+  'POST /privacy/exports': allowRoles(ADMIN, { email: generateEmail() }),
+  'POST /privacy/erasures': allowRoles(ADMIN, { email: generateEmail() }),
+  'GET /privacy/erasures': allowRoles(ADMIN),
   'GET /sync/state': allowRoles(ROLES),
   'POST /outbox': {
     roles: ROLES,

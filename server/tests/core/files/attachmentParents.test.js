@@ -12,6 +12,7 @@ import { createCampaignFixture } from '../../helpers/marketingFixtures.js';
 import { createLeadPair, submitLeadMerge } from '../../helpers/mergeFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
+import { expireTrash } from '../../helpers/trashFixtures.js';
 
 const FILE = { fileName: 'plan.txt', contentType: 'text/plain', content: Buffer.from('Floor 2') };
 
@@ -73,7 +74,7 @@ test("a merge moves the duplicate's file to the survivor", async () => {
   expect(await Attachment.findOne({ where: { id } })).toHaveProperty('parentId', survivor.id);
 });
 
-describe('deletion', () => {
+describe('the final deletion', () => {
   test.each([
     ['leads', createLeadFixture],
     ['campaigns', createCampaignFixture],
@@ -83,6 +84,7 @@ describe('deletion', () => {
     const otherFile = await storeFile(entityName, await createFixture(admin));
 
     await admin.submitDelete(entityName, record);
+    await expireTrash(admin);
 
     expect(await isStored(file)).toBe(false);
     expect(await isStored(otherFile)).toBe(true);
@@ -99,6 +101,7 @@ describe('deletion', () => {
     const file = await storeFile('activities', note);
 
     await admin.submitDelete('leads', lead);
+    await expireTrash(admin);
 
     expect(await isStored(file)).toBe(false);
   });
@@ -112,6 +115,7 @@ describe('deletion', () => {
     const file = await storeFile('ticket-messages', note);
 
     await admin.submitDelete('tickets', ticket);
+    await expireTrash(admin);
 
     expect(await isStored(file)).toBe(false);
   });

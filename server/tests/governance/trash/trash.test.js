@@ -175,7 +175,7 @@ describe('restoring all matches', () => {
 
     const { body } = await postBulkRestore(2);
 
-    expect(body.error.code).toBe('SELECTION_CHANGED');
+    expect(body.error.code).toBe('MATCHES_CHANGED');
     expect(await findTrashEntry(lead)).toMatchObject({ state: 'trashed' });
   });
 

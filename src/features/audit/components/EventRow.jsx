@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { useRecordType } from '../../../core/featureRegistry';
-import { Card, Column, IconTile, Row, Typography, useDialogs } from '../../../design-system';
+import {
+  Card,
+  Column,
+  IconTile,
+  layoutStyles,
+  Row,
+  Typography,
+  useDialogs,
+} from '../../../design-system';
 import { formatFullDate, formatTime } from '../../../utils/dates';
 import { describeEvent } from '../auditPresentation';
 import { ChangeList } from './ChangeList';
@@ -45,11 +53,16 @@ export function EventRow({ event, onSelectRecord }) {
       <Row gap="md" align="flex-start">
         <IconTile icon={icon} tone={tone} />
         <Column fill>
-          <Typography variant="bodyStrong" numberOfLines={1}>
-            {title}
-          </Typography>
+          <Row>
+            <Typography variant="bodyStrong" numberOfLines={1} style={layoutStyles.fill}>
+              {title}
+            </Typography>
+            <Typography variant="caption" color="textTertiary">
+              {formatTime(at)}
+            </Typography>
+          </Row>
           <Typography variant="label" color="textSecondary" numberOfLines={3}>
-            {summary} · {formatTime(at)}
+            {summary}
           </Typography>
         </Column>
       </Row>

@@ -8,6 +8,7 @@ import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';
 import { deleteRecords, findRecords, getRecord, updateRecords } from '../records/recordStore.js';
 import { addRecordAlias } from '../sync/recordAliases.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
+import { assertNotErased } from '../records/erasedRecords.js';
 import { normalizeTags } from '../records/normalization.js';
 import { loadReferencedRecords } from '../records/referencedRecords.js';
 import { moveReferences } from './recordReferences.js';
@@ -29,14 +30,17 @@ export async function lockMergeRecords(
   { survivorId, duplicateId, fieldsFromDuplicate = [] },
 ) {
   // Locking in id order prevents a deadlock with the opposite merge.
-  await findRecords(
+  const records = await findRecords(
     context,
     model,
     { id: [survivorId, duplicateId] },
     { order: ['id'], lock: true },
   );
+  const entity = findEntityByModel(model);
+  records.forEach((record) => assertNotErased(context, entity, record));
+
   return {
-    entity: findEntityByModel(model),
+    entity,
     survivor: await getRecord(context, model, survivorId),
     duplicate: await getRecord(context, model, duplicateId),
     fieldsFromDuplicate,

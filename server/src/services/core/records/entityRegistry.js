@@ -61,6 +61,7 @@
  * @property {{ filterName: string, entities: string[], buildParentIdsSql: (context: object, id: string) => string }} [timeline]
  *   A filter of `GET /activities` that includes the activities of a record's related records.
  *   The app finds those, and their source leads, among the cached records of `entities`.
+ * @property {object} [erasedValues] For a person: what an erasure leaves in their personal fields.
  * @property {TrashDeclaration} [trash] Set when `operations.delete` calls moveToTrash.
  * @property {object} [operations] `create(context, values)`, `update(context, record, changes)`
  *   and `delete(context, record, payload)`. `record` is locked; create and update return it.

@@ -1,6 +1,6 @@
 import { settings } from '../../../config/settings.js';
 import { ConflictError } from '../../../errors.js';
-import { queryRows } from '../records/transactions.js';
+import { BULK_BATCH_SIZE, queryRows } from '../records/transactions.js';
 import { decryptJson, encryptJson } from '../secrets/encryption.js';
 import { calculateHmacHex } from '../secrets/signatures.js';
 
@@ -86,6 +86,15 @@ export async function claimIdempotencyKey({ callerId, key, content }) {
   return { status: row.status, body };
 }
 
+async function storeResponse(context, { callerId, key }, { status, body }) {
+  await queryRows(
+    context,
+    `UPDATE idempotency_keys SET response_status = $status, encrypted_response = $encryptedResponse
+     WHERE ${KEY_CONDITION}`,
+    { callerId, key, status, encryptedResponse: encryptJson(buildEncryptionScope(callerId), body) },
+  );
+}
+
 /** Stores a successful response. A failure releases the key, so that a repeat is handled again. */
 export async function settleIdempotencyKey({ callerId, key }, { status, body }) {
   if (status >= 400) {
@@ -93,10 +102,28 @@ export async function settleIdempotencyKey({ callerId, key }, { status, body }) 
     return;
   }
 
-  await queryRows(
-    {},
-    `UPDATE idempotency_keys SET response_status = $status, encrypted_response = $encryptedResponse
-     WHERE ${KEY_CONDITION}`,
-    { callerId, key, status, encryptedResponse: encryptJson(buildEncryptionScope(callerId), body) },
-  );
+  await storeResponse({}, { callerId, key }, { status, body });
+}
+
+/** @param {(body: unknown) => { status: number, body: string } | null} findReplacement */
+export async function replaceStoredResponses({ transaction }, callerId, findReplacement) {
+  let rows = [];
+  do {
+    rows = await queryRows(
+      { transaction },
+      `SELECT key, encrypted_response AS "encryptedResponse" FROM idempotency_keys
+       WHERE caller_id = $callerId AND key > $lastKey AND encrypted_response IS NOT NULL
+       ORDER BY key LIMIT ${BULK_BATCH_SIZE}`,
+      { callerId, lastKey: rows.at(-1)?.key ?? '' },
+    );
+
+    for (const { key, encryptedResponse } of rows) {
+      const response = findReplacement(
+        decryptJson(buildEncryptionScope(callerId), encryptedResponse),
+      );
+      if (response) {
+        await storeResponse({ transaction }, { callerId, key }, response);
+      }
+    }
+  } while (rows.length === BULK_BATCH_SIZE);
 }

@@ -3,6 +3,7 @@ import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
 import { resolveFormerOptions } from '../customFields/formerOptions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
+import { assertNotErased } from '../records/erasedRecords.js';
 import { addFieldEdits } from '../records/fieldEdits.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { restoreRecord } from '../trash/restoration.js';
@@ -38,6 +39,7 @@ async function applyUpdate(itemContext, entity, item) {
   if (!storedRecord) {
     throw new NotFoundError(`${entity.schemaName} "${id}" was deleted`, 'RECORD_DELETED');
   }
+  assertNotErased(itemContext, entity, storedRecord, Object.keys(submittedValues));
 
   const currentItem = await resolveFormerOptions(itemContext, entity, item, storedRecord);
   const { payload, baseValues = {}, alias } = currentItem;

@@ -3,6 +3,7 @@ import { Activity } from '../../../models/Activity.js';
 import { assertPermission, hasPermission } from '../access/permissions.js';
 import { publishEvent } from '../events/domainEvents.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
+import { assertNotErased } from '../records/erasedRecords.js';
 import {
   deleteRecords,
   generateRecordId,
@@ -116,6 +117,7 @@ export async function createActivity(context, { id = generateRecordId(), ...inpu
   const values = addMeetingEnd({ id, assigneeId, ...input });
   assertActivityValid(values);
   const parent = await lockEditableParent(context, values);
+  assertNotErased(context, findEntityByParentType(parent.type), parent.record);
   if (values.assigneeId) {
     await assertAssigneeCanReadParent(context, values);
   }

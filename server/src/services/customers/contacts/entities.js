@@ -1,6 +1,7 @@
 import { Contact } from '../../../models/Contact.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchConditionWithCompany } from '../../core/records/listFilters.js';
+import { ERASED_PERSON_NAME, ERASED_PERSON_VALUES } from '../../core/records/erasedRecords.js';
 import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
@@ -43,6 +44,7 @@ export const contactEntity = {
     buildParentIdsSql: buildContactParentIdsSql,
   },
   duplicateErrorCode: 'DUPLICATE_CONTACT',
+  erasedValues: { ...ERASED_PERSON_VALUES, name: ERASED_PERSON_NAME },
   trash: {
     permission: 'trash.readSales',
     uniqueFields: ['email', 'otherEmails'],

@@ -8,6 +8,7 @@ import { suppressEmails } from '../../mail/suppressions/bulkSuppressions.js';
 import { isRefusal } from '../../vendors/client/vendorErrors.js';
 import { truncateVendorText } from '../../vendors/client/vendorText.js';
 import { addAccountSetup } from './accountSetup.js';
+import { omitErasedPeople } from './erasedPeople.js';
 import { importVendorNotes } from './importedNotes.js';
 import { appendHeldLeads, reserveLeadContacts } from './leadContacts.js';
 import { importConversions, markLeadsWithOpportunities } from './leadConversions.js';
@@ -62,9 +63,11 @@ function importBatch(requestContext, batch, progress) {
     }
 
     await importOptOuts(context, vendorRecords);
-    await reserveLeadContacts(context, vendorRecords);
-    await importVendorRecords(context, await appendHeldLeads(context, vendorRecords));
-    await markLeadsWithOpportunities(context, vendorRecords);
+
+    const records = await omitErasedPeople(context, vendorRecords);
+    await reserveLeadContacts(context, records);
+    await importVendorRecords(context, await appendHeldLeads(context, records));
+    await markLeadsWithOpportunities(context, records);
   });
 }
 

@@ -22,7 +22,7 @@ export function listChangedRecords(context, recordType, writeBackSince) {
      LEFT JOIN integration_links links ON links.workspace_id = $workspaceId
        AND links.record_id = records.id AND links.integration_id = $integrationId
        AND links.account_id = $accountId
-     WHERE records.workspace_id = $workspaceId
+     WHERE records.workspace_id = $workspaceId AND records.erased_at IS NULL
        AND CASE
          WHEN links.id IS NULL THEN records.updated_at >= $writeBackSince
            ${recordType === 'lead' ? "AND records.status <> 'converted'" : ''}

@@ -24,7 +24,8 @@ function buildCondition({ recordId, memberId, apiKeyId, op, before, cursor }) {
   return { [Op.and]: conditions.filter(Boolean) };
 }
 
-async function loadLookups(context, entries) {
+/** Loads the names with which listChanges words the entries' values. */
+export async function loadLookups(context, entries) {
   const ids = entries.flatMap(({ recordId, actorId, oldValues, newValues }) =>
     collectIds([recordId, actorId, oldValues, newValues]),
   );

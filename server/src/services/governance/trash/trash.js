@@ -107,7 +107,7 @@ export function restoreTrashEntries(requestContext, { filters, expectedCount }) 
     );
     if (recordCount !== expectedCount) {
       throw new ConflictError(
-        'SELECTION_CHANGED',
+        'MATCHES_CHANGED',
         `expectedCount must be ${recordCount}, received ${expectedCount}`,
       );
     }

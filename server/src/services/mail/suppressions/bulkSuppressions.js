@@ -3,7 +3,8 @@ import { Suppression } from '../../../models/Suppression.js';
 import { insertRecords } from '../../core/records/recordStore.js';
 import { listEmails } from '../../core/people/personAddresses.js';
 import { queryRows } from '../../core/records/transactions.js';
-import { suppressEmail } from './suppressions.js';
+import { listErasedAddresses } from './erasedAddresses.js';
+import { saveErasedOptOuts, suppressEmail } from './suppressions.js';
 
 /** Returns `{ matchKey, id, reason }` for each email. `id` is null unless it is suppressed. */
 export function matchSuppressions(context, emails) {
@@ -29,6 +30,10 @@ export async function loadSuppressionLookup(context, people) {
   const emails = people.flatMap(listEmails);
   const matches = emails.length > 0 ? await matchSuppressions(context, emails) : [];
   const reasonsByEmail = new Map(emails.map((email, index) => [email, matches[index].reason]));
+  const erasedAddresses = emails.length > 0 ? await listErasedAddresses(context, emails) : [];
+  for (const { email } of erasedAddresses.filter(({ isOptedOut }) => isOptedOut)) {
+    reasonsByEmail.set(email, 'unsubscribed');
+  }
 
   return function findSuppressionReason({ email, otherEmails }) {
     // A bounce concerns only its own address.
@@ -40,7 +45,8 @@ export async function loadSuppressionLookup(context, people) {
 }
 
 /** The bulk form of suppressEmail, for `{ email, reason }` pairs. */
-export async function suppressEmails(context, optOuts) {
+export async function suppressEmails(context, pairs) {
+  const optOuts = await saveErasedOptOuts(context, pairs);
   if (optOuts.length === 0) {
     return;
   }

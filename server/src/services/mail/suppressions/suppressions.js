@@ -7,6 +7,13 @@ import {
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
+import {
+  ADDRESS_HASH_PARAMETERS,
+  buildErasedOptOutSql,
+  ERASED_EMAIL_DOMAIN,
+  findUnstorableEmails,
+  saveErasedAddresses,
+} from './erasedAddresses.js';
 
 // The recipient made these choices, so no member can undo them.
 const OPT_OUT_REASONS = ['unsubscribed', 'complained'];
@@ -18,7 +25,8 @@ export async function isEmailSuppressed(context, email) {
 
 /**
  * SQL that is true when marketing mail must not go to a person. A bounce stops only its own
- * address; any other reason stops every address of that person.
+ * address; any other reason stops every address of that person. The statement must bind
+ * ADDRESS_HASH_PARAMETERS.
  */
 export function buildSuppressedSql(emailSql, otherEmailsSql) {
   return `(
@@ -31,7 +39,8 @@ export function buildSuppressedSql(emailSql, otherEmailsSql) {
         SELECT reason FROM suppressions
         WHERE workspace_id = $workspaceId AND lower(suppressions.email) = lower(other_email)
       ) <> 'bounced'
-    )
+    ) OR (${emailSql} LIKE '%@${ERASED_EMAIL_DOMAIN}') IS TRUE
+    OR ${buildErasedOptOutSql(`array_append(${otherEmailsSql}, ${emailSql})`)}
   )`;
 }
 
@@ -39,13 +48,30 @@ export async function isPersonSuppressed(context, { email, otherEmails }) {
   const [{ isSuppressed }] = await queryRows(
     context,
     `SELECT ${buildSuppressedSql('$email', '$otherEmails::text[]')} AS "isSuppressed"`,
-    { email, otherEmails },
+    { email, otherEmails, ...ADDRESS_HASH_PARAMETERS },
   );
   return isSuppressed;
 }
 
+/** Saves the opt-outs of erased people as hashes, and returns the other `{ email, reason }` pairs. */
+export async function saveErasedOptOuts(context, optOuts) {
+  const listEmails = (pairs) => pairs.map(({ email }) => email);
+  const erasedEmails = await findUnstorableEmails(context, listEmails(optOuts));
+
+  const emails = listEmails(optOuts.filter(({ reason }) => reason !== 'bounced'));
+  const optedOutEmails = emails.filter((email) => erasedEmails.has(email));
+  if (optedOutEmails.length > 0) {
+    await saveErasedAddresses(context, optedOutEmails, { isOptedOut: true });
+  }
+  return optOuts.filter(({ email }) => !erasedEmails.has(email));
+}
+
 /** @param {'unsubscribed' | 'complained' | 'bounced'} reason An opt-out replaces any other. */
 export async function suppressEmail(context, email, reason) {
+  if ((await saveErasedOptOuts(context, [{ email, reason }])).length === 0) {
+    return;
+  }
+
   const suppression = await findRecordByEmail(context, Suppression, email, { lock: true });
   if (!suppression) {
     await insertRecord(context, Suppression, { email, reason });

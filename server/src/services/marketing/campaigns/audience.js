@@ -1,5 +1,6 @@
 import { queryRows } from '../../core/records/transactions.js';
 import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
+import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { compileSegment, listSegmentEntityNames } from './segments.js';
 
@@ -22,7 +23,10 @@ async function buildPeopleQuery(context, segment) {
         coalesce(consent ->> 'status' <> 'granted', false) AS lacks_consent
       ${buildSourceSql(entityName)}`,
   );
-  return { peopleSql: selects.join(' UNION ALL '), parameters };
+  return {
+    peopleSql: selects.join(' UNION ALL '),
+    parameters: { ...parameters, ...ADDRESS_HASH_PARAMETERS },
+  };
 }
 
 export async function countAudience(context, segment) {

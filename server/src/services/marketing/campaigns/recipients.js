@@ -6,6 +6,7 @@ import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage } from '../../core/records/pagination.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
+import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 import { addContactNames } from './recipientNames.js';
@@ -70,7 +71,7 @@ export async function findQueuedRecipients(context, campaignId, limit) {
        LIMIT $limit
      ) AS recipients
      ORDER BY next_attempt_at NULLS FIRST, email`,
-    { campaignId, limit },
+    { campaignId, limit, ...ADDRESS_HASH_PARAMETERS },
   );
   return recipients.map(addContactNames);
 }

@@ -3,6 +3,7 @@ import { RoutingRule } from '../../../models/RoutingRule.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { getLeadName } from '../../core/people/personNames.js';
+import { ERASED_PERSON_NAME, ERASED_PERSON_VALUES } from '../../core/records/erasedRecords.js';
 import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { buildAssignmentEvent } from './leadAssignment.js';
 import { buildLeadListQuery, countLeads } from './leadList.js';
@@ -46,6 +47,7 @@ export const leadEntity = {
   countRecords: countLeads,
   isSearchable: true,
   exportColumns: LEAD_EXPORT_COLUMNS,
+  erasedValues: { ...ERASED_PERSON_VALUES, firstName: '', lastName: ERASED_PERSON_NAME },
   trash: {
     permission: 'trash.readSales',
     uniqueFields: ['email', 'otherEmails'],

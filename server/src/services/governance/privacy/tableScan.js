@@ -1,0 +1,90 @@
+import { pick, without } from 'es-toolkit';
+import { findRecord } from '../../core/records/recordStore.js';
+import { getColumnName } from '../../core/records/references.js';
+import { queryRows } from '../../core/records/transactions.js';
+
+const DEFAULT_PAGE_SIZE = 5000;
+const MAX_CANDIDATE_COUNT = 200;
+
+function buildOwnRowSql({ model, idFields = [], emailFields = [], ownRowSql = 'false' }) {
+  return [
+    ...idFields.map((field) => `${getColumnName(model, field)} = ANY($recordIds::uuid[])`),
+    ...emailFields.map((field) => `lower(${getColumnName(model, field)}) = ANY($emails::text[])`),
+    ownRowSql,
+  ].join(' OR ');
+}
+
+function buildSearchSql({ model, textFields = [], searchSql }) {
+  const columns = textFields.map((field) => `"${getColumnName(model, field)}"`);
+  const textSql = searchSql ?? `concat_ws(' ', ${[...columns, "''"]})`;
+  return `lower(${textSql}) LIKE ANY(ARRAY(SELECT lower(unnest($likePatterns::text[]))))`;
+}
+
+function listKeyFields({ primaryKeyAttributes }) {
+  return without(primaryKeyAttributes, 'workspaceId');
+}
+
+/** No index finds a mention, so every row of the workspace is read, a page at a time. */
+function readPage(context, table, { person, redactor }, lastKey) {
+  const { model, pageSize = DEFAULT_PAGE_SIZE } = table;
+  const keyFields = listKeyFields(model);
+  const keyColumns = keyFields.map((field) => getColumnName(model, field));
+  const keyParameters = keyFields.map((field) => `$${field}`);
+
+  return queryRows(
+    context,
+    `SELECT ${keyFields.map((field, index) => `${keyColumns[index]} AS "${field}"`)},
+       (${buildOwnRowSql(table)}) IS TRUE AS "isOwn",
+       (${buildSearchSql(table)}) IS TRUE AS "hasSearchTerm"
+     FROM (
+       SELECT * FROM ${model.tableName}
+       WHERE workspace_id = $workspaceId AND ${lastKey ? `(${keyColumns}) > (${keyParameters})` : 'true'}
+       ORDER BY ${keyColumns} LIMIT ${pageSize}
+     ) AS page
+     ORDER BY ${keyColumns}`,
+    {
+      ...lastKey,
+      ...pick(person, ['recordIds', 'emails']),
+      likePatterns: redactor.searchTerms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
+    },
+  );
+}
+
+export function getRowText({ textFields = [], getText }, row) {
+  return getText ? getText(row) : textFields.map((field) => row[field]);
+}
+
+/** A row can hold 25 MB, so one is loaded at a time. Inside a transaction, it is locked. */
+async function* loadMatches(context, table, { redactor }, candidates) {
+  const options = { lock: Boolean(context.transaction) };
+
+  for (const candidate of candidates) {
+    const { isOwn } = candidate;
+    const key = pick(candidate, listKeyFields(table.model));
+    const row = await findRecord(context, table.model, key, options);
+    if (row && (isOwn || redactor.isMentionedIn(getRowText(table, row)))) {
+      yield { row, isOwn };
+    }
+  }
+}
+
+/**
+ * Finds the rows of one page that are the person's own, or that mention them.
+ * @param {import('./personalTables.js').PersonalTable} table
+ * @param {{ person: object, redactor: object }} subject
+ * @returns {Promise<{ matches: AsyncIterable<{ row: object, isOwn: boolean }>, lastKey: object | null }>}
+ *   `lastKey` is null for the last page.
+ */
+export async function scanTablePage(context, table, subject, previousKey) {
+  const { model, pageSize = DEFAULT_PAGE_SIZE } = table;
+  const page = await readPage(context, table, subject, previousKey);
+  const candidates = page
+    .filter(({ isOwn, hasSearchTerm }) => isOwn || hasSearchTerm)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const lastRow = candidates[MAX_CANDIDATE_COUNT - 1] ?? page[pageSize - 1];
+
+  return {
+    matches: loadMatches(context, table, subject, candidates),
+    lastKey: lastRow ? pick(lastRow, listKeyFields(model)) : null,
+  };
+}

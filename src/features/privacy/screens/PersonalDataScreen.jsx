@@ -1,0 +1,55 @@
+import Download from 'lucide-react-native/icons/download';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  layoutStyles,
+  QueryContent,
+  Row,
+  Screen,
+  ScrollContent,
+} from '../../../design-system';
+import { OfflineNotice } from '../../../sync/OfflineNotice';
+import { PersonSummary } from '../components/PersonSummary';
+import { usePersonErasure, usePersonExport, usePersonLookup } from '../hooks';
+
+/** Takes the route parameter `email`. */
+export function PersonalDataScreen({ route }) {
+  const { t } = useTranslation('privacy');
+  const { email } = route.params;
+  const lookup = usePersonLookup(email);
+  const [chooseFormat, isExporting] = usePersonExport(email);
+  const [confirmAndErase, isErasing] = usePersonErasure(email, lookup);
+  const buttonProps = { variant: 'tonal', disabled: lookup.isOffline, style: layoutStyles.fill };
+
+  const footer = lookup.data && (
+    <>
+      <OfflineNotice />
+      <Row align="stretch">
+        <Button
+          {...buttonProps}
+          icon={Download}
+          label={t('export.action')}
+          isLoading={isExporting}
+          onPress={chooseFormat}
+        />
+        <Button
+          {...buttonProps}
+          tone="danger"
+          icon={Eraser}
+          label={t('erase.action')}
+          isLoading={isErasing}
+          onPress={confirmAndErase}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen title={t('person.title')} subtitle={email} footer={footer}>
+      <ScrollContent onRefresh={lookup.refresh}>
+        <QueryContent query={lookup}>{(person) => <PersonSummary person={person} />}</QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}
