@@ -8,6 +8,7 @@ import { createContractValidator } from './middleware/contractValidator.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { logRequest } from './middleware/requestLogger.js';
 import { measureRequest } from './middleware/requestMetrics.js';
+import { createRouterDispatcher } from './middleware/routerDispatch.js';
 
 const JSON_BODY_LIMIT = '2mb';
 const CORS_MAX_AGE_SECONDS = 7200;
@@ -33,11 +34,11 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
   app.use(logRequest, buildSecurityHeaders(), cors({ maxAge: CORS_MAX_AGE_SECONDS }));
 
   // Browsers, mail clients and vendors call these routers, which parse their own bodies.
-  app.use(collectFromFeatures('publicRouters'));
+  app.use(createRouterDispatcher(collectFromFeatures('publicRouters')));
 
   app.use(express.json({ limit: JSON_BODY_LIMIT }), createContractValidator({ validateResponses }));
-  app.use(collectFromFeatures('accountRouters'));
-  app.use(requireMemberOrApiKey, collectFromFeatures('workspaceRouters'));
+  app.use(createRouterDispatcher(collectFromFeatures('accountRouters')));
+  app.use(requireMemberOrApiKey, createRouterDispatcher(collectFromFeatures('workspaceRouters')));
 
   app.use(rejectUnknownRoute, handleError);
   return app;

@@ -10,9 +10,9 @@ const ajv = new Ajv2020({ strict: false, validateSchema: false });
 addFormats(ajv);
 ajv.addSchema({ components: { schemas } }, 'contract');
 
-function getValidator(schemaName) {
-  return ajv.getSchema(`contract#/components/schemas/${schemaName}`);
-}
+const getValidator = memoize((schemaName) =>
+  ajv.getSchema(`contract#/components/schemas/${schemaName}`),
+);
 
 export function hasSchema(schemaName) {
   return schemaName in schemas;
