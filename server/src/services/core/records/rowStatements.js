@@ -34,8 +34,8 @@ function executeStatement(context, namedSql, parameters) {
 }
 
 /**
- * Like queryRows, for a lookup by key that most requests run. Each connection keeps a plan for each
- * distinct `sql`, so it must be constant text.
+ * Like queryRows, for a frequent statement whose best plan does not depend on its parameters. Each
+ * connection keeps a plan for each distinct `sql`, so it must be constant text.
  */
 export function queryPreparedRows(context, sql, parameters = {}) {
   return executeStatement(context, sql, { workspaceId: context.workspaceId, ...parameters });

@@ -1,26 +1,31 @@
 import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 import { queryRows } from '../../core/records/transactions.js';
 
 // Each trend is oldest first, and ends with the dashboard's headline.
 
 const EARLIER_STEP_COUNT = 5;
 
-/** Returns the open amount at weekly steps, each at the end of its day in UTC. */
-export async function getOpenPipelineTrend(context) {
+/** The trend has the open amount at weekly steps, each at the end of its day in UTC. */
+export async function getOpenPipelineWithTrend(context) {
   const visibleRowsSql = `workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}`;
-  const rows = await queryRows(
+  const [{ trend, ...openPipeline }] = await queryPreparedRows(
     context,
-    `SELECT (
-       SELECT coalesce(sum(amount), 0.00) FROM opportunity_totals
-       WHERE ${visibleRowsSql} AND status = 'open'
-     ) - (
-       SELECT coalesce(sum(amount), 0.00) FROM daily_movement_totals
-       WHERE ${visibleRowsSql} AND utc_date > timezone('UTC', now())::date - 7 * step
-     ) AS value
-     FROM generate_series(0, ${EARLIER_STEP_COUNT}) AS step ORDER BY step DESC`,
+    `SELECT total.*, ARRAY(
+       SELECT total.amount - (
+         SELECT coalesce(sum(amount), 0.00) FROM daily_movement_totals
+         WHERE ${visibleRowsSql} AND utc_date > timezone('UTC', now())::date - 7 * step
+       )
+       FROM generate_series(0, ${EARLIER_STEP_COUNT}) AS step ORDER BY step DESC
+     )::text[] AS trend
+     FROM (
+       SELECT coalesce(sum(opportunity_count), 0)::integer AS count,
+         coalesce(sum(amount), 0.00) AS amount
+       FROM opportunity_totals WHERE ${visibleRowsSql} AND status = 'open'
+     ) AS total`,
     { visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
   );
-  return rows.map((row) => row.value);
+  return { openPipeline, openPipelineTrend: trend };
 }
 
 /** Counts the unresolved tickets at weekly steps. A reopened one counts from its creation. */

@@ -1,67 +1,46 @@
-import { sumBy } from 'es-toolkit';
-import { Lead } from '../../../models/Lead.js';
 import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { hasPermission } from '../../core/access/permissions.js';
 import { LEAD_STATUSES, OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
-import { calculateForecast } from '../../sales/opportunities/forecast.js';
-import { getOpenPipeline } from '../../sales/opportunities/pipeline.js';
-import { findRecord } from '../../core/records/recordStore.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { calculateMonthlyForecasts } from '../../sales/opportunities/forecast.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 import { addMonthsToMonth, getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
-import { getOpenPipelineTrend } from './headlineTrends.js';
+import { getOpenPipelineWithTrend } from './headlineTrends.js';
 
-function loadLeadCounts(context) {
-  return queryRows(
+// The statuses are literals, so that the prepared plan can use the partial index.
+const IS_UNASSIGNED_SQL = `owner_id IS NULL
+  AND status IN (${OPEN_LEAD_STATUSES.map((status) => `'${status}'`)})`;
+
+async function getLeadFigures(context) {
+  const [{ countsByStatus, ...unassignedQueue }] = await queryPreparedRows(
     context,
-    `SELECT status, owner_id IS NULL AS "isUnassigned", sum(lead_count)::integer AS "leadCount"
-     FROM lead_counts
-     WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
-     GROUP BY 1, 2`,
+    `SELECT coalesce(json_object_agg(status, lead_count), '{}') AS "countsByStatus",
+       coalesce(sum(unassigned_count), 0)::integer AS count,
+       (SELECT min(created_at) FROM leads WHERE workspace_id = $workspaceId AND ${IS_UNASSIGNED_SQL})
+         AS "oldestCreatedAt"
+     FROM (
+       SELECT status, sum(lead_count) AS lead_count,
+         sum(lead_count) FILTER (WHERE ${IS_UNASSIGNED_SQL}) AS unassigned_count
+       FROM lead_counts WHERE workspace_id = $workspaceId AND ${buildVisibilitySql('owner_id')}
+       GROUP BY status
+     ) AS status_counts`,
     { visibleOwnerId: getVisibleOwnerId(context, 'dashboard.readAll') },
   );
-}
 
-function sumLeadCounts(rows) {
-  return sumBy(rows, (row) => row.leadCount);
-}
-
-async function getUnassignedQueue(context, countRows) {
-  const oldestLead = await findRecord(
-    context,
-    Lead,
-    { ownerId: null, status: OPEN_LEAD_STATUSES },
-    { attributes: ['createdAt'], order: ['createdAt'] },
-  );
-  const queueRows = countRows.filter(
-    (row) => row.isUnassigned && OPEN_LEAD_STATUSES.includes(row.status),
-  );
-  return { count: sumLeadCounts(queueRows), oldestCreatedAt: oldestLead?.createdAt ?? null };
+  return {
+    leadCounts: Object.fromEntries(
+      LEAD_STATUSES.map((status) => [status, countsByStatus[status] ?? 0]),
+    ),
+    unassignedQueue: hasPermission(context, 'leads.assign') ? unassignedQueue : null,
+  };
 }
 
 export async function getSalesDashboard(context) {
-  const currentMonth = getWorkspaceMonth(context.workspace, new Date());
+  const month = getWorkspaceMonth(context.workspace, new Date());
 
-  const [countRows, openPipeline, openPipelineTrend, forecast] = await Promise.all([
-    loadLeadCounts(context),
-    getOpenPipeline(context),
-    getOpenPipelineTrend(context),
-    calculateForecast(context, { from: currentMonth, to: addMonthsToMonth(currentMonth, 1) }),
+  const [leadFigures, pipelineFigures, forecast] = await Promise.all([
+    getLeadFigures(context),
+    getOpenPipelineWithTrend(context),
+    calculateMonthlyForecasts(context, { from: month, to: addMonthsToMonth(month, 1) }),
   ]);
-
-  const leadCounts = Object.fromEntries(
-    LEAD_STATUSES.map((status) => [
-      status,
-      sumLeadCounts(countRows.filter((row) => row.status === status)),
-    ]),
-  );
-  const unassignedQueue = hasPermission(context, 'leads.assign')
-    ? await getUnassignedQueue(context, countRows)
-    : null;
-  return {
-    leadCounts,
-    unassignedQueue,
-    openPipeline,
-    openPipelineTrend,
-    forecast: forecast.months,
-  };
+  return { ...leadFigures, ...pipelineFigures, forecast };
 }

@@ -1,7 +1,7 @@
 import { assertPermission } from '../../core/access/permissions.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getWorkspaceMonth } from '../../core/workspaces/workspaceTime.js';
-import { calculateForecast } from '../../sales/opportunities/forecast.js';
+import { calculateMonthlyForecasts } from '../../sales/opportunities/forecast.js';
 import { listFlaggedOpportunities } from './flaggedOpportunities.js';
 import {
   buildOwnerSql,
@@ -52,16 +52,16 @@ export async function getPipelineReview(context, filters) {
   const scope = resolveReviewScope(context, filters);
   const month = getWorkspaceMonth(context.workspace, new Date());
 
-  const [amounts, forecast, flagged] = await Promise.all([
+  const [amounts, [forecast], flagged] = await Promise.all([
     loadAmounts(context, { ...scope, month }),
-    calculateForecast(context, { from: month, to: month, ownerId: scope.ownerId }),
+    calculateMonthlyForecasts(context, { from: month, to: month, ownerId: scope.ownerId }),
     listFlaggedOpportunities(context, scope),
   ]);
   return {
     since: scope.since,
     until: scope.until,
     ...amounts,
-    forecast: forecast.months[0],
+    forecast,
     ...flagged,
   };
 }

@@ -6,7 +6,7 @@ import {
   buildTagCondition,
 } from '../../core/records/listFilters.js';
 import { NEWEST_FIRST } from '../../core/records/pagination.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 
 const SORT_BY_NAME = { newest: NEWEST_FIRST, score: { field: 'score', direction: 'DESC' } };
 
@@ -46,7 +46,7 @@ export async function countLeads(context, filters) {
 
   const { status = null, source = null, ownerId = null } = filters;
   const visibleOwnerId = getVisibleOwnerId(context, 'leads.readAll');
-  const [{ leadCount }] = await queryRows(
+  const [{ leadCount }] = await queryPreparedRows(
     context,
     `SELECT coalesce(sum(lead_count), 0)::integer AS "leadCount" FROM lead_counts
      WHERE workspace_id = $workspaceId

@@ -21,6 +21,15 @@ const EMPTY_FORECAST_METRICS = {
   lostCount: 0,
 };
 
+const WON_SQL = "coalesce(sum(amount) FILTER (WHERE status = 'won'), 0)";
+const WEIGHTED_SQL = "coalesce(sum(weighted_amount) FILTER (WHERE status = 'open'), 0)";
+const METRICS_SQL = `round(${WON_SQL} + ${WEIGHTED_SQL}, 2) AS "totalAmount",
+  round(${WON_SQL}, 2) AS "wonAmount",
+  round(${WEIGHTED_SQL}, 2) AS "weightedAmount",
+  coalesce(sum(opportunity_count) FILTER (WHERE status = 'open'), 0)::integer AS "openCount",
+  coalesce(sum(opportunity_count) FILTER (WHERE status = 'won'), 0)::integer AS "wonCount",
+  coalesce(sum(opportunity_count) FILTER (WHERE status = 'lost'), 0)::integer AS "lostCount"`;
+
 function listMonths({ from, to }) {
   const months = [];
   for (let month = from; month <= to; month = addMonthsToMonth(month, 1)) {
@@ -41,22 +50,15 @@ function loadForecastRows(context, filters) {
   return queryTotals(
     context,
     filters,
-    `SELECT sums.*, members.display_name AS "ownerName",
-       round(won + weighted, 2) AS "totalAmount",
-       round(won, 2) AS "wonAmount",
-       round(weighted, 2) AS "weightedAmount"
+    `SELECT sums.*, members.display_name AS "ownerName"
      FROM (
        SELECT close_month AS month, owner_id AS "ownerId", grouping(owner_id) = 1 AS "isAllOwners",
-         coalesce(sum(amount) FILTER (WHERE status = 'won'), 0) AS won,
-         coalesce(sum(weighted_amount) FILTER (WHERE status = 'open'), 0) AS weighted,
-         coalesce(sum(opportunity_count) FILTER (WHERE status = 'open'), 0)::integer AS "openCount",
-         coalesce(sum(opportunity_count) FILTER (WHERE status = 'won'), 0)::integer AS "wonCount",
-         coalesce(sum(opportunity_count) FILTER (WHERE status = 'lost'), 0)::integer AS "lostCount"
+         ${WON_SQL} + ${WEIGHTED_SQL} AS unrounded_total, ${METRICS_SQL}
        FROM totals
        GROUP BY CUBE (close_month, owner_id)
      ) AS sums
      LEFT JOIN members ON members.workspace_id = $workspaceId AND members.id = "ownerId"
-     ORDER BY won + weighted DESC, "ownerName"`,
+     ORDER BY unrounded_total DESC, "ownerName"`,
   );
 }
 
@@ -73,7 +75,16 @@ function summarizeRows(rows, months) {
 }
 
 /** Checks no permission, because every role's dashboard shows the monthly metrics. */
-export async function calculateForecast(context, { from, to, ownerId, pipelineId }) {
+export async function calculateMonthlyForecasts(context, { from, to, ownerId }) {
+  const rows = await queryTotals(
+    context,
+    { from, to, ownerId },
+    `SELECT close_month AS month, ${METRICS_SQL} FROM totals GROUP BY close_month`,
+  );
+  return summarizeRows(rows, listMonths({ from, to })).months;
+}
+
+async function calculateForecast(context, { from, to, ownerId, pipelineId }) {
   const months = listMonths({ from, to });
   const rows = await loadForecastRows(context, { from, to, ownerId, pipelineId });
   const overallRows = rows.filter((row) => row.isAllOwners);

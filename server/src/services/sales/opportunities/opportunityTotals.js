@@ -1,12 +1,12 @@
 import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 
 const EARLIEST_MONTH = '0000-01';
 const LATEST_MONTH = '9999-12';
 
 /**
- * Runs `selectSql` over `totals`: the visible rows of opportunity_totals that match `filters`,
- * each with an unrounded `weighted_amount`. Callers round once, after they sum.
+ * Runs the constant `selectSql` over `totals`: the visible rows of opportunity_totals that match
+ * `filters`, each with an unrounded `weighted_amount`. Callers round once, after they sum.
  * @param {{ from?: string, to?: string, ownerId?: string, pipelineId?: string }} filters
  *   `from` and `to` are inclusive "YYYY-MM" close months. `ownerId` can be "none".
  */
@@ -14,7 +14,7 @@ export function queryTotals(context, filters, selectSql) {
   const { from = EARLIEST_MONTH, to = LATEST_MONTH, ownerId = null, pipelineId = null } = filters;
 
   // Listing every status lets the index, which starts with it, find the months.
-  return queryRows(
+  return queryPreparedRows(
     context,
     `WITH totals AS (
        SELECT stored.*, amount * probability * 0.01 AS weighted_amount

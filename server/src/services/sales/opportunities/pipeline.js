@@ -59,17 +59,6 @@ function findTotal(rows, status, stageId = null) {
   return pick(total ?? EMPTY_TOTAL, Object.keys(EMPTY_TOTAL));
 }
 
-export async function getOpenPipeline(context) {
-  const [total] = await queryTotals(
-    context,
-    {},
-    `SELECT coalesce(sum(opportunity_count), 0)::integer AS count,
-       coalesce(sum(amount), 0.00) AS amount
-     FROM totals WHERE status = 'open'`,
-  );
-  return total;
-}
-
 export async function getPipeline(context, filters) {
   assertPermission(context, 'opportunities.read');
   assertPeriodOrdered(filters);
