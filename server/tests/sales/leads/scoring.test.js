@@ -32,6 +32,15 @@ test.each([
   expect(lead.score).toBe(expectedScore);
 });
 
+test('scores the name that a new lead takes from its companyId', async () => {
+  await createRule();
+  const company = await admin.createRecord('companies', { name: 'Northfield' });
+
+  const lead = await createLeadFixture(admin, { companyId: company.id });
+
+  expect(lead.score).toBe(COMPANY_RULE.points);
+});
+
 test.each([
   [[30, -10], 20],
   [[50, 50, 50], 100],

@@ -56,16 +56,18 @@ export function buildNewLeadValues(input) {
 }
 
 /**
- * Scores the drafts, and routes those without an owner.
+ * Links the drafts to companies, scores them, and routes those without an owner.
  * @param {LeadDraft[]} drafts
  * @param {object} [routingContext] Its transaction holds the routing lock until it ends.
  * @returns {Promise<LeadDraft[]>}
  */
 export async function scoreAndRouteLeads(context, drafts, routingContext = context) {
+  const unlinkedLeads = drafts.map((draft) => draft.values);
+  const leads = await linkPeopleToCompanies(context, Lead, unlinkedLeads);
   const scoringRules = await loadScoringRules(context);
-  const scoredDrafts = drafts.map(({ values, assignment }) => ({
-    values: { ...values, ...calculateScore(values, scoringRules) },
-    assignment,
+  const scoredDrafts = leads.map((lead, index) => ({
+    values: { ...lead, ...calculateScore(lead, scoringRules) },
+    assignment: drafts[index].assignment,
   }));
 
   const unownedDrafts = scoredDrafts.filter((draft) => !draft.assignment && !draft.values.ownerId);
@@ -84,11 +86,7 @@ export async function insertLeads(context, drafts) {
   const inputs = drafts.map(({ values, assignment }) =>
     assignment ? { ...values, ownerId: assignment.owner.id } : values,
   );
-  const leads = await insertRecords(
-    context,
-    Lead,
-    await linkPeopleToCompanies(context, Lead, inputs),
-  );
+  const leads = await insertRecords(context, Lead, inputs);
 
   const assignedLeads = drafts.flatMap(({ assignment }, index) =>
     assignment ? { lead: leads[index], assignment } : [],
