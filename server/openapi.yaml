@@ -3059,6 +3059,8 @@ components:
       $ref: openapi/common.yaml#/parameters/UpdatedSince
     WorkingSet:
       $ref: openapi/common.yaml#/parameters/WorkingSet
+    Fields:
+      $ref: openapi/common.yaml#/parameters/Fields
     SearchText:
       $ref: openapi/common.yaml#/parameters/SearchText
     IdempotencyKey:

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: parentId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: parentType, in: query, schema: { $ref: '#/schemas/ParentType' } }
         - { name: kind, in: query, schema: { $ref: '#/schemas/ActivityKind' } }

@@ -20,6 +20,15 @@ parameters:
       Returns up to 5,000 records, the member's own open ones first and then the most recently
       changed, and ignores filters.
     schema: { type: boolean }
+  Fields:
+    name: fields
+    in: query
+    description: >-
+      Field names, separated by commas. Each record then has only these, whatever its schema
+      requires.
+    explode: false
+    allowReserved: true
+    schema: { type: array, maxItems: 100, items: { type: string, maxLength: 100 } }
   SearchText:
     name: q
     in: query

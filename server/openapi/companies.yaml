@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'common.yaml#/parameters/OwnerFilter'
         - $ref: 'imports.yaml#/parameters/ImportFilter'

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - { name: leadId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: entity, in: query, schema: { $ref: '#/schemas/CustomFieldEntity' } }
       responses:
         '200':

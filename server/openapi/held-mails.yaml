@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - name: mailbox
           in: query
           schema: { $ref: 'forwarding-routes.yaml#/schemas/ForwardingMailbox' }

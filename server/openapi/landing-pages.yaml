@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: slug, in: query, schema: { $ref: 'common.yaml#/schemas/Name' } }
         - { name: published, in: query, schema: { type: boolean } }
       responses:

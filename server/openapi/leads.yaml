@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - $ref: 'common.yaml#/parameters/SearchText'
         - $ref: 'companies.yaml#/parameters/CompanyFilter'
         - $ref: 'common.yaml#/parameters/OwnerFilter'

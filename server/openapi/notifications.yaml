@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: kind, in: query, schema: { $ref: 'common.yaml#/schemas/Name' } }
         - { name: parentId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: read, in: query, schema: { type: boolean } }

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: workflowId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: parentId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: status, in: query, schema: { $ref: '#/schemas/WorkflowRunStatus' } }

@@ -9,6 +9,7 @@ paths:
         - $ref: 'common.yaml#/parameters/Cursor'
         - $ref: 'common.yaml#/parameters/UpdatedSince'
         - $ref: 'common.yaml#/parameters/WorkingSet'
+        - $ref: 'common.yaml#/parameters/Fields'
         - { name: trigger, in: query, schema: { $ref: '#/schemas/WorkflowTrigger' } }
         - { name: enabled, in: query, schema: { type: boolean } }
       responses:

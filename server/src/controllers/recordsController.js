@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit';
 import { NotFoundError } from '../errors.js';
 import { findEntity } from '../services/core/records/entityRegistry.js';
+import { assertFieldsExist } from '../services/core/records/fieldSelection.js';
 import * as visibleRecords from '../services/core/access/visibleRecords.js';
 import { listChangedRecords } from '../services/core/sync/changeFeed.js';
 import * as directWrites from '../services/core/sync/directWrites.js';
@@ -27,8 +29,14 @@ function loadPage(context, entity, { workingSet, ...parameters }) {
 }
 
 export async function listRecords({ context, params, query }, response) {
-  const { data, meta } = await loadPage(context, getRecordEntity(params.entityName), query);
-  sendData(response, data, meta);
+  const entity = getRecordEntity(params.entityName);
+  const { fields } = query;
+  if (fields) {
+    assertFieldsExist(entity, fields);
+  }
+
+  const { data: records, meta } = await loadPage(context, entity, query);
+  sendData(response, fields ? records.map((record) => pick(record, fields)) : records, meta);
 }
 
 export async function getRecord({ context, params }, response) {

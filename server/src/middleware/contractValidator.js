@@ -8,12 +8,19 @@ function serializeBeforeValidation(_request, response, next) {
   next();
 }
 
+/** A response to a request with `fields` can lack the fields that its schema requires. */
+function rejectInvalidResponse(error, _body, request) {
+  if (!request.query.fields) {
+    throw error;
+  }
+}
+
 export function createContractValidator({ validateResponses }) {
   const validators = OpenApiValidator.middleware({
     // The validator modifies the document that it receives.
     apiSpec: structuredClone(openApiDocument),
     validateApiSpec: validateResponses,
-    validateResponses,
+    validateResponses: validateResponses && { onError: rejectInvalidResponse },
     // The default "fast" mode accepts dates such as 2027-02-31.
     ajvFormats: { mode: 'full' },
     // Upload routes run multer after authentication, with their own limits.

@@ -11,7 +11,7 @@ import { createAdminClient } from '../../helpers/accountFixtures.js';
 
 // Small enough that ties span pages.
 const PAGE_SIZE = 2;
-const NON_FILTER_PARAMETERS = ['limit', 'cursor', 'updatedSince', 'workingSet', 'sort'];
+const NON_FILTER_PARAMETERS = ['limit', 'cursor', 'updatedSince', 'workingSet', 'fields', 'sort'];
 
 let admin;
 

@@ -17,7 +17,7 @@ import {
 import { insertLeads } from '../../helpers/syncFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
 
-const PAGING_PARAMETER_PATTERN = /\/(Limit|Cursor|UpdatedSince|WorkingSet)$/;
+const PAGING_PARAMETER_PATTERN = /\/(Limit|Cursor|UpdatedSince|WorkingSet|Fields)$/;
 
 let admin;
 beforeEach(async () => {

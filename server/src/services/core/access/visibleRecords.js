@@ -1,9 +1,10 @@
-import { pick } from 'es-toolkit';
-import { Op } from 'sequelize';
+import { intersection, pick } from 'es-toolkit';
+import { literal, Op } from 'sequelize';
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission, hasPermission } from './permissions.js';
 import { buildVisibilityCondition } from './visibility.js';
 import { listSchemaProperties } from '../records/contractSchemas.js';
+import { buildFieldsJsonSql } from '../records/fieldSelection.js';
 import { buildConditionsWhere, parseConditions } from '../records/listConditions.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
 import { findRecordByKey, findRecords } from '../records/recordStore.js';
@@ -63,11 +64,27 @@ export function buildVisibleListQuery(context, entity, { conditions, ...filters 
   return { where: { [Op.and]: whereParts }, sort };
 }
 
-export async function listRecords(context, entity, { limit, cursor, ...filters }) {
+/** Like findPage, with serialized records that have at least `fields`, by default all. */
+async function findSerializedPage(context, entity, { fields, ...query }) {
+  // A derived field can depend on any column.
+  if (entity.addDerivedFields) {
+    const { records, nextPosition } = await findPage(context, entity.model, query);
+    return { records: await serializeRecords(context, entity, records), nextPosition };
+  }
+
+  const schemaFields = listSchemaProperties(entity.schemaName);
+  const selectedFields = fields ? intersection(fields, schemaFields) : schemaFields;
+  const jsonSql = buildFieldsJsonSql(entity.model, selectedFields);
+  const attributes = ['id', query.sort.field, [literal(jsonSql), 'serializedRecord']];
+  const { records, nextPosition } = await findPage(context, entity.model, { ...query, attributes });
+  return { records: records.map((row) => row.serializedRecord), nextPosition };
+}
+
+export async function listRecords(context, entity, { limit, cursor, fields, ...filters }) {
   const { where, sort } = buildVisibleListQuery(context, entity, filters);
   const position = decodeCursor(cursor);
   const [{ records, nextPosition }, recordCount] = await Promise.all([
-    findPage(context, entity.model, { where, sort, position, limit }),
+    findSerializedPage(context, entity, { where, sort, position, limit, fields }),
     position ? undefined : entity.countRecords?.(context, filters),
   ]);
 
@@ -75,5 +92,5 @@ export async function listRecords(context, entity, { limit, cursor, ...filters }
   if (!position) {
     meta.total = nextPosition ? recordCount : records.length;
   }
-  return { data: await serializeRecords(context, entity, records), meta };
+  return { data: records, meta };
 }

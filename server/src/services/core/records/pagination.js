@@ -52,9 +52,10 @@ async function findRecordsByIds(context, model, where, options) {
  * Returns up to `limit` rows after `position`. `sort.field` must not be nullable. An optional
  * `sort.buildKeySql(valueSql)` orders by an expression of that field. `sort.readsIdsFirst` suits a
  * list whose matches a covering index can sort: only the page's rows are then read from the table.
+ * An optional `attributes` must include `id` and `sort.field`.
  * @returns {Promise<{ records: object[], nextPosition: object | null }>}
  */
-export async function findPage(context, model, { where, sort, position, limit }) {
+export async function findPage(context, model, { where, sort, position, limit, ...options }) {
   const keysetCondition = position ? buildKeysetCondition(model, sort, position) : {};
   const findRows = sort.readsIdsFirst ? findRecordsByIds : findRecords;
   const rows = await findRows(
@@ -62,6 +63,7 @@ export async function findPage(context, model, { where, sort, position, limit })
     model,
     { [Op.and]: [where, keysetCondition] },
     {
+      ...options,
       order: [
         [literal(buildColumnKeySql(model, sort)), sort.direction],
         ['id', sort.direction],

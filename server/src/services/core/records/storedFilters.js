@@ -2,14 +2,14 @@ import { memoize } from 'es-toolkit';
 import { openApiDocument } from '../../../config/openApiDocument.js';
 import { createSchemaAssertion } from './contractSchemas.js';
 
-const PAGING_PARAMETER_NAMES = ['limit', 'cursor', 'updatedSince', 'workingSet'];
+const NON_FILTER_PARAMETER_NAMES = ['limit', 'cursor', 'updatedSince', 'workingSet', 'fields'];
 
 /** Lists the parameters of the contract's `GET path` that select or order records. */
 export function listFilterParameters(path) {
   const { paths, components } = openApiDocument;
   return paths[path].get.parameters
     .map((parameter) => components.parameters[parameter.$ref?.split('/').at(-1)] ?? parameter)
-    .filter(({ name }) => !PAGING_PARAMETER_NAMES.includes(name));
+    .filter(({ name }) => !NON_FILTER_PARAMETER_NAMES.includes(name));
 }
 
 const getFilterAssertion = memoize((entityName) => {
