@@ -4,6 +4,7 @@ import { User } from '../../../src/models/User.js';
 import { MEGABYTE } from '../../../src/services/core/limits/planLimits.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { createMemberClient, readData } from '../../helpers/apiClient.js';
+import { uploadImageFixture } from '../../helpers/imageFixtures.js';
 import { uploadFile } from '../../helpers/importFixtures.js';
 import { receiveMail } from '../../helpers/mailFixtures.js';
 import { overrideSettings } from '../../helpers/settingsOverrides.js';
@@ -54,6 +55,22 @@ test('the file of an import that has not started counts as storage', async () =>
   expect(await getUsedByteCount()).toBe('Name\nRaman'.length);
 });
 
+test('an image counts as storage', async () => {
+  await uploadImageFixture(admin);
+
+  expect(await getUsedByteCount()).toBeGreaterThan(0);
+});
+
+test('the file of a ticket that is marked as spam counts as storage', async () => {
+  const attachments = [{ filename: 'offer.txt', content: 'Buy now.' }];
+  await receiveMail(admin, { from: generateEmail(), attachments });
+  const [{ id: ticketId }] = await admin.getData('/tickets');
+
+  await readData(admin.http.post('/spam-reports').send({ ticketId }));
+
+  expect(await getUsedByteCount()).toBe('Buy now.'.length);
+});
+
 describe('a workspace that is over its quota', () => {
   let upload;
 
@@ -74,6 +91,10 @@ describe('a workspace that is over its quota', () => {
     expect(await admin.getData('/ticket-messages')).toMatchObject([
       { attachments: [{ fileName: 'invoice.txt' }] },
     ]);
+  });
+
+  test('cannot upload an image', async () => {
+    await expect(uploadImageFixture(admin)).rejects.toThrow('STORAGE_LIMIT_REACHED');
   });
 
   test('cannot upload an import', async () => {

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Image } from '../../../models/Image.js';
+import { assertStorageAvailable } from '../limits/storageQuota.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
 import { findRecord, generateRecordId, updateRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
@@ -15,12 +16,13 @@ import {
 // The draft that shows an image can wait in the outbox of a phone that is offline.
 const UNUSED_IMAGE_TTL_DAYS = 90;
 
-export async function storeImage({ workspaceId }, uploadedContent) {
+export async function storeImage(context, uploadedContent) {
   const { content, width, height, extension } = await convertImage(uploadedContent);
   const fileName = generateImageFileName({ width, height, extension });
+  await assertStorageAvailable(context, content.length);
 
   await Image.create(
-    { workspaceId, id: generateRecordId(), fileName, content },
+    { workspaceId: context.workspaceId, id: generateRecordId(), fileName, content },
     { returning: false },
   );
   return { url: buildImageUrl(fileName), width, height };

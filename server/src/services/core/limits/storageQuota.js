@@ -31,6 +31,8 @@ async function sumFileSizes(context, workspaceIds) {
     context,
     `SELECT coalesce(sum(size), 0) AS "byteCount" FROM (
        SELECT workspace_id, size FROM attachments
+       UNION ALL SELECT workspace_id, octet_length(content) FROM images
+       UNION ALL SELECT workspace_id, octet_length(content) FROM spam_records
        UNION ALL SELECT workspace_id, file_size FROM imports WHERE state = 'draft'
      ) AS files
      WHERE workspace_id = ANY($workspaceIds::uuid[])`,
