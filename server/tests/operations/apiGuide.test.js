@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { addApiKeyClient, createAdminClient } from '../helpers/accountFixtures.js';
+import { generateClientAddress } from '../helpers/apiClient.js';
 import { baseUrl } from '../helpers/testServer.js';
 import { startReceiver } from '../helpers/webhookFixtures.js';
 
@@ -12,7 +13,9 @@ const GUIDE_URL = new URL('../../../docs/api.md', import.meta.url);
 const SHELL_BLOCK_PATTERN = /^```sh\n(.*?)^```/gms;
 
 // Ends the script at the first command that fails, and at the first response with an error status.
-const STRICT_MODE = 'set -euo pipefail; curl() { command curl --fail-with-body "$@"; }';
+// The header gives the script its own rate limits.
+const SCRIPT_PREAMBLE = `set -euo pipefail
+curl() { command curl --fail-with-body -H 'X-Forwarded-For: ${generateClientAddress()}' "$@"; }`;
 
 async function runGuideExamples(variables) {
   const guide = await readFile(GUIDE_URL, 'utf8');
@@ -20,9 +23,9 @@ async function runGuideExamples(variables) {
   const directory = await mkdtemp(join(tmpdir(), 'tercet-guide-'));
   onTestFinished(() => rm(directory, { recursive: true }));
 
-  const script = [STRICT_MODE, ...examples].join('\n');
+  const script = [SCRIPT_PREAMBLE, ...examples].join('\n');
   const options = { cwd: directory, env: { PATH: process.env.PATH, ...variables } };
-  return promisify(execFile)('bash', ['-c', script], options);
+  return promisify(execFile)('bash', ['--norc', '-c', script], options);
 }
 
 test('the examples of docs/api.md run in order', async () => {

@@ -114,7 +114,9 @@ export async function listImports(context, { limit, cursor }) {
 }
 
 async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fileName, content }) {
-  await assertStorageAvailable(context, content.length);
+  // parseImportFile transfers `content` to its thread, which empties it here.
+  const fileSize = content.length;
+  await assertStorageAvailable(context, fileSize);
   const importId = generateRecordId();
   const fields = await listImportFields(context, entity);
 
@@ -135,7 +137,7 @@ async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fi
     entity,
     encoding,
     fileName: truncateName(fileName),
-    fileSize: content.length,
+    fileSize,
     memberId: getActingMember(context).id,
     mapping: suggestMapping(fields, parsedFile),
     ...(await findOriginalChoices(context, condition, parsedFile.columns, fields)),
