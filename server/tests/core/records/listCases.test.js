@@ -58,7 +58,7 @@ function resolveReference(node) {
 function listContractLists() {
   return Object.entries(openApiDocument.paths)
     .map(([path, { get }]) => [path.slice(1), (get?.parameters ?? []).map(resolveReference)])
-    .filter(([, parameters]) => parameters.some(({ name }) => name === 'updatedSince'));
+    .filter(([, parameters]) => parameters.some(({ name }) => name === 'workingSet'));
 }
 
 beforeAll(async () => {
