@@ -19,6 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'seed', testDir: 'e2e/support', testMatch: 'seed.setup.mjs', timeout: 600_000 },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, dependencies: ['seed'] },
   ],
 });

@@ -23,7 +23,7 @@ function spawnServer(ports) {
   };
   return spawn(
     process.execPath,
-    [resolveProjectPath('server/dev/index.js'), '--temporary-database'],
+    [resolveProjectPath('server/dev/index.js'), '--temporary-database', '--skip-seed'],
     { env, stdio: 'inherit' },
   );
 }

@@ -11,7 +11,7 @@ import { surveyRouter } from './surveyRouter.js';
 import { startVendorMocks } from './vendors/index.js';
 
 /** Starts the server with stand-ins, seeds it, and then starts the development tools' pages. */
-export async function startDevServer(mailRecorder, dnsServer) {
+export async function startDevServer(mailRecorder, dnsServer, { skipSeed }) {
   const vendorMocks = await startVendorMocks({
     port: process.env.VENDOR_MOCK_PORT,
     serverPort: settings.port,
@@ -21,12 +21,18 @@ export async function startDevServer(mailRecorder, dnsServer) {
     vendors: vendorMocks.vendors,
     stores: { app_store: fakeStore },
   });
-  await seedDemoWorkspace(vendorMocks);
+  if (!skipSeed) {
+    await seedDemoWorkspace(vendorMocks);
+  }
 
   const devToolsApp = express()
     .use(createMailRouter(mailRecorder))
     .use(createDnsRouter(dnsServer))
     .use(surveyRouter)
+    .post('/seed', async (_request, response) => {
+      await seedDemoWorkspace(vendorMocks);
+      response.sendStatus(204);
+    })
     .post('/webhooks/:status', ({ params }, response) => response.sendStatus(Number(params.status)))
     .get('/vendors', (_request, response) => response.redirect(vendorMocks.origin));
   await once(devToolsApp.listen(process.env.DEV_TOOLS_PORT, settings.host), 'listening');

@@ -1,4 +1,5 @@
 // The development entry. With --temporary-database, it uses a new database and drops it on exit.
+// With --skip-seed, the demo workspace is seeded only by POST /seed on the development tools' port.
 import { parseArgs } from 'node:util';
 import { once } from 'es-toolkit';
 import { migrateDatabase } from '../src/config/migrations.js';
@@ -13,7 +14,9 @@ import { DEV_PLAN_LIMITS } from './fakeStore.js';
 import { startDnsServer } from './mail/dnsServer.js';
 import { startMailRecorder } from './mail/mailRecorder.js';
 
-const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
+const { values: options } = parseArgs({
+  options: { 'temporary-database': { type: 'boolean' }, 'skip-seed': { type: 'boolean' } },
+});
 applyDevEnvironment();
 process.env.PLAN_LIMITS ??= JSON.stringify(DEV_PLAN_LIMITS);
 // Stored connections hold the vendor mocks' address, so a lasting database needs a fixed port.
@@ -37,7 +40,9 @@ const dnsServer = await startDnsServer();
 process.env.DNS_SERVERS ||= dnsServer.address;
 
 const { startDevServer } = await import('./devServer.js');
-const stopDevServer = await startDevServer(mailRecorder, dnsServer);
+const stopDevServer = await startDevServer(mailRecorder, dnsServer, {
+  skipSeed: options['skip-seed'],
+});
 
 // Ctrl-C reaches this process from the terminal and again from the process that started it.
 const stopProcess = once(async () => {
