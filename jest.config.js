@@ -24,6 +24,8 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+  // Reading a global in Jest's sandbox is a call into Node. React reads these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
   // The first test of a run also waits for Babel to transform React Native.
   testTimeout: 120_000,
 };

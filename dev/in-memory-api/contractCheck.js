@@ -6,6 +6,8 @@ import { buildResponseSchema, resolveReference } from './responseSchemas';
 // With `useDefaults`, validation adds each missing required field to the value.
 const ajv = new Ajv2020({
   allErrors: true,
+  // Each test file compiles its validators again, and runs them only a few times.
+  code: { optimize: false },
   strict: false,
   useDefaults: true,
   validateSchema: false,
@@ -13,20 +15,20 @@ const ajv = new Ajv2020({
 });
 addFormats(ajv);
 
+const ROUTES = Object.entries(contract.paths).map(([template, pathItem]) => ({
+  pattern: new RegExp(`^${template.replace(/\{\w+\}/g, '[^/]+')}$`),
+  pathItem,
+}));
+
 const validatorsByResponse = new Map();
 
 function cloneJson(value) {
   return JSON.parse(JSON.stringify(value));
 }
 
-function matchesPathTemplate(path, template) {
-  return new RegExp(`^${template.replace(/\{\w+\}/g, '[^/]+')}$`).test(path);
-}
-
 /** Returns the contract's 2xx response, or undefined when the contract lacks the route. */
 function findSuccessResponse(method, path) {
-  const templates = Object.keys(contract.paths).filter((name) => matchesPathTemplate(path, name));
-  const pathItem = contract.paths[path] ?? contract.paths[templates[0]];
+  const pathItem = contract.paths[path] ?? ROUTES.find(({ pattern }) => pattern.test(path))?.pathItem;
   const responses = pathItem?.[method.toLowerCase()]?.responses ?? {};
   return Object.entries(responses).find(([status]) => status.startsWith('2'))?.[1];
 }

@@ -21,6 +21,9 @@ jest.mock('axios', () => {
   return { ...axios, create: (config) => axios.create({ ...config, timeout: 0 }) };
 });
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // A wait ends when its condition holds. The default of 1 s is less than one render on a busy CPU.
 configure({ asyncUtilTimeout: 30_000 });
 
