@@ -1,5 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium.mjs';
+import { findChromium, findHeadlessChromium } from './e2e/support/chromium.mjs';
+
+const CHROMIUM_ARGUMENTS = [
+  '--font-render-hinting=none',
+  // A test's page closes before the optimizing compilers save as much time as they use.
+  '--js-flags=--no-turbofan --no-maglev',
+];
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.mjs',
@@ -10,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 20_000,
@@ -18,7 +24,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e/flows' },
+    {
+      name: 'e2e',
+      testDir: 'e2e/flows',
+      use: { launchOptions: { executablePath: findHeadlessChromium(), args: CHROMIUM_ARGUMENTS } },
+    },
     { name: 'seed', testDir: 'e2e/support', testMatch: 'seed.setup.mjs', timeout: 600_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, dependencies: ['seed'] },
   ],

@@ -11,3 +11,12 @@ export function findChromium() {
   }
   return executablePath;
 }
+
+/** Prefers the headless shell, which opens a page without building a browser window around it. */
+export function findHeadlessChromium() {
+  return (
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
+    findChromium()
+  );
+}
