@@ -28,7 +28,8 @@ function cloneJson(value) {
 
 /** Returns the contract's 2xx response, or undefined when the contract lacks the route. */
 function findSuccessResponse(method, path) {
-  const pathItem = contract.paths[path] ?? ROUTES.find(({ pattern }) => pattern.test(path))?.pathItem;
+  const pathItem =
+    contract.paths[path] ?? ROUTES.find(({ pattern }) => pattern.test(path))?.pathItem;
   const responses = pathItem?.[method.toLowerCase()]?.responses ?? {};
   return Object.entries(responses).find(([status]) => status.startsWith('2'))?.[1];
 }
