@@ -187,7 +187,11 @@ test.describe('on a phone in Paris on 2027-03-26, before the clocks change', () 
     await scheduleCampaign(page, '2027-03-29', '09:00');
 
     const expectedValues = { scheduledAt: '2027-03-29T07:00:00.000Z' };
-    expect((await sendRequest).postDataJSON()).toEqual({ ...expectedValues, expectedVersion: 1 });
+    expect((await sendRequest).postDataJSON()).toEqual({
+      ...expectedValues,
+      expectedVersion: 1,
+      expectedRecipientCount: 1,
+    });
     expect(await marketer.getData('/campaigns')).toMatchObject([expectedValues]);
   });
 });

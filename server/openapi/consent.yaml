@@ -42,8 +42,8 @@ schemas:
         type: boolean
   Consent:
     description: >-
-      The answer to a form's consent box, or null for someone who was never asked. Campaigns skip
-      `pending` and `declined`.
+      The answer to a form's consent box, or null for someone who was never asked. Campaigns and
+      sequences do not email `pending` and `declined`.
     type: [object, 'null']
     required: [status, wording, sourceName, answeredAt]
     properties:

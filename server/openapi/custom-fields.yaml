@@ -80,8 +80,9 @@ schemas:
       renamedOptions:
         description: >-
           Each `from` leaves `options`, and `to` is one of them, or null for a removal. Records,
-          rules, workflows, views and unsent campaigns follow. When it is omitted and `options`
-          keeps its length, a new option renames the one that it replaces at its index.
+          rules, workflows, views and unsent campaigns follow. Any other option that leaves
+          `options` is removed: records keep it, workflows that name it are disabled, and such
+          scheduled campaigns return to draft.
         type: array
         maxItems: 200
         items:

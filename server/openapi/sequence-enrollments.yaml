@@ -63,6 +63,11 @@ schemas:
       sequenceId: { $ref: 'common.yaml#/schemas/Id' }
       parentType: { type: string, enum: [lead, contact] }
       parentId: { $ref: 'common.yaml#/schemas/Id' }
+      overridesConsent:
+        description: >-
+          Emails a person whose `consent` is declined or pending, to follow up their own enquiry.
+          It never overrides a suppression.
+        type: boolean
   SequenceEnrollmentCreate:
     type: object
     allOf:
@@ -108,6 +113,7 @@ schemas:
             removed,
             merged,
             deleted,
+            no_consent,
             no_email,
             failed,
             null,
@@ -132,6 +138,7 @@ enumValues:
     - enroll
   ErrorCode:
     - ALREADY_ENROLLED
+    - CONSENT_DECLINED
     - LEAD_CLOSED
     - RECIPIENT_SUPPRESSED
   NotificationKind:

@@ -77,8 +77,10 @@ schemas:
         enum:
           - already_enrolled
           - automated_mail
+          - awaits_confirmation
           - form_mail_limit
           - lead_closed
+          - no_consent
           - no_email
           - suppressed
           - template_disabled

@@ -6,15 +6,16 @@ import { ENROLL_BULK_ACTION } from '../services/automation/sequences/enrollments
 import { enrollmentEntity, sequenceEntity } from '../services/automation/sequences/entities.js';
 import {
   applyDeliveryStatus,
+  applyPersonMerges,
   applyReplies,
   applySuppressions,
   applyTaskCompletions,
   resumeConfirmedEnrollments,
   stopClosedLeadEnrollments,
-  stopMergedEnrollments,
   stopRestoredEnrollments,
 } from '../services/automation/sequences/listeners.js';
 import { ENROLLMENT_DELETION_TASK } from '../services/automation/sequences/sequences.js';
+import { releaseHeldEmails } from '../services/automation/workflows/emailConsent.js';
 import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
@@ -39,8 +40,9 @@ export const automationFeature = {
     { entityNames: ['activities'], handleChanges: applyTaskCompletions },
     { entityNames: ['suppressions'], handleChanges: applySuppressions },
     { entityNames: ['leads'], handleChanges: stopClosedLeadEnrollments },
-    { entityNames: ['leads'], handleChanges: resumeConfirmedEnrollments },
-    { entityNames: ['sequence-enrollments'], handleChanges: stopMergedEnrollments },
+    { entityNames: ['leads', 'contacts'], handleChanges: resumeConfirmedEnrollments },
+    { entityNames: ['leads'], handleChanges: releaseHeldEmails },
+    { entityNames: ['sequence-enrollments'], handleChanges: applyPersonMerges },
     { entityNames: ['sequence-enrollments'], handleChanges: stopRestoredEnrollments },
   ],
 };

@@ -24,13 +24,13 @@ function isPageView({ method }) {
   return method === 'GET' || method === 'HEAD';
 }
 
-/** False for an API client, including one whose HTTP library asks for HTML by default. */
+/** A client that accepts any type gets JSON, as does an API call whose library asks for HTML. */
 export function isVisitorRequest(request) {
-  const prefersHtml = request.accepts(['json', 'html']) === 'html';
-  if (!PUBLIC_PATH_PATTERN.test(request.path)) {
-    return prefersHtml && isPageView(request) && !request.get('authorization');
-  }
-  return isPageView(request) ? request.accepts(['html', 'json']) !== 'json' : prefersHtml;
+  const isAnonymousPageView = isPageView(request) && !request.get('authorization');
+  return (
+    request.accepts(['json', 'html']) === 'html' &&
+    (PUBLIC_PATH_PATTERN.test(request.path) || isAnonymousPageView)
+  );
 }
 
 function getErrorPage(request, status) {

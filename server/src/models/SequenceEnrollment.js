@@ -13,5 +13,6 @@ export const SequenceEnrollment = defineSyncedModel('SequenceEnrollment', 'seque
   nextStepAt: DataTypes.DATE,
   hasReplied: DataTypes.BOOLEAN,
   formMailState: DataTypes.TEXT,
+  overridesConsent: DataTypes.BOOLEAN,
   awaitsConfirmation: DataTypes.BOOLEAN,
 });

@@ -12,12 +12,10 @@ import {
   useTheme,
 } from '../../design-system';
 import { hasSameContent } from '../../sync/confirmedValues';
+import { listLayouts } from './layouts';
 import { LayoutThumbnail } from './LayoutThumbnail';
 
-/**
- * Offers starting layouts to a form whose Markdown field `name` was empty when it opened. The
- * strings of `namespace` hold `layouts`, each with a `name`, Markdown `blocks` and other `values`.
- */
+/** Offers the layouts of `namespace` to a form whose Markdown field `name` was empty when it opened. */
 export function LayoutPicker({ form, name, namespace }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,8 +26,6 @@ export function LayoutPicker({ form, name, namespace }) {
     return null;
   }
 
-  // Merge fields have the same syntax as i18next's variables.
-  const layouts = t(`${namespace}:layouts`, { returnObjects: true, skipInterpolation: true });
   const getLayoutValues = (layout) => ({ ...layout.values, [name]: layout.blocks.join('\n\n') });
 
   function isUserInput(field) {
@@ -62,7 +58,7 @@ export function LayoutPicker({ form, name, namespace }) {
   return (
     <FieldFrame label={t('layoutPicker.title')}>
       <Row role="radiogroup" aria-label={t('layoutPicker.title')} align="flex-start">
-        {layouts.map((layout) => {
+        {listLayouts(namespace).map((layout) => {
           const isChosen = layout.name === chosenLayout?.name;
           const borderColor = isChosen ? colors.primary : colors.border;
           return (

@@ -7,6 +7,9 @@ import { addTags } from '../../utils/tags';
 const MAX_OPTION_COUNT = getContractSchema('CustomFieldFields.options').maxItems;
 const MAX_OPTION_LENGTH = getContractSchema('ShortText').maxLength;
 
+// A longer list counts as replaced, so that the user need not answer for each option.
+const MAX_UNDECIDED_OPTION_COUNT = 5;
+
 /** Casts text with one option on each line to an array without blank or repeated options. */
 const optionsRule = array()
   .transform((_value, text) => addTags([], text.split('\n')))
@@ -40,18 +43,14 @@ export function getCustomFieldFormValues({ name = '', type = 'text', options = [
 }
 
 /**
- * Returns `{ from, to }` for each option that is gone. `to` is the new option that most likely
- * replaced it, or null.
+ * Returns `{ from, to }` for each option that is gone. `to` is null for a removal, and undefined
+ * where only the user knows whether a new option renames it.
  */
-export function suggestRenames(oldOptions, newOptions) {
+export function listOptionChanges(oldOptions, newOptions) {
   const removedOptions = oldOptions.filter((option) => !newOptions.includes(option));
-  const addedOptions = newOptions.filter((option) => !oldOptions.includes(option));
-  if (removedOptions.length === 1 && addedOptions.length === 1) {
-    return [{ from: removedOptions[0], to: addedOptions[0] }];
-  }
+  const canBeRename =
+    removedOptions.length <= MAX_UNDECIDED_OPTION_COUNT &&
+    newOptions.some((option) => !oldOptions.includes(option));
 
-  return removedOptions.map((from) => {
-    const optionAtIndex = newOptions[oldOptions.indexOf(from)];
-    return { from, to: addedOptions.includes(optionAtIndex) ? optionAtIndex : null };
-  });
+  return removedOptions.map((from) => ({ from, to: canBeRename ? undefined : null }));
 }

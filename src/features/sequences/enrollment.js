@@ -7,6 +7,10 @@ export function isClosedLead(parentType, person) {
   return parentType === 'lead' && !isLeadOpen(person);
 }
 
+export function lacksConsent(sequence, { consent }) {
+  return Boolean(consent) && consent.status !== 'granted' && sequence.steps.some(isEmailStep);
+}
+
 /**
  * Returns a key of the "refusals" strings, or undefined. Only the server knows every opt-out.
  * @param {object[]} enrollments Those on the phone.
@@ -26,10 +30,13 @@ export function findRefusal(sequence, { parentType }, person, enrollments) {
   if (!person.email && sequence.steps.some(isEmailStep)) {
     return 'noEmail';
   }
-  return statuses.length > 0 ? 'ended' : undefined;
+  if (statuses.length > 0) {
+    return 'ended';
+  }
+  return lacksConsent(sequence, person) ? 'noConsent' : undefined;
 }
 
-/** @param {{ sequenceId: string, allowsRepeat?: boolean }} values */
+/** @param {{ sequenceId: string, allowsRepeat?: boolean, overridesConsent?: boolean }} values */
 export function queueEnrollment(edits, { parentType, getTitle }, person, values) {
   return edits.createRecord(
     'sequence-enrollments',

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeatureEntries } from '../../core/featureRegistry';
+import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useServerQuery } from '../../sync/useServerQuery';
@@ -17,6 +19,13 @@ export function useSequenceResults({ id, version }) {
 
 export function usePersonType(parentType) {
   return useFeatureEntries('recordTypes').find((type) => type.parentType === parentType);
+}
+
+/** Returns `openEmailPreview(step)`. */
+export function useEmailPreview() {
+  const navigation = useNavigation();
+  return ({ subject, body }) =>
+    navigation.navigate(ROUTES.TEMPLATE_PREVIEW, { template: { kind: 'workflow', subject, body } });
 }
 
 /** Returns a function that asks, and then stops `enrollment`. */

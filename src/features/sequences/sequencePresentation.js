@@ -25,6 +25,9 @@ const OUTCOMES_BY_FIGURE_BY_STEP_TYPE = {
   create_task: { tasks: ['open', 'done'], done: ['done'] },
 };
 
+// The minimum length passes over an abbreviation, as in "Call Dr. Lund".
+const FIRST_SENTENCE_PATTERN = /^.{20,}?[.?!](?=\s)/;
+
 const DAYS_KEY_BY_WEEKDAYS = { '1,2,3,4,5': 'weekdays', '1,2,3,4,5,6,7': 'everyDay' };
 
 export function isEmailStep(step) {
@@ -44,9 +47,10 @@ export function getStepTitle(step, sendWindow) {
   if (step.type === 'wait') {
     return t('sequences:waitTitle', { days: formatDays(step.days, sendWindow) });
   }
+  const firstSentence = FIRST_SENTENCE_PATTERN.exec(step.body)?.[0];
   return (
     labelMergeFields(step.subject ?? '') ||
-    getTemplateExcerpt(step) ||
+    getTemplateExcerpt({ body: firstSentence ?? step.body }) ||
     t(`sequences:stepTypes.${step.type}.name`)
   );
 }
@@ -134,6 +138,17 @@ export function listStepFigures(step, results) {
       filters: { stepResult: `${step.id}:${outcomes.join()}` },
     }))
     .filter(({ count }, index) => index < 2 || count > 0);
+}
+
+/** "212 sent · 41 replied". */
+export function describeStepResults(step, results) {
+  const figures = listStepFigures(step, results);
+  if (figures.every(({ count }) => count === 0)) {
+    return t(`sequences:stepTypes.${step.type}.noResults`);
+  }
+  return figures
+    .map(({ key, count }) => t(`sequences:figures.${key}.count`, { count }))
+    .join(' · ');
 }
 
 /** @returns {Figure[]} */

@@ -161,6 +161,31 @@ describe('after the first email', () => {
 });
 
 describe('results', () => {
+  const DELAYED_EMAIL_STEPS = [WAIT_STEP, buildEmailStep('Only')];
+
+  async function getReplyRate({ id }) {
+    return (await admin.getData(`/sequences/${id}/results`)).replyRate;
+  }
+
+  test('have no reply rate before an email has left', async () => {
+    const sequence = await createSequenceFixture(admin, { steps: DELAYED_EMAIL_STEPS });
+
+    await startLead(admin, sequence);
+
+    expect(await getReplyRate(sequence)).toBeNull();
+  });
+
+  test('leave a person who has had no email out of the reply rate', async () => {
+    const sequence = await createSequenceFixture(admin, { steps: DELAYED_EMAIL_STEPS });
+    const lead = await startLead(admin, sequence);
+    await runStepsAfterWait(admin, sequence);
+    await receiveReply(lead);
+
+    await startLead(admin, sequence);
+
+    expect(await getReplyRate(sequence)).toBe(1);
+  });
+
   test('count a reply after the last step', async () => {
     const sequence = await createSequenceFixture(admin, { steps: [buildEmailStep('Only')] });
 

@@ -121,6 +121,16 @@ describe('errors', () => {
     expect(response.text).toContain('That is too long');
   });
 
+  test.each([
+    '/public/logos/missing',
+    '/public/calendars/ended/meetings.ics',
+    '/public/forms/contact',
+  ])('a client that accepts any type gets JSON for %s', async (path) => {
+    const response = await createHttpClient().get(path).set('accept', '*/*');
+
+    expect(response.body).toHaveProperty('error.code');
+  });
+
   test('an API client whose library asks for HTML gets JSON', async () => {
     const response = await requestAsBrowser('get', '/leads').auth('expired', { type: 'bearer' });
 

@@ -4,7 +4,7 @@ import { finishBatchTasks, MULTI_BATCH_ROW_COUNT } from '../../helpers/batchTask
 import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
-import { buildWorkflowValues } from '../../helpers/workflowFixtures.js';
+import { buildWorkflowValues, createWorkflowFixture } from '../../helpers/workflowFixtures.js';
 
 let admin;
 let region;
@@ -121,7 +121,7 @@ describe('stored values', () => {
   });
 
   test.each([
-    [{ options: ['North', 'Southern'] }, 'Southern'],
+    [{ options: ['North', 'West'] }, 'South'],
     [{ options: ['North', 'East'], renamedOptions: [{ from: 'South', to: null }] }, 'South'],
     [{ options: ['North', 'East', 'West'] }, 'South'],
     [{ options: ['South', 'North'] }, 'South'],
@@ -150,7 +150,10 @@ describe('a phone that was offline during a rename', () => {
   });
 
   test('follows two renames', async () => {
-    await admin.updateRecord('custom-fields', await renameSouth(), { options: ['Sud', 'North'] });
+    await admin.updateRecord('custom-fields', await renameSouth(), {
+      options: ['Sud', 'North'],
+      renamedOptions: [{ from: 'Southern', to: 'Sud' }],
+    });
 
     expect(await getLeadOption(await createLeadIn('South'))).toBe('Sud');
   });
@@ -192,4 +195,39 @@ test('a former name can become an option of its own', async () => {
   await admin.updateRecord('custom-fields', await renameSouth(), { options });
 
   expect(await getLeadOption(await createLeadIn('South'))).toBe('South');
+});
+
+describe('removing an option', () => {
+  const removeSouth = () =>
+    admin.updateRecord('custom-fields', region, { options: ['North', 'West'] });
+
+  test.each([
+    ['disables a workflow that names it', 'South', removeSouth, false],
+    ['keeps a workflow that names another', 'North', removeSouth, true],
+    ['keeps a workflow when it is renamed', 'South', renameSouth, true],
+  ])('%s', async (_description, value, changeOptions, expectedEnabled) => {
+    const conditions = [{ field, operator: 'not_equals', value }];
+    const { id } = await createWorkflowFixture(admin, { conditions });
+
+    await changeOptions();
+
+    expect(await admin.getData(`/workflows/${id}`)).toHaveProperty('enabled', expectedEnabled);
+  });
+
+  test('returns a scheduled campaign that names it to draft', async () => {
+    const segment = { conditions: [{ field, operator: 'not_equals', value: 'South' }] };
+    const { id } = await admin.createRecord('campaigns', { name: 'News', segment });
+    await queryWorkspace(
+      admin,
+      `UPDATE campaigns SET state = 'scheduled', scheduled_at = now() + interval '1 day'
+       WHERE workspace_id = $workspaceId`,
+    );
+
+    await removeSouth();
+
+    expect(await admin.getData(`/campaigns/${id}`)).toMatchObject({
+      state: 'draft',
+      errorCode: 'AUDIENCE_OUTDATED',
+    });
+  });
 });

@@ -52,3 +52,11 @@ test("does not resume a campaign that was paused since the draft's confirmation"
 
   expect(response.body.error.code).toBe('VERSION_OUTDATED');
 });
+
+test("refuses a layout's button that has no address", async () => {
+  await admin.updateRecord('campaigns', campaign, { body: '[Claim the offer](# "button")' });
+
+  const response = await requestSend(admin, campaign);
+
+  expect(response.body.error.code).toBe('BUTTON_URL_REQUIRED');
+});

@@ -130,6 +130,12 @@ describe('a campaign to three leads that is spread over days of two', () => {
     expect(await waitForCampaignState(admin, campaign, 'sent')).toHaveProperty('stats.sent', 3);
   });
 
+  test("does not count an unscheduled rest towards the plan's month", async () => {
+    await readData(admin.http.post(`/campaigns/${campaign.id}/unschedule`));
+
+    expect(await admin.getData('/plan')).toHaveProperty('usage.campaignMailCount', 2);
+  });
+
   test('ends when its rest is unscheduled', async () => {
     await readData(admin.http.post(`/campaigns/${campaign.id}/unschedule`));
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
+import { listLayouts, listRemainingSamples } from '../../../core/content/layouts';
 import { createMarketingWorkspace } from './campaignFixtures';
 import { createSocialWorkspace } from '../../social/__tests__/socialFixtures';
 
@@ -75,6 +76,27 @@ test('a layout asks before it replaces typed text', async () => {
   await chooseOption('Offer');
 
   expect(await screen.findByText('Start over with this layout?')).toBeOnTheScreen();
+});
+
+test.each(['campaigns', 'landingPages'])(
+  'finds every sample in the layouts of %s',
+  async (namespace) => {
+    await renderCampaignEditor();
+
+    for (const { blocks, values, samples } of listLayouts(namespace)) {
+      expect(listRemainingSamples(namespace, [...blocks, ...Object.values(values)])).toEqual(
+        samples,
+      );
+    }
+  },
+);
+
+test("the confirmation of a send names a layout's remaining example text", async () => {
+  await renderCampaignEditor({ body: 'Use the code **SAVE20** by Monday.' });
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText('“SAVE20”')).toBeOnTheScreen();
 });
 
 test('refuses to send a button that has no address', async () => {

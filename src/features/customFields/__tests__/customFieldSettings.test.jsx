@@ -137,23 +137,25 @@ describe('retyping an option', () => {
     return workspace;
   }
 
-  test('sends a rename', async () => {
-    const workspace = await retypeOption();
+  test('cannot be saved before the user decides', async () => {
+    await retypeOption();
 
-    await pressButton('Save options');
+    await screen.findByText('Renamed, or removed?');
 
-    const renamedOptions = [{ from: 'South', to: 'Southern' }];
-    await waitFor(() => expect(workspace.listSentPayloads()).toMatchObject([{ renamedOptions }]));
+    expect(screen.queryByRole('button', { name: 'Save options' })).toBeNull();
   });
 
-  test('sends a removal when the user chooses no replacement', async () => {
+  test.each([
+    ['Rename it to “Southern”', 'Southern'],
+    ['Remove it from the list', null],
+  ])('sends the choice "%s"', async (label, to) => {
     const workspace = await retypeOption();
 
-    await pressButton(/Becomes “Southern”/);
-    await chooseOption(/^Nothing/);
+    await pressButton('Rename or remove');
+    await chooseOption(label);
     await pressButton('Save options');
 
-    const renamedOptions = [{ from: 'South', to: null }];
+    const renamedOptions = [{ from: 'South', to }];
     await waitFor(() => expect(workspace.listSentPayloads()).toMatchObject([{ renamedOptions }]));
   });
 });

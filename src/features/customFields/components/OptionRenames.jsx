@@ -1,42 +1,62 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DependentsNotice } from '../../../core/dependents/DependentsNotice';
-import { toTextOptions } from '../../../core/lists/filters/customFieldRules';
 import { Button, ListGroup, ListItem, useDialogs } from '../../../design-system';
 
 /** Sheet content that resolves to `{ from, to }` for each option that is gone. */
-export function OptionRenames({ customFieldId, options, suggestedRenames, closeSheet }) {
+export function OptionRenames({ customField, options, initialChanges, closeSheet }) {
   const { t } = useTranslation('customFields');
   const { chooseOption } = useDialogs();
-  const [renames, setRenames] = useState(suggestedRenames);
+  const [changes, setChanges] = useState(initialChanges);
+  const undecidedChange = changes.find(({ to }) => to === undefined);
 
   async function chooseReplacement({ from, to }) {
+    const isAdded = (name) => !customField.options.includes(name);
+    const toRenameOption = (name) => ({
+      value: name,
+      label: t(isAdded(name) ? 'renames.rename' : 'renames.merge', { option: name }),
+    });
     const option = await chooseOption({
       title: t('renames.choiceTitle', { option: from }),
-      options: [...toTextOptions(options), { value: null, label: t('renames.noReplacement') }],
+      options: [
+        ...options.filter(isAdded).map(toRenameOption),
+        { value: null, label: t('renames.remove') },
+        ...options.filter((name) => !isAdded(name)).map(toRenameOption),
+      ],
       selectedValue: to,
     });
     if (option) {
-      setRenames(
-        renames.map((other) => (other.from === from ? { from, to: option.value } : other)),
+      setChanges(
+        changes.map((other) => (other.from === from ? { from, to: option.value } : other)),
       );
     }
+  }
+
+  function describeChange({ to }) {
+    if (to === undefined) {
+      return t('renames.undecided');
+    }
+    return to ? t('renames.renamed', { option: to }) : t('renames.removed');
   }
 
   return (
     <>
       <ListGroup>
-        {renames.map(({ from, to }) => (
+        {changes.map((change) => (
           <ListItem
-            key={from}
-            title={from}
-            description={to ? t('renames.renamed', { option: to }) : t('renames.removed')}
-            onPress={() => chooseReplacement({ from, to })}
+            key={change.from}
+            title={change.from}
+            description={describeChange(change)}
+            onPress={() => chooseReplacement(change)}
           />
         ))}
       </ListGroup>
-      <DependentsNotice ids={[customFieldId]} staysAvailable />
-      <Button label={t('renames.confirm')} onPress={() => closeSheet(renames)} />
+      <DependentsNotice ids={[customField.id]} staysAvailable />
+      {undecidedChange ? (
+        <Button label={t('renames.decide')} onPress={() => chooseReplacement(undecidedChange)} />
+      ) : (
+        <Button label={t('renames.confirm')} onPress={() => closeSheet(changes)} />
+      )}
       <Button
         variant="tonal"
         tone="neutral"

@@ -18,7 +18,11 @@ import {
 import { useEditedRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { OptionRenames } from '../components/OptionRenames';
-import { customFieldResolver, getCustomFieldFormValues, suggestRenames } from '../customFieldForm';
+import {
+  customFieldResolver,
+  getCustomFieldFormValues,
+  listOptionChanges,
+} from '../customFieldForm';
 import { useCustomFieldEdits, useCustomFields } from '../hooks';
 
 function TypeField({ form }) {
@@ -59,16 +63,16 @@ function CustomFieldEditor({ entity, customField }) {
 
   /** Resolves to undefined when the user cancels. */
   function confirmRenames(options) {
-    const suggestedRenames = suggestRenames(customField?.options ?? [], options);
-    if (suggestedRenames.length === 0) {
+    const initialChanges = listOptionChanges(customField?.options ?? [], options);
+    if (initialChanges.length === 0) {
       return [];
     }
     return showSheet(OptionRenames, {
-      title: t('renames.title', { count: suggestedRenames.length }),
+      title: t('renames.title', { count: initialChanges.length }),
       subtitle: t('renames.subtitle'),
-      customFieldId: customField.id,
+      customField,
       options,
-      suggestedRenames,
+      initialChanges,
     });
   }
 

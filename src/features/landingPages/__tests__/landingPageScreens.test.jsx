@@ -56,6 +56,15 @@ describe('a new page', () => {
     ).toBeOnTheScreen();
   });
 
+  test("asks before it publishes a layout's example prices", async () => {
+    await pressControl('radio', 'Prices');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText(/“Team Up to ten 99”/)).toBeOnTheScreen();
+    expect(workspace.listSentPayloads()).toEqual([]);
+  });
+
   test('refuses the slug of another page', async () => {
     await fillField('Page address', 'spring-offer');
 

@@ -5,6 +5,7 @@ import { Button, layoutStyles, Row, useAction, useFeedback } from '../../../desi
 import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { usePagePublication } from '../hooks';
+import { useSampleConfirmation } from '../useSampleConfirmation';
 
 export function PageFooter({ page }) {
   const { t } = useTranslation('landingPages');
@@ -12,14 +13,17 @@ export function PageFooter({ page }) {
   const isOffline = useIsOffline();
   const { showSuccess } = useFeedback();
   const requestPublication = usePagePublication();
+  const confirmSamples = useSampleConfirmation(page);
 
   const editAction = {
     label: t('detail.edit'),
     onPress: () => navigation.navigate(ROUTES.LANDING_PAGE_FORM, { id: page.id }),
   };
   const [publishPage, isPublishing] = useAction(async () => {
-    await requestPublication(page);
-    showSuccess(t('publish.done'));
+    if (await confirmSamples(page)) {
+      await requestPublication(page);
+      showSuccess(t('publish.done'));
+    }
   });
 
   if (page.published) {

@@ -17,6 +17,7 @@ import { useEditedRecord } from '../../../sync/useRecord';
 import { PageInputs } from '../components/PageInputs';
 import { useOpenPreview, usePagePublication, useSlugCheck } from '../hooks';
 import { getPageFormValues, NEW_PAGE_LOCAL_VALUES, pageResolver } from '../pageForm';
+import { useSampleConfirmation } from '../useSampleConfirmation';
 
 const FIELDS_BY_ERROR_CODE = { SLUG_TAKEN: 'slug' };
 
@@ -34,6 +35,7 @@ function PageEditor({ page }) {
   });
   const assertSlugAvailable = useSlugCheck(recordId);
   const requestPublication = usePagePublication();
+  const confirmSamples = useSampleConfirmation(page);
   const closeEditor = useCloseEditor(ROUTES.LANDING_PAGE_DETAIL, recordId);
 
   async function savePage(values) {
@@ -43,15 +45,24 @@ function PageEditor({ page }) {
     closeEditor();
   }
 
+  async function savePublishedPage(values) {
+    if (await confirmSamples(values)) {
+      await savePage(values);
+    }
+  }
+
   async function publishPage(values) {
     assertSlugAvailable(values.slug);
+    if (!(await confirmSamples(values))) {
+      return;
+    }
     await submitDraft(values, () => requestPublication({ id: recordId, ...values }));
     showSuccess(t('publish.done'));
     closeEditor();
   }
 
   const submitProps = page?.published
-    ? { submitLabel: t('editor.saveChanges'), onSubmit: savePage }
+    ? { submitLabel: t('editor.saveChanges'), onSubmit: savePublishedPage }
     : {
         submitLabel: t('publish.action'),
         onSubmit: publishPage,

@@ -70,6 +70,12 @@ describe('the sequence screen', () => {
     expect(await screen.findByText('Stopped: they replied')).toBeOnTheScreen();
   });
 
+  test('shows no zeros for a step that has not run', async () => {
+    await renderSequenceScreen('SequenceDetail');
+
+    expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
+  });
+
   test('pauses the sequence', async () => {
     const workspace = await renderSequenceScreen('SequenceDetail');
 
@@ -170,6 +176,26 @@ describe('enrolling', () => {
     await pressButton('Add to sequence');
 
     expect(await waitForPayloads(workspace)).toMatchObject([workspace.enrollmentValues]);
+  });
+
+  test('a person shows the steps of the only sequence at once', async () => {
+    const workspace = await createSequenceWorkspace();
+
+    await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+
+    expect(await screen.findByText('Call them')).toBeOnTheScreen();
+  });
+
+  test('a person without consent needs "Add anyway"', async () => {
+    const workspace = await createSequenceWorkspace();
+    const answeredAt = '2027-01-04T09:00:00.000Z';
+    const consent = { status: 'declined', wording: 'Send me news', sourceName: 'Demo', answeredAt };
+    workspace.saveRecord('leads', { id: workspace.lead.id, consent });
+    await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+
+    await pressButton('Add anyway');
+
+    expect(await waitForPayloads(workspace)).toMatchObject([{ overridesConsent: true }]);
   });
 
   test('a person again needs "Start again"', async () => {

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MarkdownField } from '../../../core/content/MarkdownField';
-import * as ROUTES from '../../../core/routes';
 import {
   Button,
   Column,
@@ -16,6 +14,7 @@ import {
   useDialogs,
   useTheme,
 } from '../../../design-system';
+import { useEmailPreview } from '../hooks';
 import { MERGE_FIELDS } from '../sequenceForm';
 import { APPEARANCE_BY_STEP_TYPE, formatDays, getStepTitle } from '../sequencePresentation';
 
@@ -23,14 +22,11 @@ const WAIT_DAY_COUNTS = [1, 2, 3, 4, 5, 7, 10, 14, 21, 30, 60];
 
 function EmailInputs({ form, path, isFirstEmail }) {
   const { t } = useTranslation('sequences');
-  const navigation = useNavigation();
+  const openEmailPreview = useEmailPreview();
 
   async function openPreview() {
     if (await form.trigger([`${path}.subject`, `${path}.body`], { shouldFocus: true })) {
-      const { subject, body } = form.getValues(path);
-      navigation.navigate(ROUTES.TEMPLATE_PREVIEW, {
-        template: { kind: 'workflow', subject, body },
-      });
+      openEmailPreview(form.getValues(path));
     }
   }
 

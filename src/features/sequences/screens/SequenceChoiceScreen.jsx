@@ -2,26 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import {
   Button,
   ChoiceRow,
+  Column,
   EmptyState,
   ListGroup,
   Notice,
   RecordFallbackScreen,
   RecordList,
   Screen,
+  SectionTitle,
+  spacing,
   useAction,
   useFeedback,
 } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
-import { findRefusal, listSequenceOptions, queueEnrollment } from '../enrollment';
-import { usePersonType } from '../hooks';
-import { describeStart } from '../sequencePresentation';
+import { StepList } from '../components/StepList';
+import { findRefusal, lacksConsent, listSequenceOptions, queueEnrollment } from '../enrollment';
+import { useEmailPreview, usePersonType } from '../hooks';
+import { describeStart, isEmailStep } from '../sequencePresentation';
+
+// A member who adds one person can overrule these refusals.
+const BUTTON_KEY_BY_REFUSAL = { ended: 'enrollment.repeat', noConsent: 'enrollment.override' };
 
 function EnrollmentFooter({ sequence, recordType, person }) {
   const { t } = useTranslation('sequences');
@@ -29,30 +37,52 @@ function EnrollmentFooter({ sequence, recordType, person }) {
   const edits = useRecordEdits();
   const { showSuccess } = useFeedback();
   const enrollments = useRecordList('sequence-enrollments', { parentId: person.id }).records;
-  const refusal = sequence && findRefusal(sequence, recordType, person, enrollments);
+  const refusal = findRefusal(sequence, recordType, person, enrollments);
   const allowsRepeat = refusal === 'ended';
+  const canEnroll = !refusal || refusal in BUTTON_KEY_BY_REFUSAL;
+  const overridesConsent = canEnroll && lacksConsent(sequence, person);
+  const warnings = [...new Set([refusal, overridesConsent && 'noConsent'])]
+    .filter(Boolean)
+    .map((key) => t(`refusals.${key}.message`));
 
   const [enrollPerson, isEnrolling] = useAction(async () => {
-    await queueEnrollment(edits, recordType, person, { sequenceId: sequence.id, allowsRepeat });
+    const values = { sequenceId: sequence.id, allowsRepeat, overridesConsent };
+    await queueEnrollment(edits, recordType, person, values);
     showSuccess(t('enrollment.added', { subject: t(recordType.labelKey) }));
     navigation.goBack();
   });
 
   return (
     <>
-      {sequence && !isEnrolling && (
+      {!isEnrolling && (
         <Notice
           tone={refusal ? 'warning' : 'info'}
-          message={refusal ? t(`refusals.${refusal}.message`) : describeStart(sequence)}
+          message={warnings.join(' ') || describeStart(sequence)}
         />
       )}
       <Button
-        label={t(allowsRepeat ? 'enrollment.repeat' : 'enrollment.add')}
-        disabled={!sequence || (Boolean(refusal) && !allowsRepeat)}
+        label={t(BUTTON_KEY_BY_REFUSAL[refusal] ?? 'enrollment.add')}
+        disabled={!canEnroll}
         isLoading={isEnrolling}
         onPress={enrollPerson}
       />
     </>
+  );
+}
+
+/** Shows what goes out in the owner's name, before it does. */
+function StepPreview({ sequence }) {
+  const { t } = useTranslation('sequences');
+  const openEmailPreview = useEmailPreview();
+
+  return (
+    <Column gap="md" style={styles.steps}>
+      <SectionTitle title={t('fields.steps')} />
+      <StepList
+        sequence={sequence}
+        getPressHandler={(step) => (isEmailStep(step) ? () => openEmailPreview(step) : undefined)}
+      />
+    </Column>
   );
 }
 
@@ -63,9 +93,10 @@ export function SequenceChoiceScreen({ navigation, route }) {
   const recordType = usePersonType(route.params.parentType);
   const query = useRecord(recordType.entity, route.params.parentId);
   const list = useRecordList('sequences');
-  const [sequenceId, setSequenceId] = useState(list.total === 1 ? list.records[0].id : undefined);
+  const [chosenId, setChosenId] = useState(undefined);
   const options = listSequenceOptions(list.records);
-  const sequence = list.records.find(({ id }) => id === sequenceId);
+  const sequence =
+    options.length === 1 ? list.records[0] : list.records.find(({ id }) => id === chosenId);
 
   if (!query.record) {
     return <RecordFallbackScreen title={t('enrollment.add')} query={query} />;
@@ -75,7 +106,7 @@ export function SequenceChoiceScreen({ navigation, route }) {
       title={t('enrollment.add')}
       subtitle={recordType.getTitle(query.record)}
       footer={
-        options.length > 0 && (
+        sequence && (
           <EnrollmentFooter sequence={sequence} recordType={recordType} person={query.record} />
         )
       }
@@ -87,11 +118,12 @@ export function SequenceChoiceScreen({ navigation, route }) {
           <ListGroup>
             <ChoiceRow
               option={item}
-              isSelected={item.value === sequenceId}
-              onPress={() => setSequenceId(item.value)}
+              isSelected={item.value === sequence?.id}
+              onPress={() => setChosenId(item.value)}
             />
           </ListGroup>
         )}
+        ListFooterComponent={sequence && <StepPreview sequence={sequence} />}
         emptyState={
           <EmptyState
             icon={Route}
@@ -106,3 +138,7 @@ export function SequenceChoiceScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { paddingTop: spacing.xl },
+});

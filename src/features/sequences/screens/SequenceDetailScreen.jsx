@@ -33,7 +33,7 @@ import { useRecordEdits } from '../../../sync/syncHooks';
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordDeletion } from '../../../sync/useRecordDeletion';
 import { formatNumber, formatRate, MISSING_VALUE } from '../../../utils/numbers';
-import { StepResults } from '../components/StepResults';
+import { StepList } from '../components/StepList';
 import { useSequenceResults } from '../hooks';
 import { describeSendWindow } from '../sequencePresentation';
 
@@ -145,7 +145,13 @@ function SequenceDetail({ sequence }) {
           <Notice tone="warning" title={t('paused')} message={t('pausedHint')} />
         )}
         <ResultTiles sequence={sequence} query={query} />
-        <StepResults sequence={sequence} results={query.data} />
+        <StepList
+          sequence={sequence}
+          results={query.data}
+          getPressHandler={(step) => () =>
+            navigation.push(ROUTES.SEQUENCE_PEOPLE, { id: sequence.id, stepId: step.id })
+          }
+        />
       </ScrollContent>
     </Screen>
   );

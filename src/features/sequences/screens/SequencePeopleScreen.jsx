@@ -16,7 +16,7 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { EnrollmentItem } from '../components/EnrollmentItem';
-import { usePersonType, useSequenceResults } from '../hooks';
+import { useEmailPreview, usePersonType, useSequenceResults } from '../hooks';
 import { getStepTitle, listSequenceFigures, listStepFigures } from '../sequencePresentation';
 
 function PersonRow({ enrollment, sequence }) {
@@ -39,7 +39,7 @@ function PersonRow({ enrollment, sequence }) {
 
 function SequencePeople({ sequence, stepId, initialTabKey }) {
   const { t } = useTranslation('sequences');
-  const navigation = useNavigation();
+  const openEmailPreview = useEmailPreview();
   const [tabKey, setTabKey] = useState(initialTabKey);
   const { data: results } = useSequenceResults(sequence);
 
@@ -54,8 +54,7 @@ function SequencePeople({ sequence, stepId, initialTabKey }) {
   const previewAction = step?.type === 'send_email' && {
     icon: Eye,
     label: t('preview'),
-    onPress: () =>
-      navigation.navigate(ROUTES.TEMPLATE_PREVIEW, { template: { ...step, kind: 'workflow' } }),
+    onPress: () => openEmailPreview(step),
   };
 
   return (

@@ -13,12 +13,18 @@ export async function findSuppressionOutcome(context, person) {
 }
 
 /** Returns the `stopReason` that keeps a lead or contact out of `sequence`, or null. */
-export async function findStopReason(context, sequence, { type, record }) {
+export async function findStopReason(context, sequence, { type, record }, { overridesConsent }) {
   if (type === 'lead' && !OPEN_LEAD_STATUSES.includes(record.status)) {
     return record.status;
   }
   if (!sequence.steps.some(isEmailStep)) {
     return null;
   }
-  return record.email ? findSuppressionOutcome(context, record) : 'no_email';
+  if (!record.email) {
+    return 'no_email';
+  }
+  if (record.consent?.status === 'declined' && !overridesConsent) {
+    return 'no_consent';
+  }
+  return findSuppressionOutcome(context, record);
 }

@@ -20,6 +20,7 @@ import { addSequenceEvent, lockEnrollment, scheduleNextStep, stopEnrollment } fr
 const REFUSAL_BY_STOP_REASON = {
   converted: 'lead_closed',
   disqualified: 'lead_closed',
+  no_consent: 'no_consent',
   no_email: 'no_email',
   bounced: 'suppressed',
   unsubscribed: 'suppressed',
@@ -28,6 +29,7 @@ const REFUSAL_BY_STOP_REASON = {
 const ERROR_CODE_BY_REFUSAL = {
   already_enrolled: 'ALREADY_ENROLLED',
   lead_closed: 'LEAD_CLOSED',
+  no_consent: 'CONSENT_DECLINED',
   no_email: 'RECIPIENT_EMAIL_MISSING',
   suppressed: 'RECIPIENT_SUPPRESSED',
 };
@@ -54,15 +56,16 @@ async function isAlreadyEnrolled(context, person, { sequenceId, allowsRepeat }) 
 
 /**
  * @param {import('../../core/timeline/activities.js').Parent} parent A lead or a contact.
- * @param {{ sequenceId: string, id?: string, allowsRepeat?: boolean }} values
+ * @param {object} values The contract's SequenceEnrollmentCreate, without the parent.
  * @returns {Promise<{ enrollment: object } | { refusal: keyof ERROR_CODE_BY_REFUSAL }>}
  */
-export async function enrollPerson(context, parent, { id, sequenceId, allowsRepeat }) {
+export async function enrollPerson(context, parent, values) {
+  const { id, sequenceId, allowsRepeat, overridesConsent = false } = values;
   const sequence = await lockSequence(context, sequenceId);
   if (await isAlreadyEnrolled(context, parent.record, { sequenceId: sequence.id, allowsRepeat })) {
     return { refusal: 'already_enrolled' };
   }
-  const stopReason = await findStopReason(context, sequence, parent);
+  const stopReason = await findStopReason(context, sequence, parent, { overridesConsent });
   if (stopReason) {
     return { refusal: REFUSAL_BY_STOP_REASON[stopReason] };
   }
@@ -71,6 +74,7 @@ export async function enrollPerson(context, parent, { id, sequenceId, allowsRepe
     ...buildParentValues(parent),
     id,
     sequenceId,
+    overridesConsent,
     byMemberId: context.actor.member?.id,
     formMailState: context.formMailState,
   });

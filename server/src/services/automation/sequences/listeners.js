@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { orderBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { SequenceEnrollment } from '../../../models/SequenceEnrollment.js';
+import { listNewlyConsentingIds } from '../../core/people/consent.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { isRelayFailure } from '../../mail/delivery/deliveryFailures.js';
 import { isSameSubject } from '../../mail/messages/subjects.js';
@@ -14,6 +15,7 @@ import {
   listPersonIds,
 } from './enrollmentLookup.js';
 import { lockEnrollment, saveEnrollment, scheduleNextStep, stopEnrollment } from './progress.js';
+import { SENT_EMAIL_OUTCOMES } from './steps.js';
 
 // An opt-out counts for a completed enrollment's last email for this long.
 const OPT_OUT_ATTRIBUTION_DAYS = 7;
@@ -36,7 +38,7 @@ function replaceOutcome({ stepResults }, activityId, outcome) {
 /** Credits the last email that left, unless the person has already responded to it. */
 function replaceLastEmailOutcome(enrollment, outcome) {
   const lastResult = enrollment.stepResults.findLast((result) =>
-    ['sent', 'replied', 'bounced', 'unsubscribed'].includes(result.outcome),
+    SENT_EMAIL_OUTCOMES.includes(result.outcome),
   );
   return lastResult?.outcome === 'sent'
     ? replaceOutcome(enrollment, lastResult.activityId, outcome)
@@ -144,26 +146,24 @@ export async function stopClosedLeadEnrollments(context, events) {
   }
 }
 
-export async function resumeConfirmedEnrollments(context, events) {
-  const parentId = events
-    .filter(
-      ({ before, after }) =>
-        before?.consent?.status === 'pending' && after?.consent.status === 'granted',
-    )
-    .map(({ after }) => after.id);
-  if (parentId.length === 0) {
-    return;
-  }
-
+async function resumeEnrollments(context, parentId) {
   const where = { parentId, status: 'active', awaitsConfirmation: true };
   for (const state of await lockEnrollments(context, where)) {
-    await saveEnrollment(context, state.enrollment, { awaitsConfirmation: false });
-    await scheduleNextStep(context, state, state.enrollment.stepResults);
+    if (state.parent.record.consent?.status === 'granted') {
+      await saveEnrollment(context, state.enrollment, { awaitsConfirmation: false });
+      await scheduleNextStep(context, state, state.enrollment.stepResults);
+    }
+  }
+}
+
+export async function resumeConfirmedEnrollments(context, events) {
+  for (const personId of listNewlyConsentingIds(events)) {
+    await resumeEnrollments(context, personId);
   }
 }
 
 /** When a merge gives a person two enrollments in one sequence, the more advanced one continues. */
-export async function stopMergedEnrollments(context, events) {
+export async function applyPersonMerges(context, events) {
   const moves = events.filter(
     ({ op, before, after }) => op === 'update' && before.parentId !== after.parentId,
   );
@@ -176,6 +176,8 @@ export async function stopMergedEnrollments(context, events) {
     for (const state of orderBy(states, [countResults], ['desc']).slice(1)) {
       await stopEnrollment(context, state, 'merged');
     }
+    // The survivor can have the consent that the duplicate had yet to confirm.
+    await resumeEnrollments(context, parentId);
   }
 }
 

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { Op } from 'sequelize';
 import { logger } from '../../../config/logger.js';
@@ -22,6 +23,9 @@ const STEP_INTERVAL_MS = 200;
 
 const MAIL_LIMIT_RETRY_HOURS = 1;
 
+// A confirmation link works for this long.
+const CONFIRMATION_TIMEOUT_DAYS = 30;
+
 /** Rolls back a step whose email is past the daily mail limit. */
 class MailLimitError extends Error {}
 
@@ -42,10 +46,19 @@ async function stopAndNotify(context, state, stopReason) {
   );
 }
 
+/** A confirmation resumes the enrollment, so one that is due again has timed out. */
+function waitForConfirmation(context, state) {
+  if (state.enrollment.awaitsConfirmation) {
+    return stopEnrollment(context, state, 'no_consent');
+  }
+  const nextStepAt = addDays(context.editedAt, CONFIRMATION_TIMEOUT_DAYS);
+  return saveEnrollment(context, state.enrollment, { awaitsConfirmation: true, nextStepAt });
+}
+
 /** The enrollment continues when the relay has accepted the email; see applyDeliveryStatus. */
 async function executeEmailStep(context, state, step) {
-  if (state.enrollment.formMailState && state.parent.record.consent?.status === 'pending') {
-    await saveEnrollment(context, state.enrollment, { awaitsConfirmation: true, nextStepAt: null });
+  if (state.parent.record.consent?.status === 'pending' && !state.enrollment.overridesConsent) {
+    await waitForConfirmation(context, state);
     return;
   }
 
@@ -71,7 +84,7 @@ async function executeTaskStep(context, state, step) {
 async function executeNextStep(context, state) {
   const { enrollment, sequence, parent } = state;
 
-  const stopReason = await findStopReason(context, sequence, parent);
+  const stopReason = await findStopReason(context, sequence, parent, enrollment);
   if (stopReason === 'no_email') {
     return stopAndNotify(context, state, stopReason);
   }

@@ -4,6 +4,8 @@ import { ValidationError } from '../../../errors.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { assertMergeFieldsKnown, PERSON_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
 
+export const SENT_EMAIL_OUTCOMES = ['sent', 'replied', 'bounced', 'unsubscribed'];
+
 const CONTENT_FIELDS_BY_STEP_TYPE = {
   send_email: ['subject', 'body'],
   wait: ['days'],

@@ -11,6 +11,7 @@ import { normalizeTags, truncateName } from '../../core/records/normalization.js
 import { getRecord } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { enrollPerson } from '../sequences/enrollments.js';
+import { findConsentSkipReason } from './emailConsent.js';
 import { buildEmailOutcome } from './emailSteps.js';
 
 const REASON_FIELD_BY_STATUS = { disqualified: 'disqualifyReason', lost: 'lostReason' };
@@ -71,6 +72,10 @@ async function sendEmail(context, { entity, record }, { templateId }) {
   const template = await getRecord(context, Template, templateId);
   if (!template.enabled) {
     return { skipReason: 'template_disabled' };
+  }
+  const skipReason = findConsentSkipReason(context, record);
+  if (skipReason) {
+    return { skipReason };
   }
   return sendTemplateEmail(context, { type: entity.parentType, record }, template);
 }

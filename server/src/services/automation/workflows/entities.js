@@ -28,6 +28,7 @@ export const workflowEntity = {
   ],
   dependent: {
     customFieldClauses: [{ path: 'conditions' }, { path: 'actions' }],
+    handleOptionLoss: disableBrokenWorkflow,
     lossHandlers: {
       'capture-sources': disableBrokenWorkflow,
       'custom-fields': disableBrokenWorkflow,

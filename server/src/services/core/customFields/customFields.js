@@ -9,6 +9,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../records/recordStore.js';
+import { applyOptionRemovals } from './optionRemovals.js';
 import { applyOptionRenames, buildFormerOptions } from './optionRenames.js';
 
 const MAX_CUSTOM_FIELD_COUNT = 200;
@@ -76,5 +77,6 @@ export async function updateCustomField(context, customField, { renamedOptions =
   if (!isEqual(savedField.formerOptions, customField.formerOptions)) {
     await applyOptionRenames(context, savedField);
   }
+  await applyOptionRemovals(context, savedField, customField.options);
   return savedField;
 }

@@ -1,4 +1,5 @@
 import { isPlainObject, mapValues, omit, pick, uniq } from 'es-toolkit';
+import get from 'es-toolkit/compat/get';
 import { CustomField } from '../../../models/CustomField.js';
 import { getCurrentOption, getCustomFieldPath } from '../records/customFieldValues.js';
 import { queryPreparedRows } from '../records/rowStatements.js';
@@ -47,13 +48,13 @@ export function replaceFormerOptions(entity, values, customField) {
   return currentValues;
 }
 
-function inferRenames(oldOptions, newOptions) {
-  if (oldOptions.length !== newOptions.length) {
-    return [];
-  }
-  return oldOptions
-    .map((from, index) => ({ from, to: newOptions[index] }))
-    .filter(({ from, to }) => !newOptions.includes(from) && !oldOptions.includes(to));
+/** Lists the options of `customField` that the clauses of a dependent name. */
+export function listNamedOptions({ dependent }, record, customField) {
+  return dependent.customFieldClauses.flatMap(({ path, fieldKey = 'field', optionKey = 'value' }) =>
+    (path ? get(record, path, []) : [record])
+      .filter((clause) => clause[fieldKey] === getCustomFieldPath(customField))
+      .flatMap((clause) => clause[optionKey]),
+  );
 }
 
 /** An edit of the options must not bring back a name that was renamed since its base values. */
@@ -61,7 +62,7 @@ function resolveOptionsEdit(customField, { payload, baseValues }) {
   const baseOptions = Array.isArray(baseValues.options) ? baseValues.options : customField.options;
   const toCurrentName = (option) =>
     baseOptions.includes(option) ? getCurrentOption(customField, option) : option;
-  const renames = payload.renamedOptions ?? inferRenames(baseOptions, payload.options);
+  const renames = payload.renamedOptions ?? [];
 
   return {
     payload: {

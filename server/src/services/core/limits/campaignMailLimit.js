@@ -38,3 +38,13 @@ export async function consumeMonthlyMails(context, recipientCount) {
   );
   await assertWithinLimit(context, totalCount - recipientCount, recipientCount);
 }
+
+/** For the recipients that a campaign that started at `startTime` will no longer mail. */
+export async function refundMonthlyMails(context, recipientCount, startTime) {
+  await queryRows(
+    context,
+    `UPDATE campaign_mail_usage SET recipient_count = greatest(0, recipient_count - $recipientCount)
+     WHERE workspace_id = $workspaceId AND month = $month`,
+    { month: getWorkspaceMonth(context.workspace, startTime), recipientCount },
+  );
+}

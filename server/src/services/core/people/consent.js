@@ -10,3 +10,13 @@ export function selectConsent(consents) {
   const candidates = grants.length > 0 ? grants : answers;
   return maxBy(candidates, ({ answeredAt }) => Date.parse(answeredAt)) ?? null;
 }
+
+/** Lists the ids of the people whose change events grant a consent that they had not given. */
+export function listNewlyConsentingIds(events) {
+  return events
+    .filter(
+      ({ op, before }) => op === 'update' && before.consent && before.consent.status !== 'granted',
+    )
+    .filter(({ after }) => after.consent?.status === 'granted')
+    .map(({ after }) => after.id);
+}

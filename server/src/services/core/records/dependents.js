@@ -15,6 +15,8 @@ import { getColumnName } from './references.js';
  * @property {Record<string, (context: object, dependent: object, lostRecord: object) => Promise<unknown>>} [lossHandlers]
  *   By entity name. Called for each locked dependent of a record that is deleted, or that stops
  *   meeting its entity's `availableCondition`.
+ * @property {(context: object, dependent: object) => Promise<unknown>} [handleOptionLoss] Called for
+ *   each locked dependent that names an option that is removed from its custom field.
  *
  * Locates the objects that name a custom field, and can name its options.
  * @typedef {object} CustomFieldClause

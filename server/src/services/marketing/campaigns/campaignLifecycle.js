@@ -1,27 +1,25 @@
 import { Op } from 'sequelize';
-import { ApiError, ConflictError, ValidationError } from '../../../errors.js';
+import { ApiError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildSystemContext, getActingMember } from '../../core/access/actors.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
-import { assertCampaignQuotaAvailable, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
+import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import {
   deleteRecords,
   findRecord,
   getRecord,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
-import {
-  assertMonthlyMailsAvailable,
-  consumeMonthlyMails,
-} from '../../core/limits/campaignMailLimit.js';
+import { consumeMonthlyMails, refundMonthlyMails } from '../../core/limits/campaignMailLimit.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { countAudience, insertRecipients } from './audience.js';
-import { assertCampaignState, assertContentSendable } from './campaignDrafts.js';
+import { insertRecipients } from './audience.js';
+import { assertCampaignState } from './campaignDrafts.js';
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
 import { requeueFailedRecipients } from './recipients.js';
+import { assertCampaignSendable } from './sendChecks.js';
 import { releaseWaitingRecipients } from './sendingLimits.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
@@ -32,37 +30,6 @@ const SCHEDULE_TOLERANCE_MS = 60_000;
 
 const STOPPED_STATES = ['failed', 'paused'];
 const FULL_SPEED = { throttledRate: null, deferredAt: null, nextAttemptAt: null };
-
-async function assertCampaignSendable(context, campaign, sendTime, expectedRecipientCount) {
-  await assertCampaignsNotPaused(context);
-  assertContentSendable(campaign);
-
-  const { recipientCount } = await countAudience(context, campaign.segment);
-  if (recipientCount === 0) {
-    throw new ValidationError(
-      'NO_RECIPIENTS',
-      'segment',
-      'segment must match at least one recipient whose email is not suppressed',
-    );
-  }
-  if (expectedRecipientCount !== undefined && recipientCount !== expectedRecipientCount) {
-    throw new ConflictError(
-      'AUDIENCE_CHANGED',
-      `expectedRecipientCount must be ${recipientCount}, received ${expectedRecipientCount}`,
-    );
-  }
-  await assertMonthlyMailsAvailable(context, recipientCount, sendTime);
-  if (!context.workspace.postalAddress) {
-    throw new ValidationError(
-      'POSTAL_ADDRESS_REQUIRED',
-      'postalAddress',
-      'workspace.postalAddress is required in campaign mail',
-    );
-  }
-  if (!campaign.spreadsOverDays) {
-    await assertCampaignQuotaAvailable(context, recipientCount, sendTime);
-  }
-}
 
 /** Counts the messages that go out today, and returns the campaign's values for those that wait. */
 async function applyDailyQuota(context, campaign, messageCount) {
@@ -173,6 +140,7 @@ export function retryCampaign(requestContext, campaignId) {
 
 async function dropWaitingRecipients(context, campaign) {
   await deleteRecords(context, CampaignRecipient, { campaignId: campaign.id, status: 'waiting' });
+  await refundMonthlyMails(context, campaign.waitingCount, campaign.startedAt);
 
   enqueueNextJob(context, campaign);
   return saveRecordChanges(context, Campaign, campaign, {

@@ -34,6 +34,7 @@ export const campaignEntity = {
     condition: { state: ['draft', 'scheduled'] },
     customFieldClauses: [{ path: 'segment.conditions' }],
     linkFields: ['body'],
+    handleOptionLoss: unscheduleOutdatedCampaign,
     lossHandlers: {
       campaigns: unscheduleOutdatedCampaign,
       'custom-fields': unscheduleOutdatedCampaign,

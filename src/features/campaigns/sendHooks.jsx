@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/ApiError';
 import { useProfile } from '../../api/sessionHooks';
+import { listRemainingSamples } from '../../core/content/layouts';
+import { SampleTextNotice } from '../../core/content/SampleTextNotice';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
 import { useConfirmedRequest } from '../../sync/useConfirmedRequest';
@@ -80,7 +82,7 @@ export function useConfirmedSend() {
   }
 
   return async function confirmAndSend(campaign) {
-    const { name, segment, scheduledAt } = campaign;
+    const { name, subject, body, segment, scheduledAt } = campaign;
     const audience = await fetchAudience(segment);
     const count = audience.recipientCount;
     const waitingCount = countWaitingRecipients(audience, scheduledAt);
@@ -97,6 +99,7 @@ export function useConfirmedSend() {
         message: spreadsOverDays
           ? t('limit.exceeded', { firstCount: count - waitingCount, count: waitingCount })
           : getText('message'),
+        notice: <SampleTextNotice samples={listRemainingSamples('campaigns', [subject, body])} />,
         confirmLabel: getText('confirm'),
         tone: 'primary',
       }));
@@ -104,9 +107,9 @@ export function useConfirmedSend() {
       return false;
     }
 
-    await sendConfirmedRequest(campaign, (_api, id, body) =>
+    await sendConfirmedRequest(campaign, (_api, id, confirmation) =>
       sendCampaign(api, id, {
-        ...body,
+        ...confirmation,
         scheduledAt,
         spreadsOverDays,
         expectedRecipientCount: count,
