@@ -602,7 +602,7 @@ paths:
               type: object
               properties:
                 renamedOptions:
-                  description: Each `from` leaves `options`, and `to` is one of them, or null for a removal. Records, rules, workflows, views and unsent campaigns follow. When it is omitted and `options` keeps its length, a new option renames the one that it replaces at its index.
+                  description: "Each `from` leaves `options`, and `to` is one of them, or null for a removal. Records, rules, workflows, views and unsent campaigns follow. Any other option that leaves `options` is removed: records keep it, workflows that name it are disabled, and such scheduled campaigns return to draft."
                   type: array
                   maxItems: 200
                   items:
@@ -4009,6 +4009,7 @@ components:
         - AUDIENCE_CHANGED
         - AUDIENCE_OUTDATED
         - BODY_REQUIRED
+        - BUTTON_URL_REQUIRED
         - CAMPAIGNS_PAUSED
         - CAMPAIGN_ALREADY_SENT
         - CAMPAIGN_MAIL_LIMIT_REACHED
@@ -4017,6 +4018,7 @@ components:
         - CAMPAIGN_NOT_SCHEDULED
         - CAMPAIGN_SENDING
         - CLOSE_DATE_IN_PAST
+        - CONSENT_DECLINED
         - CONTACT_IN_TRASH
         - CONTACT_IN_USE
         - CURRENCY_MISMATCH

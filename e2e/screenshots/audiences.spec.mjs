@@ -127,3 +127,12 @@ test('what relies on a page and on an option', async ({ page }) => {
   await pressButton(page, 'Save field');
   await captureInView(getText(page, 'In use by'), 'option-rename');
 });
+
+test("a web form's consent", async ({ page }) => {
+  const admin = await createAdminClient();
+  const { consentText } = PAGE_VALUES;
+  await admin.createRecord('capture-sources', { name: 'Demo request', consentText });
+  await signIn(page, admin);
+  await openMenuPath(page, /^Capture sources/, /^Demo request/, /^Consent and privacy/);
+  await captureInView(getText(page, 'Confirm by email'), 'web-form');
+});

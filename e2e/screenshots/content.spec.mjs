@@ -131,6 +131,9 @@ test('the brand and the page editor', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await getText(page, /first paragraph is used/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'content/editor-sharing');
+  await pressButton(page, 'Publish');
+  await expect(getButton(page, 'Publish anyway')).toBeVisible();
+  await captureScreen(page, 'content/example-text');
 });
 
 test('the campaign and post editors', async ({ page }) => {

@@ -37,6 +37,13 @@ export function changeAudienceKind(segment, kind) {
   return { ...segment, entities, statuses };
 }
 
+/** A workspace that has imported its list as contacts must not start with no recipients. */
+export function chooseNewSegment(getRecordView) {
+  const hasRecords = (entity) => getRecordView(entity).records.length > 0;
+  const hasOnlyContacts = hasRecords('contacts') && !hasRecords('leads');
+  return hasOnlyContacts ? changeAudienceKind(NEW_SEGMENT, 'contacts') : NEW_SEGMENT;
+}
+
 function describePeople(kind, statuses) {
   if (kind === 'contacts' || statuses.length === 0) {
     return t(`campaigns:segment.kinds.${kind}`);

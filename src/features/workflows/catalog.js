@@ -10,6 +10,7 @@ import { findTriggerFieldSchema, listTriggerFields, PARENT_TYPE_BY_TRIGGER } fro
  * @property {string} name
  * @property {string} label
  * @property {'text' | 'number' | 'amount' | 'date' | 'choice'} type
+ * @property {boolean} [isCustom] A custom choice, whose values are names and not ids.
  * @property {{ value: unknown, label: string }[]} [options] Only for type "choice".
  * @property {unknown[]} [possibleValues] The options that a record can have at the trigger.
  * @property {string} [hint] Shown under the choice.
@@ -125,7 +126,7 @@ function defineCustomField(customField) {
     value,
     label: formatCustomFieldValue(customField, value),
   }));
-  return { ...field, type: 'choice', options };
+  return { ...field, type: 'choice', options, isCustom: true };
 }
 
 /**

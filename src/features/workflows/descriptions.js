@@ -12,7 +12,10 @@ function formatValue(field, value, { currency }) {
     case 'choice':
       return (
         field.options.find((option) => option.value === value)?.label ??
-        t('workflows:values.removedOption')
+        t('workflows:values.removedOption', {
+          context: field.isCustom ? 'named' : undefined,
+          value,
+        })
       );
     case 'amount':
       return formatMoney(value, currency);

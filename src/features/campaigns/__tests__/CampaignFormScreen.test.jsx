@@ -156,6 +156,14 @@ test('a new campaign leaves out disqualified leads', async () => {
   expect(segment.statuses).toEqual(['new', 'contacted', 'qualified', 'converted']);
 });
 
+test('a new campaign goes to contacts when the workspace has no leads', async () => {
+  workspace.saveRecord('contacts', { name: 'Elin Lund', email: 'elin@example.com', tags: [] });
+
+  await renderScreen(workspace, 'CampaignForm');
+
+  expect(await screen.findByRole('radio', { name: 'Contacts' })).toBeChecked();
+});
+
 test('saves contacts who are not customers, without the filters of leads', async () => {
   await renderEditor({ segment: { statuses: ['new'], tags: [], minScore: 50 } });
 

@@ -13,7 +13,7 @@ import {
   useCloseEditor,
   useFeedback,
 } from '../../../design-system';
-import { useIsOffline } from '../../../sync/syncHooks';
+import { useIsOffline, useWorkspaceSync } from '../../../sync/syncHooks';
 import { useDraftRecord } from '../../../sync/useDraftRecord';
 import { useEditedRecord } from '../../../sync/useRecord';
 import {
@@ -23,17 +23,19 @@ import {
   NEW_CAMPAIGN_LOCAL_VALUES,
 } from '../campaignForm';
 import { CampaignInputs } from '../components/CampaignInputs';
+import { chooseNewSegment } from '../segments';
 import { useConfirmedSend } from '../sendHooks';
 
 function CampaignEditor({ campaign }) {
   const { t } = useTranslation('campaigns');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { getRecordView } = useWorkspaceSync();
   const { showSuccess, showWarning } = useFeedback();
   const confirmAndSend = useConfirmedSend();
   const form = useForm({
     resolver: campaignResolver,
-    defaultValues: getCampaignFormValues(campaign),
+    defaultValues: getCampaignFormValues(campaign ?? { segment: chooseNewSegment(getRecordView) }),
   });
   const scheduledAt = useWatch({ control: form.control, name: 'scheduledAt' });
   const { recordId, saveDraft, submitDraft } = useDraftRecord('campaigns', {

@@ -49,6 +49,12 @@ async function renderSequenceScreen(screenName, options) {
   return workspace;
 }
 
+function renderChoiceScreen(workspace) {
+  // The in-memory API would store allowsRepeat, which is not a field of the record.
+  workspace.server.faults.rejectNextItem('LEAD_CLOSED');
+  return renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+}
+
 async function waitForPayloads({ listSentPayloads }) {
   await waitFor(() => expect(listSentPayloads()).not.toHaveLength(0));
   return listSentPayloads();
@@ -181,7 +187,7 @@ describe('enrolling', () => {
   test('a person shows the steps of the only sequence at once', async () => {
     const workspace = await createSequenceWorkspace();
 
-    await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+    await renderChoiceScreen(workspace);
 
     expect(await screen.findByText('Call them')).toBeOnTheScreen();
   });
@@ -191,7 +197,7 @@ describe('enrolling', () => {
     const answeredAt = '2027-01-04T09:00:00.000Z';
     const consent = { status: 'declined', wording: 'Send me news', sourceName: 'Demo', answeredAt };
     workspace.saveRecord('leads', { id: workspace.lead.id, consent });
-    await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+    await renderChoiceScreen(workspace);
 
     await pressButton('Add anyway');
 
@@ -201,9 +207,7 @@ describe('enrolling', () => {
   test('a person again needs "Start again"', async () => {
     const workspace = await createSequenceWorkspace();
     workspace.saveEnrollment({ status: 'completed' });
-    // The in-memory API would store allowsRepeat, which is not a field of the record.
-    workspace.server.faults.rejectNextItem('LEAD_CLOSED');
-    await renderScreen(workspace, 'SequenceChoice', workspace.enrollmentValues);
+    await renderChoiceScreen(workspace);
 
     await chooseOption(/^Demo/);
     await pressButton('Start again');

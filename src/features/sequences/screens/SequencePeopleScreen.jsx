@@ -3,7 +3,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
   EmptyState,

@@ -96,3 +96,15 @@ test('says why the server refused a retry', async () => {
 
   expect(await screen.findByText('Turn the workflow on before retrying.')).toBeOnTheScreen();
 });
+
+test("names a condition's removed option", async () => {
+  const workspace = await createTestWorkspace();
+  const values = { entity: 'leads', name: 'Region', type: 'choice', options: ['North'], order: 0 };
+  const field = `customFields.${workspace.saveRecord('custom-fields', values).id}`;
+  const conditions = [{ field, operator: 'not_equals', value: 'South' }];
+  workspace.saveRecord('workflows', { ...WORKFLOW, conditions });
+
+  await renderScreen(workspace, 'Workflows');
+
+  expect(await screen.findByText('Region is not “South” (removed)')).toBeOnTheScreen();
+});
