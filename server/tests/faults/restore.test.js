@@ -7,10 +7,13 @@ import { createDatabaseIfMissing } from '../../dev/databases.js';
 import { buildCreateItem, createHttpClient, readData } from '../helpers/apiClient.js';
 import { listIds } from '../helpers/responses.js';
 import { createLeadFixture } from '../helpers/salesFixtures.js';
-import { postgres, startMissingServers, stopServers } from './helpers/cluster.js';
+import { configureServers, postgres, startMissingServers, stopServers } from './helpers/cluster.js';
 import { registerAdmin } from './helpers/fixtures.js';
 import { NO_ANOMALIES, startLoad } from './helpers/load.js';
 import { runPostgresProgram } from './helpers/postgresInstance.js';
+
+// Each restore restarts every process, and a second one of a role has no part in it.
+configureServers({ processCountPerRole: 1 });
 
 let admin;
 
