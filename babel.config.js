@@ -13,14 +13,7 @@ module.exports = {
       // Metro does not tree-shake, so this plugin imports Paper's components one by one.
       plugins: ['react-native-paper/babel'],
     },
+    // Jest would otherwise load every Paper component for each test file.
+    test: { plugins: ['react-native-paper/babel'] },
   },
-  overrides: [
-    {
-      // As with Metro's inline requires, a test loads a module only when it first uses it.
-      include: ['./src', /node_modules[\\/]react-native-(paper|reanimated)[\\/]/],
-      // A test's own imports register Jest hooks, which must happen before it runs.
-      exclude: /__tests__/,
-      env: { test: { presets: [[PRESET, { lazyImportExportTransform: () => true }]] } },
-    },
-  ],
 };
