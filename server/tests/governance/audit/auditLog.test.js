@@ -10,7 +10,7 @@ import { createCompanyFixture } from '../../helpers/companyFixtures.js';
 import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
 import { importFile } from '../../helpers/importFixtures.js';
 import { createLeadFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
-import { readAllPages } from '../../helpers/syncFixtures.js';
+import { queryWorkspace, readAllPages } from '../../helpers/syncFixtures.js';
 import { createNoteFixture, restoreRecord, trashRecord } from '../../helpers/trashFixtures.js';
 import { createSalesScenario } from '../../helpers/vendorFixtures.js';
 import { createWorkflowFixture, waitForRuns } from '../../helpers/workflowFixtures.js';
@@ -182,4 +182,22 @@ describe('the actor', () => {
 
     expect(await getLeadActor()).toMatchObject({ cause: 'integration', name: 'HubSpot' });
   });
+});
+
+test.each([
+  ['2020-01-01T00:00:00.000Z', []],
+  ['2020-01-02T00:00:00.000Z', ['Berg']],
+])('before %s, it lists %j', async (before, expectedTitles) => {
+  const { id } = await createLeadFixture(admin, { firstName: '', lastName: 'Berg' });
+  await createLeadFixture(admin);
+  await queryWorkspace(
+    admin,
+    `UPDATE history_entries SET at = '2020-01-01T12:00Z'
+     WHERE workspace_id = $workspaceId AND record_id = $id AND op = 'create'`,
+    { id },
+  );
+
+  const events = await listEvents({ before });
+
+  expect(events.map(({ recordTitle }) => recordTitle)).toEqual(expectedTitles);
 });

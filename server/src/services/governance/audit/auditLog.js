@@ -3,6 +3,7 @@ import { CustomField } from '../../../models/CustomField.js';
 import { HistoryEntry } from '../../../models/HistoryEntry.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { findRecords } from '../../core/records/recordStore.js';
+import { queryRows } from '../../core/records/transactions.js';
 import { CASCADE_CAUSE } from '../../core/trash/trashBatches.js';
 import { collectIds, listChanges } from './auditChanges.js';
 import { loadRecordSummaries } from './recordSummaries.js';
@@ -22,6 +23,24 @@ function buildCondition({ recordId, memberId, apiKeyId, op, before, cursor }) {
     cursor && { sequenceNumber: { [Op.lt]: cursor } },
   ];
   return { [Op.and]: conditions.filter(Boolean) };
+}
+
+/**
+ * Returns the cursor at which the entries before an instant start, so that no later one is read.
+ * Time and sequence number can disagree by as long as one statement takes.
+ */
+async function findCursorBefore(context, before) {
+  const earlierEntriesSql = 'history_entries WHERE workspace_id = $workspaceId AND at < $before';
+  const [{ cursor }] = await queryRows(
+    context,
+    `WITH latest_entries AS MATERIALIZED (
+       SELECT sequence_number FROM ${earlierEntriesSql}
+         AND at >= (SELECT max(at) FROM ${earlierEntriesSql}) - interval '1 minute'
+     )
+     SELECT coalesce(max(sequence_number), 0) + 1 AS cursor FROM latest_entries`,
+    { before },
+  );
+  return cursor;
 }
 
 /** Loads the names with which listChanges words the entries' values. */
@@ -70,7 +89,8 @@ function serializeEvent(entry, lookups) {
 export async function listAuditEvents(context, { limit, ...filters }) {
   assertPermission(context, 'audit.read');
 
-  const rows = await findRecords(context, HistoryEntry, buildCondition(filters), {
+  const { before, cursor = before && (await findCursorBefore(context, before)) } = filters;
+  const rows = await findRecords(context, HistoryEntry, buildCondition({ ...filters, cursor }), {
     order: [['sequenceNumber', 'DESC']],
     limit: limit + 1,
   });
