@@ -212,6 +212,51 @@ test('a restore drops the value of a deleted custom field', async () => {
   expect((await restoreRecord(admin, lead)).customFields).toEqual({});
 });
 
+test('a restored value follows the rename of its option', async () => {
+  const customField = await createCustomFieldFixture(admin, { type: 'choice', options: ['SMB'] });
+  const lead = await createLeadFixture(admin, { customFields: { [customField.id]: 'SMB' } });
+  await trashRecord(admin, 'leads', lead);
+  await admin.updateRecord('custom-fields', customField, { options: ['Small'] });
+
+  expect((await restoreRecord(admin, lead)).customFields).toEqual({ [customField.id]: 'Small' });
+});
+
+describe('a restored contact', () => {
+  let company;
+  let contact;
+
+  beforeEach(async () => {
+    company = await createCompanyFixture(admin);
+    contact = await createContactFixture(admin, { companyId: company.id, company: company.name });
+    await trashRecord(admin, 'contacts', contact);
+  });
+
+  test('follows the rename of its company', async () => {
+    await admin.updateRecord('companies', company, { name: 'Fjord Cycles' });
+
+    expect((await restoreRecord(admin, contact)).company).toBe('Fjord Cycles');
+  });
+
+  test('follows the merge of its company', async () => {
+    const survivor = await createCompanyFixture(admin, { name: 'Fjord Cycles' });
+    await submitMerge(admin, 'company-merges', { survivor, duplicate: company });
+
+    expect(await restoreRecord(admin, contact)).toMatchObject({
+      companyId: survivor.id,
+      company: 'Fjord Cycles',
+    });
+  });
+});
+
+test('a restored opportunity keeps an owner who was deactivated', async () => {
+  const rep = await addMemberClient(admin, 'rep');
+  const opportunity = await createOpportunityFixture(rep);
+  await trashRecord(rep, 'opportunities', opportunity);
+  await admin.http.patch(`/members/${rep.member.id}`).send({ active: false }).expect(200);
+
+  expect((await restoreRecord(admin, opportunity)).ownerId).toBe(rep.member.id);
+});
+
 test('a restored lead is scored by the present rules', async () => {
   const lead = await createLeadFixture(admin, { email: generateEmail() });
   await trashRecord(admin, 'leads', lead);

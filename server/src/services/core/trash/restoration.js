@@ -1,10 +1,10 @@
-import { pick } from 'es-toolkit';
 import { ConflictError, NotFoundError } from '../../../errors.js';
 import { Contact } from '../../../models/Contact.js';
 import { CustomField } from '../../../models/CustomField.js';
 import { TrashEntry } from '../../../models/TrashEntry.js';
 import { assertPermission } from '../access/permissions.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
+import { getCurrentOption } from '../records/customFieldValues.js';
 import { findEntity } from '../records/entityRegistry.js';
 import {
   deleteRecords,
@@ -50,12 +50,12 @@ async function restoreContact(context, entity, entry) {
 }
 
 /** Values are not validated again, because a choice can have lost an option. */
-async function pickDefinedCustomFields(context, entity, { customFields }) {
+async function getCurrentCustomFields(context, entity, { customFields }) {
   const definitions = await findRecords(context, CustomField, { entity: entity.name });
-  return pick(
-    customFields,
-    definitions.map(({ id }) => id),
-  );
+  const entries = definitions
+    .filter(({ id }) => id in customFields)
+    .map((definition) => [definition.id, getCurrentOption(definition, customFields[definition.id])]);
+  return Object.fromEntries(entries);
 }
 
 /** Returns the id of the newer duplicate into which the record must be merged, if any. */
@@ -67,7 +67,7 @@ async function reinsertTrashedRecord(context, entity, entry, duplicateChoice) {
 
   const [record] = await repairReferences(context, model, [entry.fields]);
   const { values, survivorId } = await resolveDuplicates(context, entity, record, duplicateChoice);
-  values.customFields = await pickDefinedCustomFields(context, entity, values);
+  values.customFields = await getCurrentCustomFields(context, entity, values);
   const derivedValues = await trash.getDerivedValues?.(context, values);
 
   const insertedRecords = await reinsertRecords(context, model, [{ ...values, ...derivedValues }]);

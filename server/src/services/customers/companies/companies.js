@@ -11,7 +11,7 @@ import {
   saveRecordChanges,
   updateRecordBatch,
 } from '../../core/records/recordStore.js';
-import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { moveToTrash } from '../../core/trash/trashing.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { parseCompanyDomain } from './companyDomains.js';
@@ -77,6 +77,22 @@ export async function renameContactCompany(context, company, formerName, duplica
     const payload = { companyId: company.id, formerName, duplicateIds };
     await startBatchTask(context, COMPANY_RENAME_TASK, payload);
   }
+}
+
+/** Returns `{ company }` for a contact that missed renameContactCompany while in the trash. */
+export async function findRenamedCompany(context, { companyId, company }) {
+  const [values] = await queryRows(
+    context,
+    `SELECT name AS company FROM companies
+     WHERE workspace_id = $workspaceId AND id = $companyId AND lower($company) IN (
+       SELECT lower(old_values ->> 'name') FROM history_entries
+       WHERE workspace_id = $workspaceId AND record_id = $companyId AND op = 'update'
+       UNION ALL SELECT lower(name) FROM company_aliases
+       WHERE workspace_id = $workspaceId AND company_id = $companyId
+     )`,
+    { companyId, company },
+  );
+  return values;
 }
 
 export async function updateCompany(context, company, input) {

@@ -3,6 +3,7 @@ import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchConditionWithCompany } from '../../core/records/listFilters.js';
 import { ERASED_PERSON_NAME, ERASED_PERSON_VALUES } from '../../core/records/erasedRecords.js';
 import { findRecordByEmail } from '../../core/records/recordStore.js';
+import { findRenamedCompany } from '../companies/companies.js';
 import { mergeContacts } from './contactMerge.js';
 import { createContact, deleteContact, updateContact } from './contacts.js';
 import { CONTACT_EXPORT_COLUMNS } from './exportColumns.js';
@@ -50,6 +51,7 @@ export const contactEntity = {
     uniqueFields: ['email', 'otherEmails'],
     findDuplicate: (context, email) => findRecordByEmail(context, Contact, email),
     mergeCommand: 'contact-merges',
+    getDerivedValues: findRenamedCompany,
   },
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };
