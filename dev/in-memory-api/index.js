@@ -18,7 +18,7 @@ export async function startInMemoryApi() {
   const accounts = createAccountStore(records);
   const faults = createFaultInjector();
   const contract = createContractCheck();
-  const dataByRoute = new Map();
+  const presetsByRoute = new Map();
   const requests = [];
 
   function recordRequest({ method, path, query, headers, body }, _response, next) {
@@ -28,7 +28,7 @@ export async function startInMemoryApi() {
 
   function sendPresetResponse({ method, path }, response, next) {
     const route = `${method} ${path}`;
-    return dataByRoute.has(route) ? sendData(response, dataByRoute.get(route)) : next();
+    return presetsByRoute.has(route) ? sendData(response, ...presetsByRoute.get(route)) : next();
   }
 
   const httpServer = express()
@@ -50,7 +50,7 @@ export async function startInMemoryApi() {
     contract,
 
     /** @param {string} route Such as "GET /dashboard/sales". */
-    setResponse: (route, data) => dataByRoute.set(route, data),
+    setResponse: (route, data, meta) => presetsByRoute.set(route, [data, meta]),
     listRequests: (route) => requests.filter((request) => !route || request.route === route),
 
     async stopServer() {

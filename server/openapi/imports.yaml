@@ -371,6 +371,7 @@ schemas:
           - TEXT_REQUIRED
           - EMAIL_REQUIRED
           - NOT_OPTED_OUT
+          - PERSON_ERASED
           - RECORD_NOT_FOUND
           - CURRENCY_MISMATCH
           - INVALID_EMAIL

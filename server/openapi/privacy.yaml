@@ -3,7 +3,7 @@ paths:
     post:
       operationId: lookUpPerson
       tags: [Governance]
-      summary: Show whom an export or an erasure of an address would cover
+      summary: Show whom an export or an erasure would cover
       description: It changes nothing. The address is in the body, so that no request log has it.
       requestBody:
         required: true
@@ -11,10 +11,12 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email]
               additionalProperties: false
               properties:
                 email: { $ref: 'common.yaml#/schemas/Email' }
+                recordId:
+                  description: A lead or a contact, in place of `email`.
+                  $ref: 'common.yaml#/schemas/Id'
       responses:
         '200':
           description: OK
@@ -37,10 +39,12 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email]
               additionalProperties: false
               properties:
                 email: { $ref: 'common.yaml#/schemas/Email' }
+                recordId:
+                  description: A lead or a contact, in place of `email`.
+                  $ref: 'common.yaml#/schemas/Id'
                 format: { type: string, enum: [json, html], description: By default `json`. }
       responses:
         '200':
@@ -81,10 +85,12 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email]
               additionalProperties: false
               properties:
                 email: { $ref: 'common.yaml#/schemas/Email' }
+                recordId:
+                  description: A lead or a contact, in place of `email`.
+                  $ref: 'common.yaml#/schemas/Id'
                 expectedFingerprint:
                   description: From the lookup. Any other is refused as MATCHES_CHANGED.
                   $ref: 'common.yaml#/schemas/ShortText'

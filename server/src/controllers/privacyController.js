@@ -13,8 +13,9 @@ export async function lookUpPerson({ context, body }, response) {
   sendData(response, await erasures.lookUpPerson(context, body));
 }
 
-export async function exportPerson({ context, body: { email, format = 'json' } }, response) {
-  const result = await personExport.exportPerson(context, { email });
+export async function exportPerson({ context, body }, response) {
+  const { format = 'json', ...personKey } = body;
+  const result = await personExport.exportPerson(context, personKey);
   const chunks = GENERATOR_BY_FORMAT[format](context, result);
   await sendFileStream(response, `personal-data.${format}`, [chunks]);
 }

@@ -1,18 +1,20 @@
 const MIME_TYPE_BY_FORMAT = { html: 'text/html', json: 'application/json' };
 
-export function lookUpPerson(api, email) {
-  return api.post('/privacy/lookups', { email }, { isIdempotent: true });
+/** @typedef {{ email: string } | { recordId: string }} PersonKey */
+
+export function lookUpPerson(api, personKey) {
+  return api.post('/privacy/lookups', personKey, { isIdempotent: true });
 }
 
 export function fetchErasures(api) {
   return api.get('/privacy/erasures');
 }
 
-export function erasePerson(api, email, expectedFingerprint) {
-  return api.post('/privacy/erasures', { email, expectedFingerprint });
+export function erasePerson(api, personKey, expectedFingerprint) {
+  return api.post('/privacy/erasures', { ...personKey, expectedFingerprint });
 }
 
-/** @param {{ email: string, format: keyof MIME_TYPE_BY_FORMAT }} values */
+/** @param {PersonKey & { format: keyof MIME_TYPE_BY_FORMAT }} values */
 export function sharePersonExport(api, files, values) {
   return api.downloadFile('/privacy/exports', {}, ({ url, headers }) =>
     files.shareDownload({

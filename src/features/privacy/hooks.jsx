@@ -20,22 +20,22 @@ export function useErasures() {
   });
 }
 
-export function usePersonLookup(email) {
+export function usePersonLookup(personKey) {
   return useServerQuery({
-    queryKey: ['person-lookup', email],
-    fetchData: (api) => lookUpPerson(api, email),
+    queryKey: ['person-lookup', personKey],
+    fetchData: (api) => lookUpPerson(api, personKey),
     isPersisted: false,
   });
 }
 
 /** Returns `[chooseFormat, isExporting]`. */
-export function usePersonExport(email) {
+export function usePersonExport(personKey) {
   const { t } = useTranslation('privacy');
   const api = useApi();
   const { files } = usePlatform();
   const { showActions } = useDialogs();
   const [shareExport, isExporting] = useAction((format) =>
-    sharePersonExport(api, files, { email, format }),
+    sharePersonExport(api, files, { ...personKey, format }),
   );
 
   const actions = Object.entries({ html: FileText, json: FileCode }).map(([format, icon]) => ({
@@ -44,11 +44,14 @@ export function usePersonExport(email) {
     description: t(`export.${format}Hint`),
     onPress: () => shareExport(format),
   }));
-  return [() => showActions({ title: t('export.title'), subtitle: email, actions }), isExporting];
+  return [
+    () => showActions({ title: t('export.title'), subtitle: personKey.email, actions }),
+    isExporting,
+  ];
 }
 
 /** Returns `[confirmAndErase, isErasing]` for the person that `lookup` showed. */
-export function usePersonErasure(email, lookup) {
+export function usePersonErasure(personKey, lookup) {
   const { t } = useTranslation('privacy');
   const navigation = useNavigation();
   const api = useApi();
@@ -59,7 +62,7 @@ export function usePersonErasure(email, lookup) {
   return useAction(async () => {
     const { records, fingerprint } = lookup.data;
     const isConfirmed = await confirmAction({
-      title: t('erase.title', { name: records[0]?.title ?? email }),
+      title: t('erase.title', { name: records[0]?.title ?? personKey.email }),
       message: t('erase.message'),
       notice: <Notice message={t('erase.notice')} />,
       confirmLabel: t('erase.confirm'),
@@ -69,7 +72,7 @@ export function usePersonErasure(email, lookup) {
     }
 
     try {
-      const { state } = await erasePerson(api, email, fingerprint);
+      const { state } = await erasePerson(api, personKey, fingerprint);
       navigation.goBack();
       showSuccess(t(`erase.${state}`));
       erasures.refresh();

@@ -31,11 +31,11 @@ export const privacyFeature = {
   detailActions: [
     {
       parentTypes: ['lead', 'contact'],
-      isAvailable: (person) => Boolean(person.email),
+      isAvailable: (person) => !person.erasedAt,
       icon: ShieldCheck,
       labelKey: 'privacy:detailAction',
       screen: ROUTES.PERSONAL_DATA,
-      buildParams: ({ email }) => ({ email }),
+      buildParams: ({ id, email }) => (email ? { email } : { recordId: id }),
     },
   ],
   workspaceComponents: [{ key: 'preferenceCleanup', component: PreferenceCleanup }],

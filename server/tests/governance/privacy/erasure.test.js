@@ -8,6 +8,7 @@ import {
   getMessageLinks,
   sendCampaignFixture,
 } from '../../helpers/marketingFixtures.js';
+import { importFile, listIssueCodes } from '../../helpers/importFixtures.js';
 import { erasePerson } from '../../helpers/privacyFixtures.js';
 import {
   buildConversionItem,
@@ -168,6 +169,28 @@ describe('an erasure', () => {
     const changes = { status: 'disqualified', disqualifyReason: 'Erased' };
 
     expect(await admin.updateRecord('leads', lead, changes)).toMatchObject(changes);
+  });
+
+  test('keeps the anonymous lead from becoming a contact', async () => {
+    await erasePerson(admin, email);
+
+    expect((await admin.submitItem(buildConversionItem(lead))).error.code).toBe('RECORD_ERASED');
+  });
+
+  test.each([
+    ['leads', 'Last name,Email\nRaman,'],
+    ['suppressions', 'Email\n'],
+  ])('keeps a later import of %s from storing the address', async (entityName, fileStart) => {
+    await erasePerson(admin, email);
+
+    const result = await importFile(admin, entityName, fileStart + email);
+
+    const rows = await queryWorkspace(
+      admin,
+      'SELECT * FROM import_rows WHERE workspace_id = $workspaceId',
+    );
+    expect(await listIssueCodes(admin, result)).toEqual([['PERSON_ERASED']]);
+    expect(JSON.stringify([rows, await admin.getData(`/${entityName}`)])).not.toContain(email);
   });
 
   test('is refused when the person has gained a record since the lookup', async () => {

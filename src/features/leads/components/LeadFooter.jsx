@@ -44,13 +44,16 @@ export function LeadFooter({ lead, leadActions: { advanceLead, disqualifyLead, r
         tone="neutral"
         label={t('disqualify.action')}
         onPress={() => disqualifyLead(lead)}
+        style={lead.erasedAt ? layoutStyles.fill : undefined}
       />
-      <Button
-        label={t('convert.action')}
-        trailingIcon={ArrowRight}
-        onPress={startConversion}
-        style={layoutStyles.fill}
-      />
+      {!lead.erasedAt && (
+        <Button
+          label={t('convert.action')}
+          trailingIcon={ArrowRight}
+          onPress={startConversion}
+          style={layoutStyles.fill}
+        />
+      )}
     </Row>
   );
 }

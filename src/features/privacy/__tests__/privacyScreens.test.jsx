@@ -1,11 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { buildWorkspacePrefix } from '../../../api/storageKeys';
+import { getAppServices } from '../../../app/appServices';
+import {
+  buildPreferenceKey,
+  loadPreferences,
+  savePreference,
+} from '../../../preferences/preferencesSlice';
 
 const EMAIL = 'priya@northfield.example';
 
-async function renderPerson() {
+async function createPersonWorkspace() {
   const workspace = await createTestWorkspace();
   const { id } = workspace.saveRecord('leads', { lastName: 'Raman' });
   const { server } = workspace;
@@ -16,6 +23,11 @@ async function renderPerson() {
     records: [{ entity: 'leads', id, title: 'Priya Raman' }],
     fingerprint: 'shown',
   });
+  return { ...workspace, leadId: id };
+}
+
+async function renderPerson() {
+  const workspace = await createPersonWorkspace();
   await renderScreen(workspace, 'PersonalData', { email: EMAIL });
   return workspace;
 }
@@ -44,4 +56,44 @@ test('shares the export in the chosen format', async () => {
       body: JSON.stringify({ email: EMAIL, format: 'html' }),
     }),
   );
+});
+
+test('finds a lead without an email address by its id', async () => {
+  const workspace = await createPersonWorkspace();
+  await renderScreen(workspace, 'LeadDetail', { id: workspace.leadId });
+  await pressButton('More actions');
+
+  await pressButton('Export or erase their data');
+
+  await screen.findByRole('button', { name: 'Erase' });
+  const [{ body }] = workspace.server.listRequests('POST /privacy/lookups');
+  expect(body).toEqual({ recordId: workspace.leadId });
+});
+
+test("an erasure removes the person's drafts and the recent searches from the phone", async () => {
+  const workspace = await createPersonWorkspace();
+  const { platform, leadId, user } = workspace;
+  const prefix = buildWorkspacePrefix(
+    { userId: user.id, workspaceId: workspace.workspace.id },
+    'cache',
+  );
+  const valuesByName = {
+    [`drafts.${leadId}.body`]: 'Hi Priya',
+    'drafts.other.body': 'Hi Tom',
+    recentSearches: ['Priya'],
+  };
+  for (const [name, value] of Object.entries(valuesByName)) {
+    await savePreference(platform.storage, { storageKey: buildPreferenceKey(prefix, name), value });
+  }
+  const { syncNow } = await renderScreen(workspace, 'Leads');
+  const listStoredNames = async () =>
+    JSON.stringify(await loadPreferences(platform.storage)).match(/Priya|Tom/g);
+
+  workspace.saveRecord('leads', { id: leadId, erasedAt: new Date().toISOString() });
+  getAppServices(platform)
+    .session.getState()
+    .workspaceSync.cache.updatePullState({ scope: 'outdated' });
+  await syncNow();
+
+  await waitFor(async () => expect(await listStoredNames()).toEqual(['Tom']));
 });

@@ -13,13 +13,13 @@ import { OfflineNotice } from '../../../sync/OfflineNotice';
 import { PersonSummary } from '../components/PersonSummary';
 import { usePersonErasure, usePersonExport, usePersonLookup } from '../hooks';
 
-/** Takes the route parameter `email`. */
+/** Takes the route parameter `email`, or the `recordId` of a lead or contact. */
 export function PersonalDataScreen({ route }) {
   const { t } = useTranslation('privacy');
-  const { email } = route.params;
-  const lookup = usePersonLookup(email);
-  const [chooseFormat, isExporting] = usePersonExport(email);
-  const [confirmAndErase, isErasing] = usePersonErasure(email, lookup);
+  const personKey = route.params;
+  const lookup = usePersonLookup(personKey);
+  const [chooseFormat, isExporting] = usePersonExport(personKey);
+  const [confirmAndErase, isErasing] = usePersonErasure(personKey, lookup);
   const buttonProps = { variant: 'tonal', disabled: lookup.isOffline, style: layoutStyles.fill };
 
   const footer = lookup.data && (
@@ -46,7 +46,7 @@ export function PersonalDataScreen({ route }) {
   );
 
   return (
-    <Screen title={t('person.title')} subtitle={email} footer={footer}>
+    <Screen title={t('person.title')} subtitle={personKey.email} footer={footer}>
       <ScrollContent onRefresh={lookup.refresh}>
         <QueryContent query={lookup}>{(person) => <PersonSummary person={person} />}</QueryContent>
       </ScrollContent>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
@@ -27,6 +27,25 @@ describe('Undo after a deletion', () => {
     expect(listRecords('companies')).toMatchObject([{ name: 'Kestrel Aviation' }]);
   });
 
+  test('restores all the records of a selection', async () => {
+    const workspace = await createTestWorkspace();
+    workspace.saveRecord('leads', { lastName: 'Raman', status: 'new' });
+    workspace.saveRecord('leads', { lastName: 'Berg', status: 'new' });
+    const { syncNow } = await renderScreen(workspace, 'Leads');
+    fireEvent(await screen.findByText('Raman'), 'longPress');
+    await pressButton('Select all');
+    await pressButton('More actions for the selection');
+    await pressButton('Delete');
+    await screen.findByText('Delete 2 leads?');
+    await pressButton('Delete');
+    await syncNow();
+
+    await pressButton('Undo');
+    await syncNow();
+
+    expect(workspace.listRecords('leads')).toHaveLength(2);
+  });
+
   test('shows the record again while offline', async () => {
     const { server } = await openDeletionSheet();
     server.faults.setReachable(false);
@@ -49,10 +68,23 @@ describe('the trash', () => {
       deletedBy: { type: 'member', id: workspace.member.id, name: 'Ada Lovell' },
       expiresAt: addDays(new Date(), 30).toISOString(),
     }));
-    workspace.server.setResponse('GET /trash', entries);
+    workspace.server.setResponse('GET /trash', entries, { total: entries.length });
     await renderScreen(workspace, 'Trash');
     return { ...workspace, entries };
   }
+
+  test('restores as many records as it showed', async () => {
+    const { server } = await renderTrash(['Priya Raman', 'Tom Berg']);
+    server.setResponse('POST /trash/restore', { recordCount: 2 });
+    await pressButton('Restore all 2');
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText('Restoring 2 records')).toBeOnTheScreen();
+    expect(server.listRequests('POST /trash/restore')).toMatchObject([
+      { body: { expectedCount: 2 } },
+    ]);
+  });
 
   test('offers a merge when a restore meets a newer duplicate', async () => {
     const { server, saveRecord, entries } = await renderTrash(['Priya Raman']);

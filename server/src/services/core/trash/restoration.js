@@ -54,7 +54,10 @@ async function getCurrentCustomFields(context, entity, { customFields }) {
   const definitions = await findRecords(context, CustomField, { entity: entity.name });
   const entries = definitions
     .filter(({ id }) => id in customFields)
-    .map((definition) => [definition.id, getCurrentOption(definition, customFields[definition.id])]);
+    .map((definition) => [
+      definition.id,
+      getCurrentOption(definition, customFields[definition.id]),
+    ]);
   return Object.fromEntries(entries);
 }
 

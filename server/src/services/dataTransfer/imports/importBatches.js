@@ -15,6 +15,7 @@ import { findImporter } from '../importers/importers.js';
 import { saveOptOuts } from '../importers/suppressionImporter.js';
 import { readEntry } from '../importRows/rowEntries.js';
 import { saveSourceIds } from '../sourceIds/sourceIds.js';
+import { rejectErasedPeople } from './erasedPeople.js';
 import { buildDraft, buildNewValues, readRecordValues } from './importDrafts.js';
 import { addUnusedValueNotes } from './importEvents.js';
 import { listImportFields, listMappedColumns } from './importMapping.js';
@@ -124,10 +125,9 @@ export async function writeBatch(context, importRecord, batch) {
 
   const importer = findImporter(importRecord.entity);
   const drafts = batch.rows.map((row) => buildDraft(importer, row));
+  const entries = drafts.map((draft) => draft.entry);
+  await rejectErasedPeople(context, entries);
   await importDrafts(context, importRecord, importer, drafts);
-  await saveOptOuts(
-    context,
-    drafts.map((draft) => draft.entry),
-  );
+  await saveOptOuts(context, entries);
   await saveOutcomes(context, importRecord.id, importer, drafts);
 }

@@ -16,6 +16,7 @@ const REASON_BY_CODE = {
   TEXT_REQUIRED: 'Add a subject or some text',
   EMAIL_REQUIRED: 'Add an email address',
   NOT_OPTED_OUT: 'This person has not opted out',
+  PERSON_ERASED: 'This person’s data was erased, so it is not imported',
   RECORD_NOT_FOUND: 'Names no lead, contact, company or deal that you have, or more than one',
   CURRENCY_MISMATCH: 'Not in the currency of your workspace',
   INVALID_EMAIL: 'Not a valid email address',

@@ -35,6 +35,9 @@ const ANONYMOUS_FIELDS = [
   'type',
 ];
 
+/** These hold single cells of a file, and only a screen reads them. */
+const IMPORT_SAMPLE_FIELDS = ['columns', 'preview', 'skippedLines', 'encodingSamples'];
+
 const deleteRow = () => null;
 const keepRow = () => ({});
 
@@ -43,7 +46,9 @@ function redactCells(cells, { redactor }) {
   if (cells.some(redactor.isOwnAddress)) {
     return cells.map(() => '');
   }
-  return redactor.isMentionedIn(cells) ? redactor.redactValue(cells) : cells;
+  // A mention that remains is their name in two cells.
+  const redactedCells = redactor.redactMentions(cells);
+  return redactor.isMentionedIn(redactedCells) ? redactor.redactOwnValue(cells) : redactedCells;
 }
 
 function redactImportChunk({ rowsJson }, erasure) {
@@ -65,7 +70,7 @@ function eraseLink({ recordType, externalId }) {
 function redactTrashBatch({ rows }, { person, redactor }) {
   const ownIds = new Set(person.recordIds);
   const otherRows = rows.filter(({ id }) => !ownIds.has(id));
-  return otherRows.length > 0 ? { rows: otherRows.map(redactor.redactMentions) } : null;
+  return otherRows.length > 0 ? { rows: redactor.redactMentions(otherRows) } : null;
 }
 
 function redactDelivery({ body }, { redactor }) {
@@ -73,10 +78,10 @@ function redactDelivery({ body }, { redactor }) {
   return { body: JSON.stringify({ ...event, data: redactor.redactMentions(event.data) }) };
 }
 
-function mapHistoryValues({ oldValues, newValues }, mapRecord) {
+function eraseHistoryValues({ oldValues, newValues }) {
   return {
-    oldValues: oldValues && mapRecord(oldValues),
-    newValues: newValues && mapRecord(newValues),
+    oldValues: oldValues && pick(oldValues, ANONYMOUS_FIELDS),
+    newValues: newValues && pick(newValues, ANONYMOUS_FIELDS),
   };
 }
 
@@ -118,20 +123,12 @@ export const COPY_TABLES = [
     label: 'Spam',
     ownRowSql: "ARRAY[fields ->> 'id', fields ->> 'parentId']::uuid[] && $recordIds::uuid[]",
     textFields: ['fields'],
-    eraseMention: ({ fields }, { redactor }) => ({ fields: redactor.redactMentions(fields) }),
   },
   {
     model: Import,
     label: 'Imported file',
-    textFields: [
-      'fileName',
-      'columns',
-      'preview',
-      'skippedLines',
-      'encodingSamples',
-      'valueMappings',
-      'tag',
-    ],
+    textFields: ['fileName', 'valueMappings', 'tag', ...IMPORT_SAMPLE_FIELDS],
+    eraseMention: (row, { redactor }) => redactor.redactOwnValue(pick(row, IMPORT_SAMPLE_FIELDS)),
   },
   {
     model: ImportChunk,
@@ -151,7 +148,8 @@ export const COPY_TABLES = [
       issues: issues.map((issue) => ({ ...issue, value: issue.value && ERASED_TEXT })),
       changes: changes && { before: {}, after: {} },
     }),
-    eraseMention: ({ rejectedCells }, erasure) => ({
+    eraseMention: ({ label, rejectedCells }, erasure) => ({
+      label: erasure.redactor.redactSharedText(label),
       rejectedCells: rejectedCells && redactCells(rejectedCells, erasure),
     }),
   },
@@ -168,10 +166,6 @@ export const COPY_TABLES = [
     idFields: ['recordId'],
     textFields: ['syncedValues', 'unsentValues'],
     eraseOwnRow: eraseLink,
-    eraseMention: ({ syncedValues, unsentValues }, { redactor }) => ({
-      syncedValues: redactor.redactMentions(syncedValues),
-      unsentValues: redactor.redactMentions(unsentValues),
-    }),
   },
   {
     model: SkippedRecord,
@@ -193,10 +187,6 @@ export const COPY_TABLES = [
     label: 'Trash',
     idFields: ['id'],
     textFields: ['title', 'contactName', 'fields'],
-    eraseMention: ({ title, contactName, fields }, { redactor }) => ({
-      ...redactor.redactMentions({ title, contactName }),
-      fields: redactor.redactMentions(fields),
-    }),
   },
   {
     model: WebhookDelivery,
@@ -216,7 +206,6 @@ export const COPY_TABLES = [
     // Held mail expires without a deletion in the history.
     ownRowSql: "lower(coalesce(new_values, old_values) ->> 'address') = ANY($emails::text[])",
     textFields: ['oldValues', 'newValues'],
-    eraseOwnRow: (entry) => mapHistoryValues(entry, (values) => pick(values, ANONYMOUS_FIELDS)),
-    eraseMention: (entry, { redactor }) => mapHistoryValues(entry, redactor.redactMentions),
+    eraseOwnRow: eraseHistoryValues,
   },
 ];

@@ -24,8 +24,10 @@ async function eraseRow(context, table, subject, { row, isOwn }) {
     return;
   }
 
+  const { redactOwnValue, redactMentions } = subject.redactor;
+  const redactValue = isOwn ? redactOwnValue : redactMentions;
   const changes = pickBy(
-    { ...subject.redactor.redactValue(pick(row, textFields)), ...values },
+    { ...redactValue(pick(row, textFields)), ...values },
     (value, field) => !isEqual(value, row[field]),
   );
   if (!isEmptyObject(changes)) {

@@ -33,11 +33,11 @@ function calculateFingerprint({ people, childIdsByEntity: { opportunities, ticke
   );
 }
 
-/** Shows what an export or an erasure of the address would cover. */
-export async function lookUpPerson(context, { email }) {
+/** Shows what an export or an erasure of the person would cover. */
+export async function lookUpPerson(context, personKey) {
   assertPermission(context, 'privacy.manage');
 
-  const identity = await identifyPerson(context, email);
+  const identity = await identifyPerson(context, personKey);
   const { person, people, childIdsByEntity, sharedNames } = identity;
   return {
     emails: person.emails,
@@ -92,10 +92,10 @@ async function startErasure(context, { person, people }) {
 }
 
 /** Erases the person in bounded transactions. Unless the workspace is large, it has finished. */
-export async function erasePerson(context, { email, expectedFingerprint }) {
+export async function erasePerson(context, { expectedFingerprint, ...personKey }) {
   assertPermission(context, 'privacy.manage');
 
-  const identity = await identifyPerson(context, email);
+  const identity = await identifyPerson(context, personKey);
   if (expectedFingerprint && expectedFingerprint !== calculateFingerprint(identity)) {
     throw new ConflictError('MATCHES_CHANGED', 'expectedFingerprint is outdated');
   }

@@ -37,7 +37,7 @@ export async function* generateHtmlExport(context, { emails, items }) {
   const [pageStart, pageEnd] = renderPage('personExport', {
     workspace,
     title: 'Your data',
-    emails: emails.join(', '),
+    emails: emails.join(', ') || 'you',
     exportedAt: formatInstant(workspace, new Date()),
   }).split(ITEMS_MARKER);
   yield pageStart;

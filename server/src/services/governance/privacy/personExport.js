@@ -61,10 +61,10 @@ async function* generateItems(context, subject) {
  * Reads the rows that an erasure would change.
  * @returns {Promise<{ emails: string[], items: AsyncIterable<ExportItem> }>} Rows load as read.
  */
-export async function exportPerson(context, { email }) {
+export async function exportPerson(context, personKey) {
   assertPermission(context, 'privacy.manage');
 
-  const { person, people } = await identifyPerson(context, email);
+  const { person, people } = await identifyPerson(context, personKey);
   await recordAuditEvent(context, { entity: 'people', op: 'export', recordId: people[0]?.id });
 
   const items = generateItems(context, { person, redactor: createRedactor(person) });

@@ -1,17 +1,17 @@
 import { compact, difference, uniq } from 'es-toolkit';
-import { ConflictError } from '../../../errors.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../../errors.js';
 import { HistoryEntry } from '../../../models/HistoryEntry.js';
 import { listEmails, listPhones } from '../../core/people/personAddresses.js';
 import { isPlaceholderName, joinNames, splitFullName } from '../../core/people/personNames.js';
 import { ERASED_PERSON_NAME } from '../../core/records/erasedRecords.js';
 import { findRecords } from '../../core/records/recordStore.js';
-import { queryRows } from '../../core/records/transactions.js';
 import {
   findMemberByAddress,
   isOwnInbox,
   loadOwnAddresses,
 } from '../../mail/mailboxes/ownAddresses.js';
 import { findChildIds, findPeople, listMailIds } from './personRecords.js';
+import { listSharedValues } from './sharedValues.js';
 
 /**
  * Who an export or an erasure is about.
@@ -21,6 +21,7 @@ import { findChildIds, findPeople, listMailIds } from './personRecords.js';
  *   else in the workspace has. Like `emails`, they show that a text is about the person.
  * @property {string[]} details Values that could also be someone else's, such as a first name. They
  *   are removed only from a text that is about the person.
+ * @property {string[]} lastNames Those of `details` that can follow someone else's first name.
  * @property {string[]} recordIds Their leads and contacts, and all that belongs to those.
  */
 
@@ -53,27 +54,11 @@ async function listFormerValues(context, ids) {
   });
 }
 
-/** Lists those of `values` that another person, a member or the business itself also has. */
-async function listSharedValues(context, personIds, values) {
-  const detailsSql = 'company, phone, other_phones, address, email, other_emails';
-  const rows = await queryRows(
-    context,
-    `SELECT DISTINCT value FROM (
-       SELECT workspace_id, id, concat_ws(' ', first_name, last_name, ${detailsSql}) AS text FROM leads
-       UNION ALL SELECT workspace_id, id, concat_ws(' ', name, ${detailsSql}) FROM contacts
-       UNION ALL SELECT workspace_id, id, concat_ws(' ', phone, address) FROM companies
-       UNION ALL SELECT workspace_id, id, title FROM trash_entries WHERE entity IN ('leads', 'contacts')
-       UNION ALL SELECT workspace_id, id, display_name FROM members
-       UNION ALL SELECT id, id, concat_ws(' ', name, postal_address) FROM workspaces
-     ) AS others
-     JOIN unnest($values::text[]) AS value ON strpos(lower(text), lower(value)) > 0
-     WHERE workspace_id = $workspaceId AND id <> ALL($personIds::uuid[])`,
-    { personIds, values },
-  );
-  return rows.map(({ value }) => value);
+function listNameParts(name) {
+  return name.match(NAME_PART_PATTERN) ?? [];
 }
 
-/** Returns the `emails`, `identifiers` and `details` of a Person, and the `sharedNames`. */
+/** Returns the values of a Person except `recordIds`, and the `sharedNames`. */
 async function collectValues(context, { emails, people }, isCustomerAddress) {
   const personIds = people.map(({ id }) => id);
   const presentStates = people.map(({ values }) => values);
@@ -96,37 +81,48 @@ async function collectValues(context, { emails, people }, isCustomerAddress) {
   ]);
 
   const names = allStates.flatMap(listNames);
-  const nameParts = names.flatMap(
-    (name) => joinNames(splitFullName(name)).match(NAME_PART_PATTERN) ?? [],
-  );
+  const splitNames = names.map(splitFullName);
   return {
     emails: [...emails, ...difference(formerEmails, sharedValues)],
     identifiers: difference(identifiers, sharedValues),
     details: uniq([
       ...names,
-      ...nameParts,
+      ...splitNames.map(joinNames).flatMap(listNameParts),
       ...allStates.flatMap(listPhones),
       ...allStates.flatMap(listAddresses),
     ]),
+    lastNames: uniq(
+      splitNames.flatMap(({ firstName, lastName }) => (firstName ? listNameParts(lastName) : [])),
+    ),
     sharedNames: fullNames.filter((name) => sharedValues.includes(name)),
   };
 }
 
 /**
- * Finds who an address belongs to. An address without any record is still a Person.
+ * Finds the person of an address, or of a lead or contact. An address without any record is still a
+ * Person.
  * @returns {Promise<{ person: Person, people: object[], childIdsByEntity: object, sharedNames: string[] }>}
  */
-export async function identifyPerson(context, inputEmail) {
-  const email = inputEmail.trim().toLowerCase();
+export async function identifyPerson(context, { email, recordId }) {
+  if (Boolean(email) === Boolean(recordId)) {
+    const message = 'Exactly one of email and recordId is required';
+    throw new ValidationError('VALIDATION_FAILED', 'email', message);
+  }
+
+  const keys = { emails: compact([email?.trim().toLowerCase()]), ids: compact([recordId]) };
   const ownAddresses = await loadOwnAddresses(context);
   const isCustomerAddress = (address) =>
     !isOwnInbox(ownAddresses, address) && !findMemberByAddress(ownAddresses, address);
-  if (!isCustomerAddress(email)) {
+  if (!keys.emails.every(isCustomerAddress)) {
     const message = "email must not be an active member's or one of the workspace's inboxes";
     throw new ConflictError('OWN_ADDRESS', message, [{ field: 'email', message }]);
   }
 
-  const matches = await findPeople(context, email, isCustomerAddress);
+  const matches = await findPeople(context, keys, isCustomerAddress);
+  if (recordId && matches.people.length === 0) {
+    throw new NotFoundError(`Lead or contact "${recordId}" does not exist`);
+  }
+
   const { sharedNames, ...values } = await collectValues(context, matches, isCustomerAddress);
   const personIds = matches.people.map(({ id }) => id);
   const childIdsByEntity = await findChildIds(context, personIds);

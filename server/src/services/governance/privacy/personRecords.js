@@ -61,13 +61,14 @@ function listDeletedPeople(context, { emails, ids }) {
 }
 
 /**
- * Finds the leads and contacts of an address, and those joined to them by another address, a
- * conversion or a merge.
+ * Finds the leads and contacts with the addresses or ids, and those joined to them by another
+ * address, a conversion or a merge.
+ * @param {{ emails: string[], ids: string[] }} initialKeys
  * @param {(email: string) => boolean} isCustomerAddress
  * @returns {Promise<{ emails: string[], people: FoundRecord[] }>}
  */
-export async function findPeople(context, email, isCustomerAddress) {
-  const keys = { emails: [email], ids: [] };
+export async function findPeople(context, initialKeys, isCustomerAddress) {
+  const keys = { ...initialKeys };
 
   for (;;) {
     const people = uniqBy(

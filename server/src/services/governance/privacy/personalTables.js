@@ -28,7 +28,7 @@ import { RECORD_TABLES } from './recordTables.js';
  * @property {string[]} [emailFields] or when one of these holds their address,
  * @property {string} [ownRowSql] or when this is true. It can use `$recordIds` and `$emails`.
  * @property {string[]} [textFields] Any other row can mention them in these. An erasure redacts
- *   them in every row that it keeps.
+ *   them in every row that it keeps: in someone else's, only the strings with a mention.
  * @property {string} [searchSql] Replaces the text of `textFields` in the search for mentions.
  * @property {(row: object) => unknown} [getText] The same text, from a loaded row.
  * @property {number} [pageSize] For a table with large rows.

@@ -29,9 +29,12 @@ function getFileText({ fileName, contentType, content }) {
   return TEXT_FILE_TYPE_PATTERN.test(contentType) ? [fileName, content] : [fileName];
 }
 
-/** A file that is named after the person is deleted, also on someone else's record. */
-function omitNamedFiles({ attachments }, { redactor }) {
-  return attachments.filter(({ fileName }) => !redactor.isMentionedIn(fileName));
+/** The text of a mail is about each of its recipients. A file named after the person is deleted. */
+function redactMessage({ body, attachments }, { redactor }) {
+  return {
+    body: body && redactor.redactSharedText(body),
+    attachments: attachments.filter(({ fileName }) => !redactor.isMentionedIn(fileName)),
+  };
 }
 
 function eraseActivity(activity) {
@@ -42,19 +45,19 @@ function eraseActivity(activity) {
 }
 
 function redactActivity(activity, erasure) {
-  const attachments = omitNamedFiles(activity, erasure);
+  const { body, attachments } = redactMessage(activity, erasure);
   const attachmentIds = activity.attachmentIds.filter((id) =>
     attachments.some((attachment) => attachment.id === id),
   );
   // A sales tool's older version of the note must not replace this one.
-  return { attachments, attachmentIds, updatedAt: erasure.erasedAt };
+  return { body, attachments, attachmentIds, updatedAt: erasure.erasedAt };
 }
 
 function redactFile({ fileName, content }, { redactor }) {
   if (redactor.isMentionedIn(fileName)) {
     return null;
   }
-  const redactedContent = redactor.redactValue(content);
+  const redactedContent = redactor.redactMentions(content);
   return { content: redactedContent, size: redactedContent.length };
 }
 
@@ -65,7 +68,7 @@ function eraseQuote({ heading, answeredByName }, { redactor }) {
     recipientAddress: null,
   };
   return {
-    heading: heading && { ...redactor.redactValue(heading), ...recipient },
+    heading: heading && { ...redactor.redactOwnValue(heading), ...recipient },
     answeredByName: answeredByName && ERASED_PERSON_NAME,
     tokenHash: null,
   };
@@ -173,7 +176,7 @@ export const RECORD_TABLES = [
     label: 'Ticket message',
     idFields: ['id', 'ticketId'],
     textFields: MESSAGE_FIELDS,
-    eraseMention: (message, erasure) => ({ attachments: omitNamedFiles(message, erasure) }),
+    eraseMention: redactMessage,
   },
   {
     model: Attachment,

@@ -1,13 +1,16 @@
 import { isUtf8 } from 'node:buffer';
+import { isPlainObject, maxBy, partition } from 'es-toolkit';
 import {
-  capitalize,
-  escapeRegExp,
-  isPlainObject,
-  mapValues,
-  maxBy,
-  uniq,
-  upperFirst,
-} from 'es-toolkit';
+  buildEmailPattern,
+  buildFileNamePattern,
+  buildLastNamePattern,
+  buildPhrasePattern,
+  buildStandaloneWordPattern,
+  buildWordPattern,
+  compilePatterns,
+  listEmailForms,
+  splitWords,
+} from './textPatterns.js';
 
 export const ERASED_TEXT = '[erased]';
 
@@ -23,45 +26,24 @@ const ADDRESS_LIST_KEYS = [
   'to',
 ];
 
-// Scripts without case can lack spaces between words, so their letters do not continue a word.
-const WORD_CHARACTERS = String.raw`\p{Ll}\p{Lu}\p{N}_`;
+/** First names that are also English words, as in "we will price it" and "due in May". */
+const AMBIGUOUS_NAMES = splitWords(
+  `april art august bill chance chase drew frank grace grant hope june mark max may miles pat penny
+   rich rob sue will`,
+);
 
-// It matches nothing.
-const EMPTY_PATTERN = '(?!)';
-
-function splitWords(text) {
-  return text.split(/[\s,]+/).filter(Boolean);
+function isAmbiguousName(word) {
+  return AMBIGUOUS_NAMES.includes(word.toLowerCase());
 }
 
-function listEmailForms(email) {
-  return [email, encodeURIComponent(email)];
+/** True for "Will call", and false for "Will Call". */
+function isOrdinaryPhrase(text) {
+  const words = splitWords(text);
+  return words.some(isAmbiguousName) && /^\p{Ll}/u.test(words.at(-1));
 }
 
-/** Matches "ann@x.com", but not the end of "jo.ann@x.com" or the start of "ann@x.com.au". */
-function buildEmailPattern(email) {
-  const alternatives = listEmailForms(email).map(escapeRegExp).join('|');
-  return `(?<![${WORD_CHARACTERS}][.+-]?)(?:${alternatives})(?![.-]?[${WORD_CHARACTERS}])`;
-}
-
-/** Matches the words with any spacing, and two words also as in "Raman, Priya". */
-function buildPhrasePattern(text) {
-  const words = splitWords(text).map(escapeRegExp);
-  const forms = [words.join(String.raw`[\s,]+`)];
-  if (words.length === 2) {
-    forms.push(words.toReversed().join(String.raw`,\s*`));
-  }
-  return `(?<![${WORD_CHARACTERS}])(?:${forms.join('|')})(?![${WORD_CHARACTERS}])`;
-}
-
-/** A single word counts only as a name is written, which spares "will" and "green". */
-function listWordForms(word) {
-  return uniq([upperFirst(word), capitalize(word), word.toUpperCase()]);
-}
-
-function compilePatterns(patterns, flags) {
-  // The longest alternative comes first, so that no remainder of it stays.
-  const alternatives = patterns.toSorted((first, second) => second.length - first.length);
-  return new RegExp([...alternatives, EMPTY_PATTERN].join('|'), flags);
+function replacePhrases(text, pattern) {
+  return text.replace(pattern, (match) => (isOrdinaryPhrase(match) ? match : ERASED_TEXT));
 }
 
 function getEncoding(bytes) {
@@ -81,21 +63,38 @@ export function listStrings(value) {
   return typeof value === 'string' ? [value] : [];
 }
 
+function compilePersonPatterns({ emails, identifiers, details, lastNames = [] }) {
+  const [phrases, words] = partition(details, (detail) => splitWords(detail).length > 1);
+  const standalonePatterns = words
+    .filter((word) => !isAmbiguousName(word))
+    .map((word) =>
+      lastNames.includes(word) ? buildLastNamePattern(word) : buildStandaloneWordPattern(word),
+    );
+
+  return {
+    mentionPattern: compilePatterns(
+      [
+        ...emails.map(buildEmailPattern),
+        ...identifiers.map(buildPhrasePattern),
+        ...identifiers.map(buildFileNamePattern),
+      ],
+      'giu',
+    ),
+    phrasePattern: compilePatterns(phrases.map(buildPhrasePattern), 'giu'),
+    wordPattern: compilePatterns(words.map(buildWordPattern), 'gu'),
+    standaloneWordPattern: compilePatterns(standalonePatterns, 'gu'),
+  };
+}
+
 /**
  * Finds and removes a person in text, in JSON values and in the bytes of text files.
  * @param {import('./personIdentity.js').Person} person
  */
-export function createRedactor({ emails, identifiers, details }) {
-  const emailPatterns = emails.map(buildEmailPattern);
-  const phrases = details.filter((detail) => splitWords(detail).length > 1);
-  const words = details.filter((detail) => splitWords(detail).length === 1);
-
-  const mentionPattern = compilePatterns(
-    [...emailPatterns, ...identifiers.map(buildPhrasePattern)],
-    'giu',
-  );
-  const phrasePattern = compilePatterns(phrases.map(buildPhrasePattern), 'giu');
-  const wordPattern = compilePatterns(words.flatMap(listWordForms).map(buildPhrasePattern), 'gu');
+export function createRedactor(person) {
+  const { emails, identifiers } = person;
+  const { mentionPattern, phrasePattern, wordPattern, standaloneWordPattern } =
+    compilePersonPatterns(person);
+  const replaceMentions = (text) => replacePhrases(text, mentionPattern);
 
   function isOwnAddress(value) {
     const address = value?.address ?? value?.email ?? value;
@@ -104,26 +103,27 @@ export function createRedactor({ emails, identifiers, details }) {
 
   /** A name can span two values, as it does in the cells of a row. */
   function isMentionedIn(value) {
-    return listStrings(value).join(', ').search(mentionPattern) >= 0;
+    const text = listStrings(value).join(', ');
+    return replaceMentions(text) !== text;
   }
 
-  /** Call it only for a value that is about the person. */
-  function redactValue(value, key) {
+  function redactText(text, namePattern) {
+    return replacePhrases(replaceMentions(text), phrasePattern).replace(namePattern, ERASED_TEXT);
+  }
+
+  function redactStrings(value, redactString, key) {
     if (typeof value === 'string') {
-      return [mentionPattern, phrasePattern, wordPattern].reduce(
-        (text, pattern) => text.replace(pattern, ERASED_TEXT),
-        value,
-      );
+      return redactString(value);
     }
     // A short name can occur by chance in Base64, so a file loses only the unique values.
     if (Buffer.isBuffer(value)) {
       const encoding = getEncoding(value);
-      return Buffer.from(value.toString(encoding).replace(mentionPattern, ERASED_TEXT), encoding);
+      return Buffer.from(replaceMentions(value.toString(encoding)), encoding);
     }
     if (Array.isArray(value)) {
       return value
         .filter((element) => !(ADDRESS_LIST_KEYS.includes(key) && isOwnAddress(element)))
-        .map((element) => redactValue(element));
+        .map((element) => redactStrings(element, redactString));
     }
     if (!isPlainObject(value)) {
       return value;
@@ -131,21 +131,27 @@ export function createRedactor({ emails, identifiers, details }) {
     // The keys of an import's value mappings are cells of its file.
     return Object.fromEntries(
       Object.entries(value).map(([name, entry]) => [
-        name.replace(mentionPattern, ERASED_TEXT),
-        redactValue(entry, name),
+        replaceMentions(name),
+        redactStrings(entry, redactString, name),
       ]),
     );
   }
 
+  const redactSharedText = (text) => redactText(text, standaloneWordPattern);
+
   return {
     isOwnAddress,
     isMentionedIn,
-    redactValue,
 
-    /** For a copy of someone else's record, whose own name can share a word with the person's. */
-    redactMentions: (record) =>
-      record &&
-      mapValues(record, (value, key) => (isMentionedIn(value) ? redactValue(value, key) : value)),
+    /** For a value of the person's own, in which every part of their name is theirs. */
+    redactOwnValue: (value) => redactStrings(value, (text) => redactText(text, wordPattern)),
+
+    /** For a text that is about the person and about others, whose names stay whole. */
+    redactSharedText,
+
+    /** For someone else's value. It changes only the strings that mention the person. */
+    redactMentions: (value) =>
+      redactStrings(value, (text) => (isMentionedIn(text) ? redactSharedText(text) : text)),
 
     /** Every text for which isMentionedIn is true contains one of these, whatever its case. */
     searchTerms: [

@@ -1,4 +1,4 @@
-import { pick, without } from 'es-toolkit';
+import { pick, uniq, without } from 'es-toolkit';
 import { findRecord } from '../../core/records/recordStore.js';
 import { getColumnName } from '../../core/records/references.js';
 import { queryRows } from '../../core/records/transactions.js';
@@ -18,6 +18,33 @@ function buildSearchSql({ model, textFields = [], searchSql }) {
   const columns = textFields.map((field) => `"${getColumnName(model, field)}"`);
   const textSql = searchSql ?? `concat_ws(' ', ${[...columns, "''"]})`;
   return `lower(${textSql}) LIKE ANY(ARRAY(SELECT lower(unnest($likePatterns::text[]))))`;
+}
+
+/** Returns the LIKE pattern of a text that has `terms` in this order. */
+export function buildContainsPattern(...terms) {
+  return `%${terms.map((term) => term.replace(/[\\%_]/g, '\\$&')).join('%')}%`;
+}
+
+/** In a file's content, `encode(content, 'escape')` writes each byte above 127 in octal. */
+function escapeBytes(bytes) {
+  return bytes
+    .toString('latin1')
+    .replace(/[\x80-\xff]/g, (character) => `\\${character.charCodeAt(0).toString(8)}`);
+}
+
+function listEncodedForms(text) {
+  return ['utf8', 'latin1']
+    .filter((encoding) => Buffer.from(text, encoding).toString(encoding) === text)
+    .map((encoding) => Buffer.from(text, encoding));
+}
+
+function listLikePatterns({ searchTerms }) {
+  const terms = searchTerms
+    .flatMap((term) => [term, term.toLowerCase(), term.toUpperCase()])
+    .flatMap((term) => [term, ...listEncodedForms(term).map(escapeBytes)]);
+  // PostgreSQL ignores the case of ASCII letters in every locale.
+  const toAsciiLowerCase = (term) => term.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+  return uniq(terms.map(toAsciiLowerCase)).map((term) => buildContainsPattern(term));
 }
 
 function listKeyFields({ primaryKeyAttributes }) {
@@ -45,7 +72,7 @@ function readPage(context, table, { person, redactor }, lastKey) {
     {
       ...lastKey,
       ...pick(person, ['recordIds', 'emails']),
-      likePatterns: redactor.searchTerms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
+      likePatterns: listLikePatterns(redactor),
     },
   );
 }

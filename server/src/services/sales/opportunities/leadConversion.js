@@ -6,6 +6,7 @@ import { findVisibleRecord, getVisibleRecord } from '../../core/access/visibleRe
 import { mapCustomFieldValues } from '../../core/customFields/customFieldTransfer.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
+import { assertNotErased } from '../../core/records/erasedRecords.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { addUnusedIdAlias } from '../../core/sync/recordAliases.js';
 import { moveOpenTasks } from '../../core/timeline/historyTransfer.js';
@@ -106,6 +107,7 @@ async function createLeadOpportunity(context, lead, payload) {
 /** Returns the opportunity that the lead created or joined. */
 export async function convertLead(context, payload) {
   const lead = await getVisibleRecord(context, leadEntity, payload.leadId, { lock: true });
+  assertNotErased(context, leadEntity, lead);
   await assertLeadUnconverted(context, lead);
   assertLeadQualified(lead);
 
