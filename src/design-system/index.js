@@ -9,7 +9,6 @@ export { ChipRow } from './components/ChipRow';
 export { DetailRow } from './components/DetailRow';
 export { Divider } from './components/Divider';
 export { FilterChip } from './components/FilterChip';
-export { FloatingButton } from './components/FloatingButton';
 export { GradientPanel } from './components/GradientPanel';
 export { HtmlPreview } from './components/HtmlPreview';
 export { HeroPanel } from './components/HeroPanel';

@@ -11,7 +11,7 @@ import { Button } from './Button';
 import { Row } from './Stack';
 import { Typography } from './Typography';
 
-// Clears the tab bar with its floating button, and a screen's footer with a notice.
+// Clears a footer above the tab bar, and a footer with a notice.
 const BOTTOM_OFFSET = 148;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 };

@@ -10,11 +10,8 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { PartialListNotice } from '../states/PartialListNotice';
 import { ListShimmer } from '../states/Shimmer';
 import { ErrorState } from '../states/StandardStates';
-import { sizes, spacing } from '../tokens/layout';
-import { ListAddButton } from './ListAddButton';
+import { spacing } from '../tokens/layout';
 import { ScrollContent } from './ScrollContent';
-
-const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.xxl;
 
 // FlashList would keep the first visible row in position, which hides a new first row.
 const CONTENT_POSITION = { disabled: true };
@@ -32,22 +29,19 @@ function getRecordId(record) {
  * @param {object} props Also any FlashList prop, such as `renderItem`.
  * @param {import('react').ReactNode} props.emptyState
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
- * @param {object | false} [props.addAction] FloatingButton props.
  * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
 export function RecordList({
   list,
   emptyState,
   header,
-  addAction,
   scrollResetKey,
   ...flashListProps
 }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const addButtonRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
-  const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const paddingBottom = useBottomInset() + spacing.xl;
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -75,7 +69,6 @@ export function RecordList({
     </Column>
   );
   return (
-    <>
       <FlashList
         ref={listRef}
         data={list.records}
@@ -93,11 +86,8 @@ export function RecordList({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...styles.content, paddingBottom }}
         onScrollBeginDrag={Keyboard.dismiss}
-        onScroll={(event) => addButtonRef.current?.handleScroll(event)}
         {...flashListProps}
       />
-      {addAction && <ListAddButton ref={addButtonRef} {...addAction} />}
-    </>
   );
 }
 

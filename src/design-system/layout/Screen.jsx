@@ -15,6 +15,8 @@ export const ScreenOffsetContext = createContext(0);
  * @param {string} [props.title]
  * @param {import('react').ReactNode} [props.subtitle]
  * @param {(object | false)[]} [props.actions] IconButton props; false entries are skipped.
+ * @param {{ label: string, onPress: Function } | false} [props.addAction] Pass false while the
+ *   empty state has that button.
  * @param {import('react').ReactNode} [props.footer]
  */
 export function Screen({ footer, children, ...headerProps }) {

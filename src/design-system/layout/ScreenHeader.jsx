@@ -7,9 +7,10 @@ import { Column, Row } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { useIsTabScreen } from '../hooks/useBottomInset';
 import { spacing } from '../tokens/layout';
+import { AddButton } from './AddButton';
 
 /** A tab, or a stack's first screen, has a large title. Any other screen has a back button. */
-export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
+export function ScreenHeader({ title, subtitle, actions = [], addAction, backButton }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -37,7 +38,7 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
           <Typography
             variant={isRoot ? 'label' : 'caption'}
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={addAction ? 2 : 1}
           >
             {subtitle}
           </Typography>
@@ -48,6 +49,7 @@ export function ScreenHeader({ title, subtitle, actions = [], backButton }) {
       {visibleActions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
+      {addAction && <AddButton {...addAction} />}
     </Row>
   );
 }

@@ -7,15 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  EmptyState,
-  FloatingButton,
-  RecordList,
-  Screen,
-  spacing,
-  TopTabs,
-  useMenuAction,
-} from '../../../design-system';
+import { EmptyState, RecordList, Screen, spacing, TopTabs, useMenuAction } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { ALL_STATES_KEY, listCampaignTabs } from '../campaignTabs';
@@ -46,14 +38,18 @@ export function CampaignsScreen({ navigation, route }) {
   const list = useCampaignList(state);
   const menuAction = useListMenu(state);
 
-  const addCampaign = () => navigation.navigate(ROUTES.CAMPAIGN_FORM);
+  const addAction = canEdit && {
+    label: t('add'),
+    icon: Plus,
+    onPress: () => navigation.navigate(ROUTES.CAMPAIGN_FORM),
+  };
 
   const emptyState = (
     <EmptyState
       icon={Megaphone}
       title={t(`empty.${selectedKey}.title`)}
       message={t(`empty.${selectedKey}.message`)}
-      action={canEdit && { label: t('add'), icon: Plus, onPress: addCampaign }}
+      action={campaigns.length === 0 && addAction}
     />
   );
 
@@ -62,6 +58,7 @@ export function CampaignsScreen({ navigation, route }) {
       title={t('title')}
       subtitle={list.total !== undefined && t('count', { count: campaigns.length })}
       actions={[menuAction]}
+      addAction={campaigns.length > 0 && addAction}
     >
       <CampaignPauseNotice style={styles.notice} />
       {campaigns.length > 0 && (
@@ -77,9 +74,6 @@ export function CampaignsScreen({ navigation, route }) {
         emptyState={emptyState}
         renderItem={({ item }) => <CampaignRow campaign={item} />}
       />
-      {canEdit && list.records.length > 0 && (
-        <FloatingButton label={t('add')} onPress={addCampaign} />
-      )}
     </Screen>
   );
 }

@@ -31,11 +31,11 @@ export function ApiKeysScreen({ navigation }) {
     <Screen
       title={t('keys.title')}
       actions={[{ icon: BookOpen, label: t('keys.reference'), onPress: openReference }]}
+      addAction={records.length > 0 && addAction}
     >
       <RecordList
         list={{ ...list, records }}
         renderItem={renderApiKey}
-        addAction={addAction}
         emptyState={
           <EmptyState
             icon={KeyRound}

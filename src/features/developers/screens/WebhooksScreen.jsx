@@ -58,13 +58,12 @@ export function WebhooksScreen({ navigation }) {
   };
 
   return (
-    <Screen title={t('webhooks.title')}>
+    <Screen title={t('webhooks.title')} addAction={list.records.length > 0 && addAction}>
       <RecordList
         list={list}
         renderItem={({ item }) => (
           <EndpointCard endpoint={item} onPress={() => openEndpoint(item)} />
         )}
-        addAction={addAction}
         emptyState={
           <EmptyState
             icon={Webhook}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import { EmptyState, FloatingButton, RecordList, Screen, TopTabs } from '../../../design-system';
+import { EmptyState, RecordList, Screen, TopTabs } from '../../../design-system';
 import { buildListMatcher } from '../../../lists/listQuery';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
@@ -30,7 +30,7 @@ export function LandingPagesScreen({ navigation, route }) {
     label: t(`tabs.${key}`),
     count: key === 'all' ? undefined : countPages(tabFilters),
   }));
-  const addAction = {
+  const addAction = canEdit && {
     label: t('add'),
     icon: Plus,
     onPress: () => navigation.navigate(ROUTES.LANDING_PAGE_FORM),
@@ -41,6 +41,7 @@ export function LandingPagesScreen({ navigation, route }) {
       title={t('title')}
       subtitle={list.total !== undefined && t('count', { count: pages.length })}
       actions={[menuAction]}
+      addAction={pages.length > 0 && addAction}
     >
       {pages.length > 0 && (
         <TopTabs tabs={tabs} selectedKey={selectedKey} onSelect={setSelectedKey} />
@@ -53,12 +54,11 @@ export function LandingPagesScreen({ navigation, route }) {
             icon={PanelsTopLeft}
             title={t(`empty.${selectedKey}.title`)}
             message={t(`empty.${selectedKey}.message`)}
-            action={canEdit && addAction}
+            action={pages.length === 0 && addAction}
           />
         }
         renderItem={({ item }) => <PageRow page={item} />}
       />
-      {canEdit && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

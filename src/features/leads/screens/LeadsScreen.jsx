@@ -76,18 +76,18 @@ export function LeadsScreen({ navigation, route }) {
       controls={controls}
       title={t('title')}
       subtitle={summaryParts.filter(Boolean).join(' · ') || undefined}
+      addAction={addAction}
       menuActions={menuActions}
     >
       {!isFirstUse && <FilterBar controls={controls} />}
       <RecordList
         list={list}
-        addAction={!selection.isSelecting && addAction}
         scrollResetKey={JSON.stringify(query)}
         emptyState={
           <LeadsEmptyState
             controls={controls}
             isFirstUse={isFirstUse}
-            addAction={addAction}
+            addAction={!hasLeads && addAction}
             captureAction={captureAction}
           />
         }

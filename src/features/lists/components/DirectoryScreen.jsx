@@ -92,6 +92,7 @@ export function DirectoryScreen({
       controls={controls}
       title={title && controls.hasRouteFilters ? title : t(`${entity}:title`)}
       subtitle={formatListCount(entity, list)}
+      addAction={addAction}
       menuActions={[importAction, ...menuActions]}
     >
       {(hasFilters || list.isLoading || list.records.length > 0) && (
@@ -100,7 +101,6 @@ export function DirectoryScreen({
       <RecordList
         list={list}
         emptyState={emptyState}
-        addAction={!selection.isSelecting && addAction}
         scrollResetKey={JSON.stringify(query)}
         renderItem={({ item, index }) => (
           <>

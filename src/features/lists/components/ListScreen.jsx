@@ -53,6 +53,7 @@ function useListMenu(
  * @param {object} props
  * @param {object} props.controls The result of useListControls.
  * @param {object[]} [props.actions] Header actions, in place of the one that opens saved views.
+ * @param {object | false} [props.addAction] Shown once the entity has a record.
  * @param {object} [props.selectionAction] A header action that stays during a selection.
  * @param {(object | false)[]} [props.menuActions]
  * @param {string} [props.tabLabel] Names the selected tab, whose rows an export has.
@@ -62,6 +63,7 @@ export function ListScreen({
   title,
   subtitle,
   actions,
+  addAction,
   selectionAction,
   menuActions = [],
   tabLabel,
@@ -70,12 +72,14 @@ export function ListScreen({
   const { t } = useTranslation('lists');
   const { declaration, selection, viewName, openViews } = controls;
   const menuAction = useListMenu(controls, { title, tabLabel, menuActions });
+  const hasRecords = useCachedRecords(declaration.entity).length > 0;
   const viewsAction = { icon: Bookmark, label: t('views.title'), onPress: openViews };
 
   const listProps = {
     title: viewName ?? title,
     subtitle,
     actions: [...(actions ?? [viewsAction]), menuAction],
+    addAction: hasRecords && addAction,
   };
   const selectionProps = {
     title: t('selection.count', { count: selection.count }),

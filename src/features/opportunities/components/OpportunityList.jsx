@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import { EmptyState, NoMatchesState, RecordList } from '../../../design-system';
+import { useCachedRecords } from '../../../sync/useRecordList';
+import { useAddOpportunityAction } from '../useAddOpportunityAction';
 import { OpportunityCard } from './OpportunityCard';
 
 /**
- * Shows a list of opportunities with its add button.
  * @param {object} props Also any RecordList prop.
  * @param {'list' | 'open' | 'won' | 'lost'} props.emptyVariant Selects the empty state's wording.
  * @param {string} [props.stageId] The stage of every row, in which a new opportunity starts.
@@ -20,12 +19,8 @@ export function OpportunityList({
   ...listProps
 }) {
   const { t } = useTranslation('opportunities');
-  const navigation = useNavigation();
-  const addAction = {
-    label: t('add'),
-    icon: Plus,
-    onPress: () => navigation.navigate(ROUTES.OPPORTUNITY_FORM, { stageId }),
-  };
+  const addAction = useAddOpportunityAction(stageId);
+  const hasOpportunities = useCachedRecords('opportunities').length > 0;
 
   const emptyState =
     filterLabels.length > 0 ? (
@@ -35,7 +30,7 @@ export function OpportunityList({
         icon={Handshake}
         title={t(`empty.${emptyVariant}.title`)}
         message={t(`empty.${emptyVariant}.message`)}
-        action={addAction}
+        action={!hasOpportunities && addAction}
       />
     );
 
@@ -43,7 +38,6 @@ export function OpportunityList({
     <RecordList
       list={list}
       emptyState={emptyState}
-      addAction={!selection.isSelecting && addAction}
       renderItem={({ item }) => (
         <OpportunityCard
           opportunity={item}

@@ -13,6 +13,7 @@ import { TotalsLine } from '../components/TotalsLine';
 import { useOpportunityFilterFields } from '../opportunityFilterFields';
 import { OPPORTUNITY_LIST_DECLARATION } from '../opportunityListDeclarations';
 import { sumOpportunities } from '../opportunityTotals';
+import { useAddOpportunityAction } from '../useAddOpportunityAction';
 
 function ListTotals({ opportunities }) {
   const { t } = useTranslation('opportunities');
@@ -38,6 +39,7 @@ export function OpportunitiesScreen({ route }) {
   const fields = useOpportunityFilterFields(filterState);
   const controls = useListControls(filterState, { fields });
   const list = useRecordList('opportunities', controls.query);
+  const addAction = useAddOpportunityAction();
 
   const isListComplete = !list.hasMore && !list.isPartial;
 
@@ -46,6 +48,7 @@ export function OpportunitiesScreen({ route }) {
       controls={controls}
       title={title && controls.hasRouteFilters ? title : t('title')}
       subtitle={formatListCount('opportunities', list)}
+      addAction={addAction}
     >
       <FilterBar controls={controls} />
       <OpportunityList

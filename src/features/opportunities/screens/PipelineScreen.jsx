@@ -21,6 +21,7 @@ import { usePipelineTotals } from '../hooks';
 import { usePipelineFilterFields } from '../opportunityFilterFields';
 import { PIPELINE_DECLARATION } from '../opportunityListDeclarations';
 import { arePipelineFilters, listPipelineTabs } from '../pipelineTabs';
+import { useAddOpportunityAction } from '../useAddOpportunityAction';
 
 function useMenuActions(navigation, filters) {
   const { t } = useTranslation('opportunities');
@@ -82,6 +83,7 @@ export function PipelineScreen({ navigation }) {
     label: t('pipeline.filter'),
   });
   const menuActions = useMenuActions(navigation, listFilters);
+  const addAction = useAddOpportunityAction(selectedTab.stage?.id);
 
   const subtitle =
     totals &&
@@ -101,6 +103,7 @@ export function PipelineScreen({ navigation }) {
       title={t('pipeline.title')}
       subtitle={subtitle}
       actions={[forecastAction, filterAction]}
+      addAction={addAction}
       selectionAction={filterAction}
       menuActions={menuActions}
       tabLabel={selectedTab.label}

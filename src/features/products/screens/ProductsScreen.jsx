@@ -72,7 +72,7 @@ export function ProductsScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('title')} actions={[importAction]}>
+    <Screen title={t('title')} actions={[importAction]} addAction={(list.records.length > 0 || searchText !== '') && addAction}>
       <Column style={layoutStyles.screenPadding}>
         <SearchField
           placeholder={t('searchPlaceholder')}
@@ -83,7 +83,6 @@ export function ProductsScreen({ navigation }) {
       <RecordList
         list={list}
         emptyState={emptyState}
-        addAction={addAction}
         renderItem={({ item }) => (
           <ProductRow product={item} onPress={canEdit ? () => openForm(item.id) : undefined} />
         )}

@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
-import { EmptyState, FloatingButton, RecordList, Screen } from '../../../design-system';
+import { EmptyState, RecordList, Screen } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { NoPageState } from '../components/NoPageState';
@@ -40,7 +40,7 @@ export function SocialPostsScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('posts.title')} actions={[connectionsAction, exportMenu]}>
+    <Screen title={t('posts.title')} actions={[connectionsAction, exportMenu]} addAction={list.records.length > 0 && addAction}>
       <RecordList
         list={list}
         renderItem={({ item }) => (
@@ -52,7 +52,6 @@ export function SocialPostsScreen({ navigation }) {
         )}
         emptyState={hasPage ? noPostsState : <NoPageState />}
       />
-      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

@@ -8,15 +8,7 @@ import { getEnumValues } from '../../../api/validation';
 import { useMemberOptions } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import { listEditableParentTypes } from '../../../core/timeline/activityPermissions';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  FilterChip,
-  FloatingButton,
-  NoMatchesState,
-  Screen,
-} from '../../../design-system';
+import { Chip, ChipRow, EmptyState, FilterChip, NoMatchesState, Screen } from '../../../design-system';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { TaskSectionList } from '../components/TaskSectionList';
 import { useTaskList } from '../hooks';
@@ -68,6 +60,7 @@ export function TasksScreen({ navigation, route }) {
       title={t('title')}
       subtitle={isTotalKnown && t(done ? 'doneCount' : 'openCount', { count: list.total })}
       actions={[menuAction]}
+      addAction={(list.records.length > 0 || filterLabels.length > 0) && addAction}
     >
       <ChipRow>
         <FilterChip
@@ -90,7 +83,6 @@ export function TasksScreen({ navigation, route }) {
         />
       </ChipRow>
       <TaskSectionList list={list} emptyState={emptyState} scrollResetKey={filters} />
-      {addAction && list.records.length > 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import { EmptyState, NoMatchesState, RecordList, useDialogs } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
@@ -26,22 +23,16 @@ function NoTicketsState({ tabKey, addAction }) {
       icon={hasOtherTickets ? CheckCheck : LifeBuoy}
       title={t(`empty.${variant}.title`)}
       message={t(`empty.${variant}.message`)}
-      action={addAction}
+      action={!hasOtherTickets && addAction}
       secondaryAction={addAction && !hasOtherTickets && forwardingAction}
     />
   );
 }
 
 /** One tab of the ticket list. `controls` is the result of useListControls. */
-export function TicketPage({ tab, controls: { filters, filterLabels, selection, clearFilters } }) {
-  const { t } = useTranslation('tickets');
-  const navigation = useNavigation();
+export function TicketPage({ tab, controls, addAction }) {
+  const { filters, filterLabels, selection, clearFilters } = controls;
   const list = useRecordList('tickets', { ...filters, ...buildTabFilters(tab, filters) });
-  const addAction = usePermission('tickets.edit') && {
-    icon: Plus,
-    label: t('add'),
-    onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { contactId: filters.contactId }),
-  };
 
   const emptyState =
     filterLabels.length > 0 ? (
@@ -54,7 +45,6 @@ export function TicketPage({ tab, controls: { filters, filterLabels, selection, 
     <RecordList
       list={list}
       emptyState={emptyState}
-      addAction={!selection.isSelecting && addAction}
       scrollResetKey={JSON.stringify(filters)}
       renderItem={({ item }) => (
         <TicketRow ticket={item} showsStatus={!tab.status} {...selection.getRowProps(item)} />

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -78,6 +79,11 @@ export function TicketsScreen({ navigation, route }) {
 
   const { isAway, setIsAway } = useAvailability();
   const canEdit = usePermission('tickets.edit');
+  const addAction = canEdit && {
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { contactId: controls.filters.contactId }),
+  };
   const menuActions = [
     canEdit &&
       !isAway && {
@@ -95,6 +101,7 @@ export function TicketsScreen({ navigation, route }) {
       title={t('title')}
       subtitle={counts && formatSubtitle(counts)}
       actions={[searchAction, filterAction]}
+      addAction={addAction}
       selectionAction={searchAction}
       menuActions={menuActions}
       tabLabel={selectedTab.label}
@@ -106,7 +113,7 @@ export function TicketsScreen({ navigation, route }) {
         tabs={tabs}
         selectedKey={selectedTab.key}
         onSelect={isSearching ? setSearchTabKey : setListTabKey}
-        renderPage={(tab) => <TicketPage tab={tab} controls={controls} />}
+        renderPage={(tab) => <TicketPage tab={tab} controls={controls} addAction={addAction} />}
       />
     </ListScreen>
   );

@@ -5,7 +5,6 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +50,6 @@ function useAddAction(date) {
 
   return (
     canAdd && {
-      icon: Plus,
       label: t('add'),
       onPress: () => showActions({ title: t('actions.add'), actions }),
     }
@@ -168,8 +166,8 @@ export function TodayScreen({ navigation }) {
           label: t(showsMonth ? 'calendar.showWeek' : 'calendar.showMonth'),
           onPress: () => setShowsMonth(!showsMonth),
         },
-        addAction,
       ]}
+      addAction={addAction}
       footer={isToday ? startButton : todayButton}
     >
       <DayList items={items} isToday={isToday} header={header} currentTime={currentTime} />
