@@ -59,6 +59,7 @@ export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';
 export { useMenuAction } from './hooks/useMenuAction';
 export { useScrollIntoView } from './hooks/useScrollIntoView';
+export { useSideInset } from './hooks/useSideInset';
 export { RecordList } from './layout/RecordList';
 export { Screen, ScreenOffsetContext } from './layout/Screen';
 export { ScreenFrame } from './layout/ScreenFrame';

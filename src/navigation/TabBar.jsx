@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  buildTabRoleProps,
-  radii,
-  spacing,
-  Touchable,
-  Typography,
-  useTheme,
-} from '../design-system';
+import { buildTabRoleProps, radii, spacing, Touchable, Typography, useSideInset, useTheme } from '../design-system';
 
 function TabButton({ tab: { icon: Icon, labelKey }, isSelected, roleProps, onPress }) {
   const { t } = useTranslation();
@@ -44,6 +37,7 @@ function TabButton({ tab: { icon: Icon, labelKey }, isSelected, roleProps, onPre
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
+  const sideInset = useSideInset();
 
   function selectTab(route) {
     // Lists listen for this event to scroll to the top.
@@ -54,6 +48,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
+    paddingHorizontal: sideInset + spacing.xs,
     paddingBottom: insets.bottom,
   };
   return (
@@ -72,7 +67,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
   iconContainer: {
     width: 54,

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useSideInset } from '../hooks/useSideInset';
 import { darkTheme, lightTheme, ThemeContext, useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
 import { Button } from './Button';
@@ -20,6 +21,10 @@ function ToastMessage({ message, tone, action }) {
   // The opposite theme sets the toast apart from the screen under it.
   const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
+  const toastStyle = {
+    backgroundColor: inverseTheme.colors.neutralContainer,
+    marginHorizontal: useSideInset() + spacing.lg,
+  };
 
   function runAction() {
     Toast.hide();
@@ -30,7 +35,7 @@ function ToastMessage({ message, tone, action }) {
     <ThemeContext value={inverseTheme}>
       <Row
         role="alert"
-        style={[styles.toast, { backgroundColor: inverseTheme.colors.neutralContainer }]}
+        style={[styles.toast, toastStyle]}
       >
         <Icon size={18} color={inverseTheme.colors[tone]} />
         <Typography variant="labelStrong" style={styles.message}>
@@ -72,7 +77,6 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '92%',
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,

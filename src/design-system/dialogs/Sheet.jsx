@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { IsInSheetContext } from '../forms/BareTextInput';
+import { useSideInset } from '../hooks/useSideInset';
 import { MOTION_DURATION_MS, spacing } from '../tokens/layout';
 import { CoverableView } from './CoverableView';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
@@ -17,6 +18,7 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
  */
 export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
   const insets = useSafeAreaInsets();
+  const sideInset = useSideInset();
   const sheetRef = useRef(null);
   const titleRef = useRef(null);
   const backSubscriptionRef = useRef(null);
@@ -54,6 +56,7 @@ export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
       onChange={focusTitle}
       onDismiss={onClosed}
       topInset={insets.top + spacing.xl}
+      style={{ marginHorizontal: sideInset }}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../components/Stack';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useSideInset } from '../hooks/useSideInset';
 import { useTheme } from '../themes';
 import { spacing } from '../tokens/layout';
 import { ScreenHeader } from './ScreenHeader';
@@ -13,8 +14,7 @@ export function ScreenFrame({ children, ...headerProps }) {
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingHorizontal: useSideInset(),
   };
 
   return (
@@ -25,11 +25,15 @@ export function ScreenFrame({ children, ...headerProps }) {
   );
 }
 
+/** Its background spans the window, and its content is as wide as the screen's. */
 export function ScreenFooter({ children }) {
   const { colors } = useTheme();
+  const sideInset = useSideInset();
   const footerStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
+    marginHorizontal: -sideInset,
+    paddingHorizontal: sideInset + spacing.lg,
     paddingBottom: useBottomInset() + spacing.md,
   };
 
@@ -39,7 +43,6 @@ export function ScreenFooter({ children }) {
 const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,
   },

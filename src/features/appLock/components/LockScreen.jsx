@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSession } from '../../../api/sessionHooks';
-import { EmptyState, spacing, useAction, useTheme } from '../../../design-system';
+import { EmptyState, spacing, useAction, useSideInset, useTheme } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 
 /** Keeps the keyboard and Android's back button from the covered screen. */
@@ -23,6 +23,7 @@ export function LockScreen({ isVisible, onUnlock }) {
   const { t } = useTranslation('appLock');
   const { colors } = useTheme();
   const { deviceLock } = usePlatform();
+  const sideInset = useSideInset();
   const session = useSession();
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);
@@ -47,8 +48,8 @@ export function LockScreen({ isVisible, onUnlock }) {
   });
 
   return (
-    <SafeAreaView style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <SafeAreaView edges={['top', 'bottom']} style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+      <ScrollView style={{ marginHorizontal: sideInset }} contentContainerStyle={styles.content}>
         <EmptyState
           icon={LockKeyhole}
           tone={hasFailed ? 'warning' : 'primary'}

@@ -2,14 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  BrandMark,
-  Column,
-  GradientPanel,
-  radii,
-  spacing,
-  Typography,
-} from '../../../design-system';
+import { BrandMark, Column, GradientPanel, radii, spacing, Typography, useSideInset } from '../../../design-system';
 
 const TOP_PADDING = 64;
 
@@ -19,11 +12,12 @@ const MIN_REGULAR_HEIGHT = 740;
 export function BrandHero() {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useSideInset() + spacing.xl;
   const isFocused = useIsFocused();
   const topPadding = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? spacing.xl : TOP_PADDING;
 
   return (
-    <GradientPanel style={[styles.hero, { paddingTop: insets.top + topPadding }]}>
+    <GradientPanel style={[styles.hero, { paddingHorizontal, paddingTop: insets.top + topPadding }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Column gap="lg">
         <BrandMark />
@@ -40,7 +34,6 @@ export function BrandHero() {
 
 const styles = StyleSheet.create({
   hero: {
-    paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xxl,
     borderRadius: radii.sheet,
     borderTopLeftRadius: 0,

@@ -3,17 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  Button,
-  Column,
-  ErrorNotice,
-  FormContent,
-  Notice,
-  Row,
-  spacing,
-  Typography,
-  useFormSubmit,
-} from '../../../design-system';
+import { Button, Column, ErrorNotice, FormContent, Notice, Row, spacing, Typography, useFormSubmit, useSideInset } from '../../../design-system';
 import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 import { EmailField } from '../components/EmailField';
@@ -22,6 +12,7 @@ import { useFirstStep } from '../hooks';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
+  const sideInset = useSideInset();
   const session = useSession();
   const { expiredEmail } = session.getState();
   const signIn = useFirstStep('signIn');
@@ -46,11 +37,10 @@ export function SignInScreen({ navigation }) {
   return (
     <FormContent
       bounces={false}
-
       contentContainerStyle={styles.content}
     >
       <BrandHero />
-      <Column gap="lg" style={styles.form}>
+      <Column gap="lg" style={[styles.form, { marginHorizontal: sideInset }]}>
         <Column>
           <Typography role="heading" variant="title">
             {t('signIn.title')}
