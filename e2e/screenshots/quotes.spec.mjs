@@ -82,7 +82,7 @@ test('a quote from draft to acceptance', async ({ page, context }) => {
 
   await pressButton(page, 'Back');
   await openTab(page, 'History');
-  await getText(page, '$42,000 → $24,840').scrollIntoViewIfNeeded();
+  await getText(page, '$42,000.00 → $24,840.00').scrollIntoViewIfNeeded();
   await captureScreen(page, 'quotes/deal-history');
 });
 

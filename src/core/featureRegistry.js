@@ -69,7 +69,7 @@ import { useProfile } from '../api/sessionHooks';
  * @property {string} [sort]
  * @property {boolean} [isPerson] Its rows have an avatar in place of the icon.
  * @property {string} [tone]
- * @property {(record: object, lookups: { currency: string, contactName?: string }) => unknown[]} listDetails
+ * @property {(record: object, lookups: { formatAmount: Function, contactName?: string }) => unknown[]} listDetails
  *
  * @typedef {object} DetailEntry Selects the detail screens that an entry extends.
  * @property {string[]} [parentTypes] Defaults to every type.

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useProfile } from '../api/sessionHooks';
 import { useFeatureEntries } from '../core/featureRegistry';
+import { renderWithMoneyFormat } from '../core/money/MoneyFormat';
 import * as ROUTES from '../core/routes';
 import { TabBar } from './TabBar';
 
@@ -24,6 +25,7 @@ export function RoleTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={renderWithMoneyFormat}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabScreens.map(({ name, component, tab }) => (

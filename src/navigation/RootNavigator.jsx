@@ -5,6 +5,7 @@ import { useContext } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useProfile } from '../api/sessionHooks';
 import { FeaturesContext, isPermitted } from '../core/featureRegistry';
+import { renderWithMoneyFormat } from '../core/money/MoneyFormat';
 import * as ROUTES from '../core/routes';
 import { ForbiddenState, Screen, useTheme } from '../design-system';
 import { DialogProvider } from '../design-system/dialogs/DialogProvider';
@@ -35,7 +36,7 @@ function ScreenStack({ sessionState }) {
     .filter(({ sessionStates = ['workspace'] }) => sessionStates.includes(sessionState));
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={renderWithMoneyFormat}>
       {sessionState === 'workspace' && <Stack.Screen name={ROUTES.TABS} component={RoleTabs} />}
       {screens.map((screen) => (
         <Stack.Screen

@@ -19,9 +19,14 @@ export function formatMoney(amount, currency, locale) {
   return getNumberFormatter({ style: 'currency', currency, ...digitOptions }, locale).format(value);
 }
 
-/** Always shows the currency's decimals. */
-export function formatExactMoney(amount, currency) {
-  return getNumberFormatter({ style: 'currency', currency }).format(Number(amount));
+/** Always shows decimals: `digitCount` of them, else as many as the phone knows for `currency`. */
+export function formatExactMoney(amount, currency, digitCount) {
+  const digitOptions =
+    digitCount === undefined
+      ? {}
+      : { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+  const options = { style: 'currency', currency, ...digitOptions };
+  return getNumberFormatter(options).format(Number(amount));
 }
 
 /** A unit price can have more decimals than its currency. */

@@ -1,15 +1,15 @@
-import { useProfile } from '../../api/sessionHooks';
 import { Avatar, ListItem } from '../../design-system';
 import { useCachedRecord } from '../../sync/useRecord';
 import { insertBreakOpportunities } from '../../utils/lineBreaks';
+import { useMoneyFormat } from '../money/MoneyFormat';
 
 /** A ListGroup row for a searchable record. */
 export function ResultRow({ recordType, record, onSelect }) {
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat([record.amount]);
   const contactName = useCachedRecord('contacts', record.contactId)?.name ?? record.contactName;
   const { isPerson, tone, listDetails } = recordType.search;
   const title = recordType.getTitle(record);
-  const detail = listDetails(record, { currency, contactName }).filter(Boolean).join(' · ');
+  const detail = listDetails(record, { formatAmount, contactName }).filter(Boolean).join(' · ');
 
   return (
     <ListItem

@@ -11,7 +11,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { formatDate, formatDateTime, formatFullDate, toDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
+import { formatExactMoney } from '../../utils/money';
 import { findTranslation } from '../pendingChanges/changeValues';
 
 export const OPS_BY_ACTION_GROUP = {
@@ -58,7 +58,7 @@ const INTERNAL_FIELDS = [
 ];
 
 const FORMAT_FUNCTION_BY_VALUE_TYPE = {
-  amount: formatMoney,
+  amount: formatExactMoney,
   date: formatDate,
   'date-time': formatDateTime,
 };

@@ -3,7 +3,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Orbit from 'lucide-react-native/icons/orbit';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { formatFullDate, formatTimeAgo } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
+import { formatExactMoney } from '../../utils/money';
 
 export const APPEARANCE_BY_PROVIDER = {
   salesforce: { icon: Cloud, tone: 'info' },
@@ -68,7 +68,7 @@ export function formatChangedValue(field, value, currency) {
     return t('integrations:writeBack.emptyValue');
   }
   const formatFunctionByField = {
-    amount: () => formatMoney(value, currency),
+    amount: () => formatExactMoney(value, currency),
     closeDate: () => formatFullDate(value),
     status: () => t(`integrations:writeBack.statuses.${value}`),
   };

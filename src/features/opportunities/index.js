@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import Handshake from 'lucide-react-native/icons/handshake';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import * as ROUTES from '../../core/routes';
-import { formatMoney } from '../../utils/money';
 import { useOpenColleagueItems, useCompanyOpportunityCount } from './companyHooks';
 import { CompanyOpportunities } from './components/CompanyOpportunities';
 import { ContactOpportunities } from './components/ContactOpportunities';
@@ -55,9 +54,9 @@ export const opportunitiesFeature = {
         permission: 'opportunities.read',
         order: 40,
         tone: 'success',
-        listDetails: (opportunity, { currency, contactName }) => [
+        listDetails: (opportunity, { formatAmount, contactName }) => [
           t(`opportunities:statuses.${opportunity.status}`),
-          formatMoney(opportunity.amount, currency),
+          formatAmount(opportunity.amount),
           contactName,
         ],
       },

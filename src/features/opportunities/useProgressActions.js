@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { buildOptionalTextRule } from '../../api/validation';
+import { useMoneyFormat } from '../../core/money/MoneyFormat';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { formatDate, getTodayInTimeZone } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
 import { StageChoices } from './components/StageChoices';
 import { useOpportunityEdits } from './useOpportunityEdits';
 
 /** The actions that take an opportunity through the pipeline, with their sheets and toasts. */
 export function useProgressActions(opportunity) {
   const { t } = useTranslation('opportunities');
-  const { currency, timeZone } = useProfile().workspace;
+  const { timeZone } = useProfile().workspace;
   const { showSheet, promptText } = useDialogs();
   const { showSuccess, showError } = useFeedback();
   const { updateOpportunity } = useOpportunityEdits();
-  const subtitle = `${opportunity.title} · ${formatMoney(opportunity.amount, currency)}`;
+  const formatAmount = useMoneyFormat([opportunity.amount]);
+  const subtitle = `${opportunity.title} · ${formatAmount(opportunity.amount)}`;
 
   /** `changes` are what the edit did to the record, including the values that the server sets. */
   function buildUndoAction(changes) {

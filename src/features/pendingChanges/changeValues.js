@@ -1,7 +1,7 @@
 import i18next, { t } from 'i18next';
 import { findFieldType, findReferencedEntity } from '../../api/entityDeclarations';
 import { formatDate, formatDateTime } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
+import { formatExactMoney } from '../../utils/money';
 
 /** The translation object, in the record type's own namespace, that labels an enum field's values. */
 const LABELS_KEY_BY_ENUM_FIELD = {
@@ -16,7 +16,7 @@ const LABELS_KEY_BY_ENUM_FIELD = {
 };
 
 const FORMAT_FUNCTION_BY_FIELD_TYPE = {
-  Amount: (value, { currency }) => formatMoney(value, currency),
+  Amount: (value, { currency }) => formatExactMoney(value, currency),
   CalendarDate: (value) => formatDate(value),
   Instant: (value) => formatDateTime(value),
   OptionalInstant: (value) => formatDateTime(value),

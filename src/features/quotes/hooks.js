@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
+import { useMoneyFormat } from '../../core/money/MoneyFormat';
 import * as ROUTES from '../../core/routes';
 import { useAction } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
@@ -55,15 +56,14 @@ export function useQuoteCreation() {
 export function useSentQuoteItems(company) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
-  const { formatAmount } = useQuoteAmounts();
   const opportunities = useCachedMatches('opportunities', { companyId: company.id });
-
-  return useCachedList('quotes')
-    .filter(
+  const sentQuotes = useCachedList('quotes').filter(
       ({ status, opportunityId }) =>
         status === 'sent' && opportunities.some(({ id }) => id === opportunityId),
-    )
-    .map((quote) => ({
+    );
+  const formatAmount = useMoneyFormat(sentQuotes.map(({ totalAmount }) => totalAmount));
+
+  return sentQuotes.map((quote) => ({
       key: quote.id,
       icon: FileText,
       title: t('briefingTitle', { title: getQuoteTitle(quote) }),

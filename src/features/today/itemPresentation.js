@@ -2,7 +2,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from 'i18next';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { formatDuration, formatTime } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
 
 const COLOR_BY_REASON = {
   overdue: 'danger',
@@ -42,12 +41,12 @@ export function joinDetails(details) {
   return [...new Set(details.filter(Boolean))].join(' · ');
 }
 
-function describeParent({ parentType, parent: { name, record }, companyName }, currency) {
+function describeParent({ parentType, parent: { name, record }, companyName }, formatAmount) {
   const isOpportunity = parentType === 'opportunity' && record;
-  return joinDetails([name, isOpportunity ? formatMoney(record.amount, currency) : companyName]);
+  return joinDetails([name, isOpportunity ? formatAmount(record.amount) : companyName]);
 }
 
-function describeContent({ reason, activity, score, time }, person, { currentTime, currency }) {
+function describeContent({ reason, activity, score, time }, person, { currentTime, formatAmount }) {
   const duration = formatDuration(currentTime - time);
   const title = person.parent.name;
 
@@ -67,7 +66,7 @@ function describeContent({ reason, activity, score, time }, person, { currentTim
         }),
       };
     default:
-      return { title: getActivitySummary(activity), detail: describeParent(person, currency) };
+      return { title: getActivitySummary(activity), detail: describeParent(person, formatAmount) };
   }
 }
 
@@ -75,7 +74,7 @@ function describeContent({ reason, activity, score, time }, person, { currentTim
  * Returns the `title`, `detail`, `reasonLabel` and `tone` of an item.
  * @param {import('./dayPlan').DayItem} item
  * @param {object} person The result of useActivityPerson.
- * @param {{ currentTime: number, currency: string }} options
+ * @param {{ currentTime: number, formatAmount: Function }} options
  */
 export function describeItem(item, person, options) {
   const { reason, time } = item;

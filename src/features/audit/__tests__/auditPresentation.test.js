@@ -41,5 +41,5 @@ test("formats an amount in the workspace's currency", () => {
     changes: [{ ...change, newValue: '12.00', newText: '12' }],
   });
 
-  expect(changes).toEqual([{ field: 'amount', label: 'Amount', oldText: '', newText: '€12' }]);
+  expect(changes).toEqual([{ field: 'amount', label: 'Amount', oldText: '', newText: '€12.00' }]);
 });

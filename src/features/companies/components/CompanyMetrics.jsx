@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { usePermission } from '../../../api/sessionHooks';
 import { useCompanySummary } from '../../../core/companies/hooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { Card, Column, spacing, Typography } from '../../../design-system';
 import { isRecordCounted } from '../../../sync/recordViews';
 import { useRecordList } from '../../../sync/useRecordList';
-import { formatMoney } from '../../../utils/money';
 import { formatRate } from '../../../utils/numbers';
 import { summarizePipeline } from '../../opportunities/opportunityTotals';
 
@@ -36,18 +36,18 @@ function Metric({ value, label }) {
 
 export function CompanyMetrics({ company }) {
   const { t } = useTranslation('companies');
-  const { currency } = useProfile().workspace;
   const { support } = useCompanySummary(company);
   const { openCount, openAmount, wonAmount, colleagueCounts = [] } = useSalesTotals(company);
+  const formatAmount = useMoneyFormat([openAmount, wonAmount]);
   const scope = colleagueCounts.length > 0 ? 'own' : 'all';
 
   return (
     <Card style={styles.card}>
       <Metric
-        value={formatMoney(openAmount, currency)}
+        value={formatAmount(openAmount)}
         label={t(`metrics.${scope}.open`, { count: openCount })}
       />
-      <Metric value={formatMoney(wonAmount, currency)} label={t(`metrics.${scope}.won`)} />
+      <Metric value={formatAmount(wonAmount)} label={t(`metrics.${scope}.won`)} />
       <Metric value={formatRate(support?.csat ?? null)} label={t('metrics.satisfaction')} />
     </Card>
   );

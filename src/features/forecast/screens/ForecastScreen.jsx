@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useOwnerFilterOptions } from '../../../core/members/hooks';
-import { MoneyFormatProvider } from '../../../core/money/MoneyFormat';
+import { useScreenAmounts } from '../../../core/money/MoneyFormat';
 import {
   ChipRow,
   Column,
@@ -49,6 +49,7 @@ export function ForecastScreen() {
 
   const filters = { ownerId, pipelineId, ...getPeriodRange(periodName, today) };
   const query = useForecast(filters);
+  useScreenAmounts(query.data ? listForecastAmounts(query.data) : []);
   const hasOpportunities = query.data?.repForecasts.length > 0;
   const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
   const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
@@ -86,7 +87,6 @@ export function ForecastScreen() {
               style={[styles.report, { backgroundColor: colors.background }]}
             >
               <UnsentChangesNotice />
-              <MoneyFormatProvider amounts={listForecastAmounts(forecast)}>
                 <ForecastReport
                   forecast={forecast}
                   filters={filters}
@@ -94,7 +94,6 @@ export function ForecastScreen() {
                   selectedMonth={selectedMonth}
                   onSelectMonth={setSelectedMonth}
                 />
-              </MoneyFormatProvider>
             </Column>
           )}
         </QueryContent>

@@ -136,7 +136,7 @@ test('turns write-back on after showing what it will change', async () => {
 
   await pressButton('Manage: HubSpot');
   await pressControl('switch', 'Send changes to HubSpot');
-  expect(await screen.findByText('$900 → $1,200')).toBeOnTheScreen();
+  expect(await screen.findByText('$900.00 → $1,200.00')).toBeOnTheScreen();
   await pressButton('Turn on');
 
   await waitFor(() =>

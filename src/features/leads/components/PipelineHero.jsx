@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { useTranslation } from 'react-i18next';
 import { describeHeadlineTrend } from '../../../core/headlineTrend';
-import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
+import { useMoneyFormat, useScreenAmounts } from '../../../core/money/MoneyFormat';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { HeroPanel } from '../../../design-system';
@@ -52,11 +52,12 @@ export function PipelineHero({ dashboard }) {
   const targetAmount = useTargetAmount(currentForecast?.month);
   const targetAmounts = targetAmount ? [targetAmount, currentForecast.wonAmount] : [];
   const forecastAmounts = forecast.map(({ totalAmount }) => totalAmount);
+  useScreenAmounts([openPipeline.amount, ...forecastAmounts, ...targetAmounts]);
 
   return (
-    <MoneyFormatProvider amounts={[openPipeline.amount, ...forecastAmounts, ...targetAmounts]}>
+    <>
       <PipelinePanel {...dashboard} />
       {targetAmount && <TargetCard forecast={currentForecast} targetAmount={targetAmount} />}
-    </MoneyFormatProvider>
+    </>
   );
 }

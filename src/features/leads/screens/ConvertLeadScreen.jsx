@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import {
   Avatar,
@@ -19,7 +20,6 @@ import { useCachedRecord, useEditedRecord } from '../../../sync/useRecord';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { findRecordByEmails } from '../../../utils/emails';
-import { formatMoney } from '../../../utils/money';
 import { useStages } from '../../stages/hooks';
 import { listStageOptions } from '../../stages/stagePresentation';
 import {
@@ -40,11 +40,11 @@ function useJoinableOpportunities(companyId) {
 
 function OpportunityChoiceField({ form, opportunities }) {
   const { t } = useTranslation('leads');
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat(opportunities.map(({ amount }) => amount));
   const options = opportunities.map(({ id, title, amount }) => ({
     value: id,
     label: title,
-    detail: formatMoney(amount, currency),
+    detail: formatAmount(amount),
   }));
 
   return (

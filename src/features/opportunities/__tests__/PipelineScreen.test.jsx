@@ -30,6 +30,23 @@ test('opens the import with deals selected', async () => {
   expect(await screen.findByRole('radio', { name: /^Deals/ })).toBeChecked();
 });
 
+test('shows decimals in every amount when a weighted total has them', async () => {
+  await renderPipeline({ amount: '1001.00' });
+
+  expect(screen.getByText('$250.25 weighted at 25%')).toBeOnTheScreen();
+  expect(screen.getByText('$1,001.00 open · 1 deal')).toBeOnTheScreen();
+  expect(screen.queryByText('$1,001')).toBeNull();
+});
+
+test('has one add button on an empty stage, which starts the deal in that stage', async () => {
+  await renderPipeline();
+  fireEvent.press(screen.getByRole('tab', { name: /^Proposal/ }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add a deal' }));
+
+  expect(await screen.findByRole('button', { name: /^Stage: Proposal/ })).toBeOnTheScreen();
+});
+
 test('shows yen without decimals', async () => {
   await renderPipeline({ amount: '1401.00' }, { currency: 'JPY' });
 

@@ -19,7 +19,7 @@ const ICON_BY_FIELD = {
 export function FieldChangeRow({ change: { field, oldValue, newValue, at, byMemberId, cause } }) {
   const { t } = useTranslation('opportunities');
   const members = useCachedRecords('members');
-  const formatAmount = useMoneyFormat();
+  const formatAmount = useMoneyFormat(field === 'amount' ? [oldValue, newValue] : []);
 
   function getMemberName(memberId) {
     const member = members.find(({ id }) => id === memberId);

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
 import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import { useMember } from '../../../core/members/hooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import {
   Card,
@@ -17,7 +18,6 @@ import {
   Typography,
 } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
-import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
 import { formatProbability } from '../../stages/stagePresentation';
 import { useCustomerName } from '../hooks';
@@ -27,15 +27,17 @@ import { MoveStageButton } from './MoveStageButton';
 import { OpportunityHealth } from './OpportunityHealth';
 import { OriginBadges } from './OriginBadges';
 
-function StageWeight({ opportunity, currency }) {
+function StageWeight({ opportunity }) {
   const { t } = useTranslation('opportunities');
   const stage = useCachedRecord('stages', opportunity.stageId);
+  const { weightedAmount } = sumOpportunities([opportunity], stage ? [stage] : []);
+  const formatAmount = useMoneyFormat([weightedAmount]);
   if (!stage) {
     return null;
   }
 
   const weight = t('totals.weighted', {
-    amount: formatMoney(sumOpportunities([opportunity], [stage]).weightedAmount, currency),
+    amount: formatAmount(weightedAmount),
     probability: formatProbability(stage.probability),
   });
   return (
@@ -53,11 +55,12 @@ export const OpportunityCard = memo(function OpportunityCard({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currency, timeZone } = useProfile().workspace;
+  const { timeZone } = useProfile().workspace;
   const owner = useMember(opportunity.ownerId);
   const customerName = useCustomerName(opportunity);
   const ownerName = owner ? abbreviateName(owner.displayName) : t('unassigned');
   const { id, title, amount, status, lostReason, externalIds } = opportunity;
+  const formatAmount = useMoneyFormat([amount]);
   const { isSelecting, isSelected } = rowProps;
   const { pressProps, cardStyle } = useSelectableRow(opportunity, rowProps, () =>
     navigation.navigate(ROUTES.OPPORTUNITY_DETAIL, { id }),
@@ -71,7 +74,7 @@ export const OpportunityCard = memo(function OpportunityCard({
           <Typography variant="bodyStrong" numberOfLines={2} style={layoutStyles.fill}>
             {title}
           </Typography>
-          <Typography variant="amount">{formatMoney(amount, currency)}</Typography>
+          <Typography variant="amount">{formatAmount(amount)}</Typography>
         </Row>
         <Row>
           <Typography
@@ -86,7 +89,7 @@ export const OpportunityCard = memo(function OpportunityCard({
           <SyncMarker record={opportunity} />
         </Row>
         {showsStage && status === 'open' && (
-          <StageWeight opportunity={opportunity} currency={currency} />
+          <StageWeight opportunity={opportunity} />
         )}
         {status === 'open' && <OpportunityHealth opportunity={opportunity} />}
       </Touchable>

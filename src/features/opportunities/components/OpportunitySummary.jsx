@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Column,
   Divider,
@@ -12,7 +12,6 @@ import {
   Typography,
 } from '../../../design-system';
 import { formatDate } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/money';
 import { abbreviateName } from '../../../utils/names';
 import { useStages } from '../../stages/hooks';
 import { formatProbability } from '../../stages/stagePresentation';
@@ -37,7 +36,6 @@ function LabeledMetric({ label, value }) {
 /** The top of the detail screen: the title, the metrics and a closed or overdue state. */
 export function OpportunitySummary({ opportunity }) {
   const { t } = useTranslation('opportunities');
-  const { currency } = useProfile().workspace;
   const stages = useStages();
   const owner = useMember(opportunity.ownerId);
   const customerName = useCustomerName(opportunity);
@@ -45,6 +43,7 @@ export function OpportunitySummary({ opportunity }) {
     ? t('detail.owner', { name: abbreviateName(owner.displayName) })
     : t('unassigned');
   const { weightedAmount } = sumOpportunities([opportunity], stages);
+  const formatAmount = useMoneyFormat([opportunity.amount, weightedAmount]);
 
   return (
     <>
@@ -62,7 +61,7 @@ export function OpportunitySummary({ opportunity }) {
       </Column>
       <GradientPanel style={styles.panel}>
         <Typography variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(opportunity.amount, currency)}
+          {formatAmount(opportunity.amount)}
         </Typography>
         <Divider color="gradientBorder" />
         <Row wrap gap="md" justify="space-between">
@@ -72,7 +71,7 @@ export function OpportunitySummary({ opportunity }) {
           />
           <LabeledMetric
             label={t('detail.weighted')}
-            value={formatMoney(weightedAmount, currency)}
+            value={formatAmount(weightedAmount)}
           />
           <LabeledMetric label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
         </Row>

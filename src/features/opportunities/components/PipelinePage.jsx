@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { Notice, OutdatedDataNotice } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
-import { formatMoney } from '../../../utils/money';
 import { StageMoveNotice } from '../../stages/components/StageMoveNotice';
 import { formatProbability } from '../../stages/stagePresentation';
 import { OpportunityList } from './OpportunityList';
@@ -28,17 +27,17 @@ function ServerTotalsNotices({ query }) {
 
 function TabTotals({ tab: { total, stage, filters } }) {
   const { t } = useTranslation('opportunities');
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat([total.amount, total.weightedAmount]);
   const weight =
     stage &&
     t('totals.weighted', {
-      amount: formatMoney(total.weightedAmount, currency),
+      amount: formatAmount(total.weightedAmount),
       probability: formatProbability(stage.probability),
     });
 
   return (
     <TotalsLine
-      amount={formatMoney(total.amount, currency)}
+      amount={formatAmount(total.amount)}
       label={t(`totals.${filters.status}`)}
       detail={weight}
     />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
 import { FilterBar } from '../../../core/lists/filters/FilterBar';
 import { useListFilters } from '../../../core/lists/filters/useListFilters';
 import { useListControls } from '../../../core/lists/useListControls';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { useRecordList } from '../../../sync/useRecordList';
-import { formatMoney } from '../../../utils/money';
 import { ListScreen } from '../../lists/components/ListScreen';
 import { formatListCount } from '../../lists/listPresentation';
 import { useStages } from '../../stages/hooks';
@@ -17,16 +16,16 @@ import { useAddOpportunityAction } from '../useAddOpportunityAction';
 
 function ListTotals({ opportunities }) {
   const { t } = useTranslation('opportunities');
-  const { currency } = useProfile().workspace;
   const { amount, weightedAmount } = sumOpportunities(opportunities, useStages());
+  const formatAmount = useMoneyFormat([amount, weightedAmount]);
   const hasOpenOpportunity = opportunities.some(({ status }) => status === 'open');
   const detailKey = hasOpenOpportunity ? 'totals.forecast' : 'totals.wonAmount';
 
   return (
     <TotalsLine
-      amount={formatMoney(amount, currency)}
+      amount={formatAmount(amount)}
       label={t('totals.list')}
-      detail={t(detailKey, { amount: formatMoney(weightedAmount, currency) })}
+      detail={t(detailKey, { amount: formatAmount(weightedAmount) })}
     />
   );
 }

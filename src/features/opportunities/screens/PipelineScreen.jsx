@@ -5,14 +5,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePermission, useProfile } from '../../../api/sessionHooks';
+import { usePermission } from '../../../api/sessionHooks';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import { useListFilters } from '../../../core/lists/filters/useListFilters';
 import { useListControls } from '../../../core/lists/useListControls';
 import { useCollapsibleFilters } from '../../../core/lists/useCollapsibleFilters';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import { ChipRow, ListFallback, TabPager } from '../../../design-system';
-import { formatMoney } from '../../../utils/money';
 import { ListScreen } from '../../lists/components/ListScreen';
 import { PipelineChip } from '../../stages/components/PipelineChip';
 import { useSelectedPipeline } from '../../stages/hooks';
@@ -53,7 +53,6 @@ function useMenuActions(navigation, filters) {
 
 export function PipelineScreen({ navigation }) {
   const { t } = useTranslation('opportunities');
-  const { currency } = useProfile().workspace;
   const [selectedKey, setSelectedKey] = useState();
   const filterState = useListFilters(PIPELINE_DECLARATION);
   const { filterId: pipelineId, selectPipeline, stageList } = useSelectedPipeline();
@@ -84,11 +83,12 @@ export function PipelineScreen({ navigation }) {
   });
   const menuActions = useMenuActions(navigation, listFilters);
   const addAction = useAddOpportunityAction(selectedTab.stage?.id);
+  const formatAmount = useMoneyFormat([totals?.open.amount]);
 
   const subtitle =
     totals &&
     t('pipeline.summary', {
-      amount: formatMoney(totals.open.amount, currency),
+      amount: formatAmount(totals.open.amount),
       count: totals.open.count,
     });
   const forecastAction = {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import { ListGroup, ListItem, Notice, Pill, SyncMarker } from '../../../design-system';
 import { useRecordList } from '../../../sync/useRecordList';
@@ -12,10 +13,12 @@ import { describeQuoteStatus, getQuoteTitle } from '../quotePresentation';
 export function OpportunityQuotes({ record: opportunity }) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
-  const { calculateTotals, formatAmount } = useQuoteAmounts();
+  const { calculateTotals } = useQuoteAmounts();
   const createDraft = useQuoteCreation();
   const { markWon } = useProgressActions(opportunity);
   const { records: quotes } = useRecordList('quotes', { opportunityId: opportunity.id });
+  const getTotalAmount = (quote) => calculateTotals(quote.lineItems).totalAmount;
+  const formatAmount = useMoneyFormat(quotes.map(getTotalAmount));
   const isOpen = opportunity.status === 'open';
   const acceptedQuote = quotes.find(({ status }) => status === 'accepted');
 
@@ -37,7 +40,7 @@ export function OpportunityQuotes({ record: opportunity }) {
             key={quote.id}
             icon={FileText}
             title={getQuoteTitle(quote)}
-            description={formatAmount(calculateTotals(quote.lineItems).totalAmount)}
+            description={formatAmount(getTotalAmount(quote))}
             trailing={
               <>
                 <SyncMarker record={quote} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { MoneyFormatProvider } from '../../../core/money/MoneyFormat';
+import { useScreenAmounts } from '../../../core/money/MoneyFormat';
 import { Column, SectionTitle, spacing, Typography, useTheme } from '../../../design-system';
 import { listReportAmounts } from '../reportValues';
 import { useOpenRow } from '../useOpenRow';
@@ -15,6 +15,7 @@ export function ReportContent({ report, earlierPeriods, ref }) {
   const { colors } = useTheme();
   const { workspace } = useProfile();
   const openRow = useOpenRow();
+  useScreenAmounts(listReportAmounts(report));
 
   return (
     <Column
@@ -23,7 +24,6 @@ export function ReportContent({ report, earlierPeriods, ref }) {
       gap="xl"
       style={[styles.content, { backgroundColor: colors.background }]}
     >
-      <MoneyFormatProvider amounts={listReportAmounts(report)}>
         <ReportSummary report={report} earlierPeriods={earlierPeriods} />
         {report.sections
           .filter((section) => section.rows.length > 0)
@@ -34,7 +34,6 @@ export function ReportContent({ report, earlierPeriods, ref }) {
               <ReportTable section={section} onOpenRow={openRow} />
             </Column>
           ))}
-      </MoneyFormatProvider>
       <Column gap="xs">
         <Typography variant="captionStrong" color="textSecondary">
           {[t(`reports.${report.name}.title`), report.ownerName, workspace.name]

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../core/members/hooks';
-import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
+import { useMoneyFormat, useScreenAmounts } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import {
   Column,
@@ -57,10 +57,10 @@ export function ReviewEntriesScreen({ route }) {
   const { periodName, parameters, part } = route.params;
   const amount = usePipelineReview(periodName, parameters).data?.[`${part}Amount`];
   const list = useReviewEntryList({ ...parameters, part });
+  useScreenAmounts([amount, ...list.records.map((entry) => entry.amount)]);
 
   return (
     <Screen title={t(`entries.titles.${part}`)} subtitle={t(`periods.${periodName}`)}>
-      <MoneyFormatProvider amounts={[amount, ...list.records.map((entry) => entry.amount)]}>
         <RecordList
           list={list}
           header={amount && <PartTotal part={part} amount={amount} />}
@@ -73,7 +73,6 @@ export function ReviewEntriesScreen({ route }) {
           }
           renderItem={({ item }) => <EntryRow entry={item} />}
         />
-      </MoneyFormatProvider>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useProfile } from '../../../api/sessionHooks';
 import { useOwnerFilterOptions } from '../../../core/members/hooks';
-import { MoneyFormatProvider } from '../../../core/money/MoneyFormat';
+import { useScreenAmounts } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import {
   ChipRow,
@@ -93,6 +93,7 @@ export function ReviewScreen({ navigation }) {
   );
   const parameters = { ...instants, ownerId, pipelineId };
   const query = usePipelineReview(periodName, parameters);
+  useScreenAmounts(query.data ? listShownAmounts(query.data) : []);
   const [sharePdf, isSharing] = usePdfSharing({
     path: '/pipeline-review/pdf',
     parameters,
@@ -127,7 +128,7 @@ export function ReviewScreen({ navigation }) {
       <ScrollContent gap="md" onRefresh={query.refresh}>
         <QueryContent query={query}>
           {(review) => (
-            <MoneyFormatProvider amounts={listShownAmounts(review)}>
+            <>
               <UnsentChangesNotice />
               {!pipelineId && (
                 <TargetCard forecast={review.forecast} targetAmount={review.targetAmount} />
@@ -139,7 +140,7 @@ export function ReviewScreen({ navigation }) {
                 }
               />
               <FlaggedList review={review} />
-            </MoneyFormatProvider>
+            </>
           )}
         </QueryContent>
       </ScrollContent>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { amountRule } from '../../../api/validation';
 import { useAssignableMemberOptions } from '../../../core/members/hooks';
-import { MoneyFormatProvider, useMoneyFormat } from '../../../core/money/MoneyFormat';
+import { useMoneyFormat, useScreenAmounts } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
   Button,
@@ -140,6 +140,7 @@ export function TargetsScreen({ route }) {
     route.params?.month ?? getMonthOfDate(getTodayInTimeZone(timeZone)),
   );
   const list = useRecordList('targets', { month });
+  useScreenAmounts(list.records.map(({ amount }) => amount));
 
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
@@ -155,9 +156,7 @@ export function TargetsScreen({ route }) {
         <ListFallback list={list} />
       ) : (
         <ScrollContent onRefresh={list.refresh}>
-          <MoneyFormatProvider amounts={list.records.map(({ amount }) => amount)}>
             <TargetList month={month} targets={list.records} />
-          </MoneyFormatProvider>
         </ScrollContent>
       )}
     </Screen>

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import * as ROUTES from '../../../core/routes';
 import { Avatar, Button, ListGroup, ListItem } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
-import { formatMoney } from '../../../utils/money';
 import { useContactSummary } from '../../contacts/useContactSummary';
 import { useOpenTaskCount } from '../../tasks/hooks';
 import { useContactName } from '../hooks';
 
 function useOpenOpportunitiesLabel(contactId, contact) {
   const { t } = useTranslation('tickets');
-  const { currency } = useProfile().workspace;
   const { records: opportunities } = useRecordList('opportunities', { contactId });
   const summary = useContactSummary(contact ?? { id: contactId });
   const openOpportunities = [
@@ -22,6 +20,7 @@ function useOpenOpportunitiesLabel(contactId, contact) {
   ];
   const [firstOpportunity] = openOpportunities;
   const stage = useCachedRecord('stages', firstOpportunity?.stageId);
+  const formatAmount = useMoneyFormat(openOpportunities.map(({ amount }) => amount));
   if (!firstOpportunity) {
     return undefined;
   }
@@ -29,7 +28,7 @@ function useOpenOpportunitiesLabel(contactId, contact) {
   const totalAmount = openOpportunities.reduce((sum, { amount }) => sum + Number(amount), 0);
   return t(openOpportunities.length === 1 ? 'customer.opportunity' : 'customer.opportunities', {
     count: openOpportunities.length,
-    amount: formatMoney(totalAmount, currency),
+    amount: formatAmount(totalAmount),
     stage: stage?.name ?? firstOpportunity.stageName,
   });
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import { useActivityPerson } from '../../../core/timeline/useActivityPerson';
 import {
   Column,
@@ -25,12 +25,12 @@ const REASON_WIDTH = 62;
 export const DayItemRow = memo(function DayItemRow({ item, currentTime, isFirst, isLast, onOpen }) {
   const { t } = useTranslation('today');
   const { colors } = useTheme();
-  const { currency } = useProfile().workspace;
   const person = useActivityPerson(item);
+  const formatAmount = useMoneyFormat([person.parent.record?.amount]);
   const { primaryAction, actionsByName } = useItemActions(item, person);
   const { title, detail, reasonLabel, tone } = describeItem(item, person, {
     currentTime,
-    currency,
+    formatAmount,
   });
   const { snooze, complete } = actionsByName;
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.border };

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '../../../api/sessionHooks';
+import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
   Column,
@@ -42,10 +42,10 @@ function LastInteraction({ person: { parentId, contactId, parent }, currentTime 
 /** Who the item is about, what to do, and what was said last. */
 export function QueueCard({ item, person, currentTime, onOpenRecord }) {
   const { t } = useTranslation('today');
-  const { currency } = useProfile().workspace;
+  const formatAmount = useMoneyFormat([person.parent.record?.amount]);
   const { title, detail, reasonLabel, tone } = describeItem(item, person, {
     currentTime,
-    currency,
+    formatAmount,
   });
   const name = person.name ?? person.parent.name ?? title;
   const isTask = item.activity?.kind === 'task';

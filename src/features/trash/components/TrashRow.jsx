@@ -14,7 +14,7 @@ const WARNING_DAY_COUNT = 3;
 export function TrashRow({ entry, refreshList }) {
   const { t } = useTranslation('trash');
   const { icon, labelKey, search } = useRecordType(entry.entity);
-  const formatAmount = useMoneyFormat();
+  const formatAmount = useMoneyFormat([entry.amount]);
   const isOffline = useIsOffline();
   const [restoreEntry, isRestoring] = useEntryRestore(entry, refreshList);
   const { title, detail, amount, deletedAt, deletedBy, expiresAt } = entry;
