@@ -35,6 +35,7 @@ export { TopTabs } from './components/TopTabs';
 export { Touchable } from './components/Touchable';
 export { Typography } from './components/Typography';
 export { ValueText } from './components/ValueText';
+export { APPEARANCE_BY_VENDOR } from './components/vendorMarks';
 export { ChoiceRow } from './dialogs/ChoiceRow';
 export { CoverableView } from './dialogs/CoverableView';
 export { DatePickerDialog } from './dialogs/DatePickerDialog';

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
-import { darkColors, lightColors } from './tokens/colors';
+import { darkColors, lightColors, vendorColors } from './tokens/colors';
 import { fontFamilies } from './tokens/typography';
 
 // Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and would bundle all of Paper.
@@ -72,5 +72,8 @@ export function useTheme() {
 
 export function useToneColors(tone) {
   const { colors } = useTheme();
+  if (vendorColors[tone]) {
+    return { color: colors.onGradient, containerColor: vendorColors[tone] };
+  }
   return { color: colors[tone], containerColor: colors[`${tone}Container`] };
 }

@@ -58,3 +58,14 @@ export const darkColors = {
   neutralContainer: '#262136',
   pressed: 'rgba(244, 242, 250, 0.12)',
 };
+
+/** Each is also a tone: a white mark on the vendor's colour, in both themes. */
+export const vendorColors = {
+  google: '#EA4335',
+  hubspot: '#FF5C35',
+  linkedin: '#0A66C2',
+  meta: '#0866FF',
+  microsoft: '#0078D4',
+  pipedrive: '#017737',
+  salesforce: '#0D9DDA',
+};

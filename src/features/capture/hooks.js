@@ -8,6 +8,13 @@ export function useCaptureSourceList() {
   return useRecordList('capture-sources', { sort: 'oldest' });
 }
 
+/** Returns the social connection whose lead forms the source receives, if it has one. */
+export function useSourceConnection(source) {
+  return useCachedRecords('social-connections').find(
+    ({ captureSourceId }) => captureSourceId === source.id,
+  );
+}
+
 /**
  * Says when the source last received a lead, and what keeps it from receiving more.
  * @param {import('../../api/schema').components['schemas']['CaptureSource']} source
@@ -15,9 +22,7 @@ export function useCaptureSourceList() {
 export function useSourceStatusText(source) {
   const { t } = useTranslation('capture');
   const landingPage = useCachedRecord('landing-pages', source.id);
-  const connection = useCachedRecords('social-connections').find(
-    ({ captureSourceId }) => captureSourceId === source.id,
-  );
+  const connection = useSourceConnection(source);
   // Keeps the age of the last lead current.
   useCurrentTime();
 

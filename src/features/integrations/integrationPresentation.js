@@ -1,15 +1,6 @@
 import { t } from 'i18next';
-import Cloud from 'lucide-react-native/icons/cloud';
-import Orbit from 'lucide-react-native/icons/orbit';
-import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { formatFullDate, formatTimeAgo } from '../../utils/dates';
 import { formatExactMoney } from '../../utils/money';
-
-export const APPEARANCE_BY_PROVIDER = {
-  salesforce: { icon: Cloud, tone: 'info' },
-  hubspot: { icon: Orbit, tone: 'warning' },
-  pipedrive: { icon: SquareKanban, tone: 'success' },
-};
 
 export function getProviderName(provider) {
   return t(`opportunities:providers.${provider}`);

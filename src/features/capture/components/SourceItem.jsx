@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ListItem, SyncMarker, Toggle, useAction, useFeedback } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, ListItem, SyncMarker, Toggle, useAction, useFeedback } from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { LEAD_SOURCE_ICONS } from '../../leads/leadPresentation';
-import { useSourceStatusText } from '../hooks';
+import { useSourceConnection, useSourceStatusText } from '../hooks';
 
 /** A source's status and its switch. Other props go to ListItem. */
 export function SourceItem({ source, ...itemProps }) {
@@ -10,7 +10,11 @@ export function SourceItem({ source, ...itemProps }) {
   const { showSuccess } = useFeedback();
   const { updateRecord } = useRecordEdits();
   const statusText = useSourceStatusText(source);
+  const connection = useSourceConnection(source);
   const { name } = source;
+  const { icon, tone } = connection
+    ? APPEARANCE_BY_VENDOR[connection.provider]
+    : { icon: LEAD_SOURCE_ICONS[source.kind], tone: 'primary' };
 
   const [setEnabled] = useAction(async (enabled) => {
     await updateRecord('capture-sources', source, { enabled });
@@ -19,8 +23,8 @@ export function SourceItem({ source, ...itemProps }) {
 
   return (
     <ListItem
-      icon={LEAD_SOURCE_ICONS[source.kind]}
-      tone={source.enabled ? 'primary' : 'neutral'}
+      icon={icon}
+      tone={source.enabled ? tone : 'neutral'}
       title={name}
       description={statusText}
       trailing={<SyncMarker record={source} />}

@@ -1,22 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { requiredEmailRule } from '../../../api/validation';
-import {
-  Button,
-  Chip,
-  ListFallback,
-  ListGroup,
-  ListItem,
-  Notice,
-  Row,
-  Screen,
-  ScrollContent,
-  Typography,
-  useDialogs,
-} from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Button, Chip, ListFallback, ListGroup, ListItem, Notice, Row, Screen, ScrollContent, Typography, useDialogs } from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useRecordList } from '../../../sync/useRecordList';
 import { CopyableText } from '../../capture/components/CopyableText';
@@ -24,7 +13,12 @@ import { RouteCard } from '../components/RouteCard';
 import { useForwardingTest } from '../hooks';
 
 const ADDRESS_FIELD_BY_MAILBOX = { support: 'supportAddress', leads: 'captureAddress' };
-const PROVIDERS = ['gmail', 'googleGroups', 'microsoft', 'other'];
+const APPEARANCE_BY_PROVIDER = {
+  gmail: APPEARANCE_BY_VENDOR.google,
+  googleGroups: APPEARANCE_BY_VENDOR.google,
+  microsoft: APPEARANCE_BY_VENDOR.microsoft,
+  other: { icon: Mail, tone: 'neutral' },
+};
 
 function ProviderSteps({ steps }) {
   return <Typography color="textSecondary">{steps}</Typography>;
@@ -36,12 +30,13 @@ function ProviderGuides() {
 
   return (
     <ListGroup title={t('forwarding.guides')}>
-      {PROVIDERS.map((provider) => {
+      {Object.entries(APPEARANCE_BY_PROVIDER).map(([provider, appearance]) => {
         const title = t(`providers.${provider}.title`);
         const steps = t(`providers.${provider}.steps`);
         return (
           <ListItem
             key={provider}
+            {...appearance}
             title={title}
             onPress={() => showSheet(ProviderSteps, { title, steps })}
           />

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Meter, Typography } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Column, Meter, Typography } from '../../../design-system';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import {
-  APPEARANCE_BY_PROVIDER,
-  describeLastSync,
-  getDisplayStatus,
-  getProviderName,
-} from '../integrationPresentation';
+import { describeLastSync, getDisplayStatus, getProviderName } from '../integrationPresentation';
 import { ConnectionHeader } from './ConnectionHeader';
 import { VendorErrorNotice } from './VendorErrorNotice';
 
@@ -40,7 +35,7 @@ export function IntegrationStatus({ integration }) {
   return (
     <>
       <ConnectionHeader
-        {...APPEARANCE_BY_PROVIDER[provider]}
+        {...APPEARANCE_BY_VENDOR[provider]}
         title={vendor}
         description={[accountName, describeLastSync(integration)].filter(Boolean).join('\n')}
         status={getDisplayStatus(integration)}

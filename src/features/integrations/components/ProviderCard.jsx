@@ -1,15 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
-import { Button, Card, Typography } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Button, Card, Typography } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
-import {
-  APPEARANCE_BY_PROVIDER,
-  describeCounts,
-  getProviderName,
-  hasEverConnected,
-  listAuthMethods,
-} from '../integrationPresentation';
+import { describeCounts, getProviderName, hasEverConnected, listAuthMethods } from '../integrationPresentation';
 import { ConnectionHeader } from './ConnectionHeader';
 import { IntegrationButtons } from './IntegrationButtons';
 import { IntegrationStatus } from './IntegrationStatus';
@@ -25,7 +19,7 @@ function UnconnectedProviderCard({ provider, integration, setup }) {
   return (
     <Card>
       <ConnectionHeader
-        {...APPEARANCE_BY_PROVIDER[provider]}
+        {...APPEARANCE_BY_VENDOR[provider]}
         title={vendor}
         description={isUnavailable ? t('notConfigured', { vendor }) : t('providerDescription')}
         status={isUnavailable ? 'not_configured' : undefined}

@@ -5,19 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { buildRequiredTextRule } from '../../../api/validation';
 import * as ROUTES from '../../../core/routes';
-import {
-  Card,
-  EmptyState,
-  FormScreen,
-  QueryContent,
-  RadioGroup,
-  Screen,
-  ScrollContent,
-  TextField,
-  ToggleField,
-  Typography,
-  useFeedback,
-} from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Card, EmptyState, FormScreen, QueryContent, RadioGroup, Screen, ScrollContent, TextField, ToggleField, Typography, useFeedback } from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
@@ -25,11 +13,7 @@ import { useCachedRecords } from '../../../sync/useRecordList';
 import { authorizeIntegration, connectWithApiToken } from '../api';
 import { ConnectionHeader } from '../components/ConnectionHeader';
 import { useProviderSetups } from '../hooks';
-import {
-  APPEARANCE_BY_PROVIDER,
-  getProviderName,
-  listAuthMethods,
-} from '../integrationPresentation';
+import { getProviderName, listAuthMethods } from '../integrationPresentation';
 
 const FIELDS_BY_ERROR_CODE = { INVALID_API_TOKEN: 'apiToken' };
 
@@ -84,7 +68,7 @@ function ConnectionForm({ title, provider, authMethods, isReconnection }) {
     >
       <Card>
         <ConnectionHeader
-          {...APPEARANCE_BY_PROVIDER[provider]}
+          {...APPEARANCE_BY_VENDOR[provider]}
           title={vendor}
           description={t('providerDescription')}
         />
@@ -154,7 +138,7 @@ export function ConnectIntegrationScreen({ route }) {
         <QueryContent query={query}>
           {() => (
             <EmptyState
-              {...APPEARANCE_BY_PROVIDER[provider]}
+              {...APPEARANCE_BY_VENDOR[provider]}
               title={t('statuses.not_configured')}
               message={t('notConfigured', { vendor })}
             />

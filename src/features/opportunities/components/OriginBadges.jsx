@@ -1,6 +1,5 @@
-import Plug from 'lucide-react-native/icons/plug';
 import { useTranslation } from 'react-i18next';
-import { Pill, Row } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Pill, Row } from '../../../design-system';
 
 /** Names the sales tools that also hold the opportunity. */
 export function OriginBadges({ externalIds = {} }) {
@@ -13,7 +12,7 @@ export function OriginBadges({ externalIds = {} }) {
   return (
     <Row wrap gap="xs">
       {providers.map((provider) => (
-        <Pill key={provider} tone="info" icon={Plug} label={t(`providers.${provider}`)} />
+        <Pill key={provider} icon={APPEARANCE_BY_VENDOR[provider]?.icon} label={t(`providers.${provider}`)} />
       ))}
     </Row>
   );

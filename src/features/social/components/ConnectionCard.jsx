@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, layoutStyles, ListGroup, Row, spacing } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Button, Column, layoutStyles, ListGroup, Row, spacing } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { SourceItem } from '../../capture/components/SourceItem';
 import { ConnectionHeader } from '../../integrations/components/ConnectionHeader';
 import { VendorErrorNotice } from '../../integrations/components/VendorErrorNotice';
 import { useAuthorization, useDisconnection } from '../hooks';
-import { APPEARANCE_BY_NETWORK, getNetworkName } from '../socialPresentation';
+import { getNetworkName } from '../socialPresentation';
 
 /**
  * A connection without a page is an attempt that failed.
@@ -35,7 +35,7 @@ export function ConnectionCard({ connection }) {
     <ListGroup>
       <Column gap="md" style={styles.status}>
         <ConnectionHeader
-          {...APPEARANCE_BY_NETWORK[provider]}
+          {...APPEARANCE_BY_VENDOR[provider]}
           title={title}
           description={t(pageId ? `networks.${provider}.title` : 'connections.notConnected')}
           status={status}

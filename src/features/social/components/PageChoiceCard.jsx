@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ChoiceRow, Column, useAction, useFeedback } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Button, Card, ChoiceRow, Column, useAction, useFeedback } from '../../../design-system';
 import { useIsOffline, useWorkspaceSync } from '../../../sync/syncHooks';
 import { ConnectionHeader } from '../../integrations/components/ConnectionHeader';
 import { choosePage } from '../api';
 import { useDisconnection } from '../hooks';
-import { APPEARANCE_BY_NETWORK, getNetworkName } from '../socialPresentation';
+import { getNetworkName } from '../socialPresentation';
 
 /** The last step of a connection with status "choosing_page". */
 export function PageChoiceCard({ connection }) {
@@ -27,7 +27,7 @@ export function PageChoiceCard({ connection }) {
   return (
     <Card>
       <ConnectionHeader
-        {...APPEARANCE_BY_NETWORK[provider]}
+        {...APPEARANCE_BY_VENDOR[provider]}
         title={t('pageChoice.title', { network: getNetworkName(provider) })}
         description={t('pageChoice.description')}
       />

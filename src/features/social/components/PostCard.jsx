@@ -7,10 +7,10 @@ import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { PublicImage } from '../../../core/content/PublicImage';
-import { Card, Column, IconTile, Pill, Row, SyncMarker, Typography } from '../../../design-system';
+import { APPEARANCE_BY_VENDOR, Card, Column, IconTile, Pill, Row, SyncMarker, Typography } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
-import { APPEARANCE_BY_NETWORK, getNetworkName } from '../socialPresentation';
+import { getNetworkName } from '../socialPresentation';
 
 const APPEARANCE_BY_STATUS = {
   draft: { tone: 'neutral', icon: Pencil },
@@ -31,7 +31,7 @@ export function PostCard({ post, numberOfLines, onPress }) {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        {connection && <IconTile {...APPEARANCE_BY_NETWORK[connection.provider]} />}
+        {connection && <IconTile {...APPEARANCE_BY_VENDOR[connection.provider]} />}
         <Column fill>
           <Typography variant="bodyStrong" numberOfLines={1}>
             {connection?.pageName}
