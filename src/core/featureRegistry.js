@@ -37,7 +37,7 @@ import { useProfile } from '../api/sessionHooks';
  * @property {{ labelKey: string, icon: Function }} [tab] How it looks in a role's tab bar.
  *
  * @typedef {object} MenuItem A row of the More screen, or of Settings for section "settings".
- * @property {'sales' | 'support' | 'marketing' | 'workspace' | 'settings'} section
+ * @property {'sales' | 'customers' | 'support' | 'marketing' | 'workspace' | 'personal' | 'settings'} section
  * @property {string} screen
  * @property {string} labelKey
  * @property {string} [descriptionKey]

@@ -14,6 +14,7 @@ import { Typography } from './Typography';
  * @param {import('react').ReactNode} [props.leading] Replaces the tile of `icon` and `tone`.
  * @param {import('react').ReactNode} [props.trailing] Read-only content at the end.
  * @param {import('react').ReactNode} [props.control] A switch or button beside the pressable area.
+ * @param {import('react').ReactNode} [props.footer] Read-only content under the text.
  */
 export function ListItem({
   title,
@@ -25,6 +26,7 @@ export function ListItem({
   leading,
   trailing,
   control,
+  footer,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -53,6 +55,7 @@ export function ListItem({
               {detail}
             </Typography>
           ))}
+          {footer && <View style={styles.footer}>{footer}</View>}
         </Column>
         {trailing}
         {onPress && !disabled && trailing === undefined && !control && (
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  footer: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 });

@@ -23,7 +23,7 @@ export const companiesFeature = {
   ],
   menuItems: [
     {
-      section: 'sales',
+      section: 'customers',
       screen: ROUTES.COMPANIES,
       labelKey: 'companies:title',
       icon: Building,

@@ -27,7 +27,7 @@ export const contactsFeature = {
   ],
   menuItems: [
     {
-      section: 'sales',
+      section: 'customers',
       screen: ROUTES.CONTACTS,
       labelKey: 'contacts:title',
       icon: SquareUser,

@@ -22,7 +22,7 @@ export const inboxesFeature = {
       permission: 'settings.manage',
     },
     {
-      section: 'sales',
+      section: 'customers',
       screen: ROUTES.HELD_MAILS,
       labelKey: 'inboxes:held.title',
       icon: MailSearch,

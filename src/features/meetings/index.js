@@ -21,7 +21,7 @@ export const meetingsFeature = {
   ],
   menuItems: [
     {
-      section: 'workspace',
+      section: 'personal',
       screen: ROUTES.CALENDAR_FEED,
       labelKey: 'meetings:feed.title',
       icon: CalendarSync,

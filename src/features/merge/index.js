@@ -23,7 +23,7 @@ export const mergeFeature = {
   ],
   menuItems: [
     {
-      section: 'sales',
+      section: 'customers',
       screen: ROUTES.DUPLICATES,
       labelKey: 'merge:suggestions.title',
       icon: Merge,

@@ -15,7 +15,7 @@ export const notificationsFeature = {
   ],
   menuItems: [
     {
-      section: 'workspace',
+      section: 'personal',
       screen: ROUTES.NOTIFICATIONS,
       labelKey: 'notifications:title',
       icon: Bell,

@@ -11,7 +11,7 @@ export const pendingChangesFeature = {
   screens: [{ name: ROUTES.PENDING_CHANGES, component: PendingChangesScreen }],
   menuItems: [
     {
-      section: 'workspace',
+      section: 'personal',
       screen: ROUTES.PENDING_CHANGES,
       labelKey: 'pendingChanges:title',
       icon: CloudUpload,

@@ -1,34 +1,28 @@
 import * as ROUTES from '../../core/routes';
 
-const SCREENS_BY_GROUP = {
-  workspace: [
-    ROUTES.WORKSPACE_DETAILS,
-    ROUTES.BRAND,
-    ROUTES.MEMBERS,
-    ROUTES.SIGN_IN_SECURITY,
-    ROUTES.FORWARDING,
-    ROUTES.EMAIL_DOMAIN,
-    ROUTES.PLAN,
-  ],
-  sales: [ROUTES.STAGES, ROUTES.SCORING_RULES, ROUTES.ROUTING_RULES],
-  automation: [ROUTES.WORKFLOWS, ROUTES.TEMPLATES],
-  tools: [ROUTES.INTEGRATIONS, ROUTES.API_KEYS, ROUTES.WEBHOOKS],
-};
+const SETTINGS_GROUPS = [
+  { name: 'workspace', tone: 'neutral', screens: [ROUTES.WORKSPACE_DETAILS, ROUTES.BRAND, ROUTES.MEMBERS, ROUTES.PLAN] },
+  { name: 'sales', tone: 'primary', screens: [ROUTES.STAGES, ROUTES.SCORING_RULES, ROUTES.ROUTING_RULES] },
+  { name: 'support', tone: 'success', screens: [ROUTES.SUPPORT_SETTINGS, ROUTES.BUSINESS_HOURS] },
+  { name: 'email', tone: 'info', screens: [ROUTES.EMAIL_DOMAIN, ROUTES.FORWARDING, ROUTES.TEMPLATES] },
+  { name: 'customization', tone: 'warning', screens: [ROUTES.WORKFLOWS, ROUTES.CUSTOM_FIELDS] },
+  { name: 'tools', tone: 'primary', screens: [ROUTES.INTEGRATIONS, ROUTES.SOCIAL_CONNECTIONS, ROUTES.API_KEYS, ROUTES.WEBHOOKS] },
+];
 
-const DEFAULT_GROUP = 'data';
+const GROUPED_SCREENS = SETTINGS_GROUPS.flatMap(({ screens }) => screens);
 
-function getGroupName({ screen }) {
-  return (
-    Object.keys(SCREENS_BY_GROUP).find((name) => SCREENS_BY_GROUP[name].includes(screen)) ??
-    DEFAULT_GROUP
-  );
-}
-
-/** @param {import('../../core/featureRegistry').MenuItem[]} menuItems The items of every section. */
+/**
+ * The last group, "data", has the items that SETTINGS_GROUPS does not list.
+ * @param {import('../../core/featureRegistry').MenuItem[]} menuItems The items of every section.
+ */
 export function listSettingsGroups(menuItems) {
   const settingsItems = menuItems.filter(({ section }) => section === 'settings');
-  return [...Object.keys(SCREENS_BY_GROUP), DEFAULT_GROUP].map((name) => ({
+  const groups = SETTINGS_GROUPS.map(({ name, tone, screens }) => ({
     name,
-    menuItems: settingsItems.filter((menuItem) => getGroupName(menuItem) === name),
+    tone,
+    menuItems: screens.flatMap((screen) => settingsItems.filter((item) => item.screen === screen)),
   }));
+  const otherItems = settingsItems.filter(({ screen }) => !GROUPED_SCREENS.includes(screen));
+
+  return [...groups, { name: 'data', tone: 'neutral', menuItems: otherItems }];
 }

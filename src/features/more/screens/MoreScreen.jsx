@@ -11,9 +11,11 @@ import { MenuGroup } from '../components/MenuGroup';
 
 const TONE_BY_SECTION = {
   sales: 'primary',
+  customers: 'warning',
   support: 'success',
   marketing: 'info',
   workspace: 'neutral',
+  personal: 'neutral',
 };
 
 /** Leaves out the screens that the member's tab bar already offers. */

@@ -5,13 +5,6 @@ import { Screen, ScrollContent } from '../../../design-system';
 import { MenuGroup } from '../../more/components/MenuGroup';
 import { listSettingsGroups } from '../settingsGroups';
 
-const TONE_BY_GROUP = {
-  workspace: 'neutral',
-  sales: 'primary',
-  automation: 'warning',
-  data: 'info',
-};
-
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const { workspace } = useProfile();
@@ -20,11 +13,11 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')} subtitle={workspace.name}>
       <ScrollContent>
-        {groups.map(({ name, menuItems }) => (
+        {groups.map(({ name, tone, menuItems }) => (
           <MenuGroup
             key={name}
             title={t(`groups.${name}`)}
-            tone={TONE_BY_GROUP[name]}
+            tone={tone}
             menuItems={menuItems}
           />
         ))}
