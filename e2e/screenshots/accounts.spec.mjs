@@ -63,8 +63,9 @@ test('first sign-in', async ({ page }) => {
   await pressButton(page, 'Create a workspace');
   await captureScreen(page, 'onboarding/create-workspace');
   await submitWorkspace(page, LONG_WORKSPACE_NAME, 'EUR');
-  await expect(getText(page, '0 of 4 done')).toBeVisible();
+  await expect(getText(page, '0 of 8 done')).toBeVisible();
   await captureScreen(page, 'onboarding/dashboard');
+  await pressButton(page, 'Show all steps');
   await getButton(page, /^Forward support email/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'onboarding/checklist');
   await pressButton(page, /^Forward support email/);

@@ -10,7 +10,8 @@ import { useProfile } from '../api/sessionHooks';
  * @property {ScreenDefinition[]} [screens]
  * @property {MenuItem[]} [menuItems]
  * @property {RecordType[]} [recordTypes]
- * @property {{ key: string, labelKey: string, component: Function }[]} [dashboardTabs]
+ * @property {{ key: string, labelKey: string, component: Function }[]} [dashboardTabs] A component
+ *   renders its prop `header` first.
  * @property {{ key: string, component: Function }[]} [upNextSections] End the Sales dashboard, and
  *   take its own rows as children.
  * @property {(DetailEntry & DetailSection)[]} [detailSections]

@@ -104,7 +104,7 @@ function CampaignLinks({ dashboard: { scheduledCount, draftCount, recentCampaign
 }
 
 /** Every role sees the totals. Only a role that reads marketing gets the links behind them. */
-export function MarketingTab() {
+export function MarketingTab({ header }) {
   const navigation = useNavigation();
   const canRead = usePermission('marketing.read');
   const query = useMarketingDashboard();
@@ -115,6 +115,7 @@ export function MarketingTab() {
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
+      {header}
       <QueryContent query={query}>
         {(dashboard) => (
           <>

@@ -7,6 +7,7 @@ import { useFeatureEntries } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import { Screen, TabPager } from '../../../design-system';
 import { useUnreadNotificationCount } from '../../notifications/hooks';
+import { SetupChecklist } from '../../settings/components/SetupChecklist';
 import { WorkspaceSwitcher } from '../../workspaces/components/WorkspaceSwitcher';
 import { useGreeting } from '../hooks';
 
@@ -23,7 +24,8 @@ export function DashboardScreen({ navigation }) {
   const { member } = useProfile();
   const greeting = useGreeting();
   const unreadCount = useUnreadNotificationCount();
-  const [selectedKey, setSelectedKey] = useState(INITIAL_TAB_KEY_BY_ROLE[member.role]);
+  const initialKey = INITIAL_TAB_KEY_BY_ROLE[member.role];
+  const [selectedKey, setSelectedKey] = useState(initialKey);
   const tabs = useFeatureEntries('dashboardTabs').map((tab) => ({
     ...tab,
     label: t(tab.labelKey),
@@ -45,7 +47,7 @@ export function DashboardScreen({ navigation }) {
         tabs={tabs}
         selectedKey={selectedKey}
         onSelect={setSelectedKey}
-        renderPage={({ component: TabContent }) => <TabContent />}
+        renderPage={({ key, component: TabContent }) => <TabContent header={key === initialKey && <SetupChecklist />} />}
       />
     </Screen>
   );

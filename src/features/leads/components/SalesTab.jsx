@@ -8,7 +8,6 @@ import * as ROUTES from '../../../core/routes';
 import { ListItem, QueryContent, ScrollContent, spacing } from '../../../design-system';
 import { formatDuration, toDate } from '../../../utils/dates';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { SetupChecklist } from '../../settings/components/SetupChecklist';
 import { useSalesDashboard } from '../hooks';
 import { UNASSIGNED_QUEUE_FILTERS } from '../leadFilters';
 import { LeadStatusCard } from './LeadStatusCard';
@@ -29,7 +28,7 @@ function UnassignedQueueItem({ queue: { count, oldestCreatedAt }, onPress }) {
   );
 }
 
-export function SalesTab() {
+export function SalesTab({ header }) {
   const navigation = useNavigation();
   const canReadLeads = usePermission('leads.read');
   const upNextSections = useFeatureEntries('upNextSections');
@@ -41,6 +40,7 @@ export function SalesTab() {
 
   return (
     <ScrollContent onRefresh={query.refresh} contentContainerStyle={styles.content}>
+      {header}
       <QueryContent query={query}>
         {(dashboard) => (
           <>
@@ -52,7 +52,6 @@ export function SalesTab() {
           </>
         )}
       </QueryContent>
-      <SetupChecklist />
       {upNextSections.map(({ key, component: UpNext }) => (
         <UpNext key={key}>
           {queue?.count > 0 && (

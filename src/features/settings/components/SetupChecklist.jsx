@@ -1,31 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Magnet from 'lucide-react-native/icons/magnet';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import {
-  Column,
-  ListGroup,
-  ListItem,
-  Meter,
-  SectionTitle,
-  spacing,
-  Typography,
-} from '../../../design-system';
+import { Button, Column, ListGroup, ListItem, Meter, Row, SectionTitle, spacing, Typography } from '../../../design-system';
 import { useMemberPreference } from '../../../preferences/usePreference';
-import { useSetupProgress } from '../hooks';
+import { usePermittedSetupSteps, useRemainingSetupSteps } from '../hooks';
 
-const SETUP_STEPS = [
-  { name: 'inviteTeam', icon: UserPlus, screen: ROUTES.INVITE_MEMBER },
-  { name: 'setUpCapture', icon: Magnet, screen: ROUTES.CAPTURE_SOURCES },
-  { name: 'addScoringRule', icon: Gauge, screen: ROUTES.SCORING_RULES },
-  { name: 'forwardSupportMail', icon: Inbox, screen: ROUTES.FORWARDING },
-];
+// Few enough to leave the dashboard's first figure on the screen.
+const COLLAPSED_STEP_COUNT = 3;
 
 function StepRow({ step: { name, icon, screen }, isDone }) {
   const { t } = useTranslation('settings');
@@ -54,16 +38,19 @@ function StepRow({ step: { name, icon, screen }, isDone }) {
   );
 }
 
-function StepList({ onDismiss }) {
+function StepList({ steps, onDismiss }) {
   const { t } = useTranslation('settings');
-  const progress = useSetupProgress();
-  const doneCount = SETUP_STEPS.filter(({ name }) => progress?.[name]).length;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const remainingSteps = useRemainingSetupSteps(steps);
 
-  if (!progress || doneCount === SETUP_STEPS.length) {
+  if (remainingSteps.length === 0) {
     return null;
   }
 
-  const progressLabel = t('checklist.progress', { doneCount, stepCount: SETUP_STEPS.length });
+  const stepCount = steps.length;
+  const doneCount = stepCount - remainingSteps.length;
+  const progressLabel = t('checklist.progress', { doneCount, stepCount });
+  const visibleSteps = isExpanded ? steps : remainingSteps.slice(0, COLLAPSED_STEP_COUNT);
   return (
     <Column gap="md">
       <SectionTitle
@@ -71,28 +58,44 @@ function StepList({ onDismiss }) {
         action={{ label: t('checklist.dismiss'), onPress: onDismiss }}
       />
       <ListGroup>
-        <Column gap="sm" style={styles.progress}>
-          <Typography variant="label" color="textSecondary">
-            {progressLabel}
-          </Typography>
-          <Meter fraction={doneCount / SETUP_STEPS.length} label={progressLabel} />
-        </Column>
-        {SETUP_STEPS.map((step) => (
-          <StepRow key={step.name} step={step} isDone={progress[step.name]} />
+        {stepCount > 1 && (
+          <Row gap="md" style={styles.progress}>
+            <Column fill>
+              <Meter fraction={doneCount / stepCount} label={progressLabel} />
+            </Column>
+            <Typography variant="label" color="textSecondary">
+              {progressLabel}
+            </Typography>
+          </Row>
+        )}
+        {visibleSteps.map((step) => (
+          <StepRow key={step.name} step={step} isDone={!remainingSteps.includes(step)} />
         ))}
+        {stepCount > 1 && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t(isExpanded ? 'checklist.collapse' : 'checklist.expand')}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </ListGroup>
     </Column>
   );
 }
 
-/** Renders for an admin until every step is done or the admin dismisses it. */
+/** Renders until each step that the member may take is done, or the member dismisses it. */
 export function SetupChecklist() {
-  const isAdmin = usePermission('settings.manage');
+  const steps = usePermittedSetupSteps();
   const [isDismissed, setIsDismissed] = useMemberPreference('isSetupChecklistDismissed', false);
 
-  return isAdmin && !isDismissed && <StepList onDismiss={() => setIsDismissed(true)} />;
+  if (isDismissed || steps.length === 0) {
+    return null;
+  }
+  return <StepList steps={steps} onDismiss={() => setIsDismissed(true)} />;
 }
 
 const styles = StyleSheet.create({
-  progress: { padding: spacing.lg },
+  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

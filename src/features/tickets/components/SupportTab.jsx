@@ -103,7 +103,7 @@ function SupportMetrics({ metrics }) {
   );
 }
 
-export function SupportTab() {
+export function SupportTab({ header }) {
   const query = useServerQuery({
     queryKey: ['dashboard', 'support'],
     fetchData: fetchSupportDashboard,
@@ -113,6 +113,7 @@ export function SupportTab() {
 
   return (
     <ScrollContent gap="md" onRefresh={query.refresh} contentContainerStyle={styles.content}>
+      {header}
       <QueryContent query={query}>{(metrics) => <SupportMetrics metrics={metrics} />}</QueryContent>
     </ScrollContent>
   );
