@@ -8,6 +8,11 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ];
 
+export const WIDE_VARIANTS = [
+  { colorScheme: 'dark', width: 820, height: 1180 },
+  { colorScheme: 'light', width: 1180, height: 820 },
+];
+
 const STABLE_FRAME_COUNT = 8;
 
 // A shimmer or a spinner never stops.
@@ -33,12 +38,12 @@ async function waitForStableDocument({ stableFrameCount, maxFrameCount }) {
   observer.disconnect();
 }
 
-/** Writes screenshots/<name>.<scheme>-<width>.png in light and dark, at 390 and 320 points. */
-export async function captureScreen(page, name) {
+/** Writes screenshots/<name>.<scheme>-<width>.png, by default in both schemes at 390 and 320 points. */
+export async function captureScreen(page, name, variants = VARIANTS) {
   // A phone has no pointer, so nothing should look hovered.
   await page.mouse.move(0, 0);
 
-  for (const { colorScheme, width, height } of VARIANTS) {
+  for (const { colorScheme, width, height } of variants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.evaluate(waitForStableDocument, {

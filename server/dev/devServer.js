@@ -7,6 +7,7 @@ import { fakeStore } from './fakeStore.js';
 import { createDnsRouter } from './mail/dnsRouter.js';
 import { createMailRouter } from './mail/mailRouter.js';
 import { seedDemoWorkspace } from './seed/index.js';
+import { restoreConnections } from './seed/seedConnections.js';
 import { surveyRouter } from './surveyRouter.js';
 import { startVendorMocks } from './vendors/index.js';
 
@@ -16,6 +17,7 @@ export async function startDevServer(mailRecorder, dnsServer, { skipSeed }) {
     port: process.env.VENDOR_MOCK_PORT,
     serverPort: settings.port,
   });
+  await restoreConnections(dnsServer);
   const stopServer = await startServer({
     ...createMailTransports(mailRecorder.smtpUrl),
     vendors: vendorMocks.vendors,

@@ -1,17 +1,53 @@
-// The shares are fractions of the recipients.
+export const CONSENT_SETTINGS = {
+  consentText: 'Send me offers and product news by email. I can unsubscribe at any time.',
+  privacyUrl: 'https://harborlight.example/privacy',
+};
+
+// The ratios are fractions of the recipients.
 export const SENT_CAMPAIGNS = [
+  {
+    ageInDays: 290,
+    openRatio: 0.52,
+    clickRatio: 0.17,
+    name: 'New warehouse announcement',
+    subject: 'We have moved to Wharf Street',
+    segment: { entities: ['contacts'], tags: ['standing order'] },
+    body: `![Shelves in the new warehouse](shelves)
+
+Hi {{firstName|there}},
+
+Our new warehouse holds twice the stock, so more of your order ships the same day.
+
+[See what is in stock](https://harborlight.example/catalog "button")`,
+  },
+  {
+    ageInDays: 160,
+    openRatio: 0.58,
+    clickRatio: 0.22,
+    name: 'Coastal delivery routes',
+    subject: 'Two deliveries a week along the coast',
+    segment: { entities: ['contacts'], tags: ['standing order'] },
+    body: `![Our truck on the coast road](harbor)
+
+Hi {{firstName|there}},
+
+Our trucks now run from Kittery to Eastport every Tuesday and Friday.
+
+[Choose your delivery day](https://harborlight.example/routes "button")`,
+  },
   {
     ageInDays: 41,
     openRatio: 0.46,
     clickRatio: 0.14,
     name: 'Autumn restock reminder',
     subject: 'Stock up before the holiday rush',
-    segment: {},
+    segment: { statuses: ['contacted', 'qualified', 'converted'], minScore: 25 },
+    losesRecipients: true,
     body: `Hi {{firstName|there}},
 
 Carriers get slow in the last weeks of the year. Order this month and we will hold today's prices and **deliver on the day you choose**.
 
-[Plan your restock](https://harborlight.example/restock)
+[Plan your restock](https://harborlight.example/restock "button")
 
 Theo at Harborlight`,
   },
@@ -32,7 +68,7 @@ Ordering for several sites? Your orders now count together.
 | From $5,000 | 9% |
 | From $12,000 | 14% |
 
-[See your price list](https://harborlight.example/volume)`,
+[See your price list](https://harborlight.example/volume "button")`,
   },
   {
     ageInDays: 2,
@@ -41,7 +77,10 @@ Ordering for several sites? Your orders now count together.
     name: 'Winter product update',
     subject: 'What is new this winter',
     segment: { tags: ['newsletter'] },
-    body: `# New this winter
+    losesRecipients: true,
+    body: `![Our truck on the coast road](harbor)
+
+# New this winter
 
 Hi {{firstName|there}},
 
@@ -51,7 +90,7 @@ You asked for fewer deliveries and less packaging. Here is what changed:
 - **Refill drums** for our twelve best-selling cleaners
 - **Standing orders** that you can pause at any time
 
-[Browse the winter catalog](https://harborlight.example/catalog)
+[Browse the winter catalog](https://harborlight.example/catalog "button")
 
 Warm wishes,
 Theo at Harborlight`,
@@ -61,12 +100,12 @@ Theo at Harborlight`,
 export const SCHEDULED_CAMPAIGN = {
   name: 'Spring trade show invitation',
   subject: 'Meet us at the Portland Trade Expo',
-  segment: { statuses: ['contacted', 'qualified'] },
+  segment: { entities: ['leads', 'contacts'], isCustomer: true },
   body: `Hi {{firstName|there}},
 
 We are at **stand 14** all three days, with the new range and good coffee.
 
-[Reserve a time with us](https://harborlight.example/expo)`,
+[Reserve a time with us](https://harborlight.example/expo "button")`,
 };
 
 export const DRAFT_CAMPAIGN = {
@@ -85,9 +124,12 @@ export const LANDING_PAGES = [
     published: true,
     views: 148,
     submissions: 9,
+    ...CONSENT_SETTINGS,
     fields: ['firstName', 'lastName', 'email', 'company', 'message'],
     thankYouText: 'Your quote will reach you within one working day.',
     content: `# Save 15% this spring
+
+![Stocked shelves](shelves)
 
 Tell us what you stock and we will send a **tailored quote** within a day.
 
@@ -103,9 +145,11 @@ Tell us what you stock and we will send a **tailored quote** within a day.
     published: true,
     views: 61,
     submissions: 5,
+    ...CONSENT_SETTINGS,
+    confirmsConsent: true,
     fields: ['firstName', 'lastName', 'email'],
     thankYouText: 'We will email you the catalog today.',
-    content: 'More than **4,000 products** for hotels, clinics and workshops, with trade prices.',
+    content: '![Our truck on the coast road](harbor)\n\nMore than **4,000 products** for hotels, clinics and workshops, with trade prices.',
   },
   {
     title: 'Warehouse open day',

@@ -12,7 +12,10 @@ const LAST_NAMES =
 const COMPANIES = `Northfield Labs, Andes Freight, Juniper Dental Group, Brightwater Hotels,
   Fjord Cycles, Copperline Brewing, Atlas Veterinary, Maison Verte, Redwood Schools,
   Solano Foods, Kestrel Aviation, Tidewater Marine, Lumen Studios, Oakhurst Care,
-  Summit Outfitters, Bluebell Bakery, Granite Works`.split(/,\s+/);
+  Summit Outfitters, Bluebell Bakery, Granite Works, Casco Bay Seafood, Pemberton Clinics,
+  Ironwood Joinery, Larkspur Catering, Merrimack Print, Saltmarsh Distillery, Thornton Academy,
+  Wren Pharmacy, Acadia Lodges, Beacon Fitness, Cobblestone Markets, Dunmore Dairy,
+  Eastport Boatyard, Foxglove Nurseries`.split(/,\s+/);
 
 // An area has only 100 fictional numbers, and two people with one number look like duplicates.
 const AREA_CODES = [207, 401, 413, 508, 802, 860, 978];

@@ -174,6 +174,7 @@ export const DEMO_TICKETS = [
   {
     ageInHours: 5,
     subject: 'Pallet arrived damaged',
+    opportunityTitle: 'Three-site paper contract',
     type: 'complaint',
     priority: 'urgent',
     status: 'open',

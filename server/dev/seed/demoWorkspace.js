@@ -8,10 +8,8 @@ import { runInTransaction } from '../../src/services/core/records/transactions.j
 import { joinWorkspace } from '../../src/services/accounts/workspaces/members.js';
 import { buildMemberContext } from '../../src/services/core/access/actors.js';
 import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
-import {
-  createWorkspace,
-  updateWorkspace,
-} from '../../src/services/accounts/workspaces/workspaces.js';
+import { createWorkspace } from '../../src/services/accounts/workspaces/workspaces.js';
+import { seedBrand } from './seedBrand.js';
 
 const testLogins = JSON.parse(readFileSync(new URL('testLogins.json', import.meta.url), 'utf8'));
 
@@ -23,6 +21,12 @@ export async function isDemoWorkspaceSeeded() {
 async function createVerifiedUser({ email, displayName }, passwordHash) {
   const user = await User.create({ email, displayName, passwordHash, emailVerified: true });
   return { user, session: await Session.create({ userId: user.id }) };
+}
+
+/** Returns the context of a past edit by `member`, or by the actor of `context` for a null member. */
+export function buildPastContext(context, member, ageInHours) {
+  const actorContext = member ? buildMemberContext(context, member) : context;
+  return { ...actorContext, editedAt: subHours(new Date(), ageInHours) };
 }
 
 /**
@@ -40,8 +44,8 @@ export async function createDemoWorkspace() {
     currency: 'USD',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
+  await seedBrand(await findSystemContext(workspace.id, 'maintenance'));
   const context = await findSystemContext(workspace.id, 'maintenance');
-  await updateWorkspace(context, { postalAddress: '18 Wharf Street, Portland, ME 04101' });
 
   const members = [admin];
   for (const login of otherLogins) {
@@ -56,10 +60,7 @@ export async function createDemoWorkspace() {
     context,
     members: Object.fromEntries(members.map((member) => [member.email.split('@')[0], member])),
     findMember: (memberId) => members.find((member) => member.id === memberId),
-    runAs: (member, ageInHours, callback) => {
-      const actorContext = member ? buildMemberContext(context, member) : context;
-      const editedAt = subHours(new Date(), ageInHours);
-      return runInTransaction({ ...actorContext, editedAt }, callback);
-    },
+    runAs: (member, ageInHours, callback) =>
+      runInTransaction(buildPastContext(context, member, ageInHours), callback),
   };
 }

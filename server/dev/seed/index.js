@@ -1,10 +1,14 @@
 import { queryRows } from '../../src/services/core/records/transactions.js';
 import { createDemoWorkspace, isDemoWorkspaceSeeded } from './demoWorkspace.js';
+import { seedImages } from './seedBrand.js';
 import { seedCompanies } from './seedCompanies.js';
+import { seedConnections } from './seedConnections.js';
 import { seedDuplicates } from './seedDuplicates.js';
+import { seedHistory } from './seedHistory.js';
+import { seedImport } from './seedImport.js';
 import { seedInboxes } from './seedInboxes.js';
 import { seedIntegrations } from './seedIntegrations.js';
-import { seedLeads } from './seedLeads.js';
+import { seedLeadRules, seedLeads } from './seedLeads.js';
 import { seedLeadSources } from './seedLeadSources.js';
 import { seedMarketing } from './seedMarketing.js';
 import { seedMeetings } from './seedMeetings.js';
@@ -14,12 +18,15 @@ import { seedQuotes } from './seedQuotes.js';
 import { seedSales } from './seedSales.js';
 import { seedSequences } from './seedSequences.js';
 import { seedSupport } from './seedSupport.js';
+import { seedTrash } from './seedTrash.js';
 import { seedWorkflows } from './seedWorkflows.js';
 
-function excludeNotificationsFromAlerts(context) {
+/** No seeded notification causes an alert, and only those of the last two days are unread. */
+function backdateNotifications(context) {
   return queryRows(
     context,
-    'UPDATE notifications SET notified_at = NULL WHERE workspace_id = $workspaceId',
+    `UPDATE notifications SET notified_at = NULL, read = created_at < now() - interval '2 days'
+     WHERE workspace_id = $workspaceId`,
   );
 }
 
@@ -30,11 +37,15 @@ export async function seedDemoWorkspace(vendorMocks) {
   }
 
   const demo = await createDemoWorkspace();
+  demo.imageUrls = await seedImages(demo);
+  await seedLeadRules(demo);
+  await seedHistory(demo);
   await seedLeads(demo);
   await seedSales(demo);
   await seedCompanies(demo);
   await seedMeetings(demo);
   await seedQuotes(demo);
+  await seedSequences(demo);
   await seedSupport(demo);
   await seedInboxes(demo);
   await seedMarketing(demo);
@@ -44,6 +55,8 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedLeadSources(demo);
   await seedDuplicates(demo);
   await seedWorkflows(demo);
-  await seedSequences(demo);
-  await demo.runAs(demo.members.maya, 0, excludeNotificationsFromAlerts);
+  await seedImport(demo);
+  await seedConnections(demo);
+  await seedTrash(demo);
+  await demo.runAs(demo.members.maya, 0, backdateNotifications);
 }

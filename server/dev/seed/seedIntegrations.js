@@ -32,23 +32,23 @@ function connectFacebook({ context }, { vendors, mocks }) {
   return connectPage(context, vendors, 'meta', { ...demoAccount.pages[0], credentials });
 }
 
-async function createPosts(context, connectionId) {
+async function createPosts(context, connectionId, imageUrls) {
   const page = await findRecord(
     context,
     LandingPage,
     { published: true },
     { order: [['submissions', 'DESC']] },
   );
-  const createPost = (body, landingPageId) =>
-    createSocialPost(context, { connectionId, body, landingPageId });
+  const createPost = (body, values) =>
+    createSocialPost(context, { connectionId, body, ...values });
 
-  await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.');
+  await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.', { imageUrl: imageUrls.shelves });
 
-  const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.');
+  const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.', { imageUrl: imageUrls.harbor });
 
   const linkedPost = await createPost(
     'Planning your spring orders? Tell us what you need and get a quote within a day.',
-    page?.id,
+    { landingPageId: page?.id },
   );
   const leads = page
     ? await findRecords(context, Lead, { source: 'landing_page' }, { limit: POST_LEAD_COUNT })
@@ -62,7 +62,7 @@ async function createPosts(context, connectionId) {
 export async function seedIntegrations(demo, vendorMocks) {
   const connection = await connectFacebook(demo, vendorMocks);
   const { scheduledPost, linkedPost } = await demo.runAs(demo.members.theo, 0, (context) =>
-    createPosts(context, connection.id),
+    createPosts(context, connection.id, demo.imageUrls),
   );
   const scheduledAt = startOfHour(addDays(new Date(), 3));
   await publishPost(demo.context, scheduledPost.id, { scheduledAt });

@@ -1,15 +1,19 @@
-import { Lead } from '../../src/models/Lead.js';
-import { createActivity } from '../../src/services/core/timeline/activities.js';
+import { range } from 'es-toolkit';
+import { insertActivity } from '../../src/services/core/timeline/activities.js';
 import { createWebForm } from '../../src/services/sales/capture/captureSources.js';
+import { CONSENT_FIELD_NAME, readConsent, recordConsent } from '../../src/services/sales/capture/formConsent.js';
 import { captureLead } from '../../src/services/sales/capture/leadCapture.js';
-import { createLead, updateLead } from '../../src/services/sales/leads/leads.js';
+import { buildNewLeadValues, insertLeads, scoreAndRouteLeads } from '../../src/services/sales/leads/leadCreation.js';
+import { updateLead } from '../../src/services/sales/leads/leads.js';
 import { createRoutingRule } from '../../src/services/sales/leads/routingRules.js';
 import { createScoringRule } from '../../src/services/sales/leads/scoringRules.js';
-import { getRecord } from '../../src/services/core/records/recordStore.js';
+import { CONSENT_SETTINGS } from './demoMarketing.js';
 import { buildDemoPerson } from './demoPeople.js';
+import { buildPastContext } from './demoWorkspace.js';
 
 const LEAD_COUNT = 96;
 const HOURS_BETWEEN_LEADS = 19;
+const RULE_AGE_HOURS = 400 * 24;
 
 const SCORING_RULES = [
   { field: 'source', operator: 'equals', value: 'web_form', points: 30 },
@@ -47,14 +51,14 @@ const STATUSES = [
 ];
 const JOB_TITLES = ['Operations manager', 'Head of purchasing', null, 'Founder', 'Facilities lead'];
 const STREETS = ['Commercial Street', 'Congress Street', 'Forest Avenue'];
-const CALL_NOTES = [
-  'Budget approved. Wants a quote by Friday.',
-  'Opening a second site in spring. Asked for the catalog.',
-  'Left a voicemail and will try again on Thursday.',
-  'Comparing us with their current supplier on delivery times.',
+const CALLS = [
+  { outcome: 'connected', body: 'Budget approved. Wants a quote by Friday.' },
+  { outcome: 'connected', body: 'Opening a second site in spring. Asked for the catalog.' },
+  { outcome: 'voicemail', body: 'Will try again on Thursday.' },
+  { outcome: 'connected', body: 'Comparing us with their current supplier on delivery times.' },
 ];
 
-async function seedRules({ members, runAs }) {
+export async function seedLeadRules({ members, runAs }) {
   const { maya, jonas, ines } = members;
   const routingRules = [
     {
@@ -71,7 +75,7 @@ async function seedRules({ members, runAs }) {
     },
   ];
 
-  await runAs(maya, LEAD_COUNT * HOURS_BETWEEN_LEADS, async (context) => {
+  await runAs(maya, RULE_AGE_HOURS, async (context) => {
     for (const rule of SCORING_RULES) {
       await createScoringRule(context, rule);
     }
@@ -81,61 +85,61 @@ async function seedRules({ members, runAs }) {
   });
 }
 
-async function seedLead({ findMember, runAs }, index) {
-  const ageInHours = (index + 1) * HOURS_BETWEEN_LEADS;
+function buildLeadValues(index) {
   const person = buildDemoPerson(index);
-  const { id, ownerId } = await runAs(null, ageInHours, (context) =>
-    createLead(context, {
-      ...person,
-      phone: index % 4 === 3 ? null : person.phone,
-      otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
-      jobTitle: JOB_TITLES[index % JOB_TITLES.length],
-      address:
-        index % 2 === 0
-          ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101`
-          : null,
-      source: SOURCES[index % SOURCES.length],
-      tags: TAG_SETS[index % TAG_SETS.length],
-    }),
-  );
+  return buildNewLeadValues({
+    ...person,
+    phone: index % 4 === 3 ? null : person.phone,
+    otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
+    jobTitle: JOB_TITLES[index % JOB_TITLES.length],
+    address: index % 2 === 0 ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101` : null,
+    source: SOURCES[index % SOURCES.length],
+    tags: TAG_SETS[index % TAG_SETS.length],
+  });
+}
+
+async function seedLead(context, { owner, ...draft }, index) {
+  const ageInHours = (index + 1) * HOURS_BETWEEN_LEADS;
+  const [lead] = await insertLeads(buildPastContext(context, null, ageInHours), [draft]);
 
   const status = STATUSES[index % STATUSES.length];
-  if (!ownerId || status === 'new') {
+  if (!owner || status === 'new') {
     return;
   }
 
-  const owner = findMember(ownerId);
-  const body = CALL_NOTES[index % CALL_NOTES.length];
-  await runAs(owner, ageInHours - 6, (context) =>
-    createActivity(context, { parentType: 'lead', parentId: id, kind: 'call', body }),
-  );
+  const call = { ...CALLS[index % CALLS.length], kind: 'call' };
+  await insertActivity(buildPastContext(context, owner, ageInHours - 6), { type: 'lead', record: lead }, call);
 
   const disqualifyReason = status === 'disqualified' ? 'No budget this year' : null;
-  await runAs(owner, ageInHours - 12, async (context) =>
-    updateLead(context, await getRecord(context, Lead, id), { status, disqualifyReason }),
-  );
+  await updateLead(buildPastContext(context, owner, ageInHours - 12), lead, { status, disqualifyReason });
 }
 
 async function seedWebForms({ members, runAs }) {
-  const [contactForm] = await runAs(members.maya, 900, async (context) => [
-    await createWebForm(context, { name: 'Website contact form' }),
+  const [form] = await runAs(members.maya, RULE_AGE_HOURS, async (context) => [
+    await createWebForm(context, { name: 'Website contact form', ...CONSENT_SETTINGS }),
     await createWebForm(context, { name: 'Trade show sign-up', enabled: false }),
   ]);
 
-  await runAs(null, 2, (context) =>
-    captureLead(context, contactForm, [
+  await runAs(null, 2, async (context) => {
+    const capture = await captureLead(context, form, [
       { name: 'Name', value: 'Beatrice Holm' },
       { name: 'Email', value: 'beatrice@pinecrestinn.example' },
       { name: 'Company', value: 'Pinecrest Inn' },
       { name: 'Message', value: 'We need linen for 40 rooms before the summer season.' },
-    ]),
-  );
+    ]);
+    const fields = [{ name: CONSENT_FIELD_NAME, value: 'yes' }];
+    await recordConsent(context, capture, readConsent(context, { form, source: form, fields }));
+  });
 }
 
 export async function seedLeads(demo) {
-  await seedRules(demo);
-  for (let index = LEAD_COUNT - 1; index >= 0; index -= 1) {
-    await seedLead(demo, index);
-  }
+  const personIndexes = range(LEAD_COUNT).toReversed();
+
+  await demo.runAs(null, 0, async (context) => {
+    const drafts = personIndexes.map((index) => ({ values: buildLeadValues(index) }));
+    for (const [index, draft] of (await scoreAndRouteLeads(context, drafts)).entries()) {
+      await seedLead(context, { ...draft, owner: demo.findMember(draft.assignment?.owner.id) }, personIndexes[index]);
+    }
+  });
   await seedWebForms(demo);
 }

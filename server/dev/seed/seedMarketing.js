@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { isThisMonth } from 'date-fns/isThisMonth';
 import { set } from 'date-fns/set';
 import { Campaign } from '../../src/models/Campaign.js';
 import { Lead } from '../../src/models/Lead.js';
+import { consumeMonthlyMails } from '../../src/services/core/limits/campaignMailLimit.js';
 import { insertRecipients } from '../../src/services/marketing/campaigns/audience.js';
 import { createCampaign } from '../../src/services/marketing/campaigns/campaignDrafts.js';
 import {
@@ -17,7 +19,6 @@ import { recordBatch } from '../../src/services/marketing/campaigns/relayOutcome
 import { createLandingPage } from '../../src/services/marketing/landingPages/landingPages.js';
 import { findRecords, updateRecords } from '../../src/services/core/records/recordStore.js';
 import { classifyBounce } from '../../src/services/mail/delivery/deliveryFailures.js';
-import { createSendingDomain } from '../../src/services/mail/domains/sendingDomains.js';
 import {
   createSuppression,
   suppressEmail,
@@ -28,13 +29,13 @@ import {
   SCHEDULED_CAMPAIGN,
   SENT_CAMPAIGNS,
 } from './demoMarketing.js';
+import { insertImageUrls } from './seedBrand.js';
 
 const MAX_RECIPIENT_COUNT = 500;
-const HARD_BOUNCE = classifyBounce('5.1.1', '550 5.1.1 No such user');
-const SOFT_BOUNCE = classifyBounce('5.2.2', '552 5.2.2 Mailbox full');
+const BOUNCES = [classifyBounce('5.2.2', '552 5.2.2 Mailbox full'), classifyBounce('5.1.1', '550 5.1.1 No such user')];
 
-/** Records a campaign as sent, without mail. The last two recipients bounce; returns the others. */
-async function recordSentCampaign(context, values) {
+/** Records a campaign as sent, without mail. Returns the recipients who did not bounce. */
+async function recordSentCampaign(context, values, bounces) {
   const campaign = await createCampaign(context, values);
   const counts = await insertRecipients(context, campaign);
   await updateRecords(
@@ -45,15 +46,17 @@ async function recordSentCampaign(context, values) {
   );
 
   const recipients = await findQueuedRecipients(context, campaign.id, MAX_RECIPIENT_COUNT);
-  const attempts = recipients.map((recipient) => ({ recipient }));
-  attempts.at(-2).failure = SOFT_BOUNCE;
-  attempts.at(-1).failure = HARD_BOUNCE;
+  const deliveredCount = recipients.length - bounces.length;
+  const attempts = recipients.map((recipient, index) => ({ recipient, failure: bounces[index - deliveredCount] }));
   await recordBatch(context, campaign, { attempts, skippedRecipients: [] });
   await finishCampaign(context, campaign.id);
-  return recipients.slice(0, -2);
+  if (isThisMonth(context.editedAt)) {
+    await consumeMonthlyMails(context, recipients.length);
+  }
+  return recipients.slice(0, deliveredCount);
 }
 
-/** The last recipient who opens the message unsubscribes. */
+/** Returns the recipients who opened the message. */
 async function recordResponses(context, recipients, { openRatio, clickRatio }) {
   const readers = recipients.slice(0, Math.ceil(recipients.length * openRatio));
   for (const [index, { id }] of readers.entries()) {
@@ -62,22 +65,30 @@ async function recordResponses(context, recipients, { openRatio, clickRatio }) {
       await recordRecipientEvent(context, id, 'clicked');
     }
   }
-
-  await recordRecipientEvent(context, readers.at(-1).id, 'unsubscribed');
-  await suppressEmail(context, readers.at(-1).email, 'unsubscribed');
+  return readers;
 }
 
-export async function seedMarketing({ context: systemContext, members: { theo }, runAs }) {
-  await createSendingDomain(systemContext, { domain: 'harborlight.example' });
+/** With `losesRecipients`, two addresses bounce and one reader unsubscribes. */
+async function seedSentCampaign({ runAs, imageUrls }, demoCampaign) {
+  const { ageInDays, openRatio, clickRatio, losesRecipients, ...values } = demoCampaign;
+  const body = insertImageUrls(values.body, imageUrls);
 
-  for (const { ageInDays, openRatio, clickRatio, ...values } of SENT_CAMPAIGNS) {
-    const ageInHours = ageInDays * 24;
-    const recipients = await runAs(null, ageInHours, (context) =>
-      recordSentCampaign(context, values),
-    );
-    await runAs(null, ageInHours - 3, (context) =>
-      recordResponses(context, recipients, { openRatio, clickRatio }),
-    );
+  const recipients = await runAs(null, ageInDays * 24, (context) =>
+    recordSentCampaign(context, { ...values, body }, losesRecipients ? BOUNCES : []),
+  );
+  await runAs(null, ageInDays * 24 - 3, async (context) => {
+    const readers = await recordResponses(context, recipients, { openRatio, clickRatio });
+    if (losesRecipients) {
+      await recordRecipientEvent(context, readers.at(-1).id, 'unsubscribed');
+      await suppressEmail(context, readers.at(-1).email, 'unsubscribed');
+    }
+  });
+}
+
+export async function seedMarketing(demo) {
+  const { members, runAs, imageUrls } = demo;
+  for (const demoCampaign of SENT_CAMPAIGNS) {
+    await seedSentCampaign(demo, demoCampaign);
   }
 
   await runAs(null, 0, async (context) => {
@@ -86,7 +97,7 @@ export async function seedMarketing({ context: systemContext, members: { theo },
     }
   });
 
-  await runAs(theo, 5, async (context) => {
+  await runAs(members.theo, 5, async (context) => {
     const sendTime = set(addDays(new Date(), 5), {
       hours: 9,
       minutes: 0,
@@ -99,6 +110,7 @@ export async function seedMarketing({ context: systemContext, members: { theo },
   });
 
   for (const [index, values] of LANDING_PAGES.entries()) {
-    await runAs(theo, (index + 1) * 500, (context) => createLandingPage(context, values));
+    const content = insertImageUrls(values.content, imageUrls);
+    await runAs(members.theo, (index + 1) * 500, (context) => createLandingPage(context, { ...values, content }));
   }
 }

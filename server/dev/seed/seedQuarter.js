@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { range } from 'es-toolkit';
 import { Opportunity } from '../../src/models/Opportunity.js';
-import { findRecord } from '../../src/services/core/records/recordStore.js';
+import { Target } from '../../src/models/Target.js';
+import { findRecord, insertRecords } from '../../src/services/core/records/recordStore.js';
 import { queryRows } from '../../src/services/core/records/transactions.js';
 import {
   addMonthsToMonth,
@@ -8,20 +10,21 @@ import {
   getWorkspaceMonth,
 } from '../../src/services/core/workspaces/workspaceTime.js';
 import { updateOpportunity } from '../../src/services/sales/opportunities/opportunities.js';
-import { createTarget } from '../../src/services/sales/targets/targets.js';
 
-const TARGET_AMOUNTS = ['110000', '90000'];
+const CURRENT_TARGET_AMOUNTS = [90_000, 80_000];
+const MONTHLY_TARGET_INCREASE = 5000;
+const TARGET_MONTH_OFFSETS = range(-11, 3);
 
-async function seedTargets({ context: { workspace }, members, runAs }) {
-  const reps = Object.values(members).filter(({ role }) => role === 'rep');
-
-  for (const monthOffset of [-1, 0, 1]) {
-    const month = addMonthsToMonth(getWorkspaceMonth(workspace, new Date()), monthOffset);
-    for (const [index, { id: memberId }] of reps.entries()) {
-      const amount = TARGET_AMOUNTS[index % TARGET_AMOUNTS.length];
-      await runAs(null, 900, (context) => createTarget(context, { memberId, month, amount }));
-    }
-  }
+function seedTargets({ context: { workspace }, members: { jonas, ines }, runAs }) {
+  const currentMonth = getWorkspaceMonth(workspace, new Date());
+  const targets = TARGET_MONTH_OFFSETS.flatMap((monthOffset) =>
+    [jonas, ines].map(({ id: memberId }, index) => ({
+      memberId,
+      month: addMonthsToMonth(currentMonth, monthOffset),
+      amount: String(CURRENT_TARGET_AMOUNTS[index] + monthOffset * MONTHLY_TARGET_INCREASE),
+    })),
+  );
+  return runAs(null, 900, (context) => insertRecords(context, Target, targets));
 }
 
 async function editOpportunity({ context: systemContext, findMember, runAs }, title, changes) {

@@ -1,22 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { Op } from 'sequelize';
 import { Contact } from '../../src/models/Contact.js';
+import { Opportunity } from '../../src/models/Opportunity.js';
 import { Survey } from '../../src/models/Survey.js';
+import { updateWorkspace } from '../../src/services/accounts/workspaces/workspaces.js';
 import { insertHeldMail } from '../../src/services/mail/inbound/heldMails.js';
 import { addReceivedMessage } from '../../src/services/mail/inbound/receivedMessages.js';
 import { addMemberMessage } from '../../src/services/mail/messages/memberMessages.js';
 import { lockMessageParent } from '../../src/services/mail/messages/messageStore.js';
-import { findRecords, saveRecordChanges } from '../../src/services/core/records/recordStore.js';
+import { findRecord, findRecords, insertRecord } from '../../src/services/core/records/recordStore.js';
 import { queryRows } from '../../src/services/core/records/transactions.js';
 import { blockSender } from '../../src/services/support/spam/blockedSenders.js';
-import { createSurvey } from '../../src/services/support/surveys/surveys.js';
 import { createTemplate } from '../../src/services/mail/templates/templates.js';
 import { createInternalNote } from '../../src/services/support/tickets/internalNotes.js';
 import { insertTicket, updateTicket } from '../../src/services/support/tickets/tickets.js';
 import { DEMO_SPAM, DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
+import { buildPastContext } from './demoWorkspace.js';
 
-const LAST_TICKET_NUMBER = 1027;
+const LAST_TICKET_NUMBER = 1018;
 const STEP_HOURS_BY_PRIORITY = { urgent: 0.5, high: 1.5, normal: 3, low: 6 };
+
+const BUSINESS_HOURS = {
+  intervals: [
+    ...[1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '08:00', end: '18:00' })),
+    { weekday: 6, start: '08:00', end: '16:00' },
+  ],
+};
 
 function buildCustomerMail({ subject, thread, file }, contact, messageIndex) {
   const isFirstMessage = messageIndex === 0;
@@ -38,7 +46,21 @@ function buildCustomerMail({ subject, thread, file }, contact, messageIndex) {
   };
 }
 
-async function seedTicket({ members, runAs }, demoTicket, contact) {
+function insertAnsweredSurvey(context, values) {
+  return insertRecord(context, Survey, {
+    ...values,
+    token: randomUUID(),
+    sentAt: context.editedAt,
+    answeredAt: context.editedAt,
+  });
+}
+
+async function findOpportunityContact(context, title) {
+  const { contactId } = await findRecord(context, Opportunity, { title });
+  return findRecord(context, Contact, { id: contactId });
+}
+
+async function seedTicket(systemContext, members, demoTicket, contact) {
   const {
     subject,
     type = 'inquiry',
@@ -52,8 +74,7 @@ async function seedTicket({ members, runAs }, demoTicket, contact) {
   const agent = members.noor;
   let { ageInHours } = demoTicket;
 
-  const { id: ticketId } = await runAs(null, ageInHours, (context) =>
-    insertTicket(context, {
+  const { id: ticketId } = await insertTicket(buildPastContext(systemContext, null, ageInHours), {
       contactId: contact.id,
       subject,
       type,
@@ -61,13 +82,11 @@ async function seedTicket({ members, runAs }, demoTicket, contact) {
       source: 'email',
       isUnread: !status,
       assigneeId: status ? agent.id : null,
-    }),
-  );
+    });
 
   async function runStep(member, callback) {
-    await runAs(member, ageInHours, async (context) =>
-      callback(context, await lockMessageParent(context, { ticketId })),
-    );
+    const context = buildPastContext(systemContext, member, ageInHours);
+    await callback(context, await lockMessageParent(context, { ticketId }));
     ageInHours -= STEP_HOURS_BY_PRIORITY[priority];
   }
 
@@ -88,19 +107,12 @@ async function seedTicket({ members, runAs }, demoTicket, contact) {
     await runStep(agent, (context, { record }) => updateTicket(context, record, { status }));
   }
   if (rating) {
-    await runStep(agent, async (context) => {
-      const survey = await createSurvey(context, ticketId);
-      await saveRecordChanges(context, Survey, survey, {
-        rating,
-        comment,
-        answeredAt: context.editedAt,
-      });
-    });
+    await insertAnsweredSurvey(buildPastContext(systemContext, null, ageInHours), { ticketId, rating, comment });
   }
 }
 
 export async function seedSupport(demo) {
-  await demo.runAs(demo.members.maya, DEMO_TICKETS[0].ageInHours, async (context) => {
+  await demo.runAs(demo.members.maya, PAST_TICKETS[0].ageInHours, async (context) => {
     await queryRows(context, 'INSERT INTO ticket_counters VALUES ($workspaceId, $lastNumber)', {
       lastNumber: LAST_TICKET_NUMBER,
     });
@@ -111,13 +123,18 @@ export async function seedSupport(demo) {
     await insertHeldMail(context, DEMO_SPAM);
   });
 
-  const contacts = await findRecords(
-    demo.context,
-    Contact,
-    { email: { [Op.ne]: null } },
-    { order: ['createdAt', 'name'] },
-  );
-  for (const [index, demoTicket] of DEMO_TICKETS.entries()) {
-    await seedTicket(demo, demoTicket, contacts[index % contacts.length]);
+  const customers = await findRecords(demo.context, Contact, { leadId: null }, { order: ['name'] });
+  for (const [index, demoTicket] of [...PAST_TICKETS, ...DEMO_TICKETS].entries()) {
+    const contact = demoTicket.opportunityTitle
+      ? await findOpportunityContact(demo.context, demoTicket.opportunityTitle)
+      : customers[index % customers.length];
+    await demo.runAs(null, 0, (context) => seedTicket(context, demo.members, demoTicket, contact));
   }
+
+  // These come last, so that the tickets' due times are the same on any day of the week.
+  await updateWorkspace(buildPastContext(demo.context, demo.members.maya, 0), {
+    businessHours: BUSINESS_HOURS,
+    ticketAssignment: 'fewest_open',
+    firstReplyHours: 4,
+  });
 }

@@ -17,7 +17,7 @@ const SALES_DATA = {
       { title: 'Regional depot racking', amount: 58000 },
       { title: 'Fleet first-aid kits', amount: 8700 },
       { title: 'Clinic consumables', amount: 21400 },
-      { title: 'Loading dock upgrade', amount: 33900 },
+      { title: 'Depot dock shelters', amount: 33900 },
       { title: 'Janitorial contract', amount: 16200, status: 'won' },
       { title: 'Toronto showroom', amount: 27500, currency: 'CAD' },
     ],
