@@ -36,7 +36,10 @@ function ScreenStack({ sessionState }) {
     .filter(({ sessionStates = ['workspace'] }) => sessionStates.includes(sessionState));
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={renderWithMoneyFormat}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={renderWithMoneyFormat}
+    >
       {sessionState === 'workspace' && <Stack.Screen name={ROUTES.TABS} component={RoleTabs} />}
       {screens.map((screen) => (
         <Stack.Screen

@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { buildTabRoleProps, radii, spacing, Touchable, Typography, useSideInset, useTheme } from '../design-system';
+import {
+  buildTabRoleProps,
+  radii,
+  spacing,
+  Touchable,
+  Typography,
+  useSideInset,
+  useTheme,
+} from '../design-system';
 
 function TabButton({ tab: { icon: Icon, labelKey }, isSelected, roleProps, onPress }) {
   const { t } = useTranslation();

@@ -43,7 +43,12 @@ export function IosDateTimeModal({
   );
 
   return (
-    <Modal transparent animationType="fade" supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']} onRequestClose={() => onDismiss()}>
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={() => onDismiss()}
+    >
       <View style={styles.backdrop}>
         <Pressable accessible={false} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
         <View

@@ -149,7 +149,8 @@ Tell us what you stock and we will send a **tailored quote** within a day.
     confirmsConsent: true,
     fields: ['firstName', 'lastName', 'email'],
     thankYouText: 'We will email you the catalog today.',
-    content: '![Our truck on the coast road](harbor)\n\nMore than **4,000 products** for hotels, clinics and workshops, with trade prices.',
+    content:
+      '![Our truck on the coast road](harbor)\n\nMore than **4,000 products** for hotels, clinics and workshops, with trade prices.',
   },
   {
     title: 'Warehouse open day',

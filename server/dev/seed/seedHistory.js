@@ -4,12 +4,25 @@ import { pick, range } from 'es-toolkit';
 import { Opportunity } from '../../src/models/Opportunity.js';
 import { PipelineMovement } from '../../src/models/PipelineMovement.js';
 import { StageChange } from '../../src/models/StageChange.js';
-import { generateRecordId, insertDerivedRecords, insertRecords } from '../../src/services/core/records/recordStore.js';
+import {
+  generateRecordId,
+  insertDerivedRecords,
+  insertRecords,
+} from '../../src/services/core/records/recordStore.js';
 import { getWorkspaceDate } from '../../src/services/core/workspaces/workspaceTime.js';
 import { insertContacts } from '../../src/services/customers/contacts/contacts.js';
-import { buildNewLeadValues, insertLeads, scoreAndRouteLeads } from '../../src/services/sales/leads/leadCreation.js';
+import {
+  buildNewLeadValues,
+  insertLeads,
+  scoreAndRouteLeads,
+} from '../../src/services/sales/leads/leadCreation.js';
 import { listStages } from '../../src/services/sales/opportunities/stages.js';
-import { DISQUALIFY_REASONS, PAST_LEAD_SOURCES, PAST_OPPORTUNITIES, PAST_OUTCOMES } from './demoHistory.js';
+import {
+  DISQUALIFY_REASONS,
+  PAST_LEAD_SOURCES,
+  PAST_OPPORTUNITIES,
+  PAST_OUTCOMES,
+} from './demoHistory.js';
 import { buildDemoPerson } from './demoPeople.js';
 
 const HISTORY_AGE_HOURS = 400 * 24;
@@ -28,7 +41,10 @@ function buildContactValues({ firstName, lastName, ...person }) {
 
 function buildPastSale(values, index, owners) {
   const outcome = PAST_OUTCOMES[index % PAST_OUTCOMES.length];
-  const closedAt = subDays(new Date(), Math.round(FIRST_CLOSE_AGE_DAYS - index * DAYS_BETWEEN_CLOSES));
+  const closedAt = subDays(
+    new Date(),
+    Math.round(FIRST_CLOSE_AGE_DAYS - index * DAYS_BETWEEN_CLOSES),
+  );
 
   return {
     ...values,
@@ -49,7 +65,12 @@ function buildLeadValues({ ownerId, openedAt }, index) {
     status: isConverted ? 'converted' : 'disqualified',
     disqualifyReason: isConverted ? null : DISQUALIFY_REASONS[index % DISQUALIFY_REASONS.length],
   });
-  return { ...values, createdAt: subDays(openedAt, 3), updatedAt: openedAt, convertedAt: isConverted ? openedAt : null };
+  return {
+    ...values,
+    createdAt: subDays(openedAt, 3),
+    updatedAt: openedAt,
+    convertedAt: isConverted ? openedAt : null,
+  };
 }
 
 /** Inserts one lead for each sale, and returns each sale's contact. */
@@ -79,7 +100,8 @@ async function insertPeople(context, sales, owners) {
   );
 
   return leads.map(
-    ({ id }, index) => leadContacts.find(({ leadId }) => leadId === id) ?? customers[index % customers.length],
+    ({ id }, index) =>
+      leadContacts.find(({ leadId }) => leadId === id) ?? customers[index % customers.length],
   );
 }
 

@@ -39,12 +39,15 @@ async function createPosts(context, connectionId, imageUrls) {
     { published: true },
     { order: [['submissions', 'DESC']] },
   );
-  const createPost = (body, values) =>
-    createSocialPost(context, { connectionId, body, ...values });
+  const createPost = (body, values) => createSocialPost(context, { connectionId, body, ...values });
 
-  await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.', { imageUrl: imageUrls.shelves });
+  await createPost('Meet the warehouse crew who get your order on the truck by 2 pm.', {
+    imageUrl: imageUrls.shelves,
+  });
 
-  const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.', { imageUrl: imageUrls.harbor });
+  const scheduledPost = await createPost('Free next-day delivery now reaches all of New England.', {
+    imageUrl: imageUrls.harbor,
+  });
 
   const linkedPost = await createPost(
     'Planning your spring orders? Tell us what you need and get a quote within a day.',

@@ -1,9 +1,17 @@
 import { range } from 'es-toolkit';
 import { insertActivity } from '../../src/services/core/timeline/activities.js';
 import { createWebForm } from '../../src/services/sales/capture/captureSources.js';
-import { CONSENT_FIELD_NAME, readConsent, recordConsent } from '../../src/services/sales/capture/formConsent.js';
+import {
+  CONSENT_FIELD_NAME,
+  readConsent,
+  recordConsent,
+} from '../../src/services/sales/capture/formConsent.js';
 import { captureLead } from '../../src/services/sales/capture/leadCapture.js';
-import { buildNewLeadValues, insertLeads, scoreAndRouteLeads } from '../../src/services/sales/leads/leadCreation.js';
+import {
+  buildNewLeadValues,
+  insertLeads,
+  scoreAndRouteLeads,
+} from '../../src/services/sales/leads/leadCreation.js';
 import { updateLead } from '../../src/services/sales/leads/leads.js';
 import { createRoutingRule } from '../../src/services/sales/leads/routingRules.js';
 import { createScoringRule } from '../../src/services/sales/leads/scoringRules.js';
@@ -92,7 +100,10 @@ function buildLeadValues(index) {
     phone: index % 4 === 3 ? null : person.phone,
     otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
     jobTitle: JOB_TITLES[index % JOB_TITLES.length],
-    address: index % 2 === 0 ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101` : null,
+    address:
+      index % 2 === 0
+        ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101`
+        : null,
     source: SOURCES[index % SOURCES.length],
     tags: TAG_SETS[index % TAG_SETS.length],
   });
@@ -107,11 +118,19 @@ async function seedLead(context, { owner, ...draft }, index) {
     return;
   }
 
+  const callContext = buildPastContext(context, owner, ageInHours - 6);
   const call = { ...CALLS[index % CALLS.length], kind: 'call' };
-  await insertActivity(buildPastContext(context, owner, ageInHours - 6), { type: 'lead', record: lead }, call);
+  await insertActivity(callContext, { type: 'lead', record: lead }, call);
+  const contactedLead = await updateLead(callContext, lead, { status: 'contacted' });
+  if (status === 'contacted') {
+    return;
+  }
 
   const disqualifyReason = status === 'disqualified' ? 'No budget this year' : null;
-  await updateLead(buildPastContext(context, owner, ageInHours - 12), lead, { status, disqualifyReason });
+  await updateLead(buildPastContext(context, owner, ageInHours - 12), contactedLead, {
+    status,
+    disqualifyReason,
+  });
 }
 
 async function seedWebForms({ members, runAs }) {
@@ -138,7 +157,11 @@ export async function seedLeads(demo) {
   await demo.runAs(null, 0, async (context) => {
     const drafts = personIndexes.map((index) => ({ values: buildLeadValues(index) }));
     for (const [index, draft] of (await scoreAndRouteLeads(context, drafts)).entries()) {
-      await seedLead(context, { ...draft, owner: demo.findMember(draft.assignment?.owner.id) }, personIndexes[index]);
+      await seedLead(
+        context,
+        { ...draft, owner: demo.findMember(draft.assignment?.owner.id) },
+        personIndexes[index],
+      );
     }
   });
   await seedWebForms(demo);

@@ -32,7 +32,10 @@ import {
 import { insertImageUrls } from './seedBrand.js';
 
 const MAX_RECIPIENT_COUNT = 500;
-const BOUNCES = [classifyBounce('5.2.2', '552 5.2.2 Mailbox full'), classifyBounce('5.1.1', '550 5.1.1 No such user')];
+const BOUNCES = [
+  classifyBounce('5.2.2', '552 5.2.2 Mailbox full'),
+  classifyBounce('5.1.1', '550 5.1.1 No such user'),
+];
 
 /** Records a campaign as sent, without mail. Returns the recipients who did not bounce. */
 async function recordSentCampaign(context, values, bounces) {
@@ -47,7 +50,10 @@ async function recordSentCampaign(context, values, bounces) {
 
   const recipients = await findQueuedRecipients(context, campaign.id, MAX_RECIPIENT_COUNT);
   const deliveredCount = recipients.length - bounces.length;
-  const attempts = recipients.map((recipient, index) => ({ recipient, failure: bounces[index - deliveredCount] }));
+  const attempts = recipients.map((recipient, index) => ({
+    recipient,
+    failure: bounces[index - deliveredCount],
+  }));
   await recordBatch(context, campaign, { attempts, skippedRecipients: [] });
   await finishCampaign(context, campaign.id);
   if (isThisMonth(context.editedAt)) {
@@ -111,6 +117,8 @@ export async function seedMarketing(demo) {
 
   for (const [index, values] of LANDING_PAGES.entries()) {
     const content = insertImageUrls(values.content, imageUrls);
-    await runAs(members.theo, (index + 1) * 500, (context) => createLandingPage(context, { ...values, content }));
+    await runAs(members.theo, (index + 1) * 500, (context) =>
+      createLandingPage(context, { ...values, content }),
+    );
   }
 }

@@ -27,13 +27,19 @@ const QUOTES = [
     title: 'Assembly line workbenches',
     ageInHours: 120,
     status: 'accepted',
-    lines: [{ sku: 'WB-180', quantity: '50' }, { sku: 'SV-INS', quantity: '1' }],
+    lines: [
+      { sku: 'WB-180', quantity: '50' },
+      { sku: 'SV-INS', quantity: '1' },
+    ],
   },
   {
     title: 'Hangar storage racks',
     ageInHours: 48,
     status: 'sent',
-    lines: [{ sku: 'RK-400', quantity: '20' }, { sku: 'SV-INS', quantity: '2' }],
+    lines: [
+      { sku: 'RK-400', quantity: '20' },
+      { sku: 'SV-INS', quantity: '2' },
+    ],
   },
   {
     title: 'Warehouse fit-out',
@@ -66,15 +72,19 @@ async function recordSentQuote(context, draft) {
 
 async function seedQuote(demo, { title, ageInHours, status, lines }, products) {
   const opportunity = await findRecord(demo.context, Opportunity, { title });
-  const quote = await demo.runAs(demo.findMember(opportunity.ownerId), ageInHours, async (context) => {
-    const draft = await createQuote(context, {
-      opportunityId: opportunity.id,
-      validUntil: getWorkspaceDate(context.workspace, addDays(context.editedAt, 30)),
-      terms: 'Half on order, half on delivery.',
-      lineItems: lines.map((line) => buildLineItem(line, products)),
-    });
-    return status === 'draft' ? draft : recordSentQuote(context, draft);
-  });
+  const quote = await demo.runAs(
+    demo.findMember(opportunity.ownerId),
+    ageInHours,
+    async (context) => {
+      const draft = await createQuote(context, {
+        opportunityId: opportunity.id,
+        validUntil: getWorkspaceDate(context.workspace, addDays(context.editedAt, 30)),
+        terms: 'Half on order, half on delivery.',
+        lineItems: lines.map((line) => buildLineItem(line, products)),
+      });
+      return status === 'draft' ? draft : recordSentQuote(context, draft);
+    },
+  );
 
   if (status === 'accepted') {
     const { name } = await findRecord(demo.context, Contact, { id: opportunity.contactId });
@@ -86,7 +96,11 @@ async function seedQuote(demo, { title, ageInHours, status, lines }, products) {
 export async function seedQuotes(demo) {
   const products = [];
   for (const product of PRODUCTS) {
-    products.push(await demo.runAs(null, 900, (context) => createProduct(context, { taxPercent: '5.5', ...product })));
+    products.push(
+      await demo.runAs(null, 900, (context) =>
+        createProduct(context, { taxPercent: '5.5', ...product }),
+      ),
+    );
   }
   for (const quote of QUOTES) {
     await seedQuote(demo, quote, products);

@@ -18,7 +18,6 @@ const UNCONVERTED_LEAD_COUNT = 5;
 const OPEN_EDIT_AGE_RATIO = 0.6;
 const CLOSED_EDIT_AGE_RATIO = 0.8;
 
-
 async function seedOpportunity(context, { lead, owner, stages, index }) {
   const { title, amount, stageIndex, closeInDays = 0, outcome } = OPPORTUNITIES[index];
   let ageInHours = differenceInHours(new Date(), lead.updatedAt) - 1;
@@ -63,7 +62,9 @@ export async function seedSales(demo) {
 
   for (const [index, lead] of leads.entries()) {
     const owner = demo.findMember(lead.ownerId);
-    await demo.runAs(null, 0, (context) => seedOpportunity(context, { lead, owner, stages, index }));
+    await demo.runAs(null, 0, (context) =>
+      seedOpportunity(context, { lead, owner, stages, index }),
+    );
   }
   await seedTasks(demo);
 }

@@ -69,7 +69,10 @@ async function recordStep(context, { parent, sequence, owner }, step) {
   const email = await insertEmail(context, parent, {
     direction: 'out',
     deliveryStatus: 'sent',
-    body: mergeText(step.body, { firstName: parent.record.firstName, senderName: owner.displayName }),
+    body: mergeText(step.body, {
+      firstName: parent.record.firstName,
+      senderName: owner.displayName,
+    }),
     mail: { isAutomated: true, sequenceName: sequence.name },
   });
   return { stepId: step.id, outcome: 'sent', activityId: email.id };
@@ -78,7 +81,11 @@ async function recordStep(context, { parent, sequence, owner }, step) {
 async function seedEnrollment(systemContext, state, { ageInDays, stepCount, reply }) {
   const { parent, sequence, owner } = state;
   let ageInHours = ageInDays * 24;
-  let { enrollment } = await enrollPerson(buildPastContext(systemContext, owner, ageInHours), parent, { sequenceId: sequence.id });
+  let { enrollment } = await enrollPerson(
+    buildPastContext(systemContext, owner, ageInHours),
+    parent,
+    { sequenceId: sequence.id },
+  );
 
   for (const step of sequence.steps.slice(0, stepCount)) {
     if (step.type === 'wait') {
@@ -91,7 +98,11 @@ async function seedEnrollment(systemContext, state, { ageInDays, stepCount, repl
   }
   if (reply) {
     const context = buildPastContext(systemContext, null, ageInHours - REPLY_DELAY_HOURS);
-    await insertEmail(context, parent, { direction: 'in', body: reply, mail: { subject: `Re: ${SUBJECT}` } });
+    await insertEmail(context, parent, {
+      direction: 'in',
+      body: reply,
+      mail: { subject: `Re: ${SUBJECT}` },
+    });
   }
 }
 
@@ -99,9 +110,18 @@ export async function seedSequences({ members, findMember, runAs }) {
   const sequence = await runAs(members.daniel, 900, (context) => createSequence(context, SEQUENCE));
 
   await runAs(null, 0, async (context) => {
-    const leads = await findRecords(context, Lead, { status: 'contacted' }, { order: ['createdAt'], limit: ENROLLMENTS.length, lock: true });
+    const leads = await findRecords(
+      context,
+      Lead,
+      { status: 'contacted' },
+      { order: ['createdAt'], limit: ENROLLMENTS.length, lock: true },
+    );
     for (const [index, record] of leads.entries()) {
-      const state = { sequence, parent: { type: 'lead', record }, owner: findMember(record.ownerId) };
+      const state = {
+        sequence,
+        parent: { type: 'lead', record },
+        owner: findMember(record.ownerId),
+      };
       await seedEnrollment(context, state, ENROLLMENTS[index]);
     }
   });

@@ -7,12 +7,17 @@ import { insertHeldMail } from '../../src/services/mail/inbound/heldMails.js';
 import { addReceivedMessage } from '../../src/services/mail/inbound/receivedMessages.js';
 import { addMemberMessage } from '../../src/services/mail/messages/memberMessages.js';
 import { lockMessageParent } from '../../src/services/mail/messages/messageStore.js';
-import { findRecord, findRecords, insertRecord } from '../../src/services/core/records/recordStore.js';
+import {
+  findRecord,
+  findRecords,
+  insertRecord,
+} from '../../src/services/core/records/recordStore.js';
 import { queryRows } from '../../src/services/core/records/transactions.js';
 import { blockSender } from '../../src/services/support/spam/blockedSenders.js';
 import { createTemplate } from '../../src/services/mail/templates/templates.js';
 import { createInternalNote } from '../../src/services/support/tickets/internalNotes.js';
 import { insertTicket, updateTicket } from '../../src/services/support/tickets/tickets.js';
+import { PAST_TICKETS } from './demoPastTickets.js';
 import { DEMO_SPAM, DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
 import { buildPastContext } from './demoWorkspace.js';
 
@@ -75,14 +80,14 @@ async function seedTicket(systemContext, members, demoTicket, contact) {
   let { ageInHours } = demoTicket;
 
   const { id: ticketId } = await insertTicket(buildPastContext(systemContext, null, ageInHours), {
-      contactId: contact.id,
-      subject,
-      type,
-      priority,
-      source: 'email',
-      isUnread: !status,
-      assigneeId: status ? agent.id : null,
-    });
+    contactId: contact.id,
+    subject,
+    type,
+    priority,
+    source: 'email',
+    isUnread: !status,
+    assigneeId: status ? agent.id : null,
+  });
 
   async function runStep(member, callback) {
     const context = buildPastContext(systemContext, member, ageInHours);
@@ -107,7 +112,11 @@ async function seedTicket(systemContext, members, demoTicket, contact) {
     await runStep(agent, (context, { record }) => updateTicket(context, record, { status }));
   }
   if (rating) {
-    await insertAnsweredSurvey(buildPastContext(systemContext, null, ageInHours), { ticketId, rating, comment });
+    await insertAnsweredSurvey(buildPastContext(systemContext, null, ageInHours), {
+      ticketId,
+      rating,
+      comment,
+    });
   }
 }
 

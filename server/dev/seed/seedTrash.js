@@ -9,8 +9,12 @@ const LEADS = [
 const CONTACT = { name: 'Gordon Ames', email: 'gordon.ames@andesfreight.example' };
 
 export async function seedTrash({ members: { daniel, jonas }, runAs }) {
-  await runAs(daniel, 0, async (context) => deleteContact(context, await createContact(context, CONTACT)));
+  await runAs(daniel, 0, async (context) =>
+    deleteContact(context, await createContact(context, CONTACT)),
+  );
   for (const values of LEADS) {
-    await runAs(jonas, 0, async (context) => deleteLead(context, await createLead(context, values)));
+    await runAs(jonas, 0, async (context) =>
+      deleteLead(context, await createLead(context, values)),
+    );
   }
 }

@@ -33,10 +33,7 @@ function ToastMessage({ message, tone, action }) {
 
   return (
     <ThemeContext value={inverseTheme}>
-      <Row
-        role="alert"
-        style={[styles.toast, toastStyle]}
-      >
+      <Row role="alert" style={[styles.toast, toastStyle]}>
         <Icon size={18} color={inverseTheme.colors[tone]} />
         <Typography variant="labelStrong" style={styles.message}>
           {message}

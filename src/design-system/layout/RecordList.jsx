@@ -31,13 +31,7 @@ function getRecordId(record) {
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
  * @param {unknown} [props.scrollResetKey] A new value, such as other filters, scrolls to the top.
  */
-export function RecordList({
-  list,
-  emptyState,
-  header,
-  scrollResetKey,
-  ...flashListProps
-}) {
+export function RecordList({ list, emptyState, header, scrollResetKey, ...flashListProps }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(list.refresh);
@@ -69,25 +63,25 @@ export function RecordList({
     </Column>
   );
   return (
-      <FlashList
-        ref={listRef}
-        data={list.records}
-        keyExtractor={getRecordId}
-        ItemSeparatorComponent={RowSeparator}
-        ListHeaderComponent={listHeader}
-        ListFooterComponent={
-          list.hasMore ? (
-            <ActivityIndicator aria-label={t('states.loading')} style={styles.footer} />
-          ) : null
-        }
-        onEndReached={list.loadMore}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...styles.content, paddingBottom }}
-        onScrollBeginDrag={Keyboard.dismiss}
-        {...flashListProps}
-      />
+    <FlashList
+      ref={listRef}
+      data={list.records}
+      keyExtractor={getRecordId}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={
+        list.hasMore ? (
+          <ActivityIndicator aria-label={t('states.loading')} style={styles.footer} />
+        ) : null
+      }
+      onEndReached={list.loadMore}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      onScrollBeginDrag={Keyboard.dismiss}
+      {...flashListProps}
+    />
   );
 }
 

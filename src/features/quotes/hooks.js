@@ -58,21 +58,21 @@ export function useSentQuoteItems(company) {
   const navigation = useNavigation();
   const opportunities = useCachedMatches('opportunities', { companyId: company.id });
   const sentQuotes = useCachedList('quotes').filter(
-      ({ status, opportunityId }) =>
-        status === 'sent' && opportunities.some(({ id }) => id === opportunityId),
-    );
+    ({ status, opportunityId }) =>
+      status === 'sent' && opportunities.some(({ id }) => id === opportunityId),
+  );
   const formatAmount = useMoneyFormat(sentQuotes.map(({ totalAmount }) => totalAmount));
 
   return sentQuotes.map((quote) => ({
-      key: quote.id,
-      icon: FileText,
-      title: t('briefingTitle', { title: getQuoteTitle(quote) }),
-      description: [
-        formatAmount(quote.totalAmount),
-        quote.validUntil && t('validUntil', { date: formatDate(quote.validUntil) }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
-      onPress: () => navigation.navigate(ROUTES.QUOTE_DETAIL, { id: quote.id }),
-    }));
+    key: quote.id,
+    icon: FileText,
+    title: t('briefingTitle', { title: getQuoteTitle(quote) }),
+    description: [
+      formatAmount(quote.totalAmount),
+      quote.validUntil && t('validUntil', { date: formatDate(quote.validUntil) }),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    onPress: () => navigation.navigate(ROUTES.QUOTE_DETAIL, { id: quote.id }),
+  }));
 }

@@ -69,6 +69,8 @@ export const SETUP_STEPS = [
     screen: ROUTES.FORWARDING,
     isDone: ({ tickets, forwardingRoutes }) =>
       tickets.some(({ source }) => source === 'email') ||
-      forwardingRoutes.some(({ mailbox, status }) => mailbox === 'support' && status === 'verified'),
+      forwardingRoutes.some(
+        ({ mailbox, status }) => mailbox === 'support' && status === 'verified',
+      ),
   },
 ];

@@ -48,7 +48,10 @@ export function LockScreen({ isVisible, onUnlock }) {
   });
 
   return (
-    <SafeAreaView edges={['top', 'bottom']} style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+    <SafeAreaView
+      edges={['top', 'bottom']}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+    >
       <ScrollView style={{ marginHorizontal: sideInset }} contentContainerStyle={styles.content}>
         <EmptyState
           icon={LockKeyhole}

@@ -2,7 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandMark, Column, GradientPanel, radii, spacing, Typography, useSideInset } from '../../../design-system';
+import {
+  BrandMark,
+  Column,
+  GradientPanel,
+  radii,
+  spacing,
+  Typography,
+  useSideInset,
+} from '../../../design-system';
 
 const TOP_PADDING = 64;
 
@@ -17,7 +25,9 @@ export function BrandHero() {
   const topPadding = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? spacing.xl : TOP_PADDING;
 
   return (
-    <GradientPanel style={[styles.hero, { paddingHorizontal, paddingTop: insets.top + topPadding }]}>
+    <GradientPanel
+      style={[styles.hero, { paddingHorizontal, paddingTop: insets.top + topPadding }]}
+    >
       {isFocused && <StatusBar barStyle="light-content" />}
       <Column gap="lg">
         <BrandMark />

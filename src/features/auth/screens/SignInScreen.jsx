@@ -3,7 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import { Button, Column, ErrorNotice, FormContent, Notice, Row, spacing, Typography, useFormSubmit, useSideInset } from '../../../design-system';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  FormContent,
+  Notice,
+  Row,
+  spacing,
+  Typography,
+  useFormSubmit,
+  useSideInset,
+} from '../../../design-system';
 import { signInResolver } from '../authForms';
 import { BrandHero } from '../components/BrandHero';
 import { EmailField } from '../components/EmailField';
@@ -35,10 +46,7 @@ export function SignInScreen({ navigation }) {
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, submitCredentials);
 
   return (
-    <FormContent
-      bounces={false}
-      contentContainerStyle={styles.content}
-    >
+    <FormContent bounces={false} contentContainerStyle={styles.content}>
       <BrandHero />
       <Column gap="lg" style={[styles.form, { marginHorizontal: sideInset }]}>
         <Column>

@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
-import { EmptyState, RecordList, Screen, spacing, TopTabs, useMenuAction } from '../../../design-system';
+import {
+  EmptyState,
+  RecordList,
+  Screen,
+  spacing,
+  TopTabs,
+  useMenuAction,
+} from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useExportAction } from '../../dataTransfer/hooks';
 import { ALL_STATES_KEY, listCampaignTabs } from '../campaignTabs';

@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { APPEARANCE_BY_VENDOR, ListItem, SyncMarker, Toggle, useAction, useFeedback } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  ListItem,
+  SyncMarker,
+  Toggle,
+  useAction,
+  useFeedback,
+} from '../../../design-system';
 import { useRecordEdits } from '../../../sync/syncHooks';
 import { LEAD_SOURCE_ICONS } from '../../leads/leadPresentation';
 import { useSourceConnection, useSourceStatusText } from '../hooks';

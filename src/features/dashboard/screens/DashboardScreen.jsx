@@ -47,7 +47,9 @@ export function DashboardScreen({ navigation }) {
         tabs={tabs}
         selectedKey={selectedKey}
         onSelect={setSelectedKey}
-        renderPage={({ key, component: TabContent }) => <TabContent header={key === initialKey && <SetupChecklist />} />}
+        renderPage={({ key, component: TabContent }) => (
+          <TabContent header={key === initialKey && <SetupChecklist />} />
+        )}
       />
     </Screen>
   );

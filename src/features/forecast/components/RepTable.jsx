@@ -2,13 +2,22 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMoneyFormat } from '../../../core/money/MoneyFormat';
-import { Avatar, ListGroup, ListItem, Meter, SectionTitle, Typography } from '../../../design-system';
+import {
+  Avatar,
+  ListGroup,
+  ListItem,
+  Meter,
+  SectionTitle,
+  Typography,
+} from '../../../design-system';
 
 /** `onOpenOpportunities(filters)` opens a row's or the table's list. `children` come last. */
 export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, children }) {
   const { t } = useTranslation('forecast');
   const formatAmount = useMoneyFormat();
-  const rankedMetrics = [...repMetrics].sort((first, second) => second.totalAmount - first.totalAmount);
+  const rankedMetrics = [...repMetrics].sort(
+    (first, second) => second.totalAmount - first.totalAmount,
+  );
 
   return (
     <>
@@ -29,7 +38,13 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
               count: openCount,
             })}
             trailing={<Typography variant="amount">{formatAmount(totalAmount)}</Typography>}
-            footer={rankedMetrics.length > 1 && (<View aria-hidden><Meter fraction={totalAmount / rankedMetrics[0].totalAmount} /></View>)}
+            footer={
+              rankedMetrics.length > 1 && (
+                <View aria-hidden>
+                  <Meter fraction={totalAmount / rankedMetrics[0].totalAmount} />
+                </View>
+              )
+            }
             onPress={() => onOpenOpportunities({ ownerId: ownerId ?? 'none' })}
           />
         ))}

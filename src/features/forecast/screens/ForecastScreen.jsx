@@ -87,13 +87,13 @@ export function ForecastScreen() {
               style={[styles.report, { backgroundColor: colors.background }]}
             >
               <UnsentChangesNotice />
-                <ForecastReport
-                  forecast={forecast}
-                  filters={filters}
-                  periodLabel={getPeriodLabel(periodName)}
-                  selectedMonth={selectedMonth}
-                  onSelectMonth={setSelectedMonth}
-                />
+              <ForecastReport
+                forecast={forecast}
+                filters={filters}
+                periodLabel={getPeriodLabel(periodName)}
+                selectedMonth={selectedMonth}
+                onSelectMonth={setSelectedMonth}
+              />
             </Column>
           )}
         </QueryContent>

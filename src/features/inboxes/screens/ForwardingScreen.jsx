@@ -5,7 +5,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { requiredEmailRule } from '../../../api/validation';
-import { APPEARANCE_BY_VENDOR, Button, Chip, ListFallback, ListGroup, ListItem, Notice, Row, Screen, ScrollContent, Typography, useDialogs } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  Button,
+  Chip,
+  ListFallback,
+  ListGroup,
+  ListItem,
+  Notice,
+  Row,
+  Screen,
+  ScrollContent,
+  Typography,
+  useDialogs,
+} from '../../../design-system';
 import { useOfflineReason } from '../../../sync/useOfflineReason';
 import { useRecordList } from '../../../sync/useRecordList';
 import { CopyableText } from '../../capture/components/CopyableText';

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import { APPEARANCE_BY_VENDOR, Button, Card, Typography } from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
-import { describeCounts, getProviderName, hasEverConnected, listAuthMethods } from '../integrationPresentation';
+import {
+  describeCounts,
+  getProviderName,
+  hasEverConnected,
+  listAuthMethods,
+} from '../integrationPresentation';
 import { ConnectionHeader } from './ConnectionHeader';
 import { IntegrationButtons } from './IntegrationButtons';
 import { IntegrationStatus } from './IntegrationStatus';

@@ -5,7 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { buildRequiredTextRule } from '../../../api/validation';
 import * as ROUTES from '../../../core/routes';
-import { APPEARANCE_BY_VENDOR, Card, EmptyState, FormScreen, QueryContent, RadioGroup, Screen, ScrollContent, TextField, ToggleField, Typography, useFeedback } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  Card,
+  EmptyState,
+  FormScreen,
+  QueryContent,
+  RadioGroup,
+  Screen,
+  ScrollContent,
+  TextField,
+  ToggleField,
+  Typography,
+  useFeedback,
+} from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useWorkspaceSync } from '../../../sync/syncHooks';
 import { useOfflineReason } from '../../../sync/useOfflineReason';

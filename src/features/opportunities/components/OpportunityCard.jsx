@@ -88,9 +88,7 @@ export const OpportunityCard = memo(function OpportunityCard({
           <OriginBadges externalIds={externalIds} />
           <SyncMarker record={opportunity} />
         </Row>
-        {showsStage && status === 'open' && (
-          <StageWeight opportunity={opportunity} />
-        )}
+        {showsStage && status === 'open' && <StageWeight opportunity={opportunity} />}
         {status === 'open' && <OpportunityHealth opportunity={opportunity} />}
       </Touchable>
       <Row wrap gap="xxs" justify="flex-end" style={styles.footer}>

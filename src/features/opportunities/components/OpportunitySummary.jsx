@@ -69,10 +69,7 @@ export function OpportunitySummary({ opportunity }) {
             label={t('fields.probability')}
             value={formatProbability(getProbability(opportunity, stages))}
           />
-          <LabeledMetric
-            label={t('detail.weighted')}
-            value={formatAmount(weightedAmount)}
-          />
+          <LabeledMetric label={t('detail.weighted')} value={formatAmount(weightedAmount)} />
           <LabeledMetric label={t('fields.closeDate')} value={formatDate(opportunity.closeDate)} />
         </Row>
       </GradientPanel>

@@ -12,7 +12,11 @@ export function OriginBadges({ externalIds = {} }) {
   return (
     <Row wrap gap="xs">
       {providers.map((provider) => (
-        <Pill key={provider} icon={APPEARANCE_BY_VENDOR[provider]?.icon} label={t(`providers.${provider}`)} />
+        <Pill
+          key={provider}
+          icon={APPEARANCE_BY_VENDOR[provider]?.icon}
+          label={t(`providers.${provider}`)}
+        />
       ))}
     </Row>
   );

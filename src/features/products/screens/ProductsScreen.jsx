@@ -72,7 +72,11 @@ export function ProductsScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('title')} actions={[importAction]} addAction={(list.records.length > 0 || searchText !== '') && addAction}>
+    <Screen
+      title={t('title')}
+      actions={[importAction]}
+      addAction={(list.records.length > 0 || searchText !== '') && addAction}
+    >
       <Column style={layoutStyles.screenPadding}>
         <SearchField
           placeholder={t('searchPlaceholder')}

@@ -9,7 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { useCanOpenScreen } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
-import { ListGroup, ListItem, Notice, Screen, ScrollContent, Typography } from '../../../design-system';
+import {
+  ListGroup,
+  ListItem,
+  Notice,
+  Screen,
+  ScrollContent,
+  Typography,
+} from '../../../design-system';
 import { LegalLinks } from '../../plan/components/LegalLinks';
 import { ProfileHeader } from '../components/ProfileHeader';
 import { SecurityGroup } from '../components/SecurityGroup';

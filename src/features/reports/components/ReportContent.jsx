@@ -24,16 +24,16 @@ export function ReportContent({ report, earlierPeriods, ref }) {
       gap="xl"
       style={[styles.content, { backgroundColor: colors.background }]}
     >
-        <ReportSummary report={report} earlierPeriods={earlierPeriods} />
-        {report.sections
-          .filter((section) => section.rows.length > 0)
-          .map((section) => (
-            <Column key={section.key} gap="md">
-              <SectionTitle title={t(`sections.${section.key}`)} />
-              <ReportChart section={section} onOpenRow={openRow} />
-              <ReportTable section={section} onOpenRow={openRow} />
-            </Column>
-          ))}
+      <ReportSummary report={report} earlierPeriods={earlierPeriods} />
+      {report.sections
+        .filter((section) => section.rows.length > 0)
+        .map((section) => (
+          <Column key={section.key} gap="md">
+            <SectionTitle title={t(`sections.${section.key}`)} />
+            <ReportChart section={section} onOpenRow={openRow} />
+            <ReportTable section={section} onOpenRow={openRow} />
+          </Column>
+        ))}
       <Column gap="xs">
         <Typography variant="captionStrong" color="textSecondary">
           {[t(`reports.${report.name}.title`), report.ownerName, workspace.name]

@@ -61,18 +61,18 @@ export function ReviewEntriesScreen({ route }) {
 
   return (
     <Screen title={t(`entries.titles.${part}`)} subtitle={t(`periods.${periodName}`)}>
-        <RecordList
-          list={list}
-          header={amount && <PartTotal part={part} amount={amount} />}
-          emptyState={
-            <EmptyState
-              icon={Handshake}
-              title={t('entries.emptyTitle')}
-              message={t('entries.emptyMessage')}
-            />
-          }
-          renderItem={({ item }) => <EntryRow entry={item} />}
-        />
+      <RecordList
+        list={list}
+        header={amount && <PartTotal part={part} amount={amount} />}
+        emptyState={
+          <EmptyState
+            icon={Handshake}
+            title={t('entries.emptyTitle')}
+            message={t('entries.emptyMessage')}
+          />
+        }
+        renderItem={({ item }) => <EntryRow entry={item} />}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as ROUTES from '../../../core/routes';
-import { Button, Column, ListGroup, ListItem, Meter, Row, SectionTitle, spacing, Typography } from '../../../design-system';
+import {
+  Button,
+  Column,
+  ListGroup,
+  ListItem,
+  Meter,
+  Row,
+  SectionTitle,
+  spacing,
+  Typography,
+} from '../../../design-system';
 import { useMemberPreference } from '../../../preferences/usePreference';
 import { usePermittedSetupSteps, useRemainingSetupSteps } from '../hooks';
 

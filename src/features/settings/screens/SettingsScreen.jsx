@@ -14,12 +14,7 @@ export function SettingsScreen() {
     <Screen title={t('title')} subtitle={workspace.name}>
       <ScrollContent>
         {groups.map(({ name, tone, menuItems }) => (
-          <MenuGroup
-            key={name}
-            title={t(`groups.${name}`)}
-            tone={tone}
-            menuItems={menuItems}
-          />
+          <MenuGroup key={name} title={t(`groups.${name}`)} tone={tone} menuItems={menuItems} />
         ))}
       </ScrollContent>
     </Screen>

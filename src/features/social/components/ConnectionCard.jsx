@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { APPEARANCE_BY_VENDOR, Button, Column, layoutStyles, ListGroup, Row, spacing } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  Button,
+  Column,
+  layoutStyles,
+  ListGroup,
+  Row,
+  spacing,
+} from '../../../design-system';
 import { useIsOffline } from '../../../sync/syncHooks';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { SourceItem } from '../../capture/components/SourceItem';

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { APPEARANCE_BY_VENDOR, Button, Card, ChoiceRow, Column, useAction, useFeedback } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  Button,
+  Card,
+  ChoiceRow,
+  Column,
+  useAction,
+  useFeedback,
+} from '../../../design-system';
 import { useIsOffline, useWorkspaceSync } from '../../../sync/syncHooks';
 import { ConnectionHeader } from '../../integrations/components/ConnectionHeader';
 import { choosePage } from '../api';

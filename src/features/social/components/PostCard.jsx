@@ -7,7 +7,16 @@ import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { PublicImage } from '../../../core/content/PublicImage';
-import { APPEARANCE_BY_VENDOR, Card, Column, IconTile, Pill, Row, SyncMarker, Typography } from '../../../design-system';
+import {
+  APPEARANCE_BY_VENDOR,
+  Card,
+  Column,
+  IconTile,
+  Pill,
+  Row,
+  SyncMarker,
+  Typography,
+} from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { formatDateTime } from '../../../utils/dates';
 import { getNetworkName } from '../socialPresentation';

@@ -40,7 +40,11 @@ export function SocialPostsScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('posts.title')} actions={[connectionsAction, exportMenu]} addAction={list.records.length > 0 && addAction}>
+    <Screen
+      title={t('posts.title')}
+      actions={[connectionsAction, exportMenu]}
+      addAction={list.records.length > 0 && addAction}
+    >
       <RecordList
         list={list}
         renderItem={({ item }) => (

@@ -156,7 +156,7 @@ export function TargetsScreen({ route }) {
         <ListFallback list={list} />
       ) : (
         <ScrollContent onRefresh={list.refresh}>
-            <TargetList month={month} targets={list.records} />
+          <TargetList month={month} targets={list.records} />
         </ScrollContent>
       )}
     </Screen>

@@ -8,7 +8,14 @@ import { getEnumValues } from '../../../api/validation';
 import { useMemberOptions } from '../../../core/members/hooks';
 import * as ROUTES from '../../../core/routes';
 import { listEditableParentTypes } from '../../../core/timeline/activityPermissions';
-import { Chip, ChipRow, EmptyState, FilterChip, NoMatchesState, Screen } from '../../../design-system';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  NoMatchesState,
+  Screen,
+} from '../../../design-system';
 import { useExportMenu } from '../../dataTransfer/hooks';
 import { TaskSectionList } from '../components/TaskSectionList';
 import { useTaskList } from '../hooks';

@@ -82,7 +82,8 @@ export function TicketsScreen({ navigation, route }) {
   const addAction = canEdit && {
     icon: Plus,
     label: t('add'),
-    onPress: () => navigation.navigate(ROUTES.TICKET_FORM, { contactId: controls.filters.contactId }),
+    onPress: () =>
+      navigation.navigate(ROUTES.TICKET_FORM, { contactId: controls.filters.contactId }),
   };
   const menuActions = [
     canEdit &&
