@@ -55,7 +55,7 @@ test('the trash and the audit log', async ({ page }) => {
   await pressButton(page, 'Back');
 
   await openSetting(page, /^Audit log/);
-  await expect(getText(page, '$15,900')).toBeVisible();
+  await expect(getText(page, '$15,900.00')).toBeVisible();
   await captureScreen(page, 'governance/audit-log');
   await pressButton(page, /Deal deleted/);
   await captureScreen(page, 'governance/audit-event');

@@ -27,11 +27,14 @@ test('the screens of the README', async ({ page }) => {
   await captureScreen(page, 'overview/ticket');
 });
 
-test('wide windows', async ({ page }) => {
+// The preview draws a phone's frame when it loads in a wide window, so these load it in a narrow one.
+test('sign-in in a wide window', async ({ page }) => {
   await page.goto(process.env.E2E_PREVIEW_URL);
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await captureScreen(page, 'wide/sign-in', WIDE_VARIANTS);
+});
 
+test('a workspace in a wide window', async ({ page }) => {
   await signIn(page, await createAdminClient());
   await expect(getText(page, 'Set up your workspace')).toBeVisible();
   await captureScreen(page, 'wide/dashboard', WIDE_VARIANTS);

@@ -1,4 +1,5 @@
 const ZERO_WIDTH_SPACE = '\u200b';
+const NO_BREAK_SPACE = '\u00a0';
 
 // A word of this length fits on a line of a small phone, so it stays whole.
 const MAX_WORD_LENGTH = 24;
@@ -24,4 +25,9 @@ export function insertBreakOpportunities(text) {
 /** Lets a domain or an email address of any length wrap, where it has less room than a line. */
 export function insertDomainBreaks(text) {
   return text.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+}
+
+/** Makes "11 unresolved · 2 overdue" wrap before its second count instead of after it. */
+export function bindCountsToLabels(text) {
+  return text.replace(/(· \S+) /g, `$1${NO_BREAK_SPACE}`);
 }

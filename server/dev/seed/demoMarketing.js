@@ -36,13 +36,12 @@ Our trucks now run from Kittery to Eastport every Tuesday and Friday.
 [Choose your delivery day](https://harborlight.example/routes "button")`,
   },
   {
-    ageInDays: 41,
+    ageInDays: 96,
     openRatio: 0.46,
     clickRatio: 0.14,
     name: 'Autumn restock reminder',
     subject: 'Stock up before the holiday rush',
-    segment: { statuses: ['contacted', 'qualified', 'converted'], minScore: 25 },
-    losesRecipients: true,
+    segment: { entities: ['leads', 'contacts'], tags: ['catalog', 'standing order'] },
     body: `Hi {{firstName|there}},
 
 Carriers get slow in the last weeks of the year. Order this month and we will hold today's prices and **deliver on the day you choose**.

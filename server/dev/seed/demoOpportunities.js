@@ -43,8 +43,16 @@ export const OPPORTUNITIES = [
   { title: 'Distribution center racking', amount: 39400, stageIndex: 2, closeInDays: 53 },
 ];
 
-export const OPPORTUNITY_NOTES = [
-  'They want delivery in two phases. Finance signs off on anything over $10,000.',
-  'Sent samples. The operations lead is on our side.',
-  'Asked for a 5% discount in return for a two-year term.',
+export const FOLLOW_UPS = [
+  {
+    note: 'They want delivery in two phases. Finance signs off on anything over $10,000.',
+    nextStep: 'Agree delivery dates',
+  },
+  { note: 'Sent samples. The operations lead is on our side.' },
+  {
+    note: 'Asked for a 5% discount in return for a two-year term.',
+    nextStep: 'Price a two-year term',
+  },
+  { note: 'Their board meets at the end of the month.', nextStep: 'Call for a decision' },
+  { note: 'The floor plan they sent is out of date.', nextStep: 'Measure the site' },
 ];

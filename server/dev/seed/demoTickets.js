@@ -44,7 +44,7 @@ export const DEMO_TICKETS = [
     ],
   },
   {
-    ageInHours: 520,
+    ageInHours: 175,
     subject: 'Copy of our last statement',
     priority: 'low',
     status: 'resolved',
@@ -67,7 +67,7 @@ export const DEMO_TICKETS = [
     ],
   },
   {
-    ageInHours: 340,
+    ageInHours: 171,
     subject: 'Are the nitrile gloves food safe?',
     status: 'resolved',
     rating: 5,
@@ -96,14 +96,14 @@ export const DEMO_TICKETS = [
     ],
   },
   {
-    ageInHours: 96,
+    ageInHours: 172,
     subject: 'Holiday opening hours',
     priority: 'low',
     status: 'resolved',
     thread: ['Is the warehouse open on Monday?', 'Yes, from 8 AM until noon.'],
   },
   {
-    ageInHours: 50,
+    ageInHours: 200,
     subject: 'Tax exemption certificate',
     priority: 'low',
     status: 'pending',
@@ -147,7 +147,7 @@ export const DEMO_TICKETS = [
     ],
   },
   {
-    ageInHours: 12,
+    ageInHours: 190,
     subject: 'Return 40 unopened cartons',
     status: 'pending',
     thread: ['We ordered too many. Can we return 40?', 'Yes. Which day suits you for the pickup?'],
@@ -164,6 +164,7 @@ export const DEMO_TICKETS = [
   {
     ageInHours: 7,
     subject: 'Invoice shows the wrong address',
+    copiedMailbox: 'accounts',
     priority: 'high',
     status: 'open',
     thread: [
@@ -174,7 +175,7 @@ export const DEMO_TICKETS = [
   {
     ageInHours: 5,
     subject: 'Pallet arrived damaged',
-    opportunityTitle: 'Three-site paper contract',
+    opportunityTitle: 'Display shelving',
     type: 'complaint',
     priority: 'urgent',
     status: 'open',

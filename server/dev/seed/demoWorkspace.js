@@ -8,7 +8,10 @@ import { runInTransaction } from '../../src/services/core/records/transactions.j
 import { joinWorkspace } from '../../src/services/accounts/workspaces/members.js';
 import { buildMemberContext } from '../../src/services/core/access/actors.js';
 import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
-import { createWorkspace } from '../../src/services/accounts/workspaces/workspaces.js';
+import {
+  createWorkspace,
+  updateWorkspace,
+} from '../../src/services/accounts/workspaces/workspaces.js';
 import { seedBrand } from './seedBrand.js';
 
 const testLogins = JSON.parse(readFileSync(new URL('testLogins.json', import.meta.url), 'utf8'));
@@ -44,7 +47,9 @@ export async function createDemoWorkspace() {
     currency: 'USD',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  await seedBrand(await findSystemContext(workspace.id, 'maintenance'));
+  const setupContext = await findSystemContext(workspace.id, 'maintenance');
+  await seedBrand(setupContext);
+  await updateWorkspace(setupContext, { pausesPendingTickets: true });
   const context = await findSystemContext(workspace.id, 'maintenance');
 
   const members = [admin];

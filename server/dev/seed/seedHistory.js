@@ -32,6 +32,9 @@ const DAYS_BETWEEN_CLOSES = 5.5;
 const FIRST_LEAD_PERSON_INDEX = 124;
 const CUSTOMER_PERSON_INDEXES = range(310, 327);
 
+// The oldest leads, which existed when the autumn campaign was sent.
+const CATALOG_LEAD_COUNT = 36;
+
 // One opportunity in this many comes from a lead. The others are repeat business.
 const CONVERSION_INTERVAL = 4;
 
@@ -62,6 +65,7 @@ function buildLeadValues({ ownerId, openedAt }, index) {
     ...buildDemoPerson(FIRST_LEAD_PERSON_INDEX + index),
     ownerId,
     source: PAST_LEAD_SOURCES[index % PAST_LEAD_SOURCES.length],
+    tags: index < CATALOG_LEAD_COUNT ? ['catalog'] : [],
     status: isConverted ? 'converted' : 'disqualified',
     disqualifyReason: isConverted ? null : DISQUALIFY_REASONS[index % DISQUALIFY_REASONS.length],
   });

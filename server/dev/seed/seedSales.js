@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import { Lead } from '../../src/models/Lead.js';
-import { createActivity } from '../../src/services/core/timeline/activities.js';
+import { insertActivity } from '../../src/services/core/timeline/activities.js';
 import { convertLead } from '../../src/services/sales/opportunities/leadConversion.js';
 import { updateOpportunity } from '../../src/services/sales/opportunities/opportunities.js';
 import { listStages } from '../../src/services/sales/opportunities/stages.js';
 import { findRecords } from '../../src/services/core/records/recordStore.js';
 import { getWorkspaceDate } from '../../src/services/core/workspaces/workspaceTime.js';
-import { OPPORTUNITIES, OPPORTUNITY_NOTES } from './demoOpportunities.js';
+import { FOLLOW_UPS, OPPORTUNITIES } from './demoOpportunities.js';
 import { buildPastContext } from './demoWorkspace.js';
 import { seedTasks } from './seedTasks.js';
 
@@ -43,12 +44,19 @@ async function seedOpportunity(context, { lead, owner, stages, index }) {
     await updateOpportunity(buildNextContext(), opportunity, outcome);
     return;
   }
-  await createActivity(buildNextContext(), {
-    parentType: 'opportunity',
-    parentId: opportunity.id,
-    kind: 'note',
-    body: OPPORTUNITY_NOTES[index % OPPORTUNITY_NOTES.length],
-  });
+
+  const noteContext = buildNextContext();
+  const parent = { type: 'opportunity', record: opportunity };
+  const { note, nextStep } = FOLLOW_UPS[index % FOLLOW_UPS.length];
+  await insertActivity(noteContext, parent, { kind: 'note', body: note });
+  if (nextStep) {
+    await insertActivity(noteContext, parent, {
+      kind: 'task',
+      body: nextStep,
+      dueAt: startOfHour(addDays(new Date(), 2 + (index % 12))),
+      assigneeId: owner.id,
+    });
+  }
 }
 
 export async function seedSales(demo) {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { orderBy } from 'es-toolkit';
 import { Contact } from '../../src/models/Contact.js';
 import { Opportunity } from '../../src/models/Opportunity.js';
 import { Survey } from '../../src/models/Survey.js';
 import { updateWorkspace } from '../../src/services/accounts/workspaces/workspaces.js';
+import { publishEvent } from '../../src/services/core/events/domainEvents.js';
 import { insertHeldMail } from '../../src/services/mail/inbound/heldMails.js';
 import { addReceivedMessage } from '../../src/services/mail/inbound/receivedMessages.js';
 import { addMemberMessage } from '../../src/services/mail/messages/memberMessages.js';
-import { lockMessageParent } from '../../src/services/mail/messages/messageStore.js';
+import { insertMessage, lockMessageParent } from '../../src/services/mail/messages/messageStore.js';
 import {
   findRecord,
   findRecords,
@@ -31,10 +33,10 @@ const BUSINESS_HOURS = {
   ],
 };
 
-function buildCustomerMail({ subject, thread, file }, contact, messageIndex) {
+function buildCustomerMail({ subject, thread, file, copiedMailbox }, contact, messageIndex) {
   const isFirstMessage = messageIndex === 0;
   const customer = { name: contact.name, address: contact.email };
-  const cc = file ? [contact.email.replace(/^[^@]+/, 'purchasing')] : [];
+  const cc = copiedMailbox ? [contact.email.replace(/^[^@]+/, copiedMailbox)] : [];
   return {
     messageId: `<${randomUUID()}@customer.example>`,
     author: customer,
@@ -49,6 +51,18 @@ function buildCustomerMail({ subject, thread, file }, contact, messageIndex) {
     attachments: isFirstMessage && file ? [file] : [],
     isAutomated: false,
   };
+}
+
+/** Unlike addMemberMessage, it sends no mail. */
+async function insertSentReply(context, parent, { name, email }, body) {
+  await insertMessage(context, parent, {
+    direction: 'out',
+    body,
+    mail: { subject: `Re: ${parent.record.subject}`, name, address: email, cc: [] },
+    mailMessageId: `<${randomUUID()}@harborlight.example>`,
+    deliveryStatus: 'sent',
+  });
+  await publishEvent(context, 'ticket_answered', { ticket: parent.record });
 }
 
 function insertAnsweredSurvey(context, values) {
@@ -99,6 +113,8 @@ async function seedTicket(systemContext, members, demoTicket, contact) {
     if (index % 2 === 0) {
       const mail = buildCustomerMail(demoTicket, contact, index);
       await runStep(null, (context, parent) => addReceivedMessage(context, parent, mail));
+    } else if (status === 'resolved') {
+      await runStep(agent, (context, parent) => insertSentReply(context, parent, contact, body));
     } else {
       await runStep(agent, (context, parent) => addMemberMessage(context, parent, { body }));
     }
@@ -133,7 +149,8 @@ export async function seedSupport(demo) {
   });
 
   const customers = await findRecords(demo.context, Contact, { leadId: null }, { order: ['name'] });
-  for (const [index, demoTicket] of [...PAST_TICKETS, ...DEMO_TICKETS].entries()) {
+  const demoTickets = orderBy([...PAST_TICKETS, ...DEMO_TICKETS], ['ageInHours'], ['desc']);
+  for (const [index, demoTicket] of demoTickets.entries()) {
     const contact = demoTicket.opportunityTitle
       ? await findOpportunityContact(demo.context, demoTicket.opportunityTitle)
       : customers[index % customers.length];

@@ -28,7 +28,7 @@ const SALES_DATA = {
       { title: 'Guest amenities restock', amount: 14800 },
       { title: 'Taproom glassware', amount: 6200 },
       { title: 'Classroom furniture', amount: 31000 },
-      { title: 'Compostable packaging', amount: 11750 },
+      { title: 'Compostable packaging', amount: 11800 },
       { title: 'Kitchen smallwares', amount: 9300, status: 'won' },
       { title: 'Lyon branch opening', amount: 19000, currency: 'EUR' },
     ],

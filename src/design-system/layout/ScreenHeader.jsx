@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { bindCountsToLabels } from '../../utils/lineBreaks';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
 import { Typography } from '../components/Typography';
@@ -40,7 +41,7 @@ export function ScreenHeader({ title, subtitle, actions = [], addAction, backBut
             color="textSecondary"
             numberOfLines={addAction ? 2 : 1}
           >
-            {subtitle}
+            {addAction ? bindCountsToLabels(subtitle) : subtitle}
           </Typography>
         ) : (
           subtitle

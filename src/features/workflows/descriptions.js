@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { formatDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
+import { formatExactMoney } from '../../utils/money';
 import { formatNumber } from '../../utils/numbers';
 import { getTemplateName } from '../templates/templatePresentation';
 import { findField, isUnaryOperator } from './catalog';
@@ -18,7 +18,7 @@ function formatValue(field, value, { currency }) {
         })
       );
     case 'amount':
-      return formatMoney(value, currency);
+      return formatExactMoney(value, currency);
     case 'number':
       return formatNumber(Number(value));
     case 'date':

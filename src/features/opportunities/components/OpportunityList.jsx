@@ -1,6 +1,5 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
-import * as ROUTES from '../../../core/routes';
 import { EmptyState, NoMatchesState, RecordList } from '../../../design-system';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { useAddOpportunityAction } from '../useAddOpportunityAction';

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import * as ROUTES from '../../../core/routes';
 import {
   Button,
   Column,

@@ -1,7 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
-import * as ROUTES from '../../../core/routes';
 import { EmptyState, NoMatchesState, RecordList, useDialogs } from '../../../design-system';
 import { useCachedRecords, useRecordList } from '../../../sync/useRecordList';
 import { ForwardingInstructions } from '../../settings/components/ForwardingInstructions';
