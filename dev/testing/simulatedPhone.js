@@ -12,6 +12,7 @@ function addNetworkFaults(api, network) {
   const wrapMethod =
     (sendRequest) =>
     async (...parameters) => {
+      network.requestCount += 1;
       const response = network.state === 'offline' ? null : await sendRequest(...parameters);
       if (network.state !== 'online') {
         throw new ApiError({ code: NETWORK_ERROR_CODE, message: `Network is ${network.state}` });
@@ -28,7 +29,7 @@ function addNetworkFaults(api, network) {
  * Set `network.state` to "online", "offline" or "losingResponses".
  */
 export async function startSimulatedPhone(apiUrl, tokens) {
-  const network = { state: 'online' };
+  const network = { state: 'online', requestCount: 0 };
   const storage = createMemoryStorage();
   const session = createSession(
     { apiUrl, storage, keychain: createFakeKeychain(), notifications: createFakeNotifications() },
@@ -59,6 +60,7 @@ export async function startSimulatedPhone(apiUrl, tokens) {
   await session.adoptTokens(tokens);
   const { workspaceSync } = session.getState();
   await workspaceSync.requestSync();
+  const waitForSync = () => new Promise((resolve) => workspaceSync.status.subscribe(resolve));
   let disconnectSocket;
 
   return {
@@ -68,10 +70,22 @@ export async function startSimulatedPhone(apiUrl, tokens) {
     getRecord: (entity, id) => workspaceSync.getRecordView(entity).getRecord(id),
     countStoredChanges: () => countStoredChanges(storage, workspaceSync),
 
-    /** Resolves after the sync that follows the connection. */
-    connectSocket() {
-      disconnectSocket = connectChangeSocket({ apiUrl, session, workspaceSync });
-      return new Promise((resolve) => workspaceSync.status.subscribe(resolve));
+    /**
+     * Resolves after the sync that follows the connection.
+     * @param {(event: object) => void} [handleRemoteChanges] Takes the events in the engine's place.
+     */
+    connectSocket(handleRemoteChanges = workspaceSync.handleRemoteChanges) {
+      disconnectSocket = connectChangeSocket({
+        apiUrl,
+        session,
+        workspaceSync: { ...workspaceSync, handleRemoteChanges },
+      });
+      return waitForSync();
+    },
+
+    deliverEvent(event) {
+      workspaceSync.handleRemoteChanges(event);
+      return waitForSync();
     },
 
     stopPhone() {

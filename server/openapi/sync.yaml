@@ -60,7 +60,7 @@ schemas:
       entities: { type: object, additionalProperties: { type: [string, 'null'] } }
       syncedAt:
         type: string
-        description: The latest time in `entities`. Pass it on unchanged as the next `updatedSince`.
+        description: The workspace's latest change. Pass it on unchanged as the next `updatedSince`.
       changes:
         description: >-
           With `updatedSince`, unless `resyncRequired` is true. It omits an entity that has no

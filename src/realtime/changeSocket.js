@@ -1,20 +1,34 @@
 import { io } from 'socket.io-client';
 import { getRetryDelayMs } from '../sync/syncLoop';
 
-/** Syncs whenever the server reports a change. Returns a function that disconnects. */
+/** Passes the server's changes to the sync engine. Returns a function that disconnects. */
 export function connectChangeSocket({ apiUrl, session, workspaceSync, ticketPresence }) {
-  const socket = io(apiUrl, {
-    transports: ['websocket'],
-    randomizationFactor: 1,
-    auth: (sendCredentials) => sendCredentials({ accessToken: session.getAccessToken() }),
-  });
+  let accessToken;
   let needsServerCheck = false;
   let rejectionCount = 0;
   let reconnectTimer;
 
+  const socket = io(apiUrl, {
+    transports: ['websocket'],
+    randomizationFactor: 1,
+    auth(sendCredentials) {
+      accessToken = session.getAccessToken();
+      sendCredentials({ accessToken, includesRecords: true });
+    },
+  });
+
+  // The server sends no records after the socket's token expires. The next pull refreshes it.
+  function sendRefreshedToken() {
+    if (socket.connected && session.getAccessToken() !== accessToken) {
+      accessToken = session.getAccessToken();
+      socket.emit('accessToken', accessToken);
+    }
+  }
+
   function handleConnection() {
     needsServerCheck = true;
     rejectionCount = 0;
+    workspaceSync.setSocketConnected(true);
     workspaceSync.requestSync();
   }
 
@@ -35,15 +49,26 @@ export function connectChangeSocket({ apiUrl, session, workspaceSync, ticketPres
     }
   }
 
+  function handleDisconnection() {
+    workspaceSync.setSocketConnected(false);
+    if (!socket.active) {
+      handleRejection();
+    }
+  }
+
+  const unsubscribeFromStatus = workspaceSync.status.subscribe(sendRefreshedToken);
   ticketPresence?.attachSocket(socket);
+  socket.on('records', workspaceSync.handleRemoteChanges);
   socket.on('changes', workspaceSync.handleRemoteChanges);
   socket.on('accessRevoked', session.reloadProfileInBackground);
   socket.on('connect', handleConnection);
-  socket.on('disconnect', () => !socket.active && handleRejection());
+  socket.on('disconnect', handleDisconnection);
   socket.on('connect_error', () => (socket.active ? handleConnectionFailure() : handleRejection()));
 
   return function disconnectSocket() {
     clearTimeout(reconnectTimer);
+    unsubscribeFromStatus();
+    workspaceSync.setSocketConnected(false);
     socket.off().disconnect();
   };
 }

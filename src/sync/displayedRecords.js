@@ -17,21 +17,38 @@ export async function fetchRecord({ api, cache }, entity, id) {
   return id;
 }
 
-async function reloadOpenLists({ queryClient }, entity) {
-  const filters = { queryKey: buildListKey(entity), type: 'active' };
-  await queryClient.refetchQueries(filters);
-
+function listOpenListIds(queryClient, entity) {
   return queryClient
-    .getQueriesData({ ...filters, predicate: ({ state }) => state.status === 'success' })
+    .getQueriesData({
+      queryKey: buildListKey(entity),
+      type: 'active',
+      predicate: ({ state }) => state.status === 'success',
+    })
     .flatMap(([, { pages }]) => pages.flatMap((page) => page.recordIds));
 }
 
-async function reloadOpenRecords(syncContext, entity, currentIds) {
-  const openIds = syncContext.queryClient
+function listOpenRecordIds(queryClient, entity) {
+  return queryClient
     .getQueryCache()
     .findAll({ queryKey: buildRecordKey(entity) })
     .map((query) => query.meta.recordId)
-    .filter((id) => id && !currentIds.has(id));
+    .filter(Boolean);
+}
+
+/** Lists the ids of the server pages and the single records that screens show. */
+export function listDisplayedIds(queryClient, entity) {
+  return [...listOpenListIds(queryClient, entity), ...listOpenRecordIds(queryClient, entity)];
+}
+
+async function reloadOpenLists({ queryClient }, entity) {
+  await queryClient.refetchQueries({ queryKey: buildListKey(entity), type: 'active' });
+  return listOpenListIds(queryClient, entity);
+}
+
+async function reloadOpenRecords(syncContext, entity, currentIds) {
+  const openIds = listOpenRecordIds(syncContext.queryClient, entity).filter(
+    (id) => !currentIds.has(id),
+  );
 
   const results = await Promise.allSettled(
     openIds.map((id) => fetchRecord(syncContext, entity, id)),

@@ -1,10 +1,7 @@
 import { reloadDisplayedRecords } from './displayedRecords';
+import { isWorkingSetOversized } from './workingSet';
 
 const PAGE_SIZE = 500;
-const WORKING_SET_SIZE = 5000;
-
-// Pulls and list pages add to the working set. Past this many additions it is loaded again.
-const MAX_ADDED_RECORD_COUNT = 2500;
 
 // A phone opens few connections to one host, and a queued request's timeout is already running.
 const MAX_CONCURRENT_PULL_COUNT = 3;
@@ -46,12 +43,6 @@ async function loadWorkingSet(syncContext, entity, changedAt) {
     : await reloadDisplayedRecords(syncContext, entity, loadedIds);
   cache.evictRecords(entity, (record) => !retainedIds.has(record.id));
   return { syncedAt: changedAt, isComplete: meta.isComplete, loadedCount: retainedIds.size };
-}
-
-export function isWorkingSetOversized(cache, entity) {
-  const { loadedCount } = cache.getPullState().entities[entity];
-  const maxRecordCount = Math.max(WORKING_SET_SIZE, loadedCount) + MAX_ADDED_RECORD_COUNT;
-  return cache.listRecords(entity).length > maxRecordCount;
 }
 
 /** Returns the next `syncedAt`, or null when the working set must be loaded instead. */

@@ -1,4 +1,5 @@
-import { isWorkingSetOversized, pullEntities } from './entityPull';
+import { pullEntities } from './entityPull';
+import { isWorkingSetOversized, trimWorkingSet } from './workingSet';
 
 /** Forgets every cursor, and the records of entities that the member may no longer read. */
 function resetPullState(cache, readableEntities) {
@@ -14,7 +15,7 @@ function resetPullState(cache, readableEntities) {
 }
 
 /** @param {Record<string, string | null>} changeTimes The server's latest change of each entity. */
-function listOutdatedEntities(pullState, changeTimes) {
+export function listOutdatedEntities(pullState, changeTimes) {
   return Object.keys(changeTimes).filter((entity) => {
     const syncedAt = pullState.entities[entity]?.syncedAt;
     return syncedAt === undefined || (changeTimes[entity] ?? '') > (syncedAt ?? '');
@@ -22,8 +23,9 @@ function listOutdatedEntities(pullState, changeTimes) {
 }
 
 /** Tells whether a realtime event reports a change that this member reads and the cache lacks. */
-export function isCacheOutdated(pullState, { entities, workspaceUpdatedAt }) {
+export function isCacheOutdated(pullState, { entities, workspaceUpdatedAt, scope }) {
   return (
+    scope !== pullState.scope ||
     workspaceUpdatedAt !== pullState.workspaceUpdatedAt ||
     listOutdatedEntities(pullState, entities).some((entity) =>
       pullState.readableEntities?.includes(entity),
@@ -41,10 +43,15 @@ export function getCoverage(pullState, entity) {
 }
 
 /**
- * Stores the changes that came with the sync state, and advances the cursors of the entities that
+ * Stores the changes of a sync state or an event, and advances the cursors of the entities that
  * lack no other change. Returns the entities whose records changed.
  */
-function applyRecentChanges(cache, outdatedEntities, { entities: changeTimes, changes }) {
+export function applyRecentChanges(
+  syncContext,
+  outdatedEntities,
+  { entities: changeTimes, changes },
+) {
+  const { cache } = syncContext;
   const pullState = cache.getPullState();
   const loadedEntities = outdatedEntities.filter(
     (entity) =>
@@ -57,6 +64,7 @@ function applyRecentChanges(cache, outdatedEntities, { entities: changeTimes, ch
   // A removal evicts the record's children, which can be among the changed records.
   changedEntities.forEach((entity) => cache.removeRecords(entity, changes[entity].removedIds));
   changedEntities.forEach((entity) => cache.storeRecords(entity, changes[entity].records));
+  changedEntities.forEach((entity) => trimWorkingSet(syncContext, entity));
 
   // `changes` starts at the previous sync state, which a failed or deferred pull did not reach.
   const incompleteEntities = [
@@ -64,7 +72,7 @@ function applyRecentChanges(cache, outdatedEntities, { entities: changeTimes, ch
     ...loadedEntities.filter((entity) => changes[entity]?.isComplete === false),
     ...changedEntities.filter((entity) => isWorkingSetOversized(cache, entity)),
   ];
-  const entities = { ...pullState.entities };
+  const entities = { ...cache.getPullState().entities };
   for (const entity of loadedEntities.filter((name) => !incompleteEntities.includes(name))) {
     entities[entity] = { ...entities[entity], syncedAt: changeTimes[entity] };
   }
@@ -98,11 +106,12 @@ export async function pullChanges(syncContext, { defersBulkChanges }) {
 
   const outdatedEntities = listOutdatedEntities(cache.getPullState(), changeTimes);
   if (outdatedEntities.length === 0 && !hasWorkspaceChanged) {
+    cache.updatePullState({ syncedAt, changeTimes });
     return { hasDeferredChanges: false };
   }
 
   const changedEntities = syncState.changes
-    ? applyRecentChanges(cache, outdatedEntities, syncState)
+    ? applyRecentChanges(syncContext, outdatedEntities, syncState)
     : [];
   const readableEntities = Object.keys(changeTimes);
   cache.updatePullState({ scope, workspaceUpdatedAt, syncedAt, changeTimes, readableEntities });

@@ -115,6 +115,7 @@ async function rejectItem(outbox, item, { status, code, message, details }) {
 async function applyResults(syncContext, batch, results) {
   const appliedResults = [];
   for (const [index, { status, record, error }] of results.entries()) {
+    syncContext.onItemResult?.({ item: batch[index], record });
     if (status === 'rejected') {
       await rejectItem(syncContext.outbox, batch[index], error);
     } else {

@@ -66,3 +66,24 @@ export function refetchFailedQueries(queryClient) {
     predicate: ({ state }) => state.status === 'error' && isTransientError(state.error),
   });
 }
+
+/** Refetches after a random delay, so that phones that receive one event do not ask together. */
+export function createRefetchScheduler(queryClient) {
+  const pendingEntities = new Set();
+  let timer = null;
+
+  function refetchQueries() {
+    invalidateDependentQueries(queryClient, [...pendingEntities]);
+    refetchFailedQueries(queryClient);
+    pendingEntities.clear();
+    timer = null;
+  }
+
+  return {
+    scheduleRefetch(entities, maxDelayMs) {
+      entities.forEach((entity) => pendingEntities.add(entity));
+      timer ??= setTimeout(refetchQueries, Math.random() * maxDelayMs);
+    },
+    cancelRefetch: () => clearTimeout(timer),
+  };
+}

@@ -6,7 +6,7 @@ import { BULK_IDLE_TIMEOUT_MS } from './bulkWork';
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 15_000;
 
-// Realtime events normally start a sync. Polling covers networks that block WebSockets.
+// Realtime events normally bring changes. Polling covers lost events and blocked WebSockets.
 const MIN_POLL_INTERVAL_MS = 45_000;
 
 // Bad Gateway, Service Unavailable and Gateway Timeout.
@@ -27,31 +27,57 @@ export function getRetryDelayMs(failureCount, retryAfterMs = 0) {
 }
 
 /**
+ * @typedef {object} SyncOptions
+ * @property {boolean} needsPull False when realtime events can take the pull's place.
+ * @property {boolean} defersBulkChanges
+ *
+ * @typedef {object} SyncResult
+ * @property {boolean} [hasDeferredChanges]
+ * @property {boolean} [hasBulkChanges] An event showed that bulk work continues.
+ */
+
+/**
  * Runs `syncOnce` one call at a time, and again with backoff after a failure.
- * @param {(options: { defersBulkChanges: boolean }) => Promise<{ hasDeferredChanges?: boolean } | void>} syncOnce
+ * @param {(options: SyncOptions) => Promise<SyncResult | void>} syncOnce
  */
 export function createSyncLoop(syncOnce) {
   const status = createObservable({ isOffline: false, error: null });
   const enqueueRun = createSerialQueue();
   let queuedRun = null;
+  let needsPull = true;
   let needsFullSync = false;
   let isStopped = false;
   let failureCount = 0;
   let retryAfterTime = 0;
+  let deferredPullTime = null;
   let timer;
+
+  /** Only further bulk work postpones the pull of deferred changes. */
+  function getPullDelayMs({ hasDeferredChanges, hasBulkChanges } = {}) {
+    if (!hasDeferredChanges) {
+      deferredPullTime = null;
+      return addJitter(MIN_POLL_INTERVAL_MS);
+    }
+    if (hasBulkChanges || !deferredPullTime) {
+      deferredPullTime = Date.now() + addJitter(BULK_IDLE_TIMEOUT_MS);
+    }
+    return Math.max(0, deferredPullTime - Date.now());
+  }
 
   /** Returns the delay of the next sync. */
   async function attemptSync() {
-    const isFullSync = needsFullSync;
+    const options = { needsPull, defersBulkChanges: !needsFullSync };
+    needsPull = false;
     needsFullSync = false;
 
     try {
-      const result = await syncOnce({ defersBulkChanges: !isFullSync });
+      const result = await syncOnce(options);
       failureCount = 0;
       status.updateState({ isOffline: false, error: null });
-      return addJitter(result?.hasDeferredChanges ? BULK_IDLE_TIMEOUT_MS : MIN_POLL_INTERVAL_MS);
+      return getPullDelayMs(result);
     } catch (error) {
-      needsFullSync ||= isFullSync;
+      needsPull = true;
+      needsFullSync ||= !options.defersBulkChanges;
       failureCount += 1;
       retryAfterTime = error.retryAfterMs ? Date.now() + error.retryAfterMs : 0;
       status.updateState({ isOffline: isServerUnreachable(error), error });
@@ -61,6 +87,8 @@ export function createSyncLoop(syncOnce) {
 
   function handleTimer() {
     retryAfterTime = 0;
+    deferredPullTime = null;
+    needsPull = true;
     enqueueSync();
   }
 
@@ -87,25 +115,36 @@ export function createSyncLoop(syncOnce) {
    * A failure shows in `status`. Within a failure's Retry-After time, it resolves without a sync.
    */
   function requestSync() {
+    needsPull = true;
     needsFullSync = true;
     return enqueueSync();
+  }
+
+  /** After a 503, the scheduled retry takes this sync's place. */
+  function requestEventSync() {
+    if (status.getState().error?.status !== 503) {
+      enqueueSync();
+    }
   }
 
   return {
     status,
     requestSync,
+    requestEventSync,
+    requestPush: enqueueSync,
 
-    /** Starts a sync that can defer bulk changes. After a 503, the scheduled retry does so. */
+    /** Starts a sync with a pull that can defer bulk changes. */
     requestRealtimeSync() {
-      if (status.getState().error?.status !== 503) {
-        enqueueSync();
-      }
+      needsPull = true;
+      requestEventSync();
     },
 
     handleConnectivityChange(isConnected) {
       if (isConnected) {
         requestSync();
       } else {
+        // Only a request shows that the server is reachable again.
+        needsPull = true;
         status.updateState({ isOffline: true });
       }
     },

@@ -5,19 +5,17 @@ import { createBulkWorkTracker } from './bulkWork';
 import { createOtherOutboxPush } from './otherOutboxes';
 import { createOutbox } from './outbox';
 import { listEffects } from './outboxItems';
-import { isCacheOutdated, pullChanges } from './pull';
-import { pushOutbox, removeAcknowledgedItems } from './push';
 import { createRecordCache } from './recordCache';
 import { createRecordEdits } from './recordEdits';
 import { buildRecordView } from './recordViews';
 import {
   createQueryClient,
+  createRefetchScheduler,
   invalidateDependentQueries,
   persistServerQueries,
-  refetchFailedQueries,
 } from './serverQueries';
-import { removeStaleCopies } from './staleCopies';
 import { createSyncLoop } from './syncLoop';
+import { runSync } from './syncRun';
 
 /** Opens one user's cache and outbox for one workspace, without waiting for the network. */
 export async function openWorkspaceSync({
@@ -33,6 +31,8 @@ export async function openWorkspaceSync({
   const changes = createObservable({});
   const viewsByEntity = new Map();
   const outdatedViewEntities = new Set();
+  const pendingEvents = [];
+  let isSocketConnected = false;
   let isClosed = false;
 
   /** A sync can outlast a sign-out, and must then neither write nor use the next user's tokens. */
@@ -73,6 +73,7 @@ export async function openWorkspaceSync({
   });
 
   const fileIndex = openStorage('cache', FILE_INDEX_DIRECTORY);
+  const { scheduleRefetch, cancelRefetch } = createRefetchScheduler(queryClient);
 
   const syncContext = {
     api,
@@ -81,10 +82,12 @@ export async function openWorkspaceSync({
     fileIndex,
     pendingFiles,
     queryClient,
+    userId,
     workspaceId,
     batchLimit: {},
     bulkWork: createBulkWorkTracker(),
     reloadProfile,
+    scheduleRefetch,
     onEntitiesPulled: (entities) => invalidateDependentQueries(queryClient, entities),
   };
 
@@ -103,21 +106,17 @@ export async function openWorkspaceSync({
     },
   });
 
-  // Push and pull never overlap, so an older pull cannot undo an acknowledged edit.
-  async function syncOnce(pullOptions) {
-    await pushOutbox(syncContext);
-    const pullResult = await pullChanges(syncContext, pullOptions);
-    await removeAcknowledgedItems(outbox);
-    if (!pullResult.hasDeferredChanges) {
-      await removeStaleCopies(syncContext);
-    }
-    refetchFailedQueries(queryClient);
+  async function syncOnce(options) {
+    const result = await runSync(syncContext, pendingEvents.splice(0), options);
     await pushOtherOutboxes();
-    return pullResult;
+    return result;
   }
 
-  const { status, requestSync, requestRealtimeSync, handleConnectivityChange, stopLoop } =
-    createSyncLoop(syncOnce);
+  const loop = createSyncLoop(syncOnce);
+  const { status, requestSync, requestRealtimeSync, handleConnectivityChange } = loop;
+
+  // A connected socket brings whatever else an edit changes.
+  const requestEditSync = () => (isSocketConnected ? loop.requestPush() : requestSync());
 
   const [stopPersisting] = await Promise.all([
     persistServerQueries(queryClient, openStorage('cache', 'server/')),
@@ -136,7 +135,7 @@ export async function openWorkspaceSync({
     requestSync,
     requestRealtimeSync,
     handleConnectivityChange,
-    edits: createRecordEdits({ outbox, requestSync }),
+    edits: createRecordEdits({ outbox, requestSync: requestEditSync }),
 
     isClosed: () => isClosed,
 
@@ -160,14 +159,18 @@ export async function openWorkspaceSync({
     },
 
     handleRemoteChanges(event) {
-      if (isCacheOutdated(cache.getPullState(), event)) {
-        requestRealtimeSync();
-      }
+      pendingEvents.push(event);
+      loop.requestEventSync();
+    },
+
+    setSocketConnected(isConnected) {
+      isSocketConnected = isConnected;
     },
 
     closeSync() {
       isClosed = true;
-      stopLoop();
+      loop.stopLoop();
+      cancelRefetch();
       stopPersisting();
     },
   };

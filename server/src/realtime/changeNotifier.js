@@ -1,27 +1,34 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { logger } from '../config/logger.js';
 import { commitEvents } from '../services/core/records/transactions.js';
-import { listChangeGroups } from '../services/core/sync/changeAudience.js';
-import { findWorkspaceClock } from '../services/core/sync/changeTimes.js';
+import { readChangeBatch } from '../services/core/sync/changeBatch.js';
+import { deliverBatch } from './batchDelivery.js';
 import { createChangeSubscriber } from './changeSubscriber.js';
 
-// Commits of one workspace within this time share one read of its change feed.
+// Commits of one workspace within this time share one notification of the other processes.
 const COMMIT_BATCH_DELAY_MS = 150;
 const RETRY_DELAY_MS = 1000;
 
+// A batch costs one write for each socket, so a large workspace gets fewer batches.
+const BATCH_INTERVAL_MS_PER_SOCKET = 20;
+const MAX_BATCH_INTERVAL_MS = 1000;
+
+// A phone waits half the maximum on average, so at most 20 phones a second refetch aggregates.
+const MAX_REFETCH_DELAY_MS_PER_SOCKET = 100;
+
 /** Reads one workspace's changes after `initialChangeTime` for its sockets on this process. */
-function createFeedReader(workspaceId, initialChangeTime) {
+function createFeedReader(io, workspaceId, initialChangeTime) {
   const subscribers = new Set();
   let updatedSince = initialChangeTime;
   let hasUnreadCommits = false;
   let isReading = false;
 
   async function notifySubscribers() {
-    const clock = await findWorkspaceClock(workspaceId);
-    if (clock) {
-      const changeGroups = await listChangeGroups(workspaceId, updatedSince);
-      updatedSince = changeGroups.at(-1)?.changedAt ?? updatedSince;
-      subscribers.forEach((subscriber) => subscriber.handleChanges(changeGroups, clock));
+    const batch = await readChangeBatch(workspaceId, updatedSince);
+    if (batch) {
+      const maxRefetchDelayMs = subscribers.size * MAX_REFETCH_DELAY_MS_PER_SOCKET;
+      await deliverBatch(io, [...subscribers], { ...batch, maxRefetchDelayMs });
+      updatedSince = batch.syncedAt;
     }
   }
 
@@ -30,7 +37,11 @@ function createFeedReader(workspaceId, initialChangeTime) {
     while (hasUnreadCommits && subscribers.size > 0) {
       hasUnreadCommits = false;
       try {
-        await notifySubscribers();
+        const intervalMs = subscribers.size * BATCH_INTERVAL_MS_PER_SOCKET;
+        await Promise.all([
+          notifySubscribers(),
+          sleep(Math.min(intervalMs, MAX_BATCH_INTERVAL_MS)),
+        ]);
       } catch (error) {
         logger.warn({ err: error }, 'Cannot read changes for sockets');
         hasUnreadCommits = true;
@@ -51,9 +62,7 @@ function createFeedReader(workspaceId, initialChangeTime) {
 }
 
 /**
- * After a commit on any process, emits "changes" with
- * `{ entities: { [name]: changedAt }, workspaceUpdatedAt }` to the sockets in its audience. Events
- * carry no record data.
+ * After a commit on any process, sends its changes to the sockets that they concern.
  * @returns {() => void} A function that stops listening for commits.
  */
 export function startChangeNotifier(io, pacer) {
@@ -64,7 +73,7 @@ export function startChangeNotifier(io, pacer) {
     const { workspaceId } = socket.data.claims;
     const reader =
       readersByWorkspaceId.get(workspaceId) ??
-      createFeedReader(workspaceId, socket.data.clock.changedAt);
+      createFeedReader(io, workspaceId, socket.data.clock.syncedAt);
     const subscriber = createChangeSubscriber(socket, pacer);
     reader.subscribers.add(subscriber);
     readersByWorkspaceId.set(workspaceId, reader);

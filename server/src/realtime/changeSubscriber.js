@@ -1,46 +1,45 @@
-import { memoize } from 'es-toolkit';
-import { createAudiencePredicate } from '../services/core/sync/changeAudience.js';
+import { calculateScope } from '../services/core/sync/changeTimes.js';
 
-export const MIN_EVENT_INTERVAL_MS = 1000;
-
-// A reauthorization replaces the socket's actor, and with it the predicate.
-const getAudiencePredicate = memoize((actor) => createAudiencePredicate({ actor }), {
-  cache: new WeakMap(),
-});
-
-/** Emits one socket's "changes" events. Changes that arrive while an event is due join it. */
+/** Tracks what one socket has been sent of its workspace's change feed. */
 export function createChangeSubscriber(socket, pacer) {
   let { workspaceUpdatedAt } = socket.data.clock;
+  let scope = calculateScope(socket.data.actor.member.role, socket.data.clock);
+  let syncedAt = null;
   let pendingChangeTimes = null;
-  let nextEventTime = 0;
 
-  function emitEvent() {
-    socket.emit('changes', { entities: pendingChangeTimes, workspaceUpdatedAt });
+  function emitChangesEvent() {
+    socket.emit('changes', { entities: pendingChangeTimes, workspaceUpdatedAt, scope });
     pendingChangeTimes = null;
-    nextEventTime = performance.now() + MIN_EVENT_INTERVAL_MS;
-  }
-
-  function scheduleEvent() {
-    const delayMs = Math.max(0, nextEventTime - performance.now());
-    setTimeout(() => pacer.scheduleTask(socket.data.claims.workspaceId, emitEvent), delayMs);
   }
 
   return {
-    /** @param {import('../services/core/sync/changeAudience.js').ChangeGroup[]} changeGroups */
-    handleChanges(changeGroups, clock) {
-      const relevantGroups = changeGroups.filter(getAudiencePredicate(socket.data.actor));
-      if (relevantGroups.length === 0 && clock.workspaceUpdatedAt === workspaceUpdatedAt) {
-        return;
-      }
+    socket,
 
+    /** Returns null when nothing in `batch` concerns the socket's member. */
+    prepareDelivery(batch) {
+      const audience = batch.getAudience(socket.data.actor);
+      const hasScopeChanged = audience.scope !== scope;
+      const needsPull = hasScopeChanged || batch.workspaceUpdatedAt !== workspaceUpdatedAt;
+
+      // An interval also covers the batches that did not concern the member, under the same scope.
+      if (!syncedAt || hasScopeChanged) {
+        syncedAt = batch.updatedSince;
+      }
+      const hasChanges = Object.keys(audience.changeTimes).length > 0;
+      return hasChanges || needsPull ? { audience, updatedSince: syncedAt, needsPull } : null;
+    },
+
+    completeDelivery(batch, audience) {
+      ({ syncedAt, workspaceUpdatedAt } = batch);
+      ({ scope } = audience);
+    },
+
+    /** A "changes" event causes a pull, so it is paced. Later changes join one that is due. */
+    scheduleChangesEvent(changeTimes) {
       if (!pendingChangeTimes) {
-        pendingChangeTimes = {};
-        scheduleEvent();
+        pacer.scheduleTask(socket.data.claims.workspaceId, emitChangesEvent);
       }
-      for (const { entityName, changedAt } of relevantGroups) {
-        pendingChangeTimes[entityName] = changedAt;
-      }
-      workspaceUpdatedAt = clock.workspaceUpdatedAt;
+      pendingChangeTimes = { ...pendingChangeTimes, ...changeTimes };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { logger } from '../config/logger.js';
 import { ApiError } from '../errors.js';
 import { accessEvents } from '../services/core/access/accessEvents.js';
@@ -40,6 +41,19 @@ async function reauthorizeSocket(socket) {
   }
 }
 
+/** Ignores a token that is invalid, or is for another session or workspace. */
+function replaceAccessToken(socket, accessToken) {
+  const [, claims] = attempt(() => verifyAccessToken(accessToken));
+  const { sid, workspaceId } = socket.data.claims;
+  if (claims?.sid === sid && claims.workspaceId === workspaceId) {
+    socket.data.claims = claims;
+  }
+}
+
+function acceptRefreshedTokens(socket) {
+  socket.on('accessToken', (accessToken) => replaceAccessToken(socket, accessToken));
+}
+
 function scheduleReauthorization(socket) {
   const timer = setInterval(() => reauthorizeSocket(socket), REAUTHORIZATION_INTERVAL_MS);
   socket.on('disconnect', () => clearInterval(timer));
@@ -66,6 +80,7 @@ export function enforceSocketAccess(io, pacer) {
 
   io.use((socket, next) => authorizeHandshake(socket, pacer, next));
   io.on('connection', scheduleReauthorization);
+  io.on('connection', acceptRefreshedTokens);
   io.on('accessChange', reauthorizeLocalSockets);
   accessEvents.on('change', reauthorizeAllSockets);
 

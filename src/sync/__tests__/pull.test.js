@@ -239,6 +239,7 @@ test.each([
   ['a later change', { entities: { leads: 'T2' } }, true],
   ['an entity whose first load is running', { entities: { contacts: 'T2' } }, true],
   ['an entity that the member may not read', { entities: { tickets: 'T2' } }, false],
+  ['a changed scope', { entities: {}, scope: 'manager' }, true],
   ['a changed workspace', { entities: {}, workspaceUpdatedAt: 'T2' }, true],
 ])('decides whether a realtime event about %s needs a sync', (_description, event, expected) => {
   const pullState = {

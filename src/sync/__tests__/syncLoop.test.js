@@ -60,6 +60,25 @@ test('syncs again within 10 seconds after it deferred changes', async () => {
 });
 
 test.each([
+  ['other changes', false, 1],
+  ['more bulk work', true, 0],
+])(
+  'events with %s decide when deferred changes are pulled',
+  async (_name, hasBulkChanges, expectedCount) => {
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    const syncOnce = jest.fn().mockResolvedValue({ hasDeferredChanges: true, hasBulkChanges });
+    const loop = createSyncLoop(syncOnce);
+    await loop.requestSync();
+    syncOnce.mockClear();
+
+    setInterval(loop.requestEventSync, 1000);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(syncOnce.mock.calls.filter(([{ needsPull }]) => needsPull)).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
   [{ code: NETWORK_ERROR_CODE }, true],
   [{ status: 503 }, true],
   [{ status: 500 }, false],

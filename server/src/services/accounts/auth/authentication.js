@@ -4,6 +4,15 @@ import { createMemberActor } from '../../core/access/actors.js';
 import { queryPreparedRows } from '../../core/records/rowStatements.js';
 import { verifyAccessToken } from './accessTokens.js';
 
+const MEMBERSHIP_JOINS_SQL = `
+  LEFT JOIN members
+    ON members.user_id = sessions.user_id AND members.workspace_id = $workspaceId AND active
+  LEFT JOIN workspaces ON workspaces.id = members.workspace_id AND deleted_at IS NULL`;
+
+const NEEDS_TWO_STEP_SETUP_SQL = `(requires_two_step AND (
+  SELECT encrypted_two_step_secret IS NULL FROM users WHERE users.id = sessions.user_id
+))`;
+
 function createSessionEndedError(sessionId) {
   return new UnauthorizedError('UNAUTHENTICATED', `Session "${sessionId}" has ended`);
 }
@@ -30,19 +39,14 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     `SELECT members.id AS "memberId", sessions.user_id AS "userId", role, email,
        display_name AS "displayName", workspaces.id, name, slug, currency,
        requires_two_step AS "requiresTwoStep",
-       requires_two_step AND (
-         SELECT encrypted_two_step_secret IS NULL FROM users WHERE users.id = sessions.user_id
-       ) AS "needsTwoStepSetup",
+       ${NEEDS_TWO_STEP_SETUP_SQL} AS "needsTwoStepSetup",
        brand_color AS "brandColor", logo_id AS "logoId", webhook_event_types AS "webhookEventTypes",
        time_zone AS "timeZone", postal_address AS "postalAddress",
        business_hours AS "businessHours", ticket_assignment AS "ticketAssignment",
        ticket_due_hours AS "ticketDueHours", first_reply_hours AS "firstReplyHours",
        pauses_pending_tickets AS "pausesPendingTickets", sends_surveys AS "sendsSurveys",
        workspaces.created_at AS "createdAt", workspaces.updated_at AS "updatedAt"
-     FROM sessions
-     LEFT JOIN members
-       ON members.user_id = sessions.user_id AND members.workspace_id = $workspaceId AND active
-     LEFT JOIN workspaces ON workspaces.id = members.workspace_id AND deleted_at IS NULL
+     FROM sessions ${MEMBERSHIP_JOINS_SQL}
      WHERE sessions.id = $sessionId`,
     { sessionId },
   );
@@ -65,6 +69,21 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
   }
   const actor = createMemberActor({ id: memberId, userId, role, email, displayName });
   return { workspaceId, workspace, actor, sessionId };
+}
+
+/**
+ * Lists the sessions for which getMemberContext would now throw, or return another role.
+ * @param {{ id: string, role: string }[]} sessions
+ */
+export async function listOutdatedSessionIds(workspaceId, sessions) {
+  const rows = await queryPreparedRows(
+    { workspaceId },
+    `SELECT expected.id FROM json_to_recordset($sessions) AS expected (id uuid, role text)
+     LEFT JOIN sessions ON sessions.id = expected.id ${MEMBERSHIP_JOINS_SQL}
+     WHERE workspaces.id IS NULL OR members.role <> expected.role OR ${NEEDS_TWO_STEP_SETUP_SQL}`,
+    { sessions: JSON.stringify(sessions) },
+  );
+  return rows.map(({ id }) => id);
 }
 
 export async function authenticateMember(accessToken) {

@@ -38,6 +38,14 @@ export function isLimitedToOwnRecords(context, { permissions: { readAll } }) {
   return Boolean(readAll) && getVisibleOwnerId(context, readAll) !== null;
 }
 
+/** For a loaded row of an entity that has no `buildVisibilityCondition`. */
+export function isRecordVisible(context, { permissions: { read, readAll }, ownerField }, record) {
+  return (
+    hasPermission(context, read) &&
+    (!readAll || isOwnerVisible(context, readAll, record[ownerField]))
+  );
+}
+
 /** Returns the Sequelize condition for the records of `entity` that the actor may read. */
 export function buildVisibilityCondition(context, entity) {
   if (entity.buildVisibilityCondition) {

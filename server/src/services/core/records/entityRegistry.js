@@ -48,6 +48,9 @@
  * @property {(context: object) => object} [buildVisibilityCondition] Replaces the `readAll` rule.
  * @property {boolean} [isPrivate] That condition admits at most the member in the owner column
  *   of `enable_sync`, so no other member is told of a change.
+ * @property {(context: object, ids: string[]) => Promise<{ id: string, ownerId: string }[]>} [listOwners]
+ *   Lists the members to whom a record looks different than to the rest of their role, where the
+ *   change feed has no `reader_ids`. It is required when derived fields depend on the reader.
  * @property {boolean} [canBecomeHidden] An edit other than a reassignment can hide a record, so a
  *   pull lists the id of every changed record that is hidden as removed.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]

@@ -3,6 +3,7 @@ import {
   buildSavedViewVisibilityCondition,
   createSavedView,
   deleteSavedView,
+  listSavedViewOwners,
   updateSavedView,
 } from './savedViews.js';
 
@@ -27,6 +28,7 @@ export const savedViewEntity = {
     delete: 'workspace.read',
   },
   buildVisibilityCondition: buildSavedViewVisibilityCondition,
+  listOwners: listSavedViewOwners,
   canBecomeHidden: true,
   operations: { create: createSavedView, update: updateSavedView, delete: deleteSavedView },
 };

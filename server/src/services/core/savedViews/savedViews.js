@@ -9,6 +9,7 @@ import { normalizeValues } from '../records/normalization.js';
 import {
   countRecords,
   deleteRecords,
+  findRecords,
   insertRecord,
   saveRecordChanges,
 } from '../records/recordStore.js';
@@ -66,4 +67,9 @@ export function updateSavedView(context, savedView, changes) {
 export async function deleteSavedView(context, savedView) {
   assertViewManageable(context, savedView);
   await deleteRecords(context, SavedView, { id: savedView.id });
+}
+
+export async function listSavedViewOwners(context, ids) {
+  const views = await findRecords(context, SavedView, { id: ids });
+  return views.map(({ id, memberId }) => ({ id, ownerId: memberId }));
 }

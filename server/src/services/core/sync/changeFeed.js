@@ -41,20 +41,22 @@ async function isBacklogTooLarge(context, entity, position) {
   return excessChanges.length > 0;
 }
 
-/**
- * Returns the visible `records` among `ids`, and the `removedIds` that a client can have cached.
- * @param {string[]} changes.removalCandidateIds The `ids` for which REMOVAL_SQL is true.
- */
-export async function loadChangedRecords(context, entity, { ids, removalCandidateIds }) {
-  if (ids.length === 0) {
+/** @param {string[]} changedIds.removalCandidateIds The `ids` for which REMOVAL_SQL is true. */
+export function listRemovedIds(entity, { ids, removalCandidateIds }, visibleRecords) {
+  const visibleIds = visibleRecords.map((record) => record.id);
+  return difference(entity.canBecomeHidden ? ids : removalCandidateIds, visibleIds);
+}
+
+/** Returns the visible `records` among `changedIds`, and the `removedIds` that a client can have. */
+export async function loadChangedRecords(context, entity, changedIds) {
+  if (changedIds.ids.length === 0) {
     return { records: [], removedIds: [] };
   }
 
-  const records = await findVisibleRecords(context, entity, { id: ids });
-  const visibleIds = records.map((record) => record.id);
+  const records = await findVisibleRecords(context, entity, { id: changedIds.ids });
   return {
     records: await serializeRecords(context, entity, records),
-    removedIds: difference(entity.canBecomeHidden ? ids : removalCandidateIds, visibleIds),
+    removedIds: listRemovedIds(entity, changedIds, records),
   };
 }
 

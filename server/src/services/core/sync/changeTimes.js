@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { queryPreparedRows } from '../records/rowStatements.js';
 import { queryRows } from '../records/transactions.js';
 
@@ -17,13 +18,27 @@ export async function findLatestChangeTime(context, entity, updatedSince) {
   return changedAt;
 }
 
-/** Returns `{ changedAt, workspaceUpdatedAt }`, or undefined for a deleted workspace. */
+/**
+ * Selects `syncedAt` and `generation` from `sync_clocks`. The generation changes with the
+ * workspace's epoch, and with the object ids that PostgreSQL assigns when a dump is restored.
+ */
+export const CLOCK_COLUMNS_SQL = `${formatChangeTimeSql('changed_at')} AS "syncedAt",
+  concat_ws(
+    ':', epoch, sync_clocks.tableoid, (SELECT oid FROM pg_database WHERE datname = current_database())
+  ) AS generation`;
+
+/** A scope identifies what a client's cache was loaded from. */
+export function calculateScope(role, { generation }) {
+  return hash('md5', `${role}:${generation}`);
+}
+
+/** Returns `{ syncedAt, generation, workspaceUpdatedAt }`, or undefined for a deleted workspace. */
 export async function findWorkspaceClock(workspaceId) {
   const [row] = await queryPreparedRows(
     { workspaceId },
-    `SELECT ${formatChangeTimeSql('changed_at')} AS "changedAt", updated_at AS "updatedAt"
+    `SELECT ${CLOCK_COLUMNS_SQL}, updated_at AS "workspaceUpdatedAt"
      FROM sync_clocks JOIN workspaces ON id = workspace_id
      WHERE workspace_id = $workspaceId AND deleted_at IS NULL`,
   );
-  return row && { changedAt: row.changedAt, workspaceUpdatedAt: row.updatedAt.toISOString() };
+  return row && { ...row, workspaceUpdatedAt: row.workspaceUpdatedAt.toISOString() };
 }

@@ -1,8 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { listReadableEntities } from '../access/visibility.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { queryPreparedRows } from '../records/rowStatements.js';
-import { AUDIENCE_SQL, getAudienceParameters } from './changeAudience.js';
+import { AUDIENCE_SQL } from './changeAudience.js';
 import { loadChangedRecords, REMOVAL_SQL } from './changeFeed.js';
 
 /** A commit is bulk work when it changes this many of one entity's records for the actor. */
@@ -13,7 +11,8 @@ export const MAX_RECENT_CHANGE_COUNT = 1000;
 // A scan that reaches this limit has found bulk work or too many changes, and so is incomplete.
 const MAX_SCANNED_CHANGE_COUNT = 10_000;
 
-const RECENT_CHANGES_SQL = `
+/** Selects a summary for each entity that has a change for the actor after `$updatedSince`. */
+export const RECENT_CHANGES_SQL = `
   SELECT name AS "entityName", summary.* FROM unnest($entityNames::text[]) AS name, LATERAL (
     WITH latest_changes AS (
       SELECT record_id, changed_at, ${REMOVAL_SQL} AS can_be_removal FROM record_changes
@@ -32,16 +31,10 @@ const RECENT_CHANGES_SQL = `
   ) AS summary`;
 
 /**
- * Returns the contract's EntityChanges by entity name, for each entity with a change for the actor
- * after `updatedSince`. It leaves out bulk work, so that an import does not delay people's edits.
+ * Returns the contract's EntityChanges by entity name, for the rows of RECENT_CHANGES_SQL. It leaves
+ * out bulk work, so that an import does not delay people's edits.
  */
-export async function loadRecentChanges(context, updatedSince) {
-  const summaries = await queryPreparedRows(context, RECENT_CHANGES_SQL, {
-    ...getAudienceParameters(context),
-    entityNames: listReadableEntities(context).map((entity) => entity.name),
-    updatedSince,
-  });
-
+export async function loadRecentChanges(context, summaries) {
   const changesByEntity = {};
   let changeCount = 0;
   for (const summary of sortBy(summaries, [({ ids }) => ids.length])) {

@@ -6,6 +6,7 @@ import { createActivity, deleteActivity, lockVisibleParent, updateActivity } fro
 import { addParentNames, buildActivityListQuery } from './activityList.js';
 import { PLANNED_KINDS } from './activityRules.js';
 import { ACTIVITY_EXPORT_COLUMNS } from './exportColumns.js';
+import { listActivityOwners } from './sourceLeads.js';
 
 export const activityEntity = {
   name: 'activities',
@@ -46,6 +47,7 @@ export const activityEntity = {
   ownerField: 'assigneeId',
   openCondition: { kind: PLANNED_KINDS, done: false },
   buildVisibilityCondition: buildParentVisibilityCondition,
+  listOwners: listActivityOwners,
   buildListQuery: buildActivityListQuery,
   addDerivedFields: addParentNames,
   getConflictParent: lockVisibleParent,

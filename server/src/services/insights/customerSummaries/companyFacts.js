@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 
-// Each function returns rows with a `companyId`, for all of `companyIds` in one statement.
+// Each function returns the rows for all of `companyIds` in one statement.
 
 const MAX_LISTED_OPPORTUNITY_COUNT = 20;
 const MAX_LISTED_TICKET_COUNT = 20;
@@ -123,5 +123,21 @@ export function listCampaignClicks(context, companyIds) {
       clickedFrom: subDays(new Date(), RECENT_CLICK_DAYS),
       visibleOwnerId: getVisibleOwnerId(context, 'leads.readAll'),
     },
+  );
+}
+
+/** Lists `{ id, ownerId }` for each owner that a visibility condition in this file can match. */
+export function listSummaryOwners(context, companyIds) {
+  return queryRows(
+    context,
+    `SELECT company_id AS id, owner_id AS "ownerId" FROM opportunities
+     WHERE ${COMPANY_CONDITION_SQL}
+     UNION
+     SELECT company_id, owner_id FROM leads
+     WHERE ${COMPANY_CONDITION_SQL} AND EXISTS (
+       SELECT FROM campaign_recipients
+       WHERE workspace_id = $workspaceId AND lead_id = leads.id AND clicked_at >= $clickedFrom
+     )`,
+    { companyIds, clickedFrom: subDays(new Date(), RECENT_CLICK_DAYS) },
   );
 }

@@ -1,4 +1,5 @@
 import { CompanySummary } from '../../../models/CompanySummary.js';
+import { listSummaryOwners } from './companyFacts.js';
 import { addSummarySections } from './companySummaries.js';
 
 /** Syncs what each team knows about a company to the phones of those who may not read the records. */
@@ -8,5 +9,6 @@ export const companySummaryEntity = {
   model: CompanySummary,
   isDerived: true,
   permissions: { read: 'contacts.read' },
+  listOwners: listSummaryOwners,
   addDerivedFields: addSummarySections,
 };
