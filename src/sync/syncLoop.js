@@ -13,7 +13,8 @@ const MIN_POLL_INTERVAL_MS = 45_000;
 const UNREACHABLE_STATUSES = [502, 503, 504];
 
 function isServerUnreachable(error) {
-  return error.code === NETWORK_ERROR_CODE || UNREACHABLE_STATUSES.includes(error.status);
+  const isUnavailable = UNREACHABLE_STATUSES.includes(error.status) && error.code !== 'SERVER_BUSY';
+  return error.code === NETWORK_ERROR_CODE || isUnavailable;
 }
 
 /** Returns one to two times `delayMs`, so that phones that failed together do not retry together. */
@@ -34,6 +35,7 @@ export function getRetryDelayMs(failureCount, retryAfterMs = 0) {
  * @typedef {object} SyncResult
  * @property {boolean} [hasDeferredChanges]
  * @property {boolean} [hasBulkChanges] An event showed that bulk work continues.
+ * @property {boolean} [keepsPollTime] Neither a pull nor an event showed that the cache is current.
  */
 
 /**
@@ -49,14 +51,16 @@ export function createSyncLoop(syncOnce) {
   let isStopped = false;
   let failureCount = 0;
   let retryAfterTime = 0;
+  let pollTime = 0;
   let deferredPullTime = null;
   let timer;
 
   /** Only further bulk work postpones the pull of deferred changes. */
-  function getPullDelayMs({ hasDeferredChanges, hasBulkChanges } = {}) {
+  function getPullDelayMs({ hasDeferredChanges, hasBulkChanges, keepsPollTime } = {}) {
     if (!hasDeferredChanges) {
       deferredPullTime = null;
-      return addJitter(MIN_POLL_INTERVAL_MS);
+      pollTime = keepsPollTime ? pollTime : Date.now() + addJitter(MIN_POLL_INTERVAL_MS);
+      return Math.max(0, pollTime - Date.now());
     }
     if (hasBulkChanges || !deferredPullTime) {
       deferredPullTime = Date.now() + addJitter(BULK_IDLE_TIMEOUT_MS);

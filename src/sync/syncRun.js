@@ -30,6 +30,7 @@ async function runPull(syncContext, pullOptions) {
  */
 export async function runSync(syncContext, events, { needsPull, defersBulkChanges }) {
   const { cache, outbox, queryClient } = syncContext;
+  const { syncedAt: previousSyncedAt } = cache.getPullState();
   const isCacheCurrent = !needsPull && (await applyEvents(syncContext, events));
 
   const results = [];
@@ -49,5 +50,6 @@ export async function runSync(syncContext, events, { needsPull, defersBulkChange
   return {
     hasDeferredChanges: hasDeferredChanges(cache.getPullState()),
     hasBulkChanges: entityChanges.some(({ hasBulkChanges }) => hasBulkChanges),
+    keepsPollTime: cache.getPullState().syncedAt === previousSyncedAt,
   };
 }

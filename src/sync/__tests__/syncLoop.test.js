@@ -81,6 +81,7 @@ test.each([
 test.each([
   [{ code: NETWORK_ERROR_CODE }, true],
   [{ status: 503 }, true],
+  [{ status: 503, code: 'SERVER_BUSY' }, false],
   [{ status: 500 }, false],
   [{ status: 429 }, false],
 ])('after the failure %j, isOffline is %s', async (error, isOffline) => {
@@ -89,6 +90,17 @@ test.each([
   await loop.requestSync();
 
   expect(loop.status.getState()).toEqual({ isOffline, error });
+});
+
+test('polls on time while events do not advance the cursor', async () => {
+  const syncOnce = jest.fn(({ needsPull }) => ({ keepsPollTime: !needsPull }));
+  const loop = createSyncLoop(syncOnce);
+  await loop.requestSync();
+
+  setInterval(loop.requestEventSync, 1000);
+  await jest.advanceTimersByTimeAsync(90_000);
+
+  expect(syncOnce.mock.calls.filter(([{ needsPull }]) => needsPull).length).toBeGreaterThan(1);
 });
 
 test('runs one more sync for all requests made during a sync', async () => {
