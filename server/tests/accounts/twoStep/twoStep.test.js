@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { User } from '../../../src/models/User.js';
-import { TWO_STEP_LIMITS } from '../../../src/services/accounts/twoStep/secondStep.js';
+import { TWO_STEP_LIMITS } from '../../../src/services/accounts/auth/secondStep.js';
 import {
   addMemberClient,
   createAdminClient,

@@ -3,7 +3,7 @@ import { User } from '../../../models/User.js';
 import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findUserByEmail, getUser, normalizeEmail } from '../../core/users/users.js';
-import { assertSecondStep } from '../twoStep/secondStep.js';
+import { assertSecondStep } from './secondStep.js';
 import { updateCredentials } from './credentials.js';
 import { deleteKnownClients, describeClient } from './knownClients.js';
 import { checkPassword, clearFailedAttempts, confirmPassword, hashPassword } from './passwords.js';

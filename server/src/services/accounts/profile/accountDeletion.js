@@ -6,7 +6,7 @@ import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { requestPublicCode, verifyPublicCode } from '../auth/publicCodes.js';
 import { confirmPassword } from '../auth/passwords.js';
 import { endAllSessions } from '../auth/sessions.js';
-import { assertSecondStep } from '../twoStep/secondStep.js';
+import { assertSecondStep } from '../auth/secondStep.js';
 import { reportOpenRecords } from '../workspaces/departures.js';
 import { updateUserMemberships } from '../workspaces/members.js';
 

@@ -11,7 +11,7 @@ import {
   findCodeRecipient,
   sendCode,
 } from '../auth/verificationCodes.js';
-import { confirmIdentity } from '../twoStep/secondStep.js';
+import { confirmIdentity } from '../auth/secondStep.js';
 import { updateUserMemberships } from '../workspaces/members.js';
 
 const CODE_PURPOSE = 'change_email';

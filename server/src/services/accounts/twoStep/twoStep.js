@@ -10,9 +10,9 @@ import { queueSecurityMail } from '../../mail/outgoing/accountMail.js';
 import { updateCredentials } from '../auth/credentials.js';
 import { endAllSessions, endOtherSessions } from '../auth/sessions.js';
 import { encryptUserSecret } from '../auth/userSecrets.js';
-import { findCodeCounter, generateAuthenticatorKey } from './authenticatorCodes.js';
-import { generateRecoveryCodes } from './recoveryCodes.js';
-import { confirmIdentity } from './secondStep.js';
+import { findCodeCounter, generateAuthenticatorKey } from '../auth/authenticatorCodes.js';
+import { generateRecoveryCodes } from '../auth/recoveryCodes.js';
+import { confirmIdentity } from '../auth/secondStep.js';
 
 const SETUP_TTL_MINUTES = 60;
 

@@ -5,9 +5,9 @@ import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { hasTwoStep } from '../../core/users/users.js';
 import { queueSecurityMail } from '../../mail/outgoing/accountMail.js';
-import { createAttemptLimit } from '../auth/attemptLimits.js';
-import { describeClient } from '../auth/knownClients.js';
-import { confirmPassword } from '../auth/passwords.js';
+import { createAttemptLimit } from './attemptLimits.js';
+import { describeClient } from './knownClients.js';
+import { confirmPassword } from './passwords.js';
 import { findCodeCounter } from './authenticatorCodes.js';
 import { consumeRecoveryCode } from './recoveryCodes.js';
 

@@ -1,6 +1,6 @@
 import { Secret, TOTP } from 'otpauth';
 import QRCode from 'qrcode';
-import { decryptUserSecret } from '../auth/userSecrets.js';
+import { decryptUserSecret } from './userSecrets.js';
 
 const ISSUER = 'Tercet';
 const QR_CODE_OPTIONS = { margin: 3, scale: 12 };
