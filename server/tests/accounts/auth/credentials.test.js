@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HistoryEntry } from '../../../src/models/HistoryEntry.js';
+import { updateCredentials } from '../../../src/services/accounts/auth/credentials.js';
+import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import {
   createAdminClient,
   FIXTURE_PASSWORD,
@@ -7,6 +9,7 @@ import {
 } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { generateAuthenticatorCode } from '../../helpers/authenticator.js';
+import { isBlockingOtherSession } from '../../helpers/locks.js';
 import { readError } from '../../helpers/responses.js';
 import {
   getWrongCode,
@@ -163,3 +166,18 @@ test("refuses a deleted account's reset code for the address's next account", as
 
   expect(await readError(postPasswordReset(user, { code }))).toEqual(INVALID_CODE);
 });
+
+test.each(['passwordHash', 'encryptedTwoStepSecret'])(
+  'refuses a sign-in during which %s changes',
+  async (field) => {
+    let pendingError;
+
+    await runInTransaction({}, async (context) => {
+      await updateCredentials(context, admin.user.id, { [field]: 'changed' });
+      pendingError = readError(postLogin(admin.user));
+      await expect.poll(() => isBlockingOtherSession(context.transaction)).toBe(true);
+    });
+
+    expect(await pendingError).toEqual({ status: 401, code: 'INVALID_CREDENTIALS' });
+  },
+);

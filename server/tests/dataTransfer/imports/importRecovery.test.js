@@ -15,6 +15,7 @@ import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { uploadFile, waitForImportState } from '../../helpers/importFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import { isBlockingOtherSession } from '../../helpers/locks.js';
 
 const JOB_PROCESS_PATH = fileURLToPath(
   new URL('../../helpers/importJobProcess.js', import.meta.url),
@@ -35,14 +36,6 @@ beforeEach(async () => {
   workspaceId = admin.workspace.id;
   draft = await readData(uploadFile(admin, 'leads', CONTENT));
 });
-
-async function isBlockingOtherSession(transaction) {
-  const locks = await queryRows(
-    { transaction },
-    'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
-  );
-  return locks.length > 0;
-}
 
 /** An uncommitted lead with the last row's email stops the worker inside its second batch. */
 async function killWorkerInSecondBatch() {

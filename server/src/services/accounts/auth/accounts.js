@@ -3,11 +3,11 @@ import { User } from '../../../models/User.js';
 import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findUserByEmail, getUser, normalizeEmail } from '../../core/users/users.js';
-import { assertSecondStep } from './secondStep.js';
-import { updateCredentials } from './credentials.js';
+import { lockCredentials, updateCredentials } from './credentials.js';
 import { deleteKnownClients, describeClient } from './knownClients.js';
 import { checkPassword, clearFailedAttempts, confirmPassword, hashPassword } from './passwords.js';
 import { consumePublicCode, requestPublicCode, verifyPublicCode } from './publicCodes.js';
+import { assertSecondStep } from './secondStep.js';
 import { endAllSessions, endOtherSessions, startSession } from './sessions.js';
 import { consumeCode, consumeCodeRequest, sendCode } from './verificationCodes.js';
 
@@ -33,17 +33,26 @@ export async function registerUser(input, client) {
   });
 }
 
+function createInvalidCredentialsError() {
+  return new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
+}
+
 export async function logInUser({ email, password, twoStepCode }, client) {
   const user = await findUserByEmail(email);
   if (!(await checkPassword({ email, user, client }, password))) {
     if (user) {
       await recordAccountEvent({}, user.id, 'sign_in_failed', describeClient(client));
     }
-    throw new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
+    throw createInvalidCredentialsError();
   }
   await assertSecondStep(user, twoStepCode, client);
 
-  return runInTransaction({}, (context) => startSession(context, user, client));
+  return runInTransaction({}, async (context) => {
+    if (!(await lockCredentials(context, user))) {
+      throw createInvalidCredentialsError();
+    }
+    return startSession(context, user, client);
+  });
 }
 
 export async function resendVerificationCode(userId) {
@@ -75,10 +84,11 @@ export async function resetPassword({ email, code, password, twoStepCode }, clie
 
   const tokens = await runInTransaction({}, async (context) => {
     await consumePublicCode(context, codeKey);
+    const changedUser = await updateCredentials(context, user.id, changes);
     await endAllSessions(context, user.id);
     await deleteKnownClients(context, user.id);
     await recordAccountEvent(context, user.id, 'password_reset');
-    return startSession(context, await updateCredentials(context, user.id, changes), client);
+    return startSession(context, changedUser, client);
   });
   await clearFailedAttempts({ email, user, client });
   return tokens;
@@ -89,8 +99,8 @@ export async function changePassword(session, { currentPassword, newPassword }) 
   const passwordHash = await hashPassword(newPassword);
 
   await runInTransaction({}, async (context) => {
-    await endOtherSessions(context, session);
     await updateCredentials(context, user.id, { passwordHash });
+    await endOtherSessions(context, session);
     await recordAccountEvent(context, user.id, 'password_changed');
   });
 }
