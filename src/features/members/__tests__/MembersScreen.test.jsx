@@ -98,6 +98,18 @@ describe('a submitted reassignment', () => {
   });
 });
 
+test('names the active API keys that work for a member before the deactivation', async () => {
+  const values = { role: 'rep', ownerId: saveMember().id };
+  workspace.saveRecord('api-keys', { ...values, name: 'Dialer', revokedAt: null });
+  workspace.saveRecord('api-keys', { ...values, name: 'Old', revokedAt: new Date().toISOString() });
+  await renderScreen(workspace, 'Members');
+  await pressButton(/Ravi Shah/);
+
+  await pressButton('Deactivate');
+
+  expect(await screen.findByText('API key: Dialer')).toBeOnTheScreen();
+});
+
 test('reactivates a deactivated member', async () => {
   const { id } = saveMember({ active: false });
   await renderScreen(workspace, 'Members', { tabKey: 'deactivated' });

@@ -11,5 +11,6 @@ export const apiKeyEntity = {
     { field: 'ownerId', entity: 'members', onDelete: 'restrict' },
     { field: 'byMemberId', entity: 'members', onDelete: 'restrict' },
   ],
+  dependent: { fields: ['ownerId'], condition: { revokedAt: [null] } },
   permissions: { read: 'workspace.manage' },
 };

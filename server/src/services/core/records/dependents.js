@@ -10,6 +10,7 @@ import { getColumnName } from './references.js';
  * @typedef {object} DependentDeclaration
  * @property {Record<string, unknown[]>} [condition] The values with which a record still relies on
  *   them, such as the states of an unsent campaign.
+ * @property {string[]} [fields] Its other references that it relies on.
  * @property {CustomFieldClause[]} [customFieldClauses]
  * @property {string[]} [linkFields] Fields whose text can hold the URL of a landing page.
  * @property {Record<string, (context: object, dependent: object, lostRecord: object) => Promise<unknown>>} [lossHandlers]
@@ -33,7 +34,7 @@ export function listDependencyFields({ references = [], dependent, ownerField })
   const clauseFields = (dependent.customFieldClauses ?? []).map(
     ({ path, fieldKey = 'field' }) => path?.split('.')[0] ?? fieldKey,
   );
-  return [...new Set([...referenceFields, ...clauseFields])];
+  return [...new Set([...referenceFields, ...(dependent.fields ?? []), ...clauseFields])];
 }
 
 /** Returns the locked records of `entity` that rely on the record with `id`. */
