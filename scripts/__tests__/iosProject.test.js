@@ -17,3 +17,7 @@ test.each(FONT_FILE_NAMES)('the Xcode target copies and registers the font %s', 
 test('Info.plist names the scene delegate', () => {
   expect(INFO_PLIST).toContain('<string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>');
 });
+
+test("Info.plist lets the navigator's view controllers style the status bar", () => {
+  expect(INFO_PLIST).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
+});

@@ -35,6 +35,7 @@ import { useProfile } from '../api/sessionHooks';
  *   "workspace". In the other states, the first screen is the initial route.
  * @property {string} [linkHost] The link `tercet://<linkHost>` opens the screen.
  * @property {boolean} [isForm] Slides up from the bottom.
+ * @property {boolean} [hasDarkHeader] The status bar's text is light in both themes.
  * @property {{ labelKey: string, icon: Function }} [tab] How it looks in a role's tab bar.
  *
  * @typedef {object} MenuItem A row of the More screen, or of Settings for section "settings".

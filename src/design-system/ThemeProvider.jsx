@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Appearance, StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { Appearance, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useDevicePreference } from '../preferences/usePreference';
 import { darkTheme, lightTheme, ThemeContext } from './themes';
@@ -23,7 +23,6 @@ export function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={theme.paperTheme}>
-        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
         <View style={[styles.background, { backgroundColor: theme.colors.background }]}>
           {children}
         </View>

@@ -30,6 +30,7 @@ function ForbiddenScreen() {
 
 function ScreenStack({ sessionState }) {
   const profile = useProfile();
+  const statusBarStyle = useTheme().isDark ? 'light' : 'dark';
   const formOptions = useReducedMotion() ? REDUCED_MOTION_FORM_OPTIONS : FORM_OPTIONS;
   const screens = useContext(FeaturesContext)
     .flatMap((feature) => feature.screens ?? [])
@@ -37,7 +38,7 @@ function ScreenStack({ sessionState }) {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true, statusBarStyle }}
       screenLayout={renderWithMoneyFormat}
     >
       {sessionState === 'workspace' && <Stack.Screen name={ROUTES.TABS} component={RoleTabs} />}
@@ -46,7 +47,10 @@ function ScreenStack({ sessionState }) {
           key={screen.name}
           name={screen.name}
           component={isPermitted(profile, screen) ? screen.component : ForbiddenScreen}
-          options={screen.isForm ? formOptions : undefined}
+          options={{
+            ...(screen.isForm && formOptions),
+            ...(screen.hasDarkHeader && { statusBarStyle: 'light' }),
+          }}
         />
       ))}
     </Stack.Navigator>

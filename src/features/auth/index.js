@@ -11,7 +11,12 @@ export const authFeature = {
   name: 'auth',
   strings,
   screens: [
-    { name: ROUTES.SIGN_IN, component: SignInScreen, sessionStates: ['signedOut'] },
+    {
+      name: ROUTES.SIGN_IN,
+      component: SignInScreen,
+      sessionStates: ['signedOut'],
+      hasDarkHeader: true,
+    },
     {
       name: ROUTES.REGISTER,
       component: RegisterScreen,

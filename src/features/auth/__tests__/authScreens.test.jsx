@@ -18,6 +18,15 @@ async function submitRegistration(password) {
   await pressButton('Create account');
 }
 
+test('makes the status bar light only over the sign-in header', async () => {
+  await renderSignedOutApp();
+
+  await pressButton('Create an account');
+
+  const nativeScreens = screen.UNSAFE_getAllByType('RNSScreen');
+  expect(nativeScreens.map(({ props }) => props.statusBarStyle)).toEqual(['light', 'dark']);
+});
+
 test('reports a wrong password', async () => {
   await renderSignedOutApp();
   await fillField('Work email', 'ada@example.com');

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BrandMark,
@@ -21,14 +20,12 @@ export function BrandHero() {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const paddingHorizontal = useSideInset() + spacing.xl;
-  const isFocused = useIsFocused();
   const topPadding = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? spacing.xl : TOP_PADDING;
 
   return (
     <GradientPanel
       style={[styles.hero, { paddingHorizontal, paddingTop: insets.top + topPadding }]}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
       <Column gap="lg">
         <BrandMark />
         <Column gap="xxs">
