@@ -9,6 +9,15 @@ import { createNotificationPresses } from './notificationPresses';
 // MainApplication.kt creates this channel.
 const ANDROID_CHANNEL_ID = 'alerts';
 
+const FIRST_ANDROID_API_LEVEL_WITH_ALARM_PERMISSION = 31;
+
+/** The alarm is exact wherever that needs no permission. Both types fire in Doze mode. */
+function getAlarmType() {
+  return Platform.Version < FIRST_ANDROID_API_LEVEL_WITH_ALARM_PERMISSION
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
 /** On Android, notifee parses `title` and `body` as HTML. */
 function escapeText(text) {
   return Platform.OS === 'android' ? he.escape(text) : text;
@@ -55,8 +64,7 @@ export function createNotifications(storage) {
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
         timestamp,
-        // This alarm type fires in Doze mode and needs no exact-alarm permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        alarmManager: { type: getAlarmType() },
       });
     },
 

@@ -29,7 +29,11 @@ test('opens the app when an Android notification is pressed', async () => {
   expect(notifee.displayNotification.mock.lastCall[0].android.pressAction.id).toBe('default');
 });
 
-test('schedules a reminder with an inexact alarm', async () => {
+test.each([
+  [30, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  [31, 'SET_AND_ALLOW_WHILE_IDLE'],
+])('on API level %i, schedules a reminder as %s', async (apiLevel, expectedType) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
   const timestamp = Date.now() + HOUR_MS;
 
   await createNotifications().scheduleReminder({ ...NOTIFICATION, timestamp });
@@ -39,7 +43,7 @@ test('schedules a reminder with an inexact alarm', async () => {
     {
       type: TriggerType.TIMESTAMP,
       timestamp,
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: AlarmType[expectedType] },
     },
   );
 });

@@ -172,3 +172,15 @@ test('shows an undelivered reminder once after its time', async () => {
 
   expect(device.shownNotifications).toMatchObject([{ body: 'Wrong invoice' }]);
 });
+
+test('warns once when the server’s due warning arrives before a late alarm', async () => {
+  const ticket = addTicket();
+  await runHeadlessSync();
+  const getCurrentTime = jest.spyOn(Date, 'now').mockReturnValue(DUE_TIME - 29 * MINUTE_MS);
+  addNotification({ kind: 'ticket_due_soon', title: ticket.subject, parentId: ticket.id });
+
+  await runHeadlessSync();
+  getCurrentTime.mockRestore();
+
+  expect(device).toMatchObject({ shownNotifications: [{ body: 'Wrong invoice' }], reminders: [] });
+});
