@@ -21,6 +21,7 @@ const EXTENSION_BY_TYPE = { 'image/jpeg': 'jpg', 'image/png': 'png', 'image/gif'
 const ERROR_CODE_BY_PICKER_CODE = {
   camera_unavailable: 'CAMERA_UNAVAILABLE',
   permission: 'PHOTO_ACCESS_DENIED',
+  photo_unavailable: 'PHOTO_UNAVAILABLE',
 };
 
 function createPickerError(pickerCode, message = `Photo picker failed with "${pickerCode}"`) {
@@ -38,6 +39,10 @@ function toPickedFile({ uri, type: pickerType, fileSize: size }, index) {
 function toPickedFiles({ assets = [], errorCode, errorMessage }) {
   if (errorCode) {
     throw createPickerError(errorCode, errorMessage);
+  }
+  // A cloud photo that cannot be downloaded is reported as an asset without content.
+  if (assets.some(({ fileSize }) => !fileSize)) {
+    throw createPickerError('photo_unavailable');
   }
   return assets.map(toPickedFile);
 }

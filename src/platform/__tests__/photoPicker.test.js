@@ -25,7 +25,8 @@ test.each([
 
 test('names each photo by the time and its position', async () => {
   const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, 12, 9, 41, 5).getTime());
-  launchImageLibrary.mockResolvedValue({ assets: [{ type: 'image/heic' }, { type: 'image/png' }] });
+  const assets = ['image/heic', 'image/png'].map((type) => ({ type, fileSize: 12 }));
+  launchImageLibrary.mockResolvedValue({ assets });
 
   const photos = await pickPhotos();
   nowSpy.mockRestore();
@@ -34,6 +35,15 @@ test('names each photo by the time and its position', async () => {
     'photo-2027-01-12-094105-1.jpg',
     'photo-2027-01-12-094105-2.png',
   ]);
+});
+
+test.each([
+  ['iOS', undefined],
+  ['Android', 0],
+])('reports a cloud photo that %s could not download', async (_systemName, fileSize) => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ type: 'image/jpg', fileSize }] });
+
+  await expect(pickPhotos()).rejects.toMatchObject({ code: 'PHOTO_UNAVAILABLE' });
 });
 
 test('returns no photo when the user cancels', async () => {
