@@ -1,14 +1,21 @@
 import { createBillingError } from '../src/platform/billingError';
 import { generateId } from '../src/utils/ids';
 
-const PURCHASE_OUTCOMES = ['success', 'cancelled', 'refused', 'unreachable'];
+const PURCHASE_OUTCOMES = ['success', 'cancelled', 'pending', 'refused', 'unreachable'];
 
+// From the lowest tier to the highest.
 const OFFERS = [
   { planId: 'team', priceLabel: '$29.00' },
   { planId: 'business', priceLabel: '$79.00' },
 ];
 
 const STORE_NAME = 'app_store';
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+/** Returns -1 for a plan that is not sold. */
+function getTierIndex(planId) {
+  return OFFERS.findIndex((offer) => offer.planId === planId);
+}
 
 /**
  * An in-memory BillingService. `setOutcome` selects the store's response to later calls. Its
@@ -48,8 +55,15 @@ export function createFakeBilling() {
       if (outcome === 'cancelled') {
         throw createBillingError('PURCHASE_CANCELLED', `The purchase of "${planId}" was cancelled`);
       }
-      if (outcome === 'refused' || !OFFERS.some((offer) => offer.planId === planId)) {
+      if (outcome === 'pending') {
+        throw createBillingError('PURCHASE_PENDING', `The payment for "${planId}" is pending`);
+      }
+      if (outcome === 'refused' || getTierIndex(planId) < 0 || !UUID_PATTERN.test(workspaceId)) {
         throw createBillingError('PURCHASE_REFUSED', `The purchase of "${planId}" was refused`);
+      }
+      // The App Store defers a downgrade, and does not sell the active plan again.
+      if (getTierIndex(planId) <= getTierIndex(subscription.planId)) {
+        return subscription;
       }
 
       const productId = `com.tercet.crm.${planId}`;

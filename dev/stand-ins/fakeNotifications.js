@@ -1,3 +1,6 @@
+// notifee's limit on Android.
+const MAX_REMINDER_COUNT = 50;
+
 /** Keeps notifications in `state`. `pressNotification` simulates a tap on one. */
 export function createFakeNotifications() {
   const pressListeners = new Set();
@@ -20,7 +23,11 @@ export function createFakeNotifications() {
     cancelReminders,
     getPermissionStatus: async () => state.permissionStatus,
     listReminderIds: async () => state.reminders.map((reminder) => reminder.id),
-    getInitialPress: async () => state.initialPress,
+    async getInitialPress() {
+      const { initialPress } = state;
+      state.initialPress = null;
+      return initialPress;
+    },
     async requestPermission() {
       state.permissionStatus = state.permissionAnswer;
       return state.permissionStatus;
@@ -30,7 +37,18 @@ export function createFakeNotifications() {
       state.shownNotifications.push(notification);
     },
     async scheduleReminder(reminder) {
-      state.reminders = [...state.reminders.filter(({ id }) => id !== reminder.id), reminder];
+      if (reminder.timestamp <= Date.now()) {
+        return;
+      }
+      if (!Number.isFinite(reminder.timestamp)) {
+        throw new Error(`timestamp must be a number, received ${reminder.timestamp}`);
+      }
+
+      const otherReminders = state.reminders.filter(({ id }) => id !== reminder.id);
+      if (otherReminders.length >= MAX_REMINDER_COUNT) {
+        throw new Error(`At most ${MAX_REMINDER_COUNT} reminders can be scheduled`);
+      }
+      state.reminders = [...otherReminders, reminder];
     },
     async cancelAllNotifications() {
       state.shownNotifications = [];

@@ -1,4 +1,7 @@
-/** `outcome` is the answer to the next prompts: "confirmed", "cancelled" or "failed". */
+/**
+ * `outcome` is the answer to the next prompts: "confirmed", "cancelled" or "failed". A null `method`
+ * is a phone without a screen lock, which confirms nobody.
+ */
 export function createFakeDeviceLock() {
   const deviceLock = {
     method: 'faceId',
@@ -6,7 +9,7 @@ export function createFakeDeviceLock() {
     isPreviewHidden: false,
 
     getUnlockMethod: async () => deviceLock.method,
-    authenticateUser: async () => deviceLock.outcome,
+    authenticateUser: async () => (deviceLock.method ? deviceLock.outcome : 'failed'),
     setPreviewHidden(isHidden) {
       deviceLock.isPreviewHidden = isHidden;
     },
