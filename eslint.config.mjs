@@ -116,6 +116,12 @@ const NATIVE_ONLY_IMPORTS = [
   'react-native-webview',
 ].map((name) => ({ name, message: 'Use the adapter from usePlatform().' }));
 
+const STATUS_BAR_IMPORT = {
+  name: 'react-native',
+  importNames: ['StatusBar'],
+  message: "It has no effect with the iOS 27 SDK. Use the navigator's statusBarStyle.",
+};
+
 const PAPER_IMPORTS = {
   name: 'react-native-paper',
   allowImportNames: [
@@ -210,7 +216,7 @@ export default [
       'import/no-restricted-paths': ['error', { zones: DEPENDENCY_ZONES }],
       'no-restricted-imports': [
         'error',
-        { paths: [...NATIVE_ONLY_IMPORTS, ...BARREL_IMPORTS, PAPER_IMPORTS] },
+        { paths: [...NATIVE_ONLY_IMPORTS, ...BARREL_IMPORTS, PAPER_IMPORTS, STATUS_BAR_IMPORT] },
       ],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
       'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_PHONES, ...ROUTE_NAME_LITERALS],

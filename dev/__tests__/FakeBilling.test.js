@@ -20,7 +20,9 @@ test.each([
   const billing = createFakeBilling();
   billing.setOutcome(outcome);
 
-  await expect(billing.purchase('team', WORKSPACE_ID)).rejects.toMatchObject({ code: expectedCode });
+  await expect(billing.purchase('team', WORKSPACE_ID)).rejects.toMatchObject({
+    code: expectedCode,
+  });
 });
 
 test.each(['getPlan', 'restore'])('rejects %s while the store is unreachable', async (method) => {
