@@ -119,6 +119,20 @@ test('leaves movements after `until` out', async () => {
   });
 });
 
+test('pages the start by amount although larger opportunities were added since', async () => {
+  const client = await createAdminClient();
+  const createOpportunities = (amounts) =>
+    Promise.all(amounts.map((amount) => createOpportunityFixture(client, { amount })));
+  await createOpportunities(['10.00', '30.00', '20.00']);
+  await queryWorkspace(client, 'DELETE FROM pipeline_movements WHERE workspace_id = $workspaceId');
+  await createOpportunities(['700.00', '800.00', '900.00']);
+
+  const query = { part: 'start', limit: 1 };
+  const { records } = await readAllPages(client, 'pipeline-review/opportunities', query);
+
+  expect(records.map(({ amount }) => amount)).toEqual(['30.00', '20.00', '10.00']);
+});
+
 test('names a deleted opportunity', async () => {
   const entries = await admin.getData('/pipeline-review/opportunities', { since, part: 'removed' });
 

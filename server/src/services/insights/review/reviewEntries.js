@@ -9,10 +9,24 @@ import {
   resolveReviewScope,
 } from './reviewScope.js';
 
+/**
+ * Subtracts the later movements from the current amounts. Of the opportunities without such a
+ * movement, it reads only the largest, as many as can reach the page.
+ */
 function buildOpenAmountsSql(laterMovementSql) {
-  return `SELECT id, amount FROM opportunities WHERE ${OPEN_IN_SCOPE_SQL}
+  const currentAmountsSql = `SELECT id, amount FROM opportunities WHERE ${OPEN_IN_SCOPE_SQL}`;
+  return `WITH later_movements AS (
+      SELECT opportunity_id, amount FROM ${MOVEMENTS_IN_SCOPE_SQL} AND ${laterMovementSql}
+    ), moved_opportunities AS (
+      ${currentAmountsSql} AND id = ANY(ARRAY(SELECT opportunity_id FROM later_movements))
+    )
+    SELECT * FROM moved_opportunities
+    UNION (
+      ${currentAmountsSql} ORDER BY amount DESC, id
+      LIMIT (SELECT count(*) FROM moved_opportunities) + $offset + $rowLimit
+    )
     UNION ALL
-    SELECT opportunity_id, -amount FROM ${MOVEMENTS_IN_SCOPE_SQL} AND ${laterMovementSql}`;
+    SELECT opportunity_id, -amount FROM later_movements`;
 }
 
 const MOVED_AMOUNTS_SQL = `
