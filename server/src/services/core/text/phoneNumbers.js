@@ -11,19 +11,29 @@ const NUMBER_PATTERN = /[+＋]?[\s(]*\p{Nd}[^a-z#,;]*/iu;
 // A spreadsheet's "4.42079E+11" has lost its last digits.
 const EXPONENT_PATTERN = /\de\+\d/i;
 
-/**
- * Reads a phone number as people write it, without guessing a country.
- * @returns {{ text: string, nationalNumber: string, callingCode: string | null } | null} `text` is
- *   the value to store. Null when `input` holds no phone number.
- */
-export function readPhoneNumber(input) {
+/** Returns the `text` to store and its dialable `number`, or null when `input` holds no number. */
+export function extractPhoneNumber(input) {
   const text = (input ?? '').trim().replace(LABEL_PATTERN, '');
   const [numberText = ''] = text.match(NUMBER_PATTERN) ?? [];
   const number = parseIncompletePhoneNumber(numberText.normalize('NFKC'));
   if (number.replace('+', '').length < MIN_DIGIT_COUNT || EXPONENT_PATTERN.test(text)) {
     return null;
   }
+  return { text, number };
+}
 
+/**
+ * Reads a phone number as people write it, without guessing a country.
+ * @returns {{ text: string, nationalNumber: string, callingCode: string | null } | null} `text` is
+ *   the value to store. Null when `input` holds no phone number.
+ */
+export function readPhoneNumber(input) {
+  const phoneNumber = extractPhoneNumber(input);
+  if (!phoneNumber) {
+    return null;
+  }
+
+  const { text, number } = phoneNumber;
   const internationalNumber = parsePhoneNumberFromString(number.replace(/^00/, '+'));
   return {
     text,

@@ -1,5 +1,5 @@
 import { partition, pick } from 'es-toolkit';
-import { readPhoneNumber } from '../../core/text/phoneNumbers.js';
+import { extractPhoneNumber } from '../../core/text/phoneNumbers.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { MULTI_VALUE_SEPARATOR, splitListItems } from '../../core/text/spreadsheetText.js';
 import { addError } from '../importRows/entryIssues.js';
@@ -35,7 +35,7 @@ function splitEmails(text) {
 
 function normalizePhones(texts) {
   return texts
-    .map((text) => readPhoneNumber(text)?.text ?? text.trim())
+    .map((text) => extractPhoneNumber(text)?.text ?? text.trim())
     .filter((text) => !isMissingValue(text));
 }
 
