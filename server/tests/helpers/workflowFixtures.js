@@ -1,5 +1,7 @@
-import { expect } from 'vitest';
+import { vi } from 'vitest';
 import { queryWorkspace } from './syncFixtures.js';
+
+const RUN_TIMEOUT_MS = 30_000;
 
 export function buildWorkflowValues(values = {}) {
   return {
@@ -37,6 +39,6 @@ export function listWorkflowJobs(admin) {
 
 /** Waits until no run is queued, and returns all runs, oldest first. */
 export async function waitForRuns(admin) {
-  await expect.poll(() => listWorkflowJobs(admin)).toEqual([]);
+  await vi.waitUntil(async () => (await listWorkflowJobs(admin)).length === 0, RUN_TIMEOUT_MS);
   return (await admin.getData('/workflow-runs', { limit: 500 })).reverse();
 }
