@@ -14,6 +14,8 @@ export const CONNECTION_TIMEOUT_MS = 15_000;
 // PostgreSQL's own timeout comes first, unless the connection is silent.
 const CLIENT_TIMEOUT_MARGIN_MS = 5000;
 
+const EXTENDED_TIMEOUT_MS = Math.max(30 * 60_000, settings.databaseTimeoutMs);
+
 const CLIENT_OPTIONS = {
   stream: createDatabaseSocket,
   connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -44,7 +46,10 @@ async function configureSession(client) {
 export const sequelize = new Sequelize(settings.databaseUrl, {
   dialectModule: { ...pg, Client: PreparedStatementClient },
   dialectOptions: { ...CLIENT_OPTIONS },
-  hooks: { afterConnect: configureSession },
+  hooks: {
+    afterConnect: configureSession,
+    afterPoolAcquire: (client) => (client.queryTimeoutMs = CLIENT_OPTIONS.query_timeout),
+  },
   logging: false,
   pool: {
     max: settings.databasePoolSize,
@@ -54,13 +59,23 @@ export const sequelize = new Sequelize(settings.databaseUrl, {
   define: { underscored: true, timestamps: false },
 });
 
+/** For a transaction whose duration grows with its data. The timeouts revert when it ends. */
+export async function extendTimeouts({ transaction }) {
+  transaction.connection.queryTimeoutMs = EXTENDED_TIMEOUT_MS + CLIENT_TIMEOUT_MARGIN_MS;
+  await sequelize.query(
+    `SET LOCAL statement_timeout = ${EXTENDED_TIMEOUT_MS};
+     SET LOCAL idle_in_transaction_session_timeout = ${EXTENDED_TIMEOUT_MS}`,
+    { transaction },
+  );
+}
+
 /** Creates a node-postgres pool for a library that cannot use Sequelize's. */
-export function createConnectionPool({ max, searchPath = 'DEFAULT' }) {
+export function createConnectionPool({ searchPath = 'DEFAULT', ...poolOptions }) {
   const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection failed');
   const pool = new pg.Pool({
     ...CLIENT_OPTIONS,
+    ...poolOptions,
     connectionString: settings.databaseUrl,
-    max,
     async onConnect(client) {
       // An "error" event without a listener would end the process when PostgreSQL restarts.
       client.on('error', logConnectionError);

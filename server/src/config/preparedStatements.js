@@ -9,10 +9,13 @@ export function registerPreparedStatement(sql) {
   }
 }
 
-/** node-postgres prepares a statement that has a name, and Sequelize has no option to pass one. */
+/** node-postgres takes a name, which prepares a statement, and a timeout. Sequelize passes neither. */
 export class PreparedStatementClient extends pg.Client {
+  queryTimeoutMs;
+
   query(query, ...otherArguments) {
-    const name = statementNamesBySql.get(query);
-    return super.query(name ? { name, text: query } : query, ...otherArguments);
+    const config =
+      typeof query === 'string' ? { name: statementNamesBySql.get(query), text: query } : query;
+    return super.query({ ...config, query_timeout: this.queryTimeoutMs }, ...otherArguments);
   }
 }

@@ -1,57 +1,40 @@
-import {
-  createPostgresBackend,
-  DEFAULT_SCHEMA,
-  DelayedError,
-  Queue,
-  setDefaultBackendFactory,
-} from 'bullmq';
-import { createConnectionPool } from '../config/database.js';
+import { DelayedError, Queue, setDefaultBackendFactory } from 'bullmq';
 import { logger } from '../config/logger.js';
+import { SharedQueueConnection } from './queueConnection.js';
 import { getCurrentRound, getTenantKey, reserveRounds } from './roundRobin.js';
 
 export const SCHEDULE_QUEUE_NAME = 'schedules';
-
-// Each worker holds one pooled connection for LISTEN; these are for all other statements.
-const SHARED_CONNECTION_COUNT = 4;
 
 // A finished job is removed so that its id can be enqueued again; its row holds the outcome.
 const DEFAULT_JOB_OPTIONS = { removeOnComplete: true, removeOnFail: true };
 
 const DEFAULT_TIME_SLICE_MS = 2000;
 
-setDefaultBackendFactory(createPostgresBackend);
-
 const queuesByName = new Map();
 const enqueueBuffersByKey = new Map();
-let connectionPool;
+let sharedConnection;
 let isShuttingDown = false;
 
 export async function openQueues(queueDefinitions) {
   const definitions = [...queueDefinitions, { name: SCHEDULE_QUEUE_NAME }];
-  connectionPool = createConnectionPool({
-    max: definitions.length + SHARED_CONNECTION_COUNT,
-    // BullMQ sets its schema only on a pool that it creates itself.
-    searchPath: DEFAULT_SCHEMA,
-  });
-  // Every queue and every worker adds its own listeners to the pool.
-  connectionPool.setMaxListeners(0);
+  sharedConnection = new SharedQueueConnection();
+  await sharedConnection.waitUntilReady();
+  setDefaultBackendFactory(sharedConnection.createBackend);
 
   for (const { name, jobOptions } of definitions) {
     const queue = new Queue(name, {
-      connection: connectionPool,
+      connection: sharedConnection.pool,
       defaultJobOptions: { ...DEFAULT_JOB_OPTIONS, ...jobOptions },
     });
     queue.on('error', (error) => logger.warn({ err: error, queueName: name }, 'Queue error'));
     queuesByName.set(name, queue);
-    // Queues that start together would each open a connection.
-    await queue.waitUntilReady();
   }
 }
 
 export async function closeQueues() {
   await waitForPendingEnqueues();
   await Promise.all([...queuesByName.values()].map((queue) => queue.close()));
-  await connectionPool.end();
+  await sharedConnection.end();
 }
 
 export function getQueue(queueName) {
@@ -63,7 +46,7 @@ export function listQueues() {
 }
 
 export function getQueueConnection() {
-  return connectionPool;
+  return sharedConnection.pool;
 }
 
 /** @param {{ row: object, jobOptions?: object }[]} entries The jobs of one workspace, in order. */

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { extendTimeouts } from '../../src/config/database.js';
 import { isTransientDatabaseError } from '../../src/errors.js';
 import { getQueueConnection } from '../../src/queues/jobQueue.js';
 import { queryRows, runInTransaction } from '../../src/services/core/records/transactions.js';
@@ -12,6 +13,25 @@ test.each([
   ['queue', async () => (await getQueueConnection().query(TIMEOUTS_SQL)).rows],
 ])('a connection of the %s pool has timeouts', async (_poolName, readTimeouts) => {
   expect(await readTimeouts()).toEqual([{ statement: '1min', idleTransaction: '1min' }]);
+});
+
+test('a transaction can extend its timeouts', async () => {
+  const timeouts = await runInTransaction({}, async (context) => {
+    await extendTimeouts(context);
+    return queryRows(context, TIMEOUTS_SQL);
+  });
+
+  expect(timeouts).toEqual([{ statement: '30min', idleTransaction: '30min' }]);
+});
+
+test("a connection's own timeout replaces the pool's", async () => {
+  const pendingResult = runInTransaction({}, (context) => {
+    const { connection } = context.transaction;
+    connection.queryTimeoutMs = 1;
+    return queryRows(context, 'SELECT pg_sleep(1)').finally(() => (connection.queryTimeoutMs = null));
+  });
+
+  await expect(pendingResult).rejects.toThrow('Query read timeout');
 });
 
 test('a statement timeout is a transient error', async () => {

@@ -10,7 +10,7 @@ async function countPreparedStatements(context, sqlFragment) {
   const [{ statementCount }] = await queryRows(
     context,
     `SELECT count(*)::integer AS "statementCount" FROM pg_prepared_statements
-     WHERE statement LIKE $pattern`,
+     WHERE statement LIKE $pattern AND statement NOT LIKE '%FOR UPDATE'`,
     { pattern: `%${sqlFragment}%` },
   );
   return statementCount;

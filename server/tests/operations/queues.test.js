@@ -8,6 +8,7 @@ import {
   isPostponement,
 } from '../../src/queues/jobQueue.js';
 import { sweepQueue } from '../../src/queues/sweep.js';
+import { queryRows } from '../../src/services/core/records/transactions.js';
 import {
   MAIL_QUEUE_NAME,
   URGENT_MAIL_QUEUE_NAME,
@@ -165,4 +166,11 @@ test('a request does not wait for its enqueue', async () => {
   const response = await postMessage(admin, 'ticket', ticket);
 
   expect(response.ok).toBe(true);
+});
+
+test('all workers of a process listen on one connection', async () => {
+  const sql = `SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND pid <> pg_backend_pid() AND query ~ 'LISTEN bullmq_jobs'`;
+
+  await expect.poll(() => queryRows({}, sql)).toHaveLength(1);
 });

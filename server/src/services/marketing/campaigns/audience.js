@@ -1,3 +1,4 @@
+import { extendTimeouts } from '../../../config/database.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
@@ -57,6 +58,7 @@ export async function describeAudience(context, segment) {
 
 /** Fixes the audience, one row an address. Returns `{ recipientCount, skippedCount }`. */
 export async function insertRecipients(context, campaign) {
+  await extendTimeouts(context);
   const { peopleSql, parameters } = await buildPeopleQuery(context, campaign.segment);
   // An address has at most one lead and one contact, so each aggregate picks the one known value.
   const [counts] = await queryRows(

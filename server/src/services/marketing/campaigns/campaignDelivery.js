@@ -1,5 +1,5 @@
 import { delay, partition } from 'es-toolkit';
-import { sequelize } from '../../../config/database.js';
+import { extendTimeouts, sequelize } from '../../../config/database.js';
 import { settings } from '../../../config/settings.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { findRecordByKey } from '../../core/records/recordStore.js';
@@ -23,9 +23,9 @@ const TIME_SLICE_MS = 2000;
  */
 function runWithRelayLock(callback) {
   return sequelize.transaction(async (transaction) => {
-    // This transaction is idle while the relay takes a batch, for which it has ten minutes.
-    await queryRows({ transaction }, "SET LOCAL idle_in_transaction_session_timeout = '25min'");
     await queryRows({ transaction }, "SELECT pg_advisory_xact_lock(hashtext('campaign-relay'))");
+    // This transaction is idle while the relay takes a batch, for which it has ten minutes.
+    await extendTimeouts({ transaction });
     return callback();
   });
 }

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { extendTimeouts } from '../../../config/database.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { listSchemaProperties } from '../../core/records/contractSchemas.js';
@@ -78,6 +79,7 @@ export async function findQueuedRecipients(context, campaignId, limit) {
 
 /** Returns the number of matching recipients, without reading them back. */
 async function updateRecipients({ workspaceId, transaction }, condition, values) {
+  await extendTimeouts({ transaction });
   const [recipientCount] = await CampaignRecipient.update(
     { ...values, deferredAt: null, nextAttemptAt: null },
     { where: { workspaceId, ...condition }, transaction },

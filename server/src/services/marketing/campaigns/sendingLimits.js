@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
+import { extendTimeouts } from '../../../config/database.js';
 import { Workspace } from '../../../models/Workspace.js';
 import { queryRows } from '../../core/records/transactions.js';
 import {
@@ -19,6 +20,7 @@ const MAX_COMPLAINT_RATE = 0.001;
 
 /** Queues the waiting recipients that today's quota takes. Returns `{ waitingCount, resumesAt }`. */
 export async function releaseWaitingRecipients(context, campaign) {
+  await extendTimeouts(context);
   const releasedCount = await consumeAvailableCampaignQuota(context, campaign.waitingCount);
   await queryRows(
     context,
