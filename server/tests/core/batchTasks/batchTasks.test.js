@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { BULK_BATCH_SIZE } from '../../../src/services/core/records/transactions.js';
-import { createAdminClient } from '../../helpers/accountFixtures.js';
+import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import {
   finishBatchTasks,
   insertOpportunities,
@@ -9,9 +9,9 @@ import {
   MULTI_BATCH_ROW_COUNT,
   pauseBatchTasks,
 } from '../../helpers/batchTaskFixtures.js';
-import { createContactFixture } from '../../helpers/salesFixtures.js';
+import { createContactFixture, createLeadFixture } from '../../helpers/salesFixtures.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
-import { submitCommand } from '../../helpers/ticketFixtures.js';
+import { createTicketFixture, submitCommand } from '../../helpers/ticketFixtures.js';
 
 const EXPECTED_SIZES = [BULK_BATCH_SIZE, 1];
 
@@ -42,6 +42,30 @@ async function createLargeContact(values) {
   const [stage] = await admin.getData('/stages');
   await insertOpportunities(admin, { contactId: contact.id, stageId: stage.id });
   return contact;
+}
+
+async function createLargeLead(values) {
+  const lead = await createLeadFixture(admin, values);
+  await queryWorkspace(
+    admin,
+    `INSERT INTO activities (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, at)
+     SELECT $workspaceId, gen_random_uuid(), 'lead', $id, $ownerId, 'call', now()
+     FROM generate_series(1, $rowCount)`,
+    { id: lead.id, ownerId: lead.ownerId, rowCount: MULTI_BATCH_ROW_COUNT },
+  );
+  return lead;
+}
+
+async function createLargeTicket() {
+  const ticket = await createTicketFixture(admin);
+  await queryWorkspace(
+    admin,
+    `INSERT INTO ticket_messages (workspace_id, id, ticket_id, direction, body, at)
+     SELECT $workspaceId, gen_random_uuid(), $id, 'internal', 'Checked', now()
+     FROM generate_series(1, $rowCount)`,
+    { id: ticket.id, rowCount: MULTI_BATCH_ROW_COUNT },
+  );
+  return ticket;
 }
 
 function submitMerge(entityName, survivor, duplicate) {
@@ -108,4 +132,52 @@ test('follows a survivor that is merged before the job runs', async () => {
 
   const sizes = await listFinalSizes('contacts', 'company_id', lastSurvivor.id);
   expect(sum(sizes)).toBe(MULTI_BATCH_ROW_COUNT);
+});
+
+test("moves a merged ticket's messages", async () => {
+  const survivor = await createTicketFixture(admin);
+
+  await submitMerge('ticket-merges', survivor, await createLargeTicket());
+
+  const sizes = await listFinalSizes('ticket_messages', 'direction', 'internal');
+  expect(sizes).toHaveLength(2);
+  expect(sum(sizes)).toBe(MULTI_BATCH_ROW_COUNT);
+  expect(await admin.getData('/tickets')).toMatchObject([{ id: survivor.id }]);
+});
+
+describe('a lead merge that a job finishes', () => {
+  let survivor;
+  let duplicate;
+
+  beforeEach(async () => {
+    survivor = await createLeadFixture(admin);
+    duplicate = await createLargeLead({ email: 'priya@example.com' });
+    await pauseBatchTasks();
+    await submitMerge('lead-merges', survivor, duplicate);
+  });
+
+  test("gives every activity to the survivor's latest owner", async () => {
+    const { member } = await addMemberClient(admin, 'rep');
+
+    await admin.updateRecord('leads', survivor, { ownerId: member.id });
+
+    await finishBatchTasks(admin);
+    const groups = await queryWorkspace(
+      admin,
+      `SELECT parent_id AS "parentId", parent_owner_id AS "ownerId", count(*)::integer
+       FROM activities WHERE workspace_id = $workspaceId AND kind = 'call' GROUP BY 1, 2`,
+    );
+    expect(groups).toEqual([
+      { parentId: survivor.id, ownerId: member.id, count: MULTI_BATCH_ROW_COUNT },
+    ]);
+  });
+
+  test('keeps the survivor when the remaining duplicate is deleted', async () => {
+    await admin.submitDelete('leads', duplicate);
+
+    await finishBatchTasks(admin);
+    expect(await admin.getData('/leads')).toMatchObject([
+      { id: survivor.id, email: duplicate.email },
+    ]);
+  });
 });

@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+import { Transaction } from 'sequelize';
 import { RecordAlias } from '../../../models/RecordAlias.js';
 import { queueBatchTask } from '../batchTasks/batchTasks.js';
 import { findEntity } from '../records/entityRegistry.js';
@@ -21,28 +23,37 @@ export const MERGE_TASK = {
     const entity = findEntity(entityName);
     await findRecord(context, entity.model, { id: duplicateId }, { lock: true });
     const alias = await findRecord(context, RecordAlias, { id: duplicateId }, { lock: true });
-    const survivor = alias && (await findRecord(context, entity.model, { id: alias.recordId }));
+    const options = { lock: Transaction.LOCK.SHARE };
+    const survivor =
+      alias && (await findRecord(context, entity.model, { id: alias.recordId }, options));
 
     if (!survivor) {
       // After the survivor's deletion, the duplicate stays with the records that it still has.
       await deleteRecords(context, RecordAlias, { id: duplicateId });
       return false;
     }
+    if (entity.ownerField) {
+      // The moved rows keep the duplicate's owner, and the survivor can have been reassigned.
+      const values = pick(survivor, [entity.ownerField]);
+      await updateRecords(context, entity.model, { id: duplicateId }, values);
+    }
     return advanceMerge(context, { entity, survivorId: survivor.id, duplicateId });
   },
 };
 
 /**
- * Like replaceDuplicate, for a record to which any number of others can belong. With more than one
- * batch of them, the duplicate remains until a job has moved the rest.
- * @param {object} blankUniqueValues Frees the remaining duplicate's unique values for the survivor.
+ * Gives the duplicate's records to the survivor, deletes the duplicate and returns the survivor.
+ * With more than one batch of them, the duplicate remains until a job has moved the rest.
+ * @param {object} [blankUniqueValues] Frees the remaining duplicate's unique values for the survivor.
  */
-export async function replaceDuplicateInBatches(context, merge, blankUniqueValues) {
+export async function replaceDuplicate(context, merge, blankUniqueValues) {
   const { entity, survivor } = merge;
   const duplicateId = merge.duplicate.id;
 
   if (await advanceMerge(context, { entity, survivorId: survivor.id, duplicateId })) {
-    await updateRecords(context, entity.model, { id: duplicateId }, blankUniqueValues);
+    if (blankUniqueValues) {
+      await updateRecords(context, entity.model, { id: duplicateId }, blankUniqueValues);
+    }
     await queueBatchTask(context, MERGE_TASK, { entityName: entity.name, duplicateId });
   }
   return redirectToSurvivor(context, entity.model, merge);

@@ -16,6 +16,9 @@ export const PERSON_NOTE_FIELDS = [
   'tags',
 ];
 
+/** A workspace's leads, and its contacts, cannot share an address. */
+export const BLANK_EMAIL_VALUES = { email: null, otherEmails: [] };
+
 /** Keeps the link to a company only together with that company's text. */
 function selectCompanyValues(merge) {
   const source = selectSourceRecord(merge, 'company');

@@ -5,13 +5,12 @@ import { listCustomFields } from '../customFields/customFields.js';
 import { listEmails, listPhones } from '../people/personAddresses.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
 import { getFieldValue, mergeNestedChanges } from '../records/fieldEdits.js';
-import { deleteRecords, findRecords, getRecord, updateRecords } from '../records/recordStore.js';
+import { findRecords, getRecord, updateRecords } from '../records/recordStore.js';
 import { addRecordAlias } from '../sync/recordAliases.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import { assertNotErased } from '../records/erasedRecords.js';
 import { normalizeTags } from '../records/normalization.js';
 import { loadReferencedRecords } from '../records/referencedRecords.js';
-import { moveReferences } from './recordReferences.js';
 
 /**
  * @typedef {object} Merge
@@ -99,13 +98,6 @@ export async function redirectToSurvivor(context, model, merge) {
     },
   );
   return record;
-}
-
-/** Gives the duplicate's history to the survivor, deletes the duplicate and returns the survivor. */
-export async function replaceDuplicate(context, model, merge) {
-  await moveReferences(context, model, merge);
-  await deleteRecords(context, model, { id: merge.duplicate.id });
-  return redirectToSurvivor(context, model, merge);
 }
 
 function listDiscardedValues({ survivor, duplicate }, mergedRecord, fieldPath) {

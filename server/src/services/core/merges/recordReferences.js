@@ -1,6 +1,5 @@
 import { uniq } from 'es-toolkit';
 import { DataTypes, Op } from 'sequelize';
-import { findEntityByModel } from '../records/entityRegistry.js';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 import {
   buildReferenceCondition,
@@ -18,8 +17,11 @@ async function moveIdReference(context, reference, { survivorId, duplicateId }, 
     const survivorRows = await findRecords(context, model, { [field]: survivorId }, options);
     where[uniqueWith] = { [Op.notIn]: survivorRows.map((row) => row[uniqueWith]) };
   }
-  if (limit && 'id' in model.getAttributes()) {
+  if ('id' in model.getAttributes()) {
     const rows = await findRecords(context, model, where, { attributes: ['id'], limit });
+    if (rows.length === 0) {
+      return 0;
+    }
     where.id = rows.map((row) => row.id);
   }
   return (await updateRecords(context, model, where, { [field]: survivorId })).length;
@@ -45,16 +47,6 @@ function moveReference(context, reference, move, limit) {
   return isIdField
     ? moveIdReference(context, reference, move, limit)
     : moveNestedReference(context, reference, move, limit);
-}
-
-/** Points every declared reference to the duplicate at the survivor. */
-export async function moveReferences(context, model, { survivor, duplicate }) {
-  const entity = findEntityByModel(model);
-  const move = { entity, survivorId: survivor.id, duplicateId: duplicate.id };
-
-  for (const reference of listReferencesTo(entity)) {
-    await moveReference(context, reference, move);
-  }
 }
 
 /**

@@ -5,6 +5,7 @@ import { resolveFormerOptions } from '../customFields/formerOptions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
 import { assertNotErased } from '../records/erasedRecords.js';
 import { addFieldEdits } from '../records/fieldEdits.js';
+import { findRecordByKey } from '../records/recordStore.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { restoreRecord } from '../trash/restoration.js';
 import { isRecordDeleted } from './changeFeed.js';
@@ -85,10 +86,12 @@ async function applyCreate(context, entity, item) {
   }
 }
 
-async function applyDelete(context, entity, { payload }) {
+async function applyDelete(context, entity, { payload, alias }) {
   assertPermission(context, entity.permissions.delete);
 
-  const record = await lockTargetRecord(context, entity, payload.id);
+  // A large merge deletes its duplicate later. Deleting the duplicate must not reach the survivor.
+  const mergedDuplicate = alias && (await findRecordByKey(context, entity.model, { id: alias.id }));
+  const record = !mergedDuplicate && (await lockTargetRecord(context, entity, payload.id));
   if (record) {
     await entity.operations.delete(context, record, payload);
   }

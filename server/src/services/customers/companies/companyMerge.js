@@ -1,6 +1,6 @@
 import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
-import { replaceDuplicateInBatches } from '../../core/merges/batchedMerge.js';
+import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
 import {
   addMergeNote,
   combineSetValues,
@@ -22,7 +22,7 @@ export async function mergeCompanies(context, payload) {
     return merge.survivor;
   }
 
-  const survivor = await replaceDuplicateInBatches(context, merge, { domain: null });
+  const survivor = await replaceDuplicate(context, merge, { domain: null });
   const values = { ...selectValues(merge, COMPANY_FIELDS), ...combineSetValues(merge) };
   const changes = pickChangedValues(survivor, values);
   const company = await saveRecordChanges(context, Company, survivor, changes);

@@ -1,7 +1,7 @@
 import { Contact } from '../../../models/Contact.js';
 import { pickChangedValues, saveRecordChanges } from '../../core/records/recordStore.js';
-import { replaceDuplicateInBatches } from '../../core/merges/batchedMerge.js';
-import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
+import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
+import { BLANK_EMAIL_VALUES, PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
 import { addMergeNote, lockMergeRecords, selectValues } from '../../core/merges/recordMerge.js';
 import { combineSourceLeads } from '../../core/timeline/sourceLeads.js';
 
@@ -11,10 +11,7 @@ export async function mergeContacts(context, payload) {
     return merge.survivor;
   }
 
-  const survivor = await replaceDuplicateInBatches(context, merge, {
-    email: null,
-    otherEmails: [],
-  });
+  const survivor = await replaceDuplicate(context, merge, BLANK_EMAIL_VALUES);
   const values = {
     ...selectValues(merge, ['name']),
     ...selectPersonValues(merge),

@@ -2,7 +2,8 @@ import { sortBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { Opportunity } from '../../../models/Opportunity.js';
 import { StageChange } from '../../../models/StageChange.js';
-import { addMergeNote, lockMergeRecords, replaceDuplicate } from '../../core/merges/recordMerge.js';
+import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
+import { addMergeNote, lockMergeRecords } from '../../core/merges/recordMerge.js';
 import { deleteRecords, updateRecords } from '../../core/records/recordStore.js';
 import { mergeCompanies } from '../../customers/companies/companyMerge.js';
 import { mergeContacts } from '../../customers/contacts/contactMerge.js';
@@ -18,7 +19,7 @@ async function mergeOpportunities(context, payload) {
   // Reassigning the duplicate first gives its activities and open tasks to the final owner.
   await updateRecords(context, Opportunity, { id: duplicate.id }, { ownerId: survivor.ownerId });
   await deleteRecords(context, StageChange, { opportunityId: duplicate.id });
-  const opportunity = await replaceDuplicate(context, Opportunity, merge);
+  const opportunity = await replaceDuplicate(context, merge);
   await addMergeNote(context, merge, opportunity, { fields: ['title', 'amount', 'closeDate'] });
 }
 

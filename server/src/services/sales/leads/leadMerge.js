@@ -5,11 +5,11 @@ import { recordAssignment } from './leadAssignment.js';
 import { assertLeadIdentifiable } from './leadCreation.js';
 import { saveScoredChanges } from './leads.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
-import { PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
+import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
+import { BLANK_EMAIL_VALUES, PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
 import {
   addMergeNote,
   lockMergeRecords,
-  replaceDuplicate,
   selectSourceRecord,
   selectValues,
 } from '../../core/merges/recordMerge.js';
@@ -51,7 +51,7 @@ export async function mergeLeads(context, payload) {
 
   // Reassigning the duplicate first gives its activities and open tasks to the final owner.
   await updateRecords(context, Lead, { id: merge.duplicate.id }, { ownerId: values.ownerId });
-  const survivor = await replaceDuplicate(context, Lead, merge);
+  const survivor = await replaceDuplicate(context, merge, BLANK_EMAIL_VALUES);
   const lead = await saveScoredChanges(context, survivor, pickChangedValues(survivor, values));
 
   if (lead.ownerId !== survivor.ownerId) {

@@ -3,11 +3,11 @@ import { Contact } from '../../../models/Contact.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
+import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
 import {
   addMergeNote,
   combineSetValues,
   lockMergeRecords,
-  replaceDuplicate,
   selectValues,
 } from '../../core/merges/recordMerge.js';
 import {
@@ -96,11 +96,11 @@ async function combineParticipants(context, { survivor, duplicate }) {
 }
 
 /** The newest email holds the participants of the next reply. */
-async function saveParticipants(context, ticket, participants) {
+async function saveParticipants(context, { survivor, duplicate }, participants) {
   const message = await findRecord(
     context,
     TicketMessage,
-    { ticketId: ticket.id, direction: ['in', 'out'] },
+    { ticketId: [survivor.id, duplicate.id], direction: ['in', 'out'] },
     { order: [['at', 'DESC']] },
   );
   if (message) {
@@ -116,8 +116,8 @@ export async function mergeTickets(context, payload) {
 
   const participants = await combineParticipants(context, merge);
   const deletedSurvey = await deleteSecondSurvey(context, merge);
-  const survivor = await replaceDuplicate(context, Ticket, merge);
-  await saveParticipants(context, survivor, participants);
+  const survivor = await replaceDuplicate(context, merge);
+  await saveParticipants(context, merge, participants);
 
   const changes = pickChangedValues(survivor, combineValues(merge));
   const ticket = await saveRecordChanges(context, Ticket, survivor, changes);
