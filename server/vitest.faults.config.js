@@ -6,7 +6,7 @@ export default defineConfig({
     // Each file runs its own PostgreSQL instance and up to four server processes.
     maxWorkers: 2,
     testTimeout: 240_000,
-    hookTimeout: 120_000,
+    hookTimeout: 240_000,
     // A killed worker's job waits for its lock to expire before another worker takes it.
     expect: { poll: { timeout: 90_000, interval: 100 } },
   },

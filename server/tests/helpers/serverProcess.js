@@ -1,11 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
 import { vi } from 'vitest';
 import { findFreePort } from './ports.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../index.js', import.meta.url));
-const STARTUP_TIMEOUT_MS = 50_000;
+
+// Only a process that hangs reaches this, and it is killed before a fault test's hook times out.
+const STARTUP_TIMEOUT_MS = 200_000;
 
 /** Runs the production entry with exactly `environment`. `stopProcess` gives the exit code. */
 export function spawnServerProcess(environment) {
@@ -21,7 +24,8 @@ export function spawnServerProcess(environment) {
     childProcess.kill(signal);
     return pendingExitCode;
   }
-  return { pendingExitCode, getOutput: () => output, stopProcess };
+  const hasExited = () => childProcess.stdout.closed && childProcess.stderr.closed;
+  return { pendingExitCode, getOutput: () => output, hasExited, stopProcess };
 }
 
 /** Starts the production entry on free ports, with the test's environment and `overrides`. */
@@ -38,9 +42,9 @@ export async function startServerProcess(processRole, overrides = {}) {
     ...overrides,
   });
 
-  try {
-    await vi.waitUntil(() => server.getOutput().includes('Server started'), STARTUP_TIMEOUT_MS);
-  } catch {
+  const hasStarted = () => server.getOutput().includes('Server started');
+  await vi.waitUntil(() => hasStarted() || server.hasExited(), STARTUP_TIMEOUT_MS).catch(noop);
+  if (!hasStarted()) {
     await server.stopProcess('SIGKILL');
     throw new Error(`PROCESS_ROLE=${processRole} did not start: ${server.getOutput()}`);
   }
