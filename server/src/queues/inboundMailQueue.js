@@ -1,4 +1,5 @@
 import { isTransientDatabaseError } from '../errors.js';
+import { ServerBusyError } from '../services/core/concurrency/fairSemaphore.js';
 import {
   findQueuedInboundMails,
   INBOUND_MAIL_QUEUE_NAME,
@@ -14,7 +15,8 @@ async function handleJob(job) {
   try {
     await processInboundMail(job.data);
   } catch (error) {
-    if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT && !isTransientDatabaseError(error)) {
+    const isTransient = isTransientDatabaseError(error) || error instanceof ServerBusyError;
+    if (job.attemptsMade + 1 === MAX_ATTEMPT_COUNT && !isTransient) {
       await recoverInboundMail(job.data).catch(() => markInboundMailFailed(job.data, error));
     }
     throw error;

@@ -14,8 +14,9 @@ import {
 } from '../../../src/services/core/files/transfers.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
-import { receiveMail } from '../../helpers/mailFixtures.js';
+import { receiveMail, sendMessageFixture } from '../../helpers/mailFixtures.js';
 import { baseUrl } from '../../helpers/testServer.js';
+import { createTicketFixture } from '../../helpers/ticketFixtures.js';
 
 const PART_HEADER =
   '--part\r\nContent-Disposition: form-data; name="file"; filename="a.bin"\r\n\r\n';
@@ -86,6 +87,15 @@ test('a mailed file of several slices keeps its bytes', async () => {
 
   const [message] = await admin.getData('/ticket-messages');
   expect((await downloadFile(message.attachments[0])).equals(content)).toBe(true);
+});
+
+test.each([0, 2 * SLICE_BYTE_COUNT + 1])('a reply sends a file of %i bytes', async (size) => {
+  const { id } = await uploadFile(admin, randomBytes(size));
+  const ticket = await createTicketFixture(admin);
+
+  const { mail } = await sendMessageFixture(admin, 'ticket', ticket, { attachmentIds: [id] });
+
+  expect(mail.attachments).toEqual([{ filename: 'file.bin', size }]);
 });
 
 test('stalled uploads do not block another workspace, and end when their clients disconnect', async () => {

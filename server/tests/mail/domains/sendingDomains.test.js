@@ -170,6 +170,21 @@ describe('a verified domain', () => {
     expect(mail.replyTo.address).toMatch(/^replies-/);
   });
 
+  test('signs a reply whose file exceeds what Nodemailer buffers in memory', async () => {
+    const size = 2 * 1024 * 1024;
+    const { id } = await readData(
+      admin.http.post('/attachments').attach('file', Buffer.alloc(size), 'plan.bin'),
+    );
+    const ticket = await createTicketFixture(admin);
+
+    const { mail } = await sendMessageFixture(admin, 'ticket', ticket, { attachmentIds: [id] });
+
+    expect(mail).toMatchObject({
+      attachments: [{ size }],
+      headerLines: { 'dkim-signature': expect.stringContaining(`d=${domain}`) },
+    });
+  });
+
   test('signs a campaign', async () => {
     const [lead] = await createAudience(admin, 1);
 

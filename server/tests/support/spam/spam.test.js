@@ -84,7 +84,8 @@ test('undoing restores the ticket with its messages and files, and unblocks the 
   expect(await admin.getData('/ticket-messages')).toMatchObject(
     messages.map((message) => omit(message, ['version'])),
   );
-  expect((await admin.http.get(`/attachments/${attachment.id}`)).status).toBe(200);
+  const download = await admin.http.get(`/attachments/${attachment.id}`).responseType('blob');
+  expect(download.body.toString()).toBe('Buy');
   expect(await admin.getData('/blocked-senders')).toEqual([]);
 });
 

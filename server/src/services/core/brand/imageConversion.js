@@ -1,7 +1,7 @@
 import { ValidationError } from '../../../errors.js';
 
 const INPUT_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
-const MAX_INPUT_PIXEL_COUNT = 64_000_000;
+export const MAX_INPUT_PIXEL_COUNT = 64_000_000;
 const CONVERSION_TIMEOUT_SECONDS = 20;
 
 // Twice the width of an email, and the width that the social networks ask for.

@@ -1,8 +1,10 @@
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
 import { attachUploads, WORKSPACE_PARENT_ENTITY } from '../files/attachments.js';
-import { deleteRecords, findRecord, getRecord, updateRecords } from '../records/recordStore.js';
+import { convertStoredImage } from '../files/photos.js';
+import { deleteRecords, findRecord, updateRecords } from '../records/recordStore.js';
 import { findSystemContextBySlug } from '../workspaces/workspaceLookup.js';
+import { MAX_INPUT_PIXEL_COUNT } from './imageConversion.js';
 
 const LOGO_FORMATS = ['png', 'jpeg', 'webp'];
 const LOGO_BOUNDS = { width: 720, height: 240, fit: 'inside', withoutEnlargement: true };
@@ -11,7 +13,7 @@ const LOGO_BOUNDS = { width: 720, height: 240, fit: 'inside', withoutEnlargement
 async function convertLogo(content) {
   const { default: sharp } = await import('sharp');
   try {
-    const image = sharp(content);
+    const image = sharp(content, { limitInputPixels: MAX_INPUT_PIXEL_COUNT });
     const { format } = await image.metadata();
     if (!LOGO_FORMATS.includes(format)) {
       throw new TypeError(`format is "${format}"`);
@@ -35,7 +37,7 @@ export async function replaceLogo(context, logoId) {
 
   if (logoId) {
     await attachUploads(context, { parentEntity: WORKSPACE_PARENT_ENTITY, parentId }, [logoId]);
-    const content = await convertLogo((await getRecord(context, Attachment, logoId)).content);
+    const content = await convertStoredImage(context, logoId, convertLogo);
     const values = {
       content,
       size: content.length,

@@ -15,7 +15,7 @@ import {
   getRecord,
   updateRecords,
 } from '../records/recordStore.js';
-import { getContentSize, loadContent, readContentSlices } from './fileContents.js';
+import { getContentSize, readContentSlices } from './fileContents.js';
 
 /**
  * The record whose visibility, merge and deletion an attachment follows.
@@ -124,16 +124,12 @@ export async function attachUploads(context, parent, attachmentIds) {
 }
 
 /**
- * Returns the attachments with their content, oldest first. It checks no permission.
+ * Returns the metadata of the attachments, oldest first. It checks no permission.
  * @param {AttachmentParent} parent
  */
-export async function loadAttachments(context, parent) {
+export function listAttachments(context, parent) {
   const options = { attributes: METADATA_FIELDS, order: ['createdAt'] };
-  const attachments = await findRecords(context, Attachment, parent, options);
-  for (const attachment of attachments) {
-    attachment.content = await loadContent(context, Attachment, attachment.id);
-  }
-  return attachments;
+  return findRecords(context, Attachment, parent, options);
 }
 
 async function isAttachmentVisible(context, { parentEntity, parentId, byMemberId }) {

@@ -40,3 +40,15 @@ export async function loadContent(context, model, id) {
   }
   return content;
 }
+
+/**
+ * Copies inside PostgreSQL.
+ * @param {{ model: object, id: string }} source
+ * @param {{ model: object, id: string }} target
+ */
+export async function copyContent(context, source, target) {
+  const sql = `UPDATE ${target.model.tableName} SET content = (
+      SELECT content FROM ${source.model.tableName} WHERE workspace_id = $workspaceId AND id = $sourceId
+    ) WHERE workspace_id = $workspaceId AND id = $targetId`;
+  await queryPreparedRows(context, sql, { sourceId: source.id, targetId: target.id });
+}

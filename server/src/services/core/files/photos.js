@@ -12,7 +12,6 @@ const MAX_EDGE_PIXEL_COUNT = 2048;
 const UNSUPPORTED_PHOTO_PATTERN =
   /(^image\/(x-adobe-)?|\.)(hei[cf]|hif|avif|dng|tiff?)(-sequence)?$/i;
 
-// One photo at a time is in memory.
 const conversionMutex = new Mutex();
 
 function assertPhotoFormatSupported({ fileName, contentType }) {
@@ -41,17 +40,23 @@ async function convertPhoto(content) {
     .toBuffer();
 }
 
-async function convertStoredPhoto(context, id) {
+/** Calls `convertContent` with the attachment's content, for one image of the process at a time. */
+export async function convertStoredImage(context, id, convertContent) {
   await conversionMutex.acquire();
   try {
-    const content = await loadContent(context, Attachment, id);
-    return await convertPhoto(content).catch((error) => {
-      logger.warn({ attachmentId: id, reason: error.message }, 'Cannot decode an image');
-      return null;
-    });
+    return await convertContent(await loadContent(context, Attachment, id));
   } finally {
     conversionMutex.release();
   }
+}
+
+function convertStoredPhoto(context, id) {
+  return convertStoredImage(context, id, (content) =>
+    convertPhoto(content).catch((error) => {
+      logger.warn({ attachmentId: id, reason: error.message }, 'Cannot decode an image');
+      return null;
+    }),
+  );
 }
 
 /**

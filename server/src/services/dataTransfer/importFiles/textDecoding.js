@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { buildUnsupportedFileError, MAX_FILE_BYTES } from './fileLimits.js';
@@ -37,8 +38,15 @@ const DETECTION_OPTIONS = {
 const AMBIGUOUS_NAMES = ['cp1250', 'cp1253', 'cp1254', 'cp1257'];
 const MIN_CONFIDENCE = 0.08;
 
+const UTF8_SAMPLE_BYTE_COUNT = 64 * 1024;
+
+/** jschardet takes seconds for a large file. Valid UTF-8 can only be binary or UTF-16 instead. */
+function selectSample(buffer) {
+  return isUtf8(buffer) ? Buffer.from(buffer.toString('utf8', 0, UTF8_SAMPLE_BYTE_COUNT)) : buffer;
+}
+
 function detectEncoding(buffer) {
-  const { encoding, confidence } = chardet.detect(buffer, DETECTION_OPTIONS);
+  const { encoding, confidence } = chardet.detect(selectSample(buffer), DETECTION_OPTIONS);
   const isAmbiguous = AMBIGUOUS_NAMES.includes(encoding) && confidence < MIN_CONFIDENCE;
   return isAmbiguous ? 'windows-1252' : ENCODING_BY_DETECTED_NAME[encoding];
 }
@@ -48,5 +56,7 @@ export function decodeText(buffer, encoding = detectEncoding(buffer)) {
   if (!encoding) {
     throw buildUnsupportedFileError();
   }
-  return { text: iconv.decode(buffer, encoding), isUnicode: encoding.startsWith('utf') };
+  // iconv-lite's UTF-8 decoder makes a second copy of the text.
+  const text = encoding === 'utf-8' ? buffer.toString() : iconv.decode(buffer, encoding);
+  return { text, isUnicode: encoding.startsWith('utf') };
 }

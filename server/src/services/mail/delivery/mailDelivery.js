@@ -1,7 +1,10 @@
+import { Readable } from 'node:stream';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { Attachment } from '../../../models/Attachment.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { createSystemActor } from '../../core/access/actors.js';
-import { loadAttachments } from '../../core/files/attachments.js';
+import { listAttachments } from '../../core/files/attachments.js';
+import { readContentSlices } from '../../core/files/fileContents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { buildDelivery, saveDeliveries } from '../messages/messageDeliveries.js';
@@ -27,31 +30,36 @@ function findMailContext({ workspaceId }) {
     : { actor: createSystemActor('mail') };
 }
 
-async function loadMailAttachments(context, mail) {
+async function listMailAttachments(context, mail) {
   const parentId = getMessageId(mail);
   if (!parentId) {
     return [];
   }
 
   const parentEntity = mail.ticketMessageId ? 'ticket-messages' : 'activities';
-  const attachments = await loadAttachments(context, { parentEntity, parentId });
-  return attachments.map(({ fileName, contentType, content }) => ({
-    filename: fileName,
-    contentType,
-    content,
-  }));
+  return listAttachments(context, { parentEntity, parentId });
+}
+
+function openAttachment(context, attachment) {
+  const slices = readContentSlices(context, Attachment, attachment);
+  return {
+    filename: attachment.fileName,
+    contentType: attachment.contentType,
+    content: Readable.from(slices, { objectMode: false }),
+  };
 }
 
 /** The headers name every recipient, and the envelope only those who still lack the message. */
 async function sendToPendingRecipients(context, mail, mailTransport) {
   const envelope = getEnvelope(mail.message);
   const sender = await resolveSender(context, mail.message.from);
-  const message = {
+  const attachments = await listMailAttachments(context, mail);
+
+  return sendToRelay(context, mailTransport, sender, () => ({
     ...mail.message,
     envelope: { from: envelope.from, to: mail.deferredRecipients ?? envelope.to },
-    attachments: await loadMailAttachments(context, mail),
-  };
-  return sendToRelay(context, mailTransport, sender, () => message);
+    attachments: attachments.map((attachment) => openAttachment(context, attachment)),
+  }));
 }
 
 function getRecipientStatus(mail, failure, now) {

@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import { findUsableDomain, getSigningKey } from '../domains/sendingDomains.js';
 import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
 
@@ -11,8 +12,12 @@ import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
 
 const SENDING_MAILBOXES = ['support', 'replies'];
 
-// Some relays, such as Amazon SES, replace these headers, which would break the signature.
-const UNSIGNED_HEADER_NAMES = 'message-id:date';
+const DKIM_OPTIONS = {
+  // Some relays, such as Amazon SES, replace these headers, which would break the signature.
+  skipFields: 'message-id:date',
+  // The signature precedes the body, so a large body waits in a temporary file.
+  cacheDir: tmpdir(),
+};
 
 /** @returns {Sender} */
 export function buildSupportSender(workspace) {
@@ -55,6 +60,6 @@ export async function resolveSender(context, { name, address, memberAddress }) {
   return {
     from: { name, address: isMemberOnDomain ? memberAddress : supportAddress },
     replyTo: { name, address },
-    dkim: { ...getSigningKey(context, sendingDomain), skipFields: UNSIGNED_HEADER_NAMES },
+    dkim: { ...getSigningKey(context, sendingDomain), ...DKIM_OPTIONS },
   };
 }

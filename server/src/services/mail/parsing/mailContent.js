@@ -1,4 +1,6 @@
 import { extname } from 'node:path';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { uniq } from 'es-toolkit';
 import mimeTypes from 'mime-types';
 import { toStorableText } from '../../core/records/normalization.js';
@@ -23,6 +25,7 @@ import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
 const MAX_BODY_LENGTH = 100_000;
 const MAX_ATTACHMENT_COUNT = 100;
 const MAX_HEADER_BYTE_COUNT = 256 * 1024;
+const PARSER_CHUNK_BYTE_COUNT = 256 * 1024;
 
 const PARSER_OPTIONS = {
   keepDeliveryStatus: true,
@@ -67,9 +70,17 @@ function listAddresses(addressHeader) {
   return uniq(listPeople(addressHeader).map(({ address }) => address));
 }
 
+/** Yields to the event loop after each chunk, because parsing 25 MB blocks it for about a second. */
+async function* generateChunks(rawMail) {
+  for (let offset = 0; offset < rawMail.length; offset += PARSER_CHUNK_BYTE_COUNT) {
+    yield rawMail.subarray(offset, offset + PARSER_CHUNK_BYTE_COUNT);
+    await setImmediate();
+  }
+}
+
 async function decodeMime(rawMail) {
   const { simpleParser } = await import('mailparser');
-  const source = await simpleParser(rawMail, PARSER_OPTIONS);
+  const source = await simpleParser(Readable.from(generateChunks(rawMail)), PARSER_OPTIONS);
   const { text, hasOmissions } = await readText(source);
   const hasExcessAttachments = source.attachments.length > MAX_ATTACHMENT_COUNT;
 

@@ -9,6 +9,7 @@ import { SpamRecord } from '../../../models/SpamRecord.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
+import { copyContent } from '../../core/files/fileContents.js';
 import {
   findRecord,
   findRecordByEmail,
@@ -23,19 +24,28 @@ import {
 // Each model follows those that it refers to.
 const CHILD_MODELS = [TicketMessage, OutgoingMail, Survey, Activity, Attachment];
 
+const WITHOUT_CONTENT = { attributes: { exclude: ['content'] } };
+
 async function listIds(context, model, where) {
   const rows = await findRecords(context, model, where, { attributes: ['id'] });
   return rows.map((row) => row.id);
 }
 
-/** Copies the ticket, its contact and its children, one row at a time because files can be large. */
+async function archiveRow(context, heldMailId, model, id) {
+  const fields = await getRecord(context, model, id, WITHOUT_CONTENT);
+  const { tableName } = model;
+  const spamRecord = await insertRecord(context, SpamRecord, { heldMailId, tableName, fields });
+  if (model === Attachment) {
+    await copyContent(context, { model, id }, { model: SpamRecord, id: spamRecord.id });
+  }
+}
+
+/** Copies the ticket, its contact and its children, one row at a time because a row can be large. */
 export async function archiveTicket(context, heldMailId, ticket) {
   async function archiveRows(model, where) {
     const ids = await listIds(context, model, where);
     for (const id of ids) {
-      const { content = null, ...fields } = await getRecord(context, model, id);
-      const { tableName } = model;
-      await insertRecord(context, SpamRecord, { heldMailId, tableName, fields, content });
+      await archiveRow(context, heldMailId, model, id);
     }
     return ids;
   }
@@ -72,6 +82,16 @@ async function restoreContact(context, contact) {
   );
 }
 
+async function restoreRow(context, model, spamRecordId) {
+  const { fields } = await getRecord(context, SpamRecord, spamRecordId, WITHOUT_CONTENT);
+  if (model !== Attachment) {
+    await insertRecord(context, model, fields);
+    return;
+  }
+  await insertRecord(context, model, { ...fields, content: Buffer.alloc(0) });
+  await copyContent(context, { model: SpamRecord, id: spamRecordId }, { model, id: fields.id });
+}
+
 export async function restoreTicket(context, heldMailId) {
   const loadFields = async ({ tableName }) =>
     (await findRecord(context, SpamRecord, { heldMailId, tableName })).fields;
@@ -82,8 +102,7 @@ export async function restoreTicket(context, heldMailId) {
   for (const model of CHILD_MODELS) {
     const { tableName } = model;
     for (const id of await listIds(context, SpamRecord, { heldMailId, tableName })) {
-      const { fields, content } = await getRecord(context, SpamRecord, id);
-      await insertRecord(context, model, content ? { ...fields, content } : fields);
+      await restoreRow(context, model, id);
     }
   }
 }
