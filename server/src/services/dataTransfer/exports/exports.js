@@ -16,8 +16,9 @@ import { loadReferencedRecords } from '../../core/records/referencedRecords.js';
 import { listExportColumns } from './exportColumns.js';
 import { loadSuppressionLookup } from '../../mail/suppressions/bulkSuppressions.js';
 
-// Formatting a page blocks the event loop, and so delays each statement of other requests.
+// Formatting a page blocks the event loop, so pages shrink once another workspace is active.
 const PAGE_SIZE = 100;
+const CONTENDED_PAGE_SIZE = 50;
 
 // Before a page, another workspace's request in progress gets this long to finish.
 const CONTENTION_DELAY_MS = 20;
@@ -56,12 +57,14 @@ async function* generateRows(context, { model, references = [] }, query, columns
   yield columns.map((column) => column.header);
 
   let referencedRecords;
+  let pageSize = PAGE_SIZE;
   async function readPage(position) {
     if (isPoolUsedByOtherWorkspace(context)) {
+      pageSize = CONTENDED_PAGE_SIZE;
       await delay(CONTENTION_DELAY_MS);
     }
 
-    const page = await findPage(context, model, { ...query, position, limit: PAGE_SIZE });
+    const page = await findPage(context, model, { ...query, position, limit: pageSize });
     referencedRecords = await loadReferencedRecords(
       context,
       references,
