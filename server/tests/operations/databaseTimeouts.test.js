@@ -28,7 +28,9 @@ test("a connection's own timeout replaces the pool's", async () => {
   const pendingResult = runInTransaction({}, (context) => {
     const { connection } = context.transaction;
     connection.queryTimeoutMs = 1;
-    return queryRows(context, 'SELECT pg_sleep(1)').finally(() => (connection.queryTimeoutMs = null));
+    return queryRows(context, 'SELECT pg_sleep(1)').finally(
+      () => (connection.queryTimeoutMs = null),
+    );
   });
 
   await expect(pendingResult).rejects.toThrow('Query read timeout');

@@ -1,7 +1,11 @@
 import { Contact } from '../../../models/Contact.js';
 import { pickChangedValues, saveRecordChanges } from '../../core/records/recordStore.js';
 import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
-import { BLANK_EMAIL_VALUES, PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
+import {
+  BLANK_EMAIL_VALUES,
+  PERSON_NOTE_FIELDS,
+  selectPersonValues,
+} from '../../core/merges/personMerge.js';
 import { addMergeNote, lockMergeRecords, selectValues } from '../../core/merges/recordMerge.js';
 import { combineSourceLeads } from '../../core/timeline/sourceLeads.js';
 

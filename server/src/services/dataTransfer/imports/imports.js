@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { pick, Semaphore } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors.js';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
@@ -10,6 +11,7 @@ import { assertPermission, hasPermission } from '../../core/access/permissions.j
 import { recordAuditEvent } from '../../core/history/auditEvents.js';
 import { parseImportFile } from '../importFiles/parseImportFile.js';
 import { assertStorageAvailable } from '../../core/limits/storageQuota.js';
+import { deleteRowsInBatches } from '../../core/records/bulkDeletion.js';
 import { assertMatchesSchema, listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { truncateName } from '../../core/records/normalization.js';
 import {
@@ -120,6 +122,8 @@ async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fi
   const importId = generateRecordId();
   const fields = await listImportFields(context, entity);
 
+  // The transaction is idle while the thread reads a workbook, which can take minutes.
+  await extendTimeouts(context);
   const parsedFile = await parseImportFile(
     content,
     {
@@ -228,8 +232,8 @@ export function undoImport(requestContext, id) {
   });
 }
 
-export async function deleteExpiredDrafts() {
-  await Import.destroy({
-    where: { state: 'draft', createdAt: { [Op.lt]: subHours(new Date(), DRAFT_TTL_HOURS) } },
+export function deleteExpiredDrafts() {
+  return deleteRowsInBatches('imports', "state = 'draft' AND created_at < $expiredBefore", {
+    expiredBefore: subHours(new Date(), DRAFT_TTL_HOURS),
   });
 }

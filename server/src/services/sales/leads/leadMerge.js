@@ -6,7 +6,11 @@ import { assertLeadIdentifiable } from './leadCreation.js';
 import { saveScoredChanges } from './leads.js';
 import { findRecord, pickChangedValues, updateRecords } from '../../core/records/recordStore.js';
 import { replaceDuplicate } from '../../core/merges/batchedMerge.js';
-import { BLANK_EMAIL_VALUES, PERSON_NOTE_FIELDS, selectPersonValues } from '../../core/merges/personMerge.js';
+import {
+  BLANK_EMAIL_VALUES,
+  PERSON_NOTE_FIELDS,
+  selectPersonValues,
+} from '../../core/merges/personMerge.js';
 import {
   addMergeNote,
   lockMergeRecords,
