@@ -14,6 +14,7 @@ schemas:
       - relay_refused
       - relay_unavailable
       - limit_reached
+      - suppressed
       - null
   RecipientDeliveries:
     description: >-

@@ -1,12 +1,14 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
+import { OutgoingMail } from '../../../src/models/OutgoingMail.js';
 import { getQueue } from '../../../src/queues/jobQueue.js';
 import {
   findDueSequences,
   SEQUENCE_QUEUE_NAME,
 } from '../../../src/services/automation/sequences/sequenceJobs.js';
 import { runSequenceBatch } from '../../../src/services/automation/sequences/stepExecution.js';
+import { deliverMail } from '../../../src/services/mail/delivery/mailDelivery.js';
 import {
   addMemberClient,
   createAdminClient,
@@ -29,7 +31,7 @@ import {
   THREE_EMAIL_STEPS,
   WAIT_STEP,
 } from '../../helpers/sequenceFixtures.js';
-import { mailRecorder } from '../../helpers/testServer.js';
+import { dependencies, mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
 
@@ -119,19 +121,36 @@ describe('an email step', () => {
     expect(await getEnrollment(admin, lead)).toMatchObject({ status: 'active', stepResults: [] });
     expect(await listEmailActivities()).toEqual([]);
   });
+});
 
-  test('starts no wait while the relay defers it', async () => {
+describe('an email that the relay defers', () => {
+  let lead;
+
+  beforeEach(async () => {
     const sequence = await createSequenceFixture(admin);
-    const lead = await createAddressedLead(admin);
+    lead = await createAddressedLead(admin);
     mailRecorder.refuseRecipient(lead.email, 451, 'Try again later');
-    onTestFinished(() => mailRecorder.acceptRecipient(lead.email));
     await submitEnrollment(admin, sequence, lead);
-
     await runSequenceBatch(sequence);
 
+    return () => mailRecorder.acceptRecipient(lead.email);
+  });
+
+  test('starts no wait', async () => {
     expect(await getEnrollment(admin, lead)).toMatchObject({
       stepResults: [{ outcome: 'queued' }],
       nextStepAt: null,
+    });
+  });
+
+  test('is cancelled after its address is suppressed', async () => {
+    await admin.createRecord('suppressions', { email: lead.email });
+    const mail = await OutgoingMail.findOne({ where: { workspaceId: admin.workspace.id } });
+
+    await deliverMail(mail.id, dependencies.mailTransport);
+
+    expect(await admin.getData(`/activities/${mail.activityId}`)).toMatchObject({
+      recipientDeliveries: [{ status: 'failed', reason: 'suppressed' }],
     });
   });
 });

@@ -49,7 +49,8 @@ function getDeliveryOutcome({ deliveryStatus, recipientDeliveries }) {
   if (deliveryStatus !== 'failed') {
     return deliveryStatus;
   }
-  return isRelayFailure(recipientDeliveries[0]) ? 'failed' : 'bounced';
+  const [delivery] = recipientDeliveries;
+  return isRelayFailure(delivery) || delivery.reason === 'suppressed' ? 'failed' : 'bounced';
 }
 
 /** The next step counts from the time an email left, which a relay outage can delay. */

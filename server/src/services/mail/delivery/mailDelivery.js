@@ -11,13 +11,15 @@ import { buildDelivery, saveDeliveries } from '../messages/messageDeliveries.js'
 import { findMessage } from '../messages/messageStore.js';
 import { getEnvelope } from '../outgoing/outgoingMail.js';
 import { resolveSender } from '../outgoing/senders.js';
-import { suppressEmail } from '../suppressions/suppressions.js';
+import { isPersonSuppressed, suppressEmail } from '../suppressions/suppressions.js';
 import { isHardBounce } from './deliveryFailures.js';
 import { sendToRelay } from './relay.js';
 import { getNextAttemptTime, hasRetryPeriodEnded } from './retrySchedule.js';
 
 // Mail without a workspace holds a code, which has expired by this time.
 const CODE_RETRY_PERIOD_MS = 30 * millisecondsInMinute;
+
+const SUPPRESSION_FAILURE = { reason: 'suppressed', isPermanent: true, response: null };
 
 /** Returns the id of the ticket message or activity that `mail` delivers; null for account mail. */
 function getMessageId(mail) {
@@ -49,9 +51,23 @@ function openAttachment(context, attachment) {
   };
 }
 
+/** Mail with an unsubscribe link has one recipient, who can opt out while it is queued. */
+async function isRecipientSuppressed(context, message) {
+  if (!message.headers?.['List-Unsubscribe']) {
+    return false;
+  }
+  const [email] = getEnvelope(message).to;
+  return isPersonSuppressed(context, { email, otherEmails: [] });
+}
+
 /** The headers name every recipient, and the envelope only those who still lack the message. */
 async function sendToPendingRecipients(context, mail, mailTransport) {
   const envelope = getEnvelope(mail.message);
+  if (await isRecipientSuppressed(context, mail.message)) {
+    const results = envelope.to.map((address) => ({ address, failure: SUPPRESSION_FAILURE }));
+    return { results, relayMessageId: null };
+  }
+
   const sender = await resolveSender(context, mail.message.from);
   const attachments = await listMailAttachments(context, mail);
 
