@@ -4,6 +4,7 @@ import {
   addApiKeyClient,
   addMemberClient,
   createAdminClient,
+  FIXTURE_PASSWORD,
 } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { createCompanyFixture } from '../../helpers/companyFixtures.js';
@@ -200,4 +201,15 @@ test.each([
   const events = await listEvents({ before });
 
   expect(events.map(({ recordTitle }) => recordTitle)).toEqual(expectedTitles);
+});
+
+test('sign-ins lose their device and IP address when the account is deleted', async () => {
+  const rep = await addMemberClient(admin, 'rep');
+  const details = { device: 'Pixel 9', ipAddress: '203.0.113.7' };
+  await recordAccountEvent({}, rep.user.id, 'sign_in', details);
+
+  await readData(rep.http.post('/me/delete').send({ password: FIXTURE_PASSWORD }));
+
+  const event = await getLatestEvent({ memberId: rep.member.id, op: 'sign_in' });
+  expect(event.changes).toEqual([]);
 });

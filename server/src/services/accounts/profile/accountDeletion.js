@@ -1,5 +1,6 @@
 import { ConflictError } from '../../../errors.js';
 import { User } from '../../../models/User.js';
+import { clearAccountEventClients } from '../../core/history/auditEvents.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { listUserWorkspaces } from '../../core/workspaces/memberLookup.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
@@ -56,6 +57,7 @@ async function deleteUser(user, twoStepCode, client) {
      WHERE (workspace_id, member_id) IN (SELECT workspace_id, id FROM members WHERE user_id = $userId)`,
     { userId },
   );
+  await clearAccountEventClients({}, userId);
   await updateUserMemberships(userId, { active: false, userId: null, email: '' });
   await runInTransaction({}, async (context) => {
     await endAllSessions(context, userId);

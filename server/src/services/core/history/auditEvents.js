@@ -56,3 +56,14 @@ export async function recordAccountEvent({ transaction }, userId, op, details = 
     { userId, op, details: JSON.stringify(details) },
   );
 }
+
+/** Removes the devices and IP addresses from a user's account events. The events stay. */
+export async function clearAccountEventClients({ transaction }, userId) {
+  await queryRows(
+    { transaction },
+    `UPDATE history_entries SET new_values = new_values - $fields::text[]
+     WHERE (workspace_id, record_id) IN (SELECT workspace_id, id FROM members WHERE user_id = $userId)
+       AND new_values ?| $fields::text[]`,
+    { userId, fields: ['device', 'ipAddress'] },
+  );
+}
