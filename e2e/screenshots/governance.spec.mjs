@@ -90,9 +90,9 @@ test('an export and an erasure', async ({ page }) => {
   await captureScreen(page, 'governance/privacy-requests');
 
   await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
-  await openTab(page, 'Leads');
-  await getText(page, 'Erased person').click();
+  await pressButton(page, /^Audit log/);
+  await pressButton(page, /Lead added by/);
+  await pressSheetButton(page, 'Open lead');
   await expect(getText(page, /data was erased on/)).toBeVisible();
   await captureScreen(page, 'governance/erased-lead');
 

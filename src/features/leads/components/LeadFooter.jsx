@@ -44,16 +44,13 @@ export function LeadFooter({ lead, leadActions: { advanceLead, disqualifyLead, r
         tone="neutral"
         label={t('disqualify.action')}
         onPress={() => disqualifyLead(lead)}
-        style={lead.erasedAt ? layoutStyles.fill : undefined}
       />
-      {!lead.erasedAt && (
-        <Button
-          label={t('convert.action')}
-          trailingIcon={ArrowRight}
-          onPress={startConversion}
-          style={layoutStyles.fill}
-        />
-      )}
+      <Button
+        label={t('convert.action')}
+        trailingIcon={ArrowRight}
+        onPress={startConversion}
+        style={layoutStyles.fill}
+      />
     </Row>
   );
 }

@@ -22,7 +22,7 @@ function LeadDetail({ lead, onRefresh }) {
   const leadActions = useLeadActions();
   const headerActions = useLeadDetailHeader(lead, leadActions);
   const isConverted = lead.status === 'converted';
-  const hasFooter = leadActions.canEdit && !isConverted;
+  const hasFooter = leadActions.canEdit && !isConverted && !lead.erasedAt;
 
   return (
     <Screen

@@ -16,6 +16,7 @@ import { TicketMessage } from '../../../models/TicketMessage.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
 import { ERASED_PERSON_NAME } from '../../core/records/erasedRecords.js';
 import { ERASED_EMAIL_DOMAIN } from '../../mail/suppressions/erasedAddresses.js';
+import { OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
 import { ERASED_TEXT } from './redaction.js';
 
 const MESSAGE_FIELDS = ['body', 'mail', 'attachments', 'deliveryError', 'recipientDeliveries'];
@@ -35,6 +36,14 @@ function redactMessage({ body, attachments }, { redactor }) {
     body: body && redactor.redactSharedText(body),
     attachments: attachments.filter(({ fileName }) => !redactor.isMentionedIn(fileName)),
   };
+}
+
+/** Nobody can follow up an anonymous lead, so it leaves the lists of open work. */
+function eraseLead({ status }, { erasedAt }) {
+  const values = { ...findEntity('leads').erasedValues, erasedAt };
+  return OPEN_LEAD_STATUSES.includes(status)
+    ? { ...values, status: 'disqualified', disqualifyReason: 'Data erased' }
+    : values;
 }
 
 function eraseActivity(activity) {
@@ -105,7 +114,7 @@ export const RECORD_TABLES = [
       'customFields',
       'scoreBreakdown',
     ],
-    eraseOwnRow: (_lead, { erasedAt }) => ({ ...findEntity('leads').erasedValues, erasedAt }),
+    eraseOwnRow: eraseLead,
   },
   {
     model: Contact,

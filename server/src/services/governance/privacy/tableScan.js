@@ -51,7 +51,10 @@ function listKeyFields({ primaryKeyAttributes }) {
   return without(primaryKeyAttributes, 'workspaceId');
 }
 
-/** No index finds a mention, so every row of the workspace is read, a page at a time. */
+/**
+ * No index finds a mention, so PostgreSQL reads every row of the workspace, a page at a time. It
+ * returns only the candidates, and the last row of a full page.
+ */
 function readPage(context, table, { person, redactor }, lastKey) {
   const { model, pageSize = DEFAULT_PAGE_SIZE } = table;
   const keyFields = listKeyFields(model);
@@ -60,15 +63,19 @@ function readPage(context, table, { person, redactor }, lastKey) {
 
   return queryRows(
     context,
-    `SELECT ${keyFields.map((field, index) => `${keyColumns[index]} AS "${field}"`)},
-       (${buildOwnRowSql(table)}) IS TRUE AS "isOwn",
-       (${buildSearchSql(table)}) IS TRUE AS "hasSearchTerm"
-     FROM (
-       SELECT * FROM ${model.tableName}
-       WHERE workspace_id = $workspaceId AND ${lastKey ? `(${keyColumns}) > (${keyParameters})` : 'true'}
-       ORDER BY ${keyColumns} LIMIT ${pageSize}
-     ) AS page
-     ORDER BY ${keyColumns}`,
+    `SELECT * FROM (
+       SELECT ${keyFields.map((field, index) => `${keyColumns[index]} AS "${field}"`)},
+         (${buildOwnRowSql(table)}) IS TRUE AS "isOwn",
+         (${buildSearchSql(table)}) IS TRUE AS "hasSearchTerm",
+         row_number() OVER (ORDER BY ${keyColumns} ROWS CURRENT ROW) = ${pageSize} AS "endsPage"
+       FROM (
+         SELECT * FROM ${model.tableName}
+         WHERE workspace_id = $workspaceId AND ${lastKey ? `(${keyColumns}) > (${keyParameters})` : 'true'}
+         ORDER BY ${keyColumns} LIMIT ${pageSize}
+       ) AS page
+     ) AS results
+     WHERE "isOwn" OR "hasSearchTerm" OR "endsPage"
+     ORDER BY ${keyFields.map((field) => `"${field}"`)}`,
     {
       ...lastKey,
       ...pick(person, ['recordIds', 'emails']),
@@ -103,15 +110,14 @@ async function* loadMatches(context, table, { redactor }, candidates) {
  *   `lastKey` is null for the last page.
  */
 export async function scanTablePage(context, table, subject, previousKey) {
-  const { model, pageSize = DEFAULT_PAGE_SIZE } = table;
-  const page = await readPage(context, table, subject, previousKey);
-  const candidates = page
+  const rows = await readPage(context, table, subject, previousKey);
+  const candidates = rows
     .filter(({ isOwn, hasSearchTerm }) => isOwn || hasSearchTerm)
     .slice(0, MAX_CANDIDATE_COUNT);
-  const lastRow = candidates[MAX_CANDIDATE_COUNT - 1] ?? page[pageSize - 1];
+  const lastRow = candidates[MAX_CANDIDATE_COUNT - 1] ?? rows.find(({ endsPage }) => endsPage);
 
   return {
     matches: loadMatches(context, table, subject, candidates),
-    lastKey: lastRow ? pick(lastRow, listKeyFields(model)) : null,
+    lastKey: lastRow ? pick(lastRow, listKeyFields(table.model)) : null,
   };
 }
