@@ -3,18 +3,31 @@ import { logger } from '../config/logger.js';
 import { ApiError } from '../errors.js';
 import { accessEvents } from '../services/core/access/accessEvents.js';
 import { findWorkspaceClock } from '../services/core/sync/changeTimes.js';
+import { syncStateSemaphore } from '../services/core/sync/pullSemaphores.js';
 import { verifyAccessToken } from '../services/accounts/auth/accessTokens.js';
 import { getMemberContext } from '../services/accounts/auth/authentication.js';
 
 // Bounds how long a socket keeps its subscription when its process misses an access change.
 const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;
 
+// Far below the queue's limit, because a refused pull is repeated and so adds to the load.
+export const MAX_QUEUED_PULL_COUNT = 20;
+
+/** A phone pulls once it is connected, so phones that connect together are admitted gradually. */
+async function waitForAdmission(socket, pacer, workspaceId) {
+  do {
+    await new Promise((resolve) => pacer.scheduleTask(`${workspaceId}:handshakes`, resolve));
+    if (socket.conn.readyState !== 'open') {
+      throw new Error(`Socket "${socket.id}" closed before its admission`);
+    }
+  } while (syncStateSemaphore.getWaiterCount(workspaceId) > MAX_QUEUED_PULL_COUNT);
+}
+
 /** Subscribes the socket to the rooms named by its workspace id and its user id. */
 async function authorizeHandshake(socket, pacer, next) {
   try {
     const claims = verifyAccessToken(socket.handshake.auth.accessToken);
-    // A phone syncs once it is connected, so phones that connect together are admitted gradually.
-    await new Promise((resolve) => pacer.scheduleTask(`${claims.workspaceId}:handshakes`, resolve));
+    await waitForAdmission(socket, pacer, claims.workspaceId);
 
     // The clock is read first: a workspace that then passes the membership check had one.
     socket.data.clock = await findWorkspaceClock(claims.workspaceId);

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+import { MAX_QUEUED_PULL_COUNT } from '../../../src/realtime/socketAccess.js';
+import { syncStateSemaphore } from '../../../src/services/core/sync/pullSemaphores.js';
 import {
   addMemberClient,
   createAdminClient,
@@ -25,6 +36,26 @@ afterAll(() => secondServer.stopProcess());
 beforeEach(async () => {
   admin = await createAdminClient();
   rep = await addMemberClient(admin, 'rep');
+});
+
+test('admits a socket only once few of its workspace’s pulls are queued', async () => {
+  const waiterCounts = [
+    MAX_QUEUED_PULL_COUNT + 2,
+    MAX_QUEUED_PULL_COUNT + 1,
+    MAX_QUEUED_PULL_COUNT,
+  ];
+  const countSpy = vi.spyOn(syncStateSemaphore, 'getWaiterCount');
+  countSpy.mockImplementation(() => waiterCounts.shift());
+  const auth = { accessToken: rep.accessToken };
+  const socket = io(baseUrl, { auth, transports: ['websocket'], forceNew: true });
+  onTestFinished(() => {
+    socket.disconnect();
+    countSpy.mockRestore();
+  });
+
+  await once(socket, 'connect');
+
+  expect(waiterCounts).toEqual([]);
 });
 
 describe.each([
