@@ -140,6 +140,14 @@ describe('an erasure', () => {
     expect(await admin.getData('/sync/state', { scope })).toMatchObject({ resyncRequired: true });
   });
 
+  test("puts the anonymous record first in a phone's working set", async () => {
+    await createLeadFixture(admin, { lastName: 'Berg' });
+
+    await erasePerson(admin, email);
+
+    expect((await admin.getData('/leads', { workingSet: true }))[0].id).toBe(lead.id);
+  });
+
   test('is one anonymous event in the audit log', async () => {
     await erasePerson(admin, email);
 

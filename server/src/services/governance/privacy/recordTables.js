@@ -38,9 +38,14 @@ function redactMessage({ body, attachments }, { redactor }) {
   };
 }
 
+/** `updatedAt` puts the record into each working set, from which a phone learns of the erasure. */
+function buildErasureTimes({ erasedAt }) {
+  return { erasedAt, updatedAt: erasedAt };
+}
+
 /** Nobody can follow up an anonymous lead, so it leaves the lists of open work. */
-function eraseLead({ status }, { erasedAt }) {
-  const values = { ...findEntity('leads').erasedValues, erasedAt };
+function eraseLead({ status }, erasure) {
+  const values = { ...findEntity('leads').erasedValues, ...buildErasureTimes(erasure) };
   return OPEN_LEAD_STATUSES.includes(status)
     ? { ...values, status: 'disqualified', disqualifyReason: 'Data erased' }
     : values;
@@ -121,25 +126,32 @@ export const RECORD_TABLES = [
     label: 'Contact',
     idFields: ['id'],
     textFields: ['company', 'jobTitle', 'address', 'tags', 'customFields'],
-    eraseOwnRow: (_contact, { erasedAt }) => ({ ...findEntity('contacts').erasedValues, erasedAt }),
+    eraseOwnRow: (_contact, erasure) => ({
+      ...findEntity('contacts').erasedValues,
+      ...buildErasureTimes(erasure),
+    }),
   },
   {
     model: Opportunity,
     label: 'Deal',
     idFields: ['id'],
     textFields: ['title', 'lostReason', 'tags', 'customFields', 'participants'],
-    eraseOwnRow: (_opportunity, { erasedAt }) => ({ customFields: {}, externalIds: {}, erasedAt }),
+    eraseOwnRow: (_opportunity, erasure) => ({
+      customFields: {},
+      externalIds: {},
+      ...buildErasureTimes(erasure),
+    }),
   },
   {
     model: Ticket,
     label: 'Ticket',
     idFields: ['id'],
     textFields: ['subject', 'tags', 'customFields'],
-    eraseOwnRow: (_ticket, { erasedAt }) => ({
+    eraseOwnRow: (_ticket, erasure) => ({
       subject: 'Erased ticket',
       customFields: {},
       hasFailedDelivery: false,
-      erasedAt,
+      ...buildErasureTimes(erasure),
     }),
   },
   {
