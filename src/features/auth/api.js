@@ -24,8 +24,9 @@ export function resendVerificationCode(api) {
   return api.post('/auth/resend-verification');
 }
 
-export function requestPasswordReset(api, email) {
-  return api.post('/auth/forgot-password', { email });
+/** @param {Schemas['PasswordResetRequest']} resetRequest */
+export function requestPasswordReset(api, resetRequest) {
+  return api.post('/auth/forgot-password', resetRequest);
 }
 
 /**

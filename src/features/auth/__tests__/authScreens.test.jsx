@@ -101,6 +101,20 @@ test('opens the privacy policy from the registration form', async () => {
   expect(platform.links.openedUrls).toEqual([platform.legalUrls.privacy]);
 });
 
+test('requests a reset code for the typed address and this device', async () => {
+  const { server, user } = await renderSignedOutApp();
+  server.setResponse('POST /auth/forgot-password', null);
+  await fillField('Work email', user.email);
+  await pressButton('Forgot password?');
+
+  await pressButton('Send code');
+
+  await screen.findByLabelText('6-digit code');
+  expect(server.listRequests('POST /auth/forgot-password')).toMatchObject([
+    { body: { email: user.email, device: { name: 'Test phone' } } },
+  ]);
+});
+
 test('repeats a password reset with a recovery code, from the same device', async () => {
   const { server, user } = await renderSignedOutApp();
   const route = 'POST /auth/reset-password';
