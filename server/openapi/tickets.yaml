@@ -221,6 +221,7 @@ schemas:
       openedAt: { type: string, format: date-time, description: Creation or the last reopening. }
       dueAt: { $ref: 'common.yaml#/schemas/Instant' }
       firstReplyDueAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      firstReplyRemindAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
       remindAt:
         description: Set under business hours. Otherwise the reminder is 30 minutes before `dueAt`.
         type: [string, 'null']
@@ -248,6 +249,7 @@ enumValues:
     - ticket_due_soon
     - ticket_rated_low
     - ticket_replied
+    - ticket_reply_due_soon
     - ticket_unassigned
   BulkActionType:
     - resolve

@@ -17,6 +17,8 @@ export const Ticket = defineSyncedModel('Ticket', 'tickets', {
   openedAt: DataTypes.DATE,
   dueAt: DataTypes.DATE,
   firstReplyDueAt: DataTypes.DATE,
+  firstReplyRemindAt: DataTypes.DATE,
+  firstReplyNotified: DataTypes.BOOLEAN,
   remindAt: DataTypes.DATE,
   pausedAt: DataTypes.DATE,
   pausedSeconds: DataTypes.INTEGER,

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { getCoverage } from '../../sync/pull';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { getKindLabel } from './notificationKinds';
-import { buildReminderId, includesReminder, listReminders, scheduleReminders } from './reminders';
+import { includesReminder, listReminders, scheduleReminders } from './reminders';
 
 const KNOWN_IDS_KEY = 'known-notification-ids';
 const REMINDERS_KEY = 'reminders';
@@ -95,8 +95,7 @@ async function applyUpdate({ profile, workspaceSync, notifications, requestPermi
 
   const activeReminders = await updateReminders({ storage, notifications, workspace }, reminders);
   const repeatsReminder = ({ kind, parentId }) =>
-    kind === 'ticket_due_soon' &&
-    activeReminders.some(({ id }) => id === buildReminderId(workspace, parentId));
+    activeReminders.some(({ data }) => data.kind === kind && data.parentId === parentId);
   const alertedRecords = newRecords.filter((entry) => needsAlert(entry) && !repeatsReminder(entry));
 
   for (const alert of buildAlerts(workspace, alertedRecords)) {

@@ -46,6 +46,7 @@ const KINDS = {
   ticket_rated_low: { topic: 'ticketReplies', icon: CircleAlert, tone: 'danger' },
   ticket_replied: { topic: 'ticketReplies', icon: MessageSquare, tone: 'info' },
   ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
+  ticket_reply_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
   task_assigned: { topic: 'newTasks', icon: SquareCheck, tone: 'primary' },
   task_due: { topic: 'dueTasks', icon: AlarmClock, tone: 'warning' },
   mentioned: { topic: 'mentions', icon: AtSign, tone: 'primary' },

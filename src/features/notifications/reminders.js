@@ -13,13 +13,9 @@ function belongsToWorkspace(reminderId, workspace) {
   return reminderId.startsWith(`${workspace.id}/`);
 }
 
-export function buildReminderId(workspace, recordId) {
-  return `${workspace.id}/${recordId}`;
-}
-
 function buildReminder(workspace, record, { kind, text, timestamp, ...pressData }) {
   return {
-    id: buildReminderId(workspace, record.id),
+    id: `${workspace.id}/${record.id}`,
     title: getKindLabel(kind),
     body: [...text].slice(0, MAX_BODY_LENGTH).join(''),
     timestamp,
@@ -57,16 +53,26 @@ function buildMeetingReminders(workspace, meeting) {
   ];
 }
 
-function buildTicketReminder(workspace, ticket) {
-  return buildReminder(workspace, ticket, {
+/** The reminder before the due time, and one before an awaited first reply. */
+function buildTicketReminders(workspace, ticket) {
+  const content = { text: ticket.subject, parentType: 'ticket', parentId: ticket.id };
+  const dueReminder = buildReminder(workspace, ticket, {
+    ...content,
     kind: 'ticket_due_soon',
-    text: ticket.subject,
     timestamp: ticket.remindAt
       ? Date.parse(ticket.remindAt)
       : Date.parse(ticket.dueAt) - TICKET_REMINDER_OFFSET_MS,
-    parentType: 'ticket',
-    parentId: ticket.id,
   });
+  if (!ticket.firstReplyRemindAt || ticket.firstResponseAt) {
+    return [dueReminder];
+  }
+
+  const firstReplyReminder = buildReminder(
+    workspace,
+    { id: `${ticket.id}/first-reply` },
+    { ...content, kind: 'ticket_reply_due_soon', timestamp: Date.parse(ticket.firstReplyRemindAt) },
+  );
+  return [firstReplyReminder, dueReminder];
 }
 
 /** Lists the reminders of the member's open tasks, meetings and tickets, past ones included. */
@@ -83,7 +89,7 @@ export function listReminders({ user, workspace, member }, { activities, tickets
     ...openMeetings
       .filter(isOwnWithDueTime)
       .flatMap((meeting) => buildMeetingReminders(workspace, meeting)),
-    ...openTickets.filter(isOwnWithDueTime).map((ticket) => buildTicketReminder(workspace, ticket)),
+    ...openTickets.filter(isOwnWithDueTime).flatMap((ticket) => buildTicketReminders(workspace, ticket)),
   ].filter((reminder) => !user.mutedNotificationKinds.includes(reminder.data.kind));
 }
 

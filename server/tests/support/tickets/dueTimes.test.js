@@ -1,9 +1,10 @@
 import { addMinutes } from 'date-fns';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { Ticket } from '../../../src/models/Ticket.js';
 import { notifyTicketsDueSoon } from '../../../src/services/support/tickets/dueNotifications.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
-import { createTicketFixture } from '../../helpers/ticketFixtures.js';
+import { sendMessageFixture } from '../../helpers/mailFixtures.js';
+import { createTicketFixture, listNotificationKinds } from '../../helpers/ticketFixtures.js';
 
 let admin;
 let agent;
@@ -48,4 +49,38 @@ test.each([
   await notifyTicketsDueSoon();
 
   expect(await agent.getData('/notifications')).toEqual([]);
+});
+
+describe('the first reply reminder', () => {
+  async function createTicketWithReminderIn(minuteCount) {
+    const ticket = await createTicketFixture(agent, { assigneeId: agent.member.id });
+    const firstReplyRemindAt = addMinutes(new Date(), minuteCount);
+    await Ticket.update({ firstReplyRemindAt }, { where: { id: ticket.id } });
+  }
+
+  test('is sent once', async () => {
+    await createTicketWithReminderIn(-1);
+
+    await Promise.all([notifyTicketsDueSoon(), notifyTicketsDueSoon()]);
+
+    expect(await listNotificationKinds(agent)).toEqual(['ticket_reply_due_soon']);
+  });
+
+  test('is not sent before its time', async () => {
+    await createTicketWithReminderIn(5);
+
+    await notifyTicketsDueSoon();
+
+    expect(await listNotificationKinds(agent)).toEqual([]);
+  });
+
+  test('is not sent after a reply', async () => {
+    const ticket = await createTicketFixture(agent);
+    await sendMessageFixture(agent, 'ticket', ticket);
+    await Ticket.update({ firstReplyRemindAt: new Date() }, { where: { id: ticket.id } });
+
+    await notifyTicketsDueSoon();
+
+    expect(await listNotificationKinds(agent)).toEqual([]);
+  });
 });

@@ -50,10 +50,11 @@ async function resolveWithRating(agent, rating) {
 test("a new ticket takes its times from the workspace's settings", async () => {
   const ticket = await createTicketFixture(admin, { priority: 'urgent' });
 
-  const { dueAt, firstReplyDueAt } = buildUrgentTicket(ticket.openedAt);
+  const { dueAt, firstReplyDueAt, firstReplyRemindAt } = buildUrgentTicket(ticket.openedAt);
   expect(ticket).toMatchObject({
     dueAt: dueAt.toISOString(),
     firstReplyDueAt: firstReplyDueAt.toISOString(),
+    firstReplyRemindAt: firstReplyRemindAt.toISOString(),
   });
 });
 
@@ -68,6 +69,13 @@ test.each([
   ['2027-01-08T13:30Z', '2027-01-11T09:00Z'],
 ])('a ticket from %s has its reminder within the hours, at %s', (openedAt, expectedTime) => {
   expect(buildUrgentTicket(openedAt).remindAt).toEqual(new Date(expectedTime));
+});
+
+test('the first reply reminder is 30 business minutes before its due time', () => {
+  expect(buildUrgentTicket('2027-01-08T15:10Z')).toMatchObject({
+    firstReplyRemindAt: new Date('2027-01-08T16:40Z'),
+    firstReplyDueAt: new Date('2027-01-11T09:10Z'),
+  });
 });
 
 test('a pause moves the due time by its business time', () => {

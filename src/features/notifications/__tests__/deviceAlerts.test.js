@@ -109,6 +109,18 @@ test('schedules a ticket 30 minutes before its due time, and a task at it', asyn
 });
 
 test.each([
+  [null, ['First reply due soon', 'Ticket due soon']],
+  ['2026-01-05T09:00:00.000Z', ['Ticket due soon']],
+])('a ticket with firstResponseAt %s has the reminders %j', async (firstResponseAt, titles) => {
+  const firstReplyRemindAt = new Date(DUE_TIME - 60 * MINUTE_MS).toISOString();
+  addTicket({ firstReplyRemindAt, firstResponseAt });
+
+  await runHeadlessSync();
+
+  expect(device.reminders.map((reminder) => reminder.title)).toEqual(titles);
+});
+
+test.each([
   ['done', { done: true }, []],
   ['reassigned', { assigneeId: randomUUID() }, []],
   ['postponed', { dueAt: new Date(DUE_TIME + MINUTE_MS).toISOString() }, [DUE_TIME + MINUTE_MS]],

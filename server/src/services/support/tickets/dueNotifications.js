@@ -7,37 +7,51 @@ import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { DUE_SOON_MINUTES } from './dueTimes.js';
 import { notifyTicketHandlers } from './ticketNotifications.js';
 
-async function notifyWorkspaceMembers(context, dueSoonCondition) {
-  const tickets = await findRecords(context, Ticket, dueSoonCondition, {
+function buildFirstReplyReminder(currentTime) {
+  return {
+    kind: 'ticket_reply_due_soon',
+    condition: {
+      status: { [Op.ne]: 'resolved' },
+      firstReplyNotified: false,
+      firstResponseAt: null,
+      firstReplyRemindAt: { [Op.lte]: currentTime },
+    },
+    notifiedValues: { firstReplyNotified: true },
+  };
+}
+
+function buildResolutionReminder(currentTime) {
+  return {
+    kind: 'ticket_due_soon',
+    condition: {
+      status: { [Op.ne]: 'resolved' },
+      dueSoonNotified: false,
+      pausedAt: null,
+      [Op.or]: [
+        { remindAt: { [Op.lte]: currentTime } },
+        { remindAt: null, dueAt: { [Op.lte]: addMinutes(currentTime, DUE_SOON_MINUTES) } },
+      ],
+    },
+    notifiedValues: { dueSoonNotified: true },
+  };
+}
+
+async function sendWorkspaceReminders(context, { kind, condition, notifiedValues }) {
+  const tickets = await findRecords(context, Ticket, condition, {
     lock: true,
     limit: BULK_BATCH_SIZE,
   });
 
   for (const ticket of tickets) {
-    await notifyTicketHandlers(context, ticket, 'ticket_due_soon');
+    await notifyTicketHandlers(context, ticket, kind);
   }
-  await updateRecords(
-    context,
-    Ticket,
-    { id: tickets.map((ticket) => ticket.id) },
-    { dueSoonNotified: true },
-  );
+  await updateRecords(context, Ticket, { id: tickets.map((ticket) => ticket.id) }, notifiedValues);
 }
 
-/** Sends one notification for each due time; a recalculated due time gets a new one. */
-export async function notifyTicketsDueSoon() {
-  const dueSoonCondition = {
-    status: { [Op.ne]: 'resolved' },
-    dueSoonNotified: false,
-    pausedAt: null,
-    [Op.or]: [
-      { remindAt: { [Op.lte]: new Date() } },
-      { remindAt: null, dueAt: { [Op.lte]: addMinutes(new Date(), DUE_SOON_MINUTES) } },
-    ],
-  };
+async function sendReminders(reminder) {
   const rows = await Ticket.findAll({
     attributes: ['workspaceId'],
-    where: dueSoonCondition,
+    where: reminder.condition,
     group: ['workspaceId'],
     raw: true,
   });
@@ -45,9 +59,14 @@ export async function notifyTicketsDueSoon() {
   for (const { workspaceId } of rows) {
     const systemContext = await findSystemContext(workspaceId, 'maintenance');
     if (systemContext) {
-      await runInTransaction(systemContext, (context) =>
-        notifyWorkspaceMembers(context, dueSoonCondition),
-      );
+      await runInTransaction(systemContext, (context) => sendWorkspaceReminders(context, reminder));
     }
   }
+}
+
+/** Sends one notification for each due time; a recalculated due time gets a new one. */
+export async function notifyTicketsDueSoon() {
+  const currentTime = new Date();
+  await sendReminders(buildFirstReplyReminder(currentTime));
+  await sendReminders(buildResolutionReminder(currentTime));
 }

@@ -22,13 +22,18 @@ function calculateDueValues(workspace, { openedAt, priority, pausedSeconds = 0 }
   };
 }
 
+function calculateFirstReplyTimes(workspace, openedAt) {
+  const dueMs = workspace.firstReplyHours * millisecondsInHour;
+  return {
+    firstReplyDueAt: addBusinessTime(workspace, openedAt, dueMs),
+    firstReplyRemindAt: calculateReminderTime(workspace, openedAt, dueMs),
+  };
+}
+
 export function calculateInitialTimes(workspace, { openedAt, priority }) {
-  const { firstReplyHours } = workspace;
   return {
     ...calculateDueValues(workspace, { openedAt, priority }),
-    firstReplyDueAt: firstReplyHours
-      ? addBusinessTime(workspace, openedAt, firstReplyHours * millisecondsInHour)
-      : null,
+    ...(workspace.firstReplyHours && calculateFirstReplyTimes(workspace, openedAt)),
   };
 }
 

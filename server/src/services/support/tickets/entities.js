@@ -26,7 +26,7 @@ export const ticketEntity = {
   name: 'tickets',
   schemaName: 'Ticket',
   model: Ticket,
-  untrackedFields: ['hasFailedDelivery', 'isUnread', 'remindAt'],
+  untrackedFields: ['hasFailedDelivery', 'isUnread', 'remindAt', 'firstReplyRemindAt'],
   parentType: 'ticket',
   nouns: { one: 'ticket', other: 'tickets' },
   getTitle: (ticket) => ticket.subject,

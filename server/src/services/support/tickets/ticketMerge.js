@@ -57,6 +57,7 @@ function combineValues(merge) {
     priority: minBy(tickets, (ticket) => TICKET_PRIORITIES.indexOf(ticket.priority)).priority,
     firstResponseAt: findEarliestTime(tickets, 'firstResponseAt'),
     firstReplyDueAt: findEarliestTime(tickets, 'firstReplyDueAt'),
+    firstReplyRemindAt: findEarliestTime(tickets, 'firstReplyRemindAt'),
     isAutomated: tickets.every((ticket) => ticket.isAutomated),
     isUnread: tickets.some((ticket) => ticket.isUnread),
     hasFailedDelivery: tickets.some((ticket) => ticket.hasFailedDelivery),
