@@ -186,3 +186,17 @@ test("a campaign's out-of-office answer at the support address makes no ticket",
     { parentId: lead.id, direction: 'in' },
   ]);
 });
+
+test("a contact's answer to a campaign goes to the contact's owner, and makes no ticket", async () => {
+  const sender = await createSenderClient();
+  const owner = await addMemberClient(sender, 'rep');
+  const contact = await createContactFixture(sender, { email, ownerId: owner.member.id });
+  await sendCampaignFixture(sender, { segment: { entities: ['contacts'] } });
+
+  await receiveMail(sender, { from: email, to: buildMailboxAddress(sender.workspace, 'replies') });
+
+  expect(await sender.getData('/tickets')).toEqual([]);
+  expect(await owner.getData('/notifications', { kind: 'email_replied' })).toMatchObject([
+    { parentId: contact.id },
+  ]);
+});

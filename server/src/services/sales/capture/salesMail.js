@@ -1,4 +1,6 @@
 import { Activity } from '../../../models/Activity.js';
+import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
+import { Contact } from '../../../models/Contact.js';
 import { Lead } from '../../../models/Lead.js';
 import { buildMemberContext } from '../../core/access/actors.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
@@ -36,9 +38,17 @@ async function captureMailAsLead(context, source, mail) {
   await addForwardRemark(context, parent, mail);
 }
 
+/** Other contacts are left to support, because each ticket's sender becomes a contact. */
+async function findCampaignContact(context, address) {
+  const contact = await findRecordByEmail(context, Contact, address);
+  const recipient =
+    contact && (await findRecord(context, CampaignRecipient, { contactId: contact.id }));
+  return recipient && contact;
+}
+
 /**
  * Returns the target of the last email to `address`. Campaign mail is not an email activity, so
- * the lead with that address is the fallback.
+ * the fallback is the lead with that address, or the contact that a campaign went to.
  * @returns {Promise<{ parentType: string, parentId: string, byMemberId?: string } | null>}
  */
 async function findReplyTargetByAddress(context, address) {
@@ -52,7 +62,11 @@ async function findReplyTargetByAddress(context, address) {
     return lastEmail;
   }
   const lead = await findRecordByEmail(context, Lead, address);
-  return lead && { parentType: 'lead', parentId: lead.id };
+  if (lead) {
+    return { parentType: 'lead', parentId: lead.id };
+  }
+  const contact = await findCampaignContact(context, address);
+  return contact && { parentType: 'contact', parentId: contact.id };
 }
 
 /** Notifies the record's owner, else the author of the answered email, else the managers. */
