@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createAdminClient } from '../../helpers/accountFixtures.js';
+import { addApiKeyClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import {
   importFile,
@@ -63,6 +63,38 @@ test('keeps an imported contact that has an opportunity', async () => {
   await undoImport(admin, importRecord);
 
   expect(await admin.getData('/contacts')).toEqual([contact]);
+});
+
+test('keeps an imported contact that joined an opportunity', async () => {
+  const importRecord = await importFile(admin, 'contacts', 'Name\nPriya\nTom');
+  const [contact] = await listImportedRecords(admin, importRecord);
+  const opportunity = await createOpportunityFixture(admin);
+  await admin.updateRecord('opportunities', opportunity, {
+    participants: [{ contactId: contact.id, role: 'Finance' }],
+  });
+
+  expect(await undoImport(admin, importRecord)).toMatchObject({ undoneCount: 1, keptCount: 1 });
+});
+
+test('keeps an imported opportunity that has a quote', async () => {
+  const importRecord = await importFile(admin, 'opportunities', 'Title,Contact\nKits,Tom\nBins,Tom');
+  const [{ id }] = await listImportedRecords(admin, importRecord);
+  await admin.createRecord('quotes', { opportunityId: id });
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/opportunities')).toMatchObject([{ id }]);
+});
+
+test('keeps a lead that an API key edited', async () => {
+  const importRecord = await importFile(admin, 'leads', 'Name\nRaman\nBerg');
+  const [{ id }] = await listImportedRecords(admin, importRecord);
+  const { http } = await addApiKeyClient(admin, 'manager');
+  await readData(http.patch(`/leads/${id}`).send({ phone: '555 0101' }));
+
+  await undoImport(admin, importRecord);
+
+  expect(await admin.getData('/leads')).toMatchObject([{ id }]);
 });
 
 test('deletes opportunities and only the contacts that they created, across batches', async () => {

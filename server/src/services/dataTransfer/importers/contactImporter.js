@@ -42,6 +42,10 @@ export const contactImporter = {
   matchKey: { fields: ['name', 'phone', 'company'], nullField: 'email' },
   updatableFields: [...Object.keys(PERSON_DEFAULTS), 'name'],
   allowsConcurrentBatches: true,
+  undoCondition: `target.id::text NOT IN (
+    SELECT jsonb_array_elements(participants) ->> 'contactId' FROM opportunities
+    WHERE workspace_id = $workspaceId AND participants <> '[]'
+  )`,
   readValues,
   buildDefaults: buildContactDefaults,
   matchUniqueValues: (context, drafts) => matchDraftsByEmail(context, Contact, drafts),

@@ -126,6 +126,9 @@ export const opportunityImporter = {
     ...OWN_IDENTITY_FIELDS,
     ...['stageId', 'status', 'lostReason', 'ownerId', 'tags', 'customFields'],
   ],
+  undoCondition: `NOT EXISTS (
+    SELECT 1 FROM quotes WHERE workspace_id = $workspaceId AND opportunity_id = target.id
+  )`,
   readValues,
   buildDefaults: () => ({ amount: '0.00' }),
   linkDrafts,

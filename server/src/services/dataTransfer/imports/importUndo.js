@@ -9,7 +9,7 @@ import { getColumnName, listRestrictingReferences } from '../../core/records/ref
 import { findImporter } from '../importers/importers.js';
 import { revertUpdates } from './recordUpdates.js';
 
-// Workflows and rescoring edit without a member, so they do not keep a record.
+// Workflows and rescoring edit as the system, so they do not keep a record.
 const UNEDITED_CONDITION = `
   NOT jsonb_path_exists(target.field_edits, '$.*.byMemberId ? (@ != null)')
   AND NOT EXISTS (
@@ -17,6 +17,10 @@ const UNEDITED_CONDITION = `
     WHERE workspace_id = $workspaceId AND parent_id = target.id
       AND (by_member_id IS NOT NULL OR field_edits <> '{}' OR (kind <> 'task' AND event IS NULL)
         OR event ->> 'type' = 'lead_captured')
+  )
+  AND NOT EXISTS (
+    SELECT 1 FROM history_entries
+    WHERE workspace_id = $workspaceId AND record_id = target.id AND actor_type = 'api_key'
   )`;
 
 /** Lists the conditions under which no reference restricts the deletion of a record. */
