@@ -20,6 +20,8 @@ export const ALERT_LABEL_BY_KIND = {
   tickets_assigned: 'Assigned to you',
   records_reassigned: 'You took over a teammate’s records',
   email_replied: 'Reply to your email',
+  quote_accepted: 'Your quote was accepted',
+  quote_declined: 'Your quote was declined',
   ticket_replied: 'Customer replied',
   ticket_unassigned: 'Ticket needs an agent',
   ticket_rated_low: 'Customer gave a low rating',
