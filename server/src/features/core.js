@@ -1,4 +1,4 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 import { batchTaskQueue } from '../queues/batchTaskQueue.js';
 import { bulkJobQueue } from '../queues/bulkJobQueue.js';
 import { pruneSchedule } from '../queues/pruneSchedule.js';
@@ -9,7 +9,7 @@ import { healthRouter } from '../routes/healthRouter.js';
 import { recordsRouter } from '../routes/recordsRouter.js';
 import { syncRouter } from '../routes/syncRouter.js';
 import { RECORD_BULK_ACTIONS } from '../services/core/bulkJobs/bulkActions.js';
-import { clearDeletedFieldValues } from '../services/core/customFields/customFieldDeletion.js';
+import { FIELD_DELETION_TASK } from '../services/core/customFields/customFieldDeletion.js';
 import { customFieldEntity } from '../services/core/customFields/entities.js';
 import { OPTION_RENAME_TASK } from '../services/core/customFields/optionRenames.js';
 import { deleteUnusedUploads } from '../services/core/files/attachments.js';
@@ -26,15 +26,10 @@ export const coreFeature = {
   workspaceRouters: [attachmentsRouter, bulkJobsRouter, syncRouter, recordsRouter],
   changeListeners: [{ handleChanges: insertHistoryEntries }, { handleChanges: applyLossHandlers }],
   bulkActions: RECORD_BULK_ACTIONS,
-  batchTasks: [MERGE_TASK, OPTION_RENAME_TASK],
+  batchTasks: [MERGE_TASK, OPTION_RENAME_TASK, FIELD_DELETION_TASK],
   queues: [batchTaskQueue, bulkJobQueue],
   schedules: [
     pruneSchedule,
-    {
-      name: 'clear-deleted-field-values',
-      intervalMs: millisecondsInMinute,
-      runTask: clearDeletedFieldValues,
-    },
     { name: 'delete-unused-uploads', intervalMs: millisecondsInHour, runTask: deleteUnusedUploads },
   ],
 };

@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { Lead } from '../../../src/models/Lead.js';
-import { clearDeletedFieldValues } from '../../../src/services/core/customFields/customFieldDeletion.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildCreateItem } from '../../helpers/apiClient.js';
+import { finishBatchTasks } from '../../helpers/batchTaskFixtures.js';
 import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
 import { importFile } from '../../helpers/importFixtures.js';
 import {
@@ -155,7 +155,7 @@ describe('deletion', () => {
     await importFile(admin, 'leads', `Last name,Seats\n${'Raman,5\n'.repeat(1001)}`);
 
     await admin.submitDelete('custom-fields', customField);
-    await clearDeletedFieldValues();
+    await finishBatchTasks(admin);
 
     const where = { workspaceId: admin.workspace.id, customFields: { [Op.eq]: {} } };
     expect(await Lead.count({ where })).toBe(1001);

@@ -1,11 +1,10 @@
 import { literal } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { CustomField } from '../../../models/CustomField.js';
-import { CustomFieldDeletion } from '../../../models/CustomFieldDeletion.js';
+import { startBatchTask } from '../batchTasks/batchTasks.js';
 import { findEntity } from '../records/entityRegistry.js';
-import { deleteRecords, insertRecord, updateRecordBatch } from '../records/recordStore.js';
-import { BULK_BATCH_SIZE, runInTransaction } from '../records/transactions.js';
-import { findSystemContext } from '../workspaces/workspaceLookup.js';
+import { deleteRecords, updateRecordBatch } from '../records/recordStore.js';
+import { BULK_BATCH_SIZE } from '../records/transactions.js';
 
 /** Clears the field on one batch of records, and returns whether others can still hold it. */
 async function clearValueBatch(context, { id, entity }) {
@@ -19,28 +18,9 @@ async function clearValueBatch(context, { id, entity }) {
   return clearedRecords.length === BULK_BATCH_SIZE;
 }
 
-/** Clears the first batch of values at once, and leaves the rest to clearDeletedFieldValues. */
-export async function deleteCustomField(context, customField) {
-  await deleteRecords(context, CustomField, { id: customField.id });
+export const FIELD_DELETION_TASK = { name: 'custom-field-deletion', runBatch: clearValueBatch };
 
-  if (await clearValueBatch(context, customField)) {
-    await insertRecord(context, CustomFieldDeletion, customField);
-  }
-}
-
-export async function clearDeletedFieldValues() {
-  for (const deletion of await CustomFieldDeletion.findAll({ raw: true })) {
-    const context = await findSystemContext(deletion.workspaceId, 'maintenance');
-    if (!context) {
-      continue;
-    }
-
-    let hasMoreValues = true;
-    while (hasMoreValues) {
-      hasMoreValues = await runInTransaction(context, (batchContext) =>
-        clearValueBatch(batchContext, deletion),
-      );
-    }
-    await deleteRecords(context, CustomFieldDeletion, { id: deletion.id });
-  }
+export async function deleteCustomField(context, { id, entity }) {
+  await deleteRecords(context, CustomField, { id });
+  await startBatchTask(context, FIELD_DELETION_TASK, { id, entity });
 }

@@ -75,7 +75,6 @@ export const TABLES_WITHOUT_CUSTOMER_DATA = [
   'campaign_mail_usage',
   'campaign_pauses',
   'company_summaries',
-  'custom_field_deletions',
   'daily_movement_total_deltas',
   'daily_movement_totals',
   'erased_addresses',
