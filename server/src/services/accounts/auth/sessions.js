@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { Op } from 'sequelize';
 import { NotFoundError, UnauthorizedError } from '../../../errors.js';
@@ -17,7 +17,7 @@ export const REFRESH_TOKEN_TTL_DAYS = 30;
 const REFRESH_TOKEN_BYTE_COUNT = 32;
 
 function hashToken(refreshToken) {
-  return createHash('sha256').update(refreshToken).digest('hex');
+  return hash('sha256', refreshToken);
 }
 
 async function issueRefreshToken({ transaction }, sessionId, generation) {

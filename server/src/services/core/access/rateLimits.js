@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { DatabaseError } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
@@ -47,5 +47,5 @@ export async function consumeRateLimit(limiter, key) {
 
 /** Keeps email addresses out of the counter table, whose keys have a length limit. */
 export function buildEmailKey(email) {
-  return createHash('sha256').update(normalizeEmail(email)).digest('hex');
+  return hash('sha256', normalizeEmail(email));
 }

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
 import { settings } from '../../../config/settings.js';
@@ -18,7 +18,7 @@ const FEED_HISTORY_DAYS = 90;
 const MAX_FEED_MEETING_COUNT = 5000;
 
 function hashToken(token) {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 function saveTokenHash(requestContext, calendarTokenHash) {

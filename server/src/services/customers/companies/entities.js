@@ -1,5 +1,6 @@
 import { Company } from '../../../models/Company.js';
 import { CompanyAlias } from '../../../models/CompanyAlias.js';
+import { defineMergeCommand } from '../../core/merges/mergeCommand.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchCondition } from '../../core/records/listFilters.js';
 import { findRecordByKey } from '../../core/records/recordStore.js';
@@ -53,14 +54,10 @@ export const companyEntity = {
   operations: { create: createCompany, update: updateCompany, delete: deleteCompany },
 };
 
-export const companyMergeEntity = {
+export const companyMergeEntity = defineMergeCommand({
   name: 'company-merges',
   schemaName: 'CompanyMerge',
-  result: { entityName: 'companies', idField: 'survivorId' },
-  payloadReferences: [
-    { field: 'survivorId', entity: 'companies' },
-    { field: 'duplicateId', entity: 'companies' },
-  ],
-  permissions: { create: 'records.merge' },
-  operations: { create: mergeCompanies },
-};
+  entityName: 'companies',
+  permission: 'records.merge',
+  mergeRecords: mergeCompanies,
+});

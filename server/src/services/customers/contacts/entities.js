@@ -1,4 +1,5 @@
 import { Contact } from '../../../models/Contact.js';
+import { defineMergeCommand } from '../../core/merges/mergeCommand.js';
 import { buildDirectoryListQuery } from '../../core/records/directoryList.js';
 import { buildSearchConditionWithCompany } from '../../core/records/listFilters.js';
 import { ERASED_PERSON_NAME, ERASED_PERSON_VALUES } from '../../core/records/erasedRecords.js';
@@ -56,14 +57,10 @@ export const contactEntity = {
   operations: { create: createContact, update: updateContact, delete: deleteContact },
 };
 
-export const contactMergeEntity = {
+export const contactMergeEntity = defineMergeCommand({
   name: 'contact-merges',
   schemaName: 'ContactMerge',
-  result: { entityName: 'contacts', idField: 'survivorId' },
-  payloadReferences: [
-    { field: 'survivorId', entity: 'contacts' },
-    { field: 'duplicateId', entity: 'contacts' },
-  ],
-  permissions: { create: 'records.merge' },
-  operations: { create: mergeContacts },
-};
+  entityName: 'contacts',
+  permission: 'records.merge',
+  mergeRecords: mergeContacts,
+});

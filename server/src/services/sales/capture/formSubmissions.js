@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { settings } from '../../../config/settings.js';
 import { FormSubmission } from '../../../models/FormSubmission.js';
 import { insertRecord } from '../../core/records/recordStore.js';
@@ -17,7 +17,7 @@ const MAX_MAILED_SUBMISSIONS_PER_ADDRESS = 3;
 const MAX_MAIL_LIMIT_SHARE = 0.1;
 
 function hashValues(...values) {
-  return createHash('sha256').update(JSON.stringify(values)).digest('base64url');
+  return hash('sha256', JSON.stringify(values), 'base64url');
 }
 
 /** The counts are of the submissions that could cause mail, so the daily limit bounds the scan. */

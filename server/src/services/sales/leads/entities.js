@@ -2,6 +2,7 @@ import { Lead } from '../../../models/Lead.js';
 import { RoutingRule } from '../../../models/RoutingRule.js';
 import { ScoringRule } from '../../../models/ScoringRule.js';
 import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
+import { defineMergeCommand } from '../../core/merges/mergeCommand.js';
 import { getLeadName } from '../../core/people/personNames.js';
 import { ERASED_PERSON_NAME, ERASED_PERSON_VALUES } from '../../core/records/erasedRecords.js';
 import { findRecordByEmail } from '../../core/records/recordStore.js';
@@ -87,14 +88,10 @@ export const routingRuleEntity = {
   operations: { create: createRoutingRule, update: updateRoutingRule, delete: deleteRoutingRule },
 };
 
-export const leadMergeEntity = {
+export const leadMergeEntity = defineMergeCommand({
   name: 'lead-merges',
   schemaName: 'LeadMerge',
-  result: { entityName: 'leads', idField: 'survivorId' },
-  payloadReferences: [
-    { field: 'survivorId', entity: 'leads' },
-    { field: 'duplicateId', entity: 'leads' },
-  ],
-  permissions: { create: 'records.merge' },
-  operations: { create: mergeLeads },
-};
+  entityName: 'leads',
+  permission: 'records.merge',
+  mergeRecords: mergeLeads,
+});

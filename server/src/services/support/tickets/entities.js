@@ -3,6 +3,7 @@ import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
+import { defineMergeCommand } from '../../core/merges/mergeCommand.js';
 import { createInternalNote } from './internalNotes.js';
 import { addRowDetails, buildTicketListQuery } from './ticketList.js';
 import { mergeTickets } from './ticketMerge.js';
@@ -54,17 +55,13 @@ export const ticketEntity = {
   operations: { create: createTicket, update: updateTicket, delete: deleteTicket },
 };
 
-export const ticketMergeEntity = {
+export const ticketMergeEntity = defineMergeCommand({
   name: 'ticket-merges',
   schemaName: 'TicketMerge',
-  result: { entityName: 'tickets', idField: 'survivorId' },
-  payloadReferences: [
-    { field: 'survivorId', entity: 'tickets' },
-    { field: 'duplicateId', entity: 'tickets' },
-  ],
-  permissions: { create: 'tickets.edit' },
-  operations: { create: mergeTickets },
-};
+  entityName: 'tickets',
+  permission: 'tickets.edit',
+  mergeRecords: mergeTickets,
+});
 
 export const ticketSplitEntity = {
   name: 'ticket-splits',

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Op } from 'sequelize';
 import { settings } from '../../../config/settings.js';
@@ -20,7 +20,7 @@ function generateSecret() {
 }
 
 function hashSecret(secret) {
-  return createHash('sha256').update(secret).digest('base64url');
+  return hash('sha256', secret, 'base64url');
 }
 
 function buildRedirectUri(provider) {
