@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openTab, pressButton, pressSheetButton } from './app.mjs';
 
 // The outbox limit of one request, and the longest list that the app selects without a job.
-export const OUTBOX_ITEM_LIMIT = 200;
+const OUTBOX_ITEM_LIMIT = 200;
 
 /** Creates the contact "Anna Berg", who has a deal, and OUTBOX_ITEM_LIMIT contacts without one. */
 export async function createLongContactList(client) {

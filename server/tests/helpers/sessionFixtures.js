@@ -4,7 +4,7 @@ import { FIXTURE_PASSWORD, generateEmail } from './accountFixtures.js';
 import { createHttpClient, readData } from './apiClient.js';
 import { mailRecorder } from './testServer.js';
 
-export const RESET_SUBJECT = 'Reset your password';
+const RESET_SUBJECT = 'Reset your password';
 
 function listMailsWithSubject(email, subject) {
   return mailRecorder.listMails(email).filter((mail) => mail.subject === subject);

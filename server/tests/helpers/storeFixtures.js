@@ -12,7 +12,7 @@ import { createGooglePlay } from '../../src/services/vendors/stores/googlePlay.j
 
 const APP_ID = 'com.tercet.crm';
 
-export const TEAM_PRODUCT_ID = 'com.tercet.crm.team';
+const TEAM_PRODUCT_ID = 'com.tercet.crm.team';
 export const BUSINESS_PRODUCT_ID = 'com.tercet.crm.business';
 
 function issueCertificate(directory, name, { issuerName, extensionId }) {

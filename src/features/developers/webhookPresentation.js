@@ -12,7 +12,7 @@ const APPEARANCE_BY_DELIVERY_STATE = {
   failed: { icon: CircleAlert, tone: 'danger' },
 };
 
-export function parseEventType(eventType) {
+function parseEventType(eventType) {
   const [entity, action] = eventType.split('.');
   return { entity, action };
 }

@@ -8,7 +8,7 @@ import { isPendingChange } from '../../sync/outboxItems';
 import { useApi, useWorkspaceSync } from '../../sync/syncHooks';
 import { leaveWorkspace } from './api';
 
-export const ACCESS_POLL_INTERVAL_MS = 5000;
+const ACCESS_POLL_INTERVAL_MS = 5000;
 
 /** The `{ id, name }` of the workspace that was open last, and its setter. */
 export function useLastWorkspace() {

@@ -17,7 +17,7 @@ import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { parseCompanyDomain } from './companyDomains.js';
 
 /** Applies the normalization and the checks that need no query. */
-export function normalizeCompanyValues(input) {
+function normalizeCompanyValues(input) {
   const values = normalizeRecordValues(Company, input);
   return values.domain ? { ...values, domain: parseCompanyDomain(values.domain) } : values;
 }

@@ -5,7 +5,7 @@ const MEBIBYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 50 * MEBIBYTE;
 export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
 export const MAX_ROW_COUNT = 250_000;
-export const MAX_COLUMN_COUNT = 1000;
+const MAX_COLUMN_COUNT = 1000;
 export const MAX_ROW_LENGTH = 1_000_000;
 
 // Excel can save every row of a sheet, however many are empty.

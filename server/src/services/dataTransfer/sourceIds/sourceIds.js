@@ -17,11 +17,14 @@ export const sourceIdTable = {
   ],
 };
 
-export function normalizeSourceId(sourceId) {
+function normalizeSourceId(sourceId) {
   return sourceId.replace(SALESFORCE_ID_PATTERN, '$1');
 }
 
-/** @returns {Promise<Map<string, string[]>>} For each of `sourceIds`, the oldest record first. */
+/**
+ * Two tools can use the same id, so the caller also compares the record's values.
+ * @returns {Promise<Map<string, string[]>>} For each of `sourceIds`, the oldest record first.
+ */
 export async function listRecordIdsBySourceId(context, entityName, sourceIds) {
   const recordIdLists = new Map(sourceIds.map((sourceId) => [normalizeSourceId(sourceId), []]));
   const where = { entity: entityName, sourceId: [...recordIdLists.keys()] };
@@ -31,19 +34,6 @@ export async function listRecordIdsBySourceId(context, entityName, sourceIds) {
 
   return new Map(
     sourceIds.map((sourceId) => [sourceId, recordIdLists.get(normalizeSourceId(sourceId)).sort()]),
-  );
-}
-
-/**
- * Two tools can use the same id, so the caller also compares the record's values.
- * @returns {Promise<Map<string, string>>} The oldest record for each of `sourceIds` that has one.
- */
-export async function findRecordIdsBySourceId(context, entityName, sourceIds) {
-  const recordIdLists = await listRecordIdsBySourceId(context, entityName, sourceIds);
-  return new Map(
-    [...recordIdLists].flatMap(([sourceId, [recordId]]) =>
-      recordId ? [[sourceId, recordId]] : [],
-    ),
   );
 }
 

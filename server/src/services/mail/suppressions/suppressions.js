@@ -19,7 +19,7 @@ import {
 const OPT_OUT_REASONS = ['unsubscribed', 'complained'];
 
 /** True when marketing mail must not go to `email`. Case is ignored. */
-export async function isEmailSuppressed(context, email) {
+async function isEmailSuppressed(context, email) {
   return (await findRecordByEmail(context, Suppression, email)) !== null;
 }
 

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 
 /** Also the most that the `ids` parameter accepts. */
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 /** Notes have times such as "2027-01-08 09:30:00", which are in UTC. */
 function parseInstant(text) {
