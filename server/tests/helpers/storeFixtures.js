@@ -93,7 +93,7 @@ export async function startGooglePlayMock() {
   const apiUrl = `http://127.0.0.1:${server.address().port}`;
 
   /** Returns the `receipt` of a new subscription, and its state, which a test can change. */
-  function subscribe({ productId = TEAM_PRODUCT_ID, ...values } = {}) {
+  function createSubscription({ productId = TEAM_PRODUCT_ID, ...values } = {}) {
     const purchaseToken = randomUUID();
     const subscription = {
       subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
@@ -118,5 +118,5 @@ export async function startGooglePlayMock() {
     token_uri: `${apiUrl}/token`,
   };
   const store = createGooglePlay({ appId: APP_ID, licenseKey: publicKey, serviceAccount, apiUrl });
-  return { store, subscribe, subscriptionsByToken };
+  return { store, createSubscription, subscriptionsByToken };
 }

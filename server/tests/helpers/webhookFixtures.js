@@ -19,14 +19,14 @@ export async function listenForWebhooks({ host = '127.0.0.1', responseHeaders } 
   await once(server.listen(0, host).unref(), 'listening');
 
   const { port } = server.address();
-  const close = () => server.close().closeAllConnections();
-  return Object.assign(receiver, { port, url: `http://${host}:${port}/events`, close });
+  const closeServer = () => server.close().closeAllConnections();
+  return Object.assign(receiver, { port, url: `http://${host}:${port}/events`, closeServer });
 }
 
 /** Like listenForWebhooks, until the test ends. */
 export async function startReceiver(options) {
   const receiver = await listenForWebhooks(options);
-  onTestFinished(receiver.close);
+  onTestFinished(receiver.closeServer);
   return receiver;
 }
 

@@ -222,13 +222,13 @@ describe('Google Play', () => {
     ['ON_HOLD', 'free'],
     ['EXPIRED', 'free'],
   ])('gives a signed purchase in state %s the plan %s', async (state, expectedPlanId) => {
-    const { receipt } = googlePlay.subscribe({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+    const { receipt } = googlePlay.createSubscription({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
 
     expect(await readData(postReceipt(admin, receipt))).toHaveProperty('planId', expectedPlanId);
   });
 
   test('refuses changed purchase data', async () => {
-    const { receipt } = googlePlay.subscribe();
+    const { receipt } = googlePlay.createSubscription();
     const signedData = receipt.signedData.replace('team', 'business');
 
     const { body } = await postReceipt(admin, { ...receipt, signedData });
@@ -237,16 +237,16 @@ describe('Google Play', () => {
   });
 
   test('ends the purchase that a downgrade replaces', async () => {
-    const { receipt, purchaseToken } = googlePlay.subscribe({ productId: BUSINESS_PRODUCT_ID });
+    const { receipt, purchaseToken } = googlePlay.createSubscription({ productId: BUSINESS_PRODUCT_ID });
     await readData(postReceipt(admin, receipt));
 
-    await postReceipt(admin, googlePlay.subscribe({ linkedPurchaseToken: purchaseToken }).receipt);
+    await postReceipt(admin, googlePlay.createSubscription({ linkedPurchaseToken: purchaseToken }).receipt);
 
     expect(await getPlanId(admin)).toBe('team');
   });
 
   test("renews a plan without the buyer's phone", async () => {
-    const { receipt, subscription } = googlePlay.subscribe();
+    const { receipt, subscription } = googlePlay.createSubscription();
     await readData(postReceipt(admin, receipt));
     const expiresAt = '2099-01-01T00:00:00.000Z';
     subscription.lineItems[0].expiryTime = expiresAt;
@@ -257,7 +257,7 @@ describe('Google Play', () => {
   });
 
   test('keeps the last known plan while it is unreachable', async () => {
-    const { receipt, purchaseToken } = googlePlay.subscribe();
+    const { receipt, purchaseToken } = googlePlay.createSubscription();
     await readData(postReceipt(admin, receipt));
     googlePlay.subscriptionsByToken.delete(purchaseToken);
 

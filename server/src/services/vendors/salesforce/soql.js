@@ -23,7 +23,7 @@ export function formatSoqlList(values) {
   return `(${values.map((value) => `'${value.replace(/['\\]/g, '\\$&')}'`).join(', ')})`;
 }
 
-export async function* queryPages(callApi, soql) {
+async function* queryPages(callApi, soql) {
   let path = `/query?q=${encodeURIComponent(soql)}`;
   while (path) {
     const page = await callApi(path);
