@@ -145,7 +145,7 @@ schemas:
       The notification kinds, such as `lead_assigned`, for which the phone shows no alert. The server
       still creates these notifications.
     type: array
-    maxItems: 50
+    maxItems: 200
     uniqueItems: true
     items: { type: string, pattern: '^[a-z][a-z_]{0,63}$' }
   ProfileUpdate:
