@@ -4,6 +4,7 @@ import { OutgoingMail } from '../../../src/models/OutgoingMail.js';
 import { sendAlertDigests } from '../../../src/services/mail/alerts/alertDigests.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
+import { createQuoteFixture, postAnswer, sendQuoteFixture } from '../../helpers/quoteFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
 
@@ -58,6 +59,15 @@ test('collects further alerts for 10 minutes after a digest', async () => {
 
   expect(await listAlertsAfter(11)).toHaveLength(1);
   expect((await listAlertsAfter(13))[1].subject).toBe('2 unread alerts in Tercet');
+});
+
+test("emails a customer's answer to a quote", async () => {
+  const { path } = await sendQuoteFixture(manager, await createQuoteFixture(manager));
+  await postAnswer(path, { decision: 'accept', name: 'Priya Raman' });
+
+  const [{ text }] = await listAlertsAfter(3);
+
+  expect(text).toContain('Your quote was accepted: Warehouse fit-out');
 });
 
 test("emails the handover of a teammate's records", async () => {
