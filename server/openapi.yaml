@@ -3987,6 +3987,7 @@ components:
         - ticket_due_soon
         - ticket_rated_low
         - ticket_replied
+        - ticket_reply_due_soon
         - ticket_unassigned
         - tickets_assigned
         - webhook_disabled
