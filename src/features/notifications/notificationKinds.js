@@ -171,7 +171,13 @@ export const KINDS_BY_EMAIL_TOPIC = {
     'tickets_assigned',
     'records_reassigned',
   ],
-  replies: ['email_replied', 'quote_accepted', 'quote_declined', 'ticket_replied', 'ticket_rated_low'],
+  replies: [
+    'email_replied',
+    'quote_accepted',
+    'quote_declined',
+    'ticket_replied',
+    'ticket_rated_low',
+  ],
   mentions: ['mentioned'],
   workflowAlerts: ['workflow_alert'],
   failures: [

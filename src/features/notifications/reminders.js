@@ -89,7 +89,9 @@ export function listReminders({ user, workspace, member }, { activities, tickets
     ...openMeetings
       .filter(isOwnWithDueTime)
       .flatMap((meeting) => buildMeetingReminders(workspace, meeting)),
-    ...openTickets.filter(isOwnWithDueTime).flatMap((ticket) => buildTicketReminders(workspace, ticket)),
+    ...openTickets
+      .filter(isOwnWithDueTime)
+      .flatMap((ticket) => buildTicketReminders(workspace, ticket)),
   ].filter((reminder) => !user.mutedNotificationKinds.includes(reminder.data.kind));
 }
 

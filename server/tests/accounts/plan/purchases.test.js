@@ -222,7 +222,9 @@ describe('Google Play', () => {
     ['ON_HOLD', 'free'],
     ['EXPIRED', 'free'],
   ])('gives a signed purchase in state %s the plan %s', async (state, expectedPlanId) => {
-    const { receipt } = googlePlay.createSubscription({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+    const { receipt } = googlePlay.createSubscription({
+      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+    });
 
     expect(await readData(postReceipt(admin, receipt))).toHaveProperty('planId', expectedPlanId);
   });
@@ -237,10 +239,15 @@ describe('Google Play', () => {
   });
 
   test('ends the purchase that a downgrade replaces', async () => {
-    const { receipt, purchaseToken } = googlePlay.createSubscription({ productId: BUSINESS_PRODUCT_ID });
+    const { receipt, purchaseToken } = googlePlay.createSubscription({
+      productId: BUSINESS_PRODUCT_ID,
+    });
     await readData(postReceipt(admin, receipt));
 
-    await postReceipt(admin, googlePlay.createSubscription({ linkedPurchaseToken: purchaseToken }).receipt);
+    await postReceipt(
+      admin,
+      googlePlay.createSubscription({ linkedPurchaseToken: purchaseToken }).receipt,
+    );
 
     expect(await getPlanId(admin)).toBe('team');
   });

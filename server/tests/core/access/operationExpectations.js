@@ -113,7 +113,6 @@ function allowOwnRecord(entityName) {
   };
 }
 
-
 /** @type {Record<string, import('./expectations/builders.js').Expectation>} */
 export const EXPECTATION_BY_OPERATION = {
   ...expandReads(READ_ROLES_BY_ENTITY, (name) => `/${name}`),

@@ -77,7 +77,11 @@ test('keeps an imported contact that joined an opportunity', async () => {
 });
 
 test('keeps an imported opportunity that has a quote', async () => {
-  const importRecord = await importFile(admin, 'opportunities', 'Title,Contact\nKits,Tom\nBins,Tom');
+  const importRecord = await importFile(
+    admin,
+    'opportunities',
+    'Title,Contact\nKits,Tom\nBins,Tom',
+  );
   const [{ id }] = await listImportedRecords(admin, importRecord);
   await admin.createRecord('quotes', { opportunityId: id });
 

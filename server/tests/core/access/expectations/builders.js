@@ -26,4 +26,3 @@ export function expandReads(rolesByName, buildPath, refusalCode) {
     ]),
   );
 }
-

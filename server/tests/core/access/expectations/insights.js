@@ -1,4 +1,12 @@
-import { CONTACT_EDITORS, LEAD_READERS, MANAGERS, MARKETING_READERS, ROLES, SALES, SUPPORT_READERS } from '../roles.js';
+import {
+  CONTACT_EDITORS,
+  LEAD_READERS,
+  MANAGERS,
+  MARKETING_READERS,
+  ROLES,
+  SALES,
+  SUPPORT_READERS,
+} from '../roles.js';
 import { allowRoles, expandReads } from './builders.js';
 
 const ROLES_BY_REPORT = {
