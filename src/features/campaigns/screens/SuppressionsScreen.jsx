@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { getEnumValues } from '../../../api/validation';
 import {
-  Button,
   Chip,
   ChipRow,
   Column,
@@ -83,7 +82,7 @@ export function SuppressionsScreen() {
     <Screen
       title={title}
       subtitle={t('suppressions.subtitle')}
-      footer={canEdit && hasControls && <Button {...addAction} />}
+      addAction={canEdit && hasControls && addAction}
       actions={[menuAction]}
     >
       {hasControls && <SuppressionFilters filters={filters} onChange={setFilters} />}

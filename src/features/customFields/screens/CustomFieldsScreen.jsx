@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { getEnumValues } from '../../../api/validation';
 import * as ROUTES from '../../../core/routes';
 import {
-  Button,
   EmptyState,
   ListFallback,
   Screen,
@@ -60,7 +59,7 @@ export function CustomFieldsScreen({ navigation }) {
   };
 
   return (
-    <Screen title={t('title')} footer={hasFields && <Button {...addAction} />}>
+    <Screen title={t('title')} addAction={hasFields && addAction}>
       <TopTabs
         tabs={ENTITIES.map((key) => ({ key, label: t(`${key}:title`) }))}
         selectedKey={entity}

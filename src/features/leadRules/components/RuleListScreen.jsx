@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, RecordList, Screen, Typography } from '../../../design-system';
+import { EmptyState, RecordList, Screen, Typography } from '../../../design-system';
 
 /** @param {{ kind: 'scoring' | 'routing' }} props */
 export function RuleListScreen({ kind, icon, list, formScreen, renderItem }) {
@@ -10,10 +10,7 @@ export function RuleListScreen({ kind, icon, list, formScreen, renderItem }) {
   const addAction = { label: t('add'), icon: Plus, onPress: () => navigation.navigate(formScreen) };
 
   return (
-    <Screen
-      title={t(`${kind}.title`)}
-      footer={list.records.length > 0 && <Button {...addAction} />}
-    >
+    <Screen title={t(`${kind}.title`)} addAction={list.records.length > 0 && addAction}>
       <RecordList
         list={list}
         header={

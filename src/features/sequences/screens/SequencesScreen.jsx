@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import * as ROUTES from '../../../core/routes';
 import {
-  Button,
   Column,
   EmptyState,
   ListGroup,
@@ -80,16 +79,13 @@ export function SequencesScreen({ navigation }) {
     </>
   );
 
-  const addButton = (
-    <Button
-      label={t('add')}
-      icon={Plus}
-      onPress={() => showActions({ title: t('add'), actions: [blankAction, ...presetActions] })}
-    />
-  );
+  const addAction = {
+    label: t('add'),
+    onPress: () => showActions({ title: t('add'), actions: [blankAction, ...presetActions] }),
+  };
 
   return (
-    <Screen title={t('title')} footer={canEdit && list.records.length > 0 && addButton}>
+    <Screen title={t('title')} addAction={canEdit && list.records.length > 0 && addAction}>
       <RecordList
         list={list}
         emptyState={emptyState}

@@ -1,8 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import {
-  Button,
   ChipRow,
   ListFallback,
   ListGroup,
@@ -72,6 +70,10 @@ export function StagesScreen({ navigation }) {
   const { t } = useTranslation('stages');
   const { pipeline, filterId, selectPipeline, stageList: list } = useSelectedPipeline();
   const menuAction = usePipelineMenu(pipeline, selectPipeline);
+  const addAction = {
+    label: t('add'),
+    onPress: () => navigation.navigate(ROUTES.STAGE_FORM, { pipelineId: pipeline?.id }),
+  };
 
   if (list.isLoading || list.error) {
     return (
@@ -84,14 +86,7 @@ export function StagesScreen({ navigation }) {
     <Screen
       title={t('title')}
       actions={[menuAction]}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('add')}
-          disabled={pipeline?.isDeleting}
-          onPress={() => navigation.navigate(ROUTES.STAGE_FORM, { pipelineId: pipeline?.id })}
-        />
-      }
+      addAction={!pipeline?.isDeleting && addAction}
     >
       {filterId && (
         <ChipRow>

@@ -1,13 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListShimmer,
-  Screen,
-  ScrollContent,
-} from '../../../design-system';
+import { EmptyState, ErrorState, ListShimmer, Screen, ScrollContent } from '../../../design-system';
 import { compareTemplateNames } from '../templatePresentation';
 import { TemplateGroups } from './TemplateGroups';
 
@@ -24,7 +17,7 @@ export function TemplateListScreen({ title, list, addLabel, emptyTitle, emptyMes
   );
 
   return (
-    <Screen title={title} footer={hasTemplates && <Button {...addAction} />}>
+    <Screen title={title} addAction={hasTemplates && addAction}>
       {list.isLoading ? (
         <ListShimmer />
       ) : (

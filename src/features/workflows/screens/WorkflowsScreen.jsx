@@ -3,7 +3,6 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
 import * as ROUTES from '../../../core/routes';
 import {
-  Button,
   EmptyState,
   ListGroup,
   ListItem,
@@ -50,16 +49,13 @@ export function WorkflowsScreen({ navigation }) {
     </>
   );
 
-  const addButton = (
-    <Button
-      label={t('add')}
-      icon={Plus}
-      onPress={() => showActions({ title: t('add'), actions: [blankAction, ...presetActions] })}
-    />
-  );
+  const addAction = {
+    label: t('add'),
+    onPress: () => showActions({ title: t('add'), actions: [blankAction, ...presetActions] }),
+  };
 
   return (
-    <Screen title={t('title')} footer={list.records.length > 0 && addButton}>
+    <Screen title={t('title')} addAction={list.records.length > 0 && addAction}>
       <RecordList
         list={list}
         renderItem={({ item }) => <WorkflowCard workflow={item} />}
