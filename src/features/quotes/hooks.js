@@ -9,7 +9,7 @@ import { useAction } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedList, useCachedMatches } from '../../sync/useRecordList';
 import { formatDate, getTodayInTimeZone, toCalendarDate, toDate } from '../../utils/dates';
-import { getNumberFormatter } from '../../utils/intlFormatters';
+import { formatExactMoney } from '../../utils/money';
 import { getQuoteTitle } from './quotePresentation';
 import { calculateQuoteTotals } from './quoteTotals';
 
@@ -19,16 +19,10 @@ const DEFAULT_CURRENCY_DIGITS = 2;
 /** Both functions use the server's precision, because a phone's currency data can differ. */
 export function useQuoteAmounts() {
   const { currency, currencyDigits = DEFAULT_CURRENCY_DIGITS } = useProfile().workspace;
-  const formatter = getNumberFormatter({
-    style: 'currency',
-    currency,
-    minimumFractionDigits: currencyDigits,
-    maximumFractionDigits: currencyDigits,
-  });
 
   return {
     calculateTotals: (lineItems) => calculateQuoteTotals(lineItems, currencyDigits),
-    formatAmount: (amount) => formatter.format(Number(amount)),
+    formatAmount: (amount) => formatExactMoney(amount, currency, currencyDigits),
   };
 }
 
