@@ -3,7 +3,7 @@
 openapi: 3.1.0
 info:
   title: Tercet API
-  version: 1.0.0
+  version: 1.1.0
   description: |-
     A success is `{ data, meta }` and a failure is `{ error: { code, message, details } }`.
     Records are read with `GET /{entity}`, and written with `POST`, `PATCH` and `DELETE`, or in batches with `POST /outbox`.
