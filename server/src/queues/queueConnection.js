@@ -2,7 +2,7 @@ import { DEFAULT_SCHEMA, PostgresConnection, PostgresQueueBackend } from 'bullmq
 import { createConnectionPool } from '../config/database.js';
 
 // One listens for new jobs, and the others run statements.
-export const QUEUE_CONNECTION_COUNT = 5;
+const QUEUE_CONNECTION_COUNT = 5;
 
 /**
  * Serves all queues and workers of a process. BullMQ's own backend factory gives each worker a

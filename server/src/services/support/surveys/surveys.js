@@ -39,7 +39,7 @@ async function assertSurveySendable(context, ticket) {
   }
 }
 
-export async function createSurvey(context, ticketId) {
+async function createSurvey(context, ticketId) {
   const parent = await lockMessageParent(context, { ticketId });
   await assertSurveySendable(context, parent.record);
 
