@@ -3,9 +3,10 @@ import { listOutdatedSessionIds } from '../services/accounts/auth/authentication
 import { loadBatchRecords } from '../services/core/sync/batchRecords.js';
 import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
 
-function acceptsRecords({ socket }) {
-  const isTokenValid = Date.now() < socket.data.claims.exp * 1000;
-  return socket.handshake.auth.includesRecords === true && isTokenValid;
+/** A socket that is still writing an earlier event gets no records, which would be buffered in memory. */
+function acceptsRecords({ socket: { data, handshake, conn } }) {
+  const isTokenValid = Date.now() < data.claims.exp * 1000;
+  return handshake.auth.includesRecords === true && isTokenValid && conn.transport.writable;
 }
 
 /**
@@ -48,8 +49,7 @@ function emitRecordsEvents(io, batch, deliveries, changesBySocketId) {
     const [{ audience, updatedSince }] = group;
     const socketIds = group.map(({ socket }) => socket.id);
 
-    // A volatile event is dropped, not buffered, while its socket is still writing an earlier one.
-    io.local.volatile.to(socketIds).emit('records', {
+    io.local.to(socketIds).emit('records', {
       scope: audience.scope,
       updatedSince,
       syncedAt: batch.syncedAt,
