@@ -4,12 +4,16 @@ import http from 'node:http';
 import { noop, range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { Attachment } from '../../../src/models/Attachment.js';
+import { InboundMail } from '../../../src/models/InboundMail.js';
+import { inboundMailQueue } from '../../../src/queues/inboundMailQueue.js';
+import { MAX_WAITER_COUNT_PER_KEY } from '../../../src/services/core/concurrency/fairSemaphore.js';
 import {
   readContentSlices,
   SLICE_BYTE_COUNT,
 } from '../../../src/services/core/files/fileContents.js';
 import {
   MAX_WORKSPACE_TRANSFER_COUNT,
+  runWithFileMemory,
   transferSemaphore,
 } from '../../../src/services/core/files/transfers.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
@@ -106,6 +110,25 @@ test('stalled uploads do not block another workspace, and end when their clients
 
   expect(upload.size).toBe(9);
   await expect.poll(() => openTransferCount).toBe(0);
+});
+
+test('a received mail stays queued when its last attempt gets no memory', async () => {
+  const workspaceId = admin.workspace.id;
+  const pendingTestEnd = new Promise((resolve) => onTestFinished(() => resolve()));
+  range(2 * MAX_WAITER_COUNT_PER_KEY).forEach(() =>
+    runWithFileMemory(workspaceId, 0, () => pendingTestEnd).catch(noop),
+  );
+  const { dataValues: mail } = await InboundMail.create({
+    workspaceId,
+    mailbox: 'support',
+    envelopeSender: generateEmail(),
+    content: Buffer.from('Subject: Help'),
+  });
+  const job = { data: mail, attemptsMade: inboundMailQueue.jobOptions.attempts - 1 };
+
+  await expect(inboundMailQueue.handleJob(job)).rejects.toHaveProperty('code', 'SERVER_BUSY');
+
+  expect(await InboundMail.count({ where: { workspaceId, status: 'queued' } })).toBe(1);
 });
 
 test('a download ends when its client disconnects', async () => {
