@@ -2,7 +2,7 @@ import { Router } from 'express';
 import * as controller from '../controllers/sendingDomainsController.js';
 import { requirePermission } from '../middleware/authentication.js';
 
-const requireAdmin = requirePermission('settings.manage');
+const requireAdmin = requirePermission('workspace.manage');
 
 export const sendingDomainsRouter = Router()
   .post('/sending-domains', requireAdmin, controller.createSendingDomain)

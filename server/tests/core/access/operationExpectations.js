@@ -54,6 +54,7 @@ export const MEMBER_ONLY_PATTERNS = [
   / \/(workspaces|invitations|api-keys|webhook-endpoints|webhook-deliveries|plan)(\/|$)/,
   /^PATCH \/members\/| \/members\/{id}\//,
   /^(POST|PATCH) \/(integration|social-authorizations|social-connections)/,
+  /^(POST|PATCH|DELETE) \/(sending-domains|forwarding-)/,
   /^GET \/(integration-providers|integrations\/{id}\/)/,
   // What belongs to one person.
   / \/(auth|me|availability|mail-settings|bulk-jobs|imports)(\/|$)/,

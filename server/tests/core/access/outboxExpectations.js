@@ -153,6 +153,7 @@ export const EXPECTATION_BY_ENTITY = {
   },
   'sending-domains': {
     rolesByOp: { update: ADMIN, delete: ADMIN },
+    isMemberOnly: true,
     insertRecord: (client) => createDomainFixture(client, 'acme.example'),
     changes: { supportAddress: 'help@acme.example' },
   },
@@ -246,6 +247,7 @@ export const EXPECTATION_BY_ENTITY = {
   },
   'forwarding-routes': {
     rolesByOp: { delete: ADMIN },
+    isMemberOnly: true,
     insertRecord: ({ workspace }) =>
       ForwardingRoute.create({
         workspaceId: workspace.id,

@@ -1,5 +1,4 @@
 import { SendingDomain } from '../../../models/SendingDomain.js';
-import { SETTINGS_PERMISSIONS } from '../../core/access/permissions.js';
 import { deleteSendingDomain, updateSendingDomain } from './sendingDomains.js';
 
 export const sendingDomainEntity = {
@@ -9,6 +8,6 @@ export const sendingDomainEntity = {
   parentType: 'sending_domain',
   getTitle: (sendingDomain) => sendingDomain.domain,
   untrackedFields: ['dnsRecords', 'checkedAt', 'hasLookupFailed'],
-  permissions: SETTINGS_PERMISSIONS,
+  permissions: { read: 'settings.manage', update: 'workspace.manage', delete: 'workspace.manage' },
   operations: { update: updateSendingDomain, delete: deleteSendingDomain },
 };

@@ -6,6 +6,6 @@ export const forwardingRouteEntity = {
   schemaName: 'ForwardingRoute',
   model: ForwardingRoute,
   untrackedFields: ['confirmationCode', 'confirmationUrl', 'testSentAt'],
-  permissions: { read: 'settings.manage', delete: 'settings.manage' },
+  permissions: { read: 'settings.manage', delete: 'workspace.manage' },
   operations: { delete: deleteForwardingRoute },
 };

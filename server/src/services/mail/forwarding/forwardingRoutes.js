@@ -51,7 +51,7 @@ function queueTestMail(context, { id, address }) {
 
 /** Emails `input.address`. The route is verified when that message reaches the workspace. */
 export function sendForwardingTest(requestContext, input) {
-  assertPermission(requestContext, 'settings.manage');
+  assertPermission(requestContext, 'workspace.manage');
   const address = input.address.trim().toLowerCase();
   if (isLocalAddress(address)) {
     const message = `address must not be on ${settings.mailDomain}, received "${address}"`;
