@@ -216,7 +216,10 @@ test('a restored value follows the rename of its option', async () => {
   const customField = await createCustomFieldFixture(admin, { type: 'choice', options: ['SMB'] });
   const lead = await createLeadFixture(admin, { customFields: { [customField.id]: 'SMB' } });
   await trashRecord(admin, 'leads', lead);
-  await admin.updateRecord('custom-fields', customField, { options: ['Small'] });
+  await admin.updateRecord('custom-fields', customField, {
+    options: ['Small'],
+    renamedOptions: [{ from: 'SMB', to: 'Small' }],
+  });
 
   expect((await restoreRecord(admin, lead)).customFields).toEqual({ [customField.id]: 'Small' });
 });
