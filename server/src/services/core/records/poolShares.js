@@ -32,7 +32,12 @@ async function acquireSharePermit(share, workspaceId) {
   }
 }
 
-async function runInShare(share, workspaceId, callback) {
+/** Work inside a transaction uses its permit. Waiting for a second one could deadlock the share. */
+async function runInShare(share, { workspaceId, transaction }, callback) {
+  if (!workspaceId || transaction) {
+    return callback();
+  }
+
   const releasePermit = await acquireSharePermit(share, workspaceId);
   try {
     return await callback();
@@ -41,15 +46,12 @@ async function runInShare(share, workspaceId, callback) {
   }
 }
 
-export function runInTransactionShare({ workspaceId }, runTransaction) {
-  return workspaceId ? runInShare(transactionShare, workspaceId, runTransaction) : runTransaction();
+export function runInTransactionShare(context, runTransaction) {
+  return runInShare(transactionShare, context, runTransaction);
 }
 
-/** A statement of a transaction uses that transaction's connection. */
-export function runInStatementShare({ workspaceId, transaction }, runStatement) {
-  return workspaceId && !transaction
-    ? runInShare(statementShare, workspaceId, runStatement)
-    : runStatement();
+export function runInStatementShare(context, runStatement) {
+  return runInShare(statementShare, context, runStatement);
 }
 
 export function isPoolUsedByOtherWorkspace({ workspaceId }) {
