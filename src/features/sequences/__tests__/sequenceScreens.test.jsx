@@ -76,6 +76,15 @@ describe('the sequence screen', () => {
     expect(await screen.findByText('Stopped: they replied')).toBeOnTheScreen();
   });
 
+  test('lists an enrollment whose parentName is null', async () => {
+    const workspace = await createSequenceWorkspace();
+    workspace.saveEnrollment({ status: 'active', parentName: null });
+
+    await renderScreen(workspace, 'SequencePeople', { id: workspace.sequence.id });
+
+    expect(await screen.findByText('Lead')).toBeOnTheScreen();
+  });
+
   test('shows no zeros for a step that has not run', async () => {
     await renderSequenceScreen('SequenceDetail');
 

@@ -19,17 +19,19 @@ import { useEmailPreview, usePersonType, useSequenceResults } from '../hooks';
 import { getStepTitle, listSequenceFigures, listStepFigures } from '../sequencePresentation';
 
 function PersonRow({ enrollment, sequence }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { parentType, parentId, parentName } = enrollment;
-  const { detailScreen } = usePersonType(parentType);
+  const { labelKey, detailScreen } = usePersonType(parentType);
+  const name = parentName || t(labelKey);
 
   return (
     <ListGroup>
       <EnrollmentItem
         enrollment={enrollment}
         sequence={sequence}
-        leading={<Avatar name={parentName} size={36} />}
-        title={parentName}
+        leading={<Avatar name={name} size={36} />}
+        title={name}
         onPress={() => navigation.push(detailScreen, { id: parentId })}
       />
     </ListGroup>
