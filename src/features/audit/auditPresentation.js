@@ -65,7 +65,7 @@ const FORMAT_FUNCTION_BY_VALUE_TYPE = {
 
 const MIN_REPORTED_DELAY_MS = 5 * millisecondsInMinute;
 
-function describeActor({ type, cause, name }) {
+export function describeActor({ type, cause, name }) {
   const kind = cause ?? type;
   if (name) {
     return t(`audit:actors.${kind}`, { name, defaultValue: '{{name}}' });

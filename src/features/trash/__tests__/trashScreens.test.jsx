@@ -58,7 +58,7 @@ describe('Undo after a deletion', () => {
 });
 
 describe('the trash', () => {
-  async function renderTrash(titles) {
+  async function renderTrash(titles, entryValues) {
     const workspace = await createTestWorkspace();
     const entries = titles.map((title) => ({
       id: generateId(),
@@ -67,11 +67,18 @@ describe('the trash', () => {
       deletedAt: new Date().toISOString(),
       deletedBy: { type: 'member', id: workspace.member.id, name: 'Ada Lovell' },
       expiresAt: addDays(new Date(), 30).toISOString(),
+      ...entryValues,
     }));
     workspace.server.setResponse('GET /trash', entries, { total: entries.length });
     await renderScreen(workspace, 'Trash');
     return { ...workspace, entries };
   }
+
+  test('describes a deleting actor whose name is null', async () => {
+    await renderTrash(['Priya Raman'], { deletedBy: { type: 'system', id: null, name: null } });
+
+    expect(await screen.findByText(/^Deleted .+ by Tercet$/)).toBeOnTheScreen();
+  });
 
   test('restores as many records as it showed', async () => {
     const { server } = await renderTrash(['Priya Raman', 'Tom Berg']);

@@ -7,6 +7,7 @@ import { Button, Card, Column, IconTile, Row, Typography } from '../../../design
 import { useIsOffline } from '../../../sync/syncHooks';
 import { formatTimeAgo } from '../../../utils/dates';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { describeActor } from '../../audit/auditPresentation';
 import { useEntryRestore } from '../hooks';
 
 const WARNING_DAY_COUNT = 3;
@@ -48,7 +49,7 @@ export function TrashRow({ entry, refreshList }) {
             {t('daysLeft', { count: dayCount })}
           </Typography>
           <Typography variant="caption" color="textTertiary" numberOfLines={2}>
-            {t('deletedBy', { name: deletedBy.name, age: formatTimeAgo(deletedAt) })}
+            {t('deletedBy', { name: describeActor(deletedBy), age: formatTimeAgo(deletedAt) })}
           </Typography>
         </Column>
         <Button
