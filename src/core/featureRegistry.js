@@ -148,6 +148,12 @@ export function useRecordType(entity) {
   return useFeatureEntries('recordTypes').find((recordType) => recordType.entity === entity);
 }
 
+export function useParentRecordType(parentType) {
+  return useFeatureEntries('recordTypes').find(
+    (recordType) => parentType && recordType.parentType === parentType,
+  );
+}
+
 /** Returns `canOpenScreen(name)`, for hiding a link to a screen that the member may not open. */
 export function useCanOpenScreen() {
   const screens = useFeatureEntries('screens');

@@ -5,16 +5,14 @@ import { useRecordEdits } from '../../sync/syncHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useRecordDeletion } from '../../sync/useRecordDeletion';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { useCanOpenScreen, useFeatureEntries } from '../featureRegistry';
+import { useCanOpenScreen, useParentRecordType } from '../featureRegistry';
 import { useRolesByPermission } from '../members/hooks';
 import { listRecordReaders } from '../members/recordReaders';
 
 /** Describes the record of an activity. `detailScreen` is absent when the member cannot open it. */
 export function useActivityParent({ parentType, parentId, parentName }) {
   const canOpenScreen = useCanOpenScreen();
-  const recordType = useFeatureEntries('recordTypes').find(
-    (type) => parentType && type.parentType === parentType,
-  );
+  const recordType = useParentRecordType(parentType);
   const record = useCachedRecord(recordType?.entity, parentId);
 
   return {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeatureEntries } from '../../core/featureRegistry';
 import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
@@ -15,10 +14,6 @@ export function useSequenceResults({ id, version }) {
     // A sequence has no version until the server has it.
     enabled: version !== undefined,
   });
-}
-
-export function usePersonType(parentType) {
-  return useFeatureEntries('recordTypes').find((type) => type.parentType === parentType);
 }
 
 /** Returns `openEmailPreview(step)`. */

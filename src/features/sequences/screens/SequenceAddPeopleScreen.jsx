@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useParentRecordType } from '../../../core/featureRegistry';
 import { SelectionMark } from '../../../core/lists/selection/selectableRows';
 import {
   Button,
@@ -26,7 +27,6 @@ import { useRecord } from '../../../sync/useRecord';
 import { useCachedMatches, useRecordList } from '../../../sync/useRecordList';
 import { OPEN_LEAD_FILTERS } from '../../leads/leadFilters';
 import { findRefusal, queueEnrollment } from '../enrollment';
-import { usePersonType } from '../hooks';
 import { describeStart } from '../sequencePresentation';
 
 const QUERY_BY_PARENT_TYPE = {
@@ -62,7 +62,7 @@ function PeoplePicker({ sequence }) {
   const [parentType, setParentType] = useState('lead');
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState([]);
-  const recordType = usePersonType(parentType);
+  const recordType = useParentRecordType(parentType);
   const query = { ...QUERY_BY_PARENT_TYPE[parentType], q: searchText };
   const list = useRecordList(recordType.entity, query);
   const enrollments = useCachedMatches('sequence-enrollments', { sequenceId: sequence.id });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
+import { useParentRecordType } from '../../../core/featureRegistry';
 import * as ROUTES from '../../../core/routes';
 import {
   Button,
@@ -25,7 +26,7 @@ import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { StepList } from '../components/StepList';
 import { findRefusal, lacksConsent, listSequenceOptions, queueEnrollment } from '../enrollment';
-import { useEmailPreview, usePersonType } from '../hooks';
+import { useEmailPreview } from '../hooks';
 import { describeStart, isEmailStep } from '../sequencePresentation';
 
 // A member who adds one person can overrule these refusals.
@@ -90,7 +91,7 @@ function StepPreview({ sequence }) {
 export function SequenceChoiceScreen({ navigation, route }) {
   const { t } = useTranslation('sequences');
   const canEdit = usePermission('sequences.edit');
-  const recordType = usePersonType(route.params.parentType);
+  const recordType = useParentRecordType(route.params.parentType);
   const query = useRecord(recordType.entity, route.params.parentId);
   const list = useRecordList('sequences');
   const [chosenId, setChosenId] = useState(undefined);

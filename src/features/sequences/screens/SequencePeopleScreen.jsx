@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useParentRecordType } from '../../../core/featureRegistry';
 import {
   Avatar,
   EmptyState,
@@ -15,14 +16,14 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { EnrollmentItem } from '../components/EnrollmentItem';
-import { useEmailPreview, usePersonType, useSequenceResults } from '../hooks';
+import { useEmailPreview, useSequenceResults } from '../hooks';
 import { getStepTitle, listSequenceFigures, listStepFigures } from '../sequencePresentation';
 
 function PersonRow({ enrollment, sequence }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { parentType, parentId, parentName } = enrollment;
-  const { labelKey, detailScreen } = usePersonType(parentType);
+  const { labelKey, detailScreen } = useParentRecordType(parentType);
   const name = parentName || t(labelKey);
 
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFeatureEntries } from '../../../core/featureRegistry';
+import { useParentRecordType } from '../../../core/featureRegistry';
 import {
   Button,
   Column,
@@ -58,9 +58,7 @@ export function RunCard({ run }) {
   const { t } = useTranslation('workflows');
   const navigation = useNavigation();
   const catalog = buildCatalog(getFirstTrigger(run.parentType), useWorkflowReferences());
-  const recordType = useFeatureEntries('recordTypes').find(
-    ({ parentType }) => parentType === run.parentType,
-  );
+  const recordType = useParentRecordType(run.parentType);
   const openRecord = () => navigation.push(recordType.detailScreen, { id: run.parentId });
 
   return (
