@@ -61,6 +61,22 @@ test("clears a failed job's error that has the address", async () => {
   expect(await queryRows({}, sql, { id })).toEqual([{ reason: null }]);
 });
 
+test('a batch has the extended statement timeout', async () => {
+  const systemContext = await findSystemContext(admin.workspace.id, 'maintenance');
+  const person = { emails: [generateEmail()], identifiers: [], details: [], recordIds: [] };
+
+  const rows = await runInTransaction(systemContext, async (context) => {
+    const { id } = await insertRecord(context, Erasure, {
+      encryptedPerson: encryptJson(context, person),
+      tableName: 'attachments',
+    });
+    await ERASURE_TASK.runBatch(context, { id });
+    return queryRows(context, "SELECT current_setting('statement_timeout') AS timeout");
+  });
+
+  expect(rows).toEqual([{ timeout: '30min' }]);
+});
+
 test('notifies the admin when a job finishes what the request left', async () => {
   const systemContext = await findSystemContext(admin.workspace.id, 'maintenance');
   const person = { emails: [generateEmail()], identifiers: [], details: [], recordIds: [] };
