@@ -57,6 +57,12 @@ describe('public page', () => {
     return readCodes(await waitForMail(user.email, 'Delete your account')).code;
   }
 
+  test('states that sign-ins lose their device and IP address', async () => {
+    const response = await createHttpClient().get('/public/delete-account');
+
+    expect(response.text).toContain('sign-ins, without device or IP address');
+  });
+
   test('deletes the account with the mailed code', async () => {
     const response = await postPage(rep.user, { code: await requestCode(rep.user) });
 
