@@ -21,16 +21,37 @@ const ROUTES = Object.entries(contract.paths).map(([template, pathItem]) => ({
 }));
 
 const validatorsByResponse = new Map();
+const validatorsByRequestSchema = new Map();
 
 function cloneJson(value) {
   return JSON.parse(JSON.stringify(value));
 }
 
-/** Returns the contract's 2xx response, or undefined when the contract lacks the route. */
-function findSuccessResponse(method, path) {
+function findOperation(method, path) {
   const pathItem =
     contract.paths[path] ?? ROUTES.find(({ pattern }) => pattern.test(path))?.pathItem;
-  const responses = pathItem?.[method.toLowerCase()]?.responses ?? {};
+  return pathItem?.[method.toLowerCase()];
+}
+
+/** Returns Ajv's errors for a JSON request body. */
+function validateRequestBody({ method, path, body }) {
+  const schema = findOperation(method, path)?.requestBody?.content?.['application/json']?.schema;
+  if (!schema || !body) {
+    return [];
+  }
+  if (!validatorsByRequestSchema.has(schema)) {
+    const { schemas } = contract.components;
+    validatorsByRequestSchema.set(schema, ajv.compile({ ...schema, components: { schemas } }));
+  }
+
+  const validateBody = validatorsByRequestSchema.get(schema);
+  validateBody(cloneJson(body));
+  return validateBody.errors ?? [];
+}
+
+/** Returns the contract's 2xx response, or undefined when the contract lacks the route. */
+function findSuccessResponse(method, path) {
+  const responses = findOperation(method, path)?.responses ?? {};
   return Object.entries(responses).find(([status]) => status.startsWith('2'))?.[1];
 }
 
@@ -73,11 +94,16 @@ export function createContractCheck() {
   const valuesByViolation = new Map();
   const allowedValues = new Set();
 
-  function checkBody({ method, path }, body) {
+  function checkBodies(request, body) {
+    const { method, path } = request;
     const successResponse = findSuccessResponse(method, path);
     if (!successResponse) {
       valuesByViolation.set(`${method} ${path}: the route is not in the contract`, path);
       return;
+    }
+
+    for (const error of validateRequestBody(request)) {
+      valuesByViolation.set(`${method} ${path}: request body ${describeError(error)}`, error.data);
     }
 
     const contractResponse = body.error ? contract.components.responses.Error : successResponse;
@@ -87,12 +113,12 @@ export function createContractCheck() {
   }
 
   return {
-    /** Middleware that completes each JSON body and records its violations. */
+    /** Middleware that completes each JSON response, and records its violations and its request's. */
     checkResponse(request, response, next) {
       const sendJson = response.json.bind(response);
       response.json = (value) => {
         const body = cloneJson(value);
-        checkBody(request, body);
+        checkBodies(request, body);
         return sendJson(body);
       };
       next();

@@ -53,3 +53,13 @@ test('reports an error code that the contract lacks', async () => {
     'GET /leads: /error/code must be equal to one of the allowed values, received "UNLISTED_CODE"',
   );
 });
+
+test('reports a request body that the contract refuses', async () => {
+  server.setResponse('POST /auth/forgot-password', null);
+
+  await axios.post(`${server.url}/auth/forgot-password`, { email: 42 });
+
+  expect(server.contract.listViolations()).toContain(
+    'POST /auth/forgot-password: request body /email must be string, received 42',
+  );
+});
