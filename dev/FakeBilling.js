@@ -34,7 +34,6 @@ export function createFakeBilling() {
 
   return {
     store: STORE_NAME,
-    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
 
     setOutcome(nextOutcome) {
       if (!PURCHASE_OUTCOMES.includes(nextOutcome)) {

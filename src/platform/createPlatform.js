@@ -28,7 +28,7 @@ import { createStoreBilling } from './storeBilling';
 export function createPlatform({
   apiUrl = readApiUrl(),
   legalUrls = readLegalUrls(),
-  billing = createStoreBilling(legalUrls),
+  billing = createStoreBilling(),
 } = {}) {
   const storage = createAsyncStorage('tercet');
 

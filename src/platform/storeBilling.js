@@ -12,9 +12,8 @@ const PAID_PLANS = [
  * BillingService on the store's own billing. The TercetBilling native module (BillingModule.kt,
  * BillingModule.swift) rejects with the codes of `createBillingError`. Each method resolves to the
  * store account's `planId` and, for a paid one, the signed `receipt` that the server verifies.
- * @param {{ terms: string, privacy: string }} legalUrls The pages that an offer must link to.
  */
-export function createStoreBilling(legalUrls) {
+export function createStoreBilling() {
   const { TercetBilling } = NativeModules;
   const store = Platform.OS === 'ios' ? 'app_store' : 'google_play';
 
@@ -38,7 +37,6 @@ export function createStoreBilling(legalUrls) {
 
   return {
     store,
-    legalUrls,
 
     async getPlan() {
       const [subscription, offers] = await Promise.all([getSubscription(), listOffers()]);

@@ -35,7 +35,7 @@ beforeEach(() => {
 test('takes its addresses from the build configuration', () => {
   expect(createPlatform()).toMatchObject({
     apiUrl: BUILD_CONFIG.API_URL,
-    billing: { legalUrls: { terms: BUILD_CONFIG.TERMS_URL, privacy: BUILD_CONFIG.PRIVACY_URL } },
+    legalUrls: { terms: BUILD_CONFIG.TERMS_URL, privacy: BUILD_CONFIG.PRIVACY_URL },
   });
 });
 

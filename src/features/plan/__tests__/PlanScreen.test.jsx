@@ -74,7 +74,8 @@ test.each([
 
   await pressControl('link', label);
 
-  expect(workspace.platform.links.openedUrls).toEqual([billing.legalUrls[documentName]]);
+  const { legalUrls, links } = workspace.platform;
+  expect(links.openedUrls).toEqual([legalUrls[documentName]]);
 });
 
 test("shows a purchased plan after the server accepts the workspace's receipt", async () => {
