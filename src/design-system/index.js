@@ -37,6 +37,7 @@ export { Typography } from './components/Typography';
 export { ValueText } from './components/ValueText';
 export { APPEARANCE_BY_VENDOR } from './components/vendorMarks';
 export { ChoiceRow } from './dialogs/ChoiceRow';
+export { AppLockedContext } from './dialogs/AppLockedContext';
 export { CoverableView } from './dialogs/CoverableView';
 export { DatePickerDialog } from './dialogs/DatePickerDialog';
 export { useDialogs } from './dialogs/useDialogs';

@@ -1,8 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
+import { getAppServices } from '../../../app/appServices';
+import { navigationRef } from '../../../navigation/RootNavigator';
 import { LOCK_TIMEOUT_MS } from '../hooks';
 
 const LOCKED_TITLE = 'Tercet is locked';
@@ -70,6 +73,35 @@ test('keeps typed text until the app is unlocked', async () => {
   await pressButton('Unlock');
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ada King');
+});
+
+test('covers a toast while the app is locked', async () => {
+  await leaveApp(LOCK_TIMEOUT_MS);
+
+  await act(async () => Toast.show({ props: { message: 'Elin Lund deleted', tone: 'success' } }));
+
+  expect(screen.getByText('Elin Lund deleted', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('removes an open date picker when the app locks', async () => {
+  workspace.server.setResponse('GET /audit-events', []);
+  await act(async () => navigationRef.navigate('AuditLog'));
+  await pressButton('Date');
+  await screen.findByTestId('date-time-picker');
+
+  await leaveApp(LOCK_TIMEOUT_MS);
+
+  expect(screen.queryByTestId('date-time-picker', { includeHiddenElements: true })).toBeNull();
+});
+
+test('shows the error on the lock screen when requireSignIn rejects', async () => {
+  const { session } = getAppServices(workspace.platform);
+  jest.spyOn(session, 'requireSignIn').mockRejectedValue(new Error('The keychain is unavailable'));
+  await leaveApp(LOCK_TIMEOUT_MS);
+
+  await pressButton('Sign in with password');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeVisible();
 });
 
 test("unlocks with the password, and keeps the user's stored data", async () => {

@@ -1,7 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark, CoverableView, GradientPanel, layoutStyles } from '../../../design-system';
+import {
+  AppLockedContext,
+  BrandMark,
+  CoverableView,
+  GradientPanel,
+  layoutStyles,
+} from '../../../design-system';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useAppLockPreference, useLockState } from '../hooks';
 import { LockScreen } from './LockScreen';
@@ -25,11 +31,15 @@ export function AppLockGate({ startsLocked, children }) {
   return (
     <>
       <CoverableView isCovered={isLocked} style={layoutStyles.fill}>
-        {children}
+        <AppLockedContext value={isLocked}>{children}</AppLockedContext>
       </CoverableView>
-      {isLocked && <LockScreen isVisible={isVisible} onUnlock={unlockApp} />}
+      {isLocked && (
+        <View aria-modal style={styles.overlay}>
+          <LockScreen isVisible={isVisible} onUnlock={unlockApp} />
+        </View>
+      )}
       {isEnabled && !isLocked && !isVisible && (
-        <GradientPanel style={styles.cover}>
+        <GradientPanel style={[styles.overlay, styles.cover]}>
           <View accessible aria-label={t('hiddenContent')}>
             <BrandMark size={72} />
           </View>
@@ -40,11 +50,7 @@ export function AppLockGate({ startsLocked, children }) {
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 0,
-  },
+  // `zIndex` puts it above ToastHost, a later sibling, because a toast can name a record.
+  overlay: { position: 'absolute', inset: 0, zIndex: 1 },
+  cover: { alignItems: 'center', justifyContent: 'center', borderRadius: 0 },
 });

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSession } from '../../../api/sessionHooks';
-import { EmptyState, spacing, useAction, useSideInset, useTheme } from '../../../design-system';
+import {
+  EmptyState,
+  Notice,
+  spacing,
+  useAction,
+  useSideInset,
+  useTheme,
+} from '../../../design-system';
+import { getErrorMessage } from '../../../i18n/errorMessages';
 import { usePlatform } from '../../../platform/PlatformContext';
 
 /** Keeps the keyboard and Android's back button from the covered screen. */
@@ -27,7 +35,9 @@ export function LockScreen({ isVisible, onUnlock }) {
   const session = useSession();
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);
-  const [requireSignIn] = useAction(session.requireSignIn);
+  // This screen covers toasts, so it shows the error itself.
+  const [signInError, setSignInError] = useState(null);
+  const [requireSignIn] = useAction(() => session.requireSignIn().catch(setSignInError));
   useInputBlock();
 
   const [requestUnlock, isPrompting] = useAction(async () => {
@@ -61,6 +71,7 @@ export function LockScreen({ isVisible, onUnlock }) {
           action={{ label: t('unlock'), isLoading: isPrompting, onPress: requestUnlock }}
           secondaryAction={{ label: t('usePassword'), onPress: requireSignIn }}
         />
+        {signInError && <Notice tone="danger" message={getErrorMessage(signInError)} />}
       </ScrollView>
     </SafeAreaView>
   );
