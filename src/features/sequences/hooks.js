@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useParentRecordType } from '../../core/featureRegistry';
 import * as ROUTES from '../../core/routes';
 import { useAction, useDialogs, useFeedback } from '../../design-system';
 import { useRecordEdits } from '../../sync/syncHooks';
@@ -23,16 +24,24 @@ export function useEmailPreview() {
     navigation.navigate(ROUTES.TEMPLATE_PREVIEW, { template: { kind: 'workflow', subject, body } });
 }
 
+/** Returns `parentName`, or the label of `parentType` for a person without a name. */
+export function useEnrolledName({ parentType, parentName }) {
+  const { t } = useTranslation();
+  const { labelKey } = useParentRecordType(parentType);
+  return parentName || t(labelKey);
+}
+
 /** Returns a function that asks, and then stops `enrollment`. */
 export function useEnrollmentStop(enrollment) {
   const { t } = useTranslation('sequences');
   const { confirmAction } = useDialogs();
   const { showSuccess } = useFeedback();
   const { updateRecord } = useRecordEdits();
+  const name = useEnrolledName(enrollment);
 
   const [confirmAndStop] = useAction(async () => {
     const isConfirmed = await confirmAction({
-      title: t('stop.title', { name: enrollment.parentName }),
+      title: t('stop.title', { name }),
       message: t('stop.message'),
       confirmLabel: t('stop.confirm'),
     });

@@ -85,6 +85,16 @@ describe('the sequence screen', () => {
     expect(await screen.findByText('Lead')).toBeOnTheScreen();
   });
 
+  test('names the record type in the stop confirmation when parentName is null', async () => {
+    const workspace = await createSequenceWorkspace();
+    workspace.saveEnrollment({ status: 'active', parentName: null });
+    await renderScreen(workspace, 'SequencePeople', { id: workspace.sequence.id });
+
+    await pressButton('Stop Demo for Lead');
+
+    expect(await screen.findByText('Stop the sequence for Lead?')).toBeOnTheScreen();
+  });
+
   test('shows no zeros for a step that has not run', async () => {
     await renderSequenceScreen('SequenceDetail');
 

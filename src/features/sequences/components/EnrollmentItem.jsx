@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ListItem, SyncMarker } from '../../../design-system';
-import { useEnrollmentStop } from '../hooks';
+import { useEnrolledName, useEnrollmentStop } from '../hooks';
 import { describeProgress } from '../sequencePresentation';
 
 /** A ListItem with an enrollment's progress, and Stop while it is active. */
 export function EnrollmentItem({ enrollment, sequence, ...itemProps }) {
   const { t } = useTranslation('sequences');
+  const name = useEnrolledName(enrollment);
   const confirmAndStop = useEnrollmentStop(enrollment);
   const isRejected = enrollment.syncStatus === 'rejected';
 
@@ -14,7 +15,7 @@ export function EnrollmentItem({ enrollment, sequence, ...itemProps }) {
       variant="text"
       size="compact"
       label={t('stop.action')}
-      aria-label={t('stop.label', { name: enrollment.parentName, sequence: sequence.name })}
+      aria-label={t('stop.label', { name, sequence: sequence.name })}
       onPress={confirmAndStop}
     />
   );

@@ -16,15 +16,14 @@ import {
 import { useRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
 import { EnrollmentItem } from '../components/EnrollmentItem';
-import { useEmailPreview, useSequenceResults } from '../hooks';
+import { useEmailPreview, useEnrolledName, useSequenceResults } from '../hooks';
 import { getStepTitle, listSequenceFigures, listStepFigures } from '../sequencePresentation';
 
 function PersonRow({ enrollment, sequence }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { parentType, parentId, parentName } = enrollment;
-  const { labelKey, detailScreen } = useParentRecordType(parentType);
-  const name = parentName || t(labelKey);
+  const { parentType, parentId } = enrollment;
+  const { detailScreen } = useParentRecordType(parentType);
+  const name = useEnrolledName(enrollment);
 
   return (
     <ListGroup>
