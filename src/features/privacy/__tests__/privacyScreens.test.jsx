@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
@@ -31,6 +32,33 @@ async function renderPerson() {
   await renderScreen(workspace, 'PersonalData', { email: EMAIL });
   return workspace;
 }
+
+test('lists an erasure without a byline when actorName is null', async () => {
+  const workspace = await createTestWorkspace();
+  workspace.server.setResponse('GET /privacy/erasures', [
+    {
+      id: randomUUID(),
+      state: 'completed',
+      actorName: null,
+      createdAt: '2026-03-02T09:00:00.000Z',
+      completedAt: '2026-03-02T09:00:01.000Z',
+    },
+  ]);
+
+  await renderScreen(workspace, 'PrivacyRequests');
+
+  await screen.findByText('Erased');
+  expect(screen.queryByText(/^By\b/)).toBeNull();
+});
+
+test('reports that the recent erasures failed to load', async () => {
+  const workspace = await createPersonWorkspace();
+  workspace.server.faults.failRequests('GET /privacy/erasures', 403, 'FORBIDDEN');
+
+  await renderScreen(workspace, 'PrivacyRequests');
+
+  expect(await screen.findByText('Couldn’t load the recent erasures.')).toBeOnTheScreen();
+});
 
 test('erases the person that the screen showed, after a confirmation', async () => {
   const { server } = await renderPerson();

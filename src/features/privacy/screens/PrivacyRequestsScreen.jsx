@@ -7,6 +7,7 @@ import {
   EmptyState,
   ListGroup,
   ListItem,
+  Notice,
   Pill,
   Screen,
   ScrollContent,
@@ -27,7 +28,7 @@ function ErasureList({ erasures }) {
         <ListItem
           key={id}
           title={formatDateTime(createdAt)}
-          description={t('erasures.by', { name: actorName })}
+          description={actorName && t('erasures.by', { name: actorName })}
           trailing={<Pill tone={TONE_BY_STATE[state]} label={t(`erasures.${state}`)} />}
         />
       ))}
@@ -38,7 +39,7 @@ function ErasureList({ erasures }) {
 export function PrivacyRequestsScreen({ navigation }) {
   const { t } = useTranslation('privacy');
   const { promptText } = useDialogs();
-  const { data: erasures = [], isOffline, refresh } = useErasures();
+  const { data: erasures = [], error, isOffline, refresh } = useErasures();
 
   async function findPerson() {
     const email = await promptText({
@@ -68,6 +69,13 @@ export function PrivacyRequestsScreen({ navigation }) {
             onPress: findPerson,
           }}
         />
+        {Boolean(error) && !isOffline && (
+          <Notice
+            tone="warning"
+            message={t('erasures.loadFailed')}
+            action={{ label: t('actions.tryAgain'), onPress: refresh }}
+          />
+        )}
         {erasures.length > 0 && <ErasureList erasures={erasures} />}
       </ScrollContent>
     </Screen>
