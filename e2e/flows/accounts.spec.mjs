@@ -58,7 +58,7 @@ test('a password reset signs the user in and ends the old password and sessions'
 
   await pressButton(page, 'Forgot password?');
   await pressButton(page, 'Send code');
-  await fillField(page, '6-digit code', await waitForMailedCode(email, 'Reset your password'));
+  await fillField(page, 'Reset code', await waitForMailedCode(email, 'Reset your password'));
   await fillField(page, 'New password', 'a-new-password');
   await pressButton(page, 'Save and sign in');
 

@@ -46,7 +46,7 @@ test('sign-in, registration and password reset', async ({ page }) => {
   await pressButton(page, 'Forgot password?');
   await captureScreen(page, 'auth/forgot-password');
   await pressButton(page, 'Send code');
-  await fillField(page, '6-digit code', '123456');
+  await fillField(page, 'Reset code', '123456');
   await fillField(page, 'New password', 'a-new-password');
   await pressButton(page, 'Save and sign in');
   await expect(getText(page, /^That code is wrong/)).toBeVisible();

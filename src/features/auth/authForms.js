@@ -32,5 +32,8 @@ export const verificationResolver = yupResolver(
 export const resetRequestResolver = yupResolver(object({ email: requiredEmailRule }));
 
 export const passwordResetResolver = yupResolver(
-  object({ code: buildCodeRule('PublicCode'), password: newPasswordRule }),
+  object({
+    code: buildCodeRule('PublicCode', 'auth:resetPassword.codeFormat'),
+    password: newPasswordRule,
+  }),
 );

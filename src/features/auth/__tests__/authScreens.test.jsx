@@ -109,10 +109,23 @@ test('requests a reset code for the typed address and this device', async () => 
 
   await pressButton('Send code');
 
-  await screen.findByLabelText('6-digit code');
+  await screen.findByLabelText('Reset code');
   expect(server.listRequests('POST /auth/forgot-password')).toMatchObject([
     { body: { email: user.email, device: { name: 'Test phone' } } },
   ]);
+});
+
+test('asks for the whole reset code when a long code is incomplete', async () => {
+  const { server, user } = await renderSignedOutApp();
+  server.setResponse('POST /auth/forgot-password', null);
+  await fillField('Work email', user.email);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await fillField('Reset code', '1234 5678 9012');
+
+  await pressButton('Save and sign in');
+
+  expect(await screen.findByText('Enter the whole code from the email.')).toBeOnTheScreen();
 });
 
 test('repeats a password reset with a recovery code, from the same device', async () => {
@@ -124,7 +137,7 @@ test('repeats a password reset with a recovery code, from the same device', asyn
   await fillField('Work email', user.email);
   await pressButton('Forgot password?');
   await pressButton('Send code');
-  await fillField('6-digit code', '1234 5678 9012 3456 7890');
+  await fillField('Reset code', '1234 5678 9012 3456 7890');
   await fillField('New password', 'new-password');
   await pressButton('Save and sign in');
 

@@ -34,6 +34,7 @@ export function ResetPasswordScreen({ route }) {
       />
       <CodeField
         form={form}
+        label={t('fields.resetCode')}
         autoFocus
         nextField="password"
         onResend={() => requestResetCode(email)}
