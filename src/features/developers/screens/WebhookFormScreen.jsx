@@ -95,9 +95,8 @@ function EndpointForm({ endpoint }) {
         label={t('webhooks.fields.url')}
         placeholder={t('webhooks.form.urlPlaceholder')}
         hint={t('webhooks.form.urlHint')}
-        keyboardType="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        kind="verbatim"
+        inputMode="url"
       />
       <EventTypesField form={form} />
     </FormScreen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeatureEntries } from '../../../core/featureRegistry';
+import { useParentRecordType } from '../../../core/featureRegistry';
 import { Card, Column, IconTile, Row, Typography } from '../../../design-system';
 
 /** Opens the record when Tercet has it. */
@@ -8,9 +8,7 @@ export function SyncedRecordCard({ record, caption, tone, children }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const { name, recordId } = record;
-  const recordType = useFeatureEntries('recordTypes').find(
-    ({ parentType }) => parentType === record.recordType,
-  );
+  const recordType = useParentRecordType(record.recordType);
   const openRecord = () => navigation.push(recordType.detailScreen, { id: recordId });
 
   return (
