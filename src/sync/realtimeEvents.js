@@ -1,7 +1,7 @@
 import { applyRecentChanges, isCacheOutdated, listOutdatedEntities } from './pull';
 
 /** Tells whether the cache lacks changes that a pull or an event has reported. */
-export function hasDeferredChanges(pullState) {
+export function hasOutdatedEntities(pullState) {
   return listOutdatedEntities(pullState, pullState.changeTimes).length > 0;
 }
 

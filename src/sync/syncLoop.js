@@ -96,7 +96,7 @@ export function createSyncLoop(syncOnce) {
     enqueueSync();
   }
 
-  async function runSync() {
+  async function runQueuedSync() {
     queuedRun = null;
     if (isStopped || Date.now() < retryAfterTime) {
       return;
@@ -110,7 +110,7 @@ export function createSyncLoop(syncOnce) {
   }
 
   function enqueueSync() {
-    queuedRun ??= enqueueRun(runSync);
+    queuedRun ??= enqueueRun(runQueuedSync);
     return queuedRun;
   }
 

@@ -1,6 +1,6 @@
 import { pullChanges } from './pull';
 import { pushOutbox, removeAcknowledgedItems } from './push';
-import { applyEvents, hasDeferredChanges } from './realtimeEvents';
+import { applyEvents, hasOutdatedEntities } from './realtimeEvents';
 import { invalidateDependentQueries, refetchFailedQueries } from './serverQueries';
 import { removeStaleCopies } from './staleCopies';
 
@@ -48,7 +48,7 @@ export async function runSync(syncContext, events, { needsPull, defersBulkChange
 
   const entityChanges = events.flatMap((event) => Object.values(event.changes ?? {}));
   return {
-    hasDeferredChanges: hasDeferredChanges(cache.getPullState()),
+    hasDeferredChanges: hasOutdatedEntities(cache.getPullState()),
     hasBulkChanges: entityChanges.some(({ hasBulkChanges }) => hasBulkChanges),
     keepsPollTime: cache.getPullState().syncedAt === previousSyncedAt,
   };
