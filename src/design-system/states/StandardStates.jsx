@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -11,11 +12,12 @@ import { EmptyState } from './EmptyState';
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const [retryLoad, isRetrying] = useAction(() => onRetry());
+  const isOffline = error?.code === 'NETWORK_UNAVAILABLE';
 
   return (
     <EmptyState
-      icon={CloudAlert}
-      tone="danger"
+      icon={isOffline ? CloudOff : CloudAlert}
+      tone={isOffline ? 'neutral' : 'danger'}
       title={t('states.errorTitle')}
       message={getErrorMessage(error)}
       action={{ label: t('actions.tryAgain'), onPress: retryLoad, isLoading: isRetrying }}

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
@@ -50,7 +51,7 @@ export function StoreOffers({ plan, planChange }) {
         <Notice {...problem} action={{ label: t('actions.tryAgain'), onPress: () => refetch() }} />
       )}
       {Boolean(disabledReason) && !activeRequest && (
-        <Notice tone="neutral" message={disabledReason} />
+        <Notice tone="neutral" icon={offlineReason && CloudOff} message={disabledReason} />
       )}
       {isLoading && <MetricsShimmer />}
       {offers?.length === 0 && <Notice tone="neutral" message={t('noOffers')} />}

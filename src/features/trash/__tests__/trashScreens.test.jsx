@@ -80,6 +80,16 @@ describe('the trash', () => {
     expect(await screen.findByText(/^Deleted .+ by Tercet$/)).toBeOnTheScreen();
   });
 
+  test('offers no search when the list fails to load', async () => {
+    const workspace = await createTestWorkspace();
+    workspace.server.faults.failRequests('GET /trash', 403, 'FORBIDDEN');
+
+    await renderScreen(workspace, 'Trash');
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.queryByPlaceholderText('Search the trash')).toBeNull();
+  });
+
   test('restores as many records as it showed', async () => {
     const { server } = await renderTrash(['Priya Raman', 'Tom Berg']);
     server.setResponse('POST /trash/restore', { recordCount: 2 });

@@ -70,7 +70,7 @@ export function TrashScreen() {
 
   return (
     <Screen title={t('title')} subtitle={t('retention')} footer={footer}>
-      {(isFiltered || list.total !== 0) && <TrashFilters filters={filters} />}
+      {(isFiltered || list.isLoading || list.total > 0) && <TrashFilters filters={filters} />}
       <RecordList
         list={list}
         header={isOffline && <OfflineNotice />}
