@@ -1,9 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import { getButton, getText, openTab, pressButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { editLeadField, openLoadedLeads } from '../support/offline.mjs';
+import {
+  captureRoutes,
+  failDataRequests,
+  getLoadingIndicators,
+  suspendDataRequests,
+  visitRoutes,
+} from '../support/screenStates.mjs';
 
 const LIST_SCREENS = [
   'Leads',
@@ -56,63 +62,12 @@ const ROUTES_BY_GROUP = {
   ],
 };
 
-const SERVER_ERROR_RESPONSE = {
-  status: 500,
-  json: { error: { code: 'INTERNAL_ERROR', message: 'Unexpected server error' } },
-};
-
-/** Matches every API request except those that signing in needs. */
-function isDataUrl({ origin, pathname }) {
-  return origin === process.env.VITE_API_URL && !/^\/(auth\/|me$)/.test(pathname);
-}
-
-/** Leaves the requests pending for the whole test, by also disabling the client's timeout. */
-async function suspendDataRequests(page) {
-  await page.addInitScript(() => {
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true });
-  });
-  await page.route(isDataUrl, () => {});
-}
-
-function failDataRequests(page) {
-  return page.route(isDataUrl, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
-}
-
-function getLoadingIndicators(page) {
-  return page.getByRole('progressbar', { name: 'Loading' });
-}
-
 async function addRecordId(client, route) {
   if (!route.entity) {
     return route;
   }
   const [{ id }] = await client.getData(`/${route.entity}`);
   return { ...route, params: { id } };
-}
-
-function pushScreen(page, name, params) {
-  const action = { type: 'PUSH', payload: { name, params } };
-  return page.evaluate((pushAction) => window.navigationRef.dispatch(pushAction), action);
-}
-
-/** Calls `onOpen(screen)` on each route. Without `params`, a detail gets an unknown `id`. */
-async function visitRoutes(page, routes, onOpen) {
-  for (const { screen, entity, params = entity && { id: randomUUID() } } of routes) {
-    await test.step(screen, async () => {
-      await pushScreen(page, screen, params);
-      await expect(getButton(page, 'Back')).toBeVisible();
-      await onOpen(screen);
-      await pressButton(page, 'Back');
-      await expect(getButton(page, 'Back')).toBeHidden();
-    });
-  }
-}
-
-function captureRoutes(page, routes, stateName, waitForState) {
-  return visitRoutes(page, routes, async (screen) => {
-    await waitForState();
-    await captureScreen(page, `states/${screen}-${stateName}`);
-  });
 }
 
 for (const [groupName, routes] of Object.entries(ROUTES_BY_GROUP)) {
