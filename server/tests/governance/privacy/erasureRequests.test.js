@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { Erasure } from '../../../src/models/Erasure.js';
+import { Lead } from '../../../src/models/Lead.js';
 import { buildMemberContext } from '../../../src/services/core/access/actors.js';
 import { queueBatchTask } from '../../../src/services/core/batchTasks/batchTasks.js';
 import { insertRecord } from '../../../src/services/core/records/recordStore.js';
@@ -8,6 +9,8 @@ import { queryRows, runInTransaction } from '../../../src/services/core/records/
 import { encryptJson } from '../../../src/services/core/secrets/encryption.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { ERASURE_TASK } from '../../../src/services/governance/privacy/erasureTask.js';
+import { createRedactor } from '../../../src/services/governance/privacy/redaction.js';
+import { scanTablePage } from '../../../src/services/governance/privacy/tableScan.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
 import { erasePerson } from '../../helpers/privacyFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
@@ -75,6 +78,17 @@ test('a batch has the extended statement timeout', async () => {
   });
 
   expect(rows).toEqual([{ timeout: '30min' }]);
+});
+
+test("an export's scan, which is outside a transaction, has the extended timeout", async () => {
+  const { id } = await createLeadFixture(admin);
+  const context = await findSystemContext(admin.workspace.id, 'maintenance');
+  const person = { emails: [generateEmail()], identifiers: [], details: [], recordIds: [] };
+  const table = { model: Lead, ownRowSql: "current_setting('statement_timeout') = '30min'" };
+
+  const page = await scanTablePage(context, table, { person, redactor: createRedactor(person) });
+
+  expect((await page.matches.next()).value).toMatchObject({ row: { id }, isOwn: true });
 });
 
 test('notifies the admin when a job finishes what the request left', async () => {

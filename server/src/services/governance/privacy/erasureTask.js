@@ -1,5 +1,4 @@
 import { isEmptyObject, isEqual, pick, pickBy } from 'es-toolkit';
-import { extendTimeouts } from '../../../config/database.js';
 import { Erasure } from '../../../models/Erasure.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { notifyMember } from '../../core/notifications/notifications.js';
@@ -81,8 +80,6 @@ export const ERASURE_TASK = {
       ({ model }) => model.tableName === erasure.tableName,
     );
     const table = PERSONAL_TABLES[tableIndex];
-    // A page can hold 100 text files of 25 MB, and a retry would search the same page.
-    await extendTimeouts(context);
     const { matches, lastKey } = await scanTablePage(context, table, subject, erasure.lastKey);
     for await (const match of matches) {
       await eraseRow(context, table, subject, match);

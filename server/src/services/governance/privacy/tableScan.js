@@ -1,7 +1,8 @@
 import { pick, uniq, without } from 'es-toolkit';
+import { extendTimeouts } from '../../../config/database.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { getColumnName } from '../../core/records/references.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 
 const DEFAULT_PAGE_SIZE = 5000;
 const MAX_CANDIDATE_COUNT = 200;
@@ -84,6 +85,17 @@ function readPage(context, table, { person, redactor }, lastKey) {
   );
 }
 
+/** A page can hold 100 text files of 25 MB, whose search exceeds the default statement timeout. */
+function runWithExtendedTimeouts(callerContext, callback) {
+  async function runCallback(context) {
+    await extendTimeouts(context);
+    return callback(context);
+  }
+  return callerContext.transaction
+    ? runCallback(callerContext)
+    : runInTransaction(callerContext, runCallback);
+}
+
 export function getRowText({ textFields = [], getText }, row) {
   return getText ? getText(row) : textFields.map((field) => row[field]);
 }
@@ -110,7 +122,9 @@ async function* loadMatches(context, table, { redactor }, candidates) {
  *   `lastKey` is null for the last page.
  */
 export async function scanTablePage(context, table, subject, previousKey) {
-  const rows = await readPage(context, table, subject, previousKey);
+  const rows = await runWithExtendedTimeouts(context, (pageContext) =>
+    readPage(pageContext, table, subject, previousKey),
+  );
   const candidates = rows
     .filter(({ isOwn, hasSearchTerm }) => isOwn || hasSearchTerm)
     .slice(0, MAX_CANDIDATE_COUNT);
