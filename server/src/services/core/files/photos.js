@@ -1,7 +1,10 @@
-import { Mutex } from 'es-toolkit';
+import { ConnectionAcquireTimeoutError } from 'sequelize';
+import { CONNECTION_TIMEOUT_MS } from '../../../config/database.js';
 import { logger } from '../../../config/logger.js';
 import { ValidationError } from '../../../errors.js';
 import { Attachment } from '../../../models/Attachment.js';
+import { createFairSemaphore } from '../concurrency/fairSemaphore.js';
+import { POOL_SHARE_SIZE } from '../records/poolShares.js';
 import { updateRecords } from '../records/recordStore.js';
 import { loadContent } from './fileContents.js';
 
@@ -12,7 +15,14 @@ const MAX_EDGE_PIXEL_COUNT = 2048;
 const UNSUPPORTED_PHOTO_PATTERN =
   /(^image\/(x-adobe-)?|\.)(hei[cf]|hif|avif|dng|tiff?)(-sequence)?$/i;
 
-const conversionMutex = new Mutex();
+// Each waiter holds its transaction's connection, so all workspaces share one short queue.
+const CONVERSION_QUEUE_KEY = 'process';
+const conversionSemaphore = createFairSemaphore({
+  name: 'image conversions',
+  maxPermitCount: 1,
+  maxWaiterCountPerKey: POOL_SHARE_SIZE,
+  timeoutMs: CONNECTION_TIMEOUT_MS,
+});
 
 function assertPhotoFormatSupported({ fileName, contentType }) {
   if ([fileName, contentType].some((text) => UNSUPPORTED_PHOTO_PATTERN.test(text))) {
@@ -40,13 +50,20 @@ async function convertPhoto(content) {
     .toBuffer();
 }
 
+function acquireConversionPermit() {
+  return conversionSemaphore.acquirePermit(CONVERSION_QUEUE_KEY).catch((error) => {
+    // Clients retry a database error, whereas an ApiError would reject an outbox item permanently.
+    throw new ConnectionAcquireTimeoutError(error);
+  });
+}
+
 /** Calls `convertContent` with the attachment's content, for one image of the process at a time. */
 export async function convertStoredImage(context, id, convertContent) {
-  await conversionMutex.acquire();
+  const releasePermit = await acquireConversionPermit();
   try {
     return await convertContent(await loadContent(context, Attachment, id));
   } finally {
-    conversionMutex.release();
+    releasePermit();
   }
 }
 
