@@ -1,10 +1,14 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { getQueue } from '../../../src/queues/jobQueue.js';
+import { runSequenceBatch } from '../../../src/services/automation/sequences/stepExecution.js';
+import { MAIL_QUEUE_NAME } from '../../../src/services/mail/outgoing/outgoingMail.js';
 import {
   addMemberClient,
   createAdminClient,
   generateEmail,
 } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
+import { MULTI_BATCH_ROW_COUNT, pauseBatchTasks } from '../../helpers/batchTaskFixtures.js';
 import { buildComplaint, buildDeliveryReport, receiveMail } from '../../helpers/mailFixtures.js';
 import { submitLeadMerge } from '../../helpers/mergeFixtures.js';
 import { buildConversionItem } from '../../helpers/salesFixtures.js';
@@ -12,6 +16,7 @@ import {
   buildEmailStep,
   createAddressedLead,
   createSequenceFixture,
+  endWaits,
   getEnrollment,
   listSubjects,
   runStepsAfterWait,
@@ -19,7 +24,7 @@ import {
   TASK_STEP,
   WAIT_STEP,
 } from '../../helpers/sequenceFixtures.js';
-import { listTimelineEvents } from '../../helpers/syncFixtures.js';
+import { listTimelineEvents, queryWorkspace } from '../../helpers/syncFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
@@ -138,6 +143,50 @@ describe('after the first email', () => {
     expect(listSubjects(survivor)).toEqual(['First', 'Third']);
   });
 
+  describe('while a job has yet to finish a merge', () => {
+    let survivor;
+
+    beforeEach(async () => {
+      survivor = await createAddressedLead(admin);
+      await queryWorkspace(
+        admin,
+        `INSERT INTO activities (workspace_id, id, parent_type, parent_id, kind, at)
+         SELECT $workspaceId, gen_random_uuid(), 'lead', $id, 'call', now()
+         FROM generate_series(1, $rowCount)`,
+        { id: lead.id, rowCount: MULTI_BATCH_ROW_COUNT },
+      );
+      await pauseBatchTasks();
+      await submitLeadMerge(admin, survivor, lead);
+    });
+
+    test("a due step goes to the survivor's address", async () => {
+      await runStepsAfterWait(admin, sequence);
+
+      expect(listSubjects(survivor)).toEqual(['Second']);
+    });
+
+    test('the delivery of an email that is still on the duplicate schedules the next step', async () => {
+      const mailQueue = getQueue(MAIL_QUEUE_NAME);
+      await mailQueue.pause();
+      onTestFinished(() => mailQueue.resume());
+      await endWaits(admin);
+      await runSequenceBatch(sequence);
+      const queuedEmails = await queryWorkspace(
+        admin,
+        `UPDATE activities SET parent_id = $id
+         WHERE workspace_id = $workspaceId AND delivery_status = 'queued' RETURNING id`,
+        { id: lead.id },
+      );
+
+      await mailQueue.resume();
+
+      expect(queuedEmails).toHaveLength(1);
+      await expect
+        .poll(() => getEnrollment(admin, survivor))
+        .toMatchObject({ nextStepAt: expect.any(String) });
+    });
+  });
+
   test('deleting the lead deletes its enrollment', async () => {
     await admin.submitDelete('leads', lead);
 
@@ -150,6 +199,15 @@ describe('after the first email', () => {
     await admin.http.post(`/trash/${lead.id}/restore`).expect(200);
 
     expect((await getEnrollment(admin, lead)).stopReason).toBe('deleted');
+  });
+
+  test('restoring the deleted lead omits its enrollment in a deleted sequence', async () => {
+    await admin.submitDelete('leads', lead);
+    await admin.submitDelete('sequences', sequence);
+
+    await admin.http.post(`/trash/${lead.id}/restore`).expect(200);
+
+    expect(await admin.getData('/sequence-enrollments')).toEqual([]);
   });
 
   test('deleting the sequence deletes its enrollments and keeps its emails', async () => {

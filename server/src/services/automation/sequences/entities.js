@@ -29,7 +29,7 @@ export const enrollmentEntity = {
   model: SequenceEnrollment,
   references: [
     { field: 'sequenceId', entity: 'sequences', onDelete: 'keep' },
-    { field: 'parentId', typeField: 'parentType', onDelete: 'cascade' },
+    { field: 'parentId', typeField: 'parentType', onDelete: 'cascade', movesFirst: true },
     { field: 'parentOwnerId', entity: 'members', onDelete: 'keep' },
     { field: 'byMemberId', entity: 'members', onDelete: 'keep' },
   ],

@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { orderBy } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { Sequence } from '../../../models/Sequence.js';
 import { SequenceEnrollment } from '../../../models/SequenceEnrollment.js';
 import { listNewlyConsentingIds } from '../../core/people/consent.js';
-import { findRecords } from '../../core/records/recordStore.js';
+import { deleteRecords, findRecordByKey, findRecords } from '../../core/records/recordStore.js';
 import { isRelayFailure } from '../../mail/delivery/deliveryFailures.js';
 import { isSameSubject } from '../../mail/messages/subjects.js';
 import { AUTOMATED_MAIL_KINDS } from '../../mail/parsing/mailKinds.js';
@@ -61,7 +62,7 @@ export async function applyDeliveryStatus(context, message) {
   const outcome = getDeliveryOutcome(message);
   const where = buildStepResultCondition({ activityId: message.id });
 
-  for (const state of await lockEnrollments(context, { ...where, parentId: message.parentId })) {
+  for (const state of await lockEnrollments(context, where)) {
     const { enrollment } = state;
     const stepResults = replaceOutcome(enrollment, message.id, outcome);
 
@@ -182,13 +183,18 @@ export async function applyPersonMerges(context, events) {
   }
 }
 
-/** Replies reach no record in the trash, so its enrollments do not resume when it is restored. */
+/**
+ * Replies reach no record in the trash, so its enrollments do not resume when it is restored. Those
+ * whose sequence was deleted meanwhile are deleted.
+ */
 export async function stopRestoredEnrollments(context, events) {
   if (!context.isRestoration) {
     return;
   }
-  for (const { op, after: enrollment } of events) {
-    if (op === 'create' && enrollment.status === 'active') {
+  for (const { after: enrollment } of events.filter(({ op }) => op === 'create')) {
+    if (!(await findRecordByKey(context, Sequence, { id: enrollment.sequenceId }))) {
+      await deleteRecords(context, SequenceEnrollment, { id: enrollment.id });
+    } else if (enrollment.status === 'active') {
       const changes = { status: 'stopped', stopReason: 'deleted', nextStepAt: null };
       await saveEnrollment(context, enrollment, changes);
     }

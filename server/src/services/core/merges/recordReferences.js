@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import { DataTypes, Op } from 'sequelize';
 import { findRecords, updateRecords } from '../records/recordStore.js';
 import {
@@ -54,8 +54,10 @@ function moveReference(context, reference, move, limit) {
  * @param {{ entity: object, survivorId: string, duplicateId: string }} move
  */
 export async function moveReferenceBatch(context, move) {
+  const references = partition(listReferencesTo(move.entity), (each) => each.movesFirst).flat();
+
   let remainingCount = BULK_BATCH_SIZE;
-  for (const reference of listReferencesTo(move.entity)) {
+  for (const reference of references) {
     remainingCount -= await moveReference(context, reference, move, remainingCount);
     if (remainingCount <= 0) {
       return true;

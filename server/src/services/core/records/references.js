@@ -18,6 +18,8 @@ import { findEntity, listRecordEntities } from './entityRegistry.js';
  *   referenced record does: it deletes this row, clears the field, is refused, or leaves the id.
  * @property {string} [uniqueWith] A field that is unique together with `field`. A merge does not
  *   move a row when the survivor has one with the same value.
+ * @property {boolean} [movesFirst] A merge moves these rows in its first batch, because jobs act
+ *   on them while later batches are pending.
  * @property {boolean} [inheritsHistory] This record is the referenced record's successor: whoever
  *   reads it also reads the referenced record's activities.
  */
