@@ -7,6 +7,7 @@ import { WebhookEndpoint } from '../../../src/models/WebhookEndpoint.js';
 import { sweepQueue } from '../../../src/queues/sweep.js';
 import { webhookQueue } from '../../../src/queues/webhookQueue.js';
 import { pruneExpiredRows } from '../../../src/services/core/records/retention.js';
+import { encryptJson } from '../../../src/services/core/secrets/encryption.js';
 import { buildAttemptResult } from '../../../src/services/governance/webhooks/deliveryAttempts.js';
 import { sendWebhookRequest } from '../../../src/services/governance/webhooks/webhookRequests.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
@@ -171,6 +172,28 @@ describe('a failing endpoint', () => {
 
     expect(await getEndpoint()).toMatchObject({ enabled: false });
     expect(await admin.getData('/notifications')).toMatchObject([{ kind: 'webhook_disabled' }]);
+  });
+});
+
+describe('an endpoint whose secret cannot be decrypted', () => {
+  beforeEach(async () => {
+    const encryptedSecret = encryptJson({ workspaceId: 'another-workspace' }, endpoint.secret);
+    await WebhookEndpoint.update({ encryptedSecret }, { where: { id: endpoint.id } });
+  });
+
+  test('fails as secret_unreadable without a request', async () => {
+    expect((await sendTestEvent(admin, endpoint)).failureReason).toBe('secret_unreadable');
+    expect(receiver.requests).toEqual([]);
+  });
+
+  test('notifies the admins when it persists', async () => {
+    await setFailingSince(subHours(new Date(), 1));
+
+    await admin.createRecord('leads', { lastName: 'Raman' });
+
+    await expect
+      .poll(() => admin.getData('/notifications'))
+      .toMatchObject([{ kind: 'webhook_failing' }]);
   });
 });
 

@@ -88,9 +88,18 @@ function getErrorFailureReason({ code, message }) {
   return TLS_ERROR_CODE_PATTERN.test(code) ? 'tls' : 'connection';
 }
 
-function buildHeaders(endpoint, { id, body }) {
+/** Returns null for a secret that was stored under another ENCRYPTION_KEY. */
+function decryptSecret(endpoint) {
+  try {
+    return decryptJson(endpoint, endpoint.encryptedSecret);
+  } catch {
+    return null;
+  }
+}
+
+function buildHeaders(secret, { id, body }) {
   const timestamp = new Date();
-  const signer = new Webhook(decryptJson(endpoint, endpoint.encryptedSecret));
+  const signer = new Webhook(secret);
   return {
     'content-type': 'application/json',
     'user-agent': 'Tercet-Webhooks',
@@ -105,7 +114,12 @@ function buildHeaders(endpoint, { id, body }) {
  * @returns {Promise<AttemptOutcome>}
  */
 export async function sendWebhookRequest(endpoint, delivery, timeoutMs = REQUEST_TIMEOUT_MS) {
-  const headers = buildHeaders(endpoint, delivery);
+  const secret = decryptSecret(endpoint);
+  if (!secret) {
+    return { responseStatus: null, failureReason: 'secret_unreadable', durationMs: 0 };
+  }
+
+  const headers = buildHeaders(secret, delivery);
   const startTime = performance.now();
 
   const outcome = await postBody(endpoint.url, { headers, body: delivery.body, timeoutMs }).then(
