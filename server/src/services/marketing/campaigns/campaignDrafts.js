@@ -1,3 +1,4 @@
+import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { normalizeValues } from '../../core/records/normalization.js';
@@ -53,5 +54,8 @@ export async function deleteCampaign(context, campaign) {
     ['draft', 'scheduled', 'paused', 'sent', 'failed'],
     'CAMPAIGN_SENDING',
   );
+
+  // The deletion cascades to every recipient.
+  await extendTimeouts(context);
   await deleteRecords(context, Campaign, { id: campaign.id });
 }

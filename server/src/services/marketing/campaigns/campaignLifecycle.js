@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { extendTimeouts } from '../../../config/database.js';
 import { ApiError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
@@ -139,6 +140,7 @@ export function retryCampaign(requestContext, campaignId) {
 }
 
 async function dropWaitingRecipients(context, campaign) {
+  await extendTimeouts(context);
   await deleteRecords(context, CampaignRecipient, { campaignId: campaign.id, status: 'waiting' });
   await refundMonthlyMails(context, campaign.waitingCount, campaign.startedAt);
 

@@ -1,3 +1,4 @@
+import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { assertMonthlyMailsAvailable } from '../../core/limits/campaignMailLimit.js';
 import { assertCampaignQuotaAvailable } from '../../mail/outgoing/mailQuota.js';
@@ -24,6 +25,7 @@ export async function assertCampaignSendable(context, campaign, sendTime, expect
   assertContentSendable(campaign);
   assertButtonsComplete(campaign);
 
+  await extendTimeouts(context);
   const { recipientCount } = await countAudience(context, campaign.segment);
   if (recipientCount === 0) {
     throw new ValidationError(
