@@ -38,7 +38,18 @@ function createWorker(queueName, concurrency, processJob) {
   return worker;
 }
 
+/** Schedulers are stored in the database, so one outlives the release that defined it. */
+export async function removeObsoleteSchedulers(schedules) {
+  const queue = getQueue(SCHEDULE_QUEUE_NAME);
+  for (const { key } of await queue.getJobSchedulers()) {
+    if (!schedules.some(({ name }) => name === key)) {
+      await queue.removeJobScheduler(key);
+    }
+  }
+}
+
 async function startScheduleWorker(schedules, dependencies) {
+  await removeObsoleteSchedulers(schedules);
   for (const { name, intervalMs } of schedules) {
     await getQueue(SCHEDULE_QUEUE_NAME).upsertJobScheduler(name, { every: intervalMs }, { name });
   }

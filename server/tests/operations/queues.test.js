@@ -6,8 +6,10 @@ import {
   enqueueJob,
   getQueue,
   isPostponement,
+  SCHEDULE_QUEUE_NAME,
 } from '../../src/queues/jobQueue.js';
 import { sweepQueue } from '../../src/queues/sweep.js';
+import { removeObsoleteSchedulers } from '../../src/queues/workers.js';
 import { queryRows } from '../../src/services/core/records/transactions.js';
 import {
   MAIL_QUEUE_NAME,
@@ -166,6 +168,18 @@ test('a request does not wait for its enqueue', async () => {
   const response = await postMessage(admin, 'ticket', ticket);
 
   expect(response.ok).toBe(true);
+});
+
+test('removes only the scheduler that no schedule defines', async () => {
+  const queue = getQueue(SCHEDULE_QUEUE_NAME);
+  const listNames = async () => (await queue.getJobSchedulers()).map(({ key }) => key).sort();
+  const expectedNames = await listNames();
+  await queue.upsertJobScheduler('obsolete-schedule', { every: 60_000 });
+
+  await removeObsoleteSchedulers(expectedNames.map((name) => ({ name })));
+
+  expect(expectedNames).toContain('enqueue-pending-rows');
+  expect(await listNames()).toEqual(expectedNames);
 });
 
 test('all workers of a process listen on one connection', async () => {
