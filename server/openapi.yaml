@@ -3936,6 +3936,7 @@ components:
     NotificationKind:
       type: string
       enum:
+        - batch_task_failing
         - bulk_job_completed
         - bulk_job_incomplete
         - campaign_failed

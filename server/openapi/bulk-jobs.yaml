@@ -145,6 +145,7 @@ enumValues:
     - FILTER_MISMATCH
     - SELECTION_CHANGED
   NotificationKind:
+    - batch_task_failing
     - bulk_job_completed
     - bulk_job_incomplete
     - companies_assigned

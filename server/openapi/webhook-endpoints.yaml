@@ -204,7 +204,18 @@ schemas:
   WebhookDeliveryStatus: { type: string, enum: [pending, delivered, failed] }
   WebhookFailureReason:
     type: [string, 'null']
-    enum: [null, address_refused, connection, dns, error_status, redirect, secret_unreadable, timeout, tls]
+    enum:
+      [
+        null,
+        address_refused,
+        connection,
+        dns,
+        error_status,
+        redirect,
+        secret_unreadable,
+        timeout,
+        tls,
+      ]
   WebhookDelivery:
     description: '`responseStatus`, `failureReason` and `durationMs` describe the last attempt.'
     type: object

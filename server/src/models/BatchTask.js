@@ -5,4 +5,6 @@ export const BatchTask = defineTenantModel('BatchTask', 'batch_tasks', {
   name: DataTypes.TEXT,
   payload: DataTypes.JSONB,
   actor: DataTypes.JSONB,
+  failureCount: DataTypes.INTEGER,
+  nextAttemptAt: DataTypes.DATE,
 });

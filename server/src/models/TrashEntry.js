@@ -11,4 +11,5 @@ export const TrashEntry = defineTenantModel('TrashEntry', 'trash_entries', {
   deletedAt: DataTypes.DATE,
   deletedBy: DataTypes.JSONB,
   restoredBy: DataTypes.JSONB,
+  hasFailed: DataTypes.BOOLEAN,
 });

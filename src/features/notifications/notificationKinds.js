@@ -77,6 +77,7 @@ const KINDS = {
   tickets_assigned: { topic: 'handovers', icon: ArrowRightLeft, tone: 'primary' },
   bulk_job_completed: { icon: Layers, tone: 'success' },
   bulk_job_incomplete: { icon: Layers, tone: 'warning' },
+  batch_task_failing: { icon: CircleAlert, tone: 'warning' },
   deletion_failed: { icon: CircleAlert, tone: 'warning' },
   erasure_completed: { icon: SquareCheck, tone: 'success' },
   restore_failed: { icon: RotateCcw, tone: 'warning' },

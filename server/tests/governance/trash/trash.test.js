@@ -1,8 +1,10 @@
 import { subDays } from 'date-fns/subDays';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { BatchTask } from '../../../src/models/BatchTask.js';
 import { Contact } from '../../../src/models/Contact.js';
 import { Lead } from '../../../src/models/Lead.js';
 import { Ticket } from '../../../src/models/Ticket.js';
+import { TrashBatch } from '../../../src/models/TrashBatch.js';
 import { TrashEntry } from '../../../src/models/TrashEntry.js';
 import { buildMemberContext } from '../../../src/services/core/access/actors.js';
 import { getRecord, updateRecords } from '../../../src/services/core/records/recordStore.js';
@@ -168,6 +170,25 @@ describe('restoring all matches', () => {
     await postBulkRestore(3).expect(200);
 
     await expect.poll(() => countRows('leads')).toBe(3);
+  });
+
+  test('is not blocked by a later deletion whose restore keeps failing', async () => {
+    const workspaceId = admin.workspace.id;
+    const lead = await createTrashedLead(admin);
+    const failingLead = await createLeadFixture(admin);
+    await createNoteFixture(admin, 'lead', failingLead);
+    await trashRecord(admin, 'leads', failingLead);
+    const { id, deletedBy: restoredBy } = await findTrashEntry(failingLead);
+    await TrashEntry.update({ state: 'restoring', fields: null, restoredBy }, { where: { id } });
+    await TrashBatch.update({ rows: [{ id: 'invalid' }] }, { where: { entryId: id } });
+    onTestFinished(() => BatchTask.destroy({ where: { workspaceId } }));
+
+    await postBulkRestore(1).expect(200);
+
+    await expect
+      .poll(() => BatchTask.max('failureCount', { where: { workspaceId } }))
+      .toBeGreaterThan(0);
+    expect(listIds(await admin.getData('/leads'))).toEqual([lead.id]);
   });
 
   test('is refused when the number of matches has changed', async () => {

@@ -1,8 +1,10 @@
+import { Op } from 'sequelize';
 import { BatchTask } from '../../../models/BatchTask.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
-import { deleteRecords, findRecord, insertRecord } from '../records/recordStore.js';
+import { deleteRecords, findRecord, insertRecord, updateRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
+import { recordBatchFailure } from './batchFailures.js';
 
 /**
  * A consequence of one edit that can change any number of rows. A manifest lists it.
@@ -35,7 +37,27 @@ export async function startBatchTask(context, definition, payload) {
 }
 
 export function findPendingBatchTasks() {
-  return BatchTask.findAll({ attributes: ['id', 'workspaceId'], raw: true });
+  return BatchTask.findAll({
+    attributes: ['id', 'workspaceId'],
+    where: { [Op.or]: [{ nextAttemptAt: null }, { nextAttemptAt: { [Op.lte]: new Date() } }] },
+    raw: true,
+  });
+}
+
+async function runNextBatch(context, id) {
+  const task = await findRecord(context, BatchTask, { id }, { lock: true });
+  if (!task) {
+    return false;
+  }
+
+  const { runBatch } = definitionsByName.get(task.name);
+  const hasMoreRows = await runBatch({ ...context, actor: task.actor }, task.payload);
+  if (!hasMoreRows) {
+    await deleteRecords(context, BatchTask, { id });
+  } else if (task.failureCount > 0) {
+    await updateRecords(context, BatchTask, { id }, { failureCount: 0, nextAttemptAt: null });
+  }
+  return hasMoreRows;
 }
 
 /** Commits one batch, and returns whether the task has more. */
@@ -45,17 +67,10 @@ export async function advanceBatchTask({ id, workspaceId }) {
     return false;
   }
 
-  return runInTransaction(systemContext, async (context) => {
-    const task = await findRecord(context, BatchTask, { id }, { lock: true });
-    if (!task) {
-      return false;
-    }
-
-    const { runBatch } = definitionsByName.get(task.name);
-    const hasMoreRows = await runBatch({ ...context, actor: task.actor }, task.payload);
-    if (!hasMoreRows) {
-      await deleteRecords(context, BatchTask, { id });
-    }
-    return hasMoreRows;
-  });
+  try {
+    return await runInTransaction(systemContext, (context) => runNextBatch(context, id));
+  } catch (error) {
+    await runInTransaction(systemContext, (context) => recordBatchFailure(context, id));
+    throw error;
+  }
 }

@@ -59,15 +59,24 @@ async function advanceEntry(context, entry, record) {
       : continueRestoring(context, entry));
   } catch (error) {
     const isRecordRestored = entry.state === 'restoring' && !entry.fields;
-    if (isRecordRestored || isTransientDatabaseError(error)) {
+    if ((isRecordRestored && entry.hasFailed) || isTransientDatabaseError(error)) {
       throw error;
     }
     if (!toApiError(error)) {
       logger.error({ err: error, recordId: entry.id }, 'Trash step failed');
     }
     await queryRows(context, 'ROLLBACK TO SAVEPOINT trash_step');
-    await cancelRequest(context, entry);
+    await (isRecordRestored
+      ? updateTrashEntry(context, entry, { hasFailed: true })
+      : cancelRequest(context, entry));
   }
+}
+
+/** An entry that has failed comes last, so that its retries block no other. */
+async function findNextEntry(context, condition) {
+  const options = { order: [['deletedAt', 'DESC']] };
+  const entry = await findRecord(context, TrashEntry, { ...condition, hasFailed: false }, options);
+  return entry ?? findRecord(context, TrashEntry, condition, options);
 }
 
 /**
@@ -78,8 +87,7 @@ export const TRASH_TASK = {
   name: TRASH_TASK_NAME,
   async runBatch(context) {
     const condition = buildUnfinishedCondition(context);
-    const options = { order: [['deletedAt', 'DESC']] };
-    const nextEntry = await findRecord(context, TrashEntry, condition, options);
+    const nextEntry = await findNextEntry(context, condition);
     if (!nextEntry) {
       return false;
     }
