@@ -1,4 +1,6 @@
 import { extendTimeouts } from '../../../config/database.js';
+import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
+import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
@@ -82,5 +84,8 @@ export async function insertRecipients(context, campaign) {
       status: campaign.spreadsOverDays ? 'waiting' : 'queued',
     },
   );
+
+  const refreshStatistics = createStatisticsRefresher(context, [CampaignRecipient]);
+  await refreshStatistics(counts.recipientCount);
   return counts;
 }

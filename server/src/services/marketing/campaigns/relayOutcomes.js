@@ -60,8 +60,7 @@ async function insertSentActivities(context, campaign, sentRecipients) {
   }
 }
 
-// The table's statistics predate a new audience; without the list of addresses, PostgreSQL then
-// reads all of the workspace's recipients for each batch.
+// Without the list of addresses, PostgreSQL can read all of the workspace's recipients for each batch.
 function updateRecipients(context, campaign, outcomes) {
   const now = context.editedAt;
   const rows = outcomes.map(({ recipient, status, failure }) => {
