@@ -9,11 +9,11 @@ test.each([
   ['a window with a cutout on one side', 700, { left: 0, right: 48 }, 48],
 ])('returns the inset for %s', (_name, width, insets, expectedInset) => {
   Dimensions.set({ window: { ...Dimensions.get('window'), width } });
-  const wrapper = ({ children }) => (
+  const InsetsProvider = ({ children }) => (
     <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
   );
 
-  const { result } = renderHook(useSideInset, { wrapper });
+  const { result } = renderHook(useSideInset, { wrapper: InsetsProvider });
 
   expect(result.current).toBe(expectedInset);
 });
