@@ -1,12 +1,15 @@
 // notifee's limit on Android.
 const MAX_REMINDER_COUNT = 50;
 
+const MAX_INEXACT_DELAY_MS = 3_600_000;
+
 /** Keeps notifications in `state`. `pressNotification` simulates a tap on one. */
 export function createFakeNotifications() {
   const pressListeners = new Set();
   const state = {
     permissionStatus: 'undetermined',
     permissionAnswer: 'granted',
+    isExactAlarmAllowed: true,
     initialPress: null,
     shownNotifications: [],
     reminders: [],
@@ -20,7 +23,17 @@ export function createFakeNotifications() {
     state,
     pressNotification: (data) => pressListeners.forEach((listener) => listener(data)),
 
+    /** Shows the reminders whose alarm has fired. An inexact one is as late as Android permits. */
+    async deliverReminders() {
+      const firedReminders = state.reminders.filter(
+        ({ timestamp, isExact }) => timestamp + (isExact ? 0 : MAX_INEXACT_DELAY_MS) <= Date.now(),
+      );
+      state.shownNotifications.push(...firedReminders);
+      await cancelReminders(firedReminders.map(({ id }) => id));
+    },
+
     cancelReminders,
+    canScheduleExactReminders: async () => state.isExactAlarmAllowed,
     getPermissionStatus: async () => state.permissionStatus,
     listReminderIds: async () => state.reminders.map((reminder) => reminder.id),
     async getInitialPress() {
@@ -33,6 +46,9 @@ export function createFakeNotifications() {
       return state.permissionStatus;
     },
     async openSettings() {},
+    async openAlarmSettings() {
+      state.isExactAlarmAllowed = true;
+    },
     async showNotification(notification) {
       state.shownNotifications.push(notification);
     },

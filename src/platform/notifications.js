@@ -1,4 +1,4 @@
-import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from '@notifee/react-native';
 import he from 'he';
 import { Linking, Platform } from 'react-native';
 
@@ -8,15 +8,6 @@ import { createNotificationPresses } from './notificationPresses';
 
 // MainApplication.kt creates this channel.
 const ANDROID_CHANNEL_ID = 'alerts';
-
-const FIRST_ANDROID_API_LEVEL_WITH_ALARM_PERMISSION = 31;
-
-/** The alarm is exact wherever that needs no permission. Both types fire in Doze mode. */
-function getAlarmType() {
-  return Platform.Version < FIRST_ANDROID_API_LEVEL_WITH_ALARM_PERMISSION
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-}
 
 /** On Android, notifee parses `title` and `body` as HTML. */
 function escapeText(text) {
@@ -51,12 +42,23 @@ export function createNotifications(storage) {
         : Linking.openSettings();
     },
 
+    /** From Android 14, it is false until the user allows "Alarms & reminders". */
+    async canScheduleExactReminders() {
+      const { android } = await notifee.getNotificationSettings();
+      return android.alarm !== AndroidNotificationSetting.DISABLED;
+    },
+
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
     async showNotification(notification) {
       await notifee.displayNotification(buildNotification(notification));
     },
 
-    /** Replaces the reminder with the same `id`. A `timestamp` in the past schedules nothing. */
-    async scheduleReminder({ timestamp, ...notification }) {
+    /**
+     * Replaces the reminder with the same `id`. A `timestamp` in the past schedules nothing.
+     * `isExact` requires `canScheduleExactReminders()`, or notifee drops the alarm without an error.
+     */
+    async scheduleReminder({ timestamp, isExact, ...notification }) {
       if (timestamp <= Date.now()) {
         return;
       }
@@ -64,7 +66,7 @@ export function createNotifications(storage) {
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
         timestamp,
-        alarmManager: { type: getAlarmType() },
+        alarmManager: { type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     },
 

@@ -2,11 +2,16 @@ import { t } from 'i18next';
 import { getCoverage } from '../../sync/pull';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { getKindLabel } from './notificationKinds';
-import { includesReminder, listReminders, scheduleReminders } from './reminders';
+import { advanceReminder, formatReminderTitle, listReminders, scheduleReminders } from './reminders';
 
 const KNOWN_IDS_KEY = 'known-notification-ids';
 const REMINDERS_KEY = 'reminders';
 const MAX_SEPARATE_ALERT_COUNT = 4;
+
+const TICKET_DUE_FIELD_BY_KIND = {
+  ticket_due_soon: 'dueAt',
+  ticket_reply_due_soon: 'firstReplyDueAt',
+};
 
 // The screens and the background task can both ask for an update, and must not both show an alert.
 const enqueueUpdate = createSerialQueue();
@@ -32,11 +37,21 @@ async function collectNewRecords(storage, records) {
 }
 
 /** Returns the reminders that the phone has shown or will show. */
-async function updateReminders({ storage, notifications, workspace }, reminders) {
+async function updateReminders({ storage, notifications, workspace }, exactReminders) {
   const previousReminders = (await readValue(storage, REMINDERS_KEY)) ?? [];
+  const isExact = await notifications.canScheduleExactReminders();
   const now = Date.now();
+  const wasScheduled = ({ id, timestamp }) =>
+    previousReminders.some((previous) => previous.id === id && previous.timestamp === timestamp);
+
+  const reminders = exactReminders.map((reminder) => {
+    const earlyReminder = advanceReminder(reminder);
+    // An elapsed early reminder stays in place, so that the exact one does not repeat it.
+    const isEarly = earlyReminder.timestamp > now ? !isExact : wasScheduled(earlyReminder);
+    return { ...(isEarly ? earlyReminder : reminder), isExact };
+  });
   const elapsedReminders = reminders.filter(
-    (reminder) => reminder.timestamp <= now && includesReminder(previousReminders, reminder),
+    (reminder) => reminder.timestamp <= now && wasScheduled(reminder),
   );
   const scheduledReminders = await scheduleReminders(notifications, workspace, {
     upcomingReminders: reminders.filter((reminder) => reminder.timestamp > now),
@@ -52,7 +67,13 @@ async function updateReminders({ storage, notifications, workspace }, reminders)
   return activeReminders;
 }
 
-function buildAlerts(workspace, newRecords) {
+function getAlertTitle(kind, parentId, tickets) {
+  const dueField = TICKET_DUE_FIELD_BY_KIND[kind];
+  const dueAt = dueField && tickets.find(({ id }) => id === parentId)?.[dueField];
+  return dueAt ? formatReminderTitle(kind, dueAt) : getKindLabel(kind);
+}
+
+function buildAlerts(workspace, newRecords, tickets) {
   const workspaceId = workspace.id;
   if (newRecords.length > MAX_SEPARATE_ALERT_COUNT) {
     const title = t('notifications:summary', { count: newRecords.length });
@@ -60,7 +81,7 @@ function buildAlerts(workspace, newRecords) {
   }
   return newRecords.map(({ id, kind, title, parentType, parentId }) => ({
     id,
-    title: getKindLabel(kind),
+    title: getAlertTitle(kind, parentId, tickets),
     body: title,
     data: { workspaceId, id, kind, parentType, parentId },
   }));
@@ -74,10 +95,11 @@ async function applyUpdate({ profile, workspaceSync, notifications, requestPermi
   }
 
   const { records } = getRecordView('notifications');
+  const tickets = getRecordView('tickets').records;
   const needsAlert = ({ read, kind }) => !read && !user.mutedNotificationKinds.includes(kind);
   const reminders = listReminders(profile, {
     activities: getRecordView('activities').records,
-    tickets: getRecordView('tickets').records,
+    tickets,
   });
 
   let permissionStatus = await notifications.getPermissionStatus();
@@ -98,7 +120,7 @@ async function applyUpdate({ profile, workspaceSync, notifications, requestPermi
     activeReminders.some(({ data }) => data.kind === kind && data.parentId === parentId);
   const alertedRecords = newRecords.filter((entry) => needsAlert(entry) && !repeatsReminder(entry));
 
-  for (const alert of buildAlerts(workspace, alertedRecords)) {
+  for (const alert of buildAlerts(workspace, alertedRecords, tickets)) {
     await notifications.showNotification(alert);
   }
 }

@@ -1,10 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
 import { getActivitySummary } from '../../core/timeline/activityPresentation';
 import { compareAscendingBy } from '../../utils/comparators';
-import { getKindLabel } from './notificationKinds';
+import { formatDateTime } from '../../utils/dates';
 
 const TICKET_REMINDER_OFFSET_MS = 30 * millisecondsInMinute;
 const MAX_BODY_LENGTH = 255;
+
+// Android delivers an inexact alarm up to an hour late, which then leaves five minutes.
+const INEXACT_WARNING_OFFSET_MS = 65 * millisecondsInMinute;
 
 // iOS keeps 64 scheduled notifications for an app, and notifee allows 50 on Android.
 const MAX_REMINDER_COUNT = 50;
@@ -13,12 +17,22 @@ function belongsToWorkspace(reminderId, workspace) {
   return reminderId.startsWith(`${workspace.id}/`);
 }
 
-function buildReminder(workspace, record, { kind, text, timestamp, ...pressData }) {
+/** The title names `dueTime`, so that it holds however late it is shown or read. */
+export function formatReminderTitle(kind, dueTime) {
+  return t(`notifications:reminders.${kind}`, { time: formatDateTime(dueTime) });
+}
+
+function addTitle(reminder) {
+  return { ...reminder, title: formatReminderTitle(reminder.data.kind, reminder.dueTime) };
+}
+
+function buildReminder(workspace, record, { kind, text, dueAt, timestamp, ...pressData }) {
+  const dueTime = Date.parse(dueAt);
   return {
     id: `${workspace.id}/${record.id}`,
-    title: getKindLabel(kind),
     body: [...text].slice(0, MAX_BODY_LENGTH).join(''),
-    timestamp,
+    dueTime,
+    timestamp: timestamp ?? dueTime,
     data: { workspaceId: workspace.id, kind, ...pressData },
   };
 }
@@ -27,7 +41,7 @@ function buildTaskReminder(workspace, task) {
   return buildReminder(workspace, task, {
     kind: 'task_due',
     text: task.body,
-    timestamp: Date.parse(task.dueAt),
+    dueAt: task.dueAt,
     parentType: task.parentType,
     parentId: task.parentId,
   });
@@ -40,7 +54,7 @@ function buildMeetingReminders(workspace, meeting) {
   const notesPrompt = buildReminder(
     workspace,
     { id: `${id}/notes` },
-    { ...content, kind: 'meeting_ended', timestamp: Date.parse(endsAt) },
+    { ...content, kind: 'meeting_ended', dueAt: endsAt },
   );
   if (reminderMinutes === null) {
     return [notesPrompt];
@@ -48,7 +62,7 @@ function buildMeetingReminders(workspace, meeting) {
 
   const timestamp = Date.parse(dueAt) - reminderMinutes * millisecondsInMinute;
   return [
-    buildReminder(workspace, meeting, { ...content, kind: 'meeting_soon', timestamp }),
+    buildReminder(workspace, meeting, { ...content, kind: 'meeting_soon', dueAt, timestamp }),
     notesPrompt,
   ];
 }
@@ -59,6 +73,7 @@ function buildTicketReminders(workspace, ticket) {
   const dueReminder = buildReminder(workspace, ticket, {
     ...content,
     kind: 'ticket_due_soon',
+    dueAt: ticket.dueAt,
     timestamp: ticket.remindAt
       ? Date.parse(ticket.remindAt)
       : Date.parse(ticket.dueAt) - TICKET_REMINDER_OFFSET_MS,
@@ -70,7 +85,7 @@ function buildTicketReminders(workspace, ticket) {
   const firstReplyReminder = buildReminder(
     workspace,
     { id: `${ticket.id}/first-reply` },
-    { ...content, kind: 'ticket_reply_due_soon', timestamp: Date.parse(ticket.firstReplyRemindAt) },
+    { ...content, kind: 'ticket_reply_due_soon', dueAt: ticket.firstReplyDueAt, timestamp: Date.parse(ticket.firstReplyRemindAt) },
   );
   return [firstReplyReminder, dueReminder];
 }
@@ -95,7 +110,15 @@ export function listReminders({ user, workspace, member }, { activities, tickets
   ].filter((reminder) => !user.mutedNotificationKinds.includes(reminder.data.kind));
 }
 
-export function includesReminder(reminders, reminder) {
+/** Moves a reminder that precedes its due time so far ahead that an inexact alarm precedes it too. */
+export function advanceReminder(reminder) {
+  const { timestamp, dueTime } = reminder;
+  return timestamp < dueTime
+    ? { ...reminder, timestamp: Math.min(timestamp, dueTime - INEXACT_WARNING_OFFSET_MS) }
+    : reminder;
+}
+
+function includesReminder(reminders, reminder) {
   const match = reminders.find(({ id }) => id === reminder.id);
   return JSON.stringify(match) === JSON.stringify(reminder);
 }
@@ -122,12 +145,12 @@ export async function scheduleReminders(notifications, workspace, options) {
   await notifications.cancelReminders(replaceableIds.filter((id) => !retainedIds.includes(id)));
 
   for (const reminder of elapsedReminders.filter(({ id }) => ownIds.includes(id))) {
-    await notifications.showNotification(reminder);
+    await notifications.showNotification(addTitle(reminder));
   }
 
   for (const reminder of reminders) {
     if (!ownIds.includes(reminder.id) || !includesReminder(previousReminders, reminder)) {
-      await notifications.scheduleReminder(reminder);
+      await notifications.scheduleReminder(addTitle(reminder));
     }
   }
   return reminders;

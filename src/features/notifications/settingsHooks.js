@@ -7,7 +7,14 @@ import { useWorkspaceSync } from '../../sync/syncHooks';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { updateProfile } from '../profile/api';
 
-/** `enableAlerts` shows the system's prompt, or its settings once the prompt was refused. */
+/** @returns {Promise<'undetermined' | 'denied' | 'inexact' | 'granted'>} */
+async function getAlertStatus(notifications) {
+  const status = await notifications.getPermissionStatus();
+  const isExact = await notifications.canScheduleExactReminders();
+  return status === 'granted' && !isExact ? 'inexact' : status;
+}
+
+/** `enableAlerts` shows the system's prompt, or the settings for what no prompt can grant. */
 export function useAlertPermission() {
   const { notifications } = usePlatform();
   const { requestSync } = useWorkspaceSync();
@@ -15,7 +22,7 @@ export function useAlertPermission() {
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    const loadStatus = () => notifications.getPermissionStatus().then(setStatus, showError);
+    const loadStatus = () => getAlertStatus(notifications).then(setStatus, showError);
     loadStatus();
     const subscription = AppState.addEventListener('change', loadStatus);
     return () => subscription.remove();
@@ -24,6 +31,10 @@ export function useAlertPermission() {
   const [enableAlerts] = useAction(async () => {
     if (status === 'denied') {
       await notifications.openSettings();
+      return;
+    }
+    if (status === 'inexact') {
+      await notifications.openAlarmSettings();
       return;
     }
     setStatus(await notifications.requestPermission());

@@ -1,4 +1,4 @@
-import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { createNotifications } from '../notifications';
@@ -30,13 +30,23 @@ test('opens the app when an Android notification is pressed', async () => {
 });
 
 test.each([
-  [30, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
-  [31, 'SET_AND_ALLOW_WHILE_IDLE'],
-])('on API level %i, schedules a reminder as %s', async (apiLevel, expectedType) => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  ['ENABLED', true],
+  ['NOT_SUPPORTED', true],
+  ['DISABLED', false],
+])('with the alarm setting %s, canScheduleExactReminders is %s', async (setting, expected) => {
+  const android = { alarm: AndroidNotificationSetting[setting] };
+  notifee.getNotificationSettings.mockResolvedValueOnce({ android });
+
+  expect(await createNotifications().canScheduleExactReminders()).toBe(expected);
+});
+
+test.each([
+  [true, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  [false, 'SET_AND_ALLOW_WHILE_IDLE'],
+])('with isExact %s, schedules a reminder as %s', async (isExact, expectedType) => {
   const timestamp = Date.now() + HOUR_MS;
 
-  await createNotifications().scheduleReminder({ ...NOTIFICATION, timestamp });
+  await createNotifications().scheduleReminder({ ...NOTIFICATION, timestamp, isExact });
 
   expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
     expect.objectContaining({ id: 'ticket-1' }),

@@ -139,6 +139,15 @@ test('a press for another workspace switches to it and opens the record', async 
   expect(workspace.user.workspaceId).toBe(workspaceId);
 });
 
+test('the settings offer the permission for exact reminders', async () => {
+  Object.assign(notifications.state, { permissionStatus: 'granted', isExactAlarmAllowed: false });
+  await renderScreen(workspace, 'NotificationSettings');
+
+  await pressButton('Allow');
+
+  expect(notifications.state.isExactAlarmAllowed).toBe(true);
+});
+
 describe('settings', () => {
   const getSwitch = (name) => screen.getByRole('switch', { name });
 

@@ -3,10 +3,13 @@ import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { getAppServices } from '../../../app/appServices';
 import { runBackgroundSync } from '../../../app/backgroundSync';
 import { initializeTranslations } from '../../../i18n';
+import { formatDateTime } from '../../../utils/dates';
 import strings from '../strings.json';
 
 const MINUTE_MS = 60_000;
 const DUE_TIME = Date.now() + 120 * MINUTE_MS;
+const REPLY_DUE_TIME = DUE_TIME - 30 * MINUTE_MS;
+const TICKET_TITLE = `Ticket due ${formatDateTime(DUE_TIME)}`;
 
 let workspace;
 let device;
@@ -34,6 +37,12 @@ const addTask = (values) =>
   addAssignedRecord('activities', { kind: 'task', body: 'Send quote', done: false, ...values });
 const addTicket = (values) =>
   addAssignedRecord('tickets', { subject: 'Wrong invoice', status: 'open', ...values });
+
+function setMinutesUntilDue(minuteCount) {
+  jest.spyOn(Date, 'now').mockReturnValue(DUE_TIME - minuteCount * MINUTE_MS);
+}
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 beforeAll(() => initializeTranslations([{ name: 'notifications', strings }]));
 
@@ -103,17 +112,18 @@ test('schedules a ticket 30 minutes before its due time, and a task at it', asyn
   await runHeadlessSync();
 
   expect(device.reminders).toMatchObject([
-    { title: 'Ticket due soon', body: 'Wrong invoice', timestamp: DUE_TIME - 30 * MINUTE_MS },
-    { title: 'Task due now', body: 'Send quote', timestamp: DUE_TIME },
+    { title: TICKET_TITLE, body: 'Wrong invoice', timestamp: DUE_TIME - 30 * MINUTE_MS },
+    { title: `Task due ${formatDateTime(DUE_TIME)}`, body: 'Send quote', timestamp: DUE_TIME },
   ]);
 });
 
 test.each([
-  [null, ['First reply due soon', 'Ticket due soon']],
-  ['2026-01-05T09:00:00.000Z', ['Ticket due soon']],
+  [null, [`First reply due ${formatDateTime(REPLY_DUE_TIME)}`, TICKET_TITLE]],
+  ['2026-01-05T09:00:00.000Z', [TICKET_TITLE]],
 ])('a ticket with firstResponseAt %s has the reminders %j', async (firstResponseAt, titles) => {
   const firstReplyRemindAt = new Date(DUE_TIME - 60 * MINUTE_MS).toISOString();
-  addTicket({ firstReplyRemindAt, firstResponseAt });
+  const firstReplyDueAt = new Date(REPLY_DUE_TIME).toISOString();
+  addTicket({ firstReplyDueAt, firstReplyRemindAt, firstResponseAt });
 
   await runHeadlessSync();
 
@@ -176,11 +186,10 @@ test('schedules a listed reminder again in a new process', async () => {
 test('shows an undelivered reminder once after its time', async () => {
   addTicket();
   await runHeadlessSync();
-  const getCurrentTime = jest.spyOn(Date, 'now').mockReturnValue(DUE_TIME - 20 * MINUTE_MS);
+  setMinutesUntilDue(20);
 
   await runHeadlessSync();
   await runHeadlessSync();
-  getCurrentTime.mockRestore();
 
   expect(device.shownNotifications).toMatchObject([{ body: 'Wrong invoice' }]);
 });
@@ -188,11 +197,79 @@ test('shows an undelivered reminder once after its time', async () => {
 test('warns once when the server’s due warning arrives before a late alarm', async () => {
   const ticket = addTicket();
   await runHeadlessSync();
-  const getCurrentTime = jest.spyOn(Date, 'now').mockReturnValue(DUE_TIME - 29 * MINUTE_MS);
+  setMinutesUntilDue(29);
   addNotification({ kind: 'ticket_due_soon', title: ticket.subject, parentId: ticket.id });
 
   await runHeadlessSync();
-  getCurrentTime.mockRestore();
 
   expect(device).toMatchObject({ shownNotifications: [{ body: 'Wrong invoice' }], reminders: [] });
+});
+
+test('names the due time in a server’s warning that arrives after it', async () => {
+  addNotification({ kind: 'ticket_due_soon', parentId: addTicket({ assigneeId: null }).id });
+  setMinutesUntilDue(-10);
+
+  await runHeadlessSync();
+
+  expect(device.shownNotifications).toMatchObject([{ title: TICKET_TITLE }]);
+});
+
+describe('without the permission for exact alarms', () => {
+  beforeEach(() => {
+    device.isExactAlarmAllowed = false;
+  });
+
+  test('warns before the due time without another sync', async () => {
+    addTicket();
+    await runHeadlessSync();
+    setMinutesUntilDue(5);
+
+    await workspace.platform.notifications.deliverReminders();
+
+    expect(device.shownNotifications).toMatchObject([{ title: TICKET_TITLE }]);
+  });
+
+  test.each([false, true])('warns once when the permission is then %s', async (isAllowed) => {
+    const ticket = addTicket();
+    await runHeadlessSync();
+    setMinutesUntilDue(60);
+    await runHeadlessSync();
+    device.isExactAlarmAllowed = isAllowed;
+
+    await runHeadlessSync();
+    setMinutesUntilDue(29);
+    addNotification({ kind: 'ticket_due_soon', parentId: ticket.id });
+    await runHeadlessSync();
+
+    expect(device).toMatchObject({ shownNotifications: [{ title: TICKET_TITLE }], reminders: [] });
+  });
+
+  test('keeps the usual time for a ticket that arrives within its last hour', async () => {
+    addTicket();
+    setMinutesUntilDue(50);
+
+    await runHeadlessSync();
+
+    expect(device.reminders).toMatchObject([{ timestamp: DUE_TIME - 30 * MINUTE_MS }]);
+  });
+
+  test('keeps a task’s reminder at its due time', async () => {
+    addTask();
+
+    await runHeadlessSync();
+
+    expect(device.reminders).toMatchObject([{ timestamp: DUE_TIME, isExact: false }]);
+  });
+
+  test('schedules the exact time once the permission is granted', async () => {
+    addTicket();
+    await runHeadlessSync();
+    device.isExactAlarmAllowed = true;
+
+    await runHeadlessSync();
+
+    expect(device.reminders).toMatchObject([
+      { timestamp: DUE_TIME - 30 * MINUTE_MS, isExact: true },
+    ]);
+  });
 });
