@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { SessionContext } from '../api/sessionHooks';
 import { FeaturesContext } from '../core/featureRegistry';
 import { SecondTapOverlay } from '../design-system/components/SecondTapOverlay';
 import { ToastHost } from '../design-system/components/ToastHost';
+import { AppLockedContext } from '../design-system/dialogs/AppLockedContext';
 import { ThemeProvider } from '../design-system/ThemeProvider';
 import { initializeTranslations } from '../i18n';
 import { PlatformContext } from '../platform/PlatformContext';
@@ -18,6 +19,22 @@ import { FEATURES } from './features';
 import { SessionGate } from './SessionGate';
 
 initializeTranslations(FEATURES);
+
+/** A toast outlives a sign-in or sign-out, so its host is outside the session and its lock. */
+function AppContent() {
+  const [isLocked, setIsLocked] = useState(false);
+
+  return (
+    <>
+      <ErrorBoundary>
+        <SessionGate onLockChange={setIsLocked} />
+      </ErrorBoundary>
+      <AppLockedContext value={isLocked}>
+        <ToastHost />
+      </AppLockedContext>
+    </>
+  );
+}
 
 /** @param {{ platform: import('../platform/PlatformContext').Platform }} props */
 export function App({ platform }) {
@@ -36,10 +53,7 @@ export function App({ platform }) {
               <FeaturesContext value={FEATURES}>
                 <KeyboardProvider>
                   <ThemeProvider>
-                    <ErrorBoundary>
-                      <SessionGate />
-                    </ErrorBoundary>
-                    <ToastHost />
+                    <AppContent />
                   </ThemeProvider>
                 </KeyboardProvider>
               </FeaturesContext>

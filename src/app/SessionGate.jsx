@@ -6,7 +6,7 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
 /** Restores the session, then shows the screens that fit it. */
-export function SessionGate() {
+export function SessionGate({ onLockChange }) {
   const session = useSession();
   const { isRestored, profile, workspaceSync } = useSyncExternalStore(
     session.subscribe,
@@ -36,7 +36,7 @@ export function SessionGate() {
   }
   return (
     <ProfileContext value={profile}>
-      <AppLockGate startsLocked={!wasSignedOut}>
+      <AppLockGate startsLocked={!wasSignedOut} onLockChange={onLockChange}>
         {workspaceSync ? (
           <WorkspaceProvider key={workspaceSync.workspaceId} workspaceSync={workspaceSync}>
             <RootNavigator sessionState="workspace" />

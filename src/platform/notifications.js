@@ -66,7 +66,11 @@ export function createNotifications(storage) {
       await notifee.createTriggerNotification(buildNotification(notification), {
         type: TriggerType.TIMESTAMP,
         timestamp,
-        alarmManager: { type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        alarmManager: {
+          type: isExact
+            ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+            : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+        },
       });
     },
 

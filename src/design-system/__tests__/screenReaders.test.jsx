@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { chooseOption, pressButton } from '../../../dev/testing/screenActions';
+import { listSourceFiles } from '../../../dev/testing/sourceFiles';
 import { createTestWorkspace } from '../../../dev/testing/testWorkspace';
 import { getRequiredMessage } from '../../api/validation';
 
@@ -33,4 +34,14 @@ test('announces the error of a field', async () => {
     getRequiredMessage(),
     { queue: true },
   );
+});
+
+test('announces only through useAnnouncement, which respects the app lock', () => {
+  const announcingFiles = listSourceFiles('src').filter(({ text }) =>
+    /announceForAccessibility|aria-live=|accessibilityLiveRegion/.test(text),
+  );
+
+  expect(announcingFiles.map(({ path }) => path)).toEqual([
+    expect.stringMatching(/useAnnouncement\.js$/),
+  ]);
 });

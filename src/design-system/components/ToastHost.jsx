@@ -1,10 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { AppLockedContext } from '../dialogs/AppLockedContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSideInset } from '../hooks/useSideInset';
 import { darkTheme, lightTheme, ThemeContext, useTheme } from '../themes';
 import { radii, sizes, spacing } from '../tokens/layout';
@@ -17,7 +20,10 @@ const BOTTOM_OFFSET = 148;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
-function ToastMessage({ message, tone, action }) {
+function ToastMessage({ message, tone, action, isVisible }) {
+  const isAppLocked = useContext(AppLockedContext);
+  useAnnouncement(isVisible && message);
+
   // The opposite theme sets the toast apart from the screen under it.
   const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
@@ -31,6 +37,9 @@ function ToastMessage({ message, tone, action }) {
     action.onPress();
   }
 
+  if (isAppLocked) {
+    return null;
+  }
   return (
     <ThemeContext value={inverseTheme}>
       <Row role="alert" style={[styles.toast, toastStyle]}>
@@ -52,7 +61,11 @@ function ToastMessage({ message, tone, action }) {
   );
 }
 
-const TOAST_CONFIG = { message: ({ props }) => props.message && <ToastMessage {...props} /> };
+const TOAST_CONFIG = {
+  // The key makes screen readers announce a repeated message too.
+  message: ({ props, isVisible }) =>
+    props.message && <ToastMessage key={props.id} {...props} isVisible={isVisible} />,
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True while the lock screen covers the app. No view can cover a native dialog, so it unmounts. */
+/** True while the lock screen covers the app. Native dialogs, toasts and speech then wait. */
 export const AppLockedContext = createContext(false);

@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
@@ -7,6 +7,7 @@ import { Typography } from '../components/Typography';
 import { IsInSheetContext } from '../forms/BareTextInput';
 import { useSideInset } from '../hooks/useSideInset';
 import { MOTION_DURATION_MS, spacing } from '../tokens/layout';
+import { AppLockedContext } from './AppLockedContext';
 import { CoverableView } from './CoverableView';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 
@@ -19,6 +20,7 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
   const insets = useSafeAreaInsets();
   const sideInset = useSideInset();
+  const isAppLocked = useContext(AppLockedContext);
   const sheetRef = useRef(null);
   const titleRef = useRef(null);
   const backSubscriptionRef = useRef(null);
@@ -42,7 +44,7 @@ export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
   }));
 
   function focusTitle(snapIndex) {
-    if (snapIndex >= 0 && titleRef.current && !Keyboard.isVisible()) {
+    if (snapIndex >= 0 && titleRef.current && !isAppLocked && !Keyboard.isVisible()) {
       AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
     }
   }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -8,12 +7,13 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 
 let latestTone;
+let latestId = 0;
 
 function showToast(message, tone, action) {
   latestTone = tone;
+  latestId += 1;
   const visibilityTime = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'message', visibilityTime, props: { message, tone, action } });
-  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type: 'message', visibilityTime, props: { id: latestId, message, tone, action } });
 }
 
 /** Toasts with a matching haptic. An `action` is `{ label, onPress }`, such as Undo. */

@@ -2,7 +2,12 @@ import { t } from 'i18next';
 import { getCoverage } from '../../sync/pull';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { getKindLabel } from './notificationKinds';
-import { advanceReminder, formatReminderTitle, listReminders, scheduleReminders } from './reminders';
+import {
+  advanceReminder,
+  formatReminderTitle,
+  listReminders,
+  scheduleReminders,
+} from './reminders';
 
 const KNOWN_IDS_KEY = 'known-notification-ids';
 const REMINDERS_KEY = 'reminders';

@@ -85,7 +85,12 @@ function buildTicketReminders(workspace, ticket) {
   const firstReplyReminder = buildReminder(
     workspace,
     { id: `${ticket.id}/first-reply` },
-    { ...content, kind: 'ticket_reply_due_soon', dueAt: ticket.firstReplyDueAt, timestamp: Date.parse(ticket.firstReplyRemindAt) },
+    {
+      ...content,
+      kind: 'ticket_reply_due_soon',
+      dueAt: ticket.firstReplyDueAt,
+      timestamp: Date.parse(ticket.firstReplyRemindAt),
+    },
   );
   return [firstReplyReminder, dueReminder];
 }

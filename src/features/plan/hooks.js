@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useProfile } from '../../api/sessionHooks';
-import { useAction } from '../../design-system';
+import { useAction, useAnnouncement } from '../../design-system';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useDevicePreference } from '../../preferences/usePreference';
 import { SERVER_QUERY_PREFIX } from '../../sync/serverQueries';
@@ -121,15 +121,12 @@ export function usePlanChange(shownPlanId) {
   const { data, variables, isPending, mutate } = useMutation({
     mutationFn: ({ planId }) =>
       (planId ? purchasePlan(planId) : restorePurchases()).catch(describeBillingError),
-    onSuccess({ tone, message }) {
-      // Notice announces its own "danger" messages.
-      if (tone !== 'danger') {
-        AccessibilityInfo.announceForAccessibility(message);
-      }
-      return queryClient.invalidateQueries({ queryKey: STORE_QUERY_KEY });
-    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: STORE_QUERY_KEY }),
     gcTime: 0,
   });
+
+  // Notice announces its own "danger" messages.
+  useAnnouncement(data?.tone !== 'danger' && data?.message);
 
   return {
     /** The Notice props for the last purchase or restore. */

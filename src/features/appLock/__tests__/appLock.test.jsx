@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { renderApp, renderScreen } from '../../../../dev/testing/renderApp';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/screenActions';
@@ -24,6 +24,14 @@ async function leaveApp(durationMs) {
   await changeAppState('background');
   clock.mockRestore();
   await changeAppState('active');
+}
+
+function showToast(message) {
+  return act(async () => Toast.show({ autoHide: false, props: { message, tone: 'success' } }));
+}
+
+function listAnnouncements() {
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 }
 
 beforeEach(async () => {
@@ -75,12 +83,44 @@ test('keeps typed text until the app is unlocked', async () => {
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ada King');
 });
 
-test('covers a toast while the app is locked', async () => {
-  await leaveApp(LOCK_TIMEOUT_MS);
+describe('while the app is locked', () => {
+  beforeEach(async () => {
+    await leaveApp(LOCK_TIMEOUT_MS);
+    AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  });
 
-  await act(async () => Toast.show({ props: { message: 'Elin Lund deleted', tone: 'success' } }));
+  test('neither renders nor announces a toast', async () => {
+    await showToast('Elin Lund deleted');
 
-  expect(screen.getByText('Elin Lund deleted', { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.queryByText('Elin Lund deleted', { includeHiddenElements: true })).toBeNull();
+    expect(listAnnouncements()).toEqual([]);
+  });
+
+  test('announces a current toast after the unlock', async () => {
+    await showToast('Elin Lund deleted');
+    deviceLock.outcome = 'confirmed';
+
+    await pressButton('Unlock');
+
+    expect(listAnnouncements()).toEqual(['Elin Lund deleted']);
+  });
+
+  test('does not announce a banner of the covered screen', async () => {
+    workspace.server.faults.setReachable(false);
+
+    await act(async () => workspace.platform.network.reportConnectivity(false));
+
+    await screen.findAllByText(/offline/i, { includeHiddenElements: true });
+    expect(listAnnouncements()).toEqual([]);
+  });
+
+  test('dismisses a keyboard that a covered input opens', () => {
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('removes an open date picker when the app locks', async () => {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,7 +17,7 @@ import { LockScreen } from './LockScreen';
  * typed input and the open screen survive.
  * @param {boolean} props.startsLocked False after a sign-in, which proved who the user is.
  */
-export function AppLockGate({ startsLocked, children }) {
+export function AppLockGate({ startsLocked, onLockChange, children }) {
   const { t } = useTranslation('appLock');
   const { deviceLock } = usePlatform();
   const [isEnabled] = useAppLockPreference();
@@ -27,6 +27,11 @@ export function AppLockGate({ startsLocked, children }) {
     deviceLock.setPreviewHidden(isEnabled);
     return () => deviceLock.setPreviewHidden(false);
   }, [deviceLock, isEnabled]);
+
+  useLayoutEffect(() => {
+    onLockChange(isLocked);
+    return () => onLockChange(false);
+  }, [isLocked, onLockChange]);
 
   return (
     <>

@@ -19,6 +19,12 @@ import { usePlatform } from '../../../platform/PlatformContext';
 function useInputBlock() {
   useEffect(() => {
     Keyboard.dismiss();
+    // A sheet or a screen that opens behind the lock can focus its input.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
       return true;
@@ -35,7 +41,7 @@ export function LockScreen({ isVisible, onUnlock }) {
   const session = useSession();
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);
-  // This screen covers toasts, so it shows the error itself.
+  // Toasts are hidden while the app is locked, so this screen shows the error itself.
   const [signInError, setSignInError] = useState(null);
   const [requireSignIn] = useAction(() => session.requireSignIn().catch(setSignInError));
   useInputBlock();
