@@ -10,6 +10,8 @@ export default defineConfig({
     // Each worker starts one server on its own database. Tests are isolated by workspace.
     isolate: false,
     maxWorkers: WORKER_COUNT,
+    // Node loads these modules itself, which is faster than Vite's module runner.
+    server: { deps: { external: [/\/server\/(src|dev)\//] } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000, interval: 50 } },
