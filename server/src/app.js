@@ -25,6 +25,9 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
   app.locals.dependencies = dependencies;
+  app.response.sendJsonText = function sendJsonText(text) {
+    this.type('application/json').send(text);
+  };
 
   if (settings.metricsPort) {
     app.use(measureRequest);

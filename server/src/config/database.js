@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
+import { DatabaseClient } from './databaseClient.js';
 import { createDatabaseSocket } from './databaseSockets.js';
 import { logger } from './logger.js';
-import { PreparedStatementClient } from './preparedStatements.js';
 import { settings } from './settings.js';
 
 // Replacing a connection frees the plans of its prepared statements in PostgreSQL's memory.
@@ -44,11 +44,11 @@ async function configureSession(client) {
 }
 
 export const sequelize = new Sequelize(settings.databaseUrl, {
-  dialectModule: { ...pg, Client: PreparedStatementClient },
+  dialectModule: { ...pg, Client: DatabaseClient },
   dialectOptions: { ...CLIENT_OPTIONS },
   hooks: {
     afterConnect: configureSession,
-    afterPoolAcquire: (client) => (client.queryTimeoutMs = CLIENT_OPTIONS.query_timeout),
+    afterPoolAcquire: (client) => (client.queryTimeoutMs = null),
   },
   logging: false,
   pool: {

@@ -1,7 +1,6 @@
-import { pick } from 'es-toolkit';
 import { NotFoundError } from '../errors.js';
 import { findEntity } from '../services/core/records/entityRegistry.js';
-import { assertFieldsExist } from '../services/core/records/fieldSelection.js';
+import { assertFieldsExist, pickFields } from '../services/core/records/fieldSelection.js';
 import * as visibleRecords from '../services/core/access/visibleRecords.js';
 import { listChangedRecords } from '../services/core/sync/changeFeed.js';
 import * as directWrites from '../services/core/sync/directWrites.js';
@@ -17,26 +16,26 @@ function getRecordEntity(entityName) {
   return entity;
 }
 
-function loadPage(context, entity, { workingSet, ...parameters }) {
+async function loadPage(context, entity, { workingSet, ...parameters }) {
   if (!parameters.updatedSince && !workingSet) {
     return visibleRecords.listRecords(context, entity, parameters);
   }
 
   const loadSyncPage = parameters.updatedSince ? listChangedRecords : listWorkingSet;
-  return runWithPagePermit(context.workspaceId, parameters.cursor, () =>
+  const { data, meta } = await runWithPagePermit(context.workspaceId, parameters.cursor, () =>
     loadSyncPage(context, entity, parameters),
   );
+  return { data: pickFields(data, parameters.fields), meta };
 }
 
 export async function listRecords({ context, params, query }, response) {
   const entity = getRecordEntity(params.entityName);
-  const { fields } = query;
-  if (fields) {
-    assertFieldsExist(entity, fields);
+  if (query.fields) {
+    assertFieldsExist(entity, query.fields);
   }
 
-  const { data: records, meta } = await loadPage(context, entity, query);
-  sendData(response, fields ? records.map((record) => pick(record, fields)) : records, meta);
+  const { data, meta } = await loadPage(context, entity, query);
+  sendData(response, data, meta);
 }
 
 export async function getRecord({ context, params }, response) {

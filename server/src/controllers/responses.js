@@ -1,7 +1,9 @@
+import { JsonText } from '../services/core/records/jsonText.js';
 import { renderPage } from '../views/render.js';
 
 export function sendData(response, data = null, meta = {}) {
-  response.json({ data, meta });
+  const dataText = data instanceof JsonText ? data.text : JSON.stringify(data);
+  response.sendJsonText(`{"data":${dataText},"meta":${JSON.stringify(meta)}}`);
 }
 
 /** True for a browser's navigation; false for API clients, including those that accept anything. */

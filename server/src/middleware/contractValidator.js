@@ -1,10 +1,11 @@
 import OpenApiValidator from 'express-openapi-validator';
 import { openApiDocument } from '../config/openApiDocument.js';
 
-/** Response validation needs plain JSON values, and rows hold Date objects. */
+/** Response validation checks only `response.json`, and needs plain JSON values. */
 function serializeBeforeValidation(_request, response, next) {
   const sendJson = response.json.bind(response);
-  response.json = (body) => sendJson(JSON.parse(JSON.stringify(body)));
+  response.sendJsonText = (text) => sendJson(JSON.parse(text));
+  response.json = (body) => response.sendJsonText(JSON.stringify(body));
   next();
 }
 

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { registerPreparedStatement } from '../../src/config/preparedStatements.js';
 import { Contact } from '../../src/models/Contact.js';
 import { findRecordByEmail } from '../../src/services/core/records/recordStore.js';
+import { queryPreparedRows } from '../../src/services/core/records/rowStatements.js';
 import { queryRows, runInTransaction } from '../../src/services/core/records/transactions.js';
 import { createAdminClient } from '../helpers/accountFixtures.js';
 
@@ -44,8 +44,7 @@ test('prepares any number of distinct statements', async () => {
 
   const statementCount = await runInTransaction({}, async (context) => {
     for (const sql of statements) {
-      registerPreparedStatement(sql);
-      await queryRows(context, sql);
+      await queryPreparedRows(context, sql);
     }
     return countPreparedStatements(context, 'numbered_value');
   });

@@ -1,7 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 import { Webhook } from 'standardwebhooks';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { sequelize } from '../../../src/config/database.js';
+import { DatabaseClient } from '../../../src/config/databaseClient.js';
 import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { createLead } from '../../../src/services/sales/leads/leads.js';
@@ -29,13 +29,12 @@ async function waitForRequests(expectedCount) {
 
 /** Returns a function that lists the workspace's statements since this call that match `pattern`. */
 function recordStatements() {
-  const querySpy = vi.spyOn(sequelize, 'query');
+  const querySpy = vi.spyOn(DatabaseClient.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());
 
   return (pattern) =>
     querySpy.mock.calls.filter(
-      ([sql, options]) =>
-        pattern.test(sql) && Object.values(options?.bind ?? {}).includes(admin.workspace.id),
+      ([{ text }, values]) => pattern.test(text) && values.includes(admin.workspace.id),
     );
 }
 

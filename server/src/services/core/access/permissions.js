@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { ForbiddenError } from '../../../errors.js';
 
 /** The role matrix. "readAll" lifts the restriction to a member's own records. */
@@ -98,9 +99,9 @@ export function listRolesWithPermission(permission) {
   return ROLES_BY_PERMISSION[permission];
 }
 
-export function listRolePermissions(role) {
-  return ALL_PERMISSIONS.filter((permission) => ROLES_BY_PERMISSION[permission].includes(role));
-}
+export const listRolePermissions = memoize((role) =>
+  ALL_PERMISSIONS.filter((permission) => ROLES_BY_PERMISSION[permission].includes(role)),
+);
 
 /**
  * A context without an actor has no permission.

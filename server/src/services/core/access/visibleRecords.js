@@ -4,7 +4,8 @@ import { NotFoundError } from '../../../errors.js';
 import { assertPermission, hasPermission } from './permissions.js';
 import { buildVisibilityCondition } from './visibility.js';
 import { listSchemaProperties } from '../records/contractSchemas.js';
-import { buildFieldsJsonSql } from '../records/fieldSelection.js';
+import { buildFieldsJsonSql, pickFields } from '../records/fieldSelection.js';
+import { JsonText } from '../records/jsonText.js';
 import { buildConditionsWhere, parseConditions } from '../records/listConditions.js';
 import { decodeCursor, encodeCursor, findPage, NEWEST_FIRST } from '../records/pagination.js';
 import { findRecordByKey, findRecords } from '../records/recordStore.js';
@@ -64,26 +65,28 @@ export function buildVisibleListQuery(context, entity, { conditions, ...filters 
   return { where: { [Op.and]: whereParts }, sort };
 }
 
-/** Like findPage, with serialized records that have at least `fields`, by default all. */
+/** Like findPage, with `data`: the serialized records, limited to `fields`. */
 async function findSerializedPage(context, entity, { fields, ...query }) {
   // A derived field can depend on any column.
   if (entity.addDerivedFields) {
-    const { records, nextPosition } = await findPage(context, entity.model, query);
-    return { records: await serializeRecords(context, entity, records), nextPosition };
+    const page = await findPage(context, entity.model, query);
+    const serializedRecords = await serializeRecords(context, entity, page.records);
+    return { data: pickFields(serializedRecords, fields), ...page };
   }
 
   const schemaFields = listSchemaProperties(entity.schemaName);
   const selectedFields = fields ? intersection(fields, schemaFields) : schemaFields;
   const jsonSql = buildFieldsJsonSql(entity.model, selectedFields);
-  const attributes = ['id', query.sort.field, [literal(jsonSql), 'serializedRecord']];
-  const { records, nextPosition } = await findPage(context, entity.model, { ...query, attributes });
-  return { records: records.map((row) => row.serializedRecord), nextPosition };
+  const attributes = ['id', query.sort.field, [literal(jsonSql), 'json']];
+  const page = await findPage(context, entity.model, { attributes, ...query });
+  return { data: new JsonText(`[${page.records.map((row) => row.json).join()}]`), ...page };
 }
 
+/** @returns {Promise<{ data: object[] | JsonText, meta: object }>} The body of a response. */
 export async function listRecords(context, entity, { limit, cursor, fields, ...filters }) {
   const { where, sort } = buildVisibleListQuery(context, entity, filters);
   const position = decodeCursor(cursor);
-  const [{ records, nextPosition }, recordCount] = await Promise.all([
+  const [{ data, records, nextPosition }, recordCount] = await Promise.all([
     findSerializedPage(context, entity, { where, sort, position, limit, fields }),
     position ? undefined : entity.countRecords?.(context, filters),
   ]);
@@ -92,5 +95,5 @@ export async function listRecords(context, entity, { limit, cursor, fields, ...f
   if (!position) {
     meta.total = nextPosition ? recordCount : records.length;
   }
-  return { data: records, meta };
+  return { data, meta };
 }

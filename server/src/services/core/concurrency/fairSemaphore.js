@@ -42,19 +42,27 @@ export function createFairSemaphore({
     rotateQueue(queue);
   }
 
+  function hasFreePermit(queue) {
+    return queue.permitCount < maxPermitCountPerKey && totalPermitCount < maxPermitCount;
+  }
+
+  function takePermit(queue) {
+    adjustPermitCount(queue, 1);
+    return once(() => releasePermit(queue));
+  }
+
   function grantNextPermit() {
     const queue = [...queuesByKey.values()].find(
-      ({ waiters, permitCount }) => waiters.size > 0 && permitCount < maxPermitCountPerKey,
+      (candidate) => candidate.waiters.size > 0 && hasFreePermit(candidate),
     );
-    if (!queue || totalPermitCount === maxPermitCount) {
+    if (!queue) {
       return;
     }
 
     const [waiter] = queue.waiters;
     queue.waiters.delete(waiter);
     clearTimeout(waiter.timer);
-    adjustPermitCount(queue, 1);
-    waiter.resolve(once(() => releasePermit(queue)));
+    waiter.resolve(takePermit(queue));
   }
 
   function releasePermit(queue) {
@@ -73,6 +81,9 @@ export function createFairSemaphore({
   /** Returns a function that releases the permit. Throws ServerBusyError. */
   async function acquirePermit(key) {
     const queue = queuesByKey.get(key) ?? { key, permitCount: 0, waiters: new Set() };
+    if (hasFreePermit(queue)) {
+      return takePermit(queue);
+    }
     if (queue.waiters.size === maxWaiterCountPerKey) {
       throw new ServerBusyError(`${maxWaiterCountPerKey} ${name} are already queued`);
     }

@@ -80,9 +80,11 @@
  */
 
 let entitiesByName = new Map();
+let recordEntities = [];
 
 export function registerEntities(entities) {
   entitiesByName = new Map(entities.map((entity) => [entity.name, entity]));
+  recordEntities = entities.filter((entity) => entity.model);
 }
 
 /** @returns {Entity | undefined} */
@@ -92,7 +94,7 @@ export function findEntity(entityName) {
 
 /** Lists the entities that have a table, which excludes commands. */
 export function listRecordEntities() {
-  return [...entitiesByName.values()].filter((entity) => entity.model);
+  return [...recordEntities];
 }
 
 /** Lists the fields of a create that `POST /{entity}` generates when the request has none. */
@@ -101,10 +103,10 @@ export function listNewIdFields(entity) {
 }
 
 export function findEntityByParentType(parentType) {
-  return listRecordEntities().find((entity) => entity.parentType === parentType);
+  return recordEntities.find((entity) => entity.parentType === parentType);
 }
 
 /** @returns {Entity | undefined} Undefined for the model of an internal table. */
 export function findEntityByModel(model) {
-  return listRecordEntities().find((entity) => entity.model === model);
+  return recordEntities.find((entity) => entity.model === model);
 }

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, pick } from 'es-toolkit';
 import { DataTypes } from 'sequelize';
 import { ValidationError } from '../../../errors.js';
 import { listSchemaProperties } from './contractSchemas.js';
@@ -15,6 +15,11 @@ export function assertFieldsExist({ schemaName }, fields) {
   }
 }
 
+/** Returns the whole `records` when `fields` is undefined. */
+export function pickFields(records, fields) {
+  return fields ? records.map((record) => pick(record, fields)) : records;
+}
+
 /** Returns the column in the form that JSON.stringify gives its value in a row. */
 function buildValueSql({ field: column, type }) {
   if (type instanceof DataTypes.DATE) {
@@ -24,14 +29,11 @@ function buildValueSql({ field: column, type }) {
   return isNumericString ? `"${column}"::text` : `"${column}"`;
 }
 
-/**
- * An expression for a row's `fields` as one JSON object, which Node parses several times faster
- * than a column for each field. A field that `model` does not store is left out.
- */
+/** An expression for a row's `fields` as JSON text, without those that `model` does not store. */
 export function buildFieldsJsonSql(model, fields) {
   const attributes = model.getAttributes();
   const columns = [...new Set(fields)]
     .filter((field) => Object.hasOwn(attributes, field))
     .map((field) => `${buildValueSql(attributes[field])} AS "${field}"`);
-  return `(SELECT to_json(selected_fields) FROM (SELECT ${columns}) AS selected_fields)`;
+  return `(SELECT row_to_json(selected_fields)::text FROM (SELECT ${columns}) AS selected_fields)`;
 }

@@ -1,9 +1,8 @@
+import { hash } from 'node:crypto';
 import { memoize, omit, pick } from 'es-toolkit';
-import { DataTypes, QueryTypes } from 'sequelize';
-import { sequelize } from '../../../config/database.js';
-import { registerPreparedStatement } from '../../../config/preparedStatements.js';
+import { DataTypes } from 'sequelize';
 import { NotFoundError } from '../../../errors.js';
-import { runInStatementShare } from './poolShares.js';
+import { parseStatement, runStatement } from './statements.js';
 
 // Prepared statements for a model's rows. A model's own methods build their SQL on every call, and
 // PostgreSQL then plans it, which together cost several times more than executing it.
@@ -14,23 +13,10 @@ export const buildSelectList = memoize((model) =>
     .join(', '),
 );
 
-const PARAMETER_PATTERN = /\$(\w+)/g;
+const prepareStatement = memoize((sql) => ({ name: hash('sha1', sql), ...parseStatement(sql) }));
 
-/** Converts `$name` parameters to positional ones, and returns their names in that order. */
-const prepareStatement = memoize((namedSql) => {
-  const names = [...new Set(Array.from(namedSql.matchAll(PARAMETER_PATTERN), ([, name]) => name))];
-  const sql = namedSql
-    .trim()
-    .replace(PARAMETER_PATTERN, (_match, name) => `$${names.indexOf(name) + 1}`);
-  registerPreparedStatement(sql);
-  return { sql, names };
-});
-
-function executeStatement(context, namedSql, parameters) {
-  const { sql, names } = prepareStatement(namedSql);
-  const bind = names.map((name) => parameters[name]);
-  const options = { type: QueryTypes.SELECT, bind, transaction: context.transaction };
-  return runInStatementShare(context, () => sequelize.query(sql, options));
+function executeStatement(context, sql, parameters) {
+  return runStatement(context, prepareStatement(sql), parameters);
 }
 
 /**

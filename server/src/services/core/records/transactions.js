@@ -1,8 +1,8 @@
 import { EventEmitter } from 'node:events';
-import { QueryTypes } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { SQLSTATE_DEADLOCK, SQLSTATE_UNIQUE_VIOLATION } from '../../../errors.js';
-import { runInStatementShare, runInTransactionShare } from './poolShares.js';
+import { runInTransactionShare } from './poolShares.js';
+import { parseStatement, runStatement } from './statements.js';
 
 /**
  * The first parameter of every service function.
@@ -59,12 +59,11 @@ export async function runInTransaction(context, callback) {
 
 /** Runs SQL with `$name` parameters and returns its rows. `$workspaceId` is always bound. */
 export function queryRows(context, sql, parameters = {}) {
-  const { workspaceId, transaction } = context;
-  const options = { type: QueryTypes.SELECT, bind: { workspaceId, ...parameters }, transaction };
-  return runInStatementShare(context, () => sequelize.query(sql, options));
+  const { workspaceId } = context;
+  return runStatement(context, parseStatement(sql), { workspaceId, ...parameters });
 }
 
-/** For a part of a statement with parameters: Sequelize reads `$name` inside quoted text too. */
+/** For a part of a statement with parameters: queryRows reads `$name` inside quoted text too. */
 export function escapeBindMarkers(sql) {
   return sql.replace(/\B\$/g, () => '$$');
 }

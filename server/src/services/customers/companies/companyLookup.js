@@ -1,5 +1,6 @@
+import { uniq } from 'es-toolkit';
 import { toComparableText } from '../../core/records/normalization.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { queryPreparedRows } from '../../core/records/rowStatements.js';
 import { listJoinedDomains } from './companyDomains.js';
 
 function listPersonDomains({ email, otherEmails }) {
@@ -27,21 +28,27 @@ export function createCompanyLookup(companies) {
   return { addCompany, findCompanyId };
 }
 
+const CANDIDATES_SQL = `SELECT id, name, domain, created_at FROM (
+    SELECT workspace_id, id, name, domain, created_at FROM companies
+    UNION ALL
+    SELECT workspace_id, company_id, name, domain, NULL FROM company_aliases
+  ) AS candidates
+  WHERE workspace_id = $workspaceId`;
+
 /** Lists the companies that have one of `domains` or `names`, or had it before a merge. */
 export function listMatchingCompanies(context, { domains, names }) {
-  return queryRows(
+  // OFFSET 0 keeps one index lookup for each value, which suits a workspace of any size.
+  return queryPreparedRows(
     context,
     `SELECT id, name, domain FROM (
-       SELECT workspace_id, id, name, domain, created_at FROM companies
-       UNION ALL
-       SELECT workspace_id, company_id, name, domain, NULL FROM company_aliases
-     ) AS candidates
-     WHERE workspace_id = $workspaceId AND (
-       domain = ANY($domains::text[])
-       OR lower(name) = ANY(ARRAY(SELECT lower(unnest($names::text[]))))
-     )
+       SELECT match.* FROM unnest((SELECT $domains::text[])) AS value,
+         LATERAL (${CANDIDATES_SQL} AND domain = value OFFSET 0) AS match
+       UNION
+       SELECT match.* FROM unnest((SELECT $names::text[])) AS value,
+         LATERAL (${CANDIDATES_SQL} AND lower(name) = lower(value) OFFSET 0) AS match
+     ) AS matches
      ORDER BY created_at NULLS LAST, id`,
-    { domains, names },
+    { domains: uniq(domains), names: uniq(names) },
   );
 }
 

@@ -1,4 +1,4 @@
-import { compact, minBy } from 'es-toolkit';
+import { compact, minBy, uniq } from 'es-toolkit';
 import { listRolesWithPermission } from '../../core/access/permissions.js';
 import { getFieldValue } from '../../core/records/fieldEdits.js';
 import { toComparableText } from '../../core/records/normalization.js';
@@ -38,14 +38,18 @@ function loadRoutingRules(context) {
  * The member with the lowest `assignmentRank` has waited longest for a lead. Without the lock,
  * concurrent leads would read the same `lastAssignedAt` and pick one member.
  */
-async function lockAssignableMembers(context) {
+async function lockAssignableMembers(context, rules) {
   const members = await queryPreparedRows(
     context,
     `SELECT id, display_name AS "displayName",
        rank() OVER (ORDER BY last_assigned_at NULLS FIRST)::integer AS "assignmentRank"
      FROM lock_and_read_active_members($workspaceId, $lockName)
-     WHERE role = ANY($roles::text[])`,
-    { lockName: ROUTING_LOCK_NAME, roles: listRolesWithPermission('leads.edit') },
+     WHERE role = ANY($roles::text[]) AND id IN (SELECT unnest($targetIds::uuid[]))`,
+    {
+      lockName: ROUTING_LOCK_NAME,
+      roles: listRolesWithPermission('leads.edit'),
+      targetIds: uniq(rules.flatMap((rule) => rule.targetMemberIds)),
+    },
   );
   return new Map(members.map((member) => [member.id, member]));
 }
@@ -86,11 +90,12 @@ export async function routeLeads(context, leads) {
   const matchingRuleLists = leads.map((lead) =>
     rules.filter((rule) => matchesRoutingRule(lead, rule)),
   );
-  if (matchingRuleLists.every((matchingRules) => matchingRules.length === 0)) {
+  const matchedRules = uniq(matchingRuleLists.flat());
+  if (matchedRules.length === 0) {
     return leads.map(() => null);
   }
 
-  const membersById = await lockAssignableMembers(context);
+  const membersById = await lockAssignableMembers(context, matchedRules);
 
   const assignments = [];
   for (const matchingRules of matchingRuleLists) {
