@@ -137,7 +137,8 @@ export async function applySuppressions(context, events) {
 
 export async function stopClosedLeadEnrollments(context, events) {
   const parentId = events
-    .filter(({ op, after }) => op === 'update' && !OPEN_LEAD_STATUSES.includes(after.status))
+    .filter(({ op, before, after }) => op === 'update' && before.status !== after.status)
+    .filter(({ after }) => !OPEN_LEAD_STATUSES.includes(after.status))
     .map(({ after }) => after.id);
   if (parentId.length === 0) {
     return;
