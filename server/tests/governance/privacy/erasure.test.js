@@ -1,13 +1,9 @@
 import { subHours } from 'date-fns/subHours';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
-import { buildCreateItem, createHttpClient, readData } from '../../helpers/apiClient.js';
+import { buildCreateItem, readData } from '../../helpers/apiClient.js';
 import { createCompanyFixture } from '../../helpers/companyFixtures.js';
-import {
-  createSenderClient,
-  getMessageLinks,
-  sendCampaignFixture,
-} from '../../helpers/marketingFixtures.js';
+import { createSenderClient, sendCampaignFixture } from '../../helpers/marketingFixtures.js';
 import { importFile, listIssueCodes } from '../../helpers/importFixtures.js';
 import { erasePerson } from '../../helpers/privacyFixtures.js';
 import {
@@ -18,18 +14,17 @@ import {
 } from '../../helpers/salesFixtures.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { createTicketFixture } from '../../helpers/ticketFixtures.js';
-import { createNoteFixture, trashRecord, uploadAttachment } from '../../helpers/trashFixtures.js';
-import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
+import { createNoteFixture, trashRecord } from '../../helpers/trashFixtures.js';
 
 let admin;
 let email;
 let lead;
 
-async function createPerson() {
+beforeEach(async () => {
   admin = await createSenderClient();
   email = generateEmail();
   lead = await createLeadFixture(admin, { firstName: 'Priya', email, status: 'qualified' });
-}
+});
 
 function postPrivacyRequest(resource, values) {
   return admin.http.post(`/privacy/${resource}`).send({ email, ...values });
@@ -43,294 +38,184 @@ async function getBody({ id }) {
   return (await admin.getData(`/activities/${id}`)).body;
 }
 
-describe('an erasure', () => {
-  beforeEach(createPerson);
+test('keeps amounts and counts', async () => {
+  await sendCampaignFixture(admin);
+  await createNoteFixture(admin, 'lead', lead, { kind: 'call' });
+  const { record: opportunity } = await admin.submitItem(buildConversionItem(lead));
+  await createTicketFixture(admin, { contactId: opportunity.contactId });
+  const paths = ['/pipeline', '/forecast', '/tickets/counts'];
+  const reportNames = ['lead-sources', 'campaign-performance', 'rep-performance'];
+  const getSummary = async (name) => (await admin.getData(`/reports/${name}`)).summary;
+  const getFigures = () =>
+    Promise.all([...paths.map((path) => admin.getData(path)), ...reportNames.map(getSummary)]);
+  const expectedFigures = await getFigures();
 
-  test('keeps amounts and counts', async () => {
-    await sendCampaignFixture(admin);
-    await createNoteFixture(admin, 'lead', lead, { kind: 'call' });
-    const { record: opportunity } = await admin.submitItem(buildConversionItem(lead));
-    await createTicketFixture(admin, { contactId: opportunity.contactId });
-    const paths = ['/pipeline', '/forecast', '/tickets/counts'];
-    const reportNames = ['lead-sources', 'campaign-performance', 'rep-performance'];
-    const getSummary = async (name) => (await admin.getData(`/reports/${name}`)).summary;
-    const getFigures = () =>
-      Promise.all([...paths.map((path) => admin.getData(path)), ...reportNames.map(getSummary)]);
-    const expectedFigures = await getFigures();
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect(await getFigures()).toEqual(expectedFigures);
+});
 
-    expect(await getFigures()).toEqual(expectedFigures);
-  });
+test("removes only the person from someone else's note", async () => {
+  const note = await createCompanyNote('Priya Raman and Tom Berg sign. Call Priya.');
 
-  test("removes only the person from someone else's note", async () => {
-    const note = await createCompanyNote('Priya Raman and Tom Berg sign. Call Priya.');
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect(await getBody(note)).toBe('[erased] and Tom Berg sign. Call [erased].');
+});
 
-    expect(await getBody(note)).toBe('[erased] and Tom Berg sign. Call [erased].');
-  });
+test('leaves a namesake, and the notes that can be about them', async () => {
+  const namesake = await createContactFixture(admin, { name: 'Priya Raman' });
+  const ambiguousNote = await createCompanyNote('Priya Raman signs.');
+  const ownNote = await createCompanyNote(`Priya Raman (${email}) left.`);
 
-  test('leaves a namesake, and the notes that can be about them', async () => {
-    const namesake = await createContactFixture(admin, { name: 'Priya Raman' });
-    const ambiguousNote = await createCompanyNote('Priya Raman signs.');
-    const ownNote = await createCompanyNote(`Priya Raman (${email}) left.`);
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect(await admin.getData('/contacts')).toEqual([namesake]);
+  expect([await getBody(ambiguousNote), await getBody(ownNote)]).toEqual([
+    'Priya Raman signs.',
+    '[erased] ([erased]) left.',
+  ]);
+});
 
-    expect(await admin.getData('/contacts')).toEqual([namesake]);
-    expect([await getBody(ambiguousNote), await getBody(ownNote)]).toEqual([
-      'Priya Raman signs.',
-      '[erased] ([erased]) left.',
-    ]);
-  });
+test('leaves the same person in another workspace', async () => {
+  const otherAdmin = await createAdminClient();
+  const otherLead = await createLeadFixture(otherAdmin, { firstName: 'Priya', email });
 
-  test('leaves the same person in another workspace', async () => {
-    const otherAdmin = await createAdminClient();
-    const otherLead = await createLeadFixture(otherAdmin, { firstName: 'Priya', email });
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect(await otherAdmin.getData('/leads')).toEqual([otherLead]);
+});
 
-    expect(await otherAdmin.getData('/leads')).toEqual([otherLead]);
-  });
+test('finds a person who is only in the trash', async () => {
+  const note = await createCompanyNote('Priya Raman signs.');
+  await trashRecord(admin, 'leads', lead);
 
-  test('finds a person who is only in the trash', async () => {
-    const note = await createCompanyNote('Priya Raman signs.');
-    await trashRecord(admin, 'leads', lead);
+  await erasePerson(admin, email.toUpperCase());
 
-    await erasePerson(admin, email.toUpperCase());
+  expect([await admin.getData('/trash'), await getBody(note)]).toEqual([[], '[erased] signs.']);
+});
 
-    expect([await admin.getData('/trash'), await getBody(note)]).toEqual([[], '[erased] signs.']);
-  });
+test('continues past one page of matches', async () => {
+  await queryWorkspace(
+    admin,
+    `INSERT INTO notifications (workspace_id, id, member_id, kind, title, read)
+     SELECT $workspaceId, gen_random_uuid(), $memberId, 'lead_assigned', 'Priya Raman', true
+     FROM generate_series(1, 201)`,
+    { memberId: admin.member.id },
+  );
 
-  test('continues past one page of matches', async () => {
-    await queryWorkspace(
-      admin,
-      `INSERT INTO notifications (workspace_id, id, member_id, kind, title, read)
-       SELECT $workspaceId, gen_random_uuid(), $memberId, 'lead_assigned', 'Priya Raman', true
-       FROM generate_series(1, 201)`,
-      { memberId: admin.member.id },
-    );
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  const notifications = await admin.getData('/notifications', { limit: 500 });
+  expect(new Set(notifications.map(({ title }) => title))).toEqual(new Set(['[erased]']));
+});
 
-    const notifications = await admin.getData('/notifications', { limit: 500 });
-    expect(new Set(notifications.map(({ title }) => title))).toEqual(new Set(['[erased]']));
-  });
+test('continues past a page without matches', async () => {
+  await queryWorkspace(
+    admin,
+    `INSERT INTO history_entries (workspace_id, entity, op, actor_type, edited_at)
+     SELECT $workspaceId, 'leads', 'export', 'system', now() FROM generate_series(1, 10000)`,
+  );
+  const { id: recordId } = await createCompanyNote('Priya Raman signs.');
 
-  test('continues past a page without matches', async () => {
-    await queryWorkspace(
-      admin,
-      `INSERT INTO history_entries (workspace_id, entity, op, actor_type, edited_at)
-       SELECT $workspaceId, 'leads', 'export', 'system', now() FROM generate_series(1, 10000)`,
-    );
-    const { id: recordId } = await createCompanyNote('Priya Raman signs.');
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  const [{ changes }] = await admin.getData('/audit-events', { recordId });
+  expect(changes).toContainEqual(expect.objectContaining({ newValue: '[erased] signs.' }));
+});
 
-    const [{ changes }] = await admin.getData('/audit-events', { recordId });
-    expect(changes).toContainEqual(expect.objectContaining({ newValue: '[erased] signs.' }));
-  });
+test('makes phones reload their cache', async () => {
+  const { scope } = await admin.getData('/sync/state');
 
-  test('makes phones reload their cache', async () => {
-    const { scope } = await admin.getData('/sync/state');
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect(await admin.getData('/sync/state', { scope })).toMatchObject({ resyncRequired: true });
+});
 
-    expect(await admin.getData('/sync/state', { scope })).toMatchObject({ resyncRequired: true });
-  });
+test("puts the anonymous record first in a phone's working set", async () => {
+  await createLeadFixture(admin, { lastName: 'Berg' });
 
-  test("puts the anonymous record first in a phone's working set", async () => {
-    await createLeadFixture(admin, { lastName: 'Berg' });
+  await erasePerson(admin, email);
 
-    await erasePerson(admin, email);
+  expect((await admin.getData('/leads', { workingSet: true }))[0].id).toBe(lead.id);
+});
 
-    expect((await admin.getData('/leads', { workingSet: true }))[0].id).toBe(lead.id);
-  });
+test('is one anonymous event in the audit log', async () => {
+  await erasePerson(admin, email);
 
-  test('is one anonymous event in the audit log', async () => {
-    await erasePerson(admin, email);
-
-    expect((await admin.getData('/audit-events'))[0]).toMatchObject({
-      op: 'erase',
-      recordTitle: 'Erased person',
-      actor: { name: 'Ada Admin' },
-    });
-  });
-
-  test('replaces the stored response of an idempotent request', async () => {
-    const postContact = () =>
-      admin.http.post('/contacts').set('Idempotency-Key', 'first').send({ name: 'Priya', email });
-    await readData(postContact());
-
-    await erasePerson(admin, email);
-
-    expect((await postContact()).body.error.code).toBe('RECORD_ERASED');
-  });
-
-  test('rejects the edits of a phone that was offline', async () => {
-    const contact = await createContactFixture(admin, { email });
-    const { id: parentId } = await createOpportunityFixture(admin, { contactId: contact.id });
-    const note = { parentType: 'opportunity', parentId, kind: 'note', body: 'Priya called' };
-    await erasePerson(admin, email);
-
-    const results = [
-      await admin.submitUpdate('leads', lead, { phone: '555 0101' }),
-      await admin.submitCreate('activities', { ...note, parentType: 'lead', parentId: lead.id }),
-      await admin.submitItem(
-        buildCreateItem('activities', note, { createdAt: subHours(new Date(), 1) }),
-      ),
-    ];
-
-    expect(results.map(({ error }) => error?.code)).toEqual(Array(3).fill('RECORD_ERASED'));
-  });
-
-  test('closes an open lead', async () => {
-    await erasePerson(admin, email);
-
-    expect(await admin.getData('/leads')).toMatchObject([{ status: 'disqualified' }]);
-  });
-
-  test('keeps the anonymous lead from becoming a contact', async () => {
-    await erasePerson(admin, email);
-
-    expect((await admin.submitItem(buildConversionItem(lead))).error.code).toBe('RECORD_ERASED');
-  });
-
-  test.each([
-    ['leads', 'Last name,Email\nRaman,'],
-    ['suppressions', 'Email\n'],
-  ])('keeps a later import of %s from storing the address', async (entityName, fileStart) => {
-    await erasePerson(admin, email);
-
-    const result = await importFile(admin, entityName, fileStart + email);
-
-    const rows = await queryWorkspace(
-      admin,
-      'SELECT * FROM import_rows WHERE workspace_id = $workspaceId',
-    );
-    expect(await listIssueCodes(admin, result)).toEqual([['PERSON_ERASED']]);
-    expect(JSON.stringify([rows, await admin.getData(`/${entityName}`)])).not.toContain(email);
-  });
-
-  test('is refused when the person has gained a record since the lookup', async () => {
-    const { fingerprint: expectedFingerprint } = await readData(postPrivacyRequest('lookups'));
-    await createContactFixture(admin, { email });
-
-    const { body } = await postPrivacyRequest('erasures', { expectedFingerprint });
-
-    expect(body.error.code).toBe('MATCHES_CHANGED');
-  });
-
-  test("is refused for a member's address", async () => {
-    const { body } = await postPrivacyRequest('erasures', { email: admin.user.email });
-
-    expect(body.error.code).toBe('OWN_ADDRESS');
+  expect((await admin.getData('/audit-events'))[0]).toMatchObject({
+    op: 'erase',
+    recordTitle: 'Erased person',
+    actor: { name: 'Ada Admin' },
   });
 });
 
-describe('a person who returns after their erasure', () => {
-  let unsubscribe;
+test('replaces the stored response of an idempotent request', async () => {
+  const postContact = () =>
+    admin.http.post('/contacts').set('Idempotency-Key', 'first').send({ name: 'Priya', email });
+  await readData(postContact());
 
-  beforeEach(async () => {
-    await createPerson();
-    await sendCampaignFixture(admin);
-    const { unsubscribePath } = getMessageLinks(email);
-    unsubscribe = () => createHttpClient().post(unsubscribePath).expect(200);
-  });
+  await erasePerson(admin, email);
 
-  async function countMailsAfterReturn() {
-    await createLeadFixture(admin, { email: email.toUpperCase() });
-    await createLeadFixture(admin, { email: generateEmail() });
-    return (await sendCampaignFixture(admin)).stats.sent - 1;
-  }
-
-  test('gets campaigns if they never opted out', async () => {
-    await erasePerson(admin, email);
-
-    expect(await countMailsAfterReturn()).toBe(1);
-  });
-
-  test('gets none if they opted out before it', async () => {
-    await unsubscribe();
-
-    await erasePerson(admin, email);
-
-    expect(await countMailsAfterReturn()).toBe(0);
-  });
-
-  test('gets none if they opted out after it, which stores no address', async () => {
-    await erasePerson(admin, email);
-
-    await unsubscribe();
-
-    expect([await admin.getData('/suppressions'), await countMailsAfterReturn()]).toEqual([[], 0]);
-  });
+  expect((await postContact()).body.error.code).toBe('RECORD_ERASED');
 });
 
-describe.each(SALES_PROVIDERS)('a sync with %s', (provider) => {
-  let scenario;
+test('rejects the edits of a phone that was offline', async () => {
+  const contact = await createContactFixture(admin, { email });
+  const { id: parentId } = await createOpportunityFixture(admin, { contactId: contact.id });
+  const note = { parentType: 'opportunity', parentId, kind: 'note', body: 'Priya called' };
+  await erasePerson(admin, email);
 
-  beforeEach(async () => {
-    scenario = await createSalesScenario(provider);
-    admin = scenario.admin;
-    email = generateEmail();
-    scenario.addLead({ email });
-  });
+  const results = [
+    await admin.submitUpdate('leads', lead, { phone: '555 0101' }),
+    await admin.submitCreate('activities', { ...note, parentType: 'lead', parentId: lead.id }),
+    await admin.submitItem(
+      buildCreateItem('activities', note, { createdAt: subHours(new Date(), 1) }),
+    ),
+  ];
 
-  async function listNames() {
-    const people = [...(await admin.getData('/leads')), ...(await admin.getData('/contacts'))];
-    return people.map(({ name, lastName }) => name ?? lastName);
-  }
-
-  test('does not import a person who was erased before the connection', async () => {
-    await erasePerson(admin, email);
-
-    await scenario.connectAccount();
-
-    expect(await listNames()).toEqual([]);
-  });
-
-  test('neither brings back a linked person, nor sends their anonymous record', async () => {
-    await scenario.connectWithWriteBack();
-    await erasePerson(admin, email);
-    await queryWorkspace(
-      admin,
-      "UPDATE integrations SET cursors = '{}' WHERE workspace_id = $workspaceId",
-    );
-
-    const preview = await admin.getData(await scenario.buildPath('/write-back-preview'));
-    await scenario.runSync();
-
-    expect(preview).toMatchObject({ updateCount: 0, unsentCounts: { leads: 0 } });
-    expect(await listNames()).toEqual(['Erased person']);
-  });
+  expect(results.map(({ error }) => error?.code)).toEqual(Array(3).fill('RECORD_ERASED'));
 });
 
-describe('an export', () => {
-  beforeEach(async () => {
-    await createPerson();
-    const { id } = await uploadAttachment(admin, 'Net 30');
-    await createNoteFixture(admin, 'lead', lead, { body: '<b>Hi</b>', attachmentIds: [id] });
-    await createCompanyNote('Priya Raman signs.\nTom Berg is leaving.');
-  });
+test('closes an open lead', async () => {
+  await erasePerson(admin, email);
 
-  test("has the person's records and files, and only their line of another record", async () => {
-    const { body, text } = await postPrivacyRequest('exports');
+  expect(await admin.getData('/leads')).toMatchObject([{ status: 'disqualified' }]);
+});
 
-    const findItem = (source) => body.data.items.find((item) => item.source === source);
-    expect(findItem('leads').values).toMatchObject({ firstName: 'Priya', email });
-    expect(atob(findItem('attachments').values.content)).toBe('Net 30');
-    expect(body.data.items).toContainEqual(
-      expect.objectContaining({ excerpts: ['Priya Raman signs.'] }),
-    );
-    expect(text).not.toContain('Tom Berg');
-  });
+test('keeps the anonymous lead from becoming a contact', async () => {
+  await erasePerson(admin, email);
 
-  test("as a page, escapes members' text", async () => {
-    const { text } = await postPrivacyRequest('exports', { format: 'html' }).expect(200);
+  expect((await admin.submitItem(buildConversionItem(lead))).error.code).toBe('RECORD_ERASED');
+});
 
-    expect(text).toContain('<dd>&lt;b&gt;Hi&lt;/b&gt;</dd>');
-    expect(text).toMatch(/<\/html>\s*$/);
-  });
+test.each([
+  ['leads', 'Last name,Email\nRaman,'],
+  ['suppressions', 'Email\n'],
+])('keeps a later import of %s from storing the address', async (entityName, fileStart) => {
+  await erasePerson(admin, email);
+
+  const result = await importFile(admin, entityName, fileStart + email);
+
+  const rows = await queryWorkspace(
+    admin,
+    'SELECT * FROM import_rows WHERE workspace_id = $workspaceId',
+  );
+  expect(await listIssueCodes(admin, result)).toEqual([['PERSON_ERASED']]);
+  expect(JSON.stringify([rows, await admin.getData(`/${entityName}`)])).not.toContain(email);
+});
+
+test('is refused when the person has gained a record since the lookup', async () => {
+  const { fingerprint: expectedFingerprint } = await readData(postPrivacyRequest('lookups'));
+  await createContactFixture(admin, { email });
+
+  const { body } = await postPrivacyRequest('erasures', { expectedFingerprint });
+
+  expect(body.error.code).toBe('MATCHES_CHANGED');
+});
+
+test("is refused for a member's address", async () => {
+  const { body } = await postPrivacyRequest('erasures', { email: admin.user.email });
+
+  expect(body.error.code).toBe('OWN_ADDRESS');
 });

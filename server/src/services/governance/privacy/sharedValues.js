@@ -1,5 +1,5 @@
 import { queryRows } from '../../core/records/transactions.js';
-import { buildContainsPattern } from './tableScan.js';
+import { buildAsciiLowerSql, buildContainsPattern, listFragmentPatterns } from './mentionSearch.js';
 import {
   buildEmailPattern,
   buildPhrasePattern,
@@ -33,8 +33,13 @@ export async function listSharedValues(context, personIds, values) {
     context,
     `SELECT text FROM (${OTHERS_SQL}) AS others
      WHERE workspace_id = $workspaceId AND id <> ALL($personIds::uuid[])
+       AND ${buildAsciiLowerSql('text')} LIKE ANY($fragmentPatterns::text[])
        AND lower(text) LIKE ANY(ARRAY(SELECT lower(unnest($likePatterns::text[]))))`,
-    { personIds, likePatterns: values.flatMap(listLikePatterns) },
+    {
+      personIds,
+      fragmentPatterns: values.map((value) => listFragmentPatterns(value)[0]),
+      likePatterns: values.flatMap(listLikePatterns),
+    },
   );
 
   return values.filter((value) => {

@@ -1,8 +1,9 @@
-import { pick, uniq, without } from 'es-toolkit';
+import { pick, without } from 'es-toolkit';
 import { extendTimeouts } from '../../../config/database.js';
 import { findRecord } from '../../core/records/recordStore.js';
 import { getColumnName } from '../../core/records/references.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { buildCandidateCondition } from './mentionSearch.js';
 
 const DEFAULT_PAGE_SIZE = 5000;
 const MAX_CANDIDATE_COUNT = 200;
@@ -15,37 +16,9 @@ function buildOwnRowSql({ model, idFields = [], emailFields = [], ownRowSql = 'f
   ].join(' OR ');
 }
 
-function buildSearchSql({ model, textFields = [], searchSql }) {
+function buildTextSql({ model, textFields = [], searchSql }) {
   const columns = textFields.map((field) => `"${getColumnName(model, field)}"`);
-  const textSql = searchSql ?? `concat_ws(' ', ${[...columns, "''"]})`;
-  return `lower(${textSql}) LIKE ANY(ARRAY(SELECT lower(unnest($likePatterns::text[]))))`;
-}
-
-/** Returns the LIKE pattern of a text that has `terms` in this order. */
-export function buildContainsPattern(...terms) {
-  return `%${terms.map((term) => term.replace(/[\\%_]/g, '\\$&')).join('%')}%`;
-}
-
-/** In a file's content, `encode(content, 'escape')` writes each byte above 127 in octal. */
-function escapeBytes(bytes) {
-  return bytes
-    .toString('latin1')
-    .replace(/[\x80-\xff]/g, (character) => `\\${character.charCodeAt(0).toString(8)}`);
-}
-
-function listEncodedForms(text) {
-  return ['utf8', 'latin1']
-    .filter((encoding) => Buffer.from(text, encoding).toString(encoding) === text)
-    .map((encoding) => Buffer.from(text, encoding));
-}
-
-function listLikePatterns({ searchTerms }) {
-  const terms = searchTerms
-    .flatMap((term) => [term, term.toLowerCase(), term.toUpperCase()])
-    .flatMap((term) => [term, ...listEncodedForms(term).map(escapeBytes)]);
-  // PostgreSQL ignores the case of ASCII letters in every locale.
-  const toAsciiLowerCase = (term) => term.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
-  return uniq(terms.map(toAsciiLowerCase)).map((term) => buildContainsPattern(term));
+  return searchSql ?? `concat_ws(' ', ${[...columns, "''"]})`;
 }
 
 function listKeyFields({ primaryKeyAttributes }) {
@@ -56,18 +29,21 @@ function listKeyFields({ primaryKeyAttributes }) {
  * No index finds a mention, so PostgreSQL reads every row of the workspace, a page at a time. It
  * returns only the candidates, and the last row of a full page.
  */
-function readPage(context, table, { person, redactor }, lastKey) {
+function readPage(context, table, subject, lastKey) {
   const { model, pageSize = DEFAULT_PAGE_SIZE } = table;
   const keyFields = listKeyFields(model);
   const keyColumns = keyFields.map((field) => getColumnName(model, field));
   const keyParameters = keyFields.map((field) => `$${field}`);
+  const keyNames = keyFields.map((field) => `"${field}"`);
+  const candidateCondition = buildCandidateCondition('row_text', subject);
 
   return queryRows(
     context,
-    `SELECT * FROM (
-       SELECT ${keyFields.map((field, index) => `${keyColumns[index]} AS "${field}"`)},
+    `SELECT ${keyNames}, "isOwn", "endsPage", (${candidateCondition.sql}) IS TRUE AS "hasSearchTerm"
+     FROM (
+       SELECT ${keyColumns.map((column, index) => `${column} AS ${keyNames[index]}`)},
          (${buildOwnRowSql(table)}) IS TRUE AS "isOwn",
-         (${buildSearchSql(table)}) IS TRUE AS "hasSearchTerm",
+         ${buildTextSql(table)} AS row_text,
          row_number() OVER (ORDER BY ${keyColumns} ROWS CURRENT ROW) = ${pageSize} AS "endsPage"
        FROM (
          SELECT * FROM ${model.tableName}
@@ -75,12 +51,12 @@ function readPage(context, table, { person, redactor }, lastKey) {
          ORDER BY ${keyColumns} LIMIT ${pageSize}
        ) AS page
      ) AS results
-     WHERE "isOwn" OR "hasSearchTerm" OR "endsPage"
-     ORDER BY ${keyFields.map((field) => `"${field}"`)}`,
+     WHERE "isOwn" OR "endsPage" OR (${candidateCondition.sql})
+     ORDER BY ${keyNames}`,
     {
       ...lastKey,
-      ...pick(person, ['recordIds', 'emails']),
-      likePatterns: listLikePatterns(redactor),
+      ...pick(subject.person, ['recordIds', 'emails']),
+      ...candidateCondition.parameters,
     },
   );
 }
