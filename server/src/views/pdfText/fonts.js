@@ -1,12 +1,17 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { memoize } from 'es-toolkit';
+import { openSync as openFontFile } from 'fontkit';
 
 const { resolve: resolvePackagePath } = createRequire(import.meta.url);
 
+/** Documents share the parsed font, because parsing it takes longer than drawing a page. */
 function defineAssetFont(fileNameByWeight) {
-  return (weight) =>
-    fileURLToPath(new URL(`../../../assets/fonts/${fileNameByWeight[weight]}`, import.meta.url));
+  return memoize((weight) => {
+    const url = new URL(`../../../assets/fonts/${fileNameByWeight[weight]}`, import.meta.url);
+    return openFontFile(fileURLToPath(url));
+  });
 }
 
 /** These packages ship their files in fonts/, beside the dist/ of their entry point. */
@@ -22,7 +27,7 @@ function defineScriptFont(subset, pattern, { isRightToLeft = false } = {}) {
   return {
     pattern,
     isRightToLeft,
-    getPath: (weight) =>
+    getSource: (weight) =>
       resolvePackagePath(
         `@fontsource/${family}/files/${family}-${subset}-${weight === 'regular' ? 400 : 600}-normal.woff`,
       ),
@@ -32,7 +37,7 @@ function defineScriptFont(subset, pattern, { isRightToLeft = false } = {}) {
 /** Inter covers Latin, Greek and Cyrillic. */
 export const DEFAULT_FONT = {
   isRightToLeft: false,
-  getPath: defineAssetFont({ regular: 'Inter-Regular.ttf', semiBold: 'Inter-SemiBold.ttf' }),
+  getSource: defineAssetFont({ regular: 'Inter-Regular.ttf', semiBold: 'Inter-SemiBold.ttf' }),
 };
 
 // PDFKit reads a file only when a document uses it, and embeds only the glyphs that it prints.
@@ -40,13 +45,13 @@ const SCRIPT_FONTS = [
   {
     pattern: /^\p{Script=Hangul}/u,
     isRightToLeft: false,
-    getPath: defineCjkFont('@embedpdf/fonts-kr', 'NotoSansKR'),
+    getSource: defineCjkFont('@embedpdf/fonts-kr', 'NotoSansKR'),
   },
   {
     // The ranges hold CJK punctuation, kana, and full-width and half-width forms.
     pattern: /^[\p{Script=Han}\u3000-\u33ff\uff00-\uffef]/u,
     isRightToLeft: false,
-    getPath: defineCjkFont('@embedpdf/fonts-sc', 'NotoSansHans'),
+    getSource: defineCjkFont('@embedpdf/fonts-sc', 'NotoSansHans'),
   },
   defineScriptFont('arabic', /^\p{Script_Extensions=Arabic}/u, { isRightToLeft: true }),
   defineScriptFont('hebrew', /^\p{Script=Hebrew}/u, { isRightToLeft: true }),

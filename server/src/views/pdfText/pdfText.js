@@ -8,7 +8,7 @@ import { splitGraphemes, splitTextRuns, splitWords } from './textRuns.js';
  */
 
 /** For the `font` option of a PDFDocument, which otherwise loads Helvetica. */
-export const DEFAULT_FONT_PATH = DEFAULT_FONT.getPath('regular');
+export const DEFAULT_FONT_SOURCE = DEFAULT_FONT.getSource('regular');
 
 // Inter's metrics, as fractions of the size, set the baseline for every script.
 const ASCENT_RATIO = 0.969;
@@ -16,7 +16,7 @@ const LINE_HEIGHT_RATIO = 1.21;
 const ELLIPSIS = '…';
 
 function applyRunStyle(document, { font }, { weight, size }) {
-  return document.font(font.getPath(weight)).fontSize(size);
+  return document.font(font.getSource(weight)).fontSize(size);
 }
 
 export function getLineHeight({ size }) {

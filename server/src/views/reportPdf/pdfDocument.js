@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { DEFAULT_FONT_PATH, drawText } from '../pdfText/pdfText.js';
+import { DEFAULT_FONT_SOURCE, drawText } from '../pdfText/pdfText.js';
 import { drawDivider } from './drawing.js';
 import { COLORS, CONTENT_WIDTH, MARGIN, PAGE_HEIGHT, PAGE_WIDTH, TEXT_STYLES } from './theme.js';
 
@@ -36,7 +36,7 @@ export function startPdf({ author, title, subtitle, brand }) {
     // reserveHeight adds the pages; with a margin, pdfkit would add its own for the footer.
     margin: 0,
     bufferPages: true,
-    font: DEFAULT_FONT_PATH,
+    font: DEFAULT_FONT_SOURCE,
     lang: 'en',
     info: { Title: `${title} · ${author}`, Author: author, Creator: 'Tercet' },
   });
