@@ -2,10 +2,12 @@ import { literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { ValidationError } from '../../../errors.js';
 import { assertMatchesSchema } from './contractSchemas.js';
+import { buildLikeSql } from './listFilters.js';
 
 // The app repeats these rules in src/lists/conditions.js. The shared list cases hold both to them.
 
 const CUSTOM_FIELD_PREFIX = 'customFields.';
+const ASCII_WITH_LETTER_PATTERN = /^(?=.*[a-z])[ -~]+$/i;
 
 function buildTagSql({ operator, value }) {
   const buildHasTagSql = (tag) => `lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`;
@@ -20,15 +22,29 @@ function buildTagSql({ operator, value }) {
   return buildersByOperator[operator]();
 }
 
+/**
+ * Lets the trigram index of `search_text` find the candidates. That column has the values of text and
+ * choice fields, but no number, date or boolean.
+ */
+function buildIndexedSql(operand) {
+  const canMatchBoolean = ['true', 'false'].some((text) => text.includes(operand.toLowerCase()));
+  return ASCII_WITH_LETTER_PATTERN.test(operand) && !canMatchBoolean
+    ? buildLikeSql('%', operand)
+    : 'true';
+}
+
 function buildCustomFieldSql({ field, operator, value }) {
   const keySql = sequelize.escape(field.slice(CUSTOM_FIELD_PREFIX.length));
   const jsonSql = `(custom_fields -> ${keySql})`;
   const textSql = `(custom_fields ->> ${keySql})`;
 
   const toJsonSql = (operand) => `${sequelize.escape(JSON.stringify(operand))}::jsonb`;
+  // With AND in place of CASE, the planner expects no match, and sorts all of them for one page.
+  const buildTextEqualitySql = (operand) => `${buildIndexedSql(operand)} AND
+    CASE jsonb_typeof(${jsonSql}) WHEN 'string' THEN lower(${textSql}) = lower(${sequelize.escape(operand)}) END`;
   const buildEqualitySql = (operand) =>
     typeof operand === 'string'
-      ? `jsonb_typeof(${jsonSql}) = 'string' AND lower(${textSql}) = lower(${sequelize.escape(operand)})`
+      ? buildTextEqualitySql(operand)
       : `${jsonSql} = ${toJsonSql(operand)}`;
   // JSON values of different types also have an order.
   const buildBoundSql = (comparator) =>
@@ -38,8 +54,8 @@ function buildCustomFieldSql({ field, operator, value }) {
     equals: () => buildEqualitySql(value),
     not_equals: () => `(${buildEqualitySql(value)}) IS NOT TRUE`,
     any_of: () => value.map(buildEqualitySql).join(' OR '),
-    contains: () =>
-      `strpos(normalize_search_text(${textSql}), normalize_search_text(${sequelize.escape(value)})) > 0`,
+    contains: () => `${buildIndexedSql(value)} AND
+      strpos(normalize_search_text(${textSql}), normalize_search_text(${sequelize.escape(value)})) > 0`,
     at_least: () => buildBoundSql('>='),
     at_most: () => buildBoundSql('<='),
     present: () => `${textSql} IS NOT NULL`,

@@ -19,7 +19,7 @@ const PREFIX_TERM_PATTERN = /^\p{Script=Latin}{1,2}$/u;
 const LAST_SIGMA_PATTERN = /[Σσς]$/;
 
 /** Escapes `term` after normalizing it, which can produce a wildcard: "％" becomes "%". */
-function buildLikeSql(patternPrefix, term) {
+export function buildLikeSql(patternPrefix, term) {
   const termSql = `normalize_search_text(${sequelize.escape(term)})`;
   const escapedTermSql = String.raw`regexp_replace(${termSql}, '[\\%_]', '\\\&', 'g')`;
   return `search_text LIKE ('${patternPrefix}' || ${escapedTermSql} || '%')`;
