@@ -180,7 +180,9 @@ schemas:
       role: { $ref: '#/schemas/Role' }
       active: { type: boolean }
       isAway: { type: boolean }
-      lastAssignedAt: { $ref: 'common.yaml#/schemas/OptionalInstant' }
+      lastAssignedAt:
+        $ref: 'common.yaml#/schemas/OptionalInstant'
+        description: When routing last chose the member. It moves neither `version` nor the change feed.
 
 enumValues:
   ErrorCode:

@@ -38,6 +38,16 @@ test('alternates between round-robin targets', async () => {
   expect(await routeNewLeads(3)).toEqual(listMemberIds([firstRep, secondRep, firstRep]));
 });
 
+test('a routing turn leaves the members’ change feed as it is', async () => {
+  await createRule([firstRep]);
+  const previousState = await secondRep.getData('/sync/state');
+
+  await routeNewLeads(1);
+
+  const state = await secondRep.getData('/sync/state');
+  expect(state.entities.members).toBe(previousState.entities.members);
+});
+
 test('assigns every lead to a fixed rule’s first target', async () => {
   await createRule([secondRep, firstRep], { mode: 'fixed' });
 

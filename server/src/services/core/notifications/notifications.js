@@ -4,7 +4,11 @@ import { buildMemberContext } from '../access/actors.js';
 import { findSuccessor } from '../access/successors.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { findEntityByParentType } from '../records/entityRegistry.js';
-import { findRecordByKey, insertRecord, saveRecordChanges } from '../records/recordStore.js';
+import {
+  findRecordByKey,
+  insertDerivedRecords,
+  saveRecordChanges,
+} from '../records/recordStore.js';
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 
 /**
@@ -16,7 +20,7 @@ export async function notifyMember(context, memberId, notification) {
   if (!memberId || memberId === context.actor.member?.id || context.skipsNotifications) {
     return;
   }
-  await insertRecord(context, Notification, { ...notification, memberId });
+  await insertDerivedRecords(context, Notification, [{ memberId }], notification);
 }
 
 async function canOpenNotification(context, memberId, { parentType, parentId }) {
