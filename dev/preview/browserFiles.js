@@ -1,5 +1,8 @@
 import { toBlob } from 'html-to-image';
 
+// The phone's photo picker converts every other format.
+const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/gif'];
+
 export function saveBlob(blob, fileName) {
   const link = Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(blob),
@@ -29,7 +32,8 @@ export const browserFiles = {
       input.addEventListener('cancel', () => resolve(null));
       input.addEventListener('change', () => {
         const [file] = input.files;
-        const pickedFile = { name: file.name, type: file.type, size: file.size };
+        const type = file.type || 'application/octet-stream';
+        const pickedFile = { name: file.name, type, size: file.size };
         // Not enumerable, because React Navigation warns about a File among route parameters.
         resolve(Object.defineProperty(pickedFile, 'formDataValue', { value: file }));
       });
@@ -37,7 +41,8 @@ export const browserFiles = {
     });
   },
 
-  pickPhotos: async () => [await browserFiles.pickFile({ mimeTypes: ['image/*'] })].filter(Boolean),
+  pickPhotos: async () =>
+    [await browserFiles.pickFile({ mimeTypes: PHOTO_MIME_TYPES })].filter(Boolean),
   takePhoto: () => browserFiles.pickPhotos(),
 
   async shareDownload(download) {

@@ -12,7 +12,11 @@ export function createFakePendingFiles() {
     hasFile: async ({ id }) => valuesById.has(id),
     getFileUri: async ({ id }) => `file:///pending-files/${id}`,
     findFormDataValue: async ({ id }) => valuesById.get(id) ?? null,
-    shareFile: async () => {},
+    async shareFile({ id }) {
+      if (!valuesById.has(id)) {
+        throw new Error(`File "${id}" does not exist`);
+      }
+    },
     listFileIds: async () => [...valuesById.keys()],
     deleteFile: async (id) => valuesById.delete(id),
   };

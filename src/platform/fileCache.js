@@ -38,6 +38,10 @@ export function buildFileUri(path) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
+export function parseFileUri(uri) {
+  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
+}
+
 /** Resolves to the file's path. */
 export async function writeBase64ToCache(base64Content, fileName) {
   const path = await createCachePath(fileName);

@@ -1,7 +1,6 @@
-import { keepLocalCopy } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 
-import { buildFileUri, createCachePath, downloadToCache } from './fileCache';
+import { buildFileUri, createCachePath, downloadToCache, parseFileUri } from './fileCache';
 import { sanitizeFileName } from './fileNames';
 import { shareFile } from './sharing';
 
@@ -30,18 +29,9 @@ async function moveFromCache(cachePath, attachment) {
 export const pendingFiles = {
   hasFile,
 
+  /** Takes over the temporary copy that a picker returned. */
   async storeFile(attachment, pickedFile) {
-    // A picked URI can be a grant that ends with the process, or a file in the cloud.
-    const [copy] = await keepLocalCopy({
-      files: [{ uri: pickedFile.formDataValue.uri, fileName: attachment.id }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status !== 'success') {
-      throw new Error(`Cannot copy "${attachment.fileName}": ${copy.copyError}`);
-    }
-
-    const copyPath = decodeURIComponent(copy.localUri.replace(/^file:\/+/, '/'));
-    await moveFromCache(copyPath, attachment);
+    await moveFromCache(parseFileUri(pickedFile.formDataValue.uri), attachment);
   },
 
   /** A failed or partial download never leaves the cache. */

@@ -15,22 +15,28 @@ const PHOTO_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
-// The picker encodes every other format as JPEG, but reports it as "image/heic" or "image/jpg".
 const EXTENSION_BY_TYPE = { 'image/jpeg': 'jpg', 'image/png': 'png', 'image/gif': 'gif' };
 
 const ERROR_CODE_BY_PICKER_CODE = {
   camera_unavailable: 'CAMERA_UNAVAILABLE',
   permission: 'PHOTO_ACCESS_DENIED',
   photo_unavailable: 'PHOTO_UNAVAILABLE',
+  photo_undecodable: 'PHOTO_UNDECODABLE',
 };
 
 function createPickerError(pickerCode, message = `Photo picker failed with "${pickerCode}"`) {
   return Object.assign(new Error(message), { code: ERROR_CODE_BY_PICKER_CODE[pickerCode] });
 }
 
+/** The picker keeps a PNG, and on iOS a GIF. It encodes the rest as JPEG, whatever type it reports. */
+function getEncodedType(pickerType) {
+  const preservedTypes = Platform.OS === 'ios' ? ['image/png', 'image/gif'] : ['image/png'];
+  return preservedTypes.includes(pickerType) ? pickerType : 'image/jpeg';
+}
+
 /** The picker's file name is a random id, so the name is built from the current time. */
 function toPickedFile({ uri, type: pickerType, fileSize: size }, index) {
-  const type = pickerType in EXTENSION_BY_TYPE ? pickerType : 'image/jpeg';
+  const type = getEncodedType(pickerType);
   const timestamp = lightFormat(Date.now(), 'yyyy-MM-dd-HHmmss');
   const name = `photo-${timestamp}-${index + 1}.${EXTENSION_BY_TYPE[type]}`;
   return { name, type, size, formDataValue: { uri, name, type } };
@@ -43,6 +49,10 @@ function toPickedFiles({ assets = [], errorCode, errorMessage }) {
   // A cloud photo that cannot be downloaded is reported as an asset without content.
   if (assets.some(({ fileSize }) => !fileSize)) {
     throw createPickerError('photo_unavailable');
+  }
+  // Android returns a photo that it cannot decode, such as HEIC before version 9, with its location.
+  if (assets.some(({ width }) => width <= 0)) {
+    throw createPickerError('photo_undecodable');
   }
   return assets.map(toPickedFile);
 }

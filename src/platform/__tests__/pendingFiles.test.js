@@ -1,54 +1,64 @@
-import { keepLocalCopy } from '@react-native-documents/picker';
-import BlobUtil from 'react-native-blob-util';
-
+import { createTemporaryFile, readFileUri } from '../../../dev/stand-ins/fakeNativeFiles';
+import { generateId } from '../../utils/ids';
 import { pendingFiles } from '../pendingFiles';
 
-jest.mock('@react-native-documents/picker', () => ({ keepLocalCopy: jest.fn() }));
-jest.mock('react-native-blob-util', () => ({
-  config: jest.fn(),
-  fs: {
-    dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
-    mkdir: jest.fn(),
-    mv: jest.fn(),
-    exists: jest.fn(),
-  },
-}));
+jest.mock(
+  'react-native-blob-util',
+  () => require('../../../dev/stand-ins/fakeNativeFiles').fakeBlobUtil,
+);
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 
-const attachment = { id: 'file-1', fileName: 'site/plan 1.pdf', contentType: 'application/pdf' };
-const pickedFile = { formDataValue: { uri: 'content://downloads/7' } };
+const DOWNLOAD = { url: 'https://crm.example.com/attachments/1', fileName: 'plan.pdf' };
+
+let attachment;
+
+function storePickedFile(uri = createTemporaryFile('content')) {
+  return pendingFiles.storeFile(attachment, { formDataValue: { uri } });
+}
+
+beforeEach(() => {
+  attachment = { id: generateId(), fileName: 'site/plan 1.pdf', contentType: 'application/pdf' };
+});
 
 test('moves a picked file out of the cache, under a safe name', async () => {
-  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///my%20cache/file-1' }]);
+  await storePickedFile();
 
-  await pendingFiles.storeFile(attachment, pickedFile);
+  expect(await pendingFiles.findFormDataValue(attachment)).toEqual({
+    uri: `file:///documents/pending-files/${attachment.id}/site_plan%201.pdf`,
+    name: 'site/plan 1.pdf',
+    type: 'application/pdf',
+  });
+});
 
-  expect(BlobUtil.fs.mv).toHaveBeenCalledWith(
-    '/my cache/file-1',
-    '/documents/pending-files/file-1/site_plan 1.pdf',
-  );
+test('rejects when the system has deleted the picked file', async () => {
+  await expect(storePickedFile('file:///tmp/deleted.jpg')).rejects.toThrow('ENOENT');
 });
 
 test('moves a download out of the cache', async () => {
-  BlobUtil.config.mockReturnValue({ fetch: async () => ({ info: () => ({ status: 200 }) }) });
+  await pendingFiles.storeDownload(attachment, DOWNLOAD);
 
-  await pendingFiles.storeDownload(attachment, { fileName: attachment.fileName });
-
-  expect(BlobUtil.fs.mv).toHaveBeenLastCalledWith(
-    expect.stringMatching(/^\/cache\/shared-files\//),
-    '/documents/pending-files/file-1/site_plan 1.pdf',
-  );
+  expect(readFileUri(await pendingFiles.getFileUri(attachment))).toBe(DOWNLOAD.url);
 });
 
-test('rejects when the picked file cannot be read', async () => {
-  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
+test('keeps the stored file when its download finishes later', async () => {
+  await storePickedFile();
 
-  await expect(pendingFiles.storeFile(attachment, pickedFile)).rejects.toThrow('No space left');
+  await pendingFiles.storeDownload(attachment, DOWNLOAD);
+
+  expect(readFileUri(await pendingFiles.getFileUri(attachment))).toBe('content');
 });
 
-test('has no form value for a missing file', async () => {
-  BlobUtil.fs.exists.mockResolvedValue(false);
+test('lists a stored file', async () => {
+  await storePickedFile();
+
+  expect(await pendingFiles.listFileIds()).toContain(attachment.id);
+});
+
+test('has no form value for a deleted file', async () => {
+  await storePickedFile();
+
+  await pendingFiles.deleteFile(attachment.id);
 
   expect(await pendingFiles.findFormDataValue(attachment)).toBeNull();
 });

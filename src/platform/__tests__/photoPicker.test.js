@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
@@ -13,11 +14,19 @@ jest.mock('react-native-permissions', () => ({
   request: jest.fn(),
 }));
 
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
 test.each([
-  ['image/jpg', 'image/jpeg'],
-  ['image/heic', 'image/jpeg'],
-  ['image/png', 'image/png'],
-])('returns a photo of the picker type %s as %s', async (type, expectedType) => {
+  ['ios', 'image/jpg', 'image/jpeg'],
+  ['ios', 'image/gif', 'image/gif'],
+  ['android', 'image/gif', 'image/jpeg'],
+  ['android', 'image/heic', 'image/jpeg'],
+  ['android', 'image/png', 'image/png'],
+  ['android', null, 'image/jpeg'],
+])('on %s, returns a photo of the picker type %s as %s', async (os, type, expectedType) => {
+  jest.replaceProperty(Platform, 'OS', os);
   launchImageLibrary.mockResolvedValue({ assets: [{ type, fileSize: 12 }] });
 
   expect(await pickPhotos()).toMatchObject([{ type: expectedType, size: 12 }]);
@@ -44,6 +53,14 @@ test.each([
   launchImageLibrary.mockResolvedValue({ assets: [{ type: 'image/jpg', fileSize }] });
 
   await expect(pickPhotos()).rejects.toMatchObject({ code: 'PHOTO_UNAVAILABLE' });
+});
+
+test('refuses a photo that Android could not decode', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ type: 'image/heic', fileSize: 12, width: -1 }],
+  });
+
+  await expect(pickPhotos()).rejects.toMatchObject({ code: 'PHOTO_UNDECODABLE' });
 });
 
 test('returns no photo when the user cancels', async () => {
