@@ -3769,6 +3769,10 @@ components:
       $ref: openapi/templates.yaml#/schemas/MessageParentType
     TemplateMergeField:
       $ref: openapi/templates.yaml#/schemas/TemplateMergeField
+    CampaignMergeField:
+      $ref: openapi/templates.yaml#/schemas/CampaignMergeField
+    SequenceMergeField:
+      $ref: openapi/templates.yaml#/schemas/SequenceMergeField
     TemplatePreviewRequest:
       $ref: openapi/templates.yaml#/schemas/TemplatePreviewRequest
     TemplatePreview:

@@ -86,6 +86,14 @@ schemas:
         ticketSubject,
         opportunityTitle,
       ]
+  CampaignMergeField:
+    description: The merge fields of a campaign's subject and body.
+    type: string
+    enum: [firstName, lastName, name, email, company, workspaceName]
+  SequenceMergeField:
+    description: The merge fields of a sequence's steps.
+    type: string
+    enum: [firstName, lastName, name, email, company, workspaceName, senderName]
   TemplatePreviewRequest:
     type: object
     allOf: [{ $ref: '#/schemas/TemplateFields' }]

@@ -1,7 +1,14 @@
 import { t } from 'i18next';
 
-/** Matches `{{field}}` and `{{field|fallback}}`, as the server does. */
+// The server applies the same rules. Both are tested with its fixtures/contentCases.js.
+
+/** Matches `{{field}}` and `{{field|fallback}}`. */
 export const MERGE_FIELD_PATTERN = /\{\{([^{}|\n]*)(?:\|[^{}]*)?\}\}/g;
+
+/** A table cell can escape the separator as "\|". */
+export function parseFieldName(typedName) {
+  return typedName.replace(/\\$/, '').trim();
+}
 
 function normalizeSpelling(fieldName) {
   return fieldName.toLowerCase().replace(/[^a-z0-9]/g, '');
@@ -10,7 +17,7 @@ function normalizeSpelling(fieldName) {
 /** Returns the message for the first merge field that is not one of `knownFields`, if any. */
 export function findMergeFieldError(text, knownFields) {
   const unknownName = [...text.matchAll(MERGE_FIELD_PATTERN)]
-    .map(([, typedName]) => typedName.replace(/\\$/, '').trim())
+    .map(([, typedName]) => parseFieldName(typedName))
     .find((typedName) => !knownFields.includes(typedName));
   if (unknownName === undefined) {
     return undefined;

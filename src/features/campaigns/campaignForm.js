@@ -6,6 +6,7 @@ import {
   buildOptionalTextRule,
   buildRequiredTextRule,
   getContractSchema,
+  getEnumValues,
   tagsRule,
 } from '../../api/validation';
 import { findIncompleteLink } from '../../core/content/markdownElements';
@@ -13,14 +14,7 @@ import { addMergeFieldTest, findMergeFieldError } from '../../core/content/merge
 import { toDate } from '../../utils/dates';
 import { NEW_SEGMENT } from './segments';
 
-export const CAMPAIGN_MERGE_FIELDS = [
-  'firstName',
-  'lastName',
-  'name',
-  'company',
-  'email',
-  'workspaceName',
-];
+export const CAMPAIGN_MERGE_FIELDS = getEnumValues('CampaignMergeField');
 
 export const NEW_CAMPAIGN_LOCAL_VALUES = { state: 'draft' };
 

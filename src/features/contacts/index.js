@@ -1,5 +1,5 @@
 import SquareUser from 'lucide-react-native/icons/square-user';
-import { PERSON_MERGE_FIELDS } from '../../core/people/personFields';
+import { MERGEABLE_PERSON_FIELDS } from '../../core/people/personFields';
 import * as ROUTES from '../../core/routes';
 import { CREATION_EVENT_TYPES } from './contactTimeline';
 import { ContactDetailScreen } from './screens/ContactDetailScreen';
@@ -55,7 +55,7 @@ export const contactsFeature = {
       merge: {
         command: 'contact-merges',
         hasOtherAddresses: true,
-        fields: ['name', ...PERSON_MERGE_FIELDS],
+        fields: ['name', ...MERGEABLE_PERSON_FIELDS],
       },
     },
   ],

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
-import { PERSON_MERGE_FIELDS } from '../../core/people/personFields';
+import { MERGEABLE_PERSON_FIELDS } from '../../core/people/personFields';
 import * as ROUTES from '../../core/routes';
 import { SalesTab } from './components/SalesTab';
 import { getLeadName } from './leadPresentation';
@@ -56,7 +56,7 @@ export const leadsFeature = {
       merge: {
         command: 'lead-merges',
         hasOtherAddresses: true,
-        fields: ['firstName', 'lastName', ...PERSON_MERGE_FIELDS, 'status', 'source'],
+        fields: ['firstName', 'lastName', ...MERGEABLE_PERSON_FIELDS, 'status', 'source'],
       },
     },
     {

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { array, lazy, object } from 'yup';
-import { buildOptionalTextRule, buildRequiredTextRule } from '../../api/validation';
+import { buildOptionalTextRule, buildRequiredTextRule, getEnumValues } from '../../api/validation';
 import { addMergeFieldTest } from '../../core/content/mergeFields';
 import { generateId } from '../../utils/ids';
 import {
@@ -12,15 +12,7 @@ import {
 } from '../tickets/businessHoursForm';
 import { isEmailStep } from './sequencePresentation';
 
-export const MERGE_FIELDS = [
-  'firstName',
-  'lastName',
-  'name',
-  'email',
-  'company',
-  'workspaceName',
-  'senderName',
-];
+export const MERGE_FIELDS = getEnumValues('SequenceMergeField');
 
 const DEFAULTS_BY_STEP_TYPE = {
   send_email: { subject: '', body: '' },

@@ -3,10 +3,10 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import Workflow from 'lucide-react-native/icons/workflow';
+import { MERGE_FIELD_PATTERN, parseFieldName } from '../../core/content/mergeFields';
 import { compareText } from '../../utils/comparators';
 
 const MAX_EXCERPT_WORD_COUNT = 9;
-const MERGE_FIELD_PATTERN = /\{\{ *(\w+)[^{}]*\}\}/g;
 const MARKDOWN_LINK_PATTERN = /!?\[([^[\]]*)\]\([^()]*\)/g;
 const MARKDOWN_MARKER_PATTERN = /^(#+|>|-) |\*/gm;
 // A merge field's label, such as "[First name]", counts as one word.
@@ -23,10 +23,10 @@ export const TEMPLATE_KINDS = Object.keys(APPEARANCE_BY_KIND);
 
 /** "Hi {{firstName|there}}" becomes "Hi [First name]". */
 export function labelMergeFields(text) {
-  return text.replace(
-    MERGE_FIELD_PATTERN,
-    (_placeholder, field) => `[${t(`mergeFields.${field}`, field)}]`,
-  );
+  return text.replace(MERGE_FIELD_PATTERN, (_placeholder, typedName) => {
+    const field = parseFieldName(typedName);
+    return `[${t(`mergeFields.${field}`, field)}]`;
+  });
 }
 
 export function getTemplateName({ name, subject = '', kind }) {

@@ -1,7 +1,15 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Campaign } from '../../../src/models/Campaign.js';
 import { Template } from '../../../src/models/Template.js';
-import { mergeText } from '../../../src/services/mail/templates/mergeFields.js';
+import {
+  assertMergeFieldsKnown,
+  mergeText,
+} from '../../../src/services/mail/templates/mergeFields.js';
+import {
+  KNOWN_MERGE_FIELDS,
+  UNKNOWN_MERGE_FIELD_CASES,
+  VALID_MERGE_TEXTS,
+} from '../../fixtures/contentCases.js';
 import { buildCreateItem } from '../../helpers/apiClient.js';
 import { createTemplateFixture } from '../../helpers/mailFixtures.js';
 import {
@@ -29,6 +37,14 @@ test.each([
   ['Hi {{constructor}},', 'Hi,'],
 ])('merges the stored text "%s" as "%s"', (text, expectedText) => {
   expect(mergeText(text, { firstName: 'Priya' })).toBe(expectedText);
+});
+
+test.each(VALID_MERGE_TEXTS)('accepts %j', (body) => {
+  expect(() => assertMergeFieldsKnown({ body }, KNOWN_MERGE_FIELDS)).not.toThrow();
+});
+
+test.each(UNKNOWN_MERGE_FIELD_CASES)('refuses %j for its field %s', (body, expectedField) => {
+  expect(() => assertMergeFieldsKnown({ body }, KNOWN_MERGE_FIELDS)).toThrow(expectedField);
 });
 
 describe('saving', () => {

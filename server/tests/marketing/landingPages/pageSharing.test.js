@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
+import { SHARE_DESCRIPTION_CASES, SHARE_IMAGE_CASES } from '../../fixtures/contentCases.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { createHttpClient } from '../../helpers/apiClient.js';
 import { uploadImageFixture } from '../../helpers/imageFixtures.js';
@@ -29,6 +30,21 @@ test("defaults to the page's first paragraph and first image", async () => {
     description: 'Save 15% now.',
     image: 'https://shop.example/van.jpg',
   });
+});
+
+test.each(SHARE_DESCRIPTION_CASES)(
+  'the default description of %j is %j',
+  async (content, expected) => {
+    const page = await publishPageFixture(admin, { content });
+
+    expect((await readSharingTags(page)).description).toBe(expected);
+  },
+);
+
+test.each(SHARE_IMAGE_CASES)('the default image of %j is %s', async (content, expected) => {
+  const page = await publishPageFixture(admin, { content });
+
+  expect((await readSharingTags(page)).image).toBe(expected);
 });
 
 test("prefers the page's own description and image", async () => {

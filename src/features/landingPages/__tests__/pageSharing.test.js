@@ -1,15 +1,21 @@
+import {
+  SHARE_DESCRIPTION_CASES,
+  SHARE_IMAGE_CASES,
+} from '../../../../server/tests/fixtures/contentCases';
 import { getSharingValues } from '../pageSharing';
 
 const CONTENT =
   '# Spring\n\n![Van](https://shop.example/van.jpg)\n\n[Join](#form "button")\n\nSave **15%** [now](#form).';
 
-test("defaults to the page's first paragraph and first image", () => {
-  const values = getSharingValues({ content: CONTENT, shareDescription: '', shareImageUrl: null });
+const getDefaultValues = (content) =>
+  getSharingValues({ content, shareDescription: '', shareImageUrl: null });
 
-  expect(values).toEqual({
-    description: 'Save 15% now.',
-    imageUrl: 'https://shop.example/van.jpg',
-  });
+test.each(SHARE_DESCRIPTION_CASES)('the default description of %j is %j', (content, expected) => {
+  expect(getDefaultValues(content).description).toBe(expected);
+});
+
+test.each(SHARE_IMAGE_CASES)('the default image of %j is %s', (content, expected) => {
+  expect(getDefaultValues(content).imageUrl).toBe(expected);
 });
 
 test("prefers the page's own description and image", () => {

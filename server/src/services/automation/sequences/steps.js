@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { normalizeValues } from '../../core/records/normalization.js';
-import { assertMergeFieldsKnown, PERSON_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
+import { assertMergeFieldsKnown, SEQUENCE_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
 
 export const SENT_EMAIL_OUTCOMES = ['sent', 'replied', 'bounced', 'unsubscribed'];
 
@@ -60,7 +60,7 @@ function assertStepValid(step, index, steps) {
   }
   assertMergeFieldsKnown(
     { [`${path}.subject`]: subject, [`${path}.body`]: body },
-    PERSON_MERGE_FIELDS,
+    SEQUENCE_MERGE_FIELDS,
   );
 }
 

@@ -18,6 +18,10 @@ export function hasSchema(schemaName) {
   return schemaName in schemas;
 }
 
+export function getEnumValues(schemaName) {
+  return schemas[schemaName].enum;
+}
+
 export function matchesSchema(schemaName, value) {
   return getValidator(schemaName)(value);
 }

@@ -1,20 +1,9 @@
 import { ValidationError } from '../../../errors.js';
+import { getEnumValues } from '../../core/records/contractSchemas.js';
 
-export const CAMPAIGN_MERGE_FIELDS = [
-  'firstName',
-  'lastName',
-  'name',
-  'email',
-  'company',
-  'workspaceName',
-];
-export const PERSON_MERGE_FIELDS = [...CAMPAIGN_MERGE_FIELDS, 'senderName'];
-export const TEMPLATE_MERGE_FIELDS = [
-  ...PERSON_MERGE_FIELDS,
-  'ticketNumber',
-  'ticketSubject',
-  'opportunityTitle',
-];
+export const CAMPAIGN_MERGE_FIELDS = getEnumValues('CampaignMergeField');
+export const SEQUENCE_MERGE_FIELDS = getEnumValues('SequenceMergeField');
+export const TEMPLATE_MERGE_FIELDS = getEnumValues('TemplateMergeField');
 
 /** Matches `{{field}}` and `{{field|fallback}}`. */
 export const MERGE_FIELD_PATTERN = /\{\{([^{}|\n]*)(?:\|([^{}]*))?\}\}/g;
