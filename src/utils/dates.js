@@ -1,13 +1,10 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import { getDateFormatter } from './intlFormatters';
 import { findSupportedTimeZoneName } from './timeZones';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Reads "YYYY-MM-DD" as local midnight, so a calendar date is the same day in every time zone. */
 export function toDate(value) {
@@ -79,25 +76,27 @@ export function formatMonth(month, width = 'long') {
 
 /** "40m", "5h" or "3d". */
 export function formatDuration(durationMs) {
-  if (durationMs < HOUR_MS) {
-    return t('duration.minutes', { count: Math.max(1, Math.floor(durationMs / MINUTE_MS)) });
+  if (durationMs < millisecondsInHour) {
+    return t('duration.minutes', {
+      count: Math.max(1, Math.floor(durationMs / millisecondsInMinute)),
+    });
   }
-  if (durationMs < DAY_MS) {
-    return t('duration.hours', { count: Math.floor(durationMs / HOUR_MS) });
+  if (durationMs < millisecondsInDay) {
+    return t('duration.hours', { count: Math.floor(durationMs / millisecondsInHour) });
   }
-  return t('duration.days', { count: Math.floor(durationMs / DAY_MS) });
+  return t('duration.days', { count: Math.floor(durationMs / millisecondsInDay) });
 }
 
 /** "now" or "5h". */
 export function formatAge(value) {
   const ageMs = Date.now() - toDate(value);
-  return ageMs < MINUTE_MS ? t('duration.now') : formatDuration(ageMs);
+  return ageMs < millisecondsInMinute ? t('duration.now') : formatDuration(ageMs);
 }
 
 /** "just now" or "5h ago". */
 export function formatTimeAgo(value) {
   const ageMs = Date.now() - toDate(value);
-  return ageMs < MINUTE_MS
+  return ageMs < millisecondsInMinute
     ? t('duration.justNow')
     : t('duration.ago', { duration: formatDuration(ageMs) });
 }

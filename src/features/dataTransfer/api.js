@@ -4,7 +4,7 @@ import { ApiError } from '../../api/ApiError';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-const MAX_FILE_BYTES = 50 * 1024 * 1024;
+const MAX_FILE_BYTE_COUNT = 50 * 1024 * 1024;
 const PAGE_SIZE = 25;
 
 export function downloadExport(api, entity, serverFilters, saveFile) {
@@ -17,10 +17,10 @@ export function downloadExport(api, entity, serverFilters, saveFile) {
  * @returns {Promise<Import>}
  */
 export async function uploadImportFile(api, file, fields) {
-  if (file.size > MAX_FILE_BYTES) {
+  if (file.size > MAX_FILE_BYTE_COUNT) {
     throw new ApiError({
       code: 'FILE_TOO_LARGE',
-      message: `file.size must be at most ${MAX_FILE_BYTES}, received ${file.size}`,
+      message: `file.size must be at most ${MAX_FILE_BYTE_COUNT}, received ${file.size}`,
     });
   }
   return api.uploadForm('/imports', { ...fields, file: file.formDataValue });

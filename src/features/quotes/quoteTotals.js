@@ -8,14 +8,15 @@ const PERCENT_FACTOR = '0.01';
  */
 export function calculateQuoteTotals(lineItems, currencyDigits) {
   const roundAmount = (amount) => amount.round(currencyDigits, Big.roundHalfUp);
-  const takePercent = (amount, percent) => roundAmount(amount.times(percent).times(PERCENT_FACTOR));
+  const calculatePercentage = (amount, percent) =>
+    roundAmount(amount.times(percent).times(PERCENT_FACTOR));
 
   const lineAmounts = [];
   const netAmountByRate = new Map();
   let subtotal = Big(0);
   for (const { quantity, unitPrice, discountPercent = '0', taxPercent = '0' } of lineItems) {
     const grossAmount = roundAmount(Big(quantity).times(unitPrice));
-    const netAmount = grossAmount.minus(takePercent(grossAmount, discountPercent));
+    const netAmount = grossAmount.minus(calculatePercentage(grossAmount, discountPercent));
     const rate = Big(taxPercent).toFixed();
 
     lineAmounts.push(netAmount.toFixed(currencyDigits));
@@ -26,7 +27,7 @@ export function calculateQuoteTotals(lineItems, currencyDigits) {
   netAmountByRate.delete('0');
   const taxes = [...netAmountByRate].map(([percent, netAmount]) => ({
     percent,
-    amount: takePercent(netAmount, percent).toFixed(currencyDigits),
+    amount: calculatePercentage(netAmount, percent).toFixed(currencyDigits),
   }));
   const tax = taxes.reduce((sum, { amount }) => sum.plus(amount), Big(0));
 

@@ -12,7 +12,7 @@ import {
 } from '../tickets/businessHoursForm';
 import { isEmailStep } from './sequencePresentation';
 
-export const MERGE_FIELDS = getEnumValues('SequenceMergeField');
+export const SEQUENCE_MERGE_FIELDS = getEnumValues('SequenceMergeField');
 
 const DEFAULTS_BY_STEP_TYPE = {
   send_email: { subject: '', body: '' },
@@ -99,8 +99,8 @@ function buildStepSchema(step, { parent: steps }) {
   const isFirstEmail = steps.find(isEmailStep)?.id === step.id;
   const buildSubjectRule = isFirstEmail ? buildRequiredTextRule : buildOptionalTextRule;
   return object({
-    subject: addMergeFieldTest(buildSubjectRule('SequenceStep.subject'), MERGE_FIELDS),
-    body: addMergeFieldTest(buildRequiredTextRule('SequenceStep.body'), MERGE_FIELDS),
+    subject: addMergeFieldTest(buildSubjectRule('SequenceStep.subject'), SEQUENCE_MERGE_FIELDS),
+    body: addMergeFieldTest(buildRequiredTextRule('SequenceStep.body'), SEQUENCE_MERGE_FIELDS),
   });
 }
 

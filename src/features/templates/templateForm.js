@@ -5,9 +5,9 @@ import { object } from 'yup';
 import { buildOptionalTextRule, buildRequiredTextRule, getEnumValues } from '../../api/validation';
 import { addMergeFieldTest } from '../../core/content/mergeFields';
 
-const MERGE_FIELDS = getEnumValues('TemplateMergeField');
+const TEMPLATE_MERGE_FIELDS = getEnumValues('TemplateMergeField');
 
-const requireKnownFields = (rule) => addMergeFieldTest(rule, MERGE_FIELDS);
+const requireKnownFields = (rule) => addMergeFieldTest(rule, TEMPLATE_MERGE_FIELDS);
 
 const templateResolver = yupResolver(
   object({
@@ -44,5 +44,5 @@ export function useTemplateForm({ kind, name, subject, body, enabled }) {
 /** Auto-responses and surveys are sent for tickets, which have no opportunity. */
 export function listMergeFields(kind) {
   const isForTickets = kind === 'auto_response' || kind === 'survey';
-  return MERGE_FIELDS.filter((field) => !isForTickets || field !== 'opportunityTitle');
+  return TEMPLATE_MERGE_FIELDS.filter((field) => !isForTickets || field !== 'opportunityTitle');
 }

@@ -15,7 +15,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { useEmailPreview } from '../hooks';
-import { MERGE_FIELDS } from '../sequenceForm';
+import { SEQUENCE_MERGE_FIELDS } from '../sequenceForm';
 import { APPEARANCE_BY_STEP_TYPE, formatDays, getStepTitle } from '../sequencePresentation';
 
 const WAIT_DAY_COUNTS = [1, 2, 3, 4, 5, 7, 10, 14, 21, 30, 60];
@@ -44,7 +44,7 @@ function EmailInputs({ form, path, isFirstEmail }) {
         name={`${path}.body`}
         label={t('editor.message')}
         hint={t('editor.messageHint')}
-        mergeFields={MERGE_FIELDS}
+        mergeFields={SEQUENCE_MERGE_FIELDS}
       />
       <Button variant="tonal" icon={Eye} label={t('preview')} onPress={openPreview} />
     </>
