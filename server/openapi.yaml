@@ -3990,6 +3990,7 @@ components:
         - task_assigned
         - ticket_assigned
         - ticket_due_soon
+        - ticket_noted
         - ticket_rated_low
         - ticket_replied
         - ticket_reply_due_soon

@@ -247,6 +247,7 @@ enumValues:
   NotificationKind:
     - ticket_assigned
     - ticket_due_soon
+    - ticket_noted
     - ticket_rated_low
     - ticket_replied
     - ticket_reply_due_soon

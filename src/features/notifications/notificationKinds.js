@@ -17,6 +17,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -45,6 +46,7 @@ const KINDS = {
   spam_held: { topic: 'newTickets', icon: Mail, tone: 'neutral' },
   ticket_rated_low: { topic: 'ticketReplies', icon: CircleAlert, tone: 'danger' },
   ticket_replied: { topic: 'ticketReplies', icon: MessageSquare, tone: 'info' },
+  ticket_noted: { topic: 'ticketNotes', icon: StickyNote, tone: 'warning' },
   ticket_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
   ticket_reply_due_soon: { topic: 'dueTickets', icon: AlarmClock, tone: 'warning' },
   task_assigned: { topic: 'newTasks', icon: SquareCheck, tone: 'primary' },
@@ -137,7 +139,7 @@ export const TOPIC_SECTIONS = [
   {
     key: 'support',
     permission: 'tickets.edit',
-    topics: ['newTickets', 'ticketReplies', 'dueTickets'],
+    topics: ['newTickets', 'ticketReplies', 'ticketNotes', 'dueTickets'],
   },
   {
     key: 'work',

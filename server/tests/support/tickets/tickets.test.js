@@ -3,7 +3,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildCreateItem } from '../../helpers/apiClient.js';
 import { createContactFixture } from '../../helpers/salesFixtures.js';
-import { createTicketFixture, moveTicketToStatus } from '../../helpers/ticketFixtures.js';
+import {
+  createTicketFixture,
+  listNotificationKinds,
+  moveTicketToStatus,
+} from '../../helpers/ticketFixtures.js';
 
 let admin;
 
@@ -126,6 +130,15 @@ describe('changes', () => {
     });
 
     expect(result.status).toBe('applied');
+  });
+
+  test('a teammate’s note notifies the assignee', async () => {
+    const manager = await addMemberClient(admin, 'manager');
+    const ticket = await createTicketFixture(admin, { assigneeId: admin.member.id });
+
+    await manager.createRecord('ticket-messages', { ticketId: ticket.id, body: 'Offer a refund' });
+
+    expect(await listNotificationKinds(admin)).toContain('ticket_noted');
   });
 });
 
