@@ -15,6 +15,7 @@ export const Integration = defineSyncedModel('Integration', 'integrations', {
   stageMappings: DataTypes.JSONB,
   syncState: DataTypes.TEXT,
   cursors: DataTypes.JSONB,
+  checkpoint: DataTypes.JSONB,
   progress: DataTypes.JSONB,
   counts: DataTypes.JSONB,
   lastSyncAt: DataTypes.DATE,

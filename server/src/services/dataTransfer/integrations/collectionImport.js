@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { chunk } from 'es-toolkit';
+import { chunk, partition, union } from 'es-toolkit';
 import { IntegrationLink } from '../../../models/IntegrationLink.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
@@ -75,12 +75,14 @@ function listImportedModels() {
   return [IntegrationLink, ...Object.values(RECORD_TYPES).map(({ model }) => model)];
 }
 
+/** Saves a cursor after each page, and returns the cursor for the next sync. */
 async function importCollection(context, collection, cursor, saveCursor) {
-  const { callApi, account } = context.sync;
+  const { callApi, account, integration } = context.sync;
   const { since, nextSince = calculateNextSince() } = cursor;
   const importContext = since ? context : buildFullReadContext(context);
   const refreshStatistics = createStatisticsRefresher(context, listImportedModels());
-  let processedCount = 0;
+  const isResumed = cursor.position && integration.progress?.step === collection.step;
+  let processedCount = isResumed ? integration.progress.processedCount : 0;
 
   for await (const { records, position } of collection.readPages(callApi, cursor, account)) {
     const vendorRecords = await prependMissingContacts(context, records);
@@ -99,7 +101,21 @@ async function importCollection(context, collection, cursor, saveCursor) {
       await context.yieldIfDue();
     }
   }
-  await saveCursor({ since: nextSince });
+  return { since: nextSince };
+}
+
+/**
+ * A resumed sync continues with the collections that it has not finished. Before a write-back, it
+ * then reads the others' latest changes, which the write-back could otherwise overwrite.
+ */
+function listDueCollections({ integration, vendor, isFullSync, checkpoint }) {
+  const [importedCollections, otherCollections] = partition(
+    vendor.collections.filter(({ isInfrequent }) => isFullSync || !isInfrequent),
+    ({ name }) => checkpoint.importedCollectionNames.includes(name),
+  );
+  return integration.writeBack
+    ? [...otherCollections, ...importedCollections.filter(({ isInfrequent }) => !isInfrequent)]
+    : otherCollections;
 }
 
 /**
@@ -107,17 +123,21 @@ async function importCollection(context, collection, cursor, saveCursor) {
  * @returns {Promise<Error | undefined>} The vendor's refusal of an optional step.
  */
 export async function importCollections(context) {
-  const { integration, vendor, isFullSync } = context.sync;
-  const collections = vendor.collections.filter(({ isInfrequent }) => isFullSync || !isInfrequent);
-  const cursors = { ...integration.cursors };
+  const cursors = { ...context.sync.integration.cursors };
+  const checkpoint = { ...context.sync.checkpoint };
   let refusal;
 
-  for (const collection of collections) {
+  for (const collection of listDueCollections(context.sync)) {
+    const { name } = collection;
+    const saveCursor = (cursor) => {
+      cursors[name] = cursor;
+      return commitSyncState(context, { cursors, checkpoint });
+    };
+
     try {
-      await importCollection(context, collection, cursors[collection.name] ?? {}, (cursor) => {
-        cursors[collection.name] = cursor;
-        return commitSyncState(context, { cursors });
-      });
+      const cursor = await importCollection(context, collection, cursors[name] ?? {}, saveCursor);
+      checkpoint.importedCollectionNames = union(checkpoint.importedCollectionNames, [name]);
+      await saveCursor(cursor);
     } catch (error) {
       if (!OPTIONAL_STEPS.includes(collection.step) || !isRefusal(error)) {
         throw error;

@@ -42,9 +42,19 @@ async function claimDueIntegration(context, id) {
   return integration;
 }
 
-/** Returns `context.sync`: what every step of one sync shares. */
-async function prepareSync(context, integration, vendors) {
+function buildInitialCheckpoint({ lastFullSyncAt }) {
   const startedAt = new Date();
+  const isFullSync = startedAt - (lastFullSyncAt ?? 0) >= FULL_SYNC_INTERVAL_MS;
+  return { startedAt, isFullSync, importedCollectionNames: [] };
+}
+
+/**
+ * Returns `context.sync`: what every step of one sync shares. A sync that yielded, or whose worker
+ * died, has a stored checkpoint.
+ */
+async function prepareSync(context, integration, vendors) {
+  const checkpoint = integration.checkpoint ?? buildInitialCheckpoint(integration);
+  const startedAt = new Date(checkpoint.startedAt);
   const vendor = SALES_VENDORS[integration.provider];
   const callApi = createStoredVendorApi(context, {
     model: Integration,
@@ -54,8 +64,8 @@ async function prepareSync(context, integration, vendors) {
   });
 
   const account = await vendor.getAccount(callApi);
-  const isFullSync = startedAt - (integration.lastFullSyncAt ?? 0) >= FULL_SYNC_INTERVAL_MS;
-  const sync = { integration, startedAt, isFullSync, vendor, callApi, account };
+  const { isFullSync } = checkpoint;
+  const sync = { integration, checkpoint, startedAt, isFullSync, vendor, callApi, account };
   return { ...sync, loadAccountSetup: once(() => readAccountSetup({ ...context, sync })) };
 }
 
@@ -119,7 +129,7 @@ async function saveOutcome(context, integration, outcome) {
   const counts = await countSyncedRecords({ ...context, sync: { integration } });
 
   const condition = { id: integration.id, syncState: 'running' };
-  const values = { ...outcome, counts, syncState: 'idle', progress: null };
+  const values = { ...outcome, counts, syncState: 'idle', progress: null, checkpoint: null };
   await runInTransaction(context, async (saveContext) => {
     const [savedIntegration] = await updateRecords(saveContext, Integration, condition, values);
     if (savedIntegration) {

@@ -24,6 +24,7 @@ export function queueSync(context, integration) {
   return saveIntegration(context, integration, {
     syncState: 'queued',
     progress: null,
+    checkpoint: null,
     lastFullSyncAt: null,
     nextSyncAt: context.editedAt,
   });
@@ -86,6 +87,7 @@ export function disconnectIntegration(requestContext, integrationId) {
       encryptedCredentials: null,
       syncState: 'idle',
       progress: null,
+      checkpoint: null,
       nextSyncAt: null,
     });
   });
