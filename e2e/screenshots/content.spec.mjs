@@ -155,3 +155,40 @@ test('the campaign and post editors', async ({ page }) => {
   await uploadPhoto(page, photo);
   await captureScreen(page, 'content/editor-post');
 });
+
+test('the image library', async ({ page }) => {
+  const photo = await drawImage(page, PHOTO_SVG);
+  const admin = await createBrandedAdmin(page, '#0F766E');
+  const uploadMarkdown = async () =>
+    `![](${(await uploadFile(page.request, admin, '/images', photo)).url})`;
+  const deleteButtons = page.getByRole('button', { name: /^Delete the image/ });
+  await signIn(page, admin);
+  await openMenuPath(page, 'Images');
+  await expect(getText(page, 'No images yet')).toBeVisible();
+  await captureScreen(page, 'content/images-empty');
+
+  await uploadMarkdown();
+  await admin.createRecord('leads', { lastName: 'Raman', email: 'priya@northfield.example' });
+  const values = { name: 'Winter routes', subject: 'New routes', body: await uploadMarkdown() };
+  const { id } = await admin.createRecord('campaigns', values);
+  await admin.sendRequest('POST', `/campaigns/${id}/send`, {});
+  const content = await uploadMarkdown();
+  await admin.createRecord('landing-pages', {
+    title: 'Get a freight quote',
+    slug: 'quote',
+    content,
+  });
+  await admin.createRecord('campaigns', { name: 'Spring launch', body: content });
+  await expect(getText(page, 'In sent email')).toBeVisible();
+  await expect(getText(page, 'Spring launch and 1 more')).toBeVisible();
+  await captureScreen(page, 'content/images');
+
+  await deleteButtons.first().click();
+  await expect(getText(page, 'This image is still in use')).toBeVisible();
+  await captureScreen(page, 'content/image-in-use');
+  await pressSheetButton(page, 'OK');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await deleteButtons.nth(1).click();
+  await expect(getButton(page, 'Delete anyway')).toBeVisible();
+  await captureScreen(page, 'content/image-deletion');
+});

@@ -1,5 +1,24 @@
 paths:
   /images:
+    get:
+      operationId: listImages
+      tags: [Marketing]
+      summary: List the uploaded images with their uses, newest first
+      parameters:
+        - $ref: 'common.yaml#/parameters/Limit'
+        - $ref: 'common.yaml#/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [data]
+                properties:
+                  data: { type: array, items: { $ref: '#/schemas/StoredImage' } }
+                  meta: { $ref: 'common.yaml#/schemas/ListMeta' }
+        default: { $ref: 'common.yaml#/responses/Error' }
     post:
       operationId: uploadImage
       tags: [Marketing]
@@ -26,6 +45,21 @@ paths:
                 properties:
                   data: { $ref: '#/schemas/UploadedImage' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  /images/{id}:
+    delete:
+      operationId: deleteImage
+      tags: [Marketing]
+      summary: Delete an image, which frees its storage
+      description: Refused with IMAGE_IN_USE while one of its `uses` has `isSent` false.
+      parameters:
+        - $ref: 'common.yaml#/parameters/RecordId'
+        - name: breaksSentMail
+          in: query
+          description: Without it, an image with `isMailed` is refused with IMAGE_IN_SENT_MAIL.
+          schema: { type: boolean }
+      responses:
+        '200': { $ref: 'common.yaml#/responses/Empty' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   /public/images/{fileName}:
     get:
       operationId: getImage
@@ -46,6 +80,27 @@ schemas:
       url: { type: string }
       width: { type: integer }
       height: { type: integer }
+  ImageUse:
+    description: A record that shows the image.
+    type: object
+    required: [entity, id, title, isSent]
+    properties:
+      entity: { type: string, enum: [campaigns, landing-pages, social-posts, templates, sequences] }
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      title: { type: string }
+      isSent: { type: boolean, description: A campaign or post that can no longer be edited. }
+  StoredImage:
+    type: object
+    required: [id, url, width, height, size, isMailed, uses, createdAt]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      url: { type: string }
+      width: { type: integer }
+      height: { type: integer }
+      size: { type: integer, description: In bytes. }
+      isMailed: { type: boolean, description: Mail that was sent can still load it. }
+      uses: { type: array, items: { $ref: '#/schemas/ImageUse' } }
+      createdAt: { $ref: 'common.yaml#/schemas/Instant' }
   UploadedImageUrl:
     description: A `url` from `POST /images`. Any other is refused with IMAGE_NOT_FOUND.
     type: [string, 'null']
@@ -54,5 +109,7 @@ schemas:
 
 enumValues:
   ErrorCode:
+    - IMAGE_IN_SENT_MAIL
+    - IMAGE_IN_USE
     - IMAGE_NOT_FOUND
     - INVALID_IMAGE

@@ -14,6 +14,7 @@ import { developersFeature } from '../features/developers';
 import { emailDomainFeature } from '../features/emailDomain';
 import { filesFeature } from '../features/files';
 import { forecastFeature } from '../features/forecast';
+import { imagesFeature } from '../features/images';
 import { inboxesFeature } from '../features/inboxes';
 import { integrationsFeature } from '../features/integrations';
 import { landingPagesFeature } from '../features/landingPages';
@@ -76,6 +77,7 @@ export const FEATURES = [
   campaignsFeature,
   landingPagesFeature,
   socialFeature,
+  imagesFeature,
   reportsFeature,
   captureFeature,
   dataTransferFeature,

@@ -18,6 +18,7 @@ export const VERIFY_EMAIL = 'VerifyEmail';
 
 // brand
 export const BRAND = 'Brand';
+export const IMAGES = 'Images';
 
 // campaigns
 export const CAMPAIGN_DETAIL = 'CampaignDetail';

@@ -1,4 +1,5 @@
 import { getPublicImage, storeImage } from '../services/core/brand/images.js';
+import * as imageLibrary from '../services/marketing/images/imageLibrary.js';
 import { sendData } from './responses.js';
 
 const IMAGE_HEADERS = {
@@ -9,6 +10,16 @@ const IMAGE_HEADERS = {
 
 export async function uploadImage({ context, file }, response) {
   sendData(response, await storeImage(context, file.buffer));
+}
+
+export async function listImages({ context, query }, response) {
+  const { data, meta } = await imageLibrary.listImages(context, query);
+  sendData(response, data, meta);
+}
+
+export async function deleteImage({ context, params, query }, response) {
+  await imageLibrary.deleteImage(context, params.id, query);
+  sendData(response);
 }
 
 export async function getImage({ params: { fileName } }, response) {

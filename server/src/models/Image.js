@@ -5,5 +5,6 @@ export const Image = defineTenantModel('Image', 'images', {
   fileName: DataTypes.TEXT,
   content: DataTypes.BLOB,
   isUsed: DataTypes.BOOLEAN,
+  isMailed: DataTypes.BOOLEAN,
   createdAt: DataTypes.DATE,
 });

@@ -9,12 +9,12 @@ const parseUpload = createUploadParser({
   sizeErrorCode: 'PAYLOAD_TOO_LARGE',
 });
 
-export const imagesRouter = Router().post(
-  '/images',
-  requirePermission('marketing.edit'),
-  parseUpload,
-  controller.uploadImage,
-);
+const requireEditor = requirePermission('marketing.edit');
+
+export const imagesRouter = Router()
+  .get('/images', requireEditor, controller.listImages)
+  .post('/images', requireEditor, parseUpload, controller.uploadImage)
+  .delete('/images/:id', requireEditor, controller.deleteImage);
 
 // No rate limit applies: mailbox providers load every reader's images from a few addresses.
 export const publicImagesRouter = Router().get('/public/images/:fileName', controller.getImage);

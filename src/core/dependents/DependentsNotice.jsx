@@ -2,16 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../design-system';
 import { useCachedRecords } from '../../sync/useRecordList';
 import { useFeatureEntries } from '../featureRegistry';
+import { limitDependentLines, shortenTitle } from './dependentLines';
 import { useDependentLookup } from './dependents';
-
-const MAX_NAMED_DEPENDENT_COUNT = 8;
-const MAX_TITLE_LENGTH = 60;
-
-function shortenTitle(title) {
-  const characters = [...title.replace(/\s+/g, ' ')];
-  const shortTitle = characters.slice(0, MAX_TITLE_LENGTH).join('');
-  return characters.length > MAX_TITLE_LENGTH ? `${shortTitle.trimEnd()}…` : shortTitle;
-}
 
 /**
  * Names what relies on the records that a sheet deletes, deactivates or changes.
@@ -34,12 +26,9 @@ export function DependentsNotice({ staysAvailable = false, firstLine, ...depende
     return t(willBeDisabled ? 'dependents.disabledRecord' : 'dependents.record', values);
   }
 
-  const unnamedCount = dependents.length - MAX_NAMED_DEPENDENT_COUNT;
-  const lines = [
-    firstLine,
-    ...dependents.slice(0, MAX_NAMED_DEPENDENT_COUNT).map(describeDependent),
-    unnamedCount > 0 && t('dependents.more', { count: unnamedCount }),
-  ].filter(Boolean);
+  const lines = [firstLine, ...limitDependentLines(dependents.map(describeDependent))].filter(
+    Boolean,
+  );
 
   return (
     lines.length > 0 && (

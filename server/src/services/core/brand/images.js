@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { uniq } from 'es-toolkit';
 import { NotFoundError, ValidationError } from '../../../errors.js';
 import { Image } from '../../../models/Image.js';
 import { assertStorageAvailable } from '../limits/storageQuota.js';
@@ -48,6 +49,25 @@ export async function assertImageUploaded(context, values, field) {
   }
 }
 
+function listFileNames(text) {
+  return uniq(listImageReferences(text).map(({ fileName }) => fileName));
+}
+
+/** Throws ValidationError when `values[field]` shows an upload that was deleted from this server. */
+export async function assertImagesExist(context, values, field) {
+  const text = values[field];
+  const fileNames = listFileNames(text).filter((name) => text.includes(buildImageUrl(name)));
+  if (fileNames.length === 0) {
+    return;
+  }
+
+  // The text can also show another workspace's image.
+  const where = { fileName: fileNames };
+  if ((await Image.count({ where, transaction: context.transaction })) < fileNames.length) {
+    throw new ValidationError('IMAGE_NOT_FOUND', field, `${field} has the url of a deleted image`);
+  }
+}
+
 export async function loadImageContent(context, url) {
   return (await getUploadedImage(context, 'url', url, ['content'])).content;
 }
@@ -67,10 +87,22 @@ export async function getPublicImage(fileName) {
 
 /** A change listener that exempts the images of saved records from deleteUnusedImages. */
 export async function markImagesUsed(context, events) {
-  const references = listImageReferences(JSON.stringify(events.map(({ after }) => after)));
-  if (references.length > 0) {
-    const fileName = references.map((reference) => reference.fileName);
+  const fileName = listFileNames(JSON.stringify(events.map(({ after }) => after)));
+  if (fileName.length > 0) {
     await updateRecords(context, Image, { fileName, isUsed: false }, { isUsed: true });
+  }
+}
+
+/** Call it for the content of mail that goes out, whose readers load its images at any later time. */
+export async function markImagesMailed(context, content) {
+  const fileName = listFileNames(content);
+  if (fileName.length > 0) {
+    await updateRecords(
+      context,
+      Image,
+      { fileName, isMailed: false },
+      { isUsed: true, isMailed: true },
+    );
   }
 }
 

@@ -4,7 +4,7 @@ import { ConflictError, ValidationError } from '../../../errors.js';
 import { CaptureSource } from '../../../models/CaptureSource.js';
 import { LandingPage } from '../../../models/LandingPage.js';
 import { recordSlugUse } from '../../sales/capture/formSlugs.js';
-import { assertImageUploaded } from '../../core/brand/images.js';
+import { assertImagesExist, assertImageUploaded } from '../../core/brand/images.js';
 import { normalizeRecordValues } from '../../core/records/normalization.js';
 import {
   deleteRecords,
@@ -76,6 +76,7 @@ export async function updateLandingPage(context, page, input) {
   const savedPage = await saveRecordChanges(context, LandingPage, page, changes);
   if (savedPage.published) {
     assertFormIdentifiesLead(savedPage);
+    await assertImagesExist(context, savedPage, 'content');
   }
 
   const sourceValues = { name: savedPage.title, slug: savedPage.slug };

@@ -1,5 +1,11 @@
+import { uploadImageFixture } from '../../../helpers/imageFixtures.js';
 import { ADMIN, MARKETING, MARKETING_READERS } from '../roles.js';
 import { allowRoles, MESSAGE } from './builders.js';
+
+async function createImage({ clientsByRole: { admin } }) {
+  await uploadImageFixture(admin);
+  return (await admin.getData('/images'))[0];
+}
 
 export const MARKETING_EXPECTATIONS = {
   'POST /campaign-audience': allowRoles(MARKETING_READERS, { segment: { statuses: [], tags: [] } }),
@@ -10,6 +16,8 @@ export const MARKETING_EXPECTATIONS = {
   'POST /campaigns/{id}/unschedule': allowRoles(MARKETING),
   'POST /campaigns/{id}/retry': allowRoles(MARKETING),
   'POST /campaign-pauses/{id}/resume': allowRoles(ADMIN),
+  'GET /images': allowRoles(MARKETING),
+  'DELETE /images/{id}': { roles: MARKETING, createTarget: createImage },
   'POST /images': { roles: MARKETING, uploadFields: {}, errorCode: 'INVALID_IMAGE' },
   'POST /landing-pages/{id}/publish': allowRoles(MARKETING),
   'POST /landing-pages/{id}/unpublish': allowRoles(MARKETING),
