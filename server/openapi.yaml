@@ -719,6 +719,8 @@ paths:
     $ref: openapi/held-mails.yaml#/paths/~1held-mails~1{id}~1release
   /images:
     $ref: openapi/images.yaml#/paths/~1images
+  /images/{id}:
+    $ref: openapi/images.yaml#/paths/~1images~1{id}
   /public/images/{fileName}:
     $ref: openapi/images.yaml#/paths/~1public~1images~1{fileName}
   /imports:
@@ -3349,6 +3351,10 @@ components:
       $ref: openapi/held-mails.yaml#/schemas/HeldMail
     UploadedImage:
       $ref: openapi/images.yaml#/schemas/UploadedImage
+    ImageUse:
+      $ref: openapi/images.yaml#/schemas/ImageUse
+    StoredImage:
+      $ref: openapi/images.yaml#/schemas/StoredImage
     UploadedImageUrl:
       $ref: openapi/images.yaml#/schemas/UploadedImageUrl
     ImportEntity:
@@ -4056,6 +4062,8 @@ components:
         - FORWARDING_ADDRESS_LOCAL
         - FREE_EMAIL_DOMAIN
         - IDEMPOTENCY_KEY_REUSED
+        - IMAGE_IN_SENT_MAIL
+        - IMAGE_IN_USE
         - IMAGE_NOT_FOUND
         - IMPORT_NOT_FINISHED
         - INCORRECT_PASSWORD

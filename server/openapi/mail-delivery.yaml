@@ -1,6 +1,8 @@
 schemas:
   DeliveryFailureReason:
-    description: The first two are hard bounces, which suppress the address.
+    description: >-
+      The first two are hard bounces, which suppress the address. An automatic email is `cancelled`
+      when what allowed it no longer held as it was due to leave; it cannot be retried.
     type: [string, 'null']
     enum:
       - unknown_recipient
@@ -15,6 +17,8 @@ schemas:
       - relay_unavailable
       - limit_reached
       - suppressed
+      - address_changed
+      - cancelled
       - null
   RecipientDeliveries:
     description: >-

@@ -78,6 +78,7 @@ schemas:
           - already_enrolled
           - automated_mail
           - awaits_confirmation
+          - cancelled
           - form_mail_limit
           - lead_closed
           - no_consent

@@ -4,7 +4,8 @@ import { set } from 'date-fns/set';
 import { Campaign } from '../../src/models/Campaign.js';
 import { Lead } from '../../src/models/Lead.js';
 import { consumeMonthlyMails } from '../../src/services/core/limits/campaignMailLimit.js';
-import { insertRecipients } from '../../src/services/marketing/campaigns/audience.js';
+import { insertAudienceBatches } from '../../src/services/marketing/campaigns/audience.js';
+import { startRecipientInsertion } from '../../src/services/marketing/campaigns/recipientInsertion.js';
 import { createCampaign } from '../../src/services/marketing/campaigns/campaignDrafts.js';
 import {
   finishCampaign,
@@ -40,13 +41,14 @@ const BOUNCES = [
 /** Records a campaign as sent, without mail. Returns the recipients who did not bounce. */
 async function recordSentCampaign(context, values, bounces) {
   const campaign = await createCampaign(context, values);
-  const counts = await insertRecipients(context, campaign);
+  const counts = await insertAudienceBatches(context, campaign);
   await updateRecords(
     context,
     Campaign,
     { id: campaign.id },
     { ...counts, startedAt: context.editedAt },
   );
+  await startRecipientInsertion(context, { ...campaign, ...counts });
 
   const recipients = await findQueuedRecipients(context, campaign.id, MAX_RECIPIENT_COUNT);
   const deliveredCount = recipients.length - bounces.length;

@@ -70,7 +70,8 @@ function buildWorkflows({ agent, template, negotiationStage }) {
 }
 
 /** Runs a workflow as of `context.editedAt`. The queue's worker would date the run to the present. */
-async function seedRun(context, workflow, record) {
+async function seedRun(callerContext, workflow, record) {
+  const context = buildSystemContext(callerContext, 'workflow', workflow.id);
   const entity = getTriggerEntity(workflow.trigger);
   const steps = [];
   for (const action of workflow.actions) {
@@ -124,6 +125,6 @@ export function seedWorkflows({ members, runAs }) {
     for (const values of buildWorkflows({ agent: members.noor, template, negotiationStage })) {
       workflows.push(await createWorkflow(context, values));
     }
-    await seedRuns(buildSystemContext(context, 'workflow'), workflows, negotiationStage);
+    await seedRuns(context, workflows, negotiationStage);
   });
 }

@@ -2,6 +2,7 @@ import { sequenceQueue } from '../queues/sequenceQueue.js';
 import { workflowQueue } from '../queues/workflowQueue.js';
 import { sequencesRouter } from '../routes/sequencesRouter.js';
 import { workflowRunsRouter } from '../routes/workflowRunsRouter.js';
+import { SEQUENCE_EMAIL_PRECONDITION } from '../services/automation/sequences/emailPrecondition.js';
 import { ENROLL_BULK_ACTION } from '../services/automation/sequences/enrollments.js';
 import { enrollmentEntity, sequenceEntity } from '../services/automation/sequences/entities.js';
 import {
@@ -16,7 +17,10 @@ import {
 } from '../services/automation/sequences/listeners.js';
 import { ENROLLMENT_DELETION_TASK } from '../services/automation/sequences/sequences.js';
 import { releaseHeldEmails } from '../services/automation/workflows/emailConsent.js';
-import { applyDeliveryStatusToRun } from '../services/automation/workflows/emailSteps.js';
+import {
+  applyDeliveryStatusToRun,
+  WORKFLOW_EMAIL_PRECONDITION,
+} from '../services/automation/workflows/emailSteps.js';
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
 import { startWorkflowRuns } from '../services/automation/workflows/workflowEvents.js';
@@ -27,6 +31,7 @@ export const automationFeature = {
   bulkActions: [ENROLL_BULK_ACTION],
   workspaceRouters: [workflowRunsRouter, sequencesRouter],
   queues: [workflowQueue, sequenceQueue],
+  mailPreconditions: [SEQUENCE_EMAIL_PRECONDITION, WORKFLOW_EMAIL_PRECONDITION],
   eventListeners: [
     ...TRIGGER_NAMES.map((trigger) => ({
       eventName: trigger,

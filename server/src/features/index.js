@@ -3,6 +3,7 @@ import { registerBulkActions } from '../services/core/bulkJobs/bulkActions.js';
 import { registerChangeListeners } from '../services/core/events/changeEvents.js';
 import { registerEventListeners } from '../services/core/events/domainEvents.js';
 import { registerEntities } from '../services/core/records/entityRegistry.js';
+import { registerMailPreconditions } from '../services/mail/delivery/preconditions.js';
 import { registerMailboxHandlers } from '../services/mail/inbound/mailRouting.js';
 import { accountsFeature } from './accounts.js';
 import { automationFeature } from './automation.js';
@@ -31,6 +32,7 @@ import { vendorsFeature } from './vendors.js';
  * @property {{ eventName: string, handleEvent: Function }[]} [eventListeners]
  * @property {import('../services/core/events/changeEvents.js').ChangeListener[]} [changeListeners]
  * @property {import('../services/mail/inbound/mailRouting.js').MailboxHandler[]} [mailboxHandlers]
+ * @property {import('../services/mail/delivery/preconditions.js').MailPrecondition[]} [mailPreconditions]
  * @property {Function[]} [networkListeners] Each starts a listener and returns its stop function.
  */
 
@@ -63,4 +65,5 @@ export function registerFeatures() {
   registerEventListeners(collectFromFeatures('eventListeners'));
   registerChangeListeners(collectFromFeatures('changeListeners'));
   registerMailboxHandlers(collectFromFeatures('mailboxHandlers'));
+  registerMailPreconditions(collectFromFeatures('mailPreconditions'));
 }

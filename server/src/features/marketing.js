@@ -14,7 +14,9 @@ import {
   attributeLeadConversion,
   attributeNewOpportunities,
 } from '../services/marketing/campaigns/recipientEvents.js';
+import { RECIPIENT_INSERTION_TASK } from '../services/marketing/campaigns/recipientInsertion.js';
 import { raiseMailLimits } from '../services/marketing/campaigns/sendingLimits.js';
+import { IMAGE_ENTITY_NAMES } from '../services/marketing/images/imageLibrary.js';
 import { landingPageEntity } from '../services/marketing/landingPages/entities.js';
 import { copyFormStatesToPages } from '../services/marketing/landingPages/landingPages.js';
 import { socialConnectionEntity, socialPostEntity } from '../services/marketing/social/entities.js';
@@ -28,6 +30,7 @@ export const marketingFeature = {
     socialConnectionEntity,
     socialPostEntity,
   ],
+  batchTasks: [RECIPIENT_INSERTION_TASK],
   publicRouters: [campaignLinksRouter, publicPagesRouter, publicImagesRouter],
   workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter, imagesRouter],
   queues: [campaignQueue, socialQueue],
@@ -36,10 +39,7 @@ export const marketingFeature = {
     { name: 'raise-mail-limits', intervalMs: millisecondsInHour, runTask: raiseMailLimits },
   ],
   changeListeners: [
-    {
-      entityNames: ['campaigns', 'landing-pages', 'social-posts', 'templates', 'sequences'],
-      handleChanges: markImagesUsed,
-    },
+    { entityNames: IMAGE_ENTITY_NAMES, handleChanges: markImagesUsed },
     { entityNames: ['capture-sources'], handleChanges: copyFormStatesToPages },
     { entityNames: ['opportunities'], handleChanges: attributeNewOpportunities },
   ],

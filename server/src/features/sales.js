@@ -6,6 +6,7 @@ import { publicQuotesRouter } from '../routes/publicQuotesRouter.js';
 import { quotesRouter } from '../routes/quotesRouter.js';
 import { salesRouter } from '../routes/salesRouter.js';
 import { transferOpenTasks } from '../services/core/timeline/taskTransfer.js';
+import { CONFIRMATION_PRECONDITION } from '../services/sales/capture/consentConfirmation.js';
 import { createEmailSource } from '../services/sales/capture/captureSources.js';
 import { captureSourceEntity } from '../services/sales/capture/entities.js';
 import { receiveLoggedMail } from '../services/sales/capture/loggedMail.js';
@@ -78,6 +79,7 @@ export const salesFeature = {
     { entityNames: ['opportunities'], handleChanges: removeRepeatedParticipants },
     { entityNames: ['contacts'], handleChanges: removeDeletedParticipants },
   ],
+  mailPreconditions: [CONFIRMATION_PRECONDITION],
   mailboxHandlers: [
     { mailbox: 'leads', handleMail: receiveLeadMail, isEnabled: isLeadsMailboxEnabled },
     { mailbox: 'replies', handleMail: receiveReplyMail },

@@ -4,7 +4,11 @@ import { ticketsRouter } from '../routes/ticketsRouter.js';
 import { blockedSenderEntity, spamReportEntity } from '../services/support/spam/entities.js';
 import { filterSupportMail } from '../services/support/spam/spamFilter.js';
 import { releaseSpam, SPAM_BULK_ACTION } from '../services/support/spam/spamReports.js';
-import { sendAutomaticSurvey } from '../services/support/surveys/surveys.js';
+import {
+  deleteCancelledSurvey,
+  sendAutomaticSurvey,
+  SURVEY_PRECONDITION,
+} from '../services/support/surveys/surveys.js';
 import { RESOLVE_BULK_ACTION } from '../services/support/tickets/bulkResolution.js';
 import { notifyTicketsDueSoon } from '../services/support/tickets/dueNotifications.js';
 import {
@@ -15,6 +19,7 @@ import {
   ticketSplitEntity,
 } from '../services/support/tickets/entities.js';
 import { applyDeliveryStatusToTicket } from '../services/support/tickets/replyDelivery.js';
+import { AUTO_RESPONSE_PRECONDITION } from '../services/support/tickets/supportMail.js';
 import { recordTicketReply } from '../services/support/tickets/ticketReplies.js';
 
 export const supportFeature = {
@@ -42,6 +47,8 @@ export const supportFeature = {
     { eventName: 'ticket_resolved', handleEvent: sendAutomaticSurvey },
     { eventName: 'held_mail_released', handleEvent: releaseSpam },
     { eventName: 'delivery_status_changed', handleEvent: applyDeliveryStatusToTicket },
+    { eventName: 'delivery_status_changed', handleEvent: deleteCancelledSurvey },
   ],
+  mailPreconditions: [AUTO_RESPONSE_PRECONDITION, SURVEY_PRECONDITION],
   mailboxHandlers: [{ mailbox: 'support', handleMail: filterSupportMail }],
 };

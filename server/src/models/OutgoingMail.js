@@ -7,6 +7,7 @@ export const OutgoingMail = defineModel('OutgoingMail', 'outgoing_mails', {
   ticketMessageId: DataTypes.UUID,
   activityId: DataTypes.UUID,
   message: DataTypes.JSONB,
+  precondition: DataTypes.JSONB,
   isUrgent: DataTypes.BOOLEAN,
   status: DataTypes.TEXT,
   lastError: DataTypes.TEXT,

@@ -1,8 +1,6 @@
 import { deliverCampaignSlice } from '../services/marketing/campaigns/campaignDelivery.js';
-import {
-  CAMPAIGN_QUEUE_NAME,
-  findPendingCampaigns,
-} from '../services/marketing/campaigns/campaignLifecycle.js';
+import { CAMPAIGN_QUEUE_NAME } from '../services/marketing/campaigns/campaignJobs.js';
+import { findPendingCampaigns } from '../services/marketing/campaigns/campaignLifecycle.js';
 import { postponeJob } from './jobQueue.js';
 
 async function handleJob(job, { campaignTransport }) {

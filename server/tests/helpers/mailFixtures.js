@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { sendInboundMail } from '../../dev/mail/inboundSender.js';
 import { InboundMail } from '../../src/models/InboundMail.js';
 import { OutgoingMail } from '../../src/models/OutgoingMail.js';
+import { getQueue } from '../../src/queues/jobQueue.js';
+import { MAIL_QUEUE_NAME } from '../../src/services/mail/outgoing/outgoingMail.js';
 import { readData } from './apiClient.js';
 import { mailRecorder } from './testServer.js';
 
@@ -12,6 +14,17 @@ export async function waitForMailJobs({ workspace }) {
   const where = { workspaceId: workspace.id, status: 'queued' };
   await expect.poll(() => InboundMail.count({ where })).toBe(0);
   await expect.poll(() => OutgoingMail.count({ where })).toBe(0);
+}
+
+/** Keeps automatic mail queued, as a relay outage does, until deliverAutomaticMail. */
+export async function pauseAutomaticMail() {
+  await getQueue(MAIL_QUEUE_NAME).pause();
+  onTestFinished(() => getQueue(MAIL_QUEUE_NAME).resume());
+}
+
+export async function deliverAutomaticMail(client) {
+  await getQueue(MAIL_QUEUE_NAME).resume();
+  await waitForMailJobs(client);
 }
 
 /** Sends `message` over SMTP, by default to the support address, and waits for its effects. */

@@ -35,11 +35,14 @@ export function listDeliveryProblems({ recipientDeliveries, deliveryError }) {
     .map((delivery) => describeRecipientDelivery(delivery, recipientDeliveries.length));
 }
 
-/** @returns {'queued' | 'delayed' | 'sent' | 'partlySent' | 'failed' | null} */
+/** @returns {'queued' | 'delayed' | 'sent' | 'partlySent' | 'failed' | 'cancelled' | null} */
 export function getDeliveryState({ recipientDeliveries, deliveryStatus }) {
   const deliveries = recipientDeliveries ?? [];
   const hasStatus = (status) => deliveries.some((delivery) => delivery.status === status);
 
+  if (deliveries.some(({ reason }) => reason === 'cancelled')) {
+    return 'cancelled';
+  }
   if (hasStatus('failed')) {
     return hasStatus('sent') ? 'partlySent' : 'failed';
   }

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
 import Zap from 'lucide-react-native/icons/zap';
+import { getDeliveryState } from '../messages/deliveryPresentation';
 
 /** @typedef {import('../../api/schema').components['schemas']['TicketMessage']} TicketMessage */
 
@@ -28,11 +29,12 @@ const BUBBLE_COLORS = {
 };
 
 /** Returns theme colour names. @param {TicketMessage} message */
-export function getBubbleColors({ direction, deliveryStatus, mail }) {
+export function getBubbleColors(message) {
+  const { direction, deliveryStatus, mail } = message;
   if (direction === 'internal') {
     return BUBBLE_COLORS.note;
   }
-  if (deliveryStatus === 'failed') {
+  if (deliveryStatus === 'failed' && getDeliveryState(message) !== 'cancelled') {
     return BUBBLE_COLORS.failed;
   }
   if (mail?.isAutomated) {

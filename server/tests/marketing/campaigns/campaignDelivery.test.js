@@ -5,7 +5,7 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { settings } from '../../../src/config/settings.js';
 import { getQueue, waitForPendingEnqueues } from '../../../src/queues/jobQueue.js';
 import { deliverCampaignSlice } from '../../../src/services/marketing/campaigns/campaignDelivery.js';
-import { CAMPAIGN_QUEUE_NAME } from '../../../src/services/marketing/campaigns/campaignLifecycle.js';
+import { CAMPAIGN_QUEUE_NAME } from '../../../src/services/marketing/campaigns/campaignJobs.js';
 import { generateEmail } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import {
@@ -166,6 +166,27 @@ test('skips an address that is suppressed while the campaign is sending', async 
 
   expect(await waitForCampaignState(admin, campaign, 'sent')).toMatchObject({ skippedCount: 1 });
   expect(relay.receivedAddresses).not.toContain(queuedLead.email);
+});
+
+test('skips a lead that is deleted while the campaign is sending', async () => {
+  const { relay, campaign, queuedLead } = await startStalledCampaign();
+
+  await admin.submitDelete('leads', queuedLead);
+  relay.removeLimit();
+
+  expect(await waitForCampaignState(admin, campaign, 'sent')).toMatchObject({ skippedCount: 1 });
+  expect(relay.receivedAddresses).not.toContain(queuedLead.email);
+});
+
+test('skips a lead whose new main address opts out while the campaign is sending', async () => {
+  const { relay, campaign, queuedLead } = await startStalledCampaign();
+  const email = generateEmail();
+
+  await admin.updateRecord('leads', queuedLead, { email, otherEmails: [queuedLead.email] });
+  await admin.createRecord('suppressions', { email });
+  relay.removeLimit();
+
+  expect(await waitForCampaignState(admin, campaign, 'sent')).toMatchObject({ skippedCount: 1 });
 });
 
 test('leaves out a lead that is added while the campaign is sending', async () => {

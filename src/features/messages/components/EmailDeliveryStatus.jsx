@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -26,6 +27,7 @@ const APPEARANCE_BY_STATE = {
   sent: { icon: Check, color: 'textTertiary' },
   partlySent: { icon: CircleAlert, color: 'danger', canRetry: true },
   failed: { icon: CircleAlert, color: 'danger', canRetry: true },
+  cancelled: { icon: Ban, color: 'textTertiary' },
 };
 
 function RetryButton({ messageId }) {

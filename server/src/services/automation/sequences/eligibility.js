@@ -12,6 +12,10 @@ export async function findSuppressionOutcome(context, person) {
   return reason === 'bounced' ? 'bounced' : 'unsubscribed';
 }
 
+export function isAwaitingConfirmation({ record }, { overridesConsent }) {
+  return record.consent?.status === 'pending' && !overridesConsent;
+}
+
 /** Returns the `stopReason` that keeps a lead or contact out of `sequence`, or null. */
 export async function findStopReason(context, sequence, { type, record }, { overridesConsent }) {
   if (type === 'lead' && !OPEN_LEAD_STATUSES.includes(record.status)) {

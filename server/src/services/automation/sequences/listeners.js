@@ -6,6 +6,7 @@ import { SequenceEnrollment } from '../../../models/SequenceEnrollment.js';
 import { listNewlyConsentingIds } from '../../core/people/consent.js';
 import { deleteRecords, findRecordByKey, findRecords } from '../../core/records/recordStore.js';
 import { isRelayFailure } from '../../mail/delivery/deliveryFailures.js';
+import { isMessageCancelled } from '../../mail/messages/messageDeliveries.js';
 import { isSameSubject } from '../../mail/messages/subjects.js';
 import { AUTOMATED_MAIL_KINDS } from '../../mail/parsing/mailKinds.js';
 import { OPEN_LEAD_STATUSES } from '../../sales/leads/leadStatus.js';
@@ -54,25 +55,46 @@ function getDeliveryOutcome({ deliveryStatus, recipientDeliveries }) {
   return isRelayFailure(delivery) || delivery.reason === 'suppressed' ? 'failed' : 'bounced';
 }
 
+/** The step runs again, and then waits, stops or uses the new address as any step does. */
+async function removeCancelledResult(context, state, activityId) {
+  const { enrollment } = state;
+  const stepResults = enrollment.stepResults.filter((result) => result.activityId !== activityId);
+
+  if (enrollment.status === 'active') {
+    await scheduleNextStep(context, state, stepResults);
+  } else {
+    await saveEnrollment(context, enrollment, { stepResults });
+  }
+}
+
 /** The next step counts from the time an email left, which a relay outage can delay. */
+async function saveDeliveryOutcome(context, state, message) {
+  const { enrollment } = state;
+  const outcome = getDeliveryOutcome(message);
+  const stepResults = replaceOutcome(enrollment, message.id, outcome);
+
+  if (outcome === 'sent' && enrollment.status === 'active') {
+    await scheduleNextStep(context, state, stepResults);
+  } else {
+    await saveEnrollment(context, enrollment, { stepResults });
+  }
+  if (message.deliveryStatus === 'failed') {
+    const isOptOut = message.recipientDeliveries[0].reason === 'suppressed';
+    await stopEnrollment(context, state, isOptOut ? 'unsubscribed' : outcome);
+  }
+}
+
 export async function applyDeliveryStatus(context, message) {
   if (!message.mail.sequenceName) {
     return;
   }
-  const outcome = getDeliveryOutcome(message);
+
   const where = buildStepResultCondition({ activityId: message.id });
-
   for (const state of await lockEnrollments(context, where)) {
-    const { enrollment } = state;
-    const stepResults = replaceOutcome(enrollment, message.id, outcome);
-
-    if (outcome === 'sent' && enrollment.status === 'active') {
-      await scheduleNextStep(context, state, stepResults);
+    if (isMessageCancelled(message)) {
+      await removeCancelledResult(context, state, message.id);
     } else {
-      await saveEnrollment(context, enrollment, { stepResults });
-    }
-    if (message.deliveryStatus === 'failed') {
-      await stopEnrollment(context, state, outcome);
+      await saveDeliveryOutcome(context, state, message);
     }
   }
 }

@@ -15,6 +15,7 @@ import {
 import { mergeText } from '../../mail/templates/mergeFields.js';
 import { loadMergeValues } from '../../mail/templates/mergeValues.js';
 import { renderTemplate } from '../../mail/templates/templateRendering.js';
+import { SEQUENCE_EMAIL_PRECONDITION } from './emailPrecondition.js';
 import { listEnrollmentEmails } from './enrollmentLookup.js';
 import { addWindowTime } from './sendWindow.js';
 import { isEmailStep } from './steps.js';
@@ -73,6 +74,7 @@ export async function queueStepEmail(context, state, step) {
     references: previousEmails.map((email) => email.mailMessageId),
     headers: buildUnsubscribeHeaders(unsubscribeUrl),
     mailDetails: { isAutomated: true, sequenceName: sequence.name },
+    precondition: { name: SEQUENCE_EMAIL_PRECONDITION.name },
   });
 }
 

@@ -10,7 +10,7 @@ import { findEntityByParentType } from '../../core/records/entityRegistry.js';
 import { findRecordByKey, findRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
-import { findStopReason } from './eligibility.js';
+import { findStopReason, isAwaitingConfirmation } from './eligibility.js';
 import { lockEnrollment, saveEnrollment, scheduleNextStep, stopEnrollment } from './progress.js';
 import { isWindowOpen } from './sendWindow.js';
 import { createStepTask, queueStepEmail } from './stepActions.js';
@@ -57,7 +57,7 @@ function waitForConfirmation(context, state) {
 
 /** The enrollment continues when the relay has accepted the email; see applyDeliveryStatus. */
 async function executeEmailStep(context, state, step) {
-  if (state.parent.record.consent?.status === 'pending' && !state.enrollment.overridesConsent) {
+  if (isAwaitingConfirmation(state.parent, state.enrollment)) {
     await waitForConfirmation(context, state);
     return;
   }

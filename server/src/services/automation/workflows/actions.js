@@ -12,7 +12,7 @@ import { getRecord } from '../../core/records/recordStore.js';
 import { findAssignableMember } from '../../core/workspaces/memberLookup.js';
 import { enrollPerson } from '../sequences/enrollments.js';
 import { findConsentSkipReason } from './emailConsent.js';
-import { buildEmailOutcome } from './emailSteps.js';
+import { buildEmailOutcome, WORKFLOW_EMAIL_PRECONDITION } from './emailSteps.js';
 
 const REASON_FIELD_BY_STATUS = { disqualified: 'disqualifyReason', lost: 'lostReason' };
 
@@ -77,7 +77,12 @@ async function sendEmail(context, { entity, record }, { templateId }) {
   if (skipReason) {
     return { skipReason };
   }
-  return sendTemplateEmail(context, { type: entity.parentType, record }, template);
+  return sendTemplateEmail(context, { type: entity.parentType, record }, template, {
+    name: WORKFLOW_EMAIL_PRECONDITION.name,
+    workflowId: context.actor.causeId,
+    templateId,
+    formMailState: context.formMailState,
+  });
 }
 
 /** The owner is notified in place of a member who cannot read the record. */

@@ -1,10 +1,33 @@
 import { Op } from 'sequelize';
+import { Template } from '../../../models/Template.js';
+import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
-import { findRecord } from '../../core/records/recordStore.js';
+import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
+import { findConsentSkipReason } from './emailConsent.js';
 import { saveRunSteps } from './workflowRuns.js';
 
+// An email that did not leave for one of these reasons is a skipped step, not a failed one.
+const SKIP_REASONS = ['cancelled', 'suppressed'];
+
+/** @type {import('../../mail/delivery/preconditions.js').MailPrecondition} */
+export const WORKFLOW_EMAIL_PRECONDITION = {
+  name: 'workflow-email',
+  async isSatisfied(context, { workflowId, templateId, formMailState, parent }) {
+    const workflow = await findRecordByKey(context, Workflow, { id: workflowId, enabled: true });
+    const template = await findRecordByKey(context, Template, { id: templateId, enabled: true });
+    return (
+      Boolean(workflow && template) && !findConsentSkipReason({ formMailState }, parent.record)
+    );
+  },
+};
+
 /** Returns the outcome of the step that queued `message`. */
-export function buildEmailOutcome({ id: messageId, deliveryStatus, deliveryError }) {
+export function buildEmailOutcome(message) {
+  const { id: messageId, deliveryStatus, deliveryError, recipientDeliveries } = message;
+  const reason = recipientDeliveries?.[0].reason;
+  if (SKIP_REASONS.includes(reason)) {
+    return { status: 'skipped', messageId, skipReason: reason };
+  }
   if (deliveryStatus !== 'failed') {
     return { status: 'succeeded', messageId };
   }

@@ -40,14 +40,12 @@ function saveStepOutcome(context, run, outcome) {
   return saveRunSteps(context, run, run.steps.with(index, { ...run.steps[index], ...outcome }));
 }
 
-async function executeNextStep(context, run) {
+async function executeNextStep(context, run, record) {
   const workflow = await getRecord(context, Workflow, run.workflowId);
   if (!workflow.enabled) {
     return updateRun(context, run, { status: 'stopped', stopReason: 'workflow_disabled' });
   }
 
-  const entity = findEntityByParentType(run.parentType);
-  const record = await findRecord(context, entity.model, { id: run.parentId }, { lock: true });
   if (!record) {
     return updateRun(context, run, { status: 'stopped', stopReason: 'record_deleted' });
   }
@@ -56,6 +54,7 @@ async function executeNextStep(context, run) {
     return saveStepOutcome(context, run, { status: 'skipped', skipReason: 'undone' });
   }
 
+  const entity = findEntityByParentType(run.parentType);
   const stepIndex = getNextStepIndex(run);
   const { action } = run.steps[stepIndex];
   await assertActionValid(context, entity, action, `actions.${stepIndex}`);
@@ -87,16 +86,21 @@ function describeFailure(error) {
   return { code: 'INTERNAL_ERROR', message: 'Unexpected server error' };
 }
 
-/** Skips `callback` when another worker has advanced the run since it was read. */
+/**
+ * Locks the run's record before the run, as a delivery status and a confirmed consent do. Skips
+ * `callback` when another worker has advanced the run since it was read.
+ */
 function runWithRunLock(systemContext, run, callback) {
   const { id, version, originEventId, isAutomatedMail, formMailState } = run;
   const workflowContext = buildSystemContext(systemContext, 'workflow', run.workflowId);
+  const { model } = findEntityByParentType(run.parentType);
 
   return runInTransaction(
     { ...workflowContext, originEventId, isAutomatedMail, formMailState },
     async (context) => {
+      const record = await findRecordByKey(context, model, { id: run.parentId }, { lock: true });
       if (await findRecord(context, WorkflowRun, { id, version }, { lock: true })) {
-        await callback(context);
+        await callback(context, record);
       }
     },
   );
@@ -105,7 +109,9 @@ function runWithRunLock(systemContext, run, callback) {
 /** Commits one action together with its outcome, so that no crash can repeat or lose it. */
 export async function advanceRun(systemContext, run) {
   try {
-    await runWithRunLock(systemContext, run, (context) => executeNextStep(context, run));
+    await runWithRunLock(systemContext, run, (context, record) =>
+      executeNextStep(context, run, record),
+    );
   } catch (error) {
     const outcome = { status: 'failed', error: describeFailure(error) };
     await runWithRunLock(systemContext, run, async (context) => {

@@ -1,3 +1,4 @@
+import { AudienceBatch } from '../../../models/AudienceBatch.js';
 import { BatchTask } from '../../../models/BatchTask.js';
 import { BulkJob } from '../../../models/BulkJob.js';
 import { Campaign } from '../../../models/Campaign.js';
@@ -46,6 +47,7 @@ const AUTHORED_TABLES = [
   { model: Company, label: 'Company', textFields: ['name', 'address', 'tags', 'customFields'] },
   { model: CompanyAlias, label: 'Company', textFields: ['name'] },
   { model: Campaign, label: 'Campaign', textFields: ['name', 'subject', 'body', 'segment'] },
+  { model: AudienceBatch, label: 'Campaign', textFields: ['emails'] },
   { model: Template, label: 'Template', textFields: ['name', 'subject', 'body'] },
   {
     model: LandingPage,

@@ -7,7 +7,7 @@ import { publishEvent } from '../../core/events/domainEvents.js';
 import { findRecords } from '../../core/records/recordStore.js';
 import { buildDelivery, listDeliveries, saveDeliveries } from '../messages/messageDeliveries.js';
 import { isOwnMessageId } from '../messages/messageIds.js';
-import { findMessage } from '../messages/messageStore.js';
+import { lockMessage } from '../messages/messageStore.js';
 import { suppressEmail } from '../suppressions/suppressions.js';
 import { isHardBounce } from './deliveryFailures.js';
 import { restoreMessageIds } from './relayMessageIds.js';
@@ -38,8 +38,8 @@ async function findMessageByAddress(context, { email, subject, sentAfter }) {
     at: { [Op.gte]: sentAfter },
   };
   const messages = [
-    ...(await findRecords(context, TicketMessage, where, { lock: true })),
-    ...(await findRecords(context, Activity, where, { lock: true })),
+    ...(await findRecords(context, TicketMessage, where)),
+    ...(await findRecords(context, Activity, where)),
   ];
   return maxBy(
     messages.filter(
@@ -51,11 +51,13 @@ async function findMessageByAddress(context, { email, subject, sentAfter }) {
 }
 
 /** @param {ReportedMail} reportedMail */
-function findReportedMessage(context, reportedMail) {
+async function lockReportedMessage(context, reportedMail) {
   const { messageIds } = reportedMail;
-  return messageIds.length > 0
-    ? findMessage(context, { mailMessageId: messageIds, direction: 'out' }, { lock: true })
-    : findMessageByAddress(context, reportedMail);
+  if (messageIds.length > 0) {
+    return lockMessage(context, { mailMessageId: messageIds, direction: 'out' });
+  }
+  const message = await findMessageByAddress(context, reportedMail);
+  return message && lockMessage(context, { id: message.id });
 }
 
 /** A report can name a forwarding target or no address, which is unambiguous for one recipient. */
@@ -65,7 +67,7 @@ function findRecipientAddress(message, email) {
 }
 
 async function applyBounce(context, reportedMail, failure) {
-  const message = await findReportedMessage(context, reportedMail);
+  const message = await lockReportedMessage(context, reportedMail);
   if (!message) {
     await publishEvent(context, 'bounce_received', { ...reportedMail, failure });
     return;
@@ -82,7 +84,7 @@ async function applyBounce(context, reportedMail, failure) {
 }
 
 async function applyComplaint(context, reportedMail) {
-  const message = await findReportedMessage(context, reportedMail);
+  const message = await lockReportedMessage(context, reportedMail);
   if (!message) {
     await publishEvent(context, 'complaint_received', reportedMail);
     return;

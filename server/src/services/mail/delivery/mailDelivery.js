@@ -8,22 +8,26 @@ import { readContentSlices } from '../../core/files/fileContents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { buildDelivery, saveDeliveries } from '../messages/messageDeliveries.js';
-import { findMessage } from '../messages/messageStore.js';
+import { lockMessage } from '../messages/messageStore.js';
 import { getEnvelope } from '../outgoing/outgoingMail.js';
 import { resolveSender } from '../outgoing/senders.js';
-import { isPersonSuppressed, suppressEmail } from '../suppressions/suppressions.js';
+import { suppressEmail } from '../suppressions/suppressions.js';
 import { isHardBounce } from './deliveryFailures.js';
+import { findCancellationReason, isConditionalMail } from './preconditions.js';
 import { sendToRelay } from './relay.js';
 import { getNextAttemptTime, hasRetryPeriodEnded } from './retrySchedule.js';
 
 // Mail without a workspace holds a code, which has expired by this time.
 const CODE_RETRY_PERIOD_MS = 30 * millisecondsInMinute;
 
-const SUPPRESSION_FAILURE = { reason: 'suppressed', isPermanent: true, response: null };
-
 /** Returns the id of the ticket message or activity that `mail` delivers; null for account mail. */
 function getMessageId(mail) {
   return mail.ticketMessageId ?? mail.activityId;
+}
+
+function lockMailMessage(context, mail) {
+  const id = getMessageId(mail);
+  return id && lockMessage(context, { id });
 }
 
 function findMailContext({ workspaceId }) {
@@ -51,23 +55,9 @@ function openAttachment(context, attachment) {
   };
 }
 
-/** Mail with an unsubscribe link has one recipient, who can opt out while it is queued. */
-async function isRecipientSuppressed(context, message) {
-  if (!message.headers?.['List-Unsubscribe']) {
-    return false;
-  }
-  const [email] = getEnvelope(message).to;
-  return isPersonSuppressed(context, { email, otherEmails: [] });
-}
-
 /** The headers name every recipient, and the envelope only those who still lack the message. */
 async function sendToPendingRecipients(context, mail, mailTransport) {
   const envelope = getEnvelope(mail.message);
-  if (await isRecipientSuppressed(context, mail.message)) {
-    const results = envelope.to.map((address) => ({ address, failure: SUPPRESSION_FAILURE }));
-    return { results, relayMessageId: null };
-  }
-
   const sender = await resolveSender(context, mail.message.from);
   const attachments = await listMailAttachments(context, mail);
 
@@ -109,7 +99,7 @@ function buildMailChanges(mail, deliveries, now) {
 }
 
 /** Returns the time of the next attempt, or null. */
-async function saveAttempt(context, mail, { results, relayMessageId }) {
+async function saveAttempt(context, mail, message, { results, relayMessageId }) {
   const { editedAt, transaction } = context;
   const deliveries = results.map(({ address, failure }) =>
     buildDelivery(address, getRecipientStatus(mail, failure, editedAt), failure),
@@ -120,8 +110,6 @@ async function saveAttempt(context, mail, { results, relayMessageId }) {
     { where: { id: mail.id }, transaction },
   );
 
-  const id = getMessageId(mail);
-  const message = id && (await findMessage(context, { id }, { lock: true }));
   if (message) {
     await saveDeliveries(context, message, deliveries);
     for (const { address } of deliveries.filter(isHardBounce)) {
@@ -129,6 +117,23 @@ async function saveAttempt(context, mail, { results, relayMessageId }) {
     }
   }
   return changes.nextAttemptAt;
+}
+
+/** Returns whether it cancelled the mail. */
+async function cancelDisallowedMail(context, mail) {
+  const message = await lockMailMessage(context, mail);
+  const isMessageDeleted = getMessageId(mail) && !message;
+  const reason = isMessageDeleted
+    ? 'cancelled'
+    : await findCancellationReason(context, mail, message);
+  if (!reason) {
+    return false;
+  }
+
+  const failure = { reason, isPermanent: true, response: null };
+  const results = getEnvelope(mail.message).to.map((address) => ({ address, failure }));
+  await saveAttempt(context, mail, message, { results, relayMessageId: null });
+  return true;
 }
 
 /**
@@ -142,6 +147,15 @@ export async function deliverMail(mailId, mailTransport) {
     return null;
   }
 
+  const isCancelled =
+    isConditionalMail(mail) &&
+    (await runInTransaction(mailContext, (context) => cancelDisallowedMail(context, mail)));
+  if (isCancelled) {
+    return null;
+  }
+
   const attempt = await sendToPendingRecipients(mailContext, mail, mailTransport);
-  return runInTransaction(mailContext, (context) => saveAttempt(context, mail, attempt));
+  return runInTransaction(mailContext, async (context) =>
+    saveAttempt(context, mail, await lockMailMessage(context, mail), attempt),
+  );
 }

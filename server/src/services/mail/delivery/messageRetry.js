@@ -3,10 +3,15 @@ import { NotFoundError } from '../../../errors.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { deleteRecords, findRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { buildDelivery, listDeliveries, replaceDeliveries } from '../messages/messageDeliveries.js';
+import {
+  buildDelivery,
+  isDeliveryFailure,
+  listDeliveries,
+  replaceDeliveries,
+} from '../messages/messageDeliveries.js';
 import {
   buildMessageKey,
-  findMessage,
+  lockMessage,
   lockMessageParent,
   serializeMessage,
   updateMessage,
@@ -49,13 +54,13 @@ async function requeueMessage(context, parent, message) {
 /** A message without a failed recipient stays unchanged, so a repeated request sends nothing. */
 export function retryMessage(requestContext, id) {
   return runInTransaction(requestContext, async (context) => {
-    const message = await findMessage(context, { id, direction: 'out' }, { lock: true });
+    const message = await lockMessage(context, { id, direction: 'out' });
     if (!message) {
       throw new NotFoundError(`Outgoing message "${id}" does not exist`);
     }
     const parent = await lockMessageParent(context, message);
 
-    const hasFailure = listDeliveries(message).some(({ status }) => status === 'failed');
+    const hasFailure = listDeliveries(message).some(isDeliveryFailure);
     return serializeMessage(
       context,
       hasFailure ? await requeueMessage(context, parent, message) : message,

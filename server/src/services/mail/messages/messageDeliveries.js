@@ -13,12 +13,26 @@ import { lockMessageParent, updateMessage } from './messageStore.js';
  * @property {string | null} response
  */
 
-// Members read this as `deliveryError` when no mail server answered.
+// Members read these as `deliveryError` when no mail server answered.
+const TEXT_BY_REASON = {
+  address_changed: 'The address was changed before the email left',
+  cancelled: 'The email no longer applied when it was due to leave',
+  suppressed: 'This address no longer gets marketing email',
+};
 const NO_RESPONSE_TEXT = 'The email could not be handed to the mail server';
 
 /** @returns {Delivery} */
 export function buildDelivery(address, status, { reason = null, response = null } = {}) {
   return { address, status, reason, response };
+}
+
+/** A cancelled automatic email is no failure: nobody is notified, and it cannot be retried. */
+export function isDeliveryFailure({ status, reason }) {
+  return status === 'failed' && reason !== 'cancelled';
+}
+
+export function isMessageCancelled({ recipientDeliveries }) {
+  return recipientDeliveries?.[0].reason === 'cancelled';
 }
 
 /** `recipientDeliveries` is null until the first attempt. */
@@ -48,11 +62,12 @@ async function notifyAuthor(context, message) {
 
 /** Stores `deliveries`. The message takes the status of its main recipient. */
 export async function replaceDeliveries(context, message, deliveries) {
-  const [{ status, response }] = deliveries;
+  const [{ status, reason, response }] = deliveries;
   const savedMessage = await updateMessage(context, message, {
     recipientDeliveries: deliveries,
     deliveryStatus: status,
-    deliveryError: status === 'failed' ? (response ?? NO_RESPONSE_TEXT) : null,
+    deliveryError:
+      status === 'failed' ? (response ?? TEXT_BY_REASON[reason] ?? NO_RESPONSE_TEXT) : null,
   });
 
   if (status !== message.deliveryStatus) {
@@ -62,7 +77,7 @@ export async function replaceDeliveries(context, message, deliveries) {
 }
 
 function countFailures(deliveries) {
-  return deliveries.filter(({ status }) => status === 'failed').length;
+  return deliveries.filter(isDeliveryFailure).length;
 }
 
 /**

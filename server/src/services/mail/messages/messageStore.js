@@ -6,11 +6,13 @@ import { insertActivity, lockEditableParent } from '../../core/timeline/activiti
 import { findEntity } from '../../core/records/entityRegistry.js';
 import {
   findRecord,
+  findRecordByKey,
   findRecords,
   generateRecordId,
   insertRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
+import { findVisibleParent } from '../../core/access/successors.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
 import { attachUploads } from '../../core/files/attachments.js';
 
@@ -34,6 +36,10 @@ export function buildMessageKey(message) {
   return message.ticketId ? { ticketMessageId: message.id } : { activityId: message.id };
 }
 
+function getMessageModel(message) {
+  return message.ticketId ? TicketMessage : Activity;
+}
+
 export async function findMessage(context, where, options) {
   return (
     (await findRecord(context, TicketMessage, where, options)) ??
@@ -54,11 +60,24 @@ export function listRecentEmails(context, { type, record }) {
     : findRecords(context, Activity, { parentType: type, parentId: record.id, direction }, options);
 }
 
+function getParentReference(message) {
+  return message.ticketId ? { parentType: 'ticket', parentId: message.ticketId } : message;
+}
+
 export function lockMessageParent(context, message) {
-  const reference = message.ticketId
-    ? { parentType: 'ticket', parentId: message.ticketId }
-    : message;
-  return lockEditableParent(context, reference);
+  return lockEditableParent(context, getParentReference(message));
+}
+
+/** Locks the message's parent first, as a reassignment, a merge and a deletion do. */
+export async function lockMessage(context, where) {
+  const message = await findMessage(context, where);
+  if (!message) {
+    return null;
+  }
+
+  const options = { lock: true };
+  await findVisibleParent(context, getParentReference(message), options);
+  return findRecordByKey(context, getMessageModel(message), { id: message.id }, options);
 }
 
 /** One transaction can add a mail and its automatic answers, so times are made distinct. */
@@ -105,7 +124,7 @@ export function serializeMessage(context, message) {
 }
 
 export async function updateMessage(context, message, values) {
-  const model = message.ticketId ? TicketMessage : Activity;
+  const model = getMessageModel(message);
   const [savedMessage] = await updateRecords(context, model, { id: message.id }, values);
   return savedMessage;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { ValidationError } from '../../../errors.js';
+import { markImagesMailed } from '../../core/brand/images.js';
 import { buildMailboxAddress, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
 import { buildSalesSender, buildSupportSender } from '../outgoing/senders.js';
@@ -53,7 +54,7 @@ function assertAttachmentSizeAllowed(attachments) {
  * @param {object} draft `body` is what members read on the record; `subject`, `text` and `html`
  *   are what `recipient` gets. `templateKind` marks an automatic email. `mailDetails` are further
  *   fields of the message's `mail`. `sender` and `references` replace those of the acting member
- *   and of the subject's thread.
+ *   and of the subject's thread. `precondition` is as for queueMail.
  */
 export async function queueMessage(context, parent, draft) {
   const { id = randomUUID(), recipient, subject, cc = [], templateKind } = draft;
@@ -78,6 +79,7 @@ export async function queueMessage(context, parent, draft) {
     deliveryStatus: 'queued',
   });
   assertAttachmentSizeAllowed(message.attachments);
+  await markImagesMailed(context, draft.html ?? '');
 
   const mailOptions = {
     from: draft.sender ?? buildSender(context, parent),
@@ -91,7 +93,10 @@ export async function queueMessage(context, parent, draft) {
     html: draft.html,
     icalEvent: draft.icalEvent,
   };
-  const { status, lastError } = await queueMail(context, mailOptions, buildMessageKey(message));
+  const { status, lastError } = await queueMail(context, mailOptions, {
+    ...buildMessageKey(message),
+    precondition: draft.precondition,
+  });
   if (status !== 'failed') {
     return message;
   }

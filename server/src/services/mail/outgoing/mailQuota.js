@@ -120,7 +120,7 @@ async function lockQuota(context, kind) {
 
   await queryRows(
     context,
-    "SELECT pg_advisory_xact_lock(hashtext($creatorId), hashtext('mail-quota'))",
+    "SELECT pg_advisory_xact_lock(hashtext($creatorId), hashtext('mail-quota-' || $kind))",
     usageKey,
   );
   return { ...(await getQuota(context, sender, usageKey)), usageKey };

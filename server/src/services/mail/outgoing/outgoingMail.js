@@ -46,8 +46,9 @@ function isWrittenByMember({ actor }, message) {
  * Returns the stored mail, whose `status` is "failed" for automatic mail past the quota.
  * @param {import('nodemailer').SendMailOptions} message Must be serializable as JSON. Its `from`
  *   is a Sender of senders.js.
- * @param {{ ticketMessageId?: string, activityId?: string, isUrgent?: boolean }} [values] An id
- *   names the record whose attachments are sent, and which receives the delivery status.
+ * @param {{ ticketMessageId?: string, activityId?: string, isUrgent?: boolean,
+ *   precondition?: object }} [values] An id names the record whose attachments are sent, and which
+ *   receives the delivery status. `precondition` has a MailPrecondition's `name`, and its values.
  */
 export async function queueMail(context, message, values = {}) {
   const { workspaceId, transaction } = context;

@@ -1,4 +1,6 @@
 import { ConflictError } from '../../../errors.js';
+import { Contact } from '../../../models/Contact.js';
+import { Lead } from '../../../models/Lead.js';
 import { Suppression } from '../../../models/Suppression.js';
 import {
   deleteRecords,
@@ -6,6 +8,7 @@ import {
   insertRecord,
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
+import { buildPersonIdSql } from '../../core/records/rowStatements.js';
 import { queryRows } from '../../core/records/transactions.js';
 import {
   ADDRESS_HASH_PARAMETERS,
@@ -33,7 +36,7 @@ export function buildSuppressedSql(emailSql, otherEmailsSql) {
     EXISTS (
       SELECT 1 FROM suppressions
       WHERE workspace_id = $workspaceId AND lower(suppressions.email) = lower(${emailSql})
-    ) OR EXISTS (
+    ) OR (cardinality(${otherEmailsSql}) > 0) IS TRUE AND EXISTS (
       SELECT 1 FROM unnest(${otherEmailsSql}) AS other_email
       WHERE (
         SELECT reason FROM suppressions
@@ -44,10 +47,24 @@ export function buildSuppressedSql(emailSql, otherEmailsSql) {
   )`;
 }
 
-export async function isPersonSuppressed(context, { email, otherEmails }) {
+/** SQL for the array of all addresses of a lead or a contact. */
+export function buildPersonEmailsSql(model, idSql) {
+  return `(SELECT other_emails || email FROM ${model.tableName}
+    WHERE workspace_id = $workspaceId AND id = ${idSql})`;
+}
+
+/** A lead and a contact that have `email` are the same person, so their opt-outs count too. */
+export async function isPersonSuppressed(context, { email, otherEmails = [] }) {
+  const otherEmailsSql = [
+    '$otherEmails::text[]',
+    ...[Lead, Contact].map((model) =>
+      buildPersonEmailsSql(model, buildPersonIdSql(model, '$email')),
+    ),
+  ].join(' || ');
   const [{ isSuppressed }] = await queryRows(
     context,
-    `SELECT ${buildSuppressedSql('$email', '$otherEmails::text[]')} AS "isSuppressed"`,
+    `WITH person AS MATERIALIZED (SELECT ${otherEmailsSql} AS all_emails)
+     SELECT ${buildSuppressedSql('$email', 'all_emails')} AS "isSuppressed" FROM person`,
     { email, otherEmails, ...ADDRESS_HASH_PARAMETERS },
   );
   return isSuppressed;

@@ -28,7 +28,14 @@ function mergeAttribute([name, value], slotValues, rewriteLink) {
   return [name, name === 'src' ? mergeUrl(value, slotValues) : fillSlots(`${value}`, slotValues)];
 }
 
+function isConstantToken({ attrs, content, children }) {
+  return !attrs && !content.includes(SLOT_PREFIX) && (children ?? []).every(isConstantToken);
+}
+
 function mergeToken(token, slotValues, rewriteLink) {
+  if (isConstantToken(token)) {
+    return token;
+  }
   return Object.assign(new token.constructor(token.type, token.tag, token.nesting), token, {
     content: fillSlots(token.content, slotValues),
     attrs: token.attrs?.map((attribute) => mergeAttribute(attribute, slotValues, rewriteLink)),

@@ -11,9 +11,10 @@ import { getRecipient } from '../messages/recipients.js';
  * Emails `template` as the system to the person of a lead, contact, opportunity or ticket. The
  * email appears on the record with its delivery status. Suppression applies only to leads.
  * @param {import('../../core/timeline/activities.js').Parent} parent
+ * @param {object} precondition As for queueMail.
  * @returns {Promise<{ message: object } | { skipReason: 'automated_mail' | 'no_email' | 'suppressed' | 'form_mail_limit' }>}
  */
-export async function sendTemplateEmail(callerContext, parent, template) {
+export async function sendTemplateEmail(callerContext, parent, template, precondition) {
   const context =
     callerContext.actor.type === 'system'
       ? callerContext
@@ -38,6 +39,7 @@ export async function sendTemplateEmail(callerContext, parent, template) {
   const message = await queueMessage(context, parent, {
     ...renderTemplate(context.workspace, template, mergeValues, { unsubscribeUrl }),
     recipient,
+    precondition,
     templateKind: template.kind,
     headers: unsubscribeUrl && buildUnsubscribeHeaders(unsubscribeUrl),
   });

@@ -1,51 +1,59 @@
 import { extendTimeouts } from '../../../config/database.js';
-import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
-import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
-import { queryRows } from '../../core/records/transactions.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { compileSegment, listSegmentEntityNames } from './segments.js';
 
-// A contact without a known name has one of its addresses as its name.
-const IDENTITY_COLUMNS_BY_ENTITY = {
-  leads:
-    'id AS lead_id, NULL::uuid AS contact_id, first_name, last_name, NULL::text AS contact_name',
-  contacts: `NULL::uuid AS lead_id, id AS contact_id, '' AS first_name, '' AS last_name,
-    CASE WHEN array_position(other_emails || other_phones || email || phone, name) IS NULL
-      THEN name END AS contact_name`,
-};
+function buildPeopleSql(entityName, buildSourceSql) {
+  return `SELECT email, ${entityName === 'leads'} AS matches_lead,
+      ${entityName === 'contacts'} AS matches_contact,
+      ${buildSuppressedSql('people.email', 'people.other_emails')} AS is_suppressed,
+      coalesce(consent ->> 'status' <> 'granted', false) AS lacks_consent
+    ${buildSourceSql(entityName)}`;
+}
 
-/** Returns a query with a row for each lead and each contact of the segment. */
-async function buildPeopleQuery(context, segment) {
+/** An address has at most one lead and one contact. Either one's opt-out counts, and its consent. */
+function buildJoinedPeopleSql(buildSourceSql) {
+  return `SELECT coalesce(contacts.email, leads.email) AS email,
+      leads.matches_lead IS TRUE AS matches_lead, contacts.matches_contact IS TRUE AS matches_contact,
+      (leads.is_suppressed OR contacts.is_suppressed) IS TRUE AS is_suppressed,
+      (leads.lacks_consent AND contacts.lacks_consent) IS NOT FALSE AS lacks_consent
+    FROM (${buildPeopleSql('leads', buildSourceSql)}) AS leads
+    FULL JOIN (${buildPeopleSql('contacts', buildSourceSql)}) AS contacts
+      ON lower(contacts.email) = lower(leads.email)`;
+}
+
+/** Returns a query with a row for each address of the segment, and each person without one. */
+async function buildAudienceQuery(context, segment) {
   const { buildSourceSql, parameters } = await compileSegment(context, segment);
-  const selects = listSegmentEntityNames(segment).map(
-    (entityName) => `
-      SELECT ${IDENTITY_COLUMNS_BY_ENTITY[entityName]}, email, company,
-        ${buildSuppressedSql('people.email', 'people.other_emails')} AS is_suppressed,
-        coalesce(consent ->> 'status' <> 'granted', false) AS lacks_consent
-      ${buildSourceSql(entityName)}`,
-  );
+  const entityNames = listSegmentEntityNames(segment);
   return {
-    peopleSql: selects.join(' UNION ALL '),
+    audienceSql:
+      entityNames.length === 1
+        ? buildPeopleSql(entityNames[0], buildSourceSql)
+        : buildJoinedPeopleSql(buildSourceSql),
     parameters: { ...parameters, ...ADDRESS_HASH_PARAMETERS },
   };
 }
 
+function buildCountSql(conditionSql) {
+  return `coalesce(sum(row_count) FILTER (WHERE ${conditionSql}), 0)::integer`;
+}
+
 export async function countAudience(context, segment) {
-  const { peopleSql, parameters } = await buildPeopleQuery(context, segment);
+  const { audienceSql, parameters } = await buildAudienceQuery(context, segment);
   const [counts] = await queryRows(
     context,
     `SELECT
-       (count(address) FILTER (WHERE NOT is_suppressed AND NOT lacks_consent))::integer AS "recipientCount",
-       (count(address) FILTER (WHERE is_suppressed))::integer AS "suppressedCount",
-       (count(address) FILTER (WHERE NOT is_suppressed AND lacks_consent))::integer AS "missingConsentCount",
-       coalesce(sum(record_count) FILTER (WHERE address IS NULL), 0)::integer AS "missingEmailCount"
+       ${buildCountSql('has_email AND NOT is_suppressed AND NOT lacks_consent')} AS "recipientCount",
+       ${buildCountSql('has_email AND is_suppressed')} AS "suppressedCount",
+       ${buildCountSql('has_email AND NOT is_suppressed AND lacks_consent')} AS "missingConsentCount",
+       ${buildCountSql('NOT has_email')} AS "missingEmailCount"
      FROM (
-       SELECT lower(email) AS address, count(*) AS record_count,
-         bool_or(is_suppressed) AS is_suppressed, bool_and(lacks_consent) AS lacks_consent
-       FROM (${peopleSql}) AS matches GROUP BY lower(email)
-     ) AS addresses`,
+       SELECT email IS NOT NULL AS has_email, is_suppressed, lacks_consent, count(*) AS row_count
+       FROM (${audienceSql}) AS audience GROUP BY 1, 2, 3
+     ) AS groups`,
     parameters,
   );
 
@@ -58,34 +66,32 @@ export async function describeAudience(context, segment) {
   return { ...counts, sendingLimit: await getCampaignSendingLimit(context) };
 }
 
-/** Fixes the audience, one row an address. Returns `{ recipientCount, skippedCount }`. */
-export async function insertRecipients(context, campaign) {
+/**
+ * Fixes the audience with one statement, as one row for each batch of addresses. Skipped addresses
+ * are last. Returns `{ recipientCount, skippedCount }`.
+ */
+export async function insertAudienceBatches(context, campaign) {
   await extendTimeouts(context);
-  const { peopleSql, parameters } = await buildPeopleQuery(context, campaign.segment);
-  // An address has at most one lead and one contact, so each aggregate picks the one known value.
+  const { audienceSql, parameters } = await buildAudienceQuery(context, campaign.segment);
   const [counts] = await queryRows(
     context,
-    `WITH inserted AS (
-       INSERT INTO campaign_recipients (workspace_id, campaign_id, lead_id, contact_id, email,
-         first_name, last_name, contact_name, company, status)
-       SELECT $workspaceId::uuid, $campaignId::uuid, max(lead_id::text)::uuid,
-         max(contact_id::text)::uuid, max(email), max(first_name), max(last_name), max(contact_name),
-         coalesce(max(company) FILTER (WHERE contact_id IS NOT NULL), max(company)),
-         CASE WHEN bool_or(is_suppressed) OR bool_and(lacks_consent) THEN 'skipped' ELSE $status END
-       FROM (${peopleSql}) AS matches WHERE email IS NOT NULL GROUP BY lower(email)
-       RETURNING status
+    `WITH addresses AS (
+       SELECT *, row_number() OVER (ORDER BY is_skipped, email COLLATE "C") - 1 AS index
+       FROM (
+         SELECT email, matches_lead, matches_contact, is_suppressed OR lacks_consent AS is_skipped
+         FROM (${audienceSql}) AS audience WHERE email IS NOT NULL
+       ) AS matches
+     ), inserted AS (
+       INSERT INTO audience_batches
+         (workspace_id, campaign_id, start_index, emails, lead_matches, contact_matches)
+       SELECT $workspaceId::uuid, $campaignId::uuid, min(index), array_agg(email ORDER BY index),
+         array_agg(matches_lead ORDER BY index), array_agg(matches_contact ORDER BY index)
+       FROM addresses GROUP BY index / $batchSize
      )
      SELECT count(*)::integer AS "recipientCount",
-       (count(*) FILTER (WHERE status = 'skipped'))::integer AS "skippedCount"
-     FROM inserted`,
-    {
-      ...parameters,
-      campaignId: campaign.id,
-      status: campaign.spreadsOverDays ? 'waiting' : 'queued',
-    },
+       (count(*) FILTER (WHERE is_skipped))::integer AS "skippedCount"
+     FROM addresses`,
+    { ...parameters, campaignId: campaign.id, batchSize: BULK_BATCH_SIZE },
   );
-
-  const refreshStatistics = createStatisticsRefresher(context, [CampaignRecipient]);
-  await refreshStatistics(counts.recipientCount);
   return counts;
 }

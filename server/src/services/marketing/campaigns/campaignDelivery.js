@@ -8,6 +8,7 @@ import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { sendToRelay } from '../../mail/delivery/relay.js';
 import { finishCampaign, startCampaignIfDue } from './campaignLifecycle.js';
 import { compileCampaignMessage, resolveCampaignSender } from './campaignMessage.js';
+import { hasAudienceBatches } from './recipientInsertion.js';
 import { findQueuedRecipients } from './recipients.js';
 import { recordBatch } from './relayOutcomes.js';
 
@@ -30,7 +31,10 @@ function runWithRelayLock(callback) {
   });
 }
 
-/** Returns a function that sends to a batch of recipients, and returns what recordBatch takes. */
+/**
+ * Returns a function that sends to a batch of recipients, and returns what recordBatch takes. It
+ * skips the people who have opted out or were deleted since the start.
+ */
 async function createBatchSender(systemContext, campaign, transport) {
   const sender = await resolveCampaignSender(systemContext);
   const buildMessage = compileCampaignMessage(systemContext.workspace, campaign);
@@ -45,7 +49,7 @@ async function createBatchSender(systemContext, campaign, transport) {
   return async function sendBatch(recipients) {
     const [skippedRecipients, otherRecipients] = partition(
       recipients,
-      (recipient) => recipient.isSuppressed,
+      ({ isSuppressed, leadId, contactId }) => isSuppressed || !(leadId || contactId),
     );
     return { skippedRecipients, attempts: await Promise.all(otherRecipients.map(sendToRecipient)) };
   };
@@ -67,14 +71,16 @@ async function sendBatches(systemContext, startedCampaign, transport) {
   let nextBatchTime = startTime;
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
-    const campaign = await findSendingCampaign(systemContext, id);
+    const [campaign, queuedRecipients] = await Promise.all([
+      findSendingCampaign(systemContext, id),
+      findQueuedRecipients(systemContext, id, transport.options.maxConnections),
+    ]);
     if (!campaign) {
       return null;
     }
 
     const messagesPerSecond = campaign.throttledRate ?? settings.campaignMessagesPerSecond;
-    const batchSize = Math.min(transport.options.maxConnections, messagesPerSecond);
-    const recipients = await findQueuedRecipients(systemContext, id, batchSize);
+    const recipients = queuedRecipients.slice(0, messagesPerSecond);
     if (recipients.length === 0) {
       await runInTransaction(systemContext, (context) => finishCampaign(context, id));
       return null;
@@ -109,6 +115,7 @@ export async function deliverCampaignSlice({ id, workspaceId }, transport) {
     const campaign = await runInTransaction(systemContext, (context) =>
       startCampaignIfDue(context, id),
     );
-    return campaign?.state === 'sending' ? sendBatches(systemContext, campaign, transport) : null;
+    const isReady = campaign?.state === 'sending' && !(await hasAudienceBatches(systemContext, id));
+    return isReady ? sendBatches(systemContext, campaign, transport) : null;
   });
 }

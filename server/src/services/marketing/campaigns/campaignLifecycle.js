@@ -5,8 +5,9 @@ import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildSystemContext, getActingMember } from '../../core/access/actors.js';
+import { markImagesMailed } from '../../core/brand/images.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
-import { consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
+import { consumeAvailableCampaignQuota, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
 import {
   deleteRecords,
   findRecord,
@@ -15,16 +16,16 @@ import {
 } from '../../core/records/recordStore.js';
 import { consumeMonthlyMails, refundMonthlyMails } from '../../core/limits/campaignMailLimit.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { insertRecipients } from './audience.js';
+import { insertAudienceBatches } from './audience.js';
 import { assertCampaignState } from './campaignDrafts.js';
+import { CAMPAIGN_QUEUE_NAME, enqueueNextJob } from './campaignJobs.js';
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
+import { startRecipientInsertion } from './recipientInsertion.js';
 import { requeueFailedRecipients } from './recipients.js';
 import { assertCampaignSendable } from './sendChecks.js';
-import { releaseWaitingRecipients } from './sendingLimits.js';
+import { buildWaitingValues, releaseWaitingRecipients } from './sendingLimits.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
-
-export const CAMPAIGN_QUEUE_NAME = 'campaigns';
 
 // A time picker has no seconds, so the current minute still counts as a valid time.
 const SCHEDULE_TOLERANCE_MS = 60_000;
@@ -35,20 +36,20 @@ const FULL_SPEED = { throttledRate: null, deferredAt: null, nextAttemptAt: null 
 /** Counts the messages that go out today, and returns the campaign's values for those that wait. */
 async function applyDailyQuota(context, campaign, messageCount) {
   if (campaign.spreadsOverDays) {
-    return releaseWaitingRecipients(context, { ...campaign, waitingCount: messageCount });
+    const queuedCount = await consumeAvailableCampaignQuota(context, messageCount);
+    return buildWaitingValues(context, messageCount - queuedCount);
   }
   await consumeMailQuota(context, messageCount, 'campaign');
   return {};
 }
 
 async function startCampaign(context, campaign) {
-  const counts = await insertRecipients(context, campaign);
+  const counts = await insertAudienceBatches(context, campaign);
   const messageCount = counts.recipientCount - counts.skippedCount;
   await consumeMonthlyMails(context, messageCount);
   const waitingValues = await applyDailyQuota(context, campaign, messageCount);
 
-  enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
-  return saveRecordChanges(context, Campaign, campaign, {
+  const startedCampaign = await saveRecordChanges(context, Campaign, campaign, {
     ...counts,
     ...waitingValues,
     spreadsOverDays: campaign.spreadsOverDays,
@@ -58,6 +59,11 @@ async function startCampaign(context, campaign) {
     sentByMemberId: context.actor.member?.id ?? campaign.sentByMemberId,
     errorCode: null,
   });
+  await startRecipientInsertion(context, startedCampaign);
+  await markImagesMailed(context, campaign.body);
+
+  enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign);
+  return startedCampaign;
 }
 
 /** @param {Date} scheduledAt */
@@ -84,12 +90,6 @@ export function scheduleCampaign(context, campaign, scheduledAt) {
     sentByMemberId: context.actor.member?.id ?? null,
     errorCode: null,
   });
-}
-
-/** An earlier job can still hold the campaign's id. */
-function enqueueNextJob(context, campaign) {
-  const jobId = `${campaign.id}-version-${campaign.version}`;
-  enqueueJobAfterCommit(context, CAMPAIGN_QUEUE_NAME, campaign, { jobId });
 }
 
 /** The mail quota counted these recipients when the campaign started. */

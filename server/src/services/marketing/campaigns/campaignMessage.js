@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
 import { getBrand } from '../../core/brand/brand.js';
@@ -11,10 +12,12 @@ import {
 } from '../../mail/suppressions/unsubscribeLinks.js';
 import { compileMailBody } from '../../mail/templates/markdown.js';
 import { mergeText } from '../../mail/templates/mergeFields.js';
-import { buildMessageSource } from './messageSource.js';
+import { compileMessageSource, encodeHeader } from './messageSource.js';
 import { buildClickUrl, buildOpenUrl } from './tracking.js';
 
 const MESSAGE_ID_PATTERN = /^<?campaign-([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@/;
+
+const SAMPLE_PERSON = { firstName: '', lastName: '', email: '', company: null };
 
 /** Returns undefined for the Message-ID of any other mail. */
 export function parseRecipientId(messageId) {
@@ -72,6 +75,8 @@ export function buildAddressOptions(workspace, email) {
 /** Returns a function that builds the tracked Nodemailer message for one recipient. */
 export function compileCampaignMessage(workspace, campaign) {
   const renderContent = compileCampaignContent(workspace, campaign);
+  const buildMessageSource = compileMessageSource(renderContent(SAMPLE_PERSON));
+  const encodeFromHeader = memoize((from) => encodeHeader('From', from));
 
   return function buildMessage(recipient, { from, replyTo }) {
     const unsubscribeUrl = buildUnsubscribeUrl(workspace.id, recipient.email, recipient.id);
@@ -82,16 +87,21 @@ export function compileCampaignMessage(workspace, campaign) {
       rewriteLink: (targetUrl) => buildClickUrl(workspace.id, recipient.id, targetUrl),
     });
 
+    // The id is stable, so that mailboxes can drop a message that is sent again after a crash.
+    const messageId = `<campaign-${recipient.id}@${settings.mailDomain}>`;
     const headers = {
-      From: from,
       ...(replyTo && { 'Reply-To': replyTo }),
       To: to,
       Subject: content.subject,
-      // The id is stable, so that mailboxes can drop a message that is sent again after a crash.
-      'Message-ID': `<campaign-${recipient.id}@${settings.mailDomain}>`,
-      Precedence: 'bulk',
       ...buildUnsubscribeHeaders(unsubscribeUrl),
     };
-    return { envelope, raw: buildMessageSource(headers, content) };
+    const headerLines = [
+      encodeFromHeader(from),
+      ...Object.entries(headers).map(([name, value]) => encodeHeader(name, value)),
+      `Message-ID: ${messageId}`,
+      'Precedence: bulk',
+    ];
+    // Without `messageId`, Nodemailer generates a random one that it never sends.
+    return { envelope, messageId, raw: buildMessageSource(headerLines, content) };
   };
 }

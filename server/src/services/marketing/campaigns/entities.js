@@ -1,3 +1,4 @@
+import { AudienceBatch } from '../../../models/AudienceBatch.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignPause } from '../../../models/CampaignPause.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
@@ -41,6 +42,10 @@ export const campaignEntity = {
     },
   },
   internalTables: [
+    {
+      model: AudienceBatch,
+      references: [{ field: 'campaignId', entity: 'campaigns', onDelete: 'cascade' }],
+    },
     {
       model: CampaignRecipient,
       references: [

@@ -3,12 +3,15 @@ import { Op } from 'sequelize';
 import { extendTimeouts } from '../../../config/database.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
+import { Contact } from '../../../models/Contact.js';
+import { Lead } from '../../../models/Lead.js';
 import { listSchemaProperties } from '../../core/records/contractSchemas.js';
 import { decodeCursor, encodeCursor, findPage } from '../../core/records/pagination.js';
 import { getRecord } from '../../core/records/recordStore.js';
+import { buildPersonIdSql } from '../../core/records/rowStatements.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
-import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
+import { buildPersonEmailsSql, buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
 import { incrementCampaignCounts } from './campaignStats.js';
 import { addContactNames } from './recipientNames.js';
 
@@ -29,9 +32,14 @@ const CONDITION_BY_STAT = {
   failed: { status: 'failed' },
 };
 
-const OTHER_EMAILS_SQL = `
-  (SELECT other_emails FROM leads WHERE workspace_id = $workspaceId AND id = recipients.lead_id) ||
-  (SELECT other_emails FROM contacts WHERE workspace_id = $workspaceId AND id = recipients.contact_id)`;
+// The segment can have matched only the lead or only the contact that has the address.
+const PERSON_EMAILS_SQL = [
+  buildPersonEmailsSql(Lead, `coalesce(queued.lead_id, ${buildPersonIdSql(Lead, 'queued.email')})`),
+  buildPersonEmailsSql(
+    Contact,
+    `coalesce(queued.contact_id, ${buildPersonIdSql(Contact, 'queued.email')})`,
+  ),
+].join(' || ');
 
 /** Returns `{ where, sort }`. Throws NotFoundError unless the workspace has the campaign. */
 export async function buildRecipientQuery(context, campaignId, stat) {
@@ -64,9 +72,9 @@ export async function findQueuedRecipients(context, campaignId, limit) {
     `SELECT id, lead_id AS "leadId", email, first_name AS "firstName", last_name AS "lastName",
        contact_id AS "contactId", contact_name AS "contactName",
        company, deferred_at AS "deferredAt", next_attempt_at AS "nextAttemptAt",
-       ${buildSuppressedSql('recipients.email', OTHER_EMAILS_SQL)} AS "isSuppressed"
+       ${buildSuppressedSql('recipients.email', 'recipients.all_emails')} AS "isSuppressed"
      FROM (
-       SELECT * FROM campaign_recipients
+       SELECT *, ${PERSON_EMAILS_SQL} AS all_emails FROM campaign_recipients AS queued
        WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'queued'
        ORDER BY next_attempt_at NULLS FIRST, email
        LIMIT $limit

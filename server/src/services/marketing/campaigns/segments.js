@@ -11,71 +11,79 @@ import { escapeBindMarkers } from '../../core/records/transactions.js';
 
 const DEFAULT_ENTITY_NAMES = ['leads'];
 
-/** Selects the ids of the leads and contacts that have an address of the query `emailsSql`. */
-function buildPersonIdsSql(emailsSql) {
-  return `SELECT record_id FROM person_emails
-    WHERE workspace_id = $workspaceId AND entity IN ('leads', 'contacts') AND email IN (${emailsSql})`;
-}
-
-/** Unlike NOT IN, NOT EXISTS stays a hash join when the ids exceed work_mem. */
-function buildMembershipSql(personIdsSql) {
-  return `EXISTS (SELECT 1 FROM (${personIdsSql}) AS listed (id) WHERE listed.id = people.id)`;
-}
+const WON_OPPORTUNITIES_SQL = "opportunities WHERE workspace_id = $workspaceId AND status = 'won'";
 
 // A customer is on a won opportunity, belongs to its company, or has such a contact's address.
-const IS_CUSTOMER_SQL = buildMembershipSql(`
-  WITH won AS (
-    SELECT contact_id, lead_id, company_id, participants FROM opportunities
-    WHERE workspace_id = $workspaceId AND status = 'won'
-  ), customer_contacts (id) AS (
-    SELECT contact_id FROM won
-    UNION ALL
-    SELECT (participant ->> 'contactId')::uuid FROM won, jsonb_array_elements(participants) AS participant
-    UNION ALL
-    SELECT id FROM contacts
-    WHERE workspace_id = $workspaceId AND company_id IN (SELECT company_id FROM won)
-  )
-  SELECT id FROM customer_contacts
+const CUSTOMER_CONTACT_IDS_SQL = `
+  SELECT contact_id FROM ${WON_OPPORTUNITIES_SQL}
   UNION ALL
-  SELECT lead_id FROM won
+  SELECT (jsonb_array_elements(participants) ->> 'contactId')::uuid
+  FROM ${WON_OPPORTUNITIES_SQL} AND participants <> '[]'
   UNION ALL
-  SELECT id FROM leads WHERE workspace_id = $workspaceId AND company_id IN (SELECT company_id FROM won)
-  UNION ALL
-  ${buildPersonIdsSql(`
-    SELECT lower(unnest(other_emails || email)) FROM contacts
-    WHERE workspace_id = $workspaceId AND id IN (SELECT id FROM customer_contacts)`)}`);
+  SELECT id FROM contacts
+  WHERE workspace_id = $workspaceId AND company_id IN (SELECT company_id FROM ${WON_OPPORTUNITIES_SQL})`;
 
-/** The address also matches the contact that a recipient's lead has since become. */
-function buildRecipientSql(recipientConditionSql) {
-  return buildMembershipSql(`
-    WITH recipients AS (
-      SELECT lead_id, contact_id, email FROM campaign_recipients
-      WHERE workspace_id = $workspaceId AND ${recipientConditionSql}
-    )
-    SELECT lead_id FROM recipients
+const CUSTOMER_IDS_SQL_BY_ENTITY = {
+  contacts: CUSTOMER_CONTACT_IDS_SQL,
+  leads: `
+    SELECT lead_id FROM ${WON_OPPORTUNITIES_SQL}
     UNION ALL
-    SELECT contact_id FROM recipients
+    SELECT id FROM leads
+    WHERE workspace_id = $workspaceId AND company_id IN (SELECT company_id FROM ${WON_OPPORTUNITIES_SQL})
     UNION ALL
-    ${buildPersonIdsSql('SELECT lower(email) FROM recipients')}`);
-}
-
-// Each takes the parameter of its own name.
-const PERSON_SQL_BY_FILTER = {
-  tags: 'lower_tags(tags) ?| ARRAY(SELECT lower(unnest($tags::text[])))',
-  ownerId: "coalesce(owner_id::text, 'none') = lower($ownerId)",
-  companyId: 'company_id = $companyId',
-  clickedCampaignId: buildRecipientSql(
-    'campaign_id = $clickedCampaignId AND clicked_at IS NOT NULL',
-  ),
-  unclickedCampaignId: `
-    ${buildRecipientSql("campaign_id = $unclickedCampaignId AND status = 'sent' AND bounced_at IS NULL")}
-    AND NOT ${buildRecipientSql('campaign_id = $unclickedCampaignId AND clicked_at IS NOT NULL')}`,
+    SELECT record_id FROM person_emails
+    WHERE workspace_id = $workspaceId AND entity = 'leads' AND email IN (
+      SELECT email FROM person_emails
+      WHERE workspace_id = $workspaceId AND entity = 'contacts'
+        AND record_id IN (${CUSTOMER_CONTACT_IDS_SQL})
+    )`,
 };
 
+/** Unlike NOT IN, NOT EXISTS stays a hash join when the ids exceed work_mem. */
+function buildCustomerSql(entityName) {
+  return `EXISTS (
+    SELECT 1 FROM (${CUSTOMER_IDS_SQL_BY_ENTITY[entityName]}) AS customers (id)
+    WHERE customers.id = people.id
+  )`;
+}
+
+/**
+ * The address also matches the contact that a recipient's lead has since become. PostgreSQL hashes
+ * each of the first two subqueries once, or uses its index when it exceeds work_mem.
+ */
+function buildRecipientSql(idColumnName, conditionSql) {
+  const recipientsSql = `SELECT 1 FROM campaign_recipients AS recipients
+    WHERE workspace_id = $workspaceId AND ${conditionSql}`;
+  return `(
+    EXISTS (${recipientsSql} AND recipients.${idColumnName} = people.id)
+    OR EXISTS (${recipientsSql} AND sent_at IS NOT NULL AND lower(recipients.email) = lower(people.email))
+    OR people.other_emails <> '{}' AND EXISTS (
+      ${recipientsSql} AND sent_at IS NOT NULL
+        AND lower(recipients.email) = ANY(ARRAY(SELECT lower(unnest(people.other_emails))))
+    )
+  )`;
+}
+
+/** Each filter takes the parameter of its own name. */
+function buildPersonSqlByFilter(idColumnName) {
+  return {
+    tags: 'lower_tags(tags) ?| ARRAY(SELECT lower(unnest($tags::text[])))',
+    ownerId: "coalesce(owner_id::text, 'none') = lower($ownerId)",
+    companyId: 'company_id = $companyId',
+    clickedCampaignId: buildRecipientSql(
+      idColumnName,
+      'campaign_id = $clickedCampaignId AND clicked_at IS NOT NULL',
+    ),
+    unclickedCampaignId: `
+      ${buildRecipientSql(idColumnName, "campaign_id = $unclickedCampaignId AND status = 'sent' AND bounced_at IS NULL")}
+      AND NOT ${buildRecipientSql(idColumnName, 'campaign_id = $unclickedCampaignId AND clicked_at IS NOT NULL')}`,
+  };
+}
+
 const SQL_BY_FILTER_BY_ENTITY = {
-  contacts: PERSON_SQL_BY_FILTER,
+  contacts: buildPersonSqlByFilter('contact_id'),
   leads: {
-    ...PERSON_SQL_BY_FILTER,
+    ...buildPersonSqlByFilter('lead_id'),
     statuses: 'status = ANY($statuses)',
     sources: 'source = ANY($sources)',
     sourceRef: '$sourceRef = ANY(other_source_refs || source_ref)',
@@ -166,8 +174,8 @@ export async function compileSegment(context, input) {
       ...conditions
         .flatMap((condition) => mapCondition(condition, entityName, customFields))
         .map((condition) => escapeBindMarkers(buildConditionSql(condition))),
-      isCustomer === true && IS_CUSTOMER_SQL,
-      isCustomer === false && `NOT ${IS_CUSTOMER_SQL}`,
+      isCustomer === true && buildCustomerSql(entityName),
+      isCustomer === false && `NOT ${buildCustomerSql(entityName)}`,
     ];
     return `FROM ${entityName} AS people WHERE ${compact(predicates).join(' AND ')}`;
   }

@@ -1,5 +1,6 @@
 import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, ValidationError } from '../../../errors.js';
+import { assertImagesExist } from '../../core/brand/images.js';
 import { assertMonthlyMailsAvailable } from '../../core/limits/campaignMailLimit.js';
 import { assertCampaignQuotaAvailable } from '../../mail/outgoing/mailQuota.js';
 import { parseMarkdown } from '../../mail/templates/markdownParsing.js';
@@ -24,6 +25,7 @@ export async function assertCampaignSendable(context, campaign, sendTime, expect
   await assertCampaignsNotPaused(context);
   assertContentSendable(campaign);
   assertButtonsComplete(campaign);
+  await assertImagesExist(context, campaign, 'body');
 
   await extendTimeouts(context);
   const { recipientCount } = await countAudience(context, campaign.segment);

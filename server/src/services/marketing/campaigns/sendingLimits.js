@@ -18,6 +18,10 @@ const FEEDBACK_DELAY_DAYS = 2;
 const MAX_HARD_BOUNCE_RATE = 0.02;
 const MAX_COMPLAINT_RATE = 0.001;
 
+export function buildWaitingValues({ editedAt }, waitingCount) {
+  return { waitingCount, resumesAt: waitingCount > 0 ? addDays(editedAt, 1) : null };
+}
+
 /** Queues the waiting recipients that today's quota takes. Returns `{ waitingCount, resumesAt }`. */
 export async function releaseWaitingRecipients(context, campaign) {
   await extendTimeouts(context);
@@ -36,8 +40,7 @@ export async function releaseWaitingRecipients(context, campaign) {
     { campaignId: campaign.id, releasedCount },
   );
 
-  const waitingCount = campaign.waitingCount - releasedCount;
-  return { waitingCount, resumesAt: waitingCount > 0 ? addDays(context.editedAt, 1) : null };
+  return buildWaitingValues(context, campaign.waitingCount - releasedCount);
 }
 
 async function hasCleanRecord({ id, dailyMailLimit, mailLimitRaisedAt }) {

@@ -3,7 +3,7 @@ import { NotFoundError } from '../../../errors.js';
 import { FormSubmission } from '../../../models/FormSubmission.js';
 import { Lead } from '../../../models/Lead.js';
 import { renderMailHtml } from '../../../views/render.js';
-import { getRecord, updateRecords } from '../../core/records/recordStore.js';
+import { findRecordByKey, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { signLinkToken, verifyLinkToken } from '../../core/secrets/linkTokens.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
@@ -17,6 +17,15 @@ import { grantConsent } from './formConsent.js';
 
 const TOKEN_PURPOSE = 'confirmation';
 const CLOSING = 'If this was not you, ignore this email and nothing will change.';
+
+/** @type {import('../../mail/delivery/preconditions.js').MailPrecondition} */
+export const CONFIRMATION_PRECONDITION = {
+  name: 'consent-confirmation',
+  async isSatisfied(context, { submissionId, email }) {
+    const submission = await findRecordByKey(context, FormSubmission, { id: submissionId });
+    return submission !== null && !(await isPersonSuppressed(context, { email }));
+  },
+};
 
 /** It holds nothing that the visitor typed, since anyone can type any address. */
 function buildConfirmationMail({ workspace }, email, submission) {
@@ -56,6 +65,7 @@ export async function requestConfirmation(context, lead, submission) {
   const { status } = await queueMail(
     context,
     buildConfirmationMail(context, lead.email, submission),
+    { precondition: { name: CONFIRMATION_PRECONDITION.name, submissionId: submission.id } },
   );
   if (status === 'queued') {
     const event = { type: 'consent_requested' };
@@ -80,6 +90,10 @@ export async function getSubmittedConsent({ context, submissionId }) {
 
 export function confirmConsent({ context: systemContext, submissionId }) {
   return runInTransaction(systemContext, async (context) => {
+    // A merge and a deletion lock the lead before its submissions.
+    const { leadId } = await getRecord(context, FormSubmission, submissionId);
+    await findRecordByKey(context, Lead, { id: leadId }, { lock: true });
+
     const submission = await getRecord(context, FormSubmission, submissionId, { lock: true });
     if (submission.consent.confirmedAt) {
       return;

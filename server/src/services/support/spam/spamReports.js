@@ -33,6 +33,10 @@ async function isContactUnused(context, contact) {
 
 /** Replaces the ticket with a held mail that has the id `id`, and blocks its first sender. */
 export async function markTicketAsSpam(context, { id, ticketId }) {
+  // The sender's next mail locks the contact before the ticket, so the same order prevents a deadlock.
+  const { contactId } = await getRecord(context, Ticket, ticketId);
+  await findRecord(context, Contact, { id: contactId }, { lock: true });
+
   const ticket = await getRecord(context, Ticket, ticketId, { lock: true });
   const contact = await getRecord(context, Contact, ticket.contactId, { lock: true });
   const where = { ticketId, direction: 'in' };

@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { settings } from '../../../config/settings.js';
 import { ConflictError } from '../../../errors.js';
 import { Survey } from '../../../models/Survey.js';
+import { isMessageCancelled } from '../../mail/messages/messageDeliveries.js';
 import { lockMessageParent } from '../../mail/messages/messageStore.js';
 import { queueMessage } from '../../mail/messages/outgoingMessages.js';
 import { getRecipient } from '../../mail/messages/recipients.js';
-import { findRecord, insertRecord } from '../../core/records/recordStore.js';
+import { deleteRecords, findRecord, insertRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { serializeRecord } from '../../core/access/visibleRecords.js';
@@ -21,6 +22,13 @@ const TOKEN_BYTE_COUNT = 20;
 const DEFAULT_TEMPLATE = {
   subject: 'How did we do? {{ticketSubject}}',
   body: 'Hi {{firstName|there}},\n\nWe have resolved your request “{{ticketSubject}}”. How would you rate the help you got?',
+};
+
+/** @type {import('../../mail/delivery/preconditions.js').MailPrecondition} */
+export const SURVEY_PRECONDITION = {
+  name: 'automatic-survey',
+  isSatisfied: ({ workspace }, { parent }) =>
+    workspace.sendsSurveys && parent.record.status === 'resolved',
 };
 
 export function buildSurveyUrl({ token }) {
@@ -39,7 +47,7 @@ async function assertSurveySendable(context, ticket) {
   }
 }
 
-async function createSurvey(context, ticketId) {
+async function createSurvey(context, ticketId, precondition) {
   const parent = await lockMessageParent(context, { ticketId });
   await assertSurveySendable(context, parent.record);
 
@@ -55,7 +63,12 @@ async function createSurvey(context, ticketId) {
   const content = renderTemplate(context.workspace, template, mergeValues, {
     ratingLinks: buildRatingLinks(buildSurveyUrl(survey)),
   });
-  await queueMessage(context, parent, { ...content, recipient, templateKind: 'survey' });
+  await queueMessage(context, parent, {
+    ...content,
+    recipient,
+    templateKind: 'survey',
+    precondition,
+  });
   return survey;
 }
 
@@ -68,7 +81,15 @@ export async function sendAutomaticSurvey(callerContext, ticket) {
   const context = buildSystemContext(callerContext, 'survey');
   const recipient = await getRecipient(context, { type: 'ticket', record: ticket });
   if (recipient.email && !(await findRecord(context, Survey, { ticketId: ticket.id }))) {
-    await createSurvey(context, ticket.id);
+    await createSurvey(context, ticket.id, { name: SURVEY_PRECONDITION.name });
+  }
+}
+
+/** A survey that never left does not count as sent, so the next resolution sends one. */
+export async function deleteCancelledSurvey(context, message) {
+  if (message.mail.templateKind === 'survey' && message.ticketId && isMessageCancelled(message)) {
+    // After a merge, the ticket's survey can be that of another message.
+    await deleteRecords(context, Survey, { ticketId: message.ticketId, sentAt: message.updatedAt });
   }
 }
 

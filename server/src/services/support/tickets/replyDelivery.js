@@ -7,9 +7,10 @@ import {
   pickChangedValues,
   updateRecords,
 } from '../../core/records/recordStore.js';
+import { isMessageCancelled } from '../../mail/messages/messageDeliveries.js';
 
 function isFailed(message) {
-  return message.deliveryStatus === 'failed';
+  return message.deliveryStatus === 'failed' && !isMessageCancelled(message);
 }
 
 function countsAsResponse(message) {
@@ -32,7 +33,7 @@ export async function applyDeliveryStatusToTicket(context, { ticketId }) {
     context,
     TicketMessage,
     { ticketId, direction: 'out' },
-    { attributes: ['at', 'mail', 'deliveryStatus'], order: ['at'] },
+    { attributes: ['at', 'mail', 'deliveryStatus', 'recipientDeliveries'], order: ['at'] },
   );
 
   const changes = pickChangedValues(ticket, {

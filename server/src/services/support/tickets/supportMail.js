@@ -23,6 +23,12 @@ import {
 const MAX_UNANSWERED_TICKET_COUNT = 3;
 const LOOP_DETECTION_HOURS = 24;
 
+/** @type {import('../../mail/delivery/preconditions.js').MailPrecondition} */
+export const AUTO_RESPONSE_PRECONDITION = {
+  name: 'auto-response',
+  isSatisfied: async (context) => Boolean(await findActiveTemplate(context, 'auto_response')),
+};
+
 async function isLoopSuspected(context, contact) {
   const ticketCount = await countRecords(context, Ticket, {
     contactId: contact.id,
@@ -50,7 +56,7 @@ async function openTicketFromMail(context, contact, mail) {
 
   const template = await findActiveTemplate(context, 'auto_response');
   if (template) {
-    await sendTemplateEmail(context, parent, template);
+    await sendTemplateEmail(context, parent, template, { name: AUTO_RESPONSE_PRECONDITION.name });
   }
   await publishTicketCreation(context, ticket);
   return ticket;

@@ -1,11 +1,12 @@
 import { intersection, pick } from 'es-toolkit';
-import { ConflictError } from '../../../errors.js';
+import { ConflictError, NotFoundError } from '../../../errors.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { TicketMessage } from '../../../models/TicketMessage.js';
 import { truncateName } from '../../core/records/normalization.js';
 import { countRecords, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { findOrCreateContact } from '../../customers/contacts/contacts.js';
+import { lockMessage } from '../../mail/messages/messageStore.js';
 import { applyDeliveryStatusToTicket } from './replyDelivery.js';
 import { insertTicket, publishTicketCreation } from './tickets.js';
 
@@ -30,7 +31,10 @@ function restrictParticipants(mail) {
 
 /** Moves a message to a new ticket, whose due time counts from that message. */
 export async function splitTicket(context, { ticketMessageId, ticketId }) {
-  const message = await getRecord(context, TicketMessage, ticketMessageId, { lock: true });
+  const message = await lockMessage(context, { id: ticketMessageId });
+  if (!message?.ticketId) {
+    throw new NotFoundError(`TicketMessage "${ticketMessageId}" does not exist`);
+  }
   const sourceTicket = await getRecord(context, Ticket, message.ticketId, { lock: true });
   if ((await countRecords(context, TicketMessage, { ticketId: sourceTicket.id })) === 1) {
     throw new ConflictError(
