@@ -82,7 +82,7 @@ function drawTerms(document, terms, top) {
  * @param {object} quote The result of buildQuoteDocument.
  * @returns {Promise<Buffer>}
  */
-export function renderQuotePdf(quote, brand) {
+export async function renderQuotePdf(quote, brand) {
   const validityText = quote.validUntil && `Valid until ${quote.validUntil}`;
   const document = startPdf({
     author: quote.sellerName,
@@ -105,7 +105,7 @@ export function renderQuotePdf(quote, brand) {
     y = drawLines(document, [quote.statusText], TEXT_STYLES.label, getFullWidthBox(y + 4));
   }
   y = drawParties(document, quote, y + GAP);
-  y = drawLineItems(document, quote, y + GAP);
+  y = await drawLineItems(document, quote, y + GAP);
   y = drawTotals(document, quote, y + GAP / 2);
   if (quote.terms) {
     drawTerms(document, quote.terms, y + GAP);

@@ -44,7 +44,7 @@ export function drawSummary(document, summary, top, formatValue) {
 }
 
 /** Returns the section's bottom. The heading, chart and first rows share a page. */
-function drawSection(document, section, y, { formatValue, brand }) {
+async function drawSection(document, section, y, { formatValue, brand }) {
   const chartHeight = measureChartHeight(section);
   const top = reserveHeight(document, y, HEADING_HEIGHT + chartHeight + MIN_TABLE_HEIGHT);
   const chartTop = top + HEADING_HEIGHT;
@@ -61,7 +61,7 @@ function drawSection(document, section, y, { formatValue, brand }) {
 }
 
 /** @returns {Promise<Buffer>} */
-export function renderReportPdf(workspace, report, brand) {
+export async function renderReportPdf(workspace, report, brand) {
   const formatValue = createValueFormatter(workspace.currency);
   const document = startPdf({
     author: workspace.name,
@@ -80,7 +80,7 @@ export function renderReportPdf(workspace, report, brand) {
 
   let y = descriptionTop + TEXT_STYLES.caption.size;
   for (const section of report.sections) {
-    y = drawSection(document, section, y + SECTION_GAP, { formatValue, brand });
+    y = await drawSection(document, section, y + SECTION_GAP, { formatValue, brand });
   }
 
   return finishPdf(document, formatInstant(workspace, new Date()));

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { sum } from 'es-toolkit';
 import {
   drawLines,
@@ -15,14 +16,14 @@ const MIN_COLUMN_WIDTH = 52;
 const COLUMN_GAP = 14;
 
 /** A row is `{ label, cells, style }`, where `cells` are formatted values. */
-function measureColumns(document, rows) {
-  const cellWidths = rows[0].cells.map((_, index) =>
-    rows.reduce(
-      (width, { cells, style }) =>
-        Math.max(width, measureTextWidth(document, cells[index], style) + COLUMN_GAP),
-      MIN_COLUMN_WIDTH,
-    ),
-  );
+async function measureColumns(document, rows) {
+  let cellWidths = rows[0].cells.map(() => MIN_COLUMN_WIDTH);
+  for (const { cells, style } of rows) {
+    cellWidths = cellWidths.map((width, index) =>
+      Math.max(width, measureTextWidth(document, cells[index], style) + COLUMN_GAP),
+    );
+    await yieldToEventLoop();
+  }
   return { cellWidths, labelWidth: CONTENT_WIDTH - 2 * PADDING_X - sum(cellWidths) };
 }
 
@@ -54,17 +55,18 @@ function drawRow(document, row, layout, top) {
 }
 
 /**
- * Repeats the header on each page, and returns the table's bottom on the last one.
+ * Repeats the header on each page, and returns the table's bottom on the last one. Text layout takes
+ * milliseconds for each row, so other requests run between rows.
  * @param {{ label: string, cells: string[], style?: object }[]} rows
  */
-export function drawTextTable(document, header, rows, top) {
+export async function drawTextTable(document, header, rows, top) {
   const headerRow = { ...header, style: TEXT_STYLES.label, backgroundColor: COLORS.background };
   const bodyRows = rows.map((row) => ({
     style: TEXT_STYLES.body,
     ...row,
     label: row.label.replace(/\s+/g, ' '),
   }));
-  const layout = measureColumns(document, [headerRow, ...bodyRows]);
+  const layout = await measureColumns(document, [headerRow, ...bodyRows]);
 
   let y = drawRow(document, headerRow, layout, top);
   for (const row of bodyRows) {
@@ -73,6 +75,7 @@ export function drawTextTable(document, header, rows, top) {
       y = drawRow(document, headerRow, layout, rowTop);
     }
     y = drawRow(document, row, layout, y);
+    await yieldToEventLoop();
   }
   return y;
 }

@@ -69,7 +69,7 @@ function describeFlags(opportunity, formatAmount) {
   return flags.filter(Boolean).join(', ');
 }
 
-function drawFlaggedOpportunities(document, review, top, formatAmount) {
+async function drawFlaggedOpportunities(document, review, top, formatAmount) {
   const rows = review.flaggedOpportunities.map((opportunity) => ({
     label: `${opportunity.title} (${opportunity.customerName}, ${opportunity.ownerName ?? 'unassigned'}): ${describeFlags(opportunity, formatAmount)}`,
     cells: [formatAmount(opportunity.amount)],
@@ -85,12 +85,12 @@ function drawFlaggedOpportunities(document, review, top, formatAmount) {
       getFullWidthBox(top + GAP),
     );
   } else {
-    drawTextTable(document, { label: 'Deal', cells: ['Amount'] }, rows, top + GAP);
+    await drawTextTable(document, { label: 'Deal', cells: ['Amount'] }, rows, top + GAP);
   }
 }
 
 /** @returns {Promise<Buffer>} */
-export function renderReviewPdf(workspace, review, brand) {
+export async function renderReviewPdf(workspace, review, brand) {
   const formatValue = createValueFormatter(workspace.currency);
   const formatAmount = (amount) => formatValue(amount, 'amount');
   const dateFormatter = new Intl.DateTimeFormat('en-US', {
@@ -128,6 +128,6 @@ export function renderReviewPdf(workspace, review, brand) {
   });
   y = drawWaterfall(document, review, y + GAP, formatAmount);
 
-  drawFlaggedOpportunities(document, review, y + GAP, formatAmount);
+  await drawFlaggedOpportunities(document, review, y + GAP, formatAmount);
   return finishPdf(document, formatInstant(workspace, new Date()));
 }
