@@ -133,6 +133,29 @@ test('pages the start by amount although larger opportunities were added since',
   expect(records.map(({ amount }) => amount)).toEqual(['30.00', '20.00', '10.00']);
 });
 
+test.each([
+  ['a week', { part: 'start' }],
+  ['years', { part: 'start', since: '2020-01-01T00:00:00Z' }],
+  [
+    'years, at the end',
+    { part: 'end', since: '2020-01-01T00:00:00Z', until: '2021-01-01T00:00:00Z' },
+  ],
+])('lists the open amounts before the movements of %s', async (_name, query) => {
+  const client = await createAdminClient();
+  const createOpportunity = (amount) => createOpportunityFixture(client, { amount });
+  const [resizedOpportunity, wonOpportunity] = await Promise.all(
+    ['10.00', '30.00', '20.00'].map(createOpportunity),
+  );
+  await queryWorkspace(client, 'DELETE FROM pipeline_movements WHERE workspace_id = $workspaceId');
+  await client.updateRecord('opportunities', resizedOpportunity, { amount: '500.00' });
+  await client.updateRecord('opportunities', wonOpportunity, { status: 'won' });
+  await createOpportunity('900.00');
+
+  const entries = await client.getData('/pipeline-review/opportunities', query);
+
+  expect(entries.map(({ amount }) => amount)).toEqual(['30.00', '20.00', '10.00']);
+});
+
 test('names a deleted opportunity', async () => {
   const entries = await admin.getData('/pipeline-review/opportunities', { since, part: 'removed' });
 
