@@ -2,11 +2,15 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { minifySync } from 'vite';
 
 import { findAutolinkingProblems, findBundleProblems } from './bundleChecks.mjs';
 
 const ROOT_DIRECTORY = path.dirname(import.meta.dirname);
 const PLATFORMS = ['android', 'ios'];
+
+// Babel allocates many short-lived objects, so a larger young generation saves collections.
+const NODE_OPTIONS = ['--max-semi-space-size=64'];
 
 const HERMESC_BY_HOST = {
   darwin: 'osx-bin/hermesc',
@@ -30,7 +34,7 @@ function readJson(filePath) {
 function runReactNativeCli(cliArguments) {
   const cliPath = resolvePath('node_modules/react-native/cli.js');
 
-  return execFileSync(process.execPath, [cliPath, ...cliArguments], {
+  return execFileSync(process.execPath, [...NODE_OPTIONS, cliPath, ...cliArguments], {
     cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -43,6 +47,15 @@ function listNativePackages() {
     .filter((name) =>
       readdirSync(resolvePath('node_modules', name)).some((file) => file.endsWith('.podspec')),
     );
+}
+
+/** Returns the size in bytes. Vite's minifier takes seconds, and Metro's takes minutes. */
+function measureMinifiedSize(source) {
+  const { code, errors } = minifySync('index.js', source);
+  if (errors.length > 0) {
+    throw new Error(`Minification failed: ${errors[0].message}`);
+  }
+  return Buffer.byteLength(code);
 }
 
 function buildBundle(platform) {
@@ -59,7 +72,8 @@ function buildBundle(platform) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=true',
+    // As in Gradle's and Xcode's release builds, where Hermes compiles unminified JavaScript.
+    '--minify=false',
     `--bundle-output=${sourcePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
@@ -71,10 +85,11 @@ function buildBundle(platform) {
     { stdio: 'inherit' },
   );
 
+  const source = readFileSync(sourcePath, 'utf8');
   return {
-    source: readFileSync(sourcePath, 'utf8'),
+    source,
     modulePaths: readJson(sourceMapPath).sources.map(toProjectRelativePath),
-    sourceByteCount: statSync(sourcePath).size,
+    minifiedByteCount: measureMinifiedSize(source),
     bytecodeByteCount: statSync(bytecodePath).size,
   };
 }
@@ -101,7 +116,7 @@ for (const platform of PLATFORMS) {
   reportProblems(platform, findBundleProblems(bundle, testLogins));
 
   console.log(
-    `${platform}: ${formatMegabytes(bundle.sourceByteCount)} of JavaScript, ` +
+    `${platform}: ${formatMegabytes(bundle.minifiedByteCount)} of minified JavaScript, ` +
       `${formatMegabytes(bundle.bytecodeByteCount)} of Hermes bytecode, ` +
       `${bundle.modulePaths.length} modules, ${nativePackages.length} native packages`,
   );

@@ -1,4 +1,4 @@
-const SOURCE_LIMIT_BYTES = 6_000_000;
+const MINIFIED_LIMIT_BYTES = 6_000_000;
 const FORBIDDEN_MODULE_PATTERN = /^dev\/|(^|\/)node_modules\/react-native-web\//;
 
 // Paper's Babel plugin falls back to this module for an import that it cannot resolve.
@@ -7,11 +7,11 @@ const PAPER_INDEX_PATH = 'node_modules/react-native-paper/lib/module/index.js';
 /**
  * Returns one message for each reason that `bundle` must not be released.
  *
- * @param {{ source: string, modulePaths: string[], sourceByteCount: number }} bundle `modulePaths` are
- *   relative to the project root.
+ * @param {{ source: string, modulePaths: string[], minifiedByteCount: number }} bundle
+ *   `modulePaths` are relative to the project root.
  * @param {{ password: string, users: { email: string }[] }} testLogins
  */
-export function findBundleProblems({ source, modulePaths, sourceByteCount }, testLogins) {
+export function findBundleProblems({ source, modulePaths, minifiedByteCount }, testLogins) {
   const credentials = [testLogins.password, ...testLogins.users.map((user) => user.email)];
 
   const problems = [
@@ -27,8 +27,10 @@ export function findBundleProblems({ source, modulePaths, sourceByteCount }, tes
     problems.push(`bundle contains every Paper component through ${PAPER_INDEX_PATH}`);
   }
 
-  if (sourceByteCount >= SOURCE_LIMIT_BYTES) {
-    problems.push(`bundle must be under ${SOURCE_LIMIT_BYTES} bytes, received ${sourceByteCount}`);
+  if (minifiedByteCount >= MINIFIED_LIMIT_BYTES) {
+    problems.push(
+      `minified bundle must be under ${MINIFIED_LIMIT_BYTES} bytes, received ${minifiedByteCount}`,
+    );
   }
 
   return problems;

@@ -5,7 +5,7 @@ const TEST_LOGINS = { password: 'demo-password', users: [{ email: 'admin@demo.ex
 const VALID_BUNDLE = {
   source: 'registerApp();',
   modulePaths: ['index.js', 'src/app/App.jsx', 'node_modules/library/dev/index.js'],
-  sourceByteCount: 4_999_999,
+  minifiedByteCount: 4_999_999,
 };
 
 test('accepts a release bundle under the size limit', () => {
@@ -18,7 +18,7 @@ test.each([
   [{ modulePaths: ['node_modules/react-native-paper/lib/module/index.js'] }, 'every Paper'],
   [{ source: 'signIn("demo-password")' }, 'demo-password'],
   [{ source: 'signIn("admin@demo.example")' }, 'admin@demo.example'],
-  [{ sourceByteCount: 6_000_000 }, 'received 6000000'],
+  [{ minifiedByteCount: 6_000_000 }, 'received 6000000'],
 ])('rejects a bundle with %j', (overrides, expectedText) => {
   const problems = findBundleProblems({ ...VALID_BUNDLE, ...overrides }, TEST_LOGINS);
 
