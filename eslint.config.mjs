@@ -159,10 +159,10 @@ const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url), { wi
   .map((entry) => entry.name);
 
 const SCREEN_ZONES = FEATURE_NAMES.map((name) => ({
-  target: FEATURE_NAMES.filter((otherName) => otherName !== name).map(
-    (otherName) => `./src/features/${otherName}`,
+  target: `./src/features/${name}`,
+  from: FEATURE_NAMES.filter((otherName) => otherName !== name).map(
+    (otherName) => `./src/features/${otherName}/screens`,
   ),
-  from: `./src/features/${name}/screens`,
   message: "Open another feature's screen by its route name.",
 }));
 

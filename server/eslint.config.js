@@ -64,4 +64,7 @@ export default [
   },
   { files: ['src/**/*.js'], rules: { 'no-restricted-syntax': ['error', UNLISTED_ERROR_CODE] } },
   { files: ['tests/**/*.js'], ...vitest.configs.recommended },
+  // No module imports a test file, so it cannot be in a cycle. The rule would still rebuild the
+  // whole import graph for each one.
+  { files: ['**/*.test.js'], rules: { 'import/no-cycle': 'off' } },
 ];
