@@ -27,7 +27,7 @@ export function normalizeRecordValues(model, values) {
 
 /** Shortens inbound text to the limit for a name, without splitting a surrogate pair. */
 export function truncateName(text) {
-  return [...text].slice(0, MAX_NAME_LENGTH).join('');
+  return text.length > MAX_NAME_LENGTH ? [...text].slice(0, MAX_NAME_LENGTH).join('') : text;
 }
 
 /** The form in which rules compare text. */

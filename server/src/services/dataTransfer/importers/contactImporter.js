@@ -26,7 +26,7 @@ function readValues(entry) {
 
 /** A contact requires a name, so one without takes its company or address. */
 export function buildContactDefaults({ company, email, phone }) {
-  return { ...PERSON_DEFAULTS, name: company ?? email ?? phone };
+  return { name: company ?? email ?? phone, ...PERSON_DEFAULTS };
 }
 
 /** @type {import('./importers.js').Importer} */

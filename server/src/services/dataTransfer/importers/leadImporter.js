@@ -1,4 +1,4 @@
-import { pick, snakeCase } from 'es-toolkit';
+import { snakeCase } from 'es-toolkit';
 import { Lead } from '../../../models/Lead.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { deriveNameFields } from '../../sales/capture/formFields.js';
@@ -16,9 +16,9 @@ import { matchDraftsByEmail, PERSON_DEFAULTS } from './personMatching.js';
 const LEAD_DEFAULTS = { ...PERSON_DEFAULTS, firstName: '', lastName: '', disqualifyReason: null };
 
 function readPerson(entry) {
-  const names = pick(entry.values, ['firstName', 'lastName', 'fullName']);
+  const { firstName, lastName, fullName } = entry.values;
   try {
-    return deriveNameFields({ ...names, ...readPersonValues(entry) });
+    return deriveNameFields({ firstName, lastName, fullName, ...readPersonValues(entry) });
   } catch (error) {
     if (error.code !== 'EMPTY_SUBMISSION') {
       throw error;
@@ -40,10 +40,10 @@ function readValues(entry) {
   }
 
   return {
-    ...person,
     status,
     source,
     disqualifyReason: status === 'disqualified' ? disqualifyReason : undefined,
+    ...person,
   };
 }
 
@@ -53,7 +53,7 @@ function readValues(entry) {
  */
 async function createRecords(context, drafts, importRecord) {
   const leadDrafts = drafts.map(({ newValues }) => ({
-    values: buildNewLeadValues({ ...newValues, sourceRef: importRecord.id }),
+    values: buildNewLeadValues({ sourceRef: importRecord.id, ...newValues }),
   }));
 
   // The batch takes the scoring lock only after it has this second connection. During a rescore,
@@ -86,7 +86,7 @@ export const leadImporter = {
   updatableFields: [...Object.keys(LEAD_DEFAULTS), 'status'],
   allowsConcurrentBatches: true,
   readValues,
-  buildDefaults: () => ({ ...LEAD_DEFAULTS, source: 'import' }),
+  buildDefaults: () => ({ source: 'import', ...LEAD_DEFAULTS }),
   matchUniqueValues: (context, drafts) => matchDraftsByEmail(context, Lead, drafts),
   createRecords,
   updateRecord,

@@ -1,4 +1,4 @@
-import { partition, pick } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { extractPhoneNumber } from '../../core/text/phoneNumbers.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { MULTI_VALUE_SEPARATOR, splitListItems } from '../../core/text/spreadsheetText.js';
@@ -118,7 +118,8 @@ export function readPhones(entry) {
 /** Returns the values of PERSON_FIELDS, except the name. */
 export function readPersonValues(entry) {
   return {
-    ...pick(entry.values, ['company', 'jobTitle']),
+    company: entry.values.company,
+    jobTitle: entry.values.jobTitle,
     ...readEmails(entry),
     ...readPhones(entry),
     address: readAddress(entry),

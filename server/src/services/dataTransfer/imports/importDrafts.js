@@ -47,9 +47,9 @@ export function addDefaults(importer, values) {
 
 export function buildNewValues({ editedAt }, importer, importRecord, { id, values }) {
   return {
-    ...addDefaults(importer, values),
     id,
     importId: importRecord.id,
+    ...addDefaults(importer, values),
     tags: addImportTag(values.tags, importRecord),
     createdAt: values.createdAt < editedAt ? values.createdAt : editedAt,
   };

@@ -9,14 +9,6 @@ import { addDefaults } from './importDrafts.js';
 
 const LABEL_CELL_COUNT = 3;
 
-const ROW_DEFAULTS = {
-  rejectedCells: null,
-  recordId: null,
-  ownerId: null,
-  createdContactId: null,
-  changes: null,
-};
-
 function describeOutcome(importer, draft) {
   const { entry, values, duplicateId, changes = null } = draft;
   if (entry.errors.length > 0) {
@@ -47,7 +39,11 @@ function describeOutcome(importer, draft) {
 function buildImportRow(importer, draft) {
   const { label, issues, ...values } = describeOutcome(importer, draft);
   return {
-    ...ROW_DEFAULTS,
+    rejectedCells: null,
+    recordId: null,
+    ownerId: null,
+    createdContactId: null,
+    changes: null,
     ...values,
     rowNumber: draft.entry.row.rowNumber,
     label: truncateName(label),

@@ -19,14 +19,6 @@ import { calculateScore, loadScoringRules } from './scoring.js';
  *   timeline. Without one, `values.ownerId` is stored as it is.
  */
 
-const NEW_LEAD_DEFAULTS = {
-  source: 'manual',
-  status: 'new',
-  ownerId: null,
-  tags: [],
-  customFields: {},
-};
-
 /** The rule for what a member types. A captured or imported lead can lack both fields. */
 export function assertLeadHasName(lead) {
   if (!lead.lastName && !lead.company) {
@@ -47,7 +39,11 @@ export function assertLeadIdentifiable(lead) {
 /** Applies the defaults and the checks that need no query. */
 export function buildNewLeadValues(input) {
   const values = removeRepeatedAddresses({
-    ...NEW_LEAD_DEFAULTS,
+    source: 'manual',
+    status: 'new',
+    ownerId: null,
+    tags: [],
+    customFields: {},
     ...normalizeRecordValues(Lead, input),
   });
   assertLeadIdentifiable(values);
