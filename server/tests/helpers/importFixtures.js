@@ -16,7 +16,7 @@ export async function parseTable(content, options) {
   const table = await readTable(
     Buffer.from(content),
     { headerAliases: new Set(['name', 'company', 'email']), ...options },
-    async (chunkRows) => rows.push(...chunkRows),
+    (row) => rows.push(row),
   );
   return { ...table, rows };
 }

@@ -80,3 +80,9 @@ test('names the card at which a file is cut off', async () => {
     details: [{ field: '2' }],
   });
 });
+
+test('reads every card of a file that has several slices', async () => {
+  const { rows } = await parseTable(buildCard('3.0').repeat(500));
+
+  expect(rows.map((row) => row.cells)).toEqual(Array(500).fill(rows[0].cells));
+});

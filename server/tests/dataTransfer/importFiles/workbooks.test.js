@@ -99,3 +99,41 @@ test.each([
 
   expect((await parseTable(content)).rows).toMatchObject([{ cells: [expectedCell] }]);
 });
+
+async function buildWorkbookWithCell(cellXml) {
+  const workbook = await writeExcelFile([['Name'], [1]]).toBuffer();
+  return replaceXml(workbook, SHEET_PATH, /<c r="A2".*?<\/c>/, cellXml);
+}
+
+test.each([
+  ['<c t="inlineStr"><is><r><t>Ana </t></r><r><t>Silva</t></r></is></c>', ['Ana Silva']],
+  ['<c t="inlineStr"><is><t>佐藤</t><rPh><t>サトウ</t></rPh></is></c>', ['佐藤']],
+  ['<c t="inlineStr"><is><t>A &amp; B_x000D_\n&#128512;</t></is></c>', ['A & B\n😀']],
+  ['<c t="inlineStr"><is><t><![CDATA[<Acme>]]></t></is></c>', ['<Acme>']],
+  ['<x:c t="str"><x:f>B1</x:f><x:v>0123</x:v></x:c>', ['0123']],
+  ['<c t="b"><v>0</v></c>', ['false']],
+  ['<c t="d"><v>2027-03-15T00:00:00Z</v></c>', ['2027-03-15']],
+  ['<c/><c><v>1</v></c><c r="D2"><v>2</v></c><c><v>0</v></c>', ['', 1, '', 2, 0]],
+])('reads %j as %j', async (cellXml, expectedCells) => {
+  const { rows } = await parseTable(await buildWorkbookWithCell(cellXml), { hasHeader: false });
+
+  expect(rows[1].cells).toEqual(expectedCells);
+});
+
+test('reads a date in the 1904 system', async () => {
+  const cell = { value: new Date('2023-03-14'), format: 'dd/mm/yyyy' };
+  const workbook = await writeExcelFile([['Name'], [cell]]).toBuffer();
+  const content = replaceXml(workbook, 'xl/workbook.xml', '<workbookPr', '$& date1904="1"');
+
+  expect((await parseTable(content)).rows).toMatchObject([{ cells: ['2027-03-15'] }]);
+});
+
+test.each([
+  ['is cut off', /<row r="3".*/s, ''],
+  ['names a missing shared string', /t="s"><v>/, '$&99'],
+])('refuses a sheet that %s', async (_description, pattern, replacement) => {
+  const workbook = await writeExcelFile(buildRows(1)).toBuffer();
+  const content = replaceXml(workbook, SHEET_PATH, pattern, replacement);
+
+  await expect(parseTable(content)).rejects.toMatchObject({ code: 'UNSUPPORTED_FILE' });
+});

@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createFairSemaphore } from '../concurrency/fairSemaphore.js';
+import { runWithTemporaryFile } from './temporaryFiles.js';
 
 // A transfer lasts as long as its client likes, so it holds only a slice of its file in memory.
 // Whole files are in memory only while the server itself works on them, and only a few at a time.
@@ -13,7 +10,7 @@ export const MAX_WORKSPACE_TRANSFER_COUNT = 25;
 const MAX_SMALL_FILE_BYTE_COUNT = 4 * 1024 * 1024;
 
 // A proxy typically abandons a request after 60 s without a response.
-const QUEUE_TIMEOUT_MS = 45_000;
+export const QUEUE_TIMEOUT_MS = 45_000;
 
 export const transferSemaphore = createFairSemaphore({
   name: 'file transfers',
@@ -48,12 +45,8 @@ export function runWithFileMemory(workspaceId, byteCount, callback) {
  * @param {(content: Buffer) => Promise<void>} handleContent
  */
 export function receiveFile(key, writeContent, handleContent) {
-  return transferSemaphore.runWithPermit(key, async () => {
-    const path = join(tmpdir(), `tercet-${randomUUID()}`);
-    const file = await open(path, 'wx+', 0o600);
-    try {
-      // A file without a name is deleted when it is closed, also by a crash.
-      await unlink(path);
+  return transferSemaphore.runWithPermit(key, () =>
+    runWithTemporaryFile(async (file) => {
       await writeContent(file);
 
       const { size } = await file.stat();
@@ -61,8 +54,6 @@ export function receiveFile(key, writeContent, handleContent) {
         const { buffer } = await file.read({ buffer: Buffer.alloc(size), position: 0 });
         await handleContent(buffer);
       });
-    } finally {
-      await file.close();
-    }
-  });
+    }),
+  );
 }

@@ -1,21 +1,20 @@
-import { maxBy, median, sumBy } from 'es-toolkit';
+import { Readable } from 'node:stream';
+import { maxBy, median } from 'es-toolkit';
 import Papa from 'papaparse';
 import { ValidationError } from '../../../errors.js';
 import {
   assertRowCountAllowed,
-  buildLimitError,
+  assertRowLengthAllowed,
   LAYOUT_SCAN_ROW_COUNT,
   MAX_EMPTY_ROW_COUNT,
   MAX_ROW_LENGTH,
 } from './fileLimits.js';
 import { countMatchingHeaders } from './headers.js';
-import { appendRow } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const DELIMITER_SAMPLE_LENGTH = 200_000;
 
 /** Papa's own guess needs rows of equal length, which titles and decimal commas defeat. */
-function chooseDelimiter(text, headerAliases) {
+export function chooseDelimiter(text, headerAliases) {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text, {
       delimiter,
@@ -39,7 +38,7 @@ function chooseDelimiter(text, headerAliases) {
   return maxBy(bestCandidates, (candidate) => candidate.typicalCellCount).delimiter;
 }
 
-function assertRowValid(rowNumber, { data, errors }) {
+function assertRowValid(rowNumber, rowLength, errors) {
   assertRowCountAllowed(rowNumber - MAX_EMPTY_ROW_COUNT);
 
   // An unclosed quote would take the following rows into one cell.
@@ -50,24 +49,43 @@ function assertRowValid(rowNumber, { data, errors }) {
       `Row ${rowNumber} has a quoted cell that does not end with a quote`,
     );
   }
-  if (sumBy(data, (cell) => cell.length) > MAX_ROW_LENGTH) {
-    throw buildLimitError('ROW_TOO_LONG', `A row must have at most ${MAX_ROW_LENGTH} characters`);
-  }
+  assertRowLengthAllowed(rowLength);
 }
 
-/** @param {string} text With "\n" line endings. */
-export function readCsvRows(text, headerAliases) {
-  const rows = [];
+/**
+ * @param {Iterable<string>} slices The text, with "\n" line endings.
+ * @param {import('./tables.js').RowHandler} handleRow
+ */
+export async function readCsvRows(slices, delimiter, handleRow) {
   let rowNumber = 0;
+  let parsedLength = 0;
 
-  Papa.parse(text, {
-    delimiter: chooseDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH), headerAliases),
-    newline: '\n',
-    step(result) {
-      rowNumber += 1;
-      assertRowValid(rowNumber, result);
-      appendRow(rows, rowNumber, result.data);
-    },
-  });
-  return rows;
+  function readRow({ data, errors, meta }) {
+    rowNumber += 1;
+    assertRowValid(rowNumber, meta.cursor - parsedLength, errors);
+    parsedLength = meta.cursor;
+    handleRow(rowNumber, data);
+  }
+
+  // Papa holds an unfinished row. Ending the input inside an overlong one makes readRow refuse it.
+  function* readUntilOverlongRow() {
+    let readLength = 0;
+    for (const slice of slices) {
+      yield slice;
+      readLength += slice.length;
+      if (readLength - parsedLength > 2 * MAX_ROW_LENGTH) {
+        return;
+      }
+    }
+  }
+
+  const stream = Readable.from(readUntilOverlongRow(), { highWaterMark: 1 });
+  try {
+    await new Promise((resolve, reject) => {
+      const callbacks = { step: readRow, complete: resolve, error: reject };
+      Papa.parse(stream, { delimiter, newline: '\n', ...callbacks });
+    });
+  } finally {
+    stream.destroy();
+  }
 }

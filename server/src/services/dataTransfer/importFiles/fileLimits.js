@@ -8,6 +8,9 @@ export const MAX_ROW_COUNT = 250_000;
 const MAX_COLUMN_COUNT = 1000;
 export const MAX_ROW_LENGTH = 1_000_000;
 
+// A row with its XML, or a vCard with its photo.
+const MAX_MARKUP_LENGTH = 8_000_000;
+
 // Excel can save every row of a sheet, however many are empty.
 export const MAX_EMPTY_ROW_COUNT = 1_048_576;
 
@@ -35,5 +38,25 @@ export function assertRowCountAllowed(rowCount) {
 export function assertColumnCountAllowed(columnCount) {
   if (columnCount > MAX_COLUMN_COUNT) {
     throw buildLimitError('TOO_MANY_COLUMNS', `file must have at most ${MAX_COLUMN_COUNT} columns`);
+  }
+}
+
+export function assertUnpackedSizeAllowed(byteCount) {
+  if (byteCount > MAX_UNPACKED_BYTES) {
+    const message = `file must unpack to at most ${MAX_UNPACKED_BYTES} bytes`;
+    throw buildLimitError('FILE_TOO_LARGE', message);
+  }
+}
+
+export function assertRowLengthAllowed(length) {
+  if (length > MAX_ROW_LENGTH) {
+    throw buildLimitError('ROW_TOO_LONG', `A row must have at most ${MAX_ROW_LENGTH} characters`);
+  }
+}
+
+export function assertMarkupLengthAllowed(length) {
+  if (length > MAX_MARKUP_LENGTH) {
+    const message = `A row with its markup must have at most ${MAX_MARKUP_LENGTH} characters`;
+    throw buildLimitError('ROW_TOO_LONG', message);
   }
 }

@@ -1,39 +1,51 @@
 // The entry point of the worker thread that parseImportFile starts.
-import { once } from 'node:events';
+import { appendFileSync } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
 import { pick } from 'es-toolkit';
 import { ApiError } from '../../../errors.js';
+import { assertUnpackedSizeAllowed } from './fileLimits.js';
 import { readTable } from './tables.js';
 
-const CHUNKS_PER_MESSAGE = 5;
+const CHUNK_ROW_COUNT = 100;
 
-async function parseFile({ bytes, options }) {
-  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const pendingChunks = [];
-  let chunkCount = 0;
-  let pendingAcknowledgement;
+// A chunk of long rows ends early.
+const CHUNK_JSON_LENGTH = 500_000;
 
-  // The thread reads at most one message ahead of the database.
-  async function postChunks() {
-    await pendingAcknowledgement;
-    pendingAcknowledgement = once(parentPort, 'message');
-    parentPort.postMessage({ chunks: pendingChunks.splice(0) });
+async function parseFile({ bytes, options, fileDescriptor }) {
+  const chunkRanges = [];
+  let position = 0;
+  let rowTexts = [];
+  let jsonLength = 0;
+
+  // JSON text reaches the database without the main thread building an object for each row.
+  function writeChunk() {
+    const content = Buffer.from(`[${rowTexts.join()}]`);
+    assertUnpackedSizeAllowed(position + content.length);
+    appendFileSync(fileDescriptor, content);
+
+    chunkRanges.push({ chunkIndex: chunkRanges.length, position, byteCount: content.length });
+    position += content.length;
+    rowTexts = [];
+    jsonLength = 0;
   }
 
-  const parsedFile = await readTable(buffer, options, async (rows) => {
-    // JSON text reaches the database without the main thread building an object for each row.
-    pendingChunks.push({ chunkIndex: chunkCount, rowsJson: JSON.stringify(rows) });
-    chunkCount += 1;
-    if (pendingChunks.length === CHUNKS_PER_MESSAGE) {
-      await postChunks();
+  function writeRow(row) {
+    if (rowTexts.length === CHUNK_ROW_COUNT || jsonLength >= CHUNK_JSON_LENGTH) {
+      writeChunk();
     }
-  });
-  await postChunks();
-  return parsedFile;
+    const rowText = JSON.stringify(row);
+    rowTexts.push(rowText);
+    jsonLength += rowText.length;
+  }
+
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const table = await readTable(buffer, options, writeRow);
+  writeChunk();
+  return { table, chunkRanges };
 }
 
 try {
-  parentPort.postMessage({ parsedFile: await parseFile(workerData) });
+  parentPort.postMessage({ result: await parseFile(workerData) });
 } catch (error) {
   if (!(error instanceof ApiError)) {
     throw error;

@@ -1,9 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import { removeTextPrefix } from '../../core/text/spreadsheetText.js';
-import {
-  assertColumnCountAllowed,
-  assertRowCountAllowed,
-  LAYOUT_SCAN_ROW_COUNT,
-} from './fileLimits.js';
+import { assertColumnCountAllowed, assertRowLengthAllowed } from './fileLimits.js';
 
 /**
  * @typedef {object} Row
@@ -36,17 +33,18 @@ function normalizeCell(value) {
   return removeTextPrefix(text.replace(TEXT_FORMULA_PATTERN, '$1'));
 }
 
-/** Adds a row to `rows`, unless it is empty or a divider line. */
-export function appendRow(rows, rowNumber, values) {
+/** @returns {Row} */
+export function buildRow(rowNumber, values) {
   const allCells = values.map(normalizeCell);
   const cells = allCells.slice(0, allCells.findLastIndex((cell) => cell !== '') + 1);
   assertColumnCountAllowed(cells.length);
-  // Titles and the footer do not count towards the limit.
-  assertRowCountAllowed(rows.length - 2 * LAYOUT_SCAN_ROW_COUNT);
+  assertRowLengthAllowed(sumBy(cells, (cell) => cell.length ?? 0));
+  return { rowNumber, cells };
+}
 
-  if (!cells.every((cell) => DIVIDER_PATTERN.test(cell))) {
-    rows.push({ rowNumber, cells });
-  }
+/** True for an empty row and for a divider line. */
+export function isBlankRow({ cells }) {
+  return cells.every((cell) => DIVIDER_PATTERN.test(cell));
 }
 
 export function listNonEmptyCells(row) {

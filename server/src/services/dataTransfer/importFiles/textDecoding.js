@@ -40,23 +40,27 @@ const MIN_CONFIDENCE = 0.08;
 
 const UTF8_SAMPLE_BYTE_COUNT = 64 * 1024;
 
+export const SLICE_BYTE_COUNT = 32 * 1024;
+
 /** jschardet takes seconds for a large file. Valid UTF-8 can only be binary or UTF-16 instead. */
 function selectSample(buffer) {
   return isUtf8(buffer) ? Buffer.from(buffer.toString('utf8', 0, UTF8_SAMPLE_BYTE_COUNT)) : buffer;
 }
 
-function detectEncoding(buffer) {
+/** Throws UNSUPPORTED_FILE for binary content. */
+export function detectEncoding(buffer) {
   const { encoding, confidence } = chardet.detect(selectSample(buffer), DETECTION_OPTIONS);
+  if (!ENCODING_BY_DETECTED_NAME[encoding]) {
+    throw buildUnsupportedFileError();
+  }
   const isAmbiguous = AMBIGUOUS_NAMES.includes(encoding) && confidence < MIN_CONFIDENCE;
   return isAmbiguous ? 'windows-1252' : ENCODING_BY_DETECTED_NAME[encoding];
 }
 
-/** Throws UNSUPPORTED_FILE for binary content. */
-export function decodeText(buffer, encoding = detectEncoding(buffer)) {
-  if (!encoding) {
-    throw buildUnsupportedFileError();
+export function* decodeTextSlices(buffer, encoding) {
+  const decoder = iconv.getDecoder(encoding);
+  for (let offset = 0; offset < buffer.length; offset += SLICE_BYTE_COUNT) {
+    yield decoder.write(buffer.subarray(offset, offset + SLICE_BYTE_COUNT));
   }
-  // iconv-lite's UTF-8 decoder makes a second copy of the text.
-  const text = encoding === 'utf-8' ? buffer.toString() : iconv.decode(buffer, encoding);
-  return { text, isUnicode: encoding.startsWith('utf') };
+  yield decoder.end() ?? '';
 }

@@ -4,7 +4,7 @@ import quotedPrintable from 'libqp';
 import VCard from 'vcf';
 import { ValidationError } from '../../../errors.js';
 import { joinListItems } from '../../core/text/spreadsheetText.js';
-import { appendRow } from './rows.js';
+import { assertMarkupLengthAllowed } from './fileLimits.js';
 
 const CARD_START_PATTERN = /^(?=BEGIN:VCARD)/im;
 
@@ -84,11 +84,26 @@ export function isVcardText(text) {
   return /^\s*BEGIN:VCARD/i.test(text);
 }
 
-/** Returns a header and a row for each card. A row has the number of its card. */
-export function readVcardRows(text) {
-  const rows = [{ rowNumber: 0, cells: Object.keys(CELL_READER_BY_HEADER) }];
-  for (const [index, cardText] of text.trim().split(CARD_START_PATTERN).entries()) {
-    appendRow(rows, index + 1, readCardCells(cardText, index + 1));
+/**
+ * Reads a header and a row for each card. A row has the number of its card.
+ * @param {Iterable<string>} slices The text, with "\n" line endings.
+ * @param {import('./tables.js').RowHandler} handleRow
+ */
+export function readVcardRows(slices, handleRow) {
+  let cardNumber = 0;
+  let lastCardText = '';
+
+  function readCard(cardText) {
+    cardNumber += 1;
+    handleRow(cardNumber, readCardCells(cardText, cardNumber));
   }
-  return rows;
+
+  handleRow(0, Object.keys(CELL_READER_BY_HEADER));
+  for (const slice of slices) {
+    const cardTexts = (lastCardText + slice).trimStart().split(CARD_START_PATTERN);
+    lastCardText = cardTexts.pop();
+    assertMarkupLengthAllowed(lastCardText.length);
+    cardTexts.forEach(readCard);
+  }
+  readCard(lastCardText);
 }

@@ -1,107 +1,56 @@
-import { finished } from 'node:stream/promises';
-import { read as readWorkbook } from '@e965/xlsx';
 import { maxBy } from 'es-toolkit';
-import yauzl from 'yauzl';
 import { ApiError, ValidationError } from '../../../errors.js';
-import { formatUnambiguousNumber } from '../../core/text/numberText.js';
+import { runWithTemporaryFile } from '../../core/files/temporaryFiles.js';
 import {
-  buildLimitError,
+  assertColumnCountAllowed,
   buildUnsupportedFileError,
   LAYOUT_SCAN_ROW_COUNT,
-  MAX_UNPACKED_BYTES,
 } from './fileLimits.js';
 import { countMatchingHeaders } from './headers.js';
-import { appendRow } from './rows.js';
+import { readRowValues, readStyles } from './xlsxCells.js';
+import { openWorkbook, readPartElements } from './xlsxParts.js';
+import { storeSharedStrings } from './xlsxStrings.js';
 
-const READ_OPTIONS = {
-  dense: true,
-  cellDates: true,
-  UTC: true,
-  cellNF: true,
-  cellFormula: false,
-  cellHTML: false,
-};
-
-// A spreadsheet stores 17 significant digits and shows 15.
-const SIGNIFICANT_DIGIT_COUNT = 15;
-
-// Matches the currency of '[$EUR] 0.00' or '0.00 "€"'. A bare "$" stands for any local currency.
-const FORMAT_CURRENCY_PATTERN = /(?<=\[\$)(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})|(?!\$)\p{Sc}/u;
-
-async function assertUnpackedSizeAllowed(buffer) {
-  const archive = await yauzl.fromBufferPromise(buffer);
-  let byteCount = 0;
-
-  for await (const entry of archive.eachEntry()) {
-    byteCount += entry.uncompressedSize;
-    if (byteCount > MAX_UNPACKED_BYTES) {
-      throw buildLimitError(
-        'FILE_TOO_LARGE',
-        `file must unpack to at most ${MAX_UNPACKED_BYTES} bytes`,
-      );
+/** Yields the rows that have a value. */
+async function* readSheetRows(workbook, { path }) {
+  let rowNumber = 0;
+  for await (const rows of readPartElements(workbook.archive, path, 'sheetData', 'row')) {
+    for (const row of rows) {
+      rowNumber = Number(row.attributes.r) || rowNumber + 1;
+      const values = readRowValues(row, workbook);
+      if (values.length > 0) {
+        yield { rowNumber, values };
+      }
     }
-    // yauzl fails the stream as soon as it exceeds the declared size.
-    await finished((await archive.openReadStreamPromise(entry)).resume());
   }
 }
 
-async function readSheets(buffer) {
-  try {
-    await assertUnpackedSizeAllowed(buffer);
-    const { Workbook, Sheets } = readWorkbook(buffer, READ_OPTIONS);
-    return Workbook.Sheets.map(({ name, Hidden }) => ({
-      name,
-      isHidden: Boolean(Hidden),
-      cellRows: Sheets[name]['!data'] ?? [],
-    }));
-  } catch (error) {
-    throw error instanceof ApiError ? error : buildUnsupportedFileError();
+/** Returns the number of known headers in each of the sheet's first rows. */
+async function listHeaderCounts(workbook, sheet, headerAliases) {
+  const headerCounts = [];
+  for await (const { values } of readSheetRows(workbook, sheet)) {
+    headerCounts.push(countMatchingHeaders({ cells: Object.values(values) }, headerAliases));
+    if (headerCounts.length === LAYOUT_SCAN_ROW_COUNT) {
+      break;
+    }
   }
+  return headerCounts;
 }
 
-function readNumberCell({ v: storedNumber, z: numberFormat }) {
-  const number = Number(storedNumber.toPrecision(SIGNIFICANT_DIGIT_COUNT));
-  const [currency] = FORMAT_CURRENCY_PATTERN.exec(numberFormat) ?? [];
-  return currency ? `${currency} ${formatUnambiguousNumber(number)}` : number;
-}
-
-/** A time is stored as a fraction of a day, which can fall just short of its second. */
-function readDateCell({ v: date }) {
-  const text = new Date(Math.round(date / 1000) * 1000).toJSON();
-  return text?.replace(/(?:T00:00:00)?\.000Z$/, '').replace('T', ' ');
-}
-
-/** Dates and formula errors such as #DIV/0! become the text that a CSV file has for them. */
-function readCell(cell) {
-  switch (cell?.t) {
-    case 'n':
-      return readNumberCell(cell);
-    case 'd':
-      return readDateCell(cell);
-    case 'e':
-      return cell.w;
-    default:
-      return cell?.v;
+async function listSheetsWithData(workbook, { headerAliases }) {
+  const sheets = [];
+  for (const sheet of workbook.sheets) {
+    const headerCounts = await listHeaderCounts(workbook, sheet, headerAliases);
+    if (headerCounts.length > 0) {
+      sheets.push({ ...sheet, knownHeaderCount: Math.max(...headerCounts) });
+    }
   }
+  return sheets;
 }
 
-function readRows({ cellRows }) {
-  const rows = [];
-  // Both levels are sparse arrays. forEach skips their holes, and Array.from fills them.
-  cellRows.forEach((cells, index) => appendRow(rows, index + 1, Array.from(cells, readCell)));
-  return rows;
-}
-
-function countKnownHeaders({ cellRows }, headerAliases) {
-  const headerCounts = Object.values(cellRows)
-    .slice(0, LAYOUT_SCAN_ROW_COUNT)
-    .map((cells) => countMatchingHeaders({ cells: cells.map(readCell) }, headerAliases));
-  return Math.max(...headerCounts);
-}
-
-function chooseSheet(sheets, { sheetName, headerAliases }) {
+function chooseSheet(sheets, { sheetName }) {
   if (sheetName === undefined) {
-    return maxBy(sheets, (sheet) => countKnownHeaders(sheet, headerAliases));
+    return maxBy(sheets, (sheet) => sheet.knownHeaderCount);
   }
 
   const namedSheet = sheets.find(({ name }) => name === sheetName);
@@ -115,21 +64,44 @@ function chooseSheet(sheets, { sheetName, headerAliases }) {
   return namedSheet;
 }
 
-/**
- * Reads `options.sheetName`, or else the visible sheet with the most known headers.
- * @returns {Promise<import('./tables.js').RowSource>}
- */
-export async function readXlsxFile(buffer, options) {
-  const sheets = (await readSheets(buffer)).filter(
-    ({ isHidden, cellRows }) => !isHidden && cellRows.length > 0,
-  );
+async function loadWorkbook(buffer, sharedStringFile) {
+  const workbook = await openWorkbook(buffer);
+  return {
+    ...workbook,
+    styles: await readStyles(workbook),
+    readSharedString: await storeSharedStrings(workbook, sharedStringFile),
+  };
+}
+
+async function readChosenSheet(workbook, options, handleRow) {
+  const sheets = await listSheetsWithData(workbook, options);
   const sheet = chooseSheet(sheets, options);
 
+  for await (const { rowNumber, values } of sheet ? readSheetRows(workbook, sheet) : []) {
+    assertColumnCountAllowed(values.length);
+    // Array.from fills the holes of a sparse array.
+    handleRow(rowNumber, Array.from(values));
+  }
   return {
     format: 'xlsx',
-    rows: sheet ? readRows(sheet) : [],
     isEncodingCertain: true,
     sheetName: sheets.length > 1 ? sheet.name : null,
     sheetNames: sheets.map(({ name }) => name),
   };
+}
+
+/**
+ * Reads `options.sheetName`, or else the visible sheet with the most known headers.
+ * @param {import('./tables.js').RowHandler} handleRow
+ * @returns {Promise<import('./tables.js').FileDescription>}
+ */
+export async function readXlsxFile(buffer, options, handleRow) {
+  try {
+    return await runWithTemporaryFile(async (file) =>
+      readChosenSheet(await loadWorkbook(buffer, file), options, handleRow),
+    );
+  } catch (error) {
+    // A failure of the temporary file, such as a full disk, is not the workbook's fault.
+    throw error instanceof ApiError || error.syscall ? error : buildUnsupportedFileError();
+  }
 }

@@ -1,7 +1,6 @@
 import { subHours } from 'date-fns/subHours';
-import { pick, Semaphore } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
-import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors.js';
 import { Import } from '../../../models/Import.js';
 import { ImportChunk } from '../../../models/ImportChunk.js';
@@ -22,7 +21,6 @@ import {
 } from '../../core/records/pagination.js';
 import {
   findRecord,
-  generateRecordId,
   insertDerivedRecords,
   insertRecord,
   updateRecords,
@@ -43,11 +41,6 @@ import { assertValueMappingsValid, describeColumnValues } from './valueMappings.
 export const IMPORT_QUEUE_NAME = 'imports';
 
 const DRAFT_TTL_HOURS = 24;
-
-// Each upload that is being read holds a thread and a database connection.
-const MAX_CONCURRENT_UPLOAD_COUNT = 2;
-
-const uploadSemaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
 
 function pickSchemaFields(schemaName, values) {
   return pick(values, listSchemaProperties(schemaName));
@@ -115,51 +108,42 @@ export async function listImports(context, { limit, cursor }) {
   };
 }
 
-async function insertDraft(context, { entity, encoding, sheetName, hasHeader, fileName, content }) {
-  // parseImportFile transfers `content` to its thread, which empties it here.
-  const fileSize = content.length;
-  await assertStorageAvailable(context, fileSize);
-  const importId = generateRecordId();
+async function insertDraft(context, values, readChunkPages) {
+  const { entity, columns } = values;
   const fields = await listImportFields(context, entity);
-
-  // The transaction is idle while the thread reads a workbook, which can take minutes.
-  await extendTimeouts(context);
-  const parsedFile = await parseImportFile(
-    content,
-    {
-      headerAliases: collectHeaderAliases(fields),
-      encoding,
-      sheetName,
-      hasHeader: hasHeader && hasHeader === 'true',
-    },
-    (chunks) => insertDerivedRecords(context, ImportChunk, chunks, { importId }),
-  );
   const condition = { ...buildVisibilityCondition(context), entity };
   const draft = await insertRecord(context, Import, {
-    ...parsedFile,
-    id: importId,
-    entity,
-    encoding,
-    fileName: truncateName(fileName),
-    fileSize,
+    ...values,
     memberId: getActingMember(context).id,
-    mapping: suggestMapping(fields, parsedFile),
-    ...(await findOriginalChoices(context, condition, parsedFile.columns, fields)),
+    mapping: suggestMapping(fields, values),
+    ...(await findOriginalChoices(context, condition, columns, fields)),
   });
+
+  for await (const chunks of readChunkPages()) {
+    await insertDerivedRecords(context, ImportChunk, chunks, { importId: draft.id });
+  }
   return serializeImport(context, draft);
 }
 
 /** @param {{ fileName: string, content: Buffer }} upload Also the fields of ImportUpload. */
 export async function createImport(requestContext, upload) {
-  assertMatchesSchema('ImportUpload', { ...upload, file: upload.fileName });
-  assertPermission(requestContext, findImporter(upload.entity).permission);
+  const { entity, encoding, sheetName, hasHeader, fileName, content } = upload;
+  assertMatchesSchema('ImportUpload', { ...upload, file: fileName });
+  assertPermission(requestContext, findImporter(entity).permission);
+  await assertStorageAvailable(requestContext, content.length);
 
-  await uploadSemaphore.acquire();
-  try {
-    return await runInTransaction(requestContext, (context) => insertDraft(context, upload));
-  } finally {
-    uploadSemaphore.release();
-  }
+  const values = { entity, encoding, fileName: truncateName(fileName), fileSize: content.length };
+  const options = {
+    headerAliases: collectHeaderAliases(await listImportFields(requestContext, entity)),
+    encoding,
+    sheetName,
+    hasHeader: hasHeader && hasHeader === 'true',
+  };
+  return parseImportFile(requestContext, content, options, (table, readChunkPages) =>
+    runInTransaction(requestContext, (context) =>
+      insertDraft(context, { ...table, ...values }, readChunkPages),
+    ),
+  );
 }
 
 async function applyOptions(context, draft, input) {
