@@ -150,15 +150,18 @@ async function updateRows(context, model, where, values) {
 
 async function updateTrackedRecords(context, model, where, values, options) {
   const lock = Transaction.LOCK.NO_KEY_UPDATE;
-  const oldRecords = await findRecords(context, model, where, { ...options, lock });
-  if (oldRecords.length === 0) {
+  const attributes = Object.keys(model.getAttributes()).filter(
+    (name) => name === 'id' || name in values,
+  );
+  const oldRows = await findRecords(context, model, where, { ...options, attributes, lock });
+  if (oldRows.length === 0) {
     return [];
   }
 
-  const oldRecordsById = new Map(oldRecords.map((record) => [record.id, record]));
-  const records = await updateRows(context, model, { id: [...oldRecordsById.keys()] }, values);
+  const oldValuesById = new Map(oldRows.map((row) => [row.id, row]));
+  const records = await updateRows(context, model, { id: [...oldValuesById.keys()] }, values);
 
-  const changes = records.map((after) => ({ before: oldRecordsById.get(after.id), after }));
+  const changes = records.map((after) => ({ before: { ...after, ...oldValuesById.get(after.id) }, after }));
   await publishTrackedChanges(context, model, 'update', changes);
   return records;
 }
