@@ -13,6 +13,8 @@ const NAME_SQL_BY_PARENT_TYPE = {
   company: 'name',
 };
 
+const PARENT_TYPES_WITH_NAME_INDEX = ['contact', 'lead'];
+
 // Each lookup returns the ids of the matching records for each of its texts.
 
 async function lookUpSourceIds(context, entity, sourceIds) {
@@ -26,11 +28,17 @@ async function lookUpEmails(context, entity, emails) {
 }
 
 async function lookUpNames(context, { model, parentType }, names) {
+  const nameSql = NAME_SQL_BY_PARENT_TYPE[parentType];
+  // Without this redundant condition, each batch scans all of the workspace's people.
+  const indexConditionSql = PARENT_TYPES_WITH_NAME_INDEX.includes(parentType)
+    ? `normalize_search_text(${nameSql}) = normalize_search_text(input.text)`
+    : 'true';
+
   const rows = await queryRows(
     context,
     `SELECT input.text, array_agg(id) AS ids
      FROM ${model.tableName} JOIN unnest($names::text[]) AS input (text)
-       ON lower(${NAME_SQL_BY_PARENT_TYPE[parentType]}) = lower(input.text)
+       ON lower(${nameSql}) = lower(input.text) AND ${indexConditionSql}
      WHERE workspace_id = $workspaceId GROUP BY input.text`,
     { names: [...new Set(names)] },
   );
