@@ -1,6 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { BulkJob } from '../../../src/models/BulkJob.js';
+import { BulkJobRecord } from '../../../src/models/BulkJobRecord.js';
 import { bulkJobQueue } from '../../../src/queues/bulkJobQueue.js';
+import { pruneSchedule } from '../../../src/queues/pruneSchedule.js';
 import {
   BULK_JOB_BATCH_SIZE,
   runBulkJobBatch,
@@ -74,6 +76,26 @@ test('a second selection keeps the records of the previous draft', async () => {
   const draft = await selectAll(admin, 'leads', { q: 'mann' }, previousDraftId);
 
   expect(await runJob(admin, draft, ADD_TAG)).toMatchObject({ recordCount: 3, appliedCount: 3 });
+});
+
+test('refuses to start a draft that a later one replaced', async () => {
+  await createLeadFixture(admin);
+  const replacedDraft = await selectAll(admin, 'leads');
+  await selectAll(admin, 'leads');
+
+  expect((await startJob(admin, replacedDraft, ADD_TAG)).status).toBe(404);
+  expect(await admin.getData('/bulk-jobs')).toEqual([]);
+});
+
+test('prunes the selection of a replaced draft, and keeps the current one', async () => {
+  await createLeadFixture(admin);
+  await selectAll(admin, 'leads');
+  const draft = await selectAll(admin, 'leads');
+
+  await pruneSchedule.runTask();
+
+  const where = { workspaceId: admin.workspace.id };
+  expect(await BulkJobRecord.findAll({ where, raw: true })).toMatchObject([{ bulkJobId: draft.id }]);
 });
 
 test("refuses another member's draft as previousDraftId", async () => {

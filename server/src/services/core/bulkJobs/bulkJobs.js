@@ -41,19 +41,25 @@ function insertJobRecords(context, { id }, { recordIds, isHandPicked }) {
   );
 }
 
-/** Stores the id of every record that matches `where`, a page a statement. */
-async function storeMatchingIds(context, job, { model }, where) {
-  let recordIds = [NIL_UUID];
+/** Yields the `idField` of every row that matches `where`, a page a statement. */
+async function* readIdPages(context, model, idField, where) {
+  let ids = [NIL_UUID];
   do {
     const rows = await findRecords(
       context,
       model,
-      { [Op.and]: [where, { id: { [Op.gt]: recordIds.at(-1) } }] },
-      { attributes: ['id'], order: ['id'], limit: SELECTION_PAGE_SIZE },
+      { [Op.and]: [where, { [idField]: { [Op.gt]: ids.at(-1) } }] },
+      { attributes: [idField], order: [idField], limit: SELECTION_PAGE_SIZE },
     );
-    recordIds = rows.map((row) => row.id);
+    ids = rows.map((row) => row[idField]);
+    yield ids;
+  } while (ids.length === SELECTION_PAGE_SIZE);
+}
+
+async function storeMatchingIds(context, job, { model }, where) {
+  for await (const recordIds of readIdPages(context, model, 'id', where)) {
     await insertJobRecords(context, job, { recordIds, isHandPicked: false });
-  } while (recordIds.length === SELECTION_PAGE_SIZE);
+  }
 }
 
 async function assertDraftExists(context, condition) {
@@ -66,17 +72,16 @@ async function assertDraftExists(context, condition) {
 }
 
 /** The copies count as picked by hand, because they need not match the filters of `job`. */
-function copyJobRecords(context, job, sourceJobId) {
-  return queryRows(
-    context,
-    `INSERT INTO bulk_job_records (workspace_id, bulk_job_id, record_id, is_hand_picked)
-     SELECT workspace_id, $id::uuid, record_id, true FROM bulk_job_records
-     WHERE workspace_id = $workspaceId AND bulk_job_id = $sourceJobId`,
-    { id: job.id, sourceJobId },
-  );
+async function copyJobRecords(context, job, bulkJobId) {
+  for await (const recordIds of readIdPages(context, BulkJobRecord, 'recordId', { bulkJobId })) {
+    await insertJobRecords(context, job, { recordIds, isHandPicked: true });
+  }
 }
 
-/** Fixes the selection as a draft, so that a record that matches later is never changed. */
+/**
+ * Fixes the selection as a draft, so that a record that matches later is never changed. Each page
+ * commits by itself; the member learns the draft's id only when it is complete.
+ */
 export async function createBulkJob(context, { entity: entityName, filters, previousDraftId }) {
   const entity = findEntity(entityName);
   assertListFilters(entity, filters);
@@ -92,7 +97,9 @@ export async function createBulkJob(context, { entity: entityName, filters, prev
     await copyJobRecords(context, job, previousDraftId);
   }
   await storeMatchingIds(context, job, entity, where);
-  await deleteRecords(context, BulkJob, { ...values, id: { [Op.ne]: job.id } });
+  // pruneExpiredRows deletes a replaced draft's records in batches.
+  const earlierDrafts = { ...values, id: { [Op.lt]: job.id } };
+  await updateRecords(context, BulkJob, earlierDrafts, { state: 'replaced' });
 
   const recordCount = await countRecords(context, BulkJobRecord, { bulkJobId: job.id });
   return serializeBulkJob(context, await updateBulkJob(context, job, { recordCount }));
@@ -101,7 +108,7 @@ export async function createBulkJob(context, { entity: entityName, filters, prev
 async function lockOwnJob(context, id) {
   const memberId = getActingMember(context).id;
   const job = await findRecord(context, BulkJob, { id, memberId }, { lock: true });
-  if (!job) {
+  if (!job || job.state === 'replaced') {
     throw new NotFoundError(`BulkJob "${id}" does not exist`);
   }
   return job;
@@ -157,7 +164,7 @@ export async function listBulkJobs(context) {
   const jobs = await findRecords(
     context,
     BulkJob,
-    { memberId: getActingMember(context).id, state: { [Op.ne]: 'draft' } },
+    { memberId: getActingMember(context).id, state: { [Op.notIn]: ['draft', 'replaced'] } },
     { order: [['createdAt', 'DESC']], limit: LISTED_JOB_COUNT },
   );
 

@@ -5,7 +5,7 @@ import { BULK_BATCH_SIZE, queryRows, runInTransaction } from './transactions.js'
 /** Returns the number of deleted rows. */
 function deleteRowBatch(tableName, conditionSql, parameters) {
   return runInTransaction({}, async (context) => {
-    // A row can hold a file of 25 MB, or cascade to the 250,000 rows of an import.
+    // A row can hold a file of 25 MB, or cascade to the chunks of an import's file.
     await extendTimeouts(context);
     const deletedRows = await queryRows(
       context,

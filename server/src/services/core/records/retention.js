@@ -37,6 +37,7 @@ const EXPIRY_CONDITION_BY_TABLE = {
   idempotency_keys: buildAgeCondition('created_at', IDEMPOTENCY_KEY_RETENTION_DAYS),
   bulk_jobs: `CASE state
     WHEN 'running' THEN false
+    WHEN 'replaced' THEN true
     WHEN 'draft' THEN ${buildAgeCondition('created_at', BULK_DRAFT_RETENTION_DAYS)}
     ELSE ${buildAgeCondition('created_at', BULK_JOB_RETENTION_DAYS)} END`,
   webhook_deliveries: `${buildAgeCondition('created_at', WEBHOOK_DELIVERY_RETENTION_DAYS)}
@@ -54,6 +55,26 @@ const EXPIRY_CONDITION_BY_TABLE = {
   outbox_receipts: buildAgeCondition('created_at', OUTBOX_RECEIPT_RETENTION_DAYS),
 };
 
+// One row of each parent table can have hundreds of thousands of these.
+const LARGE_CHILD_TABLES = [
+  { tableName: 'bulk_job_records', parentTableName: 'bulk_jobs', columnName: 'bulk_job_id' },
+  { tableName: 'import_rows', parentTableName: 'imports', columnName: 'import_id' },
+];
+
+/** Precedes the parents' deletion, whose cascade would be one unbounded transaction. */
+async function pruneChildRows({ tableName, parentTableName, columnName }) {
+  const parents = await queryRows(
+    {},
+    `SELECT workspace_id AS "workspaceId", id FROM ${parentTableName}
+     WHERE ${EXPIRY_CONDITION_BY_TABLE[parentTableName]}`,
+  );
+
+  const condition = `workspace_id = $workspaceId AND ${columnName} = $id`;
+  for (const parent of parents) {
+    await deleteRowsInBatches(tableName, condition, parent);
+  }
+}
+
 /** Notifications are in the change feed, whose transactions must stay within one workspace. */
 async function pruneReadNotifications() {
   const condition = `read AND ${buildAgeCondition('updated_at', READ_NOTIFICATION_RETENTION_DAYS)}`;
@@ -70,6 +91,9 @@ async function pruneReadNotifications() {
 }
 
 export async function pruneExpiredRows() {
+  for (const childTable of LARGE_CHILD_TABLES) {
+    await pruneChildRows(childTable);
+  }
   for (const [tableName, condition] of Object.entries(EXPIRY_CONDITION_BY_TABLE)) {
     await deleteRowsInBatches(tableName, condition);
   }
