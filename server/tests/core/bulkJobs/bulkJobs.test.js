@@ -95,7 +95,9 @@ test('prunes the selection of a replaced draft, and keeps the current one', asyn
   await pruneSchedule.runTask();
 
   const where = { workspaceId: admin.workspace.id };
-  expect(await BulkJobRecord.findAll({ where, raw: true })).toMatchObject([{ bulkJobId: draft.id }]);
+  expect(await BulkJobRecord.findAll({ where, raw: true })).toMatchObject([
+    { bulkJobId: draft.id },
+  ]);
 });
 
 test("refuses another member's draft as previousDraftId", async () => {

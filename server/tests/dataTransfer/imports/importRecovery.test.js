@@ -7,6 +7,7 @@ import { settings } from '../../../src/config/settings.js';
 import { Import } from '../../../src/models/Import.js';
 import { ImportRow } from '../../../src/models/ImportRow.js';
 import { Lead } from '../../../src/models/Lead.js';
+import { IMPORT_BATCH_SIZE } from '../../../src/services/dataTransfer/imports/batchScheduling.js';
 import { runImportJob } from '../../../src/services/dataTransfer/imports/importJob.js';
 import { leadImporter } from '../../../src/services/dataTransfer/importers/leadImporter.js';
 import { SCORING_LOCK_NAME } from '../../../src/services/sales/leads/scoring.js';
@@ -23,9 +24,12 @@ const JOB_PROCESS_PATH = fileURLToPath(
 const PROCESS_TIMEOUT_MS = 50_000;
 const TEST_TIMEOUT_MS = 120_000;
 
+const SECOND_BATCH_SIZE = 100;
+const ROW_COUNT = IMPORT_BATCH_SIZE + SECOND_BATCH_SIZE;
+
 // Only the last row has an email, so de-duplication cannot hide a row that is imported twice.
 const LAST_ROW_EMAIL = 'last@example.com';
-const ROWS = Array.from({ length: 299 }, (_row, index) => `Raman ${index},\n`);
+const ROWS = Array.from({ length: ROW_COUNT - 1 }, (_row, index) => `Raman ${index},\n`);
 const CONTENT = `Name,Email\n${ROWS.join('')}Berg,${LAST_ROW_EMAIL}`;
 
 let admin;
@@ -65,8 +69,8 @@ test(
 
     const result = await waitForImportState(admin, draft, 'completed');
 
-    expect(result).toMatchObject({ createdCount: 300, duplicateCount: 0 });
-    expect(await Lead.count({ where: { workspaceId } })).toBe(300);
+    expect(result).toMatchObject({ createdCount: ROW_COUNT, duplicateCount: 0 });
+    expect(await Lead.count({ where: { workspaceId } })).toBe(ROW_COUNT);
   },
 );
 
@@ -95,7 +99,7 @@ test('imports each row once when the start request is repeated', async () => {
   await waitForImportState(admin, draft, 'completed');
 
   expect(await startImport()).toMatchObject({ state: 'completed' });
-  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(ROW_COUNT);
 });
 
 test('imports each row once when two jobs run at the same time', async () => {
@@ -104,14 +108,14 @@ test('imports each row once when two jobs run at the same time', async () => {
 
   await Promise.all([runImportJob(job, 0), runImportJob(job, 0)]);
 
-  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(ROW_COUNT);
 });
 
 test('resumes a failed import after its last committed batch', async () => {
   const conflictingRow = await ImportRow.create({
     workspaceId,
     importId: draft.id,
-    rowNumber: 301,
+    rowNumber: ROW_COUNT + 1,
     outcome: 'rejected',
     label: '',
     issues: [],
@@ -123,15 +127,15 @@ test('resumes a failed import after its last committed batch', async () => {
   await readData(admin.http.post(`/imports/${draft.id}/start`));
   await waitForImportState(admin, draft, 'completed');
 
-  expect(failedImport.createdCount).toBe(200);
-  expect(await Lead.count({ where: { workspaceId } })).toBe(300);
+  expect(failedImport.createdCount).toBe(IMPORT_BATCH_SIZE);
+  expect(await Lead.count({ where: { workspaceId } })).toBe(ROW_COUNT);
 });
 
 test('marks an import as failed only after its concurrent batch has committed', async () => {
   const job = { workspaceId, id: draft.id };
   const { createRecords } = leadImporter;
   vi.spyOn(leadImporter, 'createRecords').mockImplementation((context, drafts, importRecord) =>
-    drafts.length === 200
+    drafts.length === IMPORT_BATCH_SIZE
       ? Promise.reject(new Error('First batch failed'))
       : createRecords(context, drafts, importRecord),
   );
@@ -141,7 +145,7 @@ test('marks an import as failed only after its concurrent batch has committed', 
   await expect(runImportJob(job, 0)).rejects.toThrow('First batch failed');
 
   const failedImport = await Import.findOne({ where: job, raw: true });
-  expect(failedImport).toMatchObject({ state: 'failed', createdCount: 100 });
+  expect(failedImport).toMatchObject({ state: 'failed', createdCount: SECOND_BATCH_SIZE });
 });
 
 /** Reserves every pooled connection but one, and passes a transaction on one of them. */

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { IMPORT_BATCH_SIZE } from '../../../src/services/dataTransfer/imports/batchScheduling.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createCustomFieldFixture } from '../../helpers/customFieldFixtures.js';
 import { downloadRows, importFile, importRecords } from '../../helpers/importFixtures.js';
@@ -31,7 +32,7 @@ test('counts an email that is stored or repeated as a duplicate, and overwrites 
 });
 
 test('keeps the earlier of two rows with one email that are in consecutive batches', async () => {
-  const content = `Name,Email\n${'Raman,\n'.repeat(199)}Earlier,tom@example.com\nLater,TOM@example.com`;
+  const content = `Name,Email\n${'Raman,\n'.repeat(IMPORT_BATCH_SIZE - 1)}Earlier,tom@example.com\nLater,TOM@example.com`;
 
   await importFile(admin, 'leads', content);
 

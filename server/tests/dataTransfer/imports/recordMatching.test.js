@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { IMPORT_BATCH_SIZE } from '../../../src/services/dataTransfer/imports/batchScheduling.js';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { importFile, importRecords, listIssueCodes } from '../../helpers/importFixtures.js';
 import { submitMerge } from '../../helpers/mergeFixtures.js';
@@ -38,11 +39,11 @@ describe('deals', () => {
   });
 
   test('matches each stored deal with one equal row, across batches', async () => {
-    await importDeals(Array(201).fill(`,${DEAL}`));
+    await importDeals(Array(IMPORT_BATCH_SIZE + 1).fill(`,${DEAL}`));
 
-    const result = await importDeals(Array(203).fill(`,${DEAL}`));
+    const result = await importDeals(Array(IMPORT_BATCH_SIZE + 3).fill(`,${DEAL}`));
 
-    expect(result).toMatchObject({ duplicateCount: 201, createdCount: 2 });
+    expect(result).toMatchObject({ duplicateCount: IMPORT_BATCH_SIZE + 1, createdCount: 2 });
   });
 
   test('updates a deal to won on the date in the file', async () => {

@@ -161,7 +161,10 @@ async function updateTrackedRecords(context, model, where, values, options) {
   const oldValuesById = new Map(oldRows.map((row) => [row.id, row]));
   const records = await updateRows(context, model, { id: [...oldValuesById.keys()] }, values);
 
-  const changes = records.map((after) => ({ before: { ...after, ...oldValuesById.get(after.id) }, after }));
+  const changes = records.map((after) => ({
+    before: { ...after, ...oldValuesById.get(after.id) },
+    after,
+  }));
   await publishTrackedChanges(context, model, 'update', changes);
   return records;
 }

@@ -3,7 +3,7 @@ import { ApiError, ValidationError } from '../../../errors.js';
 const MEBIBYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 50 * MEBIBYTE;
-export const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
+const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
 export const MAX_ROW_COUNT = 250_000;
 const MAX_COLUMN_COUNT = 1000;
 export const MAX_ROW_LENGTH = 1_000_000;
@@ -13,6 +13,9 @@ const MAX_MARKUP_LENGTH = 8_000_000;
 
 // Excel can save every row of a sheet, however many are empty.
 export const MAX_EMPTY_ROW_COUNT = 1_048_576;
+
+/** The rows of a file are stored in chunks of at most this many. */
+export const CHUNK_ROW_COUNT = 100;
 
 /** The header, and the start of the footer, are sought in this many rows at each end. */
 export const LAYOUT_SCAN_ROW_COUNT = 50;

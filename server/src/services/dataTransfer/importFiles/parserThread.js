@@ -3,10 +3,8 @@ import { appendFileSync } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
 import { pick } from 'es-toolkit';
 import { ApiError } from '../../../errors.js';
-import { assertUnpackedSizeAllowed } from './fileLimits.js';
+import { assertUnpackedSizeAllowed, CHUNK_ROW_COUNT } from './fileLimits.js';
 import { readTable } from './tables.js';
-
-const CHUNK_ROW_COUNT = 100;
 
 // A chunk of long rows ends early.
 const CHUNK_JSON_LENGTH = 500_000;

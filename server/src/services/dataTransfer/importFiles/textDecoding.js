@@ -30,7 +30,6 @@ const ENCODING_BY_DETECTED_NAME = {
 const DETECTION_OPTIONS = {
   includeEncodings: Object.keys(ENCODING_BY_DETECTED_NAME),
   compatNames: false,
-  maxBytes: MAX_FILE_BYTES,
 };
 
 // jschardet reports these, with less than MIN_CONFIDENCE, for a few Western European names:
@@ -39,6 +38,7 @@ const AMBIGUOUS_NAMES = ['cp1250', 'cp1253', 'cp1254', 'cp1257'];
 const MIN_CONFIDENCE = 0.08;
 
 const UTF8_SAMPLE_BYTE_COUNT = 64 * 1024;
+const LEGACY_SAMPLE_BYTE_COUNT = 1024 * 1024;
 
 export const SLICE_BYTE_COUNT = 32 * 1024;
 
@@ -49,7 +49,12 @@ function selectSample(buffer) {
 
 /** Throws UNSUPPORTED_FILE for binary content. */
 export function detectEncoding(buffer) {
-  const { encoding, confidence } = chardet.detect(selectSample(buffer), DETECTION_OPTIONS);
+  // jschardet decodes `maxBytes` at once. It needs the rest only when the start could be UTF-8.
+  const startsAsUtf8 = isUtf8(buffer.subarray(0, LEGACY_SAMPLE_BYTE_COUNT));
+  const maxBytes = startsAsUtf8 ? MAX_FILE_BYTES : LEGACY_SAMPLE_BYTE_COUNT;
+  const options = { ...DETECTION_OPTIONS, maxBytes };
+
+  const { encoding, confidence } = chardet.detect(selectSample(buffer), options);
   if (!ENCODING_BY_DETECTED_NAME[encoding]) {
     throw buildUnsupportedFileError();
   }

@@ -24,7 +24,9 @@ function* readNormalizedSlices(buffer, encoding) {
 export async function readTextFile(buffer, options, handleRow) {
   const encoding = options.encoding ?? detectEncoding(buffer);
   const isEncodingCertain = encoding.startsWith('utf') && !options.encoding;
-  const sample = [...readNormalizedSlices(buffer.subarray(0, SAMPLE_BYTE_COUNT), encoding)].join('');
+  const sample = [...readNormalizedSlices(buffer.subarray(0, SAMPLE_BYTE_COUNT), encoding)].join(
+    '',
+  );
   const slices = readNormalizedSlices(buffer, encoding);
 
   if (isVcardText(sample)) {
