@@ -4,62 +4,15 @@ import { SocialPost } from '../../../src/models/SocialPost.js';
 import { socialQueue } from '../../../src/queues/socialQueue.js';
 import { addMemberClient } from '../../helpers/accountFixtures.js';
 import { createHttpClient, readData } from '../../helpers/apiClient.js';
-import { downloadImage, uploadImageFixture } from '../../helpers/imageFixtures.js';
+import { downloadImage } from '../../helpers/imageFixtures.js';
 import { downloadRows } from '../../helpers/importFixtures.js';
-import { publishPageFixture } from '../../helpers/marketingFixtures.js';
 import { baseUrl } from '../../helpers/testServer.js';
 import {
-  createSocialScenario,
   enqueuePendingRows,
   SOCIAL_PROVIDERS,
   waitForJobEnd,
 } from '../../helpers/vendorFixtures.js';
-
-const BODY = 'Spring sale (20% off) for @everyone_here #tools';
-const FUTURE_INSTANT = '2099-01-15T09:00:00.000Z';
-
-async function createPostScenario(provider) {
-  const { admin, account, connectPage, getConnection } = await createSocialScenario(provider);
-  const connection = await connectPage();
-  const post = await admin.createRecord('social-posts', {
-    connectionId: connection.id,
-    body: BODY,
-  });
-  const path = `/social-posts/${post.id}`;
-
-  async function waitForOutcome() {
-    await expect.poll(async () => (await admin.getData(path)).status).toMatch(/published|failed/);
-    await waitForJobEnd(socialQueue.name, post.id);
-    return admin.getData(path);
-  }
-
-  async function linkLandingPage() {
-    const page = await publishPageFixture(admin, { fields: ['email'] });
-    await admin.updateRecord('social-posts', post, { landingPageId: page.id });
-    return page;
-  }
-
-  async function addImage() {
-    const { url } = await uploadImageFixture(admin);
-    await admin.updateRecord('social-posts', post, { imageUrl: url });
-    return url;
-  }
-
-  const requestPublication = (body = {}) => admin.http.post(`${path}/publish`).send(body);
-  const publishPostAndWait = () => readData(requestPublication()).then(waitForOutcome);
-  return {
-    admin,
-    account,
-    post,
-    path,
-    getConnection,
-    waitForOutcome,
-    linkLandingPage,
-    addImage,
-    requestPublication,
-    publishPostAndWait,
-  };
-}
+import { BODY, createPostScenario } from './postScenario.js';
 
 describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   test('publishes the whole text with a link that names the post', async () => {
@@ -137,35 +90,6 @@ describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
   });
 });
 
-test('holds a scheduled post until its time', async () => {
-  const { post, requestPublication } = await createPostScenario('meta');
-
-  await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
-
-  expect(await socialQueue.findPendingRows()).not.toContainEqual(
-    expect.objectContaining({ id: post.id }),
-  );
-});
-
-test('publishes a scheduled post at its time', async () => {
-  const { post, requestPublication, waitForOutcome } = await createPostScenario('meta');
-  await requestPublication({ scheduledAt: FUTURE_INSTANT });
-
-  await SocialPost.update({ scheduledAt: new Date(0) }, { where: { id: post.id } });
-  await enqueuePendingRows(socialQueue);
-
-  expect(await waitForOutcome()).toMatchObject({ status: 'published' });
-});
-
-test('turns a scheduled post back into a draft', async () => {
-  const { admin, path, requestPublication } = await createPostScenario('meta');
-  await requestPublication({ scheduledAt: FUTURE_INSTANT });
-
-  const post = await readData(admin.http.post(`${path}/unschedule`));
-
-  expect(post).toMatchObject({ status: 'draft', scheduledAt: null });
-});
-
 test('fails a post whose worker stopped, instead of sending it again', async () => {
   const { account, post, waitForOutcome } = await createPostScenario('meta');
   const interruptedAttempt = {
@@ -179,14 +103,6 @@ test('fails a post whose worker stopped, instead of sending it again', async () 
 
   expect(await waitForOutcome()).toMatchObject({ lastErrorCode: 'OUTCOME_UNKNOWN' });
   expect(account.posts).toEqual([]);
-});
-
-test('refuses a time in the past', async () => {
-  const { requestPublication } = await createPostScenario('meta');
-
-  const response = await requestPublication({ scheduledAt: '2020-01-01T00:00:00Z' });
-
-  expect(response.body.error.code).toBe('SCHEDULED_AT_IN_PAST');
 });
 
 test('refuses a link to an unpublished landing page', async () => {
@@ -274,28 +190,4 @@ test("refuses an upload URL outside the network's origins", async () => {
   const post = await publishPostAndWait();
 
   expect(post).toMatchObject({ status: 'failed', lastErrorCode: 'UNTRUSTED_VENDOR_URL' });
-});
-
-describe('an edit of a scheduled post', () => {
-  test('keeps the schedule of the member who made it', async () => {
-    const { admin, post, path, requestPublication } = await createPostScenario('meta');
-    await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
-
-    await admin.updateRecord('social-posts', post, { body: 'Changed' });
-
-    expect(await admin.getData(path)).toMatchObject({ status: 'scheduled', body: 'Changed' });
-  });
-
-  test("cancels a colleague's schedule and notifies them", async () => {
-    const { admin, post, path, requestPublication } = await createPostScenario('meta');
-    const marketer = await addMemberClient(admin, 'marketer');
-    await readData(requestPublication({ scheduledAt: FUTURE_INSTANT }));
-
-    await marketer.updateRecord('social-posts', post, { body: 'Changed' });
-
-    expect(await admin.getData(path)).toMatchObject({ status: 'draft', body: 'Changed' });
-    expect(await admin.getData('/notifications')).toContainEqual(
-      expect.objectContaining({ kind: 'post_changed', parentId: post.id }),
-    );
-  });
 });
