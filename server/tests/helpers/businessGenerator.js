@@ -2,6 +2,9 @@ import { range } from 'es-toolkit';
 
 export const FULL_BUSINESS_SIZE = { personCount: 20_000, companyCount: 3000, dealCount: 5000 };
 
+/** Each kind of record fills more than one batch, and more than two of a vendor's pages. */
+export const MULTI_BATCH_BUSINESS_SIZE = { personCount: 2200, companyCount: 1100, dealCount: 1100 };
+
 const FIRST_NAMES = ['Ana', 'Bo', 'Zoë', 'José', 'Priya', 'Łukasz', 'Mei', 'Tom', 'Amara', '太郎'];
 const LAST_NAMES = ['Silva', 'van der Lind', 'Müller', 'Núñez', 'Raman', 'O’Neil', 'Tan', '山田'];
 const COMPANY_NAMES = ['Northwind', 'Harbor Tools', 'Muñoz, Hijos y Cía', '"Fjord" Cycles'];

@@ -1,18 +1,20 @@
 import { omit, snakeCase, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createAdminClient } from '../../helpers/accountFixtures.js';
 import { readData } from '../../helpers/apiClient.js';
 import { buildBusinessFiles } from '../../helpers/businessFiles.js';
-import { FULL_BUSINESS_SIZE, generateBusiness } from '../../helpers/businessGenerator.js';
+import {
+  FULL_BUSINESS_SIZE,
+  generateBusiness,
+  MULTI_BATCH_BUSINESS_SIZE,
+} from '../../helpers/businessGenerator.js';
 import { uploadFile, waitForImportState } from '../../helpers/importFixtures.js';
 
 const SETUP_TIMEOUT_MS = 15 * 60_000;
 const POLL_OPTIONS = { timeout: SETUP_TIMEOUT_MS, interval: 250 };
 
-const business = generateBusiness(FULL_BUSINESS_SIZE);
-const businessFiles = buildBusinessFiles(business);
-const ENTITIES = Object.keys(businessFiles);
+const ENTITIES = ['companies', 'contacts', 'leads', 'opportunities'];
 
 async function importFiles(client, files) {
   const results = {};
@@ -45,94 +47,113 @@ function formatTime(instant) {
   return instant.replace('T', ' ').replace('.000Z', '');
 }
 
-let secondAdmin;
-let firstExport;
-let secondExport;
-let repeatedResults;
+async function importBusiness(size) {
+  const business = generateBusiness(size);
+  const admin = await createAdminClient({ timeZone: 'UTC' });
+  await importFiles(admin, buildBusinessFiles(business));
+  return { business, admin, exportedFiles: await exportFiles(admin) };
+}
 
-// The files go into one workspace, and its export goes twice into a second one.
+/** Imports the export of an imported business twice into a second workspace. */
+async function importExportTwice({ business, exportedFiles: importedFiles }) {
+  const admin = await createAdminClient({ timeZone: 'UTC' });
+  await importFiles(admin, importedFiles);
+  const repeatedResults = await importFiles(admin, importedFiles);
+  const exportedFiles = await exportFiles(admin);
+  return { business, admin, importedFiles, exportedFiles, repeatedResults };
+}
+
+const transfersByName = {};
+
 beforeAll(async () => {
-  const firstAdmin = await createAdminClient({ timeZone: 'UTC' });
-  await importFiles(firstAdmin, businessFiles);
-  firstExport = await exportFiles(firstAdmin);
-
-  secondAdmin = await createAdminClient({ timeZone: 'UTC' });
-  await importFiles(secondAdmin, firstExport);
-  repeatedResults = await importFiles(secondAdmin, firstExport);
-  secondExport = await exportFiles(secondAdmin);
+  transfersByName['full-size import'] = await importBusiness(FULL_BUSINESS_SIZE);
+  transfersByName['round trip'] = await importExportTwice(
+    await importBusiness(MULTI_BATCH_BUSINESS_SIZE),
+  );
 }, SETUP_TIMEOUT_MS);
 
-test('the companies keep their domains and dates', () => {
-  const rows = parseRows(secondExport.companies);
+describe.each(['full-size import', 'round trip'])('after a %s', (transferName) => {
+  let business;
+  let admin;
+  let exportedFiles;
 
-  expect(listLines(rows, (row) => [row.Name, row.Domain, row.Created])).toEqual(
-    listLines(business.companies, ({ name, domain, createdAt }) => [
-      name,
-      domain,
-      formatTime(createdAt),
-    ]),
-  );
-});
+  beforeAll(() => {
+    ({ business, admin, exportedFiles } = transfersByName[transferName]);
+  });
 
-test.each(['contacts', 'leads'])('the %s keep their dates and opt-outs', (entity) => {
-  const rows = parseRows(secondExport[entity]);
+  test('the companies keep their domains and dates', () => {
+    const rows = parseRows(exportedFiles.companies);
 
-  expect(
-    listLines(rows, (row) => [row.Email, row.Company, row.Created, row['Email subscription']]),
-  ).toEqual(
-    listLines(business[entity], ({ email, company, createdAt, hasOptedOut }) => [
-      email,
-      company.name,
-      formatTime(createdAt),
-      hasOptedOut ? 'Unsubscribed' : '',
-    ]),
-  );
-});
+    expect(listLines(rows, (row) => [row.Name, row.Domain, row.Created])).toEqual(
+      listLines(business.companies, ({ name, domain, createdAt }) => [
+        name,
+        domain,
+        formatTime(createdAt),
+      ]),
+    );
+  });
 
-test('the leads keep their sources and statuses', () => {
-  const rows = parseRows(secondExport.leads);
+  test.each(['contacts', 'leads'])('the %s keep their dates and opt-outs', (entity) => {
+    const rows = parseRows(exportedFiles[entity]);
 
-  expect(
-    listLines(rows, (row) => [row.Email, snakeCase(row.Source), snakeCase(row.Status)]),
-  ).toEqual(listLines(business.leads, ({ email, source, status }) => [email, source, status]));
-});
+    expect(
+      listLines(rows, (row) => [row.Email, row.Company, row.Created, row['Email subscription']]),
+    ).toEqual(
+      listLines(business[entity], ({ email, company, createdAt, hasOptedOut }) => [
+        email,
+        company.name,
+        formatTime(createdAt),
+        hasOptedOut ? 'Unsubscribed' : '',
+      ]),
+    );
+  });
 
-test('the deals keep their amounts, stages, dates and contacts', () => {
-  const headers = ['Amount', 'Stage', 'Close date', 'Created', 'Contact phone'];
-  const rows = parseRows(secondExport.opportunities);
+  test('the leads keep their sources and statuses', () => {
+    const rows = parseRows(exportedFiles.leads);
 
-  expect(listLines(rows, (row) => headers.map((header) => row[header]))).toEqual(
-    listLines(business.deals, (deal) => [
-      deal.amount,
-      deal.stageName,
-      deal.closeDate,
-      formatTime(deal.createdAt),
-      `'${deal.contact.phone}`,
-    ]),
-  );
-});
+    expect(
+      listLines(rows, (row) => [row.Email, snakeCase(row.Source), snakeCase(row.Status)]),
+    ).toEqual(listLines(business.leads, ({ email, source, status }) => [email, source, status]));
+  });
 
-test('the forecast has the sum of the won deals', async () => {
-  const toCents = (amount) => Math.round(amount * 100);
-  const wonDeals = business.deals.filter(({ status }) => status === 'won');
+  test('the deals keep their amounts, stages, dates and contacts', () => {
+    const headers = ['Amount', 'Stage', 'Close date', 'Created', 'Contact phone'];
+    const rows = parseRows(exportedFiles.opportunities);
 
-  const { months } = await secondAdmin.getData('/forecast', { from: '2024-01', to: '2025-12' });
+    expect(listLines(rows, (row) => headers.map((header) => row[header]))).toEqual(
+      listLines(business.deals, (deal) => [
+        deal.amount,
+        deal.stageName,
+        deal.closeDate,
+        formatTime(deal.createdAt),
+        `'${deal.contact.phone}`,
+      ]),
+    );
+  });
 
-  expect(sumBy(months, (month) => toCents(month.wonAmount))).toBe(
-    sumBy(wonDeals, (deal) => toCents(deal.amount)),
-  );
+  test('the forecast has the sum of the won deals', async () => {
+    const toCents = (amount) => Math.round(amount * 100);
+    const wonDeals = business.deals.filter(({ status }) => status === 'won');
+
+    const { months } = await admin.getData('/forecast', { from: '2024-01', to: '2025-12' });
+
+    expect(sumBy(months, (month) => toCents(month.wonAmount))).toBe(
+      sumBy(wonDeals, (deal) => toCents(deal.amount)),
+    );
+  });
 });
 
 test.each(ENTITIES)('an export of %s imports back unchanged', (entity) => {
+  const { importedFiles, exportedFiles } = transfersByName['round trip'];
   const listCells = (row) => Object.values(omit(row, ['ID', 'Contact ID']));
 
-  expect(listLines(parseRows(secondExport[entity]), listCells)).toEqual(
-    listLines(parseRows(firstExport[entity]), listCells),
+  expect(listLines(parseRows(exportedFiles[entity]), listCells)).toEqual(
+    listLines(parseRows(importedFiles[entity]), listCells),
   );
 });
 
 test.each(ENTITIES)('a repeated import of %s changes nothing', (entity) => {
-  expect(repeatedResults[entity]).toMatchObject({
+  expect(transfersByName['round trip'].repeatedResults[entity]).toMatchObject({
     createdCount: 0,
     updatedCount: 0,
     rejectedCount: 0,

@@ -1,9 +1,16 @@
 import { expect, test } from 'vitest';
 import { queryRows } from '../../../src/services/core/records/transactions.js';
-import { FULL_BUSINESS_SIZE, generateBusiness } from '../../helpers/businessGenerator.js';
+import {
+  FULL_BUSINESS_SIZE,
+  generateBusiness,
+  MULTI_BATCH_BUSINESS_SIZE,
+} from '../../helpers/businessGenerator.js';
 import { createSalesScenario, SALES_PROVIDERS } from '../../helpers/vendorFixtures.js';
 
 const SYNC_TIMEOUT_MS = 15 * 60_000;
+
+// All vendors share the code that stores records. Only HubSpot caps a search, at 10,000 results.
+const FULL_SIZE_PROVIDER = 'hubspot';
 
 // Each record becomes one line of its values, so equal lines mean equal counts, sums and dates.
 const ROW_SQL_BY_NAME = {
@@ -14,9 +21,9 @@ const ROW_SQL_BY_NAME = {
   leads: `SELECT first_name || ' ' || last_name AS name, email, records.phone, domain, records.created_at
     FROM leads records
     LEFT JOIN companies ON (companies.workspace_id, companies.id) = ($workspaceId, company_id)`,
-  deals: `SELECT title, amount, status, close_date::text, phone, records.created_at
-    FROM opportunities records
-    JOIN contacts ON (contacts.workspace_id, contacts.id) = ($workspaceId, contact_id)`,
+  deals: `SELECT title, amount, status, close_date::text,
+      (SELECT phone FROM contacts WHERE (workspace_id, id) = ($workspaceId, contact_id)), created_at
+    FROM opportunities records`,
   optOuts: 'SELECT email FROM suppressions records',
 };
 
@@ -76,7 +83,8 @@ test.each(SALES_PROVIDERS)(
   'a whole business arrives from %s unchanged',
   { timeout: SYNC_TIMEOUT_MS },
   async (provider) => {
-    const business = generateBusiness(FULL_BUSINESS_SIZE);
+    const size = provider === FULL_SIZE_PROVIDER ? FULL_BUSINESS_SIZE : MULTI_BATCH_BUSINESS_SIZE;
+    const business = generateBusiness(size);
     const { admin, account, authorizeAccount, waitForSync } = await createSalesScenario(provider);
     fillAccount(account, business);
 
