@@ -58,10 +58,15 @@ export function getDatabaseUrl(databaseName) {
   return replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, databaseName);
 }
 
-/** Creates an empty database and returns its URL. */
+/** Creates an empty database, whose commits do not wait for the disk, and returns its URL. */
 export async function createTemporaryDatabase() {
-  const databaseUrl = getDatabaseUrl(`tercet_test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(databaseUrl);
+  const name = `tercet_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(name);
+  await queryMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${name}`);
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `ALTER DATABASE ${name} SET synchronous_commit = off`,
+  );
   return databaseUrl;
 }
 

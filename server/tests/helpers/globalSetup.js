@@ -1,10 +1,8 @@
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 
-export const WORKER_COUNT = 2;
-
 export async function setup(project) {
   const databaseUrls = await Promise.all(
-    Array.from({ length: WORKER_COUNT }, createTemporaryDatabase),
+    Array.from({ length: project.config.maxWorkers }, createTemporaryDatabase),
   );
   project.provide('databaseUrls', databaseUrls);
 
