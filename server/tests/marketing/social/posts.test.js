@@ -7,11 +7,7 @@ import { createHttpClient, readData } from '../../helpers/apiClient.js';
 import { downloadImage } from '../../helpers/imageFixtures.js';
 import { downloadRows } from '../../helpers/importFixtures.js';
 import { baseUrl } from '../../helpers/testServer.js';
-import {
-  enqueuePendingRows,
-  SOCIAL_PROVIDERS,
-  waitForJobEnd,
-} from '../../helpers/vendorFixtures.js';
+import { enqueuePendingRows, SOCIAL_PROVIDERS } from '../../helpers/vendorFixtures.js';
 import { BODY, createPostScenario } from './postScenario.js';
 
 describe.each(SOCIAL_PROVIDERS)('%s', (provider) => {
