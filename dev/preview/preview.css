@@ -75,6 +75,11 @@ div:has(> [aria-hidden='true'][style^='width'] > [role='button']) + div > div * 
   pointer-events: none !important;
 }
 
+/* Focusing an input would scroll a sheet's container, which a native view never does. */
+div:has(> div > [aria-label='Bottom Sheet']) {
+  overflow: clip !important;
+}
+
 body.desktop {
   display: grid;
   place-items: center;

@@ -31,3 +31,8 @@ export function insertDomainBreaks(text) {
 export function bindCountsToLabels(text) {
   return text.replace(/(· \S+) /g, `$1${NO_BREAK_SPACE}`);
 }
+
+/** Keeps a short phrase, such as "Owner Maya O.", on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}

@@ -1,6 +1,6 @@
 import Building from 'lucide-react-native/icons/building-complex';
 import { useState } from 'react';
-import { Chip, ChipGroup, Column, TextField } from '../../design-system';
+import { Chip, ChipGroup, Column, TextField, useFieldSetter } from '../../design-system';
 import { useCachedRecords, useRecordList } from '../../sync/useRecordList';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -31,11 +31,11 @@ function CompanySuggestions({ searchText, onSelect }) {
  */
 export function CompanyNameField({ form, ...fieldProps }) {
   const companies = useCachedRecords('companies');
+  const setFieldValue = useFieldSetter(form);
   const [searchText, setSearchText] = useState('');
 
   function setCompany(text, companyId) {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    form.setValue('company', text, options);
+    setFieldValue('company', text);
     if (companyId || text.trim() === '') {
       form.setValue('companyId', companyId ?? null);
     } else {

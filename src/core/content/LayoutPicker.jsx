@@ -9,6 +9,7 @@ import {
   Touchable,
   Typography,
   useDialogs,
+  useFieldSetter,
   useTheme,
 } from '../../design-system';
 import { hasSameContent } from '../../sync/confirmedValues';
@@ -20,6 +21,7 @@ export function LayoutPicker({ form, name, namespace }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { confirmAction } = useDialogs();
+  const setFieldValue = useFieldSetter(form);
   const [initialValues] = useState(() => ({ ...form.getValues() }));
   const [chosenLayout, setChosenLayout] = useState(null);
   if (initialValues[name].trim()) {
@@ -46,10 +48,9 @@ export function LayoutPicker({ form, name, namespace }) {
     if (isUserInput(name) && !(await confirmReplacement())) {
       return;
     }
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
     for (const [field, value] of Object.entries(getLayoutValues(layout))) {
       if (field === name || !isUserInput(field)) {
-        form.setValue(field, value, options);
+        setFieldValue(field, value);
       }
     }
     setChosenLayout(layout);

@@ -10,7 +10,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/sessionHooks';
-import { Card, Row, spacing, Typography, useDialogs, useTheme } from '../../design-system';
+import { Card, Row, Typography, useDialogs, useTheme } from '../../design-system';
 import { listPhones } from '../../utils/phones';
 import { useOpenMap } from '../people/useOpenMap';
 import * as ROUTES from '../routes';
@@ -153,6 +153,6 @@ export const QuickActions = memo(function QuickActions({
 });
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs, paddingVertical: 10 },
+  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: 10 },
   wideTile: { minWidth: 74 },
 });

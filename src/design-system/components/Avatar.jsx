@@ -12,9 +12,10 @@ function selectTone(name) {
   return AVATAR_TONES[codePointSum % AVATAR_TONES.length];
 }
 
-export function Avatar({ name, size = 44 }) {
+/** `shape` is "circle" for a person and "square" for a company. */
+export function Avatar({ name, shape = 'circle', size = 44 }) {
   const tone = selectTone(name);
-  const circleStyle = {
+  const avatarStyle = {
     width: size,
     height: size,
     lineHeight: size,
@@ -29,7 +30,7 @@ export function Avatar({ name, size = 44 }) {
       color={tone}
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.circle, circleStyle]}
+      style={[styles.avatar, styles[shape], avatarStyle]}
     >
       {getInitials(name)}
     </Typography>
@@ -37,10 +38,7 @@ export function Avatar({ name, size = 44 }) {
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    flexShrink: 0,
-    overflow: 'hidden',
-    textAlign: 'center',
-    borderRadius: radii.pill,
-  },
+  avatar: { flexShrink: 0, overflow: 'hidden', textAlign: 'center' },
+  circle: { borderRadius: radii.pill },
+  square: { borderRadius: radii.control },
 });

@@ -49,6 +49,13 @@ function layOutSegments(segments, maxTotal) {
   return rectangles;
 }
 
+/** Splits at " · ", or else at the first space. Wrapping would break a word that is wider than its bar. */
+function splitLabel(label) {
+  const separator = label.includes(' · ') ? ' · ' : ' ';
+  const [firstPart, ...otherParts] = label.split(separator);
+  return [firstPart, otherParts.join(separator)];
+}
+
 /** Labels of equal height keep the bars on one baseline. */
 function useLabelHeight(lineCount) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -73,6 +80,7 @@ function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPres
   const labelHeight = useLabelHeight(labelLineCount);
   const Container = onPress ? Touchable : View;
   const rectangles = layOutSegments(bar.segments, maxTotal);
+  const [firstLine, secondLine] = labelLineCount === 1 ? [bar.label] : splitLabel(bar.label);
   const labelProps = {
     variant: isSelected ? 'captionStrong' : 'caption',
     color: isSelected ? 'textPrimary' : 'textTertiary',
@@ -100,16 +108,17 @@ function BarColumn({ bar, maxTotal, labelLineCount, isSelected, isDimmed, onPres
           ))}
         </Svg>
       </View>
-      <Typography {...labelProps} numberOfLines={labelLineCount} style={{ minHeight: labelHeight }}>
-        {bar.label}
-      </Typography>
+      <View style={{ minHeight: labelHeight }}>
+        <Typography {...labelProps}>{firstLine}</Typography>
+        {Boolean(secondLine) && <Typography {...labelProps}>{secondLine}</Typography>}
+      </View>
     </Container>
   );
 }
 
 /**
  * Stacked vertical bars. They scroll sideways when they do not fit at a thumb's width.
- * @param {{ bars: Bar[], selectedKey?: string, labelLineCount?: number,
+ * @param {{ bars: Bar[], selectedKey?: string, labelLineCount?: 1 | 2,
  *   onPressBar?: (key: string) => void }} props
  */
 export function BarChart({ bars, selectedKey, labelLineCount = 1, onPressBar }) {

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 import { TrendBars } from './TrendBars';
 import { Typography } from './Typography';
 
+const METRIC_PADDING = 6;
+
 /** @typedef {{ label: string, value: string, caption?: string, trend?: number[], onPress?: () => void }} HeroMetric */
 
 function LabeledMetric({ label, value, caption, trend, onPress, variant, trailing, style }) {
@@ -76,6 +78,6 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs },
   metric: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   divider: { marginHorizontal: spacing.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
-  rowMetric: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.lg - METRIC_PADDING },
+  rowMetric: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: METRIC_PADDING },
 });

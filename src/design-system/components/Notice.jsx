@@ -11,6 +11,9 @@ import { Typography } from './Typography';
 
 const ICONS_BY_TONE = { success: CircleCheck, warning: CircleAlert, danger: CircleAlert };
 
+// Beside a longer message, an action would leave it a narrow column.
+const MAX_SHORT_MESSAGE_LENGTH = 64;
+
 /** An inline message. `action` is `{ label, onPress }`. */
 export function Notice({ title, message, tone = 'info', icon, action }) {
   const { color, containerColor } = useToneColors(tone);
@@ -18,31 +21,36 @@ export function Notice({ title, message, tone = 'info', icon, action }) {
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && message);
 
+  const isLong = message?.length > MAX_SHORT_MESSAGE_LENGTH;
+  const buttonProps = { variant: 'text', size: 'compact', tone, ...action };
+
   return (
-    <Row
+    <Column
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: containerColor }]}
     >
-      <Icon size={18} color={color} />
-      <Column accessible fill style={styles.text}>
-        {Boolean(title) && (
-          <Typography variant="labelStrong" color={tone}>
-            {title}
+      <Row>
+        <Icon size={18} color={color} />
+        <Column accessible fill style={styles.text}>
+          {Boolean(title) && (
+            <Typography variant="labelStrong" color={tone}>
+              {title}
+            </Typography>
+          )}
+          <Typography variant="label" color={tone}>
+            {message}
           </Typography>
-        )}
-        <Typography variant="label" color={tone}>
-          {message}
-        </Typography>
-      </Column>
-      {action && (
-        <Button variant="text" size="compact" tone={tone} style={styles.action} {...action} />
-      )}
-    </Row>
+        </Column>
+        {action && !isLong && <Button style={styles.sideAction} {...buttonProps} />}
+      </Row>
+      {action && isLong && <Button style={styles.bottomAction} {...buttonProps} />}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radii.control },
   text: { paddingVertical: spacing.md },
-  action: { marginRight: -spacing.sm },
+  sideAction: { marginRight: -spacing.sm },
+  bottomAction: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginRight: -spacing.sm },
 });

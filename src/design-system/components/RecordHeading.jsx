@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../tokens/layout';
+import { getTitleVariant } from '../tokens/typography';
 import { Column, layoutStyles, Row } from './Stack';
 import { SyncMarker } from './SyncMarker';
 import { Typography } from './Typography';
@@ -9,7 +10,7 @@ export function RecordHeading({ record, title, subtitle, children }) {
   return (
     <Column gap="xxs">
       <Row gap="md" align="flex-start">
-        <Typography role="heading" variant="title" style={layoutStyles.fill}>
+        <Typography role="heading" variant={getTitleVariant(title)} style={layoutStyles.fill}>
           {title}
         </Typography>
         <Column style={styles.pill}>{children}</Column>

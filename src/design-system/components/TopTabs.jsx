@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../utils/numbers';
 import { useTheme } from '../themes';
@@ -41,10 +41,11 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
   const scrollRef = useRef(null);
   const offsetsByKey = useRef({});
 
-  useEffect(() => {
+  const scrollToSelectedTab = useCallback(() => {
     const offset = offsetsByKey.current[selectedKey] ?? 0;
-    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
   }, [selectedKey]);
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
 
   return (
     <View style={[styles.container, { borderColor: colors.border }, style]}>
@@ -55,6 +56,7 @@ export function TopTabs({ tabs, selectedKey, onSelect, style }) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        onLayout={scrollToSelectedTab}
       >
         {tabs.map(({ key, label, count }, index) => (
           <Tab

@@ -34,3 +34,10 @@ export const textStyles = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+const MAX_TITLE_LENGTH = 30;
+
+/** A long name takes the smaller style, so that it leaves room for its record. */
+export function getTitleVariant(title) {
+  return title.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+}

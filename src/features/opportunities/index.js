@@ -53,7 +53,7 @@ export const opportunitiesFeature = {
       search: {
         permission: 'opportunities.read',
         order: 40,
-        tone: 'success',
+        tone: 'primary',
         listDetails: (opportunity, { formatAmount, contactName }) => [
           t(`opportunities:statuses.${opportunity.status}`),
           formatAmount(opportunity.amount),

@@ -1,11 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloseIcon from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAllMemberOptions } from '../../../core/members/hooks';
 import { RecordPicker } from '../../../core/search/RecordPicker';
-import { Chip, ChipRow, DatePickerDialog, FilterChip, useDialogs } from '../../../design-system';
-import { toCalendarDate } from '../../../utils/dates';
+import { Chip, ChipRow, FilterChip, useDialogs } from '../../../design-system';
 import { OPS_BY_ACTION_GROUP } from '../auditPresentation';
 
 /** Opens a picker while it has no `selectedLabel`, and otherwise clears its filter. */
@@ -31,7 +29,6 @@ export function AuditFilters({ filters, labels, onChange }) {
   const { t } = useTranslation('audit');
   const { showSheet } = useDialogs();
   const memberOptions = useAllMemberOptions();
-  const [isPickingDate, setIsPickingDate] = useState(false);
   const actionOptions = Object.keys(OPS_BY_ACTION_GROUP).map((value) => ({
     value,
     label: t(`actionGroups.${value}`),
@@ -42,48 +39,31 @@ export function AuditFilters({ filters, labels, onChange }) {
     onChange({ recordId: choice?.parentId });
   }
 
-  function selectDate(date) {
-    setIsPickingDate(false);
-    onChange({ lastDate: toCalendarDate(date) });
-  }
-
   return (
-    <>
-      <ChipRow>
-        <PickerChip
-          label={t('filters.record')}
-          selectedLabel={labels.record}
-          onPick={pickRecord}
-          onClear={() => onChange({ recordId: undefined })}
-        />
-        <FilterChip
-          label={t('filters.member')}
-          anyLabel={t('filters.anyMember')}
-          options={memberOptions}
-          value={filters.memberId}
-          onChange={(memberId) => onChange({ memberId })}
-        />
-        <FilterChip
-          label={t('filters.action')}
-          anyLabel={t('filters.anyAction')}
-          options={actionOptions}
-          value={filters.actionGroup}
-          onChange={(actionGroup) => onChange({ actionGroup })}
-        />
-        <PickerChip
-          label={t('filters.date')}
-          selectedLabel={labels.date}
-          onPick={() => setIsPickingDate(true)}
-          onClear={() => onChange({ lastDate: undefined })}
-        />
-      </ChipRow>
-      {isPickingDate && (
-        <DatePickerDialog
-          value={new Date()}
-          onConfirm={selectDate}
-          onDismiss={() => setIsPickingDate(false)}
-        />
+    <ChipRow scrollResetKey={labels.date}>
+      {Boolean(labels.date) && (
+        <PickerChip selectedLabel={labels.date} onClear={() => onChange({ lastDate: undefined })} />
       )}
-    </>
+      <PickerChip
+        label={t('filters.record')}
+        selectedLabel={labels.record}
+        onPick={pickRecord}
+        onClear={() => onChange({ recordId: undefined })}
+      />
+      <FilterChip
+        label={t('filters.member')}
+        anyLabel={t('filters.anyMember')}
+        options={memberOptions}
+        value={filters.memberId}
+        onChange={(memberId) => onChange({ memberId })}
+      />
+      <FilterChip
+        label={t('filters.action')}
+        anyLabel={t('filters.anyAction')}
+        options={actionOptions}
+        value={filters.actionGroup}
+        onChange={(actionGroup) => onChange({ actionGroup })}
+      />
+    </ChipRow>
   );
 }

@@ -1,17 +1,19 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../core/members/hooks';
 import {
   Column,
+  DatePickerDialog,
   EmptyState,
   NoMatchesState,
   RecordList,
   Screen,
   Typography,
 } from '../../../design-system';
-import { formatDate } from '../../../utils/dates';
+import { formatDate, toCalendarDate } from '../../../utils/dates';
 import { formatDayHeading } from '../auditPresentation';
 import { AuditFilters } from '../components/AuditFilters';
 import { EventRow } from '../components/EventRow';
@@ -32,10 +34,16 @@ function useFilterLabels({ recordId, memberId, actionGroup, lastDate }, events) 
 export function AuditLogScreen({ route }) {
   const { t } = useTranslation('audit');
   const [filters, setFilters] = useState({ recordId: route.params?.recordId });
+  const [isPickingDate, setIsPickingDate] = useState(false);
   const updateFilters = (changes) => setFilters((previous) => ({ ...previous, ...changes }));
   const list = useAuditEvents(filters);
   const labels = useFilterLabels(filters, list.records);
   const filterLabels = Object.values(labels).filter(Boolean);
+
+  function selectDate(date) {
+    setIsPickingDate(false);
+    updateFilters({ lastDate: toCalendarDate(date) });
+  }
 
   function renderEvent({ item: event, index }) {
     const startsDay = index === 0 || !isSameDay(event.at, list.records[index - 1].at);
@@ -61,10 +69,23 @@ export function AuditLogScreen({ route }) {
       <EmptyState icon={ScrollText} title={t('emptyTitle')} message={t('emptyMessage')} />
     );
 
+  const dateAction = {
+    icon: CalendarDays,
+    label: t('filters.date'),
+    onPress: () => setIsPickingDate(true),
+  };
+
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} actions={[dateAction]}>
       <AuditFilters filters={filters} labels={labels} onChange={updateFilters} />
       <RecordList list={list} emptyState={emptyState} renderItem={renderEvent} />
+      {isPickingDate && (
+        <DatePickerDialog
+          value={new Date()}
+          onConfirm={selectDate}
+          onDismiss={() => setIsPickingDate(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import Palette from 'lucide-react-native/icons/palette';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProfile, useSession } from '../../../api/sessionHooks';
 import { buildRequiredTextRule } from '../../../api/validation';
 import {
@@ -108,9 +108,11 @@ function BrandSettings({ brand }) {
               aria-checked={brandColor === brand.color}
               disabled={disabled}
               onPress={() => saveBrand({ brandColor })}
-              style={[styles.swatch, { backgroundColor: brandColor }]}
+              style={styles.swatchButton}
             >
-              {brandColor === brand.color && <Check size={20} color={brand.onColor} />}
+              <View style={[styles.swatch, { backgroundColor: brandColor }]}>
+                {brandColor === brand.color && <Check size={20} color={brand.onColor} />}
+              </View>
             </Touchable>
           ))}
         </Row>
@@ -142,12 +144,12 @@ export function BrandScreen() {
 }
 
 const styles = StyleSheet.create({
-  swatches: { gap: 0, justifyContent: 'space-evenly', paddingVertical: spacing.lg },
-  swatch: {
+  swatches: { gap: 0, justifyContent: 'space-around', padding: spacing.sm },
+  swatchButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: spacing.xs,
     borderRadius: radii.pill,
   },
+  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

@@ -63,6 +63,10 @@ export function AudienceCount({ segment, scheduledAt }) {
     missingConsentCount > 0 && t('audience.missingConsent', { count: missingConsentCount }),
     missingEmailCount > 0 && t('audience.missingEmail', { count: missingEmailCount }),
   ].filter(Boolean);
+  const message =
+    recipientCount + skippedCount === 0
+      ? t('audience.empty')
+      : t('audience.skipped', { count: skippedCount, reasons: reasons.join(', ') });
 
   return (
     <Column gap="sm">
@@ -70,7 +74,7 @@ export function AudienceCount({ segment, scheduledAt }) {
         tone={recipientCount > 0 ? 'primary' : 'warning'}
         icon={Users}
         title={t('recipients.count', { count: recipientCount })}
-        message={t('audience.skipped', { count: skippedCount, reasons: reasons.join(', ') })}
+        message={message}
       />
       {audience.sendingLimit && <SendingLimitNote audience={audience} scheduledAt={scheduledAt} />}
     </Column>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import { useCompanySummary } from '../../../core/companies/hooks';
 import { useMoneyFormat } from '../../../core/money/MoneyFormat';
-import { Card, Column, spacing, Typography } from '../../../design-system';
+import { Card, Column, spacing, Typography, useWindowSize } from '../../../design-system';
 import { isRecordCounted } from '../../../sync/recordViews';
 import { useRecordList } from '../../../sync/useRecordList';
 import { formatRate } from '../../../utils/numbers';
@@ -24,9 +24,11 @@ function useSalesTotals(company) {
 }
 
 function Metric({ value, label }) {
+  const { isNarrow } = useWindowSize();
+
   return (
     <Column accessible aria-label={`${label}: ${value}`} style={styles.metric}>
-      <Typography variant="amountLarge">{value}</Typography>
+      <Typography variant={isNarrow ? 'amount' : 'amountLarge'}>{value}</Typography>
       <Typography variant="caption" color="textTertiary">
         {label}
       </Typography>

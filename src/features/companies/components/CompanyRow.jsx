@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Building from 'lucide-react-native/icons/building-complex';
 import { memo } from 'react';
 import { SelectionMark, useSelectableRow } from '../../../core/lists/selection/selectableRows';
 import * as ROUTES from '../../../core/routes';
-import { IconTile, ListGroup, ListItem, SyncMarker } from '../../../design-system';
+import { Avatar, ListGroup, ListItem, SyncMarker } from '../../../design-system';
 import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 
 export const CompanyRow = memo(function CompanyRow({ company, ...rowProps }) {
@@ -21,7 +20,7 @@ export const CompanyRow = memo(function CompanyRow({ company, ...rowProps }) {
           isSelecting ? (
             <SelectionMark isSelected={isSelected} />
           ) : (
-            <IconTile icon={Building} tone="info" size={44} />
+            <Avatar name={company.name} shape="square" />
           )
         }
         title={insertBreakOpportunities(company.name)}

@@ -1,4 +1,3 @@
-import Building from 'lucide-react-native/icons/building-complex';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../api/sessionHooks';
 import { useMember } from '../../../core/members/hooks';
@@ -8,8 +7,9 @@ import { DetailTabs } from '../../../core/recordDetail/DetailTabs';
 import { QuickActions } from '../../../core/recordDetail/QuickActions';
 import { RejectionNotice } from '../../../core/recordDetail/RejectionNotice';
 import {
+  Avatar,
   Column,
-  IconTile,
+  getTitleVariant,
   RecordFallbackScreen,
   Row,
   Screen,
@@ -19,13 +19,12 @@ import {
   ValueText,
 } from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { abbreviateName } from '../../../utils/names';
 import { CompanyFields } from '../components/CompanyFields';
 import { CompanyMetrics } from '../components/CompanyMetrics';
 import { CompanyTimeline } from '../components/CompanyTimeline';
 import { useCompanyHeaderActions } from '../useCompanyHeaderActions';
-
-const MAX_TITLE_LENGTH = 32;
 
 function CompanyIdentity({ company }) {
   const { t } = useTranslation('companies');
@@ -34,15 +33,11 @@ function CompanyIdentity({ company }) {
 
   return (
     <Row gap="md">
-      <IconTile icon={Building} tone="info" size={60} />
+      <Avatar name={company.name} shape="square" size={60} />
       <Column fill>
-        <ValueText
-          role="heading"
-          variant={company.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-          value={company.name}
-        />
+        <ValueText role="heading" variant={getTitleVariant(company.name)} value={company.name} />
         <Typography variant="label" color="textSecondary">
-          {[company.domain, ownerText].filter(Boolean).join(' · ')}
+          {[company.domain, preventLineBreaks(ownerText)].filter(Boolean).join(' · ')}
         </Typography>
         <SyncMarker record={company} />
       </Column>

@@ -12,6 +12,7 @@ import {
   Button,
   Column,
   DetailRow,
+  getTitleVariant,
   ListGroup,
   Notice,
   RecordFallbackScreen,
@@ -38,7 +39,11 @@ function ContactIdentity({ contact }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <ValueText role="heading" variant={name === email ? 'heading' : 'title'} value={name} />
+        <ValueText
+          role="heading"
+          variant={name === email ? 'heading' : getTitleVariant(name)}
+          value={name}
+        />
         {Boolean(subtitle) && subtitle !== name && (
           <ValueText variant="label" color="textSecondary" value={subtitle} />
         )}

@@ -1,6 +1,6 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
@@ -37,7 +37,11 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
               amount: formatAmount(wonAmount),
               count: openCount,
             })}
-            trailing={<Typography variant="amount">{formatAmount(totalAmount)}</Typography>}
+            trailing={
+              <Typography variant="amount" align="right" style={styles.amount}>
+                {formatAmount(totalAmount)}
+              </Typography>
+            }
             footer={
               rankedMetrics.length > 1 && (
                 <View aria-hidden>
@@ -53,3 +57,8 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Amounts of equal width give the meters beside them one scale.
+  amount: { minWidth: 80 },
+});

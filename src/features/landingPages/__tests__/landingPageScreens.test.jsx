@@ -46,6 +46,16 @@ describe('a new page', () => {
     expect(screen.getByLabelText('Page address')).toHaveDisplayValue('visit');
   });
 
+  test('clears the error of a missing title when one is typed', async () => {
+    await fillField('Title', '');
+    await pressButton('Save draft');
+    await screen.findByText('This can’t be empty.');
+
+    await fillField('Title', 'Open day');
+
+    await waitFor(() => expect(screen.queryByText('This can’t be empty.')).toBeNull());
+  });
+
   test.each(['ab', 'Open-Day', 'a'.repeat(61)])('refuses the slug "%s"', async (slug) => {
     await fillField('Page address', slug);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LayoutPicker } from '../../../core/content/LayoutPicker';
 import { MarkdownField } from '../../../core/content/MarkdownField';
-import { TextField } from '../../../design-system';
+import { TextField, useFieldSetter } from '../../../design-system';
 import { ConsentInputs } from '../../capture/components/ConsentInputs';
 import { suggestSlug } from '../pageForm';
 import { FormFieldPicker } from './FormFieldPicker';
@@ -10,14 +10,14 @@ import { SharingInputs } from './SharingInputs';
 /** `page` is undefined for a new page, whose slug follows its title until the user types one. */
 export function PageInputs({ form, page }) {
   const { t } = useTranslation('landingPages');
+  const setFieldValue = useFieldSetter(form);
   const getFieldProps = (name) => ({ form, name, label: t(`fields.${name}`) });
 
   function handleTitleChange(title) {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
     if (!page && form.getValues('slug') === suggestSlug(form.getValues('title'))) {
-      form.setValue('slug', suggestSlug(title), options);
+      setFieldValue('slug', suggestSlug(title));
     }
-    form.setValue('title', title, options);
+    setFieldValue('title', title);
   }
 
   return (

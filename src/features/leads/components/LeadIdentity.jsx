@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../core/members/hooks';
-import { Avatar, Column, Row, SyncMarker, Typography, ValueText } from '../../../design-system';
+import {
+  Avatar,
+  Column,
+  getTitleVariant,
+  Row,
+  SyncMarker,
+  Typography,
+  ValueText,
+} from '../../../design-system';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { abbreviateName } from '../../../utils/names';
 import { getLeadName, getLeadSubtitle } from '../leadPresentation';
-
-const MAX_TITLE_LENGTH = 30;
 
 export function LeadIdentity({ lead }) {
   const { t } = useTranslation('leads');
@@ -18,13 +25,11 @@ export function LeadIdentity({ lead }) {
     <Row gap="md">
       <Avatar name={name} size={60} />
       <Column fill>
-        <ValueText
-          role="heading"
-          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-          value={name}
-        />
+        <ValueText role="heading" variant={getTitleVariant(name)} value={name} />
         <Typography variant="label" color="textSecondary">
-          {[lead.jobTitle, getLeadSubtitle(lead), ownerText].filter(Boolean).join(' · ')}
+          {[lead.jobTitle, getLeadSubtitle(lead), preventLineBreaks(ownerText)]
+            .filter(Boolean)
+            .join(' · ')}
         </Typography>
         <SyncMarker record={lead} />
       </Column>

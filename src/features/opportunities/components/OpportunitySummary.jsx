@@ -5,6 +5,7 @@ import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Column,
   Divider,
+  getTitleVariant,
   GradientPanel,
   Row,
   spacing,
@@ -48,7 +49,7 @@ export function OpportunitySummary({ opportunity }) {
   return (
     <>
       <Column gap="xxs">
-        <Typography role="heading" variant="title">
+        <Typography role="heading" variant={getTitleVariant(opportunity.title)}>
           {opportunity.title}
         </Typography>
         <Row wrap>

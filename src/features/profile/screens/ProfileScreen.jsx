@@ -77,7 +77,7 @@ export function ProfileScreen({ navigation }) {
               title={t('messages:settings.title')}
               description={t('messages:settings.description')}
               icon={PenLine}
-              tone="success"
+              tone="info"
               onPress={() => navigation.navigate(ROUTES.MAIL_SETTINGS)}
             />
           )}

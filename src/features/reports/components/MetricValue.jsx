@@ -10,7 +10,9 @@ export function MetricValue({ metric, value }) {
 
   return (
     <Column accessible aria-label={`${label}: ${valueText}`}>
-      <Typography variant="labelStrong">{valueText}</Typography>
+      <Typography variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {valueText}
+      </Typography>
       <Typography variant="caption" color="textTertiary">
         {label}
       </Typography>

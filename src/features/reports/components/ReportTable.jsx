@@ -14,17 +14,20 @@ import {
   Touchable,
   Typography,
   useTheme,
+  useWindowSize,
 } from '../../../design-system';
 import { getRowLabel, hasMemberRows, rankRows } from '../reportRows';
 import { describeMetricValues } from '../reportValues';
 import { MetricValue } from './MetricValue';
 
 const PAGE_SIZE = 12;
-const MAX_SINGLE_LINE_CELL_COUNT = 4;
+const MAX_LINE_CELL_COUNT = 4;
+const MAX_NARROW_LINE_CELL_COUNT = 3;
 
 /** A phone is too narrow for a report's columns, so a row's cells form a grid under its name. */
-function getCellWidth(cellCount) {
-  const lineCount = Math.ceil(cellCount / MAX_SINGLE_LINE_CELL_COUNT);
+function useCellWidth(cellCount) {
+  const maxCellCount = useWindowSize().isNarrow ? MAX_NARROW_LINE_CELL_COUNT : MAX_LINE_CELL_COUNT;
+  const lineCount = Math.ceil(cellCount / maxCellCount);
   return `${Math.floor(100 / Math.ceil(cellCount / lineCount))}%`;
 }
 
@@ -33,7 +36,7 @@ function TableRow({ columns, label, row: { values, rank, fraction }, hasAvatar, 
   const formatAmount = useMoneyFormat();
   const Container = onPress ? Touchable : View;
   const isTotal = fraction === undefined;
-  const cellStyle = { minWidth: getCellWidth(columns.length) };
+  const cellStyle = { width: useCellWidth(columns.length), paddingRight: spacing.xs };
 
   return (
     <Container
@@ -85,7 +88,7 @@ export function ReportTable({ section, onOpenRow }) {
             columns={columns}
             label={getRowLabel(section, row)}
             row={row}
-            hasAvatar={hasMemberRows(section)}
+            hasAvatar={hasMemberRows(section) && row.key !== 'none'}
             onPress={row.link && (() => onOpenRow(row))}
           />
         ))}

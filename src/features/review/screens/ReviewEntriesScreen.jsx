@@ -24,8 +24,6 @@ function EntryRow({ entry: { id, title, amount, ownerId, customerName, isReadabl
   return (
     <ListGroup>
       <ListItem
-        icon={Handshake}
-        tone={isReadable ? 'primary' : 'neutral'}
         title={title ?? t('opportunities:opportunity')}
         description={isReadable ? `${customerName} · ${ownerName}` : t('entries.unavailable')}
         trailing={<Typography variant="amount">{formatAmount(amount)}</Typography>}

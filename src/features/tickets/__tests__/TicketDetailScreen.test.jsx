@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
-import { chooseOption, pressButton } from '../../../../dev/testing/screenActions';
+import { chooseOption, fillField, pressButton } from '../../../../dev/testing/screenActions';
 import { createSupportWorkspace, getInstantInHours, renderTicket } from './ticketFixtures';
 
 test('resolves a new ticket through open with one press', async () => {
@@ -149,4 +150,19 @@ test('shows the address of a sender who uses the customer’s name', async () =>
 
   expect(screen.getByText('From: eve@x.example')).toBeOnTheScreen();
   expect(screen.getByText('The sender may be forged')).toBeOnTheScreen();
+});
+
+describe('in a short window', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 390 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('shows the send buttons only once the reply has text', async () => {
+    await renderTicket();
+    expect(screen.queryByRole('button', { name: 'Send reply' })).toBeNull();
+
+    await fillField(/^Reply to/, 'It leaves today.');
+
+    expect(screen.getByRole('button', { name: 'Send reply' })).toBeEnabled();
+  });
 });

@@ -6,6 +6,7 @@ import * as ROUTES from '../../../core/routes';
 import { Avatar, Button, ListGroup, ListItem } from '../../../design-system';
 import { useCachedRecord } from '../../../sync/useRecord';
 import { useRecordList } from '../../../sync/useRecordList';
+import { insertBreakOpportunities } from '../../../utils/lineBreaks';
 import { useContactSummary } from '../../contacts/useContactSummary';
 import { useOpenTaskCount } from '../../tasks/hooks';
 import { useContactName } from '../hooks';
@@ -47,7 +48,8 @@ export function CustomerCard({ ticket, contact }) {
         leading={<Avatar name={name} size={36} />}
         title={name}
         description={
-          [contact?.company, opportunitiesLabel].filter(Boolean).join(' · ') || contact?.email
+          [contact?.company, opportunitiesLabel].filter(Boolean).join(' · ') ||
+          insertBreakOpportunities(contact?.email ?? '')
         }
         onPress={() => navigation.push(ROUTES.CONTACT_DETAIL, { id: ticket.contactId })}
       />

@@ -19,6 +19,7 @@ import {
   Typography,
   useControlStyle,
   useTheme,
+  useWindowSize,
 } from '../../../design-system';
 import { getFirstName } from '../../../utils/names';
 import { DraftAttachmentChips } from '../../messages/components/AttachmentList';
@@ -81,6 +82,7 @@ function ComposerToolbar({ composer }) {
 export function TicketComposer({ ticket, contact }) {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
+  const { isShort } = useWindowSize();
   const firstName = getFirstName(useContactName(ticket));
   const composer = useTicketComposer(ticket, contact);
   const { mode, draft, recipients, isUploading } = composer;
@@ -89,6 +91,7 @@ export function TicketComposer({ ticket, contact }) {
   const isTooLong = draft.body.length > MAX_BODY_LENGTH;
   const isEmailMissing = mode === 'reply' && Boolean(contact) && recipients.to.length === 0;
   const isDisabled = !composer.canSubmit || isEmailMissing || isTooLong;
+  const isCollapsed = isShort && draft.body === '' && draft.attachments.length === 0;
   const controlStyle = useControlStyle({ hasError: isTooLong });
   const noteStyle = mode === 'note' && { backgroundColor: colors.warningContainer };
 
@@ -101,7 +104,7 @@ export function TicketComposer({ ticket, contact }) {
       {isEmailMissing && (
         <MissingEmailNotice recipient={contact} formScreen={ROUTES.CONTACT_FORM} />
       )}
-      {mode === 'reply' && recipients.to.length > 0 && (
+      {mode === 'reply' && !isCollapsed && recipients.to.length > 0 && (
         <ReplyRecipients contact={contact} recipients={recipients} />
       )}
       {(draft.attachments.length > 0 || isUploading) && (
@@ -128,13 +131,14 @@ export function TicketComposer({ ticket, contact }) {
           onPress={composer.attachFile}
         />
       </View>
-      {mode === 'reply' ? (
+      {mode === 'reply' && !isCollapsed && (
         <SendButtons
           disabled={isDisabled}
           isSending={composer.isSubmitting}
           onSend={composer.submitDraft}
         />
-      ) : (
+      )}
+      {mode === 'note' && !isCollapsed && (
         <Button
           tone="warning"
           label={t('composer.note.submit')}

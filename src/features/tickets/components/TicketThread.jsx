@@ -63,7 +63,7 @@ function EmptyThread({ list }) {
   );
 }
 
-export function TicketThread({ ticket, contact }) {
+export function TicketThread({ ticket, contact, header }) {
   const { t } = useTranslation('tickets');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const list = useRecordList('ticket-messages', { ticketId: ticket.id });
@@ -94,6 +94,7 @@ export function TicketThread({ ticket, contact }) {
       contentContainerStyle={styles.content}
       {...scrollProps}
     >
+      {header}
       {ticket.subject.length > MAX_HEADER_SUBJECT_LENGTH && (
         <Typography selectable variant="bodyStrong">
           {ticket.subject}

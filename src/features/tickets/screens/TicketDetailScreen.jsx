@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { usePermission } from '../../../api/sessionHooks';
-import { Divider, RecordFallbackScreen, Screen, spacing, SyncMarker } from '../../../design-system';
+import {
+  Divider,
+  RecordFallbackScreen,
+  Screen,
+  spacing,
+  SyncMarker,
+  useWindowSize,
+} from '../../../design-system';
 import { useRecord } from '../../../sync/useRecord';
 import { useCachedRecords } from '../../../sync/useRecordList';
 import { CustomerCard } from '../components/CustomerCard';
@@ -18,10 +25,14 @@ function TicketDetail({ ticket }) {
   const { t } = useTranslation('tickets');
   const canAddNote = usePermission('tickets.addNote');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { isShort } = useWindowSize();
   const headerActions = useTicketHeaderActions(ticket);
   const { record: contact } = useRecord('contacts', ticket.contactId);
   const summary = [formatTicketNumber(ticket), t(`types.${ticket.type}`), ...ticket.tags];
   useReadReceipt(ticket);
+
+  // In a short window, it scrolls with the thread.
+  const customerCard = <CustomerCard ticket={ticket} contact={contact} />;
 
   return (
     <Screen
@@ -35,12 +46,10 @@ function TicketDetail({ ticket }) {
       {/* With the keyboard open, a small phone has room only for the thread. */}
       <View style={isKeyboardVisible && styles.hidden}>
         <TicketChips ticket={ticket} />
-        <View style={styles.customer}>
-          <CustomerCard ticket={ticket} contact={contact} />
-        </View>
+        {!isShort && <View style={styles.customer}>{customerCard}</View>}
       </View>
       <Divider />
-      <TicketThread ticket={ticket} contact={contact} />
+      <TicketThread ticket={ticket} contact={contact} header={isShort && customerCard} />
       <PresenceBanner ticketId={ticket.id} />
     </Screen>
   );
