@@ -1,7 +1,12 @@
-import { groupBy } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { chunk, groupBy } from 'es-toolkit';
 import { listOutdatedSessionIds } from '../services/accounts/auth/authentication.js';
 import { loadBatchRecords } from '../services/core/sync/batchRecords.js';
 import { findSystemContext } from '../services/core/workspaces/workspaceLookup.js';
+
+// Writing to 2,000 sockets in one turn of the event loop would stall every request for 100 ms.
+export const MAX_SOCKETS_PER_EMIT = 50;
+const EMIT_INTERVAL_MS_PER_SOCKET = 0.25;
 
 /** A socket that is still writing an earlier event gets no records, which would be buffered in memory. */
 function acceptsRecords({ socket: { data, handshake, conn } }) {
@@ -38,14 +43,22 @@ async function loadAuthorizedChanges(batch, allDeliveries) {
   );
 }
 
-/** Sockets with the same audience and interval share one encoding of the event. */
-function emitRecordsEvents(io, batch, deliveries, changesBySocketId) {
+/** Sockets with the same audience and interval can share one encoding of the event. */
+function groupDeliveriesByEvent(deliveries) {
   const groups = groupBy(
-    deliveries.filter(({ socket }) => changesBySocketId.has(socket.id)),
-    ({ audience, updatedSince }) => [audience.scope, audience.actor.member.id, updatedSince].join(),
+    deliveries,
+    ({ audience: { actor }, updatedSince }) =>
+      `${actor.member.role} ${actor.member.id} ${updatedSince}`,
   );
+  return Object.values(groups).flatMap((group) => chunk(group, MAX_SOCKETS_PER_EMIT));
+}
 
-  for (const group of Object.values(groups)) {
+/** Emits on a fixed schedule, so requests are served in between and do not prolong the batch. */
+async function emitRecordsEvents(io, batch, allDeliveries, changesBySocketId) {
+  const deliveries = allDeliveries.filter(({ socket }) => changesBySocketId.has(socket.id));
+  let nextEmitTime = performance.now();
+
+  for (const group of groupDeliveriesByEvent(deliveries)) {
     const [{ audience, updatedSince }] = group;
     const socketIds = group.map(({ socket }) => socket.id);
 
@@ -57,6 +70,12 @@ function emitRecordsEvents(io, batch, deliveries, changesBySocketId) {
       changes: changesBySocketId.get(socketIds[0]),
       maxRefetchDelayMs: batch.maxRefetchDelayMs,
     });
+
+    nextEmitTime += group.length * EMIT_INTERVAL_MS_PER_SOCKET;
+    const delayMs = nextEmitTime - performance.now();
+    if (delayMs > 0) {
+      await sleep(delayMs);
+    }
   }
 }
 
@@ -65,13 +84,12 @@ function emitRecordsEvents(io, batch, deliveries, changesBySocketId) {
  * "changes", which has no record data, to each one that must pull.
  */
 export async function deliverBatch(io, subscribers, batch) {
-  const deliveries = subscribers.flatMap((subscriber) => {
-    const delivery = subscriber.prepareDelivery(batch);
-    return delivery ? { ...delivery, subscriber, socket: subscriber.socket } : [];
-  });
+  const deliveries = subscribers
+    .map((subscriber) => subscriber.prepareDelivery(batch))
+    .filter(Boolean);
 
   const changesBySocketId = await loadAuthorizedChanges(batch, deliveries);
-  emitRecordsEvents(io, batch, deliveries, changesBySocketId);
+  await emitRecordsEvents(io, batch, deliveries, changesBySocketId);
 
   for (const { subscriber, socket, audience, needsPull } of deliveries) {
     const changes = changesBySocketId.get(socket.id);

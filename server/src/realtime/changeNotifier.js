@@ -13,8 +13,14 @@ const RETRY_DELAY_MS = 1000;
 const BATCH_INTERVAL_MS_PER_SOCKET = 20;
 const MAX_BATCH_INTERVAL_MS = 1000;
 
-// A phone waits half the maximum on average, so at most 20 phones a second refetch aggregates.
-const MAX_REFETCH_DELAY_MS_PER_SOCKET = 100;
+// A phone refetches the aggregates on its screen once within this delay, so up to 600 phones send
+// at most 20 requests a second. The maximum bounds how far a dashboard lags.
+const REFETCH_DELAY_MS_PER_SOCKET = 50;
+const MAX_REFETCH_DELAY_MS = 30_000;
+
+export function calculateRefetchDelayMs(socketCount) {
+  return Math.min(socketCount * REFETCH_DELAY_MS_PER_SOCKET, MAX_REFETCH_DELAY_MS);
+}
 
 /** Reads one workspace's changes after `initialChangeTime` for its sockets on this process. */
 function createFeedReader(io, workspaceId, initialChangeTime) {
@@ -26,7 +32,7 @@ function createFeedReader(io, workspaceId, initialChangeTime) {
   async function notifySubscribers() {
     const batch = await readChangeBatch(workspaceId, updatedSince);
     if (batch) {
-      const maxRefetchDelayMs = subscribers.size * MAX_REFETCH_DELAY_MS_PER_SOCKET;
+      const maxRefetchDelayMs = calculateRefetchDelayMs(subscribers.size);
       await deliverBatch(io, [...subscribers], { ...batch, maxRefetchDelayMs });
       updatedSince = batch.syncedAt;
     }

@@ -12,9 +12,7 @@ export function createChangeSubscriber(socket, pacer) {
     pendingChangeTimes = null;
   }
 
-  return {
-    socket,
-
+  const subscriber = {
     /** Returns null when nothing in `batch` concerns the socket's member. */
     prepareDelivery(batch) {
       const audience = batch.getAudience(socket.data.actor);
@@ -26,7 +24,9 @@ export function createChangeSubscriber(socket, pacer) {
         syncedAt = batch.updatedSince;
       }
       const hasChanges = Object.keys(audience.changeTimes).length > 0;
-      return hasChanges || needsPull ? { audience, updatedSince: syncedAt, needsPull } : null;
+      return hasChanges || needsPull
+        ? { subscriber, socket, audience, updatedSince: syncedAt, needsPull }
+        : null;
     },
 
     completeDelivery(batch, audience) {
@@ -42,4 +42,5 @@ export function createChangeSubscriber(socket, pacer) {
       pendingChangeTimes = { ...pendingChangeTimes, ...changeTimes };
     },
   };
+  return subscriber;
 }

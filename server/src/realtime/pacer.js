@@ -30,15 +30,15 @@ export function createPacer(measureUtilization = createUtilizationMeter()) {
   let isRunning = false;
   let isStopped = false;
 
-  function runNextTask() {
+  function takeNextTask() {
     const [[key, tasks]] = tasksByKey;
-    const runTask = tasks.shift();
+    const task = tasks.shift();
 
     tasksByKey.delete(key);
     if (tasks.length > 0) {
       tasksByKey.set(key, tasks);
     }
-    runTask();
+    return task;
   }
 
   function getNextBatchSize(taskCount) {
@@ -49,8 +49,12 @@ export function createPacer(measureUtilization = createUtilizationMeter()) {
 
   function runBatch(batchSize) {
     let taskCount = 0;
-    for (; taskCount < batchSize && tasksByKey.size > 0; taskCount += 1) {
-      runNextTask();
+    while (taskCount < batchSize && tasksByKey.size > 0) {
+      const { runTask, isCancelled } = takeNextTask();
+      if (!isCancelled?.()) {
+        runTask();
+        taskCount += 1;
+      }
     }
 
     isRunning = taskCount > 0;
@@ -60,13 +64,14 @@ export function createPacer(measureUtilization = createUtilizationMeter()) {
   }
 
   return {
-    scheduleTask(key, runTask) {
+    /** @param {() => boolean} [isCancelled] A cancelled task is dropped, and delays no other. */
+    scheduleTask(key, runTask, isCancelled) {
       if (isStopped) {
         return;
       }
 
       const tasks = tasksByKey.get(key) ?? [];
-      tasks.push(runTask);
+      tasks.push({ runTask, isCancelled });
       tasksByKey.set(key, tasks);
 
       if (!isRunning) {

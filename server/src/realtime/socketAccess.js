@@ -13,13 +13,15 @@ const REAUTHORIZATION_INTERVAL_MS = 5 * 60_000;
 // Far below the queue's limit, because a refused pull is repeated and so adds to the load.
 export const MAX_QUEUED_PULL_COUNT = 20;
 
-/** A phone pulls once it is connected, so phones that connect together are admitted gradually. */
+/**
+ * A phone pulls once it is connected, so phones that connect together are admitted gradually. The
+ * promise never settles for a connection that closes first, as Socket.IO's does after 45 s.
+ */
 async function waitForAdmission(socket, pacer, workspaceId) {
+  const key = `${workspaceId}:handshakes`;
+  const isClosed = () => socket.conn.readyState !== 'open';
   do {
-    await new Promise((resolve) => pacer.scheduleTask(`${workspaceId}:handshakes`, resolve));
-    if (socket.conn.readyState !== 'open') {
-      throw new Error(`Socket "${socket.id}" closed before its admission`);
-    }
+    await new Promise((resolve) => pacer.scheduleTask(key, resolve, isClosed));
   } while (syncStateSemaphore.getWaiterCount(workspaceId) > MAX_QUEUED_PULL_COUNT);
 }
 

@@ -1,5 +1,6 @@
 import { noop, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
+import { calculateRefetchDelayMs } from '../../../src/realtime/changeNotifier.js';
 import { createChangeSubscriber } from '../../../src/realtime/changeSubscriber.js';
 import { createPacer } from '../../../src/realtime/pacer.js';
 import { createMemberActor } from '../../../src/services/core/access/actors.js';
@@ -47,6 +48,29 @@ test('a workspace’s task does not wait for another workspace’s backlog', () 
   });
 
   expect(servedKeys).toEqual(['large', 'small', 'large', 'large']);
+});
+
+test('cancelled tasks do not run, and do not delay a later one', () => {
+  const pacer = createPacer();
+  const runTask = vi.fn();
+  let firstBatchCallCount;
+
+  runWithFakeTimers(() => {
+    range(1000).forEach(() => pacer.scheduleTask('workspace', runTask, () => true));
+    pacer.scheduleTask('workspace', runTask);
+    vi.advanceTimersToNextTimer();
+    firstBatchCallCount = runTask.mock.calls.length;
+  });
+
+  expect(firstBatchCallCount).toBe(1);
+  expect(runTask).toHaveBeenCalledOnce();
+});
+
+test.each([
+  [10, 500],
+  [2000, 30_000],
+])('%i sockets refetch aggregates within %i ms', (socketCount, expectedDelayMs) => {
+  expect(calculateRefetchDelayMs(socketCount)).toBe(expectedDelayMs);
 });
 
 test('changes join the "changes" event that waits for the pacer', () => {

@@ -3,6 +3,7 @@ import { mapValues, sortBy } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
 import { io } from 'socket.io-client';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { MAX_SOCKETS_PER_EMIT } from '../../../src/realtime/batchDelivery.js';
 import { createMemberActor } from '../../../src/services/core/access/actors.js';
 import { loadBatchRecords } from '../../../src/services/core/sync/batchRecords.js';
 import { readChangeBatch } from '../../../src/services/core/sync/changeBatch.js';
@@ -116,6 +117,16 @@ describe('a socket that asks for records', () => {
     expect(firstEvent).toMatchObject({ scope, updatedSince: syncedAt });
     expect(secondEvent).toMatchObject({ scope, updatedSince: firstEvent.syncedAt });
     expect(subscription.changeEvents).toEqual([]);
+  });
+
+  test('gets a record once among more sockets than one emit reaches', async () => {
+    const clients = Array(MAX_SOCKETS_PER_EMIT + 1).fill(rep);
+    const subscriptions = await Promise.all(clients.map(subscribeClient));
+
+    const contactId = await deliverContact(...subscriptions);
+
+    const receivedIds = subscriptions.map(({ listRecordIds }) => listRecordIds('contacts'));
+    expect(receivedIds).toEqual(clients.map(() => [contactId]));
   });
 
   test('gets a reassigned lead as its new owner, and its removal as the former one', async () => {
