@@ -67,6 +67,11 @@ schemas:
           change for the caller.
         type: object
         additionalProperties: { $ref: '#/schemas/EntityChanges' }
+      isFeedBusy:
+        type: boolean
+        description: >-
+          With `changes`. True while the workspace's `updatedSince` and `workingSet` pages are
+          queued; a client that can wait should read its backlog later.
   EntityChanges:
     type: object
     required: [records, removedIds, isComplete, hasBulkChanges]

@@ -1,17 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
+import { useIsInView } from '../utils/useIsInView';
 import { createTicketPresence } from './ticketPresence';
 
 export const TicketPresenceContext = createContext(createTicketPresence());
 
-const subscribeToAppState = (listener) => focusManager.subscribe(listener);
-
 /** Announces `activity` while the screen is in view, and returns the ticket's other sockets. */
 export function useTicketPeers(ticketId, activity) {
   const presence = useContext(TicketPresenceContext);
-  const isAppActive = useSyncExternalStore(subscribeToAppState, () => focusManager.isFocused());
-  const isInView = useIsFocused() && isAppActive;
+  const isInView = useIsInView();
 
   useEffect(() => {
     if (isInView) {

@@ -81,6 +81,15 @@ export function applyRecentChanges(
 }
 
 /**
+ * No event is applied and no edit is pushed while pages load, so a phone does not queue for them
+ * behind other phones. An entity without a cursor can hold records that the member may not read.
+ */
+function isBacklogDeferrable({ cache, bulkWork }, entity, { isFeedBusy }) {
+  const hasCursor = cache.getPullState().entities[entity]?.syncedAt !== undefined;
+  return bulkWork.hasOngoingWork(entity) || (isFeedBusy && hasCursor);
+}
+
+/**
  * Pulls the server's changes. One request brings the recent ones of all entities. A first load,
  * bulk work and a long backlog take further requests.
  * @param {() => Promise<void>} syncContext.reloadProfile Called when the role or workspace changed.
@@ -118,7 +127,7 @@ export async function pullChanges(syncContext, { defersBulkChanges }) {
 
   const remainingEntities = listOutdatedEntities(cache.getPullState(), changeTimes);
   const dueEntities = remainingEntities.filter(
-    (entity) => !(defersBulkChanges && bulkWork.hasOngoingWork(entity)),
+    (entity) => !(defersBulkChanges && isBacklogDeferrable(syncContext, entity, syncState)),
   );
   const errors = await pullEntities(syncContext, dueEntities, changeTimes);
   onEntitiesPulled([...changedEntities, ...dueEntities]);

@@ -15,6 +15,14 @@ function isPullDue({ cache, bulkWork }, event) {
   return isCacheOutdated(pullState, { ...event, entities: Object.fromEntries(dueEntries) });
 }
 
+/** An event repeats the phone's own edits, whose aggregates were refetched after their push. */
+function listEntitiesWithNewChanges(cache, changes) {
+  return Object.keys(changes).filter((entity) => {
+    const { records, removedIds } = changes[entity];
+    return removedIds.length > 0 || records.some((record) => !cache.hasEqualRecord(entity, record));
+  });
+}
+
 async function storeEventChanges(syncContext, event) {
   const { cache, bulkWork, scheduleRefetch } = syncContext;
   const pullState = cache.getPullState();
@@ -27,9 +35,9 @@ async function storeEventChanges(syncContext, event) {
   const outdatedEntities = listOutdatedEntities(pullState, Object.fromEntries(laterEntries));
 
   bulkWork.trackChanges(event.changes);
-  const changedEntities = applyRecentChanges(syncContext, outdatedEntities, event);
+  scheduleRefetch(listEntitiesWithNewChanges(cache, event.changes), event.maxRefetchDelayMs);
+  applyRecentChanges(syncContext, outdatedEntities, event);
   cache.updatePullState({ syncedAt: event.syncedAt, changeTimes });
-  scheduleRefetch(changedEntities, event.maxRefetchDelayMs);
   await cache.savePullState();
 }
 

@@ -71,13 +71,15 @@ export function createRecordCache({ queryClient, storage, onChange }) {
     }
   }
 
+  function hasEqualRecord(entity, record) {
+    const cachedRecord = getRecord(entity, record.id);
+    return replaceEqualDeep(cachedRecord, record) === cachedRecord;
+  }
+
   /** Ignores versions. An unchanged record keeps its identity, so that its row does not render again. */
   function overwriteRecords(entity, records) {
     records.forEach((record) => removedRecordIds.delete(record.id));
-    const changedRecords = records.filter((record) => {
-      const cachedRecord = getRecord(entity, record.id);
-      return replaceEqualDeep(cachedRecord, record) !== cachedRecord;
-    });
+    const changedRecords = records.filter((record) => !hasEqualRecord(entity, record));
     writeEntries(
       entity,
       changedRecords.map((record) => [record.id, record]),
@@ -164,6 +166,7 @@ export function createRecordCache({ queryClient, storage, onChange }) {
 
   return {
     getRecord,
+    hasEqualRecord,
     listRecords,
     getPullState,
     storeRecords,

@@ -67,22 +67,30 @@ export function refetchFailedQueries(queryClient) {
   });
 }
 
-/** Refetches after a random delay, so that phones that receive one event do not ask together. */
+/**
+ * Refetches after a random delay, so that phones that receive one event do not ask together, and at
+ * most once in `maxDelayMs`.
+ */
 export function createRefetchScheduler(queryClient) {
   const pendingEntities = new Set();
   let timer = null;
+  let lastRefetchTime = -Infinity;
 
   function refetchQueries() {
     invalidateDependentQueries(queryClient, [...pendingEntities]);
     refetchFailedQueries(queryClient);
     pendingEntities.clear();
     timer = null;
+    lastRefetchTime = Date.now();
   }
 
   return {
     scheduleRefetch(entities, maxDelayMs) {
       entities.forEach((entity) => pendingEntities.add(entity));
-      timer ??= setTimeout(refetchQueries, Math.random() * maxDelayMs);
+      // The phone's clock can be set back.
+      const elapsedMs = Math.max(0, Date.now() - lastRefetchTime);
+      const delayMs = Math.max(Math.random() * maxDelayMs, maxDelayMs - elapsedMs);
+      timer ??= setTimeout(refetchQueries, delayMs);
     },
     cancelRefetch: () => clearTimeout(timer),
   };

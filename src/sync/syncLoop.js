@@ -35,6 +35,7 @@ export function getRetryDelayMs(failureCount, retryAfterMs = 0) {
  * @typedef {object} SyncResult
  * @property {boolean} [hasDeferredChanges]
  * @property {boolean} [hasBulkChanges] An event showed that bulk work continues.
+ * @property {number} [maxRefetchDelayMs] The time over which the workspace's phones spread requests.
  * @property {boolean} [keepsPollTime] Neither a pull nor an event showed that the cache is current.
  */
 
@@ -56,14 +57,16 @@ export function createSyncLoop(syncOnce) {
   let timer;
 
   /** Only further bulk work postpones the pull of deferred changes. */
-  function getPullDelayMs({ hasDeferredChanges, hasBulkChanges, keepsPollTime } = {}) {
+  function getPullDelayMs(result = {}) {
+    const { hasDeferredChanges, hasBulkChanges, keepsPollTime, maxRefetchDelayMs = 0 } = result;
     if (!hasDeferredChanges) {
       deferredPullTime = null;
       pollTime = keepsPollTime ? pollTime : Date.now() + addJitter(MIN_POLL_INTERVAL_MS);
       return Math.max(0, pollTime - Date.now());
     }
     if (hasBulkChanges || !deferredPullTime) {
-      deferredPullTime = Date.now() + addJitter(BULK_IDLE_TIMEOUT_MS);
+      deferredPullTime =
+        Date.now() + addJitter(BULK_IDLE_TIMEOUT_MS) + Math.random() * maxRefetchDelayMs;
     }
     return Math.max(0, deferredPullTime - Date.now());
   }

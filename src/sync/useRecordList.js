@@ -6,6 +6,7 @@ import { buildListKey } from './displayedRecords';
 import { isRecordCounted } from './recordViews';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useEntityCoverage, useIsOffline, useWorkspaceSync } from './syncHooks';
+import { useFetchCondition } from './useFetchCondition';
 import { useListMatcher } from './useListMatcher';
 
 const PAGE_SIZE = 100;
@@ -73,13 +74,14 @@ function useServerPages(entity, serverFilters, isEnabled) {
   const serverMatchIds = useMemo(() => new Set(pages?.flatMap((page) => page.recordIds)), [pages]);
 
   // A pull keeps the loaded pages' records current, so only the total is requested again.
+  const canFetchTotal = useFetchCondition([entity]);
   const totalQuery = useQuery({
     queryKey: totalKey,
     async queryFn() {
       const { meta } = await api.getPage(`/${entity}`, { ...serverFilters, limit: 1 });
       return meta.total;
     },
-    enabled: pages?.[0].total !== undefined && query.hasNextPage,
+    enabled: pages?.[0].total !== undefined && query.hasNextPage && canFetchTotal,
     meta: { entities: [entity] },
     staleTime: Infinity,
     gcTime: 0,

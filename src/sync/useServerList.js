@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { SERVER_QUERY_PREFIX } from './serverQueries';
 import { useApi } from './syncHooks';
+import { useFetchCondition } from './useFetchCondition';
 
 function listPageRecords(data) {
   return data?.pages.flatMap((page) => page.data) ?? [];
@@ -22,6 +23,7 @@ export function useServerList({ queryKey, fetchPage, entities = [], getPollInter
     initialPageParam: undefined,
     getNextPageParam: (page) => page.meta?.nextCursor,
     meta: { entities },
+    enabled: useFetchCondition(entities),
     refetchInterval: ({ state }) => getPollIntervalMs?.(listPageRecords(state.data)),
     gcTime: 0,
   });

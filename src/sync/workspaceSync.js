@@ -32,6 +32,7 @@ export async function openWorkspaceSync({
   const viewsByEntity = new Map();
   const outdatedViewEntities = new Set();
   const pendingEvents = [];
+  let maxRefetchDelayMs = 0;
   let isSocketConnected = false;
   let isClosed = false;
 
@@ -109,7 +110,7 @@ export async function openWorkspaceSync({
   async function syncOnce(options) {
     const result = await runSync(syncContext, pendingEvents.splice(0), options);
     await pushOtherOutboxes();
-    return result;
+    return { ...result, maxRefetchDelayMs };
   }
 
   const loop = createSyncLoop(syncOnce);
@@ -159,6 +160,7 @@ export async function openWorkspaceSync({
     },
 
     handleRemoteChanges(event) {
+      maxRefetchDelayMs = event.maxRefetchDelayMs ?? maxRefetchDelayMs;
       pendingEvents.push(event);
       loop.requestEventSync();
     },

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/PlatformContext';
+import { PageSelectionContext } from '../../utils/useIsInView';
 import { layoutStyles } from './Stack';
 import { TopTabs } from './TopTabs';
 
@@ -54,7 +55,9 @@ export function TabPager({ tabs, selectedKey, onSelect, renderPage }) {
             aria-hidden={index !== selectedIndex}
             style={PAGE_STYLE}
           >
-            {Math.abs(index - selectedIndex) <= 1 && renderPage(tab)}
+            <PageSelectionContext value={index === selectedIndex}>
+              {Math.abs(index - selectedIndex) <= 1 && renderPage(tab)}
+            </PageSelectionContext>
           </View>
         ))}
       </PagerView>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { usePermission, useProfile } from '../../api/sessionHooks';
 import { useRecordEdits } from '../../sync/syncHooks';
 import { useRecordList } from '../../sync/useRecordList';
@@ -40,7 +39,5 @@ export function useSalesDashboard() {
     queryKey: ['dashboard', 'sales'],
     fetchData: fetchSalesDashboard,
     entities: ['leads', 'opportunities', 'stages'],
-    // The dashboard stays mounted behind other screens, where each edit would refetch it.
-    subscribed: useIsFocused(),
   });
 }

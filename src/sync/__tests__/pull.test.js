@@ -118,6 +118,36 @@ describe('bulk work', () => {
     expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
   });
 
+  describe('while other phones wait for pages', () => {
+    beforeEach(() => {
+      const { get } = sync.api;
+      jest
+        .spyOn(sync.api, 'get')
+        .mockImplementationOnce(async (...args) => ({ ...(await get(...args)), isFeedBusy: true }));
+    });
+
+    test('is deferred to a later pull', async () => {
+      const { id } = importLead();
+
+      await runRealtimeSyncAt(1000);
+      const deferredLead = getDisplayedRecord(sync, 'leads', id);
+      await runRealtimeSyncAt(8000);
+
+      expect(deferredLead).toBeUndefined();
+      expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+    });
+
+    test('is loaded for an entity without a cursor', async () => {
+      const { id } = importLead();
+      const { entities } = sync.cache.getPullState();
+      sync.cache.updatePullState({ entities: { ...entities, leads: { isComplete: true } } });
+
+      await runRealtimeSyncAt(1000);
+
+      expect(getDisplayedRecord(sync, 'leads', id)).toBeDefined();
+    });
+  });
+
   test('is loaded by the next sync after its request fails', async () => {
     const { id } = importLead();
     workspace.server.faults.failNextRequest('GET /leads', 503, 'SERVER_BUSY');

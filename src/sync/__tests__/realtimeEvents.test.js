@@ -1,7 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { getDisplayedRecord, launchSyncedApp } from '../../../dev/testing/headlessApp';
 import { createTestWorkspace } from '../../../dev/testing/testWorkspace';
 import { generateId } from '../../utils/ids';
-import { createRefetchScheduler } from '../serverQueries';
+import { createRefetchScheduler, SERVER_QUERY_PREFIX } from '../serverQueries';
 
 let workspace;
 let sync;
@@ -144,4 +145,36 @@ test('refetches aggregates once for the events within a random delay', () => {
   });
 
   expect(refetchCounts).toEqual([0, 0, 1]);
+});
+
+test('refetches aggregates at most once in maxRefetchDelayMs', () => {
+  jest.useFakeTimers();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  const invalidationSpy = jest.spyOn(sync.queryClient, 'invalidateQueries');
+  const { scheduleRefetch } = createRefetchScheduler(sync.queryClient);
+
+  const refetchCounts = Array.from({ length: 3 }, () => {
+    scheduleRefetch(['leads'], 6000);
+    jest.advanceTimersByTime(2000);
+    return invalidationSpy.mock.calls.length;
+  });
+
+  expect(refetchCounts).toEqual([1, 1, 2]);
+});
+
+test('refetches aggregates for a teammate’s change, and not for the event of its own edit', async () => {
+  const getIsInvalidated = (entity) =>
+    sync.queryClient.getQueryState([SERVER_QUERY_PREFIX, entity]).isInvalidated;
+  await sync.edits.updateRecord('leads', lead, { lastName: 'Berg' });
+  await waitForSync();
+  for (const entity of ['leads', 'contacts']) {
+    const queryKey = [SERVER_QUERY_PREFIX, entity];
+    await sync.queryClient.fetchQuery({ queryKey, queryFn: () => 1, meta: { entities: [entity] } });
+  }
+  workspace.saveRecord('contacts', { name: 'Priya Raman' });
+
+  await deliverEvents(await buildEvent());
+
+  await waitFor(() => expect(getIsInvalidated('contacts')).toBe(true));
+  expect(getIsInvalidated('leads')).toBe(false);
 });

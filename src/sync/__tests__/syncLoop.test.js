@@ -78,6 +78,20 @@ test.each([
   },
 );
 
+test('spreads the pull of deferred changes over maxRefetchDelayMs', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  const syncOnce = jest
+    .fn()
+    .mockResolvedValue({ hasDeferredChanges: true, maxRefetchDelayMs: 30_000 });
+  await createSyncLoop(syncOnce).requestSync();
+
+  await jest.advanceTimersByTimeAsync(22_000);
+  const earlierCallCount = syncOnce.mock.calls.length;
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect([earlierCallCount, syncOnce.mock.calls.length]).toEqual([1, 2]);
+});
+
 test.each([
   [{ code: NETWORK_ERROR_CODE }, true],
   [{ status: 503 }, true],

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { launchSyncedApp } from '../../../dev/testing/headlessApp';
@@ -28,7 +29,9 @@ function SyncProviders({ children }) {
   return (
     <ProfileContext value={PROFILE}>
       <WorkspaceSyncContext value={sync}>
-        <QueryClientProvider client={sync.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={sync.queryClient}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </QueryClientProvider>
       </WorkspaceSyncContext>
     </ProfileContext>
   );

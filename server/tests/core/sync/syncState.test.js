@@ -1,7 +1,9 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { beforeEach, expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { runWithPagePermit } from '../../../src/services/core/sync/pullSemaphores.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
 import { pullChanges } from '../../helpers/syncFixtures.js';
@@ -46,4 +48,17 @@ test.each([
 
   const { resyncRequired } = await rep.getData('/sync/state', { scope });
   expect(resyncRequired).toBe(expectedValue);
+});
+
+test.each([
+  [false, 2],
+  [true, 3],
+])('sets isFeedBusy to %s during %i page requests', async (expectedValue, pageCount) => {
+  const { syncedAt } = await rep.getData('/sync/state');
+  const pendingPage = new Promise((resolve) => onTestFinished(() => resolve()));
+  range(pageCount).forEach(() => runWithPagePermit(admin.workspace.id, 'next', () => pendingPage));
+
+  const { isFeedBusy } = await rep.getData('/sync/state', { updatedSince: syncedAt });
+
+  expect(isFeedBusy).toBe(expectedValue);
 });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
@@ -109,7 +109,6 @@ export function SupportTab({ header }) {
     fetchData: fetchSupportDashboard,
     entities: ['tickets', 'surveys'],
     refetchInterval: REFETCH_INTERVAL_MS,
-    subscribed: useIsFocused(),
   });
 
   return (

@@ -2,9 +2,9 @@ import { difference } from 'es-toolkit';
 import { assertPermission } from '../access/permissions.js';
 import { decodeCursor, encodeCursor } from '../records/pagination.js';
 import { queryRows } from '../records/transactions.js';
-import { findVisibleRecords, serializeRecords } from '../access/visibleRecords.js';
 import { AUDIENCE_SQL, getAudienceParameters } from './changeAudience.js';
 import { findLatestChangeTime, formatChangeTimeSql } from './changeTimes.js';
+import { findSerializedRecords } from './serializedRecords.js';
 import { WORKING_SET_SIZE } from './workingSet.js';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -53,11 +53,8 @@ export async function loadChangedRecords(context, entity, changedIds) {
     return { records: [], removedIds: [] };
   }
 
-  const records = await findVisibleRecords(context, entity, { id: changedIds.ids });
-  return {
-    records: await serializeRecords(context, entity, records),
-    removedIds: listRemovedIds(entity, changedIds, records),
-  };
+  const records = await findSerializedRecords(context, entity, changedIds.ids);
+  return { records, removedIds: listRemovedIds(entity, changedIds, records) };
 }
 
 /**

@@ -21,6 +21,10 @@ const syncPageSemaphore = createFairSemaphore({
   timeoutMs: QUEUE_TIMEOUT_MS,
 });
 
+export function hasQueuedSyncPages(workspaceId) {
+  return syncPageSemaphore.getWaiterCount(workspaceId) > 0;
+}
+
 /** A client starts again after a refused page, so first pages are refused long before later ones. */
 export async function runWithPagePermit(workspaceId, cursor, loadPage) {
   const waiterCount = syncPageSemaphore.getWaiterCount(workspaceId);

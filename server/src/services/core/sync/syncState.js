@@ -3,6 +3,7 @@ import { listReadableEntities } from '../access/visibility.js';
 import { queryPreparedRows } from '../records/rowStatements.js';
 import { getAudienceParameters } from './changeAudience.js';
 import { calculateScope, CLOCK_COLUMNS_SQL, formatChangeTimeSql } from './changeTimes.js';
+import { hasQueuedSyncPages } from './pullSemaphores.js';
 import { loadRecentChanges, RECENT_CHANGES_SQL } from './recentChanges.js';
 
 // One statement has one snapshot, so the changes end exactly at `syncedAt`.
@@ -34,5 +35,6 @@ export async function getSyncState(context, { scope: clientScope, updatedSince =
   if (!updatedSince || resyncRequired) {
     return state;
   }
-  return { ...state, changes: await loadRecentChanges(context, summaries ?? []) };
+  const changes = await loadRecentChanges(context, summaries ?? []);
+  return { ...state, changes, isFeedBusy: hasQueuedSyncPages(context.workspaceId) };
 }

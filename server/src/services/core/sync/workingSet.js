@@ -1,8 +1,9 @@
+import { keyBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { assertPermission } from '../access/permissions.js';
 import { buildVisibilityCondition, getActorOwnerId } from '../access/visibility.js';
 import { decodeCursor, encodeCursor, findPage } from '../records/pagination.js';
-import { serializeRecords } from '../access/visibleRecords.js';
+import { findSerializedRecords } from './serializedRecords.js';
 
 export const WORKING_SET_SIZE = 5000;
 
@@ -28,6 +29,7 @@ async function findEntriesAfter(context, entity, position, limit) {
     }
     const { records } = await findPage(context, entity.model, {
       where: { [Op.and]: [buildVisibilityCondition(context, entity), condition] },
+      attributes: ['id', 'updatedAt'],
       sort: RECENTLY_UPDATED_FIRST,
       position: segmentIndex === firstSegmentIndex ? position : null,
       limit: limit - entries.length,
@@ -46,11 +48,12 @@ export async function listWorkingSet(context, entity, { cursor, limit }) {
   const pageSize = Math.max(1, Math.min(limit, WORKING_SET_SIZE - previousCount));
 
   const entries = await findEntriesAfter(context, entity, position, pageSize + 1);
-  const records = entries.slice(0, pageSize).map((entry) => entry.record);
-  const data = await serializeRecords(context, entity, records);
+  const ids = entries.slice(0, pageSize).map(({ record }) => record.id);
+  const recordsById = keyBy(await findSerializedRecords(context, entity, ids), ({ id }) => id);
+  const data = ids.flatMap((id) => recordsById[id] ?? []);
 
   const hasMoreRecords = entries.length > pageSize;
-  const recordCount = previousCount + records.length;
+  const recordCount = previousCount + ids.length;
   if (!hasMoreRecords || recordCount >= WORKING_SET_SIZE) {
     return { data, meta: { nextCursor: null, isComplete: !hasMoreRecords } };
   }
