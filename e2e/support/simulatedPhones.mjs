@@ -6,17 +6,23 @@ import { logInUser } from './apiClient.mjs';
 
 const PHONE_MODULE_URL = new URL('../../dev/testing/simulatedPhone.js', import.meta.url);
 
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+async function providePhoneModule({}, runTests) {
+  // The app's imports have no file extensions, which Node cannot resolve.
+  const { module } = await runnerImport(fileURLToPath(PHONE_MODULE_URL));
+  await runTests(module);
+}
+
 /** Adds `startPhone(client)`, which runs the app's sync engine as that user, without a browser. */
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
-  async startPhone({}, runTest) {
-    // The app's imports have no file extensions, which Node cannot resolve.
-    const { module } = await runnerImport(fileURLToPath(PHONE_MODULE_URL));
+  phoneModule: [providePhoneModule, { scope: 'worker' }],
+
+  async startPhone({ phoneModule }, runTest) {
     const phones = [];
 
     await runTest(async ({ user }) => {
       const tokens = await logInUser(user.email);
-      const phone = await module.startSimulatedPhone(process.env.VITE_API_URL, tokens);
+      const phone = await phoneModule.startSimulatedPhone(process.env.VITE_API_URL, tokens);
       phones.push(phone);
       return phone;
     });
