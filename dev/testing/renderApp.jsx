@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
 import { getAppServices } from '../../src/app/appServices';
 import { navigationRef } from '../../src/navigation/RootNavigator';
+import { initialNavigation } from './initialNavigation';
 import { registerCleanup } from './testWorkspace';
 
 /** Renders the whole app after its first sync. Returns `syncNow`, which pushes and pulls again. */
@@ -28,8 +29,13 @@ export async function renderApp({ platform, server }) {
 
 /** Renders the app and opens one screen. */
 export async function renderScreen(testWorkspace, screenName, params) {
-  const app = await renderApp(testWorkspace);
-  await screen.findAllByRole('tab');
-  await act(async () => navigationRef.navigate(screenName, params));
-  return app;
+  initialNavigation.updateState({ isPending: true });
+  try {
+    const app = await renderApp(testWorkspace);
+    await screen.findAllByRole('tab');
+    await act(async () => navigationRef.navigate(screenName, params));
+    return app;
+  } finally {
+    act(() => initialNavigation.updateState({ isPending: false }));
+  }
 }

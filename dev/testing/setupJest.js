@@ -9,6 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('../../src/features/dashboard/screens/DashboardScreen', () =>
+  require('./deferredDashboard'),
+);
 
 // Jest resolves its CommonJS build, whose gestures Babel cannot turn into worklets. The end-to-end
 // tests swipe the real component.
@@ -23,6 +26,9 @@ jest.mock('axios', () => {
 
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+
+// The preset makes this a mock function, which records each of React's calls.
+performance.now = Date.now;
 
 // A wait ends when its condition holds. The default of 1 s is less than one render on a busy CPU.
 configure({ asyncUtilTimeout: 30_000 });
