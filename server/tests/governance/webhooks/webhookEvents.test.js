@@ -1,13 +1,13 @@
 import { range, uniq } from 'es-toolkit';
 import { Webhook } from 'standardwebhooks';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { DatabaseClient } from '../../../src/config/databaseClient.js';
+import { beforeEach, expect, test } from 'vitest';
 import { runInTransaction } from '../../../src/services/core/records/transactions.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { createLead } from '../../../src/services/sales/leads/leads.js';
 import { addApiKeyClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { importFile } from '../../helpers/importFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import { recordStatements } from '../../helpers/statementRecorder.js';
 import {
   createEndpointFixture,
   listDeliveries,
@@ -25,17 +25,6 @@ beforeEach(async () => {
 async function waitForRequests(expectedCount) {
   await expect.poll(() => receiver.requests).toHaveLength(expectedCount);
   return receiver.requests;
-}
-
-/** Returns a function that lists the workspace's statements since this call that match `pattern`. */
-function recordStatements() {
-  const querySpy = vi.spyOn(DatabaseClient.prototype, 'query');
-  onTestFinished(() => querySpy.mockRestore());
-
-  return (pattern) =>
-    querySpy.mock.calls.filter(
-      ([{ text }, values]) => pattern.test(text) && values.includes(admin.workspace.id),
-    );
 }
 
 test('the Standard Webhooks library verifies a delivery with the secret', async () => {
@@ -136,7 +125,7 @@ test('a write that rolls back makes no delivery', async () => {
 
 test('a write runs no webhook statement in a workspace without endpoints', async () => {
   const keyClient = await addApiKeyClient(admin, 'manager');
-  const listStatements = recordStatements();
+  const listStatements = recordStatements(admin);
 
   await createLeadFixture(admin);
   await createLeadFixture(keyClient);
@@ -147,7 +136,7 @@ test('a write runs no webhook statement in a workspace without endpoints', async
 
 test("an import stores a batch's deliveries with one statement, and sends each", async () => {
   await createEndpointFixture(admin, receiver.url);
-  const listStatements = recordStatements();
+  const listStatements = recordStatements(admin);
   const lines = range(30).map((index) => `Person ${index},person${index}@example.com`);
 
   await importFile(admin, 'leads', ['Name,Email', ...lines].join('\n'));

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { Member } from '../../../models/Member.js';
 import { Notification } from '../../../models/Notification.js';
 import { buildMemberContext } from '../access/actors.js';
@@ -12,15 +13,22 @@ import {
 import { listAssignableMembers } from '../workspaces/memberLookup.js';
 
 /**
- * Does nothing when `memberId` is null or is the member who caused the event.
+ * Inserts with one statement. It skips a null id and the member who caused the event.
  * @param {{ kind: string, title: string, parentType?: string, parentId?: string }} notification
  *   `title` names the record; the app words the event from `kind`.
  */
-export async function notifyMember(context, memberId, notification) {
-  if (!memberId || memberId === context.actor.member?.id || context.skipsNotifications) {
+export async function notifyMembers(context, memberIds, notification) {
+  if (context.skipsNotifications) {
     return;
   }
-  await insertDerivedRecords(context, Notification, [{ memberId }], notification);
+  const rows = uniq(memberIds)
+    .filter((memberId) => memberId && memberId !== context.actor.member?.id)
+    .map((memberId) => ({ memberId }));
+  await insertDerivedRecords(context, Notification, rows, notification);
+}
+
+export function notifyMember(context, memberId, notification) {
+  return notifyMembers(context, [memberId], notification);
 }
 
 async function canOpenNotification(context, memberId, { parentType, parentId }) {
@@ -73,9 +81,8 @@ export async function notifyResponsibleMembers(context, recipients, notification
   if (successorOwnerId || notifiedMemberId) {
     return;
   }
-  for (const member of await listAssignableMembers(context, permission)) {
-    await notifyMember(context, member.id, notification);
-  }
+  const teamIds = (await listAssignableMembers(context, permission)).map(({ id }) => id);
+  await notifyMembers(context, teamIds, notification);
 }
 
 export function notifyAdmins(context, notification) {

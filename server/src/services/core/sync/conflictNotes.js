@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { CustomField } from '../../../models/CustomField.js';
 import { Member } from '../../../models/Member.js';
 import { getCustomFieldPath } from '../records/customFieldValues.js';
@@ -14,9 +15,13 @@ async function loadNamesById(context, { references = [] }, conflicts) {
     { [field]: winningEdit.value },
     { [field]: losingEdit.value },
   ]);
+  const authorIds = conflicts.flatMap(({ winningEdit, losingEdit }) => [
+    winningEdit.byMemberId,
+    losingEdit.byMemberId,
+  ]);
 
   const referencedRecords = await loadReferencedRecords(context, references, editedValues);
-  const members = await findRecords(context, Member);
+  const members = await findRecords(context, Member, { id: compact(authorIds) });
   return new Map([
     ...members.map((member) => [member.id, member.displayName]),
     ...[...referencedRecords].map(([id, { title }]) => [id, title]),

@@ -20,17 +20,24 @@ export function getDomain(address) {
   return address.slice(address.lastIndexOf('@') + 1).toLowerCase();
 }
 
-/** @returns {Promise<OwnAddresses>} */
-export async function loadOwnAddresses(context) {
-  const members = await findRecords(context, Member, { active: true });
+/** Lists the addresses that the workspace forwards or sends from. */
+export async function listInboxAddresses(context) {
   // Anyone can cause a route that is only "requested".
   const routes = await findRecords(context, ForwardingRoute, { status: ['testing', 'verified'] });
   const sendingDomains = await findRecords(context, SendingDomain);
 
-  const inboxAddresses = [
+  return [
     ...routes.map(({ address }) => address),
     ...sendingDomains.map(({ supportAddress }) => supportAddress.toLowerCase()),
   ];
+}
+
+/** @returns {Promise<OwnAddresses>} */
+export async function loadOwnAddresses(context) {
+  const attributes = ['id', 'userId', 'displayName', 'email', 'role'];
+  const members = await findRecords(context, Member, { active: true }, { attributes });
+  const inboxAddresses = await listInboxAddresses(context);
+
   const domains = uniq([...inboxAddresses, ...members.map(({ email }) => email)].map(getDomain));
   return {
     inboxAddresses,

@@ -1,6 +1,6 @@
 import { buildInvitationFile, getMeetingTitle } from '../../core/calendar/calendarFiles.js';
 import { truncateName } from '../../core/records/normalization.js';
-import { loadOwnAddresses } from '../mailboxes/ownAddresses.js';
+import { listInboxAddresses } from '../mailboxes/ownAddresses.js';
 import { assertNoOwnInbox } from '../messages/memberMessages.js';
 import { buildAddressing, queueMessage } from '../messages/outgoingMessages.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
@@ -54,7 +54,7 @@ export async function queueInvitationMessage(context, parent, meeting, invitatio
     return;
   }
   const addresses = recipients.map(({ email }) => email);
-  assertNoOwnInbox('guests', addresses, (await loadOwnAddresses(context)).inboxAddresses);
+  assertNoOwnInbox('guests', addresses, await listInboxAddresses(context));
 
   await queueMessage(context, parent, {
     ...buildInvitationContent(context, meeting, invitation),

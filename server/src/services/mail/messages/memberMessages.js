@@ -3,7 +3,7 @@ import { ConflictError, ValidationError } from '../../../errors.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
 import { isLocalAddress } from '../mailboxes/mailboxes.js';
 import { findSignature } from '../mailboxes/memberMailboxes.js';
-import { loadOwnAddresses } from '../mailboxes/ownAddresses.js';
+import { listInboxAddresses } from '../mailboxes/ownAddresses.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { loadConversation } from './conversations.js';
 import {
@@ -39,7 +39,7 @@ async function resolveAddressing(context, parent, subject, input) {
   const person = await getRecipient(context, parent);
   const personAddress = person.email?.toLowerCase();
   const conversation = await loadConversation(context, parent, subject);
-  const { inboxAddresses } = await loadOwnAddresses(context);
+  const inboxAddresses = await listInboxAddresses(context);
 
   const to = input.to ? normalizeAddresses(input.to) : [personAddress];
   const defaultCc = difference(conversation.participants, inboxAddresses);

@@ -1,4 +1,4 @@
-import { keyBy, pick } from 'es-toolkit';
+import { groupBy, keyBy, pick } from 'es-toolkit';
 import { ValidationError } from '../../../errors.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { calculateWinRate } from '../../core/statistics/rates.js';
@@ -89,15 +89,13 @@ async function calculateForecast(context, { from, to, ownerId, pipelineId }) {
   const rows = await loadForecastRows(context, { from, to, ownerId, pipelineId });
   const overallRows = rows.filter((row) => row.isAllOwners);
   const ownerRows = rows.filter((row) => !row.isAllOwners);
+  const rowsByOwnerId = groupBy(ownerRows, (row) => row.ownerId);
 
   const repForecasts = ownerRows
     .filter((row) => row.month === null)
     .map((owner) => ({
       ...pick(owner, ['ownerId', 'ownerName']),
-      ...summarizeRows(
-        ownerRows.filter((row) => row.ownerId === owner.ownerId),
-        months,
-      ),
+      ...summarizeRows(rowsByOwnerId[owner.ownerId], months),
     }));
   return { from, to, ...summarizeRows(overallRows, months), repForecasts };
 }

@@ -3,7 +3,7 @@ import { ApiError, ConflictError, NotFoundError } from '../../../errors.js';
 import { Survey } from '../../../models/Survey.js';
 import { Ticket } from '../../../models/Ticket.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
+import { notifyMembers } from '../../core/notifications/notifications.js';
 import { assertMatchesSchema } from '../../core/records/contractSchemas.js';
 import { getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
@@ -41,9 +41,8 @@ async function notifyOfLowRating(context, ticket) {
   const assignee = await findAssignableMember(context, ticket.assigneeId, 'tickets.read');
   const managers = await listAssignableMembers(context, 'tickets.supervise');
 
-  for (const memberId of new Set([assignee?.id, ...managers.map((member) => member.id)])) {
-    await notifyMember(context, memberId, buildTicketNotification(ticket, 'ticket_rated_low'));
-  }
+  const memberIds = [assignee?.id, ...managers.map((member) => member.id)];
+  await notifyMembers(context, memberIds, buildTicketNotification(ticket, 'ticket_rated_low'));
 }
 
 export async function answerSurvey(surveyContext, surveyId, answer) {

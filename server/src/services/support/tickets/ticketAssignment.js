@@ -10,14 +10,14 @@ import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 const ROTATION_SQL = 'member_id <= $lastAssigneeId::uuid, member_id';
 
 // A pending ticket waits for its customer, and is no load.
-const OPEN_TICKET_COUNT_SQL = `(
-  SELECT count(*) FROM tickets
-  WHERE workspace_id = $workspaceId AND assignee_id = member_id AND status IN ('new', 'open')
-)`;
+const OPEN_TICKET_COUNTS_SQL = `(
+  SELECT assignee_id AS member_id, count(*) AS open_count FROM tickets
+  WHERE workspace_id = $workspaceId AND status IN ('new', 'open') GROUP BY assignee_id
+) AS open_counts`;
 
 const ORDER_SQL_BY_MODE = {
   round_robin: ROTATION_SQL,
-  fewest_open: `${OPEN_TICKET_COUNT_SQL}, ${ROTATION_SQL}`,
+  fewest_open: `coalesce(open_count, 0), ${ROTATION_SQL}`,
 };
 
 /** Admins take part only in a workspace without agents. */
@@ -46,7 +46,9 @@ export async function allocateAssigneeId(context) {
   const [{ assigneeId }] = await queryRows(
     context,
     `UPDATE ticket_counters SET last_assignee_id = (
-       SELECT member_id FROM unnest($memberIds::uuid[]) AS member_id ORDER BY ${orderSql} LIMIT 1
+       SELECT member_id FROM unnest($memberIds::uuid[]) AS member_id
+         LEFT JOIN ${OPEN_TICKET_COUNTS_SQL} USING (member_id)
+       ORDER BY ${orderSql} LIMIT 1
      )
      WHERE workspace_id = $workspaceId RETURNING last_assignee_id AS "assigneeId"`,
     { memberIds, lastAssigneeId },

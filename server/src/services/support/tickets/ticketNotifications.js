@@ -1,27 +1,31 @@
 import { Notification } from '../../../models/Notification.js';
-import { notifyMember } from '../../core/notifications/notifications.js';
+import { notifyMember, notifyMembers } from '../../core/notifications/notifications.js';
 import { updateRecords } from '../../core/records/recordStore.js';
-import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
+import { findAssignableMember, listAssignableMembers } from '../../core/workspaces/memberLookup.js';
 
 export function buildTicketNotification(ticket, kind) {
   return { kind, title: ticket.subject, parentType: 'ticket', parentId: ticket.id };
 }
 
-function selectHandlers(members, { assigneeId }) {
-  const availableMembers = members.filter((member) => !member.isAway);
-  const assignee = availableMembers.find((member) => member.id === assigneeId);
-  if (assignee) {
-    return [assignee];
+/** Selects the assignee. Without an available one, it selects all who could answer the ticket. */
+export function selectHandlerIds(members, { assigneeId }) {
+  const availableIds = members.filter((member) => !member.isAway).map(({ id }) => id);
+  if (availableIds.includes(assigneeId)) {
+    return [assigneeId];
   }
-  return availableMembers.length > 0 ? availableMembers : members;
+  return availableIds.length > 0 ? availableIds : members.map(({ id }) => id);
 }
 
-/** Notifies the assignee. Without an available one, it notifies all who could answer the ticket. */
 export async function notifyTicketHandlers(context, ticket, kind) {
-  const members = await listAssignableMembers(context, 'tickets.edit');
-  for (const member of selectHandlers(members, ticket)) {
-    await notifyMember(context, member.id, buildTicketNotification(ticket, kind));
-  }
+  const assignee =
+    ticket.assigneeId && (await findAssignableMember(context, ticket.assigneeId, 'tickets.edit'));
+  const members =
+    assignee && !assignee.isAway
+      ? [assignee]
+      : await listAssignableMembers(context, 'tickets.edit');
+
+  const notification = buildTicketNotification(ticket, kind);
+  await notifyMembers(context, selectHandlerIds(members, ticket), notification);
 }
 
 /** Tells the assignee of their ticket, or the team that it has no assignee. */
