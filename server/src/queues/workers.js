@@ -48,16 +48,34 @@ export async function removeObsoleteSchedulers(schedules) {
   }
 }
 
+/** Skips a schedule that is still running, whose repeats would take the other schedules' slots. */
+export function createScheduleProcessor(schedules, dependencies) {
+  const runningNames = new Set();
+
+  return async function runSchedule({ name }) {
+    // Another release that shares the database can have schedules that this one lacks.
+    const schedule = schedules.find((candidate) => candidate.name === name);
+    if (!schedule || runningNames.has(name)) {
+      return;
+    }
+
+    runningNames.add(name);
+    try {
+      await schedule.runTask(dependencies);
+    } finally {
+      runningNames.delete(name);
+    }
+  };
+}
+
 async function startScheduleWorker(schedules, dependencies) {
   await removeObsoleteSchedulers(schedules);
   for (const { name, intervalMs } of schedules) {
     await getQueue(SCHEDULE_QUEUE_NAME).upsertJobScheduler(name, { every: intervalMs }, { name });
   }
 
-  return createWorker(SCHEDULE_QUEUE_NAME, SCHEDULE_CONCURRENCY, async (job) => {
-    // Another release that shares the database can have schedules that this one lacks.
-    await schedules.find((schedule) => schedule.name === job.name)?.runTask(dependencies);
-  });
+  const runSchedule = createScheduleProcessor(schedules, dependencies);
+  return createWorker(SCHEDULE_QUEUE_NAME, SCHEDULE_CONCURRENCY, runSchedule);
 }
 
 /** Returns a function that waits for active jobs and stops the workers. */

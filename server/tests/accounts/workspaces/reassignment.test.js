@@ -5,6 +5,7 @@ import { Reassignment } from '../../../src/models/Reassignment.js';
 import { reassignmentQueue } from '../../../src/queues/reassignmentQueue.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { buildUpdateItem } from '../../helpers/apiClient.js';
+import { listTransactionSizes } from '../../helpers/batchTaskFixtures.js';
 import { readError } from '../../helpers/responses.js';
 import { createLeadFixture, createOpportunityFixture } from '../../helpers/salesFixtures.js';
 import {
@@ -279,3 +280,24 @@ test('refuses an entity that has no owner', async () => {
 
   expect(body.error.details).toMatchObject([{ field: 'entities' }]);
 });
+
+test.each([
+  [3, 400, [800, 400]],
+  [2, 1001, [1001, 1001]],
+])(
+  'moves %i leads with %i activities each in transactions of %j',
+  async (leadCount, activityCount, expectedSizes) => {
+    await insertLeads(admin, leadCount, formerRep.member.id);
+    await queryWorkspace(
+      admin,
+      `INSERT INTO activities (workspace_id, id, parent_type, parent_id, parent_owner_id, kind, at)
+     SELECT workspace_id, gen_random_uuid(), 'lead', id, owner_id, 'call', now()
+     FROM leads, generate_series(1, $activityCount) WHERE workspace_id = $workspaceId`,
+      { activityCount },
+    );
+
+    await reassignRecords(formerRep, targetRep);
+
+    expect(await listTransactionSizes(admin, 'activities', 'kind', 'call')).toEqual(expectedSizes);
+  },
+);

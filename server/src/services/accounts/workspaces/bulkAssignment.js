@@ -3,11 +3,24 @@ import { sequelize } from '../../../config/database.js';
 import { buildMemberContext, getActingMember } from '../../core/access/actors.js';
 import { addTimelineEvents } from '../../core/timeline/activities.js';
 import { addFieldEdits } from '../../core/records/fieldEdits.js';
-import { updateRecordBatch } from '../../core/records/recordStore.js';
+import { findRecords, updateRecordBatch } from '../../core/records/recordStore.js';
+import { takeRowBatch } from '../../core/records/rowBatches.js';
 import { BULK_BATCH_SIZE, runInTransaction } from '../../core/records/transactions.js';
 import { buildOpenRecordCondition } from './openRecords.js';
 
-/** Returns the number of records assigned. */
+/** Where visibility follows the owner, a trigger also rewrites each record's activities. */
+async function selectBatchIds(context, { model, permissions }, condition) {
+  const activityCountSql = `(
+    SELECT count(*)::integer FROM activities
+    WHERE workspace_id = "${model.name}".workspace_id AND parent_id = "${model.name}".id
+  )`;
+  const rows = await findRecords(context, model, condition, {
+    attributes: ['id', [literal(permissions.readAll ? activityCountSql : '0'), 'activityCount']],
+    limit: BULK_BATCH_SIZE,
+  });
+  return takeRowBatch(rows, (row) => 1 + row.activityCount).map((row) => row.id);
+}
+
 async function assignBatch(context, entity, condition, owner) {
   const changes = { [entity.ownerField]: owner?.id ?? null };
   const fieldEditsJson = JSON.stringify(addFieldEdits(context, {}, changes));
@@ -23,19 +36,18 @@ async function assignBatch(context, entity, condition, owner) {
     const events = records.map((record) => ({ record, event }));
     await addTimelineEvents(context, entity.parentType, events);
   }
-  return records.length;
 }
 
 async function assignRecords(context, entity, condition, owner) {
-  let assignedCount;
-  do {
-    assignedCount = await runInTransaction(context, (batchContext) =>
-      assignBatch(batchContext, entity, condition, owner),
+  let ids = await selectBatchIds(context, entity, condition);
+  while (ids.length > 0) {
+    const batchCondition = { [Op.and]: [condition, { id: ids }] };
+    await runInTransaction(context, (batchContext) =>
+      assignBatch(batchContext, entity, batchCondition, owner),
     );
-    if (assignedCount > 0) {
-      await context.yieldIfDue();
-    }
-  } while (assignedCount === BULK_BATCH_SIZE);
+    await context.yieldIfDue();
+    ids = await selectBatchIds(context, entity, condition);
+  }
 }
 
 /** Moves the member's open records of `entity`. A null `targetMember` unassigns them. */

@@ -3,7 +3,6 @@ import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { Workspace } from '../../../models/Workspace.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
-import { updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { WORKSPACE_PURGE_QUEUE_NAME } from './workspacePurge.js';
 
@@ -24,11 +23,10 @@ export async function deleteWorkspace(requestContext, typedName) {
   await runInTransaction(requestContext, async (context) => {
     const { workspace, transaction, editedAt } = context;
     await Workspace.update({ deletedAt: editedAt }, { where: { id: workspace.id }, transaction });
-    await updateRecords(
-      context,
-      OutgoingMail,
-      { status: 'queued' },
+    // updateRecords would read each queued mail back, with its body.
+    await OutgoingMail.update(
       { status: 'failed', lastError: 'The workspace was deleted' },
+      { where: { workspaceId: workspace.id, status: 'queued' }, transaction },
     );
 
     publishAccessChangeAfterCommit(context, workspace.id);

@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
 import { Quote } from '../../../models/Quote.js';
 import { updateRecordBatch } from '../../core/records/recordStore.js';
-import { queryRows, runInTransaction } from '../../core/records/transactions.js';
-import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
+import { runWorkspaceRounds } from '../../core/workspaces/workspaceRounds.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 
 export function isPastValidity(workspace, { validUntil }) {
@@ -14,6 +14,13 @@ export function getQuoteStatus(workspace, quote) {
   return quote.status === 'sent' && isPastValidity(workspace, quote) ? 'expired' : quote.status;
 }
 
+async function expireQuoteBatch(context) {
+  const today = getWorkspaceDate(context.workspace, new Date());
+  const condition = { status: 'sent', validUntil: { [Op.lt]: today } };
+  const quotes = await updateRecordBatch(context, Quote, condition, { status: 'expired' });
+  return quotes.length === BULK_BATCH_SIZE;
+}
+
 /** Stores each expiry, so that it reaches the change feed and the history. */
 export async function expireQuotes() {
   const rows = await queryRows(
@@ -22,14 +29,6 @@ export async function expireQuotes() {
      WHERE status = 'sent' AND valid_until <= current_date`,
   );
 
-  for (const { workspaceId } of rows) {
-    const systemContext = await findSystemContext(workspaceId, 'maintenance');
-    if (systemContext) {
-      const today = getWorkspaceDate(systemContext.workspace, new Date());
-      const condition = { status: 'sent', validUntil: { [Op.lt]: today } };
-      await runInTransaction(systemContext, (context) =>
-        updateRecordBatch(context, Quote, condition, { status: 'expired' }),
-      );
-    }
-  }
+  const workspaceIds = rows.map((row) => row.workspaceId);
+  await runWorkspaceRounds(workspaceIds, expireQuoteBatch);
 }

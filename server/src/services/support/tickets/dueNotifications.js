@@ -1,11 +1,14 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { Op } from 'sequelize';
 import { Ticket } from '../../../models/Ticket.js';
+import { notifyMembers } from '../../core/notifications/notifications.js';
 import { findRecords, updateRecords } from '../../core/records/recordStore.js';
-import { BULK_BATCH_SIZE, runInTransaction } from '../../core/records/transactions.js';
-import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
+import { takeRowBatch } from '../../core/records/rowBatches.js';
+import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
+import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
+import { runWorkspaceRounds } from '../../core/workspaces/workspaceRounds.js';
 import { DUE_SOON_MINUTES } from './dueTimes.js';
-import { notifyTicketHandlers } from './ticketNotifications.js';
+import { buildTicketNotification, selectHandlerIds } from './ticketNotifications.js';
 
 function buildFirstReplyReminder(currentTime) {
   return {
@@ -36,16 +39,23 @@ function buildResolutionReminder(currentTime) {
   };
 }
 
-async function sendWorkspaceReminders(context, { kind, condition, notifiedValues }) {
+/** An unassigned ticket notifies the whole team. Returns whether other tickets remain. */
+async function sendReminderBatch(context, { kind, condition, notifiedValues }) {
   const tickets = await findRecords(context, Ticket, condition, {
+    attributes: ['id', 'subject', 'assigneeId'],
+    order: ['dueAt', 'id'],
     lock: true,
     limit: BULK_BATCH_SIZE,
   });
+  const members = await listAssignableMembers(context, 'tickets.edit');
+  const batch = takeRowBatch(tickets, (ticket) => 1 + selectHandlerIds(members, ticket).length);
 
-  for (const ticket of tickets) {
-    await notifyTicketHandlers(context, ticket, kind);
+  for (const ticket of batch) {
+    const notification = buildTicketNotification(ticket, kind);
+    await notifyMembers(context, selectHandlerIds(members, ticket), notification);
   }
-  await updateRecords(context, Ticket, { id: tickets.map((ticket) => ticket.id) }, notifiedValues);
+  await updateRecords(context, Ticket, { id: batch.map((ticket) => ticket.id) }, notifiedValues);
+  return batch.length < tickets.length;
 }
 
 async function sendReminders(reminder) {
@@ -56,12 +66,8 @@ async function sendReminders(reminder) {
     raw: true,
   });
 
-  for (const { workspaceId } of rows) {
-    const systemContext = await findSystemContext(workspaceId, 'maintenance');
-    if (systemContext) {
-      await runInTransaction(systemContext, (context) => sendWorkspaceReminders(context, reminder));
-    }
-  }
+  const workspaceIds = rows.map((row) => row.workspaceId);
+  await runWorkspaceRounds(workspaceIds, (context) => sendReminderBatch(context, reminder));
 }
 
 /** Sends one notification for each due time; a recalculated due time gets a new one. */

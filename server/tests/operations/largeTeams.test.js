@@ -1,0 +1,123 @@
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { Member } from '../../src/models/Member.js';
+import { Ticket } from '../../src/models/Ticket.js';
+import { notifyResponsibleMembers } from '../../src/services/core/notifications/notifications.js';
+import { runInTransaction } from '../../src/services/core/records/transactions.js';
+import { findSystemContext } from '../../src/services/core/workspaces/workspaceLookup.js';
+import { notifyTicketsDueSoon } from '../../src/services/support/tickets/dueNotifications.js';
+import { notifyTicketHandlers } from '../../src/services/support/tickets/ticketNotifications.js';
+import { createAdminClient } from '../helpers/accountFixtures.js';
+import { buildUpdateItem } from '../helpers/apiClient.js';
+import { listTransactionSizes } from '../helpers/batchTaskFixtures.js';
+import { sendMessageFixture } from '../helpers/mailFixtures.js';
+import { queryWorkspace } from '../helpers/syncFixtures.js';
+import { recordStatements } from '../helpers/statementRecorder.js';
+import { createTicketFixture } from '../helpers/ticketFixtures.js';
+
+const AGENT_COUNT = 300;
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  await queryWorkspace(
+    admin,
+    `INSERT INTO members (workspace_id, id, display_name, email, role)
+     SELECT $workspaceId, gen_random_uuid(), 'Agent ' || number, number || '@example.com', 'agent'
+     FROM generate_series(1, $agentCount) AS number`,
+    { agentCount: AGENT_COUNT },
+  );
+});
+
+async function runAsSystem(callback) {
+  await runInTransaction(await findSystemContext(admin.workspace.id, 'mail'), callback);
+}
+
+function listNotificationBatchSizes(kind) {
+  return listTransactionSizes(admin, 'notifications', 'kind', kind);
+}
+
+/** Returns a function that counts the agents' rows that the model has loaded since this call. */
+function recordAgentReads() {
+  const findSpy = vi.spyOn(Member, 'findAll');
+  onTestFinished(() => findSpy.mockRestore());
+
+  return () =>
+    findSpy.mock.settledResults
+      .flatMap(({ value }) => value ?? [])
+      .filter(({ displayName }) => displayName?.startsWith('Agent ')).length;
+}
+
+function createAssignedTicket() {
+  return createTicketFixture(admin, { assigneeId: admin.member.id });
+}
+
+test('notifies every agent of a new ticket with one statement', async () => {
+  const listStatements = recordStatements(admin);
+
+  await createTicketFixture(admin);
+
+  expect(listStatements(/INSERT INTO notifications/)).toHaveLength(1);
+  expect(await listNotificationBatchSizes('ticket_unassigned')).toEqual([AGENT_COUNT]);
+});
+
+test('notifies every member of a role with one statement', async () => {
+  const listStatements = recordStatements(admin);
+  const notification = { kind: 'spam_held', title: 'Offer' };
+
+  await runAsSystem((context) =>
+    notifyResponsibleMembers(context, { permission: 'tickets.edit' }, notification),
+  );
+
+  expect(listStatements(/INSERT INTO notifications/)).toHaveLength(1);
+  expect(await listNotificationBatchSizes('spam_held')).toEqual([AGENT_COUNT + 1]);
+});
+
+test('commits the reminders of unassigned tickets in batches of at most 1,000 rows', async () => {
+  for (const subject of ['First', 'Second', 'Third', 'Fourth']) {
+    await createTicketFixture(admin, { subject });
+  }
+  await Ticket.update({ dueAt: new Date() }, { where: { workspaceId: admin.workspace.id } });
+
+  await notifyTicketsDueSoon();
+
+  expect(await listNotificationBatchSizes('ticket_due_soon')).toEqual([903, 301]);
+});
+
+test('loads the team once for an unassigned ticket', async () => {
+  const countAgentReads = recordAgentReads();
+
+  await createTicketFixture(admin);
+
+  expect(countAgentReads()).toBe(AGENT_COUNT);
+});
+
+test('does not load the team to notify an available assignee', async () => {
+  const ticket = await createAssignedTicket();
+  const countAgentReads = recordAgentReads();
+
+  await runAsSystem((context) => notifyTicketHandlers(context, ticket, 'ticket_replied'));
+
+  expect(await listNotificationBatchSizes('ticket_replied')).toEqual([1]);
+  expect(countAgentReads()).toBe(0);
+});
+
+test('does not load the team for a conflict note', async () => {
+  const ticket = await createAssignedTicket();
+  await Ticket.update({ subject: 'Late pallet' }, { where: { id: ticket.id } });
+  const countAgentReads = recordAgentReads();
+
+  const result = await admin.submitItem(buildUpdateItem('tickets', ticket, { subject: 'Pallet' }));
+
+  expect(result.status).toBe('conflict');
+  expect(countAgentReads()).toBe(0);
+});
+
+test('does not load the team for a reply', async () => {
+  const ticket = await createAssignedTicket();
+  const countAgentReads = recordAgentReads();
+
+  await sendMessageFixture(admin, 'ticket', ticket);
+
+  expect(countAgentReads()).toBe(0);
+});
