@@ -22,6 +22,7 @@ export { Pill } from './components/Pill';
 export { RadioGroup } from './components/RadioGroup';
 export { RecordHeading } from './components/RecordHeading';
 export { ReorderButtons } from './components/ReorderButtons';
+export { SearchableListGroup } from './components/SearchableListGroup';
 export { SearchField } from './components/SearchField';
 export { SectionTitle } from './components/SectionTitle';
 export { Column, layoutStyles, Row } from './components/Stack';

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../api/sessionHooks';
 import { useCachedRecord } from '../../sync/useRecord';
 import { useCachedRecords } from '../../sync/useRecordList';
-import { compareByLabel } from '../../utils/comparators';
+import { compareText } from '../../utils/comparators';
 
 const NO_ROLES = [];
+
+const sortedMembersByList = new WeakMap();
 
 /**
  * Returns the server's role matrix. It is empty while the profile is one that version 1.0 stored,
@@ -21,6 +23,20 @@ export function useMember(memberId) {
   return useCachedRecord('members', memberId);
 }
 
+/** Each row of a list can need the options, so all share one sort until a member changes. */
+function getSortedMembers(members) {
+  if (!sortedMembersByList.has(members)) {
+    const compareNames = (first, second) => compareText(first.displayName, second.displayName);
+    sortedMembersByList.set(members, [...members].sort(compareNames));
+  }
+  return sortedMembersByList.get(members);
+}
+
+/** Lists all members by name. */
+export function useSortedMembers() {
+  return getSortedMembers(useCachedRecords('members'));
+}
+
 function toMemberOption(t, { id, displayName, role }) {
   return { value: id, label: displayName, detail: t(`roles.${role}`) };
 }
@@ -28,14 +44,13 @@ function toMemberOption(t, { id, displayName, role }) {
 /** Lists the active members that have one of `roles`, as options for a choice sheet. */
 export function useMemberOptions(roles) {
   const { t } = useTranslation();
-  const members = useCachedRecords('members');
+  const members = useSortedMembers();
 
   return useMemo(
     () =>
       members
         .filter((member) => member.active && roles.includes(member.role))
-        .map((member) => toMemberOption(t, member))
-        .sort(compareByLabel),
+        .map((member) => toMemberOption(t, member)),
     [members, roles, t],
   );
 }
@@ -44,9 +59,7 @@ export function useMemberOptions(roles) {
 export function useAllMemberOptions() {
   const { t } = useTranslation();
 
-  return useCachedRecords('members')
-    .map((member) => toMemberOption(t, member))
-    .sort(compareByLabel);
+  return useSortedMembers().map((member) => toMemberOption(t, member));
 }
 
 /** Lists the active members that can own, or be assigned, a record of `entity`. */

@@ -6,8 +6,8 @@ import { Divider } from './Divider';
 import { Column } from './Stack';
 import { Typography } from './Typography';
 
-/** A card of rows with dividers, under an optional small `title`. */
-export function ListGroup({ title, cardStyle, children }) {
+/** A card of rows with dividers, under an optional small `title` and `header`. */
+export function ListGroup({ title, header, cardStyle, children }) {
   return (
     <Column gap="sm">
       {Boolean(title) && (
@@ -15,6 +15,7 @@ export function ListGroup({ title, cardStyle, children }) {
           {title}
         </Typography>
       )}
+      {header}
       <Card style={[styles.card, cardStyle]}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={child.key}>

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { listOptionLabels, truncateLabels } from '../../utils/labelLists';
 import { useDialogs } from '../dialogs/useDialogs';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
@@ -34,9 +35,7 @@ export function SelectField({ form, name, label, hint, placeholder, options, onV
 export function MultiSelectField({ form, name, label, hint, placeholder, options }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { chooseValues } = useDialogs();
-  const selectedLabels = field.value.flatMap(
-    (value) => options.find((option) => option.value === value)?.label ?? [],
-  );
+  const selectedLabels = truncateLabels(listOptionLabels(options, field.value));
 
   async function openChoices() {
     const values = await chooseValues({ title: label, options, selectedValues: field.value });

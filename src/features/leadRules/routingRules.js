@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
 import { array, lazy, object, string } from 'yup';
-import { buildIntegerRule, getEnumValues } from '../../api/validation';
+import { buildIntegerRule, getContractSchema, getEnumValues } from '../../api/validation';
+import { listOptionLabels, truncateLabels } from '../../utils/labelLists';
 import {
   buildValueRule,
   formatValueInput,
@@ -24,13 +25,19 @@ const VALUE_RULE_BY_FIELD = {
   }),
 };
 
+const targetsRule = array()
+  .min(1, () => t('leadRules:routing.targetsRequired'))
+  .max(getContractSchema('RoutingRuleFields.targetMemberIds').maxItems, ({ max }) =>
+    t('leadRules:routing.tooManyTargets', { max }),
+  );
+
 /** Needs the form context `{ customFields }`. */
 export const routingRuleResolver = yupResolver(
   lazy(({ conditionField }, { context }) =>
     object({
       conditionValue:
         VALUE_RULE_BY_FIELD[conditionField] ?? buildValueRule(conditionField, context.customFields),
-      targetMemberIds: array().min(1, () => t('leadRules:routing.targetsRequired')),
+      targetMemberIds: targetsRule,
     }),
   ),
 );
@@ -69,14 +76,8 @@ export function listRoutingModeOptions() {
 
 // `ownerOptions` are the members who can take leads. The server skips every other target.
 
-function listTargetNames({ targetMemberIds }, ownerOptions) {
-  return targetMemberIds.flatMap(
-    (memberId) => ownerOptions.find((option) => option.value === memberId)?.label ?? [],
-  );
-}
-
 export function describeRoutingAction(rule, ownerOptions) {
-  const names = listTargetNames(rule, ownerOptions);
+  const names = truncateLabels(listOptionLabels(ownerOptions, rule.targetMemberIds));
 
   if (names.length <= 1) {
     return t('leadRules:routing.assignToOne', { name: names[0] ?? '…' });
@@ -95,7 +96,8 @@ export function describeRoutingAction(rule, ownerOptions) {
 
 /** Explains why `rules[index]` can assign no lead; undefined when it can. */
 export function findRoutingWarning(rules, index, ownerOptions) {
-  const hasActiveTarget = (rule) => listTargetNames(rule, ownerOptions).length > 0;
+  const ownerIds = new Set(ownerOptions.map(({ value }) => value));
+  const hasActiveTarget = (rule) => rule.targetMemberIds.some((id) => ownerIds.has(id));
   const matchesEveryLead = (rule) => rule.conditionField === 'any' && hasActiveTarget(rule);
 
   if (!hasActiveTarget(rules[index])) {

@@ -11,10 +11,10 @@ function useColleagueCounts(company) {
 
 function useDescribeColleague() {
   const { t } = useTranslation('opportunities');
-  const members = useCachedRecords('members');
+  const membersById = new Map(useCachedRecords('members').map((member) => [member.id, member]));
 
   return ({ ownerId, openCount, wonCount }) => {
-    const owner = members.find(({ id }) => id === ownerId);
+    const owner = membersById.get(ownerId);
     const name = owner ? abbreviateName(owner.displayName) : t('companyTab.team');
     return {
       key: `colleague-${ownerId}`,

@@ -4,7 +4,6 @@ import { mixed, object } from 'yup';
 import { buildRequiredTextRule } from '../../api/validation';
 import { listRecordReaders } from '../../core/members/recordReaders';
 import { toDate } from '../../utils/dates';
-import { compareByLabel } from '../../utils/comparators';
 import { buildDuePresets, getMorningOf } from '../../core/timeline/duePresets';
 
 export const taskBodyRule = buildRequiredTextRule('ActivityFields.body').trim();
@@ -32,11 +31,9 @@ export function getTaskFormValues(task) {
 
 /** A task follows its record's visibility, so only a member who reads the record can take it. */
 export function listAssigneeOptions(members, rolesByPermission, access) {
-  return listRecordReaders(members, rolesByPermission, access)
-    .map(({ id, displayName, role }) => ({
-      value: id,
-      label: displayName,
-      detail: t(`roles.${role}`),
-    }))
-    .sort(compareByLabel);
+  return listRecordReaders(members, rolesByPermission, access).map(({ id, displayName, role }) => ({
+    value: id,
+    label: displayName,
+    detail: t(`roles.${role}`),
+  }));
 }

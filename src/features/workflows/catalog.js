@@ -76,8 +76,7 @@ function listChoiceOptions(name, target, { stages, pipelines, members, captureSo
   if (name === 'ownerId' || name === 'assigneeId') {
     return members
       .filter((member) => target.assigneeRoles.includes(member.role))
-      .map((member) => ({ value: member.id, label: member.displayName }))
-      .sort(compareByLabel);
+      .map((member) => ({ value: member.id, label: member.displayName }));
   }
   return getEnumValues(`${target.schemaName}Fields.${name}`).map((value) => ({
     value,

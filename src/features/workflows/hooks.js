@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useProfile } from '../../api/sessionHooks';
-import { useRolesByPermission } from '../../core/members/hooks';
+import { useRolesByPermission, useSortedMembers } from '../../core/members/hooks';
 import {
   useCachedList,
   useCachedMatches,
@@ -20,7 +20,7 @@ export function useWorkflowReferences() {
   return {
     stages: useStages(),
     pipelines: usePipelines(),
-    members: useCachedRecords('members'),
+    members: useSortedMembers(),
     rolesByPermission: useRolesByPermission(),
     templates: useCachedRecords('templates'),
     sequences: useCachedRecords('sequences'),

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
-  ListGroup,
   ListItem,
   Meter,
+  SearchableListGroup,
   SectionTitle,
   Typography,
 } from '../../../design-system';
+import { createRecordSearch } from '../../../utils/search';
+
+const buildOwnerMatcher = createRecordSearch(['ownerName']);
 
 /** `onOpenOpportunities(filters)` opens a row's or the table's list. `children` come last. */
 export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, children }) {
@@ -25,8 +28,10 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
         title={t('byRep', { period: periodLabel })}
         action={{ label: t('seeOpportunities'), onPress: () => onOpenOpportunities({}) }}
       />
-      <ListGroup>
-        {rankedMetrics.map(({ ownerId, ownerName, totalAmount, wonAmount, openCount }) => (
+      <SearchableListGroup
+        items={rankedMetrics}
+        buildMatcher={buildOwnerMatcher}
+        renderItem={({ ownerId, ownerName, totalAmount, wonAmount, openCount }) => (
           <ListItem
             key={ownerId}
             icon={UserRoundX}
@@ -51,9 +56,10 @@ export function RepTable({ periodLabel, repMetrics, onOpenOpportunities, childre
             }
             onPress={() => onOpenOpportunities({ ownerId: ownerId ?? 'none' })}
           />
-        ))}
+        )}
+      >
         {children}
-      </ListGroup>
+      </SearchableListGroup>
     </>
   );
 }

@@ -159,3 +159,13 @@ describe('routing rules', () => {
     expect(await screen.findByText(/^Skipped/)).toBeOnTheScreen();
   });
 });
+
+test('names the first targets of a long routing rule, and counts the others', async () => {
+  const workspace = await createTestWorkspace();
+  const targetMemberIds = [...'ABCDEFGH'].map((name) => saveRep(workspace, name).id);
+  saveRoutingRule(workspace, { targetMemberIds });
+
+  await renderScreen(workspace, 'RoutingRules');
+
+  expect(await screen.findByText('Assign in turn to A, B, C, D, E and 3 more')).toBeOnTheScreen();
+});

@@ -1,28 +1,28 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMoneyFormat } from '../../../core/money/MoneyFormat';
 import {
   Avatar,
-  Button,
   layoutStyles,
-  ListGroup,
   Meter,
   Row,
+  SearchableListGroup,
   spacing,
   Touchable,
   Typography,
   useTheme,
   useWindowSize,
 } from '../../../design-system';
+import { createRecordSearch } from '../../../utils/search';
 import { getRowLabel, hasMemberRows, rankRows } from '../reportRows';
 import { describeMetricValues } from '../reportValues';
 import { MetricValue } from './MetricValue';
 
-const PAGE_SIZE = 12;
 const MAX_LINE_CELL_COUNT = 4;
 const MAX_NARROW_LINE_CELL_COUNT = 3;
+
+const buildRowMatcher = createRecordSearch(['label']);
 
 /** A phone is too narrow for a report's columns, so a row's cells form a grid under its name. */
 function useCellWidth(cellCount) {
@@ -75,34 +75,28 @@ function TableRow({ columns, label, row: { values, rank, fraction }, hasAvatar, 
 
 export function ReportTable({ section, onOpenRow }) {
   const { t } = useTranslation('reports');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { columns, rows, totals } = section;
+  const rankedRows = rankRows(section).map((row) => ({ ...row, label: getRowLabel(section, row) }));
 
   return (
-    <ListGroup>
-      {rankRows(section)
-        .slice(0, visibleCount)
-        .map((row) => (
-          <TableRow
-            key={row.key}
-            columns={columns}
-            label={getRowLabel(section, row)}
-            row={row}
-            hasAvatar={hasMemberRows(section) && row.key !== 'none'}
-            onPress={row.link && (() => onOpenRow(row))}
-          />
-        ))}
-      {rows.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('showMore', { count: rows.length - visibleCount })}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+    <SearchableListGroup
+      items={rankedRows}
+      buildMatcher={buildRowMatcher}
+      renderItem={(row) => (
+        <TableRow
+          key={row.key}
+          columns={columns}
+          label={row.label}
+          row={row}
+          hasAvatar={hasMemberRows(section) && row.key !== 'none'}
+          onPress={row.link && (() => onOpenRow(row))}
         />
       )}
+    >
       {rows.length > 1 && (
         <TableRow columns={columns} label={t('total')} row={{ values: totals }} />
       )}
-    </ListGroup>
+    </SearchableListGroup>
   );
 }
 

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import {
-  ListGroup,
   ListShimmer,
   QueryContent,
   Screen,
   ScrollContent,
+  SearchableListGroup,
   Typography,
 } from '../../../design-system';
 import { useServerQuery } from '../../../sync/useServerQuery';
+import { createRecordSearch } from '../../../utils/search';
 import { listTwoStepStatuses } from '../api';
 import { MemberStatusRow } from '../components/MemberStatusRow';
 import { TwoStepRequirement } from '../components/TwoStepRequirement';
+
+const buildStatusMatcher = createRecordSearch(['displayName', 'email']);
 
 function StatusGroup({ titleKey, statuses, hint, onReset }) {
   const { t } = useTranslation('security');
@@ -21,11 +24,14 @@ function StatusGroup({ titleKey, statuses, hint, onReset }) {
   }
   return (
     <>
-      <ListGroup title={t(titleKey, { count: statuses.length })}>
-        {statuses.map((status) => (
+      <SearchableListGroup
+        title={t(titleKey, { count: statuses.length })}
+        items={statuses}
+        buildMatcher={buildStatusMatcher}
+        renderItem={(status) => (
           <MemberStatusRow key={status.memberId} status={status} onReset={onReset} />
-        ))}
-      </ListGroup>
+        )}
+      />
       {Boolean(hint) && (
         <Typography variant="caption" color="textTertiary">
           {hint}

@@ -12,10 +12,10 @@ import {
   ChipRow,
   FilterChip,
   ListFallback,
-  ListGroup,
   ListItem,
   Screen,
   ScrollContent,
+  SearchableListGroup,
   SyncMarker,
   Typography,
   useAction,
@@ -26,10 +26,13 @@ import { useCachedList, useRecordList } from '../../../sync/useRecordList';
 import { getTodayInTimeZone, toCalendarDate, toDate } from '../../../utils/dates';
 import { getDateFormatter } from '../../../utils/intlFormatters';
 import { formatAmountInput } from '../../../utils/money';
+import { createRecordSearch } from '../../../utils/search';
 import { getMonthOfDate } from '../../opportunities/closePeriods';
 import { useTargetAmount } from '../hooks';
 
 const MONTH_OFFSETS = [-3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
+
+const buildMemberMatcher = createRecordSearch(['displayName', 'email']);
 
 function shiftMonth(month, offset) {
   return getMonthOfDate(toCalendarDate(addMonths(toDate(month), offset)));
@@ -95,13 +98,13 @@ function TargetList({ month, targets }) {
   const formatAmount = useMoneyFormat();
   const { groupEdits } = useRecordEdits();
   const totalAmount = useTargetAmount(month);
-  const sellerIds = useAssignableMemberOptions('opportunities').map(({ value }) => value);
-  const findTarget = (memberId) => targets.find((target) => target.memberId === memberId);
+  const sellerIds = new Set(useAssignableMemberOptions('opportunities').map(({ value }) => value));
+  const targetsByMemberId = new Map(targets.map((target) => [target.memberId, target]));
   const members = useCachedList('members', { sort: 'name' }).filter(
-    ({ id }) => sellerIds.includes(id) || findTarget(id),
+    ({ id }) => sellerIds.has(id) || targetsByMemberId.has(id),
   );
   const copyableTargets = useCachedList('targets', { month: shiftMonth(month, -1) }).filter(
-    ({ memberId }) => sellerIds.includes(memberId) && !findTarget(memberId),
+    ({ memberId }) => sellerIds.has(memberId) && !targetsByMemberId.has(memberId),
   );
 
   const [copyTargets] = useAction(() =>
@@ -116,15 +119,23 @@ function TargetList({ month, targets }) {
 
   return (
     <>
-      <ListGroup>
-        {members.map((member) => (
-          <TargetRow key={member.id} member={member} month={month} target={findTarget(member.id)} />
-        ))}
+      <SearchableListGroup
+        items={members}
+        buildMatcher={buildMemberMatcher}
+        renderItem={(member) => (
+          <TargetRow
+            key={member.id}
+            member={member}
+            month={month}
+            target={targetsByMemberId.get(member.id)}
+          />
+        )}
+      >
         <ListItem
           title={t('total')}
           trailing={<Typography variant="amountLarge">{formatAmount(totalAmount ?? 0)}</Typography>}
         />
-      </ListGroup>
+      </SearchableListGroup>
       {copyableTargets.length > 0 && (
         <Button variant="tonal" icon={Copy} label={t('copy')} onPress={copyTargets} />
       )}

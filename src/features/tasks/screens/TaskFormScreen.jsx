@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../api/sessionHooks';
-import { useRolesByPermission } from '../../../core/members/hooks';
+import { useRolesByPermission, useSortedMembers } from '../../../core/members/hooks';
 import { canEditParent } from '../../../core/timeline/activityPermissions';
 import {
   useActivityDeletion,
@@ -20,7 +20,6 @@ import {
   useFeedback,
 } from '../../../design-system';
 import { useEditedRecord } from '../../../sync/useRecord';
-import { useCachedRecords } from '../../../sync/useRecordList';
 import { DueTimeField } from '../../activities/components/DueTimeField';
 import { TaskParentField, TaskParentLink } from '../components/TaskParentField';
 import {
@@ -33,7 +32,7 @@ import { useNextStep } from '../useNextStep';
 
 function AssigneeField({ form, parent }) {
   const { t } = useTranslation('tasks');
-  const members = useCachedRecords('members');
+  const members = useSortedMembers();
   const rolesByPermission = useRolesByPermission();
   const { record, recordType } = useActivityParent(parent);
   // When the record is not on the phone, the current assignee is known to read it.

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { ListGroup } from './ListGroup';
+import { ListItem } from './ListItem';
+import { SearchField } from './SearchField';
+
+// The rows scroll with their screen and are not virtualized.
+const PAGE_SIZE = 12;
+
+/**
+ * A ListGroup for any number of `items`, such as one for each member. `children` come last.
+ * @param {(searchText: string) => (item: object) => boolean} props.buildMatcher A result of
+ *   createRecordSearch.
+ */
+export function SearchableListGroup({ title, items, buildMatcher, renderItem, children }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const isSearching = searchText !== '';
+  const matchingItems = items.filter(buildMatcher(searchText));
+  const hiddenCount = matchingItems.length - visibleCount;
+
+  const searchField = (items.length > PAGE_SIZE || isSearching) && (
+    <SearchField
+      placeholder={t('actions.search')}
+      value={searchText}
+      onChangeText={setSearchText}
+    />
+  );
+
+  return (
+    <ListGroup title={title} header={searchField}>
+      {matchingItems.slice(0, visibleCount).map(renderItem)}
+      {isSearching && matchingItems.length === 0 && <ListItem title={t('states.noMatchesTitle')} />}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          label={t('actions.showMore', { count: hiddenCount })}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      {children}
+    </ListGroup>
+  );
+}
