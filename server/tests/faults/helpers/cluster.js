@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { memoize, noop } from 'es-toolkit';
 import pg from 'pg';
 import { afterAll, beforeEach } from 'vitest';
 import { createDatabaseIfMissing } from '../../../dev/databases.js';
@@ -72,15 +73,11 @@ export async function startMissingServers() {
   await Promise.all(missingRoles.map(addServer));
 }
 
-/** Uses a new connection, so that a database restart does not affect the test's own queries. */
+// A restore changes DATABASE_URL. After a restart, a pool replaces the connection that it lost.
+const getPool = memoize((connectionString) => new pg.Pool({ connectionString }).on('error', noop));
+
 export async function queryDatabase(sql, parameters) {
-  const client = new pg.Client(process.env.DATABASE_URL);
-  await client.connect();
-  try {
-    return (await client.query(sql, parameters)).rows;
-  } finally {
-    await client.end();
-  }
+  return (await getPool(process.env.DATABASE_URL).query(sql, parameters)).rows;
 }
 
 beforeEach(async () => {
