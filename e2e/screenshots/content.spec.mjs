@@ -161,7 +161,6 @@ test('the image library', async ({ page }) => {
   const admin = await createBrandedAdmin(page, '#0F766E');
   const uploadMarkdown = async () =>
     `![](${(await uploadFile(page.request, admin, '/images', photo)).url})`;
-  const deleteButtons = page.getByRole('button', { name: /^Delete the image/ });
   await signIn(page, admin);
   await openMenuPath(page, 'Images');
   await expect(getText(page, 'No images yet')).toBeVisible();
@@ -183,12 +182,12 @@ test('the image library', async ({ page }) => {
   await expect(getText(page, 'Spring launch and 1 more')).toBeVisible();
   await captureScreen(page, 'content/images');
 
-  await deleteButtons.first().click();
+  await pressButton(page, 'Delete the image of Spring launch');
   await expect(getText(page, 'This image is still in use')).toBeVisible();
   await captureScreen(page, 'content/image-in-use');
   await pressSheetButton(page, 'OK');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await deleteButtons.nth(1).click();
+  await pressButton(page, 'Delete the image of Winter routes');
   await expect(getButton(page, 'Delete anyway')).toBeVisible();
   await captureScreen(page, 'content/image-deletion');
 });

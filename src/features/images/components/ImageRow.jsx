@@ -45,7 +45,7 @@ export function ImageRow({ image, onDelete }) {
         icon={Trash}
         iconSize={18}
         color="textTertiary"
-        label={t('delete', { date })}
+        label={uses.length > 0 ? t('deleteUsed', { title }) : t('deleteUnused', { date })}
         disabled={isOffline}
         onPress={() => onDelete(image)}
         style={styles.deleteButton}
