@@ -5,7 +5,6 @@ import * as quotedPrintable from 'nodemailer/lib/qp';
 // Quoted-printable text never contains "=_" (RFC 2045, section 6.7).
 const BOUNDARY = '=_campaign';
 const MAX_LINE_LENGTH = 76;
-const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
 const headerEncoder = new MimeNode();
 
@@ -14,6 +13,10 @@ export function encodeHeader(name, value) {
   return value.prepared
     ? `${name}: ${value.value}`
     : foldLines(`${name}: ${headerEncoder.encodeHeaderValue(name, value)}`, MAX_LINE_LENGTH);
+}
+
+function splitLines(text) {
+  return text.replace(/\r\n?/g, '\n').split('\n');
 }
 
 function encodeLine(line) {
@@ -27,7 +30,7 @@ function encodeLine(line) {
  *   lines are the same for every recipient.
  */
 export function compileMessageSource(sampleContent) {
-  const sampleLines = `${sampleContent.text}\n${sampleContent.html}`.split(LINE_BREAK_PATTERN);
+  const sampleLines = [sampleContent.text, sampleContent.html].flatMap(splitLines);
   const encodedLines = new Map(sampleLines.map((line) => [line, encodeLine(line)]));
 
   function buildPartLines(contentType, content) {
@@ -36,9 +39,7 @@ export function compileMessageSource(sampleContent) {
       `Content-Type: ${contentType}; charset=utf-8`,
       'Content-Transfer-Encoding: quoted-printable',
       '',
-      ...content
-        .split(LINE_BREAK_PATTERN)
-        .map((line) => encodedLines.get(line) ?? encodeLine(line)),
+      ...splitLines(content).map((line) => encodedLines.get(line) ?? encodeLine(line)),
     ];
   }
 
