@@ -12,19 +12,20 @@ function loadTargetRows(context, scope) {
        WHERE workspace_id = $workspaceId AND amount > 0
          AND month BETWEEN coalesce(left($from, 7), '') AND coalesce(left($to, 7), $currentMonth)
        GROUP BY member_id
+     ), member_results AS (
+       SELECT member_id, target, first_month, last_month, coalesce(sum(amount), 0.00) AS won
+       FROM member_targets
+       LEFT JOIN opportunity_totals ON workspace_id = $workspaceId AND status = 'won'
+         AND owner_id = member_id AND close_month BETWEEN first_month AND last_month
+       GROUP BY member_id, target, first_month, last_month
      )
      SELECT member_id AS key, grouping(member_id) = 1 AS "isTotal", min(display_name) AS label,
        min(first_month) || '-01' AS "closeFrom",
        ((max(last_month) || '-01')::date + interval '1 month')::date - 1 AS "closeTo",
        sum(target) AS "targetAmount", sum(won) AS "wonAmount",
        (sum(won) / sum(target))::float AS "targetProgress"
-     FROM member_targets
-     JOIN members ON members.workspace_id = $workspaceId AND members.id = member_id,
-     LATERAL (
-       SELECT coalesce(sum(amount), 0.00) AS won FROM opportunity_totals
-       WHERE workspace_id = $workspaceId AND status = 'won' AND owner_id = member_id
-         AND close_month BETWEEN first_month AND last_month
-     ) AS wins
+     FROM member_results
+     JOIN members ON members.workspace_id = $workspaceId AND members.id = member_id
      GROUP BY ROLLUP (member_id)
      ORDER BY "targetProgress" DESC, label`,
     { ...scope, currentMonth: getWorkspaceMonth(context.workspace, new Date()) },
