@@ -1,4 +1,5 @@
 import { settings } from '../config/settings.js';
+import { getFormValues } from '../middleware/publicFormBody.js';
 import * as accountDeletion from '../services/accounts/profile/accountDeletion.js';
 import { assertMatchesSchema } from '../services/core/records/contractSchemas.js';
 import { renderPage } from '../views/render.js';
@@ -18,10 +19,6 @@ const ERROR_MESSAGE_BY_CODE = {
   RATE_LIMITED: 'Too many attempts. Wait a minute, then use the longer code from our email.',
 };
 
-function readForm({ formFields = [] }) {
-  return Object.fromEntries(formFields.map(({ name, value }) => [name, value]));
-}
-
 function sendFormPage(response, values) {
   const page = renderPage('accountDeletionPage', {
     ...PAGE_OWNER,
@@ -38,7 +35,7 @@ export function showDeletionPage(_request, response) {
 
 /** A post without `code` mails one. A post with it deletes the account. */
 export async function submitDeletionPage(request, response) {
-  const { email, code, twoStepCode } = readForm(request);
+  const { email, code, twoStepCode } = getFormValues(request);
   const client = getRequestClient(request);
   assertMatchesSchema('Email', email);
 
@@ -72,7 +69,7 @@ export function sendDeletionErrorPage(error, request, response, _next) {
     request.log.error({ err: error }, 'Request failed');
   }
 
-  const { email, code, twoStepCode } = readForm(request);
+  const { email, code, twoStepCode } = getFormValues(request);
   sendFormPage(response.status(status), {
     email,
     code,

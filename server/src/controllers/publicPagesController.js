@@ -1,3 +1,4 @@
+import { NOT_FOUND_PAGE } from '../middleware/errorPages.js';
 import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
 import { getPageVisit, recordPageView } from '../services/marketing/landingPages/pageVisits.js';
 import { renderMarkdown } from '../services/mail/templates/markdown.js';
@@ -39,7 +40,4 @@ export async function showThankYouPage(request, response) {
   });
 }
 
-export const sendNotFoundPage = createNotFoundPageHandler({
-  title: 'Page not found',
-  message: 'This page is no longer available, or its address is mistyped.',
-});
+export const sendNotFoundPage = createNotFoundPageHandler(NOT_FOUND_PAGE);

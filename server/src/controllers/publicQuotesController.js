@@ -1,3 +1,5 @@
+import { RATE_LIMITED_PAGE } from '../middleware/errorPages.js';
+import { getFormValues } from '../middleware/publicFormBody.js';
 import * as quoteAnswers from '../services/sales/quotes/quoteAnswers.js';
 import { buildQuoteFile, renderQuotePage } from '../services/sales/quotes/quoteDocument.js';
 import {
@@ -30,7 +32,7 @@ const ERROR_PAGE_BY_CODE = {
     title: 'Type your name',
     message: 'Go back and type your full name to accept the quote.',
   },
-  RATE_LIMITED: { title: 'Too many attempts', message: 'Wait a minute, then try again.' },
+  RATE_LIMITED: RATE_LIMITED_PAGE,
 };
 
 async function getCurrentQuote(token, response) {
@@ -57,7 +59,7 @@ export async function getQuotePdf({ params }, response) {
 export async function answerQuote(request, response) {
   const { token } = request.params;
   const { context, quote: linkedQuote } = await getCurrentQuote(token, response);
-  const answer = Object.fromEntries(request.formFields.map(({ name, value }) => [name, value]));
+  const answer = getFormValues(request);
   const quote = await quoteAnswers.answerQuote(context, linkedQuote, answer);
 
   if (prefersHtml(request)) {

@@ -1,3 +1,5 @@
+import { RATE_LIMITED_PAGE } from '../middleware/errorPages.js';
+import { getFormValues } from '../middleware/publicFormBody.js';
 import * as surveyAnswers from '../services/support/surveys/surveyAnswers.js';
 import { SURVEY_RATINGS } from '../services/support/surveys/surveyRatings.js';
 import { buildSurveyUrl } from '../services/support/surveys/surveys.js';
@@ -22,7 +24,7 @@ const ERROR_PAGE_BY_CODE = {
     title: 'Choose a rating',
     message: 'Go back and pick a number from 1 to 5.',
   },
-  RATE_LIMITED: { title: 'Too many attempts', message: 'Wait a minute, then try again.' },
+  RATE_LIMITED: RATE_LIMITED_PAGE,
 };
 
 async function getAnswerableSurvey(token, response) {
@@ -51,9 +53,7 @@ export async function showSurveyPage({ params, query }, response) {
 
 export async function answerSurvey(request, response) {
   const { context, survey } = await getAnswerableSurvey(request.params.token, response);
-  const { rating, comment } = Object.fromEntries(
-    request.formFields.map(({ name, value }) => [name, value]),
-  );
+  const { rating, comment } = getFormValues(request);
   await surveyAnswers.answerSurvey(context, survey.id, { rating: Number(rating), comment });
 
   if (!prefersHtml(request)) {

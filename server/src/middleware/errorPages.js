@@ -2,9 +2,13 @@ import { renderPage } from '../views/render.js';
 
 const PUBLIC_PATH_PATTERN = /^\/(p|public)(\/|$)/i;
 
-const NOT_FOUND_PAGE = {
+export const NOT_FOUND_PAGE = {
   title: 'Page not found',
   message: 'This page is no longer available, or its address is mistyped.',
+};
+export const RATE_LIMITED_PAGE = {
+  title: 'Too many attempts',
+  message: 'Wait a minute, then try again.',
 };
 const UNREADABLE_FORM_PAGE = {
   title: 'That did not go through',
@@ -17,7 +21,7 @@ const SERVER_ERROR_PAGE = {
 const PAGE_BY_STATUS = {
   404: NOT_FOUND_PAGE,
   413: { title: 'That is too long', message: 'Go back, shorten your text and send it again.' },
-  429: { title: 'Too many attempts', message: 'Wait a minute, then try again.' },
+  429: RATE_LIMITED_PAGE,
 };
 
 function isPageView({ method }) {

@@ -57,3 +57,8 @@ export const parsePublicFormBody = [
   express.raw({ type: () => true, limit: PUBLIC_FORM_LIMIT }),
   parseFormFields,
 ];
+
+/** Returns the last value of each name in `request.formFields`, which an unparsed request lacks. */
+export function getFormValues({ formFields = [] }) {
+  return Object.fromEntries(formFields.map(({ name, value }) => [name, value]));
+}

@@ -5,7 +5,7 @@ import { listRolesWithPermission } from '../../core/access/permissions.js';
 import { writeDerivedValues } from '../../core/records/recordStore.js';
 import { buildSelectList, queryPreparedRows } from '../../core/records/rowStatements.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { hashApiKeyToken } from './apiKeyTokens.js';
+import { hashToken } from '../../core/secrets/tokenHashes.js';
 
 // Writing last_used_at once a minute keeps a write off the other requests.
 const IS_LAST_USE_OUTDATED_SQL = "coalesce(last_used_at < now() - interval '1 minute', true)";
@@ -37,7 +37,7 @@ export async function authenticateApiKey(token) {
     `SELECT ${buildSelectList(Workspace)}, "apiKey", "isLastUseOutdated"
      FROM workspaces JOIN (${API_KEY_SQL}) AS matched_key ON workspace_id = id
      WHERE deleted_at IS NULL`,
-    { tokenHash: hashApiKeyToken(token), ownerRoles: listRolesWithPermission('leads.edit') },
+    { tokenHash: hashToken(token), ownerRoles: listRolesWithPermission('leads.edit') },
   );
   if (!row) {
     throw new UnauthorizedError('UNAUTHENTICATED', 'The API key is unknown or revoked');

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 // The prefix distinguishes a key from an access token, and lets secret scanners recognize it.
 const TOKEN_PREFIX = 'tercet_';
@@ -10,9 +10,4 @@ export function generateApiKeyToken() {
 
 export function isApiKeyToken(token) {
   return token?.startsWith(TOKEN_PREFIX) ?? false;
-}
-
-/** A token has 192 random bits, so it needs neither a salt nor a slow hash. */
-export function hashApiKeyToken(token) {
-  return hash('sha256', token);
 }

@@ -10,8 +10,9 @@ import {
   saveRecordChanges,
 } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { hashToken } from '../../core/secrets/tokenHashes.js';
 import { getAssignableMember } from '../../core/workspaces/memberLookup.js';
-import { generateApiKeyToken, hashApiKeyToken } from './apiKeyTokens.js';
+import { generateApiKeyToken } from './apiKeyTokens.js';
 import { apiKeyEntity } from './entities.js';
 
 const MAX_ACTIVE_KEY_COUNT = 100;
@@ -47,7 +48,7 @@ export function createApiKey(requestContext, input) {
     const apiKey = await insertRecord(context, ApiKey, {
       ...normalizeValues(input),
       byMemberId: getActingMember(context).id,
-      tokenHash: hashApiKeyToken(token),
+      tokenHash: hashToken(token),
       tokenSuffix: token.slice(-TOKEN_SUFFIX_LENGTH),
     });
     return { ...(await serializeRecord(context, apiKeyEntity, apiKey)), token };

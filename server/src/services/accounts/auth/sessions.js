@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { Op } from 'sequelize';
 import { NotFoundError, UnauthorizedError } from '../../../errors.js';
@@ -8,6 +8,7 @@ import { User } from '../../../models/User.js';
 import { publishAccessChangeAfterCommit } from '../../core/access/accessEvents.js';
 import { recordAccountEvent } from '../../core/history/auditEvents.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { hashToken } from '../../core/secrets/tokenHashes.js';
 import { listUserWorkspaces } from '../../core/workspaces/memberLookup.js';
 import { signAccessToken } from './accessTokens.js';
 import { describeClient, saveKnownClient } from './knownClients.js';
@@ -15,10 +16,6 @@ import { serializeUser } from '../../core/users/users.js';
 
 export const REFRESH_TOKEN_TTL_DAYS = 30;
 const REFRESH_TOKEN_BYTE_COUNT = 32;
-
-function hashToken(refreshToken) {
-  return hash('sha256', refreshToken);
-}
 
 async function issueRefreshToken({ transaction }, sessionId, generation) {
   const refreshToken = randomBytes(REFRESH_TOKEN_BYTE_COUNT).toString('base64url');

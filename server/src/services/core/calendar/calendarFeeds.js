@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
 import { settings } from '../../../config/settings.js';
@@ -9,6 +9,7 @@ import { findVisibleRecords } from '../access/visibleRecords.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { getRecord, updateRecords } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
+import { hashToken } from '../secrets/tokenHashes.js';
 import { addParentNames } from '../timeline/activityList.js';
 import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { buildFeedFile } from './calendarFiles.js';
@@ -16,10 +17,6 @@ import { buildFeedFile } from './calendarFiles.js';
 const TOKEN_BYTE_COUNT = 24;
 const FEED_HISTORY_DAYS = 90;
 const MAX_FEED_MEETING_COUNT = 5000;
-
-function hashToken(token) {
-  return hash('sha256', token);
-}
 
 function saveTokenHash(requestContext, calendarTokenHash) {
   const { id } = getActingMember(requestContext);

@@ -1,4 +1,3 @@
-import { isNil } from 'es-toolkit';
 import { addTimelineEvent } from '../timeline/activities.js';
 import { formatFieldName, formatFields } from '../text/fieldText.js';
 import { listCustomFields } from '../customFields/customFields.js';
@@ -9,7 +8,7 @@ import { findRecords, getRecord, updateRecords } from '../records/recordStore.js
 import { addRecordAlias } from '../sync/recordAliases.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import { assertNotErased } from '../records/erasedRecords.js';
-import { normalizeTags } from '../records/normalization.js';
+import { isEmptyValue, normalizeTags } from '../records/normalization.js';
 import { loadReferencedRecords } from '../records/referencedRecords.js';
 
 /**
@@ -44,10 +43,6 @@ export async function lockMergeRecords(
     duplicate: await getRecord(context, model, duplicateId),
     fieldsFromDuplicate,
   };
-}
-
-function isEmptyValue(value) {
-  return isNil(value) || value === '';
 }
 
 /** Returns the record whose value of `fieldPath` is kept. */

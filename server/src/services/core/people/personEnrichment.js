@@ -1,6 +1,7 @@
 import { isEqual, isNil, omit, omitBy, partition, uniq } from 'es-toolkit';
 import { getFieldValue, listFieldPaths, pickFieldPaths } from '../records/fieldEdits.js';
 import {
+  isEmptyValue,
   normalizeRecordValues,
   normalizeTags,
   toComparableText,
@@ -13,10 +14,6 @@ import { isPlaceholderName } from './personNames.js';
 const ADDITIVE_FIELDS = ['email', 'otherEmails', 'phone', 'otherPhones', 'tags'];
 const NAME_FIELDS = ['firstName', 'lastName'];
 const MAX_TAG_COUNT = 50;
-
-function isBlank(value) {
-  return isNil(value) || value === '';
-}
 
 /** Parts of two different names must not combine, and "Rosa" must not become "Rosa Rosa". */
 function areNamesCompatible(person, values) {
@@ -33,7 +30,7 @@ function canFillField(person, values, fieldPath) {
   if (NAME_FIELDS.includes(fieldPath) && !areNamesCompatible(person, values)) {
     return false;
   }
-  return isBlank(getFieldValue(person, fieldPath));
+  return isEmptyValue(getFieldValue(person, fieldPath));
 }
 
 function combineAdditiveFields(person, values) {
@@ -60,10 +57,10 @@ function combineAdditiveFields(person, values) {
  * @returns {Enrichment}
  */
 export function calculateEnrichment(person, input) {
-  const values = omitBy(input, isBlank);
+  const values = omitBy(input, isEmptyValue);
   const differingPaths = listFieldPaths(omit(values, ADDITIVE_FIELDS)).filter((fieldPath) => {
     const value = getFieldValue(values, fieldPath);
-    return !isBlank(value) && !isEqual(value, getFieldValue(person, fieldPath));
+    return !isEmptyValue(value) && !isEqual(value, getFieldValue(person, fieldPath));
   });
   const [filledPaths, skippedPaths] = partition(differingPaths, (fieldPath) =>
     canFillField(person, values, fieldPath),

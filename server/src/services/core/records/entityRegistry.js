@@ -92,6 +92,11 @@ export function findEntity(entityName) {
   return entitiesByName.get(entityName);
 }
 
+/** Returns the entity of the record that an operation returns, which for a command is another. */
+export function getResultEntity(entity) {
+  return entity.result ? findEntity(entity.result.entityName) : entity;
+}
+
 /** Lists the entities that have a table, which excludes commands. */
 export function listRecordEntities() {
   return [...recordEntities];

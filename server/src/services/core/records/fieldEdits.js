@@ -7,6 +7,10 @@ export function isCustomFieldPath(fieldPath) {
   return fieldPath.startsWith(CUSTOM_FIELD_PREFIX);
 }
 
+export function getCustomFieldId(fieldPath) {
+  return fieldPath.slice(CUSTOM_FIELD_PREFIX.length);
+}
+
 export function listFieldPaths({ customFields = {}, ...values }) {
   const customFieldPaths = Object.keys(customFields).map((id) => CUSTOM_FIELD_PREFIX + id);
   return [...Object.keys(values), ...customFieldPaths];
@@ -17,7 +21,7 @@ export function getFieldValue(values, fieldPath) {
   if (!isCustomFieldPath(fieldPath)) {
     return values[fieldPath];
   }
-  const customFieldId = fieldPath.slice(CUSTOM_FIELD_PREFIX.length);
+  const customFieldId = getCustomFieldId(fieldPath);
   return values.customFields ? (values.customFields[customFieldId] ?? null) : undefined;
 }
 
@@ -27,7 +31,7 @@ export function pickFieldPaths(values, fieldPaths) {
     const value = getFieldValue(values, fieldPath);
     if (isCustomFieldPath(fieldPath)) {
       pickedValues.customFields ??= {};
-      pickedValues.customFields[fieldPath.slice(CUSTOM_FIELD_PREFIX.length)] = value;
+      pickedValues.customFields[getCustomFieldId(fieldPath)] = value;
     } else {
       pickedValues[fieldPath] = value;
     }

@@ -2,16 +2,14 @@ import { literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { ValidationError } from '../../../errors.js';
 import { assertMatchesSchema } from './contractSchemas.js';
-import { buildLikeSql } from './listFilters.js';
+import { getCustomFieldId } from './fieldEdits.js';
+import { buildHasTagSql, buildLikeSql } from './listFilters.js';
 
 // The app repeats these rules in src/lists/conditions.js. The shared list cases hold both to them.
 
-const CUSTOM_FIELD_PREFIX = 'customFields.';
 const ASCII_WITH_LETTER_PATTERN = /^(?=.*[a-z])[ -~]+$/i;
 
 function buildTagSql({ operator, value }) {
-  const buildHasTagSql = (tag) => `lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`;
-
   const buildersByOperator = {
     equals: () => buildHasTagSql(value),
     not_equals: () => `NOT ${buildHasTagSql(value)}`,
@@ -34,7 +32,7 @@ function buildIndexedSql(operand) {
 }
 
 function buildCustomFieldSql({ field, operator, value }) {
-  const keySql = sequelize.escape(field.slice(CUSTOM_FIELD_PREFIX.length));
+  const keySql = sequelize.escape(getCustomFieldId(field));
   const jsonSql = `(custom_fields -> ${keySql})`;
   const textSql = `(custom_fields ->> ${keySql})`;
 

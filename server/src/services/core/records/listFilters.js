@@ -116,6 +116,10 @@ export function buildMemberCondition(field, memberId) {
   return { [field]: memberId === 'none' ? null : memberId };
 }
 
+export function buildHasTagSql(tag) {
+  return `lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`;
+}
+
 export function buildTagCondition(tag) {
-  return literal(`lower_tags(tags) @> lower_tags(ARRAY[${sequelize.escape(tag)}])`);
+  return literal(buildHasTagSql(tag));
 }

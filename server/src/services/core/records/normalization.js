@@ -1,7 +1,11 @@
-import { mapValues, uniqBy } from 'es-toolkit';
+import { isNil, mapValues, uniqBy } from 'es-toolkit';
 import { findEntityByModel } from './entityRegistry.js';
 
 export const MAX_NAME_LENGTH = 255;
+
+export function isEmptyValue(value) {
+  return isNil(value) || value === '';
+}
 
 /** Trims tags, and drops blank ones and repeats that differ only in case. */
 export function normalizeTags(tags) {

@@ -1,5 +1,5 @@
 import { serializeRecord } from '../access/visibleRecords.js';
-import { findEntity, listNewIdFields } from '../records/entityRegistry.js';
+import { getResultEntity, listNewIdFields } from '../records/entityRegistry.js';
 import { generateRecordId } from '../records/recordStore.js';
 import { runInTransaction } from '../records/transactions.js';
 import { resolveItemIds } from './outbox.js';
@@ -10,7 +10,7 @@ import { applyOperation } from './outboxOperations.js';
 
 /** Returns the serialized record, or null when the operation leaves none. */
 function applyDirectWrite(requestContext, entity, op, payload) {
-  const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
+  const resultEntity = getResultEntity(entity);
 
   return runInTransaction(requestContext, async (context) => {
     const item = await resolveItemIds(context, entity, { op, payload });

@@ -7,7 +7,7 @@ import {
   ValidationError,
 } from '../../../errors.js';
 import { assertMatchesSchema, hasSchema } from '../records/contractSchemas.js';
-import { findEntity } from '../records/entityRegistry.js';
+import { findEntity, getResultEntity } from '../records/entityRegistry.js';
 import { runInTransaction } from '../records/transactions.js';
 import { findVisibleRecords, serializeRecord } from '../access/visibleRecords.js';
 import { isRecordDeleted } from './changeFeed.js';
@@ -50,7 +50,7 @@ export async function resolveItemIds(context, entity, item) {
 }
 
 async function applyItemOnce(context, entity, item) {
-  const resultEntity = entity.result ? findEntity(entity.result.entityName) : entity;
+  const resultEntity = getResultEntity(entity);
   const previousReceipt = await claimReceipt(context, item.id);
   const resolvedItem = await resolveItemIds(context, entity, item);
 

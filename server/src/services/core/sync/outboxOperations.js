@@ -1,10 +1,11 @@
-import { isNil, mapValues, omit, omitBy } from 'es-toolkit';
+import { mapValues, omit, omitBy } from 'es-toolkit';
 import { NotFoundError } from '../../../errors.js';
 import { assertPermission } from '../access/permissions.js';
 import { resolveFormerOptions } from '../customFields/formerOptions.js';
 import { validateCustomFields } from '../records/customFieldValues.js';
 import { assertNotErased } from '../records/erasedRecords.js';
 import { addFieldEdits } from '../records/fieldEdits.js';
+import { isEmptyValue } from '../records/normalization.js';
 import { findRecordByKey } from '../records/recordStore.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { restoreRecord } from '../trash/restoration.js';
@@ -66,7 +67,7 @@ async function applyUpdate(itemContext, entity, item) {
 /** Treats a new record as a duplicate that was merged into the record that `field` matched. */
 async function joinExistingRecord(context, entity, { id, ...input }, { recordId, field }) {
   const alias = await addUnusedIdAlias(context, id, recordId);
-  const values = omitBy(input, (value, name) => name === field || isNil(value) || value === '');
+  const values = omitBy(input, (value, name) => name === field || isEmptyValue(value));
   const baseValues = mapValues(values, (value) => (Array.isArray(value) ? [] : null));
 
   return applyUpdate(context, entity, { payload: { ...values, id: recordId }, baseValues, alias });

@@ -1,5 +1,6 @@
-import { isNil, mapValues, omit, pick } from 'es-toolkit';
+import { mapValues, omit, pick } from 'es-toolkit';
 import { getFieldValue, listFieldPaths } from '../records/fieldEdits.js';
+import { isEmptyValue } from '../records/normalization.js';
 import { isLatestEdit, isSameValue, resolveConflicts } from './conflicts.js';
 import { mergeSets } from './setMerge.js';
 
@@ -11,7 +12,7 @@ function listRetainedFields({ aliasId }, entity, survivor, { values, precedesMer
 
   function hasOwnValue(field) {
     const value = getFieldValue(survivor, field);
-    return !isNil(value) && value !== '' && survivor.fieldEdits[field]?.aliasId !== aliasId;
+    return !isEmptyValue(value) && survivor.fieldEdits[field]?.aliasId !== aliasId;
   }
 
   return listFieldPaths(values).filter(

@@ -1,7 +1,7 @@
 import { isPlainObject, mapValues, union } from 'es-toolkit';
 import { listSchemaProperties, matchesSchema } from '../../core/records/contractSchemas.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
-import { isCustomFieldPath } from '../../core/records/fieldEdits.js';
+import { getCustomFieldId, isCustomFieldPath } from '../../core/records/fieldEdits.js';
 import { findValueType, formatConflictValue } from '../../core/sync/conflictValueText.js';
 import { formatFieldName } from '../../core/text/fieldText.js';
 
@@ -47,10 +47,6 @@ export function collectIds(value) {
     return collectIds(getCustomFieldId(value));
   }
   return matchesSchema('Id', value) ? [value] : [];
-}
-
-function getCustomFieldId(fieldPath) {
-  return fieldPath.split('.')[1];
 }
 
 function formatUntypedText(text, key, lookups) {

@@ -1,8 +1,8 @@
 import { isNil, omitBy, pick } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
+import { buildProductSender } from '../outgoing/senders.js';
 
-const PRODUCT_NAME = 'Tercet';
 const MAX_LISTED_ALERT_COUNT = 20;
 const LINK_FIELDS = ['workspaceId', 'id', 'kind', 'parentType', 'parentId'];
 const CLOSING = 'To choose which alerts are emailed, open Notification settings in Tercet.';
@@ -65,13 +65,14 @@ export function buildAlertMessage(recipientAddress, notifications) {
   const unlistedCount = notifications.length - alerts.length;
   const closing = unlistedCount > 0 ? `And ${unlistedCount} more in the app. ${CLOSING}` : CLOSING;
   const paragraphs = alerts.map(({ label, title, url }) => `${label}: ${title}\n${url}`);
+  const sender = buildProductSender();
 
   return {
-    from: { name: PRODUCT_NAME, address: `no-reply@${settings.mailDomain}` },
+    from: sender,
     to: recipientAddress,
     subject,
     text: [...paragraphs, closing].join('\n\n'),
-    html: renderMailHtml('alertMail', { subject, senderName: PRODUCT_NAME, alerts, closing }),
+    html: renderMailHtml('alertMail', { subject, senderName: sender.name, alerts, closing }),
     headers: { 'Auto-Submitted': 'auto-generated' },
   };
 }

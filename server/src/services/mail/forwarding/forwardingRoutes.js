@@ -16,6 +16,7 @@ import {
 import { runInTransaction } from '../../core/records/transactions.js';
 import { isLocalAddress } from '../mailboxes/mailboxes.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
+import { buildProductSender } from '../outgoing/senders.js';
 import { extractAddresses } from '../parsing/mailHeaders.js';
 
 const FORWARDING_MAILBOXES = ['support', 'leads'];
@@ -42,7 +43,7 @@ async function saveRoute(context, address, values) {
 
 function queueTestMail(context, { id, address }) {
   return queueMail(context, {
-    from: { name: 'Tercet', address: `no-reply@${settings.mailDomain}` },
+    from: buildProductSender(),
     to: address,
     subject: `${TEST_SUBJECT} ${id}`,
     text: `This message checks that email to ${address} reaches ${context.workspace.name} in Tercet. You can delete it.`,

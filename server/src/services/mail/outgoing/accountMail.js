@@ -1,8 +1,6 @@
-import { settings } from '../../../config/settings.js';
 import { renderMailHtml } from '../../../views/render.js';
 import { queueMail } from './outgoingMail.js';
-
-const PRODUCT_NAME = 'Tercet';
+import { buildProductSender } from './senders.js';
 
 const CODE_MAIL_CONTENT_BY_PURPOSE = {
   verify_email: {
@@ -64,12 +62,13 @@ const ROLE_DESCRIPTIONS = {
 
 function queueAccountMail(context, recipientAddress, content) {
   const { subject, introduction, code, fallback, closing } = content;
+  const sender = buildProductSender();
   const message = {
-    from: { name: PRODUCT_NAME, address: `no-reply@${settings.mailDomain}` },
+    from: sender,
     to: recipientAddress,
     subject,
     text: [introduction, code, fallback, closing].filter(Boolean).join('\n\n'),
-    html: renderMailHtml('accountMail', { ...content, senderName: PRODUCT_NAME }),
+    html: renderMailHtml('accountMail', { ...content, senderName: sender.name }),
     headers: { 'Auto-Submitted': 'auto-generated' },
   };
   return queueMail(context, message, { isUrgent: true });

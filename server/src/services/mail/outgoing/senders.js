@@ -1,4 +1,5 @@
 import { tmpdir } from 'node:os';
+import { settings } from '../../../config/settings.js';
 import { findUsableDomain, getSigningKey } from '../domains/sendingDomains.js';
 import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
 
@@ -62,4 +63,9 @@ export async function resolveSender(context, { name, address, memberAddress }) {
     replyTo: { name, address },
     dkim: { ...getSigningKey(context, sendingDomain), ...DKIM_OPTIONS },
   };
+}
+
+/** For mail from Tercet itself, such as codes and alerts. */
+export function buildProductSender() {
+  return { name: 'Tercet', address: `no-reply@${settings.mailDomain}` };
 }

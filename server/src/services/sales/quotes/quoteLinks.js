@@ -1,7 +1,8 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { settings } from '../../../config/settings.js';
 import { ApiError, NotFoundError } from '../../../errors.js';
 import { Quote } from '../../../models/Quote.js';
+import { hashToken } from '../../core/secrets/tokenHashes.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 
 const TOKEN_BYTE_COUNT = 20;
@@ -13,7 +14,7 @@ export function buildQuoteUrl(token) {
 /** The token is only in the customer's email, so that no member can answer. */
 export function generateQuoteLink() {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
-  return { url: buildQuoteUrl(token), tokenHash: hash('sha256', token) };
+  return { url: buildQuoteUrl(token), tokenHash: hashToken(token) };
 }
 
 export function assertQuoteNotReplaced(quote) {
@@ -24,7 +25,7 @@ export function assertQuoteNotReplaced(quote) {
 
 /** Returns the `quote` that a link shows, and the `context` in which its customer acts. */
 export async function getLinkedQuote(token) {
-  const quote = await Quote.findOne({ where: { tokenHash: hash('sha256', token) }, raw: true });
+  const quote = await Quote.findOne({ where: { tokenHash: hashToken(token) }, raw: true });
   const context = quote && (await findSystemContext(quote.workspaceId, 'quote', quote.id));
   if (!context) {
     throw new NotFoundError('token matches no quote');
