@@ -3127,6 +3127,8 @@ components:
       $ref: openapi/api-keys.yaml#/schemas/NewApiKey
     AttachmentIds:
       $ref: openapi/attachments.yaml#/schemas/AttachmentIds
+    AttachmentByteCount:
+      $ref: openapi/attachments.yaml#/schemas/AttachmentByteCount
     Attachment:
       $ref: openapi/attachments.yaml#/schemas/Attachment
     AuditActor:
@@ -3359,6 +3361,8 @@ components:
       $ref: openapi/images.yaml#/schemas/UploadedImageUrl
     ImportEntity:
       $ref: openapi/imports.yaml#/schemas/ImportEntity
+    ImportFileByteCount:
+      $ref: openapi/imports.yaml#/schemas/ImportFileByteCount
     ImportUploadFields:
       $ref: openapi/imports.yaml#/schemas/ImportUploadFields
     ImportUpload:
@@ -3499,6 +3503,8 @@ components:
       $ref: openapi/messages.yaml#/schemas/MessageRequest
     Message:
       $ref: openapi/messages.yaml#/schemas/Message
+    EmailedNotificationKind:
+      $ref: openapi/notifications.yaml#/schemas/EmailedNotificationKind
     NotificationUpdate:
       $ref: openapi/notifications.yaml#/schemas/NotificationUpdate
     Notification:
@@ -3523,6 +3529,8 @@ components:
       $ref: openapi/pipeline-review.yaml#/schemas/PipelineReviewPart
     PipelineReviewEntry:
       $ref: openapi/pipeline-review.yaml#/schemas/PipelineReviewEntry
+    OpportunityQuietDays:
+      $ref: openapi/pipeline-review.yaml#/schemas/OpportunityQuietDays
     FlaggedOpportunity:
       $ref: openapi/pipeline-review.yaml#/schemas/FlaggedOpportunity
     PipelineReview:

@@ -46,6 +46,10 @@ paths:
 schemas:
   AttachmentIds:
     { type: array, maxItems: 20, uniqueItems: true, items: { $ref: 'common.yaml#/schemas/Id' } }
+  AttachmentByteCount:
+    description: The size of an uploaded file or image, and of all files of one message.
+    type: integer
+    maximum: 26214400 # 25 MB
   Attachment:
     type: object
     required: [id, fileName, contentType, size]

@@ -159,6 +159,10 @@ schemas:
   ImportEntity:
     type: string
     enum: [leads, contacts, companies, opportunities, activities, suppressions, products]
+  ImportFileByteCount:
+    description: The size of an uploaded import file.
+    type: integer
+    maximum: 52428800 # 50 MB
   ImportUploadFields:
     description: The parts of an upload. ImportUpload names the required ones.
     type: object

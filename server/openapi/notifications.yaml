@@ -53,6 +53,45 @@ paths:
         '200': { description: A page that opens the app }
 
 schemas:
+  EmailedNotificationKind:
+    description: >-
+      The kinds that are emailed while they stay unread: assignments, replies, mentions and failures.
+    type: string
+    enum:
+      - campaign_failed
+      - campaign_paused
+      - campaigns_paused
+      - companies_assigned
+      - contacts_assigned
+      - domain_refused
+      - domain_unverified
+      - email_failed
+      - email_replied
+      - integration_reconnect_required
+      - lead_assigned
+      - leads_assigned
+      - mentioned
+      - opportunities_assigned
+      - opportunity_assigned
+      - plan_ended
+      - post_changed
+      - post_failed
+      - quote_accepted
+      - quote_declined
+      - records_reassigned
+      - sequence_stopped
+      - social_reconnect_required
+      - task_assigned
+      - ticket_assigned
+      - ticket_rated_low
+      - ticket_replied
+      - ticket_unassigned
+      - tickets_assigned
+      - webhook_disabled
+      - webhook_failing
+      - workflow_alert
+      - workflow_disabled
+      - workflow_failed
   NotificationUpdate:
     type: object
     allOf: [{ $ref: 'common.yaml#/schemas/RecordReference' }]

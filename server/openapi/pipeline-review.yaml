@@ -94,6 +94,10 @@ schemas:
       amount: { $ref: '#/schemas/SignedAmount' }
       customerName: { type: [string, 'null'] }
       isReadable: { type: boolean, description: False for a deleted or hidden opportunity. }
+  OpportunityQuietDays:
+    description: An open opportunity is quiet after this many days without an activity or stage change.
+    type: integer
+    const: 14
   FlaggedOpportunity:
     type: object
     required: [id, title, amount, closeDate, isSlipped, isQuiet, hasOpenComplaint]
@@ -107,7 +111,7 @@ schemas:
       customerName: { type: string }
       isOverdue: { type: boolean, description: Its close date has passed. }
       isSlipped: { type: boolean, description: Its close date was postponed after `since`. }
-      isQuiet: { type: boolean, description: It had no activity or stage change for 14 days. }
+      isQuiet: { type: boolean, description: It was not worked on for `OpportunityQuietDays`. }
       hasOpenComplaint: { type: boolean }
       reducedAmount: { type: [string, 'null'], description: What it lost after `since`. }
   PipelineReview:

@@ -2,10 +2,10 @@ import { Router } from 'express';
 import * as controller from '../controllers/importsController.js';
 import { refuseApiKey, requirePermission } from '../middleware/authentication.js';
 import { createUploadParser } from '../middleware/fileUpload.js';
-import { MAX_FILE_BYTES } from '../services/dataTransfer/importFiles/fileLimits.js';
+import { getContractSchema } from '../services/core/records/contractSchemas.js';
 
 const parseUpload = createUploadParser({
-  maxByteCount: MAX_FILE_BYTES,
+  maxByteCount: getContractSchema('ImportFileByteCount').maximum,
   sizeErrorCode: 'FILE_TOO_LARGE',
 });
 

@@ -5,7 +5,7 @@ import { formatNumber } from '../../utils/numbers';
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const GIGABYTE = 1024 * MEGABYTE;
-const MAX_TOTAL_BYTE_COUNT = 25 * MEGABYTE;
+const MAX_TOTAL_BYTE_COUNT = getContractSchema('AttachmentByteCount').maximum;
 const MAX_ATTACHMENT_COUNT = getContractSchema('AttachmentIds').maxItems;
 
 // A thumbnail downloads the whole image, without a tap.

@@ -1,10 +1,11 @@
 import { ApiError } from '../../api/ApiError';
+import { getContractSchema } from '../../api/validation';
 
 /** @typedef {import('../../api/schema').components['schemas']['Import']} Import */
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-const MAX_FILE_BYTE_COUNT = 50 * 1024 * 1024;
+const MAX_FILE_BYTE_COUNT = getContractSchema('ImportFileByteCount').maximum;
 const PAGE_SIZE = 25;
 
 export function downloadExport(api, entity, serverFilters, saveFile) {

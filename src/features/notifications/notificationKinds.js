@@ -160,7 +160,7 @@ export const TOPIC_SECTIONS = [
   },
 ];
 
-/** The kinds that the server emails while they stay unread, by their switch. */
+/** The values of the contract's EmailedNotificationKind, by their switch. */
 export const KINDS_BY_EMAIL_TOPIC = {
   newLeads: ['lead_assigned'],
   newOpportunities: ['opportunity_assigned'],

@@ -4,10 +4,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Moon from 'lucide-react-native/icons/moon';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { getContractSchema } from '../../api/validation';
 import { formatDate } from '../../utils/dates';
 
-// The server's review uses the same period.
-const QUIET_PERIOD_MS = 14 * millisecondsInDay;
+const QUIET_PERIOD_MS = getContractSchema('OpportunityQuietDays').const * millisecondsInDay;
 const SLIP_FLAG_PERIOD_MS = 14 * millisecondsInDay;
 
 /** Returns the time of each parent's latest work. An open task and a system event are not work. */

@@ -2,7 +2,6 @@ import { beforeEach, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { Import } from '../../../src/models/Import.js';
 import {
-  MAX_FILE_BYTES,
   MAX_ROW_COUNT,
   MAX_ROW_LENGTH,
 } from '../../../src/services/dataTransfer/importFiles/fileLimits.js';
@@ -57,7 +56,7 @@ test('returns a preview and a suggested mapping that includes custom fields', as
 });
 
 test.each([
-  ['over the size limit', 'FILE_TOO_LARGE', () => Buffer.alloc(MAX_FILE_BYTES + 1, 'a')],
+  ['over the size limit', 'FILE_TOO_LARGE', () => Buffer.alloc(50 * 1024 * 1024 + 1, 'a')],
   ['over the row limit', 'TOO_MANY_ROWS', () => `Name\n${'Raman\n'.repeat(MAX_ROW_COUNT + 1)}`],
   ['with millions of empty rows', 'TOO_MANY_ROWS', () => `Name\nRaman${'\n'.repeat(5_000_000)}`],
   ['over the column limit', 'TOO_MANY_COLUMNS', () => `${'a,'.repeat(1001)}\n${'b,'.repeat(1001)}`],

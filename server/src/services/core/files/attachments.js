@@ -6,6 +6,7 @@ import { hasPermission } from '../access/permissions.js';
 import { findVisibleRecord } from '../access/visibleRecords.js';
 import { assertStorageAvailable } from '../limits/storageQuota.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
+import { getContractSchema } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { truncateName } from '../records/normalization.js';
 import {
@@ -24,7 +25,7 @@ import { getContentSize, readContentSlices } from './fileContents.js';
  * @property {string} parentId
  */
 
-export const MAX_ATTACHMENT_BYTE_COUNT = 25 * 1024 * 1024;
+export const MAX_ATTACHMENT_BYTE_COUNT = getContractSchema('AttachmentByteCount').maximum;
 
 /** For a file of the workspace itself, which every member may read. */
 export const WORKSPACE_PARENT_ENTITY = 'workspaces';

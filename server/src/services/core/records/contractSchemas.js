@@ -18,6 +18,10 @@ export function hasSchema(schemaName) {
   return schemaName in schemas;
 }
 
+export function getContractSchema(schemaName) {
+  return schemas[schemaName];
+}
+
 export function getEnumValues(schemaName) {
   return schemas[schemaName].enum;
 }

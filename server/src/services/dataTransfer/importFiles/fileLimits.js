@@ -1,9 +1,6 @@
 import { ApiError, ValidationError } from '../../../errors.js';
 
-const MEBIBYTE = 1024 * 1024;
-
-export const MAX_FILE_BYTES = 50 * MEBIBYTE;
-const MAX_UNPACKED_BYTES = 250 * MEBIBYTE;
+const MAX_UNPACKED_BYTE_COUNT = 250 * 1024 * 1024;
 export const MAX_ROW_COUNT = 250_000;
 const MAX_COLUMN_COUNT = 1000;
 export const MAX_ROW_LENGTH = 1_000_000;
@@ -45,8 +42,8 @@ export function assertColumnCountAllowed(columnCount) {
 }
 
 export function assertUnpackedSizeAllowed(byteCount) {
-  if (byteCount > MAX_UNPACKED_BYTES) {
-    const message = `file must unpack to at most ${MAX_UNPACKED_BYTES} bytes`;
+  if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
+    const message = `file must unpack to at most ${MAX_UNPACKED_BYTE_COUNT} bytes`;
     throw buildLimitError('FILE_TOO_LARGE', message);
   }
 }

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { buildUnsupportedFileError, MAX_FILE_BYTES } from './fileLimits.js';
+import { buildUnsupportedFileError } from './fileLimits.js';
 
 /** From jschardet's names to iconv-lite's. */
 const ENCODING_BY_DETECTED_NAME = {
@@ -51,7 +51,7 @@ function selectSample(buffer) {
 export function detectEncoding(buffer) {
   // jschardet decodes `maxBytes` at once. It needs the rest only when the start could be UTF-8.
   const startsAsUtf8 = isUtf8(buffer.subarray(0, LEGACY_SAMPLE_BYTE_COUNT));
-  const maxBytes = startsAsUtf8 ? MAX_FILE_BYTES : LEGACY_SAMPLE_BYTE_COUNT;
+  const maxBytes = startsAsUtf8 ? Number.MAX_SAFE_INTEGER : LEGACY_SAMPLE_BYTE_COUNT;
   const options = { ...DETECTION_OPTIONS, maxBytes };
 
   const { encoding, confidence } = chardet.detect(selectSample(buffer), options);

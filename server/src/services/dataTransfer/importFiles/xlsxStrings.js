@@ -2,7 +2,7 @@ import { readSync } from 'node:fs';
 import { buildLimitError } from './fileLimits.js';
 import { readPartElements } from './xlsxParts.js';
 
-// With the cells that use them, more strings exceed MAX_UNPACKED_BYTES.
+// With the cells that use them, more strings exceed MAX_UNPACKED_BYTE_COUNT.
 const MAX_SHARED_STRING_COUNT = 8_000_000;
 
 // A control character is written as, for example, "_x000D_".

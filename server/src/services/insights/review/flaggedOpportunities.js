@@ -1,11 +1,12 @@
 import { subDays } from 'date-fns/subDays';
+import { getContractSchema } from '../../core/records/contractSchemas.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 import { HAS_OPEN_COMPLAINT_SQL } from '../../sales/opportunities/opportunityFlags.js';
 import { CUSTOMER_NAME_SQL, OPEN_IN_SCOPE_SQL } from './reviewScope.js';
 
 const MAX_FLAGGED_COUNT = 50;
-const QUIET_DAYS = 14;
+const QUIET_DAYS = getContractSchema('OpportunityQuietDays').const;
 
 const IS_OVERDUE_SQL = 'close_date < $today::date';
 const IS_SLIPPED_SQL = 'slipped_at >= $since';

@@ -1,8 +1,9 @@
 import { User } from '../../../models/User.js';
 import { createSystemActor } from '../../core/access/actors.js';
+import { getEnumValues } from '../../core/records/contractSchemas.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
-import { ALERT_LABEL_BY_KIND, buildAlertMessage } from './alertMessage.js';
+import { buildAlertMessage } from './alertMessage.js';
 
 const UNREAD_DELAY_MINUTES = 2;
 const MIN_DIGEST_INTERVAL_MINUTES = 10;
@@ -51,7 +52,7 @@ async function queueDigest(context, userId, parameters) {
 /** Emails each user the alerts of all their workspaces that are still unread. */
 export async function sendAlertDigests(now = new Date()) {
   const systemContext = { actor: createSystemActor('mail') };
-  const parameters = { now, kinds: Object.keys(ALERT_LABEL_BY_KIND) };
+  const parameters = { now, kinds: getEnumValues('EmailedNotificationKind') };
   const users = await queryRows(
     systemContext,
     `SELECT DISTINCT users.id ${DUE_ALERTS_SQL}`,

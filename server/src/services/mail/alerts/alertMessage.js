@@ -7,7 +7,7 @@ const MAX_LISTED_ALERT_COUNT = 20;
 const LINK_FIELDS = ['workspaceId', 'id', 'kind', 'parentType', 'parentId'];
 const CLOSING = 'To choose which alerts are emailed, open Notification settings in Tercet.';
 
-/** The notification kinds that are emailed: assignments, replies, mentions and failures. */
+/** Has each value of the contract's EmailedNotificationKind. */
 export const ALERT_LABEL_BY_KIND = {
   lead_assigned: 'New lead for you',
   opportunity_assigned: 'New deal for you',

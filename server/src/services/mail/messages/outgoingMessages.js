@@ -3,7 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { settings } from '../../../config/settings.js';
 import { ValidationError } from '../../../errors.js';
 import { markImagesMailed } from '../../core/brand/images.js';
-import { buildMailboxAddress, MAX_MAIL_BYTE_COUNT } from '../mailboxes/mailboxes.js';
+import { MAX_ATTACHMENT_BYTE_COUNT } from '../../core/files/attachments.js';
+import { buildMailboxAddress } from '../mailboxes/mailboxes.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
 import { buildSalesSender, buildSupportSender } from '../outgoing/senders.js';
 import { buildDelivery, saveDeliveries } from './messageDeliveries.js';
@@ -40,11 +41,11 @@ async function listThreadMessageIds(context, parent, subject) {
 
 function assertAttachmentSizeAllowed(attachments) {
   const byteCount = sumBy(attachments, (attachment) => attachment.size);
-  if (byteCount > MAX_MAIL_BYTE_COUNT) {
+  if (byteCount > MAX_ATTACHMENT_BYTE_COUNT) {
     throw new ValidationError(
       'ATTACHMENTS_TOO_LARGE',
       'attachmentIds',
-      `Attachments must total at most ${MAX_MAIL_BYTE_COUNT} bytes, received ${byteCount}`,
+      `Attachments must total at most ${MAX_ATTACHMENT_BYTE_COUNT} bytes, received ${byteCount}`,
     );
   }
 }
