@@ -1,5 +1,5 @@
 import * as exportService from '../services/dataTransfer/exports/exports.js';
-import { sendCsvFile } from './csvResponses.js';
+import { sendCsvFile } from './fileResponses.js';
 
 export async function exportRecords({ context, params, query }, response) {
   await sendCsvFile(

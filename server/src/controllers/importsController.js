@@ -1,6 +1,6 @@
 import * as importResults from '../services/dataTransfer/imports/importResults.js';
 import * as imports from '../services/dataTransfer/imports/imports.js';
-import { sendCsvFile } from './csvResponses.js';
+import { sendCsvFile } from './fileResponses.js';
 import { sendData } from './responses.js';
 
 export async function listImports({ context, query }, response) {

@@ -4,7 +4,7 @@ import {
   generateJsonExport,
 } from '../services/governance/privacy/exportFormats.js';
 import * as personExport from '../services/governance/privacy/personExport.js';
-import { sendFileStream } from './csvResponses.js';
+import { sendFileStream } from './fileResponses.js';
 import { sendData } from './responses.js';
 
 const GENERATOR_BY_FORMAT = { html: generateHtmlExport, json: generateJsonExport };

@@ -33,7 +33,7 @@ export async function registerUser(input, client) {
   });
 }
 
-function createInvalidCredentialsError() {
+function buildInvalidCredentialsError() {
   return new UnauthorizedError('INVALID_CREDENTIALS', 'email or password is incorrect');
 }
 
@@ -43,13 +43,13 @@ export async function logInUser({ email, password, twoStepCode }, client) {
     if (user) {
       await recordAccountEvent({}, user.id, 'sign_in_failed', describeClient(client));
     }
-    throw createInvalidCredentialsError();
+    throw buildInvalidCredentialsError();
   }
   await assertSecondStep(user, twoStepCode, client);
 
   return runInTransaction({}, async (context) => {
     if (!(await lockCredentials(context, user))) {
-      throw createInvalidCredentialsError();
+      throw buildInvalidCredentialsError();
     }
     return startSession(context, user, client);
   });

@@ -13,7 +13,7 @@ const NEEDS_TWO_STEP_SETUP_SQL = `(requires_two_step AND (
   SELECT encrypted_two_step_secret IS NULL FROM users WHERE users.id = sessions.user_id
 ))`;
 
-function createSessionEndedError(sessionId) {
+function buildSessionEndedError(sessionId) {
   return new UnauthorizedError('UNAUTHENTICATED', `Session "${sessionId}" has ended`);
 }
 
@@ -23,7 +23,7 @@ export async function authenticateUser(accessToken) {
 
   const session = await Session.findByPk(sessionId, { raw: true });
   if (!session) {
-    throw createSessionEndedError(sessionId);
+    throw buildSessionEndedError(sessionId);
   }
   return session;
 }
@@ -51,7 +51,7 @@ export async function getMemberContext({ sid: sessionId, workspaceId }) {
     { sessionId },
   );
   if (!row) {
-    throw createSessionEndedError(sessionId);
+    throw buildSessionEndedError(sessionId);
   }
 
   const { memberId, userId, role, email, displayName, needsTwoStepSetup, ...workspace } = row;

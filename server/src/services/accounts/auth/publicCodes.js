@@ -28,7 +28,7 @@ const MIN_REMAINING_MINUTES = 10;
 const guessLimit = createAttemptLimit('public-codes', PUBLIC_CODE_LIMITS);
 const mailLimit = createAttemptLimit('public-code-mails', { clientLimit: 5, sharedLimit: 10 });
 
-function createInvalidCodeError() {
+function buildInvalidCodeError() {
   return new ValidationError('INVALID_CODE', 'code', 'code is wrong, expired or already used');
 }
 
@@ -113,7 +113,7 @@ export async function verifyPublicCode(purpose, { email, code }, client) {
     await guessLimit.countGuess({ email, user, client }, { isCorrect });
   }
   if (!isCorrect) {
-    throw createInvalidCodeError();
+    throw buildInvalidCodeError();
   }
   return { user, codeKey: { userId: user.id, purpose, encryptedCode: pendingCode.encryptedCode } };
 }
@@ -121,6 +121,6 @@ export async function verifyPublicCode(purpose, { email, code }, client) {
 /** Among concurrent requests with the correct code, only the one that deletes the row succeeds. */
 export async function consumePublicCode({ transaction }, codeKey) {
   if ((await PublicCode.destroy({ where: codeKey, transaction })) === 0) {
-    throw createInvalidCodeError();
+    throw buildInvalidCodeError();
   }
 }

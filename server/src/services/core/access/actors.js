@@ -15,7 +15,7 @@ import { ALL_PERMISSIONS, MEMBER_ONLY_PERMISSIONS, listRolePermissions } from '.
  * @property {string | null} [causeId] The id of the workflow, import, integration or campaign.
  */
 
-export const SYSTEM_CAUSES = [
+const SYSTEM_CAUSES = [
   'account',
   'campaign',
   'capture',

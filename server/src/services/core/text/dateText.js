@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { millisecondsInDay } from 'date-fns/constants';
 import { once, pickBy, range } from 'es-toolkit';
 
 const MONTH_NAME_LOCALES = ['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl', 'pt'];
@@ -6,7 +7,6 @@ const MONTH_NAME_LOCALES = ['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl', 'pt'
 // Two-digit years below this are in the 2000s, as on Windows.
 const CENTURY_PIVOT = 50;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 const TIME_SUFFIX_PATTERN = /(?:T|,?\s(?:at\s)?)\d{1,2}:\d{2}.{0,50}$/i;
 const TIME_PATTERN =
@@ -58,7 +58,7 @@ function buildDate({ year, month, day }) {
 
 function parseUnambiguousDate(text) {
   if (SERIAL_PATTERN.test(text)) {
-    return formatDate(new Date(SPREADSHEET_EPOCH_MS + parseInt(text, 10) * DAY_MS));
+    return formatDate(new Date(SPREADSHEET_EPOCH_MS + parseInt(text, 10) * millisecondsInDay));
   }
   const pattern = UNAMBIGUOUS_PATTERNS.find((candidate) => candidate.test(text));
   return pattern && buildDate(pattern.exec(text).groups);

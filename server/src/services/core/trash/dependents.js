@@ -42,7 +42,7 @@ async function updateRows(context, { entryId }, model, rows, newValues) {
 
 async function removeElements(context, { entryId, ids }, { model, field, key }, rows) {
   for (const { id, [field]: elements } of rows) {
-    const [removedElements, keptElements] = partition(elements, (element) =>
+    const [removedElements, remainingElements] = partition(elements, (element) =>
       ids.includes(element[key]),
     );
     const oldValues = { [field]: removedElements };
@@ -51,7 +51,7 @@ async function removeElements(context, { entryId, ids }, { model, field, key }, 
       rows: [{ id }],
       oldValues,
     });
-    await updateRecords(context, model, { id }, { [field]: keptElements });
+    await updateRecords(context, model, { id }, { [field]: remainingElements });
   }
 }
 

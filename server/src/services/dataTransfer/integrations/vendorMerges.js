@@ -44,9 +44,9 @@ async function applyVendorMerge(context, { recordType, externalId, mergedExterna
     [({ record }) => record.createdAt],
   );
   // When every record was deleted in Tercet, the remaining link prevents a new import.
-  const keptLink = survivor?.link ?? links[0];
-  await deleteLinks(context, { ...condition, id: { [Op.ne]: keptLink.id } });
-  await saveLink(context, keptLink, { externalId });
+  const retainedLink = survivor?.link ?? links[0];
+  await deleteLinks(context, { ...condition, id: { [Op.ne]: retainedLink.id } });
+  await saveLink(context, retainedLink, { externalId });
 
   for (const duplicateId of duplicates.map(({ record }) => record.id)) {
     const payload = { survivorId: survivor.record.id, duplicateId };

@@ -13,7 +13,7 @@ import { decodeHeaders } from './mailContent.js';
  */
 
 // Inbound mail is processed in order, so one message's lookups must not hold up the others.
-const DNS_BUDGET_MS = 4000;
+const TOTAL_DNS_TIMEOUT_MS = 4000;
 
 const RECORD_OWNER_PATTERN = /(?:^_dmarc|\._domainkey)\.(.+)$/;
 const SPF_FAILURE_RESULTS = ['fail', 'softfail'];
@@ -27,11 +27,11 @@ const TRUSTED_SEALER_DOMAINS = [
 ];
 
 function createBoundedResolver() {
-  let remainingMs = DNS_BUDGET_MS;
+  let remainingMs = TOTAL_DNS_TIMEOUT_MS;
 
-  return async function resolveWithinBudget(name, recordType) {
+  return async function resolveWithinTimeout(name, recordType) {
     if (remainingMs <= 0) {
-      throw new Error(`DNS lookups exceeded ${DNS_BUDGET_MS} ms before "${name}"`);
+      throw new Error(`DNS lookups exceeded ${TOTAL_DNS_TIMEOUT_MS} ms before "${name}"`);
     }
     const startTime = Date.now();
     try {
@@ -49,7 +49,7 @@ function isRelatedDomain(domain, authorDomain) {
 }
 
 /**
- * The From domain's records have their own budget. With a shared one, a signature of a domain with
+ * The From domain's records have their own timeout. With a shared one, a signature of a domain with
  * slow DNS would keep the policy from being read.
  */
 function createMailResolver(authorDomain, envelopeSender) {
