@@ -3,8 +3,8 @@ import { ADMIN, MARKETING, MARKETING_READERS } from '../roles.js';
 import { allowRoles, MESSAGE } from './builders.js';
 
 async function createImage({ clientsByRole: { admin } }) {
-  await uploadImageFixture(admin);
-  return (await admin.getData('/images'))[0];
+  const { url } = await uploadImageFixture(admin);
+  return (await admin.getData('/images')).find((image) => image.url === url);
 }
 
 export const MARKETING_EXPECTATIONS = {
