@@ -115,6 +115,18 @@ test('refuses an upload over 25 MB', async () => {
   expect(response.status).toBe(413);
 });
 
+test('refuses a message whose files total over 25 MB', async () => {
+  const ticket = await createTicketFixture(admin);
+  const largeFile = await readData(uploadFile(admin, Buffer.alloc(25 * 1024 * 1024)));
+  const smallFile = await readData(uploadFile(admin));
+
+  const response = await postMessage(admin, 'ticket', ticket, {
+    attachmentIds: [largeFile.id, smallFile.id],
+  });
+
+  expect(response.body.error.code).toBe('ATTACHMENTS_TOO_LARGE');
+});
+
 test('refuses an upload without a file', async () => {
   expect((await admin.http.post('/attachments').field('name', 'receipt')).status).toBe(400);
 });
