@@ -191,6 +191,15 @@ describe('content', () => {
     expect((await receiveMessage({ attachments })).attachments[0].fileName).toBe(expectedName);
   });
 
+  test('removes a secret link from a text attachment', async () => {
+    const content = `See ${settings.publicUrl}/public/quotes/token`;
+    const { attachments } = await receiveMessage({ attachments: [{ filename: 'a.txt', content }] });
+
+    const response = await admin.http.get(`/attachments/${attachments[0].id}`);
+
+    expect(response.text).toBe('See [link removed]');
+  });
+
   test('shortens a long body and attaches the original message', async () => {
     const message = await receiveMessage({ text: 'a'.repeat(100_001) });
 

@@ -1,11 +1,10 @@
 import { extname } from 'node:path';
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { uniq } from 'es-toolkit';
 import mimeTypes from 'mime-types';
 import { toStorableText } from '../../core/records/normalization.js';
-import { convertHtmlToText, MAX_HTML_LENGTH, OMISSION_MARK } from '../../core/text/htmlText.js';
 import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
+import { runInParserThread } from './parserPool.js';
+import { restoreContentBuffer } from './threadBuffers.js';
 
 /**
  * What a mail app shows of a message.
@@ -22,33 +21,8 @@ import { listPeople, UNKNOWN_PERSON } from './mailHeaders.js';
  * @typedef {{ source: import('mailparser').ParsedMail, content: MailContent }} DecodedMail
  */
 
-const MAX_BODY_LENGTH = 100_000;
 const MAX_ATTACHMENT_COUNT = 100;
 const MAX_HEADER_BYTE_COUNT = 256 * 1024;
-const PARSER_CHUNK_BYTE_COUNT = 256 * 1024;
-
-const PARSER_OPTIONS = {
-  keepDeliveryStatus: true,
-  skipImageLinks: true,
-  skipTextToHtml: true,
-  maxHtmlLengthToParse: MAX_HTML_LENGTH,
-};
-
-/** mailparser's own conversion wraps lines, and skips HTML-only mail that has an attachment. */
-async function readText({ text, html, headers, textConversionError }) {
-  const hasTextPart = text?.trim() && headers.get('content-type')?.value !== 'text/html';
-  if (hasTextPart || !html) {
-    return { text: toStorableText(text), hasOmissions: Boolean(textConversionError) };
-  }
-
-  const convertedText = await convertHtmlToText(html);
-  return {
-    text: toStorableText(convertedText),
-    // The mark is in capitals inside a heading.
-    hasOmissions:
-      html.length > MAX_HTML_LENGTH || convertedText.toLowerCase().includes(OMISSION_MARK),
-  };
-}
 
 /** A phone chooses the app that opens a file by its extension. */
 function buildFileName(givenName, contentType) {
@@ -70,18 +44,9 @@ function listAddresses(addressHeader) {
   return uniq(listPeople(addressHeader).map(({ address }) => address));
 }
 
-/** Yields to the event loop after each chunk, because parsing 25 MB blocks it for about a second. */
-async function* generateChunks(rawMail) {
-  for (let offset = 0; offset < rawMail.length; offset += PARSER_CHUNK_BYTE_COUNT) {
-    yield rawMail.subarray(offset, offset + PARSER_CHUNK_BYTE_COUNT);
-    await setImmediate();
-  }
-}
-
 async function decodeMime(rawMail) {
-  const { simpleParser } = await import('mailparser');
-  const source = await simpleParser(Readable.from(generateChunks(rawMail)), PARSER_OPTIONS);
-  const { text, hasOmissions } = await readText(source);
+  const { source, text, hasOmissions } = await runInParserThread('parseMime', { content: rawMail });
+  source.attachments = source.attachments.map(restoreContentBuffer);
   const hasExcessAttachments = source.attachments.length > MAX_ATTACHMENT_COUNT;
 
   const content = {
@@ -90,9 +55,9 @@ async function decodeMime(rawMail) {
     to: listAddresses(source.to),
     cc: listAddresses(source.cc),
     subject: toStorableText(source.subject),
-    text: toStorableText(text.slice(0, MAX_BODY_LENGTH)),
+    text: toStorableText(text),
     attachments: source.attachments.slice(0, MAX_ATTACHMENT_COUNT).map(toAttachment),
-    isIncomplete: hasOmissions || text.length > MAX_BODY_LENGTH || hasExcessAttachments,
+    isIncomplete: hasOmissions || hasExcessAttachments,
   };
   return { source, content };
 }

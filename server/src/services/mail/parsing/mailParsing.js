@@ -5,8 +5,10 @@ import { extractMessageIds } from '../messages/messageIds.js';
 import { hasMatchingHeader } from './mailHeaders.js';
 import { AUTOMATED_MAIL_KINDS } from './mailKinds.js';
 import { readOrigin } from './mailOrigin.js';
+import { runInParserThread } from './parserPool.js';
 import { splitQuotedText } from './quotedText.js';
-import { removeSecretLinks, removeSecretLinksFromFile } from './secretLinks.js';
+import { isTextFile, removeSecretLinks } from './secretLinks.js';
+import { restoreContentBuffer } from './threadBuffers.js';
 
 /**
  * What is known about a message apart from its decoded content.
@@ -60,6 +62,13 @@ function listOtherRecipients(addresses, { inboxAddresses, member, memberForward 
     .slice(0, MAX_LISTED_RECIPIENT_COUNT);
 }
 
+async function redactAttachment(file) {
+  if (!isTextFile(file)) {
+    return file;
+  }
+  return restoreContentBuffer(await runInParserThread('redactFile', file));
+}
+
 /**
  * @param {import('./mailContent.js').DecodedMail} mail
  * @param {Delivery} delivery
@@ -75,6 +84,7 @@ export async function parseMail(mail, delivery) {
     contentType: 'message/rfc822',
     content: rawMail,
   };
+  const files = isIncomplete ? [...attachments, originalFile] : attachments;
 
   return {
     ...origin,
@@ -84,9 +94,7 @@ export async function parseMail(mail, delivery) {
     cc: listOtherRecipients(content.cc, origin, ownAddresses),
     subject: removeSecretLinks(subject),
     ...splitQuotedText(removeSecretLinks(content.text)),
-    attachments: (isIncomplete ? [...attachments, originalFile] : attachments).map(
-      removeSecretLinksFromFile,
-    ),
+    attachments: await Promise.all(files.map(redactAttachment)),
     isIncomplete,
     isAutomated: AUTOMATED_MAIL_KINDS.includes(origin.kind),
     isSuspectedSpam: hasMatchingHeader(source, SPAM_PATTERN_BY_HEADER),

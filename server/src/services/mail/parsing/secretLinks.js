@@ -53,9 +53,13 @@ function removeSecretLinksFromMime(source) {
   });
 }
 
+export function isTextFile({ contentType }) {
+  return TEXT_CONTENT_TYPE_PATTERN.test(contentType);
+}
+
 /** Applies to an email or a text file. Latin-1 maps each byte to one character, so other bytes stay. */
 export function removeSecretLinksFromFile(file) {
-  if (!TEXT_CONTENT_TYPE_PATTERN.test(file.contentType)) {
+  if (!isTextFile(file)) {
     return file;
   }
   const text = removeSecretLinksFromMime(file.content.toString('latin1'));
