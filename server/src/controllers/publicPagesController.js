@@ -1,7 +1,7 @@
 import { NOT_FOUND_PAGE } from '../middleware/errorPages.js';
+import { renderPageContent } from '../services/marketing/landingPages/pageContent.js';
 import { renderLandingPage } from '../services/marketing/landingPages/pageRendering.js';
 import { getPageVisit, recordPageView } from '../services/marketing/landingPages/pageVisits.js';
-import { renderMarkdown } from '../services/mail/templates/markdown.js';
 import { findSystemContextBySlug } from '../services/core/workspaces/workspaceLookup.js';
 import { renderPage } from '../views/render.js';
 import { createNotFoundPageHandler } from './responses.js';
@@ -15,7 +15,7 @@ async function getRequestedVisit({ params, query }, response) {
 }
 
 export function sendThankYouPage(response, workspace, { thankYouText, needsConfirmation }) {
-  const { html: messageHtml } = renderMarkdown(thankYouText || DEFAULT_THANK_YOU_TEXT);
+  const { html: messageHtml } = renderPageContent(thankYouText || DEFAULT_THANK_YOU_TEXT);
   response.send(
     renderPage('thankYouPage', { title: 'Thank you', workspace, messageHtml, needsConfirmation }),
   );

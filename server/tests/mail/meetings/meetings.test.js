@@ -1,5 +1,8 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { range } from 'es-toolkit';
 import ICAL from 'ical.js';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { buildFeedFile } from '../../../src/services/core/calendar/calendarFiles.js';
 import {
   addMemberClient,
   createAdminClient,
@@ -12,6 +15,7 @@ import {
   createLeadFixture,
   createOpportunityFixture,
 } from '../../helpers/salesFixtures.js';
+import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { dependencies, mailRecorder } from '../../helpers/testServer.js';
 
 let admin;
@@ -102,6 +106,17 @@ describe('invitations', () => {
     await admin.updateRecord('activities', meeting, { location: 'Online' });
 
     expect((await postInvitation({ expectedVersion: meeting.version })).status).toBe(409);
+  });
+
+  test('refuses a guest whose inbox forwards to the workspace', async () => {
+    await queryWorkspace(
+      admin,
+      `INSERT INTO forwarding_routes (workspace_id, id, address, mailbox, status)
+       VALUES ($workspaceId, gen_random_uuid(), $guestEmail, 'support', 'verified')`,
+      { guestEmail },
+    );
+
+    expect((await postInvitation()).body.error.code).toBe('RECIPIENT_IS_OWN_INBOX');
   });
 
   test('updates and cancels the same event', async () => {
@@ -227,6 +242,24 @@ describe('calendar feed', () => {
 
     expect(await fetchEvents(await createFeedUrl(admin))).toMatchObject([{ uid: meeting.id }]);
     expect(await fetchEvents(await createFeedUrl(manager))).toEqual([]);
+  });
+
+  function buildMeetings(meetingCount) {
+    return range(meetingCount).map((index) => ({ ...meeting, id: `meeting-${index}` }));
+  }
+
+  test('keeps every meeting of a long feed, in order', async () => {
+    const meetings = buildMeetings(120);
+
+    const events = parseEvents(await buildFeedFile('Acme', meetings));
+
+    expect(events.map(({ uid }) => uid)).toEqual(meetings.map(({ id }) => id));
+  });
+
+  test('yields to the event loop during a long feed', async () => {
+    const pendingFeed = buildFeedFile('Acme', buildMeetings(120));
+
+    expect(await Promise.race([pendingFeed, yieldToEventLoop('yielded')])).toBe('yielded');
   });
 
   test.each([

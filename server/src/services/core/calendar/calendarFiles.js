@@ -1,7 +1,11 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
 import ICAL from 'ical.js';
 import { validate as isUuid } from 'uuid';
 
 const PRODUCT_ID = '-//Tercet//Meetings//EN';
+const LINE_BREAK = '\r\n';
+const FEED_CHUNK_MEETING_COUNT = 50;
 
 const RESPONSE_BY_PARTICIPATION_STATUS = {
   ACCEPTED: 'accepted',
@@ -44,21 +48,26 @@ function buildEvent(meeting) {
   return event;
 }
 
-function serializeCalendar(properties, events) {
+function serializeCalendar(properties, eventTexts) {
   const calendar = new ICAL.Component('vcalendar');
   const allProperties = { version: '2.0', prodid: PRODUCT_ID, ...properties };
   for (const [name, value] of Object.entries(allProperties)) {
     calendar.addPropertyWithValue(name, value);
   }
-  events.forEach((event) => calendar.addSubcomponent(event));
-  return `${calendar.toString()}\r\n`;
+
+  const lines = calendar.toString().split(LINE_BREAK);
+  const endLine = lines.pop();
+  return [...lines, ...eventTexts, endLine, ''].join(LINE_BREAK);
 }
 
-export function buildFeedFile(calendarName, meetings) {
-  return serializeCalendar(
-    { 'x-wr-calname': toSingleLine(calendarName) },
-    meetings.map(buildEvent),
-  );
+/** A feed can have thousands of meetings, so other requests run between its chunks. */
+export async function buildFeedFile(calendarName, meetings) {
+  const eventTexts = [];
+  for (const meetingChunk of chunk(meetings, FEED_CHUNK_MEETING_COUNT)) {
+    eventTexts.push(...meetingChunk.map((meeting) => buildEvent(meeting).toString()));
+    await yieldToEventLoop();
+  }
+  return serializeCalendar({ 'x-wr-calname': toSingleLine(calendarName) }, eventTexts);
 }
 
 /**
@@ -75,7 +84,7 @@ export function buildInvitationFile(meeting, { method, sequence, organizer, atte
     const partstat = attendee.response?.toUpperCase() ?? 'NEEDS-ACTION';
     addPerson(event, 'attendee', attendee, { role: 'REQ-PARTICIPANT', partstat, rsvp: 'TRUE' });
   }
-  return serializeCalendar({ method }, [event]);
+  return serializeCalendar({ method }, [event.toString()]);
 }
 
 /**

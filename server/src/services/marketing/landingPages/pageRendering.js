@@ -1,7 +1,7 @@
 import { renderPage } from '../../../views/render.js';
 import { buildConsentValue, CONSENT_FIELD_NAME } from '../../sales/capture/formConsent.js';
 import { HONEYPOT_FIELD_NAME } from '../../sales/capture/webForms.js';
-import { renderMarkdown } from '../../mail/templates/markdown.js';
+import { renderPageContent } from './pageContent.js';
 import { listPageFields } from './pageFields.js';
 import { buildSharingValues } from './pageSharing.js';
 
@@ -37,15 +37,15 @@ export async function renderLandingPage(context, page, form = {}) {
   const { actionUrl, isClosed, submittedFields = [], error } = form;
   const fields = await listPageFields(context, page);
   const controls = fields.map((field) => buildControl(field, submittedFields, error));
-  const { html: contentHtml, tokens } = renderMarkdown(page.content);
+  const content = renderPageContent(page.content);
 
   return renderPage('landingPage', {
     title: page.title,
     workspace: context.workspace,
-    contentHtml,
+    contentHtml: content.html,
     sharing:
-      page.published && buildSharingValues(context.workspace, page, { tokens, ref: form.ref }),
-    hasOwnHeading: contentHtml.includes('<h1>'),
+      page.published && buildSharingValues(context.workspace, page, { content, ref: form.ref }),
+    hasOwnHeading: content.html.includes('<h1>'),
     actionUrl,
     isClosed,
     controls,
