@@ -10,6 +10,7 @@ import {
   pauseBatchTasks,
 } from '../../helpers/batchTaskFixtures.js';
 import { createContactFixture, createLeadFixture } from '../../helpers/salesFixtures.js';
+import { recordStatements } from '../../helpers/statementRecorder.js';
 import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { createTicketFixture, submitCommand } from '../../helpers/ticketFixtures.js';
 
@@ -89,6 +90,16 @@ test("links a new company's people", async () => {
   const company = await admin.createRecord('companies', { name: 'Borg' });
 
   expect(await listFinalSizes('contacts', 'company_id', company.id)).toEqual(EXPECTED_SIZES);
+});
+
+test("searches for a new company's people once for all batches", async () => {
+  await insertContacts({ name: 'Borg' });
+  const listStatements = recordStatements(admin);
+
+  await admin.createRecord('companies', { name: 'Borg' });
+
+  await finishBatchTasks(admin);
+  expect(listStatements(/FROM contacts.*list_email_domains/s)).toHaveLength(1);
 });
 
 test('links the opportunities of a contact who joins a company', async () => {

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { cast, col, fn } from 'sequelize';
 import { Company } from '../../../models/Company.js';
 import { Contact } from '../../../models/Contact.js';
@@ -9,6 +10,10 @@ import { findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 import { createCompanyLookup } from './companyLookup.js';
 
+function listIds(records) {
+  return records.map((record) => record.id);
+}
+
 /** Returns SQL for each record's own company id, so that one statement links a whole batch. */
 function buildCompanyIdExpression(records, getCompanyId) {
   const companyIdsById = Object.fromEntries(
@@ -18,16 +23,17 @@ function buildCompanyIdExpression(records, getCompanyId) {
   return cast(fn('jsonb_extract_path_text', JSON.stringify(companyIdsById), idText), 'uuid');
 }
 
-/** Links one batch of `records`, and returns whether others remain. */
-async function linkRecordBatch(context, model, records, getCompanyId) {
-  const linkableRecords = records.filter(getCompanyId);
-  const batch = linkableRecords.slice(0, BULK_BATCH_SIZE);
-  if (batch.length > 0) {
-    const condition = { id: batch.map((record) => record.id), companyId: null };
+/**
+ * Links the first batch of `records`, and returns the ids of each other batch. Their tasks store
+ * the ids, so that the search for `records` runs once.
+ */
+async function linkFirstBatch(context, model, records, getCompanyId) {
+  const [batch, ...otherBatches] = chunk(records.filter(getCompanyId), BULK_BATCH_SIZE);
+  if (batch) {
     const companyId = buildCompanyIdExpression(batch, getCompanyId);
-    await updateRecords(context, model, condition, { companyId });
+    await updateRecords(context, model, { id: listIds(batch), companyId: null }, { companyId });
   }
-  return linkableRecords.length > batch.length;
+  return otherBatches.map(listIds);
 }
 
 /** The subquery hides the length of `$domains`, for which the planner would scan the table. */
@@ -46,23 +52,33 @@ function findUnlinkedPeople(context, model, companies) {
   );
 }
 
-async function linkPeopleBatch(context, companies) {
+function findUnlinkedPeopleByIds(context, model, personIds) {
+  const attributes = ['id', 'email', 'otherEmails', 'company'];
+  return findRecords(context, model, { id: personIds, companyId: null }, { attributes });
+}
+
+/** @param {string[]} [personIds] One batch of the matches. Without it, all people are searched. */
+async function linkPeople(context, companies, personIds) {
   const { findCompanyId } = createCompanyLookup(companies);
+  const companyIds = listIds(companies);
+
   for (const model of [Lead, Contact]) {
-    const people = await findUnlinkedPeople(context, model, companies);
-    if (await linkRecordBatch(context, model, people, findCompanyId)) {
-      return true;
+    const people = personIds
+      ? await findUnlinkedPeopleByIds(context, model, personIds)
+      : await findUnlinkedPeople(context, model, companies);
+    for (const batchIds of await linkFirstBatch(context, model, people, findCompanyId)) {
+      await queueBatchTask(context, PEOPLE_LINK_TASK, { companyIds, personIds: batchIds });
     }
   }
-  return false;
 }
 
 export const PEOPLE_LINK_TASK = {
   name: 'link-people',
-  async runBatch(context, { companyIds }) {
+  async runBatch(context, { companyIds, personIds }) {
     const options = { order: ['createdAt', 'id'] };
     const companies = await findRecords(context, Company, { id: companyIds }, options);
-    return linkPeopleBatch(context, companies);
+    await linkPeople(context, companies, personIds);
+    return false;
   },
 };
 
@@ -77,30 +93,33 @@ export async function linkMatchingPeople(context, companyEvents) {
     .filter(({ before, after }) => before?.name !== after.name || before.domain !== after.domain)
     .map((event) => event.after);
 
-  if (companies.length > 0 && (await linkPeopleBatch(context, companies))) {
-    await queueBatchTask(context, PEOPLE_LINK_TASK, { companyIds: companies.map(({ id }) => id) });
+  if (companies.length > 0) {
+    await linkPeople(context, companies);
   }
 }
 
-async function linkContactRecordBatch(context, contacts) {
+/** @param {string[]} [recordIds] One batch of the contacts' records. Without it, all are read. */
+async function linkRecordsOfContacts(context, contacts, recordIds) {
   const companyIdsByContactId = new Map(contacts.map(({ id, companyId }) => [id, companyId]));
-  const condition = { contactId: [...companyIdsByContactId.keys()], companyId: null };
+  const contactIds = listIds(contacts);
+  const condition = { contactId: contactIds, companyId: null, ...(recordIds && { id: recordIds }) };
   const options = { attributes: ['id', 'contactId'] };
   const getCompanyId = (record) => companyIdsByContactId.get(record.contactId);
 
   for (const model of [Opportunity, Ticket]) {
     const records = await findRecords(context, model, condition, options);
-    if (await linkRecordBatch(context, model, records, getCompanyId)) {
-      return true;
+    for (const batchIds of await linkFirstBatch(context, model, records, getCompanyId)) {
+      await queueBatchTask(context, CONTACT_RECORD_LINK_TASK, { contactIds, recordIds: batchIds });
     }
   }
-  return false;
 }
 
 export const CONTACT_RECORD_LINK_TASK = {
   name: 'link-contact-records',
-  async runBatch(context, { contactIds }) {
-    return linkContactRecordBatch(context, await findRecords(context, Contact, { id: contactIds }));
+  async runBatch(context, { contactIds, recordIds }) {
+    const contacts = await findRecords(context, Contact, { id: contactIds });
+    await linkRecordsOfContacts(context, contacts, recordIds);
+    return false;
   },
 };
 
@@ -114,8 +133,7 @@ export async function linkContactRecords(context, contactEvents) {
     .filter(({ before, after }) => after.companyId && after.companyId !== before.companyId)
     .map((event) => event.after);
 
-  if (contacts.length > 0 && (await linkContactRecordBatch(context, contacts))) {
-    const contactIds = contacts.map(({ id }) => id);
-    await queueBatchTask(context, CONTACT_RECORD_LINK_TASK, { contactIds });
+  if (contacts.length > 0) {
+    await linkRecordsOfContacts(context, contacts);
   }
 }
