@@ -127,7 +127,7 @@ test('removes old read notifications through each workspace’s change feed', as
 });
 
 test.each([
-  { read: false, ageDays: 91 },
+  { read: false, ageDays: 179 },
   { read: true, ageDays: 89 },
 ])('keeps a notification with %j', async (values) => {
   await createNotification(admin, values);
@@ -135,6 +135,14 @@ test.each([
   await pruneSchedule.runTask();
 
   expect(await admin.getData('/notifications')).toHaveLength(1);
+});
+
+test('deletes an unread notification after 180 days', async () => {
+  await createNotification(admin, { read: false, ageDays: 181 });
+
+  await pruneSchedule.runTask();
+
+  expect(await admin.getData('/notifications')).toEqual([]);
 });
 
 async function sendOldMessage(ageDays) {

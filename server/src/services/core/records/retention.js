@@ -10,6 +10,7 @@ const IMPORT_RETENTION_DAYS = 90;
 const BULK_JOB_RETENTION_DAYS = 30;
 const BULK_DRAFT_RETENTION_DAYS = 1;
 const READ_NOTIFICATION_RETENTION_DAYS = 90;
+const UNREAD_NOTIFICATION_RETENTION_DAYS = 180;
 
 // A phone keeps its outbox through an expired session, and an item without a receipt applies again.
 const OUTBOX_RECEIPT_RETENTION_DAYS = 730;
@@ -76,8 +77,10 @@ async function pruneChildRows({ tableName, parentTableName, columnName }) {
 }
 
 /** Notifications are in the change feed, whose transactions must stay within one workspace. */
-async function pruneReadNotifications() {
-  const condition = `read AND ${buildAgeCondition('updated_at', READ_NOTIFICATION_RETENTION_DAYS)}`;
+async function pruneNotifications() {
+  const condition = `CASE
+    WHEN read THEN ${buildAgeCondition('updated_at', READ_NOTIFICATION_RETENTION_DAYS)}
+    ELSE ${buildAgeCondition('updated_at', UNREAD_NOTIFICATION_RETENTION_DAYS)} END`;
   const rows = await queryRows(
     {},
     `SELECT DISTINCT workspace_id AS "workspaceId" FROM notifications WHERE ${condition}`,
@@ -97,5 +100,5 @@ export async function pruneExpiredRows() {
   for (const [tableName, condition] of Object.entries(EXPIRY_CONDITION_BY_TABLE)) {
     await deleteRowsInBatches(tableName, condition);
   }
-  await pruneReadNotifications();
+  await pruneNotifications();
 }
