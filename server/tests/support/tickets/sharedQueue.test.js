@@ -70,6 +70,13 @@ describe('assignment', () => {
     expect(await distributeTickets('fewest_open', 8)).toEqual([2, 6]);
   });
 
+  test('fewest open tickets does not count pending ones', async () => {
+    const values = { assigneeId: agent.member.id, status: 'pending' };
+    await Promise.all(range(2).map(() => createTicketFixture(admin, values)));
+
+    expect(await distributeTickets('fewest_open', 2)).toEqual([1, 1]);
+  });
+
   test('an agent who is away gets no ticket', async () => {
     await markAway(agent);
 

@@ -3,6 +3,7 @@ import { renderScreen } from '../../../../dev/testing/renderApp';
 import { chooseOption, pressButton, pressControl } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
 import { saveRep } from '../../leads/__tests__/leadFixtures';
+import { routingRuleResolver } from '../routingRules';
 
 async function selectOption(fieldLabel, optionLabel) {
   await pressButton(new RegExp(`^${fieldLabel}`));
@@ -168,4 +169,16 @@ test('names the first targets of a long routing rule, and counts the others', as
   await renderScreen(workspace, 'RoutingRules');
 
   expect(await screen.findByText('Assign in turn to A, B, C, D, E and 3 more')).toBeOnTheScreen();
+});
+
+test.each([
+  [500, undefined],
+  [501, 'Choose at most 500 teammates.'],
+])('a routing rule with %i targets has the error %s', async (targetCount, expectedMessage) => {
+  const targetMemberIds = Array.from({ length: targetCount }, (_value, index) => `member-${index}`);
+  const values = { conditionField: 'any', conditionValue: '', targetMemberIds };
+
+  const { errors } = await routingRuleResolver(values, { customFields: [] }, { fields: {} });
+
+  expect(errors.targetMemberIds?.message).toBe(expectedMessage);
 });
