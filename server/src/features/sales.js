@@ -40,7 +40,7 @@ import { insertPipelineMovements } from '../services/sales/opportunities/pipelin
 import { STAGE_DELETION_TASK } from '../services/sales/opportunities/stageDeletion.js';
 import { productEntity } from '../services/sales/products/entities.js';
 import { quoteEntity } from '../services/sales/quotes/entities.js';
-import { expireQuotes } from '../services/sales/quotes/quoteExpiry.js';
+import { expireQuotes, QUOTE_EXPIRY_TASK } from '../services/sales/quotes/quoteExpiry.js';
 import { targetEntity } from '../services/sales/targets/entities.js';
 
 export const salesFeature = {
@@ -62,7 +62,7 @@ export const salesFeature = {
   publicRouters: [confirmationsRouter, publicFormsRouter, publicQuotesRouter],
   workspaceRouters: [salesRouter, quotesRouter],
   bulkActions: [DISQUALIFY_BULK_ACTION],
-  batchTasks: [STAGE_DELETION_TASK],
+  batchTasks: [STAGE_DELETION_TASK, QUOTE_EXPIRY_TASK],
   queues: [rescoreQueue],
   schedules: [
     { name: 'expire-quotes', intervalMs: 15 * millisecondsInMinute, runTask: expireQuotes },

@@ -10,7 +10,10 @@ import {
   SURVEY_PRECONDITION,
 } from '../services/support/surveys/surveys.js';
 import { RESOLVE_BULK_ACTION } from '../services/support/tickets/bulkResolution.js';
-import { notifyTicketsDueSoon } from '../services/support/tickets/dueNotifications.js';
+import {
+  notifyTicketsDueSoon,
+  REMINDER_TASKS,
+} from '../services/support/tickets/dueNotifications.js';
 import {
   surveyEntity,
   ticketEntity,
@@ -35,6 +38,7 @@ export const supportFeature = {
   bulkActions: [RESOLVE_BULK_ACTION, SPAM_BULK_ACTION],
   publicRouters: [publicSurveysRouter],
   workspaceRouters: [ticketsRouter],
+  batchTasks: REMINDER_TASKS,
   schedules: [
     {
       name: 'notify-tickets-due-soon',

@@ -1,4 +1,6 @@
 import { Worker } from 'bullmq';
+import { millisecondsInHour } from 'date-fns/constants';
+import { Semaphore } from 'es-toolkit';
 import { logger } from '../config/logger.js';
 import { getQueue, getQueueConnection, preemptLongJobs, SCHEDULE_QUEUE_NAME } from './jobQueue.js';
 import { sweepQueues } from './sweep.js';
@@ -11,6 +13,7 @@ import { sweepQueues } from './sweep.js';
  * @property {(job: import('bullmq').Job, dependencies: object) => Promise<void>} handleJob
  *   Must be idempotent. `job.data` is `{ id, workspaceId }`. A long job uses createYieldFunction.
  * @property {() => Promise<{ id: string, workspaceId: string }[]>} findPendingRows
+ *   Uses queryPendingRows where one workspace can have any number of them.
  *
  * @typedef {object} Schedule Runs in one worker process at each interval.
  * @property {string} name
@@ -19,7 +22,7 @@ import { sweepQueues } from './sweep.js';
  */
 
 const SWEEP_INTERVAL_MS = 15_000;
-const SCHEDULE_CONCURRENCY = 4;
+const SCHEDULE_GROUP_CONCURRENCY = 3;
 
 // A killed worker's job is retried within about twice this time.
 const JOB_LOCK_DURATION_MS = 15_000;
@@ -48,9 +51,14 @@ export async function removeObsoleteSchedulers(schedules) {
   }
 }
 
-/** Skips a schedule that is still running, whose repeats would take the other schedules' slots. */
+/**
+ * Skips a schedule whose previous run has not ended. Hourly and daily schedules have their own
+ * permits, because a large workspace's purges would otherwise delay the sweep and reminders.
+ */
 export function createScheduleProcessor(schedules, dependencies) {
   const runningNames = new Set();
+  const frequentSemaphore = new Semaphore(SCHEDULE_GROUP_CONCURRENCY);
+  const infrequentSemaphore = new Semaphore(SCHEDULE_GROUP_CONCURRENCY);
 
   return async function runSchedule({ name }) {
     // Another release that shares the database can have schedules that this one lacks.
@@ -59,10 +67,14 @@ export function createScheduleProcessor(schedules, dependencies) {
       return;
     }
 
+    const semaphore =
+      schedule.intervalMs < millisecondsInHour ? frequentSemaphore : infrequentSemaphore;
     runningNames.add(name);
+    await semaphore.acquire();
     try {
       await schedule.runTask(dependencies);
     } finally {
+      semaphore.release();
       runningNames.delete(name);
     }
   };
@@ -75,7 +87,7 @@ async function startScheduleWorker(schedules, dependencies) {
   }
 
   const runSchedule = createScheduleProcessor(schedules, dependencies);
-  return createWorker(SCHEDULE_QUEUE_NAME, SCHEDULE_CONCURRENCY, runSchedule);
+  return createWorker(SCHEDULE_QUEUE_NAME, schedules.length, runSchedule);
 }
 
 /** Returns a function that waits for active jobs and stops the workers. */

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { Member } from '../../src/models/Member.js';
 import { Ticket } from '../../src/models/Ticket.js';
@@ -8,7 +9,11 @@ import { notifyTicketsDueSoon } from '../../src/services/support/tickets/dueNoti
 import { notifyTicketHandlers } from '../../src/services/support/tickets/ticketNotifications.js';
 import { createAdminClient } from '../helpers/accountFixtures.js';
 import { buildUpdateItem } from '../helpers/apiClient.js';
-import { listTransactionSizes } from '../helpers/batchTaskFixtures.js';
+import {
+  finishBatchTasks,
+  listTransactionSizes,
+  pauseBatchTasks,
+} from '../helpers/batchTaskFixtures.js';
 import { sendMessageFixture } from '../helpers/mailFixtures.js';
 import { queryWorkspace } from '../helpers/syncFixtures.js';
 import { recordStatements } from '../helpers/statementRecorder.js';
@@ -73,15 +78,53 @@ test('notifies every member of a role with one statement', async () => {
   expect(await listNotificationBatchSizes('spam_held')).toEqual([AGENT_COUNT + 1]);
 });
 
+/** Inserts unassigned tickets that are overdue, and returns an assigned one that is not. */
+async function insertOverdueTickets(ticketCount) {
+  const assignedTicket = await createAssignedTicket();
+  await queryWorkspace(
+    admin,
+    `INSERT INTO tickets (workspace_id, id, number, subject, contact_id, type, priority,
+       status, source, opened_at, due_at)
+     SELECT workspace_id, gen_random_uuid(), number + index, subject, contact_id, type, priority,
+       status, source, opened_at, now() - interval '1 hour'
+     FROM tickets, generate_series(1, $ticketCount) AS index WHERE workspace_id = $workspaceId`,
+    { ticketCount },
+  );
+  return assignedTicket;
+}
+
 test('commits the reminders of unassigned tickets in batches of at most 1,000 rows', async () => {
-  for (const subject of ['First', 'Second', 'Third', 'Fourth']) {
-    await createTicketFixture(admin, { subject });
-  }
-  await Ticket.update({ dueAt: new Date() }, { where: { workspaceId: admin.workspace.id } });
+  await insertOverdueTickets(4);
 
   await notifyTicketsDueSoon();
 
+  await finishBatchTasks(admin);
   expect(await listNotificationBatchSizes('ticket_due_soon')).toEqual([903, 301]);
+});
+
+test("sends a backlog of reminders without waiting for the schedule's next run", async () => {
+  const ticketCount = 70;
+  await insertOverdueTickets(ticketCount);
+
+  await notifyTicketsDueSoon();
+
+  await finishBatchTasks(admin);
+  const reminderCount = sum(await listNotificationBatchSizes('ticket_due_soon'));
+  expect(reminderCount).toBe(ticketCount * (AGENT_COUNT + 1));
+});
+
+test('reminds an assignee ahead of a backlog of unassigned tickets', async () => {
+  await pauseBatchTasks();
+  const { id } = await insertOverdueTickets(7);
+  await Ticket.update({ dueAt: new Date() }, { where: { id } });
+
+  await notifyTicketsDueSoon();
+
+  const firstBatch = await admin.getData('/notifications');
+  await finishBatchTasks(admin);
+  expect(firstBatch).toContainEqual(
+    expect.objectContaining({ kind: 'ticket_due_soon', parentId: id }),
+  );
 });
 
 test('loads the team once for an unassigned ticket', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { collectFromFeatures } from '../../src/features/index.js';
 import {
   createYieldFunction,
   enqueueJob,
@@ -187,4 +188,9 @@ test('all workers of a process listen on one connection', async () => {
     WHERE datname = current_database() AND pid <> pg_backend_pid() AND query ~ 'LISTEN bullmq_jobs'`;
 
   await expect.poll(() => queryRows({}, sql)).toHaveLength(1);
+});
+
+// The sweep only logs a failure of this query.
+test.each(collectFromFeatures('queues'))('lists the pending rows of $name', async (definition) => {
+  await expect(definition.findPendingRows()).resolves.toBeInstanceOf(Array);
 });

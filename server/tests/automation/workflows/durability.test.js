@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { WorkflowRun } from '../../../src/models/WorkflowRun.js';
 import { getQueue } from '../../../src/queues/jobQueue.js';
 import { findRecord } from '../../../src/services/core/records/recordStore.js';
@@ -17,7 +17,9 @@ import {
 } from '../../../src/services/automation/workflows/workflowRuns.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
+import { MULTI_BATCH_ROW_COUNT } from '../../helpers/batchTaskFixtures.js';
 import { createLeadFixture } from '../../helpers/salesFixtures.js';
+import { queryWorkspace } from '../../helpers/syncFixtures.js';
 import { mailRecorder } from '../../helpers/testServer.js';
 import {
   createEmailAction,
@@ -104,6 +106,26 @@ test('stores one event for all matching workflows, which the periodic sweep list
   const jobs = await listWorkflowJobs(admin);
   expect(jobs).toHaveLength(1);
   expect(await findWorkflowEvents()).toContainEqual(jobs[0]);
+});
+
+test("lists an event behind another workspace's backlog for the periodic sweep", async () => {
+  const otherAdmin = await createAdminClient();
+  await queryWorkspace(
+    otherAdmin,
+    `INSERT INTO workflow_events
+       (workspace_id, id, trigger, workflow_ids, parent_type, parent_id, run_values)
+     SELECT $workspaceId, gen_random_uuid(), 'lead_created', '{}', 'lead', gen_random_uuid(), '{}'
+     FROM generate_series(1, $rowCount)`,
+    { rowCount: MULTI_BATCH_ROW_COUNT },
+  );
+  onTestFinished(() =>
+    queryWorkspace(otherAdmin, 'DELETE FROM workflow_events WHERE workspace_id = $workspaceId'),
+  );
+
+  await createLeadFixture(admin);
+
+  const workspaceIds = (await findWorkflowEvents()).map((event) => event.workspaceId);
+  expect(workspaceIds).toContain(admin.workspace.id);
 });
 
 test('stops a queued run whose record is deleted', async () => {

@@ -4,6 +4,7 @@ import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowEvent } from '../../../models/WorkflowEvent.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import {
   deleteRecords,
   findRecords,
@@ -11,7 +12,6 @@ import {
   insertRecord,
 } from '../../core/records/recordStore.js';
 import { queryPreparedRows } from '../../core/records/rowStatements.js';
-import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { matchesCondition } from './conditions.js';
 import { getTriggerEntity } from './triggers.js';
 import { buildUndoPeriod } from './undoPeriod.js';
@@ -94,10 +94,5 @@ export async function expandWorkflowEvents(context, parentId) {
 }
 
 export function findWorkflowEvents() {
-  return WorkflowEvent.findAll({
-    attributes: ['id', 'workspaceId'],
-    order: ['sequenceNumber'],
-    limit: BULK_BATCH_SIZE,
-    raw: true,
-  });
+  return queryPendingRows('SELECT id, workspace_id, sequence_number FROM workflow_events');
 }

@@ -1,6 +1,6 @@
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import { updateRecords } from '../../core/records/recordStore.js';
-import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
 
 export const WORKFLOW_QUEUE_NAME = 'workflows';
 
@@ -10,12 +10,10 @@ export function buildPendingSteps(actions) {
 
 /** Lists one run for each record, because its job executes all runs of that record. */
 export function findQueuedRuns() {
-  return queryRows(
-    {},
-    `SELECT DISTINCT ON (workspace_id, parent_id) id, workspace_id AS "workspaceId"
+  return queryPendingRows(
+    `SELECT DISTINCT ON (workspace_id, parent_id) id, workspace_id, sequence_number
      FROM workflow_runs WHERE status = 'queued'
-     ORDER BY workspace_id, parent_id, sequence_number LIMIT $limit`,
-    { limit: BULK_BATCH_SIZE },
+     ORDER BY workspace_id, parent_id, sequence_number`,
   );
 }
 

@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { logger } from '../../../config/logger.js';
 import { BatchTask } from '../../../models/BatchTask.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { deleteRecords, findRecord, insertRecord, updateRecords } from '../records/recordStore.js';
@@ -7,7 +8,7 @@ import { findSystemContext } from '../workspaces/workspaceLookup.js';
 import { recordBatchFailure } from './batchFailures.js';
 
 /**
- * A consequence of one edit that can change any number of rows. A manifest lists it.
+ * Work of one edit or schedule that can change any number of rows. A manifest lists it.
  * @typedef {object} BatchTaskDefinition
  * @property {string} name
  * @property {(context: object, payload: object) => Promise<boolean>} runBatch Changes at most about
@@ -33,6 +34,20 @@ export async function queueBatchTask(context, { name }, payload) {
 export async function startBatchTask(context, definition, payload) {
   if (await definition.runBatch(context, payload)) {
     await queueBatchTask(context, definition, payload);
+  }
+}
+
+/** Starts a schedule's task in each workspace. Its next run retries a workspace that fails. */
+export async function startScheduledBatchTasks(workspaceIds, definition) {
+  for (const workspaceId of workspaceIds) {
+    try {
+      const systemContext = await findSystemContext(workspaceId, 'maintenance');
+      if (systemContext) {
+        await runInTransaction(systemContext, (context) => startBatchTask(context, definition, {}));
+      }
+    } catch (error) {
+      logger.error({ err: error, workspaceId, taskName: definition.name }, 'Cannot start task');
+    }
   }
 }
 

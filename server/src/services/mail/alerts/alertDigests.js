@@ -1,6 +1,7 @@
 import { User } from '../../../models/User.js';
 import { createSystemActor } from '../../core/access/actors.js';
 import { getEnumValues } from '../../core/records/contractSchemas.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { queueMail } from '../outgoing/outgoingMail.js';
 import { buildAlertMessage } from './alertMessage.js';
@@ -53,9 +54,9 @@ async function queueDigest(context, userId, parameters) {
 export async function sendAlertDigests(now = new Date()) {
   const systemContext = { actor: createSystemActor('mail') };
   const parameters = { now, kinds: getEnumValues('EmailedNotificationKind') };
-  const users = await queryRows(
-    systemContext,
-    `SELECT DISTINCT users.id ${DUE_ALERTS_SQL}`,
+  const users = await queryPendingRows(
+    `SELECT users.id, workspaces.id, min(notified_at) ${DUE_ALERTS_SQL}
+     GROUP BY users.id, workspaces.id`,
     parameters,
   );
 

@@ -2,6 +2,7 @@ import { InboundMail } from '../../../models/InboundMail.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { getContentSize, loadContent } from '../../core/files/fileContents.js';
 import { runWithFileMemory } from '../../core/files/transfers.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import { countRecords, findRecord, updateRecords } from '../../core/records/recordStore.js';
 import { acquireWorkspaceLock, runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
@@ -26,12 +27,9 @@ export function storeInboundMail(systemContext, values) {
 }
 
 export function findQueuedInboundMails() {
-  return InboundMail.findAll({
-    attributes: ['id', 'workspaceId'],
-    where: { status: 'queued' },
-    order: ['createdAt'],
-    raw: true,
-  });
+  return queryPendingRows(
+    "SELECT id, workspace_id, created_at FROM inbound_mails WHERE status = 'queued'",
+  );
 }
 
 async function applyInboundMail(context, mail, routeReceivedMail) {

@@ -1,6 +1,6 @@
-import { Op } from 'sequelize';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import { consumeMailQuota, MailQuotaError } from './mailQuota.js';
 
 export const MAIL_QUEUE_NAME = 'mail';
@@ -66,13 +66,10 @@ export async function queueMail(context, message, values = {}) {
 }
 
 export function findDueMails({ isUrgent }) {
-  return OutgoingMail.findAll({
-    attributes: ['id', 'workspaceId'],
-    where: {
-      status: 'queued',
-      isUrgent,
-      [Op.or]: [{ nextAttemptAt: null }, { nextAttemptAt: { [Op.lte]: new Date() } }],
-    },
-    raw: true,
-  });
+  return queryPendingRows(
+    `SELECT id, workspace_id, created_at FROM outgoing_mails
+     WHERE status = 'queued' AND is_urgent = $isUrgent
+       AND (next_attempt_at IS NULL OR next_attempt_at <= $now)`,
+    { isUrgent, now: new Date() },
+  );
 }

@@ -3,13 +3,14 @@ import { SocialConnection } from '../../../models/SocialConnection.js';
 import { SocialLeadEvent } from '../../../models/SocialLeadEvent.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { captureLead } from '../../sales/capture/leadCapture.js';
+import { queryPendingRows } from '../../core/records/pendingRows.js';
 import {
   findRecord,
   getRecord,
   insertRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
-import { queryRows, runInTransaction } from '../../core/records/transactions.js';
+import { runInTransaction } from '../../core/records/transactions.js';
 import { SOCIAL_VENDORS } from '../../vendors/registry/socialVendors.js';
 import {
   CLEARED_FAILURE,
@@ -54,9 +55,8 @@ export async function resumeLeadEvents(context, connection) {
 }
 
 export function findDueLeadEvents() {
-  return queryRows(
-    {},
-    `SELECT events.id, workspace_id AS "workspaceId"
+  return queryPendingRows(
+    `SELECT events.id, workspace_id, next_attempt_at
      FROM social_lead_events events JOIN workspaces ON workspaces.id = workspace_id
      WHERE status = 'pending' AND next_attempt_at <= now() AND workspaces.deleted_at IS NULL`,
   );

@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
 import { Quote } from '../../../models/Quote.js';
+import { startScheduledBatchTasks } from '../../core/batchTasks/batchTasks.js';
 import { updateRecordBatch } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
-import { runWorkspaceRounds } from '../../core/workspaces/workspaceRounds.js';
 import { getWorkspaceDate } from '../../core/workspaces/workspaceTime.js';
 
 export function isPastValidity(workspace, { validUntil }) {
@@ -21,6 +21,8 @@ async function expireQuoteBatch(context) {
   return quotes.length === BULK_BATCH_SIZE;
 }
 
+export const QUOTE_EXPIRY_TASK = { name: 'expire-quotes', runBatch: expireQuoteBatch };
+
 /** Stores each expiry, so that it reaches the change feed and the history. */
 export async function expireQuotes() {
   const rows = await queryRows(
@@ -30,5 +32,5 @@ export async function expireQuotes() {
   );
 
   const workspaceIds = rows.map((row) => row.workspaceId);
-  await runWorkspaceRounds(workspaceIds, expireQuoteBatch);
+  await startScheduledBatchTasks(workspaceIds, QUOTE_EXPIRY_TASK);
 }

@@ -1,18 +1,19 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { Ticket } from '../../../models/Ticket.js';
+import { startScheduledBatchTasks } from '../../core/batchTasks/batchTasks.js';
 import { notifyMembers } from '../../core/notifications/notifications.js';
 import { findRecords, updateRecords } from '../../core/records/recordStore.js';
 import { takeRowBatch } from '../../core/records/rowBatches.js';
 import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { listAssignableMembers } from '../../core/workspaces/memberLookup.js';
-import { runWorkspaceRounds } from '../../core/workspaces/workspaceRounds.js';
 import { DUE_SOON_MINUTES } from './dueTimes.js';
 import { buildTicketNotification, selectHandlerIds } from './ticketNotifications.js';
 
 function buildFirstReplyReminder(currentTime) {
   return {
     kind: 'ticket_reply_due_soon',
+    dueField: 'firstReplyDueAt',
     condition: {
       status: { [Op.ne]: 'resolved' },
       firstReplyNotified: false,
@@ -26,6 +27,7 @@ function buildFirstReplyReminder(currentTime) {
 function buildResolutionReminder(currentTime) {
   return {
     kind: 'ticket_due_soon',
+    dueField: 'dueAt',
     condition: {
       status: { [Op.ne]: 'resolved' },
       dueSoonNotified: false,
@@ -39,11 +41,14 @@ function buildResolutionReminder(currentTime) {
   };
 }
 
-/** An unassigned ticket notifies the whole team. Returns whether other tickets remain. */
-async function sendReminderBatch(context, { kind, condition, notifiedValues }) {
+/**
+ * Returns whether other tickets remain. Unassigned ones are last, because each notifies the whole
+ * team and a few fill a batch.
+ */
+async function sendReminderBatch(context, { kind, dueField, condition, notifiedValues }) {
   const tickets = await findRecords(context, Ticket, condition, {
     attributes: ['id', 'subject', 'assigneeId'],
-    order: ['dueAt', 'id'],
+    order: [literal('assignee_id IS NULL'), dueField, 'id'],
     lock: true,
     limit: BULK_BATCH_SIZE,
   });
@@ -58,21 +63,33 @@ async function sendReminderBatch(context, { kind, condition, notifiedValues }) {
   return batch.length < tickets.length;
 }
 
-async function sendReminders(reminder) {
+const FIRST_REPLY_REMINDER_TASK = {
+  name: 'send-first-reply-reminders',
+  runBatch: (context) => sendReminderBatch(context, buildFirstReplyReminder(context.editedAt)),
+};
+
+const RESOLUTION_REMINDER_TASK = {
+  name: 'send-resolution-reminders',
+  runBatch: (context) => sendReminderBatch(context, buildResolutionReminder(context.editedAt)),
+};
+
+export const REMINDER_TASKS = [FIRST_REPLY_REMINDER_TASK, RESOLUTION_REMINDER_TASK];
+
+async function startReminderTasks(definition, { condition }) {
   const rows = await Ticket.findAll({
     attributes: ['workspaceId'],
-    where: reminder.condition,
+    where: condition,
     group: ['workspaceId'],
     raw: true,
   });
 
   const workspaceIds = rows.map((row) => row.workspaceId);
-  await runWorkspaceRounds(workspaceIds, (context) => sendReminderBatch(context, reminder));
+  await startScheduledBatchTasks(workspaceIds, definition);
 }
 
 /** Sends one notification for each due time; a recalculated due time gets a new one. */
 export async function notifyTicketsDueSoon() {
   const currentTime = new Date();
-  await sendReminders(buildFirstReplyReminder(currentTime));
-  await sendReminders(buildResolutionReminder(currentTime));
+  await startReminderTasks(FIRST_REPLY_REMINDER_TASK, buildFirstReplyReminder(currentTime));
+  await startReminderTasks(RESOLUTION_REMINDER_TASK, buildResolutionReminder(currentTime));
 }
