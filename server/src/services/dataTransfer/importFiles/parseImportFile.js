@@ -7,7 +7,7 @@ import { runWithTemporaryFile } from '../../core/files/temporaryFiles.js';
 import { QUEUE_TIMEOUT_MS } from '../../core/files/transfers.js';
 import { buildLimitError } from './fileLimits.js';
 
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 128 };
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 128 };
 const PARSE_TIMEOUT_MS = 3 * 60_000;
 const CHUNKS_PER_PAGE = 5;
 
