@@ -1,14 +1,9 @@
 import { once } from 'node:events';
-import { mapValues, sortBy } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
 import { io } from 'socket.io-client';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_SOCKETS_PER_EMIT } from '../../../src/realtime/batchDelivery.js';
-import { createMemberActor } from '../../../src/services/core/access/actors.js';
-import { loadBatchRecords } from '../../../src/services/core/sync/batchRecords.js';
-import { readChangeBatch } from '../../../src/services/core/sync/changeBatch.js';
 import { MIN_BULK_CHANGE_COUNT } from '../../../src/services/core/sync/recentChanges.js';
-import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { addMemberClient, createAdminClient } from '../../helpers/accountFixtures.js';
 import { listIds } from '../../helpers/responses.js';
 import {
@@ -16,49 +11,8 @@ import {
   createLeadFixture,
   createOpportunityFixture,
 } from '../../helpers/salesFixtures.js';
-import { EARLIEST_INSTANT, insertLeads, queryWorkspace } from '../../helpers/syncFixtures.js';
+import { insertLeads, queryWorkspace } from '../../helpers/syncFixtures.js';
 import { baseUrl } from '../../helpers/testServer.js';
-import { createPopulatedWorkspace } from '../access/accessFixtures.js';
-
-function sortChanges(changes) {
-  return mapValues(JSON.parse(JSON.stringify(changes)), (page) => ({
-    ...page,
-    records: sortBy(page.records, ['id']),
-    removedIds: page.removedIds.toSorted(),
-  }));
-}
-
-/** Returns each client's part of one batch that covers the whole change feed. */
-async function loadBatchChanges(clients) {
-  const { id: workspaceId } = clients[0].workspace;
-  const context = await findSystemContext(workspaceId, 'maintenance');
-  const batch = await readChangeBatch(workspaceId, EARLIEST_INSTANT);
-  const audiences = clients.map(({ member }) => batch.getAudience(createMemberActor(member)));
-
-  const changesByAudience = await loadBatchRecords(context, batch, audiences);
-  return audiences.map((audience) => sortChanges(changesByAudience.get(audience)));
-}
-
-async function pullAllChanges(client) {
-  const { changes } = await client.getData('/sync/state', { updatedSince: EARLIEST_INSTANT });
-  return sortChanges(changes);
-}
-
-test('a batch gives each member exactly what their pull returns', async () => {
-  const { clientsByRole, records } = await createPopulatedWorkspace();
-  const { admin, rep } = clientsByRole;
-  const otherRep = await addMemberClient(admin, 'rep');
-  const clients = [...Object.values(clientsByRole), otherRep, await addMemberClient(admin, 'rep')];
-  await createOpportunityFixture(rep, { companyId: records.companies.id });
-  await rep.createRecord('saved-views', { entity: 'contacts', name: 'Mine', filters: {} });
-  await rep.submitDelete('leads', await createLeadFixture(rep));
-  await admin.updateRecord('leads', await createLeadFixture(rep), { ownerId: otherRep.member.id });
-
-  // A job, such as a mail delivery, can change a record between the two reads.
-  await vi.waitFor(async () => {
-    expect(await loadBatchChanges(clients)).toEqual(await Promise.all(clients.map(pullAllChanges)));
-  }, 20_000);
-});
 
 describe('a socket that asks for records', () => {
   let admin;

@@ -47,6 +47,23 @@ test("a rep gets only the number of a colleague's opportunities", async () => {
   });
 });
 
+test("a rep gets no count of a colleague's lost opportunities", async () => {
+  const [opportunity] = await admin.getData('/opportunities', { ownerId: admin.member.id });
+
+  await admin.updateRecord('opportunities', opportunity, { status: 'lost', lostReason: 'Price' });
+
+  expect((await getSummary(rep)).sales.colleagueCounts).toEqual([]);
+});
+
+test("a rep gets the name in their own lead's campaign click", async () => {
+  const [lead] = await createAudience(admin, 1, { companyId: company.id, ownerId: rep.member.id });
+  await sendCampaignFixture(admin);
+
+  await createHttpClient().get(getMessageLinks(lead.email).clickPath);
+
+  expect((await getSummary(rep)).marketing.clicks).toMatchObject([{ personName: 'Priya Raman' }]);
+});
+
 test('an agent gets the open opportunities in brief, and no campaign clicks', async () => {
   const summary = await getSummary(await addMemberClient(admin, 'agent'));
 

@@ -1,7 +1,7 @@
 import { literal, Op } from 'sequelize';
 import { NIL as NIL_UUID } from 'uuid';
 import { sequelize } from '../../../config/database.js';
-import { listRecordEntities } from '../records/entityRegistry.js';
+import { findEntityByParentType, listRecordEntities } from '../records/entityRegistry.js';
 import { getColumnName, listSuccessions } from '../records/references.js';
 import { findOwningMember } from './actors.js';
 import { hasPermission } from './permissions.js';
@@ -92,6 +92,18 @@ export function buildParentVisibilityCondition(context) {
       ...listInheritedHistoryConditions(context),
     ],
   };
+}
+
+/**
+ * buildParentVisibilityCondition, for a loaded row.
+ * @param {(string | null)[]} ownerIds The owners of its parent and of the parent's successors.
+ */
+export function isParentVisible(context, parentType, ownerIds) {
+  const parentEntity = findEntityByParentType(parentType);
+  return (
+    hasPermission(context, parentEntity.permissions.read) &&
+    (!isLimitedToOwnRecords(context, parentEntity) || ownerIds.includes(getActorOwnerId(context)))
+  );
 }
 
 /** For rows with a `memberId`, which only that member reads. */

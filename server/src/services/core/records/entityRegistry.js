@@ -51,6 +51,10 @@
  * @property {(context: object, ids: string[]) => Promise<{ id: string, ownerId: string }[]>} [listOwners]
  *   Lists the members to whom a record looks different than to the rest of their role, where the
  *   change feed has no `reader_ids`. It is required when derived fields depend on the reader.
+ * @property {(systemContext: object, records: object[]) => Function | Promise<Function>} [createRecordReader]
+ *   Returns `readRecord(context, record)`: one of `records` with its derived fields for an actor
+ *   with the `read` permission, or null if it is hidden. A realtime batch then loads an entity with
+ *   `buildVisibilityCondition` or `listOwners` once, and otherwise for each audience.
  * @property {boolean} [canBecomeHidden] An edit other than a reassignment can hide a record, so a
  *   pull lists the id of every changed record that is hidden as removed.
  * @property {(filters: object, context: object) => { where: object, sort?: object }} [buildListQuery]

@@ -1,6 +1,7 @@
-import { groupBy, mapAsync, memoize, union, uniq } from 'es-toolkit';
+import { compact, groupBy, keyBy, mapAsync, memoize, pick, union, uniq } from 'es-toolkit';
+import { assertPermission } from '../access/permissions.js';
 import { isRecordVisible } from '../access/visibility.js';
-import { serializeRecords } from '../access/visibleRecords.js';
+import { listSchemaProperties } from '../records/contractSchemas.js';
 import { findEntity } from '../records/entityRegistry.js';
 import { findRecords } from '../records/recordStore.js';
 import { listRemovedIds, loadChangedRecords } from './changeFeed.js';
@@ -9,25 +10,37 @@ import { MAX_RECENT_CHANGE_COUNT } from './recentChanges.js';
 // Leaves part of the workspace's share of the connection pool to requests.
 const MAX_CONCURRENT_AUDIENCE_COUNT = 2;
 
-/** Returns `{ record, serializedRecord }` by id, whoever may read them. */
+function canShareRecords({ createRecordReader, buildVisibilityCondition, listOwners }) {
+  return Boolean(createRecordReader) || !(buildVisibilityCondition || listOwners);
+}
+
+/** The `createRecordReader` of an entity that has the `readAll` rule and one form for all readers. */
+async function createDefaultReader(systemContext, entity, records) {
+  const completeRecords = (await entity.addDerivedFields?.(systemContext, records)) ?? records;
+  const recordsById = keyBy(completeRecords, ({ id }) => id);
+  return (context, record) =>
+    isRecordVisible(context, entity, record) ? recordsById[record.id] : null;
+}
+
+/** Loads the records of `changes`, whoever may read them. */
 async function loadSharedRecords(systemContext, entity, changes) {
   const ids = changes.map(({ id }) => id);
   const records = await findRecords(systemContext, entity.model, { id: ids });
-  const serializedRecords = await serializeRecords(systemContext, entity, records);
-  return new Map(
-    records.map((record, index) => [
-      record.id,
-      { record, serializedRecord: serializedRecords[index] },
-    ]),
-  );
+  const readRecord = entity.createRecordReader
+    ? await entity.createRecordReader(systemContext, records)
+    : await createDefaultReader(systemContext, entity, records);
+  return { recordsById: keyBy(records, ({ id }) => id), readRecord };
 }
 
 /** Like loadChangedRecords, from the result of loadSharedRecords. */
-function selectChangedRecords(context, entity, changedIds, entriesById) {
-  const records = changedIds.ids
-    .flatMap((id) => entriesById.get(id) ?? [])
-    .filter(({ record }) => isRecordVisible(context, entity, record))
-    .map(({ serializedRecord }) => serializedRecord);
+async function selectChangedRecords(context, entity, changedIds, { recordsById, readRecord }) {
+  assertPermission(context, entity.permissions.read);
+
+  const storedRecords = changedIds.ids.flatMap((id) => recordsById[id] ?? []);
+  const results = await Promise.all(storedRecords.map((record) => readRecord(context, record)));
+
+  const fields = listSchemaProperties(entity.schemaName);
+  const records = compact(results).map((record) => pick(record, fields));
   return { records, removedIds: listRemovedIds(entity, changedIds, records) };
 }
 
@@ -44,8 +57,7 @@ function mergeEntityChanges(rolePage, ownPage, ownChanges) {
 }
 
 /**
- * Loads what a pull of `batch` would return to each of `audiences`. An entity is loaded and
- * serialized once, or for each audience if it has its own visibility condition or `listOwners`.
+ * Loads what a pull of `batch` would return to each of `audiences`.
  * @param {import('./changeBatch.js').Audience[]} audiences
  * @returns {Promise<Map<object, object>>} The contract's EntityChanges by audience and entity name.
  */
@@ -68,9 +80,9 @@ export async function loadBatchRecords(systemContext, batch, audiences) {
         )
         .map(({ id }) => id),
     };
-    return entity.buildVisibilityCondition || entity.listOwners
-      ? loadChangedRecords(context, entity, changedIds)
-      : selectChangedRecords(context, entity, changedIds, await getSharedRecords(entity));
+    return canShareRecords(entity)
+      ? selectChangedRecords(context, entity, changedIds, await getSharedRecords(entity))
+      : loadChangedRecords(context, entity, changedIds);
   }
 
   async function loadEntityChanges(actor, entity, changes) {

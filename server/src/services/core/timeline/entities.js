@@ -4,6 +4,7 @@ import { buildParentVisibilityCondition } from '../access/visibility.js';
 import { attachmentTable } from '../files/attachments.js';
 import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
+import { createActivityReader } from './activityReader.js';
 import { PLANNED_KINDS } from './activityRules.js';
 import { ACTIVITY_EXPORT_COLUMNS } from './exportColumns.js';
 import { listActivityOwners } from './sourceLeads.js';
@@ -50,6 +51,7 @@ export const activityEntity = {
   listOwners: listActivityOwners,
   buildListQuery: buildActivityListQuery,
   addDerivedFields: addParentNames,
+  createRecordReader: createActivityReader,
   getConflictParent: lockVisibleParent,
   exportColumns: ACTIVITY_EXPORT_COLUMNS,
   operations: { create: createActivity, update: updateActivity, delete: deleteActivity },

@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns/subDays';
-import { buildVisibilitySql, getVisibleOwnerId } from '../../core/access/visibility.js';
 import { queryRows } from '../../core/records/transactions.js';
 
-// Each function returns the rows for all of `companyIds` in one statement.
+// Each function returns the rows for all of `companyIds` in one statement, whatever the actor may
+// read. companySummaries.js applies the visibility rule.
 
 const MAX_LISTED_OPPORTUNITY_COUNT = 20;
 const MAX_LISTED_TICKET_COUNT = 20;
@@ -12,53 +12,34 @@ const RECENT_CLICK_DAYS = 30;
 const COMPANY_CONDITION_SQL =
   'workspace_id = $workspaceId AND company_id = ANY($companyIds::uuid[])';
 
-/** An agent reads every amount in brief, and a rep only those of their own opportunities. */
-function queryOpportunities(context, companyIds, sql) {
-  const visibleOwnerId = getVisibleOwnerId(context, 'dashboard.readAll');
-  return queryRows(context, sql, { companyIds, visibleOwnerId });
-}
-
+/** Lists a row for each owner, and one with `isTotal` for the whole company. */
 export function listOpportunityTotals(context, companyIds) {
-  return queryOpportunities(
+  return queryRows(
     context,
-    companyIds,
-    `SELECT company_id AS "companyId",
+    `SELECT company_id AS "companyId", owner_id AS "ownerId", grouping(owner_id) = 1 AS "isTotal",
        count(*) FILTER (WHERE status = 'open')::integer AS "openCount",
+       count(*) FILTER (WHERE status = 'won')::integer AS "wonCount",
        coalesce(sum(amount) FILTER (WHERE status = 'open'), 0.00) AS "openAmount",
        coalesce(sum(amount) FILTER (WHERE status = 'won'), 0.00) AS "wonAmount"
      FROM opportunities
-     WHERE ${COMPANY_CONDITION_SQL} AND ${buildVisibilitySql('owner_id')}
-     GROUP BY company_id`,
-  );
-}
-
-export function listColleagueCounts(context, companyIds) {
-  return queryOpportunities(
-    context,
-    companyIds,
-    `SELECT company_id AS "companyId", owner_id AS "ownerId",
-       count(*) FILTER (WHERE status = 'open')::integer AS "openCount",
-       count(*) FILTER (WHERE status = 'won')::integer AS "wonCount"
-     FROM opportunities
-     WHERE ${COMPANY_CONDITION_SQL} AND status <> 'lost'
-       AND ${buildVisibilitySql('owner_id')} IS NOT TRUE
-     GROUP BY company_id, owner_id
+     WHERE ${COMPANY_CONDITION_SQL}
+     GROUP BY company_id, ROLLUP (owner_id)
      ORDER BY "openCount" DESC, owner_id`,
+    { companyIds },
   );
 }
 
 export function listOpenOpportunities(context, companyIds) {
-  return queryOpportunities(
+  return queryRows(
     context,
-    companyIds,
     `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
        SELECT company_id AS "companyId", id, title, amount, stage_id AS "stageId",
          owner_id AS "ownerId"
        FROM opportunities
        WHERE workspace_id = $workspaceId AND company_id = companies.id AND status = 'open'
-         AND ${buildVisibilitySql('owner_id')}
        ORDER BY amount DESC, id LIMIT ${MAX_LISTED_OPPORTUNITY_COUNT}
      ) AS listed`,
+    { companyIds },
   );
 }
 
@@ -92,41 +73,37 @@ export function listTickets(context, companyIds) {
   );
 }
 
-/** A colleague's lead is named only once it is a contact, which every role reads. */
+/** A recipient who is both a lead and a contact is listed as the contact. */
 export function listCampaignClicks(context, companyIds) {
   return queryRows(
     context,
     `SELECT listed.* FROM unnest($companyIds::uuid[]) AS companies (id), LATERAL (
        SELECT DISTINCT ON (clicked_at, recipients.id) companies.id AS "companyId", recipients.id,
          campaign_id AS "campaignId", campaigns.name AS "campaignName", clicked_at AS "clickedAt",
-         person_name AS "personName"
+         person_name AS "personName", is_contact AS "isContact", lead_owner_id AS "leadOwnerId"
        FROM (
          SELECT recipients.*,
-           CASE WHEN leads.status = 'converted' OR ${buildVisibilitySql('leads.owner_id')}
-             THEN nullif(trim(leads.first_name || ' ' || leads.last_name), '')
-           END AS person_name
+           nullif(trim(leads.first_name || ' ' || leads.last_name), '') AS person_name,
+           leads.status = 'converted' AS is_contact, leads.owner_id AS lead_owner_id
          FROM leads JOIN campaign_recipients AS recipients
            ON recipients.workspace_id = $workspaceId AND recipients.lead_id = leads.id
          WHERE leads.workspace_id = $workspaceId AND leads.company_id = companies.id
          UNION ALL
-         SELECT recipients.*, contacts.name
+         SELECT recipients.*, contacts.name, true, NULL
          FROM contacts JOIN campaign_recipients AS recipients
            ON recipients.workspace_id = $workspaceId AND recipients.contact_id = contacts.id
          WHERE contacts.workspace_id = $workspaceId AND contacts.company_id = companies.id
        ) AS recipients
        JOIN campaigns ON campaigns.workspace_id = $workspaceId AND campaigns.id = campaign_id
        WHERE clicked_at >= $clickedFrom
-       ORDER BY clicked_at DESC, recipients.id, person_name LIMIT ${MAX_LISTED_CLICK_COUNT}
+       ORDER BY clicked_at DESC, recipients.id, is_contact DESC, person_name
+       LIMIT ${MAX_LISTED_CLICK_COUNT}
      ) AS listed`,
-    {
-      companyIds,
-      clickedFrom: subDays(new Date(), RECENT_CLICK_DAYS),
-      visibleOwnerId: getVisibleOwnerId(context, 'leads.readAll'),
-    },
+    { companyIds, clickedFrom: subDays(new Date(), RECENT_CLICK_DAYS) },
   );
 }
 
-/** Lists `{ id, ownerId }` for each owner that a visibility condition in this file can match. */
+/** Lists `{ id, ownerId }` for each owner that a row of the functions above can name. */
 export function listSummaryOwners(context, companyIds) {
   return queryRows(
     context,

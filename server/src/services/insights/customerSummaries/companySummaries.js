@@ -1,8 +1,8 @@
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy, memoize, omit, pick } from 'es-toolkit';
 import { hasPermission } from '../../core/access/permissions.js';
+import { getVisibleOwnerId, isOwnerVisible } from '../../core/access/visibility.js';
 import {
   listCampaignClicks,
-  listColleagueCounts,
   listOpenOpportunities,
   listOpportunityTotals,
   listSupportTotals,
@@ -12,44 +12,42 @@ import {
 const EMPTY_SALES_TOTALS = { openCount: 0, openAmount: '0.00', wonAmount: '0.00' };
 const EMPTY_SUPPORT_TOTALS = { ticketCount: 0, answerCount: 0, csat: null };
 
-/** Returns `getRows(companyId)` for the result of `listRows`. */
-async function loadRowsByCompany(context, companyIds, listRows) {
-  const rows = companyIds.length > 0 ? await listRows(context, companyIds) : [];
-  const rowsByCompanyId = groupBy(rows, (row) => row.companyId);
-  return (companyId) => (rowsByCompanyId[companyId] ?? []).map((row) => omit(row, ['companyId']));
+/** An agent reads every amount in brief, and a rep only those of their own opportunities. */
+async function loadSales(context, loadRows) {
+  const readsAllOwners = getVisibleOwnerId(context, 'dashboard.readAll') === null;
+  const isVisible = ({ ownerId }) => isOwnerVisible(context, 'dashboard.readAll', ownerId);
+
+  const rows = await loadRows(listOpportunityTotals);
+  const ownerRows = rows.filter(({ isTotal }) => !isTotal);
+  const totals = readsAllOwners ? rows.find(({ isTotal }) => isTotal) : ownerRows.find(isVisible);
+
+  return {
+    ...pick(totals ?? EMPTY_SALES_TOTALS, ['openCount', 'openAmount', 'wonAmount']),
+    colleagueCounts: ownerRows
+      .filter((row) => !isVisible(row) && row.openCount + row.wonCount > 0)
+      .map((row) => pick(row, ['ownerId', 'openCount', 'wonCount'])),
+    opportunities: hasPermission(context, 'opportunities.read')
+      ? []
+      : (await loadRows(listOpenOpportunities)).filter(isVisible),
+  };
 }
 
-async function loadSales(context, companyIds) {
-  const listedCompanyIds = hasPermission(context, 'opportunities.read') ? [] : companyIds;
-  const getTotals = await loadRowsByCompany(context, companyIds, listOpportunityTotals);
-  const getCounts = await loadRowsByCompany(context, companyIds, listColleagueCounts);
-  const getOpportunities = await loadRowsByCompany(
-    context,
-    listedCompanyIds,
-    listOpenOpportunities,
-  );
-
-  return (companyId) => ({
-    ...(getTotals(companyId)[0] ?? EMPTY_SALES_TOTALS),
-    colleagueCounts: getCounts(companyId),
-    opportunities: getOpportunities(companyId),
-  });
+async function loadSupport(context, loadRows) {
+  const [totals = EMPTY_SUPPORT_TOTALS] = await loadRows(listSupportTotals);
+  const tickets = hasPermission(context, 'tickets.read') ? [] : await loadRows(listTickets);
+  return { ...totals, tickets };
 }
 
-async function loadSupport(context, companyIds) {
-  const listedCompanyIds = hasPermission(context, 'tickets.read') ? [] : companyIds;
-  const getTotals = await loadRowsByCompany(context, companyIds, listSupportTotals);
-  const getTickets = await loadRowsByCompany(context, listedCompanyIds, listTickets);
+/** A colleague's lead is named only once it is a contact, which every role reads. */
+async function loadMarketing(context, loadRows) {
+  const isPersonVisible = ({ isContact, leadOwnerId }) =>
+    isContact || isOwnerVisible(context, 'leads.readAll', leadOwnerId);
 
-  return (companyId) => ({
-    ...(getTotals(companyId)[0] ?? EMPTY_SUPPORT_TOTALS),
-    tickets: getTickets(companyId),
-  });
-}
-
-async function loadMarketing(context, companyIds) {
-  const getClicks = await loadRowsByCompany(context, companyIds, listCampaignClicks);
-  return (companyId) => ({ clicks: getClicks(companyId) });
+  const clicks = (await loadRows(listCampaignClicks)).map((click) => ({
+    ...pick(click, ['id', 'campaignId', 'campaignName', 'clickedAt']),
+    personName: isPersonVisible(click) ? click.personName : null,
+  }));
+  return { clicks };
 }
 
 const SECTIONS = [
@@ -58,18 +56,33 @@ const SECTIONS = [
   { name: 'marketing', permission: 'leads.read', loadSection: loadMarketing },
 ];
 
-/** Adds each section that the actor's role may read. */
-export async function addSummarySections(context, summaryRows) {
-  const summaries = summaryRows.map((row) => ({ ...row }));
-  const companyIds = summaries.map((summary) => summary.id);
+/**
+ * Returns a function that adds to one of `summaryRows` each section that an actor's role may read.
+ * It runs each statement at most once, for all companies and actors.
+ */
+export function createSummaryReader(queryContext, summaryRows) {
+  const companyIds = summaryRows.map(({ id }) => id);
+  const loadRowsByCompanyId = memoize(async (listRows) =>
+    groupBy(await listRows(queryContext, companyIds), ({ companyId }) => companyId),
+  );
 
-  for (const { name, permission, loadSection } of SECTIONS) {
-    if (hasPermission(context, permission)) {
-      const getSection = await loadSection(context, companyIds);
-      for (const summary of summaries) {
-        summary[name] = getSection(summary.id);
+  return async function readSummary(context, summaryRow) {
+    async function loadRows(listRows) {
+      const rows = (await loadRowsByCompanyId(listRows))[summaryRow.id] ?? [];
+      return rows.map((row) => omit(row, ['companyId']));
+    }
+
+    const summary = { ...summaryRow };
+    for (const { name, permission, loadSection } of SECTIONS) {
+      if (hasPermission(context, permission)) {
+        summary[name] = await loadSection(context, loadRows);
       }
     }
-  }
-  return summaries;
+    return summary;
+  };
+}
+
+export function addSummarySections(context, summaryRows) {
+  const readSummary = createSummaryReader(context, summaryRows);
+  return Promise.all(summaryRows.map((row) => readSummary(context, row)));
 }

@@ -1,6 +1,6 @@
 import { CompanySummary } from '../../../models/CompanySummary.js';
 import { listSummaryOwners } from './companyFacts.js';
-import { addSummarySections } from './companySummaries.js';
+import { addSummarySections, createSummaryReader } from './companySummaries.js';
 
 /** Syncs what each team knows about a company to the phones of those who may not read the records. */
 export const companySummaryEntity = {
@@ -11,4 +11,5 @@ export const companySummaryEntity = {
   permissions: { read: 'contacts.read' },
   listOwners: listSummaryOwners,
   addDerivedFields: addSummarySections,
+  createRecordReader: createSummaryReader,
 };
