@@ -1,4 +1,5 @@
-import { getPublicImage, storeImage } from '../services/core/brand/images.js';
+import { storeImage } from '../services/core/brand/images.js';
+import { getPublicImage } from '../services/core/brand/publicImages.js';
 import * as imageLibrary from '../services/marketing/images/imageLibrary.js';
 import { sendData } from './responses.js';
 

@@ -11,6 +11,7 @@ import {
   sendCampaignFixture,
 } from '../../helpers/marketingFixtures.js';
 import { createSequenceFixture, startLead } from '../../helpers/sequenceFixtures.js';
+import { recordStatements } from '../../helpers/statementRecorder.js';
 
 let admin;
 let image;
@@ -43,6 +44,22 @@ test('deleting an image frees its storage', async () => {
   await requestDeletion().expect(200);
 
   expect([usedCount, (await getStorageQuota(context)).usedCount]).toEqual([image.size, 0]);
+});
+
+test('a deleted image is no longer served, also after a download', async () => {
+  await downloadImage(image.url).expect(200);
+
+  await requestDeletion().expect(200);
+
+  expect((await downloadImage(image.url)).status).toBe(404);
+});
+
+test('repeated downloads read an image’s content once', async () => {
+  const listStatements = recordStatements(admin);
+
+  await Promise.all([downloadImage(image.url), downloadImage(image.url)]);
+
+  expect(listStatements(/"content".* FROM images/)).toHaveLength(1);
 });
 
 test('lists images in pages, newest first', async () => {

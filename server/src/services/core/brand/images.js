@@ -1,11 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { uniq } from 'es-toolkit';
-import { NotFoundError, ValidationError } from '../../../errors.js';
+import { ValidationError } from '../../../errors.js';
 import { Image } from '../../../models/Image.js';
 import { assertStorageAvailable } from '../limits/storageQuota.js';
 import { deleteRowsInBatches } from '../records/bulkDeletion.js';
 import { findRecord, generateRecordId, updateRecords } from '../records/recordStore.js';
-import { queryRows } from '../records/transactions.js';
 import { convertImage } from './imageConversion.js';
 import {
   buildImageUrl,
@@ -70,19 +69,6 @@ export async function assertImagesExist(context, values, field) {
 
 export async function loadImageContent(context, url) {
   return (await getUploadedImage(context, 'url', url, ['content'])).content;
-}
-
-export async function getPublicImage(fileName) {
-  const [image] = await queryRows(
-    {},
-    `SELECT content FROM images JOIN workspaces ON workspaces.id = workspace_id
-     WHERE file_name = $fileName AND workspaces.deleted_at IS NULL`,
-    { fileName },
-  );
-  if (!image) {
-    throw new NotFoundError(`Image "${fileName}" does not exist`);
-  }
-  return image.content;
 }
 
 /** A change listener that exempts the images of saved records from deleteUnusedImages. */
