@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { sendInboundMail } from '../../../dev/mail/inboundSender.js';
 import { createAdminClient, generateEmail } from '../../helpers/accountFixtures.js';
-import { createHttpClient } from '../../helpers/apiClient.js';
+import { createHttpClient, readData } from '../../helpers/apiClient.js';
 import {
   createTemplateFixture,
   deliverAutomaticMail,
@@ -69,6 +69,20 @@ describe('a queued workflow email', () => {
     expect(await admin.getData('/activities', { kind: 'email' })).toMatchObject([
       { recipientDeliveries: [{ status: 'failed', reason: 'address_changed' }] },
     ]);
+  });
+
+  test('leaves once when its failed run is retried, and then the message', async () => {
+    const newEmail = generateEmail();
+    await admin.updateRecord('leads', lead, { email: newEmail });
+    await deliverAutomaticMail(admin);
+    const [run] = await waitForRuns(admin);
+
+    await readData(admin.http.post(`/workflow-runs/${run.id}/retry`));
+    await waitForRuns(admin);
+    await readData(admin.http.post(`/messages/${run.steps[0].messageId}/retry`));
+    await waitForMailJobs(admin);
+
+    expect(mailRecorder.listMails(newEmail)).toHaveLength(1);
   });
 });
 

@@ -3,6 +3,8 @@ import { Template } from '../../../models/Template.js';
 import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
+import { cancelFailedDeliveries } from '../../mail/messages/messageDeliveries.js';
+import { lockMessage } from '../../mail/messages/messageStore.js';
 import { findConsentSkipReason } from './emailConsent.js';
 import { saveRunSteps } from './workflowRuns.js';
 
@@ -50,4 +52,15 @@ export async function applyDeliveryStatusToRun(context, message) {
     step.messageId === message.id ? { action: step.action, ...buildEmailOutcome(message) } : step,
   );
   await saveRunSteps(context, run, steps);
+}
+
+/** A retried run sends new emails, so a retry of its failed ones would deliver second copies. */
+export async function cancelFailedEmails(context, run) {
+  const failedSteps = run.steps.filter(({ status, messageId }) => status === 'failed' && messageId);
+  for (const { messageId } of failedSteps) {
+    const message = await lockMessage(context, { id: messageId });
+    if (message) {
+      await cancelFailedDeliveries(context, message);
+    }
+  }
 }

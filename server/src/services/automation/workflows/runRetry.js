@@ -6,6 +6,7 @@ import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { assertPermission } from '../../core/access/permissions.js';
 import { getRecord } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
+import { cancelFailedEmails } from './emailSteps.js';
 import { getTriggerEntity } from './triggers.js';
 import { buildPendingSteps, saveRunSteps, WORKFLOW_QUEUE_NAME } from './workflowRuns.js';
 
@@ -47,6 +48,9 @@ export function retryRun(requestContext, runId) {
   assertPermission(requestContext, 'settings.manage');
 
   return runInTransaction(requestContext, async (context) => {
+    // Messages are locked before the run, as in a delivery. A refusal below rolls this back.
+    await cancelFailedEmails(context, await getRecord(context, WorkflowRun, runId));
+
     const run = await getRecord(context, WorkflowRun, runId, { lock: true });
     const workflow = await getRecord(context, Workflow, run.workflowId);
     assertRunRetryable(run, workflow);

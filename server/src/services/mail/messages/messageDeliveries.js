@@ -16,7 +16,7 @@ import { lockMessageParent, updateMessage } from './messageStore.js';
 // Members read these as `deliveryError` when no mail server answered.
 const TEXT_BY_REASON = {
   address_changed: 'The address was changed before the email left',
-  cancelled: 'The email no longer applied when it was due to leave',
+  cancelled: 'This automatic email no longer applies',
   suppressed: 'This address no longer gets marketing email',
 };
 const NO_RESPONSE_TEXT = 'The email could not be handed to the mail server';
@@ -74,6 +74,14 @@ export async function replaceDeliveries(context, message, deliveries) {
     await publishEvent(context, 'delivery_status_changed', savedMessage);
   }
   return savedMessage;
+}
+
+/** Ends the retries of a locked automatic message. Each delivery keeps the relay's response. */
+export function cancelFailedDeliveries(context, message) {
+  const deliveries = listDeliveries(message).map((delivery) =>
+    isDeliveryFailure(delivery) ? { ...delivery, reason: 'cancelled' } : delivery,
+  );
+  return replaceDeliveries(context, message, deliveries);
 }
 
 function countFailures(deliveries) {
