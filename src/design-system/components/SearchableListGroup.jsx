@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useScrollIntoView } from '../hooks/useScrollIntoView';
 import { Button } from './Button';
 import { ListGroup } from './ListGroup';
 import { ListItem } from './ListItem';
@@ -9,7 +11,8 @@ import { SearchField } from './SearchField';
 const PAGE_SIZE = 12;
 
 /**
- * A ListGroup for any number of `items`, such as one for each member. `children` come last.
+ * A ListGroup in a ScrollContent for any number of `items`, such as one for each member.
+ * `children` come last.
  * @param {(searchText: string) => (item: object) => boolean} props.buildMatcher A result of
  *   createRecordSearch.
  */
@@ -17,16 +20,21 @@ export function SearchableListGroup({ title, items, buildMatcher, renderItem, ch
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // A Screen does not scroll to an input, so the keyboard would cover the field and its results.
+  const [searchRef, scrollToSearch] = useScrollIntoView({ maxPositionFraction: 0 });
   const isSearching = searchText !== '';
   const matchingItems = items.filter(buildMatcher(searchText));
   const hiddenCount = matchingItems.length - visibleCount;
 
   const searchField = (items.length > PAGE_SIZE || isSearching) && (
-    <SearchField
-      placeholder={t('actions.search')}
-      value={searchText}
-      onChangeText={setSearchText}
-    />
+    <View ref={searchRef}>
+      <SearchField
+        placeholder={t('actions.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onFocus={scrollToSearch}
+      />
+    </View>
   );
 
   return (

@@ -8,9 +8,9 @@ export const ScrollViewRefContext = createContext(null);
 
 /**
  * Returns `[viewRef, scrollIntoView]` for a view inside a ScrollContent. `scrollIntoView` moves the
- * view towards the top when it is near the bottom of the window.
+ * view towards the top when it is below `maxPositionFraction` of the window's height.
  */
-export function useScrollIntoView() {
+export function useScrollIntoView({ maxPositionFraction = MAX_POSITION_FRACTION } = {}) {
   const scrollRef = useContext(ScrollViewRefContext);
   const viewRef = useRef(null);
 
@@ -23,7 +23,7 @@ export function useScrollIntoView() {
 
   function scrollIntoView() {
     viewRef.current.measureInWindow((_x, y) => {
-      if (y > Dimensions.get('window').height * MAX_POSITION_FRACTION) {
+      if (y > Dimensions.get('window').height * maxPositionFraction) {
         // New content extends the scroll range on the next frame.
         requestAnimationFrame(scrollToView);
       }

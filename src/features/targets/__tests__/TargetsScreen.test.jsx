@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { renderScreen } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestWorkspace } from '../../../../dev/testing/testWorkspace';
@@ -46,6 +47,16 @@ test('finds a member past the first page', async () => {
 
   expect(screen.getByText('Rep 140')).toBeOnTheScreen();
   expect(screen.getAllByText('Set target')).toHaveLength(1);
+});
+
+test('scrolls the focused search field to the top, above the keyboard', async () => {
+  await renderTargets(12);
+  View.prototype.measureInWindow.mockImplementationOnce((onResult) => onResult(0, 400));
+  View.prototype.measureLayout.mockImplementationOnce((_parent, onResult) => onResult(0, 280));
+
+  fireEvent(screen.getByPlaceholderText('Search'), 'focus');
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 280 }));
 });
 
 test('says when no member matches', async () => {
