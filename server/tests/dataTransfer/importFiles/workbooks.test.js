@@ -1,4 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
@@ -126,6 +128,15 @@ test('reads a date in the 1904 system', async () => {
   const content = replaceXml(workbook, 'xl/workbook.xml', '<workbookPr', '$& date1904="1"');
 
   expect((await parseTable(content)).rows).toMatchObject([{ cells: ['2027-03-15'] }]);
+});
+
+test.each(['utf-16le', 'utf-16be'])('reads a workbook whose parts are in %s', async (encoding) => {
+  const files = unzipSync(await writeExcelFile([['Name'], ['Zoë']]).toBuffer());
+  const encodePart = (bytes) => iconv.encode(strFromU8(bytes), encoding, { addBOM: true });
+
+  const { rows } = await parseTable(zipSync(mapValues(files, encodePart)));
+
+  expect(rows).toMatchObject([{ cells: ['Zoë'] }]);
 });
 
 test.each([

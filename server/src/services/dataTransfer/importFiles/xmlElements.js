@@ -1,8 +1,15 @@
-import { StringDecoder } from 'node:string_decoder';
 import { Parser } from 'htmlparser2';
+import iconv from 'iconv-lite';
 import { assertMarkupLengthAllowed } from './fileLimits.js';
 
 /** @typedef {{ name: string, attributes: object, text: string, children: XmlElement[] }} XmlElement */
+
+const ENCODING_BY_BYTE_ORDER_MARK = { fffe: 'utf-16le', feff: 'utf-16be' };
+
+/** ECMA-376 allows UTF-8, and UTF-16 with a byte order mark. */
+function createDecoder(firstBytes) {
+  return iconv.getDecoder(ENCODING_BY_BYTE_ORDER_MARK[firstBytes.toString('hex', 0, 2)] ?? 'utf-8');
+}
 
 export function removeNamespacePrefix(name) {
   return name.slice(name.indexOf(':') + 1);
@@ -45,7 +52,7 @@ export async function* readXmlElements(stream, parentName, childName) {
     }
   }
 
-  const decoder = new StringDecoder();
+  let decoder;
   const parser = new Parser(
     { onopentag: openElement, ontext: appendText, onclosetag: closeElement },
     { xmlMode: true },
@@ -53,6 +60,7 @@ export async function* readXmlElements(stream, parentName, childName) {
   for await (const bytes of stream) {
     pendingByteCount += bytes.length;
     assertMarkupLengthAllowed(pendingByteCount);
+    decoder ??= createDecoder(bytes);
     parser.write(decoder.write(bytes));
     yield completeElements.splice(0);
   }
