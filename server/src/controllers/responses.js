@@ -1,9 +1,13 @@
 import { JsonText } from '../services/core/records/jsonText.js';
 import { renderPage } from '../views/render.js';
 
+/** A JsonText needs `response.sendJsonText`, which only the app of createApp has. */
 export function sendData(response, data = null, meta = {}) {
-  const dataText = data instanceof JsonText ? data.text : JSON.stringify(data);
-  response.sendJsonText(`{"data":${dataText},"meta":${JSON.stringify(meta)}}`);
+  if (data instanceof JsonText) {
+    response.sendJsonText(`{"data":${data.text},"meta":${JSON.stringify(meta)}}`);
+    return;
+  }
+  response.json({ data, meta });
 }
 
 /** True for a browser's navigation; false for API clients, including those that accept anything. */
