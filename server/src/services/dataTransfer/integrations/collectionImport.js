@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { chunk, partition, union } from 'es-toolkit';
+import { chunk, noop, partition, union } from 'es-toolkit';
 import { IntegrationLink } from '../../../models/IntegrationLink.js';
 import { matchesSchema } from '../../core/records/contractSchemas.js';
 import { createStatisticsRefresher } from '../../core/records/plannerStatistics.js';
@@ -120,7 +120,7 @@ function listDueCollections({ integration, vendor, isFullSync, checkpoint }) {
 
 /**
  * Imports the vendor's changes. A cursor is stored after each page, so a failed sync resumes.
- * @returns {Promise<Error | undefined>} The vendor's refusal of an optional step.
+ * @returns {Promise<{ checkpoint: object, refusal?: Error }>} `refusal` is that of an optional step.
  */
 export async function importCollections(context) {
   const cursors = { ...context.sync.integration.cursors };
@@ -134,8 +134,17 @@ export async function importCollections(context) {
       return commitSyncState(context, { cursors, checkpoint });
     };
 
+    // Each resumed sync repeats these reads, so yielding in them could starve the write-back.
+    const isRepeatedRead = checkpoint.importedCollectionNames.includes(name);
+    const readContext = isRepeatedRead ? { ...context, yieldIfDue: noop } : context;
+
     try {
-      const cursor = await importCollection(context, collection, cursors[name] ?? {}, saveCursor);
+      const cursor = await importCollection(
+        readContext,
+        collection,
+        cursors[name] ?? {},
+        saveCursor,
+      );
       checkpoint.importedCollectionNames = union(checkpoint.importedCollectionNames, [name]);
       await saveCursor(cursor);
     } catch (error) {
@@ -146,5 +155,5 @@ export async function importCollections(context) {
     }
   }
   await importConversions(context);
-  return refusal;
+  return { checkpoint, refusal };
 }

@@ -76,9 +76,9 @@ async function exchangeChanges(context) {
     await loadAccountSetup();
   }
 
-  const refusal = await importCollections(context);
+  const { checkpoint, refusal } = await importCollections(context);
   if (integration.writeBack) {
-    await writeBackChanges(context);
+    await writeBackChanges(context, checkpoint);
   }
 
   if (refusal) {

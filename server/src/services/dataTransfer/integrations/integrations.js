@@ -1,13 +1,13 @@
 import { omit } from 'es-toolkit';
 import { ConflictError } from '../../../errors.js';
 import { Integration } from '../../../models/Integration.js';
-import { SkippedRecord } from '../../../models/SkippedRecord.js';
 import { Stage } from '../../../models/Stage.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { findRecords, getRecord, updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { SALES_VENDORS } from '../../vendors/registry/salesVendors.js';
 import { CLEARED_FAILURE } from '../../vendors/client/vendorErrors.js';
+import { resetSkippedWrites } from './skippedRecords.js';
 import { applyStageChoices } from './stageMappings.js';
 
 export const INTEGRATION_SYNC_QUEUE_NAME = 'integration-sync';
@@ -45,7 +45,7 @@ export function requestSync(requestContext, integrationId) {
     }
 
     // A scheduled sync repeats a skipped write only after its record changes.
-    await updateRecords(context, SkippedRecord, { integrationId }, { recordVersion: null });
+    await resetSkippedWrites(context, integrationId);
     return queueSync(context, integration);
   });
 }

@@ -1,8 +1,7 @@
 import { Lead } from '../../../models/Lead.js';
-import { Opportunity } from '../../../models/Opportunity.js';
 import { publishEvent } from '../../core/events/domainEvents.js';
-import { findRecordByKey, findRecords, updateRecords } from '../../core/records/recordStore.js';
-import { runInTransaction } from '../../core/records/transactions.js';
+import { findRecordByKey, updateRecords } from '../../core/records/recordStore.js';
+import { queryRows, runInTransaction } from '../../core/records/transactions.js';
 import { saveLeadChanges } from '../../sales/leads/leads.js';
 import { loadLinkedRecords } from './linkedRecords.js';
 import { findLink, findLinks, saveLink, updateLinks } from './links.js';
@@ -77,14 +76,28 @@ async function sendConversion(context, link, { contactId, companyId }) {
   }
 }
 
-/** Converts at the vendor each linked lead whose opportunity is about to be created there. */
-export async function sendConversions(context, opportunityIds) {
-  const opportunities = await findRecords(context, Opportunity, { id: opportunityIds });
+/** Lists the opportunities that are new to the vendor, and whose lead is still open there. */
+export function listUnsentConversions(context, opportunityIds) {
+  const { id: integrationId, accountId } = context.sync.integration;
+  const linksSql = `SELECT FROM integration_links
+    WHERE workspace_id = $workspaceId AND integration_id = $integrationId AND account_id = $accountId`;
+  return queryRows(
+    context,
+    `SELECT lead_id AS "leadId", contact_id AS "contactId", company_id AS "companyId"
+     FROM opportunities
+     WHERE workspace_id = $workspaceId AND id = ANY($opportunityIds)
+       AND EXISTS (${linksSql} AND record_id = opportunities.lead_id AND converted_at IS NULL)
+       AND NOT EXISTS (${linksSql} AND record_id = opportunities.id)`,
+    { opportunityIds, integrationId, accountId },
+  );
+}
 
-  for (const opportunity of opportunities.filter(({ leadId }) => leadId)) {
-    const link = await findLink(context, { recordId: opportunity.leadId, convertedAt: null });
-    if (link?.externalId && !(await findLink(context, { recordId: opportunity.id }))) {
-      await sendConversion(context, link, opportunity);
+/** @param {object[]} conversions Rows of listUnsentConversions. Two can have the same lead. */
+export async function sendConversions(context, conversions) {
+  for (const conversion of conversions) {
+    const link = await findLink(context, { recordId: conversion.leadId, convertedAt: null });
+    if (link?.externalId) {
+      await sendConversion(context, link, conversion);
     }
   }
 }

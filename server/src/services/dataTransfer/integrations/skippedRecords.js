@@ -36,6 +36,17 @@ export async function saveSkippedRecord(context, { direction, recordType, source
   });
 }
 
+/** Makes the next sync repeat them. updateRecords would read every entry back. */
+export async function resetSkippedWrites(context, integrationId) {
+  await queryRows(
+    context,
+    `UPDATE skipped_records SET record_version = NULL
+     WHERE workspace_id = $workspaceId AND integration_id = $integrationId
+       AND record_version IS NOT NULL`,
+    { integrationId },
+  );
+}
+
 /** Removes the entries whose record has since been deleted in Tercet. */
 export async function pruneSkippedRecords(context) {
   await queryRows(

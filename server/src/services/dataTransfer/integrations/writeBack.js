@@ -1,9 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { chunk, union } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { queryRows } from '../../core/records/transactions.js';
 import { addAccountSetup } from './accountSetup.js';
 import { OVERLAP_MINUTES } from './collectionImport.js';
-import { sendConversions } from './leadConversions.js';
+import { listUnsentConversions, sendConversions } from './leadConversions.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { buildProgress, commitSyncState } from './syncState.js';
 import { writeBatch } from './writeBatches.js';
@@ -68,35 +68,60 @@ async function listUnlinkedContactIds(context, opportunityIds) {
          SELECT FROM integration_links
          WHERE workspace_id = $workspaceId AND integration_id = $integrationId
            AND account_id = $accountId AND record_id IN (opportunities.id, opportunities.contact_id)
+       )
+       AND NOT EXISTS (
+         SELECT FROM skipped_records JOIN contacts USING (workspace_id)
+         WHERE workspace_id = $workspaceId AND integration_id = $integrationId
+           AND contacts.id = opportunities.contact_id
+           AND record_id = contacts.id AND record_version = contacts.version
        )`,
     { opportunityIds, integrationId, accountId },
   );
   return rows.map((row) => row.id);
 }
 
-export async function writeBackChanges(context) {
-  const opportunityIds = await listChangedIds(context, 'opportunity');
-  const idsByRecordType = {
-    lead: await listChangedIds(context, 'lead'),
-    contact: union(
-      await listChangedIds(context, 'contact'),
-      await listUnlinkedContactIds(context, opportunityIds),
-    ),
-    opportunity: opportunityIds,
-  };
-  let processedCount = 0;
+/** Yields `{ recordType, recordIds }` in the order of writing, and sends the due conversions. */
+async function* prepareWriteBatches(context) {
+  const { writeBatchSize } = context.sync.vendor;
+  const buildBatches = (recordType, ids) =>
+    chunk(ids, writeBatchSize).map((recordIds) => ({ recordType, recordIds }));
 
-  for (const [recordType, recordIds] of Object.entries(idsByRecordType)) {
-    // A conversion follows the lead's last edits, and yields the vendor's contact.
-    if (recordType === 'contact') {
-      await sendConversions(context, opportunityIds);
-    }
-    for (const batchIds of chunk(recordIds, context.sync.vendor.writeBatchSize)) {
-      await commitSyncState(context, {
-        progress: buildProgress(context, 'write_back', processedCount),
-      });
-      await writeBatch(await addAccountSetup(context), recordType, batchIds);
-      processedCount += batchIds.length;
-    }
+  const opportunityIds = await listChangedIds(context, 'opportunity');
+  const leadIds = await listChangedIds(context, 'lead');
+  const contactIds = new Set([
+    ...(await listChangedIds(context, 'contact')),
+    ...(await listUnlinkedContactIds(context, opportunityIds)),
+  ]);
+
+  yield* buildBatches('lead', leadIds);
+
+  // A conversion follows the lead's last edits, and creates the vendor's contact. That contact is
+  // linked at once, because the import of a resumed sync could otherwise duplicate it.
+  const unsentConversions = await listUnsentConversions(context, opportunityIds);
+  for (const conversions of chunk(unsentConversions, writeBatchSize)) {
+    await sendConversions(context, conversions);
+    const convertedIds = uniq(conversions.map(({ contactId }) => contactId));
+    yield* buildBatches(
+      'contact',
+      convertedIds.filter((id) => contactIds.has(id)),
+    );
+    convertedIds.forEach((id) => contactIds.delete(id));
+  }
+
+  yield* buildBatches('contact', [...contactIds]);
+  yield* buildBatches('opportunity', opportunityIds);
+}
+
+/** A written or skipped record is not listed again, so a resumed sync continues with the others. */
+export async function writeBackChanges(context, checkpoint) {
+  let writeCount = checkpoint.writeCount ?? 0;
+
+  for await (const { recordType, recordIds } of prepareWriteBatches(context)) {
+    const progress = buildProgress(context, 'write_back', writeCount);
+    writeCount += recordIds.length;
+    await commitSyncState(context, { progress, checkpoint: { ...checkpoint, writeCount } });
+
+    await writeBatch(await addAccountSetup(context), recordType, recordIds);
+    await context.yieldIfDue();
   }
 }
