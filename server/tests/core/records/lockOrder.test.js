@@ -57,6 +57,25 @@ test('a delivery locks the lead before its message', async () => {
   expect(await countLockedChildren(tables, () => deliverAutomaticMail(admin))).toBe(0);
 });
 
+test.each([
+  ['an edit', (meeting) => admin.updateRecord('activities', meeting, { body: 'Second visit' })],
+  ['a deletion', (meeting) => admin.submitDelete('activities', meeting)],
+  ['an invitation', ({ id }) => admin.http.post(`/activities/${id}/invitation`).send({})],
+])('%s locks the lead before its meeting', async (_description, runOperation) => {
+  const lead = await createLeadFixture(admin);
+  const meeting = await admin.createRecord('activities', {
+    parentType: 'lead',
+    parentId: lead.id,
+    kind: 'meeting',
+    body: 'Site visit',
+    dueAt: '2031-03-04T10:00:00.000Z',
+    guests: [{ email: generateEmail() }],
+  });
+  const tables = { parentTable: 'leads', childTable: 'activities' };
+
+  expect(await countLockedChildren(tables, () => runOperation(meeting))).toBe(0);
+});
+
 test('a retry locks the ticket before its message', async () => {
   const { message } = await sendMessageFixture(admin, 'ticket', await createTicketFixture(admin));
   const tables = { parentTable: 'tickets', childTable: 'ticket_messages' };

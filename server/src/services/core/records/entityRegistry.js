@@ -38,6 +38,8 @@
  * @property {string[]} [optionalTextFields] Text fields that store blank text as null.
  * @property {(context: object, record: object) => Promise<object>} [getConflictParent] Returns
  *   the parent that takes the conflict notes of an entity without a `parentType`.
+ * @property {(context: object, id: string) => Promise<void>} [lockParent] Runs before the record is
+ *   locked, for an entity whose update or deletion also locks the record's parent.
  * @property {object} permissions Permission names for `read`, `readAll`, `create`, `update` and
  *   `delete`. `updateByField` replaces `update` for the fields that it names.
  * @property {string} [ownerField] The member id that `readAll` and the working set refer to.

@@ -17,6 +17,7 @@ import { resolveUpdate } from './updateResolution.js';
 
 /** Returns the locked record, or null when it was deleted. */
 async function lockTargetRecord(context, entity, id) {
+  await entity.lockParent?.(context, id);
   const record = await findVisibleRecord(context, entity, id, { lock: true });
   if (record || (await isRecordDeleted(context, entity, id))) {
     return record ?? null;

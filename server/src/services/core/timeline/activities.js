@@ -6,6 +6,7 @@ import { findEntityByParentType } from '../records/entityRegistry.js';
 import { assertNotErased } from '../records/erasedRecords.js';
 import {
   deleteRecords,
+  findRecordByKey,
   generateRecordId,
   getRecord,
   insertDerivedRecords,
@@ -51,6 +52,14 @@ export async function lockEditableParent(context, parentReference) {
   const parent = await lockVisibleParent(context, parentReference);
   assertPermission(context, findEntityByParentType(parent.type).permissions.update);
   return parent;
+}
+
+/** Call it before locking the activity: a reassignment, merge or deletion locks in that order. */
+export async function lockActivityParent(context, activityId) {
+  const activity = await findRecordByKey(context, Activity, { id: activityId });
+  if (activity) {
+    await findVisibleParent(context, activity, { lock: true });
+  }
 }
 
 /** @param {Parent} parent */

@@ -2,7 +2,13 @@ import { Activity } from '../../../models/Activity.js';
 import { OutgoingMail } from '../../../models/OutgoingMail.js';
 import { buildParentVisibilityCondition } from '../access/visibility.js';
 import { attachmentTable } from '../files/attachments.js';
-import { createActivity, deleteActivity, lockVisibleParent, updateActivity } from './activities.js';
+import {
+  createActivity,
+  deleteActivity,
+  lockActivityParent,
+  lockVisibleParent,
+  updateActivity,
+} from './activities.js';
 import { addParentNames, buildActivityListQuery } from './activityList.js';
 import { createActivityReader } from './activityReader.js';
 import { PLANNED_KINDS } from './activityRules.js';
@@ -53,6 +59,7 @@ export const activityEntity = {
   addDerivedFields: addParentNames,
   createRecordReader: createActivityReader,
   getConflictParent: lockVisibleParent,
+  lockParent: lockActivityParent,
   exportColumns: ACTIVITY_EXPORT_COLUMNS,
   operations: { create: createActivity, update: updateActivity, delete: deleteActivity },
 };

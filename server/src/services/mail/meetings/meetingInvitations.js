@@ -7,7 +7,7 @@ import { findEntity } from '../../core/records/entityRegistry.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 import { updateRecords } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
-import { lockEditableParent } from '../../core/timeline/activities.js';
+import { lockActivityParent, lockEditableParent } from '../../core/timeline/activities.js';
 import { queueInvitationMail, queueInvitationMessage } from './invitationMessages.js';
 
 const TIME_FIELDS = ['dueAt', 'endsAt'];
@@ -57,6 +57,7 @@ export function sendInvitation(requestContext, meetingId, { expectedVersion } = 
   const entity = findEntity('activities');
 
   return runInTransaction(requestContext, async (context) => {
+    await lockActivityParent(context, meetingId);
     const meeting = await getVisibleRecord(context, entity, meetingId, { lock: true });
     const parent = await lockEditableParent(context, meeting);
     if (meeting.invitation) {
