@@ -14,6 +14,11 @@ import {
   attributeLeadConversion,
   attributeNewOpportunities,
 } from '../services/marketing/campaigns/recipientEvents.js';
+import {
+  RECIPIENT_DELETION_TASK,
+  RECIPIENT_RELEASE_TASK,
+  RECIPIENT_STATUS_TASK,
+} from '../services/marketing/campaigns/recipientBatches.js';
 import { RECIPIENT_INSERTION_TASK } from '../services/marketing/campaigns/recipientInsertion.js';
 import { raiseMailLimits } from '../services/marketing/campaigns/sendingLimits.js';
 import { IMAGE_ENTITY_NAMES } from '../services/marketing/images/imageLibrary.js';
@@ -30,7 +35,12 @@ export const marketingFeature = {
     socialConnectionEntity,
     socialPostEntity,
   ],
-  batchTasks: [RECIPIENT_INSERTION_TASK],
+  batchTasks: [
+    RECIPIENT_INSERTION_TASK,
+    RECIPIENT_RELEASE_TASK,
+    RECIPIENT_STATUS_TASK,
+    RECIPIENT_DELETION_TASK,
+  ],
   publicRouters: [campaignLinksRouter, publicPagesRouter, publicImagesRouter],
   workspaceRouters: [campaignsRouter, landingPagesRouter, socialRouter, imagesRouter],
   queues: [campaignQueue, socialQueue],

@@ -14,6 +14,7 @@ export const Campaign = defineSyncedModel('Campaign', 'campaigns', {
   spreadsOverDays: DataTypes.BOOLEAN,
   waitingCount: DataTypes.INTEGER,
   resumesAt: DataTypes.DATE,
+  pendingStatusChange: DataTypes.JSONB,
   throttledRate: DataTypes.INTEGER,
   deferredAt: DataTypes.DATE,
   nextAttemptAt: DataTypes.DATE,

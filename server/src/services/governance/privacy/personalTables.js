@@ -46,7 +46,11 @@ import { RECORD_TABLES } from './recordTables.js';
 const AUTHORED_TABLES = [
   { model: Company, label: 'Company', textFields: ['name', 'address', 'tags', 'customFields'] },
   { model: CompanyAlias, label: 'Company', textFields: ['name'] },
-  { model: Campaign, label: 'Campaign', textFields: ['name', 'subject', 'body', 'segment'] },
+  {
+    model: Campaign,
+    label: 'Campaign',
+    textFields: ['name', 'subject', 'body', 'segment', 'pendingStatusChange'],
+  },
   { model: AudienceBatch, label: 'Campaign', textFields: ['emails'] },
   { model: Template, label: 'Template', textFields: ['name', 'subject', 'body'] },
   {

@@ -71,16 +71,15 @@ async function sendBatches(systemContext, startedCampaign, transport) {
   let nextBatchTime = startTime;
 
   while (performance.now() - startTime < TIME_SLICE_MS) {
-    const [campaign, queuedRecipients] = await Promise.all([
-      findSendingCampaign(systemContext, id),
-      findQueuedRecipients(systemContext, id, transport.options.maxConnections),
-    ]);
-    if (!campaign) {
+    // Recipients that were read during a status change could be both sent and counted as failed.
+    const campaign = await findSendingCampaign(systemContext, id);
+    if (!campaign || campaign.pendingStatusChange) {
       return null;
     }
 
     const messagesPerSecond = campaign.throttledRate ?? settings.campaignMessagesPerSecond;
-    const recipients = queuedRecipients.slice(0, messagesPerSecond);
+    const batchSize = Math.min(transport.options.maxConnections, messagesPerSecond);
+    const recipients = await findQueuedRecipients(systemContext, id, batchSize);
     if (recipients.length === 0) {
       await runInTransaction(systemContext, (context) => finishCampaign(context, id));
       return null;

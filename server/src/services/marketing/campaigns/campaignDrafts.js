@@ -1,9 +1,10 @@
-import { extendTimeouts } from '../../../config/database.js';
 import { ConflictError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
+import { startBatchTask } from '../../core/batchTasks/batchTasks.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import { deleteRecords, insertRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { assertMergeFieldsKnown, CAMPAIGN_MERGE_FIELDS } from '../../mail/templates/mergeFields.js';
+import { RECIPIENT_DELETION_TASK } from './recipientBatches.js';
 import { normalizeSegment } from './segments.js';
 
 /** Throws ConflictError with `errorCode` unless `campaign.state` is one of `expectedStates`. */
@@ -55,7 +56,6 @@ export async function deleteCampaign(context, campaign) {
     'CAMPAIGN_SENDING',
   );
 
-  // The deletion cascades to every recipient.
-  await extendTimeouts(context);
   await deleteRecords(context, Campaign, { id: campaign.id });
+  await startBatchTask(context, RECIPIENT_DELETION_TASK, { campaignId: campaign.id });
 }

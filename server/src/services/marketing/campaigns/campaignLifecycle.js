@@ -1,19 +1,13 @@
 import { Op } from 'sequelize';
-import { extendTimeouts } from '../../../config/database.js';
 import { ApiError, ValidationError } from '../../../errors.js';
 import { Campaign } from '../../../models/Campaign.js';
-import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { enqueueJobAfterCommit } from '../../../queues/jobQueue.js';
 import { buildSystemContext, getActingMember } from '../../core/access/actors.js';
+import { startBatchTask } from '../../core/batchTasks/batchTasks.js';
 import { markImagesMailed } from '../../core/brand/images.js';
 import { assertEmailVerified, getUser } from '../../core/users/users.js';
 import { consumeAvailableCampaignQuota, consumeMailQuota } from '../../mail/outgoing/mailQuota.js';
-import {
-  deleteRecords,
-  findRecord,
-  getRecord,
-  saveRecordChanges,
-} from '../../core/records/recordStore.js';
+import { findRecord, getRecord, saveRecordChanges } from '../../core/records/recordStore.js';
 import { consumeMonthlyMails, refundMonthlyMails } from '../../core/limits/campaignMailLimit.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { insertAudienceBatches } from './audience.js';
@@ -21,10 +15,15 @@ import { assertCampaignState } from './campaignDrafts.js';
 import { CAMPAIGN_QUEUE_NAME, enqueueNextJob } from './campaignJobs.js';
 import { notifyCampaignAuthor } from './campaignNotifications.js';
 import { assertCampaignsNotPaused } from './campaignPauses.js';
+import {
+  RECIPIENT_DELETION_TASK,
+  RECIPIENT_RELEASE_TASK,
+  requeueFailedRecipients,
+} from './recipientBatches.js';
 import { startRecipientInsertion } from './recipientInsertion.js';
-import { requeueFailedRecipients } from './recipients.js';
+import { findQueuedRecipients } from './recipients.js';
 import { assertCampaignSendable } from './sendChecks.js';
-import { buildWaitingValues, releaseWaitingRecipients } from './sendingLimits.js';
+import { buildWaitingValues } from './sendingLimits.js';
 import { assertExpectedVersion } from '../../core/records/expectedVersion.js';
 
 // A time picker has no seconds, so the current minute still counts as a valid time.
@@ -140,8 +139,8 @@ export function retryCampaign(requestContext, campaignId) {
 }
 
 async function dropWaitingRecipients(context, campaign) {
-  await extendTimeouts(context);
-  await deleteRecords(context, CampaignRecipient, { campaignId: campaign.id, status: 'waiting' });
+  const condition = { campaignId: campaign.id, status: 'waiting' };
+  await startBatchTask(context, RECIPIENT_DELETION_TASK, condition);
   await refundMonthlyMails(context, campaign.waitingCount, campaign.startedAt);
 
   enqueueNextJob(context, campaign);
@@ -204,15 +203,20 @@ async function continueCampaignIfDue(context, campaign) {
   if (campaign.resumesAt > context.editedAt) {
     return campaign;
   }
-  const waitingValues = await releaseWaitingRecipients(context, campaign);
+  await startBatchTask(context, RECIPIENT_RELEASE_TASK, { campaignId: campaign.id });
 
   enqueueNextJob(context, campaign);
-  return saveRecordChanges(context, Campaign, campaign, { ...FULL_SPEED, ...waitingValues });
+  return saveRecordChanges(context, Campaign, campaign, FULL_SPEED);
 }
 
 /** Call it when no recipient is queued. Waiting recipients keep the campaign sending. */
 export async function finishCampaign(context, campaignId) {
   const campaign = await getRecord(context, Campaign, campaignId, { lock: true });
+  // A batch task can have queued recipients since the caller's read. It enqueues the next job.
+  if ((await findQueuedRecipients(context, campaignId, 1)).length > 0) {
+    return campaign;
+  }
+
   const hasFailed = campaign.failedCount > 0;
   if (campaign.waitingCount > 0 && !hasFailed) {
     return continueCampaignIfDue(context, campaign);

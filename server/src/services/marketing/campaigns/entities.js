@@ -49,7 +49,8 @@ export const campaignEntity = {
     {
       model: CampaignRecipient,
       references: [
-        { field: 'campaignId', entity: 'campaigns', onDelete: 'cascade' },
+        // RECIPIENT_DELETION_TASK deletes them after the campaign.
+        { field: 'campaignId', entity: 'campaigns', onDelete: 'keep' },
         { field: 'leadId', entity: 'leads', onDelete: 'setNull' },
         { field: 'contactId', entity: 'contacts', onDelete: 'setNull' },
       ],

@@ -11,7 +11,6 @@ import {
   deleteRecords,
   findRecord,
   findRecordByEmail,
-  getRecord,
   updateRecords,
 } from '../../core/records/recordStore.js';
 import { incrementCampaignCounts } from './campaignStats.js';
@@ -57,8 +56,17 @@ export async function recordRecipientEvent(context, recipientId, eventName, body
   }
   await incrementCampaignCounts(context, campaignId, { [`${eventName}Count`]: 1 });
 
-  const { name } = await getRecord(context, Campaign, campaignId, { attributes: ['name'] });
-  const event = { type: `campaign_${eventName}`, campaignId, campaignName: name };
+  const campaign = await findRecord(
+    context,
+    Campaign,
+    { id: campaignId },
+    { attributes: ['name'] },
+  );
+  if (!campaign) {
+    return;
+  }
+
+  const event = { type: `campaign_${eventName}`, campaignId, campaignName: campaign.name };
   for (const parent of parents) {
     await addTimelineEvent(context, parent, { event, body });
     await publishEvent(context, event.type, parent.record);

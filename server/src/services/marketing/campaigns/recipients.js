@@ -1,6 +1,5 @@
 import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
-import { extendTimeouts } from '../../../config/database.js';
 import { Campaign } from '../../../models/Campaign.js';
 import { CampaignRecipient } from '../../../models/CampaignRecipient.js';
 import { Contact } from '../../../models/Contact.js';
@@ -12,7 +11,6 @@ import { buildPersonIdSql } from '../../core/records/rowStatements.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
 import { buildPersonEmailsSql, buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
-import { incrementCampaignCounts } from './campaignStats.js';
 import { addContactNames } from './recipientNames.js';
 
 const IS_NOT_NULL = { [Op.not]: null };
@@ -83,33 +81,4 @@ export async function findQueuedRecipients(context, campaignId, limit) {
     { campaignId, limit, ...ADDRESS_HASH_PARAMETERS },
   );
   return recipients.map(addContactNames);
-}
-
-/** Returns the number of matching recipients, without reading them back. */
-async function updateRecipients({ workspaceId, transaction }, condition, values) {
-  await extendTimeouts({ transaction });
-  const [recipientCount] = await CampaignRecipient.update(
-    { ...values, deferredAt: null, nextAttemptAt: null },
-    { where: { workspaceId, ...condition }, transaction },
-  );
-  return recipientCount;
-}
-
-/** @param {import('../../mail/delivery/deliveryFailures.js').DeliveryFailure} failure */
-export async function failQueuedRecipients(context, campaignId, failure) {
-  const failedCount = await updateRecipients(
-    context,
-    { campaignId, status: 'queued' },
-    { status: 'failed', failureReason: failure.reason, lastError: failure.response },
-  );
-  await incrementCampaignCounts(context, campaignId, { failedCount });
-}
-
-export async function requeueFailedRecipients(context, campaignId) {
-  const requeuedCount = await updateRecipients(
-    context,
-    { campaignId, status: 'failed' },
-    { status: 'queued', failureReason: null, lastError: null },
-  );
-  await incrementCampaignCounts(context, campaignId, { failedCount: -requeuedCount });
 }

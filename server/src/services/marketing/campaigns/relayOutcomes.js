@@ -17,7 +17,7 @@ import {
 import { recordBounce } from './bounces.js';
 import { pauseCampaignsIfOverLimit } from './campaignPauses.js';
 import { incrementCampaignCounts } from './campaignStats.js';
-import { failQueuedRecipients, requeueFailedRecipients } from './recipients.js';
+import { failQueuedRecipients, requeueFailedRecipients } from './recipientBatches.js';
 
 // A contact's timeline already shows the entries of the leads that were converted into it.
 const TIMELINE_PARENTS = [

@@ -1,13 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
-import { extendTimeouts } from '../../../config/database.js';
 import { Workspace } from '../../../models/Workspace.js';
 import { queryRows } from '../../core/records/transactions.js';
-import {
-  buildRisingMailLimit,
-  consumeAvailableCampaignQuota,
-} from '../../mail/outgoing/mailQuota.js';
+import { buildRisingMailLimit } from '../../mail/outgoing/mailQuota.js';
 
 const LIMIT_GROWTH_FACTOR = 2;
 const MIN_USED_LIMIT_SHARE = 0.5;
@@ -20,27 +16,6 @@ const MAX_COMPLAINT_RATE = 0.001;
 
 export function buildWaitingValues({ editedAt }, waitingCount) {
   return { waitingCount, resumesAt: waitingCount > 0 ? addDays(editedAt, 1) : null };
-}
-
-/** Queues the waiting recipients that today's quota takes. Returns `{ waitingCount, resumesAt }`. */
-export async function releaseWaitingRecipients(context, campaign) {
-  await extendTimeouts(context);
-  const releasedCount = await consumeAvailableCampaignQuota(context, campaign.waitingCount);
-  await queryRows(
-    context,
-    `UPDATE campaign_recipients SET status = 'queued'
-     WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'waiting'
-       AND email <= (
-         SELECT max(email) FROM (
-           SELECT email FROM campaign_recipients
-           WHERE workspace_id = $workspaceId AND campaign_id = $campaignId AND status = 'waiting'
-           ORDER BY email LIMIT $releasedCount
-         ) AS released
-       )`,
-    { campaignId: campaign.id, releasedCount },
-  );
-
-  return buildWaitingValues(context, campaign.waitingCount - releasedCount);
 }
 
 async function hasCleanRecord({ id, dailyMailLimit, mailLimitRaisedAt }) {
