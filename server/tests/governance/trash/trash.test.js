@@ -15,12 +15,14 @@ import {
 import { moveToTrash } from '../../../src/services/core/trash/trashing.js';
 import { findSystemContext } from '../../../src/services/core/workspaces/workspaceLookup.js';
 import { purgeExpiredTrash } from '../../../src/services/governance/trash/trashPurge.js';
+import { TRASH_TASK_BATCH_SIZE } from '../../../src/services/governance/trash/trashTask.js';
 import {
   addMemberClient,
   createAdminClient,
   generateEmail,
 } from '../../helpers/accountFixtures.js';
 import { buildOutboxItem, readData } from '../../helpers/apiClient.js';
+import { finishBatchTasks } from '../../helpers/batchTaskFixtures.js';
 import { listIds } from '../../helpers/responses.js';
 import {
   createContactFixture,
@@ -57,6 +59,18 @@ async function listTitles(client, query) {
 async function countRows(tableName) {
   const sql = `SELECT count(*)::integer FROM ${tableName} WHERE workspace_id = $workspaceId`;
   return (await queryWorkspace(admin, sql))[0].count;
+}
+
+/** Largest first. The change feed gives all rows of one commit the same time. */
+async function listCommitSizes(entityName) {
+  const rows = await queryWorkspace(
+    admin,
+    `SELECT count(*)::integer FROM record_changes
+     WHERE workspace_id = $workspaceId AND entity = $entityName
+     GROUP BY changed_at ORDER BY count DESC`,
+    { entityName },
+  );
+  return rows.map((row) => row.count);
 }
 
 function setAgeInDays({ id }, dayCount) {
@@ -159,17 +173,41 @@ describe('restoring all matches', () => {
     return admin.http.post('/trash/restore').send({ filters: { entity: 'leads' }, expectedCount });
   }
 
-  test('brings back what a bulk job deleted', async () => {
-    await insertLeads(admin, 3);
+  async function trashNewLeads(expectedCount) {
+    await insertLeads(admin, expectedCount);
     const selection = { entity: 'leads', filters: {} };
     const { id } = await readData(admin.http.post('/bulk-jobs').send(selection));
-    const request = { name: 'Delete', action: { type: 'delete' }, expectedCount: 3 };
+    const request = { name: 'Delete', action: { type: 'delete' }, expectedCount };
     await readData(admin.http.post(`/bulk-jobs/${id}/start`).send(request));
     await expect.poll(() => countRows('leads')).toBe(0);
+  }
+
+  test('brings back what a bulk job deleted', async () => {
+    await trashNewLeads(3);
 
     await postBulkRestore(3).expect(200);
 
     await expect.poll(() => countRows('leads')).toBe(3);
+  });
+
+  test('commits TRASH_TASK_BATCH_SIZE records at a time', async () => {
+    await trashNewLeads(TRASH_TASK_BATCH_SIZE + 1);
+
+    await postBulkRestore(TRASH_TASK_BATCH_SIZE + 1).expect(200);
+    await finishBatchTasks(admin);
+
+    expect(await listCommitSizes('leads')).toEqual([TRASH_TASK_BATCH_SIZE, 1]);
+  });
+
+  test('restores only the later deletion of two with the same address', async () => {
+    const earlierLead = await createTrashedLead(admin, { email: generateEmail() });
+    const laterLead = await createTrashedLead(admin, { email: earlierLead.email });
+
+    await postBulkRestore(2).expect(200);
+    await finishBatchTasks(admin);
+
+    expect(listIds(await admin.getData('/leads'))).toEqual([laterLead.id]);
+    expect(listIds(await admin.getData('/trash'))).toEqual([earlierLead.id]);
   });
 
   test('is not blocked by a later deletion whose restore keeps failing', async () => {
@@ -225,15 +263,9 @@ describe('a record with a very large history', () => {
     );
   }
 
-  /** The change feed gives all rows of one commit the same time. */
   async function getLargestCommitSize() {
-    const [{ count }] = await queryWorkspace(
-      admin,
-      `SELECT count(*)::integer FROM record_changes
-       WHERE workspace_id = $workspaceId AND entity = 'activities'
-       GROUP BY changed_at ORDER BY count DESC`,
-    );
-    return count;
+    const [rowCount] = await listCommitSizes('activities');
+    return rowCount;
   }
 
   /** `changeRecords` commits with the deletion's first step, so the job cannot precede it. */

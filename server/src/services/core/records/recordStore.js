@@ -1,4 +1,4 @@
-import { isEqual, isUndefined, omitBy, pickBy } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, pick, pickBy } from 'es-toolkit';
 import { DataTypes, literal, Op, Transaction } from 'sequelize';
 import { v7 as generateUuidV7 } from 'uuid';
 import { ConflictError, NotFoundError } from '../../../errors.js';
@@ -6,7 +6,7 @@ import { findTrackedEntity, listTrackedFields, publishTrackedChanges } from './c
 import { validateCustomFields, validateCustomFieldsOfRows } from './customFieldValues.js';
 import { mergeNestedChanges, addFieldEdits } from './fieldEdits.js';
 import { runInStatementShare } from './poolShares.js';
-import { buildReferenceCondition, listReferencesTo } from './references.js';
+import { buildReferenceCondition, hasDeleteRule, listReferencesTo } from './references.js';
 import {
   buildSelectList,
   insertAndSelectRows,
@@ -18,9 +18,12 @@ import {
   updateRow,
 } from './rowStatements.js';
 import { BULK_BATCH_SIZE, queryRows } from './transactions.js';
+import { omitUnusedReferences } from './usedReferences.js';
 
 // These functions add the workspace and the transaction to each query and return plain rows.
 // Their writes publish change events. They check no permission; visibleRecords.js does.
+
+const IDS_CONDITION_SQL = 'workspace_id = $workspaceId AND id = ANY($ids)';
 
 function scopeQuery({ workspaceId, transaction }, where, options) {
   return { ...options, where: { [Op.and]: [{ workspaceId }, where] }, transaction, raw: true };
@@ -44,6 +47,12 @@ export function findRecord(context, model, where, options = {}) {
  */
 export function findRecordByKey(context, model, values, options) {
   return selectRow(context, model, values, options);
+}
+
+/** Returns those of the records that exist, in any order. */
+export async function findRecordsByIds(context, model, ids) {
+  const sql = `SELECT ${buildSelectList(model)} FROM ${model.tableName} WHERE ${IDS_CONDITION_SQL}`;
+  return ids.length > 0 ? queryRows(context, sql, { ids }) : [];
 }
 
 /** Throws NotFoundError unless the workspace has the record. */
@@ -148,17 +157,9 @@ async function updateRows(context, model, where, values) {
   return records;
 }
 
-async function updateTrackedRecords(context, model, where, values, options) {
-  const lock = Transaction.LOCK.NO_KEY_UPDATE;
-  const attributes = Object.keys(model.getAttributes()).filter(
-    (name) => name === 'id' || name in values,
-  );
-  const oldRows = await findRecords(context, model, where, { ...options, attributes, lock });
-  if (oldRows.length === 0) {
-    return [];
-  }
-
-  const oldValuesById = new Map(oldRows.map((row) => [row.id, row]));
+/** Like updateRecords, for locked rows that hold `id` and the old value of each of `values`. */
+export async function updateLockedRecords(context, model, rows, values) {
+  const oldValuesById = new Map(rows.map((row) => [row.id, pick(row, Object.keys(values))]));
   const records = await updateRows(context, model, { id: [...oldValuesById.keys()] }, values);
 
   const changes = records.map((after) => ({
@@ -167,6 +168,15 @@ async function updateTrackedRecords(context, model, where, values, options) {
   }));
   await publishTrackedChanges(context, model, 'update', changes);
   return records;
+}
+
+async function updateTrackedRecords(context, model, where, values, options) {
+  const lock = Transaction.LOCK.NO_KEY_UPDATE;
+  const attributes = Object.keys(model.getAttributes()).filter(
+    (name) => name === 'id' || name in values,
+  );
+  const oldRows = await findRecords(context, model, where, { ...options, attributes, lock });
+  return oldRows.length > 0 ? updateLockedRecords(context, model, oldRows, values) : [];
 }
 
 /**
@@ -188,36 +198,43 @@ export function updateRecordBatch(context, model, where, values) {
 
 /** Precedes the deletion, because a foreign key's own action would publish no change events. */
 async function applyDeleteRules(context, entity, ids) {
-  for (const reference of listReferencesTo(entity)) {
+  const references = listReferencesTo(entity).filter(hasDeleteRule);
+
+  for (const reference of await omitUnusedReferences(context, references, entity, ids)) {
     const { model, field, onDelete } = reference;
     const where = buildReferenceCondition(reference, entity, ids);
 
     if (onDelete === 'cascade') {
       await deleteRecords(context, model, where);
-    } else if (onDelete === 'setNull') {
+    } else {
       await updateRecords(context, model, where, { [field]: null });
     }
   }
 }
 
+/** Like deleteRecords, for whole rows that the caller has locked. `model` must have an `id`. */
+export async function deleteLockedRecords(context, model, records) {
+  const entity = findTrackedEntity(model);
+  const ids = records.map((record) => record.id);
+  if (entity) {
+    await applyDeleteRules(context, entity, ids);
+  }
+  await queryRows(context, `DELETE FROM ${model.tableName} WHERE ${IDS_CONDITION_SQL}`, { ids });
+
+  const changes = records.map((before) => ({ before }));
+  await publishTrackedChanges(context, model, 'delete', changes);
+}
+
 /** Also deletes or clears what refers to the records, as declared. Returns their number. */
 export async function deleteRecords(context, model, where) {
-  const entity = findTrackedEntity(model);
-  if (!entity) {
+  if (!findTrackedEntity(model)) {
     return model.destroy(scopeQuery(context, where));
   }
 
   const records = await findRecords(context, model, where, { lock: true });
-  if (records.length === 0) {
-    return 0;
+  if (records.length > 0) {
+    await deleteLockedRecords(context, model, records);
   }
-
-  const ids = records.map((record) => record.id);
-  await applyDeleteRules(context, entity, ids);
-  await model.destroy(scopeQuery(context, { id: ids }));
-
-  const changes = records.map((before) => ({ before }));
-  await publishTrackedChanges(context, model, 'delete', changes);
   return records.length;
 }
 

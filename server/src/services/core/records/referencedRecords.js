@@ -1,4 +1,4 @@
-import { findRecords } from './recordStore.js';
+import { findRecordsByIds } from './recordStore.js';
 import { findReferencedEntity, listReferencedIds } from './references.js';
 
 /** @returns {Map<object, Set<string>>} The ids that `records` hold, by referenced entity. */
@@ -32,8 +32,7 @@ export async function loadReferencedRecords(
   for (const [entity, ids] of groupIdsByEntity(references, records)) {
     const loadedRecords = [...ids].flatMap((id) => loadedEntries.get(id)?.record ?? []);
     const missingIds = [...ids].filter((id) => !loadedEntries.has(id));
-    const fetchedRecords =
-      missingIds.length > 0 ? await findRecords(context, entity.model, { id: missingIds }) : [];
+    const fetchedRecords = await findRecordsByIds(context, entity.model, missingIds);
 
     for (const record of [...loadedRecords, ...fetchedRecords]) {
       entriesById.set(record.id, { record, title: entity.getTitle?.(record) ?? null });

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { DataTypes, literal, Op } from 'sequelize';
 import { sequelize } from '../../../config/database.js';
 import { matchesSchema } from './contractSchemas.js';
@@ -24,16 +25,19 @@ import { findEntity, listRecordEntities } from './entityRegistry.js';
  *   reads it also reads the referenced record's activities.
  */
 
+const listEntityReferences = memoize((entity) =>
+  [entity, ...(entity.internalTables ?? [])].flatMap(({ model, references = [] }) =>
+    references.map((reference) => ({ ...reference, model })),
+  ),
+);
+
 /** @returns {(Reference & { model: object })[]} Those of entities and of their internal tables. */
 export function listReferences() {
-  return listRecordEntities()
-    .flatMap((entity) => [entity, ...(entity.internalTables ?? [])])
-    .flatMap(({ model, references = [] }) =>
-      references.map((reference) => ({ ...reference, model })),
-    );
+  return listRecordEntities().flatMap((entity) => listEntityReferences(entity));
 }
 
-function getTypeValue({ typeProperty = 'parentType' }, entity) {
+/** Returns the value of a polymorphic reference's `typeField` that stands for `entity`. */
+export function getTypeValue({ typeProperty = 'parentType' }, entity) {
   return entity[typeProperty];
 }
 
@@ -52,6 +56,11 @@ export function listReferencesTo(entity) {
       ? Boolean(getTypeValue(reference, entity))
       : reference.entity === entity.name,
   );
+}
+
+/** True when a deletion of the referenced record deletes the row or clears its field. */
+export function hasDeleteRule({ onDelete }) {
+  return onDelete === 'cascade' || onDelete === 'setNull';
 }
 
 /** Lists the references that refuse the deletion of a record of `entity`. */

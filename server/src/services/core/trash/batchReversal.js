@@ -5,12 +5,12 @@ import { TrashBatch } from '../../../models/TrashBatch.js';
 import { TrashEntry } from '../../../models/TrashEntry.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import {
-  deleteRecords,
-  findRecord,
   findRecords,
+  findRecordsByIds,
   reinsertRecords,
   updateRecords,
 } from '../records/recordStore.js';
+import { buildSelectList, queryPreparedRows } from '../records/rowStatements.js';
 import { repairReferences } from './referenceRepair.js';
 import { countMovedRows, getRemainingRowCount } from './trashBatches.js';
 import { HOLDS_RECORD_CONDITION, updateTrashEntry } from './trashEntries.js';
@@ -18,7 +18,7 @@ import { HOLDS_RECORD_CONDITION, updateTrashEntry } from './trashEntries.js';
 /** The survivor of a merge takes a link that its duplicate had. */
 async function listHolderIds(context, { rows }) {
   const ids = rows.map(({ id }) => id);
-  const aliases = await findRecords(context, RecordAlias, { id: ids });
+  const aliases = await findRecordsByIds(context, RecordAlias, ids);
   return [...ids, ...aliases.map((alias) => alias.recordId)];
 }
 
@@ -71,12 +71,24 @@ const REVERT_FUNCTION_BY_OP = {
   remove_element: revertElementRemoval,
 };
 
-export function findLastBatch(context, entryId) {
-  return findRecord(context, TrashBatch, { entryId }, { order: [['sequenceNumber', 'DESC']] });
+export async function findLastBatch(context, entryId) {
+  const [batch] = await queryPreparedRows(
+    context,
+    `SELECT ${buildSelectList(TrashBatch)} FROM trash_batches
+     WHERE workspace_id = $workspaceId AND entry_id = $entryId
+     ORDER BY sequence_number DESC LIMIT 1`,
+    { entryId },
+  );
+  return batch ?? null;
 }
 
-export function deleteBatch(context, { entryId, sequenceNumber }) {
-  return deleteRecords(context, TrashBatch, { entryId, sequenceNumber });
+export async function deleteBatch(context, { entryId, sequenceNumber }) {
+  await queryPreparedRows(
+    context,
+    `DELETE FROM trash_batches
+     WHERE workspace_id = $workspaceId AND entry_id = $entryId AND sequence_number = $sequenceNumber`,
+    { entryId, sequenceNumber },
+  );
 }
 
 /**

@@ -4,8 +4,15 @@ import { Activity } from '../../../models/Activity.js';
 import { Attachment } from '../../../models/Attachment.js';
 import { TRASH_PARENT_ENTITY } from '../files/attachments.js';
 import { findEntityByModel, findEntityByParentType } from '../records/entityRegistry.js';
-import { deleteRecords, findRecords, updateRecords } from '../records/recordStore.js';
+import {
+  deleteLockedRecords,
+  deleteRecords,
+  findRecords,
+  updateLockedRecords,
+  updateRecords,
+} from '../records/recordStore.js';
 import { buildReferenceCondition, listReferencesTo } from '../records/references.js';
+import { omitUnusedReferences } from '../records/usedReferences.js';
 import { buildParentValues } from '../timeline/activities.js';
 import {
   getRemainingRowCount,
@@ -37,7 +44,7 @@ async function updateRows(context, { entryId }, model, rows, newValues) {
       newValues,
     });
   }
-  await updateRecords(context, model, { id: rows.map(({ id }) => id) }, newValues);
+  await updateLockedRecords(context, model, rows, newValues);
 }
 
 async function removeElements(context, { entryId, ids }, { model, field, key }, rows) {
@@ -63,12 +70,13 @@ async function deleteRows(context, { entryId }, model, rows) {
     return false;
   }
 
-  const condition =
-    'id' in model.getAttributes()
-      ? { id: ids }
-      : { [Op.or]: rows.map((row) => pick(row, model.primaryKeyAttributes)) };
   await saveTrashBatch(context, entryId, model, { op: 'delete', rows });
-  await deleteRecords(context, model, condition);
+  if ('id' in model.getAttributes()) {
+    await deleteLockedRecords(context, model, rows);
+  } else {
+    const primaryKeys = rows.map((row) => pick(row, model.primaryKeyAttributes));
+    await deleteRecords(context, model, { [Op.or]: primaryKeys });
+  }
   return true;
 }
 
@@ -127,7 +135,10 @@ async function detachReference(context, deletion, reference) {
  * @returns {Promise<boolean>} False when the transaction's row limit left some of them.
  */
 export async function detachDependents(context, deletion) {
-  for (const reference of listReferencesTo(deletion.entity).filter(isChangedByDeletion)) {
+  const { entity, ids } = deletion;
+  const references = listReferencesTo(entity).filter(isChangedByDeletion);
+
+  for (const reference of await omitUnusedReferences(context, references, entity, ids)) {
     if (!(await detachReference(context, deletion, reference))) {
       return false;
     }

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { RecordAlias } from '../../../models/RecordAlias.js';
 import { TrashEntry } from '../../../models/TrashEntry.js';
-import { findRecord, findRecords } from '../records/recordStore.js';
+import { findRecord, findRecordsByIds } from '../records/recordStore.js';
 import { loadReferencedRecords } from '../records/referencedRecords.js';
 import { listReferencedIds, listReferences, replaceReferencedIds } from '../records/references.js';
 import { isChangedByDeletion, isObjectSetReference, saveTrashBatch } from './trashBatches.js';
@@ -19,7 +19,7 @@ export async function replaceAliases(context, model, rows) {
   const ids = rows.flatMap((row) =>
     references.flatMap((reference) => listReferencedIds(reference, row[reference.field])),
   );
-  const aliases = await findRecords(context, RecordAlias, { id: [...new Set(ids)] });
+  const aliases = await findRecordsByIds(context, RecordAlias, [...new Set(ids)]);
 
   function resolveId({ onDelete }, id) {
     const alias = aliases.find((candidate) => candidate.id === id);

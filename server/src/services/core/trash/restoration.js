@@ -7,10 +7,9 @@ import { findVisibleRecord } from '../access/visibleRecords.js';
 import { getCurrentOption } from '../records/customFieldValues.js';
 import { findEntity } from '../records/entityRegistry.js';
 import {
-  deleteRecords,
   findRecord,
   findRecordByKey,
-  findRecords,
+  findRecordsByIds,
   insertRecord,
   reinsertRecords,
 } from '../records/recordStore.js';
@@ -21,6 +20,7 @@ import { buildCascadeContext, getRemainingRowCount } from './trashBatches.js';
 import {
   buildActorReference,
   buildRestorableCondition,
+  deleteTrashEntry,
   queueTrashTask,
   updateTrashEntry,
 } from './trashEntries.js';
@@ -51,9 +51,9 @@ async function restoreContact(context, entity, entry) {
 
 /** Values are not validated again, because a choice can have lost an option. */
 async function getCurrentCustomFields(context, entity, { customFields }) {
-  const definitions = await findRecords(context, CustomField, { entity: entity.name });
+  const definitions = await findRecordsByIds(context, CustomField, Object.keys(customFields));
   const entries = definitions
-    .filter(({ id }) => id in customFields)
+    .filter((definition) => definition.entity === entity.name)
     .map((definition) => [
       definition.id,
       getCurrentOption(definition, customFields[definition.id]),
@@ -94,7 +94,7 @@ export async function continueRestoring(actorContext, entry, duplicateChoice = {
     entry.fields && (await reinsertTrashedRecord(context, entity, entry, duplicateChoice));
 
   if (await revertBatches(buildCascadeContext(context), id)) {
-    await deleteRecords(context, TrashEntry, { id });
+    await deleteTrashEntry(context, entry);
   } else {
     const restoredBy = buildActorReference(context.actor);
     await updateTrashEntry(context, entry, { state: 'restoring', fields: null, restoredBy });

@@ -1,6 +1,7 @@
 import { TrashBatch } from '../../../models/TrashBatch.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import { insertDerivedRecords } from '../records/recordStore.js';
+import { hasDeleteRule } from '../records/references.js';
 import { BULK_BATCH_SIZE } from '../records/transactions.js';
 
 /** The `actor.cause` of changes that only follow another record into or out of the trash. */
@@ -28,7 +29,7 @@ export function isObjectSetReference({ model, field }) {
 }
 
 export function isChangedByDeletion(reference) {
-  return ['cascade', 'setNull'].includes(reference.onDelete) || isObjectSetReference(reference);
+  return hasDeleteRule(reference) || isObjectSetReference(reference);
 }
 
 /** @param {{ op: string, rows: object[], oldValues?: object, newValues?: object }} batch */

@@ -6,7 +6,7 @@ import { hasPermission } from '../access/permissions.js';
 import { getVisibleOwnerId } from '../access/visibility.js';
 import { queueBatchTask } from '../batchTasks/batchTasks.js';
 import { listRecordEntities } from '../records/entityRegistry.js';
-import { updateRecords } from '../records/recordStore.js';
+import { queryPreparedRows, updateRow } from '../records/rowStatements.js';
 
 export const TRASH_TASK_NAME = 'advance-trash';
 export const TRASH_RETENTION_DAYS = 30;
@@ -50,8 +50,13 @@ export function buildRestorableCondition(context) {
   };
 }
 
-export function updateTrashEntry(context, { id }, values) {
-  return updateRecords(context, TrashEntry, { id }, values);
+export async function updateTrashEntry(context, { id }, values) {
+  await updateRow(context, TrashEntry, id, values);
+}
+
+export async function deleteTrashEntry(context, { id }) {
+  const sql = 'DELETE FROM trash_entries WHERE workspace_id = $workspaceId AND id = $id';
+  await queryPreparedRows(context, sql, { id });
 }
 
 /** Leaves the rest of the actor's deletions and restores to a job. */

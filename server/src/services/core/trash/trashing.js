@@ -6,7 +6,7 @@ import { buildSystemContext } from '../access/actors.js';
 import { findSuccessor } from '../access/successors.js';
 import { findEntityByModel } from '../records/entityRegistry.js';
 import {
-  deleteRecords,
+  deleteLockedRecords,
   findRecordByKey,
   insertRecord,
   updateRecords,
@@ -50,7 +50,9 @@ export async function continueTrashing(context, entity, record) {
     return false;
   }
 
-  await deleteRecords(context, entity.model, { id });
+  // The listeners of its dependents can have changed the record.
+  const currentRecord = await findRecordByKey(context, entity.model, { id });
+  await deleteLockedRecords(context, entity.model, [currentRecord]);
   await updateTrashEntry(context, { id }, { state: 'trashed', fields: record });
   return true;
 }

@@ -1,16 +1,13 @@
 import { ValidationError } from '../../../errors.js';
 import { Member } from '../../../models/Member.js';
 import { listRolesWithPermission } from '../access/permissions.js';
-import { findRecord, findRecords } from '../records/recordStore.js';
+import { findRecordByKey, findRecords } from '../records/recordStore.js';
 import { queryRows } from '../records/transactions.js';
 
 /** Returns the member if it is active and its role has `permission`, otherwise null. */
-export function findAssignableMember(context, memberId, permission) {
-  return findRecord(context, Member, {
-    id: memberId,
-    active: true,
-    role: listRolesWithPermission(permission),
-  });
+export async function findAssignableMember(context, memberId, permission) {
+  const member = await findRecordByKey(context, Member, { id: memberId, active: true });
+  return member && listRolesWithPermission(permission).includes(member.role) ? member : null;
 }
 
 export function listAssignableMembers(context, permission) {

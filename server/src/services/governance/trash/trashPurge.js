@@ -5,7 +5,7 @@ import { TRASH_PARENT_ENTITY } from '../../core/files/attachments.js';
 import { deleteRecords } from '../../core/records/recordStore.js';
 import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { deleteBatch, findLastBatch } from '../../core/trash/batchReversal.js';
-import { getTrashExpiryTime } from '../../core/trash/trashEntries.js';
+import { deleteTrashEntry, getTrashExpiryTime } from '../../core/trash/trashEntries.js';
 
 /** Each statement commits alone. An expired entry cannot be restored, so none needs a lock. */
 async function purgeEntry({ workspaceId, id }) {
@@ -20,7 +20,7 @@ async function purgeEntry({ workspaceId, id }) {
     await deleteBatch(context, batch);
     batch = await findLastBatch(context, id);
   }
-  await deleteRecords(context, TrashEntry, { id });
+  await deleteTrashEntry(context, { id });
 }
 
 export async function purgeExpiredTrash() {

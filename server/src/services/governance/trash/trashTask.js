@@ -1,3 +1,4 @@
+import { isEqual, pick } from 'es-toolkit';
 import { Op } from 'sequelize';
 import { logger } from '../../../config/logger.js';
 import { isTransientDatabaseError, toApiError } from '../../../errors.js';
@@ -6,15 +7,21 @@ import { TrashEntry } from '../../../models/TrashEntry.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { notifyResponsibleMembers } from '../../core/notifications/notifications.js';
 import { findEntity } from '../../core/records/entityRegistry.js';
-import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
+import { findRecord, findRecordByKey, findRecords } from '../../core/records/recordStore.js';
 import { queryRows } from '../../core/records/transactions.js';
 import { continueRestoring } from '../../core/trash/restoration.js';
+import { getRemainingRowCount } from '../../core/trash/trashBatches.js';
 import {
   buildActorCondition,
   TRASH_TASK_NAME,
   updateTrashEntry,
 } from '../../core/trash/trashEntries.js';
 import { continueTrashing } from '../../core/trash/trashing.js';
+
+// Each entry takes a savepoint, and PostgreSQL slows down past 64 of them in a transaction.
+export const TRASH_TASK_BATCH_SIZE = 25;
+
+const REQUEST_FIELDS = ['entity', 'state', 'deletedBy', 'restoredBy'];
 
 function buildUnfinishedCondition({ actor }) {
   return {
@@ -72,11 +79,30 @@ async function advanceEntry(context, entry, record) {
   }
 }
 
-/** An entry that has failed comes last, so that its retries block no other. */
-async function findNextEntry(context, condition) {
-  const options = { order: [['deletedAt', 'DESC']] };
-  const entry = await findRecord(context, TrashEntry, { ...condition, hasFailed: false }, options);
-  return entry ?? findRecord(context, TrashEntry, condition, options);
+/** An entry that has failed comes last and alone, so that its retries block no other. */
+async function listNextEntries(context) {
+  const condition = buildUnfinishedCondition(context);
+  const options = { attributes: ['id', ...REQUEST_FIELDS], order: [['deletedAt', 'DESC']] };
+  const entries = await findRecords(
+    context,
+    TrashEntry,
+    { ...condition, hasFailed: false },
+    { ...options, limit: TRASH_TASK_BATCH_SIZE },
+  );
+  return entries.length > 0
+    ? entries
+    : findRecords(context, TrashEntry, condition, { ...options, limit: 1 });
+}
+
+/** Skips an entry that has changed since it was listed. A later batch lists it again if it is due. */
+async function lockAndAdvanceEntry(context, { id, ...listedRequest }) {
+  const { model } = findEntity(listedRequest.entity);
+  const record = await findRecordByKey(context, model, { id }, { lock: true });
+  const entry = await findRecordByKey(context, TrashEntry, { id }, { lock: true });
+
+  if (entry && isEqual(pick(entry, REQUEST_FIELDS), listedRequest)) {
+    await advanceEntry(context, entry, record);
+  }
 }
 
 /**
@@ -86,19 +112,13 @@ async function findNextEntry(context, condition) {
 export const TRASH_TASK = {
   name: TRASH_TASK_NAME,
   async runBatch(context) {
-    const condition = buildUnfinishedCondition(context);
-    const nextEntry = await findNextEntry(context, condition);
-    if (!nextEntry) {
-      return false;
+    const entries = await listNextEntries(context);
+    for (const entry of entries) {
+      await lockAndAdvanceEntry(context, entry);
+      if (getRemainingRowCount(context) === 0) {
+        break;
+      }
     }
-
-    const { id } = nextEntry;
-    const { model } = findEntity(nextEntry.entity);
-    const record = await findRecordByKey(context, model, { id }, { lock: true });
-    const entry = await findRecord(context, TrashEntry, { id, ...condition }, { lock: true });
-    if (entry) {
-      await advanceEntry(context, entry, record);
-    }
-    return true;
+    return entries.length > 0;
   },
 };
