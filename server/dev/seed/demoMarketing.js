@@ -56,7 +56,7 @@ Theo at Harborlight`,
     clickRatio: 0.25,
     name: 'Volume pricing for large sites',
     subject: 'Better prices for {{company|your team}}',
-    segment: { tags: ['enterprise', 'referral'] },
+    segment: { entities: ['leads', 'contacts'], tags: ['large site', 'standing order'] },
     body: `Hi {{firstName|there}},
 
 Ordering for several sites? Your orders now count together.
@@ -70,7 +70,7 @@ Ordering for several sites? Your orders now count together.
 [See your price list](https://harborlight.example/volume "button")`,
   },
   {
-    ageInDays: 2,
+    ageInDays: 1,
     openRatio: 0.42,
     clickRatio: 0.12,
     name: 'Winter product update',

@@ -2,7 +2,7 @@ const WON = { status: 'won' };
 const LOST_ON_PRICE = { status: 'lost', lostReason: 'Price' };
 const LOST_TO_COMPETITOR = { status: 'lost', lostReason: 'Chose a competitor' };
 
-/** One for each converted lead, newest first. */
+/** One for each converted lead, newest first. With `isQuiet`, it has no follow-up. */
 export const OPPORTUNITIES = [
   { title: 'Warehouse fit-out', amount: 42000, stageIndex: 2, closeInDays: -3 },
   { title: 'Cold storage shelving', amount: 24000, stageIndex: 3, outcome: WON },
@@ -11,15 +11,15 @@ export const OPPORTUNITIES = [
   { title: 'Starter kits', amount: 18200, stageIndex: 1, closeInDays: 21 },
   { title: 'Linen refresh', amount: 15900, stageIndex: 3, closeInDays: 6 },
   { title: 'Safety equipment', amount: 7800, stageIndex: 2, outcome: LOST_ON_PRICE },
-  { title: 'Workshop tooling', amount: 12400, stageIndex: 0, closeInDays: 48 },
+  { title: 'Workshop tooling', amount: 12400, stageIndex: 0, closeInDays: 48, isQuiet: true },
   { title: 'Packaging renewal', amount: 9600, stageIndex: 1, closeInDays: 30 },
-  { title: 'Staff uniforms', amount: 5400, stageIndex: 0, closeInDays: 62 },
+  { title: 'Staff uniforms', amount: 5400, stageIndex: 0, closeInDays: 62, isQuiet: true },
   { title: 'Second site opening', amount: 31000, stageIndex: 0, closeInDays: 85 },
   { title: 'Cleaning supplies', amount: 8900, stageIndex: 1, outcome: WON },
   { title: 'Kitchen equipment', amount: 27500, stageIndex: 3, closeInDays: 18 },
   { title: 'Loading dock upgrade', amount: 21800, stageIndex: 1, outcome: LOST_TO_COMPETITOR },
   { title: 'Display shelving', amount: 14300, stageIndex: 2, closeInDays: 35 },
-  { title: 'Delivery crates', amount: 11200, stageIndex: 1, closeInDays: 70 },
+  { title: 'Delivery crates', amount: 11200, stageIndex: 1, closeInDays: 70, isQuiet: true },
   { title: 'Lighting retrofit', amount: 19700, stageIndex: 0, closeInDays: 125 },
   { title: 'Office refurbishment', amount: 28500, stageIndex: 3, outcome: WON },
   { title: 'Hangar storage racks', amount: 25400, stageIndex: 2, closeInDays: 24 },
@@ -48,7 +48,7 @@ export const FOLLOW_UPS = [
     note: 'They want delivery in two phases. Finance signs off on anything over $10,000.',
     nextStep: 'Agree delivery dates',
   },
-  { note: 'Sent samples. The operations lead is on our side.' },
+  { note: 'Sent samples. The operations lead is on our side.', nextStep: 'Ask about the samples' },
   {
     note: 'Asked for a 5% discount in return for a two-year term.',
     nextStep: 'Price a two-year term',

@@ -15,6 +15,7 @@ import { seedMeetings } from './seedMeetings.js';
 import { seedCustomization } from './seedCustomization.js';
 import { seedQuarter } from './seedQuarter.js';
 import { seedQuotes } from './seedQuotes.js';
+import { seedRenewals } from './seedRenewals.js';
 import { seedSales } from './seedSales.js';
 import { seedSequences } from './seedSequences.js';
 import { seedSupport } from './seedSupport.js';
@@ -51,6 +52,7 @@ export async function seedDemoWorkspace(vendorMocks) {
   await seedMarketing(demo);
   await seedCustomization(demo);
   await seedIntegrations(demo, vendorMocks);
+  await seedRenewals(demo);
   await seedQuarter(demo);
   await seedLeadSources(demo);
   await seedDuplicates(demo);

@@ -1,13 +1,24 @@
+import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
+import { Opportunity } from '../../src/models/Opportunity.js';
 import { SendingDomain } from '../../src/models/SendingDomain.js';
+import { WebhookDelivery } from '../../src/models/WebhookDelivery.js';
 import { WebhookEndpoint } from '../../src/models/WebhookEndpoint.js';
 import { createApiKey } from '../../src/services/accounts/apiKeys/apiKeys.js';
-import { updateRecords } from '../../src/services/core/records/recordStore.js';
+import { listSchemaProperties } from '../../src/services/core/records/contractSchemas.js';
+import {
+  findRecords,
+  insertDerivedRecords,
+  updateRecords,
+} from '../../src/services/core/records/recordStore.js';
 import { createWebhookEndpoint } from '../../src/services/governance/webhooks/webhookEndpoints.js';
+import { formatWebhookBody } from '../../src/services/governance/webhooks/webhookEvents.js';
 import { createSendingDomain } from '../../src/services/mail/domains/sendingDomains.js';
 import { buildPastContext } from './demoWorkspace.js';
 
 const DEMO_DOMAIN = 'harborlight.example';
+const DELIVERY_EVENT_TYPE = 'opportunities.updated';
+const DELIVERY_COUNT = 8;
 
 function buildWebhookUrl(port) {
   return `http://127.0.0.1:${port}/webhooks/204?source=demo`;
@@ -24,18 +35,45 @@ async function seedSendingDomain(adminContext, runAs) {
   await runAs(null, 0, (context) => updateRecords(context, SendingDomain, { id }, changes));
 }
 
-/** The webhook is paused, because its receiver starts after the seed. */
+function buildDelivery(context, opportunity, index) {
+  const { id: recordId, updatedAt: timestamp } = opportunity;
+  const data = pick(opportunity, listSchemaProperties('Opportunity'));
+  return {
+    recordId,
+    body: formatWebhookBody(context, { type: DELIVERY_EVENT_TYPE, timestamp, data }),
+    durationMs: 80 + ((index * 37) % 120),
+    createdAt: timestamp,
+    lastAttemptAt: timestamp,
+  };
+}
+
+/** Logs the latest edits as delivered. It sends nothing: the receiver starts after the seed. */
+async function seedDeliveries(context, endpointId) {
+  const options = { order: [['updatedAt', 'DESC']], limit: DELIVERY_COUNT };
+  const opportunities = await findRecords(context, Opportunity, {}, options);
+  const deliveries = opportunities.map((record, index) => buildDelivery(context, record, index));
+
+  await insertDerivedRecords(context, WebhookDelivery, deliveries, {
+    endpointId,
+    eventType: DELIVERY_EVENT_TYPE,
+    status: 'delivered',
+    responseStatus: 204,
+    attemptCount: 1,
+    nextAttemptAt: null,
+  });
+}
+
 export async function seedConnections({ context, members, runAs }) {
   const adminContext = buildPastContext(context, members.maya, 0);
 
   await seedSendingDomain(adminContext, runAs);
   await createApiKey(adminContext, { name: 'Web shop', role: 'marketer' });
   await createApiKey(adminContext, { name: 'Accounting export', role: 'manager' });
-  await createWebhookEndpoint(adminContext, {
+  const endpoint = await createWebhookEndpoint(adminContext, {
     url: buildWebhookUrl(process.env.DEV_TOOLS_PORT),
-    eventTypes: ['opportunities.updated', 'quotes.updated'],
-    enabled: false,
+    eventTypes: [DELIVERY_EVENT_TYPE, 'quotes.updated'],
   });
+  await runAs(members.maya, 0, (memberContext) => seedDeliveries(memberContext, endpoint.id));
 }
 
 /** On each start, the DNS server is empty and DEV_TOOLS_PORT can differ from the stored port. */

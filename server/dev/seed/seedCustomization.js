@@ -8,11 +8,11 @@ const SETUP_AGE_HOURS = 1800;
 
 const CUSTOM_FIELDS_BY_ENTITY = {
   leads: [
-    { name: 'Region', type: 'choice', options: ['Northeast', 'South', 'Midwest', 'West'] },
+    { name: 'Region', type: 'choice', options: ['Maine', 'Vermont', 'Boston', 'Cape Cod'] },
     { name: 'Locations', type: 'number' },
     { name: 'Sample requested', type: 'boolean' },
   ],
-  contacts: [{ name: 'Job title', type: 'text' }],
+  contacts: [{ name: 'Best time to call', type: 'text' }],
   opportunities: [
     { name: 'Payment terms', type: 'choice', options: ['Net 30', 'Net 60', 'Prepaid'] },
     { name: 'Delivery date', type: 'date' },
@@ -20,7 +20,7 @@ const CUSTOM_FIELDS_BY_ENTITY = {
   tickets: [{ name: 'Under warranty', type: 'boolean' }],
 };
 
-const JOB_TITLES = ['Operations manager', 'Owner', 'Head of purchasing', 'Facilities lead'];
+const CALL_TIMES = ['Before 10', 'After lunch', 'Not on Mondays', 'Any time'];
 
 const SHARED_VIEWS = [
   {
@@ -43,9 +43,9 @@ const SAVED_VIEWS = [
 
 function buildValue(workspace, { type, options }, index) {
   const valueByType = {
-    text: JOB_TITLES[index % JOB_TITLES.length],
+    text: CALL_TIMES[index % CALL_TIMES.length],
     number: 1 + ((index * 7) % 12),
-    date: getWorkspaceDate(workspace, addDays(new Date(), 135 + index * 3)),
+    date: getWorkspaceDate(workspace, addDays(new Date(), 160 + (index % 30))),
     choice: options[index % options.length],
     boolean: index % 3 === 0,
   };

@@ -36,7 +36,7 @@ const CUSTOMER_PERSON_INDEXES = range(310, 327);
 const CATALOG_LEAD_COUNT = 36;
 
 // One opportunity in this many comes from a lead. The others are repeat business.
-const CONVERSION_INTERVAL = 4;
+const CONVERSION_INTERVAL = 2;
 
 function buildContactValues({ firstName, lastName, ...person }) {
   return { name: `${firstName} ${lastName}`, ...pick(person, ['email', 'phone', 'company']) };

@@ -15,13 +15,21 @@ import {
 import { updateLead } from '../../src/services/sales/leads/leads.js';
 import { createRoutingRule } from '../../src/services/sales/leads/routingRules.js';
 import { createScoringRule } from '../../src/services/sales/leads/scoringRules.js';
+import { DISQUALIFY_REASONS } from './demoHistory.js';
 import { CONSENT_SETTINGS } from './demoMarketing.js';
 import { buildDemoPerson } from './demoPeople.js';
 import { buildPastContext } from './demoWorkspace.js';
 
 const LEAD_COUNT = 96;
-const HOURS_BETWEEN_LEADS = 19;
+const RECENT_LEAD_COUNT = 48;
+const HOURS_BETWEEN_RECENT_LEADS = 19;
+const HOURS_BETWEEN_OLDER_LEADS = 100;
 const RULE_AGE_HOURS = 400 * 24;
+const MAX_NEW_LEAD_AGE_HOURS = 10 * 24;
+const MAX_OPEN_LEAD_AGE_HOURS = 38 * 24;
+
+// The campaign to large sites must reach only leads that existed when it was sent.
+const MIN_LARGE_SITE_AGE_HOURS = 19 * 24;
 
 const SCORING_RULES = [
   { field: 'source', operator: 'equals', value: 'web_form', points: 30 },
@@ -93,28 +101,55 @@ export async function seedLeadRules({ members, runAs }) {
   });
 }
 
+function getLeadAgeInHours(index) {
+  const recentCount = Math.min(index + 1, RECENT_LEAD_COUNT);
+  const olderCount = index + 1 - recentCount;
+  return recentCount * HOURS_BETWEEN_RECENT_LEADS + olderCount * HOURS_BETWEEN_OLDER_LEADS;
+}
+
+function listLeadTags(index) {
+  const tags = TAG_SETS[index % TAG_SETS.length];
+  const isLargeSite = index % 2 === 1 && getLeadAgeInHours(index) > MIN_LARGE_SITE_AGE_HOURS;
+  return isLargeSite ? [...tags, 'large site'] : tags;
+}
+
 function buildLeadValues(index) {
   const person = buildDemoPerson(index);
   return buildNewLeadValues({
     ...person,
     phone: index % 4 === 3 ? null : person.phone,
-    otherPhones: index % 4 === 0 ? [person.phone.replace('207', '617')] : [],
+    otherPhones: index % 10 === 2 ? [person.phone.replace('207', '617')] : [],
     jobTitle: JOB_TITLES[index % JOB_TITLES.length],
     address:
       index % 2 === 0
         ? `${index + 12} ${STREETS[index % STREETS.length]}\nPortland, ME 04101`
         : null,
     source: SOURCES[index % SOURCES.length],
-    tags: TAG_SETS[index % TAG_SETS.length],
+    tags: listLeadTags(index),
   });
 }
 
-async function seedLead(context, { owner, ...draft }, index) {
-  const ageInHours = (index + 1) * HOURS_BETWEEN_LEADS;
-  const [lead] = await insertLeads(buildPastContext(context, null, ageInHours), [draft]);
-
+function getOwnedLeadStatus(index, ageInHours) {
   const status = STATUSES[index % STATUSES.length];
-  if (!owner || status === 'new') {
+  return status === 'new' && ageInHours > MAX_NEW_LEAD_AGE_HOURS ? 'contacted' : status;
+}
+
+async function seedLead(context, { owner, ...draft }, index) {
+  const ageInHours = getLeadAgeInHours(index);
+  const creationContext = buildPastContext(context, null, ageInHours);
+  const status = owner ? getOwnedLeadStatus(index, ageInHours) : 'new';
+  const maxOpenAgeHours = owner ? MAX_OPEN_LEAD_AGE_HOURS : MAX_NEW_LEAD_AGE_HOURS;
+
+  // seedSales converts the old qualified leads. The others are inserted without their edits.
+  if (status !== 'qualified' && ageInHours > maxOpenAgeHours) {
+    const disqualifyReason = DISQUALIFY_REASONS[index % DISQUALIFY_REASONS.length];
+    const values = { ...draft.values, status: 'disqualified', disqualifyReason };
+    await insertLeads(creationContext, [{ ...draft, values }]);
+    return;
+  }
+
+  const [lead] = await insertLeads(creationContext, [draft]);
+  if (status === 'new') {
     return;
   }
 

@@ -11,8 +11,8 @@ import {
 } from '../../src/services/core/workspaces/workspaceTime.js';
 import { updateOpportunity } from '../../src/services/sales/opportunities/opportunities.js';
 
-const CURRENT_TARGET_AMOUNTS = [90_000, 80_000];
-const MONTHLY_TARGET_INCREASE = 5000;
+const CURRENT_TARGET_AMOUNTS = [75_000, 65_000];
+const MONTHLY_TARGET_INCREASE = 4000;
 const TARGET_MONTH_OFFSETS = range(-11, 3);
 
 function seedTargets({ context: { workspace }, members: { jonas, ines }, runAs }) {

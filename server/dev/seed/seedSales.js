@@ -19,8 +19,21 @@ const UNCONVERTED_LEAD_COUNT = 5;
 const OPEN_EDIT_AGE_RATIO = 0.6;
 const CLOSED_EDIT_AGE_RATIO = 0.8;
 
+async function seedFollowUp(context, opportunity, index) {
+  const parent = { type: 'opportunity', record: opportunity };
+  const { note, nextStep } = FOLLOW_UPS[index % FOLLOW_UPS.length];
+
+  await insertActivity(context, parent, { kind: 'note', body: note });
+  await insertActivity(context, parent, {
+    kind: 'task',
+    body: nextStep,
+    dueAt: startOfHour(addDays(new Date(), 2 + (index % 12))),
+    assigneeId: opportunity.ownerId,
+  });
+}
+
 async function seedOpportunity(context, { lead, owner, stages, index }) {
-  const { title, amount, stageIndex, closeInDays = 0, outcome } = OPPORTUNITIES[index];
+  const { title, amount, stageIndex, closeInDays = 0, outcome, isQuiet } = OPPORTUNITIES[index];
   let ageInHours = differenceInHours(new Date(), lead.updatedAt) - 1;
 
   function buildNextContext() {
@@ -42,20 +55,9 @@ async function seedOpportunity(context, { lead, owner, stages, index }) {
 
   if (outcome) {
     await updateOpportunity(buildNextContext(), opportunity, outcome);
-    return;
-  }
-
-  const noteContext = buildNextContext();
-  const parent = { type: 'opportunity', record: opportunity };
-  const { note, nextStep } = FOLLOW_UPS[index % FOLLOW_UPS.length];
-  await insertActivity(noteContext, parent, { kind: 'note', body: note });
-  if (nextStep) {
-    await insertActivity(noteContext, parent, {
-      kind: 'task',
-      body: nextStep,
-      dueAt: startOfHour(addDays(new Date(), 2 + (index % 12))),
-      assigneeId: owner.id,
-    });
+  } else if (!isQuiet) {
+    const noteAgeInHours = Math.min(ageInHours, (1 + (index % 9)) * 24);
+    await seedFollowUp(buildPastContext(context, owner, noteAgeInHours), opportunity, index);
   }
 }
 

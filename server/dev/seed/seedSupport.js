@@ -24,6 +24,7 @@ import { DEMO_SPAM, DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
 import { buildPastContext } from './demoWorkspace.js';
 
 const LAST_TICKET_NUMBER = 1018;
+const SPAM_AGE_HOURS = 50;
 const STEP_HOURS_BY_PRIORITY = { urgent: 0.5, high: 1.5, normal: 3, low: 6 };
 
 const BUSINESS_HOURS = {
@@ -145,7 +146,7 @@ export async function seedSupport(demo) {
       await createTemplate(context, template);
     }
     await blockSender(context, DEMO_SPAM.author.address);
-    await insertHeldMail(context, DEMO_SPAM);
+    await insertHeldMail(buildPastContext(context, null, SPAM_AGE_HOURS), DEMO_SPAM);
   });
 
   const customers = await findRecords(demo.context, Contact, { leadId: null }, { order: ['name'] });

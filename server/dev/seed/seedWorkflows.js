@@ -119,7 +119,7 @@ async function seedRuns(context, [welcomeWorkflow, contractWorkflow], negotiatio
 export function seedWorkflows({ members, runAs }) {
   return runAs(members.maya, WORKFLOW_AGE_HOURS, async (context) => {
     const template = await createTemplate(context, WELCOME_TEMPLATE);
-    const negotiationStage = (await listStages(context)).at(-1);
+    const negotiationStage = (await listStages(context)).find(({ name }) => name === 'Negotiation');
 
     const workflows = [];
     for (const values of buildWorkflows({ agent: members.noor, template, negotiationStage })) {
