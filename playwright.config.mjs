@@ -30,6 +30,16 @@ export default defineConfig({
       use: { launchOptions: { executablePath: findHeadlessChromium(), args: CHROMIUM_ARGUMENTS } },
     },
     { name: 'seed', testDir: 'e2e/support', testMatch: 'seed.setup.mjs', timeout: 600_000 },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, dependencies: ['seed'] },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 300_000,
+      dependencies: ['seed'],
+      use: {
+        launchOptions: { executablePath: findHeadlessChromium(), args: CHROMIUM_ARGUMENTS },
+        // A capture waits for animations to end.
+        contextOptions: { reducedMotion: 'reduce' },
+      },
+    },
   ],
 });

@@ -20,7 +20,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Fuente Ruiz';
 const LONG_WORKSPACE_NAME = 'International Brotherhood of Harbour and Marina Suppliers Ltd';
@@ -66,8 +66,9 @@ test('first sign-in', async ({ page }) => {
   await expect(getText(page, '0 of 8 done')).toBeVisible();
   await captureScreen(page, 'onboarding/dashboard');
   await pressButton(page, 'Show all steps');
-  await getButton(page, /^Forward support email/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'onboarding/checklist');
+  await captureScreen(page, 'onboarding/checklist', {
+    target: getButton(page, /^Forward support email/),
+  });
   await pressButton(page, /^Forward support email/);
   await captureScreen(page, 'onboarding/forwarding');
   await pressButton(page, 'Back');
@@ -101,8 +102,7 @@ test('Dashboard, More and profile', async ({ page }) => {
   await captureScreen(page, 'dashboard/admin');
   await openMenuPath(page);
   await captureScreen(page, 'profile/more');
-  await getButton(page, 'Settings').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile/more-end');
+  await captureScreen(page, 'profile/more-end', { target: getButton(page, 'Settings') });
   await pressButton(page, 'Profile');
   await captureScreen(page, 'profile/profile');
 
@@ -184,9 +184,9 @@ test('plan', async ({ page }) => {
   await openMenuPath(page, 'Settings', 'Plan');
   await expect(getButton(page, 'Choose Team')).toBeEnabled();
   await captureScreen(page, 'plan/free');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.getByRole('link', { name: 'Privacy Policy' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'plan/terms');
+  await captureScreen(page, 'plan/terms', {
+    target: page.getByRole('link', { name: 'Privacy Policy' }),
+  });
 
   for (const outcome of ['cancelled', 'refused', 'success']) {
     await setBillingOutcome(page, outcome);

@@ -12,8 +12,9 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { waitForMail } from '../support/mail.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 
 const PAGE_VALUES = {
   title: 'Spring trade offer',
@@ -26,8 +27,7 @@ const PAGE_VALUES = {
 };
 
 async function captureInView(locator, name) {
-  await locator.first().scrollIntoViewIfNeeded();
-  await captureScreen(locator.page(), `audiences/${name}`);
+  await captureScreen(locator.page(), `audiences/${name}`, { target: locator.first() });
 }
 
 async function publishPage(admin) {
@@ -36,15 +36,12 @@ async function publishPage(admin) {
 }
 
 // The demo's audience is far below any real limit.
-async function lowerSendingLimit(route) {
-  const response = await route.fetch();
-  const body = await response.json();
-  body.data.sendingLimit.remainingCount = 3;
-  await route.fulfill({ response, json: body });
+function lowerSendingLimit(audience) {
+  return { ...audience, sendingLimit: { ...audience.sendingLimit, remainingCount: 3 } };
 }
 
 test('the audience of a campaign', async ({ page }) => {
-  await page.route('**/campaign-audience', lowerSendingLimit);
+  await overrideData(page, /^\/campaign-audience$/, lowerSendingLimit);
   await signIn(page, await createDemoClient('marketer'));
   await openTab(page, 'Campaigns');
   await pressButton(page, 'Create a campaign');

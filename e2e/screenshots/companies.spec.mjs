@@ -9,7 +9,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { test } from '../support/fixtures.mjs';
+import { test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Hohenberg-Wittgenstein International Freight and Storage Ltd';
 

@@ -11,7 +11,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LOGO_SVG = `<svg width="120" height="120"><circle cx="60" cy="60" r="56" fill="#0F766E"/>
   <path d="M26 70h68l-12 20H38zM58 24v40H32zM64 36l22 28H64z" fill="#fff"/></svg>`;
@@ -129,8 +129,9 @@ test('the brand and the page editor', async ({ page }) => {
   await captureScreen(page, 'content/editor-image');
   await pressSheetButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await getText(page, /first paragraph is used/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'content/editor-sharing');
+  await captureScreen(page, 'content/editor-sharing', {
+    target: getText(page, /first paragraph is used/),
+  });
   await pressButton(page, 'Publish');
   await expect(getButton(page, 'Publish anyway')).toBeVisible();
   await captureScreen(page, 'content/example-text');

@@ -9,7 +9,7 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { chooseCsvFile } from '../support/files.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_COMPANY = 'Hohenberg-Wittgenstein International Freight and Warehousing';
 
@@ -17,8 +17,7 @@ test('custom fields', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
   await openTab(page, 'Leads');
   await pressButton(page, 'Add a lead');
-  await getButton(page, 'Sample requested').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'data/field-inputs');
+  await captureScreen(page, 'data/field-inputs', { target: getButton(page, 'Sample requested') });
   await pressButton(page, 'Close');
 
   await openTab(page, 'More');
@@ -48,8 +47,7 @@ test('empty states, import and merge', async ({ page }) => {
   ]);
   await page.getByRole('radio', { name: 'Apr 3, 2030' }).click();
   await captureScreen(page, 'data/import-mapping');
-  await getText(page, 'Run workflows').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'data/import-options');
+  await captureScreen(page, 'data/import-options', { target: getText(page, 'Run workflows') });
   await pressButton(page, 'Import 5 rows');
   await expect(getText(page, /^Row 6/)).toBeVisible();
   await captureScreen(page, 'data/import-results');

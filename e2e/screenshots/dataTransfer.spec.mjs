@@ -2,7 +2,8 @@ import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import { getButton, getText, openTab, pressButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { chooseCsvFile } from '../support/files.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 
 async function openImport(page) {
   await signIn(page, await createAdminClient());
@@ -12,11 +13,7 @@ async function openImport(page) {
 
 /** A real import leaves these states too soon, or never reaches them. */
 function overrideImportFields(page, fields) {
-  return page.route(/\/imports\/[\w-]+$/, async (route) => {
-    const response = await route.fetch();
-    const { data } = await response.json();
-    await route.fulfill({ response, json: { data: { ...data, ...fields } } });
-  });
+  return overrideData(page, /^\/imports\/[\w-]+$/, (data) => ({ ...data, ...fields }));
 }
 
 test('character set choice', async ({ page }) => {
@@ -50,8 +47,9 @@ test('value mapping and a new field', async ({ page }) => {
 
   await pressButton(page, 'Seats: Skip');
   await page.getByRole('radio', { name: /^New field/ }).click();
-  await getText(page, 'If you already have the record').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'data/import-new-field');
+  await captureScreen(page, 'data/import-new-field', {
+    target: getText(page, 'If you already have the record'),
+  });
 
   await pressButton(page, 'Import 3 rows');
   await expect(getText(page, 'Import finished')).toBeVisible();

@@ -1,8 +1,8 @@
 import { openMenuPath } from '../support/accounts.mjs';
-import { createAdminClient } from '../support/apiClient.mjs';
+import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import { fillField, getButton, getText, pressButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const RECEIVER_HOSTNAME = 'hooks.acme.example';
 
@@ -75,4 +75,12 @@ test('webhooks', async ({ page, request }) => {
   await expect(getText(page, /^Not delivered/)).toBeVisible();
   await pressButton(page, 'Back');
   await captureScreen(page, 'developers/webhooks');
+});
+
+test('a webhook with deliveries', async ({ page }) => {
+  await signIn(page, await createDemoClient('admin'));
+  await openMenuPath(page, 'Settings', /^Webhooks/, /Deals, Quotes/);
+
+  await expect(getButton(page, /^Deal updated/).first()).toBeVisible();
+  await captureScreen(page, 'developers/webhook-delivered');
 });

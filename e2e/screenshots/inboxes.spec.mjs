@@ -10,8 +10,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { publishDnsRecords, sendInboundMail, waitForMail } from '../support/mail.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test('forwarding set-up', async ({ page }) => {
   const admin = await createAdminClient();
@@ -103,8 +103,7 @@ test('a conversation with several people', async ({ page }) => {
   });
   await openTab(page, 'Leads');
   await getText(page, 'Bo Lind').click();
-  await getButton(page, 'Reply').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'inboxes/timeline');
+  await captureScreen(page, 'inboxes/timeline', { target: getButton(page, 'Reply') });
   await pressButton(page, 'Reply');
   await captureScreen(page, 'inboxes/reply');
 });

@@ -9,7 +9,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 import { answerConsentPage, returnToApp, waitForFirstSync } from '../support/vendors.mjs';
 
 test('connecting and managing a sales tool', async ({ page, context }) => {
@@ -71,16 +72,8 @@ const VALUES_BY_STATE = {
 };
 
 /** Tests share one vendor account, so its states are written into the server's responses. */
-function overrideList(page, urlPattern, transformRecords) {
-  return page.route(urlPattern, async (route) => {
-    const response = await route.fetch();
-    const { data, meta } = await response.json();
-    await route.fulfill({ response, json: { data: transformRecords(data), meta } });
-  });
-}
-
 function overrideIntegrations(page, values) {
-  return overrideList(page, /\/integrations\?/, (integrations) =>
+  return overrideData(page, /^\/integrations$/, (integrations) =>
     integrations.map((integration) => ({ ...integration, ...values })),
   );
 }
@@ -102,7 +95,7 @@ test('reconnecting from a notification', async ({ page }) => {
     },
     { kind: 'social_reconnect_required', title: 'Facebook: Harborlight Supply' },
   ].map(buildNotification);
-  await overrideList(page, /\/notifications\?/, () => notifications);
+  await overrideData(page, /^\/notifications$/, () => notifications);
   await overrideIntegrations(page, VALUES_BY_STATE.revoked);
   await signIn(page, admin);
 
@@ -119,9 +112,9 @@ test('the alert switch for lost connections', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
   await page.evaluate(() => window.navigationRef.navigate('NotificationSettings'));
 
-  await page.setViewportSize({ width: 320, height: 640 });
-  await getText(page, 'Lost connections').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'integrations/alert-switch');
+  await captureScreen(page, 'integrations/alert-switch', {
+    target: getText(page, 'Lost connections'),
+  });
 });
 
 for (const [stateName, values] of Object.entries(VALUES_BY_STATE)) {

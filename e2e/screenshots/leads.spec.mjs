@@ -10,8 +10,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { swipeRowLeft } from '../support/gestures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test('sales tab and lead list', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));
@@ -45,8 +45,7 @@ test('lead detail and conversion', async ({ page }) => {
   await captureScreen(page, 'leads/detail');
 
   await openTab(page, 'Details');
-  await getText(page, 'Added').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'leads/detail-fields');
+  await captureScreen(page, 'leads/detail-fields', { target: getText(page, 'Added') });
 
   await pressButton(page, 'Convert');
   await captureScreen(page, 'leads/convert');

@@ -9,8 +9,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { createLongContactList, openMoreScreen, startSelection } from '../support/lists.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test('filter sheet and a new view', async ({ page }) => {
   await signIn(page, await createDemoClient('admin'));

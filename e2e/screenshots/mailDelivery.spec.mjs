@@ -10,24 +10,13 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { sendInboundMail, waitForMail } from '../support/mail.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 
 async function captureText(page, text, name) {
   await expect(getText(page, text).first()).toBeVisible();
-  await getText(page, text).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, `mail-delivery/${name}`);
-}
-
-function overrideData(page, pathname, buildData) {
-  return page.route(
-    (url) => url.pathname === pathname,
-    async (route) => {
-      const response = await route.fetch();
-      const body = await response.json();
-      await route.fulfill({ response, json: { ...body, data: buildData(body.data) } });
-    },
-  );
+  await captureScreen(page, `mail-delivery/${name}`, { target: getText(page, text).first() });
 }
 
 function publishRecord(request, { name, value }) {
@@ -97,8 +86,8 @@ test('bounces and paused campaigns', async ({ page }) => {
     maxRate: 0.05,
     resumedAt: null,
   };
-  await overrideData(page, '/campaign-pauses', () => [pause]);
-  await overrideData(page, '/sync/state', (state) => ({
+  await overrideData(page, /^\/campaign-pauses$/, () => [pause]);
+  await overrideData(page, /^\/sync\/state$/, (state) => ({
     ...state,
     entities: { ...state.entities, 'campaign-pauses': pause.updatedAt },
   }));

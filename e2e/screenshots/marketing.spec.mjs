@@ -15,7 +15,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 
 const LONG_NAME = 'International hospitality and wholesale partner programme 27';
 
@@ -25,14 +26,11 @@ const OVERRIDES_BY_CAMPAIGN_NAME = {
   'Volume pricing for large sites': { state: 'sending', recipientCount: 60 },
 };
 
-async function overrideCampaignStates(route) {
-  const response = await route.fetch();
-  const body = await response.json();
-  const data = body.data.map((campaign) => ({
+function overrideCampaignStates(campaigns) {
+  return campaigns.map((campaign) => ({
     ...campaign,
     ...OVERRIDES_BY_CAMPAIGN_NAME[campaign.name],
   }));
-  await route.fulfill({ response, json: { ...body, data } });
 }
 
 async function captureWhenVisible(locator, name) {
@@ -77,8 +75,9 @@ test('campaigns', async ({ page }) => {
   await captureWhenVisible(getText(page, /^\d+ recipients?$/), 'draft');
   await pressButton(page, /^(Edit|Continue editing)$/);
   await captureWhenVisible(getText(page, /^\d+ recipients?$/), 'campaign-form');
-  await getText(page, /^In this phone’s time zone/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'marketing/campaign-form-audience');
+  await captureScreen(page, 'marketing/campaign-form-audience', {
+    target: getText(page, /^In this phone’s time zone/),
+  });
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
@@ -104,7 +103,7 @@ test('suppression list with long addresses', async ({ page }) => {
 });
 
 test('sending and failed campaigns', async ({ page }) => {
-  await page.route((url) => url.pathname === '/campaigns', overrideCampaignStates);
+  await overrideData(page, /^\/campaigns$/, overrideCampaignStates);
   await signIn(page, await createDemoClient('admin'));
   await openMenuPath(page, 'Campaigns');
 

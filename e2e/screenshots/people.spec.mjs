@@ -8,7 +8,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test('suggested duplicates', async ({ page }) => {
   await signIn(page, await createDemoClient('manager'));
@@ -53,8 +53,7 @@ test('a contact with several addresses', async ({ page }) => {
   await captureScreen(page, 'people/details');
 
   await pressButton(page, 'Edit contact');
-  await getButton(page, 'Add another phone').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'people/form');
+  await captureScreen(page, 'people/form', { target: getButton(page, 'Add another phone') });
   await pressButton(page, 'Options for Email 2');
   await captureScreen(page, 'people/address-options');
 });

@@ -1,8 +1,8 @@
 import { createAdminClient, generateEmail, listMails } from '../support/apiClient.mjs';
 import { getButton, pressButton } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { sendInboundMail, waitForMail } from '../support/mail.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 async function captureMail(page, { html }, name) {
   await page.setContent(html);

@@ -13,13 +13,13 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { captureSharedFile } from '../support/files.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import {
   createQuoteWorkspace,
   fillRackLine,
   openNewQuote,
   sendOpenQuote,
 } from '../support/quotes.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 async function capturePdf(page, buttonName, name) {
   const { content } = await captureSharedFile(page, () => pressButton(page, buttonName));
@@ -49,6 +49,11 @@ test('review, targets and products', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Products');
   await captureScreen(page, 'quotes/products');
+  await pressButton(page, 'Add a product');
+  await fillField(page, 'SKU', 'RK-400');
+  await fillField(page, 'Tax', '120');
+  await pressButton(page, 'Save product');
+  await captureScreen(page, 'quotes/product-form-errors');
 });
 
 test('a quote from draft to acceptance', async ({ page, context }) => {
@@ -61,6 +66,7 @@ test('a quote from draft to acceptance', async ({ page, context }) => {
   await pressButton(page, 'Save item');
   await pressButton(page, /^Terms and expiry/);
   await fillField(page, 'Terms', 'Half on order, half on delivery.');
+  await captureScreen(page, 'quotes/terms-form');
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Share PDF')).toBeEnabled();
   await captureScreen(page, 'quotes/draft');
@@ -82,8 +88,9 @@ test('a quote from draft to acceptance', async ({ page, context }) => {
 
   await pressButton(page, 'Back');
   await openTab(page, 'History');
-  await getText(page, '$42,000.00 → $24,840.00').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'quotes/deal-history');
+  await captureScreen(page, 'quotes/deal-history', {
+    target: getText(page, '$42,000.00 → $24,840.00'),
+  });
 });
 
 test('brand and pipeline settings', async ({ page }) => {

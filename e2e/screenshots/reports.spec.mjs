@@ -11,7 +11,7 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { captureSharedFile } from '../support/files.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const REPORT_TITLES = [
   'Win rate',
@@ -33,8 +33,9 @@ test('reports', async ({ page }) => {
     await pressButton(page, new RegExp(`^${title}`));
     await expect(getButton(page, 'Share report')).toBeVisible();
     await captureScreen(page, screenshotName);
-    await getText(page, 'Overall').last().scrollIntoViewIfNeeded();
-    await captureScreen(page, `${screenshotName}-table`);
+    await captureScreen(page, `${screenshotName}-table`, {
+      target: getText(page, 'Overall').last(),
+    });
     await pressButton(page, 'Back');
   }
 });

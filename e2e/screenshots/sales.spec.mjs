@@ -10,8 +10,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { swipeRowLeft } from '../support/gestures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Maximiliane Alexandra von Hohenberg-Wittgenstein zu Sonnenau';
 const LONG_EMAIL = 'maximiliane.hohenberg@internationalfreight.example';
@@ -31,11 +31,9 @@ test('pipeline, deal and forecast', async ({ page }) => {
   await getText(page, 'Annual supply contract').first().click();
   await captureScreen(page, 'sales/deal');
   await openTab(page, 'History');
-  await getText(page, 'Discovery').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sales/deal-history');
+  await captureScreen(page, 'sales/deal-history', { target: getText(page, 'Discovery') });
   await openTab(page, 'Details');
-  await getText(page, 'Created').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sales/deal-details');
+  await captureScreen(page, 'sales/deal-details', { target: getText(page, 'Created') });
   await pressButton(page, 'Edit deal');
   await captureScreen(page, 'sales/deal-form');
   await pressButton(page, /^Contact: /);
@@ -48,8 +46,7 @@ test('pipeline, deal and forecast', async ({ page }) => {
   await pressButton(page, 'Forecast');
   await expect(getButton(page, 'Next month')).toBeVisible();
   await captureScreen(page, 'sales/forecast');
-  await getText(page, 'Win rate').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sales/forecast-period');
+  await captureScreen(page, 'sales/forecast-period', { target: getText(page, 'Win rate') });
   await getButton(page, 'See deals').first().click();
   await captureScreen(page, 'sales/forecast-deals');
 });

@@ -17,7 +17,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 import { enableTwoStep } from '../support/twoStep.mjs';
 
 test('required two-step setup', async ({ page }) => {
@@ -55,6 +55,9 @@ test('second step and its settings', async ({ page }) => {
 
   await openMenuPath(page, 'Profile', /^Two-step sign-in/);
   await captureScreen(page, 'security/two-step');
+  await pressButton(page, /^Get new recovery codes/);
+  await captureScreen(page, 'security/new-recovery-codes');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Turn off');
   await captureScreen(page, 'security/disable');
   await pressButton(page, 'Close');

@@ -1,8 +1,8 @@
 import { createAdminClient, createDemoClient } from '../support/apiClient.mjs';
 import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { openMoreScreen } from '../support/lists.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test('a sequence and its people', async ({ page }) => {
   await signIn(page, await createDemoClient('manager'));
@@ -21,8 +21,7 @@ test('a sequence and its people', async ({ page }) => {
   await getButton(page, /Next step/)
     .first()
     .click();
-  await getButton(page, /^After a demo request/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sequences/lead');
+  await captureScreen(page, 'sequences/lead', { target: getButton(page, /^After a demo request/) });
   await pressButton(page, 'More actions');
   await pressSheetButton(page, 'Add to sequence');
   await expect(getText(page, 'They are in this sequence already.')).toBeVisible();
@@ -38,8 +37,7 @@ test('no sequences, and the editor', async ({ page }) => {
   await captureScreen(page, 'sequences/editor');
   await pressButton(page, /^Thanks for your request/);
   await captureScreen(page, 'sequences/editor-email');
-  await getButton(page, 'Add hours').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sequences/editor-hours');
+  await captureScreen(page, 'sequences/editor-hours', { target: getButton(page, 'Add hours') });
   await pressButton(page, 'Save sequence');
   await page.getByRole('switch', { name: 'Turned on' }).click();
   await expect(getButton(page, 'In progress: 0')).toBeVisible();

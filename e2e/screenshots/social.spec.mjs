@@ -10,16 +10,13 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
+import { overrideData } from '../support/screenStates.mjs';
 import { answerConsentPage, grantAccess, returnToApp } from '../support/vendors.mjs';
 
 /** The vendor mocks accept every post, so this state is set in the response. */
-async function markPostsFailed(route) {
-  const response = await route.fetch();
-  const body = await response.json();
-  const failure = { status: 'failed', lastErrorCode: 'OUTCOME_UNKNOWN' };
-  const data = body.data.map((post) => ({ ...post, ...failure }));
-  await route.fulfill({ response, json: { ...body, data } });
+function markPostsFailed(posts) {
+  return posts.map((post) => ({ ...post, status: 'failed', lastErrorCode: 'OUTCOME_UNKNOWN' }));
 }
 
 test('connecting social pages and the first post', async ({ page }) => {
@@ -57,7 +54,7 @@ test('connecting social pages and the first post', async ({ page }) => {
 });
 
 test('a failed post', async ({ page }) => {
-  await page.route((url) => url.pathname === '/social-posts', markPostsFailed);
+  await overrideData(page, /^\/social-posts$/, markPostsFailed);
   await signIn(page, await createDemoClient('marketer'));
 
   await openMenuPath(page, 'Social posts', /Meet the warehouse crew/);

@@ -1,7 +1,7 @@
 import { getText, openSetting, openTab, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { createQuoteWorkspace } from '../support/quotes.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 /** The real state lasts only seconds, so every response gets it for `stage`. */
 function mockStageReplacement(page, stage, { id: replacementStageId }) {

@@ -10,7 +10,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 import { buildReply, createSupportDesk } from '../support/supportDesk.mjs';
 
 const SUBJECTS = ['Invoice 4411 is wrong', 'Credit note', 'Rank first on every search engine'];

@@ -1,13 +1,13 @@
 import { addMemberClient, createAdminClient } from '../support/apiClient.mjs';
 import { getButton, getText, pressButton, pressSheetButton, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import {
   convertLeadOffline,
   editLeadField,
   openLoadedLeads,
   submitConversion,
 } from '../support/offline.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegel von Hohenzollern';
 
@@ -84,6 +84,6 @@ test('notifications', async ({ page }) => {
     window.platform.notifications.state.permissionStatus = 'denied';
   });
   await pressButton(page, 'Notification settings');
-  await page.getByRole('switch', { name: 'Deals' }).click();
+  await page.getByRole('switch', { name: 'Deals', exact: true }).click();
   await captureScreen(page, 'sync/notification-settings');
 });

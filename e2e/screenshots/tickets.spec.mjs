@@ -11,8 +11,8 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
 import { sendInboundMail, waitForMail } from '../support/mail.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Maximiliana Wolkenstein-Featherstonehaugh de la Cruz Okonkwo';
 const LONG_SUBJECT = 'Both refrigerated pallets of our December standing order arrived warm';
@@ -32,8 +32,7 @@ test('support dashboard, ticket list and thread', async ({ page }) => {
   await signIn(page, await createDemoClient('agent'));
   await expect(getButton(page, /^Open tickets/)).toBeVisible();
   await captureScreen(page, 'tickets/dashboard');
-  await getButton(page, /^Low: /).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'tickets/dashboard-priorities');
+  await captureScreen(page, 'tickets/dashboard-priorities', { target: getButton(page, /^Low: /) });
   await pressButton(page, /^Customer satisfaction/);
   await expect(getText(page, 'They arrived the next morning.')).toBeAttached();
   await captureScreen(page, 'tickets/survey-answers');

@@ -10,7 +10,7 @@ import {
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { choosePhoto } from '../support/files.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 test.beforeEach(async ({ page }) => {
   await signIn(page, await createDemoClient('rep'));

@@ -9,7 +9,7 @@ import {
   signIn,
 } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { expect, test } from '../support/fixtures.mjs';
+import { expect, test } from '../support/screenshotFixtures.mjs';
 
 const LONG_NAME = 'Welcome every wholesale and enterprise lead from the website';
 

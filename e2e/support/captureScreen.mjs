@@ -1,22 +1,19 @@
 import { fileURLToPath } from 'node:url';
 
-// The last variant is the default one, so that the test continues in it.
-const VARIANTS = [
-  { colorScheme: 'light', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'light', width: 390, height: 844 },
-];
+const PHONE_SIZE = { width: 390, height: 844 };
+const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 
+/** A tablet in both orientations, and a phone in landscape. */
 export const WIDE_VARIANTS = [
+  { colorScheme: 'light', width: 844, height: 390 },
   { colorScheme: 'dark', width: 820, height: 1180 },
   { colorScheme: 'light', width: 1180, height: 820 },
 ];
 
-const STABLE_FRAME_COUNT = 8;
+const STABLE_FRAME_COUNT = 4;
 
-// A shimmer or a spinner never stops.
-const MAX_FRAME_COUNT = 60;
+// A spinner never stops.
+const MAX_FRAME_COUNT = 30;
 
 /** Runs in the page. Resolves once consecutive animation frames leave the document unchanged. */
 async function waitForStableDocument({ stableFrameCount, maxFrameCount }) {
@@ -38,14 +35,33 @@ async function waitForStableDocument({ stableFrameCount, maxFrameCount }) {
   observer.disconnect();
 }
 
-/** Writes screenshots/<name>.<scheme>-<width>.png, by default in both schemes at 390 and 320 points. */
-export async function captureScreen(page, name, variants = VARIANTS) {
+/** Starts in the page's current scheme, because each change of scheme renders the whole app. */
+async function listPhoneVariants(page) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [currentScheme, otherScheme] = isDark ? ['dark', 'light'] : ['light', 'dark'];
+
+  return [
+    { colorScheme: currentScheme, ...PHONE_SIZE },
+    { colorScheme: currentScheme, ...SMALL_PHONE_SIZE },
+    { colorScheme: otherScheme, ...SMALL_PHONE_SIZE },
+    { colorScheme: otherScheme, ...PHONE_SIZE },
+  ];
+}
+
+/**
+ * Writes screenshots/<name>.<scheme>-<width>.png, and leaves the page in the last variant.
+ * @param {object} [options]
+ * @param {object[]} [options.variants] By default, both schemes at 390 and 320 points.
+ * @param {import('@playwright/test').Locator} [options.target] Scrolled into view in each variant.
+ */
+export async function captureScreen(page, name, { variants, target } = {}) {
   // A phone has no pointer, so nothing should look hovered.
   await page.mouse.move(0, 0);
 
-  for (const { colorScheme, width, height } of variants) {
+  for (const { colorScheme, width, height } of variants ?? (await listPhoneVariants(page))) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    await target?.scrollIntoViewIfNeeded();
     await page.evaluate(waitForStableDocument, {
       stableFrameCount: STABLE_FRAME_COUNT,
       maxFrameCount: MAX_FRAME_COUNT,

@@ -25,6 +25,18 @@ export function failDataRequests(page) {
   return page.route(isDataUrl, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
 }
 
+/** Replaces the `data` of real responses, for a state that a test cannot reach or hold. */
+export function overrideData(page, pathPattern, buildData) {
+  return page.route(
+    ({ pathname }) => pathPattern.test(pathname),
+    async (route) => {
+      const response = await route.fetch();
+      const body = await response.json();
+      await route.fulfill({ response, json: { ...body, data: buildData(body.data) } });
+    },
+  );
+}
+
 export function getLoadingIndicators(page) {
   return page.getByRole('progressbar', { name: 'Loading' });
 }
