@@ -76,7 +76,7 @@ div:has(> [aria-hidden='true'][style^='width'] > [role='button']) + div > div * 
 }
 
 /* Focusing an input would scroll a sheet's container, which a native view never does. */
-div:has(> div > [aria-label='Bottom Sheet']) {
+div:has(> div > div > [aria-label='Bottom Sheet']) {
   overflow: clip !important;
 }
 

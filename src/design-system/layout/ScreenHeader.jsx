@@ -7,8 +7,12 @@ import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { useIsTabScreen } from '../hooks/useBottomInset';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { spacing } from '../tokens/layout';
 import { AddButton } from './AddButton';
+
+// More buttons leave a narrow window no room for a subtitle.
+const MAX_NARROW_BUTTON_COUNT = 4;
 
 /** A tab, or a stack's first screen, has a large title. Any other screen has a back button. */
 export function ScreenHeader({ title, subtitle, actions = [], addAction, backButton }) {
@@ -17,6 +21,9 @@ export function ScreenHeader({ title, subtitle, actions = [], addAction, backBut
   const route = useRoute();
   const visibleActions = actions.filter(Boolean);
   const isRoot = useIsTabScreen() || navigation.getState().routes[0].key === route.key;
+  const buttonCount = [!isRoot, ...actions, addAction].filter(Boolean).length;
+  const isCrowded = useWindowSize().isNarrow && buttonCount > MAX_NARROW_BUTTON_COUNT;
+  const visibleSubtitle = isCrowded ? null : subtitle;
 
   return (
     <Row gap="xxs" style={[styles.header, isRoot && styles.rootHeader]}>
@@ -35,16 +42,16 @@ export function ScreenHeader({ title, subtitle, actions = [], addAction, backBut
             {title}
           </Typography>
         )}
-        {typeof subtitle === 'string' ? (
+        {typeof visibleSubtitle === 'string' ? (
           <Typography
             variant={isRoot ? 'label' : 'caption'}
             color="textSecondary"
             numberOfLines={addAction ? 2 : 1}
           >
-            {addAction ? bindCountsToLabels(subtitle) : subtitle}
+            {addAction ? bindCountsToLabels(visibleSubtitle) : visibleSubtitle}
           </Typography>
         ) : (
-          subtitle
+          visibleSubtitle
         )}
       </Column>
       {visibleActions.map((action) => (

@@ -13,6 +13,7 @@ const TONE_BY_METRIC_KEY = {
   convertedCount: 'success',
   disqualifiedCount: 'neutral',
   lostCount: 'neutral',
+  resolvedCount: 'success',
   wonCount: 'success',
 };
 

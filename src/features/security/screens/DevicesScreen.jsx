@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListShimmer, QueryContent, Screen, ScrollContent } from '../../../design-system';
+import { QueryContent, Screen, ScrollContent } from '../../../design-system';
 import { DeviceList } from '../components/DeviceList';
 import { useSessions } from '../useSessions';
 
@@ -10,7 +10,7 @@ export function DevicesScreen() {
   return (
     <Screen title={t('devices.title')}>
       <ScrollContent onRefresh={query.refresh}>
-        <QueryContent query={query} shimmer={<ListShimmer />}>
+        <QueryContent query={query}>
           {(sessions) => <DeviceList sessions={sessions} onChange={query.refresh} />}
         </QueryContent>
       </ScrollContent>

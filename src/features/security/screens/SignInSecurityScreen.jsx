@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../api/sessionHooks';
 import {
-  ListShimmer,
   QueryContent,
   Screen,
   ScrollContent,
@@ -56,7 +55,7 @@ export function SignInSecurityScreen() {
     <Screen title={t('policy.title')}>
       <ScrollContent onRefresh={query.refresh}>
         <TwoStepRequirement />
-        <QueryContent query={query} shimmer={<ListShimmer />}>
+        <QueryContent query={query}>
           {(statuses) => (
             <>
               <StatusGroup
