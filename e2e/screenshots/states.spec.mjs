@@ -35,6 +35,7 @@ const WORK_SCREENS = [
   'Targets',
   'Review',
   'Sequences',
+  'Images',
   'Duplicates',
   'HeldMails',
   'Spam',
