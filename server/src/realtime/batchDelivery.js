@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { chunk, groupBy } from 'es-toolkit';
 import { listOutdatedSessionIds } from '../services/accounts/auth/authentication.js';
 import { loadBatchRecords } from '../services/core/sync/batchRecords.js';
@@ -56,9 +56,13 @@ function groupDeliveriesByEvent(deliveries) {
 /** Emits on a fixed schedule, so requests are served in between and do not prolong the batch. */
 async function emitRecordsEvents(io, batch, allDeliveries, changesBySocketId) {
   const deliveries = allDeliveries.filter(({ socket }) => changesBySocketId.has(socket.id));
+  const groups = groupDeliveriesByEvent(deliveries);
+
+  // Encoding an event costs as much as many writes, so a small group gets the same interval.
+  const emitIntervalMs = (deliveries.length * EMIT_INTERVAL_MS_PER_SOCKET) / groups.length;
   let nextEmitTime = performance.now();
 
-  for (const group of groupDeliveriesByEvent(deliveries)) {
+  for (const group of groups) {
     const [{ audience, updatedSince }] = group;
     const socketIds = group.map(({ socket }) => socket.id);
 
@@ -71,11 +75,9 @@ async function emitRecordsEvents(io, batch, allDeliveries, changesBySocketId) {
       maxRefetchDelayMs: batch.maxRefetchDelayMs,
     });
 
-    nextEmitTime += group.length * EMIT_INTERVAL_MS_PER_SOCKET;
+    nextEmitTime += emitIntervalMs;
     const delayMs = nextEmitTime - performance.now();
-    if (delayMs > 0) {
-      await sleep(delayMs);
-    }
+    await (delayMs > 0 ? sleep(delayMs) : setImmediate());
   }
 }
 
