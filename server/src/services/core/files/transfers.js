@@ -7,7 +7,7 @@ import { runWithTemporaryFile } from './temporaryFiles.js';
 export const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
 export const MAX_WORKSPACE_TRANSFER_COUNT = 25;
 
-const MAX_SMALL_FILE_BYTE_COUNT = 4 * 1024 * 1024;
+export const MAX_SMALL_FILE_BYTE_COUNT = 4 * 1024 * 1024;
 
 // A proxy typically abandons a request after 60 s without a response.
 export const QUEUE_TIMEOUT_MS = 45_000;

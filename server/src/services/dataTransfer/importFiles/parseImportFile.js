@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit';
 import { ApiError } from '../../../errors.js';
 import { createFairSemaphore } from '../../core/concurrency/fairSemaphore.js';
 import { runWithTemporaryFile } from '../../core/files/temporaryFiles.js';
+import { listTransferableBuffers } from '../../core/files/transferableBuffers.js';
 import { QUEUE_TIMEOUT_MS } from '../../core/files/transfers.js';
 import { buildLimitError } from './fileLimits.js';
 
@@ -24,12 +25,9 @@ const parserSemaphore = createFairSemaphore({
 });
 
 function startParserThread(workerData) {
-  const { bytes } = workerData;
-  // A small Buffer is a slice of Node's shared pool, which cannot be transferred.
-  const ownsArrayBuffer = bytes.byteLength === bytes.buffer.byteLength;
   return new Worker(new URL('parserThread.js', import.meta.url), {
     workerData,
-    transferList: ownsArrayBuffer ? [bytes.buffer] : [],
+    transferList: listTransferableBuffers([workerData.bytes]),
     resourceLimits: RESOURCE_LIMITS,
   });
 }

@@ -1,4 +1,5 @@
 import { Tinypool } from 'tinypool';
+import { MAX_SMALL_FILE_BYTE_COUNT } from '../../core/files/transfers.js';
 
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
@@ -11,6 +12,13 @@ const parserPool = new Tinypool({
 });
 
 /** Calls an export of parserThread.js, which can take seconds of synchronous work for 25 MB. */
-export function runInParserThread(functionName, input) {
-  return parserPool.run(input, { name: functionName });
+export async function runInParserThread(functionName, file) {
+  try {
+    return await parserPool.run(file, { name: functionName });
+  } finally {
+    // An idle thread collects no garbage, so it would keep its copies of a large file.
+    if (file.content.length > MAX_SMALL_FILE_BYTE_COUNT) {
+      await parserPool.recycleWorkers();
+    }
+  }
 }

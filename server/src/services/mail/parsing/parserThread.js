@@ -4,7 +4,7 @@ import { omit, pick } from 'es-toolkit';
 import { simpleParser } from 'mailparser';
 import { convertHtmlToText, MAX_HTML_LENGTH, OMISSION_MARK } from '../../core/text/htmlText.js';
 import { removeSecretLinksFromFile } from './secretLinks.js';
-import { restoreContentBuffer } from './threadBuffers.js';
+import { restoreContentBuffer, transferContents } from './threadBuffers.js';
 
 const MAX_BODY_LENGTH = 100_000;
 const PARSER_CHUNK_BYTE_COUNT = 256 * 1024;
@@ -45,7 +45,7 @@ export async function parseMime(mailFile) {
   const source = await simpleParser(Readable.from(generateChunks(rawMail)), PARSER_OPTIONS);
   const { text, hasOmissions } = await readText(source);
 
-  return {
+  const result = {
     source: {
       ...omit(source, ['html', 'textAsHtml', 'textConversionError']),
       text: source.text?.slice(0, MAX_BODY_LENGTH),
@@ -56,6 +56,7 @@ export async function parseMime(mailFile) {
     text: text.slice(0, MAX_BODY_LENGTH),
     hasOmissions: hasOmissions || text.length > MAX_BODY_LENGTH,
   };
+  return transferContents(result, source.attachments);
 }
 
 export function redactFile(file) {
