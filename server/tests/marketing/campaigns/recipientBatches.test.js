@@ -9,6 +9,7 @@ import { findSystemContext } from '../../../src/services/core/workspaces/workspa
 import { deliverCampaignSlice } from '../../../src/services/marketing/campaigns/campaignDelivery.js';
 import { CAMPAIGN_QUEUE_NAME } from '../../../src/services/marketing/campaigns/campaignJobs.js';
 import { finishCampaign } from '../../../src/services/marketing/campaigns/campaignLifecycle.js';
+import { pauseCampaignsIfOverLimit } from '../../../src/services/marketing/campaigns/campaignPauses.js';
 import { unsubscribeEmail } from '../../../src/services/marketing/campaigns/unsubscribes.js';
 import { readData } from '../../helpers/apiClient.js';
 import {
@@ -230,6 +231,20 @@ describe('a failed campaign', () => {
     await finishBatchTasks(admin);
 
     expect(await countRecipientsByStatus()).toEqual({});
+  });
+
+  test('pauses no campaigns with the bounces that remain during its deletion', async () => {
+    await admin.submitDelete('campaigns', campaign);
+    await queryWorkspace(
+      admin,
+      `UPDATE campaign_recipients SET status = 'sent', sent_at = now(), is_hard_bounce = true
+       WHERE workspace_id = $workspaceId`,
+    );
+    const context = await findSystemContext(admin.workspace.id, 'mail');
+
+    await runInTransaction(context, pauseCampaignsIfOverLimit);
+
+    expect(await admin.getData('/campaign-pauses')).toEqual([]);
   });
 
   test('lets a recipient unsubscribe during its deletion', async () => {

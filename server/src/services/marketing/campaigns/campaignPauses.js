@@ -38,7 +38,10 @@ export async function assertCampaignsNotPaused(context) {
   }
 }
 
-/** Returns `sentCount`, and a count for each key of LIMITS_BY_REASON. */
+/**
+ * Returns `sentCount`, and a count for each key of LIMITS_BY_REASON. A deleted campaign adds to
+ * neither, also while some of its recipients remain.
+ */
 async function countMessagesSince(context, since) {
   const [counts] = await queryRows(
     context,
@@ -48,7 +51,8 @@ async function countMessagesSince(context, since) {
         WHERE workspace_id = $workspaceId AND coalesce(finished_at, now()) >= $since) AS "sentCount"
      FROM campaign_recipients
      WHERE workspace_id = $workspaceId AND sent_at >= $since
-       AND (is_hard_bounce OR complained_at IS NOT NULL)`,
+       AND (is_hard_bounce OR complained_at IS NOT NULL)
+       AND campaign_id IN (SELECT id FROM campaigns WHERE workspace_id = $workspaceId)`,
     { since },
   );
   return counts;
