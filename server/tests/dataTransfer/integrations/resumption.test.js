@@ -1,9 +1,10 @@
 import { DelayedError } from 'bullmq';
-import { range } from 'es-toolkit';
+import { compact, range, uniq } from 'es-toolkit';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { getQueue, isPostponement } from '../../../src/queues/jobQueue.js';
 import { INTEGRATION_SYNC_QUEUE_NAME } from '../../../src/services/dataTransfer/integrations/integrations.js';
 import { syncIntegration } from '../../../src/services/dataTransfer/integrations/integrationSync.js';
+import { CONVERSION_BATCH_SIZE } from '../../../src/services/dataTransfer/integrations/leadConversions.js';
 import { readData } from '../../helpers/apiClient.js';
 import {
   buildConversionItem,
@@ -15,6 +16,7 @@ import { dependencies } from '../../helpers/testServer.js';
 import { createSalesScenario } from '../../helpers/vendorFixtures.js';
 
 const PAGE_SIZE = 200;
+const MAX_SLICE_COUNT = 10;
 
 let scenario;
 
@@ -30,6 +32,16 @@ async function runTimeSlice() {
     }
   }
   return scenario.account.requests;
+}
+
+async function finishSync() {
+  for (let sliceCount = 0; sliceCount < MAX_SLICE_COUNT; sliceCount += 1) {
+    await runTimeSlice();
+  }
+}
+
+async function requestSync() {
+  await readData(scenario.admin.http.post(await scenario.buildPath('/sync')));
 }
 
 function isCompanyRequest(request) {
@@ -100,19 +112,35 @@ describe('an import of two pages', () => {
   });
 });
 
-describe('a write-back that yields after each batch', () => {
-  const MAX_SLICE_COUNT = 10;
+describe('an import of two batches of conversions', () => {
+  const LEAD_COUNT = CONVERSION_BATCH_SIZE + 1;
 
-  async function finishSync() {
+  function listConvertedLeads() {
+    return scenario.admin.getData('/leads', { status: 'converted', limit: LEAD_COUNT });
+  }
+
+  beforeEach(async () => {
+    scenario = await createSalesScenario('salesforce');
+    const vendorLeads = range(LEAD_COUNT).map(() => scenario.addLead());
+    await scenario.authorizeAccount();
+    await finishSync();
+
+    vendorLeads.forEach((vendorLead) => scenario.account.convertLead(vendorLead, {}));
+    await requestSync();
+  });
+
+  test('yields after the first, and resumes with the second', async () => {
+    const convertedCounts = [];
     for (let sliceCount = 0; sliceCount < MAX_SLICE_COUNT; sliceCount += 1) {
       await runTimeSlice();
+      convertedCounts.push((await listConvertedLeads()).length);
     }
-  }
 
-  async function requestSync() {
-    await readData(scenario.admin.http.post(await scenario.buildPath('/sync')));
-  }
+    expect(uniq(compact(convertedCounts))).toEqual([CONVERSION_BATCH_SIZE, LEAD_COUNT]);
+  });
+});
 
+describe('a write-back that yields after each batch', () => {
   async function connectAccount(provider) {
     scenario = await createSalesScenario(provider);
     await scenario.authorizeAccount();

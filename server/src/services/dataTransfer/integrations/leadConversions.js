@@ -8,6 +8,9 @@ import { findLink, findLinks, saveLink, updateLinks } from './links.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { saveSkippedWrite } from './writeResults.js';
 
+// Resuming a sync costs vendor requests, so each time slice converts at least this many leads.
+export const CONVERSION_BATCH_SIZE = 100;
+
 /** Where a lead and a contact are one vendor record, a deal that names it converts the lead. */
 export async function markLeadsWithOpportunities(context, vendorRecords) {
   const contacts = vendorRecords.filter((record) => record.isOpportunityContact);
@@ -43,10 +46,21 @@ async function importConversion(context, link) {
   await publishEvent(context, 'lead_converted', await saveLeadChanges(context, lead, changes));
 }
 
+/** Returns whether other conversions can remain. */
+async function importConversionBatch(context) {
+  const options = { limit: CONVERSION_BATCH_SIZE };
+  const links = await findLinks(context, { isConversionPending: true }, options);
+
+  for (const link of links) {
+    await runInTransaction(context, (saveContext) => importConversion(saveContext, link));
+  }
+  return links.length === CONVERSION_BATCH_SIZE;
+}
+
 /** Converts the leads that the vendor converted. It follows the import of contacts and deals. */
 export async function importConversions(context) {
-  for (const link of await findLinks(context, { isConversionPending: true })) {
-    await runInTransaction(context, (saveContext) => importConversion(saveContext, link));
+  while (await importConversionBatch(context)) {
+    await context.yieldIfDue();
   }
 }
 

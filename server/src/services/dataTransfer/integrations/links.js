@@ -22,8 +22,8 @@ export function findLink(context, where) {
   return findRecord(context, IntegrationLink, scopeToIntegration(context, where));
 }
 
-export function findLinks(context, where) {
-  return findRecords(context, IntegrationLink, scopeToIntegration(context, where));
+export function findLinks(context, where, options) {
+  return findRecords(context, IntegrationLink, scopeToIntegration(context, where), options);
 }
 
 /** Blank ids are ignored. */
