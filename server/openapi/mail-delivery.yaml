@@ -2,7 +2,8 @@ schemas:
   DeliveryFailureReason:
     description: >-
       The first two are hard bounces, which suppress the address. An automatic email is `cancelled`
-      when what allowed it no longer held as it was due to leave; it cannot be retried.
+      when what allowed it no longer held as it was due to leave, and `suppressed` after an opt-out.
+      Neither can be retried.
     type: [string, 'null']
     enum:
       - unknown_recipient

@@ -4,6 +4,8 @@ import { t } from 'i18next';
 const STATUS_CODE_PATTERN = /^[\d.]+$/;
 const NETWORK_ERROR_PATTERN = /^E[A-Z_]+$/;
 
+const CANCELLATION_REASONS = ['cancelled', 'suppressed'];
+
 export function describeFailureReason(reason) {
   return t([`messages:delivery.reasons.${reason}`, 'messages:delivery.reasons.rejected']);
 }
@@ -40,7 +42,7 @@ export function getDeliveryState({ recipientDeliveries, deliveryStatus }) {
   const deliveries = recipientDeliveries ?? [];
   const hasStatus = (status) => deliveries.some((delivery) => delivery.status === status);
 
-  if (deliveries.some(({ reason }) => reason === 'cancelled')) {
+  if (deliveries.some(({ reason }) => CANCELLATION_REASONS.includes(reason))) {
     return 'cancelled';
   }
   if (hasStatus('failed')) {

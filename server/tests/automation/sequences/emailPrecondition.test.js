@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { sendInboundMail } from '../../../dev/mail/inboundSender.js';
 import { runSequenceBatch } from '../../../src/services/automation/sequences/stepExecution.js';
 import { buildMailboxAddress } from '../../../src/services/mail/mailboxes/mailboxes.js';
@@ -80,22 +80,50 @@ test.each([
   expect((await getStepEmail()).recipientDeliveries).toMatchObject([{ status: 'failed', reason }]);
 });
 
-test('a cancelled email notifies nobody and counts in no result', async () => {
-  await stopEnrollment();
+describe.each([
+  ['a stopped enrollment', stopEnrollment],
+  ['an opt-out', suppressContactAddress],
+])('an email that %s cancelled', (_description, applyChange) => {
+  beforeEach(async () => {
+    await applyChange();
+    await deliverAutomaticMail(admin);
+  });
 
-  await deliverAutomaticMail(admin);
+  test('notifies nobody and counts in no result', async () => {
+    expect(await listNotificationKinds(admin)).not.toContain('email_failed');
+    expect(await admin.getData(`/sequences/${sequence.id}/results`)).toHaveProperty(
+      'stepCounts',
+      [],
+    );
+  });
 
-  expect(await listNotificationKinds(admin)).not.toContain('email_failed');
-  expect(await admin.getData(`/sequences/${sequence.id}/results`)).toHaveProperty('stepCounts', []);
+  test('cannot be retried', async () => {
+    const message = await getStepEmail();
+
+    await retryStepEmail();
+
+    expect(listSubjects(lead)).toEqual([]);
+    expect(await getStepEmail()).toEqual(message);
+  });
 });
 
-test('a cancelled email cannot be retried', async () => {
-  await stopEnrollment();
+test("an opt-out of the contact with the same address stops the lead's enrollment", async () => {
+  await suppressContactAddress();
+
   await deliverAutomaticMail(admin);
+
+  expect(await getEnrollment(admin, lead)).toHaveProperty('stopReason', 'unsubscribed');
+});
+
+test('a bounced email that was retried unchanged leaves after its address is corrected', async () => {
+  mailRecorder.refuseRecipient(lead.email, 550, '5.1.1 User unknown');
+  await deliverAutomaticMail(admin);
+  await retryStepEmail();
+  const correctedLead = await admin.updateRecord('leads', lead, { email: generateEmail() });
 
   await retryStepEmail();
 
-  expect(listSubjects(lead)).toEqual([]);
+  expect(listSubjects(correctedLead)).toEqual(['First']);
 });
 
 test("a member's retry of a failed email leaves, although the failure stopped the enrollment", async () => {

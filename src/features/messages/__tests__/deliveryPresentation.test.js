@@ -7,12 +7,14 @@ initializeTranslations([{ name: 'messages', strings }]);
 const SENT = { address: 'ana@example.com', status: 'sent', reason: null };
 const FULL = { address: 'bo@example.com', status: 'failed', reason: 'mailbox_full' };
 const DEFERRED = { address: 'cy@example.com', status: 'queued', reason: 'deferred' };
+const SUPPRESSED = { address: 'di@example.com', status: 'failed', reason: 'suppressed' };
 
 test.each([
   [[SENT], 'sent', []],
   [[FULL], 'failed', ['Their mailbox is full.']],
   [[SENT, FULL], 'partlySent', ['Not sent to bo@example.com. Their mailbox is full.']],
   [[DEFERRED], 'delayed', ['Tercet keeps trying for a day.']],
+  [[SUPPRESSED], 'cancelled', ['This address no longer gets marketing email.']],
 ])('presents the deliveries %j as %s', (recipientDeliveries, expectedState, expectedProblems) => {
   const message = { recipientDeliveries, deliveryStatus: recipientDeliveries[0].status };
 

@@ -51,19 +51,22 @@ function getDeliveryOutcome({ deliveryStatus, recipientDeliveries }) {
   if (deliveryStatus !== 'failed') {
     return deliveryStatus;
   }
-  const [delivery] = recipientDeliveries;
-  return isRelayFailure(delivery) || delivery.reason === 'suppressed' ? 'failed' : 'bounced';
+  return isRelayFailure(recipientDeliveries[0]) ? 'failed' : 'bounced';
 }
 
-/** The step runs again, and then waits, stops or uses the new address as any step does. */
-async function removeCancelledResult(context, state, activityId) {
+/** Unless the person opted out, the step runs again, and then waits, stops or uses the new address. */
+async function removeCancelledResult(context, state, message) {
   const { enrollment } = state;
-  const stepResults = enrollment.stepResults.filter((result) => result.activityId !== activityId);
+  const stepResults = enrollment.stepResults.filter((result) => result.activityId !== message.id);
+  const isOptOut = message.recipientDeliveries[0].reason === 'suppressed';
 
-  if (enrollment.status === 'active') {
+  if (enrollment.status === 'active' && !isOptOut) {
     await scheduleNextStep(context, state, stepResults);
   } else {
     await saveEnrollment(context, enrollment, { stepResults });
+  }
+  if (isOptOut) {
+    await stopEnrollment(context, state, 'unsubscribed');
   }
 }
 
@@ -79,8 +82,7 @@ async function saveDeliveryOutcome(context, state, message) {
     await saveEnrollment(context, enrollment, { stepResults });
   }
   if (message.deliveryStatus === 'failed') {
-    const isOptOut = message.recipientDeliveries[0].reason === 'suppressed';
-    await stopEnrollment(context, state, isOptOut ? 'unsubscribed' : outcome);
+    await stopEnrollment(context, state, outcome);
   }
 }
 
@@ -92,7 +94,7 @@ export async function applyDeliveryStatus(context, message) {
   const where = buildStepResultCondition({ activityId: message.id });
   for (const state of await lockEnrollments(context, where)) {
     if (isMessageCancelled(message)) {
-      await removeCancelledResult(context, state, message.id);
+      await removeCancelledResult(context, state, message);
     } else {
       await saveDeliveryOutcome(context, state, message);
     }

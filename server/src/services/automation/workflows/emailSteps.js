@@ -3,13 +3,13 @@ import { Template } from '../../../models/Template.js';
 import { Workflow } from '../../../models/Workflow.js';
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
-import { cancelFailedDeliveries } from '../../mail/messages/messageDeliveries.js';
+import {
+  cancelFailedDeliveries,
+  isMessageCancelled,
+} from '../../mail/messages/messageDeliveries.js';
 import { lockMessage } from '../../mail/messages/messageStore.js';
 import { findConsentSkipReason } from './emailConsent.js';
 import { saveRunSteps } from './workflowRuns.js';
-
-// An email that did not leave for one of these reasons is a skipped step, not a failed one.
-const SKIP_REASONS = ['cancelled', 'suppressed'];
 
 /** @type {import('../../mail/delivery/preconditions.js').MailPrecondition} */
 export const WORKFLOW_EMAIL_PRECONDITION = {
@@ -26,9 +26,8 @@ export const WORKFLOW_EMAIL_PRECONDITION = {
 /** Returns the outcome of the step that queued `message`. */
 export function buildEmailOutcome(message) {
   const { id: messageId, deliveryStatus, deliveryError, recipientDeliveries } = message;
-  const reason = recipientDeliveries?.[0].reason;
-  if (SKIP_REASONS.includes(reason)) {
-    return { status: 'skipped', messageId, skipReason: reason };
+  if (isMessageCancelled(message)) {
+    return { status: 'skipped', messageId, skipReason: recipientDeliveries[0].reason };
   }
   if (deliveryStatus !== 'failed') {
     return { status: 'succeeded', messageId };

@@ -1,4 +1,6 @@
+import { Suppression } from '../../../models/Suppression.js';
 import { listEmails } from '../../core/people/personAddresses.js';
+import { findRecordByEmail } from '../../core/records/recordStore.js';
 import { lockMessageParent } from '../messages/messageStore.js';
 import { getRecipient } from '../messages/recipients.js';
 import { getEnvelope } from '../outgoing/outgoingMail.js';
@@ -30,6 +32,13 @@ export function isConditionalMail(mail) {
   return mail.precondition !== null || hasUnsubscribeLink(mail);
 }
 
+/** A member's retry to a bounced address fails, so that it can be repeated after a correction. */
+async function getSuppressedMailReason(context, mail, email) {
+  const suppression = await findRecordByEmail(context, Suppression, email);
+  const isBouncedRetry = !mail.precondition && suppression?.reason === 'bounced';
+  return isBouncedRetry ? 'unknown_recipient' : 'suppressed';
+}
+
 /**
  * Returns the DeliveryFailureReason for which a conditional mail must not leave, or null.
  * @param {object | null} message The locked message that `mail` delivers.
@@ -41,7 +50,7 @@ export async function findCancellationReason(context, mail, message) {
 
   const person = { email, otherEmails: currentEmails };
   if (hasUnsubscribeLink(mail) && (await isPersonSuppressed(context, person))) {
-    return 'suppressed';
+    return getSuppressedMailReason(context, mail, email);
   }
   if (!mail.precondition) {
     return null;

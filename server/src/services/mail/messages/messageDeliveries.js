@@ -21,6 +21,8 @@ const TEXT_BY_REASON = {
 };
 const NO_RESPONSE_TEXT = 'The email could not be handed to the mail server';
 
+const CANCELLATION_REASONS = ['cancelled', 'suppressed'];
+
 /** @returns {Delivery} */
 export function buildDelivery(address, status, { reason = null, response = null } = {}) {
   return { address, status, reason, response };
@@ -28,11 +30,11 @@ export function buildDelivery(address, status, { reason = null, response = null 
 
 /** A cancelled automatic email is no failure: nobody is notified, and it cannot be retried. */
 export function isDeliveryFailure({ status, reason }) {
-  return status === 'failed' && reason !== 'cancelled';
+  return status === 'failed' && !CANCELLATION_REASONS.includes(reason);
 }
 
 export function isMessageCancelled({ recipientDeliveries }) {
-  return recipientDeliveries?.[0].reason === 'cancelled';
+  return CANCELLATION_REASONS.includes(recipientDeliveries?.[0].reason);
 }
 
 /** `recipientDeliveries` is null until the first attempt. */
