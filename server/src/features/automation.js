@@ -24,10 +24,11 @@ import {
 import { workflowEntity, workflowRunEntity } from '../services/automation/workflows/entities.js';
 import { TRIGGER_NAMES } from '../services/automation/workflows/triggers.js';
 import { startWorkflowRuns } from '../services/automation/workflows/workflowEvents.js';
+import { RUN_DELETION_TASK } from '../services/automation/workflows/workflowRuns.js';
 
 export const automationFeature = {
   entities: [workflowEntity, workflowRunEntity, sequenceEntity, enrollmentEntity],
-  batchTasks: [ENROLLMENT_DELETION_TASK],
+  batchTasks: [RUN_DELETION_TASK, ENROLLMENT_DELETION_TASK],
   bulkActions: [ENROLL_BULK_ACTION],
   workspaceRouters: [workflowRunsRouter, sequencesRouter],
   queues: [workflowQueue, sequenceQueue],

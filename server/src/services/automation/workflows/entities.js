@@ -49,7 +49,8 @@ export const workflowRunEntity = {
   model: WorkflowRun,
   isDerived: true,
   references: [
-    { field: 'workflowId', entity: 'workflows', onDelete: 'cascade' },
+    // RUN_DELETION_TASK deletes them after the workflow.
+    { field: 'workflowId', entity: 'workflows', onDelete: 'keep' },
     { field: 'parentId', typeField: 'parentType', onDelete: 'keep' },
   ],
   internalTables: [

@@ -8,7 +8,7 @@ import { enqueueJob } from '../../../queues/jobQueue.js';
 import { buildSystemContext } from '../../core/access/actors.js';
 import { addTimelineEvent } from '../../core/timeline/activities.js';
 import { findEntityByParentType } from '../../core/records/entityRegistry.js';
-import { findRecord, findRecordByKey, getRecord } from '../../core/records/recordStore.js';
+import { findRecord, findRecordByKey } from '../../core/records/recordStore.js';
 import { runInTransaction } from '../../core/records/transactions.js';
 import { findSystemContext } from '../../core/workspaces/workspaceLookup.js';
 import { executeAction } from './actions.js';
@@ -41,8 +41,9 @@ function saveStepOutcome(context, run, outcome) {
 }
 
 async function executeNextStep(context, run, record) {
-  const workflow = await getRecord(context, Workflow, run.workflowId);
-  if (!workflow.enabled) {
+  // A run outlives its deleted workflow until RUN_DELETION_TASK reaches it.
+  const workflow = await findRecordByKey(context, Workflow, { id: run.workflowId });
+  if (!workflow?.enabled) {
     return updateRun(context, run, { status: 'stopped', stopReason: 'workflow_disabled' });
   }
 

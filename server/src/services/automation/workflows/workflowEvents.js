@@ -57,7 +57,7 @@ export async function startWorkflowRuns(context, trigger, record) {
 
 /** A repeat for one originating event is recorded as stopped, which ends a cycle of workflows. */
 async function insertRuns(context, { trigger, workflowIds, parentType, parentId, runValues }) {
-  // The lock keeps a concurrent deletion of one workflow from failing the runs of the others.
+  // The lock makes a concurrent deletion of a workflow wait, and so find these runs too.
   const workflows = await findRecords(
     context,
     Workflow,

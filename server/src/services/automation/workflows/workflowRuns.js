@@ -1,8 +1,21 @@
 import { WorkflowRun } from '../../../models/WorkflowRun.js';
 import { queryPendingRows } from '../../core/records/pendingRows.js';
-import { updateRecords } from '../../core/records/recordStore.js';
+import { deleteRecords, findRecords, updateRecords } from '../../core/records/recordStore.js';
+import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 
 export const WORKFLOW_QUEUE_NAME = 'workflows';
+
+/** @type {import('../../core/batchTasks/batchTasks.js').BatchTaskDefinition} */
+export const RUN_DELETION_TASK = {
+  name: 'delete-workflow-runs',
+  async runBatch(context, { workflowId }) {
+    const options = { attributes: ['id'], order: ['sequenceNumber'], limit: BULK_BATCH_SIZE };
+    const runs = await findRecords(context, WorkflowRun, { workflowId }, options);
+
+    await deleteRecords(context, WorkflowRun, { id: runs.map(({ id }) => id) });
+    return runs.length === BULK_BATCH_SIZE;
+  },
+};
 
 export function buildPendingSteps(actions) {
   return actions.map((action) => ({ action, status: 'pending' }));

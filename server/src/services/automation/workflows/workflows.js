@@ -1,5 +1,6 @@
 import { Workflow } from '../../../models/Workflow.js';
 import { buildSystemContext } from '../../core/access/actors.js';
+import { startBatchTask } from '../../core/batchTasks/batchTasks.js';
 import { notifyAdmins } from '../../core/notifications/notifications.js';
 import { normalizeValues } from '../../core/records/normalization.js';
 import {
@@ -10,6 +11,7 @@ import {
   updateRecords,
 } from '../../core/records/recordStore.js';
 import { assertWorkflowValid } from './validation.js';
+import { RUN_DELETION_TASK } from './workflowRuns.js';
 
 const MAX_WORKFLOW_COUNT = 200;
 
@@ -33,6 +35,7 @@ export async function updateWorkflow(context, workflow, input) {
 
 export async function deleteWorkflow(context, workflow) {
   await deleteRecords(context, Workflow, { id: workflow.id });
+  await startBatchTask(context, RUN_DELETION_TASK, { workflowId: workflow.id });
 }
 
 /** Without a record that it names, its actions would fail and a negated condition always match. */
