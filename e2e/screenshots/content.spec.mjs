@@ -129,6 +129,7 @@ test('the brand and the page editor', async ({ page }) => {
   await captureScreen(page, 'content/editor-image');
   await pressSheetButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'content/editor-elements', { target: getText(page, 'Tap to change') });
   await captureScreen(page, 'content/editor-sharing', {
     target: getText(page, /first paragraph is used/),
   });

@@ -22,12 +22,13 @@ import {
   useControlStyle,
   useDialogs,
 } from '../../design-system';
+import { ElementList } from './ElementList';
 import { ImageForm } from './ImageForm';
-import { IncompleteElements } from './IncompleteElements';
 import { LinkForm } from './LinkForm';
 import {
   getSelectedElement,
   insertText,
+  removeElement,
   toggleLinePrefix,
   wrapSelection,
   writeElement,
@@ -98,6 +99,13 @@ export function MarkdownField({ form, name, label, hint, placeholder, hasForm, m
     }
   }
 
+  function handleRemove(element) {
+    const state = removeElement(getEditorState(), element);
+
+    field.onChange(state.text);
+    selectionRef.current = state.selection;
+  }
+
   function handleSelectionChange({ nativeEvent }) {
     selectionRef.current = nativeEvent.selection;
     setRequestedSelection(undefined);
@@ -160,7 +168,7 @@ export function MarkdownField({ form, name, label, hint, placeholder, hasForm, m
           </Row>
         </View>
       </FieldFrame>
-      <IncompleteElements text={text} onEdit={editElement} />
+      <ElementList text={text} onEdit={editElement} onRemove={handleRemove} />
     </>
   );
 }

@@ -62,6 +62,13 @@ export function writeElement({ text }, element) {
   return replaceRange(text, { start, end }, { before });
 }
 
+/** Removes `element`, and its paragraph when that has no other content. */
+export function removeElement({ text }, { start, end }) {
+  const startsParagraph = start === 0 || text.slice(0, start).endsWith('\n\n');
+  const lineBreakCount = startsParagraph ? text.slice(end).match(/^\n*/)[0].length : 0;
+  return replaceRange(text, { start, end: end + lineBreakCount }, {});
+}
+
 /** Adds `prefix` to each selected line, or removes it when all of them have it. */
 export function toggleLinePrefix({ text, selection }, prefix) {
   const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;

@@ -1,6 +1,7 @@
 import {
   getSelectedElement,
   insertText,
+  removeElement,
   toggleLinePrefix,
   wrapSelection,
   writeElement,
@@ -45,6 +46,16 @@ test.each([
   const element = { ...getSelectedElement(state, kind), url: 'https://a.example' };
 
   expect(writeElement(state, element)).toEqual(parseState(expected));
+});
+
+test.each([
+  ['Hi\n\n<![](a.png)>\n\nBye', 'Hi\n\n<>Bye'],
+  ['<![](a.png)>\n\nBye', '<>Bye'],
+  ['Hi <![](a.png)>\n\nBye', 'Hi <>\n\nBye'],
+])('removeElement turns %j into %j', (input, expected) => {
+  const state = parseState(input);
+
+  expect(removeElement(state, state.selection)).toEqual(parseState(expected));
 });
 
 test('insertText replaces the selection and moves the cursor past the inserted text', () => {

@@ -44,6 +44,26 @@ test('inserts an uploaded photo', async () => {
   expect(await screen.findByDisplayValue(`![Our van](${IMAGE_URL})`)).toBeOnTheScreen();
 });
 
+test('edits a button from its row under the message', async () => {
+  await renderCampaignEditor({ body: '[Order](https://old.example "button")' });
+
+  await pressButton(/^Order/);
+  await fillField('Opens', 'new.example');
+  await pressButton('Done');
+
+  expect(
+    await screen.findByDisplayValue('[Order](https://new.example "button")'),
+  ).toBeOnTheScreen();
+});
+
+test('removes an image from its row under the message', async () => {
+  await renderCampaignEditor({ body: `![Our van](${IMAGE_URL})\n\nNew routes` });
+
+  await pressButton('Remove Our van');
+
+  expect(await screen.findByDisplayValue('New routes')).toBeOnTheScreen();
+});
+
 test('saves an uploaded photo with a post', async () => {
   const workspace = await createSocialWorkspace();
   stubPhotoUpload(workspace);
