@@ -5,6 +5,7 @@ export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
   View as BottomSheetBackdrop,
+  View as BottomSheetFooter,
 } from 'react-native';
 
 const dismissHandlers = new Set();
@@ -21,11 +22,16 @@ export function BottomSheetModalProvider({ children }) {
   return children;
 }
 
-export function BottomSheetModal({ ref, onDismiss, children }) {
+export function BottomSheetModal({ ref, onDismiss, footerComponent: Footer, children }) {
   useImperativeHandle(ref, () => ({ present() {}, dismiss: onDismiss }));
   useEffect(() => {
     dismissHandlers.add(onDismiss);
     return () => dismissHandlers.delete(onDismiss);
   }, [onDismiss]);
-  return children;
+  return (
+    <>
+      {children}
+      {Footer && <Footer />}
+    </>
+  );
 }

@@ -51,7 +51,8 @@ test('the audience of a campaign', async ({ page }) => {
   await pressButton(page, 'Customer or not');
   await chooseOption(page, /^Not customers yet/);
   await captureScreen(page, 'audiences/filters');
-  await pressSheetButton(page, 'Done');
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, 'Remove Not customers yet')).toBeVisible();
   await captureInView(getText(page, /^You can send/), 'editor');
 });

@@ -27,7 +27,8 @@ test('filter sheet and a new view', async ({ page }) => {
   await pressSheetButton(page, 'Apply');
   await captureScreen(page, 'lists/filter-sheet');
 
-  await pressSheetButton(page, 'Show results');
+  await pressButton(page, 'Show results');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'lists/filtered');
   await pressButton(page, 'Saved views');
   await captureScreen(page, 'lists/views');

@@ -7,7 +7,7 @@ import { Sheet } from './Sheet';
 export const OpenSheetContext = createContext(null);
 
 function RequestedSheet({ request, isCovered, openSheet, onClosed }) {
-  const { title, subtitle, content: Content, contentProps, resolve } = request;
+  const { title, subtitle, doneLabel, content: Content, contentProps, resolve } = request;
   const sheetRef = useRef(null);
 
   function closeSheet(result) {
@@ -29,6 +29,7 @@ function RequestedSheet({ request, isCovered, openSheet, onClosed }) {
       isCovered={isCovered}
       title={title}
       subtitle={subtitle}
+      doneLabel={doneLabel}
       onClosed={handleClosed}
     >
       <OpenSheetContext value={openSheet}>

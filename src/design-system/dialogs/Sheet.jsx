@@ -1,7 +1,8 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback, useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../components/Button';
 import { Column } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { IsInSheetContext } from '../forms/BareTextInput';
@@ -10,20 +11,23 @@ import { MOTION_DURATION_MS, spacing } from '../tokens/layout';
 import { AppLockedContext } from './AppLockedContext';
 import { CoverableView } from './CoverableView';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetFooter } from './SheetFooter';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 /**
  * A bottom sheet that is as tall as its content. Open one with useDialogs.
  * @param {object} props.ref Receives `dismissSheet()`, which starts closing without a render.
+ * @param {string} [props.doneLabel] Adds a button that closes the sheet and never scrolls away.
  */
-export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
+export function Sheet({ ref, isCovered, title, subtitle, doneLabel, onClosed, children }) {
   const insets = useSafeAreaInsets();
   const sideInset = useSideInset();
   const isAppLocked = useContext(AppLockedContext);
   const sheetRef = useRef(null);
   const titleRef = useRef(null);
   const backSubscriptionRef = useRef(null);
+  const hasFooter = Boolean(doneLabel);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -49,6 +53,15 @@ export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
     }
   }
 
+  const renderFooter = useCallback(
+    (footerProps) => (
+      <SheetFooter {...footerProps} isCovered={isCovered}>
+        <Button label={doneLabel} onPress={() => sheetRef.current.dismiss()} />
+      </SheetFooter>
+    ),
+    [doneLabel, isCovered],
+  );
+
   return (
     <BottomSheetModal
       ref={sheetRef}
@@ -64,15 +77,20 @@ export function Sheet({ ref, isCovered, title, subtitle, onClosed, children }) {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      footerComponent={hasFooter ? renderFooter : undefined}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        enableFooterMarginAdjustment={hasFooter}
+      >
         <CoverableView
           isCovered={isCovered}
           role="dialog"
-          aria-modal
+          // The footer is outside this view, and a screen reader must reach it.
+          aria-modal={!hasFooter}
           aria-label={title}
           onAccessibilityEscape={() => sheetRef.current.dismiss()}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[styles.content, { paddingBottom: (hasFooter ? 0 : insets.bottom) + spacing.lg }]}
         >
           <Column gap="xxs">
             <Typography ref={titleRef} role="heading" variant="heading">

@@ -16,11 +16,12 @@ export function useDialogs() {
   const { dismissAll } = useBottomSheetModal();
 
   return useMemo(() => {
-    /** `content` is a component that also receives `closeSheet(result)`. */
-    function showSheet(content, { title, subtitle, ...contentProps }) {
+    /** `content` is a component that also receives `closeSheet(result)`. See Sheet for `doneLabel`. */
+    function showSheet(content, { title, subtitle, doneLabel, ...contentProps }) {
       return openSheet({
         title: title && insertBreakOpportunities(title),
         subtitle,
+        doneLabel,
         content,
         contentProps,
       });

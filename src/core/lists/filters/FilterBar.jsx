@@ -44,6 +44,7 @@ export function FilterChips({ controls, children }) {
   function openSheet() {
     dialogs.showSheet(FilterSheet, {
       title: t('filters.title'),
+      doneLabel: t('filters.showResults'),
       entity: declaration.entity,
       ownFields: controls.ownFields,
       initialFilters: filters,

@@ -8,6 +8,7 @@ import {
   ListGroup,
   ListItem,
   Row,
+  Typography,
   useDialogs,
 } from '../../../design-system';
 import { useConditionFields } from './fieldHooks';
@@ -49,14 +50,7 @@ function FilterRow({ field, filters, onChange }) {
  * @param {(filters: object) => object} props.normalizeFilters Drops the filters that are unused.
  * @param {(changes: object) => void} props.onChange
  */
-export function FilterFieldSheet({
-  fields,
-  initialFilters,
-  normalizeFilters,
-  doneLabel,
-  onChange,
-  closeSheet,
-}) {
+export function FilterFieldSheet({ fields, initialFilters, normalizeFilters, onChange }) {
   const { t } = useTranslation('lists');
   const [filters, setFilters] = useState(initialFilters);
   const activeChips = listActiveChips(fields, filters);
@@ -92,31 +86,31 @@ export function FilterFieldSheet({
 
   return (
     <>
-      {SECTIONS.map(renderSection)}
-      <Row align="stretch">
+      <Row>
+        <Typography variant="label" color="textSecondary" style={layoutStyles.fill}>
+          {t('filters.activeCount', { count: activeChips.length })}
+        </Typography>
         <Button
-          variant="tonal"
-          tone="neutral"
+          variant="text"
+          size="compact"
           label={t('filters.clearAll')}
           disabled={activeChips.length === 0}
           onPress={clearFields}
         />
-        <Button label={doneLabel} onPress={() => closeSheet()} style={layoutStyles.fill} />
       </Row>
+      {SECTIONS.map(renderSection)}
     </>
   );
 }
 
 /** The filter sheet of a list, in which the entity's tags and custom fields follow `ownFields`. */
 export function FilterSheet({ entity, ownFields, ...sheetProps }) {
-  const { t } = useTranslation('lists');
   const conditionFields = useConditionFields(entity);
 
   return (
     <FilterFieldSheet
       fields={[...ownFields, ...conditionFields]}
       normalizeFilters={(filters) => pickFilters(entity, filters)}
-      doneLabel={t('filters.showResults')}
       {...sheetProps}
     />
   );

@@ -68,6 +68,25 @@ test('combines an excluded tag and a number range in the filter sheet', async ()
   expect(listNames()).toEqual(['Émile Roux']);
 });
 
+test('closes the filter sheet with the button in its footer', async () => {
+  await renderScreen(await createContactWorkspace(), 'Contacts');
+  await pressButton('All filters');
+
+  await pressButton('Show results');
+
+  expect(screen.queryByText('Clear all')).toBeNull();
+});
+
+test('clears all filters in the filter sheet', async () => {
+  await renderScreen(await createContactWorkspace(), 'Contacts', { filters: { ownerId: 'none' } });
+  await pressButton('All filters');
+  await screen.findByText('1 filter in use');
+
+  await pressButton('Clear all');
+
+  expect(await screen.findByText('None in use')).toBeOnTheScreen();
+});
+
 test('saves a view for the team', async () => {
   const workspace = await createContactWorkspace();
   const { syncNow } = await renderScreen(workspace, 'Contacts', { filters: { ownerId: 'none' } });
