@@ -61,6 +61,7 @@ export { useAnnouncement } from './hooks/useAnnouncement';
 export { useBottomInset } from './hooks/useBottomInset';
 export { useCopyText } from './hooks/useCopyText';
 export { useFeedback } from './hooks/useFeedback';
+export { IsSharingImageContext, useImageSharing } from './hooks/useImageSharing';
 export { useMenuAction } from './hooks/useMenuAction';
 export { useScrollIntoView } from './hooks/useScrollIntoView';
 export { useSideInset } from './hooks/useSideInset';

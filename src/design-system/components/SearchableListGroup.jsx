@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { IsSharingImageContext } from '../hooks/useImageSharing';
 import { useScrollIntoView } from '../hooks/useScrollIntoView';
+import { spacing } from '../tokens/layout';
 import { Button } from './Button';
 import { ListGroup } from './ListGroup';
 import { ListItem } from './ListItem';
 import { SearchField } from './SearchField';
+import { Typography } from './Typography';
 
 // The rows scroll with their screen and are not virtualized.
 const PAGE_SIZE = 12;
@@ -18,13 +21,29 @@ const PAGE_SIZE = 12;
  */
 export function SearchableListGroup({ title, items, buildMatcher, renderItem, children }) {
   const { t } = useTranslation();
+  const isSharingImage = useContext(IsSharingImageContext);
   const [searchText, setSearchText] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   // A Screen does not scroll to an input, so the keyboard would cover the field and its results.
   const [searchRef, scrollToSearch] = useScrollIntoView({ maxPositionFraction: 0 });
   const isSearching = searchText !== '';
   const matchingItems = items.filter(buildMatcher(searchText));
+  const visibleItems = matchingItems.slice(0, visibleCount);
   const hiddenCount = matchingItems.length - visibleCount;
+
+  if (isSharingImage) {
+    return (
+      <ListGroup title={title}>
+        {visibleItems.map(renderItem)}
+        {visibleItems.length < items.length && (
+          <Typography variant="caption" color="textTertiary" align="center" style={styles.rowCount}>
+            {t('states.shownRows', { shownCount: visibleItems.length, totalCount: items.length })}
+          </Typography>
+        )}
+        {children}
+      </ListGroup>
+    );
+  }
 
   const searchField = (items.length > PAGE_SIZE || isSearching) && (
     <View ref={searchRef}>
@@ -39,7 +58,7 @@ export function SearchableListGroup({ title, items, buildMatcher, renderItem, ch
 
   return (
     <ListGroup title={title} header={searchField}>
-      {matchingItems.slice(0, visibleCount).map(renderItem)}
+      {visibleItems.map(renderItem)}
       {isSearching && matchingItems.length === 0 && <ListItem title={t('states.noMatchesTitle')} />}
       {hiddenCount > 0 && (
         <Button
@@ -52,3 +71,7 @@ export function SearchableListGroup({ title, items, buildMatcher, renderItem, ch
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  rowCount: { padding: spacing.md },
+});

@@ -1,8 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
-import { useAction, useDialogs } from '../../design-system';
-import { usePlatform } from '../../platform/PlatformContext';
+import { useDialogs, useImageSharing } from '../../design-system';
 import { useOfflineReason } from '../../sync/useOfflineReason';
 import { usePdfSharing } from '../../sync/usePdfSharing';
 import { useServerQuery } from '../../sync/useServerQuery';
@@ -31,7 +30,6 @@ export function useReport({ name, entities }, filters) {
 /** `viewRef` is the view that the shared image shows. */
 export function useReportSharing(reportName, filters, viewRef) {
   const { t } = useTranslation('reports');
-  const { files } = usePlatform();
   const { showActions } = useDialogs();
   const offlineReason = useOfflineReason();
 
@@ -39,9 +37,7 @@ export function useReportSharing(reportName, filters, viewRef) {
     return `${t(`reports.${reportName}.title`)} ${toCalendarDate(new Date())}.${extension}`;
   }
 
-  const [shareImage, isSharingImage] = useAction(() =>
-    files.shareViewImage(viewRef, buildFileName('png')),
-  );
+  const [shareImage, isSharingImage] = useImageSharing(viewRef, buildFileName('png'));
   const [sharePdf, isSharingPdf] = usePdfSharing({
     path: `/reports/${reportName}/pdf`,
     parameters: toReportParameters(filters),
@@ -66,6 +62,7 @@ export function useReportSharing(reportName, filters, viewRef) {
 
   return {
     isSharing: isSharingPdf || isSharingImage,
+    isSharingImage,
     openShareMenu: () => showActions({ title: t('share.action'), actions }),
   };
 }

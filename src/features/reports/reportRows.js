@@ -12,7 +12,10 @@ export function hasMemberRows(section) {
   return MEMBER_SECTION_KEYS.includes(section.key);
 }
 
-/** Gives each row the `fraction` of its bar, and a `rank` unless the rows have a natural order. */
+/**
+ * Gives each row the `fraction` of its bar, and a `rank` unless the rows have a natural order or
+ * all score zero.
+ */
 export function rankRows({ key, chart, rows }) {
   const chartKeys = chart.type === 'stacked' ? chart.keys : chart.keys.slice(0, 1);
   const getScore = ({ values }) =>
@@ -24,7 +27,7 @@ export function rankRows({ key, chart, rows }) {
   const fullScore = key === 'target' ? 1 : scores[0] || 1;
   const scaledRows = rows.map((row) => ({ ...row, fraction: getScore(row) / fullScore }));
 
-  if (ORDERED_SECTION_KEYS.includes(key)) {
+  if (ORDERED_SECTION_KEYS.includes(key) || scores.every((score) => score === 0)) {
     return scaledRows;
   }
   return scaledRows

@@ -9,14 +9,14 @@ import {
   ChipRow,
   Column,
   FilterChip,
+  IsSharingImageContext,
   QueryContent,
   Screen,
   ScrollContent,
   spacing,
-  useAction,
+  useImageSharing,
   useTheme,
 } from '../../../design-system';
-import { usePlatform } from '../../../platform/PlatformContext';
 import { getTodayInTimeZone } from '../../../utils/dates';
 import { getMonthOfDate, getPeriodRange } from '../../opportunities/closePeriods';
 import { UnsentChangesNotice } from '../../opportunities/components/UnsentChangesNotice';
@@ -37,7 +37,6 @@ const PERIOD_NAMES = [
 export function ForecastScreen() {
   const { t } = useTranslation('forecast');
   const { colors } = useTheme();
-  const { files } = usePlatform();
   const today = getTodayInTimeZone(useProfile().workspace.timeZone);
   const canFilterByRep = usePermission('opportunities.readAll');
   const [periodName, setPeriodName] = useState(PERIOD_NAMES[0]);
@@ -51,7 +50,7 @@ export function ForecastScreen() {
   const query = useForecast(filters);
   useScreenAmounts(query.data ? listForecastAmounts(query.data) : []);
   const hasOpportunities = query.data?.repForecasts.length > 0;
-  const [shareReport] = useAction(() => files.shareViewImage(reportRef, `forecast-${today}.png`));
+  const [shareReport, isSharingImage] = useImageSharing(reportRef, `forecast-${today}.png`);
   const getPeriodLabel = (name) => t(`opportunities:periods.${name}`);
 
   return (
@@ -78,25 +77,27 @@ export function ForecastScreen() {
         <PipelineChip isOptional value={pipelineId} onChange={setPipelineId} />
       </ChipRow>
       <ScrollContent onRefresh={query.refresh}>
-        <QueryContent query={query}>
-          {(forecast) => (
-            <Column
-              ref={reportRef}
-              collapsable={false}
-              gap="lg"
-              style={[styles.report, { backgroundColor: colors.background }]}
-            >
-              <UnsentChangesNotice />
-              <ForecastReport
-                forecast={forecast}
-                filters={filters}
-                periodLabel={getPeriodLabel(periodName)}
-                selectedMonth={selectedMonth}
-                onSelectMonth={setSelectedMonth}
-              />
-            </Column>
-          )}
-        </QueryContent>
+        <IsSharingImageContext value={isSharingImage}>
+          <QueryContent query={query}>
+            {(forecast) => (
+              <Column
+                ref={reportRef}
+                collapsable={false}
+                gap="lg"
+                style={[styles.report, { backgroundColor: colors.background }]}
+              >
+                <UnsentChangesNotice />
+                <ForecastReport
+                  forecast={forecast}
+                  filters={filters}
+                  periodLabel={getPeriodLabel(periodName)}
+                  selectedMonth={selectedMonth}
+                  onSelectMonth={setSelectedMonth}
+                />
+              </Column>
+            )}
+          </QueryContent>
+        </IsSharingImageContext>
       </ScrollContent>
     </Screen>
   );

@@ -16,3 +16,11 @@ test('keeps months in their order', () => {
 
   expect(rows.map((row) => row.fraction)).toEqual([0.25, 1, 0.25]);
 });
+
+test('gives no rank when all rows score zero', () => {
+  const zeroRows = ['0.00', '0.00'].map((wonAmount) => ({ values: { wonAmount } }));
+
+  const rows = rankRows({ key: 'owner', chart: CHART, rows: zeroRows });
+
+  expect(rows.map((row) => row.rank)).toEqual([undefined, undefined]);
+});

@@ -113,3 +113,27 @@ test('offers the image but not the PDF while offline', async () => {
   expect(await screen.findByRole('button', { name: /^Share as PDF/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^Share as image/ })).toBeEnabled();
 });
+
+test('captures a long table with a row count instead of its controls', async () => {
+  const rows = Array.from({ length: 13 }, (_, index) => ({ ...ROW, key: `campaign-${index}` }));
+  const { platform } = await renderReport({ rows });
+  platform.files.shareViewImage.mockImplementation(() => ({
+    hasSearchField: screen.queryByPlaceholderText('Search') !== null,
+    hasMoreButton: screen.queryByText(/^Show .*more/) !== null,
+    hasRowCount: screen.queryByText('Showing 12 of 13') !== null,
+  }));
+  await screen.findByPlaceholderText('Search');
+  await screen.findByText(/^Show .*more/);
+
+  await pressButton('Share report');
+  await pressButton(/^Share as image/);
+
+  await waitFor(() =>
+    expect(platform.files.shareViewImage).toHaveReturnedWith({
+      hasSearchField: false,
+      hasMoreButton: false,
+      hasRowCount: true,
+    }),
+  );
+  expect(await screen.findByPlaceholderText('Search')).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   ChipRow,
   EmptyState,
   ForbiddenState,
+  IsSharingImageContext,
   QueryContent,
   Screen,
   ScrollContent,
@@ -28,7 +29,7 @@ function ReportViewer({ definition }) {
   const filters = { ...period, pipelineId };
   const contentRef = useRef(null);
   const query = useReport(definition, filters);
-  const { openShareMenu, isSharing } = useReportSharing(name, filters, contentRef);
+  const { openShareMenu, isSharing, isSharingImage } = useReportSharing(name, filters, contentRef);
 
   const hasRows = query.data?.sections.some((section) => section.rows.length > 0);
   const emptyState = (
@@ -67,19 +68,21 @@ function ReportViewer({ definition }) {
         )}
       </ChipRow>
       <ScrollContent onRefresh={query.refresh}>
-        <QueryContent query={query}>
-          {(report) =>
-            hasRows ? (
-              <ReportContent
-                ref={contentRef}
-                report={report}
-                earlierPeriods={query.earlierPeriods}
-              />
-            ) : (
-              emptyState
-            )
-          }
-        </QueryContent>
+        <IsSharingImageContext value={isSharingImage}>
+          <QueryContent query={query}>
+            {(report) =>
+              hasRows ? (
+                <ReportContent
+                  ref={contentRef}
+                  report={report}
+                  earlierPeriods={query.earlierPeriods}
+                />
+              ) : (
+                emptyState
+              )
+            }
+          </QueryContent>
+        </IsSharingImageContext>
       </ScrollContent>
     </Screen>
   );
