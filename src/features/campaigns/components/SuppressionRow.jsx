@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { usePermission } from '../../../api/sessionHooks';
 import {
   Card,
-  Column,
   IconButton,
   IconTile,
+  layoutStyles,
   Row,
   spacing,
   SyncMarker,
@@ -30,33 +30,34 @@ export function SuppressionRow({ suppression, onRemove }) {
   const { email, reason, createdAt } = suppression;
   const canRemove = usePermission('marketing.edit') && REMOVABLE_REASONS.includes(reason);
 
+  // The address has the card's whole width, because a domain label cannot wrap at punctuation.
   return (
     <Card style={styles.card}>
-      <IconTile {...APPEARANCE_BY_REASON[reason]} />
-      <Column fill gap="xxs">
-        <ValueText variant="labelStrong" value={email} />
-        <Row wrap>
+      <ValueText variant="labelStrong" value={email} />
+      <Row>
+        <IconTile {...APPEARANCE_BY_REASON[reason]} size={28} />
+        <Row wrap style={layoutStyles.fill}>
           <Typography variant="caption" color="textTertiary">
             {`${t(`suppressions.reasons.${reason}`)} · ${formatDate(createdAt)}`}
           </Typography>
           <SyncMarker record={suppression} />
         </Row>
-      </Column>
-      {canRemove && (
-        <IconButton
-          icon={Trash}
-          iconSize={18}
-          color="textTertiary"
-          label={t('actions.remove', { name: email })}
-          onPress={() => onRemove(suppression)}
-          style={styles.removeButton}
-        />
-      )}
+        {canRemove && (
+          <IconButton
+            icon={Trash}
+            iconSize={18}
+            color="textTertiary"
+            label={t('actions.remove', { name: email })}
+            onPress={() => onRemove(suppression)}
+            style={styles.removeButton}
+          />
+        )}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
   removeButton: { margin: -spacing.sm },
 });
