@@ -24,6 +24,7 @@ test('a sequence and its people', async ({ page }) => {
   await captureScreen(page, 'sequences/lead', { target: getButton(page, /^After a demo request/) });
   await pressButton(page, 'More actions');
   await pressSheetButton(page, 'Add to sequence');
+  await page.getByRole('radio', { name: /^After a demo request/ }).click();
   await expect(getText(page, 'They are in this sequence already.')).toBeVisible();
   await captureScreen(page, 'sequences/choice');
 });

@@ -82,3 +82,11 @@ export const PAST_OUTCOMES = [
 export const PAST_LEAD_SOURCES = ['web_form', 'email', 'manual', 'web_form', 'import'];
 
 export const DISQUALIFY_REASONS = ['No budget this year', 'Outside our delivery area', 'No reply'];
+
+export const PAST_CALLS = [
+  { outcome: 'connected', body: 'Went through quantities and delivery dates.' },
+  { outcome: 'voicemail', body: 'Asked whether the samples arrived.' },
+  { outcome: 'connected', body: 'Purchasing wants a price for a larger order.' },
+  { outcome: 'no_answer', body: 'Will try again tomorrow.' },
+  { outcome: 'connected', body: 'They expect to decide next week.' },
+];

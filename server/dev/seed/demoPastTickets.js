@@ -11,6 +11,22 @@ export const PAST_TICKETS = [
     ],
   },
   {
+    ageInHours: 327 * 24,
+    subject: 'Add our order number to invoices',
+    status: 'resolved',
+    rating: 5,
+    thread: [
+      'Accounts needs our order number on each invoice.',
+      'It will be on every invoice from now on.',
+    ],
+  },
+  {
+    ageInHours: 314 * 24,
+    subject: 'Spare keys for the lockers',
+    status: 'resolved',
+    thread: ['We lost two locker keys.', 'Two spares are in today’s post.'],
+  },
+  {
     ageInHours: 301 * 24,
     subject: 'Mop heads do not fit the handles',
     status: 'resolved',
@@ -21,11 +37,37 @@ export const PAST_TICKETS = [
     ],
   },
   {
+    ageInHours: 288 * 24,
+    subject: 'Minimum order for free delivery',
+    status: 'resolved',
+    rating: 4,
+    thread: ['From what amount is delivery free?', 'From $250 an order.'],
+  },
+  {
+    ageInHours: 276 * 24,
+    subject: 'Collect our empty pallets',
+    status: 'resolved',
+    thread: ['Can your driver take twelve pallets back?', 'Yes, with Thursday’s delivery.'],
+  },
+  {
     ageInHours: 262 * 24,
     subject: 'Change our delivery window',
     status: 'resolved',
     rating: 4,
     thread: ['Mornings no longer work for us.', 'You are now on the afternoon route.'],
+  },
+  {
+    ageInHours: 249 * 24,
+    subject: 'Soap dispenser drips',
+    status: 'resolved',
+    rating: 4,
+    thread: ['One of the new dispensers drips overnight.', 'A new valve is on its way.'],
+  },
+  {
+    ageInHours: 237 * 24,
+    subject: 'Samples of compostable cups',
+    status: 'resolved',
+    thread: ['Could we try the compostable cups first?', 'A sleeve of each size ships today.'],
   },
   {
     ageInHours: 224 * 24,
@@ -35,6 +77,22 @@ export const PAST_TICKETS = [
     thread: [
       'Could you send the new prices?',
       'I have asked your account manager to send them today.',
+    ],
+  },
+  {
+    ageInHours: 211 * 24,
+    subject: 'Pause deliveries for two weeks',
+    status: 'resolved',
+    rating: 5,
+    thread: ['We close for repairs next month.', 'Your standing order is paused for those weeks.'],
+  },
+  {
+    ageInHours: 199 * 24,
+    subject: 'Casters for the laundry carts',
+    status: 'resolved',
+    thread: [
+      'Do you sell the casters on their own?',
+      'Yes, in sets of four. I have sent you the price.',
     ],
   },
   {
@@ -48,6 +106,19 @@ export const PAST_TICKETS = [
     ],
   },
   {
+    ageInHours: 171 * 24,
+    subject: 'One carton short',
+    status: 'resolved',
+    rating: 4,
+    thread: ['We ordered ten cartons of liners and got nine.', 'The tenth arrives tomorrow.'],
+  },
+  {
+    ageInHours: 160 * 24,
+    subject: 'Deliver to our new warehouse',
+    status: 'resolved',
+    thread: ['We have moved to Forest Avenue.', 'Your delivery address is updated.'],
+  },
+  {
     ageInHours: 149 * 24,
     subject: 'Assembly guide for the workbench',
     status: 'resolved',
@@ -55,11 +126,43 @@ export const PAST_TICKETS = [
     thread: ['The guide was not in the box.', 'A printed copy goes out with today’s post.'],
   },
   {
+    ageInHours: 137 * 24,
+    subject: 'Warranty on the pallet jack',
+    status: 'resolved',
+    rating: 5,
+    thread: ['The jack no longer holds its height.', 'It is under warranty. We swap it on Monday.'],
+  },
+  {
+    ageInHours: 125 * 24,
+    subject: 'Unscented laundry detergent',
+    status: 'resolved',
+    thread: [
+      'Is there an unscented version?',
+      'Yes, at the same price. I have changed your order.',
+    ],
+  },
+  {
     ageInHours: 112 * 24,
     subject: 'Pay by bank transfer',
     status: 'resolved',
     rating: 4,
     thread: ['Can we stop paying by card?', 'Yes. Our bank details are on your next invoice.'],
+  },
+  {
+    ageInHours: 103 * 24,
+    subject: 'Credit note for returned mats',
+    status: 'resolved',
+    rating: 4,
+    thread: ['We have not seen the credit for the mats.', 'It is on this month’s statement.'],
+  },
+  {
+    ageInHours: 95 * 24,
+    subject: 'Extra shelves for the stockroom',
+    status: 'resolved',
+    thread: [
+      'Will extra shelves fit last year’s frames?',
+      'They will. The frames have not changed.',
+    ],
   },
   {
     ageInHours: 76 * 24,

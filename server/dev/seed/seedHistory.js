@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { pick, range } from 'es-toolkit';
+import { Activity } from '../../src/models/Activity.js';
 import { Opportunity } from '../../src/models/Opportunity.js';
 import { PipelineMovement } from '../../src/models/PipelineMovement.js';
 import { StageChange } from '../../src/models/StageChange.js';
@@ -19,6 +20,7 @@ import {
 import { listStages } from '../../src/services/sales/opportunities/stages.js';
 import {
   DISQUALIFY_REASONS,
+  PAST_CALLS,
   PAST_LEAD_SOURCES,
   PAST_OPPORTUNITIES,
   PAST_OUTCOMES,
@@ -28,6 +30,9 @@ import { buildDemoPerson } from './demoPeople.js';
 const HISTORY_AGE_HOURS = 400 * 24;
 const FIRST_CLOSE_AGE_DAYS = 362;
 const DAYS_BETWEEN_CLOSES = 5.5;
+
+// seedLeads logs the more recent calls.
+const MIN_CALL_AGE_DAYS = 90;
 
 const FIRST_LEAD_PERSON_INDEX = 124;
 const CUSTOMER_PERSON_INDEXES = range(310, 327);
@@ -122,6 +127,20 @@ function listStageChanges({ id, ownerId, openedAt, stageIndex, durationInDays },
   }));
 }
 
+/** One call for each move to a later stage. */
+function listCalls(stageChanges) {
+  const latestCallAt = subDays(new Date(), MIN_CALL_AGE_DAYS);
+  return stageChanges
+    .filter(({ fromStageId, at }) => fromStageId && at < latestCallAt)
+    .map((stageChange, index) => ({
+      ...PAST_CALLS[index % PAST_CALLS.length],
+      ...pick(stageChange, ['parentOwnerId', 'byMemberId', 'at']),
+      kind: 'call',
+      parentType: 'opportunity',
+      parentId: stageChange.opportunityId,
+    }));
+}
+
 function listMovements({ id, ownerId, amount, status, openedAt, closedAt }, pipelineId) {
   const values = { opportunityId: id, ownerId, pipelineId };
   return [
@@ -148,6 +167,7 @@ async function insertHistory(context, owners) {
 
   const stageChanges = sales.flatMap((sale) => listStageChanges(sale, stages));
   await insertDerivedRecords(context, StageChange, stageChanges);
+  await insertDerivedRecords(context, Activity, listCalls(stageChanges));
   const movements = sales.flatMap((sale) => listMovements(sale, stages[0].pipelineId));
   await insertDerivedRecords(context, PipelineMovement, movements);
 }

@@ -7,48 +7,23 @@ import { findRecords } from '../../src/services/core/records/recordStore.js';
 import { insertActivity } from '../../src/services/core/timeline/activities.js';
 import { insertMessage } from '../../src/services/mail/messages/messageStore.js';
 import { mergeText } from '../../src/services/mail/templates/mergeFields.js';
+import { DEMO_SEQUENCES } from './demoSequences.js';
 import { buildPastContext } from './demoWorkspace.js';
 
-// The first step is a wait, so that the demo data is the same at any time of day.
-const SEQUENCE = {
-  name: 'After a demo request',
-  sendWindow: {
-    intervals: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '09:00', end: '17:00' })),
-  },
-  steps: [
-    { type: 'wait', days: 1 },
-    {
-      type: 'send_email',
-      subject: 'Thanks for your request',
-      body: 'Hi {{firstName|there}},\n\nWhich day suits you for a short demo?\n\n{{senderName}}',
-    },
-    { type: 'wait', days: 2 },
-    { type: 'create_task', body: 'Call to book the demo' },
-    { type: 'wait', days: 3 },
-    { type: 'send_email', body: 'Shall I close your request, or try again later?' },
-  ],
+const SEND_WINDOW = {
+  intervals: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '09:00', end: '17:00' })),
 };
-
-// `stepCount` is the number of steps that the person has had.
-const ENROLLMENTS = [
-  { ageInDays: 16, stepCount: 6 },
-  { ageInDays: 13, stepCount: 2, reply: 'Thursday morning works. Can you bring samples?' },
-  { ageInDays: 9, stepCount: 6 },
-  { ageInDays: 4, stepCount: 4 },
-  { ageInDays: 2, stepCount: 2 },
-  { ageInDays: 2, stepCount: 2, reply: 'Tuesday after lunch suits us.' },
-  { ageInDays: 0, stepCount: 0 },
-  { ageInDays: 0, stepCount: 0 },
-];
-
-const SUBJECT = SEQUENCE.steps[1].subject;
 const REPLY_DELAY_HOURS = 19;
+
+function getSubject(sequence) {
+  return sequence.steps.find((step) => step.subject).subject;
+}
 
 function insertEmail(context, parent, { mail, ...values }) {
   const { firstName, lastName, email } = parent.record;
   return insertMessage(context, parent, {
     ...values,
-    mail: { subject: SUBJECT, name: `${firstName} ${lastName}`, address: email, cc: [], ...mail },
+    mail: { name: `${firstName} ${lastName}`, address: email, cc: [], ...mail },
     mailMessageId: `<${randomUUID()}@harborlight.example>`,
   });
 }
@@ -73,7 +48,7 @@ async function recordStep(context, { parent, sequence, owner }, step) {
       firstName: parent.record.firstName,
       senderName: owner.displayName,
     }),
-    mail: { isAutomated: true, sequenceName: sequence.name },
+    mail: { subject: getSubject(sequence), isAutomated: true, sequenceName: sequence.name },
   });
   return { stepId: step.id, outcome: 'sent', activityId: email.id };
 }
@@ -101,28 +76,39 @@ async function seedEnrollment(systemContext, state, { ageInDays, stepCount, repl
     await insertEmail(context, parent, {
       direction: 'in',
       body: reply,
-      mail: { subject: `Re: ${SUBJECT}` },
+      mail: { subject: `Re: ${getSubject(sequence)}` },
     });
   }
 }
 
-export async function seedSequences({ members, findMember, runAs }) {
-  const sequence = await runAs(members.daniel, 900, (context) => createSequence(context, SEQUENCE));
+async function seedSequence(
+  { members, findMember, runAs },
+  { leadStatus, enrollments, ...values },
+) {
+  const sequence = await runAs(members.daniel, 900, (context) =>
+    createSequence(context, { ...values, sendWindow: SEND_WINDOW }),
+  );
 
   await runAs(null, 0, async (context) => {
     const leads = await findRecords(
       context,
       Lead,
-      { status: 'contacted' },
-      { order: ['createdAt'], limit: ENROLLMENTS.length, lock: true },
+      { status: leadStatus },
+      { order: ['createdAt'], lock: true },
     );
-    for (const [index, record] of leads.entries()) {
+    for (const [index, record] of leads.slice(0, enrollments.length).entries()) {
       const state = {
         sequence,
         parent: { type: 'lead', record },
         owner: findMember(record.ownerId),
       };
-      await seedEnrollment(context, state, ENROLLMENTS[index]);
+      await seedEnrollment(context, state, enrollments[index]);
     }
   });
+}
+
+export async function seedSequences(demo) {
+  for (const demoSequence of DEMO_SEQUENCES) {
+    await seedSequence(demo, demoSequence);
+  }
 }

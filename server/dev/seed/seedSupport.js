@@ -23,7 +23,7 @@ import { PAST_TICKETS } from './demoPastTickets.js';
 import { DEMO_SPAM, DEMO_TEMPLATES, DEMO_TICKETS } from './demoTickets.js';
 import { buildPastContext } from './demoWorkspace.js';
 
-const LAST_TICKET_NUMBER = 1018;
+const LAST_TICKET_NUMBER = 1004;
 const SPAM_AGE_HOURS = 50;
 const STEP_HOURS_BY_PRIORITY = { urgent: 0.5, high: 1.5, normal: 3, low: 6 };
 
