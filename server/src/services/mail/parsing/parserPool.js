@@ -1,3 +1,4 @@
+import { Mutex } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
 import { MAX_SMALL_FILE_BYTE_COUNT } from '../../core/files/transfers.js';
 
@@ -11,8 +12,10 @@ const parserPool = new Tinypool({
   resourceLimits: { maxYoungGenerationSizeMb: 24 },
 });
 
-/** Calls an export of parserThread.js, which can take seconds of synchronous work for 25 MB. */
-export async function runInParserThread(functionName, file) {
+// Recycling an idle thread starts no other for the pool's queued tasks, so tasks wait here instead.
+const parserMutex = new Mutex();
+
+async function runPoolTask(functionName, file) {
   try {
     return await parserPool.run(file, { name: functionName });
   } finally {
@@ -20,5 +23,15 @@ export async function runInParserThread(functionName, file) {
     if (file.content.length > MAX_SMALL_FILE_BYTE_COUNT) {
       await parserPool.recycleWorkers();
     }
+  }
+}
+
+/** Calls an export of parserThread.js, which can take seconds of synchronous work for 25 MB. */
+export async function runInParserThread(functionName, file) {
+  await parserMutex.acquire();
+  try {
+    return await runPoolTask(functionName, file);
+  } finally {
+    parserMutex.release();
   }
 }
