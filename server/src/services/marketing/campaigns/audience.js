@@ -1,5 +1,6 @@
 import { extendTimeouts } from '../../../config/database.js';
-import { BULK_BATCH_SIZE, queryRows } from '../../core/records/transactions.js';
+import { queryBulkJoin } from '../../core/records/bulkJoins.js';
+import { BULK_BATCH_SIZE } from '../../core/records/transactions.js';
 import { getCampaignSendingLimit } from '../../mail/outgoing/mailQuota.js';
 import { ADDRESS_HASH_PARAMETERS } from '../../mail/suppressions/erasedAddresses.js';
 import { buildSuppressedSql } from '../../mail/suppressions/suppressions.js';
@@ -43,7 +44,7 @@ function buildCountSql(conditionSql) {
 
 export async function countAudience(context, segment) {
   const { audienceSql, parameters } = await buildAudienceQuery(context, segment);
-  const [counts] = await queryRows(
+  const [counts] = await queryBulkJoin(
     context,
     `SELECT
        ${buildCountSql('has_email AND NOT is_suppressed AND NOT lacks_consent')} AS "recipientCount",
@@ -73,7 +74,7 @@ export async function describeAudience(context, segment) {
 export async function insertAudienceBatches(context, campaign) {
   await extendTimeouts(context);
   const { audienceSql, parameters } = await buildAudienceQuery(context, campaign.segment);
-  const [counts] = await queryRows(
+  const [counts] = await queryBulkJoin(
     context,
     `WITH addresses AS (
        SELECT *, row_number() OVER (ORDER BY is_skipped, email COLLATE "C") - 1 AS index
