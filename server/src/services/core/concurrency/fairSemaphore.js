@@ -93,7 +93,6 @@ export function createFairSemaphore({
       const waiter = { resolve, reject, timer };
       queue.waiters.add(waiter);
       queuesByKey.set(key, queue);
-      grantNextPermit();
     });
   }
 
