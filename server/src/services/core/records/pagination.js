@@ -43,7 +43,7 @@ function buildKeysetCondition(model, sort, position) {
   return literal(`(${column}, "${model.name}".id) ${operator} (${values})`);
 }
 
-async function findRecordsByIds(context, model, where, options) {
+async function findIdsThenRecords(context, model, where, options) {
   const rows = await findRecords(context, model, where, { ...options, attributes: ['id'] });
   return findRecords(context, model, { id: rows.map((row) => row.id) }, options);
 }
@@ -57,7 +57,7 @@ async function findRecordsByIds(context, model, where, options) {
  */
 export async function findPage(context, model, { where, sort, position, limit, ...options }) {
   const keysetCondition = position ? buildKeysetCondition(model, sort, position) : {};
-  const findRows = sort.readsIdsFirst ? findRecordsByIds : findRecords;
+  const findRows = sort.readsIdsFirst ? findIdsThenRecords : findRecords;
   const rows = await findRows(
     context,
     model,
